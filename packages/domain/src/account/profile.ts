@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { name, recordBase } from '../fields/stored';
+import { LANGUAGES } from '../text/language';
+
+/** What a user tells us about themselves. Its id is the user's. */
+export const profileSchema = recordBase.extend({
+  name,
+  businessName: name.optional(),
+  language: z.enum(LANGUAGES),
+  catalogPublished: z.boolean(),
+});
+
+export type Profile = z.infer<typeof profileSchema>;
+
+/** The name that partners and customers see. */
+export function tradingName(profile: Pick<Profile, 'name' | 'businessName'>): string {
+  return profile.businessName ?? profile.name;
+}

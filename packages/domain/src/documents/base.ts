@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { day, id, instant, label, note, recordBase } from '../fields/stored';
+
+export const MAX_ITEMS = 1000;
+
+export const documentBase = recordBase.extend({
+  date: day,
+  /** When it happened, which orders stock moves. Edits leave it alone. */
+  occurredAt: instant,
+  note: note.optional(),
+  deleted: z.boolean(),
+});
+
+/**
+ * Where a document stands with a linked partner. A private document has no state.
+ * - `ordered`: asked for, and nothing has happened yet.
+ * - `waiting`: the goods or money moved, and the ledger waits for the partner.
+ * - `accepted`: in both books.
+ * - `frozen`: from before the link, and part of the agreed starting balance.
+ */
+export const LINK_STATES = ['ordered', 'waiting', 'accepted', 'frozen'] as const;
+export type LinkState = (typeof LINK_STATES)[number];
+
+/** Only the server sets these. A phone fills them in just to show what it expects. */
+const linkFields = {
+  linkId: id.optional(),
+  linkState: z.enum(LINK_STATES).optional(),
+  recordedBy: z.enum(['me', 'partner']).optional(),
+  reversedById: id.optional(),
+};
+
+/** A document that can involve a contact. A linked one has its proposal's id, in both books. */
+export const dealingBase = documentBase.extend({
+  contactId: id.optional(),
+  /** A memo number or a mobile-money transaction id. */
+  reference: label.optional(),
+  ...linkFields,
+});

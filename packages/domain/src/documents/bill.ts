@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { problem } from '../fields/problem';
+import {
+  id,
+  label,
+  name,
+  paisa,
+  positivePaisa,
+  positiveQuantity,
+  quantity,
+} from '../fields/stored';
+import type { Paisa } from '../money/amount';
+import { lineTotal, scale, spread, sumOf } from '../money/arithmetic';
+import { MAX_QUANTITY, ONE, type Quantity } from '../money/quantity';
+import { dealingBase, MAX_ITEMS } from './base';
+import { checkPayment, paymentFields } from './payment';
+
+/** The part of a line that stands on a memo, and so may be shown to the other party. */
+export const memoLineSchema = z.object({
+  name,
+  /** The base unit or the pack that `qty` and the price are in. */
+  unit: label,
+  qty: positiveQuantity,
+  freeQty: quantity.optional(),
+  unitPricePaisa: paisa,
+  /** Stored once and then only copied: "৳20 of lentils" fixes it and derives the quantity. */
+  totalPaisa: paisa,
+});
+
+export const billItemSchema = memoLineSchema.extend({
+  /** Absent on an amount-only line, which moves no stock. */
+  productId: id.optional(),
+  /** Base units in one `unit`. */
+  factor: positiveQuantity,
+  /** On a sale, what one `unit` cost at the time, so that past profit never shifts. */
+  unitCostPaisa: paisa.optional(),
+  /** The linked partner's goods that this line stands for. */
+  partnerItem: name.optional(),
+});
+
+export type BillItem = z.infer<typeof billItemSchema>;
+
+/** A sale or a purchase. */
+export const billSchema = dealingBase
+  .extend({
+    kind: z.enum(['sale', 'purchase']),
+    receiptNo: label,
+    items: z.array(billItemSchema).min(1).max(MAX_ITEMS, problem('tooManyItems')),
+    discountPaisa: paisa,
+    totalPaisa: positivePaisa,
+    ...paymentFields,
+    /** Both partners recorded this trade, so its lines need not pair with theirs by position. */
+    hasOwnLines: z.boolean().optional(),
+  })
+  .superRefine((bill, context) => {
+    if (context.issues.length > 0) return;
+    checkPayment(bill, context);
+    if (bill.totalPaisa !== billTotal(bill)) {
+      context.addIssue({
+        code: 'custom',
+        path: ['totalPaisa'],
+        message: 'Not the sum of the lines',
+      });
+    }
+    if (bill.items.some((item) => baseQtyOf(item) > MAX_QUANTITY * ONE)) {
+      const message = problem('quantityTooLarge').error;
+      context.addIssue({ code: 'custom', path: ['items'], message });
+    }
+  });
+
+export type Bill = z.infer<typeof billSchema>;
+
+interface Priced {
+  items: readonly { totalPaisa: Paisa }[];
+  discountPaisa: Paisa;
+}
+
+export function billTotal({ items, discountPaisa }: Priced): Paisa {
+  return sumOf(items, (item) => item.totalPaisa) - discountPaisa;
+}
+
+/** Each line's total less its share of the discount. Profit, cost and returns work from these. */
+export function netTotals({ items, discountPaisa }: Priced): Paisa[] {
+  const totals = items.map((item) => item.totalPaisa);
+  const shares = spread(discountPaisa, totals);
+  return totals.map((total, index) => total - (shares[index] ?? 0));
+}
+
+/** The base units that a line moves, free ones included. */
+export function baseQtyOf(item: Pick<BillItem, 'qty' | 'freeQty' | 'factor'>): Quantity {
+  return scale(item.qty + (item.freeQty ?? 0), item.factor, ONE);
+}
+
+export function itemCost(item: BillItem): Paisa | undefined {
+  if (item.unitCostPaisa === undefined) return undefined;
+  return lineTotal(item.qty + (item.freeQty ?? 0), item.unitCostPaisa);
+}

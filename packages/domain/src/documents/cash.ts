@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { problem } from '../fields/problem';
+import { label, positivePaisa, signedPaisa } from '../fields/stored';
+import { documentBase } from './base';
+
+export const expenseSchema = documentBase.extend({
+  kind: z.literal('expense'),
+  category: label,
+  amountPaisa: positivePaisa,
+  mode: z.enum(['cash', 'mobile']),
+});
+
+/** Cash put into the box or taken out of it. The note holds the reason. */
+export const cashAdjustmentSchema = documentBase.extend({
+  kind: z.literal('cashAdjustment'),
+  amountPaisa: signedPaisa.refine((amount) => amount !== 0, problem('notPositive')),
+  source: z.enum(['manual', 'opening']),
+});
+
+export type Expense = z.infer<typeof expenseSchema>;
+export type CashAdjustment = z.infer<typeof cashAdjustmentSchema>;

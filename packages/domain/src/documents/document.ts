@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { type Bill, billSchema } from './bill';
+import { cashAdjustmentSchema, expenseSchema } from './cash';
+import { type Entry, entrySchema, type Reversal, reversalSchema } from './entry';
+import { type GoodsReturn, goodsReturnSchema } from './goods-return';
+import { countSchema, writeOffSchema } from './stock';
+
+/** One thing that happened in the shop. It is saved, synced, edited and voided as a whole. */
+export const documentSchema = z.discriminatedUnion('kind', [
+  entrySchema,
+  billSchema,
+  goodsReturnSchema,
+  reversalSchema,
+  expenseSchema,
+  cashAdjustmentSchema,
+  countSchema,
+  writeOffSchema,
+]);
+
+export type BookDocument = z.infer<typeof documentSchema>;
+export type DocumentKind = BookDocument['kind'];
+
+/** A document that can involve a contact, and so can be proposed to a linked one. */
+export type Dealing = Entry | Bill | GoodsReturn | Reversal;
+
+export const dealingSchema = z.discriminatedUnion('kind', [
+  entrySchema,
+  billSchema,
+  goodsReturnSchema,
+  reversalSchema,
+]);
+
+export function isBill(document: BookDocument): document is Bill {
+  return document.kind === 'sale' || document.kind === 'purchase';
+}
+
+export function isReturn(document: BookDocument): document is GoodsReturn {
+  return document.kind === 'saleReturn' || document.kind === 'purchaseReturn';
+}
+
+export function isDealing(document: BookDocument): document is Dealing {
+  const { kind } = document;
+  return kind === 'entry' || kind === 'reversal' || isBill(document) || isReturn(document);
+}
+
+/** Whether it is shared with a partner, so that only a proposal can change it. */
+export function isLinked(document: BookDocument): boolean {
+  return isDealing(document) && document.linkState !== undefined;
+}
+
+/** The same dealing as a record of its owner's alone. */
+export function asPrivate(document: Dealing): Dealing {
+  const { linkId, linkState, recordedBy, reversedById, ...own } = document;
+  return own;
+}

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { id, paisa, positivePaisa } from '../fields/stored';
+import { DIRECTIONS, ENTRY_MODES } from '../ledger/direction';
+import { dealingBase } from './base';
+
+/** A Gave or a Got. */
+export const entrySchema = dealingBase.extend({
+  kind: z.literal('entry'),
+  contactId: id,
+  direction: z.enum(DIRECTIONS),
+  amountPaisa: positivePaisa,
+  mode: z.enum(ENTRY_MODES),
+  /** `link` is the adjustment that brings a balance to the agreed starting figure. */
+  source: z.enum(['manual', 'voice', 'opening', 'link']),
+  photoId: id.optional(),
+  correctsId: id.optional(),
+});
+
+/** Takes back the whole of an accepted document. Its amount is 0 when that was paid in full. */
+export const reversalSchema = dealingBase.extend({
+  kind: z.literal('reversal'),
+  contactId: id,
+  direction: z.enum(DIRECTIONS),
+  amountPaisa: paisa,
+  correctsId: id,
+});
+
+export type Entry = z.infer<typeof entrySchema>;
+export type Reversal = z.infer<typeof reversalSchema>;

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { id, instant, label, name, paisa, quantity } from '../fields/stored';
+import type { Paisa } from '../money/amount';
+import { scale, sumOf } from '../money/arithmetic';
+import type { Quantity } from '../money/quantity';
+import { dealingBase, MAX_ITEMS } from './base';
+import { baseQtyOf, type Bill, itemCost, netTotals } from './bill';
+import { checkPayment, paymentFields } from './payment';
+
+export const RETURN_REASONS = ['returned', 'short', 'damaged'] as const;
+
+export const returnItemSchema = z.object({
+  /** The position of the line in the original bill. */
+  itemIndex: z.int().min(0).max(MAX_ITEMS),
+  productId: id.optional(),
+  name,
+  /** The product's base unit, which `qty` is in. */
+  unit: label,
+  qty: quantity,
+  totalPaisa: paisa,
+  costPaisa: z.int().min(0).optional(),
+  reason: z.enum(RETURN_REASONS),
+});
+
+export const goodsReturnSchema = dealingBase
+  .extend({
+    kind: z.enum(['saleReturn', 'purchaseReturn']),
+    correctsId: id,
+    /** The original's event time, which goods that never came are taken off at. */
+    deliveredAt: instant,
+    items: z.array(returnItemSchema).min(1).max(MAX_ITEMS),
+    totalPaisa: paisa,
+    ...paymentFields,
+  })
+  .superRefine(checkPayment)
+  .refine(({ items, totalPaisa }) => totalPaisa === sumOf(items, (item) => item.totalPaisa), {
+    path: ['totalPaisa'],
+    error: 'Not the sum of the lines',
+  });
+
+export type ReturnItem = z.infer<typeof returnItemSchema>;
+export type GoodsReturn = z.infer<typeof goodsReturnSchema>;
+
+/** Some base units of a bill's line, with their share of its price and cost. */
+export interface Portion {
+  qty: Quantity;
+  totalPaisa: Paisa;
+  costPaisa?: Paisa;
+}
+
+/** For each line of the bill, what the given returns have not taken yet. */
+export function returnable(bill: Bill, returns: readonly GoodsReturn[]): Portion[] {
+  const taken = returns
+    .filter((earlier) => !earlier.deleted && earlier.reversedById === undefined)
+    .flatMap((earlier) => earlier.items);
+  const nets = netTotals(bill);
+
+  return bill.items.map((item, index) => {
+    const own = taken.filter((line) => line.itemIndex === index);
+    const costPaisa = itemCost(item);
+    return {
+      qty: baseQtyOf(item) - sumOf(own, (line) => line.qty),
+      totalPaisa: (nets[index] ?? 0) - sumOf(own, (line) => line.totalPaisa),
+      costPaisa: costPaisa && costPaisa - sumOf(own, (line) => line.costPaisa ?? 0),
+    };
+  });
+}
+
+/** Prices `qty` of what is left. Sharing out what is left makes the last return take the remainder. */
+export function portionOf(left: Portion, qty: Quantity): Portion {
+  return {
+    qty,
+    totalPaisa: scale(left.totalPaisa, qty, left.qty),
+    costPaisa: left.costPaisa && scale(left.costPaisa, qty, left.qty),
+  };
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { id, paisa, positiveQuantity, signedQuantity } from '../fields/stored';
+import { documentBase, MAX_ITEMS } from './base';
+
+/** Sets a product's stock, its cost, or both, whatever came before. Quantities are in base units. */
+const countItemSchema = z.object({
+  productId: id,
+  qty: signedQuantity.optional(),
+  unitCostPaisa: paisa.optional(),
+});
+
+export const countSchema = documentBase.extend({
+  kind: z.literal('count'),
+  items: z.array(countItemSchema).min(1).max(MAX_ITEMS),
+});
+
+export const WRITE_OFF_REASONS = ['damaged', 'expired', 'ownUse', 'lost'] as const;
+
+const writeOffItemSchema = z.object({
+  productId: id,
+  qty: positiveQuantity,
+  costPaisa: z.int().min(0).optional(),
+});
+
+/** Goods that left the shelf unsold. */
+export const writeOffSchema = documentBase.extend({
+  kind: z.literal('writeOff'),
+  reason: z.enum(WRITE_OFF_REASONS),
+  items: z.array(writeOffItemSchema).min(1).max(MAX_ITEMS),
+});
+
+export type Count = z.infer<typeof countSchema>;
+export type WriteOff = z.infer<typeof writeOffSchema>;

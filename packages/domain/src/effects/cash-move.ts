@@ -1,0 +1,38 @@
+import type { BookDocument } from '../documents/document';
+import { signed } from '../ledger/direction';
+import type { Paisa } from '../money/amount';
+
+/** Money in (positive) or out. It has its document's id and date. Only cash moves the cashbox. */
+export interface CashMove {
+  kind: 'sale' | 'purchase' | 'expense' | 'due' | 'adjust';
+  mode: 'cash' | 'mobile';
+  amountPaisa: Paisa;
+}
+
+export function cashMoveOf(document: BookDocument): CashMove | undefined {
+  switch (document.kind) {
+    case 'sale':
+      return move('sale', document.mode, document.paidPaisa);
+    case 'saleReturn':
+      return move('sale', document.mode, -document.paidPaisa);
+    case 'purchase':
+      return move('purchase', document.mode, -document.paidPaisa);
+    case 'purchaseReturn':
+      return move('purchase', document.mode, document.paidPaisa);
+    case 'entry':
+      return move('due', document.mode, -signed(document));
+    case 'expense':
+      return move('expense', document.mode, -document.amountPaisa);
+    case 'cashAdjustment':
+      return move('adjust', 'cash', document.amountPaisa);
+    case 'reversal':
+    case 'count':
+    case 'writeOff':
+      return undefined;
+  }
+}
+
+function move(kind: CashMove['kind'], mode: string, amountPaisa: Paisa): CashMove | undefined {
+  const isMoney = mode === 'cash' || mode === 'mobile';
+  return isMoney && amountPaisa !== 0 ? { kind, mode, amountPaisa } : undefined;
+}

@@ -1,0 +1,35 @@
+import { type BookDocument, isDealing } from '../documents/document';
+import type { Totals } from '../documents/totals';
+import type { StockMove } from '../stock/level';
+import { type CashMove, cashMoveOf } from './cash-move';
+import { type LedgerEntry, ledgerEntryOf } from './ledger-entry';
+import { stockMovesOf } from './stock-moves';
+import { totalsOf } from './totals';
+
+export interface Effects {
+  entry?: LedgerEntry;
+  cashMove?: CashMove;
+  stockMoves: readonly StockMove[];
+  /** What the document adds to its day. */
+  totals: Partial<Totals>;
+}
+
+const NO_EFFECTS: Effects = { stockMoves: [], totals: {} };
+
+/** All that a document does to the books. Nothing else moves a balance, the cashbox or stock. */
+export function effectsOf(document: BookDocument): Effects {
+  const dealing = isDealing(document) ? document : undefined;
+  if (document.deleted || dealing?.linkState === 'ordered') return NO_EFFECTS;
+
+  const entry = dealing && dealing.linkState !== 'waiting' ? ledgerEntryOf(dealing) : undefined;
+  // A reversed document stays in the ledger, where its reversal cancels it.
+  if (dealing?.reversedById) return { ...NO_EFFECTS, entry };
+
+  const cashMove = cashMoveOf(document);
+  return {
+    entry,
+    cashMove,
+    stockMoves: stockMovesOf(document),
+    totals: totalsOf(document, cashMove),
+  };
+}

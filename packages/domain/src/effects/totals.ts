@@ -1,0 +1,63 @@
+import { itemCost, netTotals } from '../documents/bill';
+import type { BookDocument } from '../documents/document';
+import type { Totals } from '../documents/totals';
+import type { Paisa } from '../money/amount';
+import { sumOf } from '../money/arithmetic';
+import type { CashMove } from './cash-move';
+
+interface CostedLine {
+  totalPaisa: Paisa;
+  costPaisa?: Paisa;
+}
+
+export function totalsOf(document: BookDocument, cashMove: CashMove | undefined): Partial<Totals> {
+  const totals = tradeTotals(document);
+  if (cashMove) {
+    const way = cashMove.amountPaisa > 0 ? 'In' : 'Out';
+    totals[`${cashMove.mode}${way}Paisa`] = Math.abs(cashMove.amountPaisa);
+  }
+  return totals;
+}
+
+function tradeTotals(document: BookDocument): Partial<Totals> {
+  switch (document.kind) {
+    case 'sale': {
+      const nets = netTotals(document);
+      const lines = document.items.map((item, index) => ({
+        totalPaisa: nets[index] ?? 0,
+        costPaisa: itemCost(item),
+      }));
+      return { salesPaisa: document.totalPaisa, saleCount: 1, ...earnings(lines, 1) };
+    }
+    case 'saleReturn':
+      return {
+        salesPaisa: -document.totalPaisa,
+        lossPaisa: knownCost(document.items.filter((item) => item.reason === 'damaged')),
+        ...earnings(document.items, -1),
+      };
+    case 'purchase':
+      return { purchasesPaisa: document.totalPaisa, purchaseCount: 1 };
+    case 'purchaseReturn':
+      return { purchasesPaisa: -document.totalPaisa };
+    case 'expense':
+      return { expensesPaisa: document.amountPaisa, expenseCount: 1 };
+    case 'writeOff':
+      return { lossPaisa: knownCost(document.items) };
+    default:
+      return {};
+  }
+}
+
+function earnings(lines: readonly CostedLine[], sign: 1 | -1): Partial<Totals> {
+  let marginPaisa = 0;
+  let uncostedPaisa = 0;
+  for (const { totalPaisa, costPaisa } of lines) {
+    if (costPaisa === undefined) uncostedPaisa += sign * totalPaisa;
+    else marginPaisa += sign * (totalPaisa - costPaisa);
+  }
+  return { marginPaisa, uncostedPaisa };
+}
+
+function knownCost(lines: readonly { costPaisa?: Paisa }[]): Paisa {
+  return sumOf(lines, (line) => line.costPaisa ?? 0);
+}

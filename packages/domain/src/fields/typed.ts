@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { MAX_PAISA, parseAmount } from '../money/amount';
+import { MAX_QUANTITY, parseQuantity } from '../money/quantity';
+import { parsePhone } from '../text/phone';
+import { type FieldProblem, problem } from './problem';
+
+/** A schema from text as a person typed it to the value that is stored. */
+type Typed<Value> = z.ZodType<Value, string>;
+
+const MAX_TYPED_LENGTH = 64;
+
+const filled = z
+  .string()
+  .trim()
+  .min(1, problem('required'))
+  .max(MAX_TYPED_LENGTH, problem('tooLong'));
+
+function typedNumber(parse: (text: string) => number | FieldProblem, max: number): Typed<number> {
+  return filled.transform((text, context) => {
+    const value = parse(text);
+    // Holding a huge value just past the limit lets the range check name the cause.
+    if (typeof value === 'number') return Math.max(-max - 1, Math.min(value, max + 1));
+    context.addIssue(value);
+    return z.NEVER;
+  });
+}
+
+export function typedAmount(range: z.ZodNumber): Typed<number> {
+  return typedNumber(parseAmount, MAX_PAISA).pipe(range);
+}
+
+export function typedQuantity(range: z.ZodNumber): Typed<number> {
+  return typedNumber(parseQuantity, MAX_QUANTITY).pipe(range);
+}
+
+export function typedText(stored: z.ZodString): Typed<string> {
+  return z.string().trim().normalize('NFC').pipe(stored);
+}
+
+export const typedPhone: Typed<string> = filled.transform((text, context) => {
+  const phone = parsePhone(text);
+  if (phone) return phone;
+  context.addIssue(problem('badPhone').error);
+  return z.NEVER;
+});
+
+/** Lets a field be left empty, which stores nothing. */
+export function orBlank<Value>(field: Typed<Value>): Typed<Value | undefined> {
+  return z
+    .string()
+    .transform((text) => text.trim() || undefined)
+    .pipe(field.optional());
+}

@@ -1,0 +1,31 @@
+import type { Paisa } from '../money/amount';
+import type { ContactType } from './contact';
+
+export const DIRECTIONS = ['gave', 'got'] as const;
+export type Direction = (typeof DIRECTIONS)[number];
+
+export const ENTRY_MODES = ['cash', 'mobile', 'none'] as const;
+export type EntryMode = (typeof ENTRY_MODES)[number];
+
+export interface DirectedAmount {
+  direction: Direction;
+  amountPaisa: Paisa;
+}
+
+export function opposite(direction: Direction): Direction {
+  return direction === 'gave' ? 'got' : 'gave';
+}
+
+/** What an entry adds to a balance. A positive balance is "you will get". */
+export function signed({ direction, amountPaisa }: DirectedAmount): Paisa {
+  return direction === 'gave' ? amountPaisa : 0 - amountPaisa;
+}
+
+export function directed(changePaisa: Paisa): DirectedAmount {
+  return { direction: changePaisa < 0 ? 'got' : 'gave', amountPaisa: Math.abs(changePaisa) };
+}
+
+/** A customer's payment and a payment to a supplier usually pass through the cashbox. */
+export function usualMode(type: ContactType, direction: Direction): EntryMode {
+  return type === (direction === 'got' ? 'customer' : 'supplier') ? 'cash' : 'none';
+}

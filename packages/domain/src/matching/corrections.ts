@@ -1,0 +1,71 @@
+import {
+  type BookDocument,
+  type Dealing,
+  isBill,
+  isDealing,
+  isReturn,
+} from '../documents/document';
+import { type GoodsReturn, type Portion, returnable } from '../documents/goods-return';
+import { balanceChangeOf } from '../effects/ledger-entry';
+import type { RefusalCode } from '../sync/refusal';
+
+/** A document in one side's books, with every other document there that corrects it. */
+export interface Corrected {
+  original: BookDocument | undefined;
+  corrections: readonly Dealing[];
+}
+
+export function correctedId(document: Dealing): string | undefined {
+  return isBill(document) ? undefined : document.correctsId;
+}
+
+/** Whether a dealing counts in the ledger: not voided, reversed or still waiting. */
+export function stands(dealing: Dealing): boolean {
+  const isOpen = dealing.linkState === 'waiting' || dealing.linkState === 'ordered';
+  return !dealing.deleted && !isOpen && dealing.reversedById === undefined;
+}
+
+/** What is left to return of each line, or nothing when the original is not a standing bill. */
+export function leftToReturn({ original, corrections }: Corrected): Portion[] {
+  if (!original || !isBill(original) || !stands(original)) return [];
+  return returnable(original, corrections.filter(stands).filter(isReturn));
+}
+
+/** Why a counter-entry cannot be made. It is asked on sending, and again on accepting. */
+export function correctionProblem(
+  correction: Dealing,
+  corrected: Corrected,
+): RefusalCode | undefined {
+  const { original, corrections } = corrected;
+  if (!original || !isDealing(original) || original.contactId !== correction.contactId) {
+    return 'notFound';
+  }
+  if (!stands(original)) return 'alreadyCorrected';
+
+  if (isReturn(correction)) {
+    if (correction.kind !== `${original.kind}Return`) return 'invalid';
+    return fits(correction, leftToReturn(corrected)) ? undefined : 'overReturned';
+  }
+  if (correction.kind === 'reversal') {
+    if (corrections.some(stands)) return 'alreadyCorrected';
+    const cancels = balanceChangeOf(correction) + balanceChangeOf(original) === 0;
+    return cancels && isReversible(original) ? undefined : 'invalid';
+  }
+  return undefined;
+}
+
+/** Only what stands alike in both books can be reversed. A starting adjustment differs by side. */
+export function isReversible(dealing: Dealing): boolean {
+  const isAdjustment = dealing.kind === 'entry' && dealing.source === 'link';
+  return dealing.linkState === 'accepted' && dealing.kind !== 'reversal' && !isAdjustment;
+}
+
+function fits(goodsReturn: GoodsReturn, left: Portion[]): boolean {
+  return goodsReturn.items.every(({ itemIndex, qty, totalPaisa }) => {
+    const line = left[itemIndex];
+    if (!line || qty === 0) return false;
+    line.qty -= qty;
+    line.totalPaisa -= totalPaisa;
+    return line.qty >= 0 && line.totalPaisa >= 0;
+  });
+}

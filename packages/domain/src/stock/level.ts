@@ -1,0 +1,67 @@
+import type { Instant } from '../calendar/day';
+import type { Paisa } from '../money/amount';
+import { divideRounded, scale } from '../money/arithmetic';
+import { ONE, type Quantity } from '../money/quantity';
+
+/** What a move does, in the product's base unit. */
+export type StockChange =
+  | { kind: 'count'; qty?: Quantity; unitCostPaisa?: Paisa }
+  | { kind: 'purchase'; qty: Quantity; totalPaisa: Paisa }
+  | { kind: 'sale' | 'saleReturn' | 'purchaseReturn' | 'writeOff'; qty: Quantity };
+
+export interface StockMove {
+  /** Orders moves that share an event time. */
+  id: string;
+  productId: string;
+  occurredAt: Instant;
+  change: StockChange;
+}
+
+export interface StockLevel {
+  stockQty: Quantity;
+  /** The moving average cost of one base unit. Absent while unknown, which is not zero. */
+  costMilliPaisa?: number;
+  /** Whether the product was ever counted or bought. Until then its stock means nothing. */
+  isTracked: boolean;
+  saleCount: number;
+}
+
+export const NO_STOCK: StockLevel = { stockQty: 0, isTracked: false, saleCount: 0 };
+
+const MILLI = 1000;
+
+/** One step of the fold over a product's moves, taken in order of event time and then id. */
+export function applyChange(level: StockLevel, change: StockChange): StockLevel {
+  switch (change.kind) {
+    case 'count':
+      return {
+        ...level,
+        ...(change.qty !== undefined && { stockQty: change.qty, isTracked: true }),
+        ...(change.unitCostPaisa !== undefined && { costMilliPaisa: change.unitCostPaisa * MILLI }),
+      };
+    case 'purchase':
+      return {
+        ...level,
+        stockQty: level.stockQty + change.qty,
+        costMilliPaisa: averageCost(level, change.qty, change.totalPaisa),
+        isTracked: true,
+      };
+    case 'sale':
+      return { ...level, stockQty: level.stockQty + change.qty, saleCount: level.saleCount + 1 };
+    default:
+      return { ...level, stockQty: level.stockQty + change.qty };
+  }
+}
+
+function averageCost(level: StockLevel, boughtQty: Quantity, totalPaisa: Paisa): number {
+  const heldQty = level.costMilliPaisa === undefined ? 0 : Math.max(level.stockQty, 0);
+  const heldValue = BigInt(heldQty) * BigInt(level.costMilliPaisa ?? 0);
+  const boughtValue = BigInt(totalPaisa) * BigInt(MILLI * ONE);
+  return divideRounded(heldValue + boughtValue, BigInt(heldQty + boughtQty));
+}
+
+/** What so many base units cost at the average. One unit gives the product's cost price. */
+export function costOf(level: StockLevel, baseQty: Quantity = ONE): Paisa | undefined {
+  if (level.costMilliPaisa === undefined) return undefined;
+  return scale(level.costMilliPaisa, baseQty, MILLI * ONE);
+}

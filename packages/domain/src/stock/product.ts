@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { id, label, name, paisa, positiveQuantity, quantity, recordBase } from '../fields/stored';
+
+export const MAX_BARCODES = 20;
+export const MAX_PACKS = 10;
+
+const barcodes = z.array(label).max(MAX_BARCODES);
+
+export const packSchema = z.object({
+  name: label,
+  /** Base units in one pack. */
+  factor: positiveQuantity,
+  pricePaisa: paisa,
+  wholesalePricePaisa: paisa.optional(),
+  barcodes,
+});
+
+/** Stock and cost are not here: they are folded from the product's moves. */
+export const productSchema = recordBase.extend({
+  name,
+  unit: label,
+  salePricePaisa: paisa,
+  wholesalePricePaisa: paisa.optional(),
+  lowStockAt: quantity.optional(),
+  category: label.optional(),
+  /** The product's code in the file that it was imported from. */
+  sku: label.optional(),
+  photoId: id.optional(),
+  barcodes,
+  packs: z.array(packSchema).max(MAX_PACKS),
+  published: z.boolean(),
+  archived: z.boolean(),
+});
+
+export type Pack = z.infer<typeof packSchema>;
+export type Product = z.infer<typeof productSchema>;

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import type { Instant } from '../calendar/day';
+import { recordBase } from '../fields/stored';
+import { ownChangeSchema } from './own-records';
+
+/** The losing copy of a record that two phones changed. It stands outside every sum. */
+export const conflictSchema = recordBase.extend({ lost: ownChangeSchema, resolved: z.boolean() });
+
+export type Conflict = z.infer<typeof conflictSchema>;
+
+interface Copy {
+  /** The stored copy's own version, or the version that an incoming copy was based on. */
+  version: number;
+  deviceId: string | undefined;
+  updatedAt: Instant;
+}
+
+/**
+ * An incoming copy `follows` a stored one that its phone had seen, or had written itself.
+ * Otherwise they conflict, and the later edit wins.
+ */
+export function contest(stored: Copy, incoming: Copy): 'follows' | 'wins' | 'loses' {
+  if (incoming.version === stored.version || incoming.deviceId === stored.deviceId) {
+    return 'follows';
+  }
+  return incoming.updatedAt >= stored.updatedAt ? 'wins' : 'loses';
+}

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import type { Instant } from '../calendar/day';
+import { id, instant } from '../fields/stored';
+import type { VersionedChange } from './records';
+import { refusalSchema } from './refusal';
+
+export const MAX_PUSH_WRITES = 500;
+export const MAX_BODY_BYTES = 4 * 1024 * 1024;
+export const MAX_WAIT_SECONDS = 25;
+
+/** The record is checked on its own, so that a bad one is refused without the rest of its batch. */
+const writeSchema = z.object({
+  /** The write's place in its phone's queue. The server takes each number once. */
+  seq: z.int().min(1),
+  /** The version that the phone edited, or 0 for a record that it has never pulled. */
+  baseVersion: z.int().min(0),
+  type: z.string(),
+  record: z.unknown(),
+});
+
+export const pushSchema = z.object({
+  deviceId: id,
+  writes: z
+    .array(writeSchema)
+    .max(MAX_PUSH_WRITES)
+    .refine(
+      (writes) => writes.every((write, index) => write.seq > (writes[index - 1]?.seq ?? 0)),
+      'Writes come in rising order of seq',
+    ),
+});
+
+const writeResultSchema = z.object({
+  seq: z.int(),
+  /** 200 when taken, 409 when kept only as a conflict's losing copy, and 422 when refused. */
+  status: z.literal([200, 409, 422]),
+  refusal: refusalSchema.optional(),
+});
+
+export const pushReplySchema = z.object({
+  results: z.array(writeResultSchema),
+  serverTime: instant,
+});
+
+export const pullQuerySchema = z.object({
+  since: z.coerce.number().int().min(0).default(0),
+  /** How long the server may hold the request while there is nothing new. */
+  wait: z.coerce.number().int().min(0).max(MAX_WAIT_SECONDS).default(0),
+});
+
+export type Write = z.infer<typeof writeSchema>;
+export type Push = z.infer<typeof pushSchema>;
+export type WriteResult = z.infer<typeof writeResultSchema>;
+export type PushReply = z.infer<typeof pushReplySchema>;
+export type PullQuery = z.infer<typeof pullQuerySchema>;
+
+export interface PullReply {
+  changes: VersionedChange[];
+  /** The `since` of the next pull. More pages follow until it reaches `head`. */
+  cursor: number;
+  head: number;
+  serverTime: Instant;
+}

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { MAX_ITEMS } from '../documents/base';
+import { dealingSchema } from '../documents/document';
+import {
+  day,
+  id,
+  note,
+  paisa,
+  positivePaisa,
+  positiveQuantity,
+  quantity,
+  signedPaisa,
+} from '../fields/stored';
+
+/** The receiver's own product for one line of a trade. It never reaches the author. */
+const matchSchema = z.object({
+  itemIndex: z.int().min(0).max(MAX_ITEMS),
+  productId: id,
+  factor: positiveQuantity,
+  unitCostPaisa: paisa.optional(),
+});
+
+/** Every answer names the revision that it saw. */
+export const answerSchema = z.object({ revision: z.int32().min(1), note: note.optional() });
+
+export const acceptanceSchema = answerSchema.extend({
+  /** The receiver's day, which an order is booked on. */
+  date: day.optional(),
+  matches: z.array(matchSchema).max(MAX_ITEMS).default([]),
+});
+
+/** Corrects which of one's own products an accepted trade moved. No amount changes. */
+export const rematchSchema = acceptanceSchema.pick({ matches: true });
+
+const lineEditSchema = z.object({
+  itemIndex: z.int().min(0).max(MAX_ITEMS),
+  qty: quantity,
+  unitPricePaisa: paisa,
+});
+
+/** Asks for other lines on a trade, or another amount on an entry. A note alone also does. */
+export const changeRequestSchema = answerSchema.extend({
+  items: z.array(lineEditSchema).max(MAX_ITEMS).default([]),
+  amountPaisa: positivePaisa.optional(),
+});
+
+/** Says that a waiting proposal records the same event as the survivor. */
+export const mergeSchema = answerSchema.extend({
+  survivorId: id,
+  survivorRevision: z.int32().min(1),
+});
+
+export const startingBalanceSchema = z.object({
+  id,
+  /** As the caller's own ledger would show it. */
+  balancePaisa: signedPaisa,
+  date: day,
+  note: note.optional(),
+});
+
+/** The author's own document. The server works out from it what the partner may see. */
+export const offerSchema = z.object({ document: dealingSchema });
+export const revisionSchema = answerSchema.extend(offerSchema.shape);
+
+export type Match = z.infer<typeof matchSchema>;
+export type Answer = z.infer<typeof answerSchema>;
+export type Acceptance = z.infer<typeof acceptanceSchema>;
+export type Offer = z.infer<typeof offerSchema>;
+export type Revision = z.infer<typeof revisionSchema>;
+export type Rematch = z.infer<typeof rematchSchema>;
+export type ChangeRequest = z.infer<typeof changeRequestSchema>;
+export type Merge = z.infer<typeof mergeSchema>;
+export type StartingBalance = z.infer<typeof startingBalanceSchema>;

@@ -1,0 +1,64 @@
+import type { Bill, BillItem } from '../documents/bill';
+import type { Dealing } from '../documents/document';
+import type { Product } from '../stock/product';
+import { itemKeyOf } from './item-key';
+import type { BillTerms, Terms, TradeLine } from './terms';
+
+type Products = ReadonlyMap<string, Product>;
+
+/**
+ * What a partner is told of a document. Every field is named here, and none is spread in, so that
+ * a field added to documents later stays private.
+ */
+export function termsOf(document: Dealing, products: Products): Terms {
+  const event = eventOf(document);
+  switch (document.kind) {
+    case 'sale':
+    case 'purchase':
+      return billTermsOf(document, products);
+    case 'entry': {
+      const { kind, direction, amountPaisa, mode, correctsId } = document;
+      return { kind, ...event, direction, amountPaisa, mode, correctsId };
+    }
+    case 'reversal': {
+      const { kind, direction, amountPaisa, correctsId } = document;
+      return { kind, ...event, direction, amountPaisa, correctsId };
+    }
+    case 'saleReturn':
+    case 'purchaseReturn': {
+      const { kind, correctsId, totalPaisa, paidPaisa, mode } = document;
+      const items = document.items.map((item) => {
+        const { itemIndex, name, unit, qty, reason } = item;
+        return { itemIndex, name, unit, qty, reason, totalPaisa: item.totalPaisa };
+      });
+      return { kind, ...event, correctsId, items, totalPaisa, paidPaisa, mode };
+    }
+  }
+}
+
+/** When it happened and what was said of it: the same in the terms and in both books. */
+export function eventOf(
+  source: Dealing | Terms,
+): Pick<Terms, 'date' | 'occurredAt' | 'note' | 'reference'> {
+  const { date, occurredAt, note, reference } = source;
+  return { date, occurredAt, note, reference };
+}
+
+export function billTermsOf(bill: Bill, products: Products): BillTerms {
+  const { kind, receiptNo, discountPaisa, totalPaisa, paidPaisa, mode } = bill;
+  const items = bill.items.map((item) => tradeLineOf(item, products.get(item.productId ?? '')));
+  return { kind, ...eventOf(bill), receiptNo, items, discountPaisa, totalPaisa, paidPaisa, mode };
+}
+
+function tradeLineOf(item: BillItem, product: Product | undefined): TradeLine {
+  const { name, unit, qty, freeQty, unitPricePaisa, totalPaisa } = item;
+  const line = { name, unit, qty, freeQty, unitPricePaisa, totalPaisa };
+  if (!product) return line;
+  return {
+    ...line,
+    itemKey: itemKeyOf(product.id, unit),
+    baseUnit: product.unit,
+    factor: item.factor,
+    barcode: product.barcodes[0],
+  };
+}

@@ -1,0 +1,53 @@
+export const PROPOSAL_STATUSES = [
+  'sent',
+  'changeRequested',
+  'accepted',
+  'rejected',
+  'cancelled',
+] as const;
+
+export type ProposalStatus = (typeof PROPOSAL_STATUSES)[number];
+export type Role = 'author' | 'receiver';
+export type Move = 'accept' | 'reject' | 'requestChange' | 'revise' | 'cancel';
+
+export interface Standing {
+  status: ProposalStatus;
+  revision: number;
+}
+
+const OPEN: readonly ProposalStatus[] = ['sent', 'changeRequested'];
+
+const MOVES: Record<Move, { by: Role; from: readonly ProposalStatus[]; to: ProposalStatus }> = {
+  accept: { by: 'receiver', from: ['sent'], to: 'accepted' },
+  reject: { by: 'receiver', from: ['sent'], to: 'rejected' },
+  requestChange: { by: 'receiver', from: ['sent'], to: 'changeRequested' },
+  revise: { by: 'author', from: OPEN, to: 'sent' },
+  cancel: { by: 'author', from: OPEN, to: 'cancelled' },
+};
+
+export function isOpen({ status }: Pick<Standing, 'status'>): boolean {
+  return OPEN.includes(status);
+}
+
+/** Whose answer an open proposal waits for. */
+export function whoseTurn({ status }: Pick<Standing, 'status'>): Role | undefined {
+  if (status === 'sent') return 'receiver';
+  return status === 'changeRequested' ? 'author' : undefined;
+}
+
+/**
+ * Where a move by one side, made on the revision that they saw, leaves a proposal. A `repeat` is
+ * an answer that has already been taken; a `stale` one lost to something that happened meanwhile.
+ */
+export function advance(
+  current: Standing,
+  role: Role,
+  move: Move,
+  seenRevision: number,
+): Standing | 'repeat' | 'stale' | 'forbidden' {
+  const { by, from, to } = MOVES[move];
+  if (role !== by) return 'forbidden';
+  if (seenRevision !== current.revision) return 'stale';
+  if (!from.includes(current.status)) return current.status === to ? 'repeat' : 'stale';
+  return { status: to, revision: current.revision + (move === 'revise' ? 1 : 0) };
+}

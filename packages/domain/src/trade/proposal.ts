@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { id, instant, note, recordBase } from '../fields/stored';
+import { PROPOSAL_STATUSES, whoseTurn } from './lifecycle';
+import { termsSchema } from './terms';
+
+const role = z.enum(['author', 'receiver']);
+
+export const PROPOSAL_ACTIONS = [
+  'send',
+  'revise',
+  'requestChange',
+  'accept',
+  'reject',
+  'cancel',
+  /** An order went back to its buyer, because the supplier's prices had changed. */
+  'reprice',
+  /** Closed because both sides had recorded one event. */
+  'merge',
+  /** A starting balance closed because another was agreed. */
+  'supersede',
+  'unlink',
+] as const;
+
+const proposalEventSchema = z.object({
+  action: z.enum(PROPOSAL_ACTIONS),
+  by: role,
+  at: instant,
+  note: note.optional(),
+  /** The terms that were asked for, or on a `revise` the terms that it replaced. */
+  terms: termsSchema.optional(),
+});
+
+/** A link order, as one of its two users sees it. Only the server writes it. */
+export const proposalSchema = recordBase.extend({
+  linkId: id,
+  /** This user's contact for the partner. */
+  contactId: id,
+  role,
+  status: z.enum(PROPOSAL_STATUSES),
+  revision: z.int(),
+  terms: termsSchema,
+  history: z.array(proposalEventSchema),
+});
+
+export type ProposalEvent = z.infer<typeof proposalEventSchema>;
+export type Proposal = z.infer<typeof proposalSchema>;
+
+export function needsMyAnswer(proposal: Proposal): boolean {
+  return whoseTurn(proposal) === proposal.role;
+}

@@ -1,0 +1,22 @@
+import type { Instant } from '../calendar/day';
+import { scale } from '../money/arithmetic';
+import { ONE } from '../money/quantity';
+import type { Product } from '../stock/product';
+import type { TradeLine } from './terms';
+
+/** The product that an unmatched line makes for its buyer, priced at cost until they price it. */
+export function productFromLine(line: TradeLine, id: string, updatedAt: Instant): Product {
+  const { name, unit, baseUnit = unit, factor = ONE, unitPricePaisa, barcode } = line;
+  const isPack = unit !== baseUnit;
+  return {
+    id,
+    updatedAt,
+    name,
+    unit: baseUnit,
+    salePricePaisa: scale(unitPricePaisa, ONE, factor),
+    barcodes: barcode === undefined ? [] : [barcode],
+    packs: isPack ? [{ name: unit, factor, pricePaisa: unitPricePaisa, barcodes: [] }] : [],
+    published: false,
+    archived: false,
+  };
+}

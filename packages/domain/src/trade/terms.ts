@@ -1,0 +1,108 @@
+import { z } from 'zod';
+import { MAX_ITEMS } from '../documents/base';
+import { memoLineSchema } from '../documents/bill';
+import { returnItemSchema } from '../documents/goods-return';
+import { paymentFields } from '../documents/payment';
+import {
+  day,
+  id,
+  instant,
+  label,
+  name,
+  note,
+  paisa,
+  positiveQuantity,
+  quantity,
+  signedPaisa,
+} from '../fields/stored';
+import { DIRECTIONS, ENTRY_MODES, signed } from '../ledger/direction';
+import type { Paisa } from '../money/amount';
+
+const event = z.object({
+  date: day,
+  occurredAt: instant,
+  note: note.optional(),
+  reference: label.optional(),
+});
+
+export const tradeLineSchema = memoLineSchema.extend({
+  /** In an edit request, 0 asks for the line to be dropped. */
+  qty: quantity,
+  /** Names the goods: the supplier's on an order, and otherwise the author's. */
+  itemKey: name.optional(),
+  /** What one `unit` holds, and the base unit's barcode, for matching the receiver's own product. */
+  baseUnit: label.optional(),
+  factor: positiveQuantity.optional(),
+  barcode: label.optional(),
+});
+
+const billTermsSchema = event.extend({
+  kind: z.enum(['order', 'purchase', 'sale']),
+  receiptNo: label,
+  items: z.array(tradeLineSchema).max(MAX_ITEMS),
+  discountPaisa: paisa,
+  totalPaisa: paisa,
+  ...paymentFields,
+});
+
+const entryTermsSchema = event.extend({
+  kind: z.literal('entry'),
+  direction: z.enum(DIRECTIONS),
+  amountPaisa: paisa,
+  mode: z.enum(ENTRY_MODES),
+  correctsId: id.optional(),
+});
+
+const returnTermsSchema = event.extend({
+  kind: z.enum(['saleReturn', 'purchaseReturn']),
+  correctsId: id,
+  items: z.array(returnItemSchema.omit({ productId: true, costPaisa: true })).max(MAX_ITEMS),
+  totalPaisa: paisa,
+  ...paymentFields,
+});
+
+const reversalTermsSchema = event.extend({
+  kind: z.literal('reversal'),
+  correctsId: id,
+  direction: z.enum(DIRECTIONS),
+  amountPaisa: paisa,
+});
+
+const startingBalanceTermsSchema = event.extend({
+  kind: z.literal('startingBalance'),
+  balancePaisa: signedPaisa,
+});
+
+/** All that both sides of a proposal see. Kinds, directions and signs are the author's. */
+export const termsSchema = z.discriminatedUnion('kind', [
+  billTermsSchema,
+  entryTermsSchema,
+  returnTermsSchema,
+  reversalTermsSchema,
+  startingBalanceTermsSchema,
+]);
+
+export type Terms = z.infer<typeof termsSchema>;
+export type TradeLine = z.infer<typeof tradeLineSchema>;
+export type BillTerms = z.infer<typeof billTermsSchema>;
+export type EntryTerms = z.infer<typeof entryTermsSchema>;
+export type ReturnTerms = z.infer<typeof returnTermsSchema>;
+export type ReversalTerms = z.infer<typeof reversalTermsSchema>;
+export type StartingBalanceTerms = z.infer<typeof startingBalanceTermsSchema>;
+
+export function isBillTerms(terms: Terms): terms is BillTerms {
+  return terms.kind === 'order' || terms.kind === 'purchase' || terms.kind === 'sale';
+}
+
+/** The figure that a proposal is known by. */
+export function termsTotal(terms: Terms): Paisa {
+  if (terms.kind === 'startingBalance') return Math.abs(terms.balancePaisa);
+  return 'totalPaisa' in terms ? terms.totalPaisa : terms.amountPaisa;
+}
+
+/** What accepting adds to the author's balance. The receiver's moves by the opposite. */
+export function authorBalanceChange(terms: Exclude<Terms, StartingBalanceTerms>): Paisa {
+  if ('direction' in terms) return signed(terms);
+  const unpaidPaisa = terms.totalPaisa - terms.paidPaisa;
+  return terms.kind === 'sale' || terms.kind === 'purchaseReturn' ? unpaidPaisa : 0 - unpaidPaisa;
+}
