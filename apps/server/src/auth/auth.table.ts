@@ -1,0 +1,24 @@
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../books/users.table';
+import { whole } from '../database/columns';
+
+export const signInCodes = pgTable('sign_in_codes', {
+  phone: text().primaryKey(),
+  codeHash: text(),
+  expiresAt: whole().notNull(),
+  /** Asking for a new code does not reset this. */
+  wrongCount: integer().notNull().default(0),
+  lockedUntil: whole().notNull().default(0),
+});
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    createdAt: whole().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);

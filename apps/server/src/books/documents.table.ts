@@ -1,0 +1,97 @@
+import { LINK_STATES } from '@jorakhata/domain/documents/base';
+import { isNotNull, sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  foreignKey,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { isDeclaredValue, whole } from '../database/columns';
+import { ownedColumns, ownedKeys } from './owned-columns';
+
+/** Entries, sales, purchases, returns, expenses, counts and adjustments. A kind fills its own columns. */
+export const documents = pgTable(
+  'documents',
+  {
+    ...ownedColumns,
+    kind: text().notNull(),
+    date: date().notNull(),
+    occurredAt: whole().notNull(),
+    note: text(),
+    deleted: boolean().notNull(),
+
+    contactId: uuid(),
+    reference: text(),
+    correctsId: uuid(),
+    /** The document's ledger entry, from its effects: positive for Gave, null when it has none. */
+    ledgerPaisa: whole(),
+
+    linkId: uuid(),
+    linkState: text({ enum: LINK_STATES }),
+    recordedBy: text(),
+    reversedById: uuid(),
+    hasOwnLines: boolean(),
+
+    direction: text(),
+    amountPaisa: whole(),
+    mode: text(),
+    source: text(),
+    photoId: uuid(),
+    category: text(),
+    reason: text(),
+
+    receiptNo: text(),
+    discountPaisa: whole(),
+    totalPaisa: whole(),
+    paidPaisa: whole(),
+    deliveredAt: whole(),
+  },
+  (table) => [
+    ...ownedKeys(table),
+    index().on(table.ownerId, table.contactId, table.date).where(isNotNull(table.contactId)),
+    index().on(table.ownerId, table.correctsId).where(isNotNull(table.correctsId)),
+    check('link_state', isDeclaredValue(table.linkState, LINK_STATES)),
+    check('linked_as_a_whole', sql`(${table.linkId} is null) = (${table.linkState} is null)`),
+    check('entry_has_contact', sql`${table.ledgerPaisa} is null or ${table.contactId} is not null`),
+    check(
+      'bill_amounts',
+      sql`least(${table.totalPaisa}, ${table.paidPaisa}, ${table.discountPaisa}) >= 0`,
+    ),
+  ],
+);
+
+export const documentItems = pgTable(
+  'document_items',
+  {
+    ownerId: uuid().notNull(),
+    parentId: uuid().notNull(),
+    position: integer().notNull(),
+    productId: uuid(),
+    name: text(),
+    unit: text(),
+    factor: whole(),
+    qty: whole(),
+    freeQty: whole(),
+    unitPricePaisa: whole(),
+    totalPaisa: whole(),
+    unitCostPaisa: whole(),
+    costPaisa: whole(),
+    partnerItem: text(),
+    itemIndex: integer(),
+    reason: text(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.ownerId, table.parentId, table.position] }),
+    foreignKey({
+      name: 'item_of_document',
+      columns: [table.ownerId, table.parentId],
+      foreignColumns: [documents.ownerId, documents.id],
+    }).onDelete('cascade'),
+  ],
+);

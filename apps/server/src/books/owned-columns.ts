@@ -1,0 +1,30 @@
+import {
+  index,
+  type PgColumn,
+  type PgTableExtraConfigValue,
+  primaryKey,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { whole } from '../database/columns';
+import { users } from './users.table';
+
+/** The columns of every record that belongs to one user. */
+export const ownedColumns = {
+  ownerId: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  id: uuid().notNull(),
+  version: whole().notNull(),
+  /** The phone that wrote this copy. Null when the server did. */
+  deviceId: uuid(),
+  updatedAt: whole().notNull(),
+};
+
+export function ownedKeys(
+  table: Record<'ownerId' | 'id' | 'version', PgColumn>,
+): PgTableExtraConfigValue[] {
+  return [
+    primaryKey({ columns: [table.ownerId, table.id] }),
+    index().on(table.ownerId, table.version),
+  ];
+}

@@ -1,0 +1,117 @@
+import { CONTACT_TYPES } from '@jorakhata/domain/ledger/contact';
+import { LANGUAGES } from '@jorakhata/domain/text/language';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { isDeclaredValue, whole } from '../database/columns';
+import { ownedColumns, ownedKeys } from './owned-columns';
+
+export const profiles = pgTable(
+  'profiles',
+  {
+    ...ownedColumns,
+    name: text().notNull(),
+    businessName: text(),
+    language: text({ enum: LANGUAGES }).notNull(),
+    catalogPublished: boolean().notNull(),
+  },
+  (table) => [...ownedKeys(table), check('one_profile', sql`${table.id} = ${table.ownerId}`)],
+);
+
+export const contacts = pgTable(
+  'contacts',
+  {
+    ...ownedColumns,
+    name: text().notNull(),
+    phone: text(),
+    type: text({ enum: CONTACT_TYPES }).notNull(),
+    collectionDate: date(),
+    archived: boolean().notNull(),
+  },
+  (table) => [
+    ...ownedKeys(table),
+    check('contact_type', isDeclaredValue(table.type, CONTACT_TYPES)),
+  ],
+);
+
+export const products = pgTable(
+  'products',
+  {
+    ...ownedColumns,
+    name: text().notNull(),
+    unit: text().notNull(),
+    salePricePaisa: whole().notNull(),
+    wholesalePricePaisa: whole(),
+    lowStockAt: whole(),
+    category: text(),
+    sku: text(),
+    photoId: uuid(),
+    barcodes: text().array().notNull(),
+    published: boolean().notNull(),
+    archived: boolean().notNull(),
+  },
+  (table) => [...ownedKeys(table), check('product_price', sql`${table.salePricePaisa} >= 0`)],
+);
+
+export const productPacks = pgTable(
+  'product_packs',
+  {
+    ownerId: uuid().notNull(),
+    parentId: uuid().notNull(),
+    position: integer().notNull(),
+    name: text().notNull(),
+    factor: whole().notNull(),
+    pricePaisa: whole().notNull(),
+    wholesalePricePaisa: whole(),
+    barcodes: text().array().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.ownerId, table.parentId, table.position] }),
+    foreignKey({
+      name: 'pack_of_product',
+      columns: [table.ownerId, table.parentId],
+      foreignColumns: [products.ownerId, products.id],
+    }).onDelete('cascade'),
+    check('pack_factor', sql`${table.factor} > 0`),
+  ],
+);
+
+export const mappings = pgTable(
+  'mappings',
+  {
+    ...ownedColumns,
+    contactId: uuid().notNull(),
+    partnerItem: text().notNull(),
+    partnerName: text().notNull(),
+    partnerUnit: text().notNull(),
+    productId: uuid().notNull(),
+    factor: whole().notNull(),
+  },
+  (table) => [
+    ...ownedKeys(table),
+    index().on(table.ownerId, table.contactId),
+    check('mapping_factor', sql`${table.factor} > 0`),
+  ],
+);
+
+export const conflicts = pgTable(
+  'conflicts',
+  {
+    ...ownedColumns,
+    /** The losing record of any type, exactly as it stood. Nothing queries inside it. */
+    lost: jsonb().notNull(),
+    resolved: boolean().notNull(),
+  },
+  ownedKeys,
+);

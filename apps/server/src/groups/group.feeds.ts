@@ -1,0 +1,3 @@
+import type { Feed } from '../books/feed';
+
+export const groupFeeds: { group: Feed<'group'> } = { group: () => Promise.resolve([]) };

@@ -1,0 +1,63 @@
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { Injectable, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
+import { lte, sql } from 'drizzle-orm';
+import { Database, type Queries } from '../database/database';
+import { loggable } from '../http/request-log';
+import { World } from '../world';
+import { rateLimits } from './rate-limits.table';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export interface Rate {
+  name: string;
+  limit: number;
+  windowMs: number;
+}
+
+/** Counts in PostgreSQL, so that a limit holds across every copy of the server. */
+@Injectable()
+export class RateLimits implements OnModuleInit, OnModuleDestroy {
+  private sweeper?: NodeJS.Timeout;
+
+  constructor(
+    private readonly database: Database,
+    private readonly world: World,
+  ) {}
+
+  /** Uses up one of a subject's allowance, or refuses and says how long to wait. */
+  async take(rate: Rate, subject: string, queries: Queries = this.database.queries): Promise<void> {
+    const now = this.world.now();
+    const isOver = lte(rateLimits.resetsAt, now);
+    const [window] = await queries
+      .insert(rateLimits)
+      .values({ key: `${rate.name}:${subject}`, used: 1, resetsAt: now + rate.windowMs })
+      .onConflictDoUpdate({
+        target: rateLimits.key,
+        set: {
+          used: sql`case when ${isOver} then 1 else ${rateLimits.used} + 1 end`,
+          resetsAt: sql`case when ${isOver} then excluded.resets_at else ${rateLimits.resetsAt} end`,
+        },
+      })
+      .returning();
+
+    if (window && window.used > rate.limit) {
+      const retryAfterSeconds = Math.ceil((window.resetsAt - now) / 1000);
+      throw new Refusal('tooManyRequests', `Too many ${rate.name}`, { retryAfterSeconds });
+    }
+  }
+
+  onModuleInit(): void {
+    this.sweeper = setInterval(() => {
+      this.database.queries
+        .delete(rateLimits)
+        .where(lte(rateLimits.resetsAt, this.world.now()))
+        .catch((error: unknown) => this.world.log.warn(loggable(error), 'sweep failed'));
+    }, HOUR_MS);
+  }
+
+  onModuleDestroy(): void {
+    clearInterval(this.sweeper);
+  }
+}

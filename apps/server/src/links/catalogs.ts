@@ -1,0 +1,37 @@
+import { type Catalog, type CatalogItem, catalogOf } from '@jorakhata/domain/trade/catalog';
+import { Injectable } from '@nestjs/common';
+import { and, eq } from 'drizzle-orm';
+import { products } from '../books/records.table';
+import { stores } from '../books/stores';
+import { isAnyOf } from '../database/columns';
+import { Database, type Queries } from '../database/database';
+import { World } from '../world';
+import { requirePairing } from './link.store';
+
+@Injectable()
+export class Catalogs {
+  constructor(
+    private readonly database: Database,
+    private readonly world: World,
+  ) {}
+
+  ofPartner(userId: string, linkId: string): Promise<Catalog> {
+    return this.database.snapshot(async (queries) => {
+      const { partner } = await requirePairing(queries, userId, linkId);
+      return { items: await publishedItems(queries, partner.userId), fetchedAt: this.world.now() };
+    });
+  }
+}
+
+/** A supplier's catalogue, or just these products of it. It is empty while not published. */
+export async function publishedItems(
+  queries: Queries,
+  supplierId: string,
+  productIds?: readonly string[],
+): Promise<CatalogItem[]> {
+  const profile = await stores.profile.find(queries, supplierId, supplierId);
+  if (!profile?.catalogPublished) return [];
+  const wanted = and(eq(products.published, true), productIds && isAnyOf(products.id, productIds));
+  const stored = await stores.product.where(queries, supplierId, wanted);
+  return catalogOf(stored.map(({ record }) => record));
+}

@@ -1,0 +1,198 @@
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import type { Invitation } from '@jorakhata/domain/trade/link';
+import { Injectable } from '@nestjs/common';
+import { and, eq, inArray } from 'drizzle-orm';
+import { userWithPhone } from '../books/phone-owner';
+import { Scribe } from '../books/scribe';
+import { stores } from '../books/stores';
+import { users } from '../books/users.table';
+import type { Writing } from '../books/writing';
+import { DAY_MS, type Rate, RateLimits } from '../limits/rate-limits';
+import { linksOf, pairingOf, requireLink, saveLinks } from './link.store';
+import { type LinkRow, links } from './links.table';
+import { agreeIfCancelling } from './matching/starting-balance';
+
+const INVITATIONS: Rate = { name: 'invitations', limit: 200, windowMs: DAY_MS };
+const QUIET_AFTER_DECLINE_MS = 90 * DAY_MS;
+
+/** To its sender, a declined invitation is still unanswered. */
+const UNANSWERED: LinkRow['status'][] = ['invited', 'declined'];
+
+/** Whatever an inviter can see is the same whether or not the number has an account. */
+@Injectable()
+export class Invitations {
+  constructor(
+    private readonly scribe: Scribe,
+    private readonly limits: RateLimits,
+  ) {}
+
+  invite(userId: string, { id, contactId }: Invitation): Promise<void> {
+    return this.scribe.write([userId], async (writing) => {
+      const { queries, now } = writing;
+      const [repeat] = await queries.select().from(links).where(eq(links.id, id));
+      if (repeat?.inviterId === userId) return;
+      if (repeat) throw new Refusal('inUse', 'The id is taken');
+
+      const phone = await phoneOfContact(writing, userId, contactId);
+      const inviteeId = await userWithPhone(queries, phone);
+      if (inviteeId === userId) throw new Refusal('ownPhone', 'That is your own number');
+      writing.include([inviteeId]);
+
+      const mine = await linksOf(queries, userId);
+      if (isLinkedAlready(mine, userId, contactId, inviteeId)) return;
+      const crossed = inviteeId && (await invitationTo(writing, userId, inviteeId));
+      if (crossed) return activate(writing, crossed, userId, contactId);
+
+      const earlier = mine.filter(
+        (link) => link.inviterId === userId && link.inviteePhone === phone,
+      );
+      const unanswered = earlier.filter((link) => UNANSWERED.includes(link.status));
+      if (unanswered.some((link) => link.inviterContactId === contactId)) return;
+      await this.limits.take(INVITATIONS, userId, queries);
+
+      const isUnwelcome = earlier.some(
+        ({ declinedAt }) => (declinedAt ?? 0) > now - QUIET_AFTER_DECLINE_MS,
+      );
+      const invitation: LinkRow = {
+        id,
+        status: isUnwelcome ? 'declined' : 'invited',
+        isStartAgreed: false,
+        inviterId: userId,
+        inviterContactId: contactId,
+        inviterVersion: null,
+        inviteePhone: phone,
+        inviteeId: isUnwelcome ? null : (inviteeId ?? null),
+        inviteeContactId: null,
+        inviteeVersion: null,
+        declinedAt: null,
+        updatedAt: now,
+      };
+      await saveLinks(writing, [...unanswered.map((link) => withdrawn(link, now)), invitation]);
+    });
+  }
+
+  accept(userId: string, id: string, contactId: string): Promise<void> {
+    return this.scribe.write([userId], async (writing) => {
+      const link = await requireLink(writing.queries, userId, id);
+      if (link.inviteeId !== userId)
+        throw new Refusal('forbidden', 'Only the invited user accepts');
+      writing.include([link.inviterId]);
+      if (link.status === 'active' && link.inviteeContactId === contactId) return;
+      if (link.status !== 'invited') throw new Refusal('stale', `The invitation is ${link.status}`);
+      if (!(await stores.contact.find(writing.queries, userId, contactId))) {
+        throw new Refusal('missingContact', 'No such contact');
+      }
+      await activate(writing, link, userId, contactId);
+    });
+  }
+
+  decline(userId: string, id: string): Promise<void> {
+    return this.scribe.write([userId], async (writing) => {
+      const link = await requireLink(writing.queries, userId, id);
+      if (link.inviteeId !== userId)
+        throw new Refusal('forbidden', 'Only the invited user declines');
+      writing.include([link.inviterId]);
+      if (link.status === 'active') throw new Refusal('stale', 'The invitation was accepted');
+      if (link.status !== 'invited') return;
+      // The inviter's version stays as it is: even a pull that brought nothing new would tell them.
+      await writing.queries
+        .update(links)
+        .set({
+          status: 'declined',
+          declinedAt: writing.now,
+          inviteeVersion: writing.nextVersion(userId),
+        })
+        .where(eq(links.id, id));
+    });
+  }
+
+  withdraw(userId: string, id: string): Promise<void> {
+    return this.scribe.write([userId], async (writing) => {
+      const link = await requireLink(writing.queries, userId, id);
+      if (link.inviterId !== userId) throw new Refusal('forbidden', 'Only the sender withdraws');
+      if (link.status === 'active') throw new Refusal('stale', 'The invitation was accepted');
+      if (UNANSWERED.includes(link.status))
+        await saveLinks(writing, [withdrawn(link, writing.now)]);
+    });
+  }
+}
+
+function withdrawn(link: LinkRow, now: number): LinkRow {
+  return { ...link, status: 'withdrawn', updatedAt: now };
+}
+
+async function phoneOfContact(
+  { queries }: Writing,
+  userId: string,
+  contactId: string,
+): Promise<string> {
+  const contact = await stores.contact.find(queries, userId, contactId);
+  if (!contact) throw new Refusal('missingContact', 'No such contact');
+  if (!contact.phone) throw new Refusal('missingPhone', 'The contact has no phone number');
+  return contact.phone;
+}
+
+/** True when this contact is linked to this partner. One contact or partner in two links is refused. */
+function isLinkedAlready(
+  own: LinkRow[],
+  userId: string,
+  contactId: string,
+  partnerId?: string | null,
+): boolean {
+  const taken = own
+    .flatMap((link) => pairingOf(link, userId) ?? [])
+    .find(({ me, partner }) => me.contactId === contactId || partner.userId === partnerId);
+  if (!taken) return false;
+  if (taken.me.contactId === contactId && taken.partner.userId === partnerId) return true;
+  throw new Refusal('alreadyLinked', 'The contact or the partner is in another link');
+}
+
+async function invitationTo(
+  { queries }: Writing,
+  userId: string,
+  fromId: string,
+): Promise<LinkRow | undefined> {
+  const ownPhone = queries.select({ phone: users.phone }).from(users).where(eq(users.id, userId));
+  const [link] = await queries
+    .select()
+    .from(links)
+    .where(
+      and(
+        eq(links.inviterId, fromId),
+        inArray(links.inviteePhone, ownPhone),
+        inArray(links.status, UNANSWERED),
+      ),
+    );
+  return link;
+}
+
+async function activate(
+  writing: Writing,
+  invitation: LinkRow,
+  inviteeId: string,
+  inviteeContactId: string,
+): Promise<void> {
+  const link: LinkRow = {
+    ...invitation,
+    status: 'active',
+    inviteeId,
+    inviteeContactId,
+    declinedAt: null,
+    updatedAt: writing.now,
+  };
+  const pairing = pairingOf(link, inviteeId);
+  if (!pairing) throw new Refusal('stale', 'The sender has no account any more');
+
+  const { me, partner } = pairing;
+  for (const [side, other] of [
+    [me, partner],
+    [partner, me],
+  ] as const) {
+    const own = await linksOf(writing.queries, side.userId, eq(links.status, 'active'));
+    if (isLinkedAlready(own, side.userId, side.contactId, other.userId)) {
+      return saveLinks(writing, [withdrawn(invitation, writing.now)]);
+    }
+  }
+  await saveLinks(writing, [link]);
+  await agreeIfCancelling(writing, pairing);
+}

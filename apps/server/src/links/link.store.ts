@@ -1,0 +1,113 @@
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
+import type { Writing } from '../books/writing';
+import { bulkUpsert } from '../database/bulk-upsert';
+import { isAnyOf } from '../database/columns';
+import type { Queries } from '../database/database';
+import { type LinkRow, links } from './links.table';
+
+/** A user, and the contact in their books who stands for the other. */
+export interface Side {
+  userId: string;
+  contactId: string;
+}
+
+/** An active link, seen from one of its ends. */
+export interface Pairing {
+  link: LinkRow;
+  me: Side;
+  partner: Side;
+}
+
+const upsertLinks = bulkUpsert(links, ['id']);
+
+/** Stores links under a new version for each of their users. */
+export async function saveLinks(writing: Writing, rows: readonly LinkRow[]): Promise<void> {
+  writing.include(rows.flatMap((row) => [row.inviterId, row.inviteeId]));
+  const stamped = rows.map((row) => ({
+    ...row,
+    inviterVersion: row.inviterId && writing.nextVersion(row.inviterId),
+    inviteeVersion: row.inviteeId && writing.nextVersion(row.inviteeId),
+  }));
+  await upsertLinks(writing.queries, stamped);
+}
+
+/** The user's links and invitations, at either end. */
+export function linksOf(queries: Queries, userId: string, filter?: SQL): Promise<LinkRow[]> {
+  const isTheirs = or(eq(links.inviterId, userId), eq(links.inviteeId, userId));
+  return queries.select().from(links).where(and(isTheirs, filter));
+}
+
+export async function requireLink(queries: Queries, userId: string, id: string): Promise<LinkRow> {
+  const [link] = await linksOf(queries, userId, eq(links.id, id));
+  if (!link) throw new Refusal('notFound', 'No such link');
+  return link;
+}
+
+export function pairingOf(link: LinkRow, userId: string): Pairing | undefined {
+  const { status, inviterId, inviterContactId, inviteeId, inviteeContactId } = link;
+  if (status !== 'active' || !inviterId || !inviteeId || !inviteeContactId) return undefined;
+  const inviter = { userId: inviterId, contactId: inviterContactId };
+  const invitee = { userId: inviteeId, contactId: inviteeContactId };
+  return userId === inviterId
+    ? { link, me: inviter, partner: invitee }
+    : { link, me: invitee, partner: inviter };
+}
+
+export async function requirePairing(
+  queries: Queries,
+  userId: string,
+  linkId: string,
+): Promise<Pairing> {
+  const pairing = pairingOf(await requireLink(queries, userId, linkId), userId);
+  if (!pairing) throw new Refusal('notLinked', 'The link is not active');
+  return pairing;
+}
+
+/** The active links of these of a user's contacts, by contact. */
+export async function pairingsOf(
+  queries: Queries,
+  userId: string,
+  contactIds: readonly string[],
+): Promise<Map<string, Pairing>> {
+  if (contactIds.length === 0) return new Map();
+  const ofContacts = or(
+    and(eq(links.inviterId, userId), isAnyOf(links.inviterContactId, contactIds)),
+    and(eq(links.inviteeId, userId), isAnyOf(links.inviteeContactId, contactIds)),
+  );
+  const rows = await queries
+    .select()
+    .from(links)
+    .where(and(eq(links.status, 'active'), ofContacts));
+  const pairings = rows.flatMap((link) => pairingOf(link, userId) ?? []);
+  return new Map(pairings.map((pairing) => [pairing.me.contactId, pairing]));
+}
+
+/** A link shows the partner's name and whether they publish a catalogue, so it changes with them. */
+export async function announceProfile(writing: Writing, userId: string): Promise<void> {
+  const isShown = or(
+    eq(links.status, 'active'),
+    and(eq(links.status, 'invited'), eq(links.inviterId, userId)),
+  );
+  await saveLinks(writing, await linksOf(writing.queries, userId, isShown));
+}
+
+/** Hands a new user what was sent to their number. The inviters learn nothing of it. */
+export async function deliverWaitingInvitations(
+  writing: Writing,
+  userId: string,
+  phone: string,
+): Promise<void> {
+  const waiting = await writing.queries
+    .select({ id: links.id })
+    .from(links)
+    .where(
+      and(eq(links.inviteePhone, phone), eq(links.status, 'invited'), isNull(links.inviteeId)),
+    );
+  for (const { id } of waiting) {
+    await writing.queries
+      .update(links)
+      .set({ inviteeId: userId, inviteeVersion: writing.nextVersion(userId) })
+      .where(eq(links.id, id));
+  }
+}

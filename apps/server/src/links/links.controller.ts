@@ -1,0 +1,59 @@
+import type { Catalog } from '@jorakhata/domain/trade/catalog';
+import {
+  type Invitation,
+  invitationSchema,
+  type LinkAcceptance,
+  linkAcceptanceSchema,
+} from '@jorakhata/domain/trade/link';
+import { Body, Controller, Get } from '@nestjs/common';
+import { Caller } from '../http/access';
+import { Command, IdParam } from '../http/routing';
+import { Catalogs } from './catalogs';
+import { Invitations } from './invitations';
+import { Unlinking } from './unlinking';
+
+@Controller('links')
+export class LinksController {
+  constructor(
+    private readonly invitations: Invitations,
+    private readonly unlinking: Unlinking,
+    private readonly catalogs: Catalogs,
+  ) {}
+
+  @Command()
+  invite(
+    @Caller() userId: string,
+    @Body({ schema: invitationSchema }) body: Invitation,
+  ): Promise<void> {
+    return this.invitations.invite(userId, body);
+  }
+
+  @Command(':id/accept')
+  accept(
+    @Caller() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: linkAcceptanceSchema }) body: LinkAcceptance,
+  ): Promise<void> {
+    return this.invitations.accept(userId, id, body.contactId);
+  }
+
+  @Command(':id/decline')
+  decline(@Caller() userId: string, @IdParam() id: string): Promise<void> {
+    return this.invitations.decline(userId, id);
+  }
+
+  @Command(':id/withdraw')
+  withdraw(@Caller() userId: string, @IdParam() id: string): Promise<void> {
+    return this.invitations.withdraw(userId, id);
+  }
+
+  @Command(':id/unlink')
+  unlink(@Caller() userId: string, @IdParam() id: string): Promise<void> {
+    return this.unlinking.unlink(userId, id);
+  }
+
+  @Get(':id/catalog')
+  catalog(@Caller() userId: string, @IdParam() id: string): Promise<Catalog> {
+    return this.catalogs.ofPartner(userId, id);
+  }
+}

@@ -1,0 +1,85 @@
+import { type Dealing, isBill, isDealing } from '@jorakhata/domain/documents/document';
+import {
+  type Corrected,
+  correctedId,
+  correctionProblem,
+} from '@jorakhata/domain/matching/corrections';
+import { mirrorReturn, mirrorReversal } from '@jorakhata/domain/matching/mirror-correction';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import type { Placement } from '@jorakhata/domain/trade/mirror';
+import type { ReturnTerms, ReversalTerms } from '@jorakhata/domain/trade/terms';
+import { eq, or } from 'drizzle-orm';
+import { documents } from '../../books/documents.table';
+import { stores } from '../../books/stores';
+import type { Writing } from '../../books/writing';
+import type { Queries } from '../../database/database';
+import type { Side } from '../link.store';
+import { requireDealing, requireProducts, saveDealing } from '../proposals/dealings';
+
+const NOT_HELD: Corrected = { original: undefined, corrections: [] };
+
+export async function correctedIn(
+  queries: Queries,
+  ownerId: string,
+  originalId: string,
+): Promise<Corrected> {
+  const family = or(eq(documents.id, originalId), eq(documents.correctsId, originalId));
+  const found = (await stores.document.where(queries, ownerId, family)).map(({ record }) => record);
+  return {
+    original: found.find(({ id }) => id === originalId),
+    corrections: found.filter(({ id }) => id !== originalId).filter(isDealing),
+  };
+}
+
+/** Refuses a counter-entry that its owner's books do not allow. Any other document passes. */
+export async function checkCorrection(
+  queries: Queries,
+  ownerId: string,
+  document: Dealing,
+): Promise<Corrected> {
+  const originalId = correctedId(document);
+  if (originalId === undefined) return NOT_HELD;
+  const corrected = await correctedIn(queries, ownerId, originalId);
+  const problem = correctionProblem(document, corrected);
+  if (problem) throw new Refusal(problem, 'The original does not allow this correction');
+  return corrected;
+}
+
+/** The receiver's side of a return or a reversal. A reversal also marks both originals. */
+export async function mirrorCorrection(
+  writing: Writing,
+  sides: { authorId: string; authors: Dealing; receiver: Side; placement: Placement },
+  terms: ReturnTerms | ReversalTerms,
+): Promise<Dealing> {
+  const { queries } = writing;
+  const { authorId, authors, receiver, placement } = sides;
+  const author = await checkCorrection(queries, authorId, authors);
+
+  if (terms.kind === 'reversal') {
+    const reversal = mirrorReversal(terms, placement);
+    await checkCorrection(queries, receiver.userId, reversal);
+    for (const ownerId of [authorId, receiver.userId]) {
+      const original = await requireDealing(queries, ownerId, terms.correctsId);
+      await saveDealing(writing, ownerId, { ...original, reversedById: reversal.id });
+    }
+    return reversal;
+  }
+
+  const held = await correctedIn(queries, receiver.userId, terms.correctsId);
+  const { original } = held;
+  const isShared =
+    original &&
+    isBill(original) &&
+    original.linkState === 'accepted' &&
+    original.contactId === receiver.contactId;
+  const receiverProducts = await requireProducts(
+    queries,
+    receiver.userId,
+    isShared ? original.items : [],
+  );
+  return mirrorReturn(
+    terms,
+    { author, receiver: isShared ? held : NOT_HELD, receiverProducts },
+    placement,
+  );
+}

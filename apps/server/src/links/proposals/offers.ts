@@ -1,0 +1,122 @@
+import { asOffered } from '@jorakhata/domain/trade/offer';
+import type { Bill } from '@jorakhata/domain/documents/bill';
+import { type Dealing, isBill } from '@jorakhata/domain/documents/document';
+import { id } from '@jorakhata/domain/fields/stored';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { termsOf } from '@jorakhata/domain/trade/disclosure';
+import { parseItemKey } from '@jorakhata/domain/trade/item-key';
+import { isPlainOrder, priceOrder } from '@jorakhata/domain/trade/order-pricing';
+import type { Terms, TradeLine } from '@jorakhata/domain/trade/terms';
+import { clampEventTime } from '../../books/clamp';
+import type { Writing } from '../../books/writing';
+import type { Queries } from '../../database/database';
+import { publishedItems } from '../catalogs';
+import type { Pairing } from '../link.store';
+import { checkCorrection } from '../matching/corrections';
+import { findDealing, requireProducts, saveDealing } from './dealings';
+import {
+  findProposal,
+  newProposal,
+  type NewEvent,
+  saveProposal,
+  type StoredProposal,
+} from './proposal.store';
+
+interface Priced {
+  terms: Terms;
+  repriced?: Terms;
+}
+
+/** Sends a document to the partner. Any refusal comes before the first write. */
+export async function propose(
+  writing: Writing,
+  pairing: Pairing,
+  sent: Dealing,
+  { withNote } = { withNote: true },
+): Promise<StoredProposal> {
+  if (await findProposal(writing.queries, sent.id)) throw new Refusal('inUse', 'The id is taken');
+  const document = asOffered(clampEventTime(sent, writing.now), pairing.link.id);
+  const priced = await price(
+    writing.queries,
+    pairing,
+    withNote ? document : { ...document, note: undefined },
+    [],
+  );
+
+  await saveDealing(writing, pairing.me.userId, document);
+  return record(writing, newProposal(pairing, document.id, priced.terms), priced, {
+    action: 'send',
+    by: 'author',
+  });
+}
+
+/** Replaces an open proposal's document, as the revision that `proposal` already carries. */
+export async function repropose(
+  writing: Writing,
+  pairing: Pairing,
+  proposal: StoredProposal,
+  { document: sent, note }: { document: Dealing; note?: string },
+): Promise<StoredProposal> {
+  const stored = await findDealing(writing.queries, pairing.me.userId, proposal.id);
+  if (sent.id !== stored?.id || sent.kind !== stored.kind || sent.contactId !== stored.contactId) {
+    throw new Refusal('invalid', 'A revision keeps its id, kind and contact');
+  }
+  const revised = { ...clampEventTime(sent, writing.now, stored), linkState: stored.linkState };
+  const document = asOffered(revised, pairing.link.id);
+  const quote = proposal.history.findLast(({ action }) => action === 'requestChange')?.terms;
+  const priced = await price(
+    writing.queries,
+    pairing,
+    document,
+    quote?.kind === 'order' ? quote.items : [],
+  );
+
+  await saveDealing(writing, pairing.me.userId, document);
+  return record(writing, proposal, priced, {
+    action: 'revise',
+    by: 'author',
+    note,
+    terms: proposal.terms,
+  });
+}
+
+async function price(
+  queries: Queries,
+  { me, partner }: Pairing,
+  document: Dealing,
+  quoted: readonly TradeLine[],
+): Promise<Priced> {
+  const products = await requireProducts(
+    queries,
+    me.userId,
+    'items' in document ? document.items : [],
+  );
+  await checkCorrection(queries, me.userId, document);
+  if (document.linkState !== 'ordered') return { terms: termsOf(document, products) };
+
+  if (!isBill(document) || !isPlainOrder(document)) {
+    throw new Refusal('invalid', 'An order names catalogue items and quantities, and nothing else');
+  }
+  return priceOrder(
+    document,
+    await publishedItems(queries, partner.userId, orderedProductIds(document)),
+    quoted,
+  );
+}
+
+function orderedProductIds(order: Bill): string[] {
+  return order.items.flatMap(
+    ({ partnerItem = '' }) => id.safeParse(parseItemKey(partnerItem).productId).data ?? [],
+  );
+}
+
+function record(
+  writing: Writing,
+  proposal: StoredProposal,
+  { terms, repriced }: Priced,
+  event: NewEvent,
+): Promise<StoredProposal> {
+  if (!repriced) return saveProposal(writing, proposal, { status: 'sent', terms }, [event]);
+  const returned: NewEvent = { action: 'reprice', by: 'receiver', terms: repriced };
+  return saveProposal(writing, proposal, { status: 'changeRequested', terms }, [event, returned]);
+}

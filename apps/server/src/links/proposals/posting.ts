@@ -1,0 +1,92 @@
+import type { Bill } from '@jorakhata/domain/documents/bill';
+import { type Dealing, isBill } from '@jorakhata/domain/documents/document';
+import { withOwnLines } from '@jorakhata/domain/matching/twins';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import type { Acceptance } from '@jorakhata/domain/trade/answers';
+import { mirrorBill, mirrorEntry, type Placement } from '@jorakhata/domain/trade/mirror';
+import { isBillTerms, type StartingBalanceTerms, type Terms } from '@jorakhata/domain/trade/terms';
+import { stores } from '../../books/stores';
+import type { Writing } from '../../books/writing';
+import type { Side } from '../link.store';
+import { mirrorCorrection } from '../matching/corrections';
+import { postStartingBalance } from '../matching/starting-balance';
+import { requireDealing, requireProducts, saveDealing } from './dealings';
+import { saveProposal, type StoredProposal } from './proposal.store';
+import { shelve } from './shelving';
+
+/** An acceptance, with the receiver's own record of the same delivery if they had made one. */
+type Posting = Omit<Acceptance, 'revision'> & { ownTwin?: Bill };
+
+/** Writes an accepted proposal into both books. It runs inside one transaction, under both locks. */
+export async function post(
+  writing: Writing,
+  proposal: StoredProposal,
+  posting: Posting,
+): Promise<StoredProposal> {
+  const { id, authorId, receiverId } = proposal;
+  if (!authorId || !receiverId)
+    throw new Refusal('notLinked', 'The partner has no account any more');
+  if (await stores.document.find(writing.queries, receiverId, id)) {
+    throw new Refusal('inUse', 'Your books hold another record with this id');
+  }
+
+  const terms = asOfAcceptance(proposal.terms, writing, posting);
+  if (terms.kind === 'startingBalance') {
+    await postStartingBalance(writing, authorId, proposal, terms);
+  } else {
+    const receiver = { userId: receiverId, contactId: proposal.receiverContactId };
+    const placement = {
+      id,
+      contactId: receiver.contactId,
+      linkId: proposal.linkId,
+      updatedAt: writing.now,
+    };
+    const waiting = await requireDealing(writing.queries, authorId, id);
+    const authors: Dealing = {
+      ...waiting,
+      date: terms.date,
+      occurredAt: terms.occurredAt,
+      linkState: 'accepted',
+    };
+    const receivers = await mirror(
+      writing,
+      { authorId, authors, receiver, placement },
+      terms,
+      posting,
+    );
+
+    for (const [ownerId, document] of [
+      [authorId, authors],
+      [receiverId, receivers],
+    ] as const) {
+      const hasGoods = isBill(document) && isBillTerms(terms);
+      await saveDealing(
+        writing,
+        ownerId,
+        hasGoods ? await shelve(writing, ownerId, document, terms) : document,
+      );
+    }
+  }
+  return saveProposal(writing, proposal, { status: 'accepted', terms }, [
+    { action: 'accept', by: 'receiver', note: posting.note },
+  ]);
+}
+
+/** An order happens when it is accepted. Everything else had happened already. */
+function asOfAcceptance(terms: Terms, { now }: Writing, { date }: Posting): Terms {
+  return terms.kind === 'order' ? { ...terms, occurredAt: now, date: date ?? terms.date } : terms;
+}
+
+async function mirror(
+  writing: Writing,
+  sides: { authorId: string; authors: Dealing; receiver: Side; placement: Placement },
+  terms: Exclude<Terms, StartingBalanceTerms>,
+  { matches, ownTwin }: Posting,
+): Promise<Dealing> {
+  if (terms.kind === 'entry') return mirrorEntry(terms, sides.placement);
+  if (!isBillTerms(terms)) return mirrorCorrection(writing, sides, terms);
+
+  await requireProducts(writing.queries, sides.receiver.userId, matches);
+  const bill = mirrorBill(terms, matches, sides.placement);
+  return ownTwin ? withOwnLines(bill, ownTwin) : bill;
+}

@@ -1,0 +1,154 @@
+import { canStandAlone } from '@jorakhata/domain/trade/offer';
+import { asPrivate, type Dealing } from '@jorakhata/domain/documents/document';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import type { Acceptance, Answer, ChangeRequest, Revision } from '@jorakhata/domain/trade/answers';
+import { termsAskedFor } from '@jorakhata/domain/trade/edits';
+import type { Move } from '@jorakhata/domain/trade/lifecycle';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { termsSchema } from '@jorakhata/domain/trade/terms';
+import { Injectable } from '@nestjs/common';
+import { isDeepStrictEqual } from 'node:util';
+import { clampEventTime } from '../../books/clamp';
+import { Scribe } from '../../books/scribe';
+import { stores } from '../../books/stores';
+import type { Writing } from '../../books/writing';
+import { Database } from '../../database/database';
+import { invalid } from '../../http/invalid';
+import { pairingsOf, requirePairing } from '../link.store';
+import { findDealing, requireProducts, saveDealing } from './dealings';
+import { propose, repropose } from './offers';
+import { post } from './posting';
+import { findProposal, roleIn, saveProposal, type StoredProposal, viewOf } from './proposal.store';
+import { partiesTo, requireProposal, takeTurn } from './turns';
+
+type Step = (writing: Writing, proposal: StoredProposal) => Promise<StoredProposal>;
+
+@Injectable()
+export class Proposals {
+  constructor(
+    private readonly database: Database,
+    private readonly scribe: Scribe,
+  ) {}
+
+  /** Gives no proposal when the link has ended meanwhile and the document was kept as a private one. */
+  send(userId: string, document: Dealing): Promise<Proposal | undefined> {
+    const { id, contactId } = document;
+    if (!contactId) throw new Refusal('missingContact', 'A proposal needs a contact');
+
+    return this.scribe.write([userId], async (writing) => {
+      const pairing = (await pairingsOf(writing.queries, userId, [contactId])).get(contactId);
+      writing.include([pairing?.partner.userId]);
+
+      if (await stores.document.find(writing.queries, userId, id)) {
+        const first = await findProposal(writing.queries, id);
+        if (first && first.authorId !== userId) throw new Refusal('inUse', 'The id is taken');
+        return first && viewOf(first, userId);
+      }
+      if (pairing) return viewOf(await propose(writing, pairing, document), userId);
+      await keepPrivately(writing, userId, contactId, document);
+      return undefined;
+    });
+  }
+
+  accept(userId: string, id: string, acceptance: Acceptance): Promise<Proposal> {
+    return this.move(userId, id, 'accept', acceptance, (writing, proposal) =>
+      post(writing, proposal, acceptance),
+    );
+  }
+
+  /** Rejecting and cancelling both take away what the document did while it waited. */
+  close(
+    userId: string,
+    id: string,
+    action: 'reject' | 'cancel',
+    answer: Answer,
+  ): Promise<Proposal> {
+    return this.move(userId, id, action, answer, async (writing, proposal) => {
+      const authorId = proposal.authorId ?? userId;
+      const document = await findDealing(writing.queries, authorId, id);
+      if (document) await saveDealing(writing, authorId, { ...document, deleted: true });
+      return saveProposal(writing, proposal, {}, [
+        { action, by: roleIn(proposal, userId), note: answer.note },
+      ]);
+    });
+  }
+
+  requestChange(userId: string, id: string, request: ChangeRequest): Promise<Proposal> {
+    return this.move(userId, id, 'requestChange', request, (writing, proposal) => {
+      const { data: terms, error } = termsSchema
+        .optional()
+        .safeParse(termsAskedFor(proposal.terms, request));
+      if (error) throw invalid(error.issues);
+      return saveProposal(writing, proposal, {}, [
+        { action: 'requestChange', by: 'receiver', note: request.note, terms },
+      ]);
+    });
+  }
+
+  revise(userId: string, id: string, revision: Revision): Promise<Proposal> {
+    return this.withProposal(userId, id, async (writing, proposal) => {
+      if (await isRepeatedRevision(writing, userId, proposal, revision)) return proposal;
+      const next = takeTurn(proposal, userId, 'revise', revision.revision);
+      if (next === 'repeat') return proposal;
+      const pairing = await requirePairing(writing.queries, userId, proposal.linkId);
+      return repropose(writing, pairing, { ...proposal, ...next }, revision);
+    });
+  }
+
+  /** Hands `step` the proposal as the move leaves it. A repeated move returns the first result. */
+  private move(
+    userId: string,
+    id: string,
+    move: Move,
+    answer: Answer,
+    step: Step,
+  ): Promise<Proposal> {
+    return this.withProposal(userId, id, async (writing, proposal) => {
+      const next = takeTurn(proposal, userId, move, answer.revision);
+      return next === 'repeat' ? proposal : step(writing, { ...proposal, ...next });
+    });
+  }
+
+  private async withProposal(userId: string, id: string, step: Step): Promise<Proposal> {
+    const parties = await partiesTo(this.database.queries, userId, id);
+    return this.scribe.write(parties, async (writing) => {
+      const proposal = await requireProposal(writing.queries, userId, id);
+      return viewOf(await step(writing, proposal), userId);
+    });
+  }
+}
+
+/** For a phone that had not heard of an unlink: what happened at its counter still happened. */
+async function keepPrivately(
+  writing: Writing,
+  userId: string,
+  contactId: string,
+  document: Dealing,
+): Promise<void> {
+  if (!(await stores.contact.find(writing.queries, userId, contactId))) {
+    throw new Refusal('missingContact', 'No such contact');
+  }
+  if (!canStandAlone(document)) throw new Refusal('notLinked', 'The contact is not linked');
+  await requireProducts(writing.queries, userId, 'items' in document ? document.items : []);
+  await saveDealing(writing, userId, asPrivate(clampEventTime(document, writing.now)));
+}
+
+/** A revision whose reply was lost finds the proposal one revision on, holding its own document. */
+async function isRepeatedRevision(
+  { queries }: Writing,
+  userId: string,
+  proposal: StoredProposal,
+  { revision, document }: Revision,
+): Promise<boolean> {
+  if (proposal.authorId !== userId || proposal.revision !== revision + 1) return false;
+  const stored = await findDealing(queries, userId, proposal.id);
+  return stored !== undefined && isDeepStrictEqual(figuresOf(stored), figuresOf(document));
+}
+
+/** What an author decides, leaving out all that the server may fill in or clamp. */
+function figuresOf(document: Dealing): unknown[] {
+  const { note, reference } = document;
+  if (!('items' in document)) return [note, reference, document.direction, document.amountPaisa];
+  const lines = document.items.map(({ name, qty, totalPaisa }) => [name, qty, totalPaisa]);
+  return [note, reference, document.totalPaisa, document.paidPaisa, document.mode, lines];
+}

@@ -1,0 +1,41 @@
+import { isBill, isReturn } from '@jorakhata/domain/documents/document';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import type { Match } from '@jorakhata/domain/trade/answers';
+import { isBillTerms } from '@jorakhata/domain/trade/terms';
+import { Injectable } from '@nestjs/common';
+import { Scribe } from '../../books/scribe';
+import { correctedIn } from '../matching/corrections';
+import { requireProducts, saveDealing } from './dealings';
+import { shelve } from './shelving';
+import { requireProposal, stale } from './turns';
+
+@Injectable()
+export class Rematching {
+  constructor(private readonly scribe: Scribe) {}
+
+  /** Moves an accepted trade's lines to other products of the caller's. The partner is not affected. */
+  rematch(userId: string, id: string, matches: readonly Match[]): Promise<void> {
+    return this.scribe.write([userId], async (writing) => {
+      const proposal = await requireProposal(writing.queries, userId, id);
+      const { original: bill, corrections } = await correctedIn(writing.queries, userId, id);
+      if (proposal.status !== 'accepted') throw stale(proposal, userId);
+      if (!bill || !isBill(bill) || !isBillTerms(proposal.terms))
+        throw new Refusal('invalid', 'It has no lines');
+      if (corrections.some((each) => isReturn(each) && !each.deleted && !each.reversedById)) {
+        throw new Refusal('alreadyCorrected', 'Goods were returned under the present matches');
+      }
+
+      await requireProducts(writing.queries, userId, matches);
+      const items = bill.items.map((item, index) => {
+        const { productId, factor, unitCostPaisa } =
+          matches.find(({ itemIndex }) => itemIndex === index) ?? item;
+        return { ...item, productId, factor, unitCostPaisa };
+      });
+      await saveDealing(
+        writing,
+        userId,
+        await shelve(writing, userId, { ...bill, items }, proposal.terms),
+      );
+    });
+  }
+}

@@ -1,0 +1,63 @@
+import { canStandAlone } from '@jorakhata/domain/trade/offer';
+import { type BookDocument, isDealing } from '@jorakhata/domain/documents/document';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { stores } from '../books/stores';
+import type { Writing } from '../books/writing';
+import { pairingsOf } from './link.store';
+import { agreeIfCancelling } from './matching/starting-balance';
+import { propose } from './proposals/offers';
+
+interface Pushed {
+  document: BookDocument;
+  stored: BookDocument | undefined;
+  isMeantForPartner: boolean;
+}
+
+/**
+ * Stores a phone's documents. One that newly involves a linked contact becomes a proposal, whether
+ * or not that phone had heard of the link. Gives those that could not, by id.
+ */
+export async function savePushedDocuments(
+  writing: Writing,
+  ownerId: string,
+  deviceId: string,
+  pushed: readonly Pushed[],
+): Promise<Map<string, Refusal>> {
+  const contactIds = new Set(
+    pushed.flatMap(({ document, stored }) => [contactOf(document), contactOf(stored)]),
+  );
+  const pairings = await pairingsOf(
+    writing.queries,
+    ownerId,
+    [...contactIds].filter((id) => id !== undefined),
+  );
+  writing.include([...pairings.values()].map(({ partner }) => partner.userId));
+
+  const own: BookDocument[] = [];
+  const refusals = new Map<string, Refusal>();
+  for (const { document, stored, isMeantForPartner } of pushed) {
+    const contactId = contactOf(document);
+    const pairing = contactId === contactOf(stored) ? undefined : pairings.get(contactId ?? '');
+    if (isDealing(document) && pairing) {
+      // A note written for one's own eyes is not passed on.
+      await propose(writing, pairing, document, { withNote: isMeantForPartner }).catch(
+        (error: unknown) => {
+          if (!(error instanceof Refusal)) throw error;
+          refusals.set(document.id, error);
+        },
+      );
+    } else if (isDealing(document) && !canStandAlone(document)) {
+      refusals.set(document.id, new Refusal('notLinked', 'The contact is not linked'));
+    } else {
+      own.push(document);
+    }
+  }
+
+  await stores.document.save(writing, ownerId, own, deviceId);
+  for (const pairing of pairings.values()) await agreeIfCancelling(writing, pairing);
+  return refusals;
+}
+
+function contactOf(document: BookDocument | undefined): string | undefined {
+  return document && isDealing(document) && !document.deleted ? document.contactId : undefined;
+}

@@ -1,0 +1,3 @@
+import type { Feed } from '../books/feed';
+
+export const statementLinkFeed: Feed<'statementLink'> = () => Promise.resolve([]);

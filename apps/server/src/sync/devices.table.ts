@@ -1,0 +1,33 @@
+import type { WriteResult } from '@jorakhata/domain/sync/protocol';
+import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
+import { foreignKey, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { ownedColumns } from '../books/owned-columns';
+import { whole } from '../database/columns';
+
+/** How far each phone's queue has been taken, which is what makes a repeated push harmless. */
+export const devices = pgTable(
+  'devices',
+  { ownerId: ownedColumns.ownerId, id: uuid().notNull(), lastSeq: whole().notNull() },
+  (table) => [primaryKey({ columns: [table.ownerId, table.id] })],
+);
+
+/** The writes that were not simply taken, so that a repeat gets the same answer. */
+export const untakenWrites = pgTable(
+  'untaken_writes',
+  {
+    ownerId: uuid().notNull(),
+    deviceId: uuid().notNull(),
+    seq: whole().notNull(),
+    status: integer().$type<WriteResult['status']>().notNull(),
+    code: text().$type<RefusalCode>(),
+    message: text(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.ownerId, table.deviceId, table.seq] }),
+    foreignKey({
+      name: 'write_of_device',
+      columns: [table.ownerId, table.deviceId],
+      foreignColumns: [devices.ownerId, devices.id],
+    }).onDelete('cascade'),
+  ],
+);

@@ -1,0 +1,67 @@
+import type { PullQuery, PullReply } from '@jorakhata/domain/sync/protocol';
+import type { VersionedChange } from '@jorakhata/domain/sync/records';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { Injectable } from '@nestjs/common';
+import { headOf } from '../books/head';
+import { Wakeups } from '../books/wakeups';
+import { Database } from '../database/database';
+import { World } from '../world';
+import { feeds } from './feeds';
+
+const PAGE_VERSIONS = 2000;
+
+@Injectable()
+export class Pulls {
+  constructor(
+    private readonly database: Database,
+    private readonly wakeups: Wakeups,
+    private readonly world: World,
+  ) {}
+
+  async page(
+    userId: string,
+    { since, wait }: PullQuery,
+    hangUp: Promise<void>,
+  ): Promise<PullReply> {
+    const isWanted = wait === 0 || (await this.waitForNews(userId, since, wait, hangUp));
+    if (!isWanted) return { changes: [], cursor: since, head: since, serverTime: this.world.now() };
+
+    return this.database.snapshot(async (queries) => {
+      const head = await headOf(queries, userId);
+      if (since > head)
+        throw new Refusal('cursorAhead', 'The phone has seen more than the server holds');
+
+      const until = Math.min(head, since + PAGE_VERSIONS);
+      const changes: VersionedChange[] = [];
+      for (const feed of until > since ? Object.values(feeds) : []) {
+        changes.push(...(await feed(queries, userId, { since, until })));
+      }
+      return { changes, cursor: until, head, serverTime: this.world.now() };
+    });
+  }
+
+  /** Holds no database connection while it waits. False when the phone hung up meanwhile. */
+  private async waitForNews(
+    userId: string,
+    since: number,
+    seconds: number,
+    hangUp: Promise<void>,
+  ): Promise<boolean> {
+    let stopWaiting = (): void => undefined;
+    // Subscribing before looking leaves no moment in which news could go unnoticed.
+    const woken = new Promise<boolean>((resolve) => {
+      const timer = setTimeout(resolve, seconds * 1000, true);
+      const unsubscribe = this.wakeups.subscribe(userId, () => resolve(true));
+      void hangUp.then(() => resolve(false));
+      stopWaiting = () => {
+        clearTimeout(timer);
+        unsubscribe();
+      };
+    });
+    try {
+      return (await headOf(this.database.queries, userId)) !== since || (await woken);
+    } finally {
+      stopWaiting();
+    }
+  }
+}

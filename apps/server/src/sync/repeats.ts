@@ -1,0 +1,58 @@
+import type { Push, Write, WriteResult } from '@jorakhata/domain/sync/protocol';
+import { and, between, eq } from 'drizzle-orm';
+import type { Queries } from '../database/database';
+import { devices, untakenWrites } from './devices.table';
+
+/** Takes only the writes that this phone has not sent before. The rest get their first answer. */
+export async function takeOnce(
+  queries: Queries,
+  ownerId: string,
+  { deviceId, writes }: Push,
+  take: (fresh: Write[]) => Promise<WriteResult[]>,
+): Promise<WriteResult[]> {
+  const [device] = await queries
+    .select({ lastSeq: devices.lastSeq })
+    .from(devices)
+    .where(and(eq(devices.ownerId, ownerId), eq(devices.id, deviceId)));
+  const takenSeq = device?.lastSeq ?? 0;
+  const repeated = writes.filter(({ seq }) => seq <= takenSeq).map(({ seq }) => seq);
+  const earlier = await firstAnswers(queries, ownerId, deviceId, repeated);
+
+  const fresh = writes.slice(repeated.length);
+  const lastSeq = fresh.at(-1)?.seq;
+  if (lastSeq === undefined) return earlier;
+
+  const results = await take(fresh);
+  await queries
+    .insert(devices)
+    .values({ ownerId, id: deviceId, lastSeq })
+    .onConflictDoUpdate({ target: [devices.ownerId, devices.id], set: { lastSeq } });
+  const untaken = results
+    .filter(({ status }) => status !== 200)
+    .map(({ seq, status, refusal }) => ({ ownerId, deviceId, seq, status, ...refusal }));
+  if (untaken.length > 0) await queries.insert(untakenWrites).values(untaken);
+  return [...earlier, ...results];
+}
+
+async function firstAnswers(
+  queries: Queries,
+  ownerId: string,
+  deviceId: string,
+  seqs: number[],
+): Promise<WriteResult[]> {
+  if (seqs.length === 0) return [];
+  const untaken = await queries
+    .select()
+    .from(untakenWrites)
+    .where(
+      and(
+        eq(untakenWrites.ownerId, ownerId),
+        eq(untakenWrites.deviceId, deviceId),
+        between(untakenWrites.seq, Math.min(...seqs), Math.max(...seqs)),
+      ),
+    );
+  return seqs.map((seq) => {
+    const { status = 200, code, message } = untaken.find((write) => write.seq === seq) ?? {};
+    return code ? { seq, status, refusal: { code, message: message ?? '' } } : { seq, status };
+  });
+}
