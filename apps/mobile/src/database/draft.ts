@@ -1,0 +1,71 @@
+import type { Reader } from './reader';
+import type { Rows } from './storage/journal';
+import type { TableName, Tables } from './tables';
+
+/** Values by key. `undefined` is a row that is not there. */
+export type Values<Table extends TableName> = Map<string, Tables[Table] | undefined>;
+type ValuesByTable<Some extends TableName = TableName> = { [Table in Some]?: Values<Table> };
+
+function valuesOf<Table extends TableName>(all: ValuesByTable<Table>, table: Table): Values<Table> {
+  const values: Values<Table> = all[table] ?? new Map<string, Tables[Table]>();
+  all[table] = values;
+  return values;
+}
+
+/** The writes of one transaction. It sees them itself, and nothing else does until they commit. */
+export class Draft {
+  private readonly written: ValuesByTable = {};
+  private readonly read: ValuesByTable = {};
+
+  constructor(readonly committed: Reader) {}
+
+  async get<Table extends TableName>(
+    table: Table,
+    key: string,
+  ): Promise<Tables[Table] | undefined> {
+    return (await this.getMany(table, [key]))[0];
+  }
+
+  async getMany<Table extends TableName>(
+    table: Table,
+    keys: readonly string[],
+  ): Promise<(Tables[Table] | undefined)[]> {
+    const before = await this.before(table, keys);
+    const written = this.changes(table);
+    return keys.map((key) => (written.has(key) ? written : before).get(key));
+  }
+
+  /** These rows as they were committed. Asking for many at once makes later single reads free. */
+  async before<Table extends TableName>(
+    table: Table,
+    keys: readonly string[],
+  ): Promise<Values<Table>> {
+    const read = valuesOf(this.read, table);
+    const unread = keys.filter((key) => !read.has(key));
+    if (unread.length > 0) {
+      const found = await this.committed.getMany(table, unread);
+      unread.forEach((key, index) => read.set(key, found[index]));
+    }
+    return read;
+  }
+
+  set<Table extends TableName>(table: Table, key: string, value: Tables[Table] | undefined): void {
+    this.changes(table).set(key, value);
+  }
+
+  changes<Table extends TableName>(table: Table): Values<Table> {
+    return valuesOf(this.written, table);
+  }
+
+  toRows(): Rows {
+    const rows: Rows = new Map();
+    for (const [table, values] of Object.entries<Map<string, unknown>>(this.written)) {
+      const encoded = new Map<string, string>();
+      values.forEach((value, key) =>
+        encoded.set(key, value === undefined ? '' : JSON.stringify(value)),
+      );
+      if (encoded.size > 0) rows.set(table, encoded);
+    }
+    return rows;
+  }
+}

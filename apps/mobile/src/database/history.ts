@@ -1,0 +1,82 @@
+import type { Day, Instant } from '@jorakhata/domain/calendar/day';
+import { type BookDocument, type Dealing, isDealing } from '@jorakhata/domain/documents/document';
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import type { Books } from './books';
+import type { DaybookList } from './indexes/days';
+import { fromSortable, type Held, type LedgerRow, sortable, type Tables } from './tables';
+
+/** Every list here comes newest first. */
+
+export interface LedgerLine extends LedgerRow {
+  /** The document's id. */
+  id: string;
+  date: Day;
+  balanceAfterPaisa: Paisa;
+}
+
+export type MoveLine = Tables['moves'] & { id: string; documentId: string; occurredAt: Instant };
+
+export async function ledgerOf(
+  books: Books,
+  contactId: string,
+  limit = Infinity,
+): Promise<LedgerLine[]> {
+  let balancePaisa = books.state.getState().balances.get(contactId)?.balancePaisa ?? 0;
+  const rows = await books.read.range('ledger', { prefix: `${contactId}/`, reverse: true, limit });
+  return rows.map(([key, row]) => {
+    const [date = '', id = ''] = key.split('/');
+    const line = Object.assign(row, { id, date, balanceAfterPaisa: balancePaisa });
+    balancePaisa -= row.changePaisa;
+    return line;
+  });
+}
+
+export async function movesOf(
+  books: Books,
+  productId: string,
+  { since = 0, limit = Infinity } = {},
+): Promise<MoveLine[]> {
+  const rows = await books.read.range('moves', {
+    prefix: `${productId}/`,
+    from: sortable(since),
+    reverse: true,
+    limit,
+  });
+  return rows.map(([key, row]) => {
+    const [time = '', id = ''] = key.split('/');
+    return { ...row, id, documentId: id.split('.').at(-2) ?? '', occurredAt: fromSortable(time) };
+  });
+}
+
+export async function daybookOf(
+  books: Books,
+  list: DaybookList,
+  { day, limit }: { day?: Day; limit?: number } = {},
+): Promise<Held<BookDocument>[]> {
+  const rows = await books.read.range('daybook', {
+    prefix: `${list}/${day ?? ''}`,
+    reverse: true,
+    limit,
+  });
+  return documentsById(
+    books,
+    rows.map(([key]) => key.slice(key.indexOf('/') + 1)),
+  );
+}
+
+/** The returns and counter-entries that point to a document, waiting ones among them. */
+export async function correctionsOf(books: Books, documentId: string): Promise<Dealing[]> {
+  const rows = await books.read.range('corrections', { prefix: `${documentId}/`, reverse: true });
+  const documents: BookDocument[] = await documentsById(
+    books,
+    rows.map(([id]) => id),
+  );
+  return documents.filter(isDealing);
+}
+
+export async function documentsById(
+  books: Books,
+  ids: readonly string[],
+): Promise<Held<BookDocument>[]> {
+  return (await books.read.getMany('document', ids)).filter((document) => document !== undefined);
+}

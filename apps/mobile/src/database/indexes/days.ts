@@ -1,0 +1,54 @@
+import { isDealing } from '@jorakhata/domain/documents/document';
+import { accumulate, NO_TOTALS, type Totals } from '@jorakhata/domain/documents/totals';
+import { correctedId } from '@jorakhata/domain/matching/corrections';
+import type { Draft } from '../draft';
+import { ALL_TIME } from '../tables';
+import type { Posted, Replacement } from './replacement';
+
+/** `otherCash` holds what moved money and is in none of the other lists. */
+export const DAYBOOK_LISTS = ['sales', 'purchases', 'expenses', 'otherCash'] as const;
+export type DaybookList = (typeof DAYBOOK_LISTS)[number];
+
+/** Keeps the lists of documents by day, which document corrects which, and each day's totals. */
+export async function indexDays(draft: Draft, { leaving, entering }: Replacement): Promise<void> {
+  const differences = new Map<string, Totals>();
+
+  function post(posted: Posted, sign: 1 | -1): void {
+    const { document, effects } = posted;
+    const mark = sign > 0 || undefined;
+    const list = listOf(posted);
+    if (list) draft.set('daybook', `${list}/${document.date}/${document.id}`, mark);
+    const originalId = isDealing(document) && !document.deleted && correctedId(document);
+    if (originalId) draft.set('corrections', `${originalId}/${document.id}`, mark);
+
+    for (const key of [document.date, ALL_TIME]) {
+      const difference = differences.get(key) ?? { ...NO_TOTALS };
+      accumulate(difference, effects.totals, sign);
+      differences.set(key, difference);
+    }
+  }
+
+  for (const posted of leaving) post(posted, -1);
+  for (const posted of entering) post(posted, 1);
+
+  const changed = [...differences].filter(([, difference]) => !isNothing(difference));
+  const before = await draft.before(
+    'totals',
+    changed.map(([key]) => key),
+  );
+  for (const [key, totals] of changed) {
+    accumulate(totals, before.get(key) ?? {});
+    draft.set('totals', key, isNothing(totals) ? undefined : totals);
+  }
+}
+
+function listOf({ effects: { totals, cashMove } }: Posted): DaybookList | undefined {
+  if ('salesPaisa' in totals) return 'sales';
+  if ('purchasesPaisa' in totals) return 'purchases';
+  if ('expensesPaisa' in totals) return 'expenses';
+  return cashMove && 'otherCash';
+}
+
+function isNothing(totals: Totals): boolean {
+  return Object.values(totals).every((figure) => figure === 0);
+}

@@ -1,0 +1,97 @@
+import type { Day } from '@jorakhata/domain/calendar/day';
+import { type Dealing, isDealing } from '@jorakhata/domain/documents/document';
+import { correctedId } from '@jorakhata/domain/matching/corrections';
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import type { Draft } from '../draft';
+import type { BooksState } from '../state';
+import type { Balance, LedgerRow } from '../tables';
+import type { Posted, Replacement } from './replacement';
+
+/** Keeps each contact's ledger rows and balance. */
+export async function indexLedger(
+  draft: Draft,
+  state: BooksState,
+  { leaving, entering }: Replacement,
+): Promise<void> {
+  const balances = new Map<string, Balance>();
+  const removals = new Map<string, number>();
+
+  function post({ document, effects: { entry } }: Posted, sign: 1 | -1): void {
+    if (!entry || !isDealing(document)) return;
+    const { contactId, changePaisa } = entry;
+    const { id, date, linkId } = document;
+    draft.set(
+      'ledger',
+      `${contactId}/${date}/${id}`,
+      sign > 0 ? rowOf(document, changePaisa) : undefined,
+    );
+
+    const balance = balances.get(contactId) ?? {
+      balancePaisa: 0,
+      ...state.balances.get(contactId),
+      lastEntryDate: '',
+    };
+    balances.set(contactId, balance);
+    balance.balancePaisa += sign * changePaisa;
+    if (linkId) {
+      const { [linkId]: agreedPaisa = 0, ...others } = balance.agreedPaisa ?? {};
+      const sum = agreedPaisa + sign * changePaisa;
+      const agreed = sum === 0 ? others : { ...others, [linkId]: sum };
+      balance.agreedPaisa = Object.keys(agreed).length > 0 ? agreed : undefined;
+    }
+    if (sign < 0) removals.set(contactId, (removals.get(contactId) ?? 0) + 1);
+    else if (date > balance.lastEntryDate) balance.lastEntryDate = date;
+  }
+
+  for (const posted of leaving) post(posted, -1);
+  for (const posted of entering) post(posted, 1);
+
+  for (const [contactId, balance] of balances) {
+    const heldDate = state.balances.get(contactId)?.lastEntryDate ?? '';
+    const removed = removals.get(contactId);
+    const mayHaveGone = removed !== undefined && heldDate > balance.lastEntryDate;
+    const keptDate = mayHaveGone ? await lastKeptDate(draft, contactId, removed) : heldDate;
+    if (keptDate > balance.lastEntryDate) balance.lastEntryDate = keptDate;
+    draft.set('balances', contactId, balance.lastEntryDate === '' ? undefined : balance);
+  }
+}
+
+async function lastKeptDate(draft: Draft, contactId: string, removed: number): Promise<Day> {
+  const prefix = `${contactId}/`;
+  const newest = await draft.committed.range('ledger', {
+    prefix,
+    reverse: true,
+    limit: removed + 1,
+  });
+  const [key = ''] = newest.find(([each]) => !draft.changes('ledger').has(prefix + each)) ?? [];
+  return key.slice(0, key.indexOf('/'));
+}
+
+function rowOf(dealing: Dealing & { unsent?: object }, changePaisa: Paisa): LedgerRow {
+  const { kind, note, reference, linkId, linkState, recordedBy, reversedById } = dealing;
+  const entry = kind === 'entry' ? dealing : undefined;
+  const mode = kind === 'reversal' ? undefined : dealing.mode;
+  return {
+    kind,
+    changePaisa,
+    note,
+    reference,
+    linkId,
+    linkState,
+    recordedBy,
+    reversedById,
+    correctsId: correctedId(dealing),
+    source: entry?.source === 'manual' ? undefined : entry?.source,
+    photoId: entry?.photoId,
+    mode: mode === 'cash' || mode === 'mobile' ? mode : undefined,
+    goods:
+      'items' in dealing
+        ? {
+            firstName: dealing.items[0]?.name ?? '',
+            itemCount: dealing.items.length,
+            totalPaisa: dealing.totalPaisa,
+          }
+        : undefined,
+    isUnsent: dealing.unsent && true,
+  };
+}

@@ -1,0 +1,14 @@
+import type { BookDocument } from '@jorakhata/domain/documents/document';
+import type { Effects } from '@jorakhata/domain/effects/effects';
+import type { Held } from '../tables';
+
+export interface Posted {
+  document: Held<BookDocument>;
+  effects: Effects;
+}
+
+/** One transaction's documents: the copies that leave the books, and those that enter. */
+export interface Replacement {
+  leaving: Posted[];
+  entering: Posted[];
+}

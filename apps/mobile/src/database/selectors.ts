@@ -1,0 +1,41 @@
+import type { Day } from '@jorakhata/domain/calendar/day';
+import { NO_TOTALS, type Totals } from '@jorakhata/domain/documents/totals';
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import { NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
+import type { Link } from '@jorakhata/domain/trade/link';
+import type { BooksState } from './state';
+import { ALL_TIME, type Tables } from './tables';
+
+export function profileOf(state: BooksState): Tables['profile'] | undefined {
+  return [...state.profile.values()][0];
+}
+
+export function balanceOf(state: BooksState, contactId: string): Paisa {
+  return state.balances.get(contactId)?.balancePaisa ?? 0;
+}
+
+export function levelOf(state: BooksState, productId: string): StockLevel {
+  return state.stock.get(productId) ?? NO_STOCK;
+}
+
+/** Only recent days are in memory. Older ones are read from the `totals` table. */
+export function totalsOn(state: BooksState, day: Day): Totals {
+  return state.totals.get(day) ?? NO_TOTALS;
+}
+
+export function allTimeTotals(state: BooksState): Totals {
+  return totalsOn(state, ALL_TIME);
+}
+
+export function activeLinkOf(state: BooksState, contactId: string | undefined): Link | undefined {
+  if (contactId === undefined) return undefined;
+  return [...state.link.values()].find(
+    (link) => link.contactId === contactId && link.status === 'active',
+  );
+}
+
+/** What the user last did to a record that the server has not shown the result of yet. */
+export function queuedActionOn(state: BooksState, subjectId: string): string | undefined {
+  return [...state.requests.values()].findLast((request) => request.subjectId === subjectId)
+    ?.action;
+}

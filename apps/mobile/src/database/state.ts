@@ -1,0 +1,74 @@
+import { RECORD_TYPES, type RecordType } from '@jorakhata/domain/sync/records';
+import type { Draft } from './draft';
+import type { Reader } from './reader';
+import { POSITION, type SyncPosition, type Tables } from './tables';
+
+/** History stays in storage and is paged in. */
+type Paged = 'document' | 'proposal';
+type Resident = Exclude<RecordType, Paged> | (typeof SUMMARIES)[number];
+
+const SUMMARIES = ['balances', 'stock', 'totals', 'openProposals', 'requests', 'refused'] as const;
+const RESIDENT: readonly Resident[] = [
+  ...RECORD_TYPES.filter((type) => type !== 'document' && type !== 'proposal'),
+  ...SUMMARIES,
+];
+
+/** Home needs none of these, so they load just after it can be shown. */
+export const SHELF_TABLES: readonly Resident[] = ['product', 'stock', 'mapping'];
+export const LEDGER_TABLES = RESIDENT.filter((table) => !SHELF_TABLES.includes(table));
+
+/** The latest days that had any trade, and the all-time row, which sorts after them. */
+const RECENT_TOTALS = 40;
+
+type ResidentTables<Some extends Resident = Resident> = {
+  [Table in Some]: ReadonlyMap<string, Tables[Table]>;
+};
+
+/** What is always in memory. A table's map is replaced when it changes, and only then. */
+export interface BooksState extends ResidentTables {
+  position: SyncPosition;
+  isShelfLoaded: boolean;
+  /** Rises whenever a document or a proposal changes, so that paged lists read again. */
+  historyRevision: number;
+}
+
+export function emptyState(position: SyncPosition): BooksState {
+  const tables = Object.fromEntries(RESIDENT.map((table) => [table, new Map()])) as Record<
+    Resident,
+    Map<string, never>
+  >;
+  return { ...tables, position, isShelfLoaded: false, historyRevision: 0 };
+}
+
+export async function loadTables(
+  reader: Reader,
+  names: readonly Resident[],
+): Promise<Partial<BooksState>> {
+  const loaded = names.map(async (table) => {
+    const rows = await reader.range(
+      table,
+      table === 'totals' ? { reverse: true, limit: RECENT_TOTALS } : {},
+    );
+    return [table, new Map(rows)] as const;
+  });
+  return Object.fromEntries(await Promise.all(loaded));
+}
+
+export function stateAfter(state: BooksState, draft: Draft): BooksState {
+  const next = { ...state, position: draft.changes('position').get(POSITION) ?? state.position };
+  for (const table of RESIDENT) applyChanges(next, table, draft);
+  if (draft.changes('document').size + draft.changes('proposal').size > 0) next.historyRevision++;
+  return next;
+}
+
+function applyChanges<Table extends Resident>(
+  tables: ResidentTables<Table>,
+  table: Table,
+  draft: Draft,
+): void {
+  const changes = draft.changes(table);
+  if (changes.size === 0) return;
+  const rows = new Map<string, Tables[Table]>(tables[table]);
+  changes.forEach((value, key) => (value === undefined ? rows.delete(key) : rows.set(key, value)));
+  tables[table] = rows;
+}

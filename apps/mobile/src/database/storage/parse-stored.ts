@@ -1,0 +1,10 @@
+import { DamagedStore } from './pages';
+
+/** Reads back JSON that this store wrote. It was checked on the way in, so its type is trusted. */
+export function parseStored<Value>(json: string): Value {
+  try {
+    return JSON.parse(json) as Value;
+  } catch (cause) {
+    throw new DamagedStore('A stored value is unreadable', { cause });
+  }
+}

@@ -1,0 +1,108 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { MemoryStorage } from '../../../../../dev/stand-ins/memory-storage';
+import { DamagedStore } from './pages';
+import { RowStore, StorageFailure } from './row-store';
+
+const ALL = { from: '', before: '\uffff', reverse: false, limit: Infinity };
+const open = (storage) => RowStore.open(storage, 'test/', () => undefined);
+const rowsOf = (changes) => new Map([['table', new Map(changes)]]);
+const linesOf = (model) => [...model].map(([key, json]) => `${key}\t${json}`).sort();
+
+function apply(model, changes) {
+  for (const [key, json] of changes) {
+    if (json) model.set(key, json);
+    else model.delete(key);
+  }
+}
+
+const key = fc.nat(400).map(String);
+const json = fc
+  .constantFrom(0, 0, 10, 10, 900, 900, 4000, 4000, 30_000)
+  .map((size) => (size ? JSON.stringify('ক😀'.repeat(size)) : ''));
+const commits = fc.array(fc.array(fc.tuple(key, json), { minLength: 1, maxLength: 6 }), {
+  minLength: 30,
+  maxLength: 90,
+});
+
+test('reads as a sorted map would, before and after a restart', () =>
+  fc.assert(
+    fc.asyncProperty(commits, key, key, fc.nat(20), async (all, from, before, limit) => {
+      const storage = new MemoryStorage();
+      const model = new Map();
+      const first = await open(storage);
+      for (const changes of all) {
+        await first.commit(rowsOf(changes));
+        apply(model, changes);
+      }
+      await first.idle();
+
+      const within = linesOf([...model].filter(([each]) => each >= from && each < before));
+      const keys = all.flat().map(([each]) => each);
+      for (const store of [first, await open(storage)]) {
+        expect(await store.scan('table', ALL)).toEqual(linesOf(model));
+        expect(await store.scan('table', { from, before, limit, reverse: false })).toEqual(
+          within.slice(0, limit),
+        );
+        expect(await store.scan('table', { from, before, limit, reverse: true })).toEqual(
+          within.toReversed().slice(0, limit),
+        );
+        expect(await store.getMany('table', keys)).toEqual(keys.map((each) => model.get(each)));
+      }
+    }),
+    { seed: 1, numRuns: 15 },
+  ));
+
+test('stopped at any write, it opens with exactly the commits that it had confirmed', () =>
+  fc.assert(
+    fc.asyncProperty(commits, fc.nat(300), async (all, writesLeft) => {
+      const storage = new MemoryStorage();
+      const model = new Map();
+      const store = await open(storage);
+      storage.beforeWrite = () => {
+        if (writesLeft-- <= 0) throw new Error('stopped');
+      };
+      for (const changes of all) {
+        await store.commit(rowsOf(changes)).then(
+          () => apply(model, changes),
+          (error) => expect(error).toBeInstanceOf(StorageFailure),
+        );
+      }
+      await store.idle();
+
+      storage.beforeWrite = undefined;
+      const reopened = await open(storage);
+      expect(await reopened.scan('table', ALL)).toEqual(linesOf(model));
+      for (const changes of all.slice(0, 20)) {
+        await reopened.commit(rowsOf(changes));
+        apply(model, changes);
+      }
+      await reopened.idle();
+      expect(await (await open(storage)).scan('table', ALL)).toEqual(linesOf(model));
+    }),
+    { seed: 2, numRuns: 25 },
+  ));
+
+test('a deep tree finds its rows, and gives its space back when they are removed', async () => {
+  const storage = new MemoryStorage();
+  const store = await open(storage);
+  const keys = Array.from({ length: 30_000 }, (_, index) => String(index).padStart(200, '0'));
+  await store.commit(rowsOf(keys.map((each) => [each, '1'])));
+  expect(await store.scan('table', { ...ALL, reverse: true, limit: 1 })).toEqual([
+    `${keys.at(-1)}\t1`,
+  ]);
+  expect(await store.getMany('table', [keys[12_345], 'absent'])).toEqual(['1', undefined]);
+
+  await store.commit(rowsOf(keys.map((each) => [each, ''])));
+  await store.idle();
+  expect(await storage.keys()).toEqual(['test/root']);
+});
+
+test('a page that was cut short is reported, not read as fewer rows', async () => {
+  const storage = new MemoryStorage();
+  await (
+    await open(storage)
+  ).commit(rowsOf(Array.from({ length: 20_000 }, (_, index) => [String(index), '1'])));
+  storage.values.set('test/page/1', storage.values.get('test/page/1').slice(0, 100));
+  await expect((await open(storage)).scan('table', ALL)).rejects.toThrow(DamagedStore);
+});

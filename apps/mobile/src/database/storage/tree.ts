@@ -1,0 +1,147 @@
+import { jsonOf, keyOf, lineOf, lowerBound, merge } from './lines';
+import { idsOf, type PageRef, type Pages } from './pages';
+import { parseStored } from './parse-stored';
+
+/**
+ * One table's rows in key order, as a B+tree. A leaf holds rows, and a branch holds each child's
+ * first key. A change writes new pages up to a new root and leaves the old tree whole.
+ */
+export interface Tree {
+  root: PageRef;
+  height: number;
+}
+
+export interface Span {
+  from: string;
+  before: string;
+  reverse: boolean;
+  limit: number;
+}
+
+const FILL_CHARS = 16_000;
+const SPLIT_CHARS = 24_000;
+
+function refOf(branchLine: string): PageRef {
+  return parseStored(jsonOf(branchLine));
+}
+
+/** Which child of a branch a key belongs to. */
+function childFor(branch: readonly string[], key: string): number {
+  return Math.max(0, lowerBound(branch, `${key}\n`) - 1);
+}
+
+/** Deals sorted lines out to the children of a branch that they belong to. */
+function dealOut(
+  branch: readonly string[],
+  lines: readonly string[],
+): Map<number, readonly string[]> {
+  const hands = new Map<number, readonly string[]>();
+  for (let start = 0; start < lines.length;) {
+    const child = childFor(branch, keyOf(lines[start] ?? ''));
+    const following = branch[child + 1];
+    const end = following === undefined ? lines.length : lowerBound(lines, keyOf(following), start);
+    hands.set(child, lines.slice(start, end));
+    start = end;
+  }
+  return hands;
+}
+
+export async function scan(pages: Pages, tree: Tree, span: Span): Promise<string[]> {
+  const found: string[] = [];
+
+  async function visit(refs: readonly PageRef[], height: number): Promise<void> {
+    // With no limit every page is wanted, and one call to storage fetches them all.
+    const step = span.limit === Infinity ? refs.length : 1;
+    for (let start = 0; start < refs.length && found.length < span.limit; start += step) {
+      for (const page of await pages.read(refs.slice(start, start + step))) {
+        const first = height === 0 ? lowerBound(page, span.from) : childFor(page, span.from);
+        const lines = page.slice(first, lowerBound(page, span.before));
+        if (span.reverse) lines.reverse();
+        if (height === 0) found.push(...lines);
+        else await visit(lines.map(refOf), height - 1);
+      }
+    }
+  }
+
+  await visit([tree.root], tree.height);
+  return found.slice(0, span.limit);
+}
+
+/** The JSON under each of these keys that the tree holds. */
+export async function lookUp(
+  pages: Pages,
+  tree: Tree,
+  keys: readonly string[],
+): Promise<Map<string, string>> {
+  const found = new Map<string, string>();
+  const wanted: readonly string[] = keys.map((key) => lineOf(key, '')).sort();
+  let level = [{ ref: tree.root, heads: wanted }];
+
+  for (let height = tree.height; height >= 0; height--) {
+    const read = await pages.read(level.map(({ ref }) => ref));
+    level = level.flatMap(({ heads }, index) => {
+      const page = read[index] ?? [];
+      if (height > 0) {
+        return [...dealOut(page, heads)].map(([child, own]) => ({
+          ref: refOf(page[child] ?? ''),
+          heads: own,
+        }));
+      }
+      for (const head of heads) {
+        const line = page[lowerBound(page, head)];
+        if (line?.startsWith(head)) found.set(keyOf(head), jsonOf(line));
+      }
+      return [];
+    });
+  }
+  return found;
+}
+
+/** The tree with sorted changes applied. The ids of the pages that it replaced go to `retired`. */
+export async function update(
+  pages: Pages,
+  tree: Tree | undefined,
+  changes: readonly string[],
+  retired: number[],
+): Promise<Tree | undefined> {
+  async function write(lines: readonly string[]): Promise<string[]> {
+    const branchLines: string[] = [];
+    for (const page of paginate(lines)) {
+      branchLines.push(lineOf(keyOf(page[0] ?? ''), JSON.stringify(await pages.add(page))));
+    }
+    return branchLines;
+  }
+
+  async function rewrite(ref: PageRef, height: number, own: readonly string[]): Promise<string[]> {
+    const [page = []] = await pages.read([ref]);
+    retired.push(...idsOf(ref));
+    if (height === 0) return write(merge(page, own));
+
+    const children = page.map((line) => [line]);
+    for (const [child, hand] of dealOut(page, own)) {
+      children[child] = await rewrite(refOf(page[child] ?? ''), height - 1, hand);
+    }
+    return write(children.flat());
+  }
+
+  let height = tree?.height ?? 0;
+  let top = await (tree ? rewrite(tree.root, height, changes) : write(merge([], changes)));
+  for (; top.length > 1; height++) top = await write(top);
+  return top[0] === undefined ? undefined : { root: refOf(top[0]), height };
+}
+
+/** Leaves room in each page, so that a page splits only now and then. */
+function paginate(lines: readonly string[]): (readonly string[])[] {
+  let remaining = lines.reduce((chars, line) => chars + line.length, 0);
+  const split: (readonly string[])[] = [];
+  let start = 0;
+  while (remaining > SPLIT_CHARS) {
+    let end = start;
+    let chars = 0;
+    while (chars < FILL_CHARS) chars += lines[end++]?.length ?? 0;
+    split.push(lines.slice(start, end));
+    remaining -= chars;
+    start = end;
+  }
+  return start < lines.length ? [...split, lines.slice(start)] : split;
+}

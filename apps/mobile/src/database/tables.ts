@@ -1,0 +1,129 @@
+import type { Day, Instant } from '@jorakhata/domain/calendar/day';
+import type { Dealing } from '@jorakhata/domain/documents/document';
+import type { Entry } from '@jorakhata/domain/documents/entry';
+import type { Totals } from '@jorakhata/domain/documents/totals';
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import type { StockChange, StockLevel } from '@jorakhata/domain/stock/level';
+import type { OwnChange } from '@jorakhata/domain/sync/own-records';
+import type { Change, Records, RecordType } from '@jorakhata/domain/sync/records';
+import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
+
+/** A record as the phone holds it. */
+export type Held<Value> = Value & {
+  /** The server's version that this copy is, or was edited from. 0 if it has none yet. */
+  version: number;
+  /** Set from a local write until a pull has shown what the server made of it. */
+  unsent?: {
+    /** The last place in the outbox that changes this record. */
+    seq: number;
+    /** The server's latest copy, which takes over when the write is settled. */
+    server?: Value & { version: number };
+  };
+};
+
+/** What a contact's ledger shows of a document, so that listing it opens none. */
+export interface LedgerRow
+  extends
+    Pick<
+      Dealing,
+      'kind' | 'note' | 'reference' | 'linkId' | 'linkState' | 'recordedBy' | 'reversedById'
+    >,
+    Partial<Pick<Entry, 'source' | 'photoId' | 'correctsId'>> {
+  changePaisa: Paisa;
+  /** Left out when no money moved. */
+  mode?: 'cash' | 'mobile';
+  goods?: { firstName: string; itemCount: number; totalPaisa: Paisa };
+  isUnsent?: true;
+}
+
+export interface Balance {
+  balancePaisa: Paisa;
+  /** The part of it that each link covers, by link id. */
+  agreedPaisa?: Record<string, Paisa>;
+  lastEntryDate: Day;
+}
+
+export interface Stock extends StockLevel {
+  lastMovedAt: Instant;
+}
+
+/** A call to the server that waits in the outbox like any write. Every one is safe to repeat. */
+export interface QueuedRequest {
+  /** What the user did, for screens to show it as on its way or refused. */
+  action: string;
+  /** The record that it is about. */
+  subjectId: string;
+  /** The revision that it brings a proposal to, which the next queued answer then names. */
+  revision?: number;
+  path: string;
+  body?: object;
+  /** Sends this photo from the phone's photo store as the body. */
+  photoKey?: string;
+}
+
+export type OutboxItem =
+  | { write: OwnChange; baseVersion: number }
+  /** `expected` are the records that the phone shows until the server has answered. */
+  | { request: QueuedRequest; expected: Change[] };
+
+export interface Refused {
+  item: OutboxItem;
+  code: RefusalCode;
+  at: Instant;
+}
+
+export interface SyncPosition {
+  deviceId: string;
+  cursor: number;
+  /** Whether a pull has ever reached the server's head. */
+  isRestored: boolean;
+  clockOffsetMs: number;
+  /** Outbox items are queued, then answered, and settled once a pull has shown their result. */
+  queuedSeq: number;
+  answeredSeq: number;
+  settledSeq: number;
+}
+
+export type RecordTables = { [Type in RecordType]: Held<Records[Type]> };
+
+/** Every table on the phone. A record's table is named after its type and keyed by its id. */
+export interface Tables extends RecordTables {
+  /** By contact, date and document. */
+  ledger: LedgerRow;
+  /** By product, event time and move. */
+  moves: { change: StockChange; after: StockLevel };
+  /** By list, date and document. */
+  daybook: true;
+  /** By original and correcting document. */
+  corrections: true;
+  openProposals: Proposal;
+
+  balances: Balance;
+  stock: Stock;
+  /** By day, and under `ALL_TIME`. */
+  totals: Totals;
+
+  position: SyncPosition;
+  /** These three are keyed by place in the outbox. */
+  outbox: OutboxItem;
+  requests: Pick<QueuedRequest, 'action' | 'subjectId' | 'revision'>;
+  refused: Refused;
+
+  /** What stays on this phone, such as a cart in progress. */
+  local: unknown;
+}
+
+export type TableName = keyof Tables;
+
+export const ALL_TIME = 'all';
+export const POSITION = 'position';
+
+/** A number as text that sorts the way the number does. */
+export function sortable(value: number): string {
+  return value.toString(36).padStart(9, '0');
+}
+
+export function fromSortable(text: string): number {
+  return parseInt(text, 36);
+}

@@ -1,0 +1,125 @@
+import type { Day, Instant } from '@jorakhata/domain/calendar/day';
+import type { Language } from '@jorakhata/domain/text/language';
+
+export type Unsubscribe = () => void;
+
+/** No call is atomic across keys, and no value may be large. */
+export interface KeyValueStore {
+  getMany(keys: readonly string[]): Promise<(string | undefined)[]>;
+  setMany(entries: readonly (readonly [key: string, value: string])[]): Promise<void>;
+  removeMany(keys: readonly string[]): Promise<void>;
+  keys(): Promise<readonly string[]>;
+}
+
+export interface TokenStore {
+  read(): Promise<string | undefined>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** A hint of when to try again. Only a request's own result says whether the server answers. */
+export interface Connectivity {
+  onChange(listener: () => void): Unsubscribe;
+}
+
+/** `path` is the app's own link to open when the notification is tapped, such as `product/ID`. */
+export interface Notifier {
+  /** Asks the user the first time, and afterwards only reports their answer. */
+  requestPermission(): Promise<boolean>;
+  /** Replaces whatever is scheduled under the id. */
+  schedule(id: string, at: Instant, title: string, body: string, path?: string): Promise<void>;
+  cancel(id: string): Promise<void>;
+  notifyNow(title: string, body: string, path?: string): Promise<void>;
+  scheduledIds(): Promise<string[]>;
+  /** Also reports the tap that started the app. */
+  onOpen(listener: (path: string) => void): Unsubscribe;
+}
+
+/** JPEGs in base64, by id. */
+export interface PhotoStore {
+  write(id: string, jpeg: string): Promise<void>;
+  read(id: string): Promise<string | undefined>;
+  /** An address that an image view can show, if the photo is on this phone. */
+  uriOf(id: string): Promise<string | undefined>;
+  remove(id: string): Promise<void>;
+  ids(): Promise<string[]>;
+}
+
+export interface PhotoPicker {
+  /** A shrunk JPEG in base64, or nothing if the user backed out. */
+  pick(source: 'camera' | 'library'): Promise<{ jpeg: string } | 'denied' | undefined>;
+}
+
+export type SpeechProblem = 'denied' | 'unavailable' | 'language' | 'network' | 'silence';
+
+export interface SpeechListener {
+  onTranscript(text: string): void;
+  /** Called once, also when the recogniser stops by itself. */
+  onEnd(problem?: SpeechProblem): void;
+}
+
+export interface SpeechRecognizer {
+  start(language: Language, listener: SpeechListener): Promise<void>;
+  stop(): void;
+}
+
+export interface Biometrics {
+  support(): Promise<'face' | 'fingerprint' | 'notEnrolled' | 'unavailable'>;
+  /** Falls back to the passcode. `impossible` means that the phone no longer has any screen lock. */
+  unlock(prompt: string): Promise<'unlocked' | 'failed' | 'impossible'>;
+}
+
+/** Opens another app with the message ready. Whether it was then sent is not known. */
+export interface Messenger {
+  composeSms(phone: string | undefined, text: string): Promise<void>;
+  hasWhatsApp(): Promise<boolean>;
+  composeWhatsApp(phone: string | undefined, text: string): Promise<void>;
+}
+
+export interface AddressBook {
+  pick(): Promise<{ name: string; phones: string[] } | 'denied' | undefined>;
+}
+
+export interface Sharer {
+  shareText(text: string): Promise<void>;
+  shareFile(name: string, mimeType: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  print(html: string): Promise<void>;
+}
+
+export interface PickedFile {
+  name: string;
+  size: number;
+  bytes(): Promise<Uint8Array>;
+}
+
+export interface CrashReporter {
+  report(error: unknown): void;
+}
+
+/** What the books and sync need. None of it draws anything, so they also run in Node. */
+export interface CoreDevice {
+  apiUrl: string;
+  now(): Instant;
+  /** Both from a secure source. */
+  randomUuid(): string;
+  randomBytes(count: number): Uint8Array;
+  preferredLanguage: Language;
+  storage: KeyValueStore;
+  tokens: TokenStore;
+  connectivity: Connectivity;
+  notifier: Notifier;
+  photos: PhotoStore;
+  crashes: CrashReporter;
+}
+
+/** All that the app takes from outside. An entry point hands it in. */
+export interface Device extends CoreDevice {
+  photoPicker: PhotoPicker;
+  speech: SpeechRecognizer;
+  biometrics: Biometrics;
+  messenger: Messenger;
+  addressBook: AddressBook;
+  sharer: Sharer;
+  pickFile(): Promise<PickedFile | undefined>;
+  pickDay(shown: Day, limits: { min?: Day; max?: Day }): Promise<Day | undefined>;
+}

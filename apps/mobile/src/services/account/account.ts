@@ -1,0 +1,98 @@
+import { type Session, sessionSchema } from '@jorakhata/domain/account/sign-in';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { Books } from '@/database/books';
+import type { CoreDevice } from '@/device/device';
+import { connect } from '../api';
+import { type Khata, openKhata } from '../khata';
+import { loadPreferences, type Preferences } from '../preferences';
+import { startWatchers } from '../watchers';
+
+export interface AccountState {
+  /** The signed-in user's books, if anyone is signed in. */
+  khata?: Khata;
+  /** Whose session the server ended. Their books stay on the phone for when they sign in again. */
+  expiredPhone?: string;
+}
+
+/** Who is signed in on this phone. It opens their books, and runs sync and alerts while they are. */
+export class Account {
+  readonly state = createStore<AccountState>(() => ({}));
+  private stopWork?: () => Promise<void>;
+
+  private constructor(
+    readonly device: CoreDevice,
+    readonly preferences: StoreApi<Preferences>,
+  ) {}
+
+  static async open(device: CoreDevice): Promise<Account> {
+    const account = new Account(device, await loadPreferences(device));
+    // A keychain that cannot be read leads to sign-in, with the books left as they are.
+    const stored = await device.tokens
+      .read()
+      .catch((error: unknown) => device.crashes.report(error));
+    if (stored) await account.begin(sessionSchema.parse(JSON.parse(stored)));
+    return account;
+  }
+
+  async requestCode(phone: string): Promise<void> {
+    await connect(this.device.apiUrl)({
+      method: 'POST',
+      path: '/auth/request-code',
+      body: { phone },
+    });
+  }
+
+  async verify(phone: string, code: string): Promise<void> {
+    const reply = await connect(this.device.apiUrl)({
+      method: 'POST',
+      path: '/auth/verify',
+      body: { phone, code },
+    });
+    const session = sessionSchema.parse(reply);
+    await this.device.tokens.write(JSON.stringify(session));
+    await this.begin(session);
+  }
+
+  /** Forgets the session on this phone. Kept books open again at the same user's next sign-in. */
+  async leave(books: 'keep' | 'erase', expiredPhone?: string): Promise<void> {
+    const { khata } = this.state.getState();
+    await this.device.tokens.clear();
+    this.state.setState({ khata: undefined, expiredPhone });
+    await this.close();
+    if (khata && books === 'erase') await Books.erase(this.device.storage, khata.userId);
+  }
+
+  /** Stops sync and alerts, and waits for what they were writing. */
+  async close(): Promise<void> {
+    const { stopWork } = this;
+    this.stopWork = undefined;
+    await stopWork?.();
+  }
+
+  private async begin({ token, userId, phone }: Session): Promise<void> {
+    const { device, preferences } = this;
+    const khata = await openKhata({
+      userId,
+      phone,
+      device,
+      preferences,
+      api: connect(device.apiUrl, token),
+    });
+    const report = (error: unknown): void => device.crashes.report(error);
+
+    const unsubscribe = khata.sync.status.subscribe(({ connection }) => {
+      if (connection === 'signedOut') this.leave('keep', phone).catch(report);
+    });
+    const stopWatchers = startWatchers(khata);
+    const stopSync = khata.sync.start();
+    this.stopWork = async () => {
+      unsubscribe();
+      stopWatchers();
+      await stopSync();
+      await khata.books.idle();
+    };
+
+    this.state.setState({ khata, expiredPhone: undefined });
+    khata.books.loadShelf().catch(report);
+  }
+}

@@ -1,0 +1,148 @@
+import { type Instant, lastInstantOf } from '@jorakhata/domain/calendar/day';
+import {
+  asPrivate,
+  type BookDocument,
+  type Dealing,
+  documentSchema,
+  isDealing,
+  isLinked,
+} from '@jorakhata/domain/documents/document';
+import { ownChangeSchema, type OwnType } from '@jorakhata/domain/sync/own-records';
+import type { Change, Records } from '@jorakhata/domain/sync/records';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { asOffered, canStandAlone } from '@jorakhata/domain/trade/offer';
+import type { Draft } from '@/database/draft';
+import { queueRequest, queueWrite } from '@/database/outbox';
+import { activeLinkOf } from '@/database/selectors';
+import type { BooksState } from '@/database/state';
+import type { QueuedRequest } from '@/database/tables';
+import type { Khata } from './khata';
+
+type Optional<Value, Key extends keyof Value> = Value extends unknown
+  ? Omit<Value, Key> & Partial<Pick<Value, Key>>
+  : never;
+
+/** A record as a form makes it. Its times are filled in when it is saved. */
+export type Unstamped<Type extends OwnType> = Optional<Records[Type], 'updatedAt'>;
+export type DocumentInput<Document extends BookDocument = BookDocument> = Optional<
+  Document,
+  'updatedAt' | 'occurredAt' | 'deleted'
+>;
+
+/** Runs one thing that the user did. All that it saves and queues is stored together or not at all. */
+export function act<Result>(
+  khata: Khata,
+  work: (action: Action) => Result | Promise<Result>,
+): Promise<Result> {
+  return khata.books.transact((draft, state) => work(new Action(khata, draft, state)));
+}
+
+export class Action {
+  private lastEventTime = 0;
+
+  constructor(
+    readonly khata: Khata,
+    readonly draft: Draft,
+    /** The books as they were when the action began. */
+    readonly state: BooksState,
+  ) {}
+
+  async save<Type extends Exclude<OwnType, 'document'>>(
+    type: Type,
+    input: Unstamped<Type> & { id: string },
+  ): Promise<void> {
+    const record = { ...input, updatedAt: this.editTime(await this.draft.get(type, input.id)) };
+    await queueWrite(this.draft, ownChangeSchema.parse({ type, record }));
+  }
+
+  /**
+   * The one way to add, edit or void a document. With a linked contact, adding sends a proposal
+   * (an order, if `linkState` says so), editing a waiting one revises it, and voiding cancels it.
+   */
+  async saveDocument(input: DocumentInput): Promise<void> {
+    const previous = await this.draft.get('document', input.id);
+    const times = {
+      occurredAt: this.eventTime(input, previous),
+      updatedAt: this.editTime(previous),
+    };
+    const document = documentSchema.parse({ ...input, deleted: input.deleted ?? false, ...times });
+    if (!isDealing(document)) return queueWrite(this.draft, { type: 'document', record: document });
+    if (previous && isDealing(previous) && isLinked(previous))
+      return this.changeProposal(previous, document);
+
+    const link = activeLinkOf(this.state, document.contactId);
+    const wasWithContact =
+      previous &&
+      !previous.deleted &&
+      isDealing(previous) &&
+      previous.contactId === document.contactId;
+    if (!link || wasWithContact || document.deleted) {
+      if (!canStandAlone(document)) throw new Refusal('notLinked', 'The contact is not linked');
+      return queueWrite(this.draft, { type: 'document', record: asPrivate(document) });
+    }
+
+    const record = asOffered(document, link.id);
+    if (previous) return queueWrite(this.draft, { type: 'document', record });
+    const request = {
+      action: 'send',
+      subjectId: record.id,
+      path: '/links/orders',
+      body: { document: record },
+    };
+    return this.request(request, [{ type: 'document', record }]);
+  }
+
+  /** Queues a call. The `expected` records show at once, until the server's own replace them. */
+  request(request: QueuedRequest, expected: Change[] = []): Promise<void> {
+    return queueRequest(this.draft, request, expected);
+  }
+
+  /** Keeps a value on this phone only. `undefined` forgets it. */
+  keepLocally(key: string, value: unknown): void {
+    this.draft.set('local', key, value);
+  }
+
+  /** The revision that a proposal will be at once this phone's queued revisions have been sent. */
+  revisionOf(proposalId: string): number {
+    const queued = [...this.state.requests.values()].findLast(
+      ({ subjectId, revision }) => subjectId === proposalId && revision !== undefined,
+    );
+    return queued?.revision ?? this.state.openProposals.get(proposalId)?.revision ?? 1;
+  }
+
+  private changeProposal(previous: Dealing, document: Dealing): Promise<void> {
+    const { id, linkId, linkState, recordedBy, contactId } = previous;
+    if (linkState === 'accepted' || linkState === 'frozen' || document.contactId !== contactId) {
+      throw new Refusal('linkedRecord', 'A linked record changes only through a counter-entry');
+    }
+    if (previous.deleted) throw new Refusal('stale', 'The proposal is closed');
+
+    const revision = this.revisionOf(id);
+    const record = { ...document, linkId, linkState, recordedBy };
+    const request = document.deleted
+      ? { action: 'cancel', body: { revision } }
+      : { action: 'revise', body: { revision, document: record }, revision: revision + 1 };
+    const path = `/links/orders/${id}/${request.action}`;
+    return this.request({ ...request, subjectId: id, path }, [{ type: 'document', record }]);
+  }
+
+  /** Always later than the copy being edited, whatever this phone's clock says. */
+  private editTime(previous: { updatedAt: Instant } | undefined): Instant {
+    return Math.max(this.khata.clock.now(), (previous?.updatedAt ?? 0) + 1);
+  }
+
+  /** Survives edits. Otherwise it is the end of a past day, or after every move that the phone holds. */
+  private eventTime(input: DocumentInput, previous: BookDocument | undefined): Instant {
+    const { clock } = this.khata;
+    if (previous?.date === input.date) return previous.occurredAt;
+    if (!previous && input.occurredAt !== undefined) return input.occurredAt;
+    if (input.date < clock.today()) return Math.max(0, lastInstantOf(input.date));
+
+    const lines: readonly { productId?: string }[] = 'items' in input ? input.items : [];
+    const held = lines.map(
+      ({ productId = '' }) => this.state.stock.get(productId)?.lastMovedAt ?? 0,
+    );
+    this.lastEventTime = Math.max(clock.now(), 1 + Math.max(this.lastEventTime, ...held));
+    return this.lastEventTime;
+  }
+}

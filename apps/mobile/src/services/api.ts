@@ -1,0 +1,42 @@
+import { Refusal, refusalSchema } from '@jorakhata/domain/sync/refusal';
+import { create, isAxiosError } from 'axios';
+
+export interface Call {
+  method: 'GET' | 'POST';
+  path: string;
+  body?: object;
+  signal?: AbortSignal;
+}
+
+/** Resolves to the reply's body. Rejects with a `Refusal` for the server's no, else `Unreachable`. */
+export type Api = (call: Call) => Promise<unknown>;
+
+/** No answer, or none that our server chose to give. The call may or may not have been carried out. */
+export class Unreachable extends Error {}
+
+/** Longer than a waiting pull, and long enough for a full page on a slow network. */
+const TIMEOUT_MS = 45_000;
+
+export function connect(baseURL: string, token?: string): Api {
+  const http = create({
+    baseURL,
+    timeout: TIMEOUT_MS,
+    headers: token ? { authorization: `Bearer ${token}` } : {},
+  });
+
+  return async ({ method, path, body, signal }) => {
+    try {
+      const data = method === 'POST' ? (body ?? {}) : undefined;
+      return (await http.request<unknown>({ method, url: path, data, signal })).data;
+    } catch (error) {
+      if (!isAxiosError(error)) throw error;
+      const { data: refusal } = refusalSchema.safeParse(error.response?.data);
+      if (refusal)
+        throw new Refusal(refusal.code, refusal.message, {
+          retryAfterSeconds: refusal.retryAfterSeconds,
+        });
+      // The library's own error holds the token and the body, so it goes no further.
+      throw new Unreachable(error.code);
+    }
+  };
+}

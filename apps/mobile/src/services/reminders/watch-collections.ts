@@ -1,0 +1,6 @@
+import type { Unsubscribe } from '@/device/device';
+import type { Khata } from '../khata';
+
+export function watchCollections(khata: Khata): Unsubscribe {
+  return khata.sync.onArrival(() => undefined);
+}

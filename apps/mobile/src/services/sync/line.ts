@@ -1,0 +1,12 @@
+import type { Books } from '@/database/books';
+import type { CoreDevice } from '@/device/device';
+import type { Api } from '../api';
+import type { Clock } from '../clock';
+
+/** The two ends of a sync, and what it needs on the way. */
+export interface Line {
+  books: Books;
+  api: Api;
+  clock: Clock;
+  device: CoreDevice;
+}

@@ -1,0 +1,75 @@
+import type { PullReply } from '@jorakhata/domain/sync/protocol';
+import type { VersionedChange } from '@jorakhata/domain/sync/records';
+import { z } from 'zod';
+import { holdPulled } from '@/database/held-records';
+import { movePosition, settleAnswered } from '@/database/outbox';
+import type { Line } from './line';
+
+/** A restore stores several pages at a time, since each commit rewrites a part of every index. */
+const VERSIONS_PER_COMMIT = 20_000;
+
+/** The server checked each record on the way in and on the way out, so only the envelope is checked here. */
+const replySchema: z.ZodType<PullReply> = z.object({
+  changes: z.custom<VersionedChange[]>(Array.isArray),
+  cursor: z.int(),
+  head: z.int(),
+  serverTime: z.int(),
+});
+
+export interface Arrival {
+  changes: readonly VersionedChange[];
+  /** True while a phone is fetching its books for the first time, when nothing in them is news. */
+  isRestore: boolean;
+}
+
+interface Receiving {
+  waitSeconds: number;
+  /** Ends the wait for news. Pages that are already flowing are not cut short by it. */
+  interrupt?: AbortSignal;
+  signal?: AbortSignal;
+  onProgress(fraction: number): void;
+  onArrival(arrival: Arrival): void;
+}
+
+/** Pulls until the phone has all that the server has, and then settles what was answered. */
+export async function receive({ api, books, clock }: Line, receiving: Receiving): Promise<void> {
+  let { cursor } = books.state.getState().position;
+  let wait = receiving.waitSeconds;
+  let pages: VersionedChange[][] = [];
+
+  for (let isAtHead = false; !isAtHead; wait = 0) {
+    const signal = wait > 0 ? receiving.interrupt : receiving.signal;
+    const reply = replySchema.parse(
+      await api({ method: 'GET', path: `/sync/pull?since=${cursor}&wait=${wait}`, signal }),
+    );
+    clock.correct(reply.serverTime);
+    pages.push(reply.changes);
+    cursor = reply.cursor;
+    isAtHead = cursor >= reply.head;
+
+    const { position } = books.state.getState();
+    const moved = {
+      cursor,
+      isRestored: position.isRestored || isAtHead,
+      clockOffsetMs: clock.offsetMs,
+    };
+    const hasMoved =
+      cursor !== position.cursor ||
+      !position.isRestored ||
+      clock.offsetMs !== position.clockOffsetMs;
+    const isDue = isAtHead
+      ? hasMoved || position.answeredSeq > position.settledSeq
+      : cursor - position.cursor >= VERSIONS_PER_COMMIT;
+    if (isDue) {
+      const changes = pages.flat();
+      await books.transact(async (draft) => {
+        await holdPulled(draft, changes);
+        if (cursor >= reply.head) await settleAnswered(draft, position);
+        await movePosition(draft, () => moved);
+      });
+      pages = [];
+      receiving.onArrival({ changes, isRestore: !position.isRestored });
+    }
+    receiving.onProgress(isAtHead ? 1 : cursor / reply.head);
+  }
+}

@@ -1,0 +1,81 @@
+import {
+  MAX_PUSH_WRITES,
+  type Push,
+  pushReplySchema,
+  type Write,
+} from '@jorakhata/domain/sync/protocol';
+import { Refusal, type RefusalCode } from '@jorakhata/domain/sync/refusal';
+import { markAnswered, type Queued, readOutbox } from '@/database/outbox';
+import { DamagedStore } from '@/database/storage/pages';
+import type { QueuedRequest } from '@/database/tables';
+import type { Line } from './line';
+
+/** Small enough to get through a weak signal before the timeout. One longer write still goes alone. */
+const MAX_PUSH_CHARS = 200_000;
+
+type Refusals = Map<number, RefusalCode>;
+
+/** Sends the head of the outbox: one request, or a run of writes. Gives how many were answered. */
+export async function sendNext(line: Line, signal?: AbortSignal): Promise<number> {
+  const { books, clock } = line;
+  const { answeredSeq } = books.state.getState().position;
+  const [first] = await readOutbox(books.read, answeredSeq, 1);
+  if (!first) throw new DamagedStore('The outbox has lost its next item');
+
+  const { seq, item } = first;
+  const batch =
+    'request' in item
+      ? [first]
+      : leadingWrites(await readOutbox(books.read, answeredSeq, MAX_PUSH_WRITES));
+  const sending = 'request' in item ? call(line, item.request, signal) : push(line, batch, signal);
+  const refusals = await sending.catch((error: unknown): Refusals => {
+    if (!(error instanceof Refusal) || error.code === 'signedOut') throw error;
+    return new Map(batch.map((queued) => [queued.seq, error.code]));
+  });
+
+  const refused = batch.flatMap((queued) => {
+    const code = refusals.get(queued.seq);
+    return code ? { ...queued, code, at: clock.now() } : [];
+  });
+  await books.transact((draft) => markAnswered(draft, batch.at(-1)?.seq ?? seq, refused));
+  return batch.length;
+}
+
+function leadingWrites(queue: readonly Queued[]): Queued[] {
+  let chars = 0;
+  const end = queue.findIndex(({ item }, index) => {
+    chars += JSON.stringify(item).length;
+    return 'request' in item || (index > 0 && chars > MAX_PUSH_CHARS);
+  });
+  return queue.slice(0, end < 0 ? undefined : end);
+}
+
+async function push(
+  { api, books, clock }: Line,
+  batch: readonly Queued[],
+  signal?: AbortSignal,
+): Promise<Refusals> {
+  const writes = batch.flatMap(({ seq, item }): Write[] =>
+    'write' in item ? [{ seq, baseVersion: item.baseVersion, ...item.write }] : [],
+  );
+  const body: Push = { deviceId: books.state.getState().position.deviceId, writes };
+  const reply = pushReplySchema.parse(
+    await api({ method: 'POST', path: '/sync/push', body, signal }),
+  );
+  clock.correct(reply.serverTime);
+  return new Map(
+    reply.results.flatMap(({ seq, refusal }) => (refusal ? [[seq, refusal.code]] : [])),
+  );
+}
+
+async function call(
+  { api, device }: Line,
+  request: QueuedRequest,
+  signal?: AbortSignal,
+): Promise<Refusals> {
+  const body = request.photoKey
+    ? { jpeg: await device.photos.read(request.photoKey) }
+    : request.body;
+  await api({ method: 'POST', path: request.path, body, signal });
+  return new Map();
+}

@@ -1,0 +1,124 @@
+import { MAX_WAIT_SECONDS } from '@jorakhata/domain/sync/protocol';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import { unsentCount } from '@/database/outbox';
+import type { Unsubscribe } from '@/device/device';
+import { Unreachable } from '../api';
+import { backOffMs, pause } from './back-off';
+import type { Line } from './line';
+import { type Arrival, receive } from './receive';
+import { sendNext } from './send';
+
+export interface SyncStatus {
+  /** What the last request showed. */
+  connection: 'online' | 'offline' | 'signedOut';
+  /** How much of the server's books the phone has fetched, from 0 to 1. */
+  progress: number;
+}
+
+/** A long queue is settled in parts, so that no single commit grows with it. */
+const ITEMS_PER_SETTLEMENT = 2000;
+
+/** Sends the outbox and pulls, strictly in turns, so that a reply never races another. */
+export class Sync {
+  readonly status = createStore<SyncStatus>(() => ({ connection: 'online', progress: 0 }));
+  private readonly inTurn = pLimit(1);
+  private readonly listeners = new Set<(arrival: Arrival) => void>();
+  /** Raised to end a wait for news. */
+  private waiting = new AbortController();
+  /** Raised to give up the present attempt, or the pause after a failed one. */
+  private attempt = new AbortController();
+
+  constructor(private readonly line: Line) {}
+
+  /** Sends all that is queued and fetches all that is new. Rejects if the server cannot be reached. */
+  once(): Promise<void> {
+    this.waiting.abort();
+    return this.inTurn(() => this.exchange(0));
+  }
+
+  /** Keeps the books in step until the returned function is called. */
+  start(): () => Promise<void> {
+    const stopped = new AbortController();
+    const unsubscribes = [
+      this.line.device.connectivity.onChange(() => this.retryNow()),
+      this.line.books.state.subscribe(
+        ({ position }) => unsentCount(position) > 0 && this.waiting.abort(),
+      ),
+    ];
+    const running = this.run(stopped.signal);
+    return () => {
+      for (const unsubscribe of unsubscribes) unsubscribe();
+      stopped.abort();
+      this.retryNow();
+      return running;
+    };
+  }
+
+  retryNow(): void {
+    this.waiting.abort();
+    this.attempt.abort();
+  }
+
+  /** Calls back with each batch of pulled records, once it is stored. */
+  onArrival(listener: (arrival: Arrival) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  private async run(stopped: AbortSignal): Promise<void> {
+    let failures = 0;
+    // After a start or a failure the first pull does not wait, so that the banner is right at once.
+    let isInStep = false;
+    while (!stopped.aborted) {
+      const attempt = (this.attempt = new AbortController());
+      try {
+        await this.inTurn(() => this.exchange(isInStep ? MAX_WAIT_SECONDS : 0, attempt.signal));
+        isInStep = !attempt.signal.aborted;
+        failures = 0;
+      } catch (error) {
+        if (this.status.getState().connection === 'signedOut') return;
+        if (!(error instanceof Unreachable)) this.line.device.crashes.report(error);
+        isInStep = false;
+        await pause(backOffMs(++failures), attempt.signal);
+        if (attempt.signal.aborted) failures = 0;
+      }
+    }
+  }
+
+  private async exchange(waitSeconds: number, signal?: AbortSignal): Promise<void> {
+    const { state } = this.line.books;
+    const { queuedSeq, settledSeq } = state.getState().position;
+    const mayWait = waitSeconds > 0 && queuedSeq === settledSeq && this.inTurn.pendingCount === 0;
+    const waiting = (this.waiting = new AbortController());
+    try {
+      if (mayWait) return await this.receive(waitSeconds, signal);
+      do {
+        for (
+          let sent = 0;
+          sent < ITEMS_PER_SETTLEMENT && unsentCount(state.getState().position) > 0;
+        ) {
+          sent += await sendNext(this.line, signal);
+        }
+        await this.receive(0, signal);
+      } while (unsentCount(state.getState().position) > 0);
+    } catch (error) {
+      if (mayWait && waiting.signal.aborted && error instanceof Unreachable) return;
+      const isSignedOut = error instanceof Refusal && error.code === 'signedOut';
+      if (isSignedOut) this.status.setState({ connection: 'signedOut' });
+      else if (!signal?.aborted) this.status.setState({ connection: 'offline' });
+      throw error;
+    }
+  }
+
+  private receive(waitSeconds: number, signal?: AbortSignal): Promise<void> {
+    return receive(this.line, {
+      waitSeconds,
+      signal,
+      interrupt: this.waiting.signal,
+      onProgress: (progress) => this.status.setState({ connection: 'online', progress }),
+      onArrival: (arrival) => this.listeners.forEach((listener) => listener(arrival)),
+    });
+  }
+}

@@ -1,0 +1,14 @@
+import type { Unsubscribe } from '@/device/device';
+import type { Khata } from './khata';
+import { watchMatches } from './matching/watch-matches';
+import { watchCollections } from './reminders/watch-collections';
+import { watchLowStock } from './stock/watch-low-stock';
+import { watchInbox } from './trade/watch-inbox';
+
+/** Starts all that follows the books in the background while a user is signed in. */
+export function startWatchers(khata: Khata): Unsubscribe {
+  const stops = [watchLowStock, watchInbox, watchMatches, watchCollections].map((watch) =>
+    watch(khata),
+  );
+  return () => stops.forEach((stop) => stop());
+}

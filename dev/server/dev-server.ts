@@ -1,0 +1,64 @@
+import { codeRequestSchema, type Session } from '@jorakhata/domain/account/sign-in';
+import { enrol } from '@jorakhata/server/auth/enrol';
+import { Sessions } from '@jorakhata/server/auth/sessions';
+import { Database } from '@jorakhata/server/database/database';
+import { createServer } from '@jorakhata/server/server';
+import type { World } from '@jorakhata/server/world';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { pino } from 'pino';
+
+export interface SentSms {
+  to: string;
+  text: string;
+}
+
+export interface DevServer {
+  url: string;
+  app: NestFastifyApplication;
+  /** What the stand-in gateway was given, oldest first. */
+  sentSms: SentSms[];
+  /** A test login: a session for any number, with no code. */
+  sessionFor(phone: string): Promise<Session>;
+}
+
+/** The real server on loopback, with a stand-in for the SMS gateway and two routes under `/dev`. */
+export async function startDevServer(
+  given: Partial<World> & Pick<World, 'databaseUrl'>,
+  port = 0,
+): Promise<DevServer> {
+  const sentSms: SentSms[] = [];
+  let url = '';
+  const world: World = {
+    authSecret: 'only-for-development',
+    sms: { send: (to, text) => Promise.resolve(void sentSms.push({ to, text })) },
+    log: pino({ level: 'error' }),
+    now: Date.now,
+    ...given,
+    get publicUrl() {
+      return given.publicUrl ?? url;
+    },
+  };
+  const app = await createServer(world);
+
+  const sessionFor = (phone: string): Promise<Session> =>
+    app.get(Database).queries.transaction(async (queries) => {
+      const userId = await enrol(queries, phone, world.now());
+      return {
+        token: await app.get(Sessions).begin(queries, userId),
+        userId,
+        phone,
+        serverTime: world.now(),
+      };
+    });
+
+  app.enableCors({ origin: /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/, maxAge: 600 });
+  app
+    .getHttpAdapter()
+    .getInstance()
+    .get('/dev/sms', () => sentSms)
+    .post('/dev/session', ({ body }) => sessionFor(codeRequestSchema.parse(body).phone));
+
+  await app.listen(port, '127.0.0.1');
+  url = await app.getUrl();
+  return { url, app, sentSms, sessionFor };
+}

@@ -1,0 +1,47 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { CoreDevice, PhotoStore, TokenStore } from '@/device/device';
+import { MemoryStorage } from './memory-storage';
+import { RecordingNotifier } from './recording-notifier';
+
+export interface NodeDevice extends CoreDevice {
+  storage: MemoryStorage;
+  notifier: RecordingNotifier;
+  reported: unknown[];
+}
+
+/** A phone with no screen, for tests, benchmarks and demo data. Reassign a member to misbehave. */
+export function nodeDevice(apiUrl: string): NodeDevice {
+  const reported: unknown[] = [];
+  return {
+    apiUrl,
+    now: () => Date.now(),
+    randomUuid: randomUUID,
+    randomBytes,
+    preferredLanguage: 'en',
+    storage: new MemoryStorage(),
+    tokens: memoryTokens(),
+    connectivity: { onChange: () => () => undefined },
+    notifier: new RecordingNotifier(),
+    photos: memoryPhotos(),
+    crashes: { report: (error) => void reported.push(error) },
+    reported,
+  };
+}
+
+function memoryTokens(): TokenStore {
+  let held: string | undefined;
+  const hold = (secret?: string): Promise<void> => Promise.resolve(void (held = secret));
+  return { read: () => Promise.resolve(held), write: hold, clear: hold };
+}
+
+function memoryPhotos(): PhotoStore {
+  const photos = new Map<string, string>();
+  return {
+    write: (id, jpeg) => Promise.resolve(void photos.set(id, jpeg)),
+    read: (id) => Promise.resolve(photos.get(id)),
+    uriOf: (id) =>
+      Promise.resolve(photos.has(id) ? `data:image/jpeg;base64,${photos.get(id)}` : undefined),
+    remove: (id) => Promise.resolve(void photos.delete(id)),
+    ids: () => Promise.resolve([...photos.keys()]),
+  };
+}

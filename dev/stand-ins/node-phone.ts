@@ -1,0 +1,35 @@
+import type { Session } from '@jorakhata/domain/account/sign-in';
+import type { CoreDevice } from '@/device/device';
+import { type Api, connect } from '@/services/api';
+import { type Khata, openKhata } from '@/services/khata';
+import { loadPreferences } from '@/services/preferences';
+
+/** Stands between a phone and the server, and may lose, repeat or delay what passes. */
+export type Network = (call: Parameters<Api>[0], deliver: Api) => Promise<unknown>;
+
+export interface NodePhone<Device extends CoreDevice> extends Khata {
+  device: Device;
+  session: Session;
+  network: Network;
+}
+
+export const perfectNetwork: Network = (call, deliver) => deliver(call);
+
+/** The app's real books and sync on a device. It syncs only when told to, by `sync.once()`. */
+export async function openNodePhone<Device extends CoreDevice>(
+  device: Device,
+  session: Session,
+): Promise<NodePhone<Device>> {
+  const deliver = connect(device.apiUrl, session.token);
+  const api: Api = (call) => phone.network(call, deliver);
+  const { userId } = session;
+  const khata = await openKhata({
+    userId,
+    phone: session.phone,
+    device,
+    api,
+    preferences: await loadPreferences(device),
+  });
+  const phone: NodePhone<Device> = { ...khata, device, session, network: perfectNetwork };
+  return phone;
+}

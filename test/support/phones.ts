@@ -1,0 +1,98 @@
+import { cashOf } from '@jorakhata/domain/documents/totals';
+import type { Entry } from '@jorakhata/domain/documents/entry';
+import type { Direction } from '@jorakhata/domain/ledger/direction';
+import { randomInt, randomUUID } from 'node:crypto';
+import { allTimeTotals, balanceOf, profileOf } from '@/database/selectors';
+import { Unreachable } from '@/services/api';
+import { saveDocument } from '@/services/documents';
+import { addContact } from '@/services/ledger/contacts';
+import { acceptInvitation, invite } from '@/services/trade/invitations';
+import { type NodeDevice, nodeDevice } from '../../dev/stand-ins/node-device';
+import { type Network, type NodePhone, openNodePhone } from '../../dev/stand-ins/node-phone';
+
+export type Phone = NodePhone<NodeDevice>;
+
+export const taka = (amount: number) => Math.round(amount * 100);
+export const units = (quantity: number) => Math.round(quantity * 1000);
+export const freshNumber = () => `+88018${randomInt(10_000_000, 100_000_000)}`;
+
+export const noNetwork: Network = () => Promise.reject(new Unreachable());
+export const lostReplies: Network = async (call, deliver) => {
+  await deliver(call);
+  throw new Unreachable();
+};
+
+export const stateOf = (phone: Phone) => phone.books.state.getState();
+/** In taka. Positive is "you will get". */
+export const due = (phone: Phone, contactId: string) => balanceOf(stateOf(phone), contactId) / 100;
+export const cash = (phone: Phone) => cashOf(allTimeTotals(stateOf(phone))) / 100;
+export const refusalCodes = (phone: Phone) =>
+  [...stateOf(phone).refused.values()].map(({ code }) => code);
+
+/** A phone that never reaches a server. */
+export async function offlinePhone(): Promise<Phone> {
+  const session = { token: '', userId: randomUUID(), phone: freshNumber(), serverTime: 0 };
+  const phone = await openNodePhone(nodeDevice(''), session);
+  phone.network = noNetwork;
+  return phone;
+}
+
+/** Starts the app again on the same storage. */
+export async function restart(phone: Phone): Promise<Phone> {
+  await phone.books.idle();
+  const restarted = await openNodePhone(phone.device, phone.session);
+  restarted.network = phone.network;
+  await restarted.books.loadShelf();
+  return restarted;
+}
+
+/** Lets every phone send, and then hear what the others sent. */
+export async function syncAll(...phones: Phone[]) {
+  for (const phone of [...phones, ...phones.slice(0, -1)]) await phone.sync.once();
+}
+
+export async function enter(
+  phone: Phone,
+  contactId: string,
+  direction: Direction,
+  amount: number,
+  more: Partial<Entry> = {},
+) {
+  const { id = phone.clock.newId(), date = phone.clock.today(), mode = 'none' } = more;
+  const amountPaisa = taka(amount);
+  await saveDocument(phone, {
+    ...more,
+    kind: 'entry',
+    source: 'manual',
+    id,
+    date,
+    mode,
+    contactId,
+    direction,
+    amountPaisa,
+  });
+  return id;
+}
+
+/** Links two users through new contacts, unless given theirs. Each id is in the other's books. */
+export async function link(
+  shop: Phone,
+  supplier: Phone,
+  given: { supplierId?: string; shopId?: string } = {},
+) {
+  const card = (user: Phone) => ({
+    name: profileOf(stateOf(user))!.businessName!,
+    phone: user.phone,
+  });
+  const supplierId =
+    given.supplierId ?? (await addContact(shop, { ...card(supplier), type: 'supplier' }));
+  const shopId = given.shopId ?? (await addContact(supplier, { ...card(shop), type: 'customer' }));
+  await invite(shop, supplierId);
+  await syncAll(shop, supplier);
+  const invitation = [...stateOf(supplier).link.values()].find(
+    ({ status, partnerPhone }) => status === 'invited' && partnerPhone === shop.phone,
+  )!;
+  await acceptInvitation(supplier, invitation.id, shopId);
+  await syncAll(supplier, shop);
+  return { supplierId, shopId, linkId: invitation.id };
+}
