@@ -1,5 +1,5 @@
-import { cashOf } from '@jorakhata/domain/documents/totals';
 import type { Entry } from '@jorakhata/domain/documents/entry';
+import { cashOf } from '@jorakhata/domain/documents/totals';
 import type { Direction } from '@jorakhata/domain/ledger/direction';
 import { randomInt, randomUUID } from 'node:crypto';
 import { allTimeTotals, balanceOf, profileOf } from '@/database/selectors';

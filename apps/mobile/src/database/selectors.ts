@@ -1,3 +1,4 @@
+import { tradingName } from '@jorakhata/domain/account/profile';
 import type { Day } from '@jorakhata/domain/calendar/day';
 import { NO_TOTALS, type Totals } from '@jorakhata/domain/documents/totals';
 import type { Paisa } from '@jorakhata/domain/money/amount';
@@ -8,6 +9,12 @@ import { ALL_TIME, type Tables } from './tables';
 
 export function profileOf(state: BooksState): Tables['profile'] | undefined {
   return [...state.profile.values()][0];
+}
+
+/** The name that the user trades under. */
+export function ownName(state: BooksState): string {
+  const profile = profileOf(state);
+  return profile ? tradingName(profile) : '';
 }
 
 export function balanceOf(state: BooksState, contactId: string): Paisa {

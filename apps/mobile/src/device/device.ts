@@ -1,5 +1,6 @@
 import type { Day, Instant } from '@jorakhata/domain/calendar/day';
 import type { Language } from '@jorakhata/domain/text/language';
+import type { ComponentType } from 'react';
 
 export type Unsubscribe = () => void;
 
@@ -92,6 +93,14 @@ export interface PickedFile {
   bytes(): Promise<Uint8Array>;
 }
 
+export interface DayPickerProps {
+  label: string;
+  value: Day;
+  min?: Day;
+  max?: Day;
+  onDone: (picked: Day | undefined) => void;
+}
+
 export interface CrashReporter {
   report(error: unknown): void;
 }
@@ -121,5 +130,6 @@ export interface Device extends CoreDevice {
   addressBook: AddressBook;
   sharer: Sharer;
   pickFile(): Promise<PickedFile | undefined>;
-  pickDay(shown: Day, limits: { min?: Day; max?: Day }): Promise<Day | undefined>;
+  /** Shows the platform's calendar for as long as it is mounted. */
+  DayPicker: ComponentType<DayPickerProps>;
 }

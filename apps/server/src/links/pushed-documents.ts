@@ -1,6 +1,6 @@
-import { canStandAlone } from '@jorakhata/domain/trade/offer';
 import { type BookDocument, isDealing } from '@jorakhata/domain/documents/document';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { canStandAlone } from '@jorakhata/domain/trade/offer';
 import { stores } from '../books/stores';
 import type { Writing } from '../books/writing';
 import { pairingsOf } from './link.store';

@@ -1,5 +1,5 @@
-import { canStandAlone } from '@jorakhata/domain/trade/offer';
 import { asPrivate } from '@jorakhata/domain/documents/document';
+import { canStandAlone } from '@jorakhata/domain/trade/offer';
 import { Injectable } from '@nestjs/common';
 import { Scribe } from '../books/scribe';
 import { stores } from '../books/stores';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { name, recordBase } from '../fields/stored';
+import { orBlank, typedText } from '../fields/typed';
 import { LANGUAGES } from '../text/language';
 
 /** What a user tells us about themselves. Its id is the user's. */
@@ -8,6 +9,11 @@ export const profileSchema = recordBase.extend({
   businessName: name.optional(),
   language: z.enum(LANGUAGES),
   catalogPublished: z.boolean(),
+});
+
+export const namesFormSchema = z.object({
+  name: typedText(name),
+  businessName: orBlank(typedText(name)),
 });
 
 export type Profile = z.infer<typeof profileSchema>;

@@ -14,7 +14,6 @@ export const REFUSAL_STATUS = {
   alreadyAgreed: 409,
   overReturned: 409,
   notSameEvent: 409,
-  notInCatalog: 409,
   inUse: 409,
   cursorAhead: 409,
   tooLarge: 413,

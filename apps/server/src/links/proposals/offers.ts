@@ -1,10 +1,10 @@
-import { asOffered } from '@jorakhata/domain/trade/offer';
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { type Dealing, isBill } from '@jorakhata/domain/documents/document';
 import { id } from '@jorakhata/domain/fields/stored';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
 import { parseItemKey } from '@jorakhata/domain/trade/item-key';
+import { asOffered } from '@jorakhata/domain/trade/offer';
 import { isPlainOrder, priceOrder } from '@jorakhata/domain/trade/order-pricing';
 import type { Terms, TradeLine } from '@jorakhata/domain/trade/terms';
 import { clampEventTime } from '../../books/clamp';

@@ -1,9 +1,9 @@
-import { canStandAlone } from '@jorakhata/domain/trade/offer';
 import { asPrivate, type Dealing } from '@jorakhata/domain/documents/document';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Acceptance, Answer, ChangeRequest, Revision } from '@jorakhata/domain/trade/answers';
 import { termsAskedFor } from '@jorakhata/domain/trade/edits';
 import type { Move } from '@jorakhata/domain/trade/lifecycle';
+import { canStandAlone } from '@jorakhata/domain/trade/offer';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { termsSchema } from '@jorakhata/domain/trade/terms';
 import { Injectable } from '@nestjs/common';

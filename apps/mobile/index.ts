@@ -1,0 +1,4 @@
+import { realDevice } from '@/device/real-device';
+import { start } from '@/start';
+
+start(realDevice());

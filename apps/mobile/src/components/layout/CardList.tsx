@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { SectionTitle } from '../ui/Card';
+import { Spinner } from '../ui/Placeholder';
+
+export interface ListSection<Item> {
+  title?: string;
+  items: readonly Item[];
+}
+
+interface CardListProps<Item> {
+  /** Undefined while loading. A section with no items is left out. */
+  sections: readonly ListSection<Item>[] | undefined;
+  keyOf: (item: Item) => string;
+  /** Rows are recycled, so a row keeps no state of its own. */
+  renderItem: (item: Item) => ReactNode;
+  /** What scrolls away above the list, such as chips and notices. */
+  header?: ReactNode;
+  empty?: ReactNode;
+  onEndReached?: () => void;
+}
+
+type Cell<Item> = { title: string } | { item: Item; isFirst: boolean; isLast: boolean };
+
+const PADDING = { paddingHorizontal: 16, paddingBottom: 80 };
+
+/** A list of any length, drawn as one card per section. */
+export function CardList<Item>({
+  sections,
+  keyOf,
+  renderItem,
+  header,
+  empty,
+  onEndReached,
+}: CardListProps<Item>): ReactNode {
+  const cells = useMemo(() => (sections ?? []).flatMap(cellsOf), [sections]);
+  return (
+    <FlashList
+      data={cells}
+      keyExtractor={(cell, index) => ('item' in cell ? keyOf(cell.item) : `title ${index}`)}
+      getItemType={(cell) => ('item' in cell ? 'row' : 'title')}
+      renderItem={({ item: cell }) =>
+        'item' in cell ? (
+          <View className={cell.isFirst ? 'pt-2' : ''}>
+            <View
+              className={`overflow-hidden bg-card ${cell.isFirst ? 'rounded-t-2xl' : 'border-t border-line'} ${cell.isLast ? 'rounded-b-2xl' : ''}`}
+            >
+              {renderItem(cell.item)}
+            </View>
+          </View>
+        ) : (
+          <View className="pt-3">
+            <SectionTitle>{cell.title}</SectionTitle>
+          </View>
+        )
+      }
+      ListHeaderComponent={<View className={header ? 'gap-2 pt-3' : 'pt-1'}>{header}</View>}
+      ListEmptyComponent={<View>{sections ? empty : <Spinner />}</View>}
+      onEndReached={onEndReached}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={PADDING}
+    />
+  );
+}
+
+function cellsOf<Item>({ title, items }: ListSection<Item>): Cell<Item>[] {
+  const rows = items.map((item, index) => ({
+    item,
+    isFirst: index === 0,
+    isLast: index === items.length - 1,
+  }));
+  return title !== undefined && rows.length > 0 ? [{ title }, ...rows] : rows;
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export interface PageProps {
+  masthead: ReactNode;
+  /** A `Body` or a `CardList`. */
+  children: ReactNode;
+  /** The main action, which stays above the keyboard. */
+  footer?: ReactNode;
+  /** Buttons that float over the end of a list. */
+  floating?: ReactNode;
+}
+
+/** The frame of every screen, clear of the keyboard and the phone's bars. */
+export function Page({ masthead, children, footer, floating }: PageProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+      {masthead}
+      <View className="flex-1" style={{ marginBottom: footer ? 0 : bottom }}>
+        {children}
+        {floating && (
+          <View className="absolute bottom-3 right-4 flex-row items-center gap-2.5">
+            {floating}
+          </View>
+        )}
+      </View>
+      {footer && (
+        <View
+          className="gap-2.5 border-t border-line bg-card px-4 pt-3"
+          style={{ paddingBottom: bottom + 12 }}
+        >
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Scrolling content of a bounded length. A list that grows with the books is a `CardList`. */
+export function Body({
+  children,
+  underFloating,
+}: {
+  children: ReactNode;
+  underFloating?: boolean;
+}): ReactNode {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName={`gap-3 px-4 pt-3 ${underFloating ? 'pb-20' : 'pb-4'}`}
+    >
+      {children}
+    </ScrollView>
+  );
+}

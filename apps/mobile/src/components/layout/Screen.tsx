@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, type IconName } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Masthead, type MastheadProps } from './Masthead';
+import { OfflineBanner } from './OfflineBanner';
+import { Page, type PageProps } from './Page';
+
+interface ScreenProps
+  extends Omit<PageProps, 'masthead'>, Pick<MastheadProps, 'title' | 'subtitle' | 'actions'> {
+  /** A tab shows its icon where other screens have Back, and Settings unless it has other actions. */
+  tabIcon?: IconName;
+  /** Figures or a search field in the masthead. */
+  header?: ReactNode;
+}
+
+/** A screen of the signed-in app. */
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  tabIcon,
+  header,
+  children,
+  ...page
+}: ScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  const leading = tabIcon ? (
+    <View className="h-11 w-11 items-center justify-center rounded-xl bg-glint">
+      <Icon name={tabIcon} ink="bright" size={22} />
+    </View>
+  ) : (
+    <IconButton
+      look="header"
+      icon="chevron-back"
+      label={t('kit.back')}
+      onPress={() => navigation.goBack()}
+    />
+  );
+  const settings = tabIcon && (
+    <IconButton
+      look="header"
+      icon="settings-outline"
+      label={t('kit.settings')}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+
+  return (
+    <Page
+      {...page}
+      masthead={
+        <Masthead title={title} subtitle={subtitle} leading={leading} actions={actions ?? settings}>
+          {header}
+        </Masthead>
+      }
+    >
+      <OfflineBanner />
+      {children}
+    </Page>
+  );
+}

@@ -1,0 +1,138 @@
+import type { Entry } from '@jorakhata/domain/documents/entry';
+import { DIRECTIONS, ENTRY_MODES } from '@jorakhata/domain/ledger/direction';
+import { entryFormSchema } from '@jorakhata/domain/ledger/forms';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { activeLinkOf } from '@/database/selectors';
+import { useSaveDealing } from '@/hooks/matching/useSaveDealing';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import type { DocumentInput } from '@/services/action';
+import { Body } from '../layout/Page';
+import { Screen } from '../layout/Screen';
+import { PhotoField } from '../photos/PhotoField';
+import { Button } from '../ui/Button';
+import { Panel } from '../ui/Card';
+import { FormChips, FormDay, FormField } from '../ui/FormField';
+import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
+
+export type EntryDraft = Omit<DocumentInput<Entry>, 'amountPaisa'> &
+  Partial<Pick<Entry, 'amountPaisa'>>;
+
+interface EntryFormProps {
+  entry: EntryDraft;
+  isNew: boolean;
+  /** Resolves to whether the entry was deleted, which closes the form. */
+  onDelete?: () => Promise<boolean>;
+  /** Runs once the entry is saved, before the form closes. */
+  onSaved?: () => Promise<void>;
+}
+
+export function EntryForm({ entry, isNew, onDelete, onSaved }: EntryFormProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const saveDealing = useSaveDealing();
+  const name = useBooks((state) => state.contact.get(entry.contactId)?.name);
+  const isLinked = useBooks((state) => activeLinkOf(state, entry.contactId) !== undefined);
+  const goesToPartner = isLinked && (isNew || entry.linkState !== undefined);
+
+  const { direction, mode, date, note = '', reference = '', photoId = '' } = entry;
+  const { control, handleSubmit, formState } = useSchemaForm(entryFormSchema, {
+    amountPaisa: format.moneyAsTyped(entry.amountPaisa),
+    direction,
+    mode,
+    date,
+    note,
+    reference,
+    photoId,
+  });
+  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const chosenMode = useWatch({ control, name: 'mode' });
+
+  function close(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const save = handleSubmit(async (form) => {
+    if (!(await saveDealing({ ...entry, ...form }))) return;
+    await onSaved?.();
+    close();
+  });
+
+  return (
+    <Screen
+      title={t(isNew ? 'ledger.entry.new' : 'ledger.entry.edit')}
+      subtitle={name}
+      actions={
+        onDelete && (
+          <IconButton
+            look="header"
+            icon="trash-outline"
+            label={t('ledger.entry.delete')}
+            onPress={async () => (await onDelete()) && close()}
+          />
+        )
+      }
+      footer={<Button label={t(goesToPartner ? 'ledger.entry.send' : 'kit.save')} onPress={save} />}
+    >
+      <Body>
+        {goesToPartner && (
+          <Notice tone="primary" icon="link-outline" text={t('ledger.entry.linked', { name })} />
+        )}
+        <Panel>
+          <FormField
+            control={control}
+            name="amountPaisa"
+            kind="amount"
+            large
+            autoFocus={isNew}
+            label={t('kit.amount')}
+          />
+          <FormChips
+            control={control}
+            name="direction"
+            label={t('ledger.entry.direction')}
+            options={DIRECTIONS.map((value) => ({ value, label: t(`ledger.${value}`) }))}
+          />
+          <FormChips
+            control={control}
+            name="mode"
+            label={t('ledger.entry.mode')}
+            hint={t(`ledger.entry.modeHint.${chosenMode}`)}
+            options={ENTRY_MODES.map((value) => ({ value, label: t(`ledger.mode.${value}`) }))}
+          />
+          {(chosenMode === 'mobile' || goesToPartner || reference !== '') && (
+            <FormField
+              control={control}
+              name="reference"
+              autoCapitalize="characters"
+              label={t('ledger.entry.reference')}
+              hint={t('ledger.entry.referenceHint')}
+            />
+          )}
+        </Panel>
+        <Panel>
+          <FormField control={control} name="note" label={t('kit.note')} />
+          <FormDay control={control} name="date" label={t('kit.date')} />
+          <Controller
+            control={control}
+            name="photoId"
+            render={({ field }) => (
+              <PhotoField
+                photoId={field.value || undefined}
+                onChange={(id) => field.onChange(id ?? '')}
+              />
+            )}
+          />
+        </Panel>
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { Text } from './Text';
+
+export interface ChipsProps<Value> {
+  /** What is being chosen, for a screen reader. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  /** One line that scrolls to the screen's edges, for filters. Otherwise the chips wrap. */
+  scrolls?: boolean;
+}
+
+/** A choice of one. */
+export function Chips<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  scrolls,
+}: ChipsProps<Value>): ReactNode {
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row gap-x-2 ${scrolls ? 'px-4' : 'flex-wrap'}`}
+    >
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 min-w-11 justify-center active:opacity-60"
+          >
+            <View
+              className={`items-center rounded-full border px-3.5 py-1.5 ${isChosen ? 'border-primary bg-primary-tint' : 'border-line bg-card'}`}
+            >
+              <Text size="small" bold ink={isChosen ? 'primary' : 'quiet'}>
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+  if (!scrolls) return group;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 shrink-0 grow-0"
+    >
+      {group}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Day } from '@jorakhata/domain/calendar/day';
+import { type ReactNode, useState } from 'react';
+import { Pressable } from 'react-native';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+import { useDevice } from '@/providers/contexts';
+import { fieldFrame, Labelled } from './Field';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export interface DayFieldProps {
+  label: string;
+  value: Day;
+  onChange: (day: Day) => void;
+  /** Today is in both. */
+  range?: 'past' | 'future';
+}
+
+export function DayField({ label, value, onChange, range = 'past' }: DayFieldProps): ReactNode {
+  const { DayPicker } = useDevice();
+  const [isPicking, setPicking] = useState(false);
+  const today = useToday();
+  const shown = useFormat().day(value, today);
+  return (
+    <Labelled label={label}>
+      <Pressable
+        role="button"
+        aria-label={`${label}: ${shown}`}
+        aria-expanded={isPicking}
+        onPress={() => setPicking(!isPicking)}
+        className={fieldFrame({ className: 'active:opacity-60' })}
+      >
+        <Text className="flex-1">{shown}</Text>
+        <Icon name="calendar-outline" ink="primary" />
+      </Pressable>
+      {isPicking && (
+        <DayPicker
+          label={label}
+          value={value}
+          {...(range === 'past' ? { max: today } : { min: today })}
+          onDone={(day) => {
+            setPicking(false);
+            if (day) onChange(day);
+          }}
+        />
+      )}
+    </Labelled>
+  );
+}

@@ -1,0 +1,95 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { tv } from 'tailwind-variants';
+import { Input, type InputProps } from './Input';
+import { Text } from './Text';
+
+export const fieldFrame = tv({
+  base: 'min-h-12 flex-row items-center gap-2 rounded-xl border border-outline bg-card px-3',
+  variants: {
+    isFocused: { true: 'border-2 border-primary px-[11px]' },
+    isWrong: { true: 'border-away' },
+  },
+});
+
+const KEYPADS = {
+  text: 'text',
+  amount: 'decimal',
+  quantity: 'decimal',
+  phone: 'tel',
+  digits: 'numeric',
+} as const;
+const TAKA = '৳';
+
+interface LabelledProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+export interface FieldProps extends InputProps, LabelledProps {
+  kind?: keyof typeof KEYPADS;
+  /** A unit or a button at the end of the box. */
+  trailing?: ReactNode;
+}
+
+export function Field({
+  label,
+  hint,
+  error,
+  kind = 'text',
+  trailing,
+  onFocus,
+  onBlur,
+  ...input
+}: FieldProps): ReactNode {
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <View className={fieldFrame({ isFocused, isWrong: error !== undefined })}>
+        {kind === 'amount' && (
+          <Text aria-hidden size={input.large ? 'figure' : 'lead'} ink="quiet">
+            {TAKA}
+          </Text>
+        )}
+        <Input
+          label={label}
+          inputMode={KEYPADS[kind]}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...input}
+        />
+        {trailing}
+      </View>
+    </Labelled>
+  );
+}
+
+/** Any control, with its label above and its hint or error below. */
+export function Labelled({
+  label,
+  hint,
+  error,
+  children,
+}: LabelledProps & { children: ReactNode }): ReactNode {
+  const note = error ?? hint;
+  return (
+    <View className="gap-1">
+      <Text size="small" bold ink="quiet">
+        {label}
+      </Text>
+      {children}
+      {note !== undefined && (
+        <Text role={error ? 'alert' : undefined} size="small" ink={error ? 'away' : 'quiet'}>
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import { problemIn } from '@jorakhata/domain/fields/problem';
+import type { ReactNode } from 'react';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chips, type ChipsProps } from './Chips';
+import { DayField, type DayFieldProps } from './DayField';
+import { Field, type FieldProps, Labelled } from './Field';
+
+interface Bound<Values extends FieldValues, Saved> {
+  control: Control<Values, unknown, Saved>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A field of a form whose schema reports the domain's field problems. */
+export function FormField<Values extends FieldValues, Saved>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, Saved> & FieldProps): ReactNode {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  const problem = error && t(`problems.field.${problemIn(error.message)}`);
+  return (
+    <Field
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={problem}
+      {...rest}
+    />
+  );
+}
+
+export function FormChips<Values extends FieldValues, Saved>({
+  control,
+  name,
+  hint,
+  ...rest
+}: Bound<Values, Saved> &
+  Pick<ChipsProps<string>, 'label' | 'options'> & { hint?: string }): ReactNode {
+  const { field } = useController({ control, name });
+  return (
+    <Labelled label={rest.label} hint={hint}>
+      <Chips<string> value={field.value} onChange={field.onChange} {...rest} />
+    </Labelled>
+  );
+}
+
+export function FormDay<Values extends FieldValues, Saved>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, Saved> & Omit<DayFieldProps, 'value' | 'onChange'>): ReactNode {
+  const { field } = useController({ control, name });
+  return <DayField value={field.value} onChange={field.onChange} {...rest} />;
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { useColours } from '@/providers/Themed';
+import { Button, type ButtonProps } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface PlaceholderProps {
+  icon: IconName;
+  title: string;
+  body?: string;
+  action?: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+}
+
+/** Stands where a list is empty or could not be read, and says what to do next. */
+export function Placeholder({ icon, title, body, action }: PlaceholderProps): ReactNode {
+  return (
+    <View className="items-center gap-2 px-6 py-8">
+      <View className="mb-1 h-16 w-16 items-center justify-center rounded-full bg-primary-tint">
+        <Icon name={icon} ink="primary" size={30} />
+      </View>
+      <Text size="lead" bold className="text-center">
+        {title}
+      </Text>
+      {body !== undefined && (
+        <Text ink="quiet" className="text-center">
+          {body}
+        </Text>
+      )}
+      {action && <Button look="tinted" shape="compact" className="mt-2 px-5" {...action} />}
+    </View>
+  );
+}
+
+export function Spinner(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator
+      aria-label={t('kit.loading')}
+      size="large"
+      color={useColours().primary}
+      className="py-10"
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { Ink } from '@/theme/colours';
+import { Text } from './Text';
+
+interface RowProps {
+  title: string;
+  subtitle?: string;
+  /** An avatar or an icon tile. */
+  leading?: ReactNode;
+  /** Pills or warnings under the subtitle. */
+  children?: ReactNode;
+  value?: string;
+  valueInk?: Ink;
+  caption?: string;
+  /** A pill or a control under the value, or in its place. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+const ROW = 'min-h-14 flex-row items-center gap-3 px-3.5 py-2.5';
+
+export function Row({
+  title,
+  subtitle,
+  leading,
+  children,
+  value,
+  valueInk,
+  caption,
+  trailing,
+  onPress,
+}: RowProps): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1 items-start gap-0.5">
+        <Text bold numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text size="small" ink="quiet" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      <View className="max-w-[60%] items-end gap-0.5">
+        {value !== undefined && (
+          <Text bold ink={valueInk} className="text-right">
+            {value}
+          </Text>
+        )}
+        {caption !== undefined && (
+          <Text size="small" ink="quiet" className="text-right">
+            {caption}
+          </Text>
+        )}
+        {trailing}
+      </View>
+    </>
+  );
+  if (!onPress) return <View className={ROW}>{content}</View>;
+  return (
+    <Pressable role="button" onPress={onPress} className={`${ROW} active:bg-line`}>
+      {content}
+    </Pressable>
+  );
+}
+
+/** A labelled figure. With `from`, it shows what the figure changes from. */
+export function FigureRow({
+  label,
+  value,
+  from,
+  ink,
+}: {
+  label: string;
+  value: string;
+  from?: string;
+  ink?: Ink;
+}): ReactNode {
+  return (
+    <View className="min-h-11 flex-row flex-wrap items-center gap-x-2 px-3.5 py-2.5">
+      <Text className="shrink">{label}</Text>
+      <View className="ml-auto shrink flex-row flex-wrap items-center justify-end gap-x-2">
+        {from !== undefined && <Text size="small" ink="quiet">{`${from} →`}</Text>}
+        <Text bold ink={ink}>
+          {value}
+        </Text>
+      </View>
+    </View>
+  );
+}

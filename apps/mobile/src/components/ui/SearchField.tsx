@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Input, type InputProps } from './Input';
+
+interface SearchFieldProps extends InputProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  trailing?: ReactNode;
+}
+
+export function SearchField({ trailing, ...input }: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2 rounded-xl bg-card pl-3">
+      <Icon name="search-outline" />
+      <Input
+        placeholder={input.label}
+        autoCorrect={false}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        {...input}
+      />
+      <View className="flex-row">
+        {input.value !== '' && (
+          <IconButton icon="close" label={t('kit.clear')} onPress={() => input.onChangeText('')} />
+        )}
+        {trailing}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { MAX_QUANTITY, ONE, type Quantity } from '@jorakhata/domain/money/quantity';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '@/hooks/useFormat';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** Minus, a quantity and plus. At zero only the plus shows. */
+export function Stepper({
+  name,
+  qty,
+  onChange,
+}: {
+  name: string;
+  qty: Quantity;
+  onChange: (qty: Quantity) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <View className="flex-row items-center">
+      {qty > 0 && (
+        <>
+          <IconButton
+            look="tinted"
+            icon="remove"
+            label={t('kit.less', { name })}
+            onPress={() => onChange(Math.max(0, qty - ONE))}
+          />
+          <Text bold className="min-w-9 px-1 text-center">
+            {format.quantity(qty)}
+          </Text>
+        </>
+      )}
+      <IconButton
+        look="tinted"
+        icon="add"
+        label={t('kit.more', { name })}
+        onPress={() => onChange(Math.min(qty + ONE, MAX_QUANTITY))}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { Notice, type NoticeProps } from './Notice';
+
+function look(notice: Pick<NoticeProps, 'tone' | 'icon'>): ToastConfig[string] {
+  return function ToastBody({ text1 = '', isVisible }) {
+    return (
+      <View
+        role="alert"
+        aria-hidden={!isVisible}
+        className="mx-4 max-w-[400px] rounded-xl shadow-lg"
+      >
+        <Notice {...notice} text={text1} />
+      </View>
+    );
+  };
+}
+
+const LOOKS: ToastConfig = {
+  done: look({ tone: 'toward', icon: 'checkmark-circle' }),
+  problem: look({ tone: 'away', icon: 'alert-circle' }),
+};
+
+/** Where toasts appear. They take no taps, so they never stand between a thumb and the next sale. */
+export function Toasts(): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View pointerEvents="none" className="absolute inset-0">
+      <Toast config={LOOKS} type="done" topOffset={top + 12} />
+    </View>
+  );
+}

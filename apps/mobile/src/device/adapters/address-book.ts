@@ -1,0 +1,16 @@
+import { Contact, requestPermissionsAsync } from 'expo-contacts';
+import type { AddressBook } from '../device';
+
+export const addressBook: AddressBook = {
+  async pick() {
+    // The picker gives only an id, and reading the number behind it needs the permission.
+    if (!(await requestPermissionsAsync()).granted) return 'denied';
+    const contact = await Contact.presentPicker();
+    if (!contact) return undefined;
+    const phones = await contact.getPhones();
+    return {
+      name: await contact.getFullName(),
+      phones: phones.flatMap(({ number }) => number ?? []),
+    };
+  },
+};

@@ -1,0 +1,56 @@
+import Constants from 'expo-constants';
+import { getRandomValues } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import uuid from 'react-native-uuid';
+import { z } from 'zod';
+import { addressBook } from './adapters/address-book';
+import { biometrics } from './adapters/biometrics';
+import { connectivityTo } from './adapters/connectivity';
+import { crashReporter } from './adapters/crash-reporter';
+import { DayPicker } from './adapters/DayPicker';
+import { pickFile, sharer } from './adapters/files';
+import { messenger } from './adapters/messenger';
+import { localNotifier } from './adapters/notifier';
+import { photoPicker } from './adapters/photo-picker';
+import { photoStore } from './adapters/photos';
+import { speechRecognizer } from './adapters/speech';
+import { storage, tokenStore } from './adapters/storage';
+import type { Device } from './device';
+
+const buildSchema = z.object({
+  apiUrl: z.url({
+    protocol: /^https$/,
+    error: 'Build the app with API_URL set to an https address',
+  }),
+  sentryDsn: z.string().optional(),
+});
+
+function randomBytes(count: number): Uint8Array {
+  return getRandomValues(new Uint8Array(count));
+}
+
+export function realDevice(): Device {
+  const { apiUrl, sentryDsn } = buildSchema.parse(Constants.expoConfig?.extra);
+  return {
+    apiUrl,
+    now: Date.now,
+    randomBytes,
+    // Left to itself, this library draws on Math.random.
+    randomUuid: () => uuid.v4({ random: [...randomBytes(16)] }),
+    preferredLanguage: getLocales()[0].languageCode === 'bn' ? 'bn' : 'en',
+    storage,
+    tokens: tokenStore,
+    connectivity: connectivityTo(apiUrl),
+    notifier: localNotifier(),
+    photos: photoStore(),
+    crashes: crashReporter(sentryDsn),
+    photoPicker,
+    speech: speechRecognizer,
+    biometrics,
+    messenger,
+    addressBook,
+    sharer,
+    pickFile,
+    DayPicker,
+  };
+}

@@ -1,0 +1,31 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '@/providers/contexts';
+import { explain, isExpected } from '@/services/explain';
+import { toast } from './toast';
+
+/** Runs what a tap asked for. A second tap meanwhile does nothing, and a failure is shown. */
+export function useAttempt(): [attempt: (work: () => unknown) => void, isBusy: boolean] {
+  const { t } = useTranslation();
+  const { crashes } = useDevice();
+  const [isBusy, setBusy] = useState(false);
+  const isRunning = useRef(false);
+
+  async function run(work: () => unknown): Promise<void> {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    try {
+      const result = work();
+      if (result instanceof Promise) setBusy(true);
+      await result;
+    } catch (error) {
+      if (!isExpected(error)) crashes.report(error);
+      toast.problem(explain(t, error));
+    } finally {
+      isRunning.current = false;
+      setBusy(false);
+    }
+  }
+
+  return [(work) => void run(work), isBusy];
+}

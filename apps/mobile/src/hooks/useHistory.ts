@@ -1,0 +1,54 @@
+import { useCallback, useEffect, useState } from 'react';
+import type { Books } from '@/database/books';
+import type { Tables } from '@/database/tables';
+import { useKhata } from '@/providers/contexts';
+import { useBooks } from './useBooks';
+
+const PAGE_SIZE = 60;
+
+/**
+ * Reads from storage, and again whenever history changes. It is undefined until the first read
+ * ends, and a failed read goes to the screen's error boundary. Wrap `read` in `useCallback`.
+ */
+export function useHistory<Value>(read: (books: Books) => Promise<Value>): Value | undefined {
+  const { books } = useKhata();
+  const revision = useBooks((state) => state.historyRevision);
+  const [outcome, setOutcome] = useState<{ value?: Value; error?: Error }>({});
+
+  useEffect(() => {
+    let isCurrent = true;
+    read(books).then(
+      (value) => isCurrent && setOutcome({ value }),
+      (error: Error) => isCurrent && setOutcome({ error }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [books, read, revision]);
+
+  if (outcome.error) throw outcome.error;
+  return outcome.value;
+}
+
+/** A long list, of which more is read as the user nears its end. */
+export function usePagedHistory<Item>(read: (books: Books, limit: number) => Promise<Item[]>): {
+  items: Item[] | undefined;
+  loadMore: () => void;
+} {
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const items = useHistory(useCallback((books) => read(books, limit), [read, limit]));
+  return { items, loadMore: () => items && items.length >= limit && setLimit(limit * 2) };
+}
+
+/** One document or proposal: undefined while loading, and null when the books have none with the id. */
+export function useStored<Table extends 'document' | 'proposal'>(
+  table: Table,
+  id: string | undefined,
+): Tables[Table] | null | undefined {
+  return useHistory(
+    useCallback(
+      async (books) => (id ? await books.read.get(table, id) : null) ?? null,
+      [table, id],
+    ),
+  );
+}

@@ -1,0 +1,36 @@
+import type { LinkState } from '@jorakhata/domain/documents/base';
+import type { DocumentKind } from '@jorakhata/domain/documents/document';
+import { useNavigation } from '@react-navigation/native';
+
+interface Openable {
+  id: string;
+  kind: DocumentKind;
+  linkState?: LinkState;
+}
+
+/** Opens the screen that a document of any kind is read or changed on. */
+export function useOpenDocument(): (document: Openable) => void {
+  const navigation = useNavigation();
+  return ({ id: documentId, kind, linkState }) => {
+    if (linkState === 'waiting' || linkState === 'ordered') {
+      return navigation.navigate('Proposal', { proposalId: documentId });
+    }
+    switch (kind) {
+      case 'entry':
+      case 'reversal':
+        return navigation.navigate(linkState ? 'AgreedRecord' : 'EditEntry', { documentId });
+      case 'sale':
+      case 'purchase':
+      case 'saleReturn':
+      case 'purchaseReturn':
+        return navigation.navigate('Receipt', { documentId });
+      case 'expense':
+        return navigation.navigate('ExpenseForm', { documentId });
+      case 'cashAdjustment':
+        return navigation.navigate('CashAdjustment', { documentId });
+      case 'count':
+      case 'writeOff':
+        return navigation.navigate('StockRecord', { documentId });
+    }
+  };
+}

@@ -1,0 +1,47 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '@/providers/contexts';
+import { connect, Unreachable } from '@/services/api';
+import { explain, isExpected } from '@/services/explain';
+
+interface SignInCall {
+  isOffline: boolean;
+  /** Why the server said no. */
+  problem?: string;
+  /** Resolves to whether the call went through. */
+  call: (work: () => Promise<void>) => Promise<boolean>;
+}
+
+/** Runs the calls of signing in, whose failures stay on the screen rather than pass as a toast. */
+export function useSignInCall(): SignInCall {
+  const { t } = useTranslation();
+  const { apiUrl, connectivity, crashes } = useDevice();
+  const [isOffline, setOffline] = useState(false);
+  const [failure, setFailure] = useState<unknown>();
+
+  useEffect(() => {
+    const probe = (): void =>
+      void connect(apiUrl)({ method: 'GET', path: '/health' }).then(
+        () => setOffline(false),
+        () => setOffline(true),
+      );
+    probe();
+    return connectivity.onChange(probe);
+  }, [apiUrl, connectivity]);
+
+  async function call(work: () => Promise<void>): Promise<boolean> {
+    setFailure(undefined);
+    try {
+      await work();
+      setOffline(false);
+      return true;
+    } catch (error) {
+      if (!isExpected(error)) crashes.report(error);
+      setOffline(error instanceof Unreachable);
+      if (!(error instanceof Unreachable)) setFailure(error);
+      return false;
+    }
+  }
+
+  return { isOffline, problem: failure === undefined ? undefined : explain(t, failure), call };
+}

@@ -1,0 +1,28 @@
+import { type Day, lastInstantOf } from '@jorakhata/domain/calendar/day';
+import { useCallback, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { useKhata } from '@/providers/contexts';
+
+/** The business day, which rolls over at local midnight while the app is open. */
+export function useToday(): Day {
+  const { clock } = useKhata();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      let timer: ReturnType<typeof setTimeout>;
+      const check = (): void => {
+        clearTimeout(timer);
+        timer = setTimeout(check, lastInstantOf(clock.today()) + 1 - clock.now());
+        onChange();
+      };
+      check();
+      // Timers stand still while the app is in the background.
+      const resumes = AppState.addEventListener('change', check);
+      return () => {
+        clearTimeout(timer);
+        resumes.remove();
+      };
+    },
+    [clock],
+  );
+  return useSyncExternalStore(subscribe, () => clock.today());
+}

@@ -1,0 +1,3 @@
+import type { counter as english } from '../en/counter';
+
+export const counter: typeof english = {};

@@ -1,0 +1,48 @@
+import type { kit as english } from '../en/kit';
+
+export const kit: typeof english = {
+  tabs: {
+    home: 'খাতা',
+    shop: 'দোকান',
+    products: 'পণ্য',
+    inbox: 'ইনবক্স',
+    groups: 'গ্রুপ',
+  },
+  settings: 'সেটিংস',
+  back: 'ফিরে যান',
+  close: 'বন্ধ করুন',
+  menu: 'আরও কাজ',
+  clear: 'লেখা মুছুন',
+  save: 'সেভ করুন',
+  cancel: 'বাতিল',
+  delete: 'মুছুন',
+  edit: 'বদলান',
+  done: 'হয়েছে',
+  retry: 'আবার চেষ্টা করুন',
+  loading: 'লোড হচ্ছে',
+  sort: 'সাজান',
+  show: 'দেখান',
+  more: '{{name}} বাড়ান',
+  less: '{{name}} কমান',
+  amount: 'টাকার পরিমাণ',
+  date: 'তারিখ',
+  note: 'বিবরণ (না দিলেও চলবে)',
+  today: 'আজ',
+  yesterday: 'গতকাল',
+  tomorrow: 'আগামীকাল',
+  offline: 'অফলাইন — পরে সিঙ্ক হবে',
+  notSynced: 'সিঙ্ক হয়নি',
+  leave: {
+    title: 'সেভ না করেই চলে যাবেন?',
+    yes: 'চলে যান',
+    no: 'লিখতে থাকুন',
+  },
+  fault: {
+    title: 'এটি দেখানো গেল না',
+    body: 'আবার চেষ্টা করুন। বারবার হলে অ্যাপ বন্ধ করে আবার খুলুন।',
+  },
+  missing: {
+    title: 'আপনার খাতায় এটি নেই',
+    body: 'হয়তো এখনও এই ফোনে আসেনি।',
+  },
+};

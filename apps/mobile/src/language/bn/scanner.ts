@@ -1,0 +1,3 @@
+import type { scanner as english } from '../en/scanner';
+
+export const scanner: typeof english = {};

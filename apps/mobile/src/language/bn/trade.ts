@@ -1,0 +1,3 @@
+import type { trade as english } from '../en/trade';
+
+export const trade: typeof english = {};

@@ -1,0 +1,39 @@
+import { counter } from './counter';
+import { groups } from './groups';
+import { importing } from './importing';
+import { kit } from './kit';
+import { ledger } from './ledger';
+import { matching } from './matching';
+import { photos } from './photos';
+import { problems } from './problems';
+import { review } from './review';
+import { scanner } from './scanner';
+import { settings } from './settings';
+import { sharing } from './sharing';
+import { shop } from './shop';
+import { stock } from './stock';
+import { trade } from './trade';
+import { units } from './units';
+import { voice } from './voice';
+import { welcome } from './welcome';
+
+export const en = {
+  counter,
+  groups,
+  importing,
+  kit,
+  ledger,
+  matching,
+  photos,
+  problems,
+  review,
+  scanner,
+  settings,
+  sharing,
+  shop,
+  stock,
+  trade,
+  units,
+  voice,
+  welcome,
+};

@@ -1,0 +1,36 @@
+export const welcome = {
+  appName: 'Jorakhata',
+  promise: 'Your shop’s books, matched to the paisa.',
+  language: 'Language',
+  benefits: {
+    dues: {
+      title: 'Who owes whom',
+      body: 'Works without internet',
+    },
+    stock: {
+      title: 'Sales, stock and cash',
+      body: 'Scan, sell and see today’s profit',
+    },
+    matched: {
+      title: 'One account with your supplier',
+      body: 'Write it once, and both books agree',
+    },
+  },
+  phone: 'Mobile number',
+  phoneHint: 'We will send a code to it by SMS.',
+  sendCode: 'Send code',
+  needsInternet: 'Sign-in needs internet',
+  expired: 'Sign in again. What you wrote is safe on this phone.',
+  code: 'Six-digit code',
+  codeSent: 'Type the six-digit code that we sent to {{phone}}.',
+  resend: 'Send a new code',
+  resent: 'A new code is on its way.',
+  changeNumber: 'Change number',
+  name: 'Your name',
+  businessName: 'Business name (optional)',
+  businessHint: 'It stands on your receipts and statements.',
+  start: 'Open my khata',
+  restoring: 'Fetching your books',
+  restored: '{{percent, digits}}% done',
+  restorePaused: 'Waiting for internet. It will carry on from here.',
+};

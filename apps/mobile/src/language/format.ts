@@ -1,0 +1,70 @@
+import { dateOf, type Day, dayOf, type Instant, shiftDay } from '@jorakhata/domain/calendar/day';
+import { amountAsTyped, formatAmount, type Paisa } from '@jorakhata/domain/money/amount';
+import { formatQuantity, ONE, type Quantity } from '@jorakhata/domain/money/quantity';
+import { isUsualUnit } from '@jorakhata/domain/stock/units';
+import { toDigitsOf } from '@jorakhata/domain/text/digits';
+import type { Language } from '@jorakhata/domain/text/language';
+import { formatPhone } from '@jorakhata/domain/text/phone';
+import { format } from 'date-fns/format';
+import { bn } from 'date-fns/locale/bn';
+import { enUS } from 'date-fns/locale/en-US';
+import { translatorFor } from './i18n';
+
+/** Figures and dates as one language writes them. */
+export interface Format {
+  language: Language;
+  digits: (value: number | string) => string;
+  money: (amountPaisa: Paisa) => string;
+  /** For filling a field. Nothing gives an empty one. */
+  moneyAsTyped: (amountPaisa: Paisa | undefined) => string;
+  /** A number, with its unit if one is given: "2.5 kg", "3 sacks". */
+  quantity: (qty: Quantity, unit?: string) => string;
+  /** One of the usual units is translated. A user's own word stays as typed. */
+  unit: (unit: string, qty?: Quantity) => string;
+  phone: (phone: string) => string;
+  /** "Today", "Yesterday", "2 Jan", or with the year when it is not this one. */
+  day: (day: Day, today: Day) => string;
+  /** By a date-fns pattern. */
+  date: (day: Day, pattern: string) => string;
+  time: (instant: Instant) => string;
+  moment: (instant: Instant, today: Day) => string;
+}
+
+function create(language: Language): Format {
+  const t = translatorFor(language);
+  const locale = language === 'bn' ? bn : enUS;
+  const digits: Format['digits'] = (value) => toDigitsOf(language, String(value));
+  const date: Format['date'] = (day, pattern) => digits(format(dateOf(day), pattern, { locale }));
+  const time: Format['time'] = (instant) => digits(format(instant, 'HH:mm'));
+
+  const unit: Format['unit'] = (name, qty = ONE) =>
+    isUsualUnit(name) ? t(`units.${name}`, { count: Math.abs(qty) === ONE ? 1 : 2 }) : name;
+
+  const day: Format['day'] = (shown, today) => {
+    if (shown === today) return t('kit.today');
+    if (shown === shiftDay(today, -1)) return t('kit.yesterday');
+    if (shown === shiftDay(today, 1)) return t('kit.tomorrow');
+    return date(shown, shown.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM y');
+  };
+
+  return {
+    language,
+    digits,
+    unit,
+    day,
+    date,
+    time,
+    money: (amountPaisa) => formatAmount(amountPaisa, language),
+    moneyAsTyped: (amountPaisa) =>
+      amountPaisa === undefined ? '' : amountAsTyped(amountPaisa, language),
+    quantity: (qty, name) => formatQuantity(qty, language) + (name ? ` ${unit(name, qty)}` : ''),
+    phone: (phone) => digits(formatPhone(phone)),
+    moment: (instant, today) => `${day(dayOf(instant), today)} ${time(instant)}`,
+  };
+}
+
+const FORMATS = { bn: create('bn'), en: create('en') };
+
+export function formatFor(language: Language): Format {
+  return FORMATS[language];
+}

@@ -1,0 +1,30 @@
+import { toDigitsOf } from '@jorakhata/domain/text/digits';
+import type { Language } from '@jorakhata/domain/text/language';
+import { createInstance, type TFunction } from 'i18next';
+import { bn } from './bn';
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+  resources: { en: { translation: en }, bn: { translation: bn } },
+  lng: 'en',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+/** `{{count, digits}}` writes a number in the language's own digits. */
+i18n.services.formatter?.add('digits', (value, language) =>
+  toDigitsOf(language === 'bn' ? 'bn' : 'en', String(value)),
+);
+
+/** For text that is made outside a screen, such as a notification. */
+export function translatorFor(language: Language): TFunction {
+  return i18n.getFixedT(language);
+}

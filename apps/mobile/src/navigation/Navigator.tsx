@@ -1,0 +1,61 @@
+import { createStaticNavigation, DefaultTheme, useLinkTo } from '@react-navigation/native';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { useDevice } from '@/providers/contexts';
+import { useColours } from '@/providers/Themed';
+import { counterRoutes } from './routes/counter';
+import { groupRoutes } from './routes/groups';
+import { importRoutes } from './routes/import';
+import { ledgerRoutes } from './routes/ledger';
+import { matchingRoutes } from './routes/matching';
+import { settingsRoutes } from './routes/settings';
+import { sharingRoutes } from './routes/sharing';
+import { shopRoutes } from './routes/shop';
+import { stockRoutes } from './routes/stock';
+import { tradeRoutes } from './routes/trade';
+import { createStack } from './stack/createStack';
+import { Tabs } from './Tabs';
+
+const RootStack = createStack({
+  layout: ({ children }) => <OpensNotifications>{children}</OpensNotifications>,
+  screens: {
+    Tabs,
+    ...ledgerRoutes,
+    ...shopRoutes,
+    ...counterRoutes,
+    ...stockRoutes,
+    ...importRoutes,
+    ...tradeRoutes,
+    ...matchingRoutes,
+    ...sharingRoutes,
+    ...groupRoutes,
+    ...settingsRoutes,
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- this is how the library learns the routes
+  interface RootNavigator extends RootStackType {}
+}
+
+/** A link opens its screen on top of the tabs, so that Back leads Home. */
+const LINKING = { enabled: true, prefixes: ['jorakhata://'], config: { initialRouteName: 'Tabs' } };
+
+const Navigation = createStaticNavigation(RootStack);
+
+export function Navigator(): ReactNode {
+  const { page } = useColours();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    [page],
+  );
+  return <Navigation linking={LINKING} theme={theme} documentTitle={{ enabled: false }} />;
+}
+
+function OpensNotifications({ children }: { children: ReactNode }): ReactNode {
+  const { notifier } = useDevice();
+  const linkTo = useLinkTo();
+  useEffect(() => notifier.onOpen((path) => linkTo(`/${path}`)), [notifier, linkTo]);
+  return children;
+}

@@ -1,0 +1,54 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TabBar, type TabLook } from '@/components/layout/TabBar';
+import { useInboxCount } from '@/hooks/trade/useInboxCount';
+import { GroupsScreen } from '@/screens/groups/GroupsScreen';
+import { HomeScreen } from '@/screens/ledger/HomeScreen';
+import { ShopScreen } from '@/screens/shop/ShopScreen';
+import { ProductsScreen } from '@/screens/stock/ProductsScreen';
+import { InboxScreen } from '@/screens/trade/InboxScreen';
+
+export const Tabs = createBottomTabNavigator({
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <TabScene>{children}</TabScene>,
+  tabBar: (props) => <AppTabBar {...props} />,
+  screens: {
+    Home: { screen: HomeScreen, linking: '' },
+    Shop: { screen: ShopScreen, linking: 'shop' },
+    Products: { screen: ProductsScreen, linking: 'products' },
+    Inbox: { screen: InboxScreen, linking: 'inbox' },
+    Groups: { screen: GroupsScreen, linking: 'groups' },
+  },
+});
+
+function AppTabBar(props: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const tabs: Record<string, TabLook> = {
+    Home: { label: t('kit.tabs.home'), icon: 'book-outline', activeIcon: 'book' },
+    Shop: { label: t('kit.tabs.shop'), icon: 'storefront-outline', activeIcon: 'storefront' },
+    Products: { label: t('kit.tabs.products'), icon: 'cube-outline', activeIcon: 'cube' },
+    Inbox: {
+      label: t('kit.tabs.inbox'),
+      icon: 'file-tray-outline',
+      activeIcon: 'file-tray',
+      badge: useInboxCount(),
+    },
+    Groups: { label: t('kit.tabs.groups'), icon: 'people-outline', activeIcon: 'people' },
+  };
+  return <TabBar {...props} tabs={tabs} />;
+}
+
+/** The tab bar already clears the phone's home bar, so a tab's own screen has no inset there. */
+function TabScene({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const aboveBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  return (
+    <SafeAreaInsetsContext value={aboveBar}>
+      <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>{children}</View>
+    </SafeAreaInsetsContext>
+  );
+}

@@ -1,0 +1,32 @@
+import { type Context, createContext, use } from 'react';
+import type { Device } from '@/device/device';
+import type { Account } from '@/services/account/account';
+import type { Khata } from '@/services/khata';
+
+export interface Question {
+  title: string;
+  body?: string;
+  yes: string;
+  no?: string;
+  isDestructive?: boolean;
+}
+
+export type Confirm = (question: Question) => Promise<boolean>;
+
+export const DeviceContext = createContext<Device | undefined>(undefined);
+export const AccountContext = createContext<Account | undefined>(undefined);
+export const KhataContext = createContext<Khata | undefined>(undefined);
+export const ConfirmContext = createContext<Confirm | undefined>(undefined);
+
+function useProvided<Value>(context: Context<Value | undefined>): Value {
+  const value = use(context);
+  if (value === undefined) throw new Error('Used outside its provider');
+  return value;
+}
+
+export const useDevice = (): Device => useProvided(DeviceContext);
+export const useAccount = (): Account => useProvided(AccountContext);
+export const useKhata = (): Khata => useProvided(KhataContext);
+
+/** Asks a yes-or-no question. Dismissing it is a no. */
+export const useConfirm = (): Confirm => useProvided(ConfirmContext);

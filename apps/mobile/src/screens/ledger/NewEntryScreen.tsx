@@ -1,0 +1,33 @@
+import { type Direction, usualMode } from '@jorakhata/domain/ledger/direction';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Missing } from '@/components/layout/Missing';
+import { EntryForm } from '@/components/ledger/EntryForm';
+import { useBooks } from '@/hooks/useBooks';
+import { useKhata } from '@/providers/contexts';
+
+type Props = StaticScreenProps<{
+  contactId: string;
+  direction: Direction;
+  amountPaisa?: number;
+  source?: 'voice';
+}>;
+
+export function NewEntryScreen({ route }: Props): ReactNode {
+  const { contactId, direction, amountPaisa, source = 'manual' } = route.params;
+  const { t } = useTranslation();
+  const { clock } = useKhata();
+  const contact = useBooks((state) => state.contact.get(contactId));
+  // The id is fixed when the form opens, so that saving twice can only ever make one entry.
+  const [fixed] = useState(() => ({ id: clock.newId(), date: clock.today() }));
+
+  if (!contact) return <Missing title={t('ledger.entry.new')} />;
+  const mode = usualMode(contact.type, direction);
+  return (
+    <EntryForm
+      isNew
+      entry={{ ...fixed, kind: 'entry', contactId, direction, amountPaisa, mode, source }}
+    />
+  );
+}

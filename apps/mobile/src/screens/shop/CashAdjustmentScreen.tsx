@@ -1,0 +1,10 @@
+// SCAFFOLD
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Missing } from '@/components/layout/Missing';
+
+export function CashAdjustmentScreen(
+  _: StaticScreenProps<{ documentId?: string } | undefined>,
+): ReactNode {
+  return <Missing title="" />;
+}

@@ -1,0 +1,7 @@
+// SCAFFOLD
+import type { ReactNode } from 'react';
+import { Missing } from '@/components/layout/Missing';
+
+export function ReorderScreen(): ReactNode {
+  return <Missing title="" />;
+}

@@ -1,0 +1,44 @@
+import { namesFormSchema } from '@jorakhata/domain/account/profile';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Panel } from '@/components/ui/Card';
+import { FormField } from '@/components/ui/FormField';
+import { WelcomePage } from '@/components/welcome/WelcomePage';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useKhata } from '@/providers/contexts';
+import { saveProfile } from '@/services/account/profile';
+
+export function NameScreen(): ReactNode {
+  const { t } = useTranslation();
+  const khata = useKhata();
+  const { control, handleSubmit } = useSchemaForm(namesFormSchema, { name: '', businessName: '' });
+  return (
+    <WelcomePage
+      footer={
+        <Button
+          label={t('welcome.start')}
+          onPress={handleSubmit((names) => saveProfile(khata, names))}
+        />
+      }
+    >
+      <Panel>
+        <FormField
+          control={control}
+          name="name"
+          label={t('welcome.name')}
+          autoComplete="name"
+          autoCapitalize="words"
+          autoFocus
+        />
+        <FormField
+          control={control}
+          name="businessName"
+          label={t('welcome.businessName')}
+          hint={t('welcome.businessHint')}
+          autoCapitalize="words"
+        />
+      </Panel>
+    </WelcomePage>
+  );
+}

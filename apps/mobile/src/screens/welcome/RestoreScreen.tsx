@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button } from '@/components/ui/Button';
+import { Panel } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { WelcomePage } from '@/components/welcome/WelcomePage';
+import { useAccount, useKhata } from '@/providers/contexts';
+
+export function RestoreScreen(): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { sync } = useKhata();
+  const { connection, progress } = useStore(sync.status);
+  const isPaused = connection === 'offline';
+  return (
+    <WelcomePage
+      footer={
+        isPaused && (
+          <Button
+            look="outline"
+            label={t('welcome.changeNumber')}
+            onPress={() => account.leave('keep')}
+          />
+        )
+      }
+    >
+      <Panel>
+        <Text bold>{t('welcome.restoring')}</Text>
+        <ProgressBar label={t('welcome.restoring')} fraction={progress} />
+        <Text size="small" ink="quiet">
+          {t('welcome.restored', { percent: Math.floor(progress * 100) })}
+        </Text>
+      </Panel>
+      {isPaused && (
+        <Notice
+          icon="cloud-offline-outline"
+          text={t('welcome.restorePaused')}
+          action={{ label: t('kit.retry'), onPress: () => sync.retryNow() }}
+        />
+      )}
+    </WelcomePage>
+  );
+}

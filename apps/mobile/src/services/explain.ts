@@ -1,0 +1,23 @@
+import { problemIn } from '@jorakhata/domain/fields/problem';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import type { TFunction } from 'i18next';
+import { ZodError } from 'zod';
+import { StorageFailure } from '@/database/storage/row-store';
+import { Unreachable } from './api';
+
+/** Whether a failure comes from the world or the user, and is no fault of the app's. */
+export function isExpected(error: unknown): boolean {
+  return [Refusal, Unreachable, StorageFailure, ZodError].some((kind) => error instanceof kind);
+}
+
+/** What went wrong and what to do, in the user's words. */
+export function explain(t: TFunction, error: unknown): string {
+  if (error instanceof Refusal) {
+    const minutes = Math.ceil((error.details.retryAfterSeconds ?? 0) / 60);
+    const wait = minutes > 0 ? ` ${t('problems.retryIn', { count: minutes })}` : '';
+    return t(`problems.refusal.${error.code}`) + wait;
+  }
+  if (error instanceof ZodError) return t(`problems.field.${problemIn(error.issues[0]?.message)}`);
+  if (error instanceof Unreachable) return t('problems.unreachable');
+  return t(error instanceof StorageFailure ? 'problems.storage' : 'problems.unknown');
+}

@@ -1,0 +1,91 @@
+import type { Instant } from '@jorakhata/domain/calendar/day';
+import type { OwnChange } from '@jorakhata/domain/sync/own-records';
+import { referencesOf } from '@jorakhata/domain/sync/references';
+import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
+import type { BooksState } from '@/database/state';
+import type { OutboxItem } from '@/database/tables';
+import { act, type Action } from './action';
+import type { Khata } from './khata';
+
+/** A change that is not in the books: it lost to another phone's, or the server refused it. */
+export interface ReviewItem {
+  key: string;
+  cause: RefusalCode | 'conflict';
+  at: Instant;
+  /** The user's own copy, where the change had one. */
+  change?: OwnChange;
+  /** The call that was refused, where it was not a plain write. */
+  refusedCall?: Extract<OutboxItem, { request: unknown }>;
+}
+
+export function reviewItems({
+  conflict,
+  refused,
+}: Pick<BooksState, 'conflict' | 'refused'>): ReviewItem[] {
+  const conflicts = [...conflict.values()]
+    .filter(({ resolved }) => !resolved)
+    .map(({ id, lost }): ReviewItem => ({
+      key: id,
+      cause: 'conflict',
+      at: lost.record.updatedAt,
+      change: lost,
+    }));
+  const refusals = [...refused].map(([key, { item, code, at }]): ReviewItem => {
+    if ('write' in item) return { key, cause: code, at, change: item.write };
+    return {
+      key,
+      cause: code,
+      at,
+      refusedCall: item,
+      change: item.expected.find((each) => each.type === 'document'),
+    };
+  });
+  return [...conflicts, ...refusals];
+}
+
+export function dropItem(khata: Khata, item: ReviewItem): Promise<void> {
+  return act(khata, (action) => takeOffList(action, item));
+}
+
+/** Saves the kept copy as a new edit, or makes the refused call again. What it held up follows. */
+export function restoreItem(khata: Khata, item: ReviewItem): Promise<void> {
+  return act(khata, async (action) => {
+    await restore(action, item);
+    await restoreDependants(action, item);
+  });
+}
+
+/** For an item that the user has corrected and saved through its form. */
+export function markFixed(khata: Khata, item: ReviewItem): Promise<void> {
+  return act(khata, async (action) => {
+    await takeOffList(action, item);
+    await restoreDependants(action, item);
+  });
+}
+
+async function restore(action: Action, item: ReviewItem): Promise<void> {
+  const { change, refusedCall } = item;
+  if (change?.type === 'document') await action.saveDocument(change.record);
+  else if (change) await action.save(change.type, change.record);
+  else if (refusedCall) await action.request(refusedCall.request, refusedCall.expected);
+  await takeOffList(action, item);
+}
+
+async function restoreDependants(action: Action, { change }: ReviewItem): Promise<void> {
+  for (const other of reviewItems(action.state)) {
+    const wasHeldUp = other.cause === 'missingContact' || other.cause === 'missingProduct';
+    const needsIt =
+      other.change && referencesOf(other.change).some(({ id }) => id === change?.record.id);
+    if (wasHeldUp && needsIt) await restore(action, other);
+  }
+}
+
+async function takeOffList(action: Action, { key }: ReviewItem): Promise<void> {
+  const conflict = action.state.conflict.get(key);
+  if (!conflict) return action.draft.set('refused', key, undefined);
+  const { id, updatedAt, lost } = conflict;
+  const request = { action: 'resolve', subjectId: id, path: `/sync/conflicts/${id}/resolve` };
+  await action.request(request, [
+    { type: 'conflict', record: { id, updatedAt, lost, resolved: true } },
+  ]);
+}

@@ -1,0 +1,16 @@
+const path = require('node:path');
+const { light } = require('./src/theme/palette.json');
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: [path.join(__dirname, 'src/{components,screens,navigation,providers}/**/*.{ts,tsx}')],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    // The only colours are the palette's roles. The theme provider gives them their values.
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(Object.keys(light).map((role) => [role, `var(--${role})`])),
+    },
+  },
+};

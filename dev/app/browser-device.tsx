@@ -1,0 +1,91 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { connectivityTo } from '@/device/adapters/connectivity';
+import { photoPicker } from '@/device/adapters/photo-picker';
+import type { Device, SpeechListener } from '@/device/device';
+import { photos, storage, tokens } from './browser-stores';
+import { handOver, notifier, switches } from './panel';
+import { apiUrl } from './tab';
+
+let listening: SpeechListener | undefined;
+
+/** Stand-ins for what a browser lacks. The camera, the photo picker and connectivity are real. */
+export const browserDevice: Device = {
+  apiUrl,
+  now: () => Date.now(),
+  randomUuid: () => crypto.randomUUID(),
+  randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
+  preferredLanguage: navigator.language.startsWith('bn') ? 'bn' : 'en',
+  storage,
+  tokens,
+  photos,
+  notifier,
+  photoPicker,
+  connectivity: connectivityTo(apiUrl),
+  crashes: { report: (error) => reportError(error) },
+
+  speech: {
+    start(_, listener) {
+      const { denied, spoken } = switches.getState();
+      listening = denied.includes('microphone') ? undefined : listener;
+      return Promise.resolve(listening ? listener.onTranscript(spoken) : listener.onEnd('denied'));
+    },
+    stop() {
+      listening?.onEnd(switches.getState().spoken ? undefined : 'silence');
+      listening = undefined;
+    },
+  },
+
+  biometrics: {
+    support: () => Promise.resolve(switches.getState().biometrics),
+    unlock: () => Promise.resolve(switches.getState().unlocking),
+  },
+
+  messenger: {
+    composeSms: (to, text) => handOver({ via: 'sms', to, text }),
+    composeWhatsApp: (to, text) => handOver({ via: 'whatsapp', to, text }),
+    hasWhatsApp: () => Promise.resolve(switches.getState().hasWhatsApp),
+  },
+
+  addressBook: {
+    pick: () =>
+      Promise.resolve(
+        switches.getState().denied.includes('contacts')
+          ? 'denied'
+          : { name: 'Abdul Mannan', phones: ['+880 1700-000041', '01700 000042'] },
+      ),
+  },
+
+  sharer: {
+    shareText: (text) => handOver({ via: 'share', text }),
+    print: (html) => handOver({ via: 'print', text: html }),
+    shareFile(name, type, bytes) {
+      const href = URL.createObjectURL(new Blob([bytes], { type }));
+      return Promise.resolve(
+        Object.assign(document.createElement('a'), { href, download: name }).click(),
+      );
+    },
+  },
+
+  async pickFile() {
+    const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+    return (
+      file && {
+        name: file.name,
+        size: file.size,
+        bytes: async () => new Uint8Array(await file.arrayBuffer()),
+      }
+    );
+  },
+
+  DayPicker: ({ label, value, min, max, onDone }) => (
+    <input
+      type="date"
+      aria-label={label}
+      defaultValue={value}
+      min={min ?? '1900-01-01'}
+      max={max}
+      style={{ padding: 12, borderRadius: 12 }}
+      onChange={({ target }) => target.value && target.validity.valid && onDone(target.value)}
+    />
+  ),
+};

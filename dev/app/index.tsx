@@ -1,0 +1,16 @@
+import '@expo/metro-runtime';
+import { prepareZXingModule } from 'barcode-detector/polyfill';
+import { Asset } from 'expo-asset';
+import { createRoot } from 'react-dom/client';
+import decoder from 'zxing-wasm/reader/zxing_reader.wasm';
+import { start } from '@/start';
+import { browserDevice } from './browser-device';
+import { Drawer } from './Drawer';
+
+// The camera's barcode decoder would otherwise be fetched from a CDN.
+prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(decoder).uri } });
+
+start(browserDevice);
+
+const drawer = document.getElementById('drawer');
+if (drawer) createRoot(drawer).render(<Drawer />);

@@ -1,0 +1,69 @@
+import type { Language } from '@jorakhata/domain/text/language';
+import { expect, type Page } from '@playwright/test';
+import { translatorFor } from '@/language/i18n';
+import type { Handover, Switches } from '../../dev/app/panel';
+
+type Name = string | RegExp;
+
+/** The app in a browser, as a person holds it. Only what is on top and visible can be found. */
+export class Handset {
+  /** The app's own texts in this handset's language, for journeys that run in both. */
+  readonly t;
+
+  constructor(
+    readonly page: Page,
+    readonly language: Language,
+  ) {
+    this.t = translatorFor(language);
+  }
+
+  /** The open sheet if there is one, and otherwise the app. */
+  get screen() {
+    return this.page.locator('#root, [aria-modal]').last();
+  }
+
+  /** A string is the whole name, and a pattern may be part of it. */
+  find(role: Parameters<Page['getByRole']>[0], name: Name) {
+    return this.screen.getByRole(role, { name, exact: true });
+  }
+
+  text(text: Name) {
+    return this.screen.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  tap = (name: Name) => this.find('button', name).first().click();
+  tab = (name: string) => this.find('tab', new RegExp(`^${name}`)).click();
+  choose = (name: Name) => this.find('radio', name).click();
+  fill = (label: Name, value: string) => this.find('textbox', label).fill(value);
+  back = () => this.tap(this.t('kit.back'));
+  sees = (text: Name) => expect(this.text(text).first()).toBeVisible();
+  misses = (text: Name) => expect(this.text(text)).toHaveCount(0);
+  /** A labelled figure in the masthead, such as "You will get ৳300.00". */
+  seesFigure = (name: Name) => expect(this.find('group', name)).toBeVisible();
+  setOffline = (isOffline: boolean) => this.page.context().setOffline(isOffline);
+
+  async pickDay(label: string, day: string) {
+    await this.tap(new RegExp(`^${label}:`));
+    await this.screen.locator('input[type=date]').fill(day);
+  }
+
+  setSwitches = (change: Partial<Switches>) =>
+    this.page.evaluate((set) => window.standIns.switches.setState(set), change);
+  handovers = (): Promise<Handover[]> =>
+    this.page.evaluate(() => window.standIns.activity.getState().handovers);
+  notifications = () => this.page.evaluate(() => window.standIns.notifier.shown);
+  scheduled = () => this.page.evaluate(() => window.standIns.notifier.scheduled);
+  tapNotification = () =>
+    this.page.evaluate(() => window.standIns.notifier.tap(window.standIns.notifier.shown.at(-1)));
+
+  /** Saves a screenshot into the folder named by `SHOTS`, when that is set. */
+  async shot(name: string) {
+    if (!process.env.SHOTS) return;
+    const clip = await this.page.locator('#root').boundingBox();
+    await this.page.screenshot({
+      path: `${process.env.SHOTS}/${name}-${this.language}.png`,
+      clip,
+      animations: 'disabled',
+    });
+  }
+}
