@@ -3,7 +3,9 @@ const { light } = require('./src/theme/palette.json');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: [path.join(__dirname, 'src/{components,screens,navigation,providers}/**/*.{ts,tsx}')],
+  content: [
+    path.join(__dirname, 'src/{components,screens,navigation,providers,theme}/**/*.{ts,tsx}'),
+  ],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { PERMISSIONS, switches } from './panel';
+import { PERMISSIONS, type Switches, switches } from './panel';
 
 function Tick({
   label,
@@ -21,7 +21,7 @@ function Tick({
 
 export function SwitchBoard(): ReactNode {
   const { denied, spoken, biometrics, unlocking, hasWhatsApp, isStorageFull } = useStore(switches);
-  const set = switches.setState;
+  const set = (change: Partial<Switches>): void => switches.setState(change);
   return (
     <>
       <h2>This phone</h2>

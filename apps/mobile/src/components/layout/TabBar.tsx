@@ -28,7 +28,6 @@ export function TabBar({
         {state.routes.map(({ name }, index) => {
           const tab = tabs[name];
           const isActive = index === state.index;
-          const ink = isActive ? 'primary' : 'quiet';
           return (
             tab && (
               <Pressable
@@ -41,12 +40,15 @@ export function TabBar({
                 <View
                   className={`h-8 w-12 items-center justify-center rounded-xl ${isActive ? 'bg-primary-tint' : 'bg-card'}`}
                 >
-                  <Icon name={isActive ? tab.activeIcon : tab.icon} ink={ink} />
+                  <Icon
+                    name={isActive ? tab.activeIcon : tab.icon}
+                    ink={isActive ? 'primary' : 'quiet'}
+                  />
                 </View>
                 <Text
                   size="caption"
                   bold={isActive}
-                  ink={ink}
+                  ink={isActive ? 'primary' : 'quiet'}
                   numberOfLines={1}
                   maxFontSizeMultiplier={1.1}
                 >

@@ -30,7 +30,7 @@ export class StorageFailure extends Error {}
 export class RowStore {
   private readonly pages: Pages;
   /** What the journal holds beyond the trees, oldest first. New commits join the last layer. */
-  private layers: Rows[] = [new Map()];
+  private layers: Rows[] = [new Map<string, Map<string, string>>()];
   private seq: number;
   private backlog = { commits: 0, chars: 0 };
   private folding = Promise.resolve();

@@ -34,7 +34,7 @@ function Stack(props: StackProps): ReactNode {
         <StackCard
           key={key}
           isTop={index === state.index}
-          onBack={index > 0 ? navigation.goBack : undefined}
+          onBack={index > 0 ? () => navigation.goBack() : undefined}
         >
           {descriptors[key]?.render()}
         </StackCard>
@@ -58,5 +58,6 @@ export function createStack<
   const TypeBag extends NavigatorTypeBagBase = StackTypeBag<ParamList>,
   const Config extends StaticConfig<TypeBag> = StaticConfig<TypeBag>,
 >(config: Config): TypedNavigator<TypeBag, Config> {
-  return createNavigatorFactory(Stack)(config);
+  const create: (config: Config) => TypedNavigator<TypeBag, Config> = createNavigatorFactory(Stack);
+  return create(config);
 }
