@@ -1,6 +1,75 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCameraAccess } from '@/hooks/scanner/useCameraAccess';
+import { toast } from '@/hooks/toast';
+import { useAttempt } from '@/hooks/useAttempt';
+import { Notice } from '../ui/Notice';
+import { Pill } from '../ui/Pill';
+import { TypedCode } from './TypedCode';
+import { Viewfinder } from './Viewfinder';
 
-export function Scanner(_: { onCode: (code: string) => void; status?: string }): ReactNode {
-  return null;
+interface ScannerProps {
+  /** Called once for each showing of a code, and for each one typed. */
+  onCode: (code: string) => void;
+  /** What the last code did, such as "Soybean oil 1 L added". */
+  status?: string;
+  /** Lets codes pass uncounted. One that is still in view afterwards is not counted either. */
+  isPaused?: boolean;
+  isTall?: boolean;
+}
+
+/** The camera, open for item after item. Without it, the code is typed. */
+export function Scanner({ onCode, status, isPaused, isTall }: ScannerProps): ReactNode {
+  const { t } = useTranslation();
+  const { access, askAgain } = useCameraAccess();
+  const [attempt] = useAttempt();
+  const [hasFailed, setFailed] = useState(false);
+  const [isTyping, setTyping] = useState(false);
+
+  function take(code: string | undefined): void {
+    if (isPaused) return;
+    if (code === undefined) return toast.problem(t('scanner.notAProductCode'));
+    void impactAsync(ImpactFeedbackStyle.Medium);
+    onCode(code);
+  }
+
+  const outcome = status ? <Pill tone="toward" icon="checkmark" label={status} /> : undefined;
+
+  if (access === 'refused' || hasFailed) {
+    const remedy = hasFailed
+      ? { label: t('kit.retry'), onPress: () => setFailed(false) }
+      : { label: t('scanner.allow'), onPress: () => attempt(askAgain) };
+    return (
+      <View className="gap-2">
+        <Notice
+          icon="videocam-off-outline"
+          text={t(hasFailed ? 'scanner.failed' : 'scanner.refused')}
+          action={remedy}
+        />
+        <TypedCode onCode={take} autoFocus={false} />
+        <View aria-live="polite" className="items-start">
+          {outcome}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View className="gap-2">
+      <Viewfinder
+        isAllowed={access === 'granted'}
+        isTall={isTall && !isTyping}
+        onShown={take}
+        onFailed={() => setFailed(true)}
+        onType={() => setTyping(!isTyping)}
+      >
+        <View aria-live="polite" className="max-w-full">
+          {outcome ?? <Pill tone="quiet" icon="barcode-outline" label={t('scanner.aim')} />}
+        </View>
+      </Viewfinder>
+      {isTyping && <TypedCode onCode={take} autoFocus />}
+    </View>
+  );
 }

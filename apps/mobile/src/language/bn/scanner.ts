@@ -1,3 +1,27 @@
 import type { scanner as english } from '../en/scanner';
 
-export const scanner: typeof english = {};
+export const scanner: typeof english = {
+  title: 'বারকোড স্ক্যান করুন',
+  aim: 'বারকোডটি ঘরের ভেতরে ধরুন',
+  type: 'কোড লিখুন',
+  torchOn: 'টর্চ জ্বালান',
+  torchOff: 'টর্চ নেভান',
+  code: 'বারকোড নম্বর',
+  codeHint: 'দাগের নিচের সংখ্যাগুলো',
+  useCode: 'এই কোড নিন',
+  allow: 'অনুমতি দিন',
+  refused: 'ক্যামেরার অনুমতি নেই। কোডটি লিখে দিন।',
+  failed: 'ক্যামেরা চালু হয়নি। কোডটি লিখে দিন।',
+  notAProductCode: 'এই বারকোডে পণ্যের নম্বর নেই। প্যাকেটে অন্য বারকোড আছে কি না দেখুন।',
+  packOf: '১ {{pack}} ({{contents}})',
+  single: '১ {{unit}}',
+  whichProduct: 'কোন পণ্যটি?',
+  sharedCode: 'এগুলোর বারকোড একই: {{code}}',
+  whichSize: 'বারকোডটি কিসের গায়ে?',
+  unknown: 'নতুন বারকোড',
+  unknownCode: '{{code}} বারকোডের কোনো পণ্য আপনার তালিকায় নেই।',
+  badCheckDigit: 'একটি সংখ্যা ভুল মনে হচ্ছে। প্যাকেটের সাথে মিলিয়ে নিন।',
+  bringBack: 'আর্কাইভে আছে। আবার বিক্রি করতে চাপ দিন।',
+  newProduct: 'নতুন পণ্য',
+  addToProduct: 'আগের পণ্যে যোগ করুন',
+};

@@ -1,0 +1,68 @@
+import { type BarcodeSettings, CameraView } from 'expo-camera';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCameraTurn } from '@/hooks/scanner/useCameraTurn';
+import { useCountedReads } from '@/hooks/scanner/useCountedReads';
+import { IconButton, type IconButtonProps } from '../ui/IconButton';
+
+const SETTINGS: BarcodeSettings = {
+  barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'itf14', 'datamatrix'],
+};
+
+interface ViewfinderProps {
+  isAllowed: boolean;
+  isTall?: boolean;
+  onShown: (code: string | undefined) => void;
+  onFailed: () => void;
+  onType: () => void;
+  /** What stands under the frame. */
+  children: ReactNode;
+}
+
+export function Viewfinder({
+  isAllowed,
+  isTall,
+  onShown,
+  onFailed,
+  onType,
+  children,
+}: ViewfinderProps): ReactNode {
+  const { t } = useTranslation();
+  const [isLit, setLit] = useState(false);
+  const hasTurn = useCameraTurn();
+  const onRead = useCountedReads(onShown);
+  return (
+    <View className={`overflow-hidden rounded-2xl bg-night ${isTall ? 'h-60' : 'h-40'}`}>
+      {isAllowed && hasTurn && (
+        <CameraView
+          style={StyleSheet.absoluteFill}
+          facing="back"
+          enableTorch={isLit}
+          barcodeScannerSettings={SETTINGS}
+          onBarcodeScanned={onRead}
+          onMountError={onFailed}
+        />
+      )}
+      <View className="flex-1 flex-row gap-2 px-2 pt-2">
+        <CornerButton icon="keypad-outline" label={t('scanner.type')} onPress={onType} />
+        <View className="mt-3 flex-1 rounded-xl border-2 border-beam" />
+        <CornerButton
+          icon={isLit ? 'flashlight' : 'flashlight-outline'}
+          label={t(isLit ? 'scanner.torchOff' : 'scanner.torchOn')}
+          onPress={() => setLit(!isLit)}
+        />
+      </View>
+      <View className="min-h-10 items-center justify-center px-3 py-1">{children}</View>
+    </View>
+  );
+}
+
+/** Darkened, so that it shows against a white pack too. */
+function CornerButton(button: IconButtonProps): ReactNode {
+  return (
+    <View className="self-start rounded-xl bg-scrim">
+      <IconButton look="header" {...button} />
+    </View>
+  );
+}

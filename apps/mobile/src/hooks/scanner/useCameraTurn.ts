@@ -1,0 +1,17 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useId } from 'react';
+import { create } from 'zustand';
+
+const useClaims = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/** A phone runs one preview at a time. It goes to the newest scanner on the screen that is in front. */
+export function useCameraTurn(): boolean {
+  const id = useId();
+  useFocusEffect(
+    useCallback(() => {
+      useClaims.setState(({ ids }) => ({ ids: [...ids, id] }));
+      return () => useClaims.setState(({ ids }) => ({ ids: ids.filter((each) => each !== id) }));
+    }, [id]),
+  );
+  return useClaims(({ ids }) => ids.at(-1) === id);
+}

@@ -1,0 +1,83 @@
+import { type Browser, chromium } from '@playwright/test';
+import bwip from 'bwip-js';
+import { rmSync } from 'node:fs';
+import { mkdtemp, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { launchOptions } from '../../dev/chromium';
+
+export const FRAME = { width: 640, height: 360 };
+
+const FRAMES_PER_SECOND = 2;
+const [BLACK, WHITE, NO_COLOUR] = [16, 235, 128];
+
+/** What the camera sees for a while: a barcode, a picture, or with neither an empty counter. */
+export interface Scene {
+  code?: string;
+  /** A bwip-js name. EAN-13 unless given. */
+  format?: string;
+  /** A byte of brightness for each point of `FRAME`. */
+  picture?: Uint8Array;
+  seconds?: number;
+}
+
+/**
+ * Starts a Chromium whose camera is allowed and shows the scenes in turn, 3 s each unless they say.
+ * They start over when they end and whenever the camera is opened. A bare string is an EAN-13.
+ * Hand it to `open` as `browser`, and close it afterwards.
+ */
+export async function browserWithCamera(...scenes: (Scene | string)[]): Promise<Browser> {
+  const folder = await mkdtemp(join(tmpdir(), 'jorakhata-camera-'));
+  const file = join(folder, 'scenes.y4m');
+  await writeFile(
+    file,
+    videoOf(scenes.map((code) => (typeof code === 'string' ? { code } : code))),
+  );
+  const browser = await chromium.launch(
+    launchOptions(
+      '--use-fake-ui-for-media-stream',
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${file}`,
+    ),
+  );
+  return browser.on('disconnected', () => rmSync(folder, { recursive: true }));
+}
+
+function* videoOf(scenes: Scene[]) {
+  const { width, height } = FRAME;
+  const colour = Buffer.alloc((width * height) / 2, NO_COLOUR);
+  yield `YUV4MPEG2 W${width} H${height} F${FRAMES_PER_SECOND}:1 Ip A1:1 C420jpeg\n`;
+  for (const { seconds = 3, ...scene } of scenes) {
+    const frame = Buffer.concat([Buffer.from('FRAME\n'), scene.picture ?? draw(scene), colour]);
+    for (let count = 0; count < seconds * FRAMES_PER_SECOND; count++) yield frame;
+  }
+}
+
+function draw({ code, format = 'ean13' }: Scene) {
+  const picture = Buffer.alloc(FRAME.width * FRAME.height, WHITE);
+  if (code === undefined) return picture;
+
+  const rows = modulesOf(format, code);
+  const [across, down] = rows.length === 1 ? [rows[0].length > 150 ? 2 : 3, 140] : [7, 7];
+  const left = Math.floor((FRAME.width - rows[0].length * across) / 2);
+  const top = Math.floor((FRAME.height - rows.length * down) / 2);
+  for (let y = 0; y < rows.length * down; y++) {
+    rows[Math.floor(y / down)].forEach((isDark, column) => {
+      const start = (top + y) * FRAME.width + left + column * across;
+      if (isDark) picture.fill(BLACK, start, start + across);
+    });
+  }
+  return picture;
+}
+
+/** Rows of dark and light modules. A linear barcode has one row. */
+function modulesOf(format: string, code: string): boolean[][] {
+  const [symbol] = bwip.raw(format, code, {});
+  if ('sbs' in symbol) {
+    return [[...symbol.sbs].flatMap((width, index) => Array(width).fill(index % 2 === 0))];
+  }
+  const { pixs, pixx, pixy } = symbol;
+  return Array.from({ length: pixy }, (_, row) =>
+    [...pixs].slice(row * pixx, (row + 1) * pixx).map(Boolean),
+  );
+}
