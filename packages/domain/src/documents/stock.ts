@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, paisa, positiveQuantity, signedQuantity } from '../fields/stored';
+import { id, instant, paisa, positiveQuantity, signedQuantity } from '../fields/stored';
 import { documentBase, MAX_ITEMS } from './base';
 
 /** Sets a product's stock, its cost, or both, whatever came before. Quantities are in base units. */
@@ -7,6 +7,8 @@ const countItemSchema = z.object({
   productId: id,
   qty: signedQuantity.optional(),
   unitCostPaisa: paisa.optional(),
+  /** In a stock-take, when this shelf was counted. What was sold after that still comes off it. */
+  countedAt: instant.optional(),
 });
 
 export const countSchema = documentBase.extend({
@@ -29,5 +31,6 @@ export const writeOffSchema = documentBase.extend({
   items: z.array(writeOffItemSchema).min(1).max(MAX_ITEMS),
 });
 
+export type CountItem = z.infer<typeof countItemSchema>;
 export type Count = z.infer<typeof countSchema>;
 export type WriteOff = z.infer<typeof writeOffSchema>;

@@ -1,6 +1,7 @@
 import { baseQtyOf, type Bill, netTotals } from '../documents/bill';
 import type { BookDocument } from '../documents/document';
 import type { GoodsReturn } from '../documents/goods-return';
+import type { Count } from '../documents/stock';
 import type { StockChange, StockMove } from '../stock/level';
 
 export function stockMovesOf(document: BookDocument): StockMove[] {
@@ -12,9 +13,7 @@ export function stockMovesOf(document: BookDocument): StockMove[] {
     case 'purchaseReturn':
       return returnMoves(document);
     case 'count':
-      return document.items.map(({ productId, ...counted }, index) =>
-        moveOf(document, index, productId, { kind: 'count', ...counted }),
-      );
+      return countMoves(document);
     case 'writeOff':
       return document.items.map(({ productId, qty }, index) =>
         moveOf(document, index, productId, { kind: 'writeOff', qty: -qty }),
@@ -22,6 +21,14 @@ export function stockMovesOf(document: BookDocument): StockMove[] {
     default:
       return [];
   }
+}
+
+function countMoves(count: Count): StockMove[] {
+  return count.items.map(({ productId, countedAt = Infinity, ...counted }, index) => ({
+    ...moveOf(count, index, productId, { kind: 'count', ...counted }),
+    // The server clamps the document's time, which so bounds the lines of a phone with a fast clock.
+    occurredAt: Math.min(countedAt, count.occurredAt),
+  }));
 }
 
 function billMoves(bill: Bill): StockMove[] {
@@ -32,7 +39,7 @@ function billMoves(bill: Bill): StockMove[] {
     const change: StockChange =
       bill.kind === 'sale'
         ? { kind: 'sale', qty: -qty }
-        : { kind: 'purchase', qty, totalPaisa: nets[index] ?? 0 };
+        : { kind: 'purchase', qty, totalPaisa: nets[index] ?? 0, supplierId: bill.contactId };
     return moveOf(bill, index, item.productId, change);
   });
 }

@@ -3,10 +3,17 @@ import type { Paisa } from '../money/amount';
 import { divideRounded, scale } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
 
+export interface Delivery {
+  kind: 'purchase';
+  qty: Quantity;
+  totalPaisa: Paisa;
+  supplierId?: string;
+}
+
 /** What a move does, in the product's base unit. */
 export type StockChange =
   | { kind: 'count'; qty?: Quantity; unitCostPaisa?: Paisa }
-  | { kind: 'purchase'; qty: Quantity; totalPaisa: Paisa }
+  | Delivery
   | { kind: 'sale' | 'saleReturn' | 'purchaseReturn' | 'writeOff'; qty: Quantity };
 
 export interface StockMove {
@@ -24,9 +31,11 @@ export interface StockLevel {
   /** Whether the product was ever counted or bought. Until then its stock means nothing. */
   isTracked: boolean;
   saleCount: number;
+  /** All that was ever sold, less returns. Two levels so give the sales between them. */
+  soldQty: Quantity;
 }
 
-export const NO_STOCK: StockLevel = { stockQty: 0, isTracked: false, saleCount: 0 };
+export const NO_STOCK: StockLevel = { stockQty: 0, isTracked: false, saleCount: 0, soldQty: 0 };
 
 const MILLI = 1000;
 
@@ -47,7 +56,13 @@ export function applyChange(level: StockLevel, change: StockChange): StockLevel 
         isTracked: true,
       };
     case 'sale':
-      return { ...level, stockQty: level.stockQty + change.qty, saleCount: level.saleCount + 1 };
+    case 'saleReturn':
+      return {
+        ...level,
+        stockQty: level.stockQty + change.qty,
+        saleCount: level.saleCount + (change.kind === 'sale' ? 1 : 0),
+        soldQty: level.soldQty - change.qty,
+      };
     default:
       return { ...level, stockQty: level.stockQty + change.qty };
   }
@@ -64,4 +79,14 @@ function averageCost(level: StockLevel, boughtQty: Quantity, totalPaisa: Paisa):
 export function costOf(level: StockLevel, baseQty: Quantity = ONE): Paisa | undefined {
   if (level.costMilliPaisa === undefined) return undefined;
   return scale(level.costMilliPaisa, baseQty, MILLI * ONE);
+}
+
+/** What the goods on the shelf cost. Stock below zero is worth nothing. */
+export function stockValueOf(level: StockLevel): Paisa | undefined {
+  return costOf(level, Math.max(level.stockQty, 0));
+}
+
+/** Whether any quantity is on record, which fixes the product's unit. A cost alone is none. */
+export function hasMoved({ isTracked, saleCount, stockQty }: StockLevel): boolean {
+  return isTracked || saleCount > 0 || stockQty !== 0;
 }

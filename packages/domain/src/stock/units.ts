@@ -21,6 +21,8 @@ export const PACK_UNITS = [
   'tin',
 ] as const;
 
+export const DEFAULT_UNIT = 'piece';
+
 const USUAL_UNITS: readonly string[] = [...BASE_UNITS, ...PACK_UNITS];
 
 /** These are stored by their English name and shown in the reader's language. Any other word also does. */

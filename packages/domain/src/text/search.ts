@@ -2,12 +2,12 @@ import { toLatinDigits } from './digits';
 
 /** One spelling for all the ways that keyboards encode the same word. For comparing, never showing. */
 export function matchKey(text: string): string {
-  return toLatinDigits(text.normalize('NFC'))
+  // Unicode's normal forms leave these two look-alikes apart, and keep invisible marks.
+  const visible = text
     .replaceAll('ত্\u200d', 'ৎ')
-    .replace(/[\u200b-\u200d]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .toLowerCase();
+    .replace(/\p{Cf}/gu, '')
+    .replaceAll('অ\u09be', 'আ');
+  return toLatinDigits(visible.normalize('NFC')).replace(/\s+/g, ' ').trim().toLowerCase();
 }
 
 /** A test for match keys that hold every word of the query, in any order. */

@@ -23,6 +23,7 @@ export async function indexStock(
 
   for (const productId of new Set([...before.keys(), ...after.keys()])) {
     const edits: Moves = after.get(productId) ?? new Map<string, StockChange>();
+    indexDeliveries(draft, productId, before.get(productId), edits);
     before.get(productId)?.forEach((change, key) => {
       if (!edits.has(key)) edits.set(key, undefined);
       else if (JSON.stringify(edits.get(key)) === JSON.stringify(change)) edits.delete(key);
@@ -40,6 +41,20 @@ function movesByProduct(posted: Replacement['leaving']): Map<string, Moves> {
     byProduct.set(productId, moves.set(`${sortable(occurredAt)}/${id}`, change));
   }
   return byProduct;
+}
+
+function indexDeliveries(
+  draft: Draft,
+  productId: string,
+  leaving: Moves | undefined,
+  entering: Moves,
+): void {
+  leaving?.forEach((change, key) => {
+    if (change?.kind === 'purchase') draft.set('deliveries', `${productId}/${key}`, undefined);
+  });
+  entering.forEach((change, key) => {
+    if (change?.kind === 'purchase') draft.set('deliveries', `${productId}/${key}`, change);
+  });
 }
 
 /** Folds again from the earliest edit. A move later than all the others reads no history at all. */

@@ -1,0 +1,70 @@
+import { nameOrBarcode } from '@jorakhata/domain/stock/forms';
+import type { Product } from '@jorakhata/domain/stock/product';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBooks } from '@/hooks/useBooks';
+import { searchProducts } from '@/services/stock/product-search';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Placeholder, Spinner } from '../ui/Placeholder';
+import { SearchField } from '../ui/SearchField';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { ProductRow } from './ProductRow';
+import { QuickProductSheet } from './QuickProductSheet';
+
+const MOST_SHOWN = 20;
+
+interface ProductPickerSheetProps {
+  title: string;
+  onPick: (product: Product) => void;
+  onClose: () => void;
+}
+
+/** Finds one of the user's products, or adds it on the spot. */
+export function ProductPickerSheet({ title, onPick, onClose }: ProductPickerSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [isAdding, setAdding] = useState(false);
+  const isLoaded = useBooks((state) => state.isShelfLoaded);
+  const products = useBooks((state) => state.product);
+  const found = searchProducts(products, useDeferredValue(query));
+
+  if (isAdding) {
+    return (
+      <QuickProductSheet
+        {...nameOrBarcode(query)}
+        onSaved={onPick}
+        onClose={() => setAdding(false)}
+      />
+    );
+  }
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button
+          look="tinted"
+          icon="add"
+          label={t('stock.form.new')}
+          onPress={() => setAdding(true)}
+        />
+      }
+    >
+      <SearchField label={t('stock.searchProducts')} value={query} onChangeText={setQuery} />
+      <Card>
+        {found.slice(0, MOST_SHOWN).map((product) => (
+          <ProductRow key={product.id} product={product} onPress={() => onPick(product)} />
+        ))}
+      </Card>
+      {found.length > MOST_SHOWN && (
+        <Text size="small" ink="quiet" className="text-center">
+          {t('stock.moreFound', { count: found.length - MOST_SHOWN })}
+        </Text>
+      )}
+      {found.length === 0 &&
+        (isLoaded ? <Placeholder icon="search-outline" title={t('stock.noMatch')} /> : <Spinner />)}
+    </Sheet>
+  );
+}

@@ -1,0 +1,96 @@
+import { quickProductFormSchema } from '@jorakhata/domain/stock/forms';
+import type { Product } from '@jorakhata/domain/stock/product';
+import { BASE_UNITS, DEFAULT_UNIT } from '@jorakhata/domain/stock/units';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useKhata } from '@/providers/contexts';
+import { addProduct } from '@/services/stock/products';
+import { Button } from '../ui/Button';
+import { Panel } from '../ui/Card';
+import { FormField } from '../ui/FormField';
+import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
+import { SideBySide } from './SideBySide';
+import { WordField } from './WordField';
+
+interface QuickProductSheetProps {
+  name?: string;
+  barcode?: string;
+  onSaved: (product: Product) => void;
+  onClose: () => void;
+}
+
+/** Adds a product without leaving the work at hand. */
+export function QuickProductSheet({
+  name = '',
+  barcode,
+  onSaved,
+  onClose,
+}: QuickProductSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const khata = useKhata();
+  const format = useFormat();
+  const { control, handleSubmit } = useSchemaForm(quickProductFormSchema, {
+    name,
+    salePricePaisa: '',
+    unit: DEFAULT_UNIT,
+    unitCostPaisa: '',
+    qty: '',
+  });
+
+  const save = handleSubmit(async ({ qty, unitCostPaisa, ...details }) => {
+    const barcodes = barcode ? [barcode] : [];
+    onSaved(await addProduct(khata, { ...details, barcodes }, { qty, unitCostPaisa }));
+  });
+
+  return (
+    <Sheet
+      title={t('stock.form.new')}
+      onClose={onClose}
+      footer={<Button label={t('kit.save')} onPress={save} />}
+    >
+      {barcode ? <Notice tone="primary" icon="barcode-outline" text={barcode} /> : null}
+      <Panel>
+        <FormField
+          control={control}
+          name="name"
+          label={t('stock.form.name')}
+          autoFocus={name === ''}
+        />
+        <SideBySide>
+          <FormField
+            control={control}
+            name="salePricePaisa"
+            kind="amount"
+            label={t('stock.form.price')}
+            autoFocus={name !== ''}
+          />
+          <FormField
+            control={control}
+            name="unitCostPaisa"
+            kind="amount"
+            label={t('stock.form.cost')}
+            placeholder={t('stock.form.optional')}
+          />
+        </SideBySide>
+        <WordField
+          control={control}
+          name="unit"
+          label={t('stock.form.unit')}
+          ownLabel={t('stock.form.ownUnit')}
+          words={BASE_UNITS}
+          show={format.unit}
+        />
+        <FormField
+          control={control}
+          name="qty"
+          kind="quantity"
+          label={t('stock.form.stockBefore')}
+          placeholder={t('stock.form.optional')}
+        />
+      </Panel>
+    </Sheet>
+  );
+}

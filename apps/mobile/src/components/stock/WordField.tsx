@@ -1,0 +1,72 @@
+import { problemIn } from '@jorakhata/domain/fields/problem';
+import { type ReactNode, useState } from 'react';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chips } from '../ui/Chips';
+import { Field, Labelled } from '../ui/Field';
+
+interface WordFieldProps<Values extends FieldValues, Saved> {
+  control: Control<Values, unknown, Saved>;
+  name: FieldPathByValue<Values, string>;
+  label: string;
+  /** Labels the box for a word of the user's own. */
+  ownLabel: string;
+  words: readonly string[];
+  show: (word: string) => string;
+}
+
+const OWN = -1;
+
+/** A form's choice among the usual words, such as units, with room for one of the user's own. */
+export function WordField<Values extends FieldValues, Saved>({
+  control,
+  name,
+  label,
+  ownLabel,
+  words,
+  show,
+}: WordFieldProps<Values, Saved>): ReactNode {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  const [isTyping, setTyping] = useState(false);
+  const chosen = isTyping ? OWN : words.indexOf(value);
+
+  return (
+    <View className="gap-2">
+      <Labelled label={label}>
+        <Chips
+          label={label}
+          value={chosen}
+          options={[
+            ...words.map((word, index) => ({ value: index, label: show(word) })),
+            { value: OWN, label: t('stock.form.other') },
+          ]}
+          onChange={(index) => {
+            setTyping(index === OWN);
+            if (index !== chosen) onChange(words[index] ?? '');
+          }}
+        />
+      </Labelled>
+      {chosen === OWN && (
+        <Field
+          ref={ref}
+          label={ownLabel}
+          autoFocus={isTyping}
+          value={value}
+          onFocus={() => setTyping(true)}
+          onChangeText={onChange}
+          error={error && t(`problems.field.${problemIn(error.message)}`)}
+        />
+      )}
+    </View>
+  );
+}

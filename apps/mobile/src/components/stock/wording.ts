@@ -1,0 +1,23 @@
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import type { Quantity } from '@jorakhata/domain/money/quantity';
+import { inPacks } from '@jorakhata/domain/stock/packs';
+import type { Product } from '@jorakhata/domain/stock/product';
+import type { Format } from '@/language/format';
+
+/** "3 sacks + 20 kg", or nothing when the quantity fills no pack. */
+export function packedText(format: Format, product: Product, qty: Quantity): string | undefined {
+  const packed = inPacks(product, qty);
+  if (!packed) return undefined;
+  const packs = format.quantity(packed.packQty, packed.pack.name);
+  return packed.looseQty ? `${packs} + ${format.quantity(packed.looseQty, product.unit)}` : packs;
+}
+
+/** "৳75.00 / kg" */
+export function rateText(format: Format, pricePaisa: Paisa, unit: string): string {
+  return `${format.money(pricePaisa)} / ${format.unit(unit)}`;
+}
+
+/** "+50 kg" or "−2 kg" */
+export function changeText(format: Format, qty: Quantity, unit: string): string {
+  return (qty > 0 ? '+' : '') + format.quantity(qty, unit);
+}

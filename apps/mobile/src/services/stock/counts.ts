@@ -1,0 +1,39 @@
+import { MAX_ITEMS } from '@jorakhata/domain/documents/base';
+import type { CountItem, WriteOff } from '@jorakhata/domain/documents/stock';
+import type { Quantity } from '@jorakhata/domain/money/quantity';
+import { costOf } from '@jorakhata/domain/stock/level';
+import { levelOf } from '@/database/selectors';
+import { act, type Action } from '../action';
+import type { Khata } from '../khata';
+
+/** Saves the items that set something, in as few documents as hold them. */
+export async function saveCounts(action: Action, given: readonly CountItem[]): Promise<void> {
+  const { clock } = action.khata;
+  const all = given.filter(({ qty, unitCostPaisa }) => (qty ?? unitCostPaisa) !== undefined);
+  for (let start = 0; start < all.length; start += MAX_ITEMS) {
+    const items = all.slice(start, start + MAX_ITEMS);
+    await action.saveDocument({ kind: 'count', id: clock.newId(), date: clock.today(), items });
+  }
+}
+
+export function countProduct(khata: Khata, productId: string, qty: Quantity): Promise<void> {
+  return act(khata, (action) => saveCounts(action, [{ productId, qty }]));
+}
+
+/** Takes unsold goods off the shelf, as a loss at today's average cost. */
+export function writeOff(
+  khata: Khata,
+  productId: string,
+  qty: Quantity,
+  reason: WriteOff['reason'],
+): Promise<void> {
+  return act(khata, (action) =>
+    action.saveDocument({
+      kind: 'writeOff',
+      id: khata.clock.newId(),
+      date: khata.clock.today(),
+      reason,
+      items: [{ productId, qty, costPaisa: costOf(levelOf(action.state, productId), qty) }],
+    }),
+  );
+}

@@ -1,0 +1,49 @@
+import type { Product } from '@jorakhata/domain/stock/product';
+import { compareText } from '@jorakhata/domain/text/order';
+import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
+
+type Products = ReadonlyMap<string, Product>;
+
+interface Entry {
+  product: Product;
+  name: string;
+  codes: string;
+}
+
+/** The 500 of "sugar 500" is a size. It would also be found inside many barcodes. */
+const PART_OF_A_CODE = /^\S{4,}$/;
+
+let index: { products: Products; entries: Entry[] } = { products: new Map(), entries: [] };
+
+/** Unarchived products that match by name, barcode or SKU, in order of name. */
+export function searchProducts(products: Products, query: string): Product[] {
+  return searchAllProducts(products, query).filter(({ archived }) => !archived);
+}
+
+/** The same search, with archived products too. */
+export function searchAllProducts(products: Products, query: string): Product[] {
+  const matchesName = wordMatcher(query);
+  const code = matchKey(query);
+  const mayBeCode = PART_OF_A_CODE.test(code);
+  return entriesOf(products)
+    .filter(({ name, codes }) => matchesName(name) || (mayBeCode && codes.includes(code)))
+    .map(({ product }) => product);
+}
+
+/** A product that did not change keeps its entry and its place, so one edit costs little. */
+function entriesOf(products: Products): Entry[] {
+  if (products === index.products) return index.entries;
+  const entries = index.entries.filter(({ product }) => products.get(product.id) === product);
+  products.forEach((product, id) => {
+    if (index.products.get(id) !== product) entries.push(entryOf(product));
+  });
+  entries.sort((a, b) => compareText(a.name, b.name) || compareText(a.product.id, b.product.id));
+  index = { products, entries };
+  return entries;
+}
+
+function entryOf(product: Product): Entry {
+  const barcodes = [product, ...product.packs].flatMap((each) => each.barcodes);
+  const codes = [product.sku, ...barcodes].join(' ');
+  return { product, name: matchKey(product.name), codes: matchKey(codes) };
+}

@@ -1,0 +1,59 @@
+import type { CountItem } from '@jorakhata/domain/documents/stock';
+import { hasMoved } from '@jorakhata/domain/stock/level';
+import type { Product } from '@jorakhata/domain/stock/product';
+import { DEFAULT_UNIT } from '@jorakhata/domain/stock/units';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { levelOf } from '@/database/selectors';
+import { act, type Action } from '../action';
+import type { Khata } from '../khata';
+import { saveCounts } from './counts';
+
+type Details = Partial<Omit<Product, 'id' | 'updatedAt'>>;
+
+/** The stock and the cost to set. What is left out stays as the moves make it. */
+type Counted = Pick<CountItem, 'qty' | 'unitCostPaisa'>;
+
+export function addProduct(
+  khata: Khata,
+  details: Details & Pick<Product, 'name' | 'salePricePaisa'>,
+  counted: Counted = {},
+): Promise<Product> {
+  return act(khata, async (action) => {
+    const product: Product = {
+      unit: DEFAULT_UNIT,
+      barcodes: [],
+      packs: [],
+      published: false,
+      archived: false,
+      ...details,
+      id: khata.clock.newId(),
+      updatedAt: khata.clock.now(),
+    };
+    await action.save('product', product);
+    await saveCounts(action, [{ productId: product.id, ...counted }]);
+    return product;
+  });
+}
+
+/** The record is written only if it differs, so a count alone never contests another phone's edit. */
+export function changeProduct(
+  khata: Khata,
+  productId: string,
+  change: Details,
+  counted: Counted = {},
+): Promise<void> {
+  return act(khata, async (action) => {
+    if (Object.keys(change).length > 0) await saveChange(action, productId, change);
+    await saveCounts(action, [{ productId, ...counted }]);
+  });
+}
+
+function saveChange(action: Action, productId: string, change: Details): Promise<void> {
+  const held = action.state.product.get(productId);
+  if (!held) throw new Refusal('missingProduct', 'No such product');
+  const product = { ...held, ...change };
+  if (product.unit !== held.unit && hasMoved(levelOf(action.state, productId))) {
+    throw new Refusal('inUse', 'The unit is fixed once stock has moved');
+  }
+  return action.save('product', product);
+}

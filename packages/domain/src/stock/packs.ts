@@ -1,0 +1,21 @@
+import { ONE, type Quantity } from '../money/quantity';
+import type { Pack, Product } from './product';
+
+/** The pack that goods are bought and stacked in: the largest that holds more than one unit. */
+export function bulkPackOf({ packs }: Pick<Product, 'packs'>): Pack | undefined {
+  return packs.filter(({ factor }) => factor > ONE).sort((a, b) => b.factor - a.factor)[0];
+}
+
+export interface Packed {
+  pack: Pack;
+  packQty: Quantity;
+  looseQty: Quantity;
+}
+
+/** A quantity in the largest pack that it fills, and what is left over: 3 sacks and 20 kg. */
+export function inPacks({ packs }: Pick<Product, 'packs'>, qty: Quantity): Packed | undefined {
+  const pack = bulkPackOf({ packs: packs.filter(({ factor }) => factor <= qty) });
+  return (
+    pack && { pack, packQty: Math.floor(qty / pack.factor) * ONE, looseQty: qty % pack.factor }
+  );
+}
