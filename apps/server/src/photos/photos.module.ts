@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { Photos } from './photos';
+import { PhotosController } from './photos.controller';
 
-@Module({})
+@Module({ controllers: [PhotosController], providers: [Photos] })
 export class PhotosModule {}

@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useKhata } from '@/providers/contexts';
+import { isExpected } from '@/services/explain';
+import { fetchPhoto } from '@/services/photos/fetch-photo';
+import { backOffMs, pause } from '@/services/sync/back-off';
+
+/** Keeps trying for as long as it is shown, because a record can arrive ahead of its photo. */
+export function usePhotoUri(photoId: string | undefined): { uri?: string; isMissing?: boolean } {
+  const khata = useKhata();
+  const connection = useStore(khata.sync.status, (status) => photoId && status.connection);
+  const [found, setFound] = useState<{ photoId: string; uri?: string }>();
+
+  useEffect(() => {
+    const hidden = new AbortController();
+    const { signal } = hidden;
+
+    async function load(id: string): Promise<void> {
+      for (let failures = 1; !signal.aborted; failures++) {
+        const uri = await fetchPhoto(khata, id, signal).catch((error: unknown) => {
+          if (!isExpected(error)) khata.device.crashes.report(error);
+          return undefined;
+        });
+        if (!signal.aborted) setFound({ photoId: id, uri });
+        if (uri) return;
+        await pause(backOffMs(failures), signal);
+      }
+    }
+
+    if (photoId) void load(photoId);
+    return () => hidden.abort();
+  }, [khata, photoId, connection]);
+
+  return found && found.photoId === photoId ? { uri: found.uri, isMissing: !found.uri } : {};
+}

@@ -1,0 +1,30 @@
+import { type Photo, photoSchema } from '@jorakhata/domain/photos/photo';
+import { Body, Controller, Get, Header } from '@nestjs/common';
+import { Caller } from '../http/access';
+import { Command, IdParam } from '../http/routing';
+import { Photos } from './photos';
+
+@Controller('photos')
+export class PhotosController {
+  constructor(private readonly photos: Photos) {}
+
+  @Command(':id')
+  upload(
+    @Caller() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: photoSchema }) photo: Photo,
+  ): Promise<void> {
+    return this.photos.keep(userId, id, Buffer.from(photo.jpeg, 'base64'));
+  }
+
+  @Get(':id')
+  @Header('cache-control', 'no-store')
+  async download(@Caller() userId: string, @IdParam() id: string): Promise<Photo> {
+    return { jpeg: (await this.photos.read(userId, id)).toString('base64') };
+  }
+
+  @Command(':id/release')
+  release(@Caller() userId: string, @IdParam() id: string): Promise<void> {
+    return this.photos.release(userId, id);
+  }
+}
