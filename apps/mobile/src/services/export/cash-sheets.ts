@@ -1,0 +1,37 @@
+import { effectsOf } from '@jorakhata/domain/effects/effects';
+import { contactCell, positiveCell } from './dealing-cells';
+import { sheetOf, type Snapshot } from './snapshot';
+import { amountCell, dayCell, type Worksheet } from './workbook';
+
+export function expenseSheet(books: Snapshot): Worksheet {
+  const expenses = books.documents.filter((document) => document.kind === 'expense');
+  return sheetOf(books, 'expenses', expenses, [
+    ['date', ({ date }) => dayCell(date)],
+    ['type', ({ category }) => category],
+    ['amount', ({ amountPaisa }) => amountCell(amountPaisa)],
+    ['mode', ({ mode }) => books.terms[mode]],
+    ['note', ({ note }) => note],
+  ]);
+}
+
+/** Mobile money is listed beside cash, and only cash moves the balance. */
+export function cashSheet(books: Snapshot): Worksheet {
+  let balancePaisa = 0;
+  const moves = books.documents.flatMap((document) => {
+    const { cashMove } = effectsOf(document);
+    if (!cashMove) return [];
+    if (cashMove.mode === 'cash') balancePaisa += cashMove.amountPaisa;
+    return { ...cashMove, document, balancePaisa };
+  });
+
+  return sheetOf(books, 'cash', moves, [
+    ['date', ({ document }) => dayCell(document.date)],
+    ['type', ({ document }) => books.terms[document.kind]],
+    ['contact', ({ document }) => contactCell(books, document)],
+    ['mode', ({ mode }) => books.terms[mode]],
+    ['in', ({ amountPaisa }) => positiveCell(amountPaisa)],
+    ['out', ({ amountPaisa }) => positiveCell(-amountPaisa)],
+    ['balance', (move) => amountCell(move.balancePaisa)],
+    ['note', ({ document }) => document.note],
+  ]);
+}
