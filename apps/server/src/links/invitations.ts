@@ -8,15 +8,14 @@ import { stores } from '../books/stores';
 import { users } from '../books/users.table';
 import type { Writing } from '../books/writing';
 import { DAY_MS, type Rate, RateLimits } from '../limits/rate-limits';
-import { linksOf, pairingOf, requireLink, saveLinks } from './link.store';
+import { linksOf, pairingOf, requireLink, saveLinks, UNANSWERED } from './link.store';
 import { type LinkRow, links } from './links.table';
 import { agreeIfCancelling } from './matching/starting-balance';
 
 const INVITATIONS: Rate = { name: 'invitations', limit: 200, windowMs: DAY_MS };
+/** Withdrawing and inviting again would otherwise ring one phone all day. */
+const REPEATS: Rate = { name: 'repeated invitations', limit: 3, windowMs: DAY_MS };
 const QUIET_AFTER_DECLINE_MS = 90 * DAY_MS;
-
-/** To its sender, a declined invitation is still unanswered. */
-const UNANSWERED: LinkRow['status'][] = ['invited', 'declined'];
 
 /** Whatever an inviter can see is the same whether or not the number has an account. */
 @Injectable()
@@ -49,6 +48,9 @@ export class Invitations {
       const unanswered = earlier.filter((link) => UNANSWERED.includes(link.status));
       if (unanswered.some((link) => link.inviterContactId === contactId)) return;
       await this.limits.take(INVITATIONS, userId, queries);
+      if (earlier.some((link) => link.status !== 'ended')) {
+        await this.limits.take(REPEATS, `${userId}:${phone}`, queries);
+      }
 
       const isUnwelcome = earlier.some(
         ({ declinedAt }) => (declinedAt ?? 0) > now - QUIET_AFTER_DECLINE_MS,

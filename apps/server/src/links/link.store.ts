@@ -1,5 +1,5 @@
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
 import type { Writing } from '../books/writing';
 import { bulkUpsert } from '../database/bulk-upsert';
 import { isAnyOf } from '../database/columns';
@@ -18,6 +18,9 @@ export interface Pairing {
   me: Side;
   partner: Side;
 }
+
+/** To its sender, a declined invitation is still unanswered. */
+export const UNANSWERED: LinkRow['status'][] = ['invited', 'declined'];
 
 const upsertLinks = bulkUpsert(links, ['id']);
 
@@ -87,7 +90,8 @@ export async function pairingsOf(
 export async function announceProfile(writing: Writing, userId: string): Promise<void> {
   const isShown = or(
     eq(links.status, 'active'),
-    and(eq(links.status, 'invited'), eq(links.inviterId, userId)),
+    // A declined one changes too: its standing still would tell the inviter of the decline.
+    and(inArray(links.status, UNANSWERED), eq(links.inviterId, userId)),
   );
   await saveLinks(writing, await linksOf(writing.queries, userId, isShown));
 }

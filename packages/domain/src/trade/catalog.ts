@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id, instant, label, name, paisa, positiveQuantity } from '../fields/stored';
-import { ONE } from '../money/quantity';
+import type { Paisa } from '../money/amount';
+import { ONE, type Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
 import { itemKeyOf } from './item-key';
 
@@ -27,29 +28,65 @@ export type CatalogOffer = z.infer<typeof catalogOfferSchema>;
 export type CatalogItem = z.infer<typeof catalogItemSchema>;
 export type Catalog = z.infer<typeof catalogSchema>;
 
-/** All that buyers see of a supplier's products, at the wholesale price where there is one. */
+/** An offer, with all that a line of an order says of it. */
+export interface Listing {
+  itemKey: string;
+  name: string;
+  unit: string;
+  baseUnit: string;
+  factor: Quantity;
+  /** The base unit's. */
+  barcode?: string;
+  unitPricePaisa: Paisa;
+}
+
+/** All that buyers see of a supplier's products. */
 export function catalogOf(products: readonly Product[]): CatalogItem[] {
   return products
     .filter((product) => product.published && !product.archived)
-    .map((product) => {
-      const single = {
-        ...product,
-        name: product.unit,
-        factor: ONE,
-        pricePaisa: product.salePricePaisa,
-      };
-      return {
-        productId: product.id,
-        name: product.name,
-        category: product.category,
-        baseUnit: product.unit,
-        offers: [single, ...product.packs].map((pack) => ({
-          itemKey: itemKeyOf(product.id, pack.name),
-          unit: pack.name,
-          factor: pack.factor,
-          pricePaisa: pack.wholesalePricePaisa ?? pack.pricePaisa,
-          barcodes: pack.barcodes,
-        })),
-      };
-    });
+    .map((product) => ({
+      productId: product.id,
+      name: product.name,
+      category: product.category,
+      baseUnit: product.unit,
+      offers: offersOf(product),
+    }))
+    .filter(({ offers }) => offers.length > 0);
+}
+
+/** At the wholesale price where there is one. What has no price yet is not offered for nothing. */
+export function offersOf(product: Product): CatalogOffer[] {
+  const { unit, salePricePaisa, wholesalePricePaisa, barcodes } = product;
+  const single = {
+    name: unit,
+    factor: ONE,
+    pricePaisa: salePricePaisa,
+    wholesalePricePaisa,
+    barcodes,
+  };
+  return [single, ...product.packs]
+    .filter((pack, index, all) => all.findIndex((each) => each.name === pack.name) === index)
+    .map((pack) => ({
+      itemKey: itemKeyOf(product.id, pack.name),
+      unit: pack.name,
+      factor: pack.factor,
+      pricePaisa: pack.wholesalePricePaisa || pack.pricePaisa,
+      barcodes: pack.barcodes,
+    }))
+    .filter(({ pricePaisa }) => pricePaisa > 0);
+}
+
+export function listingOf(item: CatalogItem, offer: CatalogOffer): Listing {
+  const { itemKey, unit, factor, pricePaisa } = offer;
+  const { baseUnit } = item;
+  const barcode = item.offers.find((each) => each.unit === baseUnit)?.barcodes[0];
+  return { itemKey, name: item.name, unit, baseUnit, factor, barcode, unitPricePaisa: pricePaisa };
+}
+
+export function listingsOf(items: readonly CatalogItem[]): Map<string, Listing> {
+  const listings = new Map<string, Listing>();
+  for (const item of items) {
+    for (const offer of item.offers) listings.set(offer.itemKey, listingOf(item, offer));
+  }
+  return listings;
 }

@@ -2,6 +2,7 @@ import type { Bill, BillItem } from '../documents/bill';
 import type { Dealing } from '../documents/document';
 import type { Product } from '../stock/product';
 import { itemKeyOf } from './item-key';
+import type { Mapping } from './mapping';
 import type { BillTerms, Terms, TradeLine } from './terms';
 
 type Products = ReadonlyMap<string, Product>;
@@ -10,12 +11,16 @@ type Products = ReadonlyMap<string, Product>;
  * What a partner is told of a document. Every field is named here, and none is spread in, so that
  * a field added to documents later stays private.
  */
-export function termsOf(document: Dealing, products: Products): Terms {
+export function termsOf(
+  document: Dealing,
+  products: Products,
+  mappings: Iterable<Mapping> = [],
+): Terms {
   const event = eventOf(document);
   switch (document.kind) {
     case 'sale':
     case 'purchase':
-      return billTermsOf(document, products);
+      return billTermsOf(document, products, mappings);
     case 'entry': {
       const { kind, direction, amountPaisa, mode, correctsId } = document;
       return { kind, ...event, direction, amountPaisa, mode, correctsId };
@@ -44,10 +49,28 @@ export function eventOf(
   return { date, occurredAt, note, reference };
 }
 
-export function billTermsOf(bill: Bill, products: Products): BillTerms {
+export function billTermsOf(
+  bill: Bill,
+  products: Products,
+  mappings: Iterable<Mapping> = [],
+): BillTerms {
   const { kind, receiptNo, discountPaisa, totalPaisa, paidPaisa, mode } = bill;
-  const items = bill.items.map((item) => tradeLineOf(item, products.get(item.productId ?? '')));
+  const theirs = partnerItemsByShelf(mappings);
+  const items = bill.items.map((item) => ({
+    ...tradeLineOf(item, products.get(item.productId ?? '')),
+    receiverKey: theirs.get(`${item.productId}/${item.factor}`),
+  }));
   return { kind, ...eventOf(bill), receiptNo, items, discountPaisa, totalPaisa, paidPaisa, mode };
+}
+
+/** Where several of the partner's items share one product and factor, a line names none of them. */
+function partnerItemsByShelf(mappings: Iterable<Mapping>): Map<string, string | undefined> {
+  const items = new Map<string, string | undefined>();
+  for (const { productId, factor, partnerItem } of mappings) {
+    const shelf = `${productId}/${factor}`;
+    items.set(shelf, items.has(shelf) ? undefined : partnerItem);
+  }
+  return items;
 }
 
 function tradeLineOf(item: BillItem, product: Product | undefined): TradeLine {

@@ -13,12 +13,12 @@ export function withLineEdits(terms: BillTerms, edits: ChangeRequest['items']): 
     if (qty === line.qty && unitPricePaisa === line.unitPricePaisa) return line;
     return { ...line, qty, unitPricePaisa, totalPaisa: lineTotal(qty, unitPricePaisa) };
   });
-  return { ...terms, items, totalPaisa: billTotal({ ...terms, items }) };
+  return { ...terms, items, totalPaisa: Math.max(0, billTotal({ ...terms, items })) };
 }
 
 /** The terms that an edit request asks for, or none when it is only a note. */
 export function termsAskedFor(terms: Terms, request: ChangeRequest): Terms | undefined {
-  if (isBillTerms(terms)) return withLineEdits(terms, request.items);
+  if (isBillTerms(terms) && request.items.length > 0) return withLineEdits(terms, request.items);
   if (terms.kind !== 'entry' || request.amountPaisa === undefined) return undefined;
   return { ...terms, amountPaisa: request.amountPaisa };
 }

@@ -1,9 +1,14 @@
 import type { Bill } from '../documents/bill';
+import type { Paisa } from '../money/amount';
 import { lineTotal } from '../money/arithmetic';
-import type { CatalogItem } from './catalog';
+import { type CatalogItem, listingsOf } from './catalog';
 import { billTermsOf } from './disclosure';
 import { withLineEdits } from './edits';
+import type { Proposal } from './proposal';
 import type { BillTerms, TradeLine } from './terms';
+
+/** Prices by item. */
+type Quotes = ReadonlyMap<string | undefined, Paisa>;
 
 /** A buyer chooses only goods and quantities: no discount, free units, payment or odd total. */
 export function isPlainOrder(order: Bill): boolean {
@@ -18,6 +23,24 @@ export function isPlainOrder(order: Bill): boolean {
   );
 }
 
+/** The prices in the supplier's last edit request, which count as theirs for this order. */
+export function quotesIn({ history }: Pick<Proposal, 'history'>): Quotes {
+  const asked = history.findLast(({ action, terms }) => action === 'requestChange' && terms)?.terms;
+  const lines = asked?.kind === 'order' ? asked.items.filter(({ qty }) => qty > 0) : [];
+  return new Map(lines.map((line) => [line.itemKey, line.unitPricePaisa]));
+}
+
+/** The catalogue as it stands for an order that has such prices. */
+export function withQuotes(catalog: readonly CatalogItem[], quotes: Quotes): CatalogItem[] {
+  return catalog.map((item) => ({
+    ...item,
+    offers: item.offers.map((offer) => ({
+      ...offer,
+      pricePaisa: quotes.get(offer.itemKey) ?? offer.pricePaisa,
+    })),
+  }));
+}
+
 /**
  * Holds the prices that a buyer saw against the catalogue, and against any that the supplier
  * quoted in an edit request. `repriced` is what goes back to the buyer if one no longer stands.
@@ -25,30 +48,25 @@ export function isPlainOrder(order: Bill): boolean {
 export function priceOrder(
   order: Bill,
   catalog: readonly CatalogItem[],
-  quoted: readonly TradeLine[],
+  quotes: Quotes,
 ): { terms: BillTerms; repriced?: BillTerms } {
-  const listed = new Map(
-    catalog.flatMap((item) =>
-      item.offers.map((offer) => [offer.itemKey, { item, offer }] as const),
-    ),
-  );
+  const listings = listingsOf(catalog);
   const seen = billTermsOf(order, new Map());
   const items = seen.items.map((line, index): TradeLine => {
     const itemKey = order.items[index]?.partnerItem;
-    const { item, offer } = listed.get(itemKey ?? '') ?? {};
-    if (!item || !offer) return { ...line, itemKey };
-    const { unit, factor } = offer;
-    const barcode = item.offers[0]?.barcodes[0];
-    return { ...line, itemKey, name: item.name, unit, baseUnit: item.baseUnit, factor, barcode };
+    return {
+      ...line,
+      itemKey,
+      ...listings.get(itemKey ?? ''),
+      unitPricePaisa: line.unitPricePaisa,
+    };
   });
 
   const edits = items.flatMap(({ itemKey, qty, unitPricePaisa }, itemIndex) => {
-    const offer = listed.get(itemKey ?? '')?.offer;
-    if (!offer) return { itemIndex, qty: 0, unitPricePaisa };
-    const stands =
-      offer.pricePaisa === unitPricePaisa ||
-      quoted.some((line) => line.itemKey === itemKey && line.unitPricePaisa === unitPricePaisa);
-    return stands ? [] : { itemIndex, qty, unitPricePaisa: offer.pricePaisa };
+    const listedPaisa = listings.get(itemKey ?? '')?.unitPricePaisa;
+    if (listedPaisa === undefined) return { itemIndex, qty: 0, unitPricePaisa };
+    const stands = unitPricePaisa === listedPaisa || unitPricePaisa === quotes.get(itemKey);
+    return stands ? [] : { itemIndex, qty, unitPricePaisa: listedPaisa };
   });
 
   const terms: BillTerms = { ...seen, kind: 'order', items };

@@ -45,6 +45,15 @@ export const proposalSchema = recordBase.extend({
 export type ProposalEvent = z.infer<typeof proposalEventSchema>;
 export type Proposal = z.infer<typeof proposalSchema>;
 
+/** What happened to one revision, from its sending until the next replaced it. */
+export function eventsAt(
+  { history }: Pick<Proposal, 'history'>,
+  revision: number,
+): ProposalEvent[] {
+  let current = 1;
+  return history.filter(({ action }) => (action === 'revise' ? ++current : current) === revision);
+}
+
 export function needsMyAnswer(proposal: Proposal): boolean {
   return whoseTurn(proposal) === proposal.role;
 }

@@ -25,11 +25,13 @@ const event = z.object({
   reference: label.optional(),
 });
 
-export const tradeLineSchema = memoLineSchema.extend({
+const tradeLineSchema = memoLineSchema.extend({
   /** In an edit request, 0 asks for the line to be dropped. */
   qty: quantity,
   /** Names the goods: the supplier's on an order, and otherwise the author's. */
   itemKey: name.optional(),
+  /** The receiver's own item, where the author has mapped their goods to it. */
+  receiverKey: name.optional(),
   /** What one `unit` holds, and the base unit's barcode, for matching the receiver's own product. */
   baseUnit: label.optional(),
   factor: positiveQuantity.optional(),

@@ -1,9 +1,51 @@
+import type { Bill } from '@jorakhata/domain/documents/bill';
 import { costOf } from '@jorakhata/domain/stock/level';
-import type { Acceptance, Match } from '@jorakhata/domain/trade/answers';
+import {
+  type Acceptance,
+  answerSchema,
+  type ChangeRequest,
+  changeRequestSchema,
+  type Match,
+} from '@jorakhata/domain/trade/answers';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { recogniseLines } from '@jorakhata/domain/trade/recognition';
+import { isBillTerms } from '@jorakhata/domain/trade/terms';
 import { levelOf } from '@/database/selectors';
-import { act } from '../action';
+import type { BooksState } from '@/database/state';
+import { act, type Action } from '../action';
 import type { Khata } from '../khata';
+import { ownGoodsOf } from './mappings';
+
+const ROUTES = {
+  accept: 'accept',
+  reject: 'reject',
+  requestChange: 'request-change',
+  cancel: 'cancel',
+  rematch: 'rematch',
+};
+
+export function queueAnswer(
+  action: Action,
+  answer: keyof typeof ROUTES,
+  id: string,
+  body: object,
+): Promise<void> {
+  const path = `/links/orders/${id}/${ROUTES[answer]}`;
+  return action.request({ action: answer, subjectId: id, path, body });
+}
+
+/** The receiver's product for each line: the one they chose, else the one that is recognised. */
+export function matchesFor(
+  state: Pick<BooksState, 'product' | 'mapping'>,
+  { terms, contactId }: Proposal,
+  chosen: readonly Match[] = [],
+): Match[] {
+  if (!isBillTerms(terms)) return [];
+  return recogniseLines(terms, ownGoodsOf(state, contactId)).flatMap((recognised, itemIndex) => {
+    const shelf = chosen.find((match) => match.itemIndex === itemIndex) ?? recognised;
+    return shelf ? { itemIndex, productId: shelf.productId, factor: shelf.factor } : [];
+  });
+}
 
 /** Accepts the revision that was shown. Where it becomes a sale, each line takes today's cost. */
 export function acceptProposal(
@@ -11,22 +53,13 @@ export function acceptProposal(
   proposal: Proposal,
   matches: readonly Match[] = [],
 ): Promise<void> {
-  const { id, revision, terms } = proposal;
-  return act(khata, (action) => {
-    const costed = matches.map((match) => ({
-      ...match,
-      unitCostPaisa:
-        terms.kind === 'sale'
-          ? undefined
-          : costOf(levelOf(action.state, match.productId), match.factor),
-    }));
-    const body: Acceptance = { revision, date: khata.clock.today(), matches: costed };
-    return action.request({
-      action: 'accept',
-      subjectId: id,
-      path: `/links/orders/${id}/accept`,
-      body,
-    });
+  return act(khata, (action) => accept(action, proposal, matches));
+}
+
+/** Each is answered on its own, so one that has moved on does not hold up the rest. */
+export function acceptSeveral(khata: Khata, proposals: readonly Proposal[]): Promise<void> {
+  return act(khata, async (action) => {
+    for (const proposal of proposals) await accept(action, proposal, []);
   });
 }
 
@@ -35,11 +68,49 @@ export function rejectProposal(
   { id, revision }: Proposal,
   note?: string,
 ): Promise<void> {
-  const request = {
-    action: 'reject',
-    subjectId: id,
-    path: `/links/orders/${id}/reject`,
-    body: { revision, note },
+  return act(khata, (action) =>
+    queueAnswer(action, 'reject', id, answerSchema.parse({ revision, note })),
+  );
+}
+
+/** Sends a proposal back to its author, asking for other lines or another amount. */
+export function requestChange(
+  khata: Khata,
+  { id, revision }: Proposal,
+  request: Partial<Omit<ChangeRequest, 'revision'>>,
+): Promise<void> {
+  return act(khata, (action) =>
+    queueAnswer(action, 'requestChange', id, changeRequestSchema.parse({ ...request, revision })),
+  );
+}
+
+/** Moves lines of an accepted trade to other products of the user's. No amount changes. */
+export function rematch(
+  khata: Khata,
+  { id, kind }: Pick<Bill, 'id' | 'kind'>,
+  matches: readonly Match[],
+): Promise<void> {
+  return act(khata, (action) =>
+    queueAnswer(action, 'rematch', id, {
+      matches: kind === 'sale' ? withCosts(action.state, matches) : matches,
+    }),
+  );
+}
+
+function accept(action: Action, proposal: Proposal, chosen: readonly Match[]): Promise<void> {
+  const { id, revision, terms } = proposal;
+  const matches = matchesFor(action.state, proposal, chosen);
+  const body: Acceptance = {
+    revision,
+    date: action.khata.clock.today(),
+    matches: terms.kind === 'sale' ? matches : withCosts(action.state, matches),
   };
-  return act(khata, (action) => action.request(request));
+  return queueAnswer(action, 'accept', id, body);
+}
+
+function withCosts(state: BooksState, matches: readonly Match[]): Match[] {
+  return matches.map((match) => ({
+    ...match,
+    unitCostPaisa: costOf(levelOf(state, match.productId), match.factor),
+  }));
 }

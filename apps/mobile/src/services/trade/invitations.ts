@@ -1,7 +1,11 @@
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Link } from '@jorakhata/domain/trade/link';
-import { act } from '../action';
+import type { BooksState } from '@/database/state';
+import { act, type Action } from '../action';
 import type { Khata } from '../khata';
+import type { ContactDetails } from '../ledger/contacts';
+
+const CLOSED_AS = { decline: 'declined', withdraw: 'withdrawn', unlink: 'ended' } as const;
 
 export function invite(khata: Khata, contactId: string): Promise<void> {
   return act(khata, (action) => {
@@ -28,11 +32,54 @@ export function invite(khata: Khata, contactId: string): Promise<void> {
 }
 
 export function acceptInvitation(khata: Khata, linkId: string, contactId: string): Promise<void> {
-  const request = {
-    action: 'link',
-    subjectId: linkId,
-    path: `/links/${linkId}/accept`,
-    body: { contactId },
-  };
-  return act(khata, (action) => action.request(request));
+  return act(khata, (action) => linkTo(action, linkId, contactId));
+}
+
+/** Accepts an invitation from someone who is not in the books yet. */
+export function acceptAsNewContact(
+  khata: Khata,
+  linkId: string,
+  details: ContactDetails,
+): Promise<void> {
+  return act(khata, async (action) => {
+    const id = khata.clock.newId();
+    await action.save('contact', { ...details, id, archived: false });
+    await linkTo(action, linkId, id);
+  });
+}
+
+/** The sender is not told, and cannot invite again for a while. */
+export function declineInvitation(khata: Khata, linkId: string): Promise<void> {
+  return close(khata, linkId, 'decline');
+}
+
+export function withdrawInvitation(khata: Khata, linkId: string): Promise<void> {
+  return close(khata, linkId, 'withdraw');
+}
+
+export function unlink(khata: Khata, linkId: string): Promise<void> {
+  return close(khata, linkId, 'unlink');
+}
+
+/** Unanswered invitations, to the user or from them, newest first. */
+export function openInvitations({ link }: Pick<BooksState, 'link'>, role: Link['role']): Link[] {
+  return [...link.values()]
+    .filter((each) => each.status === 'invited' && each.role === role)
+    .sort((a, b) => b.updatedAt - a.updatedAt);
+}
+
+function linkTo(action: Action, linkId: string, contactId: string): Promise<void> {
+  const path = `/links/${linkId}/accept`;
+  return action.request({ action: 'link', subjectId: linkId, path, body: { contactId } });
+}
+
+function close(khata: Khata, linkId: string, how: keyof typeof CLOSED_AS): Promise<void> {
+  return act(khata, (action) => {
+    const held = action.state.link.get(linkId);
+    if (!held) throw new Refusal('notFound', 'No such link');
+    const { version, unsent, ...link } = held;
+    return action.request({ action: how, subjectId: linkId, path: `/links/${linkId}/${how}` }, [
+      { type: 'link', record: { ...link, status: CLOSED_AS[how], partnerHasCatalog: false } },
+    ]);
+  });
 }

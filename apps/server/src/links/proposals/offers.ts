@@ -5,8 +5,9 @@ import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
 import { parseItemKey } from '@jorakhata/domain/trade/item-key';
 import { asOffered } from '@jorakhata/domain/trade/offer';
-import { isPlainOrder, priceOrder } from '@jorakhata/domain/trade/order-pricing';
-import type { Terms, TradeLine } from '@jorakhata/domain/trade/terms';
+import { isPlainOrder, priceOrder, quotesIn } from '@jorakhata/domain/trade/order-pricing';
+import type { ProposalEvent } from '@jorakhata/domain/trade/proposal';
+import type { Terms } from '@jorakhata/domain/trade/terms';
 import { clampEventTime } from '../../books/clamp';
 import type { Writing } from '../../books/writing';
 import type { Queries } from '../../database/database';
@@ -21,6 +22,7 @@ import {
   saveProposal,
   type StoredProposal,
 } from './proposal.store';
+import { mappingsOf } from './shelving';
 
 interface Priced {
   terms: Terms;
@@ -63,13 +65,7 @@ export async function repropose(
   }
   const revised = { ...clampEventTime(sent, writing.now, stored), linkState: stored.linkState };
   const document = asOffered(revised, pairing.link.id);
-  const quote = proposal.history.findLast(({ action }) => action === 'requestChange')?.terms;
-  const priced = await price(
-    writing.queries,
-    pairing,
-    document,
-    quote?.kind === 'order' ? quote.items : [],
-  );
+  const priced = await price(writing.queries, pairing, document, proposal.history);
 
   await saveDealing(writing, pairing.me.userId, document);
   return record(writing, proposal, priced, {
@@ -84,7 +80,7 @@ async function price(
   queries: Queries,
   { me, partner }: Pairing,
   document: Dealing,
-  quoted: readonly TradeLine[],
+  history: ProposalEvent[],
 ): Promise<Priced> {
   const products = await requireProducts(
     queries,
@@ -92,7 +88,10 @@ async function price(
     'items' in document ? document.items : [],
   );
   await checkCorrection(queries, me.userId, document);
-  if (document.linkState !== 'ordered') return { terms: termsOf(document, products) };
+  if (document.linkState !== 'ordered') {
+    const known = isBill(document) ? await mappingsOf(queries, me.userId, me.contactId) : undefined;
+    return { terms: termsOf(document, products, known?.values()) };
+  }
 
   if (!isBill(document) || !isPlainOrder(document)) {
     throw new Refusal('invalid', 'An order names catalogue items and quantities, and nothing else');
@@ -100,7 +99,7 @@ async function price(
   return priceOrder(
     document,
     await publishedItems(queries, partner.userId, orderedProductIds(document)),
-    quoted,
+    quotesIn({ history }),
   );
 }
 

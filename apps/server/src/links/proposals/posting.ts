@@ -1,6 +1,6 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { type Dealing, isBill } from '@jorakhata/domain/documents/document';
-import { withOwnLines } from '@jorakhata/domain/matching/twins';
+import { withOwnLines } from '@jorakhata/domain/matching/merge';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Acceptance } from '@jorakhata/domain/trade/answers';
 import { mirrorBill, mirrorEntry, type Placement } from '@jorakhata/domain/trade/mirror';
@@ -8,7 +8,7 @@ import { isBillTerms, type StartingBalanceTerms, type Terms } from '@jorakhata/d
 import { stores } from '../../books/stores';
 import type { Writing } from '../../books/writing';
 import type { Side } from '../link.store';
-import { mirrorCorrection } from '../matching/corrections';
+import { checkCorrection, mirrorCorrection } from '../matching/corrections';
 import { postStartingBalance } from '../matching/starting-balance';
 import { requireDealing, requireProducts, saveDealing } from './dealings';
 import { saveProposal, type StoredProposal } from './proposal.store';
@@ -60,10 +60,11 @@ export async function post(
       [receiverId, receivers],
     ] as const) {
       const hasGoods = isBill(document) && isBillTerms(terms);
+      const first = terms.kind === 'order' ? 'remembered' : 'given';
       await saveDealing(
         writing,
         ownerId,
-        hasGoods ? await shelve(writing, ownerId, document, terms) : document,
+        hasGoods ? await shelve(writing, ownerId, document, terms, first) : document,
       );
     }
   }
@@ -83,7 +84,10 @@ async function mirror(
   terms: Exclude<Terms, StartingBalanceTerms>,
   { matches, ownTwin }: Posting,
 ): Promise<Dealing> {
-  if (terms.kind === 'entry') return mirrorEntry(terms, sides.placement);
+  if (terms.kind === 'entry') {
+    await checkCorrection(writing.queries, sides.authorId, sides.authors);
+    return mirrorEntry(terms, sides.placement);
+  }
   if (!isBillTerms(terms)) return mirrorCorrection(writing, sides, terms);
 
   await requireProducts(writing.queries, sides.receiver.userId, matches);

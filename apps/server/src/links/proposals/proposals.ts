@@ -5,9 +5,8 @@ import { termsAskedFor } from '@jorakhata/domain/trade/edits';
 import type { Move } from '@jorakhata/domain/trade/lifecycle';
 import { canStandAlone } from '@jorakhata/domain/trade/offer';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import { termsSchema } from '@jorakhata/domain/trade/terms';
+import { termsSchema, termsTotal } from '@jorakhata/domain/trade/terms';
 import { Injectable } from '@nestjs/common';
-import { isDeepStrictEqual } from 'node:util';
 import { clampEventTime } from '../../books/clamp';
 import { Scribe } from '../../books/scribe';
 import { stores } from '../../books/stores';
@@ -19,7 +18,8 @@ import { findDealing, requireProducts, saveDealing } from './dealings';
 import { propose, repropose } from './offers';
 import { post } from './posting';
 import { findProposal, roleIn, saveProposal, type StoredProposal, viewOf } from './proposal.store';
-import { partiesTo, requireProposal, takeTurn } from './turns';
+import { isRepeatedRequest, isRepeatedRevision } from './repeats';
+import { partiesTo, requireProposal, stale, takeTurn } from './turns';
 
 type Step = (writing: Writing, proposal: StoredProposal) => Promise<StoredProposal>;
 
@@ -74,12 +74,19 @@ export class Proposals {
   }
 
   requestChange(userId: string, id: string, request: ChangeRequest): Promise<Proposal> {
-    return this.move(userId, id, 'requestChange', request, (writing, proposal) => {
+    return this.withProposal(userId, id, async (writing, proposal) => {
+      if (isRepeatedRequest(userId, proposal, request)) return proposal;
+      const next = takeTurn(proposal, userId, 'requestChange', request.revision);
+      if (next === 'repeat') throw stale(proposal, userId);
+
       const { data: terms, error } = termsSchema
         .optional()
         .safeParse(termsAskedFor(proposal.terms, request));
       if (error) throw invalid(error.issues);
-      return saveProposal(writing, proposal, {}, [
+      if (terms && termsTotal(terms) === 0) {
+        throw new Refusal('invalid', 'Nothing would be left of it: reject it instead');
+      }
+      return saveProposal(writing, proposal, next, [
         { action: 'requestChange', by: 'receiver', note: request.note, terms },
       ]);
     });
@@ -105,7 +112,12 @@ export class Proposals {
   ): Promise<Proposal> {
     return this.withProposal(userId, id, async (writing, proposal) => {
       const next = takeTurn(proposal, userId, move, answer.revision);
-      return next === 'repeat' ? proposal : step(writing, { ...proposal, ...next });
+      if (next !== 'repeat') return step(writing, { ...proposal, ...next });
+      // An unlink also closes a proposal, but keeps its document, which a cancel would have voided.
+      if (proposal.history.at(-1)?.action === 'unlink' && proposal.kind !== 'order') {
+        throw stale(proposal, userId);
+      }
+      return proposal;
     });
   }
 
@@ -131,24 +143,4 @@ async function keepPrivately(
   if (!canStandAlone(document)) throw new Refusal('notLinked', 'The contact is not linked');
   await requireProducts(writing.queries, userId, 'items' in document ? document.items : []);
   await saveDealing(writing, userId, asPrivate(clampEventTime(document, writing.now)));
-}
-
-/** A revision whose reply was lost finds the proposal one revision on, holding its own document. */
-async function isRepeatedRevision(
-  { queries }: Writing,
-  userId: string,
-  proposal: StoredProposal,
-  { revision, document }: Revision,
-): Promise<boolean> {
-  if (proposal.authorId !== userId || proposal.revision !== revision + 1) return false;
-  const stored = await findDealing(queries, userId, proposal.id);
-  return stored !== undefined && isDeepStrictEqual(figuresOf(stored), figuresOf(document));
-}
-
-/** What an author decides, leaving out all that the server may fill in or clamp. */
-function figuresOf(document: Dealing): unknown[] {
-  const { note, reference } = document;
-  if (!('items' in document)) return [note, reference, document.direction, document.amountPaisa];
-  const lines = document.items.map(({ name, qty, totalPaisa }) => [name, qty, totalPaisa]);
-  return [note, reference, document.totalPaisa, document.paidPaisa, document.mode, lines];
 }

@@ -1,27 +1,32 @@
 import type { Bill, BillItem } from '@jorakhata/domain/documents/bill';
 import { ONE } from '@jorakhata/domain/money/quantity';
 import type { Product } from '@jorakhata/domain/stock/product';
+import { timeOrderedId } from '@jorakhata/domain/sync/ids';
 import { parseItemKey } from '@jorakhata/domain/trade/item-key';
-import type { Mapping } from '@jorakhata/domain/trade/mapping';
+import { type Mapping, mappingsFor, type Shelf } from '@jorakhata/domain/trade/mapping';
+import { recognise } from '@jorakhata/domain/trade/recognition';
 import { productFromLine } from '@jorakhata/domain/trade/shelving';
 import type { BillTerms, TradeLine } from '@jorakhata/domain/trade/terms';
-import { and, eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { recordsById } from '../../books/owned-store';
 import { mappings } from '../../books/records.table';
 import { stores } from '../../books/stores';
 import type { Writing } from '../../books/writing';
-
-type Shelf = Pick<Mapping, 'productId' | 'factor'>;
+import type { Queries } from '../../database/database';
+import { requireProducts } from './dealings';
 
 /**
  * Gives each line that names a partner's goods its place on the owner's shelf: the match that came
  * with it, else the remembered one, else for a buyer a new product. Matches are remembered.
+ * A buyer may correct a mapping while their order waits, so there the `remembered` one comes first.
  */
 export async function shelve(
   writing: Writing,
   ownerId: string,
   bill: Bill,
   terms: BillTerms,
+  first: 'given' | 'remembered' = 'given',
 ): Promise<Bill> {
   const { contactId } = bill;
   const lines = new Map(terms.items.map((line) => [line.itemKey, line]));
@@ -34,13 +39,16 @@ export async function shelve(
     };
   }
 
-  const known = await mappingsOf(writing, ownerId, contactId, partnerItems);
+  const known = await mappingsOf(writing.queries, ownerId, contactId);
+  const unmapped = partnerItems.filter((item) => !known.has(item));
+  const products = await mappedProducts(writing.queries, ownerId, known, unmapped);
+  const newId = (): string => timeOrderedId(writing.now, randomUUID());
   const learned = new Map<string, Mapping>();
   const made = new Map<string, Product>();
 
   const newShelf = (line: TradeLine, partnerItem: string): Shelf => {
     const theirId = parseItemKey(partnerItem).productId;
-    const product = made.get(theirId) ?? productFromLine(line, randomUUID(), writing.now);
+    const product = made.get(theirId) ?? productFromLine(line, newId(), writing.now);
     made.set(theirId, product);
     return { productId: product.id, factor: line.factor ?? ONE };
   };
@@ -51,7 +59,11 @@ export async function shelve(
     if (!partnerItem || !line) return item;
 
     const mapping = known.get(partnerItem);
-    const matched = item.productId ? { productId: item.productId, factor: item.factor } : mapping;
+    const given = item.productId ? { productId: item.productId, factor: item.factor } : undefined;
+    const matched =
+      (first === 'remembered' ? mapping : undefined) ??
+      given ??
+      recognise(line, { products, mappings: known });
     const shelf = matched ?? (bill.kind === 'purchase' ? newShelf(line, partnerItem) : undefined);
     if (!shelf) return item;
 
@@ -59,7 +71,7 @@ export async function shelve(
     if (mapping?.productId !== productId || mapping.factor !== factor) {
       const theirs = { contactId, partnerItem, partnerName: line.name, partnerUnit: line.unit };
       learned.set(partnerItem, {
-        id: mapping?.id ?? randomUUID(),
+        id: mapping?.id ?? newId(),
         updatedAt: writing.now,
         ...theirs,
         productId,
@@ -80,18 +92,25 @@ function fromOwnCatalog({ partnerItem, ...item }: BillItem, line: TradeLine | un
   return { ...item, productId: parseItemKey(partnerItem).productId, factor: line?.factor ?? ONE };
 }
 
-/** Two offline phones can each map one item. The later mapping stands. */
-async function mappingsOf(
-  { queries }: Writing,
+export async function mappingsOf(
+  queries: Queries,
   ownerId: string,
   contactId: string,
-  partnerItems: string[],
 ): Promise<Map<string, Mapping>> {
-  const wanted = and(
-    eq(mappings.contactId, contactId),
-    inArray(mappings.partnerItem, partnerItems),
+  const stored = await stores.mapping.where(queries, ownerId, eq(mappings.contactId, contactId));
+  return mappingsFor(recordsById(stored).values(), contactId);
+}
+
+/** The owner's products that any unit of these goods of the partner's is mapped to. */
+function mappedProducts(
+  queries: Queries,
+  ownerId: string,
+  known: Map<string, Mapping>,
+  partnerItems: string[],
+): Promise<Map<string, Product>> {
+  const theirIds = new Set(partnerItems.map((item) => parseItemKey(item).productId));
+  const related = [...known.values()].filter(({ partnerItem }) =>
+    theirIds.has(parseItemKey(partnerItem).productId),
   );
-  const stored = await stores.mapping.where(queries, ownerId, wanted);
-  const oldestFirst = stored.map(({ record }) => record).sort((a, b) => a.updatedAt - b.updatedAt);
-  return new Map(oldestFirst.map((mapping) => [mapping.partnerItem, mapping]));
+  return requireProducts(queries, ownerId, related);
 }

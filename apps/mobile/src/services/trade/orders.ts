@@ -1,0 +1,62 @@
+import { type Bill, billTotal } from '@jorakhata/domain/documents/bill';
+import { type BookDocument, isBill } from '@jorakhata/domain/documents/document';
+import { type CartLine, orderItemOf } from '@jorakhata/domain/trade/cart';
+import { recognise } from '@jorakhata/domain/trade/recognition';
+import type { Books } from '@/database/books';
+import { documentsById, ledgerOf } from '@/database/history';
+import { act } from '../action';
+import { issueReceiptNo } from '../counter/receipt-numbers';
+import type { Khata } from '../khata';
+import { ownGoodsOf } from './mappings';
+
+/** How far back in a supplier's ledger "bought before" looks. */
+const RECENT_ENTRIES = 60;
+
+interface Ordering {
+  contactId: string;
+  lines: readonly CartLine[];
+  note?: string;
+  /** An open order of the user's, which this revises. */
+  orderId?: string;
+}
+
+/** Where the cart for a supplier, or the changes to one order, are kept on this phone. */
+export function cartKey({ contactId, orderId }: Pick<Ordering, 'contactId' | 'orderId'>): string {
+  return `order-cart/${orderId ?? contactId}`;
+}
+
+/** Queues an order at the prices that the buyer saw, and empties its cart. Gives its id. */
+export function sendOrder(khata: Khata, ordering: Ordering): Promise<string> {
+  const { contactId, lines, note, orderId: id = khata.clock.newId() } = ordering;
+  return act(khata, async (action) => {
+    const own = ownGoodsOf(action.state, contactId);
+    const items = lines.map((line) => orderItemOf(line, recognise(line, own)));
+    const sent = await action.draft.get('document', id);
+    await action.saveDocument({
+      kind: 'purchase',
+      linkState: 'ordered',
+      id,
+      contactId,
+      date: khata.clock.today(),
+      note,
+      receiptNo: sent && isBill(sent) ? sent.receiptNo : await issueReceiptNo(action),
+      items,
+      discountPaisa: 0,
+      totalPaisa: billTotal({ items, discountPaisa: 0 }),
+      paidPaisa: 0,
+      mode: 'credit',
+    });
+    action.keepLocally(cartKey(ordering), undefined);
+    return id;
+  });
+}
+
+/** The latest agreed purchases of a supplier's own items, newest first. */
+export async function recentOrders(books: Books, contactId: string): Promise<Bill[]> {
+  const lines = await ledgerOf(books, contactId, RECENT_ENTRIES);
+  const ids = lines.flatMap(({ id, kind, reversedById }) =>
+    kind === 'purchase' && !reversedById ? id : [],
+  );
+  const purchases: BookDocument[] = await documentsById(books, ids);
+  return purchases.filter(isBill).filter(({ items }) => items.some((item) => item.partnerItem));
+}

@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import type { Bill, BillItem } from '../documents/bill';
+import { name, positiveQuantity } from '../fields/stored';
+import type { Paisa } from '../money/amount';
+import { lineTotal } from '../money/arithmetic';
+import { MAX_QUANTITY, ONE, type Quantity } from '../money/quantity';
+import type { Listing } from './catalog';
+import type { Shelf } from './mapping';
+
+/** What a buyer has picked. It holds no price, so it can never show an old one. */
+export const cartSchema = z.object({
+  quantities: z.record(name, positiveQuantity),
+  /** As typed. It is checked on sending. */
+  note: z.string(),
+});
+
+export type Cart = z.infer<typeof cartSchema>;
+
+export const EMPTY_CART: Cart = { quantities: {}, note: '' };
+
+export interface CartLine extends Listing {
+  qty: Quantity;
+  totalPaisa: Paisa;
+}
+
+/** So much of one of the buyer's own products. */
+export interface Wanted {
+  productId: string;
+  baseQty: Quantity;
+}
+
+/** Sets these quantities and keeps the rest. Zero takes a line out. */
+export function withQuantities(cart: Cart, quantities: Cart['quantities']): Cart {
+  const entries = Object.entries({ ...cart.quantities, ...quantities });
+  return { ...cart, quantities: Object.fromEntries(entries.filter(([, qty]) => qty > 0)) };
+}
+
+/** The cart at the listed prices, without what is no longer listed. */
+export function cartLines(cart: Cart, listings: ReadonlyMap<string, Listing>): CartLine[] {
+  return Object.entries(cart.quantities).flatMap(([itemKey, qty]) => {
+    const listing = listings.get(itemKey);
+    return listing ? { ...listing, qty, totalPaisa: lineTotal(qty, listing.unitPricePaisa) } : [];
+  });
+}
+
+/** What an earlier purchase took of the supplier's items. */
+export function quantitiesOf(bill: Bill): Cart['quantities'] {
+  const quantities: Cart['quantities'] = {};
+  for (const { partnerItem, qty } of bill.items) {
+    if (partnerItem) quantities[partnerItem] = (quantities[partnerItem] ?? 0) + qty;
+  }
+  return quantities;
+}
+
+/** A line of the buyer's own purchase. Without a shelf, accepting it makes a new product. */
+export function orderItemOf(line: CartLine, shelf: Shelf | undefined): BillItem {
+  const { name: itemName, unit, qty, unitPricePaisa, totalPaisa, itemKey } = line;
+  return {
+    name: itemName,
+    unit,
+    qty,
+    unitPricePaisa,
+    totalPaisa,
+    partnerItem: itemKey,
+    productId: shelf?.productId,
+    factor: shelf?.factor ?? line.factor,
+  };
+}
+
+/**
+ * Whole units that cover each need: in the unit bought before, else the largest that the need
+ * fills, else the smallest. `missing` are the products that the supplier does not list.
+ */
+export function coverNeeds(
+  wanted: readonly Wanted[],
+  shelves: ReadonlyMap<string, Shelf>,
+  wasBought: (itemKey: string) => boolean,
+): { quantities: Cart['quantities']; missing: string[] } {
+  const largestFirst = [...shelves].sort(([, a], [, b]) => b.factor - a.factor);
+  const quantities: Cart['quantities'] = {};
+  const missing: string[] = [];
+  for (const { productId, baseQty } of wanted) {
+    const ways = largestFirst.filter(([, shelf]) => shelf.productId === productId);
+    const [itemKey, shelf] =
+      ways.find(([key]) => wasBought(key)) ??
+      ways.find(([, { factor }]) => factor <= baseQty) ??
+      ways.at(-1) ??
+      [];
+    if (itemKey && shelf) {
+      quantities[itemKey] = Math.min(Math.ceil(baseQty / shelf.factor) * ONE, MAX_QUANTITY);
+    } else {
+      missing.push(productId);
+    }
+  }
+  return { quantities, missing };
+}

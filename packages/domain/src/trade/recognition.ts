@@ -1,0 +1,121 @@
+import { isInStoreCode } from '../barcode/in-store';
+import { indexByCode } from '../barcode/lookup';
+import { ONE, type Quantity } from '../money/quantity';
+import type { Product } from '../stock/product';
+import { matchKey } from '../text/search';
+import { parseItemKey } from './item-key';
+import type { Mapping, Shelf } from './mapping';
+import type { BillTerms, TradeLine } from './terms';
+
+/** What a partner tells of one of their items, on a line or in a catalogue. */
+export type PartnerGoods = Pick<
+  TradeLine,
+  'name' | 'unit' | 'itemKey' | 'receiverKey' | 'baseUnit' | 'factor' | 'barcode'
+>;
+
+export interface Recognised extends Shelf {
+  /** Found by barcode or name, and not yet confirmed by a trade or by the user. */
+  isSuggested?: boolean;
+}
+
+export interface OwnGoods {
+  products: ReadonlyMap<string, Product>;
+  /** This partner's, by their item. */
+  mappings: ReadonlyMap<string, Mapping>;
+}
+
+const MOST_LOOKALIKES = 3;
+
+/** The receiver's own product for each line of a trade. */
+export function recogniseLines(terms: BillTerms, own: OwnGoods): (Recognised | undefined)[] {
+  return terms.items.map((line) => {
+    if (terms.kind !== 'order') return recognise(line, own);
+    const { productId } = parseItemKey(line.itemKey ?? '');
+    return own.products.has(productId) ? { productId, factor: line.factor ?? ONE } : undefined;
+  });
+}
+
+/** The owner's product for a partner's goods. Nothing is guessed where the units cannot be related. */
+export function recognise(goods: PartnerGoods, own: OwnGoods): Recognised | undefined {
+  const mapping = own.mappings.get(goods.itemKey ?? '');
+  if (mapping) return { productId: mapping.productId, factor: mapping.factor };
+
+  const named = parseItemKey(goods.receiverKey ?? '');
+  const theirId = parseItemKey(goods.itemKey ?? '').productId;
+  const certain =
+    shelfOn(own.products.get(named.productId), named) ??
+    shelfOn(own.products.get(mappedProducts(own.mappings).get(theirId) ?? ''), goods);
+  if (certain) return certain;
+
+  const [alike, ...others] = namesakes(goods, own.products);
+  const suggested = others.length === 0 ? shelfOn(alike, goods) : undefined;
+  return suggested && { ...suggested, isSuggested: true };
+}
+
+/** How many of a product's base units one of the partner's units holds, where the units say so. */
+export function factorFor(
+  product: Product,
+  goods: Omit<PartnerGoods, 'name'>,
+): Quantity | undefined {
+  if (product.unit === goods.baseUnit) return goods.factor;
+  if (product.unit === goods.unit) return ONE;
+  return product.packs.find((pack) => pack.name === goods.unit)?.factor;
+}
+
+/** The few products worth offering when a person is asked to match the goods. */
+export function lookalikes(goods: PartnerGoods, products: OwnGoods['products']): Product[] {
+  const words = matchKey(goods.name)
+    .split(' ')
+    .filter((word) => word.length > 2);
+  const sharing = [...indexOf(products).byName]
+    .map(([key, named]) => ({ named, shared: words.filter((word) => key.includes(word)).length }))
+    .filter(({ shared }) => shared > 0)
+    .sort((a, b) => b.shared - a.shared)
+    .flatMap(({ named }) => named);
+  return [...new Set([...namesakes(goods, products), ...sharing])].slice(0, MOST_LOOKALIKES);
+}
+
+function shelfOn(
+  product: Product | undefined,
+  goods: Omit<PartnerGoods, 'name'>,
+): Shelf | undefined {
+  const factor = product && factorFor(product, goods);
+  return product && factor ? { productId: product.id, factor } : undefined;
+}
+
+function namesakes({ name, barcode }: PartnerGoods, products: OwnGoods['products']): Product[] {
+  const { withCode, byName } = indexOf(products);
+  // A code that a shop made up for itself means other goods in another shop.
+  const coded = barcode === undefined || isInStoreCode(barcode) ? [] : withCode(barcode);
+  if (coded.length > 0) return [...new Set(coded.map(({ product }) => product))];
+  return byName.get(matchKey(name)) ?? [];
+}
+
+const indexOf = oncePerMap((products: OwnGoods['products']) => {
+  const onSale = [...products.values()].filter(({ archived }) => !archived);
+  const byName = new Map<string, Product[]>();
+  for (const product of onSale) {
+    const key = matchKey(product.name);
+    byName.set(key, [...(byName.get(key) ?? []), product]);
+  }
+  return { withCode: indexByCode(onSale), byName };
+});
+
+/** Having mapped a partner's sack of rice says which product their loose rice is, too. */
+const mappedProducts = oncePerMap(
+  (mappings: OwnGoods['mappings']) =>
+    new Map(
+      [...mappings].map(([item, { productId }]) => [parseItemKey(item).productId, productId]),
+    ),
+);
+
+function oncePerMap<Source extends object, Index>(
+  build: (source: Source) => Index,
+): (source: Source) => Index {
+  const built = new WeakMap<Source, Index>();
+  return (source) => {
+    const index = built.get(source) ?? build(source);
+    built.set(source, index);
+    return index;
+  };
+}
