@@ -21,7 +21,7 @@ function Tick({
 
 export function SwitchBoard(): ReactNode {
   const { denied, spoken, biometrics, unlocking, hasWhatsApp, isStorageFull } = useStore(switches);
-  const set = (change: Partial<Switches>): void => switches.setState(change);
+  const set = (change: Partial<Switches>): void => void switches.setState(change);
   return (
     <>
       <h2>This phone</h2>

@@ -1,5 +1,6 @@
 import type { Language } from '@jorakhata/domain/text/language';
 import { expect, type Page } from '@playwright/test';
+import { formatFor } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
 import type { Handover, Switches } from '../../dev/app/panel';
 
@@ -9,12 +10,14 @@ type Name = string | RegExp;
 export class Handset {
   /** The app's own texts in this handset's language, for journeys that run in both. */
   readonly t;
+  readonly format;
 
   constructor(
     readonly page: Page,
     readonly language: Language,
   ) {
     this.t = translatorFor(language);
+    this.format = formatFor(language);
   }
 
   /** The open sheet if there is one, and otherwise the app. */

@@ -23,12 +23,16 @@ export const callApi = (method: 'GET' | 'POST', path: string, body?: object) =>
 const sessionFor = (phone: string) =>
   callApi('POST', '/dev/session', { phone }) as Promise<Session>;
 
+/** A synced phone with no screen. */
+export async function anotherPhoneOf(user: { phone: string }): Promise<Phone> {
+  const phone = await openNodePhone(nodeDevice(process.env.E2E_API), await sessionFor(user.phone));
+  await phone.sync.once();
+  return phone;
+}
+
 /** A new user on a phone with no screen. Set their books up through it, and `sync.once()`. */
 export async function newShop(businessName = 'Rahim Store'): Promise<Phone> {
-  const phone = await openNodePhone(
-    nodeDevice(process.env.E2E_API),
-    await sessionFor(freshNumber()),
-  );
+  const phone = await anotherPhoneOf({ phone: freshNumber() });
   await saveProfile(phone, { name: 'Owner', businessName });
   await phone.sync.once();
   return phone;
@@ -41,6 +45,12 @@ interface Opening extends BrowserContextOptions {
   /** A browser other than the worker's, such as one with a fake camera. */
   browser?: Browser;
 }
+
+/** Between them: both languages, both themes, and the usual and the narrowest phone. */
+export const LOOKS = [
+  { language: 'en' },
+  { language: 'bn', width: 320, colorScheme: 'dark' },
+] as const;
 
 /** `open` gives a fresh phone, signed in as the user if one is named. Any fault in the app fails the test. */
 export const test = base.extend<{

@@ -1,7 +1,9 @@
 import type { Instant } from '@jorakhata/domain/calendar/day';
-import type { OwnChange } from '@jorakhata/domain/sync/own-records';
+import type { Entry } from '@jorakhata/domain/documents/entry';
+import { type OwnChange, ownChangeSchema } from '@jorakhata/domain/sync/own-records';
 import { referencesOf } from '@jorakhata/domain/sync/references';
 import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
+import type { Books } from '@/database/books';
 import type { BooksState } from '@/database/state';
 import type { OutboxItem } from '@/database/tables';
 import { act, type Action } from './action';
@@ -41,6 +43,35 @@ export function reviewItems({
     };
   });
   return [...conflicts, ...refusals];
+}
+
+/** The copy of the item's record that does count, if the books have one. */
+export async function copyInBooks(
+  books: Books,
+  { change }: ReviewItem,
+): Promise<OwnChange | undefined> {
+  const record = change && (await books.read.get(change.type, change.record.id));
+  return record && ownChangeSchema.parse({ type: change.type, record });
+}
+
+/** These say that the books have moved on, so the same change would only be refused again. */
+const OVERTAKEN: readonly ReviewItem['cause'][] = [
+  'stale',
+  'forbidden',
+  'linkedRecord',
+  'alreadyAgreed',
+  'alreadyCorrected',
+  'notSameEvent',
+];
+
+export function canRestore({ cause }: ReviewItem): boolean {
+  return !OVERTAKEN.includes(cause);
+}
+
+/** The item as an entry that its form can correct and save. */
+export function keptEntryOf(item: ReviewItem): Entry | undefined {
+  const kept = item.change?.type === 'document' ? item.change.record : undefined;
+  return kept?.kind === 'entry' && !kept.deleted && canRestore(item) ? kept : undefined;
 }
 
 export function dropItem(khata: Khata, item: ReviewItem): Promise<void> {

@@ -1,7 +1,29 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
-import { Missing } from '@/components/layout/Missing';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '@/components/layout/CardList';
+import { Screen } from '@/components/layout/Screen';
+import { ReviewCard } from '@/components/review/ReviewCard';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { useReviewItems } from '@/hooks/review/useReviewItems';
 
 export function ReviewScreen(): ReactNode {
-  return <Missing title="" />;
+  const { t } = useTranslation();
+  const items = useReviewItems();
+  const sections = useMemo(() => items.map((item) => ({ items: [item] })), [items]);
+  return (
+    <Screen title={t('review.title')}>
+      <CardList
+        sections={sections}
+        keyOf={({ key }) => key}
+        renderItem={(item) => <ReviewCard key={item.key} item={item} />}
+        empty={
+          <Placeholder
+            icon="checkmark-done-outline"
+            title={t('review.emptyTitle')}
+            body={t('review.emptyBody')}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '@/hooks/useFormat';
+import { useHistory, useStored } from '@/hooks/useHistory';
+import { useToday } from '@/hooks/useToday';
+import { useConfirm, useKhata } from '@/providers/contexts';
+import {
+  canRestore,
+  copyInBooks,
+  dropItem,
+  keptEntryOf,
+  restoreItem,
+  type ReviewItem,
+} from '@/services/review';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
+import { CopyRow } from './CopyRow';
+
+export function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const khata = useKhata();
+  const confirm = useConfirm();
+  const inBooks = useHistory(useCallback((books) => copyInBooks(books, item), [item]));
+  const { cause, change } = item;
+
+  async function drop(): Promise<void> {
+    const question = {
+      title: t('review.dropTitle'),
+      body: t('review.dropBody'),
+      yes: t('review.drop'),
+      isDestructive: true,
+    };
+    if (await confirm(question)) await dropItem(khata, item);
+  }
+
+  return (
+    <View className="py-3">
+      <View className="px-3">
+        <Notice
+          text={cause === 'conflict' ? t('review.conflict') : t(`problems.refusal.${cause}`)}
+        />
+      </View>
+      {inBooks && <CopyRow isInBooks change={inBooks} />}
+      {change ? <CopyRow change={change} /> : <RequestRow item={item} />}
+      <View className="flex-row flex-wrap gap-2 px-3">
+        <Button
+          look="danger"
+          shape="compact"
+          className="grow"
+          label={t('review.drop')}
+          onPress={drop}
+        />
+        {keptEntryOf(item) && (
+          <Button
+            look="outline"
+            shape="compact"
+            className="grow"
+            label={t('review.fix')}
+            onPress={() => navigation.navigate('FixEntry', { itemKey: item.key })}
+          />
+        )}
+        {canRestore(item) && (
+          <Button
+            look="tinted"
+            shape="compact"
+            className="grow"
+            label={t(cause === 'conflict' ? 'review.use' : 'kit.retry')}
+            onPress={() => restoreItem(khata, item)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** A refused call that wrote no record. An answer to a proposal opens it, to show what happened. */
+function RequestRow({ item }: { item: ReviewItem }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const proposal = useStored('proposal', item.refusedCall?.request.subjectId);
+  return (
+    <Row
+      title={t('review.request')}
+      subtitle={useFormat().moment(item.at, useToday())}
+      value={proposal ? t('review.open') : undefined}
+      valueInk="primary"
+      onPress={
+        proposal ? () => navigation.navigate('Proposal', { proposalId: proposal.id }) : undefined
+      }
+    />
+  );
+}
