@@ -1,8 +1,70 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
+import { parsePhone } from '@jorakhata/domain/text/phone';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { useDevice } from '@/providers/contexts';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
+import { Sheet } from '../ui/Sheet';
 
-export function AddressBookButton(_: {
-  onPick: (picked: { name: string; phone: string }) => void;
-}): ReactNode {
-  return null;
+interface Picked {
+  name: string;
+  /** Written as the user would type it. */
+  phone: string;
+}
+
+export function AddressBookButton({ onPick }: { onPick: (picked: Picked) => void }): ReactNode {
+  const { t } = useTranslation();
+  const { addressBook } = useDevice();
+  const format = useFormat();
+  const [problem, setProblem] = useState<'contactsDenied' | 'noMobile'>();
+  const [choices, setChoices] = useState<Picked[]>();
+
+  async function pick(): Promise<void> {
+    setProblem(undefined);
+    const person = await addressBook.pick();
+    if (!person) return;
+    if (person === 'denied') return setProblem('contactsDenied');
+
+    // An address book often holds one number several times, written in different ways.
+    const mobiles = new Set(person.phones.flatMap((written) => parsePhone(written) ?? []));
+    const found = [...mobiles].map((phone) => ({ name: person.name, phone: format.phone(phone) }));
+    if (found.length > 1) setChoices(found);
+    else if (found[0]) onPick(found[0]);
+    else setProblem('noMobile');
+  }
+
+  return (
+    <>
+      <Button
+        look="tinted"
+        shape="compact"
+        icon="people-outline"
+        label={t('sharing.pickContact')}
+        onPress={pick}
+      />
+      {problem && <Notice text={t(`sharing.${problem}`)} />}
+      {choices && (
+        <Sheet title={t('sharing.whichNumber')} onClose={() => setChoices(undefined)}>
+          <Card>
+            {choices.map((choice) => (
+              <Row
+                key={choice.phone}
+                leading={<IconTile name="call-outline" />}
+                title={choice.phone}
+                subtitle={choice.name}
+                onPress={() => {
+                  setChoices(undefined);
+                  onPick(choice);
+                }}
+              />
+            ))}
+          </Card>
+        </Sheet>
+      )}
+    </>
+  );
 }

@@ -1,7 +1,74 @@
-// SCAFFOLD
 import type { Contact } from '@jorakhata/domain/ledger/contact';
-import type { ReactNode } from 'react';
+import { isCollectable } from '@jorakhata/domain/reminders/reminder';
+import type { StatementLink } from '@jorakhata/domain/statements/statement-link';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { balanceOf } from '@/database/selectors';
+import { toast } from '@/hooks/toast';
+import { useBooks } from '@/hooks/useBooks';
+import { useToday } from '@/hooks/useToday';
+import { useKhata } from '@/providers/contexts';
+import { shareLink } from '@/services/sharing/links';
+import { CollectionSheet } from '../reminders/CollectionSheet';
+import { CollectionPill } from './CollectionPill';
+import { ContactAction } from './ContactAction';
+import { LinkSheet } from './LinkSheet';
 
-export function ContactActions(_: { contact: Contact }): ReactNode {
-  return null;
+interface ContactActionsProps {
+  contact: Contact;
+  /** Further `ContactAction`s, which lead the row. */
+  children?: ReactNode;
+}
+
+export function ContactActions({ contact, children }: ContactActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const khata = useKhata();
+  const today = useToday();
+  const balancePaisa = useBooks((state) => balanceOf(state, contact.id));
+  const [isChoosingDate, setChoosingDate] = useState(false);
+  const [shared, setShared] = useState<{ link: StatementLink; isReminder: boolean }>();
+
+  async function share({ isReminder }: { isReminder: boolean }): Promise<void> {
+    setShared({ link: await shareLink(khata, { contactId: contact.id }), isReminder });
+  }
+
+  function ifOwed(collect: () => unknown): unknown {
+    if (isCollectable(balancePaisa)) return collect();
+    return toast.done(t('sharing.nothingDue', { name: contact.name }));
+  }
+
+  return (
+    <View className="overflow-hidden rounded-2xl bg-card">
+      <View className="flex-row">
+        {children}
+        <ContactAction
+          icon="calendar-outline"
+          label={t('sharing.setDate')}
+          onPress={() => ifOwed(() => setChoosingDate(true))}
+        />
+        {balancePaisa >= 0 && (
+          <ContactAction
+            icon="chatbubble-outline"
+            label={t('sharing.remind')}
+            onPress={() => ifOwed(() => share({ isReminder: true }))}
+          />
+        )}
+        <ContactAction
+          icon="share-social-outline"
+          label={t('sharing.shareStatement')}
+          onPress={() => share({ isReminder: false })}
+        />
+      </View>
+      {contact.collectionDate !== undefined && (
+        <View className="items-center px-3 pb-2.5">
+          <CollectionPill contact={contact} today={today} />
+        </View>
+      )}
+      {isChoosingDate && (
+        <CollectionSheet contact={contact} onClose={() => setChoosingDate(false)} />
+      )}
+      {shared && <LinkSheet {...shared} onClose={() => setShared(undefined)} />}
+    </View>
+  );
 }

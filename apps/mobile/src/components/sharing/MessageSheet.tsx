@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHasWhatsApp } from '@/hooks/sharing/useHasWhatsApp';
+import { toast } from '@/hooks/toast';
+import { useFormat } from '@/hooks/useFormat';
+import { useDevice } from '@/providers/contexts';
+import { Button } from '../ui/Button';
+import { Panel } from '../ui/Card';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+interface MessageSheetProps {
+  title: string;
+  phone: string | undefined;
+  text: string;
+  onClose: () => void;
+  /** Notes under the preview. */
+  children?: ReactNode;
+}
+
+/** Shows a message and hands it to another app, where the user sends it. */
+export function MessageSheet({
+  title,
+  phone,
+  text,
+  onClose,
+  children,
+}: MessageSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { messenger, sharer } = useDevice();
+  const format = useFormat();
+  const hasWhatsApp = useHasWhatsApp();
+  const closeAfter = (handover: Promise<void>): Promise<void> =>
+    handover.then(onClose, () => toast.problem(t('sharing.appFailed')));
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            icon="chatbubble-outline"
+            label={t('sharing.bySms')}
+            onPress={() => closeAfter(messenger.composeSms(phone, text))}
+          />
+          {hasWhatsApp && (
+            <Button
+              look="toward"
+              icon="logo-whatsapp"
+              label={t('sharing.byWhatsApp')}
+              onPress={() => closeAfter(messenger.composeWhatsApp(phone, text))}
+            />
+          )}
+          <Button
+            look="outline"
+            icon="share-social-outline"
+            label={t('sharing.byOtherApp')}
+            onPress={() => closeAfter(sharer.shareText(text))}
+          />
+        </>
+      }
+    >
+      <Panel>
+        <Text size="small" ink="quiet">
+          {phone ? t('sharing.to', { phone: format.phone(phone) }) : t('sharing.toNobody')}
+        </Text>
+        <Text selectable>{text}</Text>
+      </Panel>
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,68 @@
+import {
+  linkIdPrefix,
+  type LinkSubject,
+  newLinkId,
+  newToken,
+  type StatementLink,
+  subjectIdOf,
+} from '@jorakhata/domain/statements/statement-link';
+import type { Books } from '@/database/books';
+import type { Tables } from '@/database/tables';
+import { act } from '../action';
+import type { Khata } from '../khata';
+
+export interface SharedLink {
+  link: Tables['statementLink'];
+  receipt?: Tables['document'];
+}
+
+/** The subject's link. One is made and queued unless it has one that still works. */
+export function shareLink(khata: Khata, subject: LinkSubject): Promise<StatementLink> {
+  const { books, clock, device } = khata;
+  return act(khata, async (action) => {
+    const active = await activeLinksOf(books, subject);
+    const known = active.find(({ contactId }) => contactId === subject.contactId);
+    if (known) return known;
+
+    const id = newLinkId(subject, device.randomUuid());
+    const body = { ...subject, id, token: newToken((count) => device.randomBytes(count)) };
+    const record = { ...body, createdAt: clock.now(), updatedAt: clock.now(), revoked: false };
+    await action.request({ action: 'share', subjectId: id, path: '/statements', body }, [
+      { type: 'statementLink', record },
+    ]);
+    return record;
+  });
+}
+
+/** Revokes every link to the subject: two offline phones may each have made one. */
+export function revokeLinks(khata: Khata, subject: LinkSubject): Promise<void> {
+  return act(khata, async (action) => {
+    for (const { version, unsent, ...link } of await activeLinksOf(khata.books, subject)) {
+      await action.request(
+        { action: 'revoke', subjectId: link.id, path: `/statements/${link.token}/revoke` },
+        [{ type: 'statementLink', record: { ...link, revoked: true } }],
+      );
+    }
+  });
+}
+
+/** Links to the newest receipts and contacts come first. */
+export async function sharedLinks({ read }: Books, limit: number): Promise<SharedLink[]> {
+  const rows = await read.range('statementLink', { reverse: true, limit });
+  return Promise.all(
+    rows.map(async ([, link]) => ({
+      link,
+      receipt: link.documentId ? await read.get('document', link.documentId) : undefined,
+    })),
+  );
+}
+
+async function activeLinksOf(
+  books: Books,
+  subject: LinkSubject,
+): Promise<Tables['statementLink'][]> {
+  const rows = await books.read.range('statementLink', { prefix: linkIdPrefix(subject) });
+  return rows
+    .map(([, link]) => link)
+    .filter((link) => !link.revoked && subjectIdOf(link) === subjectIdOf(subject));
+}
