@@ -1,0 +1,60 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { expect, onTestFinished, test } from 'vitest';
+import { httpSmsGateway } from './http-sms-gateway';
+
+const PHONE = '+8801700000001';
+const MESSAGE = 'কোড "123456" &to={to}';
+
+async function gatewayThat(answer, { path = '/send?to={to}&text={text}', ...settings } = {}) {
+  const received = [];
+  const server = createServer(async (request, reply) => {
+    const { method, url, headers } = request;
+    received.push({ method, url, type: headers['content-type'], body: await text(request) });
+    answer(reply);
+  }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  onTestFinished(() => server.close().closeAllConnections());
+
+  const url = `http://127.0.0.1:${server.address().port}${path}`;
+  const gateway = httpSmsGateway({ url, format: 'form', timeoutMs: 20_000, ...settings });
+  return { received, send: () => gateway.send(PHONE, MESSAGE) };
+}
+
+const accepts = (reply) => reply.end('0: Accepted for delivery');
+
+test('a GET carries the number and the text as they are', async () => {
+  const { send, received } = await gatewayThat(accepts);
+  await send();
+  const query = new URLSearchParams(received[0].url.split('?')[1]);
+  expect([...query]).toEqual([
+    ['to', '8801700000001'],
+    ['text', MESSAGE],
+  ]);
+});
+
+test('a body makes it a POST, and the text stays text in JSON', async () => {
+  const body = '{"to":"{to}","message":"{text}"}';
+  const { send, received } = await gatewayThat(accepts, { path: '/', format: 'json', body });
+  await send();
+  expect(received[0]).toMatchObject({ method: 'POST', type: 'application/json' });
+  expect(JSON.parse(received[0].body)).toEqual({ to: '8801700000001', message: MESSAGE });
+});
+
+test('an error status fails the send', async () => {
+  const { send } = await gatewayThat((reply) => reply.writeHead(503).end());
+  await expect(send()).rejects.toThrow('status 503');
+});
+
+test('success can be judged by the body of a 200', async () => {
+  const success = /^0:/;
+  await (await gatewayThat(accepts, { success })).send();
+  const broke = await gatewayThat((reply) => reply.end('1007: Balance insufficient'), { success });
+  await expect(broke.send()).rejects.toThrow('no success in the reply');
+});
+
+test('a gateway that never answers times out', async () => {
+  const { send } = await gatewayThat(() => undefined, { timeoutMs: 50 });
+  await expect(send()).rejects.toMatchObject({ name: 'TimeoutError' });
+});

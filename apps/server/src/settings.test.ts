@@ -1,0 +1,30 @@
+import { expect, test } from 'vitest';
+import { readSettings } from './settings';
+
+const COMPLETE = {
+  DATABASE_URL: 'postgres://shop@db.example/books',
+  PUBLIC_URL: 'https://books.example/',
+  AUTH_SECRET: 'x'.repeat(32),
+  SMS_GATEWAY_URL: 'https://sms.example/send?to={to}&text={text}',
+};
+
+test('the four required settings are enough', () => {
+  expect(readSettings(COMPLETE)).toMatchObject({ publicUrl: 'https://books.example', port: 3000 });
+});
+
+test('each missing or empty setting is named', () => {
+  expect(readSettings({ PUBLIC_URL: '' })).toEqual({
+    problems: Object.keys(COMPLETE).map((name) => `${name} is not set`),
+  });
+});
+
+test.each([
+  [{ AUTH_SECRET: 'short' }, 'AUTH_SECRET needs 32 characters or more'],
+  [{ PUBLIC_URL: 'books.example' }, 'PUBLIC_URL is not an http(s) address'],
+  [{ SMS_GATEWAY_URL: 'https://sms.example/send' }, 'SMS_GATEWAY_URL needs {to} and {text}'],
+  [{ SMS_GATEWAY_SUCCESS: '(' }, 'SMS_GATEWAY_SUCCESS is not a regular expression'],
+])('%o is refused with its cause', (wrong, cause) => {
+  expect(readSettings({ ...COMPLETE, ...wrong })).toEqual({
+    problems: [expect.stringContaining(cause)],
+  });
+});

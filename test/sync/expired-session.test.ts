@@ -1,0 +1,45 @@
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { Account } from '@/services/account/account';
+import { addContact } from '@/services/ledger/contacts';
+import { nodeDevice } from '../../dev/stand-ins/node-device';
+import { openMarket } from '../support/market';
+import { due, enter, freshNumber, stateOf } from '../support/phones';
+
+const market = openMarket();
+
+async function signIn(account: Account, phone: string) {
+  await account.requestCode(phone);
+  await account.verify(phone, market.server.sentSms.at(-1).text.match(/\d{6}/)[0]);
+  const { khata } = account.state.getState();
+  await khata.sync.once();
+  return khata;
+}
+
+test('a 401 leads to sign-in, and unsent writes wait for their own user', async () => {
+  const elsewhere = await market.shop();
+  const karim = await addContact(elsewhere, { name: 'Karim', type: 'customer' });
+  await elsewhere.sync.once();
+
+  const device = nodeDevice(market.server.url);
+  const before = await Account.open(device);
+  const khata = await signIn(before, elsewhere.phone);
+  await before.close();
+  await enter(khata, karim, 'gave', 500);
+  await market.call(elsewhere, 'POST', '/auth/sign-out-others', {});
+
+  const account = await Account.open(device);
+  onTestFinished(() => account.close());
+  await vi.waitFor(
+    () => expect(account.state.getState().expiredPhone).toBe(elsewhere.phone),
+    20_000,
+  );
+  expect(account.state.getState().khata).toBeUndefined();
+
+  const stranger = await signIn(account, freshNumber());
+  expect(stateOf(stranger).balances.size + stateOf(stranger).refused.size).toBe(0);
+  await account.leave('erase');
+
+  await signIn(account, elsewhere.phone);
+  await elsewhere.sync.once();
+  expect(due(elsewhere, karim)).toBe(500);
+});
