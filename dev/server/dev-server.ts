@@ -1,5 +1,4 @@
 import { codeRequestSchema, type Session } from '@jorakhata/domain/account/sign-in';
-import { enrol } from '@jorakhata/server/auth/enrol';
 import { Sessions } from '@jorakhata/server/auth/sessions';
 import { Database } from '@jorakhata/server/database/database';
 import { createServer } from '@jorakhata/server/server';
@@ -41,15 +40,7 @@ export async function startDevServer(
   const app = await createServer(world);
 
   const sessionFor = (phone: string): Promise<Session> =>
-    app.get(Database).queries.transaction(async (queries) => {
-      const userId = await enrol(queries, phone, world.now());
-      return {
-        token: await app.get(Sessions).begin(queries, userId),
-        userId,
-        phone,
-        serverTime: world.now(),
-      };
-    });
+    app.get(Database).queries.transaction((queries) => app.get(Sessions).begin(queries, phone));
 
   app.enableCors({ origin: /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/, maxAge: 600 });
   app

@@ -26,6 +26,7 @@ export async function openNodePhone<Device extends CoreDevice>(
   const khata = await openKhata({
     userId,
     phone: session.phone,
+    seat: session.seat,
     device,
     api,
     preferences: await loadPreferences(device),

@@ -31,7 +31,7 @@ export const refusalCodes = (phone: Phone) =>
 
 /** A phone that never reaches a server. */
 export async function offlinePhone(): Promise<Phone> {
-  const session = { token: '', userId: randomUUID(), phone: freshNumber(), serverTime: 0 };
+  const session = { token: '', userId: randomUUID(), phone: freshNumber(), seat: 1, serverTime: 0 };
   const phone = await openNodePhone(nodeDevice(''), session);
   phone.network = noNetwork;
   return phone;

@@ -165,6 +165,7 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"phone" text NOT NULL,
 	"version" bigint DEFAULT 0 NOT NULL,
+	"last_seat" bigint DEFAULT 0 NOT NULL,
 	"created_at" bigint NOT NULL,
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );

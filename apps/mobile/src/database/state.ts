@@ -7,7 +7,16 @@ import { POSITION, type SyncPosition, type Tables } from './tables';
 type Paged = 'document' | 'proposal';
 type Resident = Exclude<RecordType, Paged> | (typeof SUMMARIES)[number];
 
-const SUMMARIES = ['balances', 'stock', 'totals', 'openProposals', 'requests', 'refused'] as const;
+const SUMMARIES = [
+  'balances',
+  'stock',
+  'totals',
+  'openProposals',
+  'separateFrom',
+  'matchChecks',
+  'requests',
+  'refused',
+] as const;
 const RESIDENT: readonly Resident[] = [
   ...RECORD_TYPES.filter((type) => type !== 'document' && type !== 'proposal'),
   ...SUMMARIES,

@@ -1,9 +1,12 @@
 import type { Day, Instant } from '@jorakhata/domain/calendar/day';
 import type { Dealing } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
+import type { ReturnItem } from '@jorakhata/domain/documents/goods-return';
 import type { Totals } from '@jorakhata/domain/documents/totals';
+import type { LinkCheck } from '@jorakhata/domain/matching/check';
 import type { Paisa } from '@jorakhata/domain/money/amount';
-import type { StockChange, StockLevel } from '@jorakhata/domain/stock/level';
+import type { Quantity } from '@jorakhata/domain/money/quantity';
+import type { Delivery, StockChange, StockLevel } from '@jorakhata/domain/stock/level';
 import type { OwnChange } from '@jorakhata/domain/sync/own-records';
 import type { Change, Records, RecordType } from '@jorakhata/domain/sync/records';
 import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
@@ -33,7 +36,14 @@ export interface LedgerRow
   changePaisa: Paisa;
   /** Left out when no money moved. */
   mode?: 'cash' | 'mobile';
-  goods?: { firstName: string; itemCount: number; totalPaisa: Paisa };
+  goods?: {
+    firstName: string;
+    firstQty: Quantity;
+    firstUnit: string;
+    itemCount: number;
+    totalPaisa: Paisa;
+    reason?: ReturnItem['reason'];
+  };
   isUnsent?: true;
 }
 
@@ -93,11 +103,17 @@ export interface Tables extends RecordTables {
   ledger: LedgerRow;
   /** By product, event time and move. */
   moves: { change: StockChange; after: StockLevel };
+  /** The purchases among the moves, under the same keys. */
+  deliveries: Delivery;
   /** By list, date and document. */
   daybook: true;
   /** By original and correcting document. */
   corrections: true;
   openProposals: Proposal;
+  /** By open proposal: the records that the user said it is not a double of. */
+  separateFrom: string[];
+  /** By link: what the server last found in both books. */
+  matchChecks: LinkCheck;
 
   balances: Balance;
   stock: Stock;

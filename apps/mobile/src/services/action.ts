@@ -17,6 +17,7 @@ import { activeLinkOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import type { QueuedRequest } from '@/database/tables';
 import type { Khata } from './khata';
+import { queuePhotos } from './photos/queue-photos';
 
 type Optional<Value, Key extends keyof Value> = Value extends unknown
   ? Omit<Value, Key> & Partial<Pick<Value, Key>>
@@ -34,7 +35,12 @@ export function act<Result>(
   khata: Khata,
   work: (action: Action) => Result | Promise<Result>,
 ): Promise<Result> {
-  return khata.books.transact((draft, state) => work(new Action(khata, draft, state)));
+  return khata.books.transact(async (draft, state) => {
+    const action = new Action(khata, draft, state);
+    const result = await work(action);
+    await queuePhotos(action);
+    return result;
+  });
 }
 
 export class Action {

@@ -1,3 +1,4 @@
+import type { Session } from '@jorakhata/domain/account/sign-in';
 import type { StoreApi } from 'zustand/vanilla';
 import { Books } from '@/database/books';
 import type { CoreDevice } from '@/device/device';
@@ -7,9 +8,7 @@ import type { Preferences } from './preferences';
 import { Sync } from './sync/sync';
 
 /** A signed-in user's books, with all that an action on them needs. Services take it first. */
-export interface Khata {
-  userId: string;
-  phone: string;
+export interface Khata extends Pick<Session, 'userId' | 'phone' | 'seat'> {
   device: CoreDevice;
   preferences: StoreApi<Preferences>;
   api: Api;
@@ -18,9 +17,7 @@ export interface Khata {
   sync: Sync;
 }
 
-export async function openKhata(
-  given: Pick<Khata, 'userId' | 'phone' | 'device' | 'preferences' | 'api'>,
-): Promise<Khata> {
+export async function openKhata(given: Omit<Khata, 'books' | 'clock' | 'sync'>): Promise<Khata> {
   const { userId, device, api } = given;
   const books = await Books.open({
     storage: device.storage,

@@ -1,20 +1,29 @@
+import type { Session } from '@jorakhata/domain/account/sign-in';
 import type { Instant } from '@jorakhata/domain/calendar/day';
+import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { userWithPhone } from '../books/phone-owner';
 import { users } from '../books/users.table';
 import { Writing } from '../books/writing';
 import type { Queries } from '../database/database';
 import { deliverWaitingInvitations } from '../links/link.store';
 
-/** The id of the user with this phone, who is created on a first sign-in. */
-export async function enrol(queries: Queries, phone: string, now: Instant): Promise<string> {
-  const knownId = await userWithPhone(queries, phone);
-  if (knownId) return knownId;
+/** The user with this phone, who is created on a first sign-in, and their next seat. */
+export async function enrol(
+  queries: Queries,
+  phone: string,
+  now: Instant,
+): Promise<Pick<Session, 'userId' | 'seat'>> {
+  const [user] = await queries
+    .insert(users)
+    .values({ id: randomUUID(), phone, lastSeat: 1, createdAt: now })
+    .onConflictDoUpdate({ target: users.phone, set: { lastSeat: sql`${users.lastSeat} + 1` } })
+    .returning({ userId: users.id, seat: users.lastSeat });
+  if (!user) throw new Error('An upsert returned no row');
 
-  const id = randomUUID();
-  await queries.insert(users).values({ id, phone, createdAt: now });
-  const writing = await Writing.begin(queries, [id], now);
-  await deliverWaitingInvitations(writing, id, phone);
-  await writing.finish();
-  return id;
+  if (user.seat === 1) {
+    const writing = await Writing.begin(queries, [user.userId], now);
+    await deliverWaitingInvitations(writing, user.userId, phone);
+    await writing.finish();
+  }
+  return user;
 }

@@ -1,3 +1,4 @@
+import type { Session } from '@jorakhata/domain/account/sign-in';
 import { Injectable } from '@nestjs/common';
 import { and, eq, ne } from 'drizzle-orm';
 import { createHash, randomBytes } from 'node:crypto';
@@ -5,6 +6,7 @@ import { Database, type Queries } from '../database/database';
 import type { CallerSession } from '../http/access';
 import { World } from '../world';
 import { sessions } from './auth.table';
+import { enrol } from './enrol';
 
 const TOKEN_BYTES = 32;
 
@@ -19,12 +21,13 @@ export class Sessions {
     private readonly world: World,
   ) {}
 
-  async begin(queries: Queries, userId: string): Promise<string> {
+  /** Signs in the owner of a phone number that has been proved. */
+  async begin(queries: Queries, phone: string): Promise<Session> {
+    const now = this.world.now();
+    const { userId, seat } = await enrol(queries, phone, now);
     const token = randomBytes(TOKEN_BYTES).toString('base64url');
-    await queries
-      .insert(sessions)
-      .values({ tokenHash: hashOf(token), userId, createdAt: this.world.now() });
-    return token;
+    await queries.insert(sessions).values({ tokenHash: hashOf(token), userId, createdAt: now });
+    return { token, userId, phone, seat, serverTime: now };
   }
 
   async find(token: string): Promise<CallerSession | undefined> {

@@ -9,7 +9,6 @@ import { loggable } from '../http/request-log';
 import { HOUR_MS, MINUTE_MS, type Rate, RateLimits } from '../limits/rate-limits';
 import { World } from '../world';
 import { signInCodes } from './auth.table';
-import { enrol } from './enrol';
 import { Sessions } from './sessions';
 
 const CODE_LIFE_MS = 5 * MINUTE_MS;
@@ -61,10 +60,7 @@ export class SignIn {
     // A refusal is returned rather than thrown, so that the wrong attempt's count is committed.
     const outcome = await this.database.queries.transaction(async (queries) => {
       const refusal = await this.spendCode(queries, phone, code);
-      if (refusal) return refusal;
-      const userId = await enrol(queries, phone, this.world.now());
-      const token = await this.sessions.begin(queries, userId);
-      return { token, userId, phone, serverTime: this.world.now() };
+      return refusal ?? this.sessions.begin(queries, phone);
     });
     if (outcome instanceof Refusal) throw outcome;
     return outcome;

@@ -6,5 +6,6 @@ export const users = pgTable('users', {
   phone: text().notNull().unique(),
   /** The last version given to any of this user's records. It rises only under this row's lock. */
   version: whole().notNull().default(0),
+  lastSeat: whole().notNull().default(0),
   createdAt: whole().notNull(),
 });

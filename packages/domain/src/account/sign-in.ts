@@ -16,6 +16,8 @@ export const sessionSchema = z.object({
   token: z.string(),
   userId: id,
   phone,
+  /** No two sign-ins of one user share it, so numbers that start with it are unique offline. */
+  seat: z.int().min(1),
   serverTime: instant,
 });
 

@@ -14,6 +14,7 @@ const FIELD_PROBLEMS = [
   'partyNeeded',
   'tooManyItems',
   'discountTooLarge',
+  'repeated',
   'invalid',
 ] as const;
 

@@ -21,6 +21,7 @@ export const problems: typeof english = {
     partyNeeded: 'বাকি কার সাথে, তা বেছে নিন।',
     tooManyItems: 'এক বিলে সর্বোচ্চ ১,০০০ লাইন হয়। আরেকটি বিল করুন।',
     discountTooLarge: 'ছাড় মোট দামের চেয়ে কম হতে হবে।',
+    repeated: 'এই নাম আগেই আছে। অন্য নাম দিন।',
     invalid: 'দেখে আবার চেষ্টা করুন।',
   },
   refusal: {

@@ -19,6 +19,7 @@ export const problems = {
     partyNeeded: 'Choose who the unpaid part is with.',
     tooManyItems: 'One bill takes up to 1,000 lines. Start another.',
     discountTooLarge: 'The discount must be less than the total.',
+    repeated: 'That name is already in use. Choose another.',
     invalid: 'Check this and try again.',
   },
   refusal: {
