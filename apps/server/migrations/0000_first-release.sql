@@ -27,6 +27,7 @@ CREATE TABLE "document_items" (
 	"unit_cost_paisa" bigint,
 	"cost_paisa" bigint,
 	"partner_item" text,
+	"counted_at" bigint,
 	"item_index" integer,
 	"reason" text,
 	CONSTRAINT "document_items_owner_id_parent_id_position_pk" PRIMARY KEY("owner_id","parent_id","position")

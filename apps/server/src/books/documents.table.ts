@@ -83,6 +83,7 @@ export const documentItems = pgTable(
     unitCostPaisa: whole(),
     costPaisa: whole(),
     partnerItem: text(),
+    countedAt: whole(),
     itemIndex: integer(),
     reason: text(),
   },
