@@ -171,6 +171,78 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "group_deliveries" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "group_deliveries_group_id_user_id_type_record_id_pk" PRIMARY KEY("group_id","user_id","type","record_id")
+);
+--> statement-breakpoint
+CREATE TABLE "group_edits" (
+	"group_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "group_edits_group_id_id_pk" PRIMARY KEY("group_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "group_expenses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"group_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"payer_member_id" uuid NOT NULL,
+	"amount_paisa" bigint NOT NULL,
+	"split" text NOT NULL,
+	"date" date NOT NULL,
+	"note" text,
+	"deleted" boolean NOT NULL,
+	"lost_copy_of" uuid,
+	"device_id" uuid NOT NULL,
+	"updated_at" bigint NOT NULL,
+	CONSTRAINT "expense_kind" CHECK ("group_expenses"."kind" in ('expense', 'settlement')),
+	CONSTRAINT "expense_split" CHECK ("group_expenses"."split" in ('equal', 'custom')),
+	CONSTRAINT "expense_amount" CHECK ("group_expenses"."amount_paisa" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "group_members" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"group_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"status" text NOT NULL,
+	"phone" text,
+	"removed" boolean DEFAULT false NOT NULL,
+	"updated_at" bigint NOT NULL,
+	CONSTRAINT "member_status" CHECK ("group_members"."status" in ('named', 'invited', 'joined'))
+);
+--> statement-breakpoint
+CREATE TABLE "group_memberships" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"group_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"group_name" text NOT NULL,
+	"inviter_id" uuid,
+	"user_id" uuid,
+	"version" bigint NOT NULL,
+	"updated_at" bigint NOT NULL,
+	CONSTRAINT "membership_status" CHECK ("group_memberships"."status" in ('invited', 'joined', 'ended'))
+);
+--> statement-breakpoint
+CREATE TABLE "group_shares" (
+	"expense_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"amount_paisa" bigint NOT NULL,
+	CONSTRAINT "group_shares_expense_id_member_id_pk" PRIMARY KEY("expense_id","member_id"),
+	CONSTRAINT "share_amount" CHECK ("group_shares"."amount_paisa" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "groups" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"updated_at" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"used" integer NOT NULL,
@@ -256,6 +328,16 @@ ALTER TABLE "mappings" ADD CONSTRAINT "mappings_owner_id_users_id_fk" FOREIGN KE
 ALTER TABLE "product_packs" ADD CONSTRAINT "pack_of_product" FOREIGN KEY ("owner_id","parent_id") REFERENCES "public"."products"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_deliveries" ADD CONSTRAINT "group_deliveries_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_deliveries" ADD CONSTRAINT "group_deliveries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_edits" ADD CONSTRAINT "group_edits_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_expenses" ADD CONSTRAINT "group_expenses_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_expenses" ADD CONSTRAINT "group_expenses_payer_member_id_group_members_id_fk" FOREIGN KEY ("payer_member_id") REFERENCES "public"."group_members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_memberships" ADD CONSTRAINT "group_memberships_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_memberships" ADD CONSTRAINT "group_memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_shares" ADD CONSTRAINT "group_shares_expense_id_group_expenses_id_fk" FOREIGN KEY ("expense_id") REFERENCES "public"."group_expenses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_shares" ADD CONSTRAINT "group_shares_member_id_group_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."group_members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "links" ADD CONSTRAINT "links_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "links" ADD CONSTRAINT "links_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proposal_events" ADD CONSTRAINT "proposal_events_proposal_id_proposals_id_fk" FOREIGN KEY ("proposal_id") REFERENCES "public"."proposals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -275,6 +357,16 @@ CREATE INDEX "mappings_owner_id_version_index" ON "mappings" USING btree ("owner
 CREATE INDEX "mappings_owner_id_contact_id_index" ON "mappings" USING btree ("owner_id","contact_id");--> statement-breakpoint
 CREATE INDEX "products_owner_id_version_index" ON "products" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "profiles_owner_id_version_index" ON "profiles" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "group_deliveries_user_id_version_index" ON "group_deliveries" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "group_expenses_group_id_index" ON "group_expenses" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "group_expenses_payer_member_id_index" ON "group_expenses" USING btree ("payer_member_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "group_members_group_id_phone_index" ON "group_members" USING btree ("group_id","phone");--> statement-breakpoint
+CREATE INDEX "group_members_phone_index" ON "group_members" USING btree ("phone");--> statement-breakpoint
+CREATE INDEX "group_memberships_user_id_version_index" ON "group_memberships" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "group_memberships_group_id_index" ON "group_memberships" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "group_memberships_inviter_id_index" ON "group_memberships" USING btree ("inviter_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_membership_per_member" ON "group_memberships" USING btree ("member_id") WHERE "group_memberships"."status" <> 'ended';--> statement-breakpoint
+CREATE INDEX "group_shares_member_id_index" ON "group_shares" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "rate_limits_resets_at_index" ON "rate_limits" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "links_inviter_id_inviter_version_index" ON "links" USING btree ("inviter_id","inviter_version");--> statement-breakpoint
 CREATE INDEX "links_invitee_id_invitee_version_index" ON "links" USING btree ("invitee_id","invitee_version");--> statement-breakpoint

@@ -1,3 +1,83 @@
-import type { Feed } from '../books/feed';
+import { groupRecordSchemas as schemas } from '@jorakhata/domain/groups/records';
+import type { Records } from '@jorakhata/domain/sync/records';
+import { and, eq, getTableColumns, not, sql } from 'drizzle-orm';
+import { type Feed, isWithin } from '../books/feed';
+import { profiles } from '../books/records.table';
+import { users } from '../books/users.table';
+import { isAnyOf, withoutNulls } from '../database/columns';
+import type { Queries } from '../database/database';
+import { readExpenses } from './expense.store';
+import {
+  type DeliveredType,
+  groupDeliveries,
+  groupMembers,
+  groupMemberships,
+  groups,
+} from './groups.table';
 
-export const groupFeeds: { group: Feed<'group'> } = { group: () => Promise.resolve([]) };
+function deliveredFeed<Type extends DeliveredType>(
+  type: Type,
+  read: (queries: Queries, ids: string[]) => Promise<Records[Type][]>,
+): Feed<Type> {
+  return async (queries, userId, span) => {
+    const deliveries = await queries
+      .select({ id: groupDeliveries.recordId, version: groupDeliveries.version })
+      .from(groupDeliveries)
+      .where(
+        and(
+          eq(groupDeliveries.userId, userId),
+          eq(groupDeliveries.type, type),
+          isWithin(groupDeliveries.version, span),
+        ),
+      );
+    if (deliveries.length === 0) return [];
+    const versions = new Map(deliveries.map(({ id, version }) => [id, version]));
+    const records = await read(queries, [...versions.keys()]);
+    return records.map((record) => ({ type, record, version: versions.get(record.id) ?? 0 }));
+  };
+}
+
+const group = deliveredFeed('group', async (queries, ids) => {
+  const rows = await queries
+    .select({
+      ...getTableColumns(groups),
+      memberIds: sql`json_agg(${groupMembers.id} order by ${groupMembers.id})`,
+    })
+    .from(groups)
+    .innerJoin(groupMembers, and(eq(groupMembers.groupId, groups.id), not(groupMembers.removed)))
+    .where(isAnyOf(groups.id, ids))
+    .groupBy(groups.id);
+  return rows.map((row) => schemas.group.parse(row));
+});
+
+const groupMember = deliveredFeed('groupMember', async (queries, ids) => {
+  const rows = await queries.select().from(groupMembers).where(isAnyOf(groupMembers.id, ids));
+  return rows.map((row) => schemas.groupMember.parse(withoutNulls(row)));
+});
+
+const groupExpense = deliveredFeed('groupExpense', async (queries, ids) =>
+  (await readExpenses(queries, ids)).map(({ expense }) => expense),
+);
+
+const groupMembership: Feed<'groupMembership'> = async (queries, userId, span) => {
+  const rows = await queries
+    .select({
+      ...getTableColumns(groupMemberships),
+      inviterName: profiles.name,
+      inviterPhone: users.phone,
+    })
+    .from(groupMemberships)
+    .leftJoin(
+      users,
+      and(eq(users.id, groupMemberships.inviterId), eq(groupMemberships.status, 'invited')),
+    )
+    .leftJoin(profiles, eq(profiles.ownerId, users.id))
+    .where(and(eq(groupMemberships.userId, userId), isWithin(groupMemberships.version, span)));
+  return rows.map((row) => ({
+    type: 'groupMembership',
+    record: schemas.groupMembership.parse(withoutNulls(row)),
+    version: row.version,
+  }));
+};
+
+export const groupFeeds = { group, groupMember, groupExpense, groupMembership };

@@ -1,0 +1,85 @@
+import type { ExpenseEdit } from '@jorakhata/domain/groups/commands';
+import type { GroupExpense } from '@jorakhata/domain/groups/records';
+import { contest } from '@jorakhata/domain/sync/conflict';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { Injectable } from '@nestjs/common';
+import { and, eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { isAnyOf } from '../database/columns';
+import { readExpenses, type StoredExpense, writeExpense } from './expense.store';
+import { Groups } from './groups';
+import { groupDeliveries, groupMembers } from './groups.table';
+import type { OpenGroup } from './open-group';
+
+@Injectable()
+export class Expenses {
+  constructor(private readonly groups: Groups) {}
+
+  /** Adds, edits or deletes. Of two rival edits the later wins, and the group keeps the other. */
+  save(userId: string, groupId: string, edit: ExpenseEdit): Promise<void> {
+    const { editId, deviceId, baseVersion, expense } = edit;
+    return this.groups.edit(userId, groupId, editId, async (group) => {
+      await requireBelonging(group, expense);
+      const { queries, now } = group.writing;
+      const [stored] = await readExpenses(queries, [expense.id]);
+      const updatedAt = Math.min(expense.updatedAt, now);
+      const lostCopyOf = stored?.expense.lostCopyOf;
+      const incoming = { deviceId, expense: { ...expense, updatedAt, lostCopyOf } };
+      if (!stored) return store(group, incoming);
+      if (stored.expense.groupId !== groupId) throw new Refusal('inUse', 'The id is taken');
+
+      const outcome = contest(
+        {
+          version: await deliveredVersion(group, userId, expense.id),
+          deviceId: stored.deviceId,
+          updatedAt: stored.expense.updatedAt,
+        },
+        { version: baseVersion, deviceId, updatedAt },
+      );
+      if (outcome !== 'loses') await store(group, incoming);
+      if (outcome !== 'follows') await keepLostCopy(group, outcome === 'wins' ? stored : incoming);
+    });
+  }
+}
+
+async function store(group: OpenGroup, stored: StoredExpense): Promise<void> {
+  const { id, shares } = stored.expense;
+  await writeExpense(group.writing.queries, stored);
+  await group.deliver('groupExpense', [{ id, shareCount: shares.length }]);
+}
+
+/** A deletion that lost holds nothing to keep: the expense is there to be deleted again. */
+async function keepLostCopy(group: OpenGroup, { expense, deviceId }: StoredExpense): Promise<void> {
+  if (expense.deleted || expense.lostCopyOf) return;
+  const copy = { ...expense, id: randomUUID(), lostCopyOf: expense.id };
+  await store(group, { deviceId, expense: copy });
+}
+
+async function requireBelonging({ writing, row }: OpenGroup, expense: GroupExpense): Promise<void> {
+  const ids = new Set([expense.payerMemberId, ...expense.shares.map(({ memberId }) => memberId)]);
+  const known = await writing.queries.$count(
+    groupMembers,
+    and(eq(groupMembers.groupId, row.id), isAnyOf(groupMembers.id, [...ids])),
+  );
+  if (expense.groupId !== row.id || known < ids.size)
+    throw new Refusal('invalid', 'The expense names another group, or someone outside this one');
+}
+
+async function deliveredVersion(
+  { writing, row }: OpenGroup,
+  userId: string,
+  expenseId: string,
+): Promise<number> {
+  const [delivery] = await writing.queries
+    .select({ version: groupDeliveries.version })
+    .from(groupDeliveries)
+    .where(
+      and(
+        eq(groupDeliveries.groupId, row.id),
+        eq(groupDeliveries.userId, userId),
+        eq(groupDeliveries.type, 'groupExpense'),
+        eq(groupDeliveries.recordId, expenseId),
+      ),
+    );
+  return delivery?.version ?? 0;
+}

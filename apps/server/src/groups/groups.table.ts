@@ -1,0 +1,150 @@
+import {
+  EXPENSE_KINDS,
+  MEMBER_STATUSES,
+  MEMBERSHIP_STATUSES,
+  SPLITS,
+} from '@jorakhata/domain/groups/records';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { users } from '../books/users.table';
+import { isDeclaredValue, whole } from '../database/columns';
+
+export const groups = pgTable('groups', {
+  id: uuid().primaryKey(),
+  name: text().notNull(),
+  createdBy: uuid().notNull(),
+  updatedAt: whole().notNull(),
+});
+
+const ofGroup = {
+  groupId: uuid()
+    .notNull()
+    .references(() => groups.id, { onDelete: 'cascade' }),
+};
+
+export const groupMembers = pgTable(
+  'group_members',
+  {
+    id: uuid().primaryKey(),
+    ...ofGroup,
+    name: text().notNull(),
+    status: text({ enum: MEMBER_STATUSES }).notNull(),
+    phone: text(),
+    removed: boolean().notNull().default(false),
+    updatedAt: whole().notNull(),
+  },
+  (table) => [
+    uniqueIndex().on(table.groupId, table.phone),
+    index().on(table.phone),
+    check('member_status', isDeclaredValue(table.status, MEMBER_STATUSES)),
+  ],
+);
+
+/** Outlives its group, so that each of the user's phones hears that it has ended. */
+export const groupMemberships = pgTable(
+  'group_memberships',
+  {
+    id: uuid().primaryKey(),
+    groupId: uuid().notNull(),
+    memberId: uuid().notNull(),
+    status: text({ enum: MEMBERSHIP_STATUSES }).notNull(),
+    groupName: text().notNull(),
+    inviterId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** Null until the invitation has reached an account. */
+    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    version: whole().notNull(),
+    updatedAt: whole().notNull(),
+  },
+  (table) => [
+    index().on(table.userId, table.version),
+    index().on(table.groupId),
+    index().on(table.inviterId),
+    uniqueIndex('one_membership_per_member')
+      .on(table.memberId)
+      .where(sql`${table.status} <> 'ended'`),
+    check('membership_status', isDeclaredValue(table.status, MEMBERSHIP_STATUSES)),
+  ],
+);
+
+export const groupExpenses = pgTable(
+  'group_expenses',
+  {
+    id: uuid().primaryKey(),
+    ...ofGroup,
+    kind: text({ enum: EXPENSE_KINDS }).notNull(),
+    payerMemberId: uuid()
+      .notNull()
+      .references(() => groupMembers.id, { onDelete: 'cascade' }),
+    amountPaisa: whole().notNull(),
+    split: text({ enum: SPLITS }).notNull(),
+    date: date().notNull(),
+    note: text(),
+    deleted: boolean().notNull(),
+    lostCopyOf: uuid(),
+    deviceId: uuid().notNull(),
+    updatedAt: whole().notNull(),
+  },
+  (table) => [
+    index().on(table.groupId),
+    index().on(table.payerMemberId),
+    check('expense_kind', isDeclaredValue(table.kind, EXPENSE_KINDS)),
+    check('expense_split', isDeclaredValue(table.split, SPLITS)),
+    check('expense_amount', sql`${table.amountPaisa} > 0`),
+  ],
+);
+
+export const groupShares = pgTable(
+  'group_shares',
+  {
+    expenseId: uuid()
+      .notNull()
+      .references(() => groupExpenses.id, { onDelete: 'cascade' }),
+    memberId: uuid()
+      .notNull()
+      .references(() => groupMembers.id, { onDelete: 'cascade' }),
+    amountPaisa: whole().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.expenseId, table.memberId] }),
+    index().on(table.memberId),
+    check('share_amount', sql`${table.amountPaisa} >= 0`),
+  ],
+);
+
+/** The edits that have been taken. */
+export const groupEdits = pgTable('group_edits', { ...ofGroup, id: uuid().notNull() }, (table) => [
+  primaryKey({ columns: [table.groupId, table.id] }),
+]);
+
+/** A group's record is stored once, and has a version in the books of each user who has joined. */
+export const groupDeliveries = pgTable(
+  'group_deliveries',
+  {
+    ...ofGroup,
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    type: text({ enum: ['group', 'groupMember', 'groupExpense'] }).notNull(),
+    recordId: uuid().notNull(),
+    version: whole().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.groupId, table.userId, table.type, table.recordId] }),
+    index().on(table.userId, table.version),
+  ],
+);
+
+export type GroupRow = typeof groups.$inferSelect;
+export type MemberRow = typeof groupMembers.$inferSelect;
+export type MembershipRow = typeof groupMemberships.$inferSelect;
+export type DeliveredType = (typeof groupDeliveries.$inferSelect)['type'];

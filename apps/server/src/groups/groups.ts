@@ -1,0 +1,82 @@
+import type { NewGroup, Renaming } from '@jorakhata/domain/groups/commands';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { Scribe } from '../books/scribe';
+import { users } from '../books/users.table';
+import { DAY_MS, type Rate, RateLimits } from '../limits/rate-limits';
+import { groupEdits, groupMemberships, groups } from './groups.table';
+import { membershipsOf } from './membership.store';
+import { OpenGroup } from './open-group';
+
+const NEW_GROUPS: Rate = { name: 'new groups', limit: 50, windowMs: DAY_MS };
+
+@Injectable()
+export class Groups {
+  constructor(
+    private readonly scribe: Scribe,
+    private readonly limits: RateLimits,
+  ) {}
+
+  create(userId: string, { id, name, founder, others }: NewGroup): Promise<void> {
+    return this.scribe.write([userId], async (writing) => {
+      const { queries, now } = writing;
+      const [repeat] = await membershipsOf(queries, userId, eq(groupMemberships.id, founder.id));
+      if (repeat?.groupId === id && repeat.memberId === founder.id) return;
+      await this.limits.take(NEW_GROUPS, userId, queries);
+
+      const founded = await queries
+        .insert(groups)
+        .values({ id, name, createdBy: founder.id, updatedAt: now })
+        .onConflictDoNothing();
+      const joined = await queries
+        .insert(groupMemberships)
+        .values({
+          id: founder.id,
+          groupId: id,
+          groupName: name,
+          memberId: founder.id,
+          status: 'joined',
+          userId,
+          version: writing.nextVersion(userId),
+          updatedAt: now,
+        })
+        .onConflictDoNothing();
+      if (!founded.rowCount || !joined.rowCount) throw new Refusal('inUse', 'The id is taken');
+
+      const [user] = await queries.select().from(users).where(eq(users.id, userId));
+      const group = await OpenGroup.open(writing, id);
+      await group.addMembers([founder, ...others]);
+      await group.changeMember(founder.id, { status: 'joined', phone: user?.phone });
+    });
+  }
+
+  rename(userId: string, groupId: string, { editId, name }: Renaming): Promise<void> {
+    return this.edit(userId, groupId, editId, (group) => group.change({ name }));
+  }
+
+  /** The one door to a group. To anyone who has not joined it, the group does not exist. */
+  edit(
+    userId: string,
+    groupId: string,
+    editId: string,
+    work: (group: OpenGroup, ownMemberId: string) => Promise<void>,
+  ): Promise<void> {
+    return this.scribe.write([userId], async (writing) => {
+      const [own] = await membershipsOf(
+        writing.queries,
+        userId,
+        eq(groupMemberships.groupId, groupId),
+        eq(groupMemberships.status, 'joined'),
+      );
+      if (!own) throw new Refusal('notFound', 'No such group');
+
+      const group = await OpenGroup.open(writing, groupId);
+      const { rowCount } = await writing.queries
+        .insert(groupEdits)
+        .values({ groupId, id: editId })
+        .onConflictDoNothing();
+      if (rowCount) await work(group, own.memberId);
+    });
+  }
+}

@@ -1,0 +1,62 @@
+import { and, eq, isNull, ne, type SQL } from 'drizzle-orm';
+import type { Writing } from '../books/writing';
+import type { Queries } from '../database/database';
+import { groupMembers, groupMemberships, type MembershipRow } from './groups.table';
+
+export function membershipsOf(
+  queries: Queries,
+  userId: string,
+  ...filters: SQL[]
+): Promise<MembershipRow[]> {
+  return queries
+    .select()
+    .from(groupMemberships)
+    .where(and(eq(groupMemberships.userId, userId), ...filters));
+}
+
+/** Only the membership's own user hears of the change. */
+export async function changeMembership(
+  writing: Writing,
+  { id, userId }: Pick<MembershipRow, 'id' | 'userId'>,
+  status?: MembershipRow['status'],
+): Promise<void> {
+  const version = userId ? writing.nextVersion(userId) : 0;
+  await writing.queries
+    .update(groupMemberships)
+    .set({ status, userId, version, updatedAt: writing.now })
+    .where(eq(groupMemberships.id, id));
+}
+
+/** Gives the users whose memberships it ended. */
+export async function endMemberships(writing: Writing, filter: SQL): Promise<string[]> {
+  // The row lock keeps a first sign-in from collecting an invitation while it is being withdrawn.
+  const open = await writing.queries
+    .select()
+    .from(groupMemberships)
+    .where(and(filter, ne(groupMemberships.status, 'ended')))
+    .for('update');
+  const userIds = open.flatMap(({ userId }) => userId ?? []);
+  writing.include(userIds);
+  for (const membership of open) await changeMembership(writing, membership, 'ended');
+  return userIds;
+}
+
+/** Hands a new user the invitations sent to their number. The groups learn nothing of it. */
+export async function deliverWaitingGroupInvitations(
+  writing: Writing,
+  userId: string,
+  phone: string,
+): Promise<void> {
+  const waiting = await writing.queries
+    .select({ id: groupMemberships.id })
+    .from(groupMembers)
+    .innerJoin(groupMemberships, eq(groupMemberships.memberId, groupMembers.id))
+    .where(
+      and(
+        eq(groupMembers.phone, phone),
+        eq(groupMemberships.status, 'invited'),
+        isNull(groupMemberships.userId),
+      ),
+    );
+  for (const { id } of waiting) await changeMembership(writing, { id, userId });
+}

@@ -1,0 +1,115 @@
+import type { MemberInvitation } from '@jorakhata/domain/groups/commands';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { Injectable } from '@nestjs/common';
+import { count, eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { userWithPhone } from '../books/phone-owner';
+import { Scribe } from '../books/scribe';
+import type { Writing } from '../books/writing';
+import { DAY_MS, type Rate, RateLimits } from '../limits/rate-limits';
+import { leaveGroup } from './group-departure';
+import { Groups } from './groups';
+import {
+  groupExpenses,
+  groupMembers,
+  groupMemberships,
+  groupShares,
+  type MembershipRow,
+} from './groups.table';
+import { changeMembership, endMemberships, membershipsOf } from './membership.store';
+import { OpenGroup } from './open-group';
+
+const INVITATIONS: Rate = { name: 'group invitations', limit: 200, windowMs: DAY_MS };
+
+/** Until an invitation is accepted, a group sees the same whether or not the number has an account. */
+@Injectable()
+export class Memberships {
+  constructor(
+    private readonly scribe: Scribe,
+    private readonly groups: Groups,
+    private readonly limits: RateLimits,
+  ) {}
+
+  invite(userId: string, groupId: string, invitation: MemberInvitation): Promise<void> {
+    const { editId, memberId, phone } = invitation;
+    return this.groups.edit(userId, groupId, editId, async (group) => {
+      const { writing } = group;
+      const member = await group.member(memberId);
+      if (member.phone === phone) return;
+      if (member.status === 'joined') throw new Refusal('stale', 'The member has joined');
+      if ((await group.members()).some((other) => other.phone === phone))
+        throw new Refusal('alreadyLinked', 'Another member has that number');
+      await this.limits.take(INVITATIONS, userId, writing.queries);
+
+      const inviteeId = await userWithPhone(writing.queries, phone);
+      await endMemberships(writing, eq(groupMemberships.memberId, memberId));
+      await writing.queries.insert(groupMemberships).values({
+        id: randomUUID(),
+        groupId,
+        groupName: group.row.name,
+        memberId,
+        status: 'invited',
+        inviterId: userId,
+        userId: inviteeId,
+        version: inviteeId ? writing.nextVersion(inviteeId) : 0,
+        updatedAt: writing.now,
+      });
+      await group.changeMember(memberId, { status: 'invited', phone });
+    });
+  }
+
+  accept(userId: string, id: string): Promise<void> {
+    return this.answer(userId, id, async (writing, membership) => {
+      if (membership.status === 'joined') return;
+      if (membership.status === 'ended') throw new Refusal('stale', 'The invitation has ended');
+      await changeMembership(writing, membership, 'joined');
+      const group = await OpenGroup.open(writing, membership.groupId);
+      await group.changeMember(membership.memberId, { status: 'joined' });
+      await deliverWhole(group, userId);
+    });
+  }
+
+  decline(userId: string, id: string): Promise<void> {
+    return this.answer(userId, id, async (writing, membership) => {
+      if (membership.status === 'joined') throw new Refusal('stale', 'The invitation was accepted');
+      await changeMembership(writing, membership, 'ended');
+    });
+  }
+
+  leave(userId: string, id: string): Promise<void> {
+    return this.answer(userId, id, async (writing, membership) => {
+      if (membership.status === 'invited') throw new Refusal('stale', 'You have not joined');
+      if (membership.status === 'joined') await leaveGroup(writing, membership);
+    });
+  }
+
+  private answer(
+    userId: string,
+    id: string,
+    work: (writing: Writing, membership: MembershipRow) => Promise<void>,
+  ): Promise<void> {
+    return this.scribe.write([userId], async (writing) => {
+      const [own] = await membershipsOf(writing.queries, userId, eq(groupMemberships.id, id));
+      if (!own) throw new Refusal('notFound', 'No such membership');
+      await work(writing, own);
+    });
+  }
+}
+
+async function deliverWhole(group: OpenGroup, userId: string): Promise<void> {
+  const { writing, row } = group;
+  const members = await writing.queries
+    .select({ id: groupMembers.id })
+    .from(groupMembers)
+    .where(eq(groupMembers.groupId, row.id));
+  const expenses = await writing.queries
+    .select({ id: groupExpenses.id, shareCount: count() })
+    .from(groupExpenses)
+    .innerJoin(groupShares, eq(groupShares.expenseId, groupExpenses.id))
+    .where(eq(groupExpenses.groupId, row.id))
+    .groupBy(groupExpenses.id);
+  await group.deliver('groupMember', members, [userId]);
+  await group.deliver('groupExpense', expenses, [userId]);
+  // The group comes last, so that a phone shows no nets until it holds every expense.
+  await group.deliver('group', [row], [userId]);
+}

@@ -1,0 +1,100 @@
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { and, eq, not } from 'drizzle-orm';
+import type { Writing } from '../books/writing';
+import { bulkUpsert } from '../database/bulk-upsert';
+import {
+  type DeliveredType,
+  groupDeliveries,
+  groupMembers,
+  groupMemberships,
+  type GroupRow,
+  groups,
+  type MemberRow,
+} from './groups.table';
+
+const upsertDeliveries = bulkUpsert(groupDeliveries, ['groupId', 'userId', 'type', 'recordId']);
+
+/** A group in a transaction that holds the lock of everyone who has joined, so its writes take turns. */
+export class OpenGroup {
+  private constructor(
+    readonly writing: Writing,
+    readonly row: GroupRow,
+    readonly userIds: readonly string[],
+  ) {}
+
+  static async open(writing: Writing, groupId: string): Promise<OpenGroup> {
+    const joined = await writing.queries
+      .select({ row: groups, userId: groupMemberships.userId })
+      .from(groups)
+      .innerJoin(groupMemberships, eq(groupMemberships.groupId, groups.id))
+      .where(and(eq(groups.id, groupId), eq(groupMemberships.status, 'joined')));
+    if (!joined[0]) throw new Refusal('notFound', 'No such group');
+    const userIds = joined.flatMap(({ userId }) => userId ?? []);
+    writing.include(userIds);
+    return new OpenGroup(writing, joined[0].row, userIds);
+  }
+
+  /** Those who have not been removed. */
+  members(): Promise<MemberRow[]> {
+    return this.writing.queries
+      .select()
+      .from(groupMembers)
+      .where(and(eq(groupMembers.groupId, this.row.id), not(groupMembers.removed)));
+  }
+
+  async member(memberId: string): Promise<MemberRow> {
+    const member = (await this.members()).find(({ id }) => id === memberId);
+    if (!member) throw new Refusal('notFound', 'No such member');
+    return member;
+  }
+
+  /** Also call it when members come or go, since the group's record lists them. */
+  async change(change: Partial<Pick<GroupRow, 'name'>> = {}): Promise<void> {
+    await this.writing.queries
+      .update(groups)
+      .set({ ...change, updatedAt: this.writing.now })
+      .where(eq(groups.id, this.row.id));
+    await this.deliver('group', [this.row]);
+  }
+
+  async addMembers(named: readonly Pick<MemberRow, 'id' | 'name'>[]): Promise<void> {
+    const shared = { groupId: this.row.id, status: 'named', updatedAt: this.writing.now } as const;
+    const { rowCount } = await this.writing.queries
+      .insert(groupMembers)
+      .values(named.map((member) => ({ ...member, ...shared })))
+      .onConflictDoNothing();
+    if (rowCount !== named.length) throw new Refusal('inUse', 'A member’s id is taken');
+    await this.deliver('groupMember', named);
+    await this.change();
+  }
+
+  async changeMember(
+    id: string,
+    change: Partial<Pick<MemberRow, 'name' | 'status' | 'phone' | 'removed'>>,
+    userIds = this.userIds,
+  ): Promise<void> {
+    await this.writing.queries
+      .update(groupMembers)
+      .set({ ...change, updatedAt: this.writing.now })
+      .where(eq(groupMembers.id, id));
+    await this.deliver('groupMember', [{ id }], userIds);
+  }
+
+  /** Puts records into the users' next pulls. */
+  deliver(
+    type: DeliveredType,
+    records: readonly { id: string; shareCount?: number }[],
+    userIds = this.userIds,
+  ): Promise<void> {
+    const rows = userIds.flatMap((userId) =>
+      records.map(({ id, shareCount }) => ({
+        groupId: this.row.id,
+        userId,
+        type,
+        recordId: id,
+        version: this.writing.nextVersion(userId, shareCount),
+      })),
+    );
+    return upsertDeliveries(this.writing.queries, rows);
+  }
+}

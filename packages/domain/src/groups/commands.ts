@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { id, name, phone } from '../fields/stored';
+import { groupExpenseSchema, MAX_MEMBERS } from './records';
+
+const newMemberSchema = z.object({ id, name });
+
+export const newGroupSchema = z.object({
+  id,
+  name,
+  /** The caller, as a member. Their membership takes the same id. */
+  founder: newMemberSchema,
+  others: z
+    .array(z.unknown())
+    .max(MAX_MEMBERS - 1)
+    .pipe(z.array(newMemberSchema)),
+});
+
+/** The server takes each `editId` once, so a repeat cannot undo what another member did since. */
+const editSchema = z.object({ editId: id });
+
+export const renamingSchema = editSchema.extend({ name });
+export const memberEditSchema = editSchema.extend({ memberId: id });
+export const memberNamingSchema = memberEditSchema.extend({ name });
+export const memberInvitationSchema = memberEditSchema.extend({ phone });
+export const expenseEditSchema = editSchema.extend({
+  deviceId: id,
+  /** The version that the phone edited, or 0 for an expense that it has never pulled. */
+  baseVersion: z.int().min(0),
+  expense: groupExpenseSchema,
+});
+
+export type NewGroup = z.infer<typeof newGroupSchema>;
+export type Renaming = z.infer<typeof renamingSchema>;
+export type MemberEdit = z.infer<typeof memberEditSchema>;
+export type MemberNaming = z.infer<typeof memberNamingSchema>;
+export type MemberInvitation = z.infer<typeof memberInvitationSchema>;
+export type ExpenseEdit = z.infer<typeof expenseEditSchema>;

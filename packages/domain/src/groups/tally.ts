@@ -1,0 +1,38 @@
+import type { Paisa } from '../money/amount';
+import type { GroupExpense } from './records';
+
+export interface Standing {
+  paidPaisa: Paisa;
+  sharePaisa: Paisa;
+  /** Settlements given, less those received. */
+  settledPaisa: Paisa;
+}
+
+/** A group's standings by member id. A member with nothing to show is left out. */
+export type Tally = Record<string, Standing>;
+
+export const NO_STANDING: Standing = { paidPaisa: 0, sharePaisa: 0, settledPaisa: 0 };
+
+/** Positive for a member whom the group owes. */
+export function netOf({ paidPaisa, sharePaisa, settledPaisa }: Standing): Paisa {
+  return paidPaisa - sharePaisa + settledPaisa;
+}
+
+/** Counts an expense into a tally, or with a sign of −1 takes it out again. */
+export function countExpense(tally: Tally, expense: GroupExpense, sign: 1 | -1 = 1): void {
+  if (expense.deleted || expense.lostCopyOf) return;
+
+  function add(memberId: string, figure: keyof Standing, amountPaisa: Paisa): void {
+    const standing = { ...NO_STANDING, ...tally[memberId] };
+    standing[figure] += sign * amountPaisa;
+    if (Object.values(standing).some((each) => each !== 0)) tally[memberId] = standing;
+    else delete tally[memberId];
+  }
+
+  const isSettlement = expense.kind === 'settlement';
+  add(expense.payerMemberId, isSettlement ? 'settledPaisa' : 'paidPaisa', expense.amountPaisa);
+  for (const { memberId, amountPaisa } of expense.shares) {
+    if (isSettlement) add(memberId, 'settledPaisa', -amountPaisa);
+    else add(memberId, 'sharePaisa', amountPaisa);
+  }
+}
