@@ -1,0 +1,61 @@
+import type { GroupExpense, GroupMember, GroupMembership } from '@jorakhata/domain/groups/records';
+import { netOf, NO_STANDING, type Standing, type Tally } from '@jorakhata/domain/groups/tally';
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import { compareText } from '@jorakhata/domain/text/order';
+import type { Books } from '@/database/books';
+import type { BooksState } from '@/database/state';
+import type { Held, Tables } from '@/database/tables';
+
+export interface ListedMember extends GroupMember {
+  standing: Standing;
+  netPaisa: Paisa;
+  isRemoved: boolean;
+}
+
+export interface JoinedGroup {
+  group: Tables['group'];
+  membership: GroupMembership;
+  /** Everyone who is or ever was in the group, in the order that they were added. */
+  everyone: ListedMember[];
+  /** Today's members, and any removed one who still owes or is owed. */
+  members: ListedMember[];
+  tally: Tally;
+  ownNetPaisa: Paisa;
+}
+
+type GroupTables = Pick<BooksState, 'group' | 'groupMember' | 'groupMembership' | 'groupTallies'>;
+
+export function joinedGroups(tables: GroupTables): JoinedGroup[] {
+  const allMembers = [...tables.groupMember.values()].sort((a, b) => compareText(a.id, b.id));
+
+  return [...tables.groupMembership.values()].flatMap((membership) => {
+    const group = tables.group.get(membership.groupId);
+    if (!group || membership.status !== 'joined') return [];
+    const tally = tables.groupTallies.get(group.id) ?? {};
+    const everyone = allMembers
+      .filter(({ groupId }) => groupId === group.id)
+      .map((member) => {
+        const standing = tally[member.id] ?? NO_STANDING;
+        const isRemoved = !group.memberIds.includes(member.id);
+        return { ...member, standing, isRemoved, netPaisa: netOf(standing) };
+      });
+    const members = everyone.filter(({ isRemoved, netPaisa }) => !isRemoved || netPaisa !== 0);
+    const ownNetPaisa = netOf(tally[membership.memberId] ?? NO_STANDING);
+    return { group, membership, everyone, members, tally, ownNetPaisa };
+  });
+}
+
+export function memberName({ everyone }: JoinedGroup, memberId: string | undefined): string {
+  return everyone.find(({ id }) => id === memberId)?.name ?? '';
+}
+
+/** Newest first, after any losing copies. Deleted expenses are left out. */
+export async function expensesOf(
+  books: Books,
+  groupId: string,
+  limit = Infinity,
+): Promise<Held<GroupExpense>[]> {
+  const rows = await books.read.range('groupBook', { prefix: `${groupId}/`, reverse: true, limit });
+  const ids = rows.map(([key]) => key.slice(key.indexOf('/') + 1));
+  return (await books.read.getMany('groupExpense', ids)).filter((expense) => expense !== undefined);
+}
