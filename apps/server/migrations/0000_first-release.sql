@@ -302,6 +302,22 @@ CREATE TABLE "photos" (
 	CONSTRAINT "photos_owner_id_id_pk" PRIMARY KEY("owner_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "statement_links" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"device_id" uuid,
+	"updated_at" bigint NOT NULL,
+	"token" text NOT NULL,
+	"contact_id" uuid,
+	"document_id" uuid,
+	"created_at" bigint NOT NULL,
+	"revoked" boolean NOT NULL,
+	CONSTRAINT "statement_links_owner_id_id_pk" PRIMARY KEY("owner_id","id"),
+	CONSTRAINT "statement_links_token_unique" UNIQUE("token"),
+	CONSTRAINT "link_has_subject" CHECK (coalesce("statement_links"."document_id", "statement_links"."contact_id") is not null)
+);
+--> statement-breakpoint
 CREATE TABLE "devices" (
 	"owner_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -345,6 +361,7 @@ ALTER TABLE "proposals" ADD CONSTRAINT "proposals_link_id_links_id_fk" FOREIGN K
 ALTER TABLE "proposals" ADD CONSTRAINT "proposals_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proposals" ADD CONSTRAINT "proposals_receiver_id_users_id_fk" FOREIGN KEY ("receiver_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "statement_links" ADD CONSTRAINT "statement_links_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "untaken_writes" ADD CONSTRAINT "write_of_device" FOREIGN KEY ("owner_id","device_id") REFERENCES "public"."devices"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -374,4 +391,5 @@ CREATE INDEX "links_invitee_phone_index" ON "links" USING btree ("invitee_phone"
 CREATE UNIQUE INDEX "one_link_per_pair" ON "links" USING btree (least("inviter_id", "invitee_id"),greatest("inviter_id", "invitee_id")) WHERE "links"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "proposals_author_id_author_version_index" ON "proposals" USING btree ("author_id","author_version");--> statement-breakpoint
 CREATE INDEX "proposals_receiver_id_receiver_version_index" ON "proposals" USING btree ("receiver_id","receiver_version");--> statement-breakpoint
-CREATE INDEX "proposals_link_id_status_index" ON "proposals" USING btree ("link_id","status");
+CREATE INDEX "proposals_link_id_status_index" ON "proposals" USING btree ("link_id","status");--> statement-breakpoint
+CREATE INDEX "statement_links_owner_id_version_index" ON "statement_links" USING btree ("owner_id","version");

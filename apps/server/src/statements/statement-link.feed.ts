@@ -1,3 +1,11 @@
-import type { Feed } from '../books/feed';
+import { recordSchemas } from '@jorakhata/domain/sync/records';
+import { ownedStore } from '../books/owned-store';
+import { statementLinks } from './statement-links.table';
 
-export const statementLinkFeed: Feed<'statementLink'> = () => Promise.resolve([]);
+export const statementLinkStore = ownedStore({
+  type: 'statementLink',
+  schema: recordSchemas.statementLink,
+  table: statementLinks,
+});
+
+export const statementLinkFeed = statementLinkStore.feed;

@@ -1,0 +1,28 @@
+import { Injectable } from '@nestjs/common';
+import { eq, like } from 'drizzle-orm';
+import { signInCodes } from '../auth/auth.table';
+import { Scribe } from '../books/scribe';
+import { users } from '../books/users.table';
+import { rateLimits } from '../limits/rate-limits.table';
+import { leavePartners } from './leave-partners';
+
+@Injectable()
+export class AccountDeletion {
+  constructor(private readonly scribe: Scribe) {}
+
+  delete(userId: string): Promise<void> {
+    return this.scribe.write([userId], async (writing) => {
+      const { queries } = writing;
+      // This wakes the user's other phones, which then find their sessions gone.
+      writing.nextVersion(userId);
+      await leavePartners(writing, userId);
+
+      const ofUser = eq(users.id, userId);
+      const phone = queries.select({ phone: users.phone }).from(users).where(ofUser);
+      await queries.delete(signInCodes).where(eq(signInCodes.phone, phone));
+      await queries.delete(rateLimits).where(like(rateLimits.key, `%:${userId}`));
+      // The books, photos, shared links and sessions all cascade from this row.
+      await queries.delete(users).where(ofUser);
+    });
+  }
+}

@@ -1,0 +1,34 @@
+import { Controller, Get, HttpStatus, Param, Query, Res } from '@nestjs/common';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import { Public } from '../http/access';
+import { INACTIVE_PAGE } from './pages/inactive-page';
+import { PublicPages } from './public-pages';
+
+const querySchema = z.object({ page: z.coerce.number().int().min(1).default(1) });
+
+/** A revoked link must not live on in a cache or an index, and a page may load nothing. */
+const HEADERS = {
+  'content-type': 'text/html; charset=utf-8',
+  'cache-control': 'no-store',
+  'x-robots-tag': 'noindex, nofollow',
+  'content-security-policy':
+    "default-src 'none'; style-src 'unsafe-inline'; img-src data:; frame-ancestors 'none'",
+};
+
+@Public()
+@Controller('s')
+export class PublicPagesController {
+  constructor(private readonly pages: PublicPages) {}
+
+  @Get(':token')
+  async show(
+    @Param('token') token: string,
+    @Query({ schema: querySchema }) query: z.infer<typeof querySchema>,
+    @Res({ passthrough: true }) reply: FastifyReply,
+  ): Promise<string> {
+    const page = await this.pages.find(token, query.page);
+    reply.status(page ? HttpStatus.OK : HttpStatus.NOT_FOUND).headers(HEADERS);
+    return page ?? INACTIVE_PAGE;
+  }
+}

@@ -1,0 +1,30 @@
+import {
+  type LinkRequest,
+  linkRequestSchema,
+  linkToken,
+} from '@jorakhata/domain/statements/statement-link';
+import { Body, Controller, Param } from '@nestjs/common';
+import { Caller } from '../http/access';
+import { Command } from '../http/routing';
+import { StatementLinks } from './statement-links';
+
+@Controller('statements')
+export class StatementsController {
+  constructor(private readonly links: StatementLinks) {}
+
+  @Command()
+  create(
+    @Caller() userId: string,
+    @Body({ schema: linkRequestSchema }) body: LinkRequest,
+  ): Promise<void> {
+    return this.links.create(userId, body);
+  }
+
+  @Command(':token/revoke')
+  revoke(
+    @Caller() userId: string,
+    @Param('token', { schema: linkToken }) token: string,
+  ): Promise<void> {
+    return this.links.revoke(userId, token);
+  }
+}
