@@ -3,6 +3,9 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useKhata } from '@/providers/contexts';
 
+/** The user or the server may put the clock right while a timer waits. */
+const LONGEST_WAIT_MS = 60_000;
+
 /** The business day, which rolls over at local midnight while the app is open. */
 export function useToday(): Day {
   const { clock } = useKhata();
@@ -11,7 +14,8 @@ export function useToday(): Day {
       let timer: ReturnType<typeof setTimeout>;
       const check = (): void => {
         clearTimeout(timer);
-        timer = setTimeout(check, lastInstantOf(clock.today()) + 1 - clock.now());
+        const untilMidnight = lastInstantOf(clock.today()) + 1 - clock.now();
+        timer = setTimeout(check, Math.min(untilMidnight, LONGEST_WAIT_MS));
         onChange();
       };
       check();

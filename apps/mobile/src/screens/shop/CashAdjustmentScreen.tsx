@@ -1,10 +1,22 @@
-// SCAFFOLD
+import { OPENING_CASH_ID } from '@jorakhata/domain/shop/cashbox';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Missing } from '@/components/layout/Missing';
+import { AdjustmentForm } from '@/components/shop/AdjustmentForm';
+import { OpeningCashForm } from '@/components/shop/OpeningCashForm';
+import { useStored } from '@/hooks/useHistory';
 
-export function CashAdjustmentScreen(
-  _: StaticScreenProps<{ documentId?: string } | undefined>,
-): ReactNode {
-  return <Missing title="" />;
+export function CashAdjustmentScreen({
+  route,
+}: StaticScreenProps<{ documentId?: string } | undefined>): ReactNode {
+  const { t } = useTranslation();
+  const documentId = route.params?.documentId;
+  const document = useStored('document', documentId);
+  const stored = document?.kind === 'cashAdjustment' ? document : undefined;
+  const isLoading = document === undefined;
+
+  if (documentId === OPENING_CASH_ID && !isLoading) return <OpeningCashForm stored={stored} />;
+  if (documentId === undefined || stored) return <AdjustmentForm stored={stored} />;
+  return <Missing title={t('shop.cashbox')} isLoading={isLoading} />;
 }

@@ -1,7 +1,77 @@
-// SCAFFOLD
+import { cashOf, profitOf } from '@jorakhata/domain/documents/totals';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Missing } from '@/components/layout/Missing';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MastheadFigures } from '@/components/layout/Masthead';
+import { Body } from '@/components/layout/Page';
+import { Screen } from '@/components/layout/Screen';
+import { ShopNotices } from '@/components/shop/ShopNotices';
+import { Tile } from '@/components/shop/Tile';
+import { TodayCard } from '@/components/shop/TodayCard';
+import { WeekCard } from '@/components/shop/WeekCard';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { allTimeTotals, totalsOn } from '@/database/selectors';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
 
 export function ShopScreen(): ReactNode {
-  return <Missing title="" />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const totals = useBooks((state) => totalsOn(state, today));
+  const inHandPaisa = cashOf(useBooks(allTimeTotals));
+
+  return (
+    <Screen
+      tabIcon="storefront-outline"
+      title={t('kit.tabs.shop')}
+      subtitle={format.date(today, 'EEEE, d MMMM')}
+      header={
+        <MastheadFigures
+          figures={[
+            { label: t('ledger.todaysProfit'), value: format.money(profitOf(totals)) },
+            { label: t('shop.cashInHand'), value: format.money(inHandPaisa) },
+          ]}
+        />
+      }
+      floating={
+        <>
+          <IconButton
+            look="floating"
+            icon="barcode-outline"
+            label={t('shop.scanSale')}
+            onPress={() => navigation.navigate('BillForm', { kind: 'sale', scan: true })}
+          />
+          <Button
+            shape="floating"
+            icon="add"
+            label={t('shop.newSale')}
+            onPress={() => navigation.navigate('BillForm', { kind: 'sale' })}
+          />
+        </>
+      }
+    >
+      <Body underFloating>
+        <ShopNotices totals={totals} />
+        <TodayCard totals={totals} />
+        <View className="flex-row flex-wrap gap-2.5">
+          <Tile
+            icon="wallet-outline"
+            label={t('shop.cashbox')}
+            onPress={() => navigation.navigate('Cashbox')}
+          />
+          <Tile
+            icon="cube-outline"
+            label={t('kit.tabs.products')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Products' })}
+          />
+        </View>
+        <WeekCard today={today} />
+      </Body>
+    </Screen>
+  );
 }

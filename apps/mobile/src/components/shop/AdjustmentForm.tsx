@@ -1,0 +1,58 @@
+import type { CashAdjustment } from '@jorakhata/domain/documents/cash';
+import { adjustmentFormSchema, CASH_WAYS } from '@jorakhata/domain/shop/cashbox';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useKhata } from '@/providers/contexts';
+import { Panel } from '../ui/Card';
+import { FormChips, FormDay, FormField } from '../ui/FormField';
+import { CashFormFrame } from './CashFormFrame';
+
+export function AdjustmentForm({ stored }: { stored?: CashAdjustment }): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useKhata();
+  const format = useFormat();
+  const [id] = useState(() => stored?.id ?? clock.newId());
+  const form = useSchemaForm(adjustmentFormSchema, {
+    amountPaisa: format.moneyAsTyped(stored && Math.abs(stored.amountPaisa)),
+    way: stored && stored.amountPaisa > 0 ? 'in' : 'out',
+    note: stored?.note ?? '',
+    date: stored?.date ?? clock.today(),
+  });
+  const { control } = form;
+
+  return (
+    <CashFormFrame
+      title={t('shop.adjust')}
+      deleteLabel={t('shop.deleteAdjustment')}
+      stored={stored}
+      form={form}
+      toDocument={(saved) => ({ ...saved, id, kind: 'cashAdjustment', source: 'manual' })}
+    >
+      <Panel>
+        <FormChips
+          control={control}
+          name="way"
+          label={t('shop.way')}
+          options={CASH_WAYS.map((value) => ({ value, label: t(`shop.ways.${value}`) }))}
+        />
+        <FormField
+          control={control}
+          name="amountPaisa"
+          kind="amount"
+          large
+          autoFocus={!stored}
+          label={t('kit.amount')}
+        />
+        <FormField
+          control={control}
+          name="note"
+          label={t('shop.reason')}
+          hint={t('shop.reasonHint')}
+        />
+        <FormDay control={control} name="date" label={t('kit.date')} />
+      </Panel>
+    </CashFormFrame>
+  );
+}

@@ -1,0 +1,29 @@
+import { isDealing } from '@jorakhata/domain/documents/document';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useOpenDocument } from '@/hooks/useOpenDocument';
+import { dotted } from '@/language/dotted';
+import type { CashLine } from '@/services/shop/cashbox';
+import { toneOfBalance } from '@/theme/colours';
+import { Row } from '../ui/Row';
+import { cashPurpose } from './wording';
+
+export function CashLineRow({ line }: { line: CashLine }): ReactNode {
+  const { document, amountPaisa, mode } = line;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const open = useOpenDocument();
+  const contactId = isDealing(document) ? document.contactId : undefined;
+  const name = useBooks((state) => contactId && state.contact.get(contactId)?.name);
+  return (
+    <Row
+      title={dotted(cashPurpose(t, document), name)}
+      subtitle={dotted(t(`ledger.mode.${mode}`), document.note)}
+      value={(amountPaisa > 0 ? '+' : '') + format.money(amountPaisa)}
+      valueInk={mode === 'cash' ? toneOfBalance(amountPaisa) : 'quiet'}
+      onPress={() => open(document)}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { type Expense, expenseSchema } from '@jorakhata/domain/documents/cash';
+import {
+  EXPENSE_CATEGORIES,
+  expenseFormSchema,
+  usualCategory,
+} from '@jorakhata/domain/shop/expense';
+import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useKhata } from '@/providers/contexts';
+import { Panel } from '../ui/Card';
+import { FormChips, FormDay, FormField } from '../ui/FormField';
+import { CashFormFrame } from './CashFormFrame';
+import { categoryName } from './wording';
+
+const MODES = expenseSchema.shape.mode.options;
+
+export function ExpenseForm({ stored }: { stored?: Expense }): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useKhata();
+  const format = useFormat();
+  const [id] = useState(() => stored?.id ?? clock.newId());
+  const { category = 'other', mode = 'cash', date = clock.today(), note = '' } = stored ?? {};
+  const form = useSchemaForm(expenseFormSchema, {
+    amountPaisa: format.moneyAsTyped(stored?.amountPaisa),
+    category: usualCategory(category) ?? 'other',
+    ownCategory: usualCategory(category) ? '' : category,
+    mode,
+    date,
+    note,
+  });
+  const { control, formState } = form;
+  const isOther = useWatch({ control, name: 'category' }) === 'other';
+
+  return (
+    <CashFormFrame
+      title={t(stored ? 'shop.editExpense' : 'shop.newExpense')}
+      deleteLabel={t('shop.deleteExpense')}
+      stored={stored}
+      form={form}
+      toDocument={(saved) => ({ ...saved, id, kind: 'expense' })}
+    >
+      <Panel>
+        <FormField
+          control={control}
+          name="amountPaisa"
+          kind="amount"
+          large
+          autoFocus={!stored}
+          label={t('kit.amount')}
+        />
+        <FormChips
+          control={control}
+          name="category"
+          label={t('shop.category')}
+          options={EXPENSE_CATEGORIES.map((value) => ({ value, label: categoryName(t, value) }))}
+        />
+        {(isOther || formState.errors.ownCategory) && (
+          <FormField control={control} name="ownCategory" label={t('shop.ownCategory')} />
+        )}
+      </Panel>
+      <Panel>
+        <FormChips
+          control={control}
+          name="mode"
+          label={t('shop.paidBy')}
+          options={MODES.map((value) => ({ value, label: t(`ledger.mode.${value}`) }))}
+        />
+        <FormField control={control} name="note" label={t('kit.note')} />
+        <FormDay control={control} name="date" label={t('kit.date')} />
+      </Panel>
+    </CashFormFrame>
+  );
+}

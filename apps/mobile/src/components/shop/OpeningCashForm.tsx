@@ -1,0 +1,44 @@
+import type { CashAdjustment } from '@jorakhata/domain/documents/cash';
+import { OPENING_CASH_ID, openingCashFormSchema } from '@jorakhata/domain/shop/cashbox';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useKhata } from '@/providers/contexts';
+import { Panel } from '../ui/Card';
+import { FormDay, FormField } from '../ui/FormField';
+import { CashFormFrame } from './CashFormFrame';
+
+const OPENING = { id: OPENING_CASH_ID, kind: 'cashAdjustment', source: 'opening' } as const;
+
+export function OpeningCashForm({ stored }: { stored?: CashAdjustment }): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useKhata();
+  const form = useSchemaForm(openingCashFormSchema, {
+    amountPaisa: useFormat().moneyAsTyped(stored?.amountPaisa),
+    date: stored?.date ?? clock.today(),
+  });
+
+  return (
+    <CashFormFrame
+      title={t('shop.opening')}
+      deleteLabel={t('shop.deleteOpening')}
+      stored={stored}
+      form={form}
+      toDocument={(saved) => ({ ...saved, ...OPENING })}
+    >
+      <Panel>
+        <FormField
+          control={form.control}
+          name="amountPaisa"
+          kind="amount"
+          large
+          autoFocus={!stored}
+          label={t('kit.amount')}
+          hint={t('shop.openingHint')}
+        />
+        <FormDay control={form.control} name="date" label={t('kit.date')} />
+      </Panel>
+    </CashFormFrame>
+  );
+}

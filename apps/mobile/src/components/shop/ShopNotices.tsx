@@ -1,0 +1,44 @@
+import type { Totals } from '@jorakhata/domain/documents/totals';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRestockCount } from '@/hooks/shop/useRestockCount';
+import { useFormat } from '@/hooks/useFormat';
+import { Notice } from '../ui/Notice';
+
+/** What today's profit leaves out, and what is running low. */
+export function ShopNotices({ totals }: { totals: Totals }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const lowCount = useRestockCount();
+  return (
+    <>
+      {totals.uncostedPaisa > 0 && (
+        <Notice
+          tone="primary"
+          icon="pricetag-outline"
+          text={t('ledger.soldWithoutCost', { amount: format.money(totals.uncostedPaisa) })}
+          action={{
+            label: t('shop.addCosts'),
+            onPress: () =>
+              navigation.navigate('Tabs', { screen: 'Products', params: { show: 'noCost' } }),
+          }}
+        />
+      )}
+      {totals.lossPaisa > 0 && (
+        <Notice
+          tone="away"
+          icon="trash-bin-outline"
+          text={t('shop.stockLoss', { amount: format.money(totals.lossPaisa) })}
+        />
+      )}
+      {lowCount > 0 && (
+        <Notice
+          text={t('shop.lowStock', { count: lowCount })}
+          action={{ label: t('shop.reorder'), onPress: () => navigation.navigate('Reorder') }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { expenseSchema } from '../documents/cash';
+import { day, label, note, positivePaisa } from '../fields/stored';
+import { orBlank, typedAmount, typedText } from '../fields/typed';
+
+/** These are stored by their English name and shown in the reader's language. Any other word also does. */
+export const EXPENSE_CATEGORIES = [
+  'transport',
+  'food',
+  'wages',
+  'rent',
+  'electricity',
+  'phone',
+  'other',
+] as const;
+
+export function usualCategory(category: string): (typeof EXPENSE_CATEGORIES)[number] | undefined {
+  return EXPENSE_CATEGORIES.find((usual) => usual === category);
+}
+
+export const expenseFormSchema = z
+  .object({
+    amountPaisa: typedAmount(positivePaisa),
+    category: z.enum(EXPENSE_CATEGORIES),
+    ownCategory: orBlank(typedText(label)),
+    mode: expenseSchema.shape.mode,
+    date: day,
+    note: orBlank(typedText(note)),
+  })
+  .transform(({ category, ownCategory = category, ...expense }) => ({
+    ...expense,
+    category: category === 'other' ? ownCategory : category,
+  }));
