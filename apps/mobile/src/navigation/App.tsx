@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Fault, FaultBoundary } from '@/components/layout/FaultBoundary';
-import { Confirmations } from '@/components/ui/Confirmations';
+import { LockGate } from '@/components/lock/LockGate';
 import { Toasts } from '@/components/ui/Toasts';
 import type { Device } from '@/device/device';
 import { i18n } from '@/language/i18n';
@@ -27,7 +27,6 @@ export function App({ device }: { device: Device }): ReactNode {
               <FaultBoundary crashes={device.crashes}>
                 <Opening />
               </FaultBoundary>
-              <Toasts />
             </Themed>
           </I18nextProvider>
         </DeviceContext>
@@ -54,9 +53,10 @@ function Opening(): ReactNode {
   if (account === 'opening' || !(hasFonts || fontError)) return <View className="flex-1 bg-sky" />;
   return (
     <AccountContext value={account}>
-      <Confirmations>
+      <LockGate>
         <Gate />
-      </Confirmations>
+        <Toasts />
+      </LockGate>
     </AccountContext>
   );
 }

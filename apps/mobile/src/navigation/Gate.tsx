@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { LockGate } from '@/components/lock/LockGate';
+import { TwinPrompts } from '@/components/matching/TwinPrompts';
+import { Confirmations } from '@/components/ui/Confirmations';
 import { useBooks } from '@/hooks/useBooks';
 import { KhataContext, useAccount } from '@/providers/contexts';
 import { NameScreen } from '@/screens/welcome/NameScreen';
@@ -8,15 +9,15 @@ import { RestoreScreen } from '@/screens/welcome/RestoreScreen';
 import { SignInScreen } from '@/screens/welcome/SignInScreen';
 import { Navigator } from './Navigator';
 
-/** What must come before the books are shown: signing in, unlocking, fetching them, and a name. */
+/** What must come before the books are shown: signing in, fetching them, and a name. */
 export function Gate(): ReactNode {
   const khata = useStore(useAccount().state, (state) => state.khata);
   if (!khata) return <SignInScreen />;
   return (
     <KhataContext key={khata.userId} value={khata}>
-      <LockGate>
+      <Confirmations>
         <SignedIn />
-      </LockGate>
+      </Confirmations>
     </KhataContext>
   );
 }
@@ -25,5 +26,10 @@ function SignedIn(): ReactNode {
   const isRestored = useBooks((state) => state.position.isRestored);
   const hasProfile = useBooks((state) => state.profile.size > 0);
   if (!isRestored) return <RestoreScreen />;
-  return hasProfile ? <Navigator /> : <NameScreen />;
+  if (!hasProfile) return <NameScreen />;
+  return (
+    <TwinPrompts>
+      <Navigator />
+    </TwinPrompts>
+  );
 }

@@ -3,6 +3,7 @@ import { eq, like } from 'drizzle-orm';
 import { signInCodes } from '../auth/auth.table';
 import { Scribe } from '../books/scribe';
 import { users } from '../books/users.table';
+import { leaveAllGroups } from '../groups/group-departure';
 import { rateLimits } from '../limits/rate-limits.table';
 import { leavePartners } from './leave-partners';
 
@@ -16,6 +17,7 @@ export class AccountDeletion {
       // This wakes the user's other phones, which then find their sessions gone.
       writing.nextVersion(userId);
       await leavePartners(writing, userId);
+      await leaveAllGroups(writing, userId);
 
       const ofUser = eq(users.id, userId);
       const phone = queries.select({ phone: users.phone }).from(users).where(ofUser);

@@ -1,6 +1,42 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState, BackHandler, Keyboard, Platform } from 'react-native';
+import { useStore } from 'zustand';
+import { LockContext } from '@/hooks/lock/useLock';
+import { useAccount, useDevice } from '@/providers/contexts';
+import { Lock } from '@/services/lock/lock';
+import { Veil } from './Veil';
 
+/** At a locked launch nothing is mounted, so a link or a notification waits for the unlock too. */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
-  return children;
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { biometrics, crashes } = useDevice();
+  const [lock] = useState(() => new Lock(account, biometrics));
+  const { isLocked, wasOpened } = useStore(lock.state);
+
+  useEffect(() => {
+    const changes = AppState.addEventListener('change', (status) => lock.followApp(status));
+    return () => changes.remove();
+  }, [lock]);
+
+  useEffect(() => {
+    if (!isLocked) return;
+    Keyboard.dismiss();
+    lock.unlock(t('settings.unlockPrompt')).catch((error: unknown) => crashes.report(error));
+    if (Platform.OS !== 'android') return;
+
+    // Back would otherwise close the screens that wait under the lock.
+    const presses = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => presses.remove();
+  }, [isLocked, lock, t, crashes]);
+
+  return (
+    <LockContext value={lock}>
+      <Veil>{wasOpened && children}</Veil>
+    </LockContext>
+  );
 }

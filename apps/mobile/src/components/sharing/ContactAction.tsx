@@ -4,7 +4,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-interface ContactActionProps {
+export interface ContactActionProps {
   icon: IconName;
   label: string;
   onPress: () => unknown;

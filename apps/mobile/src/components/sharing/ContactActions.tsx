@@ -12,16 +12,16 @@ import { useKhata } from '@/providers/contexts';
 import { shareLink } from '@/services/sharing/links';
 import { CollectionSheet } from '../reminders/CollectionSheet';
 import { CollectionPill } from './CollectionPill';
-import { ContactAction } from './ContactAction';
+import { ContactAction, type ContactActionProps } from './ContactAction';
 import { LinkSheet } from './LinkSheet';
 
 interface ContactActionsProps {
   contact: Contact;
-  /** Further `ContactAction`s, which lead the row. */
-  children?: ReactNode;
+  /** One more action, which leads the row. */
+  first?: ContactActionProps;
 }
 
-export function ContactActions({ contact, children }: ContactActionsProps): ReactNode {
+export function ContactActions({ contact, first }: ContactActionsProps): ReactNode {
   const { t } = useTranslation();
   const khata = useKhata();
   const today = useToday();
@@ -41,7 +41,7 @@ export function ContactActions({ contact, children }: ContactActionsProps): Reac
   return (
     <View className="overflow-hidden rounded-2xl bg-card">
       <View className="flex-row">
-        {children}
+        {first && <ContactAction {...first} />}
         <ContactAction
           icon="calendar-outline"
           label={t('sharing.setDate')}

@@ -1,8 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLocked } from '@/hooks/lock/useLock';
 import { Themed } from '@/providers/Themed';
+import { Veil } from '../lock/Veil';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Toasts } from './Toasts';
@@ -19,6 +28,7 @@ interface SheetProps {
 export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const isLocked = useIsLocked();
   return (
     <Modal
       transparent
@@ -26,35 +36,37 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={isLocked ? () => BackHandler.exitApp() : onClose}
     >
       <Themed>
-        <KeyboardAvoidingView
-          behavior="padding"
-          className="flex-1 justify-end bg-scrim"
-          style={{ paddingTop: top + 24 }}
-        >
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
-          <View
-            className="w-full max-w-[430px] shrink self-center rounded-t-3xl bg-page"
-            style={{ paddingBottom: bottom }}
+        <Veil>
+          <KeyboardAvoidingView
+            behavior="padding"
+            className="flex-1 justify-end bg-scrim"
+            style={{ paddingTop: top + 24 }}
           >
-            <View className="flex-row items-center py-2 pl-4 pr-2">
-              <Text role="heading" size="lead" bold className="flex-1">
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('kit.close')} onPress={onClose} />
-            </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-3 px-4 pb-4"
+            <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+            <View
+              className="w-full max-w-[430px] shrink self-center rounded-t-3xl bg-page"
+              style={{ paddingBottom: bottom }}
             >
-              {children}
-            </ScrollView>
-            {footer && <View className="gap-2 px-4 pb-4">{footer}</View>}
-          </View>
-        </KeyboardAvoidingView>
-        <Toasts />
+              <View className="flex-row items-center py-2 pl-4 pr-2">
+                <Text role="heading" size="lead" bold className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t('kit.close')} onPress={onClose} />
+              </View>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-3 px-4 pb-4"
+              >
+                {children}
+              </ScrollView>
+              {footer && <View className="gap-2 px-4 pb-4">{footer}</View>}
+            </View>
+          </KeyboardAvoidingView>
+          <Toasts />
+        </Veil>
       </Themed>
     </Modal>
   );

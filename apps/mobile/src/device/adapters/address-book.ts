@@ -9,7 +9,8 @@ export const addressBook: AddressBook = {
     if (!contact) return undefined;
     const phones = await contact.getPhones();
     return {
-      name: await contact.getFullName(),
+      // Android gives null for a contact with no name, whatever the types say.
+      name: (await contact.getFullName()) ?? '',
       phones: phones.flatMap(({ number }) => number ?? []),
     };
   },

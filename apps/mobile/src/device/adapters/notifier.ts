@@ -24,6 +24,9 @@ export function localNotifier(): Notifier {
       }),
   });
 
+  // Android would show its question again straight after a no.
+  let answer: Promise<{ granted: boolean }> | undefined;
+
   return {
     async requestPermission() {
       // Android asks only once a channel exists.
@@ -33,7 +36,9 @@ export function localNotifier(): Notifier {
         importance,
       });
       const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-      return granted || (canAskAgain && (await Notifications.requestPermissionsAsync()).granted);
+      if (granted || !canAskAgain) return granted;
+      answer ??= Notifications.requestPermissionsAsync();
+      return (await answer).granted;
     },
 
     async schedule(identifier, at, title, body, path) {

@@ -4,8 +4,11 @@ import { Books } from '@/database/books';
 import type { CoreDevice } from '@/device/device';
 import { connect } from '../api';
 import { type Khata, openKhata } from '../khata';
+import { erasePhotos } from '../photos/photo-files';
 import { loadPreferences, type Preferences } from '../preferences';
+import { cancelAlerts } from '../reminders/alerts';
 import { startWatchers } from '../watchers';
+import { deleteAccount } from './delete-account';
 
 export interface AccountState {
   /** The signed-in user's books, if anyone is signed in. */
@@ -55,11 +58,31 @@ export class Account {
 
   /** Forgets the session on this phone. Kept books open again at the same user's next sign-in. */
   async leave(books: 'keep' | 'erase', expiredPhone?: string): Promise<void> {
+    const { tokens, notifier, storage, photos } = this.device;
     const { khata } = this.state.getState();
-    await this.device.tokens.clear();
+    await tokens.clear();
     this.state.setState({ khata: undefined, expiredPhone });
     await this.close();
-    if (khata && books === 'erase') await Books.erase(this.device.storage, khata.userId);
+    if (khata && books === 'erase') {
+      await Books.erase(storage, khata.userId);
+      await erasePhotos(photos, khata.userId);
+    }
+    await cancelAlerts(notifier);
+  }
+
+  /** Deletes the user on the server, and only then on this phone. */
+  async delete(): Promise<void> {
+    const { khata } = this.state.getState();
+    if (!khata) return;
+    // A running sync would take the lost session for an expired one, and keep the books.
+    await this.close();
+    try {
+      await deleteAccount(khata);
+    } catch (error) {
+      this.startWork(khata);
+      throw error;
+    }
+    await this.leave('erase');
   }
 
   /** Stops sync and alerts, and waits for what they were writing. */
@@ -69,19 +92,18 @@ export class Account {
     await stopWork?.();
   }
 
-  private async begin({ token, userId, phone }: Session): Promise<void> {
+  private async begin({ token, userId, phone, seat }: Session): Promise<void> {
     const { device, preferences } = this;
-    const khata = await openKhata({
-      userId,
-      phone,
-      device,
-      preferences,
-      api: connect(device.apiUrl, token),
-    });
-    const report = (error: unknown): void => device.crashes.report(error);
+    const api = connect(device.apiUrl, token);
+    const khata = await openKhata({ userId, phone, seat, device, preferences, api });
+    this.startWork(khata);
+    this.state.setState({ khata, expiredPhone: undefined });
+    khata.books.loadShelf().catch(this.report);
+  }
 
+  private startWork(khata: Khata): void {
     const unsubscribe = khata.sync.status.subscribe(({ connection }) => {
-      if (connection === 'signedOut') this.leave('keep', phone).catch(report);
+      if (connection === 'signedOut') this.leave('keep', khata.phone).catch(this.report);
     });
     const stopWatchers = startWatchers(khata);
     const stopSync = khata.sync.start();
@@ -91,8 +113,7 @@ export class Account {
       await stopSync();
       await khata.books.idle();
     };
-
-    this.state.setState({ khata, expiredPhone: undefined });
-    khata.books.loadShelf().catch(report);
   }
+
+  private readonly report = (error: unknown): void => this.device.crashes.report(error);
 }

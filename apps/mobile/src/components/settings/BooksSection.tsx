@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { profileOf } from '@/database/selectors';
+import { useExportBooks } from '@/hooks/export/useExportBooks';
+import { useBooks } from '@/hooks/useBooks';
+import { useKhata } from '@/providers/contexts';
+import { publishCatalog } from '@/services/trade/publishing';
+import { Card, Section } from '../ui/Card';
+import { Toggle } from '../ui/Toggle';
+import { SettingRow } from './SettingRow';
+
+export function BooksSection(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const khata = useKhata();
+  const exportBooks = useExportBooks();
+  const isPublished = useBooks((state) => profileOf(state)?.catalogPublished === true);
+
+  async function publish(isOn: boolean): Promise<void> {
+    await publishCatalog(khata, isOn);
+    if (isOn) navigation.navigate('PublishCatalog');
+  }
+
+  return (
+    <Section title={t('settings.books')}>
+      <Card>
+        <Toggle
+          label={t('settings.publish')}
+          hint={t('settings.publishHint')}
+          value={isPublished}
+          onChange={publish}
+        />
+        {isPublished && (
+          <SettingRow
+            icon="list-outline"
+            label={t('settings.chooseProducts')}
+            onPress={() => navigation.navigate('PublishCatalog')}
+          />
+        )}
+        <SettingRow
+          icon="link-outline"
+          label={t('sharing.links')}
+          hint={t('sharing.linksHint')}
+          onPress={() => navigation.navigate('SharedLinks')}
+        />
+        <SettingRow
+          icon="download-outline"
+          label={t('settings.export')}
+          hint={t('settings.exportHint')}
+          onPress={exportBooks}
+        />
+      </Card>
+    </Section>
+  );
+}

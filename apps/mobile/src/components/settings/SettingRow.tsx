@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useColours } from '@/providers/Themed';
+import type { Tone } from '@/theme/colours';
+import { Icon, type IconName, IconTile } from '../ui/Icon';
+import { Row } from '../ui/Row';
+
+interface SettingRowProps {
+  icon: IconName;
+  tone?: Tone;
+  label: string;
+  hint?: string;
+  onPress: () => unknown;
+}
+
+export function SettingRow({ icon, tone, label, hint, onPress }: SettingRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { primary } = useColours();
+  const [attempt, isBusy] = useAttempt();
+  return (
+    <Row
+      leading={<IconTile name={icon} tone={tone} />}
+      title={label}
+      subtitle={hint}
+      trailing={
+        isBusy ? (
+          <ActivityIndicator aria-label={t('kit.loading')} color={primary} />
+        ) : (
+          <Icon name="chevron-forward" />
+        )
+      }
+      onPress={() => attempt(onPress)}
+    />
+  );
+}
