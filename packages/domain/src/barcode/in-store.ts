@@ -2,18 +2,20 @@ import { codeKey } from './code';
 import { checkDigitOf } from './gtin';
 
 const NUMBERS = 10 ** 11;
+const PER_SEAT = 10 ** 6;
 
 /**
- * An EAN-13 in 200–299, the range kept for a shop's own use. Each phone counts on from a point that
- * its random id gives, so two offline phones that make 1,000 codes each meet once in 50 million.
+ * An EAN-13 in 200–299, the range kept for a shop's own use. Each sign-in has its own million
+ * numbers, so offline phones never give the same one. A shop's numbers start at a point taken from
+ * its random id, so that a supplier's label does not scan as one of the shop's own goods.
  */
-export function inStoreCode(deviceId: string, serial: number): string {
-  const start = parseInt(deviceId.slice(-12), 16);
+export function inStoreCode(issuer: { userId: string; seat: number }, serial: number): string {
+  const start = parseInt(issuer.userId.slice(-12), 16) + issuer.seat * PER_SEAT;
   const digits = String(2 * NUMBERS + ((start + serial) % NUMBERS));
   return digits + checkDigitOf(digits);
 }
 
-/** Such a number means something else in every other shop, so it never matches a partner's goods. */
+/** Such a number can mean something else in another shop, so it never matches a partner's goods. */
 export function isInStoreCode(code: string): boolean {
   return /^(02\d{12}|00[24]\d{11}|0{6}[02]\d{7})$/.test(codeKey(code));
 }

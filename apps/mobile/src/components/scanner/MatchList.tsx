@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
-import type { ProductMatch } from '@/services/scanner/product-codes';
+import { type ProductMatch, sizeKey } from '@/services/scanner/product-codes';
 import { ProductTile } from '../stock/ProductTile';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
@@ -19,7 +19,7 @@ export function MatchList({ matches, onPick }: MatchListProps): ReactNode {
     <Card>
       {matches.map(({ product, pack }) => (
         <Row
-          key={`${product.id} ${pack?.name}`}
+          key={sizeKey({ product, pack })}
           leading={<ProductTile product={product} />}
           title={product.name}
           subtitle={

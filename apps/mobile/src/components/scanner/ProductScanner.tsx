@@ -9,10 +9,11 @@ import { Scanner } from './Scanner';
 interface ProductScannerProps {
   onPick: (product: Product, pack?: Pack) => void;
   status?: string;
+  isPaused?: boolean;
 }
 
 /** Scans product after product, and stops to ask only when a code is on none or on several. */
-export function ProductScanner({ onPick, status }: ProductScannerProps): ReactNode {
+export function ProductScanner({ onPick, status, isPaused }: ProductScannerProps): ReactNode {
   const products = useBooks((state) => state.product);
   const isShelfLoaded = useBooks((state) => state.isShelfLoaded);
   const [unclearCode, setUnclearCode] = useState<string>();
@@ -26,7 +27,7 @@ export function ProductScanner({ onPick, status }: ProductScannerProps): ReactNo
   if (!isShelfLoaded) return <Spinner />;
   return (
     <>
-      <Scanner onCode={lookUp} status={status} isPaused={unclearCode !== undefined} />
+      <Scanner onCode={lookUp} status={status} isPaused={isPaused || unclearCode !== undefined} />
       {unclearCode !== undefined && (
         <CodeResolver
           code={unclearCode}

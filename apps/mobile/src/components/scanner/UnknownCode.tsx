@@ -1,11 +1,83 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
-import type { ProductMatch } from '@/services/scanner/product-codes';
+import { hasBadCheckDigit } from '@jorakhata/domain/barcode/code';
+import type { Product } from '@jorakhata/domain/stock/product';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useBooks } from '@/hooks/useBooks';
+import { useKhata } from '@/providers/contexts';
+import { assignCode, bringBack } from '@/services/scanner/assign-code';
+import { archivedWithCode, type ProductMatch, sizesOf } from '@/services/scanner/product-codes';
+import { ProductPickerSheet } from '../stock/ProductPickerSheet';
+import { QuickProductSheet } from '../stock/QuickProductSheet';
+import { Button } from '../ui/Button';
+import { Section } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { MatchList } from './MatchList';
 
-export function UnknownCode(_: {
+interface UnknownCodeProps {
   code: string;
   onPick: (match: ProductMatch) => void;
   onClose: () => void;
-}): ReactNode {
-  return null;
+}
+
+/** Finds a product for a code without leaving the screen, so that a cart or a count stays as it is. */
+export function UnknownCode({ code, onPick, onClose }: UnknownCodeProps): ReactNode {
+  const { t } = useTranslation();
+  const khata = useKhata();
+  const [attempt] = useAttempt();
+  const [way, setWay] = useState<'create' | 'assign'>();
+  const [packed, setPacked] = useState<Product>();
+  const products = useBooks((state) => state.product);
+  const archived = archivedWithCode(products, code);
+
+  const back = (): void => setWay(undefined);
+  const assign = (target: ProductMatch): void =>
+    attempt(async () => onPick(await assignCode(khata, target, code)));
+
+  if (packed) {
+    return (
+      <Sheet title={t('scanner.whichSize')} onClose={() => setPacked(undefined)}>
+        <MatchList matches={sizesOf(packed)} onPick={assign} />
+      </Sheet>
+    );
+  }
+  if (way === 'create') {
+    return (
+      <QuickProductSheet barcode={code} onSaved={(product) => onPick({ product })} onClose={back} />
+    );
+  }
+  if (way === 'assign') {
+    return (
+      <ProductPickerSheet
+        title={t('scanner.addToProduct')}
+        onPick={(product) => (product.packs.length > 0 ? setPacked(product) : assign({ product }))}
+        onClose={back}
+      />
+    );
+  }
+  return (
+    <Sheet title={t('scanner.unknown')} onClose={onClose}>
+      <Text ink="quiet">{t('scanner.unknownCode', { code })}</Text>
+      {hasBadCheckDigit(code) && <Notice text={t('scanner.badCheckDigit')} />}
+      {archived.length > 0 && (
+        <Section title={t('scanner.bringBack')}>
+          <MatchList
+            matches={archived}
+            onPick={(match) => attempt(async () => onPick(await bringBack(khata, match)))}
+          />
+        </Section>
+      )}
+      <Button icon="add" label={t('scanner.newProduct')} onPress={() => setWay('create')} />
+      {products.size > 0 && (
+        <Button
+          look="outline"
+          icon="link-outline"
+          label={t('scanner.addToProduct')}
+          onPress={() => setWay('assign')}
+        />
+      )}
+    </Sheet>
+  );
 }

@@ -1,8 +1,91 @@
-// SCAFFOLD
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { Missing } from '@/components/layout/Missing';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PrintBar } from '@/components/labels/PrintBar';
+import { CardList } from '@/components/layout/CardList';
+import { Screen } from '@/components/layout/Screen';
+import { Card } from '@/components/ui/Card';
+import { Chips } from '@/components/ui/Chips';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { SearchField } from '@/components/ui/SearchField';
+import { Toggle } from '@/components/ui/Toggle';
+import { LABEL_FILTERS, type LabelFilter, useLabelChoice } from '@/hooks/labels/useLabelChoice';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/language/dotted';
+import { labelCodeOf, labelPriceOf } from '@/services/labels/labels';
+import { sizeKey } from '@/services/scanner/product-codes';
 
-export function LabelsScreen(_: StaticScreenProps<{ productId?: string } | undefined>): ReactNode {
-  return <Missing title="" />;
+export function LabelsScreen({
+  route,
+}: StaticScreenProps<{ productId?: string } | undefined>): ReactNode {
+  const productId = route.params?.productId;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<LabelFilter>('all');
+  const isShelfLoaded = useBooks((state) => state.isShelfLoaded);
+  const choice = useLabelChoice(productId, useDeferredValue(query), filter);
+  const { listed, isChosen, setChosen } = choice;
+
+  return (
+    <Screen
+      title={t('scanner.labels')}
+      subtitle={t('scanner.labelsAbout')}
+      header={
+        !productId && (
+          <SearchField label={t('scanner.search')} value={query} onChangeText={setQuery} />
+        )
+      }
+      footer={<PrintBar goods={choice.chosen} />}
+    >
+      <CardList
+        header={
+          <>
+            {!productId && (
+              <Chips
+                scrolls
+                label={t('kit.show')}
+                value={filter}
+                onChange={setFilter}
+                options={LABEL_FILTERS.map((value) => ({ value, label: t(`scanner.${value}`) }))}
+              />
+            )}
+            {listed.length > 2 && (
+              <Card>
+                <Toggle
+                  role="checkbox"
+                  label={t('scanner.chooseAll', { count: listed.length })}
+                  value={listed.every(isChosen)}
+                  onChange={(isOn) => setChosen(listed, isOn)}
+                />
+              </Card>
+            )}
+          </>
+        }
+        sections={isShelfLoaded ? [{ items: listed }] : undefined}
+        keyOf={sizeKey}
+        renderItem={(item) => (
+          <Toggle
+            role="checkbox"
+            label={item.product.name}
+            hint={dotted(labelPriceOf(format, item), labelCodeOf(item) ?? t('scanner.getsCode'))}
+            value={isChosen(item)}
+            onChange={(isOn) => setChosen([item], isOn)}
+          />
+        )}
+        empty={
+          <Placeholder
+            icon="pricetags-outline"
+            title={t('scanner.noProducts')}
+            action={{
+              label: t('scanner.newProduct'),
+              onPress: () => navigation.navigate('ProductForm'),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
 }

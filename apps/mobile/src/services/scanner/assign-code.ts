@@ -11,7 +11,7 @@ export async function addCode(
   code: string,
 ): Promise<ProductMatch> {
   const { product, pack } = await current(action, target);
-  const barcodes = [...(pack ?? product).barcodes, code];
+  const barcodes = [...new Set([...(pack ?? product).barcodes, code])];
   if (barcodes.length > MAX_BARCODES) throw new Refusal('limitReached', 'Too many barcodes');
 
   const change: Partial<Product> = pack

@@ -21,3 +21,17 @@ export function productsWithCode(products: Products, code: string): ProductMatch
 export function archivedWithCode(products: Products, code: string): ProductMatch[] {
   return allWithCode(products, code).filter(({ product }) => product.archived);
 }
+
+export function isCodeTaken(products: Products, code: string): boolean {
+  return allWithCode(products, code).length > 0;
+}
+
+/** All of a product that can carry a code: its base unit, and then each pack. */
+export function sizesOf(product: Product): ProductMatch[] {
+  return [{ product }, ...product.packs.map((pack) => ({ product, pack }))];
+}
+
+/** For the base unit, this is the product's id. */
+export function sizeKey({ product, pack }: ProductMatch): string {
+  return pack ? `${product.id}/${pack.name}` : product.id;
+}
