@@ -4,7 +4,8 @@ import type { Reader } from './reader';
 import { POSITION, type SyncPosition, type Tables } from './tables';
 
 /** History stays in storage and is paged in. */
-type Paged = 'document' | 'proposal';
+const PAGED = ['document', 'proposal', 'groupExpense'] as const;
+type Paged = (typeof PAGED)[number];
 type Resident = Exclude<RecordType, Paged> | (typeof SUMMARIES)[number];
 
 const SUMMARIES = [
@@ -12,13 +13,16 @@ const SUMMARIES = [
   'stock',
   'totals',
   'openProposals',
+  'groupTallies',
   'separateFrom',
   'matchChecks',
   'requests',
   'refused',
 ] as const;
 const RESIDENT: readonly Resident[] = [
-  ...RECORD_TYPES.filter((type) => type !== 'document' && type !== 'proposal'),
+  ...RECORD_TYPES.filter(
+    (type): type is Exclude<RecordType, Paged> => !PAGED.some((paged) => paged === type),
+  ),
   ...SUMMARIES,
 ];
 
@@ -37,7 +41,7 @@ type ResidentTables<Some extends Resident = Resident> = {
 export interface BooksState extends ResidentTables {
   position: SyncPosition;
   isShelfLoaded: boolean;
-  /** Rises whenever a document or a proposal changes, so that paged lists read again. */
+  /** Rises whenever history changes, so that paged lists read again. */
   historyRevision: number;
 }
 
@@ -66,7 +70,7 @@ export async function loadTables(
 export function stateAfter(state: BooksState, draft: Draft): BooksState {
   const next = { ...state, position: draft.changes('position').get(POSITION) ?? state.position };
   for (const table of RESIDENT) applyChanges(next, table, draft);
-  if (draft.changes('document').size + draft.changes('proposal').size > 0) next.historyRevision++;
+  if (PAGED.some((table) => draft.changes(table).size > 0)) next.historyRevision++;
   return next;
 }
 

@@ -4,6 +4,7 @@ import type { Entry } from '@jorakhata/domain/documents/entry';
 import type { ReturnItem } from '@jorakhata/domain/documents/goods-return';
 import type { Totals } from '@jorakhata/domain/documents/totals';
 import type { LinkCheck } from '@jorakhata/domain/matching/check';
+import type { Tally } from '@jorakhata/domain/groups/tally';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import type { Delivery, StockChange, StockLevel } from '@jorakhata/domain/stock/level';
@@ -110,6 +111,10 @@ export interface Tables extends RecordTables {
   /** By original and correcting document. */
   corrections: true;
   openProposals: Proposal;
+  /** By group, date and expense. */
+  groupBook: true;
+  /** By group. */
+  groupTallies: Tally;
   /** By open proposal: the records that the user said it is not a double of. */
   separateFrom: string[];
   /** By link: what the server last found in both books. */

@@ -40,8 +40,8 @@ export function usePagedHistory<Item>(read: (books: Books, limit: number) => Pro
   return { items, loadMore: () => items && items.length >= limit && setLimit(limit * 2) };
 }
 
-/** One document or proposal: undefined while loading, and null when the books have none with the id. */
-export function useStored<Table extends 'document' | 'proposal'>(
+/** One record of history: undefined while loading, and null when the books have none with the id. */
+export function useStored<Table extends 'document' | 'proposal' | 'groupExpense'>(
   table: Table,
   id: string | undefined,
 ): Tables[Table] | null | undefined {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TabBar, type TabLook } from '@/components/layout/TabBar';
+import { useGroupInvitations } from '@/hooks/groups/useGroupInvitations';
 import { useInboxCount } from '@/hooks/trade/useInboxCount';
 import { GroupsScreen } from '@/screens/groups/GroupsScreen';
 import { HomeScreen } from '@/screens/ledger/HomeScreen';
@@ -37,7 +38,12 @@ function AppTabBar(props: BottomTabBarProps): ReactNode {
       activeIcon: 'file-tray',
       badge: useInboxCount(),
     },
-    Groups: { label: t('kit.tabs.groups'), icon: 'people-outline', activeIcon: 'people' },
+    Groups: {
+      label: t('kit.tabs.groups'),
+      icon: 'people-outline',
+      activeIcon: 'people',
+      badge: useGroupInvitations().length,
+    },
   };
   return <TabBar {...props} tabs={tabs} />;
 }

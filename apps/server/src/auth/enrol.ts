@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { users } from '../books/users.table';
 import { Writing } from '../books/writing';
 import type { Queries } from '../database/database';
+import { deliverWaitingGroupInvitations } from '../groups/membership.store';
 import { deliverWaitingInvitations } from '../links/link.store';
 
 /** The user with this phone, who is created on a first sign-in, and their next seat. */
@@ -23,6 +24,7 @@ export async function enrol(
   if (user.seat === 1) {
     const writing = await Writing.begin(queries, [user.userId], now);
     await deliverWaitingInvitations(writing, user.userId, phone);
+    await deliverWaitingGroupInvitations(writing, user.userId, phone);
     await writing.finish();
   }
   return user;

@@ -3,6 +3,7 @@ import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import type { Draft } from '../draft';
 import type { BooksState } from '../state';
 import { indexDays } from './days';
+import { indexGroups } from './groups';
 import { indexLedger } from './ledger';
 import type { Replacement } from './replacement';
 import { indexStock } from './stock';
@@ -13,6 +14,8 @@ export async function reindex(draft: Draft, state: BooksState): Promise<void> {
     if (proposal && isOpen(proposal)) draft.set('openProposals', id, proposal);
     else if (state.openProposals.has(id)) draft.set('openProposals', id, undefined);
   });
+
+  await indexGroups(draft, state);
 
   const changed = draft.changes('document');
   if (changed.size === 0) return;
