@@ -65,7 +65,7 @@ const HEADINGS: Record<Role, string> = {
   sku: 'sku, item code, product code, stock code, পণ্যের কোড, code, কোড',
   id: 'jorakhata id, জোড়াখাতা আইডি',
   published: 'published, ক্যাটালগে আছে',
-  archived: 'archived, আর্কাইভ করা',
+  archived: 'archived, তুলে রাখা',
   handle: 'handle',
   byWeight: 'sold by weight',
   packName: 'pack, pack name, প্যাক',

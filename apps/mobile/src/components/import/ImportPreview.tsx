@@ -1,0 +1,94 @@
+import type { Plan, Step } from '@jorakhata/domain/import/plan';
+import type { RowProblem } from '@jorakhata/domain/import/problems';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { CardList } from '../layout/CardList';
+import { Card } from '../ui/Card';
+import { Chips } from '../ui/Chips';
+import { Notice } from '../ui/Notice';
+import { Toggle } from '../ui/Toggle';
+import { ProblemRow, StepRow } from './PreviewRows';
+
+interface ImportPreviewProps {
+  plan: Plan;
+  replacesStock: boolean;
+  onReplacesStock: (replaces: boolean) => void;
+  /** The choice of sheet and columns. */
+  children: ReactNode;
+}
+
+const LISTS = ['added', 'updated', 'problems', 'unchanged'] as const;
+
+function keyOf(item: Step | RowProblem): string {
+  return 'listing' in item ? String(item.listing.row) : JSON.stringify(item);
+}
+
+/** All that the import would do, before any of it is done. */
+export function ImportPreview({
+  plan,
+  replacesStock,
+  onReplacesStock,
+  children,
+}: ImportPreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [chosen, setChosen] = useState<(typeof LISTS)[number]>();
+  const lists = useMemo(
+    () =>
+      LISTS.map((name) => ({
+        name,
+        items:
+          name === 'problems' ? plan.problems : plan.steps.filter((step) => step.result === name),
+      })).filter(({ items }) => items.length > 0),
+    [plan],
+  );
+  const shown = lists.find(({ name }) => name === chosen) ?? lists[0];
+  const sections = useMemo(() => (shown ? [shown] : []), [shown]);
+
+  const header = (
+    <>
+      {children}
+      {plan.stockDisagreements > 0 && (
+        <Card>
+          <Toggle
+            role="checkbox"
+            label={t('importing.replaceStock')}
+            hint={t('importing.replaceStockHint', { count: plan.stockDisagreements })}
+            value={replacesStock}
+            onChange={onReplacesStock}
+          />
+        </Card>
+      )}
+      {plan.problems.length > 0 && (
+        <Notice
+          text={t('importing.toCheck', {
+            count: new Set(plan.problems.map(({ row }) => row)).size,
+          })}
+          action={{ label: t('kit.show'), onPress: () => setChosen('problems') }}
+        />
+      )}
+      <Chips
+        scrolls
+        label={t('kit.show')}
+        options={lists.map(({ name, items }) => ({
+          value: name,
+          label: `${t(`importing.show.${name}`)} ${format.digits(items.length)}`,
+        }))}
+        value={shown?.name}
+        onChange={setChosen}
+      />
+    </>
+  );
+
+  return (
+    <CardList<Step | RowProblem>
+      header={header}
+      sections={sections}
+      keyOf={keyOf}
+      renderItem={(item) =>
+        'listing' in item ? <StepRow step={item} /> : <ProblemRow problem={item} />
+      }
+    />
+  );
+}

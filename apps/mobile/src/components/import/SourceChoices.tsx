@@ -1,0 +1,69 @@
+import type { Layout, Table } from '@jorakhata/domain/import/layout';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dotted } from '@/language/dotted';
+import { Card } from '../ui/Card';
+import { Chips } from '../ui/Chips';
+import { Placeholder } from '../ui/Placeholder';
+import { Row } from '../ui/Row';
+import { ColumnsSheet } from './ColumnsSheet';
+
+interface SourceChoicesProps {
+  tables: readonly Table[];
+  layout: Layout;
+  onTable: (table: Table) => void;
+  onLayout: (layout: Layout) => void;
+}
+
+/** Which sheet is read, and what its columns hold. */
+export function SourceChoices({
+  tables,
+  layout,
+  onTable,
+  onLayout,
+}: SourceChoicesProps): ReactNode {
+  const { t } = useTranslation();
+  const [isChoosing, setChoosing] = useState(false);
+  const choose = (): void => setChoosing(true);
+  const roles = [...new Set(layout.roles)];
+
+  return (
+    <>
+      {tables.length > 1 && (
+        <Chips
+          scrolls
+          label={t('importing.sheets')}
+          options={tables.map(({ name }, index) => ({ value: index, label: name }))}
+          value={tables.indexOf(layout.table)}
+          onChange={(index) => onTable(tables[index] ?? layout.table)}
+        />
+      )}
+      {roles.includes('name') ? (
+        <Card>
+          <Row
+            title={t('importing.columns.title')}
+            subtitle={dotted(...roles.map((role) => role && t(`importing.column.${role}`)))}
+            value={t('importing.columns.change')}
+            valueInk="primary"
+            onPress={choose}
+          />
+        </Card>
+      ) : (
+        <Placeholder
+          icon="grid-outline"
+          title={t('importing.columns.ask')}
+          action={{ label: t('importing.columns.pick'), onPress: choose }}
+        />
+      )}
+      {isChoosing && (
+        <ColumnsSheet
+          layout={layout}
+          onClose={(chosen) => {
+            setChoosing(false);
+            onLayout(chosen);
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import type { Layout } from '@jorakhata/domain/import/layout';
+import { type Plan, planImport } from '@jorakhata/domain/import/plan';
+import { readTable } from '@jorakhata/domain/import/read-table';
+import { useMemo, useState } from 'react';
+import { useKhata } from '@/providers/contexts';
+import { importProducts } from '@/services/import/import-products';
+import { useBooks } from '../useBooks';
+
+export interface ImportPlan {
+  /** Absent until a column holds the names, and from the start of saving. */
+  plan: Plan | undefined;
+  replacesStock: boolean;
+  setReplacesStock: (replaces: boolean) => void;
+  /** From 0 to 1, once saving has begun. */
+  progress: number | undefined;
+  save: () => Promise<void>;
+}
+
+export function useImportPlan(layout: Layout | undefined): ImportPlan {
+  const khata = useKhata();
+  const product = useBooks((state) => state.product);
+  const stock = useBooks((state) => state.stock);
+  const [progress, setProgress] = useState<number>();
+  const isSaving = progress !== undefined;
+
+  // Leave to replace stock is given for one sheet, and does not carry over to the next.
+  const [trusted, setTrusted] = useState<Layout['table']>();
+  const replacesStock = trusted !== undefined && trusted === layout?.table;
+
+  const reading = useMemo(
+    () => (layout?.roles.includes('name') ? readTable(layout) : undefined),
+    [layout],
+  );
+  const plan = useMemo(
+    () =>
+      reading && !isSaving ? planImport(reading, { product, stock }, replacesStock) : undefined,
+    [reading, isSaving, product, stock, replacesStock],
+  );
+
+  return {
+    plan,
+    replacesStock,
+    setReplacesStock: (replaces) => setTrusted(replaces ? layout?.table : undefined),
+    progress,
+    async save() {
+      if (!reading) return;
+      setProgress(0);
+      try {
+        await importProducts(khata, reading, { replacesStock, onProgress: setProgress });
+      } catch (error) {
+        setProgress(undefined);
+        throw error;
+      }
+    },
+  };
+}

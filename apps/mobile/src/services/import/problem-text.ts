@@ -1,0 +1,23 @@
+import type { CellProblem, RowProblem, UnusableFile } from '@jorakhata/domain/import/problems';
+import type { TFunction } from 'i18next';
+import { importing } from '@/language/en/importing';
+
+const MAX_QUOTED = 40;
+
+function hasOwnText(cause: CellProblem): cause is keyof typeof importing.cause {
+  return Object.hasOwn(importing.cause, cause);
+}
+
+/** The cell, what is wrong with it, and what the import does about that. */
+export function problemText(t: TFunction, { role, text = '', cause, outcome }: RowProblem): string {
+  const cell = {
+    column: role ? t(`importing.column.${role}`) : '',
+    text: text.length > MAX_QUOTED ? `${text.slice(0, MAX_QUOTED)}…` : text,
+  };
+  const fault = t(`importing.cause.${hasOwnText(cause) ? cause : 'invalid'}`, cell);
+  return `${fault} ${t(`importing.outcome.${outcome}`)}`;
+}
+
+export function refusalText(t: TFunction, { problem, row }: UnusableFile): string {
+  return t(`importing.refusal.${problem}`, { row });
+}

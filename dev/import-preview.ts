@@ -1,0 +1,47 @@
+import { bestLayout } from '@jorakhata/domain/import/layout';
+import { planImport } from '@jorakhata/domain/import/plan';
+import { UnusableFile } from '@jorakhata/domain/import/problems';
+import { readTable } from '@jorakhata/domain/import/read-table';
+import { ONE } from '@jorakhata/domain/money/quantity';
+import { readFile, stat } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import { translatorFor } from '@/language/i18n';
+import { problemText, refusalText } from '@/services/import/problem-text';
+import { readTables } from '@/services/import/read-file';
+
+const t = translatorFor('en');
+
+/** What importing the file into empty books would do. An unknown cost or stock is null. */
+async function preview(name: string | undefined): Promise<object> {
+  if (!name) throw new Error('Usage: npm run -s import:preview -- FILE');
+  // npm runs a script from the project's root, and says here where it was called from.
+  const path = resolve(process.env.INIT_CWD ?? '', name);
+  const { size } = await stat(path);
+  const layout = bestLayout(await readTables({ name, size, bytes: () => readFile(path) }));
+  if (!layout.roles.includes('name')) {
+    throw new Error('No column is headed as the product name. Head one "Name" or "নাম".');
+  }
+
+  const plan = planImport(readTable(layout), { product: new Map(), stock: new Map() });
+  return {
+    products: plan.steps.map(({ details, count }) => ({
+      name: details.name,
+      salePricePaisa: details.salePricePaisa,
+      costPricePaisa: count.unitCostPaisa ?? null,
+      stockQty: count.qty === undefined ? null : count.qty / ONE,
+      barcodes: details.barcodes,
+    })),
+    problems: plan.problems.map((problem) => ({
+      row: problem.row,
+      message: problemText(t, problem),
+    })),
+  };
+}
+
+try {
+  console.log(JSON.stringify(await preview(process.argv[2]), undefined, 2));
+} catch (error) {
+  if (!(error instanceof Error)) throw error;
+  console.error(error instanceof UnusableFile ? refusalText(t, error) : error.message);
+  process.exitCode = 1;
+}

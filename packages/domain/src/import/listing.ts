@@ -1,0 +1,101 @@
+import { codeKey, hasBadCheckDigit } from '../barcode/code';
+import { id } from '../fields/stored';
+import type { Paisa } from '../money/amount';
+import type { Quantity } from '../money/quantity';
+import { MAX_BARCODES, MAX_PACKS, type Pack, type Product } from '../stock/product';
+import {
+  readAmount,
+  readBarcode,
+  readLabel,
+  readPackSize,
+  readSku,
+  readStock,
+  readThreshold,
+  readYesOrNo,
+  splitBarcodes,
+} from './cells';
+import type { RowReader } from './row-reader';
+import { unitNamed, usualUnitFor } from './unit-words';
+
+/** What one row says about a product. What it leaves out stays as it is. */
+export interface Listing extends Partial<Omit<Product, 'updatedAt' | 'photoId'>> {
+  row: number;
+  name: string;
+  barcodes: string[];
+  costPaisa?: Paisa;
+  stockQty?: Quantity;
+  /** Chooses the unit of a new product, when the row names none. */
+  isByWeight?: boolean;
+}
+
+export function distinctCodes(codes: readonly string[]): string[] {
+  const keys = codes.map(codeKey);
+  return codes.filter((code, index) => keys.indexOf(codeKey(code)) === index);
+}
+
+function barcodesIn(reader: RowReader, role: 'barcodes' | 'packBarcodes', text: string): string[] {
+  const typed = splitBarcodes(text);
+  if (typed.length > MAX_BARCODES) {
+    reader.note({ role, text, cause: 'tooManyBarcodes', outcome: 'cellLeftOut' });
+    return [];
+  }
+  const codes = distinctCodes(typed.flatMap((code) => reader.value(role, readBarcode, code) ?? []));
+  for (const code of codes.filter(hasBadCheckDigit)) {
+    reader.note({ role, text: code, cause: 'badCheckDigit', outcome: 'kept' });
+  }
+  return codes;
+}
+
+/** All of the row's packs or none, so that one bad cell never takes a pack off a product. */
+function packsIn(reader: RowReader): Pack[] | undefined {
+  const names = reader.texts('packName').slice(0, MAX_PACKS);
+  const packs = names.flatMap((text, nth): Pack[] => {
+    const name = reader.value('packName', readLabel, text);
+    if (!name) return [];
+    const factor = reader.needed('packSize', readPackSize, reader.text('packSize', nth));
+    const pricePaisa = reader.needed('packPrice', readAmount, reader.text('packPrice', nth));
+    const wholesale = reader.text('packWholesalePrice', nth);
+    const wholesalePricePaisa = reader.value('packWholesalePrice', readAmount, wholesale);
+    const barcodes = barcodesIn(reader, 'packBarcodes', reader.text('packBarcodes', nth));
+    if (factor === undefined || pricePaisa === undefined) return [];
+    return [{ name: unitNamed(name), factor, pricePaisa, wholesalePricePaisa, barcodes }];
+  });
+  return packs.length > 0 && packs.length === names.filter(Boolean).length ? packs : undefined;
+}
+
+/** People write the unit into the stock cell too: "20 kg". */
+function stockIn(reader: RowReader): Pick<Listing, 'stockQty' | 'unit'> {
+  const named = reader.value('unit', readLabel);
+  const unit = named && unitNamed(named);
+  const text = reader.text('stock');
+  const [, figure = '', word = ''] = /^(\P{L}+)(\p{L}.*)$/u.exec(text) ?? [];
+  const counted = word && usualUnitFor(word);
+  if (!counted) return { unit, stockQty: reader.value('stock', readStock) };
+  if (unit && unit !== counted) {
+    reader.note({ role: 'stock', text, cause: 'otherUnit', outcome: 'cellLeftOut' });
+    return { unit };
+  }
+  return { unit: counted, stockQty: reader.value('stock', readStock, figure) };
+}
+
+export function listingIn(reader: RowReader, name: string): Listing {
+  const exportedId = reader.text('id').toLowerCase();
+  return {
+    row: reader.row,
+    name,
+    id: exportedId ? id.safeParse(exportedId).data : undefined,
+    sku: reader.value('sku', readSku),
+    salePricePaisa: reader.value('price', readAmount),
+    // Other programs write 0 for a cost that nobody typed.
+    costPaisa: reader.value('cost', readAmount) || undefined,
+    wholesalePricePaisa: reader.value('wholesalePrice', readAmount) || undefined,
+    ...stockIn(reader),
+    isByWeight: reader.value('byWeight', readYesOrNo),
+    lowStockAt: reader.value('lowStock', readThreshold),
+    category: reader.value('category', readLabel),
+    barcodes: barcodesIn(reader, 'barcodes', reader.texts('barcodes').join('|')),
+    packs: packsIn(reader),
+    published: reader.value('published', readYesOrNo),
+    archived: reader.value('archived', readYesOrNo),
+  };
+}

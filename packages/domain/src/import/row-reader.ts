@@ -1,0 +1,82 @@
+import { toLatinDigits } from '../text/digits';
+import { type CellReader, isNothing } from './cells';
+import type { Role } from './headings';
+import type { Layout } from './layout';
+import type { RowProblem } from './problems';
+
+const FIGURES: readonly Role[] = [
+  'price',
+  'cost',
+  'stock',
+  'lowStock',
+  'wholesalePrice',
+  'packSize',
+  'packPrice',
+  'packWholesalePrice',
+];
+
+/** What every row of one table is read by. */
+export interface Columns {
+  /** A role's columns, in the order that their headings number them. */
+  places: Partial<Record<Role, number[]>>;
+  hasDecimalCommas: boolean;
+}
+
+export function columnsOf({ table, firstRow, headings, roles }: Layout): Columns {
+  const numbers = headings.map((heading) => Number(/\d+/.exec(toLatinDigits(heading)) ?? 0));
+  const places: Columns['places'] = {};
+  for (const column of [...roles.keys()].sort((a, b) => (numbers[a] ?? 0) - (numbers[b] ?? 0))) {
+    const role = roles[column];
+    if (role) (places[role] ??= []).push(column);
+  }
+
+  // Spreadsheets separate with semicolons where a comma is the decimal mark. As 1,250 could be
+  // either, only figures such as 12,50 can confirm it.
+  const columns = FIGURES.flatMap((role) => places[role] ?? []);
+  const has = (pattern: RegExp): boolean =>
+    table.rows.slice(firstRow).some((row) => columns.some((at) => pattern.test(row[at] ?? '')));
+  const hasDecimalCommas = table.separator === ';' && has(/\d,\d\d?$/) && !has(/\d\.\d\d?$/);
+  return { places, hasDecimalCommas };
+}
+
+/** Takes values from one row, and notes each cell that has none to give. */
+export class RowReader {
+  readonly problems: RowProblem[] = [];
+
+  constructor(
+    private readonly columns: Columns,
+    readonly cells: readonly string[],
+    readonly row: number,
+  ) {}
+
+  /** The cells of a role that several columns may have. */
+  texts(role: Role): string[] {
+    return (this.columns.places[role] ?? []).map((_, nth) => this.text(role, nth));
+  }
+
+  text(role: Role, nth = 0): string {
+    const column = this.columns.places[role]?.[nth];
+    const text = column === undefined ? undefined : this.cells[column];
+    if (!text || (role !== 'name' && isNothing(text))) return '';
+    if (!this.columns.hasDecimalCommas || !FIGURES.includes(role)) return text;
+    return text.replace(/[.,]/g, (mark) => (mark === ',' ? '.' : ','));
+  }
+
+  value<Value>(role: Role, read: CellReader<Value>, text = this.text(role)): Value | undefined {
+    if (!text) return undefined;
+    const result = read(text);
+    if ('value' in result) return result.value;
+    this.note({ role, text, cause: result.cause, outcome: 'cellLeftOut' });
+    return undefined;
+  }
+
+  /** Like `value`, where an empty cell is a problem too. */
+  needed<Value>(role: Role, read: CellReader<Value>, text = this.text(role)): Value | undefined {
+    if (!text) this.note({ role, cause: 'required', outcome: 'cellLeftOut' });
+    return this.value(role, read, text);
+  }
+
+  note(problem: Omit<RowProblem, 'row'>): void {
+    this.problems.push({ ...problem, row: this.row });
+  }
+}
