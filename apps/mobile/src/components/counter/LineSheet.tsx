@@ -1,0 +1,128 @@
+import type { Cart, CartLine } from '@jorakhata/domain/counter/cart';
+import { measuresOf } from '@jorakhata/domain/counter/line';
+import { quickQuantities } from '@jorakhata/domain/counter/line-figures';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useLineForm } from '@/hooks/counter/useLineForm';
+import { useStocked } from '@/hooks/counter/useStocked';
+import { useFormat } from '@/hooks/useFormat';
+import { Button } from '../ui/Button';
+import { Chips } from '../ui/Chips';
+import { FormField } from '../ui/FormField';
+import { Sheet } from '../ui/Sheet';
+
+interface LineSheetProps {
+  kind: Cart['kind'];
+  line: CartLine;
+  /** A quantity of zero removes the line. */
+  onDone: (line: CartLine) => void;
+  onClose: () => void;
+}
+
+export function LineSheet({ kind, line, onDone, onClose }: LineSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const stocked = useStocked(line.productId);
+  const form = useLineForm(kind, line, onDone);
+  const { control, unit, figures, enter } = form;
+  const measures = stocked ? measuresOf(stocked.product) : [];
+  const place = measures.findIndex(({ name, factor }) => name === unit && factor === form.factor);
+  const { pricePaisa, wholesalePricePaisa } = measures[place] ?? {};
+
+  return (
+    <Sheet
+      title={line.name}
+      onClose={onClose}
+      footer={
+        <View className="flex-row gap-3">
+          <Button
+            look="danger"
+            className="flex-1"
+            label={t('counter.remove')}
+            onPress={() => onDone({ ...line, qty: 0 })}
+          />
+          <Button className="flex-1" label={t('kit.done')} onPress={form.submit} />
+        </View>
+      }
+    >
+      {form.isAmountOnly ? (
+        <>
+          <FormField {...form.figureField('totalPaisa')} kind="amount" label={t('kit.amount')} />
+          <FormField control={control} name="name" selectTextOnFocus label={t('counter.what')} />
+        </>
+      ) : (
+        <>
+          {stocked && measures.length > 1 && (
+            <Chips
+              label={t('counter.unit')}
+              options={measures.map(({ name, factor }, value) => ({
+                value,
+                label:
+                  format.unit(name) +
+                  (value > 0 ? ` (${format.quantity(factor, stocked.product.unit)})` : ''),
+              }))}
+              value={place}
+              onChange={(chosen) => measures[chosen] && form.measureIn(measures[chosen], stocked)}
+            />
+          )}
+          <View className="flex-row gap-3">
+            <View className="flex-1">
+              <FormField {...form.figureField('qty')} kind="quantity" label={t('counter.qty')} />
+            </View>
+            <View className="flex-1">
+              <FormField
+                {...form.figureField('unitPricePaisa')}
+                kind="amount"
+                autoFocus={line.needsPrice}
+                label={t('counter.price', { unit: format.unit(unit) })}
+              />
+            </View>
+          </View>
+          <Chips
+            scrolls
+            label={t('counter.quick')}
+            options={quickQuantities(unit).map((value) => ({
+              value,
+              label: format.quantity(value),
+            }))}
+            value={figures.qty}
+            onChange={(qty) => enter('qty', format.quantity(qty))}
+          />
+          {kind === 'sale' &&
+          pricePaisa &&
+          wholesalePricePaisa &&
+          wholesalePricePaisa !== pricePaisa ? (
+            <Chips
+              label={t('counter.updatePrice')}
+              options={[
+                {
+                  value: pricePaisa,
+                  label: t('counter.retail', { price: format.money(pricePaisa) }),
+                },
+                {
+                  value: wholesalePricePaisa,
+                  label: t('counter.wholesale', { price: format.money(wholesalePricePaisa) }),
+                },
+              ]}
+              value={figures.unitPricePaisa}
+              onChange={(price) => enter('unitPricePaisa', format.moneyAsTyped(price))}
+            />
+          ) : null}
+          <FormField
+            {...form.figureField('totalPaisa')}
+            kind="amount"
+            label={t('counter.total')}
+            hint={t(`counter.lineTotal.${kind}`)}
+          />
+          <FormField
+            control={control}
+            name="freeQty"
+            kind="quantity"
+            label={t('counter.freeQty')}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
+import { contactFormSchema } from '@jorakhata/domain/ledger/forms';
+import { parsePhone } from '@jorakhata/domain/text/phone';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useKhata } from '@/providers/contexts';
+import { addContact } from '@/services/ledger/contacts';
+import { Button } from '../ui/Button';
+import { FormField } from '../ui/FormField';
+import { Sheet } from '../ui/Sheet';
+
+const partyFormSchema = contactFormSchema.pick({ name: true, phone: true });
+
+interface NewPartySheetProps {
+  type: ContactType;
+  /** What was searched for: a name or a phone number. */
+  typed: string;
+  onSaved: (contact: Contact) => void;
+  onClose: () => void;
+}
+
+export function NewPartySheet({ type, typed, onSaved, onClose }: NewPartySheetProps): ReactNode {
+  const { t } = useTranslation();
+  const khata = useKhata();
+  const start = parsePhone(typed) ? { name: '', phone: typed } : { name: typed, phone: '' };
+  const { control, handleSubmit } = useSchemaForm(partyFormSchema, start);
+
+  const save = handleSubmit(async (details) => {
+    const id = await addContact(khata, { ...details, type });
+    const contact = khata.books.state.getState().contact.get(id);
+    if (contact) onSaved(contact);
+  });
+
+  return (
+    <Sheet
+      title={t('ledger.contact.new')}
+      onClose={onClose}
+      footer={<Button label={t('kit.save')} onPress={save} />}
+    >
+      <FormField
+        control={control}
+        name="name"
+        autoFocus={start.name === ''}
+        autoCapitalize="words"
+        label={t('ledger.contact.name')}
+      />
+      <FormField control={control} name="phone" kind="phone" label={t('ledger.contact.phone')} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,66 @@
+import { type Measure, measuresOf, usualPrice } from '@jorakhata/domain/counter/line';
+import type { Pack, Product } from '@jorakhata/domain/stock/product';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { levelOf } from '@/database/selectors';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/language/dotted';
+import { ProductTile } from '../stock/ProductTile';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+
+interface OfferRowProps {
+  kind: 'sale' | 'purchase';
+  product: Product;
+  /** Gives each pack a button of its own. */
+  showsPacks: boolean;
+  onPick: (product: Product, pack?: Pack) => void;
+}
+
+/** A product that one tap puts on the bill. */
+export function OfferRow({ kind, product, showsPacks, onPick }: OfferRowProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const level = useBooks((state) => levelOf(state, product.id));
+
+  function priced(measure: Measure): string {
+    const unit = format.unit(measure.name);
+    const pricePaisa = usualPrice(kind, level, measure);
+    if (pricePaisa === undefined) return unit;
+    return t('counter.pricePer', { price: format.money(pricePaisa), unit });
+  }
+  const [basePrice] = measuresOf(product).map(priced);
+
+  return (
+    <View>
+      <Row
+        leading={<ProductTile product={product} />}
+        title={product.name}
+        subtitle={dotted(
+          basePrice,
+          level.isTracked &&
+            t('counter.inStock', { qty: format.quantity(level.stockQty, product.unit) }),
+        )}
+        trailing={<Icon name="add-circle-outline" ink="primary" size={26} />}
+        onPress={() => onPick(product)}
+      />
+      {showsPacks && product.packs.length > 0 && (
+        <View className="flex-row flex-wrap gap-2 pb-2.5 pl-[70px] pr-3.5">
+          {product.packs.map((pack, index) => (
+            <Button
+              key={index}
+              look="tinted"
+              shape="compact"
+              icon="add"
+              label={priced(pack)}
+              onPress={() => onPick(product, pack)}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useContactList } from '@/hooks/ledger/useContactList';
+import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/language/dotted';
+import { toneOfBalance } from '@/theme/colours';
+import { balanceLabel } from '../ledger/wording';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { SearchField } from '../ui/SearchField';
+import { Sheet } from '../ui/Sheet';
+import { NewPartySheet } from './NewPartySheet';
+
+const MOST_LISTED = 20;
+
+interface PartySheetProps {
+  /** The type of a contact made here. Contacts of this type are listed first. */
+  type: ContactType;
+  title?: string;
+  onPick: (contact: Contact) => void;
+  /** Offers to go on with nobody. */
+  onClear?: () => void;
+  /** Also called just before `onPick` and `onClear`. */
+  onClose: () => void;
+}
+
+/** Picks a contact, or makes one. */
+export function PartySheet({ type, title, onPick, onClear, onClose }: PartySheetProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [query, setQuery] = useState('');
+  const [isAdding, setAdding] = useState(false);
+  const typed = query.trim();
+  const listed = [...useContactList(typed, 'all', 'recent')]
+    .sort((a, b) => Number(b.contact.type === type) - Number(a.contact.type === type))
+    .slice(0, MOST_LISTED);
+
+  function pick(contact: Contact | undefined): void {
+    onClose();
+    if (contact) onPick(contact);
+    else onClear?.();
+  }
+
+  return (
+    <Sheet
+      title={title ?? t(type === 'supplier' ? 'counter.purchase.party' : 'counter.sale.party')}
+      onClose={onClose}
+      footer={
+        <Button
+          look="tinted"
+          icon="person-add-outline"
+          label={typed ? t('counter.newParty', { name: typed }) : t('ledger.contact.new')}
+          onPress={() => setAdding(true)}
+        />
+      }
+    >
+      <SearchField label={t('ledger.search')} value={query} onChangeText={setQuery} />
+      <Card>
+        {onClear && !typed && (
+          <Row
+            leading={<IconTile name="cash-outline" />}
+            title={t('counter.nobody')}
+            subtitle={t('counter.nobodyHint')}
+            onPress={() => pick(undefined)}
+          />
+        )}
+        {listed.map(({ contact, balancePaisa }) => (
+          <Row
+            key={contact.id}
+            leading={<Avatar name={contact.name} />}
+            title={contact.name}
+            subtitle={dotted(
+              t(`ledger.type.${contact.type}`),
+              contact.phone && format.phone(contact.phone),
+            )}
+            value={format.money(Math.abs(balancePaisa))}
+            valueInk={toneOfBalance(balancePaisa)}
+            caption={balanceLabel(t, balancePaisa)}
+            onPress={() => pick(contact)}
+          />
+        ))}
+      </Card>
+      {isAdding && (
+        <NewPartySheet type={type} typed={typed} onSaved={pick} onClose={() => setAdding(false)} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import type { Cart } from '@jorakhata/domain/counter/cart';
+import { settlementOf, withMode } from '@jorakhata/domain/counter/settlement';
+import { PAYMENT_MODES, type PaymentMode } from '@jorakhata/domain/documents/payment';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Ask } from '@/hooks/counter/asked';
+import { useFormat } from '@/hooks/useFormat';
+import type { Till } from '@/services/counter/till';
+import { Chips } from '../ui/Chips';
+import { Text } from '../ui/Text';
+import { TextButton } from './TextButton';
+import { TotalLine } from './TotalLine';
+import { remainderOf } from './wording';
+
+/** The total, and how it is paid. Untouched, it is paid in full in cash. */
+export function PaymentBar({ till, cart, ask }: { till: Till; cart: Cart; ask: Ask }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const settlement = settlementOf(cart);
+  const remainder = remainderOf(t, cart.kind, settlement);
+  const tenderedPaisa = settlement.paidPaisa + settlement.changePaisa;
+
+  function payBy(mode: PaymentMode): void {
+    till.change((held) => withMode(held, mode));
+    if (mode === 'credit' && cart.contactId === undefined) ask({ about: 'debtor' });
+  }
+
+  return (
+    <View className="-my-1.5">
+      <TotalLine
+        label={t('counter.totalOf', { count: cart.items.length })}
+        value={format.money(settlement.totalPaisa)}
+      >
+        {remainder && (
+          <Text size="small" bold ink={remainder.tone}>
+            {`${remainder.label} ${format.money(remainder.paisa)}`}
+          </Text>
+        )}
+      </TotalLine>
+      <View className="flex-row flex-wrap items-center justify-between">
+        <Chips
+          label={t('counter.mode')}
+          options={PAYMENT_MODES.map((value) => ({ value, label: t(`ledger.mode.${value}`) }))}
+          value={cart.mode}
+          onChange={payBy}
+        />
+        <TextButton
+          icon="create-outline"
+          label={t('counter.paidOf', { amount: format.money(tenderedPaisa) })}
+          onPress={() => ask({ about: 'tender' })}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,129 @@
+import type { ReturnableLine } from '@jorakhata/domain/counter/returning';
+import { PAYMENT_MODES } from '@jorakhata/domain/documents/payment';
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
+import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { activeLinkOf } from '@/database/selectors';
+import { type ReturnSource, useReturnDraft } from '@/hooks/counter/useReturnDraft';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/language/dotted';
+import { CardList } from '../layout/CardList';
+import { Screen } from '../layout/Screen';
+import { Button } from '../ui/Button';
+import { Chips } from '../ui/Chips';
+import { FormField } from '../ui/FormField';
+import { Notice } from '../ui/Notice';
+import { Placeholder } from '../ui/Placeholder';
+import { SearchField } from '../ui/SearchField';
+import { ReturnLineRow } from './ReturnLineRow';
+import { ReturnSheet } from './ReturnSheet';
+import { TextButton } from './TextButton';
+import { TotalLine } from './TotalLine';
+
+const SEARCHED_FROM_LINES = 8;
+
+/** Goods that go back, came short or were damaged, at the prices of their bill. */
+export function ReturnForm(source: ReturnSource): ReactNode {
+  const { kind, contactId, receiptNo } = source.bill;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { lines, chosen, choose, ...draft } = useReturnDraft(source);
+  const [query, setQuery] = useState('');
+  const [opened, setOpened] = useState<ReturnableLine>();
+  const name = useBooks((state) => state.contact.get(contactId ?? '')?.name);
+  const isLinked = useBooks((state) => activeLinkOf(state, contactId) !== undefined);
+  const goesToPartner = isLinked && (!source.edited || source.edited.linkState !== undefined);
+  const modes = PAYMENT_MODES.filter((mode) => mode !== 'credit' || contactId !== undefined);
+
+  const sections = useMemo(() => {
+    const matches = wordMatcher(query);
+    return [{ items: lines.filter(({ item }) => matches(matchKey(item.name))) }];
+  }, [lines, query]);
+
+  return (
+    <Screen
+      title={t('counter.returnTitle')}
+      subtitle={dotted(`${t(`ledger.kind.${kind}`)} ${receiptNo}`, name)}
+      header={
+        lines.length >= SEARCHED_FROM_LINES && (
+          <SearchField label={t('counter.returnSearch')} value={query} onChangeText={setQuery} />
+        )
+      }
+      footer={
+        chosen.size > 0 && (
+          <>
+            <TotalLine
+              label={t(`counter.${kind}.refund`)}
+              value={format.money(sumOf(chosen.values(), (item) => item.totalPaisa))}
+            />
+            <Chips
+              label={t('counter.mode')}
+              options={modes.map((value) => ({
+                value,
+                label: t(value === 'credit' ? 'counter.offDues' : `ledger.mode.${value}`),
+              }))}
+              value={draft.mode}
+              onChange={draft.setMode}
+            />
+            <Button
+              label={t(goesToPartner ? 'ledger.entry.send' : 'counter.returnSave')}
+              onPress={draft.save}
+            />
+          </>
+        )
+      }
+    >
+      <CardList
+        sections={sections}
+        keyOf={({ itemIndex }) => String(itemIndex)}
+        renderItem={(line) => (
+          <ReturnLineRow
+            kind={kind}
+            line={line}
+            chosen={chosen.get(line.itemIndex)}
+            onChange={(item) => choose(line, item)}
+            onPress={() => setOpened(line)}
+          />
+        )}
+        header={
+          lines.length > 0 && (
+            <>
+              {goesToPartner && (
+                <Notice
+                  tone="primary"
+                  icon="link-outline"
+                  text={t('ledger.entry.linked', { name })}
+                />
+              )}
+              <FormField control={draft.control} name="note" label={t('kit.note')} />
+              <TextButton
+                icon="checkmark-done"
+                label={t('counter.returnAll')}
+                onPress={draft.chooseAll}
+              />
+            </>
+          )
+        }
+        empty={
+          <Placeholder
+            icon="arrow-undo-outline"
+            title={t(lines.length > 0 ? 'counter.noBills' : 'counter.nothingLeft')}
+          />
+        }
+      />
+      {opened && (
+        <ReturnSheet
+          line={opened}
+          chosen={chosen.get(opened.itemIndex)}
+          onDone={(item) => {
+            setOpened(undefined);
+            choose(opened, item);
+          }}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

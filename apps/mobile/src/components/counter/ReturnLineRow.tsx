@@ -1,0 +1,67 @@
+import { type ReturnableLine, returnOfQty } from '@jorakhata/domain/counter/returning';
+import { RETURN_REASONS, type ReturnItem } from '@jorakhata/domain/documents/goods-return';
+import type { Quantity } from '@jorakhata/domain/money/quantity';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '@/hooks/useFormat';
+import { Chips } from '../ui/Chips';
+import { Text } from '../ui/Text';
+import { SteppedRow } from './SteppedRow';
+import { mostReturnable } from './wording';
+
+interface ReturnLineRowProps {
+  kind: 'sale' | 'purchase';
+  line: ReturnableLine;
+  chosen: ReturnItem | undefined;
+  onChange: (item: ReturnItem | undefined) => void;
+  onPress: () => void;
+}
+
+export function ReturnLineRow({
+  kind,
+  line,
+  chosen,
+  onChange,
+  onPress,
+}: ReturnLineRowProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  function step(qty: Quantity): void {
+    onChange(qty > 0 ? returnOfQty(line, Math.min(qty, line.left.qty), chosen?.reason) : undefined);
+  }
+
+  return (
+    <View>
+      <SteppedRow name={line.item.name} qty={chosen?.qty ?? 0} onStep={step} onPress={onPress}>
+        <Text size="small" ink="quiet">
+          {mostReturnable(t, format, line)}
+        </Text>
+        {chosen && (
+          <Text size="small" bold ink="primary">
+            {format.money(chosen.totalPaisa)}
+          </Text>
+        )}
+      </SteppedRow>
+      {chosen && (
+        <View className="px-3.5 pb-1.5">
+          <Chips
+            label={t('counter.why')}
+            options={RETURN_REASONS.map((value) => ({
+              value,
+              label: t(`counter.reason.${value}`),
+            }))}
+            value={chosen.reason}
+            onChange={(reason) => onChange({ ...chosen, reason })}
+          />
+          {kind === 'sale' && chosen.reason === 'damaged' && (
+            <Text size="small" ink="quiet" className="pb-1">
+              {t('counter.damagedHint')}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

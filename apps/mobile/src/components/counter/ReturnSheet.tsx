@@ -1,0 +1,84 @@
+import { returnFormSchema } from '@jorakhata/domain/counter/forms';
+import { isAmountOnly } from '@jorakhata/domain/counter/line';
+import {
+  type ReturnableLine,
+  returnOfAmount,
+  returnOfQty,
+} from '@jorakhata/domain/counter/returning';
+import type { ReturnItem } from '@jorakhata/domain/documents/goods-return';
+import { ONE } from '@jorakhata/domain/money/quantity';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { Button } from '../ui/Button';
+import { Chips } from '../ui/Chips';
+import { FormField } from '../ui/FormField';
+import { Sheet } from '../ui/Sheet';
+import { mostReturnable } from './wording';
+
+interface ReturnSheetProps {
+  line: ReturnableLine;
+  chosen: ReturnItem | undefined;
+  onDone: (item: ReturnItem | undefined) => void;
+  onClose: () => void;
+}
+
+/** How much of one line goes back: a quantity in base units, or money for an amount-only line. */
+export function ReturnSheet({ line, chosen, onDone, onClose }: ReturnSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { item, left } = line;
+  const isMoney = isAmountOnly(item);
+  const figure = isMoney ? 'totalPaisa' : 'qty';
+  const show = isMoney ? format.moneyAsTyped : format.quantity;
+  const schema = returnFormSchema(figure);
+  const { control, setValue, handleSubmit } = useSchemaForm(schema, {
+    part: chosen ? show(chosen[figure]) : '',
+  });
+  const typed = schema.safeParse(useWatch({ control })).data?.part;
+  const isTooMuch = (typed ?? 0) > left[figure];
+
+  const done = handleSubmit(({ part }) => {
+    if (!part) return onDone(undefined);
+    const returnOf = isMoney ? returnOfAmount : returnOfQty;
+    if (part <= left[figure]) onDone(returnOf(line, part, chosen?.reason));
+  });
+
+  const wholeUnits = [1, 2, 3]
+    .map((count) => ({
+      value: count * item.factor,
+      label: format.quantity(count * ONE, item.unit),
+    }))
+    .filter(({ value }) => value < left.qty);
+
+  return (
+    <Sheet
+      title={item.name}
+      onClose={onClose}
+      footer={<Button label={t('kit.done')} onPress={done} />}
+    >
+      <FormField
+        control={control}
+        name="part"
+        kind={isMoney ? 'amount' : 'quantity'}
+        large
+        autoFocus
+        selectTextOnFocus
+        label={t(isMoney ? 'kit.amount' : 'counter.qty')}
+        hint={mostReturnable(t, format, line)}
+        {...(isTooMuch && {
+          error: `${t('problems.refusal.overReturned')} ${mostReturnable(t, format, line)}`,
+        })}
+        onSubmitEditing={() => void done()}
+      />
+      <Chips
+        label={t('counter.quick')}
+        options={[...wholeUnits, { value: left[figure], label: t('counter.all') }]}
+        value={typed}
+        onChange={(part) => setValue('part', show(part), { shouldValidate: true })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { isBill } from '@jorakhata/domain/documents/document';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/language/dotted';
+import type { Slip } from '@/services/counter/bill-days';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
+import { slipTime } from './wording';
+
+/** A bill or a return in a list. It opens the receipt. */
+export function SlipRow({ slip }: { slip: Slip }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const party = useBooks((state) => state.contact.get(slip.contactId ?? '')?.name);
+  const { items, totalPaisa, paidPaisa } = slip;
+  const name = items[0]?.name ?? '';
+  const goods = items.length > 1 ? t('counter.andMore', { name, count: items.length - 1 }) : name;
+  const duePaisa = isBill(slip) ? totalPaisa - paidPaisa : 0;
+
+  return (
+    <Row
+      title={party ?? goods}
+      subtitle={dotted(
+        isBill(slip) ? slip.receiptNo : t(`ledger.kind.${slip.kind}`),
+        slipTime(format, slip),
+        party && goods,
+      )}
+      value={format.money(isBill(slip) ? totalPaisa : -totalPaisa)}
+      valueInk={isBill(slip) ? 'ink' : 'away'}
+      caption={duePaisa > 0 ? undefined : t(`ledger.mode.${slip.mode}`)}
+      trailing={
+        duePaisa > 0 && (
+          <Pill tone="waiting" label={`${t('counter.due')} ${format.money(duePaisa)}`} />
+        )
+      }
+      onPress={() => navigation.dispatch(StackActions.push('Receipt', { documentId: slip.id }))}
+    >
+      {slip.linkState === 'waiting' && (
+        <Pill tone="waiting" icon="time-outline" label={t('counter.waiting')} />
+      )}
+      {slip.unsent && (
+        <Pill tone="waiting" icon="cloud-upload-outline" label={t('kit.notSynced')} />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,63 @@
+import { lastInstantOf } from '@jorakhata/domain/calendar/day';
+import type { CostChange } from '@jorakhata/domain/counter/cost-change';
+import { isAmountOnly } from '@jorakhata/domain/counter/line';
+import type { ReturnableLine } from '@jorakhata/domain/counter/returning';
+import type { Settlement } from '@jorakhata/domain/counter/settlement';
+import type { BillItem } from '@jorakhata/domain/documents/bill';
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import type { TFunction } from 'i18next';
+import type { Format } from '@/language/format';
+import type { Slip } from '@/services/counter/bill-days';
+import type { Tone } from '@/theme/colours';
+
+/** "2.5 kg × ৳75.00". */
+export function lineSum(format: Format, { qty, unit, unitPricePaisa }: BillItem): string {
+  return `${format.quantity(qty, unit)} × ${format.money(unitPricePaisa)}`;
+}
+
+export function freeUnits(t: TFunction, format: Format, item: BillItem): string | undefined {
+  const { freeQty, unit } = item;
+  return freeQty ? t('counter.free', { qty: format.quantity(freeQty, unit) }) : undefined;
+}
+
+export function costChangeText(
+  t: TFunction,
+  format: Format,
+  { fromPaisa, toPaisa }: CostChange,
+  unit: string,
+): string {
+  const { money } = format;
+  return t('counter.costChanged', {
+    from: money(fromPaisa),
+    to: money(toPaisa),
+    unit: format.unit(unit),
+  });
+}
+
+/** What a payment leaves over, if anything. */
+export function remainderOf(
+  t: TFunction,
+  kind: 'sale' | 'purchase',
+  {
+    totalPaisa,
+    paidPaisa,
+    changePaisa = 0,
+  }: Pick<Settlement, 'totalPaisa' | 'paidPaisa'> & Partial<Settlement>,
+): { label: string; paisa: Paisa; tone: Tone } | undefined {
+  const duePaisa = totalPaisa - paidPaisa;
+  if (changePaisa > 0)
+    return { label: t(`counter.${kind}.change`), paisa: changePaisa, tone: 'primary' };
+  if (duePaisa < 0) return { label: t('counter.againstDues'), paisa: -duePaisa, tone: 'toward' };
+  return duePaisa > 0 ? { label: t('counter.due'), paisa: duePaisa, tone: 'waiting' } : undefined;
+}
+
+export function mostReturnable(t: TFunction, format: Format, line: ReturnableLine): string {
+  const { item, unit, left } = line;
+  const most = isAmountOnly(item) ? format.money(left.totalPaisa) : format.quantity(left.qty, unit);
+  return t('counter.returnLeft', { most });
+}
+
+/** A back-dated bill stands at the end of its day, which is not a time that anybody saw. */
+export function slipTime(format: Format, { date, occurredAt }: Slip): string | undefined {
+  return occurredAt === lastInstantOf(date) ? undefined : format.time(occurredAt);
+}

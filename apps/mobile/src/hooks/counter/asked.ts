@@ -1,0 +1,14 @@
+import type { CartLine } from '@jorakhata/domain/counter/cart';
+import type { Gap } from '@jorakhata/domain/counter/checkout';
+import type { CostChange } from '@jorakhata/domain/counter/cost-change';
+import type { Product } from '@jorakhata/domain/stock/product';
+
+/** What the Sale or Purchase form has a sheet open about. */
+export type Asked =
+  | Gap
+  | { about: 'party' | 'tender' | 'details' }
+  | { about: 'salePrice'; line: CartLine; product: Product; change: CostChange }
+  | { about: 'code'; code: string }
+  | { about: 'newProduct'; name: string };
+
+export type Ask = (asked: Asked) => void;

@@ -1,0 +1,85 @@
+import type { Day } from '@jorakhata/domain/calendar/day';
+import type { Bill } from '@jorakhata/domain/documents/bill';
+import { isBill, isReturn } from '@jorakhata/domain/documents/document';
+import type { GoodsReturn } from '@jorakhata/domain/documents/goods-return';
+import { NO_TOTALS, type Totals } from '@jorakhata/domain/documents/totals';
+import { parseAmount } from '@jorakhata/domain/money/amount';
+import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
+import type { Books } from '@/database/books';
+import { documentsById } from '@/database/history';
+
+/** What has a receipt: a bill or a return. */
+export type Slip = (Bill | GoodsReturn) & { unsent?: object };
+
+export interface BillDays {
+  days: { day: Day; totals: Totals; slips: Slip[] }[];
+  /** Whether the limit cut the list short. */
+  hasMore: boolean;
+  /** Set when a search stopped at this day, with older ones unread. */
+  searchedBackTo?: Day;
+}
+
+interface Listing {
+  kind: Bill['kind'];
+  query: string;
+  limit: number;
+  /** How many of the latest a search may read, so that its time does not grow with the books. */
+  depth: number;
+}
+
+const SEARCH_BATCH = 250;
+
+/** The latest sales or purchases and their returns, by day. */
+export async function billDays(
+  books: Books,
+  { kind, query, limit, depth }: Listing,
+): Promise<BillDays> {
+  const matches = slipMatcher(books, query);
+  const batch = query === '' ? limit : SEARCH_BATCH;
+  const found: Slip[] = [];
+  let before: string | undefined;
+  let read = 0;
+
+  do {
+    const range = { prefix: `${kind}s/`, before, reverse: true, limit: batch };
+    const keys = (await books.read.range('daybook', range)).map(([key]) => key);
+    const ids = keys.map((key) => key.slice(key.indexOf('/') + 1));
+    for (const held of await documentsById(books, ids)) {
+      if ((isBill(held) || isReturn(held)) && matches(held)) found.push(held);
+    }
+    read += keys.length;
+    before = keys[batch - 1];
+  } while (before !== undefined && found.length < limit && read < depth);
+
+  const hasMore = before !== undefined && found.length >= limit;
+  const searchedBackTo = hasMore ? undefined : before?.split('/')[0];
+  return { days: await byDay(books, found), hasMore, searchedBackTo };
+}
+
+/** By total, or by words of the number, the party, the goods and the note. */
+function slipMatcher(books: Books, query: string): (slip: Slip) => boolean {
+  if (query === '') return () => true;
+  const contacts = books.state.getState().contact;
+  const hasWords = wordMatcher(query);
+  const totalPaisa = parseAmount(query);
+  return (slip) => {
+    const words = [
+      isBill(slip) ? slip.receiptNo : '',
+      contacts.get(slip.contactId ?? '')?.name,
+      slip.reference,
+      slip.note,
+      ...slip.items.map(({ name }) => name),
+    ];
+    return slip.totalPaisa === totalPaisa || hasWords(matchKey(words.join(' ')));
+  };
+}
+
+async function byDay(books: Books, slips: readonly Slip[]): Promise<BillDays['days']> {
+  const days = [...new Set(slips.map(({ date }) => date))];
+  const totals = await books.read.getMany('totals', days);
+  return days.map((day, index) => ({
+    day,
+    totals: totals[index] ?? NO_TOTALS,
+    slips: slips.filter(({ date }) => date === day),
+  }));
+}

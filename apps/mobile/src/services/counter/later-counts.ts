@@ -1,0 +1,22 @@
+import type { Instant } from '@jorakhata/domain/calendar/day';
+import type { BillItem } from '@jorakhata/domain/documents/bill';
+import type { Books } from '@/database/books';
+import { movesOf } from '@/database/history';
+
+/** A count replaces all that came before it, so an earlier bill leaves these goods' stock alone. */
+export async function countedSince(
+  books: Books,
+  items: readonly BillItem[],
+  since: Instant,
+): Promise<string[]> {
+  const { stock } = books.state.getState();
+  const counted: string[] = [];
+  for (const [productId, name] of new Map(items.map((item) => [item.productId, item.name]))) {
+    if (productId === undefined || (stock.get(productId)?.lastMovedAt ?? 0) <= since) continue;
+    const moves = await movesOf(books, productId, { since: since + 1 });
+    if (moves.some(({ change }) => change.kind === 'count' && change.qty !== undefined)) {
+      counted.push(name);
+    }
+  }
+  return counted;
+}

@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { MAX_ITEMS } from '../documents/base';
+import { type Bill, billTotal } from '../documents/bill';
+import { PAYMENT_MODES } from '../documents/payment';
+import { problem } from '../fields/problem';
+import { day, id, label, note, paisa } from '../fields/stored';
+import type { Paisa } from '../money/amount';
+import { lineTotal } from '../money/arithmetic';
+import { MAX_QUANTITY } from '../money/quantity';
+import { type Line, lineSchema, withQty } from './line';
+
+export const SURPLUS_USES = ['change', 'dues'] as const;
+
+/** A sale or a purchase while it is being written. */
+export const cartSchema = z.object({
+  kind: z.enum(['sale', 'purchase']),
+  items: z.array(lineSchema.extend({ key: z.int() })),
+  discountPaisa: paisa,
+  contactId: id.optional(),
+  mode: z.enum(PAYMENT_MODES),
+  /** What was handed over. While absent, it is whatever the total comes to. */
+  tenderedPaisa: paisa.optional(),
+  surplusUse: z.enum(SURPLUS_USES),
+  /** While absent, it is the day of saving. */
+  date: day.optional(),
+  note: note.optional(),
+  reference: label.optional(),
+  /** Given at the first try at saving, so that no later try can make a second bill. */
+  identity: z.object({ id, receiptNo: label }).optional(),
+});
+
+export type Cart = z.infer<typeof cartSchema>;
+export type CartLine = Cart['items'][number];
+
+const lineCount = z.int().max(MAX_ITEMS, problem('tooManyItems'));
+
+export function emptyCart(kind: Cart['kind']): Cart {
+  return { kind, items: [], discountPaisa: 0, mode: 'cash', surplusUse: 'change' };
+}
+
+export function cartOf(bill: Bill): Cart {
+  const { kind, discountPaisa, contactId, mode, paidPaisa, totalPaisa, date } = bill;
+  return {
+    kind,
+    items: bill.items.map((item, key) => ({ ...item, key })),
+    discountPaisa,
+    contactId,
+    mode,
+    tenderedPaisa: paidPaisa === totalPaisa || mode === 'credit' ? undefined : paidPaisa,
+    surplusUse: paidPaisa > totalPaisa ? 'dues' : 'change',
+    date,
+    note: bill.note,
+    reference: bill.reference,
+  };
+}
+
+export function subtotalOf({ items }: Pick<Bill, 'items'>): Paisa {
+  return billTotal({ items, discountPaisa: 0 });
+}
+
+/**
+ * More of a product in the same unit joins its line, at that line's price. A line whose total was
+ * typed, as in "৳20 worth", keeps it.
+ */
+export function addLine(cart: Cart, added: Line): { cart: Cart; line: CartLine } {
+  const held = cart.items.findLast(
+    ({ productId, unit, factor, qty, unitPricePaisa, totalPaisa }) =>
+      productId !== undefined &&
+      productId === added.productId &&
+      unit === added.unit &&
+      factor === added.factor &&
+      totalPaisa === lineTotal(qty, unitPricePaisa),
+  );
+  if (held) {
+    const line = withQty(held, Math.min(held.qty + added.qty, MAX_QUANTITY));
+    return { cart: putLine(cart, line), line };
+  }
+  lineCount.parse(cart.items.length + 1);
+  const line = { ...added, key: (cart.items.at(-1)?.key ?? 0) + 1 };
+  return { cart: { ...cart, items: [...cart.items, line] }, line };
+}
+
+/** Replaces the line that has this one's key. A quantity of zero takes it out. */
+export function putLine(cart: Cart, line: CartLine): Cart {
+  const items = cart.items.map((held) => (held.key === line.key ? line : held));
+  return { ...cart, items: items.filter(({ qty }) => qty > 0) };
+}

@@ -1,0 +1,35 @@
+import type { Day } from '../calendar/day';
+import type { Bill, BillItem } from '../documents/bill';
+import { costOf, type StockLevel } from '../stock/level';
+import type { Cart, CartLine } from './cart';
+import { settlementOf } from './settlement';
+
+export type Gap = { about: 'line'; line: CartLine } | { about: 'discount' | 'debtor' };
+
+/** The first thing that the user must still settle before the cart can be saved. */
+export function gapIn(cart: Cart): Gap | undefined {
+  const line = cart.items.find(({ needsPrice }) => needsPrice);
+  if (line) return { about: 'line', line };
+  const { totalPaisa, paidPaisa } = settlementOf(cart);
+  if (cart.discountPaisa > 0 && totalPaisa <= 0) return { about: 'discount' };
+  if (paidPaisa !== totalPaisa && cart.contactId === undefined) return { about: 'debtor' };
+  return undefined;
+}
+
+type BillContent = Omit<Bill, 'id' | 'receiptNo' | 'updatedAt' | 'occurredAt' | 'deleted'>;
+
+/** A sale's line takes today's cost, unless it was sold before and so has one already. */
+export function billContentOf(
+  cart: Cart,
+  today: Day,
+  levelOf: (productId: string) => StockLevel,
+): BillContent {
+  const { kind, discountPaisa, contactId, date = today, note, reference } = cart;
+  const { changePaisa, ...payment } = settlementOf(cart);
+  const items = cart.items.map(({ key, needsPrice, ...item }): BillItem => {
+    if (kind === 'purchase' || item.productId === undefined) return item;
+    const unitCostPaisa = item.unitCostPaisa ?? costOf(levelOf(item.productId), item.factor);
+    return { ...item, unitCostPaisa };
+  });
+  return { kind, items, discountPaisa, contactId, date, note, reference, ...payment };
+}

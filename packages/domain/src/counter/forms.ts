@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { problem } from '../fields/problem';
+import { day, label, name, note, paisa, positiveQuantity, quantity } from '../fields/stored';
+import { orBlank, typedAmount, typedQuantity, typedText } from '../fields/typed';
+import type { Paisa } from '../money/amount';
+import { SURPLUS_USES } from './cart';
+
+/** Leading zeros can make a scanned code a small number, so its length is what refuses it. */
+const notScanned = z.string().refine((text) => !/\d{7}/.test(text), problem('quantityTooLarge'));
+
+export const lineFormSchema = z
+  .object({
+    name: typedText(name),
+    qty: notScanned.pipe(typedQuantity(positiveQuantity)),
+    unitPricePaisa: typedAmount(paisa),
+    totalPaisa: typedAmount(paisa),
+    freeQty: notScanned.pipe(orBlank(typedQuantity(quantity))),
+  })
+  .refine(({ unitPricePaisa, totalPaisa }) => unitPricePaisa !== 0 || totalPaisa === 0, {
+    path: ['unitPricePaisa'],
+    ...problem('notPositive'),
+  });
+
+export function discountFormSchema(
+  subtotalPaisa: Paisa,
+): z.ZodType<{ discountPaisa?: Paisa }, { discountPaisa: string }> {
+  const range = paisa.max(Math.max(subtotalPaisa - 1, 0), problem('discountTooLarge'));
+  return z.object({ discountPaisa: orBlank(typedAmount(range)) });
+}
+
+export const tenderFormSchema = z.object({
+  tenderedPaisa: typedAmount(paisa),
+  surplusUse: z.enum(SURPLUS_USES),
+});
+
+export const billDetailsFormSchema = z.object({
+  date: day,
+  reference: orBlank(typedText(label)),
+  note: orBlank(typedText(note)),
+});
+
+export const returnNoteFormSchema = billDetailsFormSchema.pick({ note: true });
+
+/** How much of a line goes back. Blank or zero is none of it. */
+export function returnFormSchema(
+  figure: 'qty' | 'totalPaisa',
+): z.ZodType<{ part?: number }, { part: string }> {
+  return z.object({
+    part: orBlank(figure === 'qty' ? typedQuantity(quantity) : typedAmount(paisa)),
+  });
+}
+
+/** One price for each of a product's measures, in their order. */
+export const salePricesFormSchema = z.object({ prices: z.array(typedAmount(paisa)) });

@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { billItemSchema } from '../documents/bill';
+import type { Paisa } from '../money/amount';
+import { lineTotal, scale } from '../money/arithmetic';
+import { ONE, type Quantity } from '../money/quantity';
+import { costOf, type StockLevel } from '../stock/level';
+import type { Pack, Product } from '../stock/product';
+
+export const lineSchema = billItemSchema.extend({
+  /** It may pass the limit while the bill is being written. Saving refuses that. */
+  totalPaisa: z.number(),
+  /** Nobody has said what it costs yet, which is not the same as free. */
+  needsPrice: z.literal(true).optional(),
+  /** The sale price has followed this line's cost, and must not be raised for it twice. */
+  isRepriced: z.literal(true).optional(),
+});
+
+export type Line = z.infer<typeof lineSchema>;
+
+/** A product's base unit or one of its packs. */
+export type Measure = Omit<Pack, 'barcodes'>;
+
+export interface Stocked {
+  product: Product;
+  level: StockLevel;
+}
+
+function baseMeasureOf({ unit, salePricePaisa, wholesalePricePaisa }: Product): Measure {
+  return { name: unit, factor: ONE, pricePaisa: salePricePaisa, wholesalePricePaisa };
+}
+
+export function measuresOf(product: Product): Measure[] {
+  return [baseMeasureOf(product), ...product.packs];
+}
+
+/** What a line starts at: the sale price, or on a purchase the average cost. */
+export function usualPrice(
+  kind: 'sale' | 'purchase',
+  level: StockLevel,
+  measure: Measure,
+): Paisa | undefined {
+  return kind === 'sale' ? measure.pricePaisa || undefined : costOf(level, measure.factor);
+}
+
+export function productLine(
+  kind: 'sale' | 'purchase',
+  { product, level }: Stocked,
+  measure: Measure = baseMeasureOf(product),
+): Line {
+  const pricePaisa = usualPrice(kind, level, measure);
+  return {
+    productId: product.id,
+    name: product.name,
+    unit: measure.name,
+    factor: measure.factor,
+    qty: ONE,
+    unitPricePaisa: pricePaisa ?? 0,
+    totalPaisa: pricePaisa ?? 0,
+    ...(pricePaisa === undefined && { needsPrice: true }),
+  };
+}
+
+/** So many base units, in the largest pack that they fill exactly. */
+export function wantedLine(kind: 'sale' | 'purchase', stocked: Stocked, baseQty: Quantity): Line {
+  const [pack] = stocked.product.packs
+    .filter(({ factor }) => factor > ONE && baseQty % factor === 0)
+    .sort((a, b) => b.factor - a.factor);
+  const line = productLine(kind, stocked, pack);
+  return withQty(line, scale(baseQty, ONE, line.factor));
+}
+
+/** Money for goods that are not in the product list. It moves no stock. */
+export function amountLine(name: string, totalPaisa: Paisa): Line {
+  return { name, unit: 'piece', factor: ONE, qty: ONE, unitPricePaisa: totalPaisa, totalPaisa };
+}
+
+export function isAmountOnly(line: Line): boolean {
+  const { productId, partnerItem, unit, qty } = line;
+  return productId === undefined && partnerItem === undefined && unit === 'piece' && qty === ONE;
+}
+
+export function withQty<Some extends Line>(line: Some, qty: Quantity): Some {
+  return { ...line, qty, totalPaisa: lineTotal(qty, line.unitPricePaisa) };
+}
+
+/** The line in another unit. The cost that it was sold at follows, so past profit keeps its basis. */
+export function inMeasure<Some extends Line>(line: Some, { name, factor }: Measure): Some {
+  const unitCostPaisa = line.unitCostPaisa && scale(line.unitCostPaisa, factor, line.factor);
+  return { ...line, unit: name, factor, unitCostPaisa };
+}

@@ -1,0 +1,92 @@
+import type { Bill, BillItem } from '../documents/bill';
+import {
+  type GoodsReturn,
+  type Portion,
+  portionOf,
+  returnable,
+  type ReturnItem,
+} from '../documents/goods-return';
+import type { PaymentMode } from '../documents/payment';
+import { stands } from '../matching/corrections';
+import type { Paisa } from '../money/amount';
+import { scale, sumOf } from '../money/arithmetic';
+import type { Quantity } from '../money/quantity';
+import type { Product } from '../stock/product';
+import { Refusal } from '../sync/refusal';
+
+/** A line of a bill of which something can still go back. */
+export interface ReturnableLine {
+  itemIndex: number;
+  item: BillItem;
+  /** The base unit, which `left` is in. */
+  unit: string;
+  left: Portion;
+}
+
+export function returnableLines(
+  bill: Bill,
+  returns: readonly GoodsReturn[],
+  products: ReadonlyMap<string, Product>,
+): ReturnableLine[] {
+  if (!stands(bill)) return [];
+  return returnable(bill, returns).flatMap((left, itemIndex) => {
+    const item = bill.items[itemIndex];
+    if (!item || left.qty <= 0) return [];
+    return { itemIndex, item, unit: products.get(item.productId ?? '')?.unit ?? item.unit, left };
+  });
+}
+
+export function returnOfQty(
+  { itemIndex, item, unit, left }: ReturnableLine,
+  qty: Quantity,
+  reason: ReturnItem['reason'] = 'returned',
+): ReturnItem {
+  const { productId, name } = item;
+  return { itemIndex, productId, name, unit, reason, ...portionOf(left, qty) };
+}
+
+/** An amount-only line goes back by its money. Its quantity runs out only when that does. */
+export function returnOfAmount(
+  line: ReturnableLine,
+  totalPaisa: Paisa,
+  reason?: ReturnItem['reason'],
+): ReturnItem {
+  const { left } = line;
+  if (totalPaisa === left.totalPaisa) return returnOfQty(line, left.qty, reason);
+  const share = Math.min(scale(left.qty, totalPaisa, left.totalPaisa), left.qty - 1);
+  return { ...returnOfQty(line, Math.max(share, 1), reason), totalPaisa };
+}
+
+/** Money goes back the way it came, unless the buyer still owes some. */
+export function usualRefundMode(bill: Bill, balancePaisa: Paisa): PaymentMode {
+  const buyerOwes = bill.kind === 'sale' ? balancePaisa > 0 : balancePaisa < 0;
+  return buyerOwes ? 'credit' : bill.mode;
+}
+
+type ReturnContent = Omit<GoodsReturn, 'id' | 'date' | 'updatedAt' | 'occurredAt' | 'deleted'>;
+
+/** On credit, the refund comes off the balance and no money moves. */
+export function returnContentOf(
+  bill: Bill,
+  lines: readonly ReturnableLine[],
+  { items, mode }: Pick<GoodsReturn, 'items' | 'mode'>,
+): ReturnContent {
+  const leftOf = new Map(lines.map(({ itemIndex, left }) => [itemIndex, left]));
+  for (const { itemIndex, qty, totalPaisa } of items) {
+    const left = leftOf.get(itemIndex);
+    if (!left || qty > left.qty || totalPaisa > left.totalPaisa) {
+      throw new Refusal('overReturned', 'More than is left of the line');
+    }
+  }
+  const totalPaisa = sumOf(items, (item) => item.totalPaisa);
+  return {
+    kind: `${bill.kind}Return`,
+    correctsId: bill.id,
+    contactId: bill.contactId,
+    deliveredAt: bill.occurredAt,
+    items: [...items].sort((a, b) => a.itemIndex - b.itemIndex),
+    totalPaisa,
+    paidPaisa: mode === 'credit' ? 0 : totalPaisa,
+    mode,
+  };
+}

@@ -1,0 +1,20 @@
+import { positivePaisa } from '../fields/stored';
+import { typedAmount } from '../fields/typed';
+import type { Paisa } from '../money/amount';
+import { toLatinDigits } from '../text/digits';
+
+/** The counter's one field takes names, amounts and what a hardware scanner types. */
+
+const CODE = /^(0\d+|\d{6,}|(?=.*\d)(?=.*[a-z-])[^\s\u0980-\u09ff]{6,})$/i;
+const amount = typedAmount(positivePaisa);
+
+/** Six bare digits or more are a code, so that an unknown one never becomes a lakh-taka line. */
+export function looksLikeCode(text: string): boolean {
+  const plain = toLatinDigits(text.trim());
+  return CODE.test(plain) && (/^\d+$/.test(plain) || !amount.safeParse(plain).success);
+}
+
+/** The amount that a text could stand for. No amount is as long as a retail barcode. */
+export function amountIn(text: string): Paisa | undefined {
+  return /\d{8}/.test(toLatinDigits(text)) ? undefined : amount.safeParse(text).data;
+}

@@ -1,0 +1,34 @@
+import { baseQtyOf, type BillItem } from '../documents/bill';
+import type { Quantity } from '../money/quantity';
+import type { Stocked } from './line';
+
+/** The base units of each product that saving would move, beyond what the saved bill moved already. */
+export function movedBeyond(
+  items: readonly BillItem[],
+  saved: readonly BillItem[] = [],
+): Map<string, Quantity> {
+  const moved = new Map<string, Quantity>();
+  const add = (item: BillItem, sign: number): void => {
+    const { productId } = item;
+    if (productId) moved.set(productId, (moved.get(productId) ?? 0) + sign * baseQtyOf(item));
+  };
+  for (const item of items) add(item, 1);
+  for (const item of saved) add(item, -1);
+  return moved;
+}
+
+export interface StockWarning {
+  kind: 'short' | 'last' | 'low';
+  leftQty: Quantity;
+}
+
+/** It never blocks a sale: the goods are in the customer's hand, whatever the books say. */
+export function stockWarning(
+  { product, level }: Stocked,
+  soldQty: Quantity,
+): StockWarning | undefined {
+  if (!level.isTracked) return undefined;
+  const leftQty = level.stockQty - soldQty;
+  if (leftQty <= 0) return { kind: leftQty < 0 ? 'short' : 'last', leftQty };
+  return leftQty <= (product.lowStockAt ?? 0) ? { kind: 'low', leftQty } : undefined;
+}
