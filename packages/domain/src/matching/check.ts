@@ -1,23 +1,60 @@
 import { z } from 'zod';
 import { id, instant } from '../fields/stored';
 
-/** One link's books, summed afresh by the server. */
-const linkCheckSchema = z.object({
-  linkId: id,
+export const MAX_LINKS_PER_CHECK = 100;
+
+/** What one side's copy of a link adds up to. The phone and the server each work it out. */
+const figuresSchema = z.object({
   balancePaisa: z.int(),
   agreedPaisa: z.int(),
-  partnerAgreedPaisa: z.int(),
+  waitingCount: z.int(),
 });
 
-export const checksQuerySchema = z.object({ since: z.coerce.number().int().min(0).default(0) });
+/** One link's books, summed afresh by the server. */
+const linkCheckSchema = figuresSchema.extend({
+  linkId: id,
+  partnerAgreedPaisa: z.int(),
+  checkedAt: instant,
+});
+
+export const checkRequestSchema = z.object({ linkIds: z.array(id).max(MAX_LINKS_PER_CHECK) });
 
 export const checksSchema = z.object({
   /** The version of the caller's books that was summed. */
   cursor: z.int(),
-  checkedAt: instant,
   links: z.array(linkCheckSchema),
 });
 
+export type LinkFigures = z.infer<typeof figuresSchema>;
 export type LinkCheck = z.infer<typeof linkCheckSchema>;
-export type ChecksQuery = z.infer<typeof checksQuerySchema>;
+export type CheckRequest = z.infer<typeof checkRequestSchema>;
 export type Checks = z.infer<typeof checksSchema>;
+
+export type MatchStatus = 'matched' | 'waiting' | 'notAgreed' | 'notSynced';
+
+export function figuresAgree(a: LinkFigures, b: LinkFigures): boolean {
+  return (
+    a.balancePaisa === b.balancePaisa &&
+    a.agreedPaisa === b.agreedPaisa &&
+    a.waitingCount === b.waitingCount
+  );
+}
+
+export function booksCancelOut({ agreedPaisa, partnerAgreedPaisa }: LinkCheck): boolean {
+  return agreedPaisa + partnerAgreedPaisa === 0;
+}
+
+interface Evidence {
+  isStartAgreed: boolean;
+  hasUnsent: boolean;
+  own: LinkFigures;
+  check: LinkCheck | undefined;
+}
+
+/** Matched is never assumed: it takes a check of both books that the phone's copy still equals. */
+export function matchStatus({ isStartAgreed, hasUnsent, own, check }: Evidence): MatchStatus {
+  if (hasUnsent) return 'notSynced';
+  if (!isStartAgreed || (check && !booksCancelOut(check))) return 'notAgreed';
+  if (own.waitingCount > 0) return 'waiting';
+  return check && figuresAgree(own, check) ? 'matched' : 'notSynced';
+}

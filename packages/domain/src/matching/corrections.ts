@@ -7,6 +7,8 @@ import {
 } from '../documents/document';
 import { type GoodsReturn, type Portion, returnable } from '../documents/goods-return';
 import { balanceChangeOf } from '../effects/ledger-entry';
+import type { Paisa } from '../money/amount';
+import { sumOf } from '../money/arithmetic';
 import type { RefusalCode } from '../sync/refusal';
 
 /** A document in one side's books, with every other document there that corrects it. */
@@ -44,7 +46,9 @@ export function correctionProblem(
 
   if (isReturn(correction)) {
     if (correction.kind !== `${original.kind}Return`) return 'invalid';
-    return fits(correction, leftToReturn(corrected)) ? undefined : 'overReturned';
+    const isWithinCap =
+      fits(correction, leftToReturn(corrected)) && correction.totalPaisa <= valueLeft(corrected);
+    return isWithinCap ? undefined : 'overReturned';
   }
   if (correction.kind === 'reversal') {
     if (corrections.some(stands)) return 'alreadyCorrected';
@@ -54,10 +58,23 @@ export function correctionProblem(
   return undefined;
 }
 
+/** A record is reversed only once its corrections are, and while none of one's own is waiting. */
+export function canReverse(original: Dealing, corrections: readonly Dealing[]): boolean {
+  const isUndone = (each: Dealing): boolean => each.deleted || each.reversedById !== undefined;
+  return stands(original) && isReversible(original) && corrections.every(isUndone);
+}
+
 /** Only what stands alike in both books can be reversed. A starting adjustment differs by side. */
 export function isReversible(dealing: Dealing): boolean {
   const isAdjustment = dealing.kind === 'entry' && dealing.source === 'link';
   return dealing.linkState === 'accepted' && dealing.kind !== 'reversal' && !isAdjustment;
+}
+
+/** Where each side wrote its own lines, a partner's return may stand on none, and still counts here. */
+function valueLeft({ original, corrections }: Corrected): Paisa {
+  if (!original || !isBill(original)) return 0;
+  const returns = corrections.filter(stands).filter(isReturn);
+  return original.totalPaisa - sumOf(returns, (each) => each.totalPaisa);
 }
 
 function fits(goodsReturn: GoodsReturn, left: Portion[]): boolean {

@@ -1,13 +1,8 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { dateOf, type Day } from '../calendar/day';
-import { type Bill, netTotals } from '../documents/bill';
-import type { Entry } from '../documents/entry';
-import { directed, type DirectedAmount, type EntryMode } from '../ledger/direction';
-import type { Paisa } from '../money/amount';
-import { spread } from '../money/arithmetic';
 import { matchKey } from '../text/search';
 import type { Role } from '../trade/lifecycle';
-import { type Terms, termsTotal } from '../trade/terms';
+import { isBillTerms, type Terms, termsTotal } from '../trade/terms';
 
 export const TWIN_WINDOW_DAYS = 3;
 
@@ -17,61 +12,57 @@ export interface Sighting {
   role: Role;
 }
 
-export function daysApart(a: Day, b: Day): number {
-  return Math.abs(differenceInCalendarDays(dateOf(a), dateOf(b)));
+function daysApart(a: Day, b: Day): number {
+  return a === b ? 0 : Math.abs(differenceInCalendarDays(dateOf(a), dateOf(b)));
 }
 
-/** Whether two records may be one payment or one delivery. Only a person can say that they are. */
+export function areNear(a: Day, b: Day): boolean {
+  return daysApart(a, b) <= TWIN_WINDOW_DAYS;
+}
+
+/** Whether each side may have recorded one event. Only a person can say that they did. */
 export function looksLikeTwin(a: Sighting, b: Sighting): boolean {
-  const flow = flowOf(a);
-  if (flow === undefined || flow !== flowOf(b)) return false;
-
-  const reference = matchKey(a.terms.reference ?? '');
-  if (reference !== '' && reference === matchKey(b.terms.reference ?? '')) return true;
-  const isNear = daysApart(a.terms.date, b.terms.date) <= TWIN_WINDOW_DAYS;
-  return isNear && termsTotal(a.terms) === termsTotal(b.terms);
+  if (a.role === b.role || authorGives(a.terms) === authorGives(b.terms)) return false;
+  if (!areOfOneSort(a.terms, b.terms)) return false;
+  if (shareReference(a.terms, b.terms)) return true;
+  return termsTotal(a.terms) === termsTotal(b.terms) && areNear(a.terms.date, b.terms.date);
 }
 
-function flowOf({ terms, role }: Sighting): `${'goods' | 'money'} ${'in' | 'out'}` | undefined {
-  const way = (leavesAuthor: boolean): 'in' | 'out' =>
-    leavesAuthor === (role === 'author') ? 'out' : 'in';
-  switch (terms.kind) {
-    case 'entry':
-      return `money ${way(terms.direction === 'gave')}`;
-    case 'order':
-    case 'purchase':
-    case 'sale':
-      return `goods ${way(terms.kind === 'sale')}`;
-    default:
-      return undefined;
-  }
+/** Of the records that look like its twin, one with its reference, or else the nearest in date. */
+export function likeliestTwin<Other extends Sighting>(
+  record: Sighting,
+  others: readonly Other[],
+): Other | undefined {
+  const distance = ({ terms }: Sighting): number =>
+    shareReference(record.terms, terms) ? -1 : daysApart(record.terms.date, terms.date);
+  return others
+    .filter((other) => looksLikeTwin(record, other))
+    .sort((a, b) => distance(a) - distance(b))[0];
 }
 
-/** The surviving bill with the stock lines of one's own closed twin, brought to the agreed total. */
-export function withOwnLines(survivor: Bill, twin: Bill): Bill {
-  const own = { ...survivor, occurredAt: twin.occurredAt, hasOwnLines: true };
-  if (twin.totalPaisa === survivor.totalPaisa) {
-    return { ...own, items: twin.items, discountPaisa: twin.discountPaisa };
-  }
-  const totals = spread(survivor.totalPaisa, netTotals(twin));
-  const items = twin.items.map((item, index) => ({ ...item, totalPaisa: totals[index] ?? 0 }));
-  return { ...own, items, discountPaisa: 0 };
+function authorGives(terms: Terms): boolean {
+  if (terms.kind === 'entry') return terms.direction === 'gave';
+  return terms.kind === 'sale' || terms.kind === 'purchaseReturn';
 }
 
-/** The payment that a closed twin records beyond the survivor. Both are from one side's books. */
-export function paymentGap(
-  twin: Bill | Entry,
-  survivor: Bill | Entry,
-): (DirectedAmount & { mode: EntryMode }) | undefined {
-  const gapPaisa = paidOut(twin) - paidOut(survivor);
-  if (gapPaisa === 0) return undefined;
-  const mode = paidOut(twin) === 0 ? survivor.mode : twin.mode;
-  return { ...directed(gapPaisa), mode: mode === 'credit' ? 'none' : mode };
+function areOfOneSort(a: Terms, b: Terms): boolean {
+  if (a.kind === 'entry' && b.kind === 'entry') return true;
+  if (mayBeDelivery(a) && mayBeDelivery(b)) return true;
+  return returnedFrom(a) !== undefined && returnedFrom(a) === returnedFrom(b);
 }
 
-function paidOut(document: Bill | Entry): Paisa {
-  const isOutward =
-    document.kind === 'entry' ? document.direction === 'gave' : document.kind === 'purchase';
-  const paidPaisa = document.kind === 'entry' ? document.amountPaisa : document.paidPaisa;
-  return isOutward ? paidPaisa : -paidPaisa;
+/** Someone who keeps no stock writes a delivery down as a Gave or a Got with no money moved. */
+function mayBeDelivery(terms: Terms): boolean {
+  if (terms.kind !== 'entry') return isBillTerms(terms);
+  return terms.mode === 'none' && terms.correctsId === undefined;
+}
+
+function returnedFrom(terms: Terms): string | undefined {
+  const isReturn = terms.kind === 'saleReturn' || terms.kind === 'purchaseReturn';
+  return isReturn ? terms.correctsId : undefined;
+}
+
+function shareReference(a: Terms, b: Terms): boolean {
+  const reference = matchKey(a.reference ?? '');
+  return reference !== '' && reference === matchKey(b.reference ?? '');
 }

@@ -1,4 +1,5 @@
 import type { Day } from '@jorakhata/domain/calendar/day';
+import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LedgerLine } from '@/database/history';
@@ -8,38 +9,49 @@ import { dotted } from '@/language/dotted';
 import { toneOfBalance } from '@/theme/colours';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
-import { entryTitle } from './wording';
+import { Text } from '../ui/Text';
+import { directionLabel, entryTitle } from './wording';
 
-export function EntryRow({
-  line,
-  today,
-  children,
-}: {
-  line: LedgerLine;
+interface EntryRowProps {
+  /** Outside its ledger, a line has no running balance. */
+  line: Omit<LedgerLine, 'balanceAfterPaisa'> & { balanceAfterPaisa?: Paisa };
   today: Day;
-  children?: ReactNode;
-}): ReactNode {
+}
+
+export function EntryRow({ line, today }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpenDocument();
-  const { changePaisa, balanceAfterPaisa } = line;
+  const { changePaisa, balanceAfterPaisa, goods, recordedBy } = line;
   const title = entryTitle(t, line);
-  const direction = t(changePaisa > 0 ? 'ledger.gave' : 'ledger.got');
+  const direction = directionLabel(t, changePaisa);
+  const balanceText = (balancePaisa: Paisa): string =>
+    t(balancePaisa < 0 ? 'ledger.thenToGive' : 'ledger.thenToGet', {
+      amount: format.money(Math.abs(balancePaisa)),
+    });
+
   return (
     <Row
       title={title}
       subtitle={dotted(
         format.day(line.date, today),
-        changePaisa === 0 ? t('ledger.paidInFull') : direction !== title && direction,
+        direction !== title && direction,
+        goods?.itemCount === 1 && format.quantity(goods.firstQty, goods.firstUnit),
+        line.reference,
       )}
       value={format.money(Math.abs(changePaisa))}
       valueInk={toneOfBalance(-changePaisa)}
-      caption={t(balanceAfterPaisa < 0 ? 'ledger.thenToGive' : 'ledger.thenToGet', {
-        amount: format.money(Math.abs(balanceAfterPaisa)),
-      })}
+      caption={balanceAfterPaisa === undefined ? undefined : balanceText(balanceAfterPaisa)}
       onPress={() => open(line)}
     >
-      {children}
+      {recordedBy && (
+        <Text size="caption" ink="quiet">
+          {t(`matching.signed.${recordedBy}`)}
+        </Text>
+      )}
+      {line.reversedById !== undefined && (
+        <Pill tone="away" icon="arrow-undo-outline" label={t('matching.takenBack')} />
+      )}
       {line.photoId !== undefined && (
         <Pill tone="quiet" icon="image-outline" label={t('ledger.hasPhoto')} />
       )}

@@ -8,6 +8,11 @@ export function balanceLabel(t: TFunction, balancePaisa: Paisa): string {
   return t(balancePaisa > 0 ? 'ledger.youWillGet' : 'ledger.youWillGive');
 }
 
+export function directionLabel(t: TFunction, changePaisa: Paisa): string {
+  if (changePaisa === 0) return t('ledger.paidInFull');
+  return t(changePaisa > 0 ? 'ledger.gave' : 'ledger.got');
+}
+
 /** What a ledger line is called: the user's own note, or else what happened. */
 export function entryTitle(t: TFunction, row: LedgerRow): string {
   const { kind, goods, source, mode, note } = row;
@@ -15,12 +20,12 @@ export function entryTitle(t: TFunction, row: LedgerRow): string {
     const what =
       goods &&
       (goods.itemCount === 1 ? goods.firstName : t('ledger.items', { count: goods.itemCount }));
-    return dotted(t(`ledger.kind.${kind}`), what);
+    const event = goods?.reason ? t(`ledger.returnOf.${goods.reason}`) : t(`ledger.kind.${kind}`);
+    return dotted(event, what);
   }
   if (source === 'link') return t('ledger.startAgreed');
+  if (row.correctsId) return dotted(t('ledger.correction'), note);
   if (note) return note;
   if (source === 'opening') return t('ledger.opening');
-  if (row.correctsId) return t('ledger.correction');
-  if (mode) return t(`ledger.payment.${mode}`);
-  return t(row.changePaisa > 0 ? 'ledger.gave' : 'ledger.got');
+  return mode ? t(`ledger.payment.${mode}`) : directionLabel(t, row.changePaisa);
 }

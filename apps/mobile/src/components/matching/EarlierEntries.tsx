@@ -1,6 +1,107 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
+import type { EarlierEntry } from '@jorakhata/domain/matching/earlier-entries';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useComparison } from '@/hooks/matching/useComparison';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+import { dotted } from '@/language/dotted';
+import { toneOfBalance } from '@/theme/colours';
+import { directionLabel } from '../ledger/wording';
+import { Button } from '../ui/Button';
+import { Card, Section } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { Spinner } from '../ui/Placeholder';
+import { FigureRow } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { FacingBalances } from './SideBySide';
 
-export function EarlierEntries(_: { linkId: string }): ReactNode {
-  return null;
+const FIRST_ROWS = 5;
+const MORE_ROWS = 50;
+
+/** Nothing once the start is agreed or the link has ended, as there is nothing left to compare. */
+export function EarlierEntries({ linkId }: { linkId: string }): ReactNode {
+  const link = useBooks((state) => state.link.get(linkId));
+  return link?.status === 'active' && !link.isStartAgreed && <FetchedBooks linkId={linkId} />;
+}
+
+function FetchedBooks({ linkId }: { linkId: string }): ReactNode {
+  return <EarlierBooks comparison={useComparison(linkId)} />;
+}
+
+/** Both balances from before the link, and the entries that only one book has. */
+export function EarlierBooks({
+  comparison,
+}: {
+  comparison: ReturnType<typeof useComparison>;
+}): ReactNode {
+  const { t } = useTranslation();
+  if (comparison === 'loading') return <Spinner />;
+  if (comparison === 'unavailable') {
+    return <Notice icon="cloud-offline-outline" text={t('matching.start.offline')} />;
+  }
+  const { mine, theirs } = comparison;
+  return (
+    <View className="gap-3">
+      <Section title={t('matching.start.before')}>
+        <FacingBalances
+          balances={[
+            [t('matching.yourBook'), mine.balancePaisa],
+            [t('matching.theirBook'), theirs.balancePaisa],
+          ]}
+        />
+      </Section>
+      <WithoutTwin title={t('matching.start.onlyMine')} entries={mine.withoutTwin} />
+      <WithoutTwin
+        title={t('matching.start.onlyTheirs')}
+        hint={t('matching.start.asYours')}
+        entries={theirs.withoutTwin}
+      />
+    </View>
+  );
+}
+
+function WithoutTwin({
+  title,
+  hint,
+  entries,
+}: {
+  title: string;
+  hint?: string;
+  entries: readonly EarlierEntry[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const [shown, setShown] = useState(FIRST_ROWS);
+  if (entries.length === 0) return null;
+
+  return (
+    <Section title={title}>
+      <Card>
+        {entries.slice(0, shown).map(({ date, changePaisa }, index) => (
+          <FigureRow
+            key={index}
+            label={dotted(format.day(date, today), directionLabel(t, changePaisa))}
+            value={format.money(Math.abs(changePaisa))}
+            ink={toneOfBalance(-changePaisa)}
+          />
+        ))}
+        {entries.length > shown && (
+          <Button
+            look="plain"
+            shape="compact"
+            label={t('matching.start.more', { left: entries.length - shown })}
+            onPress={() => setShown(shown + MORE_ROWS)}
+          />
+        )}
+      </Card>
+      {hint !== undefined && (
+        <Text size="caption" ink="quiet">
+          {hint}
+        </Text>
+      )}
+    </Section>
+  );
 }

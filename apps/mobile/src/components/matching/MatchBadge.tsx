@@ -1,6 +1,36 @@
-// SCAFFOLD
+import { dayOf } from '@jorakhata/domain/calendar/day';
+import type { Link } from '@jorakhata/domain/trade/link';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { activeLinkOf } from '@/database/selectors';
+import { useMatch } from '@/hooks/matching/useMatch';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+import { Pill } from '../ui/Pill';
 
-export function MatchBadge(_: { contactId: string }): ReactNode {
-  return null;
+/** Nothing for a contact who is not linked. */
+export function MatchBadge({ contactId }: { contactId: string }): ReactNode {
+  const link = useBooks((state) => activeLinkOf(state, contactId));
+  return link && <LinkBadge link={link} />;
+}
+
+export function LinkBadge({ link }: { link: Link }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { status, check } = useMatch(link);
+
+  if (status === 'matched' && check) {
+    const day = dayOf(check.checkedAt);
+    const when = day === today ? format.time(check.checkedAt) : format.date(day, 'd MMM');
+    return <Pill tone="toward" icon="checkmark-done" label={t('matching.matched', { when })} />;
+  }
+  if (status === 'waiting') {
+    return <Pill tone="waiting" icon="time-outline" label={t('matching.waiting')} />;
+  }
+  if (status === 'notAgreed') {
+    return <Pill tone="away" icon="alert-circle-outline" label={t('matching.notAgreed')} />;
+  }
+  return <Pill tone="quiet" icon="cloud-upload-outline" label={t('kit.notSynced')} />;
 }

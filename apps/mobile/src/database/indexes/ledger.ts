@@ -1,7 +1,9 @@
 import type { Day } from '@jorakhata/domain/calendar/day';
 import { type Dealing, isDealing } from '@jorakhata/domain/documents/document';
+import { effectsOf } from '@jorakhata/domain/effects/effects';
+import { balanceChangeOf } from '@jorakhata/domain/effects/ledger-entry';
 import { correctedId } from '@jorakhata/domain/matching/corrections';
-import type { Paisa } from '@jorakhata/domain/money/amount';
+import type { BillTerms, ReturnTerms } from '@jorakhata/domain/trade/terms';
 import type { Draft } from '../draft';
 import type { BooksState } from '../state';
 import type { Balance, LedgerRow } from '../tables';
@@ -10,7 +12,7 @@ import type { Posted, Replacement } from './replacement';
 /** Keeps each contact's ledger rows and balance. */
 export async function indexLedger(
   draft: Draft,
-  state: BooksState,
+  state: Pick<BooksState, 'balances'>,
   { leaving, entering }: Replacement,
 ): Promise<void> {
   const balances = new Map<string, Balance>();
@@ -20,11 +22,7 @@ export async function indexLedger(
     if (!entry || !isDealing(document)) return;
     const { contactId, changePaisa } = entry;
     const { id, date, linkId } = document;
-    draft.set(
-      'ledger',
-      `${contactId}/${date}/${id}`,
-      sign > 0 ? rowOf(document, changePaisa) : undefined,
-    );
+    draft.set('ledger', `${contactId}/${date}/${id}`, sign > 0 ? rowOf(document) : undefined);
 
     const balance = balances.get(contactId) ?? {
       balancePaisa: 0,
@@ -56,6 +54,30 @@ export async function indexLedger(
   }
 }
 
+/** The documents that a contact's ledger lists. */
+export async function listedIds(draft: Draft, contactId: string): Promise<string[]> {
+  const rows = await draft.committed.range('ledger', { prefix: `${contactId}/` });
+  return rows.map(([key]) => key.slice(key.indexOf('/') + 1));
+}
+
+/** Makes a contact's rows and balance anew from these documents, in a transaction that changes none. */
+export async function rebuildLedger(
+  draft: Draft,
+  contactId: string,
+  documentIds: readonly string[],
+): Promise<void> {
+  const prefix = `${contactId}/`;
+  for (const [key] of await draft.committed.range('ledger', { prefix })) {
+    draft.set('ledger', prefix + key, undefined);
+  }
+  draft.set('balances', contactId, undefined);
+
+  const entering = (await draft.getMany('document', [...new Set(documentIds)]))
+    .flatMap((document) => (document ? { document, effects: effectsOf(document) } : []))
+    .filter(({ effects }) => effects.entry?.contactId === contactId);
+  await indexLedger(draft, { balances: new Map() }, { leaving: [], entering });
+}
+
 async function lastKeptDate(draft: Draft, contactId: string, removed: number): Promise<Day> {
   const prefix = `${contactId}/`;
   const newest = await draft.committed.range('ledger', {
@@ -67,13 +89,13 @@ async function lastKeptDate(draft: Draft, contactId: string, removed: number): P
   return key.slice(0, key.indexOf('/'));
 }
 
-function rowOf(dealing: Dealing & { unsent?: object }, changePaisa: Paisa): LedgerRow {
+export function rowOf(dealing: Dealing & { unsent?: object }): LedgerRow {
   const { kind, note, reference, linkId, linkState, recordedBy, reversedById } = dealing;
   const entry = kind === 'entry' ? dealing : undefined;
   const mode = kind === 'reversal' ? undefined : dealing.mode;
   return {
     kind,
-    changePaisa,
+    changePaisa: balanceChangeOf(dealing),
     note,
     reference,
     linkId,
@@ -84,14 +106,26 @@ function rowOf(dealing: Dealing & { unsent?: object }, changePaisa: Paisa): Ledg
     source: entry?.source === 'manual' ? undefined : entry?.source,
     photoId: entry?.photoId,
     mode: mode === 'cash' || mode === 'mobile' ? mode : undefined,
-    goods:
-      'items' in dealing
-        ? {
-            firstName: dealing.items[0]?.name ?? '',
-            itemCount: dealing.items.length,
-            totalPaisa: dealing.totalPaisa,
-          }
-        : undefined,
+    goods: 'items' in dealing ? goodsOf(dealing) : undefined,
     isUnsent: dealing.unsent && true,
+  };
+}
+
+/** What a row says of a bill's or a return's lines. The reason is given when they all share it. */
+export function goodsOf({
+  items,
+  totalPaisa,
+}: Pick<BillTerms | ReturnTerms, 'items' | 'totalPaisa'>): LedgerRow['goods'] {
+  const [first] = items;
+  if (!first) return undefined;
+  const reason = 'reason' in first ? first.reason : undefined;
+  const isShared = items.every((item) => 'reason' in item && item.reason === reason);
+  return {
+    firstName: first.name,
+    firstQty: first.qty,
+    firstUnit: first.unit,
+    itemCount: items.length,
+    totalPaisa,
+    reason: isShared ? reason : undefined,
   };
 }

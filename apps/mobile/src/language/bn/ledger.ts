@@ -27,6 +27,11 @@ export const ledger: typeof english = {
     count: 'স্টক গোনা',
     writeOff: 'স্টক নষ্ট',
   },
+  returnOf: {
+    returned: 'মাল ফেরত',
+    short: 'মাল কম',
+    damaged: 'নষ্ট মাল',
+  },
   payment: {
     cash: 'লেনদেন · নগদ',
     mobile: 'লেনদেন · মোবাইল',

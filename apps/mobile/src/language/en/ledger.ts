@@ -25,6 +25,11 @@ export const ledger = {
     count: 'Stock count',
     writeOff: 'Stock loss',
   },
+  returnOf: {
+    returned: 'Return',
+    short: 'Short delivery',
+    damaged: 'Damaged',
+  },
   payment: {
     cash: 'Payment · cash',
     mobile: 'Payment · mobile',

@@ -1,26 +1,26 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { MastheadTotal } from '@/components/layout/Masthead';
 import { Missing } from '@/components/layout/Missing';
 import { Screen } from '@/components/layout/Screen';
+import { ContactMenu } from '@/components/ledger/ContactMenu';
 import { EntryRow } from '@/components/ledger/EntryRow';
 import { GaveGotButtons } from '@/components/ledger/GaveGotButtons';
 import { balanceLabel } from '@/components/ledger/wording';
-import { MatchBadge } from '@/components/matching/MatchBadge';
+import { MatchProof } from '@/components/matching/MatchProof';
+import { UnagreedStart } from '@/components/matching/UnagreedStart';
+import { WaitingRow } from '@/components/matching/WaitingRow';
 import { ContactActions } from '@/components/sharing/ContactActions';
-import { Menu } from '@/components/ui/Menu';
 import { Placeholder } from '@/components/ui/Placeholder';
-import { ledgerOf } from '@/database/history';
-import { balanceOf } from '@/database/selectors';
+import { activeLinkOf, balanceOf } from '@/database/selectors';
+import { useLedgerSections } from '@/hooks/matching/useLedgerSections';
+import { useTwins } from '@/hooks/matching/useTwins';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
 import { dotted } from '@/language/dotted';
-import { useKhata } from '@/providers/contexts';
-import { changeContact } from '@/services/ledger/contacts';
 
 export function ContactLedgerScreen({
   route,
@@ -28,57 +28,62 @@ export function ContactLedgerScreen({
   const { contactId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const khata = useKhata();
   const format = useFormat();
   const today = useToday();
   const contact = useBooks((state) => state.contact.get(contactId));
+  const link = useBooks((state) => activeLinkOf(state, contactId));
   const balancePaisa = useBooks((state) => balanceOf(state, contactId));
-  const { items, loadMore } = usePagedHistory(
-    useCallback((books, limit) => ledgerOf(books, contactId, limit), [contactId]),
-  );
-
+  const twins = useTwins();
+  const { sections, loadMore } = useLedgerSections(contactId, link);
   if (!contact) return <Missing title={t('kit.tabs.home')} />;
+
   const { name, type, phone, archived } = contact;
+  const standing = t(link ? `matching.linkedAs.${type}` : `ledger.type.${type}`);
+
+  function tradeAction(): ComponentProps<typeof ContactActions>['first'] {
+    if (link?.partnerHasCatalog) {
+      const onPress = (): void => navigation.navigate('Catalog', { contactId });
+      return { icon: 'list-outline', label: t('matching.catalog'), onPress };
+    }
+    if (link || type !== 'supplier') return undefined;
+    const onPress = (): void => navigation.navigate('LinkContact', { contactId });
+    return { icon: 'link-outline', label: t('matching.link'), onPress };
+  }
+
   return (
     <Screen
       title={name}
       subtitle={dotted(
-        archived ? t('ledger.filter.archived') : t(`ledger.type.${type}`),
+        archived ? t('ledger.filter.archived') : standing,
         phone && format.phone(phone),
       )}
-      actions={
-        <Menu
-          title={name}
-          choices={[
-            {
-              icon: 'create-outline',
-              label: t('ledger.contact.edit'),
-              onPress: () => navigation.navigate('ContactForm', { contactId }),
-            },
-            {
-              icon: 'archive-outline',
-              label: t(archived ? 'ledger.contact.restore' : 'ledger.contact.archive'),
-              hint: archived ? undefined : t('ledger.contact.archiveHint'),
-              onPress: () => changeContact(khata, contactId, { archived: !archived }),
-            },
-          ]}
-        />
-      }
+      actions={<ContactMenu contact={contact} isLinked={link !== undefined} />}
       header={
         <MastheadTotal
           label={balanceLabel(t, balancePaisa)}
           value={format.money(Math.abs(balancePaisa))}
         >
-          <MatchBadge contactId={contactId} />
+          {link && <MatchProof link={link} />}
         </MastheadTotal>
       }
       footer={<GaveGotButtons contactId={contactId} />}
     >
       <CardList
-        sections={items && [{ items }]}
-        keyOf={(line) => line.id}
-        renderItem={(line) => <EntryRow line={line} today={today} />}
-        header={<ContactActions contact={contact} />}
+        sections={sections}
+        keyOf={(item) => ('terms' in item ? `waiting ${item.id}` : item.id)}
+        renderItem={(item) =>
+          'terms' in item ? (
+            <WaitingRow proposal={item} hasTwin={twins?.has(item.id)} />
+          ) : (
+            <EntryRow line={item} today={today} />
+          )
+        }
+        header={
+          <>
+            <ContactActions contact={contact} first={tradeAction()} />
+            {link && !link.isStartAgreed && <UnagreedStart link={link} contactId={contactId} />}
+          </>
+        }
         empty={
           <Placeholder
             icon="reader-outline"

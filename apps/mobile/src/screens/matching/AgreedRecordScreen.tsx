@@ -1,8 +1,57 @@
-// SCAFFOLD
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MastheadTotal } from '@/components/layout/Masthead';
 import { Missing } from '@/components/layout/Missing';
+import { Body } from '@/components/layout/Page';
+import { Screen } from '@/components/layout/Screen';
+import { directionLabel, entryTitle } from '@/components/ledger/wording';
+import { AgreementPanel } from '@/components/matching/AgreementPanel';
+import { AttachedPhoto } from '@/components/photos/AttachedPhoto';
+import { Card } from '@/components/ui/Card';
+import { FigureRow } from '@/components/ui/Row';
+import { rowOf } from '@/database/indexes/ledger';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useStored } from '@/hooks/useHistory';
 
-export function AgreedRecordScreen(_: StaticScreenProps<{ documentId: string }>): ReactNode {
-  return <Missing title="" />;
+/** A Gave, a Got or a reversal that is shared with a partner, and so is read and not edited. */
+export function AgreedRecordScreen({
+  route,
+}: StaticScreenProps<{ documentId: string }>): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const stored = useStored('document', route.params.documentId);
+  const record = stored?.kind === 'entry' || stored?.kind === 'reversal' ? stored : undefined;
+  const name = useBooks((state) => state.contact.get(record?.contactId ?? '')?.name ?? '');
+  if (!record) return <Missing title={t('ledger.kind.entry')} isLoading={stored === undefined} />;
+
+  const { note, reference, photoId, ...row } = rowOf(record);
+  return (
+    <Screen
+      title={name}
+      subtitle={entryTitle(t, row)}
+      header={
+        <MastheadTotal
+          label={directionLabel(t, row.changePaisa)}
+          value={format.money(record.amountPaisa)}
+        />
+      }
+    >
+      <Body>
+        <Card>
+          <FigureRow label={t('kit.date')} value={format.date(record.date, 'd MMMM y')} />
+          {record.kind === 'entry' && (
+            <FigureRow label={t('matching.money')} value={t(`ledger.mode.${record.mode}`)} />
+          )}
+          {reference !== undefined && (
+            <FigureRow label={t('matching.reference')} value={reference} />
+          )}
+          {note !== undefined && <FigureRow label={t('matching.note')} value={note} />}
+        </Card>
+        {photoId !== undefined && <AttachedPhoto photoId={photoId} />}
+        <AgreementPanel dealing={record} />
+      </Body>
+    </Screen>
+  );
 }

@@ -1,6 +1,62 @@
+import { dayOf } from '@jorakhata/domain/calendar/day';
+import { figuresAgree } from '@jorakhata/domain/matching/check';
 import type { Unsubscribe } from '@/device/device';
+import { isExpected } from '../explain';
 import type { Khata } from '../khata';
+import { activeLinkIds, checkMatches, isSettled, ownFigures } from './checks';
 
+/** Checks each link after a sync has changed it, and otherwise once a day. */
 export function watchMatches(khata: Khata): Unsubscribe {
-  return khata.sync.onArrival(() => undefined);
+  const stopped = new AbortController();
+  let hasNews = false;
+  let isRunning = false;
+
+  async function run(): Promise<void> {
+    isRunning = true;
+    while (hasNews && !stopped.signal.aborted) {
+      hasNews = false;
+      await checkQuietly(khata, linksDue(khata), stopped.signal);
+    }
+    isRunning = false;
+  }
+
+  const unsubscribe = khata.sync.status.subscribe(({ connection, progress }) => {
+    if (connection !== 'online' || progress < 1) return;
+    hasNews = true;
+    if (!isRunning) void run();
+  });
+  return () => {
+    unsubscribe();
+    stopped.abort();
+  };
+}
+
+/** A check that nobody waits for. If it fails, the badge stays as it is until the next. */
+export async function checkQuietly(
+  khata: Khata,
+  linkIds: readonly string[],
+  signal: AbortSignal,
+): Promise<void> {
+  const { crashes } = khata.device;
+  if (!isSettled(khata.books.state.getState())) return;
+  try {
+    // A reply that came after signing out would be written into books that are closed.
+    const api: Khata['api'] = (call) => khata.api({ ...call, signal });
+    const outcomes = await checkMatches({ ...khata, api }, linkIds);
+    if ([...outcomes.values()].includes('repaired')) {
+      crashes.report(new Error('A linked ledger differed from the server’s, and was repaired'));
+    }
+  } catch (error) {
+    if (!isExpected(error)) crashes.report(error);
+  }
+}
+
+function linksDue({ books, clock }: Khata): string[] {
+  const state = books.state.getState();
+  const today = clock.today();
+  return activeLinkIds(state).filter((linkId) => {
+    const check = state.matchChecks.get(linkId);
+    if (!check || dayOf(check.checkedAt) !== today) return true;
+    return !figuresAgree(ownFigures(state, linkId), check);
+  });
 }

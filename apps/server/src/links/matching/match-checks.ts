@@ -1,68 +1,55 @@
-import type { Checks, LinkCheck } from '@jorakhata/domain/matching/check';
-import { Injectable } from '@nestjs/common';
-import { and, eq, gt, sql } from 'drizzle-orm';
-import { documents } from '../../books/documents.table';
+import { booksCancelOut, type Checks, type LinkCheck } from '@jorakhata/domain/matching/check';
+import type { PullReply } from '@jorakhata/domain/sync/protocol';
+import { Injectable, Logger } from '@nestjs/common';
+import { and, eq, inArray } from 'drizzle-orm';
 import { headOf } from '../../books/head';
 import { Database, type Queries } from '../../database/database';
 import { World } from '../../world';
-import { linksOf, type Pairing, pairingOf, type Side } from '../link.store';
+import { linksOf, type Pairing, pairingOf, requirePairing } from '../link.store';
 import { links } from '../links.table';
+import { proposals } from '../proposals/proposals.table';
+import { ledgerSums } from './ledger-sums';
+import { linkRecords } from './link-records';
 
-/** Sums both books from their entries. No running total is trusted. */
 @Injectable()
 export class MatchChecks {
+  private readonly log = new Logger(MatchChecks.name);
+
   constructor(
     private readonly database: Database,
     private readonly world: World,
   ) {}
 
-  /** Checks the links on which something changed after `since`. */
-  run(userId: string, since: number): Promise<Checks> {
+  /** Compares both books of each of these links that is the caller's and active. */
+  run(userId: string, linkIds: string[]): Promise<Checks> {
     return this.database.snapshot(async (queries) => {
-      const cursor = await headOf(queries, userId);
       const checks: LinkCheck[] = [];
-      for (const { link, me, partner } of await changedPairings(queries, userId, since)) {
-        const mine = await sums(queries, me, link.id);
-        const theirs = await sums(queries, partner, link.id);
-        checks.push({ linkId: link.id, ...mine, partnerAgreedPaisa: theirs.agreedPaisa });
+      for (const link of await linksOf(queries, userId, inArray(links.id, linkIds))) {
+        const pairing = pairingOf(link, userId);
+        if (pairing) checks.push(await this.check(queries, pairing));
       }
-      return { cursor, checkedAt: this.world.now(), links: checks };
+      return { cursor: await headOf(queries, userId), links: checks };
     });
   }
-}
 
-async function changedPairings(
-  queries: Queries,
-  userId: string,
-  since: number,
-): Promise<Pairing[]> {
-  const active = await linksOf(queries, userId, eq(links.status, 'active'));
-  const pairings = active.flatMap((link) => pairingOf(link, userId) ?? []);
-  if (since === 0) return pairings;
+  /** The server's copy of the caller's side of a link, for a phone whose own has gone wrong. */
+  records(userId: string, linkId: string, since: number): Promise<PullReply> {
+    return this.database.snapshot(async (queries) => {
+      const pairing = await requirePairing(queries, userId, linkId);
+      return { ...(await linkRecords(queries, pairing, since)), serverTime: this.world.now() };
+    });
+  }
 
-  const changed = await queries
-    .selectDistinct({ contactId: documents.contactId })
-    .from(documents)
-    .where(and(eq(documents.ownerId, userId), gt(documents.version, since)));
-  return pairings.filter(({ link, me }) => {
-    const version = (link.inviterId === userId ? link.inviterVersion : link.inviteeVersion) ?? 0;
-    return version > since || changed.some(({ contactId }) => contactId === me.contactId);
-  });
-}
-
-async function sums(
-  queries: Queries,
-  side: Side,
-  linkId: string,
-): Promise<Pick<LinkCheck, 'balancePaisa' | 'agreedPaisa'>> {
-  const total = sql`sum(${documents.ledgerPaisa})`;
-  const [row] = await queries
-    .select({
-      balancePaisa: sql`coalesce(${total}, 0)`.mapWith(Number),
-      agreedPaisa:
-        sql`coalesce(${total} filter (where ${eq(documents.linkId, linkId)}), 0)`.mapWith(Number),
-    })
-    .from(documents)
-    .where(and(eq(documents.ownerId, side.userId), eq(documents.contactId, side.contactId)));
-  return row ?? { balancePaisa: 0, agreedPaisa: 0 };
+  private async check(queries: Queries, { link, me, partner }: Pairing): Promise<LinkCheck> {
+    const isWaiting = inArray(proposals.status, ['sent', 'changeRequested']);
+    const check = {
+      ...(await ledgerSums(queries, me, link.id)),
+      linkId: link.id,
+      partnerAgreedPaisa: (await ledgerSums(queries, partner, link.id)).agreedPaisa,
+      waitingCount: await queries.$count(proposals, and(eq(proposals.linkId, link.id), isWaiting)),
+      checkedAt: this.world.now(),
+    };
+    if (!booksCancelOut(check)) this.log.error(`The books of link ${link.id} do not cancel out`);
+    return check;
+  }
 }

@@ -1,5 +1,10 @@
-import { type Checks, type ChecksQuery, checksQuerySchema } from '@jorakhata/domain/matching/check';
+import {
+  type CheckRequest,
+  checkRequestSchema,
+  type Checks,
+} from '@jorakhata/domain/matching/check';
 import type { Comparison } from '@jorakhata/domain/matching/earlier-entries';
+import { type PullQuery, pullQuerySchema, type PullReply } from '@jorakhata/domain/sync/protocol';
 import {
   type Merge,
   mergeSchema,
@@ -22,12 +27,21 @@ export class MatchingController {
     private readonly merges: Merges,
   ) {}
 
-  @Get('checks')
+  @Command('checks')
   check(
     @Caller() userId: string,
-    @Query({ schema: checksQuerySchema }) query: ChecksQuery,
+    @Body({ schema: checkRequestSchema }) body: CheckRequest,
   ): Promise<Checks> {
-    return this.checks.run(userId, query.since);
+    return this.checks.run(userId, body.linkIds);
+  }
+
+  @Get(':id/records')
+  records(
+    @Caller() userId: string,
+    @IdParam() id: string,
+    @Query({ schema: pullQuerySchema }) query: PullQuery,
+  ): Promise<PullReply> {
+    return this.checks.records(userId, id, query.since);
   }
 
   @Get(':id/starting-balance')

@@ -1,7 +1,6 @@
-import type { Bill } from '@jorakhata/domain/documents/bill';
-import { isBill } from '@jorakhata/domain/documents/document';
-import type { Entry } from '@jorakhata/domain/documents/entry';
-import { looksLikeTwin, paymentGap, withOwnLines } from '@jorakhata/domain/matching/twins';
+import { isBill, isReturn } from '@jorakhata/domain/documents/document';
+import { type Mergeable, paymentGap, withOwnLines } from '@jorakhata/domain/matching/merge';
+import { looksLikeTwin } from '@jorakhata/domain/matching/twins';
 import { timeOrderedId } from '@jorakhata/domain/sync/ids';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Merge } from '@jorakhata/domain/trade/answers';
@@ -37,13 +36,17 @@ export class Merges {
       if (wasMerged(twin, survivor)) return viewOf(survivor, userId);
       if (wasMerged(survivor, twin)) return viewOf(twin, userId);
 
-      if (!isOpen(twin) || twin.revision !== answer.revision) throw stale(twin, userId);
+      if (twin.revision !== answer.revision) throw stale(twin, userId);
       if (survivor.revision !== answer.survivorRevision) throw stale(survivor, userId);
-      const isPair = twin.id !== survivor.id && twin.linkId === survivor.linkId;
-      if (!isPair || !looksLikeTwin(viewOf(twin, userId), viewOf(survivor, userId))) {
+      const isPair = looksLikeTwin(viewOf(twin, userId), viewOf(survivor, userId));
+      if (!isPair || twin.linkId !== survivor.linkId) {
         throw new Refusal('notSameEvent', 'The two differ in direction, total or date');
       }
-      return viewOf(await absorb(writing, userId, twin, survivor), userId);
+
+      // A record that was accepted while this answer was on its way is the one that survives.
+      const [closing, kept] = twin.status === 'accepted' ? [survivor, twin] : [twin, survivor];
+      if (!isOpen(closing)) throw stale(closing, userId);
+      return viewOf(await absorb(writing, userId, closing, kept), userId);
     });
   }
 }
@@ -60,58 +63,54 @@ async function absorb(
 ): Promise<StoredProposal> {
   const pairing = await requirePairing(writing.queries, twin.authorId ?? userId, twin.linkId);
   const ownerId = pairing.me.userId;
-  const own = await paymentOrDelivery(writing.queries, ownerId, twin.id);
-  const ownTwin = isBill(own) ? own : undefined;
+  const written = await mergeable(writing.queries, ownerId, twin.id);
+  const isOrder = written.linkState === 'ordered';
+  // An order has no event time of its own: its goods came with the delivery.
+  const own = isOrder ? { ...written, occurredAt: survivor.terms.occurredAt } : written;
 
   let accepted = survivor;
-  if (survivor.status === 'accepted') {
-    await keepOwnLines(writing, ownerId, survivor.id, ownTwin);
-  } else {
+  if (survivor.status !== 'accepted') {
     takeTurn(survivor, userId, 'accept', survivor.revision);
-    if (ownerId !== userId) throw new Refusal('forbidden', 'Accept one of the two first');
-    // An order has no event time of its own: its goods came with the delivery.
-    const delivered =
-      ownTwin?.linkState === 'ordered'
-        ? { ...ownTwin, occurredAt: survivor.terms.occurredAt }
-        : ownTwin;
-    accepted = await post(writing, survivor, { matches: [], date: own.date, ownTwin: delivered });
+    const ownTwin = isBill(own) ? own : undefined;
+    accepted = await post(writing, survivor, { matches: [], date: own.date, ownTwin });
   }
+  const kept = await keepOwnParts(writing, ownerId, survivor.id, own);
 
-  await saveDealing(writing, ownerId, { ...own, deleted: true });
+  await saveDealing(writing, ownerId, { ...written, deleted: true });
   await closeProposal(writing, twin, 'merge', userId);
-  if (own.linkState !== 'ordered') await proposePaymentGap(writing, pairing, own, survivor.id);
+  if (!isOrder) await proposePaymentGap(writing, pairing, own, kept);
   return accepted;
 }
 
-async function keepOwnLines(
+/** Moves what is private to the twin's owner, its stock lines or its photo, onto the survivor. */
+async function keepOwnParts(
   writing: Writing,
   ownerId: string,
   survivorId: string,
-  ownTwin?: Bill,
-): Promise<void> {
-  const kept = await paymentOrDelivery(writing.queries, ownerId, survivorId);
+  own: Mergeable,
+): Promise<Mergeable> {
+  let kept = await mergeable(writing.queries, ownerId, survivorId);
   if (kept.reversedById) throw new Refusal('alreadyCorrected', 'The accepted record was reversed');
-  const { corrections } = await correctedIn(writing.queries, ownerId, survivorId);
-  // Returns point at lines by position, so a bill that has any keeps the lines it has.
-  if (
-    ownTwin?.linkState === 'waiting' &&
-    isBill(kept) &&
-    corrections.every(({ deleted }) => deleted)
-  ) {
-    await saveDealing(writing, ownerId, withOwnLines(kept, ownTwin));
+
+  if (own.kind === 'entry' && kept.kind === 'entry') {
+    kept = { ...kept, photoId: kept.photoId ?? own.photoId };
+  } else if (isBill(own) && (kept.kind === 'entry' || (isBill(kept) && !kept.hasOwnLines))) {
+    const { corrections } = await correctedIn(writing.queries, ownerId, survivorId);
+    // Returns point at lines by position, so a bill that has any keeps the lines it has.
+    if (!corrections.some((each) => isReturn(each) && !each.deleted))
+      kept = withOwnLines(kept, own);
   }
+  await saveDealing(writing, ownerId, kept);
+  return kept;
 }
 
 async function proposePaymentGap(
   writing: Writing,
   pairing: Pairing,
-  own: Bill | Entry,
-  survivorId: string,
+  own: Mergeable,
+  kept: Mergeable,
 ): Promise<void> {
-  const gap = paymentGap(
-    own,
-    await paymentOrDelivery(writing.queries, pairing.me.userId, survivorId),
-  );
+  const gap = paymentGap(own, kept);
   if (!gap) return;
   await propose(writing, pairing, {
     ...gap,
@@ -126,12 +125,8 @@ async function proposePaymentGap(
   });
 }
 
-async function paymentOrDelivery(
-  queries: Queries,
-  ownerId: string,
-  id: string,
-): Promise<Bill | Entry> {
+async function mergeable(queries: Queries, ownerId: string, id: string): Promise<Mergeable> {
   const dealing = await requireDealing(queries, ownerId, id);
-  if (dealing.kind === 'entry' || isBill(dealing)) return dealing;
-  throw new Refusal('notSameEvent', 'Only payments and deliveries are merged');
+  if (dealing.kind === 'reversal') throw new Refusal('notSameEvent', 'A reversal is never merged');
+  return dealing;
 }

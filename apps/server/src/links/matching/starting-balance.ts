@@ -3,9 +3,8 @@ import { directed } from '@jorakhata/domain/ledger/direction';
 import {
   compareEarlier,
   type Comparison,
-  type EarlierEntry,
+  type OwnEarlierEntry,
 } from '@jorakhata/domain/matching/earlier-entries';
-import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { StartingBalance } from '@jorakhata/domain/trade/answers';
 import { eventOf } from '@jorakhata/domain/trade/disclosure';
@@ -29,6 +28,7 @@ import {
   type StoredProposal,
   viewOf,
 } from '../proposals/proposal.store';
+import { isInLedgerOf, ledgerSums } from './ledger-sums';
 
 @Injectable()
 export class StartingBalances {
@@ -58,6 +58,7 @@ export class StartingBalances {
         throw new Refusal('alreadyAgreed', 'The starting balance is agreed');
       if (first) throw new Refusal('inUse', 'The id is taken');
 
+      await supersede(writing, pairing, (earlier) => earlier.authorId === userId);
       const proposal = newProposal(pairing, id, {
         kind: 'startingBalance',
         occurredAt: writing.now,
@@ -116,11 +117,8 @@ export async function agreeIfCancelling(writing: Writing, pairing: Pairing): Pro
     await freeze(writing, pairing);
 }
 
-async function freeze(
-  writing: Writing,
-  { link, me, partner }: Pairing,
-  agreedId?: string,
-): Promise<void> {
+async function freeze(writing: Writing, pairing: Pairing, agreedId?: string): Promise<void> {
+  const { link, me, partner } = pairing;
   for (const side of [me, partner]) {
     const earlier = await stores.document.where(
       writing.queries,
@@ -137,31 +135,40 @@ async function freeze(
       }));
     await stores.document.save(writing, side.userId, frozen);
   }
-  for (const rival of await openProposalsOf(writing.queries, link.id)) {
-    if (rival.kind === 'startingBalance' && rival.id !== agreedId) {
-      await closeProposal(writing, rival, 'supersede', me.userId);
-    }
-  }
+  await supersede(writing, pairing, (rival) => rival.id !== agreedId);
   await saveLinks(writing, [{ ...link, isStartAgreed: true, updatedAt: writing.now }]);
 }
 
+async function supersede(
+  writing: Writing,
+  { link, me }: Pairing,
+  isOutdated: (figure: StoredProposal) => boolean,
+): Promise<void> {
+  for (const open of await openProposalsOf(writing.queries, link.id)) {
+    if (open.kind === 'startingBalance' && isOutdated(open)) {
+      await closeProposal(writing, open, 'supersede', me.userId);
+    }
+  }
+}
+
 /** A contact's documents that this link has not covered, those of an earlier link among them. */
-function isEarlier({ userId, contactId }: Side, linkId: string): SQL | undefined {
+function isEarlier(side: Side, linkId: string): SQL | undefined {
   return and(
-    eq(documents.ownerId, userId),
-    eq(documents.contactId, contactId),
+    isInLedgerOf(side),
     eq(documents.deleted, false),
     sql`${documents.linkId} is distinct from ${linkId}`,
   );
 }
 
-function earlierEntries(queries: Queries, side: Side, linkId: string): Promise<EarlierEntry[]> {
+function earlierEntries(queries: Queries, side: Side, linkId: string): Promise<OwnEarlierEntry[]> {
+  const changePaisa = sql`${documents.ledgerPaisa}`.mapWith(Number);
   return queries
-    .select({ date: documents.date, changePaisa: sql`${documents.ledgerPaisa}`.mapWith(Number) })
+    .select({ date: documents.date, linkId: documents.linkId, changePaisa })
     .from(documents)
     .where(and(isEarlier(side, linkId), ne(documents.ledgerPaisa, 0)));
 }
 
 async function earlierBalance(queries: Queries, side: Side, linkId: string): Promise<number> {
-  return sumOf(await earlierEntries(queries, side, linkId), (entry) => entry.changePaisa);
+  const { balancePaisa, agreedPaisa } = await ledgerSums(queries, side, linkId);
+  return balancePaisa - agreedPaisa;
 }

@@ -1,0 +1,45 @@
+import type { Contact } from '@jorakhata/domain/ledger/contact';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useKhata } from '@/providers/contexts';
+import { changeContact } from '@/services/ledger/contacts';
+import { Menu } from '../ui/Menu';
+
+export function ContactMenu({
+  contact,
+  isLinked,
+}: {
+  contact: Contact;
+  isLinked: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const khata = useKhata();
+  const { id: contactId, name, archived } = contact;
+
+  return (
+    <Menu
+      title={name}
+      choices={[
+        {
+          icon: 'create-outline',
+          label: t('ledger.contact.edit'),
+          onPress: () => navigation.navigate('ContactForm', { contactId }),
+        },
+        {
+          icon: 'link-outline',
+          label: t(isLinked ? 'matching.manageLink' : 'matching.link'),
+          hint: isLinked ? undefined : t('matching.linkHint'),
+          onPress: () => navigation.navigate('LinkContact', { contactId }),
+        },
+        {
+          icon: 'archive-outline',
+          label: t(archived ? 'ledger.contact.restore' : 'ledger.contact.archive'),
+          hint: archived ? undefined : t('ledger.contact.archiveHint'),
+          onPress: () => changeContact(khata, contactId, { archived: !archived }),
+        },
+      ]}
+    />
+  );
+}

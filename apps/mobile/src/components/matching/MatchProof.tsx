@@ -1,0 +1,59 @@
+import type { Link } from '@jorakhata/domain/trade/link';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import { useMatch } from '@/hooks/matching/useMatch';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+import { useKhata } from '@/providers/contexts';
+import { checkQuietly } from '@/services/matching/watch-matches';
+import { Section } from '../ui/Card';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { LinkBadge } from './MatchBadge';
+import { FacingBalances } from './SideBySide';
+
+/** The badge of an open ledger. It is checked afresh, and a tap shows what both books came to. */
+export function MatchProof({ link }: { link: Link }): ReactNode {
+  const { t } = useTranslation();
+  const khata = useKhata();
+  const format = useFormat();
+  const today = useToday();
+  const { status, check } = useMatch(link);
+  const [isOpen, setOpen] = useState(false);
+
+  useEffect(() => {
+    const left = new AbortController();
+    void checkQuietly(khata, [link.id], left.signal);
+    return () => left.abort();
+  }, [khata, link.id]);
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        onPress={() => setOpen(true)}
+        className="min-h-11 justify-center active:opacity-70"
+      >
+        <LinkBadge link={link} />
+      </Pressable>
+      {isOpen && (
+        <Sheet title={t('matching.explainTitle')} onClose={() => setOpen(false)}>
+          <Text ink="quiet">{t(`matching.explain.${status}`)}</Text>
+          {check && (
+            <Section
+              title={t('matching.checkedAt', { when: format.moment(check.checkedAt, today) })}
+            >
+              <FacingBalances
+                balances={[
+                  [t('matching.yourBook'), check.agreedPaisa],
+                  [t('matching.theirBook'), 0 - check.partnerAgreedPaisa],
+                ]}
+              />
+            </Section>
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

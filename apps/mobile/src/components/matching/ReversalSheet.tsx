@@ -1,0 +1,46 @@
+import type { Dealing } from '@jorakhata/domain/documents/document';
+import { balanceChangeOf } from '@jorakhata/domain/effects/ledger-entry';
+import { reversalFormSchema } from '@jorakhata/domain/matching/forms';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from '@/hooks/toast';
+import { useBooks } from '@/hooks/useBooks';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useKhata } from '@/providers/contexts';
+import { reverse } from '@/services/matching/corrections';
+import { Button } from '../ui/Button';
+import { FormField } from '../ui/FormField';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { BalanceChange } from './BalanceChange';
+
+export function ReversalSheet({
+  original,
+  onClose,
+}: {
+  original: Dealing;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const khata = useKhata();
+  const name = useBooks((state) => state.contact.get(original.contactId ?? '')?.name);
+  const { control, handleSubmit } = useSchemaForm(reversalFormSchema, { note: '' });
+
+  const send = handleSubmit(async ({ note }) => {
+    await reverse(khata, original.id, note);
+    onClose();
+    toast.done(t('matching.sent', { name }));
+  });
+
+  return (
+    <Sheet
+      title={t('matching.correct.reverse')}
+      onClose={onClose}
+      footer={<Button label={t('matching.correct.send')} onPress={send} />}
+    >
+      <Text ink="quiet">{t('matching.correct.reverseBody', { name })}</Text>
+      <BalanceChange contactId={original.contactId} changePaisa={-balanceChangeOf(original)} />
+      <FormField control={control} name="note" label={t('matching.correct.why')} />
+    </Sheet>
+  );
+}

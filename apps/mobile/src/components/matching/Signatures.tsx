@@ -1,0 +1,51 @@
+import type { Dealing } from '@jorakhata/domain/documents/document';
+import type { ProposalEvent } from '@jorakhata/domain/trade/proposal';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useStored } from '@/hooks/useHistory';
+import { useToday } from '@/hooks/useToday';
+import { Card, Section } from '../ui/Card';
+import { IconTile } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
+
+/** Who recorded an accepted record and who accepted it, and when. */
+export function Signatures({ dealing }: { dealing: Dealing }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const name = useBooks((state) => state.contact.get(dealing.contactId ?? '')?.name);
+  const { terms, history } = useStored('proposal', dealing.id) ?? {};
+  const isOwn = dealing.recordedBy === 'me';
+
+  function when(wanted: ProposalEvent['action']): string | undefined {
+    const event = history?.find(({ action }) => action === wanted);
+    return event && format.moment(event.at, today);
+  }
+
+  return (
+    <Section title={t('matching.part.agreed')}>
+      {terms?.kind === 'startingBalance' && (
+        <Notice
+          tone="primary"
+          icon="git-compare-outline"
+          text={t('matching.adjustment', { amount: format.money(Math.abs(terms.balancePaisa)) })}
+        />
+      )}
+      <Card>
+        <Row
+          leading={<IconTile name="paper-plane-outline" />}
+          title={isOwn ? t('matching.recordedByYou') : t('matching.recordedBy', { name })}
+          subtitle={when('send')}
+        />
+        <Row
+          leading={<IconTile name="checkmark-done" tone="toward" />}
+          title={isOwn ? t('matching.acceptedBy', { name }) : t('matching.acceptedByYou')}
+          subtitle={when('accept')}
+        />
+      </Card>
+    </Section>
+  );
+}

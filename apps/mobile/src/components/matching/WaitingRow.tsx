@@ -1,0 +1,58 @@
+import { agreedChangeOf } from '@jorakhata/domain/matching/outlook';
+import { needsMyAnswer, type Proposal } from '@jorakhata/domain/trade/proposal';
+import { isBillTerms } from '@jorakhata/domain/trade/terms';
+import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { queuedActionOn } from '@/database/selectors';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { balanceLabel, directionLabel } from '../ledger/wording';
+import { IconTile } from '../ui/Icon';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
+import { titleInLedger } from './wording';
+
+/** A proposal as a ledger shows it: what it would add to the balance, and whose turn it is. */
+export function WaitingRow({
+  proposal,
+  hasTwin,
+}: {
+  proposal: Proposal;
+  hasTwin?: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const name = useBooks((state) => state.contact.get(proposal.contactId)?.name);
+  const isUnsent = useBooks((state) => queuedActionOn(state, proposal.id) !== undefined);
+  const isMyTurn = needsMyAnswer(proposal) && !isUnsent;
+  const turn = isMyTurn ? t('matching.waitingForYou') : t('matching.waitingFor', { name });
+
+  return (
+    <Row
+      leading={
+        isMyTurn ? (
+          <IconTile name="hand-left-outline" />
+        ) : (
+          <IconTile tone="waiting" name={isUnsent ? 'cloud-upload-outline' : 'time-outline'} />
+        )
+      }
+      title={titleInLedger(t, proposal)}
+      subtitle={isUnsent ? t('kit.notSynced') : turn}
+      value={format.money(Math.abs(agreedChangeOf(proposal)))}
+      caption={captionOf(t, proposal)}
+      onPress={() => navigation.navigate('Proposal', { proposalId: proposal.id })}
+    >
+      {hasTwin && <Pill tone="waiting" label={t('matching.recordedTwice')} />}
+    </Row>
+  );
+}
+
+function captionOf(t: TFunction, proposal: Proposal): string {
+  const { terms } = proposal;
+  if (terms.kind === 'startingBalance') return balanceLabel(t, agreedChangeOf(proposal));
+  if (isBillTerms(terms) && terms.paidPaisa < terms.totalPaisa) return t('matching.onCredit');
+  return directionLabel(t, agreedChangeOf(proposal));
+}

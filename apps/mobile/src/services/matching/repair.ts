@@ -1,0 +1,73 @@
+import { documentSchema, isDealing } from '@jorakhata/domain/documents/document';
+import type { VersionedChange } from '@jorakhata/domain/sync/records';
+import type { Draft } from '@/database/draft';
+import { holdPulled } from '@/database/held-records';
+import { listedIds, rebuildLedger } from '@/database/indexes/ledger';
+import { changesOf, readOutbox } from '@/database/outbox';
+import type { Khata } from '../khata';
+import { pullReplySchema } from '../sync/receive';
+
+/**
+ * Replaces this phone's copy of a link with the server's. The outbox is left alone, and a record
+ * with an unsent write goes on showing it. False if the phone must sync first.
+ */
+export async function repairLink(khata: Khata, linkId: string): Promise<boolean> {
+  const { books, clock } = khata;
+  const contactId = books.state.getState().link.get(linkId)?.contactId;
+  if (!contactId) return false;
+  const { changes, cursor } = await fetchLinkRecords(khata, linkId);
+  const idsOf = (type: VersionedChange['type']): Set<string> =>
+    new Set(changes.filter((change) => change.type === type).map(({ record }) => record.id));
+  const [documentIds, proposalIds] = [idsOf('document'), idsOf('proposal')];
+
+  const isReplaced = await books.transact(async (draft, state) => {
+    if (state.position.cursor !== cursor) return false;
+    await holdPulled(draft, changes);
+    const strays = (await listedIds(draft, contactId)).filter((id) => !documentIds.has(id));
+    await putUpForReview(draft, contactId, strays, clock.now());
+    for (const open of state.openProposals.values()) {
+      if (open.linkId !== linkId || proposalIds.has(open.id)) continue;
+      const held = await draft.get('proposal', open.id);
+      if (!held?.unsent) draft.set('proposal', open.id, undefined);
+    }
+    return true;
+  });
+  if (!isReplaced) return false;
+
+  // Summaries move by differences, so a wrong one outlives the records' repair and is summed afresh.
+  await books.transact(async (draft, state) => {
+    const queue = await readOutbox(draft.committed, state.position.settledSeq, Infinity);
+    const unsentIds = queue.flatMap(({ item }) => changesOf(item)).map(({ record }) => record.id);
+    await rebuildLedger(draft, contactId, [...documentIds, ...unsentIds]);
+  });
+  return true;
+}
+
+async function fetchLinkRecords(
+  { api }: Khata,
+  linkId: string,
+): Promise<{ changes: VersionedChange[]; cursor: number }> {
+  const pages: VersionedChange[][] = [];
+  for (let since = 0; ;) {
+    const reply = await api({ method: 'GET', path: `/links/${linkId}/records?since=${since}` });
+    const { changes, cursor, head } = pullReplySchema.parse(reply);
+    pages.push(changes);
+    if (cursor >= head) return { changes: pages.flat(), cursor };
+    since = cursor;
+  }
+}
+
+/** A record that only this phone has leaves the sums, but it is the user's to keep or drop. */
+async function putUpForReview(
+  draft: Draft,
+  contactId: string,
+  ids: readonly string[],
+  at: number,
+): Promise<void> {
+  for (const held of await draft.getMany('document', ids)) {
+    if (!held || held.unsent || !isDealing(held) || held.contactId !== contactId) continue;
+    const write = { type: 'document' as const, record: documentSchema.parse(held) };
+    draft.set('refused', held.id, { item: { write, baseVersion: 0 }, code: 'notFound', at });
+    draft.set('document', held.id, undefined);
+  }
+}

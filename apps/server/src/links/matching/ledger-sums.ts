@@ -1,0 +1,27 @@
+import type { LinkFigures } from '@jorakhata/domain/matching/check';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { documents } from '../../books/documents.table';
+import type { Queries } from '../../database/database';
+import type { Side } from '../link.store';
+
+export function isInLedgerOf({ userId, contactId }: Side): SQL | undefined {
+  return and(eq(documents.ownerId, userId), eq(documents.contactId, contactId));
+}
+
+/** Sums one side's ledger from its entries. No running total is trusted. */
+export async function ledgerSums(
+  queries: Queries,
+  side: Side,
+  linkId: string,
+): Promise<Omit<LinkFigures, 'waitingCount'>> {
+  const total = sql`sum(${documents.ledgerPaisa})`;
+  const agreed = sql`${total} filter (where ${eq(documents.linkId, linkId)})`;
+  const [sums] = await queries
+    .select({
+      balancePaisa: sql`coalesce(${total}, 0)`.mapWith(Number),
+      agreedPaisa: sql`coalesce(${agreed}, 0)`.mapWith(Number),
+    })
+    .from(documents)
+    .where(isInLedgerOf(side));
+  return sums ?? { balancePaisa: 0, agreedPaisa: 0 };
+}

@@ -1,0 +1,41 @@
+import type { PullReply } from '@jorakhata/domain/sync/protocol';
+import { and, gt } from 'drizzle-orm';
+import { documents } from '../../books/documents.table';
+import { isWithin } from '../../books/feed';
+import { headOf } from '../../books/head';
+import { stores } from '../../books/stores';
+import type { Queries } from '../../database/database';
+import { linkFeed } from '../link.feed';
+import type { Pairing } from '../link.store';
+import { proposalFeed } from '../proposals/proposal.store';
+import { isInLedgerOf } from './ledger-sums';
+
+const PAGE_DOCUMENTS = 500;
+
+/** A pull of only what one link involves, so that a repair need not fetch all of a user's books. */
+export async function linkRecords(
+  queries: Queries,
+  { link, me }: Pairing,
+  since: number,
+): Promise<Omit<PullReply, 'serverTime'>> {
+  const head = await headOf(queries, me.userId);
+  const [last] = await queries
+    .select({ version: documents.version })
+    .from(documents)
+    .where(and(isInLedgerOf(me), gt(documents.version, since)))
+    .orderBy(documents.version)
+    .offset(PAGE_DOCUMENTS - 1)
+    .limit(1);
+  const span = { since, until: last?.version ?? head };
+
+  const inPage = and(isInLedgerOf(me), isWithin(documents.version, span));
+  const stored = await stores.document.where(queries, me.userId, inPage);
+  const proposals = await proposalFeed(queries, me.userId, span);
+  const links = await linkFeed(queries, me.userId, span);
+  const changes = [
+    ...stored.map(({ record, version }) => ({ type: 'document' as const, record, version })),
+    ...proposals.filter(({ record }) => record.linkId === link.id),
+    ...links.filter(({ record }) => record.id === link.id),
+  ];
+  return { changes, cursor: span.until, head };
+}
