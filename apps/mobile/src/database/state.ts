@@ -4,7 +4,7 @@ import type { Reader } from './reader';
 import { POSITION, type SyncPosition, type Tables } from './tables';
 
 /** History stays in storage and is paged in. */
-const PAGED = ['document', 'proposal', 'groupExpense'] as const;
+const PAGED = ['document', 'proposal', 'groupExpense', 'statementLink'] as const;
 type Paged = (typeof PAGED)[number];
 type Resident = Exclude<RecordType, Paged> | (typeof SUMMARIES)[number];
 

@@ -1,9 +1,8 @@
 import { namesFormSchema } from '@jorakhata/domain/account/profile';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NameFields } from '@/components/settings/NameFields';
 import { Button } from '@/components/ui/Button';
-import { Panel } from '@/components/ui/Card';
-import { FormField } from '@/components/ui/FormField';
 import { WelcomePage } from '@/components/welcome/WelcomePage';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
@@ -22,23 +21,7 @@ export function NameScreen(): ReactNode {
         />
       }
     >
-      <Panel>
-        <FormField
-          control={control}
-          name="name"
-          label={t('welcome.name')}
-          autoComplete="name"
-          autoCapitalize="words"
-          autoFocus
-        />
-        <FormField
-          control={control}
-          name="businessName"
-          label={t('welcome.businessName')}
-          hint={t('welcome.businessHint')}
-          autoCapitalize="words"
-        />
-      </Panel>
+      <NameFields control={control} />
     </WelcomePage>
   );
 }
