@@ -1,51 +1,53 @@
 import { randomBytes } from 'node:crypto';
-import { Client, escapeIdentifier } from 'pg';
+import { Client, escapeIdentifier, type QueryResult } from 'pg';
 
 const DEFAULT_URL = 'postgres://postgres@127.0.0.1:5432/postgres';
 const serverUrl = process.env.DATABASE_URL ?? DEFAULT_URL;
 
 export interface ThrowAwayDatabase {
+  name: string;
   url: string;
-  drop(): Promise<void>;
+  drop(): Promise<unknown>;
 }
 
-export class NoPostgres extends Error {}
-
-async function withServer(work: (client: Client) => Promise<unknown>): Promise<void> {
+async function ask(query: string, values?: string[]): Promise<QueryResult> {
   const client = new Client({ connectionString: serverUrl, connectionTimeoutMillis: 20_000 });
   try {
     await client.connect();
   } catch (error) {
     const cause = error instanceof Error ? error.message : '';
-    throw new NoPostgres(
+    throw new Error(
       `PostgreSQL did not answer (${cause}): start it, or set DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/postgres for a user who may create databases.`,
     );
   }
-  await work(client).finally(() => client.end());
+  return client.query(query, values).finally(() => client.end());
 }
 
-export function checkPostgres(): Promise<void> {
-  return withServer((client) => client.query('select 1'));
+export async function checkPostgres(): Promise<void> {
+  await ask('select 1');
 }
 
-/** Creates a database beside the one in `DATABASE_URL`, unless it is there, and gives its address. */
-export async function ensureDatabase(name: string): Promise<string> {
-  await withServer(async (client) => {
-    const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
-    if (!rowCount)
-      await client.query(
-        `create database ${escapeIdentifier(name)} encoding 'UTF8' template template0`,
-      );
-  });
-  const url = new URL(serverUrl);
-  url.pathname = name;
-  return url.href;
+/** The address of a database beside the one in `DATABASE_URL`. */
+function urlOf(name: string): string {
+  return Object.assign(new URL(serverUrl), { pathname: name }).href;
 }
 
 export async function throwAwayDatabase(): Promise<ThrowAwayDatabase> {
   const name = `jorakhata_test_${randomBytes(6).toString('hex')}`;
-  return {
-    url: await ensureDatabase(name),
-    drop: () => withServer((client) => client.query(`drop database ${name} with (force)`)),
-  };
+  await ask(`create database ${name} encoding 'UTF8' template template0`);
+  return { name, url: urlOf(name), drop: () => ask(`drop database ${name} with (force)`) };
+}
+
+/** The address of a database that stays. A new one gets its name only once `fill` has finished. */
+export async function lastingDatabase(
+  name: string,
+  fill: (url: string) => Promise<void>,
+): Promise<string> {
+  const { rowCount } = await ask('select from pg_database where datname = $1', [name]);
+  if (!rowCount) {
+    const draft = await throwAwayDatabase();
+    await fill(draft.url);
+    await ask(`alter database ${draft.name} rename to ${escapeIdentifier(name)}`);
+  }
+  return urlOf(name);
 }

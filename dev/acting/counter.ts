@@ -1,0 +1,32 @@
+import { type Cart, emptyCart } from '@jorakhata/domain/counter/cart';
+import { type Line, productLine, withQty } from '@jorakhata/domain/counter/line';
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import type { Quantity } from '@jorakhata/domain/money/quantity';
+import type { Pack, Product } from '@jorakhata/domain/stock/product';
+import { levelOf } from '@/database/selectors';
+import { Till } from '@/services/counter/till';
+import { saveDocument } from '@/services/documents';
+import type { Khata } from '@/services/khata';
+
+export function lineOf(
+  { books }: Khata,
+  product: Product,
+  { qty, pack, pricePaisa }: { qty: Quantity; pack?: Pack; pricePaisa?: Paisa },
+): Line {
+  const level = levelOf(books.state.getState(), product.id);
+  const { needsPrice, ...line } = productLine('sale', { product, level }, pack);
+  return withQty({ ...line, unitPricePaisa: pricePaisa ?? line.unitPricePaisa }, qty);
+}
+
+/** Takes a bill through the till, as the Sale and Purchase form does. Gives its id. */
+export function ringUp(
+  khata: Khata,
+  kind: Cart['kind'],
+  lines: readonly Line[],
+  details: Partial<Cart> = {},
+): Promise<string | undefined> {
+  const onError = (error: unknown): void => khata.device.crashes.report(error);
+  const till = new Till(khata, { ...emptyCart(kind), ...details }, { onError });
+  for (const line of lines) till.add(line);
+  return till.checkOut((bill) => saveDocument(khata, bill).then(() => bill.id));
+}

@@ -1,0 +1,77 @@
+import { OPENING_CASH_ID } from '@jorakhata/domain/shop/cashbox';
+import { saveProfile } from '@/services/account/profile';
+import { saveDocument } from '@/services/documents';
+import type { Khata } from '@/services/khata';
+import { addContact } from '@/services/ledger/contacts';
+import { addProduct } from '@/services/stock/products';
+import { acceptInvitation, invite, openInvitations } from '@/services/trade/invitations';
+import { goodsOf } from './goods';
+
+export interface DemoShop {
+  khata: Khata;
+  customerIds: string[];
+  /** Its contact for the other demo shop. */
+  partnerId: string;
+}
+
+const SHOPS = {
+  grocery: {
+    names: { name: 'Abdur Rahim', businessName: 'Rahim Store' },
+    partner: { name: 'Haji Traders', type: 'supplier' },
+    customers: [
+      'Karim',
+      'সালমা আপা',
+      'Jamal Uddin',
+      'রফিক মাস্টার',
+      'Nasrin Akter',
+      'বাবুল মিয়া',
+      'Shahid Tailors',
+    ],
+  },
+  wholesaler: {
+    names: { name: 'Haji Mokbul', businessName: 'Haji Traders' },
+    partner: { name: 'Rahim Store', type: 'customer' },
+    customers: ['মায়ের দোয়া স্টোর', 'Bhai Bhai Store', 'Bismillah Hotel'],
+  },
+} as const;
+
+export async function openShop(
+  kind: keyof typeof SHOPS,
+  khata: Khata,
+  partnerPhone: string,
+): Promise<DemoShop> {
+  const { names, partner, customers } = SHOPS[kind];
+  await saveProfile(khata, { ...names, catalogPublished: kind === 'wholesaler' });
+  for (const { details, counted } of goodsOf(kind)) await addProduct(khata, details, counted);
+  await saveDocument(khata, {
+    kind: 'cashAdjustment',
+    source: 'opening',
+    id: OPENING_CASH_ID,
+    date: khata.clock.today(),
+    amountPaisa: 1_000_000,
+  });
+
+  const customerIds: string[] = [];
+  for (const name of customers) {
+    const phone = `+88017000001${String(customerIds.length).padStart(2, '0')}`;
+    customerIds.push(await addContact(khata, { name, phone, type: 'customer' }));
+  }
+  return {
+    khata,
+    customerIds,
+    partnerId: await addContact(khata, { ...partner, phone: partnerPhone }),
+  };
+}
+
+export async function linkShops(grocery: DemoShop, wholesaler: DemoShop): Promise<void> {
+  await invite(grocery.khata, grocery.partnerId);
+  await syncInTurn(grocery, wholesaler);
+  for (const { id } of openInvitations(wholesaler.khata.books.state.getState(), 'invitee')) {
+    await acceptInvitation(wholesaler.khata, id, wholesaler.partnerId);
+  }
+  await syncInTurn(wholesaler, grocery);
+}
+
+export async function syncInTurn(...shops: DemoShop[]): Promise<void> {
+  for (const { khata } of shops) await khata.sync.once();
+}

@@ -1,0 +1,74 @@
+import type { EntryMode } from '@jorakhata/domain/ledger/direction';
+import { cartLines } from '@jorakhata/domain/trade/cart';
+import { listingsOf } from '@jorakhata/domain/trade/catalog';
+import { needsMyAnswer } from '@jorakhata/domain/trade/proposal';
+import { balanceOf, levelOf } from '@/database/selectors';
+import { saveDocument } from '@/services/documents';
+import { acceptSeveral } from '@/services/trade/answers';
+import { fetchCatalog } from '@/services/trade/catalogs';
+import { sendOrder } from '@/services/trade/orders';
+import { lineOf, ringUp } from '../acting/counter';
+import type { Dice } from '../acting/dice';
+import { stamp } from '../acting/stamp';
+import { type DemoShop, syncInTurn } from './shops';
+
+/** Sells a few things that are on the shelf: on credit to a contact, or else for money. */
+export async function sell(
+  { khata }: DemoShop,
+  dice: Dice,
+  how: { inPacks?: boolean; contactId?: string },
+): Promise<void> {
+  const { inPacks, contactId } = how;
+  const state = khata.books.state.getState();
+  const lines = dice.some([...state.product.values()], 3).flatMap((product) => {
+    const isWeighed = product.unit === 'kg' && !inPacks;
+    const qty = isWeighed ? dice.pick([500, 1000, 2000, 5000]) : dice.pick([1000, 1000, 2000]);
+    const line = lineOf(khata, product, { qty, pack: inPacks ? product.packs[0] : undefined });
+    return levelOf(state, product.id).stockQty >= (qty * line.factor) / 1000 ? [line] : [];
+  });
+  const mode = contactId ? 'credit' : dice.pick(['cash', 'cash', 'cash', 'mobile']);
+  if (lines.length > 0) await ringUp(khata, 'sale', lines, { contactId, mode });
+}
+
+/** Whoever owes pays most of it, in round hundreds. */
+export async function settleMost(
+  { khata }: DemoShop,
+  contactId: string,
+  mode: EntryMode,
+): Promise<void> {
+  const balancePaisa = balanceOf(khata.books.state.getState(), contactId);
+  const amountPaisa = Math.floor((Math.abs(balancePaisa) * 0.7) / 10_000) * 10_000;
+  if (amountPaisa === 0) return;
+  const direction = balancePaisa > 0 ? 'got' : 'gave';
+  await saveDocument(khata, {
+    ...stamp(khata),
+    kind: 'entry',
+    source: 'manual',
+    contactId,
+    direction,
+    amountPaisa,
+    mode,
+  });
+}
+
+/** Orders one pack of each product that is low. */
+export async function reorder({ khata, partnerId }: DemoShop): Promise<void> {
+  const state = khata.books.state.getState();
+  const low = [...state.product.values()].filter(
+    ({ id, lowStockAt = 0 }) => levelOf(state, id).stockQty <= lowStockAt,
+  );
+  const listings = listingsOf((await fetchCatalog(khata, partnerId)).items);
+  const wanted = [...listings].filter(([, item]) =>
+    low.some(({ name, unit }) => name === item.name && unit !== item.unit),
+  );
+  const quantities = Object.fromEntries(wanted.map(([key]) => [key, 1000]));
+  const lines = cartLines({ quantities, note: '' }, listings);
+  if (lines.length > 0) await sendOrder(khata, { contactId: partnerId, lines });
+}
+
+export async function acceptAllFrom(author: DemoShop, receiver: DemoShop): Promise<void> {
+  await syncInTurn(author, receiver);
+  const open = [...receiver.khata.books.state.getState().openProposals.values()];
+  await acceptSeveral(receiver.khata, open.filter(needsMyAnswer));
+  await syncInTurn(receiver, author);
+}
