@@ -9,7 +9,7 @@ import type { Line } from './line';
 const VERSIONS_PER_COMMIT = 20_000;
 
 /** The server checked each record on the way in and on the way out, so only the envelope is checked here. */
-const replySchema: z.ZodType<PullReply> = z.object({
+export const pullReplySchema: z.ZodType<PullReply> = z.object({
   changes: z.custom<VersionedChange[]>(Array.isArray),
   cursor: z.int(),
   head: z.int(),
@@ -39,7 +39,7 @@ export async function receive({ api, books, clock }: Line, receiving: Receiving)
 
   for (let isAtHead = false; !isAtHead; wait = 0) {
     const signal = wait > 0 ? receiving.interrupt : receiving.signal;
-    const reply = replySchema.parse(
+    const reply = pullReplySchema.parse(
       await api({ method: 'GET', path: `/sync/pull?since=${cursor}&wait=${wait}`, signal }),
     );
     clock.correct(reply.serverTime);

@@ -1,0 +1,99 @@
+import { withQty } from '@jorakhata/domain/counter/line';
+import { returnableLines, returnContentOf, returnOfQty } from '@jorakhata/domain/counter/returning';
+import { billTotal } from '@jorakhata/domain/documents/bill';
+import {
+  type BookDocument,
+  type Dealing,
+  isBill,
+  isDealing,
+  isLinked,
+} from '@jorakhata/domain/documents/document';
+import { RETURN_REASONS } from '@jorakhata/domain/documents/goods-return';
+import { DIRECTIONS, ENTRY_MODES } from '@jorakhata/domain/ledger/direction';
+import { requireEditable, returnsOf } from '@/services/counter/corrections';
+import { saveDocument } from '@/services/documents';
+import { correctByAmount, reverse } from '@/services/matching/corrections';
+import { canRestore, copyInBooks, dropItem, restoreItem, reviewItems } from '@/services/review';
+import { stamp } from '../../acting/stamp';
+import { markOf } from '../save-log';
+import { type Actions, anyOf, NothingToDo, recentDocument, type Turn } from './turn';
+
+const isPrivate = (document: BookDocument): document is BookDocument => !isLinked(document);
+const isOwnToChange = (document: BookDocument): document is BookDocument =>
+  !isDealing(document) || (document.linkState ?? 'waiting') === 'waiting';
+const isAgreed = (document: BookDocument): document is Dealing =>
+  isDealing(document) && (document.linkState === 'accepted' || document.linkState === 'frozen');
+
+async function edit(turn: Turn): Promise<void> {
+  const { khata, dice, saves } = turn;
+  const replaces = await recentDocument(turn, isOwnToChange);
+  const edited = { ...replaces };
+  if (edited.kind === 'entry' || edited.kind === 'expense')
+    edited.amountPaisa = dice.int(1, 900_000);
+  if (isBill(edited) && edited.contactId) {
+    await requireEditable(khata.books, edited.id);
+    edited.items = edited.items.map((item) => withQty(item, dice.int(1, 5) * 1000));
+    edited.totalPaisa = billTotal(edited);
+  }
+  await saves.record((note) => saveDocument(khata, { ...edited, note }), { replaces });
+}
+
+async function strikeOut(turn: Turn): Promise<void> {
+  const replaces = await recentDocument(turn, isPrivate);
+  await turn.saves.record(
+    (note) => saveDocument(turn.khata, { ...replaces, deleted: true, note }),
+    { replaces, isVoid: true },
+  );
+}
+
+async function sendBack(turn: Turn): Promise<void> {
+  const { khata, state, dice, saves } = turn;
+  const bill = await recentDocument(turn, isBill);
+  if (bill.linkState === 'waiting' || bill.linkState === 'ordered') throw new NothingToDo();
+  const lines = returnableLines(bill, await returnsOf(khata.books, bill.id), state.product);
+  const line = anyOf(turn, lines);
+  const qty = dice.percent(40) ? line.left.qty : dice.int(1, line.left.qty);
+  const content = returnContentOf(bill, lines, {
+    items: [returnOfQty(line, qty, dice.pick(RETURN_REASONS))],
+    mode: bill.contactId ? dice.pick(['cash', 'credit']) : 'cash',
+  });
+  await saves.record((note) => saveDocument(khata, { ...stamp(khata), ...content, note }));
+}
+
+async function counterEnter(turn: Turn): Promise<void> {
+  const { khata, dice, saves } = turn;
+  const { id } = await recentDocument(turn, isAgreed);
+  const correction = {
+    direction: dice.pick(DIRECTIONS),
+    amountPaisa: dice.int(1, 9000),
+    mode: dice.pick(ENTRY_MODES),
+  };
+  await saves.record((note) => correctByAmount(khata, id, { ...correction, note }));
+}
+
+async function takeBack(turn: Turn): Promise<void> {
+  const { id } = await recentDocument(turn, isAgreed);
+  await turn.saves.record((note) => reverse(turn.khata, id, note));
+}
+
+async function review(turn: Turn): Promise<void> {
+  const { khata, state, dice, saves } = turn;
+  const item = anyOf(
+    turn,
+    reviewItems(state).sort((a, b) => a.at - b.at),
+  );
+  const kept = item.change?.record;
+  const standing = (await copyInBooks(khata.books, item))?.record;
+  const isRestored = canRestore(item) && dice.percent(50);
+  await (isRestored ? restoreItem : dropItem)(khata, item);
+  if (markOf(kept) !== markOf(standing)) saves.release(isRestored ? standing : kept);
+}
+
+export const correcting: Actions = {
+  edit: [20, edit],
+  strikeOut: [4, strikeOut],
+  sendBack: [16, sendBack],
+  counterEnter: [5, counterEnter],
+  takeBack: [7, takeBack],
+  review: [4, review],
+};

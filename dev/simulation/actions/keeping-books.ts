@@ -1,0 +1,132 @@
+import { shiftDay } from '@jorakhata/domain/calendar/day';
+import { WRITE_OFF_REASONS } from '@jorakhata/domain/documents/stock';
+import { DIRECTIONS, ENTRY_MODES } from '@jorakhata/domain/ledger/direction';
+import { saveDocument } from '@/services/documents';
+import { changeContact } from '@/services/ledger/contacts';
+import { addProduct, changeProduct } from '@/services/stock/products';
+import { lineOf, ringUp } from '../../acting/counter';
+import { stamp } from '../../acting/stamp';
+import { type Actions, anyOf, productsOf, type Turn } from './turn';
+
+/** One document in five is written down a day or two late. */
+function dated({ khata, dice }: Turn): ReturnType<typeof stamp> {
+  const { id, date } = stamp(khata);
+  return { id, date: dice.percent(20) ? shiftDay(date, -dice.int(1, 2)) : date };
+}
+
+function enter(turn: Turn): Promise<void> {
+  const { khata, state, dice, saves } = turn;
+  return saves.record((note) =>
+    saveDocument(khata, {
+      ...dated(turn),
+      kind: 'entry',
+      source: 'manual',
+      contactId: anyOf(turn, state.contact.keys()),
+      direction: dice.pick(DIRECTIONS),
+      amountPaisa: dice.int(1, 900_000),
+      mode: dice.pick(ENTRY_MODES),
+      note,
+    }),
+  );
+}
+
+function bill(turn: Turn, kind: 'sale' | 'purchase'): Promise<void> {
+  const { khata, state, dice, saves } = turn;
+  const lines = dice.some(productsOf(turn), 3).map((product) => ({
+    ...lineOf(khata, product, {
+      qty: dice.percent(50) ? dice.int(1, 5) * 1000 : dice.int(100, 9999),
+      pack: dice.pick([undefined, ...product.packs]),
+      pricePaisa: dice.int(1000, 400_000),
+    }),
+    freeQty: dice.percent(15) ? 1000 : undefined,
+  }));
+  const contactId = dice.percent(85) ? anyOf(turn, state.contact.keys()) : undefined;
+  return saves.record((note) =>
+    ringUp(khata, kind, lines, {
+      note,
+      contactId,
+      date: dated(turn).date,
+      discountPaisa: dice.percent(30) ? dice.int(1, 99) : 0,
+      mode: dice.pick(contactId ? ['cash', 'mobile', 'credit'] : ['cash', 'mobile']),
+      tenderedPaisa: contactId && dice.percent(50) ? dice.int(1, 500_000) : undefined,
+      surplusUse: dice.pick(['change', 'dues']),
+    }),
+  );
+}
+
+function spend(turn: Turn): Promise<void> {
+  const { khata, dice, saves } = turn;
+  const expense = {
+    category: 'Tea',
+    mode: dice.pick(['cash', 'mobile']),
+    amountPaisa: dice.int(1, 50_000),
+  };
+  return saves.record((note) =>
+    saveDocument(khata, { ...dated(turn), ...expense, kind: 'expense', note }),
+  );
+}
+
+function adjustCash(turn: Turn): Promise<void> {
+  const { khata, dice, saves } = turn;
+  const amountPaisa = dice.pick([1, -1]) * dice.int(1, 50_000);
+  return saves.record((note) =>
+    saveDocument(khata, {
+      ...dated(turn),
+      kind: 'cashAdjustment',
+      source: 'manual',
+      amountPaisa,
+      note,
+    }),
+  );
+}
+
+function countOrWriteOff(turn: Turn): Promise<void> {
+  const { khata, dice, saves } = turn;
+  const items = dice
+    .some(productsOf(turn), 2)
+    .map(({ id }) => ({ productId: id, qty: dice.int(1, 200_000) }));
+  const what = dice.pick([
+    { kind: 'count' },
+    { kind: 'writeOff', reason: dice.pick(WRITE_OFF_REASONS) },
+  ]);
+  return saves.record((note) => saveDocument(khata, { ...dated(turn), ...what, items, note }));
+}
+
+function stockNewProduct({ khata, dice, saves }: Turn): Promise<void> {
+  const details = {
+    name: `Soap ${dice.int(1, 9)}`,
+    salePricePaisa: dice.int(1, 9000),
+    published: true,
+  };
+  return saves.record((sku) =>
+    addProduct(khata, { ...details, sku }, { qty: dice.int(0, 50) * 1000 }),
+  );
+}
+
+function reprice(turn: Turn): Promise<void> {
+  const { khata, dice, saves } = turn;
+  const product = anyOf(turn, productsOf(turn));
+  const change = { salePricePaisa: dice.int(1, 20_000), published: dice.percent(90) };
+  return saves.record((sku) => changeProduct(khata, product.id, { ...change, sku }), {
+    replaces: product,
+  });
+}
+
+function renameContact(turn: Turn): Promise<void> {
+  const contact = anyOf(turn, turn.state.contact.values());
+  return turn.saves.record((name) => changeContact(turn.khata, contact.id, { name }), {
+    replaces: contact,
+  });
+}
+
+export const keepingBooks: Actions = {
+  enter: [24, enter],
+  sell: [18, (turn) => bill(turn, 'sale')],
+  buy: [18, (turn) => bill(turn, 'purchase')],
+  spend: [3, spend],
+  adjustCash: [3, adjustCash],
+  countOrWriteOff: [6, countOrWriteOff],
+  stockNewProduct: [3, stockNewProduct],
+  reprice: [6, reprice],
+  renameContact: [3, renameContact],
+};

@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import { parseArgs } from 'node:util';
+import { fork } from 'node:child_process';
+import { z } from 'zod';
+import { checkPostgres } from '../server/postgres';
+
+const whole = z.coerce.number().int().min(1);
+const text = { type: 'string' } as const;
+const { seed, runs, actions } = z
+  .object({
+    seed: z.coerce.number().int().default(1),
+    runs: whole.default(10),
+    actions: whole.default(500),
+  })
+  .parse(parseArgs({ options: { seed: text, runs: text, actions: text } }).values);
+
+await checkPostgres();
+
+const seeds = Array.from({ length: runs }, (_, index) => seed + index);
+const total: Record<string, number> = {};
+
+// Each core takes its share of the seeds, with a server and a database of its own.
+const shareCount = Math.min(runs, availableParallelism(), 4);
+const shares = Array.from({ length: shareCount }, (_, share) => {
+  const own = seeds.filter((_, index) => index % shareCount === share);
+  return fork(new URL('share.ts', import.meta.url), [actions, ...own].map(String), {
+    env: { ...process.env, TZ: 'Asia/Dhaka' },
+  }).on('message', (tally: Record<string, number>) => {
+    for (const [event, count] of Object.entries(tally)) total[event] = (total[event] ?? 0) + count;
+  });
+});
+await Promise.all(shares.map((share) => once(share, 'exit')));
+
+if (shares.some(({ exitCode }) => exitCode !== 0)) process.exit(1);
+console.table(Object.fromEntries(Object.entries(total).sort()));
+console.log(`${runs} runs of ${actions} actions passed, from seed ${seed}.`);

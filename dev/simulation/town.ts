@@ -1,0 +1,55 @@
+import { saveProfile } from '@/services/account/profile';
+import { addContact } from '@/services/ledger/contacts';
+import { addProduct } from '@/services/stock/products';
+import type { DevServer } from '../server/dev-server';
+import { SaveLog } from './save-log';
+import { type Surroundings, TroubledPhone } from './troubled-phone';
+
+export interface Trader {
+  name: string;
+  userId: string;
+  phones: [TroubledPhone, TroubledPhone];
+  saves: SaveLog;
+}
+
+const NAMES = ['First shop', 'Second shop', 'First supplier', 'Second supplier'];
+
+const GOODS = [
+  { name: 'Rice', unit: 'kg', salePricePaisa: 7500, pack: 'sack', factor: 50_000 },
+  { name: 'Oil', unit: 'bottle', salePricePaisa: 17_999, pack: 'carton', factor: 12_000 },
+  { name: 'ডিম', unit: 'piece', salePricePaisa: 1233, pack: 'hali', factor: 4000 },
+];
+
+/** Traders with two phones each, who know one another's numbers and are not linked yet. */
+export async function foundTown(server: DevServer, around: Surroundings): Promise<Trader[]> {
+  const cards = NAMES.map((name) => ({ name, phone: `+88019${around.dice.int(1e7, 1e8 - 1)}` }));
+  const traders: Trader[] = [];
+  for (const card of cards) {
+    const signIn = async (): Promise<TroubledPhone> =>
+      TroubledPhone.open(around, await server.sessionFor(card.phone));
+    const phones: Trader['phones'] = [await signIn(), await signIn()];
+    const { khata } = phones[0];
+
+    await saveProfile(khata, { name: card.name, catalogPublished: true });
+    await addContact(khata, { name: 'Neighbour', type: 'customer' });
+    for (const other of cards.filter((each) => each !== card)) {
+      await addContact(khata, { ...other, type: 'supplier' });
+    }
+    for (const { pack, factor, ...details } of GOODS) {
+      const pricePaisa = (around.dice.int(900, 999) * factor) / 100;
+      const packs = [{ name: pack, factor, pricePaisa, barcodes: [] }];
+      await addProduct(khata, { ...details, packs, published: true });
+    }
+    await syncOnGoodSignal(phones);
+    traders.push({ name: card.name, userId: khata.userId, phones, saves: new SaveLog() });
+  }
+  return traders;
+}
+
+export async function syncOnGoodSignal(phones: readonly TroubledPhone[]): Promise<void> {
+  for (const phone of phones) {
+    phone.hasGoodSignal = true;
+    await phone.khata.sync.once();
+    phone.hasGoodSignal = false;
+  }
+}
