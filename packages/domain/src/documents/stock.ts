@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Instant } from '../calendar/day';
 import { id, instant, paisa, positiveQuantity, signedQuantity } from '../fields/stored';
 import { documentBase, MAX_ITEMS } from './base';
 
@@ -34,3 +35,8 @@ export const writeOffSchema = documentBase.extend({
 export type CountItem = z.infer<typeof countItemSchema>;
 export type Count = z.infer<typeof countSchema>;
 export type WriteOff = z.infer<typeof writeOffSchema>;
+
+/** The server clamps the document's time, which so bounds the lines of a phone with a fast clock. */
+export function countTimeOf({ occurredAt }: Count, { countedAt = occurredAt }: CountItem): Instant {
+  return Math.min(countedAt, occurredAt);
+}

@@ -1,7 +1,7 @@
 import { baseQtyOf, type Bill, netTotals } from '../documents/bill';
 import type { BookDocument } from '../documents/document';
 import type { GoodsReturn } from '../documents/goods-return';
-import type { Count } from '../documents/stock';
+import { type Count, countTimeOf } from '../documents/stock';
 import type { StockChange, StockMove } from '../stock/level';
 
 export function stockMovesOf(document: BookDocument): StockMove[] {
@@ -24,11 +24,11 @@ export function stockMovesOf(document: BookDocument): StockMove[] {
 }
 
 function countMoves(count: Count): StockMove[] {
-  return count.items.map(({ productId, countedAt = Infinity, ...counted }, index) => ({
-    ...moveOf(count, index, productId, { kind: 'count', ...counted }),
-    // The server clamps the document's time, which so bounds the lines of a phone with a fast clock.
-    occurredAt: Math.min(countedAt, count.occurredAt),
-  }));
+  return count.items.map((item, index) => {
+    const { productId, qty, unitCostPaisa } = item;
+    const move = moveOf(count, index, productId, { kind: 'count', qty, unitCostPaisa });
+    return { ...move, occurredAt: countTimeOf(count, item) };
+  });
 }
 
 function billMoves(bill: Bill): StockMove[] {

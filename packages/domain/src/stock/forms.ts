@@ -1,7 +1,29 @@
 import { z } from 'zod';
-import { label, name, paisa, signedQuantity } from '../fields/stored';
+import { codeKey, typedBarcode } from '../barcode/code';
+import { problem } from '../fields/problem';
+import {
+  id,
+  label,
+  name,
+  paisa,
+  positiveQuantity,
+  quantity,
+  signedQuantity,
+} from '../fields/stored';
 import { orBlank, typedAmount, typedQuantity, typedText } from '../fields/typed';
+import type { Paisa } from '../money/amount';
+import { lineTotal, scale } from '../money/arithmetic';
+import { ONE, type Quantity } from '../money/quantity';
 import { toLatinDigits } from '../text/digits';
+import { matchKey } from '../text/search';
+import { type Pack, packSchema } from './product';
+
+/** Empty boxes are dropped, and so is a second spelling of one code. */
+const typedBarcodes = z.array(orBlank(typedBarcode)).transform((typed) => {
+  const codes = typed.filter((code) => code !== undefined);
+  const keys = codes.map(codeKey);
+  return codes.filter((code, index) => keys.indexOf(codeKey(code)) === index);
+});
 
 export const quickProductFormSchema = z.object({
   name: typedText(name),
@@ -10,6 +32,82 @@ export const quickProductFormSchema = z.object({
   unitCostPaisa: orBlank(typedAmount(paisa)),
   qty: orBlank(typedQuantity(signedQuantity)),
 });
+
+export const productFormSchema = quickProductFormSchema
+  .extend({
+    lowStockAt: orBlank(typedQuantity(quantity)),
+    barcodes: typedBarcodes,
+    packs: z.array(packSchema),
+    category: orBlank(typedText(label)),
+    photoId: orBlank(id),
+    wholesalePricePaisa: orBlank(typedAmount(paisa)),
+    published: z.boolean(),
+  })
+  .refine(({ unit, packs }) => packs.every((pack) => matchKey(pack.name) !== matchKey(unit)), {
+    ...problem('repeated'),
+    path: ['unit'],
+  });
+
+export type TypedProduct = z.input<typeof productFormSchema>;
+export type FilledProduct = z.output<typeof productFormSchema>;
+
+/**
+ * Only what the user changed. A stock figure that was merely shown must not become a count, which
+ * would wipe out what was sold meanwhile.
+ */
+export function editsOf(
+  opened: TypedProduct,
+  typed: TypedProduct,
+  filled: FilledProduct,
+): Partial<FilledProduct> {
+  const edits: Partial<FilledProduct> = { ...filled };
+  for (const field of productFormSchema.keyof().options) {
+    if (JSON.stringify(opened[field]) === JSON.stringify(typed[field])) delete edits[field];
+  }
+  return edits;
+}
+
+type TypedPack = Record<Exclude<keyof Pack, 'barcodes'>, string> & { barcodes: string[] };
+
+/** A pack with no price of its own sells for what its units do. Lines know a pack by its name. */
+export function packFormSchema(
+  takenNames: readonly string[],
+  unitPricePaisa: Paisa | undefined,
+): z.ZodType<Pack, TypedPack> {
+  const taken = takenNames.map(matchKey);
+  return z
+    .object({
+      name: typedText(label).refine(
+        (typed) => !taken.includes(matchKey(typed)),
+        problem('repeated'),
+      ),
+      factor: typedQuantity(positiveQuantity),
+      pricePaisa: unitPricePaisa === undefined ? typedAmount(paisa) : orBlank(typedAmount(paisa)),
+      wholesalePricePaisa: orBlank(typedAmount(paisa)),
+      barcodes: typedBarcodes,
+    })
+    .transform((pack): Pack => ({
+      ...pack,
+      pricePaisa: pack.pricePaisa ?? lineTotal(pack.factor, unitPricePaisa ?? 0),
+    }))
+    .pipe(packSchema);
+}
+
+/** Full packs and loose units, as they stand on a shelf, to one quantity in base units. */
+export function shelfFormSchema(
+  factor: Quantity,
+  range: z.ZodNumber,
+): z.ZodType<{ qty: Quantity }, { packQty: string; qty: string }> {
+  const part = orBlank(typedQuantity(quantity));
+  return z
+    .object({ packQty: part, qty: part })
+    .refine(({ packQty, qty }) => (packQty ?? qty) !== undefined, {
+      ...problem('required'),
+      path: ['qty'],
+    })
+    .transform(({ packQty = 0, qty = 0 }) => ({ qty: scale(packQty, factor, ONE) + qty }))
+    .pipe(z.object({ qty: range }));
+}
 
 /** What a search that found nothing says about the product to add. */
 export function nameOrBarcode(query: string): { name?: string; barcode?: string } {

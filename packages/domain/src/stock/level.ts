@@ -90,3 +90,8 @@ export function stockValueOf(level: StockLevel): Paisa | undefined {
 export function hasMoved({ isTracked, saleCount, stockQty }: StockLevel): boolean {
   return isTracked || saleCount > 0 || stockQty !== 0;
 }
+
+/** What so many base units cost in one purchase, after its discount and free units. */
+export function pricePaidFor({ totalPaisa, qty }: Delivery, baseQty: Quantity = ONE): Paisa {
+  return scale(totalPaisa, baseQty, qty);
+}

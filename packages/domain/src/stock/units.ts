@@ -1,3 +1,5 @@
+import { ONE, type Quantity } from '../money/quantity';
+
 export const BASE_UNITS = [
   'piece',
   'kg',
@@ -22,6 +24,12 @@ export const PACK_UNITS = [
 ] as const;
 
 export const DEFAULT_UNIT = 'piece';
+
+/** Packs whose name says how many they hold. */
+export const FIXED_FACTORS: ReadonlyMap<string, Quantity> = new Map([
+  ['hali', 4 * ONE],
+  ['dozen', 12 * ONE],
+]);
 
 const USUAL_UNITS: readonly string[] = [...BASE_UNITS, ...PACK_UNITS];
 

@@ -19,6 +19,7 @@ interface WordFieldProps<Values extends FieldValues, Saved> {
   ownLabel: string;
   words: readonly string[];
   show: (word: string) => string;
+  onChosen?: (word: string) => void;
 }
 
 const OWN = -1;
@@ -31,6 +32,7 @@ export function WordField<Values extends FieldValues, Saved>({
   ownLabel,
   words,
   show,
+  onChosen,
 }: WordFieldProps<Values, Saved>): ReactNode {
   const { t } = useTranslation();
   const {
@@ -52,7 +54,10 @@ export function WordField<Values extends FieldValues, Saved>({
           ]}
           onChange={(index) => {
             setTyping(index === OWN);
-            if (index !== chosen) onChange(words[index] ?? '');
+            if (index === chosen) return;
+            const word = words[index] ?? '';
+            onChange(word);
+            onChosen?.(word);
           }}
         />
       </Labelled>

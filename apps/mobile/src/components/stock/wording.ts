@@ -2,6 +2,7 @@ import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { inPacks } from '@jorakhata/domain/stock/packs';
 import type { Product } from '@jorakhata/domain/stock/product';
+import type { TFunction } from 'i18next';
 import type { Format } from '@/language/format';
 
 /** "3 sacks + 20 kg", or nothing when the quantity fills no pack. */
@@ -20,4 +21,11 @@ export function rateText(format: Format, pricePaisa: Paisa, unit: string): strin
 /** "+50 kg" or "−2 kg" */
 export function changeText(format: Format, qty: Quantity, unit: string): string {
   return (qty > 0 ? '+' : '') + format.quantity(qty, unit);
+}
+
+/** "2 kg short" or "2 kg extra" */
+export function differenceText(t: TFunction, format: Format, qty: Quantity, unit: string): string {
+  return t(qty < 0 ? 'stock.count.short' : 'stock.count.over', {
+    qty: format.quantity(Math.abs(qty), unit),
+  });
 }

@@ -69,7 +69,7 @@ async function refold(
   let stock = held;
   let moves = edits;
 
-  if (held && timeOf(earliest) <= held.lastMovedAt) {
+  if (held && timeOfMove(earliest) <= held.lastMovedAt) {
     const [previous] = await draft.committed.range('moves', {
       prefix,
       before: earliest,
@@ -77,7 +77,7 @@ async function refold(
       limit: 1,
     });
     const following = await draft.committed.range('moves', { prefix, from: earliest });
-    stock = previous && { ...previous[1].after, lastMovedAt: timeOf(previous[0]) };
+    stock = previous && { ...previous[1].after, lastMovedAt: timeOfMove(previous[0]) };
     moves = new Map([...following.map(([key, { change }]) => [key, change] as const), ...edits]);
   }
 
@@ -85,12 +85,12 @@ async function refold(
     const change = moves.get(key);
     const after = change && applyChange(levelOf(stock), change);
     draft.set('moves', prefix + key, change && after && { change, after });
-    if (after) stock = { ...after, lastMovedAt: timeOf(key) };
+    if (after) stock = { ...after, lastMovedAt: timeOfMove(key) };
   }
   draft.set('stock', productId, stock);
 }
 
-function timeOf(key: string): number {
+export function timeOfMove(key: string): number {
   return fromSortable(key.slice(0, key.indexOf('/')));
 }
 

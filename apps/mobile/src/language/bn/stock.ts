@@ -88,7 +88,6 @@ export const stock: typeof english = {
     shared: '{{name}}-এও এই বারকোড আছে। স্ক্যান করলে বেছে নিতে হবে।',
   },
   pack: {
-    title: 'বস্তা, কার্টন, হালি',
     add: 'প্যাক যোগ করুন',
     edit: 'প্যাক বদলান',
     hint: 'বস্তা, কার্টন বা হালির আলাদা দাম আর বারকোড',
@@ -112,13 +111,12 @@ export const stock: typeof english = {
     moves: 'স্টকের হিসাব',
     noMoves: 'এখনও স্টকের কোনো হিসাব নেই',
     noMovesBody: 'দোকানে কত আছে গুনে লিখুন, অথবা মাল কেনার হিসাব তুলুন।',
-    low: 'স্টক {{qty}} বা তার নিচে নেমেছে',
-    out: 'দোকানে আর নেই',
     negative: 'খাতায় যা ছিল তার চেয়ে বেশি বেরিয়েছে। গুনে দেখুন, বা বাদ পড়া কেনার হিসাব তুলুন।',
     archive: 'তুলে রাখুন',
     restore: 'ফিরিয়ে আনুন',
     archiveHint: 'তালিকা আর বিক্রিতে দেখাবে না। পুরোনো হিসাব থাকবে।',
     archived: 'পণ্যটি তুলে রাখা হয়েছে।',
+    range: 'সবচেয়ে কম {{lowest}} · বেশি {{highest}}',
   },
   move: {
     sale: 'বিক্রি',
@@ -147,7 +145,6 @@ export const stock: typeof english = {
     same: 'খাতার সাথে মিলেছে',
     short: '{{qty}} কম',
     over: '{{qty}} বেশি',
-    saved: 'স্টক এখন {{qty}}',
   },
   adjust: {
     action: 'বাদ দিন',
@@ -182,10 +179,10 @@ export const stock: typeof english = {
     discardAsk: 'যা গুনেছেন সব মুছে ফেলবেন?',
     unsaved: 'স্টক গণনা এখনও সেভ হয়নি',
     resume: 'চালিয়ে যান',
+    atCost: 'গরমিলের হিসাব কেনা দামে',
   },
   record: {
     count: 'স্টক গণনা',
-    loss: 'কেনা দামে ক্ষতি',
     delete: 'এই হিসাব মুছুন',
     deleteAsk: 'এই হিসাব মুছে ফেলবেন?',
     deleteBody_one: 'এটি বাদ দিয়ে {{count, digits}}টি পণ্যের স্টক আর কেনা দাম আবার হিসাব হবে।',

@@ -86,7 +86,6 @@ export const stock = {
     shared: '{{name}} has this barcode too. A scan will ask which one.',
   },
   pack: {
-    title: 'Packs',
     add: 'Add a pack',
     edit: 'Edit pack',
     hint: 'A sack, carton or hali with its own price and barcode',
@@ -110,13 +109,12 @@ export const stock = {
     moves: 'Stock history',
     noMoves: 'No stock has moved yet',
     noMovesBody: 'Count what is on the shelf, or record a purchase.',
-    low: 'At or below your alert of {{qty}}',
-    out: 'None left on the shelf',
     negative: 'More went out than the books held. Count it, or record the missing purchase.',
     archive: 'Archive',
     restore: 'Restore',
     archiveHint: 'Hides it from lists and sales. Its history stays.',
     archived: 'This product is archived.',
+    range: 'Lowest {{lowest}} · highest {{highest}}',
   },
   move: {
     sale: 'Sale',
@@ -145,7 +143,6 @@ export const stock = {
     same: 'Matches the books',
     short: '{{qty}} short',
     over: '{{qty}} extra',
-    saved: 'Stock is now {{qty}}',
   },
   adjust: {
     action: 'Adjust',
@@ -180,10 +177,10 @@ export const stock = {
     discardAsk: 'Discard all that you counted?',
     unsaved: 'A stock-take is not saved yet',
     resume: 'Continue',
+    atCost: 'Differences are valued at cost',
   },
   record: {
     count: 'Stock count',
-    loss: 'Loss at cost',
     delete: 'Delete this record',
     deleteAsk: 'Delete this record?',
     deleteBody_one: 'Stock and cost are worked out again without it.',

@@ -1,8 +1,59 @@
-// SCAFFOLD
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '@/components/layout/CardList';
 import { Missing } from '@/components/layout/Missing';
+import { Screen } from '@/components/layout/Screen';
+import { CountedRow } from '@/components/stock/count/CountedRow';
+import { DifferenceTotals } from '@/components/stock/count/DifferenceTotals';
+import { DiscardButton } from '@/components/stock/count/DiscardButton';
+import { useShelfHistory } from '@/hooks/stock/useShelfHistory';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+import { dotted } from '@/language/dotted';
+import { useKhata } from '@/providers/contexts';
+import { voidDocument } from '@/services/documents';
+import { stockRecordOf } from '@/services/stock/counted-lines';
 
-export function StockRecordScreen(_: StaticScreenProps<{ documentId: string }>): ReactNode {
-  return <Missing title="" />;
+export function StockRecordScreen({ route }: StaticScreenProps<{ documentId: string }>): ReactNode {
+  const { documentId } = route.params;
+  const { t } = useTranslation();
+  const khata = useKhata();
+  const format = useFormat();
+  const today = useToday();
+  const found = useShelfHistory(
+    useCallback((books) => stockRecordOf(books, documentId), [documentId]),
+  );
+
+  if (!found) return <Missing title={t('stock.record.count')} isLoading={found === undefined} />;
+  const { record, lines } = found;
+  const isCount = record.kind === 'count';
+  return (
+    <Screen
+      title={t(isCount ? 'stock.record.count' : 'stock.move.writeOff')}
+      subtitle={dotted(
+        !isCount && t(`stock.reason.${record.reason}`),
+        format.moment(record.occurredAt, today),
+        record.note,
+      )}
+      actions={
+        <DiscardButton
+          label={t('stock.record.delete')}
+          question={t('stock.record.deleteAsk')}
+          consequence={t('stock.record.deleteBody', { count: lines.length })}
+          discard={() => voidDocument(khata, documentId)}
+        />
+      }
+      header={
+        isCount &&
+        lines.some(({ difference }) => difference?.valuePaisa) && <DifferenceTotals lines={lines} />
+      }
+    >
+      <CardList
+        sections={[{ items: lines }]}
+        keyOf={(line) => line.productId}
+        renderItem={(line) => <CountedRow line={line} />}
+      />
+    </Screen>
+  );
 }

@@ -1,3 +1,4 @@
+import { codeKey } from '@jorakhata/domain/barcode/code';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { compareText } from '@jorakhata/domain/text/order';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
@@ -23,10 +24,18 @@ export function searchProducts(products: Products, query: string): Product[] {
 /** The same search, with archived products too. */
 export function searchAllProducts(products: Products, query: string): Product[] {
   const matchesName = wordMatcher(query);
-  const code = matchKey(query);
-  const mayBeCode = PART_OF_A_CODE.test(code);
+  // Part of a code is found as it was typed, and a whole one in any of its spellings.
+  const spellings = [...new Set([query, codeKey(query)].map(matchKey))];
+  const asCodes = spellings.filter((spelling) => PART_OF_A_CODE.test(spelling));
   return entriesOf(products)
-    .filter(({ name, codes }) => matchesName(name) || (mayBeCode && codes.includes(code)))
+    .filter(({ name, codes }) => matchesName(name) || asCodes.some((code) => codes.includes(code)))
+    .map(({ product }) => product);
+}
+
+export function productsNamed(products: Products, name: string): Product[] {
+  const key = matchKey(name);
+  return entriesOf(products)
+    .filter((entry) => entry.name === key)
     .map(({ product }) => product);
 }
 
@@ -44,6 +53,6 @@ function entriesOf(products: Products): Entry[] {
 
 function entryOf(product: Product): Entry {
   const barcodes = [product, ...product.packs].flatMap((each) => each.barcodes);
-  const codes = [product.sku, ...barcodes].join(' ');
+  const codes = [product.sku, ...barcodes, ...barcodes.map(codeKey)].join(' ');
   return { product, name: matchKey(product.name), codes: matchKey(codes) };
 }

@@ -1,0 +1,73 @@
+import { nameOrBarcode } from '@jorakhata/domain/stock/forms';
+import type { Product } from '@jorakhata/domain/stock/product';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBooks } from '@/hooks/useBooks';
+import { productsWithCode } from '@/services/scanner/product-codes';
+import { searchAllProducts } from '@/services/stock/product-search';
+import { CodeResolver } from '../scanner/CodeResolver';
+import { ScanSheet } from '../scanner/ScanSheet';
+import { IconButton } from '../ui/IconButton';
+import { SearchField } from '../ui/SearchField';
+
+interface ProductSearchFieldProps {
+  query: string;
+  onChange: (query: string) => void;
+  onScanned: (product: Product) => void;
+  trailing?: ReactNode;
+}
+
+/** A search box that also takes a barcode, from the camera or from a scanner that types it. */
+export function ProductSearchField({
+  query,
+  onChange,
+  onScanned,
+  trailing,
+}: ProductSearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const products = useBooks((state) => state.product);
+  const [isScanning, setScanning] = useState(false);
+  const [unclearCode, setUnclearCode] = useState<string>();
+
+  function lookUp(code: string): void {
+    const [match, ...rivals] = productsWithCode(products, code);
+    onChange('');
+    if (match && rivals.every(({ product }) => product === match.product)) onScanned(match.product);
+    else setUnclearCode(code);
+  }
+
+  function submit(text: string): void {
+    const { barcode } = nameOrBarcode(text);
+    if (productsWithCode(products, text).length > 0) lookUp(text);
+    else if (barcode && searchAllProducts(products, text).length === 0) lookUp(barcode);
+  }
+
+  return (
+    <>
+      <SearchField
+        label={t('stock.search')}
+        value={query}
+        onChangeText={onChange}
+        onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
+        trailing={
+          <>
+            <IconButton
+              icon="barcode-outline"
+              label={t('stock.scan')}
+              onPress={() => setScanning(true)}
+            />
+            {trailing}
+          </>
+        }
+      />
+      {isScanning && <ScanSheet onCode={lookUp} onClose={() => setScanning(false)} />}
+      {unclearCode !== undefined && (
+        <CodeResolver
+          code={unclearCode}
+          onPick={onScanned}
+          onClose={() => setUnclearCode(undefined)}
+        />
+      )}
+    </>
+  );
+}

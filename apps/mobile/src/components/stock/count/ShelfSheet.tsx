@@ -1,0 +1,105 @@
+import { ONE, type Quantity } from '@jorakhata/domain/money/quantity';
+import { shelfFormSchema } from '@jorakhata/domain/stock/forms';
+import { bulkPackOf } from '@jorakhata/domain/stock/packs';
+import type { Product } from '@jorakhata/domain/stock/product';
+import { type ReactNode, useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { levelOf } from '@/database/selectors';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { Button, type ButtonProps } from '../../ui/Button';
+import { Panel } from '../../ui/Card';
+import { FormField } from '../../ui/FormField';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { SideBySide } from '../SideBySide';
+import { UnitSuffix } from '../UnitSuffix';
+
+const BLANK = { packQty: '', qty: '' };
+
+export interface ShelfSheetProps {
+  /** It may change while the sheet stays open, which empties the boxes. */
+  product: Product;
+  label: string;
+  range: z.ZodNumber;
+  /** What goes under the boxes, given the quantity that they make so far. */
+  children: (qty: Quantity | undefined) => ReactNode;
+  submitLabel: string;
+  otherAction?: Pick<ButtonProps, 'label' | 'onPress'>;
+  onSubmit: (qty: Quantity) => Promise<void>;
+  onClose: () => void;
+}
+
+/** Asks for a quantity of a product, in full packs and loose units. */
+export function ShelfSheet({
+  product,
+  label,
+  range,
+  children,
+  submitLabel,
+  otherAction,
+  onSubmit,
+  onClose,
+}: ShelfSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [attempt] = useAttempt();
+  const { stockQty, isTracked } = useBooks((state) => levelOf(state, product.id));
+  const pack = bulkPackOf(product);
+  const schema = shelfFormSchema(pack?.factor ?? ONE, range);
+  const { control, handleSubmit, reset } = useSchemaForm(schema, BLANK);
+  useEffect(() => reset(BLANK, { keepFieldsRef: true }), [reset, product.id]);
+  const typed = schema.safeParse(useWatch({ control })).data;
+
+  const submit = (): void => attempt(handleSubmit((filled) => onSubmit(filled.qty)));
+  const box = {
+    control,
+    kind: 'quantity',
+    selectTextOnFocus: true,
+    onSubmitEditing: submit,
+  } as const;
+
+  return (
+    <Sheet
+      title={product.name}
+      onClose={onClose}
+      footer={
+        <SideBySide>
+          {otherAction && <Button look="outline" {...otherAction} />}
+          <Button label={submitLabel} onPress={submit} />
+        </SideBySide>
+      }
+    >
+      <Panel>
+        {isTracked && (
+          <Text ink="quiet">
+            {t('stock.count.inBooks', { qty: format.quantity(stockQty, product.unit) })}
+          </Text>
+        )}
+        <SideBySide key={product.id}>
+          {pack && (
+            <FormField
+              {...box}
+              name="packQty"
+              autoFocus
+              label={t('stock.count.packs')}
+              trailing={<UnitSuffix unit={pack.name} />}
+            />
+          )}
+          <FormField
+            {...box}
+            name="qty"
+            autoFocus={!pack}
+            label={pack ? t('stock.count.loose') : label}
+            trailing={<UnitSuffix unit={product.unit} />}
+          />
+        </SideBySide>
+        {children(typed?.qty)}
+      </Panel>
+    </Sheet>
+  );
+}

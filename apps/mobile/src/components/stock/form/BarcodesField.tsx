@@ -1,0 +1,58 @@
+import { MAX_BARCODES } from '@jorakhata/domain/stock/product';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useKhata } from '@/providers/contexts';
+import { newInStoreCode } from '@/services/scanner/in-store-codes';
+import { Button } from '../../ui/Button';
+import { BarcodeField } from './BarcodeField';
+
+interface BarcodesFieldProps {
+  productId: string | undefined;
+  /** One text per box, and never none. */
+  value: readonly string[];
+  onChange: (value: string[]) => void;
+}
+
+export function BarcodesField({ productId, value, onChange }: BarcodesFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const khata = useKhata();
+  return (
+    <View className="gap-2">
+      {value.map((code, place) => (
+        <BarcodeField
+          key={place}
+          label={
+            place === 0 ? t('stock.barcode.first') : t('stock.barcode.nth', { place: place + 1 })
+          }
+          productId={productId}
+          value={code}
+          onChange={(typed) =>
+            onChange(value.map((held, index) => (index === place ? typed : held)))
+          }
+          onRemove={() =>
+            onChange(value.length > 1 ? value.filter((_, index) => index !== place) : [''])
+          }
+        />
+      ))}
+      {value.join('') === '' && (
+        <Button
+          look="plain"
+          shape="compact"
+          icon="pricetag-outline"
+          label={t('stock.barcode.make')}
+          onPress={async () => onChange([await newInStoreCode(khata)])}
+        />
+      )}
+      {!value.includes('') && value.length < MAX_BARCODES && (
+        <Button
+          look="plain"
+          shape="compact"
+          icon="add"
+          label={t('stock.barcode.add')}
+          onPress={() => onChange([...value, ''])}
+        />
+      )}
+    </View>
+  );
+}

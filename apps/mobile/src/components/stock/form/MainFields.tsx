@@ -1,0 +1,106 @@
+import { hasMoved } from '@jorakhata/domain/stock/level';
+import { BASE_UNITS } from '@jorakhata/domain/stock/units';
+import type { ReactNode } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { levelOf } from '@/database/selectors';
+import type { ProductControl } from '@/hooks/stock/useProductForm';
+import { useTypedPrices } from '@/hooks/stock/useTypedPrices';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { productsNamed } from '@/services/stock/product-search';
+import { Panel } from '../../ui/Card';
+import { Labelled } from '../../ui/Field';
+import { FormField } from '../../ui/FormField';
+import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
+import { SideBySide } from '../SideBySide';
+import { UnitSuffix } from '../UnitSuffix';
+import { WordField } from '../WordField';
+import { BarcodesField } from './BarcodesField';
+import { MarginNotice } from './MarginNotice';
+
+interface MainFieldsProps {
+  control: ProductControl;
+  productId: string | undefined;
+}
+
+export function MainFields({ control, productId }: MainFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const single = useTypedPrices(control);
+  const name = useWatch({ control, name: 'name' });
+  const hasNamesake = useBooks((state) =>
+    productsNamed(state.product, name).some(({ id }) => id !== productId),
+  );
+  const isUnitFixed = useBooks((state) => hasMoved(levelOf(state, productId ?? '')));
+
+  return (
+    <>
+      <Panel>
+        <FormField
+          control={control}
+          name="name"
+          label={t('stock.form.name')}
+          autoFocus={!productId}
+        />
+        {hasNamesake && <Notice text={t('stock.form.sameName')} />}
+        {isUnitFixed ? (
+          <Labelled label={t('stock.form.unit')} hint={t('stock.form.unitFixed')}>
+            <Text bold>{format.unit(single.unit)}</Text>
+          </Labelled>
+        ) : (
+          <WordField
+            control={control}
+            name="unit"
+            label={t('stock.form.unit')}
+            ownLabel={t('stock.form.ownUnit')}
+            words={BASE_UNITS}
+            show={format.unit}
+          />
+        )}
+        <SideBySide>
+          <FormField
+            control={control}
+            name="salePricePaisa"
+            kind="amount"
+            label={t('stock.form.price')}
+          />
+          <FormField
+            control={control}
+            name="unitCostPaisa"
+            kind="amount"
+            label={t('stock.form.cost')}
+            placeholder={t('stock.form.optional')}
+          />
+        </SideBySide>
+        <MarginNotice {...single} />
+      </Panel>
+      <Panel>
+        <SideBySide>
+          <FormField
+            control={control}
+            name="qty"
+            kind="quantity"
+            label={t('stock.form.stock')}
+            trailing={<UnitSuffix unit={single.unit} />}
+          />
+          <FormField
+            control={control}
+            name="lowStockAt"
+            kind="quantity"
+            label={t('stock.form.lowStockAt')}
+            trailing={<UnitSuffix unit={single.unit} />}
+          />
+        </SideBySide>
+        <Controller
+          control={control}
+          name="barcodes"
+          render={({ field }) => (
+            <BarcodesField productId={productId} value={field.value} onChange={field.onChange} />
+          )}
+        />
+      </Panel>
+    </>
+  );
+}

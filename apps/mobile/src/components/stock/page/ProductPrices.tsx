@@ -1,0 +1,46 @@
+import { costOf, type StockLevel } from '@jorakhata/domain/stock/level';
+import type { Product } from '@jorakhata/domain/stock/product';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/language/dotted';
+import { Card } from '../../ui/Card';
+import { FigureRow } from '../../ui/Row';
+import { rateText } from '../wording';
+
+export function ProductPrices({
+  product,
+  level,
+}: {
+  product: Product;
+  level: StockLevel;
+}): ReactNode {
+  const { unit, packs, salePricePaisa, wholesalePricePaisa } = product;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const costPaisa = costOf(level);
+  return (
+    <Card>
+      <FigureRow
+        label={t('stock.form.price')}
+        value={dotted(
+          rateText(format, salePricePaisa, unit),
+          ...packs.map((pack) => rateText(format, pack.pricePaisa, pack.name)),
+        )}
+      />
+      {wholesalePricePaisa !== undefined && (
+        <FigureRow
+          label={t('stock.form.wholesale')}
+          value={rateText(format, wholesalePricePaisa, unit)}
+        />
+      )}
+      <FigureRow
+        label={t('stock.page.averageCost')}
+        value={
+          costPaisa === undefined ? t('stock.page.unknown') : rateText(format, costPaisa, unit)
+        }
+        ink={costPaisa === undefined ? 'waiting' : 'ink'}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import { daysLeftOf, type Pace } from '@jorakhata/domain/stock/pace';
+import type { Day } from '@jorakhata/domain/calendar/day';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { levelOf } from '@/database/selectors';
+import { paceOf } from '@/services/stock/stock-history';
+import { useBooks } from '../useBooks';
+import { useHistory } from '../useHistory';
+
+const DAYS_IN_A_YEAR = 365;
+
+/** How fast a product sells, and in words how long its stock will last. */
+export function usePace(productId: string, today: Day): { pace?: Pace; outlook?: string } {
+  const { t } = useTranslation();
+  const stockQty = useBooks((state) => levelOf(state, productId).stockQty);
+  const pace = useHistory(
+    useCallback(
+      async (books) => ({ productId, ...(await paceOf(books, productId, today)) }),
+      [productId, today],
+    ),
+  );
+  // A recycled row still holds the pace of the product that it showed before.
+  if (pace?.productId !== productId) return {};
+
+  const count = daysLeftOf(stockQty, pace);
+  if (count === undefined) return { pace };
+  return {
+    pace,
+    outlook: count > DAYS_IN_A_YEAR ? t('stock.overAYearLeft') : t('stock.daysLeft', { count }),
+  };
+}

@@ -1,0 +1,44 @@
+import { categoriesOf } from '@jorakhata/domain/stock/categories';
+import type { Product } from '@jorakhata/domain/stock/product';
+import { useDeferredValue, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { filterOf } from '@/services/stock/product-list';
+import { searchProducts } from '@/services/stock/product-search';
+import { useBooks } from '../useBooks';
+
+interface TallyList {
+  shown: Product[] | undefined;
+  total: number;
+  filters: { value: string; label: string }[];
+}
+
+/** The products of a stock-take: all, those left, those counted, or one category. */
+export function useTallyList(
+  typed: string,
+  filter: string,
+  counted: ReadonlyMap<string, unknown> | undefined,
+): TallyList {
+  const { t } = useTranslation();
+  const query = useDeferredValue(typed);
+  const isLoaded = useBooks((state) => state.isShelfLoaded);
+  const products = useBooks((state) => state.product);
+  const all = useMemo(() => searchProducts(products, ''), [products]);
+  const categories = useMemo(() => categoriesOf(all), [all]);
+
+  const shown = useMemo(() => {
+    if (!counted || !isLoaded) return undefined;
+    const chosen = categories.find((category) => filterOf(category) === filter);
+    return searchProducts(products, query).filter(({ id, category = '' }) => {
+      if (chosen) return chosen.spellings.includes(category);
+      return filter === 'all' || counted.has(id) === (filter === 'counted');
+    });
+  }, [products, isLoaded, categories, query, filter, counted]);
+
+  const filters = [
+    { value: 'all', label: t('stock.filter.all') },
+    { value: 'left', label: t('stock.take.left') },
+    { value: 'counted', label: t('stock.take.counted') },
+    ...categories.map((category) => ({ value: filterOf(category), label: category.name })),
+  ];
+  return { shown, total: all.length, filters };
+}

@@ -1,0 +1,109 @@
+import type { Product } from '@jorakhata/domain/stock/product';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '@/components/layout/CardList';
+import { Screen } from '@/components/layout/Screen';
+import { CountSheet } from '@/components/stock/count/CountSheet';
+import { DiscardButton } from '@/components/stock/count/DiscardButton';
+import { TallyRow } from '@/components/stock/count/TallyRow';
+import { ProductSearchField } from '@/components/stock/ProductSearchField';
+import { Button } from '@/components/ui/Button';
+import { Chips } from '@/components/ui/Chips';
+import { Notice } from '@/components/ui/Notice';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { useStockTake } from '@/hooks/stock/useStockTake';
+import { useTallyList } from '@/hooks/stock/useTallyList';
+import { useKhata } from '@/providers/contexts';
+import { discardStockTake } from '@/services/stock/stock-take';
+
+export function StockTakeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const khata = useKhata();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState('all');
+  const { counted, note, forget } = useStockTake();
+  const { shown, total, filters } = useTallyList(query, filter, counted);
+  const count = counted?.size ?? 0;
+
+  // The sheet walks on down the list, so that a shelf is counted without leaving the keypad.
+  const [[current, ...following], setQueue] = useState<Product[]>([]);
+  const moveOn = (): void => setQueue(following);
+
+  function startAt(product: Product): void {
+    const below = shown?.slice(shown.indexOf(product) + 1) ?? [];
+    const isRecount = counted?.has(product.id);
+    setQueue([product, ...below.filter(({ id }) => !isRecount && !counted?.has(id))]);
+  }
+
+  return (
+    <Screen
+      title={t('stock.take.title')}
+      subtitle={t('stock.take.progress', { count, total })}
+      actions={
+        count > 0 && (
+          <DiscardButton
+            label={t('stock.take.discard')}
+            question={t('stock.take.discardAsk')}
+            discard={() => discardStockTake(khata)}
+          />
+        )
+      }
+      header={
+        <ProductSearchField
+          query={query}
+          onChange={setQuery}
+          onScanned={(product) => setQueue([product])}
+        />
+      }
+      footer={
+        <Button
+          label={t('stock.take.review')}
+          disabled={count === 0}
+          onPress={() => navigation.navigate('StockTakeReview')}
+        />
+      }
+    >
+      <CardList
+        sections={shown && [{ items: shown }]}
+        keyOf={(product) => product.id}
+        renderItem={(product) => (
+          <TallyRow
+            product={product}
+            countedQty={counted?.get(product.id)}
+            onPress={() => startAt(product)}
+          />
+        )}
+        header={
+          <>
+            <Chips
+              scrolls
+              label={t('kit.show')}
+              options={filters}
+              value={filter}
+              onChange={setFilter}
+            />
+            {counted?.size === 0 && (
+              <Notice tone="primary" icon="clipboard-outline" text={t('stock.take.intro')} />
+            )}
+          </>
+        }
+        empty={<Placeholder icon="search-outline" title={t('stock.noMatch')} />}
+      />
+      {current && (
+        <CountSheet
+          product={current}
+          submitLabel={t(following.length > 0 ? 'stock.take.next' : 'kit.done')}
+          otherAction={
+            counted?.has(current.id)
+              ? { label: t('stock.take.forget'), onPress: () => forget(current.id).then(moveOn) }
+              : { label: t('stock.take.skip'), onPress: moveOn }
+          }
+          onSubmit={(qty) => note(current.id, qty).then(moveOn)}
+          onClose={() => setQueue([])}
+        />
+      )}
+    </Screen>
+  );
+}

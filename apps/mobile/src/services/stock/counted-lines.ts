@@ -1,0 +1,50 @@
+import type { Instant } from '@jorakhata/domain/calendar/day';
+import {
+  type Count,
+  type CountItem,
+  countTimeOf,
+  type WriteOff,
+} from '@jorakhata/domain/documents/stock';
+import { type Difference, differenceOf } from '@jorakhata/domain/stock/difference';
+import type { Books } from '@/database/books';
+import { levelBefore } from './stock-history';
+import { readTallies } from './stock-take';
+
+/** A product's line in a count or a write-off: what was set, and what that changes. */
+export type CountedLine = CountItem & { difference?: Difference };
+
+/** What saving the stock-take in progress would do, the costliest difference first. */
+export async function stockTakeLines(books: Books): Promise<CountedLine[]> {
+  const tallies = await readTallies(books);
+  const lines = await Promise.all(tallies.map((tally) => compared(books, tally, tally.countedAt)));
+  const weight = ({ difference }: CountedLine): number => Math.abs(difference?.valuePaisa ?? 0);
+  return lines.sort((a, b) => weight(b) - weight(a));
+}
+
+/** A saved count or write-off with its lines, or null when the books have none with the id. */
+export async function stockRecordOf(
+  books: Books,
+  documentId: string,
+): Promise<{ record: Count | WriteOff; lines: CountedLine[] } | null> {
+  const record = await books.read.get('document', documentId);
+  if (!record || record.deleted) return null;
+  if (record.kind === 'count') {
+    const lines = record.items.map((item) => compared(books, item, countTimeOf(record, item)));
+    return { record, lines: await Promise.all(lines) };
+  }
+  if (record.kind !== 'writeOff') return null;
+  const lines = record.items.map(({ productId, qty, costPaisa }) => ({
+    productId,
+    difference: { qty: -qty, valuePaisa: costPaisa && -costPaisa },
+  }));
+  return { record, lines };
+}
+
+/** Against the books as they stood when the shelf was counted, so later sales are no difference. */
+async function compared(books: Books, item: CountItem, at: Instant): Promise<CountedLine> {
+  if (item.qty === undefined) return item;
+  return {
+    ...item,
+    difference: differenceOf(await levelBefore(books, item.productId, at), item.qty),
+  };
+}

@@ -1,0 +1,91 @@
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
+import { categoriesOf, type Category } from '@jorakhata/domain/stock/categories';
+import { NO_STOCK, type StockLevel, stockValueOf } from '@jorakhata/domain/stock/level';
+import type { Product } from '@jorakhata/domain/stock/product';
+import { stockStatusOf } from '@jorakhata/domain/stock/status';
+import type { BooksState } from '@/database/state';
+import { searchAllProducts, searchProducts } from './product-search';
+
+const STOCK_FILTERS = ['all', 'low', 'out', 'noCost', 'archived'] as const;
+export const PRODUCT_ORDERS = ['name', 'least', 'sold', 'value', 'recent'] as const;
+
+type StockFilter = (typeof STOCK_FILTERS)[number];
+export type ProductFilter = StockFilter | `category:${string}`;
+export type ProductOrder = (typeof PRODUCT_ORDERS)[number];
+
+type Shelf = Pick<BooksState, 'product' | 'stock'>;
+type Measure<Value> = (product: Product, level: StockLevel) => Value;
+
+const TESTS: Record<StockFilter, Measure<boolean>> = {
+  all: ({ archived }) => !archived,
+  low: (product, level) => !product.archived && stockStatusOf(product, level) === 'low',
+  out: ({ archived }, level) => !archived && level.isTracked && level.stockQty <= 0,
+  noCost: ({ archived }, level) => !archived && level.costMilliPaisa === undefined,
+  archived: ({ archived }) => archived,
+};
+
+/** The lowest comes first. Ties stay in order of name. */
+const RANKS: Record<Exclude<ProductOrder, 'name'>, Measure<number>> = {
+  least: (_, level) => (level.isTracked ? level.stockQty : Number.MAX_SAFE_INTEGER),
+  sold: (_, level) => -level.saleCount,
+  value: (_, level) => -(stockValueOf(level) ?? 0),
+  recent: (product) => -product.updatedAt,
+};
+
+export interface ShelfSummary {
+  counts: Map<StockFilter, number>;
+  categories: Category[];
+  valuePaisa: Paisa;
+}
+
+function measuring<Value>({ stock }: Shelf, measure: Measure<Value>): (product: Product) => Value {
+  return (product) => measure(product, stock.get(product.id) ?? NO_STOCK);
+}
+
+export function filterOf({ key }: Category): ProductFilter {
+  return `category:${key}`;
+}
+
+export function summaryOf(shelf: Shelf): ShelfSummary {
+  const all = [...shelf.product.values()];
+  const kept = searchProducts(shelf.product, '');
+  return {
+    counts: new Map(
+      STOCK_FILTERS.map((name) => [name, all.filter(measuring(shelf, TESTS[name])).length]),
+    ),
+    categories: categoriesOf(kept),
+    valuePaisa: sumOf(
+      kept,
+      measuring(shelf, (_, level) => stockValueOf(level) ?? 0),
+    ),
+  };
+}
+
+/** A search of all products also finds archived ones, so that nothing is added twice. */
+export function listProducts(
+  shelf: Shelf,
+  query: string,
+  filter: ProductFilter,
+  order: ProductOrder,
+): Product[] {
+  const found = searchAllProducts(shelf.product, query);
+  const shown =
+    filter === 'all' && query.trim() !== ''
+      ? found
+      : found.filter(measuring(shelf, testFor(filter, found)));
+  if (order === 'name') return shown;
+
+  const rankOf = measuring(shelf, RANKS[order]);
+  return shown
+    .map((product) => ({ product, rank: rankOf(product) }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ product }) => product);
+}
+
+function testFor(filter: ProductFilter, products: readonly Product[]): Measure<boolean> {
+  const named = STOCK_FILTERS.find((name) => name === filter);
+  if (named) return TESTS[named];
+  const { spellings = [] } = categoriesOf(products).find((each) => filterOf(each) === filter) ?? {};
+  return ({ archived, category = '' }) => !archived && spellings.includes(category);
+}

@@ -1,0 +1,98 @@
+import {
+  dateOf,
+  type Day,
+  type Instant,
+  lastInstantOf,
+  shiftDay,
+} from '@jorakhata/domain/calendar/day';
+import type { BookDocument } from '@jorakhata/domain/documents/document';
+import type { Quantity } from '@jorakhata/domain/money/quantity';
+import { type Delivery, NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
+import { type Pace, PACE_DAYS } from '@jorakhata/domain/stock/pace';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import type { Books } from '@/database/books';
+import { documentsById, type MoveLine, movesOf } from '@/database/history';
+import { timeOfMove } from '@/database/indexes/stock';
+import { levelOf } from '@/database/selectors';
+import { sortable } from '@/database/tables';
+
+/** Each move holds the level after it, so this reads one row however busy the product is. */
+export async function levelBefore(
+  books: Books,
+  productId: string,
+  at: Instant,
+): Promise<StockLevel> {
+  const stock = books.state.getState().stock.get(productId);
+  if (!stock || stock.lastMovedAt < at) return stock ?? NO_STOCK;
+  const [row] = await books.read.range('moves', {
+    prefix: `${productId}/`,
+    before: sortable(at),
+    reverse: true,
+    limit: 1,
+  });
+  return row?.[1].after ?? NO_STOCK;
+}
+
+/** The stock at the close of each recent day, oldest first. */
+export function closingStocksOf(
+  books: Books,
+  productId: string,
+  today: Day,
+): Promise<{ day: Day; value: Quantity }[]> {
+  return Promise.all(
+    Array.from({ length: PACE_DAYS }, async (_, index) => {
+      const day = shiftDay(today, index + 1 - PACE_DAYS);
+      return { day, value: (await levelBefore(books, productId, lastInstantOf(day) + 1)).stockQty };
+    }),
+  );
+}
+
+export async function paceOf(books: Books, productId: string, today: Day): Promise<Pace> {
+  const { soldQty } = levelOf(books.state.getState(), productId);
+  if (soldQty === 0) return { soldQty, days: PACE_DAYS };
+
+  const start = dateOf(shiftDay(today, 1 - PACE_DAYS)).getTime();
+  const before = await levelBefore(books, productId, start);
+  const [first] = await books.read.range('moves', { prefix: `${productId}/`, limit: 1 });
+  const since = Math.max(start, first ? timeOfMove(first[0]) : start);
+  return {
+    soldQty: Math.max(0, soldQty - before.soldQty),
+    days: Math.max(1, differenceInCalendarDays(dateOf(today), since) + 1),
+  };
+}
+
+export type DatedDelivery = Delivery & { occurredAt: Instant };
+
+/** A product's latest purchases, newest first. */
+export async function deliveriesOf(
+  books: Books,
+  productId: string,
+  limit: number,
+): Promise<DatedDelivery[]> {
+  const rows = await books.read.range('deliveries', {
+    prefix: `${productId}/`,
+    reverse: true,
+    limit,
+  });
+  return rows.map(([key, delivery]) => ({ ...delivery, occurredAt: timeOfMove(key) }));
+}
+
+export interface ToldMove extends MoveLine {
+  before: StockLevel;
+  source: BookDocument;
+}
+
+/** A product's latest moves, each with its document. */
+export async function toldMovesOf(
+  books: Books,
+  productId: string,
+  limit: number,
+): Promise<ToldMove[]> {
+  const moves = await movesOf(books, productId, { limit: limit + 1 });
+  const found = await documentsById(books, [...new Set(moves.map((move) => move.documentId))]);
+  const sources = new Map(found.map((source) => [source.id, source]));
+  return moves.slice(0, limit).flatMap((move, index) => {
+    const source = sources.get(move.documentId);
+    return source ? { ...move, source, before: moves[index + 1]?.after ?? NO_STOCK } : [];
+  });
+}

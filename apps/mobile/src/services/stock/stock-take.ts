@@ -1,0 +1,57 @@
+import type { Instant } from '@jorakhata/domain/calendar/day';
+import { instant, quantity } from '@jorakhata/domain/fields/stored';
+import type { Quantity } from '@jorakhata/domain/money/quantity';
+import { z } from 'zod';
+import type { Books } from '@/database/books';
+import { act, type Action } from '../action';
+import type { Khata } from '../khata';
+import { writeLocal } from '../local-values';
+import { saveCounts } from './counts';
+
+/** One value per product, so that noting the 800th costs what noting the first did. */
+const PREFIX = 'stockTake/';
+const notedSchema = z.object({ qty: quantity, countedAt: instant });
+
+/** One product's count in a stock-take. It stays on this phone, out of the books, until saved. */
+interface Tally {
+  productId: string;
+  qty: Quantity;
+  countedAt: Instant;
+}
+
+export async function readTallies(books: Books): Promise<Tally[]> {
+  const rows = await books.read.range('local', { prefix: PREFIX });
+  return rows.map(([productId, noted]) => ({ productId, ...notedSchema.parse(noted) }));
+}
+
+export function noteTally(khata: Khata, productId: string, qty: Quantity): Promise<void> {
+  return act(khata, (action) => {
+    const lastMovedAt = action.state.stock.get(productId)?.lastMovedAt ?? 0;
+    const noted = { qty, countedAt: Math.max(khata.clock.now(), lastMovedAt + 1) };
+    action.keepLocally(PREFIX + productId, noted);
+  });
+}
+
+export function forgetTally(khata: Khata, productId: string): Promise<void> {
+  return writeLocal(khata, PREFIX + productId, undefined);
+}
+
+export function saveStockTake(khata: Khata): Promise<void> {
+  return act(khata, async (action) => {
+    const tallies = await takeTallies(action);
+    await saveCounts(
+      action,
+      tallies.filter(({ productId }) => action.state.product.has(productId)),
+    );
+  });
+}
+
+export async function discardStockTake(khata: Khata): Promise<void> {
+  await act(khata, takeTallies);
+}
+
+async function takeTallies(action: Action): Promise<Tally[]> {
+  const tallies = await readTallies(action.khata.books);
+  for (const { productId } of tallies) action.keepLocally(PREFIX + productId, undefined);
+  return tallies;
+}
