@@ -45,11 +45,11 @@ function row({ texts, money, quantity }: Wording, line: ReceiptLine): Markup {
   </li>`;
 }
 
-function sums({ texts, money }: Wording, { goods, changePaisa }: Receipt): Markup[] {
+function sums({ texts, money }: Wording, { goods, changePaisa, standing }: Receipt): Markup[] {
   const figures: [label: string, amount: Paisa][] = [];
   if (goods?.discountPaisa) figures.push([texts.discount, -goods.discountPaisa]);
   if (goods) figures.push([texts.total, goods.totalPaisa], [texts.paid, goods.paidPaisa]);
-  if (changePaisa !== 0) {
+  if (changePaisa !== 0 && !standing) {
     figures.push([changePaisa > 0 ? texts.addedToDue : texts.credited, Math.abs(changePaisa)]);
   }
   return figures.map(

@@ -1,0 +1,120 @@
+import { profileOf } from '@/database/selectors';
+import { stateOf } from '../test/support/phones';
+import { signIn } from './support/signing-in';
+import { expect, LOOKS, newShop, test } from './support/test';
+
+const starting = (text: string) => new RegExp(`^${text}`);
+
+for (const look of LOOKS) {
+  test(`a user renames the shop, exports the books and deletes the account (${look.language})`, async ({
+    open,
+  }) => {
+    const shop = await newShop();
+    const app = await open(shop, { ...look, path: '/settings' });
+    const { t } = app;
+    await app.sees(t('settings.faceLock'));
+    await app.shot('settings');
+
+    await app.tap(starting(t('settings.names')));
+    await app.fill(t('welcome.name'), 'Rahim Uddin');
+    await app.fill(t('welcome.businessName'), '');
+    await app.shot('settings-names');
+    await app.tap(t('kit.save'));
+    await app.sees('Rahim Uddin');
+
+    await app.tap(starting(t('sharing.links')));
+    await app.sees(t('sharing.noLinks'));
+    await app.shot('shared-links-empty');
+    await app.back();
+
+    await app.setOffline(true);
+    const download = app.page.waitForEvent('download');
+    await app.tap(starting(t('settings.export')));
+    expect((await download).suggestedFilename()).toMatch(/\.xlsx$/);
+    await app.find('button', t('settings.delete')).scrollIntoViewIfNeeded();
+    await app.shot('settings-account');
+
+    await app.tap(t('settings.delete'));
+    await expect(app.find('button', t('settings.deleteYes'))).toBeDisabled();
+    await app.find('checkbox', t('settings.deleteSure')).click();
+    await app.shot('delete-account');
+    await app.tap(t('settings.deleteYes'));
+    await app.sees(t('problems.unreachable'));
+    await app.setOffline(false);
+    await app.tap(t('settings.deleteYes'));
+    await app.sees(t('settings.deleted'));
+    await app.misses(t('welcome.expired'));
+    await expect(shop.sync.once()).rejects.toMatchObject({ code: 'signedOut' });
+  });
+}
+
+test('language and catalogue reach the account, and other phones can be signed out', async ({
+  open,
+}) => {
+  const shop = await newShop();
+  const app = await open(shop);
+  await app.sees('Add your first contact');
+  await app.setSwitches({ biometrics: 'notEnrolled' });
+  await app.tap('Settings');
+  await app.sees(app.t('settings.notEnrolled'));
+  await expect(app.find('switch', /^Face ID/)).toBeDisabled();
+
+  await app.find('switch', /^Publish catalogue/).click();
+  await expect(app.page).toHaveURL(/\/publish$/);
+  await app.back();
+  await app.sees('Products in the catalogue');
+  await app.shot('settings-no-biometrics');
+  await app.choose('বাংলা');
+  await app.sees('এই ফোন');
+  await expect
+    .poll(() => shop.sync.once().then(() => profileOf(stateOf(shop))))
+    .toMatchObject({ language: 'bn', catalogPublished: true });
+
+  await app.choose('English');
+  await app.tap(/^Sign out other phones/);
+  await app.sees('Sign out your other phones?');
+  await app.tap('Sign out');
+  await app.sees('Other phones are signed out');
+  await expect(shop.sync.once()).rejects.toMatchObject({ code: 'signedOut' });
+});
+
+test('a contact picked from the address book while offline survives signing out', async ({
+  open,
+}) => {
+  const shop = await newShop();
+  const app = await open(shop, { path: '/contact-form' });
+  await app.sees('Pick from phone contacts');
+  await app.setOffline(true);
+  await app.setSwitches({ denied: ['contacts'] });
+  await app.tap('Pick from phone contacts');
+  await app.sees(app.t('sharing.contactsDenied'));
+  await app.shot('address-book-denied');
+  await app.setSwitches({ denied: [] });
+  await app.tap('Pick from phone contacts');
+  await app.sees('Which number?');
+  await app.shot('address-book-numbers');
+  await app.tap(/^01700-000042/);
+  await expect(app.find('textbox', 'Phone (optional)')).toHaveValue('01700-000042');
+  await app.tap('Save');
+  await app.sees('No entries yet');
+  await app.back();
+
+  await app.tap('Settings');
+  await app.tap('Sign out');
+  await app.sees('1 change is only on this phone.');
+  await app.shot('sign-out-unsent');
+  await app.tap('Keep changes and sign out');
+  await app.sees('Send code');
+  await app.setOffline(false);
+  await app.page.goto('/');
+  await signIn(app, shop.phone);
+  await app.sees('Abdul Mannan');
+  await expect.poll(() => shop.sync.once().then(() => stateOf(shop).contact.size)).toBe(1);
+
+  await app.tap('Settings');
+  await app.tap('Sign out');
+  await app.sees(app.t('settings.signOutBody'));
+  await app.shot('sign-out');
+  await app.tap('Sign out');
+  await app.sees('Send code');
+});

@@ -1,0 +1,150 @@
+import { Client, escapeIdentifier } from 'pg';
+import { expect, test } from 'vitest';
+import { ledgerOf } from '@/database/history';
+import { deleteAccount } from '@/services/account/delete-account';
+import { Unreachable } from '@/services/api';
+import { addContact } from '@/services/ledger/contacts';
+import { keepPhoto } from '@/services/photos/keep-photo';
+import { addProduct } from '@/services/stock/products';
+import { acceptProposal } from '@/services/trade/answers';
+import { invite } from '@/services/trade/invitations';
+import { messOf, nets, spend } from '../groups/mess';
+import { publish, sell, visit } from '../statements/sharing';
+import { openMarket } from '../support/market';
+import {
+  due,
+  enter,
+  freshNumber,
+  link,
+  type Phone,
+  refusalCodes,
+  stateOf,
+  syncAll,
+} from '../support/phones';
+import { launch } from './signed-in';
+
+const market = openMarket();
+const JPEG = '/9j/AAAA';
+
+/** Every row of every table, as text. */
+async function allRows() {
+  const client = new Client(market.database.url);
+  await client.connect();
+  const tables = await client.query(`select tablename from pg_tables where schemaname = 'public'`);
+  const found: string[] = [];
+  for (const { tablename } of tables.rows) {
+    const { rows } = await client.query(`select t::text from ${escapeIdentifier(tablename)} t`);
+    found.push(...rows.map(({ t }) => `${tablename} ${t}`));
+  }
+  await client.end();
+  return found.sort();
+}
+
+const rowsWith = async (text: string) => (await allRows()).filter((row) => row.includes(text));
+
+async function inviteNumber(from: Phone, phone: string) {
+  await invite(from, await addContact(from, { name: 'Invited', type: 'supplier', phone }));
+  await from.sync.once();
+}
+
+test('no row names a deleted user, and none at all is left once their partner goes too', async () => {
+  const before = await allRows();
+  const { a: shop, b: supplier, groupId } = await messOf(market);
+  await spend(shop, groupId, 300);
+  const { supplierId: contactId } = await link(shop, supplier);
+  await enter(shop, contactId, 'gave', 100, { photoId: await keepPhoto(shop, JPEG) });
+  await addProduct(shop, { name: 'Salt', salePricePaisa: 4000 }, { qty: 5000 });
+  await inviteNumber(shop, freshNumber());
+  const addresses = [
+    await publish(shop, { contactId }),
+    await publish(shop, { documentId: (await sell(shop)).id }),
+  ];
+  expect(refusalCodes(shop)).toEqual([]);
+
+  await deleteAccount(shop);
+  expect(await rowsWith(shop.userId)).toEqual([]);
+  expect(await rowsWith(shop.phone)).toEqual([
+    expect.stringContaining(`contacts (${supplier.userId}`),
+  ]);
+  for (const address of addresses)
+    expect((await visit(address)).words).toContain('This link is no longer active');
+
+  await deleteAccount(supplier);
+  expect(await allRows()).toEqual(before);
+});
+
+test('a partner keeps every entry, and what was waiting becomes their own', async () => {
+  const [supplier, shop] = [await market.shop('Haji Traders'), await market.shop()];
+  const { supplierId: shopId } = await link(supplier, shop);
+  const sale = await sell(supplier, { contactId: shopId });
+  await syncAll(supplier, shop);
+  await acceptProposal(shop, stateOf(shop).openProposals.get(sale.id));
+  await enter(supplier, shopId, 'gave', 60);
+  await syncAll(shop, supplier);
+  await market.call(undefined, 'POST', '/auth/request-code', { phone: shop.phone });
+  expect(due(supplier, shopId)).toBe(40);
+
+  await deleteAccount(shop);
+  await supplier.sync.once();
+  for (const phone of [supplier, await market.phoneOf(supplier)]) {
+    expect(due(phone, shopId)).toBe(100);
+    expect(await ledgerOf(phone.books, shopId, 10)).toMatchObject([
+      { kind: 'entry' },
+      { id: sale.id, linkState: 'accepted' },
+    ]);
+    expect([...stateOf(phone).link.values()]).toMatchObject([{ status: 'ended' }]);
+  }
+  expect(await rowsWith(shop.phone)).toEqual([
+    expect.stringContaining(`contacts (${supplier.userId}`),
+  ]);
+});
+
+test('a group carries on without its founder', async () => {
+  const { a, b, groupId } = await messOf(market);
+  await spend(a, groupId, 300);
+  await a.sync.once();
+  await deleteAccount(a);
+  await spend(b, groupId, 30);
+  await b.sync.once();
+  for (const phone of [b, await market.phoneOf(b)])
+    expect(nets(phone, groupId)).toEqual([190, -80, -110]);
+});
+
+test('invitations sent are withdrawn, and whoever sent one learns nothing', async () => {
+  const [shop, invited, inviter] = [await market.shop(), await market.shop(), await market.shop()];
+  await inviteNumber(shop, invited.phone);
+  await inviteNumber(inviter, shop.phone);
+  const { cursor } = stateOf(inviter).position;
+
+  await deleteAccount(shop);
+  await syncAll(invited, inviter);
+  expect([...stateOf(invited).link.values()]).toMatchObject([{ status: 'withdrawn' }]);
+  expect(stateOf(inviter).position.cursor).toBe(cursor);
+});
+
+test('only the caller’s own account can be deleted', async () => {
+  const [shop, other] = [await market.shop(), await market.shop()];
+  const body = { userId: shop.userId };
+  expect((await market.call(undefined, 'POST', '/account/delete', body)).status).toBe(401);
+  expect((await market.call(other, 'POST', '/account/delete', body)).status).toBe(200);
+  expect((await market.call(shop, 'GET', '/sync/pull')).status).toBe(200);
+});
+
+test('the phone is emptied only once the server has answered, and the number can start afresh', async () => {
+  const shop = await market.shop();
+  await keepPhoto(shop, JPEG);
+  const { account, khata } = await launch(shop);
+  const { api } = khata;
+
+  khata.api = () => Promise.reject(new Unreachable());
+  await expect(account.delete()).rejects.toThrow(Unreachable);
+  const contactId = await addContact(khata, { name: 'Karim', type: 'customer' });
+  await expect.poll(() => rowsWith(contactId), { timeout: 20_000 }).toHaveLength(1);
+
+  khata.api = api;
+  await account.delete();
+  expect(account.state.getState()).toEqual({});
+  expect(await shop.device.storage.keys()).toEqual(['preferences/1']);
+  expect(await shop.device.photos.ids()).toEqual([]);
+  expect(stateOf(await market.phoneOf(shop)).contact.size).toBe(0);
+});

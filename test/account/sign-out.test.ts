@@ -1,0 +1,55 @@
+import { shiftDay } from '@jorakhata/domain/calendar/day';
+import { expect, test } from 'vitest';
+import { onlyOnPhoneCount, signOut, signOutOthers } from '@/services/account/sign-out';
+import { Unreachable } from '@/services/api';
+import { addContact, changeContact } from '@/services/ledger/contacts';
+import { openMarket } from '../support/market';
+import { stateOf } from '../support/phones';
+import { launch } from './signed-in';
+
+const market = openMarket();
+const karim = { name: 'Karim', type: 'customer' } as const;
+
+test('signing out ends the session, and takes the books and reminders off the phone', async () => {
+  const shop = await market.shop();
+  const id = await addContact(shop, karim, { direction: 'gave', amountPaisa: 100 });
+  await changeContact(shop, id, { collectionDate: shiftDay(shop.clock.today(), 1) });
+  await shop.sync.once();
+  const { account } = await launch(shop);
+  await expect.poll(() => shop.device.notifier.scheduled, { timeout: 20_000 }).toHaveLength(1);
+
+  await signOut(account, 'erase');
+  expect(await shop.device.storage.keys()).toEqual(['preferences/1']);
+  expect(await shop.device.tokens.read()).toBeUndefined();
+  expect(shop.device.notifier.scheduled).toEqual([]);
+  expect((await market.call(shop, 'GET', '/sync/pull')).status).toBe(401);
+  expect(stateOf(await market.phoneOf(shop)).contact.has(id)).toBe(true);
+});
+
+test('changes kept at an offline sign-out reach their own account later, and no other', async () => {
+  const [shop, neighbour] = [await market.shop(), await market.shop('Neighbour')];
+  const { device } = shop;
+  const first = await launch(shop);
+  await first.account.close();
+  first.khata.api = () => Promise.reject(new Unreachable());
+  const id = await addContact(first.khata, karim);
+  expect(onlyOnPhoneCount(first.khata.books.state.getState())).toBe(1);
+  await signOut(first.account, 'keep');
+
+  const second = await launch({ device, session: await market.server.sessionFor(neighbour.phone) });
+  await second.khata.sync.once();
+  expect(second.khata.books.state.getState().contact.size).toBe(0);
+  await signOut(second.account, 'erase');
+
+  const third = await launch({ device, session: await market.server.sessionFor(shop.phone) });
+  await third.khata.sync.once();
+  expect(stateOf(await market.phoneOf(shop)).contact.has(id)).toBe(true);
+});
+
+test('signing out other phones leaves this one signed in', async () => {
+  const shop = await market.shop();
+  const lost = await market.phoneOf(shop);
+  await signOutOthers(shop);
+  await expect(lost.sync.once()).rejects.toMatchObject({ code: 'signedOut' });
+  expect((await market.call(shop, 'GET', '/sync/pull')).status).toBe(200);
+});

@@ -1,0 +1,12 @@
+import type { Session } from '@jorakhata/domain/account/sign-in';
+import { onTestFinished } from 'vitest';
+import { Account } from '@/services/account/account';
+import type { NodeDevice } from '../../dev/stand-ins/node-device';
+
+/** Launches the app, with its sync and alerts, on a test phone's device. */
+export async function launch({ device, session }: { device: NodeDevice; session: Session }) {
+  await device.tokens.write(JSON.stringify(session));
+  const account = await Account.open(device);
+  onTestFinished(() => account.close());
+  return { account, khata: account.state.getState().khata };
+}
