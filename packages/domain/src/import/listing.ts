@@ -1,7 +1,5 @@
 import { codeKey, hasBadCheckDigit } from '../barcode/code';
 import { id } from '../fields/stored';
-import type { Paisa } from '../money/amount';
-import type { Quantity } from '../money/quantity';
 import { MAX_BARCODES, MAX_PACKS, type Pack, type Product } from '../stock/product';
 import {
   readAmount,
@@ -9,21 +7,18 @@ import {
   readLabel,
   readPackSize,
   readSku,
-  readStock,
-  readThreshold,
   readYesOrNo,
   splitBarcodes,
 } from './cells';
+import { type Figures, figuresIn } from './figures';
 import type { RowReader } from './row-reader';
-import { unitNamed, usualUnitFor } from './unit-words';
+import { unitNamed } from './unit-words';
 
 /** What one row says about a product. What it leaves out stays as it is. */
-export interface Listing extends Partial<Omit<Product, 'updatedAt' | 'photoId'>> {
+export interface Listing extends Figures, Partial<Omit<Product, 'updatedAt' | 'photoId'>> {
   row: number;
   name: string;
   barcodes: string[];
-  costPaisa?: Paisa;
-  stockQty?: Quantity;
   /** Chooses the unit of a new product, when the row names none. */
   isByWeight?: boolean;
 }
@@ -63,21 +58,6 @@ function packsIn(reader: RowReader): Pack[] | undefined {
   return packs.length > 0 && packs.length === names.filter(Boolean).length ? packs : undefined;
 }
 
-/** People write the unit into the stock cell too: "20 kg". */
-function stockIn(reader: RowReader): Pick<Listing, 'stockQty' | 'unit'> {
-  const named = reader.value('unit', readLabel);
-  const unit = named && unitNamed(named);
-  const text = reader.text('stock');
-  const [, figure = '', word = ''] = /^(\P{L}+)(\p{L}.*)$/u.exec(text) ?? [];
-  const counted = word && usualUnitFor(word);
-  if (!counted) return { unit, stockQty: reader.value('stock', readStock) };
-  if (unit && unit !== counted) {
-    reader.note({ role: 'stock', text, cause: 'otherUnit', outcome: 'cellLeftOut' });
-    return { unit };
-  }
-  return { unit: counted, stockQty: reader.value('stock', readStock, figure) };
-}
-
 export function listingIn(reader: RowReader, name: string): Listing {
   const exportedId = reader.text('id').toLowerCase();
   return {
@@ -85,13 +65,8 @@ export function listingIn(reader: RowReader, name: string): Listing {
     name,
     id: exportedId ? id.safeParse(exportedId).data : undefined,
     sku: reader.value('sku', readSku),
-    salePricePaisa: reader.value('price', readAmount),
-    // Other programs write 0 for a cost that nobody typed.
-    costPaisa: reader.value('cost', readAmount) || undefined,
-    wholesalePricePaisa: reader.value('wholesalePrice', readAmount) || undefined,
-    ...stockIn(reader),
+    ...figuresIn(reader),
     isByWeight: reader.value('byWeight', readYesOrNo),
-    lowStockAt: reader.value('lowStock', readThreshold),
     category: reader.value('category', readLabel),
     barcodes: barcodesIn(reader, 'barcodes', reader.texts('barcodes').join('|')),
     packs: packsIn(reader),

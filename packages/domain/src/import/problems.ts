@@ -22,6 +22,7 @@ export class UnusableFile extends Error {
 export type CellProblem =
   | FieldProblem
   | 'garbled'
+  | 'unclearMark'
   | 'roundedCode'
   | 'badCheckDigit'
   | 'tooManyBarcodes'

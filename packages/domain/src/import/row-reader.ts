@@ -15,11 +15,14 @@ const FIGURES: readonly Role[] = [
   'packWholesalePrice',
 ];
 
+/** 1,250 and 1.250 are each either over a thousand or one and a quarter. */
+const TWO_WAY_FIGURE = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/;
+
 /** What every row of one table is read by. */
 export interface Columns {
   /** A role's columns, in the order that their headings number them. */
   places: Partial<Record<Role, number[]>>;
-  hasDecimalCommas: boolean;
+  decimalMark: 'point' | 'comma' | 'unclear';
 }
 
 export function columnsOf({ table, firstRow, headings, roles }: Layout): Columns {
@@ -30,13 +33,13 @@ export function columnsOf({ table, firstRow, headings, roles }: Layout): Columns
     if (role) (places[role] ??= []).push(column);
   }
 
-  // Spreadsheets separate with semicolons where a comma is the decimal mark. As 1,250 could be
-  // either, only figures such as 12,50 can confirm it.
   const columns = FIGURES.flatMap((role) => places[role] ?? []);
   const has = (pattern: RegExp): boolean =>
     table.rows.slice(firstRow).some((row) => columns.some((at) => pattern.test(row[at] ?? '')));
-  const hasDecimalCommas = table.separator === ';' && has(/\d,\d\d?$/) && !has(/\d\.\d\d?$/);
-  return { places, hasDecimalCommas };
+  if (!has(/\d,\d\d?$/) || has(/\d\.\d\d?$/)) return { places, decimalMark: 'point' };
+  // Spreadsheets separate with semicolons where a comma is the decimal mark. Elsewhere, a figure
+  // such as 12,50 may be only a slip.
+  return { places, decimalMark: table.separator === ';' ? 'comma' : 'unclear' };
 }
 
 /** Takes values from one row, and notes each cell that has none to give. */
@@ -58,13 +61,15 @@ export class RowReader {
     const column = this.columns.places[role]?.[nth];
     const text = column === undefined ? undefined : this.cells[column];
     if (!text || (role !== 'name' && isNothing(text))) return '';
-    if (!this.columns.hasDecimalCommas || !FIGURES.includes(role)) return text;
+    if (this.columns.decimalMark !== 'comma' || !FIGURES.includes(role)) return text;
     return text.replace(/[.,]/g, (mark) => (mark === ',' ? '.' : ','));
   }
 
   value<Value>(role: Role, read: CellReader<Value>, text = this.text(role)): Value | undefined {
     if (!text) return undefined;
-    const result = read(text);
+    const isUnclear =
+      this.columns.decimalMark === 'unclear' && FIGURES.includes(role) && TWO_WAY_FIGURE.test(text);
+    const result: ReturnType<typeof read> = isUnclear ? { cause: 'unclearMark' } : read(text);
     if ('value' in result) return result.value;
     this.note({ role, text, cause: result.cause, outcome: 'cellLeftOut' });
     return undefined;

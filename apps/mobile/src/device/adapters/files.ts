@@ -5,6 +5,8 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { PickedFile, Sharer } from '../device';
 
+const A4_POINTS = { width: 595, height: 842 };
+
 export const sharer: Sharer = {
   // expo-sharing takes only files on Android.
   async shareText(message) {
@@ -17,7 +19,16 @@ export const sharer: Sharer = {
     await shareAsync(file.uri, { mimeType });
   },
 
-  print: (html) => printAsync({ html }),
+  async print(html) {
+    try {
+      await printAsync({ html, ...A4_POINTS });
+    } catch (error) {
+      // iOS rejects when the user closes the print dialog.
+      const isClosed =
+        error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
+      if (!isClosed) throw error;
+    }
+  },
 };
 
 /** Takes any type, because file managers disagree on that of a CSV file. */

@@ -27,6 +27,9 @@ export const photoPicker: PhotoPicker = {
       compress: QUALITY,
       base64: true,
     });
+    // A camera's bitmap is tens of megabytes, too much to leave to the garbage collector.
+    editing.release();
+    image.release();
     return base64 ? { jpeg: base64 } : undefined;
   },
 };

@@ -27,6 +27,8 @@ export const importing: typeof english = {
   yes: 'হ্যাঁ',
   no: 'না',
   sheet: {
+    groups: 'গ্রুপ',
+    groupExpenses: 'গ্রুপের খরচ',
     products: 'পণ্য',
     contacts: 'খাতার লোকজন',
     ledger: 'বাকির খাতা',
@@ -68,6 +70,13 @@ export const importing: typeof english = {
     out: 'খরচ',
     change: 'কম-বেশি',
     stockAfter: 'পরের স্টক',
+    group: 'গ্রুপ',
+    member: 'সদস্য',
+    payer: 'কে দিয়েছে',
+    share: 'ভাগ',
+    settled: 'মিটিয়েছে',
+    isOwed: 'পাবে',
+    owes: 'দেবে',
     averageCost: 'গড় কেনা দাম',
   },
   term: {
@@ -84,6 +93,7 @@ export const importing: typeof english = {
     cashAdjustment: 'ক্যাশ সমন্বয়',
     count: 'গণনা',
     writeOff: 'সমন্বয়',
+    settlement: 'হিসাব মেটানো',
     damaged: 'নষ্ট',
     expired: 'মেয়াদ শেষ',
     ownUse: 'নিজের ব্যবহার',
@@ -164,6 +174,8 @@ export const importing: typeof english = {
     invalid: '{{column}} “{{text}}” সেভ করা যায় না।',
     garbled:
       'ফাইল সেভের সময় {{column}} “{{text}}”-এর অক্ষর নষ্ট হয়েছে। .xlsx বা “CSV UTF-8” হিসেবে সেভ করুন।',
+    unclearMark:
+      '{{column}} “{{text}}” দুই রকম পড়া যায়, কারণ ফাইলে দশমিকের জায়গায় কমাও আছে। সব দশমিক বিন্দু দিয়ে লিখুন।',
     roundedCode:
       'এক্সেলে {{column}} “{{text}}”-এর শেষের সংখ্যাগুলো হারিয়ে গেছে। কলামটি Text করে আবার লিখুন।',
     badCheckDigit: '{{column}} “{{text}}”-এ একটি সংখ্যা ভুল হতে পারে।',

@@ -25,6 +25,8 @@ export const importing = {
   yes: 'Yes',
   no: 'No',
   sheet: {
+    groups: 'Groups',
+    groupExpenses: 'Group expenses',
     products: 'Products',
     contacts: 'Contacts',
     ledger: 'Ledger',
@@ -66,6 +68,13 @@ export const importing = {
     out: 'Out',
     change: 'Change',
     stockAfter: 'Stock after',
+    group: 'Group',
+    member: 'Member',
+    payer: 'Payer',
+    share: 'Share',
+    settled: 'Settled',
+    isOwed: 'Is owed',
+    owes: 'Owes',
     averageCost: 'Average cost',
   },
   term: {
@@ -82,6 +91,7 @@ export const importing = {
     cashAdjustment: 'Cash adjustment',
     count: 'Count',
     writeOff: 'Adjustment',
+    settlement: 'Settlement',
     damaged: 'Damaged',
     expired: 'Expired',
     ownUse: 'Own use',
@@ -163,6 +173,8 @@ export const importing = {
     invalid: '{{column}} “{{text}}” cannot be saved.',
     garbled:
       '{{column}} “{{text}}” lost its letters when the file was saved. Save it as .xlsx or as “CSV UTF-8”.',
+    unclearMark:
+      '{{column}} “{{text}}” could mean two numbers, because this file also has commas for decimals. Use points for all decimals.',
     roundedCode:
       '{{column}} “{{text}}” lost its last digits in the spreadsheet. Format the column as Text and type it again.',
     badCheckDigit: '{{column}} “{{text}}” may have a wrong digit.',

@@ -2,6 +2,7 @@ import { formatFor } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
 import type { Khata } from '../khata';
 import { cashSheet, expenseSheet } from './cash-sheets';
+import { groupExpenseSheet, groupSheet } from './group-sheets';
 import { contactSheet, ledgerSheet } from './ledger-sheets';
 import { productSheet } from './product-sheet';
 import { takeSnapshot } from './snapshot';
@@ -33,6 +34,8 @@ export async function exportBooks(khata: Khata): Promise<ExportedFile> {
     cashSheet(books),
     productSheet(books.state, books.t, books.format),
     stockSheet(books),
+    groupSheet(books),
+    await groupExpenseSheet(khata, books),
   ]);
   return { name: `jorakhata-books-${khata.clock.today()}.xlsx`, bytes };
 }

@@ -32,8 +32,10 @@ export function dayCell(day: Day | undefined): Cell {
 
 /** The text format keeps a barcode's digits, and a name that starts with "=", through editing too. */
 function typed(cell: Cell): CellObject | undefined {
-  if (!cell) return undefined;
-  return typeof cell === 'string' ? { t: 's', v: cell, z: '@' } : cell;
+  if (typeof cell !== 'string') return cell;
+  // A workbook reads _x0041_ as "A", and the library leaves such text unescaped.
+  const text = cell.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+  return text ? { t: 's', v: text, z: '@' } : undefined;
 }
 
 function widthOf(cells: readonly Cell[]): number {

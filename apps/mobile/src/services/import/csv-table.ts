@@ -24,7 +24,8 @@ export function csvTable(bytes: Uint8Array, rowLimit: number): Table {
   if (text.includes('\0') || text.startsWith('%PDF')) throw new UnusableFile('notATable');
 
   const delimiter = separatorOf(text);
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, preview: rowLimit });
+  const { data, errors, meta } = Papa.parse<string[]>(text, { delimiter, preview: rowLimit });
+  if (/[\p{L}\p{N}]/u.test(text.slice(meta.cursor))) throw new UnusableFile('tooManyRows');
   // Past a stray quotation mark there is no telling where one row ends and the next begins.
   const stray = errors.find(({ type }) => type === 'Quotes');
   if (stray) throw new UnusableFile('openQuote', (stray.row ?? 0) + 1);

@@ -1,0 +1,162 @@
+import { read, write } from '@e965/xlsx';
+import { equalShares } from '@jorakhata/domain/groups/shares';
+import { expect, test } from 'vitest';
+import { saveProfile } from '@/services/account/profile';
+import { saveDocument, voidDocument } from '@/services/documents';
+import { exportBooks, exportProducts } from '@/services/export/exports';
+import { saveGroupExpense } from '@/services/groups/expenses';
+import { createGroup } from '@/services/groups/groups';
+import { addContact } from '@/services/ledger/contacts';
+import { addProduct, changeProduct } from '@/services/stock/products';
+import { enter, offlinePhone, stateOf } from '../support/phones';
+import { importFile, sheetsIn, shelfOf } from './files';
+
+const ODD_NAMES = [
+  '=1+1',
+  '<b>x</b>',
+  '+88',
+  '007',
+  'Total',
+  'A & "B"',
+  'a_x0041_b',
+  'N/A',
+  'Tea? 🙂',
+];
+
+async function stockedPhone() {
+  const phone = await offlinePhone();
+  const packs = [
+    { name: 'sack', factor: 50000, pricePaisa: 340000, wholesalePricePaisa: 330000, barcodes: [] },
+    { name: 'পাল্লা', factor: 5000, pricePaisa: 36000, barcodes: ['12104758'] },
+  ];
+  const rice = await addProduct(
+    phone,
+    {
+      name: 'মিনিকেট চাল',
+      unit: 'kg',
+      salePricePaisa: 7550,
+      wholesalePricePaisa: 7000,
+      lowStockAt: 12500,
+      category: 'Rice',
+      sku: '0012',
+      barcodes: ['035017009029', 'LOT 7, A'],
+      packs,
+      published: true,
+    },
+    { qty: 170145, unitCostPaisa: 6782 },
+  );
+  for (const name of ODD_NAMES)
+    await addProduct(phone, { name, salePricePaisa: 0, archived: true });
+  return { phone, rice };
+}
+
+test.each(['en', 'bn'] as const)('an export in %s imports again unchanged', async (language) => {
+  const { phone } = await stockedPhone();
+  phone.preferences.setState({ language });
+  for (const { bytes } of [await exportProducts(phone), await exportBooks(phone)]) {
+    expect(await importFile(phone, bytes, true)).toEqual(shelfOf(phone).map(() => 'unchanged'));
+    const fresh = await offlinePhone();
+    await importFile(fresh, bytes);
+    expect(shelfOf(fresh)).toEqual(shelfOf(phone));
+  }
+});
+
+test('an exported id finds its product whatever else has changed', async () => {
+  const { phone, rice } = await stockedPhone();
+  const before = shelfOf(phone);
+  const { bytes } = await exportProducts(phone);
+  await changeProduct(phone, rice.id, { name: 'Other', sku: 'X', barcodes: ['8941100500392'] });
+  await importFile(phone, bytes);
+  expect(shelfOf(phone)).toEqual(before);
+});
+
+test('a row copied with its id is a new product, once', async () => {
+  const phone = await offlinePhone();
+  const { id } = await addProduct(phone, { name: 'Salt', salePricePaisa: 4000 });
+  const file = `Name,Price,Jorakhata ID\nSugar,130,${id}\nSalt,40,${id}`;
+  expect(await importFile(phone, file)).toEqual(['added', 'unchanged']);
+  expect(await importFile(phone, file)).toEqual(['unchanged', 'unchanged']);
+});
+
+test('an export saved again as CSV changes nothing', async () => {
+  const { phone } = await stockedPhone();
+  const csv = write(read((await exportProducts(phone)).bytes), { type: 'buffer', bookType: 'csv' });
+  expect(await importFile(phone, csv, true)).toEqual(shelfOf(phone).map(() => 'unchanged'));
+});
+
+test("users' text stays text in an export", async () => {
+  const { phone } = await stockedPhone();
+  const cells = Object.values(read((await exportProducts(phone)).bytes).Sheets.Products);
+  for (const name of ODD_NAMES)
+    expect(cells).toContainEqual(expect.objectContaining({ t: 's', v: name }));
+  expect(cells.filter((cell) => cell.f)).toEqual([]);
+});
+
+test('the workbook of the books is made offline, and agrees with them', async () => {
+  const { phone, rice } = await stockedPhone();
+  const dated = () => ({ id: phone.clock.newId(), date: phone.clock.today() });
+  const karim = await addContact(phone, {
+    name: 'Karim',
+    type: 'customer',
+    phone: '+8801700000001',
+  });
+  await enter(phone, karim, 'gave', 500, { date: '2026-12-01', note: '=SUM(A1)' });
+  await voidDocument(phone, await enter(phone, karim, 'got', 1));
+  await enter(phone, karim, 'got', 200, { mode: 'mobile' });
+  const line = { productId: rice.id, name: rice.name, unit: 'kg', factor: 1000, qty: 2000 };
+  await saveDocument(phone, {
+    ...dated(),
+    kind: 'sale',
+    receiptNo: 'A-1',
+    contactId: karim,
+    items: [{ ...line, unitPricePaisa: 7500, totalPaisa: 15000, unitCostPaisa: 6782 }],
+    discountPaisa: 0,
+    totalPaisa: 15000,
+    paidPaisa: 10000,
+    mode: 'cash',
+  });
+  await saveDocument(phone, {
+    ...dated(),
+    kind: 'expense',
+    category: 'Van',
+    amountPaisa: 2000,
+    mode: 'cash',
+  });
+
+  await saveProfile(phone, { name: 'Rahim' });
+  const groupId = await createGroup(phone, 'Mess', ['Babu']);
+  const { memberIds, createdBy } = stateOf(phone).group.get(groupId);
+  await saveGroupExpense(phone, {
+    ...dated(),
+    groupId,
+    kind: 'expense',
+    payerMemberId: createdBy,
+    amountPaisa: 30000,
+    split: 'equal',
+    shares: equalShares(30000, createdBy, memberIds),
+    deleted: false,
+  });
+
+  expect(sheetsIn((await exportBooks(phone)).bytes)).toMatchObject({
+    Contacts: [{ Name: 'Karim', Phone: '01700-000001', 'You will get': '350.00' }],
+    Ledger: [
+      { Date: '2026-12-01', Gave: '500.00', Balance: '500.00', Note: '=SUM(A1)' },
+      { Got: '200.00', Balance: '300.00' },
+      { Type: 'Sale', Gave: '50.00', Balance: '350.00' },
+    ],
+    'Sales and purchases': [{ 'Receipt no.': 'A-1', Total: '150.00', Paid: '100.00' }],
+    'Goods sold and bought': [{ Product: rice.name, Quantity: '2', Cost: '135.64' }],
+    Expenses: [{ Type: 'Van', Amount: '20.00' }],
+    Cashbox: [
+      { In: '200.00', Balance: '0.00' },
+      { In: '100.00', Balance: '100.00' },
+      { Out: '20.00', Balance: '80.00' },
+    ],
+    'Stock moves': [{ 'Stock after': '170.145' }, { Change: '-2', 'Stock after': '168.145' }],
+    Groups: [
+      { Group: 'Mess', Member: 'Rahim', 'Is owed': '150.00' },
+      { Member: 'Babu', Owes: '150.00' },
+    ],
+    'Group expenses': [{ Payer: 'Rahim', Amount: '300.00', Share: '150.00' }, { Share: '150.00' }],
+  });
+});
