@@ -6,7 +6,9 @@ import type { Paisa } from '../money/amount';
 import { SURPLUS_USES } from './cart';
 
 /** Leading zeros can make a scanned code a small number, so its length is what refuses it. */
-const notScanned = z.string().refine((text) => !/\d{7}/.test(text), problem('quantityTooLarge'));
+const notScanned = z
+  .string()
+  .refine((text) => !/\p{Nd}{7}/u.test(text), problem('quantityTooLarge'));
 
 export const lineFormSchema = z
   .object({

@@ -1,0 +1,288 @@
+import { shiftDay } from '@jorakhata/domain/calendar/day';
+import { addContact } from '@/services/ledger/contacts';
+import { openForm, profit, shelve, shelveMany, stockOf } from '../test/counter/counter';
+import { cash, due, enter, link, stateOf, taka, units } from '../test/support/phones';
+import { browserWithCamera } from './support/camera';
+import type { Handset } from './support/handset';
+import { expect, LOOKS, newShop, test } from './support/test';
+
+const [OIL, CARTON, UNKNOWN] = ['8941100500392', '5030159003930', '9780201310054'];
+const NAMES = {
+  en: { oil: 'Soybean oil 1 L', lentils: 'Red lentils', egg: 'Egg', karim: 'Karim' },
+  bn: { oil: 'তীর সয়াবিন তেল ১ লিটার', lentils: 'মসুর ডাল', egg: 'ডিম', karim: 'করিম মিয়া' },
+};
+const starting = (text: string) => new RegExp(`^${text}`);
+
+async function grocery(names = NAMES.en) {
+  const shop = await newShop();
+  const oil = await shelve(shop, names.oil, {
+    unit: 'bottle',
+    price: 185,
+    cost: 170,
+    stock: 4,
+    lowStockAt: units(3),
+    barcodes: [OIL],
+    packs: [{ name: 'carton', factor: units(12), pricePaisa: taka(2160), barcodes: [CARTON] }],
+  });
+  const lentils = await shelve(shop, names.lentils, {
+    unit: 'kg',
+    price: 135,
+    cost: 120,
+    stock: 18,
+    wholesalePricePaisa: taka(128),
+  });
+  const egg = await shelve(shop, names.egg, {
+    price: 13,
+    cost: 11,
+    stock: 96,
+    packs: [{ name: 'hali', factor: units(4), pricePaisa: taka(50), barcodes: [] }],
+  });
+  await shop.sync.once();
+  return { shop, oil, lentils, egg };
+}
+
+/** A hardware scanner types into whatever has the focus. */
+const scanByHand = ({ page }: Handset, code: string) => page.keyboard.type(`${code}\n`);
+
+test('a scanned cash sale is three taps from Home, and an unknown code keeps the cart', async ({
+  open,
+}) => {
+  const { shop, oil } = await grocery();
+  const browser = await browserWithCamera({ code: OIL, seconds: 5 }, CARTON, {
+    code: UNKNOWN,
+    seconds: 60,
+  });
+  const app = await open(shop, { browser });
+  await app.tab('Shop');
+  await app.tap('Scan to sell');
+  await app.seesFigure('Total · 2 items ৳2,345.00');
+  await app.shot('sale-scanning');
+
+  await app.tap('New product');
+  await app.fill('Name', 'Exercise book');
+  await app.fill('Sale price', '55');
+  await app.tap('Save');
+  await app.seesFigure('Total · 3 items ৳2,400.00');
+  await app.tap('Save sale');
+  await app.sees('Sale B-1');
+  await expect
+    .poll(() => shop.sync.once().then(() => [cash(shop), stockOf(shop, oil)]))
+    .toEqual([2400, -9]);
+  await browser.close();
+});
+
+test('codes are typed with the camera refused, or come from a hardware scanner', async ({
+  open,
+}) => {
+  const app = await open((await grocery()).shop, { path: '/bill/sale?scan=true' });
+  await app.fill('Barcode number', OIL);
+  await app.tap('Use this code');
+  await app.seesFigure('Total · 1 item ৳185.00');
+  await app.shot('sale-camera-refused');
+
+  await app.tap('Close the camera');
+  const search = app.find('textbox', 'Search, or type an amount');
+  await expect(search).toBeFocused();
+  await scanByHand(app, OIL);
+  await scanByHand(app, OIL);
+  await app.seesFigure('Total · 1 item ৳555.00');
+  await expect(search).toHaveValue('');
+
+  await app.tap(/^Soybean oil/);
+  await app.fill('Quantity', '');
+  await scanByHand(app, OIL);
+  await app.sees(/too large for a quantity/);
+  await app.shot('line-refused');
+  await app.tap('Close');
+  await expect(search).toBeFocused();
+  await app.seesFigure('Total · 1 item ৳555.00');
+
+  await app.page.reload();
+  await app.seesFigure('Total · 1 item ৳555.00');
+});
+
+for (const look of LOOKS) {
+  test(`a part-paid sale is made offline, edited, returned and voided (${look.language})`, async ({
+    open,
+  }) => {
+    const names = NAMES[look.language];
+    const { shop, oil, lentils, egg } = await grocery(names);
+    const app = await open(shop, { ...look, path: '/bills/sale' });
+    const { t, format } = app;
+    const money = (amount: number) => format.money(taka(amount));
+    const done = () => app.tap(t('kit.done'));
+    const books = async () => {
+      await shop.sync.once();
+      const [karim = ''] = stateOf(shop).contact.keys();
+      const stock = [oil, lentils, egg].map((product) => stockOf(shop, product));
+      return { stock, due: due(shop, karim), cash: cash(shop), hasProfit: profit(shop) !== 0 };
+    };
+    await app.sees(t('counter.sale.emptyTitle'));
+    await app.shot('sales-empty');
+    await app.tap(t('counter.sale.new'));
+    await app.sees(t('counter.mostSold'));
+    await app.shot('sale-empty');
+
+    await app.tap(starting(names.oil));
+    await app.tap(t('kit.more', { name: names.oil }));
+    await app.tap(starting(names.lentils));
+    await app.tap(starting(`${names.lentils}.*×`));
+    await app.fill(t('counter.total'), '20');
+    await expect(app.find('textbox', t('counter.qty'))).toHaveValue(format.quantity(148));
+    await app.shot('line');
+    await done();
+    await app.fill(t('counter.search'), names.egg);
+    await app.sees(t('counter.newProduct', { name: names.egg }));
+    await app.shot('sale-search');
+    await app.tap(t('counter.pricePer', { price: money(50), unit: format.unit('hali') }));
+    await app.fill(t('counter.search'), format.digits('67.5'));
+    await app.tap(starting(t('counter.addAmount', { amount: money(67.5) })));
+
+    await app.tap(t('counter.discount'));
+    await app.choose(t('counter.roundTo', { amount: money(500) }));
+    await app.shot('discount');
+    await done();
+    await app.shot('sale');
+    await app.tap(t('counter.paidOf', { amount: money(500) }));
+    await app.fill(t('counter.sale.tendered'), '100');
+    await done();
+    await app.setOffline(true);
+    await app.tap(t('counter.sale.save'));
+    await app.fill(t('ledger.search'), names.karim);
+    await app.tap(t('counter.newParty', { name: names.karim }));
+    await app.shot('party-new');
+    await app.tap(t('kit.save'));
+    await app.tap(t('counter.sale.save'));
+    await app.seesFigure(`${t('counter.due')} ${money(400)}`);
+    await app.shot('receipt');
+    await app.setOffline(false);
+
+    await app.tap(t('kit.edit'));
+    await app.tap(t('kit.more', { name: names.egg }));
+    await app.shot('sale-edit');
+    await app.tap(t('counter.sale.save'));
+    await app.seesFigure(`${t('counter.due')} ${money(450)}`);
+
+    await app.tap(t('counter.return'));
+    await app.tap(starting(names.oil));
+    await app.fill(t('counter.qty'), '3');
+    await app.sees(starting(t('problems.refusal.overReturned')));
+    await app.shot('return-line');
+    await app.fill(t('counter.qty'), '1');
+    await done();
+    await app.shot('return');
+    await app.tap(t('counter.returnSave'));
+    await app.seesFigure(`${t('counter.total')} ${money(182.51)}`);
+    await app.shot('return-receipt');
+    await expect
+      .poll(books)
+      .toEqual({ stock: [3, 17.852, 88], due: 267.49, cash: 100, hasProfit: true });
+
+    await app.back();
+    await app.back();
+    await app.sees(starting(`${t('kit.today')} · .*${money(367.49)}`));
+    await app.shot('sales');
+    await app.fill(t('counter.searchBills'), names.lentils);
+    await app.misses(money(-182.51));
+    await app.tap(starting(names.karim));
+    await app.tap(t('counter.void'));
+    await app.tap(t('counter.voidYes'));
+    await app.sees(t('counter.voided'));
+    await app.shot('receipt-voided');
+    await expect.poll(books).toEqual({ stock: [4, 18, 96], due: 0, cash: 0, hasProfit: false });
+  });
+
+  test(`a back-dated purchase at a new cost goes to a linked supplier (${look.language})`, async ({
+    open,
+  }) => {
+    const names = NAMES[look.language];
+    const { shop, oil } = await grocery(names);
+    const supplier = await newShop('Haji Traders');
+    await link(shop, supplier);
+    const app = await open(shop, { ...look, path: '/bill/purchase' });
+    const { t, format } = app;
+    const unit = format.unit('carton');
+
+    await app.tap(t('counter.purchase.party'));
+    await app.shot('party');
+    await app.tap(/^Haji Traders/);
+    await app.tap(t('counter.pricePer', { price: format.money(taka(2040)), unit }));
+    await app.tap(starting(names.oil));
+    await app.fill(t('counter.price', { unit }), '2160');
+    await app.shot('purchase-line');
+    await app.tap(t('kit.done'));
+    await app.shot('purchase');
+    await app.tap(new RegExp(`${t('counter.updatePrice')}$`));
+    await app.shot('sale-price');
+    await app.tap(t('counter.savePrice'));
+
+    await app.tap(t('counter.details'));
+    await app.pickDay(t('kit.date'), shiftDay(shop.clock.today(), -2));
+    await app.shot('bill-details');
+    await app.tap(t('kit.done'));
+    await app.sees(new RegExp(t('counter.counted', { count: 1, name: names.oil })));
+    await app.sees(t('counter.linked', { name: 'Haji Traders' }));
+    await app.shot('purchase-back-dated');
+    await app.tap(t('ledger.entry.send'));
+    await app.sees(t('counter.waitingFor', { name: 'Haji Traders' }));
+    await app.shot('receipt-waiting');
+
+    await expect
+      .poll(() => supplier.sync.once().then(() => stateOf(supplier).openProposals.size))
+      .toBe(1);
+    await shop.sync.once();
+    expect(stateOf(shop).product.get(oil.id)?.salePricePaisa).toBe(taka(196));
+  });
+}
+
+test('money over the total is change, or goes against old dues', async ({ open }) => {
+  const shop = await newShop();
+  const karim = await addContact(shop, { name: 'Karim', type: 'customer' });
+  await enter(shop, karim, 'gave', 900);
+  await shop.sync.once();
+  const app = await open(shop, { path: `/bill/sale?contactId=${karim}` });
+  const handOver500 = async () => {
+    await app.tap('Paid ৳180.00');
+    await app.choose('৳500.00');
+  };
+  await app.sees('Type a name or an amount');
+  await app.shot('sale-no-products');
+  await app.fill('Search, or type an amount', 'Tea 400 g');
+  await app.tap('New product “Tea 400 g”');
+  await app.fill('Sale price', '180');
+  await app.tap('Save');
+  await handOver500();
+  await app.choose('Against old dues');
+  await app.shot('payment');
+  await app.tap('Done');
+  await app.tap('Save sale');
+  await app.sees('You will get · ৳580.00');
+
+  await app.tap('New sale');
+  await app.tap(/^Tea 400 g/);
+  await handOver500();
+  await app.tap('Done');
+  await app.tap('Save sale');
+  await app.seesFigure('Change to give ৳320.00');
+  await app.shot('receipt-change');
+});
+
+test('a 600-line invoice from another phone opens, takes one more scan and syncs back', async ({
+  open,
+}) => {
+  const shop = await newShop();
+  const form = await openForm(shop, { kind: 'sale' });
+  for (const product of await shelveMany(shop, 600)) form.add(product);
+  await form.save();
+  await shop.sync.once();
+
+  const app = await open(shop, { path: '/bills/sale' });
+  await app.tap(/^Item 1 and 599 more/);
+  await app.tap('Edit');
+  await app.seesFigure('Total · 600 items ৳1,82,103.00');
+  await scanByHand(app, 'ITEM-100');
+  await app.shot('sale-long');
+  await app.tap('Save sale');
+  await app.seesFigure('Total ৳1,82,204.00');
+  await expect.poll(() => shop.sync.once().then(() => cash(shop))).toBe(182_204);
+});

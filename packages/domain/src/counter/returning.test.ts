@@ -1,0 +1,28 @@
+import { expect, test } from 'vitest';
+import { amountLine } from './line';
+import { returnableLines, returnOfAmount, usualRefundMode } from './returning';
+
+const SALE = { kind: 'sale', items: [amountLine('Other', 7000)], discountPaisa: 0, mode: 'mobile' };
+const leftAfter = (...items) => returnableLines(SALE, [{ items }], new Map());
+
+test.each([1, 3000, 6999])(
+  'an amount-only line refunds exactly %i paisa, then the rest',
+  (paisa) => {
+    const part = returnOfAmount(leftAfter()[0], paisa);
+    const [rest] = leftAfter(part);
+    expect([part.totalPaisa, rest.left.totalPaisa]).toEqual([paisa, 7000 - paisa]);
+    expect(leftAfter(part, returnOfAmount(rest, 7000 - paisa))).toEqual([]);
+  },
+);
+
+test.each([{ deleted: true }, { linkState: 'waiting' }, { reversedById: 'reversal' }])(
+  'nothing goes back from a bill with %o',
+  (state) => {
+    expect(returnableLines({ ...SALE, ...state }, [], new Map())).toEqual([]);
+  },
+);
+
+test('a refund comes off what the buyer owes, or else goes back the way it was paid', () => {
+  expect([100, 0].map((balance) => usualRefundMode(SALE, balance))).toEqual(['credit', 'mobile']);
+  expect(usualRefundMode({ ...SALE, kind: 'purchase' }, -100)).toBe('credit');
+});

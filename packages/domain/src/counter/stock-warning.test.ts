@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest';
+import { NO_STOCK } from '../stock/level';
+import { amountLine } from './line';
+import { movedBeyond, stockWarning } from './stock-warning';
+
+const EGG = { ...amountLine('Egg', 1300), productId: 'egg' };
+const HALI = { ...EGG, unit: 'hali', factor: 4000 };
+
+test('all lines of a product count together, less what the bill had moved before an edit', () => {
+  expect(movedBeyond([EGG, { ...HALI, freeQty: 1000 }]).get('egg')).toBe(9000);
+  expect(movedBeyond([EGG], [HALI]).get('egg')).toBe(-3000);
+});
+
+test('it warns at the threshold, at none and below none, but not of stock never counted', () => {
+  const product = { lowStockAt: 3000 };
+  const level = { ...NO_STOCK, stockQty: 5000, isTracked: true };
+  const kinds = [1000, 2000, 5000, 5001].map((qty) => stockWarning({ product, level }, qty)?.kind);
+  expect(kinds).toEqual([undefined, 'low', 'last', 'short']);
+  expect(stockWarning({ product, level: NO_STOCK }, 1000)).toBeUndefined();
+});

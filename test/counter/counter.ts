@@ -1,0 +1,126 @@
+import { type Cart, putLine } from '@jorakhata/domain/counter/cart';
+import { productLine, withQty } from '@jorakhata/domain/counter/line';
+import { figureAfter, type Figures } from '@jorakhata/domain/counter/line-figures';
+import { returnableLines, returnContentOf, returnOfQty } from '@jorakhata/domain/counter/returning';
+import type { ReturnItem } from '@jorakhata/domain/documents/goods-return';
+import type { PaymentMode } from '@jorakhata/domain/documents/payment';
+import { profitOf } from '@jorakhata/domain/documents/totals';
+import { costOf } from '@jorakhata/domain/stock/level';
+import type { Pack, Product } from '@jorakhata/domain/stock/product';
+import { allTimeTotals, levelOf } from '@/database/selectors';
+import { act } from '@/services/action';
+import { findBill, returnsOf } from '@/services/counter/corrections';
+import { openTill, stockedOf, type TillOpening } from '@/services/counter/open-till';
+import { saveDocument } from '@/services/documents';
+import { addProduct } from '@/services/stock/products';
+import { type Phone, stateOf, taka, units } from '../support/phones';
+
+export const stockOf = (phone: Phone, { id }: Product) =>
+  levelOf(stateOf(phone), id).stockQty / 1000;
+export const costPrice = (phone: Phone, { id }: Product) =>
+  costOf(levelOf(stateOf(phone), id))! / 100;
+export const profit = (phone: Phone) => profitOf(allTimeTotals(stateOf(phone))) / 100;
+
+export function shelve(
+  phone: Phone,
+  name: string,
+  {
+    price,
+    cost,
+    stock,
+    ...details
+  }: { price: number; cost?: number; stock?: number } & Partial<Product>,
+) {
+  return addProduct(
+    phone,
+    { ...details, name, salePricePaisa: taka(price) },
+    { qty: stock && units(stock), unitCostPaisa: cost && taka(cost) },
+  );
+}
+
+/** "Item 1" at ৳1.01, "Item 2" at ৳2.02, and so on. */
+export async function shelveMany(phone: Phone, count: number) {
+  await act(phone, async (action) => {
+    for (let number = 1; number <= count; number++) {
+      await action.save('product', {
+        id: phone.clock.newId(),
+        name: `Item ${number}`,
+        unit: 'piece',
+        salePricePaisa: number * 101,
+        barcodes: [`ITEM-${number}`],
+        packs: [],
+        published: false,
+        archived: false,
+      });
+    }
+  });
+  return [...stateOf(phone).product.values()];
+}
+
+interface TypedLine {
+  pack?: Pack;
+  qty?: number;
+  price?: number;
+  total?: number;
+  free?: number;
+}
+
+/** The form without its screen: the same till, worked in taka and units. */
+export async function openForm(phone: Phone, opening: TillOpening) {
+  const till = (await openTill(phone, opening, phone.device.crashes.report))!;
+  const totalSets = opening.kind === 'sale' ? 'qty' : 'unitPricePaisa';
+  return {
+    till,
+    cart: () => till.cart.getState(),
+
+    add(product: Product, { pack, qty, price, total, free }: TypedLine = {}) {
+      const line = productLine(opening.kind, stockedOf(stateOf(phone), product.id)!, pack);
+      const enter = (name: keyof Figures, value: number) => {
+        line[name] = value;
+        const derived = figureAfter(name, line, totalSets)!;
+        line[derived.name] = derived.value;
+      };
+      if (qty) enter('qty', units(qty));
+      if (price) enter('unitPricePaisa', taka(price));
+      if (total) enter('totalPaisa', taka(total));
+      return till.add({ ...line, freeQty: free && units(free) });
+    },
+
+    setQty(place: number, qty: number) {
+      till.change((cart) => putLine(cart, withQty(cart.items[place], units(qty))));
+    },
+
+    async save(details: Partial<Cart> = {}) {
+      till.set(details);
+      const id = await till.checkOut((bill) => saveDocument(phone, bill).then(() => bill.id));
+      return (await findBill(phone.books, id!))!;
+    },
+  };
+}
+
+const oneLine =
+  (kind: Cart['kind']) =>
+  async (phone: Phone, product: Product, line?: TypedLine, details?: Partial<Cart>) => {
+    const form = await openForm(phone, { kind });
+    form.add(product, line);
+    return form.save(details);
+  };
+export const sell = oneLine('sale');
+export const buy = oneLine('purchase');
+
+export async function giveBack(
+  phone: Phone,
+  billId: string,
+  { line = 0, qty = 1, mode = 'cash' as PaymentMode, reason = 'returned' as ReturnItem['reason'] },
+) {
+  const bill = (await findBill(phone.books, billId))!;
+  const lines = returnableLines(bill, await returnsOf(phone.books, billId), stateOf(phone).product);
+  const chosen = lines.find(({ itemIndex }) => itemIndex === line)!;
+  const content = returnContentOf(bill, lines, {
+    items: [returnOfQty(chosen, units(qty), reason)],
+    mode,
+  });
+  const goodsReturn = { ...content, id: phone.clock.newId(), date: phone.clock.today() };
+  await saveDocument(phone, goodsReturn);
+  return goodsReturn;
+}

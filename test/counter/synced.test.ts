@@ -1,0 +1,61 @@
+import { expect, test } from 'vitest';
+import { findBill, voidWithReturns } from '@/services/counter/corrections';
+import { acceptProposal } from '@/services/trade/answers';
+import { openMarket } from '../support/market';
+import { cash, due, link, refusalCodes, stateOf, syncAll } from '../support/phones';
+import { buy, giveBack, openForm, sell, shelve, shelveMany, stockOf } from './counter';
+
+const market = openMarket();
+
+test('two offline phones never issue the same receipt number', async () => {
+  const first = await market.shop();
+  const tea = await shelve(first, 'Tea', { price: 10 });
+  await first.sync.once();
+  const second = await market.phoneOf(first);
+  const numbers = [];
+  for (const phone of [first, second, first, second])
+    numbers.push((await sell(phone, tea)).receiptNo);
+  expect(numbers).toEqual(['A-1', 'B-1', 'A-2', 'B-2']);
+});
+
+test('a 600-line invoice saves, syncs and opens on another phone', async () => {
+  const shop = await market.shop();
+  const products = await shelveMany(shop, 600);
+  const form = await openForm(shop, { kind: 'sale' });
+  for (const product of products) form.add(product, { qty: 2 });
+  const { id, items } = await form.save({ discountPaisa: 20_600 });
+  await shop.sync.once();
+
+  const other = await market.phoneOf(shop);
+  expect((await findBill(other.books, id))?.items).toEqual(items);
+  expect([items.length, cash(other), stockOf(other, products[599])]).toEqual([600, 364_000, -2]);
+});
+
+test('a linked purchase is revised while it waits, and only corrected once accepted', async () => {
+  const [shop, supplier] = [await market.shop(), await market.shop('Haji Traders')];
+  const { supplierId, shopId } = await link(shop, supplier);
+  const accept = async (id: string) => {
+    await syncAll(shop, supplier);
+    await acceptProposal(supplier, stateOf(supplier).openProposals.get(id)!);
+    await syncAll(supplier, shop);
+  };
+  const oil = await shelve(shop, 'Oil', { price: 185 });
+  const { id } = await buy(
+    shop,
+    oil,
+    { qty: 10, price: 170 },
+    { contactId: supplierId, mode: 'credit' },
+  );
+  const form = await openForm(shop, { kind: 'purchase', documentId: id });
+  form.setQty(0, 12);
+  await form.save();
+  expect([stockOf(shop, oil), due(shop, supplierId)]).toEqual([12, 0]);
+
+  await accept(id);
+  await expect(voidWithReturns(shop, id)).rejects.toMatchObject({ code: 'linkedRecord' });
+  await accept((await giveBack(shop, id, { qty: 2, reason: 'short', mode: 'credit' })).id);
+  expect([stockOf(shop, oil), due(shop, supplierId), due(supplier, shopId)]).toEqual([
+    10, -1700, 1700,
+  ]);
+  expect(refusalCodes(shop)).toEqual([]);
+});
