@@ -17,6 +17,8 @@ export interface Surroundings {
   late: (() => Promise<unknown>)[];
 }
 
+const STOPPED = new Error('The app was stopped');
+
 /** The app's real store and sync, on a phone to which everything bad happens. */
 export class TroubledPhone {
   offlineUntil = 0;
@@ -31,7 +33,7 @@ export class TroubledPhone {
     khata.network = this.network;
     khata.device.now = () => around.clock.now + this.clockErrorMs;
     khata.device.storage.beforeWrite = () => {
-      if (this.writesLeft-- <= 0) throw new Error('The app was stopped');
+      if (this.writesLeft-- <= 0) throw STOPPED;
     };
   }
 
@@ -59,7 +61,9 @@ export class TroubledPhone {
   async restart(): Promise<void> {
     const { books, device, session } = this.khata;
     await books.idle();
-    const fault = device.reported.splice(0).find((error) => !(error instanceof StorageFailure));
+    const fault = device.reported
+      .splice(0)
+      .find((error) => error !== STOPPED && !(error instanceof StorageFailure));
     if (fault) throw new Error('The app reported a fault', { cause: fault });
     this.writesLeft = Infinity;
     this.khata = await openNodePhone(device, session);

@@ -14,6 +14,7 @@ import {
   restoreItem,
   type ReviewItem,
 } from '@/services/review';
+import { RefusedGroupRow } from '../groups/RefusedGroupRow';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
@@ -25,7 +26,7 @@ export function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
   const khata = useKhata();
   const confirm = useConfirm();
   const inBooks = useHistory(useCallback((books) => copyInBooks(books, item), [item]));
-  const { cause, change } = item;
+  const { cause } = item;
 
   async function drop(): Promise<void> {
     const question = {
@@ -45,7 +46,7 @@ export function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
         />
       </View>
       {inBooks && <CopyRow isInBooks change={inBooks} />}
-      {change ? <CopyRow change={change} /> : <RequestRow item={item} />}
+      <KeptRow item={item} />
       <View className="flex-row flex-wrap gap-2 px-3">
         <Button
           look="danger"
@@ -75,6 +76,13 @@ export function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
       </View>
     </View>
   );
+}
+
+function KeptRow({ item }: { item: ReviewItem }): ReactNode {
+  const { change, refusedCall } = item;
+  if (change) return <CopyRow change={change} />;
+  if (refusedCall?.request.action === 'group') return <RefusedGroupRow call={refusedCall} />;
+  return <RequestRow item={item} />;
 }
 
 /** A refused call that wrote no record. An answer to a proposal opens it, to show what happened. */
