@@ -1,7 +1,66 @@
-// SCAFFOLD
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Missing } from '@/components/layout/Missing';
+import { useTranslation } from 'react-i18next';
+import { Invitations } from '@/components/groups/Invitations';
+import { CardList } from '@/components/layout/CardList';
+import { Screen } from '@/components/layout/Screen';
+import { balanceLabel } from '@/components/ledger/wording';
+import { ReviewNotice } from '@/components/review/ReviewNotice';
+import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/Icon';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { Row } from '@/components/ui/Row';
+import { useGroups } from '@/hooks/groups/useGroups';
+import { useFormat } from '@/hooks/useFormat';
+import { toneOfBalance } from '@/theme/colours';
 
 export function GroupsScreen(): ReactNode {
-  return <Missing title="" />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const groups = useGroups();
+  return (
+    <Screen
+      tabIcon="people-outline"
+      title={t('kit.tabs.groups')}
+      subtitle={t('groups.subtitle')}
+      floating={
+        <Button
+          shape="floating"
+          icon="add"
+          label={t('groups.new')}
+          onPress={() => navigation.navigate('NewGroup')}
+        />
+      }
+    >
+      <CardList
+        sections={[{ items: groups }]}
+        keyOf={({ membership }) => membership.id}
+        renderItem={({ group, ownNetPaisa }) => (
+          <Row
+            leading={<IconTile name="people-outline" />}
+            title={group.name}
+            subtitle={t('groups.memberCount', { count: group.memberIds.length })}
+            value={format.money(Math.abs(ownNetPaisa))}
+            valueInk={toneOfBalance(ownNetPaisa)}
+            caption={balanceLabel(t, ownNetPaisa)}
+            onPress={() => navigation.navigate('Group', { groupId: group.id })}
+          />
+        )}
+        header={
+          <>
+            <ReviewNotice />
+            <Invitations />
+          </>
+        }
+        empty={
+          <Placeholder
+            icon="people-outline"
+            title={t('groups.emptyTitle')}
+            body={t('groups.emptyBody')}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -59,3 +59,12 @@ export async function expensesOf(
   const ids = rows.map(([key]) => key.slice(key.indexOf('/') + 1));
   return (await books.read.getMany('groupExpense', ids)).filter((expense) => expense !== undefined);
 }
+
+/** Whom a form offers: the listed members, and any removed one whom the saved expense names. */
+export function membersFor(
+  { everyone, members }: JoinedGroup,
+  saved?: GroupExpense,
+): ListedMember[] {
+  const namedIds = [saved?.payerMemberId, ...(saved?.shares ?? []).map(({ memberId }) => memberId)];
+  return everyone.filter((member) => members.includes(member) || namedIds.includes(member.id));
+}

@@ -1,0 +1,66 @@
+import { MAX_MEMBERS } from '@jorakhata/domain/groups/records';
+import { settleUp } from '@jorakhata/domain/groups/settle-up';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '@/hooks/useFormat';
+import { type JoinedGroup, memberName } from '@/services/groups/reading';
+import { Button } from '../ui/Button';
+import { Card, Section } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
+import { MemberRow } from './MemberRow';
+
+/** Who should pay whom, and each member's net. */
+export function Balances({ joined }: { joined: JoinedGroup }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { group, members, membership, tally } = joined;
+  const transfers = settleUp(tally);
+  return (
+    <View className="gap-3">
+      <Section title={t('groups.settleUp')}>
+        {transfers.length === 0 ? (
+          <Notice tone="toward" icon="checkmark-circle-outline" text={t('groups.allSettled')} />
+        ) : (
+          <Card>
+            {transfers.map((transfer) => (
+              <Row
+                key={transfer.fromMemberId + transfer.toMemberId}
+                title={t('groups.transfer', {
+                  from: memberName(joined, transfer.fromMemberId),
+                  to: memberName(joined, transfer.toMemberId),
+                })}
+                value={format.money(transfer.amountPaisa)}
+                onPress={() =>
+                  navigation.navigate('GroupSettlement', { groupId: group.id, ...transfer })
+                }
+              >
+                <Pill icon="checkmark" label={t('groups.recordSettlement')} />
+              </Row>
+            ))}
+          </Card>
+        )}
+      </Section>
+      <Section title={t('groups.members')}>
+        <Card>
+          {members.map((member) => (
+            <MemberRow key={member.id} member={member} isOwn={member.id === membership.memberId} />
+          ))}
+        </Card>
+      </Section>
+      {group.memberIds.length < MAX_MEMBERS && (
+        <Button
+          look="tinted"
+          shape="compact"
+          icon="person-add-outline"
+          label={t('groups.addMember')}
+          onPress={() => navigation.navigate('GroupMember', { groupId: group.id })}
+        />
+      )}
+    </View>
+  );
+}

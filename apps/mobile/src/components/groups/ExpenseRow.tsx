@@ -1,0 +1,85 @@
+import type { Day } from '@jorakhata/domain/calendar/day';
+import type { GroupExpense } from '@jorakhata/domain/groups/records';
+import { sharersOf } from '@jorakhata/domain/groups/shares';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Held } from '@/database/tables';
+import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/language/dotted';
+import { useKhata } from '@/providers/contexts';
+import { restoreLostCopy, saveGroupExpense } from '@/services/groups/expenses';
+import { type JoinedGroup, memberName } from '@/services/groups/reading';
+import { Menu } from '../ui/Menu';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
+
+interface ExpenseRowProps {
+  joined: JoinedGroup;
+  expense: Held<GroupExpense>;
+  today: Day;
+}
+
+export function ExpenseRow({ joined, expense, today }: ExpenseRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const khata = useKhata();
+  const format = useFormat();
+  const { id, groupId, note, split, lostCopyOf } = expense;
+  const payer = memberName(joined, expense.payerMemberId);
+  const { title, detail, caption } =
+    expense.kind === 'settlement'
+      ? {
+          title: t('groups.transfer', {
+            from: payer,
+            to: memberName(joined, expense.shares[0]?.memberId),
+          }),
+          detail: note,
+          caption: t('groups.settlement'),
+        }
+      : {
+          title: note ?? t('groups.expense'),
+          detail: t('groups.paidBy', { name: payer }),
+          caption: t(`groups.${split}Among`, { count: sharersOf(expense).length }),
+        };
+
+  const row = (onPress: () => void): ReactNode => (
+    <Row
+      title={title}
+      subtitle={dotted(format.day(expense.date, today), detail)}
+      value={format.money(expense.amountPaisa)}
+      caption={caption}
+      onPress={onPress}
+    >
+      {lostCopyOf !== undefined && (
+        <Pill tone="waiting" icon="git-compare-outline" label={t('groups.lostCopy')} />
+      )}
+      {expense.unsent && (
+        <Pill tone="waiting" icon="cloud-upload-outline" label={t('kit.notSynced')} />
+      )}
+    </Row>
+  );
+
+  if (!lostCopyOf)
+    return row(() => navigation.navigate('GroupExpense', { groupId, expenseId: id }));
+  return (
+    <Menu
+      key={id}
+      title={t('groups.lostCopyTitle')}
+      opener={row}
+      choices={[
+        {
+          icon: 'arrow-undo-outline',
+          label: t('groups.useCopy'),
+          onPress: () => restoreLostCopy(khata, expense),
+        },
+        {
+          icon: 'trash-outline',
+          label: t('groups.dropCopy'),
+          isDestructive: true,
+          onPress: () => saveGroupExpense(khata, { ...expense, deleted: true }),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { groupFormSchema } from '@jorakhata/domain/groups/forms';
+import { MAX_MEMBERS } from '@jorakhata/domain/groups/records';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Body } from '@/components/layout/Page';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { Panel, Section } from '@/components/ui/Card';
+import { FormField } from '@/components/ui/FormField';
+import { Text } from '@/components/ui/Text';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useKhata } from '@/providers/contexts';
+import { createGroup } from '@/services/groups/groups';
+
+export function NewGroupScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const khata = useKhata();
+  const { control, handleSubmit, formState } = useSchemaForm(groupFormSchema, {
+    name: '',
+    others: [{ name: '' }, { name: '' }],
+  });
+  const { fields, append } = useFieldArray({ control, name: 'others' });
+  const allowLeaving = useLeaveGuard(formState.isDirty);
+
+  const save = handleSubmit(async ({ name, others }) => {
+    const groupId = await createGroup(khata, name, others);
+    allowLeaving();
+    navigation.dispatch(StackActions.replace('Group', { groupId }));
+  });
+
+  return (
+    <Screen title={t('groups.new')} footer={<Button label={t('kit.save')} onPress={save} />}>
+      <Body>
+        <Panel>
+          <FormField control={control} name="name" label={t('groups.name')} autoFocus />
+        </Panel>
+        <Section title={t('groups.others')}>
+          <Panel>
+            <Text size="small" ink="quiet">
+              {t('groups.othersHint')}
+            </Text>
+            {fields.map(({ id }, index) => (
+              <FormField
+                key={id}
+                control={control}
+                name={`others.${index}.name`}
+                autoCapitalize="words"
+                label={t('groups.memberNumber', { number: index + 2 })}
+              />
+            ))}
+            {fields.length + 1 < MAX_MEMBERS && (
+              <Button
+                look="tinted"
+                shape="compact"
+                icon="person-add-outline"
+                label={t('groups.addMember')}
+                onPress={() => append({ name: '' })}
+              />
+            )}
+          </Panel>
+        </Section>
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Group } from '@jorakhata/domain/groups/records';
+import { type Change, recordSchemas } from '@jorakhata/domain/sync/records';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { act, type Action } from '../action';
+import type { Khata } from '../khata';
+
+type GroupCommand =
+  'rename' | 'save-expense' | 'name-member' | 'invite-member' | 'shut-out-member' | 'remove-member';
+
+export interface GroupEditing {
+  action: Action;
+  group: Group;
+  /** Queues a call on the group. The `expected` records show until the server has answered. */
+  queue: (command: GroupCommand, body: object, ...expected: Change[]) => Promise<void>;
+}
+
+export function editGroup(
+  khata: Khata,
+  groupId: string,
+  work: (editing: GroupEditing) => Promise<void>,
+): Promise<void> {
+  return act(khata, (action) => {
+    const held = action.state.group.get(groupId);
+    if (!held) throw new Refusal('notFound', 'No such group');
+    return work({
+      action,
+      group: recordSchemas.group.parse(held),
+      queue: (command, body, ...expected) =>
+        action.request(
+          {
+            action: 'group',
+            subjectId: groupId,
+            path: `/groups/${groupId}/${command}`,
+            body: { ...body, editId: khata.clock.newId() },
+          },
+          expected,
+        ),
+    });
+  });
+}

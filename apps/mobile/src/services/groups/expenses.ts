@@ -1,0 +1,36 @@
+import { type GroupExpense, groupExpenseSchema } from '@jorakhata/domain/groups/records';
+import type { Khata } from '../khata';
+import { editGroup, type GroupEditing } from './edit-group';
+
+export interface ExpenseInput extends Omit<GroupExpense, 'updatedAt'> {
+  /** The version that the user was looking at, if a newer one may have arrived since. */
+  version?: number;
+}
+
+/** Adds, edits or deletes an expense or a settlement. */
+export function saveGroupExpense(khata: Khata, input: ExpenseInput): Promise<void> {
+  return editGroup(khata, input.groupId, (editing) => save(editing, input));
+}
+
+/** Puts the losing copy of an expense in place of the one that won. */
+export function restoreLostCopy(khata: Khata, copy: GroupExpense): Promise<void> {
+  const { lostCopyOf, ...expense } = copy;
+  return editGroup(khata, copy.groupId, async (editing) => {
+    if (!lostCopyOf) return;
+    await save(editing, { ...expense, id: lostCopyOf, version: undefined });
+    await save(editing, { ...copy, deleted: true });
+  });
+}
+
+async function save({ action, queue }: GroupEditing, input: ExpenseInput): Promise<void> {
+  const held = await action.draft.get('groupExpense', input.id);
+  const updatedAt = Math.max(action.khata.clock.now(), (held?.updatedAt ?? 0) + 1);
+  const expense = groupExpenseSchema.parse({ ...input, updatedAt });
+  const { deviceId } = action.state.position;
+  const baseVersion = input.version ?? held?.version ?? 0;
+  await queue(
+    'save-expense',
+    { expense, deviceId, baseVersion },
+    { type: 'groupExpense', record: expense },
+  );
+}

@@ -1,0 +1,67 @@
+import { newGroupSchema } from '@jorakhata/domain/groups/commands';
+import type { GroupMember } from '@jorakhata/domain/groups/records';
+import { type Change, recordSchemas } from '@jorakhata/domain/sync/records';
+import { profileOf } from '@/database/selectors';
+import { act } from '../action';
+import type { Khata } from '../khata';
+import { editGroup } from './edit-group';
+
+/** Starts a group of the user and some plain names. Gives its id. */
+export function createGroup(khata: Khata, name: string, otherNames: string[]): Promise<string> {
+  const { clock, phone } = khata;
+  return act(khata, async (action) => {
+    const body = newGroupSchema.parse({
+      id: clock.newId(),
+      name,
+      founder: { id: clock.newId(), name: profileOf(action.state)?.name },
+      others: otherNames.map((otherName) => ({ id: clock.newId(), name: otherName })),
+    });
+    const { id, founder, others } = body;
+    const updatedAt = clock.now();
+    const ofGroup = { groupId: id, updatedAt };
+    const members: GroupMember[] = [
+      { ...founder, ...ofGroup, status: 'joined', phone },
+      ...others.map((other): GroupMember => ({ ...other, ...ofGroup, status: 'named' })),
+    ];
+    const memberIds = members.map((member) => member.id);
+
+    await action.request({ action: 'group', subjectId: id, path: '/groups', body }, [
+      { type: 'group', record: { id, name, memberIds, createdBy: founder.id, updatedAt } },
+      {
+        type: 'groupMembership',
+        record: {
+          ...ofGroup,
+          id: founder.id,
+          memberId: founder.id,
+          groupName: name,
+          status: 'joined',
+        },
+      },
+      ...members.map((record): Change => ({ type: 'groupMember', record })),
+    ]);
+    return id;
+  });
+}
+
+export function renameGroup(khata: Khata, groupId: string, name: string): Promise<void> {
+  return editGroup(khata, groupId, ({ group, queue }) =>
+    queue('rename', { name }, { type: 'group', record: { ...group, name } }),
+  );
+}
+
+export function answerMembership(
+  khata: Khata,
+  id: string,
+  answer: 'accept' | 'decline' | 'leave',
+): Promise<void> {
+  return act(khata, (action) => {
+    const record = recordSchemas.groupMembership.parse({
+      ...action.state.groupMembership.get(id),
+      status: answer === 'accept' ? 'joined' : 'ended',
+    });
+    return action.request(
+      { action: 'group', subjectId: record.groupId, path: `/groups/memberships/${id}/${answer}` },
+      [{ type: 'groupMembership', record }],
+    );
+  });
+}

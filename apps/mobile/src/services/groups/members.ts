@@ -1,0 +1,62 @@
+import { type GroupMember, MAX_MEMBERS } from '@jorakhata/domain/groups/records';
+import { type Change, recordSchemas } from '@jorakhata/domain/sync/records';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import type { Khata } from '../khata';
+import { editGroup, type GroupEditing } from './edit-group';
+
+export type MemberDetails = Pick<GroupMember, 'id' | 'groupId' | 'name' | 'phone'>;
+
+/** Adds or renames a member. A new phone number invites them, and clearing it takes that back. */
+export function saveMember(
+  khata: Khata,
+  { id, groupId, name, phone }: MemberDetails,
+): Promise<void> {
+  return editGroup(khata, groupId, async (editing) => {
+    const { action, group, queue } = editing;
+    const held = action.state.groupMember.get(id);
+    const updatedAt = khata.clock.now();
+    const member: GroupMember = { id, groupId, status: 'named', ...held, name, updatedAt };
+    const naming = { memberId: id, name };
+
+    if (!held) {
+      const memberIds = [...group.memberIds, id];
+      if (memberIds.length > MAX_MEMBERS) throw new Refusal('limitReached', 'The group is full');
+      await queue('name-member', naming, shown(member), {
+        type: 'group',
+        record: { ...group, memberIds },
+      });
+    } else if (name !== held.name) await queue('name-member', naming, shown(member));
+
+    if (member.status === 'joined' || phone === member.phone) return;
+    if (!phone) return shutOut(editing, member);
+    await queue(
+      'invite-member',
+      { memberId: id, phone },
+      shown({ ...member, status: 'invited', phone }),
+    );
+  });
+}
+
+export function shutOutMember(khata: Khata, member: GroupMember): Promise<void> {
+  return editGroup(khata, member.groupId, (editing) => shutOut(editing, member));
+}
+
+export function removeMember(khata: Khata, { id, groupId }: GroupMember): Promise<void> {
+  return editGroup(khata, groupId, ({ group, queue }) => {
+    const memberIds = group.memberIds.filter((memberId) => memberId !== id);
+    return queue(
+      'remove-member',
+      { memberId: id },
+      { type: 'group', record: { ...group, memberIds } },
+    );
+  });
+}
+
+function shutOut({ queue }: GroupEditing, member: GroupMember): Promise<void> {
+  const plainName = shown({ ...member, status: 'named', phone: undefined });
+  return queue('shut-out-member', { memberId: member.id }, plainName);
+}
+
+function shown(member: GroupMember): Change {
+  return { type: 'groupMember', record: recordSchemas.groupMember.parse(member) };
+}

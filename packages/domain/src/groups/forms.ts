@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { day, id, name, note, paisa, positivePaisa } from '../fields/stored';
+import { orBlank, typedAmount, typedPhone, typedText } from '../fields/typed';
+import type { Paisa } from '../money/amount';
+import { sumOf } from '../money/arithmetic';
+import type { GroupExpense } from './records';
+import { equalShares } from './shares';
+
+/** What a form decides about an expense. */
+export type ExpenseDetails = Pick<
+  GroupExpense,
+  'amountPaisa' | 'payerMemberId' | 'date' | 'note' | 'split' | 'shares'
+>;
+
+export const groupNameFormSchema = z.object({ name: typedText(name) });
+
+export const groupFormSchema = groupNameFormSchema.extend({
+  others: z
+    .array(z.object({ name: orBlank(typedText(name)) }))
+    .transform((others) => others.flatMap((other) => other.name ?? [])),
+});
+
+export const memberFormSchema = z.object({ name: typedText(name), phone: orBlank(typedPhone) });
+
+const paymentFields = z.object({
+  amountPaisa: typedAmount(positivePaisa),
+  payerMemberId: id,
+  date: day,
+  note: orBlank(typedText(note)),
+});
+
+const typedShares = z
+  .array(z.object({ memberId: id, amountPaisa: orBlank(typedAmount(paisa)) }))
+  .transform((shares) =>
+    shares.flatMap(({ memberId, amountPaisa }) => (amountPaisa ? { memberId, amountPaisa } : [])),
+  );
+
+function gapOf({ amountPaisa, shares }: Pick<GroupExpense, 'amountPaisa' | 'shares'>): Paisa {
+  return amountPaisa - sumOf(shares, (share) => share.amountPaisa);
+}
+
+/** The form holds both ways of splitting, so that switching loses no typing. Only one is checked. */
+export const expenseFormSchema = z
+  .discriminatedUnion('split', [
+    paymentFields.extend({
+      split: z.literal('equal'),
+      sharerIds: z.array(id).min(1),
+      shares: z.custom<z.input<typeof typedShares>>(),
+    }),
+    paymentFields.extend({
+      split: z.literal('custom'),
+      sharerIds: z.array(id),
+      shares: typedShares,
+    }),
+  ])
+  .transform(({ sharerIds, ...form }, context): ExpenseDetails => {
+    if (form.split === 'equal')
+      return { ...form, shares: equalShares(form.amountPaisa, form.payerMemberId, sharerIds) };
+    if (gapOf(form) !== 0) context.addIssue({ code: 'custom', path: ['split'] });
+    return form;
+  });
+
+export type ExpenseForm = z.input<typeof expenseFormSchema>;
+
+const gapSchema = paymentFields
+  .pick({ amountPaisa: true })
+  .extend({ shares: typedShares })
+  .transform(gapOf);
+
+/** Negative when the typed shares pass the amount, and undefined while any of them cannot be read. */
+export function leftToAssign(
+  typed: Pick<ExpenseForm, 'amountPaisa' | 'shares'>,
+): Paisa | undefined {
+  return gapSchema.safeParse(typed).data;
+}
+
+export const settlementFormSchema = paymentFields
+  .extend({ toMemberId: id })
+  .refine(({ payerMemberId, toMemberId }) => payerMemberId !== toMemberId, { path: ['toMemberId'] })
+  .transform(({ toMemberId, ...form }): ExpenseDetails => ({
+    ...form,
+    split: 'custom',
+    shares: [{ memberId: toMemberId, amountPaisa: form.amountPaisa }],
+  }));
