@@ -2,7 +2,7 @@ import {
   type ExpoSpeechRecognitionErrorCode,
   ExpoSpeechRecognitionModule as recognition,
 } from 'expo-speech-recognition';
-import type { SpeechProblem, SpeechRecognizer } from '../device';
+import type { SpeechListener, SpeechProblem, SpeechRecognizer } from '../device';
 
 const LOCALES = { bn: 'bn-BD', en: 'en-IN' };
 
@@ -14,26 +14,43 @@ const PROBLEMS: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechProblem>> =
   'speech-timeout': 'silence',
 };
 
+let phase: 'idle' | 'asking' | 'listening' = 'idle';
+
 export const speechRecognizer: SpeechRecognizer = {
   async start(language, listener) {
     if (!recognition.isRecognitionAvailable()) return listener.onEnd('unavailable');
+    phase = 'asking';
     if (!(await recognition.requestPermissionsAsync()).granted) return listener.onEnd('denied');
+    // Answering the permission dialog lifts the finger, and the microphone must not open after that.
+    if (phase !== 'asking') return listener.onEnd('silence');
 
-    let problem: SpeechProblem | undefined;
-    const subscriptions = [
-      recognition.addListener('result', ({ results }) =>
-        listener.onTranscript(results[0]?.transcript ?? ''),
-      ),
-      recognition.addListener('error', ({ error }) => {
-        problem = PROBLEMS[error] ?? 'unavailable';
-      }),
-      recognition.addListener('end', () => {
-        for (const subscription of subscriptions) subscription.remove();
-        listener.onEnd(problem);
-      }),
-    ];
+    phase = 'listening';
+    relayTo(listener);
     recognition.start({ lang: LOCALES[language], interimResults: true });
   },
 
-  stop: () => recognition.stop(),
+  stop() {
+    if (phase === 'listening') recognition.stop();
+    phase = 'idle';
+  },
 };
+
+function relayTo(listener: SpeechListener): void {
+  let hasHeard = false;
+  const subscriptions = [
+    recognition.addListener('result', ({ results: [best] }) => {
+      if (!best?.transcript) return;
+      hasHeard = true;
+      listener.onTranscript(best.transcript);
+    }),
+    // When iOS cannot create its recogniser, no `end` follows the error.
+    recognition.addListener('error', ({ error }) => finish(PROBLEMS[error] ?? 'unavailable')),
+    recognition.addListener('end', () => finish('silence')),
+  ];
+
+  function finish(problem: SpeechProblem): void {
+    phase = 'idle';
+    for (const subscription of subscriptions) subscription.remove();
+    listener.onEnd(hasHeard && problem === 'silence' ? undefined : problem);
+  }
+}

@@ -1,7 +1,83 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
-import { Missing } from '@/components/layout/Missing';
+import { LANGUAGES } from '@jorakhata/domain/text/language';
+import { MAX_SENTENCE_LENGTH } from '@jorakhata/domain/voice/spoken-entry';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Body } from '@/components/layout/Page';
+import { Screen } from '@/components/layout/Screen';
+import { Panel } from '@/components/ui/Card';
+import { Chips } from '@/components/ui/Chips';
+import { Field } from '@/components/ui/Field';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { Text } from '@/components/ui/Text';
+import { EntryPreview } from '@/components/voice/EntryPreview';
+import { HoldToSpeak } from '@/components/voice/HoldToSpeak';
+import { PreviewButtons } from '@/components/voice/PreviewButtons';
+import { SpeechTrouble } from '@/components/voice/SpeechTrouble';
+import { useFormat } from '@/hooks/useFormat';
+import { useListening } from '@/hooks/voice/useListening';
+import { useSpokenEntry } from '@/hooks/voice/useSpokenEntry';
 
 export function VoiceEntryScreen(): ReactNode {
-  return <Missing title="" />;
+  const { t } = useTranslation();
+  const [language, setLanguage] = useState(useFormat().language);
+  const { sentence, setSentence, entry, correct } = useSpokenEntry();
+  const { problem, ...listening } = useListening(language, setSentence);
+  const { contact, direction, amountPaisa } = entry;
+  const isTooLong = sentence.length > MAX_SENTENCE_LENGTH;
+  const hasPreview = sentence.trim() !== '' && !isTooLong && !listening.isListening;
+
+  return (
+    <Screen
+      title={t('ledger.byVoice')}
+      footer={
+        <>
+          {hasPreview && contact && direction && (
+            <PreviewButtons contact={contact} direction={direction} amountPaisa={amountPaisa} />
+          )}
+          <HoldToSpeak {...listening} isMain={!hasPreview} />
+        </>
+      }
+    >
+      <Body>
+        {problem && <SpeechTrouble problem={problem} />}
+        <Panel>
+          <Field
+            multiline
+            submitBehavior="blurAndSubmit"
+            returnKeyType="done"
+            label={t('voice.sentence')}
+            value={sentence}
+            onChangeText={setSentence}
+            error={isTooLong ? t('problems.field.tooLong') : undefined}
+          />
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text size="small" bold ink="quiet">
+              {t('voice.spokenLanguage')}
+            </Text>
+            <Chips
+              label={t('voice.spokenLanguage')}
+              value={language}
+              onChange={setLanguage}
+              options={LANGUAGES.map((value) => ({ value, label: t(`voice.${value}`) }))}
+            />
+          </View>
+        </Panel>
+        {hasPreview ? (
+          <EntryPreview entry={entry} onCorrect={correct} />
+        ) : (
+          <>
+            <Placeholder
+              icon="chatbubble-ellipses-outline"
+              title={t('voice.tipTitle')}
+              body={t('voice.tipBody')}
+            />
+            <Text size="small" ink="quiet" className="text-center">
+              {t('voice.privacy')}
+            </Text>
+          </>
+        )}
+      </Body>
+    </Screen>
+  );
 }

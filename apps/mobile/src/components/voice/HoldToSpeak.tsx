@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import { Gradient } from '../ui/Gradient';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface HoldToSpeakProps {
+  isListening: boolean;
+  /** Steps back once there is an entry to confirm. */
+  isMain: boolean;
+  start: () => void;
+  stop: () => void;
+}
+
+const ACTIVATE = [{ name: 'activate' }];
+
+export function HoldToSpeak({ isListening, isMain, start, stop }: HoldToSpeakProps): ReactNode {
+  const { t } = useTranslation();
+  const ink = isMain ? 'bright' : 'primary';
+  return (
+    <Pressable
+      role="button"
+      onPressIn={start}
+      onPressOut={stop}
+      pressRetentionOffset={120}
+      // A screen reader cannot hold, so its tap starts and stops.
+      accessibilityActions={ACTIVATE}
+      onAccessibilityAction={isListening ? stop : start}
+      className="min-h-16 select-none flex-row items-center justify-center gap-2 overflow-hidden rounded-2xl bg-primary-tint px-3 active:opacity-80"
+    >
+      {isMain && <Gradient />}
+      <Icon name={isListening ? 'pulse' : 'mic'} ink={ink} size={26} />
+      <Text size="lead" bold ink={ink}>
+        {t(isListening ? 'voice.listening' : 'voice.hold')}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,85 @@
+import { MAX_PAISA, type Paisa } from '../money/amount';
+import { sumOf } from '../money/arithmetic';
+import { type Term, termsOf } from './number-words';
+import { runsOf, wordSet } from './words';
+
+const TAKA_BEFORE = wordSet('৳ tk bdt rs');
+const TAKA_AFTER = wordSet('৳ tk bdt taka takas rupee rupees টাকা টাকার টেকা');
+const PAISA = wordSet('paisa poisha পয়সা');
+const JOINERS = wordSet('and a');
+
+/** A number before one of these counts goods or days, not money. */
+const MEASURES = wordSet(`kg kilo kilos gram grams litre litres liter liters piece pieces pcs packet
+  packets sack sacks bag bags bottle bottles dozen times day days st nd rd th
+  কেজি গ্রাম লিটার পিস প্যাকেট বস্তা বোতল ডজন হালি টা টি তারিখ তারিখে দিন`);
+
+export function isAboutAmount(word: string): boolean {
+  return (
+    termsOf(word).length > 0 ||
+    [TAKA_BEFORE, TAKA_AFTER, PAISA, JOINERS, MEASURES].some((set) => set.has(word))
+  );
+}
+
+/** The one amount in a sentence. With none, or with rivals, it is left for the user to type. */
+export function spokenAmount(sentence: readonly string[]): Paisa | undefined {
+  const words = sentence.filter((word) => !JOINERS.has(word));
+  const numbers = runsOf(words, (word) => termsOf(word).length > 0)
+    .map(({ start, end }) => ({
+      hundredths: valueOf(words.slice(start, end).flatMap(termsOf)),
+      before: words[start - 1] ?? '',
+      after: words[end] ?? '',
+    }))
+    .filter(({ after }) => !MEASURES.has(after));
+
+  const coins = numbers.filter(({ after }) => PAISA.has(after));
+  const others = numbers.filter(({ after }) => !PAISA.has(after));
+  const marked = others.filter(
+    ({ before, after }) => TAKA_BEFORE.has(before) || TAKA_AFTER.has(after),
+  );
+  const takas = marked.length > 0 ? marked : others;
+  if (takas.length > 1 || coins.length > 1) return undefined;
+
+  const amountPaisa = (takas[0]?.hundredths ?? 0) + (coins[0]?.hundredths ?? 0) / 100;
+  return Number.isInteger(amountPaisa) && amountPaisa > 0 && amountPaisa <= MAX_PAISA
+    ? amountPaisa
+    : undefined;
+}
+
+/** In hundredths, or NaN for terms that make no one number, as in "two fifty" or "200 300". */
+function valueOf(terms: readonly Term[]): number {
+  let scaled: { hundredths: number; times: number }[] = [];
+  let pending: number | undefined;
+  let shift = 0;
+
+  for (const term of terms) {
+    if (term.kind === 'unreadable') return NaN;
+    if (term.kind === 'shift') shift = term.hundredths;
+    if (term.kind === 'half') pending = (pending ?? 0) + 50;
+    if (term.kind === 'count') {
+      if (pending !== undefined && !isTensAndUnit(pending, term.hundredths)) return NaN;
+      // A recogniser may write সাড়ে তিনশো as সাড়ে ৩০০, which is not 300.50.
+      if (shift !== 0 && term.hundredths >= 10_000) return NaN;
+      pending = (pending ?? 0) + term.hundredths + shift;
+      shift = 0;
+    }
+    if (term.kind === 'scale') {
+      const { times } = term;
+      if (scaled.some((part) => part.times === times)) return NaN;
+      const smaller = scaled.filter((part) => part.times < times);
+      const unsaid = smaller.length > 0 ? 0 : 100 + shift;
+      const hundredths = (sumOf(smaller, (part) => part.hundredths) + (pending ?? unsaid)) * times;
+      scaled = [...scaled.filter((part) => part.times > times), { hundredths, times }];
+      pending = undefined;
+      shift = 0;
+    }
+  }
+
+  const isUnfinished = shift !== 0 || (scaled.length > 0 && terms.at(-1)?.kind === 'half');
+  if (isUnfinished || (pending ?? 0) >= 100 * (scaled.at(-1)?.times ?? Infinity)) return NaN;
+  return sumOf(scaled, (part) => part.hundredths) + (pending ?? 0);
+}
+
+/** As in "twenty five". */
+function isTensAndUnit(first: number, second: number): boolean {
+  return first % 1000 === 0 && first >= 2000 && first <= 9000 && second < 1000;
+}
