@@ -48,6 +48,7 @@ export const changeRequestSchema = answerSchema.extend({
 export const mergeSchema = answerSchema.extend({
   survivorId: id,
   survivorRevision: z.int32().min(1),
+  matches: acceptanceSchema.shape.matches,
 });
 
 export const startingBalanceSchema = z.object({

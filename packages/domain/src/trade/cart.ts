@@ -1,11 +1,13 @@
 import { z } from 'zod';
-import type { Bill, BillItem } from '../documents/bill';
+import type { BillItem } from '../documents/bill';
 import { name, positiveQuantity } from '../fields/stored';
 import type { Paisa } from '../money/amount';
 import { lineTotal } from '../money/arithmetic';
 import { MAX_QUANTITY, ONE, type Quantity } from '../money/quantity';
 import type { Listing } from './catalog';
+import { requestedTerms } from './edits';
 import type { Shelf } from './mapping';
+import type { Proposal } from './proposal';
 
 /** What a buyer has picked. It holds no price, so it can never show an old one. */
 export const cartSchema = z.object({
@@ -43,13 +45,25 @@ export function cartLines(cart: Cart, listings: ReadonlyMap<string, Listing>): C
   });
 }
 
-/** What an earlier purchase took of the supplier's items. */
-export function quantitiesOf(bill: Bill): Cart['quantities'] {
+/** What these lines take of each of the supplier's items. */
+export function quantitiesOf(
+  lines: readonly { itemKey?: string; qty: Quantity }[],
+): Cart['quantities'] {
   const quantities: Cart['quantities'] = {};
-  for (const { partnerItem, qty } of bill.items) {
-    if (partnerItem) quantities[partnerItem] = (quantities[partnerItem] ?? 0) + qty;
+  for (const { itemKey, qty } of lines) {
+    if (itemKey && qty > 0)
+      quantities[itemKey] = Math.min((quantities[itemKey] ?? 0) + qty, MAX_QUANTITY);
   }
   return quantities;
+}
+
+/** An order back in a cart, with any edits that were asked of it. */
+export function cartFrom(order: Proposal): Cart {
+  const terms = requestedTerms(order) ?? order.terms;
+  return {
+    quantities: quantitiesOf(terms.kind === 'order' ? terms.items : []),
+    note: terms.note ?? '',
+  };
 }
 
 /** A line of the buyer's own purchase. Without a shelf, accepting it makes a new product. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id, instant, label, name, paisa, positiveQuantity } from '../fields/stored';
 import type { Paisa } from '../money/amount';
+import { scale } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
 import { itemKeyOf } from './item-key';
@@ -74,6 +75,13 @@ export function offersOf(product: Product): CatalogOffer[] {
       barcodes: pack.barcodes,
     }))
     .filter(({ pricePaisa }) => pricePaisa > 0);
+}
+
+/** What the supplier asks of a buyer for so many base units sold as one. */
+export function askingPrice(product: Product, factor: Quantity): Paisa | undefined {
+  const offers = offersOf(product);
+  const offer = offers.find((each) => each.factor === factor) ?? offers[0];
+  return offer && scale(offer.pricePaisa, factor, offer.factor);
 }
 
 export function listingOf(item: CatalogItem, offer: CatalogOffer): Listing {

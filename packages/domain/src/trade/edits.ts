@@ -17,7 +17,10 @@ export function withLineEdits(terms: BillTerms, edits: ChangeRequest['items']): 
 }
 
 /** The terms that an edit request asks for, or none when it is only a note. */
-export function termsAskedFor(terms: Terms, request: ChangeRequest): Terms | undefined {
+export function termsAskedFor(
+  terms: Terms,
+  request: Pick<ChangeRequest, 'items' | 'amountPaisa'>,
+): Terms | undefined {
   if (isBillTerms(terms) && request.items.length > 0) return withLineEdits(terms, request.items);
   if (terms.kind !== 'entry' || request.amountPaisa === undefined) return undefined;
   return { ...terms, amountPaisa: request.amountPaisa };

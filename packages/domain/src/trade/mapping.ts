@@ -17,13 +17,14 @@ export type Mapping = z.infer<typeof mappingSchema>;
 /** Where a partner's goods go among one's own. */
 export type Shelf = Pick<Mapping, 'productId' | 'factor'>;
 
-/** One partner's mappings by their item. Two offline phones can each map one item: the later stands. */
-export function mappingsFor(mappings: Iterable<Mapping>, contactId: string): Map<string, Mapping> {
-  const latest = new Map<string, Mapping>();
+/** Each partner's mappings by their item. Two offline phones can each map one: the later stands. */
+export function mappingsByContact(mappings: Iterable<Mapping>): Map<string, Map<string, Mapping>> {
+  const byContact = new Map<string, Map<string, Mapping>>();
   for (const mapping of mappings) {
-    if (mapping.contactId !== contactId) continue;
+    const latest = byContact.get(mapping.contactId) ?? new Map<string, Mapping>();
+    byContact.set(mapping.contactId, latest);
     const held = latest.get(mapping.partnerItem);
     if (!held || held.updatedAt <= mapping.updatedAt) latest.set(mapping.partnerItem, mapping);
   }
-  return latest;
+  return byContact;
 }

@@ -23,6 +23,16 @@ export function isPlainOrder(order: Bill): boolean {
   );
 }
 
+/** An order as its buyer wrote it, before the catalogue has had its say. */
+export function orderTermsOf(order: Bill): BillTerms {
+  const terms = billTermsOf(order, new Map());
+  const items = terms.items.map((line, index) => ({
+    ...line,
+    itemKey: order.items[index]?.partnerItem,
+  }));
+  return { ...terms, kind: 'order', items };
+}
+
 /** The prices in the supplier's last edit request, which count as theirs for this order. */
 export function quotesIn({ history }: Pick<Proposal, 'history'>): Quotes {
   const asked = history.findLast(({ action, terms }) => action === 'requestChange' && terms)?.terms;
@@ -51,16 +61,12 @@ export function priceOrder(
   quotes: Quotes,
 ): { terms: BillTerms; repriced?: BillTerms } {
   const listings = listingsOf(catalog);
-  const seen = billTermsOf(order, new Map());
-  const items = seen.items.map((line, index): TradeLine => {
-    const itemKey = order.items[index]?.partnerItem;
-    return {
-      ...line,
-      itemKey,
-      ...listings.get(itemKey ?? ''),
-      unitPricePaisa: line.unitPricePaisa,
-    };
-  });
+  const seen = orderTermsOf(order);
+  const items = seen.items.map((line): TradeLine => ({
+    ...line,
+    ...listings.get(line.itemKey ?? ''),
+    unitPricePaisa: line.unitPricePaisa,
+  }));
 
   const edits = items.flatMap(({ itemKey, qty, unitPricePaisa }, itemIndex) => {
     const listedPaisa = listings.get(itemKey ?? '')?.unitPricePaisa;
@@ -69,6 +75,6 @@ export function priceOrder(
     return stands ? [] : { itemIndex, qty, unitPricePaisa: listedPaisa };
   });
 
-  const terms: BillTerms = { ...seen, kind: 'order', items };
+  const terms: BillTerms = { ...seen, items };
   return edits.length > 0 ? { terms, repriced: withLineEdits(terms, edits) } : { terms };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, instant, note, recordBase } from '../fields/stored';
 import { PROPOSAL_STATUSES, whoseTurn } from './lifecycle';
-import { termsSchema } from './terms';
+import { type Terms, termsSchema } from './terms';
 
 const role = z.enum(['author', 'receiver']);
 
@@ -54,6 +54,16 @@ export function eventsAt(
   return history.filter(({ action }) => (action === 'revise' ? ++current : current) === revision);
 }
 
+export function termsAt(proposal: Pick<Proposal, 'history' | 'terms'>, revision: number): Terms {
+  return eventsAt(proposal, revision + 1)[0]?.terms ?? proposal.terms;
+}
+
 export function needsMyAnswer(proposal: Proposal): boolean {
   return whoseTurn(proposal) === proposal.role;
+}
+
+/** Whether it is the user's own, and ended in neither book by a rejection or a cancellation. */
+export function wasTurnedBack({ role, history }: Proposal): boolean {
+  const last = history.at(-1)?.action;
+  return role === 'author' && (last === 'reject' || last === 'cancel');
 }

@@ -5,6 +5,7 @@ import type { Product } from '../stock/product';
 import { matchKey } from '../text/search';
 import { parseItemKey } from './item-key';
 import type { Mapping, Shelf } from './mapping';
+import { oncePerMap } from './once-per-map';
 import type { BillTerms, TradeLine } from './terms';
 
 /** What a partner tells of one of their items, on a line or in a catalogue. */
@@ -12,11 +13,6 @@ export type PartnerGoods = Pick<
   TradeLine,
   'name' | 'unit' | 'itemKey' | 'receiverKey' | 'baseUnit' | 'factor' | 'barcode'
 >;
-
-export interface Recognised extends Shelf {
-  /** Found by barcode or name, and not yet confirmed by a trade or by the user. */
-  isSuggested?: boolean;
-}
 
 export interface OwnGoods {
   products: ReadonlyMap<string, Product>;
@@ -27,7 +23,7 @@ export interface OwnGoods {
 const MOST_LOOKALIKES = 3;
 
 /** The receiver's own product for each line of a trade. */
-export function recogniseLines(terms: BillTerms, own: OwnGoods): (Recognised | undefined)[] {
+export function recogniseLines(terms: BillTerms, own: OwnGoods): (Shelf | undefined)[] {
   return terms.items.map((line) => {
     if (terms.kind !== 'order') return recognise(line, own);
     const { productId } = parseItemKey(line.itemKey ?? '');
@@ -35,8 +31,11 @@ export function recogniseLines(terms: BillTerms, own: OwnGoods): (Recognised | u
   });
 }
 
-/** The owner's product for a partner's goods. Nothing is guessed where the units cannot be related. */
-export function recognise(goods: PartnerGoods, own: OwnGoods): Recognised | undefined {
+/**
+ * The owner's product for a partner's goods: the one that either side has mapped them to, else the
+ * only one with their barcode or name. Nothing is guessed where the units cannot be related.
+ */
+export function recognise(goods: PartnerGoods, own: OwnGoods): Shelf | undefined {
   const mapping = own.mappings.get(goods.itemKey ?? '');
   if (mapping) return { productId: mapping.productId, factor: mapping.factor };
 
@@ -48,8 +47,7 @@ export function recognise(goods: PartnerGoods, own: OwnGoods): Recognised | unde
   if (certain) return certain;
 
   const [alike, ...others] = namesakes(goods, own.products);
-  const suggested = others.length === 0 ? shelfOn(alike, goods) : undefined;
-  return suggested && { ...suggested, isSuggested: true };
+  return others.length === 0 ? shelfOn(alike, goods) : undefined;
 }
 
 /** How many of a product's base units one of the partner's units holds, where the units say so. */
@@ -108,14 +106,3 @@ const mappedProducts = oncePerMap(
       [...mappings].map(([item, { productId }]) => [parseItemKey(item).productId, productId]),
     ),
 );
-
-function oncePerMap<Source extends object, Index>(
-  build: (source: Source) => Index,
-): (source: Source) => Index {
-  const built = new WeakMap<Source, Index>();
-  return (source) => {
-    const index = built.get(source) ?? build(source);
-    built.set(source, index);
-    return index;
-  };
-}

@@ -1,6 +1,6 @@
-import { needsMyAnswer } from '@jorakhata/domain/trade/proposal';
+import { inboxCount } from '@/services/trade/inbox';
 import { useBooks } from '../useBooks';
 
 export function useInboxCount(): number {
-  return useBooks((state) => [...state.openProposals.values()].filter(needsMyAnswer).length);
+  return useBooks(inboxCount);
 }

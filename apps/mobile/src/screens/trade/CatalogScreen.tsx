@@ -1,10 +1,102 @@
-// SCAFFOLD
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { Missing } from '@/components/layout/Missing';
+import {
+  cartFrom,
+  cartSchema,
+  EMPTY_CART,
+  type Wanted,
+  withQuantities,
+} from '@jorakhata/domain/trade/cart';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layout/Screen';
+import { CatalogPage } from '@/components/trade/catalog/CatalogPage';
+import { Placeholder, Spinner } from '@/components/ui/Placeholder';
+import { activeLinkOf } from '@/database/selectors';
+import { useCatalog } from '@/hooks/trade/useCatalog';
+import { useProposal } from '@/hooks/trade/useProposal';
+import { useBooks } from '@/hooks/useBooks';
+import { useHistory } from '@/hooks/useHistory';
+import { useKhata } from '@/providers/contexts';
+import { explain } from '@/services/explain';
+import { readLocal } from '@/services/local-values';
+import { cartKey, recentOrders } from '@/services/trade/orders';
 
-export function CatalogScreen(
-  _: StaticScreenProps<{ contactId: string; wanted?: { productId: string; baseQty: number }[] }>,
-): ReactNode {
-  return <Missing title="" />;
+type Props = StaticScreenProps<{
+  contactId: string;
+  wanted?: Wanted[];
+  /** An open order to change. */
+  orderId?: string;
+  /** A closed order whose lines go into the cart. */
+  copyOfId?: string;
+}>;
+
+export function CatalogScreen({ route }: Props): ReactNode {
+  const { contactId, wanted, orderId, copyOfId } = route.params;
+  const { t } = useTranslation();
+  const khata = useKhata();
+  const navigation = useNavigation();
+  const name = useBooks((state) => state.contact.get(contactId)?.name ?? '');
+  const link = useBooks((state) => activeLinkOf(state, contactId));
+  const isShelfLoaded = useBooks((state) => state.isShelfLoaded);
+  const { catalog, failure, retry } = useCatalog(contactId);
+  const source = useProposal(orderId ?? copyOfId);
+  const kept = useHistory(
+    useCallback(
+      async (books) => ({
+        recent: await recentOrders(books, contactId),
+        cart: (await readLocal(khata, cartKey(contactId), cartSchema)) ?? EMPTY_CART,
+      }),
+      [khata, contactId],
+    ),
+  );
+
+  function instead(content: ReactNode): ReactNode {
+    return (
+      <Screen title={name} subtitle={t('trade.catalog.title')}>
+        {content}
+      </Screen>
+    );
+  }
+
+  if (!link) {
+    const action = {
+      label: t('trade.link.title'),
+      onPress: () => navigation.navigate('LinkContact', { contactId }),
+    };
+    return instead(
+      <Placeholder icon="link-outline" title={t('trade.catalog.unlinked')} action={action} />,
+    );
+  }
+  if (!link.partnerHasCatalog || catalog?.items.length === 0) {
+    const onPress = (): void => navigation.navigate('BillForm', { kind: 'purchase', contactId });
+    return instead(
+      <Placeholder
+        icon="storefront-outline"
+        title={t('trade.catalog.empty', { name })}
+        body={t('trade.catalog.emptyBody')}
+        action={{ label: t('trade.catalog.record'), onPress }}
+      />,
+    );
+  }
+  if (!catalog && failure) {
+    return instead(
+      <Placeholder
+        icon="cloud-offline-outline"
+        title={t('trade.catalog.failed')}
+        body={explain(t, failure)}
+        action={{ label: t('kit.retry'), onPress: retry }}
+      />,
+    );
+  }
+  if (!catalog || !kept || source === undefined || !isShelfLoaded) return instead(<Spinner />);
+
+  const copied = source ? cartFrom(source.proposal) : EMPTY_CART;
+  return (
+    <CatalogPage
+      {...{ contactId, name, catalog, wanted }}
+      recent={kept.recent}
+      startingCart={orderId ? copied : withQuantities(kept.cart, copied.quantities)}
+      order={orderId ? source?.proposal : undefined}
+    />
+  );
 }

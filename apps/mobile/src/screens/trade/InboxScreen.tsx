@@ -1,7 +1,127 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
-import { Missing } from '@/components/layout/Missing';
+import { type Day, dayOf } from '@jorakhata/domain/calendar/day';
+import type { Link } from '@jorakhata/domain/trade/link';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '@/components/layout/CardList';
+import { Screen } from '@/components/layout/Screen';
+import { ProposalRow } from '@/components/trade/inbox/ProposalRow';
+import { FirstLink } from '@/components/trade/linking/FirstLink';
+import { InvitationCard } from '@/components/trade/linking/InvitationCard';
+import { SentInvitationRow } from '@/components/trade/linking/SentInvitationRow';
+import { Setbacks } from '@/components/trade/Setbacks';
+import { Button } from '@/components/ui/Button';
+import { Chips } from '@/components/ui/Chips';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { useTwins } from '@/hooks/matching/useTwins';
+import { batchable } from '@/hooks/trade/useBatch';
+import { useInboxCount } from '@/hooks/trade/useInboxCount';
+import { type TrayName, TRAYS, useTrays } from '@/hooks/trade/useTrays';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
 
 export function InboxScreen(): ReactNode {
-  return <Missing title="" />;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const navigation = useNavigation();
+  const [shown, setShown] = useState<TrayName>('forYou');
+  const trays = useTrays(shown);
+  const twins = useTwins();
+  const count = useInboxCount();
+  const isLinked = useBooks(({ link }) =>
+    [...link.values()].some(({ status }) => status === 'active'),
+  );
+
+  const { proposals, invitations, loadMore } = trays[shown];
+  const counts = {
+    forYou: count,
+    sent: (trays.sent.proposals?.length ?? 0) + trays.sent.invitations.length,
+    done: 0,
+  };
+  const options = TRAYS.map((value) => ({
+    value,
+    label:
+      t(`trade.inbox.tray.${value}`) + (counts[value] ? ` ${format.digits(counts[value])}` : ''),
+  }));
+  const sections = proposals && [
+    ...byDay(proposals).map(([day, items]) => ({ title: format.day(day, today), items })),
+    { title: t('trade.inbox.invitations'), items: invitations },
+  ];
+  const hasSeveral = shown === 'forYou' && twins && batchable(proposals ?? [], twins).length > 1;
+
+  function renderItem(item: Proposal | Link): ReactNode {
+    if (!('terms' in item)) {
+      return item.role === 'invitee' ? (
+        <InvitationCard key={item.id} link={item} />
+      ) : (
+        <SentInvitationRow link={item} />
+      );
+    }
+    const isToAccept = shown === 'forYou' && item.role === 'receiver';
+    return (
+      <ProposalRow proposal={item} isToAccept={isToAccept} hasTwin={twins?.has(item.id) ?? false} />
+    );
+  }
+
+  return (
+    <Screen
+      tabIcon="file-tray-outline"
+      title={t('trade.inbox.title')}
+      subtitle={count > 0 ? t('trade.inbox.needAnswer', { count }) : t('trade.inbox.clear')}
+      floating={
+        hasSeveral && (
+          <Button
+            shape="floating"
+            icon="checkmark-done"
+            label={t('trade.several.title')}
+            onPress={() => navigation.navigate('AcceptSeveral')}
+          />
+        )
+      }
+    >
+      <CardList<Proposal | Link>
+        sections={sections}
+        keyOf={(item) => item.id}
+        renderItem={renderItem}
+        onEndReached={loadMore}
+        header={
+          <>
+            <Chips
+              scrolls
+              label={t('kit.show')}
+              options={options}
+              value={shown}
+              onChange={setShown}
+            />
+            <Setbacks />
+          </>
+        }
+        empty={
+          isLinked ? (
+            <Placeholder
+              icon="file-tray-outline"
+              title={t(`trade.inbox.empty.${shown}`)}
+              body={t('trade.inbox.emptyBody')}
+            />
+          ) : (
+            <FirstLink />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+function byDay(newestFirst: readonly Proposal[]): [Day, Proposal[]][] {
+  const days: [Day, Proposal[]][] = [];
+  for (const proposal of newestFirst) {
+    const day = dayOf(proposal.updatedAt);
+    const last = days.at(-1);
+    if (last?.[0] === day) last[1].push(proposal);
+    else days.push([day, [proposal]]);
+  }
+  return days;
 }

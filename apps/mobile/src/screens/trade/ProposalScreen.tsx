@@ -1,8 +1,21 @@
-// SCAFFOLD
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Missing } from '@/components/layout/Missing';
+import { ProposalPage } from '@/components/trade/proposal/ProposalPage';
+import { useTwins } from '@/hooks/matching/useTwins';
+import { useProposal } from '@/hooks/trade/useProposal';
+import { useBooks } from '@/hooks/useBooks';
 
-export function ProposalScreen(_: StaticScreenProps<{ proposalId: string }>): ReactNode {
-  return <Missing title="" />;
+export function ProposalScreen({ route }: StaticScreenProps<{ proposalId: string }>): ReactNode {
+  const { t } = useTranslation();
+  const file = useProposal(route.params.proposalId);
+  const twins = useTwins();
+  const isShelfLoaded = useBooks((state) => state.isShelfLoaded);
+  if (!file || !twins || !isShelfLoaded) {
+    return <Missing title={t('trade.inbox.title')} isLoading={file !== null} />;
+  }
+  // Matches are chosen by line, so they start afresh with each revision.
+  const { id, revision } = file.proposal;
+  return <ProposalPage key={`${id}/${revision}`} file={file} twin={twins.get(id)} />;
 }

@@ -47,7 +47,17 @@ export function matchesFor(
   });
 }
 
-/** Accepts the revision that was shown. Where it becomes a sale, each line takes today's cost. */
+/** The matches that an acceptance carries. Where it becomes a sale, each takes today's cost. */
+export function acceptedMatches(
+  state: BooksState,
+  proposal: Proposal,
+  chosen: readonly Match[] = [],
+): Match[] {
+  const matches = matchesFor(state, proposal, chosen);
+  return proposal.terms.kind === 'sale' ? matches : withCosts(state, matches);
+}
+
+/** Accepts the revision that was shown. */
 export function acceptProposal(
   khata: Khata,
   proposal: Proposal,
@@ -98,12 +108,11 @@ export function rematch(
 }
 
 function accept(action: Action, proposal: Proposal, chosen: readonly Match[]): Promise<void> {
-  const { id, revision, terms } = proposal;
-  const matches = matchesFor(action.state, proposal, chosen);
+  const { id, revision } = proposal;
   const body: Acceptance = {
     revision,
     date: action.khata.clock.today(),
-    matches: terms.kind === 'sale' ? matches : withCosts(action.state, matches),
+    matches: acceptedMatches(action.state, proposal, chosen),
   };
   return queueAnswer(action, 'accept', id, body);
 }

@@ -1,3 +1,4 @@
+import type { Contact } from '@jorakhata/domain/ledger/contact';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Link } from '@jorakhata/domain/trade/link';
 import type { BooksState } from '@/database/state';
@@ -35,16 +36,17 @@ export function acceptInvitation(khata: Khata, linkId: string, contactId: string
   return act(khata, (action) => linkTo(action, linkId, contactId));
 }
 
-/** Accepts an invitation from someone who is not in the books yet. */
+/** Accepts an invitation from someone who is not in the books yet. Gives their contact's id. */
 export function acceptAsNewContact(
   khata: Khata,
   linkId: string,
   details: ContactDetails,
-): Promise<void> {
+): Promise<string> {
   return act(khata, async (action) => {
     const id = khata.clock.newId();
     await action.save('contact', { ...details, id, archived: false });
     await linkTo(action, linkId, id);
+    return id;
   });
 }
 
@@ -66,6 +68,16 @@ export function openInvitations({ link }: Pick<BooksState, 'link'>, role: Link['
   return [...link.values()]
     .filter((each) => each.status === 'invited' && each.role === role)
     .sort((a, b) => b.updatedAt - a.updatedAt);
+}
+
+export function unlinkedContacts({
+  contact,
+  link,
+}: Pick<BooksState, 'contact' | 'link'>): Contact[] {
+  const linked = new Set(
+    [...link.values()].map((each) => each.status === 'active' && each.contactId),
+  );
+  return [...contact.values()].filter(({ id }) => !linked.has(id));
 }
 
 function linkTo(action: Action, linkId: string, contactId: string): Promise<void> {

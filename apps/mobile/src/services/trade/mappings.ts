@@ -1,14 +1,19 @@
-import { mappingsFor, type Shelf } from '@jorakhata/domain/trade/mapping';
+import { mappingsByContact, type Shelf } from '@jorakhata/domain/trade/mapping';
+import { oncePerMap } from '@jorakhata/domain/trade/once-per-map';
 import type { OwnGoods, PartnerGoods } from '@jorakhata/domain/trade/recognition';
 import type { BooksState } from '@/database/state';
 import { act } from '../action';
 import type { Khata } from '../khata';
 
+const byContact = oncePerMap((mappings: BooksState['mapping']) =>
+  mappingsByContact(mappings.values()),
+);
+
 export function ownGoodsOf(
   { product, mapping }: Pick<BooksState, 'product' | 'mapping'>,
   contactId: string,
 ): OwnGoods {
-  return { products: product, mappings: mappingsFor(mapping.values(), contactId) };
+  return { products: product, mappings: byContact(mapping).get(contactId) ?? new Map() };
 }
 
 /** Says which of the user's products a partner's item is, for every trade accepted from now on. */

@@ -20,9 +20,8 @@ interface Ordering {
   orderId?: string;
 }
 
-/** Where the cart for a supplier, or the changes to one order, are kept on this phone. */
-export function cartKey({ contactId, orderId }: Pick<Ordering, 'contactId' | 'orderId'>): string {
-  return `order-cart/${orderId ?? contactId}`;
+export function cartKey(contactId: string): string {
+  return `order-cart/${contactId}`;
 }
 
 /** Queues an order at the prices that the buyer saw, and empties its cart. Gives its id. */
@@ -46,7 +45,7 @@ export function sendOrder(khata: Khata, ordering: Ordering): Promise<string> {
       paidPaisa: 0,
       mode: 'credit',
     });
-    action.keepLocally(cartKey(ordering), undefined);
+    if (!ordering.orderId) action.keepLocally(cartKey(contactId), undefined);
     return id;
   });
 }

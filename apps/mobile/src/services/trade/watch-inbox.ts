@@ -1,6 +1,111 @@
+import type { Link } from '@jorakhata/domain/trade/link';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { termsTotal } from '@jorakhata/domain/trade/terms';
+import type { TFunction } from 'i18next';
+import type { BooksState } from '@/database/state';
 import type { Unsubscribe } from '@/device/device';
+import { dotted } from '@/language/dotted';
+import { type Format, formatFor } from '@/language/format';
+import { translatorFor } from '@/language/i18n';
 import type { Khata } from '../khata';
+import { readSetbacks } from './setbacks';
+import { eventText, kindText, partnerName, proposalText } from './wording';
 
+interface Heard {
+  proposals: Proposal[];
+  links: Link[];
+  refused: BooksState['refused'];
+}
+
+interface News {
+  title: string;
+  body: string;
+  path: string;
+}
+
+const INBOX = 'inbox';
+const MOST_NAMED = 5;
+
+/** Raises one notification for each pull that brings a partner's doing, or an answer's failure. */
 export function watchInbox(khata: Khata): Unsubscribe {
-  return khata.sync.onArrival(() => undefined);
+  const { books, device, sync } = khata;
+  let told = books.state.getState();
+  let heardVersion = told.position.cursor;
+  let links: Link[] = [];
+
+  const stopLinks = books.state.subscribe((state, before) => {
+    if (state.link === before.link) return;
+    const changed = [...state.link.values()].filter(
+      (link) => !link.unsent && isNews(link, before.link.get(link.id)),
+    );
+    links.push(...changed);
+  });
+
+  const stopArrivals = sync.onArrival(({ changes, isRestore }) => {
+    const state = books.state.getState();
+    // A repair fetches old records again, and those are no news.
+    const proposals = changes.flatMap((change) =>
+      change.type === 'proposal' && change.version > heardVersion ? change.record : [],
+    );
+    const refused = new Map([...state.refused].filter(([key]) => !told.refused.has(key)));
+    if (!isRestore) {
+      tell(khata, { proposals, links, refused }).catch((error) => device.crashes.report(error));
+    }
+    heardVersion = Math.max(heardVersion, state.position.cursor);
+    told = state;
+    links = [];
+  });
+
+  return () => {
+    stopLinks();
+    stopArrivals();
+  };
+}
+
+function isNews({ status, role }: Link, before: Link | undefined): boolean {
+  if (status === before?.status) return false;
+  return status === 'ended' || status === (role === 'invitee' ? 'invited' : 'active');
+}
+
+async function tell({ books, device, preferences }: Khata, heard: Heard): Promise<void> {
+  const { language } = preferences.getState();
+  const t = translatorFor(language);
+  const state = books.state.getState();
+  const setbacks = await readSetbacks(books, heard.refused, t);
+  const isUntold = ({ id }: { id: string }): boolean =>
+    !setbacks.some(({ subjectId }) => subjectId === id);
+
+  const news: News[] = [
+    ...setbacks.map(({ name, text }) => ({
+      title: name || t('trade.inbox.title'),
+      body: text,
+      path: INBOX,
+    })),
+    ...heard.links.filter(isUntold).map((link) => ({
+      title: partnerName(state, link),
+      body: t(`trade.news.${link.status}`),
+      path: INBOX,
+    })),
+    ...heard.proposals
+      .filter(isUntold)
+      .flatMap((each) => newsOf(t, formatFor(language), each, partnerName(state, each)) ?? []),
+  ];
+  const [first, ...more] = news;
+  if (!first || !(await device.notifier.requestPermission())) return;
+  if (more.length === 0) return device.notifier.notifyNow(first.title, first.body, first.path);
+  const names = [...new Set(news.map(({ title }) => title))].slice(0, MOST_NAMED).join(', ');
+  return device.notifier.notifyNow(t('trade.news.many', { count: news.length }), names, INBOX);
+}
+
+function newsOf(t: TFunction, format: Format, proposal: Proposal, name: string): News | undefined {
+  const { id, role, terms, history } = proposal;
+  const event = history.at(-1);
+  if (!event || event.by === role || event.action === 'unlink' || event.action === 'supersede') {
+    return undefined;
+  }
+  const what =
+    event.action === 'send'
+      ? proposalText(t, proposal)
+      : dotted(eventText(t, event, role, name), kindText(t, terms));
+  return { title: name, body: dotted(what, format.money(termsTotal(terms))), path: `order/${id}` };
 }

@@ -1,7 +1,7 @@
 import { asPrivate, type Dealing } from '@jorakhata/domain/documents/document';
 import type { ChangeRequest, Revision } from '@jorakhata/domain/trade/answers';
 import { termsAskedFor } from '@jorakhata/domain/trade/edits';
-import { eventsAt } from '@jorakhata/domain/trade/proposal';
+import { eventsAt, termsAt } from '@jorakhata/domain/trade/proposal';
 import { isDeepStrictEqual } from 'node:util';
 import type { Writing } from '../../books/writing';
 import { findDealing } from './dealings';
@@ -30,7 +30,7 @@ export function isRepeatedRequest(
     ({ action }) => action === 'requestChange',
   );
   if (proposal.receiverId !== userId || !first) return false;
-  const seen = eventsAt(proposal, request.revision + 1)[0]?.terms ?? proposal.terms;
+  const seen = termsAt(proposal, request.revision);
   return isSameJson([first.note, first.terms], [request.note, termsAskedFor(seen, request)]);
 }
 

@@ -3,7 +3,7 @@ import { ONE } from '@jorakhata/domain/money/quantity';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { timeOrderedId } from '@jorakhata/domain/sync/ids';
 import { parseItemKey } from '@jorakhata/domain/trade/item-key';
-import { type Mapping, mappingsFor, type Shelf } from '@jorakhata/domain/trade/mapping';
+import { type Mapping, mappingsByContact, type Shelf } from '@jorakhata/domain/trade/mapping';
 import { recognise } from '@jorakhata/domain/trade/recognition';
 import { productFromLine } from '@jorakhata/domain/trade/shelving';
 import type { BillTerms, TradeLine } from '@jorakhata/domain/trade/terms';
@@ -98,7 +98,7 @@ export async function mappingsOf(
   contactId: string,
 ): Promise<Map<string, Mapping>> {
   const stored = await stores.mapping.where(queries, ownerId, eq(mappings.contactId, contactId));
-  return mappingsFor(recordsById(stored).values(), contactId);
+  return mappingsByContact(recordsById(stored).values()).get(contactId) ?? new Map();
 }
 
 /** The owner's products that any unit of these goods of the partner's is mapped to. */

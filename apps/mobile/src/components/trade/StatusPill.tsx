@@ -1,0 +1,36 @@
+import { needsMyAnswer, type Proposal } from '@jorakhata/domain/trade/proposal';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { queuedActionOn } from '@/database/selectors';
+import { useBooks } from '@/hooks/useBooks';
+import { Pill } from '../ui/Pill';
+
+const LOOKS = {
+  queued: { tone: 'waiting', icon: 'cloud-upload-outline' },
+  yours: { tone: 'waiting', icon: 'time-outline' },
+  editAsked: { tone: 'waiting', icon: 'create-outline' },
+  repriced: { tone: 'waiting', icon: 'pricetag-outline' },
+  theirs: { tone: 'primary', icon: 'time-outline' },
+  accepted: { tone: 'toward', icon: 'checkmark-done' },
+  rejected: { tone: 'away', icon: 'close' },
+  cancelled: { tone: 'quiet', icon: 'ban-outline' },
+  merged: { tone: 'quiet', icon: 'git-merge-outline' },
+} as const;
+
+export function StatusPill({ proposal }: { proposal: Proposal }): ReactNode {
+  const { t } = useTranslation();
+  const isQueued = useBooks((state) => queuedActionOn(state, proposal.id) !== undefined);
+  const standing = isQueued ? 'queued' : standingOf(proposal);
+  return <Pill {...LOOKS[standing]} label={t(`trade.status.${standing}`)} />;
+}
+
+function standingOf(proposal: Proposal): keyof typeof LOOKS {
+  const { status, history } = proposal;
+  const last = history.at(-1)?.action;
+  if (last === undefined) return 'queued';
+  if (status !== 'sent' && status !== 'changeRequested')
+    return last === 'merge' ? 'merged' : status;
+  if (!needsMyAnswer(proposal)) return 'theirs';
+  if (status === 'sent') return 'yours';
+  return last === 'reprice' ? 'repriced' : 'editAsked';
+}

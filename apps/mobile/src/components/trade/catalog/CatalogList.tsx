@@ -1,0 +1,103 @@
+import { NO_STOCK } from '@jorakhata/domain/stock/level';
+import { needsRestocking } from '@jorakhata/domain/stock/status';
+import type { CatalogItem } from '@jorakhata/domain/trade/catalog';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CartControl } from '@/hooks/trade/useCart';
+import { useShelves } from '@/hooks/trade/useShelves';
+import type { Shelves } from '@/services/trade/inspection';
+import { ownProductId, type Storefront } from '@/services/trade/storefront';
+import { CardList } from '../../layout/CardList';
+import { Chips } from '../../ui/Chips';
+import { Placeholder } from '../../ui/Placeholder';
+import { CatalogRow } from './CatalogRow';
+import { OffersSheet } from './OffersSheet';
+
+type Filter = 'all' | 'low' | 'bought' | `in ${string}`;
+
+interface CatalogListProps extends Pick<CartControl, 'cart' | 'setQuantities'> {
+  storefront: Storefront;
+  query: string;
+  /** Notices above the list. */
+  children: ReactNode;
+}
+
+export function CatalogList({
+  storefront,
+  query,
+  children,
+  ...picking
+}: CatalogListProps): ReactNode {
+  const { t } = useTranslation();
+  const shelves = useShelves();
+  const [chosen, setChosen] = useState<Filter>('all');
+  const [opened, setOpened] = useState<CatalogItem>();
+  const sought = useDeferredValue(query);
+  // A search looks through the whole catalogue, whichever chip was chosen.
+  const filter = sought === '' ? chosen : 'all';
+  const sections = useMemo(
+    () => [
+      {
+        items: storefront
+          .search(sought)
+          .filter((item) => passes(item, filter, storefront, shelves)),
+      },
+    ],
+    [storefront, sought, filter, shelves],
+  );
+  const options: { value: Filter; label: string }[] = [
+    { value: 'all', label: t('ledger.filter.all') },
+    { value: 'low', label: t('trade.catalog.low') },
+    { value: 'bought', label: t('trade.catalog.bought') },
+    ...storefront.categories.map((label) => ({ value: `in ${label}` as const, label })),
+  ];
+
+  return (
+    <>
+      <CardList
+        sections={sections}
+        keyOf={(item) => item.productId}
+        header={
+          <>
+            {sought === '' && (
+              <Chips
+                scrolls
+                label={t('kit.show')}
+                options={options}
+                value={filter}
+                onChange={setChosen}
+              />
+            )}
+            {children}
+          </>
+        }
+        empty={<Placeholder icon="search-outline" title={t('trade.catalog.noMatch')} />}
+        renderItem={(item) => (
+          <CatalogRow
+            item={item}
+            storefront={storefront}
+            onOpen={() => setOpened(item)}
+            {...picking}
+          />
+        )}
+      />
+      {opened && <OffersSheet item={opened} onClose={() => setOpened(undefined)} {...picking} />}
+    </>
+  );
+}
+
+function passes(
+  item: CatalogItem,
+  filter: Filter,
+  storefront: Storefront,
+  shelves: Shelves,
+): boolean {
+  if (filter === 'all') return true;
+  if (filter === 'bought')
+    return item.offers.some(({ itemKey }) => storefront.lastPrices.has(itemKey));
+  if (filter !== 'low') return item.category !== undefined && filter === `in ${item.category}`;
+  const product = shelves.product.get(ownProductId(storefront, item) ?? '');
+  return (
+    product !== undefined && needsRestocking(product, shelves.stock.get(product.id) ?? NO_STOCK)
+  );
+}

@@ -1,0 +1,96 @@
+import { problemIn } from '@jorakhata/domain/fields/problem';
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
+import type { CartLine } from '@jorakhata/domain/trade/cart';
+import { noteFormSchema } from '@jorakhata/domain/trade/forms';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { CartControl } from '@/hooks/trade/useCart';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useKhata } from '@/providers/contexts';
+import { saveMapping } from '@/services/trade/mappings';
+import type { Storefront } from '@/services/trade/storefront';
+import { Button } from '../../ui/Button';
+import { Card, Panel } from '../../ui/Card';
+import { Field } from '../../ui/Field';
+import { Row } from '../../ui/Row';
+import { Sheet } from '../../ui/Sheet';
+import { ShelfLink } from '../mapping/ShelfLink';
+import { TotalLine } from '../TotalLine';
+import { timesText } from '../wording';
+import { PriceChange } from './CatalogRow';
+
+interface OrderSheetProps extends Pick<CartControl, 'cart' | 'setNote'> {
+  contactId: string;
+  lines: readonly CartLine[];
+  storefront: Storefront;
+  /** Notices of what was left out. */
+  children: ReactNode;
+  onSend: (note: string | undefined) => Promise<void>;
+  onClose: () => void;
+}
+
+/** The order before it is sent, with where each line will land in the buyer's stock. */
+export function OrderSheet(props: OrderSheetProps): ReactNode {
+  const { contactId, lines, storefront, cart, setNote, children, onSend, onClose } = props;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const khata = useKhata();
+  const name = useBooks((state) => state.contact.get(contactId)?.name);
+  const { data: form, error } = noteFormSchema.safeParse(cart);
+
+  return (
+    <Sheet
+      title={t('trade.cart.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <TotalLine
+            label={t('trade.part.total')}
+            totalPaisa={sumOf(lines, (line) => line.totalPaisa)}
+          />
+          <Button
+            icon="paper-plane-outline"
+            label={t('trade.cart.send')}
+            disabled={!form || lines.length === 0}
+            onPress={() => onSend(form?.note)}
+          />
+        </>
+      }
+    >
+      {children}
+      <Card>
+        {lines.map((line) => (
+          <View key={line.itemKey}>
+            <Row
+              title={line.name}
+              subtitle={timesText(format, line)}
+              value={format.money(line.totalPaisa)}
+            >
+              <PriceChange
+                pricePaisa={line.unitPricePaisa}
+                lastPaisa={storefront.lastPrices.get(line.itemKey)}
+              />
+            </Row>
+            <ShelfLink
+              goods={line}
+              shelf={storefront.shelves.get(line.itemKey)}
+              makesProduct
+              onMatch={(shelf) => saveMapping(khata, contactId, line, shelf)}
+            />
+          </View>
+        ))}
+      </Card>
+      <Panel>
+        <Field
+          label={t('kit.note')}
+          hint={t('trade.cart.hint', { name })}
+          error={error && t(`problems.field.${problemIn(error.issues[0]?.message)}`)}
+          value={cart.note}
+          onChangeText={setNote}
+        />
+      </Panel>
+    </Sheet>
+  );
+}

@@ -1,0 +1,75 @@
+import { agreedChangeOf } from '@jorakhata/domain/matching/outlook';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShelves } from '@/hooks/trade/useShelves';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/language/dotted';
+import { matchesFor } from '@/services/trade/answers';
+import { checkLines, concernIn } from '@/services/trade/inspection';
+import { kindText, partnerName, proposalText } from '@/services/trade/wording';
+import { toneOfBalance } from '@/theme/colours';
+import { type IconName, IconTile } from '../../ui/Icon';
+import { Pill } from '../../ui/Pill';
+import { Row } from '../../ui/Row';
+import { StatusPill } from '../StatusPill';
+
+const ICONS: Record<Terms['kind'], IconName> = {
+  order: 'cart-outline',
+  purchase: 'bag-handle-outline',
+  sale: 'receipt-outline',
+  entry: 'cash-outline',
+  saleReturn: 'return-up-back-outline',
+  purchaseReturn: 'return-up-back-outline',
+  reversal: 'arrow-undo-outline',
+  startingBalance: 'flag-outline',
+};
+
+interface ProposalRowProps {
+  proposal: Proposal;
+  isToAccept: boolean;
+  hasTwin: boolean;
+}
+
+export function ProposalRow({ proposal, isToAccept, hasTwin }: ProposalRowProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const name = useBooks((state) => partnerName(state, proposal));
+  const { id, terms, updatedAt } = proposal;
+  const tone = terms.kind === 'entry' ? toneOfBalance(-agreedChangeOf(proposal)) : 'primary';
+  return (
+    <Row
+      leading={<IconTile name={ICONS[terms.kind]} tone={tone} />}
+      title={name}
+      subtitle={dotted(proposalText(t, proposal), format.time(updatedAt))}
+      value={format.money(termsTotal(terms))}
+      trailing={
+        isToAccept ? (
+          <ConcernPill proposal={proposal} hasTwin={hasTwin} />
+        ) : (
+          <StatusPill proposal={proposal} />
+        )
+      }
+      onPress={() => navigation.navigate('Proposal', { proposalId: id })}
+    />
+  );
+}
+
+/** What to look at before accepting, or else just what kind of thing it is. */
+function ConcernPill({ proposal, hasTwin }: Omit<ProposalRowProps, 'isToAccept'>): ReactNode {
+  const { t } = useTranslation();
+  const shelves = useShelves();
+  const isShelfLoaded = useBooks((state) => state.isShelfLoaded);
+  const checks = isShelfLoaded
+    ? checkLines(shelves, proposal.terms, matchesFor(shelves, proposal))
+    : [];
+  const concern = hasTwin ? 'twin' : concernIn(checks);
+  if (!concern) return <Pill label={kindText(t, proposal.terms)} />;
+  return (
+    <Pill tone={concern === 'short' ? 'away' : 'waiting'} label={t(`trade.concern.${concern}`)} />
+  );
+}

@@ -1,0 +1,66 @@
+import { isBill } from '@jorakhata/domain/documents/document';
+import { balanceIfAccepted } from '@jorakhata/domain/matching/outlook';
+import type { Match } from '@jorakhata/domain/trade/answers';
+import { forecastOf, foresee, type Foreseen } from '@jorakhata/domain/trade/forecast';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { isBillTerms } from '@jorakhata/domain/trade/terms';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ProposalFile } from '@/hooks/trade/useProposal';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { toneOfBalance } from '@/theme/colours';
+import { balanceLabel } from '../../ledger/wording';
+import { Section } from '../../ui/Card';
+import { FigureRow } from '../../ui/Row';
+import { ForecastCard } from './ForecastCard';
+
+/** What accepting one proposal will do to the user's own books. */
+export function Outlook({
+  file,
+  matches,
+}: {
+  file: ProposalFile;
+  matches: readonly Match[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { proposal, corrected } = file;
+  const products = useBooks((state) => state.product);
+  const balance = useBooks((state) => state.balances.get(proposal.contactId));
+
+  const balancePaisa = balance?.balancePaisa ?? 0;
+  const agreedPaisa = balance?.agreedPaisa?.[proposal.linkId] ?? 0;
+  const afterPaisa = balanceIfAccepted({ balancePaisa, agreedPaisa }, [proposal]);
+  const before = format.money(Math.abs(balancePaisa));
+  const changesSides = balancePaisa * afterPaisa < 0;
+  const foreseen =
+    proposal.role === 'receiver'
+      ? foresee(proposal.terms, { matches, products, corrected })
+      : stillToCome(file);
+
+  return (
+    <Section title={t(`trade.forecast.${headingOf(proposal)}`)}>
+      <ForecastCard forecast={forecastOf(foreseen)} productLimit={12}>
+        <FigureRow
+          label={balanceLabel(t, afterPaisa)}
+          from={changesSides ? `${balanceLabel(t, balancePaisa)} ${before}` : before}
+          value={format.money(Math.abs(afterPaisa))}
+          ink={toneOfBalance(afterPaisa)}
+        />
+      </ForecastCard>
+    </Section>
+  );
+}
+
+/** An author's goods and cash have moved already, except those of an order. */
+function stillToCome({ own }: ProposalFile): Foreseen[] {
+  if (!own || !isBill(own) || own.linkState !== 'ordered') return [];
+  return [{ document: { ...own, linkState: 'accepted' }, sign: 1 }];
+}
+
+function headingOf({ role, terms }: Proposal): 'theirs' | 'mine' | 'sale' | 'purchase' {
+  if (role === 'author') return 'theirs';
+  if (!isBillTerms(terms)) return 'mine';
+  return terms.kind === 'sale' ? 'purchase' : 'sale';
+}

@@ -1,0 +1,115 @@
+import { isBill } from '@jorakhata/domain/documents/document';
+import type { Match } from '@jorakhata/domain/trade/answers';
+import { stepsOf } from '@jorakhata/domain/trade/changes';
+import { isOpen } from '@jorakhata/domain/trade/lifecycle';
+import { type Proposal, wasTurnedBack } from '@jorakhata/domain/trade/proposal';
+import { isBillTerms, termsTotal } from '@jorakhata/domain/trade/terms';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { queuedActionOn } from '@/database/selectors';
+import type { ProposalFile } from '@/hooks/trade/useProposal';
+import { useShelves } from '@/hooks/trade/useShelves';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useOpenDocument } from '@/hooks/useOpenDocument';
+import { useToday } from '@/hooks/useToday';
+import { dotted } from '@/language/dotted';
+import { matchesFor } from '@/services/trade/answers';
+import { checkLines } from '@/services/trade/inspection';
+import { partnerName, proposalText } from '@/services/trade/wording';
+import { MastheadTotal } from '../../layout/Masthead';
+import { Body } from '../../layout/Page';
+import { Screen } from '../../layout/Screen';
+import { TwinQuestion } from '../../matching/TwinQuestion';
+import { Button } from '../../ui/Button';
+import { Section } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
+import { QueuedNotice } from '../QueuedNotice';
+import { Setbacks } from '../Setbacks';
+import { StatusPill } from '../StatusPill';
+import { AnswerButtons } from './AnswerButtons';
+import { AuthorButtons } from './AuthorButtons';
+import { OnwardButtons } from './OnwardButtons';
+import { Outlook } from './Outlook';
+import { ShelvedLines } from './ShelvedLines';
+import { StepCard } from './StepCard';
+import { TermsCard } from './TermsCard';
+
+/** One revision of a proposal. `twin` is a record that may stand for the same event. */
+export function ProposalPage({ file, twin }: { file: ProposalFile; twin?: Proposal }): ReactNode {
+  const { proposal, own, corrected } = file;
+  const { id, role, status, terms } = proposal;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const shelves = useShelves();
+  const openDocument = useOpenDocument();
+  const name = useBooks((state) => partnerName(state, proposal));
+  const queued = useBooks((state) => queuedActionOn(state, id));
+  const [chosen, setChosen] = useState<Match[]>([]);
+
+  const isQueued = queued !== undefined;
+  const isDeciding = role === 'receiver' && status === 'sent' && !isQueued;
+  const isAuthoring =
+    role === 'author' && isOpen(proposal) && queued !== 'cancel' && queued !== 'same';
+  const matches = isDeciding ? matchesFor(shelves, proposal, chosen) : [];
+  const steps = stepsOf(proposal).reverse();
+  // The latest step leads the page when it explains why the proposal stands as it does.
+  const leadCount = steps.length > 1 && status !== 'accepted' ? 1 : 0;
+  const cards = steps.map((step, index) => (
+    <StepCard key={index} step={step} role={role} name={name} />
+  ));
+  const original = corrected?.original;
+
+  let footer = <OnwardButtons file={file} isQueued={isQueued} />;
+  if (isAuthoring) footer = <AuthorButtons proposal={proposal} name={name} isQueued={isQueued} />;
+  if (isDeciding)
+    footer = <AnswerButtons proposal={proposal} name={name} matches={matches} mayAccept={!twin} />;
+
+  return (
+    <Screen
+      title={name}
+      subtitle={dotted(
+        proposalText(t, proposal),
+        format.moment(steps.at(-1)?.at ?? proposal.updatedAt, today),
+      )}
+      header={
+        <MastheadTotal value={format.money(termsTotal(terms))}>
+          <StatusPill proposal={proposal} />
+        </MastheadTotal>
+      }
+      footer={footer}
+    >
+      <Body>
+        <Setbacks subjectId={id} />
+        <QueuedNotice subjectId={id} />
+        {twin && !isQueued && <TwinQuestion proposal={proposal} twin={twin} />}
+        {cards.slice(0, leadCount)}
+        {wasTurnedBack(proposal) && own && terms.kind !== 'order' && (
+          <Notice tone="primary" icon="arrow-undo-outline" text={t('trade.undone')} />
+        )}
+        <TermsCard
+          proposal={proposal}
+          checks={isDeciding ? checkLines(shelves, terms, matches) : []}
+          onMatch={(match) => setChosen([match, ...chosen])}
+        />
+        {original && (
+          <Button
+            look="tinted"
+            shape="compact"
+            icon="document-text-outline"
+            label={t('trade.terms.original')}
+            onPress={() => openDocument(original)}
+          />
+        )}
+        {status === 'sent' && (isDeciding || isAuthoring) && !twin && (
+          <Outlook file={file} matches={matches} />
+        )}
+        {status === 'accepted' && own && isBill(own) && isBillTerms(terms) && (
+          <ShelvedLines bill={own} terms={terms} />
+        )}
+        {cards.length > 0 && <Section title={t('trade.history')}>{cards.slice(leadCount)}</Section>}
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import type { Shelf } from '@jorakhata/domain/trade/mapping';
+import type { BillTerms, TradeLine } from '@jorakhata/domain/trade/terms';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import type { LineCheck } from '@/services/trade/inspection';
+import { ProductTile } from '../../stock/ProductTile';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { ShelfLink } from '../mapping/ShelfLink';
+import { timesText } from '../wording';
+
+interface TradeLineRowProps {
+  kind: BillTerms['kind'];
+  line: TradeLine;
+  /** Given while the user is deciding whether to accept. */
+  check?: LineCheck;
+  onMatch: (shelf: Shelf) => void;
+}
+
+export function TradeLineRow({ kind, line, check, onMatch }: TradeLineRowProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isBuying = kind === 'sale';
+  const free = line.freeQty
+    ? ` ${t('trade.terms.free', { qty: format.quantity(line.freeQty) })}`
+    : '';
+  const { ownPricePaisa, isPriceOff, onlyQty } = check ?? {};
+  const price = format.money(ownPricePaisa ?? 0);
+
+  return (
+    <>
+      <Row
+        leading={<ProductTile product={line} />}
+        title={line.name}
+        subtitle={timesText(format, line) + free}
+        value={format.money(line.totalPaisa)}
+        trailing={
+          !isBuying &&
+          ownPricePaisa === line.unitPricePaisa && (
+            <Text size="small" ink="toward">
+              {t('trade.line.yourPrice')}
+            </Text>
+          )
+        }
+      >
+        {isPriceOff && (
+          <Text size="small" bold ink="waiting">
+            {t(isBuying ? 'trade.line.ownCost' : 'trade.line.ownPrice', { price })}
+          </Text>
+        )}
+        {onlyQty !== undefined && (
+          <Text size="small" bold ink="away">
+            {onlyQty === 0
+              ? t('trade.catalog.haveNone')
+              : t('trade.line.short', { qty: format.quantity(onlyQty, check?.unit) })}
+          </Text>
+        )}
+      </Row>
+      {check && kind !== 'order' && (
+        <ShelfLink
+          goods={line}
+          shelf={check.match}
+          makesProduct={isBuying && line.itemKey !== undefined}
+          onMatch={onMatch}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { ONE } from '@jorakhata/domain/money/quantity';
+import type { CatalogOffer } from '@jorakhata/domain/trade/catalog';
+import type { PartnerGoods } from '@jorakhata/domain/trade/recognition';
+import type { TradeLine } from '@jorakhata/domain/trade/terms';
+import type { TFunction } from 'i18next';
+import type { Format } from '@/language/format';
+
+/** "sack of 50 kg", or without the base unit "carton of 12". A base unit is just its name. */
+export function unitText(
+  t: TFunction,
+  format: Format,
+  { unit, factor = ONE, baseUnit }: Pick<PartnerGoods, 'unit' | 'factor' | 'baseUnit'>,
+): string {
+  if (factor === ONE) return format.unit(unit);
+  return t('trade.catalog.pack', {
+    unit: format.unit(unit),
+    qty: format.quantity(factor, baseUnit),
+  });
+}
+
+/** "৳2,040.00 / carton of 12" */
+export function offerText(
+  t: TFunction,
+  format: Format,
+  offer: CatalogOffer & { baseUnit?: string },
+): string {
+  return `${format.money(offer.pricePaisa)} / ${unitText(t, format, offer)}`;
+}
+
+/** "2 sacks × ৳3,550.00" */
+export function timesText(
+  format: Format,
+  line: Pick<TradeLine, 'qty' | 'unit' | 'unitPricePaisa'>,
+): string {
+  return `${format.quantity(line.qty, line.unit)} × ${format.money(line.unitPricePaisa)}`;
+}
+
+export function signedMoney(format: Format, amountPaisa: number): string {
+  return (amountPaisa > 0 ? '+' : '') + format.money(amountPaisa);
+}

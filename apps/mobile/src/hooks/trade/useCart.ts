@@ -1,0 +1,30 @@
+import { type Cart, withQuantities } from '@jorakhata/domain/trade/cart';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useKhata } from '@/providers/contexts';
+import { explain } from '@/services/explain';
+import { writeLocal } from '@/services/local-values';
+import { toast } from '../toast';
+
+export interface CartControl {
+  cart: Cart;
+  setQuantities: (quantities: Cart['quantities']) => void;
+  setNote: (note: string) => void;
+}
+
+/** A cart that is kept under `key` as it changes, so that it survives a restart. */
+export function useCart(first: Cart, key: string | undefined): CartControl {
+  const { t } = useTranslation();
+  const khata = useKhata();
+  const [cart, setCart] = useState(first);
+
+  useEffect(() => {
+    if (key) writeLocal(khata, key, cart).catch((error) => toast.problem(explain(t, error)));
+  }, [khata, key, cart, t]);
+
+  return {
+    cart,
+    setQuantities: (quantities) => setCart((held) => withQuantities(held, quantities)),
+    setNote: (note) => setCart((held) => ({ ...held, note })),
+  };
+}

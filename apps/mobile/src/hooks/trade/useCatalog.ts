@@ -1,0 +1,59 @@
+import type { Catalog } from '@jorakhata/domain/trade/catalog';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { activeLinkOf } from '@/database/selectors';
+import { useKhata } from '@/providers/contexts';
+import { isExpected } from '@/services/explain';
+import { cachedCatalog, fetchCatalog } from '@/services/trade/catalogs';
+import { useBooks } from '../useBooks';
+
+interface Fetching {
+  catalog?: Catalog;
+  /** Why there is no catalogue to show. */
+  failure?: unknown;
+  retry: () => void;
+}
+
+/** A supplier's catalogue: the kept copy at once, and the supplier's own whenever it can be had. */
+export function useCatalog(contactId: string): Fetching {
+  const khata = useKhata();
+  const connection = useStore(khata.sync.status, (status) => status.connection);
+  const isPublished = useBooks((state) => activeLinkOf(state, contactId)?.partnerHasCatalog);
+  const [cached, setCached] = useState<Catalog | null>();
+  const [fetched, setFetched] = useState<Catalog>();
+  const [failure, setFailure] = useState<unknown>();
+  const [tries, setTries] = useState(0);
+
+  useEffect(() => {
+    cachedCatalog(khata, contactId).then(
+      (catalog) => setCached(catalog ?? null),
+      (error) => {
+        khata.device.crashes.report(error);
+        setCached(null);
+      },
+    );
+  }, [khata, contactId]);
+
+  useEffect(() => {
+    let isCurrent = true;
+    fetchCatalog(khata, contactId).then(
+      (catalog) => isCurrent && setFetched(catalog),
+      (error) => {
+        if (!isExpected(error)) khata.device.crashes.report(error);
+        if (isCurrent) setFailure(error);
+      },
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [khata, contactId, connection, isPublished, tries]);
+
+  return {
+    catalog: fetched ?? cached ?? undefined,
+    failure: cached === null ? failure : undefined,
+    retry() {
+      setFailure(undefined);
+      setTries(tries + 1);
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import { ONE } from '@jorakhata/domain/money/quantity';
+import { compareText } from '@jorakhata/domain/text/order';
+import type { Mapping } from '@jorakhata/domain/trade/mapping';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '@/components/layout/CardList';
+import { Screen } from '@/components/layout/Screen';
+import { ProductTile } from '@/components/stock/ProductTile';
+import { MatchSheet } from '@/components/trade/mapping/MatchSheet';
+import { Icon } from '@/components/ui/Icon';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useShelves } from '@/hooks/trade/useShelves';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useKhata } from '@/providers/contexts';
+import { ownGoodsOf, saveMapping } from '@/services/trade/mappings';
+
+export function MappingsScreen({ route }: StaticScreenProps<{ contactId: string }>): ReactNode {
+  const { contactId } = route.params;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const khata = useKhata();
+  const name = useBooks((state) => state.contact.get(contactId)?.name);
+  const isLoaded = useBooks((state) => state.isShelfLoaded);
+  const { products, mappings } = ownGoodsOf(useShelves(), contactId);
+  const [open, setOpen] = useState<Mapping>();
+  const items = [...mappings.values()].sort((a, b) => compareText(a.partnerName, b.partnerName));
+  const goods = open && {
+    itemKey: open.partnerItem,
+    name: open.partnerName,
+    unit: open.partnerUnit,
+  };
+
+  function equation({ productId, factor, partnerUnit }: Mapping): string {
+    const product = products.get(productId);
+    const yours = t('trade.line.yours', {
+      qty: format.quantity(factor, product?.unit),
+      name: product?.name,
+    });
+    return `${format.quantity(ONE, partnerUnit)} = ${yours}`;
+  }
+
+  return (
+    <Screen title={t('trade.match.list')} subtitle={name}>
+      <CardList
+        sections={isLoaded ? [{ items }] : undefined}
+        keyOf={(mapping) => mapping.id}
+        header={
+          items.length > 0 && (
+            <Text size="small" ink="quiet">
+              {t('trade.match.future')}
+            </Text>
+          )
+        }
+        empty={
+          <Placeholder
+            icon="git-compare-outline"
+            title={t('trade.match.none')}
+            body={t('trade.match.noneBody')}
+          />
+        }
+        renderItem={(mapping) => (
+          <Row
+            leading={<ProductTile product={{ name: mapping.partnerName }} />}
+            title={mapping.partnerName}
+            subtitle={equation(mapping)}
+            trailing={<Icon name="create-outline" ink="primary" />}
+            onPress={() => setOpen(mapping)}
+          />
+        )}
+      />
+      {goods && (
+        <MatchSheet
+          goods={goods}
+          current={open}
+          onMatch={(shelf) => saveMapping(khata, contactId, goods, shelf)}
+          onClose={() => setOpen(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { TFunction } from 'i18next';
+import type { Books } from '@/database/books';
+import type { BooksState } from '@/database/state';
+import { type ReviewItem, reviewItems } from '../review';
+import { eventText, partnerName, stepText } from './wording';
+
+/** Something sent or answered that the server refused, with what had happened instead. */
+export interface Setback {
+  item: ReviewItem;
+  subjectId: string;
+  name: string;
+  text: string;
+  /** Whether it holds the only copy of something that the user wrote. */
+  holdsWork: boolean;
+}
+
+export function readSetbacks(
+  books: Books,
+  refused: BooksState['refused'],
+  t: TFunction,
+): Promise<Setback[]> {
+  const items = reviewItems({ refused, conflict: new Map() });
+  return Promise.all(
+    items.flatMap((item) => {
+      const request = item.refusedCall?.request;
+      return request?.path.startsWith('/links') ? describe(books, t, item, request) : [];
+    }),
+  );
+}
+
+async function describe(
+  books: Books,
+  t: TFunction,
+  item: ReviewItem,
+  { action, subjectId }: { action: string; subjectId: string },
+): Promise<Setback> {
+  const proposal = await books.read.get('proposal', subjectId);
+  const state = books.state.getState();
+  const link = state.link.get(subjectId);
+  const name = partnerName(state, proposal ?? link ?? {});
+  const event = proposal?.history.at(-1);
+
+  const cause = item.cause === 'conflict' ? 'stale' : item.cause;
+  let why: string = t(`problems.refusal.${cause}`);
+  if (cause === 'stale' && proposal && event) why = eventText(t, event, proposal.role, name);
+  if (cause === 'stale' && link) why = t(`trade.news.${link.status}`);
+  return {
+    item,
+    subjectId,
+    name,
+    text: t('trade.setback', { what: stepText(t, action), why }),
+    holdsWork: item.change !== undefined && action !== 'cancel',
+  };
+}

@@ -1,0 +1,71 @@
+import { indexByCode } from '@jorakhata/domain/barcode/lookup';
+import type { Bill } from '@jorakhata/domain/documents/bill';
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import { compareText } from '@jorakhata/domain/text/order';
+import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
+import { type CatalogItem, type Listing, listingsOf } from '@jorakhata/domain/trade/catalog';
+import type { Shelf } from '@jorakhata/domain/trade/mapping';
+import { type OwnGoods, recognise } from '@jorakhata/domain/trade/recognition';
+
+/** A supplier's catalogue, set beside the buyer's own goods and past orders. Maps are by item. */
+export interface Storefront {
+  categories: string[];
+  listings: Map<string, Listing>;
+  shelves: Map<string, Shelf>;
+  lastPrices: Map<string, Paisa>;
+  /** Items by words of their name or category, or by a whole barcode, in order of name. */
+  search: (query: string) => CatalogItem[];
+}
+
+/** `recent` are the buyer's past orders, newest first. */
+export function storefrontOf(
+  items: readonly CatalogItem[],
+  own: OwnGoods,
+  recent: readonly Bill[],
+): Storefront {
+  const listings = listingsOf(items);
+  const shelves = new Map<string, Shelf>();
+  listings.forEach((listing, itemKey) => {
+    const shelf = recognise(listing, own);
+    if (shelf) shelves.set(itemKey, shelf);
+  });
+
+  const lastPrices = new Map<string, Paisa>();
+  for (const { partnerItem, unitPricePaisa } of recent.flatMap((bill) => bill.items)) {
+    if (partnerItem && !lastPrices.has(partnerItem)) lastPrices.set(partnerItem, unitPricePaisa);
+  }
+  return {
+    categories: categoriesIn(items),
+    listings,
+    shelves,
+    lastPrices,
+    search: searchOf(items),
+  };
+}
+
+export function categoriesIn(goods: readonly { category?: string }[]): string[] {
+  return [...new Set(goods.flatMap(({ category }) => category ?? []))].sort(compareText);
+}
+
+/** The buyer's own product for an item, by whichever of its units is mapped. */
+export function ownProductId({ shelves }: Storefront, item: CatalogItem): string | undefined {
+  return item.offers.map(({ itemKey }) => shelves.get(itemKey)).find(Boolean)?.productId;
+}
+
+function searchOf(items: readonly CatalogItem[]): Storefront['search'] {
+  const keyed = items
+    .map((item) => ({ item, key: matchKey(`${item.name} ${item.category ?? ''}`) }))
+    .sort((a, b) => compareText(a.key, b.key));
+  const withCode = indexByCode(
+    items.map((item) => ({
+      item,
+      barcodes: item.offers.flatMap((offer) => offer.barcodes),
+      packs: [],
+    })),
+  );
+  return (query) => {
+    const coded = new Set(withCode(query).map(({ product }) => product.item));
+    const matches = wordMatcher(query);
+    return keyed.filter(({ item, key }) => matches(key) || coded.has(item)).map(({ item }) => item);
+  };
+}

@@ -1,0 +1,88 @@
+import { type Direction, opposite } from '@jorakhata/domain/ledger/direction';
+import type { Role } from '@jorakhata/domain/trade/lifecycle';
+import type { Link } from '@jorakhata/domain/trade/link';
+import type { Proposal, ProposalEvent } from '@jorakhata/domain/trade/proposal';
+import type { Terms } from '@jorakhata/domain/trade/terms';
+import type { TFunction } from 'i18next';
+import type { BooksState } from '@/database/state';
+
+const STEPS = [
+  'send',
+  'revise',
+  'cancel',
+  'accept',
+  'reject',
+  'requestChange',
+  'rematch',
+  'invite',
+] as const;
+
+/** The name that the user knows a partner by: their own contact's, or else the partner's own. */
+export function partnerName(
+  { contact }: Pick<BooksState, 'contact'>,
+  partner: Pick<Link, 'contactId' | 'partnerName' | 'partnerPhone'>,
+): string {
+  return (
+    contact.get(partner.contactId ?? '')?.name ?? partner.partnerName ?? partner.partnerPhone ?? ''
+  );
+}
+
+/** Terms are written from the author's side. */
+export function ownDirection(direction: Direction, role: Role): Direction {
+  return role === 'author' ? direction : opposite(direction);
+}
+
+/** What a proposal says happened, from the reader's side: "Bought from you". */
+export function proposalText(
+  t: TFunction,
+  { terms, role }: Pick<Proposal, 'terms' | 'role'>,
+): string {
+  switch (terms.kind) {
+    case 'entry': {
+      const direction = ownDirection(terms.direction, role);
+      if (terms.correctsId) return t(`trade.says.correction.${direction}`);
+      return t(`trade.says.${direction}.${terms.mode}`);
+    }
+    case 'saleReturn':
+    case 'purchaseReturn': {
+      const isSeller = (terms.kind === 'saleReturn') === (role === 'author');
+      return t(isSeller ? 'trade.says.offSale' : 'trade.says.offPurchase');
+    }
+    case 'reversal':
+      return t('ledger.kind.reversal');
+    case 'startingBalance':
+      return t('trade.says.startingBalance');
+    default:
+      return t(`trade.says.${terms.kind}.${role}`);
+  }
+}
+
+export function kindText(t: TFunction, terms: Terms): string {
+  switch (terms.kind) {
+    case 'entry':
+      if (terms.correctsId) return t('trade.kind.correction');
+      return t(terms.mode === 'none' ? 'trade.kind.entry' : 'trade.kind.payment');
+    case 'saleReturn':
+    case 'purchaseReturn':
+      return t('trade.kind.goodsReturn');
+    case 'reversal':
+      return t('trade.kind.correction');
+    default:
+      return t(`trade.kind.${terms.kind}`);
+  }
+}
+
+export function eventText(
+  t: TFunction,
+  { action, by }: ProposalEvent,
+  role: Role,
+  name: string,
+): string {
+  if (action === 'supersede' || action === 'unlink') return t(`trade.closedBy.${action}`);
+  return by === role ? t(`trade.byMe.${action}`) : t(`trade.byThem.${action}`, { name });
+}
+
+/** Names something that the user queued: "Your acceptance". */
+export function stepText(t: TFunction, action: string): string {
+  return t(`trade.step.${STEPS.find((step) => step === action) ?? 'other'}`);
+}

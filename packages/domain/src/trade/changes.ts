@@ -1,0 +1,94 @@
+import type { Paisa } from '../money/amount';
+import type { Quantity } from '../money/quantity';
+import { type Proposal, type ProposalEvent, termsAt } from './proposal';
+import { type Terms, termsTotal } from './terms';
+
+/** One difference between two versions of a proposal. A line that is not there has quantity 0. */
+export type TermsChange =
+  | { part: 'qty' | 'free' | 'price'; name: string; unit: string; from: number; to: number }
+  | { part: 'discount' | 'paid' | 'total'; from: Paisa; to: Paisa }
+  | { part: Detail; from: Terms; to: Terms };
+
+const DETAILS = ['direction', 'mode', 'date', 'reference', 'note'] as const;
+export type Detail = (typeof DETAILS)[number];
+
+interface Line {
+  name: string;
+  unit: string;
+  qty: Quantity;
+  itemKey?: string;
+  reason?: string;
+  freeQty?: Quantity;
+  unitPricePaisa?: Paisa;
+}
+
+export interface Step extends ProposalEvent {
+  changes: TermsChange[];
+}
+
+/** A proposal's history, oldest first, with what each step changed or asked to change. */
+export function stepsOf(proposal: Pick<Proposal, 'history' | 'terms'>): Step[] {
+  let revision = 1;
+  return proposal.history.map((event) => {
+    const isRevision = event.action === 'revise';
+    const current = termsAt(proposal, isRevision ? ++revision : revision);
+    if (!event.terms) return { ...event, changes: [] };
+    const [before, after] = isRevision ? [event.terms, current] : [current, event.terms];
+    return { ...event, changes: changesBetween(before, after) };
+  });
+}
+
+export function changesBetween(before: Terms, after: Terms): TermsChange[] {
+  const [old, next] = [figuresOf(before), figuresOf(after)];
+  const figures = (['discount', 'paid', 'total'] as const).map((part) => ({
+    part,
+    from: old[part],
+    to: next[part],
+  }));
+  const details = DETAILS.filter((part) => detailOf(before, part) !== detailOf(after, part)).map(
+    (part) => ({ part, from: before, to: after }),
+  );
+  return [...lineChanges(linesOf(before), linesOf(after)), ...details, ...figures].filter(
+    ({ from, to }) => from !== to,
+  );
+}
+
+function lineChanges(before: Map<string, Line>, after: Map<string, Line>): TermsChange[] {
+  return [...new Map([...before, ...after])].flatMap(([key, { name, unit }]): TermsChange[] => {
+    const [old, next] = [before.get(key), after.get(key)];
+    const qty = { part: 'qty', name, unit, from: old?.qty ?? 0, to: next?.qty ?? 0 } as const;
+    if (!old?.qty || !next?.qty) return [qty];
+    return [
+      qty,
+      { part: 'free', name, unit, from: old.freeQty ?? 0, to: next.freeQty ?? 0 },
+      { part: 'price', name, unit, from: old.unitPricePaisa ?? 0, to: next.unitPricePaisa ?? 0 },
+    ];
+  });
+}
+
+/** By their goods, as a revision may drop or reorder lines. The same goods twice count in order. */
+function linesOf(terms: Terms): Map<string, Line> {
+  const lines: readonly Line[] = 'items' in terms ? terms.items : [];
+  const byGoods = new Map<string, Line>();
+  for (const line of lines) {
+    let key = [line.itemKey ?? line.name, line.unit, line.reason].join('/');
+    while (byGoods.has(key)) key += '+';
+    byGoods.set(key, line);
+  }
+  return byGoods;
+}
+
+function figuresOf(terms: Terms): Record<'discount' | 'paid' | 'total', Paisa> {
+  return {
+    discount: 'discountPaisa' in terms ? terms.discountPaisa : 0,
+    paid: 'paidPaisa' in terms ? terms.paidPaisa : 0,
+    total: termsTotal(terms),
+  };
+}
+
+function detailOf(terms: Terms, part: Detail): string | undefined {
+  // An order takes the day of its acceptance, which nobody chose.
+  if (terms.kind === 'order' && part === 'date') return undefined;
+  const details: Partial<Record<Detail, string>> = terms;
+  return details[part];
+}
