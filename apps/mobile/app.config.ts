@@ -1,4 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
+import english from './permission-texts/en.json' with { type: 'json' };
+import palette from './src/theme/palette.json' with { type: 'json' };
+
+const IDENTIFIER = 'app.jorakhata';
+const MARK = './assets/mark.png';
+const ADAPTIVE_ICON = './assets/adaptive-icon.png';
+
+const { API_URL: apiUrl, SENTRY_DSN: sentryDsn } = process.env;
+if (apiUrl && !apiUrl.startsWith('https://')) throw new Error('API_URL is not an https address');
 
 const config: ExpoConfig = {
   name: 'Jorakhata',
@@ -8,7 +17,54 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  extra: { apiUrl: process.env.API_URL, sentryDsn: process.env.SENTRY_DSN },
+  icon: './assets/icon.png',
+  locales: { en: './permission-texts/en.json', bn: './permission-texts/bn.json' },
+  ios: {
+    bundleIdentifier: IDENTIFIER,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      ...english.ios,
+      CFBundleAllowMixedLocalizations: true,
+      LSApplicationQueriesSchemes: ['whatsapp', 'whatsapp-smb'],
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: IDENTIFIER,
+    // A restored backup would bring back an old outbox under this phone's identity.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: ADAPTIVE_ICON,
+      monochromeImage: ADAPTIVE_ICON,
+      backgroundColor: palette.light.sky,
+    },
+    blockedPermissions: [
+      'android.permission.WRITE_CONTACTS',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    './android-plugin.cjs',
+    ['expo-camera', { recordAudioAndroid: false }],
+    'expo-contacts',
+    'expo-image-picker',
+    'expo-local-authentication',
+    'expo-localization',
+    'expo-speech-recognition',
+    ['expo-notifications', { icon: MARK, color: palette.light.sky }],
+    [
+      'expo-splash-screen',
+      {
+        image: MARK,
+        imageWidth: 120,
+        backgroundColor: palette.light.sky,
+        dark: { image: MARK, backgroundColor: palette.dark.sky },
+      },
+    ],
+    // Its plugin uploads source maps, which fails a build that has no Sentry account.
+    ...(sentryDsn ? ['@sentry/react-native/expo'] : []),
+  ],
+  extra: { apiUrl, sentryDsn },
 };
 
 export default config;
