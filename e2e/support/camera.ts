@@ -1,4 +1,4 @@
-import { type Browser, chromium } from '@playwright/test';
+import { type Browser, chromium, type Page } from '@playwright/test';
 import bwip from 'bwip-js';
 import { rmSync } from 'node:fs';
 import { mkdtemp, writeFile } from 'node:fs/promises';
@@ -6,17 +6,17 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { launchOptions } from '../../dev/chromium';
 
-export const FRAME = { width: 640, height: 360 };
+const FRAME = { width: 640, height: 360 };
 
 const FRAMES_PER_SECOND = 2;
 const [BLACK, WHITE, NO_COLOUR] = [16, 235, 128];
 
 /** What the camera sees for a while: a barcode, a picture, or with neither an empty counter. */
-export interface Scene {
+interface Scene {
   code?: string;
   /** A bwip-js name. EAN-13 unless given. */
   format?: string;
-  /** A byte of brightness for each point of `FRAME`. */
+  /** From `pictureOf`. */
   picture?: Uint8Array;
   seconds?: number;
 }
@@ -79,5 +79,25 @@ function modulesOf(format: string, code: string): boolean[][] {
   const { pixs, pixx, pixy } = symbol;
   return Array.from({ length: pixy }, (_, row) =>
     [...pixs].slice(row * pixx, (row + 1) * pixx).map(Boolean),
+  );
+}
+
+/** A PNG as the camera would see it, filling as much of the frame as it can. */
+export function pictureOf(page: Page, png: Buffer): Promise<Uint8Array> {
+  return page.evaluate(
+    async ({ base64, width, height }) => {
+      const image = Object.assign(new Image(), { src: `data:image/png;base64,${base64}` });
+      await image.decode();
+      const scale = Math.min(width / image.width, height / image.height);
+      const [across, down] = [image.width * scale, image.height * scale];
+      const canvas = new OffscreenCanvas(width, height).getContext('2d');
+      canvas.imageSmoothingQuality = 'high';
+      canvas.fillStyle = 'white';
+      canvas.fillRect(0, 0, width, height);
+      canvas.drawImage(image, (width - across) / 2, (height - down) / 2, across, down);
+      const { data } = canvas.getImageData(0, 0, width, height);
+      return Uint8Array.from({ length: width * height }, (_, point) => data[point * 4 + 1]);
+    },
+    { base64: png.toString('base64'), ...FRAME },
   );
 }

@@ -33,7 +33,7 @@ export function DayBars({ label, bars, chosen, onChoose }: DayBarsProps): ReactN
   const highest = Math.max(1, ...bars.map(({ value }) => value));
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <View aria-hidden className="absolute inset-0 overflow-hidden">
+      <View aria-hidden className="absolute inset-0 overflow-hidden" style={{ left: GAP / 2 }}>
         {width > 0 && (
           <BarChart
             data={bars.map(({ value }, index) => ({
@@ -46,7 +46,7 @@ export function DayBars({ label, bars, chosen, onChoose }: DayBarsProps): ReactN
             barWidth={width / bars.length - GAP}
             barBorderRadius={6}
             spacing={GAP}
-            initialSpacing={GAP / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisExtraHeight={0}
             yAxisLabelWidth={0}

@@ -1,3 +1,4 @@
+import { cleanCode } from '@jorakhata/domain/barcode/code';
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { MatchList } from './MatchList';
 import { UnknownCode } from './UnknownCode';
 
 interface CodeResolverProps {
+  /** As it was scanned or typed. */
   code: string;
   onPick: (product: Product, pack?: Pack) => void;
   /** Also called just before `onPick`. */
@@ -16,11 +18,12 @@ interface CodeResolverProps {
 }
 
 /** Asks which product a code means, when it is on several or on none. */
-export function CodeResolver({ code, onPick, onClose }: CodeResolverProps): ReactNode {
+export function CodeResolver({ code: given, onPick, onClose }: CodeResolverProps): ReactNode {
   const { t } = useTranslation();
   const { books } = useKhata();
   // Held as they were, so that giving an unknown code to a product does not change the question.
   const [products] = useState(() => books.state.getState().product);
+  const code = cleanCode(given);
   const matches = productsWithCode(products, code);
 
   function pick({ product, pack }: ProductMatch): void {

@@ -1,14 +1,18 @@
 import { type BarcodeSettings, CameraView } from 'expo-camera';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCameraTurn } from '@/hooks/scanner/useCameraTurn';
 import { useCountedReads } from '@/hooks/scanner/useCountedReads';
+import { useColours } from '@/providers/Themed';
 import { IconButton, type IconButtonProps } from '../ui/IconButton';
 
 const SETTINGS: BarcodeSettings = {
   barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'itf14', 'datamatrix'],
 };
+
+/** On a screen lower than this, the list under the camera needs the room. */
+const SHORT_SCREEN = 700;
 
 interface ViewfinderProps {
   isAllowed: boolean;
@@ -32,8 +36,10 @@ export function Viewfinder({
   const [isLit, setLit] = useState(false);
   const hasTurn = useCameraTurn();
   const onRead = useCountedReads(onShown);
+  const usualHeight = useWindowDimensions().height < SHORT_SCREEN ? 'h-32' : 'h-40';
+  const dimAround = { boxShadow: `0 0 0 100px ${useColours().scrim}` };
   return (
-    <View className={`overflow-hidden rounded-2xl bg-night ${isTall ? 'h-60' : 'h-40'}`}>
+    <View className={`overflow-hidden rounded-2xl bg-night ${isTall ? 'h-60' : usualHeight}`}>
       {isAllowed && hasTurn && (
         <CameraView
           style={StyleSheet.absoluteFill}
@@ -46,7 +52,7 @@ export function Viewfinder({
       )}
       <View className="flex-1 flex-row gap-2 px-2 pt-2">
         <CornerButton icon="keypad-outline" label={t('scanner.type')} onPress={onType} />
-        <View className="mt-3 flex-1 rounded-xl border-2 border-beam" />
+        <View className="mt-3 flex-1 rounded-xl border-2 border-beam" style={dimAround} />
         <CornerButton
           icon={isLit ? 'flashlight' : 'flashlight-outline'}
           label={t(isLit ? 'scanner.torchOff' : 'scanner.torchOn')}
@@ -58,10 +64,9 @@ export function Viewfinder({
   );
 }
 
-/** Darkened, so that it shows against a white pack too. */
 function CornerButton(button: IconButtonProps): ReactNode {
   return (
-    <View className="self-start rounded-xl bg-scrim">
+    <View className="z-10 self-start rounded-xl bg-scrim">
       <IconButton look="header" {...button} />
     </View>
   );

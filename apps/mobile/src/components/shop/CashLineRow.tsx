@@ -1,4 +1,4 @@
-import { isDealing } from '@jorakhata/domain/documents/document';
+import { isBill, isDealing } from '@jorakhata/domain/documents/document';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooks } from '@/hooks/useBooks';
@@ -20,7 +20,11 @@ export function CashLineRow({ line }: { line: CashLine }): ReactNode {
   return (
     <Row
       title={dotted(cashPurpose(t, document), name)}
-      subtitle={dotted(t(`ledger.mode.${mode}`), document.note)}
+      subtitle={dotted(
+        t(`ledger.mode.${mode}`),
+        isBill(document) && document.receiptNo,
+        document.note,
+      )}
       value={(amountPaisa > 0 ? '+' : '') + format.money(amountPaisa)}
       valueInk={mode === 'cash' ? toneOfBalance(amountPaisa) : 'quiet'}
       onPress={() => open(document)}

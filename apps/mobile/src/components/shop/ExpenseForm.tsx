@@ -9,11 +9,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { categoryName } from '@/language/expense-category';
 import { useKhata } from '@/providers/contexts';
 import { Panel } from '../ui/Card';
 import { FormChips, FormDay, FormField } from '../ui/FormField';
 import { CashFormFrame } from './CashFormFrame';
-import { categoryName } from './wording';
 
 const MODES = expenseSchema.shape.mode.options;
 

@@ -1,3 +1,4 @@
+import type { Day } from '@jorakhata/domain/calendar/day';
 import type { CashAdjustment } from '@jorakhata/domain/documents/cash';
 import { OPENING_CASH_ID, openingCashFormSchema } from '@jorakhata/domain/shop/cashbox';
 import type { ReactNode } from 'react';
@@ -11,12 +12,18 @@ import { CashFormFrame } from './CashFormFrame';
 
 const OPENING = { id: OPENING_CASH_ID, kind: 'cashAdjustment', source: 'opening' } as const;
 
-export function OpeningCashForm({ stored }: { stored?: CashAdjustment }): ReactNode {
+interface OpeningCashFormProps {
+  stored?: CashAdjustment;
+  /** The first day that has any trade. */
+  firstDay?: Day;
+}
+
+export function OpeningCashForm({ stored, firstDay }: OpeningCashFormProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useKhata();
   const form = useSchemaForm(openingCashFormSchema, {
     amountPaisa: useFormat().moneyAsTyped(stored?.amountPaisa),
-    date: stored?.date ?? clock.today(),
+    date: stored?.date ?? firstDay ?? clock.today(),
   });
 
   return (

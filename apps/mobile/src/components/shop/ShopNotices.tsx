@@ -26,16 +26,9 @@ export function ShopNotices({ totals }: { totals: Totals }): ReactNode {
           }}
         />
       )}
-      {totals.lossPaisa > 0 && (
-        <Notice
-          tone="away"
-          icon="trash-bin-outline"
-          text={t('shop.stockLoss', { amount: format.money(totals.lossPaisa) })}
-        />
-      )}
       {lowCount > 0 && (
         <Notice
-          text={t('shop.lowStock', { count: lowCount })}
+          text={t('stock.needRestocking', { count: lowCount })}
           action={{ label: t('shop.reorder'), onPress: () => navigation.navigate('Reorder') }}
         />
       )}

@@ -36,6 +36,14 @@ export function TodayCard({ totals }: { totals: Totals }): ReactNode {
         value={format.money(totals.expensesPaisa)}
         onPress={() => navigation.navigate('Expenses')}
       />
+      {totals.lossPaisa > 0 && (
+        <Row
+          leading={<IconTile name="trash-bin-outline" tone="waiting" />}
+          title={t('shop.stockLoss')}
+          subtitle={t('shop.notInProfit')}
+          value={format.money(totals.lossPaisa)}
+        />
+      )}
     </Card>
   );
 }

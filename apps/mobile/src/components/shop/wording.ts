@@ -1,11 +1,6 @@
 import type { BookDocument } from '@jorakhata/domain/documents/document';
-import { usualCategory } from '@jorakhata/domain/shop/expense';
 import type { TFunction } from 'i18next';
-
-export function categoryName(t: TFunction, category: string): string {
-  const usual = usualCategory(category);
-  return usual ? t(`shop.categories.${usual}`) : category;
-}
+import { categoryName } from '@/language/expense-category';
 
 /** What money came in or went out for. */
 export function cashPurpose(t: TFunction, document: BookDocument): string {

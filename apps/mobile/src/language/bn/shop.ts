@@ -10,11 +10,9 @@ export const shop: typeof english = {
   noneToday: 'আজ হয়নি',
   newSale: 'নতুন বিক্রি',
   scanSale: 'স্ক্যান করে বিক্রি',
-  lowStock_one: '{{count, digits}}টি পণ্য আনতে হবে',
-  lowStock_other: '{{count, digits}}টি পণ্য আনতে হবে',
   reorder: 'অর্ডার করুন',
   addCosts: 'দাম লিখুন',
-  stockLoss: 'আজ {{amount}} মালের ক্ষতি হয়েছে। লাভের হিসাবে এটি ধরা হয়নি।',
+  stockLoss: 'মালের ক্ষতি',
   week: 'গত ৭ দিনের বিক্রি',
   daySales: 'বিক্রি {{amount}}',
   dayProfit: 'লাভ {{amount}}',
@@ -26,7 +24,7 @@ export const shop: typeof english = {
   noExpenses: 'এখনো কোনো খরচ লেখা হয়নি',
   noExpensesBody: 'ভাড়া, বিল আর বেতন লিখে রাখুন, লাভের হিসাব ঠিক থাকবে।',
   category: 'কিসের খরচ?',
-  ownCategory: 'খরচের নাম',
+  ownCategory: 'খরচের নাম (না দিলেও চলবে)',
   categories: {
     transport: 'গাড়ি ভাড়া',
     food: 'চা-নাস্তা',
@@ -64,4 +62,5 @@ export const shop: typeof english = {
   cashOut: 'নগদ গেছে',
   noCash: 'কোনো লেনদেন হয়নি',
   noCashBody: 'বিক্রি, কেনা, খরচ আর বাকি আদায় নিজে থেকেই এখানে আসবে।',
+  notInProfit: 'লাভের হিসাবে ধরা হয়নি',
 };

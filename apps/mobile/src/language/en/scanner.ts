@@ -19,7 +19,7 @@ export const scanner = {
   unknown: 'New barcode',
   unknownCode: 'Nothing that you sell has the barcode {{code}}.',
   badCheckDigit: 'A digit looks wrong. Check it against the pack.',
-  bringBack: 'In your archive. Tap to sell it again.',
+  bringBack: 'Archived. Tap to sell it again.',
   newProduct: 'New product',
   addToProduct: 'Add to a product',
   labels: 'Barcode labels',

@@ -8,11 +8,9 @@ export const shop = {
   noneToday: 'None today',
   newSale: 'New sale',
   scanSale: 'Scan to sell',
-  lowStock_one: '{{count, digits}} product needs restocking',
-  lowStock_other: '{{count, digits}} products need restocking',
   reorder: 'Reorder',
   addCosts: 'Add costs',
-  stockLoss: 'Stock lost today: {{amount}}. Profit does not count it.',
+  stockLoss: 'Stock lost',
   week: 'Sales in the last 7 days',
   daySales: 'Sales {{amount}}',
   dayProfit: 'Profit {{amount}}',
@@ -24,7 +22,7 @@ export const shop = {
   noExpenses: 'No expenses yet',
   noExpensesBody: 'Write down rent, bills and wages, and your profit will count them.',
   category: 'What for?',
-  ownCategory: 'Name of the expense',
+  ownCategory: 'Name of the expense (optional)',
   categories: {
     transport: 'Transport',
     food: 'Tea and food',
@@ -62,4 +60,5 @@ export const shop = {
   cashOut: 'Cash out',
   noCash: 'No money has moved',
   noCashBody: 'Sales, purchases, expenses and payments show here by themselves.',
+  notInProfit: 'Not counted in profit',
 };

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Missing } from '@/components/layout/Missing';
 import { AdjustmentForm } from '@/components/shop/AdjustmentForm';
 import { OpeningCashForm } from '@/components/shop/OpeningCashForm';
-import { useStored } from '@/hooks/useHistory';
+import { useHistory, useStored } from '@/hooks/useHistory';
+import { beginningOf } from '@/services/shop/cashbox';
 
 export function CashAdjustmentScreen({
   route,
@@ -14,9 +15,12 @@ export function CashAdjustmentScreen({
   const documentId = route.params?.documentId;
   const document = useStored('document', documentId);
   const stored = document?.kind === 'cashAdjustment' ? document : undefined;
-  const isLoading = document === undefined;
+  const beginning = useHistory(beginningOf);
+  const isLoading = document === undefined || beginning === undefined;
 
-  if (documentId === OPENING_CASH_ID && !isLoading) return <OpeningCashForm stored={stored} />;
+  if (documentId === OPENING_CASH_ID && !isLoading) {
+    return <OpeningCashForm stored={stored} firstDay={beginning.firstDay} />;
+  }
   if (documentId === undefined || stored) return <AdjustmentForm stored={stored} />;
   return <Missing title={t('shop.cashbox')} isLoading={isLoading} />;
 }

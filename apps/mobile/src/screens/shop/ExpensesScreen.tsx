@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures } from '@/components/layout/Masthead';
 import { Screen } from '@/components/layout/Screen';
-import { categoryName } from '@/components/shop/wording';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/Icon';
 import { Placeholder } from '@/components/ui/Placeholder';
@@ -15,6 +14,7 @@ import { useExpenses, useSpentThisMonth } from '@/hooks/shop/useExpenses';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { categoryName } from '@/language/expense-category';
 
 const ICONS = {
   transport: 'bicycle-outline',

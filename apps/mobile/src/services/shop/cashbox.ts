@@ -23,6 +23,11 @@ export async function cashDaysOf(
   return cashDays(cashOf(allTimeTotals(books.state.getState())), days);
 }
 
+export async function beginningOf(books: Books): Promise<{ firstDay?: Day }> {
+  const [first] = await books.read.range('totals', { before: ALL_TIME, limit: 1 });
+  return { firstDay: first?.[0] };
+}
+
 /** All the cash and mobile money that moved on a day, newest first. */
 export async function cashLinesOn(books: Books, day: Day): Promise<CashLine[]> {
   const lists = await Promise.all(DAYBOOK_LISTS.map((list) => daybookOf(books, list, { day })));

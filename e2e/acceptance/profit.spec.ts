@@ -1,0 +1,36 @@
+import { addProduct } from '@/services/stock/products';
+import { taka, units } from '../../test/support/phones';
+import { expect, newShop, test } from '../support/test';
+
+test('check 6: two sold at ৳100 that cost ৳70, less a ৳20 expense, make ৳40', async ({ open }) => {
+  const shop = await newShop();
+  await addProduct(
+    shop,
+    { name: 'Soap', salePricePaisa: taka(100) },
+    { qty: units(10), unitCostPaisa: taka(70) },
+  );
+  await shop.sync.once();
+
+  const app = await open(shop);
+  await app.tab('Shop');
+  await app.tap('New sale');
+  await app.tap(/^Soap/);
+  await app.tap('More Soap');
+  await app.tap('Save sale');
+  await expect(app.page).toHaveURL(/\/receipt\//);
+  await app.back();
+  await app.seesFigure('Today’s profit ৳60.00');
+
+  await app.tap(/^Expenses/);
+  await app.tap('Expense');
+  await app.fill('Amount', '20');
+  await app.tap('Save');
+  await app.seesFigure('Today ৳20.00');
+  await app.back();
+  await app.seesFigure('Today’s profit ৳40.00');
+  await app.seesFigure('Cash in hand ৳180.00');
+
+  await app.tab('Home');
+  await expect(app.find('button', 'Today’s profit 1 sale ৳40.00')).toBeVisible();
+  await app.shot('home-profit');
+});

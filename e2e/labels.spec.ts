@@ -1,0 +1,70 @@
+import type { Browser } from '@playwright/test';
+import { addProduct } from '@/services/stock/products';
+import { taka, units } from '../test/support/phones';
+import { browserWithCamera, pictureOf } from './support/camera';
+import type { Handset } from './support/handset';
+import { expect, LOOKS, newShop, test } from './support/test';
+
+const sack = { name: 'sack', factor: units(25), pricePaisa: taka(2100), barcodes: [] };
+const GOODS = [
+  { name: '<b>x</b>', salePricePaisa: taka(5), barcodes: ['RICE-25kg/Mini'] },
+  { name: '=1+1', salePricePaisa: taka(20), barcodes: ['035017009029'] },
+  { name: 'হাতে ভাজা মুড়ি', salePricePaisa: taka(90), unit: 'kg', packs: [sack] },
+];
+
+/** Prints a label for each product and pack, on a printer of about 300 dots to the inch. */
+async function printAll(app: Handset, browser: Browser) {
+  const { t } = app;
+  await app.find('checkbox', t('scanner.chooseAll', { count: 4 })).click();
+  await app.shot('labels');
+  await app.tap(t('scanner.print', { count: 4 }));
+  await app.misses(new RegExp(t('scanner.getsCode')));
+  const [printed] = await app.handovers();
+  const paper = await browser.newPage({ deviceScaleFactor: 3 });
+  await paper.setContent(printed.text);
+  return paper;
+}
+
+async function shopWithGoods() {
+  const shop = await newShop();
+  for (const product of GOODS) await addProduct(shop, product);
+  await shop.sync.once();
+  return shop;
+}
+
+test('a label has the name as it was typed, and the price of its size', async ({
+  open,
+  browser,
+}) => {
+  const app = await open(await shopWithGoods(), { ...LOOKS[1], path: '/labels' });
+  const paper = await printAll(app, browser);
+  await expect(paper.getByRole('figure')).toContainText([
+    '<b>x</b>৳৫.০০',
+    '=1+1৳২০.০০',
+    `${GOODS[2].name}৳৯০.০০ / কেজি`,
+    `${GOODS[2].name}৳২,১০০.০০ / বস্তা`,
+  ]);
+  await paper.close();
+});
+
+test('each printed label scans back to its product, on another phone', async ({
+  open,
+  browser,
+}) => {
+  const shop = await shopWithGoods();
+  const paper = await printAll(await open(shop, { path: '/labels' }), browser);
+  const scenes = [];
+  for (const label of await paper.getByRole('figure').all()) {
+    scenes.push({ picture: await pictureOf(paper, await label.screenshot()), seconds: 2 });
+  }
+  await paper.close();
+
+  // The first label stays longer, while the decoder loads.
+  const camera = await browserWithCamera(scenes[0], ...scenes, { seconds: 30 });
+  const app = await open(shop, { path: '/shop', browser: camera });
+  await app.tap('Scan to sell');
+  await app.sees('Total · 4 items');
+  await app.sees('৳2,215.00');
+  await app.shot('labels-scanned');
+  await camera.close();
+});

@@ -1,0 +1,95 @@
+import { addProduct } from '@/services/stock/products';
+import { taka, units } from '../test/support/phones';
+import { browserWithCamera } from './support/camera';
+import { expect, LOOKS, newShop, test } from './support/test';
+
+/** What is printed on each pack, and how its product was saved. */
+const PACKS = [
+  { format: 'ean13', code: '5030159003930', seconds: 5 },
+  { format: 'ean8', code: '12104758' },
+  { format: 'upca', code: '035017009029', saved: '0035017009029' },
+  { format: 'upce', code: '04124498', saved: '041244000098' },
+  { format: 'code128', code: 'Rice-25' },
+  { format: 'code39', code: 'SALT-1' },
+  { format: 'itf14', code: '18941100500399' },
+  {
+    format: 'gs1datamatrix',
+    code: '(01)08941100500392(17)280630(10)AB12',
+    saved: '8941100500392',
+  },
+];
+
+test('the camera reads every kind of barcode, and counts each showing once', async ({ open }) => {
+  const shop = await newShop();
+  for (const { format, code, saved = code } of PACKS) {
+    await addProduct(shop, { name: format, salePricePaisa: taka(10), barcodes: [saved] });
+  }
+  await shop.sync.once();
+
+  const scenes = [...PACKS, PACKS[0]].map((pack) => ({ seconds: 2, ...pack }));
+  const browser = await browserWithCamera(...scenes, { seconds: 30 });
+  const app = await open(shop, { path: '/shop', browser });
+  await app.tap('Scan to sell');
+  for (const { format } of PACKS) await app.sees(format);
+  await app.sees('ean13: now 2 pieces');
+  await app.sees('৳90.00');
+
+  await app.tap('Turn the torch on');
+  await expect(app.find('button', 'Turn the torch off')).toBeVisible();
+  await app.tap('Type the code');
+  await app.page.keyboard.type('salt-1\n');
+  await app.sees('৳100.00');
+  await app.shot('scanner-typing');
+
+  await app.tap('Save sale');
+  await expect(app.page.locator('video')).toHaveCount(0);
+  await browser.close();
+});
+
+for (const look of LOOKS) {
+  test(`an unclear code is settled without leaving the sale (${look.language})`, async ({
+    open,
+  }) => {
+    const shop = await newShop();
+    const carton = { name: 'carton', factor: units(12), pricePaisa: taka(2040), barcodes: [] };
+    for (const product of [
+      { name: 'Lux soap', salePricePaisa: taka(60), barcodes: ['8301100201024'] },
+      { name: 'Salt 1 kg', salePricePaisa: taka(42), barcodes: ['8301100201024'] },
+      { name: 'Soybean oil 1 L', salePricePaisa: taka(185), unit: 'bottle', packs: [carton] },
+      { name: 'Tea 200 g', salePricePaisa: taka(120), barcodes: ['5030159003931'], archived: true },
+    ]) {
+      await addProduct(shop, product);
+    }
+    await shop.sync.once();
+
+    const app = await open(shop, { ...look, path: '/shop' });
+    const { t, format } = app;
+    async function enter(code: string) {
+      await app.fill(t('scanner.code'), format.digits(code));
+      await app.tap(t('scanner.useCode'));
+    }
+    await app.tap(t('shop.scanSale'));
+    await app.sees(t('scanner.refused'));
+
+    await enter('8301100201024');
+    await app.sees(t('scanner.whichProduct'));
+    await app.shot('scanner-chooser');
+    await app.tap(/^Salt/);
+
+    await enter('5030159003931');
+    await app.sees(t('scanner.badCheckDigit'));
+    await app.shot('scanner-unknown');
+    await app.tap(/^Tea/);
+
+    await enter('18941100500399');
+    await app.tap(t('scanner.addToProduct'));
+    await app.tap(/^Soybean/);
+    await app.sees(t('scanner.whichSize'));
+    await app.shot('scanner-size');
+    await app.tap(new RegExp(format.unit('carton')));
+
+    await enter('18941100500399');
+    await app.sees(format.money(taka(42 + 120 + 2 * 2040)));
+    await app.shot('scanner-refused');
+  });
+}
