@@ -1,0 +1,260 @@
+import { shiftDay } from '@jorakhata/domain/calendar/day';
+import { addContact } from '@/services/ledger/contacts';
+import { acceptProposal } from '@/services/trade/answers';
+import { publishCatalog } from '@/services/trade/publishing';
+import { buy, openForm, sell, shelve, stockOf } from '../test/counter/counter';
+import { link, stateOf, syncAll, taka, units } from '../test/support/phones';
+import { expect, LOOKS, newShop, test } from './support/test';
+
+const NAMES = {
+  en: {
+    rice: 'Miniket rice',
+    lentils: 'Red lentils',
+    oil: 'Soybean oil 1 L',
+    tea: 'Tea 200 g',
+    grains: 'Grains',
+    haji: 'Haji Traders',
+  },
+  bn: {
+    rice: 'চাল মিনিকেট',
+    lentils: 'মসুর ডাল',
+    oil: 'রূপচাঁদা সয়াবিন তেল ১ লিটারের বোতল',
+    tea: 'সিলেটি চা ২০০ গ্রাম',
+    grains: 'চাল-ডাল',
+    haji: 'হাজী ট্রেডার্স',
+  },
+};
+const CODE = '8941100500392';
+const SACK = { name: 'sack', factor: units(50), pricePaisa: taka(3600), barcodes: [] };
+const CARTON = { name: 'carton', factor: units(12), pricePaisa: taka(2160), barcodes: [] };
+const starting = (text: string) => new RegExp(`^${text}`);
+
+async function grocery(names = NAMES.en) {
+  const shop = await newShop();
+  const ago = (days: number) => shiftDay(shop.clock.today(), -days);
+  const grain = { unit: 'kg', category: names.grains };
+  const rice = await shelve(shop, names.rice, { ...grain, price: 75, packs: [SACK] });
+  const lentils = await shelve(shop, names.lentils, { ...grain, price: 135 });
+  const oil = await shelve(shop, names.oil, {
+    unit: 'bottle',
+    price: 185,
+    lowStockAt: units(6),
+    barcodes: [CODE],
+    packs: [CARTON],
+  });
+  await shelve(shop, names.tea, { unit: 'packet', price: 120, stock: 0 });
+
+  const purchase = await openForm(shop, { kind: 'purchase' });
+  purchase.add(rice, { pack: SACK, qty: 6, price: 3400 });
+  purchase.add(lentils, { qty: 60, price: 120 });
+  purchase.add(oil, { pack: CARTON, qty: 2, price: 2040 });
+  await purchase.save({
+    date: ago(23),
+    contactId: await addContact(shop, { name: names.haji, type: 'supplier' }),
+  });
+  for (const days of [20, 16, 11, 6, 2]) {
+    const sale = await openForm(shop, { kind: 'sale' });
+    sale.add(rice, { qty: 26 });
+    sale.add(lentils, { qty: 8.35 });
+    sale.add(oil, { qty: 4 });
+    await sale.save({ date: ago(days) });
+  }
+  await shop.sync.once();
+  return { shop, rice };
+}
+
+for (const look of LOOKS) {
+  const names = NAMES[look.language];
+
+  test(`a shop is set up product after product (${look.language})`, async ({ open }) => {
+    const shop = await newShop();
+    const app = await open(shop, { ...look, path: '/products' });
+    const { t, format } = app;
+    await app.sees(t('stock.empty.title'));
+    await app.shot('products-empty');
+    await app.tap(t('stock.add'));
+    await app.tap(t('kit.save'));
+    await expect(app.text(t('problems.field.required'))).toHaveCount(2);
+
+    await app.fill(t('stock.form.name'), names.rice);
+    await app.choose(format.unit('kg'));
+    await app.fill(t('stock.form.price'), format.digits(75));
+    await app.fill(t('stock.form.cost'), format.digits(66));
+    await app.fill(t('stock.form.stock'), format.digits(170));
+    await app.sees(new RegExp(`${format.money(900)}.*${format.digits(12)}%`));
+    await app.shot('product-form');
+    await app.fill(t('stock.barcode.first'), '8941100500393');
+    await app.sees(t('stock.barcode.badCheckDigit'));
+    await app.tap(starting(t('stock.form.more')));
+    await app.tap(starting(t('stock.pack.add')));
+    await app.fill(t('stock.pack.holds'), format.digits(50));
+    await app.tap(t('stock.barcode.make'));
+    await app.sees(t('stock.barcode.add'));
+    await app.shot('product-pack');
+    await app.tap(t('kit.done'));
+    await app.find('radiogroup', t('stock.form.category')).getByText(t('stock.form.other')).click();
+    await app.fill(t('stock.form.ownCategory'), names.grains);
+    await app.find('switch', starting(t('stock.form.published'))).click();
+    await app.shot('product-form-more');
+    await app.tap(t('stock.form.saveAndAdd'));
+
+    await expect(app.find('textbox', t('stock.form.name'))).toHaveValue('');
+    await expect(app.find('textbox', t('stock.form.name'))).toBeFocused();
+    await app.fill(t('stock.form.name'), names.lentils);
+    await app.fill(t('stock.form.price'), '135');
+    await app.tap(t('kit.save'));
+    await app.sees(`${format.quantity(3000, 'sack')} + ${format.quantity(20_000, 'kg')}`);
+    await app.sees(t('stock.summary', { count: 2, value: format.money(taka(170 * 66)) }));
+    const sameKind = { unit: 'kg', category: names.grains, published: true };
+    await expect
+      .poll(() => shop.sync.once().then(() => [...stateOf(shop).product.values()]))
+      .toMatchObject([
+        {
+          ...sameKind,
+          barcodes: ['8941100500393'],
+          packs: [{ pricePaisa: taka(3750), barcodes: [expect.stringMatching(/^2\d{12}$/)] }],
+        },
+        { ...sameKind, barcodes: [], packs: [] },
+      ]);
+  });
+
+  test(`a product is counted and adjusted, and a stock-take outlives a restart (${look.language})`, async ({
+    open,
+  }) => {
+    const app = await open((await grocery(names)).shop, { ...look, path: '/products' });
+    const { t, format } = app;
+    const seesStock = (kg: number) =>
+      app.seesFigure(`${t('stock.page.inStock')} ${format.quantity(units(kg), 'kg')}`);
+    await app.sees(t('stock.needRestocking', { count: 2 }));
+    await app.shot('products');
+    await app.tap(starting(names.rice));
+    await app.sees(starting(names.haji));
+    await app.shot('product');
+
+    await app.tap(t('stock.count.action'));
+    await app.fill(t('stock.count.packs'), '3');
+    await app.fill(t('stock.count.loose'), '18');
+    await app.shot('product-count');
+    await app.tap(t('kit.save'));
+    await seesStock(168);
+    await app.tap(t('stock.adjust.action'));
+    await app.fill(t('stock.count.loose'), '1.5');
+    await app.choose(t('stock.reason.ownUse'));
+    await app.shot('product-adjust');
+    await app.tap(t('stock.adjust.save'));
+    await seesStock(166.5);
+    await app.text(t('stock.page.averageCost')).hover();
+    await app.page.mouse.wheel(0, 480);
+    await expect(app.text(t('stock.move.count'))).toBeInViewport();
+    await app.shot('product-moves');
+    await app.tap(starting(t('stock.reason.ownUse')));
+    await app.sees(format.money(taka(102)));
+    await app.shot('stock-record');
+    await app.tap(t('stock.record.delete'));
+    await app.tap(t('kit.delete'));
+    await seesStock(168);
+    await app.back();
+
+    await app.tap(t('kit.menu'));
+    await app.shot('products-menu');
+    await app.tap(starting(t('stock.take.title')));
+    await app.tap(starting(names.rice));
+    await app.fill(t('stock.count.packs'), '3');
+    await app.tap(t('stock.take.next'));
+    await expect(app.find('textbox', t('stock.count.onShelf'))).toBeFocused();
+    await app.page.keyboard.type('19');
+    await app.shot('stock-take-count');
+    await app.page.keyboard.press('Enter');
+    await expect(app.find('heading', names.oil)).toBeVisible();
+
+    await app.page.reload();
+    await app.sees(t('stock.take.progress', { count: 2, total: 4 }));
+    await app.shot('stock-take');
+    await app.tap(t('stock.take.review'));
+    await app.seesFigure(`${t('stock.take.short')} ${format.money(taka(18 * 68))}`);
+    await app.seesFigure(`${t('stock.take.over')} ${format.money(taka(90))}`);
+    await app.shot('stock-take-differences');
+    await app.tap(t('stock.take.save'));
+    await app.sees(format.quantity(units(150), 'kg'));
+
+    await app.tap(starting(t('stock.needRestocking', { count: 2 })));
+    await app.sees(format.money(taka(4080)));
+    await app.shot('reorder');
+    await app.tap(t('stock.reorder.share'));
+    const heading = t('stock.reorder.heading', { shop: 'Rahim Store' });
+    expect(await app.handovers()).toEqual([
+      {
+        via: 'share',
+        text: `${heading}\n${format.digits(1)}. ${names.oil} — ${format.quantity(2000, 'carton')}`,
+      },
+    ]);
+    await app.tap(t('kit.more', { name: names.oil }));
+    await app.tap(t('stock.reorder.buy'));
+    await app.seesFigure(new RegExp(`${format.money(taka(6120))}$`));
+  });
+}
+
+test('an edit keeps what another phone sold meanwhile, and an archived product comes back', async ({
+  open,
+}) => {
+  const { shop, rice } = await grocery();
+  const app = await open(shop, { path: '/products' });
+  await app.choose('Grains 2');
+  await app.misses('Tea 200 g');
+  await app.fill('Search or scan', 'RICE mini');
+  await app.misses('Red lentils');
+  await app.tap(/^Miniket rice/);
+  await app.tap('Edit product');
+  await app.fill('Name', 'Miniket rice, new crop');
+  await app.shot('product-edit');
+  await sell(shop, rice, { qty: 10 });
+  await shop.sync.once();
+  await app.tap('Save');
+  await app.seesFigure('In stock 160 kg');
+
+  await app.tap('More actions');
+  await app.tap(/^Archive/);
+  await app.sees('This product is archived.');
+  await app.back();
+  await app.tap('Clear');
+  await app.misses(/^Miniket rice, new crop$/);
+  await app.choose('Archived 1');
+  await app.tap(/^Miniket rice/);
+  await app.tap(/Restore$/);
+  await app.misses('This product is archived.');
+  await app.back();
+
+  await app.fill('Search or scan', CODE);
+  await app.page.keyboard.press('Enter');
+  await app.seesFigure('In stock 4 bottles');
+  await app.shot('product-low');
+  await shop.sync.once();
+  expect(stockOf(shop, rice)).toBe(160);
+});
+
+test('low stock becomes a sent order in four taps', async ({ open }) => {
+  const [shop, supplier] = await Promise.all([newShop(), newShop('Haji Traders')]);
+  const { supplierId } = await link(shop, supplier);
+  const goods = { unit: 'kg', price: 75, packs: [SACK] };
+  await shelve(supplier, 'Miniket rice', { ...goods, published: true });
+  await publishCatalog(supplier, true);
+  const rice = await shelve(shop, 'Miniket rice', { ...goods, lowStockAt: units(60) });
+  const { id } = await buy(shop, rice, { pack: SACK, price: 3600 }, { contactId: supplierId });
+  await syncAll(shop, supplier);
+  await acceptProposal(supplier, stateOf(supplier).openProposals.get(id));
+  await syncAll(supplier, shop);
+
+  const app = await open(shop);
+  await app.tab('Products');
+  await app.tap(/Reorder$/);
+  await app.tap('Order');
+  await app.tap(/^Send order/);
+  await expect
+    .poll(() => supplier.sync.once().then(() => [...stateOf(supplier).openProposals.values()]))
+    .toMatchObject([{ terms: { totalPaisa: taka(7200) } }]);
+
+  await app.page.goto('/reorder');
+  await app.sees('100 kg on order');
+  await expect(app.find('button', 'Order')).toBeDisabled();
+  await app.shot('reorder-on-order');
+});

@@ -1,0 +1,126 @@
+import { setImmediate } from 'node:timers/promises';
+import { expect, test } from 'vitest';
+import { voidDocument } from '@/services/documents';
+import { choose } from '@/services/preferences';
+import { countProduct, writeOff } from '@/services/stock/counts';
+import { changeProduct } from '@/services/stock/products';
+import { watchLowStock } from '@/services/stock/watch-low-stock';
+import { nodeDevice } from '../../dev/stand-ins/node-device';
+import { openNodePhone } from '../../dev/stand-ins/node-phone';
+import { buy, openForm, sell, shelve, stockOf } from '../counter/counter';
+import { openMarket } from '../support/market';
+import { type Phone, restart, syncAll, units } from '../support/phones';
+
+const market = openMarket();
+const FIVE_OVER_THREE = { price: 40, cost: 30, stock: 5, lowStockAt: units(3) };
+
+function watched(phone: Phone) {
+  watchLowStock(phone);
+  return phone;
+}
+
+async function alertsOn(phone: Phone) {
+  await phone.books.idle();
+  await setImmediate();
+  expect(phone.device.reported).toEqual([]);
+  return phone.device.notifier.shown;
+}
+
+async function shopWithSoap(details = {}) {
+  const shop = watched(await market.shop());
+  return { shop, soap: await shelve(shop, 'Soap', { ...FIVE_OVER_THREE, ...details }) };
+}
+
+test('one crossing is one alert, over a restart, until the stock has been above the threshold', async () => {
+  const { shop, soap } = await shopWithSoap();
+  await sell(shop, soap);
+  expect([await alertsOn(shop), shop.device.notifier.timesAsked]).toEqual([[], 0]);
+  await sell(shop, soap);
+  await sell(shop, soap);
+  await shop.sync.once();
+  expect(await alertsOn(shop)).toEqual([
+    { title: 'Low stock: Soap', body: 'Only 3 pieces left.', path: `product/${soap.id}` },
+  ]);
+
+  const restarted = watched(await restart(shop));
+  await sell(restarted, soap);
+  await buy(restarted, soap, { qty: 2 });
+  await sell(restarted, soap);
+  expect(await alertsOn(restarted)).toHaveLength(1);
+
+  await choose(restarted, { language: 'bn' });
+  await buy(restarted, soap, { qty: 2 });
+  await sell(restarted, soap, { qty: 9 });
+  expect((await alertsOn(restarted)).slice(1)).toMatchObject([
+    { title: 'স্টক কম: Soap', body: 'আর একটুও নেই।' },
+  ]);
+});
+
+test.each([
+  ['a count', (shop, { id }) => countProduct(shop, id, units(1))],
+  ['a write-off', (shop, { id }) => writeOff(shop, id, units(2), 'expired')],
+  ['a raised threshold', (shop, { id }) => changeProduct(shop, id, { lowStockAt: units(5) })],
+  [
+    'a voided purchase',
+    async (shop, soap) => {
+      const purchase = await buy(shop, soap, { qty: 10 });
+      await sell(shop, soap, { qty: 4 });
+      await voidDocument(shop, purchase.id);
+    },
+  ],
+])('%s crosses too', async (_, cause) => {
+  const { shop, soap } = await shopWithSoap();
+  await cause(shop, soap);
+  expect(await alertsOn(shop)).toHaveLength(1);
+});
+
+test.each([
+  ['has no threshold', { lowStockAt: undefined }],
+  ['was never counted or bought', { stock: undefined }],
+  ['was low from the start', { stock: 2 }],
+  ['is archived', { archived: true }],
+])('a product that %s raises none', async (_, details) => {
+  const { shop, soap } = await shopWithSoap(details);
+  await sell(shop, soap, { qty: 6 });
+  expect(await alertsOn(shop)).toEqual([]);
+});
+
+test('crossings in one sale or one pull share an alert, and a first sync raises none', async () => {
+  const { shop, soap } = await shopWithSoap();
+  const salt = await shelve(shop, 'Salt', FIVE_OVER_THREE);
+  await shop.sync.once();
+  const second = watched(await market.phoneOf(shop));
+
+  const sale = await openForm(shop, { kind: 'sale' });
+  for (const product of [soap, salt]) sale.add(product, { qty: 3 });
+  await sale.save();
+  const fresh = watched(
+    await openNodePhone(nodeDevice(market.server.url), await market.server.sessionFor(shop.phone)),
+  );
+  await syncAll(shop, second, fresh);
+
+  const shared = [{ title: 'Low stock: 2 products', body: 'Soap, Salt', path: 'reorder' }];
+  expect(await Promise.all([shop, second, fresh].map(alertsOn))).toEqual([shared, shared, []]);
+  expect(stockOf(fresh, soap)).toBe(2);
+});
+
+test('a pull that brings both a restocking and its selling out is a crossing', async () => {
+  const { shop, soap } = await shopWithSoap({ stock: 2 });
+  await shop.sync.once();
+  const second = watched(await market.phoneOf(shop));
+  await buy(shop, soap, { qty: 10 });
+  await sell(shop, soap, { qty: 10 });
+  await syncAll(shop, second);
+  expect(await alertsOn(second)).toHaveLength(1);
+});
+
+test('a refused permission stops no sale', async () => {
+  const { shop, soap } = await shopWithSoap();
+  shop.device.notifier.isAllowed = false;
+  await sell(shop, soap, { qty: 7 });
+  expect([await alertsOn(shop), shop.device.notifier.timesAsked, stockOf(shop, soap)]).toEqual([
+    [],
+    1,
+    -2,
+  ]);
+});
