@@ -27,13 +27,13 @@ for (const look of LOOKS) {
     await app.shot('shared-links-empty');
     await app.back();
 
-    await app.setOffline(true);
     const download = app.page.waitForEvent('download');
     await app.tap(starting(t('settings.export')));
     expect((await download).suggestedFilename()).toMatch(/\.xlsx$/);
     await app.find('button', t('settings.delete')).scrollIntoViewIfNeeded();
     await app.shot('settings-account');
 
+    await app.setOffline(true);
     await app.tap(t('settings.delete'));
     await expect(app.find('button', t('settings.deleteYes'))).toBeDisabled();
     await app.find('checkbox', t('settings.deleteSure')).click();

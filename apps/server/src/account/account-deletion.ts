@@ -3,19 +3,21 @@ import { eq, like } from 'drizzle-orm';
 import { signInCodes } from '../auth/auth.table';
 import { Scribe } from '../books/scribe';
 import { users } from '../books/users.table';
+import { Wakeups } from '../books/wakeups';
 import { leaveAllGroups } from '../groups/group-departure';
 import { rateLimits } from '../limits/rate-limits.table';
 import { leavePartners } from './leave-partners';
 
 @Injectable()
 export class AccountDeletion {
-  constructor(private readonly scribe: Scribe) {}
+  constructor(
+    private readonly scribe: Scribe,
+    private readonly wakeups: Wakeups,
+  ) {}
 
-  delete(userId: string): Promise<void> {
-    return this.scribe.write([userId], async (writing) => {
+  async delete(userId: string): Promise<void> {
+    await this.scribe.write([userId], async (writing) => {
       const { queries } = writing;
-      // This wakes the user's other phones, which then find their sessions gone.
-      writing.nextVersion(userId);
       await leavePartners(writing, userId);
       await leaveAllGroups(writing, userId);
 
@@ -26,5 +28,7 @@ export class AccountDeletion {
       // The books, photos, shared links and sessions all cascade from this row.
       await queries.delete(users).where(ofUser);
     });
+    // The user's other phones stop waiting for news, and find their sessions gone.
+    this.wakeups.announce([userId]);
   }
 }

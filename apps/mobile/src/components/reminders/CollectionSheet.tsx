@@ -1,9 +1,8 @@
-import { type Day, shiftDay } from '@jorakhata/domain/calendar/day';
+import { shiftDay } from '@jorakhata/domain/calendar/day';
 import type { Contact } from '@jorakhata/domain/ledger/contact';
 import { notifyTimeOn } from '@jorakhata/domain/reminders/reminder';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from '@/hooks/toast';
 import { useToday } from '@/hooks/useToday';
 import { useKhata } from '@/providers/contexts';
 import { changeContact } from '@/services/ledger/contacts';
@@ -11,6 +10,7 @@ import { Button } from '../ui/Button';
 import { Panel } from '../ui/Card';
 import { Chips } from '../ui/Chips';
 import { DayField } from '../ui/DayField';
+import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
@@ -36,19 +36,30 @@ export function CollectionSheet({
     collectionDate && collectionDate >= today ? collectionDate : shiftDay(today, 1),
   );
   const willNotify = notifyTimeOn(day) > khata.device.now();
+  const [wasRefused, setRefused] = useState(false);
 
-  async function store(chosen: Day | undefined): Promise<void> {
-    await changeContact(khata, id, { collectionDate: chosen });
+  async function save(): Promise<void> {
+    await changeContact(khata, id, { collectionDate: day });
+    if (willNotify && !(await khata.device.notifier.requestPermission())) setRefused(true);
+    else onClose();
+  }
+
+  async function remove(): Promise<void> {
+    await changeContact(khata, id, { collectionDate: undefined });
     onClose();
   }
 
-  async function save(): Promise<void> {
-    await store(day);
-    if (willNotify && !(await khata.device.notifier.requestPermission())) {
-      toast.problem(t('sharing.notificationsOff'));
-    }
+  if (wasRefused) {
+    return (
+      <Sheet
+        title={t('sharing.setDate')}
+        onClose={onClose}
+        footer={<Button label={t('kit.done')} onPress={onClose} />}
+      >
+        <Notice icon="notifications-off-outline" text={t('sharing.notificationsOff')} />
+      </Sheet>
+    );
   }
-
   return (
     <Sheet
       title={t('sharing.setDate')}
@@ -57,11 +68,7 @@ export function CollectionSheet({
         <>
           <Button label={t('kit.save')} onPress={save} />
           {collectionDate !== undefined && (
-            <Button
-              look="danger"
-              label={t('sharing.removeDate')}
-              onPress={() => store(undefined)}
-            />
+            <Button look="danger" label={t('sharing.removeDate')} onPress={remove} />
           )}
         </>
       }

@@ -10,6 +10,7 @@ import type { Books } from '@/database/books';
 import type { Tables } from '@/database/tables';
 import { act } from '../action';
 import type { Khata } from '../khata';
+import { revocationOf, sharingOf } from './calls';
 
 export interface SharedLink {
   link: Tables['statementLink'];
@@ -24,12 +25,16 @@ export function shareLink(khata: Khata, subject: LinkSubject): Promise<Statement
     const known = active.find(({ contactId }) => contactId === subject.contactId);
     if (known) return known;
 
-    const id = newLinkId(subject, device.randomUuid());
-    const body = { ...subject, id, token: newToken((count) => device.randomBytes(count)) };
-    const record = { ...body, createdAt: clock.now(), updatedAt: clock.now(), revoked: false };
-    await action.request({ action: 'share', subjectId: id, path: '/statements', body }, [
-      { type: 'statementLink', record },
-    ]);
+    const record = {
+      ...subject,
+      id: newLinkId(subject, device.randomUuid()),
+      token: newToken((count) => device.randomBytes(count)),
+      createdAt: clock.now(),
+      updatedAt: clock.now(),
+      revoked: false,
+    };
+    const { request, expected } = sharingOf(record);
+    await action.request(request, expected);
     return record;
   });
 }
@@ -38,10 +43,8 @@ export function shareLink(khata: Khata, subject: LinkSubject): Promise<Statement
 export function revokeLinks(khata: Khata, subject: LinkSubject): Promise<void> {
   return act(khata, async (action) => {
     for (const { version, unsent, ...link } of await activeLinksOf(khata.books, subject)) {
-      await action.request(
-        { action: 'revoke', subjectId: link.id, path: `/statements/${link.token}/revoke` },
-        [{ type: 'statementLink', record: { ...link, revoked: true } }],
-      );
+      const { request, expected } = revocationOf(link);
+      await action.request(request, expected);
     }
   });
 }

@@ -83,11 +83,11 @@ export const STYLE = css`
   li + li {
     border-top: 1px solid var(--line);
   }
-  li > p {
+  li > p:first-child {
+    flex: 1 0 45%;
     min-width: 0;
   }
   .figure {
-    flex: none;
     padding-left: 0.75rem;
     text-align: right;
   }
