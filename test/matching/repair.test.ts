@@ -1,13 +1,13 @@
 import { Client } from 'pg';
 import { expect, test, vi } from 'vitest';
 import { ledgerOf } from '@/database/history';
+import { act } from '@/services/action';
 import { checkMatches } from '@/services/matching/checks';
 import { watchMatches } from '@/services/matching/watch-matches';
 import { acceptProposal } from '@/services/trade/answers';
-import { act } from '@/services/action';
 import { type Network, perfectNetwork } from '../../dev/stand-ins/node-phone';
 import { openMarket } from '../support/market';
-import { cash, due, enter, refusalCodes, restart, stateOf, taka } from '../support/phones';
+import { cash, due, enter, refusalCodes, restart, taka } from '../support/phones';
 import { MATCHED, partners, strangers } from './pair';
 import { agree, documentOn, proposalOn, record, stock, today, waiting } from './partners';
 

@@ -85,6 +85,8 @@ test.for(['shop', 'supplier'])(
       2000,
     ]);
 
+    expect(profit(supplier)).toBe(who === 'shop' ? 0 : 300);
+
     await agree(supplier, shop, await reverse(supplier, survivor));
     expect(stock(shop, kilos)).toBe(20);
     expect(await badges()).toEqual(MATCHED);

@@ -64,7 +64,7 @@ export async function openWeek(shop: Phone, supplier: Phone) {
   async function order() {
     const quantities: Record<string, number> = {};
     for (const { goods, unit, holds, qty } of basket) {
-      const itemKey = itemKeyOf(theirs[goods], unit);
+      const itemKey = itemKeyOf(theirs[goods], unit, units(unit === 'carton' ? holds : 1));
       const shelf = { productId: mine[goods], factor: units(holds) };
       await saveMapping(shop, supplierId, { itemKey, name: goods, unit }, shelf);
       quantities[itemKey] = units(qty);

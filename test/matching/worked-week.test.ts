@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { act } from '@/services/action';
-import { deleteAccount } from '@/services/account/delete-account';
 import { ledgerOf } from '@/database/history';
+import { deleteAccount } from '@/services/account/delete-account';
+import { act } from '@/services/action';
 import {
   compareEarlierEntries,
   proposeStartingBalance,

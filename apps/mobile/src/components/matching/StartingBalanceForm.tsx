@@ -77,6 +77,9 @@ export function StartingBalanceForm({
         <OfferedFigures contactId={contact.id} name={contact.name} />
         <EarlierBooks comparison={comparison} />
         <Section title={t('matching.start.figure')}>
+          <Text size="small" ink="quiet">
+            {t('matching.start.hint')}
+          </Text>
           <Panel>
             <FormField control={control} name="amountPaisa" kind="amount" label={t('kit.amount')} />
             {typeof comparison === 'object' && (
@@ -96,9 +99,6 @@ export function StartingBalanceForm({
             />
             <FormField control={control} name="note" label={t('kit.note')} />
           </Panel>
-          <Text size="small" ink="quiet">
-            {t('matching.start.hint')}
-          </Text>
         </Section>
       </Body>
     </Screen>

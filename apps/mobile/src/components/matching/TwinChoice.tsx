@@ -28,6 +28,7 @@ export function TwinChoice({ own, theirs, onAnswer }: TwinChoiceProps): ReactNod
   const today = useToday();
   const name = useBooks((state) => state.contact.get(theirs.contactId)?.name);
 
+  const survivor = own.status === 'accepted' ? own : theirs;
   const pageOf = (heading: string, { terms, role, status }: Written): FacingPage => ({
     heading,
     amountPaisa: termsTotal(terms),
@@ -37,9 +38,9 @@ export function TwinChoice({ own, theirs, onAnswer }: TwinChoiceProps): ReactNod
       format.day(terms.date, today),
       terms.reference,
       status === 'accepted' && t('matching.twin.accepted'),
+      role === survivor.role && t('matching.twin.kept'),
     ],
   });
-  const survivor = own.status === 'accepted' ? own : theirs;
   const amount = format.money(termsTotal(survivor.terms));
   const differs = [termsTotal, paidOn].some((figure) => figure(own.terms) !== figure(theirs.terms));
 

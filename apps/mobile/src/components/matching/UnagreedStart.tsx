@@ -23,12 +23,14 @@ export function UnagreedStart({ link, contactId }: { link: Link; contactId: stri
           onPress: () => navigation.navigate('StartingBalance', { contactId }),
         }}
       />
-      <FacingBalances
-        balances={[
-          [t('matching.part.agreed'), agreedPaisa],
-          [t('matching.notAgreed'), (balance?.balancePaisa ?? 0) - agreedPaisa],
-        ]}
-      />
+      {agreedPaisa !== 0 && (
+        <FacingBalances
+          balances={[
+            [t('matching.part.agreed'), agreedPaisa],
+            [t('matching.notAgreed'), (balance?.balancePaisa ?? 0) - agreedPaisa],
+          ]}
+        />
+      )}
     </>
   );
 }

@@ -42,7 +42,7 @@ export const matching = {
   order: 'Order',
   start: {
     title: 'Starting balance',
-    banner: 'Your two books differ from before the link.',
+    banner: 'Your old balances differ.',
     open: 'Compare',
     before: 'From before the link',
     onlyMine: 'Only in your book',
@@ -63,13 +63,14 @@ export const matching = {
   },
   twin: {
     title: 'Same or separate?',
-    body: 'You and {{name}} have each recorded something like this. If it is the same, it counts once.',
+    body: 'You and {{name}} may both have recorded this.',
     bodyDiffers:
       'If it is the same, it counts once, as {{amount}}. Any difference in what was paid is sent on to be accepted.',
     yours: 'You recorded',
     theirs: 'They recorded',
     paid: 'Paid {{amount}}',
     accepted: 'Already accepted',
+    kept: 'Kept, if the same',
     same: 'Same, count it once',
     separate: 'Separate, keep both',
     counted: 'Counted once',

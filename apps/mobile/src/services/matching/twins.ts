@@ -11,6 +11,7 @@ import { activeLinkOf, queuedActionOn } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import { act, type Action, type DocumentInput } from '../action';
 import type { Khata } from '../khata';
+import { acceptedMatches } from '../trade/answers';
 
 /** A reference is a twin's mark whatever its date, and is looked for this far back in the ledger. */
 const REFERENCE_REACH_ROWS = 200;
@@ -94,7 +95,12 @@ function merge(
   survivor: Proposal,
   expected?: Change[],
 ): Promise<void> {
-  const body: Merge = { revision, survivorId: survivor.id, survivorRevision: survivor.revision };
+  const body: Merge = {
+    revision,
+    survivorId: survivor.id,
+    survivorRevision: survivor.revision,
+    matches: survivor.status === 'accepted' ? [] : acceptedMatches(action.state, survivor),
+  };
   const request = { action: 'same', subjectId, path: `/links/orders/${id}/same`, body };
   return action.request(request, expected);
 }

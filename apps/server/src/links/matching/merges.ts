@@ -3,7 +3,7 @@ import { type Mergeable, paymentGap, withOwnLines } from '@jorakhata/domain/matc
 import { looksLikeTwin } from '@jorakhata/domain/matching/twins';
 import { timeOrderedId } from '@jorakhata/domain/sync/ids';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import type { Merge } from '@jorakhata/domain/trade/answers';
+import type { Match, Merge } from '@jorakhata/domain/trade/answers';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { Injectable } from '@nestjs/common';
@@ -46,7 +46,7 @@ export class Merges {
       // A record that was accepted while this answer was on its way is the one that survives.
       const [closing, kept] = twin.status === 'accepted' ? [survivor, twin] : [twin, survivor];
       if (!isOpen(closing)) throw stale(closing, userId);
-      return viewOf(await absorb(writing, userId, closing, kept), userId);
+      return viewOf(await absorb(writing, userId, closing, kept, answer.matches), userId);
     });
   }
 }
@@ -60,6 +60,7 @@ async function absorb(
   userId: string,
   twin: StoredProposal,
   survivor: StoredProposal,
+  matches: Match[],
 ): Promise<StoredProposal> {
   const pairing = await requirePairing(writing.queries, twin.authorId ?? userId, twin.linkId);
   const ownerId = pairing.me.userId;
@@ -72,7 +73,7 @@ async function absorb(
   if (survivor.status !== 'accepted') {
     takeTurn(survivor, userId, 'accept', survivor.revision);
     const ownTwin = isBill(own) ? own : undefined;
-    accepted = await post(writing, survivor, { matches: [], date: own.date, ownTwin });
+    accepted = await post(writing, survivor, { matches, date: own.date, ownTwin });
   }
   const kept = await keepOwnParts(writing, ownerId, survivor.id, own);
 
