@@ -66,9 +66,12 @@ export function offersOf(product: Product): CatalogOffer[] {
     barcodes,
   };
   return [single, ...product.packs]
-    .filter((pack, index, all) => all.findIndex((each) => each.name === pack.name) === index)
+    .filter(
+      (pack, index, all) =>
+        all.findIndex((each) => each.name === pack.name && each.factor === pack.factor) === index,
+    )
     .map((pack) => ({
-      itemKey: itemKeyOf(product.id, pack.name),
+      itemKey: itemKeyOf(product.id, pack.name, pack.factor),
       unit: pack.name,
       factor: pack.factor,
       pricePaisa: pack.wholesalePricePaisa || pack.pricePaisa,
@@ -84,7 +87,7 @@ export function askingPrice(product: Product, factor: Quantity): Paisa | undefin
   return offer && scale(offer.pricePaisa, factor, offer.factor);
 }
 
-export function listingOf(item: CatalogItem, offer: CatalogOffer): Listing {
+function listingOf(item: CatalogItem, offer: CatalogOffer): Listing {
   const { itemKey, unit, factor, pricePaisa } = offer;
   const { baseUnit } = item;
   const barcode = item.offers.find((each) => each.unit === baseUnit)?.barcodes[0];

@@ -38,7 +38,7 @@ export function stepsOf(proposal: Pick<Proposal, 'history' | 'terms'>): Step[] {
   });
 }
 
-export function changesBetween(before: Terms, after: Terms): TermsChange[] {
+function changesBetween(before: Terms, after: Terms): TermsChange[] {
   const [old, next] = [figuresOf(before), figuresOf(after)];
   const figures = (['discount', 'paid', 'total'] as const).map((part) => ({
     part,

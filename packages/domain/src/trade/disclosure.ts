@@ -1,7 +1,7 @@
 import type { Bill, BillItem } from '../documents/bill';
 import type { Dealing } from '../documents/document';
 import type { Product } from '../stock/product';
-import { itemKeyOf } from './item-key';
+import { itemKeyOf, parseItemKey } from './item-key';
 import type { Mapping } from './mapping';
 import type { BillTerms, Terms, TradeLine } from './terms';
 
@@ -55,22 +55,38 @@ export function billTermsOf(
   mappings: Iterable<Mapping> = [],
 ): BillTerms {
   const { kind, receiptNo, discountPaisa, totalPaisa, paidPaisa, mode } = bill;
-  const theirs = partnerItemsByShelf(mappings);
+  const theirs = mappingByProduct(mappings);
   const items = bill.items.map((item) => ({
     ...tradeLineOf(item, products.get(item.productId ?? '')),
-    receiverKey: theirs.get(`${item.productId}/${item.factor}`),
+    receiverKey: receiverKeyOf(item, theirs.get(item.productId)),
   }));
   return { kind, ...eventOf(bill), receiptNo, items, discountPaisa, totalPaisa, paidPaisa, mode };
 }
 
-/** Where several of the partner's items share one product and factor, a line names none of them. */
-function partnerItemsByShelf(mappings: Iterable<Mapping>): Map<string, string | undefined> {
-  const items = new Map<string, string | undefined>();
-  for (const { productId, factor, partnerItem } of mappings) {
-    const shelf = `${productId}/${factor}`;
-    items.set(shelf, items.has(shelf) ? undefined : partnerItem);
+/** A product that several of the partner's are mapped to stands for none of them in particular. */
+function mappingByProduct(
+  mappings: Iterable<Mapping>,
+): Map<string | undefined, Mapping | undefined> {
+  const theirId = (mapping?: Mapping): string => parseItemKey(mapping?.partnerItem ?? '').productId;
+  const byProduct = new Map<string, Mapping | undefined>();
+  for (const mapping of mappings) {
+    const { productId } = mapping;
+    const hasRival =
+      byProduct.has(productId) && theirId(byProduct.get(productId)) !== theirId(mapping);
+    byProduct.set(productId, hasRival ? undefined : mapping);
   }
-  return items;
+  return byProduct;
+}
+
+/** A mapping read backwards: the partner's product, and how much of it the line's unit holds. */
+function receiverKeyOf(
+  { unit, factor }: BillItem,
+  mapping: Mapping | undefined,
+): string | undefined {
+  const theirs = parseItemKey(mapping?.partnerItem ?? '');
+  if (!mapping || !theirs.factor) return undefined;
+  const held = (factor * theirs.factor) / mapping.factor;
+  return Number.isSafeInteger(held) ? itemKeyOf(theirs.productId, unit, held) : undefined;
 }
 
 function tradeLineOf(item: BillItem, product: Product | undefined): TradeLine {
@@ -79,7 +95,7 @@ function tradeLineOf(item: BillItem, product: Product | undefined): TradeLine {
   if (!product) return line;
   return {
     ...line,
-    itemKey: itemKeyOf(product.id, unit),
+    itemKey: itemKeyOf(product.id, unit, item.factor),
     baseUnit: product.unit,
     factor: item.factor,
     barcode: product.barcodes[0],

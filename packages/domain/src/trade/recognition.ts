@@ -1,3 +1,4 @@
+import { codeKey } from '../barcode/code';
 import { isInStoreCode } from '../barcode/in-store';
 import { indexByCode } from '../barcode/lookup';
 import { ONE, type Quantity } from '../money/quantity';
@@ -21,6 +22,7 @@ export interface OwnGoods {
 }
 
 const MOST_LOOKALIKES = 3;
+const MEASURES = new Set(['kg', 'gram', 'litre', 'metre']);
 
 /** The receiver's own product for each line of a trade. */
 export function recogniseLines(terms: BillTerms, own: OwnGoods): (Shelf | undefined)[] {
@@ -39,25 +41,31 @@ export function recognise(goods: PartnerGoods, own: OwnGoods): Shelf | undefined
   const mapping = own.mappings.get(goods.itemKey ?? '');
   if (mapping) return { productId: mapping.productId, factor: mapping.factor };
 
-  const named = parseItemKey(goods.receiverKey ?? '');
-  const theirId = parseItemKey(goods.itemKey ?? '').productId;
-  const certain =
-    shelfOn(own.products.get(named.productId), named) ??
-    shelfOn(own.products.get(mappedProducts(own.mappings).get(theirId) ?? ''), goods);
-  if (certain) return certain;
+  const { productId, factor } = parseItemKey(goods.receiverKey ?? '');
+  if (factor && own.products.has(productId)) return { productId, factor };
 
-  const [alike, ...others] = namesakes(goods, own.products);
-  return others.length === 0 ? shelfOn(alike, goods) : undefined;
+  const theirId = parseItemKey(goods.itemKey ?? '').productId;
+  const inOtherUnit = own.products.get(mappedProducts(own.mappings).get(theirId) ?? '');
+  const [product, ...rivals] = inOtherUnit ? [inOtherUnit] : namesakes(goods, own.products);
+  const held = product && rivals.length === 0 ? factorFor(product, goods) : undefined;
+  return product && held ? { productId: product.id, factor: held } : undefined;
 }
 
-/** How many of a product's base units one of the partner's units holds, where the units say so. */
-export function factorFor(
-  product: Product,
-  goods: Omit<PartnerGoods, 'name'>,
-): Quantity | undefined {
-  if (product.unit === goods.baseUnit) return goods.factor;
+/** How many of a product's base units one of the partner's units holds, where that can be told. */
+export function factorFor(product: Product, goods: PartnerGoods): Quantity | undefined {
+  if (product.unit === goods.baseUnit || isSameThing(product, goods)) return goods.factor;
   if (product.unit === goods.unit) return ONE;
   return product.packs.find((pack) => pack.name === goods.unit)?.factor;
+}
+
+/** One barcode stands on one thing, which one shop counts as a bottle and another as a piece. */
+function isSameThing(
+  { unit, barcodes }: Product,
+  { baseUnit = '', barcode }: PartnerGoods,
+): boolean {
+  if (!barcode || isInStoreCode(barcode) || MEASURES.has(unit) || MEASURES.has(baseUnit))
+    return false;
+  return barcodes.some((code) => codeKey(code) === codeKey(barcode));
 }
 
 /** The few products worth offering when a person is asked to match the goods. */
@@ -71,14 +79,6 @@ export function lookalikes(goods: PartnerGoods, products: OwnGoods['products']):
     .sort((a, b) => b.shared - a.shared)
     .flatMap(({ named }) => named);
   return [...new Set([...namesakes(goods, products), ...sharing])].slice(0, MOST_LOOKALIKES);
-}
-
-function shelfOn(
-  product: Product | undefined,
-  goods: Omit<PartnerGoods, 'name'>,
-): Shelf | undefined {
-  const factor = product && factorFor(product, goods);
-  return product && factor ? { productId: product.id, factor } : undefined;
 }
 
 function namesakes({ name, barcode }: PartnerGoods, products: OwnGoods['products']): Product[] {

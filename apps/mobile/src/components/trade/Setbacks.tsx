@@ -3,6 +3,7 @@ import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useKhata } from '@/providers/contexts';
 import { dropItem } from '@/services/review';
@@ -12,12 +13,13 @@ import { Notice } from '../ui/Notice';
 /** Says what became of queued steps that came too late: all of them, or those of one record. */
 export function Setbacks({ subjectId }: { subjectId?: string }): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const khata = useKhata();
   const navigation = useNavigation();
   const [attempt] = useAttempt();
   const refused = useBooks((state) => state.refused);
   const setbacks = useHistory(
-    useCallback((books) => readSetbacks(books, refused, t), [refused, t]),
+    useCallback((books) => readSetbacks(books, refused, format), [refused, format]),
   );
 
   return setbacks

@@ -330,4 +330,5 @@ export const trade: typeof english = {
     nothing: 'ক্রেতাদের দেখাতে পণ্য বাছুন',
     switch: 'জোড়া দোকানের জন্য খোলা',
   },
+  instead: '{{event}} ({{which}})।',
 };

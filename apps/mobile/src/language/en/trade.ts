@@ -330,4 +330,5 @@ export const trade = {
     nothing: 'Choose products for buyers to see',
     switch: 'Open to linked shops',
   },
+  instead: '{{event}} ({{which}}).',
 };

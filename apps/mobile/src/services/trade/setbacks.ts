@@ -1,8 +1,11 @@
-import type { TFunction } from 'i18next';
+import { termsTotal } from '@jorakhata/domain/trade/terms';
 import type { Books } from '@/database/books';
 import type { BooksState } from '@/database/state';
+import { dotted } from '@/language/dotted';
+import type { Format } from '@/language/format';
+import { translatorFor } from '@/language/i18n';
 import { type ReviewItem, reviewItems } from '../review';
-import { eventText, partnerName, stepText } from './wording';
+import { eventText, kindText, partnerName, stepText } from './wording';
 
 /** Something sent or answered that the server refused, with what had happened instead. */
 export interface Setback {
@@ -17,23 +20,24 @@ export interface Setback {
 export function readSetbacks(
   books: Books,
   refused: BooksState['refused'],
-  t: TFunction,
+  format: Format,
 ): Promise<Setback[]> {
   const items = reviewItems({ refused, conflict: new Map() });
   return Promise.all(
     items.flatMap((item) => {
       const request = item.refusedCall?.request;
-      return request?.path.startsWith('/links') ? describe(books, t, item, request) : [];
+      return request?.path.startsWith('/links') ? describe(books, format, item, request) : [];
     }),
   );
 }
 
 async function describe(
   books: Books,
-  t: TFunction,
+  format: Format,
   item: ReviewItem,
   { action, subjectId }: { action: string; subjectId: string },
 ): Promise<Setback> {
+  const t = translatorFor(format.language);
   const proposal = await books.read.get('proposal', subjectId);
   const state = books.state.getState();
   const link = state.link.get(subjectId);
@@ -42,7 +46,10 @@ async function describe(
 
   const cause = item.cause === 'conflict' ? 'stale' : item.cause;
   let why: string = t(`problems.refusal.${cause}`);
-  if (cause === 'stale' && proposal && event) why = eventText(t, event, proposal.role, name);
+  if (cause === 'stale' && proposal && event) {
+    const which = dotted(kindText(t, proposal.terms), format.money(termsTotal(proposal.terms)));
+    why = t('trade.instead', { event: eventText(t, event, proposal.role, name), which });
+  }
   if (cause === 'stale' && link) why = t(`trade.news.${link.status}`);
   return {
     item,

@@ -71,7 +71,7 @@ async function tell({ books, device, preferences }: Khata, heard: Heard): Promis
   const { language } = preferences.getState();
   const t = translatorFor(language);
   const state = books.state.getState();
-  const setbacks = await readSetbacks(books, heard.refused, t);
+  const setbacks = await readSetbacks(books, heard.refused, formatFor(language));
   const isUntold = ({ id }: { id: string }): boolean =>
     !setbacks.some(({ subjectId }) => subjectId === id);
 

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { CartControl } from '@/hooks/trade/useCart';
 import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { UnitSuffix } from '../../stock/UnitSuffix';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Card';
 import { FormField } from '../../ui/FormField';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
 import { offerText } from '../wording';
 
 interface OffersSheetProps extends Pick<CartControl, 'cart' | 'setQuantities'> {
@@ -53,7 +53,7 @@ export function OffersSheet({ item, cart, setQuantities, onClose }: OffersSheetP
             selectTextOnFocus
             placeholder={format.quantity(0)}
             label={offerText(t, format, { ...offer, baseUnit })}
-            trailing={<Text ink="quiet">{format.unit(offer.unit, 0)}</Text>}
+            trailing={<UnitSuffix unit={offer.unit} />}
           />
         ))}
       </Panel>

@@ -9,12 +9,12 @@ import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { ProductPickerSheet } from '../../stock/ProductPickerSheet';
 import { ProductTile } from '../../stock/ProductTile';
+import { UnitSuffix } from '../../stock/UnitSuffix';
 import { Button } from '../../ui/Button';
 import { Card, Panel } from '../../ui/Card';
 import { FormField } from '../../ui/FormField';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
 import { Toggle } from '../../ui/Toggle';
 import { unitText } from '../wording';
 
@@ -96,7 +96,7 @@ export function MatchSheet({ goods, current, onMatch, onClose }: MatchSheetProps
             kind="quantity"
             label={t('trade.match.factor', { unit: format.unit(goods.unit) })}
             hint={t('trade.match.remembered')}
-            trailing={<Text ink="quiet">{format.unit(product.unit, 0)}</Text>}
+            trailing={<UnitSuffix unit={product.unit} />}
           />
         </Panel>
       )}

@@ -17,6 +17,8 @@ import { requestChange } from '@/services/trade/answers';
 import { partnerName } from '@/services/trade/wording';
 import { Body } from '../../layout/Page';
 import { Screen } from '../../layout/Screen';
+import { SideBySide } from '../../stock/SideBySide';
+import { UnitSuffix } from '../../stock/UnitSuffix';
 import { Button } from '../../ui/Button';
 import { Card, Panel } from '../../ui/Card';
 import { FormField } from '../../ui/FormField';
@@ -118,35 +120,27 @@ function LineFields(props: {
 }): ReactNode {
   const { control, index, name, unit } = props;
   const { t } = useTranslation();
-  const format = useFormat();
   return (
     <View role="group" aria-label={name} className="gap-1.5 px-3.5 py-3">
       <Text bold>{name}</Text>
-      <View className="flex-row gap-3">
-        <View className="flex-1">
-          <FormField
-            control={control}
-            name={`lines.${index}.qty`}
-            kind="quantity"
-            selectTextOnFocus
-            label={t('trade.edit.qty')}
-            trailing={
-              <Text size="small" ink="quiet" numberOfLines={1} className="max-w-[50%]">
-                {format.unit(unit, 0)}
-              </Text>
-            }
-          />
-        </View>
-        <View className="flex-1">
-          <FormField
-            control={control}
-            name={`lines.${index}.unitPricePaisa`}
-            kind="amount"
-            selectTextOnFocus
-            label={t('trade.edit.price')}
-          />
-        </View>
-      </View>
+      <SideBySide>
+        <FormField
+          control={control}
+          name={`lines.${index}.qty`}
+          kind="quantity"
+          selectTextOnFocus
+          label={t('trade.edit.qty')}
+          trailing={<UnitSuffix unit={unit} />}
+        />
+
+        <FormField
+          control={control}
+          name={`lines.${index}.unitPricePaisa`}
+          kind="amount"
+          selectTextOnFocus
+          label={t('trade.edit.price')}
+        />
+      </SideBySide>
     </View>
   );
 }

@@ -20,6 +20,7 @@ import { partnerName, proposalText } from '@/services/trade/wording';
 import { MastheadTotal } from '../../layout/Masthead';
 import { Body } from '../../layout/Page';
 import { Screen } from '../../layout/Screen';
+import { EarlierEntries } from '../../matching/EarlierEntries';
 import { TwinQuestion } from '../../matching/TwinQuestion';
 import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Card';
@@ -93,6 +94,9 @@ export function ProposalPage({ file, twin }: { file: ProposalFile; twin?: Propos
           checks={isDeciding ? checkLines(shelves, terms, matches) : []}
           onMatch={(match) => setChosen([match, ...chosen])}
         />
+        {terms.kind === 'startingBalance' && isOpen(proposal) && (
+          <EarlierEntries linkId={proposal.linkId} />
+        )}
         {original && (
           <Button
             look="tinted"

@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { advance, PROPOSAL_STATUSES } from './lifecycle';
+
+const MOVES = ['accept', 'reject', 'requestChange', 'revise', 'cancel'] as const;
+
+test('these are all the moves there are', () => {
+  const allowed = PROPOSAL_STATUSES.flatMap((status) =>
+    (['author', 'receiver'] as const).flatMap((role) =>
+      MOVES.flatMap((move) => {
+        const next = advance({ status, revision: 1 }, role, move, 1);
+        return typeof next === 'string'
+          ? []
+          : `${status}: ${role} ${move} → ${next.status} ${next.revision}`;
+      }),
+    ),
+  );
+  expect(allowed).toEqual([
+    'sent: author revise → sent 2',
+    'sent: author cancel → cancelled 1',
+    'sent: receiver accept → accepted 1',
+    'sent: receiver reject → rejected 1',
+    'sent: receiver requestChange → changeRequested 1',
+    'changeRequested: author revise → sent 2',
+    'changeRequested: author cancel → cancelled 1',
+  ]);
+});
+
+test('an answer holds only for the revision that it saw', () => {
+  expect(advance({ status: 'sent', revision: 2 }, 'receiver', 'accept', 1)).toBe('stale');
+  expect(advance({ status: 'accepted', revision: 2 }, 'receiver', 'accept', 2)).toBe('repeat');
+  expect(advance({ status: 'accepted', revision: 2 }, 'receiver', 'reject', 2)).toBe('stale');
+});

@@ -1,0 +1,131 @@
+import { profitOf } from '@jorakhata/domain/documents/totals';
+import { costOf } from '@jorakhata/domain/stock/level';
+import { itemKeyOf } from '@jorakhata/domain/trade/item-key';
+import { expect, test } from 'vitest';
+import { allTimeTotals, levelOf } from '@/database/selectors';
+import { changeProduct } from '@/services/stock/products';
+import { acceptProposal, acceptSeveral, rematch } from '@/services/trade/answers';
+import { fetchCatalog } from '@/services/trade/catalogs';
+import { awaitingMe } from '@/services/trade/inbox';
+import { saveMapping } from '@/services/trade/mappings';
+import { openMarket } from '../support/market';
+import { due, stateOf, syncAll, taka, units } from '../support/phones';
+import { linkedPair, order, productsNamed, proposalOn, recordBill, stockOf } from './bazar';
+
+const market = openMarket();
+
+async function partners() {
+  const pair = await linkedPair(market.shop);
+  const { shop, supplier, supplierId, rice, ownRice } = pair;
+  const sack = {
+    itemKey: itemKeyOf(rice.id, 'sack', units(50)),
+    name: rice.name,
+    unit: 'sack',
+    factor: units(50),
+  };
+  return {
+    ...pair,
+    mapSack: (kg: number) =>
+      saveMapping(shop, supplierId, sack, { productId: ownRice.id, factor: units(kg) }),
+    async acceptAll() {
+      await syncAll(shop, supplier);
+      for (const phone of [shop, supplier]) await acceptSeveral(phone, awaitingMe(stateOf(phone)));
+      await syncAll(shop, supplier);
+    },
+  };
+}
+
+test('a mapping is asked once, and lands orders and sales in the buyer’s own units', async () => {
+  const { shop, supplier, supplierId, shopId, rice, ownRice, mapSack, acceptAll } =
+    await partners();
+  await mapSack(50);
+  await order(shop, supplierId, [[rice, 'sack', 4]]);
+  await acceptAll();
+  expect([stockOf(shop, ownRice), costOf(levelOf(stateOf(shop), ownRice.id))]).toEqual([
+    220,
+    taka(67.82),
+  ]);
+
+  await recordBill(supplier, 'sale', shopId, [rice, 'sack', 1], 3400);
+  await recordBill(supplier, 'sale', shopId, [rice, 'kg', 5], 72);
+  await acceptAll();
+  expect([stockOf(shop, ownRice), productsNamed(shop, rice.name)]).toEqual([275, []]);
+});
+
+test('the buyer’s mapping spares the supplier from matching a recorded purchase', async () => {
+  const { shop, supplier, supplierId, rice, ownRice, mapSack, acceptAll } = await partners();
+  await mapSack(50);
+  await recordBill(
+    shop,
+    'purchase',
+    supplierId,
+    [{ ...ownRice, packs: rice.packs }, 'sack', 2],
+    3550,
+  );
+  await recordBill(shop, 'purchase', supplierId, [ownRice, 'kg', 10], 70);
+  await acceptAll();
+  expect([stockOf(supplier, rice), profitOf(allTimeTotals(stateOf(supplier)))]).toEqual([
+    1390,
+    taka(350),
+  ]);
+});
+
+test('goods that are new to a buyer become one product, in whatever units they are ordered', async () => {
+  const { shop, supplierId, biscuit, acceptAll } = await partners();
+  await order(shop, supplierId, [[biscuit, 'carton', 1]]);
+  await order(shop, supplierId, [[biscuit, 'packet', 5]]);
+  await acceptAll();
+  expect(productsNamed(shop, biscuit.name).map((product) => stockOf(shop, product))).toEqual([53]);
+});
+
+test('a mapping that is corrected while an order waits is the one that counts', async () => {
+  const { shop, supplierId, rice, ownRice, mapSack, acceptAll } = await partners();
+  await mapSack(5);
+  await order(shop, supplierId, [[rice, 'sack', 1]]);
+  await mapSack(49);
+  await acceptAll();
+  expect(stockOf(shop, ownRice)).toBe(69);
+});
+
+test('a mapping follows the supplier’s pack when its size changes', async () => {
+  const { shop, supplier, supplierId, rice, ownRice, mapSack, acceptAll } = await partners();
+  await mapSack(50);
+  await changeProduct(supplier, rice.id, {
+    packs: [{ ...rice.packs[0], factor: units(25), pricePaisa: taka(1700) }],
+  });
+  await supplier.sync.once();
+  await fetchCatalog(shop, supplierId);
+  for (const expected of [70, 120]) {
+    await order(shop, supplierId, [[rice, 'sack', 2]]);
+    await acceptAll();
+    expect(stockOf(shop, ownRice)).toBe(expected);
+  }
+});
+
+test('an unmatched line moves no stock for a supplier until it is matched, and is then remembered', async () => {
+  const { shop, supplier, supplierId, shopId, rice, ownRice, acceptAll } = await partners();
+  const id = await recordBill(shop, 'purchase', supplierId, [ownRice, 'kg', 100], 70);
+  await acceptAll();
+  expect([stockOf(supplier, rice), due(supplier, shopId)]).toEqual([1500, 7000]);
+
+  await rematch(supplier, { id, kind: 'sale' }, [
+    { itemIndex: 0, productId: rice.id, factor: units(1) },
+  ]);
+  await recordBill(shop, 'purchase', supplierId, [ownRice, 'kg', 10], 70);
+  await acceptAll();
+  expect([stockOf(supplier, rice), profitOf(allTimeTotals(stateOf(supplier)))]).toEqual([
+    1390,
+    taka(550),
+  ]);
+});
+
+test('a match that is chosen on accepting beats the barcode', async () => {
+  const { shop, supplier, shopId, oil, ownOil, ownRice } = await partners();
+  const id = await recordBill(supplier, 'sale', shopId, [oil, 'carton', 1], 2040);
+  await syncAll(supplier, shop);
+  await acceptProposal(shop, await proposalOn(shop, id), [
+    { itemIndex: 0, productId: ownRice.id, factor: units(11) },
+  ]);
+  await shop.sync.once();
+  expect([stockOf(shop, ownOil), stockOf(shop, ownRice)]).toEqual([0, 31]);
+});
