@@ -24,6 +24,7 @@ describe('one product at ৳70.00 comes from', () => {
     ['Bangla headings and digits', `বারকোড,পণ্যের নাম,দাম\n১২১০৪৭৫৮,"${SUGAR.name}",৭০ টাকা`],
     ['empty rows and repeated headings', `\n,,\n${CLEAN}\n,,\nBarcode,Name,Price\n`],
     ['a barcode guarded as text', CLEAN.replace('12104758', '="12104758"')],
+    ['columns of no use', `SL,Pack,${CLEAN.replace('\n', '\n1,500 g,')}`],
     ['a workbook', workbook({ Items: ROWS })],
     ['a second sheet with a title', workbook({ Notes: [['Hi']], Items: [['Stock'], [], ...ROWS] })],
   ])('%s', async (_, file) => {

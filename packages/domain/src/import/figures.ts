@@ -24,6 +24,7 @@ export function figuresIn(reader: RowReader): Figures {
 
   function figure(role: Role, read: CellReader<number>): number | undefined {
     const text = reader.text(role);
+    if (/(^|\d)$/.test(text)) return reader.value(role, read, text);
     const [, bare, word] = WITH_UNIT.exec(text) ?? [];
     const own = word && usualUnitFor(word);
     if (!own || !bare || 'cause' in read(bare)) return reader.value(role, read, text);

@@ -75,7 +75,7 @@ const HEADINGS: Record<Role, string> = {
   packBarcodes: 'pack barcode, প্যাকের বারকোড',
 };
 
-export interface Meaning {
+interface Meaning {
   role: Role;
   /** Lower is surer. */
   rank: number;

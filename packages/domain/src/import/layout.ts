@@ -1,4 +1,4 @@
-import { isRepeatable, meaningOf, type Role } from './headings';
+import { isRepeatable, meaningOf, PACK_ROLES, type Role } from './headings';
 import { MAX_ROWS, UnusableFile } from './problems';
 
 /** A CSV file, or one sheet of a workbook. Cells are trimmed, and empty rows keep their place. */
@@ -24,7 +24,9 @@ const MAX_COLUMNS = 200;
 
 function rolesOf(headings: readonly string[]): (Role | undefined)[] {
   const meanings = headings.slice(0, MAX_COLUMNS).map(meaningOf);
+  const hasPackSizes = meanings.some((meaning) => meaning?.role === 'packSize');
   return meanings.map((meaning, column) => {
+    if (!hasPackSizes && PACK_ROLES.some((role) => role === meaning?.role)) return undefined;
     if (!meaning || isRepeatable(meaning.role)) return meaning?.role;
     const isBeaten = meanings.some(
       (rival, place) =>

@@ -23,7 +23,8 @@ export interface Listing extends Figures, Partial<Omit<Product, 'updatedAt' | 'p
   isByWeight?: boolean;
 }
 
-export function distinctCodes(codes: readonly string[]): string[] {
+export function distinctCodes(codes: string[]): string[] {
+  if (codes.length < 2) return codes;
   const keys = codes.map(codeKey);
   return codes.filter((code, index) => keys.indexOf(codeKey(code)) === index);
 }

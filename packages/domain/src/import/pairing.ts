@@ -64,8 +64,9 @@ export function pair(
 ): Map<Listing, Product> {
   const oldestFirst = [...products].sort((a, b) => compareText(a.id, b.id));
   const free = new Map(oldestFirst.map((product) => [product, identityOf(product)]));
-  const unpaired = new Map(listings.map((listing) => [listing, identityOf(listing)]));
   const pairs = new Map<Listing, Product>();
+  if (free.size === 0) return pairs;
+  const unpaired = new Map(listings.map((listing) => [listing, identityOf(listing)]));
 
   for (const { keysOf, rulesOut } of CLUES) {
     if (free.size === 0 || unpaired.size === 0) break;

@@ -8,7 +8,7 @@ import type { RowProblem } from './problems';
 import type { Reading } from './read-table';
 import { unitNamed } from './unit-words';
 
-export interface Shelf {
+interface Shelf {
   product: ReadonlyMap<string, Product>;
   stock: ReadonlyMap<string, StockLevel>;
 }

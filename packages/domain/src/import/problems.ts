@@ -4,8 +4,7 @@ import type { Role } from './headings';
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_ROWS = 20_000;
 
-export type FileProblem =
-  'tooLarge' | 'tooManyRows' | 'notATable' | 'damaged' | 'empty' | 'openQuote';
+type FileProblem = 'tooLarge' | 'tooManyRows' | 'notATable' | 'damaged' | 'empty' | 'openQuote';
 
 /** A file that nothing can be taken from. */
 export class UnusableFile extends Error {

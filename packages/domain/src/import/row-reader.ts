@@ -19,7 +19,7 @@ const FIGURES: readonly Role[] = [
 const TWO_WAY_FIGURE = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/;
 
 /** What every row of one table is read by. */
-export interface Columns {
+interface Columns {
   /** A role's columns, in the order that their headings number them. */
   places: Partial<Record<Role, number[]>>;
   decimalMark: 'point' | 'comma' | 'unclear';

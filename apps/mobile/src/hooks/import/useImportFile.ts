@@ -5,7 +5,7 @@ import { useDevice } from '@/providers/contexts';
 import { readTables } from '@/services/import/read-file';
 
 /** While it is being read, a file has neither a layout nor a refusal. */
-export interface ImportFile {
+interface ImportFile {
   name: string;
   tables: readonly Table[];
   layout?: Layout;

@@ -6,7 +6,7 @@ import { useKhata } from '@/providers/contexts';
 import { importProducts } from '@/services/import/import-products';
 import { useBooks } from '../useBooks';
 
-export interface ImportPlan {
+interface ImportPlan {
   /** Absent until a column holds the names, and from the start of saving. */
   plan: Plan | undefined;
   replacesStock: boolean;

@@ -1,4 +1,5 @@
 import { effectsOf } from '@jorakhata/domain/effects/effects';
+import { categoryName } from '@/language/expense-category';
 import { contactCell, positiveCell } from './dealing-cells';
 import { sheetOf, type Snapshot } from './snapshot';
 import { amountCell, dayCell, type Worksheet } from './workbook';
@@ -7,7 +8,7 @@ export function expenseSheet(books: Snapshot): Worksheet {
   const expenses = books.documents.filter((document) => document.kind === 'expense');
   return sheetOf(books, 'expenses', expenses, [
     ['date', ({ date }) => dayCell(date)],
-    ['type', ({ category }) => category],
+    ['type', ({ category }) => categoryName(books.t, category)],
     ['amount', ({ amountPaisa }) => amountCell(amountPaisa)],
     ['mode', ({ mode }) => books.terms[mode]],
     ['note', ({ note }) => note],

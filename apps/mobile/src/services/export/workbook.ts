@@ -1,7 +1,7 @@
+import type { CellObject } from '@e965/xlsx';
+import type { Day } from '@jorakhata/domain/calendar/day';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { ONE, type Quantity } from '@jorakhata/domain/money/quantity';
-import type { Day } from '@jorakhata/domain/calendar/day';
-import type { CellObject } from '@e965/xlsx';
 
 /** A string is always written as text, whatever it looks like. */
 export type Cell = string | CellObject | undefined;

@@ -1,5 +1,5 @@
 import type { Action } from '../action';
-import { photoKey } from './photo-files';
+import { uploadOf } from './upload-call';
 
 /** Marks, with the day, a photo on this phone that no saved record shows. */
 export const SPARE_PHOTO = 'sparePhoto/';
@@ -25,13 +25,10 @@ export async function queuePhotos(action: Action): Promise<void> {
 }
 
 async function upload(action: Action, photoId: string): Promise<void> {
-  const { device, userId } = action.khata;
-  const key = photoKey(userId, photoId);
-  // A restored or copied record may name a photo that another phone took.
-  if ((await device.photos.uriOf(key)) === undefined) return;
+  const request = await uploadOf(action.khata, photoId);
+  if (!request) return;
   action.keepLocally(SPARE_PHOTO + photoId, undefined);
-  const path = `/photos/${photoId}`;
-  await action.request({ action: 'uploadPhoto', subjectId: photoId, path, photoKey: key });
+  await action.request(request);
 }
 
 function release(action: Action, photoId: string): Promise<void> {

@@ -1,0 +1,144 @@
+import { readFile } from 'node:fs/promises';
+import { addProduct } from '@/services/stock/products';
+import { shelfOf, workbook } from '../test/import/files';
+import type { Phone } from '../test/support/phones';
+import type { Handset } from './support/handset';
+import { expect, LOOKS, newShop, test } from './support/test';
+
+async function chooseFile(app: Handset, button: string, name: string, content: string | Buffer) {
+  const choosing = app.page.waitForEvent('filechooser');
+  await app.tap(button);
+  const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
+  await (await choosing).setFiles(file);
+}
+
+const syncedShelf = (shop: Phone) => expect.poll(() => shop.sync.once().then(() => shelfOf(shop)));
+
+const PRICE_LIST = `Rahim Store price list
+
+পণ্যের নাম;দাম;কেনা দাম;স্টক;বারকোড;Taak
+Miniket rice;78;70;50 kg;;Rice
+চিনি, ৫০০ গ্রাম;৭০;৬২;২৪ প্যাকেট;12104758;Sugar
+Soybean oil 5 L, fortified with vitamin A, family bottle;1,25,000;0;12;8.9411E+12;Oil
+Gift wrap;variable;;;;Other
+Drinks;;;;;`;
+
+for (const look of LOOKS) {
+  test(`a price list is previewed, corrected and imported (${look.language})`, async ({ open }) => {
+    const shop = await newShop();
+    await addProduct(
+      shop,
+      { name: 'Miniket rice', unit: 'kg', salePricePaisa: 7500 },
+      { qty: 20000 },
+    );
+    await shop.sync.once();
+    const app = await open(shop, { ...look, path: '/products' });
+    const { t, format } = app;
+    await app.tap(t('kit.menu'));
+    await app.tap(new RegExp(`^${t('stock.menu.import')}`));
+    await app.sees(t('importing.intro.title'));
+    await app.shot('import-intro');
+
+    await chooseFile(app, t('importing.choose'), 'huge.csv', `Name\n${'Rice\n'.repeat(20_001)}`);
+    await app.sees(t('importing.refusal.tooManyRows'));
+    await app.shot('import-refused');
+
+    await chooseFile(app, t('importing.chooseAnother'), 'price list.csv', PRICE_LIST);
+    await app.sees('চিনি, ৫০০ গ্রাম');
+    await app.shot('import-preview');
+    await app.tap(new RegExp(t('importing.toCheck', { count: 3 })));
+    await app.sees(`${t('importing.row', { row: 7 })} · Gift wrap`);
+    await app.text(/Drinks/).scrollIntoViewIfNeeded();
+    await app.shot('import-problems');
+
+    await app.tap(new RegExp(`^${t('importing.columns.title')}`));
+    await app.tap(/^Taak/);
+    await app.find('radio', t('importing.columns.unused')).scrollIntoViewIfNeeded();
+    await app.shot('import-columns');
+    await app.choose(t('importing.column.category'));
+    await app.tap(t('kit.done'));
+
+    await app.find('checkbox', new RegExp(t('importing.replaceStock'))).click();
+    await app.choose(`${t('importing.show.updated')} ${format.digits(1)}`);
+    await app.sees(t('importing.was', { before: format.money(7500) }));
+    await app.shot('import-changed');
+    await app.tap(t('importing.start', { count: 4 }));
+    await app.sees(t('importing.done', { count: 4 }));
+    await app.sees('Gift wrap');
+    await syncedShelf(shop).toMatchObject([
+      { name: 'Miniket rice', salePricePaisa: 7800, qty: 50000, category: 'Rice' },
+      { name: 'চিনি, ৫০০ গ্রাম', unit: 'packet', costPaisa: 6200, barcodes: ['12104758'] },
+      { salePricePaisa: 12500000, barcodes: [] },
+      { name: 'Gift wrap', salePricePaisa: 0 },
+    ]);
+  });
+
+  test(`starter products are ticked and priced (${look.language})`, async ({ open }) => {
+    const shop = await newShop();
+    await addProduct(shop, { name: 'Atash rice', salePricePaisa: 6000 });
+    await shop.sync.once();
+    const app = await open(shop, { ...look, path: '/starter-products' });
+    const { t } = app;
+    const [rice, egg] =
+      look.language === 'bn' ? ['মিনিকেট চাল', 'হাঁসের ডিম'] : ['Miniket rice', 'Duck egg'];
+    const tick = (name: string) => app.find('checkbox', new RegExp(`^${name}`)).click();
+
+    await app.sees(t('importing.starter.owned'));
+    await tick(rice);
+    await expect(app.find('textbox', `${rice} · ${t('importing.starter.price')}`)).toBeFocused();
+    await app.page.keyboard.type('75.50');
+    await app.fill(`${rice} · ${t('importing.starter.stock')}`, '১৭০');
+    await app.shot('starter-list');
+    await app.fill(t('importing.starter.search'), 'ডিম');
+    await tick(egg);
+    await app.tap(t('importing.addStarters', { count: 2 }));
+    await app.sees(t('problems.field.required'));
+    await app.shot('starter-unpriced');
+    await app.fill(`${egg} · ${t('importing.starter.price')}`, '20');
+    await app.tap(t('importing.addStarters', { count: 2 }));
+    await app.sees(t('importing.startersAdded', { count: 2 }));
+    await syncedShelf(shop).toMatchObject([
+      { name: 'Atash rice' },
+      { name: rice, unit: 'kg', salePricePaisa: 7550, qty: 170000 },
+      { name: egg, packs: [{ name: 'hali', pricePaisa: 8000 }, { name: 'dozen' }] },
+    ]);
+  });
+}
+
+test('an export changes nothing when imported, and unheaded columns can be named', async ({
+  open,
+}) => {
+  const shop = await newShop();
+  await addProduct(shop, { name: '=1+1', salePricePaisa: 200 }, { qty: 5000, unitCostPaisa: 150 });
+  await shop.sync.once();
+  const app = await open(shop, { path: '/import' });
+  const downloading = app.page.waitForEvent('download');
+  await app.tap(/^Get a sheet to fill in/);
+  const download = await downloading;
+  await chooseFile(
+    app,
+    'Choose a file',
+    download.suggestedFilename(),
+    await readFile(await download.path()),
+  );
+  await app.sees('=1+1');
+  await expect(app.find('button', 'Nothing to change')).toBeDisabled();
+
+  const unheaded = workbook({ January: [['Salt', 38]], February: [['Salt', 40]] });
+  await chooseFile(app, 'Choose another file', 'list.xlsx', unheaded);
+  await app.choose('February');
+  await app.shot('import-unheaded');
+  await app.tap('Choose columns');
+  await app.tap(/^Column 1/);
+  await app.choose('Name');
+  await app.tap(/^Column 2/);
+  await app.choose('Sale price');
+  await app.tap('Done');
+
+  await app.setSwitches({ isStorageFull: true });
+  await app.tap('Import 1 product');
+  await app.sees(app.t('problems.storage'));
+  await app.setSwitches({ isStorageFull: false });
+  await app.tap('Import 1 product');
+  await syncedShelf(shop).toMatchObject([{ name: '=1+1' }, { name: 'Salt', salePricePaisa: 4000 }]);
+});
