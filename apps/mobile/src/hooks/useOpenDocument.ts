@@ -1,6 +1,6 @@
 import type { LinkState } from '@jorakhata/domain/documents/base';
 import type { DocumentKind } from '@jorakhata/domain/documents/document';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 
 interface Openable {
   id: string;
@@ -11,6 +11,10 @@ interface Openable {
 /** Opens the screen that a document of any kind is read or changed on. */
 export function useOpenDocument(): (document: Openable) => void {
   const navigation = useNavigation();
+  // These lead on to others of their kind, which `navigate` would show in their place.
+  const stack = (name: 'AgreedRecord' | 'EditEntry' | 'Receipt', documentId: string): void =>
+    navigation.dispatch(StackActions.push(name, { documentId }));
+
   return ({ id: documentId, kind, linkState }) => {
     if (linkState === 'waiting' || linkState === 'ordered') {
       return navigation.navigate('Proposal', { proposalId: documentId });
@@ -18,12 +22,12 @@ export function useOpenDocument(): (document: Openable) => void {
     switch (kind) {
       case 'entry':
       case 'reversal':
-        return navigation.navigate(linkState ? 'AgreedRecord' : 'EditEntry', { documentId });
+        return stack(linkState ? 'AgreedRecord' : 'EditEntry', documentId);
       case 'sale':
       case 'purchase':
       case 'saleReturn':
       case 'purchaseReturn':
-        return navigation.navigate('Receipt', { documentId });
+        return stack('Receipt', documentId);
       case 'expense':
         return navigation.navigate('ExpenseForm', { documentId });
       case 'cashAdjustment':

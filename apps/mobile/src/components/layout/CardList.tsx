@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useLayoutEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { createStore, useStore } from 'zustand';
 import { SectionTitle } from '../ui/Card';
 import { Spinner } from '../ui/Placeholder';
 
@@ -34,7 +35,7 @@ export function CardList<Item>({
   empty,
   onEndReached,
 }: CardListProps<Item>): ReactNode {
-  const cells = useMemo(() => (sections ?? []).flatMap(cellsOf), [sections]);
+  const cells = useCommitted(useMemo(() => (sections ?? []).flatMap(cellsOf), [sections]));
   return (
     <FlashList
       data={cells}
@@ -63,6 +64,13 @@ export function CardList<Item>({
       contentContainerStyle={PADDING}
     />
   );
+}
+
+/** FlashList lays out while rendering, so it must not see data from a render that React abandons. */
+function useCommitted<Value>(value: Value): Value {
+  const [committed] = useState(() => createStore(() => ({ value })));
+  useLayoutEffect(() => void committed.setState({ value }), [committed, value]);
+  return useStore(committed, (state) => state.value);
 }
 
 function cellsOf<Item>({ title, items }: ListSection<Item>): Cell<Item>[] {
