@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/device/device';
 import { Draft } from './draft';
 import { reindex } from './indexes/reindex';
+import { startingPosition } from './outbox';
 import { Reader } from './reader';
 import {
   type BooksState,
@@ -12,10 +13,14 @@ import {
   SHELF_TABLES,
   stateAfter,
 } from './state';
+import { DamagedStore, skipDamaged } from './storage/damage';
 import { RowStore } from './storage/row-store';
 import { POSITION, type SyncPosition } from './tables';
 
 const FORMAT_VERSION = 1;
+
+const nothing = (): Promise<never[]> => Promise.resolve([]);
+const NO_ROWS = { getMany: nothing, scan: nothing, salvage: nothing };
 
 interface Opening {
   storage: KeyValueStore;
@@ -33,27 +38,26 @@ function prefixOf(userId: string): string {
 export class Books {
   private readonly inTurn = pLimit(1);
 
+  readonly read: Reader;
+
   private constructor(
     private readonly store: RowStore,
-    readonly read: Reader,
     readonly state: StoreApi<BooksState>,
-  ) {}
+  ) {
+    this.read = new Reader(store, this.fail);
+  }
 
+  /** Damaged books open too, with `isDamaged` set, so that they can be rebuilt. */
   static async open({ storage, userId, newDeviceId, onError }: Opening): Promise<Books> {
-    const store = await RowStore.open(storage, prefixOf(userId), onError);
-    const read = new Reader(store);
-    const [held, tables] = await Promise.all([
-      read.get('position', POSITION),
-      loadTables(read, LEDGER_TABLES),
-    ]);
-    const position = held ?? startingPosition(newDeviceId());
-
-    const books = new Books(
-      store,
-      read,
-      createStore(() => ({ ...emptyState(position), ...tables })),
-    );
-    if (!held) await books.transact((draft) => draft.set('position', POSITION, position));
+    const fresh = startingPosition(newDeviceId());
+    const state = createStore(() => emptyState(fresh));
+    const store = await RowStore.open(storage, prefixOf(userId), (error) => {
+      noteDamage(state, error);
+      onError(error);
+    });
+    const books = new Books(store, state);
+    if (store.isWhole) await books.loadLedger(fresh).catch(skipDamaged);
+    else state.setState({ isDamaged: true });
     return books;
   }
 
@@ -85,10 +89,23 @@ export class Books {
 
       const rows = draft.toRows();
       if (rows.size > 0) {
-        await this.store.commit(rows);
+        await this.store.commit(rows).catch(this.fail);
         this.state.setState(stateAfter(state, draft));
       }
       return result;
+    });
+  }
+
+  /** Replaces the books with what `work` writes on an empty draft, as one commit. */
+  rebuild(work: (draft: Draft, remains: Reader) => Promise<void>): Promise<void> {
+    return this.inTurn(async () => {
+      const { position, historyRevision } = this.state.getState();
+      const empty = { ...emptyState(position), historyRevision, isShelfLoaded: true };
+      const draft = new Draft(new Reader(NO_ROWS, this.fail));
+      await work(draft, this.read);
+      await reindex(draft, empty);
+      await this.store.replaceAll(draft.toRows());
+      this.state.setState(stateAfter(empty, draft));
     });
   }
 
@@ -97,20 +114,26 @@ export class Books {
     return this.inTurn(() => this.store.idle());
   }
 
+  private readonly fail = (error: unknown): never => {
+    noteDamage(this.state, error);
+    throw error;
+  };
+
+  private async loadLedger(fresh: SyncPosition): Promise<void> {
+    const [position, tables] = await Promise.all([
+      this.read.get('position', POSITION),
+      loadTables(this.read, LEDGER_TABLES),
+    ]);
+    this.state.setState({ ...tables, position: position ?? fresh });
+    if (!position) await this.transact((draft) => draft.set('position', POSITION, fresh));
+  }
+
   private async loadShelfOnce(): Promise<void> {
     if (this.state.getState().isShelfLoaded) return;
     this.state.setState({ ...(await loadTables(this.read, SHELF_TABLES)), isShelfLoaded: true });
   }
 }
 
-function startingPosition(deviceId: string): SyncPosition {
-  return {
-    deviceId,
-    cursor: 0,
-    isRestored: false,
-    clockOffsetMs: 0,
-    queuedSeq: 0,
-    answeredSeq: 0,
-    settledSeq: 0,
-  };
+function noteDamage(state: StoreApi<BooksState>, error: unknown): void {
+  if (error instanceof DamagedStore) state.setState({ isDamaged: true });
 }

@@ -1,9 +1,10 @@
+import type { Instant } from '@jorakhata/domain/calendar/day';
 import type { OwnChange } from '@jorakhata/domain/sync/own-records';
 import type { Change } from '@jorakhata/domain/sync/records';
 import type { Draft } from './draft';
 import { holdUnsent, releaseUnsent } from './held-records';
 import type { Reader } from './reader';
-import { DamagedStore } from './storage/pages';
+import { DamagedStore } from './storage/damage';
 import {
   fromSortable,
   type OutboxItem,
@@ -17,6 +18,18 @@ import {
 export interface Queued {
   seq: number;
   item: OutboxItem;
+}
+
+export function startingPosition(deviceId: string): SyncPosition {
+  return {
+    deviceId,
+    cursor: 0,
+    isRestored: false,
+    clockOffsetMs: 0,
+    queuedSeq: 0,
+    answeredSeq: 0,
+    settledSeq: 0,
+  };
 }
 
 export function unsentCount({ queuedSeq, answeredSeq }: SyncPosition): number {
@@ -42,9 +55,15 @@ async function nextSeq(draft: Draft): Promise<number> {
   return (await movePosition(draft, ({ queuedSeq }) => ({ queuedSeq: queuedSeq + 1 }))).queuedSeq;
 }
 
-export async function queueWrite(draft: Draft, write: OwnChange): Promise<void> {
+/** A write is based on the copy that the phone holds, unless it names another version. */
+export async function queueWrite(
+  draft: Draft,
+  write: OwnChange,
+  baseVersion?: number,
+): Promise<void> {
   const seq = await nextSeq(draft);
-  draft.set('outbox', sortable(seq), { write, baseVersion: await holdUnsent(draft, write, seq) });
+  const heldVersion = await holdUnsent(draft, write, seq);
+  draft.set('outbox', sortable(seq), { write, baseVersion: baseVersion ?? heldVersion });
 }
 
 export async function queueRequest(
@@ -85,8 +104,8 @@ export async function markAnswered(
 export async function settleAnswered(
   draft: Draft,
   { settledSeq, answeredSeq }: SyncPosition,
-): Promise<void> {
-  if (answeredSeq === settledSeq) return;
+): Promise<Queued[]> {
+  if (answeredSeq === settledSeq) return [];
   const answered = await readOutbox(draft.committed, settledSeq, answeredSeq - settledSeq);
   await releaseUnsent(
     draft,
@@ -98,4 +117,22 @@ export async function settleAnswered(
     if ('request' in item) draft.set('requests', sortable(seq), undefined);
   }
   await movePosition(draft, () => ({ settledSeq: answeredSeq }));
+  return answered;
+}
+
+/** A server that was restored between a push and the next pull has no trace of what it took. */
+export async function keepForgotten(
+  draft: Draft,
+  settled: readonly Queued[],
+  at: Instant,
+): Promise<void> {
+  for (const { seq, item } of settled) {
+    const change =
+      'write' in item ? item.write : item.expected.find(({ type }) => type === 'document');
+    if (!change) continue;
+    const held = await draft.get(change.type, change.record.id);
+    const wasStored = held && held.version > ('write' in item ? item.baseVersion : 0);
+    if (wasStored || held?.unsent || (await draft.get('refused', sortable(seq)))) continue;
+    draft.set('refused', sortable(seq), { item, code: 'cursorAhead', at });
+  }
 }

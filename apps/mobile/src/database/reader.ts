@@ -1,3 +1,4 @@
+import { unlessDamaged } from './storage/damage';
 import { jsonOf, keyOf } from './storage/lines';
 import { parseStored } from './storage/parse-stored';
 import type { RowStore } from './storage/row-store';
@@ -16,7 +17,11 @@ const AFTER_EVERY_KEY = '\uffff';
 
 /** Typed reads of what is committed. */
 export class Reader {
-  constructor(private readonly store: RowStore) {}
+  constructor(
+    private readonly store: Pick<RowStore, 'getMany' | 'scan' | 'salvage'>,
+    /** Hears of each failed read before its caller does. */
+    private readonly onFailure: (error: unknown) => never,
+  ) {}
 
   async get<Table extends TableName>(
     table: Table,
@@ -25,16 +30,20 @@ export class Reader {
     return (await this.getMany(table, [key]))[0];
   }
 
-  async getMany<Table extends TableName>(
+  getMany<Table extends TableName>(
     table: Table,
     keys: readonly string[],
   ): Promise<(Tables[Table] | undefined)[]> {
-    const found = await this.store.getMany(table, keys);
-    return found.map((json) => (json === undefined ? undefined : parseStored<Tables[Table]>(json)));
+    return this.store
+      .getMany(table, keys)
+      .then((found) =>
+        found.map((json) => (json === undefined ? undefined : parseStored<Tables[Table]>(json))),
+      )
+      .catch(this.onFailure);
   }
 
   /** Rows in key order. Keys come back without the prefix. */
-  async range<Table extends TableName>(
+  range<Table extends TableName>(
     table: Table,
     range: Range = {},
   ): Promise<[string, Tables[Table]][]> {
@@ -45,12 +54,27 @@ export class Reader {
       reverse = false,
       limit = Infinity,
     } = range;
-    const lines = await this.store.scan(table, {
-      from: prefix + from,
-      before: prefix + before,
-      reverse,
-      limit,
-    });
-    return lines.map((line) => [keyOf(line).slice(prefix.length), parseStored(jsonOf(line))]);
+    return this.store
+      .scan(table, {
+        from: prefix + from,
+        before: prefix + before,
+        reverse,
+        limit,
+      })
+      .then((lines) => lines.map((line) => rowOf<Table>(line.slice(prefix.length))))
+      .catch(this.onFailure);
   }
+
+  /** The rows that can still be read from damaged books, or those of them that have a field. */
+  async salvage<Table extends TableName>(
+    table: Table,
+    field?: string,
+  ): Promise<[string, Tables[Table]][]> {
+    const lines = await this.store.salvage(table, (line) => !field || line.includes(`"${field}":`));
+    return lines.flatMap((line) => unlessDamaged(() => [rowOf<Table>(line)]) ?? []);
+  }
+}
+
+function rowOf<Table extends TableName>(line: string): [string, Tables[Table]] {
+  return [keyOf(line), parseStored(jsonOf(line))];
 }

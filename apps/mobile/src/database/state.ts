@@ -41,6 +41,8 @@ type ResidentTables<Some extends Resident = Resident> = {
 export interface BooksState extends ResidentTables {
   position: SyncPosition;
   isShelfLoaded: boolean;
+  /** Part of the store could not be read. Sync then fetches the books again. */
+  isDamaged: boolean;
   /** Rises whenever history changes, so that paged lists read again. */
   historyRevision: number;
 }
@@ -50,7 +52,7 @@ export function emptyState(position: SyncPosition): BooksState {
     Resident,
     Map<string, never>
   >;
-  return { ...tables, position, isShelfLoaded: false, historyRevision: 0 };
+  return { ...tables, position, isShelfLoaded: false, isDamaged: false, historyRevision: 0 };
 }
 
 export async function loadTables(

@@ -73,10 +73,13 @@ export interface QueuedRequest {
   photoKey?: string;
 }
 
-export type OutboxItem =
-  | { write: OwnChange; baseVersion: number }
-  /** `expected` are the records that the phone shows until the server has answered. */
-  | { request: QueuedRequest; expected: Change[] };
+export interface QueuedCall {
+  request: QueuedRequest;
+  /** The records that the phone shows until the server has answered. */
+  expected: Change[];
+}
+
+export type OutboxItem = { write: OwnChange; baseVersion: number } | QueuedCall;
 
 export interface Refused {
   item: OutboxItem;
@@ -89,6 +92,10 @@ export interface SyncPosition {
   cursor: number;
   /** Whether a pull has ever reached the server's head. */
   isRestored: boolean;
+  /** Set while the phone pulls again what it has seen before. */
+  isRefetching?: boolean;
+  /** From the last pull. */
+  mark?: string;
   clockOffsetMs: number;
   /** Outbox items are queued, then answered, and settled once a pull has shown their result. */
   queuedSeq: number;

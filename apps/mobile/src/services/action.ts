@@ -18,6 +18,7 @@ import type { BooksState } from '@/database/state';
 import type { QueuedRequest } from '@/database/tables';
 import type { Khata } from './khata';
 import { queuePhotos } from './photos/queue-photos';
+import { offerOf } from './trade/offer-call';
 
 type Optional<Value, Key extends keyof Value> = Value extends unknown
   ? Omit<Value, Key> & Partial<Pick<Value, Key>>
@@ -87,15 +88,10 @@ export class Action {
       return queueWrite(this.draft, { type: 'document', record: asPrivate(document) });
     }
 
-    const record = asOffered(document, link.id);
-    if (previous) return queueWrite(this.draft, { type: 'document', record });
-    const request = {
-      action: 'send',
-      subjectId: record.id,
-      path: '/links/orders',
-      body: { document: record },
-    };
-    return this.request(request, [{ type: 'document', record }]);
+    if (previous)
+      return queueWrite(this.draft, { type: 'document', record: asOffered(document, link.id) });
+    const { request, expected } = offerOf(document, link.id);
+    return this.request(request, expected);
   }
 
   /** Queues a call. The `expected` records show at once, until the server's own replace them. */

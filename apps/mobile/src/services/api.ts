@@ -1,3 +1,4 @@
+import { MARK_HEADER } from '@jorakhata/domain/sync/mark';
 import { Refusal, refusalSchema } from '@jorakhata/domain/sync/refusal';
 import { create, isAxiosError } from 'axios';
 
@@ -6,6 +7,7 @@ export interface Call {
   path: string;
   body?: object;
   signal?: AbortSignal;
+  mark?: string;
 }
 
 /** Resolves to the reply's body. Rejects with a `Refusal` for the server's no, else `Unreachable`. */
@@ -24,17 +26,15 @@ export function connect(baseURL: string, token?: string): Api {
     headers: token ? { authorization: `Bearer ${token}` } : {},
   });
 
-  return async ({ method, path, body, signal }) => {
+  return async ({ method, path, body, signal, mark }) => {
     try {
       const data = method === 'POST' ? (body ?? {}) : undefined;
-      return (await http.request<unknown>({ method, url: path, data, signal })).data;
+      const headers = { [MARK_HEADER]: mark };
+      return (await http.request<unknown>({ method, url: path, data, signal, headers })).data;
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       const { data: refusal } = refusalSchema.safeParse(error.response?.data);
-      if (refusal)
-        throw new Refusal(refusal.code, refusal.message, {
-          retryAfterSeconds: refusal.retryAfterSeconds,
-        });
+      if (refusal) throw new Refusal(refusal.code, refusal.message, refusal);
       // The library's own error holds the token and the body, so it goes no further.
       throw new Unreachable(error.code);
     }

@@ -1,24 +1,19 @@
-import type { Session } from '@jorakhata/domain/account/sign-in';
 import type { StoreApi } from 'zustand/vanilla';
 import { Books } from '@/database/books';
-import type { CoreDevice } from '@/device/device';
-import type { Api } from './api';
 import { Clock } from './clock';
 import type { Preferences } from './preferences';
+import { rebuildDamagedBooks } from './recovery/damaged-books';
+import type { Line } from './sync/line';
 import { Sync } from './sync/sync';
 
 /** A signed-in user's books, with all that an action on them needs. Services take it first. */
-export interface Khata extends Pick<Session, 'userId' | 'phone' | 'seat'> {
-  device: CoreDevice;
+export interface Khata extends Line {
   preferences: StoreApi<Preferences>;
-  api: Api;
-  books: Books;
-  clock: Clock;
   sync: Sync;
 }
 
 export async function openKhata(given: Omit<Khata, 'books' | 'clock' | 'sync'>): Promise<Khata> {
-  const { userId, device, api } = given;
+  const { userId, device } = given;
   const books = await Books.open({
     storage: device.storage,
     userId,
@@ -26,5 +21,7 @@ export async function openKhata(given: Omit<Khata, 'books' | 'clock' | 'sync'>):
     onError: (error) => device.crashes.report(error),
   });
   const clock = new Clock(device, books.state.getState().position.clockOffsetMs);
-  return { ...given, books, clock, sync: new Sync({ books, api, clock, device }) };
+  const line = { ...given, books, clock };
+  if (books.state.getState().isDamaged) await rebuildDamagedBooks(line);
+  return { ...line, sync: new Sync(line) };
 }

@@ -5,7 +5,7 @@ import { referencesOf } from '@jorakhata/domain/sync/references';
 import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
 import type { Books } from '@/database/books';
 import type { BooksState } from '@/database/state';
-import type { OutboxItem } from '@/database/tables';
+import type { QueuedCall } from '@/database/tables';
 import { act, type Action } from './action';
 import type { Khata } from './khata';
 
@@ -17,7 +17,7 @@ export interface ReviewItem {
   /** The user's own copy, where the change had one. */
   change?: OwnChange;
   /** The call that was refused, where it was not a plain write. */
-  refusedCall?: Extract<OutboxItem, { request: unknown }>;
+  refusedCall?: QueuedCall;
 }
 
 export function reviewItems({

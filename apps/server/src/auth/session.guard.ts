@@ -1,3 +1,4 @@
+import { cursorAhead, MARK_HEADER, parseMark } from '@jorakhata/domain/sync/mark';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
@@ -18,8 +19,11 @@ export class SessionGuard implements CanActivate {
     }
     const request = context.switchToHttp().getRequest<FastifyRequest>();
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    request.session = token === undefined ? undefined : await this.sessions.find(token);
-    if (!request.session) throw new Refusal('signedOut', 'Sign in first');
+    const seen = parseMark(request.headers[MARK_HEADER]);
+    const session = token === undefined ? undefined : await this.sessions.find(token, seen);
+    if (!session) throw new Refusal('signedOut', 'Sign in first');
+    if (session.sharedVersion < seen.version) throw cursorAhead(session.sharedVersion);
+    request.session = session;
     return true;
   }
 }

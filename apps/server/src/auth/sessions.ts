@@ -1,7 +1,9 @@
 import type { Session } from '@jorakhata/domain/account/sign-in';
+import type { Mark } from '@jorakhata/domain/sync/mark';
 import { Injectable } from '@nestjs/common';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, desc, eq, lte, ne, sql } from 'drizzle-orm';
 import { createHash, randomBytes } from 'node:crypto';
+import { marks } from '../books/marks.table';
 import { Database, type Queries } from '../database/database';
 import type { CallerSession } from '../http/access';
 import { World } from '../world';
@@ -30,9 +32,30 @@ export class Sessions {
     return { token, userId, phone, seat, serverTime: now };
   }
 
-  async find(token: string): Promise<CallerSession | undefined> {
-    const [session] = await this.database.queries
-      .select({ userId: sessions.userId, tokenHash: sessions.tokenHash })
+  /** With the session comes the last version of its books that the phone's mark vouches for. */
+  async find(
+    token: string,
+    seen: Mark,
+  ): Promise<(CallerSession & { sharedVersion: number }) | undefined> {
+    const { queries } = this.database;
+    const shared = queries
+      .select({ version: marks.version })
+      .from(marks)
+      .where(
+        and(
+          eq(marks.ownerId, sessions.userId),
+          lte(marks.version, seen.version),
+          lte(marks.at, seen.at),
+        ),
+      )
+      .orderBy(desc(marks.version))
+      .limit(1);
+    const [session] = await queries
+      .select({
+        userId: sessions.userId,
+        tokenHash: sessions.tokenHash,
+        sharedVersion: sql`coalesce(${shared}, 0)`.mapWith(Number),
+      })
       .from(sessions)
       .where(eq(sessions.tokenHash, hashOf(token)));
     return session;

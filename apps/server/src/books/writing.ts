@@ -3,6 +3,7 @@ import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { sql } from 'drizzle-orm';
 import { isAnyOf } from '../database/columns';
 import type { Queries } from '../database/database';
+import { marks } from './marks.table';
 import { users } from './users.table';
 
 /** Ends a transaction that turned out to touch more users, so that it can begin again with them. */
@@ -72,9 +73,12 @@ export class Writing {
     if (ids.length === 0) return ids;
     const versions = ids.map((id) => this.versions.get(id));
     await this.queries.execute(sql`
-      update ${users} set version = raised.version
-      from unnest(${sql.param(ids)}::uuid[], ${sql.param(versions)}::bigint[]) as raised(id, version)
-      where ${users.id} = raised.id`);
+      with raised(id, version) as (
+        select * from unnest(${sql.param(ids)}::uuid[], ${sql.param(versions)}::bigint[])
+      ), marked as (
+        insert into ${marks} (owner_id, version, at) select id, version, ${this.now} from raised
+      )
+      update ${users} set version = raised.version from raised where ${users.id} = raised.id`);
     return ids;
   }
 }

@@ -1,8 +1,8 @@
+import { cursorAhead, formatMark } from '@jorakhata/domain/sync/mark';
 import type { PullQuery, PullReply } from '@jorakhata/domain/sync/protocol';
 import type { VersionedChange } from '@jorakhata/domain/sync/records';
-import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';
-import { headOf } from '../books/head';
+import { headOf, latestMark } from '../books/head';
 import { Wakeups } from '../books/wakeups';
 import { Database } from '../database/database';
 import { World } from '../world';
@@ -27,16 +27,16 @@ export class Pulls {
     if (!isWanted) return { changes: [], cursor: since, head: since, serverTime: this.world.now() };
 
     return this.database.snapshot(async (queries) => {
-      const head = await headOf(queries, userId);
-      if (since > head)
-        throw new Refusal('cursorAhead', 'The phone has seen more than the server holds');
+      const mark = await latestMark(queries, userId);
+      const head = mark.version;
+      if (since > head) throw cursorAhead(head);
 
       const until = Math.min(head, since + PAGE_VERSIONS);
       const changes: VersionedChange[] = [];
       for (const feed of until > since ? Object.values(feeds) : []) {
         changes.push(...(await feed(queries, userId, { since, until })));
       }
-      return { changes, cursor: until, head, serverTime: this.world.now() };
+      return { changes, cursor: until, head, mark: formatMark(mark), serverTime: this.world.now() };
     });
   }
 

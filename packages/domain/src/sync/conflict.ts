@@ -20,7 +20,7 @@ interface Copy {
  * Otherwise they conflict, and the later edit wins.
  */
 export function contest(stored: Copy, incoming: Copy): 'follows' | 'wins' | 'loses' {
-  if (incoming.version === stored.version || incoming.deviceId === stored.deviceId) {
+  if (incoming.version >= stored.version || incoming.deviceId === stored.deviceId) {
     return 'follows';
   }
   return incoming.updatedAt >= stored.updatedAt ? 'wins' : 'loses';

@@ -58,5 +58,7 @@ export interface PullReply {
   /** The `since` of the next pull. More pages follow until it reaches `head`. */
   cursor: number;
   head: number;
+  /** For the phone to send back with its later calls. */
+  mark?: string;
   serverTime: Instant;
 }

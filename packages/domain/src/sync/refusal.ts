@@ -40,6 +40,8 @@ export const refusalSchema = z.object({
   /** For a developer. The app words the code in the user's language. */
   message: z.string(),
   retryAfterSeconds: z.int().optional(),
+  /** With `cursorAhead`: the last version that the phone and the server both hold. */
+  sharedVersion: z.int().optional(),
 });
 
 export type RefusalBody = z.infer<typeof refusalSchema>;
@@ -47,7 +49,7 @@ export type RefusalBody = z.infer<typeof refusalSchema>;
 /** A no that trying again unchanged will not turn into a yes, unless it says when to. */
 export class Refusal extends Error {
   readonly code: RefusalCode;
-  readonly details: { retryAfterSeconds?: number; current?: unknown };
+  readonly details: Omit<RefusalBody, 'code' | 'message'> & { current?: unknown };
 
   constructor(code: RefusalCode, message: string, details: Refusal['details'] = {}) {
     super(message);

@@ -1,7 +1,11 @@
-import { DamagedStore, MAX_VALUE_CHARS } from './pages';
+import { DamagedStore } from './damage';
+import { lineOf } from './lines';
+import { MAX_VALUE_CHARS } from './pages';
 
 /** JSON by key, by table. Empty text stands for a removal. */
 export type Rows = Map<string, Map<string, string>>;
+
+export const noRows = (): Rows => new Map();
 
 const END = 'end';
 
@@ -26,4 +30,22 @@ export function journalRows(text: string): Rows {
     rows.set(table, (rows.get(table) ?? new Map<string, string>()).set(key, json));
   }
   return rows;
+}
+
+/** One table's changes over several layers, as sorted lines. A later layer wins. */
+export function changedLines(
+  layers: readonly Rows[],
+  table: string,
+  isWanted?: (key: string) => boolean,
+): string[] {
+  const ofTable = layers.flatMap((layer) => layer.get(table) ?? []);
+  const lines: string[] = [];
+  ofTable.forEach((rows, index) => {
+    const later = ofTable.slice(index + 1);
+    rows.forEach((json, key) => {
+      if ((!isWanted || isWanted(key)) && !later.some((newer) => newer.has(key)))
+        lines.push(lineOf(key, json));
+    });
+  });
+  return lines.sort();
 }

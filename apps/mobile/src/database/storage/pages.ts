@@ -1,5 +1,6 @@
 import QuickLRU from 'quick-lru';
 import type { KeyValueStore } from '@/device/device';
+import { DamagedStore } from './damage';
 
 /** At three bytes for a Bangla letter, this keeps every stored value under 256 KB. */
 export const MAX_VALUE_CHARS = 80_000;
@@ -8,8 +9,6 @@ const VALUES_PER_WRITE = 64;
 
 /** A page is one stored value, or a run of them when a single row is very long. */
 export type PageRef = readonly [firstId: number, valueCount: number, length: number];
-
-export class DamagedStore extends Error {}
 
 /** Lines of text that are written once and never changed, so a cached page is never out of date. */
 export class Pages {

@@ -1,4 +1,4 @@
-import { DamagedStore } from './pages';
+import { DamagedStore } from './damage';
 
 /** Reads back JSON that this store wrote. It was checked on the way in, so its type is trusted. */
 export function parseStored<Value>(json: string): Value {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MemoryStorage } from '../../../../../dev/stand-ins/memory-storage';
-import { DamagedStore } from './pages';
+import { DamagedStore } from './damage';
 import { RowStore, StorageFailure } from './row-store';
 
 const ALL = { from: '', before: '\uffff', reverse: false, limit: Infinity };

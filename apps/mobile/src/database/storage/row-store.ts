@@ -1,9 +1,10 @@
 import type { KeyValueStore } from '@/device/device';
-import { journalRows, journalText, type Rows } from './journal';
-import { lineOf, merge } from './lines';
-import { DamagedStore, Pages } from './pages';
+import { DamagedStore, unlessDamaged } from './damage';
+import { changedLines, journalRows, journalText, noRows, type Rows } from './journal';
+import { merge } from './lines';
+import { Pages } from './pages';
 import { parseStored } from './parse-stored';
-import { lookUp, scan, type Span, type Tree, update } from './tree';
+import { lookUp, salvage, scan, type Span, type Tree, update } from './tree';
 
 /** The one value that says which pages are the books. Writing it commits a fold. */
 interface Root {
@@ -28,9 +29,11 @@ export class StorageFailure extends Error {}
  * for one value goes straight into them.
  */
 export class RowStore {
+  /** False when the root or a journal value could not be read, so that commits are missing. */
+  isWhole = true;
   private readonly pages: Pages;
   /** What the journal holds beyond the trees, oldest first. New commits join the last layer. */
-  private layers: Rows[] = [new Map<string, Map<string, string>>()];
+  private layers: Rows[] = [noRows()];
   private seq: number;
   private backlog = { commits: 0, chars: 0 };
   private folding = Promise.resolve();
@@ -51,13 +54,10 @@ export class RowStore {
     prefix: string,
     onFoldError: (error: unknown) => void,
   ): Promise<RowStore> {
-    const [root] = await storage.getMany([`${prefix}root`]);
-    const store = new RowStore(
-      storage,
-      prefix,
-      root === undefined ? EMPTY_ROOT : parseStored(root),
-      onFoldError,
-    );
+    const [text] = await storage.getMany([`${prefix}root`]);
+    const root = text === undefined ? EMPTY_ROOT : unlessDamaged(() => parseStored<Root>(text));
+    const store = new RowStore(storage, prefix, root ?? EMPTY_ROOT, onFoldError);
+    store.isWhole = root !== undefined;
     await store.replayJournal();
     return store;
   }
@@ -100,6 +100,31 @@ export class RowStore {
     }
   }
 
+  /** The wanted lines of a table, leaving out any that are on a damaged page. */
+  async salvage(table: string, isWanted: (line: string) => boolean): Promise<string[]> {
+    await this.folding;
+    const tree = this.root.trees[table];
+    const lines = tree ? await salvage(this.pages, tree, isWanted) : [];
+    return merge(lines, changedLines(this.layers, table)).filter(isWanted);
+  }
+
+  /** Commits these rows in place of all that the store holds. */
+  async replaceAll(rows: Rows): Promise<void> {
+    await this.folding;
+    const stale = (await this.storage.keys()).filter(
+      (key) => key.startsWith(this.prefix) && /\/\d+$/.test(key),
+    );
+    // Numbering on from every stored key keeps the old values whole until the new root is written.
+    const last = stale.reduce(
+      (most, key) => Math.max(most, Number(key.split('/').at(-1))),
+      this.seq,
+    );
+    this.pages.nextId = Math.max(this.pages.nextId, last + 1);
+    await this.writeRoot({ ...EMPTY_ROOT, foldedSeq: last }, [rows]);
+    [this.layers, this.seq, this.isWhole] = [[noRows()], last, true];
+    if (stale.length > 0) await this.storage.removeMany(stale).catch(this.onFoldError);
+  }
+
   /** Resolves when no fold is under way. */
   idle(): Promise<void> {
     return this.folding;
@@ -111,12 +136,14 @@ export class RowStore {
     );
     for (const text of await this.storage.getMany(keys)) {
       if (text === undefined) return;
-      this.absorb(journalRows(text), text.length);
+      const rows = unlessDamaged(() => journalRows(text));
+      this.isWhole &&= rows !== undefined;
+      this.absorb(rows ?? [], text.length);
     }
     return this.replayJournal();
   }
 
-  private absorb(rows: Rows, chars: number): void {
+  private absorb(rows: Rows | [], chars: number): void {
     const layer = this.layers.at(-1);
     for (const [table, changed] of rows) {
       const held = layer?.get(table) ?? new Map<string, string>();
@@ -143,13 +170,30 @@ export class RowStore {
     const folded = [...this.layers];
     this.layers.push(new Map());
 
+    const retired = await this.writeRoot({ ...previous, foldedSeq: seq }, [...folded, extra]);
+    this.layers = this.layers.slice(folded.length);
+
+    return async () => {
+      await Promise.allSettled(this.reads);
+      const journal = Array.from({ length: seq - previous.foldedSeq }, (_, index) =>
+        this.journalKey(seq - index),
+      );
+      if (journal.length > 0) await this.storage.removeMany(journal);
+      await pages.remove(retired);
+      this.root = { ...this.root, retired: [] };
+    };
+  }
+
+  /** Writes the layers into the base's trees, and then the root. Gives the pages that they replaced. */
+  private async writeRoot(base: Root, layers: readonly Rows[]): Promise<number[]> {
+    const { pages } = this;
     const firstNewPageId = pages.nextId;
-    const trees = { ...previous.trees };
-    const retired = [...previous.retired];
+    const trees = { ...base.trees };
+    const retired = [...base.retired];
     try {
-      for (const table of new Set([...folded, extra].flatMap((rows) => [...rows.keys()]))) {
+      for (const table of new Set(layers.flatMap((rows) => [...rows.keys()]))) {
         trees[table] = await this.write(
-          update(pages, trees[table], changedLines([...folded, extra], table), retired),
+          update(pages, trees[table], changedLines(layers, table), retired),
         );
       }
       await this.write(pages.flush());
@@ -160,23 +204,13 @@ export class RowStore {
 
     const root = {
       trees,
-      foldedSeq: seq,
+      foldedSeq: base.foldedSeq,
       nextPageId: pages.nextId,
       retired: retired.slice(0, MAX_NAMED_RETIRED),
     };
     await this.write(this.storage.setMany([[`${this.prefix}root`, JSON.stringify(root)]]));
     this.root = root;
-    this.layers = this.layers.slice(folded.length);
-
-    return async () => {
-      await Promise.allSettled(this.reads);
-      const journal = Array.from({ length: seq - previous.foldedSeq }, (_, index) =>
-        this.journalKey(seq - index),
-      );
-      if (journal.length > 0) await this.storage.removeMany(journal);
-      await pages.remove(retired);
-      this.root = { ...root, retired: [] };
-    };
+    return retired;
   }
 
   /** Pages that a read may still reach are not deleted under it. */
@@ -202,22 +236,4 @@ export class RowStore {
   private journalKey(seq: number): string {
     return `${this.prefix}journal/${seq}`;
   }
-}
-
-/** One table's changes over several layers, as sorted lines. A later layer wins. */
-function changedLines(
-  layers: readonly Rows[],
-  table: string,
-  isWanted?: (key: string) => boolean,
-): string[] {
-  const ofTable = layers.flatMap((layer) => layer.get(table) ?? []);
-  const lines: string[] = [];
-  ofTable.forEach((rows, index) => {
-    const later = ofTable.slice(index + 1);
-    rows.forEach((json, key) => {
-      if ((!isWanted || isWanted(key)) && !later.some((newer) => newer.has(key)))
-        lines.push(lineOf(key, json));
-    });
-  });
-  return lines.sort();
 }

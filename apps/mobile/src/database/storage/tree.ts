@@ -1,3 +1,4 @@
+import { skipDamaged, unlessDamaged } from './damage';
 import { jsonOf, keyOf, lineOf, lowerBound, merge } from './lines';
 import { idsOf, type PageRef, type Pages } from './pages';
 import { parseStored } from './parse-stored';
@@ -65,6 +66,21 @@ export async function scan(pages: Pages, tree: Tree, span: Span): Promise<string
 
   await visit([tree.root], tree.height);
   return found.slice(0, span.limit);
+}
+
+/** The wanted lines of every page that can still be read. */
+export async function salvage(
+  pages: Pages,
+  { root, height }: Tree,
+  isWanted: (line: string) => boolean,
+): Promise<string[]> {
+  const [page = []] = (await pages.read([root]).catch(skipDamaged)) ?? [];
+  if (height === 0) return page.filter(isWanted);
+  const found: string[][] = [];
+  for (const child of page.flatMap((line) => unlessDamaged(() => [refOf(line)]) ?? [])) {
+    found.push(await salvage(pages, { root: child, height: height - 1 }, isWanted));
+  }
+  return found.flat();
 }
 
 /** The JSON under each of these keys that the tree holds. */

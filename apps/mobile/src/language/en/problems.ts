@@ -36,7 +36,8 @@ export const problems = {
     overReturned: 'That is more than is left to return.',
     notSameEvent: 'The two differ in amount or date, so they stay separate.',
     inUse: 'Other records depend on it, so it cannot be changed.',
-    cursorAhead: 'The server is behind this phone. Your books are being sent again.',
+    cursorAhead:
+      'The server lost this. If it is shared, it will come to your Inbox again: drop this copy then.',
     tooLarge: 'It is too large to send.',
     invalid: 'Part of it is not allowed. Check it and save it again.',
     missingContact: 'Its contact is not in your books.',

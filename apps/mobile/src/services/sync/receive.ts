@@ -2,7 +2,7 @@ import type { PullReply } from '@jorakhata/domain/sync/protocol';
 import type { VersionedChange } from '@jorakhata/domain/sync/records';
 import { z } from 'zod';
 import { holdPulled } from '@/database/held-records';
-import { movePosition, settleAnswered } from '@/database/outbox';
+import { keepForgotten, movePosition, settleAnswered } from '@/database/outbox';
 import type { Line } from './line';
 
 /** A restore stores several pages at a time, since each commit rewrites a part of every index. */
@@ -13,6 +13,7 @@ export const pullReplySchema: z.ZodType<PullReply> = z.object({
   changes: z.custom<VersionedChange[]>(Array.isArray),
   cursor: z.int(),
   head: z.int(),
+  mark: z.string().optional(),
   serverTime: z.int(),
 });
 
@@ -48,15 +49,16 @@ export async function receive({ api, books, clock }: Line, receiving: Receiving)
     isAtHead = cursor >= reply.head;
 
     const { position } = books.state.getState();
+    const isRestore = !position.isRestored || position.isRefetching === true;
     const moved = {
       cursor,
+      mark: reply.mark,
+      isRefetching: isAtHead ? undefined : position.isRefetching,
       isRestored: position.isRestored || isAtHead,
       clockOffsetMs: clock.offsetMs,
     };
     const hasMoved =
-      cursor !== position.cursor ||
-      !position.isRestored ||
-      clock.offsetMs !== position.clockOffsetMs;
+      cursor !== position.cursor || isRestore || clock.offsetMs !== position.clockOffsetMs;
     const isDue = isAtHead
       ? hasMoved || position.answeredSeq > position.settledSeq
       : cursor - position.cursor >= VERSIONS_PER_COMMIT;
@@ -64,11 +66,12 @@ export async function receive({ api, books, clock }: Line, receiving: Receiving)
       const changes = pages.flat();
       await books.transact(async (draft) => {
         await holdPulled(draft, changes);
-        if (cursor >= reply.head) await settleAnswered(draft, position);
+        const settled = cursor >= reply.head ? await settleAnswered(draft, position) : [];
+        await keepForgotten(draft, settled, clock.now());
         await movePosition(draft, () => moved);
       });
       pages = [];
-      receiving.onArrival({ changes, isRestore: !position.isRestored });
+      receiving.onArrival({ changes, isRestore });
     }
     receiving.onProgress(isAtHead ? 1 : cursor / reply.head);
   }

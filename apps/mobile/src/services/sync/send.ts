@@ -6,12 +6,14 @@ import {
 } from '@jorakhata/domain/sync/protocol';
 import { Refusal, type RefusalCode } from '@jorakhata/domain/sync/refusal';
 import { markAnswered, type Queued, readOutbox } from '@/database/outbox';
-import { DamagedStore } from '@/database/storage/pages';
+import { DamagedStore } from '@/database/storage/damage';
 import type { QueuedRequest } from '@/database/tables';
 import type { Line } from './line';
 
 /** Small enough to get through a weak signal before the timeout. One longer write still goes alone. */
 const MAX_PUSH_CHARS = 200_000;
+
+const NOT_ABOUT_THE_CALL: readonly RefusalCode[] = ['signedOut', 'cursorAhead'];
 
 type Refusals = Map<number, RefusalCode>;
 
@@ -29,7 +31,7 @@ export async function sendNext(line: Line, signal?: AbortSignal): Promise<number
       : leadingWrites(await readOutbox(books.read, answeredSeq, MAX_PUSH_WRITES));
   const sending = 'request' in item ? call(line, item.request, signal) : push(line, batch, signal);
   const refusals = await sending.catch((error: unknown): Refusals => {
-    if (!(error instanceof Refusal) || error.code === 'signedOut') throw error;
+    if (!(error instanceof Refusal) || NOT_ABOUT_THE_CALL.includes(error.code)) throw error;
     return new Map(batch.map((queued) => [queued.seq, error.code]));
   });
 

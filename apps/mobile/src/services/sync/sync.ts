@@ -3,8 +3,11 @@ import { Refusal } from '@jorakhata/domain/sync/refusal';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { unsentCount } from '@/database/outbox';
+import { DamagedStore } from '@/database/storage/damage';
 import type { Unsubscribe } from '@/device/device';
-import { Unreachable } from '../api';
+import { type Api, Unreachable } from '../api';
+import { rebuildDamagedBooks } from '../recovery/damaged-books';
+import { giveBackLostHistory } from '../recovery/lost-history';
 import { backOffMs, pause } from './back-off';
 import type { Line } from './line';
 import { type Arrival, receive } from './receive';
@@ -30,12 +33,18 @@ export class Sync {
   /** Raised to give up the present attempt, or the pause after a failed one. */
   private attempt = new AbortController();
 
-  constructor(private readonly line: Line) {}
+  private readonly line: Line;
+
+  constructor(line: Line) {
+    const api: Api = (call) =>
+      line.api({ ...call, mark: line.books.state.getState().position.mark });
+    this.line = { ...line, api };
+  }
 
   /** Sends all that is queued and fetches all that is new. Rejects if the server cannot be reached. */
   once(): Promise<void> {
     this.waiting.abort();
-    return this.inTurn(() => this.exchange(0));
+    return this.inTurn(() => this.exchangeAndMend(0));
   }
 
   /** Keeps the books in step until the returned function is called. */
@@ -44,7 +53,8 @@ export class Sync {
     const unsubscribes = [
       this.line.device.connectivity.onChange(() => this.retryNow()),
       this.line.books.state.subscribe(
-        ({ position }) => unsentCount(position) > 0 && this.waiting.abort(),
+        ({ position, isDamaged }) =>
+          (isDamaged || unsentCount(position) > 0) && this.waiting.abort(),
       ),
     ];
     const running = this.run(stopped.signal);
@@ -74,7 +84,9 @@ export class Sync {
     while (!stopped.aborted) {
       const attempt = (this.attempt = new AbortController());
       try {
-        await this.inTurn(() => this.exchange(isInStep ? MAX_WAIT_SECONDS : 0, attempt.signal));
+        await this.inTurn(() =>
+          this.exchangeAndMend(isInStep ? MAX_WAIT_SECONDS : 0, attempt.signal),
+        );
         isInStep = !attempt.signal.aborted;
         failures = 0;
       } catch (error) {
@@ -87,8 +99,35 @@ export class Sync {
     }
   }
 
+  private async exchangeAndMend(waitSeconds: number, signal?: AbortSignal): Promise<void> {
+    try {
+      await this.exchange(waitSeconds, signal).catch(async (error: unknown) => {
+        await this.mend(error, signal);
+        await this.exchange(0, signal);
+      });
+    } catch (error) {
+      const isSignedOut = error instanceof Refusal && error.code === 'signedOut';
+      if (isSignedOut) this.status.setState({ connection: 'signedOut' });
+      else if (!signal?.aborted) this.status.setState({ connection: 'offline' });
+      throw error;
+    }
+  }
+
+  /** Puts right a server that has lost history or a store that is damaged, and rethrows all else. */
+  private async mend(error: unknown, signal?: AbortSignal): Promise<void> {
+    const { line } = this;
+    if (line.books.state.getState().isDamaged) {
+      // Until the server answers, books with a hole in them are of more use than none.
+      await line.api({ method: 'GET', path: '/health', signal });
+      return rebuildDamagedBooks(line);
+    }
+    if (!(error instanceof Refusal) || error.code !== 'cursorAhead') throw error;
+    return giveBackLostHistory(line, error.details.sharedVersion ?? 0);
+  }
+
   private async exchange(waitSeconds: number, signal?: AbortSignal): Promise<void> {
     const { state } = this.line.books;
+    if (state.getState().isDamaged) throw new DamagedStore('The books must be rebuilt first');
     const { queuedSeq, settledSeq } = state.getState().position;
     const mayWait = waitSeconds > 0 && queuedSeq === settledSeq && this.inTurn.pendingCount === 0;
     const waiting = (this.waiting = new AbortController());
@@ -104,11 +143,8 @@ export class Sync {
         await this.receive(0, signal);
       } while (unsentCount(state.getState().position) > 0);
     } catch (error) {
-      if (mayWait && waiting.signal.aborted && error instanceof Unreachable) return;
-      const isSignedOut = error instanceof Refusal && error.code === 'signedOut';
-      if (isSignedOut) this.status.setState({ connection: 'signedOut' });
-      else if (!signal?.aborted) this.status.setState({ connection: 'offline' });
-      throw error;
+      const wasInterrupted = mayWait && waiting.signal.aborted && error instanceof Unreachable;
+      if (!wasInterrupted) throw error;
     }
   }
 
