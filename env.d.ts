@@ -6,5 +6,6 @@ declare namespace NodeJS {
     DATABASE_URL?: string;
     CHROMIUM_PATH?: string;
     APP_URL?: string;
+    INIT_CWD?: string;
   }
 }

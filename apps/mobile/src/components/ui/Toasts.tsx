@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { toast } from '@/hooks/toast';
 import { Notice, type NoticeProps } from './Notice';
 
 function look(notice: Pick<NoticeProps, 'tone' | 'icon'>): ToastConfig[string] {
@@ -26,6 +27,8 @@ const LOOKS: ToastConfig = {
 /** Where toasts appear. They take no taps, so they never stand between a thumb and the next sale. */
 export function Toasts(): ReactNode {
   const { top } = useSafeAreaInsets();
+  // A toast raised as a sheet closes would otherwise close with it.
+  useEffect(() => toast.resume, []);
   return (
     <View pointerEvents="none" className="absolute inset-0">
       <Toast config={LOOKS} type="done" topOffset={top + 12} />
