@@ -64,7 +64,7 @@ test('what is low is listed under its last named supplier, and a voided purchase
   expect(await reorderGroupsOf(shop.books, stateOf(shop).product, today)).toMatchObject([
     {
       supplier: { name: 'Haji' },
-      lines: [{ qty: units(3), unit: 'sack', lastDelivery: { totalPaisa: taka(700) } }],
+      lines: [{ qty: units(3), unit: 'sack', level: { lastCostMilliPaisa: taka(70) * 1000 } }],
     },
     { supplier: undefined, lines: [{ product: { name: 'Candles' }, qty: units(1) }] },
   ]);

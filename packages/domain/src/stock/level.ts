@@ -28,6 +28,8 @@ export interface StockLevel {
   stockQty: Quantity;
   /** The moving average cost of one base unit. Absent while unknown, which is not zero. */
   costMilliPaisa?: number;
+  /** What one base unit cost in the last purchase that was not free, or as last typed. */
+  lastCostMilliPaisa?: number;
   /** Whether the product was ever counted or bought. Until then its stock means nothing. */
   isTracked: boolean;
   saleCount: number;
@@ -46,13 +48,17 @@ export function applyChange(level: StockLevel, change: StockChange): StockLevel 
       return {
         ...level,
         ...(change.qty !== undefined && { stockQty: change.qty, isTracked: true }),
-        ...(change.unitCostPaisa !== undefined && { costMilliPaisa: change.unitCostPaisa * MILLI }),
+        ...(change.unitCostPaisa !== undefined && {
+          costMilliPaisa: change.unitCostPaisa * MILLI,
+          lastCostMilliPaisa: change.unitCostPaisa * MILLI,
+        }),
       };
     case 'purchase':
       return {
         ...level,
         stockQty: level.stockQty + change.qty,
         costMilliPaisa: averageCost(level, change.qty, change.totalPaisa),
+        ...(change.totalPaisa > 0 && { lastCostMilliPaisa: pricePaidFor(change, MILLI * ONE) }),
         isTracked: true,
       };
     case 'sale':
@@ -79,6 +85,11 @@ function averageCost(level: StockLevel, boughtQty: Quantity, totalPaisa: Paisa):
 export function costOf(level: StockLevel, baseQty: Quantity = ONE): Paisa | undefined {
   if (level.costMilliPaisa === undefined) return undefined;
   return scale(level.costMilliPaisa, baseQty, MILLI * ONE);
+}
+
+/** What so many base units would cost at the last price. The average lags behind it. */
+export function lastCostOf(level: StockLevel, baseQty: Quantity = ONE): Paisa | undefined {
+  return costOf({ ...level, costMilliPaisa: level.lastCostMilliPaisa }, baseQty);
 }
 
 /** What the goods on the shelf cost. Stock below zero is worth nothing. */

@@ -13,5 +13,8 @@ export function matchKey(text: string): string {
 /** A test for match keys that hold every word of the query, in any order. */
 export function wordMatcher(query: string): (key: string) => boolean {
   const words = matchKey(query).split(' ');
-  return (key) => words.every((word) => key.includes(word));
+  return (key) => {
+    for (const word of words) if (!key.includes(word)) return false;
+    return true;
+  };
 }

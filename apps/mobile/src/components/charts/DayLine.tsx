@@ -40,7 +40,7 @@ export function DayLine({ label, points, formatValue }: DayLineProps): ReactNode
       <View
         aria-hidden
         pointerEvents="none"
-        className="h-[108px] overflow-hidden"
+        className="h-[116px] overflow-hidden pt-2"
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {width > 0 && (

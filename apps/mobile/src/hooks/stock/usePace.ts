@@ -1,5 +1,5 @@
-import { daysLeftOf, type Pace } from '@jorakhata/domain/stock/pace';
 import type { Day } from '@jorakhata/domain/calendar/day';
+import { daysLeftOf, type Pace } from '@jorakhata/domain/stock/pace';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { levelOf } from '@/database/selectors';

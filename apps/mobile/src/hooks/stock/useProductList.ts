@@ -1,5 +1,7 @@
 import type { Product } from '@jorakhata/domain/stock/product';
-import { useDeferredValue, useMemo } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useKhata } from '@/providers/contexts';
 import {
   listProducts,
   type ProductFilter,
@@ -7,23 +9,29 @@ import {
   type ShelfSummary,
   summaryOf,
 } from '@/services/stock/product-list';
-import { useBooks } from '../useBooks';
 
-/** `products` is undefined until they are loaded. Neither a keystroke nor a sale waits for the list. */
+/** `products` is undefined until they are loaded. */
 export function useProductList(
   typed: string,
   filter: ProductFilter,
   order: ProductOrder,
 ): { products: Product[] | undefined; summary: ShelfSummary } {
   const query = useDeferredValue(typed);
-  const isLoaded = useDeferredValue(useBooks((state) => state.isShelfLoaded));
-  const product = useDeferredValue(useBooks((state) => state.product));
-  const stock = useDeferredValue(useBooks((state) => state.stock));
+  const { state } = useKhata().books;
+  const [{ product, stock, isShelfLoaded }, show] = useState(() => state.getState());
+
+  // The tab stays mounted behind the counter, where no sale should pay for a list that nobody sees.
+  useFocusEffect(
+    useCallback(() => {
+      show(state.getState());
+      return state.subscribe((latest) => show(latest));
+    }, [state]),
+  );
 
   const summary = useMemo(() => summaryOf({ product, stock }), [product, stock]);
   const products = useMemo(
     () => listProducts({ product, stock }, query, filter, order),
     [product, stock, query, filter, order],
   );
-  return { products: isLoaded ? products : undefined, summary };
+  return { products: isShelfLoaded ? products : undefined, summary };
 }

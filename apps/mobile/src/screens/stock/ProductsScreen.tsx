@@ -75,6 +75,8 @@ export function ProductsScreen({
       }
     >
       <CardList
+        // A new search or order starts from the top.
+        key={`${order} ${query === ''}`}
         sections={sections}
         keyOf={(product) => product.id}
         renderItem={(product) => (

@@ -25,7 +25,7 @@ export function StockTakeReviewScreen(): ReactNode {
   async function save(): Promise<void> {
     await saveStockTake(khata);
     toast.done(t('stock.take.saved'));
-    navigation.dispatch(StackActions.popToTop());
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Products' }));
   }
 
   return (

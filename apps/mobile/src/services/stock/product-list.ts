@@ -29,7 +29,7 @@ const TESTS: Record<StockFilter, Measure<boolean>> = {
 const RANKS: Record<Exclude<ProductOrder, 'name'>, Measure<number>> = {
   least: (_, level) => (level.isTracked ? level.stockQty : Number.MAX_SAFE_INTEGER),
   sold: (_, level) => -level.saleCount,
-  value: (_, level) => -(stockValueOf(level) ?? 0),
+  value: (_, level) => -valueOf(level),
   recent: (product) => -product.updatedAt,
 };
 
@@ -48,18 +48,25 @@ export function filterOf({ key }: Category): ProductFilter {
 }
 
 export function summaryOf(shelf: Shelf): ShelfSummary {
-  const all = [...shelf.product.values()];
-  const kept = searchProducts(shelf.product, '');
+  const all = [...shelf.product.values()].map(
+    measuring(shelf, (product, level) => ({ product, level })),
+  );
+  const kept = all.filter(({ product }) => !product.archived);
+  const countOf = (test: Measure<boolean>): number =>
+    all.filter(({ product, level }) => test(product, level)).length;
   return {
-    counts: new Map(
-      STOCK_FILTERS.map((name) => [name, all.filter(measuring(shelf, TESTS[name])).length]),
-    ),
-    categories: categoriesOf(kept),
-    valuePaisa: sumOf(
-      kept,
-      measuring(shelf, (_, level) => stockValueOf(level) ?? 0),
-    ),
+    counts: new Map(STOCK_FILTERS.map((name) => [name, countOf(TESTS[name])])),
+    categories: categoriesOf(kept.map(({ product }) => product)),
+    valuePaisa: sumOf(kept, ({ level }) => valueOf(level)),
   };
+}
+
+/** Exact arithmetic is slow, and a sale replaces the levels of only its own products. */
+const values = new WeakMap<StockLevel, Paisa>();
+
+function valueOf(level: StockLevel): Paisa {
+  if (!values.has(level)) values.set(level, stockValueOf(level) ?? 0);
+  return values.get(level) ?? 0;
 }
 
 /** A search of all products also finds archived ones, so that nothing is added twice. */

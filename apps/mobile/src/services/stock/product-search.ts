@@ -25,10 +25,13 @@ export function searchProducts(products: Products, query: string): Product[] {
 export function searchAllProducts(products: Products, query: string): Product[] {
   const matchesName = wordMatcher(query);
   // Part of a code is found as it was typed, and a whole one in any of its spellings.
-  const spellings = [...new Set([query, codeKey(query)].map(matchKey))];
-  const asCodes = spellings.filter((spelling) => PART_OF_A_CODE.test(spelling));
+  const [part, whole] = [matchKey(query), matchKey(codeKey(query))];
+  const mayBePart = PART_OF_A_CODE.test(part);
+  const mayBeWhole = whole !== part && PART_OF_A_CODE.test(whole);
+  const matchesCode = (codes: string): boolean =>
+    (mayBePart && codes.includes(part)) || (mayBeWhole && codes.includes(whole));
   return entriesOf(products)
-    .filter(({ name, codes }) => matchesName(name) || asCodes.some((code) => codes.includes(code)))
+    .filter(({ name, codes }) => matchesName(name) || matchesCode(codes))
     .map(({ product }) => product);
 }
 

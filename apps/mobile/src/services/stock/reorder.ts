@@ -2,7 +2,7 @@ import type { Day } from '@jorakhata/domain/calendar/day';
 import { baseQtyOf } from '@jorakhata/domain/documents/bill';
 import type { Contact } from '@jorakhata/domain/ledger/contact';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
-import type { Delivery } from '@jorakhata/domain/stock/level';
+import type { StockLevel } from '@jorakhata/domain/stock/level';
 import { type Suggestion, suggestOrder } from '@jorakhata/domain/stock/pace';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { needsRestocking } from '@jorakhata/domain/stock/status';
@@ -17,10 +17,9 @@ const DELIVERIES_SEARCHED = 10;
 
 export interface ReorderLine extends Suggestion {
   product: Product;
-  stockQty: Quantity;
+  level: StockLevel;
   orderedQty: Quantity;
   supplier?: Contact;
-  lastDelivery?: Delivery;
 }
 
 export interface ReorderGroup {
@@ -59,13 +58,14 @@ async function lineFor(
   today: Day,
 ): Promise<ReorderLine> {
   const state = books.state.getState();
-  const held = { stockQty: levelOf(state, product.id).stockQty, orderedQty };
+  const level = levelOf(state, product.id);
+  const held = { stockQty: level.stockQty, orderedQty };
   const deliveries = await deliveriesOf(books, product.id, DELIVERIES_SEARCHED);
   const supplier = deliveries
     .map(({ supplierId = '' }) => state.contact.get(supplierId))
     .find((contact) => contact && !contact.archived);
   const suggestion = suggestOrder(product, held, await paceOf(books, product.id, today));
-  return { ...suggestion, ...held, product, supplier, lastDelivery: deliveries[0] };
+  return { ...suggestion, product, level, orderedQty, supplier };
 }
 
 /** What is in orders that are queued or wait for an answer, by product. */

@@ -31,7 +31,7 @@ export function CountSheet(
   }
 
   return (
-    <ShelfSheet {...props} label={t('stock.count.onShelf')} range={quantity}>
+    <ShelfSheet {...props} startsWithPacks label={t('stock.count.onShelf')} range={quantity}>
       {verdictOn}
     </ShelfSheet>
   );

@@ -26,6 +26,8 @@ export interface ShelfSheetProps {
   product: Product;
   label: string;
   range: z.ZodNumber;
+  /** A shelf is counted from its full packs, while what is lost is mostly loose. */
+  startsWithPacks?: boolean;
   /** What goes under the boxes, given the quantity that they make so far. */
   children: (qty: Quantity | undefined) => ReactNode;
   submitLabel: string;
@@ -39,6 +41,7 @@ export function ShelfSheet({
   product,
   label,
   range,
+  startsWithPacks = false,
   children,
   submitLabel,
   otherAction,
@@ -51,17 +54,12 @@ export function ShelfSheet({
   const { stockQty, isTracked } = useBooks((state) => levelOf(state, product.id));
   const pack = bulkPackOf(product);
   const schema = shelfFormSchema(pack?.factor ?? ONE, range);
-  const { control, handleSubmit, reset } = useSchemaForm(schema, BLANK);
+  const { control, handleSubmit, reset, setFocus } = useSchemaForm(schema, BLANK);
   useEffect(() => reset(BLANK, { keepFieldsRef: true }), [reset, product.id]);
   const typed = schema.safeParse(useWatch({ control })).data;
 
   const submit = (): void => attempt(handleSubmit((filled) => onSubmit(filled.qty)));
-  const box = {
-    control,
-    kind: 'quantity',
-    selectTextOnFocus: true,
-    onSubmitEditing: submit,
-  } as const;
+  const focusesPacks = startsWithPacks && pack !== undefined;
 
   return (
     <Sheet
@@ -83,17 +81,24 @@ export function ShelfSheet({
         <SideBySide key={product.id}>
           {pack && (
             <FormField
-              {...box}
+              control={control}
               name="packQty"
-              autoFocus
+              kind="quantity"
+              autoFocus={focusesPacks}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => setFocus('qty')}
               label={t('stock.count.packs')}
               trailing={<UnitSuffix unit={pack.name} />}
             />
           )}
           <FormField
-            {...box}
+            control={control}
             name="qty"
-            autoFocus={!pack}
+            kind="quantity"
+            autoFocus={!focusesPacks}
+            submitBehavior="submit"
+            onSubmitEditing={submit}
             label={pack ? t('stock.count.loose') : label}
             trailing={<UnitSuffix unit={product.unit} />}
           />

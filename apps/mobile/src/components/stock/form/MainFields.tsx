@@ -45,20 +45,6 @@ export function MainFields({ control, productId }: MainFieldsProps): ReactNode {
           autoFocus={!productId}
         />
         {hasNamesake && <Notice text={t('stock.form.sameName')} />}
-        {isUnitFixed ? (
-          <Labelled label={t('stock.form.unit')} hint={t('stock.form.unitFixed')}>
-            <Text bold>{format.unit(single.unit)}</Text>
-          </Labelled>
-        ) : (
-          <WordField
-            control={control}
-            name="unit"
-            label={t('stock.form.unit')}
-            ownLabel={t('stock.form.ownUnit')}
-            words={BASE_UNITS}
-            show={format.unit}
-          />
-        )}
         <SideBySide>
           <FormField
             control={control}
@@ -75,6 +61,20 @@ export function MainFields({ control, productId }: MainFieldsProps): ReactNode {
           />
         </SideBySide>
         <MarginNotice {...single} />
+        {isUnitFixed ? (
+          <Labelled label={t('stock.form.unit')} hint={t('stock.form.unitFixed')}>
+            <Text bold>{format.unit(single.unit)}</Text>
+          </Labelled>
+        ) : (
+          <WordField
+            control={control}
+            name="unit"
+            label={t('stock.form.unit')}
+            ownLabel={t('stock.form.ownUnit')}
+            words={BASE_UNITS}
+            show={format.unit}
+          />
+        )}
       </Panel>
       <Panel>
         <SideBySide>

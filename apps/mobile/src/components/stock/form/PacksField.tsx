@@ -7,7 +7,7 @@ import { useTypedPrices } from '@/hooks/stock/useTypedPrices';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
-import { PackRow } from '../PackRow';
+import { PackRow } from './PackRow';
 import { PackSheet } from './PackSheet';
 
 export function PacksField({

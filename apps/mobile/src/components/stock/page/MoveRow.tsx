@@ -1,4 +1,4 @@
-import type { Day } from '@jorakhata/domain/calendar/day';
+import { type Day, lastInstantOf } from '@jorakhata/domain/calendar/day';
 import { isDealing } from '@jorakhata/domain/documents/document';
 import { differenceOf } from '@jorakhata/domain/stock/difference';
 import { pricePaidFor } from '@jorakhata/domain/stock/level';
@@ -28,7 +28,8 @@ export function MoveRow({
   const open = useOpenDocument();
   const dealing = isDealing(source) ? source : undefined;
   const party = useBooks((state) => state.contact.get(dealing?.contactId ?? '')?.name);
-  const when = format.moment(move.occurredAt, today);
+  const isBackDated = move.occurredAt === lastInstantOf(source.date);
+  const when = isBackDated ? format.day(source.date, today) : format.moment(move.occurredAt, today);
 
   if (change.kind === 'count') {
     const { qty, unitCostPaisa } = change;

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
 import { Card } from '../../ui/Card';
-import { FigureRow } from '../../ui/Row';
+import { FigureRow, Row } from '../../ui/Row';
+import { ProductTile } from '../ProductTile';
 import { rateText } from '../wording';
 
 export function ProductPrices({
@@ -21,9 +22,10 @@ export function ProductPrices({
   const costPaisa = costOf(level);
   return (
     <Card>
-      <FigureRow
-        label={t('stock.form.price')}
-        value={dotted(
+      <Row
+        leading={<ProductTile product={product} />}
+        title={product.name}
+        subtitle={dotted(
           rateText(format, salePricePaisa, unit),
           ...packs.map((pack) => rateText(format, pack.pricePaisa, pack.name)),
         )}

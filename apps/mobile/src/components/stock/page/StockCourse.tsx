@@ -24,7 +24,8 @@ export function StockCourse({ product, today }: { product: Product; today: Day }
   const format = useFormat();
   const { pace, outlook } = usePace(id, today);
   const points = useHistory(useCallback((books) => closingStocksOf(books, id, today), [id, today]));
-  const [delivery] = useHistory(useCallback((books) => deliveriesOf(books, id, 1), [id])) ?? [];
+  const deliveries = useHistory(useCallback((books) => deliveriesOf(books, id, 1), [id]));
+  const delivery = deliveries?.[0];
   const supplier = useBooks((state) => state.contact.get(delivery?.supplierId ?? '')?.name);
   const pack = delivery && inPacks(product, delivery.qty)?.pack;
 

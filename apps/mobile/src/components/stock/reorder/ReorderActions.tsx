@@ -1,6 +1,6 @@
 import { baseQtyOf } from '@jorakhata/domain/documents/bill';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
-import { pricePaidFor } from '@jorakhata/domain/stock/level';
+import { lastCostOf } from '@jorakhata/domain/stock/level';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,10 +25,9 @@ export function ReorderActions({ group, onShare }: ReorderActionsProps): ReactNo
   const contactId = group.supplier?.id;
   const hasCatalog = useBooks((state) => activeLinkOf(state, contactId)?.partnerHasCatalog);
   const lines = group.lines.filter(({ qty }) => qty > 0);
-  const isPriced = lines.length > 0 && lines.every(({ lastDelivery }) => lastDelivery);
-  const estimatePaisa = sumOf(lines, (line) =>
-    line.lastDelivery ? pricePaidFor(line.lastDelivery, baseQtyOf(line)) : 0,
-  );
+  const costs = lines.map((line) => lastCostOf(line.level, baseQtyOf(line)));
+  const isPriced = costs.length > 0 && !costs.includes(undefined);
+  const estimatePaisa = sumOf(costs, (costPaisa) => costPaisa ?? 0);
 
   function buy(): void {
     const wanted = lines.map((line) => ({ productId: line.product.id, baseQty: baseQtyOf(line) }));

@@ -17,7 +17,8 @@ export function ReorderRow({
   line: ReorderLine;
   onChange: (qty: Quantity) => void;
 }): ReactNode {
-  const { product, stockQty, orderedQty, qty, unit } = line;
+  const { product, orderedQty, qty, unit } = line;
+  const { stockQty } = line.level;
   const { t } = useTranslation();
   const format = useFormat();
   return (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
-import { Row } from '../ui/Row';
+import { Row } from '../../ui/Row';
 
 export function PackRow({
   pack,
@@ -12,7 +12,7 @@ export function PackRow({
 }: {
   pack: Pack;
   unit: string;
-  onPress?: () => void;
+  onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
