@@ -1,0 +1,68 @@
+import { expect, test } from 'vitest';
+import { openMarket } from '../support/market';
+import { refusalCodes } from '../support/phones';
+import { routesOf, SECRET, tour } from './tour';
+
+const market = openMarket();
+
+const OPEN_TO_ALL = [
+  'POST /auth/request-code',
+  'POST /auth/verify',
+  'GET /health',
+  'GET /s/{token}',
+];
+const ABOUT_THE_CALLER = ['/auth/sign-out-others', '/auth/sign-out', '/account/delete'];
+
+test('on no route can another user, or nobody, read or change a user’s records', async () => {
+  const owners = [await market.shop(`${SECRET} Store`), await market.shop(`${SECRET} Traders`)];
+  const routes = routesOf(market.server);
+  const tried = new Set(OPEN_TO_ALL);
+  const photos = new Set<string>();
+
+  const holdings = () =>
+    Promise.all(
+      owners.flatMap((owner) =>
+        ['/sync/pull', ...photos].map(async (path) => ({
+          ...(await market.call(owner, 'GET', path)).body,
+          serverTime: 0,
+        })),
+      ),
+    );
+
+  async function intrude(call) {
+    const { method, path, body = method === 'POST' ? {} : undefined } = call;
+    const route = routes.of(call);
+    if (route === 'POST /photos/{id}') photos.add(path);
+    const stranger = {
+      session: await market.server.sessionFor(`+88016${10_000_000 + intruders++}`),
+    };
+    const before = await holdings();
+
+    expect((await market.call(undefined, method, path, body)).status, route).toBe(401);
+    const reply = await market.call(stranger, method, path, body);
+    expect(reply.status, route).toBeLessThan(500);
+    expect(reply.text, route).not.toMatch(new RegExp(`${SECRET}|jpeg|Paisa`));
+    if (path.includes('-'))
+      expect((await market.call(stranger, 'GET', '/sync/pull')).text, route).not.toContain(SECRET);
+    expect(await holdings(), route).toEqual(before);
+    tried.add(route);
+  }
+
+  // Each call is copied word for word. One that names a record goes first too, while it could still work.
+  let intruders = 0;
+  for (const owner of owners) {
+    owner.network = async (call, deliver) => {
+      const route = routes.of(call);
+      if (route === 'GET /sync/pull' && tried.has(route)) return deliver(call);
+      if (route.includes('{')) await intrude(call);
+      const reply = await deliver(call);
+      await intrude(call);
+      return reply;
+    };
+  }
+  await tour(...owners);
+  for (const path of ABOUT_THE_CALLER) await intrude({ method: 'POST', path });
+
+  expect(owners.flatMap(refusalCodes)).toEqual([]);
+  expect([...tried].sort()).toEqual(routes.all.sort());
+});

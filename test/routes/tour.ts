@@ -1,0 +1,162 @@
+import { amountLine } from '@jorakhata/domain/counter/line';
+import { saveProfile } from '@/services/account/profile';
+import { saveGroupExpense } from '@/services/groups/expenses';
+import { answerMembership, createGroup, renameGroup } from '@/services/groups/groups';
+import { removeMember, saveMember } from '@/services/groups/members';
+import { addContact } from '@/services/ledger/contacts';
+import { checkMatches } from '@/services/matching/checks';
+import { repairLink } from '@/services/matching/repair';
+import {
+  compareEarlierEntries,
+  proposeStartingBalance,
+} from '@/services/matching/starting-balance';
+import { answerSame } from '@/services/matching/twins';
+import { dropItem, reviewItems } from '@/services/review';
+import { revokeLinks, shareLink } from '@/services/sharing/links';
+import { addProduct } from '@/services/stock/products';
+import { acceptProposal, rejectProposal, rematch, requestChange } from '@/services/trade/answers';
+import { fetchCatalog } from '@/services/trade/catalogs';
+import {
+  declineInvitation,
+  invite,
+  openInvitations,
+  unlink,
+  withdrawInvitation,
+} from '@/services/trade/invitations';
+import { cancelProposal, takeRequestedEdits } from '@/services/trade/revisions';
+import { lineOf, ringUp } from '../../dev/acting/counter';
+import { stamp } from '../../dev/acting/stamp';
+import { describeApi } from '../../dev/server/openapi';
+import { enter, link, type Phone, stateOf, syncAll } from '../support/phones';
+
+/** It stands in every name and note of the two users. */
+export const SECRET = 'Gopon';
+
+const JPEG = Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 0, 0xff, 0xd9]).toString('base64');
+
+/** Names the declared route that a call goes to, such as `POST /links/{id}/accept`. */
+export function routesOf({ app }) {
+  const all = Object.entries(describeApi(app).paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`),
+  );
+  const of = ({ method, path }) =>
+    all.find((route) =>
+      new RegExp(`^${route.replace(/{\w+}/, '[\\w-]{20,}')}(\\?|$)`).test(`${method} ${path}`),
+    );
+  return { all, of };
+}
+
+/** Takes two users through every route that the app calls with a session, signing out aside. */
+export async function tour(shop: Phone, supplier: Phone) {
+  const settle = () => syncAll(shop, supplier, shop);
+  await keepBooks(shop, settle);
+  await trade(shop, supplier, settle);
+  await share(shop, supplier, settle);
+}
+
+async function keepBooks(shop: Phone, settle) {
+  const contactId = await addContact(shop, { name: SECRET, type: 'customer' });
+  const id = await enter(shop, contactId, 'gave', 500, { note: SECRET });
+  await shareLink(shop, { contactId });
+  await settle();
+
+  const record = { ...(await shop.books.read.get('document', id)), amountPaisa: 1 };
+  const writes = [{ seq: 1, baseVersion: 0, type: 'document', record }];
+  await shop.api({
+    method: 'POST',
+    path: '/sync/push',
+    body: { deviceId: shop.clock.newId(), writes },
+  });
+  await settle();
+  await dropItem(shop, reviewItems(stateOf(shop))[0]);
+  await revokeLinks(shop, { contactId });
+
+  const path = `/photos/${shop.clock.newId()}`;
+  await shop.api({ method: 'POST', path, body: { jpeg: JPEG } });
+  await shop.api({ method: 'GET', path });
+  await shop.api({ method: 'POST', path: `${path}/release` });
+}
+
+async function trade(shop: Phone, supplier: Phone, settle) {
+  const seenBy = async (phone, id) => (await settle(), stateOf(phone).openProposals.get(id));
+  const card = ({ phone }) => ({ name: SECRET, phone, type: 'supplier' as const });
+  const supplierId = await addContact(shop, card(supplier));
+  await enter(shop, supplierId, 'got', 40);
+  const { shopId, linkId } = await link(shop, supplier, { supplierId });
+  const rice = await addProduct(
+    supplier,
+    { name: SECRET, salePricePaisa: 7000, published: true },
+    { qty: 9000 },
+  );
+  await saveProfile(supplier, { catalogPublished: true });
+  await ringUp(supplier, 'sale', [lineOf(supplier, rice, { qty: 1000 })]);
+  await settle();
+  await fetchCatalog(shop, supplierId);
+
+  await compareEarlierEntries(shop, linkId);
+  await rejectProposal(
+    supplier,
+    await seenBy(supplier, await proposeStartingBalance(shop, linkId, 100)),
+    SECRET,
+  );
+  await cancelProposal(shop, await seenBy(shop, await enter(shop, supplierId, 'gave', 5)));
+
+  const id = await ringUp(shop, 'purchase', [amountLine(SECRET, 7000)], { contactId: supplierId });
+  await requestChange(supplier, await seenBy(supplier, id), {
+    items: [{ itemIndex: 0, qty: 2000, unitPricePaisa: 7000 }],
+  });
+  await takeRequestedEdits(shop, await seenBy(shop, id));
+  await acceptProposal(supplier, await seenBy(supplier, id));
+  await rematch(supplier, { id, kind: 'sale' }, [
+    { itemIndex: 0, productId: rice.id, factor: 2000 },
+  ]);
+
+  const [paid, got] = [
+    await enter(shop, supplierId, 'gave', 9),
+    await enter(supplier, shopId, 'got', 9),
+  ];
+  await answerSame(supplier, await seenBy(supplier, paid), await seenBy(supplier, got));
+  await settle();
+  await checkMatches(shop);
+  await repairLink(shop, linkId);
+
+  await unlink(shop, linkId);
+  await invite(shop, supplierId);
+  await settle();
+  const [invitation] = openInvitations(stateOf(supplier), 'invitee');
+  await declineInvitation(supplier, invitation.id);
+  await settle();
+  await withdrawInvitation(shop, invitation.id);
+}
+
+async function share(founder: Phone, friend: Phone, settle) {
+  const groupId = await createGroup(founder, SECRET, [SECRET]);
+  const [payerMemberId, id] = stateOf(founder).group.get(groupId).memberIds;
+  const member = { id, groupId, name: `${SECRET} Mia` };
+  await renameGroup(founder, groupId, `${SECRET} Mess`);
+  await saveMember(founder, { ...member, phone: friend.phone });
+  await saveMember(founder, member);
+
+  for (const answers of [['accept', 'leave'], ['decline']] as const) {
+    await saveMember(founder, { ...member, phone: friend.phone });
+    await settle();
+    const place = [...stateOf(friend).groupMembership.values()].find(
+      ({ status }) => status === 'invited',
+    );
+    for (const answer of answers) await answerMembership(friend, place.id, answer);
+    await settle();
+  }
+  await saveGroupExpense(founder, {
+    ...stamp(founder),
+    groupId,
+    kind: 'expense',
+    split: 'custom',
+    payerMemberId,
+    amountPaisa: 300,
+    shares: [{ memberId: payerMemberId, amountPaisa: 300 }],
+    note: SECRET,
+    deleted: false,
+  });
+  await removeMember(founder, stateOf(founder).groupMember.get(id));
+  await settle();
+}
