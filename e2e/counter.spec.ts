@@ -281,6 +281,7 @@ test('a 600-line invoice from another phone opens, takes one more scan and syncs
   await app.tap('Edit');
   await app.seesFigure('Total · 600 items ৳1,82,103.00');
   await scanByHand(app, 'ITEM-100');
+  await app.sees('2 pieces × ৳101.00 = ৳202.00');
   await app.shot('sale-long');
   await app.tap('Save sale');
   await app.seesFigure('Total ৳1,82,204.00');

@@ -3,7 +3,7 @@ import { NO_STOCK } from '../stock/level';
 import { costChangeOf, priceKeepingMargin } from './cost-change';
 import { amountLine, withQty } from './line';
 
-const LEVEL = { ...NO_STOCK, costMilliPaisa: 6_600_000 };
+const LEVEL = { ...NO_STOCK, costMilliPaisa: 6_400_000, lastCostMilliPaisa: 6_600_000 };
 const sack = (pricePaisa: number) => ({ ...amountLine('Rice', pricePaisa), factor: 50_000 });
 
 test('a changed cost is told per base unit', () => {

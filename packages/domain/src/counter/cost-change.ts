@@ -2,20 +2,20 @@ import { baseQtyOf } from '../documents/bill';
 import type { Paisa } from '../money/amount';
 import { scale } from '../money/arithmetic';
 import { ONE } from '../money/quantity';
-import { costOf, type StockLevel } from '../stock/level';
+import { lastCostOf, type StockLevel } from '../stock/level';
 import type { Product } from '../stock/product';
 import type { Line } from './line';
 
-/** For one base unit: the average cost so far, and what a purchase pays. */
+/** For one base unit: what it cost last time, and what a purchase pays. */
 export interface CostChange {
   fromPaisa: Paisa;
   toPaisa: Paisa;
 }
 
 export function costChangeOf(line: Line, level: StockLevel): CostChange | undefined {
-  const fromPaisa = costOf(level);
+  const fromPaisa = lastCostOf(level);
   const baseQty = baseQtyOf(line);
-  const isUsual = !line.freeQty && line.unitPricePaisa === costOf(level, line.factor);
+  const isUsual = !line.freeQty && line.unitPricePaisa === lastCostOf(level, line.factor);
   if (!fromPaisa || line.needsPrice || isUsual || baseQty === 0) return undefined;
   const toPaisa = scale(line.totalPaisa, ONE, baseQty);
   return toPaisa === fromPaisa || toPaisa === 0 ? undefined : { fromPaisa, toPaisa };

@@ -3,7 +3,7 @@ import { billItemSchema } from '../documents/bill';
 import type { Paisa } from '../money/amount';
 import { lineTotal, scale } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
-import { costOf, type StockLevel } from '../stock/level';
+import { lastCostOf, type StockLevel } from '../stock/level';
 import type { Pack, Product } from '../stock/product';
 
 export const lineSchema = billItemSchema.extend({
@@ -33,13 +33,13 @@ export function measuresOf(product: Product): Measure[] {
   return [baseMeasureOf(product), ...product.packs];
 }
 
-/** What a line starts at: the sale price, or on a purchase the average cost. */
+/** What a line starts at: the sale price, or on a purchase the last cost. */
 export function usualPrice(
   kind: 'sale' | 'purchase',
   level: StockLevel,
   measure: Measure,
 ): Paisa | undefined {
-  return kind === 'sale' ? measure.pricePaisa || undefined : costOf(level, measure.factor);
+  return kind === 'sale' ? measure.pricePaisa || undefined : lastCostOf(level, measure.factor);
 }
 
 export function productLine(

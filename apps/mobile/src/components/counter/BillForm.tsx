@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -28,7 +28,6 @@ export function BillForm({ till, scan = false }: { till: Till; scan?: boolean })
   const [isTyping, setTyping] = useState(false);
   const picking = usePicking(till, ask);
   const checkOut = useCheckOut(till, ask, isScanning);
-  const query = useDeferredValue(picking.query.trim());
 
   const { kind, contactId } = cart;
   const { edited } = till.source;
@@ -36,6 +35,12 @@ export function BillForm({ till, scan = false }: { till: Till; scan?: boolean })
   const isLinked = useBooks((state) => activeLinkOf(state, contactId) !== undefined);
   const isSent = edited?.linkState !== undefined;
   const goesToPartner = isLinked && (isSent || edited?.contactId !== contactId);
+  const save = (
+    <Button
+      label={t(goesToPartner ? 'ledger.entry.send' : `counter.${kind}.save`)}
+      onPress={checkOut}
+    />
+  );
 
   return (
     <Screen
@@ -52,15 +57,14 @@ export function BillForm({ till, scan = false }: { till: Till; scan?: boolean })
         )
       }
       footer={
-        cart.items.length > 0 && (
-          <>
-            {!isTyping && <PaymentBar till={till} cart={cart} ask={ask} />}
-            <Button
-              label={t(goesToPartner ? 'ledger.entry.send' : `counter.${kind}.save`)}
-              onPress={checkOut}
-            />
-          </>
-        )
+        cart.items.length > 0 &&
+        (isTyping ? (
+          save
+        ) : (
+          <PaymentBar till={till} cart={cart} ask={ask}>
+            {save}
+          </PaymentBar>
+        ))
       }
     >
       <View className="gap-3 px-4 pt-3">
@@ -85,7 +89,7 @@ export function BillForm({ till, scan = false }: { till: Till; scan?: boolean })
           }
         />
       </View>
-      {query === '' || picking.query === '' ? (
+      {picking.query === '' ? (
         <CartList
           till={till}
           cart={cart}
@@ -94,11 +98,11 @@ export function BillForm({ till, scan = false }: { till: Till; scan?: boolean })
               <Notice tone="primary" icon="link-outline" text={t('counter.linked', { name })} />
             )
           }
-          onPick={picking.pick}
+          picking={picking}
           ask={ask}
         />
       ) : (
-        <SearchResults kind={kind} query={query} picking={picking} ask={ask} />
+        <SearchResults kind={kind} picking={picking} ask={ask} />
       )}
       {asked && (
         <CartSheets

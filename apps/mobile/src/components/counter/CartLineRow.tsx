@@ -3,7 +3,7 @@ import { costChangeOf } from '@jorakhata/domain/counter/cost-change';
 import { isAmountOnly, withQty } from '@jorakhata/domain/counter/line';
 import { stockWarning } from '@jorakhata/domain/counter/stock-warning';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Ask } from '@/hooks/counter/asked';
@@ -20,16 +20,25 @@ interface CartLineRowProps {
   line: CartLine;
   /** The base units of this product that the whole bill will move. */
   movedQty: Quantity;
+  /** The bill is in the books already, so the last cost may be its own or a later one. */
+  isEdit: boolean;
   onChange: (line: CartLine) => void;
   ask: Ask;
 }
 
-export function CartLineRow({ kind, line, movedQty, onChange, ask }: CartLineRowProps): ReactNode {
+export const CartLineRow = memo(function CartLineRow({
+  kind,
+  line,
+  movedQty,
+  isEdit,
+  onChange,
+  ask,
+}: CartLineRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const stocked = useStocked(line.productId);
   const warning = kind === 'sale' && stocked && stockWarning(stocked, movedQty);
-  const change = kind === 'purchase' && stocked && costChangeOf(line, stocked.level);
+  const change = kind === 'purchase' && !isEdit && stocked && costChangeOf(line, stocked.level);
   const total = format.money(line.totalPaisa);
   const sum = isAmountOnly(line) ? total : `${lineSum(format, line)} = ${total}`;
 
@@ -72,4 +81,4 @@ export function CartLineRow({ kind, line, movedQty, onChange, ask }: CartLineRow
       )}
     </View>
   );
-}
+});

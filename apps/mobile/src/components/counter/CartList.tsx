@@ -1,10 +1,11 @@
 import { type Cart, type CartLine, putLine } from '@jorakhata/domain/counter/cart';
 import { movedBeyond } from '@jorakhata/domain/counter/stock-warning';
 import type { Product } from '@jorakhata/domain/stock/product';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Ask } from '@/hooks/counter/asked';
 import { useOffers } from '@/hooks/counter/useOffers';
+import type { Picking } from '@/hooks/counter/usePicking';
 import type { Till } from '@/services/counter/till';
 import { CardList } from '../layout/CardList';
 import { Placeholder } from '../ui/Placeholder';
@@ -16,24 +17,30 @@ interface CartListProps {
   till: Till;
   cart: Cart;
   notice: ReactNode;
-  onPick: (product: Product) => void;
+  picking: Picking;
   ask: Ask;
 }
 
-/** The bill's lines, the latest first so that it is in view, and under them what else sells most. */
-export function CartList({ till, cart, notice, onPick, ask }: CartListProps): ReactNode {
+/** The bill's lines, the last picked first so that it is in view, and under them what else sells most. */
+export function CartList({ till, cart, notice, picking, ask }: CartListProps): ReactNode {
   const { t } = useTranslation();
   const { kind, items } = cart;
+  const { lastKey } = picking;
   const offers = useOffers('');
   const saved = till.source.edited;
   const moved = useMemo(() => movedBeyond(items, saved?.items), [items, saved]);
+  const put = useCallback((line: CartLine) => till.change((held) => putLine(held, line)), [till]);
   // A picked product leaves the offers as its line joins the bill, so the rows below stay in place.
   const sections = useMemo(
     () => [
-      { items: [...items].reverse() },
+      {
+        items: [...items]
+          .reverse()
+          .sort((a, b) => Number(b.key === lastKey) - Number(a.key === lastKey)),
+      },
       { title: t('counter.mostSold'), items: offers.filter(({ id }) => !moved.has(id)) },
     ],
-    [items, offers, moved, t],
+    [items, lastKey, offers, moved, t],
   );
 
   return (
@@ -46,11 +53,17 @@ export function CartList({ till, cart, notice, onPick, ask }: CartListProps): Re
             kind={kind}
             line={item}
             movedQty={moved.get(item.productId ?? '') ?? 0}
-            onChange={(line) => till.change((held) => putLine(held, line))}
+            isEdit={saved !== undefined}
+            onChange={put}
             ask={ask}
           />
         ) : (
-          <OfferRow kind={kind} product={item} showsPacks={kind === 'purchase'} onPick={onPick} />
+          <OfferRow
+            kind={kind}
+            product={item}
+            showsPacks={kind === 'purchase'}
+            onPick={picking.pick}
+          />
         )
       }
       header={

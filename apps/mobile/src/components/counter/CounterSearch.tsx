@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
+import { useStore } from 'zustand';
 import type { Picking } from '@/hooks/counter/usePicking';
 import { SearchField } from '../ui/SearchField';
 
@@ -25,6 +26,7 @@ export function CounterSearch({
 }: CounterSearchProps): ReactNode {
   const { t } = useTranslation();
   const field = useRef<TextInput>(null);
+  const text = useStore(picking.text);
   const isOnTop = useIsFocused();
 
   useEffect(() => {
@@ -41,8 +43,8 @@ export function CounterSearch({
     <SearchField
       ref={field}
       label={t('counter.search')}
-      value={picking.query}
-      onChangeText={picking.setQuery}
+      value={text}
+      onChangeText={(typed) => picking.text.setState(typed)}
       // A scanner types faster than React renders, so the event has the whole code and state may not.
       onSubmitEditing={({ nativeEvent }) => picking.submit(nativeEvent.text)}
       submitBehavior="submit"

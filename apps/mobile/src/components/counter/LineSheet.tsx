@@ -94,7 +94,7 @@ export function LineSheet({ kind, line, onDone, onClose }: LineSheetProps): Reac
           wholesalePricePaisa &&
           wholesalePricePaisa !== pricePaisa ? (
             <Chips
-              label={t('counter.updatePrice')}
+              label={t('counter.whichPrice')}
               options={[
                 {
                   value: pricePaisa,

@@ -1,6 +1,6 @@
 import { type Measure, measuresOf, usualPrice } from '@jorakhata/domain/counter/line';
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { levelOf } from '@/database/selectors';
@@ -21,7 +21,12 @@ interface OfferRowProps {
 }
 
 /** A product that one tap puts on the bill. */
-export function OfferRow({ kind, product, showsPacks, onPick }: OfferRowProps): ReactNode {
+export const OfferRow = memo(function OfferRow({
+  kind,
+  product,
+  showsPacks,
+  onPick,
+}: OfferRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const level = useBooks((state) => levelOf(state, product.id));
@@ -63,4 +68,4 @@ export function OfferRow({ kind, product, showsPacks, onPick }: OfferRowProps): 
       )}
     </View>
   );
-}
+});

@@ -13,8 +13,16 @@ import { TextButton } from './TextButton';
 import { TotalLine } from './TotalLine';
 import { remainderOf } from './wording';
 
+interface PaymentBarProps {
+  till: Till;
+  cart: Cart;
+  ask: Ask;
+  /** The Save button. On a narrow phone the paid amount moves down beside it. */
+  children: ReactNode;
+}
+
 /** The total, and how it is paid. Untouched, it is paid in full in cash. */
-export function PaymentBar({ till, cart, ask }: { till: Till; cart: Cart; ask: Ask }): ReactNode {
+export function PaymentBar({ till, cart, ask, children }: PaymentBarProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const settlement = settlementOf(cart);
@@ -27,7 +35,7 @@ export function PaymentBar({ till, cart, ask }: { till: Till; cart: Cart; ask: A
   }
 
   return (
-    <View className="-my-1.5">
+    <View className="-mt-1.5">
       <TotalLine
         label={t('counter.totalOf', { count: cart.items.length })}
         value={format.money(settlement.totalPaisa)}
@@ -38,7 +46,7 @@ export function PaymentBar({ till, cart, ask }: { till: Till; cart: Cart; ask: A
           </Text>
         )}
       </TotalLine>
-      <View className="flex-row flex-wrap items-center justify-between">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <Chips
           label={t('counter.mode')}
           options={PAYMENT_MODES.map((value) => ({ value, label: t(`ledger.mode.${value}`) }))}
@@ -50,6 +58,7 @@ export function PaymentBar({ till, cart, ask }: { till: Till; cart: Cart; ask: A
           label={t('counter.paidOf', { amount: format.money(tenderedPaisa) })}
           onPress={() => ask({ about: 'tender' })}
         />
+        <View className="grow basis-36">{children}</View>
       </View>
     </View>
   );

@@ -58,7 +58,7 @@ export function ReceiptFigures({ slip }: { slip: Slip }): ReactNode {
           onPress={() => navigation.navigate('ContactLedger', { contactId: contact.id })}
         />
       )}
-      {!isBill(slip) && (
+      {!isBill(slip) && !slip.linkState && (
         <Row
           leading={<IconTile name="receipt-outline" />}
           title={t('counter.original')}

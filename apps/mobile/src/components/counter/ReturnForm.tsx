@@ -12,6 +12,7 @@ import { dotted } from '@/language/dotted';
 import { CardList } from '../layout/CardList';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
+import { Panel } from '../ui/Card';
 import { Chips } from '../ui/Chips';
 import { FormField } from '../ui/FormField';
 import { Notice } from '../ui/Notice';
@@ -21,8 +22,10 @@ import { ReturnLineRow } from './ReturnLineRow';
 import { ReturnSheet } from './ReturnSheet';
 import { TextButton } from './TextButton';
 import { TotalLine } from './TotalLine';
+import { settledBy } from './wording';
 
 const SEARCHED_FROM_LINES = 8;
+const NOTE = { itemIndex: -1 };
 
 /** Goods that go back, came short or were damaged, at the prices of their bill. */
 export function ReturnForm(source: ReturnSource): ReactNode {
@@ -39,7 +42,8 @@ export function ReturnForm(source: ReturnSource): ReactNode {
 
   const sections = useMemo(() => {
     const matches = wordMatcher(query);
-    return [{ items: lines.filter(({ item }) => matches(matchKey(item.name))) }];
+    const shown = lines.filter(({ item }) => matches(matchKey(item.name)));
+    return shown.length > 0 ? [{ items: shown }, { items: [NOTE] }] : [];
   }, [lines, query]);
 
   return (
@@ -60,10 +64,7 @@ export function ReturnForm(source: ReturnSource): ReactNode {
             />
             <Chips
               label={t('counter.mode')}
-              options={modes.map((value) => ({
-                value,
-                label: t(value === 'credit' ? 'counter.offDues' : `ledger.mode.${value}`),
-              }))}
+              options={modes.map((value) => ({ value, label: settledBy(t, value) }))}
               value={draft.mode}
               onChange={draft.setMode}
             />
@@ -75,18 +76,24 @@ export function ReturnForm(source: ReturnSource): ReactNode {
         )
       }
     >
-      <CardList
+      <CardList<ReturnableLine | typeof NOTE>
         sections={sections}
         keyOf={({ itemIndex }) => String(itemIndex)}
-        renderItem={(line) => (
-          <ReturnLineRow
-            kind={kind}
-            line={line}
-            chosen={chosen.get(line.itemIndex)}
-            onChange={(item) => choose(line, item)}
-            onPress={() => setOpened(line)}
-          />
-        )}
+        renderItem={(line) =>
+          'item' in line ? (
+            <ReturnLineRow
+              kind={kind}
+              line={line}
+              chosen={chosen.get(line.itemIndex)}
+              onChange={(item) => choose(line, item)}
+              onPress={() => setOpened(line)}
+            />
+          ) : (
+            <Panel>
+              <FormField control={draft.control} name="note" label={t('kit.note')} />
+            </Panel>
+          )
+        }
         header={
           lines.length > 0 && (
             <>
@@ -97,7 +104,6 @@ export function ReturnForm(source: ReturnSource): ReactNode {
                   text={t('ledger.entry.linked', { name })}
                 />
               )}
-              <FormField control={draft.control} name="note" label={t('kit.note')} />
               <TextButton
                 icon="checkmark-done"
                 label={t('counter.returnAll')}

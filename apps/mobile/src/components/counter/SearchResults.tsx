@@ -1,5 +1,6 @@
 import { amountIn, looksLikeCode } from '@jorakhata/domain/counter/search-text';
 import type { Product } from '@jorakhata/domain/stock/product';
+import { matchKey } from '@jorakhata/domain/text/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Ask } from '@/hooks/counter/asked';
@@ -14,15 +15,15 @@ import { OfferRow } from './OfferRow';
 
 interface SearchResultsProps {
   kind: 'sale' | 'purchase';
-  query: string;
   picking: Picking;
   ask: Ask;
 }
 
 /** All that the typed text could mean: an amount, a product in the list, or a new one. */
-export function SearchResults({ kind, query, picking, ask }: SearchResultsProps): ReactNode {
+export function SearchResults({ kind, picking, ask }: SearchResultsProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const { query } = picking;
   const products = useOffers(query);
   const amountPaisa = amountIn(query);
 
@@ -43,7 +44,8 @@ export function SearchResults({ kind, query, picking, ask }: SearchResultsProps)
       onPress: () => picking.submit(query),
     });
   }
-  if (amountPaisa === undefined && /\p{L}/u.test(query)) {
+  const isListed = products.some(({ name }) => matchKey(name) === matchKey(query));
+  if (amountPaisa === undefined && !isListed && /\p{L}/u.test(query)) {
     last.push({
       icon: 'add',
       label: t('counter.newProduct', { name: query }),

@@ -8,7 +8,7 @@ import { dotted } from '@/language/dotted';
 import type { Slip } from '@/services/counter/bill-days';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
-import { slipTime } from './wording';
+import { settledBy, slipTime } from './wording';
 
 /** A bill or a return in a list. It opens the receipt. */
 export function SlipRow({ slip }: { slip: Slip }): ReactNode {
@@ -31,7 +31,7 @@ export function SlipRow({ slip }: { slip: Slip }): ReactNode {
       )}
       value={format.money(isBill(slip) ? totalPaisa : -totalPaisa)}
       valueInk={isBill(slip) ? 'ink' : 'away'}
-      caption={duePaisa > 0 ? undefined : t(`ledger.mode.${slip.mode}`)}
+      caption={duePaisa > 0 ? undefined : settledBy(t, slip.mode)}
       trailing={
         duePaisa > 0 && (
           <Pill tone="waiting" label={`${t('counter.due')} ${format.money(duePaisa)}`} />

@@ -4,6 +4,7 @@ import { isAmountOnly } from '@jorakhata/domain/counter/line';
 import type { ReturnableLine } from '@jorakhata/domain/counter/returning';
 import type { Settlement } from '@jorakhata/domain/counter/settlement';
 import type { BillItem } from '@jorakhata/domain/documents/bill';
+import type { PaymentMode } from '@jorakhata/domain/documents/payment';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { TFunction } from 'i18next';
 import type { Format } from '@/language/format';
@@ -49,6 +50,11 @@ export function remainderOf(
     return { label: t(`counter.${kind}.change`), paisa: changePaisa, tone: 'primary' };
   if (duePaisa < 0) return { label: t('counter.againstDues'), paisa: -duePaisa, tone: 'toward' };
   return duePaisa > 0 ? { label: t('counter.due'), paisa: duePaisa, tone: 'waiting' } : undefined;
+}
+
+/** How an amount was settled in full. With no money moved, that is through the balance. */
+export function settledBy(t: TFunction, mode: PaymentMode): string {
+  return t(mode === 'credit' ? 'counter.offDues' : `ledger.mode.${mode}`);
 }
 
 export function mostReturnable(t: TFunction, format: Format, line: ReturnableLine): string {

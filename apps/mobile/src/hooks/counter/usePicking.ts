@@ -2,7 +2,7 @@ import { amountLine, type Line, productLine } from '@jorakhata/domain/counter/li
 import { amountIn, looksLikeCode } from '@jorakhata/domain/counter/search-text';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { levelOf } from '@/database/selectors';
 import { useKhata } from '@/providers/contexts';
@@ -13,12 +13,12 @@ import { searchProducts } from '@/services/stock/product-search';
 import { toast } from '../toast';
 import { useFormat } from '../useFormat';
 import type { Ask } from './asked';
+import { useSearchText } from './useSearchText';
 
-export interface Picking {
-  query: string;
-  setQuery: (query: string) => void;
-  /** What the last pick did. */
+export interface Picking extends ReturnType<typeof useSearchText> {
+  /** What the last pick did, and to which line. */
   status?: string;
+  lastKey?: number;
   pick: (product: Product, pack?: Pack) => void;
   addAmount: (amountPaisa: Paisa) => void;
   /** Enter in the search field, from a person or from a hardware scanner. */
@@ -30,43 +30,50 @@ export function usePicking(till: Till, ask: Ask): Picking {
   const { t } = useTranslation();
   const { books } = useKhata();
   const format = useFormat();
-  const [query, setQuery] = useState('');
-  const [status, setStatus] = useState<string>();
+  const { text, query } = useSearchText();
+  const [last, setLast] = useState<Pick<Picking, 'status' | 'lastKey'>>();
 
-  function add(added: Line): void {
-    setQuery('');
-    try {
-      const line = till.add(added);
-      const told = { name: line.name, qty: format.quantity(line.qty, line.unit) };
-      setStatus(t(line.qty > added.qty ? 'counter.addedAgain' : 'counter.added', told));
-      if (line.needsPrice) ask({ about: 'line', line });
-    } catch (error) {
-      toast.problem(explain(t, error));
-    }
-  }
+  const add = useCallback(
+    (added: Line): void => {
+      text.setState('');
+      try {
+        const line = till.add(added);
+        const told = { name: line.name, qty: format.quantity(line.qty, line.unit) };
+        const status = t(line.qty > added.qty ? 'counter.addedAgain' : 'counter.added', told);
+        setLast({ status, lastKey: line.key });
+        if (line.needsPrice) ask({ about: 'line', line });
+      } catch (error) {
+        toast.problem(explain(t, error));
+      }
+    },
+    [till, text, ask, t, format],
+  );
 
-  function pick(product: Product, pack?: Pack): void {
-    const level = levelOf(books.state.getState(), product.id);
-    add(productLine(till.cart.getState().kind, { product, level }, pack));
-  }
+  const pick = useCallback(
+    (product: Product, pack?: Pack): void => {
+      const level = levelOf(books.state.getState(), product.id);
+      add(productLine(till.cart.getState().kind, { product, level }, pack));
+    },
+    [books, till, add],
+  );
 
   const addAmount = (paisa: Paisa): void => add(amountLine(t('counter.otherGoods'), paisa));
 
-  function submit(typed: string): void {
-    const text = typed.trim();
-    if (text === '') return;
+  function submit(entered: string): void {
+    const typed = entered.trim();
+    if (typed === '') return;
     const products = books.state.getState().product;
-    const [coded, rival] = productsWithCode(products, text);
+    const [coded, rival] = productsWithCode(products, typed);
     if (coded && !rival) return pick(coded.product, coded.pack);
-    if (rival || looksLikeCode(text)) {
-      setQuery('');
-      return ask({ about: 'code', code: text });
+    if (rival || looksLikeCode(typed)) {
+      text.setState('');
+      return ask({ about: 'code', code: typed });
     }
-    const amountPaisa = amountIn(text);
+    const amountPaisa = amountIn(typed);
     if (amountPaisa !== undefined) return addAmount(amountPaisa);
-    const [named, another] = searchProducts(products, text);
+    const [named, another] = searchProducts(products, typed);
     if (named && !another) pick(named);
   }
 
-  return { query, setQuery, status, pick, addAmount, submit };
+  return { ...last, text, query, pick, addAmount, submit };
 }

@@ -47,10 +47,11 @@ export const counter = {
   warning: {
     low: 'Only {{qty}} will be left',
     last: 'None will be left',
-    short: '{{qty}} more than is in stock',
+    short: 'Stock is short by {{qty}}',
   },
   costChanged: 'Cost {{from}} → {{to}} / {{unit}}',
-  updatePrice: 'Sale price',
+  updatePrice: 'Update price',
+  whichPrice: 'Retail or wholesale?',
   priceOf: 'Sale price per {{unit}}',
   priceNow: 'Now {{price}}.',
   keepMargin: 'These prices keep your margin.',

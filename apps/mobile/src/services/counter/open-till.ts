@@ -25,7 +25,7 @@ export function stockedOf(state: BooksState, productId: string | undefined): Sto
   return product && { product, level: levelOf(state, product.id) };
 }
 
-/** Each way in has a cart of its own, so none overwrites another. Null if the bill is not here. */
+/** A contact's cart and a copy's are kept apart from the counter's. Null if the bill is not here. */
 export async function openTill(
   khata: Khata,
   { kind, contactId, documentId, copyOfId, wanted = [] }: TillOpening,
@@ -47,9 +47,8 @@ export async function openTill(
     if (stocked) ({ cart } = addLine(cart, wantedLine(kind, stocked, baseQty)));
   }
 
-  const till = new Till(khata, cart, { slot, copied: bill, onError });
-  till.set({ contactId: contactId ?? cart.contactId });
-  return till;
+  const start = { ...cart, contactId: contactId ?? cart.contactId };
+  return new Till(khata, start, { slot, copied: bill, onError });
 }
 
 async function unsavedCart(khata: Khata, slot: string): Promise<Cart | undefined> {
