@@ -14,18 +14,18 @@ const KARIM = { name: 'Karim', type: 'customer', phone: '+8801700000041' } as co
 async function followLink(app: Handset) {
   await expect.poll(app.handovers).not.toEqual([]);
   const page = await app.page.context().newPage();
+  // The page counts on a phone's own Bangla font, which a test machine may lack.
+  await page.addInitScript(
+    (base64) => {
+      const bytes = Uint8Array.from(atob(base64), (char) => char.charCodeAt(0));
+      document.fonts.add(new FontFace('Noto Sans Bengali', bytes));
+    },
+    readFileSync(new URL(import.meta.resolve(BANGLA_FONT)), 'base64'),
+  );
   const [address] = (await app.handovers()).at(-1).text.match(/http\S+\/s\/\w{22}$/);
   await expect.poll(async () => (await page.goto(address)).status()).toBe(200);
   async function shot(name: string) {
     if (!process.env.SHOTS) return;
-    // The page counts on a phone's own Bangla font, which a test machine may lack.
-    await page.evaluate(
-      (base64) => {
-        const bytes = Uint8Array.from(atob(base64), (char) => char.charCodeAt(0));
-        document.fonts.add(new FontFace('Noto Sans Bengali', bytes));
-      },
-      readFileSync(new URL(import.meta.resolve(BANGLA_FONT)), 'base64'),
-    );
     await page.screenshot({ path: `${process.env.SHOTS}/${name}-${app.language}.png` });
   }
   return { page, shot, body: page.locator('body') };

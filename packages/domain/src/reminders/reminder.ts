@@ -1,5 +1,5 @@
 import { setHours } from 'date-fns/setHours';
-import { dateOf, type Day, type Instant } from '../calendar/day';
+import { dateOf, type Day, dayOf, type Instant, shiftDay } from '../calendar/day';
 import type { Contact } from '../ledger/contact';
 import type { Paisa } from '../money/amount';
 
@@ -10,7 +10,6 @@ export interface Reminder {
   id: string;
   contactId: string;
   dueDate: Day;
-  notifyAt: Instant;
 }
 
 /** Only someone who owes the user is reminded, or collected from. */
@@ -23,10 +22,16 @@ export function notifyTimeOn(day: Day): Instant {
   return setHours(dateOf(day), NOTIFY_HOUR).getTime();
 }
 
+/** The first day whose 09:00 is still to come. */
+export function nextNotifyDay(now: Instant): Day {
+  const today = dayOf(now);
+  return notifyTimeOn(today) > now ? today : shiftDay(today, 1);
+}
+
 export function reminderOf(
   { id: contactId, collectionDate: dueDate }: Pick<Contact, 'id' | 'collectionDate'>,
   balancePaisa: Paisa,
 ): Reminder | undefined {
   if (!dueDate || !isCollectable(balancePaisa)) return undefined;
-  return { id: `${contactId}/${dueDate}`, contactId, dueDate, notifyAt: notifyTimeOn(dueDate) };
+  return { id: `${contactId}/${dueDate}`, contactId, dueDate };
 }

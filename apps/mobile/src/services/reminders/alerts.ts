@@ -1,6 +1,7 @@
 import type { Instant } from '@jorakhata/domain/calendar/day';
 import { formatAmount } from '@jorakhata/domain/money/amount';
-import { reminderOf } from '@jorakhata/domain/reminders/reminder';
+import { nextNotifyDay, notifyTimeOn, reminderOf } from '@jorakhata/domain/reminders/reminder';
+import { compareText } from '@jorakhata/domain/text/order';
 import { balanceOf } from '@/database/selectors';
 import type { Notifier } from '@/device/device';
 import { translatorFor } from '@/language/i18n';
@@ -30,26 +31,31 @@ export function planAlerts({ books, device, preferences }: Khata): AlertPlan {
   const { language, lockEnabled } = preferences.getState();
   const t = translatorFor(language);
   // Notifications fire by the phone's own clock, right or wrong.
-  const now = device.now();
+  const firstDay = nextNotifyDay(device.now());
   const reminders = [...state.contact.values()]
     .filter(({ collectionDate }) => collectionDate)
     .flatMap((contact) => reminderOf(contact, balanceOf(state, contact.id)) ?? []);
 
   const upcoming = reminders
-    .filter(({ notifyAt }) => notifyAt > now)
-    .sort((a, b) => a.notifyAt - b.notifyAt)
+    .filter(({ dueDate }) => dueDate >= firstDay)
+    .sort((a, b) => compareText(a.dueDate, b.dueDate))
     .slice(0, MAX_SCHEDULED)
-    .map(({ id, contactId, notifyAt }) => {
+    .map(({ id, contactId, dueDate }) => {
       const name = state.contact.get(contactId)?.name;
       const amount = formatAmount(balanceOf(state, contactId), language);
       // Anyone can read a notification, so behind the lock it gives no name or amount.
       const text = lockEnabled
         ? { title: t('sharing.lockedAlertTitle'), body: t('sharing.lockedAlertBody') }
         : { title: t('sharing.alertTitle', { name }), body: t('sharing.alertBody', { amount }) };
-      return { ...text, id: ID_PREFIX + id, at: notifyAt, path: `contact/${contactId}` };
+      return {
+        ...text,
+        id: ID_PREFIX + id,
+        at: notifyTimeOn(dueDate),
+        path: `contact/${contactId}`,
+      };
     });
   const dueIds = reminders
-    .filter(({ notifyAt }) => notifyAt <= now)
+    .filter(({ dueDate }) => dueDate < firstDay)
     .map(({ id }) => ID_PREFIX + id);
   return { upcoming, dueIds };
 }
