@@ -213,3 +213,22 @@ test('the catalogue is kept with its date, and follows the supplier’s changes'
   shop.network = noNetwork;
   expect(await cachedCatalog(await restart(shop), supplierId)).toEqual(fetched);
 });
+
+test('a catalogue that has not changed is not sent again, though a sale has moved its stock', async () => {
+  const { shop, supplier, supplierId, shopId, linkId, rice } = await linkedPair(market.shop);
+  const held = await cachedCatalog(shop, supplierId);
+  await recordBill(supplier, 'sale', shopId, [rice, 'sack', 1], 3400);
+  await supplier.sync.once();
+  const { body } = await market.call(
+    shop,
+    'GET',
+    `/links/${linkId}/catalog?edition=${held.edition}`,
+  );
+  expect(body).toEqual({ edition: held.edition, fetchedAt: expect.any(Number) });
+  expect((await fetchCatalog(shop, supplierId, held)).items).toBe(held.items);
+
+  await repriceSack(supplier, rice, 3550);
+  expect((await fetchCatalog(shop, supplierId, held)).items[0].offers[1].pricePaisa).toBe(
+    taka(3550),
+  );
+});

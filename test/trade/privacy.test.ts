@@ -25,7 +25,9 @@ const CROSSING = `id linkId contactId role status revision updatedAt terms histo
   kind date occurredAt reference receiptNo items discountPaisa totalPaisa paidPaisa mode direction
   amountPaisa correctsId name unit qty freeQty unitPricePaisa itemKey receiverKey baseUnit factor
   barcode itemIndex reason partnerName partnerPhone partnerHasCatalog isStartAgreed
-  fetchedAt productId category offers pricePaisa barcodes code message current`.split(/\s+/);
+  fetchedAt edition productId category offers pricePaisa barcodes code message current`.split(
+  /\s+/,
+);
 
 function fieldsIn(value: unknown): string[] {
   if (typeof value !== 'object' || value === null) return [];

@@ -1,6 +1,13 @@
-import { type Catalog, type CatalogItem, catalogOf } from '@jorakhata/domain/trade/catalog';
+import { compareText } from '@jorakhata/domain/text/order';
+import {
+  type CatalogItem,
+  catalogOf,
+  type CatalogQuery,
+  type CatalogReply,
+} from '@jorakhata/domain/trade/catalog';
 import { Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
+import { hash } from 'node:crypto';
 import { products } from '../books/records.table';
 import { stores } from '../books/stores';
 import { isAnyOf } from '../database/columns';
@@ -15,10 +22,17 @@ export class Catalogs {
     private readonly world: World,
   ) {}
 
-  ofPartner(userId: string, linkId: string): Promise<Catalog> {
+  ofPartner(userId: string, linkId: string, held: CatalogQuery): Promise<CatalogReply> {
     return this.database.snapshot(async (queries) => {
       const { partner } = await requirePairing(queries, userId, linkId);
-      return { items: await publishedItems(queries, partner.userId), fetchedAt: this.world.now() };
+      const items = await publishedItems(queries, partner.userId);
+      items.sort((a, b) => compareText(a.productId, b.productId));
+      const edition = hash('sha256', JSON.stringify(items), 'base64url');
+      return {
+        edition,
+        fetchedAt: this.world.now(),
+        items: edition === held.edition ? undefined : items,
+      };
     });
   }
 }

@@ -1,11 +1,15 @@
-import type { Catalog } from '@jorakhata/domain/trade/catalog';
+import {
+  type CatalogQuery,
+  catalogQuerySchema,
+  type CatalogReply,
+} from '@jorakhata/domain/trade/catalog';
 import {
   type Invitation,
   invitationSchema,
   type LinkAcceptance,
   linkAcceptanceSchema,
 } from '@jorakhata/domain/trade/link';
-import { Body, Controller, Get } from '@nestjs/common';
+import { Body, Controller, Get, Query } from '@nestjs/common';
 import { Caller } from '../http/access';
 import { Command, IdParam } from '../http/routing';
 import { Catalogs } from './catalogs';
@@ -53,7 +57,11 @@ export class LinksController {
   }
 
   @Get(':id/catalog')
-  catalog(@Caller() userId: string, @IdParam() id: string): Promise<Catalog> {
-    return this.catalogs.ofPartner(userId, id);
+  catalog(
+    @Caller() userId: string,
+    @IdParam() id: string,
+    @Query({ schema: catalogQuerySchema }) query: CatalogQuery,
+  ): Promise<CatalogReply> {
+    return this.catalogs.ofPartner(userId, id, query);
   }
 }

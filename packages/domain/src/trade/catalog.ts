@@ -23,11 +23,22 @@ const catalogItemSchema = z.object({
   offers: z.array(catalogOfferSchema),
 });
 
-export const catalogSchema = z.object({ items: z.array(catalogItemSchema), fetchedAt: instant });
+export const catalogSchema = z.object({
+  items: z.array(catalogItemSchema),
+  /** Differs whenever the items do. */
+  edition: label,
+  fetchedAt: instant,
+});
+
+/** A phone names the edition that it holds, and is sent no items while that one stands. */
+export const catalogQuerySchema = catalogSchema.pick({ edition: true }).partial();
+export const catalogReplySchema = catalogSchema.partial({ items: true });
 
 export type CatalogOffer = z.infer<typeof catalogOfferSchema>;
 export type CatalogItem = z.infer<typeof catalogItemSchema>;
 export type Catalog = z.infer<typeof catalogSchema>;
+export type CatalogQuery = z.infer<typeof catalogQuerySchema>;
+export type CatalogReply = z.infer<typeof catalogReplySchema>;
 
 /** An offer, with all that a line of an order says of it. */
 export interface Listing {

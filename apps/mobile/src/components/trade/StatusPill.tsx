@@ -1,3 +1,4 @@
+import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import { needsMyAnswer, type Proposal } from '@jorakhata/domain/trade/proposal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +21,7 @@ const LOOKS = {
 export function StatusPill({ proposal }: { proposal: Proposal }): ReactNode {
   const { t } = useTranslation();
   const isQueued = useBooks((state) => queuedActionOn(state, proposal.id) !== undefined);
-  const standing = isQueued ? 'queued' : standingOf(proposal);
+  const standing = isQueued && isOpen(proposal) ? 'queued' : standingOf(proposal);
   return <Pill {...LOOKS[standing]} label={t(`trade.status.${standing}`)} />;
 }
 

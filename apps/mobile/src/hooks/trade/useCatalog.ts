@@ -35,8 +35,9 @@ export function useCatalog(contactId: string): Fetching {
   }, [khata, contactId]);
 
   useEffect(() => {
+    if (cached === undefined) return undefined;
     let isCurrent = true;
-    fetchCatalog(khata, contactId).then(
+    fetchCatalog(khata, contactId, cached ?? undefined).then(
       (catalog) => isCurrent && setFetched(catalog),
       (error) => {
         if (!isExpected(error)) khata.device.crashes.report(error);
@@ -46,7 +47,7 @@ export function useCatalog(contactId: string): Fetching {
     return () => {
       isCurrent = false;
     };
-  }, [khata, contactId, connection, isPublished, tries]);
+  }, [khata, contactId, cached, connection, isPublished, tries]);
 
   return {
     catalog: fetched ?? cached ?? undefined,

@@ -52,8 +52,8 @@ export const trade: typeof english = {
   },
   says: {
     order: {
-      receiver: 'আপনাকে অর্ডার দিয়েছেন',
-      author: 'আপনি অর্ডার দিয়েছেন',
+      receiver: 'অর্ডার এসেছে',
+      author: 'আপনার অর্ডার',
     },
     purchase: {
       receiver: 'আপনার থেকে কিনেছেন',
@@ -64,8 +64,8 @@ export const trade: typeof english = {
       author: 'আপনি বেচেছেন',
     },
     got: {
-      cash: 'আপনাকে নগদ দিয়েছেন',
-      mobile: 'আপনাকে মোবাইলে দিয়েছেন',
+      cash: 'আপনি নগদ পেয়েছেন',
+      mobile: 'আপনি মোবাইলে পেয়েছেন',
       none: 'আপনি পেয়েছেন',
     },
     gave: {
@@ -82,7 +82,7 @@ export const trade: typeof english = {
     startingBalance: 'শুরুর হিসাব',
   },
   status: {
-    yours: 'আপনার উত্তর দরকার',
+    yours: 'উত্তর দরকার',
     theirs: 'তাদের অপেক্ষায়',
     queued: 'এখনও যায়নি',
     accepted: 'মানা হয়েছে',
@@ -204,7 +204,7 @@ export const trade: typeof english = {
     ownPrice: 'আপনার দাম {{price}}',
     ownCost: 'আপনার কেনা দাম ছিল {{price}}',
     short: 'আপনার আছে মাত্র {{qty}}',
-    yours: 'আপনার {{name}} {{qty}}',
+    yours: 'আপনার {{qty}} {{name}}',
     newProduct: 'আপনার দোকানে নতুন পণ্য হবে',
     noStock: 'পণ্য মেলানো নেই, তাই স্টক বদলাবে না',
     match: 'মেলান',
@@ -288,7 +288,7 @@ export const trade: typeof english = {
     low: 'আমার দোকানে কম',
     bought: 'আগে কিনেছি',
     repeat: 'আগের অর্ডার আবার দিন',
-    pack: '{{unit}} ({{qty}})',
+    pack: '{{unit}} ({{qty}})',
     have: 'আপনার আছে {{qty}}',
     haveNone: 'আপনার কাছে নেই',
     uncounted: 'আপনার স্টক গোনা নেই',

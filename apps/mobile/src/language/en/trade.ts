@@ -235,7 +235,7 @@ export const trade = {
     factor: 'How much is in their 1 {{unit}}?',
     remembered: 'You are asked once. It is remembered for next time.',
     list: 'Matched products',
-    listHint: 'Which of your products each of theirs is',
+    listHint: 'Their products as yours',
     future:
       'A change counts from the next trade. To move stock that is already in, open that trade under Done in the Inbox.',
     none: 'No products matched yet',

@@ -2,8 +2,8 @@ import { type BookDocument, isBill, isDealing } from '@jorakhata/domain/document
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import { oncePerMap } from '@jorakhata/domain/trade/once-per-map';
-import { needsMyAnswer, type Proposal } from '@jorakhata/domain/trade/proposal';
 import { orderTermsOf } from '@jorakhata/domain/trade/order-pricing';
+import { needsMyAnswer, type Proposal } from '@jorakhata/domain/trade/proposal';
 import type { Books } from '@/database/books';
 import type { BooksState } from '@/database/state';
 import type { Held } from '@/database/tables';

@@ -72,12 +72,19 @@ export function CatalogPage(props: CatalogPageProps): ReactNode {
   const close = (): void => setSheet(undefined);
 
   const lines = cartLines(cart, storefront.listings);
-  const goneCount = Object.keys(cart.quantities).length - lines.length;
+  const gone = Object.keys(cart.quantities).filter((itemKey) => !storefront.listings.has(itemKey));
+  const dropGone = (): void =>
+    setQuantities(Object.fromEntries(gone.map((itemKey) => [itemKey, 0])));
   const names = needs.missing.flatMap((id) => product.get(id)?.name ?? []).join(', ');
   const leftOut = (
     <>
       {names !== '' && <Notice text={t('trade.cart.missing', { names })} />}
-      {goneCount > 0 && <Notice text={t('trade.cart.gone', { count: goneCount })} />}
+      {gone.length > 0 && (
+        <Notice
+          text={t('trade.cart.gone', { count: gone.length })}
+          action={{ label: t('trade.understood'), onPress: dropGone }}
+        />
+      )}
     </>
   );
   const [last] = recent;

@@ -1,4 +1,5 @@
 import type { Link } from '@jorakhata/domain/trade/link';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,7 +23,6 @@ import { Pill } from '../../ui/Pill';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { UnlinkedContactsSheet } from './UnlinkedContactsSheet';
-import { useNavigation } from '@react-navigation/native';
 
 const NEW_TYPES = ['customer', 'supplier'] as const;
 

@@ -1,4 +1,7 @@
 import { cashOf } from '@jorakhata/domain/documents/totals';
+import { ONE, type Quantity } from '@jorakhata/domain/money/quantity';
+import { bulkPackOf } from '@jorakhata/domain/stock/packs';
+import type { Product } from '@jorakhata/domain/stock/product';
 import type { Forecast } from '@jorakhata/domain/trade/forecast';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +9,7 @@ import { allTimeTotals } from '@/database/selectors';
 import { useShelves } from '@/hooks/trade/useShelves';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import type { Format } from '@/language/format';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FigureRow } from '../../ui/Row';
@@ -56,8 +60,7 @@ export function ForecastCard({ forecast, children, productLimit }: ForecastCardP
         <FigureRow
           key={product.id}
           label={product.name}
-          from={format.quantity(stockQty)}
-          value={format.quantity(stockQty + qty, product.unit)}
+          {...stockFigures(format, product, stockQty, stockQty + qty)}
           ink={isShort ? 'away' : 'ink'}
         />
       ))}
@@ -70,4 +73,20 @@ export function ForecastCard({ forecast, children, productLimit }: ForecastCardP
       )}
     </Card>
   );
+}
+
+/** In sacks or cartons where both figures are whole ones, which is how a wholesaler counts. */
+function stockFigures(
+  format: Format,
+  product: Product,
+  before: Quantity,
+  after: Quantity,
+): { from: string; value: string } {
+  const pack = bulkPackOf(product);
+  const isWhole = pack && before % pack.factor === 0 && after % pack.factor === 0;
+  const { name, factor } = isWhole ? pack : { name: product.unit, factor: ONE };
+  return {
+    from: format.quantity((before * ONE) / factor),
+    value: format.quantity((after * ONE) / factor, name),
+  };
 }

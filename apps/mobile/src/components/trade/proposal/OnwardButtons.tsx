@@ -1,4 +1,5 @@
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
+import { wasTurnedBack } from '@jorakhata/domain/trade/proposal';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { useProposalForms } from '@/hooks/trade/useProposalForms';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { Button } from '../../ui/Button';
 import { NudgeButton } from './NudgeButton';
-import { wasTurnedBack } from '@jorakhata/domain/trade/proposal';
 
 /** Where to go from a proposal that the user has nothing more to decide on. */
 export function OnwardButtons({
@@ -31,8 +31,17 @@ export function OnwardButtons({
     else navigation.navigate('ContactLedger', { contactId: proposal.contactId });
   }
 
+  let first = (
+    <Button look="outline" icon="book-outline" label={t('trade.openRecord')} onPress={openBooks} />
+  );
+  if (isOpen(proposal) && !isQueued) first = <NudgeButton proposal={proposal} />;
+  if (wasTurnedBack(proposal))
+    first = <Button icon="copy-outline" label={t('trade.sendCopy')} onPress={copy} />;
+
+  // Next is not where Accept was, so that taps in one place cannot run on into another order.
   return (
     <>
+      {first}
       {next && (
         <Button
           look="tinted"
@@ -42,21 +51,6 @@ export function OnwardButtons({
             navigation.dispatch(StackActions.replace('Proposal', { proposalId: next.id }))
           }
         />
-      )}
-      {wasTurnedBack(proposal) && (
-        <Button icon="copy-outline" label={t('trade.sendCopy')} onPress={copy} />
-      )}
-      {isOpen(proposal) && !isQueued ? (
-        <NudgeButton proposal={proposal} />
-      ) : (
-        !wasTurnedBack(proposal) && (
-          <Button
-            look="outline"
-            icon="book-outline"
-            label={t('trade.openRecord')}
-            onPress={openBooks}
-          />
-        )
       )}
     </>
   );

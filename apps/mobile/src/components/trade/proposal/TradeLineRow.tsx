@@ -2,9 +2,11 @@ import type { Shelf } from '@jorakhata/domain/trade/mapping';
 import type { BillTerms, TradeLine } from '@jorakhata/domain/trade/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import type { LineCheck } from '@/services/trade/inspection';
 import { ProductTile } from '../../stock/ProductTile';
+import { Pill } from '../../ui/Pill';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { ShelfLink } from '../mapping/ShelfLink';
@@ -43,20 +45,29 @@ export function TradeLineRow({ kind, line, check, onMatch }: TradeLineRowProps):
             </Text>
           )
         }
-      >
-        {isPriceOff && (
-          <Text size="small" bold ink="waiting">
-            {t(isBuying ? 'trade.line.ownCost' : 'trade.line.ownPrice', { price })}
-          </Text>
-        )}
-        {onlyQty !== undefined && (
-          <Text size="small" bold ink="away">
-            {onlyQty === 0
-              ? t('trade.catalog.haveNone')
-              : t('trade.line.short', { qty: format.quantity(onlyQty, check?.unit) })}
-          </Text>
-        )}
-      </Row>
+      />
+      {(isPriceOff || onlyQty !== undefined) && (
+        <View className="flex-row flex-wrap gap-1.5 px-3.5 pb-2.5">
+          {onlyQty !== undefined && (
+            <Pill
+              tone="away"
+              icon="alert-circle-outline"
+              label={
+                onlyQty === 0
+                  ? t('trade.catalog.haveNone')
+                  : t('trade.line.short', { qty: format.quantity(onlyQty, check?.unit) })
+              }
+            />
+          )}
+          {isPriceOff && (
+            <Pill
+              tone="waiting"
+              icon="pricetag-outline"
+              label={t(isBuying ? 'trade.line.ownCost' : 'trade.line.ownPrice', { price })}
+            />
+          )}
+        </View>
+      )}
       {check && kind !== 'order' && (
         <ShelfLink
           goods={line}

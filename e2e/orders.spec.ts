@@ -1,0 +1,376 @@
+import { addContact } from '@/services/ledger/contacts';
+import { changeProduct } from '@/services/stock/products';
+import { acceptProposal } from '@/services/trade/answers';
+import { invite } from '@/services/trade/invitations';
+import { cancelProposal, takeRequestedEdits } from '@/services/trade/revisions';
+import { cash, due, enter, syncAll, taka, units } from '../test/support/phones';
+import {
+  linkedPair,
+  OIL_CODE,
+  order,
+  productsNamed,
+  proposalOn,
+  recordBill,
+  repriceSack,
+  stockOf,
+  stockShop,
+  stockWarehouse,
+} from '../test/trade/bazar';
+import type { Handset } from './support/handset';
+import { expect, LOOKS, newShop, test } from './support/test';
+
+const starting = (text: string) => new RegExp(`^${text}`);
+
+async function add(app: Handset, name: string, times = 1) {
+  for (let count = 0; count < times; count++) await app.tap(app.t('kit.more', { name }));
+}
+
+for (const look of LOOKS) {
+  test(`from an invitation to an edited order on the shelf (${look.language})`, async ({
+    open,
+  }) => {
+    const [shop, supplier] = await Promise.all([newShop(), newShop('Haji Traders')]);
+    const { rice } = await stockWarehouse(supplier, false);
+    const { ownRice, ownOil } = await stockShop(shop);
+    const supplierId = await addContact(shop, {
+      name: 'Haji Traders',
+      phone: supplier.phone,
+      type: 'supplier',
+    });
+    await syncAll(shop, supplier);
+    const [buyer, seller] = await Promise.all([
+      open(shop, { ...look, path: '/inbox' }),
+      open(supplier, { ...look, path: '/publish' }),
+    ]);
+    const { t, format } = buyer;
+    const money = (amount: number) => format.money(taka(amount));
+
+    await seller.find('switch', starting(t('trade.publish.switch'))).click();
+    await seller.find('checkbox', /^Miniket rice/).click();
+    await seller.sees(t('trade.publish.count', { count: 1 }));
+    await seller.shot('publish');
+    await seller.tap(t('trade.publish.addAll', { count: 2 }));
+    await seller.tap(t('trade.publish.preview'));
+    await seller.sees(`${money(172)} / ${format.unit('bottle')}`);
+    await seller.shot('publish-preview');
+    await seller.back();
+    await seller.back();
+
+    await buyer.sees(t('trade.inbox.noLinks'));
+    await buyer.shot('inbox-empty');
+    await buyer.tap(t('trade.inbox.chooseContact'));
+    await buyer.tap(/^Haji Traders/);
+    await buyer.sees(t('trade.link.privateBody'));
+    await buyer.shot('link-invite');
+    await buyer.tap(t('trade.link.invite'));
+    await buyer.tap(t('trade.tell'));
+    await buyer.tap(t('sharing.bySms'));
+    expect(await buyer.handovers()).toMatchObject([{ via: 'sms', to: supplier.phone }]);
+    await buyer.shot('link-waiting');
+
+    await seller.tab(t('kit.tabs.inbox'));
+    await seller.tap(t('trade.link.accept'));
+    await seller.shot('link-who');
+    await seller.tap(starting(t('trade.link.new.customer')));
+    await buyer.sees(t('trade.link.linked'));
+    await buyer.shot('link-active');
+
+    await buyer.tap(starting(t('trade.catalog.title')));
+    await buyer.tap(/^Miniket rice/);
+    await buyer.fill(starting(money(3400)), format.digits(5));
+    await buyer.shot('catalog-packs');
+    await buyer.tap(t('kit.done'));
+    await add(buyer, 'Soybean oil 1 L', 2);
+    await add(buyer, 'Toast biscuit');
+    await buyer.shot('catalog');
+    await buyer.tap(t('trade.cart.review'));
+    await buyer.tap(starting(`${t('trade.line.match')} Miniket rice`));
+    await buyer.find('checkbox', /^Rice, loose/).click();
+    await buyer.shot('match');
+    await buyer.tap(t('kit.save'));
+    await buyer.sees(
+      t('trade.line.yours', { qty: format.quantity(units(250), 'kg'), name: 'Rice, loose' }),
+    );
+    await buyer.shot('order-review');
+    await buyer.tap(t('trade.cart.send'));
+    await buyer.sees(t('trade.status.theirs'));
+    await buyer.shot('order-sent');
+
+    await expect
+      .poll(async () => (await seller.notifications()).at(-1))
+      .toMatchObject({
+        title: 'Rahim Store',
+        body: `${t('trade.says.order.receiver')} · ${money(22_080)}`,
+      });
+    await seller.tapNotification();
+    await seller.sees(t('trade.forecast.sale'));
+    await seller.shot('order-received');
+    await seller.tap(t('trade.requestEdit'));
+    await seller.tap(t('trade.edit.send'));
+    await seller.sees(t('trade.edit.unchanged'));
+    await seller.find('group', 'Miniket rice').getByLabel(t('trade.edit.qty')).fill('4');
+    await seller.seesFigure(`${t('trade.part.total')} ${money(18_680)}`);
+    await seller.shot('edit-request');
+    await seller.tap(t('trade.edit.send'));
+
+    await buyer.sees(t('trade.byThem.requestChange', { name: 'Haji Traders' }));
+    await buyer.shot('edit-asked');
+    await buyer.tap(t('trade.takeEdits'));
+    await seller.sees(t('trade.byThem.revise', { name: 'Rahim Store' }));
+    await seller.tap(t('trade.accept'));
+    await buyer.sees(t('trade.status.accepted'));
+    await buyer.text(t('trade.byMe.revise')).scrollIntoViewIfNeeded();
+    await buyer.shot('order-accepted');
+
+    await syncAll(shop, supplier);
+    expect(due(shop, supplierId)).toBe(-18_680);
+    const shelf = [ownRice, ownOil, ...productsNamed(shop, 'Toast biscuit')];
+    expect(shelf.map((product) => stockOf(shop, product))).toEqual([220, 24, 48]);
+    expect(stockOf(supplier, rice)).toBe(1300);
+
+    await buyer.back();
+    await buyer.tap(starting(t('trade.match.list')));
+    await buyer.sees(t('trade.match.future'));
+    await buyer.shot('mappings');
+  });
+
+  test(`a supplier clears the inbox, offline for a while (${look.language})`, async ({ open }) => {
+    const { shop, supplier, supplierId, shopId, rice, oil, biscuit, ownOil } =
+      await linkedPair(newShop);
+    const newcomer = await newShop('নিউ বাজার মার্ট');
+    await addContact(supplier, { name: 'New Bazar Mart', phone: newcomer.phone, type: 'customer' });
+    await invite(
+      newcomer,
+      await addContact(newcomer, { name: 'Haji', phone: supplier.phone, type: 'supplier' }),
+    );
+    await order(shop, supplierId, [[rice, 'sack', 4000]]);
+    await order(shop, supplierId, [[oil, 'carton', 1]]);
+    const regretted = await order(shop, supplierId, [[biscuit, 'carton', 3]]);
+    await enter(shop, supplierId, 'gave', 5000, { mode: 'mobile', reference: '8N7A6D5C' });
+    await recordBill(shop, 'purchase', supplierId, [ownOil, 'bottle', 10], 170, 700);
+    await syncAll(shop, newcomer, supplier);
+
+    const seller = await open(supplier, { ...look, path: '/inbox' });
+    const { t, format } = seller;
+    const row = (amount: number) => new RegExp(`^Rahim Store.*${format.money(taka(amount))}`);
+    await seller.sees(t('trade.concern.short'));
+    await seller.shot('inbox');
+    await seller.tap(row(13_600_000));
+    await seller.sees(t('trade.line.short', { qty: format.quantity(units(1500), 'kg') }));
+    await seller.shot('order-short');
+    await seller.tap(t('trade.reject'));
+    await seller.choose(t('trade.rejecting.noStock'));
+    await seller.shot('reject');
+    await seller.tap(t('trade.reject'));
+    await seller.sees(t('trade.status.rejected'));
+    await seller.tap(t('trade.next', { count: 4 }));
+    await seller.sees(t('trade.line.ownPrice', { price: format.money(taka(172)) }));
+    await seller.shot('purchase-received');
+    await seller.tap(t('trade.accept'));
+    await seller.sees(t('trade.status.accepted'));
+    await seller.back();
+
+    await seller.setOffline(true);
+    await seller.tap(t('trade.several.title'));
+    await seller.sees(t('trade.several.ready'));
+    await seller.shot('accept-several');
+    await seller.tap(t('trade.several.accept', { count: 3 }));
+    await seller.choose(starting(t('trade.inbox.tray.sent')));
+    await expect(seller.text(t('trade.status.queued'))).toHaveCount(3);
+    await seller.shot('inbox-queued');
+
+    await cancelProposal(shop, { id: regretted });
+    await shop.sync.once();
+    await seller.setOffline(false);
+    await seller.choose(starting(t('trade.inbox.tray.forYou')));
+    const why = t('trade.byThem.cancel', { name: 'Rahim Store' });
+    await seller.sees(new RegExp(`^${t('trade.step.accept')}.*${why}`));
+    await seller.shot('inbox-too-late');
+    await seller.tap(new RegExp(`${t('trade.understood')}$`));
+    await seller.choose(t('trade.inbox.tray.done'));
+    await expect(seller.text(t('trade.status.accepted'))).toHaveCount(3);
+    await seller.shot('inbox-done');
+
+    await syncAll(shop, supplier);
+    expect([due(supplier, shopId), due(shop, supplierId), cash(supplier)]).toEqual([
+      -1960, 1960, 700,
+    ]);
+  });
+}
+
+test('a recorded purchase is accepted in three taps, and a rejected sale is undone', async ({
+  open,
+}) => {
+  const { shop, supplier, supplierId, shopId, oil, biscuit, ownOil } = await linkedPair(newShop);
+  await changeProduct(shop, ownOil.id, {}, { unitCostPaisa: taka(172) });
+  await shop.sync.once();
+  const [buyer, seller] = await Promise.all([
+    open(shop, { path: `/bill/purchase?contactId=${supplierId}` }),
+    open(supplier, { path: `/bill/sale?contactId=${shopId}` }),
+  ]);
+  for (const [app, product] of [
+    [buyer, /^Teer oil/],
+    [seller, /^Toast biscuit/],
+  ] as const) {
+    await app.tap(product);
+    await app.choose('Credit');
+    await app.tap('Save and send');
+    await app.misses('Save and send');
+    await app.back();
+  }
+
+  await seller.tab('Inbox');
+  await seller.tap(/^Rahim Store Bought from you/);
+  await seller.sees('Your price');
+  await seller.tap('Accept');
+  await seller.sees('Accepted');
+
+  await buyer.tab('Inbox');
+  await buyer.tap(/^Haji Traders Sold to you/);
+  await buyer.sees('Will be a new product in your shop');
+  await buyer.shot('sale-received');
+  await buyer.tap('Reject');
+  await buyer.fill('Reason', 'It never came');
+  await buyer.tap('Reject');
+  await expect.poll(async () => (await seller.notifications()).at(-1)?.body).toContain('rejected');
+  await seller.tapNotification();
+  await seller.sees('It never came');
+  await seller.shot('sale-rejected');
+  await syncAll(shop, supplier);
+  expect([stockOf(supplier, oil), stockOf(supplier, biscuit), due(supplier, shopId)]).toEqual([
+    239, 480, 172,
+  ]);
+
+  await seller.tap('Send a copy');
+  await seller.tap('Save and send');
+  await buyer.tap('Next to answer (1)');
+  await buyer.tap('Accept');
+  await buyer.sees('1 packet of your Toast biscuit');
+  await syncAll(shop, supplier);
+  expect([due(shop, supplierId), due(supplier, shopId)]).toEqual([-197, 197]);
+});
+
+test('a cart survives a restart, and an order queued across a price change comes back', async ({
+  open,
+}) => {
+  const { shop, supplier, supplierId, rice } = await linkedPair(newShop);
+  const [buyer, seller] = await Promise.all([
+    open(shop, { path: `/contact/${supplierId}/catalog` }),
+    open(supplier, { path: '/inbox' }),
+  ]);
+  await add(buyer, 'Miniket rice', 2);
+  await buyer.tap('Scan a barcode');
+  await buyer.fill(buyer.t('scanner.code'), OIL_CODE);
+  await buyer.tap(buyer.t('scanner.useCode'));
+  await buyer.misses('Miniket rice');
+  await buyer.sees('Soybean oil 1 L');
+  await buyer.page.goto(`/contact/${supplierId}`);
+  await buyer.sees('Catalogue');
+
+  await buyer.setOffline(true);
+  await buyer.tap('Catalogue');
+  await buyer.seesFigure('1 product ৳6,800.00');
+  await buyer.tap('Review order');
+  await buyer.tap('Send order');
+  await buyer.sees(/is saved on this phone/);
+  await buyer.shot('order-queued');
+  await repriceSack(supplier, rice, 3550);
+
+  await buyer.setOffline(false);
+  await buyer.sees('Prices changed');
+  await buyer.sees('৳3,550.00');
+  await buyer.shot('order-repriced');
+  await seller.sees('Nothing to answer');
+  await buyer.tap('Send with these changes');
+  await seller.tap(/^Rahim Store.*৳7,100\.00/);
+  await buyer.tap('Edit');
+  await add(buyer, 'Miniket rice');
+  await buyer.tap('Review order');
+  await buyer.tap('Send order');
+  await seller.seesFigure('৳10,650.00');
+  await seller.tap('Accept');
+  await buyer.sees('Accepted');
+  await buyer.back();
+  await buyer.seesFigure('You will give ৳10,650.00');
+});
+
+test('low stock is a sent order in four taps, and the last order can be repeated', async ({
+  open,
+}) => {
+  const { shop, supplier, supplierId, rice, oil, ownOil } = await linkedPair(newShop);
+  const id = await order(shop, supplierId, [
+    [oil, 'carton', 1],
+    [rice, 'sack', 1],
+  ]);
+  await syncAll(shop, supplier);
+  await acceptProposal(supplier, await proposalOn(supplier, id));
+  await repriceSack(supplier, rice, 3460);
+  await shop.sync.once();
+  await changeProduct(shop, ownOil.id, {}, { qty: units(2) });
+  await shop.sync.once();
+
+  const buyer = await open(shop);
+  await buyer.tab('Shop');
+  await buyer.tap(/Reorder$/);
+  await buyer.tap(/^Order/);
+  await buyer.tap('Send order');
+  await buyer.sees('Waiting for them');
+  await buyer.sees('1 carton × ৳2,040.00');
+
+  await buyer.page.goto(`/contact/${supplierId}/catalog`);
+  await buyer.choose('Bought before');
+  await buyer.sees('৳60.00 up on last order');
+  await buyer.misses('Toast biscuit');
+  await buyer.shot('catalog-bought-before');
+  await buyer.tap('Repeat last order');
+  await buyer.seesFigure('Total ৳5,500.00');
+});
+
+test('a wrong match is put right later, a payment is edited, and the link is ended', async ({
+  open,
+}) => {
+  const { shop, supplier, supplierId, shopId, rice, ownRice } = await linkedPair(newShop);
+  await recordBill(supplier, 'sale', shopId, [rice, 'sack', 1], 3400);
+  const paid = await enter(supplier, shopId, 'got', 400, { mode: 'cash' });
+  await supplier.sync.once();
+
+  const buyer = await open(shop, { path: `/order/${paid}` });
+  await buyer.tap('Request edit');
+  await buyer.fill('Amount', '৪৫০');
+  await buyer.tap('Send request');
+  await buyer.sees('You asked for an edit');
+  await buyer.shot('entry-edit-asked');
+  await supplier.sync.once();
+  await takeRequestedEdits(supplier, await proposalOn(supplier, paid));
+
+  await buyer.tap('Next to answer (1)');
+  await buyer.tap('Accept');
+  await buyer.tap('Change Miniket rice: 50 kg of your Miniket rice');
+  await buyer.tap('Find another product');
+  await buyer.tap(/^Rice, loose/);
+  await buyer.tap('Save');
+  await buyer.sees('50 kg of your Rice, loose');
+  await supplier.sync.once();
+  await buyer.tap('Next to answer (1)');
+  await buyer.seesFigure('৳450.00');
+  await buyer.shot('entry-received');
+  await buyer.tap('Accept');
+  await buyer.sees('Accepted');
+
+  await buyer.page.goto(`/contact/${supplierId}/link`);
+  await buyer.tap(/^Matched products/);
+  await buyer.tap(/^Miniket rice/);
+  await buyer.fill('How much is in their 1 sack?', '49.5');
+  await buyer.tap('Save');
+  await buyer.sees('1 sack = 49.5 kg of your Rice, loose');
+  await buyer.back();
+  await buyer.tap('Unlink');
+  await buyer.sees('Unlink from Haji Traders?');
+  await buyer.shot('unlink');
+  await buyer.tap('Unlink');
+  await buyer.tap('Send invitation');
+  await buyer.tap('Withdraw invitation');
+  await buyer.sees('Send invitation');
+  await shop.sync.once();
+  expect([stockOf(shop, ownRice), due(shop, supplierId)]).toEqual([70, -2950]);
+});
