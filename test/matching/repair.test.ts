@@ -5,9 +5,10 @@ import { act } from '@/services/action';
 import { checkMatches } from '@/services/matching/checks';
 import { watchMatches } from '@/services/matching/watch-matches';
 import { acceptProposal } from '@/services/trade/answers';
+import { unlink } from '@/services/trade/invitations';
 import { type Network, perfectNetwork } from '../../dev/stand-ins/node-phone';
 import { openMarket } from '../support/market';
-import { cash, due, enter, refusalCodes, restart, taka } from '../support/phones';
+import { cash, due, enter, refusalCodes, restart, stateOf, syncAll, taka } from '../support/phones';
 import { MATCHED, partners, strangers } from './pair';
 import { agree, documentOn, proposalOn, record, stock, today, waiting } from './partners';
 
@@ -42,6 +43,16 @@ test('a phone that missed an acceptance repairs itself, and counts nothing twice
   ]);
   expect(await badges()).toEqual(MATCHED);
   expect(due(await restart(shop), supplierId)).toBe(-6000);
+});
+
+test('a phone that missed an unlink stops showing the link', async () => {
+  const { shop, supplier, linkId } = await partners(market);
+  await unlink(supplier, linkId);
+  shop.network = emptyPulls;
+  await syncAll(supplier, shop);
+  shop.network = perfectNetwork;
+  expect((await checkMatches(shop)).get(linkId)).toBe('repaired');
+  expect(stateOf(shop).link.get(linkId)?.status).toBe('ended');
 });
 
 test('the watcher repairs after a sync, and then asks nothing until the link changes', async () => {

@@ -19,7 +19,7 @@ export const matching = {
     notSynced:
       'This phone has not been checked against their book since it last changed. It will be once it is online.',
   },
-  checkedAt: 'Agreed entries, as checked {{when}}',
+  checkedAt: 'Agreed balance at the last check · {{when}}',
   yourBook: 'Your book',
   theirBook: 'Their book',
   ifAcceptedGet: 'Waiting · if accepted you will get {{amount}}',

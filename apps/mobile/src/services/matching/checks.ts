@@ -52,9 +52,10 @@ export async function checkMatches(
         draft.set('matchChecks', linkId, check);
         if (figuresAgree(ownFigures(state, linkId), check)) outcomes.set(linkId, 'confirmed');
       }
-      return links.filter(({ linkId }) => !outcomes.has(linkId));
+      // The server leaves out a link that has ended, which this phone may have missed.
+      return activeLinkIds(state).filter((id) => body.linkIds.includes(id) && !outcomes.has(id));
     });
-    for (const { linkId } of differing) {
+    for (const linkId of differing) {
       if (await repairLink(khata, linkId)) outcomes.set(linkId, 'repaired');
     }
   }

@@ -1,4 +1,5 @@
 import type { PullReply } from '@jorakhata/domain/sync/protocol';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { and, gt } from 'drizzle-orm';
 import { documents } from '../../books/documents.table';
 import { isWithin } from '../../books/feed';
@@ -6,7 +7,7 @@ import { headOf } from '../../books/head';
 import { stores } from '../../books/stores';
 import type { Queries } from '../../database/database';
 import { linkFeed } from '../link.feed';
-import type { Pairing } from '../link.store';
+import { requireLink } from '../link.store';
 import { proposalFeed } from '../proposals/proposal.store';
 import { isInLedgerOf } from './ledger-sums';
 
@@ -15,10 +16,16 @@ const PAGE_DOCUMENTS = 500;
 /** A pull of only what one link involves, so that a repair need not fetch all of a user's books. */
 export async function linkRecords(
   queries: Queries,
-  { link, me }: Pairing,
+  userId: string,
+  linkId: string,
   since: number,
 ): Promise<Omit<PullReply, 'serverTime'>> {
-  const head = await headOf(queries, me.userId);
+  const link = await requireLink(queries, userId, linkId);
+  const contactId = link.inviterId === userId ? link.inviterContactId : link.inviteeContactId;
+  if (!contactId) throw new Refusal('notLinked', 'The invitation was never accepted');
+
+  const me = { userId, contactId };
+  const head = await headOf(queries, userId);
   const [last] = await queries
     .select({ version: documents.version })
     .from(documents)
@@ -29,9 +36,9 @@ export async function linkRecords(
   const span = { since, until: last?.version ?? head };
 
   const inPage = and(isInLedgerOf(me), isWithin(documents.version, span));
-  const stored = await stores.document.where(queries, me.userId, inPage);
-  const proposals = await proposalFeed(queries, me.userId, span);
-  const links = await linkFeed(queries, me.userId, span);
+  const stored = await stores.document.where(queries, userId, inPage);
+  const proposals = await proposalFeed(queries, userId, span);
+  const links = await linkFeed(queries, userId, span);
   const changes = [
     ...stored.map(({ record, version }) => ({ type: 'document' as const, record, version })),
     ...proposals.filter(({ record }) => record.linkId === link.id),

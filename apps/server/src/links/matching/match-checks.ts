@@ -5,7 +5,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { headOf } from '../../books/head';
 import { Database, type Queries } from '../../database/database';
 import { World } from '../../world';
-import { linksOf, type Pairing, pairingOf, requirePairing } from '../link.store';
+import { linksOf, type Pairing, pairingOf } from '../link.store';
 import { links } from '../links.table';
 import { proposals } from '../proposals/proposals.table';
 import { ledgerSums } from './ledger-sums';
@@ -35,8 +35,8 @@ export class MatchChecks {
   /** The server's copy of the caller's side of a link, for a phone whose own has gone wrong. */
   records(userId: string, linkId: string, since: number): Promise<PullReply> {
     return this.database.snapshot(async (queries) => {
-      const pairing = await requirePairing(queries, userId, linkId);
-      return { ...(await linkRecords(queries, pairing, since)), serverTime: this.world.now() };
+      const page = await linkRecords(queries, userId, linkId, since);
+      return { ...page, serverTime: this.world.now() };
     });
   }
 

@@ -1,0 +1,227 @@
+import { addContact } from '@/services/ledger/contacts';
+import { unlink } from '@/services/trade/invitations';
+import { agree, loss, stock, waiting } from '../test/matching/partners';
+import { openWeek } from '../test/matching/week';
+import { cash, enter, link, syncAll, taka } from '../test/support/phones';
+import type { Handset } from './support/handset';
+import { expect, LOOKS, newShop, test } from './support/test';
+
+const starting = (text: string) => new RegExp(`^${text}`);
+const matched = ({ t }: Handset) => starting(t('matching.matched', { when: '..:..' }));
+
+const seesBalance = (app: Handset, label: 'youWillGet' | 'youWillGive', amount: number) =>
+  app.seesFigure(`${app.t(`ledger.${label}`)} ${app.format.money(taka(amount))}`);
+
+const openWaiting = (app: Handset) => app.tap(new RegExp(app.t('matching.waitingForYou')));
+
+async function send(app: Handset, direction: 'gave' | 'got', amount: string) {
+  await app.tap(app.t(`ledger.${direction}`));
+  await app.fill(app.t('kit.amount'), amount);
+  await app.tap(app.t('ledger.entry.send'));
+}
+
+for (const look of LOOKS) {
+  test(`a starting balance, a double payment and damaged goods leave both books matched (${look.language})`, async ({
+    open,
+  }) => {
+    const [rahim, haji] = [await newShop(), await newShop('Haji Traders')];
+    const week = await openWeek(rahim, haji);
+    const [shop, supplier] = await Promise.all([
+      open(rahim, look),
+      open(haji, { ...look, path: `/contact/${week.shopId}` }),
+    ]);
+    const { t, format } = shop;
+
+    async function bothAgreeOn(debt: number) {
+      await seesBalance(shop, 'youWillGive', debt);
+      await seesBalance(supplier, 'youWillGet', debt);
+      for (const app of [shop, supplier]) await app.sees(matched(app));
+    }
+
+    await test.step('the starting balance', async () => {
+      await shop.sees(t('matching.notAgreed'));
+      await shop.tap(/^Haji Traders/);
+      await seesBalance(shop, 'youWillGive', 17_500);
+      await shop.sees(t('matching.part.notAgreed'));
+      await shop.shot('ledger-not-agreed');
+      await shop.tap(starting(t('matching.start.banner')));
+      await shop.sees(t('matching.start.onlyTheirs'));
+      await shop.sees(format.money(taka(1200)));
+      await shop.shot('starting-balance');
+      await shop.fill(t('kit.amount'), format.digits(18_000));
+      await shop.tap(t('matching.start.send'));
+
+      await openWaiting(supplier);
+      await supplier.sees(t('matching.start.onlyMine'));
+      await supplier.shot('starting-balance-offered');
+      await supplier.tap(t('trade.accept'));
+      await supplier.back();
+      await bothAgreeOn(18_000);
+    });
+
+    await agree(rahim, haji, await week.order());
+    await bothAgreeOn(36_680);
+
+    await test.step('one payment that both record', async () => {
+      await supplier.setOffline(true);
+      await send(supplier, 'got', '5000');
+      await supplier.sees(t('matching.ifAcceptedGet', { amount: format.money(taka(31_680)) }));
+      await expect(supplier.find('button', t('kit.notSynced'))).toBeVisible();
+      await supplier.shot('ledger-not-synced');
+      await send(shop, 'gave', '5000');
+      await shop.sees(t('matching.waitingFor', { name: 'Haji Traders' }));
+      await shop.shot('ledger-waiting');
+      await supplier.setOffline(false);
+
+      await supplier.sees(t('matching.recordedTwice'));
+      await supplier.shot('ledger-twice');
+      await openWaiting(supplier);
+      await supplier.sees(t('matching.twin.title'));
+      await supplier.shot('twin-at-accept');
+      await supplier.tap(t('matching.twin.same'));
+      await supplier.back();
+      await bothAgreeOn(31_680);
+    });
+
+    await test.step('two damaged bottles', async () => {
+      await shop.tap(starting(t('ledger.kind.purchase')));
+      await shop.sees(t('matching.acceptedBy', { name: 'Haji Traders' }));
+      await shop.tap(t('matching.correct.title'));
+      await shop.shot('correct-this');
+      await shop.tap(starting(t('matching.correct.goods')));
+      await shop
+        .find('button', t('kit.more', { name: 'Soybean oil 1 L' }))
+        .click({ clickCount: 2 });
+      await shop.choose(t('counter.reason.damaged'));
+      await shop.tap(t('ledger.entry.send'));
+
+      await openWaiting(supplier);
+      await supplier.tap(t('trade.accept'));
+      await supplier.back();
+      await shop.sees(t('matching.corrects'));
+      await shop.shot('correction-agreed');
+      await shop.back();
+      await shop.text(t('matching.corrections')).scrollIntoViewIfNeeded();
+      await shop.shot('bill-corrected');
+      await shop.back();
+      await bothAgreeOn(31_340);
+    });
+
+    await shop.shot('ledger-matched');
+    await shop.tap(matched(shop));
+    await shop.seesFigure(starting(`${t('matching.theirBook')} ${format.money(taka(31_340))}`));
+    await shop.shot('match-proof');
+    await shop.tap(t('kit.close'));
+    await shop.back();
+    await shop.sees(t('ledger.todaysProfit'));
+    await shop.sees(matched(shop));
+    await shop.shot('home-matched');
+
+    await syncAll(rahim, haji);
+    expect([cash(rahim), stock(rahim, week.mine.oil)]).toEqual([5000, 22]);
+    expect([cash(haji), stock(haji, week.theirs.oil), loss(haji)]).toEqual([25_000, 216, 320]);
+  });
+}
+
+for (const look of LOOKS) {
+  test(`a payment is found to be the same at entry, corrected, and its correction taken back (${look.language})`, async ({
+    open,
+  }) => {
+    const [rahim, haji] = [await newShop(), await newShop('Haji Traders')];
+    const { supplierId, shopId } = await link(rahim, haji);
+    await enter(haji, shopId, 'got', 5000, { mode: 'mobile', reference: '8N7A6D5Q' });
+    await haji.sync.once();
+    const shop = await open(rahim, { ...look, path: `/contact/${supplierId}` });
+    const { t } = shop;
+
+    async function supplierAccepts() {
+      await shop.sees(t('matching.waitingFor', { name: 'Haji Traders' }));
+      await haji.sync.once();
+      await agree(rahim, haji, waiting(haji)[0].id);
+    }
+
+    await send(shop, 'gave', '5000');
+    await shop.sees(t('matching.twin.title'));
+    await shop.shot('twin-at-entry');
+    await shop.tap(t('kit.close'));
+    await shop.tap(t('ledger.entry.send'));
+    await shop.tap(t('matching.twin.same'));
+    await shop.sees(matched(shop));
+    await seesBalance(shop, 'youWillGet', 5000);
+
+    await shop.tap(/8N7A6D5Q/);
+    await shop.sees(t('matching.recordedBy', { name: 'Haji Traders' }));
+    await shop.shot('agreed-record');
+    await shop.tap(t('matching.correct.title'));
+    await shop.tap(starting(t('matching.correct.amount')));
+    await shop.fill(t('matching.correct.right'), '5000');
+    await shop.tap(t('matching.correct.send'));
+    await shop.sees(t('matching.correct.unchanged'));
+    await shop.fill(t('matching.correct.right'), '500');
+    await shop.shot('correct-amount');
+    await shop.tap(t('matching.correct.send'));
+    await supplierAccepts();
+
+    await shop.tap(new RegExp(`${t('matching.signed.me')}.*${shop.format.money(taka(4500))}`));
+    await shop.sees(t('matching.corrects'));
+    await shop.tap(t('matching.correct.title'));
+    await shop.tap(starting(t('matching.correct.reverse')));
+    await shop.fill(t('matching.correct.why'), 'The SMS says 5,000');
+    await shop.shot('reversal');
+    await shop.tap(t('matching.correct.send'));
+    await supplierAccepts();
+    await shop.sees(t('matching.reversed'));
+    await shop.shot('reversed-record');
+
+    await shop.back();
+    await shop.sees('8N7A6D5Q');
+    await shop.back();
+    await seesBalance(shop, 'youWillGet', 5000);
+    await shop.sees(matched(shop));
+    await shop.shot('ledger-reversed');
+  });
+}
+
+test('"separate" keeps both payments, and after unlinking an agreed entry is still read-only', async ({
+  open,
+}) => {
+  const [rahim, haji] = [await newShop(), await newShop('Haji Traders')];
+  const name = 'Messrs Haji Mohammad Abdur Rahman and Sons';
+  const old = { amountPaisa: taka(12_345_678.9) };
+  const supplierId = await addContact(
+    rahim,
+    { name, phone: haji.phone, type: 'supplier' },
+    { ...old, direction: 'got' },
+  );
+  const shopId = await addContact(
+    haji,
+    { name: 'Rahim', type: 'customer' },
+    { ...old, direction: 'gave' },
+  );
+  const { linkId } = await link(rahim, haji, { supplierId, shopId });
+  await enter(rahim, supplierId, 'gave', 10_000_000, { mode: 'cash' });
+  await enter(haji, shopId, 'got', 10_000_000, { mode: 'cash' });
+  await syncAll(rahim, haji);
+  const shop = await open(rahim, { width: 320, path: `/contact/${supplierId}` });
+  const { t } = shop;
+
+  await shop.sees(t('matching.recordedTwice'));
+  await shop.shot('ledger-crores');
+  await openWaiting(shop);
+  await shop.sees(t('matching.twin.title'));
+  await shop.shot('twin-crores');
+  await shop.tap(t('matching.twin.separate'));
+  await shop.tap(t('trade.accept'));
+  await shop.back();
+  await seesBalance(shop, 'youWillGive', 2_345_678.9);
+
+  await unlink(haji, linkId);
+  await haji.sync.once();
+  await seesBalance(shop, 'youWillGet', 7_654_321.1);
+  await shop.sees(t('matching.link'));
+  await shop.shot('ledger-unlinked');
+  await shop.tap(starting(t('ledger.opening')));
+  await shop.sees(t('matching.frozen'));
+  await shop.sees(t('matching.unlinked'));
+  await shop.shot('record-unlinked');
+});
