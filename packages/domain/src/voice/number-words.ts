@@ -3,7 +3,7 @@ import { wordsOf } from './words';
 
 /** A piece of a spoken number. Sizes are in hundredths, so that দেড় and 1.5 stay whole. */
 export type Term =
-  | { kind: 'count'; hundredths: number }
+  | { kind: 'count'; hundredths: number; isFigure?: boolean }
   | { kind: 'scale'; times: number }
   /** সাড়ে, সোয়া and পৌনে shift the count that follows them. */
   | { kind: 'shift'; hundredths: number }
@@ -63,10 +63,12 @@ const JOINED_SCALE = /^(.+)(শত?|হাজার|লাখ)$/u;
 
 /** Nothing for a word that is no part of a number, and two terms for one like পাঁচশো. */
 export function termsOf(word: string): Term[] {
-  if (/^\d/.test(word)) {
+  if (/\d/.test(word)) {
     const hundredths = parseDecimal(word, 2);
     return [
-      typeof hundredths === 'number' ? { kind: 'count', hundredths } : { kind: 'unreadable' },
+      typeof hundredths === 'number'
+        ? { kind: 'count', hundredths, isFigure: true }
+        : { kind: 'unreadable' },
     ];
   }
   const key = evened(word);

@@ -23,6 +23,7 @@ export interface Answer<Person> {
 
 interface Listed<Person> {
   person: Person;
+  place: number;
   words: string[];
   sounds: string[];
 }
@@ -34,23 +35,28 @@ interface SaidWord {
 
 /** Finds who answers to a spoken name. */
 export class RollCall<Person extends { name: string }> {
-  private readonly listed: Listed<Person>[];
+  private readonly bySound = new Map<string, Listed<Person>[]>();
 
   constructor(people: readonly Person[]) {
-    const named = people.map((person) => ({ person, words: wordsOf(person.name) }));
-    const distinct = new Set(named.flatMap(({ words }) => words));
-    const sounds = new Map([...distinct].map((word) => [word, soundOf(word)]));
-    this.listed = named.map((each) => ({
-      ...each,
-      sounds: each.words.map((word) => sounds.get(word) ?? ''),
-    }));
+    const known = new Map<string, string>();
+    people.forEach((person, place) => {
+      const listed: Listed<Person> = { person, place, words: wordsOf(person.name), sounds: [] };
+      for (const word of listed.words) {
+        const sound = known.get(word) ?? soundOf(word);
+        known.set(word, sound);
+        listed.sounds.push(sound);
+        const sharing = this.bySound.get(sound) ?? [];
+        sharing.push(listed);
+        this.bySound.set(sound, sharing);
+      }
+    });
   }
 
   /** The longest name of several words that is said in full. "Five Star" then holds no number. */
   fullNameIn(sentence: readonly string[]): Run | undefined {
     const readings = sentence.map(readingsOf);
     let longest: Run | undefined;
-    for (const { words } of this.listed) {
+    for (const { words } of this.soundingLike(readings.flat().map(soundOf))) {
       if (words.length <= (longest ? longest.end - longest.start : 1)) continue;
       const start = readings.findIndex((_, from) =>
         words.every((word, index) => readings[from + index]?.includes(word)),
@@ -68,13 +74,20 @@ export class RollCall<Person extends { name: string }> {
     // Someone may be listed as just মামা or "Haji Traders".
     if (said.every(({ isTitle }) => isTitle)) for (const word of said) word.isTitle = false;
 
-    const scored = this.listed
+    const scored = this.soundingLike(said.flatMap(({ sounds }) => sounds))
       .flatMap((listed) => scoreOf(listed, said) ?? [])
       .sort((a, b) => b.score - a.score);
     const [best] = scored;
     if (!best) return undefined;
     const people = scored.filter(({ score }) => score === best.score).map(({ person }) => person);
     return { people, fit: best.fit };
+  }
+
+  private soundingLike(said: readonly string[]): Listed<Person>[] {
+    const found = [...this.bySound].flatMap(([sound, sharing]) =>
+      likenessOf(said, [sound]) > 0 ? sharing : [],
+    );
+    return [...new Set(found)].sort((a, b) => a.place - b.place);
   }
 }
 

@@ -74,10 +74,14 @@ function applied(rules: Rules, word: string): string {
   return rules.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), word);
 }
 
-/** One letter added, dropped or changed. In a short key that would make another name altogether. */
+/**
+ * One letter added, dropped or changed, which in a short key would make another name altogether,
+ * or a name cut short, as Shafiq is of Shafiqul.
+ */
 export function soundsClose(a: string, b: string): boolean {
   const [short, long] = a.length <= b.length ? [a, b] : [b, a];
-  if (long.length < 4 || long.length - short.length > 1 || /\d/.test(long)) return false;
+  if (long.length < 4 || /\d/.test(long)) return false;
+  if (long.length - short.length > 1) return short.length >= 4 && long.startsWith(short);
   let same = 0;
   while (same < short.length && short[same] === long[same]) same++;
   return short.endsWith(long.slice(same + 1));

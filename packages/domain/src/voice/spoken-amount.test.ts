@@ -12,6 +12,8 @@ test.each([
   ['twenty-five hundred', 2500],
   ['two hundred fifty thousand', 250_000],
   ['one and a half lakh', 150_000],
+  ['.50 taka', 0.5],
+  ['Tk.50', 50],
   ['1.5 lakh', 150_000],
   ['120 taka 50 paisa', 120.5],
   ['পাঁচশো', 500],
@@ -51,6 +53,10 @@ test.each([
   'a thousand and a half',
   'দুইশো তিনশো',
   'সাড়ে',
+  '5 taka 50',
+  '20 and 5 soaps',
+  'হাজার দুই',
+  'এক হাজার পাঁশশো টাকা',
   'সাড়ে ৩০০ টাকা',
 ])('"%s" is left for the user to type', (said) => {
   expect(spokenAmount(wordsOf(said))).toBeUndefined();

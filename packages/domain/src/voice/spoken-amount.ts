@@ -1,10 +1,9 @@
 import { MAX_PAISA, type Paisa } from '../money/amount';
 import { sumOf } from '../money/arithmetic';
 import { type Term, termsOf } from './number-words';
-import { runsOf, wordSet } from './words';
+import { type Run, runsOf, wordSet } from './words';
 
-const TAKA_BEFORE = wordSet('৳ tk bdt rs');
-const TAKA_AFTER = wordSet('৳ tk bdt taka takas rupee rupees টাকা টাকার টেকা');
+const TAKA = wordSet('৳ tk bdt taka takas rs rupee rupees টাকা টাকার টেকা');
 const PAISA = wordSet('paisa poisha পয়সা');
 const JOINERS = wordSet('and a');
 
@@ -14,28 +13,25 @@ const MEASURES = wordSet(`kg kilo kilos gram grams litre litres liter liters pie
   কেজি গ্রাম লিটার পিস প্যাকেট বস্তা বোতল ডজন হালি টা টি তারিখ তারিখে দিন`);
 
 export function isAboutAmount(word: string): boolean {
-  return (
-    termsOf(word).length > 0 ||
-    [TAKA_BEFORE, TAKA_AFTER, PAISA, JOINERS, MEASURES].some((set) => set.has(word))
-  );
+  return termsOf(word).length > 0 || [TAKA, PAISA, JOINERS, MEASURES].some((set) => set.has(word));
 }
 
 /** The one amount in a sentence. With none, or with rivals, it is left for the user to type. */
 export function spokenAmount(sentence: readonly string[]): Paisa | undefined {
   const words = sentence.filter((word) => !JOINERS.has(word));
   const numbers = runsOf(words, (word) => termsOf(word).length > 0)
-    .map(({ start, end }) => ({
-      hundredths: valueOf(words.slice(start, end).flatMap(termsOf)),
-      before: words[start - 1] ?? '',
-      after: words[end] ?? '',
+    .map((run) => ({
+      hundredths: isFragment(words, run)
+        ? NaN
+        : valueOf(words.slice(run.start, run.end).flatMap(termsOf)),
+      before: words[run.start - 1] ?? '',
+      after: words[run.end] ?? '',
     }))
     .filter(({ after }) => !MEASURES.has(after));
 
   const coins = numbers.filter(({ after }) => PAISA.has(after));
   const others = numbers.filter(({ after }) => !PAISA.has(after));
-  const marked = others.filter(
-    ({ before, after }) => TAKA_BEFORE.has(before) || TAKA_AFTER.has(after),
-  );
+  const marked = others.filter(({ before, after }) => TAKA.has(before) || TAKA.has(after));
   const takas = marked.length > 0 ? marked : others;
   if (takas.length > 1 || coins.length > 1) return undefined;
 
@@ -43,6 +39,16 @@ export function spokenAmount(sentence: readonly string[]): Paisa | undefined {
   return Number.isInteger(amountPaisa) && amountPaisa > 0 && amountPaisa <= MAX_PAISA
     ? amountPaisa
     : undefined;
+}
+
+/**
+ * Whether a word of the number seems to have been misheard: one stands between it and "taka", or a
+ * Bangla হাজার has no count before it. হাজার দুই means "about two thousand", and never 1,002.
+ */
+function isFragment(words: readonly string[], { start, end }: Run): boolean {
+  const first = words[start] ?? '';
+  if (termsOf(first)[0]?.kind === 'scale' && !/^[a-z]/.test(first)) return true;
+  return !isAboutAmount(words[end] ?? '') && TAKA.has(words[end + 1] ?? '');
 }
 
 /** In hundredths, or NaN for terms that make no one number, as in "two fifty" or "200 300". */
@@ -56,7 +62,8 @@ function valueOf(terms: readonly Term[]): number {
     if (term.kind === 'shift') shift = term.hundredths;
     if (term.kind === 'half') pending = (pending ?? 0) + 50;
     if (term.kind === 'count') {
-      if (pending !== undefined && !isTensAndUnit(pending, term.hundredths)) return NaN;
+      if (pending !== undefined && (term.isFigure || !isTensAndUnit(pending, term.hundredths)))
+        return NaN;
       // A recogniser may write সাড়ে তিনশো as সাড়ে ৩০০, which is not 300.50.
       if (shift !== 0 && term.hundredths >= 10_000) return NaN;
       pending = (pending ?? 0) + term.hundredths + shift;

@@ -3,14 +3,16 @@ import { isAboutAmount } from './spoken-amount';
 import { wordSet } from './words';
 
 /** A Bangla verb says who did it: দিলাম is "I gave", and দিল is "they gave". */
-const BANGLA_GAVE =
-  wordSet(`দিলাম দিয়েছি দিছি দিসি দিচ্ছি দিলুম দিয়েছিলাম দিছিলাম পাঠালাম পাঠিয়েছি পাঠাইছি
-  নিল নিলো নিলেন নিয়েছে নিয়েছেন নিয়েছিল নিছে নিসে পেল পেলো পেলেন পেয়েছে পাইছে
-  dilam diyechi dichi disi nilo niyeche niche nise`);
-const BANGLA_GOT =
-  wordSet(`পেলাম পাইলাম পেয়েছি পাইছি পাইসি পেয়েছিলাম নিলাম নিয়েছি নিছি নিসি নিয়েছিলাম
-  দিল দিলো দিলেন দিয়েছে দিয়েছেন দিয়েছিল দিছে দিসে পাঠাল পাঠালো পাঠিয়েছে পাঠাইছে
-  pelam pailam peyechi paisi nilam dilo diyeche diche dise`);
+const I_GAVE = wordSet(`দিলাম দিয়েছি দিছি দিসি দিচ্ছি দিলুম দিয়েছিলাম দিছিলাম পাঠালাম পাঠিয়েছি পাঠাইছি
+  dilam diyechi dichi disi`);
+const I_GOT = wordSet(`পেলাম পাইলাম পেয়েছি পাইছি পাইসি পেয়েছিলাম নিলাম নিয়েছি নিছি নিসি নিয়েছিলাম
+  pelam pailam peyechi paisi nilam`);
+const THEY_GAVE =
+  wordSet(`দিল দিলো দিলেন দিয়েছে দিয়েছেন দিয়েছিল দিছে দিসে পাঠাল পাঠালো পাঠিয়েছে পাঠাইছে
+  dilo diyeche diche dise`);
+const THEY_GOT =
+  wordSet(`নিল নিলো নিলেন নিয়েছে নিয়েছেন নিয়েছিল নিছে নিসে পেল পেলো পেলেন পেয়েছে পাইছে
+  nilo niyeche niche nise`);
 
 /** An English verb turns round when the contact is its subject. */
 const ENGLISH_GAVE = wordSet('gave give given gives paid pay pays repaid returned lent sent sold');
@@ -23,7 +25,7 @@ const SPEAKER_ACTS = wordSet("i i've we we've was were");
 const SPEAKER_RECEIVES = wordSet('me us আমাকে আমারে');
 const NEGATIONS = wordSet("not never didn't hasn't haven't will না নাই নি");
 
-const VERBS = [BANGLA_GAVE, BANGLA_GOT, ENGLISH_GAVE, ENGLISH_GOT];
+const VERBS = [I_GAVE, I_GOT, THEY_GAVE, THEY_GOT, ENGLISH_GAVE, ENGLISH_GOT];
 
 export function isAboutDirection(word: string): boolean {
   return [...VERBS, SPEAKER_ACTS, SPEAKER_RECEIVES, NEGATIONS].some((set) => set.has(word));
@@ -40,8 +42,10 @@ export interface NamePlace {
 export function spokenDirection(words: readonly string[], name?: NamePlace): Direction | undefined {
   if (words.some((word) => NEGATIONS.has(word))) return undefined;
   const readings = words.flatMap((word, index): (Direction | undefined)[] => {
-    if (BANGLA_GAVE.has(word)) return ['gave'];
-    if (BANGLA_GOT.has(word)) return ['got'];
+    if (I_GAVE.has(word)) return ['gave'];
+    if (I_GOT.has(word)) return ['got'];
+    if (THEY_GAVE.has(word)) return [name?.isObject ? undefined : 'got'];
+    if (THEY_GOT.has(word)) return [name?.isObject ? undefined : 'gave'];
     if (!ENGLISH_GAVE.has(word) && !ENGLISH_GOT.has(word)) return [];
     const plain = ENGLISH_GAVE.has(word) ? 'gave' : 'got';
     const doer = doerOf(words, index, name);

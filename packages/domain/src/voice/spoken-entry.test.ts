@@ -80,8 +80,9 @@ describe('names', () => {
     expect(hear('gave Karim 2 50', names)).toMatchObject({ contact: 'Karim 2', amountPaisa: 5000 });
   });
 
-  test('a name that is one sound off is matched, and can still be made a contact', () => {
+  test('a name that is one sound off or cut short is matched, and can still be made a contact', () => {
     expect(hear('gave Karima 50')).toMatchObject({ contact: 'Karim', newName: 'Karima' });
+    expect(hear('gave Shafiq 50', ['মোঃ শফিকুল ইসলাম']).contact).toBe('মোঃ শফিকুল ইসলাম');
   });
 
   test('sharing half a name settles nothing', () => {
@@ -109,6 +110,7 @@ test.each([
   'Karim 200 paid',
   'gave and got Karim 200',
   'করিমকে ২০০ দিলাম না',
+  'করিমকে ২০০ দিল',
 ])('"%s" leaves the direction to the user', (sentence) => {
   expect(hear(sentence)).toMatchObject({
     contact: 'Karim',

@@ -9,15 +9,16 @@ const BEFORE_PURPOSE = wordSet('for of');
 const AFTER_PURPOSE = wordSet('জন্য বাবদ');
 const FILLERS =
   wordSet(`the an some my has have had is did just already back today yesterday ago now
+  he she him her they them said owe owes
   please only by in on as with via worth cash bkash nagad loan credit due payment money ami amake baki
   আমি আমরা আমার আজ আজকে গতকাল কাল এখন আরও আরো মোট মাত্র নগদ নগদে বিকাশে ক্যাশ ধার বাকি বাকিতে
-  জমা ফেরত শোধ মাল দিয়ে করে করলাম করল করেছে`);
+  জমা ফেরত শোধ মাল দিয়ে করে করলাম করল করেছে গেল গেছে পাবো পাব পাবে`);
 
 const OBJECT_ENDING = /(?<=.{2})(কে|রে)$/u;
 const OWNER_ENDING = /(?<=ই|উ|ও)য\u09bcের$|(?<=.{2})\u09c7?র$/u;
 
 /** Any of these may instead be the end of the name itself, as in তাহের and মনির. */
-const POSSIBLE_ENDINGS = [OBJECT_ENDING, OWNER_ENDING, /\u09c7রে$/u, /(?<=.{3})('s|ke|er)$/];
+const POSSIBLE_ENDINGS = [OBJECT_ENDING, OWNER_ENDING, /\u09c7(রে)?$/u, /(?<=.{3})('s|ke|er)$/];
 
 export interface NamePhrase extends NamePlace {
   /** For each word, what it may be with and without a case ending. */

@@ -1,6 +1,6 @@
 import { matchKey } from '../text/search';
 
-const WORD = /\d+(?:[.,/:]\d+)*|[\p{L}\p{M}]+(?:'\p{L}+)?|৳/gu;
+const WORD = /(?:(?<=^|[ ৳])\.)?\d+(?:[.,/:]\d+)*|[\p{L}\p{M}]+(?:'\p{L}+)?|৳/gu;
 
 /** The words and figures of a sentence or a name, in lower case and Latin digits. */
 export function wordsOf(text: string): string[] {

@@ -39,7 +39,7 @@ export function Balances({ joined }: { joined: JoinedGroup }): ReactNode {
                   navigation.navigate('GroupSettlement', { groupId: group.id, ...transfer })
                 }
               >
-                <Pill icon="checkmark" label={t('groups.recordSettlement')} />
+                <Pill label={t('groups.recordSettlement')} />
               </Row>
             ))}
           </Card>

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import type { ListedMember } from '@/services/groups/reading';
 import { toneOfBalance } from '@/theme/colours';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { View } from 'react-native';
 
 export function MemberRow({ member, isOwn }: { member: ListedMember; isOwn: boolean }): ReactNode {
   const { t } = useTranslation();

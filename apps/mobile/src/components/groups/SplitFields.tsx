@@ -1,3 +1,4 @@
+import { positivePaisa } from '@jorakhata/domain/fields/stored';
 import {
   type ExpenseDetails,
   type ExpenseForm,
@@ -5,7 +6,6 @@ import {
 } from '@jorakhata/domain/groups/forms';
 import type { GroupMember } from '@jorakhata/domain/groups/records';
 import { equalShares } from '@jorakhata/domain/groups/shares';
-import { positivePaisa } from '@jorakhata/domain/fields/stored';
 import { parseAmount } from '@jorakhata/domain/money/amount';
 import type { ReactNode } from 'react';
 import { type Control, useController, useFormState, useWatch } from 'react-hook-form';

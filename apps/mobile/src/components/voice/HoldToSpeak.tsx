@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { Gradient } from '../ui/Gradient';
@@ -13,20 +13,30 @@ interface HoldToSpeakProps {
   stop: () => void;
 }
 
-const ACTIVATE = [{ name: 'activate' }];
-
 export function HoldToSpeak({ isListening, isMain, start, stop }: HoldToSpeakProps): ReactNode {
   const { t } = useTranslation();
   const ink = isMain ? 'bright' : 'primary';
+  const wasHeld = useRef(false);
+
+  function hold(): void {
+    wasHeld.current = true;
+    start();
+  }
+
+  /** A screen reader presses without holding, so its presses start and stop in turn. */
+  function press(): void {
+    if (wasHeld.current) wasHeld.current = false;
+    else if (isListening) stop();
+    else start();
+  }
+
   return (
     <Pressable
       role="button"
-      onPressIn={start}
+      onPressIn={hold}
       onPressOut={stop}
       pressRetentionOffset={120}
-      // A screen reader cannot hold, so its tap starts and stops.
-      accessibilityActions={ACTIVATE}
-      onAccessibilityAction={isListening ? stop : start}
+      onPress={press}
       className="min-h-16 select-none flex-row items-center justify-center gap-2 overflow-hidden rounded-2xl bg-primary-tint px-3 active:opacity-80"
     >
       {isMain && <Gradient />}

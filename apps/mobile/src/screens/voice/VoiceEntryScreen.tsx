@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
-import { Panel } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
 import { Placeholder } from '@/components/ui/Placeholder';
@@ -41,31 +40,30 @@ export function VoiceEntryScreen(): ReactNode {
     >
       <Body>
         {problem && <SpeechTrouble problem={problem} />}
-        <Panel>
-          <Field
-            multiline
-            submitBehavior="blurAndSubmit"
-            returnKeyType="done"
-            label={t('voice.sentence')}
-            value={sentence}
-            onChangeText={setSentence}
-            error={isTooLong ? t('problems.field.tooLong') : undefined}
+
+        <Field
+          multiline
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
+          label={t('voice.sentence')}
+          value={sentence}
+          onChangeText={setSentence}
+          error={isTooLong ? t('problems.field.tooLong') : undefined}
+        />
+        {hasPreview && <EntryPreview entry={entry} onCorrect={correct} />}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text size="small" bold ink="quiet">
+            {t('voice.spokenLanguage')}
+          </Text>
+          <Chips
+            label={t('voice.spokenLanguage')}
+            value={language}
+            onChange={setLanguage}
+            options={LANGUAGES.map((value) => ({ value, label: t(`voice.${value}`) }))}
           />
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <Text size="small" bold ink="quiet">
-              {t('voice.spokenLanguage')}
-            </Text>
-            <Chips
-              label={t('voice.spokenLanguage')}
-              value={language}
-              onChange={setLanguage}
-              options={LANGUAGES.map((value) => ({ value, label: t(`voice.${value}`) }))}
-            />
-          </View>
-        </Panel>
-        {hasPreview ? (
-          <EntryPreview entry={entry} onCorrect={correct} />
-        ) : (
+        </View>
+
+        {!hasPreview && (
           <>
             <Placeholder
               icon="chatbubble-ellipses-outline"

@@ -3,9 +3,7 @@ import { type Change, recordSchemas } from '@jorakhata/domain/sync/records';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { act, type Action } from '../action';
 import type { Khata } from '../khata';
-
-type GroupCommand =
-  'rename' | 'save-expense' | 'name-member' | 'invite-member' | 'shut-out-member' | 'remove-member';
+import { type GroupCommand, groupRequest } from './calls';
 
 export interface GroupEditing {
   action: Action;
@@ -26,15 +24,7 @@ export function editGroup(
       action,
       group: recordSchemas.group.parse(held),
       queue: (command, body, ...expected) =>
-        action.request(
-          {
-            action: 'group',
-            subjectId: groupId,
-            path: `/groups/${groupId}/${command}`,
-            body: { ...body, editId: khata.clock.newId() },
-          },
-          expected,
-        ),
+        action.request(groupRequest(khata, groupId, command, body), expected),
     });
   });
 }
