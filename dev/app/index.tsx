@@ -12,5 +12,14 @@ prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(decoder).ur
 
 start(browserDevice);
 
+// A phone has these in its bundle. A browser fetches them, and may be offline when they are needed.
+setTimeout(() => {
+  void Promise.allSettled([
+    import('@e965/xlsx'),
+    import('@/services/import/csv-table'),
+    import('@/services/import/workbook-tables'),
+  ]);
+}, 5000);
+
 const drawer = document.getElementById('drawer');
 if (drawer) createRoot(drawer).render(<Drawer />);

@@ -73,12 +73,12 @@ export class Writing {
     if (ids.length === 0) return ids;
     const versions = ids.map((id) => this.versions.get(id));
     await this.queries.execute(sql`
-      with raised(id, version) as (
-        select * from unnest(${sql.param(ids)}::uuid[], ${sql.param(versions)}::bigint[])
-      ), marked as (
-        insert into ${marks} (owner_id, version, at) select id, version, ${this.now} from raised
+      with raised as (
+        update ${users} set version = next.version
+        from unnest(${sql.param(ids)}::uuid[], ${sql.param(versions)}::bigint[]) as next(id, version)
+        where ${users.id} = next.id returning next.id, next.version
       )
-      update ${users} set version = raised.version from raised where ${users.id} = raised.id`);
+      insert into ${marks} (owner_id, version, at) select id, version, ${this.now} from raised`);
     return ids;
   }
 }
