@@ -1,4 +1,4 @@
-import { fork } from 'node:child_process';
+import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import sirv from 'sirv';
@@ -11,10 +11,10 @@ export interface Running {
   stop: () => Promise<unknown>;
 }
 
-/** The dev server on a throw-away database and a free port. */
-export async function startApi(): Promise<Running> {
+/** The dev server on a free port, and on a throw-away database unless it is given one. */
+export async function startApi(databaseUrl = ''): Promise<Running & { process: ChildProcess }> {
   await checkPostgres();
-  const server = fork(new URL('server/throw-away.ts', import.meta.url), {
+  const server = fork(new URL('server/forked.ts', import.meta.url), [databaseUrl], {
     execArgv: ['--import', '@swc-node/register/esm-register'],
   });
   const ended = once(server, 'exit');
@@ -22,6 +22,7 @@ export async function startApi(): Promise<Running> {
   const [url] = z.tuple([z.url('The server did not start')], z.unknown()).parse(first);
   return {
     url,
+    process: server,
     stop() {
       server.disconnect();
       return ended;

@@ -3,12 +3,13 @@ import { saveDocument } from '@/services/documents';
 import type { Khata } from '@/services/khata';
 import { changeContact } from '@/services/ledger/contacts';
 import { Dice } from '../acting/dice';
+import { linkContacts } from '../acting/linking';
 import { stamp } from '../acting/stamp';
 import { startDevServer } from '../server/dev-server';
 import { nodeDevice } from '../stand-ins/node-device';
 import { openNodePhone } from '../stand-ins/node-phone';
 import { TEST_LOGINS } from './logins';
-import { type DemoShop, linkShops, openShop, syncInTurn } from './shops';
+import { type DemoShop, openShop, syncInTurn } from './shops';
 import { acceptAllFrom, reorder, sell, settleMost } from './trade';
 
 const DAY_MS = 86_400_000;
@@ -25,7 +26,7 @@ export async function seedDemo(databaseUrl: string): Promise<void> {
   const [grocer, trader] = [TEST_LOGINS.grocery.phone, TEST_LOGINS.wholesaler.phone];
   const grocery = await openShop('grocery', await signIn(grocer), trader);
   const wholesaler = await openShop('wholesaler', await signIn(trader), grocer);
-  await linkShops(grocery, wholesaler);
+  await linkContacts(grocery.khata, grocery.partnerId, wholesaler.khata, wholesaler.partnerId);
 
   const dice = new Dice('demo');
   while (daysAgo > 0) {

@@ -4,7 +4,6 @@ import { saveDocument } from '@/services/documents';
 import type { Khata } from '@/services/khata';
 import { addContact } from '@/services/ledger/contacts';
 import { addProduct } from '@/services/stock/products';
-import { acceptInvitation, invite, openInvitations } from '@/services/trade/invitations';
 import { goodsOf } from './goods';
 
 export interface DemoShop {
@@ -61,15 +60,6 @@ export async function openShop(
     customerIds,
     partnerId: await addContact(khata, { ...partner, phone: partnerPhone }),
   };
-}
-
-export async function linkShops(grocery: DemoShop, wholesaler: DemoShop): Promise<void> {
-  await invite(grocery.khata, grocery.partnerId);
-  await syncInTurn(grocery, wholesaler);
-  for (const { id } of openInvitations(wholesaler.khata.books.state.getState(), 'invitee')) {
-    await acceptInvitation(wholesaler.khata, id, wholesaler.partnerId);
-  }
-  await syncInTurn(wholesaler, grocery);
 }
 
 export async function syncInTurn(...shops: DemoShop[]): Promise<void> {

@@ -1,4 +1,3 @@
-import type { Session } from '@jorakhata/domain/account/sign-in';
 import type { Language } from '@jorakhata/domain/text/language';
 import {
   test as base,
@@ -7,11 +6,8 @@ import {
   type BrowserContextOptions,
   expect,
 } from '@playwright/test';
-import { saveProfile } from '@/services/account/profile';
 import { connect } from '@/services/api';
-import { nodeDevice } from '../../dev/stand-ins/node-device';
-import { openNodePhone } from '../../dev/stand-ins/node-phone';
-import { freshNumber, type Phone } from '../../test/support/phones';
+import { newPhoneAt, newShopAt, sessionAt } from '../../dev/acting/new-shop';
 import { Handset } from './handset';
 
 export { expect };
@@ -20,23 +16,13 @@ const DRAWER_HEIGHT = 24;
 
 export const callApi = (method: 'GET' | 'POST', path: string, body?: object) =>
   connect(process.env.E2E_API)({ method, path, body });
-const sessionFor = (phone: string) =>
-  callApi('POST', '/dev/session', { phone }) as Promise<Session>;
 
 /** A synced phone with no screen. */
-export async function anotherPhoneOf(user: { phone: string }): Promise<Phone> {
-  const phone = await openNodePhone(nodeDevice(process.env.E2E_API), await sessionFor(user.phone));
-  await phone.sync.once();
-  return phone;
-}
+export const anotherPhoneOf = (user: { phone: string }) =>
+  newPhoneAt(process.env.E2E_API, user.phone);
 
 /** A new user on a phone with no screen. Set their books up through it, and `sync.once()`. */
-export async function newShop(businessName = 'Rahim Store'): Promise<Phone> {
-  const phone = await anotherPhoneOf({ phone: freshNumber() });
-  await saveProfile(phone, { name: 'Owner', businessName });
-  await phone.sync.once();
-  return phone;
-}
+export const newShop = (businessName?: string) => newShopAt(process.env.E2E_API, businessName);
 
 interface Opening extends BrowserContextOptions {
   language?: Language;
@@ -90,7 +76,10 @@ export const test = base.extend<{
             { times: 1 },
           );
           await page.goto('/blank');
-          await page.evaluate(plantSession, JSON.stringify(await sessionFor(user.phone)));
+          await page.evaluate(
+            plantSession,
+            JSON.stringify(await sessionAt(process.env.E2E_API, user.phone)),
+          );
         }
         await page.goto(path, { timeout: 120_000 });
         return new Handset(page, language);

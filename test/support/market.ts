@@ -1,11 +1,9 @@
 import type { World } from '@jorakhata/server/world';
 import { afterAll, beforeAll } from 'vitest';
-import { saveProfile } from '@/services/account/profile';
+import { newPhoneAt, newShopAt } from '../../dev/acting/new-shop';
 import { type DevServer, startDevServer } from '../../dev/server/dev-server';
 import { type ThrowAwayDatabase, throwAwayDatabase } from '../../dev/server/postgres';
-import { nodeDevice } from '../../dev/stand-ins/node-device';
-import { openNodePhone } from '../../dev/stand-ins/node-phone';
-import { freshNumber, type Phone } from './phones';
+import type { Phone } from './phones';
 
 /** The real server on a throw-away database, for the tests of one file. */
 export function openMarket(world: Partial<World> = {}) {
@@ -14,22 +12,11 @@ export function openMarket(world: Partial<World> = {}) {
     database: undefined as unknown as ThrowAwayDatabase,
 
     /** A new user, signed in on one phone and synced. */
-    async shop(businessName = 'Rahim Store', number = freshNumber()) {
-      const phone = await market.phoneOf({ phone: number });
-      await saveProfile(phone, { name: 'Owner', businessName });
-      await phone.sync.once();
-      return phone;
-    },
+    shop: (businessName?: string, number?: string): Promise<Phone> =>
+      newShopAt(market.server.url, businessName, number),
 
     /** Another phone of the same user, synced. */
-    async phoneOf(user: { phone: string }): Promise<Phone> {
-      const phone = await openNodePhone(
-        nodeDevice(market.server.url),
-        await market.server.sessionFor(user.phone),
-      );
-      await phone.sync.once();
-      return phone;
-    },
+    phoneOf: (user: { phone: string }): Promise<Phone> => newPhoneAt(market.server.url, user.phone),
 
     /** A bare HTTP call, as a user or as nobody. */
     async call(user: Phone | undefined, method: string, path: string, body?: unknown) {

@@ -1,12 +1,13 @@
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import { cashOf } from '@jorakhata/domain/documents/totals';
 import type { Direction } from '@jorakhata/domain/ledger/direction';
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { allTimeTotals, balanceOf, profileOf } from '@/database/selectors';
 import { Unreachable } from '@/services/api';
 import { saveDocument } from '@/services/documents';
 import { addContact } from '@/services/ledger/contacts';
-import { acceptInvitation, invite } from '@/services/trade/invitations';
+import { linkContacts } from '../../dev/acting/linking';
+import { freshNumber } from '../../dev/acting/new-shop';
 import { type NodeDevice, nodeDevice } from '../../dev/stand-ins/node-device';
 import { type Network, type NodePhone, openNodePhone } from '../../dev/stand-ins/node-phone';
 
@@ -14,7 +15,7 @@ export type Phone = NodePhone<NodeDevice>;
 
 export const taka = (amount: number) => Math.round(amount * 100);
 export const units = (quantity: number) => Math.round(quantity * 1000);
-export const freshNumber = () => `+88018${randomInt(10_000_000, 100_000_000)}`;
+export { freshNumber };
 
 export const noNetwork: Network = () => Promise.reject(new Unreachable());
 export const lostReplies: Network = async (call, deliver) => {
@@ -87,12 +88,5 @@ export async function link(
   const supplierId =
     given.supplierId ?? (await addContact(shop, { ...card(supplier), type: 'supplier' }));
   const shopId = given.shopId ?? (await addContact(supplier, { ...card(shop), type: 'customer' }));
-  await invite(shop, supplierId);
-  await syncAll(shop, supplier);
-  const invitation = [...stateOf(supplier).link.values()].find(
-    ({ status, partnerPhone }) => status === 'invited' && partnerPhone === shop.phone,
-  )!;
-  await acceptInvitation(supplier, invitation.id, shopId);
-  await syncAll(supplier, shop);
-  return { supplierId, shopId, linkId: invitation.id };
+  return { supplierId, shopId, linkId: await linkContacts(shop, supplierId, supplier, shopId) };
 }

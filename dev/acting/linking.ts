@@ -1,0 +1,20 @@
+import assert from 'node:assert/strict';
+import type { Khata } from '@/services/khata';
+import { acceptInvitation, invite, openInvitations } from '@/services/trade/invitations';
+
+/** One user invites their contact, and the other accepts with theirs. Gives the link's id. */
+export async function linkContacts(
+  inviter: Khata,
+  inviteeContactId: string,
+  invitee: Khata,
+  inviterContactId: string,
+): Promise<string> {
+  await invite(inviter, inviteeContactId);
+  for (const { sync } of [inviter, invitee]) await sync.once();
+  const invitations = openInvitations(invitee.books.state.getState(), 'invitee');
+  const invitation = invitations.find(({ partnerPhone }) => partnerPhone === inviter.phone);
+  assert.ok(invitation, 'The invitation did not arrive');
+  await acceptInvitation(invitee, invitation.id, inviterContactId);
+  for (const { sync } of [invitee, inviter]) await sync.once();
+  return invitation.id;
+}

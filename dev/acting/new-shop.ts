@@ -1,0 +1,33 @@
+import { type Session, sessionSchema } from '@jorakhata/domain/account/sign-in';
+import { randomInt } from 'node:crypto';
+import { saveProfile } from '@/services/account/profile';
+import { connect } from '@/services/api';
+import { type NodeDevice, nodeDevice } from '../stand-ins/node-device';
+import { type NodePhone, openNodePhone } from '../stand-ins/node-phone';
+
+export const freshNumber = (): string => `+88018${randomInt(10_000_000, 100_000_000)}`;
+
+/** A test login at a dev server. */
+export async function sessionAt(apiUrl: string, phone: string): Promise<Session> {
+  return sessionSchema.parse(
+    await connect(apiUrl)({ method: 'POST', path: '/dev/session', body: { phone } }),
+  );
+}
+
+/** One more phone of the user with this number, signed in and synced. */
+export async function newPhoneAt(apiUrl: string, number: string): Promise<NodePhone<NodeDevice>> {
+  const phone = await openNodePhone(nodeDevice(apiUrl), await sessionAt(apiUrl, number));
+  await phone.sync.once();
+  return phone;
+}
+
+export async function newShopAt(
+  apiUrl: string,
+  businessName = 'Rahim Store',
+  number = freshNumber(),
+): Promise<NodePhone<NodeDevice>> {
+  const phone = await newPhoneAt(apiUrl, number);
+  await saveProfile(phone, { name: 'Owner', businessName });
+  await phone.sync.once();
+  return phone;
+}

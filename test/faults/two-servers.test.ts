@@ -1,0 +1,119 @@
+import { Client } from 'pg';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { connect, Unreachable } from '@/services/api';
+import { addContact } from '@/services/ledger/contacts';
+import { acceptSeveral } from '@/services/trade/answers';
+import { newPhoneAt, newShopAt } from '../../dev/acting/new-shop';
+import { throwAwayDatabase } from '../../dev/server/postgres';
+import { startApi } from '../../dev/stage';
+import { due, enter, freshNumber, link, refusalCodes, stateOf } from '../support/phones';
+
+let database, admin, first, second;
+beforeAll(async () => {
+  database = await throwAwayDatabase();
+  [first, second] = await Promise.all([startApi(database.url), startApi(database.url)]);
+  admin = new Client(database.url);
+  await admin.connect();
+});
+afterAll(async () => {
+  await Promise.all([first.stop(), second.stop(), admin.end()]);
+  await database.drop();
+});
+
+const outcomeOf = ({ url }, path, body) =>
+  connect(url)({ method: 'POST', path, body }).then(
+    () => 'done',
+    ({ code }) => code,
+  );
+const onBoth = (count, path, body) =>
+  Promise.all(
+    Array.from({ length: count }, (_, index) => outcomeOf([first, second][index % 2], path, body)),
+  );
+
+test('two processes count codes and wrong guesses as one', async () => {
+  const phone = freshNumber();
+  const sent = await onBoth(10, '/auth/request-code', { phone });
+  expect(sent.filter((outcome) => outcome === 'done')).toHaveLength(5);
+  await admin.query(`update sign_in_codes set code_hash = 'unguessable'`);
+  const guessed = await onBoth(10, '/auth/verify', { phone, code: '000000' });
+  expect(guessed.filter((outcome) => outcome === 'wrongCode')).toHaveLength(4);
+});
+
+/** Sends each call to the next server in turn, and tries again when it is not answered. */
+function balanced(phone, servers, onCall) {
+  let turn = 0;
+  phone.network = async (call) => {
+    const reply = connect(servers[turn++ % servers.length].url, phone.session.token)(call);
+    onCall();
+    return reply.catch((error) =>
+      error instanceof Unreachable ? phone.network(call) : Promise.reject(error),
+    );
+  };
+}
+
+/** Three pairs pay and accept side by side, and `strike` hits at every so many calls. */
+async function tradeThrough(servers, strike) {
+  let calls = 0;
+  const trading = [1, 2, 3].map(async () => {
+    const [shop, supplier] = [await newShopAt(first.url), await newShopAt(first.url)];
+    return { shop, supplier, ...(await link(shop, supplier)) };
+  });
+  const pairs = await Promise.all(trading);
+  const strikes = [];
+  await Promise.all(
+    pairs.map(async ({ shop, supplier, supplierId }) => {
+      for (const phone of [shop, supplier])
+        balanced(phone, servers, () => ++calls % 25 === 0 && strikes.push(strike()));
+      for (let paid = 0; paid < 10; paid++) {
+        await enter(shop, supplierId, 'gave', 100);
+        await shop.sync.once();
+        await supplier.sync.once();
+        await acceptSeveral(supplier, [...stateOf(supplier).openProposals.values()]);
+        await supplier.sync.once();
+      }
+    }),
+  );
+  expect((await Promise.all(strikes)).length).toBeGreaterThan(4);
+
+  for (const { shop, supplier, supplierId, shopId } of pairs) {
+    expect([shop, supplier].flatMap(refusalCodes)).toEqual([]);
+    await expect
+      .poll(async () => due(await newPhoneAt(first.url, shop.phone), supplierId), {
+        timeout: 20_000,
+      })
+      .toBe(1000);
+    expect(due(await newPhoneAt(first.url, supplier.phone), shopId)).toBe(-1000);
+  }
+}
+
+test('killing one under load loses nothing and unmatches nothing', async () => {
+  const doomed = await startApi(database.url);
+  await tradeThrough([first, doomed], () => doomed.process.kill('SIGKILL'));
+  expect(doomed.process.signalCode).toBe('SIGKILL');
+});
+
+test('nor does cutting every database connection, again and again', async () => {
+  await tradeThrough([first, second], () =>
+    admin.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()',
+    ),
+  );
+});
+
+test('afterwards, a write through one still wakes a phone that waits at the other', async () => {
+  const shop = await newShopAt(first.url);
+  const waiting = await newPhoneAt(second.url, shop.phone);
+  const isWaiting = new Promise((resolve) => {
+    waiting.network = (call, deliver) => (
+      call.path.endsWith('wait=25') && resolve(true),
+      deliver(call)
+    );
+  });
+  onTestFinished(waiting.sync.start());
+  await isWaiting;
+
+  const karim = await addContact(shop, { name: 'Karim', type: 'customer' });
+  await shop.sync.once();
+  // Unwoken, the pull would hold its peace for 25 seconds.
+  await expect.poll(() => stateOf(waiting).contact.has(karim), { timeout: 15_000 }).toBe(true);
+});
