@@ -40,7 +40,7 @@ export async function startDevServer(
   const app = await createServer(world);
 
   const sessionFor = (phone: string): Promise<Session> =>
-    app.get(Database).queries.transaction((queries) => app.get(Sessions).begin(queries, phone));
+    app.get(Database).transaction((queries) => app.get(Sessions).begin(queries, phone));
 
   app.enableCors({ origin: /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/, maxAge: 600 });
   app

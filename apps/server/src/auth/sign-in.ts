@@ -58,7 +58,7 @@ export class SignIn {
 
   async verify({ phone, code }: Verification): Promise<Session> {
     // A refusal is returned rather than thrown, so that the wrong attempt's count is committed.
-    const outcome = await this.database.queries.transaction(async (queries) => {
+    const outcome = await this.database.transaction(async (queries) => {
       const refusal = await this.spendCode(queries, phone, code);
       return refusal ?? this.sessions.begin(queries, phone);
     });

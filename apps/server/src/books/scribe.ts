@@ -18,7 +18,7 @@ export class Scribe {
     work: (writing: Writing) => Promise<Result>,
   ): Promise<Result> {
     try {
-      const { result, touched } = await this.database.queries.transaction(async (queries) => {
+      const { result, touched } = await this.database.transaction(async (queries) => {
         const writing = await Writing.begin(queries, userIds, this.world.now());
         return { result: await work(writing), touched: await writing.finish() };
       });

@@ -1,7 +1,7 @@
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Pool } from 'pg';
+import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
+import { Pool, type PoolClient } from 'pg';
 import { loggable } from '../http/request-log';
 import { World } from '../world';
 
@@ -10,6 +10,8 @@ export type Queries = PgDatabase<NodePgQueryResultHKT>;
 
 const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 10_000;
+
+const queriesOn = (client: Pool | PoolClient): Queries => drizzle(client, { casing: 'snake_case' });
 
 @Injectable()
 export class Database implements OnApplicationShutdown {
@@ -26,12 +28,23 @@ export class Database implements OnApplicationShutdown {
     const onLost = (error: Error): void =>
       world.log.warn(loggable(error), 'database connection lost');
     this.pool.on('error', onLost).on('connect', (client) => client.on('error', onLost));
-    this.queries = drizzle(this.pool, { casing: 'snake_case' });
+    this.queries = queriesOn(this.pool);
+  }
+
+  /** Drizzle never gives a pooled connection back if it was cut before `begin`, so this does. */
+  async transaction<Result>(
+    work: (queries: Queries) => Promise<Result>,
+    config?: PgTransactionConfig,
+  ): Promise<Result> {
+    const client = await this.pool.connect();
+    return queriesOn(client)
+      .transaction(work, config)
+      .finally(() => client.release());
   }
 
   /** Runs several reads against one moment of the database. */
   snapshot<Result>(read: (queries: Queries) => Promise<Result>): Promise<Result> {
-    return this.queries.transaction(read, {
+    return this.transaction(read, {
       isolationLevel: 'repeatable read',
       accessMode: 'read only',
     });
