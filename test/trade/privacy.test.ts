@@ -215,3 +215,27 @@ test('a catalogue that is switched off lists nothing, and takes no order', async
   });
   expect((await overhear(shop, linkId)).bytes).not.toContain('Renamed in private');
 });
+
+test('a note from a phone that had not heard of the link stays private through an edit', async () => {
+  const [shop, supplier] = [await market.shop(), await market.shop('Haji Traders')];
+  const supplierId = await addContact(shop, {
+    name: 'Haji',
+    phone: supplier.phone,
+    type: 'supplier',
+  });
+  await shop.sync.once();
+  const unaware = await market.phoneOf(shop);
+  const { linkId } = await link(shop, supplier, { supplierId });
+  const id = await enter(unaware, supplierId, 'gave', 500, { note: 'He overcharges' });
+  await syncAll(unaware, supplier);
+  await requestChange(supplier, await proposalOn(supplier, id), { amountPaisa: taka(450) });
+  await syncAll(supplier, shop);
+  await takeRequestedEdits(shop, await proposalOn(shop, id));
+  await syncAll(shop, supplier);
+
+  expect(await proposalOn(supplier, id)).toMatchObject({
+    revision: 2,
+    terms: { amountPaisa: taka(450) },
+  });
+  expect((await overhear(supplier, linkId)).bytes).not.toContain('overcharges');
+});

@@ -6,7 +6,7 @@ export const PROPOSAL_STATUSES = [
   'cancelled',
 ] as const;
 
-export type ProposalStatus = (typeof PROPOSAL_STATUSES)[number];
+type ProposalStatus = (typeof PROPOSAL_STATUSES)[number];
 export type Role = 'author' | 'receiver';
 export type Move = 'accept' | 'reject' | 'requestChange' | 'revise' | 'cancel';
 

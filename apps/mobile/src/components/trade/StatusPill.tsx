@@ -8,6 +8,7 @@ import { Pill } from '../ui/Pill';
 
 const LOOKS = {
   queued: { tone: 'waiting', icon: 'cloud-upload-outline' },
+  answerQueued: { tone: 'waiting', icon: 'cloud-upload-outline' },
   yours: { tone: 'waiting', icon: 'time-outline' },
   editAsked: { tone: 'waiting', icon: 'create-outline' },
   repriced: { tone: 'waiting', icon: 'pricetag-outline' },
@@ -21,7 +22,8 @@ const LOOKS = {
 export function StatusPill({ proposal }: { proposal: Proposal }): ReactNode {
   const { t } = useTranslation();
   const isQueued = useBooks((state) => queuedActionOn(state, proposal.id) !== undefined);
-  const standing = isQueued && isOpen(proposal) ? 'queued' : standingOf(proposal);
+  const unsent = proposal.role === 'author' ? 'queued' : 'answerQueued';
+  const standing = isQueued && isOpen(proposal) ? unsent : standingOf(proposal);
   return <Pill {...LOOKS[standing]} label={t(`trade.status.${standing}`)} />;
 }
 

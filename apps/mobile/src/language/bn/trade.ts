@@ -91,6 +91,7 @@ export const trade: typeof english = {
     merged: 'একবার ধরা হয়েছে',
     editAsked: 'বদল চেয়েছেন',
     repriced: 'দাম বদলেছে',
+    answerQueued: 'উত্তর যায়নি',
   },
   byMe: {
     send: 'আপনি পাঠিয়েছেন',
@@ -109,7 +110,7 @@ export const trade: typeof english = {
     accept: '{{name}} মেনে নিয়েছেন',
     reject: '{{name}} মানেননি',
     cancel: '{{name}} বাতিল করেছেন',
-    reprice: 'এটি পৌঁছানোর আগেই {{name}}-এর তালিকা বদলেছে',
+    reprice: 'এটি পৌঁছানোর আগেই {{name}} তালিকা বদলেছেন',
     merge: '{{name}} বলেছেন এটি দুবার লেখা হয়েছে',
   },
   closedBy: {

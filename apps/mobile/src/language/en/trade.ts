@@ -30,7 +30,7 @@ export const trade = {
     ready: 'Ready to accept',
     check: 'Worth a look first',
     dues: 'Change in what you will get',
-    open: 'Open {{name}}’s',
+    open: 'Open the one from {{name}}',
   },
   concern: {
     twin: 'Recorded twice?',
@@ -89,6 +89,7 @@ export const trade = {
     merged: 'Counted once',
     editAsked: 'Edit requested',
     repriced: 'Prices changed',
+    answerQueued: 'Answer not sent yet',
   },
   byMe: {
     send: 'Sent by you',
@@ -107,7 +108,7 @@ export const trade = {
     accept: '{{name}} accepted it',
     reject: '{{name}} rejected it',
     cancel: '{{name}} cancelled it',
-    reprice: '{{name}}’s catalogue changed before this arrived',
+    reprice: '{{name}} changed the catalogue before this arrived',
     merge: '{{name}} said it was recorded twice',
   },
   closedBy: {

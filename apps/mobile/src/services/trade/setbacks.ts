@@ -8,7 +8,7 @@ import { type ReviewItem, reviewItems } from '../review';
 import { eventText, kindText, partnerName, stepText } from './wording';
 
 /** Something sent or answered that the server refused, with what had happened instead. */
-export interface Setback {
+interface Setback {
   item: ReviewItem;
   subjectId: string;
   name: string;

@@ -65,7 +65,10 @@ export async function repropose(
   }
   const revised = { ...clampEventTime(sent, writing.now, stored), linkState: stored.linkState };
   const document = asOffered(revised, pairing.link.id);
-  const priced = await price(writing.queries, pairing, document, proposal.history);
+  // A note that was held back as private stays so until its author rewrites it.
+  const shown =
+    document.note === stored.note ? { ...document, note: proposal.terms.note } : document;
+  const priced = await price(writing.queries, pairing, shown, proposal.history);
 
   await saveDealing(writing, pairing.me.userId, document);
   return record(writing, proposal, priced, {

@@ -40,11 +40,11 @@ export function CatalogRow({
   const shown = picked.length > 0 ? picked : [...bought, ...largestFirst].slice(0, 1);
 
   return shown.map((offer, index) => (
-    <View key={index} className="flex-row items-center pr-3">
+    <View key={index} className="flex-row items-center gap-1 px-3">
       <Pressable
         role="button"
         onPress={onOpen}
-        className="flex-1 flex-row items-center gap-3 py-2.5 pl-3.5 pr-1 active:opacity-60"
+        className="flex-1 flex-row items-center gap-2.5 py-2.5 active:opacity-60"
       >
         {hasTile && <ProductTile product={item} />}
         <View className="flex-1 gap-0.5">
