@@ -78,43 +78,47 @@ test('language and catalogue reach the account, and other phones can be signed o
   await expect(shop.sync.once()).rejects.toMatchObject({ code: 'signedOut' });
 });
 
-test('a contact picked from the address book while offline survives signing out', async ({
-  open,
-}) => {
-  const shop = await newShop();
-  const app = await open(shop, { path: '/contact-form' });
-  await app.sees('Pick from phone contacts');
-  await app.setOffline(true);
-  await app.setSwitches({ denied: ['contacts'] });
-  await app.tap('Pick from phone contacts');
-  await app.sees(app.t('sharing.contactsDenied'));
-  await app.shot('address-book-denied');
-  await app.setSwitches({ denied: [] });
-  await app.tap('Pick from phone contacts');
-  await app.sees('Which number?');
-  await app.shot('address-book-numbers');
-  await app.tap(/^01700-000042/);
-  await expect(app.find('textbox', 'Phone (optional)')).toHaveValue('01700-000042');
-  await app.tap('Save');
-  await app.sees('No entries yet');
-  await app.back();
+for (const look of LOOKS) {
+  test(`a contact picked from the address book while offline survives signing out (${look.language})`, async ({
+    open,
+  }) => {
+    const shop = await newShop();
+    const app = await open(shop, { ...look, path: '/contact-form' });
+    const { t } = app;
+    const number = app.format.phone('+8801700000042');
+    await app.sees(t('sharing.pickContact'));
+    await app.setOffline(true);
+    await app.setSwitches({ denied: ['contacts'] });
+    await app.tap(t('sharing.pickContact'));
+    await app.sees(t('sharing.contactsDenied'));
+    await app.shot('address-book-denied');
+    await app.setSwitches({ denied: [] });
+    await app.tap(t('sharing.pickContact'));
+    await app.sees(t('sharing.whichNumber'));
+    await app.shot('address-book-numbers');
+    await app.tap(starting(number));
+    await expect(app.find('textbox', t('ledger.contact.phone'))).toHaveValue(number);
+    await app.tap(t('kit.save'));
+    await app.sees(t('ledger.noEntries.title'));
+    await app.back();
 
-  await app.tap('Settings');
-  await app.tap('Sign out');
-  await app.sees('1 change is only on this phone.');
-  await app.shot('sign-out-unsent');
-  await app.tap('Keep changes and sign out');
-  await app.sees('Send code');
-  await app.setOffline(false);
-  await app.page.goto('/');
-  await signIn(app, shop.phone);
-  await app.sees('Abdul Mannan');
-  await expect.poll(() => shop.sync.once().then(() => stateOf(shop).contact.size)).toBe(1);
+    await app.tap(t('kit.settings'));
+    await app.tap(t('settings.signOut'));
+    await app.sees(t('settings.unsent', { count: 1 }));
+    await app.shot('sign-out-unsent');
+    await app.tap(t('settings.keepAndSignOut'));
+    await app.sees(t('welcome.sendCode'));
+    await app.setOffline(false);
+    await app.page.goto('/');
+    await signIn(app, shop.phone);
+    await app.sees('Abdul Mannan');
+    await expect.poll(() => shop.sync.once().then(() => stateOf(shop).contact.size)).toBe(1);
 
-  await app.tap('Settings');
-  await app.tap('Sign out');
-  await app.sees(app.t('settings.signOutBody'));
-  await app.shot('sign-out');
-  await app.tap('Sign out');
-  await app.sees('Send code');
-});
+    await app.tap(t('kit.settings'));
+    await app.tap(t('settings.signOut'));
+    await app.sees(t('settings.signOutBody'));
+    await app.shot('sign-out');
+    await app.tap(t('settings.signOut'));
+    await app.sees(t('welcome.sendCode'));
+  });
+}
