@@ -1,6 +1,14 @@
 import { expect, test } from 'vitest';
 import { differenceOf } from './difference';
-import { applyChange, costOf, hasMoved, NO_STOCK, type StockChange, stockValueOf } from './level';
+import {
+  applyChange,
+  costOf,
+  hasMoved,
+  lastCostOf,
+  NO_STOCK,
+  type StockChange,
+  stockValueOf,
+} from './level';
 import { alertStateOf, stockStatusOf } from './status';
 
 const fold = (...changes: StockChange[]) => changes.reduce(applyChange, NO_STOCK);
@@ -37,6 +45,11 @@ test.each<[string, StockChange[], number, number | undefined]>([
 test('stock is valued from the unrounded average, and never below zero', () => {
   expect(stockValueOf(fold(buy(24, 1000)))).toBe(100_000);
   expect(stockValueOf(fold(buy(24, 1000), sell(30)))).toBe(0);
+});
+
+test('the last cost is that of the last paid purchase, or as last typed', () => {
+  expect(lastCostOf(fold(count(10, 30), buy(24, 1000), buy(2, 0)), 24_000)).toBe(100_000);
+  expect(lastCostOf(fold(buy(24, 1000), count(undefined, 45)))).toBe(4500);
 });
 
 test('a cost alone does not fix the unit', () => {

@@ -1,7 +1,7 @@
 import type { Paisa } from '../money/amount';
 import { scale } from '../money/arithmetic';
 
-export interface Margin {
+interface Margin {
   /** Below zero when the price is under the cost. */
   profitPaisa: Paisa;
   /** Of the price, to one decimal. */

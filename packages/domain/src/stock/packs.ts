@@ -6,7 +6,7 @@ export function bulkPackOf({ packs }: Pick<Product, 'packs'>): Pack | undefined 
   return packs.filter(({ factor }) => factor > ONE).sort((a, b) => b.factor - a.factor)[0];
 }
 
-export interface Packed {
+interface Packed {
   pack: Pack;
   packQty: Quantity;
   looseQty: Quantity;

@@ -55,7 +55,7 @@ export function ProductPickerSheet({ title, onPick, onClose }: ProductPickerShee
       <SearchField label={t('stock.searchProducts')} value={query} onChangeText={setQuery} />
       <Card>
         {found.slice(0, MOST_SHOWN).map((product) => (
-          <ProductRow key={product.id} product={product} onPress={() => onPick(product)} />
+          <ProductRow key={product.id} product={product} onPress={onPick} />
         ))}
       </Card>
       {found.length > MOST_SHOWN && (

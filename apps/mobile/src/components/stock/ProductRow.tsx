@@ -1,46 +1,73 @@
 import { hasMoved } from '@jorakhata/domain/stock/level';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { stockStatusOf } from '@jorakhata/domain/stock/status';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { levelOf } from '@/database/selectors';
+import { usePace } from '@/hooks/stock/usePace';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
 import { ProductTile } from './ProductTile';
 import { StockPill } from './StockPill';
 import { packedText, rateText } from './wording';
 
 interface ProductRowProps {
   product: Product;
-  /** Shown under the stock when there is no warning and it fills no pack. */
-  remark?: string;
-  onPress: () => void;
+  onPress: (product: Product) => void;
 }
 
-export function ProductRow({ product, remark, onPress }: ProductRowProps): ReactNode {
+export const ProductRow = memo(function ProductRow({
+  product,
+  onPress,
+}: ProductRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const level = useBooks((state) => levelOf(state, product.id));
   const status = stockStatusOf(product, level);
+
+  function remark(): ReactNode {
+    if (product.archived) return <Pill tone="quiet" label={t('stock.filter.archived')} />;
+    if (status !== 'enough') return <StockPill status={status} />;
+    const packed = packedText(format, product, level.stockQty);
+    if (packed) return <Caption text={packed} />;
+    return level.soldQty > 0 && <Outlook productId={product.id} />;
+  }
+
   return (
     <Row
       leading={<ProductTile product={product} />}
       title={product.name}
       subtitle={rateText(format, product.salePricePaisa, product.unit)}
-      value={hasMoved(level) ? format.quantity(level.stockQty, product.unit) : undefined}
-      caption={
-        status === 'enough' ? (packedText(format, product, level.stockQty) ?? remark) : undefined
-      }
       trailing={
-        product.archived ? (
-          <Pill tone="quiet" label={t('stock.filter.archived')} />
-        ) : (
-          <StockPill status={status} />
-        )
+        <View className="max-w-[124px] items-end gap-0.5">
+          {hasMoved(level) && (
+            <Text bold className="text-right">
+              {format.quantity(level.stockQty, product.unit)}
+            </Text>
+          )}
+          {remark()}
+        </View>
       }
-      onPress={onPress}
+      onPress={() => onPress(product)}
     />
+  );
+});
+
+/** Reads from storage, so it is mounted only for rows in view that have something to tell. */
+function Outlook({ productId }: { productId: string }): ReactNode {
+  const { outlook } = usePace(productId, useToday());
+  return outlook !== undefined && <Caption text={outlook} />;
+}
+
+function Caption({ text }: { text: string }): ReactNode {
+  return (
+    <Text size="small" ink="quiet" className="text-right">
+      {text}
+    </Text>
   );
 }

@@ -1,6 +1,6 @@
 import type { Product } from '@jorakhata/domain/stock/product';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useKhata } from '@/providers/contexts';
 import {
   listProducts,
@@ -12,11 +12,10 @@ import {
 
 /** `products` is undefined until they are loaded. */
 export function useProductList(
-  typed: string,
+  query: string,
   filter: ProductFilter,
   order: ProductOrder,
 ): { products: Product[] | undefined; summary: ShelfSummary } {
-  const query = useDeferredValue(typed);
   const { state } = useKhata().books;
   const [{ product, stock, isShelfLoaded }, show] = useState(() => state.getState());
 

@@ -1,20 +1,20 @@
 import { nameOrBarcode } from '@jorakhata/domain/stock/forms';
+import type { Product } from '@jorakhata/domain/stock/product';
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { NoProducts } from '@/components/stock/list/NoProducts';
-import { PacedProductRow } from '@/components/stock/list/PacedProductRow';
 import { ProductFilters } from '@/components/stock/list/ProductFilters';
 import { ProductsMenu } from '@/components/stock/list/ProductsMenu';
+import { ProductRow } from '@/components/stock/ProductRow';
 import { ProductSearchField } from '@/components/stock/ProductSearchField';
 import { Button } from '@/components/ui/Button';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SortMenu } from '@/components/ui/SortMenu';
 import { useProductList } from '@/hooks/stock/useProductList';
 import { useFormat } from '@/hooks/useFormat';
-import { useToday } from '@/hooks/useToday';
 import {
   PRODUCT_ORDERS,
   type ProductFilter,
@@ -28,8 +28,8 @@ export function ProductsScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const today = useToday();
-  const [query, setQuery] = useState('');
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed);
   const [chosenOrder, setOrder] = useState<ProductOrder>();
   // What sells most without a cost leaves the largest hole in profit.
   const order = chosenOrder ?? (filter === 'noCost' ? 'sold' : 'name');
@@ -38,8 +38,11 @@ export function ProductsScreen({
   const sections = useMemo(() => products && [{ items: products }], [products]);
   const count = summary.counts.get('all') ?? 0;
   const hasProducts = [...summary.counts.values()].some(Boolean);
-  const open = (productId: string): void =>
-    navigation.navigate(filter === 'noCost' ? 'ProductForm' : 'Product', { productId });
+  const opens = filter === 'noCost' ? 'ProductForm' : 'Product';
+  const open = useCallback(
+    ({ id }: Product) => navigation.navigate(opens, { productId: id }),
+    [navigation, opens],
+  );
 
   return (
     <Screen
@@ -53,9 +56,9 @@ export function ProductsScreen({
       actions={<ProductsMenu hasProducts={hasProducts} />}
       header={
         <ProductSearchField
-          query={query}
-          onChange={setQuery}
-          onScanned={({ id }) => open(id)}
+          query={typed}
+          onChange={setTyped}
+          onScanned={open}
           trailing={
             <SortMenu
               value={order}
@@ -79,9 +82,7 @@ export function ProductsScreen({
         key={`${order} ${query === ''}`}
         sections={sections}
         keyOf={(product) => product.id}
-        renderItem={(product) => (
-          <PacedProductRow product={product} today={today} onPress={() => open(product.id)} />
-        )}
+        renderItem={(product) => <ProductRow product={product} onPress={open} />}
         header={
           hasProducts && (
             <ProductFilters

@@ -5,7 +5,7 @@ import { NO_STOCK, type StockLevel, stockValueOf } from '@jorakhata/domain/stock
 import type { Product } from '@jorakhata/domain/stock/product';
 import { stockStatusOf } from '@jorakhata/domain/stock/status';
 import type { BooksState } from '@/database/state';
-import { searchAllProducts, searchProducts } from './product-search';
+import { searchAllProducts } from './product-search';
 
 const STOCK_FILTERS = ['all', 'low', 'out', 'noCost', 'archived'] as const;
 export const PRODUCT_ORDERS = ['name', 'least', 'sold', 'value', 'recent'] as const;

@@ -61,7 +61,7 @@ export async function paceOf(books: Books, productId: string, today: Day): Promi
   };
 }
 
-export type DatedDelivery = Delivery & { occurredAt: Instant };
+type DatedDelivery = Delivery & { occurredAt: Instant };
 
 /** A product's latest purchases, newest first. */
 export async function deliveriesOf(
