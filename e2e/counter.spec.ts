@@ -132,9 +132,10 @@ for (const look of LOOKS) {
     await app.shot('line');
     await done();
     await app.fill(t('counter.search'), names.egg);
-    await app.sees(t('counter.newProduct', { name: names.egg }));
+    const hali = t('counter.pricePer', { price: money(50), unit: format.unit('hali') });
+    await app.sees(hali);
     await app.shot('sale-search');
-    await app.tap(t('counter.pricePer', { price: money(50), unit: format.unit('hali') }));
+    await app.tap(hali);
     await app.fill(t('counter.search'), format.digits('67.5'));
     await app.tap(starting(t('counter.addAmount', { amount: money(67.5) })));
 
