@@ -55,7 +55,7 @@ export function ContactLedgerScreen({
       title={name}
       subtitle={dotted(
         archived ? t('ledger.filter.archived') : standing,
-        phone && format.phone(phone),
+        !link && phone && format.phone(phone),
       )}
       actions={<ContactMenu contact={contact} isLinked={link !== undefined} />}
       header={
