@@ -1,7 +1,7 @@
 import type { Browser } from '@playwright/test';
 import { addProduct } from '@/services/stock/products';
 import { taka, units } from '../test/support/phones';
-import { browserWithCamera, pictureOf } from './support/camera';
+import { handFedCamera, pictureOf } from './support/camera';
 import type { Handset } from './support/handset';
 import { expect, LOOKS, newShop, test } from './support/test';
 
@@ -55,16 +55,17 @@ test('each printed label scans back to its product, on another phone', async ({
   const paper = await printAll(await open(shop, { path: '/labels' }), browser);
   const scenes = [];
   for (const label of await paper.getByRole('figure').all()) {
-    scenes.push({ picture: await pictureOf(paper, await label.screenshot()), seconds: 2 });
+    scenes.push({ picture: await pictureOf(paper, await label.screenshot()) });
   }
   await paper.close();
 
-  // The first label stays longer, while the decoder loads.
-  const camera = await browserWithCamera(scenes[0], ...scenes, { seconds: 30 });
-  const app = await open(shop, { path: '/shop', browser: camera });
+  const app = await open(shop, { path: '/shop' });
+  const show = await handFedCamera(app.page);
   await app.tap('Scan to sell');
-  await app.sees('Total · 4 items');
+  for (const [index, scene] of scenes.entries()) {
+    await show(scene);
+    await app.sees(app.t('counter.totalOf', { count: index + 1 }));
+  }
   await app.sees('৳2,215.00');
   await app.shot('labels-scanned');
-  await camera.close();
 });

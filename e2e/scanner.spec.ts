@@ -1,11 +1,11 @@
 import { addProduct } from '@/services/stock/products';
 import { taka, units } from '../test/support/phones';
-import { browserWithCamera } from './support/camera';
+import { handFedCamera } from './support/camera';
 import { expect, LOOKS, newShop, test } from './support/test';
 
 /** What is printed on each pack, and how its product was saved. */
 const PACKS = [
-  { format: 'ean13', code: '5030159003930', seconds: 5 },
+  { format: 'ean13', code: '5030159003930' },
   { format: 'ean8', code: '12104758' },
   { format: 'upca', code: '035017009029', saved: '0035017009029' },
   { format: 'upce', code: '04124498', saved: '041244000098' },
@@ -26,11 +26,14 @@ test('the camera reads every kind of barcode, and counts each showing once', asy
   }
   await shop.sync.once();
 
-  const scenes = [...PACKS, PACKS[0]].map((pack) => ({ seconds: 2, ...pack }));
-  const browser = await browserWithCamera(...scenes, { seconds: 30 });
-  const app = await open(shop, { path: '/shop', browser });
+  const app = await open(shop, { path: '/shop', width: 320 });
+  const show = await handFedCamera(app.page);
   await app.tap('Scan to sell');
-  for (const { format } of PACKS) await app.sees(format);
+  for (const pack of PACKS) {
+    await show(pack);
+    await app.sees(`${pack.format} added`);
+  }
+  await show(PACKS[0]);
   await app.sees('ean13: now 2 pieces');
   await app.sees('৳90.00');
 
@@ -43,7 +46,6 @@ test('the camera reads every kind of barcode, and counts each showing once', asy
 
   await app.tap('Save sale');
   await expect(app.page.locator('video')).toHaveCount(0);
-  await browser.close();
 });
 
 for (const look of LOOKS) {

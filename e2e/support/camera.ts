@@ -43,6 +43,26 @@ export async function browserWithCamera(...scenes: (Scene | string)[]): Promise<
   return browser.on('disconnected', () => rmSync(folder, { recursive: true }));
 }
 
+/**
+ * Gives a page a camera that shows one barcode until it is handed the next. A long video would
+ * run on while a busy machine falls behind.
+ */
+export async function handFedCamera(page: Page): Promise<(scene: Scene) => Promise<void>> {
+  const lens = await page.evaluateHandle((size) => {
+    const canvas = Object.assign(document.createElement('canvas'), size);
+    const view = new ImageData(size.width, size.height);
+    setInterval(() => canvas.getContext('2d').putImageData(view, 0, 0), 100);
+    navigator.mediaDevices.getUserMedia = () => Promise.resolve(canvas.captureStream());
+    return view.data.fill(255);
+  }, FRAME);
+  return (scene) =>
+    lens.evaluate(
+      (view, picture) =>
+        picture.forEach((grey, point) => view.fill(grey, point * 4, point * 4 + 3)),
+      Uint8Array.from(scene.picture ?? draw(scene)),
+    );
+}
+
 function* videoOf(scenes: Scene[]) {
   const { width, height } = FRAME;
   const colour = Buffer.alloc((width * height) / 2, NO_COLOUR);

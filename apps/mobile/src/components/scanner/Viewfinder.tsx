@@ -36,10 +36,13 @@ export function Viewfinder({
   const [isLit, setLit] = useState(false);
   const hasTurn = useCameraTurn();
   const onRead = useCountedReads(onShown);
-  const usualHeight = useWindowDimensions().height < SHORT_SCREEN ? 'h-32' : 'h-40';
+  const usualHeight = useWindowDimensions().height < SHORT_SCREEN ? 128 : 160;
   const dimAround = { boxShadow: `0 0 0 100px ${useColours().scrim}` };
   return (
-    <View className={`overflow-hidden rounded-2xl bg-night ${isTall ? 'h-60' : usualHeight}`}>
+    <View
+      className="overflow-hidden rounded-2xl bg-night"
+      style={{ height: isTall ? 240 : usualHeight }}
+    >
       {isAllowed && hasTurn && (
         <CameraView
           style={StyleSheet.absoluteFill}
@@ -66,7 +69,7 @@ export function Viewfinder({
 
 function CornerButton(button: IconButtonProps): ReactNode {
   return (
-    <View className="z-10 self-start rounded-xl bg-scrim">
+    <View className="self-start rounded-xl bg-scrim" style={{ zIndex: 1 }}>
       <IconButton look="header" {...button} />
     </View>
   );
