@@ -22,7 +22,7 @@ export class Handset {
 
   /** The open sheet if there is one, and otherwise the app. */
   get screen() {
-    return this.page.locator('#root, [aria-modal]').last();
+    return this.page.locator('#root, [aria-modal]:visible').last();
   }
 
   /** A string is the whole name, and a pattern may be part of it. */
@@ -30,8 +30,10 @@ export class Handset {
     return this.screen.getByRole(role, { name, exact: true });
   }
 
+  /** A toast stands above an open sheet, so it counts too. */
   text(text: Name) {
-    return this.screen.getByText(text, { exact: true }).filter({ visible: true });
+    const onTop = this.screen.or(this.page.getByRole('alert'));
+    return onTop.getByText(text, { exact: true }).filter({ visible: true });
   }
 
   tap = (name: Name) => this.find('button', name).first().click();

@@ -2,10 +2,11 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '@/components/layout/AboveKeyboard';
 import { Fault, FaultBoundary } from '@/components/layout/FaultBoundary';
+import { Splash } from '@/components/layout/Splash';
 import { LockGate } from '@/components/lock/LockGate';
 import { Toasts } from '@/components/ui/Toasts';
 import type { Device } from '@/device/device';
@@ -50,13 +51,15 @@ function Opening(): ReactNode {
   }, [account, device]);
 
   if (account === 'failed') return <Fault onRetry={() => setAccount('opening')} />;
-  if (account === 'opening' || !(hasFonts || fontError)) return <View className="flex-1 bg-sky" />;
+  if (account === 'opening' || !(hasFonts || fontError)) return <Splash />;
   return (
     <AccountContext value={account}>
-      <LockGate>
-        <Gate />
-        <Toasts />
-      </LockGate>
+      <AboveKeyboard>
+        <LockGate>
+          <Gate />
+          <Toasts />
+        </LockGate>
+      </AboveKeyboard>
     </AccountContext>
   );
 }

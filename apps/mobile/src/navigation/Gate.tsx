@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { Overlays } from '@/components/layout/Overlay';
 import { TwinPrompts } from '@/components/matching/TwinPrompts';
 import { Confirmations } from '@/components/ui/Confirmations';
 import { useBooks } from '@/hooks/useBooks';
@@ -29,7 +30,9 @@ function SignedIn(): ReactNode {
   if (!hasProfile) return <NameScreen />;
   return (
     <TwinPrompts>
-      <Navigator />
+      <Overlays>
+        <Navigator />
+      </Overlays>
     </TwinPrompts>
   );
 }

@@ -7,7 +7,7 @@ export function useColours(): Colours {
   return coloursFor(useColorScheme());
 }
 
-/** Gives the colour classes their light or dark values. Each modal needs one of its own. */
+/** Gives the colour classes their light or dark values. */
 export function Themed({ children }: { children: ReactNode }): ReactNode {
   const colours = useColours();
   const variables = useMemo(() => vars(colours), [colours]);

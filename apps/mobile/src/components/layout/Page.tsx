@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export interface PageProps {
@@ -12,11 +12,11 @@ export interface PageProps {
   floating?: ReactNode;
 }
 
-/** The frame of every screen, clear of the keyboard and the phone's bars. */
+/** The frame of every screen, clear of the phone's bars. */
 export function Page({ masthead, children, footer, floating }: PageProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+    <View className="flex-1 bg-page">
       {masthead}
       <View className="flex-1" style={{ marginBottom: footer ? 0 : bottom }}>
         {children}
@@ -34,7 +34,7 @@ export function Page({ masthead, children, footer, floating }: PageProps): React
           {footer}
         </View>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -19,6 +20,7 @@ export function TabBar({
   tabs,
 }: BottomTabBarProps & { tabs: Record<string, TabLook> }): ReactNode {
   const format = useFormat();
+  if (useIsKeyboardUp()) return null;
   return (
     <View className="bg-page px-2.5" style={{ paddingBottom: Math.max(insets.bottom, 10) }}>
       <View

@@ -4,10 +4,7 @@ import { useStore } from 'zustand';
 import { useLock } from '@/hooks/lock/useLock';
 import { LockScreen } from './LockScreen';
 
-/**
- * Puts the lock screen over its children, which stay mounted and so keep what was typed.
- * A modal is drawn above everything else, so each needs one of its own.
- */
+/** Puts the lock screen over its children, which stay mounted and so keep what was typed. */
 export function Veil({ children }: { children: ReactNode }): ReactNode {
   const isHidden = useStore(useLock().state, ({ isLocked, isCovered }) => isLocked || isCovered);
   return (

@@ -1,20 +1,16 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  View,
-} from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsLocked } from '@/hooks/lock/useLock';
-import { Themed } from '@/providers/Themed';
-import { Veil } from '../lock/Veil';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useDevice } from '@/providers/contexts';
+import { FaultBoundary } from '../layout/FaultBoundary';
+import { Overlay } from '../layout/Overlay';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { Toasts } from './Toasts';
+
+const FADE = { duration: 150 };
 
 interface SheetProps {
   title: string;
@@ -27,47 +23,44 @@ interface SheetProps {
 /** A panel over the foot of the screen. It shows for as long as it is mounted. */
 export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNode {
   const { t } = useTranslation();
+  const { crashes } = useDevice();
   const { top, bottom } = useSafeAreaInsets();
-  const isLocked = useIsLocked();
+  const opacity = useSharedValue(useReducedMotion() ? 1 : 0);
+  useEffect(() => opacity.set(withTiming(1, FADE)), [opacity]);
+  useBackButton(onClose);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={isLocked ? () => BackHandler.exitApp() : onClose}
-    >
-      <Themed>
-        <Veil>
-          <KeyboardAvoidingView
-            behavior="padding"
-            className="flex-1 justify-end bg-scrim"
-            style={{ paddingTop: top + 24 }}
+    <Overlay>
+      <Animated.View style={[StyleSheet.absoluteFill, { opacity, paddingTop: top + 24 }]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          className="absolute inset-0 bg-scrim"
+        />
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          className="mt-auto w-full max-w-[430px] shrink self-center rounded-t-3xl bg-page"
+          style={{ paddingBottom: bottom }}
+        >
+          <View className="flex-row items-center py-2 pl-4 pr-2">
+            <Text role="heading" size="lead" bold className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('kit.close')} onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-3 px-4 pb-4"
           >
-            <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
-            <View
-              className="w-full max-w-[430px] shrink self-center rounded-t-3xl bg-page"
-              style={{ paddingBottom: bottom }}
-            >
-              <View className="flex-row items-center py-2 pl-4 pr-2">
-                <Text role="heading" size="lead" bold className="flex-1">
-                  {title}
-                </Text>
-                <IconButton icon="close" label={t('kit.close')} onPress={onClose} />
-              </View>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-3 px-4 pb-4"
-              >
-                {children}
-              </ScrollView>
-              {footer && <View className="gap-2 px-4 pb-4">{footer}</View>}
-            </View>
-          </KeyboardAvoidingView>
-          <Toasts />
-        </Veil>
-      </Themed>
-    </Modal>
+            <FaultBoundary crashes={crashes}>{children}</FaultBoundary>
+          </ScrollView>
+          {footer && <View className="gap-2 px-4 pb-4">{footer}</View>}
+        </View>
+      </Animated.View>
+    </Overlay>
   );
 }

@@ -1,8 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { toast } from '@/hooks/toast';
 import { Notice, type NoticeProps } from './Notice';
 
 function look(notice: Pick<NoticeProps, 'tone' | 'icon'>): ToastConfig[string] {
@@ -27,8 +26,6 @@ const LOOKS: ToastConfig = {
 /** Where toasts appear. They take no taps, so they never stand between a thumb and the next sale. */
 export function Toasts(): ReactNode {
   const { top } = useSafeAreaInsets();
-  // A toast raised as a sheet closes would otherwise close with it.
-  useEffect(() => toast.resume, []);
   return (
     <View pointerEvents="none" className="absolute inset-0">
       <Toast config={LOOKS} type="done" topOffset={top + 12} />

@@ -6,6 +6,7 @@ import { Platform, View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 import { toast } from '@/hooks/toast';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useFormat } from '@/hooks/useFormat';
 import { useSignInCall } from '@/hooks/useSignInCall';
 import { useAccount } from '@/providers/contexts';
@@ -23,6 +24,7 @@ export function CodeStep({ phone, onBack }: { phone: string; onBack: () => void 
   const { call, isOffline, problem } = useSignInCall();
   const [attempt, isChecking] = useAttempt();
   const [code, setCode] = useState('');
+  useBackButton(onBack);
 
   function type(text: string): void {
     const digits = toLatinDigits(text).replace(/\D/g, '');

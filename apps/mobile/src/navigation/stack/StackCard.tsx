@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -29,6 +29,11 @@ export function StackCard({ isTop, onBack, children }: StackCardProps): ReactNod
   const offset = useSharedValue(onBack && !isStill ? width : 0);
   const slid = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, SLIDE)), [offset]);
+
+  // A covered field would keep the keyboard, and take what is typed.
+  useLayoutEffect(() => {
+    if (!isTop) Keyboard.dismiss();
+  }, [isTop]);
 
   // Android has a back gesture of its own on this edge.
   const edgeSwipe = Gesture.Pan()
