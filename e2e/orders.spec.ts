@@ -6,6 +6,7 @@ import {
   linkedPair,
   OIL_CODE,
   order,
+  productsNamed,
   proposalOn,
   repriceSack,
   stockOf,

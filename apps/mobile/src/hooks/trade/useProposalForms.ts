@@ -27,12 +27,11 @@ export function useProposalForms({ id, contactId, terms }: Proposal): ProposalFo
       };
     }
     case 'saleReturn':
-    case 'purchaseReturn':
-      return {
-        revise: () =>
-          navigation.navigate('ReturnForm', { billId: terms.correctsId, documentId: id }),
-        copy: () => navigation.navigate('ReturnForm', { billId: terms.correctsId }),
-      };
+    case 'purchaseReturn': {
+      const openForm = (): void =>
+        navigation.navigate('ReturnForm', { billId: terms.correctsId, documentId: id });
+      return { revise: openForm, copy: openForm };
+    }
     case 'entry': {
       const { direction, amountPaisa, correctsId } = terms;
       return {
