@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { unsentCount } from '@/database/outbox';
 import { importProducts } from '@/services/import/import-products';
-import { addProduct } from '@/services/stock/products';
+import { addProduct, changeProduct } from '@/services/stock/products';
 import { openMarket } from '../support/market';
 import { offlinePhone, refusalCodes, restart, stateOf } from '../support/phones';
 import { importFile, shelfOf } from './files';
@@ -40,6 +40,8 @@ test.each([
   ['a shared name and another barcode', ',Soap,12104758', ',Soap,8941100500392', 'added'],
   ['a shared barcode and another SKU', 'A,Pen,12104758', 'B,Red pen,12104758', 'added'],
   ['a shared SKU and nothing else alike', '1,Pen,12104758', '1,Oil,8941100500392', 'added'],
+  ['a shared stand-in for no barcode', ',Oil,0', ',Tea,0', 'added'],
+  ['a shared short code and nothing else alike', ',Oil,loose', ',Tea,loose', 'added'],
   ['a shared rounded code', '8.9411E+12,Oil,8.9411E+12', '8.9411E+12,Tea,8.9411E+12', 'added'],
 ])('a later row with %s', async (_, first, second, result) => {
   const phone = await offlinePhone();
@@ -72,7 +74,22 @@ test('an empty, zero or bad cell takes nothing away from a product', async () =>
   };
   await addProduct(phone, details, { qty: 4000, unitCostPaisa: 17000 });
   await importFile(phone, 'Name,Price,Cost,Stock,Category,Barcode\nOil,?,0,,,12104758', true);
+  await importFile(phone, 'Name,Price,Barcode\nOil,0.00,0');
   expect(shelfOf(phone)).toMatchObject([{ ...details, qty: 4000, costPaisa: 17000 }]);
+});
+
+test('a new price reaches the packs that sell for what they hold, typed or imported', async () => {
+  const phone = await offlinePhone();
+  const packs = [
+    { name: 'hali', factor: 4000, pricePaisa: 5200, barcodes: [] },
+    { name: 'dozen', factor: 12000, pricePaisa: 15000, barcodes: [] },
+  ];
+  const packPrices = () => shelfOf(phone)[0].packs.map(({ pricePaisa }) => pricePaisa);
+  const egg = await addProduct(phone, { name: 'Egg', salePricePaisa: 1300, packs });
+  await importFile(phone, 'Name,Price\nEgg,14');
+  expect(packPrices()).toEqual([5600, 15000]);
+  await changeProduct(phone, egg.id, { salePricePaisa: 1500 });
+  expect(packPrices()).toEqual([6000, 15000]);
 });
 
 test('a row in another unit leaves a stocked product alone', async () => {

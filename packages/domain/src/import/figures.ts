@@ -1,5 +1,6 @@
 import type { Paisa } from '../money/amount';
 import type { Quantity } from '../money/quantity';
+import { PACK_UNITS } from '../stock/units';
 import { type CellReader, readAmount, readLabel, readStock, readThreshold } from './cells';
 import type { Role } from './headings';
 import type { RowReader } from './row-reader';
@@ -18,25 +19,36 @@ export interface Figures {
 /** People write the unit into the cell too: "20 kg", "75/kg", "৭৫ টাকা কেজি". */
 const WITH_UNIT = /^(.{1,30}?) ?(?:\/ ?|per |প্রতি )?(\p{L}[\p{L}\p{M}.]*)$/u;
 
+/** Goods are often stocked in one of these and priced in another: 2 sacks, at 75 a kg. */
+const SELDOM_PRICED: readonly string[] = [...PACK_UNITS, 'gram'];
+
+function splitUnit(text: string, read: CellReader<number>): [bare: string, unit?: string] {
+  if (/\d$/.test(text)) return [text];
+  const [, bare, word] = WITH_UNIT.exec(text) ?? [];
+  const unit = word && usualUnitFor(word);
+  return unit && bare && 'value' in read(bare) ? [bare, unit] : [text];
+}
+
 export function figuresIn(reader: RowReader): Figures {
   const named = reader.value('unit', readLabel);
   let unit = named && unitNamed(named);
 
   function figure(role: Role, read: CellReader<number>): number | undefined {
     const text = reader.text(role);
-    if (/(^|\d)$/.test(text)) return reader.value(role, read, text);
-    const [, bare, word] = WITH_UNIT.exec(text) ?? [];
-    const own = word && usualUnitFor(word);
-    if (!own || !bare || 'cause' in read(bare)) return reader.value(role, read, text);
+    if (!text) return undefined;
+    const [bare, own = named ? undefined : reader.headedUnit(role)] = splitUnit(text, read);
+    if (!unit && own && role !== 'price' && SELDOM_PRICED.includes(own)) {
+      reader.note({ role, text, cause: 'unitGuessed', outcome: 'kept' });
+    }
     unit ??= own;
-    if (own === unit) return reader.value(role, read, bare);
+    if (!own || own === unit) return reader.value(role, read, bare);
     reader.note({ role, text, cause: 'otherUnit', outcome: 'cellLeftOut' });
     return undefined;
   }
 
   const figures = {
-    salePricePaisa: figure('price', readAmount),
     // Other programs write 0 for a price that nobody typed.
+    salePricePaisa: figure('price', readAmount) || undefined,
     costPaisa: figure('cost', readAmount) || undefined,
     wholesalePricePaisa: figure('wholesalePrice', readAmount) || undefined,
     stockQty: figure('stock', readStock),

@@ -104,5 +104,12 @@ export function meaningOf(heading: string): Meaning | undefined {
   const [main = '', aside = ''] = heading
     .replace(/\b(in )?(tk|taka|bdt)\b|টাকা/gi, '')
     .split(/[([]/);
-  return lookUp(aside + main) ?? lookUp(main);
+  return lookUp(aside + main) ?? lookUp(main) ?? priceMeaningOf(main);
+}
+
+/** "Price/kg" is a price, though any plain one beats it. "Qty/carton" is no stock. */
+function priceMeaningOf(heading: string): Meaning | undefined {
+  const role = lookUp(heading.replace(/(\/| per | প্রতি ).*/i, ''))?.role;
+  const isPrice = role === 'price' || role === 'cost' || role === 'wholesalePrice';
+  return isPrice ? { role, rank: Number.MAX_SAFE_INTEGER } : undefined;
 }

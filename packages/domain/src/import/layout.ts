@@ -1,5 +1,5 @@
 import { isRepeatable, meaningOf, PACK_ROLES, type Role } from './headings';
-import { MAX_ROWS, UnusableFile } from './problems';
+import { LAST_ROW, UnusableFile } from './problems';
 
 /** A CSV file, or one sheet of a workbook. Cells are trimmed, and empty rows keep their place. */
 export interface Table {
@@ -49,16 +49,16 @@ function firstRowOf(rows: Table['rows']): number {
   const top = rows.slice(0, TOP_ROWS).map((row) => row.filter(Boolean));
   const width = Math.max(...top.map((row) => row.length));
   const full = top.findIndex((row) => row.length === width);
-  if (known > 1) return index + 1;
+  if (known > 1 || (known === 1 && width === 1)) return index + 1;
   return top[full]?.every((cell) => /\p{L}/u.test(cell)) ? full + 1 : 0;
 }
 
 export function layoutOf(table: Table): Layout {
   const { rows } = table;
   const firstRow = firstRowOf(rows);
-  const rowCount = rows.findLastIndex((row) => row.some(Boolean)) + 1 - firstRow;
-  if (rowCount > MAX_ROWS) throw new UnusableFile('tooManyRows');
-  if (rowCount < 1) throw new UnusableFile('empty');
+  const lastRow = rows.findLastIndex((row) => row.some(Boolean)) + 1;
+  if (lastRow > LAST_ROW) throw new UnusableFile('tooManyRows');
+  if (lastRow <= firstRow) throw new UnusableFile('empty');
 
   const start = Math.max(firstRow - 1, 0);
   const width = Math.max(

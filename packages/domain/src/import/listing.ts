@@ -1,6 +1,7 @@
-import { codeKey, hasBadCheckDigit } from '../barcode/code';
+import { hasBadCheckDigit } from '../barcode/code';
 import { id } from '../fields/stored';
-import { MAX_BARCODES, MAX_PACKS, type Pack, type Product } from '../stock/product';
+import { distinctCodes, MAX_BARCODES, MAX_PACKS, type Pack, type Product } from '../stock/product';
+import { matchKey } from '../text/search';
 import {
   readAmount,
   readBarcode,
@@ -23,14 +24,9 @@ export interface Listing extends Figures, Partial<Omit<Product, 'updatedAt' | 'p
   isByWeight?: boolean;
 }
 
-export function distinctCodes(codes: string[]): string[] {
-  if (codes.length < 2) return codes;
-  const keys = codes.map(codeKey);
-  return codes.filter((code, index) => keys.indexOf(codeKey(code)) === index);
-}
-
 function barcodesIn(reader: RowReader, role: 'barcodes' | 'packBarcodes', text: string): string[] {
-  const typed = splitBarcodes(text);
+  // Other programs write 0 for a product that has no code.
+  const typed = splitBarcodes(text).filter((code) => !/^0+$/.test(code));
   if (typed.length > MAX_BARCODES) {
     reader.note({ role, text, cause: 'tooManyBarcodes', outcome: 'cellLeftOut' });
     return [];
@@ -43,11 +39,18 @@ function barcodesIn(reader: RowReader, role: 'barcodes' | 'packBarcodes', text: 
 }
 
 /** All of the row's packs or none, so that one bad cell never takes a pack off a product. */
-function packsIn(reader: RowReader): Pack[] | undefined {
+function packsIn(reader: RowReader, unit = ''): Pack[] | undefined {
+  const taken = new Set([unit.toLowerCase()]);
   const names = reader.texts('packName').slice(0, MAX_PACKS);
   const packs = names.flatMap((text, nth): Pack[] => {
     const name = reader.value('packName', readLabel, text);
     if (!name) return [];
+    const key = matchKey(unitNamed(name));
+    if (taken.has(key)) {
+      reader.note({ role: 'packName', text, cause: 'repeated', outcome: 'cellLeftOut' });
+      return [];
+    }
+    taken.add(key);
     const factor = reader.needed('packSize', readPackSize, reader.text('packSize', nth));
     const pricePaisa = reader.needed('packPrice', readAmount, reader.text('packPrice', nth));
     const wholesale = reader.text('packWholesalePrice', nth);
@@ -61,16 +64,17 @@ function packsIn(reader: RowReader): Pack[] | undefined {
 
 export function listingIn(reader: RowReader, name: string): Listing {
   const exportedId = reader.text('id').toLowerCase();
+  const figures = figuresIn(reader);
   return {
     row: reader.row,
     name,
     id: exportedId ? id.safeParse(exportedId).data : undefined,
     sku: reader.value('sku', readSku),
-    ...figuresIn(reader),
+    ...figures,
     isByWeight: reader.value('byWeight', readYesOrNo),
     category: reader.value('category', readLabel),
     barcodes: barcodesIn(reader, 'barcodes', reader.texts('barcodes').join('|')),
-    packs: packsIn(reader),
+    packs: packsIn(reader, figures.unit),
     published: reader.value('published', readYesOrNo),
     archived: reader.value('archived', readYesOrNo),
   };

@@ -1,4 +1,5 @@
 import { codeKey, hasBadCheckDigit } from '../barcode/code';
+import { hasGtinLength } from '../barcode/gtin';
 import type { Product } from '../stock/product';
 import { compareText } from '../text/order';
 import { matchKey } from '../text/search';
@@ -48,7 +49,8 @@ const CLUES: readonly Clue[] = [
   { keysOf: ({ name, codes }) => [[name, ...codes].join('\n')], rulesOut: skusDiffer },
   { keysOf: ({ name, codes }) => codes.map((code) => `${name}\n${code}`), rulesOut: skusDiffer },
   { keysOf: ({ name }) => [name], rulesOut: (a, b) => skusDiffer(a, b) || codesDiffer(a, b) },
-  { keysOf: ({ codes }) => codes, rulesOut: skusDiffer },
+  // Only a full product number says enough to give a product another name.
+  { keysOf: ({ codes }) => codes.filter(hasGtinLength), rulesOut: skusDiffer },
 ];
 
 /** Keeps a file of thousands of namesakes from being compared with every other. */

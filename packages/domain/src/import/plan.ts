@@ -1,8 +1,15 @@
 import type { CountItem } from '../documents/stock';
 import { costOf, hasMoved, NO_STOCK, type StockLevel } from '../stock/level';
-import { MAX_BARCODES, packSchema, type Product, productSchema } from '../stock/product';
+import { packsAtPrice } from '../stock/packs';
+import {
+  distinctCodes,
+  MAX_BARCODES,
+  packSchema,
+  type Product,
+  productSchema,
+} from '../stock/product';
 import { DEFAULT_UNIT } from '../stock/units';
-import { distinctCodes, type Listing } from './listing';
+import type { Listing } from './listing';
 import { pair } from './pairing';
 import type { RowProblem } from './problems';
 import type { Reading } from './read-table';
@@ -64,7 +71,7 @@ function detailsOf(listing: Listing, held: Product | undefined): Details {
     sku: listing.sku ?? held?.sku,
     photoId: held?.photoId,
     barcodes,
-    packs: packs ?? held?.packs ?? [],
+    packs: packs ?? (held ? packsAtPrice(held, listing.salePricePaisa) : []),
     published: listing.published ?? held?.published ?? false,
     archived: listing.archived ?? held?.archived ?? false,
   };

@@ -3,6 +3,8 @@ import type { Role } from './headings';
 
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_ROWS = 20_000;
+/** The lowest row that may be filled, counting one row of headings. */
+export const LAST_ROW = MAX_ROWS + 1;
 
 type FileProblem = 'tooLarge' | 'tooManyRows' | 'notATable' | 'damaged' | 'empty' | 'openQuote';
 
@@ -31,6 +33,7 @@ export type CellProblem =
   | 'totalRow'
   | 'extraCells'
   | 'otherUnit'
+  | 'unitGuessed'
   | 'unitFixed';
 
 export interface RowProblem {

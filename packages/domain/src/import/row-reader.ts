@@ -3,6 +3,7 @@ import { type CellReader, isNothing } from './cells';
 import type { Role } from './headings';
 import type { Layout } from './layout';
 import type { RowProblem } from './problems';
+import { unitInHeading } from './unit-words';
 
 const FIGURES: readonly Role[] = [
   'price',
@@ -22,24 +23,30 @@ const TWO_WAY_FIGURE = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/;
 interface Columns {
   /** A role's columns, in the order that their headings number them. */
   places: Partial<Record<Role, number[]>>;
+  /** The unit that each column's heading names. */
+  units: (string | undefined)[];
   decimalMark: 'point' | 'comma' | 'unclear';
 }
 
-export function columnsOf({ table, firstRow, headings, roles }: Layout): Columns {
+export function columnsOf(layout: Layout): Columns {
+  const { headings, roles } = layout;
   const numbers = headings.map((heading) => Number(/\d+/.exec(toLatinDigits(heading)) ?? 0));
   const places: Columns['places'] = {};
   for (const column of [...roles.keys()].sort((a, b) => (numbers[a] ?? 0) - (numbers[b] ?? 0))) {
     const role = roles[column];
     if (role) (places[role] ??= []).push(column);
   }
+  const figures = FIGURES.flatMap((role) => places[role] ?? []);
+  return { places, units: headings.map(unitInHeading), decimalMark: markIn(layout, figures) };
+}
 
-  const columns = FIGURES.flatMap((role) => places[role] ?? []);
+function markIn({ table, firstRow }: Layout, columns: readonly number[]): Columns['decimalMark'] {
   const has = (pattern: RegExp): boolean =>
     table.rows.slice(firstRow).some((row) => columns.some((at) => pattern.test(row[at] ?? '')));
-  if (!has(/\d,\d\d?$/) || has(/\d\.\d\d?$/)) return { places, decimalMark: 'point' };
+  if (!has(/\d,\d\d?$/) || has(/\d\.\d\d?$/)) return 'point';
   // Spreadsheets separate with semicolons where a comma is the decimal mark. Elsewhere, a figure
   // such as 12,50 may be only a slip.
-  return { places, decimalMark: table.separator === ';' ? 'comma' : 'unclear' };
+  return table.separator === ';' ? 'comma' : 'unclear';
 }
 
 /** Takes values from one row, and notes each cell that has none to give. */
@@ -63,6 +70,11 @@ export class RowReader {
     if (!text || (role !== 'name' && isNothing(text))) return '';
     if (this.columns.decimalMark !== 'comma' || !FIGURES.includes(role)) return text;
     return text.replace(/[.,]/g, (mark) => (mark === ',' ? '.' : ','));
+  }
+
+  headedUnit(role: Role): string | undefined {
+    const column = this.columns.places[role]?.[0];
+    return column === undefined ? undefined : this.columns.units[column];
   }
 
   value<Value>(role: Role, read: CellReader<Value>, text = this.text(role)): Value | undefined {

@@ -1,4 +1,4 @@
-import type { UsualUnit } from '../stock/units';
+import { DEFAULT_UNIT, type UsualUnit } from '../stock/units';
 import { matchKey } from '../text/search';
 
 const SPELLINGS: Record<UsualUnit, string> = {
@@ -30,7 +30,15 @@ const UNITS = new Map(
 
 /** The usual unit that a word such as "Pcs." or "কেজি" stands for. */
 export function usualUnitFor(word: string): string | undefined {
-  return UNITS.get(matchKey(word).replaceAll('.', ''));
+  return UNITS.get(matchKey(word.normalize('NFKC')).replaceAll('.', ''));
+}
+
+/** The one unit that a heading ends with: "Stock (kg)", "Price per kg". Pieces go without saying. */
+export function unitInHeading(heading: string): string | undefined {
+  const [, last = ''] = /(?:[(/]|\bper |\bin |প্রতি ) ?([\p{L}\p{M}.]+)\)?$/iu.exec(heading) ?? [];
+  const unit = usualUnitFor(last);
+  const named = heading.split(/[^\p{L}\p{M}]+/u).filter(usualUnitFor);
+  return named.length === 1 && unit !== DEFAULT_UNIT ? unit : undefined;
 }
 
 export function unitNamed(word: string): string {

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { positiveQuantity, quantity } from '../fields/stored';
 import {
   editsOf,
+  formSchemaFor,
   nameOrBarcode,
   packFormSchema,
   productFormSchema,
@@ -59,6 +60,15 @@ test('an edit holds only what was changed, a cleared field included', () => {
     name: 'Sugar',
     lowStockAt: undefined,
   });
+});
+
+test('a stock or cost that the books know cannot be emptied', () => {
+  const opened = { ...typed, qty: '10', unitCostPaisa: '66' };
+  expect(problemsOf(formSchemaFor(opened), typed)).toEqual([
+    'unitCostPaisa required',
+    'qty required',
+  ]);
+  expect(problemsOf(formSchemaFor(typed), typed)).toBeUndefined();
 });
 
 test('a pack with no price sells for what its units do', () => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { codeKey, typedBarcode } from '../barcode/code';
+import { typedBarcode } from '../barcode/code';
 import { problem } from '../fields/problem';
 import {
   id,
@@ -16,14 +16,11 @@ import { lineTotal, scale } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
 import { toLatinDigits } from '../text/digits';
 import { matchKey } from '../text/search';
-import { type Pack, packSchema } from './product';
+import { distinctCodes, type Pack, packSchema } from './product';
 
-/** Empty boxes are dropped, and so is a second spelling of one code. */
-const typedBarcodes = z.array(orBlank(typedBarcode)).transform((typed) => {
-  const codes = typed.filter((code) => code !== undefined);
-  const keys = codes.map(codeKey);
-  return codes.filter((code, index) => keys.indexOf(codeKey(code)) === index);
-});
+const typedBarcodes = z
+  .array(orBlank(typedBarcode))
+  .transform((typed) => distinctCodes(typed.filter((code) => code !== undefined)));
 
 export const quickProductFormSchema = z.object({
   name: typedText(name),
@@ -50,6 +47,16 @@ export const productFormSchema = quickProductFormSchema
 
 export type TypedProduct = z.input<typeof productFormSchema>;
 export type FilledProduct = z.output<typeof productFormSchema>;
+
+/** Stock and cost come from the product's history, so once known they can only be corrected. */
+export function formSchemaFor(opened: TypedProduct): typeof productFormSchema {
+  return productFormSchema.superRefine((filled, context) => {
+    for (const field of ['unitCostPaisa', 'qty'] as const) {
+      if (opened[field] === '' || filled[field] !== undefined) continue;
+      context.addIssue({ code: 'custom', path: [field], message: problem('required').error });
+    }
+  });
+}
 
 /**
  * Only what the user changed. A stock figure that was merely shown must not become a count, which

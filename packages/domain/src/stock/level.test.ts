@@ -28,6 +28,7 @@ test.each<[string, StockChange[], number, number | undefined]>([
   ['a purchase is averaged in', [count(10, 100), buy(10, 1200)], 20_000, 11_000],
   ['a purchase replaces an unknown cost', [count(10), buy(10, 1200)], 20_000, 12_000],
   ['a purchase replaces the cost of stock below zero', [count(-2, 90), buy(20, 660)], 18_000, 3300],
+  ['a free sample says nothing of an unknown cost', [count(10), buy(1, 0)], 11_000, undefined],
   ['a count keeps the cost', [buy(10, 1000), count(4)], 4000, 10_000],
   ['a typed cost keeps the stock', [buy(10, 1000), count(undefined, 90)], 10_000, 9000],
   [

@@ -74,7 +74,14 @@ export function applyChange(level: StockLevel, change: StockChange): StockLevel 
   }
 }
 
-function averageCost(level: StockLevel, boughtQty: Quantity, totalPaisa: Paisa): number {
+function averageCost(
+  level: StockLevel,
+  boughtQty: Quantity,
+  totalPaisa: Paisa,
+): number | undefined {
+  // A free sample does not make the goods that were there free too.
+  if (totalPaisa === 0 && level.costMilliPaisa === undefined && level.stockQty > 0)
+    return undefined;
   const heldQty = level.costMilliPaisa === undefined ? 0 : Math.max(level.stockQty, 0);
   const heldValue = BigInt(heldQty) * BigInt(level.costMilliPaisa ?? 0);
   const boughtValue = BigInt(totalPaisa) * BigInt(MILLI * ONE);

@@ -1,9 +1,23 @@
+import { MAX_PAISA, type Paisa } from '../money/amount';
+import { lineTotal } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
 import type { Pack, Product } from './product';
 
 /** The pack that goods are bought and stacked in: the largest that holds more than one unit. */
 export function bulkPackOf({ packs }: Pick<Product, 'packs'>): Pack | undefined {
   return packs.filter(({ factor }) => factor > ONE).sort((a, b) => b.factor - a.factor)[0];
+}
+
+/** A pack that sells for just what its units do follows their price. Any other keeps its own. */
+export function packsAtPrice(
+  { packs, salePricePaisa }: Pick<Product, 'packs' | 'salePricePaisa'>,
+  unitPricePaisa: Paisa = salePricePaisa,
+): Pack[] {
+  return packs.map((pack) =>
+    pack.pricePaisa === lineTotal(pack.factor, salePricePaisa)
+      ? { ...pack, pricePaisa: Math.min(lineTotal(pack.factor, unitPricePaisa), MAX_PAISA) }
+      : pack,
+  );
 }
 
 interface Packed {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { codeKey } from '../barcode/code';
 import { id, label, name, paisa, positiveQuantity, quantity, recordBase } from '../fields/stored';
 
 export const MAX_BARCODES = 20;
@@ -34,3 +35,10 @@ export const productSchema = recordBase.extend({
 
 export type Pack = z.infer<typeof packSchema>;
 export type Product = z.infer<typeof productSchema>;
+
+/** A product keeps only the first spelling of a code. */
+export function distinctCodes(codes: string[]): string[] {
+  if (codes.length < 2) return codes;
+  const keys = codes.map(codeKey);
+  return codes.filter((code, index) => keys.indexOf(codeKey(code)) === index);
+}

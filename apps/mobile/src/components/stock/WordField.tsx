@@ -41,10 +41,11 @@ export function WordField<Values extends FieldValues, Saved>({
   } = useController({ control, name });
   const [isTyping, setTyping] = useState(false);
   const chosen = isTyping ? OWN : words.indexOf(value);
+  const problem = error && t(`problems.field.${problemIn(error.message)}`);
 
   return (
     <View className="gap-2">
-      <Labelled label={label}>
+      <Labelled label={label} error={chosen === OWN ? undefined : problem}>
         <Chips
           label={label}
           value={chosen}
@@ -69,7 +70,7 @@ export function WordField<Values extends FieldValues, Saved>({
           value={value}
           onFocus={() => setTyping(true)}
           onChangeText={onChange}
-          error={error && t(`problems.field.${problemIn(error.message)}`)}
+          error={problem}
         />
       )}
     </View>

@@ -2,7 +2,7 @@ import { MAX_QUANTITY } from '@jorakhata/domain/money/quantity';
 import {
   editsOf,
   type FilledProduct,
-  productFormSchema,
+  formSchemaFor,
   type TypedProduct,
 } from '@jorakhata/domain/stock/forms';
 import { costOf, NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
@@ -39,10 +39,9 @@ export function useProductForm(product: Partial<Product>): ProductForm {
   const format = useFormat();
   const level = useBooks((state) => levelOf(state, product.id ?? ''));
   const [opened] = useState(() => asTyped(format, product, level));
-  const { control, handleSubmit, formState, getValues, reset, setFocus } = useSchemaForm(
-    productFormSchema,
-    opened,
-  );
+  const [schema] = useState(() => formSchemaFor(opened));
+  const { control, handleSubmit, formState, getFieldState, getValues, reset, setFocus } =
+    useSchemaForm(schema, opened);
   const allowLeaving = useLeaveGuard(formState.isDirty);
 
   function add({ qty, unitCostPaisa, ...details }: FilledProduct): Promise<Product> {
@@ -51,6 +50,8 @@ export function useProductForm(product: Partial<Product>): ProductForm {
 
   function change(productId: string, filled: FilledProduct): Promise<void> {
     const { qty, unitCostPaisa, ...details } = editsOf(opened, getValues(), filled);
+    // A pack that the user set back to its old price stays there, whatever its units now cost.
+    if (getFieldState('packs').isTouched) details.packs = filled.packs;
     return changeProduct(khata, productId, details, { qty, unitCostPaisa });
   }
 

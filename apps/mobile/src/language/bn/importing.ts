@@ -148,6 +148,7 @@ export const importing: typeof english = {
   start_one: '{{count, digits}}টি পণ্য আনুন',
   start_other: '{{count, digits}}টি পণ্য আনুন',
   nothing: 'বদলানোর কিছু নেই',
+  reading: 'ফাইল পড়া হচ্ছে…',
   saving: 'পণ্যগুলো সেভ হচ্ছে…',
   done_one: '{{count, digits}}টি পণ্য আনা হয়েছে',
   done_other: '{{count, digits}}টি পণ্য আনা হয়েছে',
@@ -186,6 +187,9 @@ export const importing: typeof english = {
     totalRow: 'এটি যোগফলের সারি, পণ্য নয়।',
     extraCells: 'শিরোনামের চেয়ে ঘর বেশি। নাম বা সংখ্যায় কমা থাকলে তা উদ্ধৃতি চিহ্নের ভেতরে লিখুন।',
     otherUnit: '{{column}} “{{text}}” পণ্যের এককের সাথে মেলে না।',
+    unitGuessed:
+      '{{column}} “{{text}}” দেখে একক ধরা হয়েছে, বিক্রির দামও সেই এককের। তা না হলে “একক” কলাম যোগ করুন।',
+    repeated: '{{column}} “{{text}}” নামে একক বা আরেকটি প্যাক আগেই আছে।',
     unitFixed: 'এই পণ্যের স্টক আগে থেকেই অন্য এককে রাখা আছে।',
   },
   outcome: {

@@ -146,6 +146,7 @@ export const importing = {
   start_one: 'Import {{count, digits}} product',
   start_other: 'Import {{count, digits}} products',
   nothing: 'Nothing to change',
+  reading: 'Reading the file…',
   saving: 'Saving the products…',
   done_one: '{{count, digits}} product imported',
   done_other: '{{count, digits}} products imported',
@@ -186,6 +187,9 @@ export const importing = {
     extraCells:
       'It has more cells than there are headings. Put a name or number that has a comma in quotation marks.',
     otherUnit: '{{column}} “{{text}}” is not in the product’s unit.',
+    unitGuessed:
+      '{{column}} “{{text}}” sets the unit, so the sale price is for one of those. If it is not, add a Unit column.',
+    repeated: '{{column}} “{{text}}” has the name of the unit or of another pack.',
     unitFixed: 'You already keep this product’s stock in another unit.',
   },
   outcome: {

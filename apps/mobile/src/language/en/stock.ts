@@ -70,6 +70,8 @@ export const stock = {
     publishedHint: 'Linked shops see its name and price, never its cost or stock.',
     saveAndAdd: 'Save and add another',
     saved: '{{name}} saved',
+    staysKnown:
+      'A stock or cost can be corrected, but not left empty. If it was typed by mistake, delete it in Stock history.',
     sameName: 'You already have a product with this name.',
   },
   margin: {

@@ -1,5 +1,6 @@
 import type { CountItem } from '@jorakhata/domain/documents/stock';
 import { hasMoved } from '@jorakhata/domain/stock/level';
+import { packsAtPrice } from '@jorakhata/domain/stock/packs';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { DEFAULT_UNIT } from '@jorakhata/domain/stock/units';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
@@ -51,7 +52,7 @@ export function changeProduct(
 function saveChange(action: Action, productId: string, change: Details): Promise<void> {
   const held = action.state.product.get(productId);
   if (!held) throw new Refusal('missingProduct', 'No such product');
-  const product = { ...held, ...change };
+  const product = { ...held, packs: packsAtPrice(held, change.salePricePaisa), ...change };
   if (product.unit !== held.unit && hasMoved(levelOf(action.state, productId))) {
     throw new Refusal('inUse', 'The unit is fixed once stock has moved');
   }

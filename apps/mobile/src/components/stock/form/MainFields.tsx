@@ -1,7 +1,7 @@
 import { hasMoved } from '@jorakhata/domain/stock/level';
 import { BASE_UNITS } from '@jorakhata/domain/stock/units';
 import type { ReactNode } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { levelOf } from '@/database/selectors';
 import type { ProductControl } from '@/hooks/stock/useProductForm';
@@ -34,6 +34,9 @@ export function MainFields({ control, productId }: MainFieldsProps): ReactNode {
     productsNamed(state.product, name).some(({ id }) => id !== productId),
   );
   const isUnitFixed = useBooks((state) => hasMoved(levelOf(state, productId ?? '')));
+  const { errors } = useFormState({ control, name: ['unitCostPaisa', 'qty'] });
+  const whyRequired = (field: 'unitCostPaisa' | 'qty'): ReactNode =>
+    errors[field]?.message === 'required' && <Notice text={t('stock.form.staysKnown')} />;
 
   return (
     <>
@@ -60,6 +63,7 @@ export function MainFields({ control, productId }: MainFieldsProps): ReactNode {
             placeholder={t('stock.form.optional')}
           />
         </SideBySide>
+        {whyRequired('unitCostPaisa')}
         <MarginNotice {...single} />
         {isUnitFixed ? (
           <Labelled label={t('stock.form.unit')} hint={t('stock.form.unitFixed')}>
@@ -93,6 +97,7 @@ export function MainFields({ control, productId }: MainFieldsProps): ReactNode {
             trailing={<UnitSuffix unit={single.unit} />}
           />
         </SideBySide>
+        {whyRequired('qty')}
         <Controller
           control={control}
           name="barcodes"

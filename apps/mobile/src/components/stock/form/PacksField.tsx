@@ -1,9 +1,11 @@
+import { packsAtPrice } from '@jorakhata/domain/stock/packs';
 import { MAX_PACKS, type Pack } from '@jorakhata/domain/stock/product';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ProductControl } from '@/hooks/stock/useProductForm';
 import { useTypedPrices } from '@/hooks/stock/useTypedPrices';
+import { useBooks } from '@/hooks/useBooks';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
@@ -19,14 +21,22 @@ export function PacksField({
 }): ReactNode {
   const { t } = useTranslation();
   const {
-    field: { value: packs, onChange },
+    field: { value, onChange, onBlur },
+    fieldState: { isTouched },
   } = useController({ control, name: 'packs' });
   const single = useTypedPrices(control);
+  const salePricePaisa = useBooks(
+    (state) => state.product.get(productId ?? '')?.salePricePaisa ?? 0,
+  );
+  const packs = isTouched
+    ? value
+    : packsAtPrice({ packs: value, salePricePaisa }, single.pricePaisa);
   /** The place of the pack that is open. The one past the end is a new pack. */
   const [place, setPlace] = useState<number>();
 
   function replace(index: number, pack: Pack | undefined): void {
     onChange([...packs.slice(0, index), ...(pack ? [pack] : []), ...packs.slice(index + 1)]);
+    onBlur();
     setPlace(undefined);
   }
 
