@@ -104,6 +104,50 @@ test('units are known in both languages, also beside a figure', async () => {
   expect(problems).toMatchObject([{ row: 4, cause: 'otherUnit' }]);
 });
 
+test.each(['Name,Price,Stock (kg)', 'Name,Price/kg,Stock', 'নাম,দাম (প্রতি কেজি),স্টক'])(
+  'a unit in a heading holds for its column: %s',
+  async (headings) => {
+    expect(await preview(`${headings}\nRice,75,20`)).toMatchObject({
+      products: [{ unit: 'kg', salePricePaisa: 7500, qty: 20000 }],
+      problems: [],
+    });
+  },
+);
+
+test('a row is named when its stock is in a unit that its price may not be for', async () => {
+  const { problems } = await preview(
+    'Name,Price,Stock\nRice,75,2 sack\nচিনি,৭০,৫০০ গ্রাম\nFlour,2500/sack,2 sacks\nSalt,40,9 kg',
+  );
+  expect(problems.map(({ row, cause }) => `${row} ${cause}`)).toEqual([
+    '2 unitGuessed',
+    '3 unitGuessed',
+  ]);
+});
+
+test('an unquoted 1,250 is named, also when it pushes only an empty cell off the row', async () => {
+  expect(await preview('Name,Price,Stock\nRice,1,250,\nOil,185,170\nSalt,40,5,')).toMatchObject({
+    products: [{ name: 'Oil' }, { name: 'Salt' }],
+    problems: [{ row: 2, cause: 'extraCells' }],
+  });
+  expect((await preview('Name,Price,Stock\nOil,185,170,\nSalt,40,5,')).problems).toEqual([]);
+});
+
+test('packs that share a name are named, and left out', async () => {
+  const pack = (nth: number) => `Pack ${nth},Units in pack ${nth},Pack price ${nth}`;
+  expect(
+    await preview(`Name,Price,${pack(1)},${pack(2)}\nRice,75,sack,50,3600,বস্তা,25,1800`),
+  ).toMatchObject({ products: [{ packs: [] }], problems: [{ cause: 'repeated' }] });
+});
+
+test('a worded total is no product, and a brand called Total is one', async () => {
+  const { products } = await preview('Name,Price\nTotal gas,1400\nTotal stock value,9\nমোট দাম,9');
+  expect(products).toMatchObject([{ name: 'Total gas' }]);
+});
+
+test('a list of names alone may have a title', async () => {
+  expect((await preview('My shop\nName\nRice')).products).toMatchObject([{ name: 'Rice' }]);
+});
+
 test('a Loyverse variant takes its name, category and unit from its item', async () => {
   const { products, problems } = await preview(
     [
@@ -167,6 +211,16 @@ describe('a file is refused', () => {
   test('from one row past the limit', async () => {
     expect(readTable(await layoutFrom(rows(MAX_ROWS))).listings).toHaveLength(MAX_ROWS);
     await expect(layoutFrom(rows(MAX_ROWS + 1))).rejects.toMatchObject({ problem: 'tooManyRows' });
+  });
+
+  test('before its cells are read, when it is a workbook with no shorter sheet', async () => {
+    const long = (count: number) => Object.assign([['Name', 'Price']], { [count]: ['Rice', 75] });
+    const bytes = workbook({ Items: long(MAX_ROWS + 1), Blank: [] });
+    const file = { name: '', size: bytes.length, bytes: async () => bytes };
+    await expect(readTables(file)).rejects.toMatchObject({ problem: 'tooManyRows' });
+    expect((await preview(workbook({ Items: long(MAX_ROWS) }))).products).toHaveLength(1);
+    const books = workbook({ Ledger: long(MAX_ROWS + 1), Items: ROWS });
+    expect((await preview(books)).products).toMatchObject([SUGAR]);
   });
 
   test.each([

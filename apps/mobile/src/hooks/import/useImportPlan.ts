@@ -1,10 +1,10 @@
-import type { Layout } from '@jorakhata/domain/import/layout';
+import type { Table } from '@jorakhata/domain/import/layout';
 import { type Plan, planImport } from '@jorakhata/domain/import/plan';
-import { readTable } from '@jorakhata/domain/import/read-table';
 import { useMemo, useState } from 'react';
 import { useKhata } from '@/providers/contexts';
 import { importProducts } from '@/services/import/import-products';
 import { useBooks } from '../useBooks';
+import type { ImportFile } from './useImportFile';
 
 interface ImportPlan {
   /** Absent until a column holds the names, and from the start of saving. */
@@ -16,7 +16,8 @@ interface ImportPlan {
   save: () => Promise<void>;
 }
 
-export function useImportPlan(layout: Layout | undefined): ImportPlan {
+export function useImportPlan(file: ImportFile | undefined): ImportPlan {
+  const { layout, reading } = file ?? {};
   const khata = useKhata();
   const product = useBooks((state) => state.product);
   const stock = useBooks((state) => state.stock);
@@ -24,13 +25,9 @@ export function useImportPlan(layout: Layout | undefined): ImportPlan {
   const isSaving = progress !== undefined;
 
   // Leave to replace stock is given for one sheet, and does not carry over to the next.
-  const [trusted, setTrusted] = useState<Layout['table']>();
+  const [trusted, setTrusted] = useState<Table>();
   const replacesStock = trusted !== undefined && trusted === layout?.table;
 
-  const reading = useMemo(
-    () => (layout?.roles.includes('name') ? readTable(layout) : undefined),
-    [layout],
-  );
   const plan = useMemo(
     () =>
       reading && !isSaving ? planImport(reading, { product, stock }, replacesStock) : undefined,

@@ -1,33 +1,27 @@
-import type { Table } from '@jorakhata/domain/import/layout';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ImportIntro } from '@/components/import/ImportIntro';
 import { ImportPreview } from '@/components/import/ImportPreview';
+import { ImportProgress } from '@/components/import/ImportProgress';
 import { SourceChoices } from '@/components/import/SourceChoices';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { Placeholder, Spinner } from '@/components/ui/Placeholder';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useImportFile } from '@/hooks/import/useImportFile';
 import { useImportPlan } from '@/hooks/import/useImportPlan';
 import { toast } from '@/hooks/toast';
-import { refusalText } from '@/services/import/problem-text';
+import { useAttempt } from '@/hooks/useAttempt';
 
 export function ImportProductsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [attempt] = useAttempt();
   const { file, pick, chooseTable, setLayout } = useImportFile();
-  const { plan, replacesStock, setReplacesStock, progress, save } = useImportPlan(file?.layout);
+  const { plan, replacesStock, setReplacesStock, progress, save } = useImportPlan(file);
   const count = plan?.steps.filter(({ result }) => result !== 'unchanged').length ?? 0;
   const naming = { title: t('importing.title'), subtitle: file?.name };
-
-  function showTable(table: Table): void {
-    const refusal = chooseTable(table);
-    if (refusal) toast.problem(refusalText(t, refusal));
-  }
 
   async function finish(): Promise<void> {
     await save();
@@ -35,26 +29,24 @@ export function ImportProductsScreen(): ReactNode {
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  if (progress !== undefined) {
+  const fraction = progress ?? file?.progress;
+  if (fraction !== undefined) {
+    const label = t(progress === undefined ? 'importing.reading' : 'importing.saving');
     return (
       <Screen {...naming}>
-        <Body>
-          <Placeholder icon="cube-outline" title={t('importing.saving')} />
-          <ProgressBar label={t('importing.saving')} fraction={progress} />
-        </Body>
+        <ImportProgress label={label} fraction={fraction} />
       </Screen>
     );
   }
 
   if (!file?.layout) {
-    const refusal = file?.refusal && refusalText(t, file.refusal);
-    const label = refusal ? t('importing.chooseAnother') : t('importing.choose');
+    const label = t(file ? 'importing.chooseAnother' : 'importing.choose');
     return (
       <Screen
         {...naming}
         footer={<Button icon="folder-open-outline" label={label} onPress={pick} />}
       >
-        {file && !refusal ? <Spinner /> : <ImportIntro refusal={refusal} />}
+        <ImportIntro refusal={file?.refusal} />
       </Screen>
     );
   }
@@ -63,8 +55,8 @@ export function ImportProductsScreen(): ReactNode {
     <SourceChoices
       tables={file.tables}
       layout={file.layout}
-      onTable={showTable}
-      onLayout={setLayout}
+      onTable={(table) => attempt(() => chooseTable(table))}
+      onLayout={(layout) => attempt(() => setLayout(layout))}
     />
   );
   return (

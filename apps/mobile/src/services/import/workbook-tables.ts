@@ -1,6 +1,7 @@
 import { type CellObject, read, type WorkBook, type WorkSheet } from '@e965/xlsx';
 import type { Table } from '@jorakhata/domain/import/layout';
-import { UnusableFile } from '@jorakhata/domain/import/problems';
+import { LAST_ROW, UnusableFile } from '@jorakhata/domain/import/problems';
+import { sheetLengths } from './sheet-lengths';
 
 /** A spreadsheet keeps fifteen digits of a number, and shows zeros for the rest. */
 const DIGITS_KEPT = 15;
@@ -30,8 +31,14 @@ function rowsOf(sheet: WorkSheet | undefined): string[][] {
   return rows;
 }
 
+function hasOnlyLongSheets(bytes: Uint8Array): boolean {
+  const filled = sheetLengths(bytes).filter((length) => length !== 0);
+  return filled.length > 0 && filled.every((length = 0) => length > LAST_ROW);
+}
+
 function open(bytes: Uint8Array, sheetRows: number): WorkBook {
   try {
+    if (hasOnlyLongSheets(bytes)) throw new UnusableFile('tooManyRows');
     return read(bytes, {
       dense: true,
       cellDates: true,
@@ -39,8 +46,8 @@ function open(bytes: Uint8Array, sheetRows: number): WorkBook {
       sheetStubs: true,
       sheetRows,
     });
-  } catch {
-    throw new UnusableFile('damaged');
+  } catch (error) {
+    throw error instanceof UnusableFile ? error : new UnusableFile('damaged');
   }
 }
 

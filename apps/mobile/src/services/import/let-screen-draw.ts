@@ -1,0 +1,3 @@
+export function letScreenDraw(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}
