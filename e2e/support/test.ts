@@ -7,12 +7,11 @@ import {
   expect,
 } from '@playwright/test';
 import { connect } from '@/services/api';
-import { newPhoneAt, newShopAt, sessionAt } from '../../dev/acting/new-shop';
+import { newPhoneAt, newShopAt } from '../../dev/acting/new-shop';
+import { newAppTab, phoneOfWidth } from '../../dev/browser-phone';
 import { Handset } from './handset';
 
 export { expect };
-
-const DRAWER_HEIGHT = 24;
 
 export const callApi = (method: 'GET' | 'POST', path: string, body?: object) =>
   connect(process.env.E2E_API)({ method, path, body });
@@ -53,34 +52,17 @@ export const test = base.extend<{
       ) => {
         const context = await browser.newContext({
           baseURL: process.env.E2E_APP,
-          viewport: { width, height: width * 2 + DRAWER_HEIGHT },
+          ...phoneOfWidth(width),
           locale: language === 'bn' ? 'bn-BD' : 'en-GB',
-          timezoneId: 'Asia/Dhaka',
           reducedMotion: 'reduce',
           ...options,
         });
         contexts.push(context);
-        await context.addInitScript(
-          (api) => sessionStorage.setItem('api', api),
-          process.env.E2E_API,
-        );
         // A running bundler would otherwise reload the page in the middle of a journey.
         await context.routeWebSocket(/\/(hot|message)/, () => undefined);
 
-        const page = await context.newPage();
+        const page = await newAppTab(context, process.env.E2E_API, user?.phone);
         page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
-        if (user) {
-          await page.route(
-            '/blank',
-            (route) => route.fulfill({ contentType: 'text/html', body: '' }),
-            { times: 1 },
-          );
-          await page.goto('/blank');
-          await page.evaluate(
-            plantSession,
-            JSON.stringify(await sessionAt(process.env.E2E_API, user.phone)),
-          );
-        }
         await page.goto(path, { timeout: 120_000 });
         return new Handset(page, language);
       },
@@ -90,14 +72,3 @@ export const test = base.extend<{
     expect(faults).toEqual([]);
   },
 });
-
-/** Runs in the page. The app forgets a session that it finds on a fresh install, so this is not one. */
-function plantSession(session: string) {
-  localStorage.setItem('session 1', session);
-  return new Promise((resolve) => {
-    const opening = indexedDB.open('jorakhata 1');
-    opening.onupgradeneeded = () =>
-      opening.result.createObjectStore('values').put('{}', 'preferences/1');
-    opening.onsuccess = () => resolve(opening.result.close());
-  });
-}
