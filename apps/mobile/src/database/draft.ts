@@ -1,5 +1,5 @@
 import type { Reader } from './reader';
-import type { Rows } from './storage/journal';
+import type { Rows, TableRows } from './storage/journal';
 import type { TableName, Tables } from './tables';
 
 /** Values by key. `undefined` is a row that is not there. */
@@ -57,14 +57,20 @@ export class Draft {
     return valuesOf(this.written, table);
   }
 
+  hasChanged(table: TableName): boolean {
+    return (this.written[table]?.size ?? 0) > 0;
+  }
+
+  /** A row becomes JSON only as it is written, so a large commit is never in memory twice. */
   toRows(): Rows {
-    const rows: Rows = new Map();
+    const rows = new Map<string, TableRows>();
     for (const [table, values] of Object.entries<Map<string, unknown>>(this.written)) {
-      const encoded = new Map<string, string>();
-      values.forEach((value, key) =>
-        encoded.set(key, value === undefined ? '' : JSON.stringify(value)),
-      );
-      if (encoded.size > 0) rows.set(table, encoded);
+      if (values.size === 0) continue;
+      rows.set(table, {
+        keys: () => values.keys(),
+        has: (key) => values.has(key),
+        get: (key) => JSON.stringify(values.get(key)) ?? '',
+      });
     }
     return rows;
   }

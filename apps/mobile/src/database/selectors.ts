@@ -4,6 +4,7 @@ import { NO_TOTALS, type Totals } from '@jorakhata/domain/documents/totals';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
 import type { Link } from '@jorakhata/domain/trade/link';
+import { oncePerMap } from '@jorakhata/domain/trade/once-per-map';
 import type { BooksState } from './state';
 import { ALL_TIME, type Tables } from './tables';
 
@@ -41,8 +42,13 @@ export function activeLinkOf(state: BooksState, contactId: string | undefined): 
   );
 }
 
+const lastActions = oncePerMap((requests: BooksState['requests']) => {
+  const actions = new Map<string, string>();
+  requests.forEach(({ subjectId, action }) => actions.set(subjectId, action));
+  return actions;
+});
+
 /** What the user last did to a record that the server has not shown the result of yet. */
 export function queuedActionOn(state: BooksState, subjectId: string): string | undefined {
-  return [...state.requests.values()].findLast((request) => request.subjectId === subjectId)
-    ?.action;
+  return lastActions(state.requests).get(subjectId);
 }

@@ -1,6 +1,7 @@
 import { RECORD_TYPES, type RecordType } from '@jorakhata/domain/sync/records';
 import type { Draft } from './draft';
 import type { Reader } from './reader';
+import { TableMap } from './table-map';
 import { POSITION, type SyncPosition, type Tables } from './tables';
 
 /** History stays in storage and is paged in. */
@@ -71,8 +72,8 @@ export async function loadTables(
 
 export function stateAfter(state: BooksState, draft: Draft): BooksState {
   const next = { ...state, position: draft.changes('position').get(POSITION) ?? state.position };
-  for (const table of RESIDENT) applyChanges(next, table, draft);
-  if (PAGED.some((table) => draft.changes(table).size > 0)) next.historyRevision++;
+  for (const table of RESIDENT) if (draft.hasChanged(table)) applyChanges(next, table, draft);
+  if (PAGED.some((table) => draft.hasChanged(table))) next.historyRevision++;
   return next;
 }
 
@@ -81,9 +82,5 @@ function applyChanges<Table extends Resident>(
   table: Table,
   draft: Draft,
 ): void {
-  const changes = draft.changes(table);
-  if (changes.size === 0) return;
-  const rows = new Map<string, Tables[Table]>(tables[table]);
-  changes.forEach((value, key) => (value === undefined ? rows.delete(key) : rows.set(key, value)));
-  tables[table] = rows;
+  tables[table] = TableMap.after<Tables[Table]>(tables[table], draft.changes(table));
 }

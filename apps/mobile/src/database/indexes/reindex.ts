@@ -15,7 +15,7 @@ export async function reindex(draft: Draft, state: BooksState): Promise<void> {
     else if (state.openProposals.has(id)) draft.set('openProposals', id, undefined);
   });
 
-  await indexGroups(draft, state);
+  if (draft.hasChanged('groupExpense')) await indexGroups(draft, state);
 
   const changed = draft.changes('document');
   if (changed.size === 0) return;

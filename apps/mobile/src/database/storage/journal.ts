@@ -1,51 +1,65 @@
 import { DamagedStore } from './damage';
-import { lineOf } from './lines';
+import type { Changes } from './lines';
 import { MAX_VALUE_CHARS } from './pages';
 
-/** JSON by key, by table. Empty text stands for a removal. */
-export type Rows = Map<string, Map<string, string>>;
+/** JSON by key. Empty text stands for a removal. */
+export type TableRows = Pick<ReadonlyMap<string, string>, 'keys' | 'has' | 'get'>;
 
-export const noRows = (): Rows => new Map();
+/** By table. */
+export type Rows = ReadonlyMap<string, TableRows>;
+
+/** The rows of a run of commits. */
+export type Layer = Map<string, Map<string, string>>;
+
+export const emptyLayer = (): Layer => new Map();
 
 const END = 'end';
+
+export function journalKey(prefix: string, seq: number): string {
+  return `${prefix}journal/${seq}`;
+}
 
 /** A commit as one value, a line to a row, or nothing if that would be too long. */
 export function journalText(rows: Rows): string | undefined {
   let text = '';
   for (const [table, changed] of rows) {
-    for (const [key, json] of changed) {
-      text += `${table}\t${key}\t${json}\n`;
+    for (const key of changed.keys()) {
+      text += `${table}\t${key}\t${changed.get(key)}\n`;
       if (text.length + END.length > MAX_VALUE_CHARS) return undefined;
     }
   }
   return text + END;
 }
 
-export function journalRows(text: string): Rows {
+/** Adds the whole of a journal value to a layer, or none of it. */
+export function replay(text: string, layer: Layer): Layer {
   const lines = text.split('\n');
   if (lines.pop() !== END) throw new DamagedStore('A journal value is cut short');
-  const rows: Rows = new Map();
   for (const line of lines) {
     const [table = '', key = '', json = ''] = line.split('\t');
-    rows.set(table, (rows.get(table) ?? new Map<string, string>()).set(key, json));
+    layer.set(table, (layer.get(table) ?? new Map<string, string>()).set(key, json));
   }
-  return rows;
+  return layer;
 }
 
-/** One table's changes over several layers, as sorted lines. A later layer wins. */
-export function changedLines(
+/** Reads one table through several layers. A later layer wins. */
+export function latestIn(
   layers: readonly Rows[],
   table: string,
-  isWanted?: (key: string) => boolean,
-): string[] {
-  const ofTable = layers.flatMap((layer) => layer.get(table) ?? []);
-  const lines: string[] = [];
-  ofTable.forEach((rows, index) => {
-    const later = ofTable.slice(index + 1);
-    rows.forEach((json, key) => {
-      if ((!isWanted || isWanted(key)) && !later.some((newer) => newer.has(key)))
-        lines.push(lineOf(key, json));
-    });
-  });
-  return lines.sort();
+): (key: string) => string | undefined {
+  const ofTable = layers.map((layer) => layer.get(table));
+  return (key) => ofTable.findLast((rows) => rows?.has(key))?.get(key);
+}
+
+export function changesIn(
+  layers: readonly Rows[],
+  table: string,
+  isWanted: (key: string) => boolean = () => true,
+): Changes {
+  let keys: string[] = [];
+  for (const rows of layers.flatMap((layer) => layer.get(table) ?? [])) {
+    keys = keys.filter((key) => !rows.has(key)).concat([...rows.keys()]);
+  }
+  const latest = latestIn(layers, table);
+  return { keys: keys.filter(isWanted).sort(), jsonAt: (key) => latest(key) ?? '' };
 }

@@ -1,7 +1,6 @@
 /**
  * A row is one line: its key, a tab, and its value as JSON. The tab sorts below every character of
  * a key, so lines sort as their keys do, and pages are searched and merged without being parsed.
- * A line with no value stands for a removal.
  */
 export function lineOf(key: string, json: string): string {
   return `${key}\t${json}`;
@@ -15,6 +14,10 @@ export function jsonOf(line: string): string {
   return line.slice(line.indexOf('\t') + 1);
 }
 
+export function hasKey(line: string | undefined, key: string): line is string {
+  return line?.[key.length] === '\t' && line.slice(0, key.length) === key;
+}
+
 /** The position of the first line that does not sort before the text. */
 export function lowerBound(lines: readonly string[], text: string, low = 0): number {
   let high = lines.length;
@@ -26,18 +29,23 @@ export function lowerBound(lines: readonly string[], text: string, low = 0): num
   return low;
 }
 
-/** Applies sorted changes to sorted lines. */
-export function merge(lines: readonly string[], changes: readonly string[]): string[] {
+export interface Changes {
+  /** In order. */
+  keys: readonly string[];
+  /** Empty text stands for a removal. */
+  jsonAt: (key: string) => string;
+}
+
+export function merge(lines: readonly string[], { keys, jsonAt }: Changes): string[] {
   const merged: string[] = [];
   let next = 0;
-  for (const change of changes) {
-    if (next < lines.length) {
-      const head = lineOf(keyOf(change), '');
-      for (const end = lowerBound(lines, head, next); next < end; next++)
-        merged.push(lines[next] ?? '');
-      if (lines[next]?.startsWith(head)) next++;
-    }
-    if (!change.endsWith('\t')) merged.push(change);
+  for (const key of keys) {
+    // Neighbouring changes mostly fall between the same two lines, and then need no search.
+    const end = (lines[next] ?? key) < key ? lowerBound(lines, key, next) : next;
+    while (next < end) merged.push(lines[next++] ?? '');
+    if (hasKey(lines[next], key)) next++;
+    const json = jsonAt(key);
+    if (json) merged.push(lineOf(key, json));
   }
   return merged.concat(lines.slice(next));
 }

@@ -22,6 +22,13 @@ export class Pages {
   ) {}
 
   async read(refs: readonly PageRef[]): Promise<(readonly string[])[]> {
+    const pages = await this.peek(refs);
+    refs.forEach(([id], index) => this.cache.set(id, pages[index] ?? []));
+    return pages;
+  }
+
+  /** For pages that are about to be replaced, which would only push others out of the cache. */
+  async peek(refs: readonly PageRef[]): Promise<(readonly string[])[]> {
     const cached = refs.map(([id]) => this.cache.get(id));
     const keys = refs
       .flatMap((ref, index) => (cached[index] ? [] : idsOf(ref)))
@@ -34,9 +41,7 @@ export class Pages {
       if (hit) return hit;
       const text = values.slice(taken, (taken += valueCount)).join('');
       if (text.length !== length) throw new DamagedStore(`Page ${id} is missing or cut short`);
-      const lines = text.split('\n');
-      this.cache.set(id, lines);
-      return lines;
+      return text.split('\n');
     });
   }
 

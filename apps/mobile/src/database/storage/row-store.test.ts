@@ -106,3 +106,30 @@ test('a page that was cut short is reported, not read as fewer rows', async () =
   storage.values.set('test/page/1', storage.values.get('test/page/1').slice(0, 100));
   await expect((await open(storage)).scan('table', ALL)).rejects.toThrow(DamagedStore);
 });
+
+test('wherever it was stopped, it later gives back all the space that it does not need', async () => {
+  const rows = (json) => rowsOf(Array.from({ length: 6 }, (_, index) => [String(index), json]));
+  const long = JSON.stringify('x'.repeat(10_000));
+
+  for (let writes = 0, wasStopped = true; wasStopped; writes++) {
+    for (const isRestarted of [true, false]) {
+      const storage = new MemoryStorage();
+      let store = await open(storage);
+      let writesLeft = writes;
+      storage.beforeWrite = () => {
+        if (writesLeft-- <= 0) throw new Error('stopped');
+      };
+      for (let count = 0; count < 8; count++) await store.commit(rows(long)).catch(() => undefined);
+      await store.replaceAll(rows(long)).catch(() => undefined);
+      await store.idle();
+      wasStopped = writesLeft < 0;
+
+      storage.beforeWrite = undefined;
+      if (isRestarted) store = await open(storage);
+      for (let count = 0; count < 6; count++) await store.commit(rows(`[${long},${long}]`));
+      await store.commit(rowsOf(Array.from({ length: 9000 }, (_, index) => [String(index), ''])));
+      await store.idle();
+      expect(await storage.keys()).toEqual(['test/root']);
+    }
+  }
+});

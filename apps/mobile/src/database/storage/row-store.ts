@@ -1,8 +1,17 @@
 import type { KeyValueStore } from '@/device/device';
 import { DamagedStore, unlessDamaged } from './damage';
-import { changedLines, journalRows, journalText, noRows, type Rows } from './journal';
+import {
+  changesIn,
+  emptyLayer,
+  journalKey,
+  journalText,
+  latestIn,
+  replay,
+  type Rows,
+} from './journal';
 import { merge } from './lines';
-import { Pages } from './pages';
+import { type Litter, litteredKeys, numberedKeys } from './litter';
+import { idsOf, Pages } from './pages';
 import { parseStored } from './parse-stored';
 import { lookUp, salvage, scan, type Span, type Tree, update } from './tree';
 
@@ -12,14 +21,19 @@ interface Root {
   /** The last journal value that the trees include. */
   foldedSeq: number;
   nextPageId: number;
-  /** Pages to delete, named here in case the app stops before it has. */
-  retired: number[];
+  /** Named here in case the app stops before it has deleted them. */
+  litter: Litter;
 }
 
-const EMPTY_ROOT: Root = { trees: {}, foldedSeq: 0, nextPageId: 1, retired: [] };
+const EMPTY_ROOT: Root = {
+  trees: {},
+  foldedSeq: 0,
+  nextPageId: 1,
+  litter: { pageIds: [], journalAfter: 0 },
+};
 const FOLD_AFTER_COMMITS = 48;
 const FOLD_AFTER_CHARS = 200_000;
-const MAX_NAMED_RETIRED = 10_000;
+const MAX_NAMED_PAGES = 10_000;
 
 export class StorageFailure extends Error {}
 
@@ -32,8 +46,9 @@ export class RowStore {
   /** False when the root or a journal value could not be read, so that commits are missing. */
   isWhole = true;
   private readonly pages: Pages;
+  private lastLayer = emptyLayer();
   /** What the journal holds beyond the trees, oldest first. New commits join the last layer. */
-  private layers: Rows[] = [noRows()];
+  private layers = [this.lastLayer];
   private seq: number;
   private backlog = { commits: 0, chars: 0 };
   private folding = Promise.resolve();
@@ -63,8 +78,7 @@ export class RowStore {
   }
 
   async getMany(table: string, keys: readonly string[]): Promise<(string | undefined)[]> {
-    const recent = this.layers.flatMap((layer) => layer.get(table) ?? []);
-    const known = keys.map((key) => recent.findLast((rows) => rows.has(key))?.get(key));
+    const known = keys.map(latestIn(this.layers, table));
     const unknown = keys.filter((_, index) => known[index] === undefined);
     const tree = this.root.trees[table];
     const found =
@@ -75,15 +89,11 @@ export class RowStore {
   }
 
   async scan(table: string, span: Span): Promise<string[]> {
-    const changes = changedLines(
-      this.layers,
-      table,
-      (key) => key >= span.from && key < span.before,
-    );
+    const changes = changesIn(this.layers, table, (key) => key >= span.from && key < span.before);
     const tree = this.root.trees[table];
-    const wider = { ...span, limit: span.limit + changes.length };
+    const wider = { ...span, limit: span.limit + changes.keys.length };
     const lines = tree ? await this.reading(scan(this.pages, tree, wider)) : [];
-    if (changes.length === 0) return lines;
+    if (changes.keys.length === 0) return lines;
     const merged = span.reverse ? merge(lines.reverse(), changes).reverse() : merge(lines, changes);
     return merged.slice(0, span.limit);
   }
@@ -93,8 +103,8 @@ export class RowStore {
     const text = journalText(rows);
     if (text === undefined) return this.enqueueFold(rows);
 
-    await this.write(this.storage.setMany([[this.journalKey(this.seq + 1), text]]));
-    this.absorb(rows, text.length);
+    await this.write(this.storage.setMany([[journalKey(this.prefix, this.seq + 1), text]]));
+    this.absorb(text);
     if (this.backlog.commits >= FOLD_AFTER_COMMITS || this.backlog.chars >= FOLD_AFTER_CHARS) {
       this.enqueueFold(new Map()).catch(this.onFoldError);
     }
@@ -105,24 +115,23 @@ export class RowStore {
     await this.folding;
     const tree = this.root.trees[table];
     const lines = tree ? await salvage(this.pages, tree, isWanted) : [];
-    return merge(lines, changedLines(this.layers, table)).filter(isWanted);
+    return merge(lines, changesIn(this.layers, table)).filter(isWanted);
   }
 
   /** Commits these rows in place of all that the store holds. */
   async replaceAll(rows: Rows): Promise<void> {
     await this.folding;
-    const stale = (await this.storage.keys()).filter(
-      (key) => key.startsWith(this.prefix) && /\/\d+$/.test(key),
-    );
     // Numbering on from every stored key keeps the old values whole until the new root is written.
-    const last = stale.reduce(
-      (most, key) => Math.max(most, Number(key.split('/').at(-1))),
-      this.seq,
+    const last = (await numberedKeys(this.storage, this.prefix)).reduce(
+      (most, { number }) => Math.max(most, number),
+      Math.max(this.seq, this.pages.nextId),
     );
-    this.pages.nextId = Math.max(this.pages.nextId, last + 1);
-    await this.writeRoot({ ...EMPTY_ROOT, foldedSeq: last }, [rows]);
-    [this.layers, this.seq, this.isWhole] = [[noRows()], last, true];
-    if (stale.length > 0) await this.storage.removeMany(stale).catch(this.onFoldError);
+    this.pages.nextId = last + 1;
+    const litter = { pageIds: [], journalAfter: last, allUpTo: last };
+    await this.writeRoot({ trees: {}, foldedSeq: last, nextPageId: last + 1, litter }, [rows]);
+    this.lastLayer = emptyLayer();
+    [this.layers, this.seq, this.isWhole] = [[this.lastLayer], last, true];
+    await this.sweep().catch(this.onFoldError);
   }
 
   /** Resolves when no fold is under way. */
@@ -132,68 +141,50 @@ export class RowStore {
 
   private async replayJournal(): Promise<void> {
     const keys = Array.from({ length: FOLD_AFTER_COMMITS }, (_, index) =>
-      this.journalKey(this.seq + 1 + index),
+      journalKey(this.prefix, this.seq + 1 + index),
     );
     for (const text of await this.storage.getMany(keys)) {
       if (text === undefined) return;
-      const rows = unlessDamaged(() => journalRows(text));
-      this.isWhole &&= rows !== undefined;
-      this.absorb(rows ?? [], text.length);
+      this.absorb(text);
     }
     return this.replayJournal();
   }
 
-  private absorb(rows: Rows | [], chars: number): void {
-    const layer = this.layers.at(-1);
-    for (const [table, changed] of rows) {
-      const held = layer?.get(table) ?? new Map<string, string>();
-      for (const [key, json] of changed) held.set(key, json);
-      layer?.set(table, held);
-    }
+  private absorb(text: string): void {
+    if (!unlessDamaged(() => replay(text, this.lastLayer))) this.isWhole = false;
     this.seq++;
-    this.backlog = { commits: this.backlog.commits + 1, chars: this.backlog.chars + chars };
+    this.backlog = { commits: this.backlog.commits + 1, chars: this.backlog.chars + text.length };
   }
 
   private enqueueFold(extra: Rows): Promise<void> {
     this.backlog = { commits: 0, chars: 0 };
     const committed = this.folding.then(() => this.fold(extra));
     this.folding = committed.then(
-      (tidy) => tidy().catch(this.onFoldError),
+      () => this.sweep().catch(this.onFoldError),
       () => undefined,
     );
-    return committed.then(() => undefined);
+    return committed;
   }
 
-  /** Commits a fold, and gives the work of deleting what it made obsolete. */
-  private async fold(extra: Rows): Promise<() => Promise<void>> {
-    const { seq, root: previous, pages } = this;
-    const folded = [...this.layers];
-    this.layers.push(new Map());
-
-    const retired = await this.writeRoot({ ...previous, foldedSeq: seq }, [...folded, extra]);
-    this.layers = this.layers.slice(folded.length);
-
-    return async () => {
-      await Promise.allSettled(this.reads);
-      const journal = Array.from({ length: seq - previous.foldedSeq }, (_, index) =>
-        this.journalKey(seq - index),
-      );
-      if (journal.length > 0) await this.storage.removeMany(journal);
-      await pages.remove(retired);
-      this.root = { ...this.root, retired: [] };
-    };
+  private async fold(extra: Rows): Promise<void> {
+    const folded = this.layers;
+    this.lastLayer = emptyLayer();
+    this.layers = [...folded, this.lastLayer];
+    await this.writeRoot({ ...this.root, foldedSeq: this.seq }, [...folded, extra]);
+    this.layers = [this.lastLayer];
   }
 
-  /** Writes the layers into the base's trees, and then the root. Gives the pages that they replaced. */
-  private async writeRoot(base: Root, layers: readonly Rows[]): Promise<number[]> {
+  /** Writes the layers into the base's trees, and then the root. */
+  private async writeRoot(base: Root, layers: readonly Rows[]): Promise<void> {
     const { pages } = this;
     const firstNewPageId = pages.nextId;
     const trees = { ...base.trees };
-    const retired = [...base.retired];
+    const ofFailedFolds = idsOf([base.nextPageId, firstNewPageId - base.nextPageId, 0]);
+    const pageIds = [...base.litter.pageIds, ...ofFailedFolds];
     try {
       for (const table of new Set(layers.flatMap((rows) => [...rows.keys()]))) {
         trees[table] = await this.write(
-          update(pages, trees[table], changedLines(layers, table), retired),
+          update(pages, trees[table], changesIn(layers, table), pageIds),
         );
       }
       await this.write(pages.flush());
@@ -202,15 +193,20 @@ export class RowStore {
       throw error;
     }
 
-    const root = {
-      trees,
-      foldedSeq: base.foldedSeq,
-      nextPageId: pages.nextId,
-      retired: retired.slice(0, MAX_NAMED_RETIRED),
-    };
-    await this.write(this.storage.setMany([[`${this.prefix}root`, JSON.stringify(root)]]));
+    const root = { ...base, trees, nextPageId: pages.nextId, litter: { ...base.litter, pageIds } };
+    const litter = { ...root.litter, pageIds: pageIds.slice(-MAX_NAMED_PAGES) };
+    const text = JSON.stringify({ ...root, litter });
+    await this.write(this.storage.setMany([[`${this.prefix}root`, text]]));
     this.root = root;
-    return retired;
+  }
+
+  private async sweep(): Promise<void> {
+    await Promise.allSettled(this.reads);
+    const { foldedSeq, litter } = this.root;
+    const keys = await litteredKeys(this.storage, this.prefix, litter, foldedSeq);
+    if (keys.length > 0) await this.storage.removeMany(keys);
+    await this.pages.remove(litter.pageIds);
+    this.root = { ...this.root, litter: { pageIds: [], journalAfter: foldedSeq } };
   }
 
   /** Pages that a read may still reach are not deleted under it. */
@@ -231,9 +227,5 @@ export class RowStore {
         ? cause
         : new StorageFailure('The phone refused a write', { cause });
     }
-  }
-
-  private journalKey(seq: number): string {
-    return `${this.prefix}journal/${seq}`;
   }
 }

@@ -1,5 +1,5 @@
 import { skipDamaged, unlessDamaged } from './damage';
-import { jsonOf, keyOf, lineOf, lowerBound, merge } from './lines';
+import { type Changes, hasKey, jsonOf, keyOf, lineOf, lowerBound, merge } from './lines';
 import { idsOf, type PageRef, type Pages } from './pages';
 import { parseStored } from './parse-stored';
 
@@ -31,17 +31,17 @@ function childFor(branch: readonly string[], key: string): number {
   return Math.max(0, lowerBound(branch, `${key}\n`) - 1);
 }
 
-/** Deals sorted lines out to the children of a branch that they belong to. */
+/** Deals sorted keys out to the children of a branch that they belong to. */
 function dealOut(
   branch: readonly string[],
-  lines: readonly string[],
+  keys: readonly string[],
 ): Map<number, readonly string[]> {
   const hands = new Map<number, readonly string[]>();
-  for (let start = 0; start < lines.length;) {
-    const child = childFor(branch, keyOf(lines[start] ?? ''));
+  for (let start = 0; start < keys.length;) {
+    const child = childFor(branch, keys[start] ?? '');
     const following = branch[child + 1];
-    const end = following === undefined ? lines.length : lowerBound(lines, keyOf(following), start);
-    hands.set(child, lines.slice(start, end));
+    const end = following === undefined ? keys.length : lowerBound(keys, keyOf(following), start);
+    hands.set(child, keys.slice(start, end));
     start = end;
   }
   return hands;
@@ -90,22 +90,23 @@ export async function lookUp(
   keys: readonly string[],
 ): Promise<Map<string, string>> {
   const found = new Map<string, string>();
-  const wanted: readonly string[] = keys.map((key) => lineOf(key, '')).sort();
-  let level = [{ ref: tree.root, heads: wanted }];
+  const wanted: readonly string[] = [...keys].sort();
+  let level = [{ ref: tree.root, own: wanted }];
 
   for (let height = tree.height; height >= 0; height--) {
     const read = await pages.read(level.map(({ ref }) => ref));
-    level = level.flatMap(({ heads }, index) => {
+    level = level.flatMap(({ own }, index) => {
       const page = read[index] ?? [];
       if (height > 0) {
-        return [...dealOut(page, heads)].map(([child, own]) => ({
+        return [...dealOut(page, own)].map(([child, hand]) => ({
           ref: refOf(page[child] ?? ''),
-          heads: own,
+          own: hand,
         }));
       }
-      for (const head of heads) {
-        const line = page[lowerBound(page, head)];
-        if (line?.startsWith(head)) found.set(keyOf(head), jsonOf(line));
+      // New records sort after the last line, and need no search.
+      for (const key of own.slice(0, lowerBound(own, page.at(-1) ?? ''))) {
+        const line = page[lowerBound(page, key)];
+        if (hasKey(line, key)) found.set(key, jsonOf(line));
       }
       return [];
     });
@@ -113,11 +114,11 @@ export async function lookUp(
   return found;
 }
 
-/** The tree with sorted changes applied. The ids of the pages that it replaced go to `retired`. */
+/** The tree with changes applied. The ids of the pages that it replaced go to `retired`. */
 export async function update(
   pages: Pages,
   tree: Tree | undefined,
-  changes: readonly string[],
+  changes: Changes,
   retired: number[],
 ): Promise<Tree | undefined> {
   async function write(lines: readonly string[]): Promise<string[]> {
@@ -128,20 +129,30 @@ export async function update(
     return branchLines;
   }
 
-  async function rewrite(ref: PageRef, height: number, own: readonly string[]): Promise<string[]> {
-    const [page = []] = await pages.read([ref]);
-    retired.push(...idsOf(ref));
-    if (height === 0) return write(merge(page, own));
+  function take(refs: readonly PageRef[]): Promise<(readonly string[])[]> {
+    retired.push(...refs.flatMap(idsOf));
+    return pages.peek(refs);
+  }
 
+  async function rewrite(
+    page: readonly string[],
+    height: number,
+    keys: readonly string[],
+  ): Promise<string[]> {
+    if (height === 0) return write(merge(page, { ...changes, keys }));
+
+    const hands = [...dealOut(page, keys)];
+    const taken = await take(hands.map(([child]) => refOf(page[child] ?? '')));
     const children = page.map((line) => [line]);
-    for (const [child, hand] of dealOut(page, own)) {
-      children[child] = await rewrite(refOf(page[child] ?? ''), height - 1, hand);
+    for (const [index, [child, hand]] of hands.entries()) {
+      children[child] = await rewrite(taken[index] ?? [], height - 1, hand);
     }
     return write(children.flat());
   }
 
   let height = tree?.height ?? 0;
-  let top = await (tree ? rewrite(tree.root, height, changes) : write(merge([], changes)));
+  const [root = []] = await take(tree ? [tree.root] : []);
+  let top = await rewrite(root, height, changes.keys);
   for (; top.length > 1; height++) top = await write(top);
   return top[0] === undefined ? undefined : { root: refOf(top[0]), height };
 }

@@ -1,0 +1,83 @@
+/** Values by key. `undefined` is a removal. */
+type Changes<Value> = ReadonlyMap<string, Value | undefined>;
+
+const MOST_RECENT = 64;
+
+/**
+ * A table in memory that never changes. A changed copy shares its rows and lays the recent changes
+ * over them, so a save does not copy the table. Look-ups stay with the engine's own `Map`, which a
+ * library's tree or trie would have to match in interpreted code.
+ */
+export class TableMap<Value> implements ReadonlyMap<string, Value> {
+  constructor(
+    private shared: ReadonlyMap<string, Value>,
+    private recent: Changes<Value> = new Map(),
+    readonly size = shared.size,
+  ) {}
+
+  static after<Value>(table: ReadonlyMap<string, Value>, changes: Changes<Value>): TableMap<Value> {
+    const before = TableMap.of(table);
+    if (before.recent.size > MOST_RECENT) before.flat();
+    const recent = new Map(before.recent);
+    let { size } = before;
+    changes.forEach((value, key) => {
+      size += Number(value !== undefined) - Number(before.has(key));
+      recent.set(key, value);
+    });
+    return new TableMap(before.shared, recent, size);
+  }
+
+  /** The keys whose rows differ. Between near copies, only their recent changes are compared. */
+  static changedKeys<Value>(
+    before: ReadonlyMap<string, Value>,
+    after: ReadonlyMap<string, Value>,
+  ): string[] {
+    if (before === after) return [];
+    const [old, next] = [TableMap.of(before), TableMap.of(after)];
+    const [some, others] = old.shared === next.shared ? [next.recent, old.recent] : [next, old];
+    const keys = [...some.keys(), ...[...others.keys()].filter((key) => !some.has(key))];
+    return keys.filter((key) => old.get(key) !== next.get(key));
+  }
+
+  private static of<Value>(table: ReadonlyMap<string, Value> | TableMap<Value>): TableMap<Value> {
+    return table instanceof TableMap ? table : new TableMap(table);
+  }
+
+  get(key: string): Value | undefined {
+    return (this.recent.has(key) ? this.recent : this.shared).get(key);
+  }
+
+  has(key: string): boolean {
+    return this.get(key) !== undefined;
+  }
+
+  forEach(visit: (value: Value, key: string, map: ReadonlyMap<string, Value>) => void): void {
+    this.flat().forEach(visit);
+  }
+
+  keys(): MapIterator<string> {
+    return this.flat().keys();
+  }
+
+  values(): MapIterator<Value> {
+    return this.flat().values();
+  }
+
+  entries(): MapIterator<[string, Value]> {
+    return this.flat().entries();
+  }
+
+  [Symbol.iterator](): MapIterator<[string, Value]> {
+    return this.entries();
+  }
+
+  private flat(): ReadonlyMap<string, Value> {
+    if (this.recent.size === 0) return this.shared;
+    const rows = new Map(this.shared);
+    this.recent.forEach((value, key) =>
+      value === undefined ? rows.delete(key) : rows.set(key, value),
+    );
+    [this.shared, this.recent] = [rows, new Map<string, Value>()];
+    return rows;
+  }
+}
