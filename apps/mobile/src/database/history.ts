@@ -1,9 +1,11 @@
 import type { Day, Instant } from '@jorakhata/domain/calendar/day';
 import { type BookDocument, type Dealing, isDealing } from '@jorakhata/domain/documents/document';
 import type { Paisa } from '@jorakhata/domain/money/amount';
+import { applyChange, type StockChange, type StockLevel } from '@jorakhata/domain/stock/level';
 import type { Books } from './books';
 import type { DaybookList } from './indexes/days';
-import { fromSortable, type Held, type LedgerRow, sortable, type Tables } from './tables';
+import { levelBeforeMove } from './indexes/moves';
+import { fromSortable, type Held, type LedgerRow, sortable } from './tables';
 
 /** Every list here comes newest first. */
 
@@ -14,7 +16,13 @@ export interface LedgerLine extends LedgerRow {
   balanceAfterPaisa: Paisa;
 }
 
-export type MoveLine = Tables['moves'] & { id: string; documentId: string; occurredAt: Instant };
+export interface MoveLine {
+  id: string;
+  documentId: string;
+  occurredAt: Instant;
+  change: StockChange;
+  after: StockLevel;
+}
 
 export async function ledgerOf(
   books: Books,
@@ -42,10 +50,16 @@ export async function movesOf(
     reverse: true,
     limit,
   });
-  return rows.map(([key, row]) => {
+  const [earliest] = rows.reverse();
+  if (!earliest) return [];
+  let after = await levelBeforeMove(books.read, productId, earliest[0]);
+  const lines = rows.map(([key, change]) => {
     const [time = '', id = ''] = key.split('/');
-    return { ...row, id, documentId: id.split('.').at(-2) ?? '', occurredAt: fromSortable(time) };
+    const documentId = id.split('.').at(-2) ?? '';
+    after = applyChange(after, change);
+    return { id, documentId, occurredAt: fromSortable(time), change, after };
   });
+  return lines.reverse();
 }
 
 export async function daybookOf(

@@ -3,6 +3,7 @@ import type { Dealing } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import type { ReturnItem } from '@jorakhata/domain/documents/goods-return';
 import type { Totals } from '@jorakhata/domain/documents/totals';
+import type { StockStep } from '@jorakhata/domain/effects/stock-steps';
 import type { LinkCheck } from '@jorakhata/domain/matching/check';
 import type { Tally } from '@jorakhata/domain/groups/tally';
 import type { Paisa } from '@jorakhata/domain/money/amount';
@@ -52,11 +53,21 @@ export interface Balance {
   balancePaisa: Paisa;
   /** The part of it that each link covers, by link id. */
   agreedPaisa?: Record<string, Paisa>;
+  /** Of the linked entries, for the match check. */
+  versionSum?: number;
   lastEntryDate: Day;
 }
 
 export interface Stock extends StockLevel {
   lastMovedAt: Instant;
+  /** The moves since the product's last run. */
+  looseMoveCount: number;
+}
+
+/** What a stretch of one product's moves comes to. */
+export interface MoveRun {
+  steps: StockStep[];
+  after: StockLevel;
 }
 
 /** A call to the server that waits in the outbox like any write. Every one is safe to repeat. */
@@ -110,14 +121,16 @@ export interface Tables extends RecordTables {
   /** By contact, date and document. */
   ledger: LedgerRow;
   /** By product, event time and move. */
-  moves: { change: StockChange; after: StockLevel };
+  moves: StockChange;
+  /** Under the key of each run's last move. */
+  moveRuns: MoveRun;
   /** The purchases among the moves, under the same keys. */
   deliveries: Delivery;
   /** By list, date and document. */
   daybook: true;
   /** By original and correcting document. */
   corrections: true;
-  openProposals: Proposal;
+  openProposals: Held<Proposal>;
   /** By group, date and expense. */
   groupBook: true;
   /** By group. */

@@ -1,18 +1,11 @@
-import {
-  applyChange,
-  NO_STOCK,
-  type StockChange,
-  type StockLevel,
-} from '@jorakhata/domain/stock/level';
+import type { StockChange } from '@jorakhata/domain/stock/level';
 import type { Draft } from '../draft';
 import type { BooksState } from '../state';
-import { fromSortable, sortable, type Stock } from '../tables';
+import { sortable } from '../tables';
+import { editMoves, type Moves } from './moves';
 import type { Replacement } from './replacement';
 
-/** One product's moves by event time and id. `undefined` is a move that is taken out. */
-type Moves = Map<string, StockChange | undefined>;
-
-/** Keeps each product's moves, with the stock after each, and its present stock and cost. */
+/** Keeps each product's moves and deliveries, and its present stock and cost. */
 export async function indexStock(
   draft: Draft,
   state: BooksState,
@@ -28,7 +21,7 @@ export async function indexStock(
       if (!edits.has(key)) edits.set(key, undefined);
       else if (JSON.stringify(edits.get(key)) === JSON.stringify(change)) edits.delete(key);
     });
-    if (edits.size > 0) await refold(draft, productId, state.stock.get(productId), edits);
+    if (edits.size > 0) await editMoves(draft, productId, state.stock.get(productId), edits);
   }
 }
 
@@ -55,47 +48,4 @@ function indexDeliveries(
   entering.forEach((change, key) => {
     if (change?.kind === 'purchase') draft.set('deliveries', `${productId}/${key}`, change);
   });
-}
-
-/** Folds again from the earliest edit. A move later than all the others reads no history at all. */
-async function refold(
-  draft: Draft,
-  productId: string,
-  held: Stock | undefined,
-  edits: Moves,
-): Promise<void> {
-  const prefix = `${productId}/`;
-  const [earliest = ''] = [...edits.keys()].sort();
-  let stock = held;
-  let moves = edits;
-
-  if (held && timeOfMove(earliest) <= held.lastMovedAt) {
-    const [previous] = await draft.committed.range('moves', {
-      prefix,
-      before: earliest,
-      reverse: true,
-      limit: 1,
-    });
-    const following = await draft.committed.range('moves', { prefix, from: earliest });
-    stock = previous && { ...previous[1].after, lastMovedAt: timeOfMove(previous[0]) };
-    moves = new Map([...following.map(([key, { change }]) => [key, change] as const), ...edits]);
-  }
-
-  for (const key of [...moves.keys()].sort()) {
-    const change = moves.get(key);
-    const after = change && applyChange(levelOf(stock), change);
-    draft.set('moves', prefix + key, change && after && { change, after });
-    if (after) stock = { ...after, lastMovedAt: timeOfMove(key) };
-  }
-  draft.set('stock', productId, stock);
-}
-
-export function timeOfMove(key: string): number {
-  return fromSortable(key.slice(0, key.indexOf('/')));
-}
-
-function levelOf(stock: Stock | undefined): StockLevel {
-  if (!stock) return NO_STOCK;
-  const { lastMovedAt, ...level } = stock;
-  return level;
 }

@@ -12,11 +12,10 @@ import { type Pace, PACE_DAYS } from '@jorakhata/domain/stock/pace';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { Books } from '@/database/books';
 import { documentsById, type MoveLine, movesOf } from '@/database/history';
-import { timeOfMove } from '@/database/indexes/stock';
+import { levelBeforeMove, timeOfMove } from '@/database/indexes/moves';
 import { levelOf } from '@/database/selectors';
 import { sortable } from '@/database/tables';
 
-/** Each move holds the level after it, so this reads one row however busy the product is. */
 export async function levelBefore(
   books: Books,
   productId: string,
@@ -24,13 +23,7 @@ export async function levelBefore(
 ): Promise<StockLevel> {
   const stock = books.state.getState().stock.get(productId);
   if (!stock || stock.lastMovedAt < at) return stock ?? NO_STOCK;
-  const [row] = await books.read.range('moves', {
-    prefix: `${productId}/`,
-    before: sortable(at),
-    reverse: true,
-    limit: 1,
-  });
-  return row?.[1].after ?? NO_STOCK;
+  return levelBeforeMove(books.read, productId, sortable(at));
 }
 
 /** The stock at the close of each recent day, oldest first. */

@@ -1,0 +1,129 @@
+import { applyStep, condense, type StockStep } from '@jorakhata/domain/effects/stock-steps';
+import { NO_STOCK, type StockChange, type StockLevel } from '@jorakhata/domain/stock/level';
+import type { Draft } from '../draft';
+import type { Reader } from '../reader';
+import { lowerBound } from '../storage/lines';
+import { fromSortable, type MoveRun, type Stock } from '../tables';
+
+/** One product's moves by event time and id. `undefined` is a move that is taken out. */
+export type Moves = Map<string, StockChange | undefined>;
+type Move = [key: string, change: StockChange];
+
+/**
+ * The level is stored only after each run of about so many moves. A change in the past then reads
+ * its own run again, and passes over each later one in a few steps.
+ */
+const RUN_LENGTH = 100;
+const AFTER_EVERY_MOVE = '~';
+
+const justAfter = (key: string): string => `${key} `;
+
+export function timeOfMove(key: string): number {
+  return fromSortable(key.slice(0, key.indexOf('/')));
+}
+
+export async function levelBeforeMove(
+  reader: Reader,
+  productId: string,
+  before: string,
+): Promise<StockLevel> {
+  const prefix = `${productId}/`;
+  const { from, stock } = await startOfRun(reader, prefix, before);
+  return levelAfter(stock, await reader.range('moves', { prefix, from, before }));
+}
+
+/** Stores the edits, and the stock that follows. Moves later than all others mostly read nothing. */
+export async function editMoves(
+  draft: Draft,
+  productId: string,
+  held: Stock | undefined,
+  edits: Moves,
+): Promise<void> {
+  const prefix = `${productId}/`;
+  edits.forEach((change, key) => draft.set('moves', prefix + key, change));
+  const areLatest = !held || [...edits.keys()].every((key) => timeOfMove(key) > held.lastMovedAt);
+  const stock =
+    areLatest && (held?.looseMoveCount ?? 0) + edits.size < RUN_LENGTH
+      ? withLooseMoves(held, inOrder(edits))
+      : await refold(draft, prefix, edits);
+  draft.set('stock', productId, stock);
+}
+
+async function refold(draft: Draft, prefix: string, edits: Moves): Promise<Stock | undefined> {
+  const { committed } = draft;
+  const keys = [...edits.keys()].sort();
+  let { from, stock } = await startOfRun(committed, prefix, keys[0] ?? '');
+
+  function close(lastKey: string, steps: StockStep[]): void {
+    const run = { steps, after: steps.reduce(applyStep, levelOf(stock)) };
+    draft.set('moveRuns', prefix + lastKey, run);
+    stock = stockAfterRun(lastKey, run);
+  }
+
+  const runs = await committed.range('moveRuns', { prefix, from });
+  for (const [lastKey, run] of [...runs, [AFTER_EVERY_MOVE, undefined] as const]) {
+    const before = justAfter(lastKey);
+    const edited = keys.slice(lowerBound(keys, from), lowerBound(keys, before));
+    if (run && edited.length === 0) close(lastKey, run.steps);
+    else {
+      if (run) draft.set('moveRuns', prefix + lastKey, undefined);
+      const stored: Moves = new Map(await committed.range('moves', { prefix, from, before }));
+      for (const key of edited) stored.set(key, edits.get(key));
+      const moves = inOrder(stored);
+      if (!run && moves.length < RUN_LENGTH) return withLooseMoves(stock, moves);
+      for (const part of inRuns(moves)) {
+        close(part.at(-1)?.[0] ?? '', condense(part.map(([, change]) => change)));
+      }
+    }
+    from = before;
+  }
+  return stock;
+}
+
+/** Where the run that a key falls in begins, and the stock until then. */
+async function startOfRun(
+  reader: Reader,
+  prefix: string,
+  before: string,
+): Promise<{ from: string; stock?: Stock }> {
+  const [previous] = await reader.range('moveRuns', { prefix, before, reverse: true, limit: 1 });
+  return previous
+    ? { from: justAfter(previous[0]), stock: stockAfterRun(...previous) }
+    : { from: '' };
+}
+
+/** The last run takes what is left over, so that a move put into a full run does not split it. */
+function inRuns(moves: readonly Move[]): Move[][] {
+  const count = Math.floor(moves.length / RUN_LENGTH) || Math.sign(moves.length);
+  return Array.from({ length: count }, (_, index) =>
+    moves.slice(index * RUN_LENGTH, index + 1 < count ? (index + 1) * RUN_LENGTH : undefined),
+  );
+}
+
+function inOrder(moves: Moves): Move[] {
+  return [...moves.keys()].sort().flatMap((key): Move[] => {
+    const change = moves.get(key);
+    return change ? [[key, change]] : [];
+  });
+}
+
+function stockAfterRun(lastKey: string, { after }: MoveRun): Stock {
+  return { ...after, lastMovedAt: timeOfMove(lastKey), looseMoveCount: 0 };
+}
+
+function withLooseMoves(stock: Stock | undefined, moves: readonly Move[]): Stock | undefined {
+  const last = moves.at(-1);
+  if (!last) return stock;
+  const looseMoveCount = (stock?.looseMoveCount ?? 0) + moves.length;
+  return { ...levelAfter(stock, moves), lastMovedAt: timeOfMove(last[0]), looseMoveCount };
+}
+
+function levelAfter(stock: Stock | undefined, moves: readonly Move[]): StockLevel {
+  return moves.reduce((level, [, change]) => applyStep(level, change), levelOf(stock));
+}
+
+function levelOf(stock: Stock | undefined): StockLevel {
+  if (!stock) return NO_STOCK;
+  const { lastMovedAt, looseMoveCount, ...level } = stock;
+  return level;
+}
