@@ -3,6 +3,7 @@ import type { Reading } from '@jorakhata/domain/import/read-table';
 import { act } from '../action';
 import type { Khata } from '../khata';
 import { saveCounts } from '../stock/counts';
+import { letScreenDraw } from './let-screen-draw';
 
 interface Options {
   replacesStock?: boolean;
@@ -12,10 +13,6 @@ interface Options {
 const ROWS_PER_FRAME = 250;
 /** The rest of the bar stands for the commit. */
 const SHARE_OF_ROWS = 0.8;
-
-function letScreenDraw(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
-}
 
 /** Imports all of the rows or none. It plans afresh, since a pull may have followed the preview. */
 export function importProducts(

@@ -1,63 +1,81 @@
-import type { Instant } from '@jorakhata/domain/calendar/day';
-import { formatAmount } from '@jorakhata/domain/money/amount';
-import { nextNotifyDay, notifyTimeOn, reminderOf } from '@jorakhata/domain/reminders/reminder';
+import type { Day } from '@jorakhata/domain/calendar/day';
+import { formatAmount, type Paisa } from '@jorakhata/domain/money/amount';
+import {
+  nextNotifyDay,
+  notifyTimeOn,
+  type Reminder,
+  reminderOf,
+} from '@jorakhata/domain/reminders/reminder';
 import { compareText } from '@jorakhata/domain/text/order';
+import { oncePerMap } from '@jorakhata/domain/trade/once-per-map';
 import { balanceOf } from '@/database/selectors';
+import type { BooksState } from '@/database/state';
 import type { Notifier } from '@/device/device';
 import { translatorFor } from '@/language/i18n';
 import type { Khata } from '../khata';
+import type { Preferences } from '../preferences';
 
 const ID_PREFIX = 'collection/';
 
 /** iOS keeps 64 scheduled notifications and silently loses the rest. */
 const MAX_SCHEDULED = 60;
 
-interface Alert {
-  id: string;
-  at: Instant;
-  title: string;
-  body: string;
-  path: string;
+/** All that a notification is made from. */
+interface Alert extends Reminder, Pick<Preferences, 'language' | 'lockEnabled'> {
+  name: string;
+  balancePaisa: Paisa;
 }
 
 interface AlertPlan {
+  /** The first day that can still be scheduled. The plan is out of date once that moves on. */
+  firstDay: Day;
   upcoming: Alert[];
   /** Their time has passed, but Android may deliver an alarm late, so they are not cancelled. */
   dueIds: string[];
 }
 
+/** The contacts that have a collection date, in its order. */
+export const byCollectionDate = oncePerMap((contacts: BooksState['contact']) =>
+  [...contacts.values()]
+    .filter(({ collectionDate }) => collectionDate)
+    .sort((a, b) => compareText(a.collectionDate ?? '', b.collectionDate ?? '')),
+);
+
 export function planAlerts({ books, device, preferences }: Khata): AlertPlan {
   const state = books.state.getState();
   const { language, lockEnabled } = preferences.getState();
-  const t = translatorFor(language);
   // Notifications fire by the phone's own clock, right or wrong.
-  const firstDay = nextNotifyDay(device.now());
-  const reminders = [...state.contact.values()]
-    .filter(({ collectionDate }) => collectionDate)
-    .flatMap((contact) => reminderOf(contact, balanceOf(state, contact.id)) ?? []);
+  const plan: AlertPlan = { firstDay: nextNotifyDay(device.now()), upcoming: [], dueIds: [] };
 
-  const upcoming = reminders
-    .filter(({ dueDate }) => dueDate >= firstDay)
-    .sort((a, b) => compareText(a.dueDate, b.dueDate))
-    .slice(0, MAX_SCHEDULED)
-    .map(({ id, contactId, dueDate }) => {
-      const name = state.contact.get(contactId)?.name;
-      const amount = formatAmount(balanceOf(state, contactId), language);
-      // Anyone can read a notification, so behind the lock it gives no name or amount.
-      const text = lockEnabled
-        ? { title: t('sharing.lockedAlertTitle'), body: t('sharing.lockedAlertBody') }
-        : { title: t('sharing.alertTitle', { name }), body: t('sharing.alertBody', { amount }) };
-      return {
-        ...text,
-        id: ID_PREFIX + id,
-        at: notifyTimeOn(dueDate),
-        path: `contact/${contactId}`,
-      };
-    });
-  const dueIds = reminders
-    .filter(({ dueDate }) => dueDate < firstDay)
-    .map(({ id }) => ID_PREFIX + id);
-  return { upcoming, dueIds };
+  for (const contact of byCollectionDate(state.contact)) {
+    if (plan.upcoming.length === MAX_SCHEDULED) break;
+    const balancePaisa = balanceOf(state, contact.id);
+    const reminder = reminderOf(contact, balancePaisa);
+    if (!reminder) continue;
+    const id = ID_PREFIX + reminder.id;
+    if (reminder.dueDate < plan.firstDay) plan.dueIds.push(id);
+    else
+      plan.upcoming.push({
+        ...reminder,
+        id,
+        name: contact.name,
+        balancePaisa,
+        language,
+        lockEnabled,
+      });
+  }
+  return plan;
+}
+
+export function scheduleAlert(notifier: Notifier, alert: Alert): Promise<void> {
+  const { id, contactId, dueDate, name, balancePaisa, language, lockEnabled } = alert;
+  const t = translatorFor(language);
+  const amount = formatAmount(balancePaisa, language);
+  // Anyone can read a notification, so behind the lock it gives no name or amount.
+  const [title, body] = lockEnabled
+    ? [t('sharing.lockedAlertTitle'), t('sharing.lockedAlertBody')]
+    : [t('sharing.alertTitle', { name }), t('sharing.alertBody', { amount })];
+  return notifier.schedule(id, notifyTimeOn(dueDate), title, body, `contact/${contactId}`);
 }
 
 export async function cancelAlerts(

@@ -4,6 +4,7 @@ import { balanceOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import { act } from '../action';
 import type { Khata } from '../khata';
+import { byCollectionDate } from './alerts';
 
 /** Takes the collection date off whoever has paid, so that their next due does not bring it back. */
 export async function clearSettledDates(khata: Khata): Promise<void> {
@@ -18,7 +19,5 @@ export async function clearSettledDates(khata: Khata): Promise<void> {
 function settledIn(state: BooksState): Contact[] {
   // Part-way through a restore, a contact can be here before their entries are.
   if (!state.position.isRestored) return [];
-  return [...state.contact.values()].filter(
-    ({ id, collectionDate }) => collectionDate && !isCollectable(balanceOf(state, id)),
-  );
+  return byCollectionDate(state.contact).filter(({ id }) => !isCollectable(balanceOf(state, id)));
 }

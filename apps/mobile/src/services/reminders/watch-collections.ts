@@ -1,8 +1,13 @@
+import type { Day } from '@jorakhata/domain/calendar/day';
+import { isCollectable, nextNotifyDay } from '@jorakhata/domain/reminders/reminder';
 import pLimit from 'p-limit';
+import { balanceOf } from '@/database/selectors';
+import type { BooksState } from '@/database/state';
+import { TableMap } from '@/database/table-map';
 import type { Unsubscribe } from '@/device/device';
 import { isExpected } from '../explain';
 import type { Khata } from '../khata';
-import { cancelAlerts, planAlerts } from './alerts';
+import { cancelAlerts, planAlerts, scheduleAlert } from './alerts';
 import { clearSettledDates } from './settled-dates';
 
 /** Keeps the phone's scheduled notifications in step with the books' collection dates. */
@@ -11,14 +16,16 @@ export function watchCollections(khata: Khata): Unsubscribe {
   const inTurn = pLimit(1);
   /** What the phone was last given, by id. Unknown after a start. */
   let given: Map<string, string> | undefined;
+  let planned: { firstDay?: Day; contactIds: readonly string[] } = { contactIds: [] };
   let isStopped = false;
 
   async function reconcile(): Promise<void> {
     if (isStopped) return;
     await clearSettledDates(khata);
 
-    const { upcoming, dueIds } = planAlerts(khata);
-    const wanted = new Map(upcoming.map(({ id, title, body }) => [id, title + body]));
+    const { firstDay, upcoming, dueIds } = planAlerts(khata);
+    planned = { firstDay, contactIds: upcoming.map(({ contactId }) => contactId) };
+    const wanted = new Map(upcoming.map((alert) => [alert.id, JSON.stringify(alert)]));
     for (const id of dueIds) wanted.set(id, '');
     if (!given || [...given.keys()].some((id) => !wanted.has(id))) {
       await cancelAlerts(notifier, [...wanted.keys()]);
@@ -27,9 +34,7 @@ export function watchCollections(khata: Khata): Unsubscribe {
     const changed = upcoming.filter(({ id }) => given?.get(id) !== wanted.get(id));
     // The date may have been set on another phone, and this one never asked.
     if (changed.length > 0) await notifier.requestPermission();
-    for (const { id, at, title, body, path } of changed) {
-      if (!isStopped) await notifier.schedule(id, at, title, body, path);
-    }
+    for (const alert of changed) if (!isStopped) await scheduleAlert(notifier, alert);
     given = wanted;
   }
 
@@ -43,15 +48,31 @@ export function watchCollections(khata: Khata): Unsubscribe {
 
   const stops = [
     khata.books.state.subscribe((state, before) => {
-      if (state.contact !== before.contact || state.balances !== before.balances) check();
+      if (altersPlan(before, state, planned.contactIds)) check();
     }),
     khata.preferences.subscribe(check),
     // Every attempt to sync ends here, also the first after a resume, when time has freed places.
-    khata.sync.status.subscribe(check),
+    khata.sync.status.subscribe(() => {
+      if (!given || planned.firstDay !== nextNotifyDay(khata.device.now())) check();
+    }),
   ];
   check();
   return () => {
     isStopped = true;
     for (const stop of stops) stop();
   };
+}
+
+/** Planning goes through every contact, so it is spared the saves that cannot change its result. */
+function altersPlan(before: BooksState, after: BooksState, plannedIds: readonly string[]): boolean {
+  const hasDate = (id: string): boolean =>
+    [before, after].some(({ contact }) => contact.get(id)?.collectionDate);
+  const altersAlert = (id: string): boolean =>
+    plannedIds.includes(id) ||
+    isCollectable(balanceOf(before, id)) !== isCollectable(balanceOf(after, id));
+  return (
+    before.position.isRestored !== after.position.isRestored ||
+    TableMap.changedKeys(before.contact, after.contact).some(hasDate) ||
+    TableMap.changedKeys(before.balances, after.balances).filter(hasDate).some(altersAlert)
+  );
 }

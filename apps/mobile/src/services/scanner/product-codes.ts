@@ -1,16 +1,36 @@
 import { type CodeIndex, type CodeMatch, indexByCode } from '@jorakhata/domain/barcode/lookup';
 import type { Product } from '@jorakhata/domain/stock/product';
+import { compareText } from '@jorakhata/domain/text/order';
+import { oncePerMap } from '@jorakhata/domain/trade/once-per-map';
+import { TableMap } from '@/database/table-map';
 
 export type ProductMatch = CodeMatch<Product>;
 type Products = ReadonlyMap<string, Product>;
 
-/** The books replace their map of products whenever one changes, which retires its index. */
-const indexes = new WeakMap<Products, CodeIndex<Product>>();
+const MOST_EDITS_APART = 200;
+
+let whole: { products: Products; index: CodeIndex<Product> } = {
+  products: new Map(),
+  index: () => [],
+};
+
+/** Products edited since all were last indexed get a small index of their own. */
+const indexOf = oncePerMap((products: Products): CodeIndex<Product> => {
+  const editedIds = TableMap.changedKeys(whole.products, products);
+  if (editedIds.length > MOST_EDITS_APART) {
+    whole = { products, index: indexByCode(products.values()) };
+    return whole.index;
+  }
+  const indexes = [whole.index, indexByCode(editedIds.flatMap((id) => products.get(id) ?? []))];
+  return (code) =>
+    indexes
+      .flatMap((index) => index(code))
+      .filter(({ product }) => products.get(product.id) === product)
+      .sort((a, b) => compareText(a.product.id, b.product.id));
+});
 
 function allWithCode(products: Products, code: string): readonly ProductMatch[] {
-  const index = indexes.get(products) ?? indexByCode(products.values());
-  indexes.set(products, index);
-  return index(code);
+  return indexOf(products)(code);
 }
 
 /** The products and packs that carry a code, leaving out archived ones. */

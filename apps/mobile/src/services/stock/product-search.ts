@@ -2,6 +2,7 @@ import { codeKey } from '@jorakhata/domain/barcode/code';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { compareText } from '@jorakhata/domain/text/order';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
+import { TableMap } from '@/database/table-map';
 
 type Products = ReadonlyMap<string, Product>;
 
@@ -45,10 +46,12 @@ export function productsNamed(products: Products, name: string): Product[] {
 /** A product that did not change keeps its entry and its place, so one edit costs little. */
 function entriesOf(products: Products): Entry[] {
   if (products === index.products) return index.entries;
-  const entries = index.entries.filter(({ product }) => products.get(product.id) === product);
-  products.forEach((product, id) => {
-    if (index.products.get(id) !== product) entries.push(entryOf(product));
-  });
+  const editedIds = new Set(TableMap.changedKeys(index.products, products));
+  const entries = index.entries.filter(({ product }) => !editedIds.has(product.id));
+  for (const id of editedIds) {
+    const product = products.get(id);
+    if (product) entries.push(entryOf(product));
+  }
   entries.sort((a, b) => compareText(a.name, b.name) || compareText(a.product.id, b.product.id));
   index = { products, entries };
   return entries;

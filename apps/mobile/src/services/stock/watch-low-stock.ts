@@ -5,12 +5,10 @@ import type { Books } from '@/database/books';
 import { movesOf } from '@/database/history';
 import { levelOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
+import { TableMap } from '@/database/table-map';
 import type { Unsubscribe } from '@/device/device';
-import { formatFor } from '@/language/format';
-import { translatorFor } from '@/language/i18n';
 import type { Khata } from '../khata';
-
-const MOST_NAMED = 5;
+import { announceLowStock } from './low-stock-alert';
 
 /**
  * Stock changes only in a transaction, so comparing the books before and after each one finds every
@@ -22,7 +20,7 @@ export function watchLowStock(khata: Khata): Unsubscribe {
     if (!before.isShelfLoaded || !before.position.isRestored) return;
     if (after.stock === before.stock && after.product === before.product) return;
     crossingsOf(khata.books, before, after)
-      .then((crossed) => inTurn(() => announce(khata, after, crossed)))
+      .then((crossed) => inTurn(() => announceLowStock(khata, after, crossed)))
       .catch((error: unknown) => khata.device.crashes.report(error));
   });
 }
@@ -33,9 +31,18 @@ async function crossingsOf(
   after: BooksState,
 ): Promise<Product[]> {
   const crossed: Product[] = [];
-  for (const [id, product] of after.product) {
-    const [was, stock] = [before.stock.get(id), after.stock.get(id)];
-    if (!stock || product.archived || alertStateOf(product, stock) !== 'tripped') continue;
+  const changedIds = new Set([
+    ...TableMap.changedKeys(before.stock, after.stock),
+    ...TableMap.changedKeys(before.product, after.product),
+  ]);
+  for (const id of [...changedIds].sort()) {
+    const [product, was, stock] = [
+      after.product.get(id),
+      before.stock.get(id),
+      after.stock.get(id),
+    ];
+    if (!product || product.archived) continue;
+    if (!stock || alertStateOf(product, stock) !== 'tripped') continue;
 
     if (alertStateOf(before.product.get(id) ?? {}, levelOf(before, id)) === 'armed') {
       crossed.push(product);
@@ -48,30 +55,4 @@ async function crossingsOf(
     }
   }
   return crossed;
-}
-
-async function announce(
-  khata: Khata,
-  state: BooksState,
-  crossed: readonly Product[],
-): Promise<void> {
-  const { notifier } = khata.device;
-  const [product] = crossed;
-  if (!product || !(await notifier.requestPermission())) return;
-
-  const { language } = khata.preferences.getState();
-  const t = translatorFor(language);
-  if (crossed.length > 1) {
-    const names = crossed.slice(0, MOST_NAMED).map(({ name }) => name);
-    const body = names.join(', ') + (crossed.length > MOST_NAMED ? '…' : '');
-    return notifier.notifyNow(t('stock.alert.many', { count: crossed.length }), body, 'reorder');
-  }
-
-  const { stockQty } = levelOf(state, product.id);
-  const qty = formatFor(language).quantity(stockQty, product.unit);
-  return notifier.notifyNow(
-    t('stock.alert.one', { name: product.name }),
-    stockQty > 0 ? t('stock.alert.left', { qty }) : t('stock.alert.none'),
-    `product/${product.id}`,
-  );
 }
