@@ -3,6 +3,8 @@ import type { VersionedChange } from '@jorakhata/domain/sync/records';
 import { z } from 'zod';
 import { holdPulled } from '@/database/held-records';
 import { keepForgotten, movePosition, settleAnswered } from '@/database/outbox';
+import type { SyncPosition } from '@/database/tables';
+import { Unreachable } from '../api';
 import type { Line } from './line';
 
 /** A restore stores several pages at a time, since each commit rewrites a part of every index. */
@@ -33,46 +35,65 @@ interface Receiving {
 }
 
 /** Pulls until the phone has all that the server has, and then settles what was answered. */
-export async function receive({ api, books, clock }: Line, receiving: Receiving): Promise<void> {
+export async function receive(line: Line, receiving: Receiving): Promise<void> {
+  const { api, books, clock } = line;
   let { cursor } = books.state.getState().position;
   let wait = receiving.waitSeconds;
-  let pages: VersionedChange[][] = [];
+  const pages: PullReply[] = [];
+  const storePages = (): Promise<void> => store(line, pages.splice(0), receiving);
 
   for (let isAtHead = false; !isAtHead; wait = 0) {
     const signal = wait > 0 ? receiving.interrupt : receiving.signal;
-    const reply = pullReplySchema.parse(
-      await api({ method: 'GET', path: `/sync/pull?since=${cursor}&wait=${wait}`, signal }),
-    );
+    const path = `/sync/pull?since=${cursor}&wait=${wait}`;
+    const body = await api({ method: 'GET', path, signal }).catch(async (error: unknown) => {
+      // A network that drops every few pages must still bring the phone nearer each time.
+      if (error instanceof Unreachable) await storePages();
+      throw error;
+    });
+    const reply = pullReplySchema.parse(body);
     clock.correct(reply.serverTime);
-    pages.push(reply.changes);
+    pages.push(reply);
     cursor = reply.cursor;
     isAtHead = cursor >= reply.head;
 
     const { position } = books.state.getState();
-    const isRestore = !position.isRestored || position.isRefetching === true;
-    const moved = {
-      cursor,
-      mark: reply.mark,
-      isRefetching: isAtHead ? undefined : position.isRefetching,
-      isRestored: position.isRestored || isAtHead,
-      clockOffsetMs: clock.offsetMs,
-    };
     const hasMoved =
-      cursor !== position.cursor || isRestore || clock.offsetMs !== position.clockOffsetMs;
+      cursor !== position.cursor ||
+      isRestoring(position) ||
+      clock.offsetMs !== position.clockOffsetMs;
     const isDue = isAtHead
       ? hasMoved || position.answeredSeq > position.settledSeq
       : cursor - position.cursor >= VERSIONS_PER_COMMIT;
-    if (isDue) {
-      const changes = pages.flat();
-      await books.transact(async (draft) => {
-        await holdPulled(draft, changes);
-        const settled = cursor >= reply.head ? await settleAnswered(draft, position) : [];
-        await keepForgotten(draft, settled, clock.now());
-        await movePosition(draft, () => moved);
-      });
-      pages = [];
-      receiving.onArrival({ changes, isRestore });
-    }
+    if (isDue) await storePages();
     receiving.onProgress(isAtHead ? 1 : cursor / reply.head);
   }
+}
+
+async function store(
+  { books, clock }: Line,
+  pages: readonly PullReply[],
+  receiving: Receiving,
+): Promise<void> {
+  const last = pages.at(-1);
+  if (!last) return;
+  const isAtHead = last.cursor >= last.head;
+  const changes = pages.flatMap((page) => page.changes);
+  const { position } = books.state.getState();
+  await books.transact(async (draft) => {
+    await holdPulled(draft, changes);
+    const settled = isAtHead ? await settleAnswered(draft, position) : [];
+    await keepForgotten(draft, settled, clock.now());
+    await movePosition(draft, () => ({
+      cursor: last.cursor,
+      mark: last.mark,
+      isRefetching: isAtHead ? undefined : position.isRefetching,
+      isRestored: position.isRestored || isAtHead,
+      clockOffsetMs: clock.offsetMs,
+    }));
+  });
+  receiving.onArrival({ changes, isRestore: isRestoring(position) });
+}
+
+function isRestoring({ isRestored, isRefetching }: SyncPosition): boolean {
+  return !isRestored || isRefetching === true;
 }
