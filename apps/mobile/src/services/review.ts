@@ -61,6 +61,8 @@ const OVERTAKEN: readonly ReviewItem['cause'][] = [
   'linkedRecord',
   'alreadyAgreed',
   'alreadyCorrected',
+  'overReturned',
+  'billChanged',
   'notSameEvent',
 ];
 

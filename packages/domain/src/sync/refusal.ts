@@ -13,6 +13,7 @@ export const REFUSAL_STATUS = {
   alreadyCorrected: 409,
   alreadyAgreed: 409,
   overReturned: 409,
+  billChanged: 409,
   notSameEvent: 409,
   inUse: 409,
   cursorAhead: 409,

@@ -34,6 +34,7 @@ export const problems = {
     alreadyCorrected: 'It has already been corrected. Look at its corrections first.',
     alreadyAgreed: 'The starting balance is already agreed.',
     overReturned: 'That is more than is left to return.',
+    billChanged: 'Its bill was edited or voided on another phone. Open the bill and check it.',
     notSameEvent: 'The two differ in amount or date, so they stay separate.',
     inUse: 'Other records depend on it, so it cannot be changed.',
     cursorAhead:

@@ -1,0 +1,83 @@
+import { returnProblem } from '@jorakhata/domain/counter/return-problem';
+import { type BookDocument, isBill, isReturn } from '@jorakhata/domain/documents/document';
+import type { GoodsReturn } from '@jorakhata/domain/documents/goods-return';
+import { Refusal, type RefusalCode } from '@jorakhata/domain/sync/refusal';
+import { or } from 'drizzle-orm';
+import { documents } from '../books/documents.table';
+import { stores } from '../books/stores';
+import { isAnyOf } from '../database/columns';
+import type { Queries } from '../database/database';
+
+/**
+ * A bill and its returns are separate records, so two offline phones can change them in ways that
+ * cannot both stand. The first to arrive stays. This gives the pushed ones that cannot, by id.
+ */
+export async function returnClashes(
+  queries: Queries,
+  ownerId: string,
+  pushed: readonly BookDocument[],
+  storedIds: Pick<Set<string>, 'has'>,
+): Promise<Map<string, Refusal>> {
+  const risky = pushed.filter(
+    (each) => isLiveReturn(each) || (isBill(each) && storedIds.has(each.id)),
+  );
+  const billIds = [...new Set(risky.map(billIdOf))];
+  if (billIds.length === 0) return new Map();
+
+  const related = or(isAnyOf(documents.id, billIds), isAnyOf(documents.correctsId, billIds));
+  const stored = (await stores.document.where(queries, ownerId, related)).map((row) => row.record);
+  const [held, sent] = [byBill(stored), byBill(pushed)];
+  return new Map(
+    billIds
+      .flatMap((billId) => losersOf(billId, held.get(billId) ?? [], sent.get(billId) ?? []))
+      .map(([id, code]) => [id, new Refusal(code, 'The bill and its returns would not agree')]),
+  );
+}
+
+function losersOf(
+  billId: string,
+  stored: readonly BookDocument[],
+  pushed: readonly BookDocument[],
+): [id: string, code: RefusalCode][] {
+  const standing = [...stored];
+  const problemWith = (
+    added: readonly BookDocument[],
+    only?: GoodsReturn,
+  ): RefusalCode | undefined => {
+    const family = new Map([...standing, ...added].map((each) => [each.id, each]));
+    const returns = [...family.values()].filter(isLiveReturn);
+    return (only ? [only] : returns)
+      .map((each) => returnProblem(each, family.get(billId), returns))
+      .find(Boolean);
+  };
+  if (!problemWith(pushed)) return [];
+
+  const losers: [string, RefusalCode][] = [];
+  // Returns are voided to clear the way for the bill's own change, so they share its fate.
+  const billChange = pushed.filter((each) => !isLiveReturn(each));
+  if (billChange.some(isBill) && problemWith(billChange)) {
+    for (const { id } of billChange) losers.push([id, 'alreadyCorrected']);
+  } else {
+    standing.push(...billChange);
+  }
+  for (const goodsReturn of pushed.filter(isLiveReturn)) {
+    const problem = problemWith([goodsReturn], goodsReturn);
+    if (problem) losers.push([goodsReturn.id, problem]);
+    else standing.push(goodsReturn);
+  }
+  return losers;
+}
+
+function isLiveReturn(document: BookDocument): document is GoodsReturn & { deleted: false } {
+  return isReturn(document) && !document.deleted && document.reversedById === undefined;
+}
+
+function byBill(all: readonly BookDocument[]): Map<string, BookDocument[]> {
+  const families = new Map<string, BookDocument[]>(all.map((each) => [billIdOf(each), []]));
+  for (const each of all) families.get(billIdOf(each))?.push(each);
+  return families;
+}
+
+function billIdOf(document: BookDocument): string {
+  return isReturn(document) ? document.correctsId : document.id;
+}

@@ -1,0 +1,34 @@
+import { type BookDocument, isBill, isLinked } from '../documents/document';
+import {
+  type GoodsReturn,
+  portionOf,
+  returnable,
+  type ReturnItem,
+} from '../documents/goods-return';
+import { correctionProblem } from '../matching/corrections';
+
+/** Each return shares out what the earlier ones left, so its price drifts by their rounding. */
+const ROUNDING_PAISA = 25;
+
+/** Why a return cannot stand beside the bill as it now is and that bill's other returns. */
+export function returnProblem(
+  goodsReturn: GoodsReturn,
+  bill: BookDocument | undefined,
+  returns: readonly GoodsReturn[],
+): 'billChanged' | 'overReturned' | undefined {
+  if (!bill || !isBill(bill)) return 'billChanged';
+  const wholeLines = returnable(bill, []);
+  const isAsBilled = ({ itemIndex, productId, name, qty, totalPaisa }: ReturnItem): boolean => {
+    const [item, whole] = [bill.items[itemIndex], wholeLines[itemIndex]];
+    if (!item || !whole?.qty || item.productId !== productId) return false;
+    // An amount-only line goes back by its money, and so has no price to keep to.
+    if (productId === undefined) return item.name === name;
+    return Math.abs(portionOf(whole, qty).totalPaisa - totalPaisa) <= ROUNDING_PAISA;
+  };
+  // A linked bill never changes, and a partner's return of it goes by the partner's own lines.
+  if (!isLinked(bill) && !goodsReturn.items.every(isAsBilled)) return 'billChanged';
+
+  const corrections = returns.filter(({ id }) => id !== goodsReturn.id);
+  const problem = correctionProblem(goodsReturn, { original: bill, corrections });
+  return problem && (problem === 'overReturned' ? problem : 'billChanged');
+}

@@ -1,0 +1,116 @@
+import { expect, test } from 'vitest';
+import { voidWithReturns } from '@/services/counter/corrections';
+import { addContact } from '@/services/ledger/contacts';
+import { reviewItems } from '@/services/review';
+import { openMarket } from '../support/market';
+import { cash, type Phone, stateOf, syncAll, taka } from '../support/phones';
+import { giveBack, openForm, profit, shelve, stockOf } from './counter';
+
+const market = openMarket();
+
+type Form = Awaited<ReturnType<typeof openForm>>;
+
+/** Two phones that hold a cash sale of 3 teas at ৳100 and a salt at ৳40. `first` syncs first. */
+async function twoPhones() {
+  const first = await market.shop();
+  const tea = await shelve(first, 'Tea', { price: 100, cost: 70, stock: 10 });
+  const karim = await addContact(first, { name: 'Karim', type: 'customer' });
+  const form = await openForm(first, { kind: 'sale' });
+  form.add(tea, { qty: 3 });
+  form.add(await shelve(first, 'Salt', { price: 40, cost: 40 }));
+  const { id } = await form.save();
+  await first.sync.once();
+  const second = await market.phoneOf(first);
+
+  async function edit(phone: Phone, change: (form: Form, contactId: string) => void) {
+    const editing = await openForm(phone, { kind: 'sale', documentId: id });
+    change(editing, karim);
+    await editing.save();
+  }
+  async function meet() {
+    await syncAll(first, second);
+    const [books, others] = [first, second].map((phone) => ({
+      cash: cash(phone),
+      tea: stockOf(phone, tea),
+      profit: profit(phone),
+    }));
+    expect(others).toEqual(books);
+    expect(reviewItems(stateOf(first))).toEqual([]);
+    return { ...books, review: reviewItems(stateOf(second)).map(({ cause }) => cause) };
+  }
+  return { first, second, id, edit, meet };
+}
+
+test('a line that two offline phones both return is refunded once', async () => {
+  const { first, second, id, meet } = await twoPhones();
+  await giveBack(first, id, { qty: 2 });
+  await giveBack(second, id, { qty: 2 });
+  await giveBack(second, id, { line: 1 });
+  expect(await meet()).toEqual({ cash: 100, tea: 9, profit: 30, review: ['overReturned'] });
+});
+
+test('returns from two phones that fit together both stand', async () => {
+  const { first, second, id, meet } = await twoPhones();
+  await giveBack(first, id, { qty: 2 });
+  await giveBack(second, id, { qty: 1 });
+  expect(await meet()).toEqual({ cash: 40, tea: 10, profit: 0, review: [] });
+});
+
+test('a return of a bill that another phone voided goes to review', async () => {
+  const { first, second, id, meet } = await twoPhones();
+  await voidWithReturns(first, id);
+  await giveBack(second, id, {});
+  expect(await meet()).toEqual({ cash: 0, tea: 10, profit: 0, review: ['billChanged'] });
+});
+
+test('a void that missed a return goes to review whole, with the returns that it voided', async () => {
+  const { first, second, id, meet } = await twoPhones();
+  await giveBack(first, id, {});
+  await meet();
+  await giveBack(first, id, {});
+  await voidWithReturns(second, id);
+  const review = ['alreadyCorrected', 'alreadyCorrected'];
+  expect(await meet()).toEqual({ cash: 140, tea: 9, profit: 30, review });
+
+  await voidWithReturns(second, id);
+  expect(await meet()).toEqual({ cash: 0, tea: 10, profit: 0, review });
+});
+
+const EDITS: [string, (form: Form, contactId: string) => void, number][] = [
+  ['sells fewer', (form) => form.setQty(0, 1), 140],
+  ['drops the line', (form) => form.setQty(0, 0), 40],
+  ['gives a discount', (form) => form.till.set({ discountPaisa: taka(34) }), 306],
+  ['names a customer', (form, contactId) => form.till.set({ contactId }), 340],
+];
+
+test.each(EDITS)('a return loses to an earlier edit that %s', async (_, change, cashAfter) => {
+  const { first, second, id, edit, meet } = await twoPhones();
+  await edit(first, change);
+  await giveBack(second, id, { qty: 2 });
+  expect(await meet()).toMatchObject({ cash: cashAfter, review: { length: 1 } });
+});
+
+test.each(EDITS)('an edit that %s loses to an earlier return', async (_, change) => {
+  const { first, second, id, edit, meet } = await twoPhones();
+  await edit(first, (form) => form.till.set({ note: 'Paid by his son' }));
+  await giveBack(first, id, { qty: 2 });
+  await edit(second, change);
+  expect(await meet()).toEqual({ cash: 140, tea: 9, profit: 30, review: ['alreadyCorrected'] });
+});
+
+test('an edit that leaves the returned line alone stands beside the return', async () => {
+  const { first, second, id, edit, meet } = await twoPhones();
+  await giveBack(first, id, { qty: 2 });
+  await edit(second, (form) => form.setQty(1, 2));
+  expect(await meet()).toEqual({ cash: 180, tea: 9, profit: 30, review: [] });
+});
+
+test('one offline phone may return, void that, edit and return again', async () => {
+  const { second, id, edit, meet } = await twoPhones();
+  const mistaken = await giveBack(second, id, { qty: 3 });
+  await meet();
+  await voidWithReturns(second, mistaken.id);
+  await edit(second, (form) => form.setQty(0, 2));
+  await giveBack(second, id, { qty: 1 });
+  expect(await meet()).toEqual({ cash: 140, tea: 9, profit: 30, review: [] });
+});
