@@ -1,6 +1,7 @@
 import { lastInstantOf } from '@jorakhata/domain/calendar/day';
 import { writeOff } from '@/services/stock/counts';
 import { addProduct } from '@/services/stock/products';
+import { sell, shelve } from '../test/counter/counter';
 import { spend, take } from '../test/shop/day-book';
 import { taka, units } from '../test/support/phones';
 import type { Handset } from './support/handset';
@@ -17,7 +18,8 @@ async function busyShop() {
     if (amount) await take(shop, amount, { daysAgo: index + 1, cost: amount * 0.9 });
   }
   await take(shop, 18_000, { cost: 16_760 });
-  await take(shop, 1350);
+  await sell(shop, await shelve(shop, 'Ghee', { price: 1300 }));
+  await take(shop, 50);
   await spend(shop, 950, 'electricity', { daysAgo: 1, mode: 'mobile' });
   const eggs = await addProduct(
     shop,
@@ -108,8 +110,18 @@ for (const look of LOOKS) {
     await app.tap(new RegExp(t('shop.reorder')));
     await expect(app.page).toHaveURL(/\/reorder/);
     await app.back();
-    await app.tap(new RegExp(t('shop.addCosts')));
-    await expect(app.page).toHaveURL(/\/products/);
+
+    await test.step('a cost that is filled in joins today’s profit', async () => {
+      await app.tap(new RegExp(t('shop.addCosts')));
+      await tapRow(app, 'Ghee');
+      await app.fill(t('stock.form.cost'), '1200');
+      await app.tap(t('kit.save'));
+      await app.tab(t('kit.tabs.shop'));
+      await shows(app, t('ledger.todaysProfit'), 1190);
+      await app.sees(t('ledger.soldWithoutCost', { amount: money(50) }));
+      await app.misses(t('shop.addCosts'));
+      await app.shot('shop-costed');
+    });
   });
 }
 

@@ -1,17 +1,29 @@
+import { dateOf, type Day } from '@jorakhata/domain/calendar/day';
 import type { Totals } from '@jorakhata/domain/documents/totals';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRestockCount } from '@/hooks/shop/useRestockCount';
+import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { soldWithoutCost } from '@/services/counter/late-costs';
 import { Notice } from '../ui/Notice';
 
 /** What today's profit leaves out, and what is running low. */
-export function ShopNotices({ totals }: { totals: Totals }): ReactNode {
+export function ShopNotices({ today, totals }: { today: Day; totals: Totals }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const lowCount = useRestockCount();
+  // An amount-only line has no product whose cost could be filled in.
+  const hasCostsToAdd = useBooks(
+    (state) =>
+      totals.uncostedPaisa > 0 && soldWithoutCost(state, dateOf(today).getTime()).length > 0,
+  );
+  const addCosts = {
+    label: t('shop.addCosts'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Products', params: { show: 'noCost' } }),
+  };
   return (
     <>
       {totals.uncostedPaisa > 0 && (
@@ -19,11 +31,7 @@ export function ShopNotices({ totals }: { totals: Totals }): ReactNode {
           tone="primary"
           icon="pricetag-outline"
           text={t('ledger.soldWithoutCost', { amount: format.money(totals.uncostedPaisa) })}
-          action={{
-            label: t('shop.addCosts'),
-            onPress: () =>
-              navigation.navigate('Tabs', { screen: 'Products', params: { show: 'noCost' } }),
-          }}
+          action={hasCostsToAdd ? addCosts : undefined}
         />
       )}
       {lowCount > 0 && (

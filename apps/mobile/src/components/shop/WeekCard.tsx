@@ -9,12 +9,11 @@ import { totalsOn } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
+import { DAYS_BEFORE } from '@/services/counter/late-costs';
 import { toneOfBalance } from '@/theme/colours';
 import { DayBars } from '../charts/DayBars';
 import { Panel } from '../ui/Card';
 import { Text } from '../ui/Text';
-
-const DAYS_BEFORE = 6;
 
 export function WeekCard({ today }: { today: Day }): ReactNode {
   const { t } = useTranslation();

@@ -56,7 +56,7 @@ export function ShopScreen(): ReactNode {
       }
     >
       <Body underFloating>
-        <ShopNotices totals={totals} />
+        <ShopNotices today={today} totals={totals} />
         <TodayCard totals={totals} />
         <View className="flex-row flex-wrap gap-2.5">
           <Tile

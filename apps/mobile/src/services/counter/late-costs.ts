@@ -1,0 +1,72 @@
+import { dateOf, type Instant, shiftDay } from '@jorakhata/domain/calendar/day';
+import { withLateCosts } from '@jorakhata/domain/counter/late-cost';
+import { documentSchema, isLinked } from '@jorakhata/domain/documents/document';
+import type { StockLevel } from '@jorakhata/domain/stock/level';
+import type { Books } from '@/database/books';
+import { movesOf } from '@/database/history';
+import { queueWrite } from '@/database/outbox';
+import { levelOf } from '@/database/selectors';
+import type { BooksState } from '@/database/state';
+import type { Unsubscribe } from '@/device/device';
+import type { Khata } from '../khata';
+import { findBill, returnsOf } from './corrections';
+
+/** With today, the days whose profit the dashboard shows. Older ones are closed. */
+export const DAYS_BEFORE = 6;
+
+/** The products that have been sold and still have no cost, if they moved since the given time. */
+export function soldWithoutCost({ stock }: Pick<BooksState, 'stock'>, since: Instant): string[] {
+  const ids: string[] = [];
+  stock.forEach(({ costMilliPaisa, saleCount, lastMovedAt }, id) => {
+    if (costMilliPaisa === undefined && saleCount > 0 && lastMovedAt >= since) ids.push(id);
+  });
+  return ids;
+}
+
+/** Gives a product's first cost, typed or bought on any phone, to its recent sales that had none. */
+export function watchLateCosts({ books, clock, device }: Khata): Unsubscribe {
+  return books.state.subscribe((after, before) => {
+    if (after.stock === before.stock) return;
+    const since = dateOf(shiftDay(clock.today(), -DAYS_BEFORE)).getTime();
+    const costed = soldWithoutCost(before, since).filter(
+      (id) => levelOf(after, id).costMilliPaisa !== undefined,
+    );
+    if (costed.length === 0) return;
+    fillCosts(books, costed, since).catch((error: unknown) => device.crashes.report(error));
+  });
+}
+
+function fillCosts(books: Books, productIds: readonly string[], since: Instant): Promise<void> {
+  return books.transact(async (draft) => {
+    for (const [saleId, levels] of await firstCosts(books, productIds, since)) {
+      const sale = await findBill(books, saleId);
+      const returns = (await returnsOf(books, saleId)).reverse();
+      if (!sale || [sale, ...returns].some(isLinked)) continue;
+
+      for (const costed of withLateCosts(sale, returns, levels)) {
+        // Barely later than the copy it fills, so it never beats what a person did on another phone.
+        const record = documentSchema.parse({ ...costed, updatedAt: costed.updatedAt + 1 });
+        await queueWrite(draft, { type: 'document', record });
+      }
+    }
+  });
+}
+
+/** By sale and product, the first level from then on that has a cost. All phones find the same. */
+async function firstCosts(
+  books: Books,
+  productIds: readonly string[],
+  since: Instant,
+): Promise<Map<string, Map<string, StockLevel>>> {
+  const bySale = new Map<string, Map<string, StockLevel>>();
+  for (const productId of productIds) {
+    let level: StockLevel | undefined;
+    for (const { change, after, documentId } of await movesOf(books, productId, { since })) {
+      if (after.costMilliPaisa !== undefined) level = after;
+      if (!level || change.kind !== 'sale') continue;
+      const levels = bySale.get(documentId) ?? new Map<string, StockLevel>();
+      bySale.set(documentId, levels.set(productId, level));
+    }
+  }
+  return bySale;
+}

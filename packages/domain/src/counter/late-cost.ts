@@ -1,0 +1,37 @@
+import type { Bill } from '../documents/bill';
+import { type GoodsReturn, portionOf, returnable } from '../documents/goods-return';
+import { costOf, type StockLevel } from '../stock/level';
+
+/**
+ * The sale and those of its returns that gain a cost from these levels, which are by product.
+ * A cost that a line already has never changes. The returns come oldest first.
+ */
+export function withLateCosts(
+  sale: Bill,
+  returns: readonly GoodsReturn[],
+  levels: ReadonlyMap<string, StockLevel>,
+): (Bill | GoodsReturn)[] {
+  const gaining = new Set<string>();
+  const items = sale.items.map((item) => {
+    const level = levels.get(item.productId ?? '');
+    if (!level || item.unitCostPaisa !== undefined) return item;
+    gaining.add(sale.id);
+    return { ...item, unitCostPaisa: costOf(level, item.factor) };
+  });
+  const costed = { ...sale, items };
+
+  const earlier: GoodsReturn[] = [];
+  for (const goodsReturn of returns) {
+    const lines = returnable(costed, earlier);
+    const returned = goodsReturn.items.map((item) => {
+      const left = lines[item.itemIndex];
+      if (item.costPaisa !== undefined || left?.costPaisa === undefined || left.qty <= 0) {
+        return item;
+      }
+      gaining.add(goodsReturn.id);
+      return { ...item, costPaisa: portionOf(left, item.qty).costPaisa };
+    });
+    earlier.push({ ...goodsReturn, items: returned });
+  }
+  return [costed, ...earlier].filter(({ id }) => gaining.has(id));
+}

@@ -1,0 +1,83 @@
+import { shiftDay } from '@jorakhata/domain/calendar/day';
+import type { Product } from '@jorakhata/domain/stock/product';
+import { expect, onTestFinished, test } from 'vitest';
+import { allTimeTotals } from '@/database/selectors';
+import { voidWithReturns } from '@/services/counter/corrections';
+import { watchLateCosts } from '@/services/counter/late-costs';
+import { reviewItems } from '@/services/review';
+import { changeProduct } from '@/services/stock/products';
+import { openMarket } from '../support/market';
+import { cash, offlinePhone, type Phone, stateOf, syncAll, taka, units } from '../support/phones';
+import { buy, giveBack, profit, sell, shelve } from './counter';
+
+const market = openMarket();
+const BOX = { name: 'box', factor: units(6), pricePaisa: taka(540), barcodes: [] };
+
+function watched(phone: Phone) {
+  onTestFinished(watchLateCosts(phone));
+  return phone;
+}
+
+const uncostedTea = (phone: Phone) => shelve(phone, 'Tea', { price: 100, packs: [BOX] });
+const typeCost = (phone: Phone, { id }: Product, cost: number) =>
+  changeProduct(phone, id, {}, { unitCostPaisa: taka(cost) });
+
+async function earnings(phone: Phone) {
+  await phone.books.idle();
+  return { profit: profit(phone), uncosted: allTimeTotals(stateOf(phone)).uncostedPaisa / 100 };
+}
+
+test('a cost typed later brings sales and their returns into profit, and a second shifts nothing', async () => {
+  const phone = watched(await offlinePhone());
+  const tea = await uncostedTea(phone);
+  await sell(phone, tea, { qty: 2 });
+  await giveBack(phone, (await sell(phone, tea, { pack: BOX })).id, { qty: 1 });
+  expect(await earnings(phone)).toEqual({ profit: 0, uncosted: 650 });
+
+  await typeCost(phone, tea, 70);
+  expect(await earnings(phone)).toEqual({ profit: 160, uncosted: 0 });
+  await typeCost(phone, tea, 80);
+  expect(await earnings(phone)).toEqual({ profit: 160, uncosted: 0 });
+});
+
+test('a memo entered late costs the sales of the last seven days, and no older one', async () => {
+  const phone = watched(await offlinePhone());
+  const tea = await uncostedTea(phone);
+  await sell(phone, tea, { qty: 2 }, { date: shiftDay(phone.clock.today(), -6) });
+  await sell(phone, tea, { qty: 1 }, { date: shiftDay(phone.clock.today(), -7) });
+  await buy(phone, tea, { qty: 10, price: 75 });
+  expect(await earnings(phone)).toEqual({ profit: 50, uncosted: 100 });
+});
+
+async function twoPhonesWithASale() {
+  const owner = watched(await market.shop());
+  const tea = await uncostedTea(owner);
+  const sale = await sell(owner, tea, { qty: 3 });
+  await owner.sync.once();
+  return { owner, helper: watched(await market.phoneOf(owner)), tea, sale };
+}
+
+test.each([
+  { sold: 2, returned: 1, profit: 120 },
+  { sold: 0, returned: 3, profit: 0 },
+])('a cost reaches an offline phone that sold $sold and took back $returned', async (day) => {
+  const { owner, helper, tea, sale } = await twoPhonesWithASale();
+  await typeCost(owner, tea, 70);
+  if (day.sold > 0) await sell(helper, tea, { qty: day.sold });
+  await giveBack(helper, sale.id, { qty: day.returned });
+  await syncAll(owner, helper);
+  await syncAll(helper, owner);
+  for (const phone of [owner, helper]) {
+    expect(await earnings(phone)).toEqual({ profit: day.profit, uncosted: 0 });
+    expect(reviewItems(stateOf(phone))).toEqual([]);
+  }
+});
+
+test('filling in a cost does not bring back a sale that another phone voided', async () => {
+  const { owner, helper, tea, sale } = await twoPhonesWithASale();
+  await voidWithReturns(helper, sale.id);
+  await typeCost(owner, tea, 70);
+  expect(await earnings(owner)).toEqual({ profit: 90, uncosted: 0 });
+  await syncAll(owner, helper);
+  expect([cash(owner), profit(owner)]).toEqual([0, 0]);
+});
