@@ -4,7 +4,7 @@ import { scale } from '../money/arithmetic';
 import { ONE } from '../money/quantity';
 import { lastCostOf, type StockLevel } from '../stock/level';
 import type { Product } from '../stock/product';
-import type { Line } from './line';
+import { type Line, measuresOf } from './line';
 
 /** For one base unit: what it cost last time, and what a purchase pays. */
 export interface CostChange {
@@ -29,12 +29,32 @@ export function priceKeepingMargin(pricePaisa: Paisa, { fromPaisa, toPaisa }: Co
   return pricePaisa % TAKA === 0 ? Math.ceil(exact / TAKA) * TAKA : exact;
 }
 
-/** The prices are the base unit's and then each pack's. */
-export function withSalePrices(product: Product, prices: readonly Paisa[]): Product {
-  const [salePricePaisa = product.salePricePaisa, ...ofPacks] = prices;
-  const packs = product.packs.map((pack, index) => ({
-    ...pack,
-    pricePaisa: ofPacks[index] ?? pack.pricePaisa,
-  }));
-  return { ...product, salePricePaisa, packs };
+export interface SalePrice {
+  unit: string;
+  isWholesale: boolean;
+  pricePaisa: Paisa;
+}
+
+/** Every price that a product sells at: the base unit's and then each pack's, retail first. */
+export function salePricesOf(product: Product): SalePrice[] {
+  return measuresOf(product).flatMap(({ name: unit, pricePaisa, wholesalePricePaisa }) => {
+    const retail = { unit, isWholesale: false, pricePaisa };
+    if (wholesalePricePaisa === undefined) return retail;
+    return [retail, { unit, isWholesale: true, pricePaisa: wholesalePricePaisa }];
+  });
+}
+
+export function withSalePrices(product: Product, prices: readonly SalePrice[]): Product {
+  const priceOf = (unit: string, isWholesale: boolean): Paisa | undefined =>
+    prices.find((each) => each.unit === unit && each.isWholesale === isWholesale)?.pricePaisa;
+  return {
+    ...product,
+    salePricePaisa: priceOf(product.unit, false) ?? product.salePricePaisa,
+    wholesalePricePaisa: priceOf(product.unit, true) ?? product.wholesalePricePaisa,
+    packs: product.packs.map((pack) => ({
+      ...pack,
+      pricePaisa: priceOf(pack.name, false) ?? pack.pricePaisa,
+      wholesalePricePaisa: priceOf(pack.name, true) ?? pack.wholesalePricePaisa,
+    })),
+  };
 }

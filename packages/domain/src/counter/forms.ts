@@ -52,5 +52,5 @@ export function returnFormSchema(
   });
 }
 
-/** One price for each of a product's measures, in their order. */
+/** One for each of a product's sale prices, in their order. */
 export const salePricesFormSchema = z.object({ prices: z.array(typedAmount(paisa)) });

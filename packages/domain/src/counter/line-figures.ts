@@ -1,7 +1,10 @@
 import type { Paisa } from '../money/amount';
 import { lineTotal, quantityWorth, scale } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
+import { isUsualUnit } from '../stock/units';
 import { lineFormSchema } from './forms';
+
+const SOLD_LOOSE = ['kg', 'gram', 'litre', 'metre'];
 
 /** A figure is absent while its field does not hold a valid one. */
 export interface Figures {
@@ -42,9 +45,18 @@ export function figureAfter(
   return undefined;
 }
 
-const SOLD_LOOSE = ['kg', 'litre', 'metre'];
+/** Whether a sale's total can be met by its quantity. Pieces are not split: "3 for ৳35" is a price. */
+export function canSellWorth(
+  { unitPricePaisa, totalPaisa = 0 }: Figures,
+  factor: Quantity,
+  baseUnit: string,
+): boolean {
+  if (!unitPricePaisa) return false;
+  if (SOLD_LOOSE.includes(baseUnit) || !isUsualUnit(baseUnit)) return true;
+  return scale(quantityWorth(totalPaisa, unitPricePaisa), factor, ONE) % ONE === 0;
+}
 
 export function quickQuantities(unit: string): Quantity[] {
-  const counts = unit === 'gram' ? [50, 100, 200, 250, 500] : [1, 2, 3, 5, 10, 12];
-  return (SOLD_LOOSE.includes(unit) ? [0.25, 0.5, 1, 2, 5] : counts).map((count) => count * ONE);
+  const counts = SOLD_LOOSE.includes(unit) ? [0.25, 0.5, 1, 2, 5] : [1, 2, 3, 5, 10, 12];
+  return (unit === 'gram' ? [50, 100, 200, 250, 500] : counts).map((count) => count * ONE);
 }

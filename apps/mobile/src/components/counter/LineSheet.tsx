@@ -24,7 +24,7 @@ export function LineSheet({ kind, line, onDone, onClose }: LineSheetProps): Reac
   const { t } = useTranslation();
   const format = useFormat();
   const stocked = useStocked(line.productId);
-  const form = useLineForm(kind, line, onDone);
+  const form = useLineForm(kind, line, stocked, onDone);
   const { control, unit, figures, enter } = form;
   const measures = stocked ? measuresOf(stocked.product) : [];
   const place = measures.findIndex(({ name, factor }) => name === unit && factor === form.factor);
@@ -63,7 +63,7 @@ export function LineSheet({ kind, line, onDone, onClose }: LineSheetProps): Reac
                   (value > 0 ? ` (${format.quantity(factor, stocked.product.unit)})` : ''),
               }))}
               value={place}
-              onChange={(chosen) => measures[chosen] && form.measureIn(measures[chosen], stocked)}
+              onChange={(chosen) => measures[chosen] && form.measureIn(measures[chosen])}
             />
           )}
           <View className="flex-row gap-3">

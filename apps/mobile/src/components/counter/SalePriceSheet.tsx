@@ -1,6 +1,9 @@
-import { type CostChange, priceKeepingMargin } from '@jorakhata/domain/counter/cost-change';
+import {
+  type CostChange,
+  priceKeepingMargin,
+  salePricesOf,
+} from '@jorakhata/domain/counter/cost-change';
 import { salePricesFormSchema } from '@jorakhata/domain/counter/forms';
-import { measuresOf } from '@jorakhata/domain/counter/line';
 import type { Product } from '@jorakhata/domain/stock/product';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,15 +36,19 @@ export function SalePriceSheet({
   const { t } = useTranslation();
   const khata = useKhata();
   const format = useFormat();
-  const measures = measuresOf(product);
+  const current = salePricesOf(product);
   const { control, handleSubmit } = useSchemaForm(salePricesFormSchema, {
-    prices: measures.map(({ pricePaisa }) =>
+    prices: current.map(({ pricePaisa }) =>
       format.moneyAsTyped(priceKeepingMargin(pricePaisa, change)),
     ),
   });
 
   const save = handleSubmit(async ({ prices }) => {
-    await changeSalePrices(khata, product.id, prices);
+    const changed = current.map((price, index) => ({
+      ...price,
+      pricePaisa: prices[index] ?? price.pricePaisa,
+    }));
+    await changeSalePrices(khata, product.id, changed);
     onSaved();
     toast.done(t('counter.priceSaved'));
   });
@@ -56,14 +63,16 @@ export function SalePriceSheet({
         <Text bold>{costChangeText(t, format, change, product.unit)}</Text>
         <Text ink="quiet">{t('counter.keepMargin')}</Text>
       </View>
-      {measures.map(({ name, pricePaisa }, index) => (
+      {current.map(({ unit, isWholesale, pricePaisa }, index) => (
         <FormField
           key={index}
           control={control}
           name={`prices.${index}`}
           kind="amount"
           selectTextOnFocus
-          label={t('counter.priceOf', { unit: format.unit(name) })}
+          label={t(isWholesale ? 'counter.wholesaleOf' : 'counter.priceOf', {
+            unit: format.unit(unit),
+          })}
           hint={t('counter.priceNow', { price: format.money(pricePaisa) })}
         />
       ))}

@@ -7,15 +7,21 @@ import {
   type Stocked,
   usualPrice,
 } from '@jorakhata/domain/counter/line';
-import { figureAfter, type Figures, figuresIn } from '@jorakhata/domain/counter/line-figures';
-import { useState } from 'react';
+import {
+  canSellWorth,
+  figureAfter,
+  type Figures,
+  figuresIn,
+} from '@jorakhata/domain/counter/line-figures';
+import { useRef, useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import type { z } from 'zod';
 import { useFormat } from '../useFormat';
 import { useSchemaForm } from '../useSchemaForm';
 
-type Figure = keyof Figures;
+const FIGURES = ['qty', 'unitPricePaisa', 'totalPaisa'] as const;
+type Figure = (typeof FIGURES)[number];
 type LineControl = Control<
   z.input<typeof lineFormSchema>,
   unknown,
@@ -29,7 +35,7 @@ interface LineForm extends Pick<CartLine, 'unit' | 'factor'> {
   /** Types into one figure's field, and brings the others in line. */
   enter: (name: Figure, text: string) => void;
   figureField: (name: Figure) => { control: LineControl; name: Figure } & TextInputProps;
-  measureIn: (measure: Measure, stocked: Stocked) => void;
+  measureIn: (measure: Measure) => void;
   submit: () => Promise<void>;
 }
 
@@ -37,6 +43,7 @@ interface LineForm extends Pick<CartLine, 'unit' | 'factor'> {
 export function useLineForm(
   kind: Cart['kind'],
   start: CartLine,
+  stocked: Stocked | undefined,
   onDone: (line: CartLine) => void,
 ): LineForm {
   const format = useFormat();
@@ -49,6 +56,8 @@ export function useLineForm(
     freeQty: start.freeQty ? format.quantity(start.freeQty) : '',
   });
   const figures = figuresIn(useWatch({ control }));
+  // Each digit of a total is worked out from these, and not from what the last digit made of them.
+  const beforeTotal = useRef<Record<Figure, string>>(undefined);
   const checking = { shouldValidate: formState.isSubmitted };
 
   const submit = handleSubmit(({ freeQty, ...typed }) =>
@@ -56,12 +65,15 @@ export function useLineForm(
   );
 
   function enter(name: Figure, text: string): void {
-    const totalSets = kind === 'sale' && !isAmountOnly(start) ? 'qty' : 'unitPricePaisa';
-    const derived = figureAfter(name, figuresIn({ ...getValues(), [name]: text }), totalSets);
-    setValue(name, text, checking);
-    if (!derived) return;
-    const show = derived.name === 'qty' ? format.quantity : format.moneyAsTyped;
-    setValue(derived.name, show(derived.value), checking);
+    beforeTotal.current = name === 'totalPaisa' ? (beforeTotal.current ?? getValues()) : undefined;
+    const texts = { ...(beforeTotal.current ?? getValues()), [name]: text };
+    const typed = figuresIn(texts);
+    const isWorth =
+      kind === 'sale' && stocked && canSellWorth(typed, line.factor, stocked.product.unit);
+    const derived = figureAfter(name, typed, isWorth ? 'qty' : 'unitPricePaisa');
+    const show = derived?.name === 'qty' ? format.quantity : format.moneyAsTyped;
+    if (derived) texts[derived.name] = show(derived.value);
+    for (const figure of FIGURES) setValue(figure, texts[figure], checking);
   }
 
   return {
@@ -79,9 +91,10 @@ export function useLineForm(
       onChangeText: (text) => enter(name, text),
       onSubmitEditing: () => void submit(),
     }),
-    measureIn(measure, { level }) {
+    measureIn(measure) {
       setLine(inMeasure(start, measure));
-      enter('unitPricePaisa', format.moneyAsTyped(usualPrice(kind, level, measure)));
+      const pricePaisa = stocked && usualPrice(kind, stocked.level, measure);
+      enter('unitPricePaisa', format.moneyAsTyped(pricePaisa));
     },
   };
 }

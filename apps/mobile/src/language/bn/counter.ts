@@ -55,6 +55,7 @@ export const counter: typeof english = {
   updatePrice: 'দাম বদলান',
   whichPrice: 'খুচরা, না পাইকারি?',
   priceOf: 'প্রতি {{unit}} বিক্রির দাম',
+  wholesaleOf: 'প্রতি {{unit}} পাইকারি দাম',
   priceNow: 'এখন {{price}}।',
   keepMargin: 'এই দাম রাখলে লাভের হার একই থাকে।',
   savePrice: 'বিক্রির দাম বদলান',

@@ -1,5 +1,4 @@
-import { withSalePrices } from '@jorakhata/domain/counter/cost-change';
-import type { Paisa } from '@jorakhata/domain/money/amount';
+import { type SalePrice, withSalePrices } from '@jorakhata/domain/counter/cost-change';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { act } from '../action';
 import type { Khata } from '../khata';
@@ -7,7 +6,7 @@ import type { Khata } from '../khata';
 export function changeSalePrices(
   khata: Khata,
   productId: string,
-  prices: readonly Paisa[],
+  prices: readonly SalePrice[],
 ): Promise<void> {
   return act(khata, (action) => {
     const product = action.state.product.get(productId);
