@@ -1,10 +1,11 @@
 import { shiftDay } from '@jorakhata/domain/calendar/day';
 import { addContact } from '@/services/ledger/contacts';
-import { openForm, profit, shelve, shelveMany, stockOf } from '../test/counter/counter';
+import { productsWithCode } from '@/services/scanner/product-codes';
+import { openForm, profit, sell, shelve, shelveMany, stockOf } from '../test/counter/counter';
 import { cash, due, enter, link, stateOf, taka, units } from '../test/support/phones';
-import { browserWithCamera } from './support/camera';
+import { test } from './support/camera';
 import type { Handset } from './support/handset';
-import { expect, LOOKS, newShop, test } from './support/test';
+import { expect, LOOKS, newShop } from './support/test';
 
 const [OIL, CARTON, UNKNOWN] = ['8941100500392', '5030159003930', '9780201310054'];
 const NAMES = {
@@ -22,7 +23,15 @@ async function grocery(names = NAMES.en) {
     stock: 4,
     lowStockAt: units(3),
     barcodes: [OIL],
-    packs: [{ name: 'carton', factor: units(12), pricePaisa: taka(2160), barcodes: [CARTON] }],
+    packs: [
+      {
+        name: 'carton',
+        factor: units(12),
+        pricePaisa: taka(2160),
+        wholesalePricePaisa: taka(2100),
+        barcodes: [CARTON],
+      },
+    ],
   });
   const lentils = await shelve(shop, names.lentils, {
     unit: 'kg',
@@ -45,22 +54,24 @@ async function grocery(names = NAMES.en) {
 const scanByHand = ({ page }: Handset, code: string) => page.keyboard.type(`${code}\n`);
 
 test('a scanned cash sale is three taps from Home, and an unknown code keeps the cart', async ({
+  camera,
   open,
 }) => {
   const { shop, oil } = await grocery();
-  const browser = await browserWithCamera({ code: OIL, seconds: 5 }, CARTON, {
-    code: UNKNOWN,
-    seconds: 60,
-  });
-  const app = await open(shop, { browser });
+  const app = await open(shop, { browser: camera.browser });
   await app.tab('Shop');
   await app.tap('Scan to sell');
+  await camera.show({ code: OIL });
+  await app.seesFigure('Total · 1 item ৳185.00');
+  await camera.show({ code: CARTON });
   await app.seesFigure('Total · 2 items ৳2,345.00');
   await app.shot('sale-scanning');
 
+  await camera.show({ code: UNKNOWN });
   await app.tap('New product');
   await app.fill('Name', 'Exercise book');
   await app.fill('Sale price', '55');
+  await app.shot('sale-new-product');
   await app.tap('Save');
   await app.seesFigure('Total · 3 items ৳2,400.00');
   await app.tap('Save sale');
@@ -68,7 +79,7 @@ test('a scanned cash sale is three taps from Home, and an unknown code keeps the
   await expect
     .poll(() => shop.sync.once().then(() => [cash(shop), stockOf(shop, oil)]))
     .toEqual([2400, -9]);
-  await browser.close();
+  expect(productsWithCode(stateOf(shop).product, UNKNOWN)).toHaveLength(1);
 });
 
 test('codes are typed with the camera refused, or come from a hardware scanner', async ({
@@ -81,7 +92,7 @@ test('codes are typed with the camera refused, or come from a hardware scanner',
   await app.shot('sale-camera-refused');
 
   await app.tap('Close the camera');
-  const search = app.find('textbox', 'Search, or type an amount');
+  const search = app.find('textbox', 'Name or amount');
   await expect(search).toBeFocused();
   await scanByHand(app, OIL);
   await scanByHand(app, OIL);
@@ -97,8 +108,13 @@ test('codes are typed with the camera refused, or come from a hardware scanner',
   await expect(search).toBeFocused();
   await app.seesFigure('Total · 1 item ৳555.00');
 
+  await app.tap(/^Soybean oil/);
+  await app.fill('Total', '');
+  await app.page.keyboard.type('540\n');
+  await app.sees('3 bottles × ৳180.00 = ৳540.00');
+
   await app.page.reload();
-  await app.seesFigure('Total · 1 item ৳555.00');
+  await app.seesFigure('Total · 1 item ৳540.00');
 });
 
 for (const look of LOOKS) {
@@ -232,23 +248,56 @@ for (const look of LOOKS) {
       .poll(() => supplier.sync.once().then(() => stateOf(supplier).openProposals.size))
       .toBe(1);
     await shop.sync.once();
-    expect(stateOf(shop).product.get(oil.id)?.salePricePaisa).toBe(taka(196));
+    expect(stateOf(shop).product.get(oil.id)).toMatchObject({
+      salePricePaisa: taka(196),
+      packs: [{ pricePaisa: taka(2288), wholesalePricePaisa: taka(2224) }],
+    });
   });
 }
+
+test('a delivery that the supplier has recorded too is asked about, and counts once', async ({
+  open,
+}) => {
+  const { shop, oil } = await grocery();
+  const supplier = await newShop('Haji Traders');
+  const { shopId, supplierId } = await link(shop, supplier);
+  const theirs = await shelve(supplier, 'Oil carton', { price: 2040 });
+  await sell(supplier, theirs, {}, { contactId: shopId, mode: 'credit' });
+  await supplier.sync.once();
+
+  const app = await open(shop, { ...LOOKS[1], path: `/bill/purchase?contactId=${supplierId}` });
+  const { t, format } = app;
+  const price = format.money(taka(2040));
+  await app.tap(t('counter.pricePer', { price, unit: format.unit('carton') }));
+  await app.choose(t('ledger.mode.credit'));
+  await app.tap(t('ledger.entry.send'));
+  await app.sees(t('matching.twin.title'));
+  await app.shot('purchase-twin');
+  await app.tap(t('kit.close'));
+  await app.tap(t('ledger.entry.send'));
+  await app.tap(t('matching.twin.same'));
+  await expect
+    .poll(() => shop.sync.once().then(() => [due(shop, supplierId), stockOf(shop, oil)]))
+    .toEqual([-2040, 16]);
+  await app.shot('purchase-twin-merged');
+  await app.page.goto(`/bill/purchase?contactId=${supplierId}`);
+  await app.sees(t('counter.mostSold'));
+  await app.misses(t('ledger.entry.send'));
+});
 
 test('money over the total is change, or goes against old dues', async ({ open }) => {
   const shop = await newShop();
   const karim = await addContact(shop, { name: 'Karim', type: 'customer' });
   await enter(shop, karim, 'gave', 900);
   await shop.sync.once();
-  const app = await open(shop, { path: `/bill/sale?contactId=${karim}` });
+  const app = await open(shop, { path: `/bill/sale?contactId=${karim}`, width: 320 });
   const handOver500 = async () => {
     await app.tap('Paid ৳180.00');
     await app.choose('৳500.00');
   };
   await app.sees('Type a name or an amount');
   await app.shot('sale-no-products');
-  await app.fill('Search, or type an amount', 'Tea 400 g');
+  await app.fill('Name or amount', 'Tea 400 g');
   await app.tap('New product “Tea 400 g”');
   await app.fill('Sale price', '180');
   await app.tap('Save');

@@ -1,9 +1,10 @@
 import type { Browser } from '@playwright/test';
 import { addProduct } from '@/services/stock/products';
 import { taka, units } from '../test/support/phones';
-import { handFedCamera, pictureOf } from './support/camera';
+import { lendBanglaFont } from './support/bangla-font';
+import { pictureOf, test } from './support/camera';
 import type { Handset } from './support/handset';
-import { expect, LOOKS, newShop, test } from './support/test';
+import { expect, LOOKS, newShop } from './support/test';
 
 const sack = { name: 'sack', factor: units(25), pricePaisa: taka(2100), barcodes: [] };
 const GOODS = [
@@ -11,6 +12,8 @@ const GOODS = [
   { name: '=1+1', salePricePaisa: taka(20), barcodes: ['035017009029'] },
   { name: 'হাতে ভাজা মুড়ি', salePricePaisa: taka(90), unit: 'kg', packs: [sack] },
 ];
+
+const A4_INSIDE_MARGINS = { width: 733, height: 1062 };
 
 /** Prints a label for each product and pack, on a printer of about 300 dots to the inch. */
 async function printAll(app: Handset, browser: Browser) {
@@ -20,8 +23,9 @@ async function printAll(app: Handset, browser: Browser) {
   await app.tap(t('scanner.print', { count: 4 }));
   await app.misses(new RegExp(t('scanner.getsCode')));
   const [printed] = await app.handovers();
-  const paper = await browser.newPage({ deviceScaleFactor: 3 });
-  await paper.setContent(printed.text);
+  const paper = await browser.newPage({ deviceScaleFactor: 3, viewport: A4_INSIDE_MARGINS });
+  await lendBanglaFont(paper);
+  await paper.goto(`data:text/html,${encodeURIComponent(printed.text)}`);
   return paper;
 }
 
@@ -44,10 +48,14 @@ test('a label has the name as it was typed, and the price of its size', async ({
     `${GOODS[2].name}৳৯০.০০ / কেজি`,
     `${GOODS[2].name}৳২,১০০.০০ / বস্তা`,
   ]);
+  if (process.env.SHOTS) {
+    await paper.locator('body').screenshot({ path: `${process.env.SHOTS}/labels-printed.png` });
+  }
   await paper.close();
 });
 
 test('each printed label scans back to its product, on another phone', async ({
+  camera,
   open,
   browser,
 }) => {
@@ -59,11 +67,10 @@ test('each printed label scans back to its product, on another phone', async ({
   }
   await paper.close();
 
-  const app = await open(shop, { path: '/shop' });
-  const show = await handFedCamera(app.page);
+  const app = await open(shop, { path: '/shop', browser: camera.browser });
   await app.tap('Scan to sell');
   for (const [index, scene] of scenes.entries()) {
-    await show(scene);
+    await camera.show(scene);
     await app.sees(app.t('counter.totalOf', { count: index + 1 }));
   }
   await app.sees('৳2,215.00');

@@ -1,7 +1,9 @@
 import { addProduct } from '@/services/stock/products';
 import { taka, units } from '../test/support/phones';
-import { handFedCamera } from './support/camera';
-import { expect, LOOKS, newShop, test } from './support/test';
+import { test } from './support/camera';
+import type { Handset } from './support/handset';
+import { stayAway } from './support/stay-away';
+import { expect, LOOKS, newShop } from './support/test';
 
 /** What is printed on each pack, and how its product was saved. */
 const PACKS = [
@@ -19,21 +21,38 @@ const PACKS = [
   },
 ];
 
-test('the camera reads every kind of barcode, and counts each showing once', async ({ open }) => {
+/** Lists the previews that the page starts. While `isBusy`, none can start. */
+const watchLens = ({ page }: Handset) =>
+  page.evaluateHandle(() => {
+    const lens = { isBusy: false, streams: [] as MediaStream[] };
+    const start = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (wanted) => {
+      const asksPermission = wanted.video === true;
+      if (asksPermission) return start(wanted);
+      if (lens.isBusy) throw new DOMException('Device in use', 'NotReadableError');
+      lens.streams.push(await start(wanted));
+      return lens.streams.at(-1);
+    };
+    return lens;
+  });
+
+test('the camera reads every kind of barcode, and counts each showing once', async ({
+  camera,
+  open,
+}) => {
   const shop = await newShop();
   for (const { format, code, saved = code } of PACKS) {
     await addProduct(shop, { name: format, salePricePaisa: taka(10), barcodes: [saved] });
   }
   await shop.sync.once();
 
-  const app = await open(shop, { path: '/shop', width: 320 });
-  const show = await handFedCamera(app.page);
+  const app = await open(shop, { path: '/shop', width: 320, browser: camera.browser });
   await app.tap('Scan to sell');
   for (const pack of PACKS) {
-    await show(pack);
+    await camera.show(pack);
     await app.sees(`${pack.format} added`);
   }
-  await show(PACKS[0]);
+  await camera.show(PACKS[0]);
   await app.sees('ean13: now 2 pieces');
   await app.sees('৳90.00');
 
@@ -46,6 +65,68 @@ test('the camera reads every kind of barcode, and counts each showing once', asy
 
   await app.tap('Save sale');
   await expect(app.page.locator('video')).toHaveCount(0);
+});
+
+test('only the scanner in front has the camera, and none has it under the lock', async ({
+  camera,
+  open,
+}) => {
+  const shop = await newShop();
+  await addProduct(shop, { name: 'Tea', salePricePaisa: taka(10), barcodes: [PACKS[0].code] });
+  await shop.sync.once();
+  const app = await open(shop, { browser: camera.browser });
+  const lens = await watchLens(app);
+  const hasOpen = (count: number) =>
+    expect
+      .poll(() => lens.evaluate(({ streams }) => streams.filter(({ active }) => active).length))
+      .toBe(count);
+  await app.tap('Settings');
+  await app.find('switch', new RegExp(app.t('settings.faceLock'))).check();
+  await app.back();
+
+  await app.tab('Shop');
+  await app.tap('Scan to sell');
+  await camera.show(PACKS[0]);
+  await app.seesFigure('Total · 1 item ৳10.00');
+  await camera.show({});
+  await hasOpen(1);
+
+  await test.step('under the lock', async () => {
+    await app.setSwitches({ unlocking: 'failed' });
+    await stayAway(app, 120);
+    await app.sees(app.t('settings.locked'));
+    await hasOpen(0);
+    await app.setSwitches({ unlocking: 'unlocked' });
+    await app.tap(app.t('settings.unlock'));
+    await hasOpen(1);
+  });
+
+  await test.step('under another scanner', async () => {
+    await app.page.evaluate(() => window.standIns.notifier.tap({ path: 'stock-take' }));
+    await hasOpen(0);
+    await app.tap(app.t('stock.scan'));
+    await hasOpen(1);
+    await app.page.goBack();
+    await camera.show(PACKS[0]);
+    await app.seesFigure('Total · 1 item ৳20.00');
+    await hasOpen(1);
+  });
+});
+
+test('a camera that another app holds offers typing, and another try', async ({ camera, open }) => {
+  const app = await open(await newShop(), { ...LOOKS[1], path: '/shop', browser: camera.browser });
+  const { t } = app;
+  const lens = await watchLens(app);
+  await lens.evaluate((held) => (held.isBusy = true));
+  await app.tap(t('shop.scanSale'));
+  await app.sees(t('scanner.failed'));
+  await expect(app.find('textbox', t('scanner.code'))).toBeVisible();
+  await app.shot('scanner-failed');
+
+  await lens.evaluate((held) => (held.isBusy = false));
+  await app.tap(new RegExp(t('kit.retry')));
+  await camera.show(PACKS[0]);
+  await app.sees(t('scanner.unknown'));
 });
 
 for (const look of LOOKS) {

@@ -2,21 +2,8 @@ import { addContact } from '@/services/ledger/contacts';
 import { due, taka } from '../../test/support/phones';
 import type { Handset } from '../support/handset';
 import { signIn } from '../support/signing-in';
+import { stayAway } from '../support/stay-away';
 import { expect, LOOKS, newShop, test } from '../support/test';
-
-/** Leaves the app, lets its clock run on, and comes back. */
-function stayAway(app: Handset, seconds: number) {
-  return app.page.evaluate((ms) => {
-    const show = (value: string) => {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    };
-    const { now } = Date;
-    show('hidden');
-    Date.now = () => now() + ms;
-    show('visible');
-  }, seconds * 1000);
-}
 
 async function shopWithKarim() {
   const shop = await newShop();

@@ -1,27 +1,18 @@
-import { readFileSync } from 'node:fs';
 import { saveProfile } from '@/services/account/profile';
 import { addContact } from '@/services/ledger/contacts';
 import { sell } from '../../test/statements/sharing';
 import { enter } from '../../test/support/phones';
+import { lendBanglaFont } from '../support/bangla-font';
 import type { Handset } from '../support/handset';
 import { expect, LOOKS, newShop, test } from '../support/test';
 
-const BANGLA_FONT =
-  '@expo-google-fonts/noto-sans-bengali/400Regular/NotoSansBengali_400Regular.ttf';
 const KARIM = { name: 'Karim', type: 'customer', phone: '+8801700000041' } as const;
 
 /** Opens the link in the last message, as the person who got it would. */
 async function followLink(app: Handset) {
   await expect.poll(app.handovers).not.toEqual([]);
   const page = await app.page.context().newPage();
-  // The page counts on a phone's own Bangla font, which a test machine may lack.
-  await page.addInitScript(
-    (base64) => {
-      const bytes = Uint8Array.from(atob(base64), (char) => char.charCodeAt(0));
-      document.fonts.add(new FontFace('Noto Sans Bengali', bytes));
-    },
-    readFileSync(new URL(import.meta.resolve(BANGLA_FONT)), 'base64'),
-  );
+  await lendBanglaFont(page);
   const [address] = (await app.handovers()).at(-1).text.match(/http\S+\/s\/\w{22}$/);
   await expect.poll(async () => (await page.goto(address)).status()).toBe(200);
   async function shot(name: string) {

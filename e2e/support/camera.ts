@@ -1,76 +1,55 @@
 import { type Browser, chromium, type Page } from '@playwright/test';
 import bwip from 'bwip-js';
-import { rmSync } from 'node:fs';
-import { mkdtemp, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { launchOptions } from '../../dev/chromium';
+import { test as base } from './test';
 
 const FRAME = { width: 640, height: 360 };
-
-const FRAMES_PER_SECOND = 2;
 const [BLACK, WHITE, NO_COLOUR] = [16, 235, 128];
 
-/** What the camera sees for a while: a barcode, a picture, or with neither an empty counter. */
+/** What the camera sees: a barcode, a picture, or with neither an empty counter. */
 interface Scene {
   code?: string;
   /** A bwip-js name. EAN-13 unless given. */
   format?: string;
   /** From `pictureOf`. */
   picture?: Uint8Array;
-  seconds?: number;
 }
 
-/**
- * Starts a Chromium whose camera is allowed and shows the scenes in turn, 3 s each unless they say.
- * They start over when they end and whenever the camera is opened. A bare string is an EAN-13.
- * Hand it to `open` as `browser`, and close it afterwards.
- */
-export async function browserWithCamera(...scenes: (Scene | string)[]): Promise<Browser> {
-  const folder = await mkdtemp(join(tmpdir(), 'jorakhata-camera-'));
-  const file = join(folder, 'scenes.y4m');
-  await writeFile(
-    file,
-    videoOf(scenes.map((code) => (typeof code === 'string' ? { code } : code))),
-  );
-  const browser = await chromium.launch(
-    launchOptions(
+interface Camera {
+  /** Hand it to `open`. Name `camera` before `open` in a test, so that it closes last. */
+  browser: Browser;
+  /** Holds a scene in view until the next, however slow the machine is. */
+  show(scene: Scene): Promise<void>;
+}
+
+/** Chromium's fake camera reads each frame anew from its file, which here is one frame long. */
+export const test = base.extend<{ camera: Camera }>({
+  camera: async ({ headless }, provide) => {
+    const folder = await mkdtemp(join(tmpdir(), 'jorakhata-camera-'));
+    const file = join(folder, 'scene.y4m');
+    await writeFile(file, videoOf({}));
+    const options = launchOptions(
       '--use-fake-ui-for-media-stream',
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-video-capture=${file}`,
-    ),
-  );
-  return browser.on('disconnected', () => rmSync(folder, { recursive: true }));
-}
-
-/**
- * Gives a page a camera that shows one barcode until it is handed the next. A long video would
- * run on while a busy machine falls behind.
- */
-export async function handFedCamera(page: Page): Promise<(scene: Scene) => Promise<void>> {
-  const lens = await page.evaluateHandle((size) => {
-    const canvas = Object.assign(document.createElement('canvas'), size);
-    const view = new ImageData(size.width, size.height);
-    setInterval(() => canvas.getContext('2d').putImageData(view, 0, 0), 100);
-    navigator.mediaDevices.getUserMedia = () => Promise.resolve(canvas.captureStream());
-    return view.data.fill(255);
-  }, FRAME);
-  return (scene) =>
-    lens.evaluate(
-      (view, picture) =>
-        picture.forEach((grey, point) => view.fill(grey, point * 4, point * 4 + 3)),
-      Uint8Array.from(scene.picture ?? draw(scene)),
     );
-}
+    const browser = await chromium.launch({ ...options, headless });
+    await provide({ browser, show: (scene) => writeFile(file, videoOf(scene), { flag: 'r+' }) });
+    await browser.close();
+    await rm(folder, { recursive: true });
+  },
+});
 
-function* videoOf(scenes: Scene[]) {
+function videoOf(scene: Scene) {
   const { width, height } = FRAME;
-  const colour = Buffer.alloc((width * height) / 2, NO_COLOUR);
-  yield `YUV4MPEG2 W${width} H${height} F${FRAMES_PER_SECOND}:1 Ip A1:1 C420jpeg\n`;
-  for (const { seconds = 3, ...scene } of scenes) {
-    const frame = Buffer.concat([Buffer.from('FRAME\n'), scene.picture ?? draw(scene), colour]);
-    for (let count = 0; count < seconds * FRAMES_PER_SECOND; count++) yield frame;
-  }
+  return Buffer.concat([
+    Buffer.from(`YUV4MPEG2 W${width} H${height} F5:1 Ip A1:1 C420jpeg\nFRAME\n`),
+    scene.picture ?? draw(scene),
+    Buffer.alloc((width * height) / 2, NO_COLOUR),
+  ]);
 }
 
 function draw({ code, format = 'ean13' }: Scene) {

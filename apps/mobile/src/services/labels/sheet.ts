@@ -12,7 +12,7 @@ export const LABELS_PER_PAGE = 40;
 /** Four across and ten down fill A4. Labels flow, so other paper only changes how many fit. */
 const STYLE = `
 @page { margin: 8mm }
-body { margin: 0; font: 0/0 sans-serif; color: black; background: white }
+body { margin: 0; font: 0/0 sans-serif, 'Noto Sans Bengali'; color: black; background: white }
 figure { display: inline-block; box-sizing: border-box; width: 48mm; height: 27.5mm; margin: 0;
   padding: 0.8mm; border: 0.1mm dashed silver; text-align: center; vertical-align: top;
   break-inside: avoid; overflow: hidden }
