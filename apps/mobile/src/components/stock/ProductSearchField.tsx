@@ -14,6 +14,8 @@ interface ProductSearchFieldProps {
   query: string;
   onChange: (query: string) => void;
   onScanned: (product: Product) => void;
+  /** For a screen that keeps a camera of its own open. Otherwise a sheet reads one code. */
+  camera?: { isOn: boolean; toggle: () => void };
   trailing?: ReactNode;
 }
 
@@ -22,6 +24,7 @@ export function ProductSearchField({
   query,
   onChange,
   onScanned,
+  camera,
   trailing,
 }: ProductSearchFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -52,9 +55,9 @@ export function ProductSearchField({
         trailing={
           <>
             <IconButton
-              icon="barcode-outline"
-              label={t('stock.scan')}
-              onPress={() => setScanning(true)}
+              icon={camera?.isOn ? 'videocam-off-outline' : 'barcode-outline'}
+              label={t(camera?.isOn ? 'counter.stopScan' : 'stock.scan')}
+              onPress={camera?.toggle ?? (() => setScanning(true))}
             />
             {trailing}
           </>

@@ -4,6 +4,7 @@ import { BASE_UNITS, DEFAULT_UNIT } from '@jorakhata/domain/stock/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
 import { addProduct } from '@/services/stock/products';
@@ -32,13 +33,14 @@ export function QuickProductSheet({
   const { t } = useTranslation();
   const khata = useKhata();
   const format = useFormat();
-  const { control, handleSubmit } = useSchemaForm(quickProductFormSchema, {
+  const { control, formState, handleSubmit } = useSchemaForm(quickProductFormSchema, {
     name,
     salePricePaisa: '',
     unit: DEFAULT_UNIT,
     unitCostPaisa: '',
     qty: '',
   });
+  const close = useCloseGuard(formState.isDirty, onClose);
 
   const save = handleSubmit(async ({ qty, unitCostPaisa, ...details }) => {
     const barcodes = barcode ? [barcode] : [];
@@ -48,7 +50,7 @@ export function QuickProductSheet({
   return (
     <Sheet
       title={t('stock.form.new')}
-      onClose={onClose}
+      onClose={close}
       footer={<Button label={t('kit.save')} onPress={save} />}
     >
       {barcode ? <Notice tone="primary" icon="barcode-outline" text={barcode} /> : null}

@@ -164,6 +164,7 @@ export const stock: typeof english = {
     left: 'গোনা বাকি',
     counted: 'গোনা হয়েছে',
     next: 'পরের পণ্য',
+    again: 'আগে গুনেছেন {{qty}}। এখন মোট কত, তা লিখুন।',
     forget: 'গণনা মুছুন',
     skip: 'এটি থাক',
     review: 'গরমিল দেখুন',

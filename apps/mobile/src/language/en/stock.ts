@@ -162,6 +162,7 @@ export const stock = {
     left: 'To count',
     counted: 'Counted',
     next: 'Next product',
+    again: 'You counted {{qty}} before. Type the new total.',
     forget: 'Clear count',
     skip: 'Skip',
     review: 'See differences',

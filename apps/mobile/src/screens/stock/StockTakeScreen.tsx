@@ -2,8 +2,10 @@ import type { Product } from '@jorakhata/domain/stock/product';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
+import { ProductScanner } from '@/components/scanner/ProductScanner';
 import { CountSheet } from '@/components/stock/count/CountSheet';
 import { DiscardButton } from '@/components/stock/count/DiscardButton';
 import { TallyRow } from '@/components/stock/count/TallyRow';
@@ -23,6 +25,7 @@ export function StockTakeScreen(): ReactNode {
   const khata = useKhata();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState('all');
+  const [isScanning, setScanning] = useState(false);
   const { counted, note, forget } = useStockTake();
   const { shown, total, filters } = useTallyList(query, filter, counted);
   const count = counted?.size ?? 0;
@@ -30,6 +33,7 @@ export function StockTakeScreen(): ReactNode {
   // The sheet walks on down the list, so that a shelf is counted without leaving the keypad.
   const [[current, ...following], setQueue] = useState<Product[]>([]);
   const moveOn = (): void => setQueue(following);
+  const countOnly = (product: Product): void => setQueue([product]);
 
   function startAt(product: Product): void {
     const below = shown?.slice(shown.indexOf(product) + 1) ?? [];
@@ -54,7 +58,8 @@ export function StockTakeScreen(): ReactNode {
         <ProductSearchField
           query={query}
           onChange={setQuery}
-          onScanned={(product) => setQueue([product])}
+          onScanned={countOnly}
+          camera={{ isOn: isScanning, toggle: () => setScanning(!isScanning) }}
         />
       }
       footer={
@@ -65,6 +70,11 @@ export function StockTakeScreen(): ReactNode {
         />
       }
     >
+      {isScanning && (
+        <View className="px-4 pt-3">
+          <ProductScanner onPick={countOnly} isPaused={current !== undefined} />
+        </View>
+      )}
       <CardList
         sections={shown && [{ items: shown }]}
         keyOf={(product) => product.id}
@@ -84,7 +94,7 @@ export function StockTakeScreen(): ReactNode {
               value={filter}
               onChange={setFilter}
             />
-            {counted?.size === 0 && (
+            {counted?.size === 0 && !isScanning && (
               <Notice tone="primary" icon="clipboard-outline" text={t('stock.take.intro')} />
             )}
           </>
@@ -94,6 +104,7 @@ export function StockTakeScreen(): ReactNode {
       {current && (
         <CountSheet
           product={current}
+          earlierQty={counted?.get(current.id)}
           submitLabel={t(following.length > 0 ? 'stock.take.next' : 'kit.done')}
           otherAction={
             counted?.has(current.id)

@@ -11,10 +11,13 @@ import { Notice } from '../../ui/Notice';
 import { differenceText } from '../wording';
 import { ShelfSheet, type ShelfSheetProps } from './ShelfSheet';
 
+interface CountSheetProps extends Omit<ShelfSheetProps, 'label' | 'range' | 'children'> {
+  /** What the stock-take already has for this product, perhaps from another shelf. */
+  earlierQty?: Quantity;
+}
+
 /** Asks what is on the shelf, and shows how that differs from the books as it is typed. */
-export function CountSheet(
-  props: Omit<ShelfSheetProps, 'label' | 'range' | 'children'>,
-): ReactNode {
+export function CountSheet({ earlierQty, ...props }: CountSheetProps): ReactNode {
   const { id, unit } = props.product;
   const { t } = useTranslation();
   const format = useFormat();
@@ -32,7 +35,17 @@ export function CountSheet(
 
   return (
     <ShelfSheet {...props} startsWithPacks label={t('stock.count.onShelf')} range={quantity}>
-      {verdictOn}
+      {(qty) => (
+        <>
+          {earlierQty !== undefined && (
+            <Notice
+              tone="primary"
+              text={t('stock.take.again', { qty: format.quantity(earlierQty, unit) })}
+            />
+          )}
+          {verdictOn(qty)}
+        </>
+      )}
     </ShelfSheet>
   );
 }

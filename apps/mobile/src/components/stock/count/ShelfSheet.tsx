@@ -10,6 +10,7 @@ import { levelOf } from '@/database/selectors';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { Panel } from '../../ui/Card';
@@ -54,9 +55,10 @@ export function ShelfSheet({
   const { stockQty, isTracked } = useBooks((state) => levelOf(state, product.id));
   const pack = bulkPackOf(product);
   const schema = shelfFormSchema(pack?.factor ?? ONE, range);
-  const { control, handleSubmit, reset, setFocus } = useSchemaForm(schema, BLANK);
+  const { control, formState, handleSubmit, reset, setFocus } = useSchemaForm(schema, BLANK);
   useEffect(() => reset(BLANK, { keepFieldsRef: true }), [reset, product.id]);
   const typed = schema.safeParse(useWatch({ control })).data;
+  const close = useCloseGuard(formState.isDirty, onClose);
 
   const submit = (): void => attempt(handleSubmit((filled) => onSubmit(filled.qty)));
   const focusesPacks = startsWithPacks && pack !== undefined;
@@ -64,7 +66,7 @@ export function ShelfSheet({
   return (
     <Sheet
       title={product.name}
-      onClose={onClose}
+      onClose={close}
       footer={
         <SideBySide>
           {otherAction && <Button look="outline" {...otherAction} />}

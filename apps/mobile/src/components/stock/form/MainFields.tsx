@@ -33,7 +33,7 @@ export function MainFields({ control, productId }: MainFieldsProps): ReactNode {
   const hasNamesake = useBooks((state) =>
     productsNamed(state.product, name).some(({ id }) => id !== productId),
   );
-  const isUnitFixed = useBooks((state) => hasMoved(levelOf(state, productId ?? '')));
+  const level = useBooks((state) => levelOf(state, productId ?? ''));
   const { errors } = useFormState({ control, name: ['unitCostPaisa', 'qty'] });
   const whyRequired = (field: 'unitCostPaisa' | 'qty'): ReactNode =>
     errors[field]?.message === 'required' && <Notice text={t('stock.form.staysKnown')} />;
@@ -60,12 +60,12 @@ export function MainFields({ control, productId }: MainFieldsProps): ReactNode {
             name="unitCostPaisa"
             kind="amount"
             label={t('stock.form.cost')}
-            placeholder={t('stock.form.optional')}
+            placeholder={level.costMilliPaisa === undefined ? t('stock.form.optional') : undefined}
           />
         </SideBySide>
         {whyRequired('unitCostPaisa')}
         <MarginNotice {...single} />
-        {isUnitFixed ? (
+        {hasMoved(level) ? (
           <Labelled label={t('stock.form.unit')} hint={t('stock.form.unitFixed')}>
             <Text bold>{format.unit(single.unit)}</Text>
           </Labelled>

@@ -7,6 +7,7 @@ import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TypedPrices } from '@/hooks/stock/useTypedPrices';
 import { useFormat } from '@/hooks/useFormat';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Card';
@@ -41,7 +42,7 @@ export function PackSheet({
   const format = useFormat();
   const words = PACK_UNITS.filter((word) => !takenNames.includes(word));
   const schema = packFormSchema(takenNames, single.pricePaisa);
-  const { control, handleSubmit, setValue } = useSchemaForm(schema, {
+  const { control, formState, handleSubmit, setValue } = useSchemaForm(schema, {
     name: pack?.name ?? words[0] ?? '',
     factor: pack ? format.quantity(pack.factor) : '',
     pricePaisa: format.moneyAsTyped(pack?.pricePaisa),
@@ -49,6 +50,7 @@ export function PackSheet({
     barcodes: pack?.barcodes.length ? pack.barcodes : [''],
   });
   const typed = schema.safeParse(useWatch({ control })).data;
+  const close = useCloseGuard(formState.isDirty, onClose);
 
   function fillFactor(word: string): void {
     const factor = FIXED_FACTORS.get(word);
@@ -58,7 +60,7 @@ export function PackSheet({
   return (
     <Sheet
       title={t(pack ? 'stock.pack.edit' : 'stock.pack.add')}
-      onClose={onClose}
+      onClose={close}
       footer={
         <SideBySide>
           {pack && <Button look="danger" label={t('stock.pack.remove')} onPress={() => onDone()} />}
