@@ -114,6 +114,15 @@ test('a pull that brings both a restocking and its selling out is a crossing', a
   expect(await alertsOn(second)).toHaveLength(1);
 });
 
+test('behind the lock an alert names no product and no figure, and still opens it', async () => {
+  const { shop, soap } = await shopWithSoap();
+  await choose(shop, { lockEnabled: true });
+  await sell(shop, soap, { qty: 3 });
+  expect(await alertsOn(shop)).toEqual([
+    { title: 'Low stock', body: 'Open Jorakhata to see it.', path: `product/${soap.id}` },
+  ]);
+});
+
 test('a refused permission stops no sale', async () => {
   const { shop, soap } = await shopWithSoap();
   shop.device.notifier.isAllowed = false;

@@ -1,0 +1,41 @@
+import type { Product } from '@jorakhata/domain/stock/product';
+import { levelOf } from '@/database/selectors';
+import type { BooksState } from '@/database/state';
+import { formatFor } from '@/language/format';
+import { translatorFor } from '@/language/i18n';
+import type { Khata } from '../khata';
+
+const MOST_NAMED = 5;
+
+/** One notification for all that ran low together. */
+export async function announceLowStock(
+  khata: Khata,
+  state: BooksState,
+  crossed: readonly Product[],
+): Promise<void> {
+  const { notifier } = khata.device;
+  const [product] = crossed;
+  if (!product || !(await notifier.requestPermission())) return;
+
+  const { language, lockEnabled } = khata.preferences.getState();
+  const t = translatorFor(language);
+  const notify = (title: string, body: string): Promise<void> =>
+    notifier.notifyNow(title, body, crossed.length > 1 ? 'reorder' : `product/${product.id}`);
+
+  // Anyone can read a notification, so behind the lock it gives no name or figure.
+  if (lockEnabled) return notify(t('stock.status.low'), t('sharing.lockedAlertBody'));
+  if (crossed.length > 1) {
+    const names = crossed.slice(0, MOST_NAMED).map(({ name }) => name);
+    return notify(
+      t('stock.alert.many', { count: crossed.length }),
+      names.join(', ') + (crossed.length > MOST_NAMED ? '…' : ''),
+    );
+  }
+
+  const { stockQty } = levelOf(state, product.id);
+  const qty = formatFor(language).quantity(stockQty, product.unit);
+  return notify(
+    t('stock.alert.one', { name: product.name }),
+    stockQty > 0 ? t('stock.alert.left', { qty }) : t('stock.alert.none'),
+  );
+}
