@@ -373,15 +373,15 @@ ALTER TABLE "statement_links" ADD CONSTRAINT "statement_links_owner_id_users_id_
 ALTER TABLE "devices" ADD CONSTRAINT "devices_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "untaken_writes" ADD CONSTRAINT "write_of_device" FOREIGN KEY ("owner_id","device_id") REFERENCES "public"."devices"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "documents_owner_id_version_index" ON "documents" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "documents_owner_id_version_index" ON "documents" USING btree ("owner_id","version") WHERE "documents"."version" is not null;--> statement-breakpoint
 CREATE INDEX "documents_owner_id_contact_id_date_index" ON "documents" USING btree ("owner_id","contact_id","date") WHERE "documents"."contact_id" is not null;--> statement-breakpoint
 CREATE INDEX "documents_owner_id_corrects_id_index" ON "documents" USING btree ("owner_id","corrects_id") WHERE "documents"."corrects_id" is not null;--> statement-breakpoint
-CREATE INDEX "conflicts_owner_id_version_index" ON "conflicts" USING btree ("owner_id","version");--> statement-breakpoint
-CREATE INDEX "contacts_owner_id_version_index" ON "contacts" USING btree ("owner_id","version");--> statement-breakpoint
-CREATE INDEX "mappings_owner_id_version_index" ON "mappings" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "conflicts_owner_id_version_index" ON "conflicts" USING btree ("owner_id","version") WHERE "conflicts"."version" is not null;--> statement-breakpoint
+CREATE INDEX "contacts_owner_id_version_index" ON "contacts" USING btree ("owner_id","version") WHERE "contacts"."version" is not null;--> statement-breakpoint
+CREATE INDEX "mappings_owner_id_version_index" ON "mappings" USING btree ("owner_id","version") WHERE "mappings"."version" is not null;--> statement-breakpoint
 CREATE INDEX "mappings_owner_id_contact_id_index" ON "mappings" USING btree ("owner_id","contact_id");--> statement-breakpoint
-CREATE INDEX "products_owner_id_version_index" ON "products" USING btree ("owner_id","version");--> statement-breakpoint
-CREATE INDEX "profiles_owner_id_version_index" ON "profiles" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "products_owner_id_version_index" ON "products" USING btree ("owner_id","version") WHERE "products"."version" is not null;--> statement-breakpoint
+CREATE INDEX "profiles_owner_id_version_index" ON "profiles" USING btree ("owner_id","version") WHERE "profiles"."version" is not null;--> statement-breakpoint
 CREATE INDEX "group_deliveries_user_id_version_index" ON "group_deliveries" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "group_expenses_group_id_index" ON "group_expenses" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "group_expenses_payer_member_id_index" ON "group_expenses" USING btree ("payer_member_id");--> statement-breakpoint
@@ -400,4 +400,4 @@ CREATE UNIQUE INDEX "one_link_per_pair" ON "links" USING btree (least("inviter_i
 CREATE INDEX "proposals_author_id_author_version_index" ON "proposals" USING btree ("author_id","author_version");--> statement-breakpoint
 CREATE INDEX "proposals_receiver_id_receiver_version_index" ON "proposals" USING btree ("receiver_id","receiver_version");--> statement-breakpoint
 CREATE INDEX "proposals_link_id_status_index" ON "proposals" USING btree ("link_id","status");--> statement-breakpoint
-CREATE INDEX "statement_links_owner_id_version_index" ON "statement_links" USING btree ("owner_id","version");
+CREATE INDEX "statement_links_owner_id_version_index" ON "statement_links" USING btree ("owner_id","version") WHERE "statement_links"."version" is not null;

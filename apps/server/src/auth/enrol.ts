@@ -2,6 +2,7 @@ import type { Session } from '@jorakhata/domain/account/sign-in';
 import type { Instant } from '@jorakhata/domain/calendar/day';
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { holdPhone } from '../books/phone-owner';
 import { users } from '../books/users.table';
 import { Writing } from '../books/writing';
 import type { Queries } from '../database/database';
@@ -22,6 +23,7 @@ export async function enrol(
   if (!user) throw new Error('An upsert returned no row');
 
   if (user.seat === 1) {
+    await holdPhone(queries, phone);
     const writing = await Writing.begin(queries, [user.userId], now);
     await deliverWaitingInvitations(writing, user.userId, phone);
     await deliverWaitingGroupInvitations(writing, user.userId, phone);

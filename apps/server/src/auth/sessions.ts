@@ -1,10 +1,12 @@
 import type { Session } from '@jorakhata/domain/account/sign-in';
 import type { Mark } from '@jorakhata/domain/sync/mark';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, lte, ne, sql } from 'drizzle-orm';
-import { createHash, randomBytes } from 'node:crypto';
+import { and, eq, lte, max, ne, sql } from 'drizzle-orm';
+import { hash, randomBytes } from 'node:crypto';
 import { marks } from '../books/marks.table';
+import { Wakeups } from '../books/wakeups';
 import { Database, type Queries } from '../database/database';
+import { type Given, prepared } from '../database/prepared';
 import type { CallerSession } from '../http/access';
 import { World } from '../world';
 import { sessions } from './auth.table';
@@ -13,13 +15,37 @@ import { enrol } from './enrol';
 const TOKEN_BYTES = 32;
 
 function hashOf(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }
+
+const findSession = prepared(
+  (queries, given: Given<{ tokenHash: string; version: number; at: number }>) => {
+    const shared = queries
+      .select({ version: max(marks.version) })
+      .from(marks)
+      .where(
+        and(
+          eq(marks.ownerId, sessions.userId),
+          lte(marks.version, given('version')),
+          lte(marks.at, given('at')),
+        ),
+      );
+    return queries
+      .select({
+        userId: sessions.userId,
+        tokenHash: sessions.tokenHash,
+        sharedVersion: sql`coalesce(${shared}, 0)`.mapWith(Number),
+      })
+      .from(sessions)
+      .where(eq(sessions.tokenHash, given('tokenHash')));
+  },
+);
 
 @Injectable()
 export class Sessions {
   constructor(
     private readonly database: Database,
+    private readonly wakeups: Wakeups,
     private readonly world: World,
   ) {}
 
@@ -37,27 +63,10 @@ export class Sessions {
     token: string,
     seen: Mark,
   ): Promise<(CallerSession & { sharedVersion: number }) | undefined> {
-    const { queries } = this.database;
-    const shared = queries
-      .select({ version: marks.version })
-      .from(marks)
-      .where(
-        and(
-          eq(marks.ownerId, sessions.userId),
-          lte(marks.version, seen.version),
-          lte(marks.at, seen.at),
-        ),
-      )
-      .orderBy(desc(marks.version))
-      .limit(1);
-    const [session] = await queries
-      .select({
-        userId: sessions.userId,
-        tokenHash: sessions.tokenHash,
-        sharedVersion: sql`coalesce(${shared}, 0)`.mapWith(Number),
-      })
-      .from(sessions)
-      .where(eq(sessions.tokenHash, hashOf(token)));
+    const [session] = await findSession(this.database.queries, {
+      tokenHash: hashOf(token),
+      ...seen,
+    });
     return session;
   }
 
@@ -69,5 +78,7 @@ export class Sessions {
     await this.database.queries
       .delete(sessions)
       .where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, tokenHash)));
+    // A lost phone's waiting pull must end now, or it would still bring the next change.
+    this.wakeups.announce([userId]);
   }
 }

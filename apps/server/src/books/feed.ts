@@ -1,13 +1,10 @@
 import type { RecordType, VersionedChange } from '@jorakhata/domain/sync/records';
-import { and, gt, lte, type SQL } from 'drizzle-orm';
+import { and, gt, lte, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Queries } from '../database/database';
 
 /** Versions after `since`, up to and including `until`. */
-export interface Span {
-  since: number;
-  until: number;
-}
+export type Span<Version = number> = Record<'since' | 'until', Version>;
 
 /** Reads one user's records of one type whose versions fall in a span. */
 export type Feed<Type extends RecordType> = (
@@ -16,6 +13,18 @@ export type Feed<Type extends RecordType> = (
   span: Span,
 ) => Promise<VersionedChange<Type>[]>;
 
-export function isWithin(version: PgColumn, { since, until }: Span): SQL | undefined {
+/** Two columns that are indexed together, and give a row's version in one user's books. */
+export type Stamp = [user: PgColumn, version: PgColumn];
+
+/** How a pull reads one type of record, and where it looks to see whether it need do so. */
+export interface Source<Type extends RecordType> {
+  feed: Feed<Type>;
+  stamps: Stamp[];
+}
+
+export function isWithin(
+  version: PgColumn,
+  { since, until }: Span<number | Placeholder>,
+): SQL | undefined {
   return and(gt(version, since), lte(version, until));
 }

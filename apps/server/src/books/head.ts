@@ -1,18 +1,26 @@
 import type { Mark } from '@jorakhata/domain/sync/mark';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
+import { type Given, prepared } from '../database/prepared';
 import { marks } from './marks.table';
 import { users } from './users.table';
 
-export async function latestMark(queries: Queries, userId: string): Promise<Mark> {
-  const [user] = await queries
-    .select({ version: users.version, at: marks.at })
+const markOfUser = prepared((queries, given: Given<{ userId: string }>) => {
+  const reachedAt = queries
+    .select({ at: marks.at })
+    .from(marks)
+    .where(and(eq(marks.ownerId, users.id), eq(marks.version, users.version)));
+  return queries
+    .select({ version: users.version, at: sql`coalesce(${reachedAt}, 0)`.mapWith(Number) })
     .from(users)
-    .leftJoin(marks, and(eq(marks.ownerId, users.id), eq(marks.version, users.version)))
-    .where(eq(users.id, userId));
-  if (!user) throw new Refusal('signedOut', 'The account no longer exists');
-  return { version: user.version, at: user.at ?? 0 };
+    .where(eq(users.id, given('userId')));
+});
+
+export async function latestMark(queries: Queries, userId: string): Promise<Mark> {
+  const [mark] = await markOfUser(queries, { userId });
+  if (!mark) throw new Refusal('signedOut', 'The account no longer exists');
+  return mark;
 }
 
 /** The newest version in a user's books. */

@@ -1,3 +1,4 @@
+import { isNotNull } from 'drizzle-orm';
 import {
   index,
   type PgColumn,
@@ -25,6 +26,7 @@ export function ownedKeys(
 ): PgTableExtraConfigValue[] {
   return [
     primaryKey({ columns: [table.ownerId, table.id] }),
-    index().on(table.ownerId, table.version),
+    // The condition always holds. It keeps a look-up by id from walking all the owner's versions.
+    index().on(table.ownerId, table.version).where(isNotNull(table.version)),
   ];
 }

@@ -2,12 +2,14 @@ import { eq, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { users } from './users.table';
 
-/**
- * Who has this phone number, if anyone. The answer holds to the end of the transaction, so that an
- * invitation and a first sign-in cannot miss each other.
- */
-export async function userWithPhone(queries: Queries, phone: string): Promise<string | undefined> {
+/** An invitation to a number and its first sign-in take turns, so that they cannot miss each other. */
+export async function holdPhone(queries: Queries, phone: string): Promise<void> {
   await queries.execute(sql`select pg_advisory_xact_lock(hashtextextended(${phone}, 0))`);
+}
+
+/** Who has this phone number, if anyone. The answer holds to the end of the transaction. */
+export async function userWithPhone(queries: Queries, phone: string): Promise<string | undefined> {
+  await holdPhone(queries, phone);
   const [user] = await queries.select({ id: users.id }).from(users).where(eq(users.phone, phone));
   return user?.id;
 }

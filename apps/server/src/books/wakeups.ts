@@ -3,18 +3,27 @@ import { sql } from 'drizzle-orm';
 import { EventEmitter } from 'node:events';
 import { Client } from 'pg';
 import { Database } from '../database/database';
+import { type Given, prepared } from '../database/prepared';
 import { loggable } from '../http/request-log';
 import { World } from '../world';
 
 const CHANNEL = 'news';
 const RECONNECT_MS = 500;
 
+const notify = prepared((queries, given: Given<{ userIds: string[] }>) =>
+  queries
+    .select({ told: sql`pg_notify(${CHANNEL}, id)` })
+    .from(sql`unnest(${given('userIds')}::text[]) as id`),
+);
+
 /** Tells waiting pulls, on every copy of the server, that a user's books changed. */
 @Injectable()
 export class Wakeups implements OnModuleInit, OnModuleDestroy {
   private readonly waiting = new EventEmitter().setMaxListeners(0);
+  private readonly untold = new Set<string>();
   private listener?: Client;
   private reconnection?: NodeJS.Timeout;
+  private isTelling = false;
   private isClosed = false;
 
   constructor(
@@ -33,12 +42,8 @@ export class Wakeups implements OnModuleInit, OnModuleDestroy {
    * one lock. If it is lost, the pull still finds the news when its wait ends.
    */
   announce(userIds: readonly string[]): void {
-    if (userIds.length === 0) return;
-    this.database.queries
-      .execute(
-        sql`select pg_notify(${CHANNEL}, id) from unnest(${sql.param(userIds)}::text[]) as id`,
-      )
-      .catch((error: unknown) => this.warn(error));
+    for (const userId of userIds) this.untold.add(userId);
+    if (!this.isTelling) void this.tell();
   }
 
   onModuleInit(): Promise<void> {
@@ -49,6 +54,17 @@ export class Wakeups implements OnModuleInit, OnModuleDestroy {
     this.isClosed = true;
     clearTimeout(this.reconnection);
     await this.listener?.end();
+  }
+
+  /** News that comes while some is being told goes out together, in the next query. */
+  private async tell(): Promise<void> {
+    this.isTelling = true;
+    while (this.untold.size > 0) {
+      const userIds = [...this.untold];
+      this.untold.clear();
+      await notify(this.database.queries, { userIds }).catch((error: unknown) => this.warn(error));
+    }
+    this.isTelling = false;
   }
 
   private async listen(): Promise<void> {

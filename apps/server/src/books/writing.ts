@@ -1,10 +1,31 @@
 import type { Instant } from '@jorakhata/domain/calendar/day';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { sql } from 'drizzle-orm';
+import { preparedWrites } from '../database/bulk-upsert';
 import { isAnyOf } from '../database/columns';
 import type { Queries } from '../database/database';
+import { type Given, prepared } from '../database/prepared';
 import { marks } from './marks.table';
 import { users } from './users.table';
+
+const lockUsers = prepared((queries, given: Given<{ userIds: readonly string[] }>) =>
+  queries
+    .select({ id: users.id, version: users.version })
+    .from(users)
+    .where(isAnyOf(users.id, given('userIds')))
+    .orderBy(users.id)
+    .for('no key update'),
+);
+
+const raiseVersions = preparedWrites(
+  (given: Given<{ ids: string[]; versions: number[]; at: Instant }>) => {
+    const raised = sql`unnest(${given('ids')}::uuid[], ${given('versions')}::bigint[]) as raised(id, version)`;
+    return [
+      sql`update ${users} set version = raised.version from ${raised} where ${users.id} = raised.id`,
+      sql`insert into ${marks} (owner_id, version, at) select id, version, ${given('at')} from ${raised}`,
+    ];
+  },
+);
 
 /** Ends a transaction that turned out to touch more users, so that it can begin again with them. */
 export class MoreUsersNeeded extends Error {
@@ -21,22 +42,17 @@ export class MoreUsersNeeded extends Error {
  * versions commit in order, so a pull never skips one. Locking in id order rules out deadlock.
  */
 export class Writing {
-  private readonly touched = new Set<string>();
+  private readonly raised = new Map<string, number>();
 
   private constructor(
     readonly queries: Queries,
     readonly now: Instant,
     private readonly asked: readonly string[],
-    private readonly versions: Map<string, number>,
+    private readonly locked: ReadonlyMap<string, number>,
   ) {}
 
   static async begin(queries: Queries, userIds: readonly string[], now: Instant): Promise<Writing> {
-    const locked = await queries
-      .select({ id: users.id, version: users.version })
-      .from(users)
-      .where(isAnyOf(users.id, userIds))
-      .orderBy(users.id)
-      .for('no key update');
+    const locked = await lockUsers(queries, { userIds });
     return new Writing(
       queries,
       now,
@@ -59,26 +75,19 @@ export class Writing {
    */
   nextVersion(userId: string, lineCount = 0): number {
     this.include([userId]);
-    const last = this.versions.get(userId);
+    const last = this.raised.get(userId) ?? this.locked.get(userId);
     if (last === undefined) throw new Refusal('notFound', 'The account no longer exists');
     const version = last + 1 + Math.floor(lineCount / 2);
-    this.versions.set(userId, version);
-    this.touched.add(userId);
+    this.raised.set(userId, version);
     return version;
   }
 
   /** Stores the raised counters, and names the users who now have news. */
   async finish(): Promise<string[]> {
-    const ids = [...this.touched];
+    const ids = [...this.raised.keys()];
     if (ids.length === 0) return ids;
-    const versions = ids.map((id) => this.versions.get(id));
-    await this.queries.execute(sql`
-      with raised as (
-        update ${users} set version = next.version
-        from unnest(${sql.param(ids)}::uuid[], ${sql.param(versions)}::bigint[]) as next(id, version)
-        where ${users.id} = next.id returning next.id, next.version
-      )
-      insert into ${marks} (owner_id, version, at) select id, version, ${this.now} from raised`);
+    const versions = [...this.raised.values()];
+    await raiseVersions(this.queries, { ids, versions, at: this.now });
     return ids;
   }
 }

@@ -1,28 +1,55 @@
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Queries } from './database';
+import { type AnyValues, type Given, prepared, type Statement } from './prepared';
 
 type Upsert = (queries: Queries, rows: readonly object[]) => Promise<void>;
 
 /**
- * Makes a writer of any number of rows, which travel as one JSON parameter. A `values` list would
- * meet PostgreSQL's limit on parameters, and takes longer to build than to run.
+ * Writes any number of rows, which travel as one JSON parameter. A `values` list would meet
+ * PostgreSQL's limit on parameters, and would be another statement for each number of rows.
  */
-export function bulkUpsert(table: PgTable, keyFields: readonly string[]): Upsert {
+export function upsertFromJson(
+  table: PgTable,
+  keyFields: readonly string[],
+  json: Placeholder,
+): SQL {
   const fields = Object.entries(getTableColumns(table));
   const quoted = (field: string): string => `"${toSnakeCase(field)}"`;
+  const listed = (parts: readonly string[]): SQL => sql.raw(parts.join());
   const columns = fields.map(([field]) => quoted(field));
   const shape = fields.map(([field, column]) => `"${field}" ${column.getSQLType()}`);
   const updates = columns.map((column) => `${column} = excluded.${column}`);
+  return sql`
+    insert into ${table} (${listed(columns)})
+    select * from json_to_recordset(${json}) as given(${listed(shape)})
+    on conflict (${listed(keyFields.map(quoted))}) do update set ${listed(updates)}`;
+}
 
-  const head = sql.raw(`(${columns.join()}) select * from json_to_recordset`);
-  const tail = sql.raw(
-    `as given(${shape.join()}) on conflict (${keyFields.map(quoted).join()}) do update set ${updates.join()}`,
+/** Begins a query that also makes these writes. Its own select sees the rows as they were before. */
+export function alongWith(queries: Queries, ...writes: SQL[]): ReturnType<Queries['with']> {
+  return queries.with(
+    ...writes.map((write, index) => queries.$with(`write${index}`, {}).as(write)),
   );
+}
 
+/** Several writes as one statement, and so one round trip. */
+export function preparedWrites<Values extends AnyValues>(
+  writes: (given: Given<Values>) => SQL[],
+): Statement<Values, unknown> {
+  return prepared((queries, given: Given<Values>) =>
+    alongWith(queries, ...writes(given))
+      .select({})
+      .from(sql`(select) as nothing`),
+  );
+}
+
+export function bulkUpsert(table: PgTable, keyFields: readonly string[]): Upsert {
+  const upsert = preparedWrites((given: Given<{ rows: string }>) => [
+    upsertFromJson(table, keyFields, given('rows')),
+  ]);
   return async (queries, rows) => {
-    if (rows.length === 0) return;
-    await queries.execute(sql`insert into ${table} ${head}(${JSON.stringify(rows)}) ${tail}`);
+    if (rows.length > 0) await upsert(queries, { rows: JSON.stringify(rows) });
   };
 }

@@ -1,4 +1,4 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { bigint, type PgBigInt53BuilderInitial, type PgColumn } from 'drizzle-orm/pg-core';
 
 /** Paisa, thousandths, versions and instants. All stay below 2^53, so they travel as numbers. */
@@ -13,7 +13,7 @@ export function isDeclaredValue(column: PgColumn, declared: readonly string[]): 
 }
 
 /** Like `inArray`, with one parameter however many ids there are. */
-export function isAnyOf(column: PgColumn, ids: readonly string[]): SQL {
+export function isAnyOf(column: PgColumn, ids: readonly string[] | Placeholder): SQL {
   return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
 

@@ -4,6 +4,7 @@ import type { Writing } from '../books/writing';
 import { bulkUpsert } from '../database/bulk-upsert';
 import { isAnyOf } from '../database/columns';
 import type { Queries } from '../database/database';
+import { type Given, prepared } from '../database/prepared';
 import { type LinkRow, links } from './links.table';
 
 /** A user, and the contact in their books who stands for the other. */
@@ -23,6 +24,20 @@ export interface Pairing {
 export const UNANSWERED: LinkRow['status'][] = ['invited', 'declined'];
 
 const upsertLinks = bulkUpsert(links, ['id']);
+
+const activeLinksOf = prepared(
+  (queries, given: Given<{ userId: string; contactIds: readonly string[] }>) => {
+    const isAt = (end: 'inviter' | 'invitee'): SQL | undefined =>
+      and(
+        eq(links[`${end}Id`], given('userId')),
+        isAnyOf(links[`${end}ContactId`], given('contactIds')),
+      );
+    return queries
+      .select()
+      .from(links)
+      .where(and(eq(links.status, 'active'), or(isAt('inviter'), isAt('invitee'))));
+  },
+);
 
 /** Stores links under a new version for each of their users. */
 export async function saveLinks(writing: Writing, rows: readonly LinkRow[]): Promise<void> {
@@ -74,14 +89,7 @@ export async function pairingsOf(
   contactIds: readonly string[],
 ): Promise<Map<string, Pairing>> {
   if (contactIds.length === 0) return new Map();
-  const ofContacts = or(
-    and(eq(links.inviterId, userId), isAnyOf(links.inviterContactId, contactIds)),
-    and(eq(links.inviteeId, userId), isAnyOf(links.inviteeContactId, contactIds)),
-  );
-  const rows = await queries
-    .select()
-    .from(links)
-    .where(and(eq(links.status, 'active'), ofContacts));
+  const rows = await activeLinksOf(queries, { userId, contactIds });
   const pairings = rows.flatMap((link) => pairingOf(link, userId) ?? []);
   return new Map(pairings.map((pairing) => [pairing.me.contactId, pairing]));
 }

@@ -1,20 +1,76 @@
-import type { RecordType } from '@jorakhata/domain/sync/records';
-import type { Feed } from '../books/feed';
+import {
+  RECORD_TYPES,
+  type RecordType,
+  type VersionedChange,
+} from '@jorakhata/domain/sync/records';
+import { and, eq, gt, min, or, type SQL, sql } from 'drizzle-orm';
+import type { Source, Span, Stamp } from '../books/feed';
 import { stores } from '../books/stores';
+import type { Queries } from '../database/database';
+import { type Given, prepared } from '../database/prepared';
 import { groupFeeds } from '../groups/group.feeds';
+import { groupDeliveries, groupMemberships } from '../groups/groups.table';
 import { linkFeed } from '../links/link.feed';
+import { links } from '../links/links.table';
 import { proposalFeed } from '../links/proposals/proposal.store';
-import { statementLinkFeed } from '../statements/statement-link.feed';
+import { proposals } from '../links/proposals/proposals.table';
+import { statementLinkStore } from '../statements/statement-link.feed';
 
-export const feeds: { [Type in RecordType]: Feed<Type> } = {
-  profile: stores.profile.feed,
-  contact: stores.contact.feed,
-  product: stores.product.feed,
-  mapping: stores.mapping.feed,
-  document: stores.document.feed,
-  conflict: stores.conflict.feed,
-  link: linkFeed,
-  proposal: proposalFeed,
-  statementLink: statementLinkFeed,
-  ...groupFeeds,
+const delivered: Stamp[] = [[groupDeliveries.userId, groupDeliveries.version]];
+
+const sources: { [Type in RecordType]: Source<Type> } = {
+  ...stores,
+  statementLink: statementLinkStore,
+  link: {
+    feed: linkFeed,
+    stamps: [
+      [links.inviterId, links.inviterVersion],
+      [links.inviteeId, links.inviteeVersion],
+    ],
+  },
+  proposal: {
+    feed: proposalFeed,
+    stamps: [
+      [proposals.authorId, proposals.authorVersion],
+      [proposals.receiverId, proposals.receiverVersion],
+    ],
+  },
+  group: { feed: groupFeeds.group, stamps: delivered },
+  groupMember: { feed: groupFeeds.groupMember, stamps: delivered },
+  groupExpense: { feed: groupFeeds.groupExpense, stamps: delivered },
+  groupMembership: {
+    feed: groupFeeds.groupMembership,
+    stamps: [[groupMemberships.userId, groupMemberships.version]],
+  },
 };
+
+const typesWithNews = prepared((queries, given: Given<Span & { userId: string }>) => {
+  const hasNews = ([user, version]: Stamp): SQL => {
+    const first = queries
+      .select({ version: min(version) })
+      .from(version.table)
+      .where(and(eq(user, given('userId')), gt(version, given('since'))));
+    return sql`${first} <= ${given('until')}`;
+  };
+  const verdicts = RECORD_TYPES.map(
+    (type) => sql`(${type}, ${or(...sources[type].stamps.map(hasNews))})`,
+  );
+  return queries
+    .select({ type: sql<RecordType>`type` })
+    .from(sql`(values ${sql.join(verdicts, sql`, `)}) as verdicts(type, has_news)`)
+    .where(sql`has_news`);
+});
+
+/** A user's records whose versions fall in a span. Only the types that have any are read. */
+export async function changesIn(
+  queries: Queries,
+  userId: string,
+  span: Span,
+): Promise<VersionedChange[]> {
+  const changes: VersionedChange[] = [];
+  if (span.until === span.since) return changes;
+  for (const { type } of await typesWithNews(queries, { userId, ...span })) {
+    changes.push(...(await sources[type].feed(queries, userId, span)));
+  }
+  return changes;
+}

@@ -1,12 +1,11 @@
 import { cursorAhead, formatMark } from '@jorakhata/domain/sync/mark';
 import type { PullQuery, PullReply } from '@jorakhata/domain/sync/protocol';
-import type { VersionedChange } from '@jorakhata/domain/sync/records';
 import { Injectable } from '@nestjs/common';
 import { headOf, latestMark } from '../books/head';
 import { Wakeups } from '../books/wakeups';
 import { Database } from '../database/database';
 import { World } from '../world';
-import { feeds } from './feeds';
+import { changesIn } from './feeds';
 
 const PAGE_VERSIONS = 2000;
 
@@ -32,10 +31,7 @@ export class Pulls {
       if (since > head) throw cursorAhead(head);
 
       const until = Math.min(head, since + PAGE_VERSIONS);
-      const changes: VersionedChange[] = [];
-      for (const feed of until > since ? Object.values(feeds) : []) {
-        changes.push(...(await feed(queries, userId, { since, until })));
-      }
+      const changes = await changesIn(queries, userId, { since, until });
       return { changes, cursor: until, head, mark: formatMark(mark), serverTime: this.world.now() };
     });
   }

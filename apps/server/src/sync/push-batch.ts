@@ -6,13 +6,18 @@ import type { Change, Records } from '@jorakhata/domain/sync/records';
 import { referencesOf } from '@jorakhata/domain/sync/references';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
 import { clampEventTime } from '../books/clamp';
-import type { OwnedStore, Stored } from '../books/owned-store';
+import type { OwnedStore } from '../books/owned-store';
+import type { Stored } from '../books/record-reader';
 import { stores } from '../books/stores';
 import type { Writing } from '../books/writing';
 import { invalid } from '../http/invalid';
 import { announceProfile } from '../links/link.store';
 import { savePushedDocuments } from '../links/pushed-documents';
+import { returnClashes } from './return-clashes';
+
+const changeSchema = z.compile(ownChangeSchema);
 
 /** One type's records: as the database holds them, and as this batch leaves them. */
 class Copies<Type extends OwnType> {
@@ -28,7 +33,7 @@ class Copies<Type extends OwnType> {
 
 /** Judges a phone's writes one by one in memory, and then stores them with a few queries. */
 export class PushBatch {
-  private readonly conflicts: Conflict[] = [];
+  private conflicts: Conflict[] = [];
   /** The documents that were written knowing that a partner would see them. */
   private readonly meantForPartner = new Set<string>();
   private readonly copies: { [Type in OwnType]: Copies<Type> } = {
@@ -46,7 +51,7 @@ export class PushBatch {
   ) {}
 
   async take(writes: readonly Write[]): Promise<WriteResult[]> {
-    const parsed = writes.map((write) => ({ write, ...ownChangeSchema.safeParse(write) }));
+    const parsed = writes.map((write) => ({ write, ...changeSchema.safeParse(write) }));
     await this.load(parsed.flatMap(({ data }) => data ?? []));
 
     const verdicts = parsed.map(({ write, data, error }, index) => {
@@ -55,10 +60,10 @@ export class PushBatch {
       const latest = this.writing.now - (writes.length - 1 - index);
       return this.refusalOf(data) ?? this.judge(this.cleaned(data, latest), write.baseVersion);
     });
-    const unproposed = await this.save();
+    const refused = new Map([...(await this.dropClashes()), ...(await this.save())]);
 
     return parsed.map(({ write: { seq }, data }, index) => {
-      const late = data?.type === 'document' ? unproposed.get(data.record.id) : undefined;
+      const late = data?.type === 'document' ? refused.get(data.record.id) : undefined;
       const verdict = late ?? verdicts[index];
       if (!(verdict instanceof Refusal)) return { seq, status: verdict === 'lost' ? 409 : 200 };
       return { seq, status: 422, refusal: { code: verdict.code, message: verdict.message } };
@@ -124,7 +129,7 @@ export class PushBatch {
       : 'follows';
 
     if (stored && outcome !== 'follows' && !saysTheSame(stored.record, record)) {
-      const lost = ownChangeSchema.parse({
+      const lost = changeSchema.parse({
         type,
         record: outcome === 'wins' ? stored.record : record,
       });
@@ -133,6 +138,16 @@ export class PushBatch {
     if (outcome === 'loses') return 'lost';
     taken.set(record.id, record);
     return 'taken';
+  }
+
+  /** Takes back the bills and returns that would not agree, and gives their refusals. */
+  private async dropClashes(): Promise<Map<string, Refusal>> {
+    const { before, taken } = this.copies.document;
+    const { queries } = this.writing;
+    const clashes = await returnClashes(queries, this.ownerId, [...taken.values()], before);
+    for (const id of clashes.keys()) taken.delete(id);
+    this.conflicts = this.conflicts.filter(({ lost }) => !clashes.has(lost.record.id));
+    return clashes;
   }
 
   /** Gives the documents that had to become proposals and could not. */

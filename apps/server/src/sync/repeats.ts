@@ -1,7 +1,18 @@
 import type { Push, Write, WriteResult } from '@jorakhata/domain/sync/protocol';
 import { and, between, eq } from 'drizzle-orm';
+import { bulkUpsert } from '../database/bulk-upsert';
 import type { Queries } from '../database/database';
+import { type Given, prepared } from '../database/prepared';
 import { devices, untakenWrites } from './devices.table';
+
+const upsertDevices = bulkUpsert(devices, ['ownerId', 'id']);
+
+const findDevice = prepared((queries, given: Given<{ ownerId: string; deviceId: string }>) =>
+  queries
+    .select({ lastSeq: devices.lastSeq })
+    .from(devices)
+    .where(and(eq(devices.ownerId, given('ownerId')), eq(devices.id, given('deviceId')))),
+);
 
 /** Takes only the writes that this phone has not sent before. The rest get their first answer. */
 export async function takeOnce(
@@ -10,10 +21,7 @@ export async function takeOnce(
   { deviceId, writes }: Push,
   take: (fresh: Write[]) => Promise<WriteResult[]>,
 ): Promise<WriteResult[]> {
-  const [device] = await queries
-    .select({ lastSeq: devices.lastSeq })
-    .from(devices)
-    .where(and(eq(devices.ownerId, ownerId), eq(devices.id, deviceId)));
+  const [device] = await findDevice(queries, { ownerId, deviceId });
   const takenSeq = device?.lastSeq ?? 0;
   const repeated = writes.filter(({ seq }) => seq <= takenSeq).map(({ seq }) => seq);
   const earlier = await firstAnswers(queries, ownerId, deviceId, repeated);
@@ -23,10 +31,7 @@ export async function takeOnce(
   if (lastSeq === undefined) return earlier;
 
   const results = await take(fresh);
-  await queries
-    .insert(devices)
-    .values({ ownerId, id: deviceId, lastSeq })
-    .onConflictDoUpdate({ target: [devices.ownerId, devices.id], set: { lastSeq } });
+  await upsertDevices(queries, [{ ownerId, id: deviceId, lastSeq }]);
   const untaken = results
     .filter(({ status }) => status !== 200)
     .map(({ seq, status, refusal }) => ({ ownerId, deviceId, seq, status, ...refusal }));

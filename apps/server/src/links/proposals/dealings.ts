@@ -1,11 +1,14 @@
 import { type Dealing, dealingSchema, isDealing } from '@jorakhata/domain/documents/document';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { z } from 'zod';
 import { recordsById } from '../../books/owned-store';
 import { stores } from '../../books/stores';
 import type { Writing } from '../../books/writing';
 import type { Queries } from '../../database/database';
 import { invalid } from '../../http/invalid';
+
+const composedSchema = z.compile(dealingSchema);
 
 export async function findDealing(
   queries: Queries,
@@ -32,7 +35,7 @@ export async function saveDealing(
   ownerId: string,
   dealing: Dealing,
 ): Promise<void> {
-  const { data, error } = dealingSchema.safeParse({ ...dealing, updatedAt: writing.now });
+  const { data, error } = composedSchema.safeParse({ ...dealing, updatedAt: writing.now });
   if (error) throw invalid(error.issues);
   await stores.document.save(writing, ownerId, [data]);
 }

@@ -1,56 +1,60 @@
 import type { Role, Standing } from '@jorakhata/domain/trade/lifecycle';
 import type { Proposal, ProposalEvent } from '@jorakhata/domain/trade/proposal';
 import { type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
-import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
-import { type Feed, isWithin } from '../../books/feed';
+import { and, eq, getTableColumns, inArray, or, type SQL } from 'drizzle-orm';
+import { type Feed, isWithin, type Span } from '../../books/feed';
 import type { Writing } from '../../books/writing';
-import { bulkUpsert } from '../../database/bulk-upsert';
-import { isAnyOf } from '../../database/columns';
+import { preparedWrites, upsertFromJson } from '../../database/bulk-upsert';
 import type { Queries } from '../../database/database';
+import { jsonList } from '../../database/json-rows';
+import { type Given, prepared } from '../../database/prepared';
 import type { Pairing } from '../link.store';
 import { proposalEvents, proposals } from './proposals.table';
 
 export type StoredProposal = typeof proposals.$inferSelect & { history: ProposalEvent[] };
 export type NewEvent = Omit<ProposalEvent, 'at'>;
 
-const upsertProposals = bulkUpsert(proposals, ['id']);
-const upsertEvents = bulkUpsert(proposalEvents, ['proposalId', 'position']);
+const { proposalId, position, ...eventFields } = getTableColumns(proposalEvents);
+const withHistory = {
+  ...getTableColumns(proposals),
+  history: jsonList<ProposalEvent>(proposalEvents, eventFields, eq(proposalId, proposals.id)),
+};
 
-async function proposalsWhere(
-  queries: Queries,
-  filter: SQL | undefined,
-): Promise<StoredProposal[]> {
-  const rows = await queries.select().from(proposals).where(filter);
-  if (rows.length === 0) return [];
+const withId = prepared((queries, given: Given<{ id: string }>) =>
+  queries
+    .select(withHistory)
+    .from(proposals)
+    .where(eq(proposals.id, given('id'))),
+);
 
-  const found = new Map<string, StoredProposal>(
-    rows.map((row) => [row.id, { ...row, history: [] }]),
-  );
-  const events = await queries
-    .select()
-    .from(proposalEvents)
-    .where(isAnyOf(proposalEvents.proposalId, [...found.keys()]))
-    .orderBy(proposalEvents.position);
-  for (const { proposalId, action, by, at, note, terms } of events) {
-    found
-      .get(proposalId)
-      ?.history.push({ action, by, at, note: note ?? undefined, terms: terms ?? undefined });
-  }
-  return [...found.values()];
-}
+const inSpan = prepared((queries, given: Given<Span & { userId: string }>) => {
+  const span = { since: given('since'), until: given('until') };
+  const isNewTo = (role: Role): SQL | undefined =>
+    and(eq(proposals[`${role}Id`], given('userId')), isWithin(proposals[`${role}Version`], span));
+  return queries
+    .select(withHistory)
+    .from(proposals)
+    .where(or(isNewTo('author'), isNewTo('receiver')));
+});
+
+const upsert = preparedWrites((given: Given<{ proposals: string; events: string }>) => [
+  upsertFromJson(proposals, ['id'], given('proposals')),
+  upsertFromJson(proposalEvents, ['proposalId', 'position'], given('events')),
+]);
 
 export async function findProposal(
   queries: Queries,
   id: string,
 ): Promise<StoredProposal | undefined> {
-  return (await proposalsWhere(queries, eq(proposals.id, id)))[0];
+  return (await withId(queries, { id }))[0];
 }
 
 export function openProposalsOf(queries: Queries, linkId: string): Promise<StoredProposal[]> {
-  return proposalsWhere(
-    queries,
-    and(eq(proposals.linkId, linkId), inArray(proposals.status, ['sent', 'changeRequested'])),
-  );
+  const isOpen = inArray(proposals.status, ['sent', 'changeRequested']);
+  return queries
+    .select(withHistory)
+    .from(proposals)
+    .where(and(eq(proposals.linkId, linkId), isOpen));
 }
 
 /** A proposal from `me` that has not been stored yet. */
@@ -99,11 +103,16 @@ export async function saveProposal(
     updatedAt: writing.now,
     history: [...history, ...events],
   };
-  await upsertProposals(writing.queries, [{ ...saved, history: undefined }]);
-  await upsertEvents(
-    writing.queries,
-    events.map((event, index) => ({ ...event, proposalId: id, position: history.length + index })),
-  );
+  await upsert(writing.queries, {
+    proposals: JSON.stringify([{ ...saved, history: undefined }]),
+    events: JSON.stringify(
+      events.map((event, index) => ({
+        ...event,
+        proposalId: id,
+        position: history.length + index,
+      })),
+    ),
+  });
   return saved;
 }
 
@@ -141,13 +150,7 @@ export function viewOf(proposal: StoredProposal, userId: string): Proposal {
 }
 
 export const proposalFeed: Feed<'proposal'> = async (queries, userId, span) => {
-  const found = await proposalsWhere(
-    queries,
-    or(
-      and(eq(proposals.authorId, userId), isWithin(proposals.authorVersion, span)),
-      and(eq(proposals.receiverId, userId), isWithin(proposals.receiverVersion, span)),
-    ),
-  );
+  const found = await inSpan(queries, { userId, ...span });
   return found.map((proposal) => {
     const record = viewOf(proposal, userId);
     return { type: 'proposal', record, version: proposal[`${record.role}Version`] };

@@ -11,9 +11,9 @@ import { clampEventTime } from '../../books/clamp';
 import { Scribe } from '../../books/scribe';
 import { stores } from '../../books/stores';
 import type { Writing } from '../../books/writing';
-import { Database } from '../../database/database';
+import { Database, type Queries } from '../../database/database';
 import { invalid } from '../../http/invalid';
-import { pairingsOf, requirePairing } from '../link.store';
+import { type Pairing, pairingsOf, requirePairing } from '../link.store';
 import { findDealing, requireProducts, saveDealing } from './dealings';
 import { propose, repropose } from './offers';
 import { post } from './posting';
@@ -31,12 +31,16 @@ export class Proposals {
   ) {}
 
   /** Gives no proposal when the link has ended meanwhile and the document was kept as a private one. */
-  send(userId: string, document: Dealing): Promise<Proposal | undefined> {
+  async send(userId: string, document: Dealing): Promise<Proposal | undefined> {
     const { id, contactId } = document;
     if (!contactId) throw new Refusal('missingContact', 'A proposal needs a contact');
 
-    return this.scribe.write([userId], async (writing) => {
-      const pairing = (await pairingsOf(writing.queries, userId, [contactId])).get(contactId);
+    const pairingIn = async (queries: Queries): Promise<Pairing | undefined> =>
+      (await pairingsOf(queries, userId, [contactId])).get(contactId);
+    // This only saves beginning again with the partner's lock. The link may yet change.
+    const expected = await pairingIn(this.database.queries);
+    return this.scribe.write([userId, expected?.partner.userId ?? userId], async (writing) => {
+      const pairing = await pairingIn(writing.queries);
       writing.include([pairing?.partner.userId]);
 
       if (await stores.document.find(writing.queries, userId, id)) {

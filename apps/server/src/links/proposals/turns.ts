@@ -1,25 +1,26 @@
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { advance, type Move, type Standing } from '@jorakhata/domain/trade/lifecycle';
-import { and, eq, or } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Queries } from '../../database/database';
+import { type Given, prepared } from '../../database/prepared';
 import { findProposal, roleIn, type StoredProposal, viewOf } from './proposal.store';
 import { proposals } from './proposals.table';
 
 const NO_SUCH_PROPOSAL = 'No such order';
 
-/** The users to lock before touching a proposal. To anyone else, it does not exist. */
-export async function partiesTo(queries: Queries, userId: string, id: string): Promise<string[]> {
-  const [parties] = await queries
+const partiesOf = prepared((queries, given: Given<{ id: string }>) =>
+  queries
     .select({ authorId: proposals.authorId, receiverId: proposals.receiverId })
     .from(proposals)
-    .where(
-      and(
-        eq(proposals.id, id),
-        or(eq(proposals.authorId, userId), eq(proposals.receiverId, userId)),
-      ),
-    );
-  if (!parties) throw new Refusal('notFound', NO_SUCH_PROPOSAL);
-  return Object.values(parties).filter((party) => party !== null);
+    .where(eq(proposals.id, given('id'))),
+);
+
+/** The users to lock before touching a proposal. To anyone else, it does not exist. */
+export async function partiesTo(queries: Queries, userId: string, id: string): Promise<string[]> {
+  const [found] = await partiesOf(queries, { id });
+  const parties = [found?.authorId, found?.receiverId].filter((party) => typeof party === 'string');
+  if (!parties.includes(userId)) throw new Refusal('notFound', NO_SUCH_PROPOSAL);
+  return parties;
 }
 
 export async function requireProposal(

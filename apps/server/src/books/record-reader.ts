@@ -1,0 +1,110 @@
+import { and, eq, getTableColumns, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Queries } from '../database/database';
+import { jsonList, jsonObject } from '../database/json-rows';
+import { type Given, prepared } from '../database/prepared';
+import { isWithin, type Span } from './feed';
+import type { Layout } from './layout';
+
+export interface Stored<Value> {
+  record: Value;
+  version: number;
+  deviceId: string | undefined;
+}
+
+type Read<Wanted, Value> = (
+  queries: Queries,
+  ownerId: string,
+  wanted: Wanted,
+) => Promise<Stored<Value>[]>;
+
+/** Each read is one query, however many records and lines it gives. */
+export interface RecordReader<Value> {
+  where: Read<SQL | undefined, Value>;
+  within: Read<Span, Value>;
+  /** Makes a read by any number of keys. An index on the owner and the key must exist. */
+  byKeys(hasKey: (key: SQL) => SQL | undefined): Read<readonly string[], Value>;
+}
+
+interface Row {
+  fields: Record<string, unknown>;
+  lines: unknown;
+  version: number;
+  deviceId: string | null;
+}
+
+export function recordReader<Value>(layout: Layout<Value>): RecordReader<Value> {
+  const { table, list } = layout;
+  const schema = z.compile(layout.schema);
+  const selection = selectionOf(layout);
+  const isOwned = (ownerId: string | Placeholder, filter: SQL | undefined): SQL | undefined =>
+    and(eq(table.ownerId, ownerId), filter);
+
+  function storedOf({ fields, lines, version, deviceId }: Row): Stored<Value> {
+    if (list) fields[list.field] = lines;
+    return { record: schema.parse(fields), version, deviceId: deviceId ?? undefined };
+  }
+
+  const inSpan = prepared((queries, given: Given<Span & { ownerId: string }>) =>
+    queries
+      .select(selection)
+      .from(table)
+      .where(
+        isOwned(
+          given('ownerId'),
+          isWithin(table.version, { since: given('since'), until: given('until') }),
+        ),
+      )
+      .orderBy(table.version),
+  );
+
+  return {
+    where: async (queries, ownerId, filter) =>
+      (await queries.select(selection).from(table).where(isOwned(ownerId, filter))).map(storedOf),
+
+    within: async (queries, ownerId, span) =>
+      (await inSpan(queries, { ownerId, ...span })).map(storedOf),
+
+    byKeys(hasKey) {
+      const withKeys = prepared((queries, given: Given<{ ownerId: string; keys: string[] }>) => {
+        // Given `= any(…)` or a plain join, PostgreSQL may walk all of the owner's rows instead.
+        // It never merges a subquery that has a limit, and so has to look up each key.
+        const found = queries
+          .select(selection)
+          .from(table)
+          .where(isOwned(given('ownerId'), hasKey(sql`key`)))
+          .limit(Number.MAX_SAFE_INTEGER)
+          .as('found');
+        const { fields, lines, version, deviceId } = found;
+        // The inner select hides the number of keys, for each of which it would plan anew.
+        return queries
+          .select({ fields, lines, version, deviceId })
+          .from(sql`unnest((select ${given('keys')}::text[])) as key`)
+          .crossJoinLateral(found);
+      });
+      return async (queries, ownerId, keys) => {
+        if (keys.length === 0) return [];
+        return (await withKeys(queries, { ownerId, keys: [...new Set(keys)] })).map(storedOf);
+      };
+    },
+  };
+}
+
+function selectionOf<Value>(layout: Layout<Value>): {
+  [Field in keyof Row]: SQL.Aliased<Row[Field]>;
+} {
+  const { ownerId, version, deviceId, ...fields } = getTableColumns(layout.table);
+  return {
+    fields: jsonObject<Row['fields']>(fields).as('fields'),
+    lines: linesOf(layout).as('lines'),
+    version: sql`${version}`.mapWith(Number).as('version'),
+    deviceId: sql<string | null>`${deviceId}`.as('device_id'),
+  };
+}
+
+function linesOf<Value>({ table, list }: Layout<Value>): SQL {
+  if (!list) return sql`null`;
+  const { ownerId, parentId, position, ...fields } = getTableColumns(list.table);
+  const isChild = and(eq(list.table.ownerId, table.ownerId), eq(list.table.parentId, table.id));
+  return jsonList(list.table, fields, isChild);
+}

@@ -1,0 +1,79 @@
+import { and, eq, gte, or, sql } from 'drizzle-orm';
+import { alongWith, bulkUpsert, upsertFromJson } from '../database/bulk-upsert';
+import type { Queries } from '../database/database';
+import { type Given, prepared } from '../database/prepared';
+import type { Layout, List } from './layout';
+import type { Writing } from './writing';
+
+/** Writes whole records under new versions. No id may stand twice. */
+export type RecordWriter<Value> = (
+  writing: Writing,
+  ownerId: string,
+  records: readonly Value[],
+  deviceId?: string,
+) => Promise<void>;
+
+type LinesById = Map<string, readonly object[]>;
+
+const RECORD_KEY = ['ownerId', 'id'];
+const LINE_KEY = ['ownerId', 'parentId', 'position'];
+
+export function recordWriter<Value extends { id: string }>(
+  layout: Layout<Value>,
+): RecordWriter<Value> {
+  const { table, list } = layout;
+  const upsert = bulkUpsert(table, RECORD_KEY);
+  const upsertWithLines = list && lineWriter(table, list);
+  const withoutList = list && { [list.field]: undefined };
+
+  return (writing, ownerId, records, deviceId) => {
+    const linesById: LinesById = new Map();
+    const rows = records.map((record) => {
+      const lines = list?.of(record);
+      if (lines) linesById.set(record.id, lines);
+      const version = writing.nextVersion(ownerId, lines?.length);
+      return { ownerId, version, deviceId, ...record, ...layout.derive?.(record), ...withoutList };
+    });
+    return upsertWithLines && linesById.size > 0
+      ? upsertWithLines(writing.queries, ownerId, rows, linesById)
+      : upsert(writing.queries, rows);
+  };
+}
+
+/** Lines are written over the earlier ones, so only a list that has shrunk takes a second query. */
+function lineWriter<Value>(
+  parents: Layout<Value>['table'],
+  { table }: List<Value>,
+): (queries: Queries, ownerId: string, rows: object[], linesById: LinesById) => Promise<void> {
+  const overwrite = prepared(
+    (queries, given: Given<{ ownerId: string; ids: string[]; rows: string; lines: string }>) => {
+      const isChild = and(eq(table.ownerId, given('ownerId')), eq(table.parentId, sql`written`));
+      return alongWith(
+        queries,
+        upsertFromJson(parents, RECORD_KEY, given('rows')),
+        upsertFromJson(table, LINE_KEY, given('lines')),
+      )
+        .select({ id: sql<string>`written`, earlierCount: queries.$count(table, isChild) })
+        .from(sql`unnest(${given('ids')}::uuid[]) as written`);
+    },
+  );
+
+  return async (queries, ownerId, rows, linesById) => {
+    const lines = [...linesById].flatMap(([parentId, list]) =>
+      list.map((line, position) => ({ ownerId, parentId, position, ...line })),
+    );
+    const written = await overwrite(queries, {
+      ownerId,
+      ids: [...linesById.keys()],
+      rows: JSON.stringify(rows),
+      lines: JSON.stringify(lines),
+    });
+
+    const leftovers = written.flatMap(({ id, earlierCount }) => {
+      const count = linesById.get(id)?.length ?? 0;
+      return earlierCount > count ? [and(eq(table.parentId, id), gte(table.position, count))] : [];
+    });
+    if (leftovers.length === 0) return;
+    await queries.delete(table).where(and(eq(table.ownerId, ownerId), or(...leftovers)));
+  };
+}
