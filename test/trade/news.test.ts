@@ -71,3 +71,18 @@ test('each side hears once of the other’s invitation, acceptance and unlinking
   ]);
   await told(shop).toEqual(['Haji Traders: Your accounts are now linked']);
 });
+
+test('behind the lock, news gives no name or amount and still leads to its proposal', async () => {
+  const { shop, supplier, supplierId, biscuit } = await linkedPair(market.shop);
+  supplier.preferences.setState({ lockEnabled: true });
+  watchInbox(supplier);
+  const id = await order(shop, supplierId, [[biscuit, 'carton', 1]]);
+  await syncAll(shop, supplier);
+  for (const amount of [100, 200]) await enter(shop, supplierId, 'gave', amount);
+  await syncAll(shop, supplier);
+  await told(supplier).toEqual([
+    '1 update from linked shops: Open Jorakhata to see it.',
+    '2 updates from linked shops: Open Jorakhata to see it.',
+  ]);
+  expect(supplier.device.notifier.shown[0].path).toBe(`order/${id}`);
+});

@@ -68,7 +68,7 @@ function isNews({ status, role }: Link, before: Link | undefined): boolean {
 }
 
 async function tell({ books, device, preferences }: Khata, heard: Heard): Promise<void> {
-  const { language } = preferences.getState();
+  const { language, lockEnabled } = preferences.getState();
   const t = translatorFor(language);
   const state = books.state.getState();
   const setbacks = await readSetbacks(books, heard.refused, formatFor(language));
@@ -92,9 +92,15 @@ async function tell({ books, device, preferences }: Khata, heard: Heard): Promis
   ];
   const [first, ...more] = news;
   if (!first || !(await device.notifier.requestPermission())) return;
+  const count = t('trade.news.many', { count: news.length });
+  // Anyone can read a notification, so behind the lock it gives no name or amount.
+  if (lockEnabled) {
+    const path = more.length === 0 ? first.path : INBOX;
+    return device.notifier.notifyNow(count, t('sharing.lockedAlertBody'), path);
+  }
   if (more.length === 0) return device.notifier.notifyNow(first.title, first.body, first.path);
   const names = [...new Set(news.map(({ title }) => title))].slice(0, MOST_NAMED).join(', ');
-  return device.notifier.notifyNow(t('trade.news.many', { count: news.length }), names, INBOX);
+  return device.notifier.notifyNow(count, names, INBOX);
 }
 
 function newsOf(t: TFunction, format: Format, proposal: Proposal, name: string): News | undefined {
