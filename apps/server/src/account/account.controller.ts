@@ -7,7 +7,7 @@ import { AccountDeletion } from './account-deletion';
 export class AccountController {
   constructor(private readonly deletion: AccountDeletion) {}
 
-  @Command('delete')
+  @Command('delete', 'Delete the account and its books. Partners keep their own side.')
   delete(@Caller() userId: string): Promise<void> {
     return this.deletion.delete(userId);
   }

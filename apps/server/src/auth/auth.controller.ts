@@ -2,6 +2,7 @@ import {
   type CodeRequest,
   codeRequestSchema,
   type Session,
+  sessionSchema,
   type Verification,
   verificationSchema,
 } from '@jorakhata/domain/account/sign-in';
@@ -19,7 +20,7 @@ export class AuthController {
   ) {}
 
   @Public()
-  @Command('request-code')
+  @Command('request-code', 'Send a sign-in code by SMS')
   requestCode(
     @Body({ schema: codeRequestSchema }) body: CodeRequest,
     @Ip() address: string,
@@ -28,17 +29,17 @@ export class AuthController {
   }
 
   @Public()
-  @Command('verify')
+  @Command('verify', 'Spend a code on a session, making the account if it is new', sessionSchema)
   verify(@Body({ schema: verificationSchema }) body: Verification): Promise<Session> {
     return this.signIn.verify(body);
   }
 
-  @Command('sign-out')
+  @Command('sign-out', 'End this session')
   signOut(@CurrentSession() session: CallerSession): Promise<void> {
     return this.sessions.end(session);
   }
 
-  @Command('sign-out-others')
+  @Command('sign-out-others', 'End the user’s other sessions')
   signOutOthers(@CurrentSession() session: CallerSession): Promise<void> {
     return this.sessions.endOthers(session);
   }

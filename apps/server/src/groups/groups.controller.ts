@@ -29,7 +29,7 @@ export class GroupsController {
     private readonly expenses: Expenses,
   ) {}
 
-  @Command()
+  @Command('', 'Found a group')
   create(
     @Caller() userId: string,
     @Body({ schema: newGroupSchema }) body: NewGroup,
@@ -37,7 +37,7 @@ export class GroupsController {
     return this.groups.create(userId, body);
   }
 
-  @Command(':id/rename')
+  @Command(':id/rename', 'Rename a group')
   rename(
     @Caller() userId: string,
     @IdParam() id: string,
@@ -46,7 +46,7 @@ export class GroupsController {
     return this.groups.rename(userId, id, body);
   }
 
-  @Command(':id/save-expense')
+  @Command(':id/save-expense', 'Add, edit or void an expense or a settlement')
   saveExpense(
     @Caller() userId: string,
     @IdParam() id: string,
@@ -55,7 +55,7 @@ export class GroupsController {
     return this.expenses.save(userId, id, body);
   }
 
-  @Command(':id/name-member')
+  @Command(':id/name-member', 'Add or rename a member')
   nameMember(
     @Caller() userId: string,
     @IdParam() id: string,
@@ -64,7 +64,7 @@ export class GroupsController {
     return this.members.name(userId, id, body);
   }
 
-  @Command(':id/invite-member')
+  @Command(':id/invite-member', 'Invite a member’s phone number to join')
   inviteMember(
     @Caller() userId: string,
     @IdParam() id: string,
@@ -73,7 +73,7 @@ export class GroupsController {
     return this.memberships.invite(userId, id, body);
   }
 
-  @Command(':id/shut-out-member')
+  @Command(':id/shut-out-member', 'End a member’s access, and keep their expenses')
   shutOutMember(
     @Caller() userId: string,
     @IdParam() id: string,
@@ -82,7 +82,7 @@ export class GroupsController {
     return this.members.shutOut(userId, id, body);
   }
 
-  @Command(':id/remove-member')
+  @Command(':id/remove-member', 'Remove a member')
   removeMember(
     @Caller() userId: string,
     @IdParam() id: string,
@@ -91,17 +91,17 @@ export class GroupsController {
     return this.members.remove(userId, id, body);
   }
 
-  @Command('memberships/:id/accept')
+  @Command('memberships/:id/accept', 'Join a group')
   accept(@Caller() userId: string, @IdParam() id: string): Promise<void> {
     return this.memberships.accept(userId, id);
   }
 
-  @Command('memberships/:id/decline')
+  @Command('memberships/:id/decline', 'Decline an invitation to a group')
   decline(@Caller() userId: string, @IdParam() id: string): Promise<void> {
     return this.memberships.decline(userId, id);
   }
 
-  @Command('memberships/:id/leave')
+  @Command('memberships/:id/leave', 'Leave a group')
   leave(@Caller() userId: string, @IdParam() id: string): Promise<void> {
     return this.memberships.leave(userId, id);
   }

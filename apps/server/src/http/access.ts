@@ -1,4 +1,5 @@
-import { createParamDecorator, type CustomDecorator, SetMetadata } from '@nestjs/common';
+import { applyDecorators, createParamDecorator, SetMetadata } from '@nestjs/common';
+import { ApiSecurity } from '@nestjs/swagger';
 import type { FastifyRequest } from 'fastify';
 
 export interface CallerSession {
@@ -15,8 +16,8 @@ declare module 'fastify' {
 export const IS_PUBLIC = 'isPublic';
 
 /** Every route needs a session unless it carries this. */
-export function Public(): CustomDecorator {
-  return SetMetadata(IS_PUBLIC, true);
+export function Public(): ClassDecorator & MethodDecorator {
+  return applyDecorators(SetMetadata(IS_PUBLIC, true), ApiSecurity({}));
 }
 
 /** The signed-in user's id. */

@@ -1,15 +1,19 @@
-import { Controller, Get, ServiceUnavailableException } from '@nestjs/common';
+import { Controller, ServiceUnavailableException } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
+import { z } from 'zod';
 import { Database } from '../database/database';
 import { Public } from './access';
+import { Read } from './routing';
+
+const healthSchema = z.object({ status: z.literal('ok') });
 
 @Public()
 @Controller('health')
 export class HealthController {
   constructor(private readonly database: Database) {}
 
-  @Get()
-  async check(): Promise<{ status: 'ok' }> {
+  @Read('', 'Answer 200 while the database does, and 503 otherwise', healthSchema)
+  async check(): Promise<z.infer<typeof healthSchema>> {
     await this.database.queries.execute(sql`select 1`).catch((cause: unknown) => {
       throw new ServiceUnavailableException('The database does not answer', { cause });
     });

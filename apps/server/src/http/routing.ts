@@ -1,12 +1,31 @@
 import { id } from '@jorakhata/domain/fields/stored';
-import { applyDecorators, HttpCode, HttpStatus, Param, Post } from '@nestjs/common';
+import { refusalSchema } from '@jorakhata/domain/sync/refusal';
+import { applyDecorators, Get, HttpCode, HttpStatus, Param, Post } from '@nestjs/common';
+import { ApiOkResponse, ApiOperation, ApiResponse } from '@nestjs/swagger';
+import type { z } from 'zod';
+
+/** The JSON that a route answers with, or else a web page. */
+type Reply = z.ZodType | 'page';
 
 /** A POST that answers 200. Phones repeat what may not have arrived, so each is safe to repeat. */
-export function Command(path?: string): MethodDecorator {
-  return applyDecorators(Post(path), HttpCode(HttpStatus.OK));
+export function Command(path: string, summary: string, reply?: Reply): MethodDecorator {
+  return applyDecorators(Post(path), HttpCode(HttpStatus.OK), Described(summary, reply));
+}
+
+export function Read(path: string, summary: string, reply: Reply): MethodDecorator {
+  return applyDecorators(Get(path), Described(summary, reply));
 }
 
 /** The route's `:id`. */
 export function IdParam(): ParameterDecorator {
   return Param('id', { schema: id });
+}
+
+function Described(summary: string, reply?: Reply): MethodDecorator {
+  const body = reply === 'page' ? { content: { 'text/html': {} } } : { standardSchema: reply };
+  return applyDecorators(
+    ApiOperation({ summary }),
+    ApiOkResponse({ description: 'Done', ...body }),
+    ApiResponse({ status: '4XX', description: 'Refused', standardSchema: refusalSchema }),
+  );
 }

@@ -2,6 +2,7 @@ import {
   type CatalogQuery,
   catalogQuerySchema,
   type CatalogReply,
+  catalogReplySchema,
 } from '@jorakhata/domain/trade/catalog';
 import {
   type Invitation,
@@ -9,9 +10,9 @@ import {
   type LinkAcceptance,
   linkAcceptanceSchema,
 } from '@jorakhata/domain/trade/link';
-import { Body, Controller, Get, Query } from '@nestjs/common';
+import { Body, Controller, Query } from '@nestjs/common';
 import { Caller } from '../http/access';
-import { Command, IdParam } from '../http/routing';
+import { Command, IdParam, Read } from '../http/routing';
 import { Catalogs } from './catalogs';
 import { Invitations } from './invitations';
 import { Unlinking } from './unlinking';
@@ -24,7 +25,7 @@ export class LinksController {
     private readonly catalogs: Catalogs,
   ) {}
 
-  @Command()
+  @Command('', 'Invite a contact to link books')
   invite(
     @Caller() userId: string,
     @Body({ schema: invitationSchema }) body: Invitation,
@@ -32,7 +33,7 @@ export class LinksController {
     return this.invitations.invite(userId, body);
   }
 
-  @Command(':id/accept')
+  @Command(':id/accept', 'Accept an invitation to link')
   accept(
     @Caller() userId: string,
     @IdParam() id: string,
@@ -41,22 +42,22 @@ export class LinksController {
     return this.invitations.accept(userId, id, body.contactId);
   }
 
-  @Command(':id/decline')
+  @Command(':id/decline', 'Decline an invitation, without its sender being told')
   decline(@Caller() userId: string, @IdParam() id: string): Promise<void> {
     return this.invitations.decline(userId, id);
   }
 
-  @Command(':id/withdraw')
+  @Command(':id/withdraw', 'Withdraw an invitation')
   withdraw(@Caller() userId: string, @IdParam() id: string): Promise<void> {
     return this.invitations.withdraw(userId, id);
   }
 
-  @Command(':id/unlink')
+  @Command(':id/unlink', 'End a link. What was accepted stays in both books.')
   unlink(@Caller() userId: string, @IdParam() id: string): Promise<void> {
     return this.unlinking.unlink(userId, id);
   }
 
-  @Get(':id/catalog')
+  @Read(':id/catalog', 'Give the partner’s published catalogue', catalogReplySchema)
   catalog(
     @Caller() userId: string,
     @IdParam() id: string,

@@ -1,7 +1,8 @@
-import { Controller, Get, HttpStatus, Param, Query, Res } from '@nestjs/common';
+import { Controller, HttpStatus, Param, Query, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { Public } from '../http/access';
+import { Read } from '../http/routing';
 import { INACTIVE_PAGE } from './pages/inactive-page';
 import { PublicPages } from './public-pages';
 
@@ -21,7 +22,11 @@ const HEADERS = {
 export class PublicPagesController {
   constructor(private readonly pages: PublicPages) {}
 
-  @Get(':token')
+  @Read(
+    ':token',
+    'Show a shared statement or receipt. An inactive link gets a page with 404.',
+    'page',
+  )
   async show(
     @Param('token') token: string,
     @Query({ schema: querySchema }) query: z.infer<typeof querySchema>,

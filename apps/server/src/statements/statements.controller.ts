@@ -12,7 +12,7 @@ import { StatementLinks } from './statement-links';
 export class StatementsController {
   constructor(private readonly links: StatementLinks) {}
 
-  @Command()
+  @Command('', 'Share a statement or a receipt by a link')
   create(
     @Caller() userId: string,
     @Body({ schema: linkRequestSchema }) body: LinkRequest,
@@ -20,7 +20,7 @@ export class StatementsController {
     return this.links.create(userId, body);
   }
 
-  @Command(':token/revoke')
+  @Command(':token/revoke', 'Stop a shared link from working')
   revoke(
     @Caller() userId: string,
     @Param('token', { schema: linkToken }) token: string,

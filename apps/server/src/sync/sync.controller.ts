@@ -2,14 +2,16 @@ import {
   type PullQuery,
   pullQuerySchema,
   type PullReply,
+  pullReplySchema,
   type Push,
   type PushReply,
+  pushReplySchema,
   pushSchema,
 } from '@jorakhata/domain/sync/protocol';
-import { Body, Controller, Get, Header, Query, Res } from '@nestjs/common';
+import { Body, Controller, Header, Query, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { Caller } from '../http/access';
-import { Command, IdParam } from '../http/routing';
+import { Command, IdParam, Read } from '../http/routing';
 import { Conflicts } from './conflicts';
 import { Pulls } from './pulls';
 import { Pushes } from './pushes';
@@ -22,12 +24,12 @@ export class SyncController {
     private readonly conflicts: Conflicts,
   ) {}
 
-  @Command('push')
+  @Command('push', 'Store a phone’s queued writes, each of them once', pushReplySchema)
   push(@Caller() userId: string, @Body({ schema: pushSchema }) push: Push): Promise<PushReply> {
     return this.pushes.take(userId, push);
   }
 
-  @Get('pull')
+  @Read('pull', 'Give the records changed since a version, or wait for some', pullReplySchema)
   @Header('cache-control', 'no-store')
   pull(
     @Caller() userId: string,
@@ -38,7 +40,7 @@ export class SyncController {
     return this.pulls.page(userId, query, hangUp);
   }
 
-  @Command('conflicts/:id/resolve')
+  @Command('conflicts/:id/resolve', 'Take a losing copy off the review list')
   resolve(@Caller() userId: string, @IdParam() id: string): Promise<void> {
     return this.conflicts.resolve(userId, id);
   }

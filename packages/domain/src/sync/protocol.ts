@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import type { Instant } from '../calendar/day';
 import { id, instant } from '../fields/stored';
-import type { VersionedChange } from './records';
+import { RECORD_TYPES, recordSchemas, type VersionedChange } from './records';
 import { refusalSchema } from './refusal';
 
 export const MAX_PUSH_WRITES = 500;
@@ -15,7 +14,7 @@ const writeSchema = z.object({
   /** The version that the phone edited, or 0 for a record that it has never pulled. */
   baseVersion: z.int().min(0),
   type: z.string(),
-  record: z.unknown(),
+  record: z.unknown().describe('A whole profile, contact, product, mapping or document'),
 });
 
 export const pushSchema = z.object({
@@ -47,18 +46,25 @@ export const pullQuerySchema = z.object({
   wait: z.coerce.number().int().min(0).max(MAX_WAIT_SECONDS).default(0),
 });
 
+const changeSchemas = RECORD_TYPES.map((type) =>
+  z.object({ type: z.literal(type), record: recordSchemas[type], version: z.int() }),
+);
+
+export const pullReplySchema = z.object({
+  changes: z.array(z.union(changeSchemas)),
+  cursor: z
+    .int()
+    .describe('The `since` of the next pull. More pages follow until it reaches `head`.'),
+  head: z.int(),
+  mark: z.string().optional().describe('For the phone to send back with its later calls'),
+  serverTime: instant,
+});
+
 export type Write = z.infer<typeof writeSchema>;
 export type Push = z.infer<typeof pushSchema>;
 export type WriteResult = z.infer<typeof writeResultSchema>;
 export type PushReply = z.infer<typeof pushReplySchema>;
 export type PullQuery = z.infer<typeof pullQuerySchema>;
-
-export interface PullReply {
+export type PullReply = Omit<z.infer<typeof pullReplySchema>, 'changes'> & {
   changes: VersionedChange[];
-  /** The `since` of the next pull. More pages follow until it reaches `head`. */
-  cursor: number;
-  head: number;
-  /** For the phone to send back with its later calls. */
-  mark?: string;
-  serverTime: Instant;
-}
+};

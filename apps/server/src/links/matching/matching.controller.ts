@@ -2,19 +2,25 @@ import {
   type CheckRequest,
   checkRequestSchema,
   type Checks,
+  checksSchema,
 } from '@jorakhata/domain/matching/check';
-import type { Comparison } from '@jorakhata/domain/matching/earlier-entries';
-import { type PullQuery, pullQuerySchema, type PullReply } from '@jorakhata/domain/sync/protocol';
+import { type Comparison, comparisonSchema } from '@jorakhata/domain/matching/earlier-entries';
+import {
+  type PullQuery,
+  pullQuerySchema,
+  type PullReply,
+  pullReplySchema,
+} from '@jorakhata/domain/sync/protocol';
 import {
   type Merge,
   mergeSchema,
   type StartingBalance,
   startingBalanceSchema,
 } from '@jorakhata/domain/trade/answers';
-import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import { Body, Controller, Get, Query } from '@nestjs/common';
+import { type Proposal, proposalSchema } from '@jorakhata/domain/trade/proposal';
+import { Body, Controller, Query } from '@nestjs/common';
 import { Caller } from '../../http/access';
-import { Command, IdParam } from '../../http/routing';
+import { Command, IdParam, Read } from '../../http/routing';
 import { MatchChecks } from './match-checks';
 import { Merges } from './merges';
 import { StartingBalances } from './starting-balance';
@@ -27,7 +33,7 @@ export class MatchingController {
     private readonly merges: Merges,
   ) {}
 
-  @Command('checks')
+  @Command('checks', 'Compare both books of each of these links', checksSchema)
   check(
     @Caller() userId: string,
     @Body({ schema: checkRequestSchema }) body: CheckRequest,
@@ -35,7 +41,7 @@ export class MatchingController {
     return this.checks.run(userId, body.linkIds);
   }
 
-  @Get(':id/records')
+  @Read(':id/records', 'Give the user’s side of one link, as a pull does', pullReplySchema)
   records(
     @Caller() userId: string,
     @IdParam() id: string,
@@ -44,12 +50,16 @@ export class MatchingController {
     return this.checks.records(userId, id, query.since);
   }
 
-  @Get(':id/starting-balance')
+  @Read(
+    ':id/starting-balance',
+    'Compare both sides’ entries from before the link',
+    comparisonSchema,
+  )
   compare(@Caller() userId: string, @IdParam() id: string): Promise<Comparison> {
     return this.startingBalances.compare(userId, id);
   }
 
-  @Command(':id/starting-balance')
+  @Command(':id/starting-balance', 'Propose a starting balance', proposalSchema)
   proposeFigure(
     @Caller() userId: string,
     @IdParam() id: string,
@@ -58,7 +68,11 @@ export class MatchingController {
     return this.startingBalances.propose(userId, id, body);
   }
 
-  @Command('orders/:id/same')
+  @Command(
+    'orders/:id/same',
+    'Merge two records of one event, so that it posts once',
+    proposalSchema,
+  )
   merge(
     @Caller() userId: string,
     @IdParam() id: string,

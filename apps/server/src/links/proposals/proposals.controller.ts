@@ -12,7 +12,7 @@ import {
   type Revision,
   revisionSchema,
 } from '@jorakhata/domain/trade/answers';
-import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { type Proposal, proposalSchema } from '@jorakhata/domain/trade/proposal';
 import { Body, Controller } from '@nestjs/common';
 import { Caller } from '../../http/access';
 import { Command, IdParam } from '../../http/routing';
@@ -26,7 +26,11 @@ export class ProposalsController {
     private readonly rematching: Rematching,
   ) {}
 
-  @Command()
+  @Command(
+    '',
+    'Propose a document. With no link it is kept privately, and the reply is empty.',
+    proposalSchema,
+  )
   send(
     @Caller() userId: string,
     @Body({ schema: offerSchema }) body: Offer,
@@ -34,7 +38,7 @@ export class ProposalsController {
     return this.proposals.send(userId, body.document);
   }
 
-  @Command(':id/accept')
+  @Command(':id/accept', 'Post a proposal into both books', proposalSchema)
   accept(
     @Caller() userId: string,
     @IdParam() id: string,
@@ -43,7 +47,7 @@ export class ProposalsController {
     return this.proposals.accept(userId, id, body);
   }
 
-  @Command(':id/reject')
+  @Command(':id/reject', 'Reject a proposal', proposalSchema)
   reject(
     @Caller() userId: string,
     @IdParam() id: string,
@@ -52,7 +56,7 @@ export class ProposalsController {
     return this.proposals.close(userId, id, 'reject', body);
   }
 
-  @Command(':id/request-change')
+  @Command(':id/request-change', 'Ask a proposal’s author to change it', proposalSchema)
   requestChange(
     @Caller() userId: string,
     @IdParam() id: string,
@@ -61,7 +65,7 @@ export class ProposalsController {
     return this.proposals.requestChange(userId, id, body);
   }
 
-  @Command(':id/revise')
+  @Command(':id/revise', 'Replace an open proposal’s document', proposalSchema)
   revise(
     @Caller() userId: string,
     @IdParam() id: string,
@@ -70,7 +74,7 @@ export class ProposalsController {
     return this.proposals.revise(userId, id, body);
   }
 
-  @Command(':id/cancel')
+  @Command(':id/cancel', 'Take back an open proposal', proposalSchema)
   cancel(
     @Caller() userId: string,
     @IdParam() id: string,
@@ -79,7 +83,7 @@ export class ProposalsController {
     return this.proposals.close(userId, id, 'cancel', body);
   }
 
-  @Command(':id/rematch')
+  @Command(':id/rematch', 'Move an accepted trade’s lines to other products')
   rematch(
     @Caller() userId: string,
     @IdParam() id: string,
