@@ -1,6 +1,7 @@
 import { Client } from 'pg';
 import { pino } from 'pino';
 import { beforeEach, expect, test } from 'vitest';
+import { backUp } from '../support/backup';
 import { openMarket } from '../support/market';
 import { freshNumber } from '../support/phones';
 
@@ -123,4 +124,11 @@ test('neither the database nor the log holds a code or a token, and the log no n
     expect(kept).not.toContain(token);
     expect(kept).not.toMatch(new RegExp(`(?<![\\w.])${codes.get(phone)}(?!\\w)`));
   }
+});
+
+test('a number that never signed in is forgotten after a day', async () => {
+  now += 25 * 60 * MINUTE;
+  const next = freshNumber();
+  await request(next);
+  expect((await backUp(market.database.url)).sign_in_codes).toMatchObject([{ phone: next }]);
 });

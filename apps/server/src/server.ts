@@ -7,6 +7,7 @@ import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fa
 import { fileURLToPath } from 'node:url';
 import { AppModule } from './app.module';
 import { migrateUnderLock } from './database/migrate';
+import { drainOnClose } from './http/draining';
 import { invalid } from './http/invalid';
 import { RefusalFilter } from './http/refusal.filter';
 import { logReply } from './http/request-log';
@@ -32,6 +33,7 @@ export async function createServer(world: World): Promise<NestFastifyApplication
   server.useGlobalPipes(new StandardSchemaValidationPipe({ exceptionFactory: invalid }));
   server.useGlobalFilters(new RefusalFilter(world.log));
   adapter.getInstance().addHook('onResponse', logReply(world.log));
+  drainOnClose(adapter.getInstance());
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   return server;
 }

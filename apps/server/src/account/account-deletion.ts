@@ -24,7 +24,7 @@ export class AccountDeletion {
       const ofUser = eq(users.id, userId);
       const phone = queries.select({ phone: users.phone }).from(users).where(ofUser);
       await queries.delete(signInCodes).where(eq(signInCodes.phone, phone));
-      await queries.delete(rateLimits).where(like(rateLimits.key, `%:${userId}`));
+      await queries.delete(rateLimits).where(like(rateLimits.key, `%:${userId}%`));
       // The books, photos, shared links and sessions all cascade from this row.
       await queries.delete(users).where(ofUser);
     });

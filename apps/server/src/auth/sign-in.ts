@@ -6,7 +6,7 @@ import { eq, lte } from 'drizzle-orm';
 import { createHmac, randomInt } from 'node:crypto';
 import { Database, type Queries } from '../database/database';
 import { loggable } from '../http/request-log';
-import { HOUR_MS, MINUTE_MS, type Rate, RateLimits } from '../limits/rate-limits';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type Rate, RateLimits } from '../limits/rate-limits';
 import { World } from '../world';
 import { signInCodes } from './auth.table';
 import { Sessions } from './sessions';
@@ -36,6 +36,8 @@ export class SignIn {
     if (earlier && earlier.lockedUntil > now) throw lockedOut(earlier.lockedUntil, now);
     await this.limits.take(PER_ADDRESS, this.keyedHash(address));
     await this.limits.take(PER_PHONE, this.keyedHash(phone));
+    // A number that never finished signing in belongs to no user, and is not ours to keep.
+    await queries.delete(signInCodes).where(lte(signInCodes.expiresAt, now - DAY_MS));
 
     const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
     const fresh = { codeHash: this.keyedHash(phone + code), expiresAt: now + CODE_LIFE_MS };

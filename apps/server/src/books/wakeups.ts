@@ -33,6 +33,7 @@ export class Wakeups implements OnModuleInit, OnModuleDestroy {
 
   /** Calls back on each piece of news for the user, until the returned function is called. */
   subscribe(userId: string, onNews: () => void): () => void {
+    if (this.isClosed) onNews();
     this.waiting.on(userId, onNews);
     return () => this.waiting.off(userId, onNews);
   }
@@ -50,8 +51,10 @@ export class Wakeups implements OnModuleInit, OnModuleDestroy {
     return this.listen();
   }
 
+  /** No pull waits at a server that is stopping. */
   async onModuleDestroy(): Promise<void> {
     this.isClosed = true;
+    this.wakeAll();
     clearTimeout(this.reconnection);
     await this.listener?.end();
   }
@@ -79,11 +82,15 @@ export class Wakeups implements OnModuleInit, OnModuleDestroy {
       await listener.connect();
       await listener.query(`listen ${CHANNEL}`);
       // Anything may have happened while nobody was listening.
-      for (const userId of this.waiting.eventNames()) this.waiting.emit(userId);
+      this.wakeAll();
     } catch (error) {
       this.warn(error);
       await listener.end();
     }
+  }
+
+  private wakeAll(): void {
+    for (const userId of this.waiting.eventNames()) this.waiting.emit(userId);
   }
 
   private warn(error: unknown): void {
