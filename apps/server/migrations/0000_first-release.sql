@@ -379,7 +379,8 @@ CREATE INDEX "documents_owner_id_corrects_id_index" ON "documents" USING btree (
 CREATE INDEX "conflicts_owner_id_version_index" ON "conflicts" USING btree ("owner_id","version") WHERE "conflicts"."version" is not null;--> statement-breakpoint
 CREATE INDEX "contacts_owner_id_version_index" ON "contacts" USING btree ("owner_id","version") WHERE "contacts"."version" is not null;--> statement-breakpoint
 CREATE INDEX "mappings_owner_id_version_index" ON "mappings" USING btree ("owner_id","version") WHERE "mappings"."version" is not null;--> statement-breakpoint
-CREATE INDEX "mappings_owner_id_contact_id_index" ON "mappings" USING btree ("owner_id","contact_id");--> statement-breakpoint
+CREATE INDEX "mappings_owner_id_product_id_index" ON "mappings" USING btree ("owner_id","product_id") WHERE "mappings"."product_id" is not null;--> statement-breakpoint
+CREATE INDEX "mappings_by_partner_product" ON "mappings" USING btree ("owner_id",split_part("partner_item", '/', 1)) WHERE "mappings"."partner_item" is not null;--> statement-breakpoint
 CREATE INDEX "products_owner_id_version_index" ON "products" USING btree ("owner_id","version") WHERE "products"."version" is not null;--> statement-breakpoint
 CREATE INDEX "profiles_owner_id_version_index" ON "profiles" USING btree ("owner_id","version") WHERE "profiles"."version" is not null;--> statement-breakpoint
 CREATE INDEX "group_deliveries_user_id_version_index" ON "group_deliveries" USING btree ("user_id","version");--> statement-breakpoint

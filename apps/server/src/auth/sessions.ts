@@ -1,7 +1,7 @@
 import type { Session } from '@jorakhata/domain/account/sign-in';
 import type { Mark } from '@jorakhata/domain/sync/mark';
 import { Injectable } from '@nestjs/common';
-import { and, eq, lte, max, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, lte, ne, sql } from 'drizzle-orm';
 import { hash, randomBytes } from 'node:crypto';
 import { marks } from '../books/marks.table';
 import { Wakeups } from '../books/wakeups';
@@ -21,7 +21,7 @@ function hashOf(token: string): string {
 const findSession = prepared(
   (queries, given: Given<{ tokenHash: string; version: number; at: number }>) => {
     const shared = queries
-      .select({ version: max(marks.version) })
+      .select({ version: marks.version })
       .from(marks)
       .where(
         and(
@@ -29,7 +29,9 @@ const findSession = prepared(
           lte(marks.version, given('version')),
           lte(marks.at, given('at')),
         ),
-      );
+      )
+      .orderBy(desc(marks.version))
+      .limit(1);
     return queries
       .select({
         userId: sessions.userId,

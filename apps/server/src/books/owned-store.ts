@@ -1,6 +1,7 @@
 import type { Records, RecordType } from '@jorakhata/domain/sync/records';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
+import { eachOf, type Given, prepared } from '../database/prepared';
 import type { Source } from './feed';
 import type { Layout } from './layout';
 import { type RecordReader, recordReader, type Stored } from './record-reader';
@@ -14,6 +15,8 @@ export interface OwnedStore<Type extends RecordType>
     ids: readonly string[],
   ): Promise<Stored<Records[Type]>[]>;
   find(queries: Queries, ownerId: string, id: string): Promise<Records[Type] | undefined>;
+  /** Those of the ids that the owner has no record with. */
+  missing(queries: Queries, ownerId: string, ids: readonly string[]): Promise<Set<string>>;
   save: RecordWriter<Records[Type]>;
 }
 
@@ -22,15 +25,29 @@ export function ownedStore<Type extends RecordType>({
   type,
   ...layout
 }: Layout<Records[Type]> & { type: Type }): OwnedStore<Type> {
+  const { table } = layout;
   const reader = recordReader(layout);
-  const byIds = reader.byKeys((key) => eq(layout.table.id, sql`${key}::uuid`));
+  const byIds = reader.byKeys((key) => eq(table.id, sql`${key}::uuid`));
+  const absent = prepared((queries, given: Given<{ ownerId: string; ids: string[] }>) => {
+    const isWanted = and(eq(table.ownerId, given('ownerId')), eq(table.id, sql`wanted`));
+    return queries
+      .select({ id: sql<string>`wanted` })
+      .from(sql`${eachOf(given('ids'), 'uuid')} as wanted`)
+      .where(eq(queries.$count(table, isWanted), 0));
+  });
+
   return {
     ...reader,
     byIds,
     find: async (queries, ownerId, id) => (await byIds(queries, ownerId, [id]))[0]?.record,
     save: recordWriter(layout),
 
-    stamps: [[layout.table.ownerId, layout.table.version]],
+    async missing(queries, ownerId, ids) {
+      const rows = ids.length > 0 ? await absent(queries, { ownerId, ids: [...new Set(ids)] }) : [];
+      return new Set(rows.map(({ id }) => id));
+    },
+
+    stamps: [[table.ownerId, table.version]],
     async feed(queries, ownerId, span) {
       const stored = await reader.within(queries, ownerId, span);
       return stored.map(({ record, version }) => ({ type, record, version }));

@@ -2,7 +2,7 @@ import { and, eq, getTableColumns, type Placeholder, type SQL, sql } from 'drizz
 import { z } from 'zod';
 import type { Queries } from '../database/database';
 import { jsonList, jsonObject } from '../database/json-rows';
-import { type Given, prepared } from '../database/prepared';
+import { eachOf, type Given, prepared } from '../database/prepared';
 import { isWithin, type Span } from './feed';
 import type { Layout } from './layout';
 
@@ -76,10 +76,9 @@ export function recordReader<Value>(layout: Layout<Value>): RecordReader<Value> 
           .limit(Number.MAX_SAFE_INTEGER)
           .as('found');
         const { fields, lines, version, deviceId } = found;
-        // The inner select hides the number of keys, for each of which it would plan anew.
         return queries
           .select({ fields, lines, version, deviceId })
-          .from(sql`unnest((select ${given('keys')}::text[])) as key`)
+          .from(sql`${eachOf(given('keys'), 'text')} as key`)
           .crossJoinLateral(found);
       });
       return async (queries, ownerId, keys) => {

@@ -1,7 +1,7 @@
 import { and, eq, gte, or, sql } from 'drizzle-orm';
 import { alongWith, bulkUpsert, upsertFromJson } from '../database/bulk-upsert';
 import type { Queries } from '../database/database';
-import { type Given, prepared } from '../database/prepared';
+import { eachOf, type Given, prepared } from '../database/prepared';
 import type { Layout, List } from './layout';
 import type { Writing } from './writing';
 
@@ -54,7 +54,7 @@ function lineWriter<Value>(
         upsertFromJson(table, LINE_KEY, given('lines')),
       )
         .select({ id: sql<string>`written`, earlierCount: queries.$count(table, isChild) })
-        .from(sql`unnest(${given('ids')}::uuid[]) as written`);
+        .from(sql`${eachOf(given('ids'), 'uuid')} as written`);
     },
   );
 

@@ -1,6 +1,6 @@
 import { CONTACT_TYPES } from '@jorakhata/domain/ledger/contact';
 import { LANGUAGES } from '@jorakhata/domain/text/language';
-import { sql } from 'drizzle-orm';
+import { isNotNull, type SQL, sql } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -9,6 +9,7 @@ import {
   index,
   integer,
   jsonb,
+  type PgColumn,
   pgTable,
   primaryKey,
   text,
@@ -87,6 +88,10 @@ export const productPacks = pgTable(
   ],
 );
 
+export function productInItemKey(itemKey: PgColumn): SQL {
+  return sql`split_part(${itemKey}, '/', 1)`;
+}
+
 export const mappings = pgTable(
   'mappings',
   {
@@ -100,7 +105,11 @@ export const mappings = pgTable(
   },
   (table) => [
     ...ownedKeys(table),
-    index().on(table.ownerId, table.contactId),
+    // These have a condition for the reason that the index on versions has one.
+    index().on(table.ownerId, table.productId).where(isNotNull(table.productId)),
+    index('mappings_by_partner_product')
+      .on(table.ownerId, productInItemKey(table.partnerItem))
+      .where(isNotNull(table.partnerItem)),
     check('mapping_factor', sql`${table.factor} > 0`),
   ],
 );

@@ -1,7 +1,6 @@
 import type { Instant } from '@jorakhata/domain/calendar/day';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { sql } from 'drizzle-orm';
-import { preparedWrites } from '../database/bulk-upsert';
 import { isAnyOf } from '../database/columns';
 import type { Queries } from '../database/database';
 import { type Given, prepared } from '../database/prepared';
@@ -17,13 +16,21 @@ const lockUsers = prepared((queries, given: Given<{ userIds: readonly string[] }
     .for('no key update'),
 );
 
-const raiseVersions = preparedWrites(
-  (given: Given<{ ids: string[]; versions: number[]; at: Instant }>) => {
-    const raised = sql`unnest(${given('ids')}::uuid[], ${given('versions')}::bigint[]) as raised(id, version)`;
-    return [
-      sql`update ${users} set version = raised.version from ${raised} where ${users.id} = raised.id`,
-      sql`insert into ${marks} (owner_id, version, at) select id, version, ${given('at')} from ${raised}`,
-    ];
+/** A user whom the transaction has deleted is not raised, and so gets no mark. */
+const raiseVersions = prepared(
+  (queries, given: Given<{ ids: string[]; versions: number[]; at: Instant }>) => {
+    const place = sql`array_position(${given('ids')}::uuid[], ${users.id})`;
+    const raised = queries.$with('raised').as(
+      queries
+        .update(users)
+        .set({ version: sql`(${given('versions')}::bigint[])[${place}]` })
+        .where(isAnyOf(users.id, given('ids')))
+        .returning({ id: users.id, version: users.version }),
+    );
+    return queries
+      .with(raised)
+      .insert(marks)
+      .select(sql`select id, version, ${given('at')} from ${raised}`);
   },
 );
 

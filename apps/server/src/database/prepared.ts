@@ -1,4 +1,4 @@
-import { type Placeholder, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Queries } from './database';
 
 export type AnyValues = Record<string, unknown>;
@@ -28,4 +28,9 @@ export function prepared<Values extends AnyValues, Result>(
     built.set(queries, statement);
     return statement.execute(values);
   };
+}
+
+/** A given list as rows. The inner select hides its length, or PostgreSQL would plan for each anew. */
+export function eachOf(list: Placeholder, type: 'uuid' | 'text'): SQL {
+  return sql`unnest((select ${list}::${sql.raw(type)}[]))`;
 }

@@ -25,7 +25,7 @@ export const UNANSWERED: LinkRow['status'][] = ['invited', 'declined'];
 
 const upsertLinks = bulkUpsert(links, ['id']);
 
-const activeLinksOf = prepared(
+const linksOfContacts = prepared(
   (queries, given: Given<{ userId: string; contactIds: readonly string[] }>) => {
     const isAt = (end: 'inviter' | 'invitee'): SQL | undefined =>
       and(
@@ -35,7 +35,7 @@ const activeLinksOf = prepared(
     return queries
       .select()
       .from(links)
-      .where(and(eq(links.status, 'active'), or(isAt('inviter'), isAt('invitee'))));
+      .where(or(isAt('inviter'), isAt('invitee')));
   },
 );
 
@@ -89,7 +89,7 @@ export async function pairingsOf(
   contactIds: readonly string[],
 ): Promise<Map<string, Pairing>> {
   if (contactIds.length === 0) return new Map();
-  const rows = await activeLinksOf(queries, { userId, contactIds });
+  const rows = await linksOfContacts(queries, { userId, contactIds });
   const pairings = rows.flatMap((link) => pairingOf(link, userId) ?? []);
   return new Map(pairings.map((pairing) => [pairing.me.contactId, pairing]));
 }

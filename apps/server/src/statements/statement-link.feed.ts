@@ -7,5 +7,3 @@ export const statementLinkStore = ownedStore({
   schema: recordSchemas.statementLink,
   table: statementLinks,
 });
-
-export const statementLinkFeed = statementLinkStore.feed;

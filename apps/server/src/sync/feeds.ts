@@ -3,7 +3,7 @@ import {
   type RecordType,
   type VersionedChange,
 } from '@jorakhata/domain/sync/records';
-import { and, eq, gt, min, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, or, type SQL, sql } from 'drizzle-orm';
 import type { Source, Span, Stamp } from '../books/feed';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
@@ -47,9 +47,11 @@ const sources: { [Type in RecordType]: Source<Type> } = {
 const typesWithNews = prepared((queries, given: Given<Span & { userId: string }>) => {
   const hasNews = ([user, version]: Stamp): SQL => {
     const first = queries
-      .select({ version: min(version) })
+      .select({ version })
       .from(version.table)
-      .where(and(eq(user, given('userId')), gt(version, given('since'))));
+      .where(and(eq(user, given('userId')), gt(version, given('since'))))
+      .orderBy(version)
+      .limit(1);
     return sql`${first} <= ${given('until')}`;
   };
   const verdicts = RECORD_TYPES.map(

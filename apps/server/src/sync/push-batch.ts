@@ -8,28 +8,15 @@ import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { clampEventTime } from '../books/clamp';
-import type { OwnedStore } from '../books/owned-store';
-import type { Stored } from '../books/record-reader';
 import { stores } from '../books/stores';
 import type { Writing } from '../books/writing';
 import { invalid } from '../http/invalid';
 import { announceProfile } from '../links/link.store';
 import { savePushedDocuments } from '../links/pushed-documents';
+import { Copies } from './copies';
 import { returnClashes } from './return-clashes';
 
 const changeSchema = z.compile(ownChangeSchema);
-
-/** One type's records: as the database holds them, and as this batch leaves them. */
-class Copies<Type extends OwnType> {
-  readonly before = new Map<string, Stored<Records[Type]>>();
-  readonly taken = new Map<string, Records[Type]>();
-
-  constructor(readonly store: OwnedStore<Type>) {}
-
-  has(id: string): boolean {
-    return this.taken.has(id) || this.before.has(id);
-  }
-}
 
 /** Judges a phone's writes one by one in memory, and then stores them with a few queries. */
 export class PushBatch {
@@ -71,27 +58,17 @@ export class PushBatch {
   }
 
   private async load(changes: readonly OwnChange[]): Promise<void> {
-    const wanted = changes.flatMap((change) => [
-      { type: change.type, id: change.record.id },
-      ...referencesOf(change),
-    ]);
-    for (const type of new Set(wanted.map((each) => each.type))) {
-      await this.loadType(
-        type,
-        new Set(wanted.filter((each) => each.type === type).map(({ id }) => id)),
-      );
-    }
-  }
-
-  private async loadType<Type extends OwnType>(type: Type, ids: Set<string>): Promise<void> {
-    const { store, before } = this.copies[type];
-    for (const stored of await store.byIds(this.writing.queries, this.ownerId, [...ids])) {
-      before.set(stored.record.id, stored);
+    const { writing, ownerId } = this;
+    const references = changes.flatMap(referencesOf);
+    for (const [name, copies] of Object.entries(this.copies)) {
+      const written = changes.filter(({ type }) => type === name).map(({ record }) => record.id);
+      const named = references.filter(({ type }) => type === name).map(({ id }) => id);
+      await copies.load(writing.queries, ownerId, written, named);
     }
   }
 
   private refusalOf(change: OwnChange): Refusal | undefined {
-    const missing = referencesOf(change).find(({ type, id }) => !this.copies[type].has(id));
+    const missing = referencesOf(change).find(({ type, id }) => this.copies[type].lacks(id));
     if (missing) {
       const code = missing.type === 'contact' ? 'missingContact' : 'missingProduct';
       return new Refusal(code, `There is no ${missing.type} ${missing.id}`);

@@ -15,6 +15,7 @@ import { publishedItems } from '../catalogs';
 import type { Pairing } from '../link.store';
 import { checkCorrection } from '../matching/corrections';
 import { findDealing, requireProducts, saveDealing } from './dealings';
+import { mappingsTo } from './mapping.store';
 import {
   findProposal,
   newProposal,
@@ -22,7 +23,6 @@ import {
   saveProposal,
   type StoredProposal,
 } from './proposal.store';
-import { mappingsOf } from './shelving';
 
 interface Priced {
   terms: Terms;
@@ -90,10 +90,12 @@ async function price(
     me.userId,
     'items' in document ? document.items : [],
   );
-  await checkCorrection(queries, me.userId, document);
+  const corrected = await checkCorrection(queries, me.userId, document);
   if (document.linkState !== 'ordered') {
-    const known = isBill(document) ? await mappingsOf(queries, me.userId, me.contactId) : undefined;
-    return { terms: termsOf(document, products, known?.values()) };
+    const known = isBill(document)
+      ? await mappingsTo(queries, me, [...products.keys()])
+      : undefined;
+    return { terms: termsOf(document, products, known?.values(), corrected) };
   }
 
   if (!isBill(document) || !isPlainOrder(document)) {

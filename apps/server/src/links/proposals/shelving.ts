@@ -3,18 +3,16 @@ import { ONE } from '@jorakhata/domain/money/quantity';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { timeOrderedId } from '@jorakhata/domain/sync/ids';
 import { parseItemKey } from '@jorakhata/domain/trade/item-key';
-import { type Mapping, mappingsByContact, type Shelf } from '@jorakhata/domain/trade/mapping';
+import type { Mapping, Shelf } from '@jorakhata/domain/trade/mapping';
 import { recognise } from '@jorakhata/domain/trade/recognition';
 import { productFromLine } from '@jorakhata/domain/trade/shelving';
 import type { BillTerms, TradeLine } from '@jorakhata/domain/trade/terms';
-import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { recordsById } from '../../books/owned-store';
-import { mappings } from '../../books/records.table';
 import { stores } from '../../books/stores';
 import type { Writing } from '../../books/writing';
 import type { Queries } from '../../database/database';
 import { requireProducts } from './dealings';
+import { mappingsOf } from './mapping.store';
 
 /**
  * Gives each line that names a partner's goods its place on the owner's shelf: the match that came
@@ -39,7 +37,7 @@ export async function shelve(
     };
   }
 
-  const known = await mappingsOf(writing.queries, ownerId, contactId);
+  const known = await mappingsOf(writing.queries, { userId: ownerId, contactId }, partnerItems);
   const unmapped = partnerItems.filter((item) => !known.has(item));
   const products = await mappedProducts(writing.queries, ownerId, known, unmapped);
   const newId = (): string => timeOrderedId(writing.now, randomUUID());
@@ -90,15 +88,6 @@ export async function shelve(
 function fromOwnCatalog({ partnerItem, ...item }: BillItem, line: TradeLine | undefined): BillItem {
   if (item.productId || !partnerItem) return item;
   return { ...item, productId: parseItemKey(partnerItem).productId, factor: line?.factor ?? ONE };
-}
-
-export async function mappingsOf(
-  queries: Queries,
-  ownerId: string,
-  contactId: string,
-): Promise<Map<string, Mapping>> {
-  const stored = await stores.mapping.where(queries, ownerId, eq(mappings.contactId, contactId));
-  return mappingsByContact(recordsById(stored).values()).get(contactId) ?? new Map();
 }
 
 /** The owner's products that any unit of these goods of the partner's is mapped to. */
