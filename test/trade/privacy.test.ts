@@ -24,7 +24,7 @@ const market = openMarket();
 const CROSSING = `id linkId contactId role status revision updatedAt terms history action by at note
   kind date occurredAt reference receiptNo items discountPaisa totalPaisa paidPaisa mode direction
   amountPaisa correctsId name unit qty freeQty unitPricePaisa itemKey receiverKey baseUnit factor
-  barcode itemIndex reason partnerName partnerPhone partnerHasCatalog isStartAgreed
+  barcode itemIndex reason billed hasOwnLines partnerName partnerPhone partnerHasCatalog isStartAgreed
   fetchedAt edition productId category offers pricePaisa barcodes code message current`.split(
   /\s+/,
 );

@@ -35,10 +35,10 @@ export const rematchSchema = acceptanceSchema.pick({ matches: true });
 const lineEditSchema = z.object({
   itemIndex: z.int().min(0).max(MAX_ITEMS),
   qty: quantity,
-  unitPricePaisa: paisa,
+  unitPricePaisa: paisa.optional(),
 });
 
-/** Asks for other lines on a trade, or another amount on an entry. A note alone also does. */
+/** Asks for other lines on a trade or a return, or another amount on an entry. A note alone also does. */
 export const changeRequestSchema = answerSchema.extend({
   items: z.array(lineEditSchema).max(MAX_ITEMS).default([]),
   amountPaisa: positivePaisa.optional(),

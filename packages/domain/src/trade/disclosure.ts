@@ -1,9 +1,10 @@
-import type { Bill, BillItem } from '../documents/bill';
-import type { Dealing } from '../documents/document';
+import { type Bill, type BillItem, netTotals } from '../documents/bill';
+import { type Dealing, isBill } from '../documents/document';
+import { type Corrected, leftToReturn } from '../matching/corrections';
 import type { Product } from '../stock/product';
 import { itemKeyOf, parseItemKey } from './item-key';
 import type { Mapping } from './mapping';
-import type { BillTerms, Terms, TradeLine } from './terms';
+import type { BillTerms, ReturnTerms, Terms, TradeLine } from './terms';
 
 type Products = ReadonlyMap<string, Product>;
 
@@ -15,6 +16,7 @@ export function termsOf(
   document: Dealing,
   products: Products,
   mappings: Iterable<Mapping> = [],
+  corrected?: Corrected,
 ): Terms {
   const event = eventOf(document);
   switch (document.kind) {
@@ -36,9 +38,22 @@ export function termsOf(
         const { itemIndex, name, unit, qty, reason } = item;
         return { itemIndex, name, unit, qty, reason, totalPaisa: item.totalPaisa };
       });
-      return { kind, ...event, correctsId, items, totalPaisa, paidPaisa, mode };
+      const billed = corrected && billedIn(corrected);
+      return { kind, ...event, correctsId, items, billed, totalPaisa, paidPaisa, mode };
     }
   }
+}
+
+/** A bill from before the link was never shared, and a return from it tells nothing more of it. */
+function billedIn(corrected: Corrected): ReturnTerms['billed'] {
+  const { original } = corrected;
+  if (!original || !isBill(original) || original.linkState !== 'accepted') return undefined;
+  const left = leftToReturn(corrected);
+  const items = netTotals(original).map((totalPaisa, index) => ({
+    qty: left[index]?.qty ?? 0,
+    totalPaisa,
+  }));
+  return { items, hasOwnLines: original.hasOwnLines };
 }
 
 /** When it happened and what was said of it: the same in the terms and in both books. */

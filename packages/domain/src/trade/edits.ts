@@ -1,29 +1,42 @@
 import { billTotal } from '../documents/bill';
-import { type Dealing, isBill } from '../documents/document';
-import { lineTotal } from '../money/arithmetic';
+import { type Dealing, isBill, isReturn } from '../documents/document';
+import { portionOf } from '../documents/goods-return';
+import { lineTotal, sumOf } from '../money/arithmetic';
 import type { ChangeRequest } from './answers';
 import type { Proposal } from './proposal';
-import { type BillTerms, isBillTerms, type Terms } from './terms';
+import { type BillTerms, isBillTerms, isReturnTerms, type ReturnTerms, type Terms } from './terms';
+
+type LineEdits = ChangeRequest['items'];
 
 /** Lines keep their places, a dropped one with quantity 0, so that the two can be shown side by side. */
-export function withLineEdits(terms: BillTerms, edits: ChangeRequest['items']): BillTerms {
+export function withLineEdits(terms: BillTerms, edits: LineEdits): BillTerms {
   const byLine = new Map(edits.map((edit) => [edit.itemIndex, edit]));
   const items = terms.items.map((line, index) => {
-    const { qty, unitPricePaisa } = byLine.get(index) ?? line;
+    const { qty, unitPricePaisa = line.unitPricePaisa } = byLine.get(index) ?? line;
     if (qty === line.qty && unitPricePaisa === line.unitPricePaisa) return line;
     return { ...line, qty, unitPricePaisa, totalPaisa: lineTotal(qty, unitPricePaisa) };
   });
   return { ...terms, items, totalPaisa: Math.max(0, billTotal({ ...terms, items })) };
 }
 
+/** A return keeps its bill's prices, and further goods are another return, so it can only shrink. */
+function withFewerGoods(terms: ReturnTerms, edits: LineEdits): ReturnTerms {
+  const byLine = new Map(edits.map((edit) => [edit.itemIndex, edit.qty]));
+  const items = terms.items.map((line, index) => {
+    const qty = byLine.get(index) ?? line.qty;
+    return qty < line.qty ? { ...line, qty, totalPaisa: portionOf(line, qty).totalPaisa } : line;
+  });
+  return { ...terms, items, totalPaisa: sumOf(items, (line) => line.totalPaisa) };
+}
+
 /** The terms that an edit request asks for, or none when it is only a note. */
 export function termsAskedFor(
   terms: Terms,
-  request: Pick<ChangeRequest, 'items' | 'amountPaisa'>,
+  { items, amountPaisa }: Pick<ChangeRequest, 'items' | 'amountPaisa'>,
 ): Terms | undefined {
-  if (isBillTerms(terms) && request.items.length > 0) return withLineEdits(terms, request.items);
-  if (terms.kind !== 'entry' || request.amountPaisa === undefined) return undefined;
-  return { ...terms, amountPaisa: request.amountPaisa };
+  if (isBillTerms(terms) && items.length > 0) return withLineEdits(terms, items);
+  if (isReturnTerms(terms) && items.length > 0) return withFewerGoods(terms, items);
+  return terms.kind === 'entry' && amountPaisa ? { ...terms, amountPaisa } : undefined;
 }
 
 /** What the receiver, or a change of prices, is asking of the author now. */
@@ -31,10 +44,17 @@ export function requestedTerms(proposal: Pick<Proposal, 'status' | 'history'>): 
   return proposal.status === 'changeRequested' ? proposal.history.at(-1)?.terms : undefined;
 }
 
-/** The author's document with the requested edits taken. */
+/** The author's document with the requested edits taken. Money that was handed over stays so. */
 export function takeEdits(document: Dealing, requested: Terms): Dealing {
   if (document.kind === 'entry' && requested.kind === 'entry') {
     return { ...document, amountPaisa: requested.amountPaisa };
+  }
+  if (isReturn(document) && isReturnTerms(requested)) {
+    const items = document.items.flatMap((item, index) => {
+      const { qty } = requested.items[index] ?? item;
+      return qty === 0 ? [] : { ...item, ...portionOf(item, qty) };
+    });
+    return { ...document, items, totalPaisa: requested.totalPaisa };
   }
   if (!isBill(document) || !isBillTerms(requested)) return document;
   const items = document.items.flatMap((item, index) => {

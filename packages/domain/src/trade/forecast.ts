@@ -1,10 +1,9 @@
 import { type BookDocument, isBill } from '../documents/document';
 import { effectsOf } from '../effects/effects';
-import { type Corrected, leftToReturn } from '../matching/corrections';
+import type { Corrected } from '../matching/corrections';
 import { mirrorReturn } from '../matching/mirror-correction';
 import type { Paisa } from '../money/amount';
-import { scale } from '../money/arithmetic';
-import type { Quantity } from '../money/quantity';
+import { ONE, type Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
 import type { Match } from './answers';
 import { mirrorBill, mirrorEntry, type Placement } from './mirror';
@@ -30,6 +29,7 @@ interface ReceiversBooks {
   corrected?: Corrected;
 }
 
+const NOT_HELD: Corrected = { original: undefined, corrections: [] };
 const UNPLACED: Placement = { id: '', contactId: '', linkId: '', updatedAt: 0 };
 
 export function forecastOf(foreseen: readonly Foreseen[]): Forecast {
@@ -59,31 +59,20 @@ export function foresee(terms: Terms, books: ReceiversBooks): Foreseen[] {
       return corrected?.original ? [{ document: corrected.original, sign: -1 }] : [];
     case 'saleReturn':
     case 'purchaseReturn': {
-      const own = corrected ?? { original: undefined, corrections: [] };
-      const sides = { author: own, receiver: own, receiverProducts: products };
-      return [
-        { document: mirrorReturn(inOwnUnits(terms, own, products), sides, UNPLACED), sign: 1 },
-      ];
+      const receiver = corrected ?? NOT_HELD;
+      const sides = { author: authorsBill(terms, receiver), receiver, receiverProducts: products };
+      return [{ document: mirrorReturn(terms, sides, UNPLACED), sign: 1 }];
     }
     default:
       return [{ document: mirrorBill(terms, matches, UNPLACED), sign: 1 }];
   }
 }
 
-/** The author's bill is not on this phone, so a quantity in another unit is told by its worth. */
-function inOwnUnits(
-  terms: ReturnTerms,
-  corrected: Corrected,
-  products: ReceiversBooks['products'],
-): ReturnTerms {
-  const { original } = corrected;
-  if (!original || !isBill(original) || original.hasOwnLines) return { ...terms, items: [] };
-  const left = leftToReturn(corrected);
-  const items = terms.items.map((item) => {
-    const line = left[item.itemIndex];
-    const unit = products.get(original.items[item.itemIndex]?.productId ?? '')?.unit;
-    if (unit === item.unit || !line?.totalPaisa) return item;
-    return { ...item, qty: scale(line.qty, item.totalPaisa, line.totalPaisa) };
-  });
-  return { ...terms, items };
+/** The author's bill is not on this phone, so it is drawn from the figures that their return tells. */
+function authorsBill({ billed }: ReturnTerms, { original }: Corrected): Corrected {
+  if (!billed || !original || !isBill(original)) return NOT_HELD;
+  const untold = { name: '', unit: '', factor: ONE, unitPricePaisa: 0 };
+  const items = billed.items.map((line) => ({ ...untold, ...line }));
+  const { hasOwnLines } = billed;
+  return { original: { ...original, items, discountPaisa: 0, hasOwnLines }, corrections: [] };
 }

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { note, paisa, positivePaisa, positiveQuantity, quantity } from '../fields/stored';
 import { orBlank, typedAmount, typedQuantity, typedText } from '../fields/typed';
-import { MAX_PAISA } from '../money/amount';
+import { MAX_PAISA, type Paisa } from '../money/amount';
 import type { ChangeRequest } from './answers';
 import { termsAskedFor } from './edits';
-import { isBillTerms, type Terms, termsTotal } from './terms';
+import { isReturnTerms, type Terms, termsTotal, type TradeLine } from './terms';
 
 export const noteFormSchema = z.object({ note: orBlank(typedText(note)) });
 
@@ -16,19 +16,29 @@ export const offersFormSchema = z.object({
 });
 
 export const editFormSchema = noteFormSchema.extend({
-  lines: z.array(z.object({ qty: typedQuantity(quantity), unitPricePaisa: typedAmount(paisa) })),
+  lines: z.array(
+    z.object({ qty: typedQuantity(quantity), unitPricePaisa: orBlank(typedAmount(paisa)) }),
+  ),
   amountPaisa: orBlank(typedAmount(positivePaisa)),
 });
 
 type EditForm = z.infer<typeof editFormSchema>;
 type Edits = Omit<ChangeRequest, 'revision'>;
 
+/** A return's lines have no price to ask about. */
+export type EditableLine = Pick<TradeLine, 'name' | 'unit' | 'qty'> & { unitPricePaisa?: Paisa };
+
+export function editableLines(terms: Terms): readonly EditableLine[] {
+  return 'items' in terms ? terms.items : [];
+}
+
 /** Only what the form changed of the terms. */
 export function editsIn(terms: Terms, form: EditForm): Edits {
-  const sent = isBillTerms(terms) ? terms.items : [];
+  const sent = editableLines(terms);
   const items = form.lines.flatMap((line, itemIndex) => {
     const { qty, unitPricePaisa } = sent[itemIndex] ?? line;
-    return line.qty === qty && line.unitPricePaisa === unitPricePaisa ? [] : { ...line, itemIndex };
+    const isSame = line.qty === qty && (line.unitPricePaisa ?? unitPricePaisa) === unitPricePaisa;
+    return isSame ? [] : { ...line, itemIndex };
   });
   const amountPaisa = form.amountPaisa === termsTotal(terms) ? undefined : form.amountPaisa;
   return { items, amountPaisa, note: form.note };
@@ -37,9 +47,13 @@ export function editsIn(terms: Terms, form: EditForm): Edits {
 export function editsProblem(
   terms: Terms,
   edits: Edits,
-): 'unchanged' | 'nothingLeft' | 'tooLarge' | undefined {
+): 'unchanged' | 'nothingLeft' | 'tooLarge' | 'onlyFewer' | undefined {
   const asked = termsAskedFor(terms, edits);
   if (!asked) return edits.note ? undefined : 'unchanged';
+  const asksMore = edits.items.some(
+    ({ itemIndex, qty }) => qty > (editableLines(terms)[itemIndex]?.qty ?? 0),
+  );
+  if (isReturnTerms(terms) && asksMore) return 'onlyFewer';
   if (termsTotal(asked) > MAX_PAISA) return 'tooLarge';
   return termsTotal(asked) === 0 ? 'nothingLeft' : undefined;
 }

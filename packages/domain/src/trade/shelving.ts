@@ -20,3 +20,10 @@ export function productFromLine(line: TradeLine, id: string, updatedAt: Instant)
     archived: false,
   };
 }
+
+/** Whether a product is the one that this line made, and its owner has not named or priced it since. */
+export function isAsMade(product: Product, line: TradeLine): boolean {
+  const made = productFromLine(line, product.id, product.updatedAt);
+  const fields = ['name', 'unit', 'salePricePaisa', 'published', 'archived'] as const;
+  return fields.every((field) => product[field] === made[field]);
+}

@@ -55,10 +55,18 @@ const entryTermsSchema = event.extend({
   correctsId: id.optional(),
 });
 
+/** The author's side of the bill that a return corrects: each line's net total, and what is left. */
+const billedSchema = z.object({
+  items: z.array(z.object({ qty: z.int(), totalPaisa: paisa })).max(MAX_ITEMS),
+  hasOwnLines: z.boolean().optional(),
+});
+
 const returnTermsSchema = event.extend({
   kind: z.enum(['saleReturn', 'purchaseReturn']),
   correctsId: id,
   items: z.array(returnItemSchema.omit({ productId: true, costPaisa: true })).max(MAX_ITEMS),
+  /** Filled in by the server. */
+  billed: billedSchema.optional(),
   totalPaisa: paisa,
   ...paymentFields,
 });
@@ -94,6 +102,10 @@ export type StartingBalanceTerms = z.infer<typeof startingBalanceTermsSchema>;
 
 export function isBillTerms(terms: Terms): terms is BillTerms {
   return terms.kind === 'order' || terms.kind === 'purchase' || terms.kind === 'sale';
+}
+
+export function isReturnTerms(terms: Terms): terms is ReturnTerms {
+  return terms.kind === 'saleReturn' || terms.kind === 'purchaseReturn';
 }
 
 /** The figure that a proposal is known by. */

@@ -1,0 +1,89 @@
+import { forecastOf, foresee } from '@jorakhata/domain/trade/forecast';
+import { expect, test } from 'vitest';
+import { correctionsOf } from '@/database/history';
+import { acceptProposal, requestChange } from '@/services/trade/answers';
+import { takeRequestedEdits } from '@/services/trade/revisions';
+import { partners, saySame } from '../matching/pair';
+import { agree, billOf, profit, record, sendBack, stock, stockUp } from '../matching/partners';
+import { openMarket } from '../support/market';
+import { type Phone, stateOf, syncAll, units } from '../support/phones';
+import { proposalOn } from './bazar';
+
+const market = openMarket();
+
+/** Accepts a return. Gives the change of stock that was shown for a product, and the real one. */
+async function shownAndMoved(author: Phone, receiver: Phone, id: string, productId: string) {
+  await syncAll(author, receiver);
+  const { terms } = await proposalOn(receiver, id);
+  const corrected = {
+    original: await receiver.books.read.get('document', terms.correctsId),
+    corrections: await correctionsOf(receiver.books, terms.correctsId),
+  };
+  const products = stateOf(receiver).product;
+  const shown = forecastOf(foresee(terms, { matches: [], corrected, products })).stock;
+  const before = stock(receiver, productId);
+  await agree(author, receiver, id);
+  return [(shown.get(productId) ?? 0) / 1000, stock(receiver, productId) - before];
+}
+
+test.for([
+  ['a piece is a jar to one and a sweet to the other', 'piece', 90],
+  ['the line was free', 'packet', 0],
+])('a return moves the stock that was shown, when %s', async ([, unit, price]) => {
+  const { shop, supplier, shopId, sacks } = await partners(market);
+  const jars = await stockUp(supplier, { name: 'Toffee jar', unit, qty: 9, price: 90 });
+  const sweets = await stockUp(shop, { name: 'Toffee', unit: 'piece', qty: 0, price: 2 });
+  const lines = [
+    [jars, 3, price],
+    [sacks, 1, 3400],
+  ];
+  const sold = await record(supplier, billOf(supplier, 'sale', shopId, lines));
+  await syncAll(supplier, shop);
+  await acceptProposal(shop, await proposalOn(shop, sold), [
+    { itemIndex: 0, productId: sweets, factor: units(60) },
+  ]);
+  await syncAll(shop, supplier);
+
+  const back = await sendBack(shop, sold, 0, 60);
+  expect(await shownAndMoved(shop, supplier, back, jars)).toEqual([1, 1]);
+  const taken = await sendBack(supplier, sold, 0, 1);
+  expect(await shownAndMoved(supplier, shop, taken, sweets)).toEqual([-60, -60]);
+});
+
+test('a return moves the stock that was shown, when each side wrote its lines in its own order', async () => {
+  const { shop, supplier, shopId, supplierId, kilos, sacks, sync } = await partners(market);
+  const salt = { name: 'Salt', unit: 'kg', qty: 50, price: 40 };
+  const [mine, theirs] = [await stockUp(shop, salt), await stockUp(supplier, salt)];
+  const bought = [
+    [kilos, 2, 3400, 50],
+    [mine, 10, 36],
+  ];
+  await record(shop, billOf(shop, 'purchase', supplierId, bought));
+  const sale = billOf(supplier, 'sale', shopId, [
+    [theirs, 10, 36],
+    [sacks, 2, 3400],
+  ]);
+  await record(supplier, sale);
+  await sync();
+  await saySame(shop, sale.id);
+  await sync();
+
+  const back = await sendBack(shop, sale.id, 0, 50);
+  expect(await shownAndMoved(shop, supplier, back, sacks)).toEqual([1, 1]);
+  const taken = await sendBack(supplier, sale.id, 1, 1);
+  expect(await shownAndMoved(supplier, shop, taken, kilos)).toEqual([-50, -50]);
+});
+
+test('fewer goods are asked of a return, and taken in one tap at the original price and cost', async () => {
+  const { shop, supplier, sacks, sale, sync, debts } = await partners(market);
+  const sold = await agree(supplier, shop, await record(supplier, sale()));
+  const id = await sendBack(supplier, sold, 0, 2);
+  await sync();
+  await requestChange(shop, await proposalOn(shop, id), {
+    items: [{ itemIndex: 0, qty: units(1) }],
+  });
+  await sync();
+  await takeRequestedEdits(supplier, await proposalOn(supplier, id));
+  await agree(supplier, shop, id);
+  expect([debts(), stock(supplier, sacks), profit(supplier)]).toEqual([[3400, 3400], 29, 150]);
+});
