@@ -129,3 +129,48 @@ test('a match that is chosen on accepting beats the barcode', async () => {
   await shop.sync.once();
   expect([stockOf(shop, ownOil), stockOf(shop, ownRice)]).toEqual([0, 31]);
 });
+
+test('a product made for an unmatched line is put away when the line is matched after all', async () => {
+  const { shop, supplierId, rice, ownRice, acceptAll } = await partners();
+  const id = await order(shop, supplierId, [[rice, 'sack', 1]]);
+  await acceptAll();
+  await order(shop, supplierId, [[rice, 'kg', 5]]);
+  await rematch(shop, { id, kind: 'purchase' }, [
+    { itemIndex: 0, productId: ownRice.id, factor: units(50) },
+  ]);
+  await acceptAll();
+  const [made] = productsNamed(shop, rice.name);
+  expect([stockOf(shop, ownRice), stockOf(shop, made), made.archived]).toEqual([75, 0, true]);
+});
+
+test.for(['priced', 'bought again'])('a made product that was %s stays', async (what) => {
+  const { shop, supplierId, rice, ownRice, acceptAll } = await partners();
+  const id = await order(shop, supplierId, [[rice, 'sack', 1]]);
+  await acceptAll();
+  const [made] = productsNamed(shop, rice.name);
+  if (what === 'priced') await changeProduct(shop, made.id, { salePricePaisa: taka(75) });
+  else await order(shop, supplierId, [[rice, 'sack', 1]]);
+  await acceptAll();
+  await rematch(shop, { id, kind: 'purchase' }, [
+    { itemIndex: 0, productId: ownRice.id, factor: units(50) },
+  ]);
+  await shop.sync.once();
+  expect(productsNamed(shop, rice.name)).toMatchObject([{ archived: false }]);
+});
+
+test.for(['order', 'sale'])(
+  'an archived product comes back when its goods are bought by %s',
+  async (kind) => {
+    const { shop, supplier, supplierId, shopId, rice, ownRice, mapSack, acceptAll } =
+      await partners();
+    await mapSack(50);
+    await changeProduct(shop, ownRice.id, { archived: true });
+    if (kind === 'order') await order(shop, supplierId, [[rice, 'sack', 1]]);
+    else await recordBill(supplier, 'sale', shopId, [rice, 'sack', 1], 3400);
+    await acceptAll();
+    expect([stockOf(shop, ownRice), stateOf(shop).product.get(ownRice.id).archived]).toEqual([
+      70,
+      false,
+    ]);
+  },
+);

@@ -15,6 +15,7 @@ import type { BooksState } from '@/database/state';
 import { act, type Action } from '../action';
 import type { Khata } from '../khata';
 import { ownGoodsOf } from './mappings';
+import { restoreProducts, retireMadeProducts } from './shelving';
 
 const ROUTES = {
   accept: 'accept',
@@ -100,20 +101,22 @@ export function rematch(
   { id, kind }: Pick<Bill, 'id' | 'kind'>,
   matches: readonly Match[],
 ): Promise<void> {
-  return act(khata, (action) =>
-    queueAnswer(action, 'rematch', id, {
+  return act(khata, async (action) => {
+    await retireMadeProducts(action, id, matches);
+    await queueAnswer(action, 'rematch', id, {
       matches: kind === 'sale' ? withCosts(action.state, matches) : matches,
-    }),
-  );
+    });
+  });
 }
 
-function accept(action: Action, proposal: Proposal, chosen: readonly Match[]): Promise<void> {
+async function accept(action: Action, proposal: Proposal, chosen: readonly Match[]): Promise<void> {
   const { id, revision } = proposal;
   const body: Acceptance = {
     revision,
     date: action.khata.clock.today(),
     matches: acceptedMatches(action.state, proposal, chosen),
   };
+  if (proposal.terms.kind === 'sale') await restoreProducts(action, body.matches);
   return queueAnswer(action, 'accept', id, body);
 }
 

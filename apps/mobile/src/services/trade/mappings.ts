@@ -2,8 +2,10 @@ import { mappingsByContact, type Shelf } from '@jorakhata/domain/trade/mapping';
 import { oncePerMap } from '@jorakhata/domain/trade/once-per-map';
 import type { OwnGoods, PartnerGoods } from '@jorakhata/domain/trade/recognition';
 import type { BooksState } from '@/database/state';
-import { act } from '../action';
+import { act, type Action } from '../action';
 import type { Khata } from '../khata';
+
+type PartnerItem = PartnerGoods & { itemKey: string };
 
 const byContact = oncePerMap((mappings: BooksState['mapping']) =>
   mappingsByContact(mappings.values()),
@@ -20,18 +22,26 @@ export function ownGoodsOf(
 export function saveMapping(
   khata: Khata,
   contactId: string,
-  { itemKey, name, unit }: PartnerGoods & { itemKey: string },
+  goods: PartnerItem,
+  shelf: Shelf,
+): Promise<void> {
+  return act(khata, (action) => mapGoods(action, contactId, goods, shelf));
+}
+
+export function mapGoods(
+  action: Action,
+  contactId: string,
+  { itemKey, name, unit }: PartnerItem,
   { productId, factor }: Shelf,
 ): Promise<void> {
-  return act(khata, (action) =>
-    action.save('mapping', {
-      id: ownGoodsOf(action.state, contactId).mappings.get(itemKey)?.id ?? khata.clock.newId(),
-      contactId,
-      partnerItem: itemKey,
-      partnerName: name,
-      partnerUnit: unit,
-      productId,
-      factor,
-    }),
-  );
+  const held = ownGoodsOf(action.state, contactId).mappings.get(itemKey);
+  return action.save('mapping', {
+    id: held?.id ?? action.khata.clock.newId(),
+    contactId,
+    partnerItem: itemKey,
+    partnerName: name,
+    partnerUnit: unit,
+    productId,
+    factor,
+  });
 }

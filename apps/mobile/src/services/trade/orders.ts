@@ -8,6 +8,7 @@ import { act } from '../action';
 import { issueReceiptNo } from '../counter/receipt-numbers';
 import type { Khata } from '../khata';
 import { ownGoodsOf } from './mappings';
+import { restoreProducts } from './shelving';
 
 /** How far back in a supplier's ledger "bought before" looks. */
 const RECENT_ENTRIES = 60;
@@ -30,6 +31,7 @@ export function sendOrder(khata: Khata, ordering: Ordering): Promise<string> {
   return act(khata, async (action) => {
     const own = ownGoodsOf(action.state, contactId);
     const items = lines.map((line) => orderItemOf(line, recognise(line, own)));
+    await restoreProducts(action, items);
     const sent = await action.draft.get('document', id);
     await action.saveDocument({
       kind: 'purchase',
