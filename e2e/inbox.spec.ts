@@ -1,10 +1,14 @@
 import { addContact } from '@/services/ledger/contacts';
+import { reverse } from '@/services/matching/corrections';
+import { rejectProposal } from '@/services/trade/answers';
 import { invite } from '@/services/trade/invitations';
 import { cancelProposal, takeRequestedEdits } from '@/services/trade/revisions';
+import { agree, sendBack, waiting } from '../test/matching/partners';
 import { cash, due, enter, syncAll, taka, units } from '../test/support/phones';
 import { linkedPair, order, proposalOn, recordBill, stockOf } from '../test/trade/bazar';
 import { expect, LOOKS, newShop, test } from './support/test';
 
+const [, BANGLA] = LOOKS;
 const starting = (text: string) => new RegExp(`^${text}`);
 
 for (const look of LOOKS) {
@@ -30,7 +34,7 @@ for (const look of LOOKS) {
     await seller.sees(t('trade.concern.short'));
     await seller.shot('inbox');
     await seller.tap(row(13_600_000));
-    await seller.sees(t('trade.line.short', { qty: format.quantity(units(1500), 'kg') }));
+    await seller.sees(t('trade.line.short', { qty: format.quantity(units(30), 'sack') }));
     await seller.shot('order-short');
     await seller.tap(t('trade.reject'));
     await seller.choose(t('trade.rejecting.noStock'));
@@ -48,6 +52,7 @@ for (const look of LOOKS) {
     await seller.tap(t('trade.several.title'));
     await seller.sees(t('trade.several.ready'));
     await seller.shot('accept-several');
+    await seller.find('checkbox', new RegExp(t('trade.concern.money'))).click();
     await seller.tap(t('trade.several.accept', { count: 3 }));
     await seller.choose(starting(t('trade.inbox.tray.sent')));
     await expect(seller.text(t('trade.status.answerQueued'))).toHaveCount(3);
@@ -61,6 +66,11 @@ for (const look of LOOKS) {
     await seller.sees(new RegExp(`^${t('trade.step.accept')}.*${why}`));
     await seller.shot('inbox-too-late');
     await seller.tap(new RegExp(`${t('trade.understood')}$`));
+    await seller.tap(t('trade.link.decline'));
+    await seller.sees(t('trade.link.declineBody'));
+    await seller.shot('link-decline');
+    await seller.tap(t('trade.link.decline'));
+    await seller.sees(t('trade.inbox.empty.forYou'));
     await seller.choose(t('trade.inbox.tray.done'));
     await expect(seller.text(t('trade.status.accepted'))).toHaveCount(3);
     await seller.shot('inbox-done');
@@ -69,6 +79,57 @@ for (const look of LOOKS) {
     expect([due(supplier, shopId), due(shop, supplierId), cash(supplier)]).toEqual([
       -1960, 1960, 700,
     ]);
+  });
+
+  test(`a reversal and returns are answered (${look.language})`, async ({ open }) => {
+    const { shop, supplier, supplierId, shopId, oil } = await linkedPair(newShop);
+    const sold = await recordBill(supplier, 'sale', shopId, [oil, 'carton', 2], 2040);
+    await agree(supplier, shop, sold);
+    const refused = await sendBack(supplier, sold, 0, 3);
+    const paid = await enter(shop, supplierId, 'gave', 900, { mode: 'cash' });
+    await agree(shop, supplier, paid);
+    await rejectProposal(shop, await proposalOn(shop, refused), 'Still on my shelf');
+    const returned = await sendBack(shop, sold, 0, 5);
+    const reversal = await reverse(shop, paid, 'Written by mistake');
+    await shop.sync.once();
+
+    const seller = await open(supplier, { ...look, path: `/order/${reversal}` });
+    const { t, format } = seller;
+    await seller.sees(t('trade.forecast.cash'));
+    await seller.sees(t('trade.says.got.cash'));
+    await seller.shot('reversal-received');
+    await seller.tap(t('trade.accept'));
+    await seller.tap(t('trade.next', { count: 1 }));
+    await seller.sees(format.quantity(units(221), 'bottle'));
+    await seller.shot('return-received');
+    await seller.tap(t('trade.requestEdit'));
+    await seller.fill(t('trade.edit.qty'), '6');
+    await seller.tap(t('trade.edit.send'));
+    await seller.sees(t('trade.edit.onlyFewer'));
+    await seller.shot('return-edit-request');
+    await seller.fill(t('trade.edit.qty'), '২');
+    await seller.tap(t('trade.edit.send'));
+    await seller.tap(t('trade.tell'));
+    await seller.shot('tell');
+    await seller.tap(t('sharing.byWhatsApp'));
+    expect(await seller.handovers()).toMatchObject([{ via: 'whatsapp', to: shop.phone }]);
+    await shop.sync.once();
+    await takeRequestedEdits(shop, await proposalOn(shop, returned));
+    await shop.sync.once();
+    await seller.tap(t('trade.accept'));
+    await seller.sees(t('trade.status.accepted'));
+
+    await seller.back();
+    await seller.tab(t('kit.tabs.inbox'));
+    await seller.choose(t('trade.inbox.tray.done'));
+    await seller.tap(new RegExp(`${t('trade.status.rejected')}$`));
+    await seller.sees('Still on my shelf');
+    await seller.shot('return-rejected');
+    await seller.tap(t('trade.sendCopy'));
+    await seller.tap(t('ledger.entry.send'));
+    const heard = () => shop.sync.once().then(() => waiting(shop));
+    await expect.poll(heard).toMatchObject([{ terms: { totalPaisa: taka(510) } }]);
+    expect([due(shop, supplierId), cash(shop)]).toEqual([-3740, 0]);
   });
 }
 
@@ -80,43 +141,46 @@ test('a wrong match is put right later, a payment is edited, and the link is end
   const paid = await enter(supplier, shopId, 'got', 400, { mode: 'cash' });
   await supplier.sync.once();
 
-  const buyer = await open(shop, { path: `/order/${paid}` });
-  await buyer.tap('Request edit');
-  await buyer.fill('Amount', '৪৫০');
-  await buyer.tap('Send request');
-  await buyer.sees('You asked for an edit');
+  const buyer = await open(shop, { ...BANGLA, path: `/order/${paid}` });
+  const { t, format } = buyer;
+  const yours = (kg: number, name: string) =>
+    t('trade.line.yours', { qty: format.quantity(units(kg), 'kg'), name });
+  await buyer.tap(t('trade.requestEdit'));
+  await buyer.fill(t('kit.amount'), '৪৫০');
+  await buyer.tap(t('trade.edit.send'));
+  await buyer.sees(t('trade.byMe.requestChange'));
   await buyer.shot('entry-edit-asked');
   await supplier.sync.once();
   await takeRequestedEdits(supplier, await proposalOn(supplier, paid));
 
-  await buyer.tap('Next to answer (1)');
-  await buyer.tap('Accept');
-  await buyer.tap('Change Miniket rice: 50 kg of your Miniket rice');
-  await buyer.tap('Find another product');
+  await buyer.tap(t('trade.next', { count: 1 }));
+  await buyer.tap(t('trade.accept'));
+  await buyer.tap(`${t('trade.line.change')} Miniket rice: ${yours(50, 'Miniket rice')}`);
+  await buyer.tap(t('trade.match.find'));
   await buyer.tap(/^Rice, loose/);
-  await buyer.tap('Save');
-  await buyer.sees('50 kg of your Rice, loose');
+  await buyer.tap(t('kit.save'));
+  await buyer.sees(yours(50, 'Rice, loose'));
   await supplier.sync.once();
-  await buyer.tap('Next to answer (1)');
-  await buyer.seesFigure('৳450.00');
+  await buyer.tap(t('trade.next', { count: 1 }));
+  await buyer.seesFigure(format.money(taka(450)));
   await buyer.shot('entry-received');
-  await buyer.tap('Accept');
-  await buyer.sees('Accepted');
+  await buyer.tap(t('trade.accept'));
+  await buyer.sees(t('trade.status.accepted'));
 
   await buyer.page.goto(`/contact/${supplierId}/link`);
-  await buyer.tap(/^Matched products/);
+  await buyer.tap(starting(t('trade.match.list')));
   await buyer.tap(/^Miniket rice/);
-  await buyer.fill('How much is in their 1 sack?', '49.5');
-  await buyer.tap('Save');
-  await buyer.sees('1 sack = 49.5 kg of your Rice, loose');
+  await buyer.fill(t('trade.match.factor', { unit: format.unit('sack') }), '49.5');
+  await buyer.tap(t('kit.save'));
+  await buyer.sees(`${format.quantity(units(1), 'sack')} = ${yours(49.5, 'Rice, loose')}`);
   await buyer.back();
-  await buyer.tap('Unlink');
-  await buyer.sees('Unlink from Haji Traders?');
+  await buyer.tap(t('trade.link.unlink'));
+  await buyer.sees(t('trade.link.unlinkTitle', { name: 'Haji Traders' }));
   await buyer.shot('unlink');
-  await buyer.tap('Unlink');
-  await buyer.tap('Send invitation');
-  await buyer.tap('Withdraw invitation');
-  await buyer.sees('Send invitation');
+  await buyer.tap(t('trade.link.unlink'));
+  await buyer.tap(t('trade.link.invite'));
+  await buyer.tap(t('trade.link.withdraw'));
+  await buyer.sees(t('trade.link.invite'));
   await shop.sync.once();
   expect([stockOf(shop, ownRice), due(shop, supplierId)]).toEqual([70, -2950]);
 });

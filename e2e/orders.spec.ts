@@ -16,6 +16,7 @@ import {
 import type { Handset } from './support/handset';
 import { expect, LOOKS, newShop, test } from './support/test';
 
+const [, BANGLA] = LOOKS;
 const starting = (text: string) => new RegExp(`^${text}`);
 
 async function add(app: Handset, name: string, times = 1) {
@@ -139,34 +140,37 @@ test('a recorded purchase is accepted in three taps, and a rejected sale is undo
   await changeProduct(shop, ownOil.id, {}, { unitCostPaisa: taka(172) });
   await shop.sync.once();
   const [buyer, seller] = await Promise.all([
-    open(shop, { path: `/bill/purchase?contactId=${supplierId}` }),
-    open(supplier, { path: `/bill/sale?contactId=${shopId}` }),
+    open(shop, { ...BANGLA, path: `/bill/purchase?contactId=${supplierId}` }),
+    open(supplier, { ...BANGLA, path: `/bill/sale?contactId=${shopId}` }),
   ]);
+  const { t } = buyer;
   for (const [app, product] of [
     [buyer, /^Teer oil/],
     [seller, /^Toast biscuit/],
   ] as const) {
     await app.tap(product);
-    await app.choose('Credit');
-    await app.tap('Save and send');
-    await app.misses('Save and send');
+    await app.choose(t('ledger.mode.credit'));
+    await app.tap(t('ledger.entry.send'));
+    await app.misses(t('ledger.entry.send'));
     await app.back();
   }
 
-  await seller.tab('Inbox');
-  await seller.tap(/^Rahim Store Bought from you/);
-  await seller.sees('Your price');
-  await seller.tap('Accept');
-  await seller.sees('Accepted');
+  await seller.tab(t('kit.tabs.inbox'));
+  await seller.tap(starting(`Rahim Store ${t('trade.says.purchase.receiver')}`));
+  await seller.sees(t('trade.line.yourPrice'));
+  await seller.tap(t('trade.accept'));
+  await seller.sees(t('trade.status.accepted'));
 
-  await buyer.tab('Inbox');
-  await buyer.tap(/^Haji Traders Sold to you/);
-  await buyer.sees('Will be a new product in your shop');
+  await buyer.tab(t('kit.tabs.inbox'));
+  await buyer.tap(starting(`Haji Traders ${t('trade.says.sale.receiver')}`));
+  await buyer.sees(t('trade.line.newProduct'));
   await buyer.shot('sale-received');
-  await buyer.tap('Reject');
-  await buyer.fill('Reason', 'It never came');
-  await buyer.tap('Reject');
-  await expect.poll(async () => (await seller.notifications()).at(-1)?.body).toContain('rejected');
+  await buyer.tap(t('trade.reject'));
+  await buyer.fill(t('trade.rejecting.reason'), 'It never came');
+  await buyer.tap(t('trade.reject'));
+  await expect
+    .poll(async () => (await seller.notifications()).at(-1)?.body)
+    .toContain(t('trade.byThem.reject', { name: 'Rahim Store' }));
   await seller.tapNotification();
   await seller.sees('It never came');
   await seller.shot('sale-rejected');
@@ -175,11 +179,14 @@ test('a recorded purchase is accepted in three taps, and a rejected sale is undo
     239, 480, 172,
   ]);
 
-  await seller.tap('Send a copy');
-  await seller.tap('Save and send');
-  await buyer.tap('Next to answer (1)');
-  await buyer.tap('Accept');
-  await buyer.sees('1 packet of your Toast biscuit');
+  await seller.tap(t('trade.sendCopy'));
+  await seller.tap(t('ledger.entry.send'));
+  await buyer.tap(t('trade.next', { count: 1 }));
+  await buyer.tap(t('trade.accept'));
+  await buyer.text(t('trade.line.atCost')).scrollIntoViewIfNeeded();
+  await buyer.shot('sale-accepted');
+  await buyer.tap(new RegExp(t('trade.line.atCost')));
+  await expect(buyer.screen.getByRole('textbox').first()).toHaveValue('Toast biscuit');
   await syncAll(shop, supplier);
   expect([due(shop, supplierId), due(supplier, shopId)]).toEqual([-197, 197]);
 });
@@ -189,43 +196,45 @@ test('a cart survives a restart, and an order queued across a price change comes
 }) => {
   const { shop, supplier, supplierId, rice } = await linkedPair(newShop);
   const [buyer, seller] = await Promise.all([
-    open(shop, { path: `/contact/${supplierId}/catalog` }),
-    open(supplier, { path: '/inbox' }),
+    open(shop, { ...BANGLA, path: `/contact/${supplierId}/catalog` }),
+    open(supplier, { ...BANGLA, path: '/inbox' }),
   ]);
+  const { t, format } = buyer;
+  const money = (amount: number) => format.money(taka(amount));
   await add(buyer, 'Miniket rice', 2);
-  await buyer.tap('Scan a barcode');
-  await buyer.fill(buyer.t('scanner.code'), OIL_CODE);
-  await buyer.tap(buyer.t('scanner.useCode'));
+  await buyer.tap(t('scanner.title'));
+  await buyer.fill(t('scanner.code'), OIL_CODE);
+  await buyer.tap(t('scanner.useCode'));
   await buyer.misses('Miniket rice');
   await buyer.sees('Soybean oil 1 L');
   await buyer.page.goto(`/contact/${supplierId}`);
-  await buyer.sees('Catalogue');
+  await buyer.sees(t('matching.catalog'));
 
   await buyer.setOffline(true);
-  await buyer.tap('Catalogue');
-  await buyer.seesFigure('1 product ৳6,800.00');
-  await buyer.tap('Review order');
-  await buyer.tap('Send order');
-  await buyer.sees(/is saved on this phone/);
+  await buyer.tap(t('matching.catalog'));
+  await buyer.seesFigure(`${t('ledger.items', { count: 1 })} ${money(6800)}`);
+  await buyer.tap(t('trade.cart.review'));
+  await buyer.tap(t('trade.cart.send'));
+  await buyer.sees(t('trade.queued', { what: t('trade.step.send') }));
   await buyer.shot('order-queued');
   await repriceSack(supplier, rice, 3550);
 
   await buyer.setOffline(false);
-  await buyer.sees('Prices changed');
-  await buyer.sees('৳3,550.00');
+  await buyer.sees(t('trade.status.repriced'));
+  await buyer.sees(money(3550));
   await buyer.shot('order-repriced');
-  await seller.sees('Nothing to answer');
-  await buyer.tap('Send with these changes');
-  await seller.tap(/^Rahim Store.*৳7,100\.00/);
-  await buyer.tap('Edit');
+  await seller.sees(t('trade.inbox.clear'));
+  await buyer.tap(t('trade.takePrices'));
+  await seller.tap(starting(`Rahim Store.*${money(7100)}`));
+  await buyer.tap(t('kit.edit'));
   await add(buyer, 'Miniket rice');
-  await buyer.tap('Review order');
-  await buyer.tap('Send order');
-  await seller.seesFigure('৳10,650.00');
-  await seller.tap('Accept');
-  await buyer.sees('Accepted');
+  await buyer.tap(t('trade.cart.review'));
+  await buyer.tap(t('trade.cart.send'));
+  await seller.seesFigure(money(10_650));
+  await seller.tap(t('trade.accept'));
+  await buyer.sees(t('trade.status.accepted'));
   await buyer.back();
-  await buyer.seesFigure('You will give ৳10,650.00');
+  await buyer.seesFigure(`${t('ledger.youWillGive')} ${money(10_650)}`);
 });
 
 test('low stock is a sent order in four taps, and the last order can be repeated', async ({
@@ -256,6 +265,9 @@ test('low stock is a sent order in four taps, and the last order can be repeated
   await buyer.sees('৳60.00 up on last order');
   await buyer.misses('Toast biscuit');
   await buyer.shot('catalog-bought-before');
+  await buyer.screen.getByLabel('Search 3 products').fill('teer');
+  await buyer.misses('Miniket rice');
+  await buyer.sees('Soybean oil 1 L');
   await buyer.tap('Repeat last order');
   await buyer.seesFigure('Total ৳5,500.00');
 });

@@ -4,6 +4,8 @@ import { correctionsOf } from '@/database/history';
 import { saveDocument } from '@/services/documents';
 import { addProduct } from '@/services/stock/products';
 import { acceptProposal, matchesFor } from '@/services/trade/answers';
+import { inspectBatch } from '@/services/trade/batch';
+import { awaitingMe } from '@/services/trade/inbox';
 import { checkLines, concernIn } from '@/services/trade/inspection';
 import { openMarket } from '../support/market';
 import { cash, enter, type Phone, stateOf, syncAll, taka, units } from '../support/phones';
@@ -105,4 +107,17 @@ test('a shortage is counted over all the lines of a product, and a price against
   const concerns = [];
   for (const id of sent) concerns.push(await concern(supplier, id));
   expect(concerns).toEqual([undefined, 'short', undefined, 'price', 'unmatched']);
+});
+
+test('accepted together, orders share the stock in turn, and no claim of money passes unread', async () => {
+  const { shop, supplier, supplierId, rice, ownOil } = await linkedPair(market.shop);
+  for (const sacks of [20, 20, 10, 1]) await order(shop, supplierId, [[rice, 'sack', sacks]]);
+  await enter(shop, supplierId, 'gave', 50_000, { mode: 'cash' });
+  await recordBill(shop, 'purchase', supplierId, [ownOil, 'bottle', 1], 172, 172);
+  await recordBill(shop, 'purchase', supplierId, [ownOil, 'bottle', 1], 172);
+  await syncAll(shop, supplier);
+  const inspected = inspectBatch(stateOf(supplier), awaitingMe(stateOf(supplier)));
+  expect(inspected.map(({ concern }) => concern ?? 'ready').join(' ')).toBe(
+    'ready short ready short money money ready',
+  );
 });

@@ -1,17 +1,13 @@
 import { agreedChangeOf } from '@jorakhata/domain/matching/outlook';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
-import { type Forecast, forecastOf, foresee } from '@jorakhata/domain/trade/forecast';
+import { type Forecast, forecastOf } from '@jorakhata/domain/trade/forecast';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import { isBillTerms } from '@jorakhata/domain/trade/terms';
 import { useMemo, useState } from 'react';
-import { matchesFor } from '@/services/trade/answers';
-import { checkLines, type Concern, concernIn } from '@/services/trade/inspection';
+import { inspectBatch, type Inspected } from '@/services/trade/batch';
 import { useShelves } from './useShelves';
 
-export interface Candidate {
-  proposal: Proposal;
-  concern?: Concern;
+export interface Candidate extends Inspected {
   isChosen: boolean;
 }
 
@@ -23,35 +19,13 @@ interface Batch {
   choose: (proposals: readonly Proposal[], isChosen: boolean) => void;
 }
 
-/** Trades and payments. A correction, a starting balance or a possible double is read on its own. */
-export function batchable(
-  awaiting: readonly Proposal[],
-  twins: ReadonlyMap<string, unknown>,
-): Proposal[] {
-  return awaiting.filter(({ id, role, terms }) => {
-    const isPlain = isBillTerms(terms) || (terms.kind === 'entry' && !terms.correctsId);
-    return role === 'receiver' && isPlain && !twins.has(id);
-  });
-}
-
 /** A choice holds for one revision, so nothing that arrives or changes meanwhile is accepted unseen. */
 const keyOf = ({ id, revision }: Proposal): string => `${id}/${revision}`;
 
 /** Proposals to accept together. Those that raise no concern start out chosen. */
 export function useBatch(proposals: readonly Proposal[]): Batch {
   const shelves = useShelves();
-  const inspected = useMemo(
-    () =>
-      proposals.map((proposal) => {
-        const matches = matchesFor(shelves, proposal);
-        return {
-          proposal,
-          concern: concernIn(checkLines(shelves, proposal.terms, matches)),
-          foreseen: foresee(proposal.terms, { matches, products: shelves.product }),
-        };
-      }),
-    [proposals, shelves],
-  );
+  const inspected = useMemo(() => inspectBatch(shelves, proposals), [proposals, shelves]);
   const [keys, setKeys] = useState(
     () => new Set(inspected.flatMap(({ proposal, concern }) => (concern ? [] : keyOf(proposal)))),
   );

@@ -17,12 +17,13 @@ import { FigureRow } from '@/components/ui/Row';
 import { Toggle } from '@/components/ui/Toggle';
 import { useTwins } from '@/hooks/matching/useTwins';
 import { useAwaitingMe } from '@/hooks/trade/useAwaitingMe';
-import { batchable, type Candidate, useBatch } from '@/hooks/trade/useBatch';
+import { type Candidate, useBatch } from '@/hooks/trade/useBatch';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
 import { useKhata } from '@/providers/contexts';
 import { acceptSeveral } from '@/services/trade/answers';
+import { batchable } from '@/services/trade/batch';
 import { partnerName, proposalText } from '@/services/trade/wording';
 import { toneOfBalance } from '@/theme/colours';
 

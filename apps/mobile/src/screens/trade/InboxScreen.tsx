@@ -15,12 +15,12 @@ import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { useTwins } from '@/hooks/matching/useTwins';
-import { batchable } from '@/hooks/trade/useBatch';
 import { useInboxCount } from '@/hooks/trade/useInboxCount';
 import { type TrayName, TRAYS, useTrays } from '@/hooks/trade/useTrays';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { batchable } from '@/services/trade/batch';
 
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();

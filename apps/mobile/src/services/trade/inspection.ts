@@ -14,6 +14,7 @@ export interface LineCheck {
   match?: Match;
   /** The base unit of the matched product. */
   unit?: string;
+  isSelling?: boolean;
   /** A supplier's own price for the line's unit, or what it has cost a buyer so far. */
   ownPricePaisa?: Paisa;
   isPriceOff: boolean;
@@ -23,7 +24,13 @@ export interface LineCheck {
 
 export type Concern = 'short' | 'price' | 'unmatched';
 
-export function checkLines(shelves: Shelves, terms: Terms, matches: readonly Match[]): LineCheck[] {
+/** `promised` is the stock that other trades will have taken first. */
+export function checkLines(
+  shelves: Shelves,
+  terms: Terms,
+  matches: readonly Match[],
+  promised?: ReadonlyMap<string, Quantity>,
+): LineCheck[] {
   if (!isBillTerms(terms)) return [];
   const isSelling = terms.kind !== 'sale';
   const byLine = new Map(matches.map((match) => [match.itemIndex, match]));
@@ -37,12 +44,14 @@ export function checkLines(shelves: Shelves, terms: Terms, matches: readonly Mat
     const { factor } = match;
     const level = shelves.stock.get(product.id);
     const ownPricePaisa = isSelling ? askingPrice(product, factor) : level && costOf(level, factor);
-    const neededQty = (taken.get(product.id) ?? 0) + baseQtyOf({ ...line, factor });
+    const neededQty =
+      (taken.get(product.id) ?? promised?.get(product.id) ?? 0) + baseQtyOf({ ...line, factor });
     taken.set(product.id, neededQty);
     const isShort = isSelling && level?.isTracked && neededQty > level.stockQty;
     return {
       match,
       unit: product.unit,
+      isSelling,
       ownPricePaisa,
       isPriceOff: ownPricePaisa !== undefined && ownPricePaisa !== line.unitPricePaisa,
       onlyQty: isShort ? Math.max(0, level.stockQty) : undefined,

@@ -1,6 +1,7 @@
 import { indexByCode } from '@jorakhata/domain/barcode/lookup';
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import type { Paisa } from '@jorakhata/domain/money/amount';
+import type { Product } from '@jorakhata/domain/stock/product';
 import { compareText } from '@jorakhata/domain/text/order';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
 import { type CatalogItem, type Listing, listingsOf } from '@jorakhata/domain/trade/catalog';
@@ -13,7 +14,7 @@ export interface Storefront {
   listings: Map<string, Listing>;
   shelves: Map<string, Shelf>;
   lastPrices: Map<string, Paisa>;
-  /** Items by words of their name or category, or by a whole barcode, in order of name. */
+  /** Items by words of their name or category, or by a whole barcode: the supplier's or the buyer's. */
   search: (query: string) => CatalogItem[];
 }
 
@@ -39,7 +40,7 @@ export function storefrontOf(
     listings,
     shelves,
     lastPrices,
-    search: searchOf(items),
+    search: searchOf(items, (item) => own.products.get(ownProductId({ shelves }, item) ?? '')),
   };
 }
 
@@ -48,18 +49,27 @@ export function categoriesIn(goods: readonly { category?: string }[]): string[] 
 }
 
 /** The buyer's own product for an item, by whichever of its units is mapped. */
-export function ownProductId({ shelves }: Storefront, item: CatalogItem): string | undefined {
+export function ownProductId(
+  { shelves }: Pick<Storefront, 'shelves'>,
+  item: CatalogItem,
+): string | undefined {
   return item.offers.map(({ itemKey }) => shelves.get(itemKey)).find(Boolean)?.productId;
 }
 
-function searchOf(items: readonly CatalogItem[]): Storefront['search'] {
+function searchOf(
+  items: readonly CatalogItem[],
+  ownProduct: (item: CatalogItem) => Product | undefined,
+): Storefront['search'] {
   const keyed = items
-    .map((item) => ({ item, key: matchKey(`${item.name} ${item.category ?? ''}`) }))
+    .map((item) => ({
+      item,
+      key: matchKey([item.name, item.category, ownProduct(item)?.name].join(' ')),
+    }))
     .sort((a, b) => compareText(a.key, b.key));
   const withCode = indexByCode(
     items.map((item) => ({
       item,
-      barcodes: item.offers.flatMap((offer) => offer.barcodes),
+      barcodes: [...item.offers, ownProduct(item)].flatMap((coded) => coded?.barcodes ?? []),
       packs: [],
     })),
   );

@@ -30,7 +30,7 @@ import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { SearchField } from '../../ui/SearchField';
-import { TotalLine } from '../TotalLine';
+import { TotalLine } from '../../counter/TotalLine';
 import { CatalogList } from './CatalogList';
 import { OrderSheet } from './OrderSheet';
 
@@ -141,7 +141,7 @@ export function CatalogPage(props: CatalogPageProps): ReactNode {
           <>
             <TotalLine
               label={t('ledger.items', { count: lines.length })}
-              totalPaisa={sumOf(lines, (line) => line.totalPaisa)}
+              value={format.money(sumOf(lines, (line) => line.totalPaisa))}
             />
             <Button label={t('trade.cart.review')} onPress={() => setSheet('order')} />
           </>

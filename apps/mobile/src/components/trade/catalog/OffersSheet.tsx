@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CartControl } from '@/hooks/trade/useCart';
 import { useFormat } from '@/hooks/useFormat';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { UnitSuffix } from '../../stock/UnitSuffix';
 import { Button } from '../../ui/Button';
@@ -23,12 +24,13 @@ export function OffersSheet({ item, cart, setQuantities, onClose }: OffersSheetP
   const format = useFormat();
   const { baseUnit } = item;
   const offers = [...item.offers].sort((a, b) => b.factor - a.factor);
-  const { control, handleSubmit } = useSchemaForm(offersFormSchema, {
+  const { control, handleSubmit, formState } = useSchemaForm(offersFormSchema, {
     offers: offers.map(({ itemKey }) => {
       const qty = cart.quantities[itemKey];
       return { qty: qty ? format.quantity(qty) : '' };
     }),
   });
+  const close = useCloseGuard(formState.isDirty, onClose);
   const save = handleSubmit((form) => {
     const typed = offers.map(
       ({ itemKey }, index) => [itemKey, form.offers[index]?.qty ?? 0] as const,
@@ -40,7 +42,7 @@ export function OffersSheet({ item, cart, setQuantities, onClose }: OffersSheetP
   return (
     <Sheet
       title={item.name}
-      onClose={onClose}
+      onClose={close}
       footer={<Button label={t('kit.done')} onPress={save} />}
     >
       <Panel>

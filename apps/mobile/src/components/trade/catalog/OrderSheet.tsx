@@ -12,12 +12,13 @@ import { useKhata } from '@/providers/contexts';
 import { saveMapping } from '@/services/trade/mappings';
 import type { Storefront } from '@/services/trade/storefront';
 import { Button } from '../../ui/Button';
-import { Card, Panel } from '../../ui/Card';
+import { Panel } from '../../ui/Card';
 import { Field } from '../../ui/Field';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
+import { LongCard } from '../LongCard';
 import { ShelfLink } from '../mapping/ShelfLink';
-import { TotalLine } from '../TotalLine';
+import { TotalLine } from '../../counter/TotalLine';
 import { timesText } from '../wording';
 import { PriceChange } from './CatalogRow';
 
@@ -48,7 +49,7 @@ export function OrderSheet(props: OrderSheetProps): ReactNode {
         <>
           <TotalLine
             label={t('trade.part.total')}
-            totalPaisa={sumOf(lines, (line) => line.totalPaisa)}
+            value={format.money(sumOf(lines, (line) => line.totalPaisa))}
           />
           <Button
             icon="paper-plane-outline"
@@ -60,8 +61,9 @@ export function OrderSheet(props: OrderSheetProps): ReactNode {
       }
     >
       {children}
-      <Card>
-        {lines.map((line) => (
+      <LongCard
+        items={lines}
+        renderItem={(line) => (
           <View key={line.itemKey}>
             <Row
               title={line.name}
@@ -80,8 +82,8 @@ export function OrderSheet(props: OrderSheetProps): ReactNode {
               onMatch={(shelf) => saveMapping(khata, contactId, line, shelf)}
             />
           </View>
-        ))}
-      </Card>
+        )}
+      />
       <Panel>
         <Field
           label={t('kit.note')}

@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { ProductPickerSheet } from '../../stock/ProductPickerSheet';
 import { ProductTile } from '../../stock/ProductTile';
@@ -35,9 +36,10 @@ export function MatchSheet({ goods, current, onMatch, onClose }: MatchSheetProps
   );
   const [alike] = useState(() => lookalikes(goods, products));
   const [isSearching, setSearching] = useState(!product && alike.length === 0);
-  const { control, handleSubmit, reset } = useSchemaForm(factorFormSchema, {
+  const { control, handleSubmit, reset, formState } = useSchemaForm(factorFormSchema, {
     factor: current ? format.quantity(current.factor) : '',
   });
+  const close = useCloseGuard(formState.isDirty, onClose);
   const offered =
     !product || alike.some(({ id }) => id === product.id) ? alike : [product, ...alike];
 
@@ -60,7 +62,7 @@ export function MatchSheet({ goods, current, onMatch, onClose }: MatchSheetProps
   return (
     <Sheet
       title={t('trade.match.title')}
-      onClose={onClose}
+      onClose={close}
       footer={<Button label={t('kit.save')} disabled={!product} onPress={save} />}
     >
       <Card>

@@ -1,23 +1,34 @@
-import { editFormSchema, editsIn, editsProblem } from '@jorakhata/domain/trade/forms';
+import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
+import {
+  editableLines,
+  editFormSchema,
+  editsIn,
+  editsProblem,
+} from '@jorakhata/domain/trade/forms';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import { isBillTerms } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShelves } from '@/hooks/trade/useShelves';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
-import { requestChange } from '@/services/trade/answers';
+import { matchesFor, requestChange } from '@/services/trade/answers';
+import { checkLines } from '@/services/trade/inspection';
 import { partnerName } from '@/services/trade/wording';
-import { Body } from '../../layout/Page';
+import { CardList } from '../../layout/CardList';
 import { Screen } from '../../layout/Screen';
 import { Button } from '../../ui/Button';
-import { Card, Panel } from '../../ui/Card';
+import { Panel } from '../../ui/Card';
 import { FormField } from '../../ui/FormField';
+import { SearchField } from '../../ui/SearchField';
 import { Text } from '../../ui/Text';
-import { AskedOutcome, LineFields } from './EditRequestParts';
+import { AskedOutcome, LineFields, type NumberedLine } from './EditRequestParts';
+
+const SEARCHED_FROM_LINES = 8;
+const REST = { index: -1 };
 
 export function EditRequestForm(given: { proposal: Proposal }): ReactNode {
   // The request answers the revision that the form was filled from, whatever arrives meanwhile.
@@ -29,7 +40,18 @@ export function EditRequestForm(given: { proposal: Proposal }): ReactNode {
   const navigation = useNavigation();
   const name = useBooks((state) => partnerName(state, proposal));
 
-  const lines = isBillTerms(terms) ? terms.items : [];
+  const shelves = useShelves();
+  const checks = useMemo(
+    () => checkLines(shelves, proposal.terms, matchesFor(shelves, proposal)),
+    [shelves, proposal],
+  );
+  const [lines] = useState(() => editableLines(terms).map((line, index) => ({ ...line, index })));
+  const [query, setQuery] = useState('');
+  const sections = useMemo(() => {
+    const matches = wordMatcher(query);
+    return [{ items: lines.filter((line) => matches(matchKey(line.name))) }, { items: [REST] }];
+  }, [lines, query]);
+
   const { control, handleSubmit, formState } = useSchemaForm(editFormSchema, {
     lines: lines.map((line) => ({
       qty: format.quantity(line.qty),
@@ -52,6 +74,15 @@ export function EditRequestForm(given: { proposal: Proposal }): ReactNode {
     <Screen
       title={t('trade.requestEdit')}
       subtitle={name}
+      header={
+        lines.length >= SEARCHED_FROM_LINES && (
+          <SearchField
+            label={t('trade.catalog.search', { count: lines.length })}
+            value={query}
+            onChangeText={setQuery}
+          />
+        )
+      }
       footer={
         <>
           <AskedOutcome control={control} terms={terms} isSubmitted={formState.isSubmitted} />
@@ -59,38 +90,35 @@ export function EditRequestForm(given: { proposal: Proposal }): ReactNode {
         </>
       }
     >
-      <Body>
-        {lines.length > 0 && (
-          <>
+      <CardList<NumberedLine | typeof REST>
+        sections={sections}
+        keyOf={({ index }) => String(index)}
+        header={
+          lines.length > 0 && (
             <Text size="small" ink="quiet">
               {t('trade.edit.hint')}
             </Text>
-            <Card>
-              {lines.map((line, index) => (
-                <LineFields
-                  key={index}
+          )
+        }
+        renderItem={(line) =>
+          'name' in line ? (
+            <LineFields key={line.index} control={control} line={line} check={checks[line.index]} />
+          ) : (
+            <Panel>
+              {terms.kind === 'entry' && (
+                <FormField
                   control={control}
-                  index={index}
-                  name={line.name}
-                  unit={line.unit}
+                  name="amountPaisa"
+                  kind="amount"
+                  large
+                  label={t('kit.amount')}
                 />
-              ))}
-            </Card>
-          </>
-        )}
-        <Panel>
-          {terms.kind === 'entry' && (
-            <FormField
-              control={control}
-              name="amountPaisa"
-              kind="amount"
-              large
-              label={t('kit.amount')}
-            />
-          )}
-          <FormField control={control} name="note" label={t('trade.edit.note', { name })} />
-        </Panel>
-      </Body>
+              )}
+              <FormField control={control} name="note" label={t('trade.edit.note', { name })} />
+            </Panel>
+          )
+        }
+      />
     </Screen>
   );
 }

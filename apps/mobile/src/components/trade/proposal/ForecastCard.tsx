@@ -3,16 +3,15 @@ import { ONE, type Quantity } from '@jorakhata/domain/money/quantity';
 import { bulkPackOf } from '@jorakhata/domain/stock/packs';
 import type { Product } from '@jorakhata/domain/stock/product';
 import type { Forecast } from '@jorakhata/domain/trade/forecast';
-import { type ReactNode, useState } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { allTimeTotals } from '@/database/selectors';
 import { useShelves } from '@/hooks/trade/useShelves';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import type { Format } from '@/language/format';
-import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { FigureRow } from '../../ui/Row';
+import { LongCard } from '../LongCard';
 import { signedMoney } from '../wording';
 
 interface ForecastCardProps {
@@ -29,7 +28,6 @@ export function ForecastCard({ forecast, children, productLimit }: ForecastCardP
   const format = useFormat();
   const shelves = useShelves();
   const cashPaisa = useBooks((state) => cashOf(allTimeTotals(state)));
-  const [limit, setLimit] = useState(productLimit);
 
   const moved = [...forecast.stock]
     .flatMap(([productId, qty]) => {
@@ -40,38 +38,29 @@ export function ForecastCard({ forecast, children, productLimit }: ForecastCardP
     })
     .sort((a, b) => Number(b.isShort) - Number(a.isShort));
 
+  const { cashPaisa: cashChange, mobilePaisa } = forecast;
+  const rows: ComponentProps<typeof FigureRow>[] = moved.map(
+    ({ product, stockQty, qty, isShort }) => ({
+      label: product.name,
+      ...stockFigures(format, product, stockQty, stockQty + qty),
+      ink: isShort ? 'away' : 'ink',
+    }),
+  );
+  if (mobilePaisa !== 0) {
+    rows.unshift({ label: t('trade.forecast.mobile'), value: signedMoney(format, mobilePaisa) });
+  }
+  if (cashChange !== 0) {
+    const [from, value] = [format.money(cashPaisa), format.money(cashPaisa + cashChange)];
+    rows.unshift({ label: t('trade.forecast.cash'), from, value });
+  }
+
   return (
-    <Card>
-      {children}
-      {forecast.cashPaisa !== 0 && (
-        <FigureRow
-          label={t('trade.forecast.cash')}
-          from={format.money(cashPaisa)}
-          value={format.money(cashPaisa + forecast.cashPaisa)}
-        />
-      )}
-      {forecast.mobilePaisa !== 0 && (
-        <FigureRow
-          label={t('trade.forecast.mobile')}
-          value={signedMoney(format, forecast.mobilePaisa)}
-        />
-      )}
-      {moved.slice(0, limit).map(({ product, stockQty, qty, isShort }) => (
-        <FigureRow
-          key={product.id}
-          label={product.name}
-          {...stockFigures(format, product, stockQty, stockQty + qty)}
-          ink={isShort ? 'away' : 'ink'}
-        />
-      ))}
-      {moved.length > limit && (
-        <Button
-          look="plain"
-          label={t('trade.terms.showAll', { count: moved.length })}
-          onPress={() => setLimit(Infinity)}
-        />
-      )}
-    </Card>
+    <LongCard
+      header={children}
+      items={rows}
+      atFirst={rows.length - moved.length + productLimit}
+      renderItem={(row, index) => <FigureRow key={index} {...row} />}
+    />
   );
 }
 

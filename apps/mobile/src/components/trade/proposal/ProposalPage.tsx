@@ -1,4 +1,5 @@
-import { isBill } from '@jorakhata/domain/documents/document';
+import { isBill, isDealing } from '@jorakhata/domain/documents/document';
+import { obstacleTo } from '@jorakhata/domain/matching/obstacle';
 import type { Match } from '@jorakhata/domain/trade/answers';
 import { stepsOf } from '@jorakhata/domain/trade/changes';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
@@ -11,7 +12,6 @@ import type { ProposalFile } from '@/hooks/trade/useProposal';
 import { useShelves } from '@/hooks/trade/useShelves';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
 import { dotted } from '@/language/dotted';
 import { matchesFor } from '@/services/trade/answers';
@@ -20,9 +20,9 @@ import { partnerName, proposalText } from '@/services/trade/wording';
 import { MastheadTotal } from '../../layout/Masthead';
 import { Body } from '../../layout/Page';
 import { Screen } from '../../layout/Screen';
+import { CorrectionNotice } from '../../matching/CorrectionNotice';
 import { EarlierEntries } from '../../matching/EarlierEntries';
 import { TwinQuestion } from '../../matching/TwinQuestion';
-import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { QueuedNotice } from '../QueuedNotice';
@@ -31,6 +31,7 @@ import { StatusPill } from '../StatusPill';
 import { AnswerButtons } from './AnswerButtons';
 import { AuthorButtons } from './AuthorButtons';
 import { OnwardButtons } from './OnwardButtons';
+import { OriginalCard } from './OriginalCard';
 import { Outlook } from './Outlook';
 import { ShelvedLines } from './ShelvedLines';
 import { StepCard } from './StepCard';
@@ -44,7 +45,6 @@ export function ProposalPage({ file, twin }: { file: ProposalFile; twin?: Propos
   const format = useFormat();
   const today = useToday();
   const shelves = useShelves();
-  const openDocument = useOpenDocument();
   const name = useBooks((state) => partnerName(state, proposal));
   const queued = useBooks((state) => queuedActionOn(state, id));
   const [chosen, setChosen] = useState<Match[]>([]);
@@ -61,11 +61,14 @@ export function ProposalPage({ file, twin }: { file: ProposalFile; twin?: Propos
     <StepCard key={index} step={step} role={role} name={name} />
   ));
   const original = corrected?.original;
+  const mayAccept = !twin && !obstacleTo(file);
 
   let footer = <OnwardButtons file={file} isQueued={isQueued} />;
   if (isAuthoring) footer = <AuthorButtons proposal={proposal} name={name} isQueued={isQueued} />;
   if (isDeciding)
-    footer = <AnswerButtons proposal={proposal} name={name} matches={matches} mayAccept={!twin} />;
+    footer = (
+      <AnswerButtons proposal={proposal} name={name} matches={matches} mayAccept={mayAccept} />
+    );
 
   return (
     <Screen
@@ -85,6 +88,7 @@ export function ProposalPage({ file, twin }: { file: ProposalFile; twin?: Propos
         <Setbacks subjectId={id} />
         <QueuedNotice subjectId={id} />
         {twin && !isQueued && <TwinQuestion proposal={proposal} twin={twin} />}
+        {!twin && !isQueued && <CorrectionNotice file={file} />}
         {cards.slice(0, leadCount)}
         {wasTurnedBack(proposal) && own && terms.kind !== 'order' && (
           <Notice tone="primary" icon="arrow-undo-outline" text={t('trade.undone')} />
@@ -97,16 +101,10 @@ export function ProposalPage({ file, twin }: { file: ProposalFile; twin?: Propos
         {terms.kind === 'startingBalance' && isOpen(proposal) && (
           <EarlierEntries linkId={proposal.linkId} />
         )}
-        {original && (
-          <Button
-            look="tinted"
-            shape="compact"
-            icon="document-text-outline"
-            label={t('trade.terms.original')}
-            onPress={() => openDocument(original)}
-          />
+        {original && isDealing(original) && (
+          <OriginalCard original={original} isReversed={terms.kind === 'reversal'} />
         )}
-        {status === 'sent' && (isDeciding || isAuthoring) && !twin && (
+        {status === 'sent' && (isDeciding || isAuthoring) && mayAccept && (
           <Outlook file={file} matches={matches} />
         )}
         {status === 'accepted' && own && isBill(own) && isBillTerms(terms) && (

@@ -2,6 +2,7 @@ import { noteFormSchema } from '@jorakhata/domain/trade/forms';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
 import { rejectProposal } from '@/services/trade/answers';
@@ -22,7 +23,8 @@ interface RejectSheetProps {
 export function RejectSheet({ proposal, name, onClose }: RejectSheetProps): ReactNode {
   const { t } = useTranslation();
   const khata = useKhata();
-  const { control, handleSubmit } = useSchemaForm(noteFormSchema, { note: '' });
+  const { control, handleSubmit, formState } = useSchemaForm(noteFormSchema, { note: '' });
+  const close = useCloseGuard(formState.isDirty, onClose);
   const usual = (proposal.terms.kind === 'order' ? FOR_ORDERS : FOR_RECORDS)
     .map((reason) => t(`trade.rejecting.${reason}`))
     .map((label) => ({ label, value: label }));
@@ -34,7 +36,7 @@ export function RejectSheet({ proposal, name, onClose }: RejectSheetProps): Reac
   return (
     <Sheet
       title={t('trade.rejecting.title')}
-      onClose={onClose}
+      onClose={close}
       footer={<Button look="away" label={t('trade.reject')} onPress={reject} />}
     >
       <Panel>

@@ -1,13 +1,18 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
-import type { BillTerms } from '@jorakhata/domain/trade/terms';
+import { isAsMade } from '@jorakhata/domain/trade/shelving';
+import type { BillTerms, TradeLine } from '@jorakhata/domain/trade/terms';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useKhata } from '@/providers/contexts';
 import { rematch } from '@/services/trade/answers';
-import { Card, Section } from '../../ui/Card';
+import { Section } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
 import { FigureRow } from '../../ui/Row';
+import { LongCard } from '../LongCard';
 import { ShelfLink } from '../mapping/ShelfLink';
 
 /** Where the partner's goods of an accepted trade went in the user's stock, to be put right. */
@@ -26,8 +31,9 @@ export function ShelvedLines({ bill, terms }: { bill: Bill; terms: BillTerms }):
 
   return (
     <Section title={t('trade.onShelf')}>
-      <Card>
-        {lines.map(({ goods, itemIndex, productId, factor }) => (
+      <LongCard
+        items={lines}
+        renderItem={({ goods, itemIndex, productId, factor }) => (
           <View key={itemIndex}>
             <FigureRow label={goods.name} value={format.quantity(goods.qty, goods.unit)} />
             <ShelfLink
@@ -36,9 +42,28 @@ export function ShelvedLines({ bill, terms }: { bill: Bill; terms: BillTerms }):
               makesProduct={false}
               onMatch={(shelf) => rematch(khata, bill, [{ ...shelf, itemIndex }])}
             />
+            {bill.kind === 'purchase' && <PriceReminder productId={productId} line={goods} />}
           </View>
-        ))}
-      </Card>
+        )}
+      />
     </Section>
+  );
+}
+
+/** A product that a trade made sells at cost until its owner prices it. */
+function PriceReminder({ productId, line }: { productId?: string; line: TradeLine }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const product = useBooks((state) => state.product.get(productId ?? ''));
+  if (!product || !isAsMade(product, line)) return null;
+  const onPress = (): void => navigation.navigate('ProductForm', { productId });
+  return (
+    <View className="px-3.5 pb-3">
+      <Notice
+        icon="pricetag-outline"
+        text={t('trade.line.atCost')}
+        action={{ label: t('trade.line.setPrice'), onPress }}
+      />
+    </View>
   );
 }

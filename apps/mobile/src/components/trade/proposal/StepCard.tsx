@@ -6,11 +6,10 @@ import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { eventText } from '@/services/trade/wording';
-import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
+import { LongCard } from '../LongCard';
 import { ChangeRow } from './ChangeRow';
-import { Quote } from './Quote';
 
 const TILES = {
   send: { name: 'paper-plane-outline', tone: 'primary' },
@@ -39,20 +38,21 @@ export function StepCard({
   const format = useFormat();
   const today = useToday();
   return (
-    <Card>
-      <View className="flex-row items-center gap-3 px-3.5 py-2.5">
-        <IconTile {...TILES[step.action]} />
-        <View className="flex-1 gap-0.5">
-          <Text bold>{eventText(t, step, role, name)}</Text>
-          <Text size="small" ink="quiet">
-            {format.moment(step.at, today)}
-          </Text>
+    <LongCard
+      header={
+        <View className="flex-row items-center gap-3 px-3.5 py-2.5">
+          <IconTile {...TILES[step.action]} />
+          <View className="flex-1 gap-0.5">
+            <Text bold>{eventText(t, step, role, name)}</Text>
+            {step.note ? <Text>{step.note}</Text> : null}
+            <Text size="small" ink="quiet">
+              {format.moment(step.at, today)}
+            </Text>
+          </View>
         </View>
-      </View>
-      {step.note ? <Quote text={step.note} /> : null}
-      {step.changes.map((change, index) => (
-        <ChangeRow key={index} change={change} role={role} />
-      ))}
-    </Card>
+      }
+      items={step.changes}
+      renderItem={(change, index) => <ChangeRow key={index} change={change} role={role} />}
+    />
   );
 }

@@ -1,24 +1,25 @@
 import { agreedChangeOf } from '@jorakhata/domain/matching/outlook';
 import type { Match } from '@jorakhata/domain/trade/answers';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import { isBillTerms } from '@jorakhata/domain/trade/terms';
+import { isBillTerms, type ReturnTerms, type TradeLine } from '@jorakhata/domain/trade/terms';
 import type { TFunction } from 'i18next';
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { dotted } from '@/language/dotted';
-import type { LineCheck } from '@/services/trade/inspection';
+import { concernIn, type LineCheck } from '@/services/trade/inspection';
 import { ownDirection } from '@/services/trade/wording';
 import { balanceLabel } from '../../ledger/wording';
 import { ProductTile } from '../../stock/ProductTile';
-import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { FigureRow, Row } from '../../ui/Row';
+import { LongCard } from '../LongCard';
 import { Quote } from './Quote';
 import { TradeLineRow } from './TradeLineRow';
 
-const LINES_AT_FIRST = 40;
+const LINES_AT_FIRST = 12;
+
+type Line = TradeLine | ReturnTerms['items'][number];
 
 interface TermsCardProps {
   proposal: Proposal;
@@ -31,46 +32,42 @@ export function TermsCard({ proposal, checks, onMatch }: TermsCardProps): ReactN
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const [limit, setLimit] = useState(LINES_AT_FIRST);
   const { terms } = proposal;
-  const count = 'items' in terms ? terms.items.length : 0;
+  const lines: readonly Line[] = 'items' in terms ? terms.items : [];
+  // What needs a look is not left below the fold of a long trade. The order then holds still.
+  const [pressing] = useState(() =>
+    checks.map((check) => checks.length > LINES_AT_FIRST && concernIn([check]) !== undefined),
+  );
+  const placed = [...lines.entries()].sort(
+    ([a], [b]) => Number(pressing[b] ?? false) - Number(pressing[a] ?? false),
+  );
+
+  function renderLine([itemIndex, line]: [number, Line]): ReactElement {
+    if ('reason' in line) {
+      const reason = t(`trade.terms.reason.${line.reason}`);
+      return (
+        <Row
+          key={itemIndex}
+          leading={<ProductTile product={line} />}
+          title={line.name}
+          subtitle={dotted(format.quantity(line.qty, line.unit), reason)}
+          value={format.money(line.totalPaisa)}
+        />
+      );
+    }
+    return (
+      <TradeLineRow
+        key={itemIndex}
+        kind={terms.kind}
+        line={line}
+        check={checks[itemIndex]}
+        onMatch={(shelf) => onMatch({ ...shelf, itemIndex })}
+      />
+    );
+  }
 
   return (
-    <Card>
-      {isBillTerms(terms) &&
-        terms.items
-          .slice(0, limit)
-          .map((line, itemIndex) => (
-            <TradeLineRow
-              key={itemIndex}
-              kind={terms.kind}
-              line={line}
-              check={checks[itemIndex]}
-              onMatch={(shelf) => onMatch({ ...shelf, itemIndex })}
-            />
-          ))}
-      {(terms.kind === 'saleReturn' || terms.kind === 'purchaseReturn') &&
-        terms.items
-          .slice(0, limit)
-          .map((item, index) => (
-            <Row
-              key={index}
-              leading={<ProductTile product={item} />}
-              title={item.name}
-              subtitle={dotted(
-                format.quantity(item.qty, item.unit),
-                t(`trade.terms.reason.${item.reason}`),
-              )}
-              value={format.money(item.totalPaisa)}
-            />
-          ))}
-      {count > limit && (
-        <Button
-          look="plain"
-          label={t('trade.terms.showAll', { count })}
-          onPress={() => setLimit(count)}
-        />
-      )}
+    <LongCard items={placed} atFirst={LINES_AT_FIRST} renderItem={renderLine}>
       {amountsOf(t, proposal).map(([label, amountPaisa]) => (
         <FigureRow key={label} label={label} value={format.money(amountPaisa)} />
       ))}
@@ -81,7 +78,7 @@ export function TermsCard({ proposal, checks, onMatch }: TermsCardProps): ReactN
         <FigureRow label={t('trade.part.reference')} value={terms.reference} />
       ) : null}
       {terms.note ? <Quote text={terms.note} /> : null}
-    </Card>
+    </LongCard>
   );
 }
 
@@ -90,8 +87,9 @@ function amountsOf(t: TFunction, proposal: Proposal): [label: string, amountPais
   if (terms.kind === 'startingBalance') {
     return [[balanceLabel(t, agreedChangeOf(proposal)), Math.abs(terms.balancePaisa)]];
   }
-  if ('direction' in terms) {
-    const mode = terms.kind === 'entry' && t(`ledger.mode.${terms.mode}`);
+  if (terms.kind === 'reversal') return [];
+  if (terms.kind === 'entry') {
+    const mode = t(`ledger.mode.${terms.mode}`);
     return [[dotted(t(`ledger.${ownDirection(terms.direction, role)}`), mode), terms.amountPaisa]];
   }
   const unpaidPaisa = terms.totalPaisa - terms.paidPaisa;
