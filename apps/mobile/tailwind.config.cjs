@@ -8,6 +8,8 @@ module.exports = {
   ],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Or a browser works out fifty variables for every element.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     // The only colours are the palette's roles. The theme provider gives them their values.
     colors: {

@@ -1,8 +1,24 @@
-import { useStore } from 'zustand';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useCallback, useSyncExternalStore } from 'react';
 import type { BooksState } from '@/database/state';
 import { useKhata } from '@/providers/contexts';
 
-/** Subscribes to one slice of the books. Select a stored value or a number, never a new object. */
+/**
+ * Subscribes to one slice of the books. Select a stored value or a number, never a new object.
+ * A covered screen catches up when it is next shown, so a save pays only for what is in view.
+ */
 export function useBooks<Slice>(select: (state: BooksState) => Slice): Slice {
-  return useStore(useKhata().books.state, select);
+  const { state } = useKhata().books;
+  const screen = use(NavigationContext);
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const unsubscribes = [
+        state.subscribe(() => (!screen || screen.isFocused()) && onChange()),
+        screen?.addListener('focus', onChange),
+      ];
+      return () => unsubscribes.forEach((unsubscribe) => unsubscribe?.());
+    },
+    [state, screen],
+  );
+  return useSyncExternalStore(subscribe, () => select(state.getState()));
 }

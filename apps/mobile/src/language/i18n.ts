@@ -15,6 +15,8 @@ export const i18n = createInstance();
 void i18n.init({
   resources: { en: { translation: en }, bn: { translation: bn } },
   lng: 'en',
+  fallbackLng: false,
+  nsSeparator: false,
   initAsync: false,
   interpolation: { escapeValue: false },
 });

@@ -12,17 +12,18 @@ import { HomeScreen } from '@/screens/ledger/HomeScreen';
 import { ShopScreen } from '@/screens/shop/ShopScreen';
 import { ProductsScreen } from '@/screens/stock/ProductsScreen';
 import { InboxScreen } from '@/screens/trade/InboxScreen';
+import { route } from './route';
 
 export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   screenLayout: ({ children }) => <TabScene>{children}</TabScene>,
   tabBar: (props) => <AppTabBar {...props} />,
   screens: {
-    Home: { screen: HomeScreen, linking: '' },
-    Shop: { screen: ShopScreen, linking: 'shop' },
-    Products: { screen: ProductsScreen, linking: 'products' },
-    Inbox: { screen: InboxScreen, linking: 'inbox' },
-    Groups: { screen: GroupsScreen, linking: 'groups' },
+    Home: route(() => HomeScreen, ''),
+    Shop: route(() => ShopScreen, 'shop'),
+    Products: route(() => ProductsScreen, 'products'),
+    Inbox: route(() => InboxScreen, 'inbox'),
+    Groups: route(() => GroupsScreen, 'groups'),
   },
 });
 
@@ -54,7 +55,9 @@ function TabScene({ children }: { children: ReactNode }): ReactNode {
   const aboveBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
   return (
     <SafeAreaInsetsContext value={aboveBar}>
-      <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>{children}</View>
+      <View className={`flex-1 ${useIsFocused() ? '' : 'web:[content-visibility:hidden]'}`}>
+        {children}
+      </View>
     </SafeAreaInsetsContext>
   );
 }

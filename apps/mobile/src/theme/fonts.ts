@@ -12,8 +12,10 @@ export const FONT_FILES = {
   ...Ionicons.font,
 };
 
+export type Script = 'latin' | 'bangla';
+
 /** Inter has neither Bangla letters nor ৳. Noto Sans Bengali has those, and Latin letters too. */
-export function fontFamily(script: 'latin' | 'bangla', isBold = false): string {
+export function fontFamily(script: Script, isBold = false): string {
   return `${script === 'latin' ? 'Inter' : 'NotoSansBengali'}_${isBold ? '600SemiBold' : '400Regular'}`;
 }
 

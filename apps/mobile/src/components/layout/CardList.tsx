@@ -22,9 +22,17 @@ interface CardListProps<Item> {
   onEndReached?: () => void;
 }
 
-type Cell<Item> = { title: string } | { item: Item; isFirst: boolean; isLast: boolean };
+interface RowCell<Item> {
+  item: Item;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+type Cell<Item> = { title: string } | RowCell<Item>;
 
 const PADDING = { paddingHorizontal: 16, paddingBottom: 80 };
+/** FlashList keeps twice this drawn beyond the edges, which is about four rows. */
+const DRAW_DISTANCE = 125;
 
 /** A list of any length, drawn as one card per section. */
 export function CardList<Item>({
@@ -35,34 +43,51 @@ export function CardList<Item>({
   empty,
   onEndReached,
 }: CardListProps<Item>): ReactNode {
-  const cells = useCommitted(useMemo(() => (sections ?? []).flatMap(cellsOf), [sections]));
+  const cells = useMemo(() => sections?.flatMap(cellsOf), [sections]);
+  const rows = useCommitted(
+    useMemo(
+      () => ({
+        data: cells,
+        renderItem: ({ item: cell }: { item: Cell<Item> }) =>
+          'item' in cell ? (
+            <CardRow {...cell} renderItem={renderItem} />
+          ) : (
+            <View className="pt-3">
+              <SectionTitle>{cell.title}</SectionTitle>
+            </View>
+          ),
+      }),
+      [cells, renderItem],
+    ),
+  );
   return (
     <FlashList
-      data={cells}
+      {...rows}
       keyExtractor={(cell, index) => ('item' in cell ? keyOf(cell.item) : `title ${index}`)}
       getItemType={(cell) => ('item' in cell ? 'row' : 'title')}
-      renderItem={({ item: cell }) =>
-        'item' in cell ? (
-          <View className={cell.isFirst ? 'pt-2' : ''}>
-            <View
-              className={`overflow-hidden bg-card ${cell.isFirst ? 'rounded-t-2xl' : 'border-t border-line'} ${cell.isLast ? 'rounded-b-2xl' : ''}`}
-            >
-              {renderItem(cell.item)}
-            </View>
-          </View>
-        ) : (
-          <View className="pt-3">
-            <SectionTitle>{cell.title}</SectionTitle>
-          </View>
-        )
-      }
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={<View className={header ? 'gap-2 pt-3' : 'pt-1'}>{header}</View>}
-      ListEmptyComponent={<View>{sections ? empty : <Spinner />}</View>}
+      ListEmptyComponent={<View>{rows.data ? empty : <Spinner />}</View>}
       onEndReached={onEndReached}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={PADDING}
     />
+  );
+}
+
+function CardRow<Item>({
+  item,
+  isFirst,
+  isLast,
+  renderItem,
+}: RowCell<Item> & Pick<CardListProps<Item>, 'renderItem'>): ReactNode {
+  return (
+    <View
+      className={`overflow-hidden bg-card ${isFirst ? 'mt-2 rounded-t-2xl' : 'border-t border-line'} ${isLast ? 'rounded-b-2xl' : ''}`}
+    >
+      {renderItem(item)}
+    </View>
   );
 }
 

@@ -1,9 +1,37 @@
 import { Fragment, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextStyle,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import type { Ink } from '@/theme/colours';
-import { fontFamily, hasBangla } from '@/theme/fonts';
+import { fontFamily, hasBangla, type Script } from '@/theme/fonts';
 
-const SIZES = { caption: 12, small: 13, body: 15, lead: 17, title: 20, figure: 28 };
+type Faces = Record<'regular' | 'bold', TextStyle>;
+
+function faces(script: Script, metrics?: TextStyle): Faces {
+  return StyleSheet.create({
+    regular: { ...metrics, fontFamily: fontFamily(script) },
+    bold: { ...metrics, fontFamily: fontFamily(script, true) },
+  });
+}
+
+function sized(fontSize: number): Record<Script, Faces> {
+  return {
+    latin: faces('latin', { fontSize, lineHeight: Math.round(fontSize * 1.35) }),
+    bangla: faces('bangla', { fontSize, lineHeight: Math.round(fontSize * 1.55) }),
+  };
+}
+
+const SIZES = {
+  caption: sized(12),
+  small: sized(13),
+  body: sized(15),
+  lead: sized(17),
+  title: sized(20),
+  figure: sized(28),
+};
 
 const INK_CLASS: Record<Ink, string> = {
   ink: 'text-ink',
@@ -17,6 +45,7 @@ const INK_CLASS: Record<Ink, string> = {
 
 export const MAX_FONT_SCALE = 1.5;
 const TAKA = '৳';
+const TAKA_FACES = faces('bangla');
 
 export interface TextProps extends Omit<NativeTextProps, 'children' | 'style'> {
   /** One string, so that its script can choose the font and the line height. */
@@ -34,27 +63,26 @@ export function Text({
   className = '',
   ...rest
 }: TextProps): ReactNode {
-  const isBangla = hasBangla(children);
-  const fontSize = SIZES[size];
-  const lineHeight = Math.round(fontSize * (isBangla ? 1.55 : 1.35));
+  const script = hasBangla(children) ? 'bangla' : 'latin';
+  const weight = bold ? 'bold' : 'regular';
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={`${INK_CLASS[ink]} ${className}`}
-      style={{ fontSize, lineHeight, fontFamily: fontFamily(isBangla ? 'bangla' : 'latin', bold) }}
+      style={SIZES[size][script][weight]}
       {...rest}
     >
-      {isBangla || !children.includes(TAKA) ? children : withTakaSigns(children, bold)}
+      {script === 'latin' && children.includes(TAKA)
+        ? withTakaSigns(children, TAKA_FACES[weight])
+        : children}
     </NativeText>
   );
 }
 
-function withTakaSigns(text: string, bold: boolean | undefined): ReactNode {
+function withTakaSigns(text: string, face: TextStyle): ReactNode {
   return text.split(TAKA).map((part, index) => (
     <Fragment key={index}>
-      {index > 0 && (
-        <NativeText style={{ fontFamily: fontFamily('bangla', bold) }}>{TAKA}</NativeText>
-      )}
+      {index > 0 && <NativeText style={face}>{TAKA}</NativeText>}
       {part}
     </Fragment>
   ));

@@ -2,6 +2,7 @@ import { BillFormScreen } from '@/screens/counter/BillFormScreen';
 import { BillsScreen } from '@/screens/counter/BillsScreen';
 import { ReceiptScreen } from '@/screens/counter/ReceiptScreen';
 import { ReturnFormScreen } from '@/screens/counter/ReturnFormScreen';
+import { route } from '../route';
 
 const kind = (text: string): 'sale' | 'purchase' => (text === 'purchase' ? text : 'sale');
 const scan = (text: string): boolean => text === 'true';
@@ -9,14 +10,14 @@ const scan = (text: string): boolean => text === 'true';
 const dropped = (): undefined => undefined;
 
 export const counterRoutes = {
-  BillForm: {
-    screen: BillFormScreen,
-    linking: { path: 'bill/:kind', parse: { kind, scan, wanted: dropped } },
-  },
-  Bills: { screen: BillsScreen, linking: { path: 'bills/:kind', parse: { kind } } },
-  Receipt: {
-    screen: ReceiptScreen,
-    linking: { path: 'receipt/:documentId', parse: { settled: dropped, scan } },
-  },
-  ReturnForm: { screen: ReturnFormScreen, linking: 'return/:billId' },
+  BillForm: route(() => BillFormScreen, {
+    path: 'bill/:kind',
+    parse: { kind, scan, wanted: dropped },
+  }),
+  Bills: route(() => BillsScreen, { path: 'bills/:kind', parse: { kind } }),
+  Receipt: route(() => ReceiptScreen, {
+    path: 'receipt/:documentId',
+    parse: { settled: dropped, scan },
+  }),
+  ReturnForm: route(() => ReturnFormScreen, 'return/:billId'),
 };

@@ -3,14 +3,15 @@ import { GroupMemberScreen } from '@/screens/groups/GroupMemberScreen';
 import { GroupScreen } from '@/screens/groups/GroupScreen';
 import { GroupSettlementScreen } from '@/screens/groups/GroupSettlementScreen';
 import { NewGroupScreen } from '@/screens/groups/NewGroupScreen';
+import { route } from '../route';
 
 export const groupRoutes = {
-  NewGroup: { screen: NewGroupScreen, linking: 'new-group' },
-  Group: { screen: GroupScreen, linking: 'group/:groupId' },
-  GroupMember: { screen: GroupMemberScreen, linking: 'group/:groupId/member' },
-  GroupExpense: { screen: GroupExpenseScreen, linking: 'group/:groupId/expense' },
-  GroupSettlement: {
-    screen: GroupSettlementScreen,
-    linking: { path: 'group/:groupId/settlement', parse: { amountPaisa: Number } },
-  },
+  NewGroup: route(() => NewGroupScreen, 'new-group'),
+  Group: route(() => GroupScreen, 'group/:groupId'),
+  GroupMember: route(() => GroupMemberScreen, 'group/:groupId/member'),
+  GroupExpense: route(() => GroupExpenseScreen, 'group/:groupId/expense'),
+  GroupSettlement: route(() => GroupSettlementScreen, {
+    path: 'group/:groupId/settlement',
+    parse: { amountPaisa: Number },
+  }),
 };

@@ -1,7 +1,8 @@
 import { ImportProductsScreen } from '@/screens/import/ImportProductsScreen';
 import { StarterProductsScreen } from '@/screens/import/StarterProductsScreen';
+import { route } from '../route';
 
 export const importRoutes = {
-  ImportProducts: { screen: ImportProductsScreen, linking: 'import' },
-  StarterProducts: { screen: StarterProductsScreen, linking: 'starter-products' },
+  ImportProducts: route(() => ImportProductsScreen, 'import'),
+  StarterProducts: route(() => StarterProductsScreen, 'starter-products'),
 };

@@ -5,13 +5,14 @@ import { NewEntryScreen } from '@/screens/ledger/NewEntryScreen';
 import { FixEntryScreen } from '@/screens/review/FixEntryScreen';
 import { ReviewScreen } from '@/screens/review/ReviewScreen';
 import { VoiceEntryScreen } from '@/screens/voice/VoiceEntryScreen';
+import { route } from '../route';
 
 export const ledgerRoutes = {
-  ContactForm: { screen: ContactFormScreen, linking: 'contact-form' },
-  ContactLedger: { screen: ContactLedgerScreen, linking: 'contact/:contactId' },
-  NewEntry: { screen: NewEntryScreen, linking: 'contact/:contactId/entry/:direction' },
-  EditEntry: { screen: EditEntryScreen, linking: 'entry/:documentId' },
-  VoiceEntry: { screen: VoiceEntryScreen, linking: 'voice' },
-  Review: { screen: ReviewScreen, linking: 'review' },
-  FixEntry: { screen: FixEntryScreen, linking: 'review/:itemKey' },
+  ContactForm: route(() => ContactFormScreen, 'contact-form'),
+  ContactLedger: route(() => ContactLedgerScreen, 'contact/:contactId'),
+  NewEntry: route(() => NewEntryScreen, 'contact/:contactId/entry/:direction'),
+  EditEntry: route(() => EditEntryScreen, 'entry/:documentId'),
+  VoiceEntry: route(() => VoiceEntryScreen, 'voice'),
+  Review: route(() => ReviewScreen, 'review'),
+  FixEntry: route(() => FixEntryScreen, 'review/:itemKey'),
 };

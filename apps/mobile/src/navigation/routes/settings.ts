@@ -1,7 +1,8 @@
 import { NamesScreen } from '@/screens/settings/NamesScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { route } from '../route';
 
 export const settingsRoutes = {
-  Settings: { screen: SettingsScreen, linking: 'settings' },
-  Names: { screen: NamesScreen, linking: 'settings/names' },
+  Settings: route(() => SettingsScreen, 'settings'),
+  Names: route(() => NamesScreen, 'settings/names'),
 };

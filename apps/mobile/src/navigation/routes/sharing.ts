@@ -1,5 +1,6 @@
 import { SharedLinksScreen } from '@/screens/sharing/SharedLinksScreen';
+import { route } from '../route';
 
 export const sharingRoutes = {
-  SharedLinks: { screen: SharedLinksScreen, linking: 'shared-links' },
+  SharedLinks: route(() => SharedLinksScreen, 'shared-links'),
 };

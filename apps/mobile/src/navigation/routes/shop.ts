@@ -4,12 +4,13 @@ import { CashboxScreen } from '@/screens/shop/CashboxScreen';
 import { CashDayScreen } from '@/screens/shop/CashDayScreen';
 import { ExpenseFormScreen } from '@/screens/shop/ExpenseFormScreen';
 import { ExpensesScreen } from '@/screens/shop/ExpensesScreen';
+import { route } from '../route';
 
 export const shopRoutes = {
-  Expenses: { screen: ExpensesScreen, linking: 'expenses' },
-  ExpenseForm: { screen: ExpenseFormScreen, linking: 'expense' },
-  Cashbox: { screen: CashboxScreen, linking: 'cashbox' },
-  CashDay: { screen: CashDayScreen, linking: 'cashbox/:day' },
-  CashAdjustment: { screen: CashAdjustmentScreen, linking: 'cash-adjustment' },
-  Labels: { screen: LabelsScreen, linking: 'labels' },
+  Expenses: route(() => ExpensesScreen, 'expenses'),
+  ExpenseForm: route(() => ExpenseFormScreen, 'expense'),
+  Cashbox: route(() => CashboxScreen, 'cashbox'),
+  CashDay: route(() => CashDayScreen, 'cashbox/:day'),
+  CashAdjustment: route(() => CashAdjustmentScreen, 'cash-adjustment'),
+  Labels: route(() => LabelsScreen, 'labels'),
 };

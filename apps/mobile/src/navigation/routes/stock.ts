@@ -4,12 +4,13 @@ import { ReorderScreen } from '@/screens/stock/ReorderScreen';
 import { StockRecordScreen } from '@/screens/stock/StockRecordScreen';
 import { StockTakeReviewScreen } from '@/screens/stock/StockTakeReviewScreen';
 import { StockTakeScreen } from '@/screens/stock/StockTakeScreen';
+import { route } from '../route';
 
 export const stockRoutes = {
-  Product: { screen: ProductScreen, linking: 'product/:productId' },
-  ProductForm: { screen: ProductFormScreen, linking: 'product-form' },
-  StockRecord: { screen: StockRecordScreen, linking: 'stock-record/:documentId' },
-  StockTake: { screen: StockTakeScreen, linking: 'stock-take' },
-  StockTakeReview: { screen: StockTakeReviewScreen, linking: 'stock-take/differences' },
-  Reorder: { screen: ReorderScreen, linking: 'reorder' },
+  Product: route(() => ProductScreen, 'product/:productId'),
+  ProductForm: route(() => ProductFormScreen, 'product-form'),
+  StockRecord: route(() => StockRecordScreen, 'stock-record/:documentId'),
+  StockTake: route(() => StockTakeScreen, 'stock-take'),
+  StockTakeReview: route(() => StockTakeReviewScreen, 'stock-take/differences'),
+  Reorder: route(() => ReorderScreen, 'reorder'),
 };

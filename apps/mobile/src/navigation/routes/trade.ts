@@ -6,14 +6,15 @@ import { MappingsScreen } from '@/screens/trade/MappingsScreen';
 import { ProposalScreen } from '@/screens/trade/ProposalScreen';
 import { PublishCatalogScreen } from '@/screens/trade/PublishCatalogScreen';
 import { RequestEditScreen } from '@/screens/trade/RequestEditScreen';
+import { route } from '../route';
 
 export const tradeRoutes = {
-  LinkContact: { screen: LinkContactScreen, linking: 'contact/:contactId/link' },
-  Mappings: { screen: MappingsScreen, linking: 'contact/:contactId/products' },
-  Catalog: { screen: CatalogScreen, linking: 'contact/:contactId/catalog' },
-  PublishCatalog: { screen: PublishCatalogScreen, linking: 'publish' },
-  CatalogPreview: { screen: CatalogPreviewScreen, linking: 'publish/preview' },
-  Proposal: { screen: ProposalScreen, linking: 'order/:proposalId' },
-  RequestEdit: { screen: RequestEditScreen, linking: 'order/:proposalId/edit' },
-  AcceptSeveral: { screen: AcceptSeveralScreen, linking: 'accept-several' },
+  LinkContact: route(() => LinkContactScreen, 'contact/:contactId/link'),
+  Mappings: route(() => MappingsScreen, 'contact/:contactId/products'),
+  Catalog: route(() => CatalogScreen, 'contact/:contactId/catalog'),
+  PublishCatalog: route(() => PublishCatalogScreen, 'publish'),
+  CatalogPreview: route(() => CatalogPreviewScreen, 'publish/preview'),
+  Proposal: route(() => ProposalScreen, 'order/:proposalId'),
+  RequestEdit: route(() => RequestEditScreen, 'order/:proposalId/edit'),
+  AcceptSeveral: route(() => AcceptSeveralScreen, 'accept-several'),
 };

@@ -55,7 +55,7 @@ export function StackCard({ isTop, onBack, children }: StackCardProps): ReactNod
         pointerEvents={isTop ? 'auto' : 'none'}
         style={[StyleSheet.absoluteFill, slid]}
       >
-        <View className={`flex-1 bg-page ${isTop ? '' : 'web:invisible'}`}>
+        <View className={`flex-1 bg-page ${isTop ? '' : 'web:[content-visibility:hidden]'}`}>
           <FaultBoundary crashes={crashes} onBack={onBack}>
             {children}
           </FaultBoundary>
