@@ -3,6 +3,7 @@ import type { Group } from '@jorakhata/domain/groups/records';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useConfirm, useKhata } from '@/providers/contexts';
 import { answerMembership, renameGroup } from '@/services/groups/groups';
@@ -66,7 +67,10 @@ export function GroupMenu({
 function RenameSheet({ group, onClose }: { group: Group; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const khata = useKhata();
-  const { control, handleSubmit } = useSchemaForm(groupNameFormSchema, { name: group.name });
+  const { control, handleSubmit, formState } = useSchemaForm(groupNameFormSchema, {
+    name: group.name,
+  });
+  const close = useCloseGuard(formState.isDirty, onClose);
   const save = handleSubmit(async ({ name }) => {
     await renameGroup(khata, group.id, name);
     onClose();
@@ -74,7 +78,7 @@ function RenameSheet({ group, onClose }: { group: Group; onClose: () => void }):
   return (
     <Sheet
       title={t('groups.rename')}
-      onClose={onClose}
+      onClose={close}
       footer={<Button label={t('kit.save')} onPress={save} />}
     >
       <FormField control={control} name="name" label={t('groups.name')} autoFocus />
