@@ -31,7 +31,8 @@ const EMPTY_ROOT: Root = {
   nextPageId: 1,
   litter: { pageIds: [], journalAfter: 0 },
 };
-const FOLD_AFTER_COMMITS = 48;
+/** About fifteen sales at the till, which also keeps the cart after each change. */
+const FOLD_AFTER_COMMITS = 96;
 const FOLD_AFTER_CHARS = 200_000;
 const MAX_NAMED_PAGES = 10_000;
 

@@ -46,7 +46,7 @@ async function crossingsOf(
 
     if (alertStateOf(before.product.get(id) ?? {}, levelOf(before, id)) === 'armed') {
       crossed.push(product);
-    } else if (was !== stock) {
+    } else if (was !== stock && after.position.cursor !== before.position.cursor) {
       // One pull can bring both the restocking and the sales that used it up.
       const moves = await movesOf(books, id, { since: (was?.lastMovedAt ?? -1) + 1 });
       const arrived = moves.filter(({ occurredAt }) => occurredAt <= stock.lastMovedAt);
