@@ -1,7 +1,8 @@
 import { exec } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
+import { basename } from 'node:path';
 import { promisify } from 'node:util';
-import { expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { TEST_LOGINS } from '../../dev/demo/logins';
 
 async function sourceMapsAfter(command, folder) {
@@ -19,11 +20,31 @@ function expectOnlyWhatShips({ sources, sourcesContent }, landmark) {
   for (const { phone } of Object.values(TEST_LOGINS)) expect(code.includes(phone)).toBe(false);
 }
 
-test('the iOS and Android bundles hold the real adapters and nothing from dev/', async () => {
-  const maps = await sourceMapsAfter('npm run bundle', 'apps/mobile/dist');
-  expect(maps).toHaveLength(2);
-  for (const map of maps) expectOnlyWhatShips(map, 'device/real-device.ts');
-}, 900_000);
+describe('the iOS and Android bundles', () => {
+  let maps;
+  beforeAll(async () => {
+    maps = await sourceMapsAfter('npm run bundle', 'apps/mobile/dist');
+    expect(maps).toHaveLength(2);
+  }, 1_800_000);
+
+  test('hold the real adapters and nothing from dev/', () => {
+    for (const map of maps) expectOnlyWhatShips(map, 'device/real-device.ts');
+  });
+
+  test('carry only the fonts and the icon set in use', () => {
+    for (const { sources } of maps) {
+      const fonts = sources.filter((source) => /\.[ot]tf$|\/glyphmaps\//.test(source));
+      expect(fonts.map((font) => basename(font)).sort()).toEqual([
+        'Inter_400Regular.ttf',
+        'Inter_600SemiBold.ttf',
+        'Ionicons.json',
+        'Ionicons.ttf',
+        'NotoSansBengali_400Regular.ttf',
+        'NotoSansBengali_600SemiBold.ttf',
+      ]);
+    }
+  });
+});
 
 test('the built server holds the real SMS gateway and nothing from dev/', async () => {
   const maps = await sourceMapsAfter('npm run build', 'apps/server/dist');

@@ -1,0 +1,104 @@
+import { beforeAll, expect, jest, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { readdirSync } from 'node:fs';
+import { getWarnings } from 'react-native-css-interop/test';
+import { Tabs } from '@/navigation/Tabs';
+import { launchSignedIn, sees, t } from './support/app';
+import { fullBooks, OIL } from './support/full-books';
+
+const tables = readdirSync('src/navigation/routes').flatMap((file) =>
+  Object.values(jest.requireActual(`@/navigation/routes/${file}`)),
+);
+const ROUTES = Object.assign({}, Tabs.config.screens, ...tables);
+
+/** What each screen must show, and which of the books' ids its link takes where there is a choice. */
+const SCREENS = {
+  Home: { shows: ['Rahim Store', 'Karim', '৳250'] },
+  Shop: { shows: [t('shop.cashInHand'), '৳1,510'] },
+  Products: { shows: [t('stock.add'), OIL] },
+  Inbox: { shows: ['Haji Traders', '৳340'] },
+  Groups: { shows: ['Green Road mess', '৳300'] },
+
+  ContactForm: { shows: [t('ledger.contact.opening')] },
+  ContactLedger: { contactId: 'supplierId', shows: ['Haji Traders', '৳510', '৳340'] },
+  NewEntry: { contactId: 'karimId', shows: ['Karim', t('kit.amount')] },
+  EditEntry: { documentId: 'entryId', shows: ['Karim', t('kit.amount')] },
+  VoiceEntry: { shows: [t('voice.hold')] },
+  Review: { shows: [t('review.title'), '৳75'] },
+  FixEntry: { shows: ['Karim', t('kit.amount')] },
+
+  Expenses: { shows: [t('shop.thisMonth'), 'Transport'] },
+  ExpenseForm: { shows: [t('kit.amount'), 'Transport'] },
+  Cashbox: { shows: [t('shop.in', { amount: '৳1,890' })] },
+  CashDay: { shows: [t('shop.dayStart'), '৳80'] },
+  CashAdjustment: { shows: [t('shop.adjust'), t('kit.save')] },
+  Labels: { shows: [OIL, '8941100500392'] },
+
+  BillForm: { shows: [t('counter.sale.new'), OIL] },
+  Bills: { shows: [t('counter.sale.list'), 'Karim'] },
+  Receipt: { documentId: 'billId', shows: [OIL, '৳1,890'] },
+  ReturnForm: { shows: [t('counter.returnTitle'), OIL] },
+
+  Product: { shows: [OIL, t('stock.page.moves')] },
+  ProductForm: { shows: [t('stock.form.new')] },
+  StockRecord: { documentId: 'countId', shows: [t('stock.record.count'), OIL] },
+  StockTake: { shows: [t('stock.take.progress', { count: 1, total: 1 }), OIL] },
+  StockTakeReview: { shows: [t('stock.take.differences'), OIL] },
+  Reorder: { shows: [t('stock.reorder.title'), OIL] },
+  ImportProducts: { shows: [t('importing.choose')] },
+  StarterProducts: { shows: [t('importing.starter.title'), 'rice'] },
+
+  LinkContact: {
+    contactId: 'supplierId',
+    shows: [t('trade.link.active', { name: 'Haji Traders' })],
+  },
+  Mappings: { contactId: 'supplierId', shows: [t('trade.match.list'), OIL] },
+  Catalog: { contactId: 'supplierId', shows: [OIL, '৳170'] },
+  PublishCatalog: { shows: [t('trade.publish.switch'), OIL] },
+  CatalogPreview: { shows: [t('trade.publish.preview'), OIL] },
+  Proposal: { shows: [OIL, '৳340'] },
+  RequestEdit: { shows: [t('trade.requestEdit'), OIL] },
+  AcceptSeveral: { shows: [t('trade.several.all'), 'Haji Traders'] },
+  AgreedRecord: { documentId: 'agreedId', shows: ['Haji Traders', '৳300'] },
+  CorrectAmount: { documentId: 'agreedId', shows: [t('matching.correct.amountTitle'), '৳300'] },
+  StartingBalance: { contactId: 'supplierId', shows: [t('matching.start.title'), 'Haji Traders'] },
+
+  NewGroup: { shows: [t('groups.othersHint')] },
+  Group: { shows: ['Babul', '৳600'] },
+  GroupMember: { shows: ['Green Road mess', t('groups.invitePhone')] },
+  GroupExpense: { shows: ['Babul', t('kit.amount')] },
+  GroupSettlement: { shows: ['Babul', t('kit.amount')] },
+
+  SharedLinks: { shows: [t('sharing.links'), 'Karim'] },
+  Settings: { shows: [t('settings.thisPhone'), 'Rahim Store'] },
+  Names: { shows: [t('welcome.businessHint')] },
+};
+
+/** A phone draws text only inside `Text`. The testing library's own check fails under React 19. */
+function looseText(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(looseText);
+}
+
+let books;
+beforeAll(async () => {
+  books = { ...(await fullBooks()), kind: 'sale', direction: 'got' };
+});
+
+test('every route has its case', () => {
+  expect(Object.keys(SCREENS).sort()).toEqual(Object.keys(ROUTES).sort());
+});
+
+test.each(Object.entries(SCREENS))('%s opens by its link', async (name, { shows, ...chosen }) => {
+  const { linking } = ROUTES[name];
+  const path = (linking.path ?? linking).replace(/:(\w+)/g, (_, param) =>
+    encodeURIComponent(books[chosen[param] ?? param]),
+  );
+  await launchSignedIn(books.shop, path);
+
+  for (const text of shows) await sees(text);
+  expect(screen.queryByText(t('kit.missing.title'))).toBeNull();
+  expect(looseText(screen.toJSON())).toEqual([]);
+  // These are the classes that it used and that a phone cannot draw.
+  expect([...getWarnings().keys()]).toEqual([]);
+});

@@ -1,0 +1,49 @@
+import { expect, jest, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { hide } from 'expo-splash-screen';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { connect } from '@/services/api';
+import { choose } from '@/services/preferences';
+import { coloursFor } from '@/theme/colours';
+import { freshNumber, newShopAt, sessionAt } from '../../../dev/acting/new-shop';
+import { nodeDevice } from '../../../dev/stand-ins/node-device';
+import { openNodePhone } from '../../../dev/stand-ins/node-phone';
+import { API_URL, fill, launch, launchSignedIn, sees, t, tap } from './support/app';
+
+jest.mock('expo-splash-screen');
+
+test('a new user goes from the splash screen to Home, by number, code and name', async () => {
+  launch(nodeDevice(API_URL));
+  expect(hide).not.toHaveBeenCalled();
+  const number = freshNumber();
+  await fill(t('welcome.phone'), number);
+  await tap(t('welcome.sendCode'));
+  await sees(t('welcome.resend'));
+  expect(hide).toHaveBeenCalled();
+
+  const sent = await connect(API_URL)({ method: 'GET', path: '/dev/sms' });
+  const [code] = /\d{6}/.exec(sent.find(({ to }) => to === number).text);
+  await fill(t('welcome.code'), code);
+  await fill(t('welcome.name'), 'Abdur Rahim');
+  await tap(t('welcome.start'));
+  const [invitation] = await sees(t('ledger.empty.title'));
+  expect(invitation).toHaveStyle({ color: coloursFor('light').ink, textAlign: 'center' });
+});
+
+test('books that cannot be fetched yet say what they wait for', async () => {
+  const outage = createServer((_, reply) => reply.writeHead(503).end());
+  await once(outage.unref().listen(0, '127.0.0.1'), 'listening');
+  const device = nodeDevice(`http://127.0.0.1:${outage.address().port}`);
+  await launchSignedIn(await openNodePhone(device, await sessionAt(API_URL, freshNumber())));
+  expect(await screen.findByText(t('welcome.restorePaused'))).toBeOnTheScreen();
+  outage.close();
+});
+
+test('a locked app shows the lock and none of the books', async () => {
+  const shop = await newShopAt(API_URL);
+  await choose(shop, { lockEnabled: true });
+  await launchSignedIn(shop);
+  await sees(t('settings.lockedBody'));
+  expect(screen.queryByText('Rahim Store', { includeHiddenElements: true })).toBeNull();
+});
