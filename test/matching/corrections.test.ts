@@ -1,13 +1,31 @@
+import { obstacleTo } from '@jorakhata/domain/matching/obstacle';
 import { describe, expect, test } from 'vitest';
 import { correctionsOf, ledgerOf } from '@/database/history';
 import { correctByAmount, reverse } from '@/services/matching/corrections';
 import { rejectProposal } from '@/services/trade/answers';
 import { openMarket } from '../support/market';
-import { cash, enter, refusalCodes, taka } from '../support/phones';
+import { cash, enter, type Phone, refusalCodes, taka } from '../support/phones';
 import { MATCHED, partners } from './pair';
-import { agree, cost, profit, proposalOn, record, sendBack, stock } from './partners';
+import { agree, cost, documentOn, profit, proposalOn, record, sendBack, stock } from './partners';
 
 const market = openMarket();
+
+const twice = (code: string) => [code, code];
+
+/** What each phone's own books say stands in the way of a correction. */
+const obstaclesOn = (phones: Phone[], id: string, originalId: string) =>
+  Promise.all(
+    phones.map(async (phone) =>
+      obstacleTo({
+        proposal: await proposalOn(phone, id),
+        own: await documentOn(phone, id),
+        corrected: {
+          original: await documentOn(phone, originalId),
+          corrections: await correctionsOf(phone.books, originalId),
+        },
+      }),
+    ),
+  );
 
 test('a payment reaches the other book with its mode and reference, and only on accepting', async () => {
   const { shop, supplier, supplierId, shopId, sync, debts } = await partners(market);
@@ -46,7 +64,10 @@ describe('the cap on returns', () => {
     const { shop, supplier, kilos, sacks, purchase, sync, debts, badges } = await partners(market);
     const bill = await agree(shop, supplier, await record(shop, purchase()));
     const [first, second] = [await sendBack(shop, bill, 0, 75), await sendBack(shop, bill, 0, 50)];
+    await sync();
+    expect(await obstaclesOn([shop, supplier], second, bill)).toEqual([undefined, undefined]);
     await agree(shop, supplier, first);
+    expect(await obstaclesOn([shop, supplier], second, bill)).toEqual(twice('overReturned'));
     await agree(shop, supplier, second);
     expect(refusalCodes(supplier)).toEqual(['overReturned']);
     expect([debts(), stock(supplier, sacks)]).toEqual([[1700, 1700], 29.5]);
@@ -109,6 +130,7 @@ describe('a reversal', () => {
     const bill = await agree(shop, supplier, await record(shop, purchase()));
     const reversal = await reverse(supplier, bill);
     await agree(shop, supplier, await sendBack(shop, bill, 0, 50));
+    expect(await obstaclesOn([shop, supplier], reversal, bill)).toEqual(twice('alreadyCorrected'));
     await agree(supplier, shop, reversal);
     expect([refusalCodes(shop), debts()]).toEqual([['alreadyCorrected'], [3400, 3400]]);
     await expect(reverse(shop, bill)).rejects.toMatchObject({ code: 'alreadyCorrected' });
@@ -123,6 +145,7 @@ describe('a reversal', () => {
       mode: 'none',
     });
     await agree(supplier, shop, await reverse(supplier, bill));
+    expect(await obstaclesOn([shop, supplier], discount, bill)).toEqual(twice('alreadyCorrected'));
     await agree(shop, supplier, discount);
     expect([refusalCodes(supplier), debts()]).toEqual([['alreadyCorrected'], [0, 0]]);
   });

@@ -23,7 +23,7 @@ export async function saySame(phone: Phone, id: string) {
 }
 
 /** A shop with 20 kg of rice and a supplier with 30 sacks, in each other's books but not linked. */
-export async function strangers(market: ReturnType<typeof openMarket>) {
+export async function strangers(market: Pick<ReturnType<typeof openMarket>, 'shop'>) {
   const [shop, supplier] = await Promise.all([market.shop(), market.shop('Haji Traders')]);
   const supplierId = await addContact(shop, {
     name: 'Haji',

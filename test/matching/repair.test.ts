@@ -1,4 +1,5 @@
 import { Client } from 'pg';
+import { pino } from 'pino';
 import { expect, test, vi } from 'vitest';
 import { ledgerOf } from '@/database/history';
 import { act } from '@/services/action';
@@ -10,9 +11,22 @@ import { type Network, perfectNetwork } from '../../dev/stand-ins/node-phone';
 import { openMarket } from '../support/market';
 import { cash, due, enter, refusalCodes, restart, stateOf, syncAll, taka } from '../support/phones';
 import { MATCHED, partners, strangers } from './pair';
-import { agree, documentOn, proposalOn, record, stock, today, waiting } from './partners';
+import {
+  agree,
+  billOf,
+  documentOn,
+  proposalOn,
+  record,
+  stock,
+  stockUp,
+  today,
+  waiting,
+} from './partners';
 
-const market = openMarket();
+const logged: string[] = [];
+const market = openMarket({
+  log: pino({ level: 'error' }, { write: (line) => logged.push(line) }),
+});
 
 /** Moves the phone's cursor on without the records that it passed. */
 const emptyPulls: Network = async (call, deliver) => ({
@@ -43,6 +57,50 @@ test('a phone that missed an acceptance repairs itself, and counts nothing twice
   ]);
   expect(await badges()).toEqual(MATCHED);
   expect(due(await restart(shop), supplierId)).toBe(-6000);
+});
+
+/** The shop's other phone does something that this one never hears of. */
+async function missing(work: (pair: Awaited<ReturnType<typeof partners>>) => Promise<unknown>) {
+  const pair = await partners(market);
+  const deaf = await market.phoneOf(pair.shop);
+  await work(pair);
+  deaf.network = emptyPulls;
+  await deaf.sync.once();
+  deaf.network = perfectNetwork;
+  expect((await checkMatches(deaf)).get(pair.linkId)).toBe('repaired');
+  expect((await checkMatches(deaf)).get(pair.linkId)).toBe('confirmed');
+  return deaf;
+}
+
+test('two missed entries that cancel out are found, and the cash is put right', async () => {
+  const repaired = await missing(async ({ shop, supplier, supplierId }) => {
+    await agree(shop, supplier, await enter(shop, supplierId, 'got', 500));
+    await agree(shop, supplier, await enter(shop, supplierId, 'gave', 500, { mode: 'cash' }));
+  });
+  expect(cash(repaired)).toBe(-500);
+});
+
+test('a missed delivery that was paid in full is found, with the product that it made', async () => {
+  const repaired = await missing(async ({ shop, supplier, shopId }) => {
+    const salt = await stockUp(supplier, { name: 'Salt', unit: 'bag', qty: 9, price: 900 });
+    const sale = billOf(supplier, 'sale', shopId, [[salt, 2, 900]], 1800);
+    await agree(supplier, shop, await record(supplier, sale));
+  });
+  const salt = [...stateOf(repaired).product.values()].find(({ name }) => name === 'Salt')!;
+  expect([stock(repaired, salt.id), cash(repaired)]).toEqual([2, -1800]);
+  expect([...stateOf(repaired).mapping.values()]).toMatchObject([{ productId: salt.id }]);
+});
+
+test('a missed revision of a waiting entry is found', async () => {
+  const { shop, supplier, shopId, linkId, sync } = await partners(market);
+  const id = await enter(supplier, shopId, 'gave', 500);
+  await sync();
+  await enter(supplier, shopId, 'gave', 50, { id });
+  shop.network = emptyPulls;
+  await sync();
+  shop.network = perfectNetwork;
+  await checkMatches(shop);
+  expect(waiting(shop)).toMatchObject([{ terms: { amountPaisa: taka(50) } }]);
 });
 
 test('a phone that missed an unlink stops showing the link', async () => {
@@ -155,6 +213,7 @@ test('one paisa between the two books on the server takes the badge from both ph
   await database.end();
   await checkMatches(supplier);
   expect(await badges()).toEqual(['notAgreed', 'notAgreed']);
+  expect(logged.at(-1)).toContain(linkId);
 });
 
 test('a stranger can neither check a link nor fetch its records', async () => {

@@ -1,9 +1,27 @@
+import { amountLine } from '@jorakhata/domain/counter/line';
+import { cartLines } from '@jorakhata/domain/trade/cart';
+import { listingsOf } from '@jorakhata/domain/trade/catalog';
+import { itemKeyOf } from '@jorakhata/domain/trade/item-key';
 import { expect, test } from 'vitest';
 import { reverse } from '@/services/matching/corrections';
+import { acceptProposal } from '@/services/trade/answers';
+import { fetchCatalog } from '@/services/trade/catalogs';
+import { sendOrder } from '@/services/trade/orders';
+import { publishCatalog } from '@/services/trade/publishing';
 import { openMarket } from '../support/market';
-import { cash, due, enter, refusalCodes, syncAll } from '../support/phones';
+import { cash, due, enter, refusalCodes, stateOf, syncAll, taka, units } from '../support/phones';
 import { MATCHED, partners, saySame } from './pair';
-import { agree, billOf, profit, record, sendBack, stock, waiting } from './partners';
+import {
+  agree,
+  billOf,
+  profit,
+  proposalOn,
+  record,
+  sendBack,
+  stock,
+  stockUp,
+  waiting,
+} from './partners';
 import { openWeek } from './week';
 
 const market = openMarket();
@@ -93,16 +111,44 @@ test.for(['shop', 'supplier'])(
   },
 );
 
-test('a return that both recorded counts once', async () => {
-  const { shop, supplier, kilos, sacks, purchase, sync, debts, badges } = await partners(market);
-  const bill = await agree(shop, supplier, await record(shop, purchase()));
-  const returned = await sendBack(shop, bill, 0, 50);
-  await sendBack(supplier, bill, 0, 1);
+test.for(['an accepted sale', 'a bare Gave'])(
+  'an order of goods that are new to the shop is shelved when it is the same as %s',
+  async (other) => {
+    const { shop, supplier, supplierId, shopId, sync, debts } = await partners(market);
+    const salt = await stockUp(supplier, { name: 'Salt', unit: 'bag', qty: 9, price: 900 });
+    await publishCatalog(supplier, true);
+    await sync();
+    const listings = listingsOf((await fetchCatalog(shop, supplierId)).items);
+    const quantities = { [itemKeyOf(salt, 'bag', units(1))]: units(2) };
+    const lines = cartLines({ quantities, note: '' }, listings);
+    const ordered = await sendOrder(shop, { contactId: supplierId, lines });
+
+    if (other === 'a bare Gave') {
+      const gave = await enter(supplier, shopId, 'gave', 1800);
+      await sync();
+      await saySame(shop, gave);
+    } else {
+      const sale = billOf(supplier, 'sale', shopId, [[salt, 2, 900]]);
+      await agree(supplier, shop, await record(supplier, sale));
+      await saySame(supplier, ordered);
+    }
+    await sync();
+    const shelved = [...stateOf(shop).product.values()].filter(({ name }) => name === 'Salt');
+    expect([debts(), shelved.map(({ id }) => stock(shop, id))]).toEqual([[1800, 1800], [2]]);
+  },
+);
+
+test('a bill of an amount alone takes nothing off the shelf when it is merged', async () => {
+  const { shop, supplier, kilos, purchase, sale, sync } = await partners(market);
+  const sold = await record(supplier, sale());
   await sync();
-  await saySame(supplier, returned);
+  const inKilos = { itemIndex: 0, productId: kilos, factor: units(50) };
+  await acceptProposal(shop, await proposalOn(shop, sold), [inKilos]);
+  const bought = await record(shop, { ...purchase(), items: [amountLine('Goods', taka(6800))] });
   await sync();
-  expect([debts(), stock(shop, kilos), stock(supplier, sacks)]).toEqual([[3400, 3400], 70, 29]);
-  expect(await badges()).toEqual(MATCHED);
+  await saySame(supplier, bought);
+  await sync();
+  expect([stock(shop, kilos), waiting(shop)]).toEqual([120, []]);
 });
 
 test('a merged delivery whose lines do not pair is still returned only once', async () => {

@@ -1,17 +1,27 @@
 import { describe, expect, test } from 'vitest';
 import { voidDocument } from '@/services/documents';
+import { changeContact } from '@/services/ledger/contacts';
 import { reverse } from '@/services/matching/corrections';
 import {
   compareEarlierEntries,
   proposeStartingBalance,
 } from '@/services/matching/starting-balance';
-import { reviewItems } from '@/services/review';
+import { canRestore, restoreItem, reviewItems } from '@/services/review';
 import { acceptProposal } from '@/services/trade/answers';
 import { unlink } from '@/services/trade/invitations';
 import { openMarket } from '../support/market';
-import { cash, due, enter, refusalCodes, stateOf, syncAll, taka } from '../support/phones';
-import { MATCHED, partners, strangers } from './pair';
-import { agree, documentOn, proposalOn, record, stock, waiting } from './partners';
+import {
+  cash,
+  due,
+  enter,
+  link as linkThrough,
+  refusalCodes,
+  stateOf,
+  syncAll,
+  taka,
+} from '../support/phones';
+import { badgeOn, MATCHED, partners, strangers } from './pair';
+import { agree, documentOn, proposalOn, record, sendBack, stock, waiting } from './partners';
 import { openWeek } from './week';
 
 const market = openMarket();
@@ -81,6 +91,54 @@ describe('linking again', () => {
     await agree(shop, supplier, await proposeStartingBalance(shop, second, taka(-650)));
     expect([debts(), await badges()]).toEqual([[650, 650], MATCHED]);
   });
+
+  test('does not return again what one side took back while they were apart', async () => {
+    const { shop, supplier, linkId, sacks, purchase, link, sync } = await partners(market);
+    const bill = await agree(shop, supplier, await record(shop, purchase()));
+    await unlink(shop, linkId);
+    await sync();
+    await sendBack(supplier, bill, 0, 2);
+    await link();
+    await agree(shop, supplier, await sendBack(shop, bill, 0, 100));
+    expect([refusalCodes(supplier), stock(supplier, sacks)]).toEqual([['overReturned'], 30]);
+  });
+
+  test('through another contact starts from that contact’s ledger, and leaves the old one alone', async () => {
+    const { shop, supplier, supplierId, shopId, linkId, purchase, sync, badges } =
+      await partners(market);
+    const bill = await agree(shop, supplier, await record(shop, purchase()));
+    await unlink(shop, linkId);
+    await sync();
+    const again = await linkThrough(shop, supplier, { shopId });
+    expect(await badges()).toEqual(['notAgreed', 'notAgreed']);
+
+    await agree(shop, supplier, await proposeStartingBalance(shop, again.linkId, taka(-6000)));
+    const dues = () => [due(shop, supplierId), due(shop, again.supplierId), due(supplier, shopId)];
+    expect([dues(), await badges()]).toEqual([[-6800, -6000, 6000], MATCHED]);
+
+    // The shop's copy is in the old contact's ledger, which the new link does not cover.
+    await agree(supplier, shop, await reverse(supplier, bill));
+    expect([refusalCodes(shop), dues()]).toEqual([['notFound'], [-6800, -6000, 6000]]);
+  });
+
+  test('with another user shows them only dates and amounts, and leaves the first partner whole', async () => {
+    const { shop, supplier, supplierId, shopId, linkId, purchase, sync } = await partners(market);
+    const bill = await agree(shop, supplier, await record(shop, purchase()));
+    await unlink(shop, linkId);
+    const heir = await market.shop();
+    await changeContact(shop, supplierId, { phone: heir.phone });
+    const again = await linkThrough(shop, heir, { supplierId });
+    expect((await compareEarlierEntries(heir, again.linkId)).theirs.withoutTwin).toEqual([
+      { date: shop.clock.today(), changePaisa: taka(6800) },
+    ]);
+
+    await agree(shop, heir, await proposeStartingBalance(shop, again.linkId, taka(-6800)));
+    await agree(shop, heir, await sendBack(shop, bill, 0, 50));
+    await sync();
+    expect([due(shop, supplierId), due(heir, again.shopId)]).toEqual([-3400, 3400]);
+    expect([await badgeOn(shop), await badgeOn(heir)]).toEqual(MATCHED);
+    expect(due(supplier, shopId)).toBe(6800);
+  });
 });
 
 describe('a phone that had not heard of the link', () => {
@@ -114,6 +172,22 @@ describe('a phone that had not heard of the link', () => {
       { cause: 'linkedRecord', change: { record: { amountPaisa: taka(100) } } },
     ]);
     expect([due(unaware, supplierId), await badges()]).toEqual([-1000, MATCHED]);
+  });
+
+  test('can send its return again once the purchase before it has been accepted', async () => {
+    const { shop, supplier, kilos, purchase, link, debts } = await strangers(market);
+    const unaware = await market.phoneOf(shop);
+    await link();
+    const bill = await record(unaware, purchase());
+    const sentBack = await sendBack(unaware, bill, 0, 50);
+    await agree(unaware, supplier, bill);
+
+    const [held] = reviewItems(stateOf(unaware));
+    expect([held.cause, canRestore(held)]).toEqual(['notAccepted', true]);
+    await restoreItem(unaware, held);
+    await agree(unaware, supplier, sentBack);
+    await shop.sync.once();
+    expect([debts(), stock(shop, kilos)]).toEqual([[3400, 3400], 70]);
   });
 
   test('nor of its end keeps its entry private', async () => {

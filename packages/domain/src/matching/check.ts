@@ -8,7 +8,11 @@ const figuresSchema = z.object({
   balancePaisa: z.int(),
   agreedPaisa: z.int(),
   waitingCount: z.int(),
+  /** Of the linked entries and open proposals. It shows a missed record that the money would hide. */
+  versionSum: z.int(),
 });
+
+const FIGURES = figuresSchema.keyof().options;
 
 /** One link's books, summed afresh by the server. */
 const linkCheckSchema = figuresSchema.extend({
@@ -33,11 +37,7 @@ export type Checks = z.infer<typeof checksSchema>;
 export type MatchStatus = 'matched' | 'waiting' | 'notAgreed' | 'notSynced';
 
 export function figuresAgree(a: LinkFigures, b: LinkFigures): boolean {
-  return (
-    a.balancePaisa === b.balancePaisa &&
-    a.agreedPaisa === b.agreedPaisa &&
-    a.waitingCount === b.waitingCount
-  );
+  return FIGURES.every((figure) => a[figure] === b[figure]);
 }
 
 export function booksCancelOut({ agreedPaisa, partnerAgreedPaisa }: LinkCheck): boolean {

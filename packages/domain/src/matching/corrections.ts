@@ -42,6 +42,7 @@ export function correctionProblem(
   if (!original || !isDealing(original) || original.contactId !== correction.contactId) {
     return 'notFound';
   }
+  if (original.linkState === 'waiting' && !original.deleted) return 'notAccepted';
   if (!stands(original)) return 'alreadyCorrected';
 
   if (isReturn(correction)) {
@@ -71,7 +72,7 @@ export function isReversible(dealing: Dealing): boolean {
 }
 
 /** Where each side wrote its own lines, a partner's return may stand on none, and still counts here. */
-function valueLeft({ original, corrections }: Corrected): Paisa {
+export function valueLeft({ original, corrections }: Corrected): Paisa {
   if (!original || !isBill(original)) return 0;
   const returns = corrections.filter(stands).filter(isReturn);
   return original.totalPaisa - sumOf(returns, (each) => each.totalPaisa);

@@ -4,23 +4,41 @@ import type { GoodsReturn } from '../documents/goods-return';
 import { directed, type DirectedAmount, type EntryMode, signed } from '../ledger/direction';
 import type { Paisa } from '../money/amount';
 import { spread } from '../money/arithmetic';
+import { offBillItems } from './mirror-correction';
 
 /** What both sides can each write down. */
 export type Mergeable = Bill | Entry | GoodsReturn;
 
 /** The surviving record with the stock lines of one's own closed twin, brought to the agreed total. */
 export function withOwnLines(survivor: Bill | Entry, twin: Bill): Bill {
-  const agreed = survivor.kind === 'entry' ? asCreditBill(survivor, twin) : survivor;
+  const namesGoods = twin.items.some((item) => item.productId ?? item.partnerItem);
+  if (survivor.kind !== 'entry' && !namesGoods) return survivor;
+  const agreed = survivor.kind === 'entry' ? onCredit(survivor, twin) : survivor;
   const own = { ...agreed, occurredAt: twin.occurredAt, hasOwnLines: true };
   if (twin.totalPaisa === agreed.totalPaisa) {
     return { ...own, items: twin.items, discountPaisa: twin.discountPaisa };
   }
-  const totals = spread(agreed.totalPaisa, netTotals(twin));
-  const items = twin.items.map((item, index) => ({ ...item, totalPaisa: totals[index] ?? 0 }));
+  const items = withTotals(twin.items, spread(agreed.totalPaisa, netTotals(twin)));
   return { ...own, items, discountPaisa: 0 };
 }
 
-function asCreditBill(entry: Entry, twin: Bill): Bill {
+/** The survivor with the goods of one's own closed return, unless it stands on one's bill already. */
+export function withOwnGoods(survivor: GoodsReturn | Entry, twin: GoodsReturn): GoodsReturn {
+  if (survivor.kind !== 'entry' && offBillItems(survivor).length === 0) return survivor;
+  const agreed = survivor.kind === 'entry' ? onCredit(survivor, twin) : survivor;
+  const totals = spread(
+    agreed.totalPaisa,
+    twin.items.map((item) => item.totalPaisa),
+  );
+  const { correctsId, occurredAt, deliveredAt } = twin;
+  return { ...agreed, correctsId, occurredAt, deliveredAt, items: withTotals(twin.items, totals) };
+}
+
+function withTotals<Item>(items: readonly Item[], totals: readonly Paisa[]): Item[] {
+  return items.map((item, index) => ({ ...item, totalPaisa: totals[index] ?? 0 }));
+}
+
+function onCredit<Goods extends Bill | GoodsReturn>(entry: Entry, twin: Goods): Goods {
   const { id, date, linkId, linkState, recordedBy, amountPaisa } = entry;
   const agreed = { id, date, linkId, linkState, recordedBy, totalPaisa: amountPaisa };
   return { ...twin, ...agreed, paidPaisa: 0, mode: 'credit' };

@@ -28,6 +28,11 @@ export function mirrorReversal(terms: ReversalTerms, placement: Placement): Reve
 /** A position that no bill has, for returned goods that stand on none of the receiver's lines. */
 const NO_LINE = MAX_ITEMS;
 
+/** The lines of a partner's return that moved the balance and no stock. */
+export function offBillItems({ items }: GoodsReturn): ReturnItem[] {
+  return items.filter(({ itemIndex }) => itemIndex === NO_LINE);
+}
+
 interface BothSides {
   author: Corrected;
   receiver: Corrected;

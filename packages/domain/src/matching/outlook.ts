@@ -13,7 +13,7 @@ export function agreedChangeOf({ terms, role }: Sighting): Paisa {
 
 /** The balance once all that waits is accepted. Of rival starting figures, the first listed counts. */
 export function balanceIfAccepted(
-  { balancePaisa, agreedPaisa }: Omit<LinkFigures, 'waitingCount'>,
+  { balancePaisa, agreedPaisa }: Pick<LinkFigures, 'balancePaisa' | 'agreedPaisa'>,
   waiting: readonly Sighting[],
 ): Paisa {
   const isStart = ({ terms }: Sighting): boolean => terms.kind === 'startingBalance';

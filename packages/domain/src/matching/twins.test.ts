@@ -36,7 +36,10 @@ test.for([
     false,
   ],
   ['one return', sentBack, takenBack, true],
-  ['returns from different bills', sentBack, { ...takenBack, correctsId: 'b' }, false],
+  ['a return on each side’s own bill', sentBack, { ...takenBack, correctsId: 'b' }, true],
+  ['a return and a Got with no money moved', sentBack, { ...got, mode: 'none' }, true],
+  ['a return and a cash payment', sentBack, got, false],
+  ['a return and a purchase', sentBack, purchase, false],
   ['a reversal and a payment', { ...got, kind: 'reversal' }, gave, false],
 ] as const)('%s', ([, own, other, isTwin]) => {
   expect(looksLikeTwin(mine(own), theirs(other))).toBe(isTwin);

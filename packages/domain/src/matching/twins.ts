@@ -48,18 +48,19 @@ function authorGives(terms: Terms): boolean {
 function areOfOneSort(a: Terms, b: Terms): boolean {
   if (a.kind === 'entry' && b.kind === 'entry') return true;
   if (mayBeDelivery(a) && mayBeDelivery(b)) return true;
-  return returnedFrom(a) !== undefined && returnedFrom(a) === returnedFrom(b);
+  return mayBeReturn(a) && mayBeReturn(b);
 }
 
-/** Someone who keeps no stock writes a delivery down as a Gave or a Got with no money moved. */
+/** Someone who keeps no stock writes goods down as a Gave or a Got with no money moved. */
 function mayBeDelivery(terms: Terms): boolean {
   if (terms.kind !== 'entry') return isBillTerms(terms);
   return terms.mode === 'none' && terms.correctsId === undefined;
 }
 
-function returnedFrom(terms: Terms): string | undefined {
-  const isReturn = terms.kind === 'saleReturn' || terms.kind === 'purchaseReturn';
-  return isReturn ? terms.correctsId : undefined;
+/** The bill is not compared: of a delivery from before the link, each side has its own. */
+function mayBeReturn(terms: Terms): boolean {
+  if (terms.kind === 'entry') return terms.mode === 'none';
+  return terms.kind === 'saleReturn' || terms.kind === 'purchaseReturn';
 }
 
 function shareReference(a: Terms, b: Terms): boolean {

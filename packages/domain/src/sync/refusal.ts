@@ -11,6 +11,7 @@ export const REFUSAL_STATUS = {
   notLinked: 409,
   alreadyLinked: 409,
   alreadyCorrected: 409,
+  notAccepted: 409,
   alreadyAgreed: 409,
   overReturned: 409,
   billChanged: 409,

@@ -1,5 +1,6 @@
-import { type Dealing, isDealing } from '@jorakhata/domain/documents/document';
+import { type Dealing, isDealing, isReturn } from '@jorakhata/domain/documents/document';
 import { correctedId, stands } from '@jorakhata/domain/matching/corrections';
+import { offBillItems } from '@jorakhata/domain/matching/mirror-correction';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -33,6 +34,7 @@ function Agreement({ dealing }: { dealing: Dealing }): ReactNode {
   const waiting = (useWaiting(dealing.contactId) ?? []).filter(
     ({ terms }) => 'correctsId' in terms && terms.correctsId === dealing.id,
   );
+  const unmoved = isReturn(dealing) && stands(dealing) ? offBillItems(dealing) : [];
 
   const pointerTo = (other: Dealing): ReactNode => (
     <EntryRow
@@ -46,6 +48,14 @@ function Agreement({ dealing }: { dealing: Dealing }): ReactNode {
     <View className="gap-3">
       {dealing.reversedById !== undefined && (
         <Notice tone="away" icon="arrow-undo-outline" text={t('matching.reversed')} />
+      )}
+      {unmoved.length > 0 && (
+        <Notice
+          icon="cube-outline"
+          text={t('matching.offBill.accepted', {
+            goods: unmoved.map(({ name }) => name).join(', '),
+          })}
+        />
       )}
       {dealing.linkState === 'frozen' ? (
         <Notice tone="primary" icon="lock-closed-outline" text={t('matching.frozen')} />

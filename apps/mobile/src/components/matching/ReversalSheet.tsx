@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/hooks/toast';
 import { useBooks } from '@/hooks/useBooks';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
 import { reverse } from '@/services/matching/corrections';
@@ -24,7 +25,8 @@ export function ReversalSheet({
   const { t } = useTranslation();
   const khata = useKhata();
   const name = useBooks((state) => state.contact.get(original.contactId ?? '')?.name);
-  const { control, handleSubmit } = useSchemaForm(reversalFormSchema, { note: '' });
+  const { control, handleSubmit, formState } = useSchemaForm(reversalFormSchema, { note: '' });
+  const close = useCloseGuard(formState.isDirty, onClose);
 
   const send = handleSubmit(async ({ note }) => {
     await reverse(khata, original.id, note);
@@ -35,7 +37,7 @@ export function ReversalSheet({
   return (
     <Sheet
       title={t('matching.correct.reverse')}
-      onClose={onClose}
+      onClose={close}
       footer={<Button label={t('matching.correct.send')} onPress={send} />}
     >
       <Text ink="quiet">{t('matching.correct.reverseBody', { name })}</Text>

@@ -2,11 +2,8 @@ import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import type { Terms } from '@jorakhata/domain/trade/terms';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  type AskAboutTwin,
-  AskAboutTwinContext,
-  type TwinAnswer,
-} from '@/hooks/matching/useSaveDealing';
+import { AskAboutTwinContext } from '@/hooks/matching/useSaveDealing';
+import type { AskAboutTwin, TwinAnswer } from '@/services/matching/twins';
 import { Sheet } from '../ui/Sheet';
 import { TwinChoice } from './TwinChoice';
 

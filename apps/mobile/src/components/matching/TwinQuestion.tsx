@@ -1,10 +1,9 @@
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TwinAnswer } from '@/hooks/matching/useSaveDealing';
 import { toast } from '@/hooks/toast';
 import { useKhata } from '@/providers/contexts';
-import { answerSame, answerSeparate } from '@/services/matching/twins';
+import { answerSame, answerSeparate, type TwinAnswer } from '@/services/matching/twins';
 import { Section } from '../ui/Card';
 import { TwinChoice } from './TwinChoice';
 

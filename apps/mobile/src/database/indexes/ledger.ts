@@ -36,6 +36,7 @@ export async function indexLedger(
       const sum = agreedPaisa + sign * changePaisa;
       const agreed = sum === 0 ? others : { ...others, [linkId]: sum };
       balance.agreedPaisa = Object.keys(agreed).length > 0 ? agreed : undefined;
+      balance.versionSum = (balance.versionSum ?? 0) + sign * document.version || undefined;
     }
     if (sign < 0) removals.set(contactId, (removals.get(contactId) ?? 0) + 1);
     else if (date > balance.lastEntryDate) balance.lastEntryDate = date;

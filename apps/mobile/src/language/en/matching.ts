@@ -113,5 +113,17 @@ export const matching = {
     now: 'Now',
     after: 'After this',
   },
+  blocked: {
+    author: 'This can no longer be accepted: {{why}}. Cancel it.',
+    receiver: 'This can no longer be accepted: {{why}}.',
+    overReturned: 'it is more than is left to return',
+    alreadyCorrected: 'the original has been corrected since',
+    other: 'the original is not in your ledger with them',
+  },
+  offBill: {
+    waiting:
+      'Accepting will not change your stock of {{goods}}. If a bill of yours lists it, record the return there and answer “Same”.',
+    accepted: 'Your stock did not change for {{goods}}. If goods moved, count them again.',
+  },
   sent: 'It goes to {{name}} to accept',
 };

@@ -32,6 +32,7 @@ export const problems = {
     notLinked: 'Your accounts are not linked any more.',
     alreadyLinked: 'That contact or that person is already linked.',
     alreadyCorrected: 'It has already been corrected. Look at its corrections first.',
+    notAccepted: 'Its bill has not been accepted yet. Try again once it has.',
     alreadyAgreed: 'The starting balance is already agreed.',
     overReturned: 'That is more than is left to return.',
     billChanged: 'Its bill was edited or voided on another phone. Open the bill and check it.',

@@ -14,10 +14,12 @@ type Outcomes = Map<string, 'confirmed' | 'repaired'>;
 /** What this phone's copy of a link adds up to. */
 export function ownFigures(state: BooksState, linkId: string): LinkFigures {
   const balance = state.balances.get(state.link.get(linkId)?.contactId ?? '');
+  const waiting = [...state.openProposals.values()].filter((open) => open.linkId === linkId);
   return {
     balancePaisa: balance?.balancePaisa ?? 0,
     agreedPaisa: balance?.agreedPaisa?.[linkId] ?? 0,
-    waitingCount: sumOf(state.openProposals.values(), (open) => (open.linkId === linkId ? 1 : 0)),
+    waitingCount: waiting.length,
+    versionSum: (balance?.versionSum ?? 0) + sumOf(waiting, ({ version }) => version),
   };
 }
 

@@ -10,11 +10,16 @@ import type { Books } from '@/database/books';
 import { activeLinkOf, queuedActionOn } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import { act, type Action, type DocumentInput } from '../action';
+import { saveDocument } from '../documents';
 import type { Khata } from '../khata';
 import { acceptedMatches } from '../trade/answers';
 
 /** A reference is a twin's mark whatever its date, and is looked for this far back in the ledger. */
 const REFERENCE_REACH_ROWS = 200;
+
+export type TwinAnswer = 'same' | 'separate';
+/** Gives no answer when the question is dismissed. */
+export type AskAboutTwin = (own: Terms, theirs: Proposal) => Promise<TwinAnswer | undefined>;
 
 type Recorded = Pick<Proposal, 'id' | 'linkId' | 'contactId' | 'role' | 'terms'>;
 
@@ -48,8 +53,28 @@ export async function twinOfInput(
 }
 
 /** What the partner would be told of a form's record, as far as comparing it needs. */
-export function termsOfInput(input: DocumentInput<Dealing>): Terms {
+function termsOfInput(input: DocumentInput<Dealing>): Terms {
   return termsOf({ ...input, occurredAt: 0, updatedAt: 0, deleted: false }, new Map());
+}
+
+/**
+ * Saves a dealing, first asking "same or separate?" if a linked partner seems to have recorded it
+ * too. Gives the id of the record that stands for it, or nothing if the user backed out.
+ */
+export async function saveAskingAboutTwin(
+  khata: Khata,
+  input: DocumentInput<Dealing>,
+  ask: AskAboutTwin,
+): Promise<string | undefined> {
+  const twin = await twinOfInput(khata, input);
+  if (twin) {
+    const answer = await ask(termsOfInput(input), twin);
+    if (!answer) return undefined;
+    if (answer === 'same') return saveAsSame(khata, input, twin).then(() => twin.id);
+    await answerSeparate(khata, twin.id, input.id);
+  }
+  await saveDocument(khata, input);
+  return input.id;
 }
 
 /** Answers "same" at entry. The record is sent too, so that it stands if the other is withdrawn. */

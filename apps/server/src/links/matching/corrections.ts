@@ -1,11 +1,12 @@
-import { type Dealing, isBill, isDealing } from '@jorakhata/domain/documents/document';
+import { type Dealing, isDealing } from '@jorakhata/domain/documents/document';
 import {
   type Corrected,
   correctedId,
   correctionProblem,
 } from '@jorakhata/domain/matching/corrections';
 import { mirrorReturn, mirrorReversal } from '@jorakhata/domain/matching/mirror-correction';
-import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { receiverProblem, sharedBill } from '@jorakhata/domain/matching/obstacle';
+import { Refusal, type RefusalCode } from '@jorakhata/domain/sync/refusal';
 import type { Placement } from '@jorakhata/domain/trade/mirror';
 import type { ReturnTerms, ReversalTerms } from '@jorakhata/domain/trade/terms';
 import { eq, or } from 'drizzle-orm';
@@ -39,9 +40,9 @@ export async function checkCorrection(
 ): Promise<Corrected> {
   const originalId = correctedId(document);
   if (originalId === undefined) return NOT_HELD;
-  const corrected = await correctedIn(queries, ownerId, originalId);
-  const problem = correctionProblem(document, corrected);
-  if (problem) throw new Refusal(problem, 'The original does not allow this correction');
+  const { original, corrections } = await correctedIn(queries, ownerId, originalId);
+  const corrected = { original, corrections: corrections.filter(({ id }) => id !== document.id) };
+  refuseFor(correctionProblem(document, corrected));
   return corrected;
 }
 
@@ -54,32 +55,26 @@ export async function mirrorCorrection(
   const { queries } = writing;
   const { authorId, authors, receiver, placement } = sides;
   const author = await checkCorrection(queries, authorId, authors);
+  const held = await correctedIn(queries, receiver.userId, terms.correctsId);
+  refuseFor(receiverProblem(terms, receiver.contactId, held));
 
   if (terms.kind === 'reversal') {
-    const reversal = mirrorReversal(terms, placement);
-    await checkCorrection(queries, receiver.userId, reversal);
     for (const ownerId of [authorId, receiver.userId]) {
       const original = await requireDealing(queries, ownerId, terms.correctsId);
-      await saveDealing(writing, ownerId, { ...original, reversedById: reversal.id });
+      await saveDealing(writing, ownerId, { ...original, reversedById: placement.id });
     }
-    return reversal;
+    return mirrorReversal(terms, placement);
   }
 
-  const held = await correctedIn(queries, receiver.userId, terms.correctsId);
-  const { original } = held;
-  const isShared =
-    original &&
-    isBill(original) &&
-    original.linkState === 'accepted' &&
-    original.contactId === receiver.contactId;
-  const receiverProducts = await requireProducts(
-    queries,
-    receiver.userId,
-    isShared ? original.items : [],
-  );
+  const bill = sharedBill(held, receiver.contactId);
+  const receiverProducts = await requireProducts(queries, receiver.userId, bill?.items ?? []);
   return mirrorReturn(
     terms,
-    { author, receiver: isShared ? held : NOT_HELD, receiverProducts },
+    { author, receiver: bill ? held : NOT_HELD, receiverProducts },
     placement,
   );
+}
+
+function refuseFor(problem: RefusalCode | undefined): void {
+  if (problem) throw new Refusal(problem, 'The original does not allow this correction');
 }

@@ -1,5 +1,5 @@
 import type { LinkFigures } from '@jorakhata/domain/matching/check';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { documents } from '../../books/documents.table';
 import type { Queries } from '../../database/database';
 import type { Side } from '../link.store';
@@ -16,12 +16,15 @@ export async function ledgerSums(
 ): Promise<Omit<LinkFigures, 'waitingCount'>> {
   const total = sql`sum(${documents.ledgerPaisa})`;
   const agreed = sql`${total} filter (where ${eq(documents.linkId, linkId)})`;
+  const isLinkedEntry = and(isNotNull(documents.linkId), isNotNull(documents.ledgerPaisa));
+  const versions = sql`sum(${documents.version}) filter (where ${isLinkedEntry})`;
   const [sums] = await queries
     .select({
       balancePaisa: sql`coalesce(${total}, 0)`.mapWith(Number),
       agreedPaisa: sql`coalesce(${agreed}, 0)`.mapWith(Number),
+      versionSum: sql`coalesce(${versions}, 0)`.mapWith(Number),
     })
     .from(documents)
     .where(isInLedgerOf(side));
-  return sums ?? { balancePaisa: 0, agreedPaisa: 0 };
+  return sums ?? { balancePaisa: 0, agreedPaisa: 0, versionSum: 0 };
 }

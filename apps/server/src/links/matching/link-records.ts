@@ -1,13 +1,16 @@
+import type { BookDocument } from '@jorakhata/domain/documents/document';
 import type { PullReply } from '@jorakhata/domain/sync/protocol';
+import type { VersionedChange } from '@jorakhata/domain/sync/records';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import { and, gt } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { documents } from '../../books/documents.table';
 import { isWithin } from '../../books/feed';
 import { headOf } from '../../books/head';
+import { mappings } from '../../books/records.table';
 import { stores } from '../../books/stores';
 import type { Queries } from '../../database/database';
 import { linkFeed } from '../link.feed';
-import { requireLink } from '../link.store';
+import { requireLink, type Side } from '../link.store';
 import { proposalFeed } from '../proposals/proposal.store';
 import { isInLedgerOf } from './ledger-sums';
 
@@ -40,9 +43,30 @@ export async function linkRecords(
   const proposals = await proposalFeed(queries, userId, span);
   const links = await linkFeed(queries, userId, span);
   const changes = [
+    ...(await shelvesOf(
+      queries,
+      me,
+      stored.map(({ record }) => record),
+    )),
     ...stored.map(({ record, version }) => ({ type: 'document' as const, record, version })),
     ...proposals.filter(({ record }) => record.linkId === link.id),
     ...links.filter(({ record }) => record.id === link.id),
   ];
   return { changes, cursor: span.until, head };
+}
+
+/** An accept can make products and mappings, which a phone that missed it lacks too. */
+async function shelvesOf(
+  queries: Queries,
+  { userId, contactId }: Side,
+  page: readonly BookDocument[],
+): Promise<VersionedChange[]> {
+  const lines = page.flatMap<{ productId?: string }>((each) => ('items' in each ? each.items : []));
+  const productIds = lines.flatMap(({ productId }) => productId ?? []);
+  const products = await stores.product.byIds(queries, userId, productIds);
+  const mapped = await stores.mapping.where(queries, userId, eq(mappings.contactId, contactId));
+  return [
+    ...products.map(({ record, version }) => ({ type: 'product' as const, record, version })),
+    ...mapped.map(({ record, version }) => ({ type: 'mapping' as const, record, version })),
+  ];
 }

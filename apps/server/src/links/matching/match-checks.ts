@@ -1,20 +1,19 @@
 import { booksCancelOut, type Checks, type LinkCheck } from '@jorakhata/domain/matching/check';
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import type { PullReply } from '@jorakhata/domain/sync/protocol';
-import { Injectable, Logger } from '@nestjs/common';
-import { and, eq, inArray } from 'drizzle-orm';
+import { Injectable } from '@nestjs/common';
+import { inArray } from 'drizzle-orm';
 import { headOf } from '../../books/head';
 import { Database, type Queries } from '../../database/database';
 import { World } from '../../world';
 import { linksOf, type Pairing, pairingOf } from '../link.store';
 import { links } from '../links.table';
-import { proposals } from '../proposals/proposals.table';
+import { openProposalsOf, roleIn } from '../proposals/proposal.store';
 import { ledgerSums } from './ledger-sums';
 import { linkRecords } from './link-records';
 
 @Injectable()
 export class MatchChecks {
-  private readonly log = new Logger(MatchChecks.name);
-
   constructor(
     private readonly database: Database,
     private readonly world: World,
@@ -41,15 +40,20 @@ export class MatchChecks {
   }
 
   private async check(queries: Queries, { link, me, partner }: Pairing): Promise<LinkCheck> {
-    const isWaiting = inArray(proposals.status, ['sent', 'changeRequested']);
+    const own = await ledgerSums(queries, me, link.id);
+    const waiting = await openProposalsOf(queries, link.id);
     const check = {
-      ...(await ledgerSums(queries, me, link.id)),
+      ...own,
       linkId: link.id,
       partnerAgreedPaisa: (await ledgerSums(queries, partner, link.id)).agreedPaisa,
-      waitingCount: await queries.$count(proposals, and(eq(proposals.linkId, link.id), isWaiting)),
+      waitingCount: waiting.length,
+      versionSum:
+        own.versionSum + sumOf(waiting, (open) => open[`${roleIn(open, me.userId)}Version`]),
       checkedAt: this.world.now(),
     };
-    if (!booksCancelOut(check)) this.log.error(`The books of link ${link.id} do not cancel out`);
+    if (!booksCancelOut(check)) {
+      this.world.log.error({ linkId: link.id }, 'linked books do not cancel out');
+    }
     return check;
   }
 }

@@ -1,5 +1,5 @@
-import { isBill, isReturn } from '@jorakhata/domain/documents/document';
-import { type Mergeable, paymentGap, withOwnLines } from '@jorakhata/domain/matching/merge';
+import { isBill } from '@jorakhata/domain/documents/document';
+import { type Mergeable, paymentGap } from '@jorakhata/domain/matching/merge';
 import { looksLikeTwin } from '@jorakhata/domain/matching/twins';
 import { timeOrderedId } from '@jorakhata/domain/sync/ids';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
@@ -17,7 +17,7 @@ import { propose } from '../proposals/offers';
 import { post } from '../proposals/posting';
 import { closeProposal, type StoredProposal, viewOf } from '../proposals/proposal.store';
 import { partiesTo, requireProposal, stale, takeTurn } from '../proposals/turns';
-import { correctedIn } from './corrections';
+import { keepOwnParts } from './own-parts';
 
 @Injectable()
 export class Merges {
@@ -75,34 +75,16 @@ async function absorb(
     const ownTwin = isBill(own) ? own : undefined;
     accepted = await post(writing, survivor, { matches, date: own.date, ownTwin });
   }
-  const kept = await keepOwnParts(writing, ownerId, survivor.id, own);
+  const kept = await keepOwnParts(writing, ownerId, {
+    kept: await mergeable(writing.queries, ownerId, survivor.id),
+    own,
+    ownTerms: twin.terms,
+  });
 
   await saveDealing(writing, ownerId, { ...written, deleted: true });
   await closeProposal(writing, twin, 'merge', userId);
   if (!isOrder) await proposePaymentGap(writing, pairing, own, kept);
   return accepted;
-}
-
-/** Moves what is private to the twin's owner, its stock lines or its photo, onto the survivor. */
-async function keepOwnParts(
-  writing: Writing,
-  ownerId: string,
-  survivorId: string,
-  own: Mergeable,
-): Promise<Mergeable> {
-  let kept = await mergeable(writing.queries, ownerId, survivorId);
-  if (kept.reversedById) throw new Refusal('alreadyCorrected', 'The accepted record was reversed');
-
-  if (own.kind === 'entry' && kept.kind === 'entry') {
-    kept = { ...kept, photoId: kept.photoId ?? own.photoId };
-  } else if (isBill(own) && (kept.kind === 'entry' || (isBill(kept) && !kept.hasOwnLines))) {
-    const { corrections } = await correctedIn(writing.queries, ownerId, survivorId);
-    // Returns point at lines by position, so a bill that has any keeps the lines it has.
-    if (!corrections.some((each) => isReturn(each) && !each.deleted))
-      kept = withOwnLines(kept, own);
-  }
-  await saveDealing(writing, ownerId, kept);
-  return kept;
 }
 
 async function proposePaymentGap(

@@ -9,6 +9,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queuedActionOn } from '@/database/selectors';
 import type { ProposalFile } from '@/hooks/trade/useProposal';
+import { usePromised } from '@/hooks/trade/usePromised';
 import { useShelves } from '@/hooks/trade/useShelves';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
@@ -45,6 +46,7 @@ export function ProposalPage({ file, twin }: { file: ProposalFile; twin?: Propos
   const format = useFormat();
   const today = useToday();
   const shelves = useShelves();
+  const promised = usePromised();
   const name = useBooks((state) => partnerName(state, proposal));
   const queued = useBooks((state) => queuedActionOn(state, id));
   const [chosen, setChosen] = useState<Match[]>([]);
@@ -95,7 +97,7 @@ export function ProposalPage({ file, twin }: { file: ProposalFile; twin?: Propos
         )}
         <TermsCard
           proposal={proposal}
-          checks={isDeciding ? checkLines(shelves, terms, matches) : []}
+          checks={isDeciding ? checkLines(shelves, terms, matches, promised) : []}
           onMatch={(match) => setChosen([match, ...chosen])}
         />
         {terms.kind === 'startingBalance' && isOpen(proposal) && (

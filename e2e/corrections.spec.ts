@@ -1,0 +1,40 @@
+import { publishCatalog } from '@/services/trade/publishing';
+import { strangers } from '../test/matching/pair';
+import { agree, record, sendBack } from '../test/matching/partners';
+import { LOOKS, newShop, test } from './support/test';
+
+for (const look of LOOKS) {
+  test(`a return says that it moves no stock, and one that no longer fits says why (${look.language})`, async ({
+    open,
+  }) => {
+    const pair = await strangers({ shop: newShop });
+    const { shop, supplier, shopId, purchase, sale, sync } = pair;
+    const earlier = await record(shop, purchase());
+    await record(supplier, sale());
+    await publishCatalog(shop, true);
+    await pair.link();
+    const shared = await agree(shop, supplier, await record(shop, purchase()));
+    await sendBack(supplier, shared, 0, 1.5);
+    await agree(shop, supplier, await sendBack(shop, shared, 0, 100));
+    await sendBack(shop, earlier, 0, 50);
+    await sync();
+
+    const app = await open(supplier, { ...look, width: 320, path: `/contact/${shopId}` });
+    const { t } = app;
+    await app.sees(t('matching.waitingForYou'));
+    await app.shot('ledger-four-actions');
+    await app.tap(new RegExp(t('matching.waitingFor', { name: 'Rahim' })));
+    await app.sees(t('matching.blocked.author', { why: t('matching.blocked.overReturned') }));
+    await app.shot('return-blocked');
+    await app.back();
+
+    await app.tap(new RegExp(t('matching.waitingForYou')));
+    await app.sees(t('matching.offBill.waiting', { goods: 'Rice' }));
+    await app.shot('return-off-bill');
+    await app.tap(t('trade.accept'));
+    await app.sees(t('trade.byMe.accept'));
+    await app.tap(t('trade.openRecord'));
+    await app.sees(t('matching.offBill.accepted', { goods: 'Rice' }));
+    await app.shot('return-off-bill-accepted');
+  });
+}
