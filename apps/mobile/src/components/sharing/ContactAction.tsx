@@ -7,11 +7,18 @@ import { Text } from '../ui/Text';
 export interface ContactActionProps {
   icon: IconName;
   label: string;
+  /** Shown in place of the label, which a screen reader still says. */
+  caption?: string;
   onPress: () => unknown;
 }
 
 /** One of the actions in the row above a contact's ledger. */
-export function ContactAction({ icon, label, onPress }: ContactActionProps): ReactNode {
+export function ContactAction({
+  icon,
+  label,
+  caption = label,
+  onPress,
+}: ContactActionProps): ReactNode {
   const [attempt] = useAttempt();
   return (
     <Pressable
@@ -22,7 +29,7 @@ export function ContactAction({ icon, label, onPress }: ContactActionProps): Rea
     >
       <Icon name={icon} ink="primary" size={22} />
       <Text size="caption" ink="quiet" className="text-center">
-        {label}
+        {caption}
       </Text>
     </Pressable>
   );

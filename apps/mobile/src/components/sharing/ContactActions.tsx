@@ -17,7 +17,7 @@ import { LinkSheet } from './LinkSheet';
 
 interface ContactActionsProps {
   contact: Contact;
-  /** One more action, which leads the row. */
+  /** One more action, which leads the row. The others then go by shorter names. */
   first?: ContactActionProps;
 }
 
@@ -38,25 +38,31 @@ export function ContactActions({ contact, first }: ContactActionsProps): ReactNo
     return toast.done(t('sharing.nothingDue', { name: contact.name }));
   }
 
+  function named(
+    action: 'setDate' | 'remind' | 'shareStatement',
+  ): Pick<ContactActionProps, 'label' | 'caption'> {
+    return { label: t(`sharing.${action}`), caption: first && t(`ledger.brief.${action}`) };
+  }
+
   return (
     <View className="overflow-hidden rounded-2xl bg-card">
       <View className="flex-row">
         {first && <ContactAction {...first} />}
         <ContactAction
           icon="calendar-outline"
-          label={t('sharing.setDate')}
+          {...named('setDate')}
           onPress={() => ifOwed(() => setChoosingDate(true))}
         />
         {balancePaisa >= 0 && (
           <ContactAction
             icon="chatbubble-outline"
-            label={t('sharing.remind')}
+            {...named('remind')}
             onPress={() => ifOwed(() => share({ isReminder: true }))}
           />
         )}
         <ContactAction
           icon="share-social-outline"
-          label={t('sharing.shareStatement')}
+          {...named('shareStatement')}
           onPress={() => share({ isReminder: false })}
         />
       </View>

@@ -70,6 +70,7 @@ export const ledger: typeof english = {
     title: 'প্রথম নামটি যোগ করুন',
     body: 'কাস্টমার, মহাজন বা বন্ধু: যার সাথেই লেনদেন হয়।',
   },
+  brief: { setDate: 'আদায়ের তারিখ', remind: 'তাগাদা', shareStatement: 'হিসাব' },
   noEntries: {
     title: 'এখনও কোনো লেনদেন নেই',
     body: 'টাকা বা মাল দিলে “দিলাম”, আর পেলে “পেলাম” চাপুন।',

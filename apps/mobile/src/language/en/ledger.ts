@@ -68,6 +68,7 @@ export const ledger = {
     title: 'Add your first contact',
     body: 'A customer, a supplier or a friend: anyone you give to or get from.',
   },
+  brief: { setDate: 'Collection date', remind: 'Remind', shareStatement: 'Statement' },
   noEntries: {
     title: 'No entries yet',
     body: 'Tap Gave when you give money or goods, and Got when you get them.',
