@@ -1,9 +1,11 @@
 import { type Cart, emptyCart } from '@jorakhata/domain/counter/cart';
 import { type Line, productLine, withQty } from '@jorakhata/domain/counter/line';
+import type { Bill } from '@jorakhata/domain/documents/bill';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import { levelOf } from '@/database/selectors';
+import type { DocumentInput } from '@/services/action';
 import { Till } from '@/services/counter/till';
 import { saveDocument } from '@/services/documents';
 import type { Khata } from '@/services/khata';
@@ -24,9 +26,10 @@ export function ringUp(
   kind: Cart['kind'],
   lines: readonly Line[],
   details: Partial<Cart> = {},
+  save = (bill: DocumentInput<Bill>): Promise<void> => saveDocument(khata, bill),
 ): Promise<string | undefined> {
   const onError = (error: unknown): void => khata.device.crashes.report(error);
   const till = new Till(khata, { ...emptyCart(kind), ...details }, { onError });
   for (const line of lines) till.add(line);
-  return till.checkOut((bill) => saveDocument(khata, bill).then(() => bill.id));
+  return till.checkOut((bill) => save(bill).then(() => bill.id));
 }

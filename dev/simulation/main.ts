@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 import { fork } from 'node:child_process';
 import { z } from 'zod';
 import { checkPostgres } from '../server/postgres';
+import type { Tally } from './simulate';
 
 const whole = z.coerce.number().int().min(1);
 const text = { type: 'string' } as const;
@@ -18,7 +19,7 @@ const { seed, runs, actions } = z
 await checkPostgres();
 
 const seeds = Array.from({ length: runs }, (_, index) => seed + index);
-const total: Record<string, number> = {};
+const total: Tally = {};
 
 // Each core takes its share of the seeds, with a server and a database of its own.
 const shareCount = Math.min(runs, availableParallelism(), 4);
@@ -26,7 +27,7 @@ const shares = Array.from({ length: shareCount }, (_, share) => {
   const own = seeds.filter((_, index) => index % shareCount === share);
   return fork(new URL('share.ts', import.meta.url), [actions, ...own].map(String), {
     env: { ...process.env, TZ: 'Asia/Dhaka' },
-  }).on('message', (tally: Record<string, number>) => {
+  }).on('message', (tally: Tally) => {
     for (const [event, count] of Object.entries(tally)) total[event] = (total[event] ?? 0) + count;
   });
 });

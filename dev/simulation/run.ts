@@ -2,13 +2,15 @@ import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Client } from 'pg';
 import { StorageFailure } from '@/database/storage/row-store';
 import { Unreachable } from '@/services/api';
-import { Dice } from '../acting/dice';
-import type { DevServer } from '../server/dev-server';
 import { correcting } from './actions/correcting';
+import { doubling } from './actions/doubling';
 import { keepingBooks } from './actions/keeping-books';
+import { linking } from './actions/linking';
+import { sharing } from './actions/sharing';
 import { trading } from './actions/trading';
 import { troubles } from './actions/troubles';
 import { NothingToDo } from './actions/turn';
+import { auditAgreements } from './audit/agreements';
 import { auditPairs } from './audit/pairs';
 import { auditPhones } from './audit/phones';
 import { auditFigures } from './audit/recount';
@@ -16,62 +18,66 @@ import { auditSaves } from './audit/saves';
 import { foundTown, syncOnGoodSignal, type Trader } from './town';
 import type { Surroundings } from './troubled-phone';
 
-export interface Stage extends Pick<Surroundings, 'clock'> {
-  server: DevServer;
-  /** The auditor's own connection. */
-  database: Client;
-  /** Hears each action that was carried out, and each restart. */
-  count(event: string): void;
-}
-
 const START = Date.UTC(2027, 0, 4, 3);
 const LONGEST_PAUSE_MS = 20 * 60_000;
 
-const DECK = Object.entries({ ...keepingBooks, ...correcting, ...trading, ...troubles }).flatMap(
-  ([name, [weight, act]]) => Array.from({ length: weight }, () => ({ name, act })),
-);
+const DECK = [keepingBooks, correcting, linking, trading, doubling, sharing, troubles]
+  .flatMap((actions) => Object.entries(actions))
+  .flatMap(([name, [weight, act]]) => Array.from({ length: weight }, () => ({ name, act })));
 
-/** A few days in one town. Rejects at the first thing that the auditor finds wrong. */
-export async function run(stage: Stage, seed: number, actionCount: number): Promise<void> {
-  const { server, database, clock } = stage;
-  const dice = new Dice(seed);
-  const around: Surroundings = { apiUrl: server.url, dice, clock, late: [] };
+const SUMMARY = `select
+  array(select kind || ' ' || status from proposals) as endings,
+  (select md5(string_agg((to_jsonb(documents) - 'version')::text, '' order by owner_id, id)) from documents) as digest`;
+
+/** A few days in one town. Gives a digest of its books, or rejects at the auditor's first finding. */
+export async function run(
+  around: Surroundings,
+  database: Client,
+  actionCount: number,
+): Promise<string | undefined> {
+  const { dice, clock, count } = around;
   clock.now = START;
-  const traders = await foundTown(server, around);
-  const userIds = traders.map(({ userId }) => userId);
-  const hands = traders.flatMap(({ phones, saves }) => phones.map((phone) => ({ phone, saves })));
+  const town = await foundTown(around);
 
   for (let taken = 0; taken < actionCount;) {
-    const [hand, action] = [dice.pick(hands), dice.pick(DECK)];
-    if (!hand || !action) continue;
-    const { khata, state } = hand.phone;
-    if (!(await attempt(() => action.act({ ...around, ...hand, khata, state })))) continue;
-    if (dice.percent(70)) await attempt(() => khata.sync.once());
+    const [trader, action] = [dice.pick(town.traders), dice.pick(DECK)];
+    if (!trader || !action) continue;
+    const phone = dice.pick(trader.phones);
+    const { khata, state } = phone;
+    const turn = { ...around, town, trader, phone, khata, state, saves: trader.saves };
+    if ((await attempt(() => action.act(turn))) === 'nothingToDo') continue;
+    const isSynced = dice.percent(70) && (await attempt(() => khata.sync.once())) === 'done';
     taken++;
-    stage.count(action.name);
-    if (await hand.phone.restartIfStopped()) stage.count('restart');
-    await auditPairs(database, userIds);
+    count(action.name);
+    if (await phone.restartIfStopped()) count('restart');
+    await auditPairs(database, `after action ${taken}, ${action.name}`, isSynced ? [phone] : []);
     clock.now += dice.int(1, LONGEST_PAUSE_MS);
   }
 
-  await calmDown(traders, around);
-  await auditPairs(database, userIds);
-  for (const trader of traders) {
+  await calmDown(town.traders, around);
+  await auditPairs(database, 'at the end', []);
+  await auditAgreements(database);
+  for (const trader of town.traders) {
     await auditSaves(database, trader);
     await auditFigures(database, trader);
     await auditPhones(trader);
   }
+
+  const [summary] = (await database.query<{ endings: string[]; digest: string }>(SUMMARY)).rows;
+  for (const ending of summary?.endings ?? []) count(ending);
+  return summary?.digest;
 }
 
-/** False if there was nothing to act on. A failure that the app shows its user still counts. */
-async function attempt(act: () => unknown): Promise<boolean> {
+/** Lets through only the failures that the app shows its user. */
+async function attempt(act: () => unknown): Promise<'done' | 'failed' | 'nothingToDo'> {
   try {
     await act();
+    return 'done';
   } catch (error) {
-    if (error instanceof NothingToDo) return false;
+    if (error instanceof NothingToDo) return 'nothingToDo';
     if (![Refusal, Unreachable, StorageFailure].some((kind) => error instanceof kind)) throw error;
+    return 'failed';
   }
-  return true;
 }
 
 /** Every phone gets through, then the last stray requests land, and every phone hears the result. */

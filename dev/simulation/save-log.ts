@@ -1,5 +1,3 @@
-let marksIssued = 0;
-
 /** The mark that a record carries, wherever in its text that is. */
 export function markOf(record: object | undefined): string | undefined {
   return /#\d+/.exec(JSON.stringify({ ...record, unsent: undefined }))?.[0];
@@ -10,12 +8,14 @@ export class SaveLog {
   /** The marks that the user still expects to find, and whether each stands on a void. */
   readonly expected = new Map<string, { isVoid: boolean }>();
 
+  constructor(private readonly nextMark: () => number) {}
+
   /** An edit releases the mark of the copy that the user had before them, and of no other. */
   async record(
     save: (mark: string) => Promise<unknown>,
     { replaces, isVoid = false }: { replaces?: object; isVoid?: boolean } = {},
   ): Promise<void> {
-    const mark = `#${++marksIssued}`;
+    const mark = `#${this.nextMark()}`;
     await save(mark);
     this.release(replaces);
     this.expected.set(mark, { isVoid });

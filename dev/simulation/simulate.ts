@@ -1,31 +1,47 @@
 import { Client } from 'pg';
+import { Dice } from '../acting/dice';
 import { startDevServer } from '../server/dev-server';
 import { throwAwayDatabase } from '../server/postgres';
 import { run } from './run';
+import { withSeededIds } from './seeded-ids';
 
-/** Runs each seed on the real server and a throw-away database. Gives how often each thing happened. */
-export async function simulate(
+export type Tally = Record<string, number>;
+
+interface Outcome {
+  seed: number;
+  /** How often each thing happened. */
+  tally: Tally;
+  /** Of all the books at the end. A seed always gives the same. */
+  digest?: string;
+  fault?: unknown;
+}
+
+const EMPTY_EVERY_TABLE = `do $$ begin
+  execute (select 'truncate ' || string_agg(quote_ident(tablename), ',') from pg_tables where schemaname = 'public');
+end $$`;
+
+/** Runs each seed on the real server, from an empty throw-away database. */
+export async function* simulate(
   seeds: readonly number[],
   actionCount: number,
-): Promise<Record<string, number>> {
-  const tally: Record<string, number> = {};
-  const count = (event: string): void => void (tally[event] = (tally[event] ?? 0) + 1);
+): AsyncGenerator<Outcome> {
   const clock = { now: 0 };
   const throwAway = await throwAwayDatabase();
-  const server = await startDevServer({ databaseUrl: throwAway.url, now: () => clock.now });
   const database = new Client(throwAway.url);
+  await database.connect();
+  await database.query(`alter database ${throwAway.name} set synchronous_commit = off`);
+  const server = await startDevServer({ databaseUrl: throwAway.url, now: () => clock.now });
   try {
-    await database.connect();
     for (const seed of seeds) {
-      await run({ server, database, clock, count }, seed, actionCount).catch((cause: unknown) => {
-        throw new Error(`Seed ${seed} failed. Repeat it with --seed ${seed} --runs 1`, { cause });
-      });
+      const tally: Tally = {};
+      const count = (event: string): void => void (tally[event] = (tally[event] ?? 0) + 1);
+      const around = { server, clock, count, dice: new Dice(seed), late: [] };
+      await database.query(EMPTY_EVERY_TABLE);
+      yield await withSeededIds(seed, () => run(around, database, actionCount)).then(
+        (digest) => ({ seed, tally, digest }),
+        (fault: unknown) => ({ seed, tally, fault }),
+      );
     }
-    const { rows } = await database.query<{ kind: string; status: string }>(
-      'select kind, status from proposals',
-    );
-    for (const { kind, status } of rows) count(`${kind} ${status}`);
-    return tally;
   } finally {
     await database.end();
     await server.app.close();

@@ -1,15 +1,25 @@
 import { saveProfile } from '@/services/account/profile';
 import { addContact } from '@/services/ledger/contacts';
 import { addProduct } from '@/services/stock/products';
-import type { DevServer } from '../server/dev-server';
 import { SaveLog } from './save-log';
 import { type Surroundings, TroubledPhone } from './troubled-phone';
 
-export interface Trader {
+interface Card {
   name: string;
+  phone: string;
+}
+
+export interface Trader {
+  card: Card;
   userId: string;
   phones: [TroubledPhone, TroubledPhone];
   saves: SaveLog;
+}
+
+export interface Town {
+  cards: Card[];
+  traders: Trader[];
+  marksIssued: number;
 }
 
 const NAMES = ['First shop', 'Second shop', 'First supplier', 'Second supplier'];
@@ -21,29 +31,30 @@ const GOODS = [
 ];
 
 /** Traders with two phones each, who know one another's numbers and are not linked yet. */
-export async function foundTown(server: DevServer, around: Surroundings): Promise<Trader[]> {
-  const cards = NAMES.map((name) => ({ name, phone: `+88019${around.dice.int(1e7, 1e8 - 1)}` }));
-  const traders: Trader[] = [];
-  for (const card of cards) {
-    const signIn = async (): Promise<TroubledPhone> =>
-      TroubledPhone.open(around, await server.sessionFor(card.phone));
-    const phones: Trader['phones'] = [await signIn(), await signIn()];
-    const { khata } = phones[0];
+export async function foundTown(around: Surroundings): Promise<Town> {
+  const cards = NAMES.map((name, index) => ({ name, phone: `+880190000000${index}` }));
+  const town: Town = { cards, traders: [], marksIssued: 0 };
+  for (const card of cards) town.traders.push(await signUp(around, town, card));
+  return town;
+}
 
-    await saveProfile(khata, { name: card.name, catalogPublished: true });
-    await addContact(khata, { name: 'Neighbour', type: 'customer' });
-    for (const other of cards.filter((each) => each !== card)) {
-      await addContact(khata, { ...other, type: 'supplier' });
-    }
-    for (const { pack, factor, ...details } of GOODS) {
-      const pricePaisa = (around.dice.int(900, 999) * factor) / 100;
-      const packs = [{ name: pack, factor, pricePaisa, barcodes: [] }];
-      await addProduct(khata, { ...details, packs, published: true });
-    }
-    await syncOnGoodSignal(phones);
-    traders.push({ name: card.name, userId: khata.userId, phones, saves: new SaveLog() });
+export async function signUp(around: Surroundings, town: Town, card: Card): Promise<Trader> {
+  const signIn = (): Promise<TroubledPhone> => TroubledPhone.signIn(around, card.phone);
+  const phones: Trader['phones'] = [await signIn(), await signIn()];
+  const { khata } = phones[0];
+
+  await saveProfile(khata, { name: card.name, catalogPublished: true });
+  await addContact(khata, { name: 'Neighbour', type: 'customer' });
+  for (const other of town.cards.filter((each) => each !== card)) {
+    await addContact(khata, { ...other, type: 'supplier' });
   }
-  return traders;
+  for (const { pack, factor, ...details } of GOODS) {
+    const pricePaisa = (around.dice.int(900, 999) * factor) / 100;
+    const packs = [{ name: pack, factor, pricePaisa, barcodes: [] }];
+    await addProduct(khata, { ...details, packs, published: true });
+  }
+  await syncOnGoodSignal(phones);
+  return { card, userId: khata.userId, phones, saves: new SaveLog(() => ++town.marksIssued) };
 }
 
 export async function syncOnGoodSignal(phones: readonly TroubledPhone[]): Promise<void> {

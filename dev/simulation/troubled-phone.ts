@@ -1,20 +1,22 @@
-import type { Session } from '@jorakhata/domain/account/sign-in';
 import type { Instant } from '@jorakhata/domain/calendar/day';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { BooksState } from '@/database/state';
 import { StorageFailure } from '@/database/storage/row-store';
-import { type Api, Unreachable } from '@/services/api';
+import { type Api, type Call, Unreachable } from '@/services/api';
 import type { Dice } from '../acting/dice';
+import type { DevServer } from '../server/dev-server';
 import { type NodeDevice, nodeDevice } from '../stand-ins/node-device';
 import { type Network, type NodePhone, openNodePhone } from '../stand-ins/node-phone';
 
 export interface Surroundings {
-  apiUrl: string;
+  server: DevServer;
   dice: Dice;
   /** The true time, which the server keeps. */
   clock: { now: Instant };
   /** Requests that are still on their way, long after their senders gave up. */
   late: (() => Promise<unknown>)[];
+  /** Hears of each thing that happened, for the tally. */
+  count: (event: string) => void;
 }
 
 const STOPPED = new Error('The app was stopped');
@@ -37,9 +39,10 @@ export class TroubledPhone {
     };
   }
 
-  static async open(around: Surroundings, session: Session): Promise<TroubledPhone> {
-    const device = { ...nodeDevice(around.apiUrl), randomUuid: () => around.dice.uuid() };
-    return new TroubledPhone(await openNodePhone(device, session), around);
+  static async signIn(around: Surroundings, number: string): Promise<TroubledPhone> {
+    const { server, dice } = around;
+    const device = { ...nodeDevice(server.url), randomUuid: () => dice.uuid() };
+    return new TroubledPhone(await openNodePhone(device, await server.sessionFor(number)), around);
   }
 
   get state(): BooksState {
@@ -73,7 +76,7 @@ export class TroubledPhone {
 
   private readonly network: Network = async (call, deliver) => {
     const { dice, clock, late } = this.around;
-    const send = (): Promise<unknown> => withoutFaults(deliver, call);
+    const send = (): Promise<unknown> => withoutFaults(deliver, call, this.around);
     const sendUnheard = (): Promise<unknown> => send().catch(ignoreRefusal);
     if (this.hasGoodSignal) return send();
     if (clock.now < this.offlineUntil || this.writesLeft < 0) throw new Unreachable();
@@ -88,8 +91,9 @@ export class TroubledPhone {
 }
 
 /** Loopback loses nothing, so a call that fails there met a fault in the server. */
-function withoutFaults(deliver: Api, call: Parameters<Api>[0]): Promise<unknown> {
+function withoutFaults(deliver: Api, call: Call, { count }: Surroundings): Promise<unknown> {
   return deliver(call).catch((cause: unknown) => {
+    if (cause instanceof Refusal) count(`refused as ${cause.code}`);
     throw cause instanceof Unreachable ? new Error(`${call.path} failed`, { cause }) : cause;
   });
 }

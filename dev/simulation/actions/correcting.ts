@@ -16,7 +16,15 @@ import { correctByAmount, reverse } from '@/services/matching/corrections';
 import { canRestore, copyInBooks, dropItem, restoreItem, reviewItems } from '@/services/review';
 import { stamp } from '../../acting/stamp';
 import { markOf } from '../save-log';
-import { type Actions, anyOf, NothingToDo, recentDocument, type Turn } from './turn';
+import {
+  type Actions,
+  anyIn,
+  anyOf,
+  NothingToDo,
+  recentDocument,
+  saveDealing,
+  type Turn,
+} from './turn';
 
 const isPrivate = (document: BookDocument): document is BookDocument => !isLinked(document);
 const isOwnToChange = (document: BookDocument): document is BookDocument =>
@@ -57,7 +65,7 @@ async function sendBack(turn: Turn): Promise<void> {
     items: [returnOfQty(line, qty, dice.pick(RETURN_REASONS))],
     mode: bill.contactId ? dice.pick(['cash', 'credit']) : 'cash',
   });
-  await saves.record((note) => saveDocument(khata, { ...stamp(khata), ...content, note }));
+  await saves.record((note) => saveDealing(turn, { ...stamp(khata), ...content, note }));
 }
 
 async function counterEnter(turn: Turn): Promise<void> {
@@ -78,15 +86,13 @@ async function takeBack(turn: Turn): Promise<void> {
 
 async function review(turn: Turn): Promise<void> {
   const { khata, state, dice, saves } = turn;
-  const item = anyOf(
-    turn,
-    reviewItems(state).sort((a, b) => a.at - b.at),
-  );
+  const item = anyIn(turn, new Map(reviewItems(state).map((each) => [each.key, each])));
   const kept = item.change?.record;
   const standing = (await copyInBooks(khata.books, item))?.record;
   const isRestored = canRestore(item) && dice.percent(50);
   await (isRestored ? restoreItem : dropItem)(khata, item);
   if (markOf(kept) !== markOf(standing)) saves.release(isRestored ? standing : kept);
+  else if (isRestored && kept && 'deleted' in kept && kept.deleted) saves.release(kept);
 }
 
 export const correcting: Actions = {

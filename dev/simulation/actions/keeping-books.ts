@@ -6,7 +6,9 @@ import { changeContact } from '@/services/ledger/contacts';
 import { addProduct, changeProduct } from '@/services/stock/products';
 import { lineOf, ringUp } from '../../acting/counter';
 import { stamp } from '../../acting/stamp';
-import { type Actions, anyOf, productsOf, type Turn } from './turn';
+import { type Actions, anyIn, inOrder, saveDealing, type Turn } from './turn';
+
+const STOCK_TAKE_MS = 12 * 3_600_000;
 
 /** One document in five is written down a day or two late. */
 function dated({ khata, dice }: Turn): ReturnType<typeof stamp> {
@@ -15,16 +17,17 @@ function dated({ khata, dice }: Turn): ReturnType<typeof stamp> {
 }
 
 function enter(turn: Turn): Promise<void> {
-  const { khata, state, dice, saves } = turn;
+  const { state, dice, saves } = turn;
   return saves.record((note) =>
-    saveDocument(khata, {
+    saveDealing(turn, {
       ...dated(turn),
       kind: 'entry',
       source: 'manual',
-      contactId: anyOf(turn, state.contact.keys()),
+      contactId: anyIn(turn, state.contact).id,
       direction: dice.pick(DIRECTIONS),
       amountPaisa: dice.int(1, 900_000),
       mode: dice.pick(ENTRY_MODES),
+      reference: dice.percent(30) ? `TX${dice.int(1, 99)}` : undefined,
       note,
     }),
   );
@@ -32,7 +35,7 @@ function enter(turn: Turn): Promise<void> {
 
 function bill(turn: Turn, kind: 'sale' | 'purchase'): Promise<void> {
   const { khata, state, dice, saves } = turn;
-  const lines = dice.some(productsOf(turn), 3).map((product) => ({
+  const lines = dice.some(inOrder(state.product), 3).map((product) => ({
     ...lineOf(khata, product, {
       qty: dice.percent(50) ? dice.int(1, 5) * 1000 : dice.int(100, 9999),
       pack: dice.pick([undefined, ...product.packs]),
@@ -40,7 +43,7 @@ function bill(turn: Turn, kind: 'sale' | 'purchase'): Promise<void> {
     }),
     freeQty: dice.percent(15) ? 1000 : undefined,
   }));
-  const contactId = dice.percent(85) ? anyOf(turn, state.contact.keys()) : undefined;
+  const contactId = dice.percent(85) ? anyIn(turn, state.contact).id : undefined;
   return saves.record((note) =>
     ringUp(khata, kind, lines, {
       note,
@@ -81,10 +84,12 @@ function adjustCash(turn: Turn): Promise<void> {
 }
 
 function countOrWriteOff(turn: Turn): Promise<void> {
-  const { khata, dice, saves } = turn;
-  const items = dice
-    .some(productsOf(turn), 2)
-    .map(({ id }) => ({ productId: id, qty: dice.int(1, 200_000) }));
+  const { khata, state, dice, saves } = turn;
+  const items = dice.some(inOrder(state.product), 2).map(({ id }) => ({
+    productId: id,
+    qty: dice.int(1, 200_000),
+    countedAt: dice.percent(50) ? khata.clock.now() - dice.int(0, STOCK_TAKE_MS) : undefined,
+  }));
   const what = dice.pick([
     { kind: 'count' },
     { kind: 'writeOff', reason: dice.pick(WRITE_OFF_REASONS) },
@@ -105,7 +110,7 @@ function stockNewProduct({ khata, dice, saves }: Turn): Promise<void> {
 
 function reprice(turn: Turn): Promise<void> {
   const { khata, dice, saves } = turn;
-  const product = anyOf(turn, productsOf(turn));
+  const product = anyIn(turn, turn.state.product);
   const change = { salePricePaisa: dice.int(1, 20_000), published: dice.percent(90) };
   return saves.record((sku) => changeProduct(khata, product.id, { ...change, sku }), {
     replaces: product,
@@ -113,7 +118,7 @@ function reprice(turn: Turn): Promise<void> {
 }
 
 function renameContact(turn: Turn): Promise<void> {
-  const contact = anyOf(turn, turn.state.contact.values());
+  const contact = anyIn(turn, turn.state.contact);
   return turn.saves.record((name) => changeContact(turn.khata, contact.id, { name }), {
     replaces: contact,
   });

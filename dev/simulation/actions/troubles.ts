@@ -14,5 +14,5 @@ export const troubles: Actions = {
     ({ phone, dice }) => (phone.clockErrorMs = dice.pick(CLOCK_ERRORS_HOURS) * HOUR_MS),
   ],
   stopSoon: [10, ({ phone, dice }) => phone.stopAfter(dice.int(0, 12))],
-  deliverLate: [8, (turn) => turn.late.splice(anyOf(turn, turn.late.keys()), 1)[0]?.()],
+  deliverLate: [8, (turn) => turn.late.splice(anyOf(turn, [...turn.late.keys()]), 1)[0]?.()],
 };

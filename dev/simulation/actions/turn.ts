@@ -1,13 +1,20 @@
-import type { BookDocument } from '@jorakhata/domain/documents/document';
-import type { Product } from '@jorakhata/domain/stock/product';
+import type { BookDocument, Dealing } from '@jorakhata/domain/documents/document';
 import { compareText } from '@jorakhata/domain/text/order';
+import type { Link } from '@jorakhata/domain/trade/link';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { queuedActionOn } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
+import type { DocumentInput } from '@/services/action';
 import type { Khata } from '@/services/khata';
+import { saveAskingAboutTwin } from '@/services/matching/twins';
 import type { SaveLog } from '../save-log';
+import type { Town, Trader } from '../town';
 import type { Surroundings, TroubledPhone } from '../troubled-phone';
 
 /** One user's go, on one of their phones. */
 export interface Turn extends Surroundings {
+  town: Town;
+  trader: Trader;
   phone: TroubledPhone;
   khata: Khata;
   state: BooksState;
@@ -20,12 +27,44 @@ export type Actions = Record<string, [weight: number, act: (turn: Turn) => unkno
 /** The books offer nothing to do this to, so another action is drawn. */
 export class NothingToDo extends Error {}
 
-export function anyOf<Item>({ dice }: Turn, items: Iterable<Item>): Item {
-  const picked = dice.pick([...items]);
+export function anyOf<Item>({ dice }: Turn, items: readonly Item[]): Item {
+  const picked = dice.pick(items);
   if (picked === undefined) throw new NothingToDo();
   return picked;
 }
 
+/** By key, since the order in which records arrived is PostgreSQL's to choose. */
+export function inOrder<Value>(table: ReadonlyMap<string, Value>): Value[] {
+  return [...table].sort(([a], [b]) => compareText(a, b)).map(([, value]) => value);
+}
+
+export function anyIn<Value>(
+  turn: Turn,
+  table: ReadonlyMap<string, Value>,
+  isWanted: (value: Value) => unknown = () => true,
+): Value {
+  return anyOf(turn, inOrder(table).filter(isWanted));
+}
+
+export function activeLink(turn: Turn): Link & { contactId: string } {
+  const link = anyIn(turn, turn.state.link, ({ status }) => status === 'active');
+  return { ...link, contactId: link.contactId ?? '' };
+}
+
+export function openProposal(
+  turn: Turn,
+  role: Proposal['role'],
+  status: Proposal['status'] = 'sent',
+): Proposal {
+  const { state } = turn;
+  return anyIn(
+    turn,
+    state.openProposals,
+    (each) => each.role === role && each.status === status && !queuedActionOn(state, each.id),
+  );
+}
+
+const LOOKED_THROUGH = 80;
 /** Choosing among the latest makes two phones meet on one record often. */
 const LATEST = 6;
 
@@ -33,14 +72,25 @@ export async function recentDocument<Wanted extends BookDocument>(
   turn: Turn,
   isWanted: (document: BookDocument) => document is Wanted,
 ): Promise<Wanted> {
-  const rows = await turn.khata.books.read.range('document');
+  const rows = await turn.khata.books.read.range('document', {
+    reverse: true,
+    limit: LOOKED_THROUGH,
+  });
   const standing: BookDocument[] = rows.map(([, held]) => held).filter(({ deleted }) => !deleted);
-  return anyOf(turn, standing.filter(isWanted).slice(-LATEST));
+  return anyOf(
+    turn,
+    standing.filter(isWanted).slice(0, turn.dice.percent(80) ? LATEST : undefined),
+  );
 }
 
-/** In an order that does not depend on ids, which the server draws for the products that it makes. */
-export function productsOf({ state }: Turn): Product[] {
-  return [...state.product.values()].sort(
-    (a, b) => compareText(a.name + a.unit, b.name + b.unit) || a.updatedAt - b.updatedAt,
-  );
+/** Saves as every form does, and mostly answers "same" if asked. */
+export function saveDealing(
+  { khata, dice, count }: Turn,
+  input: DocumentInput<Dealing>,
+): Promise<string | undefined> {
+  return saveAskingAboutTwin(khata, input, () => {
+    const answer = dice.percent(75) ? 'same' : 'separate';
+    count(`${answer} at entry`);
+    return Promise.resolve(answer);
+  });
 }

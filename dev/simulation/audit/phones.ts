@@ -1,19 +1,21 @@
 import { RECORD_TYPES } from '@jorakhata/domain/sync/records';
 import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
 import { checkMatches } from '@/services/matching/checks';
 import type { Trader } from '../town';
 
 /** A user's phones hold the same records, with nothing unsent and no link in need of repair. */
 export async function auditPhones({ phones }: Trader): Promise<void> {
   for (const type of RECORD_TYPES) {
-    const [first = [], second] = await Promise.all(
-      phones.map(({ khata }) => khata.books.read.range(type)),
-    );
-    assert.deepEqual(first, second);
-    assert.deepEqual(
-      first.filter(([, held]) => held.unsent),
-      [],
-    );
+    const first = new Map(await phones[0].khata.books.read.range(type));
+    const second = new Map(await phones[1].khata.books.read.range(type));
+    for (const [id, { unsent }] of new Map([...first, ...second])) {
+      assert.ok(!unsent, `A phone never settled ${type} ${id}`);
+      assert.ok(
+        isDeepStrictEqual(first.get(id), second.get(id)),
+        `A user’s phones differ on ${type} ${id}`,
+      );
+    }
   }
   for (const phone of phones) {
     phone.hasGoodSignal = true;
@@ -21,6 +23,7 @@ export async function auditPhones({ phones }: Trader): Promise<void> {
     assert.deepEqual(
       await checkMatches(phone.khata),
       new Map(active.map(({ id }) => [id, 'confirmed'])),
+      'The match check did not confirm a phone’s copy',
     );
   }
 }

@@ -11,7 +11,7 @@ const HAPPENED = `not deleted and reversed_by_id is null and link_state is disti
 const RECOUNT = `
   with moves as (
     select product_id, kind = 'count' as is_count,
-      case when item.reason = 'short' then delivered_at else coalesce(counted_at, occurred_at) end as at,
+      case when item.reason = 'short' then delivered_at else least(counted_at, occurred_at) end as at,
       case when item.reason = 'short' then corrects_id else id end as tie,
       case kind
         when 'count' then qty
@@ -55,5 +55,7 @@ function figuresShown({ stock, balances, totals }: BooksState): Record<string, n
 export async function auditFigures(database: Client, { userId, phones }: Trader): Promise<void> {
   const { rows } = await database.query<{ name: string; figure: number }>(RECOUNT, [userId]);
   const recounted = Object.fromEntries(rows.map(({ name, figure }) => [name, figure]));
-  for (const { state } of phones) assert.deepEqual(figuresShown(state), recounted);
+  for (const { state } of phones) {
+    assert.deepEqual(figuresShown(state), recounted, 'A phone’s figures differ from the recount');
+  }
 }

@@ -4,9 +4,16 @@ import { reviewItems } from '@/services/review';
 import { markOf } from '../save-log';
 import type { Trader } from '../town';
 
+/** A proposal that was turned down or merged rightly ends as a void. An unlink voids no payment or delivery. */
 const MARKED = `
-  select note as mark, deleted as is_void, coalesce(status in ('rejected', 'cancelled'), false) as is_closed
-  from documents left join proposals using (id) where owner_id = $1
+  select note as mark, deleted as is_void, exists (
+    select from proposal_events join proposals on proposals.id = proposal_id
+    where proposal_id = documents.id and (
+      action in ('reject', 'cancel', 'merge') or action = 'unlink' and proposals.kind in ('order', 'reversal')
+    )
+  ) as is_closed
+  from documents where owner_id = $1
+  union all select note, deleted, false from group_expenses
   union all select sku, false, false from products where owner_id = $1
   union all select name, false, false from contacts where owner_id = $1`;
 
@@ -27,11 +34,10 @@ export async function auditSaves(
     .map(({ change }) => markOf(change?.record));
 
   for (const [mark, { isVoid }] of saves.expected) {
-    // A proposal that was turned down or merged stays in its author's books as a void.
-    const copies = rows.filter(
-      (row) => row.mark === mark && (row.is_void === isVoid || row.is_closed),
-    );
-    assert.ok(copies.length <= 1, `Save ${mark} is in the books ${copies.length} times`);
-    assert.ok(copies.length === 1 || inReview.includes(mark), `Save ${mark} was lost`);
+    const marked = rows.filter((row) => row.mark === mark);
+    const copies = marked.filter((row) => row.is_void === isVoid).length;
+    const isAccountedFor = marked.some((row) => row.is_closed) || inReview.includes(mark);
+    assert.ok(copies <= 1, `Save ${mark} is in the books ${copies} times`);
+    assert.ok(copies === 1 || isAccountedFor, `Save ${mark} was lost`);
   }
 }

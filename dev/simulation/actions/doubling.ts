@@ -1,0 +1,102 @@
+import { amountLine } from '@jorakhata/domain/counter/line';
+import {
+  returnableLines,
+  returnContentOf,
+  returnOfAmount,
+} from '@jorakhata/domain/counter/returning';
+import type { Bill } from '@jorakhata/domain/documents/bill';
+import { type Dealing, isBill } from '@jorakhata/domain/documents/document';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { isBillTerms, type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
+import type { DocumentInput } from '@/services/action';
+import { returnsOf } from '@/services/counter/corrections';
+import { saveDocument } from '@/services/documents';
+import { answerSame, twinsToAnswer } from '@/services/matching/twins';
+import { lineOf, ringUp } from '../../acting/counter';
+import { stamp } from '../../acting/stamp';
+import {
+  type Actions,
+  anyIn,
+  anyOf,
+  NothingToDo,
+  openProposal,
+  recentDocument,
+  saveDealing,
+  type Turn,
+} from './turn';
+
+type Save = (input: DocumentInput<Dealing>) => Promise<void>;
+
+function receiverGives(terms: Terms): boolean {
+  if ('direction' in terms) return terms.direction === 'got';
+  return terms.kind !== 'sale' && terms.kind !== 'purchaseReturn';
+}
+
+function asEntry({ khata, dice }: Turn, { terms, contactId }: Proposal, save: Save): Promise<void> {
+  const { reference } = terms;
+  return save({
+    ...stamp(khata),
+    kind: 'entry',
+    source: 'manual',
+    contactId,
+    reference,
+    direction: receiverGives(terms) ? 'gave' : 'got',
+    amountPaisa: termsTotal(terms) + (reference ? dice.int(0, 500) : 0),
+    mode: terms.kind === 'entry' ? terms.mode : 'none',
+  });
+}
+
+async function asBill(turn: Turn, { terms, contactId }: Proposal, save: Save): Promise<void> {
+  const { khata, state, dice } = turn;
+  const pricePaisa = termsTotal(terms);
+  const line = dice.percent(80)
+    ? lineOf(khata, anyIn(turn, state.product), { qty: 1000, pricePaisa })
+    : amountLine('Goods', pricePaisa);
+  const details = { contactId, mode: dice.pick(['cash', 'credit']) };
+  await ringUp(khata, receiverGives(terms) ? 'sale' : 'purchase', [line], details, save);
+}
+
+async function asReturn(turn: Turn, { terms, contactId }: Proposal, save: Save): Promise<void> {
+  const { khata, state, dice } = turn;
+  const kind = receiverGives(terms) ? 'purchase' : 'sale';
+  const bill = await recentDocument(
+    turn,
+    (each): each is Bill => isBill(each) && each.kind === kind && each.contactId === contactId,
+  );
+  const lines = returnableLines(bill, await returnsOf(khata.books, bill.id), state.product);
+  const line = anyOf(
+    turn,
+    lines.filter(({ left }) => left.totalPaisa >= termsTotal(terms)),
+  );
+  const items = [returnOfAmount(line, termsTotal(terms))];
+  const mode = dice.pick(['cash', 'credit']);
+  await save({ ...stamp(khata), ...returnContentOf(bill, lines, { items, mode }) });
+}
+
+/** Writes down, as one's own, what the partner has sent already. Half the time, as if unaware of it. */
+function recordTwin(turn: Turn): Promise<void> {
+  const { khata, dice, saves } = turn;
+  const proposal = openProposal(turn, 'receiver');
+  const { terms } = proposal;
+  if (!('mode' in terms) || termsTotal(terms) === 0) throw new NothingToDo();
+  const withGoods = isBillTerms(terms) ? asBill : asReturn;
+  const write = dice.pick(
+    terms.kind === 'entry' ? [asEntry, asEntry, asBill, asReturn] : [withGoods, withGoods, asEntry],
+  );
+  return write(turn, proposal, (input) =>
+    saves.record((note) =>
+      dice.percent(50)
+        ? saveDealing(turn, { ...input, note })
+        : saveDocument(khata, { ...input, note }),
+    ),
+  );
+}
+
+async function saySame(turn: Turn): Promise<void> {
+  const proposal = openProposal(turn, 'receiver');
+  const twin = (await twinsToAnswer(turn.khata.books)).get(proposal.id);
+  if (!twin) throw new NothingToDo();
+  await answerSame(turn.khata, proposal, twin);
+}
+
+export const doubling: Actions = { recordTwin: [32, recordTwin], saySame: [250, saySame] };
