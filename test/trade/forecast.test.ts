@@ -6,7 +6,7 @@ import { addProduct } from '@/services/stock/products';
 import { acceptProposal, matchesFor } from '@/services/trade/answers';
 import { inspectBatch } from '@/services/trade/batch';
 import { awaitingMe } from '@/services/trade/inbox';
-import { checkLines, concernIn } from '@/services/trade/inspection';
+import { checkLines, concernIn, promisedInQueue } from '@/services/trade/inspection';
 import { openMarket } from '../support/market';
 import { cash, enter, type Phone, stateOf, syncAll, taka, units } from '../support/phones';
 import { linkedPair, order, proposalOn, recordBill, stockOf } from './bazar';
@@ -116,8 +116,14 @@ test('accepted together, orders share the stock in turn, and no claim of money p
   await recordBill(shop, 'purchase', supplierId, [ownOil, 'bottle', 1], 172, 172);
   await recordBill(shop, 'purchase', supplierId, [ownOil, 'bottle', 1], 172);
   await syncAll(shop, supplier);
-  const inspected = inspectBatch(stateOf(supplier), awaitingMe(stateOf(supplier)));
-  expect(inspected.map(({ concern }) => concern ?? 'ready').join(' ')).toBe(
-    'ready short ready short money money ready',
-  );
+  function concerns() {
+    const state = stateOf(supplier);
+    const inspected = inspectBatch(state, awaitingMe(state), promisedInQueue(state, state));
+    return inspected.map(({ concern }) => concern ?? 'ready').join(' ');
+  }
+  expect(concerns()).toBe('ready short ready short money money ready');
+
+  // An acceptance that has not reached the server has its twenty sacks all the same.
+  await acceptProposal(supplier, awaitingMe(stateOf(supplier)).at(-2));
+  expect(concerns()).toBe('short ready short money money ready');
 });

@@ -5,6 +5,7 @@ import { type Forecast, forecastOf } from '@jorakhata/domain/trade/forecast';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { useMemo, useState } from 'react';
 import { inspectBatch, type Inspected } from '@/services/trade/batch';
+import { usePromised } from './usePromised';
 import { useShelves } from './useShelves';
 
 export interface Candidate extends Inspected {
@@ -25,7 +26,11 @@ const keyOf = ({ id, revision }: Proposal): string => `${id}/${revision}`;
 /** Proposals to accept together. Those that raise no concern start out chosen. */
 export function useBatch(proposals: readonly Proposal[]): Batch {
   const shelves = useShelves();
-  const inspected = useMemo(() => inspectBatch(shelves, proposals), [proposals, shelves]);
+  const queued = usePromised();
+  const inspected = useMemo(
+    () => inspectBatch(shelves, proposals, queued),
+    [proposals, shelves, queued],
+  );
   const [keys, setKeys] = useState(
     () => new Set(inspected.flatMap(({ proposal, concern }) => (concern ? [] : keyOf(proposal)))),
   );

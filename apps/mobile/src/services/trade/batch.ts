@@ -1,9 +1,15 @@
-import type { Quantity } from '@jorakhata/domain/money/quantity';
-import { forecastOf, foresee, type Foreseen } from '@jorakhata/domain/trade/forecast';
+import { foresee, type Foreseen } from '@jorakhata/domain/trade/forecast';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { isBillTerms, type Terms } from '@jorakhata/domain/trade/terms';
 import { matchesFor } from './answers';
-import { checkLines, type Concern, concernIn, type Shelves } from './inspection';
+import {
+  checkLines,
+  type Concern,
+  concernIn,
+  promise,
+  type Promised,
+  type Shelves,
+} from './inspection';
 
 export interface Inspected {
   proposal: Proposal;
@@ -23,8 +29,12 @@ export function batchable(
 }
 
 /** Oldest first. Stock goes to whoever asked first, so those without a concern can all be filled. */
-export function inspectBatch(shelves: Shelves, newestFirst: readonly Proposal[]): Inspected[] {
-  const promised = new Map<string, Quantity>();
+export function inspectBatch(
+  shelves: Shelves,
+  newestFirst: readonly Proposal[],
+  queued: Promised,
+): Inspected[] {
+  const promised = new Map(queued);
   return [...newestFirst].reverse().map((proposal): Inspected => {
     const { terms } = proposal;
     const matches = matchesFor(shelves, proposal);
@@ -32,9 +42,7 @@ export function inspectBatch(shelves: Shelves, newestFirst: readonly Proposal[])
     const concern = concernIn(checkLines(shelves, terms, matches, promised));
     if (concern || claimsMoney(terms)) return { proposal, foreseen, concern: concern ?? 'money' };
 
-    for (const [productId, qty] of forecastOf(foreseen).stock) {
-      promised.set(productId, (promised.get(productId) ?? 0) - Math.min(qty, 0));
-    }
+    promise(promised, shelves, proposal);
     return { proposal, foreseen };
   });
 }

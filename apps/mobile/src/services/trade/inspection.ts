@@ -4,8 +4,10 @@ import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { costOf } from '@jorakhata/domain/stock/level';
 import type { Match } from '@jorakhata/domain/trade/answers';
 import { askingPrice } from '@jorakhata/domain/trade/catalog';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { isBillTerms, type Terms } from '@jorakhata/domain/trade/terms';
 import type { BooksState } from '@/database/state';
+import { matchesFor } from './answers';
 
 export type Shelves = Pick<BooksState, 'product' | 'stock' | 'mapping'>;
 
@@ -22,14 +24,16 @@ export interface LineCheck {
   onlyQty?: Quantity;
 }
 
+/** Base units of each product that other trades will have taken first. */
+export type Promised = ReadonlyMap<string, Quantity>;
+
 export type Concern = 'short' | 'price' | 'unmatched';
 
-/** `promised` is the stock that other trades will have taken first. */
 export function checkLines(
   shelves: Shelves,
   terms: Terms,
   matches: readonly Match[],
-  promised?: ReadonlyMap<string, Quantity>,
+  promised?: Promised,
 ): LineCheck[] {
   if (!isBillTerms(terms)) return [];
   const isSelling = terms.kind !== 'sale';
@@ -64,4 +68,31 @@ export function concernIn(checks: readonly LineCheck[]): Concern | undefined {
   if (checks.some(({ onlyQty }) => onlyQty !== undefined)) return 'short';
   if (checks.some(({ isPriceOff }) => isPriceOff)) return 'price';
   return checks.some(({ match }) => !match) ? 'unmatched' : undefined;
+}
+
+/** Adds what accepting a proposal takes off the user's shelves. */
+export function promise(
+  promised: Map<string, Quantity>,
+  shelves: Shelves,
+  proposal: Proposal,
+): void {
+  const { terms } = proposal;
+  if (!isBillTerms(terms) || terms.kind === 'sale') return;
+  for (const { itemIndex, productId, factor } of matchesFor(shelves, proposal)) {
+    const qty = baseQtyOf({ qty: 0, ...terms.items[itemIndex], factor });
+    promised.set(productId, (promised.get(productId) ?? 0) + qty);
+  }
+}
+
+/** An acceptance moves no stock until the server has it, but its goods are spoken for. */
+export function promisedInQueue(
+  shelves: Shelves,
+  { openProposals, requests }: Pick<BooksState, 'openProposals' | 'requests'>,
+): Promised {
+  const promised = new Map<string, Quantity>();
+  for (const { action, subjectId } of requests.values()) {
+    const proposal = openProposals.get(subjectId);
+    if (proposal && action === 'accept') promise(promised, shelves, proposal);
+  }
+  return promised;
 }

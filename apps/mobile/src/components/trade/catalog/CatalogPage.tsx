@@ -24,13 +24,13 @@ import { useKhata } from '@/providers/contexts';
 import { ownGoodsOf } from '@/services/trade/mappings';
 import { cartKey, sendOrder } from '@/services/trade/orders';
 import { storefrontOf } from '@/services/trade/storefront';
+import { TotalLine } from '../../counter/TotalLine';
 import { Screen } from '../../layout/Screen';
 import { ScanSheet } from '../../scanner/ScanSheet';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { SearchField } from '../../ui/SearchField';
-import { TotalLine } from '../../counter/TotalLine';
 import { CatalogList } from './CatalogList';
 import { OrderSheet } from './OrderSheet';
 

@@ -11,6 +11,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useKhata } from '@/providers/contexts';
 import { saveMapping } from '@/services/trade/mappings';
 import type { Storefront } from '@/services/trade/storefront';
+import { TotalLine } from '../../counter/TotalLine';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Card';
 import { Field } from '../../ui/Field';
@@ -18,7 +19,6 @@ import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { LongCard } from '../LongCard';
 import { ShelfLink } from '../mapping/ShelfLink';
-import { TotalLine } from '../../counter/TotalLine';
 import { timesText } from '../wording';
 import { PriceChange } from './CatalogRow';
 

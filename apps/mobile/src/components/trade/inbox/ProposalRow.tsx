@@ -4,6 +4,7 @@ import { type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePromised } from '@/hooks/trade/usePromised';
 import { useShelves } from '@/hooks/trade/useShelves';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
@@ -63,9 +64,10 @@ export function ProposalRow({ proposal, isToAccept, hasTwin }: ProposalRowProps)
 function ConcernPill({ proposal, hasTwin }: Omit<ProposalRowProps, 'isToAccept'>): ReactNode {
   const { t } = useTranslation();
   const shelves = useShelves();
+  const promised = usePromised();
   const isShelfLoaded = useBooks((state) => state.isShelfLoaded);
   const checks = isShelfLoaded
-    ? checkLines(shelves, proposal.terms, matchesFor(shelves, proposal))
+    ? checkLines(shelves, proposal.terms, matchesFor(shelves, proposal), promised)
     : [];
   const concern = hasTwin ? 'twin' : concernIn(checks);
   if (!concern) return <Pill label={kindText(t, proposal.terms)} />;

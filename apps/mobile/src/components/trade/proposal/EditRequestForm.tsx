@@ -9,6 +9,7 @@ import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePromised } from '@/hooks/trade/usePromised';
 import { useShelves } from '@/hooks/trade/useShelves';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
@@ -41,9 +42,10 @@ export function EditRequestForm(given: { proposal: Proposal }): ReactNode {
   const name = useBooks((state) => partnerName(state, proposal));
 
   const shelves = useShelves();
+  const promised = usePromised();
   const checks = useMemo(
-    () => checkLines(shelves, proposal.terms, matchesFor(shelves, proposal)),
-    [shelves, proposal],
+    () => checkLines(shelves, proposal.terms, matchesFor(shelves, proposal), promised),
+    [shelves, proposal, promised],
   );
   const [lines] = useState(() => editableLines(terms).map((line, index) => ({ ...line, index })));
   const [query, setQuery] = useState('');

@@ -14,12 +14,12 @@ import { View } from 'react-native';
 import type { z } from 'zod';
 import { useFormat } from '@/hooks/useFormat';
 import type { LineCheck } from '@/services/trade/inspection';
+import { TotalLine } from '../../counter/TotalLine';
 import { SideBySide } from '../../stock/SideBySide';
 import { UnitSuffix } from '../../stock/UnitSuffix';
 import { FormField } from '../../ui/FormField';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
-import { TotalLine } from '../../counter/TotalLine';
 import { LineConcerns } from './LineConcerns';
 
 type EditControl = Control<
