@@ -43,6 +43,19 @@ for (const look of LOOKS) {
     await app.sees(t('importing.refusal.tooManyRows'));
     await app.shot('import-refused');
 
+    const barMoved = app.page.waitForFunction(() =>
+      document.querySelector('[aria-valuenow]:not([aria-valuenow="0"])'),
+    );
+    await chooseFile(
+      app,
+      t('importing.chooseAnother'),
+      'long.csv',
+      `Name,Price\n${'Rice,75\n'.repeat(20_000)}`,
+    );
+    await barMoved;
+    await app.shot('import-reading');
+    await app.sees(t('importing.start', { count: 20_000 }));
+
     await chooseFile(app, t('importing.chooseAnother'), 'price list.csv', PRICE_LIST);
     await app.sees('চিনি, ৫০০ গ্রাম');
     await app.shot('import-preview');

@@ -4,6 +4,7 @@ import { acceptProposal } from '@/services/trade/answers';
 import { publishCatalog } from '@/services/trade/publishing';
 import { buy, openForm, sell, shelve, stockOf } from '../test/counter/counter';
 import { link, stateOf, syncAll, taka, units } from '../test/support/phones';
+import type { Handset } from './support/handset';
 import { expect, LOOKS, newShop, test } from './support/test';
 
 const NAMES = {
@@ -28,6 +29,11 @@ const CODE = '8941100500392';
 const SACK = { name: 'sack', factor: units(50), pricePaisa: taka(3600), barcodes: [] };
 const CARTON = { name: 'carton', factor: units(12), pricePaisa: taka(2160), barcodes: [] };
 const starting = (text: string) => new RegExp(`^${text}`);
+
+async function closeByMistake(app: Handset) {
+  await app.tap(app.t('kit.close'));
+  await app.tap(app.t('kit.leave.no'));
+}
 
 async function grocery(names = NAMES.en) {
   const shop = await newShop();
@@ -90,6 +96,7 @@ for (const look of LOOKS) {
     await app.fill(t('stock.pack.holds'), format.digits(50));
     await app.tap(t('stock.barcode.make'));
     await app.sees(t('stock.barcode.add'));
+    await closeByMistake(app);
     await app.shot('product-pack');
     await app.tap(t('kit.done'));
     await app.find('radiogroup', t('stock.form.category')).getByText(t('stock.form.other')).click();
@@ -134,6 +141,7 @@ for (const look of LOOKS) {
     await app.tap(t('stock.count.action'));
     await app.fill(t('stock.count.packs'), '3');
     await app.fill(t('stock.count.loose'), '18');
+    await closeByMistake(app);
     await app.shot('product-count');
     await app.tap(t('kit.save'));
     await seesStock(168);
@@ -191,6 +199,63 @@ for (const look of LOOKS) {
     await app.tap(t('kit.more', { name: names.oil }));
     await app.tap(t('stock.reorder.buy'));
     await app.seesFigure(new RegExp(`${format.money(taka(6120))}$`));
+  });
+
+  test(`a new price reaches a pack, and a cost cannot be emptied (${look.language})`, async ({
+    open,
+  }) => {
+    const shop = await newShop();
+    const packs = [{ ...SACK, pricePaisa: taka(3750) }];
+    await shelve(shop, names.rice, { unit: 'kg', price: 75, cost: 66, packs });
+    await shop.sync.once();
+    const app = await open(shop, { ...look, path: '/products' });
+    const { t, format } = app;
+    const sackAt = (price: number) => new RegExp(`${format.money(taka(price))} / `);
+    await app.tap(starting(names.rice));
+    await app.tap(t('stock.form.edit'));
+    await app.fill(t('stock.form.price'), '80');
+    await app.fill(t('stock.form.cost'), '');
+    await app.sees(format.money(taka(4000)));
+    await app.tap(t('kit.save'));
+    await app.sees(t('stock.form.staysKnown'));
+    await app.shot('product-cost-emptied');
+    await app.fill(t('stock.form.cost'), '70');
+    await app.tap(t('kit.save'));
+    await app.sees(sackAt(4000));
+
+    await app.tap(t('stock.form.edit'));
+    await app.fill(t('stock.form.price'), '82');
+    await app.text(format.money(taka(4100))).click();
+    await app.fill(t('stock.pack.price'), '4000');
+    await app.tap(t('kit.done'));
+    await app.tap(t('kit.save'));
+    await app.sees(new RegExp(`${format.money(taka(82))}.*${sackAt(4000).source}`));
+  });
+
+  test(`the scanner stays open through a stock-take (${look.language})`, async ({ open }) => {
+    const shop = await newShop();
+    await shelve(shop, names.tea, { unit: 'packet', price: 120, stock: 9, barcodes: [CODE] });
+    await shop.sync.once();
+    const app = await open(shop, { ...look, path: '/stock-take' });
+    const { t, format } = app;
+    const scan = (code = CODE) =>
+      app.fill(t('scanner.code'), code).then(() => app.tap(t('scanner.useCode')));
+    await app.tap(t('stock.scan'));
+    await scan();
+    await app.fill(t('stock.count.onShelf'), '5');
+    await app.tap(t('kit.done'));
+    await app.sees(t('stock.take.progress', { count: 1, total: 1 }));
+    await app.shot('stock-take-scanning');
+    await scan();
+    await app.sees(t('stock.take.again', { qty: format.quantity(units(5), 'packet') }));
+    await app.shot('stock-take-again');
+    await app.tap(t('kit.close'));
+
+    await scan('12104758');
+    await app.tap(t('scanner.newProduct'));
+    await app.fill(t('stock.form.name'), names.lentils);
+    await closeByMistake(app);
+    await expect(app.find('textbox', t('stock.form.name'))).toHaveValue(names.lentils);
   });
 }
 
