@@ -33,6 +33,8 @@ type Cell<Item> = { title: string } | RowCell<Item>;
 const PADDING = { paddingHorizontal: 16, paddingBottom: 80 };
 /** FlashList keeps twice this drawn beyond the edges, which is about four rows. */
 const DRAW_DISTANCE = 125;
+/** A screenful, where FlashList would draw and measure two rows at a time. */
+const FIRST_DRAW = { initialDrawBatchSize: 10 };
 
 /** A list of any length, drawn as one card per section. */
 export function CardList<Item>({
@@ -66,6 +68,7 @@ export function CardList<Item>({
       keyExtractor={(cell, index) => ('item' in cell ? keyOf(cell.item) : `title ${index}`)}
       getItemType={(cell) => ('item' in cell ? 'row' : 'title')}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_DRAW}
       ListHeaderComponent={<View className={header ? 'gap-2 pt-3' : 'pt-1'}>{header}</View>}
       ListEmptyComponent={<View>{rows.data ? empty : <Spinner />}</View>}
       onEndReached={onEndReached}

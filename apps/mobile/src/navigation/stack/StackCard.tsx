@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect, useLayoutEffect } from 'react';
-import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -10,10 +9,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { FaultBoundary } from '@/components/layout/FaultBoundary';
 import { useDevice } from '@/providers/contexts';
+import { EdgeSwipe } from './EdgeSwipe';
 
 const SLIDE = { duration: 180, easing: Easing.out(Easing.cubic) };
-const EDGE_WIDTH = 24;
-const FLICK_SPEED = 800;
 
 interface StackCardProps {
   isTop: boolean;
@@ -35,21 +33,18 @@ export function StackCard({ isTop, onBack, children }: StackCardProps): ReactNod
     if (!isTop) Keyboard.dismiss();
   }, [isTop]);
 
-  // Android has a back gesture of its own on this edge.
-  const edgeSwipe = Gesture.Pan()
-    .enabled(Platform.OS === 'ios' && isTop && onBack !== undefined)
-    .runOnJS(true)
-    .hitSlop({ left: 0, width: EDGE_WIDTH })
-    .activeOffsetX(10)
-    .onChange(({ translationX }) => offset.set(Math.max(0, translationX)))
-    .onEnd(({ translationX, velocityX }) => {
-      // A form may still refuse to be left, and then the card has to be back in place.
-      offset.set(withTiming(0, SLIDE));
-      if (translationX > width / 3 || velocityX > FLICK_SPEED) onBack?.();
-    });
+  function release(isFarEnough: boolean): void {
+    // A form may still refuse to be left, and then the card has to be back in place.
+    offset.set(withTiming(0, SLIDE));
+    if (isFarEnough) onBack?.();
+  }
 
   return (
-    <GestureDetector gesture={edgeSwipe} touchAction="auto" userSelect="auto">
+    <EdgeSwipe
+      isEnabled={isTop && onBack !== undefined}
+      onDrag={(distance) => offset.set(distance)}
+      onRelease={release}
+    >
       <Animated.View
         aria-hidden={!isTop}
         pointerEvents={isTop ? 'auto' : 'none'}
@@ -61,6 +56,6 @@ export function StackCard({ isTop, onBack, children }: StackCardProps): ReactNod
           </FaultBoundary>
         </View>
       </Animated.View>
-    </GestureDetector>
+    </EdgeSwipe>
   );
 }

@@ -28,14 +28,11 @@ type StackProps = DefaultNavigatorOptions<
 /** Screens that slide in over one another. Covered ones stay mounted and keep their place. */
 function Stack(props: StackProps): ReactNode {
   const { state, descriptors, navigation, render } = useNavigationBuilder(StackRouter, props);
+  const goBack = (): void => navigation.goBack();
   return render(
     <View className="flex-1 overflow-hidden">
       {state.routes.map(({ key }, index) => (
-        <StackCard
-          key={key}
-          isTop={index === state.index}
-          onBack={index > 0 ? () => navigation.goBack() : undefined}
-        >
+        <StackCard key={key} isTop={index === state.index} onBack={index > 0 ? goBack : undefined}>
           {descriptors[key]?.render()}
         </StackCard>
       ))}
