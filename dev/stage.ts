@@ -33,7 +33,10 @@ export async function startApi(databaseUrl = ''): Promise<Running & { process: C
 /** A production-mode build of the dev app on a free port. `APP_URL` names a running one instead. */
 export async function startApp(): Promise<Running> {
   if (process.env.APP_URL) return { url: process.env.APP_URL, stop: () => Promise.resolve() };
-  const server = createServer(sirv(await exportWeb(), { single: true })).listen(0, '127.0.0.1');
+  const server = createServer(sirv(await exportWeb(), { single: true, etag: true })).listen(
+    0,
+    '127.0.0.1',
+  );
   await once(server, 'listening');
   const { port } = z.object({ port: z.number() }).parse(server.address());
   return { url: `http://127.0.0.1:${port}`, stop: () => once(server.close(), 'close') };
