@@ -58,10 +58,8 @@ export async function shelve(
 
     const mapping = known.get(partnerItem);
     const given = item.productId ? { productId: item.productId, factor: item.factor } : undefined;
-    const matched =
-      (first === 'remembered' ? mapping : undefined) ??
-      given ??
-      recognise(line, { products, mappings: known });
+    const remembered = recognise(line, { products, mappings: known });
+    const matched = first === 'given' ? (given ?? remembered) : (remembered ?? given);
     const shelf = matched ?? (bill.kind === 'purchase' ? newShelf(line, partnerItem) : undefined);
     if (!shelf) return item;
 
