@@ -1,7 +1,5 @@
 import type { Product } from '@jorakhata/domain/stock/product';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
-import { useKhata } from '@/providers/contexts';
+import { useMemo } from 'react';
 import {
   listProducts,
   type ProductFilter,
@@ -9,6 +7,7 @@ import {
   type ShelfSummary,
   summaryOf,
 } from '@/services/stock/product-list';
+import { useShelf } from './useShelf';
 
 /** `products` is undefined until they are loaded. */
 export function useProductList(
@@ -16,21 +15,11 @@ export function useProductList(
   filter: ProductFilter,
   order: ProductOrder,
 ): { products: Product[] | undefined; summary: ShelfSummary } {
-  const { state } = useKhata().books;
-  const [{ product, stock, isShelfLoaded }, show] = useState(() => state.getState());
-
-  // The tab stays mounted behind the counter, where no sale should pay for a list that nobody sees.
-  useFocusEffect(
-    useCallback(() => {
-      show(state.getState());
-      return state.subscribe((latest) => show(latest));
-    }, [state]),
-  );
-
+  const { product, stock, isShelfLoaded } = useShelf();
   const summary = useMemo(() => summaryOf({ product, stock }), [product, stock]);
   const products = useMemo(
-    () => listProducts({ product, stock }, query, filter, order),
-    [product, stock, query, filter, order],
+    () => (isShelfLoaded ? listProducts({ product, stock }, query, filter, order) : undefined),
+    [isShelfLoaded, product, stock, query, filter, order],
   );
-  return { products: isShelfLoaded ? products : undefined, summary };
+  return { products, summary };
 }

@@ -4,7 +4,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { filterOf } from '@/services/stock/product-list';
 import { searchProducts } from '@/services/stock/product-search';
-import { useBooks } from '../useBooks';
+import { useShelf } from './useShelf';
 
 interface TallyList {
   shown: Product[] | undefined;
@@ -20,9 +20,8 @@ export function useTallyList(
 ): TallyList {
   const { t } = useTranslation();
   const query = useDeferredValue(typed);
-  const isLoaded = useBooks((state) => state.isShelfLoaded);
-  const products = useBooks((state) => state.product);
-  const all = useMemo(() => searchProducts(products, ''), [products]);
+  const { product: products, isShelfLoaded: isLoaded } = useShelf();
+  const all = useMemo(() => (isLoaded ? searchProducts(products, '') : []), [isLoaded, products]);
   const categories = useMemo(() => categoriesOf(all), [all]);
 
   const shown = useMemo(() => {
