@@ -1,10 +1,11 @@
+import { returnClashes } from '@jorakhata/server/sync/return-clashes';
 import { expect, test } from 'vitest';
 import { voidWithReturns } from '@/services/counter/corrections';
 import { addContact } from '@/services/ledger/contacts';
 import { reviewItems } from '@/services/review';
 import { openMarket } from '../support/market';
-import { cash, type Phone, stateOf, syncAll, taka } from '../support/phones';
-import { giveBack, openForm, profit, shelve, stockOf } from './counter';
+import { cash, offlinePhone, type Phone, stateOf, syncAll, taka } from '../support/phones';
+import { giveBack, openForm, profit, sell, shelve, stockOf } from './counter';
 
 const market = openMarket();
 
@@ -113,4 +114,10 @@ test('one offline phone may return, void that, edit and return again', async () 
   await edit(second, (form) => form.setQty(0, 2));
   await giveBack(second, id, { qty: 1 });
   expect(await meet()).toEqual({ cash: 140, tea: 9, profit: 30, review: [] });
+});
+
+test('a push of new bills alone is passed without the database', async () => {
+  const phone = await offlinePhone();
+  const sale = await sell(phone, await shelve(phone, 'Tea', { price: 100 }));
+  expect(await returnClashes(undefined, phone.userId, [sale], new Set())).toEqual(new Map());
 });

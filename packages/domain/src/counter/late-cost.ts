@@ -2,6 +2,10 @@ import type { Bill } from '../documents/bill';
 import { type GoodsReturn, portionOf, returnable } from '../documents/goods-return';
 import { costOf, type StockLevel } from '../stock/level';
 
+export function isSoldWithoutCost({ saleCount, costMilliPaisa }: StockLevel): boolean {
+  return saleCount > 0 && costMilliPaisa === undefined;
+}
+
 /**
  * The sale and those of its returns that gain a cost from these levels, which are by product.
  * A cost that a line already has never changes. The returns come oldest first.

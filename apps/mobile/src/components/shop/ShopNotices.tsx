@@ -1,12 +1,11 @@
-import { dateOf, type Day } from '@jorakhata/domain/calendar/day';
+import type { Day } from '@jorakhata/domain/calendar/day';
 import type { Totals } from '@jorakhata/domain/documents/totals';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasCostsToAdd } from '@/hooks/shop/useHasCostsToAdd';
 import { useRestockCount } from '@/hooks/shop/useRestockCount';
-import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { soldWithoutCost } from '@/services/counter/late-costs';
 import { Notice } from '../ui/Notice';
 
 /** What today's profit leaves out, and what is running low. */
@@ -15,11 +14,7 @@ export function ShopNotices({ today, totals }: { today: Day; totals: Totals }): 
   const navigation = useNavigation();
   const format = useFormat();
   const lowCount = useRestockCount();
-  // An amount-only line has no product whose cost could be filled in.
-  const hasCostsToAdd = useBooks(
-    (state) =>
-      totals.uncostedPaisa > 0 && soldWithoutCost(state, dateOf(today).getTime()).length > 0,
-  );
+  const hasCostsToAdd = useHasCostsToAdd(today);
   const addCosts = {
     label: t('shop.addCosts'),
     onPress: () => navigation.navigate('Tabs', { screen: 'Products', params: { show: 'noCost' } }),

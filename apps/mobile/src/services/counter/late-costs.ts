@@ -1,12 +1,12 @@
 import { dateOf, type Instant, shiftDay } from '@jorakhata/domain/calendar/day';
-import { withLateCosts } from '@jorakhata/domain/counter/late-cost';
+import { isSoldWithoutCost, withLateCosts } from '@jorakhata/domain/counter/late-cost';
 import { documentSchema, isLinked } from '@jorakhata/domain/documents/document';
 import type { StockLevel } from '@jorakhata/domain/stock/level';
 import type { Books } from '@/database/books';
 import { movesOf } from '@/database/history';
 import { queueWrite } from '@/database/outbox';
 import { levelOf } from '@/database/selectors';
-import type { BooksState } from '@/database/state';
+import { TableMap } from '@/database/table-map';
 import type { Unsubscribe } from '@/device/device';
 import type { Khata } from '../khata';
 import { findBill, returnsOf } from './corrections';
@@ -14,24 +14,16 @@ import { findBill, returnsOf } from './corrections';
 /** With today, the days whose profit the dashboard shows. Older ones are closed. */
 export const DAYS_BEFORE = 6;
 
-/** The products that have been sold and still have no cost, if they moved since the given time. */
-export function soldWithoutCost({ stock }: Pick<BooksState, 'stock'>, since: Instant): string[] {
-  const ids: string[] = [];
-  stock.forEach(({ costMilliPaisa, saleCount, lastMovedAt }, id) => {
-    if (costMilliPaisa === undefined && saleCount > 0 && lastMovedAt >= since) ids.push(id);
-  });
-  return ids;
-}
-
 /** Gives a product's first cost, typed or bought on any phone, to its recent sales that had none. */
 export function watchLateCosts({ books, clock, device }: Khata): Unsubscribe {
   return books.state.subscribe((after, before) => {
-    if (after.stock === before.stock) return;
-    const since = dateOf(shiftDay(clock.today(), -DAYS_BEFORE)).getTime();
-    const costed = soldWithoutCost(before, since).filter(
-      (id) => levelOf(after, id).costMilliPaisa !== undefined,
+    if (!before.isShelfLoaded) return;
+    const costed = TableMap.changedKeys(before.stock, after.stock).filter(
+      (id) =>
+        isSoldWithoutCost(levelOf(before, id)) && levelOf(after, id).costMilliPaisa !== undefined,
     );
     if (costed.length === 0) return;
+    const since = dateOf(shiftDay(clock.today(), -DAYS_BEFORE)).getTime();
     fillCosts(books, costed, since).catch((error: unknown) => device.crashes.report(error));
   });
 }
