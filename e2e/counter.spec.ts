@@ -105,6 +105,7 @@ test('codes are typed with the camera refused, or come from a hardware scanner',
   await app.sees(/too large for a quantity/);
   await app.shot('line-refused');
   await app.tap('Close');
+  await app.tap('Leave');
   await expect(search).toBeFocused();
   await app.seesFigure('Total · 1 item ৳555.00');
 

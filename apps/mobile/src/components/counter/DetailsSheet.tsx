@@ -2,6 +2,7 @@ import type { Cart } from '@jorakhata/domain/counter/cart';
 import { billDetailsFormSchema } from '@jorakhata/domain/counter/forms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useToday } from '@/hooks/useToday';
 import { Button } from '../ui/Button';
@@ -20,14 +21,19 @@ export function DetailsSheet({ cart, onDone, onClose }: DetailsSheetProps): Reac
   const { t } = useTranslation();
   const today = useToday();
   const { date = today, note = '', reference = '' } = cart;
-  const { control, handleSubmit } = useSchemaForm(billDetailsFormSchema, { date, note, reference });
+  const { control, handleSubmit, formState } = useSchemaForm(billDetailsFormSchema, {
+    date,
+    note,
+    reference,
+  });
+  const close = useCloseGuard(formState.isDirty, onClose);
   const done = handleSubmit((details) =>
     onDone({ ...details, date: details.date === today ? undefined : details.date }),
   );
   return (
     <Sheet
       title={t('counter.details')}
-      onClose={onClose}
+      onClose={close}
       footer={<Button label={t('kit.done')} onPress={done} />}
     >
       <FormDay control={control} name="date" label={t('kit.date')} />

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -27,9 +28,10 @@ export function DiscountSheet({ cart, onDone, onClose }: DiscountSheetProps): Re
   const format = useFormat();
   const subtotalPaisa = subtotalOf(cart);
   const schema = discountFormSchema(subtotalPaisa);
-  const { control, setValue, handleSubmit } = useSchemaForm(schema, {
+  const { control, setValue, handleSubmit, formState } = useSchemaForm(schema, {
     discountPaisa: format.moneyAsTyped(cart.discountPaisa || undefined),
   });
+  const close = useCloseGuard(formState.isDirty, onClose);
   const typedPaisa = schema.safeParse(useWatch({ control })).data?.discountPaisa;
   const done = handleSubmit(({ discountPaisa = 0 }) => onDone({ discountPaisa }));
 
@@ -44,7 +46,7 @@ export function DiscountSheet({ cart, onDone, onClose }: DiscountSheetProps): Re
   return (
     <Sheet
       title={t('counter.discount')}
-      onClose={onClose}
+      onClose={close}
       footer={<Button label={t('kit.done')} onPress={done} />}
     >
       <FormField
@@ -62,7 +64,10 @@ export function DiscountSheet({ cart, onDone, onClose }: DiscountSheetProps): Re
         options={[...suggestions].map(([value, label]) => ({ value, label }))}
         value={typedPaisa}
         onChange={(paisa) =>
-          setValue('discountPaisa', format.moneyAsTyped(paisa), { shouldValidate: true })
+          setValue('discountPaisa', format.moneyAsTyped(paisa), {
+            shouldValidate: true,
+            shouldDirty: true,
+          })
         }
       />
       <Card>

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useLineForm } from '@/hooks/counter/useLineForm';
 import { useStocked } from '@/hooks/counter/useStocked';
 import { useFormat } from '@/hooks/useFormat';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
 import { FormField } from '../ui/FormField';
@@ -26,6 +27,7 @@ export function LineSheet({ kind, line, onDone, onClose }: LineSheetProps): Reac
   const stocked = useStocked(line.productId);
   const form = useLineForm(kind, line, stocked, onDone);
   const { control, unit, figures, enter } = form;
+  const close = useCloseGuard(form.isDirty, onClose);
   const measures = stocked ? measuresOf(stocked.product) : [];
   const place = measures.findIndex(({ name, factor }) => name === unit && factor === form.factor);
   const { pricePaisa, wholesalePricePaisa } = measures[place] ?? {};
@@ -33,7 +35,7 @@ export function LineSheet({ kind, line, onDone, onClose }: LineSheetProps): Reac
   return (
     <Sheet
       title={line.name}
-      onClose={onClose}
+      onClose={close}
       footer={
         <View className="flex-row gap-3">
           <Button

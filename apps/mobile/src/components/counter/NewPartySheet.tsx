@@ -3,6 +3,7 @@ import { contactFormSchema } from '@jorakhata/domain/ledger/forms';
 import { parsePhone } from '@jorakhata/domain/text/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
 import { addContact } from '@/services/ledger/contacts';
@@ -24,7 +25,8 @@ export function NewPartySheet({ type, typed, onSaved, onClose }: NewPartySheetPr
   const { t } = useTranslation();
   const khata = useKhata();
   const start = parsePhone(typed) ? { name: '', phone: typed } : { name: typed, phone: '' };
-  const { control, handleSubmit } = useSchemaForm(partyFormSchema, start);
+  const { control, handleSubmit, formState } = useSchemaForm(partyFormSchema, start);
+  const close = useCloseGuard(formState.isDirty, onClose);
 
   const save = handleSubmit(async (details) => {
     const id = await addContact(khata, { ...details, type });
@@ -35,7 +37,7 @@ export function NewPartySheet({ type, typed, onSaved, onClose }: NewPartySheetPr
   return (
     <Sheet
       title={t('ledger.contact.new')}
-      onClose={onClose}
+      onClose={close}
       footer={<Button label={t('kit.save')} onPress={save} />}
     >
       <FormField

@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
@@ -34,9 +35,10 @@ export function ReturnSheet({ line, chosen, onDone, onClose }: ReturnSheetProps)
   const figure = isMoney ? 'totalPaisa' : 'qty';
   const show = isMoney ? format.moneyAsTyped : format.quantity;
   const schema = returnFormSchema(figure);
-  const { control, setValue, handleSubmit } = useSchemaForm(schema, {
+  const { control, setValue, handleSubmit, formState } = useSchemaForm(schema, {
     part: chosen ? show(chosen[figure]) : '',
   });
+  const close = useCloseGuard(formState.isDirty, onClose);
   const typed = schema.safeParse(useWatch({ control })).data?.part;
   const isTooMuch = (typed ?? 0) > left[figure];
 
@@ -56,7 +58,7 @@ export function ReturnSheet({ line, chosen, onDone, onClose }: ReturnSheetProps)
   return (
     <Sheet
       title={item.name}
-      onClose={onClose}
+      onClose={close}
       footer={<Button label={t('kit.done')} onPress={done} />}
     >
       <FormField
@@ -77,7 +79,9 @@ export function ReturnSheet({ line, chosen, onDone, onClose }: ReturnSheetProps)
         label={t('counter.quick')}
         options={[...wholeUnits, { value: left[figure], label: t('counter.all') }]}
         value={typed}
-        onChange={(part) => setValue('part', show(part), { shouldValidate: true })}
+        onChange={(part) =>
+          setValue('part', show(part), { shouldValidate: true, shouldDirty: true })
+        }
       />
     </Sheet>
   );

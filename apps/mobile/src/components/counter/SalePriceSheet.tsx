@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { toast } from '@/hooks/toast';
 import { useFormat } from '@/hooks/useFormat';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
 import { changeSalePrices } from '@/services/counter/sale-prices';
@@ -37,11 +38,12 @@ export function SalePriceSheet({
   const khata = useKhata();
   const format = useFormat();
   const current = salePricesOf(product);
-  const { control, handleSubmit } = useSchemaForm(salePricesFormSchema, {
+  const { control, handleSubmit, formState } = useSchemaForm(salePricesFormSchema, {
     prices: current.map(({ pricePaisa }) =>
       format.moneyAsTyped(priceKeepingMargin(pricePaisa, change)),
     ),
   });
+  const close = useCloseGuard(formState.isDirty, onClose);
 
   const save = handleSubmit(async ({ prices }) => {
     const changed = current.map((price, index) => ({
@@ -56,7 +58,7 @@ export function SalePriceSheet({
   return (
     <Sheet
       title={product.name}
-      onClose={onClose}
+      onClose={close}
       footer={<Button label={t('counter.savePrice')} onPress={save} />}
     >
       <View>

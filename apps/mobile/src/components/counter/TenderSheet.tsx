@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { balanceOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { dotted } from '@/language/dotted';
 import { balanceLabel } from '../ledger/wording';
@@ -31,10 +32,11 @@ export function TenderSheet({ cart, onDone, onClose }: TenderSheetProps): ReactN
   const name = useBooks((state) => state.contact.get(cart.contactId ?? '')?.name);
   const balancePaisa = useBooks((state) => balanceOf(state, cart.contactId ?? ''));
   const { totalPaisa, paidPaisa, changePaisa } = settlementOf(cart);
-  const { control, setValue, handleSubmit } = useSchemaForm(tenderFormSchema, {
+  const { control, setValue, handleSubmit, formState } = useSchemaForm(tenderFormSchema, {
     tenderedPaisa: format.moneyAsTyped(paidPaisa + changePaisa),
     surplusUse: cart.surplusUse,
   });
+  const close = useCloseGuard(formState.isDirty, onClose);
   const typed = tenderFormSchema.safeParse(useWatch({ control })).data;
   const remainder = typed && remainderOf(t, cart.kind, settlementOf(withTender(cart, typed)));
   const done = handleSubmit((tender) => onDone(withTender(cart, tender)));
@@ -42,7 +44,7 @@ export function TenderSheet({ cart, onDone, onClose }: TenderSheetProps): ReactN
   return (
     <Sheet
       title={t('counter.payment')}
-      onClose={onClose}
+      onClose={close}
       footer={<Button label={t('kit.done')} onPress={done} />}
     >
       <FormField
@@ -63,7 +65,10 @@ export function TenderSheet({ cart, onDone, onClose }: TenderSheetProps): ReactN
         }))}
         value={typed?.tenderedPaisa}
         onChange={(paisa) =>
-          setValue('tenderedPaisa', format.moneyAsTyped(paisa), { shouldValidate: true })
+          setValue('tenderedPaisa', format.moneyAsTyped(paisa), {
+            shouldValidate: true,
+            shouldDirty: true,
+          })
         }
       />
       {typed && typed.tenderedPaisa > totalPaisa && (

@@ -32,6 +32,7 @@ interface LineForm extends Pick<CartLine, 'unit' | 'factor'> {
   control: LineControl;
   figures: Figures;
   isAmountOnly: boolean;
+  isDirty: boolean;
   /** Types into one figure's field, and brings the others in line. */
   enter: (name: Figure, text: string) => void;
   figureField: (name: Figure) => { control: LineControl; name: Figure } & TextInputProps;
@@ -58,7 +59,7 @@ export function useLineForm(
   const figures = figuresIn(useWatch({ control }));
   // Each digit of a total is worked out from these, and not from what the last digit made of them.
   const beforeTotal = useRef<Record<Figure, string>>(undefined);
-  const checking = { shouldValidate: formState.isSubmitted };
+  const checking = { shouldValidate: formState.isSubmitted, shouldDirty: true };
 
   const submit = handleSubmit(({ freeQty, ...typed }) =>
     onDone({ ...line, ...typed, freeQty: freeQty || undefined, needsPrice: undefined }),
@@ -82,6 +83,7 @@ export function useLineForm(
     unit: line.unit,
     factor: line.factor,
     isAmountOnly: isAmountOnly(start),
+    isDirty: formState.isDirty,
     enter,
     submit,
     figureField: (name) => ({
