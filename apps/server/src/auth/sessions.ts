@@ -1,7 +1,7 @@
 import type { Session } from '@jorakhata/domain/account/sign-in';
 import type { Mark } from '@jorakhata/domain/sync/mark';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, lte, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, lte, ne, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { hash, randomBytes } from 'node:crypto';
 import { marks } from '../books/marks.table';
 import { Wakeups } from '../books/wakeups';
@@ -20,23 +20,21 @@ function hashOf(token: string): string {
 
 const findSession = prepared(
   (queries, given: Given<{ tokenHash: string; version: number; at: number }>) => {
-    const shared = queries
-      .select({ version: marks.version })
-      .from(marks)
-      .where(
-        and(
-          eq(marks.ownerId, sessions.userId),
-          lte(marks.version, given('version')),
-          lte(marks.at, given('at')),
-        ),
-      )
-      .orderBy(desc(marks.version))
-      .limit(1);
+    const lastVouched = (isCandidate: SQL): SQLWrapper =>
+      queries
+        .select({ version: marks.version })
+        .from(marks)
+        .where(and(eq(marks.ownerId, sessions.userId), isCandidate, lte(marks.at, given('at'))))
+        .orderBy(desc(marks.version))
+        .limit(1);
+    // Only after a restore is the mark itself missing, and need the earlier ones be searched.
+    const exact = lastVouched(eq(marks.version, given('version')));
+    const earlier = lastVouched(lt(marks.version, given('version')));
     return queries
       .select({
         userId: sessions.userId,
         tokenHash: sessions.tokenHash,
-        sharedVersion: sql`coalesce(${shared}, 0)`.mapWith(Number),
+        sharedVersion: sql`coalesce(${exact}, ${earlier}, 0)`.mapWith(Number),
       })
       .from(sessions)
       .where(eq(sessions.tokenHash, given('tokenHash')));

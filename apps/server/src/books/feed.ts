@@ -2,6 +2,7 @@ import type { RecordType, VersionedChange } from '@jorakhata/domain/sync/records
 import { and, gt, lte, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Queries } from '../database/database';
+import type { Given } from '../database/prepared';
 
 /** Versions after `since`, up to and including `until`. */
 export type Span<Version = number> = Record<'since' | 'until', Version>;
@@ -20,6 +21,10 @@ export type Stamp = [user: PgColumn, version: PgColumn];
 export interface Source<Type extends RecordType> {
   feed: Feed<Type>;
   stamps: Stamp[];
+}
+
+export function givenSpan(given: Given<Span>): Span<Placeholder> {
+  return { since: given('since'), until: given('until') };
 }
 
 export function isWithin(

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Queries } from '../database/database';
 import { jsonList, jsonObject } from '../database/json-rows';
 import { eachOf, type Given, prepared } from '../database/prepared';
-import { isWithin, type Span } from './feed';
+import { givenSpan, isWithin, type Span } from './feed';
 import type { Layout } from './layout';
 
 export interface Stored<Value> {
@@ -49,12 +49,7 @@ export function recordReader<Value>(layout: Layout<Value>): RecordReader<Value> 
     queries
       .select(selection)
       .from(table)
-      .where(
-        isOwned(
-          given('ownerId'),
-          isWithin(table.version, { since: given('since'), until: given('until') }),
-        ),
-      )
+      .where(isOwned(given('ownerId'), isWithin(table.version, givenSpan(given))))
       .orderBy(table.version),
   );
 

@@ -3,8 +3,8 @@ import {
   type RecordType,
   type VersionedChange,
 } from '@jorakhata/domain/sync/records';
-import { and, eq, gt, or, type SQL, sql } from 'drizzle-orm';
-import type { Source, Span, Stamp } from '../books/feed';
+import { and, eq, or, type SQL, sql } from 'drizzle-orm';
+import { givenSpan, isWithin, type Source, type Span, type Stamp } from '../books/feed';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
 import { type Given, prepared } from '../database/prepared';
@@ -49,10 +49,10 @@ const typesWithNews = prepared((queries, given: Given<Span & { userId: string }>
     const first = queries
       .select({ version })
       .from(version.table)
-      .where(and(eq(user, given('userId')), gt(version, given('since'))))
+      .where(and(eq(user, given('userId')), isWithin(version, givenSpan(given))))
       .orderBy(version)
       .limit(1);
-    return sql`${first} <= ${given('until')}`;
+    return sql`${first} is not null`;
   };
   const verdicts = RECORD_TYPES.map(
     (type) => sql`(${type}, ${or(...sources[type].stamps.map(hasNews))})`,

@@ -2,7 +2,7 @@ import { asPrivate, isDealing, isLinked } from '@jorakhata/domain/documents/docu
 import { type Conflict, contest } from '@jorakhata/domain/sync/conflict';
 import { type OwnChange, ownChangeSchema, type OwnType } from '@jorakhata/domain/sync/own-records';
 import type { Write, WriteResult } from '@jorakhata/domain/sync/protocol';
-import type { Change, Records } from '@jorakhata/domain/sync/records';
+import type { Change } from '@jorakhata/domain/sync/records';
 import { referencesOf } from '@jorakhata/domain/sync/references';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { randomUUID } from 'node:crypto';

@@ -2,7 +2,7 @@ import type { Role, Standing } from '@jorakhata/domain/trade/lifecycle';
 import type { Proposal, ProposalEvent } from '@jorakhata/domain/trade/proposal';
 import { type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
 import { and, eq, getTableColumns, inArray, or, type SQL } from 'drizzle-orm';
-import { type Feed, isWithin, type Span } from '../../books/feed';
+import { type Feed, givenSpan, isWithin, type Span } from '../../books/feed';
 import type { Writing } from '../../books/writing';
 import { preparedWrites, upsertFromJson } from '../../database/bulk-upsert';
 import type { Queries } from '../../database/database';
@@ -28,7 +28,7 @@ const withId = prepared((queries, given: Given<{ id: string }>) =>
 );
 
 const inSpan = prepared((queries, given: Given<Span & { userId: string }>) => {
-  const span = { since: given('since'), until: given('until') };
+  const span = givenSpan(given);
   const isNewTo = (role: Role): SQL | undefined =>
     and(eq(proposals[`${role}Id`], given('userId')), isWithin(proposals[`${role}Version`], span));
   return queries
