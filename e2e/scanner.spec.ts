@@ -81,7 +81,9 @@ test('only the scanner in front has the camera, and none has it under the lock',
       .poll(() => lens.evaluate(({ streams }) => streams.filter(({ active }) => active).length))
       .toBe(count);
   await app.tap('Settings');
-  await app.find('switch', new RegExp(app.t('settings.faceLock'))).check();
+  const lock = app.find('switch', new RegExp(app.t('settings.faceLock')));
+  await lock.click();
+  await expect(lock).toBeChecked();
   await app.back();
 
   await app.tab('Shop');

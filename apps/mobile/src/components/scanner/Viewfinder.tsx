@@ -1,8 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type BarcodeSettings, CameraView } from 'expo-camera';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useCameraTurn } from '@/hooks/scanner/useCameraTurn';
+import { useIsLocked } from '@/hooks/lock/useLock';
 import { useCountedReads } from '@/hooks/scanner/useCountedReads';
 import { useColours } from '@/providers/Themed';
 import { IconButton, type IconButtonProps } from '../ui/IconButton';
@@ -34,7 +35,9 @@ export function Viewfinder({
 }: ViewfinderProps): ReactNode {
   const { t } = useTranslation();
   const [isLit, setLit] = useState(false);
-  const hasTurn = useCameraTurn();
+  // A phone runs one preview at a time, so a screen that is covered gives the camera up.
+  const isInFront = useIsFocused();
+  const isLocked = useIsLocked();
   const onRead = useCountedReads(onShown);
   const usualHeight = useWindowDimensions().height < SHORT_SCREEN ? 128 : 160;
   const dimAround = { boxShadow: `0 0 0 100px ${useColours().scrim}` };
@@ -43,7 +46,7 @@ export function Viewfinder({
       className="overflow-hidden rounded-2xl bg-night"
       style={{ height: isTall ? 240 : usualHeight }}
     >
-      {isAllowed && hasTurn && (
+      {isAllowed && isInFront && !isLocked && (
         <CameraView
           style={StyleSheet.absoluteFill}
           facing="back"
