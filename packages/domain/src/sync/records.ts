@@ -43,7 +43,7 @@ export function changeOf<Type extends RecordType>(type: Type, held: Records[Type
   return { type, record: schemas[type].parse(held) };
 }
 
-export function isRecordType(name: string): name is RecordType {
+function isRecordType(name: string): name is RecordType {
   return Object.hasOwn(recordSchemas, name);
 }
 
