@@ -27,7 +27,8 @@ const LOOKS: ToastConfig = {
 export function Toasts(): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
-    <View pointerEvents="none" className="absolute inset-0">
+    // In a browser, axe cannot judge the contrast of any text that a layer lies over.
+    <View pointerEvents="none" className="absolute inset-0 web:bottom-auto">
       <Toast config={LOOKS} type="done" topOffset={top + 12} />
     </View>
   );
