@@ -1,7 +1,7 @@
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
-import { fork } from 'node:child_process';
 import { z } from 'zod';
 import { checkPostgres } from '../server/postgres';
 import type { Tally } from './simulate';

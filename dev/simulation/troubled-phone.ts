@@ -80,6 +80,8 @@ export class TroubledPhone {
     const sendUnheard = (): Promise<unknown> => send().catch(ignoreRefusal);
     if (this.hasGoodSignal) return send();
     if (clock.now < this.offlineUntil || this.writesLeft < 0) throw new Unreachable();
+    // A copy that lands after later edits is what shows whether a repeat is really ignored.
+    if (call.method === 'POST' && dice.percent(25)) late.push(sendUnheard);
     if (dice.percent(76)) return send();
 
     const fate = dice.pick(['lost', 'unanswered', 'repeated', 'late']);

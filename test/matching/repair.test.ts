@@ -92,7 +92,7 @@ test('a missed delivery that was paid in full is found, with the product that it
 });
 
 test('a missed revision of a waiting entry is found', async () => {
-  const { shop, supplier, shopId, linkId, sync } = await partners(market);
+  const { shop, supplier, shopId, sync } = await partners(market);
   const id = await enter(supplier, shopId, 'gave', 500);
   await sync();
   await enter(supplier, shopId, 'gave', 50, { id });

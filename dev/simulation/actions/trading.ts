@@ -2,7 +2,9 @@ import type { Bill } from '@jorakhata/domain/documents/bill';
 import { type BookDocument, isBill } from '@jorakhata/domain/documents/document';
 import { cartLines } from '@jorakhata/domain/trade/cart';
 import { listingsOf } from '@jorakhata/domain/trade/catalog';
+import { requestedTerms } from '@jorakhata/domain/trade/edits';
 import type { Shelf } from '@jorakhata/domain/trade/mapping';
+import { termsTotal } from '@jorakhata/domain/trade/terms';
 import { acceptProposal, rejectProposal, rematch, requestChange } from '@/services/trade/answers';
 import { cachedCatalog, fetchCatalog } from '@/services/trade/catalogs';
 import { saveMapping } from '@/services/trade/mappings';
@@ -54,6 +56,13 @@ function askForEdit(turn: Turn): Promise<void> {
   return requestChange(khata, proposal, { items });
 }
 
+/** The app does not offer this for an order whose goods have all left the catalogue. */
+function takeEdits(turn: Turn): Promise<void> {
+  const proposal = openProposal(turn, 'author', 'changeRequested');
+  if (termsTotal(requestedTerms(proposal) ?? proposal.terms) === 0) throw new NothingToDo();
+  return takeRequestedEdits(turn.khata, proposal);
+}
+
 function anyShelf(turn: Turn): Shelf {
   return { productId: anyIn(turn, turn.state.product).id, factor: turn.dice.int(1, 100) * 500 };
 }
@@ -76,10 +85,7 @@ export const trading: Actions = {
   accept: [160, (turn) => acceptProposal(turn.khata, openProposal(turn, 'receiver'))],
   reject: [8, (turn) => rejectProposal(turn.khata, openProposal(turn, 'receiver'))],
   askForEdit: [12, askForEdit],
-  takeEdits: [
-    50,
-    (turn) => takeRequestedEdits(turn.khata, openProposal(turn, 'author', 'changeRequested')),
-  ],
+  takeEdits: [50, takeEdits],
   cancel: [4, (turn) => cancelProposal(turn.khata, openProposal(turn, 'author'))],
   reshelve: [8, reshelve],
   remap: [3, remap],
