@@ -1,4 +1,7 @@
 import { Wakeups } from '@jorakhata/server/books/wakeups';
+import { Pushes } from '@jorakhata/server/sync/pushes';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { pino } from 'pino';
 import { expect, test, vi } from 'vitest';
 import { connect } from '@/services/api';
@@ -22,6 +25,12 @@ async function waitAt(server: DevServer, number: string) {
   return () => answered.mock.lastCall?.[0];
 }
 
+async function watchedServer() {
+  const write = vi.fn();
+  const log = pino({ level: 'warn' }, { write });
+  return { write, server: await startDevServer({ databaseUrl: market.database.url, log }) };
+}
+
 test('a phone that is signed out from another stops waiting, and so hears nothing more', async () => {
   const number = freshNumber();
   const answer = await waitAt(market.server, number);
@@ -31,11 +40,30 @@ test('a phone that is signed out from another stops waiting, and so hears nothin
 });
 
 test('a server that stops answers its waiting pulls first, and logs no failure', async () => {
-  const write = vi.fn();
-  const log = pino({ level: 'warn' }, { write });
-  const stopping = await startDevServer({ databaseUrl: market.database.url, log });
-  const answer = await waitAt(stopping, freshNumber());
-  await stopping.app.close();
+  const { server, write } = await watchedServer();
+  const answer = await waitAt(server, freshNumber());
+  await server.app.close();
   await expect.poll(answer, SOON).toMatchObject({ changes: [] });
+  expect(write).not.toHaveBeenCalled();
+});
+
+test('nor is a phone that hangs up on a long reply a failure', async () => {
+  const { server, write } = await watchedServer();
+  const api = connect(server.url, (await server.sessionFor(freshNumber())).token);
+  const leaving = new AbortController();
+  const arrival = once(server.app.getHttpServer(), 'request');
+  const take = vi.spyOn(server.app.get(Pushes), 'take').mockImplementation(async () => {
+    const [, reply] = await arrival;
+    leaving.abort();
+    await once(reply, 'close');
+    return { results: Array(50_000).fill({}) };
+  });
+  const body = { deviceId: randomUUID(), writes: [] };
+  await expect(
+    api({ method: 'POST', path: '/sync/push', body, signal: leaving.signal }),
+  ).rejects.toThrow();
+  await expect.poll(() => take, SOON).toHaveResolved();
+  await api({ method: 'GET', path: '/health' });
+  await server.app.close();
   expect(write).not.toHaveBeenCalled();
 });

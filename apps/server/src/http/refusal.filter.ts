@@ -29,9 +29,13 @@ export class RefusalFilter implements ExceptionFilter {
       return;
     }
 
-    this.log.error(loggable(error), 'request failed');
+    if (!isHangUp(error)) this.log.error(loggable(error), 'request failed');
     reply.status(status).send({ message: 'The server could not do this. Try again.' });
   }
+}
+
+function isHangUp(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_STREAM_PREMATURE_CLOSE';
 }
 
 function statusOf(error: unknown): number {
