@@ -1,4 +1,5 @@
 import { obstacleTo } from '@jorakhata/domain/matching/obstacle';
+import { termsTotal } from '@jorakhata/domain/trade/terms';
 import { describe, expect, test } from 'vitest';
 import { correctionsOf, ledgerOf } from '@/database/history';
 import { correctByAmount, reverse } from '@/services/matching/corrections';
@@ -105,6 +106,7 @@ describe('a reversal', () => {
     const id = await reverse(supplier, bill);
     await sync();
     expect([stock(shop, kilos), cost(shop, kilos), profit(supplier)]).toEqual([120, 67.67, 300]);
+    expect(termsTotal((await proposalOn(shop, id)).terms)).toBe(taka(6800));
 
     await agree(supplier, shop, id);
     expect([debts(), cash(shop), cash(supplier), profit(supplier)]).toEqual([[0, 0], 0, 0, 0]);

@@ -29,7 +29,9 @@ export function termsOf(
     }
     case 'reversal': {
       const { kind, direction, amountPaisa, correctsId } = document;
-      return { kind, ...event, direction, amountPaisa, correctsId };
+      const original = corrected?.original;
+      const goodsPaisa = original && 'totalPaisa' in original ? original.totalPaisa : undefined;
+      return { kind, ...event, direction, amountPaisa, goodsPaisa, correctsId };
     }
     case 'saleReturn':
     case 'purchaseReturn': {

@@ -76,6 +76,8 @@ const reversalTermsSchema = event.extend({
   correctsId: id,
   direction: z.enum(DIRECTIONS),
   amountPaisa: paisa,
+  /** The total of the goods that it takes back. The amount is only their unpaid part. */
+  goodsPaisa: paisa.optional(),
 });
 
 const startingBalanceTermsSchema = event.extend({
@@ -111,6 +113,7 @@ export function isReturnTerms(terms: Terms): terms is ReturnTerms {
 /** The figure that a proposal is known by. */
 export function termsTotal(terms: Terms): Paisa {
   if (terms.kind === 'startingBalance') return Math.abs(terms.balancePaisa);
+  if (terms.kind === 'reversal') return terms.goodsPaisa ?? terms.amountPaisa;
   return 'totalPaisa' in terms ? terms.totalPaisa : terms.amountPaisa;
 }
 
