@@ -22,7 +22,7 @@ export function Input({ label, large, className = '', ...rest }: InputProps): Re
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={quiet}
       cursorColor={primary}
-      className={`min-h-11 min-w-0 flex-1 py-2 text-ink web:outline-none web:placeholder:text-quiet ${className}`}
+      className={`min-h-11 min-w-0 flex-1 py-2 text-ink web:outline-none web:placeholder-shown:text-quiet ${className}`}
       style={{ fontSize: large ? 26 : 16, fontFamily: fontFamily(script, large) }}
       {...rest}
       {...text}
