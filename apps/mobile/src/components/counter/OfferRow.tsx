@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { levelOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { dotted } from '@/language/dotted';
 import { ProductTile } from '../stock/ProductTile';
 import { Button } from '../ui/Button';
@@ -29,6 +30,7 @@ export const OfferRow = memo(function OfferRow({
 }: OfferRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const indent = useIsNarrow() ? 'pl-3.5' : 'pl-[70px]';
   const level = useBooks((state) => levelOf(state, product.id));
 
   function priced(measure: Measure): string {
@@ -53,7 +55,7 @@ export const OfferRow = memo(function OfferRow({
         onPress={() => onPick(product)}
       />
       {showsPacks && product.packs.length > 0 && (
-        <View className="flex-row flex-wrap gap-2 pb-2.5 pl-[70px] pr-3.5">
+        <View className={`flex-row flex-wrap gap-2 pb-2.5 pr-3.5 ${indent}`}>
           {product.packs.map((pack, index) => (
             <Button
               key={index}

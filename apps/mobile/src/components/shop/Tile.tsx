@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { type IconName, IconTile } from '../ui/Icon';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { Icon, type IconName, IconTile } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 interface TileProps {
@@ -11,13 +12,14 @@ interface TileProps {
 
 /** A way to another screen. Tiles share a line for as long as their labels fit. */
 export function Tile({ icon, label, onPress }: TileProps): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <Pressable
       role="button"
       onPress={onPress}
-      className="min-w-[47%] grow flex-row items-center gap-2.5 rounded-2xl bg-card py-2.5 pl-3.5 pr-1 active:bg-line"
+      className="min-h-14 min-w-[47%] grow flex-row items-center gap-2.5 rounded-2xl bg-card px-3.5 py-2.5 active:bg-line"
     >
-      <IconTile name={icon} />
+      {isNarrow ? <Icon name={icon} ink="primary" /> : <IconTile name={icon} />}
       <Text bold>{label}</Text>
     </Pressable>
   );

@@ -1,17 +1,18 @@
 import { ONE } from '@jorakhata/domain/money/quantity';
+import { FIXED_FACTORS } from '@jorakhata/domain/stock/units';
 import type { CatalogOffer } from '@jorakhata/domain/trade/catalog';
 import type { PartnerGoods } from '@jorakhata/domain/trade/recognition';
 import type { TradeLine } from '@jorakhata/domain/trade/terms';
 import type { TFunction } from 'i18next';
 import type { Format } from '@/language/format';
 
-/** "sack of 50 kg", or without the base unit "carton of 12". A base unit is just its name. */
+/** "sack of 50 kg", or without the base unit "carton of 12". A base unit or a dozen is just its name. */
 export function unitText(
   t: TFunction,
   format: Format,
   { unit, factor = ONE, baseUnit }: Pick<PartnerGoods, 'unit' | 'factor' | 'baseUnit'>,
 ): string {
-  if (factor === ONE) return format.unit(unit);
+  if (factor === ONE || factor === FIXED_FACTORS.get(unit)) return format.unit(unit);
   return t('trade.catalog.pack', {
     unit: format.unit(unit),
     qty: format.quantity(factor, baseUnit),

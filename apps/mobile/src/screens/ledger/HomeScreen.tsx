@@ -117,15 +117,22 @@ export function HomeScreen(): ReactNode {
           </>
         }
         empty={
-          <Placeholder
-            icon="people-outline"
-            title={t(hasContacts ? 'ledger.noMatch' : 'ledger.empty.title')}
-            body={hasContacts ? undefined : t('ledger.empty.body')}
-            action={{
-              label: t('ledger.contact.new'),
-              onPress: () => navigation.navigate('ContactForm', { name: query }),
-            }}
-          />
+          hasContacts || query !== '' ? (
+            <Placeholder
+              icon="people-outline"
+              title={t('ledger.noMatch')}
+              action={{
+                label: t('ledger.contact.new'),
+                onPress: () => navigation.navigate('ContactForm', { name: query }),
+              }}
+            />
+          ) : (
+            <Placeholder
+              icon="people-outline"
+              title={t('ledger.empty.title')}
+              body={t('ledger.empty.body')}
+            />
+          )
         }
       />
     </Screen>

@@ -9,6 +9,7 @@ import { ProductScanner } from '@/components/scanner/ProductScanner';
 import { CountSheet } from '@/components/stock/count/CountSheet';
 import { DiscardButton } from '@/components/stock/count/DiscardButton';
 import { TallyRow } from '@/components/stock/count/TallyRow';
+import { NoProducts } from '@/components/stock/NoProducts';
 import { ProductSearchField } from '@/components/stock/ProductSearchField';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
@@ -86,20 +87,28 @@ export function StockTakeScreen(): ReactNode {
           />
         )}
         header={
-          <>
-            <Chips
-              scrolls
-              label={t('kit.show')}
-              options={filters}
-              value={filter}
-              onChange={setFilter}
-            />
-            {counted?.size === 0 && !isScanning && (
-              <Notice tone="primary" icon="clipboard-outline" text={t('stock.take.intro')} />
-            )}
-          </>
+          total > 0 && (
+            <>
+              <Chips
+                scrolls
+                label={t('kit.show')}
+                options={filters}
+                value={filter}
+                onChange={setFilter}
+              />
+              {counted?.size === 0 && !isScanning && (
+                <Notice tone="primary" icon="clipboard-outline" text={t('stock.take.intro')} />
+              )}
+            </>
+          )
         }
-        empty={<Placeholder icon="search-outline" title={t('stock.noMatch')} />}
+        empty={
+          total > 0 ? (
+            <Placeholder icon="search-outline" title={t('stock.noMatch')} />
+          ) : (
+            <NoProducts />
+          )
+        }
       />
       {current && (
         <CountSheet

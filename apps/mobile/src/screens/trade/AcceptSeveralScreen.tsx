@@ -57,7 +57,7 @@ function Batch({ proposals }: { proposals: Proposal[] }): ReactNode {
       footer={
         <Button
           icon="checkmark-done"
-          label={t('trade.several.accept', { count })}
+          label={count > 0 ? t('trade.several.accept', { count }) : t('trade.accept')}
           disabled={count === 0}
           onPress={accept}
         />

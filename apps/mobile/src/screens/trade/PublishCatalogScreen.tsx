@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
+import { NoProducts } from '@/components/stock/NoProducts';
 import { offerText } from '@/components/trade/wording';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -45,10 +46,6 @@ export function PublishCatalogScreen(): ReactNode {
     { value: 'out', label: t('trade.publish.out') },
     ...categoriesIn(all).map((label) => ({ value: `of ${label}` as const, label })),
   ];
-  const addProduct = {
-    label: t('trade.publish.addProduct'),
-    onPress: () => navigation.navigate('ProductForm', {}),
-  };
 
   return (
     <Screen
@@ -95,11 +92,7 @@ export function PublishCatalogScreen(): ReactNode {
           all.length > 0 ? (
             <Placeholder icon="search-outline" title={t('trade.catalog.noMatch')} />
           ) : (
-            <Placeholder
-              icon="cube-outline"
-              title={t('trade.publish.noProducts')}
-              action={addProduct}
-            />
+            <NoProducts />
           )
         }
         renderItem={(product) => (

@@ -2,20 +2,18 @@ import { stockStatusOf } from '@jorakhata/domain/stock/status';
 import type { CatalogItem } from '@jorakhata/domain/trade/catalog';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { levelOf } from '@/database/selectors';
 import type { CartControl } from '@/hooks/trade/useCart';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { ownProductId, type Storefront } from '@/services/trade/storefront';
 import { ProductTile } from '../../stock/ProductTile';
 import { Icon } from '../../ui/Icon';
 import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
 import { offerText } from '../wording';
-
-/** Narrower than this, the name and the stepper need the tile's room. */
-const TILE_FROM_WIDTH = 360;
 
 interface CatalogRowProps extends Pick<CartControl, 'cart' | 'setQuantities'> {
   item: CatalogItem;
@@ -33,7 +31,7 @@ export function CatalogRow({
 }: CatalogRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const hasTile = useWindowDimensions().width >= TILE_FROM_WIDTH;
+  const hasTile = !useIsNarrow();
   const largestFirst = [...item.offers].sort((a, b) => b.factor - a.factor);
   const picked = largestFirst.filter(({ itemKey }) => cart.quantities[itemKey]);
   const bought = largestFirst.filter(({ itemKey }) => storefront.lastPrices.has(itemKey));

@@ -8,6 +8,7 @@ import { usePromised } from '@/hooks/trade/usePromised';
 import { useShelves } from '@/hooks/trade/useShelves';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { dotted } from '@/language/dotted';
 import { matchesFor } from '@/services/trade/answers';
 import { checkLines, concernIn } from '@/services/trade/inspection';
@@ -39,12 +40,13 @@ export function ProposalRow({ proposal, isToAccept, hasTwin }: ProposalRowProps)
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const name = useBooks((state) => partnerName(state, proposal));
   const { id, terms, updatedAt } = proposal;
   const tone = terms.kind === 'entry' ? toneOfBalance(-agreedChangeOf(proposal)) : 'primary';
   return (
     <Row
-      leading={<IconTile name={ICONS[terms.kind]} tone={tone} />}
+      leading={!isNarrow && <IconTile name={ICONS[terms.kind]} tone={tone} />}
       title={name}
       subtitle={dotted(proposalText(t, proposal), format.time(updatedAt))}
       value={format.money(termsTotal(terms))}

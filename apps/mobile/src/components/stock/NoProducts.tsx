@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Placeholder } from '../ui/Placeholder';
+
+/** Stands on a screen that has nothing to work on until the shop has a product. */
+export function NoProducts(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Placeholder
+      icon="cube-outline"
+      title={t('stock.empty.title')}
+      action={{ label: t('stock.form.new'), onPress: () => navigation.navigate('ProductForm', {}) }}
+    />
+  );
+}
