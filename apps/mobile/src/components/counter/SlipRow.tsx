@@ -20,6 +20,8 @@ export function SlipRow({ slip }: { slip: Slip }): ReactNode {
   const name = items[0]?.name ?? '';
   const goods = items.length > 1 ? t('counter.andMore', { name, count: items.length - 1 }) : name;
   const duePaisa = isBill(slip) ? totalPaisa - paidPaisa : 0;
+  const onCredit =
+    paidPaisa > 0 ? `${t('counter.due')} ${format.money(duePaisa)}` : t('counter.due');
 
   return (
     <Row
@@ -32,11 +34,7 @@ export function SlipRow({ slip }: { slip: Slip }): ReactNode {
       value={format.money(isBill(slip) ? totalPaisa : -totalPaisa)}
       valueInk={isBill(slip) ? 'ink' : 'away'}
       caption={duePaisa > 0 ? undefined : settledBy(t, slip.mode)}
-      trailing={
-        duePaisa > 0 && (
-          <Pill tone="waiting" label={`${t('counter.due')} ${format.money(duePaisa)}`} />
-        )
-      }
+      trailing={duePaisa > 0 && <Pill tone="waiting" label={onCredit} />}
       onPress={() => navigation.dispatch(StackActions.push('Receipt', { documentId: slip.id }))}
     >
       {slip.linkState === 'waiting' && (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -41,9 +42,7 @@ export function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
   return (
     <View className="py-3">
       <View className="px-3">
-        <Notice
-          text={cause === 'conflict' ? t('review.conflict') : t(`problems.refusal.${cause}`)}
-        />
+        <Notice text={causeText(t, cause)} />
       </View>
       {inBooks && <CopyRow isInBooks change={inBooks} />}
       <KeptRow item={item} />
@@ -76,6 +75,12 @@ export function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
       </View>
     </View>
   );
+}
+
+function causeText(t: TFunction, cause: ReviewItem['cause']): string {
+  // These changes were valid when written here, so another phone's must have arrived first.
+  const lostRace = cause === 'conflict' || cause === 'overReturned' || cause === 'alreadyCorrected';
+  return lostRace ? t(`review.${cause}`) : t(`problems.refusal.${cause}`);
 }
 
 function KeptRow({ item }: { item: ReviewItem }): ReactNode {

@@ -17,7 +17,7 @@ export const kit: typeof english = {
   cancel: 'বাতিল',
   delete: 'মুছুন',
   edit: 'বদলান',
-  done: 'হয়েছে',
+  done: 'ঠিক আছে',
   retry: 'আবার চেষ্টা করুন',
   loading: 'লোড হচ্ছে',
   sort: 'সাজান',

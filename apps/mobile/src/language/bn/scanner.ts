@@ -17,7 +17,7 @@ export const scanner: typeof english = {
   single: '১ {{unit}}',
   whichProduct: 'কোন পণ্যটি?',
   sharedCode: 'এগুলোর বারকোড একই: {{code}}',
-  whichSize: 'বারকোডটি কিসের গায়ে?',
+  whichSize: 'বারকোডটি কীসের গায়ে?',
   unknown: 'নতুন বারকোড',
   unknownCode: '{{code}} বারকোডের কোনো পণ্য আপনার তালিকায় নেই।',
   badCheckDigit: 'একটি সংখ্যা ভুল মনে হচ্ছে। প্যাকেটের সাথে মিলিয়ে নিন।',

@@ -1,7 +1,7 @@
 import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
-  names: 'নাম ও ব্যবসা',
+  names: 'আপনার ও দোকানের নাম',
   thisPhone: 'এই ফোন',
   books: 'আপনার খাতা',
   account: 'অ্যাকাউন্ট',
@@ -19,16 +19,16 @@ export const settings: typeof english = {
   unlockPrompt: 'আপনিই কি না, নিশ্চিত করুন',
   noScreenLock: 'এই ফোনে এখন আর স্ক্রিন লক নেই। কোড দিয়ে সাইন ইন করুন। আপনার লেখা হিসাব ঠিক আছে।',
   signInByCode: 'কোড দিয়ে সাইন ইন করুন',
-  publish: 'পণ্যের তালিকা প্রকাশ',
-  publishHint: 'যুক্ত দোকানগুলো আপনার প্রকাশ করা পণ্য দেখে অর্ডার দিতে পারবে।',
-  chooseProducts: 'তালিকায় কোন পণ্য থাকবে',
+  publish: 'ক্যাটালগ চালু করুন',
+  publishHint: 'যুক্ত দোকানগুলো আপনার ক্যাটালগ দেখে অর্ডার দিতে পারবে।',
+  chooseProducts: 'ক্যাটালগে কোন পণ্য থাকবে',
   export: 'সব হিসাব নামান',
   exportHint: 'পুরো খাতা একটি এক্সেল ফাইলে',
   signOut: 'সাইন আউট',
   signOutTitle: 'এই ফোন থেকে সাইন আউট করবেন?',
   signOutBody: 'খাতা এই ফোন থেকে সরে যাবে। আবার সাইন ইন করলেই ফিরে পাবেন।',
-  unsent_one: '{{count, digits}}টি পরিবর্তন শুধু এই ফোনেই আছে।',
-  unsent_other: '{{count, digits}}টি পরিবর্তন শুধু এই ফোনেই আছে।',
+  unsent_one: '{{count, digits}}টি বদল শুধু এই ফোনেই আছে।',
+  unsent_other: '{{count, digits}}টি বদল শুধু এই ফোনেই আছে।',
   unsentBody:
     'রেখে দিলে, এই নম্বরে এখানে আবার সাইন ইন করার পর সিঙ্ক হবে। অন্য কোনো অ্যাকাউন্ট তা দেখবে না।',
   keepAndSignOut: 'রেখে দিয়ে সাইন আউট',

@@ -23,9 +23,9 @@ export const stock: typeof english = {
   menu: {
     starter: 'তৈরি তালিকা থেকে বাছুন',
     import: 'ফাইল থেকে আনুন',
-    export: 'ফাইলে নিন',
+    export: 'ফাইলে নামান',
     labels: 'বারকোড লেবেল ছাপুন',
-    publish: 'ক্যাটালগ প্রকাশ করুন',
+    publish: 'ক্যাটালগ চালু করুন',
   },
   status: {
     uncounted: 'গোনা হয়নি',
@@ -41,7 +41,7 @@ export const stock: typeof english = {
     archived: 'তুলে রাখা',
   },
   order: {
-    name: 'নাম অনুযায়ী',
+    name: 'নাম অনুসারে',
     least: 'কম স্টক আগে',
     sold: 'বেশি বিক্রি আগে',
     value: 'বেশি টাকার স্টক আগে',
@@ -62,7 +62,7 @@ export const stock: typeof english = {
     unitFixed: 'স্টকের হিসাব শুরু হলে একক আর বদলানো যায় না।',
     stock: 'স্টক',
     stockBefore: 'আগে থেকে যা স্টকে আছে',
-    lowStockAt: 'কততে সতর্ক করবে',
+    lowStockAt: 'কম স্টকের সীমা',
     category: 'ধরন',
     ownCategory: 'ধরনের নাম',
     noCategory: 'নেই',
@@ -135,7 +135,7 @@ export const stock: typeof english = {
   reason: {
     damaged: 'নষ্ট',
     expired: 'মেয়াদ শেষ',
-    ownUse: 'নিজের খরচ',
+    ownUse: 'নিজের ব্যবহার',
     lost: 'হারানো',
   },
   count: {
@@ -204,7 +204,7 @@ export const stock: typeof english = {
     estimate: 'আগের দামে প্রায়',
     heading: '{{shop}}-এর যা লাগবে:',
     empty: 'কোনো পণ্যের স্টক কম নেই',
-    emptyBody: 'কোনো পণ্য শেষ হলে বা সতর্কতার সীমায় নামলে এখানে দেখাবে।',
+    emptyBody: 'কোনো পণ্য শেষ হলে বা কম স্টকের সীমায় নামলে এখানে দেখাবে।',
   },
   alert: {
     one: 'স্টক কম: {{name}}',

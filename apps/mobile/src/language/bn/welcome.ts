@@ -30,7 +30,7 @@ export const welcome: typeof english = {
   changeNumber: 'নম্বর বদলান',
   name: 'আপনার নাম',
   businessName: 'দোকানের নাম (না দিলেও চলবে)',
-  businessHint: 'রসিদ আর হিসাব-বিবরণীতে এই নাম থাকবে।',
+  businessHint: 'আপনার পাঠানো রসিদ আর হিসাবে এই নাম থাকবে।',
   start: 'আমার খাতা খুলুন',
   restoring: 'আপনার খাতা আনা হচ্ছে',
   restored: '{{percent, digits}}% হয়েছে',

@@ -69,7 +69,7 @@ export const counter = {
   mode: 'How is it paid?',
   paid: 'Paid',
   paidOf: 'Paid {{amount}}',
-  due: 'Due',
+  due: 'On credit',
   againstDues: 'Against old dues',
   payment: 'Payment',
   exact: 'Exact',

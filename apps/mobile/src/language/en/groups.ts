@@ -1,5 +1,5 @@
 export const groups = {
-  subtitle: 'Shared costs of a mess or family',
+  subtitle: 'Costs of a mess or family',
   emptyTitle: 'No groups yet',
   emptyBody: 'Note who paid for what, and see who should pay whom.',
   new: 'New group',
@@ -65,8 +65,8 @@ export const groups = {
   lostCopyTitle: 'Two phones changed this, and the later change stands',
   lostCopyNotice: 'Two phones changed one expense.',
   review: 'Review',
-  useCopy: 'Use this version instead',
-  dropCopy: 'Discard this version',
+  useCopy: 'Use this copy instead',
+  dropCopy: 'Discard this copy',
   addMember: 'Add member',
   editMember: 'Edit member',
   invitePhone: 'Invite by phone (optional)',

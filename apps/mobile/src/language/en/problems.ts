@@ -35,11 +35,12 @@ export const problems = {
     notAccepted: 'Its bill has not been accepted yet. Try again once it has.',
     alreadyAgreed: 'The starting balance is already agreed.',
     overReturned: 'That is more than is left to return.',
-    billChanged: 'Its bill was edited or voided on another phone. Open the bill and check it.',
+    billChanged:
+      'Another phone edited or voided its bill first, so this return is not counted. Open the bill and check it.',
     notSameEvent: 'The two differ in amount or date, so they stay separate.',
     inUse: 'Other records depend on it, so it cannot be changed.',
     cursorAhead:
-      'The server lost this. If it is shared, it will come to your Inbox again: drop this copy then.',
+      'The server lost this. If it is shared, it will come to your Inbox again: discard this copy then.',
     tooLarge: 'It is too large to send.',
     invalid: 'Part of it is not allowed. Check it and save it again.',
     missingContact: 'Its contact is not in your books.',

@@ -6,6 +6,10 @@ export const review = {
   emptyTitle: 'Nothing to review',
   emptyBody: 'All that you wrote is in your books.',
   conflict: 'Two phones changed this. The later change is in your books.',
+  alreadyCorrected:
+    'Another phone recorded a return or a correction first, so this change is not counted. Open the original and check it.',
+  overReturned:
+    'Another phone returned these goods first, so this return is not counted. Open the bill to see what is left.',
   inBooks: 'In your books',
   keptAside: 'Kept aside',
   deleted: 'Deleted',
@@ -15,7 +19,7 @@ export const review = {
   mapping: 'A partner’s product',
   use: 'Use this copy',
   fix: 'Fix',
-  drop: 'Drop',
-  dropTitle: 'Drop this change?',
+  drop: 'Discard',
+  dropTitle: 'Discard this change?',
   dropBody: 'Your books stay as they are now, and this copy is gone for good.',
 };

@@ -23,7 +23,7 @@ export const scanner = {
   newProduct: 'New product',
   addToProduct: 'Add to a product',
   labels: 'Barcode labels',
-  labelsAbout: 'Name, price and barcode, on A4 paper',
+  labelsAbout: 'With name and price, on A4 paper',
   search: 'Search products',
   all: 'All',
   unmarked: 'No maker’s barcode',

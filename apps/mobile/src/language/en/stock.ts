@@ -16,10 +16,10 @@ export const stock = {
   overAYearLeft: 'Over a year left',
   empty: {
     title: 'Add your first product',
-    body: 'A name and a price are enough. Or start from a ready list, or from a file.',
+    body: 'A name and a price are enough. Or add many at once.',
   },
   menu: {
-    starter: 'Pick from a ready list',
+    starter: 'Pick starter products',
     import: 'Import from a file',
     export: 'Export to a file',
     labels: 'Print barcode labels',
@@ -84,7 +84,7 @@ export const stock = {
     add: 'Another barcode',
     make: 'Make a shop barcode',
     remove: 'Remove this barcode',
-    badCheckDigit: 'A digit may be wrong. Check it against the packet.',
+    badCheckDigit: 'A digit may be wrong. Check it against the pack.',
     shared: '{{name}} has this barcode too. A scan will ask which one.',
   },
   pack: {
@@ -126,7 +126,7 @@ export const stock = {
     count: 'Counted',
     cost: 'Cost set',
     writeOff: 'Taken off stock',
-    after: 'Then {{qty}}',
+    after: 'Stock {{qty}}',
     waiting: 'Waiting',
     costing: 'Cost {{rate}}',
   },
@@ -158,7 +158,7 @@ export const stock = {
     title: 'Stock-take',
     hint: 'Count many products, then check the differences',
     progress: '{{count, digits}} of {{total, digits}} counted',
-    intro: 'Tap a product to count it. You can keep selling, and stop and come back.',
+    intro: 'Tap a product to count it. You can keep selling, and finish later.',
     left: 'To count',
     counted: 'Counted',
     next: 'Next product',
@@ -192,7 +192,7 @@ export const stock = {
   },
   reorder: {
     title: 'Reorder',
-    subtitle: 'Enough for about {{days, digits}} days of sales',
+    subtitle: 'For about {{days, digits}} days of sales',
     noSupplier: 'No supplier yet',
     left: '{{qty}} left',
     ordered: '{{qty}} on order',

@@ -34,9 +34,9 @@ export const trade = {
   },
   concern: {
     twin: 'Recorded twice?',
-    short: 'Not enough stock',
+    short: 'Stock is short',
     price: 'Price differs',
-    unmatched: 'Not matched',
+    unmatched: 'Which product?',
     money: 'Check the amount',
   },
   kind: {
@@ -183,7 +183,7 @@ export const trade = {
     showMore_other: '{{count, digits}} more lines',
     reason: {
       returned: 'Returned',
-      short: 'Short',
+      short: 'Came short',
       damaged: 'Damaged',
     },
   },
@@ -332,8 +332,6 @@ export const trade = {
     removeAll_other: 'Remove all {{count, digits}}',
     noPrice: 'Not shown until it has a price',
     preview: 'What buyers see',
-    noProducts: 'No products yet',
-    addProduct: 'Add a product',
     nothing: 'Choose products for buyers to see',
     switch: 'Open to linked shops',
   },

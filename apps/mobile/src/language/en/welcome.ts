@@ -28,7 +28,7 @@ export const welcome = {
   changeNumber: 'Change number',
   name: 'Your name',
   businessName: 'Business name (optional)',
-  businessHint: 'It stands on your receipts and statements.',
+  businessHint: 'It appears on your receipts and statements.',
   start: 'Open my khata',
   restoring: 'Fetching your books',
   restored: '{{percent, digits}}% done',
