@@ -110,7 +110,8 @@ test('codes are typed with the camera refused, or come from a hardware scanner',
   await app.seesFigure('Total · 1 item ৳555.00');
 
   await app.tap(/^Soybean oil/);
-  await app.fill('Total', '');
+  await app.find('textbox', 'Total').focus();
+  await app.page.waitForFunction(() => getSelection().toString() === '555');
   await app.page.keyboard.type('540\n');
   await app.sees('3 bottles × ৳180.00 = ৳540.00');
 
