@@ -35,7 +35,7 @@ export function HomeScreen(): ReactNode {
   const [filter, setFilter] = useState<ContactFilter>('all');
   const [order, setOrder] = useState<ContactOrder>('recent');
 
-  const contacts = useContactList(useDeferredValue(query), filter, order);
+  const contacts = useContactList(useDeferredValue(query), useDeferredValue(filter), order);
   const { getPaisa, givePaisa } = useDueTotals();
   const hasContacts = useBooks((state) => state.contact.size > 0);
   const hasArchived = useBooks((state) =>
