@@ -64,6 +64,7 @@ const config: ExpoConfig = {
     // Its plugin uploads source maps, which fails a build that has no Sentry account.
     ...(sentryDsn ? ['@sentry/react-native/expo'] : []),
   ],
+  experiments: { reactCompiler: true },
   extra: { apiUrl, sentryDsn },
 };
 

@@ -1,4 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withStyles } = require('./metro-styles.cjs');
+const { metroConfigFor } = require('./metro-base.cjs');
 
-module.exports = withStyles(getDefaultConfig(__dirname));
+module.exports = metroConfigFor(__dirname);

@@ -1,7 +1,6 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withStyles } = require('../../apps/mobile/metro-styles.cjs');
+const { metroConfigFor } = require('../../apps/mobile/metro-base.cjs');
 
-const config = getDefaultConfig(__dirname);
+const config = metroConfigFor(__dirname);
 config.resolver.assetExts.push('wasm');
 
-module.exports = withStyles(config);
+module.exports = config;

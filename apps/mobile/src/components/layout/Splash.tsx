@@ -1,9 +1,6 @@
-import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { hide } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
-
-// The phone would otherwise take its splash screen away at the first view, before the books open.
-void preventAutoHideAsync();
 
 /** Holds the phone's splash screen for as long as it is mounted. */
 export function Splash(): ReactNode {
