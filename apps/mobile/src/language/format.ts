@@ -34,7 +34,9 @@ function create(language: Language): Format {
   const t = translatorFor(language);
   const locale = language === 'bn' ? bn : enUS;
   const digits: Format['digits'] = (value) => toDigitsOf(language, String(value));
-  const date: Format['date'] = (day, pattern) => digits(format(dateOf(day), pattern, { locale }));
+  // date-fns ends its Bangla word for Thursday with a space.
+  const date: Format['date'] = (day, pattern) =>
+    digits(format(dateOf(day), pattern, { locale }).replace(' ,', ','));
   const time: Format['time'] = (instant) => digits(format(instant, 'HH:mm'));
 
   const unit: Format['unit'] = (name, qty = ONE) =>

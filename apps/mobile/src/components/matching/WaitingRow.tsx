@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { queuedActionOn } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { balanceLabel, directionLabel } from '../ledger/wording';
 import { IconTile } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
@@ -25,20 +26,20 @@ export function WaitingRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const isNarrow = useIsNarrow();
   const name = useBooks((state) => state.contact.get(proposal.contactId)?.name);
   const isUnsent = useBooks((state) => queuedActionOn(state, proposal.id) !== undefined);
   const isMyTurn = needsMyAnswer(proposal) && !isUnsent;
   const turn = isMyTurn ? t('matching.waitingForYou') : t('matching.waitingFor', { name });
+  const tile = isMyTurn ? (
+    <IconTile name="hand-left-outline" />
+  ) : (
+    <IconTile tone="waiting" name={isUnsent ? 'cloud-upload-outline' : 'time-outline'} />
+  );
 
   return (
     <Row
-      leading={
-        isMyTurn ? (
-          <IconTile name="hand-left-outline" />
-        ) : (
-          <IconTile tone="waiting" name={isUnsent ? 'cloud-upload-outline' : 'time-outline'} />
-        )
-      }
+      leading={!isNarrow && tile}
       title={titleInLedger(t, proposal)}
       subtitle={isUnsent ? t('kit.notSynced') : turn}
       value={format.money(Math.abs(agreedChangeOf(proposal)))}

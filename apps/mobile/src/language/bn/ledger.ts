@@ -24,8 +24,8 @@ export const ledger: typeof english = {
     reversal: 'পুরোটা বাতিল',
     expense: 'খরচ',
     cashAdjustment: 'ক্যাশ সমন্বয়',
-    count: 'স্টক গোনা',
-    writeOff: 'স্টক নষ্ট',
+    count: 'স্টক গণনা',
+    writeOff: 'স্টক থেকে বাদ',
   },
   returnOf: {
     returned: 'মাল ফেরত',

@@ -10,7 +10,7 @@ export const matching: typeof english = {
     personal: 'যুক্ত খাতা',
   },
   link: 'খাতা যুক্ত করুন',
-  linkHint: 'উনিও জোড়াখাতা চালালে দুই খাতা সব সময় মিলে থাকবে।',
+  linkHint: 'উনিও জোড়াখাতা চালালে দুই খাতা সবসময় মিলে থাকবে।',
   manageLink: 'যুক্ত খাতা দেখুন',
   catalog: 'ক্যাটালগ',
   explainTitle: 'দুই খাতা কি মিলেছে?',
@@ -36,8 +36,8 @@ export const matching: typeof english = {
     notAgreed: 'যুক্ত হওয়ার আগের · মেলানো হয়নি',
   },
   signed: {
-    me: 'আপনি লিখেছেন, উনি মেনেছেন',
-    partner: 'উনি লিখেছেন, আপনি মেনেছেন',
+    me: 'আপনি লিখেছেন',
+    partner: 'উনি লিখেছেন',
   },
   takenBack: 'বাতিল হয়েছে',
   order: 'অর্ডার',
@@ -117,7 +117,7 @@ export const matching: typeof english = {
     receiver: 'এটি আর মানা যাবে না: {{why}}।',
     overReturned: 'এত মাল ফেরতের বাকি নেই',
     alreadyCorrected: 'মূল লেনদেনটি এর মধ্যে ঠিক করা হয়ে গেছে',
-    other: 'ওনার সঙ্গে আপনার খাতায় মূল লেনদেনটি নেই',
+    other: 'ওনার সাথে আপনার খাতায় মূল লেনদেনটি নেই',
   },
   offBill: {
     waiting:

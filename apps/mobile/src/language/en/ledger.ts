@@ -23,7 +23,7 @@ export const ledger = {
     expense: 'Expense',
     cashAdjustment: 'Cash adjustment',
     count: 'Stock count',
-    writeOff: 'Stock loss',
+    writeOff: 'Taken off stock',
   },
   returnOf: {
     returned: 'Return',

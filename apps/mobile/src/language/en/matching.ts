@@ -35,8 +35,8 @@ export const matching = {
     notAgreed: 'Before the link · not agreed',
   },
   signed: {
-    me: 'You recorded, they accepted',
-    partner: 'They recorded, you accepted',
+    me: 'Recorded by you',
+    partner: 'Recorded by them',
   },
   takenBack: 'Taken back',
   order: 'Order',
