@@ -17,10 +17,12 @@ test('the demo shops have a month of matched books, and something to answer', as
   );
   expect(owed).toBeLessThan(0);
   expect(owing).toBe(-owed);
+  expect(stateOf(shops[0]).group.size).toBe(1);
 
   for (const shop of shops) {
-    const { totals, openProposals } = stateOf(shop);
+    const { totals, openProposals, stock } = stateOf(shop);
     expect(totals.size).toBeGreaterThan(30);
+    expect([...stock.values()].filter(({ stockQty }) => stockQty < 0)).toEqual([]);
     expect(cash(shop)).toBeGreaterThan(0);
     expect([...openProposals.values()].map(({ role }) => role)).toContain('receiver');
   }

@@ -27,9 +27,14 @@ const GOODS: Good[] = [
   ['Chanachur 150 g', 'নাস্তা', 'packet', [33, 36, 45], 'carton', 24],
   ['Tea 200 g', 'নাস্তা', 'packet', [96, 102, 120], 'box', 20],
   ['Milk powder 500 g', 'নাস্তা', 'packet', [385, 402, 440], 'carton', 12],
-  ['Bath soap', 'প্রসাধনী', 'piece', [47, 50, 60], 'dozen', 12],
+  ['Bath soap', 'প্রসাধনী', 'piece', [47, 50, 60], 'box', 24],
   ['Washing powder 500 g', 'প্রসাধনী', 'packet', [62, 67, 80], 'bag', 24],
 ];
+
+/** In paisa, for one unit. */
+export function wholesalerCostOf(name: string): number {
+  return (GOODS.find(([each]) => each === name)?.[3][0] ?? 0) * 100;
+}
 
 interface Stocking {
   details: Omit<Product, 'id' | 'updatedAt' | 'archived'>;

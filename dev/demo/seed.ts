@@ -8,17 +8,18 @@ import { stamp } from '../acting/stamp';
 import { startDevServer } from '../server/dev-server';
 import { nodeDevice } from '../stand-ins/node-device';
 import { openNodePhone } from '../stand-ins/node-phone';
+import { DemoClock } from './clock';
 import { TEST_LOGINS } from './logins';
+import { keepMess } from './mess';
 import { type DemoShop, openShop, syncInTurn } from './shops';
-import { acceptAllFrom, reorder, sell, settleMost } from './trade';
+import { acceptAllFrom, reorder, restock, sell, settleMost } from './trade';
 
-const DAY_MS = 86_400_000;
 const DAYS = 30;
 
 /** Plays a month of two linked shops through the app's own actions, on a clock that was set back. */
 export async function seedDemo(databaseUrl: string): Promise<void> {
-  let daysAgo = DAYS;
-  const now = (): number => Date.now() - daysAgo * DAY_MS;
+  const clock = new DemoClock(DAYS);
+  const { now } = clock;
   const server = await startDevServer({ databaseUrl, now });
   const signIn = async (phone: string): Promise<Khata> =>
     openNodePhone({ ...nodeDevice(server.url), now }, await server.sessionFor(phone));
@@ -29,16 +30,26 @@ export async function seedDemo(databaseUrl: string): Promise<void> {
   await linkContacts(grocery.khata, grocery.partnerId, wholesaler.khata, wholesaler.partnerId);
 
   const dice = new Dice('demo');
-  while (daysAgo > 0) {
-    daysAgo--;
+  for (let daysAgo = DAYS - 1; daysAgo >= 0; daysAgo--) {
+    clock.moveTo(daysAgo, 0);
     if (daysAgo % 4 === 3) {
       await settleMost(grocery, grocery.partnerId, 'cash');
       await reorder(grocery);
+      clock.moveTo(daysAgo, dice.int(1, 4) / 100);
+      await settleMost(wholesaler, wholesaler.supplierId, 'cash');
+      await restock(wholesaler);
       await acceptAllFrom(grocery, wholesaler);
     }
-    await keepShop(grocery, dice, { sales: dice.int(12, 20), creditPercent: 20, inPacks: false });
-    await keepShop(wholesaler, dice, { sales: 2, creditPercent: 50, inPacks: true });
+    const sales = dice.int(18, 26);
+    for (let sale = 1; sale <= sales; sale++) {
+      clock.moveTo(daysAgo, (sale - dice.int(1, 99) / 100) / sales);
+      await serve(grocery, dice, { creditPercent: 20, inPacks: false });
+      if (sale % 7 === 0) await serve(wholesaler, dice, { creditPercent: 50, inPacks: true });
+    }
+    for (const shop of [grocery, wholesaler]) await closeDay(shop, dice);
   }
+
+  await restock(wholesaler);
 
   // Each shop starts with something in its inbox, and the grocer with a collection to make.
   await reorder(grocery);
@@ -48,22 +59,24 @@ export async function seedDemo(databaseUrl: string): Promise<void> {
       collectionDate: shiftDay(grocery.khata.clock.today(), days),
     });
   }
+  await keepMess(grocery.khata);
   await syncInTurn(grocery, wholesaler);
   await server.app.close();
 }
 
-async function keepShop(
+function serve(
   shop: DemoShop,
   dice: Dice,
-  day: { sales: number; creditPercent: number; inPacks: boolean },
+  { creditPercent, inPacks }: { creditPercent: number; inPacks: boolean },
 ): Promise<void> {
+  const contactId = dice.percent(creditPercent) ? dice.pick(shop.customerIds) : undefined;
+  return sell(shop, dice, { inPacks, contactId });
+}
+
+async function closeDay(shop: DemoShop, dice: Dice): Promise<void> {
   const { khata, customerIds } = shop;
   for (const payerId of dice.some(customerIds, 1))
     await settleMost(shop, payerId, dice.pick(['cash', 'mobile']));
-  for (let sold = 0; sold < day.sales; sold++) {
-    const contactId = dice.percent(day.creditPercent) ? dice.pick(customerIds) : undefined;
-    await sell(shop, dice, { inPacks: day.inPacks, contactId });
-  }
   await saveDocument(khata, {
     ...stamp(khata),
     kind: 'expense',

@@ -9,6 +9,8 @@ import { goodsOf } from './goods';
 export interface DemoShop {
   khata: Khata;
   customerIds: string[];
+  /** A supplier who does not use the app. */
+  supplierId: string;
   /** Its contact for the other demo shop. */
   partnerId: string;
 }
@@ -17,6 +19,8 @@ const SHOPS = {
   grocery: {
     names: { name: 'Abdur Rahim', businessName: 'Rahim Store' },
     partner: { name: 'Haji Traders', type: 'supplier' },
+    supplier: { name: 'মদিনা বেকারি', owedTaka: 1850 },
+    cashTaka: 15_000,
     customers: [
       'Karim',
       'সালমা আপা',
@@ -30,6 +34,8 @@ const SHOPS = {
   wholesaler: {
     names: { name: 'Haji Mokbul', businessName: 'Haji Traders' },
     partner: { name: 'Rahim Store', type: 'customer' },
+    supplier: { name: 'Padma Distribution', owedTaka: 42_000 },
+    cashTaka: 90_000,
     customers: ['মায়ের দোয়া স্টোর', 'Bhai Bhai Store', 'Bismillah Hotel'],
   },
 } as const;
@@ -39,7 +45,7 @@ export async function openShop(
   khata: Khata,
   partnerPhone: string,
 ): Promise<DemoShop> {
-  const { names, partner, customers } = SHOPS[kind];
+  const { names, partner, supplier, cashTaka, customers } = SHOPS[kind];
   await saveProfile(khata, { ...names, catalogPublished: kind === 'wholesaler' });
   for (const { details, counted } of goodsOf(kind)) await addProduct(khata, details, counted);
   await saveDocument(khata, {
@@ -47,7 +53,7 @@ export async function openShop(
     source: 'opening',
     id: OPENING_CASH_ID,
     date: khata.clock.today(),
-    amountPaisa: 1_000_000,
+    amountPaisa: cashTaka * 100,
   });
 
   const customerIds: string[] = [];
@@ -58,6 +64,11 @@ export async function openShop(
   return {
     khata,
     customerIds,
+    supplierId: await addContact(
+      khata,
+      { name: supplier.name, type: 'supplier' },
+      { direction: 'got', amountPaisa: supplier.owedTaka * 100 },
+    ),
     partnerId: await addContact(khata, { ...partner, phone: partnerPhone }),
   };
 }

@@ -1,8 +1,10 @@
 import type { EntryMode } from '@jorakhata/domain/ledger/direction';
+import type { Product } from '@jorakhata/domain/stock/product';
 import { cartLines } from '@jorakhata/domain/trade/cart';
 import { listingsOf } from '@jorakhata/domain/trade/catalog';
 import { needsMyAnswer } from '@jorakhata/domain/trade/proposal';
 import { balanceOf, levelOf } from '@/database/selectors';
+import type { BooksState } from '@/database/state';
 import { saveDocument } from '@/services/documents';
 import { acceptSeveral } from '@/services/trade/answers';
 import { fetchCatalog } from '@/services/trade/catalogs';
@@ -10,6 +12,7 @@ import { sendOrder } from '@/services/trade/orders';
 import { lineOf, ringUp } from '../acting/counter';
 import type { Dice } from '../acting/dice';
 import { stamp } from '../acting/stamp';
+import { wholesalerCostOf } from './goods';
 import { type DemoShop, syncInTurn } from './shops';
 
 /** Sells a few things that are on the shelf: on credit to a contact, or else for money. */
@@ -51,17 +54,36 @@ export async function settleMost(
   });
 }
 
-/** Orders one pack of each product that is low. */
-export async function reorder({ khata, partnerId }: DemoShop): Promise<void> {
-  const state = khata.books.state.getState();
-  const low = [...state.product.values()].filter(
+function lowProducts(state: BooksState): Product[] {
+  return [...state.product.values()].filter(
     ({ id, lowStockAt = 0 }) => levelOf(state, id).stockQty <= lowStockAt,
   );
+}
+
+/** Buys ten packs of each product that is low, on credit from the supplier who is not linked. */
+export async function restock({ khata, supplierId }: DemoShop): Promise<void> {
+  const state = khata.books.state.getState();
+  const lines = lowProducts(state).flatMap((product) =>
+    product.packs.map((pack) => {
+      const pricePaisa = (wholesalerCostOf(product.name) * pack.factor) / 1000;
+      return lineOf(khata, product, { qty: 10_000, pack, pricePaisa });
+    }),
+  );
+  if (lines.length > 0) {
+    await ringUp(khata, 'purchase', lines, { contactId: supplierId, mode: 'credit' });
+  }
+}
+
+/** Orders each product that is low from the linked supplier: one big pack, or two small ones. */
+export async function reorder({ khata, partnerId }: DemoShop): Promise<void> {
+  const low = lowProducts(khata.books.state.getState());
   const listings = listingsOf((await fetchCatalog(khata, partnerId)).items);
   const wanted = [...listings].filter(([, item]) =>
     low.some(({ name, unit }) => name === item.name && unit !== item.unit),
   );
-  const quantities = Object.fromEntries(wanted.map(([key]) => [key, 1000]));
+  const quantities = Object.fromEntries(
+    wanted.map(([key, { factor }]) => [key, factor > 25_000 ? 1000 : 2000]),
+  );
   const lines = cartLines({ quantities, note: '' }, listings);
   if (lines.length > 0) await sendOrder(khata, { contactId: partnerId, lines });
 }
