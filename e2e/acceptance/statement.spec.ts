@@ -3,6 +3,7 @@ import { addContact } from '@/services/ledger/contacts';
 import { sell } from '../../test/statements/sharing';
 import { enter } from '../../test/support/phones';
 import { lendBanglaFont } from '../support/bangla-font';
+import { expectAccessible } from '../support/accessibility';
 import type { Handset } from '../support/handset';
 import { expect, LOOKS, newShop, test } from '../support/test';
 
@@ -16,6 +17,7 @@ async function followLink(app: Handset) {
   const [address] = (await app.handovers()).at(-1).text.match(/http\S+\/s\/\w{22}$/);
   await expect.poll(async () => (await page.goto(address)).status()).toBe(200);
   async function shot(name: string) {
+    await expectAccessible(page, name);
     if (!process.env.SHOTS) return;
     await page.screenshot({ path: `${process.env.SHOTS}/${name}-${app.language}.png` });
   }
@@ -83,8 +85,8 @@ test('a reminder goes by SMS while offline, and never to someone the user owes',
 
   const app = await open(shop);
   await app.tap(/^Haji/);
-  await app.sees('Share statement');
-  await app.misses('Remind (SMS/WhatsApp)');
+  await expect(app.find('button', 'Share statement')).toBeVisible();
+  await expect(app.find('button', 'Remind (SMS/WhatsApp)')).toHaveCount(0);
   await app.back();
 
   await app.tap(/^Karim/);

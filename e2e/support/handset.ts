@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { formatFor } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
 import type { Handover, Switches } from '../../dev/app/panel';
+import { expectAccessible } from './accessibility';
 
 type Name = string | RegExp;
 
@@ -61,8 +62,9 @@ export class Handset {
   tapNotification = () =>
     this.page.evaluate(() => window.standIns.notifier.tap(window.standIns.notifier.shown.at(-1)));
 
-  /** Saves a screenshot into the folder named by `SHOTS`, when that is set. */
+  /** Has axe check the screen, and saves a picture into the folder named by `SHOTS`, if that is set. */
   async shot(name: string) {
+    await expectAccessible(this.page, name, '#root');
     if (!process.env.SHOTS) return;
     const clip = await this.page.locator('#root').boundingBox();
     await this.page.screenshot({

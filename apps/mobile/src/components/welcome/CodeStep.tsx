@@ -62,6 +62,8 @@ export function CodeStep({ phone, onBack }: { phone: string; onBack: () => void 
           value={code}
           onChangeText={type}
           cellCount={CODE_LENGTH}
+          // The real field is kept faintly opaque for iOS to touch, which axe takes for faint text.
+          textInputStyle={Platform.select({ web: { opacity: 0 } })}
           inputMode="numeric"
           textContentType="oneTimeCode"
           autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
