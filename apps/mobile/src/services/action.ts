@@ -15,7 +15,7 @@ import type { Draft } from '@/database/draft';
 import { queueRequest, queueWrite } from '@/database/outbox';
 import { activeLinkOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
-import type { QueuedRequest } from '@/database/tables';
+import type { Held, QueuedRequest } from '@/database/tables';
 import type { Khata } from './khata';
 import { queuePhotos } from './photos/queue-photos';
 import { offerOf } from './trade/offer-call';
@@ -112,7 +112,7 @@ export class Action {
     return queued?.revision ?? this.state.openProposals.get(proposalId)?.revision ?? 1;
   }
 
-  private changeProposal(previous: Dealing, document: Dealing): Promise<void> {
+  private changeProposal(previous: Held<Dealing>, document: Dealing): Promise<void> {
     const { id, linkId, linkState, recordedBy, contactId } = previous;
     if (linkState === 'accepted' || linkState === 'frozen' || document.contactId !== contactId) {
       throw new Refusal('linkedRecord', 'A linked record changes only through a counter-entry');
@@ -121,9 +121,10 @@ export class Action {
 
     const revision = this.revisionOf(id);
     const record = { ...document, linkId, linkState, recordedBy };
+    const base = previous.unsent && revision > 1 ? documentSchema.parse(previous) : undefined;
     const request = document.deleted
       ? { action: 'cancel', body: { revision } }
-      : { action: 'revise', body: { revision, document: record }, revision: revision + 1 };
+      : { action: 'revise', body: { revision, document: record, base }, revision: revision + 1 };
     const path = `/links/orders/${id}/${request.action}`;
     return this.request({ ...request, subjectId: id, path }, [{ type: 'document', record }]);
   }

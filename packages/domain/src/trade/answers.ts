@@ -61,7 +61,11 @@ export const startingBalanceSchema = z.object({
 
 /** The author's own document. The server works out from it what the partner may see. */
 export const offerSchema = z.object({ document: dealingSchema });
-export const revisionSchema = answerSchema.extend(offerSchema.shape);
+export const revisionSchema = answerSchema.extend({
+  ...offerSchema.shape,
+  /** The unsent revision that this one was edited from, whose number another phone may have taken. */
+  base: dealingSchema.optional(),
+});
 
 export type Match = z.infer<typeof matchSchema>;
 export type Answer = z.infer<typeof answerSchema>;

@@ -18,7 +18,7 @@ import { findDealing, requireProducts, saveDealing } from './dealings';
 import { propose, repropose } from './offers';
 import { post } from './posting';
 import { findProposal, roleIn, saveProposal, type StoredProposal, viewOf } from './proposal.store';
-import { isRepeatedRequest, isRepeatedRevision } from './repeats';
+import { isRepeatedRequest, isRepeatedRevision, standsAs } from './repeats';
 import { partiesTo, requireProposal, stale, takeTurn } from './turns';
 
 type Step = (writing: Writing, proposal: StoredProposal) => Promise<StoredProposal>;
@@ -101,6 +101,8 @@ export class Proposals {
       if (await isRepeatedRevision(writing, userId, proposal, revision)) return proposal;
       const next = takeTurn(proposal, userId, 'revise', revision.revision);
       if (next === 'repeat') return proposal;
+      const { base } = revision;
+      if (base && !(await standsAs(writing, userId, proposal, base))) throw stale(proposal, userId);
       const pairing = await requirePairing(writing.queries, userId, proposal.linkId);
       return repropose(writing, pairing, { ...proposal, ...next }, revision);
     });

@@ -9,12 +9,22 @@ import type { StoredProposal } from './proposal.store';
 
 /** A revision whose reply was lost finds the proposal one revision on, holding its own document. */
 export async function isRepeatedRevision(
-  { queries }: Writing,
+  writing: Writing,
   userId: string,
   proposal: StoredProposal,
   { revision, document }: Revision,
 ): Promise<boolean> {
   if (proposal.authorId !== userId || proposal.revision !== revision + 1) return false;
+  return standsAs(writing, userId, proposal, document);
+}
+
+/** Whether the author's stored document says what this copy says. */
+export async function standsAs(
+  { queries }: Writing,
+  userId: string,
+  proposal: StoredProposal,
+  document: Dealing,
+): Promise<boolean> {
   const stored = await findDealing(queries, userId, proposal.id);
   const decided = proposal.kind === 'order' ? orderedIn : decidedIn;
   return stored !== undefined && isSameJson(decided(stored), decided(document));
