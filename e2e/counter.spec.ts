@@ -4,7 +4,7 @@ import { productsWithCode } from '@/services/scanner/product-codes';
 import { openForm, profit, sell, shelve, shelveMany, stockOf } from '../test/counter/counter';
 import { cash, due, enter, link, stateOf, taka, units } from '../test/support/phones';
 import { test } from './support/camera';
-import type { Handset } from './support/handset';
+import { type Handset, starting } from './support/handset';
 import { expect, LOOKS, newShop } from './support/test';
 
 const [OIL, CARTON, UNKNOWN] = ['8941100500392', '5030159003930', '9780201310054'];
@@ -12,7 +12,6 @@ const NAMES = {
   en: { oil: 'Soybean oil 1 L', lentils: 'Red lentils', egg: 'Egg', karim: 'Karim' },
   bn: { oil: 'তীর সয়াবিন তেল ১ লিটার', lentils: 'মসুর ডাল', egg: 'ডিম', karim: 'করিম মিয়া' },
 };
-const starting = (text: string) => new RegExp(`^${text}`);
 
 async function grocery(names = NAMES.en) {
   const shop = await newShop();

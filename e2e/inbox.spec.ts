@@ -6,10 +6,10 @@ import { cancelProposal, takeRequestedEdits } from '@/services/trade/revisions';
 import { agree, sendBack, waiting } from '../test/matching/partners';
 import { cash, due, enter, syncAll, taka, units } from '../test/support/phones';
 import { linkedPair, order, proposalOn, recordBill, stockOf } from '../test/trade/bazar';
+import { starting } from './support/handset';
 import { expect, LOOKS, newShop, test } from './support/test';
 
 const [, BANGLA] = LOOKS;
-const starting = (text: string) => new RegExp(`^${text}`);
 
 for (const look of LOOKS) {
   test(`a supplier clears the inbox, offline for a while (${look.language})`, async ({ open }) => {

@@ -3,10 +3,9 @@ import { unlink } from '@/services/trade/invitations';
 import { agree, loss, stock, waiting } from '../test/matching/partners';
 import { openWeek } from '../test/matching/week';
 import { cash, enter, link, syncAll, taka } from '../test/support/phones';
-import type { Handset } from './support/handset';
+import { type Handset, starting } from './support/handset';
 import { expect, LOOKS, newShop, test } from './support/test';
 
-const starting = (text: string) => new RegExp(`^${text}`);
 const matched = ({ t }: Handset) => starting(t('matching.matched', { when: '..:..' }));
 
 const seesBalance = (app: Handset, label: 'youWillGet' | 'youWillGive', amount: number) =>

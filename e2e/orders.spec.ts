@@ -13,11 +13,10 @@ import {
   stockShop,
   stockWarehouse,
 } from '../test/trade/bazar';
-import type { Handset } from './support/handset';
+import { type Handset, starting } from './support/handset';
 import { expect, LOOKS, newShop, test } from './support/test';
 
 const [, BANGLA] = LOOKS;
-const starting = (text: string) => new RegExp(`^${text}`);
 
 async function add(app: Handset, name: string, times = 1) {
   for (let count = 0; count < times; count++) await app.tap(app.t('kit.more', { name }));

@@ -1,9 +1,8 @@
 import { profileOf } from '@/database/selectors';
 import { stateOf } from '../test/support/phones';
 import { signIn } from './support/signing-in';
+import { starting } from './support/handset';
 import { expect, LOOKS, newShop, test } from './support/test';
-
-const starting = (text: string) => new RegExp(`^${text}`);
 
 for (const look of LOOKS) {
   test(`a user renames the shop, exports the books and deletes the account (${look.language})`, async ({

@@ -4,7 +4,7 @@ import { acceptProposal } from '@/services/trade/answers';
 import { publishCatalog } from '@/services/trade/publishing';
 import { buy, openForm, sell, shelve, stockOf } from '../test/counter/counter';
 import { link, stateOf, syncAll, taka, units } from '../test/support/phones';
-import type { Handset } from './support/handset';
+import { type Handset, starting } from './support/handset';
 import { expect, LOOKS, newShop, test } from './support/test';
 
 const NAMES = {
@@ -28,7 +28,6 @@ const NAMES = {
 const CODE = '8941100500392';
 const SACK = { name: 'sack', factor: units(50), pricePaisa: taka(3600), barcodes: [] };
 const CARTON = { name: 'carton', factor: units(12), pricePaisa: taka(2160), barcodes: [] };
-const starting = (text: string) => new RegExp(`^${text}`);
 
 async function closeByMistake(app: Handset) {
   await app.tap(app.t('kit.close'));

@@ -7,6 +7,8 @@ import { expectAccessible } from './accessibility';
 
 type Name = string | RegExp;
 
+export const starting = (text: string) => new RegExp(`^${text}`);
+
 /** The app in a browser, as a person holds it. Only what is on top and visible can be found. */
 export class Handset {
   /** The app's own texts in this handset's language, for journeys that run in both. */
