@@ -6,7 +6,8 @@ const IDENTIFIER = 'app.jorakhata';
 const MARK = './assets/mark.png';
 const ADAPTIVE_ICON = './assets/adaptive-icon.png';
 
-const { API_URL: apiUrl, SENTRY_DSN: sentryDsn } = process.env;
+const apiUrl = process.env.API_URL;
+const sentryDsn = process.env.SENTRY_DSN;
 if (apiUrl && !apiUrl.startsWith('https://')) throw new Error('API_URL is not an https address');
 
 const config: ExpoConfig = {

@@ -112,7 +112,7 @@ export class Action {
     return queued?.revision ?? this.state.openProposals.get(proposalId)?.revision ?? 1;
   }
 
-  private changeProposal(previous: Held<Dealing>, document: Dealing): Promise<void> {
+  private changeProposal(previous: Dealing & Held<BookDocument>, document: Dealing): Promise<void> {
     const { id, linkId, linkState, recordedBy, contactId } = previous;
     if (linkState === 'accepted' || linkState === 'frozen' || document.contactId !== contactId) {
       throw new Refusal('linkedRecord', 'A linked record changes only through a counter-entry');
