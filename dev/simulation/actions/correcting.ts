@@ -13,7 +13,7 @@ import { DIRECTIONS, ENTRY_MODES } from '@jorakhata/domain/ledger/direction';
 import { requireEditable, returnsOf } from '@/services/counter/corrections';
 import { saveDocument } from '@/services/documents';
 import { correctByAmount, reverse } from '@/services/matching/corrections';
-import { canRestore, copyInBooks, dropItem, restoreItem, reviewItems } from '@/services/review';
+import { canRestore, dropItem, restoreItem, reviewItems } from '@/services/review';
 import { stamp } from '../../acting/stamp';
 import { markOf } from '../save-log';
 import {
@@ -88,10 +88,13 @@ async function review(turn: Turn): Promise<void> {
   const { khata, state, dice, saves } = turn;
   const item = anyIn(turn, new Map(reviewItems(state).map((each) => [each.key, each])));
   const kept = item.change?.record;
-  const standing = (await copyInBooks(khata.books, item))?.record;
+  const standing =
+    item.change && (await khata.books.read.get(item.change.type, item.change.record.id));
   const isRestored = canRestore(item) && dice.percent(50);
   await (isRestored ? restoreItem : dropItem)(khata, item);
   if (markOf(kept) !== markOf(standing)) saves.release(isRestored ? standing : kept);
+  // A refused write still shows until the next pull, and dropping it meanwhile gives it up too.
+  else if (!isRestored && standing?.unsent) saves.release(kept);
   else if (isRestored && kept && 'deleted' in kept && kept.deleted) saves.release(kept);
 }
 
