@@ -1,7 +1,7 @@
 import { profileOf } from '@/database/selectors';
 import { stateOf } from '../test/support/phones';
-import { signIn } from './support/signing-in';
 import { starting } from './support/handset';
+import { signIn } from './support/signing-in';
 import { expect, LOOKS, newShop, test } from './support/test';
 
 for (const look of LOOKS) {

@@ -2,8 +2,8 @@ import { saveProfile } from '@/services/account/profile';
 import { addContact } from '@/services/ledger/contacts';
 import { sell } from '../../test/statements/sharing';
 import { enter } from '../../test/support/phones';
-import { lendBanglaFont } from '../support/bangla-font';
 import { expectAccessible } from '../support/accessibility';
+import { lendBanglaFont } from '../support/bangla-font';
 import type { Handset } from '../support/handset';
 import { expect, LOOKS, newShop, test } from '../support/test';
 
