@@ -72,7 +72,11 @@ test('only the scanner in front has the camera, and none has it under the lock',
   open,
 }) => {
   const shop = await newShop();
-  await addProduct(shop, { name: 'Tea', salePricePaisa: taka(10), barcodes: [PACKS[0].code] });
+  await addProduct(shop, {
+    name: 'Tea',
+    salePricePaisa: taka(10),
+    barcodes: [PACKS[0].code, PACKS[1].code],
+  });
   await shop.sync.once();
   const app = await open(shop, { browser: camera.browser });
   const lens = await watchLens(app);
@@ -109,7 +113,7 @@ test('only the scanner in front has the camera, and none has it under the lock',
     await app.tap(app.t('stock.scan'));
     await hasOpen(1);
     await app.page.goBack();
-    await camera.show(PACKS[0]);
+    await camera.show(PACKS[1]);
     await app.seesFigure('Total · 1 item ৳20.00');
     await hasOpen(1);
   });
