@@ -22,6 +22,8 @@ async function signInAs(phone: string): Promise<void> {
 /** Shows what the stand-ins were given, and plays the parts of a phone that a browser lacks. */
 export function Drawer(): ReactNode {
   const { handovers } = useStore(activity);
+  const raised = useStore(activity, () => notifier.shown);
+  const scheduled = useStore(activity, () => notifier.scheduled);
   const [codes, setCodes] = useState<z.infer<typeof smsSchema>>([]);
   const fetchCodes = async (): Promise<void> =>
     setCodes(smsSchema.parse(await (await fetch(`${apiUrl}/dev/sms`)).json()));
@@ -49,7 +51,7 @@ export function Drawer(): ReactNode {
       <SwitchBoard />
 
       <h2>Notifications</h2>
-      {[...notifier.shown, ...notifier.scheduled].map((shown, index) => (
+      {[...raised, ...scheduled].map((shown, index) => (
         <button key={index} onClick={() => notifier.tap(shown)}>
           {'at' in shown && `${new Date(Number(shown.at)).toLocaleString()} `}
           {`${shown.title}: ${shown.body}`}
