@@ -5,7 +5,7 @@ import { applyChange, type StockChange, type StockLevel } from '@jorakhata/domai
 import type { Books } from './books';
 import type { DaybookList } from './indexes/days';
 import { levelBeforeMove } from './indexes/moves';
-import { fromSortable, type Held, type LedgerRow, sortable } from './tables';
+import { fromSortable, type Held, idAfterDay, type LedgerRow, sortable } from './tables';
 
 /** Every list here comes newest first. */
 
@@ -74,7 +74,7 @@ export async function daybookOf(
   });
   return documentsById(
     books,
-    rows.map(([key]) => key.slice(key.indexOf('/') + 1)),
+    rows.map(([key]) => idAfterDay(key)),
   );
 }
 

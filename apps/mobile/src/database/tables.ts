@@ -168,3 +168,8 @@ export function sortable(value: number): string {
 export function fromSortable(text: string): number {
   return parseInt(text, 36);
 }
+
+/** The id in a `date/id` key of a list, as a read by its prefix gives it. */
+export function idAfterDay(key: string): string {
+  return key.slice(key.indexOf('/') + 1);
+}

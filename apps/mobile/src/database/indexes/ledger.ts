@@ -6,7 +6,7 @@ import { correctedId } from '@jorakhata/domain/matching/corrections';
 import type { BillTerms, ReturnTerms } from '@jorakhata/domain/trade/terms';
 import type { Draft } from '../draft';
 import type { BooksState } from '../state';
-import type { Balance, LedgerRow } from '../tables';
+import { type Balance, idAfterDay, type LedgerRow } from '../tables';
 import type { Posted, Replacement } from './replacement';
 
 /** Keeps each contact's ledger rows and balance. */
@@ -58,7 +58,7 @@ export async function indexLedger(
 /** The documents that a contact's ledger lists. */
 export async function listedIds(draft: Draft, contactId: string): Promise<string[]> {
   const rows = await draft.committed.range('ledger', { prefix: `${contactId}/` });
-  return rows.map(([key]) => key.slice(key.indexOf('/') + 1));
+  return rows.map(([key]) => idAfterDay(key));
 }
 
 /** Makes a contact's rows and balance anew from these documents, in a transaction that changes none. */

@@ -7,6 +7,7 @@ import { parseAmount } from '@jorakhata/domain/money/amount';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
 import type { Books } from '@/database/books';
 import { documentsById } from '@/database/history';
+import { idAfterDay } from '@/database/tables';
 
 /** What has a receipt: a bill or a return. */
 export type Slip = (Bill | GoodsReturn) & { unsent?: object };
@@ -43,7 +44,7 @@ export async function billDays(
   do {
     const range = { prefix: `${kind}s/`, before, reverse: true, limit: batch };
     const keys = (await books.read.range('daybook', range)).map(([key]) => key);
-    const ids = keys.map((key) => key.slice(key.indexOf('/') + 1));
+    const ids = keys.map(idAfterDay);
     for (const held of await documentsById(books, ids)) {
       if ((isBill(held) || isReturn(held)) && matches(held)) found.push(held);
     }

@@ -4,7 +4,7 @@ import type { Paisa } from '@jorakhata/domain/money/amount';
 import { compareText } from '@jorakhata/domain/text/order';
 import type { Books } from '@/database/books';
 import type { BooksState } from '@/database/state';
-import type { Held, Tables } from '@/database/tables';
+import { type Held, idAfterDay, type Tables } from '@/database/tables';
 
 export interface ListedMember extends GroupMember {
   standing: Standing;
@@ -56,7 +56,7 @@ export async function expensesOf(
   limit = Infinity,
 ): Promise<Held<GroupExpense>[]> {
   const rows = await books.read.range('groupBook', { prefix: `${groupId}/`, reverse: true, limit });
-  const ids = rows.map(([key]) => key.slice(key.indexOf('/') + 1));
+  const ids = rows.map(([key]) => idAfterDay(key));
   return (await books.read.getMany('groupExpense', ids)).filter((expense) => expense !== undefined);
 }
 

@@ -9,6 +9,7 @@ import type { Terms } from '@jorakhata/domain/trade/terms';
 import type { Books } from '@/database/books';
 import { activeLinkOf, queuedActionOn } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
+import { idAfterDay } from '@/database/tables';
 import { act, type Action, type DocumentInput } from '../action';
 import { saveDocument } from '../documents';
 import type { Khata } from '../khata';
@@ -165,6 +166,6 @@ async function acceptedAround(
   const otherSide = role === 'author' ? 'partner' : 'me';
   const ids = [...near, ...latest.filter(([, row]) => row.reference)]
     .filter(([, row]) => row.recordedBy === otherSide && !row.reversedById)
-    .map(([key]) => key.slice(key.indexOf('/') + 1));
+    .map(([key]) => idAfterDay(key));
   return (await read.getMany('proposal', ids)).filter((proposal) => proposal !== undefined);
 }
