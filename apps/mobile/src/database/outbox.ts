@@ -40,6 +40,11 @@ export function changesOf(item: OutboxItem): Change[] {
   return 'write' in item ? [item.write] : item.expected;
 }
 
+/** The user's own record that an item carries, if it has one. */
+export function ownChangeOf(item: OutboxItem): OwnChange | undefined {
+  return 'write' in item ? item.write : item.expected.find((each) => each.type === 'document');
+}
+
 export async function movePosition(
   draft: Draft,
   move: (position: SyncPosition) => Partial<SyncPosition>,
@@ -127,8 +132,7 @@ export async function keepForgotten(
   at: Instant,
 ): Promise<void> {
   for (const { seq, item } of settled) {
-    const change =
-      'write' in item ? item.write : item.expected.find(({ type }) => type === 'document');
+    const change = ownChangeOf(item);
     if (!change) continue;
     const held = await draft.get(change.type, change.record.id);
     const wasStored = held && held.version > ('write' in item ? item.baseVersion : 0);

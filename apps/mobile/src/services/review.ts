@@ -4,6 +4,7 @@ import { type OwnChange, ownChangeSchema } from '@jorakhata/domain/sync/own-reco
 import { referencesOf } from '@jorakhata/domain/sync/references';
 import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
 import type { Books } from '@/database/books';
+import { ownChangeOf } from '@/database/outbox';
 import type { BooksState } from '@/database/state';
 import type { QueuedCall } from '@/database/tables';
 import { act, type Action } from './action';
@@ -32,16 +33,13 @@ export function reviewItems({
       at: lost.record.updatedAt,
       change: lost,
     }));
-  const refusals = [...refused].map(([key, { item, code, at }]): ReviewItem => {
-    if ('write' in item) return { key, cause: code, at, change: item.write };
-    return {
-      key,
-      cause: code,
-      at,
-      refusedCall: item,
-      change: item.expected.find((each) => each.type === 'document'),
-    };
-  });
+  const refusals = [...refused].map(([key, { item, code, at }]): ReviewItem => ({
+    key,
+    cause: code,
+    at,
+    change: ownChangeOf(item),
+    ...('request' in item && { refusedCall: item }),
+  }));
   return [...conflicts, ...refusals];
 }
 
