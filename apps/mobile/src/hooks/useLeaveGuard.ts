@@ -38,3 +38,13 @@ export function useCloseGuard(hasUnsavedInput: boolean, onClose: () => void): ()
   const askToLeave = useAskToLeave();
   return hasUnsavedInput ? () => askToLeave(onClose) : onClose;
 }
+
+/** Guards a form that ends by going back. Gives the way out for when its input has been dealt with. */
+export function useFormExit(hasUnsavedInput: boolean): () => void {
+  const navigation = useNavigation();
+  const allowLeaving = useLeaveGuard(hasUnsavedInput);
+  return () => {
+    allowLeaving();
+    navigation.goBack();
+  };
+}

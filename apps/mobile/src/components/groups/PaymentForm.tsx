@@ -1,11 +1,10 @@
 import type { ExpenseDetails } from '@jorakhata/domain/groups/forms';
 import type { GroupExpense } from '@jorakhata/domain/groups/records';
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Held } from '@/database/tables';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useFormExit } from '@/hooks/useLeaveGuard';
 import { useConfirm, useKhata } from '@/providers/contexts';
 import { type ExpenseInput, saveGroupExpense } from '@/services/groups/expenses';
 import type { JoinedGroup } from '@/services/groups/reading';
@@ -40,10 +39,9 @@ export function PaymentForm<Typed extends FieldValues>({
   children,
 }: PaymentFormProps<Typed>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const khata = useKhata();
   const confirm = useConfirm();
-  const allowLeaving = useLeaveGuard(useFormState({ control }).isDirty);
+  const close = useFormExit(useFormState({ control }).isDirty);
   // Fixed on opening, so that an edit that arrives while the form is open counts as a rival.
   const [opened] = useState(() => ({
     id: saved?.id ?? khata.clock.newId(),
@@ -52,8 +50,7 @@ export function PaymentForm<Typed extends FieldValues>({
 
   async function store(expense: ExpenseInput): Promise<void> {
     await saveGroupExpense(khata, expense);
-    allowLeaving();
-    navigation.goBack();
+    close();
   }
 
   async function remove(expense: GroupExpense): Promise<void> {

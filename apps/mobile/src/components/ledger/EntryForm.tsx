@@ -1,7 +1,6 @@
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import { DIRECTIONS, ENTRY_MODES } from '@jorakhata/domain/ledger/direction';
 import { entryFormSchema } from '@jorakhata/domain/ledger/forms';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,7 @@ import { activeLinkOf } from '@/database/selectors';
 import { useSaveDealing } from '@/hooks/matching/useSaveDealing';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useFormExit } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { DocumentInput } from '@/services/action';
 import { Body } from '../layout/Page';
@@ -35,7 +34,6 @@ interface EntryFormProps {
 
 export function EntryForm({ entry, isNew, onDelete, onSaved }: EntryFormProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const format = useFormat();
   const saveDealing = useSaveDealing();
   const name = useBooks((state) => state.contact.get(entry.contactId)?.name);
@@ -52,13 +50,8 @@ export function EntryForm({ entry, isNew, onDelete, onSaved }: EntryFormProps): 
     reference,
     photoId,
   });
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const close = useFormExit(formState.isDirty);
   const chosenMode = useWatch({ control, name: 'mode' });
-
-  function close(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
 
   const save = handleSubmit(async (form) => {
     if (!(await saveDealing({ ...entry, ...form }))) return;

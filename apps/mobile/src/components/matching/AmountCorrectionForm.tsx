@@ -8,14 +8,13 @@ import {
   FIGURE_PARTS,
 } from '@jorakhata/domain/matching/amount-correction';
 import { correctionFormSchema } from '@jorakhata/domain/matching/forms';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { activeLinkOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useFormExit } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
 import { correctByAmount } from '@/services/matching/corrections';
@@ -40,7 +39,6 @@ export function AmountCorrectionForm({
   corrections,
 }: AmountCorrectionFormProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const khata = useKhata();
   const format = useFormat();
   const name = useBooks((state) => state.contact.get(original.contactId ?? '')?.name);
@@ -51,7 +49,7 @@ export function AmountCorrectionForm({
     paidBy: original.mode === 'mobile' ? 'mobile' : 'cash',
     note: '',
   });
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const close = useFormExit(formState.isDirty);
 
   const [part, typed, paidBy] = useWatch({ control, name: ['part', 'rightPaisa', 'paidBy'] });
   const figure = { original, corrections, part };
@@ -63,8 +61,7 @@ export function AmountCorrectionForm({
   const send = handleSubmit(async ({ note }) => {
     if (counter.amountPaisa === 0) return;
     await correctByAmount(khata, original.id, { ...counter, note });
-    allowLeaving();
-    navigation.goBack();
+    close();
   });
 
   return (

@@ -2,14 +2,13 @@ import type { Contact } from '@jorakhata/domain/ledger/contact';
 import { directed, signed } from '@jorakhata/domain/ledger/direction';
 import { startingBalanceFormSchema } from '@jorakhata/domain/matching/forms';
 import type { Paisa } from '@jorakhata/domain/money/amount';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useComparison } from '@/hooks/matching/useComparison';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useFormExit } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
 import { ownFigures } from '@/services/matching/checks';
@@ -31,7 +30,6 @@ export function StartingBalanceForm({
   linkId: string;
 }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const khata = useKhata();
   const format = useFormat();
   const comparison = useComparison(linkId);
@@ -45,7 +43,7 @@ export function StartingBalanceForm({
     direction: ownPaisa === 0 ? usualDirection : directed(ownPaisa).direction,
     note: '',
   });
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const close = useFormExit(formState.isDirty);
 
   const shortcut = (label: string, balancePaisa: Paisa): ReactNode => (
     <Button
@@ -63,8 +61,7 @@ export function StartingBalanceForm({
 
   const send = handleSubmit(async (form) => {
     await proposeStartingBalance(khata, linkId, signed(form), form.note);
-    allowLeaving();
-    navigation.goBack();
+    close();
   });
 
   return (

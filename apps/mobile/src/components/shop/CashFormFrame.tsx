@@ -1,10 +1,9 @@
 import type { CashAdjustment, Expense } from '@jorakhata/domain/documents/cash';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useFormExit } from '@/hooks/useLeaveGuard';
 import { useConfirm, useKhata } from '@/providers/contexts';
 import type { DocumentInput } from '@/services/action';
 import { saveDocument, voidDocument } from '@/services/documents';
@@ -33,16 +32,10 @@ export function CashFormFrame<Typed extends FieldValues, Saved>({
   children,
 }: CashFormFrameProps<Typed, Saved>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const khata = useKhata();
   const confirm = useConfirm();
   const format = useFormat();
-  const allowLeaving = useLeaveGuard(useFormState({ control }).isDirty);
-
-  function close(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
+  const close = useFormExit(useFormState({ control }).isDirty);
 
   const save = handleSubmit((saved) => saveDocument(khata, toDocument(saved)).then(close));
 

@@ -1,6 +1,6 @@
 import { memberFormSchema } from '@jorakhata/domain/groups/forms';
 import { parsePhone } from '@jorakhata/domain/text/phone';
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,7 @@ import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { useGroup } from '@/hooks/groups/useGroups';
 import { useFormat } from '@/hooks/useFormat';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useFormExit } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
 import { saveMember } from '@/services/groups/members';
@@ -25,7 +25,6 @@ export function GroupMemberScreen({
 }: StaticScreenProps<{ groupId: string; memberId?: string }>): ReactNode {
   const { groupId, memberId } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const khata = useKhata();
   const format = useFormat();
   const joined = useGroup(groupId);
@@ -41,14 +40,9 @@ export function GroupMemberScreen({
     },
   );
   const { isDirty, dirtyFields } = formState;
-  const allowLeaving = useLeaveGuard(isDirty);
+  const close = useFormExit(isDirty);
   const phone = parsePhone(useWatch({ control, name: 'phone' }));
   const holder = joined?.members.find((other) => phone && other.phone === phone && other.id !== id);
-
-  function close(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
 
   const save = handleSubmit(async (details) => {
     if (holder) return;

@@ -6,14 +6,13 @@ import {
   editsProblem,
 } from '@jorakhata/domain/trade/forms';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePromised } from '@/hooks/trade/usePromised';
 import { useShelves } from '@/hooks/trade/useShelves';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useFormExit } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
 import { matchesFor, requestChange } from '@/services/trade/answers';
@@ -38,7 +37,6 @@ export function EditRequestForm(given: { proposal: Proposal }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const khata = useKhata();
-  const navigation = useNavigation();
   const name = useBooks((state) => partnerName(state, proposal));
 
   const shelves = useShelves();
@@ -62,14 +60,13 @@ export function EditRequestForm(given: { proposal: Proposal }): ReactNode {
     amountPaisa: format.moneyAsTyped(terms.kind === 'entry' ? terms.amountPaisa : undefined),
     note: '',
   });
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const close = useFormExit(formState.isDirty);
 
   const send = handleSubmit(async (form) => {
     const edits = editsIn(terms, form);
     if (editsProblem(terms, edits)) return;
     await requestChange(khata, proposal, edits);
-    allowLeaving();
-    navigation.goBack();
+    close();
   });
 
   return (
