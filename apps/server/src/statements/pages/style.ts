@@ -128,6 +128,9 @@ export const STYLE = css`
     text-align: right;
   }
   @media print {
+    :root {
+      color-scheme: light;
+    }
     body,
     header {
       max-width: none;
