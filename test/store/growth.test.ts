@@ -1,7 +1,13 @@
+import { lastInstantOf, shiftDay } from '@jorakhata/domain/calendar/day';
 import { beforeAll, expect, test } from 'vitest';
+import { ledgerOf } from '@/database/history';
 import { levelOf } from '@/database/selectors';
 import { Unreachable } from '@/services/api';
-import { voidDocument } from '@/services/documents';
+import { billDays } from '@/services/counter/bill-days';
+import { countedSince } from '@/services/counter/later-counts';
+import { saveDocument, voidDocument } from '@/services/documents';
+import { cashDaysOf, cashLinesOn } from '@/services/shop/cashbox';
+import { paceOf, toldMovesOf } from '@/services/stock/stock-history';
 import { sellThree } from '../../bench/store/selling';
 import {
   contactId,
@@ -66,6 +72,38 @@ test('voiding the oldest sale leaves the 27,000 later moves of its goods alone',
   // Those moves take 3 MB.
   expect(large.bytesRead).toBeLessThan(1_200_000);
   expect(large.bytesWritten).toBeLessThan(1_200_000);
+});
+
+test.each(
+  Object.entries({
+    'a ledger': ({ books }) => ledgerOf(books, contactId(1), 60),
+    'a search that finds no sale': ({ books }) =>
+      billDays(books, { kind: 'sale', query: 'saffron', limit: 60, depth: 1000 }),
+    'a product’s history': ({ books }) => toldMovesOf(books, product(0).id, 60),
+    'a product’s pace': ({ books, clock }) => paceOf(books, product(0).id, clock.today()),
+    'the cashbox': ({ books }) => cashDaysOf(books, { limit: 10 }),
+    'a day’s cash': ({ books, clock }) => cashLinesOn(books, shiftDay(clock.today(), -2)),
+  }),
+)('%s reads at most a few pages more', async (_, read) => {
+  const [small, large] = await inBoth((shop) => shop.books.loadShelf().then(() => read(shop)));
+  expect(large.bytesRead - small.bytesRead).toBeLessThan(100_000);
+});
+
+test('an old bill finds a later count without reading the 9,000 moves since', async () => {
+  const items = [{ productId: product(0).id, name: 'Rice', qty: 5000 }];
+  const ago = ({ clock }, days) => shiftDay(clock.today(), -days);
+  const counted = async (shop, days) => {
+    await shop.books.loadShelf();
+    return countedSince(shop.books, items, lastInstantOf(ago(shop, days)));
+  };
+
+  const [small, large] = await inBoth(async (shop) => expect(await counted(shop, 365)).toEqual([]));
+  expect(large.bytesRead - small.bytesRead).toBeLessThan(100_000);
+
+  const [shop] = shops;
+  await saveDocument(shop, { id: shop.clock.newId(), date: ago(shop, 10), kind: 'count', items });
+  for (const days of [365, 11]) expect(await counted(shop, days)).toEqual(['Rice']);
+  for (const days of [10, 1]) expect(await counted(shop, days)).toEqual([]);
 });
 
 test('a three-line sale takes under 1.4 KB, with its indexes', () => {
