@@ -145,7 +145,7 @@ for (const look of LOOKS) {
     await app.tap(starting(names.lentils));
     await app.tap(starting(`${names.lentils}.*×`));
     await app.fill(t('counter.total'), '20');
-    await expect(app.find('textbox', t('counter.qty'))).toHaveValue(format.quantity(148));
+    await expect(app.find('textbox', t('kit.quantity'))).toHaveValue(format.quantity(148));
     await app.shot('line');
     await done();
     await app.fill(t('counter.search'), names.egg);
@@ -183,10 +183,10 @@ for (const look of LOOKS) {
 
     await app.tap(t('counter.return'));
     await app.tap(starting(names.oil));
-    await app.fill(t('counter.qty'), '3');
+    await app.fill(t('kit.quantity'), '3');
     await app.sees(starting(t('problems.refusal.overReturned')));
     await app.shot('return-line');
-    await app.fill(t('counter.qty'), '1');
+    await app.fill(t('kit.quantity'), '1');
     await done();
     await app.shot('return');
     await app.tap(t('counter.returnSave'));

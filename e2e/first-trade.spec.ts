@@ -63,7 +63,7 @@ test('two people sign in, link, and one’s purchase becomes the other’s sale'
 
   await test.step('they link', async () => {
     await addContact(shop, 'Haji Traders', 'Supplier', supplierNumber);
-    await shop.tap(shop.t('matching.link'));
+    await shop.tap(shop.t('trade.link.title'));
     await shop.tap(shop.t('trade.link.invite'));
     await supplier.tab('Inbox');
     await supplier.tap(supplier.t('trade.link.accept'));

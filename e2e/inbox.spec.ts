@@ -95,7 +95,7 @@ for (const look of LOOKS) {
 
     const seller = await open(supplier, { ...look, path: `/order/${reversal}` });
     const { t, format } = seller;
-    await seller.sees(t('trade.forecast.cash'));
+    await seller.sees(t('shop.cashInHand'));
     await seller.sees(t('trade.says.got.cash'));
     await seller.shot('reversal-received');
     await seller.tap(t('trade.accept'));
@@ -103,11 +103,11 @@ for (const look of LOOKS) {
     await seller.sees(format.quantity(units(221), 'bottle'));
     await seller.shot('return-received');
     await seller.tap(t('trade.requestEdit'));
-    await seller.fill(t('trade.edit.qty'), '6');
+    await seller.fill(t('kit.quantity'), '6');
     await seller.tap(t('trade.edit.send'));
     await seller.sees(t('trade.edit.onlyFewer'));
     await seller.shot('return-edit-request');
-    await seller.fill(t('trade.edit.qty'), '২');
+    await seller.fill(t('kit.quantity'), '২');
     await seller.tap(t('trade.edit.send'));
     await seller.tap(t('trade.tell'));
     await seller.shot('tell');
@@ -155,7 +155,7 @@ test('a wrong match is put right later, a payment is edited, and the link is end
 
   await buyer.tap(t('trade.next', { count: 1 }));
   await buyer.tap(t('trade.accept'));
-  await buyer.tap(`${t('trade.line.change')} Miniket rice: ${yours(50, 'Miniket rice')}`);
+  await buyer.tap(`${t('kit.change')} Miniket rice: ${yours(50, 'Miniket rice')}`);
   await buyer.tap(t('trade.match.find'));
   await buyer.tap(/^Rice, loose/);
   await buyer.tap(t('kit.save'));

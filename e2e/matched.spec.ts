@@ -72,7 +72,7 @@ for (const look of LOOKS) {
       await shop.shot('ledger-waiting');
       await supplier.setOffline(false);
 
-      await supplier.sees(t('matching.recordedTwice'));
+      await supplier.sees(t('trade.concern.twin'));
       await supplier.shot('ledger-twice');
       await openWaiting(supplier);
       await supplier.sees(t('matching.twin.title'));
@@ -204,7 +204,7 @@ test('"separate" keeps both payments, and after unlinking an agreed entry is sti
   const shop = await open(rahim, { width: 320, path: `/contact/${supplierId}` });
   const { t } = shop;
 
-  await shop.sees(t('matching.recordedTwice'));
+  await shop.sees(t('trade.concern.twin'));
   await shop.shot('ledger-crores');
   await openWaiting(shop);
   await shop.sees(t('matching.twin.title'));
@@ -217,7 +217,7 @@ test('"separate" keeps both payments, and after unlinking an agreed entry is sti
   await unlink(haji, linkId);
   await haji.sync.once();
   await seesBalance(shop, 'youWillGet', 7_654_321.1);
-  await shop.sees(t('matching.link'));
+  await shop.sees(t('trade.link.title'));
   await shop.shot('ledger-unlinked');
   await shop.tap(starting(t('ledger.opening')));
   await shop.sees(t('matching.frozen'));

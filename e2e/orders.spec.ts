@@ -105,7 +105,7 @@ for (const look of LOOKS) {
     await seller.tap(t('trade.requestEdit'));
     await seller.tap(t('trade.edit.send'));
     await seller.sees(t('trade.edit.unchanged'));
-    await seller.find('group', 'Miniket rice').getByLabel(t('trade.edit.qty')).fill('4');
+    await seller.find('group', 'Miniket rice').getByLabel(t('kit.quantity')).fill('4');
     await seller.seesFigure(`${t('trade.part.total')} ${money(18_680)}`);
     await seller.shot('edit-request');
     await seller.tap(t('trade.edit.send'));
@@ -207,10 +207,10 @@ test('a cart survives a restart, and an order queued across a price change comes
   await buyer.misses('Miniket rice');
   await buyer.sees('Soybean oil 1 L');
   await buyer.page.goto(`/contact/${supplierId}`);
-  await buyer.sees(t('matching.catalog'));
+  await buyer.sees(t('trade.catalog.title'));
 
   await buyer.setOffline(true);
-  await buyer.tap(t('matching.catalog'));
+  await buyer.tap(t('trade.catalog.title'));
   await buyer.seesFigure(`${t('ledger.items', { count: 1 })} ${money(6800)}`);
   await buyer.tap(t('trade.cart.review'));
   await buyer.tap(t('trade.cart.send'));

@@ -26,7 +26,7 @@ for (const look of LOOKS) {
     await shop.sync.once();
     const [app, other] = await Promise.all([open(shop, look), open(shop, look)]);
     const { t } = app;
-    const withPhoto = new RegExp(t('ledger.hasPhoto'));
+    const withPhoto = new RegExp(t('photos.title'));
 
     await app.tap(/^Karim/);
     await app.tap(app.language === 'bn' ? 'দিলাম' : 'Gave');
@@ -43,7 +43,7 @@ for (const look of LOOKS) {
     await app.setOffline(false);
 
     await other.tap(/^Karim/);
-    await other.sees(t('ledger.hasPhoto'));
+    await other.sees(t('photos.title'));
     await other.setOffline(true);
     await other.tap(withPhoto);
     await other.text(t('photos.notHere')).scrollIntoViewIfNeeded();
@@ -58,6 +58,6 @@ for (const look of LOOKS) {
     await other.tap(t('kit.close'));
     await other.tap(t('photos.remove'));
     await other.tap(t('kit.save'));
-    await app.misses(t('ledger.hasPhoto'));
+    await app.misses(t('photos.title'));
   });
 }

@@ -110,7 +110,7 @@ test('only the scanner in front has the camera, and none has it under the lock',
   await test.step('under another scanner', async () => {
     await app.page.evaluate(() => window.standIns.notifier.tap({ path: 'stock-take' }));
     await hasOpen(0);
-    await app.tap(app.t('stock.scan'));
+    await app.tap(app.t('scanner.title'));
     await hasOpen(1);
     await app.page.goBack();
     await camera.show(PACKS[1]);

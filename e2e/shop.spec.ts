@@ -107,7 +107,7 @@ for (const look of LOOKS) {
 
     await shows(app, t('ledger.todaysProfit'), 1090);
     await shows(app, t('shop.cashInHand'), 20_000);
-    await app.tap(new RegExp(t('shop.reorder')));
+    await app.tap(new RegExp(t('stock.reorder.title')));
     await expect(app.page).toHaveURL(/\/reorder/);
     await app.back();
 

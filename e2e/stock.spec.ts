@@ -239,7 +239,7 @@ for (const look of LOOKS) {
     const { t, format } = app;
     const scan = (code = CODE) =>
       app.fill(t('scanner.code'), code).then(() => app.tap(t('scanner.useCode')));
-    await app.tap(t('stock.scan'));
+    await app.tap(t('scanner.title'));
     await scan();
     await app.fill(t('stock.count.onShelf'), '5');
     await app.tap(t('kit.done'));
@@ -251,7 +251,7 @@ for (const look of LOOKS) {
     await app.tap(t('kit.close'));
 
     await scan('12104758');
-    await app.tap(t('scanner.newProduct'));
+    await app.tap(t('stock.form.new'));
     await app.fill(t('stock.form.name'), names.lentils);
     await closeByMistake(app);
     await expect(app.find('textbox', t('stock.form.name'))).toHaveValue(names.lentils);

@@ -41,7 +41,7 @@ const SCREENS = {
 
   Product: { shows: [OIL, t('stock.page.moves')] },
   ProductForm: { shows: [t('stock.form.new')] },
-  StockRecord: { documentId: 'countId', shows: [t('stock.record.count'), OIL] },
+  StockRecord: { documentId: 'countId', shows: [t('ledger.kind.count'), OIL] },
   StockTake: { shows: [t('stock.take.progress', { count: 1, total: 1 }), OIL] },
   StockTakeReview: { shows: [t('stock.take.differences'), OIL] },
   Reorder: { shows: [t('stock.reorder.title'), OIL] },

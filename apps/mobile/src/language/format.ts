@@ -15,6 +15,10 @@ export interface Format {
   language: Language;
   digits: (value: number | string) => string;
   money: (amountPaisa: Paisa) => string;
+  /** "+৳75.00" or "−৳75.00". */
+  signedMoney: (amountPaisa: Paisa) => string;
+  /** "৳75.00 / kg". */
+  rate: (pricePaisa: Paisa, unit: string) => string;
   /** For filling a field. Nothing gives an empty one. */
   moneyAsTyped: (amountPaisa: Paisa | undefined) => string;
   /** A number, with its unit if one is given: "2.5 kg", "3 sacks". */
@@ -39,6 +43,7 @@ function create(language: Language): Format {
     digits(format(dateOf(day), pattern, { locale }).replace(' ,', ','));
   const time: Format['time'] = (instant) => digits(format(instant, 'HH:mm'));
 
+  const money: Format['money'] = (amountPaisa) => formatAmount(amountPaisa, language);
   const unit: Format['unit'] = (name, qty = ONE) =>
     isUsualUnit(name) ? t(`units.${name}`, { count: Math.abs(qty) === ONE ? 1 : 2 }) : name;
 
@@ -56,7 +61,9 @@ function create(language: Language): Format {
     day,
     date,
     time,
-    money: (amountPaisa) => formatAmount(amountPaisa, language),
+    money,
+    signedMoney: (amountPaisa) => (amountPaisa > 0 ? '+' : '') + money(amountPaisa),
+    rate: (pricePaisa, name) => `${money(pricePaisa)} / ${unit(name)}`,
     moneyAsTyped: (amountPaisa) =>
       amountPaisa === undefined ? '' : amountAsTyped(amountPaisa, language),
     quantity: (qty, name) => formatQuantity(qty, language) + (name ? ` ${unit(name, qty)}` : ''),

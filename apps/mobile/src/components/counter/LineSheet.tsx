@@ -70,7 +70,7 @@ export function LineSheet({ kind, line, onDone, onClose }: LineSheetProps): Reac
           )}
           <View className="flex-row gap-3">
             <View className="flex-1">
-              <FormField {...form.figureField('qty')} kind="quantity" label={t('counter.qty')} />
+              <FormField {...form.figureField('qty')} kind="quantity" label={t('kit.quantity')} />
             </View>
             <View className="flex-1">
               <FormField

@@ -34,10 +34,10 @@ export const OfferRow = memo(function OfferRow({
   const level = useBooks((state) => levelOf(state, product.id));
 
   function priced(measure: Measure): string {
-    const unit = format.unit(measure.name);
     const pricePaisa = usualPrice(kind, level, measure);
-    if (pricePaisa === undefined) return unit;
-    return t('counter.pricePer', { price: format.money(pricePaisa), unit });
+    return pricePaisa === undefined
+      ? format.unit(measure.name)
+      : format.rate(pricePaisa, measure.name);
   }
   const [basePrice] = measuresOf(product).map(priced);
 

@@ -38,7 +38,7 @@ export function ReceiptActions({
       title: t('counter.voidTitle'),
       body: t('counter.voidBody') + (hasReturns ? ` ${t('counter.voidWithReturns')}` : ''),
       yes: t('counter.voidYes'),
-      no: t('counter.voidNo'),
+      no: t('kit.keep'),
       isDestructive: true,
     };
     if (await confirm(question)) await voidWithReturns(khata, id);

@@ -68,7 +68,7 @@ export function ReturnSheet({ line, chosen, onDone, onClose }: ReturnSheetProps)
         large
         autoFocus
         selectTextOnFocus
-        label={t(isMoney ? 'kit.amount' : 'counter.qty')}
+        label={t(isMoney ? 'kit.amount' : 'kit.quantity')}
         hint={mostReturnable(t, format, line)}
         {...(isTooMuch && {
           error: `${t('problems.refusal.overReturned')} ${mostReturnable(t, format, line)}`,
@@ -77,7 +77,7 @@ export function ReturnSheet({ line, chosen, onDone, onClose }: ReturnSheetProps)
       />
       <Chips
         label={t('counter.quick')}
-        options={[...wholeUnits, { value: left[figure], label: t('counter.all') }]}
+        options={[...wholeUnits, { value: left[figure], label: t('kit.all') }]}
         value={typed}
         onChange={(part) =>
           setValue('part', show(part), { shouldValidate: true, shouldDirty: true })

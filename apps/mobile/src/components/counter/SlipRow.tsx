@@ -38,7 +38,7 @@ export function SlipRow({ slip }: { slip: Slip }): ReactNode {
       onPress={() => navigation.dispatch(StackActions.push('Receipt', { documentId: slip.id }))}
     >
       {slip.linkState === 'waiting' && (
-        <Pill tone="waiting" icon="time-outline" label={t('counter.waiting')} />
+        <Pill tone="waiting" icon="time-outline" label={t('kit.waiting')} />
       )}
       {slip.unsent && (
         <Pill tone="waiting" icon="cloud-upload-outline" label={t('kit.notSynced')} />

@@ -12,7 +12,10 @@ import type { Slip } from '@/services/counter/bill-days';
 import type { Tone } from '@/theme/colours';
 
 /** "2.5 kg × ৳75.00". */
-export function lineSum(format: Format, { qty, unit, unitPricePaisa }: BillItem): string {
+export function lineSum(
+  format: Format,
+  { qty, unit, unitPricePaisa }: Pick<BillItem, 'qty' | 'unit' | 'unitPricePaisa'>,
+): string {
   return `${format.quantity(qty, unit)} × ${format.money(unitPricePaisa)}`;
 }
 
@@ -27,11 +30,9 @@ export function costChangeText(
   { fromPaisa, toPaisa }: CostChange,
   unit: string,
 ): string {
-  const { money } = format;
   return t('counter.costChanged', {
-    from: money(fromPaisa),
-    to: money(toPaisa),
-    unit: format.unit(unit),
+    from: format.money(fromPaisa),
+    to: format.rate(toPaisa, unit),
   });
 }
 

@@ -43,7 +43,7 @@ export function SourceChoices({
           <Row
             title={t('importing.columns.title')}
             subtitle={dotted(...roles.map((role) => role && t(`importing.column.${role}`)))}
-            value={t('importing.columns.change')}
+            value={t('kit.change')}
             valueInk="primary"
             onPress={choose}
           />

@@ -29,7 +29,7 @@ export function ContactMenu({
         },
         {
           icon: 'link-outline',
-          label: t(isLinked ? 'matching.manageLink' : 'matching.link'),
+          label: t(isLinked ? 'matching.manageLink' : 'trade.link.title'),
           hint: isLinked ? undefined : t('matching.linkHint'),
           onPress: () => navigation.navigate('LinkContact', { contactId }),
         },

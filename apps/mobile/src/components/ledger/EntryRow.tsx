@@ -53,7 +53,7 @@ export function EntryRow({ line, today }: EntryRowProps): ReactNode {
         <Pill tone="away" icon="arrow-undo-outline" label={t('matching.takenBack')} />
       )}
       {line.photoId !== undefined && (
-        <Pill tone="quiet" icon="image-outline" label={t('ledger.hasPhoto')} />
+        <Pill tone="quiet" icon="image-outline" label={t('photos.title')} />
       )}
       {line.isUnsent && (
         <Pill tone="waiting" icon="cloud-upload-outline" label={t('kit.notSynced')} />

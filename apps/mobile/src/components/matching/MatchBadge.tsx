@@ -27,7 +27,7 @@ export function LinkBadge({ link }: { link: Link }): ReactNode {
     return <Pill tone="toward" icon="checkmark-done" label={t('matching.matched', { when })} />;
   }
   if (status === 'waiting') {
-    return <Pill tone="waiting" icon="time-outline" label={t('matching.waiting')} />;
+    return <Pill tone="waiting" icon="time-outline" label={t('kit.waiting')} />;
   }
   if (status === 'notAgreed') {
     return <Pill tone="away" icon="alert-circle-outline" label={t('matching.notAgreed')} />;

@@ -37,7 +37,7 @@ export function Signatures({ dealing }: { dealing: Dealing }): ReactNode {
       <Card>
         <Row
           leading={<IconTile name="paper-plane-outline" />}
-          title={isOwn ? t('matching.recordedByYou') : t('matching.recordedBy', { name })}
+          title={isOwn ? t('matching.signed.me') : t('matching.recordedBy', { name })}
           subtitle={when('send')}
         />
         <Row

@@ -34,7 +34,7 @@ export function TwinChoice({ own, theirs, onAnswer }: TwinChoiceProps): ReactNod
     amountPaisa: termsTotal(terms),
     details: [
       titleInLedger(t, { terms, role }),
-      paidOn(terms) > 0 && t('matching.twin.paid', { amount: format.money(paidOn(terms)) }),
+      paidOn(terms) > 0 && t('counter.paidOf', { amount: format.money(paidOn(terms)) }),
       format.day(terms.date, today),
       terms.reference,
       status === 'accepted' && t('matching.twin.accepted'),

@@ -46,7 +46,7 @@ export function WaitingRow({
       caption={captionOf(t, proposal)}
       onPress={() => navigation.navigate('Proposal', { proposalId: proposal.id })}
     >
-      {hasTwin && <Pill tone="waiting" label={t('matching.recordedTwice')} />}
+      {hasTwin && <Pill tone="waiting" label={t('trade.concern.twin')} />}
     </Row>
   );
 }

@@ -18,7 +18,7 @@ const AS_RECEIVED = {
 export function titleInLedger(t: TFunction, { terms, role }: Sighting): string {
   if (terms.kind === 'startingBalance') return t('matching.start.title');
   if (terms.kind === 'order') {
-    return dotted(t('matching.order'), t('ledger.items', { count: terms.items.length }));
+    return dotted(t('trade.kind.order'), t('ledger.items', { count: terms.items.length }));
   }
   return entryTitle(t, {
     kind: role === 'author' ? terms.kind : AS_RECEIVED[terms.kind],

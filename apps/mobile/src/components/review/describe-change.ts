@@ -23,7 +23,8 @@ const LINES_SHOWN = 3;
 /** Says enough of a record to tell two copies of it apart. */
 export function describeChange({ type, record }: OwnChange, reading: Reading): Description {
   const { t, format, today } = reading;
-  const archived = 'archived' in record && record.archived ? t('review.archived') : undefined;
+  const archived =
+    'archived' in record && record.archived ? t('ledger.filter.archived') : undefined;
   switch (type) {
     case 'document':
       return describeDocument(record, reading);

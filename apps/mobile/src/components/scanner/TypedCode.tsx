@@ -1,7 +1,7 @@
 import { typedBarcode } from '@jorakhata/domain/barcode/code';
-import { type FieldProblem, problemIn } from '@jorakhata/domain/fields/problem';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { explain } from '@/services/explain';
 import { Field } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 
@@ -15,11 +15,11 @@ export function TypedCode({
 }): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const [problem, setProblem] = useState<FieldProblem>();
+  const [problem, setProblem] = useState<string>();
 
   function submit(typed: string): void {
     const { data: code, error } = typedBarcode.safeParse(typed);
-    setProblem(error && problemIn(error.issues[0]?.message));
+    setProblem(error && explain(t, error));
     if (code === undefined) return;
     setText('');
     onCode(code);
@@ -29,7 +29,7 @@ export function TypedCode({
     <Field
       label={t('scanner.code')}
       placeholder={t('scanner.codeHint')}
-      error={problem && t(`problems.field.${problem}`)}
+      error={problem}
       value={text}
       onChangeText={setText}
       autoFocus={autoFocus}

@@ -69,7 +69,7 @@ export function UnknownCode({ code, onPick, onClose }: UnknownCodeProps): ReactN
           />
         </Section>
       )}
-      <Button icon="add" label={t('scanner.newProduct')} onPress={() => setWay('create')} />
+      <Button icon="add" label={t('stock.form.new')} onPress={() => setWay('create')} />
       {products.size > 0 && (
         <Button
           look="outline"

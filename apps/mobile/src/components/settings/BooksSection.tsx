@@ -26,7 +26,7 @@ export function BooksSection(): ReactNode {
     <Section title={t('settings.books')}>
       <Card>
         <Toggle
-          label={t('settings.publish')}
+          label={t('trade.publish.title')}
           hint={t('settings.publishHint')}
           value={isPublished}
           onChange={publish}

@@ -25,7 +25,7 @@ export function CashLineRow({ line }: { line: CashLine }): ReactNode {
         isBill(document) && document.receiptNo,
         document.note,
       )}
-      value={(amountPaisa > 0 ? '+' : '') + format.money(amountPaisa)}
+      value={format.signedMoney(amountPaisa)}
       valueInk={mode === 'cash' ? toneOfBalance(amountPaisa) : 'quiet'}
       onPress={() => open(document)}
     />

@@ -32,7 +32,10 @@ export function ShopNotices({ today, totals }: { today: Day; totals: Totals }): 
       {lowCount > 0 && (
         <Notice
           text={t('stock.needRestocking', { count: lowCount })}
-          action={{ label: t('shop.reorder'), onPress: () => navigation.navigate('Reorder') }}
+          action={{
+            label: t('stock.reorder.title'),
+            onPress: () => navigation.navigate('Reorder'),
+          }}
         />
       )}
     </>

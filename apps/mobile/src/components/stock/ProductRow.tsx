@@ -14,7 +14,7 @@ import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { ProductTile } from './ProductTile';
 import { StockPill } from './StockPill';
-import { packedText, rateText } from './wording';
+import { packedText } from './wording';
 
 interface ProductRowProps {
   product: Product;
@@ -42,7 +42,7 @@ export const ProductRow = memo(function ProductRow({
     <Row
       leading={<ProductTile product={product} />}
       title={product.name}
-      subtitle={rateText(format, product.salePricePaisa, product.unit)}
+      subtitle={format.rate(product.salePricePaisa, product.unit)}
       trailing={
         <View className="max-w-[124px] items-end gap-0.5">
           {hasMoved(level) && (

@@ -56,7 +56,7 @@ export function ProductSearchField({
           <>
             <IconButton
               icon={camera?.isOn ? 'videocam-off-outline' : 'barcode-outline'}
-              label={t(camera?.isOn ? 'counter.stopScan' : 'stock.scan')}
+              label={t(camera?.isOn ? 'counter.stopScan' : 'scanner.title')}
               onPress={camera?.toggle ?? (() => setScanning(true))}
             />
             {trailing}

@@ -1,4 +1,3 @@
-import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { inPacks } from '@jorakhata/domain/stock/packs';
 import type { Product } from '@jorakhata/domain/stock/product';
@@ -11,11 +10,6 @@ export function packedText(format: Format, product: Product, qty: Quantity): str
   if (!packed) return undefined;
   const packs = format.quantity(packed.packQty, packed.pack.name);
   return packed.looseQty ? `${packs} + ${format.quantity(packed.looseQty, product.unit)}` : packs;
-}
-
-/** "৳75.00 / kg" */
-export function rateText(format: Format, pricePaisa: Paisa, unit: string): string {
-  return `${format.money(pricePaisa)} / ${format.unit(unit)}`;
 }
 
 /** "+50 kg" or "−2 kg" */

@@ -2,7 +2,6 @@ import { ONE } from '@jorakhata/domain/money/quantity';
 import { FIXED_FACTORS } from '@jorakhata/domain/stock/units';
 import type { CatalogOffer } from '@jorakhata/domain/trade/catalog';
 import type { PartnerGoods } from '@jorakhata/domain/trade/recognition';
-import type { TradeLine } from '@jorakhata/domain/trade/terms';
 import type { TFunction } from 'i18next';
 import type { Format } from '@/language/format';
 
@@ -26,16 +25,4 @@ export function offerText(
   offer: CatalogOffer & { baseUnit?: string },
 ): string {
   return `${format.money(offer.pricePaisa)} / ${unitText(t, format, offer)}`;
-}
-
-/** "2 sacks × ৳3,550.00" */
-export function timesText(
-  format: Format,
-  line: Pick<TradeLine, 'qty' | 'unit' | 'unitPricePaisa'>,
-): string {
-  return `${format.quantity(line.qty, line.unit)} × ${format.money(line.unitPricePaisa)}`;
-}
-
-export function signedMoney(format: Format, amountPaisa: number): string {
-  return (amountPaisa > 0 ? '+' : '') + format.money(amountPaisa);
 }

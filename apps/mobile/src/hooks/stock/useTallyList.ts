@@ -34,7 +34,7 @@ export function useTallyList(
   }, [products, isLoaded, categories, query, filter, counted]);
 
   const filters = [
-    { value: 'all', label: t('stock.filter.all') },
+    { value: 'all', label: t('kit.all') },
     { value: 'left', label: t('stock.take.left') },
     { value: 'counted', label: t('stock.take.counted') },
     ...categories.map((category) => ({ value: filterOf(category), label: category.name })),

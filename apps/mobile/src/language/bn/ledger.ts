@@ -9,7 +9,6 @@ export const ledger: typeof english = {
   thenToGet: 'জের {{amount}}',
   thenToGive: 'দেনা {{amount}}',
   paidInFull: 'পুরো শোধ',
-  hasPhoto: 'ছবি',
   opening: 'আগের বাকি',
   startAgreed: 'শুরুর হিসাব মেলানো হলো',
   correction: 'সংশোধন',

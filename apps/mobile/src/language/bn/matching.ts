@@ -2,17 +2,14 @@ import type { matching as english } from '../en/matching';
 
 export const matching: typeof english = {
   matched: 'মিলেছে {{when}}',
-  waiting: 'অপেক্ষায়',
   notAgreed: 'মেলানো হয়নি',
   linkedAs: {
     customer: 'যুক্ত কাস্টমার',
     supplier: 'যুক্ত মহাজন',
     personal: 'যুক্ত খাতা',
   },
-  link: 'খাতা যুক্ত করুন',
   linkHint: 'উনিও জোড়াখাতা চালালে দুই খাতা সবসময় মিলে থাকবে।',
   manageLink: 'যুক্ত খাতা দেখুন',
-  catalog: 'ক্যাটালগ',
   explainTitle: 'দুই খাতা কি মিলেছে?',
   explain: {
     matched: 'দুই খাতাই নতুন করে যোগ করে দেখা হয়েছে, পয়সায় পয়সায় মিলেছে।',
@@ -29,7 +26,6 @@ export const matching: typeof english = {
   waitingFor: '{{name}}-এর জবাব বাকি',
   waitingForYou: 'আপনার জবাব বাকি',
   onCredit: 'বাকিতে',
-  recordedTwice: 'দুবার লেখা হলো?',
   part: {
     agreed: 'দুজনেই মেনেছেন',
     frozen: 'যুক্ত হওয়ার আগের · শুরুর হিসাবে ধরা',
@@ -40,7 +36,6 @@ export const matching: typeof english = {
     partner: 'উনি লিখেছেন',
   },
   takenBack: 'বাতিল হয়েছে',
-  order: 'অর্ডার',
   start: {
     title: 'শুরুর হিসাব',
     banner: 'আগের হিসাব দুই খাতায় দুই রকম।',
@@ -69,14 +64,12 @@ export const matching: typeof english = {
       'একই হলে {{amount}} হিসেবে একবারই ধরা হবে। জমার অঙ্কে তফাত থাকলে তা আলাদা করে মেনে নিতে হবে।',
     yours: 'আপনি লিখেছেন',
     theirs: 'উনি লিখেছেন',
-    paid: 'জমা {{amount}}',
     accepted: 'আগেই মানা হয়েছে',
     kept: 'একই হলে এটি থাকবে',
     same: 'একই, একবার ধরুন',
     separate: 'আলাদা, দুটোই রাখুন',
     counted: 'একবারই ধরা হলো',
   },
-  recordedByYou: 'আপনি লিখেছেন',
   recordedBy: '{{name}} লিখেছেন',
   acceptedByYou: 'আপনি মেনে নিয়েছেন',
   acceptedBy: '{{name}} মেনে নিয়েছেন',
@@ -86,8 +79,6 @@ export const matching: typeof english = {
   adjustment: 'এটি আপনার আগের হিসাবকে দুজনের মানা {{amount}}-তে এনেছে।',
   corrects: 'যেটির সংশোধন',
   corrections: 'এর সংশোধন',
-  reference: 'রেফারেন্স',
-  note: 'বিবরণ',
   money: 'টাকা',
   correct: {
     title: 'সংশোধন করুন',

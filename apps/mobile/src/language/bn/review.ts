@@ -15,7 +15,6 @@ export const review: typeof english = {
   inBooks: 'খাতায় যা আছে',
   keptAside: 'আলাদা করে রাখা',
   deleted: 'মুছে ফেলা',
-  archived: 'তুলে রাখা',
   request: 'আপনার পাঠানো একটি কাজ',
   profile: 'আপনার নাম',
   mapping: 'অন্য দোকানের পণ্য',

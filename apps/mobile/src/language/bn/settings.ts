@@ -19,7 +19,6 @@ export const settings: typeof english = {
   unlockPrompt: 'আপনিই কি না, নিশ্চিত করুন',
   noScreenLock: 'এই ফোনে এখন আর স্ক্রিন লক নেই। কোড দিয়ে সাইন ইন করুন। আপনার লেখা হিসাব ঠিক আছে।',
   signInByCode: 'কোড দিয়ে সাইন ইন করুন',
-  publish: 'ক্যাটালগ চালু করুন',
   publishHint: 'যুক্ত দোকানগুলো আপনার ক্যাটালগ দেখে অর্ডার দিতে পারবে।',
   chooseProducts: 'ক্যাটালগে কোন পণ্য থাকবে',
   export: 'সব হিসাব নামান',

@@ -5,7 +5,6 @@ export const stock: typeof english = {
   summary_other: '{{count, digits}}টি পণ্য · স্টকের দাম {{value}}',
   search: 'খুঁজুন বা স্ক্যান করুন',
   searchProducts: 'পণ্য খুঁজুন',
-  scan: 'বারকোড স্ক্যান করুন',
   add: 'পণ্য',
   noMatch: 'কোনো পণ্য মেলেনি',
   moreFound_one: 'আরও {{count, digits}}টি আছে। নাম লিখে খুঁজুন।',
@@ -99,7 +98,6 @@ export const stock: typeof english = {
     price: 'প্যাকের দাম',
     of: '১ {{pack}} = {{holds}}',
     remove: 'প্যাক বাদ দিন',
-    wholesale: 'পাইকারি {{price}}',
   },
   page: {
     inStock: 'স্টকে আছে',
@@ -129,7 +127,6 @@ export const stock: typeof english = {
     cost: 'কেনা দাম লেখা',
     writeOff: 'স্টক থেকে বাদ',
     after: 'রইল {{qty}}',
-    waiting: 'অপেক্ষায়',
     costing: 'কেনা দাম {{rate}}',
   },
   reason: {
@@ -150,7 +147,6 @@ export const stock: typeof english = {
   },
   adjust: {
     action: 'বাদ দিন',
-    qty: 'পরিমাণ',
     reason: 'কারণ',
     save: 'স্টক থেকে বাদ দিন',
     leaves: 'থাকবে {{qty}}',
@@ -185,7 +181,6 @@ export const stock: typeof english = {
     atCost: 'গরমিলের হিসাব কেনা দামে',
   },
   record: {
-    count: 'স্টক গণনা',
     delete: 'এই হিসাব মুছুন',
     deleteAsk: 'এই হিসাব মুছে ফেলবেন?',
     deleteBody_one: 'এটি বাদ দিয়ে {{count, digits}}টি পণ্যের স্টক আর কেনা দাম আবার হিসাব হবে।',

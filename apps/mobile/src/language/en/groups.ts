@@ -64,7 +64,6 @@ export const groups = {
   lostCopy: 'Not counted',
   lostCopyTitle: 'Two phones changed this, and the later change stands',
   lostCopyNotice: 'Two phones changed one expense.',
-  review: 'Review',
   useCopy: 'Use this copy instead',
   dropCopy: 'Discard this copy',
   addMember: 'Add member',

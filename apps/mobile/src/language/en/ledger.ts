@@ -7,7 +7,6 @@ export const ledger = {
   thenToGet: 'Balance {{amount}}',
   thenToGive: 'You owe {{amount}}',
   paidInFull: 'Paid in full',
-  hasPhoto: 'Photo',
   opening: 'Opening balance',
   startAgreed: 'Starting balance agreed',
   correction: 'Correction',

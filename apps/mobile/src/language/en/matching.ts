@@ -1,16 +1,13 @@
 export const matching = {
   matched: 'Matched {{when}}',
-  waiting: 'Waiting',
   notAgreed: 'Not agreed',
   linkedAs: {
     customer: 'Linked customer',
     supplier: 'Linked supplier',
     personal: 'Linked contact',
   },
-  link: 'Link accounts',
   linkHint: 'If they use Jorakhata too, both books stay matched.',
   manageLink: 'Manage the link',
-  catalog: 'Catalogue',
   explainTitle: 'Do the two books match?',
   explain: {
     matched: 'Both books were added up afresh, and they agree to the paisa.',
@@ -28,7 +25,6 @@ export const matching = {
   waitingFor: 'Waiting for {{name}}',
   waitingForYou: 'Waiting for your answer',
   onCredit: 'on credit',
-  recordedTwice: 'Recorded twice?',
   part: {
     agreed: 'Agreed by both',
     frozen: 'Before the link · in the starting balance',
@@ -39,7 +35,6 @@ export const matching = {
     partner: 'Recorded by them',
   },
   takenBack: 'Taken back',
-  order: 'Order',
   start: {
     title: 'Starting balance',
     banner: 'Your old balances differ.',
@@ -68,14 +63,12 @@ export const matching = {
       'If it is the same, it counts once, as {{amount}}. Any difference in what was paid is sent on to be accepted.',
     yours: 'You recorded',
     theirs: 'They recorded',
-    paid: 'Paid {{amount}}',
     accepted: 'Already accepted',
     kept: 'Kept, if the same',
     same: 'Same, count it once',
     separate: 'Separate, keep both',
     counted: 'Counted once',
   },
-  recordedByYou: 'Recorded by you',
   recordedBy: 'Recorded by {{name}}',
   acceptedByYou: 'Accepted by you',
   acceptedBy: 'Accepted by {{name}}',
@@ -87,8 +80,6 @@ export const matching = {
   adjustment: 'This brought your earlier entries to the agreed {{amount}}.',
   corrects: 'It corrects',
   corrections: 'Its corrections',
-  reference: 'Reference',
-  note: 'Note',
   money: 'Money',
   correct: {
     title: 'Correct this',

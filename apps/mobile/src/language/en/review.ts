@@ -13,7 +13,6 @@ export const review = {
   inBooks: 'In your books',
   keptAside: 'Kept aside',
   deleted: 'Deleted',
-  archived: 'Archived',
   request: 'Something that you sent',
   profile: 'Your name',
   mapping: 'A partner’s product',

@@ -18,7 +18,6 @@ export const settings = {
   noScreenLock:
     'This phone no longer has a screen lock. Sign in with a code instead. What you wrote is safe.',
   signInByCode: 'Sign in with a code',
-  publish: 'Publish catalogue',
   publishHint: 'Linked shops can see your published products and order them.',
   chooseProducts: 'Products in the catalogue',
   export: 'Export data',

@@ -3,7 +3,6 @@ export const stock = {
   summary_other: '{{count, digits}} products · stock worth {{value}}',
   search: 'Search or scan',
   searchProducts: 'Search products',
-  scan: 'Scan a barcode',
   add: 'Product',
   noMatch: 'No product matches',
   moreFound_one: '{{count, digits}} more. Type to narrow the list.',
@@ -97,7 +96,6 @@ export const stock = {
     price: 'Pack price',
     of: '1 {{pack}} = {{holds}}',
     remove: 'Remove pack',
-    wholesale: 'Wholesale {{price}}',
   },
   page: {
     inStock: 'In stock',
@@ -127,7 +125,6 @@ export const stock = {
     cost: 'Cost set',
     writeOff: 'Taken off stock',
     after: 'Stock {{qty}}',
-    waiting: 'Waiting',
     costing: 'Cost {{rate}}',
   },
   reason: {
@@ -148,7 +145,6 @@ export const stock = {
   },
   adjust: {
     action: 'Adjust',
-    qty: 'Quantity',
     reason: 'Reason',
     save: 'Take off stock',
     leaves: 'Leaves {{qty}}',
@@ -183,7 +179,6 @@ export const stock = {
     atCost: 'Differences are valued at cost',
   },
   record: {
-    count: 'Stock count',
     delete: 'Delete this record',
     deleteAsk: 'Delete this record?',
     deleteBody_one: 'Stock and cost are worked out again without it.',

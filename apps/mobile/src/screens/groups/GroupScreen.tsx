@@ -74,7 +74,7 @@ export function GroupScreen({ route }: StaticScreenProps<{ groupId: string }>): 
           {items?.[0]?.lostCopyOf !== undefined && (
             <Notice
               text={t('groups.lostCopyNotice')}
-              action={{ label: t('groups.review'), onPress: () => setPart('expenses') }}
+              action={{ label: t('review.open'), onPress: () => setPart('expenses') }}
             />
           )}
           <Balances joined={joined} />

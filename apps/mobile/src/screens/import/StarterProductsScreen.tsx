@@ -56,7 +56,7 @@ export function StarterProductsScreen(): ReactNode {
       scrolls
       label={t('kit.show')}
       options={[
-        { value: ALL, label: t('importing.starter.all') },
+        { value: ALL, label: t('kit.all') },
         ...shelves.map(({ title }) => ({ value: title, label: title })),
       ]}
       value={filter}

@@ -35,7 +35,7 @@ export function LabelsScreen({
       subtitle={t('scanner.labelsAbout')}
       header={
         !productId && (
-          <SearchField label={t('scanner.search')} value={query} onChangeText={setQuery} />
+          <SearchField label={t('stock.searchProducts')} value={query} onChangeText={setQuery} />
         )
       }
       footer={<PrintBar goods={choice.chosen} />}
@@ -80,7 +80,7 @@ export function LabelsScreen({
             icon="pricetags-outline"
             title={t('scanner.noProducts')}
             action={{
-              label: t('scanner.newProduct'),
+              label: t('stock.form.new'),
               onPress: () => navigation.navigate('ProductForm'),
             }}
           />

@@ -43,11 +43,11 @@ export function ContactLedgerScreen({
   function tradeAction(): ComponentProps<typeof ContactActions>['first'] {
     if (link?.partnerHasCatalog) {
       const onPress = (): void => navigation.navigate('Catalog', { contactId });
-      return { icon: 'list-outline', label: t('matching.catalog'), onPress };
+      return { icon: 'list-outline', label: t('trade.catalog.title'), onPress };
     }
     if (link || type !== 'supplier') return undefined;
     const onPress = (): void => navigation.navigate('LinkContact', { contactId });
-    return { icon: 'link-outline', label: t('matching.link'), onPress };
+    return { icon: 'link-outline', label: t('trade.link.title'), onPress };
   }
 
   return (

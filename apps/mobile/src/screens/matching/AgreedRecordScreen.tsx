@@ -45,9 +45,9 @@ export function AgreedRecordScreen({
             <FigureRow label={t('matching.money')} value={t(`ledger.mode.${record.mode}`)} />
           )}
           {reference !== undefined && (
-            <FigureRow label={t('matching.reference')} value={reference} />
+            <FigureRow label={t('counter.reference')} value={reference} />
           )}
-          {note !== undefined && <FigureRow label={t('matching.note')} value={note} />}
+          {note !== undefined && <FigureRow label={t('counter.note')} value={note} />}
         </Card>
         {photoId !== undefined && <AttachedPhoto photoId={photoId} />}
         <AgreementPanel dealing={record} />

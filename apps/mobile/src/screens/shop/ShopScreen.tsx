@@ -49,7 +49,7 @@ export function ShopScreen(): ReactNode {
           <Button
             shape="floating"
             icon="add"
-            label={t('shop.newSale')}
+            label={t('counter.sale.new')}
             onPress={() => navigation.navigate('BillForm', { kind: 'sale' })}
           />
         </>

@@ -25,12 +25,12 @@ export function StockRecordScreen({ route }: StaticScreenProps<{ documentId: str
     useCallback((books) => stockRecordOf(books, documentId), [documentId]),
   );
 
-  if (!found) return <Missing title={t('stock.record.count')} isLoading={found === undefined} />;
+  if (!found) return <Missing title={t('ledger.kind.count')} isLoading={found === undefined} />;
   const { record, lines } = found;
   const isCount = record.kind === 'count';
   return (
     <Screen
-      title={t(isCount ? 'stock.record.count' : 'stock.move.writeOff')}
+      title={t(`ledger.kind.${record.kind}`)}
       subtitle={dotted(
         !isCount && t(`stock.reason.${record.reason}`),
         format.moment(record.occurredAt, today),

@@ -8,7 +8,6 @@ import { CardList } from '@/components/layout/CardList';
 import { Missing } from '@/components/layout/Missing';
 import { Screen } from '@/components/layout/Screen';
 import { ForecastCard } from '@/components/trade/proposal/ForecastCard';
-import { signedMoney } from '@/components/trade/wording';
 import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -74,7 +73,7 @@ function Batch({ proposals }: { proposals: Proposal[] }): ReactNode {
             <ForecastCard forecast={forecast} productLimit={3}>
               <FigureRow
                 label={t('trade.several.dues')}
-                value={signedMoney(format, duesPaisa)}
+                value={format.signedMoney(duesPaisa)}
                 ink={toneOfBalance(duesPaisa)}
               />
             </ForecastCard>

@@ -41,7 +41,7 @@ export function PublishCatalogScreen(): ReactNode {
     passes(product, filter),
   );
   const options: { value: Filter; label: string }[] = [
-    { value: 'all', label: t('ledger.filter.all') },
+    { value: 'all', label: t('kit.all') },
     { value: 'in', label: t('trade.publish.in') },
     { value: 'out', label: t('trade.publish.out') },
     ...categoriesIn(all).map((label) => ({ value: `of ${label}` as const, label })),

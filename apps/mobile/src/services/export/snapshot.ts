@@ -2,13 +2,20 @@ import type { BookDocument } from '@jorakhata/domain/documents/document';
 import { compareText } from '@jorakhata/domain/text/order';
 import type { TFunction } from 'i18next';
 import type { BooksState } from '@/database/state';
-import type { importing } from '@/language/en/importing';
+import type { en } from '@/language/en';
 import { type Format, formatFor } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
 import type { Khata } from '../khata';
 import type { Cell, Worksheet } from './workbook';
 
-type Texts = typeof importing;
+type Texts = (typeof en)['importing'];
+type Ledger = (typeof en)['ledger'];
+/** The screens' word for each kind of thing, unless the workbook has its own. */
+type Terms = Ledger['type'] &
+  Ledger['kind'] &
+  Ledger['mode'] &
+  (typeof en)['stock']['reason'] &
+  Texts['term'];
 
 /** The whole of the books at one moment, with the words to write them in. */
 export interface Snapshot {
@@ -17,10 +24,12 @@ export interface Snapshot {
   documents: BookDocument[];
   t: TFunction;
   format: Format;
-  terms: Texts['term'];
+  terms: Terms;
 }
 
 export type Column<Item> = [heading: keyof Texts['heading'], cellOf: (item: Item) => Cell];
+
+const WHOLE = { returnObjects: true } as const;
 
 export function takeSnapshot({ books, preferences }: Khata): Promise<Snapshot> {
   const { language } = preferences.getState();
@@ -33,7 +42,13 @@ export function takeSnapshot({ books, preferences }: Khata): Promise<Snapshot> {
       .sort((a, b) => compareText(a.date, b.date) || compareText(a.id, b.id)),
     t,
     format: formatFor(language),
-    terms: t('importing.term', { returnObjects: true }),
+    terms: {
+      ...t('ledger.type', WHOLE),
+      ...t('ledger.kind', WHOLE),
+      ...t('ledger.mode', WHOLE),
+      ...t('stock.reason', WHOLE),
+      ...t('importing.term', WHOLE),
+    },
   }));
 }
 

@@ -20,8 +20,7 @@ export function lacksMakersCode({ product, pack }: ProductMatch): boolean {
 }
 
 export function labelPriceOf(format: Format, { product, pack }: ProductMatch): string {
-  const price = format.money(pack?.pricePaisa ?? product.salePricePaisa);
-  return `${price} / ${format.unit(pack?.name ?? product.unit)}`;
+  return format.rate(pack?.pricePaisa ?? product.salePricePaisa, pack?.name ?? product.unit);
 }
 
 /** The sheet to print. Goods without a code are given one first, so that every label scans. */

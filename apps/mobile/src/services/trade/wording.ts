@@ -51,7 +51,7 @@ export function proposalText(
     case 'reversal':
       return t('ledger.kind.reversal');
     case 'startingBalance':
-      return t('trade.says.startingBalance');
+      return t('matching.start.title');
     default:
       return t(`trade.says.${terms.kind}.${role}`);
   }
@@ -60,13 +60,13 @@ export function proposalText(
 export function kindText(t: TFunction, terms: Terms): string {
   switch (terms.kind) {
     case 'entry':
-      if (terms.correctsId) return t('trade.kind.correction');
-      return t(terms.mode === 'none' ? 'trade.kind.entry' : 'trade.kind.payment');
+      if (terms.correctsId) return t('ledger.correction');
+      return t(terms.mode === 'none' ? 'ledger.kind.entry' : 'trade.kind.payment');
     case 'saleReturn':
     case 'purchaseReturn':
       return t('trade.kind.goodsReturn');
     case 'reversal':
-      return t('trade.kind.correction');
+      return t('ledger.correction');
     default:
       return t(`trade.kind.${terms.kind}`);
   }

@@ -6,7 +6,7 @@ import { dotted } from '@/language/dotted';
 import type { CountedLine } from '@/services/stock/counted-lines';
 import { toneOfBalance } from '@/theme/colours';
 import { Row } from '../../ui/Row';
-import { changeText, rateText } from '../wording';
+import { changeText } from '../wording';
 
 export function CountedRow({ line }: { line: CountedLine }): ReactNode {
   const { productId, qty, unitCostPaisa, difference } = line;
@@ -22,7 +22,7 @@ export function CountedRow({ line }: { line: CountedLine }): ReactNode {
       subtitle={dotted(
         qty !== undefined && from + format.quantity(qty, unit),
         unitCostPaisa !== undefined &&
-          t('stock.move.costing', { rate: rateText(format, unitCostPaisa, unit) }),
+          t('stock.move.costing', { rate: format.rate(unitCostPaisa, unit) }),
       )}
       value={change && changeText(format, change.qty, unit)}
       valueInk={change && toneOfBalance(change.qty)}

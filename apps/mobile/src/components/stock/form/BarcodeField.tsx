@@ -1,10 +1,10 @@
 import { hasBadCheckDigit, typedBarcode } from '@jorakhata/domain/barcode/code';
-import { problemIn } from '@jorakhata/domain/fields/problem';
 import { orBlank } from '@jorakhata/domain/fields/typed';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBooks } from '@/hooks/useBooks';
+import { explain } from '@/services/explain';
 import { productsWithCode } from '@/services/scanner/product-codes';
 import { ScanSheet } from '../../scanner/ScanSheet';
 import { Field } from '../../ui/Field';
@@ -45,13 +45,13 @@ export function BarcodeField({
         autoCorrect={false}
         value={value}
         onChangeText={onChange}
-        error={error && t(`problems.field.${problemIn(error.issues[0]?.message)}`)}
+        error={error && explain(t, error)}
         trailing={
           <View className="-mr-2">
             {value === '' ? (
               <IconButton
                 icon="barcode-outline"
-                label={t('stock.scan')}
+                label={t('scanner.title')}
                 onPress={() => setScanning(true)}
               />
             ) : (

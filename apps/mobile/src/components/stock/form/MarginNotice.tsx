@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { Notice } from '../../ui/Notice';
-import { rateText } from '../wording';
 
 interface MarginNoticeProps {
   pricePaisa: Paisa | undefined;
@@ -18,7 +17,7 @@ export function MarginNotice({ pricePaisa, costPaisa, unit }: MarginNoticeProps)
   const margin = marginOf(pricePaisa, costPaisa);
   if (!margin) return null;
 
-  const rate = rateText(format, Math.abs(margin.profitPaisa), unit);
+  const rate = format.rate(Math.abs(margin.profitPaisa), unit);
   if (margin.profitPaisa < 0) {
     return <Notice tone="away" icon="trending-down" text={t('stock.margin.loss', { rate })} />;
   }

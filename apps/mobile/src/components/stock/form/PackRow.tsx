@@ -22,7 +22,7 @@ export function PackRow({
       title={t('stock.pack.of', { pack: format.unit(name), holds: format.quantity(factor, unit) })}
       subtitle={dotted(
         wholesalePricePaisa !== undefined &&
-          t('stock.pack.wholesale', { price: format.money(wholesalePricePaisa) }),
+          t('counter.wholesale', { price: format.money(wholesalePricePaisa) }),
         ...barcodes,
       )}
       value={format.money(pricePaisa)}

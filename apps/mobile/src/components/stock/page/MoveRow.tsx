@@ -11,7 +11,7 @@ import { dotted } from '@/language/dotted';
 import type { ToldMove } from '@/services/stock/stock-history';
 import { Pill } from '../../ui/Pill';
 import { Row } from '../../ui/Row';
-import { changeText, differenceText, rateText } from '../wording';
+import { changeText, differenceText } from '../wording';
 
 export function MoveRow({
   move,
@@ -33,7 +33,7 @@ export function MoveRow({
 
   if (change.kind === 'count') {
     const { qty, unitCostPaisa } = change;
-    const rate = unitCostPaisa === undefined ? undefined : rateText(format, unitCostPaisa, unit);
+    const rate = unitCostPaisa === undefined ? undefined : format.rate(unitCostPaisa, unit);
     if (qty === undefined) {
       return (
         <Row
@@ -66,7 +66,7 @@ export function MoveRow({
       subtitle={dotted(
         when,
         party,
-        change.kind === 'purchase' && rateText(format, pricePaidFor(change), unit),
+        change.kind === 'purchase' && format.rate(pricePaidFor(change), unit),
       )}
       value={changeText(format, change.qty, unit)}
       valueInk={change.qty > 0 ? 'toward' : 'away'}
@@ -74,7 +74,7 @@ export function MoveRow({
       onPress={() => open(source)}
     >
       {dealing?.linkState === 'waiting' && (
-        <Pill tone="waiting" icon="time-outline" label={t('stock.move.waiting')} />
+        <Pill tone="waiting" icon="time-outline" label={t('kit.waiting')} />
       )}
     </Row>
   );

@@ -7,7 +7,6 @@ import { dotted } from '@/language/dotted';
 import { Card } from '../../ui/Card';
 import { FigureRow, Row } from '../../ui/Row';
 import { ProductTile } from '../ProductTile';
-import { rateText } from '../wording';
 
 export function ProductPrices({
   product,
@@ -26,21 +25,19 @@ export function ProductPrices({
         leading={<ProductTile product={product} />}
         title={product.name}
         subtitle={dotted(
-          rateText(format, salePricePaisa, unit),
-          ...packs.map((pack) => rateText(format, pack.pricePaisa, pack.name)),
+          format.rate(salePricePaisa, unit),
+          ...packs.map((pack) => format.rate(pack.pricePaisa, pack.name)),
         )}
       />
       {wholesalePricePaisa !== undefined && (
         <FigureRow
           label={t('stock.form.wholesale')}
-          value={rateText(format, wholesalePricePaisa, unit)}
+          value={format.rate(wholesalePricePaisa, unit)}
         />
       )}
       <FigureRow
         label={t('stock.page.averageCost')}
-        value={
-          costPaisa === undefined ? t('stock.page.unknown') : rateText(format, costPaisa, unit)
-        }
+        value={costPaisa === undefined ? t('stock.page.unknown') : format.rate(costPaisa, unit)}
         ink={costPaisa === undefined ? 'waiting' : 'ink'}
       />
     </Card>

@@ -15,7 +15,6 @@ import { closingStocksOf, deliveriesOf } from '@/services/stock/stock-history';
 import { DayLine } from '../../charts/DayLine';
 import { Card } from '../../ui/Card';
 import { FigureRow, Row } from '../../ui/Row';
-import { rateText } from '../wording';
 
 /** How a product's stock has run lately, how long it will last, and where it last came from. */
 export function StockCourse({ product, today }: { product: Product; today: Day }): ReactNode {
@@ -51,8 +50,8 @@ export function StockCourse({ product, today }: { product: Product; today: Day }
         <Row
           title={t('stock.page.lastBought')}
           subtitle={dotted(supplier, format.day(dayOf(delivery.occurredAt), today))}
-          value={rateText(format, pricePaidFor(delivery), unit)}
-          caption={pack && rateText(format, pricePaidFor(delivery, pack.factor), pack.name)}
+          value={format.rate(pricePaidFor(delivery), unit)}
+          caption={pack && format.rate(pricePaidFor(delivery, pack.factor), pack.name)}
         />
       )}
     </Card>

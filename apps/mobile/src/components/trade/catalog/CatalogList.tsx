@@ -46,7 +46,7 @@ export function CatalogList({
     [storefront, sought, filter, shelves],
   );
   const options: { value: Filter; label: string }[] = [
-    { value: 'all', label: t('ledger.filter.all') },
+    { value: 'all', label: t('kit.all') },
     { value: 'low', label: t('trade.catalog.low') },
     { value: 'bought', label: t('trade.catalog.bought') },
     ...storefront.categories.map((label) => ({ value: `in ${label}` as const, label })),

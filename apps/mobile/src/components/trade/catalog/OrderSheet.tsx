@@ -1,4 +1,3 @@
-import { problemIn } from '@jorakhata/domain/fields/problem';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import type { CartLine } from '@jorakhata/domain/trade/cart';
 import { noteFormSchema } from '@jorakhata/domain/trade/forms';
@@ -9,9 +8,11 @@ import type { CartControl } from '@/hooks/trade/useCart';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useKhata } from '@/providers/contexts';
+import { explain } from '@/services/explain';
 import { saveMapping } from '@/services/trade/mappings';
 import type { Storefront } from '@/services/trade/storefront';
 import { TotalLine } from '../../counter/TotalLine';
+import { lineSum } from '../../counter/wording';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Card';
 import { Field } from '../../ui/Field';
@@ -19,7 +20,6 @@ import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { LongCard } from '../LongCard';
 import { ShelfLink } from '../mapping/ShelfLink';
-import { timesText } from '../wording';
 import { PriceChange } from './CatalogRow';
 
 interface OrderSheetProps extends Pick<CartControl, 'cart' | 'setNote'> {
@@ -67,7 +67,7 @@ export function OrderSheet(props: OrderSheetProps): ReactNode {
           <View key={line.itemKey}>
             <Row
               title={line.name}
-              subtitle={timesText(format, line)}
+              subtitle={lineSum(format, line)}
               value={format.money(line.totalPaisa)}
             >
               <PriceChange
@@ -88,7 +88,7 @@ export function OrderSheet(props: OrderSheetProps): ReactNode {
         <Field
           label={t('kit.note')}
           hint={t('trade.cart.hint', { name })}
-          error={error && t(`problems.field.${problemIn(error.issues[0]?.message)}`)}
+          error={error && explain(t, error)}
           value={cart.note}
           onChangeText={setNote}
         />

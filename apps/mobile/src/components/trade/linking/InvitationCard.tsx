@@ -84,7 +84,7 @@ export function InvitationCard({ link }: { link: Link }): ReactNode {
               tone="primary"
               icon="person-outline"
               text={t('trade.link.as', { name: known.name })}
-              action={{ label: t('trade.line.change'), onPress: () => setChoosing(true) }}
+              action={{ label: t('kit.change'), onPress: () => setChoosing(true) }}
             />
           )}
           <View className="flex-row gap-3">

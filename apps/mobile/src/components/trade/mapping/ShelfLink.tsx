@@ -29,7 +29,7 @@ export function ShelfLink({ goods, shelf, makesProduct, onMatch }: ShelfLinkProp
     shelf && format.quantity(baseQtyOf({ ...goods, factor: shelf.factor }), product?.unit);
   const unmatched = t(makesProduct ? 'trade.line.newProduct' : 'trade.line.noStock');
   const text = product ? t('trade.line.yours', { qty, name: product.name }) : unmatched;
-  const verb = t(product ? 'trade.line.change' : 'trade.line.match');
+  const verb = t(product ? 'kit.change' : 'trade.line.match');
   const ink = product ? 'quiet' : 'waiting';
 
   return (

@@ -32,7 +32,7 @@ export function AuthorButtons({ proposal, name, isQueued }: AuthorButtonsProps):
       title: t('trade.cancelTitle'),
       body: t('trade.cancelBody', { name }),
       yes: t('trade.cancel'),
-      no: t('trade.keep'),
+      no: t('kit.keep'),
       isDestructive: true,
     });
     if (isSure) await cancelProposal(khata, proposal);

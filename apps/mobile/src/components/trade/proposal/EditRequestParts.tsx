@@ -49,7 +49,7 @@ export function LineFields({ control, line, check }: LineFieldsProps): ReactNode
             name={`lines.${index}.qty`}
             kind="quantity"
             selectTextOnFocus
-            label={t('trade.edit.qty')}
+            label={t('kit.quantity')}
             trailing={<UnitSuffix unit={unit} />}
           />
           {unitPricePaisa !== undefined && (

@@ -12,7 +12,6 @@ import { useFormat } from '@/hooks/useFormat';
 import type { Format } from '@/language/format';
 import { FigureRow } from '../../ui/Row';
 import { LongCard } from '../LongCard';
-import { signedMoney } from '../wording';
 
 interface ForecastCardProps {
   forecast: Forecast;
@@ -47,11 +46,11 @@ export function ForecastCard({ forecast, children, productLimit }: ForecastCardP
     }),
   );
   if (mobilePaisa !== 0) {
-    rows.unshift({ label: t('trade.forecast.mobile'), value: signedMoney(format, mobilePaisa) });
+    rows.unshift({ label: t('shop.mobileNet'), value: format.signedMoney(mobilePaisa) });
   }
   if (cashChange !== 0) {
     const [from, value] = [format.money(cashPaisa), format.money(cashPaisa + cashChange)];
-    rows.unshift({ label: t('trade.forecast.cash'), from, value });
+    rows.unshift({ label: t('shop.cashInHand'), from, value });
   }
 
   return (

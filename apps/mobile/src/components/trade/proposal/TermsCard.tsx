@@ -44,7 +44,7 @@ export function TermsCard({ proposal, checks, onMatch }: TermsCardProps): ReactN
 
   function renderLine([itemIndex, line]: [number, Line]): ReactElement {
     if ('reason' in line) {
-      const reason = t(`trade.terms.reason.${line.reason}`);
+      const reason = t(`counter.reason.${line.reason}`);
       return (
         <Row
           key={itemIndex}
@@ -99,8 +99,8 @@ function amountsOf(t: TFunction, proposal: Proposal): [label: string, amountPais
       t(terms.mode === 'mobile' ? 'trade.terms.paid.mobile' : 'trade.terms.paid.cash'),
       terms.paidPaisa,
     ],
-    [t(isBillTerms(terms) ? 'trade.terms.onCredit' : 'trade.terms.offDues'), unpaidPaisa],
-    [t('trade.terms.oldDues'), -unpaidPaisa],
+    [t(isBillTerms(terms) ? 'counter.due' : 'counter.offDues'), unpaidPaisa],
+    [t('counter.againstDues'), -unpaidPaisa],
   ];
   return amounts.filter(([, amountPaisa]) => amountPaisa > 0);
 }

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import type { LineCheck } from '@/services/trade/inspection';
+import { lineSum } from '../../counter/wording';
 import { ProductTile } from '../../stock/ProductTile';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { ShelfLink } from '../mapping/ShelfLink';
-import { timesText } from '../wording';
 import { LineConcerns } from './LineConcerns';
 
 interface TradeLineRowProps {
@@ -32,7 +32,7 @@ export function TradeLineRow({ kind, line, check, onMatch }: TradeLineRowProps):
       <Row
         leading={<ProductTile product={line} />}
         title={line.name}
-        subtitle={timesText(format, line) + free}
+        subtitle={lineSum(format, line) + free}
         value={format.money(line.totalPaisa)}
         trailing={
           !isBuying &&
