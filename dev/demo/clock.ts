@@ -1,5 +1,5 @@
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS } from '@jorakhata/domain/calendar/durations';
+
 const OPENS_AT = 8;
 const CLOSES_AT = 21;
 

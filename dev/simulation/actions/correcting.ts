@@ -1,5 +1,6 @@
 import { withQty } from '@jorakhata/domain/counter/line';
 import { returnableLines, returnContentOf, returnOfQty } from '@jorakhata/domain/counter/returning';
+import { awaitsPartner } from '@jorakhata/domain/documents/base';
 import { billTotal } from '@jorakhata/domain/documents/bill';
 import {
   type BookDocument,
@@ -57,7 +58,7 @@ async function strikeOut(turn: Turn): Promise<void> {
 async function sendBack(turn: Turn): Promise<void> {
   const { khata, state, dice, saves } = turn;
   const bill = await recentDocument(turn, isBill);
-  if (bill.linkState === 'waiting' || bill.linkState === 'ordered') throw new NothingToDo();
+  if (awaitsPartner(bill)) throw new NothingToDo();
   const lines = returnableLines(bill, await returnsOf(khata.books, bill.id), state.product);
   const line = anyOf(turn, lines);
   const qty = dice.percent(40) ? line.left.qty : dice.int(1, line.left.qty);

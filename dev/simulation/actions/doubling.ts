@@ -7,7 +7,7 @@ import {
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { type Dealing, isBill } from '@jorakhata/domain/documents/document';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import { isBillTerms, type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
+import { authorGives, isBillTerms, termsTotal } from '@jorakhata/domain/trade/terms';
 import type { DocumentInput } from '@/services/action';
 import { returnsOf } from '@/services/counter/corrections';
 import { saveDocument } from '@/services/documents';
@@ -27,11 +27,6 @@ import {
 
 type Save = (input: DocumentInput<Dealing>) => Promise<void>;
 
-function receiverGives(terms: Terms): boolean {
-  if ('direction' in terms) return terms.direction === 'got';
-  return terms.kind !== 'sale' && terms.kind !== 'purchaseReturn';
-}
-
 function asEntry({ khata, dice }: Turn, { terms, contactId }: Proposal, save: Save): Promise<void> {
   const { reference } = terms;
   return save({
@@ -40,7 +35,7 @@ function asEntry({ khata, dice }: Turn, { terms, contactId }: Proposal, save: Sa
     source: 'manual',
     contactId,
     reference,
-    direction: receiverGives(terms) ? 'gave' : 'got',
+    direction: authorGives(terms) ? 'got' : 'gave',
     amountPaisa: termsTotal(terms) + (reference ? dice.int(0, 500) : 0),
     mode: terms.kind === 'entry' ? terms.mode : 'none',
   });
@@ -53,12 +48,12 @@ async function asBill(turn: Turn, { terms, contactId }: Proposal, save: Save): P
     ? lineOf(khata, anyIn(turn, state.product), { qty: 1000, pricePaisa })
     : amountLine('Goods', pricePaisa);
   const details = { contactId, mode: dice.pick(['cash', 'credit']) };
-  await ringUp(khata, receiverGives(terms) ? 'sale' : 'purchase', [line], details, save);
+  await ringUp(khata, authorGives(terms) ? 'purchase' : 'sale', [line], details, save);
 }
 
 async function asReturn(turn: Turn, { terms, contactId }: Proposal, save: Save): Promise<void> {
   const { khata, state, dice } = turn;
-  const kind = receiverGives(terms) ? 'purchase' : 'sale';
+  const kind = authorGives(terms) ? 'sale' : 'purchase';
   const bill = await recentDocument(
     turn,
     (each): each is Bill => isBill(each) && each.kind === kind && each.contactId === contactId,

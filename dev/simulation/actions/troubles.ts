@@ -1,6 +1,6 @@
+import { HOUR_MS } from '@jorakhata/domain/calendar/durations';
 import { type Actions, anyOf } from './turn';
 
-const HOUR_MS = 3_600_000;
 const CLOCK_ERRORS_HOURS = [0, 0, 1, -6, 24 * 365, -24 * 365] as const;
 
 export const troubles: Actions = {

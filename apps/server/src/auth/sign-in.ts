@@ -1,12 +1,13 @@
 import { CODE_LENGTH, type Session, type Verification } from '@jorakhata/domain/account/sign-in';
 import type { Instant } from '@jorakhata/domain/calendar/day';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@jorakhata/domain/calendar/durations';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';
 import { eq, lte } from 'drizzle-orm';
 import { createHmac, randomInt } from 'node:crypto';
 import { Database, type Queries } from '../database/database';
-import { loggable } from '../http/request-log';
-import { DAY_MS, HOUR_MS, MINUTE_MS, type Rate, RateLimits } from '../limits/rate-limits';
+import { type Rate, RateLimits } from '../limits/rate-limits';
+import { loggable } from '../loggable';
 import { World } from '../world';
 import { signInCodes } from './auth.table';
 import { Sessions } from './sessions';

@@ -1,4 +1,4 @@
-import type { Records, RecordType } from '@jorakhata/domain/sync/records';
+import type { Records, RecordType, VersionedChange } from '@jorakhata/domain/sync/records';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { eachOf, type Given, prepared } from '../database/prepared';
@@ -48,10 +48,8 @@ export function ownedStore<Type extends RecordType>({
     },
 
     stamps: [[table.ownerId, table.version]],
-    async feed(queries, ownerId, span) {
-      const stored = await reader.within(queries, ownerId, span);
-      return stored.map(({ record, version }) => ({ type, record, version }));
-    },
+    feed: async (queries, ownerId, span) =>
+      asChanges(type, await reader.within(queries, ownerId, span)),
   };
 }
 
@@ -59,4 +57,11 @@ export function recordsById<Value extends { id: string }>(
   stored: readonly Stored<Value>[],
 ): Map<string, Value> {
   return new Map(stored.map(({ record }) => [record.id, record]));
+}
+
+export function asChanges<Type extends RecordType>(
+  type: Type,
+  stored: readonly Stored<Records[Type]>[],
+): VersionedChange<Type>[] {
+  return stored.map(({ record, version }) => ({ type, record, version }));
 }

@@ -4,7 +4,7 @@ import { EventEmitter } from 'node:events';
 import { Client } from 'pg';
 import { Database } from '../database/database';
 import { type Given, prepared } from '../database/prepared';
-import { loggable } from '../http/request-log';
+import { loggable } from '../loggable';
 import { World } from '../world';
 
 const CHANNEL = 'news';

@@ -1,6 +1,8 @@
 import type { Instant } from '@jorakhata/domain/calendar/day';
+import { timeOrderedId } from '@jorakhata/domain/sync/ids';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import { isAnyOf } from '../database/columns';
 import type { Queries } from '../database/database';
 import { type Given, prepared } from '../database/prepared';
@@ -87,6 +89,10 @@ export class Writing {
     const version = last + 1 + Math.floor(lineCount / 2);
     this.raised.set(userId, version);
     return version;
+  }
+
+  newId(): string {
+    return timeOrderedId(this.now, randomUUID());
   }
 
   /** Stores the raised counters, and names the users who now have news. */

@@ -1,10 +1,11 @@
+import { DAY_MS } from '@jorakhata/domain/calendar/durations';
 import type { NewGroup, Renaming } from '@jorakhata/domain/groups/commands';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { Scribe } from '../books/scribe';
 import { users } from '../books/users.table';
-import { DAY_MS, type Rate, RateLimits } from '../limits/rate-limits';
+import { type Rate, RateLimits } from '../limits/rate-limits';
 import { groupEdits, groupMemberships, groups } from './groups.table';
 import { membershipsOf } from './membership.store';
 import { OpenGroup } from './open-group';

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@jorakhata/domain/calendar/durations';
 import type { MemberInvitation } from '@jorakhata/domain/groups/commands';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';
@@ -6,7 +7,7 @@ import { randomUUID } from 'node:crypto';
 import { userWithPhone } from '../books/phone-owner';
 import { Scribe } from '../books/scribe';
 import type { Writing } from '../books/writing';
-import { DAY_MS, type Rate, RateLimits } from '../limits/rate-limits';
+import { type Rate, RateLimits } from '../limits/rate-limits';
 import { leaveGroup } from './group-departure';
 import { Groups } from './groups';
 import {

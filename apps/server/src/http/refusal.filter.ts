@@ -2,7 +2,7 @@ import { Refusal, REFUSAL_STATUS, type RefusalCode } from '@jorakhata/domain/syn
 import { type ArgumentsHost, Catch, type ExceptionFilter, HttpException } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import type { Logger } from 'pino';
-import { loggable } from './request-log';
+import { loggable } from '../loggable';
 
 const FRAMEWORK_CODES: Partial<Record<number, RefusalCode>> = { 404: 'notFound', 413: 'tooLarge' };
 

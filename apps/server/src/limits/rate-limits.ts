@@ -1,14 +1,11 @@
+import { HOUR_MS } from '@jorakhata/domain/calendar/durations';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
 import { lte, sql } from 'drizzle-orm';
 import { Database, type Queries } from '../database/database';
-import { loggable } from '../http/request-log';
+import { loggable } from '../loggable';
 import { World } from '../world';
 import { rateLimits } from './rate-limits.table';
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
 export interface Rate {
   name: string;

@@ -1,16 +1,17 @@
+import { DAY_MS } from '@jorakhata/domain/calendar/durations';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import type { Invitation } from '@jorakhata/domain/trade/link';
+import type { Invitation, Link } from '@jorakhata/domain/trade/link';
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray } from 'drizzle-orm';
 import { userWithPhone } from '../books/phone-owner';
+import { requireContact } from '../books/references';
 import { Scribe } from '../books/scribe';
-import { stores } from '../books/stores';
 import { users } from '../books/users.table';
 import type { Writing } from '../books/writing';
-import { DAY_MS, type Rate, RateLimits } from '../limits/rate-limits';
+import { type Rate, RateLimits } from '../limits/rate-limits';
 import { linksOf, pairingOf, requireLink, saveLinks, UNANSWERED } from './link.store';
 import { type LinkRow, links } from './links.table';
-import { agreeIfCancelling } from './matching/starting-balance';
+import { agreeIfCancelling } from './matching/agreed-start';
 
 const INVITATIONS: Rate = { name: 'invitations', limit: 200, windowMs: DAY_MS };
 /** Withdrawing and inviting again would otherwise ring one phone all day. */
@@ -32,7 +33,8 @@ export class Invitations {
       if (repeat?.inviterId === userId) return;
       if (repeat) throw new Refusal('inUse', 'The id is taken');
 
-      const phone = await phoneOfContact(writing, userId, contactId);
+      const { phone } = await requireContact(queries, userId, contactId);
+      if (!phone) throw new Refusal('missingPhone', 'The contact has no phone number');
       const inviteeId = await userWithPhone(queries, phone);
       if (inviteeId === userId) throw new Refusal('ownPhone', 'That is your own number');
       writing.include([inviteeId]);
@@ -74,26 +76,16 @@ export class Invitations {
   }
 
   accept(userId: string, id: string, contactId: string): Promise<void> {
-    return this.scribe.write([userId], async (writing) => {
-      const link = await requireLink(writing.queries, userId, id);
-      if (link.inviteeId !== userId)
-        throw new Refusal('forbidden', 'Only the invited user accepts');
-      writing.include([link.inviterId]);
+    return this.answer(userId, id, 'invitee', async (writing, link) => {
       if (link.status === 'active' && link.inviteeContactId === contactId) return;
       if (link.status !== 'invited') throw new Refusal('stale', `The invitation is ${link.status}`);
-      if (!(await stores.contact.find(writing.queries, userId, contactId))) {
-        throw new Refusal('missingContact', 'No such contact');
-      }
+      await requireContact(writing.queries, userId, contactId);
       await activate(writing, link, userId, contactId);
     });
   }
 
   decline(userId: string, id: string): Promise<void> {
-    return this.scribe.write([userId], async (writing) => {
-      const link = await requireLink(writing.queries, userId, id);
-      if (link.inviteeId !== userId)
-        throw new Refusal('forbidden', 'Only the invited user declines');
-      writing.include([link.inviterId]);
+    return this.answer(userId, id, 'invitee', async (writing, link) => {
       if (link.status === 'active') throw new Refusal('stale', 'The invitation was accepted');
       if (link.status !== 'invited') return;
       // The inviter's version stays as it is: even a pull that brought nothing new would tell them.
@@ -109,29 +101,30 @@ export class Invitations {
   }
 
   withdraw(userId: string, id: string): Promise<void> {
-    return this.scribe.write([userId], async (writing) => {
-      const link = await requireLink(writing.queries, userId, id);
-      if (link.inviterId !== userId) throw new Refusal('forbidden', 'Only the sender withdraws');
+    return this.answer(userId, id, 'inviter', async (writing, link) => {
       if (link.status === 'active') throw new Refusal('stale', 'The invitation was accepted');
       if (UNANSWERED.includes(link.status))
         await saveLinks(writing, [withdrawn(link, writing.now)]);
+    });
+  }
+
+  private answer(
+    userId: string,
+    id: string,
+    role: Link['role'],
+    work: (writing: Writing, link: LinkRow) => Promise<void>,
+  ): Promise<void> {
+    return this.scribe.write([userId], async (writing) => {
+      const link = await requireLink(writing.queries, userId, id);
+      if (link[`${role}Id`] !== userId) throw new Refusal('forbidden', `Only the ${role} may`);
+      writing.include([link.inviterId]);
+      await work(writing, link);
     });
   }
 }
 
 function withdrawn(link: LinkRow, now: number): LinkRow {
   return { ...link, status: 'withdrawn', updatedAt: now };
-}
-
-async function phoneOfContact(
-  { queries }: Writing,
-  userId: string,
-  contactId: string,
-): Promise<string> {
-  const contact = await stores.contact.find(queries, userId, contactId);
-  if (!contact) throw new Refusal('missingContact', 'No such contact');
-  if (!contact.phone) throw new Refusal('missingPhone', 'The contact has no phone number');
-  return contact.phone;
 }
 
 /** True when this contact is linked to this partner. One contact or partner in two links is refused. */

@@ -1,3 +1,4 @@
+import { tradingName } from '@jorakhata/domain/account/profile';
 import type { Link } from '@jorakhata/domain/trade/link';
 import { and, eq, or, sql } from 'drizzle-orm';
 import { type Feed, isWithin } from '../books/feed';
@@ -8,12 +9,7 @@ import { links } from './links.table';
 export const linkFeed: Feed<'link'> = async (queries, userId, span) => {
   const isInviter = eq(links.inviterId, userId);
   const rows = await queries
-    .select({
-      link: links,
-      phone: users.phone,
-      name: sql<string | null>`coalesce(${profiles.businessName}, ${profiles.name})`,
-      hasCatalog: profiles.catalogPublished,
-    })
+    .select({ link: links, phone: users.phone, profile: profiles })
     .from(links)
     .leftJoin(
       users,
@@ -27,37 +23,21 @@ export const linkFeed: Feed<'link'> = async (queries, userId, span) => {
       ),
     );
 
-  return rows.map(({ link, phone, name, hasCatalog }) => {
+  return rows.map(({ link, phone, profile }) => {
     const { id, status, isStartAgreed, updatedAt } = link;
-    const shared = {
-      id,
-      isStartAgreed,
-      updatedAt,
-      partnerHasCatalog: status === 'active' && hasCatalog === true,
-    };
-    const partnerName = name ?? undefined;
-
-    if (link.inviterId !== userId) {
-      const contactId = link.inviteeContactId ?? undefined;
-      const record: Link = {
-        ...shared,
-        role: 'invitee',
-        status,
-        contactId,
-        partnerName,
-        partnerPhone: phone ?? undefined,
-      };
-      return { type: 'link', record, version: link.inviteeVersion ?? 0 };
-    }
-    const wasAccepted = link.inviteeContactId !== null;
+    const role = link.inviterId === userId ? 'inviter' : 'invitee';
+    const isNamed = role === 'invitee' || link.inviteeContactId !== null;
     const record: Link = {
-      ...shared,
-      role: 'inviter',
-      status: status === 'declined' ? 'invited' : status,
-      contactId: link.inviterContactId,
-      partnerName: wasAccepted ? partnerName : undefined,
-      partnerPhone: link.inviteePhone ?? undefined,
+      id,
+      updatedAt,
+      role,
+      status: role === 'inviter' && status === 'declined' ? 'invited' : status,
+      isStartAgreed,
+      contactId: link[`${role}ContactId`] ?? undefined,
+      partnerName: isNamed && profile ? tradingName(profile) : undefined,
+      partnerPhone: (role === 'inviter' ? link.inviteePhone : phone) ?? undefined,
+      partnerHasCatalog: status === 'active' && profile?.catalogPublished === true,
     };
-    return { type: 'link', record, version: link.inviterVersion ?? 0 };
+    return { type: 'link', record, version: link[`${role}Version`] ?? 0 };
   });
 };

@@ -1,5 +1,6 @@
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { and, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import type { Side } from '../books/dealings';
 import type { Writing } from '../books/writing';
 import { bulkUpsert } from '../database/bulk-upsert';
 import { isAnyOf } from '../database/columns';
@@ -7,13 +8,7 @@ import type { Queries } from '../database/database';
 import { type Given, prepared } from '../database/prepared';
 import { type LinkRow, links } from './links.table';
 
-/** A user, and the contact in their books who stands for the other. */
-export interface Side {
-  userId: string;
-  contactId: string;
-}
-
-/** An active link, seen from one of its ends. */
+/** An active link, seen from one of its ends. Each side's contact stands for the other user. */
 export interface Pairing {
   link: LinkRow;
   me: Side;

@@ -5,7 +5,7 @@ import { LinksController } from './links.controller';
 import { MatchChecks } from './matching/match-checks';
 import { MatchingController } from './matching/matching.controller';
 import { Merges } from './matching/merges';
-import { StartingBalances } from './matching/starting-balance';
+import { StartingBalances } from './matching/starting-balances';
 import { Proposals } from './proposals/proposals';
 import { ProposalsController } from './proposals/proposals.controller';
 import { Rematching } from './proposals/rematching';

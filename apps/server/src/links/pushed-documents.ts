@@ -4,7 +4,7 @@ import { canStandAlone } from '@jorakhata/domain/trade/offer';
 import { stores } from '../books/stores';
 import type { Writing } from '../books/writing';
 import { pairingsOf } from './link.store';
-import { agreeIfCancelling } from './matching/starting-balance';
+import { agreeIfCancelling } from './matching/agreed-start';
 import { propose } from './proposals/offers';
 
 interface Pushed {

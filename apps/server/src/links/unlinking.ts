@@ -1,11 +1,11 @@
 import { asPrivate } from '@jorakhata/domain/documents/document';
 import { canStandAlone } from '@jorakhata/domain/trade/offer';
 import { Injectable } from '@nestjs/common';
+import { findDealing } from '../books/dealings';
 import { Scribe } from '../books/scribe';
 import { stores } from '../books/stores';
 import type { Writing } from '../books/writing';
 import { type Pairing, pairingOf, requireLink, saveLinks } from './link.store';
-import { findDealing } from './proposals/dealings';
 import { closeProposal, openProposalsOf } from './proposals/proposal.store';
 
 @Injectable()

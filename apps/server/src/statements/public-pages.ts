@@ -1,8 +1,8 @@
 import { tradingName } from '@jorakhata/domain/account/profile';
-import { isDealing } from '@jorakhata/domain/documents/document';
 import { receiptOf } from '@jorakhata/domain/statements/receipt';
 import { linkAddress, linkToken } from '@jorakhata/domain/statements/statement-link';
 import { Injectable } from '@nestjs/common';
+import { findDealing } from '../books/dealings';
 import { stores } from '../books/stores';
 import { Database, type Queries } from '../database/database';
 import { World } from '../world';
@@ -11,7 +11,7 @@ import { receiptPage } from './pages/receipt-page';
 import { statementPage } from './pages/statement-page';
 import { WORDING } from './pages/wording';
 import { statementOf } from './statement';
-import { linkWithToken } from './statement-links';
+import { linkWithToken } from './statement-link.store';
 import type { StatementLinkRow } from './statement-links.table';
 
 @Injectable()
@@ -31,7 +31,7 @@ export class PublicPages {
       if (!link.contactId) return undefined;
       return statementPage(
         await letterheadOf(queries, link),
-        await statementOf(queries, link.ownerId, link.contactId, page),
+        await statementOf(queries, { userId: link.ownerId, contactId: link.contactId }, page),
         linkAddress(this.world.publicUrl, token),
       );
     });
@@ -43,8 +43,8 @@ async function receiptFor(
   link: StatementLinkRow,
   documentId: string,
 ): Promise<string | undefined> {
-  const document = await stores.document.find(queries, link.ownerId, documentId);
-  if (!document || document.deleted || !isDealing(document)) return undefined;
+  const document = await findDealing(queries, link.ownerId, documentId);
+  if (!document || document.deleted) return undefined;
   // A sale that was moved to another party is no longer for the first one's eyes.
   if (link.contactId && link.contactId !== document.contactId) return undefined;
   return receiptPage(await letterheadOf(queries, link), receiptOf(document));

@@ -1,13 +1,12 @@
-import { isDealing } from '@jorakhata/domain/documents/document';
-import type { LinkRequest, LinkSubject } from '@jorakhata/domain/statements/statement-link';
+import type { LinkRequest } from '@jorakhata/domain/statements/statement-link';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
+import { requireDealing } from '../books/dealings';
+import { requireContact } from '../books/references';
 import { Scribe } from '../books/scribe';
-import { stores } from '../books/stores';
-import type { Queries } from '../database/database';
-import { statementLinkStore } from './statement-link.feed';
-import { type StatementLinkRow, statementLinks } from './statement-links.table';
+import { linkWithToken, statementLinkStore } from './statement-link.store';
+import { statementLinks } from './statement-links.table';
 
 @Injectable()
 export class StatementLinks {
@@ -22,7 +21,8 @@ export class StatementLinks {
       if (holder || (await statementLinkStore.find(queries, userId, request.id))) {
         throw new Refusal('inUse', 'The id or the token is taken');
       }
-      await requireSubject(queries, userId, request);
+      if (request.contactId) await requireContact(queries, userId, request.contactId);
+      if (request.documentId) await requireDealing(queries, userId, request.documentId);
       await statementLinkStore.save(writing, userId, [
         { ...request, createdAt: now, updatedAt: now, revoked: false },
       ]);
@@ -43,25 +43,4 @@ export class StatementLinks {
       ]);
     });
   }
-}
-
-export async function linkWithToken(
-  queries: Queries,
-  token: string,
-): Promise<StatementLinkRow | undefined> {
-  const [link] = await queries.select().from(statementLinks).where(eq(statementLinks.token, token));
-  return link;
-}
-
-async function requireSubject(
-  queries: Queries,
-  userId: string,
-  { contactId, documentId }: LinkSubject,
-): Promise<void> {
-  if (contactId && !(await stores.contact.find(queries, userId, contactId))) {
-    throw new Refusal('missingContact', 'No such contact');
-  }
-  if (!documentId) return;
-  const document = await stores.document.find(queries, userId, documentId);
-  if (!document || !isDealing(document)) throw new Refusal('notFound', 'No such receipt');
 }

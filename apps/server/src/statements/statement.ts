@@ -2,7 +2,8 @@ import type { Day } from '@jorakhata/domain/calendar/day';
 import type { Dealing } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import type { Paisa } from '@jorakhata/domain/money/amount';
-import { and, count, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, count, desc, isNotNull, sql } from 'drizzle-orm';
+import { isInLedgerOf, type Side } from '../books/dealings';
 import { documents } from '../books/documents.table';
 import type { Queries } from '../database/database';
 
@@ -32,16 +33,11 @@ export interface Statement {
 /** A page past the end gives the last one, since entries can be deleted between two visits. */
 export async function statementOf(
   queries: Queries,
-  ownerId: string,
-  contactId: string,
+  side: Side,
   askedPage: number,
 ): Promise<Statement> {
   const { date, id, note, receiptNo, totalPaisa, paidPaisa, ledgerPaisa } = documents;
-  const inLedger = and(
-    eq(documents.ownerId, ownerId),
-    eq(documents.contactId, contactId),
-    isNotNull(ledgerPaisa),
-  );
+  const inLedger = and(isInLedgerOf(side), isNotNull(ledgerPaisa));
   const [{ lineCount, balancePaisa } = { lineCount: 0, balancePaisa: 0 }] = await queries
     .select({
       lineCount: count(),

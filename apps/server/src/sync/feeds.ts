@@ -14,7 +14,7 @@ import { linkFeed } from '../links/link.feed';
 import { links } from '../links/links.table';
 import { proposalFeed } from '../links/proposals/proposal.store';
 import { proposals } from '../links/proposals/proposals.table';
-import { statementLinkStore } from '../statements/statement-link.feed';
+import { statementLinkStore } from '../statements/statement-link.store';
 
 const delivered: Stamp[] = [[groupDeliveries.userId, groupDeliveries.version]];
 

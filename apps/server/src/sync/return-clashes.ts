@@ -1,4 +1,6 @@
+import { groupBy } from '@jorakhata/domain/collections/group-by';
 import { returnProblem } from '@jorakhata/domain/counter/return-problem';
+import { isUndone } from '@jorakhata/domain/documents/base';
 import { type BookDocument, isBill, isReturn } from '@jorakhata/domain/documents/document';
 import type { GoodsReturn } from '@jorakhata/domain/documents/goods-return';
 import { Refusal, type RefusalCode } from '@jorakhata/domain/sync/refusal';
@@ -26,7 +28,7 @@ export async function returnClashes(
 
   const related = or(isAnyOf(documents.id, billIds), isAnyOf(documents.correctsId, billIds));
   const stored = (await stores.document.where(queries, ownerId, related)).map((row) => row.record);
-  const [held, sent] = [byBill(stored), byBill(pushed)];
+  const [held, sent] = [groupBy(stored, billIdOf), groupBy(pushed, billIdOf)];
   return new Map(
     billIds
       .flatMap((billId) => losersOf(billId, held.get(billId) ?? [], sent.get(billId) ?? []))
@@ -69,13 +71,7 @@ function losersOf(
 }
 
 function isLiveReturn(document: BookDocument): document is GoodsReturn & { deleted: false } {
-  return isReturn(document) && !document.deleted && document.reversedById === undefined;
-}
-
-function byBill(all: readonly BookDocument[]): Map<string, BookDocument[]> {
-  const families = new Map<string, BookDocument[]>(all.map((each) => [billIdOf(each), []]));
-  for (const each of all) families.get(billIdOf(each))?.push(each);
-  return families;
+  return isReturn(document) && !isUndone(document);
 }
 
 function billIdOf(document: BookDocument): string {

@@ -19,6 +19,6 @@ export const namesFormSchema = z.object({
 export type Profile = z.infer<typeof profileSchema>;
 
 /** The name that partners and customers see. */
-export function tradingName(profile: Pick<Profile, 'name' | 'businessName'>): string {
+export function tradingName(profile: { name: string; businessName?: string | null }): string {
   return profile.businessName ?? profile.name;
 }

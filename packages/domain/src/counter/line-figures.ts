@@ -1,10 +1,8 @@
 import type { Paisa } from '../money/amount';
 import { lineTotal, quantityWorth, scale } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
-import { isUsualUnit } from '../stock/units';
+import { isSoldLoose, isUsualUnit } from '../stock/units';
 import { lineFormSchema } from './forms';
-
-const SOLD_LOOSE = ['kg', 'gram', 'litre', 'metre'];
 
 /** A figure is absent while its field does not hold a valid one. */
 export interface Figures {
@@ -52,11 +50,11 @@ export function canSellWorth(
   baseUnit: string,
 ): boolean {
   if (!unitPricePaisa) return false;
-  if (SOLD_LOOSE.includes(baseUnit) || !isUsualUnit(baseUnit)) return true;
+  if (isSoldLoose(baseUnit) || !isUsualUnit(baseUnit)) return true;
   return scale(quantityWorth(totalPaisa, unitPricePaisa), factor, ONE) % ONE === 0;
 }
 
 export function quickQuantities(unit: string): Quantity[] {
-  const counts = SOLD_LOOSE.includes(unit) ? [0.25, 0.5, 1, 2, 5] : [1, 2, 3, 5, 10, 12];
+  const counts = isSoldLoose(unit) ? [0.25, 0.5, 1, 2, 5] : [1, 2, 3, 5, 10, 12];
   return (unit === 'gram' ? [50, 100, 200, 250, 500] : counts).map((count) => count * ONE);
 }

@@ -4,6 +4,7 @@ import type { Paisa } from '../money/amount';
 import { lineTotal, scale } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
 import { lastCostOf, type StockLevel } from '../stock/level';
+import { bulkPackOf } from '../stock/packs';
 import type { Pack, Product } from '../stock/product';
 
 export const lineSchema = billItemSchema.extend({
@@ -25,11 +26,11 @@ export interface Stocked {
   level: StockLevel;
 }
 
-function baseMeasureOf({ unit, salePricePaisa, wholesalePricePaisa }: Product): Measure {
-  return { name: unit, factor: ONE, pricePaisa: salePricePaisa, wholesalePricePaisa };
+function baseMeasureOf({ unit, salePricePaisa, wholesalePricePaisa, barcodes }: Product): Pack {
+  return { name: unit, factor: ONE, pricePaisa: salePricePaisa, wholesalePricePaisa, barcodes };
 }
 
-export function measuresOf(product: Product): Measure[] {
+export function measuresOf(product: Product): Pack[] {
   return [baseMeasureOf(product), ...product.packs];
 }
 
@@ -62,10 +63,8 @@ export function productLine(
 
 /** So many base units, in the largest pack that they fill exactly. */
 export function wantedLine(kind: 'sale' | 'purchase', stocked: Stocked, baseQty: Quantity): Line {
-  const [pack] = stocked.product.packs
-    .filter(({ factor }) => factor > ONE && baseQty % factor === 0)
-    .sort((a, b) => b.factor - a.factor);
-  const line = productLine(kind, stocked, pack);
+  const packs = stocked.product.packs.filter(({ factor }) => baseQty % factor === 0);
+  const line = productLine(kind, stocked, bulkPackOf({ packs }));
   return withQty(line, scale(baseQty, ONE, line.factor));
 }
 

@@ -36,3 +36,12 @@ export const dealingBase = documentBase.extend({
   reference: label.optional(),
   ...linkFields,
 });
+
+/** Voided or reversed. */
+export function isUndone(dealing: { deleted: boolean; reversedById?: string }): boolean {
+  return dealing.deleted || dealing.reversedById !== undefined;
+}
+
+export function awaitsPartner({ linkState }: { linkState?: LinkState }): boolean {
+  return linkState === 'ordered' || linkState === 'waiting';
+}

@@ -1,16 +1,21 @@
 import { z } from 'zod';
 import { type Bill, billSchema } from './bill';
 import { cashAdjustmentSchema, expenseSchema } from './cash';
-import { type Entry, entrySchema, type Reversal, reversalSchema } from './entry';
+import { entrySchema, reversalSchema } from './entry';
 import { type GoodsReturn, goodsReturnSchema } from './goods-return';
 import { countSchema, writeOffSchema } from './stock';
 
-/** One thing that happened in the shop. It is saved, synced, edited and voided as a whole. */
-export const documentSchema = z.discriminatedUnion('kind', [
+/** A document that can involve a contact, and so can be proposed to a linked one. */
+export const dealingSchema = z.discriminatedUnion('kind', [
   entrySchema,
   billSchema,
   goodsReturnSchema,
   reversalSchema,
+]);
+
+/** One thing that happened in the shop. It is saved, synced, edited and voided as a whole. */
+export const documentSchema = z.discriminatedUnion('kind', [
+  ...dealingSchema.options,
   expenseSchema,
   cashAdjustmentSchema,
   countSchema,
@@ -19,16 +24,7 @@ export const documentSchema = z.discriminatedUnion('kind', [
 
 export type BookDocument = z.infer<typeof documentSchema>;
 export type DocumentKind = BookDocument['kind'];
-
-/** A document that can involve a contact, and so can be proposed to a linked one. */
-export type Dealing = Entry | Bill | GoodsReturn | Reversal;
-
-export const dealingSchema = z.discriminatedUnion('kind', [
-  entrySchema,
-  billSchema,
-  goodsReturnSchema,
-  reversalSchema,
-]);
+export type Dealing = z.infer<typeof dealingSchema>;
 
 export function isBill(document: BookDocument): document is Bill {
   return document.kind === 'sale' || document.kind === 'purchase';
@@ -52,4 +48,8 @@ export function isLinked(document: BookDocument): boolean {
 export function asPrivate(document: Dealing): Dealing {
   const { linkId, linkState, recordedBy, reversedById, ...own } = document;
   return own;
+}
+
+export function itemsOf(document: BookDocument): readonly { productId?: string }[] {
+  return 'items' in document ? document.items : [];
 }

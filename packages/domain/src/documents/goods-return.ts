@@ -3,7 +3,7 @@ import { id, instant, label, name, paisa, quantity } from '../fields/stored';
 import type { Paisa } from '../money/amount';
 import { scale, sumOf } from '../money/arithmetic';
 import type { Quantity } from '../money/quantity';
-import { dealingBase, MAX_ITEMS } from './base';
+import { dealingBase, isUndone, MAX_ITEMS } from './base';
 import { baseQtyOf, type Bill, itemCost, netTotals } from './bill';
 import { checkPayment, paymentFields } from './payment';
 
@@ -50,9 +50,7 @@ export interface Portion {
 
 /** For each line of the bill, what the given returns have not taken yet. */
 export function returnable(bill: Bill, returns: readonly GoodsReturn[]): Portion[] {
-  const taken = returns
-    .filter((earlier) => !earlier.deleted && earlier.reversedById === undefined)
-    .flatMap((earlier) => earlier.items);
+  const taken = returns.filter((each) => !isUndone(each)).flatMap((each) => each.items);
   const nets = netTotals(bill);
 
   return bill.items.map((item, index) => {

@@ -1,3 +1,4 @@
+import { isUndone } from '../documents/base';
 import type { Bill } from '../documents/bill';
 import type { Dealing } from '../documents/document';
 import type { Entry } from '../documents/entry';
@@ -18,7 +19,7 @@ export interface Figure {
 export function correctedFigure(figure: Figure): Paisa {
   const { original, corrections, part } = figure;
   const changePaisa = sumOf(corrections, (correction) => {
-    if (correction.kind !== 'entry' || correction.deleted || correction.reversedById) return 0;
+    if (correction.kind !== 'entry' || isUndone(correction)) return 0;
     const isOfPart =
       original.kind === 'entry' || (correction.mode === 'none') === (part === 'total');
     return isOfPart ? signed(correction) : 0;

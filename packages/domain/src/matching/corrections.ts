@@ -1,3 +1,4 @@
+import { awaitsPartner, isUndone } from '../documents/base';
 import {
   type BookDocument,
   type Dealing,
@@ -17,14 +18,15 @@ export interface Corrected {
   corrections: readonly Dealing[];
 }
 
+export const NOT_HELD: Corrected = { original: undefined, corrections: [] };
+
 export function correctedId(document: Dealing): string | undefined {
   return isBill(document) ? undefined : document.correctsId;
 }
 
 /** Whether a dealing counts in the ledger: not voided, reversed or still waiting. */
 export function stands(dealing: Dealing): boolean {
-  const isOpen = dealing.linkState === 'waiting' || dealing.linkState === 'ordered';
-  return !dealing.deleted && !isOpen && dealing.reversedById === undefined;
+  return !isUndone(dealing) && !awaitsPartner(dealing);
 }
 
 /** What is left to return of each line, or nothing when the original is not a standing bill. */
@@ -61,7 +63,6 @@ export function correctionProblem(
 
 /** A record is reversed only once its corrections are, and while none of one's own is waiting. */
 export function canReverse(original: Dealing, corrections: readonly Dealing[]): boolean {
-  const isUndone = (each: Dealing): boolean => each.deleted || each.reversedById !== undefined;
   return stands(original) && isReversible(original) && corrections.every(isUndone);
 }
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { groupBy } from '../collections/group-by';
 import { day } from '../fields/stored';
 import { sumOf } from '../money/arithmetic';
 import { compareText } from '../text/order';
@@ -30,12 +31,7 @@ export function compareEarlier(
   const paired = agreedBefore(mine, theirs);
 
   function pairOff(keyOf: (entry: EarlierEntry) => string): void {
-    const latestFirst = new Map<string, EarlierEntry[]>();
-    for (const entry of theirs.filter((each) => !paired.has(each)).reverse()) {
-      const alike = latestFirst.get(keyOf(entry)) ?? [];
-      alike.push(entry);
-      latestFirst.set(keyOf(entry), alike);
-    }
+    const latestFirst = groupBy(theirs.filter((each) => !paired.has(each)).reverse(), keyOf);
     for (const entry of mine.filter((each) => !paired.has(each))) {
       const twin = takeEarliestNear(latestFirst.get(keyOf(entry)) ?? [], entry);
       if (twin) paired.add(entry).add(twin);

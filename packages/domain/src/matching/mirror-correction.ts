@@ -6,23 +6,14 @@ import { type GoodsReturn, portionOf, type ReturnItem } from '../documents/goods
 import { opposite } from '../ledger/direction';
 import { scale } from '../money/arithmetic';
 import type { Product } from '../stock/product';
-import { eventOf } from '../trade/disclosure';
-import { FROM_PARTNER, type Placement } from '../trade/mirror';
+import { type Placement, received } from '../trade/mirror';
 import type { ReturnTerms, ReversalTerms } from '../trade/terms';
 import { type Corrected, leftToReturn } from './corrections';
 
 export function mirrorReversal(terms: ReversalTerms, placement: Placement): Reversal {
   const { kind, amountPaisa, correctsId } = terms;
   const direction = opposite(terms.direction);
-  return {
-    ...placement,
-    ...FROM_PARTNER,
-    ...eventOf(terms),
-    kind,
-    direction,
-    amountPaisa,
-    correctsId,
-  };
+  return { ...received(terms, placement), kind, direction, amountPaisa, correctsId };
 }
 
 /** A position that no bill has, for returned goods that stand on none of the receiver's lines. */
@@ -70,9 +61,7 @@ export function mirrorReturn(
 
   const { correctsId, totalPaisa, paidPaisa, mode } = terms;
   return {
-    ...placement,
-    ...FROM_PARTNER,
-    ...eventOf(terms),
+    ...received(terms, placement),
     kind: terms.kind === 'saleReturn' ? 'purchaseReturn' : 'saleReturn',
     correctsId,
     deliveredAt: original?.occurredAt ?? terms.occurredAt,

@@ -2,6 +2,7 @@ import type { Bill } from '../documents/bill';
 import { type BookDocument, isBill, isDealing } from '../documents/document';
 import type { RefusalCode } from '../sync/refusal';
 import { isOpen } from '../trade/lifecycle';
+import { UNPLACED } from '../trade/mirror';
 import type { Proposal } from '../trade/proposal';
 import { isReturnTerms, type Terms } from '../trade/terms';
 import { type Corrected, correctionProblem, leftToReturn, valueLeft } from './corrections';
@@ -22,8 +23,7 @@ export function receiverProblem(
   corrected: Corrected,
 ): RefusalCode | undefined {
   if (terms.kind === 'reversal') {
-    const unplaced = { id: '', contactId, linkId: '', updatedAt: 0 };
-    return correctionProblem(mirrorReversal(terms, unplaced), corrected);
+    return correctionProblem(mirrorReversal(terms, { ...UNPLACED, contactId }), corrected);
   }
   const { original } = corrected;
   if (original && isDealing(original) && original.reversedById) return 'alreadyCorrected';

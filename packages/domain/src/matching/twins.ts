@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { dateOf, type Day } from '../calendar/day';
 import { matchKey } from '../text/search';
 import type { Role } from '../trade/lifecycle';
-import { isBillTerms, type Terms, termsTotal } from '../trade/terms';
+import { authorGives, isBillTerms, isReturnTerms, type Terms, termsTotal } from '../trade/terms';
 
 export const TWIN_WINDOW_DAYS = 3;
 
@@ -40,11 +40,6 @@ export function likeliestTwin<Other extends Sighting>(
     .sort((a, b) => distance(a) - distance(b))[0];
 }
 
-function authorGives(terms: Terms): boolean {
-  if (terms.kind === 'entry') return terms.direction === 'gave';
-  return terms.kind === 'sale' || terms.kind === 'purchaseReturn';
-}
-
 function areOfOneSort(a: Terms, b: Terms): boolean {
   if (a.kind === 'entry' && b.kind === 'entry') return true;
   if (mayBeDelivery(a) && mayBeDelivery(b)) return true;
@@ -59,8 +54,7 @@ function mayBeDelivery(terms: Terms): boolean {
 
 /** The bill is not compared: of a delivery from before the link, each side has its own. */
 function mayBeReturn(terms: Terms): boolean {
-  if (terms.kind === 'entry') return terms.mode === 'none';
-  return terms.kind === 'saleReturn' || terms.kind === 'purchaseReturn';
+  return terms.kind === 'entry' ? terms.mode === 'none' : isReturnTerms(terms);
 }
 
 function shareReference(a: Terms, b: Terms): boolean {

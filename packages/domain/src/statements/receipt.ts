@@ -1,4 +1,5 @@
 import type { Day } from '../calendar/day';
+import { awaitsPartner } from '../documents/base';
 import type { Dealing } from '../documents/document';
 import { balanceChangeOf } from '../effects/ledger-entry';
 import type { Paisa } from '../money/amount';
@@ -40,9 +41,9 @@ export function receiptOf(dealing: Dealing): Receipt {
   };
 }
 
-function standingOf({ linkState, reversedById }: Dealing): Receipt['standing'] {
-  if (reversedById) return 'reversed';
-  return linkState === 'ordered' || linkState === 'waiting' ? 'waiting' : undefined;
+function standingOf(dealing: Dealing): Receipt['standing'] {
+  if (dealing.reversedById) return 'reversed';
+  return awaitsPartner(dealing) ? 'waiting' : undefined;
 }
 
 function goodsOf(dealing: Dealing): Receipt['goods'] {

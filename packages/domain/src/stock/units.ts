@@ -39,3 +39,8 @@ export type UsualUnit = (typeof BASE_UNITS)[number] | (typeof PACK_UNITS)[number
 export function isUsualUnit(unit: string): unit is UsualUnit {
   return USUAL_UNITS.includes(unit);
 }
+
+/** Whether goods in this unit are weighed or measured, and not counted. */
+export function isSoldLoose(unit: string): boolean {
+  return ['kg', 'gram', 'litre', 'metre'].includes(unit);
+}

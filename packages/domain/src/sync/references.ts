@@ -1,4 +1,4 @@
-import { isDealing } from '../documents/document';
+import { isDealing, itemsOf } from '../documents/document';
 import type { Change } from './records';
 
 export interface Reference {
@@ -19,7 +19,7 @@ export function referencesOf({ type, record }: Change): Reference[] {
   const references: Reference[] = [];
   if (isDealing(record) && record.contactId)
     references.push({ type: 'contact', id: record.contactId });
-  for (const { productId } of 'items' in record ? record.items : []) {
+  for (const { productId } of itemsOf(record)) {
     if (productId) references.push({ type: 'product', id: productId });
   }
   return references;

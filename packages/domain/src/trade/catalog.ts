@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { measuresOf } from '../counter/line';
 import { id, instant, label, name, paisa, positiveQuantity } from '../fields/stored';
 import type { Paisa } from '../money/amount';
 import { scale } from '../money/arithmetic';
-import { ONE, type Quantity } from '../money/quantity';
+import type { Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
 import { itemKeyOf } from './item-key';
 
@@ -68,15 +69,7 @@ export function catalogOf(products: readonly Product[]): CatalogItem[] {
 
 /** At the wholesale price where there is one. What has no price yet is not offered for nothing. */
 export function offersOf(product: Product): CatalogOffer[] {
-  const { unit, salePricePaisa, wholesalePricePaisa, barcodes } = product;
-  const single = {
-    name: unit,
-    factor: ONE,
-    pricePaisa: salePricePaisa,
-    wholesalePricePaisa,
-    barcodes,
-  };
-  return [single, ...product.packs]
+  return measuresOf(product)
     .filter(
       (pack, index, all) =>
         all.findIndex((each) => each.name === pack.name && each.factor === pack.factor) === index,

@@ -1,12 +1,12 @@
 import { type BookDocument, isBill } from '../documents/document';
 import { effectsOf } from '../effects/effects';
-import type { Corrected } from '../matching/corrections';
+import { type Corrected, NOT_HELD } from '../matching/corrections';
 import { mirrorReturn } from '../matching/mirror-correction';
 import type { Paisa } from '../money/amount';
 import { ONE, type Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
 import type { Match } from './answers';
-import { mirrorBill, mirrorEntry, type Placement } from './mirror';
+import { mirrorBill, mirrorEntry, UNPLACED } from './mirror';
 import type { ReturnTerms, Terms } from './terms';
 
 /** What accepting will add to the cashbox, to mobile money and to each product's stock. */
@@ -28,9 +28,6 @@ interface ReceiversBooks {
   /** For a counter-entry, what it corrects. */
   corrected?: Corrected;
 }
-
-const NOT_HELD: Corrected = { original: undefined, corrections: [] };
-const UNPLACED: Placement = { id: '', contactId: '', linkId: '', updatedAt: 0 };
 
 export function forecastOf(foreseen: readonly Foreseen[]): Forecast {
   const forecast: Forecast = { cashPaisa: 0, mobilePaisa: 0, stock: new Map() };

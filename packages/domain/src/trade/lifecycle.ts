@@ -15,18 +15,18 @@ export interface Standing {
   revision: number;
 }
 
-const OPEN: readonly ProposalStatus[] = ['sent', 'changeRequested'];
+export const OPEN_STATUSES: readonly ProposalStatus[] = ['sent', 'changeRequested'];
 
 const MOVES: Record<Move, { by: Role; from: readonly ProposalStatus[]; to: ProposalStatus }> = {
   accept: { by: 'receiver', from: ['sent'], to: 'accepted' },
   reject: { by: 'receiver', from: ['sent'], to: 'rejected' },
   requestChange: { by: 'receiver', from: ['sent'], to: 'changeRequested' },
-  revise: { by: 'author', from: OPEN, to: 'sent' },
-  cancel: { by: 'author', from: OPEN, to: 'cancelled' },
+  revise: { by: 'author', from: OPEN_STATUSES, to: 'sent' },
+  cancel: { by: 'author', from: OPEN_STATUSES, to: 'cancelled' },
 };
 
 export function isOpen({ status }: Pick<Standing, 'status'>): boolean {
-  return OPEN.includes(status);
+  return OPEN_STATUSES.includes(status);
 }
 
 /** Whose answer an open proposal waits for. */

@@ -5,7 +5,7 @@ import { opposite } from '../ledger/direction';
 import { ONE } from '../money/quantity';
 import type { Match } from './answers';
 import { eventOf } from './disclosure';
-import type { BillTerms, EntryTerms, TradeLine } from './terms';
+import type { BillTerms, EntryTerms, Terms, TradeLine } from './terms';
 
 /** Where an accepted proposal goes in its receiver's books. */
 export interface Placement {
@@ -15,21 +15,27 @@ export interface Placement {
   updatedAt: Instant;
 }
 
-export const FROM_PARTNER = {
-  linkState: 'accepted',
-  recordedBy: 'partner',
-  deleted: false,
-} as const;
+/** For a side that is only looked at, and never stored. */
+export const UNPLACED: Placement = { id: '', contactId: '', linkId: '', updatedAt: 0 };
+
+const FROM_PARTNER = { linkState: 'accepted', recordedBy: 'partner', deleted: false } as const;
+
+/** What the receiver's side of every proposal starts from. */
+export function received(
+  terms: Terms,
+  placement: Placement,
+): Placement & typeof FROM_PARTNER & ReturnType<typeof eventOf> {
+  return { ...placement, ...eventOf(terms), ...FROM_PARTNER };
+}
 
 /** The receiver's side of a Gave or a Got. */
 export function mirrorEntry(terms: EntryTerms, placement: Placement): Entry {
   const { kind, amountPaisa, mode, correctsId } = terms;
+  const direction = opposite(terms.direction);
   return {
-    ...placement,
-    ...FROM_PARTNER,
-    ...eventOf(terms),
+    ...received(terms, placement),
     kind,
-    direction: opposite(terms.direction),
+    direction,
     amountPaisa,
     mode,
     source: 'manual',
@@ -46,9 +52,7 @@ export function mirrorBill(
   const { receiptNo, discountPaisa, totalPaisa, paidPaisa, mode } = terms;
   const byLine = new Map(matches.map((match) => [match.itemIndex, match]));
   return {
-    ...placement,
-    ...FROM_PARTNER,
-    ...eventOf(terms),
+    ...received(terms, placement),
     kind: terms.kind === 'sale' ? 'purchase' : 'sale',
     receiptNo,
     items: terms.items.map((line, index) => mirrorItem(line, byLine.get(index))),
@@ -60,7 +64,7 @@ export function mirrorBill(
 }
 
 function mirrorItem(line: TradeLine, match: Match | undefined): BillItem {
-  const { itemKey, baseUnit, factor, barcode, ...memo } = line;
+  const { itemKey, receiverKey, baseUnit, factor, barcode, ...memo } = line;
   return {
     ...memo,
     productId: match?.productId,

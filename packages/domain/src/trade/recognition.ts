@@ -1,8 +1,10 @@
 import { codeKey } from '../barcode/code';
 import { isInStoreCode } from '../barcode/in-store';
 import { indexByCode } from '../barcode/lookup';
+import { groupBy } from '../collections/group-by';
 import { ONE, type Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
+import { isSoldLoose } from '../stock/units';
 import { matchKey } from '../text/search';
 import { parseItemKey } from './item-key';
 import type { Mapping, Shelf } from './mapping';
@@ -22,7 +24,6 @@ export interface OwnGoods {
 }
 
 const MOST_LOOKALIKES = 3;
-const MEASURES = new Set(['kg', 'gram', 'litre', 'metre']);
 
 /** The receiver's own product for each line of a trade. */
 export function recogniseLines(terms: BillTerms, own: OwnGoods): (Shelf | undefined)[] {
@@ -63,7 +64,7 @@ function isSameThing(
   { unit, barcodes }: Product,
   { baseUnit = '', barcode }: PartnerGoods,
 ): boolean {
-  if (!barcode || isInStoreCode(barcode) || MEASURES.has(unit) || MEASURES.has(baseUnit))
+  if (!barcode || isInStoreCode(barcode) || isSoldLoose(unit) || isSoldLoose(baseUnit))
     return false;
   return barcodes.some((code) => codeKey(code) === codeKey(barcode));
 }
@@ -91,11 +92,7 @@ function namesakes({ name, barcode }: PartnerGoods, products: OwnGoods['products
 
 const indexOf = oncePerMap((products: OwnGoods['products']) => {
   const onSale = [...products.values()].filter(({ archived }) => !archived);
-  const byName = new Map<string, Product[]>();
-  for (const product of onSale) {
-    const key = matchKey(product.name);
-    byName.set(key, [...(byName.get(key) ?? []), product]);
-  }
+  const byName = groupBy(onSale, ({ name }) => matchKey(name));
   return { withCode: indexByCode(onSale), byName };
 });
 

@@ -15,7 +15,7 @@ import {
   quantity,
   signedPaisa,
 } from '../fields/stored';
-import { DIRECTIONS, ENTRY_MODES, signed } from '../ledger/direction';
+import { DIRECTIONS, ENTRY_MODES } from '../ledger/direction';
 import type { Paisa } from '../money/amount';
 
 const event = z.object({
@@ -117,9 +117,14 @@ export function termsTotal(terms: Terms): Paisa {
   return 'totalPaisa' in terms ? terms.totalPaisa : terms.amountPaisa;
 }
 
+/** Whether the goods or the money went from the author to the receiver. */
+export function authorGives(terms: Terms): boolean {
+  if ('direction' in terms) return terms.direction === 'gave';
+  return terms.kind === 'sale' || terms.kind === 'purchaseReturn';
+}
+
 /** What accepting adds to the author's balance. The receiver's moves by the opposite. */
 export function authorBalanceChange(terms: Exclude<Terms, StartingBalanceTerms>): Paisa {
-  if ('direction' in terms) return signed(terms);
-  const unpaidPaisa = terms.totalPaisa - terms.paidPaisa;
-  return terms.kind === 'sale' || terms.kind === 'purchaseReturn' ? unpaidPaisa : 0 - unpaidPaisa;
+  const owedPaisa = 'direction' in terms ? terms.amountPaisa : terms.totalPaisa - terms.paidPaisa;
+  return authorGives(terms) ? owedPaisa : 0 - owedPaisa;
 }

@@ -2,7 +2,7 @@ import { parseDecimal } from '../money/decimal';
 import { wordsOf } from './words';
 
 /** A piece of a spoken number. Sizes are in hundredths, so that দেড় and 1.5 stay whole. */
-export type Term =
+export type Numeral =
   | { kind: 'count'; hundredths: number; isFigure?: boolean }
   | { kind: 'scale'; times: number }
   /** সাড়ে, সোয়া and পৌনে shift the count that follows them. */
@@ -27,9 +27,9 @@ const COUNTINGS = [
    একানব্বই বিরানব্বই তিরানব্বই চুরানব্বই পঁচানব্বই ছিয়ানব্বই সাতানব্বই আটানব্বই নিরানব্বই`,
 ];
 
-const count = (value: number): Term => ({ kind: 'count', hundredths: value * 100 });
+const count = (value: number): Numeral => ({ kind: 'count', hundredths: value * 100 });
 
-const MEANINGS: (readonly [words: string, term: Term])[] = [
+const MEANINGS: (readonly [words: string, numeral: Numeral])[] = [
   ...COUNTINGS.flatMap((counting) =>
     counting.split(/\s+/).map((ways, index) => [ways, count(index + 1)] as const),
   ),
@@ -55,14 +55,16 @@ function evened(word: string): string {
   return word.replace(/[ঁো']/gu, '').replace('ঊ', 'উ').replace('তিরিশ', 'ত্রিশ');
 }
 
-const TERMS = new Map(
-  MEANINGS.flatMap(([words, term]) => wordsOf(words).map((word) => [evened(word), term] as const)),
+const NUMERALS = new Map(
+  MEANINGS.flatMap(([words, numeral]) =>
+    wordsOf(words).map((word) => [evened(word), numeral] as const),
+  ),
 );
 
 const JOINED_SCALE = /^(.+)(শত?|হাজার|লাখ)$/u;
 
-/** Nothing for a word that is no part of a number, and two terms for one like পাঁচশো. */
-export function termsOf(word: string): Term[] {
+/** Nothing for a word that is no part of a number, and two numerals for one like পাঁচশো. */
+export function numeralsOf(word: string): Numeral[] {
   if (/\d/.test(word)) {
     const hundredths = parseDecimal(word, 2);
     return [
@@ -72,7 +74,7 @@ export function termsOf(word: string): Term[] {
     ];
   }
   const key = evened(word);
-  const parts = TERMS.has(key) ? [key] : (JOINED_SCALE.exec(key)?.slice(1) ?? []);
-  const terms = parts.flatMap((part) => TERMS.get(part) ?? []);
-  return terms.length === parts.length ? terms : [];
+  const parts = NUMERALS.has(key) ? [key] : (JOINED_SCALE.exec(key)?.slice(1) ?? []);
+  const numerals = parts.flatMap((part) => NUMERALS.get(part) ?? []);
+  return numerals.length === parts.length ? numerals : [];
 }

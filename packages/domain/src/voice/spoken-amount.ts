@@ -1,6 +1,6 @@
 import { MAX_PAISA, type Paisa } from '../money/amount';
 import { sumOf } from '../money/arithmetic';
-import { type Term, termsOf } from './number-words';
+import { type Numeral, numeralsOf } from './number-words';
 import { type Run, runsOf, wordSet } from './words';
 
 const TAKA = wordSet('৳ tk bdt taka takas rs rupee rupees টাকা টাকার টেকা');
@@ -13,17 +13,19 @@ const MEASURES = wordSet(`kg kilo kilos gram grams litre litres liter liters pie
   কেজি গ্রাম লিটার পিস প্যাকেট বস্তা বোতল ডজন হালি টা টি তারিখ তারিখে দিন`);
 
 export function isAboutAmount(word: string): boolean {
-  return termsOf(word).length > 0 || [TAKA, PAISA, JOINERS, MEASURES].some((set) => set.has(word));
+  return (
+    numeralsOf(word).length > 0 || [TAKA, PAISA, JOINERS, MEASURES].some((set) => set.has(word))
+  );
 }
 
 /** The one amount in a sentence. With none, or with rivals, it is left for the user to type. */
 export function spokenAmount(sentence: readonly string[]): Paisa | undefined {
   const words = sentence.filter((word) => !JOINERS.has(word));
-  const numbers = runsOf(words, (word) => termsOf(word).length > 0)
+  const numbers = runsOf(words, (word) => numeralsOf(word).length > 0)
     .map((run) => ({
       hundredths: isFragment(words, run)
         ? NaN
-        : valueOf(words.slice(run.start, run.end).flatMap(termsOf)),
+        : valueOf(words.slice(run.start, run.end).flatMap(numeralsOf)),
       before: words[run.start - 1] ?? '',
       after: words[run.end] ?? '',
     }))
@@ -47,30 +49,33 @@ export function spokenAmount(sentence: readonly string[]): Paisa | undefined {
  */
 function isFragment(words: readonly string[], { start, end }: Run): boolean {
   const first = words[start] ?? '';
-  if (termsOf(first)[0]?.kind === 'scale' && !/^[a-z]/.test(first)) return true;
+  if (numeralsOf(first)[0]?.kind === 'scale' && !/^[a-z]/.test(first)) return true;
   return !isAboutAmount(words[end] ?? '') && TAKA.has(words[end + 1] ?? '');
 }
 
-/** In hundredths, or NaN for terms that make no one number, as in "two fifty" or "200 300". */
-function valueOf(terms: readonly Term[]): number {
+/** In hundredths, or NaN for numerals that make no one number, as in "two fifty" or "200 300". */
+function valueOf(numerals: readonly Numeral[]): number {
   let scaled: { hundredths: number; times: number }[] = [];
   let pending: number | undefined;
   let shift = 0;
 
-  for (const term of terms) {
-    if (term.kind === 'unreadable') return NaN;
-    if (term.kind === 'shift') shift = term.hundredths;
-    if (term.kind === 'half') pending = (pending ?? 0) + 50;
-    if (term.kind === 'count') {
-      if (pending !== undefined && (term.isFigure || !isTensAndUnit(pending, term.hundredths)))
+  for (const numeral of numerals) {
+    if (numeral.kind === 'unreadable') return NaN;
+    if (numeral.kind === 'shift') shift = numeral.hundredths;
+    if (numeral.kind === 'half') pending = (pending ?? 0) + 50;
+    if (numeral.kind === 'count') {
+      if (
+        pending !== undefined &&
+        (numeral.isFigure || !isTensAndUnit(pending, numeral.hundredths))
+      )
         return NaN;
       // A recogniser may write সাড়ে তিনশো as সাড়ে ৩০০, which is not 300.50.
-      if (shift !== 0 && term.hundredths >= 10_000) return NaN;
-      pending = (pending ?? 0) + term.hundredths + shift;
+      if (shift !== 0 && numeral.hundredths >= 10_000) return NaN;
+      pending = (pending ?? 0) + numeral.hundredths + shift;
       shift = 0;
     }
-    if (term.kind === 'scale') {
-      const { times } = term;
+    if (numeral.kind === 'scale') {
+      const { times } = numeral;
       if (scaled.some((part) => part.times === times)) return NaN;
       const smaller = scaled.filter((part) => part.times < times);
       const unsaid = smaller.length > 0 ? 0 : 100 + shift;
@@ -81,7 +86,7 @@ function valueOf(terms: readonly Term[]): number {
     }
   }
 
-  const isUnfinished = shift !== 0 || (scaled.length > 0 && terms.at(-1)?.kind === 'half');
+  const isUnfinished = shift !== 0 || (scaled.length > 0 && numerals.at(-1)?.kind === 'half');
   if (isUnfinished || (pending ?? 0) >= 100 * (scaled.at(-1)?.times ?? Infinity)) return NaN;
   return sumOf(scaled, (part) => part.hundredths) + (pending ?? 0);
 }

@@ -3,6 +3,7 @@ import {
   type Corrected,
   correctedId,
   correctionProblem,
+  NOT_HELD,
 } from '@jorakhata/domain/matching/corrections';
 import { mirrorReturn, mirrorReversal } from '@jorakhata/domain/matching/mirror-correction';
 import { receiverProblem, sharedBill } from '@jorakhata/domain/matching/obstacle';
@@ -10,14 +11,20 @@ import { Refusal, type RefusalCode } from '@jorakhata/domain/sync/refusal';
 import type { Placement } from '@jorakhata/domain/trade/mirror';
 import type { ReturnTerms, ReversalTerms } from '@jorakhata/domain/trade/terms';
 import { eq, or } from 'drizzle-orm';
+import { requireDealing, saveDealing, type Side } from '../../books/dealings';
 import { documents } from '../../books/documents.table';
+import { requireProducts } from '../../books/references';
 import { stores } from '../../books/stores';
 import type { Writing } from '../../books/writing';
 import type { Queries } from '../../database/database';
-import type { Side } from '../link.store';
-import { requireDealing, requireProducts, saveDealing } from '../proposals/dealings';
 
-const NOT_HELD: Corrected = { original: undefined, corrections: [] };
+/** The author's document as it is being accepted, and where the receiver's will go. */
+export interface Sides {
+  authorId: string;
+  authors: Dealing;
+  receiver: Side;
+  placement: Placement;
+}
 
 export async function correctedIn(
   queries: Queries,
@@ -49,7 +56,7 @@ export async function checkCorrection(
 /** The receiver's side of a return or a reversal. A reversal also marks both originals. */
 export async function mirrorCorrection(
   writing: Writing,
-  sides: { authorId: string; authors: Dealing; receiver: Side; placement: Placement },
+  sides: Sides,
   terms: ReturnTerms | ReversalTerms,
 ): Promise<Dealing> {
   const { queries } = writing;

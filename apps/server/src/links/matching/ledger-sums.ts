@@ -1,12 +1,8 @@
 import type { LinkFigures } from '@jorakhata/domain/matching/check';
-import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { isInLedgerOf, type Side } from '../../books/dealings';
 import { documents } from '../../books/documents.table';
 import type { Queries } from '../../database/database';
-import type { Side } from '../link.store';
-
-export function isInLedgerOf({ userId, contactId }: Side): SQL | undefined {
-  return and(eq(documents.ownerId, userId), eq(documents.contactId, contactId));
-}
 
 /** Sums one side's ledger from its entries. No running total is trusted. */
 export async function ledgerSums(

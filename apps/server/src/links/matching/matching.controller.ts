@@ -23,7 +23,7 @@ import { Caller } from '../../http/access';
 import { Command, IdParam, Read } from '../../http/routing';
 import { MatchChecks } from './match-checks';
 import { Merges } from './merges';
-import { StartingBalances } from './starting-balance';
+import { StartingBalances } from './starting-balances';
 
 @Controller('links')
 export class MatchingController {

@@ -1,18 +1,16 @@
 import { isBill } from '@jorakhata/domain/documents/document';
 import { type Mergeable, paymentGap } from '@jorakhata/domain/matching/merge';
 import { looksLikeTwin } from '@jorakhata/domain/matching/twins';
-import { timeOrderedId } from '@jorakhata/domain/sync/ids';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Match, Merge } from '@jorakhata/domain/trade/answers';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { Injectable } from '@nestjs/common';
-import { randomUUID } from 'node:crypto';
+import { requireDealing, saveDealing } from '../../books/dealings';
 import { Scribe } from '../../books/scribe';
 import type { Writing } from '../../books/writing';
 import { Database, type Queries } from '../../database/database';
 import { type Pairing, requirePairing } from '../link.store';
-import { requireDealing, saveDealing } from '../proposals/dealings';
 import { propose } from '../proposals/offers';
 import { post } from '../proposals/posting';
 import { closeProposal, type StoredProposal, viewOf } from '../proposals/proposal.store';
@@ -98,7 +96,7 @@ async function proposePaymentGap(
   await propose(writing, pairing, {
     ...gap,
     kind: 'entry',
-    id: timeOrderedId(writing.now, randomUUID()),
+    id: writing.newId(),
     contactId: pairing.me.contactId,
     date: own.date,
     occurredAt: own.occurredAt,

@@ -4,8 +4,8 @@ import type { Entry } from '@jorakhata/domain/documents/entry';
 import { type Mergeable, withOwnGoods, withOwnLines } from '@jorakhata/domain/matching/merge';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Terms } from '@jorakhata/domain/trade/terms';
+import { saveDealing } from '../../books/dealings';
 import type { Writing } from '../../books/writing';
-import { saveDealing } from '../proposals/dealings';
 import { shelve } from '../proposals/shelving';
 import { checkCorrection, correctedIn } from './corrections';
 

@@ -1,11 +1,11 @@
 import { parseItemKey } from '@jorakhata/domain/trade/item-key';
 import { type Mapping, mappingsByContact } from '@jorakhata/domain/trade/mapping';
 import { eq, sql } from 'drizzle-orm';
+import type { Side } from '../../books/dealings';
 import { recordsById } from '../../books/owned-store';
 import { mappings, productInItemKey } from '../../books/records.table';
 import { stores } from '../../books/stores';
 import type { Queries } from '../../database/database';
-import type { Side } from '../link.store';
 
 const byTheirProduct = stores.mapping.byKeys((id) =>
   eq(productInItemKey(mappings.partnerItem), id),

@@ -1,5 +1,5 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
-import { type Dealing, isBill } from '@jorakhata/domain/documents/document';
+import { type Dealing, isBill, itemsOf } from '@jorakhata/domain/documents/document';
 import { id } from '@jorakhata/domain/fields/stored';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
@@ -9,12 +9,13 @@ import { isPlainOrder, priceOrder, quotesIn } from '@jorakhata/domain/trade/orde
 import type { ProposalEvent } from '@jorakhata/domain/trade/proposal';
 import type { Terms } from '@jorakhata/domain/trade/terms';
 import { clampEventTime } from '../../books/clamp';
+import { findDealing, saveDealing } from '../../books/dealings';
+import { requireProducts } from '../../books/references';
 import type { Writing } from '../../books/writing';
 import type { Queries } from '../../database/database';
 import { publishedItems } from '../catalogs';
 import type { Pairing } from '../link.store';
 import { checkCorrection } from '../matching/corrections';
-import { findDealing, requireProducts, saveDealing } from './dealings';
 import { mappingsTo } from './mapping.store';
 import {
   findProposal,
@@ -85,11 +86,7 @@ async function price(
   document: Dealing,
   history: ProposalEvent[],
 ): Promise<Priced> {
-  const products = await requireProducts(
-    queries,
-    me.userId,
-    'items' in document ? document.items : [],
-  );
+  const products = await requireProducts(queries, me.userId, itemsOf(document));
   const corrected = await checkCorrection(queries, me.userId, document);
   if (document.linkState !== 'ordered') {
     const known = isBill(document)

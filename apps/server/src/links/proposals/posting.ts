@@ -3,14 +3,14 @@ import { type Dealing, isBill } from '@jorakhata/domain/documents/document';
 import { withOwnLines } from '@jorakhata/domain/matching/merge';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Acceptance } from '@jorakhata/domain/trade/answers';
-import { mirrorBill, mirrorEntry, type Placement } from '@jorakhata/domain/trade/mirror';
+import { mirrorBill, mirrorEntry } from '@jorakhata/domain/trade/mirror';
 import { isBillTerms, type StartingBalanceTerms, type Terms } from '@jorakhata/domain/trade/terms';
+import { requireDealing, saveDealing } from '../../books/dealings';
+import { requireProducts } from '../../books/references';
 import { stores } from '../../books/stores';
 import type { Writing } from '../../books/writing';
-import type { Side } from '../link.store';
-import { checkCorrection, mirrorCorrection } from '../matching/corrections';
-import { postStartingBalance } from '../matching/starting-balance';
-import { requireDealing, requireProducts, saveDealing } from './dealings';
+import { postStartingBalance } from '../matching/agreed-start';
+import { checkCorrection, mirrorCorrection, type Sides } from '../matching/corrections';
 import { saveProposal, type StoredProposal } from './proposal.store';
 import { shelve } from './shelving';
 
@@ -80,7 +80,7 @@ function asOfAcceptance(terms: Terms, { now }: Writing, { date }: Posting): Term
 
 async function mirror(
   writing: Writing,
-  sides: { authorId: string; authors: Dealing; receiver: Side; placement: Placement },
+  sides: Sides,
   terms: Exclude<Terms, StartingBalanceTerms>,
   { matches, ownTwin }: Posting,
 ): Promise<Dealing> {

@@ -1,4 +1,4 @@
-import type { Role, Standing } from '@jorakhata/domain/trade/lifecycle';
+import { OPEN_STATUSES, type Role, type Standing } from '@jorakhata/domain/trade/lifecycle';
 import type { Proposal, ProposalEvent } from '@jorakhata/domain/trade/proposal';
 import { type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
 import { and, eq, getTableColumns, inArray, or, type SQL } from 'drizzle-orm';
@@ -50,11 +50,10 @@ export async function findProposal(
 }
 
 export function openProposalsOf(queries: Queries, linkId: string): Promise<StoredProposal[]> {
-  const isOpen = inArray(proposals.status, ['sent', 'changeRequested']);
   return queries
     .select(withHistory)
     .from(proposals)
-    .where(and(eq(proposals.linkId, linkId), isOpen));
+    .where(and(eq(proposals.linkId, linkId), inArray(proposals.status, OPEN_STATUSES)));
 }
 
 /** A proposal from `me` that has not been stored yet. */

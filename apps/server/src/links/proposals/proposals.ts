@@ -1,4 +1,4 @@
-import { asPrivate, type Dealing } from '@jorakhata/domain/documents/document';
+import { asPrivate, type Dealing, itemsOf } from '@jorakhata/domain/documents/document';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Acceptance, Answer, ChangeRequest, Revision } from '@jorakhata/domain/trade/answers';
 import { termsAskedFor } from '@jorakhata/domain/trade/edits';
@@ -8,13 +8,14 @@ import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { termsSchema, termsTotal } from '@jorakhata/domain/trade/terms';
 import { Injectable } from '@nestjs/common';
 import { clampEventTime } from '../../books/clamp';
+import { findDealing, saveDealing } from '../../books/dealings';
+import { requireContact, requireProducts } from '../../books/references';
 import { Scribe } from '../../books/scribe';
 import { stores } from '../../books/stores';
 import type { Writing } from '../../books/writing';
 import { Database, type Queries } from '../../database/database';
 import { invalid } from '../../http/invalid';
 import { type Pairing, pairingsOf, requirePairing } from '../link.store';
-import { findDealing, requireProducts, saveDealing } from './dealings';
 import { propose, repropose } from './offers';
 import { post } from './posting';
 import { findProposal, roleIn, saveProposal, type StoredProposal, viewOf } from './proposal.store';
@@ -143,10 +144,8 @@ async function keepPrivately(
   contactId: string,
   document: Dealing,
 ): Promise<void> {
-  if (!(await stores.contact.find(writing.queries, userId, contactId))) {
-    throw new Refusal('missingContact', 'No such contact');
-  }
+  await requireContact(writing.queries, userId, contactId);
   if (!canStandAlone(document)) throw new Refusal('notLinked', 'The contact is not linked');
-  await requireProducts(writing.queries, userId, 'items' in document ? document.items : []);
+  await requireProducts(writing.queries, userId, itemsOf(document));
   await saveDealing(writing, userId, asPrivate(clampEventTime(document, writing.now)));
 }

@@ -1,11 +1,13 @@
+import { isUndone } from '@jorakhata/domain/documents/base';
 import { isBill, isReturn } from '@jorakhata/domain/documents/document';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Match } from '@jorakhata/domain/trade/answers';
 import { isBillTerms } from '@jorakhata/domain/trade/terms';
 import { Injectable } from '@nestjs/common';
+import { saveDealing } from '../../books/dealings';
+import { requireProducts } from '../../books/references';
 import { Scribe } from '../../books/scribe';
 import { correctedIn } from '../matching/corrections';
-import { requireProducts, saveDealing } from './dealings';
 import { shelve } from './shelving';
 import { requireProposal, stale } from './turns';
 
@@ -21,7 +23,7 @@ export class Rematching {
       if (proposal.status !== 'accepted') throw stale(proposal, userId);
       if (!bill || !isBill(bill) || !isBillTerms(proposal.terms))
         throw new Refusal('invalid', 'It has no lines');
-      if (corrections.some((each) => isReturn(each) && !each.deleted && !each.reversedById)) {
+      if (corrections.some((each) => isReturn(each) && !isUndone(each))) {
         throw new Refusal('alreadyCorrected', 'Goods were returned under the present matches');
       }
 

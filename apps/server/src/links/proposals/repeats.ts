@@ -3,8 +3,8 @@ import type { ChangeRequest, Revision } from '@jorakhata/domain/trade/answers';
 import { termsAskedFor } from '@jorakhata/domain/trade/edits';
 import { eventsAt, termsAt } from '@jorakhata/domain/trade/proposal';
 import { isDeepStrictEqual } from 'node:util';
+import { findDealing } from '../../books/dealings';
 import type { Writing } from '../../books/writing';
-import { findDealing } from './dealings';
 import type { StoredProposal } from './proposal.store';
 
 /** A revision whose reply was lost finds the proposal one revision on, holding its own document. */

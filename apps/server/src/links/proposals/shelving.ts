@@ -1,17 +1,15 @@
 import type { Bill, BillItem } from '@jorakhata/domain/documents/bill';
 import { ONE } from '@jorakhata/domain/money/quantity';
 import type { Product } from '@jorakhata/domain/stock/product';
-import { timeOrderedId } from '@jorakhata/domain/sync/ids';
 import { parseItemKey } from '@jorakhata/domain/trade/item-key';
 import type { Mapping, Shelf } from '@jorakhata/domain/trade/mapping';
 import { recognise } from '@jorakhata/domain/trade/recognition';
 import { productFromLine } from '@jorakhata/domain/trade/shelving';
 import type { BillTerms, TradeLine } from '@jorakhata/domain/trade/terms';
-import { randomUUID } from 'node:crypto';
+import { requireProducts } from '../../books/references';
 import { stores } from '../../books/stores';
 import type { Writing } from '../../books/writing';
 import type { Queries } from '../../database/database';
-import { requireProducts } from './dealings';
 import { mappingsOf } from './mapping.store';
 
 /**
@@ -40,13 +38,12 @@ export async function shelve(
   const known = await mappingsOf(writing.queries, { userId: ownerId, contactId }, partnerItems);
   const unmapped = partnerItems.filter((item) => !known.has(item));
   const products = await mappedProducts(writing.queries, ownerId, known, unmapped);
-  const newId = (): string => timeOrderedId(writing.now, randomUUID());
   const learned = new Map<string, Mapping>();
   const made = new Map<string, Product>();
 
   const newShelf = (line: TradeLine, partnerItem: string): Shelf => {
     const theirId = parseItemKey(partnerItem).productId;
-    const product = made.get(theirId) ?? productFromLine(line, newId(), writing.now);
+    const product = made.get(theirId) ?? productFromLine(line, writing.newId(), writing.now);
     made.set(theirId, product);
     return { productId: product.id, factor: line.factor ?? ONE };
   };
@@ -67,7 +64,7 @@ export async function shelve(
     if (mapping?.productId !== productId || mapping.factor !== factor) {
       const theirs = { contactId, partnerItem, partnerName: line.name, partnerUnit: line.unit };
       learned.set(partnerItem, {
-        id: mapping?.id ?? newId(),
+        id: mapping?.id ?? writing.newId(),
         updatedAt: writing.now,
         ...theirs,
         productId,

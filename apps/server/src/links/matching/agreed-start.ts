@@ -1,76 +1,18 @@
 import { type Dealing, isDealing } from '@jorakhata/domain/documents/document';
 import { directed } from '@jorakhata/domain/ledger/direction';
-import {
-  compareEarlier,
-  type Comparison,
-  type OwnEarlierEntry,
-} from '@jorakhata/domain/matching/earlier-entries';
+import type { OwnEarlierEntry } from '@jorakhata/domain/matching/earlier-entries';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import type { StartingBalance } from '@jorakhata/domain/trade/answers';
 import { eventOf } from '@jorakhata/domain/trade/disclosure';
-import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import type { StartingBalanceTerms } from '@jorakhata/domain/trade/terms';
-import { Injectable } from '@nestjs/common';
 import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
+import { isInLedgerOf, saveDealing, type Side } from '../../books/dealings';
 import { documents } from '../../books/documents.table';
-import { Scribe } from '../../books/scribe';
 import { stores } from '../../books/stores';
 import type { Writing } from '../../books/writing';
-import { Database, type Queries } from '../../database/database';
-import { type Pairing, requirePairing, saveLinks, type Side } from '../link.store';
-import { saveDealing } from '../proposals/dealings';
-import {
-  closeProposal,
-  findProposal,
-  newProposal,
-  openProposalsOf,
-  saveProposal,
-  type StoredProposal,
-  viewOf,
-} from '../proposals/proposal.store';
-import { isInLedgerOf, ledgerSums } from './ledger-sums';
-
-@Injectable()
-export class StartingBalances {
-  constructor(
-    private readonly database: Database,
-    private readonly scribe: Scribe,
-  ) {}
-
-  compare(userId: string, linkId: string): Promise<Comparison> {
-    return this.database.snapshot(async (queries) => {
-      const { me, partner } = await requirePairing(queries, userId, linkId);
-      return compareEarlier(
-        await earlierEntries(queries, me, linkId),
-        await earlierEntries(queries, partner, linkId),
-      );
-    });
-  }
-
-  propose(userId: string, linkId: string, { id, ...figure }: StartingBalance): Promise<Proposal> {
-    return this.scribe.write([userId], async (writing) => {
-      const first = await findProposal(writing.queries, id);
-      if (first?.authorId === userId) return viewOf(first, userId);
-
-      const pairing = await requirePairing(writing.queries, userId, linkId);
-      writing.include([pairing.partner.userId]);
-      if (pairing.link.isStartAgreed)
-        throw new Refusal('alreadyAgreed', 'The starting balance is agreed');
-      if (first) throw new Refusal('inUse', 'The id is taken');
-
-      await supersede(writing, pairing, (earlier) => earlier.authorId === userId);
-      const proposal = newProposal(pairing, id, {
-        kind: 'startingBalance',
-        occurredAt: writing.now,
-        ...figure,
-      });
-      return viewOf(
-        await saveProposal(writing, proposal, {}, [{ action: 'send', by: 'author' }]),
-        userId,
-      );
-    });
-  }
-}
+import type { Queries } from '../../database/database';
+import { type Pairing, requirePairing, saveLinks } from '../link.store';
+import { closeProposal, openProposalsOf, type StoredProposal } from '../proposals/proposal.store';
+import { ledgerSums } from './ledger-sums';
 
 /** Gives each side the adjustment that brings its earlier entries to the figure, and freezes them. */
 export async function postStartingBalance(
@@ -139,7 +81,7 @@ async function freeze(writing: Writing, pairing: Pairing, agreedId?: string): Pr
   await saveLinks(writing, [{ ...link, isStartAgreed: true, updatedAt: writing.now }]);
 }
 
-async function supersede(
+export async function supersede(
   writing: Writing,
   { link, me }: Pairing,
   isOutdated: (figure: StoredProposal) => boolean,
@@ -160,7 +102,11 @@ function isEarlier(side: Side, linkId: string): SQL | undefined {
   );
 }
 
-function earlierEntries(queries: Queries, side: Side, linkId: string): Promise<OwnEarlierEntry[]> {
+export function earlierEntries(
+  queries: Queries,
+  side: Side,
+  linkId: string,
+): Promise<OwnEarlierEntry[]> {
   const changePaisa = sql`${documents.ledgerPaisa}`.mapWith(Number);
   return queries
     .select({ date: documents.date, linkId: documents.linkId, changePaisa })

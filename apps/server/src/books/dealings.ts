@@ -1,14 +1,24 @@
 import { type Dealing, dealingSchema, isDealing } from '@jorakhata/domain/documents/document';
-import type { Product } from '@jorakhata/domain/stock/product';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import { recordsById } from '../../books/owned-store';
-import { stores } from '../../books/stores';
-import type { Writing } from '../../books/writing';
-import type { Queries } from '../../database/database';
-import { invalid } from '../../http/invalid';
+import type { Queries } from '../database/database';
+import { invalid } from '../http/invalid';
+import { documents } from './documents.table';
+import { stores } from './stores';
+import { Writing } from './writing';
 
 const composedSchema = z.compile(dealingSchema);
+
+/** A user, and one of the contacts in their books. */
+export interface Side {
+  userId: string;
+  contactId: string;
+}
+
+export function isInLedgerOf({ userId, contactId }: Side): SQL | undefined {
+  return and(eq(documents.ownerId, userId), eq(documents.contactId, contactId));
+}
 
 export async function findDealing(
   queries: Queries,
@@ -38,17 +48,4 @@ export async function saveDealing(
   const { data, error } = composedSchema.safeParse({ ...dealing, updatedAt: writing.now });
   if (error) throw invalid(error.issues);
   await stores.document.save(writing, ownerId, [data]);
-}
-
-/** The owner's products that these lines name, every one of which must exist. */
-export async function requireProducts(
-  queries: Queries,
-  ownerId: string,
-  lines: readonly { productId?: string }[],
-): Promise<Map<string, Product>> {
-  const ids = [...new Set(lines.flatMap((line) => line.productId ?? []))];
-  const products = recordsById(await stores.product.byIds(queries, ownerId, ids));
-  if (products.size < ids.length)
-    throw new Refusal('missingProduct', 'A line names no product of yours');
-  return products;
 }
