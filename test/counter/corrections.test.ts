@@ -1,7 +1,7 @@
 import { NO_TOTALS } from '@jorakhata/domain/documents/totals';
 import { expect, test } from 'vitest';
 import { allTimeTotals } from '@/database/selectors';
-import { voidWithReturns } from '@/services/counter/corrections';
+import { voidDocument } from '@/services/documents';
 import { addContact } from '@/services/ledger/contacts';
 import { cash, due, enter, offlinePhone, stateOf, taka, units } from '../support/phones';
 import { buy, costPrice, giveBack, openForm, profit, sell, shelve, stockOf } from './counter';
@@ -23,7 +23,7 @@ test('voiding a purchase takes its cost back out of the average', async () => {
   const { phone, tea } = await shopWithTea(100);
   const { id } = await buy(phone, tea, { qty: 10, price: 120 });
   expect(costPrice(phone, tea)).toBe(110);
-  await voidWithReturns(phone, id);
+  await voidDocument(phone, id);
   expect(costPrice(phone, tea)).toBe(100);
 });
 
@@ -36,7 +36,7 @@ test('stock, due, cash and profit follow an edit, and then a void', async () => 
   expect(await form.save()).toMatchObject({ id, receiptNo, occurredAt });
   expect(books()).toEqual({ stock: 8, due: 100, cash: 100, profit: 60 });
 
-  await voidWithReturns(phone, id);
+  await voidDocument(phone, id);
   expect(books()).toEqual({ stock: 10, due: 0, cash: 0, profit: 0 });
 });
 
@@ -98,7 +98,7 @@ test('a bill with a return cannot be edited, and voiding it voids the return too
   form.setQty(0, 1);
   await expect(form.save()).rejects.toMatchObject({ code: 'alreadyCorrected' });
 
-  await voidWithReturns(phone, id);
+  await voidDocument(phone, id);
   expect(stockOf(phone, tea)).toBe(10);
   expect(allTimeTotals(stateOf(phone))).toEqual(NO_TOTALS);
 });

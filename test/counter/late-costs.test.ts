@@ -2,8 +2,8 @@ import { shiftDay } from '@jorakhata/domain/calendar/day';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { expect, onTestFinished, test } from 'vitest';
 import { allTimeTotals } from '@/database/selectors';
-import { voidWithReturns } from '@/services/counter/corrections';
 import { watchLateCosts } from '@/services/counter/late-costs';
+import { voidDocument } from '@/services/documents';
 import { reviewItems } from '@/services/review';
 import { changeProduct } from '@/services/stock/products';
 import { openMarket } from '../support/market';
@@ -75,7 +75,7 @@ test.each([
 
 test('filling in a cost does not bring back a sale that another phone voided', async () => {
   const { owner, helper, tea, sale } = await twoPhonesWithASale();
-  await voidWithReturns(helper, sale.id);
+  await voidDocument(helper, sale.id);
   await typeCost(owner, tea, 70);
   expect(await earnings(owner)).toEqual({ profit: 90, uncosted: 0 });
   await syncAll(owner, helper);

@@ -1,6 +1,6 @@
 import { returnClashes } from '@jorakhata/server/sync/return-clashes';
 import { expect, test } from 'vitest';
-import { voidWithReturns } from '@/services/counter/corrections';
+import { voidDocument } from '@/services/documents';
 import { addContact } from '@/services/ledger/contacts';
 import { reviewItems } from '@/services/review';
 import { openMarket } from '../support/market';
@@ -59,7 +59,7 @@ test('returns from two phones that fit together both stand', async () => {
 
 test('a return of a bill that another phone voided goes to review', async () => {
   const { first, second, id, meet } = await twoPhones();
-  await voidWithReturns(first, id);
+  await voidDocument(first, id);
   await giveBack(second, id, {});
   expect(await meet()).toEqual({ cash: 0, tea: 10, profit: 0, review: ['billChanged'] });
 });
@@ -69,11 +69,11 @@ test('a void that missed a return goes to review whole, with the returns that it
   await giveBack(first, id, {});
   await meet();
   await giveBack(first, id, {});
-  await voidWithReturns(second, id);
+  await voidDocument(second, id);
   const review = ['alreadyCorrected', 'alreadyCorrected'];
   expect(await meet()).toEqual({ cash: 140, tea: 9, profit: 30, review });
 
-  await voidWithReturns(second, id);
+  await voidDocument(second, id);
   expect(await meet()).toEqual({ cash: 0, tea: 10, profit: 0, review });
 });
 
@@ -110,7 +110,7 @@ test('one offline phone may return, void that, edit and return again', async () 
   const { second, id, edit, meet } = await twoPhones();
   const mistaken = await giveBack(second, id, { qty: 3 });
   await meet();
-  await voidWithReturns(second, mistaken.id);
+  await voidDocument(second, mistaken.id);
   await edit(second, (form) => form.setQty(0, 2));
   await giveBack(second, id, { qty: 1 });
   expect(await meet()).toEqual({ cash: 140, tea: 9, profit: 30, review: [] });

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { findBill, voidWithReturns } from '@/services/counter/corrections';
+import { findBill } from '@/services/counter/corrections';
+import { voidDocument } from '@/services/documents';
 import { acceptProposal } from '@/services/trade/answers';
 import { openMarket } from '../support/market';
 import { cash, due, link, refusalCodes, stateOf, syncAll } from '../support/phones';
@@ -52,7 +53,7 @@ test('a linked purchase is revised while it waits, and only corrected once accep
   expect([stockOf(shop, oil), due(shop, supplierId)]).toEqual([12, 0]);
 
   await accept(id);
-  await expect(voidWithReturns(shop, id)).rejects.toMatchObject({ code: 'linkedRecord' });
+  await expect(voidDocument(shop, id)).rejects.toMatchObject({ code: 'linkedRecord' });
   await accept((await giveBack(shop, id, { qty: 2, reason: 'short', mode: 'credit' })).id);
   expect([stockOf(shop, oil), due(shop, supplierId), due(supplier, shopId)]).toEqual([
     10, -1700, 1700,

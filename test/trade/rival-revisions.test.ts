@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { allWaiting } from '@/services/trade/waiting';
 import { openMarket } from '../support/market';
 import { enter, link, refusalCodes, stateOf, syncAll, taka } from '../support/phones';
 
@@ -23,6 +24,12 @@ test('two revisions made offline both go through', async () => {
   await revise(shop, 520);
   await syncAll(shop, supplier);
   expect([offered(), refusalCodes(shop)]).toEqual([taka(520), []]);
+});
+
+test('the ledger shows a revision before it has been sent', async () => {
+  const { shop, revise } = await waitingPayment();
+  await revise(shop, 510);
+  expect(await allWaiting(shop.books)).toMatchObject([{ terms: { amountPaisa: taka(510) } }]);
 });
 
 test('a revision of a refused revision does not replace the one that it never saw', async () => {

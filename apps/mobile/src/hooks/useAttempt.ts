@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/providers/contexts';
-import { explain, isExpected } from '@/services/explain';
+import { explain, reportUnexpected } from '@/services/explain';
 import { toast } from './toast';
 
 /** Runs what a tap asked for. A second tap meanwhile does nothing, and a failure is shown. */
@@ -19,7 +19,7 @@ export function useAttempt(): [attempt: (work: () => unknown) => void, isBusy: b
       if (result instanceof Promise) setBusy(true);
       await result;
     } catch (error) {
-      if (!isExpected(error)) crashes.report(error);
+      reportUnexpected(crashes, error);
       toast.problem(explain(t, error));
     } finally {
       isRunning.current = false;

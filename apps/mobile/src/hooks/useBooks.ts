@@ -1,5 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import type { BooksState } from '@/database/state';
 import { useKhata } from '@/providers/contexts';
 
@@ -21,4 +22,11 @@ export function useBooks<Slice>(select: (state: BooksState) => Slice): Slice {
     [state, screen],
   );
   return useSyncExternalStore(subscribe, () => select(state.getState()));
+}
+
+/** Several slices as one object, which stays the same until one of them changes. */
+export function useSlices<Slices extends object | undefined>(
+  select: (state: BooksState) => Slices,
+): Slices {
+  return useBooks(useShallow(select));
 }

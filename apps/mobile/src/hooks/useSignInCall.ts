@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/providers/contexts';
 import { connect, Unreachable } from '@/services/api';
-import { explain, isExpected } from '@/services/explain';
+import { explain, reportUnexpected } from '@/services/explain';
 
 interface SignInCall {
   isOffline: boolean;
@@ -36,7 +36,7 @@ export function useSignInCall(): SignInCall {
       setOffline(false);
       return true;
     } catch (error) {
-      if (!isExpected(error)) crashes.report(error);
+      reportUnexpected(crashes, error);
       setOffline(error instanceof Unreachable);
       if (!(error instanceof Unreachable)) setFailure(error);
       return false;

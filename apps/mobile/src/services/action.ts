@@ -13,12 +13,11 @@ import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { asOffered, canStandAlone } from '@jorakhata/domain/trade/offer';
 import type { Draft } from '@/database/draft';
 import { queueRequest, queueWrite } from '@/database/outbox';
-import { activeLinkOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import type { Held, QueuedRequest } from '@/database/tables';
 import type { Khata } from './khata';
 import { queuePhotos } from './photos/queue-photos';
-import { offerOf } from './trade/offer-call';
+import { linkForSave, offerOf } from './trade/offer-call';
 
 type Optional<Value, Key extends keyof Value> = Value extends unknown
   ? Omit<Value, Key> & Partial<Pick<Value, Key>>
@@ -77,13 +76,8 @@ export class Action {
     if (previous && isDealing(previous) && isLinked(previous))
       return this.changeProposal(previous, document);
 
-    const link = activeLinkOf(this.state, document.contactId);
-    const wasWithContact =
-      previous &&
-      !previous.deleted &&
-      isDealing(previous) &&
-      previous.contactId === document.contactId;
-    if (!link || wasWithContact || document.deleted) {
+    const link = linkForSave(this.state, document.contactId, previous);
+    if (!link || document.deleted) {
       if (!canStandAlone(document)) throw new Refusal('notLinked', 'The contact is not linked');
       return queueWrite(this.draft, { type: 'document', record: asPrivate(document) });
     }
@@ -130,7 +124,7 @@ export class Action {
   }
 
   /** Always later than the copy being edited, whatever this phone's clock says. */
-  private editTime(previous: { updatedAt: Instant } | undefined): Instant {
+  editTime(previous: { updatedAt: Instant } | undefined): Instant {
     return Math.max(this.khata.clock.now(), (previous?.updatedAt ?? 0) + 1);
   }
 

@@ -3,11 +3,16 @@ import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { TFunction } from 'i18next';
 import { ZodError } from 'zod';
 import { StorageFailure } from '@/database/storage/row-store';
+import type { CrashReporter } from '@/device/device';
 import { Unreachable } from './api';
 
 /** Whether a failure comes from the world or the user, and is no fault of the app's. */
 export function isExpected(error: unknown): boolean {
   return [Refusal, Unreachable, StorageFailure, ZodError].some((kind) => error instanceof kind);
+}
+
+export function reportUnexpected(crashes: CrashReporter, error: unknown): undefined {
+  if (!isExpected(error)) crashes.report(error);
 }
 
 /** What went wrong and what to do, in the user's words. */

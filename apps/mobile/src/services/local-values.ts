@@ -1,6 +1,8 @@
-import type { z } from 'zod';
-import { act } from './action';
+import { z } from 'zod';
+import { act, Action } from './action';
 import type { Khata } from './khata';
+
+const serialSchema = z.int().default(0);
 
 /** Reads a value that stays on this phone, such as a cart in progress. */
 export async function readLocal<Value>(
@@ -13,4 +15,11 @@ export async function readLocal<Value>(
 
 export function writeLocal(khata: Khata, key: string, value: unknown): Promise<void> {
   return act(khata, (action) => action.keepLocally(key, value));
+}
+
+/** Counts on from the last number that this phone gave under the key. */
+export async function nextSerial(action: Action, key: string): Promise<number> {
+  const serial = serialSchema.parse(await action.draft.get('local', key)) + 1;
+  action.keepLocally(key, serial);
+  return serial;
 }

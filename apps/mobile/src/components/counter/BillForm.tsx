@@ -2,12 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { activeLinkOf } from '@/database/selectors';
 import type { Asked } from '@/hooks/counter/asked';
 import { useCheckOut } from '@/hooks/counter/useCheckOut';
 import { usePicking } from '@/hooks/counter/usePicking';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { useBooks } from '@/hooks/useBooks';
 import type { Till } from '@/services/counter/till';
+import { linkForSave } from '@/services/trade/offer-call';
 import { Screen } from '../layout/Screen';
 import { ProductScanner } from '../scanner/ProductScanner';
 import { Button } from '../ui/Button';
@@ -31,10 +32,9 @@ export function BillForm({ till, scan = false }: { till: Till; scan?: boolean })
 
   const { kind, contactId } = cart;
   const { edited } = till.source;
-  const name = useBooks((state) => state.contact.get(contactId ?? '')?.name);
-  const isLinked = useBooks((state) => activeLinkOf(state, contactId) !== undefined);
+  const name = useContactName(contactId);
   const isSent = edited?.linkState !== undefined;
-  const goesToPartner = isLinked && (isSent || edited?.contactId !== contactId);
+  const goesToPartner = useBooks((state) => linkForSave(state, contactId, edited) !== undefined);
   const save = (
     <Button
       label={t(goesToPartner ? 'ledger.entry.send' : `counter.${kind}.save`)}

@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { toast } from '@/hooks/toast';
-import { useBooks } from '@/hooks/useBooks';
 import { useConfirm, useKhata } from '@/providers/contexts';
 import type { Slip } from '@/services/counter/bill-days';
-import { voidWithReturns } from '@/services/counter/corrections';
+import { voidDocument } from '@/services/documents';
 import { AgreementPanel } from '../matching/AgreementPanel';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -24,7 +24,7 @@ export function ReceiptActions({
   const navigation = useNavigation();
   const khata = useKhata();
   const confirm = useConfirm();
-  const name = useBooks((state) => state.contact.get(slip.contactId ?? '')?.name);
+  const name = useContactName(slip.contactId);
   const { id, linkState } = slip;
 
   function edit(): void {
@@ -41,7 +41,7 @@ export function ReceiptActions({
       no: t('kit.keep'),
       isDestructive: true,
     };
-    if (await confirm(question)) await voidWithReturns(khata, id);
+    if (await confirm(question)) await voidDocument(khata, id);
   }
 
   if (slip.deleted) {

@@ -4,11 +4,12 @@ import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { activeLinkOf } from '@/database/selectors';
 import { type ReturnSource, useReturnDraft } from '@/hooks/counter/useReturnDraft';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
+import { linkForSave } from '@/services/trade/offer-call';
 import { CardList } from '../layout/CardList';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
@@ -35,9 +36,10 @@ export function ReturnForm(source: ReturnSource): ReactNode {
   const { lines, chosen, choose, ...draft } = useReturnDraft(source);
   const [query, setQuery] = useState('');
   const [opened, setOpened] = useState<ReturnableLine>();
-  const name = useBooks((state) => state.contact.get(contactId ?? '')?.name);
-  const isLinked = useBooks((state) => activeLinkOf(state, contactId) !== undefined);
-  const goesToPartner = isLinked && (!source.edited || source.edited.linkState !== undefined);
+  const name = useContactName(contactId);
+  const goesToPartner = useBooks(
+    (state) => linkForSave(state, contactId, source.edited) !== undefined,
+  );
   const modes = PAYMENT_MODES.filter((mode) => mode !== 'credit' || contactId !== undefined);
 
   const sections = useMemo(() => {

@@ -2,7 +2,7 @@ import { isBill } from '@jorakhata/domain/documents/document';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBooks } from '@/hooks/useBooks';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
 import type { Slip } from '@/services/counter/bill-days';
@@ -15,7 +15,7 @@ export function SlipRow({ slip }: { slip: Slip }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const party = useBooks((state) => state.contact.get(slip.contactId ?? '')?.name);
+  const party = useContactName(slip.contactId);
   const { items, totalPaisa, paidPaisa } = slip;
   const name = items[0]?.name ?? '';
   const goods = items.length > 1 ? t('counter.andMore', { name, count: items.length - 1 }) : name;

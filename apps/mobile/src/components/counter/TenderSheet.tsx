@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { balanceOf } from '@/database/selectors';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
@@ -29,7 +30,7 @@ interface TenderSheetProps {
 export function TenderSheet({ cart, onDone, onClose }: TenderSheetProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const name = useBooks((state) => state.contact.get(cart.contactId ?? '')?.name);
+  const name = useContactName(cart.contactId);
   const balancePaisa = useBooks((state) => balanceOf(state, cart.contactId ?? ''));
   const { totalPaisa, paidPaisa, changePaisa } = settlementOf(cart);
   const { control, setValue, handleSubmit, formState } = useSchemaForm(tenderFormSchema, {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useExportProducts } from '@/hooks/import/useExportProducts';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useShareWorkbook } from '@/hooks/useShareWorkbook';
+import { exportProducts } from '@/services/export/exports';
 import { Body } from '../layout/Page';
 import { Card } from '../ui/Card';
 import { Icon, IconTile } from '../ui/Icon';
@@ -12,7 +13,7 @@ import { Row } from '../ui/Row';
 export function ImportIntro({ refusal }: { refusal?: string }): ReactNode {
   const { t } = useTranslation();
   const [attempt] = useAttempt();
-  const exportProducts = useExportProducts();
+  const shareProducts = useShareWorkbook(exportProducts);
   return (
     <Body>
       <Placeholder
@@ -38,7 +39,7 @@ export function ImportIntro({ refusal }: { refusal?: string }): ReactNode {
           title={t('importing.intro.template')}
           subtitle={t('importing.intro.templateHint')}
           trailing={<Icon name="chevron-forward" />}
-          onPress={() => attempt(exportProducts)}
+          onPress={() => attempt(shareProducts)}
         />
       </Card>
     </Body>

@@ -4,13 +4,14 @@ import { entryFormSchema } from '@jorakhata/domain/ledger/forms';
 import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { activeLinkOf } from '@/database/selectors';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { useSaveDealing } from '@/hooks/matching/useSaveDealing';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useFormExit } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { DocumentInput } from '@/services/action';
+import { linkForSave } from '@/services/trade/offer-call';
 import { Body } from '../layout/Page';
 import { Screen } from '../layout/Screen';
 import { PhotoField } from '../photos/PhotoField';
@@ -36,9 +37,11 @@ export function EntryForm({ entry, isNew, onDelete, onSaved }: EntryFormProps): 
   const { t } = useTranslation();
   const format = useFormat();
   const saveDealing = useSaveDealing();
-  const name = useBooks((state) => state.contact.get(entry.contactId)?.name);
-  const isLinked = useBooks((state) => activeLinkOf(state, entry.contactId) !== undefined);
-  const goesToPartner = isLinked && (isNew || entry.linkState !== undefined);
+  const name = useContactName(entry.contactId);
+  const edited = isNew ? undefined : entry;
+  const goesToPartner = useBooks(
+    (state) => linkForSave(state, entry.contactId, edited) !== undefined,
+  );
 
   const { direction, mode, date, note = '', reference = '', photoId = '' } = entry;
   const { control, handleSubmit, formState } = useSchemaForm(entryFormSchema, {

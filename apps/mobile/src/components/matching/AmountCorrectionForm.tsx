@@ -12,6 +12,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { activeLinkOf } from '@/database/selectors';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useFormExit } from '@/hooks/useLeaveGuard';
@@ -41,7 +42,7 @@ export function AmountCorrectionForm({
   const { t } = useTranslation();
   const khata = useKhata();
   const format = useFormat();
-  const name = useBooks((state) => state.contact.get(original.contactId ?? '')?.name);
+  const name = useContactName(original.contactId);
   const isLinked = useBooks((state) => activeLinkOf(state, original.contactId) !== undefined);
   const { control, handleSubmit, formState } = useSchemaForm(correctionFormSchema, {
     part: 'total',

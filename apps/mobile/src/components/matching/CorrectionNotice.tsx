@@ -4,7 +4,7 @@ import { obstacleTo } from '@jorakhata/domain/matching/obstacle';
 import { foresee } from '@jorakhata/domain/trade/forecast';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ProposalFile } from '@/hooks/trade/useProposal';
+import type { ProposalFile } from '@/services/trade/proposal-file';
 import { Notice } from '../ui/Notice';
 
 /** Says why a counter-entry can no longer be accepted, or which goods accepting would not move. */

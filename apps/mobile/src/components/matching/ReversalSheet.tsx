@@ -3,8 +3,8 @@ import { balanceChangeOf } from '@jorakhata/domain/effects/ledger-entry';
 import { reversalFormSchema } from '@jorakhata/domain/matching/forms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { toast } from '@/hooks/toast';
-import { useBooks } from '@/hooks/useBooks';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
@@ -24,7 +24,7 @@ export function ReversalSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const khata = useKhata();
-  const name = useBooks((state) => state.contact.get(original.contactId ?? '')?.name);
+  const name = useContactName(original.contactId);
   const { control, handleSubmit, formState } = useSchemaForm(reversalFormSchema, { note: '' });
   const close = useCloseGuard(formState.isDirty, onClose);
 

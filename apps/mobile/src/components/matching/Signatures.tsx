@@ -2,7 +2,7 @@ import type { Dealing } from '@jorakhata/domain/documents/document';
 import type { ProposalEvent } from '@jorakhata/domain/trade/proposal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBooks } from '@/hooks/useBooks';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
@@ -16,7 +16,7 @@ export function Signatures({ dealing }: { dealing: Dealing }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const name = useBooks((state) => state.contact.get(dealing.contactId ?? '')?.name);
+  const name = useContactName(dealing.contactId);
   const { terms, history } = useStored('proposal', dealing.id) ?? {};
   const isOwn = dealing.recordedBy === 'me';
 

@@ -4,7 +4,7 @@ import { type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useBooks } from '@/hooks/useBooks';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import type { TwinAnswer } from '@/services/matching/twins';
@@ -26,7 +26,7 @@ export function TwinChoice({ own, theirs, onAnswer }: TwinChoiceProps): ReactNod
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const name = useBooks((state) => state.contact.get(theirs.contactId)?.name);
+  const name = useContactName(theirs.contactId);
 
   const survivor = own.status === 'accepted' ? own : theirs;
   const pageOf = (heading: string, { terms, role, status }: Written): FacingPage => ({

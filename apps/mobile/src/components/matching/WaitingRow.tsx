@@ -5,10 +5,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { queuedActionOn } from '@/database/selectors';
-import { useBooks } from '@/hooks/useBooks';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useIsQueued } from '@/hooks/useIsQueued';
 import { balanceLabel, directionLabel } from '../ledger/wording';
 import { IconTile } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
@@ -27,8 +27,8 @@ export function WaitingRow({
   const navigation = useNavigation();
   const format = useFormat();
   const isNarrow = useIsNarrow();
-  const name = useBooks((state) => state.contact.get(proposal.contactId)?.name);
-  const isUnsent = useBooks((state) => queuedActionOn(state, proposal.id) !== undefined);
+  const name = useContactName(proposal.contactId);
+  const isUnsent = useIsQueued(proposal.id);
   const isMyTurn = needsMyAnswer(proposal) && !isUnsent;
   const turn = isMyTurn ? t('matching.waitingForYou') : t('matching.waitingFor', { name });
   const tile = isMyTurn ? (

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { profileOf } from '@/database/selectors';
-import { useExportBooks } from '@/hooks/export/useExportBooks';
 import { useBooks } from '@/hooks/useBooks';
+import { useShareWorkbook } from '@/hooks/useShareWorkbook';
 import { useKhata } from '@/providers/contexts';
+import { exportBooks } from '@/services/export/exports';
 import { publishCatalog } from '@/services/trade/publishing';
 import { Card, Section } from '../ui/Card';
 import { Toggle } from '../ui/Toggle';
@@ -14,7 +15,7 @@ export function BooksSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const khata = useKhata();
-  const exportBooks = useExportBooks();
+  const shareBooks = useShareWorkbook(exportBooks);
   const isPublished = useBooks((state) => profileOf(state)?.catalogPublished === true);
 
   async function publish(isOn: boolean): Promise<void> {
@@ -48,7 +49,7 @@ export function BooksSection(): ReactNode {
           icon="download-outline"
           label={t('settings.export')}
           hint={t('settings.exportHint')}
-          onPress={exportBooks}
+          onPress={shareBooks}
         />
       </Card>
     </Section>

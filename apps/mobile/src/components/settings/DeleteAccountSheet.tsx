@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useExportBooks } from '@/hooks/export/useExportBooks';
 import { toast } from '@/hooks/toast';
+import { useShareWorkbook } from '@/hooks/useShareWorkbook';
 import { useAccount } from '@/providers/contexts';
+import { exportBooks } from '@/services/export/exports';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
@@ -12,7 +13,7 @@ import { Toggle } from '../ui/Toggle';
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const exportBooks = useExportBooks();
+  const shareBooks = useShareWorkbook(exportBooks);
   const [isSure, setSure] = useState(false);
 
   async function remove(): Promise<void> {
@@ -33,7 +34,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
         look="outline"
         icon="download-outline"
         label={t('settings.exportFirst')}
-        onPress={exportBooks}
+        onPress={shareBooks}
       />
       <Card>
         <Toggle

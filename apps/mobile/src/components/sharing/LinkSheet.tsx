@@ -2,10 +2,11 @@ import { linkAddress, type StatementLink } from '@jorakhata/domain/statements/st
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { balanceOf, ownName, queuedActionOn } from '@/database/selectors';
+import { balanceOf, ownName } from '@/database/selectors';
 import { toast } from '@/hooks/toast';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsQueued } from '@/hooks/useIsQueued';
 import { dotted } from '@/language/dotted';
 import { useConfirm, useKhata } from '@/providers/contexts';
 import { revokeLinks } from '@/services/sharing/links';
@@ -31,7 +32,7 @@ export function LinkSheet({ link, isReminder, onClose }: LinkSheetProps): ReactN
   const contact = useBooks((state) => state.contact.get(contactId));
   const amount = useFormat().money(useBooks((state) => balanceOf(state, contactId)));
   const isOffline = useStore(khata.sync.status, ({ connection }) => connection === 'offline');
-  const isQueued = useBooks((state) => queuedActionOn(state, link.id) !== undefined);
+  const isQueued = useIsQueued(link.id);
   const page = documentId ? 'receipt' : 'statement';
   const message = isReminder ? 'reminder' : page;
 

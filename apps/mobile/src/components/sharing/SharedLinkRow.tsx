@@ -1,7 +1,7 @@
 import { type Day, dayOf } from '@jorakhata/domain/calendar/day';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBooks } from '@/hooks/useBooks';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
 import type { SharedLink } from '@/services/sharing/links';
@@ -18,7 +18,7 @@ export function SharedLinkRow({ link, receipt, today, onPress }: SharedLinkRowPr
   const { contactId = '', documentId, createdAt, revoked, unsent } = link;
   const { t } = useTranslation();
   const format = useFormat();
-  const name = useBooks((state) => state.contact.get(contactId)?.name);
+  const name = useContactName(contactId);
   const what = dotted(
     t(documentId ? 'sharing.receipt' : 'sharing.statement'),
     receipt && 'totalPaisa' in receipt && format.money(receipt.totalPaisa),

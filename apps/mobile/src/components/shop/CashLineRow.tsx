@@ -1,7 +1,7 @@
 import { isBill, isDealing } from '@jorakhata/domain/documents/document';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBooks } from '@/hooks/useBooks';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { dotted } from '@/language/dotted';
@@ -15,8 +15,7 @@ export function CashLineRow({ line }: { line: CashLine }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpenDocument();
-  const contactId = isDealing(document) ? document.contactId : undefined;
-  const name = useBooks((state) => contactId && state.contact.get(contactId)?.name);
+  const name = useContactName(isDealing(document) ? document.contactId : undefined);
   return (
     <Row
       title={dotted(cashPurpose(t, document), name)}

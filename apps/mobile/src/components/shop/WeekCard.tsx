@@ -4,9 +4,8 @@ import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/shallow';
 import { totalsOn } from '@/database/selectors';
-import { useBooks } from '@/hooks/useBooks';
+import { useBooks, useSlices } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
 import { DAYS_BEFORE } from '@/services/counter/late-costs';
@@ -22,7 +21,7 @@ export function WeekCard({ today }: { today: Day }): ReactNode {
   const dayAt = (index: number): Day => shiftDay(today, index - DAYS_BEFORE);
   const days = Array.from({ length: DAYS_BEFORE + 1 }, (_, index) => dayAt(index));
   const chosenDay = dayAt(chosen);
-  const week = useBooks(useShallow((state) => days.map((day) => totalsOn(state, day))));
+  const week = useSlices((state) => days.map((day) => totalsOn(state, day)));
   const totals = useBooks((state) => totalsOn(state, chosenDay));
   return (
     <Panel>

@@ -2,8 +2,7 @@ import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import { needsMyAnswer, type Proposal } from '@jorakhata/domain/trade/proposal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { queuedActionOn } from '@/database/selectors';
-import { useBooks } from '@/hooks/useBooks';
+import { useIsQueued } from '@/hooks/useIsQueued';
 import { Pill } from '../ui/Pill';
 
 const LOOKS = {
@@ -21,7 +20,7 @@ const LOOKS = {
 
 export function StatusPill({ proposal }: { proposal: Proposal }): ReactNode {
   const { t } = useTranslation();
-  const isQueued = useBooks((state) => queuedActionOn(state, proposal.id) !== undefined);
+  const isQueued = useIsQueued(proposal.id);
   const unsent = proposal.role === 'author' ? 'queued' : 'answerQueued';
   const standing = isQueued && isOpen(proposal) ? unsent : standingOf(proposal);
   return <Pill {...LOOKS[standing]} label={t(`trade.status.${standing}`)} />;

@@ -1,7 +1,6 @@
 import { type Day, dayOf } from '@jorakhata/domain/calendar/day';
 import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
 import type { Paisa } from '@jorakhata/domain/money/amount';
-import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { compareText } from '@jorakhata/domain/text/order';
 import { formatPhone } from '@jorakhata/domain/text/phone';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
@@ -63,16 +62,4 @@ export function useContactList(
         : (!archived || query !== '') && (filter === 'all' || filter === type);
     return sorted.filter(({ contact, searchKey }) => isShown(contact) && matches(searchKey));
   }, [sorted, query, filter]);
-}
-
-/** Archived contacts count too: putting someone away does not settle what they owe. */
-export function useDueTotals(): { getPaisa: Paisa; givePaisa: Paisa } {
-  const balances = useBooks((state) => state.balances);
-  return useMemo(
-    () => ({
-      getPaisa: sumOf(balances.values(), ({ balancePaisa }) => Math.max(balancePaisa, 0)),
-      givePaisa: sumOf(balances.values(), ({ balancePaisa }) => Math.max(-balancePaisa, 0)),
-    }),
-    [balances],
-  );
 }

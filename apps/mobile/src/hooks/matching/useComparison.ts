@@ -2,7 +2,7 @@ import type { Comparison } from '@jorakhata/domain/matching/earlier-entries';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useKhata } from '@/providers/contexts';
-import { isExpected } from '@/services/explain';
+import { reportUnexpected } from '@/services/explain';
 import { compareEarlierEntries } from '@/services/matching/starting-balance';
 import { useBooks } from '../useBooks';
 
@@ -19,7 +19,7 @@ export function useComparison(linkId: string): Comparison | 'loading' | 'unavail
     compareEarlierEntries(khata, linkId).then(
       (fetched) => isCurrent && setComparison(fetched),
       (error: unknown) => {
-        if (!isExpected(error)) khata.device.crashes.report(error);
+        reportUnexpected(khata.device.crashes, error);
         setFailed(true);
       },
     );

@@ -5,6 +5,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LedgerLine, ledgerOf } from '@/database/history';
 import { ownFigures } from '@/services/matching/checks';
+import { runsBy } from '@/services/runs';
 import { useBooks } from '../useBooks';
 import { useFormat } from '../useFormat';
 import { usePagedHistory } from '../useHistory';
@@ -37,23 +38,12 @@ export function useLedgerSections(contactId: string, link: Link | undefined): Le
     outlookPaisa === 0
       ? t('matching.ifAcceptedSettled')
       : t(outlookPaisa > 0 ? 'matching.ifAcceptedGet' : 'matching.ifAcceptedGive', { amount });
-  const runs = runsOf(items, link).map((run) => ({
+  // Lines stay in date order, so that the running balance can be followed down the page.
+  const runs = runsBy(items, (line) => partOf(line, link)).map((run) => ({
     ...run,
-    title: t(`matching.part.${run.part}`),
+    title: t(`matching.part.${run.key}`),
   }));
   return { sections: [{ title: outlook, items: waiting }, ...runs], loadMore };
-}
-
-/** Lines stay in date order, so that the running balance can be followed down the page. */
-function runsOf(lines: LedgerLine[], link: Link): { part: Part; items: LedgerLine[] }[] {
-  const runs: { part: Part; items: LedgerLine[] }[] = [];
-  for (const line of lines) {
-    const part = partOf(line, link);
-    const last = runs.at(-1);
-    if (last?.part === part) last.items.push(line);
-    else runs.push({ part, items: [line] });
-  }
-  return runs;
 }
 
 function partOf({ linkId, linkState }: LedgerLine, link: Link): Part {

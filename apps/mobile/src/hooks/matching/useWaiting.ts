@@ -1,6 +1,6 @@
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { useMemo } from 'react';
-import { allWaiting } from '@/services/matching/waiting';
+import { allWaiting } from '@/services/trade/waiting';
 import { useHistory } from '../useHistory';
 
 /** What waits for an answer between the user and one contact, newest first. */

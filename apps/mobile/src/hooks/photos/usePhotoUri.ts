@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useKhata } from '@/providers/contexts';
-import { isExpected } from '@/services/explain';
+import { reportUnexpected } from '@/services/explain';
 import { fetchPhoto } from '@/services/photos/fetch-photo';
 import { backOffMs, pause } from '@/services/sync/back-off';
 
@@ -17,10 +17,9 @@ export function usePhotoUri(photoId: string | undefined): { uri?: string; isMiss
 
     async function load(id: string): Promise<void> {
       for (let failures = 1; !signal.aborted; failures++) {
-        const uri = await fetchPhoto(khata, id, signal).catch((error: unknown) => {
-          if (!isExpected(error)) khata.device.crashes.report(error);
-          return undefined;
-        });
+        const uri = await fetchPhoto(khata, id, signal).catch((error: unknown) =>
+          reportUnexpected(khata.device.crashes, error),
+        );
         if (!signal.aborted) setFound({ photoId: id, uri });
         if (uri) return;
         await pause(backOffMs(failures), signal);

@@ -3,34 +3,20 @@ import type { Expense } from '@jorakhata/domain/documents/cash';
 import type { BookDocument } from '@jorakhata/domain/documents/document';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
-import { useMemo } from 'react';
 import type { Books } from '@/database/books';
 import { daybookOf } from '@/database/history';
+import { type Run, runsBy } from '@/services/runs';
 import { useBooks } from '../useBooks';
 import { usePagedHistory } from '../useHistory';
-
-interface ExpenseDay {
-  day: Day;
-  items: Expense[];
-}
 
 function readExpenses(books: Books, limit: number): Promise<BookDocument[]> {
   return daybookOf(books, 'expenses', { limit });
 }
 
-function byDay(documents: readonly BookDocument[]): ExpenseDay[] {
-  const days: ExpenseDay[] = [];
-  for (const expense of documents.filter((document) => document.kind === 'expense')) {
-    const last = days.at(-1);
-    if (last?.day === expense.date) last.items.push(expense);
-    else days.push({ day: expense.date, items: [expense] });
-  }
-  return days;
-}
-
-export function useExpenses(): { days: ExpenseDay[] | undefined; loadMore: () => void } {
+export function useExpenses(): { days: Run<Day, Expense>[] | undefined; loadMore: () => void } {
   const { items, loadMore } = usePagedHistory(readExpenses);
-  return { days: useMemo(() => items && byDay(items), [items]), loadMore };
+  const expenses = items?.filter((document) => document.kind === 'expense');
+  return { days: expenses && runsBy(expenses, ({ date }) => date), loadMore };
 }
 
 /** More than a month of days is always in memory. */

@@ -7,7 +7,7 @@ import {
   type ShelfSummary,
   summaryOf,
 } from '@/services/stock/product-list';
-import { useShelf } from './useShelf';
+import { useDeferredShelf } from './useDeferredShelf';
 
 /** `products` is undefined until they are loaded. */
 export function useProductList(
@@ -15,7 +15,7 @@ export function useProductList(
   filter: ProductFilter,
   order: ProductOrder,
 ): { products: Product[] | undefined; summary: ShelfSummary } {
-  const { product, stock, isShelfLoaded } = useShelf();
+  const { product, stock, isShelfLoaded } = useDeferredShelf();
   const summary = useMemo(() => summaryOf({ product, stock }), [product, stock]);
   const products = useMemo(
     () => (isShelfLoaded ? listProducts({ product, stock }, query, filter, order) : undefined),

@@ -2,9 +2,9 @@ import { categoriesOf } from '@jorakhata/domain/stock/categories';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { filterOf } from '@/services/stock/product-list';
+import { chipOf, inCategory } from '@/services/stock/category-filter';
 import { searchProducts } from '@/services/stock/product-search';
-import { useShelf } from './useShelf';
+import { useDeferredShelf } from './useDeferredShelf';
 
 interface TallyList {
   shown: Product[] | undefined;
@@ -20,24 +20,24 @@ export function useTallyList(
 ): TallyList {
   const { t } = useTranslation();
   const query = useDeferredValue(typed);
-  const { product: products, isShelfLoaded: isLoaded } = useShelf();
+  const { product: products, isShelfLoaded: isLoaded } = useDeferredShelf();
   const all = useMemo(() => (isLoaded ? searchProducts(products, '') : []), [isLoaded, products]);
   const categories = useMemo(() => categoriesOf(all), [all]);
 
   const shown = useMemo(() => {
     if (!counted || !isLoaded) return undefined;
-    const chosen = categories.find((category) => filterOf(category) === filter);
-    return searchProducts(products, query).filter(({ id, category = '' }) => {
-      if (chosen) return chosen.spellings.includes(category);
-      return filter === 'all' || counted.has(id) === (filter === 'counted');
-    });
+    const found = searchProducts(products, query);
+    if (filter === 'all') return found;
+    if (filter !== 'left' && filter !== 'counted')
+      return found.filter(inCategory(categories, filter));
+    return found.filter(({ id }) => counted.has(id) === (filter === 'counted'));
   }, [products, isLoaded, categories, query, filter, counted]);
 
   const filters = [
     { value: 'all', label: t('kit.all') },
     { value: 'left', label: t('stock.take.left') },
     { value: 'counted', label: t('stock.take.counted') },
-    ...categories.map((category) => ({ value: filterOf(category), label: category.name })),
+    ...categories.map(chipOf),
   ];
   return { shown, total: all.length, filters };
 }

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { activeLinkOf } from '@/database/selectors';
 import { useKhata } from '@/providers/contexts';
-import { isExpected } from '@/services/explain';
+import { reportUnexpected } from '@/services/explain';
 import { cachedCatalog, fetchCatalog } from '@/services/trade/catalogs';
 import { useBooks } from '../useBooks';
 
@@ -40,7 +40,7 @@ export function useCatalog(contactId: string): Fetching {
     fetchCatalog(khata, contactId, cached ?? undefined).then(
       (catalog) => isCurrent && setFetched(catalog),
       (error) => {
-        if (!isExpected(error)) khata.device.crashes.report(error);
+        reportUnexpected(khata.device.crashes, error);
         if (isCurrent) setFailure(error);
       },
     );

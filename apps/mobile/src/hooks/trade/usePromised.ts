@@ -1,14 +1,10 @@
 import { useMemo } from 'react';
 import { type Promised, promisedInQueue } from '@/services/trade/inspection';
-import { useBooks } from '../useBooks';
+import { usePending } from './usePending';
 import { useShelves } from './useShelves';
 
 export function usePromised(): Promised {
   const shelves = useShelves();
-  const openProposals = useBooks((state) => state.openProposals);
-  const requests = useBooks((state) => state.requests);
-  return useMemo(
-    () => promisedInQueue(shelves, { openProposals, requests }),
-    [shelves, openProposals, requests],
-  );
+  const pending = usePending();
+  return useMemo(() => promisedInQueue(shelves, pending), [shelves, pending]);
 }

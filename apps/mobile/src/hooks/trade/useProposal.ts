@@ -1,34 +1,8 @@
-import type { BookDocument } from '@jorakhata/domain/documents/document';
-import type { Corrected } from '@jorakhata/domain/matching/corrections';
-import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { useCallback } from 'react';
-import type { Books } from '@/database/books';
-import { correctionsOf } from '@/database/history';
-import { proposalsAsShown } from '@/services/trade/inbox';
+import { type ProposalFile, readProposalFile } from '@/services/trade/proposal-file';
 import { useHistory } from '../useHistory';
-
-export interface ProposalFile {
-  proposal: Proposal;
-  /** The user's own document for it, which a receiver has only after accepting. */
-  own?: BookDocument;
-  corrected?: Corrected;
-}
 
 /** Undefined while loading, and null when the books have no such proposal. */
 export function useProposal(id: string | undefined): ProposalFile | null | undefined {
-  return useHistory(useCallback(async (books) => (id ? readFile(books, id) : null), [id]));
-}
-
-async function readFile(books: Books, id: string): Promise<ProposalFile | null> {
-  const [proposal] = await proposalsAsShown(books, [id]);
-  if (!proposal) return null;
-  const own = await books.read.get('document', id);
-  const originalId = 'correctsId' in proposal.terms ? proposal.terms.correctsId : undefined;
-  if (!originalId) return { proposal, own };
-  const original = await books.read.get('document', originalId);
-  return {
-    proposal,
-    own,
-    corrected: { original, corrections: await correctionsOf(books, originalId) },
-  };
+  return useHistory(useCallback(async (books) => (id ? readProposalFile(books, id) : null), [id]));
 }

@@ -1,11 +1,7 @@
-import { useMemo } from 'react';
 import type { Shelves } from '@/services/trade/inspection';
-import { useBooks } from '../useBooks';
+import { useSlices } from '../useBooks';
 
 /** The user's products, their stock, and how partners' goods map to them. */
 export function useShelves(): Shelves {
-  const product = useBooks((state) => state.product);
-  const stock = useBooks((state) => state.stock);
-  const mapping = useBooks((state) => state.mapping);
-  return useMemo(() => ({ product, stock, mapping }), [product, stock, mapping]);
+  return useSlices(({ product, stock, mapping }) => ({ product, stock, mapping }));
 }

@@ -6,6 +6,7 @@ import { openInvitations } from '@/services/trade/invitations';
 import { useBooks } from '../useBooks';
 import { useHistory, usePagedHistory } from '../useHistory';
 import { useAwaitingMe } from './useAwaitingMe';
+import { usePending } from './usePending';
 
 export const TRAYS = ['forYou', 'sent', 'done'] as const;
 export type TrayName = (typeof TRAYS)[number];
@@ -19,15 +20,9 @@ interface Tray {
 
 /** The inbox's three trays. What is done is read only while it is shown. */
 export function useTrays(shown: TrayName): Record<TrayName, Tray> {
-  const openProposals = useBooks((state) => state.openProposals);
-  const requests = useBooks((state) => state.requests);
+  const pending = usePending();
   const link = useBooks((state) => state.link);
-  const sent = useHistory(
-    useCallback(
-      (books) => awaitingOthers(books, { openProposals, requests }),
-      [openProposals, requests],
-    ),
-  );
+  const sent = useHistory(useCallback((books) => awaitingOthers(books, pending), [pending]));
   const isDoneShown = shown === 'done';
   const { items, loadMore } = usePagedHistory(
     useCallback(

@@ -20,8 +20,8 @@ import {
   type ContactFilter,
   type ContactOrder,
   useContactList,
-  useDueTotals,
 } from '@/hooks/ledger/useContactList';
+import { useDueTotals } from '@/hooks/ledger/useDueTotals';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';

@@ -11,7 +11,7 @@ import { AttachedPhoto } from '@/components/photos/AttachedPhoto';
 import { Card } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Row';
 import { rowOf } from '@/database/indexes/ledger';
-import { useBooks } from '@/hooks/useBooks';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 
@@ -23,7 +23,7 @@ export function AgreedRecordScreen({
   const format = useFormat();
   const stored = useStored('document', route.params.documentId);
   const record = stored?.kind === 'entry' || stored?.kind === 'reversal' ? stored : undefined;
-  const name = useBooks((state) => state.contact.get(record?.contactId ?? '')?.name ?? '');
+  const name = useContactName(record?.contactId) ?? '';
   if (!record) return <Missing title={t('ledger.kind.entry')} isLoading={stored === undefined} />;
 
   const { note, reference, photoId, ...row } = rowOf(record);

@@ -56,7 +56,7 @@ export function ExpensesScreen(): ReactNode {
       }
     >
       <CardList
-        sections={days?.map(({ day, items }) => ({ title: format.day(day, today), items }))}
+        sections={days?.map(({ key, items }) => ({ title: format.day(key, today), items }))}
         keyOf={({ id }) => id}
         renderItem={({ id, category, note, amountPaisa, mode }) => (
           <Row

@@ -12,6 +12,7 @@ import { Screen } from '@/components/layout/Screen';
 import { CatalogPage } from '@/components/trade/catalog/CatalogPage';
 import { Placeholder, Spinner } from '@/components/ui/Placeholder';
 import { activeLinkOf } from '@/database/selectors';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { useCatalog } from '@/hooks/trade/useCatalog';
 import { useProposal } from '@/hooks/trade/useProposal';
 import { useBooks } from '@/hooks/useBooks';
@@ -35,7 +36,7 @@ export function CatalogScreen({ route }: Props): ReactNode {
   const { t } = useTranslation();
   const khata = useKhata();
   const navigation = useNavigation();
-  const name = useBooks((state) => state.contact.get(contactId)?.name ?? '');
+  const name = useContactName(contactId) ?? '';
   const link = useBooks((state) => activeLinkOf(state, contactId));
   const isShelfLoaded = useBooks((state) => state.isShelfLoaded);
   const { catalog, failure, retry } = useCatalog(contactId);

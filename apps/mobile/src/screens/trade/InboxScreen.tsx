@@ -1,4 +1,4 @@
-import { type Day, dayOf } from '@jorakhata/domain/calendar/day';
+import { dayOf } from '@jorakhata/domain/calendar/day';
 import type { Link } from '@jorakhata/domain/trade/link';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { useNavigation } from '@react-navigation/native';
@@ -20,6 +20,7 @@ import { type TrayName, TRAYS, useTrays } from '@/hooks/trade/useTrays';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { runsBy } from '@/services/runs';
 import { batchable } from '@/services/trade/batch';
 
 export function InboxScreen(): ReactNode {
@@ -46,8 +47,9 @@ export function InboxScreen(): ReactNode {
     label:
       t(`trade.inbox.tray.${value}`) + (counts[value] ? ` ${format.digits(counts[value])}` : ''),
   }));
-  const sections = proposals && [
-    ...byDay(proposals).map(([day, items]) => ({ title: format.day(day, today), items })),
+  const days = proposals && runsBy(proposals, ({ updatedAt }) => dayOf(updatedAt));
+  const sections = days && [
+    ...days.map(({ key, items }) => ({ title: format.day(key, today), items })),
     { title: t('trade.inbox.invitations'), items: invitations },
   ];
   const hasSeveral = shown === 'forYou' && twins && batchable(proposals ?? [], twins).length > 1;
@@ -113,15 +115,4 @@ export function InboxScreen(): ReactNode {
       />
     </Screen>
   );
-}
-
-function byDay(newestFirst: readonly Proposal[]): [Day, Proposal[]][] {
-  const days: [Day, Proposal[]][] = [];
-  for (const proposal of newestFirst) {
-    const day = dayOf(proposal.updatedAt);
-    const last = days.at(-1);
-    if (last?.[0] === day) last[1].push(proposal);
-    else days.push([day, [proposal]]);
-  }
-  return days;
 }

@@ -12,6 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { useShelves } from '@/hooks/trade/useShelves';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
@@ -23,7 +24,7 @@ export function MappingsScreen({ route }: StaticScreenProps<{ contactId: string 
   const { t } = useTranslation();
   const format = useFormat();
   const khata = useKhata();
-  const name = useBooks((state) => state.contact.get(contactId)?.name);
+  const name = useContactName(contactId);
   const isLoaded = useBooks((state) => state.isShelfLoaded);
   const { products, mappings } = ownGoodsOf(useShelves(), contactId);
   const [open, setOpen] = useState<Mapping>();

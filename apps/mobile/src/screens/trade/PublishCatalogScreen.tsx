@@ -1,12 +1,12 @@
-import type { Product } from '@jorakhata/domain/stock/product';
+import { categoriesOf } from '@jorakhata/domain/stock/categories';
 import { offersOf } from '@jorakhata/domain/trade/catalog';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { NoProducts } from '@/components/stock/NoProducts';
+import { BulkButtons } from '@/components/trade/catalog/BulkButtons';
 import { offerText } from '@/components/trade/wording';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -19,11 +19,11 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
 import { useKhata } from '@/providers/contexts';
+import { type CategoryFilter, chipOf, inCategory } from '@/services/stock/category-filter';
 import { searchProducts } from '@/services/stock/product-search';
 import { publishCatalog, publishProducts } from '@/services/trade/publishing';
-import { categoriesIn } from '@/services/trade/storefront';
 
-type Filter = 'all' | 'in' | 'out' | `of ${string}`;
+type Filter = 'all' | 'in' | 'out' | CategoryFilter;
 
 export function PublishCatalogScreen(): ReactNode {
   const { t } = useTranslation();
@@ -37,14 +37,17 @@ export function PublishCatalogScreen(): ReactNode {
   const [filter, setFilter] = useState<Filter>('all');
 
   const all = searchProducts(products, '');
-  const items = searchProducts(products, useDeferredValue(query)).filter((product) =>
-    passes(product, filter),
+  const categories = categoriesOf(all);
+  const isInCategory = inCategory(categories, filter);
+  const items = searchProducts(products, useDeferredValue(query)).filter(
+    (product) =>
+      filter === 'all' || filter === (product.published ? 'in' : 'out') || isInCategory(product),
   );
   const options: { value: Filter; label: string }[] = [
     { value: 'all', label: t('kit.all') },
     { value: 'in', label: t('trade.publish.in') },
     { value: 'out', label: t('trade.publish.out') },
-    ...categoriesIn(all).map((label) => ({ value: `of ${label}` as const, label })),
+    ...categories.map(chipOf),
   ];
 
   return (
@@ -110,35 +113,4 @@ export function PublishCatalogScreen(): ReactNode {
       />
     </Screen>
   );
-}
-
-/** Adds or removes all that the search and the filter have left in the list. */
-function BulkButtons({ products }: { products: readonly Product[] }): ReactNode {
-  const { t } = useTranslation();
-  const khata = useKhata();
-  return (
-    <View className="flex-row gap-2">
-      {[true, false].map((isIn) => {
-        const ids = products.filter(({ published }) => published !== isIn).map(({ id }) => id);
-        return (
-          ids.length > 0 && (
-            <Button
-              key={String(isIn)}
-              look={isIn ? 'tinted' : 'outline'}
-              shape="compact"
-              className="flex-1"
-              label={t(isIn ? 'trade.publish.addAll' : 'trade.publish.removeAll', {
-                count: ids.length,
-              })}
-              onPress={() => publishProducts(khata, ids, isIn)}
-            />
-          )
-        );
-      })}
-    </View>
-  );
-}
-
-function passes({ published, category }: Product, filter: Filter): boolean {
-  return ['all', published ? 'in' : 'out', category && `of ${category}`].includes(filter);
 }

@@ -8,6 +8,7 @@ import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
 import type { Books } from '@/database/books';
 import { documentsById } from '@/database/history';
 import { idAfterDay } from '@/database/tables';
+import { runsBy } from '../runs';
 
 /** What has a receipt: a bill or a return. */
 export type Slip = (Bill | GoodsReturn) & { unsent?: object };
@@ -76,11 +77,14 @@ function slipMatcher(books: Books, query: string): (slip: Slip) => boolean {
 }
 
 async function byDay(books: Books, slips: readonly Slip[]): Promise<BillDays['days']> {
-  const days = [...new Set(slips.map(({ date }) => date))];
-  const totals = await books.read.getMany('totals', days);
-  return days.map((day, index) => ({
-    day,
-    totals: totals[index] ?? NO_TOTALS,
-    slips: slips.filter(({ date }) => date === day),
+  const days = runsBy(slips, ({ date }) => date);
+  const totals = await books.read.getMany(
+    'totals',
+    days.map(({ key }) => key),
+  );
+  return days.map(({ key, items }, at) => ({
+    day: key,
+    totals: totals[at] ?? NO_TOTALS,
+    slips: items,
   }));
 }

@@ -1,11 +1,9 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
-import { isBill, isLinked, isReturn } from '@jorakhata/domain/documents/document';
+import { isBill, isReturn } from '@jorakhata/domain/documents/document';
 import type { GoodsReturn } from '@jorakhata/domain/documents/goods-return';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Books } from '@/database/books';
 import { correctionsOf } from '@/database/history';
-import { act } from '../action';
-import type { Khata } from '../khata';
 
 export async function findBill(books: Books, id: string): Promise<Bill | undefined> {
   const found = await books.read.get('document', id);
@@ -23,15 +21,4 @@ export async function requireEditable(books: Books, billId: string): Promise<Bil
   const returns = await returnsOf(books, billId);
   if (returns.length > 0) throw new Refusal('alreadyCorrected', 'The bill has returns');
   return { ...bill, deleted: false };
-}
-
-/** Voids a bill or a return. A bill's returns go with it, or they would refund what was never sold. */
-export function voidWithReturns(khata: Khata, id: string): Promise<void> {
-  return act(khata, async (action) => {
-    const voided = await action.draft.get('document', id);
-    if (!voided) throw new Refusal('notFound', 'No such document');
-    const returns = await returnsOf(khata.books, id);
-    if (returns.some(isLinked)) throw new Refusal('alreadyCorrected', 'A return of it is shared');
-    for (const each of [...returns, voided]) await action.saveDocument({ ...each, deleted: true });
-  });
 }

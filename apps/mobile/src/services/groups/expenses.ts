@@ -24,8 +24,7 @@ export function restoreLostCopy(khata: Khata, copy: GroupExpense): Promise<void>
 
 async function save({ action, queue }: GroupEditing, input: ExpenseInput): Promise<void> {
   const held = await action.draft.get('groupExpense', input.id);
-  const updatedAt = Math.max(action.khata.clock.now(), (held?.updatedAt ?? 0) + 1);
-  const expense = groupExpenseSchema.parse({ ...input, updatedAt });
+  const expense = groupExpenseSchema.parse({ ...input, updatedAt: action.editTime(held) });
   const { deviceId } = action.state.position;
   const baseVersion = input.version ?? held?.version ?? 0;
   await queue(

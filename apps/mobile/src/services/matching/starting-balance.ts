@@ -4,7 +4,7 @@ import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { startingBalanceSchema } from '@jorakhata/domain/trade/answers';
 import { act } from '../action';
 import type { Khata } from '../khata';
-import { expectedProposal } from './waiting';
+import { expectedProposal } from '../trade/waiting';
 
 /** Both books from before the link. The partner's is only on the server, so this needs a connection. */
 export async function compareEarlierEntries(khata: Khata, linkId: string): Promise<Comparison> {

@@ -1,7 +1,7 @@
 import { dayOf } from '@jorakhata/domain/calendar/day';
 import { figuresAgree } from '@jorakhata/domain/matching/check';
 import type { Unsubscribe } from '@/device/device';
-import { isExpected } from '../explain';
+import { reportUnexpected } from '../explain';
 import type { Khata } from '../khata';
 import { activeLinkIds, checkMatches, isSettled, ownFigures } from './checks';
 
@@ -47,7 +47,7 @@ export async function checkQuietly(
       crashes.report(new Error('A linked ledger differed from the server’s, and was repaired'));
     }
   } catch (error) {
-    if (!isExpected(error)) crashes.report(error);
+    reportUnexpected(crashes, error);
   }
 }
 

@@ -13,6 +13,7 @@ import type { BooksState } from '@/database/state';
 import type { Notifier } from '@/device/device';
 import { translatorFor } from '@/language/i18n';
 import type { Khata } from '../khata';
+import { notificationText } from '../notification-text';
 import type { Preferences } from '../preferences';
 
 const ID_PREFIX = 'collection/';
@@ -21,7 +22,7 @@ const ID_PREFIX = 'collection/';
 const MAX_SCHEDULED = 60;
 
 /** All that a notification is made from. */
-interface Alert extends Reminder, Pick<Preferences, 'language' | 'lockEnabled'> {
+interface Alert extends Reminder, Preferences {
   name: string;
   balancePaisa: Paisa;
 }
@@ -43,7 +44,7 @@ export const byCollectionDate = oncePerMap((contacts: BooksState['contact']) =>
 
 export function planAlerts({ books, device, preferences }: Khata): AlertPlan {
   const state = books.state.getState();
-  const { language, lockEnabled } = preferences.getState();
+  const chosen = preferences.getState();
   // Notifications fire by the phone's own clock, right or wrong.
   const plan: AlertPlan = { firstDay: nextNotifyDay(device.now()), upcoming: [], dueIds: [] };
 
@@ -54,28 +55,20 @@ export function planAlerts({ books, device, preferences }: Khata): AlertPlan {
     if (!reminder) continue;
     const id = ID_PREFIX + reminder.id;
     if (reminder.dueDate < plan.firstDay) plan.dueIds.push(id);
-    else
-      plan.upcoming.push({
-        ...reminder,
-        id,
-        name: contact.name,
-        balancePaisa,
-        language,
-        lockEnabled,
-      });
+    else plan.upcoming.push({ ...reminder, ...chosen, id, name: contact.name, balancePaisa });
   }
   return plan;
 }
 
 export function scheduleAlert(notifier: Notifier, alert: Alert): Promise<void> {
-  const { id, contactId, dueDate, name, balancePaisa, language, lockEnabled } = alert;
+  const { id, contactId, dueDate, name, balancePaisa, language } = alert;
   const t = translatorFor(language);
-  const amount = formatAmount(balancePaisa, language);
-  // Anyone can read a notification, so behind the lock it gives no name or amount.
-  const [title, body] = lockEnabled
-    ? [t('sharing.lockedAlertTitle'), t('sharing.lockedAlertBody')]
-    : [t('sharing.alertTitle', { name }), t('sharing.alertBody', { amount })];
-  return notifier.schedule(id, notifyTimeOn(dueDate), title, body, `contact/${contactId}`);
+  const text = notificationText(alert, {
+    title: t('sharing.alertTitle', { name }),
+    body: t('sharing.alertBody', { amount: formatAmount(balancePaisa, language) }),
+    lockedTitle: t('sharing.lockedAlertTitle'),
+  });
+  return notifier.schedule(id, notifyTimeOn(dueDate), ...text, `contact/${contactId}`);
 }
 
 export async function cancelAlerts(

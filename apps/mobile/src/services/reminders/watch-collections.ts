@@ -5,7 +5,7 @@ import { balanceOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import { TableMap } from '@/database/table-map';
 import type { Unsubscribe } from '@/device/device';
-import { isExpected } from '../explain';
+import { reportUnexpected } from '../explain';
 import type { Khata } from '../khata';
 import { cancelAlerts, planAlerts, scheduleAlert } from './alerts';
 import { clearSettledDates } from './settled-dates';
@@ -42,7 +42,7 @@ export function watchCollections(khata: Khata): Unsubscribe {
     if (inTurn.pendingCount > 0) return;
     inTurn(reconcile).catch((error: unknown) => {
       given = undefined;
-      if (!isExpected(error)) crashes.report(error);
+      reportUnexpected(crashes, error);
     });
   }
 

@@ -4,6 +4,7 @@ import type { BooksState } from '@/database/state';
 import { formatFor } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
 import type { Khata } from '../khata';
+import { notificationText } from '../notification-text';
 
 const MOST_NAMED = 5;
 
@@ -17,13 +18,13 @@ export async function announceLowStock(
   const [product] = crossed;
   if (!product || !(await notifier.requestPermission())) return;
 
-  const { language, lockEnabled } = khata.preferences.getState();
-  const t = translatorFor(language);
+  const chosen = khata.preferences.getState();
+  const t = translatorFor(chosen.language);
+  const lockedTitle = t('stock.status.low');
+  const path = crossed.length > 1 ? 'reorder' : `product/${product.id}`;
   const notify = (title: string, body: string): Promise<void> =>
-    notifier.notifyNow(title, body, crossed.length > 1 ? 'reorder' : `product/${product.id}`);
+    notifier.notifyNow(...notificationText(chosen, { title, body, lockedTitle }), path);
 
-  // Anyone can read a notification, so behind the lock it gives no name or figure.
-  if (lockEnabled) return notify(t('stock.status.low'), t('sharing.lockedAlertBody'));
   if (crossed.length > 1) {
     const names = crossed.slice(0, MOST_NAMED).map(({ name }) => name);
     return notify(
@@ -33,7 +34,7 @@ export async function announceLowStock(
   }
 
   const { stockQty } = levelOf(state, product.id);
-  const qty = formatFor(language).quantity(stockQty, product.unit);
+  const qty = formatFor(chosen.language).quantity(stockQty, product.unit);
   return notify(
     t('stock.alert.one', { name: product.name }),
     stockQty > 0 ? t('stock.alert.left', { qty }) : t('stock.alert.none'),

@@ -5,13 +5,14 @@ import { NO_STOCK, type StockLevel, stockValueOf } from '@jorakhata/domain/stock
 import type { Product } from '@jorakhata/domain/stock/product';
 import { stockStatusOf } from '@jorakhata/domain/stock/status';
 import type { BooksState } from '@/database/state';
+import { type CategoryFilter, inCategory } from './category-filter';
 import { searchAllProducts } from './product-search';
 
 const STOCK_FILTERS = ['all', 'low', 'out', 'noCost', 'archived'] as const;
 export const PRODUCT_ORDERS = ['name', 'least', 'sold', 'value', 'recent'] as const;
 
 type StockFilter = (typeof STOCK_FILTERS)[number];
-export type ProductFilter = StockFilter | `category:${string}`;
+export type ProductFilter = StockFilter | CategoryFilter;
 export type ProductOrder = (typeof PRODUCT_ORDERS)[number];
 
 type Shelf = Pick<BooksState, 'product' | 'stock'>;
@@ -41,10 +42,6 @@ export interface ShelfSummary {
 
 function measuring<Value>({ stock }: Shelf, measure: Measure<Value>): (product: Product) => Value {
   return (product) => measure(product, stock.get(product.id) ?? NO_STOCK);
-}
-
-export function filterOf({ key }: Category): ProductFilter {
-  return `category:${key}`;
 }
 
 export function summaryOf(shelf: Shelf): ShelfSummary {
@@ -93,6 +90,6 @@ export function listProducts(
 function testFor(filter: ProductFilter, products: readonly Product[]): Measure<boolean> {
   const named = STOCK_FILTERS.find((name) => name === filter);
   if (named) return TESTS[named];
-  const { spellings = [] } = categoriesOf(products).find((each) => filterOf(each) === filter) ?? {};
-  return ({ archived, category = '' }) => !archived && spellings.includes(category);
+  const isIn = inCategory(categoriesOf(products), filter);
+  return (product) => !product.archived && isIn(product);
 }

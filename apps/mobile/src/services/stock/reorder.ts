@@ -9,6 +9,7 @@ import { needsRestocking } from '@jorakhata/domain/stock/status';
 import type { Books } from '@/database/books';
 import { documentsById } from '@/database/history';
 import { levelOf } from '@/database/selectors';
+import { pendingIds } from '../trade/waiting';
 import { searchProducts } from './product-search';
 import { deliveriesOf, paceOf } from './stock-history';
 
@@ -70,9 +71,7 @@ async function lineFor(
 
 /** What is in orders that are queued or wait for an answer, by product. */
 async function orderedQuantities(books: Books): Promise<Map<string, Quantity>> {
-  const { openProposals, requests } = books.state.getState();
-  const queuedIds = [...requests.values()].map(({ subjectId }) => subjectId);
-  const open = await documentsById(books, [...new Set([...openProposals.keys(), ...queuedIds])]);
+  const open = await documentsById(books, [...pendingIds(books.state.getState())]);
 
   const ordered = new Map<string, Quantity>();
   for (const order of open) {

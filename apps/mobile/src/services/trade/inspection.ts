@@ -8,6 +8,7 @@ import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { isBillTerms, type Terms } from '@jorakhata/domain/trade/terms';
 import type { BooksState } from '@/database/state';
 import { matchesFor } from './answers';
+import type { Pending } from './waiting';
 
 export type Shelves = Pick<BooksState, 'product' | 'stock' | 'mapping'>;
 
@@ -85,10 +86,7 @@ export function promise(
 }
 
 /** An acceptance moves no stock until the server has it, but its goods are spoken for. */
-export function promisedInQueue(
-  shelves: Shelves,
-  { openProposals, requests }: Pick<BooksState, 'openProposals' | 'requests'>,
-): Promised {
+export function promisedInQueue(shelves: Shelves, { openProposals, requests }: Pending): Promised {
   const promised = new Map<string, Quantity>();
   for (const { action, subjectId } of requests.values()) {
     const proposal = openProposals.get(subjectId);

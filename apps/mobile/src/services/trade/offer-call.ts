@@ -1,5 +1,8 @@
 import type { Dealing } from '@jorakhata/domain/documents/document';
+import type { Link } from '@jorakhata/domain/trade/link';
 import { asOffered } from '@jorakhata/domain/trade/offer';
+import { activeLinkOf } from '@/database/selectors';
+import type { BooksState } from '@/database/state';
 import type { QueuedCall } from '@/database/tables';
 
 export function offerOf(document: Dealing, linkId: string): QueuedCall {
@@ -13,4 +16,15 @@ export function offerOf(document: Dealing, linkId: string): QueuedCall {
     },
     expected: [{ type: 'document', record }],
   };
+}
+
+/** The link that a save goes through. A record that was the contact's before the link stays private. */
+export function linkForSave(
+  state: BooksState,
+  contactId: string | undefined,
+  edited?: Partial<Pick<Dealing, 'contactId' | 'deleted' | 'linkState'>>,
+): Link | undefined {
+  const staysPrivate =
+    edited && !edited.deleted && !edited.linkState && edited.contactId === contactId;
+  return staysPrivate ? undefined : activeLinkOf(state, contactId);
 }

@@ -9,6 +9,7 @@ import { isBillTerms, type TradeLine } from '@jorakhata/domain/trade/terms';
 import { movesOf } from '@/database/history';
 import type { Action } from '../action';
 import { mapGoods, ownGoodsOf } from './mappings';
+import { pendingIds } from './waiting';
 
 /** Goods that are bought again bring their product back, or their stock would be out of sight. */
 export async function restoreProducts(
@@ -52,12 +53,7 @@ async function mapEveryUnit(
   shelf: Shelf,
 ): Promise<void> {
   const units = new Map<string | undefined, PartnerGoods>();
-  const { openProposals, requests } = action.state;
-  const openIds = [
-    ...openProposals.keys(),
-    ...[...requests.values()].map((each) => each.subjectId),
-  ];
-  for (const open of await action.draft.getMany('document', openIds)) {
+  for (const open of await action.draft.getMany('document', [...pendingIds(action.state)])) {
     if (open?.kind === 'purchase') for (const item of open.items) units.set(item.partnerItem, item);
   }
   for (const [itemKey, mapping] of ownGoodsOf(action.state, contactId).mappings) {

@@ -1,6 +1,7 @@
 import { indexByCode } from '@jorakhata/domain/barcode/lookup';
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import type { Paisa } from '@jorakhata/domain/money/amount';
+import { categoriesOf, type Category } from '@jorakhata/domain/stock/categories';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { compareText } from '@jorakhata/domain/text/order';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
@@ -10,7 +11,7 @@ import { type OwnGoods, recognise } from '@jorakhata/domain/trade/recognition';
 
 /** A supplier's catalogue, set beside the buyer's own goods and past orders. Maps are by item. */
 export interface Storefront {
-  categories: string[];
+  categories: Category[];
   listings: Map<string, Listing>;
   shelves: Map<string, Shelf>;
   lastPrices: Map<string, Paisa>;
@@ -36,16 +37,12 @@ export function storefrontOf(
     if (partnerItem && !lastPrices.has(partnerItem)) lastPrices.set(partnerItem, unitPricePaisa);
   }
   return {
-    categories: categoriesIn(items),
+    categories: categoriesOf(items),
     listings,
     shelves,
     lastPrices,
     search: searchOf(items, (item) => own.products.get(ownProductId({ shelves }, item) ?? '')),
   };
-}
-
-export function categoriesIn(goods: readonly { category?: string }[]): string[] {
-  return [...new Set(goods.flatMap(({ category }) => category ?? []))].sort(compareText);
 }
 
 /** The buyer's own product for an item, by whichever of its units is mapped. */

@@ -8,6 +8,7 @@ import { dotted } from '@/language/dotted';
 import { type Format, formatFor } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
 import type { Khata } from '../khata';
+import { notificationText } from '../notification-text';
 import { readSetbacks } from './setbacks';
 import { eventText, kindText, partnerName, proposalText } from './wording';
 
@@ -68,7 +69,7 @@ function isNews({ status, role }: Link, before: Link | undefined): boolean {
 }
 
 async function tell({ books, device, preferences }: Khata, heard: Heard): Promise<void> {
-  const { language, lockEnabled } = preferences.getState();
+  const { language } = preferences.getState();
   const t = translatorFor(language);
   const state = books.state.getState();
   const setbacks = await readSetbacks(books, heard.refused, formatFor(language));
@@ -93,14 +94,10 @@ async function tell({ books, device, preferences }: Khata, heard: Heard): Promis
   const [first, ...more] = news;
   if (!first || !(await device.notifier.requestPermission())) return;
   const count = t('trade.news.many', { count: news.length });
-  // Anyone can read a notification, so behind the lock it gives no name or amount.
-  if (lockEnabled) {
-    const path = more.length === 0 ? first.path : INBOX;
-    return device.notifier.notifyNow(count, t('sharing.lockedAlertBody'), path);
-  }
-  if (more.length === 0) return device.notifier.notifyNow(first.title, first.body, first.path);
   const names = [...new Set(news.map(({ title }) => title))].slice(0, MOST_NAMED).join(', ');
-  return device.notifier.notifyNow(count, names, INBOX);
+  const told = more.length === 0 ? first : { title: count, body: names, path: INBOX };
+  const text = notificationText(preferences.getState(), { ...told, lockedTitle: count });
+  return device.notifier.notifyNow(...text, told.path);
 }
 
 function newsOf(t: TFunction, format: Format, proposal: Proposal, name: string): News | undefined {

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStockTake } from '@/hooks/stock/useStockTake';
 import { useFormat } from '@/hooks/useFormat';
-import { filterOf, type ProductFilter, type ShelfSummary } from '@/services/stock/product-list';
+import { filterOf } from '@/services/stock/category-filter';
+import type { ProductFilter, ShelfSummary } from '@/services/stock/product-list';
 import { Chips } from '../../ui/Chips';
 import { Notice } from '../../ui/Notice';
 

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useExportProducts } from '@/hooks/import/useExportProducts';
+import { useShareWorkbook } from '@/hooks/useShareWorkbook';
+import { exportProducts } from '@/services/export/exports';
 import { Menu } from '../../ui/Menu';
 
 export function ProductsMenu({ hasProducts }: { hasProducts: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const exportProducts = useExportProducts();
+  const shareProducts = useShareWorkbook(exportProducts);
   return (
     <Menu
       title={t('kit.tabs.products')}
@@ -36,7 +37,7 @@ export function ProductsMenu({ hasProducts }: { hasProducts: boolean }): ReactNo
         hasProducts && {
           icon: 'share-outline',
           label: t('stock.menu.export'),
-          onPress: exportProducts,
+          onPress: shareProducts,
         },
         hasProducts && {
           icon: 'barcode-outline',

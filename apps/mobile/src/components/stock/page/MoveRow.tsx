@@ -4,7 +4,7 @@ import { differenceOf } from '@jorakhata/domain/stock/difference';
 import { pricePaidFor } from '@jorakhata/domain/stock/level';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBooks } from '@/hooks/useBooks';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { dotted } from '@/language/dotted';
@@ -27,7 +27,7 @@ export function MoveRow({
   const format = useFormat();
   const open = useOpenDocument();
   const dealing = isDealing(source) ? source : undefined;
-  const party = useBooks((state) => state.contact.get(dealing?.contactId ?? '')?.name);
+  const party = useContactName(dealing?.contactId);
   const isBackDated = move.occurredAt === lastInstantOf(source.date);
   const when = isBackDated ? format.day(source.date, today) : format.moment(move.occurredAt, today);
 

@@ -6,8 +6,8 @@ import type { Product } from '@jorakhata/domain/stock/product';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { usePace } from '@/hooks/stock/usePace';
-import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { dotted } from '@/language/dotted';
@@ -25,7 +25,7 @@ export function StockCourse({ product, today }: { product: Product; today: Day }
   const points = useHistory(useCallback((books) => closingStocksOf(books, id, today), [id, today]));
   const deliveries = useHistory(useCallback((books) => deliveriesOf(books, id, 1), [id]));
   const delivery = deliveries?.[0];
-  const supplier = useBooks((state) => state.contact.get(delivery?.supplierId ?? '')?.name);
+  const supplier = useContactName(delivery?.supplierId);
   const pack = delivery && inPacks(product, delivery.qty)?.pack;
 
   return (

@@ -5,6 +5,7 @@ import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CartControl } from '@/hooks/trade/useCart';
 import { useShelves } from '@/hooks/trade/useShelves';
+import { type CategoryFilter, chipOf, inCategory } from '@/services/stock/category-filter';
 import type { Shelves } from '@/services/trade/inspection';
 import { ownProductId, type Storefront } from '@/services/trade/storefront';
 import { CardList } from '../../layout/CardList';
@@ -13,7 +14,7 @@ import { Placeholder } from '../../ui/Placeholder';
 import { CatalogRow } from './CatalogRow';
 import { OffersSheet } from './OffersSheet';
 
-type Filter = 'all' | 'low' | 'bought' | `in ${string}`;
+type Filter = 'all' | 'low' | 'bought' | CategoryFilter;
 
 interface CatalogListProps extends Pick<CartControl, 'cart' | 'setQuantities'> {
   storefront: Storefront;
@@ -36,20 +37,14 @@ export function CatalogList({
   // A search looks through the whole catalogue, whichever chip was chosen.
   const filter = sought === '' ? chosen : 'all';
   const sections = useMemo(
-    () => [
-      {
-        items: storefront
-          .search(sought)
-          .filter((item) => passes(item, filter, storefront, shelves)),
-      },
-    ],
+    () => [{ items: storefront.search(sought).filter(testFor(filter, storefront, shelves)) }],
     [storefront, sought, filter, shelves],
   );
   const options: { value: Filter; label: string }[] = [
     { value: 'all', label: t('kit.all') },
     { value: 'low', label: t('trade.catalog.low') },
     { value: 'bought', label: t('trade.catalog.bought') },
-    ...storefront.categories.map((label) => ({ value: `in ${label}` as const, label })),
+    ...storefront.categories.map(chipOf),
   ];
 
   return (
@@ -86,18 +81,20 @@ export function CatalogList({
   );
 }
 
-function passes(
-  item: CatalogItem,
+function testFor(
   filter: Filter,
   storefront: Storefront,
   shelves: Shelves,
-): boolean {
-  if (filter === 'all') return true;
+): (item: CatalogItem) => boolean {
+  const { categories, lastPrices } = storefront;
+  if (filter === 'all') return () => true;
   if (filter === 'bought')
-    return item.offers.some(({ itemKey }) => storefront.lastPrices.has(itemKey));
-  if (filter !== 'low') return item.category !== undefined && filter === `in ${item.category}`;
-  const product = shelves.product.get(ownProductId(storefront, item) ?? '');
-  return (
-    product !== undefined && needsRestocking(product, shelves.stock.get(product.id) ?? NO_STOCK)
-  );
+    return ({ offers }) => offers.some(({ itemKey }) => lastPrices.has(itemKey));
+  if (filter !== 'low') return inCategory(categories, filter);
+  return (item) => {
+    const product = shelves.product.get(ownProductId(storefront, item) ?? '');
+    return (
+      product !== undefined && needsRestocking(product, shelves.stock.get(product.id) ?? NO_STOCK)
+    );
+  };
 }

@@ -4,8 +4,8 @@ import { noteFormSchema } from '@jorakhata/domain/trade/forms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import type { CartControl } from '@/hooks/trade/useCart';
-import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useKhata } from '@/providers/contexts';
 import { explain } from '@/services/explain';
@@ -38,7 +38,7 @@ export function OrderSheet(props: OrderSheetProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const khata = useKhata();
-  const name = useBooks((state) => state.contact.get(contactId)?.name);
+  const name = useContactName(contactId);
   const { data: form, error } = noteFormSchema.safeParse(cart);
 
   return (

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { queuedActionOn } from '@/database/selectors';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsQueued } from '@/hooks/useIsQueued';
 import { useConfirm, useKhata } from '@/providers/contexts';
 import {
   acceptAsNewContact,
@@ -37,7 +37,7 @@ export function InvitationCard({ link }: { link: Link }): ReactNode {
   const [attempt] = useAttempt();
   const [isChoosing, setChoosing] = useState(false);
   const name = useBooks((state) => partnerName(state, link));
-  const isQueued = useBooks((state) => queuedActionOn(state, id) !== undefined);
+  const isQueued = useIsQueued(id);
   const known = useBooks((state) =>
     unlinkedContacts(state).find((each) => phone && each.phone === phone),
   );

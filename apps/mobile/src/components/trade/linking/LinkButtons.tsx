@@ -3,9 +3,10 @@ import type { Link } from '@jorakhata/domain/trade/link';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ownName, queuedActionOn } from '@/database/selectors';
+import { ownName } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsQueued } from '@/hooks/useIsQueued';
 import { useConfirm, useKhata } from '@/providers/contexts';
 import { acceptInvitation, invite, unlink, withdrawInvitation } from '@/services/trade/invitations';
 import { Button } from '../../ui/Button';
@@ -19,7 +20,7 @@ export function LinkButtons({ contact, link }: { contact: Contact; link?: Link }
   const confirm = useConfirm();
   const navigation = useNavigation();
   const name = useBooks(ownName);
-  const isQueued = useBooks((state) => queuedActionOn(state, link?.id ?? '') !== undefined);
+  const isQueued = useIsQueued(link?.id);
 
   async function end(linkId: string): Promise<void> {
     const isSure = await confirm({

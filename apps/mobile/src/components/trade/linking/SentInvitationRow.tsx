@@ -2,8 +2,8 @@ import type { Link } from '@jorakhata/domain/trade/link';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { queuedActionOn } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
+import { useIsQueued } from '@/hooks/useIsQueued';
 import { partnerName } from '@/services/trade/wording';
 import { Avatar } from '../../ui/Avatar';
 import { Pill } from '../../ui/Pill';
@@ -14,7 +14,7 @@ export function SentInvitationRow({ link }: { link: Link }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = useBooks((state) => partnerName(state, link));
-  const isQueued = useBooks((state) => queuedActionOn(state, id) !== undefined);
+  const isQueued = useIsQueued(id);
   return (
     <Row
       leading={<Avatar name={name} />}

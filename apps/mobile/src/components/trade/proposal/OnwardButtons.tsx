@@ -4,9 +4,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAwaitingMe } from '@/hooks/trade/useAwaitingMe';
-import type { ProposalFile } from '@/hooks/trade/useProposal';
 import { useProposalForms } from '@/hooks/trade/useProposalForms';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
+import type { ProposalFile } from '@/services/trade/proposal-file';
 import { Button } from '../../ui/Button';
 import { NudgeButton } from './NudgeButton';
 

@@ -1,0 +1,5 @@
+import { useBooks } from '../useBooks';
+
+export function useContactName(contactId = ''): string | undefined {
+  return useBooks((state) => state.contact.get(contactId)?.name);
+}

@@ -1,0 +1,63 @@
+import { type BookDocument, isBill, isDealing } from '@jorakhata/domain/documents/document';
+import { compareText } from '@jorakhata/domain/text/order';
+import { termsOf } from '@jorakhata/domain/trade/disclosure';
+import { isOpen } from '@jorakhata/domain/trade/lifecycle';
+import { oncePerMap } from '@jorakhata/domain/trade/once-per-map';
+import { orderTermsOf } from '@jorakhata/domain/trade/order-pricing';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import type { Terms } from '@jorakhata/domain/trade/terms';
+import type { Books } from '@/database/books';
+import { documentsById } from '@/database/history';
+import type { BooksState } from '@/database/state';
+import type { Held } from '@/database/tables';
+
+export type Pending = Pick<BooksState, 'openProposals' | 'requests'>;
+
+export const queuedIds = oncePerMap(
+  (requests: Pending['requests']) =>
+    new Set([...requests.values()].map(({ subjectId }) => subjectId)),
+);
+
+/** Every record that waits for an answer or for a connection. */
+export function pendingIds({ openProposals, requests }: Pending): Set<string> {
+  return new Set([...openProposals.keys(), ...queuedIds(requests)]);
+}
+
+/** A proposal of one's own as the server will hold it, once it has been sent. */
+export function expectedProposal(
+  { id, linkId, contactId, updatedAt }: Pick<Proposal, 'id' | 'linkId' | 'contactId' | 'updatedAt'>,
+  terms: Terms,
+): Proposal {
+  const sent = { role: 'author', status: 'sent', revision: 1 } as const;
+  return { id, linkId, contactId, updatedAt, ...sent, terms, history: [] };
+}
+
+/** All that waits on either side of any link, newest first, with what has not left this phone yet. */
+export async function allWaiting(books: Books): Promise<Proposal[]> {
+  const { openProposals, requests } = books.state.getState();
+  const queued = await documentsById(books, [...queuedIds(requests)]);
+  const keptIds = queued.flatMap(({ id, deleted }) => (deleted ? [] : id));
+  const waiting = new Map<string, Proposal>(openProposals);
+  for (const shown of await proposalsAsShown(books, keptIds)) waiting.set(shown.id, shown);
+  return [...waiting.values()].filter(isOpen).sort((a, b) => compareText(b.id, a.id));
+}
+
+/** Proposals with what this phone has sent or revised and the server has not confirmed yet. */
+export async function proposalsAsShown(books: Books, ids: readonly string[]): Promise<Proposal[]> {
+  const [held, documents] = await Promise.all([
+    books.read.getMany('proposal', ids),
+    books.read.getMany('document', ids),
+  ]);
+  return held.flatMap((proposal, index) => withUnsent(proposal, documents[index]) ?? []);
+}
+
+function withUnsent(held: Proposal | undefined, own?: Held<BookDocument>): Proposal | undefined {
+  if (!own?.unsent || !isDealing(own) || (held && !isOpen(held))) return held;
+  const { id, linkId, contactId, updatedAt, linkState } = own;
+  if (!linkId || !contactId) return held;
+
+  const terms =
+    linkState === 'ordered' && isBill(own) ? orderTermsOf(own) : termsOf(own, new Map());
+  const sent = expectedProposal({ id, linkId, contactId, updatedAt }, terms);
+  return held ? { ...sent, revision: held.revision, history: held.history } : sent;
+}

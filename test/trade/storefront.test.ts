@@ -1,0 +1,16 @@
+import { expect, test } from 'vitest';
+import { chipOf, inCategory } from '@/services/stock/category-filter';
+import { storefrontOf } from '@/services/trade/storefront';
+
+test('a category is one chip in a catalogue, however the supplier spelt it', () => {
+  const items = ['Rice', 'rice', 'Oil'].map((category, index) => ({
+    productId: String(index),
+    name: `Item ${index}`,
+    category,
+    offers: [],
+  }));
+  const { categories } = storefrontOf(items, { products: new Map(), mappings: new Map() }, []);
+  const chips = categories.map(chipOf);
+  expect(chips.map(({ label }) => label)).toEqual(['Rice', 'Oil']);
+  expect(items.filter(inCategory(categories, chips[0].value))).toEqual(items.slice(0, 2));
+});
