@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { day, id, label, name, note, paisa, positivePaisa } from '../fields/stored';
 import { orBlank, typedAmount, typedPhone, typedText } from '../fields/typed';
+import { parsePhone } from '../text/phone';
 import { CONTACT_TYPES } from './contact';
 import { DIRECTIONS, ENTRY_MODES } from './direction';
 
@@ -21,3 +22,9 @@ export const entryFormSchema = z.object({
   reference: orBlank(typedText(label)),
   photoId: orBlank(id),
 });
+
+/** What a search that found nobody says about the contact to add. */
+export function nameOrPhone(query: string): { name: string; phone: string } {
+  const typed = query.trim();
+  return parsePhone(typed) ? { name: '', phone: typed } : { name: typed, phone: '' };
+}

@@ -22,16 +22,13 @@ const typedBarcodes = z
   .array(orBlank(typedBarcode))
   .transform((typed) => distinctCodes(typed.filter((code) => code !== undefined)));
 
-export const quickProductFormSchema = z.object({
-  name: typedText(name),
-  salePricePaisa: typedAmount(paisa),
-  unit: typedText(label),
-  unitCostPaisa: orBlank(typedAmount(paisa)),
-  qty: orBlank(typedQuantity(signedQuantity)),
-});
-
-export const productFormSchema = quickProductFormSchema
-  .extend({
+export const productFormSchema = z
+  .object({
+    name: typedText(name),
+    salePricePaisa: typedAmount(paisa),
+    unit: typedText(label),
+    unitCostPaisa: orBlank(typedAmount(paisa)),
+    qty: orBlank(typedQuantity(signedQuantity)),
     lowStockAt: orBlank(typedQuantity(quantity)),
     barcodes: typedBarcodes,
     packs: z.array(packSchema),

@@ -3,12 +3,12 @@ import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Asked } from '@/hooks/counter/asked';
+import { PartySheet } from '../ledger/PartySheet';
 import { CodeResolver } from '../scanner/CodeResolver';
 import { QuickProductSheet } from '../stock/QuickProductSheet';
 import { DetailsSheet } from './DetailsSheet';
 import { DiscountSheet } from './DiscountSheet';
 import { LineSheet } from './LineSheet';
-import { PartySheet } from './PartySheet';
 import { SalePriceSheet } from './SalePriceSheet';
 import { TenderSheet } from './TenderSheet';
 

@@ -8,10 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { AmountField } from '../forms/AmountField';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chips } from '../ui/Chips';
-import { FormField } from '../ui/FormField';
 import { FigureRow } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 
@@ -49,14 +49,12 @@ export function DiscountSheet({ cart, onDone, onClose }: DiscountSheetProps): Re
       onClose={close}
       footer={<Button label={t('kit.done')} onPress={done} />}
     >
-      <FormField
+      <AmountField
         control={control}
         name="discountPaisa"
-        kind="amount"
-        large
         autoFocus
         selectTextOnFocus
-        label={t('kit.amount')}
+
         onSubmitEditing={() => void done()}
       />
       <Chips

@@ -7,10 +7,10 @@ import { View } from 'react-native';
 import type { Ask } from '@/hooks/counter/asked';
 import { useFormat } from '@/hooks/useFormat';
 import type { Till } from '@/services/counter/till';
+import { TotalLine } from '../forms/TotalLine';
 import { Chips } from '../ui/Chips';
 import { Text } from '../ui/Text';
 import { TextButton } from './TextButton';
-import { TotalLine } from './TotalLine';
 import { remainderOf } from './wording';
 
 interface PaymentBarProps {

@@ -9,9 +9,10 @@ import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
 import type { Slip } from '@/services/counter/bill-days';
 import { balanceLabel } from '../ledger/wording';
+import { ActionRow } from '../lists/ActionRow';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
-import { Icon, IconTile } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { FigureRow, Row } from '../ui/Row';
 import { remainderOf } from './wording';
 
@@ -26,7 +27,6 @@ export function ReceiptFigures({ slip }: { slip: Slip }): ReactNode {
   const bill = isBill(slip) ? slip : undefined;
   const hasDiscount = bill !== undefined && bill.discountPaisa > 0;
   const remainder = bill && remainderOf(t, bill.kind, bill);
-  const chevron = <Icon name="chevron-forward" />;
 
   return (
     <Card>
@@ -54,15 +54,14 @@ export function ReceiptFigures({ slip }: { slip: Slip }): ReactNode {
           leading={<Avatar name={contact.name} />}
           title={contact.name}
           subtitle={dotted(balanceLabel(t, balancePaisa), money(Math.abs(balancePaisa)))}
-          trailing={chevron}
+          trailing={<Icon name="chevron-forward" />}
           onPress={() => navigation.navigate('ContactLedger', { contactId: contact.id })}
         />
       )}
       {!isBill(slip) && !slip.linkState && (
-        <Row
-          leading={<IconTile name="receipt-outline" />}
-          title={t('counter.original')}
-          trailing={chevron}
+        <ActionRow
+          icon="receipt-outline"
+          label={t('counter.original')}
           onPress={() =>
             navigation.dispatch(StackActions.push('Receipt', { documentId: slip.correctsId }))
           }

@@ -10,6 +10,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
 import { linkForSave } from '@/services/trade/offer-call';
+import { TotalLine } from '../forms/TotalLine';
 import { CardList } from '../layout/CardList';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
@@ -22,7 +23,6 @@ import { SearchField } from '../ui/SearchField';
 import { ReturnLineRow } from './ReturnLineRow';
 import { ReturnSheet } from './ReturnSheet';
 import { TextButton } from './TextButton';
-import { TotalLine } from './TotalLine';
 import { settledBy } from './wording';
 
 const SEARCHED_FROM_LINES = 8;

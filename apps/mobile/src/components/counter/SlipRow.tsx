@@ -6,6 +6,7 @@ import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
 import type { Slip } from '@/services/counter/bill-days';
+import { PendingPill } from '../lists/PendingPill';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { settledBy, slipTime } from './wording';
@@ -37,12 +38,8 @@ export function SlipRow({ slip }: { slip: Slip }): ReactNode {
       trailing={duePaisa > 0 && <Pill tone="waiting" label={onCredit} />}
       onPress={() => navigation.dispatch(StackActions.push('Receipt', { documentId: slip.id }))}
     >
-      {slip.linkState === 'waiting' && (
-        <Pill tone="waiting" icon="time-outline" label={t('kit.waiting')} />
-      )}
-      {slip.unsent && (
-        <Pill tone="waiting" icon="cloud-upload-outline" label={t('kit.notSynced')} />
-      )}
+      {slip.linkState === 'waiting' && <PendingPill reason="waiting" />}
+      {slip.unsent && <PendingPill reason="notSynced" />}
     </Row>
   );
 }

@@ -11,11 +11,12 @@ import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { dotted } from '@/language/dotted';
+import { AmountField } from '../forms/AmountField';
 import { balanceLabel } from '../ledger/wording';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chips } from '../ui/Chips';
-import { FormChips, FormField } from '../ui/FormField';
+import { FormChips } from '../ui/FormField';
 import { FigureRow } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { remainderOf } from './wording';
@@ -48,11 +49,9 @@ export function TenderSheet({ cart, onDone, onClose }: TenderSheetProps): ReactN
       onClose={close}
       footer={<Button label={t('kit.done')} onPress={done} />}
     >
-      <FormField
+      <AmountField
         control={control}
         name="tenderedPaisa"
-        kind="amount"
-        large
         autoFocus
         selectTextOnFocus
         label={t(`counter.${cart.kind}.tendered`)}

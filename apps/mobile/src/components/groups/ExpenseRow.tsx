@@ -10,6 +10,7 @@ import { dotted } from '@/language/dotted';
 import { useKhata } from '@/providers/contexts';
 import { restoreLostCopy, saveGroupExpense } from '@/services/groups/expenses';
 import { type JoinedGroup, memberName } from '@/services/groups/reading';
+import { PendingPill } from '../lists/PendingPill';
 import { Menu } from '../ui/Menu';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
@@ -54,9 +55,7 @@ export function ExpenseRow({ joined, expense, today }: ExpenseRowProps): ReactNo
       {lostCopyOf !== undefined && (
         <Pill tone="waiting" icon="git-compare-outline" label={t('groups.lostCopy')} />
       )}
-      {expense.unsent && (
-        <Pill tone="waiting" icon="cloud-upload-outline" label={t('kit.notSynced')} />
-      )}
+      {expense.unsent && <PendingPill reason="notSynced" />}
     </Row>
   );
 

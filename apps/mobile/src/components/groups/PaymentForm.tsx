@@ -1,17 +1,13 @@
 import type { ExpenseDetails } from '@jorakhata/domain/groups/forms';
 import type { GroupExpense } from '@jorakhata/domain/groups/records';
 import { type ReactNode, useState } from 'react';
-import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Held } from '@/database/tables';
-import { useFormExit } from '@/hooks/useLeaveGuard';
-import { useConfirm, useKhata } from '@/providers/contexts';
+import { useKhata } from '@/providers/contexts';
 import { type ExpenseInput, saveGroupExpense } from '@/services/groups/expenses';
 import type { JoinedGroup } from '@/services/groups/reading';
-import { Body } from '../layout/Page';
-import { Screen } from '../layout/Screen';
-import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
+import { FormScreen } from '../forms/FormScreen';
 
 export interface PaymentProps {
   joined: JoinedGroup;
@@ -23,68 +19,41 @@ interface PaymentFormProps<Typed extends FieldValues> extends PaymentProps {
   kind: GroupExpense['kind'];
   title: string;
   form: UseFormReturn<Typed, unknown, ExpenseDetails>;
-  /** Stays in view above the Save button. */
   warning?: ReactNode;
   children: ReactNode;
 }
 
-/** What the expense form and the settlement form share: the frame, saving and deleting. */
+/** What the expense form and the settlement form share: saving and deleting. */
 export function PaymentForm<Typed extends FieldValues>({
   joined: { group },
   saved,
   kind,
-  title,
-  form: { control, handleSubmit },
-  warning,
-  children,
+  ...screen
 }: PaymentFormProps<Typed>): ReactNode {
   const { t } = useTranslation();
   const khata = useKhata();
-  const confirm = useConfirm();
-  const close = useFormExit(useFormState({ control }).isDirty);
   // Fixed on opening, so that an edit that arrives while the form is open counts as a rival.
   const [opened] = useState(() => ({
     id: saved?.id ?? khata.clock.newId(),
     version: saved?.version,
   }));
 
-  async function store(expense: ExpenseInput): Promise<void> {
-    await saveGroupExpense(khata, expense);
-    close();
-  }
-
-  async function remove(expense: GroupExpense): Promise<void> {
-    const question = { title: t('groups.deleteTitle'), body: t('groups.deleteBody') };
-    if (await confirm({ ...question, yes: t('kit.delete'), isDestructive: true }))
-      await store({ ...expense, ...opened, deleted: true });
-  }
-
-  const save = handleSubmit((details) =>
-    store({ ...details, ...opened, kind, groupId: group.id, deleted: false }),
-  );
+  const store = (expense: Omit<ExpenseInput, 'id'>): Promise<void> =>
+    saveGroupExpense(khata, { ...expense, ...opened });
 
   return (
-    <Screen
-      title={title}
+    <FormScreen
+      {...screen}
       subtitle={group.name}
-      actions={
-        saved && (
-          <IconButton
-            look="header"
-            icon="trash-outline"
-            label={t('kit.delete')}
-            onPress={() => remove(saved)}
-          />
-        )
+      onSave={(details) => store({ ...details, kind, groupId: group.id, deleted: false })}
+      deletion={
+        saved && {
+          label: t('kit.delete'),
+          question: t('groups.deleteTitle'),
+          consequence: t('groups.deleteBody'),
+          onDelete: () => store({ ...saved, deleted: true }),
+        }
       }
-      footer={
-        <>
-          {warning}
-          <Button label={t('kit.save')} onPress={save} />
-        </>
-      }
-    >
-      <Body>{children}</Body>
-    </Screen>
+    />
   );
 }

@@ -7,6 +7,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useToday } from '@/hooks/useToday';
 import { membersFor } from '@/services/groups/reading';
+import { AmountField } from '../forms/AmountField';
 import { Panel } from '../ui/Card';
 import { Chips } from '../ui/Chips';
 import { Labelled } from '../ui/Field';
@@ -59,13 +60,7 @@ export function SettlementForm({
             options={options.filter(({ value }) => value !== payerMemberId)}
           />
         </Labelled>
-        <FormField
-          control={control}
-          name="amountPaisa"
-          kind="amount"
-          large
-          label={t('kit.amount')}
-        />
+        <AmountField control={control} name="amountPaisa" />
       </Panel>
       <Panel>
         <FormField control={control} name="note" label={t('kit.note')} />

@@ -8,6 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useToday } from '@/hooks/useToday';
 import { membersFor } from '@/services/groups/reading';
+import { AmountField } from '../forms/AmountField';
 import { Panel } from '../ui/Card';
 import { FormChips, FormDay, FormField } from '../ui/FormField';
 import { PaymentForm, type PaymentProps } from './PaymentForm';
@@ -48,14 +49,7 @@ export function SharedExpenseForm({ joined, saved }: PaymentProps): ReactNode {
       warning={<SplitWarning control={control} />}
     >
       <Panel>
-        <FormField
-          control={control}
-          name="amountPaisa"
-          kind="amount"
-          large
-          autoFocus={!saved}
-          label={t('kit.amount')}
-        />
+        <AmountField control={control} name="amountPaisa" autoFocus={!saved} />
         <FormField control={control} name="note" label={t('groups.whatFor')} />
         <FormChips
           control={control}

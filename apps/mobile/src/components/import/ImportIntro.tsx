@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAttempt } from '@/hooks/useAttempt';
 import { useShareWorkbook } from '@/hooks/useShareWorkbook';
 import { exportProducts } from '@/services/export/exports';
 import { Body } from '../layout/Page';
+import { ActionRow } from '../lists/ActionRow';
 import { Card } from '../ui/Card';
-import { Icon, IconTile } from '../ui/Icon';
+import { IconTile } from '../ui/Icon';
 import { Placeholder } from '../ui/Placeholder';
 import { Row } from '../ui/Row';
 
 /** Says what kind of file to choose, or why the chosen one would not do. */
 export function ImportIntro({ refusal }: { refusal?: string }): ReactNode {
   const { t } = useTranslation();
-  const [attempt] = useAttempt();
   const shareProducts = useShareWorkbook(exportProducts);
   return (
     <Body>
@@ -34,12 +33,11 @@ export function ImportIntro({ refusal }: { refusal?: string }): ReactNode {
         />
       </Card>
       <Card>
-        <Row
-          leading={<IconTile name="download-outline" />}
-          title={t('importing.intro.template')}
-          subtitle={t('importing.intro.templateHint')}
-          trailing={<Icon name="chevron-forward" />}
-          onPress={() => attempt(shareProducts)}
+        <ActionRow
+          icon="download-outline"
+          label={t('importing.intro.template')}
+          hint={t('importing.intro.templateHint')}
+          onPress={shareProducts}
         />
       </Card>
     </Body>

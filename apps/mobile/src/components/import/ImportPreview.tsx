@@ -4,8 +4,8 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { CardList } from '../layout/CardList';
+import { FilterChips } from '../lists/FilterChips';
 import { Card } from '../ui/Card';
-import { Chips } from '../ui/Chips';
 import { Notice } from '../ui/Notice';
 import { Toggle } from '../ui/Toggle';
 import { ProblemRow, StepRow } from './PreviewRows';
@@ -68,9 +68,7 @@ export function ImportPreview({
           action={{ label: t('kit.show'), onPress: () => setChosen('problems') }}
         />
       )}
-      <Chips
-        scrolls
-        label={t('kit.show')}
+      <FilterChips
         options={lists.map(({ name, items }) => ({
           value: name,
           label: `${t(`importing.show.${name}`)} ${format.digits(items.length)}`,

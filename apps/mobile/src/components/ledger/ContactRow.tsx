@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { ListedContact } from '@/hooks/ledger/useContactList';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
-import { toneOfBalance } from '@/theme/colours';
 import { MatchBadge } from '../matching/MatchBadge';
-import { CollectionPill } from '../sharing/CollectionPill';
+import { CollectionPill } from '../reminders/CollectionPill';
 import { Avatar } from '../ui/Avatar';
 import { Row } from '../ui/Row';
-import { balanceLabel } from './wording';
+import { balanceColumn } from './wording';
 
 interface ContactRowProps {
   listed: ListedContact;
@@ -32,9 +31,7 @@ export function ContactRow({
         contact.archived ? t('ledger.filter.archived') : t(`ledger.type.${contact.type}`),
         lastEntryDate && format.day(lastEntryDate, today),
       )}
-      value={format.money(Math.abs(balancePaisa))}
-      valueInk={toneOfBalance(balancePaisa)}
-      caption={balanceLabel(t, balancePaisa)}
+      {...balanceColumn(t, format, balancePaisa)}
       onPress={onPress}
     >
       <MatchBadge contactId={contact.id} />

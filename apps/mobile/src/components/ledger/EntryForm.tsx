@@ -8,17 +8,15 @@ import { useContactName } from '@/hooks/ledger/useContactName';
 import { useSaveDealing } from '@/hooks/matching/useSaveDealing';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { useFormExit } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { DocumentInput } from '@/services/action';
 import { linkForSave } from '@/services/trade/offer-call';
-import { Body } from '../layout/Page';
-import { Screen } from '../layout/Screen';
+import { AmountField } from '../forms/AmountField';
+import type { Deletion } from '../forms/DeleteButton';
+import { FormScreen } from '../forms/FormScreen';
 import { PhotoField } from '../photos/PhotoField';
-import { Button } from '../ui/Button';
 import { Panel } from '../ui/Card';
 import { FormChips, FormDay, FormField } from '../ui/FormField';
-import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 
 export type EntryDraft = Omit<DocumentInput<Entry>, 'amountPaisa'> &
@@ -27,13 +25,12 @@ export type EntryDraft = Omit<DocumentInput<Entry>, 'amountPaisa'> &
 interface EntryFormProps {
   entry: EntryDraft;
   isNew: boolean;
-  /** Resolves to whether the entry was deleted, which closes the form. */
-  onDelete?: () => Promise<boolean>;
+  deletion?: Deletion;
   /** Runs once the entry is saved, before the form closes. */
   onSaved?: () => Promise<void>;
 }
 
-export function EntryForm({ entry, isNew, onDelete, onSaved }: EntryFormProps): ReactNode {
+export function EntryForm({ entry, isNew, deletion, onSaved }: EntryFormProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const saveDealing = useSaveDealing();
@@ -44,7 +41,7 @@ export function EntryForm({ entry, isNew, onDelete, onSaved }: EntryFormProps): 
   );
 
   const { direction, mode, date, note = '', reference = '', photoId = '' } = entry;
-  const { control, handleSubmit, formState } = useSchemaForm(entryFormSchema, {
+  const form = useSchemaForm(entryFormSchema, {
     amountPaisa: format.moneyAsTyped(entry.amountPaisa),
     direction,
     mode,
@@ -53,82 +50,62 @@ export function EntryForm({ entry, isNew, onDelete, onSaved }: EntryFormProps): 
     reference,
     photoId,
   });
-  const close = useFormExit(formState.isDirty);
+  const { control } = form;
   const chosenMode = useWatch({ control, name: 'mode' });
 
-  const save = handleSubmit(async (form) => {
-    if (!(await saveDealing({ ...entry, ...form }))) return;
-    await onSaved?.();
-    close();
-  });
-
   return (
-    <Screen
+    <FormScreen
       title={t(isNew ? 'ledger.entry.new' : 'ledger.entry.edit')}
       subtitle={name}
-      actions={
-        onDelete && (
-          <IconButton
-            look="header"
-            icon="trash-outline"
-            label={t('ledger.entry.delete')}
-            onPress={async () => (await onDelete()) && close()}
-          />
-        )
+      form={form}
+      saveLabel={t(goesToPartner ? 'ledger.entry.send' : 'kit.save')}
+      onSave={async (filled) =>
+        (await saveDealing({ ...entry, ...filled })) ? onSaved?.() : false
       }
-      footer={<Button label={t(goesToPartner ? 'ledger.entry.send' : 'kit.save')} onPress={save} />}
+      deletion={deletion}
     >
-      <Body>
-        {goesToPartner && (
-          <Notice tone="primary" icon="link-outline" text={t('ledger.entry.linked', { name })} />
-        )}
-        <Panel>
+      {goesToPartner && (
+        <Notice tone="primary" icon="link-outline" text={t('ledger.entry.linked', { name })} />
+      )}
+      <Panel>
+        <AmountField control={control} name="amountPaisa" autoFocus={isNew} />
+        <FormChips
+          control={control}
+          name="direction"
+          label={t('ledger.entry.direction')}
+          options={DIRECTIONS.map((value) => ({ value, label: t(`ledger.${value}`) }))}
+        />
+        <FormChips
+          control={control}
+          name="mode"
+          label={t('ledger.entry.mode')}
+          hint={t(`ledger.entry.modeHint.${chosenMode}`)}
+          options={ENTRY_MODES.map((value) => ({ value, label: t(`ledger.mode.${value}`) }))}
+        />
+        {(chosenMode === 'mobile' || goesToPartner || reference !== '') && (
           <FormField
             control={control}
-            name="amountPaisa"
-            kind="amount"
-            large
-            autoFocus={isNew}
-            label={t('kit.amount')}
+            name="reference"
+            autoCapitalize="characters"
+            label={t('ledger.entry.reference')}
+            hint={t('ledger.entry.referenceHint')}
           />
-          <FormChips
-            control={control}
-            name="direction"
-            label={t('ledger.entry.direction')}
-            options={DIRECTIONS.map((value) => ({ value, label: t(`ledger.${value}`) }))}
-          />
-          <FormChips
-            control={control}
-            name="mode"
-            label={t('ledger.entry.mode')}
-            hint={t(`ledger.entry.modeHint.${chosenMode}`)}
-            options={ENTRY_MODES.map((value) => ({ value, label: t(`ledger.mode.${value}`) }))}
-          />
-          {(chosenMode === 'mobile' || goesToPartner || reference !== '') && (
-            <FormField
-              control={control}
-              name="reference"
-              autoCapitalize="characters"
-              label={t('ledger.entry.reference')}
-              hint={t('ledger.entry.referenceHint')}
+        )}
+      </Panel>
+      <Panel>
+        <FormField control={control} name="note" label={t('kit.note')} />
+        <FormDay control={control} name="date" label={t('kit.date')} />
+        <Controller
+          control={control}
+          name="photoId"
+          render={({ field }) => (
+            <PhotoField
+              photoId={field.value || undefined}
+              onChange={(id) => field.onChange(id ?? '')}
             />
           )}
-        </Panel>
-        <Panel>
-          <FormField control={control} name="note" label={t('kit.note')} />
-          <FormDay control={control} name="date" label={t('kit.date')} />
-          <Controller
-            control={control}
-            name="photoId"
-            render={({ field }) => (
-              <PhotoField
-                photoId={field.value || undefined}
-                onChange={(id) => field.onChange(id ?? '')}
-              />
-            )}
-          />
-        </Panel>
-      </Body>
-    </Screen>
+        />
+      </Panel>
+    </FormScreen>
   );
 }

@@ -7,6 +7,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { dotted } from '@/language/dotted';
 import { toneOfBalance } from '@/theme/colours';
+import { PendingPill } from '../lists/PendingPill';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -55,9 +56,7 @@ export function EntryRow({ line, today }: EntryRowProps): ReactNode {
       {line.photoId !== undefined && (
         <Pill tone="quiet" icon="image-outline" label={t('photos.title')} />
       )}
-      {line.isUnsent && (
-        <Pill tone="waiting" icon="cloud-upload-outline" label={t('kit.notSynced')} />
-      )}
+      {line.isUnsent && <PendingPill reason="notSynced" />}
     </Row>
   );
 }

@@ -1,7 +1,10 @@
+import type { Contact } from '@jorakhata/domain/ledger/contact';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { TFunction } from 'i18next';
 import type { LedgerRow } from '@/database/tables';
 import { dotted } from '@/language/dotted';
+import type { Format } from '@/language/format';
+import { type Tone, toneOfBalance } from '@/theme/colours';
 
 export function balanceLabel(t: TFunction, balancePaisa: Paisa): string {
   if (balancePaisa === 0) return t('ledger.settled');
@@ -28,4 +31,19 @@ export function entryTitle(t: TFunction, row: LedgerRow): string {
   if (note) return note;
   if (source === 'opening') return t('ledger.opening');
   return mode ? t(`ledger.payment.${mode}`) : directionLabel(t, row.changePaisa);
+}
+
+/** A balance as the end of a row shows it. */
+export function balanceColumn(
+  t: TFunction,
+  format: Format,
+  balancePaisa: Paisa,
+): { value: string; valueInk: Tone; caption: string } {
+  const value = format.money(Math.abs(balancePaisa));
+  return { value, valueInk: toneOfBalance(balancePaisa), caption: balanceLabel(t, balancePaisa) };
+}
+
+/** What tells a contact from a namesake. */
+export function typeAndPhone(t: TFunction, format: Format, { type, phone }: Contact): string {
+  return dotted(t(`ledger.type.${type}`), phone && format.phone(phone));
 }

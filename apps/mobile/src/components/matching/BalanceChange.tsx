@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { balanceOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
-import { FacingBalances } from './SideBySide';
+import { FacingBalances } from './FacingPages';
 
 /** A contact's balance now, beside what a correction would make it. */
 export function BalanceChange({

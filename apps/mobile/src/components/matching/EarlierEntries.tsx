@@ -15,7 +15,7 @@ import { Notice } from '../ui/Notice';
 import { Spinner } from '../ui/Placeholder';
 import { FigureRow } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { FacingBalances } from './SideBySide';
+import { FacingBalances } from './FacingPages';
 
 const FIRST_ROWS = 5;
 const MORE_ROWS = 50;

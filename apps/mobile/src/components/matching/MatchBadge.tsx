@@ -7,6 +7,7 @@ import { useMatch } from '@/hooks/matching/useMatch';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { PendingPill } from '../lists/PendingPill';
 import { Pill } from '../ui/Pill';
 
 /** Nothing for a contact who is not linked. */
@@ -27,7 +28,7 @@ export function LinkBadge({ link }: { link: Link }): ReactNode {
     return <Pill tone="toward" icon="checkmark-done" label={t('matching.matched', { when })} />;
   }
   if (status === 'waiting') {
-    return <Pill tone="waiting" icon="time-outline" label={t('kit.waiting')} />;
+    return <PendingPill reason="waiting" />;
   }
   if (status === 'notAgreed') {
     return <Pill tone="away" icon="alert-circle-outline" label={t('matching.notAgreed')} />;

@@ -10,8 +10,8 @@ import { checkQuietly } from '@/services/matching/watch-matches';
 import { Section } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { FacingBalances } from './FacingPages';
 import { LinkBadge } from './MatchBadge';
-import { FacingBalances } from './SideBySide';
 
 /** The badge of an open ledger. It is checked afresh, and a tap shows what both books came to. */
 export function MatchProof({ link }: { link: Link }): ReactNode {

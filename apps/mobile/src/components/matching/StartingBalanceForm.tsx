@@ -8,13 +8,11 @@ import { View } from 'react-native';
 import { useComparison } from '@/hooks/matching/useComparison';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { useFormExit } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
 import { ownFigures } from '@/services/matching/checks';
 import { proposeStartingBalance } from '@/services/matching/starting-balance';
-import { Body } from '../layout/Page';
-import { Screen } from '../layout/Screen';
+import { FormScreen } from '../forms/FormScreen';
 import { Button } from '../ui/Button';
 import { Panel, Section } from '../ui/Card';
 import { FormChips, FormField } from '../ui/FormField';
@@ -38,12 +36,12 @@ export function StartingBalanceForm({
     return balancePaisa - agreedPaisa;
   });
   const usualDirection = contact.type === 'supplier' ? 'got' : 'gave';
-  const { control, handleSubmit, formState, setValue } = useSchemaForm(startingBalanceFormSchema, {
+  const form = useSchemaForm(startingBalanceFormSchema, {
     amountPaisa: format.moneyAsTyped(Math.abs(ownPaisa)),
     direction: ownPaisa === 0 ? usualDirection : directed(ownPaisa).direction,
     note: '',
   });
-  const close = useFormExit(formState.isDirty);
+  const { control, setValue } = form;
 
   const shortcut = (label: string, balancePaisa: Paisa): ReactNode => (
     <Button
@@ -59,45 +57,40 @@ export function StartingBalanceForm({
     />
   );
 
-  const send = handleSubmit(async (form) => {
-    await proposeStartingBalance(khata, linkId, signed(form), form.note);
-    close();
-  });
-
   return (
-    <Screen
+    <FormScreen
       title={t('matching.start.title')}
       subtitle={contact.name}
-      footer={<Button label={t('matching.start.send')} onPress={send} />}
+      form={form}
+      saveLabel={t('matching.start.send')}
+      onSave={(figure) => proposeStartingBalance(khata, linkId, signed(figure), figure.note)}
     >
-      <Body>
-        <OfferedFigures contactId={contact.id} name={contact.name} />
-        <EarlierBooks comparison={comparison} />
-        <Section title={t('matching.start.figure')}>
-          <Text size="small" ink="quiet">
-            {t('matching.start.hint')}
-          </Text>
-          <Panel>
-            <FormField control={control} name="amountPaisa" kind="amount" label={t('kit.amount')} />
-            {typeof comparison === 'object' && (
-              <View className="flex-row gap-2">
-                {shortcut(t('matching.start.useMine'), ownPaisa)}
-                {shortcut(t('matching.start.useTheirs'), comparison.theirs.balancePaisa)}
-              </View>
-            )}
-            <FormChips
-              control={control}
-              name="direction"
-              label={t('ledger.contact.whoOwes')}
-              options={[
-                { value: 'gave', label: t('ledger.youWillGet') },
-                { value: 'got', label: t('ledger.youWillGive') },
-              ]}
-            />
-            <FormField control={control} name="note" label={t('kit.note')} />
-          </Panel>
-        </Section>
-      </Body>
-    </Screen>
+      <OfferedFigures contactId={contact.id} name={contact.name} />
+      <EarlierBooks comparison={comparison} />
+      <Section title={t('matching.start.figure')}>
+        <Text size="small" ink="quiet">
+          {t('matching.start.hint')}
+        </Text>
+        <Panel>
+          <FormField control={control} name="amountPaisa" kind="amount" label={t('kit.amount')} />
+          {typeof comparison === 'object' && (
+            <View className="flex-row gap-2">
+              {shortcut(t('matching.start.useMine'), ownPaisa)}
+              {shortcut(t('matching.start.useTheirs'), comparison.theirs.balancePaisa)}
+            </View>
+          )}
+          <FormChips
+            control={control}
+            name="direction"
+            label={t('ledger.contact.whoOwes')}
+            options={[
+              { value: 'gave', label: t('ledger.youWillGet') },
+              { value: 'got', label: t('ledger.youWillGive') },
+            ]}
+          />
+          <FormField control={control} name="note" label={t('kit.note')} />
+        </Panel>
+      </Section>
+    </FormScreen>
   );
 }

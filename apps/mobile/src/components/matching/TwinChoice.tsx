@@ -10,7 +10,7 @@ import { useToday } from '@/hooks/useToday';
 import type { TwinAnswer } from '@/services/matching/twins';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { type FacingPage, SideBySide } from './SideBySide';
+import { type FacingPage, FacingPages } from './FacingPages';
 import { titleInLedger } from './wording';
 
 type Written = Sighting & Partial<Pick<Proposal, 'status'>>;
@@ -52,7 +52,7 @@ export function TwinChoice({ own, theirs, onAnswer }: TwinChoiceProps): ReactNod
           differs ? t('matching.twin.bodyDiffers', { amount }) : t('matching.twin.body', { name })
         }
       />
-      <SideBySide
+      <FacingPages
         pages={[pageOf(t('matching.twin.yours'), own), pageOf(t('matching.twin.theirs'), theirs)]}
       />
       <Button icon="checkmark" label={t('matching.twin.same')} onPress={() => onAnswer('same')} />

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooks } from '@/hooks/useBooks';
 import { Notice } from '../ui/Notice';
-import { FacingBalances } from './SideBySide';
+import { FacingBalances } from './FacingPages';
 
 /** Splits a balance whose start is not agreed, and leads to agreeing it. */
 export function UnagreedStart({ link, contactId }: { link: Link; contactId: string }): ReactNode {

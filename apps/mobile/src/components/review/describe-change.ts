@@ -5,6 +5,7 @@ import type { TFunction } from 'i18next';
 import type { BooksState } from '@/database/state';
 import { dotted } from '@/language/dotted';
 import type { Format } from '@/language/format';
+import { typeAndPhone } from '../ledger/wording';
 
 interface Reading extends Pick<BooksState, 'contact' | 'product'> {
   t: TFunction;
@@ -34,8 +35,7 @@ export function describeChange({ type, record }: OwnChange, reading: Reading): D
       return {
         title: record.name,
         subtitle: dotted(
-          t(`ledger.type.${record.type}`),
-          record.phone && format.phone(record.phone),
+          typeAndPhone(t, format, record),
           record.collectionDate && format.day(record.collectionDate, today),
           archived,
         ),

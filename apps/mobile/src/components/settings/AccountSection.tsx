@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { toast } from '@/hooks/toast';
 import { useConfirm, useKhata } from '@/providers/contexts';
 import { signOutOthers } from '@/services/account/sign-out';
+import { ActionRow } from '../lists/ActionRow';
 import { Card, Section } from '../ui/Card';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
-import { SettingRow } from './SettingRow';
 import { SignOutSheet } from './SignOutSheet';
 
 export function AccountSection(): ReactNode {
@@ -28,18 +28,18 @@ export function AccountSection(): ReactNode {
   return (
     <Section title={t('settings.account')}>
       <Card>
-        <SettingRow
+        <ActionRow
           icon="log-out-outline"
           label={t('settings.signOut')}
           onPress={() => setSheet('signOut')}
         />
-        <SettingRow
+        <ActionRow
           icon="phone-portrait-outline"
           label={t('settings.signOutOthers')}
           hint={t('settings.signOutOthersHint')}
           onPress={endOtherSessions}
         />
-        <SettingRow
+        <ActionRow
           icon="trash-outline"
           tone="away"
           label={t('settings.delete')}

@@ -7,9 +7,9 @@ import { useShareWorkbook } from '@/hooks/useShareWorkbook';
 import { useKhata } from '@/providers/contexts';
 import { exportBooks } from '@/services/export/exports';
 import { publishCatalog } from '@/services/trade/publishing';
+import { ActionRow } from '../lists/ActionRow';
 import { Card, Section } from '../ui/Card';
 import { Toggle } from '../ui/Toggle';
-import { SettingRow } from './SettingRow';
 
 export function BooksSection(): ReactNode {
   const { t } = useTranslation();
@@ -33,19 +33,19 @@ export function BooksSection(): ReactNode {
           onChange={publish}
         />
         {isPublished && (
-          <SettingRow
+          <ActionRow
             icon="list-outline"
             label={t('settings.chooseProducts')}
             onPress={() => navigation.navigate('PublishCatalog')}
           />
         )}
-        <SettingRow
+        <ActionRow
           icon="link-outline"
           label={t('sharing.links')}
           hint={t('sharing.linksHint')}
           onPress={() => navigation.navigate('SharedLinks')}
         />
-        <SettingRow
+        <ActionRow
           icon="download-outline"
           label={t('settings.export')}
           hint={t('settings.exportHint')}

@@ -5,6 +5,7 @@ import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
 import type { SharedLink } from '@/services/sharing/links';
+import { PendingPill } from '../lists/PendingPill';
 import { IconTile } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
@@ -41,7 +42,7 @@ export function SharedLinkRow({ link, receipt, today, onPress }: SharedLinkRowPr
       }
       onPress={revoked ? undefined : onPress}
     >
-      {unsent && <Pill tone="waiting" icon="cloud-upload-outline" label={t('kit.notSynced')} />}
+      {unsent && <PendingPill reason="notSynced" />}
     </Row>
   );
 }

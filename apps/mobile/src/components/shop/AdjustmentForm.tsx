@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
+import { AmountField } from '../forms/AmountField';
 import { Panel } from '../ui/Card';
 import { FormChips, FormDay, FormField } from '../ui/FormField';
 import { CashFormFrame } from './CashFormFrame';
@@ -37,14 +38,7 @@ export function AdjustmentForm({ stored }: { stored?: CashAdjustment }): ReactNo
           label={t('shop.way')}
           options={CASH_WAYS.map((value) => ({ value, label: t(`shop.ways.${value}`) }))}
         />
-        <FormField
-          control={control}
-          name="amountPaisa"
-          kind="amount"
-          large
-          autoFocus={!stored}
-          label={t('kit.amount')}
-        />
+        <AmountField control={control} name="amountPaisa" autoFocus={!stored} />
         <FormField
           control={control}
           name="note"

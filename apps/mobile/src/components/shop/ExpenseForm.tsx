@@ -11,6 +11,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { categoryName } from '@/language/expense-category';
 import { useKhata } from '@/providers/contexts';
+import { AmountField } from '../forms/AmountField';
 import { Panel } from '../ui/Card';
 import { FormChips, FormDay, FormField } from '../ui/FormField';
 import { CashFormFrame } from './CashFormFrame';
@@ -43,14 +44,7 @@ export function ExpenseForm({ stored }: { stored?: Expense }): ReactNode {
       toDocument={(saved) => ({ ...saved, id, kind: 'expense' })}
     >
       <Panel>
-        <FormField
-          control={control}
-          name="amountPaisa"
-          kind="amount"
-          large
-          autoFocus={!stored}
-          label={t('kit.amount')}
-        />
+        <AmountField control={control} name="amountPaisa" autoFocus={!stored} />
         <FormChips
           control={control}
           name="category"

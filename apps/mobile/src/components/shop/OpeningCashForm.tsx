@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
+import { AmountField } from '../forms/AmountField';
 import { Panel } from '../ui/Card';
-import { FormDay, FormField } from '../ui/FormField';
+import { FormDay } from '../ui/FormField';
 import { CashFormFrame } from './CashFormFrame';
 
 const OPENING = { id: OPENING_CASH_ID, kind: 'cashAdjustment', source: 'opening' } as const;
@@ -35,13 +36,11 @@ export function OpeningCashForm({ stored, firstDay }: OpeningCashFormProps): Rea
       toDocument={(saved) => ({ ...saved, ...OPENING })}
     >
       <Panel>
-        <FormField
+        <AmountField
           control={form.control}
           name="amountPaisa"
-          kind="amount"
-          large
           autoFocus={!stored}
-          label={t('kit.amount')}
+
           hint={t('shop.openingHint')}
         />
         <FormDay control={form.control} name="date" label={t('kit.date')} />

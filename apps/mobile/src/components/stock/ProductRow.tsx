@@ -35,7 +35,7 @@ export const ProductRow = memo(function ProductRow({
     if (status !== 'enough') return <StockPill status={status} />;
     const packed = packedText(format, product, level.stockQty);
     if (packed) return <Caption text={packed} />;
-    return level.soldQty > 0 && <Outlook productId={product.id} />;
+    return level.soldQty > 0 && <DaysLeft productId={product.id} />;
   }
 
   return (
@@ -59,7 +59,7 @@ export const ProductRow = memo(function ProductRow({
 });
 
 /** Reads from storage, so it is mounted only for rows in view that have something to tell. */
-function Outlook({ productId }: { productId: string }): ReactNode {
+function DaysLeft({ productId }: { productId: string }): ReactNode {
   const { outlook } = usePace(productId, useToday());
   return outlook !== undefined && <Caption text={outlook} />;
 }

@@ -1,8 +1,9 @@
-import { quickProductFormSchema } from '@jorakhata/domain/stock/forms';
+import { productFormSchema } from '@jorakhata/domain/stock/forms';
+import { NO_STOCK } from '@jorakhata/domain/stock/level';
 import type { Product } from '@jorakhata/domain/stock/product';
-import { BASE_UNITS, DEFAULT_UNIT } from '@jorakhata/domain/stock/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { asTyped } from '@/hooks/stock/typed-product';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -13,8 +14,7 @@ import { Panel } from '../ui/Card';
 import { FormField } from '../ui/FormField';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
-import { SideBySide } from './SideBySide';
-import { WordField } from './WordField';
+import { PricingFields } from './form/PricingFields';
 
 interface QuickProductSheetProps {
   name?: string;
@@ -33,13 +33,8 @@ export function QuickProductSheet({
   const { t } = useTranslation();
   const khata = useKhata();
   const format = useFormat();
-  const { control, formState, handleSubmit } = useSchemaForm(quickProductFormSchema, {
-    name,
-    salePricePaisa: '',
-    unit: DEFAULT_UNIT,
-    unitCostPaisa: '',
-    qty: '',
-  });
+  const blank = asTyped(format, { name }, NO_STOCK);
+  const { control, formState, handleSubmit } = useSchemaForm(productFormSchema, blank);
   const close = useCloseGuard(formState.isDirty, onClose);
 
   const save = handleSubmit(async ({ qty, unitCostPaisa, ...details }) => {
@@ -61,30 +56,7 @@ export function QuickProductSheet({
           label={t('stock.form.name')}
           autoFocus={name === ''}
         />
-        <SideBySide>
-          <FormField
-            control={control}
-            name="salePricePaisa"
-            kind="amount"
-            label={t('stock.form.price')}
-            autoFocus={name !== ''}
-          />
-          <FormField
-            control={control}
-            name="unitCostPaisa"
-            kind="amount"
-            label={t('stock.form.cost')}
-            placeholder={t('stock.form.optional')}
-          />
-        </SideBySide>
-        <WordField
-          control={control}
-          name="unit"
-          label={t('stock.form.unit')}
-          ownLabel={t('stock.form.ownUnit')}
-          words={BASE_UNITS}
-          show={format.unit}
-        />
+        <PricingFields control={control} level={NO_STOCK} autoFocus={name !== ''} />
         <FormField
           control={control}
           name="qty"

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SpeechProblem } from '@/device/device';
-import { PartySheet } from '../counter/PartySheet';
+import { PartySheet } from '../ledger/PartySheet';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 

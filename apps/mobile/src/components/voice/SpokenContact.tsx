@@ -3,10 +3,10 @@ import type { SpokenEntry } from '@jorakhata/domain/voice/spoken-entry';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
-import { dotted } from '@/language/dotted';
 import { useKhata } from '@/providers/contexts';
 import { addContact } from '@/services/ledger/contacts';
-import { PartySheet } from '../counter/PartySheet';
+import { PartySheet } from '../ledger/PartySheet';
+import { typeAndPhone } from '../ledger/wording';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -48,15 +48,15 @@ export function SpokenContact({
       )}
       {listed.length > 0 && (
         <Card>
-          {listed.map(({ id, name, type, phone }) => (
+          {listed.map((each) => (
             <Row
-              key={id}
-              leading={<Avatar name={name} />}
-              title={name}
-              subtitle={dotted(t(`ledger.type.${type}`), phone && format.phone(phone))}
+              key={each.id}
+              leading={<Avatar name={each.name} />}
+              title={each.name}
+              subtitle={typeAndPhone(t, format, each)}
               value={t(contact ? 'voice.change' : 'voice.choose')}
               valueInk="primary"
-              onPress={() => (contact ? setChoosing(true) : onPick(id))}
+              onPress={() => (contact ? setChoosing(true) : onPick(each.id))}
             />
           ))}
         </Card>

@@ -1,19 +1,16 @@
-import { MAX_QUANTITY } from '@jorakhata/domain/money/quantity';
 import {
   editsOf,
   type FilledProduct,
   formSchemaFor,
   type TypedProduct,
 } from '@jorakhata/domain/stock/forms';
-import { costOf, NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
+import { NO_STOCK } from '@jorakhata/domain/stock/level';
 import type { Product } from '@jorakhata/domain/stock/product';
-import { DEFAULT_UNIT } from '@jorakhata/domain/stock/units';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { levelOf } from '@/database/selectors';
-import type { Format } from '@/language/format';
 import { useKhata } from '@/providers/contexts';
 import { addProduct, changeProduct } from '@/services/stock/products';
 import { toast } from '../toast';
@@ -21,6 +18,7 @@ import { useBooks } from '../useBooks';
 import { useFormat } from '../useFormat';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { useSchemaForm } from '../useSchemaForm';
+import { asTyped } from './typed-product';
 
 export type ProductControl = Control<TypedProduct, unknown, FilledProduct>;
 
@@ -71,24 +69,5 @@ export function useProductForm(product: Partial<Product>): ProductForm {
       setFocus('name');
       reset(asTyped(format, { unit, category, published }, NO_STOCK), { keepFieldsRef: true });
     }),
-  };
-}
-
-function asTyped(format: Format, product: Partial<Product>, level: StockLevel): TypedProduct {
-  // Purchases can add up to more than may be typed, which must not stop other edits.
-  const showsStock = level.isTracked && Math.abs(level.stockQty) <= MAX_QUANTITY;
-  return {
-    name: product.name ?? '',
-    salePricePaisa: format.moneyAsTyped(product.salePricePaisa),
-    unitCostPaisa: format.moneyAsTyped(costOf(level)),
-    unit: product.unit ?? DEFAULT_UNIT,
-    qty: showsStock ? format.quantity(level.stockQty) : '',
-    lowStockAt: product.lowStockAt === undefined ? '' : format.quantity(product.lowStockAt),
-    barcodes: product.barcodes?.length ? product.barcodes : [''],
-    packs: product.packs ?? [],
-    category: product.category ?? '',
-    photoId: product.photoId ?? '',
-    wholesalePricePaisa: format.moneyAsTyped(product.wholesalePricePaisa),
-    published: product.published ?? false,
   };
 }

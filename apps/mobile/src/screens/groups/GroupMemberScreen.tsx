@@ -8,7 +8,7 @@ import { MemberExit } from '@/components/groups/MemberExit';
 import { NotInGroup } from '@/components/groups/NotInGroup';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
-import { AddressBookButton } from '@/components/sharing/AddressBookButton';
+import { AddressBookButton } from '@/components/ledger/AddressBookButton';
 import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Invitations } from '@/components/groups/Invitations';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { balanceLabel } from '@/components/ledger/wording';
+import { balanceColumn } from '@/components/ledger/wording';
 import { ReviewNotice } from '@/components/review/ReviewNotice';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/Icon';
@@ -12,7 +12,6 @@ import { Placeholder } from '@/components/ui/Placeholder';
 import { Row } from '@/components/ui/Row';
 import { useGroups } from '@/hooks/groups/useGroups';
 import { useFormat } from '@/hooks/useFormat';
-import { toneOfBalance } from '@/theme/colours';
 
 export function GroupsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -41,9 +40,7 @@ export function GroupsScreen(): ReactNode {
             leading={<IconTile name="people-outline" />}
             title={group.name}
             subtitle={t('groups.memberCount', { count: group.memberIds.length })}
-            value={format.money(Math.abs(ownNetPaisa))}
-            valueInk={toneOfBalance(ownNetPaisa)}
-            caption={balanceLabel(t, ownNetPaisa)}
+            {...balanceColumn(t, format, ownNetPaisa)}
             onPress={() => navigation.navigate('Group', { groupId: group.id })}
           />
         )}

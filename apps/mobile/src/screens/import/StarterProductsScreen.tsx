@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StarterRow } from '@/components/import/StarterRow';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
+import { FilterChips } from '@/components/lists/FilterChips';
 import { Button } from '@/components/ui/Button';
-import { Chips } from '@/components/ui/Chips';
 import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
@@ -52,9 +52,7 @@ export function StarterProductsScreen(): ReactNode {
       action={{ label: t('importing.starter.showAll'), onPress: () => setFilter(ALL) }}
     />
   ) : (
-    <Chips
-      scrolls
-      label={t('kit.show')}
+    <FilterChips
       options={[
         { value: ALL, label: t('kit.all') },
         ...shelves.map(({ title }) => ({ value: title, label: title })),

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { PrintBar } from '@/components/labels/PrintBar';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
+import { FilterChips } from '@/components/lists/FilterChips';
 import { Card } from '@/components/ui/Card';
-import { Chips } from '@/components/ui/Chips';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
 import { Toggle } from '@/components/ui/Toggle';
@@ -44,9 +44,7 @@ export function LabelsScreen({
         header={
           <>
             {!productId && (
-              <Chips
-                scrolls
-                label={t('kit.show')}
+              <FilterChips
                 value={filter}
                 onChange={setFilter}
                 options={LABEL_FILTERS.map((value) => ({ value, label: t(`scanner.${value}`) }))}

@@ -7,7 +7,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
-import { AddressBookButton } from '@/components/sharing/AddressBookButton';
+import { AddressBookButton } from '@/components/ledger/AddressBookButton';
 import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Card';
 import { FormChips, FormField } from '@/components/ui/FormField';
@@ -21,8 +21,10 @@ import { addContact, changeContact } from '@/services/ledger/contacts';
 
 export function ContactFormScreen({
   route,
-}: StaticScreenProps<{ contactId?: string; name?: string } | undefined>): ReactNode {
-  const { contactId = '', name = '' } = route.params ?? {};
+}: StaticScreenProps<
+  { contactId?: string; name?: string; phone?: string } | undefined
+>): ReactNode {
+  const { contactId = '', ...sought } = route.params ?? {};
   const { t } = useTranslation();
   const navigation = useNavigation();
   const khata = useKhata();
@@ -32,8 +34,8 @@ export function ContactFormScreen({
   const { control, handleSubmit, formState, getValues, setValue } = useSchemaForm(
     contactFormSchema,
     {
-      name: contact?.name ?? name,
-      phone: contact?.phone ? format.phone(contact.phone) : '',
+      name: contact?.name ?? sought.name ?? '',
+      phone: contact?.phone ? format.phone(contact.phone) : (sought.phone ?? ''),
       type: contact?.type ?? 'customer',
       openingPaisa: '',
       openingDirection: 'gave',

@@ -1,4 +1,5 @@
 import { CONTACT_TYPES } from '@jorakhata/domain/ledger/contact';
+import { nameOrPhone } from '@jorakhata/domain/ledger/forms';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +8,9 @@ import { MastheadFigures } from '@/components/layout/Masthead';
 import { Screen } from '@/components/layout/Screen';
 import { ContactRow } from '@/components/ledger/ContactRow';
 import { ProfitCard } from '@/components/ledger/ProfitCard';
+import { FilterChips } from '@/components/lists/FilterChips';
 import { ReviewNotice } from '@/components/review/ReviewNotice';
 import { Button } from '@/components/ui/Button';
-import { Chips } from '@/components/ui/Chips';
 import { IconButton } from '@/components/ui/IconButton';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
@@ -106,9 +107,7 @@ export function HomeScreen(): ReactNode {
             <ReviewNotice />
             {query === '' && <ProfitCard />}
             {hasContacts && (
-              <Chips
-                scrolls
-                label={t('kit.show')}
+              <FilterChips
                 value={filter}
                 onChange={setFilter}
                 options={filters.map((value) => ({ value, label: t(`ledger.filter.${value}`) }))}
@@ -123,7 +122,7 @@ export function HomeScreen(): ReactNode {
               title={t('ledger.noMatch')}
               action={{
                 label: t('ledger.contact.new'),
-                onPress: () => navigation.navigate('ContactForm', { name: query }),
+                onPress: () => navigation.navigate('ContactForm', nameOrPhone(query)),
               }}
             />
           ) : (

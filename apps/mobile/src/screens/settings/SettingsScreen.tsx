@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
+import { ActionRow } from '@/components/lists/ActionRow';
 import { AccountSection } from '@/components/settings/AccountSection';
 import { BooksSection } from '@/components/settings/BooksSection';
 import { LockToggle } from '@/components/settings/LockToggle';
-import { SettingRow } from '@/components/settings/SettingRow';
 import { Card, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { LanguageChips } from '@/components/welcome/LanguageChips';
@@ -26,7 +26,7 @@ export function SettingsScreen(): ReactNode {
     <Screen title={t('kit.settings')} subtitle={format.phone(phone)}>
       <Body>
         <Card>
-          <SettingRow
+          <ActionRow
             icon="storefront-outline"
             label={t('settings.names')}
             hint={dotted(profile?.name, profile?.businessName)}

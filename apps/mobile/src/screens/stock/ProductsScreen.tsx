@@ -5,9 +5,9 @@ import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { NoProducts } from '@/components/stock/list/NoProducts';
 import { ProductFilters } from '@/components/stock/list/ProductFilters';
 import { ProductsMenu } from '@/components/stock/list/ProductsMenu';
+import { WaysToStart } from '@/components/stock/list/WaysToStart';
 import { ProductRow } from '@/components/stock/ProductRow';
 import { ProductSearchField } from '@/components/stock/ProductSearchField';
 import { Button } from '@/components/ui/Button';
@@ -103,7 +103,7 @@ export function ProductsScreen({
               }}
             />
           ) : (
-            <NoProducts />
+            <WaysToStart />
           )
         }
       />

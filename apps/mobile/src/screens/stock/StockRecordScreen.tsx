@@ -1,12 +1,12 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { CardList } from '@/components/layout/CardList';
 import { Missing } from '@/components/layout/Missing';
 import { Screen } from '@/components/layout/Screen';
 import { CountedRow } from '@/components/stock/count/CountedRow';
 import { DifferenceTotals } from '@/components/stock/count/DifferenceTotals';
-import { DiscardButton } from '@/components/stock/count/DiscardButton';
 import { useShelfHistory } from '@/hooks/stock/useShelfHistory';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
@@ -18,6 +18,7 @@ import { stockRecordOf } from '@/services/stock/counted-lines';
 export function StockRecordScreen({ route }: StaticScreenProps<{ documentId: string }>): ReactNode {
   const { documentId } = route.params;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const khata = useKhata();
   const format = useFormat();
   const today = useToday();
@@ -37,11 +38,11 @@ export function StockRecordScreen({ route }: StaticScreenProps<{ documentId: str
         record.note,
       )}
       actions={
-        <DiscardButton
+        <DeleteButton
           label={t('stock.record.delete')}
           question={t('stock.record.deleteAsk')}
           consequence={t('stock.record.deleteBody', { count: lines.length })}
-          discard={() => voidDocument(khata, documentId)}
+          onDelete={() => voidDocument(khata, documentId).then(() => navigation.goBack())}
         />
       }
       header={

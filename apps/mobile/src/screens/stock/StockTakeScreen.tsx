@@ -3,16 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
+import { FilterChips } from '@/components/lists/FilterChips';
 import { ProductScanner } from '@/components/scanner/ProductScanner';
 import { CountSheet } from '@/components/stock/count/CountSheet';
-import { DiscardButton } from '@/components/stock/count/DiscardButton';
 import { TallyRow } from '@/components/stock/count/TallyRow';
 import { NoProducts } from '@/components/stock/NoProducts';
 import { ProductSearchField } from '@/components/stock/ProductSearchField';
 import { Button } from '@/components/ui/Button';
-import { Chips } from '@/components/ui/Chips';
 import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { useStockTake } from '@/hooks/stock/useStockTake';
@@ -48,10 +48,10 @@ export function StockTakeScreen(): ReactNode {
       subtitle={t('stock.take.progress', { count, total })}
       actions={
         count > 0 && (
-          <DiscardButton
+          <DeleteButton
             label={t('stock.take.discard')}
             question={t('stock.take.discardAsk')}
-            discard={() => discardStockTake(khata)}
+            onDelete={() => discardStockTake(khata).then(() => navigation.goBack())}
           />
         )
       }
@@ -89,13 +89,7 @@ export function StockTakeScreen(): ReactNode {
         header={
           total > 0 && (
             <>
-              <Chips
-                scrolls
-                label={t('kit.show')}
-                options={filters}
-                value={filter}
-                onChange={setFilter}
-              />
+              <FilterChips options={filters} value={filter} onChange={setFilter} />
               {counted?.size === 0 && !isScanning && (
                 <Notice tone="primary" icon="clipboard-outline" text={t('stock.take.intro')} />
               )}

@@ -6,13 +6,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
+import { FilterChips } from '@/components/lists/FilterChips';
 import { ProposalRow } from '@/components/trade/inbox/ProposalRow';
 import { FirstLink } from '@/components/trade/linking/FirstLink';
 import { InvitationCard } from '@/components/trade/linking/InvitationCard';
 import { SentInvitationRow } from '@/components/trade/linking/SentInvitationRow';
 import { Setbacks } from '@/components/trade/Setbacks';
 import { Button } from '@/components/ui/Button';
-import { Chips } from '@/components/ui/Chips';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { useTwins } from '@/hooks/matching/useTwins';
 import { useInboxCount } from '@/hooks/trade/useInboxCount';
@@ -91,13 +91,7 @@ export function InboxScreen(): ReactNode {
         onEndReached={loadMore}
         header={
           <>
-            <Chips
-              scrolls
-              label={t('kit.show')}
-              options={options}
-              value={shown}
-              onChange={setShown}
-            />
+            <FilterChips options={options} value={shown} onChange={setShown} />
             <Setbacks />
           </>
         }

@@ -5,12 +5,12 @@ import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
+import { FilterChips } from '@/components/lists/FilterChips';
 import { NoProducts } from '@/components/stock/NoProducts';
 import { BulkButtons } from '@/components/trade/catalog/BulkButtons';
 import { offerText } from '@/components/trade/wording';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Chips } from '@/components/ui/Chips';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
 import { Toggle } from '@/components/ui/Toggle';
@@ -81,13 +81,7 @@ export function PublishCatalogScreen(): ReactNode {
                 onChange={(isOn) => publishCatalog(khata, isOn)}
               />
             </Card>
-            <Chips
-              scrolls
-              label={t('kit.show')}
-              options={options}
-              value={filter}
-              onChange={setFilter}
-            />
+            <FilterChips options={options} value={filter} onChange={setFilter} />
             <BulkButtons products={items} />
           </>
         }

@@ -1,6 +1,7 @@
 import type { Contact } from '@jorakhata/domain/ledger/contact';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Link } from '@jorakhata/domain/trade/link';
+import { activeLinkOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import { act, type Action } from '../action';
 import type { Khata } from '../khata';
@@ -70,14 +71,17 @@ export function openInvitations({ link }: Pick<BooksState, 'link'>, role: Link['
     .sort((a, b) => b.updatedAt - a.updatedAt);
 }
 
-export function unlinkedContacts({
-  contact,
-  link,
-}: Pick<BooksState, 'contact' | 'link'>): Contact[] {
-  const linked = new Set(
-    [...link.values()].map((each) => each.status === 'active' && each.contactId),
+export function linkedContactIds(links: BooksState['link']): Set<string | undefined> {
+  const active = [...links.values()].filter(({ status }) => status === 'active');
+  return new Set(active.map(({ contactId }) => contactId));
+}
+
+/** The unlinked contact who has the inviter's number. */
+export function knownInviter(state: BooksState, { partnerPhone }: Link): Contact | undefined {
+  const linkedIds = linkedContactIds(state.link);
+  return [...state.contact.values()].find(
+    ({ id, phone }) => phone && phone === partnerPhone && !linkedIds.has(id),
   );
-  return [...contact.values()].filter(({ id }) => !linked.has(id));
 }
 
 function linkTo(action: Action, linkId: string, contactId: string): Promise<void> {
@@ -94,4 +98,14 @@ function close(khata: Khata, linkId: string, how: keyof typeof CLOSED_AS): Promi
       { type: 'link', record: { ...link, status: CLOSED_AS[how], partnerHasCatalog: false } },
     ]);
   });
+}
+
+/** A contact's active link, or else an open invitation either way. */
+export function linkOrInvitation(state: BooksState, contactId: string): Link | undefined {
+  const phone = state.contact.get(contactId)?.phone;
+  return (
+    activeLinkOf(state, contactId) ??
+    openInvitations(state, 'inviter').find((link) => link.contactId === contactId) ??
+    openInvitations(state, 'invitee').find((link) => phone && link.partnerPhone === phone)
+  );
 }

@@ -12,13 +12,13 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { SideBySide } from '../../forms/SideBySide';
+import { UnitSuffix } from '../../forms/UnitSuffix';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { Panel } from '../../ui/Card';
 import { FormField } from '../../ui/FormField';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { SideBySide } from '../SideBySide';
-import { UnitSuffix } from '../UnitSuffix';
 
 const BLANK = { packQty: '', qty: '' };
 

@@ -1,22 +1,24 @@
 import { MAX_BARCODES } from '@jorakhata/domain/stock/product';
 import type { ReactNode } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKhata } from '@/providers/contexts';
 import { newInStoreCode } from '@/services/scanner/in-store-codes';
+import type { Bound } from '../../forms/bound';
 import { Button } from '../../ui/Button';
 import { BarcodeField } from './BarcodeField';
 
-interface BarcodesFieldProps {
-  productId: string | undefined;
-  /** One text per box, and never none. */
-  value: readonly string[];
-  onChange: (value: string[]) => void;
-}
-
-export function BarcodesField({ productId, value, onChange }: BarcodesFieldProps): ReactNode {
+/** The form holds one text per box, and never none. */
+export function BarcodesField<Values extends FieldValues, Saved>({
+  productId,
+  ...bound
+}: Bound<Values, Saved, string[]> & { productId: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const khata = useKhata();
+  const { field } = useController(bound);
+  const { onChange } = field;
+  const value: readonly string[] = field.value;
   return (
     <View className="gap-2">
       {value.map((code, place) => (

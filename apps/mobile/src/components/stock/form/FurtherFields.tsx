@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { ProductControl } from '@/hooks/stock/useProductForm';
 import { useBooks } from '@/hooks/useBooks';
 import { searchProducts } from '@/services/stock/product-search';
+import { WordField } from '../../forms/WordField';
 import { PhotoField } from '../../photos/PhotoField';
 import { Card, Panel } from '../../ui/Card';
 import { FormField } from '../../ui/FormField';
 import { Toggle } from '../../ui/Toggle';
-import { WordField } from '../WordField';
 import { PacksField } from './PacksField';
 
 const MOST_CATEGORIES = 20;

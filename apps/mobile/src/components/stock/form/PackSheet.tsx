@@ -3,19 +3,19 @@ import { packFormSchema } from '@jorakhata/domain/stock/forms';
 import type { Pack } from '@jorakhata/domain/stock/product';
 import { FIXED_FACTORS, PACK_UNITS } from '@jorakhata/domain/stock/units';
 import type { ReactNode } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TypedPrices } from '@/hooks/stock/useTypedPrices';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { SideBySide } from '../../forms/SideBySide';
+import { UnitSuffix } from '../../forms/UnitSuffix';
+import { WordField } from '../../forms/WordField';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Card';
 import { FormField } from '../../ui/FormField';
 import { Sheet } from '../../ui/Sheet';
-import { SideBySide } from '../SideBySide';
-import { UnitSuffix } from '../UnitSuffix';
-import { WordField } from '../WordField';
 import { BarcodesField } from './BarcodesField';
 import { MarginNotice } from './MarginNotice';
 
@@ -108,13 +108,7 @@ export function PackSheet({
             unit={typed.name}
           />
         )}
-        <Controller
-          control={control}
-          name="barcodes"
-          render={({ field }) => (
-            <BarcodesField productId={productId} value={field.value} onChange={field.onChange} />
-          )}
-        />
+        <BarcodesField control={control} name="barcodes" productId={productId} />
       </Panel>
     </Sheet>
   );

@@ -5,7 +5,7 @@ import { useStockTake } from '@/hooks/stock/useStockTake';
 import { useFormat } from '@/hooks/useFormat';
 import { filterOf } from '@/services/stock/category-filter';
 import type { ProductFilter, ShelfSummary } from '@/services/stock/product-list';
-import { Chips } from '../../ui/Chips';
+import { FilterChips } from '../../lists/FilterChips';
 import { Notice } from '../../ui/Notice';
 
 interface ProductFiltersProps {
@@ -38,7 +38,7 @@ export function ProductFilters({
 
   return (
     <>
-      <Chips scrolls label={t('kit.show')} options={options} value={filter} onChange={onChange} />
+      <FilterChips options={options} value={filter} onChange={onChange} />
       {isCounting && (
         <Notice
           tone="primary"

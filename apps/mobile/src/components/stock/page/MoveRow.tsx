@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { dotted } from '@/language/dotted';
 import type { ToldMove } from '@/services/stock/stock-history';
-import { Pill } from '../../ui/Pill';
+import { PendingPill } from '../../lists/PendingPill';
 import { Row } from '../../ui/Row';
 import { changeText, differenceText } from '../wording';
 
@@ -73,9 +73,7 @@ export function MoveRow({
       caption={t('stock.move.after', { qty: format.quantity(after.stockQty, unit) })}
       onPress={() => open(source)}
     >
-      {dealing?.linkState === 'waiting' && (
-        <Pill tone="waiting" icon="time-outline" label={t('kit.waiting')} />
-      )}
+      {dealing?.linkState === 'waiting' && <PendingPill reason="waiting" />}
     </Row>
   );
 }

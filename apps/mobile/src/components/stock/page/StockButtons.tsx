@@ -3,10 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKhata } from '@/providers/contexts';
 import { countProduct } from '@/services/stock/counts';
+import { SideBySide } from '../../forms/SideBySide';
 import { Button } from '../../ui/Button';
 import { CountSheet } from '../count/CountSheet';
 import { WriteOffSheet } from '../count/WriteOffSheet';
-import { SideBySide } from '../SideBySide';
 
 export function StockButtons({ product }: { product: Product }): ReactNode {
   const { t } = useTranslation();

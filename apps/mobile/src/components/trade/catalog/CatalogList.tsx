@@ -9,7 +9,7 @@ import { type CategoryFilter, chipOf, inCategory } from '@/services/stock/catego
 import type { Shelves } from '@/services/trade/inspection';
 import { ownProductId, type Storefront } from '@/services/trade/storefront';
 import { CardList } from '../../layout/CardList';
-import { Chips } from '../../ui/Chips';
+import { FilterChips } from '../../lists/FilterChips';
 import { Placeholder } from '../../ui/Placeholder';
 import { CatalogRow } from './CatalogRow';
 import { OffersSheet } from './OffersSheet';
@@ -54,15 +54,7 @@ export function CatalogList({
         keyOf={(item) => item.productId}
         header={
           <>
-            {sought === '' && (
-              <Chips
-                scrolls
-                label={t('kit.show')}
-                options={options}
-                value={filter}
-                onChange={setChosen}
-              />
-            )}
+            {sought === '' && <FilterChips options={options} value={filter} onChange={setChosen} />}
             {children}
           </>
         }

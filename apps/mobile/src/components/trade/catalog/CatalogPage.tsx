@@ -24,7 +24,7 @@ import { useKhata } from '@/providers/contexts';
 import { ownGoodsOf } from '@/services/trade/mappings';
 import { cartKey, sendOrder } from '@/services/trade/orders';
 import { storefrontOf } from '@/services/trade/storefront';
-import { TotalLine } from '../../counter/TotalLine';
+import { TotalLine } from '../../forms/TotalLine';
 import { Screen } from '../../layout/Screen';
 import { ScanSheet } from '../../scanner/ScanSheet';
 import { Button } from '../../ui/Button';

@@ -14,6 +14,7 @@ import { Icon } from '../../ui/Icon';
 import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
 import { offerText } from '../wording';
+import { PriceChange } from './PriceChange';
 
 interface CatalogRowProps extends Pick<CartControl, 'cart' | 'setQuantities'> {
   item: CatalogItem;
@@ -69,25 +70,6 @@ export function CatalogRow({
       />
     </View>
   ));
-}
-
-export function PriceChange({
-  pricePaisa,
-  lastPaisa = pricePaisa,
-}: {
-  pricePaisa: number;
-  lastPaisa?: number;
-}): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const risePaisa = pricePaisa - lastPaisa;
-  if (risePaisa === 0) return null;
-  const amount = format.money(Math.abs(risePaisa));
-  return (
-    <Text size="small" ink={risePaisa > 0 ? 'waiting' : 'toward'}>
-      {t(risePaisa > 0 ? 'trade.catalog.up' : 'trade.catalog.down', { amount })}
-    </Text>
-  );
 }
 
 const STOCK_INKS = {

@@ -6,7 +6,7 @@ import type { CartControl } from '@/hooks/trade/useCart';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { UnitSuffix } from '../../stock/UnitSuffix';
+import { UnitSuffix } from '../../forms/UnitSuffix';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Card';
 import { FormField } from '../../ui/FormField';

@@ -11,16 +11,16 @@ import { useKhata } from '@/providers/contexts';
 import { explain } from '@/services/explain';
 import { saveMapping } from '@/services/trade/mappings';
 import type { Storefront } from '@/services/trade/storefront';
-import { TotalLine } from '../../counter/TotalLine';
 import { lineSum } from '../../counter/wording';
+import { TotalLine } from '../../forms/TotalLine';
+import { LongCard } from '../../lists/LongCard';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Card';
 import { Field } from '../../ui/Field';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
-import { LongCard } from '../LongCard';
 import { ShelfLink } from '../mapping/ShelfLink';
-import { PriceChange } from './CatalogRow';
+import { PriceChange } from './PriceChange';
 
 interface OrderSheetProps extends Pick<CartControl, 'cart' | 'setNote'> {
   contactId: string;

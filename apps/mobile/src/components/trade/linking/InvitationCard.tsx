@@ -12,7 +12,7 @@ import {
   acceptAsNewContact,
   acceptInvitation,
   declineInvitation,
-  unlinkedContacts,
+  knownInviter,
 } from '@/services/trade/invitations';
 import { partnerName } from '@/services/trade/wording';
 import { Avatar } from '../../ui/Avatar';
@@ -38,9 +38,7 @@ export function InvitationCard({ link }: { link: Link }): ReactNode {
   const [isChoosing, setChoosing] = useState(false);
   const name = useBooks((state) => partnerName(state, link));
   const isQueued = useIsQueued(id);
-  const known = useBooks((state) =>
-    unlinkedContacts(state).find((each) => phone && each.phone === phone),
-  );
+  const known = useBooks((state) => knownInviter(state, link));
 
   async function linkAs(who: { id: string } | (typeof NEW_TYPES)[number]): Promise<void> {
     setChoosing(false);

@@ -1,11 +1,11 @@
 import type { Contact } from '@jorakhata/domain/ledger/contact';
-import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useContactList } from '@/hooks/ledger/useContactList';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { dotted } from '@/language/dotted';
-import { unlinkedContacts } from '@/services/trade/invitations';
+import { linkedContactIds } from '@/services/trade/invitations';
+import { typeAndPhone } from '../../ledger/wording';
 import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
 import { Placeholder } from '../../ui/Placeholder';
@@ -32,37 +32,30 @@ export function UnlinkedContactsSheet({
   const { t } = useTranslation();
   const format = useFormat();
   const [query, setQuery] = useState('');
-  const contact = useBooks((state) => state.contact);
-  const link = useBooks((state) => state.link);
-  const keyed = useMemo(
-    () =>
-      unlinkedContacts({ contact, link }).map((each) => ({
-        each,
-        key: matchKey(`${each.name} ${each.phone ?? ''}`),
-      })),
-    [contact, link],
-  );
-  const matches = wordMatcher(query.replaceAll('-', ' '));
-  const found = keyed.filter(({ key }) => matches(key)).slice(0, MOST_SHOWN);
+  const hasContacts = useBooks((state) => state.contact.size > 0);
+  const linkedIds = linkedContactIds(useBooks((state) => state.link));
+  const found = useContactList(query.trim(), 'all', 'recent')
+    .filter(({ contact }) => !linkedIds.has(contact.id))
+    .slice(0, MOST_SHOWN);
 
   return (
     <Sheet title={title} onClose={onClose}>
       <Card>{children}</Card>
-      {keyed.length > 0 && (
+      {hasContacts && (
         <SearchField label={t('ledger.search')} value={query} onChangeText={setQuery} />
       )}
       <Card>
-        {found.map(({ each }) => (
+        {found.map(({ contact }) => (
           <Row
-            key={each.id}
-            leading={<Avatar name={each.name} />}
-            title={each.name}
-            subtitle={dotted(t(`ledger.type.${each.type}`), each.phone && format.phone(each.phone))}
-            onPress={() => onPick(each)}
+            key={contact.id}
+            leading={<Avatar name={contact.name} />}
+            title={contact.name}
+            subtitle={typeAndPhone(t, format, contact)}
+            onPress={() => onPick(contact)}
           />
         ))}
       </Card>
-      {keyed.length > 0 && found.length === 0 && (
+      {hasContacts && found.length === 0 && (
         <Placeholder icon="search-outline" title={t('ledger.noMatch')} />
       )}
     </Sheet>

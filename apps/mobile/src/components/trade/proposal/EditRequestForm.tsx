@@ -18,6 +18,7 @@ import { useKhata } from '@/providers/contexts';
 import { matchesFor, requestChange } from '@/services/trade/answers';
 import { checkLines } from '@/services/trade/inspection';
 import { partnerName } from '@/services/trade/wording';
+import { AmountField } from '../../forms/AmountField';
 import { CardList } from '../../layout/CardList';
 import { Screen } from '../../layout/Screen';
 import { Button } from '../../ui/Button';
@@ -104,15 +105,7 @@ export function EditRequestForm(given: { proposal: Proposal }): ReactNode {
             <LineFields key={line.index} control={control} line={line} check={checks[line.index]} />
           ) : (
             <Panel>
-              {terms.kind === 'entry' && (
-                <FormField
-                  control={control}
-                  name="amountPaisa"
-                  kind="amount"
-                  large
-                  label={t('kit.amount')}
-                />
-              )}
+              {terms.kind === 'entry' && <AmountField control={control} name="amountPaisa" />}
               <FormField control={control} name="note" label={t('trade.edit.note', { name })} />
             </Panel>
           )

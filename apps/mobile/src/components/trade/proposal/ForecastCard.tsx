@@ -10,8 +10,8 @@ import { useShelves } from '@/hooks/trade/useShelves';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import type { Format } from '@/language/format';
+import { LongCard } from '../../lists/LongCard';
 import { FigureRow } from '../../ui/Row';
-import { LongCard } from '../LongCard';
 
 interface ForecastCardProps {
   forecast: Forecast;

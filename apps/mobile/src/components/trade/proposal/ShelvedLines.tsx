@@ -9,10 +9,10 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useKhata } from '@/providers/contexts';
 import { rematch } from '@/services/trade/answers';
+import { LongCard } from '../../lists/LongCard';
 import { Section } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { FigureRow } from '../../ui/Row';
-import { LongCard } from '../LongCard';
 import { ShelfLink } from '../mapping/ShelfLink';
 
 /** Where the partner's goods of an accepted trade went in the user's stock, to be put right. */

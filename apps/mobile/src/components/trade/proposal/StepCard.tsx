@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { eventText } from '@/services/trade/wording';
+import { LongCard } from '../../lists/LongCard';
 import { IconTile } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { LongCard } from '../LongCard';
 import { ChangeRow } from './ChangeRow';
 
 const TILES = {

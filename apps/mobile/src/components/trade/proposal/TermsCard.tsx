@@ -11,9 +11,9 @@ import { dotted } from '@/language/dotted';
 import { concernIn, type LineCheck } from '@/services/trade/inspection';
 import { ownDirection } from '@/services/trade/wording';
 import { balanceLabel } from '../../ledger/wording';
+import { LongCard } from '../../lists/LongCard';
 import { ProductTile } from '../../stock/ProductTile';
 import { FigureRow, Row } from '../../ui/Row';
-import { LongCard } from '../LongCard';
 import { Quote } from './Quote';
 import { TradeLineRow } from './TradeLineRow';
 

@@ -10,10 +10,10 @@ import { useBooks } from '@/hooks/useBooks';
 import { useToday } from '@/hooks/useToday';
 import { useKhata } from '@/providers/contexts';
 import { shareLink } from '@/services/sharing/links';
+import { CollectionPill } from '../reminders/CollectionPill';
 import { CollectionSheet } from '../reminders/CollectionSheet';
-import { CollectionPill } from './CollectionPill';
+import { LinkSheet } from '../sharing/LinkSheet';
 import { ContactAction, type ContactActionProps } from './ContactAction';
-import { LinkSheet } from './LinkSheet';
 
 interface ContactActionsProps {
   contact: Contact;

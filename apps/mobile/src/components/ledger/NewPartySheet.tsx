@@ -1,6 +1,5 @@
 import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
-import { contactFormSchema } from '@jorakhata/domain/ledger/forms';
-import { parsePhone } from '@jorakhata/domain/text/phone';
+import { contactFormSchema, nameOrPhone } from '@jorakhata/domain/ledger/forms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
@@ -24,7 +23,7 @@ interface NewPartySheetProps {
 export function NewPartySheet({ type, typed, onSaved, onClose }: NewPartySheetProps): ReactNode {
   const { t } = useTranslation();
   const khata = useKhata();
-  const start = parsePhone(typed) ? { name: '', phone: typed } : { name: typed, phone: '' };
+  const start = nameOrPhone(typed);
   const { control, handleSubmit, formState } = useSchemaForm(partyFormSchema, start);
   const close = useCloseGuard(formState.isDirty, onClose);
 

@@ -7,7 +7,7 @@ import type { Tone } from '@/theme/colours';
 import { Icon, type IconName, IconTile } from '../ui/Icon';
 import { Row } from '../ui/Row';
 
-interface SettingRowProps {
+interface ActionRowProps {
   icon: IconName;
   tone?: Tone;
   label: string;
@@ -15,7 +15,8 @@ interface SettingRowProps {
   onPress: () => unknown;
 }
 
-export function SettingRow({ icon, tone, label, hint, onPress }: SettingRowProps): ReactNode {
+/** A row that leads on, or does something and shows that it is busy. */
+export function ActionRow({ icon, tone, label, hint, onPress }: ActionRowProps): ReactNode {
   const { t } = useTranslation();
   const { primary } = useColours();
   const [attempt, isBusy] = useAttempt();

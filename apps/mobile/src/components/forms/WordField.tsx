@@ -1,19 +1,13 @@
 import { problemIn } from '@jorakhata/domain/fields/problem';
 import { type ReactNode, useState } from 'react';
-import {
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-  useController,
-} from 'react-hook-form';
+import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chips } from '../ui/Chips';
 import { Field, Labelled } from '../ui/Field';
+import type { Bound } from './bound';
 
-interface WordFieldProps<Values extends FieldValues, Saved> {
-  control: Control<Values, unknown, Saved>;
-  name: FieldPathByValue<Values, string>;
+interface WordFieldProps<Values extends FieldValues, Saved> extends Bound<Values, Saved> {
   label: string;
   /** Labels the box for a word of the user's own. */
   ownLabel: string;

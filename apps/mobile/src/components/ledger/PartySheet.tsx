@@ -3,9 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContactList } from '@/hooks/ledger/useContactList';
 import { useFormat } from '@/hooks/useFormat';
-import { dotted } from '@/language/dotted';
-import { toneOfBalance } from '@/theme/colours';
-import { balanceLabel } from '../ledger/wording';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -14,6 +11,7 @@ import { Row } from '../ui/Row';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { NewPartySheet } from './NewPartySheet';
+import { balanceColumn, typeAndPhone } from './wording';
 
 const MOST_LISTED = 20;
 
@@ -73,13 +71,8 @@ export function PartySheet({ type, title, onPick, onClear, onClose }: PartySheet
             key={contact.id}
             leading={<Avatar name={contact.name} />}
             title={contact.name}
-            subtitle={dotted(
-              t(`ledger.type.${contact.type}`),
-              contact.phone && format.phone(contact.phone),
-            )}
-            value={format.money(Math.abs(balancePaisa))}
-            valueInk={toneOfBalance(balancePaisa)}
-            caption={balanceLabel(t, balancePaisa)}
+            subtitle={typeAndPhone(t, format, contact)}
+            {...balanceColumn(t, format, balancePaisa)}
             onPress={() => pick(contact)}
           />
         ))}

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionRow } from '../../lists/ActionRow';
 import { Card } from '../../ui/Card';
-import { Icon, IconTile } from '../../ui/Icon';
 import { Placeholder } from '../../ui/Placeholder';
-import { Row } from '../../ui/Row';
 
 /** The ways to set up a shop that has no products yet. */
-export function NoProducts(): ReactNode {
+export function WaysToStart(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -18,16 +17,14 @@ export function NoProducts(): ReactNode {
         body={t('stock.empty.body')}
       />
       <Card>
-        <Row
-          leading={<IconTile name="list-outline" />}
-          title={t('stock.menu.starter')}
-          trailing={<Icon name="chevron-forward" />}
+        <ActionRow
+          icon="list-outline"
+          label={t('stock.menu.starter')}
           onPress={() => navigation.navigate('StarterProducts')}
         />
-        <Row
-          leading={<IconTile name="download-outline" />}
-          title={t('stock.menu.import')}
-          trailing={<Icon name="chevron-forward" />}
+        <ActionRow
+          icon="download-outline"
+          label={t('stock.menu.import')}
           onPress={() => navigation.navigate('ImportProducts')}
         />
       </Card>

@@ -18,7 +18,7 @@ export interface FacingPage {
 const ROOMY_AMOUNT_LENGTH = 10;
 
 /** Two figures as the facing pages of one book. */
-export function SideBySide({ pages }: { pages: readonly FacingPage[] }): ReactNode {
+export function FacingPages({ pages }: { pages: readonly FacingPage[] }): ReactNode {
   const format = useFormat();
   const isRoomy = pages.every(
     (page) => format.money(page.amountPaisa).length <= ROOMY_AMOUNT_LENGTH,
@@ -62,7 +62,7 @@ export function FacingBalances({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <SideBySide
+    <FacingPages
       pages={balances.map(([heading, balancePaisa]) => ({
         heading,
         amountPaisa: Math.abs(balancePaisa),

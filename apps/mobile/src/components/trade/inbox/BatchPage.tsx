@@ -1,0 +1,81 @@
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBatch } from '@/hooks/trade/useBatch';
+import { useFormat } from '@/hooks/useFormat';
+import { useKhata } from '@/providers/contexts';
+import { acceptSeveral } from '@/services/trade/answers';
+import { toneOfBalance } from '@/theme/colours';
+import { CardList } from '../../layout/CardList';
+import { Screen } from '../../layout/Screen';
+import { Button } from '../../ui/Button';
+import { Card, Section } from '../../ui/Card';
+import { Placeholder } from '../../ui/Placeholder';
+import { FigureRow } from '../../ui/Row';
+import { Toggle } from '../../ui/Toggle';
+import { ForecastCard } from '../proposal/ForecastCard';
+import { CandidateRow } from './CandidateRow';
+
+export function BatchPage({ proposals }: { proposals: Proposal[] }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const khata = useKhata();
+  const navigation = useNavigation();
+  const { candidates, chosen, forecast, duesPaisa, choose } = useBatch(proposals);
+  const count = chosen.length;
+
+  async function accept(): Promise<void> {
+    await acceptSeveral(khata, chosen);
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={t('trade.several.title')}
+      subtitle={t('trade.several.chosen', { count })}
+      footer={
+        <Button
+          icon="checkmark-done"
+          label={count > 0 ? t('trade.several.accept', { count }) : t('trade.accept')}
+          disabled={count === 0}
+          onPress={accept}
+        />
+      }
+    >
+      <CardList
+        sections={[
+          { title: t('trade.several.check'), items: candidates.filter(({ concern }) => concern) },
+          { title: t('trade.several.ready'), items: candidates.filter(({ concern }) => !concern) },
+        ]}
+        keyOf={({ proposal }) => proposal.id}
+        header={
+          <Section title={t('trade.forecast.mine')}>
+            <ForecastCard forecast={forecast} productLimit={3}>
+              <FigureRow
+                label={t('trade.several.dues')}
+                value={format.signedMoney(duesPaisa)}
+                ink={toneOfBalance(duesPaisa)}
+              />
+            </ForecastCard>
+            <Card>
+              <Toggle
+                role="checkbox"
+                label={t('trade.several.all')}
+                value={count === proposals.length}
+                onChange={(isChosen) => choose(proposals, isChosen)}
+              />
+            </Card>
+          </Section>
+        }
+        empty={<Placeholder icon="checkmark-done" title={t('trade.inbox.empty.forYou')} />}
+        renderItem={(candidate) => (
+          <CandidateRow
+            {...candidate}
+            onChange={(isChosen) => choose([candidate.proposal], isChosen)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
