@@ -9,5 +9,6 @@ export default defineConfig({
     env: { TZ: 'Asia/Dhaka' },
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 20_000 } },
   },
 });

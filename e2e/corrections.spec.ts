@@ -1,6 +1,7 @@
 import { publishCatalog } from '@/services/trade/publishing';
+import { record, sendBack } from '../test/matching/bills';
 import { strangers } from '../test/matching/pair';
-import { agree, record, sendBack } from '../test/matching/partners';
+import { agree } from '../test/support/proposals';
 import { LOOKS, newShop, test } from './support/test';
 
 for (const look of LOOKS) {

@@ -3,9 +3,11 @@ import { reverse } from '@/services/matching/corrections';
 import { rejectProposal } from '@/services/trade/answers';
 import { invite } from '@/services/trade/invitations';
 import { cancelProposal, takeRequestedEdits } from '@/services/trade/revisions';
-import { agree, sendBack, waiting } from '../test/matching/partners';
+import { stockOf } from '../test/counter/counter';
+import { sendBack } from '../test/matching/bills';
 import { cash, due, enter, syncAll, taka, units } from '../test/support/phones';
-import { linkedPair, order, proposalOn, recordBill, stockOf } from '../test/trade/bazar';
+import { agree, proposalOn, waiting } from '../test/support/proposals';
+import { linkedPair, order, recordBill } from '../test/trade/bazar';
 import { starting } from './support/handset';
 import { expect, LOOKS, newShop, test } from './support/test';
 

@@ -1,8 +1,9 @@
 import { addContact } from '@/services/ledger/contacts';
 import { unlink } from '@/services/trade/invitations';
-import { agree, loss, stock, waiting } from '../test/matching/partners';
+import { loss, stockOf } from '../test/counter/counter';
 import { openWeek } from '../test/matching/week';
 import { cash, enter, link, syncAll, taka } from '../test/support/phones';
+import { agree, waiting } from '../test/support/proposals';
 import { type Handset, starting } from './support/handset';
 import { expect, LOOKS, newShop, test } from './support/test';
 
@@ -117,8 +118,8 @@ for (const look of LOOKS) {
     await shop.shot('home-matched');
 
     await syncAll(rahim, haji);
-    expect([cash(rahim), stock(rahim, week.mine.oil)]).toEqual([5000, 22]);
-    expect([cash(haji), stock(haji, week.theirs.oil), loss(haji)]).toEqual([25_000, 216, 320]);
+    expect([cash(rahim), stockOf(rahim, week.mine.oil)]).toEqual([5000, 22]);
+    expect([cash(haji), stockOf(haji, week.theirs.oil), loss(haji)]).toEqual([25_000, 216, 320]);
   });
 }
 

@@ -1,15 +1,15 @@
 import { addContact } from '@/services/ledger/contacts';
 import { changeProduct } from '@/services/stock/products';
 import { acceptProposal } from '@/services/trade/answers';
+import { stockOf } from '../test/counter/counter';
 import { due, syncAll, taka, units } from '../test/support/phones';
+import { proposalOn } from '../test/support/proposals';
 import {
   linkedPair,
   OIL_CODE,
   order,
   productsNamed,
-  proposalOn,
   repriceSack,
-  stockOf,
   stockShop,
   stockWarehouse,
 } from '../test/trade/bazar';

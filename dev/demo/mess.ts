@@ -1,8 +1,8 @@
 import { shiftDay } from '@jorakhata/domain/calendar/day';
-import { equalShares } from '@jorakhata/domain/groups/shares';
 import { saveGroupExpense } from '@/services/groups/expenses';
 import { createGroup } from '@/services/groups/groups';
 import type { Khata } from '@/services/khata';
+import { sharedExpense } from '../acting/groups';
 
 const MESSMATES = ['Sumon', 'হাবিব ভাই', 'Tareq'];
 
@@ -22,19 +22,8 @@ export async function keepMess(khata: Khata): Promise<void> {
   const memberIds = khata.books.state.getState().group.get(groupId)?.memberIds ?? [];
   for (const [place, payerMemberId] of memberIds.entries()) {
     for (const [note, taka, daysAgo] of SPENDING[place] ?? []) {
-      const amountPaisa = taka * 100;
-      await saveGroupExpense(khata, {
-        id: khata.clock.newId(),
-        date: shiftDay(khata.clock.today(), -daysAgo),
-        groupId,
-        kind: 'expense',
-        payerMemberId,
-        note,
-        amountPaisa,
-        split: 'equal',
-        shares: equalShares(amountPaisa, payerMemberId, memberIds),
-        deleted: false,
-      });
+      const more = { payerMemberId, note, date: shiftDay(khata.clock.today(), -daysAgo) };
+      await saveGroupExpense(khata, sharedExpense(khata, groupId, taka * 100, more));
     }
   }
 }

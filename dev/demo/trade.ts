@@ -84,7 +84,7 @@ export async function reorder({ khata, partnerId }: DemoShop): Promise<void> {
   const quantities = Object.fromEntries(
     wanted.map(([key, { factor }]) => [key, factor > 25_000 ? 1000 : 2000]),
   );
-  const lines = cartLines({ quantities, note: '' }, listings);
+  const lines = cartLines({ quantities }, listings);
   if (lines.length > 0) await sendOrder(khata, { contactId: partnerId, lines });
 }
 

@@ -1,4 +1,3 @@
-import { Client, escapeIdentifier } from 'pg';
 import { expect, test } from 'vitest';
 import { ledgerOf } from '@/database/history';
 import { deleteAccount } from '@/services/account/delete-account';
@@ -6,10 +5,10 @@ import { Unreachable } from '@/services/api';
 import { addContact } from '@/services/ledger/contacts';
 import { keepPhoto } from '@/services/photos/keep-photo';
 import { addProduct } from '@/services/stock/products';
-import { acceptProposal } from '@/services/trade/answers';
 import { invite } from '@/services/trade/invitations';
 import { messOf, nets, spend } from '../groups/mess';
 import { publish, sell, visit } from '../statements/sharing';
+import { backUp } from '../support/database';
 import { openMarket } from '../support/market';
 import {
   due,
@@ -21,26 +20,18 @@ import {
   stateOf,
   syncAll,
 } from '../support/phones';
+import { agree } from '../support/proposals';
 import { launch } from './signed-in';
 
 const market = openMarket();
 const JPEG = '/9j/AAAA';
 
-/** Every row of every table, as text. */
-async function allRows() {
-  const client = new Client(market.database.url);
-  await client.connect();
-  const tables = await client.query(`select tablename from pg_tables where schemaname = 'public'`);
-  const found: string[] = [];
-  for (const { tablename } of tables.rows) {
-    const { rows } = await client.query(`select t::text from ${escapeIdentifier(tablename)} t`);
-    found.push(...rows.map(({ t }) => `${tablename} ${t}`));
-  }
-  await client.end();
-  return found.sort();
+/** The table and the owner of each row that holds the text. */
+async function rowsWith(text: string) {
+  return Object.entries(await backUp(market.database.url)).flatMap(([table, rows]) =>
+    rows.filter((row) => JSON.stringify(row).includes(text)).map((row) => [table, row.owner_id]),
+  );
 }
-
-const rowsWith = async (text: string) => (await allRows()).filter((row) => row.includes(text));
 
 async function inviteNumber(from: Phone, phone: string) {
   await invite(from, await addContact(from, { name: 'Invited', type: 'supplier', phone }));
@@ -48,7 +39,7 @@ async function inviteNumber(from: Phone, phone: string) {
 }
 
 test('no row names a deleted user, and none at all is left once their partner goes too', async () => {
-  const before = await allRows();
+  const before = await backUp(market.database.url);
   const { a: shop, b: supplier, groupId } = await messOf(market);
   await spend(shop, groupId, 300);
   const { supplierId: contactId } = await link(shop, supplier);
@@ -63,22 +54,19 @@ test('no row names a deleted user, and none at all is left once their partner go
 
   await deleteAccount(shop);
   expect(await rowsWith(shop.userId)).toEqual([]);
-  expect(await rowsWith(shop.phone)).toEqual([
-    expect.stringContaining(`contacts (${supplier.userId}`),
-  ]);
+  expect(await rowsWith(shop.phone)).toEqual([['contacts', supplier.userId]]);
   for (const address of addresses)
     expect((await visit(address)).words).toContain('This link is no longer active');
 
   await deleteAccount(supplier);
-  expect(await allRows()).toEqual(before);
+  expect(await backUp(market.database.url)).toEqual(before);
 });
 
 test('a partner keeps every entry, and what was waiting becomes their own', async () => {
   const [supplier, shop] = [await market.shop('Haji Traders'), await market.shop()];
   const { supplierId: shopId } = await link(supplier, shop);
   const sale = await sell(supplier, { contactId: shopId });
-  await syncAll(supplier, shop);
-  await acceptProposal(shop, stateOf(shop).openProposals.get(sale.id));
+  await agree(supplier, shop, sale.id);
   await enter(supplier, shopId, 'gave', 60);
   await syncAll(shop, supplier);
   await market.call(undefined, 'POST', '/auth/request-code', { phone: shop.phone });
@@ -94,9 +82,7 @@ test('a partner keeps every entry, and what was waiting becomes their own', asyn
     ]);
     expect([...stateOf(phone).link.values()]).toMatchObject([{ status: 'ended' }]);
   }
-  expect(await rowsWith(shop.phone)).toEqual([
-    expect.stringContaining(`contacts (${supplier.userId}`),
-  ]);
+  expect(await rowsWith(shop.phone)).toEqual([['contacts', supplier.userId]]);
 });
 
 test('a group carries on without its founder', async () => {
@@ -139,7 +125,7 @@ test('the phone is emptied only once the server has answered, and the number can
   khata.api = () => Promise.reject(new Unreachable());
   await expect(account.delete()).rejects.toThrow(Unreachable);
   const contactId = await addContact(khata, { name: 'Karim', type: 'customer' });
-  await expect.poll(() => rowsWith(contactId), { timeout: 20_000 }).toHaveLength(1);
+  await expect.poll(() => rowsWith(contactId)).toHaveLength(1);
 
   khata.api = api;
   await account.delete();

@@ -16,7 +16,7 @@ test('signing out ends the session, and takes the books and reminders off the ph
   await changeContact(shop, id, { collectionDate: shiftDay(shop.clock.today(), 1) });
   await shop.sync.once();
   const { account } = await launch(shop);
-  await expect.poll(() => shop.device.notifier.scheduled, { timeout: 20_000 }).toHaveLength(1);
+  await expect.poll(() => shop.device.notifier.scheduled).toHaveLength(1);
 
   await signOut(account, 'erase');
   expect(await shop.device.storage.keys()).toEqual(['preferences/1']);

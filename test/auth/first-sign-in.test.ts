@@ -17,7 +17,7 @@ test('an invitation that is being sent during a first sign-in still arrives', as
   const blocked = `select from pg_locks join pg_database on oid = database
     where datname = current_database() and not granted`;
   const untilBlocked = (count) =>
-    expect.poll(async () => (await admin.query(blocked)).rowCount, { timeout: 20_000 }).toBe(count);
+    expect.poll(async () => (await admin.query(blocked)).rowCount).toBe(count);
 
   // The invitation has found no account, and is held up just before it is stored.
   await admin.query('begin; lock links in share mode');

@@ -1,11 +1,10 @@
-import { Client } from 'pg';
+import { MINUTE_MS } from '@jorakhata/domain/calendar/durations';
 import { pino } from 'pino';
 import { beforeEach, expect, test } from 'vitest';
-import { backUp } from '../support/backup';
+import { backUp } from '../support/database';
 import { openMarket } from '../support/market';
 import { freshNumber } from '../support/phones';
 
-const MINUTE = 60_000;
 const codes = new Map<string, string>();
 const logged: string[] = [];
 let now = Date.now();
@@ -29,7 +28,7 @@ const pullWith = (token) => market.call({ session: { token } }, 'GET', '/sync/pu
 
 let phone;
 beforeEach(async () => {
-  now += 120 * MINUTE;
+  now += 120 * MINUTE_MS;
   isGatewayDown = false;
   phone = freshNumber();
   await request(phone);
@@ -54,7 +53,7 @@ test('however a number is typed, it is one account', async () => {
 });
 
 test('a code expires after five minutes', async () => {
-  now += 5 * MINUTE;
+  now += 5 * MINUTE_MS;
   expect((await verify(phone, codes.get(phone))).body.code).toBe('wrongCode');
 });
 
@@ -63,7 +62,7 @@ test('five wrong codes lock the phone for ten minutes, even against the right on
   expect((await guess(phone)).body).toMatchObject({ code: 'lockedOut', retryAfterSeconds: 600 });
   expect((await verify(phone, codes.get(phone))).status).toBe(429);
 
-  now += 10 * MINUTE - 1;
+  now += 10 * MINUTE_MS - 1;
   expect((await request(phone)).body.code).toBe('lockedOut');
   now += 1;
   await request(phone);
@@ -110,24 +109,19 @@ test('neither the database nor the log holds a code or a token, and the log no n
   isGatewayDown = true;
   await request(freshNumber());
 
-  const client = new Client(market.database.url);
-  await client.connect();
-  const { rows } = await client.query(
-    'select to_json(c) from sign_in_codes c union all select to_json(s) from sessions s',
-  );
-  await client.end();
+  const { sign_in_codes: sent, sessions } = await backUp(market.database.url);
 
   const log = logged.join('');
   expect(log).toContain('/auth/verify');
   expect(log).not.toMatch(/88018\d{8}/);
-  for (const kept of [JSON.stringify(rows), log]) {
+  for (const kept of [JSON.stringify([sent, sessions]), log]) {
     expect(kept).not.toContain(token);
     expect(kept).not.toMatch(new RegExp(`(?<![\\w.])${codes.get(phone)}(?!\\w)`));
   }
 });
 
 test('a number that never signed in is forgotten after a day', async () => {
-  now += 25 * 60 * MINUTE;
+  now += 25 * 60 * MINUTE_MS;
   const next = freshNumber();
   await request(next);
   expect((await backUp(market.database.url)).sign_in_codes).toMatchObject([{ phone: next }]);

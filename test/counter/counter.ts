@@ -13,13 +13,22 @@ import { findBill, returnsOf } from '@/services/counter/corrections';
 import { openTill, stockedOf, type TillOpening } from '@/services/counter/open-till';
 import { saveDocument } from '@/services/documents';
 import { addProduct } from '@/services/stock/products';
+import { stamp } from '../../dev/acting/stamp';
 import { type Phone, stateOf, taka, units } from '../support/phones';
 
 export const stockOf = (phone: Phone, { id }: Product) =>
   levelOf(stateOf(phone), id).stockQty / 1000;
-export const costPrice = (phone: Phone, { id }: Product) =>
-  costOf(levelOf(stateOf(phone), id))! / 100;
 export const profit = (phone: Phone) => profitOf(allTimeTotals(stateOf(phone))) / 100;
+export const loss = (phone: Phone) => allTimeTotals(stateOf(phone)).lossPaisa / 100;
+
+export function costPrice(phone: Phone, { id }: Product) {
+  const costPaisa = costOf(levelOf(stateOf(phone), id));
+  return costPaisa && costPaisa / 100;
+}
+
+export function packOf(name: string, holds: number, price = 0): Pack {
+  return { name, factor: units(holds), pricePaisa: taka(price), barcodes: [] };
+}
 
 export function shelve(
   phone: Phone,
@@ -120,7 +129,7 @@ export async function giveBack(
     items: [returnOfQty(chosen, units(qty), reason)],
     mode,
   });
-  const goodsReturn = { ...content, id: phone.clock.newId(), date: phone.clock.today() };
+  const goodsReturn = { ...content, ...stamp(phone) };
   await saveDocument(phone, goodsReturn);
   return goodsReturn;
 }

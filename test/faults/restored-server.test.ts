@@ -1,17 +1,16 @@
 import { expect, test } from 'vitest';
 import { voidDocument } from '@/services/documents';
-import { saveGroupExpense } from '@/services/groups/expenses';
 import { createGroup } from '@/services/groups/groups';
 import { joinedGroups } from '@/services/groups/reading';
 import { addContact } from '@/services/ledger/contacts';
 import { restoreItem, reviewItems } from '@/services/review';
 import { revokeLinks, shareLink } from '@/services/sharing/links';
-import { acceptSeveral } from '@/services/trade/answers';
-import { stamp } from '../../dev/acting/stamp';
 import { perfectNetwork } from '../../dev/stand-ins/node-phone';
-import { backUp, restoreBackup } from '../support/backup';
+import { spend } from '../groups/mess';
+import { backUp, restoreBackup } from '../support/database';
 import { openMarket } from '../support/market';
-import { due, enter, link, noNetwork, stateOf, syncAll } from '../support/phones';
+import { due, enter, noNetwork, stateOf, syncAll } from '../support/phones';
+import { agree } from '../support/proposals';
 
 const market = openMarket();
 
@@ -85,20 +84,16 @@ test('two phones that give back the same history leave it there once', async () 
 });
 
 test('a lost linked payment is offered again, and the partner keeps a copy meanwhile', async () => {
-  const [shop, supplier] = [await market.shop(), await market.shop('Haji Traders')];
-  const { supplierId, shopId } = await link(shop, supplier);
-  const acceptAll = async () => {
-    await syncAll(shop, supplier);
-    await acceptSeveral(supplier, [...stateOf(supplier).openProposals.values()]);
-    await syncAll(supplier, shop);
-  };
-  await lose(() => enter(shop, supplierId, 'gave', 5000).then(acceptAll));
+  const { shop, supplier, supplierId, shopId } = await market.linkedShops();
+  const id = await lose(async () =>
+    agree(shop, supplier, await enter(shop, supplierId, 'gave', 5000)),
+  );
 
   await supplier.sync.once();
   expect(reviewItems(stateOf(supplier))).toMatchObject([
     { cause: 'cursorAhead', change: { record: { amountPaisa: 500_000 } } },
   ]);
-  await acceptAll();
+  await agree(shop, supplier, id);
   expect([due(shop, supplierId), due(supplier, shopId)]).toEqual([5000, -5000]);
 });
 
@@ -116,18 +111,7 @@ test('a lost revocation is made again', async () => {
 test('a lost group comes back with its members and expenses', async () => {
   const shop = await market.shop();
   await lose(async () => {
-    const groupId = await createGroup(shop, 'Mess', ['Babul']);
-    const [me, babul] = stateOf(shop).group.get(groupId).memberIds;
-    await saveGroupExpense(shop, {
-      ...stamp(shop),
-      groupId,
-      kind: 'expense',
-      split: 'custom',
-      payerMemberId: me,
-      amountPaisa: 30_000,
-      shares: [{ memberId: babul, amountPaisa: 30_000 }],
-      deleted: false,
-    });
+    await spend(shop, await createGroup(shop, 'Mess', ['Babul']), 600);
     await shop.sync.once();
   });
   await shop.sync.once();

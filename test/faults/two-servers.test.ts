@@ -78,9 +78,7 @@ async function tradeThrough(servers, strike) {
   for (const { shop, supplier, supplierId, shopId } of pairs) {
     expect([shop, supplier].flatMap(refusalCodes)).toEqual([]);
     await expect
-      .poll(async () => due(await newPhoneAt(first.url, shop.phone), supplierId), {
-        timeout: 20_000,
-      })
+      .poll(async () => due(await newPhoneAt(first.url, shop.phone), supplierId))
       .toBe(1000);
     expect(due(await newPhoneAt(first.url, supplier.phone), shopId)).toBe(-1000);
   }

@@ -1,8 +1,8 @@
-import { equalShares } from '@jorakhata/domain/groups/shares';
-import { type ExpenseInput, saveGroupExpense } from '@/services/groups/expenses';
+import { saveGroupExpense } from '@/services/groups/expenses';
 import { answerMembership, createGroup } from '@/services/groups/groups';
 import { saveMember } from '@/services/groups/members';
 import { joinedGroups } from '@/services/groups/reading';
+import { sharedExpense } from '../../dev/acting/groups';
 import { type Phone, stateOf, syncAll, taka } from '../support/phones';
 
 export const groupOn = (phone: Phone, groupId: string) =>
@@ -15,29 +15,13 @@ export const nets = (phone: Phone, groupId: string) =>
 export const invitationOn = (phone: Phone) =>
   [...stateOf(phone).groupMembership.values()].find(({ status }) => status === 'invited');
 
-/** Paid by the phone's user, and shared equally by everyone. */
-export function bill(
+export async function spend(
   phone: Phone,
   groupId: string,
   amount: number,
   id = phone.clock.newId(),
-): ExpenseInput {
-  const { group, membership } = groupOn(phone, groupId);
-  return {
-    id,
-    groupId,
-    kind: 'expense',
-    payerMemberId: membership.memberId,
-    amountPaisa: taka(amount),
-    split: 'equal',
-    shares: equalShares(taka(amount), membership.memberId, group.memberIds),
-    date: phone.clock.today(),
-    deleted: false,
-  };
-}
-
-export async function spend(phone: Phone, groupId: string, amount: number, id?: string) {
-  const expense = bill(phone, groupId, amount, id);
+) {
+  const expense = sharedExpense(phone, groupId, taka(amount), { id });
   await saveGroupExpense(phone, expense);
   return expense;
 }

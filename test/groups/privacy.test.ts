@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { answerMembership, createGroup } from '@/services/groups/groups';
 import { shutOutMember } from '@/services/groups/members';
+import { sharedExpense } from '../../dev/acting/groups';
 import { openMarket } from '../support/market';
 import { freshNumber, refusalCodes, stateOf, syncAll } from '../support/phones';
-import { bill, groupOn, invitationOn, inviteAs, messOf, nets, spend } from './mess';
+import { groupOn, invitationOn, inviteAs, messOf, nets, spend } from './mess';
 
 const market = openMarket();
 
@@ -113,7 +114,7 @@ describe('outsiders', () => {
     const stranger = await market.shop();
     const ownId = await createGroup(stranger, 'Other', []);
     await syncAll(a, stranger);
-    const own = bill(stranger, ownId, 10);
+    const own = sharedExpense(stranger, ownId, 1000);
     const founder = { id: randomUUID(), name: 'Me' };
 
     expect([
@@ -149,7 +150,7 @@ describe('outsiders', () => {
 
 test('a member’s bad input gets a 4xx and changes nothing', async () => {
   const { a, b, groupId, ids } = await messOf(market);
-  const good = bill(b, groupId, 100);
+  const good = sharedExpense(b, groupId, 10_000);
   const share = (memberId, amountPaisa) => ({ memberId, amountPaisa });
   const { head } = await pull(a);
 

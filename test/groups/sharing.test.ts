@@ -6,7 +6,7 @@ import { removeMember, saveMember } from '@/services/groups/members';
 import { expensesOf } from '@/services/groups/reading';
 import { perfectNetwork } from '../../dev/stand-ins/node-phone';
 import { openMarket } from '../support/market';
-import { lostReplies, noNetwork, refusalCodes, restart, syncAll } from '../support/phones';
+import { loseReply, noNetwork, refusalCodes, restart, syncAll } from '../support/phones';
 import { groupOn, invitationOn, inviteAs, messOf, nets, spend } from './mess';
 
 const market = openMarket();
@@ -93,12 +93,9 @@ test.each(['earlier', 'later'])(
 test('a repeat after a lost reply does not undo what another member did since', async () => {
   const { a, b, groupId } = await messOf(market);
   const { id } = await spend(a, groupId, 300);
-  a.network = lostReplies;
-  await expect(a.sync.once()).rejects.toThrow();
+  await loseReply(a);
   await b.sync.once();
   await spend(b, groupId, 90, id);
-
-  a.network = perfectNetwork;
   await syncAll(b, a);
   expect([await amounts(a, groupId), await amounts(b, groupId)]).toEqual([[90], [90]]);
 });

@@ -4,10 +4,12 @@ import { describe, expect, test } from 'vitest';
 import { correctionsOf, ledgerOf } from '@/database/history';
 import { correctByAmount, reverse } from '@/services/matching/corrections';
 import { rejectProposal } from '@/services/trade/answers';
+import { costPrice, profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { cash, enter, type Phone, refusalCodes, taka } from '../support/phones';
+import { agree, correctedOn, documentOn, proposalOn } from '../support/proposals';
+import { record, sendBack } from './bills';
 import { MATCHED, partners } from './pair';
-import { agree, cost, documentOn, profit, proposalOn, record, sendBack, stock } from './partners';
 
 const market = openMarket();
 
@@ -20,10 +22,7 @@ const obstaclesOn = (phones: Phone[], id: string, originalId: string) =>
       obstacleTo({
         proposal: await proposalOn(phone, id),
         own: await documentOn(phone, id),
-        corrected: {
-          original: await documentOn(phone, originalId),
-          corrections: await correctionsOf(phone.books, originalId),
-        },
+        corrected: await correctedOn(phone, originalId),
       }),
     ),
   );
@@ -71,11 +70,11 @@ describe('the cap on returns', () => {
     expect(await obstaclesOn([shop, supplier], second, bill)).toEqual(twice('overReturned'));
     await agree(shop, supplier, second);
     expect(refusalCodes(supplier)).toEqual(['overReturned']);
-    expect([debts(), stock(supplier, sacks)]).toEqual([[1700, 1700], 29.5]);
+    expect([debts(), stockOf(supplier, sacks)]).toEqual([[1700, 1700], 29.5]);
 
     await rejectProposal(supplier, await proposalOn(supplier, second));
     await sync();
-    expect(stock(shop, kilos)).toBe(45);
+    expect(stockOf(shop, kilos)).toBe(45);
     expect(await badges()).toEqual(MATCHED);
   });
 
@@ -94,7 +93,11 @@ describe('the cap on returns', () => {
     const mistaken = await agree(shop, supplier, await sendBack(shop, bill, 0, 100));
     await agree(supplier, shop, await reverse(supplier, mistaken));
     await agree(shop, supplier, await sendBack(shop, bill, 0, 50));
-    expect([debts(), stock(shop, kilos), stock(supplier, sacks)]).toEqual([[3400, 3400], 70, 29]);
+    expect([debts(), stockOf(shop, kilos), stockOf(supplier, sacks)]).toEqual([
+      [3400, 3400],
+      70,
+      29,
+    ]);
   });
 });
 
@@ -105,12 +108,16 @@ describe('a reversal', () => {
     const bill = await agree(shop, supplier, await record(shop, purchase(paid)));
     const id = await reverse(supplier, bill);
     await sync();
-    expect([stock(shop, kilos), cost(shop, kilos), profit(supplier)]).toEqual([120, 67.67, 300]);
+    expect([stockOf(shop, kilos), costPrice(shop, kilos), profit(supplier)]).toEqual([
+      120, 67.67, 300,
+    ]);
     expect(termsTotal((await proposalOn(shop, id)).terms)).toBe(taka(6800));
 
     await agree(supplier, shop, id);
     expect([debts(), cash(shop), cash(supplier), profit(supplier)]).toEqual([[0, 0], 0, 0, 0]);
-    expect([stock(shop, kilos), cost(shop, kilos), stock(supplier, sacks)]).toEqual([20, 66, 30]);
+    expect([stockOf(shop, kilos), costPrice(shop, kilos), stockOf(supplier, sacks)]).toEqual([
+      20, 66, 30,
+    ]);
     expect(await ledgerOf(supplier.books, shopId)).toMatchObject([
       { id, correctsId: bill },
       { id: bill, reversedById: id },

@@ -3,9 +3,11 @@ import { expect } from 'vitest';
 import { addContact } from '@/services/ledger/contacts';
 import { activeLinkIds, checkMatches, ownFigures } from '@/services/matching/checks';
 import { answerSame, twinsToAnswer } from '@/services/matching/twins';
+import { shelve } from '../counter/counter';
 import type { openMarket } from '../support/market';
 import { due, link, type Phone, stateOf, syncAll } from '../support/phones';
-import { billOf, proposalOn, stockUp } from './partners';
+import { proposalOn } from '../support/proposals';
+import { billOf } from './bills';
 
 /** What a phone's badge reads after a check, which must have found nothing to repair. */
 export async function badgeOn(phone: Phone) {
@@ -31,14 +33,9 @@ export async function strangers(market: Pick<ReturnType<typeof openMarket>, 'sho
     type: 'supplier',
   });
   const shopId = await addContact(supplier, { name: 'Rahim', phone: shop.phone, type: 'customer' });
-  const kilos = await stockUp(shop, { name: 'Rice', unit: 'kg', qty: 20, cost: 66, price: 75 });
-  const sacks = await stockUp(supplier, {
-    name: 'Rice',
-    unit: 'sack',
-    qty: 30,
-    cost: 3250,
-    price: 3400,
-  });
+  const rice = (phone: Phone, details) => shelve(phone, 'Rice', { ...details, published: true });
+  const kilos = await rice(shop, { unit: 'kg', stock: 20, cost: 66, price: 75 });
+  const sacks = await rice(supplier, { unit: 'sack', stock: 30, cost: 3250, price: 3400 });
   await syncAll(shop, supplier);
 
   return {

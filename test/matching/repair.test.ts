@@ -1,4 +1,3 @@
-import { Client } from 'pg';
 import { pino } from 'pino';
 import { expect, test, vi } from 'vitest';
 import { ledgerOf } from '@/database/history';
@@ -7,21 +6,24 @@ import { checkMatches } from '@/services/matching/checks';
 import { watchMatches } from '@/services/matching/watch-matches';
 import { acceptProposal } from '@/services/trade/answers';
 import { unlink } from '@/services/trade/invitations';
-import { type Network, perfectNetwork } from '../../dev/stand-ins/node-phone';
+import { stamp } from '../../dev/acting/stamp';
+import { perfectNetwork } from '../../dev/stand-ins/node-phone';
+import { shelve, stockOf } from '../counter/counter';
+import { query } from '../support/database';
 import { openMarket } from '../support/market';
-import { cash, due, enter, refusalCodes, restart, stateOf, syncAll, taka } from '../support/phones';
-import { MATCHED, partners, strangers } from './pair';
 import {
-  agree,
-  billOf,
-  documentOn,
-  proposalOn,
-  record,
-  stock,
-  stockUp,
-  today,
-  waiting,
-} from './partners';
+  cash,
+  due,
+  enter,
+  type Phone,
+  refusalCodes,
+  restart,
+  stateOf,
+  taka,
+} from '../support/phones';
+import { agree, documentOn, proposalOn, waiting } from '../support/proposals';
+import { billOf, record } from './bills';
+import { MATCHED, partners, strangers } from './pair';
 
 const logged: string[] = [];
 const market = openMarket({
@@ -29,19 +31,19 @@ const market = openMarket({
 });
 
 /** Moves the phone's cursor on without the records that it passed. */
-const emptyPulls: Network = async (call, deliver) => ({
-  ...((await deliver(call)) as object),
-  changes: [],
-});
+async function syncDeaf(phone: Phone) {
+  phone.network = async (call, deliver) => ({ ...(await deliver(call)), changes: [] });
+  await phone.sync.once();
+  phone.network = perfectNetwork;
+}
 
 async function missingAnAcceptance() {
   const pair = await partners(market);
   const id = await record(pair.shop, pair.purchase(800));
   await pair.sync();
   await acceptProposal(pair.supplier, await proposalOn(pair.supplier, id));
-  pair.shop.network = emptyPulls;
-  await pair.sync();
-  pair.shop.network = perfectNetwork;
+  await pair.supplier.sync.once();
+  await syncDeaf(pair.shop);
   expect(pair.debts()).toEqual([0, 6000]);
   return pair;
 }
@@ -49,7 +51,7 @@ async function missingAnAcceptance() {
 test('a phone that missed an acceptance repairs itself, and counts nothing twice', async () => {
   const { shop, supplierId, linkId, kilos, debts, badges } = await missingAnAcceptance();
   expect((await checkMatches(shop)).get(linkId)).toBe('repaired');
-  expect([debts(), stock(shop, kilos), cash(shop), waiting(shop)]).toEqual([
+  expect([debts(), stockOf(shop, kilos), cash(shop), waiting(shop)]).toEqual([
     [6000, 6000],
     120,
     -800,
@@ -64,9 +66,7 @@ async function missing(work: (pair: Awaited<ReturnType<typeof partners>>) => Pro
   const pair = await partners(market);
   const deaf = await market.phoneOf(pair.shop);
   await work(pair);
-  deaf.network = emptyPulls;
-  await deaf.sync.once();
-  deaf.network = perfectNetwork;
+  await syncDeaf(deaf);
   expect((await checkMatches(deaf)).get(pair.linkId)).toBe('repaired');
   expect((await checkMatches(deaf)).get(pair.linkId)).toBe('confirmed');
   return deaf;
@@ -82,12 +82,12 @@ test('two missed entries that cancel out are found, and the cash is put right', 
 
 test('a missed delivery that was paid in full is found, with the product that it made', async () => {
   const repaired = await missing(async ({ shop, supplier, shopId }) => {
-    const salt = await stockUp(supplier, { name: 'Salt', unit: 'bag', qty: 9, price: 900 });
+    const salt = await shelve(supplier, 'Salt', { unit: 'bag', stock: 9, price: 900 });
     const sale = billOf(supplier, 'sale', shopId, [[salt, 2, 900]], 1800);
     await agree(supplier, shop, await record(supplier, sale));
   });
   const salt = [...stateOf(repaired).product.values()].find(({ name }) => name === 'Salt')!;
-  expect([stock(repaired, salt.id), cash(repaired)]).toEqual([2, -1800]);
+  expect([stockOf(repaired, salt), cash(repaired)]).toEqual([2, -1800]);
   expect([...stateOf(repaired).mapping.values()]).toMatchObject([{ productId: salt.id }]);
 });
 
@@ -96,9 +96,8 @@ test('a missed revision of a waiting entry is found', async () => {
   const id = await enter(supplier, shopId, 'gave', 500);
   await sync();
   await enter(supplier, shopId, 'gave', 50, { id });
-  shop.network = emptyPulls;
-  await sync();
-  shop.network = perfectNetwork;
+  await supplier.sync.once();
+  await syncDeaf(shop);
   await checkMatches(shop);
   expect(waiting(shop)).toMatchObject([{ terms: { amountPaisa: taka(50) } }]);
 });
@@ -106,9 +105,8 @@ test('a missed revision of a waiting entry is found', async () => {
 test('a phone that missed an unlink stops showing the link', async () => {
   const { shop, supplier, linkId } = await partners(market);
   await unlink(supplier, linkId);
-  shop.network = emptyPulls;
-  await syncAll(supplier, shop);
-  shop.network = perfectNetwork;
+  await supplier.sync.once();
+  await syncDeaf(shop);
   expect((await checkMatches(shop)).get(linkId)).toBe('repaired');
   expect(stateOf(shop).link.get(linkId)?.status).toBe('ended');
 });
@@ -125,7 +123,7 @@ test('the watcher repairs after a sync, and then asks nothing until the link cha
   const checkCount = () =>
     network.mock.calls.filter(([{ path }]) => path === '/links/checks').length;
   await record(shop, {
-    ...today(shop),
+    ...stamp(shop),
     kind: 'expense',
     category: 'rent',
     amountPaisa: 100,
@@ -180,7 +178,7 @@ test('a ledger longer than a page is repaired whole', async () => {
   const entry = { kind: 'entry', source: 'manual', direction: 'got', mode: 'none' } as const;
   await act(shop, async (action) => {
     for (let count = 0; count < 1100; count++) {
-      await action.saveDocument({ ...today(shop), ...entry, contactId, amountPaisa: 100 });
+      await action.saveDocument({ ...stamp(shop), ...entry, contactId, amountPaisa: 100 });
     }
   });
   await link();
@@ -204,13 +202,11 @@ test('one paisa between the two books on the server takes the badge from both ph
   await agree(shop, supplier, await enter(shop, supplierId, 'got', 70));
   expect(await badges()).toEqual(MATCHED);
 
-  const database = new Client(market.database.url);
-  await database.connect();
-  await database.query(
+  await query(
+    market.database.url,
     'update documents set ledger_paisa = 7001, amount_paisa = 7001 where owner_id = $1 and link_id = $2',
     [supplier.userId, linkId],
   );
-  await database.end();
   await checkMatches(supplier);
   expect(await badges()).toEqual(['notAgreed', 'notAgreed']);
   expect(logged.at(-1)).toContain(linkId);

@@ -4,10 +4,12 @@ import { voidDocument } from '@/services/documents';
 import { correctByAmount } from '@/services/matching/corrections';
 import { proposeStartingBalance } from '@/services/matching/starting-balance';
 import { acceptProposal } from '@/services/trade/answers';
+import { stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { enter, refusalCodes, taka } from '../support/phones';
+import { agree, documentOn, proposalOn, waiting } from '../support/proposals';
+import { record, sendBack } from './bills';
 import { MATCHED, strangers } from './pair';
-import { agree, documentOn, proposalOn, record, sendBack, stock, waiting } from './partners';
 
 const market = openMarket();
 
@@ -102,7 +104,7 @@ describe('earlier entries freeze', () => {
     await agree(shop, supplier, await sendBack(shop, bill, 0, 50));
     const discount = { direction: 'gave', amountPaisa: taka(400), mode: 'none' } as const;
     await agree(shop, supplier, await correctByAmount(shop, bill, discount));
-    expect([debts(), stock(shop, kilos)]).toEqual([[3000, 3000], 70]);
+    expect([debts(), stockOf(shop, kilos)]).toEqual([[3000, 3000], 70]);
     expect(await badges()).toEqual(MATCHED);
   });
 });

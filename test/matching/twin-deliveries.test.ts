@@ -1,27 +1,15 @@
 import { amountLine } from '@jorakhata/domain/counter/line';
-import { cartLines } from '@jorakhata/domain/trade/cart';
-import { listingsOf } from '@jorakhata/domain/trade/catalog';
-import { itemKeyOf } from '@jorakhata/domain/trade/item-key';
 import { expect, test } from 'vitest';
 import { reverse } from '@/services/matching/corrections';
 import { acceptProposal } from '@/services/trade/answers';
-import { fetchCatalog } from '@/services/trade/catalogs';
-import { sendOrder } from '@/services/trade/orders';
 import { publishCatalog } from '@/services/trade/publishing';
+import { profit, shelve, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
-import { cash, due, enter, refusalCodes, stateOf, syncAll, taka, units } from '../support/phones';
+import { cash, due, enter, refusalCodes, syncAll, taka, units } from '../support/phones';
+import { agree, proposalOn, waiting } from '../support/proposals';
+import { order, productsNamed } from '../trade/bazar';
+import { billOf, record, sendBack } from './bills';
 import { MATCHED, partners, saySame } from './pair';
-import {
-  agree,
-  billOf,
-  profit,
-  proposalOn,
-  record,
-  sendBack,
-  stock,
-  stockUp,
-  waiting,
-} from './partners';
 import { openWeek } from './week';
 
 const market = openMarket();
@@ -38,7 +26,9 @@ test.for(['waiting', 'accepted'])(
     await sync();
 
     expect(debts()).toEqual([6800, 6800]);
-    expect([stock(shop, kilos), stock(supplier, sacks), profit(supplier)]).toEqual([120, 28, 300]);
+    expect([stockOf(shop, kilos), stockOf(supplier, sacks), profit(supplier)]).toEqual([
+      120, 28, 300,
+    ]);
     expect(await badges()).toEqual(MATCHED);
   },
 );
@@ -71,13 +61,13 @@ test.for(['shop', 'supplier'])(
     await syncAll(shop, supplier);
     await (who === 'shop' ? saySame(shop, sale.id) : saySame(supplier, ordered));
     await syncAll(shop, supplier);
-    expect([stock(shop, mine.rice), stock(supplier, theirs.rice), profit(supplier)]).toEqual([
+    expect([stockOf(shop, mine.rice), stockOf(supplier, theirs.rice), profit(supplier)]).toEqual([
       220, 26, 928,
     ]);
 
     // The two wrote their lines in different orders.
     await agree(shop, supplier, await sendBack(shop, who === 'shop' ? sale.id : ordered, 0, 50));
-    expect([stock(supplier, theirs.rice), stock(supplier, theirs.biscuits)]).toEqual([27, 432]);
+    expect([stockOf(supplier, theirs.rice), stockOf(supplier, theirs.biscuits)]).toEqual([27, 432]);
     expect([due(shop, supplierId), due(supplier, shopId)]).toEqual([
       -17_500 - 15_280,
       18_700 + 15_280,
@@ -96,7 +86,7 @@ test.for(['shop', 'supplier'])(
     await saySame(who === 'shop' ? shop : supplier, survivor);
     await sync();
     for (const payment of waiting(supplier)) await agree(shop, supplier, payment.id);
-    expect([debts(), stock(shop, kilos), cash(shop), cash(supplier)]).toEqual([
+    expect([debts(), stockOf(shop, kilos), cash(shop), cash(supplier)]).toEqual([
       [4800, 4800],
       120,
       -2000,
@@ -106,7 +96,7 @@ test.for(['shop', 'supplier'])(
     expect(profit(supplier)).toBe(who === 'shop' ? 0 : 300);
 
     await agree(supplier, shop, await reverse(supplier, survivor));
-    expect(stock(shop, kilos)).toBe(20);
+    expect(stockOf(shop, kilos)).toBe(20);
     expect(await badges()).toEqual(MATCHED);
   },
 );
@@ -115,13 +105,10 @@ test.for(['an accepted sale', 'a bare Gave'])(
   'an order of goods that are new to the shop is shelved when it is the same as %s',
   async (other) => {
     const { shop, supplier, supplierId, shopId, sync, debts } = await partners(market);
-    const salt = await stockUp(supplier, { name: 'Salt', unit: 'bag', qty: 9, price: 900 });
+    const salt = await shelve(supplier, 'Salt', { unit: 'bag', published: true, price: 900 });
     await publishCatalog(supplier, true);
     await sync();
-    const listings = listingsOf((await fetchCatalog(shop, supplierId)).items);
-    const quantities = { [itemKeyOf(salt, 'bag', units(1))]: units(2) };
-    const lines = cartLines({ quantities, note: '' }, listings);
-    const ordered = await sendOrder(shop, { contactId: supplierId, lines });
+    const ordered = await order(shop, supplierId, [[salt, 'bag', 2]]);
 
     if (other === 'a bare Gave') {
       const gave = await enter(supplier, shopId, 'gave', 1800);
@@ -133,8 +120,8 @@ test.for(['an accepted sale', 'a bare Gave'])(
       await saySame(supplier, ordered);
     }
     await sync();
-    const shelved = [...stateOf(shop).product.values()].filter(({ name }) => name === 'Salt');
-    expect([debts(), shelved.map(({ id }) => stock(shop, id))]).toEqual([[1800, 1800], [2]]);
+    const shelved = productsNamed(shop, 'Salt').map((product) => stockOf(shop, product));
+    expect([debts(), shelved]).toEqual([[1800, 1800], [2]]);
   },
 );
 
@@ -142,13 +129,13 @@ test('a bill of an amount alone takes nothing off the shelf when it is merged', 
   const { shop, supplier, kilos, purchase, sale, sync } = await partners(market);
   const sold = await record(supplier, sale());
   await sync();
-  const inKilos = { itemIndex: 0, productId: kilos, factor: units(50) };
+  const inKilos = { itemIndex: 0, productId: kilos.id, factor: units(50) };
   await acceptProposal(shop, await proposalOn(shop, sold), [inKilos]);
   const bought = await record(shop, { ...purchase(), items: [amountLine('Goods', taka(6800))] });
   await sync();
   await saySame(supplier, bought);
   await sync();
-  expect([stock(shop, kilos), waiting(shop)]).toEqual([120, []]);
+  expect([stockOf(shop, kilos), waiting(shop)]).toEqual([120, []]);
 });
 
 test('a merged delivery whose lines do not pair is still returned only once', async () => {

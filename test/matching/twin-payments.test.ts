@@ -3,25 +3,17 @@ import { describe, expect, test } from 'vitest';
 import { answerSeparate, saveAsSame, twinOfInput, twinsToAnswer } from '@/services/matching/twins';
 import { acceptProposal } from '@/services/trade/answers';
 import { cancelProposal } from '@/services/trade/revisions';
-import { perfectNetwork } from '../../dev/stand-ins/node-phone';
+import { stamp } from '../../dev/acting/stamp';
 import { openMarket } from '../support/market';
-import {
-  cash,
-  enter,
-  lostReplies,
-  type Phone,
-  refusalCodes,
-  restart,
-  taka,
-} from '../support/phones';
+import { cash, enter, loseReply, type Phone, refusalCodes, restart, taka } from '../support/phones';
+import { agree, documentOn, proposalOn, waiting } from '../support/proposals';
 import { MATCHED, partners, saySame } from './pair';
-import { agree, documentOn, proposalOn, today, waiting } from './partners';
 
 const market = openMarket();
 
 const gotInCash = (phone: Phone, contactId: string, amount: number) =>
   ({
-    ...today(phone),
+    ...stamp(phone),
     kind: 'entry',
     source: 'manual',
     contactId,
@@ -78,9 +70,7 @@ describe('at accept', () => {
   test('a "same" whose reply was lost is safe to repeat', async () => {
     const { supplier, gave, isPostedOnce } = await recordedTwice();
     await saySame(supplier, gave);
-    supplier.network = lostReplies;
-    await expect(supplier.sync.once()).rejects.toThrow();
-    supplier.network = perfectNetwork;
+    await loseReply(supplier);
     await isPostedOnce();
   });
 

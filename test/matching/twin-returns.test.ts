@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
 import { correctionsOf } from '@/database/history';
 import { reverse } from '@/services/matching/corrections';
+import { profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { enter, refusalCodes } from '../support/phones';
+import { agree } from '../support/proposals';
+import { record, sendBack } from './bills';
 import { MATCHED, partners, saySame, strangers } from './pair';
-import { agree, profit, record, sendBack, stock } from './partners';
 
 const market = openMarket();
 
@@ -16,7 +18,7 @@ test('a return that both recorded counts once', async () => {
   await sync();
   await saySame(supplier, returned);
   await sync();
-  expect([debts(), stock(shop, kilos), stock(supplier, sacks)]).toEqual([[3400, 3400], 70, 29]);
+  expect([debts(), stockOf(shop, kilos), stockOf(supplier, sacks)]).toEqual([[3400, 3400], 70, 29]);
   expect(await badges()).toEqual(MATCHED);
 });
 
@@ -33,7 +35,11 @@ test.for(['waiting', 'accepted'])(
     await saySame(shop, takenBack);
     await sync();
 
-    expect([debts(), stock(shop, kilos), stock(supplier, sacks)]).toEqual([[3400, 3400], 70, 29]);
+    expect([debts(), stockOf(shop, kilos), stockOf(supplier, sacks)]).toEqual([
+      [3400, 3400],
+      70,
+      29,
+    ]);
     expect(profit(supplier)).toBe(150);
     expect(await correctionsOf(shop.books, bought)).toHaveLength(1);
     expect(await correctionsOf(supplier.books, sold)).toHaveLength(1);
@@ -52,10 +58,10 @@ test.for(['shop', 'supplier'])(
     const survivor = who === 'shop' ? got : sentBack;
     await saySame(who === 'shop' ? shop : supplier, survivor);
     await sync();
-    expect([debts(), stock(shop, kilos), await badges()]).toEqual([[3400, 3400], 70, MATCHED]);
+    expect([debts(), stockOf(shop, kilos), await badges()]).toEqual([[3400, 3400], 70, MATCHED]);
 
     await agree(supplier, shop, await reverse(supplier, survivor));
-    expect([debts(), stock(shop, kilos), await badges()]).toEqual([[6800, 6800], 120, MATCHED]);
+    expect([debts(), stockOf(shop, kilos), await badges()]).toEqual([[6800, 6800], 120, MATCHED]);
   },
 );
 

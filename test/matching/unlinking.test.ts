@@ -9,6 +9,7 @@ import {
 import { canRestore, restoreItem, reviewItems } from '@/services/review';
 import { acceptProposal } from '@/services/trade/answers';
 import { unlink } from '@/services/trade/invitations';
+import { stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import {
   cash,
@@ -20,8 +21,9 @@ import {
   syncAll,
   taka,
 } from '../support/phones';
+import { agree, documentOn, proposalOn, waiting } from '../support/proposals';
+import { record, sendBack } from './bills';
 import { badgeOn, MATCHED, partners, strangers } from './pair';
-import { agree, documentOn, proposalOn, record, sendBack, stock, waiting } from './partners';
 import { openWeek } from './week';
 
 const market = openMarket();
@@ -55,7 +57,7 @@ describe('unlinking', () => {
     await unlink(shop, linkId);
     await syncAll(shop, supplier);
     expect((await proposalOn(supplier, ordered)).status).toBe('cancelled');
-    expect([due(shop, supplierId), stock(shop, mine.rice)]).toEqual([-17_500, 20]);
+    expect([due(shop, supplierId), stockOf(shop, mine.rice)]).toEqual([-17_500, 20]);
   });
 });
 
@@ -100,7 +102,7 @@ describe('linking again', () => {
     await sendBack(supplier, bill, 0, 2);
     await link();
     await agree(shop, supplier, await sendBack(shop, bill, 0, 100));
-    expect([refusalCodes(supplier), stock(supplier, sacks)]).toEqual([['overReturned'], 30]);
+    expect([refusalCodes(supplier), stockOf(supplier, sacks)]).toEqual([['overReturned'], 30]);
   });
 
   test('through another contact starts from that contact’s ledger, and leaves the old one alone', async () => {
@@ -187,7 +189,7 @@ describe('a phone that had not heard of the link', () => {
     await restoreItem(unaware, held);
     await agree(unaware, supplier, sentBack);
     await shop.sync.once();
-    expect([debts(), stock(shop, kilos)]).toEqual([[3400, 3400], 70]);
+    expect([debts(), stockOf(shop, kilos)]).toEqual([[3400, 3400], 70]);
   });
 
   test('nor of its end keeps its entry private', async () => {
@@ -206,7 +208,7 @@ describe('a phone that had not heard of the unlink', () => {
     await unlink(supplier, linkId);
     const id = await record(shop, purchase(800));
     await syncAll(supplier, shop);
-    expect([debts(), stock(shop, kilos), cash(shop)]).toEqual([[6000, 0], 120, -800]);
+    expect([debts(), stockOf(shop, kilos), cash(shop)]).toEqual([[6000, 0], 120, -800]);
     expect(await documentOn(shop, id)).not.toHaveProperty('linkState');
   });
 

@@ -1,39 +1,33 @@
-import { cartLines } from '@jorakhata/domain/trade/cart';
-import { listingsOf } from '@jorakhata/domain/trade/catalog';
+import type { Pack } from '@jorakhata/domain/stock/product';
 import { itemKeyOf } from '@jorakhata/domain/trade/item-key';
 import { addContact } from '@/services/ledger/contacts';
-import { fetchCatalog } from '@/services/trade/catalogs';
 import { saveMapping } from '@/services/trade/mappings';
-import { sendOrder } from '@/services/trade/orders';
 import { publishCatalog } from '@/services/trade/publishing';
+import { stamp } from '../../dev/acting/stamp';
+import { packOf, shelve } from '../counter/counter';
 import { enter, link, type Phone, syncAll, taka, units } from '../support/phones';
-import { record, stockUp, today } from './partners';
+import { order } from '../trade/bazar';
+import { record } from './bills';
 
-const RICE = { name: 'Miniket rice' };
-const OIL = { name: 'Soybean oil 1 L', unit: 'bottle' };
-const BISCUITS = { name: 'Toast biscuit', unit: 'packet' };
+const [RICE, OIL, BISCUITS] = ['Miniket rice', 'Soybean oil 1 L', 'Toast biscuit'];
 
 /** A shop and its supplier, just linked, whose old ledgers differ by one entry of ৳1,200. */
 export async function openWeek(shop: Phone, supplier: Phone) {
+  const offer = (name: string, unit: string, [stock, cost, price]: number[], ...packs: Pack[]) =>
+    shelve(supplier, name, { unit, stock, cost, price, packs, published: true });
   const theirs = {
-    rice: await stockUp(supplier, { ...RICE, unit: 'sack', qty: 30, cost: 3250, price: 3400 }),
-    oil: await stockUp(supplier, { ...OIL, qty: 240, cost: 160, price: 175, carton: [12, 2040] }),
-    biscuits: await stockUp(supplier, {
-      ...BISCUITS,
-      qty: 480,
-      cost: 19,
-      price: 22,
-      carton: [48, 1000],
-    }),
+    rice: await offer(RICE, 'sack', [30, 3250, 3400]),
+    oil: await offer(OIL, 'bottle', [240, 160, 175], packOf('carton', 12, 2040)),
+    biscuits: await offer(BISCUITS, 'packet', [480, 19, 22], packOf('carton', 48, 1000)),
   };
   const mine = {
-    rice: await stockUp(shop, { ...RICE, unit: 'kg', qty: 20, cost: 66, price: 75 }),
-    oil: await stockUp(shop, { ...OIL, qty: 0, price: 185 }),
-    biscuits: await stockUp(shop, { ...BISCUITS, qty: -2, price: 25 }),
+    rice: await shelve(shop, RICE, { unit: 'kg', stock: 20, cost: 66, price: 75 }),
+    oil: await shelve(shop, OIL, { unit: 'bottle', stock: 0, price: 185 }),
+    biscuits: await shelve(shop, BISCUITS, { unit: 'packet', stock: -2, price: 25 }),
   };
   const opening = { kind: 'cashAdjustment', source: 'opening' } as const;
-  await record(supplier, { ...today(supplier), ...opening, amountPaisa: taka(20_000) });
-  await record(shop, { ...today(shop), ...opening, amountPaisa: taka(10_000) });
+  await record(supplier, { ...stamp(supplier), ...opening, amountPaisa: taka(20_000) });
+  await record(shop, { ...stamp(shop), ...opening, amountPaisa: taka(10_000) });
   await publishCatalog(supplier, true);
 
   const supplierId = await addContact(shop, {
@@ -61,20 +55,17 @@ export async function openWeek(shop: Phone, supplier: Phone) {
     { goods: 'biscuits', unit: 'carton', holds: 48, qty: 1 },
   ] as const;
 
-  async function order() {
-    const quantities: Record<string, number> = {};
-    for (const { goods, unit, holds, qty } of basket) {
-      const itemKey = itemKeyOf(theirs[goods], unit, units(unit === 'carton' ? holds : 1));
-      const shelf = { productId: mine[goods], factor: units(holds) };
+  async function orderBasket() {
+    for (const { goods, unit, holds } of basket) {
+      const itemKey = itemKeyOf(theirs[goods].id, unit, units(unit === 'carton' ? holds : 1));
+      const shelf = { productId: mine[goods].id, factor: units(holds) };
       await saveMapping(shop, supplierId, { itemKey, name: goods, unit }, shelf);
-      quantities[itemKey] = units(qty);
     }
-    const listings = listingsOf((await fetchCatalog(shop, supplierId)).items);
-    const lines = cartLines({ quantities, note: '' }, listings);
-    const id = await sendOrder(shop, { contactId: supplierId, lines });
+    const wishes = basket.map(({ goods, unit, qty }) => [theirs[goods], unit, qty]);
+    const id = await order(shop, supplierId, wishes);
     await syncAll(shop, supplier);
     return id;
   }
 
-  return { mine, theirs, supplierId, shopId, linkId, order };
+  return { mine, theirs, supplierId, shopId, linkId, order: orderBasket };
 }

@@ -1,13 +1,14 @@
 import { expect, test } from 'vitest';
 import { ledgerOf } from '@/database/history';
 import { deleteAccount } from '@/services/account/delete-account';
-import { act } from '@/services/action';
 import {
   compareEarlierEntries,
   proposeStartingBalance,
 } from '@/services/matching/starting-balance';
-import { answerSame, twinsToAnswer } from '@/services/matching/twins';
+import { countProduct } from '@/services/stock/counts';
+import { changeProduct } from '@/services/stock/products';
 import { rejectProposal } from '@/services/trade/answers';
+import { costPrice, loss, profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import {
   cash,
@@ -15,36 +16,24 @@ import {
   enter,
   type Phone,
   refusalCodes,
-  stateOf,
   syncAll,
   taka,
   units,
 } from '../support/phones';
-import { badgeOn } from './pair';
-import {
-  agree,
-  billOf,
-  cost,
-  documentOn,
-  loss,
-  profit,
-  proposalOn,
-  record,
-  sendBack,
-  stock,
-  today,
-} from './partners';
+import { agree, documentOn, proposalOn } from '../support/proposals';
+import { billOf, record, sendBack } from './bills';
+import { badgeOn, saySame } from './pair';
 import { openWeek } from './week';
 
 const market = openMarket();
 
-const figuresOf = (phone: Phone, { rice, oil, biscuits }: Record<string, string>) => ({
+const figuresOf = (phone: Phone, { rice, oil, biscuits }) => ({
   cash: cash(phone),
   profit: profit(phone),
   loss: loss(phone),
-  rice: [stock(phone, rice), cost(phone, rice)],
-  oil: [stock(phone, oil), cost(phone, oil)],
-  biscuits: [stock(phone, biscuits), cost(phone, biscuits)],
+  rice: [stockOf(phone, rice), costPrice(phone, rice)],
+  oil: [stockOf(phone, oil), costPrice(phone, oil)],
+  biscuits: [stockOf(phone, biscuits), costPrice(phone, biscuits)],
 });
 
 test('a week of trade leaves both books right after every step', async () => {
@@ -109,8 +98,7 @@ test('a week of trade leaves both books right after every step', async () => {
   await holds(3, 18_000, 'waiting');
   expect((await proposalOn(supplier, ordered)).terms).toMatchObject({ totalPaisa: taka(18_680) });
 
-  const rice = stateOf(supplier).product.get(theirs.rice)!;
-  await act(supplier, (action) => action.save('product', { ...rice, salePricePaisa: taka(3550) }));
+  await changeProduct(supplier, theirs.rice.id, { salePricePaisa: taka(3550) });
   await agree(shop, supplier, ordered);
   await holds(
     4,
@@ -124,8 +112,7 @@ test('a week of trade leaves both books right after every step', async () => {
   await enter(supplier, shopId, 'got', 5000, { mode: 'cash' });
   await holds(5, 36_680, 'waiting', { cash: 5000 }, { cash: 25_000 });
 
-  const twin = (await twinsToAnswer(supplier.books)).get(paid)!;
-  await answerSame(supplier, await proposalOn(supplier, paid), twin);
+  await saySame(supplier, paid);
   await holds(6, 31_680, 'matched');
 
   await agree(shop, supplier, await sendBack(shop, ordered, 0, 50, 'short'));
@@ -143,11 +130,7 @@ test('a week of trade leaves both books right after every step', async () => {
   await record(shop, billOf(shop, 'sale', undefined, [[mine.rice, 40, 75]], 3000));
   await holds(10, 27_940, 'waiting', { rice: [230, 69], cash: 6000, profit: 240 });
 
-  await record(shop, {
-    ...today(shop),
-    kind: 'count',
-    items: [{ productId: mine.rice, qty: units(228) }],
-  });
+  await countProduct(shop, mine.rice.id, units(228));
   await holds(11, 27_940, 'waiting', { rice: [228, 69] });
 
   await agree(shop, supplier, bought);

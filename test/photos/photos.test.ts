@@ -1,6 +1,5 @@
-import { Database } from '@jorakhata/server/database/database';
+import { DAY_MS } from '@jorakhata/domain/calendar/durations';
 import { MAX_PHOTO_BYTES, MAX_PHOTOS } from '@jorakhata/server/photos/photos';
-import { sql } from 'drizzle-orm';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { fetchPhoto } from '@/services/photos/fetch-photo';
@@ -8,10 +7,10 @@ import { keepPhoto } from '@/services/photos/keep-photo';
 import { erasePhotos, photoKey } from '@/services/photos/photo-files';
 import { addProduct, changeProduct } from '@/services/stock/products';
 import { openNodePhone, perfectNetwork } from '../../dev/stand-ins/node-phone';
+import { query } from '../support/database';
 import { openMarket } from '../support/market';
 import {
   enter,
-  link,
   lostReplies,
   noNetwork,
   type Phone,
@@ -21,7 +20,6 @@ import {
 } from '../support/phones';
 
 const market = openMarket();
-const run = (query) => market.server.app.get(Database).queries.execute(query);
 const statusOf = async (user: Phone | undefined, id: string) =>
   (await market.call(user, 'GET', `/photos/${id}`)).status;
 const upload = (user: Phone, jpeg: string, id: string = randomUUID()) =>
@@ -61,8 +59,7 @@ test("a photo taken offline survives a restart, and reaches the owner's other ph
 });
 
 test("nobody else can see, replace or delete an entry's photo, not even the linked partner", async () => {
-  const [shop, supplier] = [await market.shop(), await market.shop('Haji Traders')];
-  const { supplierId } = await link(shop, supplier);
+  const { shop, supplier, supplierId } = await market.linkedShops();
   const jpeg = jpegOf();
   const photoId = await keepPhoto(shop, jpeg);
   const entryId = await enter(shop, supplierId, 'gave', 500, { photoId });
@@ -108,7 +105,7 @@ test('a photo from an abandoned form is never sent, and is cleared away in time'
   await phone.sync.once();
   expect(await statusOf(phone, abandoned)).toBe(404);
 
-  phone.device.now = () => Date.now() + 3 * 86_400_000;
+  phone.device.now = () => Date.now() + 3 * DAY_MS;
   const recent = await keepPhoto(phone, jpegOf());
   expect(await phone.device.photos.ids()).toEqual(
     [saved, recent].map((id) => photoKey(phone.userId, id)),
@@ -126,8 +123,8 @@ test('only a JPEG of up to 1 MB is taken', async () => {
 
 test('a full account takes no new photo, and still answers a repeat of its last', async () => {
   const phone = await market.shop();
-  await run(sql`insert into photos (owner_id, id, jpeg)
-    select ${phone.userId}, gen_random_uuid(), '' from generate_series(2, ${MAX_PHOTOS})`);
+  const filling = `insert into photos select $1, gen_random_uuid(), '' from generate_series(2, $2)`;
+  await query(market.database.url, filling, [phone.userId, MAX_PHOTOS]);
   const last = randomUUID();
   expect((await upload(phone, jpegOf(), last)).status).toBe(200);
   expect((await upload(phone, jpegOf(), last)).status).toBe(200);
@@ -137,7 +134,9 @@ test('a full account takes no new photo, and still answers a repeat of its last'
 test('photos go with their owner', async () => {
   const [leaver, stayer, id] = [await market.shop(), await market.shop(), randomUUID()];
   for (const user of [leaver, stayer]) expect((await upload(user, jpegOf(), id)).status).toBe(200);
-  await run(sql`delete from users where id = ${leaver.userId}`);
-  const { rows } = await run(sql`select owner_id from photos where id = ${id}`);
+  await market.call(leaver, 'POST', '/account/delete');
+  const { rows } = await query(market.database.url, 'select owner_id from photos where id = $1', [
+    id,
+  ]);
   expect(rows).toEqual([{ owner_id: stayer.userId }]);
 });

@@ -16,10 +16,9 @@ import {
 } from '../support/phones';
 
 const market = openMarket();
-const soon = <Value>(read: () => Value) => expect.poll(read, { timeout: 20_000 });
-const scheduled = (phone: Phone) => soon(() => phone.device.notifier.scheduled);
+const scheduled = (phone: Phone) => expect.poll(() => phone.device.notifier.scheduled);
 const dateOn = (phone: Phone, id: string) =>
-  soon(() => stateOf(phone).contact.get(id).collectionDate);
+  expect.poll(() => stateOf(phone).contact.get(id).collectionDate);
 
 function watched(phone: Phone) {
   onTestFinished(watchCollections(phone));

@@ -25,8 +25,9 @@ import {
 } from '@/services/trade/invitations';
 import { cancelProposal, takeRequestedEdits } from '@/services/trade/revisions';
 import { lineOf, ringUp } from '../../dev/acting/counter';
-import { stamp } from '../../dev/acting/stamp';
+import { sharedExpense } from '../../dev/acting/groups';
 import { describeApi } from '../../dev/server/openapi';
+import { invitationOn } from '../groups/mess';
 import { enter, link, type Phone, stateOf, syncAll } from '../support/phones';
 
 /** It stands in every name and note of the two users. */
@@ -131,7 +132,7 @@ async function trade(shop: Phone, supplier: Phone, settle) {
 
 async function share(founder: Phone, friend: Phone, settle) {
   const groupId = await createGroup(founder, SECRET, [SECRET]);
-  const [payerMemberId, id] = stateOf(founder).group.get(groupId).memberIds;
+  const [, id] = stateOf(founder).group.get(groupId).memberIds;
   const member = { id, groupId, name: `${SECRET} Mia` };
   await renameGroup(founder, groupId, `${SECRET} Mess`);
   await saveMember(founder, { ...member, phone: friend.phone });
@@ -140,23 +141,11 @@ async function share(founder: Phone, friend: Phone, settle) {
   for (const answers of [['accept', 'leave'], ['decline']] as const) {
     await saveMember(founder, { ...member, phone: friend.phone });
     await settle();
-    const place = [...stateOf(friend).groupMembership.values()].find(
-      ({ status }) => status === 'invited',
-    );
+    const place = invitationOn(friend);
     for (const answer of answers) await answerMembership(friend, place.id, answer);
     await settle();
   }
-  await saveGroupExpense(founder, {
-    ...stamp(founder),
-    groupId,
-    kind: 'expense',
-    split: 'custom',
-    payerMemberId,
-    amountPaisa: 300,
-    shares: [{ memberId: payerMemberId, amountPaisa: 300 }],
-    note: SECRET,
-    deleted: false,
-  });
+  await saveGroupExpense(founder, sharedExpense(founder, groupId, 300, { note: SECRET }));
   await removeMember(founder, stateOf(founder).groupMember.get(id));
   await settle();
 }

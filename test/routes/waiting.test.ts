@@ -10,9 +10,8 @@ import { openMarket } from '../support/market';
 import { freshNumber } from '../support/phones';
 
 const market = openMarket();
-/** Unwoken, a pull would hold its peace for 25 seconds. */
-const SOON = { timeout: 20_000 };
 
+/** Unwoken, the pull would hold its peace for 25 seconds, which is longer than a poll waits. */
 async function waitAt(server: DevServer, number: string) {
   const subscribe = vi.spyOn(server.app.get(Wakeups), 'subscribe');
   const { token } = await server.sessionFor(number);
@@ -21,7 +20,7 @@ async function waitAt(server: DevServer, number: string) {
     server.url,
     token,
   )({ method: 'GET', path: '/sync/pull?wait=25' }).then(answered, answered);
-  await expect.poll(() => subscribe, SOON).toHaveBeenCalled();
+  await expect.poll(() => subscribe).toHaveBeenCalled();
   return () => answered.mock.lastCall?.[0];
 }
 
@@ -36,14 +35,14 @@ test('a phone that is signed out from another stops waiting, and so hears nothin
   const answer = await waitAt(market.server, number);
   const session = await market.server.sessionFor(number);
   await market.call({ session }, 'POST', '/auth/sign-out-others');
-  await expect.poll(answer, SOON).toMatchObject({ changes: [] });
+  await expect.poll(answer).toMatchObject({ changes: [] });
 });
 
 test('a server that stops answers its waiting pulls first, and logs no failure', async () => {
   const { server, write } = await watchedServer();
   const answer = await waitAt(server, freshNumber());
   await server.app.close();
-  await expect.poll(answer, SOON).toMatchObject({ changes: [] });
+  await expect.poll(answer).toMatchObject({ changes: [] });
   expect(write).not.toHaveBeenCalled();
 });
 
@@ -62,7 +61,7 @@ test('nor is a phone that hangs up on a long reply a failure', async () => {
   await expect(
     api({ method: 'POST', path: '/sync/push', body, signal: leaving.signal }),
   ).rejects.toThrow();
-  await expect.poll(() => take, SOON).toHaveResolved();
+  await expect.poll(() => take).toHaveResolved();
   await api({ method: 'GET', path: '/health' });
   await server.app.close();
   expect(write).not.toHaveBeenCalled();

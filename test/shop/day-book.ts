@@ -1,7 +1,8 @@
 import { shiftDay } from '@jorakhata/domain/calendar/day';
+import { amountLine } from '@jorakhata/domain/counter/line';
 import type { Expense } from '@jorakhata/domain/documents/cash';
 import { saveDocument } from '@/services/documents';
-import { type Phone, taka, units } from '../support/phones';
+import { type Phone, taka } from '../support/phones';
 
 interface Dated {
   daysAgo?: number;
@@ -15,12 +16,12 @@ function stamp({ clock }: Phone, { daysAgo = 0, mode = 'cash' }: Dated) {
 /** A sale of one amount-only line, paid in full. Amounts are in taka. */
 export async function take(phone: Phone, amount: number, more: Dated & { cost?: number } = {}) {
   const totalPaisa = taka(amount);
-  const line = { name: 'Goods', unit: 'piece', qty: units(1), factor: units(1), totalPaisa };
+  const line = amountLine('Goods', totalPaisa);
   await saveDocument(phone, {
     ...stamp(phone, more),
     kind: 'sale',
     receiptNo: '1',
-    items: [{ ...line, unitPricePaisa: totalPaisa, unitCostPaisa: more.cost && taka(more.cost) }],
+    items: [{ ...line, unitCostPaisa: more.cost && taka(more.cost) }],
     discountPaisa: 0,
     totalPaisa,
     paidPaisa: totalPaisa,

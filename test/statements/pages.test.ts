@@ -1,10 +1,12 @@
 import { shiftDay } from '@jorakhata/domain/calendar/day';
+import { amountLine } from '@jorakhata/domain/counter/line';
 import { expect, test } from 'vitest';
 import { saveProfile } from '@/services/account/profile';
 import { saveDocument, voidDocument } from '@/services/documents';
 import { addContact } from '@/services/ledger/contacts';
+import { giveBack } from '../counter/counter';
 import { openMarket } from '../support/market';
-import { enter, link, taka, units } from '../support/phones';
+import { enter, taka } from '../support/phones';
 import { publish, sell, visit } from './sharing';
 
 const market = openMarket();
@@ -51,26 +53,8 @@ test('a receipt and a return show prices, and neither cost nor profit', async ()
       'Added to your due ৳40.00 Kept with Jorakhata',
   );
 
-  const id = shop.clock.newId();
-  const line = {
-    itemIndex: 0,
-    name: 'Miniket rice',
-    unit: 'kg',
-    qty: units(1),
-    totalPaisa: taka(76),
-  };
-  await saveDocument(shop, {
-    kind: 'saleReturn',
-    id,
-    date,
-    contactId,
-    correctsId: sale.id,
-    deliveredAt: 0,
-    items: [{ ...line, costPaisa: taka(61.37), reason: 'returned' }],
-    totalPaisa: taka(76),
-    paidPaisa: 0,
-    mode: 'credit',
-  });
+  const { id, items } = await giveBack(shop, sale.id, { mode: 'credit' });
+  expect(items).toMatchObject([{ costPaisa: taka(61.37) }]);
   const returned = await visit(await publish(shop, { contactId, documentId: id }));
   expect(returned.words).toContain(
     'Miniket rice 1 kg ৳76.00 Total ৳76.00 Paid ৳0.00 Credited to you ৳76.00',
@@ -79,8 +63,7 @@ test('a receipt and a return show prices, and neither cost nor profit', async ()
 });
 
 test('a sale that waits for a partner says so, and is not in the statement', async () => {
-  const [buyer, supplier] = [await market.shop(), await market.shop('Haji Traders')];
-  const { shopId: contactId } = await link(buyer, supplier);
+  const { supplier, shopId: contactId } = await market.linkedShops();
   const sale = await sell(supplier, { contactId });
   const receipt = await visit(await publish(supplier, { contactId, documentId: sale.id }));
   expect(receipt.words).toContain('Not yet accepted by both sides.');
@@ -111,14 +94,7 @@ test('a receipt closes when its sale is voided or moved to someone else', async 
 test('users’ text stays text', async () => {
   const typed = '<b>x</b> & "=1+1"';
   const { shop, contactId } = await shopWith(typed, typed);
-  const line = {
-    name: typed,
-    unit: typed,
-    factor: units(1),
-    qty: units(1),
-    unitPricePaisa: taka(200),
-    totalPaisa: taka(200),
-  };
+  const line = { ...amountLine(typed, taka(200)), unit: typed };
   const sale = await sell(shop, {
     contactId,
     note: typed,

@@ -2,6 +2,7 @@ import type { Bill } from '@jorakhata/domain/documents/bill';
 import { linkAddress, type LinkSubject } from '@jorakhata/domain/statements/statement-link';
 import { saveDocument } from '@/services/documents';
 import { shareLink } from '@/services/sharing/links';
+import { stamp } from '../../dev/acting/stamp';
 import { type Phone, taka, units } from '../support/phones';
 
 /** Shares the subject, syncs, and gives the page's address. */
@@ -12,15 +13,14 @@ export async function publish(phone: Phone, subject: LinkSubject) {
 }
 
 /** 2.5 kg at ৳80 that cost ৳61.37 each, less ৳10, with ৳150 paid when there is a party. */
-export async function sell(phone: Phone, more: Partial<Bill> = {}, name = 'Miniket rice') {
+export async function sell(phone: Phone, more: Partial<Bill> = {}) {
   const sale = {
     kind: 'sale' as const,
-    id: phone.clock.newId(),
-    date: phone.clock.today(),
+    ...stamp(phone),
     receiptNo: 'A-17',
     items: [
       {
-        name,
+        name: 'Miniket rice',
         unit: 'kg',
         factor: units(1),
         qty: units(2.5),

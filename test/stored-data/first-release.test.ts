@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import { Client } from 'pg';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { ledgerOf } from '@/database/history';
 import { joinedGroups } from '@/services/groups/reading';
@@ -9,6 +8,7 @@ import { startDevServer } from '../../dev/server/dev-server';
 import { throwAwayDatabase } from '../../dev/server/postgres';
 import { nodeDevice } from '../../dev/stand-ins/node-device';
 import { openNodePhone } from '../../dev/stand-ins/node-phone';
+import { query } from '../support/database';
 import { cash, due, type Phone, stateOf, syncAll } from '../support/phones';
 
 const [SHOP, SUPPLIER] = ['+8801700000011', '+8801700000012'];
@@ -21,10 +21,7 @@ const fixture = (name) => readFileSync(new URL(`1.0.0/${name}`, import.meta.url)
 let database, server;
 beforeAll(async () => {
   database = await throwAwayDatabase();
-  const client = new Client(database.url);
-  await client.connect();
-  await client.query(fixture('database.sql'));
-  await client.end();
+  await query(database.url, fixture('database.sql'));
   server = await startDevServer({ databaseUrl: database.url });
 });
 afterAll(async () => {

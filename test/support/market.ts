@@ -3,7 +3,7 @@ import { afterAll, beforeAll } from 'vitest';
 import { newPhoneAt, newShopAt } from '../../dev/acting/new-shop';
 import { type DevServer, startDevServer } from '../../dev/server/dev-server';
 import { type ThrowAwayDatabase, throwAwayDatabase } from '../../dev/server/postgres';
-import type { Phone } from './phones';
+import { link, type Phone } from './phones';
 
 /** The real server on a throw-away database, for the tests of one file. */
 export function openMarket(world: Partial<World> = {}) {
@@ -17,6 +17,12 @@ export function openMarket(world: Partial<World> = {}) {
 
     /** Another phone of the same user, synced. */
     phoneOf: (user: { phone: string }): Promise<Phone> => newPhoneAt(market.server.url, user.phone),
+
+    /** Rahim Store and Haji Traders, linked, with empty books. */
+    async linkedShops() {
+      const [shop, supplier] = [await market.shop(), await market.shop('Haji Traders')];
+      return { shop, supplier, ...(await link(shop, supplier)) };
+    },
 
     /** A bare HTTP call, as a user or as nobody. */
     async call(user: Phone | undefined, method: string, path: string, body?: unknown) {

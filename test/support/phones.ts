@@ -1,6 +1,7 @@
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import { cashOf } from '@jorakhata/domain/documents/totals';
 import type { Direction } from '@jorakhata/domain/ledger/direction';
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { allTimeTotals, balanceOf, profileOf } from '@/database/selectors';
 import { Unreachable } from '@/services/api';
@@ -8,8 +9,14 @@ import { saveDocument } from '@/services/documents';
 import { addContact } from '@/services/ledger/contacts';
 import { linkContacts } from '../../dev/acting/linking';
 import { freshNumber } from '../../dev/acting/new-shop';
+import { stamp } from '../../dev/acting/stamp';
 import { type NodeDevice, nodeDevice } from '../../dev/stand-ins/node-device';
-import { type Network, type NodePhone, openNodePhone } from '../../dev/stand-ins/node-phone';
+import {
+  type Network,
+  type NodePhone,
+  openNodePhone,
+  perfectNetwork,
+} from '../../dev/stand-ins/node-phone';
 
 export type Phone = NodePhone<NodeDevice>;
 
@@ -47,6 +54,13 @@ export async function restart(phone: Phone): Promise<Phone> {
   return restarted;
 }
 
+/** The server gets the phone's next call, and the phone hears nothing back. */
+export async function loseReply(phone: Phone) {
+  phone.network = lostReplies;
+  await assert.rejects(phone.sync.once(), Unreachable);
+  phone.network = perfectNetwork;
+}
+
 /** Lets every phone send, and then hear what the others sent. */
 export async function syncAll(...phones: Phone[]) {
   for (const phone of [...phones, ...phones.slice(0, -1)]) await phone.sync.once();
@@ -59,20 +73,9 @@ export async function enter(
   amount: number,
   more: Partial<Entry> = {},
 ) {
-  const { id = phone.clock.newId(), date = phone.clock.today(), mode = 'none' } = more;
-  const amountPaisa = taka(amount);
-  await saveDocument(phone, {
-    ...more,
-    kind: 'entry',
-    source: 'manual',
-    id,
-    date,
-    mode,
-    contactId,
-    direction,
-    amountPaisa,
-  });
-  return id;
+  const entry = { ...stamp(phone), contactId, direction, amountPaisa: taka(amount), ...more };
+  await saveDocument(phone, { kind: 'entry', source: 'manual', mode: 'none', ...entry });
+  return entry.id;
 }
 
 /** Links two users through new contacts, unless given theirs. Each id is in the other's books. */

@@ -1,16 +1,16 @@
+import { HOUR_MS } from '@jorakhata/domain/calendar/durations';
 import { describe, expect, test } from 'vitest';
 import { ledgerOf } from '@/database/history';
 import { queueWrite, unsentCount } from '@/database/outbox';
 import { voidDocument } from '@/services/documents';
 import { addContact } from '@/services/ledger/contacts';
-import { acceptProposal } from '@/services/trade/answers';
 import { perfectNetwork } from '../../dev/stand-ins/node-phone';
 import { openMarket } from '../support/market';
 import {
   cash,
   due,
   enter,
-  link,
+  loseReply,
   lostReplies,
   refusalCodes,
   restart,
@@ -18,9 +18,9 @@ import {
   syncAll,
   taka,
 } from '../support/phones';
+import { agree } from '../support/proposals';
 
 const market = openMarket();
-const HOUR = 3_600_000;
 
 async function twoPhones() {
   const a = await market.shop();
@@ -33,11 +33,9 @@ describe('bad networks', () => {
   test('a push whose reply is lost counts once when it is retried', async () => {
     const { a, b, karim } = await twoPhones();
     await enter(a, karim, 'gave', 500);
-    a.network = lostReplies;
-    await expect(a.sync.once()).rejects.toThrow();
+    await loseReply(a);
     expect(a.sync.status.getState().connection).toBe('offline');
 
-    a.network = perfectNetwork;
     await syncAll(a, b);
     expect([due(a, karim), due(b, karim)]).toEqual([500, 500]);
     expect(await ledgerOf(a.books, karim)).toMatchObject([{ changePaisa: taka(500) }]);
@@ -47,12 +45,10 @@ describe('bad networks', () => {
   test('a retried push does not undo what another phone made of it meanwhile', async () => {
     const { a, b, karim } = await twoPhones();
     const id = await enter(a, karim, 'gave', 500);
-    a.network = lostReplies;
-    await expect(a.sync.once()).rejects.toThrow();
+    await loseReply(a);
     await b.sync.once();
     await voidDocument(b, id);
 
-    a.network = perfectNetwork;
     await syncAll(b, a);
     expect([due(a, karim), due(b, karim), stateOf(a).conflict.size]).toEqual([0, 0, 0]);
   });
@@ -87,7 +83,7 @@ describe('bad networks', () => {
 
   test('a write that is pushed hours late still reaches a phone that pulled in between', async () => {
     const { a, b, karim } = await twoPhones();
-    b.device.now = () => Date.now() - 4 * HOUR;
+    b.device.now = () => Date.now() - 4 * HOUR_MS;
     await enter(b, karim, 'gave', 70);
     await enter(a, karim, 'gave', 5);
     await a.sync.once();
@@ -102,9 +98,7 @@ describe('bad networks', () => {
     await a.books.transact((draft) => queueWrite(draft, { type: 'document', record: bad }));
     await enter(a, karim, 'gave', 30);
 
-    a.network = lostReplies;
-    await expect(a.sync.once()).rejects.toThrow();
-    a.network = perfectNetwork;
+    await loseReply(a);
     await syncAll(a, b);
     expect([due(a, karim), due(b, karim)]).toEqual([40, 40]);
     expect(refusalCodes(await restart(a))).toEqual(['invalid']);
@@ -123,25 +117,25 @@ describe('bad networks', () => {
 describe('clocks and conflicts', () => {
   test('a correction beats an entry from a clock that is a year ahead, with no conflict', async () => {
     const { a, b, karim } = await twoPhones();
-    a.device.now = () => Date.now() + 365 * 24 * HOUR;
+    a.device.now = () => Date.now() + 365 * 24 * HOUR_MS;
     const id = await enter(a, karim, 'gave', 500);
     await syncAll(a, b);
     await enter(b, karim, 'gave', 50, { id });
     await syncAll(b, a);
     expect([due(a, karim), due(b, karim), stateOf(a).conflict.size]).toEqual([50, 50, 0]);
-    expect(Math.abs(a.clock.now() - Date.now())).toBeLessThan(HOUR);
+    expect(Math.abs(a.clock.now() - Date.now())).toBeLessThan(HOUR_MS);
   });
 
   test.each(['earlier', 'later'])(
     'of two offline edits the later wins when the %s syncs first',
     async (first) => {
       const { a, b, karim } = await twoPhones();
-      a.device.now = () => Date.now() - 3 * HOUR;
+      a.device.now = () => Date.now() - 3 * HOUR_MS;
       const id = await enter(a, karim, 'gave', 500);
       a.device.now = Date.now;
       await syncAll(a, b);
 
-      a.device.now = () => Date.now() - 2 * HOUR;
+      a.device.now = () => Date.now() - 2 * HOUR_MS;
       await enter(a, karim, 'gave', 550, { id });
       await enter(b, karim, 'gave', 600, { id });
       await syncAll(...(first === 'earlier' ? [a, b] : [b, a]));
@@ -166,17 +160,12 @@ describe('clocks and conflicts', () => {
 });
 
 test('a payment to a linked contact moves cash at once, and both ledgers on acceptance', async () => {
-  const [shop, supplier] = [await market.shop(), await market.shop('Haji Traders')];
-  const { supplierId, shopId } = await link(shop, supplier);
+  const { shop, supplier, supplierId, shopId } = await market.linkedShops();
+  const books = () => [due(shop, supplierId), cash(shop), due(supplier, shopId), cash(supplier)];
   const id = await enter(shop, supplierId, 'gave', 5000, { mode: 'cash' });
   await syncAll(shop, supplier);
-  expect([due(shop, supplierId), cash(shop), due(supplier, shopId), cash(supplier)]).toEqual([
-    0, -5000, 0, 0,
-  ]);
+  expect(books()).toEqual([0, -5000, 0, 0]);
 
-  await acceptProposal(supplier, stateOf(supplier).openProposals.get(id));
-  await syncAll(supplier, shop);
-  expect([due(shop, supplierId), cash(shop), due(supplier, shopId), cash(supplier)]).toEqual([
-    5000, -5000, -5000, 5000,
-  ]);
+  await agree(shop, supplier, id);
+  expect(books()).toEqual([5000, -5000, -5000, 5000]);
 });

@@ -1,9 +1,11 @@
-import { Client } from 'pg';
 import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
+import { stockOf } from '../counter/counter';
+import { backUp, query } from '../support/database';
 import { openMarket } from '../support/market';
 import { due, type Phone, syncAll } from '../support/phones';
-import { linkedPair, order, productsNamed, proposalOn, stockOf, stockWarehouse } from './bazar';
+import { proposalOn } from '../support/proposals';
+import { linkedPair, order, productsNamed, stockWarehouse } from './bazar';
 
 const market = openMarket({ log: pino({ level: 'silent' }) });
 const answer = (user: Phone | undefined, id: string, route: string, body = {}) =>
@@ -14,13 +16,6 @@ async function sentOrder() {
   const id = await order(pair.shop, pair.supplierId, [[pair.biscuit, 'carton', 1]]);
   await pair.shop.sync.once();
   return { ...pair, id };
-}
-
-async function connect() {
-  const client = new Client({ connectionString: market.database.url });
-  await client.connect();
-  onTestFinished(() => client.end());
-  return client;
 }
 
 test('fifty accepts at once post once, and all get the first result', async () => {
@@ -105,44 +100,39 @@ test('only the receiver answers, and to a stranger the order does not exist', as
 
 test('a failure after any write of an accept leaves nothing behind', async () => {
   const { shop, supplier, supplierId, id } = await sentOrder();
-  const database = await connect();
-  const { rows } = await database.query(
-    `select tablename from pg_tables where schemaname = 'public'`,
-  );
-  const tables = rows
-    .map(({ tablename }) => tablename)
-    .filter((name) => !['sessions', 'rate_limits'].includes(name));
-  const everyRow = async () => {
-    const all = tables.map((name) => `select t::text as row from "${name}" t`).join(' union all ');
-    return (await database.query(`${all} order by row`)).rows;
-  };
+  const { url } = market.database;
+  const before = await backUp(url);
 
   // A sequence is not rolled back, so it counts the writes of a transaction that fails.
-  await database.query(`
+  await query(
+    url,
+    `
     create schema fault;
     create sequence fault.writes;
     create table fault.plan as select 0 as failing;
     create function fault.strike() returns trigger language plpgsql as $$ begin
       if nextval('fault.writes') = (select failing from fault.plan) then raise 'injected'; end if;
       return null;
-    end $$`);
-  onTestFinished(async () => void (await database.query('drop schema fault cascade')));
-  for (const name of tables) {
-    await database.query(
+    end $$`,
+  );
+  onTestFinished(() => query(url, 'drop schema fault cascade'));
+  for (const name of Object.keys(before)) {
+    await query(
+      url,
       `create trigger fault after insert or update or delete on "${name}" execute function fault.strike()`,
     );
   }
 
-  const before = await everyRow();
   let failing = 0;
   for (;;) {
-    await database.query(
+    await query(
+      url,
       `alter sequence fault.writes restart; update fault.plan set failing = ${++failing}`,
     );
     const { status } = await answer(supplier, id, 'accept');
     if (status === 200) break;
     expect(status).toBe(500);
-    expect(await everyRow()).toEqual(before);
+    expect(await backUp(url)).toEqual(before);
   }
   // A product and its packs, a mapping, two bills and their lines, the order, its event, the versions.
   expect(failing).toBeGreaterThan(10);

@@ -1,64 +1,42 @@
-import { costOf } from '@jorakhata/domain/stock/level';
-import type { Product } from '@jorakhata/domain/stock/product';
+import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import { cartLines } from '@jorakhata/domain/trade/cart';
 import { listingsOf } from '@jorakhata/domain/trade/catalog';
-import { levelOf } from '@/database/selectors';
-import { saveDocument } from '@/services/documents';
-import { addProduct, changeProduct } from '@/services/stock/products';
+import { changeProduct } from '@/services/stock/products';
 import { cachedCatalog, fetchCatalog } from '@/services/trade/catalogs';
 import { sendOrder } from '@/services/trade/orders';
 import { publishCatalog } from '@/services/trade/publishing';
+import { lineOf, ringUp } from '../../dev/acting/counter';
+import { packOf, shelve } from '../counter/counter';
 import { link, type Phone, stateOf, taka, units } from '../support/phones';
 
 export const OIL_CODE = '8941100500392';
 
-const pack = (name: string, size: number, price: number) => [
-  { name, factor: units(size), pricePaisa: taka(price), barcodes: [] },
-];
-const counted = (qty: number, cost: number) => ({ qty: units(qty), unitCostPaisa: taka(cost) });
-
 /** 30 sacks of rice, 240 bottles of oil and 480 packets of biscuits. */
 export async function stockWarehouse(supplier: Phone, published = true) {
-  const rice = { name: 'Miniket rice', unit: 'kg', category: 'Rice', salePricePaisa: taka(72) };
-  const oil = {
-    name: 'Soybean oil 1 L',
-    unit: 'bottle',
-    barcodes: [OIL_CODE],
-    salePricePaisa: taka(180),
-  };
-  const biscuit = {
-    name: 'Toast biscuit',
-    unit: 'packet',
-    category: 'Snacks',
-    salePricePaisa: taka(25),
-  };
+  const offer = (name: string, details, pack: Pack) =>
+    shelve(supplier, name, { ...details, packs: [pack], published });
+  const rice = { unit: 'kg', category: 'Rice', price: 72, cost: 65, stock: 1500 };
+  const oil = { unit: 'bottle', barcodes: [OIL_CODE], price: 180, cost: 160, stock: 240 };
+  const biscuit = { unit: 'packet', category: 'Snacks', price: 25, cost: 19, stock: 480 };
   await publishCatalog(supplier, published);
   return {
-    rice: await addProduct(
-      supplier,
-      { ...rice, published, packs: pack('sack', 50, 3400) },
-      counted(1500, 65),
+    rice: await offer('Miniket rice', rice, packOf('sack', 50, 3400)),
+    oil: await offer(
+      'Soybean oil 1 L',
+      { ...oil, wholesalePricePaisa: taka(172) },
+      packOf('carton', 12, 2040),
     ),
-    oil: await addProduct(
-      supplier,
-      { ...oil, published, wholesalePricePaisa: taka(172), packs: pack('carton', 12, 2040) },
-      counted(240, 160),
-    ),
-    biscuit: await addProduct(
-      supplier,
-      { ...biscuit, published, packs: pack('carton', 48, 1000) },
-      counted(480, 19),
-    ),
+    biscuit: await offer('Toast biscuit', biscuit, packOf('carton', 48, 1000)),
   };
 }
 
 /** The shop's own names: its oil shares only the barcode with the supplier's, and its rice nothing. */
 export async function stockShop(shop: Phone) {
-  const rice = { name: 'Rice, loose', unit: 'kg', salePricePaisa: taka(75), lowStockAt: units(50) };
-  const oil = { name: 'Teer oil', unit: 'bottle', barcodes: [OIL_CODE], salePricePaisa: taka(185) };
+  const rice = { unit: 'kg', price: 75, cost: 66, stock: 20, lowStockAt: units(50) };
+  const oil = { unit: 'bottle', barcodes: [OIL_CODE], price: 185, stock: 0, lowStockAt: units(6) };
   return {
-    ownRice: await addProduct(shop, rice, counted(20, 66)),
-    ownOil: await addProduct(shop, { ...oil, lowStockAt: units(6) }, { qty: 0 }),
+    ownRice: await shelve(shop, 'Rice, loose', rice),
+    ownOil: await shelve(shop, 'Teer oil', oil),
   };
 }
 
@@ -84,12 +62,12 @@ export async function order(shop: Phone, contactId: string, wishes: Wish[], orde
   return sendOrder(shop, {
     contactId,
     orderId,
-    lines: cartLines({ quantities, note: '' }, listingsOf(items)),
+    lines: cartLines({ quantities }, listingsOf(items)),
   });
 }
 
 /** Records a one-line sale or purchase, with what was paid in cash. */
-export async function recordBill(
+export function recordBill(
   phone: Phone,
   kind: 'sale' | 'purchase',
   contactId: string,
@@ -97,40 +75,16 @@ export async function recordBill(
   price: number,
   paid = 0,
 ) {
-  const id = phone.clock.newId();
-  const factor = product.packs.find(({ name }) => name === unit)?.factor ?? units(1);
-  const totalPaisa = taka(price * qty);
-  const unitCostPaisa =
-    kind === 'sale' ? costOf(levelOf(stateOf(phone), product.id), factor) : undefined;
-  const line = {
-    name: product.name,
-    unit,
-    qty: units(qty),
-    unitPricePaisa: taka(price),
-    totalPaisa,
-  };
-  await saveDocument(phone, {
-    kind,
-    id,
-    contactId,
-    date: phone.clock.today(),
-    receiptNo: 'M-1',
-    items: [{ ...line, productId: product.id, factor, unitCostPaisa }],
-    discountPaisa: 0,
-    totalPaisa,
-    paidPaisa: taka(paid),
-    mode: paid ? 'cash' : 'credit',
-  });
-  return id;
+  const pack = product.packs.find(({ name }) => name === unit);
+  const line = lineOf(phone, product, { qty: units(qty), pack, pricePaisa: taka(price) });
+  const mode = paid ? 'cash' : 'credit';
+  return ringUp(phone, kind, [line], { contactId, mode, tenderedPaisa: taka(paid) });
 }
 
 export async function repriceSack(supplier: Phone, rice: Product, price: number) {
-  await changeProduct(supplier, rice.id, { packs: pack('sack', 50, price) });
+  await changeProduct(supplier, rice.id, { packs: [packOf('sack', 50, price)] });
   await supplier.sync.once();
 }
 
-export const proposalOn = (phone: Phone, id: string) => phone.books.read.get('proposal', id);
-export const stockOf = (phone: Phone, product: { id: string }) =>
-  levelOf(stateOf(phone), product.id).stockQty / 1000;
 export const productsNamed = (phone: Phone, name: string) =>
   [...stateOf(phone).product.values()].filter((product) => product.name === name);

@@ -1,36 +1,26 @@
 import { forecastOf, foresee } from '@jorakhata/domain/trade/forecast';
 import { expect, test } from 'vitest';
-import { correctionsOf } from '@/database/history';
-import { saveDocument } from '@/services/documents';
-import { addProduct } from '@/services/stock/products';
+import { reverse } from '@/services/matching/corrections';
 import { acceptProposal, matchesFor } from '@/services/trade/answers';
 import { inspectBatch } from '@/services/trade/batch';
 import { awaitingMe } from '@/services/trade/inbox';
 import { checkLines, concernIn, promisedInQueue } from '@/services/trade/inspection';
+import { giveBack, shelve, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
-import { cash, enter, type Phone, stateOf, syncAll, taka, units } from '../support/phones';
-import { linkedPair, order, proposalOn, recordBill, stockOf } from './bazar';
+import { cash, enter, type Phone, stateOf, syncAll, units } from '../support/phones';
+import { correctedOn, proposalOn } from '../support/proposals';
+import { linkedPair, order, recordBill } from './bazar';
 
 const market = openMarket();
 
 test('what is shown before accepting is what then happens', async () => {
   const { shop, supplier, supplierId, oil } = await linkedPair(market.shop);
-  const byWeight = await addProduct(shop, {
-    name: 'Loose oil',
-    unit: 'kg',
-    salePricePaisa: taka(200),
-  });
-  const base = () => ({ id: shop.clock.newId(), contactId: supplierId, date: shop.clock.today() });
-  const send = async (document) => saveDocument(shop, document).then(() => document.id);
+  const byWeight = await shelve(shop, 'Loose oil', { unit: 'kg', price: 200 });
 
   async function accept(id: string, expected: [cash: number, bottles: number]) {
     await syncAll(shop, supplier);
     const proposal = await proposalOn(supplier, id);
-    const { correctsId = '' } = proposal.terms;
-    const corrected = {
-      original: await supplier.books.read.get('document', correctsId),
-      corrections: await correctionsOf(supplier.books, correctsId),
-    };
+    const corrected = await correctedOn(supplier, proposal.terms.correctsId ?? '');
     const matches = matchesFor(stateOf(supplier), proposal, [
       { itemIndex: 0, productId: oil.id, factor: units(1.25) },
     ]);
@@ -52,36 +42,14 @@ test('what is shown before accepting is what then happens', async () => {
       [700, -20],
     );
   await accept(await enter(shop, supplierId, 'gave', 50, { mode: 'cash' }), [50, 0]);
-  const reversal = {
-    kind: 'reversal',
-    correctsId: await buy(),
-    direction: 'gave',
-    amountPaisa: taka(2500),
-  };
-  await accept(await send({ ...base(), ...reversal }), [-700, 20]);
+  await accept(await reverse(shop, await buy()), [-700, 20]);
 
-  const correctsId = await buy();
-  const line = {
-    itemIndex: 0,
-    productId: byWeight.id,
-    name: 'Oil',
-    unit: 'kg',
-    qty: units(4),
-    totalPaisa: taka(800),
-  };
-  const refund = {
-    kind: 'purchaseReturn',
-    correctsId,
-    totalPaisa: taka(800),
-    paidPaisa: taka(100),
-    mode: 'cash',
-  };
+  const bill = await buy();
   for (const [reason, bottles] of [
     ['returned', 5],
     ['damaged', 0],
   ] as const) {
-    const goods = { items: [{ ...line, reason }], deliveredAt: shop.clock.now() };
-    await accept(await send({ ...base(), ...refund, ...goods }), [-100, bottles]);
+    await accept((await giveBack(shop, bill, { qty: 4, reason })).id, [-800, bottles]);
   }
 });
 

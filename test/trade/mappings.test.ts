@@ -1,16 +1,15 @@
-import { profitOf } from '@jorakhata/domain/documents/totals';
-import { costOf } from '@jorakhata/domain/stock/level';
 import { itemKeyOf } from '@jorakhata/domain/trade/item-key';
 import { expect, test } from 'vitest';
-import { allTimeTotals, levelOf } from '@/database/selectors';
 import { changeProduct } from '@/services/stock/products';
-import { acceptProposal, acceptSeveral, rematch } from '@/services/trade/answers';
+import { acceptSeveral, rematch } from '@/services/trade/answers';
 import { fetchCatalog } from '@/services/trade/catalogs';
 import { awaitingMe } from '@/services/trade/inbox';
 import { saveMapping } from '@/services/trade/mappings';
+import { costPrice, profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { due, stateOf, syncAll, taka, units } from '../support/phones';
-import { linkedPair, order, productsNamed, proposalOn, recordBill, stockOf } from './bazar';
+import { agree } from '../support/proposals';
+import { linkedPair, order, productsNamed, recordBill } from './bazar';
 
 const market = openMarket();
 
@@ -41,10 +40,7 @@ test('a mapping is asked once, and lands orders and sales in the buyer’s own u
   await mapSack(50);
   await order(shop, supplierId, [[rice, 'sack', 4]]);
   await acceptAll();
-  expect([stockOf(shop, ownRice), costOf(levelOf(stateOf(shop), ownRice.id))]).toEqual([
-    220,
-    taka(67.82),
-  ]);
+  expect([stockOf(shop, ownRice), costPrice(shop, ownRice)]).toEqual([220, 67.82]);
 
   await recordBill(supplier, 'sale', shopId, [rice, 'sack', 1], 3400);
   await recordBill(supplier, 'sale', shopId, [rice, 'kg', 5], 72);
@@ -64,10 +60,7 @@ test('the buyer’s mapping spares the supplier from matching a recorded purchas
   );
   await recordBill(shop, 'purchase', supplierId, [ownRice, 'kg', 10], 70);
   await acceptAll();
-  expect([stockOf(supplier, rice), profitOf(allTimeTotals(stateOf(supplier)))]).toEqual([
-    1390,
-    taka(650),
-  ]);
+  expect([stockOf(supplier, rice), profit(supplier)]).toEqual([1390, 650]);
 });
 
 test('goods that are new to a buyer become one product, in whatever units they are ordered', async () => {
@@ -113,20 +106,13 @@ test('an unmatched line moves no stock for a supplier until it is matched, and i
   ]);
   await recordBill(shop, 'purchase', supplierId, [ownRice, 'kg', 10], 70);
   await acceptAll();
-  expect([stockOf(supplier, rice), profitOf(allTimeTotals(stateOf(supplier)))]).toEqual([
-    1390,
-    taka(550),
-  ]);
+  expect([stockOf(supplier, rice), profit(supplier)]).toEqual([1390, 550]);
 });
 
 test('a match that is chosen on accepting beats the barcode', async () => {
   const { shop, supplier, shopId, oil, ownOil, ownRice } = await partners();
   const id = await recordBill(supplier, 'sale', shopId, [oil, 'carton', 1], 2040);
-  await syncAll(supplier, shop);
-  await acceptProposal(shop, await proposalOn(shop, id), [
-    { itemIndex: 0, productId: ownRice.id, factor: units(11) },
-  ]);
-  await shop.sync.once();
+  await agree(supplier, shop, id, [{ itemIndex: 0, productId: ownRice.id, factor: units(11) }]);
   expect([stockOf(shop, ownOil), stockOf(shop, ownRice)]).toEqual([0, 31]);
 });
 

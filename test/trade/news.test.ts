@@ -8,13 +8,12 @@ import { nodeDevice } from '../../dev/stand-ins/node-device';
 import { openNodePhone } from '../../dev/stand-ins/node-phone';
 import { openMarket } from '../support/market';
 import { due, enter, link, type Phone, stateOf, syncAll } from '../support/phones';
-import { linkedPair, order, proposalOn } from './bazar';
+import { proposalOn } from '../support/proposals';
+import { linkedPair, order } from './bazar';
 
 const market = openMarket();
 const told = (phone: Phone) =>
-  expect.poll(() => phone.device.notifier.shown.map(({ title, body }) => `${title}: ${body}`), {
-    timeout: 10_000,
-  });
+  expect.poll(() => phone.device.notifier.shown.map(({ title, body }) => `${title}: ${body}`));
 
 test('an open app hears of an order unasked, and nobody is told of their own doing', async () => {
   const { shop, supplier, supplierId, biscuit } = await linkedPair(market.shop);

@@ -1,7 +1,5 @@
-import { profitOf } from '@jorakhata/domain/documents/totals';
 import { stepsOf } from '@jorakhata/domain/trade/changes';
 import { expect, test } from 'vitest';
-import { allTimeTotals } from '@/database/selectors';
 import { saveDocument } from '@/services/documents';
 import { changeProduct } from '@/services/stock/products';
 import { acceptProposal, rejectProposal, requestChange } from '@/services/trade/answers';
@@ -10,13 +8,13 @@ import { awaitingMe, awaitingOthers } from '@/services/trade/inbox';
 import { unlink } from '@/services/trade/invitations';
 import { publishProducts } from '@/services/trade/publishing';
 import { cancelProposal, takeRequestedEdits } from '@/services/trade/revisions';
-import { perfectNetwork } from '../../dev/stand-ins/node-phone';
+import { profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import {
   cash,
   due,
   enter,
-  lostReplies,
+  loseReply,
   noNetwork,
   type Phone,
   refusalCodes,
@@ -26,7 +24,8 @@ import {
   taka,
   units,
 } from '../support/phones';
-import { linkedPair, order, proposalOn, recordBill, repriceSack, stockOf } from './bazar';
+import { proposalOn } from '../support/proposals';
+import { linkedPair, order, recordBill, repriceSack } from './bazar';
 
 const market = openMarket();
 const edit = (itemIndex: number, qty: number, price: number) => ({
@@ -51,12 +50,6 @@ async function sentOrder() {
   return { ...pair, id, move };
 }
 
-async function loseReply(phone: Phone) {
-  phone.network = lostReplies;
-  await expect(phone.sync.once()).rejects.toThrow();
-  phone.network = perfectNetwork;
-}
-
 test('an order changes nothing until accepted, and then posts at the prices it was sent at', async () => {
   const { shop, supplier, supplierId, shopId, rice, ownOil, move } = await sentOrder();
   const books = () => [
@@ -69,7 +62,7 @@ test('an order changes nothing until accepted, and then posts at the prices it w
   await repriceSack(supplier, rice, 3550);
   await move(supplier, acceptProposal);
   expect(books()).toEqual([-18_680, 18_680, 24, 1300]);
-  expect(profitOf(allTimeTotals(stateOf(supplier)))).toBe(taka(928));
+  expect(profit(supplier)).toBe(928);
 });
 
 test('requested edits are taken whole, and the supplier’s own quote stands as their price', async () => {

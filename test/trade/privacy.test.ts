@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { saveDocument } from '@/services/documents';
 import { addContact, changeContact } from '@/services/ledger/contacts';
 import { addProduct, changeProduct } from '@/services/stock/products';
 import { acceptProposal, rejectProposal, requestChange } from '@/services/trade/answers';
 import { publishCatalog } from '@/services/trade/publishing';
 import { takeRequestedEdits } from '@/services/trade/revisions';
+import { sendBack } from '../matching/bills';
 import { openMarket } from '../support/market';
 import {
   enter,
@@ -16,7 +16,8 @@ import {
   taka,
   units,
 } from '../support/phones';
-import { linkedPair, order, proposalOn, recordBill } from './bazar';
+import { proposalOn } from '../support/proposals';
+import { linkedPair, order, recordBill } from './bazar';
 
 const market = openMarket();
 
@@ -166,20 +167,7 @@ test('no byte that a partner receives holds a cost, stock, profit, unpublished p
   await step(shop, await enter(supplier, shopId, 'got', 500, { mode: 'cash' }), acceptProposal);
   const sold = await recordBill(supplier, 'sale', shopId, [oil, 'carton', 1], 2040);
   await step(shop, sold, acceptProposal);
-  const returned = supplier.clock.newId();
-  const line = { itemIndex: 0, productId: oil.id, name: oil.name, unit: 'bottle', qty: units(2) };
-  await saveDocument(supplier, {
-    kind: 'saleReturn',
-    id: returned,
-    contactId: shopId,
-    correctsId: sold,
-    date: supplier.clock.today(),
-    deliveredAt: supplier.clock.now(),
-    items: [{ ...line, totalPaisa: taka(340), costPaisa: 15_873 * 2, reason: 'damaged' }],
-    totalPaisa: taka(340),
-    paidPaisa: 0,
-    mode: 'credit',
-  });
+  const returned = await sendBack(supplier, sold, 0, 2, 'damaged');
   await step(shop, returned, acceptProposal);
 
   for (const [listener, owner] of [

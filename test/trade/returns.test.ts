@@ -1,29 +1,27 @@
+import type { Product } from '@jorakhata/domain/stock/product';
 import { forecastOf, foresee } from '@jorakhata/domain/trade/forecast';
 import { expect, test } from 'vitest';
-import { correctionsOf } from '@/database/history';
-import { acceptProposal, requestChange } from '@/services/trade/answers';
+import { requestChange } from '@/services/trade/answers';
 import { takeRequestedEdits } from '@/services/trade/revisions';
+import { profit, shelve, stockOf } from '../counter/counter';
+import { billOf, record, sendBack } from '../matching/bills';
 import { partners, saySame } from '../matching/pair';
-import { agree, billOf, profit, record, sendBack, stock, stockUp } from '../matching/partners';
 import { openMarket } from '../support/market';
 import { type Phone, stateOf, syncAll, units } from '../support/phones';
-import { proposalOn } from './bazar';
+import { agree, correctedOn, proposalOn } from '../support/proposals';
 
 const market = openMarket();
 
 /** Accepts a return. Gives the change of stock that was shown for a product, and the real one. */
-async function shownAndMoved(author: Phone, receiver: Phone, id: string, productId: string) {
+async function shownAndMoved(author: Phone, receiver: Phone, id: string, product: Product) {
   await syncAll(author, receiver);
   const { terms } = await proposalOn(receiver, id);
-  const corrected = {
-    original: await receiver.books.read.get('document', terms.correctsId),
-    corrections: await correctionsOf(receiver.books, terms.correctsId),
-  };
+  const corrected = await correctedOn(receiver, terms.correctsId);
   const products = stateOf(receiver).product;
   const shown = forecastOf(foresee(terms, { matches: [], corrected, products })).stock;
-  const before = stock(receiver, productId);
+  const before = stockOf(receiver, product);
   await agree(author, receiver, id);
-  return [(shown.get(productId) ?? 0) / 1000, stock(receiver, productId) - before];
+  return [(shown.get(product.id) ?? 0) / 1000, stockOf(receiver, product) - before];
 }
 
 test.for([
@@ -31,18 +29,14 @@ test.for([
   ['the line was free', 'packet', 0],
 ])('a return moves the stock that was shown, when %s', async ([, unit, price]) => {
   const { shop, supplier, shopId, sacks } = await partners(market);
-  const jars = await stockUp(supplier, { name: 'Toffee jar', unit, qty: 9, price: 90 });
-  const sweets = await stockUp(shop, { name: 'Toffee', unit: 'piece', qty: 0, price: 2 });
+  const jars = await shelve(supplier, 'Toffee jar', { unit, stock: 9, price: 90 });
+  const sweets = await shelve(shop, 'Toffee', { stock: 0, price: 2 });
   const lines = [
     [jars, 3, price],
     [sacks, 1, 3400],
   ];
   const sold = await record(supplier, billOf(supplier, 'sale', shopId, lines));
-  await syncAll(supplier, shop);
-  await acceptProposal(shop, await proposalOn(shop, sold), [
-    { itemIndex: 0, productId: sweets, factor: units(60) },
-  ]);
-  await syncAll(shop, supplier);
+  await agree(supplier, shop, sold, [{ itemIndex: 0, productId: sweets.id, factor: units(60) }]);
 
   const back = await sendBack(shop, sold, 0, 60);
   expect(await shownAndMoved(shop, supplier, back, jars)).toEqual([1, 1]);
@@ -52,8 +46,8 @@ test.for([
 
 test('a return moves the stock that was shown, when each side wrote its lines in its own order', async () => {
   const { shop, supplier, shopId, supplierId, kilos, sacks, sync } = await partners(market);
-  const salt = { name: 'Salt', unit: 'kg', qty: 50, price: 40 };
-  const [mine, theirs] = [await stockUp(shop, salt), await stockUp(supplier, salt)];
+  const salt = (phone: Phone) => shelve(phone, 'Salt', { unit: 'kg', stock: 50, price: 40 });
+  const [mine, theirs] = [await salt(shop), await salt(supplier)];
   const bought = [
     [kilos, 2, 3400, 50],
     [mine, 10, 36],
@@ -85,5 +79,5 @@ test('fewer goods are asked of a return, and taken in one tap at the original pr
   await sync();
   await takeRequestedEdits(supplier, await proposalOn(supplier, id));
   await agree(supplier, shop, id);
-  expect([debts(), stock(supplier, sacks), profit(supplier)]).toEqual([[3400, 3400], 29, 150]);
+  expect([debts(), stockOf(supplier, sacks), profit(supplier)]).toEqual([[3400, 3400], 29, 150]);
 });

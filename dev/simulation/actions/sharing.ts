@@ -1,26 +1,16 @@
-import { equalShares } from '@jorakhata/domain/groups/shares';
 import { saveGroupExpense } from '@/services/groups/expenses';
 import { createGroup } from '@/services/groups/groups';
 import { revokeLinks, shareLink } from '@/services/sharing/links';
-import { stamp } from '../../acting/stamp';
+import { sharedExpense } from '../../acting/groups';
 import { type Actions, anyIn, anyOf, type Turn } from './turn';
 
 function shareCost(turn: Turn): Promise<unknown> {
   const { khata, state, dice, saves } = turn;
   if (state.group.size === 0) return createGroup(khata, 'Mess', ['Karim', 'Salma']);
   const { id: groupId, memberIds } = anyIn(turn, state.group);
-  const paid = { payerMemberId: anyOf(turn, memberIds), amountPaisa: dice.int(1, 90_000) };
+  const [payerMemberId, amountPaisa] = [anyOf(turn, memberIds), dice.int(1, 90_000)];
   return saves.record((note) =>
-    saveGroupExpense(khata, {
-      ...stamp(khata),
-      ...paid,
-      groupId,
-      kind: 'expense',
-      split: 'equal',
-      shares: equalShares(paid.amountPaisa, paid.payerMemberId, memberIds),
-      deleted: false,
-      note,
-    }),
+    saveGroupExpense(khata, sharedExpense(khata, groupId, amountPaisa, { payerMemberId, note })),
   );
 }
 

@@ -34,7 +34,7 @@ async function order(turn: Turn, replaces?: Bill): Promise<void> {
   const wanted = dice
     .some([...listings.keys()].sort(), 3)
     .map((key) => [key, dice.int(1, 6) * 1000] as const);
-  const lines = cartLines({ quantities: Object.fromEntries(wanted), note: '' }, listings);
+  const lines = cartLines({ quantities: Object.fromEntries(wanted) }, listings);
   if (lines.length === 0) throw new NothingToDo();
   const ordering = { contactId, lines, orderId: replaces?.id };
   await saves.record((note) => sendOrder(khata, { ...ordering, note }), { replaces });

@@ -38,8 +38,11 @@ export function withQuantities(cart: Cart, quantities: Cart['quantities']): Cart
 }
 
 /** The cart at the listed prices, without what is no longer listed. */
-export function cartLines(cart: Cart, listings: ReadonlyMap<string, Listing>): CartLine[] {
-  return Object.entries(cart.quantities).flatMap(([itemKey, qty]) => {
+export function cartLines(
+  { quantities }: Pick<Cart, 'quantities'>,
+  listings: ReadonlyMap<string, Listing>,
+): CartLine[] {
+  return Object.entries(quantities).flatMap(([itemKey, qty]) => {
     const listing = listings.get(itemKey);
     return listing ? { ...listing, qty, totalPaisa: lineTotal(qty, listing.unitPricePaisa) } : [];
   });

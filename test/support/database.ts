@@ -8,6 +8,9 @@ async function connected(url: string, work) {
   return work(client).finally(() => client.end());
 }
 
+export const query = (url: string, text: string, values?: unknown[]) =>
+  connected(url, (client) => client.query(text, values));
+
 /** Every row of the product's tables, by table. */
 export function backUp(url: string): Promise<Backup> {
   return connected(url, async (client) => {
@@ -16,7 +19,9 @@ export function backUp(url: string): Promise<Backup> {
       `select tablename from pg_tables where schemaname = 'public' order by 1`,
     );
     for (const { tablename } of tables.rows) {
-      const { rows } = await client.query(`select to_json(each) as row from ${tablename} as each`);
+      const { rows } = await client.query(
+        `select to_json(each) as row from ${tablename} as each order by each::text`,
+      );
       backup[tablename] = rows.map(({ row }) => row);
     }
     return backup;
