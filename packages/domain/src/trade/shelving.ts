@@ -1,4 +1,5 @@
 import type { Instant } from '../calendar/day';
+import { MAX_PAISA } from '../money/amount';
 import { scale } from '../money/arithmetic';
 import { ONE } from '../money/quantity';
 import type { Product } from '../stock/product';
@@ -13,7 +14,7 @@ export function productFromLine(line: TradeLine, id: string, updatedAt: Instant)
     updatedAt,
     name,
     unit: baseUnit,
-    salePricePaisa: scale(unitPricePaisa, ONE, factor),
+    salePricePaisa: Math.min(scale(unitPricePaisa, ONE, factor), MAX_PAISA),
     barcodes: barcode === undefined ? [] : [barcode],
     packs: isPack ? [{ name: unit, factor, pricePaisa: unitPricePaisa, barcodes: [] }] : [],
     published: false,
