@@ -1,6 +1,7 @@
 import { shiftDay } from '@jorakhata/domain/calendar/day';
 import { describe, expect, test } from 'vitest';
-import { answerSeparate, saveAsSame, twinOfInput, twinsToAnswer } from '@/services/matching/twins';
+import { answerSeparate, saveAsSame } from '@/services/matching/twin-answers';
+import { twinOfInput, twinsToAnswer } from '@/services/matching/twins';
 import { acceptProposal } from '@/services/trade/answers';
 import { cancelProposal } from '@/services/trade/revisions';
 import { stamp } from '../../dev/acting/stamp';

@@ -10,7 +10,7 @@ import {
   compareEarlierEntries,
   proposeStartingBalance,
 } from '@/services/matching/starting-balance';
-import { answerSame } from '@/services/matching/twins';
+import { answerSame } from '@/services/matching/twin-answers';
 import { dropItem, reviewItems } from '@/services/review';
 import { revokeLinks, shareLink } from '@/services/sharing/links';
 import { addProduct } from '@/services/stock/products';

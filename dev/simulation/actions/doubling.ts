@@ -11,7 +11,8 @@ import { authorGives, isBillTerms, termsTotal } from '@jorakhata/domain/trade/te
 import type { DocumentInput } from '@/services/action';
 import { returnsOf } from '@/services/counter/corrections';
 import { saveDocument } from '@/services/documents';
-import { answerSame, twinsToAnswer } from '@/services/matching/twins';
+import { answerSame } from '@/services/matching/twin-answers';
+import { twinsToAnswer } from '@/services/matching/twins';
 import { lineOf, ringUp } from '../../acting/counter';
 import { stamp } from '../../acting/stamp';
 import {

@@ -6,7 +6,7 @@ import { queuedActionOn } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import type { DocumentInput } from '@/services/action';
 import type { Khata } from '@/services/khata';
-import { saveAskingAboutTwin } from '@/services/matching/twins';
+import { saveAskingAboutTwin } from '@/services/matching/twin-answers';
 import type { SaveLog } from '../save-log';
 import type { Town, Trader } from '../town';
 import type { Surroundings, TroubledPhone } from '../troubled-phone';

@@ -1,4 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  CommonActions,
+  type NavigationAction,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/providers/contexts';
@@ -17,8 +22,11 @@ function useAskToLeave(): (leave: () => void) => void {
   };
 }
 
-/** Asks before a form with unsaved typing is left. Call the returned function once it is saved. */
-export function useLeaveGuard(hasUnsavedInput: boolean): () => void {
+/**
+ * Asks before a form with unsaved typing is left. Gives the way out for when that has been dealt
+ * with, which goes back unless it is told where else.
+ */
+export function useLeaveGuard(hasUnsavedInput: boolean): (way?: NavigationAction) => void {
   const navigation = useNavigation();
   const askToLeave = useAskToLeave();
   const isSaved = useRef(false);
@@ -28,8 +36,9 @@ export function useLeaveGuard(hasUnsavedInput: boolean): () => void {
     else askToLeave(() => navigation.dispatch(action));
   });
 
-  return () => {
+  return (way = CommonActions.goBack()) => {
     isSaved.current = true;
+    navigation.dispatch(way);
   };
 }
 
@@ -37,14 +46,4 @@ export function useLeaveGuard(hasUnsavedInput: boolean): () => void {
 export function useCloseGuard(hasUnsavedInput: boolean, onClose: () => void): () => void {
   const askToLeave = useAskToLeave();
   return hasUnsavedInput ? () => askToLeave(onClose) : onClose;
-}
-
-/** Guards a form that ends by going back. Gives the way out for when its input has been dealt with. */
-export function useFormExit(hasUnsavedInput: boolean): () => void {
-  const navigation = useNavigation();
-  const allowLeaving = useLeaveGuard(hasUnsavedInput);
-  return () => {
-    allowLeaving();
-    navigation.goBack();
-  };
 }

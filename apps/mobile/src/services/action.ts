@@ -4,6 +4,7 @@ import {
   type BookDocument,
   type Dealing,
   documentSchema,
+  isAgreed,
   isDealing,
   isLinked,
 } from '@jorakhata/domain/documents/document';
@@ -108,7 +109,7 @@ export class Action {
 
   private changeProposal(previous: Dealing & Held<BookDocument>, document: Dealing): Promise<void> {
     const { id, linkId, linkState, recordedBy, contactId } = previous;
-    if (linkState === 'accepted' || linkState === 'frozen' || document.contactId !== contactId) {
+    if (isAgreed(previous) || document.contactId !== contactId) {
       throw new Refusal('linkedRecord', 'A linked record changes only through a counter-entry');
     }
     if (previous.deleted) throw new Refusal('stale', 'The proposal is closed');

@@ -44,6 +44,11 @@ export function isLinked(document: BookDocument): boolean {
   return isDealing(document) && document.linkState !== undefined;
 }
 
+/** Whether both partners have agreed to it, so that only a counter-entry can correct it. */
+export function isAgreed({ linkState }: Dealing): boolean {
+  return linkState === 'accepted' || linkState === 'frozen';
+}
+
 /** The same dealing as a record of its owner's alone. */
 export function asPrivate(document: Dealing): Dealing {
   const { linkId, linkState, recordedBy, reversedById, ...own } = document;

@@ -1,4 +1,4 @@
-import { isBill } from '@jorakhata/domain/documents/document';
+import { isAgreed, isBill } from '@jorakhata/domain/documents/document';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,7 +51,7 @@ export function ReceiptActions({
     };
     return <Notice tone="away" text={t('counter.voided')} action={copy || undefined} />;
   }
-  if (linkState === 'accepted' || linkState === 'frozen') return <AgreementPanel dealing={slip} />;
+  if (isAgreed(slip)) return <AgreementPanel dealing={slip} />;
 
   return (
     <>

@@ -13,7 +13,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
-import { changeSalePrices } from '@/services/counter/sale-prices';
+import { changeSalePrices } from '@/services/stock/products';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/FormField';
 import { Sheet } from '../ui/Sheet';

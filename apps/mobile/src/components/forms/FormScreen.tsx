@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useFormExit } from '@/hooks/useLeaveGuard';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { Body } from '../layout/Page';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
@@ -31,14 +31,16 @@ export function FormScreen<Typed extends FieldValues, Saved>({
   ...naming
 }: FormScreenProps<Typed, Saved>): ReactNode {
   const { t } = useTranslation();
-  const close = useFormExit(useFormState({ control }).isDirty);
-  const save = handleSubmit(async (saved) => (await onSave(saved)) !== false && close());
+  const leave = useLeaveGuard(useFormState({ control }).isDirty);
+  const save = handleSubmit(async (saved) => (await onSave(saved)) !== false && leave());
 
   return (
     <Screen
       {...naming}
       actions={
-        deletion && <DeleteButton {...deletion} onDelete={() => deletion.onDelete().then(close)} />
+        deletion && (
+          <DeleteButton {...deletion} onDelete={() => deletion.onDelete().then(() => leave())} />
+        )
       }
       footer={
         <>

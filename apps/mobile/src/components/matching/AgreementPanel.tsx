@@ -1,4 +1,4 @@
-import { type Dealing, isDealing, isReturn } from '@jorakhata/domain/documents/document';
+import { type Dealing, isAgreed, isDealing, isReturn } from '@jorakhata/domain/documents/document';
 import { correctedId, stands } from '@jorakhata/domain/matching/corrections';
 import { offBillItems } from '@jorakhata/domain/matching/mirror-correction';
 import type { ReactNode } from 'react';
@@ -20,8 +20,7 @@ import { WaitingRow } from './WaitingRow';
 
 /** How a record stands between the partners. Nothing for one that is private or still waiting. */
 export function AgreementPanel({ dealing }: { dealing: Dealing }): ReactNode {
-  const isAgreed = dealing.linkState === 'accepted' || dealing.linkState === 'frozen';
-  return isAgreed && <Agreement key={dealing.id} dealing={dealing} />;
+  return isAgreed(dealing) && <Agreement key={dealing.id} dealing={dealing} />;
 }
 
 function Agreement({ dealing }: { dealing: Dealing }): ReactNode {

@@ -1,5 +1,5 @@
 import type { EarlierEntry } from '@jorakhata/domain/matching/earlier-entries';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useComparison } from '@/hooks/matching/useComparison';
@@ -9,8 +9,8 @@ import { useToday } from '@/hooks/useToday';
 import { dotted } from '@/language/dotted';
 import { toneOfBalance } from '@/theme/colours';
 import { directionLabel } from '../ledger/wording';
-import { Button } from '../ui/Button';
-import { Card, Section } from '../ui/Card';
+import { LongCard } from '../lists/LongCard';
+import { Section } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { Spinner } from '../ui/Placeholder';
 import { FigureRow } from '../ui/Row';
@@ -18,7 +18,6 @@ import { Text } from '../ui/Text';
 import { FacingBalances } from './FacingPages';
 
 const FIRST_ROWS = 5;
-const MORE_ROWS = 50;
 
 /** Nothing once the start is agreed or the link has ended, as there is nothing left to compare. */
 export function EarlierEntries({ linkId }: { linkId: string }): ReactNode {
@@ -74,29 +73,22 @@ function WithoutTwin({
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const [shown, setShown] = useState(FIRST_ROWS);
   if (entries.length === 0) return null;
 
   return (
     <Section title={title}>
-      <Card>
-        {entries.slice(0, shown).map(({ date, changePaisa }, index) => (
+      <LongCard
+        items={entries}
+        atFirst={FIRST_ROWS}
+        renderItem={({ date, changePaisa }, index) => (
           <FigureRow
             key={index}
             label={dotted(format.day(date, today), directionLabel(t, changePaisa))}
             value={format.money(Math.abs(changePaisa))}
             ink={toneOfBalance(-changePaisa)}
           />
-        ))}
-        {entries.length > shown && (
-          <Button
-            look="plain"
-            shape="compact"
-            label={t('matching.start.more', { left: entries.length - shown })}
-            onPress={() => setShown(shown + MORE_ROWS)}
-          />
         )}
-      </Card>
+      />
       {hint !== undefined && (
         <Text size="caption" ink="quiet">
           {hint}

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import type { TwinAnswer } from '@/services/matching/twins';
+import type { TwinAnswer } from '@/services/matching/twin-answers';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { type FacingPage, FacingPages } from './FacingPages';

@@ -3,7 +3,7 @@ import type { Terms } from '@jorakhata/domain/trade/terms';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AskAboutTwinContext } from '@/hooks/matching/useSaveDealing';
-import type { AskAboutTwin, TwinAnswer } from '@/services/matching/twins';
+import type { AskAboutTwin, TwinAnswer } from '@/services/matching/twin-answers';
 import { Sheet } from '../ui/Sheet';
 import { TwinChoice } from './TwinChoice';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/hooks/toast';
 import { useKhata } from '@/providers/contexts';
-import { answerSame, answerSeparate, type TwinAnswer } from '@/services/matching/twins';
+import { answerSame, answerSeparate, type TwinAnswer } from '@/services/matching/twin-answers';
 import { Section } from '../ui/Card';
 import { TwinChoice } from './TwinChoice';
 

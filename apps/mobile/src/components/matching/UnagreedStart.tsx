@@ -2,7 +2,8 @@ import type { Link } from '@jorakhata/domain/trade/link';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBooks } from '@/hooks/useBooks';
+import { useSlices } from '@/hooks/useBooks';
+import { ownFigures } from '@/services/matching/checks';
 import { Notice } from '../ui/Notice';
 import { FacingBalances } from './FacingPages';
 
@@ -10,8 +11,7 @@ import { FacingBalances } from './FacingPages';
 export function UnagreedStart({ link, contactId }: { link: Link; contactId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const balance = useBooks((state) => state.balances.get(contactId));
-  const agreedPaisa = balance?.agreedPaisa?.[link.id] ?? 0;
+  const { balancePaisa, agreedPaisa } = useSlices((state) => ownFigures(state, link.id));
 
   return (
     <>
@@ -27,7 +27,7 @@ export function UnagreedStart({ link, contactId }: { link: Link; contactId: stri
         <FacingBalances
           balances={[
             [t('matching.part.agreed'), agreedPaisa],
-            [t('matching.notAgreed'), (balance?.balancePaisa ?? 0) - agreedPaisa],
+            [t('matching.notAgreed'), balancePaisa - agreedPaisa],
           ]}
         />
       )}

@@ -1,6 +1,6 @@
 import { gapIn } from '@jorakhata/domain/counter/checkout';
 import { settlementOf } from '@jorakhata/domain/counter/settlement';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { notificationAsync } from 'expo-haptics';
 import { useStore } from 'zustand';
 import type { Till } from '@/services/counter/till';
@@ -10,11 +10,10 @@ import type { Ask } from './asked';
 
 /** Saves the bill and shows its receipt, or else asks for what it still lacks. */
 export function useCheckOut(till: Till, ask: Ask, scan: boolean): () => Promise<void> {
-  const navigation = useNavigation();
   const saveDealing = useSaveDealing();
   const { edited } = till.source;
   // A new bill waits on the phone, so only an edit has anything to lose.
-  const allowLeaving = useLeaveGuard(
+  const leave = useLeaveGuard(
     useStore(till.cart, (cart) => edited !== undefined && cart !== till.cart.getInitialState()),
   );
 
@@ -25,10 +24,9 @@ export function useCheckOut(till: Till, ask: Ask, scan: boolean): () => Promise<
     if (documentId === undefined) return;
 
     void notificationAsync();
-    allowLeaving();
-    if (edited) return navigation.goBack();
+    if (edited) return leave();
     const cart = till.cart.getState();
-    navigation.dispatch(
+    leave(
       documentId === cart.identity?.id
         ? StackActions.replace('Receipt', { documentId, settled: settlementOf(cart), scan })
         : StackActions.replace('Proposal', { proposalId: documentId }),

@@ -9,7 +9,7 @@ import {
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import type { GoodsReturn, ReturnItem } from '@jorakhata/domain/documents/goods-return';
 import type { PaymentMode } from '@jorakhata/domain/documents/payment';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { Control } from 'react-hook-form';
 import type { z } from 'zod';
@@ -40,7 +40,6 @@ interface ReturnDraft {
 }
 
 export function useReturnDraft({ bill, returns, edited }: ReturnSource): ReturnDraft {
-  const navigation = useNavigation();
   const { clock } = useKhata();
   const saveDealing = useSaveDealing();
   const products = useBooks((state) => state.product);
@@ -54,7 +53,7 @@ export function useReturnDraft({ bill, returns, edited }: ReturnSource): ReturnD
   const { control, handleSubmit, formState } = useSchemaForm(returnNoteFormSchema, {
     note: edited?.note ?? '',
   });
-  const allowLeaving = useLeaveGuard(items !== start || formState.isDirty);
+  const leave = useLeaveGuard(items !== start || formState.isDirty);
 
   const lines = useMemo(() => {
     const others = returns.filter((other) => other.id !== id);
@@ -66,9 +65,8 @@ export function useReturnDraft({ bill, returns, edited }: ReturnSource): ReturnD
     const content = returnContentOf(bill, lines, { items, mode });
     const documentId = await saveDealing({ date: clock.today(), ...revised, ...content, id, note });
     if (documentId === undefined) return;
-    allowLeaving();
-    if (revised || documentId !== id) navigation.goBack();
-    else navigation.dispatch(StackActions.replace('Receipt', { documentId }));
+    if (revised || documentId !== id) leave();
+    else leave(StackActions.replace('Receipt', { documentId }));
   });
 
   return {

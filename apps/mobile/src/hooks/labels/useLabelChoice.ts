@@ -1,18 +1,17 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { lacksMakersCode } from '@/services/labels/labels';
-import { sizeKey, type ProductMatch, sizesOf } from '@/services/scanner/product-codes';
+import { type ProductMatch, sizeKey, sizesOf } from '@/services/scanner/product-codes';
 import { searchProducts } from '@/services/stock/product-search';
 import { useBooks } from '../useBooks';
+import { type Choosing, useChoice } from '../useChoice';
 
 export const LABEL_FILTERS = ['all', 'unmarked'] as const;
 export type LabelFilter = (typeof LABEL_FILTERS)[number];
 
-interface LabelChoice {
+interface LabelChoice extends Choosing<ProductMatch> {
   listed: ProductMatch[];
   /** It outlasts the search and the filter that each was chosen under. */
   chosen: ProductMatch[];
-  isChosen: (item: ProductMatch) => boolean;
-  setChosen: (items: readonly ProductMatch[], isChosen: boolean) => void;
 }
 
 /** The products and packs to label: those of one product if it is named, and otherwise any. */
@@ -22,8 +21,7 @@ export function useLabelChoice(
   filter: LabelFilter,
 ): LabelChoice {
   const products = useBooks((state) => state.product);
-  const [keys, setKeys] = useState<ReadonlySet<string>>(new Set(productId ? [productId] : []));
-  const isChosen = (item: ProductMatch): boolean => keys.has(sizeKey(item));
+  const { isChosen, choose } = useChoice(sizeKey, productId ? [productId] : []);
 
   const all = useMemo(() => searchProducts(products, '').flatMap(sizesOf), [products]);
   const listed = useMemo(() => {
@@ -32,14 +30,5 @@ export function useLabelChoice(
     return filter === 'all' ? found : found.filter(lacksMakersCode);
   }, [all, products, productId, query, filter]);
 
-  function setChosen(items: readonly ProductMatch[], isNowChosen: boolean): void {
-    const next = new Set(keys);
-    for (const key of items.map(sizeKey)) {
-      if (isNowChosen) next.add(key);
-      else next.delete(key);
-    }
-    setKeys(next);
-  }
-
-  return { listed, chosen: all.filter(isChosen), isChosen, setChosen };
+  return { listed, chosen: all.filter(isChosen), isChosen, choose };
 }

@@ -2,7 +2,7 @@ import type { Dealing } from '@jorakhata/domain/documents/document';
 import { createContext, use } from 'react';
 import { useKhata } from '@/providers/contexts';
 import type { DocumentInput } from '@/services/action';
-import { type AskAboutTwin, saveAskingAboutTwin } from '@/services/matching/twins';
+import { type AskAboutTwin, saveAskingAboutTwin } from '@/services/matching/twin-answers';
 
 export const AskAboutTwinContext = createContext<AskAboutTwin>(() =>
   Promise.reject(new Error('Used outside its provider')),

@@ -6,7 +6,6 @@ import {
 } from '@jorakhata/domain/stock/forms';
 import { NO_STOCK } from '@jorakhata/domain/stock/level';
 import type { Product } from '@jorakhata/domain/stock/product';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +31,6 @@ interface ProductForm {
 /** Edits the product if it has an id. Otherwise what it holds starts a new one. */
 export function useProductForm(product: Partial<Product>): ProductForm {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const khata = useKhata();
   const format = useFormat();
   const level = useBooks((state) => levelOf(state, product.id ?? ''));
@@ -40,7 +38,7 @@ export function useProductForm(product: Partial<Product>): ProductForm {
   const [schema] = useState(() => formSchemaFor(opened));
   const { control, handleSubmit, formState, getFieldState, getValues, reset, setFocus } =
     useSchemaForm(schema, opened);
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const leave = useLeaveGuard(formState.isDirty);
 
   function add({ qty, unitCostPaisa, ...details }: FilledProduct): Promise<Product> {
     return addProduct(khata, details, { qty, unitCostPaisa });
@@ -59,8 +57,7 @@ export function useProductForm(product: Partial<Product>): ProductForm {
     save: handleSubmit(async (filled) => {
       await (product.id ? change(product.id, filled) : add(filled));
       toast.done(t('stock.form.saved', { name: filled.name }));
-      allowLeaving();
-      navigation.goBack();
+      leave();
     }),
     saveAndAddAnother: handleSubmit(async (filled) => {
       // Goods are entered shelf by shelf, so the next is likely of the same kind.

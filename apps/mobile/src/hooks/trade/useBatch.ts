@@ -3,8 +3,9 @@ import type { Paisa } from '@jorakhata/domain/money/amount';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { type Forecast, forecastOf } from '@jorakhata/domain/trade/forecast';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { inspectBatch, type Inspected } from '@/services/trade/batch';
+import { useChoice } from '../useChoice';
 import { usePromised } from './usePromised';
 import { useShelves } from './useShelves';
 
@@ -31,25 +32,19 @@ export function useBatch(proposals: readonly Proposal[]): Batch {
     () => inspectBatch(shelves, proposals, queued),
     [proposals, shelves, queued],
   );
-  const [keys, setKeys] = useState(
-    () => new Set(inspected.flatMap(({ proposal, concern }) => (concern ? [] : keyOf(proposal)))),
+  const { isChosen, choose } = useChoice(
+    keyOf,
+    inspected.flatMap(({ proposal, concern }) => (concern ? [] : keyOf(proposal))),
   );
 
-  const candidates = inspected.map((each) => ({
-    ...each,
-    isChosen: keys.has(keyOf(each.proposal)),
-  }));
-  const picked = candidates.filter(({ isChosen }) => isChosen);
+  const candidates = inspected.map((each) => ({ ...each, isChosen: isChosen(each.proposal) }));
+  const picked = candidates.filter((each) => each.isChosen);
   const chosen = picked.map(({ proposal }) => proposal);
   return {
     candidates,
     chosen,
     forecast: forecastOf(picked.flatMap(({ foreseen }) => foreseen)),
     duesPaisa: sumOf(chosen, agreedChangeOf),
-    choose(some, isChosen) {
-      const next = new Set(keys);
-      for (const proposal of some) next[isChosen ? 'add' : 'delete'](keyOf(proposal));
-      setKeys(next);
-    },
+    choose,
   };
 }

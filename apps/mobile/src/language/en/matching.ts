@@ -43,7 +43,6 @@ export const matching = {
     onlyMine: 'Only in your book',
     onlyTheirs: 'Only in their book',
     asYours: 'Gave and Got are as your own book would show them.',
-    more: 'Show more ({{left, digits}} left)',
     offline: 'Comparing the two books needs internet. You can still send a figure.',
     figure: 'One figure for both',
     useMine: 'Use yours',

@@ -15,7 +15,7 @@ import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { useGroup } from '@/hooks/groups/useGroups';
 import { useFormat } from '@/hooks/useFormat';
-import { useFormExit } from '@/hooks/useLeaveGuard';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
 import { saveMember } from '@/services/groups/members';
@@ -40,7 +40,7 @@ export function GroupMemberScreen({
     },
   );
   const { isDirty, dirtyFields } = formState;
-  const close = useFormExit(isDirty);
+  const leave = useLeaveGuard(isDirty);
   const phone = parsePhone(useWatch({ control, name: 'phone' }));
   const holder = joined?.members.find((other) => phone && other.phone === phone && other.id !== id);
 
@@ -49,7 +49,7 @@ export function GroupMemberScreen({
     // An untouched field must not take back an invitation that another member sent meanwhile.
     const kept = !dirtyFields.phone && { phone: member?.phone };
     await saveMember(khata, { ...details, ...kept, id, groupId });
-    close();
+    leave();
   });
 
   if (!joined) return <NotInGroup />;
@@ -95,7 +95,7 @@ export function GroupMemberScreen({
             </>
           )}
         </Panel>
-        {member && <MemberExit joined={joined} member={member} onDone={close} />}
+        {member && <MemberExit joined={joined} member={member} onDone={() => leave()} />}
       </Body>
     </Screen>
   );

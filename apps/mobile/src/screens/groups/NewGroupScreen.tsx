@@ -1,6 +1,6 @@
 import { groupFormSchema } from '@jorakhata/domain/groups/forms';
 import { MAX_MEMBERS } from '@jorakhata/domain/groups/records';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,19 +17,17 @@ import { createGroup } from '@/services/groups/groups';
 
 export function NewGroupScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const khata = useKhata();
   const { control, handleSubmit, formState } = useSchemaForm(groupFormSchema, {
     name: '',
     others: [{ name: '' }, { name: '' }],
   });
   const { fields, append } = useFieldArray({ control, name: 'others' });
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const leave = useLeaveGuard(formState.isDirty);
 
   const save = handleSubmit(async ({ name, others }) => {
     const groupId = await createGroup(khata, name, others);
-    allowLeaving();
-    navigation.dispatch(StackActions.replace('Group', { groupId }));
+    leave(StackActions.replace('Group', { groupId }));
   });
 
   return (

@@ -1,5 +1,4 @@
 import type { Starter } from '@jorakhata/domain/import/starters';
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StarterRow } from '@/components/import/StarterRow';
@@ -21,12 +20,11 @@ const FAULTY = 'faulty';
 
 export function StarterProductsScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(ALL);
   const { shelves, isOwned } = useStarterList(query);
   const { ticks, setTick, faulty, problemsOf, save } = useStarterTicks();
-  const allowLeaving = useLeaveGuard(ticks.size > 0);
+  const leave = useLeaveGuard(ticks.size > 0);
   const count = ticks.size;
   const lastTicked = [...ticks.keys()].at(-1);
   const isFixing = filter === FAULTY;
@@ -41,9 +39,8 @@ export function StarterProductsScreen(): ReactNode {
       setQuery('');
       return setFilter(FAULTY);
     }
-    allowLeaving();
     toast.done(t('importing.startersAdded', { count }));
-    navigation.goBack();
+    leave();
   }
 
   const header = isFixing ? (

@@ -27,7 +27,7 @@ export function LabelsScreen({
   const [filter, setFilter] = useState<LabelFilter>('all');
   const isShelfLoaded = useBooks((state) => state.isShelfLoaded);
   const choice = useLabelChoice(productId, useDeferredValue(query), filter);
-  const { listed, isChosen, setChosen } = choice;
+  const { listed, isChosen, choose } = choice;
 
   return (
     <Screen
@@ -56,7 +56,7 @@ export function LabelsScreen({
                   role="checkbox"
                   label={t('scanner.chooseAll', { count: listed.length })}
                   value={listed.every(isChosen)}
-                  onChange={(isOn) => setChosen(listed, isOn)}
+                  onChange={(isOn) => choose(listed, isOn)}
                 />
               </Card>
             )}
@@ -70,7 +70,7 @@ export function LabelsScreen({
             label={item.product.name}
             hint={dotted(labelPriceOf(format, item), labelCodeOf(item) ?? t('scanner.getsCode'))}
             value={isChosen(item)}
-            onChange={(isOn) => setChosen([item], isOn)}
+            onChange={(isOn) => choose([item], isOn)}
           />
         )}
         empty={

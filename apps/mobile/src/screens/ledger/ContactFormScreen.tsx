@@ -1,7 +1,7 @@
 import { CONTACT_TYPES } from '@jorakhata/domain/ledger/contact';
 import { contactFormSchema } from '@jorakhata/domain/ledger/forms';
 import { parsePhone } from '@jorakhata/domain/text/phone';
-import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { StackActions, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,6 @@ export function ContactFormScreen({
 >): ReactNode {
   const { contactId = '', ...sought } = route.params ?? {};
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const khata = useKhata();
   const format = useFormat();
   const contact = useBooks((state) => state.contact.get(contactId));
@@ -41,7 +40,7 @@ export function ContactFormScreen({
       openingDirection: 'gave',
     },
   );
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const leave = useLeaveGuard(formState.isDirty);
   const phone = parsePhone(useWatch({ control, name: 'phone' }));
   const namesake = useBooks((state) =>
     [...state.contact.values()].find(
@@ -52,15 +51,13 @@ export function ContactFormScreen({
   const save = handleSubmit(async ({ openingPaisa, openingDirection, ...details }) => {
     if (contact) {
       await changeContact(khata, contact.id, details);
-      allowLeaving();
-      return navigation.goBack();
+      return leave();
     }
     const opening = openingPaisa
       ? { amountPaisa: openingPaisa, direction: openingDirection }
       : undefined;
     const addedId = await addContact(khata, details, opening);
-    allowLeaving();
-    navigation.dispatch(StackActions.replace('ContactLedger', { contactId: addedId }));
+    leave(StackActions.replace('ContactLedger', { contactId: addedId }));
   });
 
   function fillFrom(picked: { name: string; phone: string }): void {

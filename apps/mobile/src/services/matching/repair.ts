@@ -5,7 +5,7 @@ import { holdPulled } from '@/database/held-records';
 import { listedIds, rebuildLedger } from '@/database/indexes/ledger';
 import { changesOf, readOutbox } from '@/database/outbox';
 import type { Khata } from '../khata';
-import { pullReplySchema } from '../sync/receive';
+import { pullEnvelopeSchema } from '../sync/receive';
 
 /**
  * Replaces this phone's copy of a link with the server's. The outbox is left alone, and a record
@@ -50,7 +50,7 @@ async function fetchLinkRecords(
   const pages: VersionedChange[][] = [];
   for (let since = 0; ;) {
     const reply = await api({ method: 'GET', path: `/links/${linkId}/records?since=${since}` });
-    const { changes, cursor, head } = pullReplySchema.parse(reply);
+    const { changes, cursor, head } = pullEnvelopeSchema.parse(reply);
     pages.push(changes);
     if (cursor >= head) return { changes: pages.flat(), cursor };
     since = cursor;

@@ -1,3 +1,4 @@
+import { type SalePrice, withSalePrices } from '@jorakhata/domain/counter/cost-change';
 import type { CountItem } from '@jorakhata/domain/documents/stock';
 import { hasMoved } from '@jorakhata/domain/stock/level';
 import { packsAtPrice } from '@jorakhata/domain/stock/packs';
@@ -49,12 +50,27 @@ export function changeProduct(
   });
 }
 
+export function changeSalePrices(
+  khata: Khata,
+  productId: string,
+  prices: readonly SalePrice[],
+): Promise<void> {
+  return act(khata, (action) =>
+    action.save('product', withSalePrices(heldProduct(action, productId), prices)),
+  );
+}
+
 function saveChange(action: Action, productId: string, change: Details): Promise<void> {
-  const held = action.state.product.get(productId);
-  if (!held) throw new Refusal('missingProduct', 'No such product');
+  const held = heldProduct(action, productId);
   const product = { ...held, packs: packsAtPrice(held, change.salePricePaisa), ...change };
   if (product.unit !== held.unit && hasMoved(levelOf(action.state, productId))) {
     throw new Refusal('inUse', 'The unit is fixed once stock has moved');
   }
   return action.save('product', product);
+}
+
+function heldProduct({ state }: Action, productId: string): Product {
+  const held = state.product.get(productId);
+  if (!held) throw new Refusal('missingProduct', 'No such product');
+  return held;
 }

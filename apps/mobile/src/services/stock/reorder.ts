@@ -1,5 +1,5 @@
 import type { Day } from '@jorakhata/domain/calendar/day';
-import { baseQtyOf } from '@jorakhata/domain/documents/bill';
+import { movedBeyond } from '@jorakhata/domain/counter/stock-warning';
 import type { Contact } from '@jorakhata/domain/ledger/contact';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import type { StockLevel } from '@jorakhata/domain/stock/level';
@@ -73,12 +73,11 @@ async function lineFor(
 async function orderedQuantities(books: Books): Promise<Map<string, Quantity>> {
   const open = await documentsById(books, [...pendingIds(books.state.getState())]);
 
-  const ordered = new Map<string, Quantity>();
-  for (const order of open) {
-    if (order.kind !== 'purchase' || order.linkState !== 'ordered' || order.deleted) continue;
-    for (const { productId = '', ...item } of order.items) {
-      ordered.set(productId, (ordered.get(productId) ?? 0) + baseQtyOf(item));
-    }
-  }
-  return ordered;
+  return movedBeyond(
+    open.flatMap((order) =>
+      order.kind === 'purchase' && order.linkState === 'ordered' && !order.deleted
+        ? order.items
+        : [],
+    ),
+  );
 }

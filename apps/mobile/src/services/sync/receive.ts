@@ -11,7 +11,7 @@ import type { Line } from './line';
 const VERSIONS_PER_COMMIT = 20_000;
 
 /** The server checked each record on the way in and on the way out, so only the envelope is checked here. */
-export const pullReplySchema: z.ZodType<PullReply> = z.object({
+export const pullEnvelopeSchema: z.ZodType<PullReply> = z.object({
   changes: z.custom<VersionedChange[]>(Array.isArray),
   cursor: z.int(),
   head: z.int(),
@@ -50,7 +50,7 @@ export async function receive(line: Line, receiving: Receiving): Promise<void> {
       if (error instanceof Unreachable) await storePages();
       throw error;
     });
-    const reply = pullReplySchema.parse(body);
+    const reply = pullEnvelopeSchema.parse(body);
     clock.correct(reply.serverTime);
     pages.push(reply);
     cursor = reply.cursor;

@@ -12,7 +12,7 @@ import {
 import type { Catalog } from '@jorakhata/domain/trade/catalog';
 import { quotesIn, withQuotes } from '@jorakhata/domain/trade/order-pricing';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCart } from '@/hooks/trade/useCart';
@@ -52,7 +52,6 @@ export function CatalogPage(props: CatalogPageProps): ReactNode {
   const format = useFormat();
   const today = useToday();
   const khata = useKhata();
-  const navigation = useNavigation();
   const { product, mapping } = useShelves();
   const storefront = useMemo(() => {
     const items = order ? withQuotes(catalog.items, quotesIn(order)) : catalog.items;
@@ -64,7 +63,7 @@ export function CatalogPage(props: CatalogPageProps): ReactNode {
   );
   const [first] = useState(() => withQuantities(startingCart, needs.quantities));
   const { cart, setQuantities, setNote } = useCart(first, order ? undefined : cartKey(contactId));
-  const allowLeaving = useLeaveGuard(order !== undefined && cart !== first);
+  const leave = useLeaveGuard(order !== undefined && cart !== first);
   const [query, setQuery] = useState('');
   const [sheet, setSheet] = useState<'scan' | 'order' | undefined>(
     needs.missing.length < wanted.length ? 'order' : undefined,
@@ -94,10 +93,7 @@ export function CatalogPage(props: CatalogPageProps): ReactNode {
 
   async function send(note: string | undefined): Promise<void> {
     const proposalId = await sendOrder(khata, { contactId, lines, note, orderId: order?.id });
-    allowLeaving();
-    navigation.dispatch(
-      order ? StackActions.pop() : StackActions.replace('Proposal', { proposalId }),
-    );
+    leave(order ? undefined : StackActions.replace('Proposal', { proposalId }));
   }
 
   function repeat(bill: Bill): void {

@@ -12,7 +12,7 @@ import { usePromised } from '@/hooks/trade/usePromised';
 import { useShelves } from '@/hooks/trade/useShelves';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { useFormExit } from '@/hooks/useLeaveGuard';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
 import { matchesFor, requestChange } from '@/services/trade/answers';
@@ -61,13 +61,13 @@ export function EditRequestForm(given: { proposal: Proposal }): ReactNode {
     amountPaisa: format.moneyAsTyped(terms.kind === 'entry' ? terms.amountPaisa : undefined),
     note: '',
   });
-  const close = useFormExit(formState.isDirty);
+  const leave = useLeaveGuard(formState.isDirty);
 
   const send = handleSubmit(async (form) => {
     const edits = editsIn(terms, form);
     if (editsProblem(terms, edits)) return;
     await requestChange(khata, proposal, edits);
-    close();
+    leave();
   });
 
   return (

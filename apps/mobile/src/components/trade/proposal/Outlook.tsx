@@ -6,8 +6,9 @@ import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { isBillTerms } from '@jorakhata/domain/trade/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBooks } from '@/hooks/useBooks';
+import { useBooks, useSlices } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { ownFigures } from '@/services/matching/checks';
 import type { ProposalFile } from '@/services/trade/proposal-file';
 import { toneOfBalance } from '@/theme/colours';
 import { balanceLabel } from '../../ledger/wording';
@@ -27,10 +28,7 @@ export function Outlook({
   const format = useFormat();
   const { proposal, corrected } = file;
   const products = useBooks((state) => state.product);
-  const balance = useBooks((state) => state.balances.get(proposal.contactId));
-
-  const balancePaisa = balance?.balancePaisa ?? 0;
-  const agreedPaisa = balance?.agreedPaisa?.[proposal.linkId] ?? 0;
+  const { balancePaisa, agreedPaisa } = useSlices((state) => ownFigures(state, proposal.linkId));
   const afterPaisa = balanceIfAccepted({ balancePaisa, agreedPaisa }, [proposal]);
   const before = format.money(Math.abs(balancePaisa));
   const changesSides = balancePaisa * afterPaisa < 0;
