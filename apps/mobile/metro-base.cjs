@@ -1,9 +1,7 @@
-const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 /** How the app is bundled, whether from this folder or from the dev app's. */
-exports.metroConfigFor = (projectRoot) => {
-  const config = getDefaultConfig(projectRoot);
+exports.withAppSettings = (config) => {
   // A module runs when it is first used, so a start pays only for what Home needs.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },

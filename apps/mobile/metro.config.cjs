@@ -1,3 +1,5 @@
-const { metroConfigFor } = require('./metro-base.cjs');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+const { withAppSettings } = require('./metro-base.cjs');
 
-module.exports = metroConfigFor(__dirname);
+// This stamps the bundle with the id by which Sentry finds its source map.
+module.exports = withAppSettings(getSentryExpoConfig(__dirname));

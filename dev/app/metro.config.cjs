@@ -1,6 +1,7 @@
-const { metroConfigFor } = require('../../apps/mobile/metro-base.cjs');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withAppSettings } = require('../../apps/mobile/metro-base.cjs');
 
-const config = metroConfigFor(__dirname);
+const config = withAppSettings(getDefaultConfig(__dirname));
 config.resolver.assetExts.push('wasm');
 
 module.exports = config;
