@@ -2,7 +2,9 @@ import {
   type ExpoSpeechRecognitionErrorCode,
   ExpoSpeechRecognitionModule as recognition,
 } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 import type { SpeechListener, SpeechProblem, SpeechRecognizer } from '../device';
+import { obtainPermission } from '../permission';
 
 const LOCALES = { bn: 'bn-BD', en: 'en-IN' };
 
@@ -14,42 +16,56 @@ const PROBLEMS: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechProblem>> =
   'speech-timeout': 'silence',
 };
 
-let phase: 'idle' | 'asking' | 'listening' = 'idle';
+/** Aborted when the button is let go. */
+let hold: AbortController | undefined;
 
 export const speechRecognizer: SpeechRecognizer = {
   async start(language, listener) {
-    if (!recognition.isRecognitionAvailable()) return listener.onEnd('unavailable');
-    phase = 'asking';
-    if (!(await recognition.requestPermissionsAsync()).granted) return listener.onEnd('denied');
-    // Answering the permission dialog lifts the finger, and the microphone must not open after that.
-    if (phase !== 'asking') return listener.onEnd('silence');
+    // iOS answers for the phone's own language, which may be one that it cannot listen in.
+    if (Platform.OS === 'android' && !recognition.isRecognitionAvailable())
+      return listener.onEnd('unavailable');
 
-    phase = 'listening';
-    relayTo(listener);
+    hold = new AbortController();
+    const released = hold.signal;
+    const isAllowed = await obtainPermission(
+      () => recognition.getPermissionsAsync(),
+      () => recognition.requestPermissionsAsync(),
+    );
+    if (!isAllowed) return listener.onEnd('denied');
+    // Answering the permission dialog lifts the finger, and the microphone must not open after that.
+    if (released.aborted) return listener.onEnd('silence');
+
+    relay(listener, released);
     recognition.start({ lang: LOCALES[language], interimResults: true });
   },
 
-  stop() {
-    if (phase === 'listening') recognition.stop();
-    phase = 'idle';
-  },
+  stop: () => hold?.abort(),
 };
 
-function relayTo(listener: SpeechListener): void {
+function relay(listener: SpeechListener, released: AbortSignal): void {
   let hasHeard = false;
+  const stop = (): void => recognition.stop();
   const subscriptions = [
+    // On iOS an earlier stop overtakes the start, and leaves the microphone open.
+    recognition.addListener('audiostart', () =>
+      released.aborted ? stop() : released.addEventListener('abort', stop),
+    ),
     recognition.addListener('result', ({ results: [best] }) => {
       if (!best?.transcript) return;
       hasHeard = true;
       listener.onTranscript(best.transcript);
     }),
     // When iOS cannot create its recogniser, no `end` follows the error.
-    recognition.addListener('error', ({ error }) => finish(PROBLEMS[error] ?? 'unavailable')),
+    recognition.addListener('error', ({ error }) => {
+      // Android calls it the client's fault when a stop finds it not listening.
+      const isFromStop = error === 'client' && released.aborted;
+      finish(isFromStop ? 'silence' : (PROBLEMS[error] ?? 'unavailable'));
+    }),
     recognition.addListener('end', () => finish('silence')),
   ];
 
   function finish(problem: SpeechProblem): void {
-    phase = 'idle';
+    released.removeEventListener('abort', stop);
     for (const subscription of subscriptions) subscription.remove();
     listener.onEnd(hasHeard && problem === 'silence' ? undefined : problem);
   }
