@@ -1,6 +1,13 @@
 import { addContact } from '@/services/ledger/contacts';
+import { test } from './support/camera';
 import type { Handset } from './support/handset';
-import { expect, LOOKS, newShop, test } from './support/test';
+import { expect, LOOKS, newShop } from './support/test';
+
+async function choose(app: Handset, buffer: Buffer) {
+  const choosing = app.page.waitForEvent('filechooser');
+  await app.tap(app.t('photos.choose'));
+  await (await choosing).setFiles({ name: 'memo.png', mimeType: 'image/png', buffer });
+}
 
 /** A memo at the size that a phone's camera gives. */
 async function chooseMemo(app: Handset) {
@@ -11,10 +18,7 @@ async function chooseMemo(app: Handset) {
     Object.assign(pen, { fillStyle: 'navy', font: '200px serif' }).fillText('Memo: 500', 300, 1100);
     return canvas.toDataURL().split(',')[1];
   });
-  const choosing = app.page.waitForEvent('filechooser');
-  await app.tap(app.t('photos.choose'));
-  const file = { name: 'memo.png', mimeType: 'image/png', buffer: Buffer.from(png, 'base64') };
-  await (await choosing).setFiles(file);
+  await choose(app, Buffer.from(png, 'base64'));
 }
 
 for (const look of LOOKS) {
@@ -59,5 +63,33 @@ for (const look of LOOKS) {
     await other.tap(t('photos.remove'));
     await other.tap(t('kit.save'));
     await app.misses(t('photos.title'));
+  });
+
+  test(`a picture that will not open says so, and the camera takes one in the app (${look.language})`, async ({
+    camera,
+    open,
+  }) => {
+    const shop = await newShop();
+    const karimId = await addContact(shop, { name: 'Karim', type: 'customer' });
+    await shop.sync.once();
+    const path = `/contact/${karimId}/entry/got`;
+    const app = await open(shop, { ...look, path, browser: camera.browser });
+    const { t } = app;
+
+    await app.fill(t('kit.amount'), '500');
+    await choose(app, Buffer.from('Not a picture'));
+    await app.text(t('photos.unreadable')).scrollIntoViewIfNeeded();
+    await app.shot('photo-unreadable');
+
+    await camera.show({ code: '8941100500392' });
+    await app.tap(t('photos.take'));
+    await expect(app.page.locator('video')).toHaveJSProperty('readyState', 4);
+    await app.shot('photo-camera');
+    await app.tap(t('photos.shoot'));
+    await expect(app.find('button', t('photos.view')).locator('img')).toBeVisible();
+    await app.misses(t('photos.unreadable'));
+    await app.tap(t('kit.save'));
+    await app.tap(/^Karim/);
+    await app.sees(t('photos.title'));
   });
 }

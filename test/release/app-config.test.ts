@@ -57,13 +57,10 @@ test('Android is asked only for what the app uses', () => {
     'CAMERA',
     'INTERNET',
     'READ_CONTACTS',
-    // The photo picker needs the two storage permissions on older phones.
-    'READ_EXTERNAL_STORAGE',
     'RECORD_AUDIO',
     'USE_BIOMETRIC',
     'USE_FINGERPRINT',
     'VIBRATE',
-    'WRITE_EXTERNAL_STORAGE',
   ]);
 });
 

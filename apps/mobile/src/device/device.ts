@@ -46,9 +46,17 @@ export interface PhotoStore {
   ids(): Promise<string[]>;
 }
 
+export interface Picture {
+  uri: string;
+  width: number;
+  height: number;
+}
+
 export interface PhotoPicker {
-  /** A shrunk JPEG in base64, or nothing if the user backed out. */
-  pick(source: 'camera' | 'library'): Promise<{ jpeg: string } | 'denied' | undefined>;
+  /** From the gallery, or nothing if the user backed out. */
+  choose(): Promise<Picture | undefined>;
+  /** A small JPEG in base64, or nothing if this phone cannot read the picture. */
+  shrink(picture: Picture): Promise<string | undefined>;
 }
 
 export type SpeechProblem = 'denied' | 'unavailable' | 'language' | 'network' | 'silence';

@@ -35,7 +35,7 @@ afterEach(async () => {
 export function launch(core: NodeDevice, path = '') {
   const device: Device = {
     ...core,
-    photoPicker: { pick: async () => undefined },
+    photoPicker: { choose: async () => undefined, shrink: async () => '/9j/2Q==' },
     speech: { start: async (_, listener) => listener.onEnd('unavailable'), stop() {} },
     biometrics: { support: async () => 'fingerprint', unlock: async () => 'failed' },
     messenger: { hasWhatsApp: async () => true, async composeSms() {}, async composeWhatsApp() {} },

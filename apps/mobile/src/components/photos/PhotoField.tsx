@@ -1,11 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Picture } from '@/device/device';
 import { useDevice, useKhata } from '@/providers/contexts';
 import { keepPhoto } from '@/services/photos/keep-photo';
 import { Button } from '../ui/Button';
 import { Labelled } from '../ui/Field';
 import { AttachedPhoto } from './AttachedPhoto';
+import { CameraSheet } from './CameraSheet';
 
 interface PhotoFieldProps {
   photoId: string | undefined;
@@ -16,16 +18,19 @@ export function PhotoField({ photoId, onChange }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation();
   const khata = useKhata();
   const { photoPicker } = useDevice();
-  const [isDenied, setDenied] = useState(false);
+  const [isShooting, setShooting] = useState(false);
+  const [isUnreadable, setUnreadable] = useState(false);
 
-  async function pick(source: 'camera' | 'library'): Promise<void> {
-    const picked = await photoPicker.pick(source);
-    setDenied(picked === 'denied');
-    if (picked && picked !== 'denied') onChange(await keepPhoto(khata, picked.jpeg));
+  async function attach(picture: Picture | undefined): Promise<void> {
+    if (!picture) return;
+    const jpeg = await photoPicker.shrink(picture);
+    setUnreadable(!jpeg);
+    if (jpeg) onChange(await keepPhoto(khata, jpeg));
+    setShooting(false);
   }
 
   return (
-    <Labelled label={t('photos.label')} error={isDenied ? t('photos.denied') : undefined}>
+    <Labelled label={t('photos.label')} error={isUnreadable ? t('photos.unreadable') : undefined}>
       {photoId ? (
         <AttachedPhoto photoId={photoId} onRemove={() => onChange(undefined)} />
       ) : (
@@ -36,7 +41,7 @@ export function PhotoField({ photoId, onChange }: PhotoFieldProps): ReactNode {
             className="flex-1"
             icon="camera-outline"
             label={t('photos.take')}
-            onPress={() => pick('camera')}
+            onPress={() => setShooting(true)}
           />
           <Button
             look="tinted"
@@ -44,10 +49,11 @@ export function PhotoField({ photoId, onChange }: PhotoFieldProps): ReactNode {
             className="flex-1"
             icon="images-outline"
             label={t('photos.choose')}
-            onPress={() => pick('library')}
+            onPress={() => photoPicker.choose().then(attach)}
           />
         </View>
       )}
+      {isShooting && <CameraSheet onTaken={attach} onClose={() => setShooting(false)} />}
     </Labelled>
   );
 }

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCameraAccess } from '@/hooks/scanner/useCameraAccess';
 import { toast } from '@/hooks/toast';
-import { useAttempt } from '@/hooks/useAttempt';
-import { Notice } from '../ui/Notice';
 import { Pill } from '../ui/Pill';
+import { CameraTrouble } from './CameraTrouble';
 import { TypedCode } from './TypedCode';
 import { Viewfinder } from './Viewfinder';
 
@@ -23,9 +22,7 @@ interface ScannerProps {
 /** The camera, open for item after item. Without it, the code is typed. */
 export function Scanner({ onCode, status, isPaused, isTall }: ScannerProps): ReactNode {
   const { t } = useTranslation();
-  const { access, askAgain } = useCameraAccess();
-  const [attempt] = useAttempt();
-  const [hasFailed, setFailed] = useState(false);
+  const camera = useCameraAccess();
   const [isTyping, setTyping] = useState(false);
 
   function take(code: string | undefined): void {
@@ -37,17 +34,10 @@ export function Scanner({ onCode, status, isPaused, isTall }: ScannerProps): Rea
 
   const outcome = status ? <Pill tone="toward" icon="checkmark" label={status} /> : undefined;
 
-  if (access === 'refused' || hasFailed) {
-    const remedy = hasFailed
-      ? { label: t('kit.retry'), onPress: () => setFailed(false) }
-      : { label: t('scanner.allow'), onPress: () => attempt(askAgain) };
+  if (camera.access === 'refused' || camera.access === 'failed') {
     return (
       <View className="gap-2">
-        <Notice
-          icon="videocam-off-outline"
-          text={t(hasFailed ? 'scanner.failed' : 'scanner.refused')}
-          action={remedy}
-        />
+        <CameraTrouble camera={camera} text={t(`scanner.${camera.access}`)} />
         <TypedCode onCode={take} autoFocus={false} />
         <View aria-live="polite" className="items-start">
           {outcome}
@@ -59,10 +49,10 @@ export function Scanner({ onCode, status, isPaused, isTall }: ScannerProps): Rea
   return (
     <View className="gap-2">
       <Viewfinder
-        isAllowed={access === 'granted'}
+        isAllowed={camera.access === 'granted'}
         isTall={isTall && !isTyping}
         onShown={take}
-        onFailed={() => setFailed(true)}
+        onFailed={camera.onFailed}
         onType={() => setTyping(!isTyping)}
       >
         <View aria-live="polite" className="max-w-full">

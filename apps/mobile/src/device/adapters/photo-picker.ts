@@ -1,35 +1,25 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import {
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-} from 'expo-image-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import type { PhotoPicker } from '../device';
 
 /** Enough to read a handwritten memo, and small enough to send over a weak signal. */
 const LONG_SIDE = 1024;
-const QUALITY = 0.6;
+const JPEG = { format: SaveFormat.JPEG, compress: 0.6, base64: true };
 
 export const photoPicker: PhotoPicker = {
-  async pick(source) {
-    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
-    const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-    const picked = (await launch({ mediaTypes: 'images' })).assets?.[0];
-    if (!picked) return undefined;
+  // The system's picker needs no permission.
+  choose: async () => (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0],
 
-    const { uri, width, height } = picked;
+  async shrink({ uri, width, height }) {
     const editing = ImageManipulator.manipulate(uri);
     if (Math.max(width, height) > LONG_SIDE)
       editing.resize(width > height ? { width: LONG_SIDE } : { height: LONG_SIDE });
-    const image = await editing.renderAsync();
-    const { base64 } = await image.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: QUALITY,
-      base64: true,
-    });
+    // A gallery also lists what the phone cannot decode, such as HEIC on an old Android.
+    const image = await editing.renderAsync().catch(() => undefined);
+    const saved = await image?.saveAsync(JPEG);
     // A camera's bitmap is tens of megabytes, too much to leave to the garbage collector.
     editing.release();
-    image.release();
-    return base64 ? { jpeg: base64 } : undefined;
+    image?.release();
+    return saved?.base64;
   },
 };

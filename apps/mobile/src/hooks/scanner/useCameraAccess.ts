@@ -1,18 +1,26 @@
 import { useCameraPermissions } from 'expo-camera';
 import { openSettings } from 'expo-linking';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { obtainPermission } from '@/device/permission';
 
-interface CameraAccess {
-  access: 'asking' | 'granted' | 'refused';
-  /** Asks again, or opens the phone's settings once it no longer lets the app ask. */
-  askAgain: () => Promise<unknown>;
+export interface CameraAccess {
+  access: 'asking' | 'granted' | 'refused' | 'failed';
+  onFailed: () => void;
+  /** Starts a failed camera anew, or asks again, or opens the phone's settings once it may not ask. */
+  tryAgain: () => unknown;
 }
 
 /** Asks for the camera when first used. */
 export function useCameraAccess(): CameraAccess {
-  const [permission, request, check] = useCameraPermissions({ request: true });
-  const isRefused = permission?.granted === false;
+  const [permission, request, check] = useCameraPermissions({ get: false });
+  const [hasAsked, setAsked] = useState(false);
+  const [hasFailed, setFailed] = useState(false);
+  const isRefused = hasAsked && !permission?.granted;
+
+  useEffect(() => {
+    void obtainPermission(check, request).finally(() => setAsked(true));
+  }, [check, request]);
 
   useEffect(() => {
     if (!isRefused) return undefined;
@@ -20,7 +28,9 @@ export function useCameraAccess(): CameraAccess {
     return () => returns.remove();
   }, [isRefused, check]);
 
-  const askAgain = permission?.canAskAgain === false ? openSettings : request;
-  if (!permission) return { access: 'asking', askAgain };
-  return { access: isRefused ? 'refused' : 'granted', askAgain };
+  const onFailed = (): void => setFailed(true);
+  if (hasFailed) return { access: 'failed', onFailed, tryAgain: () => setFailed(false) };
+  const tryAgain = permission?.canAskAgain === false ? openSettings : request;
+  if (!hasAsked) return { access: 'asking', onFailed, tryAgain };
+  return { access: isRefused ? 'refused' : 'granted', onFailed, tryAgain };
 }

@@ -5,7 +5,9 @@ export const photos = {
   choose: 'Gallery',
   view: 'View photo',
   remove: 'Remove photo',
-  denied:
-    'The camera is not allowed. Allow it in the phone’s settings, or choose from the gallery.',
+  shoot: 'Take the photo',
+  refused: 'The camera is not allowed. You can still choose from the gallery.',
+  failed: 'The camera did not start. You can still choose from the gallery.',
+  unreadable: 'This phone cannot open that picture. Choose another, or use the camera.',
   notHere: 'This photo has not reached this phone yet.',
 };
