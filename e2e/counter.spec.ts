@@ -1,11 +1,18 @@
 import { shiftDay } from '@jorakhata/domain/calendar/day';
-import { addContact } from '@/services/ledger/contacts';
 import { productsWithCode } from '@/services/scanner/product-codes';
-import { openForm, profit, sell, shelve, shelveMany, stockOf } from '../test/counter/counter';
-import { cash, due, enter, link, stateOf, taka, units } from '../test/support/phones';
+import {
+  openForm,
+  packOf,
+  profit,
+  sell,
+  shelve,
+  shelveMany,
+  stockOf,
+} from '../test/counter/counter';
+import { addCustomer, cash, due, enter, link, stateOf, taka, units } from '../test/support/phones';
 import { test } from './support/camera';
 import { type Handset, starting } from './support/handset';
-import { expect, LOOKS, newShop } from './support/test';
+import { BANGLA, expect, expectSynced, LOOKS, newShop } from './support/test';
 
 const [OIL, CARTON, UNKNOWN] = ['8941100500392', '5030159003930', '9780201310054'];
 const NAMES = {
@@ -22,15 +29,7 @@ async function grocery(names = NAMES.en) {
     stock: 4,
     lowStockAt: units(3),
     barcodes: [OIL],
-    packs: [
-      {
-        name: 'carton',
-        factor: units(12),
-        pricePaisa: taka(2160),
-        wholesalePricePaisa: taka(2100),
-        barcodes: [CARTON],
-      },
-    ],
+    packs: [{ ...packOf('carton', 12, 2160), wholesalePricePaisa: taka(2100), barcodes: [CARTON] }],
   });
   const lentils = await shelve(shop, names.lentils, {
     unit: 'kg',
@@ -43,7 +42,7 @@ async function grocery(names = NAMES.en) {
     price: 13,
     cost: 11,
     stock: 96,
-    packs: [{ name: 'hali', factor: units(4), pricePaisa: taka(50), barcodes: [] }],
+    packs: [packOf('hali', 4, 50)],
   });
   await shop.sync.once();
   return { shop, oil, lentils, egg };
@@ -75,9 +74,7 @@ test('a scanned cash sale is three taps from Home, and an unknown code keeps the
   await app.seesFigure('Total · 3 items ৳2,400.00');
   await app.tap('Save sale');
   await app.sees('Sale B-1');
-  await expect
-    .poll(() => shop.sync.once().then(() => [cash(shop), stockOf(shop, oil)]))
-    .toEqual([2400, -9]);
+  await expectSynced(shop, () => [cash(shop), stockOf(shop, oil)]).toEqual([2400, -9]);
   expect(productsWithCode(stateOf(shop).product, UNKNOWN)).toHaveLength(1);
 });
 
@@ -125,8 +122,7 @@ for (const look of LOOKS) {
     const names = NAMES[look.language];
     const { shop, oil, lentils, egg } = await grocery(names);
     const app = await open(shop, { ...look, path: '/bills/sale' });
-    const { t, format } = app;
-    const money = (amount: number) => format.money(taka(amount));
+    const { t, format, money } = app;
     const done = () => app.tap(t('kit.done'));
     const books = async () => {
       await shop.sync.once();
@@ -218,13 +214,13 @@ for (const look of LOOKS) {
     const supplier = await newShop('Haji Traders');
     await link(shop, supplier);
     const app = await open(shop, { ...look, path: '/bill/purchase' });
-    const { t, format } = app;
+    const { t, format, money } = app;
     const unit = format.unit('carton');
 
     await app.tap(t('counter.purchase.party'));
     await app.shot('party');
     await app.tap(/^Haji Traders/);
-    await app.tap(t('counter.pricePer', { price: format.money(taka(2040)), unit }));
+    await app.tap(t('counter.pricePer', { price: money(2040), unit }));
     await app.tap(starting(names.oil));
     await app.fill(t('counter.price', { unit }), '2160');
     await app.shot('purchase-line');
@@ -245,9 +241,7 @@ for (const look of LOOKS) {
     await app.sees(t('counter.waitingFor', { name: 'Haji Traders' }));
     await app.shot('receipt-waiting');
 
-    await expect
-      .poll(() => supplier.sync.once().then(() => stateOf(supplier).openProposals.size))
-      .toBe(1);
+    await expectSynced(supplier, () => stateOf(supplier).openProposals.size).toBe(1);
     await shop.sync.once();
     expect(stateOf(shop).product.get(oil.id)).toMatchObject({
       salePricePaisa: taka(196),
@@ -266,9 +260,9 @@ test('a delivery that the supplier has recorded too is asked about, and counts o
   await sell(supplier, theirs, {}, { contactId: shopId, mode: 'credit' });
   await supplier.sync.once();
 
-  const app = await open(shop, { ...LOOKS[1], path: `/bill/purchase?contactId=${supplierId}` });
-  const { t, format } = app;
-  const price = format.money(taka(2040));
+  const app = await open(shop, { ...BANGLA, path: `/bill/purchase?contactId=${supplierId}` });
+  const { t, format, money } = app;
+  const price = money(2040);
   await app.tap(t('counter.pricePer', { price, unit: format.unit('carton') }));
   await app.choose(t('ledger.mode.credit'));
   await app.tap(t('ledger.entry.send'));
@@ -277,9 +271,7 @@ test('a delivery that the supplier has recorded too is asked about, and counts o
   await app.tap(t('kit.close'));
   await app.tap(t('ledger.entry.send'));
   await app.tap(t('matching.twin.same'));
-  await expect
-    .poll(() => shop.sync.once().then(() => [due(shop, supplierId), stockOf(shop, oil)]))
-    .toEqual([-2040, 16]);
+  await expectSynced(shop, () => [due(shop, supplierId), stockOf(shop, oil)]).toEqual([-2040, 16]);
   await app.shot('purchase-twin-merged');
   await app.page.goto(`/bill/purchase?contactId=${supplierId}`);
   await app.sees(t('counter.mostSold'));
@@ -288,7 +280,7 @@ test('a delivery that the supplier has recorded too is asked about, and counts o
 
 test('money over the total is change, or goes against old dues', async ({ open }) => {
   const shop = await newShop();
-  const karim = await addContact(shop, { name: 'Karim', type: 'customer' });
+  const karim = await addCustomer(shop);
   await enter(shop, karim, 'gave', 900);
   await shop.sync.once();
   const app = await open(shop, { path: `/bill/sale?contactId=${karim}`, width: 320 });
@@ -336,5 +328,5 @@ test('a 600-line invoice from another phone opens, takes one more scan and syncs
   await app.shot('sale-long');
   await app.tap('Save sale');
   await app.seesFigure('Total ৳1,82,204.00');
-  await expect.poll(() => shop.sync.once().then(() => cash(shop))).toBe(182_204);
+  await expectSynced(shop, () => cash(shop)).toBe(182_204);
 });

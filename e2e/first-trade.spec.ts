@@ -1,5 +1,5 @@
 import { freshNumber } from '../test/support/phones';
-import type { Handset } from './support/handset';
+import { type Handset, starting } from './support/handset';
 import { giveNames, signIn } from './support/signing-in';
 import { expect, test } from './support/test';
 
@@ -67,7 +67,7 @@ test('two people sign in, link, and one’s purchase becomes the other’s sale'
     await shop.tap(shop.t('trade.link.invite'));
     await supplier.tab('Inbox');
     await supplier.tap(supplier.t('trade.link.accept'));
-    await supplier.tap(new RegExp(`^${supplier.t('trade.link.new.customer')}`));
+    await supplier.tap(starting(supplier.t('trade.link.new.customer')));
     await shop.sees(shop.t('trade.link.linked'));
   });
 

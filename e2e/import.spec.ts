@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { addProduct } from '@/services/stock/products';
+import { shelve } from '../test/counter/counter';
 import { shelfOf, workbook } from '../test/import/files';
 import type { Phone } from '../test/support/phones';
-import type { Handset } from './support/handset';
-import { expect, LOOKS, newShop, test } from './support/test';
+import { type Handset, starting } from './support/handset';
+import { expect, expectSynced, LOOKS, newShop, test } from './support/test';
 
 async function chooseFile(app: Handset, button: string, name: string, content: string | Buffer) {
   const choosing = app.page.waitForEvent('filechooser');
@@ -12,7 +13,7 @@ async function chooseFile(app: Handset, button: string, name: string, content: s
   await (await choosing).setFiles(file);
 }
 
-const syncedShelf = (shop: Phone) => expect.poll(() => shop.sync.once().then(() => shelfOf(shop)));
+const syncedShelf = (shop: Phone) => expectSynced(shop, () => shelfOf(shop));
 
 const PRICE_LIST = `Rahim Store price list
 
@@ -26,16 +27,12 @@ Drinks;;;;;`;
 for (const look of LOOKS) {
   test(`a price list is previewed, corrected and imported (${look.language})`, async ({ open }) => {
     const shop = await newShop();
-    await addProduct(
-      shop,
-      { name: 'Miniket rice', unit: 'kg', salePricePaisa: 7500 },
-      { qty: 20000 },
-    );
+    await shelve(shop, 'Miniket rice', { unit: 'kg', price: 75, stock: 20 });
     await shop.sync.once();
     const app = await open(shop, { ...look, path: '/products' });
     const { t, format } = app;
     await app.tap(t('kit.menu'));
-    await app.tap(new RegExp(`^${t('stock.menu.import')}`));
+    await app.tap(starting(t('stock.menu.import')));
     await app.sees(t('importing.intro.title'));
     await app.shot('import-intro');
 
@@ -64,7 +61,7 @@ for (const look of LOOKS) {
     await app.text(/Drinks/).scrollIntoViewIfNeeded();
     await app.shot('import-problems');
 
-    await app.tap(new RegExp(`^${t('importing.columns.title')}`));
+    await app.tap(starting(t('importing.columns.title')));
     await app.tap(/^Taak/);
     await app.find('radio', t('importing.columns.unused')).scrollIntoViewIfNeeded();
     await app.shot('import-columns');
@@ -94,7 +91,7 @@ for (const look of LOOKS) {
     const { t } = app;
     const [rice, egg] =
       look.language === 'bn' ? ['মিনিকেট চাল', 'হাঁসের ডিম'] : ['Miniket rice', 'Duck egg'];
-    const tick = (name: string) => app.find('checkbox', new RegExp(`^${name}`)).click();
+    const tick = (name: string) => app.find('checkbox', starting(name)).click();
 
     await app.sees(t('importing.starter.owned'));
     await tick(rice);

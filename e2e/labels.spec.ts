@@ -1,12 +1,13 @@
 import type { Browser } from '@playwright/test';
 import { addProduct } from '@/services/stock/products';
-import { taka, units } from '../test/support/phones';
+import { packOf } from '../test/counter/counter';
+import { taka } from '../test/support/phones';
 import { lendBanglaFont } from './support/bangla-font';
 import { pictureOf, test } from './support/camera';
 import type { Handset } from './support/handset';
-import { expect, LOOKS, newShop } from './support/test';
+import { BANGLA, expect, newShop } from './support/test';
 
-const sack = { name: 'sack', factor: units(25), pricePaisa: taka(2100), barcodes: [] };
+const sack = packOf('sack', 25, 2100);
 const GOODS = [
   { name: '<b>x</b>', salePricePaisa: taka(5), barcodes: ['RICE-25kg/Mini'] },
   { name: '=1+1', salePricePaisa: taka(20), barcodes: ['035017009029'] },
@@ -40,7 +41,7 @@ test('a label has the name as it was typed, and the price of its size', async ({
   open,
   browser,
 }) => {
-  const app = await open(await shopWithGoods(), { ...LOOKS[1], path: '/labels' });
+  const app = await open(await shopWithGoods(), { ...BANGLA, path: '/labels' });
   const paper = await printAll(app, browser);
   await expect(paper.getByRole('figure')).toContainText([
     '<b>x</b>৳৫.০০',

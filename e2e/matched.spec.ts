@@ -10,7 +10,7 @@ import { expect, LOOKS, newShop, test } from './support/test';
 const matched = ({ t }: Handset) => starting(t('matching.matched', { when: '..:..' }));
 
 const seesBalance = (app: Handset, label: 'youWillGet' | 'youWillGive', amount: number) =>
-  app.seesFigure(`${app.t(`ledger.${label}`)} ${app.format.money(taka(amount))}`);
+  app.seesFigure(`${app.t(`ledger.${label}`)} ${app.money(amount)}`);
 
 const openWaiting = (app: Handset) => app.tap(new RegExp(app.t('matching.waitingForYou')));
 
@@ -30,7 +30,7 @@ for (const look of LOOKS) {
       open(rahim, look),
       open(haji, { ...look, path: `/contact/${week.shopId}` }),
     ]);
-    const { t, format } = shop;
+    const { t, format, money } = shop;
 
     async function bothAgreeOn(debt: number) {
       await seesBalance(shop, 'youWillGive', debt);
@@ -46,7 +46,7 @@ for (const look of LOOKS) {
       await shop.shot('ledger-not-agreed');
       await shop.tap(starting(t('matching.start.banner')));
       await shop.sees(t('matching.start.onlyTheirs'));
-      await shop.sees(format.money(taka(1200)));
+      await shop.sees(money(1200));
       await shop.shot('starting-balance');
       await shop.fill(t('kit.amount'), format.digits(18_000));
       await shop.tap(t('matching.start.send'));
@@ -65,7 +65,7 @@ for (const look of LOOKS) {
     await test.step('one payment that both record', async () => {
       await supplier.setOffline(true);
       await send(supplier, 'got', '5000');
-      await supplier.sees(t('matching.ifAcceptedGet', { amount: format.money(taka(31_680)) }));
+      await supplier.sees(t('matching.ifAcceptedGet', { amount: money(31_680) }));
       await expect(supplier.find('button', t('kit.notSynced'))).toBeVisible();
       await supplier.shot('ledger-not-synced');
       await send(shop, 'gave', '5000');
@@ -109,7 +109,7 @@ for (const look of LOOKS) {
 
     await shop.shot('ledger-matched');
     await shop.tap(matched(shop));
-    await shop.seesFigure(starting(`${t('matching.theirBook')} ${format.money(taka(31_340))}`));
+    await shop.seesFigure(starting(`${t('matching.theirBook')} ${money(31_340)}`));
     await shop.shot('match-proof');
     await shop.tap(t('kit.close'));
     await shop.back();
@@ -162,7 +162,7 @@ for (const look of LOOKS) {
     await shop.tap(t('matching.correct.send'));
     await supplierAccepts();
 
-    await shop.tap(new RegExp(`${t('matching.signed.me')}.*${shop.format.money(taka(4500))}`));
+    await shop.tap(new RegExp(`${t('matching.signed.me')}.*${shop.money(4500)}`));
     await shop.sees(t('matching.corrects'));
     await shop.tap(t('matching.correct.title'));
     await shop.tap(starting(t('matching.correct.reverse')));

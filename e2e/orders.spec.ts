@@ -1,9 +1,8 @@
 import { addContact } from '@/services/ledger/contacts';
 import { changeProduct } from '@/services/stock/products';
-import { acceptProposal } from '@/services/trade/answers';
 import { stockOf } from '../test/counter/counter';
 import { due, syncAll, taka, units } from '../test/support/phones';
-import { proposalOn } from '../test/support/proposals';
+import { agree } from '../test/support/proposals';
 import {
   linkedPair,
   OIL_CODE,
@@ -14,9 +13,7 @@ import {
   stockWarehouse,
 } from '../test/trade/bazar';
 import { type Handset, starting } from './support/handset';
-import { expect, LOOKS, newShop, test } from './support/test';
-
-const [, BANGLA] = LOOKS;
+import { BANGLA, expect, LOOKS, newShop, test } from './support/test';
 
 async function add(app: Handset, name: string, times = 1) {
   for (let count = 0; count < times; count++) await app.tap(app.t('kit.more', { name }));
@@ -39,8 +36,7 @@ for (const look of LOOKS) {
       open(shop, { ...look, path: '/inbox' }),
       open(supplier, { ...look, path: '/publish' }),
     ]);
-    const { t, format } = buyer;
-    const money = (amount: number) => format.money(taka(amount));
+    const { t, format, money } = buyer;
 
     await seller.find('switch', starting(t('trade.publish.switch'))).click();
     await seller.find('checkbox', /^Miniket rice/).click();
@@ -198,8 +194,7 @@ test('a cart survives a restart, and an order queued across a price change comes
     open(shop, { ...BANGLA, path: `/contact/${supplierId}/catalog` }),
     open(supplier, { ...BANGLA, path: '/inbox' }),
   ]);
-  const { t, format } = buyer;
-  const money = (amount: number) => format.money(taka(amount));
+  const { t, money } = buyer;
   await add(buyer, 'Miniket rice', 2);
   await buyer.tap(t('scanner.title'));
   await buyer.fill(t('scanner.code'), OIL_CODE);
@@ -244,10 +239,8 @@ test('low stock is a sent order in four taps, and the last order can be repeated
     [oil, 'carton', 1],
     [rice, 'sack', 1],
   ]);
-  await syncAll(shop, supplier);
-  await acceptProposal(supplier, await proposalOn(supplier, id));
+  await agree(shop, supplier, id);
   await repriceSack(supplier, rice, 3460);
-  await shop.sync.once();
   await changeProduct(shop, ownOil.id, {}, { qty: units(2) });
   await shop.sync.once();
 

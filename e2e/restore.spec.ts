@@ -1,7 +1,6 @@
 import { saveProfile } from '@/services/account/profile';
 import { pushAll } from '../bench/server/pushing';
 import { contactsAndProducts, sales } from '../bench/workloads';
-import { taka } from '../test/support/phones';
 import { expect, LOOKS, newShop, test } from './support/test';
 
 for (const look of LOOKS) {
@@ -15,7 +14,7 @@ for (const look of LOOKS) {
     await pushAll(shop, contactsAndProducts(10), sales(4000, 10));
 
     const app = await open(shop, { ...look, path: 'about:blank' });
-    const { page, t, format } = app;
+    const { page, t, money } = app;
     const fetchedSince: string[] = [];
     let pagesUntilCut = 1;
     await page.route(/\/sync\/pull.*wait=0/, (route) => {
@@ -41,7 +40,7 @@ for (const look of LOOKS) {
     await page.goto('about:blank');
     pagesUntilCut = Infinity;
     await page.goto('/');
-    await app.seesFigure(`${t('ledger.youWillGet')} ${format.money(taka(240_000))}`);
+    await app.seesFigure(`${t('ledger.youWillGet')} ${money(240_000)}`);
     expect(new Set(fetchedSince.slice(0, 3)).size, 'no page is fetched twice').toBe(3);
   });
 }

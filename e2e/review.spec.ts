@@ -1,11 +1,10 @@
-import { addContact } from '@/services/ledger/contacts';
-import { due, enter, syncAll } from '../test/support/phones';
-import { anotherPhoneOf, expect, LOOKS, newShop, test } from './support/test';
+import { addCustomer, due, enter, syncAll } from '../test/support/phones';
+import { anotherPhoneOf, expect, expectSynced, LOOKS, newShop, test } from './support/test';
 
 /** Offline, one phone edits three entries to ৳550 and another, later, to ৳600. */
 async function shopWithConflicts() {
   const first = await newShop();
-  const karim = await addContact(first, { name: 'Karim', type: 'customer' });
+  const karim = await addCustomer(first);
   const ids = [];
   for (let count = 0; count < 3; count++) ids.push(await enter(first, karim, 'gave', 500));
   await first.sync.once();
@@ -43,6 +42,6 @@ for (const look of LOOKS) {
     await app.sees(t('review.emptyTitle'));
     await app.shot('review-empty');
 
-    await expect.poll(() => shop.sync.once().then(() => due(shop, karim))).toBe(550 + 575 + 600);
+    await expectSynced(shop, () => due(shop, karim)).toBe(550 + 575 + 600);
   });
 }

@@ -1,9 +1,10 @@
 import { addProduct } from '@/services/stock/products';
-import { taka, units } from '../test/support/phones';
+import { packOf } from '../test/counter/counter';
+import { taka } from '../test/support/phones';
 import { test } from './support/camera';
 import type { Handset } from './support/handset';
-import { stayAway } from './support/stay-away';
-import { expect, LOOKS, newShop } from './support/test';
+import { enableLock, stayAway, unlock } from './support/lock';
+import { BANGLA, expect, LOOKS, newShop } from './support/test';
 
 /** What is printed on each pack, and how its product was saved. */
 const PACKS = [
@@ -84,11 +85,7 @@ test('only the scanner in front has the camera, and none has it under the lock',
     expect
       .poll(() => lens.evaluate(({ streams }) => streams.filter(({ active }) => active).length))
       .toBe(count);
-  await app.tap('Settings');
-  const lock = app.find('switch', new RegExp(app.t('settings.faceLock')));
-  await lock.click();
-  await expect(lock).toBeChecked();
-  await app.back();
+  await enableLock(app);
 
   await app.tab('Shop');
   await app.tap('Scan to sell');
@@ -98,12 +95,10 @@ test('only the scanner in front has the camera, and none has it under the lock',
   await hasOpen(1);
 
   await test.step('under the lock', async () => {
-    await app.setSwitches({ unlocking: 'failed' });
     await stayAway(app, 120);
     await app.sees(app.t('settings.locked'));
     await hasOpen(0);
-    await app.setSwitches({ unlocking: 'unlocked' });
-    await app.tap(app.t('settings.unlock'));
+    await unlock(app);
     await hasOpen(1);
   });
 
@@ -120,7 +115,7 @@ test('only the scanner in front has the camera, and none has it under the lock',
 });
 
 test('a camera that another app holds offers typing, and another try', async ({ camera, open }) => {
-  const app = await open(await newShop(), { ...LOOKS[1], path: '/shop', browser: camera.browser });
+  const app = await open(await newShop(), { ...BANGLA, path: '/shop', browser: camera.browser });
   const { t } = app;
   const lens = await watchLens(app);
   await lens.evaluate((held) => (held.isBusy = true));
@@ -140,7 +135,7 @@ for (const look of LOOKS) {
     open,
   }) => {
     const shop = await newShop();
-    const carton = { name: 'carton', factor: units(12), pricePaisa: taka(2040), barcodes: [] };
+    const carton = packOf('carton', 12, 2040);
     for (const product of [
       { name: 'Lux soap', salePricePaisa: taka(60), barcodes: ['8301100201024'] },
       { name: 'Salt 1 kg', salePricePaisa: taka(42), barcodes: ['8301100201024'] },
@@ -152,7 +147,7 @@ for (const look of LOOKS) {
     await shop.sync.once();
 
     const app = await open(shop, { ...look, path: '/shop' });
-    const { t, format } = app;
+    const { t, format, money } = app;
     async function enter(code: string) {
       await app.fill(t('scanner.code'), format.digits(code));
       await app.tap(t('scanner.useCode'));
@@ -178,7 +173,7 @@ for (const look of LOOKS) {
     await app.tap(new RegExp(format.unit('carton')));
 
     await enter('18941100500399');
-    await app.sees(format.money(taka(42 + 120 + 2 * 2040)));
+    await app.sees(money(42 + 120 + 2 * 2040));
     await app.shot('scanner-refused');
   });
 }

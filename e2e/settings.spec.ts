@@ -2,7 +2,7 @@ import { profileOf } from '@/database/selectors';
 import { stateOf } from '../test/support/phones';
 import { starting } from './support/handset';
 import { signIn } from './support/signing-in';
-import { expect, LOOKS, newShop, test } from './support/test';
+import { expect, expectSynced, LOOKS, newShop, test } from './support/test';
 
 for (const look of LOOKS) {
   test(`a user renames the shop, exports the books and deletes the account (${look.language})`, async ({
@@ -65,9 +65,10 @@ test('language and catalogue reach the account, and other phones can be signed o
   await app.shot('settings-no-biometrics');
   await app.choose('বাংলা');
   await app.sees('এই ফোন');
-  await expect
-    .poll(() => shop.sync.once().then(() => profileOf(stateOf(shop))))
-    .toMatchObject({ language: 'bn', catalogPublished: true });
+  await expectSynced(shop, () => profileOf(stateOf(shop))).toMatchObject({
+    language: 'bn',
+    catalogPublished: true,
+  });
 
   await app.choose('English');
   await app.tap(/^Sign out other phones/);
@@ -111,7 +112,7 @@ for (const look of LOOKS) {
     await app.page.goto('/');
     await signIn(app, shop.phone);
     await app.sees('Abdul Mannan');
-    await expect.poll(() => shop.sync.once().then(() => stateOf(shop).contact.size)).toBe(1);
+    await expectSynced(shop, () => stateOf(shop).contact.size).toBe(1);
 
     await app.tap(t('kit.settings'));
     await app.tap(t('settings.signOut'));

@@ -1,15 +1,14 @@
 import { lastInstantOf } from '@jorakhata/domain/calendar/day';
 import { writeOff } from '@/services/stock/counts';
-import { addProduct } from '@/services/stock/products';
 import { sell, shelve } from '../test/counter/counter';
 import { spend, take } from '../test/shop/day-book';
-import { taka, units } from '../test/support/phones';
-import type { Handset } from './support/handset';
+import { units } from '../test/support/phones';
+import { type Handset, starting } from './support/handset';
 import { expect, LOOKS, newShop, test } from './support/test';
 
 const shows = (app: Handset, label: string, amount: number) =>
-  app.seesFigure(`${label} ${app.format.money(taka(amount))}`);
-const tapRow = (app: Handset, title: string) => app.tap(new RegExp(`^${title}`));
+  app.seesFigure(`${label} ${app.money(amount)}`);
+const tapRow = (app: Handset, title: string) => app.tap(starting(title));
 
 /** Today it has made ৳1,240, and its box holds ৳85,150. */
 async function busyShop() {
@@ -21,11 +20,7 @@ async function busyShop() {
   await sell(shop, await shelve(shop, 'Ghee', { price: 1300 }));
   await take(shop, 50);
   await spend(shop, 950, 'electricity', { daysAgo: 1, mode: 'mobile' });
-  const eggs = await addProduct(
-    shop,
-    { name: 'Egg', salePricePaisa: taka(13), lowStockAt: units(24) },
-    { qty: units(20), unitCostPaisa: taka(11) },
-  );
+  const eggs = await shelve(shop, 'Egg', { price: 13, cost: 11, stock: 20, lowStockAt: units(24) });
   await writeOff(shop, eggs.id, units(6), 'damaged');
   await shop.sync.once();
   return shop;
@@ -34,8 +29,7 @@ async function busyShop() {
 for (const look of LOOKS) {
   test(`the dashboard, expenses and the cashbox agree (${look.language})`, async ({ open }) => {
     const app = await open(await busyShop(), look);
-    const { t, format } = app;
-    const money = (amount: number) => format.money(taka(amount));
+    const { t, format, money } = app;
 
     await test.step('the dashboard', async () => {
       await tapRow(app, t('ledger.todaysProfit'));

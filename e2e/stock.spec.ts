@@ -1,11 +1,11 @@
 import { shiftDay } from '@jorakhata/domain/calendar/day';
 import { addContact } from '@/services/ledger/contacts';
-import { acceptProposal } from '@/services/trade/answers';
 import { publishCatalog } from '@/services/trade/publishing';
-import { buy, openForm, sell, shelve, stockOf } from '../test/counter/counter';
-import { link, stateOf, syncAll, taka, units } from '../test/support/phones';
+import { buy, openForm, packOf, sell, shelve, stockOf } from '../test/counter/counter';
+import { link, stateOf, taka, units } from '../test/support/phones';
+import { agree } from '../test/support/proposals';
 import { type Handset, starting } from './support/handset';
-import { expect, LOOKS, newShop, test } from './support/test';
+import { expect, expectSynced, LOOKS, newShop, test } from './support/test';
 
 const NAMES = {
   en: {
@@ -26,8 +26,8 @@ const NAMES = {
   },
 };
 const CODE = '8941100500392';
-const SACK = { name: 'sack', factor: units(50), pricePaisa: taka(3600), barcodes: [] };
-const CARTON = { name: 'carton', factor: units(12), pricePaisa: taka(2160), barcodes: [] };
+const SACK = packOf('sack', 50, 3600);
+const CARTON = packOf('carton', 12, 2160);
 
 async function closeByMistake(app: Handset) {
   await app.tap(app.t('kit.close'));
@@ -74,7 +74,7 @@ for (const look of LOOKS) {
   test(`a shop is set up product after product (${look.language})`, async ({ open }) => {
     const shop = await newShop();
     const app = await open(shop, { ...look, path: '/products' });
-    const { t, format } = app;
+    const { t, format, money } = app;
     await app.sees(t('stock.empty.title'));
     await app.shot('products-empty');
     await app.tap(t('stock.add'));
@@ -110,25 +110,23 @@ for (const look of LOOKS) {
     await app.fill(t('stock.form.price'), '135');
     await app.tap(t('kit.save'));
     await app.sees(`${format.quantity(3000, 'sack')} + ${format.quantity(20_000, 'kg')}`);
-    await app.sees(t('stock.summary', { count: 2, value: format.money(taka(170 * 66)) }));
+    await app.sees(t('stock.summary', { count: 2, value: money(170 * 66) }));
     const sameKind = { unit: 'kg', category: names.grains, published: true };
-    await expect
-      .poll(() => shop.sync.once().then(() => [...stateOf(shop).product.values()]))
-      .toMatchObject([
-        {
-          ...sameKind,
-          barcodes: ['8941100500393'],
-          packs: [{ pricePaisa: taka(3750), barcodes: [expect.stringMatching(/^2\d{12}$/)] }],
-        },
-        { ...sameKind, barcodes: [], packs: [] },
-      ]);
+    await expectSynced(shop, () => [...stateOf(shop).product.values()]).toMatchObject([
+      {
+        ...sameKind,
+        barcodes: ['8941100500393'],
+        packs: [{ pricePaisa: taka(3750), barcodes: [expect.stringMatching(/^2\d{12}$/)] }],
+      },
+      { ...sameKind, barcodes: [], packs: [] },
+    ]);
   });
 
   test(`a product is counted and adjusted, and a stock-take outlives a restart (${look.language})`, async ({
     open,
   }) => {
     const app = await open((await grocery(names)).shop, { ...look, path: '/products' });
-    const { t, format } = app;
+    const { t, format, money } = app;
     const seesStock = (kg: number) =>
       app.seesFigure(`${t('stock.page.inStock')} ${format.quantity(units(kg), 'kg')}`);
     await app.sees(t('stock.needRestocking', { count: 2 }));
@@ -155,7 +153,7 @@ for (const look of LOOKS) {
     await expect(app.text(t('stock.move.count'))).toBeInViewport();
     await app.shot('product-moves');
     await app.tap(starting(t('stock.reason.ownUse')));
-    await app.sees(format.money(taka(102)));
+    await app.sees(money(102));
     await app.shot('stock-record');
     await app.tap(t('stock.record.delete'));
     await app.tap(t('kit.delete'));
@@ -178,14 +176,14 @@ for (const look of LOOKS) {
     await app.sees(t('stock.take.progress', { count: 2, total: 4 }));
     await app.shot('stock-take');
     await app.tap(t('stock.take.review'));
-    await app.seesFigure(`${t('stock.take.short')} ${format.money(taka(18 * 68))}`);
-    await app.seesFigure(`${t('stock.take.over')} ${format.money(taka(90))}`);
+    await app.seesFigure(`${t('stock.take.short')} ${money(18 * 68)}`);
+    await app.seesFigure(`${t('stock.take.over')} ${money(90)}`);
     await app.shot('stock-take-differences');
     await app.tap(t('stock.take.save'));
     await app.sees(format.quantity(units(150), 'kg'));
 
     await app.tap(starting(t('stock.needRestocking', { count: 2 })));
-    await app.sees(format.money(taka(4080)));
+    await app.sees(money(4080));
     await app.shot('reorder');
     await app.tap(t('stock.reorder.share'));
     const heading = t('stock.reorder.heading', { shop: 'Rahim Store' });
@@ -197,7 +195,7 @@ for (const look of LOOKS) {
     ]);
     await app.tap(t('kit.more', { name: names.oil }));
     await app.tap(t('stock.reorder.buy'));
-    await app.seesFigure(new RegExp(`${format.money(taka(6120))}$`));
+    await app.seesFigure(new RegExp(`${money(6120)}$`));
   });
 
   test(`a new price reaches a pack, and a cost cannot be emptied (${look.language})`, async ({
@@ -208,13 +206,13 @@ for (const look of LOOKS) {
     await shelve(shop, names.rice, { unit: 'kg', price: 75, cost: 66, packs });
     await shop.sync.once();
     const app = await open(shop, { ...look, path: '/products' });
-    const { t, format } = app;
-    const sackAt = (price: number) => new RegExp(`${format.money(taka(price))} / `);
+    const { t, money } = app;
+    const sackAt = (price: number) => new RegExp(`${money(price)} / `);
     await app.tap(starting(names.rice));
     await app.tap(t('stock.form.edit'));
     await app.fill(t('stock.form.price'), '80');
     await app.fill(t('stock.form.cost'), '');
-    await app.sees(format.money(taka(4000)));
+    await app.sees(money(4000));
     await app.tap(t('kit.save'));
     await app.sees(t('stock.form.staysKnown'));
     await app.shot('product-cost-emptied');
@@ -224,11 +222,11 @@ for (const look of LOOKS) {
 
     await app.tap(t('stock.form.edit'));
     await app.fill(t('stock.form.price'), '82');
-    await app.text(format.money(taka(4100))).click();
+    await app.text(money(4100)).click();
     await app.fill(t('stock.pack.price'), '4000');
     await app.tap(t('kit.done'));
     await app.tap(t('kit.save'));
-    await app.sees(new RegExp(`${format.money(taka(82))}.*${sackAt(4000).source}`));
+    await app.sees(new RegExp(`${money(82)}.*${sackAt(4000).source}`));
   });
 
   test(`the scanner stays open through a stock-take (${look.language})`, async ({ open }) => {
@@ -304,18 +302,16 @@ test('low stock becomes a sent order in four taps', async ({ open }) => {
   await publishCatalog(supplier, true);
   const rice = await shelve(shop, 'Miniket rice', { ...goods, lowStockAt: units(60) });
   const { id } = await buy(shop, rice, { pack: SACK, price: 3600 }, { contactId: supplierId });
-  await syncAll(shop, supplier);
-  await acceptProposal(supplier, stateOf(supplier).openProposals.get(id));
-  await syncAll(supplier, shop);
+  await agree(shop, supplier, id);
 
   const app = await open(shop);
   await app.tab('Products');
   await app.tap(/Reorder$/);
   await app.tap('Order');
   await app.tap(/^Send order/);
-  await expect
-    .poll(() => supplier.sync.once().then(() => [...stateOf(supplier).openProposals.values()]))
-    .toMatchObject([{ terms: { totalPaisa: taka(7200) } }]);
+  await expectSynced(supplier, () => [...stateOf(supplier).openProposals.values()]).toMatchObject([
+    { terms: { totalPaisa: taka(7200) } },
+  ]);
 
   await app.page.goto('/reorder');
   await app.sees('100 kg on order');

@@ -1,22 +1,19 @@
 import { shiftDay } from '@jorakhata/domain/calendar/day';
-import { addContact, changeContact } from '@/services/ledger/contacts';
-import { type Phone, taka } from '../../test/support/phones';
-import { expect, LOOKS, newShop, test } from '../support/test';
-
-const debtor = (shop: Phone, name: string) =>
-  addContact(shop, { name, type: 'customer' }, { direction: 'gave', amountPaisa: taka(500) });
+import { changeContact } from '@/services/ledger/contacts';
+import { addCustomer } from '../../test/support/phones';
+import { expect, LOOKS, newShop, shopWithKarim, test } from '../support/test';
 
 for (const look of LOOKS) {
   test(`check 12: a collection date schedules 09:00, and paying off cancels it (${look.language})`, async ({
     open,
   }) => {
     const shop = await newShop();
-    await debtor(shop, 'Karim');
+    await addCustomer(shop, 'Karim', 500);
     for (const [name, days] of [
       ['Salma', 0],
       ['Jamal', -3],
     ] as const) {
-      await changeContact(shop, await debtor(shop, name), {
+      await changeContact(shop, await addCustomer(shop, name, 500), {
         collectionDate: shiftDay(shop.clock.today(), days),
       });
     }
@@ -50,9 +47,7 @@ for (const look of LOOKS) {
 }
 
 test('with notifications refused, the date is kept and the user is told', async ({ open }) => {
-  const shop = await newShop();
-  await debtor(shop, 'Karim');
-  await shop.sync.once();
+  const { shop } = await shopWithKarim(500);
   const app = await open(shop, { width: 320 });
   const day = shiftDay(shop.clock.today(), 12);
   await app.tap(/^Karim/);

@@ -1,19 +1,11 @@
-import { addContact } from '@/services/ledger/contacts';
 import { due } from '../../test/support/phones';
 import type { Handset } from '../support/handset';
-import { expect, newShop, test } from '../support/test';
+import { expect, newShop, shopWithKarim, test } from '../support/test';
 
 async function record(app: Handset, direction: 'Gave' | 'Got', amount: string) {
   await app.tap(direction);
   await app.fill('Amount', amount);
   await app.tap('Save');
-}
-
-async function shopWithKarim() {
-  const shop = await newShop();
-  const karim = await addContact(shop, { name: 'Karim', type: 'customer' });
-  await shop.sync.once();
-  return { shop, karim };
 }
 
 test('check 1: a fresh account asks for a first contact, and its totals are zero', async ({

@@ -1,30 +1,8 @@
-import { addContact } from '@/services/ledger/contacts';
-import { due, taka } from '../../test/support/phones';
+import { due } from '../../test/support/phones';
 import type { Handset } from '../support/handset';
+import { enableLock, stayAway, unlock } from '../support/lock';
 import { signIn } from '../support/signing-in';
-import { stayAway } from '../support/stay-away';
-import { expect, LOOKS, newShop, test } from '../support/test';
-
-async function shopWithKarim() {
-  const shop = await newShop();
-  const karim = await addContact(
-    shop,
-    { name: 'Karim', type: 'customer' },
-    { direction: 'gave', amountPaisa: taka(500) },
-  );
-  await shop.sync.once();
-  return { shop, karim };
-}
-
-/** Afterwards the phone knows nobody, until `unlock`. */
-async function enableLock(app: Handset) {
-  await app.tap(app.t('kit.settings'));
-  const toggle = app.find('switch', new RegExp(app.t('settings.faceLock')));
-  await toggle.click();
-  await expect(toggle).toBeChecked();
-  await app.back();
-  await app.setSwitches({ unlocking: 'failed' });
-}
+import { expect, expectSynced, LOOKS, shopWithKarim, test } from '../support/test';
 
 async function showsOnlyTheLock(app: Handset) {
   await app.sees(app.t('settings.locked'));
@@ -32,18 +10,11 @@ async function showsOnlyTheLock(app: Handset) {
   expect(layers.join()).not.toMatch(/Karim|Rahim|৳/);
 }
 
-async function unlock(app: Handset) {
-  await app.setSwitches({ unlocking: 'unlocked' });
-  await app.tap(app.t('settings.unlock'));
-  await app.misses(app.t('settings.locked'));
-  await app.setSwitches({ unlocking: 'failed' });
-}
-
 for (const look of LOOKS) {
   test(`check 11: after two minutes away, the lock comes before any data (${look.language})`, async ({
     open,
   }) => {
-    const app = await open((await shopWithKarim()).shop, look);
+    const app = await open((await shopWithKarim(500)).shop, look);
     await enableLock(app);
     await stayAway(app, 30);
     await app.sees('Karim');
@@ -58,7 +29,7 @@ for (const look of LOOKS) {
 test('the lock hides links, forms, sheets and toasts, and gives them back as they were', async ({
   open,
 }) => {
-  const { shop, karim } = await shopWithKarim();
+  const { shop, karim } = await shopWithKarim(500);
   const app = await open(shop);
   await enableLock(app);
   await app.page.goto(`/contact/${karim}`);
@@ -102,7 +73,7 @@ test('the lock hides links, forms, sheets and toasts, and gives them back as the
 test('a phone that lost its screen lock opens by code, and keeps what was unsent', async ({
   open,
 }) => {
-  const { shop, karim } = await shopWithKarim();
+  const { shop, karim } = await shopWithKarim(500);
   const app = await open(shop);
   await enableLock(app);
   await app.tap(/^Karim/);
@@ -121,5 +92,5 @@ test('a phone that lost its screen lock opens by code, and keeps what was unsent
   await app.setOffline(false);
   await signIn(app, shop.phone);
   await app.sees('Karim');
-  await expect.poll(() => shop.sync.once().then(() => due(shop, karim))).toBe(300);
+  await expectSynced(shop, () => due(shop, karim)).toBe(300);
 });

@@ -1,7 +1,7 @@
 import { saveProfile } from '@/services/account/profile';
 import { addContact } from '@/services/ledger/contacts';
 import { sell } from '../../test/statements/sharing';
-import { enter } from '../../test/support/phones';
+import { addCustomer, enter } from '../../test/support/phones';
 import { expectAccessible } from '../support/accessibility';
 import { lendBanglaFont } from '../support/bangla-font';
 import type { Handset } from '../support/handset';
@@ -34,7 +34,7 @@ for (const look of LOOKS) {
     await enter(shop, karim, 'gave', 500, { note: 'Lentils and oil' });
     await enter(shop, karim, 'got', 200);
     const sale = await sell(shop, { contactId: karim });
-    await enter(shop, await addContact(shop, { name: 'Salma', type: 'customer' }), 'gave', 777, {
+    await enter(shop, await addCustomer(shop, 'Salma'), 'gave', 777, {
       note: 'Sari',
     });
     await shop.sync.once();

@@ -1,11 +1,11 @@
 import { ledgerOf } from '@/database/history';
-import { addContact } from '@/services/ledger/contacts';
+import { addCustomer } from '../../test/support/phones';
 import type { Handset } from '../support/handset';
-import { expect, LOOKS, newShop, test } from '../support/test';
+import { BANGLA, expect, expectSynced, LOOKS, newShop, test } from '../support/test';
 
 async function shopWith(...names: string[]) {
   const shop = await newShop();
-  const ids = await Promise.all(names.map((name) => addContact(shop, { name, type: 'customer' })));
+  const ids = await Promise.all(names.map((name) => addCustomer(shop, name)));
   await shop.sync.once();
   return { shop, ids };
 }
@@ -38,9 +38,9 @@ for (const look of LOOKS) {
 
     await app.tap(t('voice.confirm'));
     await app.seesFigure(`${t('ledger.youWillGet')} ${format.money(25_000)}`);
-    await expect
-      .poll(() => shop.sync.once().then(() => ledgerOf(shop.books, ids[0])))
-      .toMatchObject([{ changePaisa: 25_000, source: 'voice' }]);
+    await expectSynced(shop, () => ledgerOf(shop.books, ids[0])).toMatchObject([
+      { changePaisa: 25_000, source: 'voice' },
+    ]);
   });
 }
 
@@ -74,7 +74,7 @@ test('close names ask, an unknown one is created, and a missing amount is typed'
 });
 
 test('a refused microphone is explained, and the typed form is offered', async ({ open }) => {
-  const app = await open((await shopWith('Karim')).shop, { ...LOOKS[1], path: '/voice' });
+  const app = await open((await shopWith('Karim')).shop, { ...BANGLA, path: '/voice' });
   await app.sees(app.t('voice.tipTitle'));
   await app.setSwitches({ denied: ['microphone'] });
   await app.tap(app.t('voice.hold'));

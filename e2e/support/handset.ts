@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { formatFor } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
 import type { Handover, Switches } from '../../dev/app/panel';
+import { taka } from '../../test/support/phones';
 import { expectAccessible } from './accessibility';
 
 type Name = string | RegExp;
@@ -39,8 +40,10 @@ export class Handset {
     return onTop.getByText(text, { exact: true }).filter({ visible: true });
   }
 
+  money = (amount: number) => this.format.money(taka(amount));
+
   tap = (name: Name) => this.find('button', name).first().click();
-  tab = (name: string) => this.find('tab', new RegExp(`^${name}`)).click();
+  tab = (name: string) => this.find('tab', starting(name)).click();
   choose = (name: Name) => this.find('radio', name).click();
   fill = (label: Name, value: string) => this.find('textbox', label).fill(value);
   back = () => this.tap(this.t('kit.back'));

@@ -9,6 +9,7 @@ import {
 import { connect } from '@/services/api';
 import { newPhoneAt, newShopAt } from '../../dev/acting/new-shop';
 import { newAppTab, phoneOfWidth } from '../../dev/browser-phone';
+import { addCustomer, type Phone } from '../../test/support/phones';
 import { Handset } from './handset';
 
 export { expect };
@@ -23,6 +24,17 @@ export const anotherPhoneOf = (user: { phone: string }) =>
 /** A new user on a phone with no screen. Set their books up through it, and `sync.once()`. */
 export const newShop = (businessName?: string) => newShopAt(process.env.E2E_API, businessName);
 
+export async function shopWithKarim(owes?: number) {
+  const shop = await newShop();
+  const karim = await addCustomer(shop, 'Karim', owes);
+  await shop.sync.once();
+  return { shop, karim };
+}
+
+/** Syncs a phone with no screen until what is read from it is as expected. */
+export const expectSynced = (phone: Phone, read: () => unknown) =>
+  expect.poll(() => phone.sync.once().then(read));
+
 interface Opening extends BrowserContextOptions {
   language?: Language;
   path?: string;
@@ -31,11 +43,10 @@ interface Opening extends BrowserContextOptions {
   browser?: Browser;
 }
 
+export const BANGLA = { language: 'bn', width: 320, colorScheme: 'dark' } as const;
+
 /** Between them: both languages, both themes, and the usual and the narrowest phone. */
-export const LOOKS = [
-  { language: 'en' },
-  { language: 'bn', width: 320, colorScheme: 'dark' },
-] as const;
+export const LOOKS = [{ language: 'en' }, BANGLA] as const;
 
 /** `open` gives a fresh phone, signed in as the user if one is named. Any fault in the app fails the test. */
 export const test = base.extend<{

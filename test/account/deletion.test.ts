@@ -2,20 +2,19 @@ import { expect, test } from 'vitest';
 import { ledgerOf } from '@/database/history';
 import { deleteAccount } from '@/services/account/delete-account';
 import { Unreachable } from '@/services/api';
-import { addContact } from '@/services/ledger/contacts';
 import { keepPhoto } from '@/services/photos/keep-photo';
 import { addProduct } from '@/services/stock/products';
-import { invite } from '@/services/trade/invitations';
 import { messOf, nets, spend } from '../groups/mess';
 import { publish, sell, visit } from '../statements/sharing';
 import { backUp } from '../support/database';
 import { openMarket } from '../support/market';
 import {
+  addCustomer,
   due,
   enter,
   freshNumber,
+  inviteNumber,
   link,
-  type Phone,
   refusalCodes,
   stateOf,
   syncAll,
@@ -31,11 +30,6 @@ async function rowsWith(text: string) {
   return Object.entries(await backUp(market.database.url)).flatMap(([table, rows]) =>
     rows.filter((row) => JSON.stringify(row).includes(text)).map((row) => [table, row.owner_id]),
   );
-}
-
-async function inviteNumber(from: Phone, phone: string) {
-  await invite(from, await addContact(from, { name: 'Invited', type: 'supplier', phone }));
-  await from.sync.once();
 }
 
 test('no row names a deleted user, and none at all is left once their partner goes too', async () => {
@@ -100,6 +94,7 @@ test('invitations sent are withdrawn, and whoever sent one learns nothing', asyn
   const [shop, invited, inviter] = [await market.shop(), await market.shop(), await market.shop()];
   await inviteNumber(shop, invited.phone);
   await inviteNumber(inviter, shop.phone);
+  await syncAll(shop, inviter);
   const { cursor } = stateOf(inviter).position;
 
   await deleteAccount(shop);
@@ -124,7 +119,7 @@ test('the phone is emptied only once the server has answered, and the number can
 
   khata.api = () => Promise.reject(new Unreachable());
   await expect(account.delete()).rejects.toThrow(Unreachable);
-  const contactId = await addContact(khata, { name: 'Karim', type: 'customer' });
+  const contactId = await addCustomer(khata);
   await expect.poll(() => rowsWith(contactId)).toHaveLength(1);
 
   khata.api = api;

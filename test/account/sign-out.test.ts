@@ -2,17 +2,16 @@ import { shiftDay } from '@jorakhata/domain/calendar/day';
 import { expect, test } from 'vitest';
 import { onlyOnPhoneCount, signOut, signOutOthers } from '@/services/account/sign-out';
 import { Unreachable } from '@/services/api';
-import { addContact, changeContact } from '@/services/ledger/contacts';
+import { changeContact } from '@/services/ledger/contacts';
 import { openMarket } from '../support/market';
-import { stateOf } from '../support/phones';
+import { addCustomer, stateOf } from '../support/phones';
 import { launch } from './signed-in';
 
 const market = openMarket();
-const karim = { name: 'Karim', type: 'customer' } as const;
 
 test('signing out ends the session, and takes the books and reminders off the phone', async () => {
   const shop = await market.shop();
-  const id = await addContact(shop, karim, { direction: 'gave', amountPaisa: 100 });
+  const id = await addCustomer(shop, 'Karim', 1);
   await changeContact(shop, id, { collectionDate: shiftDay(shop.clock.today(), 1) });
   await shop.sync.once();
   const { account } = await launch(shop);
@@ -32,13 +31,13 @@ test('changes kept at an offline sign-out reach their own account later, and no 
   const first = await launch(shop);
   await first.account.close();
   first.khata.api = () => Promise.reject(new Unreachable());
-  const id = await addContact(first.khata, karim);
-  expect(onlyOnPhoneCount(first.khata.books.state.getState())).toBe(1);
+  const id = await addCustomer(first.khata);
+  expect(onlyOnPhoneCount(stateOf(first.khata))).toBe(1);
   await signOut(first.account, 'keep');
 
   const second = await launch({ device, session: await market.server.sessionFor(neighbour.phone) });
   await second.khata.sync.once();
-  expect(second.khata.books.state.getState().contact.size).toBe(0);
+  expect(stateOf(second.khata).contact.size).toBe(0);
   await signOut(second.account, 'erase');
 
   const third = await launch({ device, session: await market.server.sessionFor(shop.phone) });

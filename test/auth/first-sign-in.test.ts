@@ -1,15 +1,14 @@
 import { Client } from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
-import { addContact } from '@/services/ledger/contacts';
-import { invite, openInvitations } from '@/services/trade/invitations';
+import { openInvitations } from '@/services/trade/invitations';
 import { openMarket } from '../support/market';
-import { freshNumber, stateOf } from '../support/phones';
+import { freshNumber, inviteNumber, stateOf } from '../support/phones';
 
 const market = openMarket();
 
 test('an invitation that is being sent during a first sign-in still arrives', async () => {
   const [shop, phone] = [await market.shop(), freshNumber()];
-  await invite(shop, await addContact(shop, { name: 'Haji', phone, type: 'supplier' }));
+  await inviteNumber(shop, phone);
 
   const admin = new Client(market.database.url);
   await admin.connect();

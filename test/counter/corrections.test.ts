@@ -2,13 +2,22 @@ import { NO_TOTALS } from '@jorakhata/domain/documents/totals';
 import { expect, test } from 'vitest';
 import { allTimeTotals } from '@/database/selectors';
 import { voidDocument } from '@/services/documents';
-import { addContact } from '@/services/ledger/contacts';
-import { cash, due, enter, offlinePhone, stateOf, taka, units } from '../support/phones';
-import { buy, costPrice, giveBack, openForm, profit, sell, shelve, stockOf } from './counter';
+import { addCustomer, cash, due, enter, offlinePhone, stateOf, taka } from '../support/phones';
+import {
+  buy,
+  costPrice,
+  giveBack,
+  openForm,
+  packOf,
+  profit,
+  sell,
+  shelve,
+  stockOf,
+} from './counter';
 
 async function shopWithTea(cost = 70) {
   const phone = await offlinePhone();
-  const contactId = await addContact(phone, { name: 'Karim', type: 'customer' });
+  const contactId = await addCustomer(phone);
   const tea = await shelve(phone, 'Tea', { price: 100, cost, stock: 10 });
   const books = () => ({
     stock: stockOf(phone, tea),
@@ -72,7 +81,7 @@ test.each([
 
 test('a pack goes back in base units, and the last return takes the remainder', async () => {
   const phone = await offlinePhone();
-  const pack = { name: 'box', factor: units(3), pricePaisa: taka(100), barcodes: [] };
+  const pack = packOf('box', 3, 100);
   const soap = await shelve(phone, 'Soap', { price: 35, cost: 30, stock: 3, packs: [pack] });
   const { id } = await sell(phone, soap, { pack });
   const refunds = [await giveBack(phone, id, {}), await giveBack(phone, id, {})];

@@ -7,11 +7,11 @@ import { voidDocument } from '@/services/documents';
 import { reviewItems } from '@/services/review';
 import { changeProduct } from '@/services/stock/products';
 import { openMarket } from '../support/market';
-import { cash, offlinePhone, type Phone, stateOf, syncAll, taka, units } from '../support/phones';
-import { buy, giveBack, profit, sell, shelve } from './counter';
+import { cash, offlinePhone, type Phone, stateOf, syncAll, taka } from '../support/phones';
+import { buy, giveBack, packOf, profit, sell, shelve } from './counter';
 
 const market = openMarket();
-const BOX = { name: 'box', factor: units(6), pricePaisa: taka(540), barcodes: [] };
+const BOX = packOf('box', 6, 540);
 
 function watched(phone: Phone) {
   onTestFinished(watchLateCosts(phone));

@@ -2,8 +2,8 @@ import { stockWarning } from '@jorakhata/domain/counter/stock-warning';
 import { expect, test } from 'vitest';
 import { stockedOf } from '@/services/counter/open-till';
 import { addContact } from '@/services/ledger/contacts';
-import { cash, due, offlinePhone, stateOf, taka, units } from '../support/phones';
-import { buy, costPrice, profit, sell, shelve, stockOf } from './counter';
+import { cash, due, offlinePhone, stateOf, units } from '../support/phones';
+import { buy, costPrice, packOf, profit, sell, shelve, stockOf } from './counter';
 
 test('0.3, 0.3 and 0.4 of 1 kg leave exactly none, and never warn of too little', async () => {
   const phone = await offlinePhone();
@@ -41,7 +41,7 @@ test('0.5 kg at ৳75, of 50 kg bought for ৳3,425, earns ৳3.25', async () =>
 test('a carton of 24 bought for ৳1,000 and sold for ৳1,050 loses no paisa to rounding', async () => {
   const phone = await offlinePhone();
   const contactId = await addContact(phone, { name: 'Haji Traders', type: 'supplier' });
-  const pack = { name: 'carton', factor: units(24), pricePaisa: taka(1050), barcodes: [] };
+  const pack = packOf('carton', 24, 1050);
   const juice = await shelve(phone, 'Juice', { price: 50, packs: [pack] });
   await buy(phone, juice, { pack, price: 1000 }, { contactId, mode: 'credit' });
   await sell(phone, juice, { pack });

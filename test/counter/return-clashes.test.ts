@@ -1,10 +1,17 @@
 import { returnClashes } from '@jorakhata/server/sync/return-clashes';
 import { expect, test } from 'vitest';
 import { voidDocument } from '@/services/documents';
-import { addContact } from '@/services/ledger/contacts';
 import { reviewItems } from '@/services/review';
 import { openMarket } from '../support/market';
-import { cash, offlinePhone, type Phone, stateOf, syncAll, taka } from '../support/phones';
+import {
+  addCustomer,
+  cash,
+  offlinePhone,
+  type Phone,
+  stateOf,
+  syncAll,
+  taka,
+} from '../support/phones';
 import { giveBack, openForm, profit, sell, shelve, stockOf } from './counter';
 
 const market = openMarket();
@@ -15,7 +22,7 @@ type Form = Awaited<ReturnType<typeof openForm>>;
 async function twoPhones() {
   const first = await market.shop();
   const tea = await shelve(first, 'Tea', { price: 100, cost: 70, stock: 10 });
-  const karim = await addContact(first, { name: 'Karim', type: 'customer' });
+  const karim = await addCustomer(first);
   const form = await openForm(first, { kind: 'sale' });
   form.add(tea, { qty: 3 });
   form.add(await shelve(first, 'Salt', { price: 40, cost: 40 }));

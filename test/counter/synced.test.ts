@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { findBill } from '@/services/counter/corrections';
 import { voidDocument } from '@/services/documents';
-import { acceptProposal } from '@/services/trade/answers';
 import { openMarket } from '../support/market';
-import { cash, due, link, refusalCodes, stateOf, syncAll } from '../support/phones';
+import { cash, due, refusalCodes } from '../support/phones';
+import { agree } from '../support/proposals';
 import { buy, giveBack, openForm, sell, shelve, shelveMany, stockOf } from './counter';
 
 const market = openMarket();
@@ -33,13 +33,8 @@ test('a 600-line invoice saves, syncs and opens on another phone', async () => {
 });
 
 test('a linked purchase is revised while it waits, and only corrected once accepted', async () => {
-  const [shop, supplier] = [await market.shop(), await market.shop('Haji Traders')];
-  const { supplierId, shopId } = await link(shop, supplier);
-  const accept = async (id: string) => {
-    await syncAll(shop, supplier);
-    await acceptProposal(supplier, stateOf(supplier).openProposals.get(id)!);
-    await syncAll(supplier, shop);
-  };
+  const { shop, supplier, supplierId, shopId } = await market.linkedShops();
+  const accept = (id: string) => agree(shop, supplier, id);
   const oil = await shelve(shop, 'Oil', { price: 185 });
   const { id } = await buy(
     shop,

@@ -7,9 +7,9 @@ import { saveDocument, voidDocument } from '@/services/documents';
 import { addContact } from '@/services/ledger/contacts';
 import { changeProduct } from '@/services/stock/products';
 import { cash, offlinePhone, restart, taka, units } from '../support/phones';
-import { giveBack, openForm, sell, shelve, stockOf } from './counter';
+import { giveBack, openForm, packOf, sell, shelve, stockOf } from './counter';
 
-const SACK = { name: 'sack', factor: units(50), pricePaisa: taka(3600), barcodes: [] };
+const SACK = packOf('sack', 50, 3600);
 
 async function shopWithRice() {
   const phone = await offlinePhone();

@@ -2,19 +2,18 @@ import { expect, test } from 'vitest';
 import { ledgerOf } from '@/database/history';
 import { DamagedStore } from '@/database/storage/damage';
 import { Unreachable } from '@/services/api';
-import { addContact } from '@/services/ledger/contacts';
 import { writeLocal } from '@/services/local-values';
 import { reviewItems } from '@/services/review';
 import { perfectNetwork } from '../../dev/stand-ins/node-phone';
 import { openMarket } from '../support/market';
-import { due, enter, noNetwork, restart, stateOf } from '../support/phones';
+import { addCustomer, due, enter, noNetwork, restart, stateOf } from '../support/phones';
 
 const market = openMarket();
 
 /** 150 synced entries of ৳10, and 60 unsent ones of ৳1: some folded into pages, some in the journal. */
 async function busyPhone() {
   const phone = await market.shop();
-  const karim = await addContact(phone, { name: 'Karim', type: 'customer' });
+  const karim = await addCustomer(phone);
   for (let count = 0; count < 150; count++)
     await enter(phone, karim, 'gave', 10, { note: 'synced' });
   await writeLocal(phone, 'cart', 'half full');

@@ -2,14 +2,13 @@ import { expect, test } from 'vitest';
 import { voidDocument } from '@/services/documents';
 import { createGroup } from '@/services/groups/groups';
 import { joinedGroups } from '@/services/groups/reading';
-import { addContact } from '@/services/ledger/contacts';
 import { restoreItem, reviewItems } from '@/services/review';
 import { revokeLinks, shareLink } from '@/services/sharing/links';
 import { perfectNetwork } from '../../dev/stand-ins/node-phone';
 import { spend } from '../groups/mess';
 import { backUp, restoreBackup } from '../support/database';
 import { openMarket } from '../support/market';
-import { due, enter, noNetwork, stateOf, syncAll } from '../support/phones';
+import { addCustomer, due, enter, noNetwork, stateOf, syncAll } from '../support/phones';
 import { agree } from '../support/proposals';
 
 const market = openMarket();
@@ -24,7 +23,7 @@ async function lose(meanwhile) {
 
 async function shopWithKarim() {
   const shop = await market.shop();
-  const karim = await addContact(shop, { name: 'Karim', type: 'customer' });
+  const karim = await addCustomer(shop);
   const entries = [await enter(shop, karim, 'gave', 500), await enter(shop, karim, 'gave', 70)];
   await shop.sync.once();
   return { shop, karim, entries };
@@ -33,7 +32,7 @@ async function shopWithKarim() {
 test('a phone gives back what the server lost, and its unsent writes follow', async () => {
   const { shop, karim, entries } = await shopWithKarim();
   const salma = await lose(async () => {
-    const id = await addContact(shop, { name: 'Salma', type: 'customer' });
+    const id = await addCustomer(shop, 'Salma');
     await enter(shop, id, 'gave', 300);
     await enter(shop, karim, 'gave', 550, { id: entries[0] });
     await voidDocument(shop, entries[1]);

@@ -1,12 +1,19 @@
 import { Client } from 'pg';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { connect, Unreachable } from '@/services/api';
-import { addContact } from '@/services/ledger/contacts';
 import { acceptSeveral } from '@/services/trade/answers';
 import { newPhoneAt, newShopAt } from '../../dev/acting/new-shop';
 import { throwAwayDatabase } from '../../dev/server/postgres';
 import { startApi } from '../../dev/stage';
-import { due, enter, freshNumber, link, refusalCodes, stateOf } from '../support/phones';
+import {
+  addCustomer,
+  due,
+  enter,
+  freshNumber,
+  link,
+  refusalCodes,
+  stateOf,
+} from '../support/phones';
 
 let database, admin, first, second;
 beforeAll(async () => {
@@ -110,7 +117,7 @@ test('afterwards, a write through one still wakes a phone that waits at the othe
   onTestFinished(waiting.sync.start());
   await isWaiting;
 
-  const karim = await addContact(shop, { name: 'Karim', type: 'customer' });
+  const karim = await addCustomer(shop);
   await shop.sync.once();
   // Unwoken, the pull would hold its peace for 25 seconds.
   await expect.poll(() => stateOf(waiting).contact.has(karim), { timeout: 15_000 }).toBe(true);

@@ -1,18 +1,18 @@
 import { shiftDay } from '@jorakhata/domain/calendar/day';
 import { notifyTimeOn } from '@jorakhata/domain/reminders/reminder';
 import { expect, onTestFinished, test } from 'vitest';
-import { addContact, changeContact } from '@/services/ledger/contacts';
+import { changeContact } from '@/services/ledger/contacts';
 import { choose } from '@/services/preferences';
 import { watchCollections } from '@/services/reminders/watch-collections';
 import { openMarket } from '../support/market';
 import {
+  addCustomer,
   enter,
   offlinePhone,
   type Phone,
   restart,
   stateOf,
   syncAll,
-  taka,
 } from '../support/phones';
 
 const market = openMarket();
@@ -26,11 +26,7 @@ function watched(phone: Phone) {
 }
 
 async function debtor(phone: Phone, inDays = 1) {
-  const id = await addContact(
-    phone,
-    { name: 'Karim', type: 'customer' },
-    { direction: 'gave', amountPaisa: taka(500) },
-  );
+  const id = await addCustomer(phone, 'Karim', 500);
   const day = shiftDay(phone.clock.today(), inDays);
   await changeContact(phone, id, { collectionDate: day });
   return { id, day };

@@ -1,11 +1,11 @@
 import { Client } from 'pg';
 import { expect, test, vi } from 'vitest';
-import { addContact } from '@/services/ledger/contacts';
 import { addProduct, changeProduct } from '@/services/stock/products';
 import { acceptProposal } from '@/services/trade/answers';
 import { lineOf, ringUp } from '../../dev/acting/counter';
+import { packOf } from '../counter/counter';
 import { openMarket } from '../support/market';
-import { due, enter, link, type Phone, stateOf, syncAll } from '../support/phones';
+import { addCustomer, due, enter, link, type Phone, stateOf, syncAll } from '../support/phones';
 
 const market = openMarket();
 const sent = vi.spyOn(Client.prototype, 'query');
@@ -26,7 +26,7 @@ async function queriesToSync(phone: Phone) {
 
 test.each([1, 500])('%i entries take a fixed number of queries to push and pull', async (count) => {
   const shop = await market.shop();
-  const karim = await addContact(shop, { name: 'Karim', type: 'customer' });
+  const karim = await addCustomer(shop);
   await shop.sync.once();
   for (let index = 0; index < count; index++) await enter(shop, karim, 'gave', 1);
 
@@ -57,12 +57,7 @@ test.each([3, 300])('so do %i lines to send and accept', async (count) => {
 
 test('a list that shrinks takes one query more, and leaves no line behind', async () => {
   const shop = await market.shop();
-  const packs = [6, 12].map((size) => ({
-    name: `${size}s`,
-    factor: size * 1000,
-    pricePaisa: 1,
-    barcodes: [],
-  }));
+  const packs = [6, 12].map((size) => packOf(`${size}s`, size));
   const { id } = await addProduct(shop, { name: 'Soap', salePricePaisa: 100, packs });
   await shop.sync.once();
   await changeProduct(shop, id, { name: 'Bath soap' });

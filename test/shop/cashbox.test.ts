@@ -2,10 +2,18 @@ import { shiftDay } from '@jorakhata/domain/calendar/day';
 import { OPENING_CASH_ID } from '@jorakhata/domain/shop/cashbox';
 import { expect, test } from 'vitest';
 import { saveDocument, voidDocument } from '@/services/documents';
-import { addContact } from '@/services/ledger/contacts';
 import { cashDaysOf, cashLinesOn } from '@/services/shop/cashbox';
 import { openMarket } from '../support/market';
-import { cash, enter, offlinePhone, type Phone, restart, syncAll, taka } from '../support/phones';
+import {
+  addCustomer,
+  cash,
+  enter,
+  offlinePhone,
+  type Phone,
+  restart,
+  syncAll,
+  taka,
+} from '../support/phones';
 import { spend, take } from './day-book';
 
 const market = openMarket();
@@ -35,7 +43,7 @@ test('a day older than those in memory has its own balances after a restart', as
 
 test('a day lists all that moved money, newest first, and nothing else', async () => {
   const phone = await offlinePhone();
-  const karim = await addContact(phone, { name: 'Karim', type: 'customer' });
+  const karim = await addCustomer(phone);
   await take(phone, 999, { daysAgo: 1 });
   await take(phone, 200);
   await enter(phone, karim, 'gave', 500);

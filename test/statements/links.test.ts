@@ -1,10 +1,9 @@
 import { linkAddress, newToken } from '@jorakhata/domain/statements/statement-link';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { addContact } from '@/services/ledger/contacts';
 import { revokeLinks, sharedLinks, shareLink } from '@/services/sharing/links';
 import { openMarket } from '../support/market';
-import { refusalCodes, restart, syncAll } from '../support/phones';
+import { addCustomer, refusalCodes, restart, syncAll } from '../support/phones';
 import { publish, sell, visit } from './sharing';
 
 const market = openMarket();
@@ -13,7 +12,7 @@ const pageOf = (token: string) => visit(linkAddress(market.server.url, token));
 
 async function shopWithKarim() {
   const shop = await market.shop();
-  const contactId = await addContact(shop, { name: 'Karim', type: 'customer' });
+  const contactId = await addCustomer(shop);
   await shop.sync.once();
   return { shop, contactId };
 }

@@ -3,22 +3,21 @@ import { amountLine } from '@jorakhata/domain/counter/line';
 import { expect, test } from 'vitest';
 import { saveProfile } from '@/services/account/profile';
 import { saveDocument, voidDocument } from '@/services/documents';
-import { addContact } from '@/services/ledger/contacts';
 import { giveBack } from '../counter/counter';
 import { openMarket } from '../support/market';
-import { enter, taka } from '../support/phones';
+import { addCustomer, enter, taka } from '../support/phones';
 import { publish, sell, visit } from './sharing';
 
 const market = openMarket();
 
 async function shopWith(name = 'Karim', businessName?: string) {
   const shop = await market.shop(businessName);
-  return { shop, contactId: await addContact(shop, { name, type: 'customer' }) };
+  return { shop, contactId: await addCustomer(shop, name) };
 }
 
 test('a statement shows that contact’s live entries and nothing else', async () => {
   const { shop, contactId } = await shopWith();
-  const other = await addContact(shop, { name: 'Salma', type: 'customer' });
+  const other = await addCustomer(shop, 'Salma');
   await enter(shop, other, 'gave', 777, { note: 'Sari' });
   await enter(shop, contactId, 'got', 200, { date: '2027-01-03' });
   await enter(shop, contactId, 'gave', 500, { date: '2027-01-02', note: 'Rice' });
@@ -85,7 +84,7 @@ test('a receipt closes when its sale is voided or moved to someone else', async 
   await voidDocument(shop, voided.id);
   await saveDocument(shop, {
     ...moved,
-    contactId: await addContact(shop, { name: 'Salma', type: 'customer' }),
+    contactId: await addCustomer(shop, 'Salma'),
   });
   await shop.sync.once();
   for (const address of addresses) expect((await visit(address)).status).toBe(404);

@@ -7,13 +7,13 @@ import { writeOff } from '@/services/stock/counts';
 import { changeProduct } from '@/services/stock/products';
 import { reorderGroupsOf } from '@/services/stock/reorder';
 import { closingStocksOf, paceOf, toldMovesOf } from '@/services/stock/stock-history';
-import { buy, giveBack, profit, sell, shelve, stockOf } from '../counter/counter';
+import { buy, giveBack, packOf, profit, sell, shelve, stockOf } from '../counter/counter';
 import { offlinePhone, stateOf, taka, units } from '../support/phones';
 
 async function riceShop() {
   const shop = await offlinePhone();
   const today = shop.clock.today();
-  const sack = { name: 'sack', factor: units(50), pricePaisa: taka(3600), barcodes: [] };
+  const sack = packOf('sack', 50, 3600);
   const rice = await shelve(shop, 'Rice', {
     price: 75,
     unit: 'kg',

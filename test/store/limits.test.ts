@@ -1,11 +1,10 @@
 import { expect, test } from 'vitest';
 import { StorageFailure } from '@/database/storage/row-store';
-import { addContact } from '@/services/ledger/contacts';
-import { due, enter, offlinePhone, restart } from '../support/phones';
+import { addCustomer, due, enter, offlinePhone, restart } from '../support/phones';
 
 test('20,000 entries of ৳10 survive a restart, which reads next to none of them', async () => {
   const phone = await offlinePhone();
-  const karim = await addContact(phone, { name: 'Karim', type: 'customer' });
+  const karim = await addCustomer(phone);
   for (let count = 0; count < 20_000; count++) await enter(phone, karim, 'gave', 10);
 
   await phone.books.idle();
@@ -17,7 +16,7 @@ test('20,000 entries of ৳10 survive a restart, which reads next to none of the
 test('a full phone refuses the save, changes nothing, and takes it once there is room', async () => {
   const phone = await offlinePhone();
   const { storage } = phone.device;
-  const karim = await addContact(phone, { name: 'Karim', type: 'customer' });
+  const karim = await addCustomer(phone);
   await enter(phone, karim, 'gave', 500);
 
   storage.capacityBytes = storage.bytesStored;
@@ -32,7 +31,7 @@ test('a full phone refuses the save, changes nothing, and takes it once there is
 
 test('a phone too full to fold its journal still keeps every save that it confirmed', async () => {
   const phone = await offlinePhone();
-  const karim = await addContact(phone, { name: 'Karim', type: 'customer' });
+  const karim = await addCustomer(phone);
   phone.device.storage.capacityBytes = 300_000;
 
   let confirmed = 0;

@@ -7,6 +7,7 @@ import { allTimeTotals, balanceOf, profileOf } from '@/database/selectors';
 import { Unreachable } from '@/services/api';
 import { saveDocument } from '@/services/documents';
 import { addContact } from '@/services/ledger/contacts';
+import { invite } from '@/services/trade/invitations';
 import { linkContacts } from '../../dev/acting/linking';
 import { freshNumber } from '../../dev/acting/new-shop';
 import { stamp } from '../../dev/acting/stamp';
@@ -66,6 +67,11 @@ export async function syncAll(...phones: Phone[]) {
   for (const phone of [...phones, ...phones.slice(0, -1)]) await phone.sync.once();
 }
 
+export function addCustomer(phone: Phone, name = 'Karim', owes?: number) {
+  const opening = owes && { direction: 'gave', amountPaisa: taka(owes) };
+  return addContact(phone, { name, type: 'customer' }, opening);
+}
+
 export async function enter(
   phone: Phone,
   contactId: string,
@@ -76,6 +82,13 @@ export async function enter(
   const entry = { ...stamp(phone), contactId, direction, amountPaisa: taka(amount), ...more };
   await saveDocument(phone, { kind: 'entry', source: 'manual', mode: 'none', ...entry });
   return entry.id;
+}
+
+/** Gives the id of the contact that is made for the number. */
+export async function inviteNumber(user: Phone, phone: string) {
+  const contactId = await addContact(user, { name: 'Haji', phone, type: 'supplier' });
+  await invite(user, contactId);
+  return contactId;
 }
 
 /** Links two users through new contacts, unless given theirs. Each id is in the other's books. */

@@ -1,9 +1,8 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { Account } from '@/services/account/account';
-import { addContact } from '@/services/ledger/contacts';
 import { nodeDevice } from '../../dev/stand-ins/node-device';
 import { openMarket } from '../support/market';
-import { due, enter, freshNumber, stateOf } from '../support/phones';
+import { addCustomer, due, enter, freshNumber, stateOf } from '../support/phones';
 
 const market = openMarket();
 
@@ -17,7 +16,7 @@ async function signIn(account: Account, phone: string) {
 
 test('a 401 leads to sign-in, and unsent writes wait for their own user', async () => {
   const elsewhere = await market.shop();
-  const karim = await addContact(elsewhere, { name: 'Karim', type: 'customer' });
+  const karim = await addCustomer(elsewhere);
   await elsewhere.sync.once();
 
   const device = nodeDevice(market.server.url);

@@ -3,11 +3,10 @@ import { describe, expect, test } from 'vitest';
 import { ledgerOf } from '@/database/history';
 import { queueWrite, unsentCount } from '@/database/outbox';
 import { voidDocument } from '@/services/documents';
-import { addContact } from '@/services/ledger/contacts';
 import { perfectNetwork } from '../../dev/stand-ins/node-phone';
 import { openMarket } from '../support/market';
 import {
-  cash,
+  addCustomer,
   due,
   enter,
   loseReply,
@@ -18,13 +17,12 @@ import {
   syncAll,
   taka,
 } from '../support/phones';
-import { agree } from '../support/proposals';
 
 const market = openMarket();
 
 async function twoPhones() {
   const a = await market.shop();
-  const karim = await addContact(a, { name: 'Karim', type: 'customer' });
+  const karim = await addCustomer(a);
   await a.sync.once();
   return { a, b: await market.phoneOf(a), karim };
 }
@@ -157,15 +155,4 @@ describe('clocks and conflicts', () => {
     await syncAll(a, b);
     expect(await ledgerOf(b.books, karim)).toMatchObject([{ date: '2027-01-08' }]);
   });
-});
-
-test('a payment to a linked contact moves cash at once, and both ledgers on acceptance', async () => {
-  const { shop, supplier, supplierId, shopId } = await market.linkedShops();
-  const books = () => [due(shop, supplierId), cash(shop), due(supplier, shopId), cash(supplier)];
-  const id = await enter(shop, supplierId, 'gave', 5000, { mode: 'cash' });
-  await syncAll(shop, supplier);
-  expect(books()).toEqual([0, -5000, 0, 0]);
-
-  await agree(shop, supplier, id);
-  expect(books()).toEqual([5000, -5000, -5000, 5000]);
 });

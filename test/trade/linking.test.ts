@@ -11,17 +11,18 @@ import {
   withdrawInvitation,
 } from '@/services/trade/invitations';
 import { openMarket } from '../support/market';
-import { freshNumber, type Phone, refusalCodes, stateOf, syncAll } from '../support/phones';
+import {
+  freshNumber,
+  inviteNumber,
+  type Phone,
+  refusalCodes,
+  stateOf,
+  syncAll,
+} from '../support/phones';
 
 const market = openMarket();
 const received = (phone: Phone) => openInvitations(stateOf(phone), 'invitee');
 const sent = (phone: Phone) => openInvitations(stateOf(phone), 'inviter');
-
-async function inviteNumber(user: Phone, phone: string) {
-  const contactId = await addContact(user, { name: 'Partner', phone, type: 'supplier' });
-  await invite(user, contactId);
-  return contactId;
-}
 
 async function inviteAgain(user: Phone, contactId: string) {
   await withdrawInvitation(user, sent(user)[0].id);
