@@ -18,6 +18,8 @@ interface CardListProps<Item> {
   renderItem: (item: Item) => ReactNode;
   /** What scrolls away above the list, such as chips and notices. */
   header?: ReactNode;
+  /** What follows the last row. */
+  footer?: ReactNode;
   empty?: ReactNode;
   onEndReached?: () => void;
 }
@@ -42,6 +44,7 @@ export function CardList<Item>({
   keyOf,
   renderItem,
   header,
+  footer,
   empty,
   onEndReached,
 }: CardListProps<Item>): ReactNode {
@@ -71,6 +74,7 @@ export function CardList<Item>({
       overrideProps={FIRST_DRAW}
       ListHeaderComponent={<View className={header ? 'gap-2 pt-3' : 'pt-1'}>{header}</View>}
       ListEmptyComponent={<View>{rows.data ? empty : <Spinner />}</View>}
+      ListFooterComponent={footer ? <View className="gap-3 pt-3">{footer}</View> : null}
       onEndReached={onEndReached}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

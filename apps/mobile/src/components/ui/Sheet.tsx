@@ -47,18 +47,18 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
           style={{ paddingBottom: bottom }}
         >
           <View className="flex-row items-center py-2 pl-4 pr-2">
-            <Text role="heading" size="lead" bold className="flex-1">
+            <Text role="heading" size="lead" bold className="flex-1 py-1.5">
               {title}
             </Text>
             <IconButton icon="close" label={t('kit.close')} onPress={onClose} />
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-3 px-4 pb-4"
+            contentContainerClassName={`gap-3 px-4 ${footer ? 'pb-1' : 'pb-4'}`}
           >
             <FaultBoundary crashes={crashes}>{children}</FaultBoundary>
           </ScrollView>
-          {footer && <View className="gap-2 px-4 pb-4">{footer}</View>}
+          {footer && <View className="gap-2 px-4 pb-4 pt-3">{footer}</View>}
         </View>
       </Animated.View>
     </Overlay>
