@@ -22,4 +22,5 @@ setTimeout(() => {
 }, 5000);
 
 const drawer = document.getElementById('drawer');
-if (drawer) createRoot(drawer).render(<Drawer />);
+// It waits, so that it takes no time from the app's start.
+if (drawer) setTimeout(() => requestIdleCallback(() => createRoot(drawer).render(<Drawer />)), 500);

@@ -28,6 +28,7 @@
       #drawer {
         box-sizing: border-box;
         width: 100%;
+        min-height: 24px;
         max-height: 45%;
         overflow: auto;
         padding: 0 12px;

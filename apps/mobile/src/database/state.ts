@@ -1,4 +1,3 @@
-import { RECORD_TYPES, type RecordType } from '@jorakhata/domain/sync/records';
 import type { Draft } from './draft';
 import type { Reader } from './reader';
 import { TableMap } from './table-map';
@@ -6,12 +5,17 @@ import { POSITION, type SyncPosition, type Tables } from './tables';
 
 /** History stays in storage and is paged in. */
 const PAGED = ['document', 'proposal', 'groupExpense', 'statementLink'] as const;
-type Paged = (typeof PAGED)[number];
-type Resident = Exclude<RecordType, Paged> | (typeof SUMMARIES)[number];
 
-const SUMMARIES = [
+/** Named here, because taking the names from the records' schemas would build them all at start. */
+export const LEDGER_TABLES = [
+  'profile',
+  'contact',
+  'conflict',
+  'link',
+  'group',
+  'groupMember',
+  'groupMembership',
   'balances',
-  'stock',
   'totals',
   'openProposals',
   'groupTallies',
@@ -20,16 +24,12 @@ const SUMMARIES = [
   'requests',
   'refused',
 ] as const;
-const RESIDENT: readonly Resident[] = [
-  ...RECORD_TYPES.filter(
-    (type): type is Exclude<RecordType, Paged> => !PAGED.some((paged) => paged === type),
-  ),
-  ...SUMMARIES,
-];
 
 /** Home needs none of these, so they load just after it can be shown. */
-export const SHELF_TABLES: readonly Resident[] = ['product', 'stock', 'mapping'];
-export const LEDGER_TABLES = RESIDENT.filter((table) => !SHELF_TABLES.includes(table));
+export const SHELF_TABLES = ['product', 'stock', 'mapping'] as const;
+
+const RESIDENT = [...LEDGER_TABLES, ...SHELF_TABLES];
+type Resident = (typeof RESIDENT)[number];
 
 /** The latest days that had any trade, and the all-time row, which sorts after them. */
 const RECENT_TOTALS = 40;

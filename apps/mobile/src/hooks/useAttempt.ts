@@ -1,12 +1,11 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { i18n } from '@/language/i18n';
 import { useDevice } from '@/providers/contexts';
 import { explain, reportUnexpected } from '@/services/explain';
 import { toast } from './toast';
 
 /** Runs what a tap asked for. A second tap meanwhile does nothing, and a failure is shown. */
 export function useAttempt(): [attempt: (work: () => unknown) => void, isBusy: boolean] {
-  const { t } = useTranslation();
   const { crashes } = useDevice();
   const [isBusy, setBusy] = useState(false);
   const isRunning = useRef(false);
@@ -20,7 +19,7 @@ export function useAttempt(): [attempt: (work: () => unknown) => void, isBusy: b
       await result;
     } catch (error) {
       reportUnexpected(crashes, error);
-      toast.problem(explain(t, error));
+      toast.problem(explain(i18n.t, error));
     } finally {
       isRunning.current = false;
       setBusy(false);

@@ -2,7 +2,6 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TabBar, type TabLook } from '@/components/layout/TabBar';
 import { useGroupInvitations } from '@/hooks/groups/useGroupInvitations';
@@ -13,6 +12,7 @@ import { ShopScreen } from '@/screens/shop/ShopScreen';
 import { ProductsScreen } from '@/screens/stock/ProductsScreen';
 import { InboxScreen } from '@/screens/trade/InboxScreen';
 import { route } from './route';
+import { Scene } from './Scene';
 
 export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
@@ -55,9 +55,7 @@ function TabScene({ children }: { children: ReactNode }): ReactNode {
   const aboveBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
   return (
     <SafeAreaInsetsContext value={aboveBar}>
-      <View className={`flex-1 ${useIsFocused() ? '' : 'web:[content-visibility:hidden]'}`}>
-        {children}
-      </View>
+      <Scene isCovered={!useIsFocused()}>{children}</Scene>
     </SafeAreaInsetsContext>
   );
 }

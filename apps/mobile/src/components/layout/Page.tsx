@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,20 +15,18 @@ export interface PageProps {
 /** The frame of every screen, clear of the phone's bars. */
 export function Page({ masthead, children, footer, floating }: PageProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  // The masthead answers the tap and starts to slide in, while the rest is still being made.
-  const isFilled = useDeferredValue(true, false);
   return (
     <View className="flex-1 bg-page">
       {masthead}
       <View className="flex-1" style={{ marginBottom: footer ? 0 : bottom }}>
-        {isFilled && children}
-        {isFilled && floating && (
+        {children}
+        {floating && (
           <View className="absolute bottom-3 right-4 flex-row items-center gap-2.5">
             {floating}
           </View>
         )}
       </View>
-      {isFilled && footer && (
+      {footer && (
         <View
           className="gap-2.5 border-t border-line bg-card px-4 pt-3"
           style={{ paddingBottom: bottom + 12 }}

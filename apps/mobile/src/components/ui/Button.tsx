@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
-import { tv } from 'tailwind-variants';
+import { tv } from 'tailwind-variants/lite';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useColours } from '@/providers/Themed';
 import type { Ink } from '@/theme/colours';
@@ -19,7 +19,7 @@ const INKS = {
 } satisfies Record<string, Ink>;
 
 const button = tv({
-  base: 'flex-row items-center justify-center gap-2 overflow-hidden px-3 active:opacity-70',
+  base: 'flex-row items-center justify-center gap-2 overflow-hidden active:opacity-70',
   variants: {
     look: {
       primary: 'bg-sky',
@@ -31,8 +31,8 @@ const button = tv({
       away: 'bg-away-tint',
     },
     shape: {
-      block: 'min-h-[50px] rounded-2xl py-2',
-      compact: 'min-h-11 rounded-xl py-1',
+      block: 'min-h-[50px] rounded-2xl px-3 py-2',
+      compact: 'min-h-11 rounded-xl px-3 py-1',
       floating: 'min-h-[50px] rounded-full px-5 shadow-lg',
     },
     disabled: { true: 'opacity-50' },

@@ -1,15 +1,20 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { tv } from 'tailwind-variants';
+import { tv } from 'tailwind-variants/lite';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
 
 export const fieldFrame = tv({
-  base: 'min-h-12 flex-row items-center gap-2 rounded-xl border border-outline bg-card px-3',
+  base: 'min-h-12 flex-row items-center gap-2 rounded-xl bg-card',
   variants: {
-    isFocused: { true: 'border-2 border-primary px-[11px]' },
+    isFocused: { false: 'border px-3', true: 'border-2 px-[11px]' },
     isWrong: { true: 'border-away' },
   },
+  compoundVariants: [
+    { isWrong: false, isFocused: false, class: 'border-outline' },
+    { isWrong: false, isFocused: true, class: 'border-primary' },
+  ],
+  defaultVariants: { isFocused: false, isWrong: false },
 });
 
 const KEYPADS = {

@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { tv } from 'tailwind-variants';
+import { tv } from 'tailwind-variants/lite';
 import { useAttempt } from '@/hooks/useAttempt';
 import { Icon, type IconName } from './Icon';
 
+const SQUARE = 'h-11 w-11 rounded-xl';
+
 const iconButton = tv({
-  base: 'h-11 w-11 items-center justify-center rounded-xl active:opacity-60',
+  base: 'items-center justify-center active:opacity-60',
   variants: {
     look: {
-      plain: '',
-      tinted: 'bg-primary-tint',
-      header: 'bg-glint',
+      plain: SQUARE,
+      tinted: [SQUARE, 'bg-primary-tint'],
+      header: [SQUARE, 'bg-glint'],
       floating: 'h-[50px] w-[50px] rounded-full border border-line bg-card shadow-lg',
     },
     disabled: { true: 'opacity-40' },

@@ -28,7 +28,7 @@ export function Placeholder({ icon, title, body, action }: PlaceholderProps): Re
           {body}
         </Text>
       )}
-      {action && <Button look="tinted" shape="compact" className="mt-2 px-5" {...action} />}
+      {action && <Button look="tinted" shape="compact" className="mt-2 min-w-40" {...action} />}
     </View>
   );
 }

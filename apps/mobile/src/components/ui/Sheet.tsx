@@ -1,16 +1,15 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useEntrance } from '@/hooks/useEntrance';
 import { useDevice } from '@/providers/contexts';
+import { Deferred } from '../layout/Deferred';
 import { FaultBoundary } from '../layout/FaultBoundary';
 import { Overlay } from '../layout/Overlay';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-
-const FADE = { duration: 150 };
 
 interface SheetProps {
   title: string;
@@ -25,8 +24,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
   const { t } = useTranslation();
   const { crashes } = useDevice();
   const { top, bottom } = useSafeAreaInsets();
-  const opacity = useSharedValue(useReducedMotion() ? 1 : 0);
-  useEffect(() => opacity.set(withTiming(1, FADE)), [opacity]);
+  const opacity = useEntrance();
   useBackButton(onClose);
 
   return (
@@ -36,30 +34,32 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          className="absolute inset-0 bg-scrim"
+          className="absolute inset-0 bg-scrim web:motion-safe:animate-fade-in"
         />
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          className="mt-auto w-full max-w-[430px] shrink self-center rounded-t-3xl bg-page"
-          style={{ paddingBottom: bottom }}
-        >
-          <View className="flex-row items-center py-2 pl-4 pr-2">
-            <Text role="heading" size="lead" bold className="flex-1 py-1.5">
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('kit.close')} onPress={onClose} />
-          </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName={`gap-3 px-4 ${footer ? 'pb-1' : 'pb-4'}`}
+        <Deferred meanwhile={<View aria-busy />}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            className="mt-auto w-full max-w-[430px] shrink self-center rounded-t-3xl bg-page"
+            style={{ paddingBottom: bottom }}
           >
-            <FaultBoundary crashes={crashes}>{children}</FaultBoundary>
-          </ScrollView>
-          {footer && <View className="gap-2 px-4 pb-4 pt-3">{footer}</View>}
-        </View>
+            <View className="flex-row items-center py-2 pl-4 pr-2">
+              <Text role="heading" size="lead" bold className="flex-1 py-1.5">
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('kit.close')} onPress={onClose} />
+            </View>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName={`gap-3 px-4 ${footer ? 'pb-1' : 'pb-4'}`}
+            >
+              <FaultBoundary crashes={crashes}>{children}</FaultBoundary>
+            </ScrollView>
+            {footer && <View className="gap-2 px-4 pb-4 pt-3">{footer}</View>}
+          </View>
+        </Deferred>
       </Animated.View>
     </Overlay>
   );

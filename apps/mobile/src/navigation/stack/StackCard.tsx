@@ -1,17 +1,10 @@
-import { type ReactNode, useEffect, useLayoutEffect } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { type ReactNode, useLayoutEffect } from 'react';
+import { Animated, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FaultBoundary } from '@/components/layout/FaultBoundary';
+import { finishEntrance, useEntrance } from '@/hooks/useEntrance';
 import { useDevice } from '@/providers/contexts';
+import { Scene } from '../Scene';
 import { EdgeSwipe } from './EdgeSwipe';
-
-const SLIDE = { duration: 180, easing: Easing.out(Easing.cubic) };
 
 interface StackCardProps {
   isTop: boolean;
@@ -23,10 +16,8 @@ interface StackCardProps {
 export function StackCard({ isTop, onBack, children }: StackCardProps): ReactNode {
   const { crashes } = useDevice();
   const { width } = useWindowDimensions();
-  const isStill = useReducedMotion();
-  const offset = useSharedValue(onBack && !isStill ? width : 0);
-  const slid = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  useEffect(() => offset.set(withTiming(0, SLIDE)), [offset]);
+  const entrance = useEntrance(!onBack);
+  const translateX = entrance.interpolate({ inputRange: [0, 1], outputRange: [width, 0] });
 
   // A covered field would keep the keyboard, and take what is typed.
   useLayoutEffect(() => {
@@ -35,27 +26,26 @@ export function StackCard({ isTop, onBack, children }: StackCardProps): ReactNod
 
   function release(isFarEnough: boolean): void {
     // A form may still refuse to be left, and then the card has to be back in place.
-    offset.set(withTiming(0, SLIDE));
+    void finishEntrance(entrance);
     if (isFarEnough) onBack?.();
   }
 
+  // The outer view stays in place, so no tap reaches the screen below while this one slides.
   return (
     <EdgeSwipe
       isEnabled={isTop && onBack !== undefined}
-      onDrag={(distance) => offset.set(distance)}
+      onDrag={(distance) => entrance.setValue(1 - distance / width)}
       onRelease={release}
     >
-      <Animated.View
-        aria-hidden={!isTop}
-        pointerEvents={isTop ? 'auto' : 'none'}
-        style={[StyleSheet.absoluteFill, slid]}
-      >
-        <View className={`flex-1 bg-page ${isTop ? '' : 'web:[content-visibility:hidden]'}`}>
-          <FaultBoundary crashes={crashes} onBack={onBack}>
-            {children}
-          </FaultBoundary>
-        </View>
-      </Animated.View>
+      <View collapsable={false} aria-hidden={!isTop} style={StyleSheet.absoluteFill}>
+        <Animated.View style={[StyleSheet.absoluteFill, { transform: [{ translateX }] }]}>
+          <Scene isCovered={!isTop} className={onBack && 'web:motion-safe:animate-slide-in'}>
+            <FaultBoundary crashes={crashes} onBack={onBack}>
+              {children}
+            </FaultBoundary>
+          </Scene>
+        </Animated.View>
+      </View>
     </EdgeSwipe>
   );
 }
