@@ -68,8 +68,7 @@ export class Draft {
       if (values.size === 0) continue;
       rows.set(table, {
         keys: () => values.keys(),
-        has: (key) => values.has(key),
-        get: (key) => JSON.stringify(values.get(key)) ?? '',
+        get: (key) => JSON.stringify(values.get(key)) ?? (values.has(key) ? '' : undefined),
       });
     }
     return rows;

@@ -3,7 +3,7 @@ import type { Changes } from './lines';
 import { MAX_VALUE_CHARS } from './pages';
 
 /** JSON by key. Empty text stands for a removal. */
-export type TableRows = Pick<ReadonlyMap<string, string>, 'keys' | 'has' | 'get'>;
+export type TableRows = Pick<ReadonlyMap<string, string>, 'keys' | 'get'>;
 
 /** By table. */
 export type Rows = ReadonlyMap<string, TableRows>;
@@ -47,8 +47,9 @@ export function latestIn(
   layers: readonly Rows[],
   table: string,
 ): (key: string) => string | undefined {
-  const ofTable = layers.map((layer) => layer.get(table));
-  return (key) => ofTable.findLast((rows) => rows?.has(key))?.get(key);
+  const ofTable = layers.flatMap((layer) => layer.get(table) ?? []);
+  return (key) =>
+    ofTable.reduceRight<string | undefined>((json, rows) => json ?? rows.get(key), undefined);
 }
 
 export function changesIn(
@@ -58,7 +59,7 @@ export function changesIn(
 ): Changes {
   let keys: string[] = [];
   for (const rows of layers.flatMap((layer) => layer.get(table) ?? [])) {
-    keys = keys.filter((key) => !rows.has(key)).concat([...rows.keys()]);
+    keys = keys.filter((key) => rows.get(key) === undefined).concat([...rows.keys()]);
   }
   const latest = latestIn(layers, table);
   return { keys: keys.filter(isWanted).sort(), jsonAt: (key) => latest(key) ?? '' };
