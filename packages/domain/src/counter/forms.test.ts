@@ -15,13 +15,13 @@ test('a line is typed in either script', () => {
   expect(lineFormSchema.parse(LINE)).toMatchObject({ qty: 2500, unitPricePaisa: 18_500 });
 });
 
-test.each(['8941100500392', '12104758', '00123457', '০০১২৩৪৫৭'])(
-  'the barcode %s, scanned into a quantity field, is refused',
+test.each(['8941100500392', '12104758', '04124498', '00123457', '০০১২৩৪৫৭'])(
+  'the barcode %s is refused as any figure of a line',
   (code) => {
-    expect(problemOf(lineFormSchema.safeParse({ ...LINE, qty: code }))).toBe('quantityTooLarge');
-    expect(problemOf(lineFormSchema.safeParse({ ...LINE, freeQty: code }))).toBe(
-      'quantityTooLarge',
-    );
+    for (const field of ['qty', 'freeQty', 'unitPricePaisa', 'totalPaisa'])
+      expect(problemOf(lineFormSchema.safeParse({ ...LINE, [field]: code }))).toMatch(
+        /TooLarge|likeBarcode/,
+      );
   },
 );
 

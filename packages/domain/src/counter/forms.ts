@@ -5,18 +5,13 @@ import { orBlank, typedAmount, typedQuantity, typedText } from '../fields/typed'
 import type { Paisa } from '../money/amount';
 import { SURPLUS_USES } from './cart';
 
-/** Leading zeros can make a scanned code a small number, so its length is what refuses it. */
-const notScanned = z
-  .string()
-  .refine((text) => !/\p{Nd}{7}/u.test(text), problem('quantityTooLarge'));
-
 export const lineFormSchema = z
   .object({
     name: typedText(name),
-    qty: notScanned.pipe(typedQuantity(positiveQuantity)),
+    qty: typedQuantity(positiveQuantity),
     unitPricePaisa: typedAmount(paisa),
     totalPaisa: typedAmount(paisa),
-    freeQty: notScanned.pipe(orBlank(typedQuantity(quantity))),
+    freeQty: orBlank(typedQuantity(quantity)),
   })
   .refine(({ unitPricePaisa, totalPaisa }) => unitPricePaisa !== 0 || totalPaisa === 0, {
     path: ['unitPricePaisa'],

@@ -11,6 +11,7 @@ const FIELD_PROBLEMS = [
   'notPositive',
   'amountTooLarge',
   'quantityTooLarge',
+  'likeBarcode',
   'partyNeeded',
   'tooManyItems',
   'discountTooLarge',

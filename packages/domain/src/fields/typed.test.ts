@@ -23,6 +23,9 @@ describe('a typed amount', () => {
     ['19.99', 1999],
     ['\u200e 12.500\u00a0', 1250],
     ['9,99,99,999', 9_999_999_900],
+    ['99999999', 9_999_999_900],
+    ['10000000', 1_000_000_000],
+    ['12104758.00', 1_210_475_800],
   ])('%s is %i paisa', (text, paisa) => expect(read(amount, text)).toBe(paisa));
 
   test.each([
@@ -31,6 +34,7 @@ describe('a typed amount', () => {
     ['-5', 'negative'],
     ['12,50', 'commaAsPoint'],
     ['1.005', 'tooManyDecimals'],
+    ['12104758', 'likeBarcode'],
     ['1e3', 'notANumber'],
     ['1.2.3', 'notANumber'],
     ['99999999.01', 'amountTooLarge'],

@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { hasBadCheckDigit } from '../barcode/code';
 import { MAX_PAISA, parseAmount } from '../money/amount';
 import { MAX_QUANTITY, parseQuantity } from '../money/quantity';
+import { toLatinDigits } from '../text/digits';
 import { parsePhone } from '../text/phone';
 import { type FieldProblem, problem } from './problem';
 
@@ -15,9 +17,16 @@ const filled = z
   .min(1, problem('required'))
   .max(MAX_TYPED_LENGTH, problem('tooLong'));
 
+/** What a keyboard-style scanner types, of the codes that are short enough to pass for a figure. */
+function isBarcode(text: string): boolean {
+  const digits = toLatinDigits(text);
+  return /^0\d{6,}$/.test(digits) || (/^\d{8}$/.test(digits) && !hasBadCheckDigit(digits));
+}
+
 function typedNumber(parse: (text: string) => number | FieldProblem, max: number): Typed<number> {
   return filled.transform((text, context) => {
-    const value = parse(text);
+    const parsed = parse(text);
+    const value = Number(parsed) <= max && isBarcode(text) ? 'likeBarcode' : parsed;
     // Holding a huge value just past the limit lets the range check name the cause.
     if (typeof value === 'number') return Math.max(-max - 1, Math.min(value, max + 1));
     context.addIssue(value);

@@ -18,6 +18,7 @@ export const problems: typeof english = {
     notPositive: 'শূন্যের বেশি হতে হবে।',
     amountTooLarge: 'সর্বোচ্চ ৳৯,৯৯,৯৯,৯৯৯।',
     quantityTooLarge: 'পরিমাণ হিসেবে এটি অনেক বড়। সর্বোচ্চ ৯,৯৯,৯৯৯।',
+    likeBarcode: 'এটি বারকোড মনে হচ্ছে। অঙ্কটি ঠিক হলে শেষে .০০ লিখুন।',
     partyNeeded: 'বাকি কার সাথে, তা বেছে নিন।',
     tooManyItems: 'এক মেমোতে সর্বোচ্চ ১,০০০ লাইন হয়। আরেকটি মেমো করুন।',
     discountTooLarge: 'ছাড় মোট দামের চেয়ে কম হতে হবে।',

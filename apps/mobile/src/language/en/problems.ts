@@ -16,6 +16,7 @@ export const problems = {
     notPositive: 'It must be more than zero.',
     amountTooLarge: 'The most is ৳9,99,99,999.',
     quantityTooLarge: 'That is too large for a quantity. The most is 9,99,999.',
+    likeBarcode: 'This looks like a barcode. If it is the figure you mean, add .00 to it.',
     partyNeeded: 'Choose who the unpaid part is with.',
     tooManyItems: 'One bill takes up to 1,000 lines. Start another.',
     discountTooLarge: 'The discount must be less than the total.',
