@@ -83,6 +83,24 @@ for (const look of LOOKS) {
     ]);
   });
 
+  test(`a paid bill and its reversal show the bill's total (${look.language})`, async ({
+    open,
+  }) => {
+    const { shop, supplier, shopId, oil } = await linkedPair(newShop);
+    const sold = await recordBill(supplier, 'sale', shopId, [oil, 'carton', 1], 2040, 2040);
+    await agree(supplier, shop, sold);
+    await agree(supplier, shop, await reverse(supplier, sold));
+
+    const seller = await open(supplier, { ...look, path: `/contact/${shopId}` });
+    const { t, format } = seller;
+    const total = { amount: format.money(taka(2040)) };
+    await seller.sees(new RegExp(t('ledger.paidTotal', total)));
+    await seller.shot('paid-bill-reversed');
+    await seller.tap(new RegExp(t('ledger.undoesPaid', total)));
+    await seller.sees(t('matching.corrects'));
+    await seller.shot('paid-bill-reversal');
+  });
+
   test(`a reversal and returns are answered (${look.language})`, async ({ open }) => {
     const { shop, supplier, supplierId, shopId, oil } = await linkedPair(newShop);
     const sold = await recordBill(supplier, 'sale', shopId, [oil, 'carton', 2], 2040);

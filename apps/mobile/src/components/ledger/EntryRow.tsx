@@ -11,6 +11,7 @@ import { PendingPill } from '../lists/PendingPill';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { UndoneBill } from './UndoneBill';
 import { directionLabel, entryTitle } from './wording';
 
 interface EntryRowProps {
@@ -25,7 +26,10 @@ export function EntryRow({ line, today }: EntryRowProps): ReactNode {
   const open = useOpenDocument();
   const { changePaisa, balanceAfterPaisa, goods, recordedBy } = line;
   const title = entryTitle(t, line);
-  const direction = directionLabel(t, changePaisa);
+  const isPaid = changePaisa === 0;
+  const direction = isPaid
+    ? goods && t('ledger.paidTotal', { amount: format.money(goods.totalPaisa) })
+    : directionLabel(t, changePaisa);
   const balanceText = (balancePaisa: Paisa): string =>
     t(balancePaisa < 0 ? 'ledger.thenToGive' : 'ledger.thenToGet', {
       amount: format.money(Math.abs(balancePaisa)),
@@ -40,11 +44,12 @@ export function EntryRow({ line, today }: EntryRowProps): ReactNode {
         goods?.itemCount === 1 && format.quantity(goods.firstQty, goods.firstUnit),
         line.reference,
       )}
-      value={format.money(Math.abs(changePaisa))}
+      value={isPaid ? undefined : format.money(Math.abs(changePaisa))}
       valueInk={toneOfBalance(-changePaisa)}
       caption={balanceAfterPaisa === undefined ? undefined : balanceText(balanceAfterPaisa)}
       onPress={() => open(line)}
     >
+      {isPaid && line.kind === 'reversal' && <UndoneBill billId={line.correctsId ?? ''} />}
       {recordedBy && (
         <Text size="caption" ink="quiet">
           {t(`matching.signed.${recordedBy}`)}

@@ -8,6 +8,8 @@ export const ledger: typeof english = {
   got: 'পেলাম',
   thenToGet: 'জের {{amount}}',
   thenToGive: 'দেনা {{amount}}',
+  paidTotal: '{{amount}} পুরো শোধ',
+  undoesPaid: 'মাল আর শোধ করা {{amount}} দুটোই বাতিল',
   paidInFull: 'পুরো শোধ',
   opening: 'আগের বাকি',
   startAgreed: 'শুরুর হিসাব মেলানো হলো',

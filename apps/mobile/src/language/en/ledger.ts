@@ -6,6 +6,8 @@ export const ledger = {
   got: 'Got',
   thenToGet: 'Balance {{amount}}',
   thenToGive: 'You owe {{amount}}',
+  paidTotal: '{{amount}} paid in full',
+  undoesPaid: 'Cancels the goods and the {{amount}} paid',
   paidInFull: 'Paid in full',
   opening: 'Opening balance',
   startAgreed: 'Starting balance agreed',

@@ -32,10 +32,12 @@ export function AgreedRecordScreen({
       title={name}
       subtitle={entryTitle(t, row)}
       header={
-        <MastheadTotal
-          label={directionLabel(t, row.changePaisa)}
-          value={format.money(record.amountPaisa)}
-        />
+        record.amountPaisa > 0 && (
+          <MastheadTotal
+            label={directionLabel(t, row.changePaisa)}
+            value={format.money(record.amountPaisa)}
+          />
+        )
       }
     >
       <Body>
