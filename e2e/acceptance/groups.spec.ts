@@ -1,6 +1,6 @@
 import { saveProfile } from '@/services/account/profile';
 import { createGroup } from '@/services/groups/groups';
-import { groupOn, messOf, spend } from '../../test/groups/mess';
+import { groupOn, messOf, settle, spend } from '../../test/groups/mess';
 import { syncAll } from '../../test/support/phones';
 import type { Handset } from '../support/handset';
 import { expect, LOOKS, newShop, test } from '../support/test';
@@ -135,3 +135,25 @@ test('a member restores an edit that lost, renames the group and leaves it', asy
     expect([group.name, members[0].status]).toEqual(['Old mess', 'named']);
   }).toPass();
 });
+
+for (const look of LOOKS) {
+  test(`a settlement that two members recorded is asked about (${look.language})`, async ({
+    open,
+  }) => {
+    const { a, b, groupId, ids } = await messOf({ shop: newShop });
+    await spend(a, groupId, 300);
+    for (const phone of [a, b]) await settle(phone, groupId, ids[1], ids[0], 100);
+    for (const half of [50, 50]) await settle(b, groupId, ids[2], ids[0], half);
+    await syncAll(a, b);
+
+    const app = await open(a, { ...look, path: '/groups' });
+    const { t } = app;
+    await app.tap(/Green Road mess/);
+    await app.tap(new RegExp(t('review.open')));
+    await app.shot('group-double');
+    await app.tap(new RegExp(t('matching.twin.separate')));
+    await app.tap(new RegExp(`Babul.*${t('review.open')}`));
+    await app.tap(new RegExp(t('matching.twin.same')));
+    await app.sees(t('groups.allSettled'));
+  });
+}

@@ -42,3 +42,20 @@ export async function messOf(market: { shop: () => Promise<Phone> }) {
   await syncAll(b, a);
   return { a, b, groupId, ids: groupOn(a, groupId).group.memberIds };
 }
+
+export function settle(
+  phone: Phone,
+  groupId: string,
+  from: string,
+  to: string,
+  amount: number,
+  more = {},
+) {
+  const shares = [{ memberId: to, amountPaisa: taka(amount) }];
+  const settlement = { kind: 'settlement', split: 'custom', payerMemberId: from, shares } as const;
+  return saveGroupExpense(phone, {
+    ...sharedExpense(phone, groupId, taka(amount)),
+    ...settlement,
+    ...more,
+  });
+}

@@ -65,6 +65,7 @@ export const groups: typeof english = {
   lostCopy: 'হিসাবে ধরা হয়নি',
   lostCopyTitle: 'দুই ফোন থেকে এটি বদলানো হয়েছে, পরেরটি হিসাবে আছে',
   lostCopyNotice: 'একই খরচ দুই ফোন থেকে বদলানো হয়েছে।',
+  doubled: '{{from}} → {{to}}: {{amount}} দুইবার লেখা হয়েছে।',
   useCopy: 'সেটির বদলে এটি রাখুন',
   dropCopy: 'এটি বাদ দিন',
   addMember: 'সদস্য যোগ করুন',

@@ -64,6 +64,7 @@ export const groups = {
   lostCopy: 'Not counted',
   lostCopyTitle: 'Two phones changed this, and the later change stands',
   lostCopyNotice: 'Two phones changed one expense.',
+  doubled: '{{from}} → {{to}}: {{amount}} is recorded twice.',
   useCopy: 'Use this copy instead',
   dropCopy: 'Discard this copy',
   addMember: 'Add member',

@@ -3,6 +3,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Balances } from '@/components/groups/Balances';
+import { DoubledSettlement } from '@/components/groups/DoubledSettlement';
 import { ExpenseRow } from '@/components/groups/ExpenseRow';
 import { GroupMenu } from '@/components/groups/GroupMenu';
 import { NotInGroup } from '@/components/groups/NotInGroup';
@@ -77,6 +78,7 @@ export function GroupScreen({ route }: StaticScreenProps<{ groupId: string }>): 
               action={{ label: t('review.open'), onPress: () => setPart('expenses') }}
             />
           )}
+          <DoubledSettlement joined={joined} />
           <Balances joined={joined} />
         </Body>
       ) : (

@@ -1,0 +1,47 @@
+import { type ReactNode, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { useHistory } from '@/hooks/useHistory';
+import { useKhata } from '@/providers/contexts';
+import { doublesIn, keepDouble } from '@/services/groups/doubles';
+import { saveGroupExpense } from '@/services/groups/expenses';
+import { type JoinedGroup, memberName } from '@/services/groups/reading';
+import { Menu } from '../ui/Menu';
+import { Notice } from '../ui/Notice';
+
+export function DoubledSettlement({ joined }: { joined: JoinedGroup }): ReactNode {
+  const { t } = useTranslation();
+  const khata = useKhata();
+  const format = useFormat();
+  const groupId = joined.group.id;
+  const doubles = useHistory(useCallback((books) => doublesIn(books, groupId), [groupId]));
+  // Keeping both changes no history, so the list is not read again.
+  const [keptIds, setKeptIds] = useState<string[]>([]);
+  const double = doubles?.find(({ id }) => !keptIds.includes(id));
+  if (!double) return null;
+
+  const text = t('groups.doubled', {
+    from: memberName(joined, double.payerMemberId),
+    to: memberName(joined, double.shares[0]?.memberId),
+    amount: format.money(double.amountPaisa),
+  });
+  return (
+    <Menu
+      key={double.id}
+      title={t('matching.twin.title')}
+      opener={(onPress) => <Notice text={text} action={{ label: t('review.open'), onPress }} />}
+      choices={[
+        {
+          icon: 'git-compare-outline',
+          label: t('matching.twin.same'),
+          onPress: () => saveGroupExpense(khata, { ...double, deleted: true }),
+        },
+        {
+          icon: 'list-outline',
+          label: t('matching.twin.separate'),
+          onPress: () => keepDouble(khata, double).then(() => setKeptIds([...keptIds, double.id])),
+        },
+      ]}
+    />
+  );
+}
