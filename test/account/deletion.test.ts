@@ -32,7 +32,7 @@ async function rowsWith(text: string) {
   );
 }
 
-test('no row names a deleted user, and none at all is left once their partner goes too', async () => {
+test('no row names a deleted user, and only two hashes are left once their partner goes too', async () => {
   const before = await backUp(market.database.url);
   const { a: shop, b: supplier, groupId } = await messOf(market);
   await spend(shop, groupId, 300);
@@ -53,7 +53,10 @@ test('no row names a deleted user, and none at all is left once their partner go
     expect((await visit(address)).words).toContain('This link is no longer active');
 
   await deleteAccount(supplier);
-  expect(await backUp(market.database.url)).toEqual(before);
+  expect(await backUp(market.database.url)).toEqual({
+    ...before,
+    deleted_accounts: Array(2).fill({ user_id_hash: expect.any(String) }),
+  });
 });
 
 test('a partner keeps every entry, and what was waiting becomes their own', async () => {

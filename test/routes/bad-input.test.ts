@@ -23,6 +23,7 @@ beforeAll(async () => {
   await tour(...users);
   keep({ method: 'POST', path: '/auth/request-code', body: { phone: freshNumber() } });
   keep({ method: 'POST', path: '/auth/verify', body: { phone: freshNumber(), code: '123456' } });
+  keep({ method: 'POST', path: '/account/was-deleted', body: { userId: randomUUID() } });
   keep({ method: 'GET', path: `/s/${'a'.repeat(22)}?page=2` });
   shop = users[0];
 });

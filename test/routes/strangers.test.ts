@@ -8,6 +8,7 @@ const market = openMarket();
 const OPEN_TO_ALL = [
   'POST /auth/request-code',
   'POST /auth/verify',
+  'POST /account/was-deleted',
   'GET /health',
   'GET /s/{token}',
 ];

@@ -5,7 +5,12 @@ import type { CoreDevice } from '@/device/device';
 
 const KEY = 'preferences/1';
 
-const preferencesSchema = z.object({ language: z.enum(LANGUAGES), lockEnabled: z.boolean() });
+const preferencesSchema = z.object({
+  language: z.enum(LANGUAGES),
+  lockEnabled: z.boolean(),
+  /** Whose books are on the phone without a session. */
+  keptUserIds: z.array(z.string()).optional(),
+});
 
 /** Choices that belong to the phone, whoever is signed in. */
 export type Preferences = z.infer<typeof preferencesSchema>;

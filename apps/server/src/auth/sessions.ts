@@ -14,8 +14,9 @@ import { enrol } from './enrol';
 
 const TOKEN_BYTES = 32;
 
-function hashOf(token: string): string {
-  return hash('sha256', token, 'base64url');
+/** Only for values too random to guess. */
+export function hashOf(value: string): string {
+  return hash('sha256', value, 'base64url');
 }
 
 const findSession = prepared(

@@ -39,7 +39,7 @@ export const settings = {
   delete: 'Delete account',
   deleteTitle: 'Delete your account?',
   deleteBody:
-    'Your books are erased from the server and this phone, and every link you shared stops working. Partners and groups keep their own records.',
+    'Your books are erased from the server and your phones, and every link you shared stops working. Partners and groups keep their own records.',
   exportFirst: 'Export data first',
   deleteSure: 'I understand that this cannot be undone',
   deleteYes: 'Delete for good',

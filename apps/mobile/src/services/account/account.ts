@@ -5,10 +5,10 @@ import type { CoreDevice } from '@/device/device';
 import { connect } from '../api';
 import { type Khata, openKhata } from '../khata';
 import { erasePhotos } from '../photos/photo-files';
-import { loadPreferences, type Preferences } from '../preferences';
+import { choose, loadPreferences, type Preferences } from '../preferences';
 import { cancelAlerts } from '../reminders/alerts';
 import { startWatchers } from '../watchers';
-import { deleteAccount } from './delete-account';
+import { deleteAccount, wasDeleted } from './delete-account';
 
 export interface AccountState {
   /** The signed-in user's books, if anyone is signed in. */
@@ -34,6 +34,7 @@ export class Account {
       .read()
       .catch((error: unknown) => device.crashes.report(error));
     if (stored) await account.begin(sessionSchema.parse(JSON.parse(stored)));
+    account.eraseDeleted().catch(account.report);
     return account;
   }
 
@@ -58,23 +59,22 @@ export class Account {
 
   /** Forgets the session on this phone. Kept books open again at the same user's next sign-in. */
   async leave(books: 'keep' | 'erase', expiredPhone?: string): Promise<void> {
-    const { tokens, notifier, storage, photos } = this.device;
+    const { tokens, notifier } = this.device;
     const { khata } = this.state.getState();
     await tokens.clear();
     this.state.setState({ khata: undefined, expiredPhone });
     await this.close();
-    if (khata && books === 'erase') {
-      await Books.erase(storage, khata.userId);
-      await erasePhotos(photos, khata.userId);
-    }
+    if (khata && books === 'erase') await this.erase(khata.userId);
     await cancelAlerts(notifier);
+    if (khata && books === 'keep') await this.noteKept(khata.userId, true);
+    if (expiredPhone) await this.eraseDeleted();
   }
 
   /** Deletes the user on the server, and only then on this phone. */
   async delete(): Promise<void> {
     const { khata } = this.state.getState();
     if (!khata) return;
-    // A running sync would take the lost session for an expired one, and keep the books.
+    // A running sync would take the lost session for an expired one.
     await this.close();
     try {
       await deleteAccount(khata);
@@ -90,6 +90,26 @@ export class Account {
     const { stopWork } = this;
     this.stopWork = undefined;
     await stopWork?.();
+  }
+
+  /** Books whose account was deleted from another phone could never be opened again. */
+  private async eraseDeleted(): Promise<void> {
+    for (const userId of this.preferences.getState().keptUserIds ?? []) {
+      if (userId === this.state.getState().khata?.userId) await this.noteKept(userId, false);
+      else if (await wasDeleted(this.device.apiUrl, userId)) await this.erase(userId);
+    }
+  }
+
+  private async erase(userId: string): Promise<void> {
+    await Books.erase(this.device.storage, userId);
+    await erasePhotos(this.device.photos, userId);
+    await this.noteKept(userId, false);
+    this.state.setState({ expiredPhone: undefined });
+  }
+
+  private noteKept(userId: string, isKept: boolean): Promise<void> {
+    const others = this.preferences.getState().keptUserIds?.filter((id) => id !== userId) ?? [];
+    return choose(this, { keptUserIds: isKept ? [...others, userId] : others });
   }
 
   private async begin({ token, userId, phone, seat }: Session): Promise<void> {

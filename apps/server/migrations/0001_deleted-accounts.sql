@@ -1,0 +1,3 @@
+CREATE TABLE "deleted_accounts" (
+	"user_id_hash" text PRIMARY KEY NOT NULL
+);
