@@ -9,7 +9,7 @@ import {
   isLinked,
 } from '@jorakhata/domain/documents/document';
 import { ownChangeSchema, type OwnType } from '@jorakhata/domain/sync/own-records';
-import type { Change, Records } from '@jorakhata/domain/sync/records';
+import { type Change, changeOf, type Records } from '@jorakhata/domain/sync/records';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { asOffered, canStandAlone } from '@jorakhata/domain/trade/offer';
 import type { Draft } from '@/database/draft';
@@ -116,7 +116,8 @@ export class Action {
 
     const revision = this.revisionOf(id);
     const record = { ...document, linkId, linkState, recordedBy };
-    const base = previous.unsent && revision > 1 ? documentSchema.parse(previous) : undefined;
+    const base =
+      previous.unsent && revision > 1 ? changeOf('document', previous).record : undefined;
     const request = document.deleted
       ? { action: 'cancel', body: { revision } }
       : { action: 'revise', body: { revision, document: record, base }, revision: revision + 1 };

@@ -1,6 +1,7 @@
 import type { Instant } from '@jorakhata/domain/calendar/day';
 import type { Entry } from '@jorakhata/domain/documents/entry';
-import { type OwnChange, ownChangeSchema } from '@jorakhata/domain/sync/own-records';
+import type { OwnChange } from '@jorakhata/domain/sync/own-records';
+import { changeOf } from '@jorakhata/domain/sync/records';
 import { referencesOf } from '@jorakhata/domain/sync/references';
 import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
 import type { Books } from '@/database/books';
@@ -49,7 +50,7 @@ export async function copyInBooks(
   { change }: ReviewItem,
 ): Promise<OwnChange | undefined> {
   const record = change && (await books.read.get(change.type, change.record.id));
-  return record && ownChangeSchema.parse({ type: change.type, record });
+  return record && changeOf(change.type, record);
 }
 
 /** These say that the books have moved on, so the same change would only be refused again. */
@@ -114,9 +115,6 @@ async function restoreDependants(action: Action, { change }: ReviewItem): Promis
 async function takeOffList(action: Action, { key }: ReviewItem): Promise<void> {
   const conflict = action.state.conflict.get(key);
   if (!conflict) return action.draft.set('refused', key, undefined);
-  const { id, updatedAt, lost } = conflict;
-  const request = { action: 'resolve', subjectId: id, path: `/sync/conflicts/${id}/resolve` };
-  await action.request(request, [
-    { type: 'conflict', record: { id, updatedAt, lost, resolved: true } },
-  ]);
+  const request = { action: 'resolve', subjectId: key, path: `/sync/conflicts/${key}/resolve` };
+  await action.request(request, [changeOf('conflict', { ...conflict, resolved: true })]);
 }

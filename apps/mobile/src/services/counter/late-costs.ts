@@ -1,7 +1,8 @@
 import { dateOf, type Instant, shiftDay } from '@jorakhata/domain/calendar/day';
 import { isSoldWithoutCost, withLateCosts } from '@jorakhata/domain/counter/late-cost';
-import { documentSchema, isLinked } from '@jorakhata/domain/documents/document';
+import { isLinked } from '@jorakhata/domain/documents/document';
 import type { StockLevel } from '@jorakhata/domain/stock/level';
+import { changeOf } from '@jorakhata/domain/sync/records';
 import type { Books } from '@/database/books';
 import { movesOf } from '@/database/history';
 import { queueWrite } from '@/database/outbox';
@@ -37,8 +38,8 @@ function fillCosts(books: Books, productIds: readonly string[], since: Instant):
 
       for (const costed of withLateCosts(sale, returns, levels)) {
         // Barely later than the copy it fills, so it never beats what a person did on another phone.
-        const record = documentSchema.parse({ ...costed, updatedAt: costed.updatedAt + 1 });
-        await queueWrite(draft, { type: 'document', record });
+        const updatedAt = costed.updatedAt + 1;
+        await queueWrite(draft, changeOf('document', { ...costed, updatedAt }));
       }
     }
   });

@@ -1,5 +1,5 @@
 import type { Group } from '@jorakhata/domain/groups/records';
-import { type Change, recordSchemas } from '@jorakhata/domain/sync/records';
+import { type Change, changeOf } from '@jorakhata/domain/sync/records';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { act, type Action } from '../action';
 import type { Khata } from '../khata';
@@ -22,7 +22,7 @@ export function editGroup(
     if (!held) throw new Refusal('notFound', 'No such group');
     return work({
       action,
-      group: recordSchemas.group.parse(held),
+      group: changeOf('group', held).record,
       queue: (command, body, ...expected) =>
         action.request(groupRequest(khata, groupId, command, body), expected),
     });

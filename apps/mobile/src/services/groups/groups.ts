@@ -1,6 +1,7 @@
 import { newGroupSchema } from '@jorakhata/domain/groups/commands';
 import type { GroupMember } from '@jorakhata/domain/groups/records';
-import { type Change, recordSchemas } from '@jorakhata/domain/sync/records';
+import { type Change, changeOf } from '@jorakhata/domain/sync/records';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { profileOf } from '@/database/selectors';
 import { act } from '../action';
 import type { Khata } from '../khata';
@@ -55,13 +56,12 @@ export function answerMembership(
   answer: 'accept' | 'decline' | 'leave',
 ): Promise<void> {
   return act(khata, (action) => {
-    const record = recordSchemas.groupMembership.parse({
-      ...action.state.groupMembership.get(id),
-      status: answer === 'accept' ? 'joined' : 'ended',
-    });
+    const held = action.state.groupMembership.get(id);
+    if (!held) throw new Refusal('notFound', 'No such membership');
+    const status = answer === 'accept' ? 'joined' : 'ended';
     return action.request(
-      { action: 'group', subjectId: record.groupId, path: `/groups/memberships/${id}/${answer}` },
-      [{ type: 'groupMembership', record }],
+      { action: 'group', subjectId: held.groupId, path: `/groups/memberships/${id}/${answer}` },
+      [changeOf('groupMembership', { ...held, status })],
     );
   });
 }

@@ -1,5 +1,5 @@
 import { type GroupMember, MAX_MEMBERS } from '@jorakhata/domain/groups/records';
-import { type Change, recordSchemas } from '@jorakhata/domain/sync/records';
+import { type Change, changeOf } from '@jorakhata/domain/sync/records';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Khata } from '../khata';
 import { editGroup, type GroupEditing } from './edit-group';
@@ -58,5 +58,5 @@ function shutOut({ queue }: GroupEditing, member: GroupMember): Promise<void> {
 }
 
 function shown(member: GroupMember): Change {
-  return { type: 'groupMember', record: recordSchemas.groupMember.parse(member) };
+  return changeOf('groupMember', member);
 }

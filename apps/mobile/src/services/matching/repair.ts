@@ -1,5 +1,5 @@
-import { documentSchema, isDealing } from '@jorakhata/domain/documents/document';
-import type { VersionedChange } from '@jorakhata/domain/sync/records';
+import { isDealing } from '@jorakhata/domain/documents/document';
+import { changeOf, type VersionedChange } from '@jorakhata/domain/sync/records';
 import type { Draft } from '@/database/draft';
 import { holdPulled } from '@/database/held-records';
 import { listedIds, rebuildLedger } from '@/database/indexes/ledger';
@@ -66,7 +66,7 @@ async function putUpForReview(
 ): Promise<void> {
   for (const held of await draft.getMany('document', ids)) {
     if (!held || held.unsent || !isDealing(held) || held.contactId !== contactId) continue;
-    const write = { type: 'document' as const, record: documentSchema.parse(held) };
+    const write = changeOf('document', held);
     draft.set('refused', held.id, { item: { write, baseVersion: 0 }, code: 'notFound', at });
     draft.set('document', held.id, undefined);
   }

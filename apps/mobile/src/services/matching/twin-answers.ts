@@ -1,5 +1,5 @@
-import { type Dealing, dealingSchema } from '@jorakhata/domain/documents/document';
-import type { Change } from '@jorakhata/domain/sync/records';
+import type { Dealing } from '@jorakhata/domain/documents/document';
+import { type Change, changeOf } from '@jorakhata/domain/sync/records';
 import type { Merge } from '@jorakhata/domain/trade/answers';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import type { Terms } from '@jorakhata/domain/trade/terms';
@@ -46,8 +46,8 @@ export function saveAsSame(
     if (twin.status !== 'accepted') return merge(action, twin.id, own, twin);
     // The accepted record is in this phone's drawer and stock already.
     const saved = await action.draft.get('document', own.id);
-    const record = dealingSchema.parse({ ...saved, deleted: true });
-    return merge(action, own.id, own, twin, [{ type: 'document', record }]);
+    const expected = saved && [changeOf('document', { ...saved, deleted: true })];
+    return merge(action, own.id, own, twin, expected);
   });
 }
 

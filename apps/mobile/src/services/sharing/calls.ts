@@ -1,4 +1,5 @@
 import type { StatementLink } from '@jorakhata/domain/statements/statement-link';
+import { changeOf } from '@jorakhata/domain/sync/records';
 import type { QueuedCall } from '@/database/tables';
 
 export function sharingOf(record: StatementLink): QueuedCall {
@@ -12,7 +13,7 @@ export function sharingOf(record: StatementLink): QueuedCall {
 export function revocationOf(link: StatementLink): QueuedCall {
   return {
     request: { action: 'revoke', subjectId: link.id, path: `/statements/${link.token}/revoke` },
-    expected: [{ type: 'statementLink', record: { ...link, revoked: true } }],
+    expected: [changeOf('statementLink', { ...link, revoked: true })],
   };
 }
 

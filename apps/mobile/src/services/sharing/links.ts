@@ -42,7 +42,7 @@ export function shareLink(khata: Khata, subject: LinkSubject): Promise<Statement
 /** Revokes every link to the subject: two offline phones may each have made one. */
 export function revokeLinks(khata: Khata, subject: LinkSubject): Promise<void> {
   return act(khata, async (action) => {
-    for (const { version, unsent, ...link } of await activeLinksOf(khata.books, subject)) {
+    for (const link of await activeLinksOf(khata.books, subject)) {
       const { request, expected } = revocationOf(link);
       await action.request(request, expected);
     }

@@ -1,4 +1,5 @@
 import type { Contact } from '@jorakhata/domain/ledger/contact';
+import { changeOf } from '@jorakhata/domain/sync/records';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Link } from '@jorakhata/domain/trade/link';
 import { activeLinkOf } from '@/database/selectors';
@@ -93,9 +94,8 @@ function close(khata: Khata, linkId: string, how: keyof typeof CLOSED_AS): Promi
   return act(khata, (action) => {
     const held = action.state.link.get(linkId);
     if (!held) throw new Refusal('notFound', 'No such link');
-    const { version, unsent, ...link } = held;
     return action.request({ action: how, subjectId: linkId, path: `/links/${linkId}/${how}` }, [
-      { type: 'link', record: { ...link, status: CLOSED_AS[how], partnerHasCatalog: false } },
+      changeOf('link', { ...held, status: CLOSED_AS[how], partnerHasCatalog: false }),
     ]);
   });
 }
