@@ -1,5 +1,7 @@
+import { needsMyAnswer } from '@jorakhata/domain/trade/proposal';
 import assert from 'node:assert/strict';
 import type { Khata } from '@/services/khata';
+import { acceptSeveral } from '@/services/trade/answers';
 import { acceptInvitation, invite, openInvitations } from '@/services/trade/invitations';
 
 /** One user invites their contact, and the other accepts with theirs. Gives the link's id. */
@@ -17,4 +19,11 @@ export async function linkContacts(
   await acceptInvitation(invitee, invitation.id, inviterContactId);
   for (const { sync } of [invitee, inviter]) await sync.once();
   return invitation.id;
+}
+
+export async function acceptAllFrom(author: Khata, receiver: Khata): Promise<void> {
+  for (const { sync } of [author, receiver]) await sync.once();
+  const open = [...receiver.books.state.getState().openProposals.values()];
+  await acceptSeveral(receiver, open.filter(needsMyAnswer));
+  for (const { sync } of [receiver, author]) await sync.once();
 }

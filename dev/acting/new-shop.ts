@@ -1,5 +1,7 @@
 import { type Session, sessionSchema } from '@jorakhata/domain/account/sign-in';
+import assert from 'node:assert/strict';
 import { randomInt } from 'node:crypto';
+import { z } from 'zod';
 import { saveProfile } from '@/services/account/profile';
 import { connect } from '@/services/api';
 import { type NodeDevice, nodeDevice } from '../stand-ins/node-device';
@@ -12,6 +14,15 @@ export async function sessionAt(apiUrl: string, phone: string): Promise<Session>
   return sessionSchema.parse(
     await connect(apiUrl)({ method: 'POST', path: '/dev/session', body: { phone } }),
   );
+}
+
+/** The sign-in code that a dev server last sent to this number. */
+export async function codeSentTo(apiUrl: string, phone: string): Promise<string> {
+  const sent = z
+    .array(z.object({ to: z.string(), text: z.string() }))
+    .parse(await connect(apiUrl)({ method: 'GET', path: '/dev/sms' }));
+  const code = sent.findLast(({ to }) => to === phone)?.text.match(/\d{6}/)?.[0];
+  return code ?? assert.fail(`No code was sent to ${phone}`);
 }
 
 /** One more phone of the user with this number, signed in and synced. */

@@ -3,7 +3,7 @@ import { saveDocument } from '@/services/documents';
 import type { Khata } from '@/services/khata';
 import { changeContact } from '@/services/ledger/contacts';
 import { Dice } from '../acting/dice';
-import { linkContacts } from '../acting/linking';
+import { acceptAllFrom, linkContacts } from '../acting/linking';
 import { stamp } from '../acting/stamp';
 import { startDevServer } from '../server/dev-server';
 import { nodeDevice } from '../stand-ins/node-device';
@@ -12,7 +12,7 @@ import { DemoClock } from './clock';
 import { TEST_LOGINS } from './logins';
 import { keepMess } from './mess';
 import { type DemoShop, openShop, syncInTurn } from './shops';
-import { acceptAllFrom, reorder, restock, sell, settleMost } from './trade';
+import { reorder, restock, sell, settleMost } from './trade';
 
 const DAYS = 30;
 
@@ -38,7 +38,7 @@ export async function seedDemo(databaseUrl: string): Promise<void> {
       clock.moveTo(daysAgo, dice.int(1, 4) / 100);
       await settleMost(wholesaler, wholesaler.supplierId, 'cash');
       await restock(wholesaler);
-      await acceptAllFrom(grocery, wholesaler);
+      await acceptAllFrom(grocery.khata, wholesaler.khata);
     }
     const sales = dice.int(18, 26);
     for (let sale = 1; sale <= sales; sale++) {

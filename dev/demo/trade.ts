@@ -2,18 +2,16 @@ import type { EntryMode } from '@jorakhata/domain/ledger/direction';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { cartLines } from '@jorakhata/domain/trade/cart';
 import { listingsOf } from '@jorakhata/domain/trade/catalog';
-import { needsMyAnswer } from '@jorakhata/domain/trade/proposal';
 import { balanceOf, levelOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import { saveDocument } from '@/services/documents';
-import { acceptSeveral } from '@/services/trade/answers';
 import { fetchCatalog } from '@/services/trade/catalogs';
 import { sendOrder } from '@/services/trade/orders';
 import { lineOf, ringUp } from '../acting/counter';
 import type { Dice } from '../acting/dice';
 import { stamp } from '../acting/stamp';
 import { wholesalerCostOf } from './goods';
-import { type DemoShop, syncInTurn } from './shops';
+import type { DemoShop } from './shops';
 
 /** Sells a few things that are on the shelf: on credit to a contact, or else for money. */
 export async function sell(
@@ -86,11 +84,4 @@ export async function reorder({ khata, partnerId }: DemoShop): Promise<void> {
   );
   const lines = cartLines({ quantities }, listings);
   if (lines.length > 0) await sendOrder(khata, { contactId: partnerId, lines });
-}
-
-export async function acceptAllFrom(author: DemoShop, receiver: DemoShop): Promise<void> {
-  await syncInTurn(author, receiver);
-  const open = [...receiver.khata.books.state.getState().openProposals.values()];
-  await acceptSeveral(receiver.khata, open.filter(needsMyAnswer));
-  await syncInTurn(receiver, author);
 }

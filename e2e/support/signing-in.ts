@@ -1,13 +1,12 @@
+import { codeSentTo } from '../../dev/acting/new-shop';
 import type { Handset } from './handset';
-import { callApi } from './test';
 
 /** Asks for a code from the first screen, and reads it from the stand-in gateway. */
 export async function askForCode(app: Handset, phone: string) {
   await app.fill(app.t('welcome.phone'), phone.replace('+88', ''));
   await app.tap(app.t('welcome.sendCode'));
   await app.find('textbox', app.t('welcome.code')).waitFor();
-  const sent = (await callApi('GET', '/dev/sms')) as { to: string; text: string }[];
-  return sent.findLast(({ to }) => to === phone).text.match(/\d{6}/)[0];
+  return codeSentTo(process.env.E2E_API, phone);
 }
 
 export async function signIn(app: Handset, phone: string) {

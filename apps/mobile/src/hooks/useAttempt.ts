@@ -20,10 +20,9 @@ export function useAttempt(): [attempt: (work: () => unknown) => void, isBusy: b
     } catch (error) {
       reportUnexpected(crashes, error);
       toast.problem(explain(i18n.t, error));
-    } finally {
-      isRunning.current = false;
-      setBusy(false);
     }
+    isRunning.current = false;
+    setBusy(false);
   }
 
   return [(work) => void run(work), isBusy];

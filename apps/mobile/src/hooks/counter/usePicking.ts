@@ -2,7 +2,7 @@ import { amountLine, type Line, productLine } from '@jorakhata/domain/counter/li
 import { amountIn, looksLikeCode } from '@jorakhata/domain/counter/search-text';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { levelOf } from '@/database/selectors';
 import { useKhata } from '@/providers/contexts';
@@ -33,29 +33,27 @@ export function usePicking(till: Till, ask: Ask): Picking {
   const { text, query } = useSearchText();
   const [last, setLast] = useState<Pick<Picking, 'status' | 'lastKey'>>();
 
-  const add = useCallback(
-    (added: Line): void => {
-      text.setState('');
-      try {
-        const line = till.add(added);
-        const told = { name: line.name, qty: format.quantity(line.qty, line.unit) };
-        const status = t(line.qty > added.qty ? 'counter.addedAgain' : 'counter.added', told);
-        setLast({ status, lastKey: line.key });
-        if (line.needsPrice) ask({ about: 'line', line });
-      } catch (error) {
-        toast.problem(explain(t, error));
-      }
-    },
-    [till, text, ask, t, format],
-  );
+  function addAndTell(added: Line): void {
+    const line = till.add(added);
+    const told = { name: line.name, qty: format.quantity(line.qty, line.unit) };
+    const status = t(line.qty > added.qty ? 'counter.addedAgain' : 'counter.added', told);
+    setLast({ status, lastKey: line.key });
+    if (line.needsPrice) ask({ about: 'line', line });
+  }
 
-  const pick = useCallback(
-    (product: Product, pack?: Pack): void => {
-      const level = levelOf(books.state.getState(), product.id);
-      add(productLine(till.cart.getState().kind, { product, level }, pack));
-    },
-    [books, till, add],
-  );
+  function add(added: Line): void {
+    text.setState('');
+    try {
+      addAndTell(added);
+    } catch (error) {
+      toast.problem(explain(t, error));
+    }
+  }
+
+  function pick(product: Product, pack?: Pack): void {
+    const level = levelOf(books.state.getState(), product.id);
+    add(productLine(till.cart.getState().kind, { product, level }, pack));
+  }
 
   const addAmount = (paisa: Paisa): void => add(amountLine(t('counter.otherGoods'), paisa));
 
