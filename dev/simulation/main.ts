@@ -22,17 +22,17 @@ const seeds = Array.from({ length: runs }, (_, index) => seed + index);
 const total: Tally = {};
 
 // Each core takes its share of the seeds, with a server and a database of its own.
-const shareCount = Math.min(runs, availableParallelism(), 4);
-const shares = Array.from({ length: shareCount }, (_, share) => {
-  const own = seeds.filter((_, index) => index % shareCount === share);
-  return fork(new URL('share.ts', import.meta.url), [actions, ...own].map(String), {
+const workerCount = Math.min(runs, availableParallelism(), 4);
+const workers = Array.from({ length: workerCount }, (_, worker) => {
+  const own = seeds.filter((_, index) => index % workerCount === worker);
+  return fork(new URL('worker.ts', import.meta.url), [actions, ...own].map(String), {
     env: { ...process.env, TZ: 'Asia/Dhaka' },
   }).on('message', (tally: Tally) => {
     for (const [event, count] of Object.entries(tally)) total[event] = (total[event] ?? 0) + count;
   });
 });
-await Promise.all(shares.map((share) => once(share, 'exit')));
+await Promise.all(workers.map((worker) => once(worker, 'exit')));
 
-if (shares.some(({ exitCode }) => exitCode !== 0)) process.exit(1);
+if (workers.some(({ exitCode }) => exitCode !== 0)) process.exit(1);
 console.table(Object.fromEntries(Object.entries(total).sort()));
 console.log(`${runs} runs of ${actions} actions passed, from seed ${seed}.`);

@@ -9,7 +9,7 @@ const COMPLETE = {
 };
 
 test('the four required settings are enough', () => {
-  expect(readSettings(COMPLETE)).toMatchObject({ publicUrl: 'https://books.example', port: 3000 });
+  expect(readSettings(COMPLETE)).toMatchObject({ publicUrl: COMPLETE.PUBLIC_URL, port: 3000 });
 });
 
 test('each missing or empty setting is named', () => {

@@ -49,7 +49,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings | { probl
 
   return {
     databaseUrl: env.DATABASE_URL,
-    publicUrl: env.PUBLIC_URL.replace(/\/$/, ''),
+    publicUrl: env.PUBLIC_URL,
     authSecret: env.AUTH_SECRET,
     codeText: env.SMS_CODE_TEXT,
     trustProxy: env.TRUST_PROXY,

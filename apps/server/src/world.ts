@@ -9,7 +9,7 @@ export interface SmsGateway {
 /** All that the server takes from outside. It is a class so that Nest can inject it. */
 export abstract class World {
   abstract readonly databaseUrl: string;
-  /** Where phones and browsers reach this server, with no slash at the end. */
+  /** Where phones and browsers reach this server. */
   abstract readonly publicUrl: string;
   abstract readonly authSecret: string;
   /** The sign-in message, with `{code}` for the code. */

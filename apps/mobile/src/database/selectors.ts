@@ -1,10 +1,10 @@
 import { tradingName } from '@jorakhata/domain/account/profile';
 import type { Day } from '@jorakhata/domain/calendar/day';
+import { oncePerMap } from '@jorakhata/domain/collections/once-per-map';
 import { NO_TOTALS, type Totals } from '@jorakhata/domain/documents/totals';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
 import type { Link } from '@jorakhata/domain/trade/link';
-import { oncePerMap } from '@jorakhata/domain/trade/once-per-map';
 import type { BooksState } from './state';
 import { ALL_TIME, type Tables } from './tables';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { problem } from '../fields/problem';
-import { day, label, name, note, paisa, positiveQuantity, quantity } from '../fields/stored';
-import { orBlank, typedAmount, typedQuantity, typedText } from '../fields/typed';
+import { day, label, name, paisa, positiveQuantity, quantity } from '../fields/stored';
+import { orBlank, typedAmount, typedNote, typedQuantity, typedText } from '../fields/typed';
 import type { Paisa } from '../money/amount';
 import { SURPLUS_USES } from './cart';
 
@@ -33,10 +33,8 @@ export const tenderFormSchema = z.object({
 export const billDetailsFormSchema = z.object({
   date: day,
   reference: orBlank(typedText(label)),
-  note: orBlank(typedText(note)),
+  note: typedNote,
 });
-
-export const returnNoteFormSchema = billDetailsFormSchema.pick({ note: true });
 
 /** How much of a line goes back. Blank or zero is none of it. */
 export function returnFormSchema(

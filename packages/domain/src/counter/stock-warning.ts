@@ -1,5 +1,6 @@
 import { baseQtyOf, type BillItem } from '../documents/bill';
 import type { Quantity } from '../money/quantity';
+import { needsRestocking } from '../stock/status';
 import type { Stocked } from './line';
 
 /** The base units of each product that saving would move, beyond what the saved bill moved already. */
@@ -27,8 +28,8 @@ export function stockWarning(
   { product, level }: Stocked,
   soldQty: Quantity,
 ): StockWarning | undefined {
-  if (!level.isTracked) return undefined;
   const leftQty = level.stockQty - soldQty;
-  if (leftQty <= 0) return { kind: leftQty < 0 ? 'short' : 'last', leftQty };
-  return leftQty <= (product.lowStockAt ?? 0) ? { kind: 'low', leftQty } : undefined;
+  if (!needsRestocking(product, { ...level, stockQty: leftQty })) return undefined;
+  if (leftQty > 0) return { kind: 'low', leftQty };
+  return { kind: leftQty < 0 ? 'short' : 'last', leftQty };
 }

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { problem } from '../fields/problem';
 import { label, positivePaisa, signedPaisa } from '../fields/stored';
+import { MONEY_MODES } from '../money/modes';
 import { documentBase } from './base';
 
 export const expenseSchema = documentBase.extend({
   kind: z.literal('expense'),
   category: label,
   amountPaisa: positivePaisa,
-  mode: z.enum(['cash', 'mobile']),
+  mode: z.enum(MONEY_MODES),
 });
 
 /** Cash put into the box or taken out of it. The note holds the reason. */

@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { problem } from '../fields/problem';
 import { paisa } from '../fields/stored';
 import type { Paisa } from '../money/amount';
+import { MONEY_MODES } from '../money/modes';
 
-export const PAYMENT_MODES = ['cash', 'mobile', 'credit'] as const;
+export const PAYMENT_MODES = [...MONEY_MODES, 'credit'] as const;
 export type PaymentMode = (typeof PAYMENT_MODES)[number];
 
 /** The mode describes the part paid now. What is paid over the total goes against old dues. */

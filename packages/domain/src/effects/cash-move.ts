@@ -1,11 +1,12 @@
 import type { BookDocument } from '../documents/document';
 import { signed } from '../ledger/direction';
 import type { Paisa } from '../money/amount';
+import type { MoneyMode } from '../money/modes';
 
 /** Money in (positive) or out. It has its document's id and date. Only cash moves the cashbox. */
 export interface CashMove {
   kind: 'sale' | 'purchase' | 'expense' | 'due' | 'adjust';
-  mode: 'cash' | 'mobile';
+  mode: MoneyMode;
   amountPaisa: Paisa;
 }
 

@@ -5,6 +5,7 @@ import { MAX_QUANTITY, parseQuantity } from '../money/quantity';
 import { toLatinDigits } from '../text/digits';
 import { parsePhone } from '../text/phone';
 import { type FieldProblem, problem } from './problem';
+import { note } from './stored';
 
 /** A schema from text as a person typed it to the value that is stored. */
 type Typed<Value> = z.ZodType<Value, string>;
@@ -60,3 +61,8 @@ export function orBlank<Value>(field: Typed<Value>): Typed<Value | undefined> {
     .transform((text) => text.trim() || undefined)
     .pipe(field.optional());
 }
+
+export const typedNote = orBlank(typedText(note));
+
+/** For a step that asks for nothing but a note. */
+export const noteFormSchema = z.object({ note: typedNote });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { day, id, name, note, paisa, positivePaisa } from '../fields/stored';
-import { orBlank, typedAmount, typedPhone, typedText } from '../fields/typed';
+import { day, id, name, paisa, positivePaisa } from '../fields/stored';
+import { orBlank, typedAmount, typedNote, typedPhone, typedText } from '../fields/typed';
 import type { Paisa } from '../money/amount';
 import { sumOf } from '../money/arithmetic';
 import type { GroupExpense } from './records';
@@ -26,7 +26,7 @@ const paymentFields = z.object({
   amountPaisa: typedAmount(positivePaisa),
   payerMemberId: id,
   date: day,
-  note: orBlank(typedText(note)),
+  note: typedNote,
 });
 
 const typedShares = z

@@ -1,10 +1,11 @@
 import type { Paisa } from '../money/amount';
+import { MONEY_MODES } from '../money/modes';
 import type { ContactType } from './contact';
 
 export const DIRECTIONS = ['gave', 'got'] as const;
 export type Direction = (typeof DIRECTIONS)[number];
 
-export const ENTRY_MODES = ['cash', 'mobile', 'none'] as const;
+export const ENTRY_MODES = [...MONEY_MODES, 'none'] as const;
 export type EntryMode = (typeof ENTRY_MODES)[number];
 
 export interface DirectedAmount {

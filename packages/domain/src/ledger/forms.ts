@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { day, id, label, name, note, paisa, positivePaisa } from '../fields/stored';
-import { orBlank, typedAmount, typedPhone, typedText } from '../fields/typed';
+import { day, id, label, name, paisa, positivePaisa } from '../fields/stored';
+import { orBlank, typedAmount, typedNote, typedPhone, typedText } from '../fields/typed';
 import { parsePhone } from '../text/phone';
 import { CONTACT_TYPES } from './contact';
 import { DIRECTIONS, ENTRY_MODES } from './direction';
@@ -18,7 +18,7 @@ export const entryFormSchema = z.object({
   direction: z.enum(DIRECTIONS),
   mode: z.enum(ENTRY_MODES),
   date: day,
-  note: orBlank(typedText(note)),
+  note: typedNote,
   reference: orBlank(typedText(label)),
   photoId: orBlank(id),
 });

@@ -5,6 +5,7 @@ import type { Entry } from '../documents/entry';
 import { directed, signed } from '../ledger/direction';
 import type { Paisa } from '../money/amount';
 import { sumOf } from '../money/arithmetic';
+import type { MoneyMode } from '../money/modes';
 
 /** Which figure of a record was wrong. An entry has only its total. */
 export const FIGURE_PARTS = ['total', 'paid'] as const;
@@ -32,7 +33,7 @@ export function correctedFigure(figure: Figure): Paisa {
 export function counterEntryFor(
   figure: Figure,
   rightPaisa: Paisa,
-  paidBy: 'cash' | 'mobile',
+  paidBy: MoneyMode,
 ): Pick<Entry, 'direction' | 'amountPaisa' | 'mode'> {
   const { original, part } = figure;
   const change = directed(signOf(figure) * (rightPaisa - correctedFigure(figure)));

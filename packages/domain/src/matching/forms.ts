@@ -1,18 +1,17 @@
 import { z } from 'zod';
-import { note, paisa } from '../fields/stored';
-import { orBlank, typedAmount, typedText } from '../fields/typed';
+import { paisa } from '../fields/stored';
+import { noteFormSchema, typedAmount } from '../fields/typed';
 import { DIRECTIONS } from '../ledger/direction';
+import { MONEY_MODES } from '../money/modes';
 import { FIGURE_PARTS } from './amount-correction';
 
-export const reversalFormSchema = z.object({ note: orBlank(typedText(note)) });
-
-export const correctionFormSchema = reversalFormSchema.extend({
+export const correctionFormSchema = noteFormSchema.extend({
   part: z.enum(FIGURE_PARTS),
   rightPaisa: typedAmount(paisa),
-  paidBy: z.enum(['cash', 'mobile']),
+  paidBy: z.enum(MONEY_MODES),
 });
 
-export const startingBalanceFormSchema = reversalFormSchema.extend({
+export const startingBalanceFormSchema = noteFormSchema.extend({
   amountPaisa: typedAmount(paisa),
   direction: z.enum(DIRECTIONS),
 });

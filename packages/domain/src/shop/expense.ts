@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { expenseSchema } from '../documents/cash';
-import { day, label, note, positivePaisa } from '../fields/stored';
-import { orBlank, typedAmount, typedText } from '../fields/typed';
+import { day, label, positivePaisa } from '../fields/stored';
+import { orBlank, typedAmount, typedNote, typedText } from '../fields/typed';
 
 /** These are stored by their English name and shown in the reader's language. Any other word also does. */
 export const EXPENSE_CATEGORIES = [
@@ -25,7 +25,7 @@ export const expenseFormSchema = z
     ownCategory: orBlank(typedText(label)),
     mode: expenseSchema.shape.mode,
     date: day,
-    note: orBlank(typedText(note)),
+    note: typedNote,
   })
   .transform(({ category, ownCategory = category, ...expense }) => ({
     ...expense,

@@ -1,12 +1,10 @@
 import { z } from 'zod';
-import { note, paisa, positivePaisa, positiveQuantity, quantity } from '../fields/stored';
-import { orBlank, typedAmount, typedQuantity, typedText } from '../fields/typed';
+import { paisa, positivePaisa, positiveQuantity, quantity } from '../fields/stored';
+import { noteFormSchema, orBlank, typedAmount, typedQuantity } from '../fields/typed';
 import { MAX_PAISA, type Paisa } from '../money/amount';
 import type { ChangeRequest } from './answers';
 import { termsAskedFor } from './edits';
 import { isReturnTerms, type Terms, termsTotal, type TradeLine } from './terms';
-
-export const noteFormSchema = z.object({ note: orBlank(typedText(note)) });
 
 export const factorFormSchema = z.object({ factor: typedQuantity(positiveQuantity) });
 

@@ -2,13 +2,13 @@ import { codeKey } from '../barcode/code';
 import { isInStoreCode } from '../barcode/in-store';
 import { indexByCode } from '../barcode/lookup';
 import { groupBy } from '../collections/group-by';
+import { oncePerMap } from '../collections/once-per-map';
 import { ONE, type Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
 import { isSoldLoose } from '../stock/units';
 import { matchKey } from '../text/search';
 import { parseItemKey } from './item-key';
 import type { Mapping, Shelf } from './mapping';
-import { oncePerMap } from './once-per-map';
 import type { BillTerms, TradeLine } from './terms';
 
 /** What a partner tells of one of their items, on a line or in a catalogue. */

@@ -1,6 +1,6 @@
 import type { Dealing } from '@jorakhata/domain/documents/document';
 import { balanceChangeOf } from '@jorakhata/domain/effects/ledger-entry';
-import { reversalFormSchema } from '@jorakhata/domain/matching/forms';
+import { noteFormSchema } from '@jorakhata/domain/fields/typed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContactName } from '@/hooks/ledger/useContactName';
@@ -25,7 +25,7 @@ export function ReversalSheet({
   const { t } = useTranslation();
   const khata = useKhata();
   const name = useContactName(original.contactId);
-  const { control, handleSubmit, formState } = useSchemaForm(reversalFormSchema, { note: '' });
+  const { control, handleSubmit, formState } = useSchemaForm(noteFormSchema, { note: '' });
   const close = useCloseGuard(formState.isDirty, onClose);
 
   const send = handleSubmit(async ({ note }) => {

@@ -1,5 +1,5 @@
-import { applyStep, condense, type StockStep } from '@jorakhata/domain/effects/stock-steps';
 import { NO_STOCK, type StockChange, type StockLevel } from '@jorakhata/domain/stock/level';
+import { applyStep, condense, type StockStep } from '@jorakhata/domain/stock/steps';
 import type { Draft } from '../draft';
 import type { Reader } from '../reader';
 import { lowerBound } from '../storage/lines';

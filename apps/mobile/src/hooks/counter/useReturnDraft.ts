@@ -1,4 +1,3 @@
-import { returnNoteFormSchema } from '@jorakhata/domain/counter/forms';
 import {
   type ReturnableLine,
   returnableLines,
@@ -9,6 +8,7 @@ import {
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import type { GoodsReturn, ReturnItem } from '@jorakhata/domain/documents/goods-return';
 import type { PaymentMode } from '@jorakhata/domain/documents/payment';
+import { noteFormSchema } from '@jorakhata/domain/fields/typed';
 import { StackActions } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { Control } from 'react-hook-form';
@@ -35,7 +35,7 @@ interface ReturnDraft {
   chooseAll: () => void;
   mode: PaymentMode;
   setMode: (mode: PaymentMode) => void;
-  control: Control<{ note: string }, unknown, z.output<typeof returnNoteFormSchema>>;
+  control: Control<{ note: string }, unknown, z.output<typeof noteFormSchema>>;
   save: () => Promise<void>;
 }
 
@@ -50,7 +50,7 @@ export function useReturnDraft({ bill, returns, edited }: ReturnSource): ReturnD
   const [start] = useState(edited?.items ?? []);
   const [items, setItems] = useState(start);
   const [mode, setMode] = useState(edited?.mode ?? usualRefundMode(bill, balancePaisa));
-  const { control, handleSubmit, formState } = useSchemaForm(returnNoteFormSchema, {
+  const { control, handleSubmit, formState } = useSchemaForm(noteFormSchema, {
     note: edited?.note ?? '',
   });
   const leave = useLeaveGuard(items !== start || formState.isDirty);

@@ -1,6 +1,6 @@
 import type { Instant } from '@jorakhata/domain/calendar/day';
 import type { BillItem } from '@jorakhata/domain/documents/bill';
-import type { StockStep } from '@jorakhata/domain/effects/stock-steps';
+import type { StockStep } from '@jorakhata/domain/stock/steps';
 import type { Books } from '@/database/books';
 import { sortable } from '@/database/tables';
 

@@ -1,4 +1,5 @@
 import type { Day } from '@jorakhata/domain/calendar/day';
+import { oncePerMap } from '@jorakhata/domain/collections/once-per-map';
 import { formatAmount, type Paisa } from '@jorakhata/domain/money/amount';
 import {
   nextNotifyDay,
@@ -7,7 +8,6 @@ import {
   reminderOf,
 } from '@jorakhata/domain/reminders/reminder';
 import { compareText } from '@jorakhata/domain/text/order';
-import { oncePerMap } from '@jorakhata/domain/trade/once-per-map';
 import { balanceOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import type { Notifier } from '@/device/device';

@@ -1,7 +1,7 @@
 import { type CodeIndex, type CodeMatch, indexByCode } from '@jorakhata/domain/barcode/lookup';
+import { oncePerMap } from '@jorakhata/domain/collections/once-per-map';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { compareText } from '@jorakhata/domain/text/order';
-import { oncePerMap } from '@jorakhata/domain/trade/once-per-map';
 import { TableMap } from '@/database/table-map';
 
 export type ProductMatch = CodeMatch<Product>;

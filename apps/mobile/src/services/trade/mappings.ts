@@ -1,5 +1,5 @@
+import { oncePerMap } from '@jorakhata/domain/collections/once-per-map';
 import { mappingsByContact, type Shelf } from '@jorakhata/domain/trade/mapping';
-import { oncePerMap } from '@jorakhata/domain/trade/once-per-map';
 import type { OwnGoods, PartnerGoods } from '@jorakhata/domain/trade/recognition';
 import type { BooksState } from '@/database/state';
 import { act, type Action } from '../action';

@@ -1,8 +1,8 @@
+import { oncePerMap } from '@jorakhata/domain/collections/once-per-map';
 import { type BookDocument, isBill, isDealing } from '@jorakhata/domain/documents/document';
 import { compareText } from '@jorakhata/domain/text/order';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
-import { oncePerMap } from '@jorakhata/domain/trade/once-per-map';
 import { orderTermsOf } from '@jorakhata/domain/trade/order-pricing';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import type { Terms } from '@jorakhata/domain/trade/terms';

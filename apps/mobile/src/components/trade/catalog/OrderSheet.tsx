@@ -1,6 +1,6 @@
+import { noteFormSchema } from '@jorakhata/domain/fields/typed';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import type { CartLine } from '@jorakhata/domain/trade/cart';
-import { noteFormSchema } from '@jorakhata/domain/trade/forms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

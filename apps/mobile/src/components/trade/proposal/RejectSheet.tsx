@@ -1,4 +1,4 @@
-import { noteFormSchema } from '@jorakhata/domain/trade/forms';
+import { noteFormSchema } from '@jorakhata/domain/fields/typed';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { applyChange, NO_STOCK, type StockChange, type StockLevel } from '../stock/level';
+import { applyChange, NO_STOCK, type StockChange, type StockLevel } from './level';
 
 /** The sum of moves that do the same whatever the level is: all but counts and purchases. */
 interface Flow extends Pick<StockLevel, 'stockQty' | 'saleCount' | 'soldQty'> {
