@@ -116,7 +116,7 @@ test('a member restores an edit that lost, renames the group and leaves it', asy
   await app.tap(/Two phones changed one expense/);
   await app.tap(/Not counted/);
   await app.shot('group-lost-copy');
-  await app.tap('Use this copy instead');
+  await app.tap(/^Use this copy instead/);
   await app.seesFigure('You will get ৳6,66,66,666.00');
   await app.choose('Balances');
   await app.shot('group-crores');

@@ -32,7 +32,7 @@ test('check 3: deleting the Got brings the balance back to ৳500', async ({ ope
   await app.tap(/^Karim/);
   await record(app, 'Gave', '500');
   await record(app, 'Got', '200');
-  await app.tap(/Got.*৳200\.00/);
+  await app.tap(/৳200\.00.*Got/);
   await app.sees('Amount');
   await app.shot('entry');
   await app.tap('Delete entry');

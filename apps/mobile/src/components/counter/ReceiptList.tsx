@@ -1,5 +1,6 @@
 import { isAmountOnly } from '@jorakhata/domain/counter/line';
 import type { BillItem } from '@jorakhata/domain/documents/bill';
+import { isAgreed } from '@jorakhata/domain/documents/document';
 import type { GoodsReturn, ReturnItem } from '@jorakhata/domain/documents/goods-return';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
 import type { Slip } from '@/services/counter/bill-days';
 import { CardList } from '../layout/CardList';
+import { AgreementHistory } from '../matching/AgreementHistory';
 import { Row } from '../ui/Row';
 import { ReceiptActions } from './ReceiptActions';
 import { ReceiptFigures } from './ReceiptFigures';
@@ -44,7 +46,7 @@ export function ReceiptList({ slip, returns }: { slip: Slip; returns: GoodsRetur
         { items: [{ key: 'figures' }] },
         {
           title: t('counter.returns'),
-          // The agreement panel lists a shared bill's corrections.
+          // A shared bill's returns are among its corrections.
           items: slip.linkState
             ? []
             : returns.map((goodsReturn) => ({ key: goodsReturn.id, goodsReturn })),
@@ -53,6 +55,7 @@ export function ReceiptList({ slip, returns }: { slip: Slip; returns: GoodsRetur
       keyOf={({ key }) => key}
       renderItem={renderPart}
       header={<ReceiptActions slip={slip} hasReturns={returns.length > 0} />}
+      footer={isAgreed(slip) && <AgreementHistory dealing={slip} />}
     />
   );
 }

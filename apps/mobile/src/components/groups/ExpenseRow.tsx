@@ -70,11 +70,13 @@ export function ExpenseRow({ joined, expense, today }: ExpenseRowProps): ReactNo
         {
           icon: 'arrow-undo-outline',
           label: t('groups.useCopy'),
+          hint: t('groups.useCopyHint'),
           onPress: () => restoreLostCopy(khata, expense),
         },
         {
           icon: 'trash-outline',
           label: t('groups.dropCopy'),
+          hint: t('groups.dropCopyHint'),
           isDestructive: true,
           onPress: () => saveGroupExpense(khata, { ...expense, deleted: true }),
         },

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { useGroupInvitations } from '@/hooks/groups/useGroupInvitations';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { dotted } from '@/language/dotted';
 import { useKhata } from '@/providers/contexts';
 import { answerMembership } from '@/services/groups/groups';
 import { Button } from '../ui/Button';
@@ -45,11 +44,9 @@ function Invitation({ id, groupName, inviterName, inviterPhone }: GroupMembershi
           {groupName}
         </Text>
         <Text>
-          {dotted(
-            inviterName ? t('groups.invitedBy', { name: inviterName }) : t('groups.invitation'),
-            inviterPhone && format.phone(inviterPhone),
-          )}
+          {inviterName ? t('groups.invitedBy', { name: inviterName }) : t('groups.invitation')}
         </Text>
+        {inviterPhone !== undefined && <Text>{format.phone(inviterPhone)}</Text>}
         <Text size="small" ink="quiet">
           {t('groups.invitationHint')}
         </Text>

@@ -60,14 +60,6 @@ export function ImportPreview({
           />
         </Card>
       )}
-      {plan.problems.length > 0 && (
-        <Notice
-          text={t('importing.toCheck', {
-            count: new Set(plan.problems.map(({ row }) => row)).size,
-          })}
-          action={{ label: t('kit.show'), onPress: () => setChosen('problems') }}
-        />
-      )}
       <FilterChips
         options={lists.map(({ name, items }) => ({
           value: name,
@@ -76,6 +68,14 @@ export function ImportPreview({
         value={shown?.name}
         onChange={setChosen}
       />
+      {plan.problems.length > 0 && shown?.name !== 'problems' && (
+        <Notice
+          text={t('importing.toCheck', {
+            count: new Set(plan.problems.map(({ row }) => row)).size,
+          })}
+          action={{ label: t('kit.show'), onPress: () => setChosen('problems') }}
+        />
+      )}
     </>
   );
 

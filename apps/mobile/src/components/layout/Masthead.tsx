@@ -14,6 +14,8 @@ export interface MastheadProps {
   children?: ReactNode;
 }
 
+const LONGEST_LARGE_TITLE = 24;
+
 /** The gradient header with its rounded foot. */
 export function Masthead({
   title,
@@ -32,7 +34,13 @@ export function Masthead({
       <View className="flex-row items-center gap-3">
         {leading}
         <View className="flex-1">
-          <Text role="heading" size="title" bold ink="bright" numberOfLines={1}>
+          <Text
+            role="heading"
+            size={title.length > LONGEST_LARGE_TITLE ? 'lead' : 'title'}
+            bold
+            ink="bright"
+            numberOfLines={2}
+          >
             {title}
           </Text>
           {subtitle !== undefined && (

@@ -10,7 +10,7 @@ export function OfflineBanner(): ReactNode {
   const isOffline = useStore(useKhata().sync.status, ({ connection }) => connection === 'offline');
   if (!isOffline) return null;
   return (
-    <View role="status" className="px-4 pt-3">
+    <View role="status" className="px-4 pb-1 pt-3">
       <Notice icon="cloud-offline-outline" text={t('kit.offline')} />
     </View>
   );

@@ -1,7 +1,10 @@
 import type { Day } from '@jorakhata/domain/calendar/day';
+import { isCollectable } from '@jorakhata/domain/reminders/reminder';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { activeLinkOf } from '@/database/selectors';
 import type { ListedContact } from '@/hooks/ledger/useContactList';
+import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
 import { MatchBadge } from '../matching/MatchBadge';
@@ -23,19 +26,23 @@ export function ContactRow({
 }: ContactRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const link = useBooks((state) => activeLinkOf(state, contact.id));
+  const isToCollect = contact.collectionDate !== undefined && isCollectable(balancePaisa);
+  const hasPill = link !== undefined || isToCollect;
+  const about = dotted(
+    contact.archived ? t('ledger.filter.archived') : t(`ledger.type.${contact.type}`),
+    lastEntryDate && format.day(lastEntryDate, today),
+  );
   return (
     <Row
       leading={<Avatar name={contact.name} />}
       title={contact.name}
-      subtitle={dotted(
-        contact.archived ? t('ledger.filter.archived') : t(`ledger.type.${contact.type}`),
-        lastEntryDate && format.day(lastEntryDate, today),
-      )}
+      subtitle={hasPill && !contact.archived ? undefined : about}
       {...balanceColumn(t, format, balancePaisa)}
       onPress={onPress}
     >
-      <MatchBadge contactId={contact.id} />
-      <CollectionPill contact={contact} today={today} />
+      {link && <MatchBadge link={link} />}
+      {isToCollect && <CollectionPill contact={contact} today={today} />}
     </Row>
   );
 }

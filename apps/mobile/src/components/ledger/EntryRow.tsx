@@ -2,6 +2,7 @@ import type { Day } from '@jorakhata/domain/calendar/day';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
 import type { LedgerLine } from '@/database/history';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
@@ -9,7 +10,6 @@ import { dotted } from '@/language/dotted';
 import { toneOfBalance } from '@/theme/colours';
 import { PendingPill } from '../lists/PendingPill';
 import { Pill } from '../ui/Pill';
-import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { UndoneBill } from './UndoneBill';
 import { directionLabel, entryTitle } from './wording';
@@ -20,6 +20,7 @@ interface EntryRowProps {
   today: Day;
 }
 
+/** It is set line by line, so that a long running balance does not squeeze the title as in a `Row`. */
 export function EntryRow({ line, today }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -35,24 +36,42 @@ export function EntryRow({ line, today }: EntryRowProps): ReactNode {
       amount: format.money(Math.abs(balancePaisa)),
     });
 
+  const details = dotted(
+    goods?.itemCount === 1 && format.quantity(goods.firstQty, goods.firstUnit),
+    line.reference,
+    recordedBy && t(`matching.signed.${recordedBy}`),
+  );
+
   return (
-    <Row
-      title={title}
-      subtitle={dotted(
-        format.day(line.date, today),
-        direction !== title && direction,
-        goods?.itemCount === 1 && format.quantity(goods.firstQty, goods.firstUnit),
-        line.reference,
-      )}
-      value={isPaid ? undefined : format.money(Math.abs(changePaisa))}
-      valueInk={toneOfBalance(-changePaisa)}
-      caption={balanceAfterPaisa === undefined ? undefined : balanceText(balanceAfterPaisa)}
+    <Pressable
+      role="button"
       onPress={() => open(line)}
+      className="items-start gap-0.5 px-3.5 py-2.5 active:bg-line"
     >
+      <View className="w-full flex-row gap-3">
+        <Text bold numberOfLines={2} className="flex-1">
+          {title}
+        </Text>
+        {!isPaid && (
+          <Text bold ink={toneOfBalance(-changePaisa)}>
+            {format.money(Math.abs(changePaisa))}
+          </Text>
+        )}
+      </View>
+      <View className="w-full flex-row flex-wrap gap-x-3">
+        <Text size="small" ink="quiet">
+          {dotted(format.day(line.date, today), direction !== title && direction)}
+        </Text>
+        {balanceAfterPaisa !== undefined && (
+          <Text size="small" ink="quiet" className="ml-auto">
+            {balanceText(balanceAfterPaisa)}
+          </Text>
+        )}
+      </View>
       {isPaid && line.kind === 'reversal' && <UndoneBill billId={line.correctsId ?? ''} />}
-      {recordedBy && (
+      {details !== '' && (
         <Text size="caption" ink="quiet">
-          {t(`matching.signed.${recordedBy}`)}
+          {details}
         </Text>
       )}
       {line.reversedById !== undefined && (
@@ -62,6 +81,6 @@ export function EntryRow({ line, today }: EntryRowProps): ReactNode {
         <Pill tone="quiet" icon="image-outline" label={t('photos.title')} />
       )}
       {line.isUnsent && <PendingPill reason="notSynced" />}
-    </Row>
+    </Pressable>
   );
 }

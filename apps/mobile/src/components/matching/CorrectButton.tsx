@@ -54,7 +54,13 @@ export function CorrectButton({ original, corrections, isLinked }: CorrectButton
         title={title}
         choices={choices}
         opener={(open) => (
-          <Button look="outline" icon="create-outline" label={title} onPress={open} />
+          <Button
+            look="outline"
+            shape="compact"
+            icon="create-outline"
+            label={title}
+            onPress={open}
+          />
         )}
       />
       {isReversing && <ReversalSheet original={original} onClose={() => setReversing(false)} />}

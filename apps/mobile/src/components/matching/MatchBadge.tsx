@@ -2,21 +2,13 @@ import { dayOf } from '@jorakhata/domain/calendar/day';
 import type { Link } from '@jorakhata/domain/trade/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { activeLinkOf } from '@/database/selectors';
 import { useMatch } from '@/hooks/matching/useMatch';
-import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { PendingPill } from '../lists/PendingPill';
 import { Pill } from '../ui/Pill';
 
-/** Nothing for a contact who is not linked. */
-export function MatchBadge({ contactId }: { contactId: string }): ReactNode {
-  const link = useBooks((state) => activeLinkOf(state, contactId));
-  return link && <LinkBadge link={link} />;
-}
-
-export function LinkBadge({ link }: { link: Link }): ReactNode {
+export function MatchBadge({ link }: { link: Link }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();

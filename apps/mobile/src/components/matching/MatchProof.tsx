@@ -11,7 +11,7 @@ import { Section } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { FacingBalances } from './FacingPages';
-import { LinkBadge } from './MatchBadge';
+import { MatchBadge } from './MatchBadge';
 
 /** The badge of an open ledger. It is checked afresh, and a tap shows what both books came to. */
 export function MatchProof({ link }: { link: Link }): ReactNode {
@@ -33,9 +33,9 @@ export function MatchProof({ link }: { link: Link }): ReactNode {
       <Pressable
         role="button"
         onPress={() => setOpen(true)}
-        className="min-h-11 justify-center active:opacity-70"
+        className="-my-2 min-h-11 justify-center active:opacity-70"
       >
-        <LinkBadge link={link} />
+        <MatchBadge link={link} />
       </Pressable>
       {isOpen && (
         <Sheet title={t('matching.explainTitle')} onClose={() => setOpen(false)}>

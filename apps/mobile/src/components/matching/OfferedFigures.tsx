@@ -22,6 +22,7 @@ export function OfferedFigures({
   return offered?.map(({ id, role, terms }) => (
     <Notice
       key={id}
+      tone="primary"
       icon="time-outline"
       text={t(role === 'author' ? 'matching.start.youProposed' : 'matching.start.theyProposed', {
         name,

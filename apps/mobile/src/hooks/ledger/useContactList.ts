@@ -29,7 +29,7 @@ function activeOn({ lastEntryDate, contact }: ListedContact): Day {
   return lastEntryDate ?? dayOf(contact.updatedAt);
 }
 
-/** A search also finds archived contacts, so that nobody is added twice. */
+/** A search looks past the filter and among the archived, so that nobody is added twice. */
 export function useContactList(
   query: string,
   filter: ContactFilter,
@@ -56,10 +56,10 @@ export function useContactList(
 
   return useMemo(() => {
     const matches = wordMatcher(query);
-    const isShown = ({ archived, type }: Contact): boolean =>
-      filter === 'archived'
-        ? archived
-        : (!archived || query !== '') && (filter === 'all' || filter === type);
-    return sorted.filter(({ contact, searchKey }) => isShown(contact) && matches(searchKey));
+    const isInFilter = ({ archived, type }: Contact): boolean =>
+      archived ? filter === 'archived' : filter === 'all' || filter === type;
+    return sorted.filter(({ contact, searchKey }) =>
+      query === '' ? isInFilter(contact) : matches(searchKey),
+    );
   }, [sorted, query, filter]);
 }

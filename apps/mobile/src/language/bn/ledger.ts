@@ -34,8 +34,8 @@ export const ledger: typeof english = {
     damaged: 'নষ্ট মাল',
   },
   payment: {
-    cash: 'লেনদেন · নগদ',
-    mobile: 'লেনদেন · মোবাইল',
+    cash: 'নগদ টাকা',
+    mobile: 'মোবাইলে টাকা',
   },
   mode: {
     cash: 'নগদ',
@@ -63,6 +63,7 @@ export const ledger: typeof english = {
   search: 'নাম বা নম্বর খুঁজুন',
   byVoice: 'মুখে বলে লিখুন',
   todaysProfit: 'আজকের লাভ',
+  saleCount_zero: 'এখনও বিক্রি হয়নি',
   saleCount_one: '{{count, digits}}টি বিক্রি',
   saleCount_other: '{{count, digits}}টি বিক্রি',
   soldWithoutCost: 'কেনা দাম ছাড়া {{amount}} বিক্রি',
@@ -78,7 +79,7 @@ export const ledger: typeof english = {
   },
   contact: {
     add: 'নতুন নাম',
-    new: 'নতুন নাম যোগ',
+    new: 'নতুন নাম যোগ করুন',
     edit: 'নাম বা নম্বর বদলান',
     name: 'নাম',
     phone: 'ফোন (না দিলেও চলবে)',

@@ -61,13 +61,14 @@ export const ledger = {
   search: 'Search name or phone',
   byVoice: 'Entry by voice',
   todaysProfit: 'Today’s profit',
+  saleCount_zero: 'No sales yet',
   saleCount_one: '{{count, digits}} sale',
   saleCount_other: '{{count, digits}} sales',
   soldWithoutCost: '{{amount}} sold without a cost',
   noMatch: 'Nobody found',
   empty: {
     title: 'Add your first contact',
-    body: 'A customer, a supplier or a friend: anyone you give to or get from.',
+    body: 'A customer, a supplier or a friend whom you deal with.',
   },
   brief: { setDate: 'Collection date', remind: 'Remind', shareStatement: 'Statement' },
   noEntries: {

@@ -47,7 +47,12 @@ export function ContactLedgerScreen({
     }
     if (link || type !== 'supplier') return undefined;
     const onPress = (): void => navigation.navigate('LinkContact', { contactId });
-    return { icon: 'link-outline', label: t('trade.link.title'), onPress };
+    return {
+      icon: 'link-outline',
+      label: t('trade.link.title'),
+      caption: t('trade.link.accept'),
+      onPress,
+    };
   }
 
   return (

@@ -106,7 +106,7 @@ export function HomeScreen(): ReactNode {
           <>
             <ReviewNotice />
             {query === '' && <ProfitCard />}
-            {hasContacts && (
+            {hasContacts && query === '' && (
               <FilterChips
                 value={filter}
                 onChange={setFilter}

@@ -6,6 +6,7 @@ import { Missing } from '@/components/layout/Missing';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { directionLabel, entryTitle } from '@/components/ledger/wording';
+import { AgreementHistory } from '@/components/matching/AgreementHistory';
 import { AgreementPanel } from '@/components/matching/AgreementPanel';
 import { AttachedPhoto } from '@/components/photos/AttachedPhoto';
 import { Card } from '@/components/ui/Card';
@@ -27,16 +28,15 @@ export function AgreedRecordScreen({
   if (!record) return <Missing title={t('ledger.kind.entry')} isLoading={stored === undefined} />;
 
   const { note, reference, photoId, ...row } = rowOf(record);
+  const what = entryTitle(t, row);
+  const direction = directionLabel(t, row.changePaisa);
   return (
     <Screen
       title={name}
-      subtitle={entryTitle(t, row)}
+      subtitle={what === direction ? t('ledger.kind.entry') : what}
       header={
         record.amountPaisa > 0 && (
-          <MastheadTotal
-            label={directionLabel(t, row.changePaisa)}
-            value={format.money(record.amountPaisa)}
-          />
+          <MastheadTotal label={direction} value={format.money(record.amountPaisa)} />
         )
       }
     >
@@ -53,6 +53,7 @@ export function AgreedRecordScreen({
         </Card>
         {photoId !== undefined && <AttachedPhoto photoId={photoId} />}
         <AgreementPanel dealing={record} />
+        <AgreementHistory dealing={record} />
       </Body>
     </Screen>
   );

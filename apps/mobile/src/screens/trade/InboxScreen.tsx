@@ -7,17 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { FilterChips } from '@/components/lists/FilterChips';
+import { EmptyTray } from '@/components/trade/inbox/EmptyTray';
 import { ProposalRow } from '@/components/trade/inbox/ProposalRow';
-import { FirstLink } from '@/components/trade/linking/FirstLink';
 import { InvitationCard } from '@/components/trade/linking/InvitationCard';
 import { SentInvitationRow } from '@/components/trade/linking/SentInvitationRow';
 import { Setbacks } from '@/components/trade/Setbacks';
 import { Button } from '@/components/ui/Button';
-import { Placeholder } from '@/components/ui/Placeholder';
 import { useTwins } from '@/hooks/matching/useTwins';
 import { useInboxCount } from '@/hooks/trade/useInboxCount';
 import { type TrayName, TRAYS, useTrays } from '@/hooks/trade/useTrays';
-import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { runsBy } from '@/services/runs';
@@ -32,10 +30,6 @@ export function InboxScreen(): ReactNode {
   const trays = useTrays(shown);
   const twins = useTwins();
   const count = useInboxCount();
-  const isLinked = useBooks(({ link }) =>
-    [...link.values()].some(({ status }) => status === 'active'),
-  );
-
   const { proposals, invitations, loadMore } = trays[shown];
   const counts = {
     forYou: count,
@@ -95,17 +89,7 @@ export function InboxScreen(): ReactNode {
             <Setbacks />
           </>
         }
-        empty={
-          isLinked ? (
-            <Placeholder
-              icon="file-tray-outline"
-              title={t(`trade.inbox.empty.${shown}`)}
-              body={t('trade.inbox.emptyBody')}
-            />
-          ) : (
-            <FirstLink />
-          )
-        }
+        empty={<EmptyTray tray={shown} />}
       />
     </Screen>
   );

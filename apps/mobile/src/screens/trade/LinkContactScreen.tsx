@@ -12,6 +12,7 @@ import { Setbacks } from '@/components/trade/Setbacks';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/language/dotted';
 import { linkOrInvitation } from '@/services/trade/invitations';
 
 export function LinkContactScreen({ route }: StaticScreenProps<{ contactId: string }>): ReactNode {
@@ -23,13 +24,13 @@ export function LinkContactScreen({ route }: StaticScreenProps<{ contactId: stri
   if (!contact) return <Missing title={t('trade.link.title')} />;
 
   const { name } = contact;
-  const phone = format.phone(link?.partnerPhone ?? '');
+  const phone = format.phone(link?.partnerPhone ?? contact.phone ?? '');
   const isActive = link?.status === 'active';
   const isWaiting = !isActive && link?.role === 'inviter';
   return (
     <Screen
       title={t(isActive ? 'trade.link.linked' : 'trade.link.title')}
-      subtitle={name}
+      subtitle={dotted(name, !link && phone)}
       footer={<LinkButtons contact={contact} link={link} />}
     >
       <Body>

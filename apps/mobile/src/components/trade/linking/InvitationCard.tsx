@@ -1,3 +1,4 @@
+import type { ContactType } from '@jorakhata/domain/ledger/contact';
 import type { Link } from '@jorakhata/domain/trade/link';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
@@ -17,14 +18,11 @@ import {
 import { partnerName } from '@/services/trade/wording';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
-import { IconTile } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
 import { Pill } from '../../ui/Pill';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { UnlinkedContactsSheet } from './UnlinkedContactsSheet';
-
-const NEW_TYPES = ['customer', 'supplier'] as const;
 
 /** An invitation to the user, with what linking shares and whom in their books it will link. */
 export function InvitationCard({ link }: { link: Link }): ReactNode {
@@ -40,7 +38,7 @@ export function InvitationCard({ link }: { link: Link }): ReactNode {
   const isQueued = useIsQueued(id);
   const known = useBooks((state) => knownInviter(state, link));
 
-  async function linkAs(who: { id: string } | (typeof NEW_TYPES)[number]): Promise<void> {
+  async function linkAs(who: { id: string } | ContactType): Promise<void> {
     setChoosing(false);
     const contactId =
       typeof who === 'string'
@@ -103,19 +101,11 @@ export function InvitationCard({ link }: { link: Link }): ReactNode {
       {isChoosing && (
         <UnlinkedContactsSheet
           title={t('trade.link.who')}
+          newName={name}
           onPick={(contact) => attempt(() => linkAs(contact))}
+          onNew={(type) => attempt(() => linkAs(type))}
           onClose={() => setChoosing(false)}
-        >
-          {NEW_TYPES.map((type) => (
-            <Row
-              key={type}
-              leading={<IconTile name="person-add-outline" />}
-              title={t(`trade.link.new.${type}`)}
-              subtitle={name}
-              onPress={() => attempt(() => linkAs(type))}
-            />
-          ))}
-        </UnlinkedContactsSheet>
+        />
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import type { Contact } from '@jorakhata/domain/ledger/contact';
+import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContactList } from '@/hooks/ledger/useContactList';
@@ -8,25 +8,29 @@ import { linkedContactIds } from '@/services/trade/invitations';
 import { typeAndPhone } from '../../ledger/wording';
 import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
+import { IconTile } from '../../ui/Icon';
 import { Placeholder } from '../../ui/Placeholder';
 import { Row } from '../../ui/Row';
 import { SearchField } from '../../ui/SearchField';
 import { Sheet } from '../../ui/Sheet';
 
 const MOST_SHOWN = 20;
+const NEW_TYPES = ['customer', 'supplier'] as const;
 
 interface UnlinkedContactsSheetProps {
   title: string;
-  /** Rows for someone who is not in the books yet. */
-  children: ReactNode;
+  /** What a new contact would be called, if that is known. */
+  newName?: string;
   onPick: (contact: Contact) => void;
+  onNew: (type: ContactType) => void;
   onClose: () => void;
 }
 
 export function UnlinkedContactsSheet({
   title,
-  children,
+  newName,
   onPick,
+  onNew,
   onClose,
 }: UnlinkedContactsSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -40,7 +44,17 @@ export function UnlinkedContactsSheet({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <Card>{children}</Card>
+      <Card>
+        {NEW_TYPES.map((type) => (
+          <Row
+            key={type}
+            leading={<IconTile name="person-add-outline" />}
+            title={t(`trade.link.new.${type}`)}
+            subtitle={newName}
+            onPress={() => onNew(type)}
+          />
+        ))}
+      </Card>
       {hasContacts && (
         <SearchField label={t('ledger.search')} value={query} onChangeText={setQuery} />
       )}

@@ -1,0 +1,53 @@
+import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TrayName } from '@/hooks/trade/useTrays';
+import { useBooks } from '@/hooks/useBooks';
+import { NewPartySheet } from '../../ledger/NewPartySheet';
+import { Placeholder } from '../../ui/Placeholder';
+import { UnlinkedContactsSheet } from '../linking/UnlinkedContactsSheet';
+
+/** Leads to linking with a shop, whether the first or one more. */
+export function EmptyTray({ tray }: { tray: TrayName }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isChoosing, setChoosing] = useState(false);
+  const [addedType, setAddedType] = useState<ContactType>();
+  const isLinked = useBooks(({ link }) =>
+    [...link.values()].some(({ status }) => status === 'active'),
+  );
+
+  function linkWith({ id }: Contact): void {
+    setChoosing(false);
+    setAddedType(undefined);
+    navigation.navigate('LinkContact', { contactId: id });
+  }
+
+  return (
+    <>
+      <Placeholder
+        icon={isLinked ? 'file-tray-outline' : 'link-outline'}
+        title={t(isLinked ? `trade.inbox.empty.${tray}` : 'trade.inbox.noLinks')}
+        body={t(isLinked ? 'trade.inbox.emptyBody' : 'trade.inbox.noLinksBody')}
+        action={{ label: t('trade.inbox.chooseContact'), onPress: () => setChoosing(true) }}
+      />
+      {isChoosing && (
+        <UnlinkedContactsSheet
+          title={t('trade.inbox.chooseContact')}
+          onPick={linkWith}
+          onNew={setAddedType}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+      {addedType && (
+        <NewPartySheet
+          type={addedType}
+          typed=""
+          onSaved={linkWith}
+          onClose={() => setAddedType(undefined)}
+        />
+      )}
+    </>
+  );
+}
