@@ -27,20 +27,20 @@ const NO_REACT = {
   message: 'This layer also runs in Node.',
 };
 
+const forbidImports = (...patterns) => ({
+  'no-restricted-imports': ['error', { patterns: [NO_DEV, ...patterns] }],
+});
+
 const layerRules = LAYERS.map((layer, depth) => {
   const above = LAYERS.slice(0, depth).join('|');
-  const patterns = [NO_DEV];
+  const patterns = [];
   if (above)
     patterns.push({
       regex: `^(@/|(\\.\\./)+)(${above})/`,
       message: 'Imports only point down the layers.',
     });
   if (WITHOUT_REACT.includes(layer)) patterns.push(NO_REACT);
-  return {
-    files: [`${APP}/${layer}/**`],
-    ignores: TESTS,
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
-  };
+  return { files: [`${APP}/${layer}/**`], ignores: TESTS, rules: forbidImports(...patterns) };
 });
 
 const HERMES_LACKS = [
@@ -117,15 +117,10 @@ export default defineConfig(
     files: ['packages/domain/**'],
     ignores: TESTS,
     rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            NO_DEV,
-            { regex: '^(node:|@/|@jorakhata/|react|expo)', message: 'The domain is pure.' },
-          ],
-        },
-      ],
+      ...forbidImports({
+        regex: '^(node:|@/|@jorakhata/|react|expo)',
+        message: 'The domain is pure.',
+      }),
       'no-restricted-properties': [
         'error',
         ...HERMES_LACKS,
@@ -137,17 +132,10 @@ export default defineConfig(
   {
     files: ['apps/server/**'],
     ignores: TESTS,
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            NO_DEV,
-            { regex: '^@/', message: 'The server shares only the domain with the app.' },
-          ],
-        },
-      ],
-    },
+    rules: forbidImports({
+      regex: '^@/',
+      message: 'The server shares only the domain with the app.',
+    }),
   },
   {
     files: [`${APP}/{navigation,screens,components}/**`],

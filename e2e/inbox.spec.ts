@@ -9,9 +9,7 @@ import { cash, due, enter, syncAll, taka, units } from '../test/support/phones';
 import { agree, proposalOn, waiting } from '../test/support/proposals';
 import { linkedPair, order, recordBill } from '../test/trade/bazar';
 import { starting } from './support/handset';
-import { expect, LOOKS, newShop, test } from './support/test';
-
-const [, BANGLA] = LOOKS;
+import { BANGLA, expect, LOOKS, newShop, test } from './support/test';
 
 for (const look of LOOKS) {
   test(`a supplier clears the inbox, offline for a while (${look.language})`, async ({ open }) => {
@@ -31,8 +29,8 @@ for (const look of LOOKS) {
     await syncAll(shop, newcomer, supplier);
 
     const seller = await open(supplier, { ...look, path: '/inbox' });
-    const { t, format } = seller;
-    const row = (amount: number) => new RegExp(`^Rahim Store.*${format.money(taka(amount))}`);
+    const { t, format, money } = seller;
+    const row = (amount: number) => new RegExp(`^Rahim Store.*${money(amount)}`);
     await seller.sees(t('trade.concern.short'));
     await seller.shot('inbox');
     await seller.tap(row(13_600_000));
@@ -44,7 +42,7 @@ for (const look of LOOKS) {
     await seller.tap(t('trade.reject'));
     await seller.sees(t('trade.status.rejected'));
     await seller.tap(t('trade.next', { count: 4 }));
-    await seller.sees(t('trade.line.ownPrice', { price: format.money(taka(172)) }));
+    await seller.sees(t('trade.line.ownPrice', { price: money(172) }));
     await seller.shot('purchase-received');
     await seller.tap(t('trade.accept'));
     await seller.sees(t('trade.status.accepted'));
@@ -92,8 +90,8 @@ for (const look of LOOKS) {
     await agree(supplier, shop, await reverse(supplier, sold));
 
     const seller = await open(supplier, { ...look, path: `/contact/${shopId}` });
-    const { t, format } = seller;
-    const total = { amount: format.money(taka(2040)) };
+    const { t, money } = seller;
+    const total = { amount: money(2040) };
     await seller.sees(new RegExp(t('ledger.paidTotal', total)));
     await seller.shot('paid-bill-reversed');
     await seller.tap(new RegExp(t('ledger.undoesPaid', total)));
@@ -162,7 +160,7 @@ test('a wrong match is put right later, a payment is edited, and the link is end
   await supplier.sync.once();
 
   const buyer = await open(shop, { ...BANGLA, path: `/order/${paid}` });
-  const { t, format } = buyer;
+  const { t, format, money } = buyer;
   const yours = (kg: number, name: string) =>
     t('trade.line.yours', { qty: format.quantity(units(kg), 'kg'), name });
   await buyer.tap(t('trade.requestEdit'));
@@ -182,7 +180,7 @@ test('a wrong match is put right later, a payment is edited, and the link is end
   await buyer.sees(yours(50, 'Rice, loose'));
   await supplier.sync.once();
   await buyer.tap(t('trade.next', { count: 1 }));
-  await buyer.seesFigure(format.money(taka(450)));
+  await buyer.seesFigure(money(450));
   await buyer.shot('entry-received');
   await buyer.tap(t('trade.accept'));
   await buyer.sees(t('trade.status.accepted'));

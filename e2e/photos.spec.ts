@@ -1,4 +1,4 @@
-import { addContact } from '@/services/ledger/contacts';
+import { addCustomer } from '../test/support/phones';
 import { test } from './support/camera';
 import type { Handset } from './support/handset';
 import { expect, LOOKS, newShop } from './support/test';
@@ -26,7 +26,7 @@ for (const look of LOOKS) {
     open,
   }) => {
     const shop = await newShop();
-    await addContact(shop, { name: 'Karim', type: 'customer' });
+    await addCustomer(shop);
     await shop.sync.once();
     const [app, other] = await Promise.all([open(shop, look), open(shop, look)]);
     const { t } = app;
@@ -70,7 +70,7 @@ for (const look of LOOKS) {
     open,
   }) => {
     const shop = await newShop();
-    const karimId = await addContact(shop, { name: 'Karim', type: 'customer' });
+    const karimId = await addCustomer(shop);
     await shop.sync.once();
     const path = `/contact/${karimId}/entry/got`;
     const app = await open(shop, { ...look, path, browser: camera.browser });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import type { Client } from 'pg';
-import { OWED } from './pairs';
+import { OWED } from './owed';
 
 /** A proposal's terms under the names of a document's columns. */
 const AS_PROPOSED = `

@@ -3,7 +3,7 @@ import type { Client } from 'pg';
 import type { BooksState } from '@/database/state';
 import { ALL_TIME } from '@/database/tables';
 import type { Trader } from '../town';
-import { OWED } from './pairs';
+import { OWED } from './owed';
 
 const HAPPENED = `not deleted and reversed_by_id is null and link_state is distinct from 'ordered'`;
 

@@ -3,9 +3,9 @@ import { MAX_PAISA } from '../money/amount';
 import { MAX_QUANTITY } from '../money/quantity';
 import { problem } from './problem';
 
-export const MAX_NAME_LENGTH = 120;
-export const MAX_LABEL_LENGTH = 48;
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NAME_LENGTH = 120;
+const MAX_LABEL_LENGTH = 48;
+const MAX_NOTE_LENGTH = 500;
 
 /** PostgreSQL cannot store a NUL or half of a surrogate pair. */
 const STORABLE = /^[^\0\p{Cs}]*$/u;
