@@ -22,6 +22,7 @@ export const browserDevice: Device = {
   photoPicker,
   connectivity: connectivityTo(apiUrl),
   crashes: { report: (error) => reportError(error) },
+  SwitcherGuard: () => null,
 
   speech: {
     start(_, listener) {

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { promisify } from 'node:util';
 import { beforeAll, expect, test } from 'vitest';
 
@@ -24,13 +24,17 @@ beforeAll(async () => {
   ];
 });
 
-test('the app has its own name, icon and scheme, and the address that it was built with', () => {
+test('the app has its own name, pictures and scheme, and the address that it was built with', () => {
   expect(config).toMatchObject({
     name: 'Jorakhata',
     scheme: 'jorakhata',
+    ios: { bundleIdentifier: 'app.jorakhata' },
+    android: { package: 'app.jorakhata' },
     extra: { apiUrl: 'https://books.example' },
   });
-  expect(existsSync(`apps/mobile/${config.icon}`)).toBe(true);
+  const [, splash] = config.plugins.find(([name]) => name === 'expo-splash-screen');
+  for (const picture of [config.icon, config.android.adaptiveIcon.foregroundImage, splash.image])
+    expect(existsSync(`apps/mobile/${picture}`)).toBe(true);
 });
 
 test('an address that is not https stops the build', async () => {
@@ -49,14 +53,31 @@ test('both platforms may ask whether WhatsApp is installed', () => {
   expect(infoPlist.LSApplicationQueriesSchemes).toContain('whatsapp');
 });
 
+/** A native build merges these into the app's manifest. */
+function librariesPermissions() {
+  const { dependencies } = JSON.parse(readFileSync('apps/mobile/package.json', 'utf8'));
+  return Object.keys(dependencies)
+    .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter((file) => existsSync(file))
+    .flatMap((file) => readFileSync(file, 'utf8').match(/android\.permission\.\w+/g) ?? []);
+}
+
 test('Android is asked only for what the app uses', () => {
-  const asked = manifest['uses-permission']
-    .filter(({ $ }) => $['tools:node'] !== 'remove')
-    .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
-  expect(asked.sort()).toEqual([
+  const asked = new Set(librariesPermissions());
+  for (const { $ } of manifest['uses-permission']) {
+    if ($['tools:node'] === 'remove') asked.delete($['android:name']);
+    else asked.add($['android:name']);
+  }
+  expect([...asked].map((name) => name.replace('android.permission.', '')).sort()).toEqual([
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_WIFI_STATE',
     'CAMERA',
+    // The library behind the app switcher's guard uses this at every launch on Android 14.
+    'DETECT_SCREEN_CAPTURE',
     'INTERNET',
+    'POST_NOTIFICATIONS',
     'READ_CONTACTS',
+    'RECEIVE_BOOT_COMPLETED',
     'RECORD_AUDIO',
     'USE_BIOMETRIC',
     'USE_FINGERPRINT',

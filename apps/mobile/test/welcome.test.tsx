@@ -1,8 +1,10 @@
 import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { usePreventScreenCapture } from 'expo-screen-capture';
 import { hide } from 'expo-splash-screen';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { Platform } from 'react-native';
 import { connect } from '@/services/api';
 import { choose } from '@/services/preferences';
 import { coloursFor } from '@/theme/colours';
@@ -10,7 +12,9 @@ import { freshNumber, newShopAt, sessionAt } from '../../../dev/acting/new-shop'
 import { nodeDevice } from '../../../dev/stand-ins/node-device';
 import { openNodePhone } from '../../../dev/stand-ins/node-phone';
 import { API_URL, fill, launch, launchSignedIn, sees, t, tap } from './support/app';
+import { clearedBars } from './support/bars';
 
+jest.mock('expo-screen-capture');
 jest.mock('expo-splash-screen');
 
 test('a new user goes from the splash screen to Home, by number, code and name', async () => {
@@ -21,6 +25,7 @@ test('a new user goes from the splash screen to Home, by number, code and name',
   await tap(t('welcome.sendCode'));
   await sees(t('welcome.resend'));
   expect(hide).toHaveBeenCalled();
+  expect(clearedBars()).toEqual({ top: true, bottom: true });
 
   const sent = await connect(API_URL)({ method: 'GET', path: '/dev/sms' });
   const [code] = /\d{6}/.exec(sent.find(({ to }) => to === number).text);
@@ -29,6 +34,7 @@ test('a new user goes from the splash screen to Home, by number, code and name',
   await tap(t('welcome.start'));
   const [invitation] = await sees(t('ledger.empty.title'));
   expect(invitation).toHaveStyle({ color: coloursFor('light').ink, textAlign: 'center' });
+  expect(usePreventScreenCapture).not.toHaveBeenCalled();
 });
 
 test('books that cannot be fetched yet say what they wait for', async () => {
@@ -40,10 +46,11 @@ test('books that cannot be fetched yet say what they wait for', async () => {
   outage.close();
 });
 
-test('a locked app shows the lock and none of the books', async () => {
+test('a locked app shows the lock and none of the books, also in the app switcher', async () => {
   const shop = await newShopAt(API_URL);
   await choose(shop, { lockEnabled: true });
   await launchSignedIn(shop);
   await sees(t('settings.lockedBody'));
   expect(screen.queryByText('Rahim Store', { includeHiddenElements: true })).toBeNull();
+  expect(usePreventScreenCapture.mock.calls.length > 0).toBe(Platform.OS === 'android');
 });

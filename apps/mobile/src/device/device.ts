@@ -140,4 +140,6 @@ export interface Device extends CoreDevice {
   pickFile(): Promise<PickedFile | undefined>;
   /** Shows the platform's calendar for as long as it is mounted. */
   DayPicker: ComponentType<DayPickerProps>;
+  /** While it is mounted, blanks the app in the app switcher where a cover would come too late. */
+  SwitcherGuard: ComponentType;
 }

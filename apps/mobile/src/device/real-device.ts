@@ -15,6 +15,7 @@ import { photoPicker } from './adapters/photo-picker';
 import { photoStore } from './adapters/photos';
 import { speechRecognizer } from './adapters/speech';
 import { storage, tokenStore } from './adapters/storage';
+import { SwitcherGuard } from './adapters/SwitcherGuard';
 import type { Device } from './device';
 
 const buildSchema = z.object({
@@ -52,5 +53,6 @@ export function realDevice(): Device {
     sharer,
     pickFile,
     DayPicker,
+    SwitcherGuard,
   };
 }

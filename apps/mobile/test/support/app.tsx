@@ -2,6 +2,7 @@ import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
+import { SwitcherGuard } from '@/device/adapters/SwitcherGuard';
 import type { Device } from '@/device/device';
 import { translatorFor } from '@/language/i18n';
 import { App } from '@/navigation/App';
@@ -43,6 +44,7 @@ export function launch(core: NodeDevice, path = '') {
     sharer: { async shareText() {}, async shareFile() {}, async print() {} },
     pickFile: async () => undefined,
     DayPicker: () => null,
+    SwitcherGuard,
   };
   jest.mocked(Linking.getInitialURL).mockReturnValue(`jorakhata://${path}`);
   render(<App device={device} />);

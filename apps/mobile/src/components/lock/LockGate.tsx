@@ -11,9 +11,10 @@ import { Veil } from './Veil';
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const { biometrics, crashes } = useDevice();
+  const { biometrics, crashes, SwitcherGuard } = useDevice();
   const [lock] = useState(() => new Lock(account, biometrics));
   const { isLocked, wasOpened } = useStore(lock.state);
+  const isEnabled = useStore(account.preferences, ({ lockEnabled }) => lockEnabled);
 
   useEffect(() => {
     const changes = AppState.addEventListener('change', (status) => lock.followApp(status));
@@ -36,6 +37,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <LockContext value={lock}>
+      {isEnabled && <SwitcherGuard />}
       <Veil>{wasOpened && children}</Veil>
     </LockContext>
   );
