@@ -1,3 +1,4 @@
+import { giveBack, sell, shelve } from '../test/counter/counter';
 import { addCustomer, due, enter, syncAll } from '../test/support/phones';
 import { anotherPhoneOf, expect, expectSynced, LOOKS, newShop, test } from './support/test';
 
@@ -45,3 +46,25 @@ for (const look of LOOKS) {
     await expectSynced(shop, () => due(shop, karim)).toBe(550 + 575 + 600);
   });
 }
+
+test('a return that another phone made first leads to its bill', async ({ open }) => {
+  const shop = await newShop();
+  const sale = await sell(shop, await shelve(shop, 'Tea', { price: 100 }), { qty: 3 });
+  await shop.sync.once();
+  const app = await open(shop, { path: `/return/${sale.id}` });
+  await app.tap('Return everything');
+  await app.setOffline(true);
+  await app.tap('Save return');
+  await app.sees('Send receipt link');
+  await giveBack(shop, sale.id, { qty: 2 });
+  await shop.sync.once();
+  await app.setOffline(false);
+
+  await app.back();
+  await app.tap(/^1 change is not in your books/);
+  await app.sees(/^Another phone returned these goods first/);
+  await app.shot('review-return');
+  await app.tap('Open the bill');
+  await app.sees(`Sale ${sale.receiptNo}`);
+  await app.sees('−৳200.00');
+});

@@ -1,4 +1,5 @@
 import type { Instant } from '@jorakhata/domain/calendar/day';
+import { isBill, isReturn } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import type { OwnChange } from '@jorakhata/domain/sync/own-records';
 import { changeOf } from '@jorakhata/domain/sync/records';
@@ -73,6 +74,14 @@ export function canRestore({ cause }: ReviewItem): boolean {
 export function keptEntryOf(item: ReviewItem): Entry | undefined {
   const kept = item.change?.type === 'document' ? item.change.record : undefined;
   return kept?.kind === 'entry' && !kept.deleted && canRestore(item) ? kept : undefined;
+}
+
+/** The bill that the item would have changed, or returned goods from. */
+export function billIdOf({ change }: ReviewItem): string | undefined {
+  if (change?.type !== 'document') return undefined;
+  const { record } = change;
+  if (isReturn(record)) return record.correctsId;
+  return isBill(record) ? record.id : undefined;
 }
 
 export function dropItem(khata: Khata, item: ReviewItem): Promise<void> {

@@ -8,6 +8,7 @@ import { useHistory, useStored } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
 import { useConfirm, useKhata } from '@/providers/contexts';
 import {
+  billIdOf,
   canRestore,
   copyInBooks,
   dropItem,
@@ -28,6 +29,7 @@ export function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
   const confirm = useConfirm();
   const inBooks = useHistory(useCallback((books) => copyInBooks(books, item), [item]));
   const { cause } = item;
+  const billId = canRestore(item) ? undefined : billIdOf(item);
 
   async function drop(): Promise<void> {
     const question = {
@@ -44,7 +46,11 @@ export function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
       <View className="px-3">
         <Notice text={causeText(t, cause)} />
       </View>
-      {inBooks && <CopyRow isInBooks change={inBooks} />}
+      {inBooks && (
+        <View className="border-b border-line">
+          <CopyRow isInBooks change={inBooks} />
+        </View>
+      )}
       <KeptRow item={item} />
       <View className="flex-row flex-wrap gap-2 px-3">
         <Button
@@ -61,6 +67,15 @@ export function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
             className="grow"
             label={t('review.fix')}
             onPress={() => navigation.navigate('FixEntry', { itemKey: item.key })}
+          />
+        )}
+        {billId !== undefined && (
+          <Button
+            look="tinted"
+            shape="compact"
+            className="grow"
+            label={t('review.openBill')}
+            onPress={() => navigation.navigate('Receipt', { documentId: billId })}
           />
         )}
         {canRestore(item) && (

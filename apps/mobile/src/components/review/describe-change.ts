@@ -75,7 +75,7 @@ function describeDocument(record: BookDocument, reading: Reading): Description {
     ...record,
   };
   return {
-    title: dotted(what, party?.name),
+    title: dotted(what, 'receiptNo' in record && record.receiptNo, party?.name),
     subtitle: dotted(
       record.deleted ? t('review.deleted') : undefined,
       format.day(record.date, today),
@@ -92,6 +92,6 @@ function firstLines(record: BookDocument, { product, format }: Reading): string[
     'items' in record ? record.items : [];
   return lines.slice(0, LINES_SHOWN).map((line) => {
     const { name = '', unit, qty } = { ...product.get(line.productId ?? ''), ...line };
-    return qty === undefined ? name : `${name} ${format.quantity(qty, unit)}`;
+    return qty === undefined ? name : `${name} (${format.quantity(qty, unit)})`;
   });
 }
