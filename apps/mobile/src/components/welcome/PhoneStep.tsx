@@ -51,6 +51,7 @@ export function PhoneStep({ phone, hasExpired, onSent }: PhoneStepProps): ReactN
           autoComplete="tel"
           label={t('welcome.phone')}
           hint={t('welcome.phoneHint')}
+          placeholder={format.digits('01XXX-XXXXXX')}
         />
         {problem !== undefined && <Notice tone="away" text={problem} />}
       </Panel>

@@ -28,6 +28,7 @@ export const welcome: typeof english = {
   resend: 'নতুন কোড পাঠান',
   resent: 'নতুন কোড পাঠানো হয়েছে।',
   changeNumber: 'নম্বর বদলান',
+  otherNumber: 'অন্য নম্বরে সাইন ইন করুন',
   name: 'আপনার নাম',
   businessName: 'দোকানের নাম (না দিলেও চলবে)',
   businessHint: 'আপনার পাঠানো রসিদ আর হিসাবে এই নাম থাকবে।',

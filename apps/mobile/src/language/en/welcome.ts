@@ -1,6 +1,6 @@
 export const welcome = {
   appName: 'Jorakhata',
-  promise: 'Your shop’s books, matched to the paisa.',
+  promise: 'Books that match to the paisa.',
   language: 'Language',
   benefits: {
     dues: {
@@ -9,11 +9,11 @@ export const welcome = {
     },
     stock: {
       title: 'Sales, stock and cash',
-      body: 'Scan, sell and see today’s profit',
+      body: 'Scan, sell and see your profit',
     },
     matched: {
-      title: 'One account with your supplier',
-      body: 'Write it once, and both books agree',
+      title: 'Linked to your supplier',
+      body: 'Write once, in both books',
     },
   },
   phone: 'Mobile number',
@@ -26,6 +26,7 @@ export const welcome = {
   resend: 'Send a new code',
   resent: 'A new code is on its way.',
   changeNumber: 'Change number',
+  otherNumber: 'Sign in with another number',
   name: 'Your name',
   businessName: 'Business name (optional)',
   businessHint: 'It appears on your receipts and statements.',

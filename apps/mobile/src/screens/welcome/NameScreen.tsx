@@ -5,11 +5,12 @@ import { NameFields } from '@/components/settings/NameFields';
 import { Button } from '@/components/ui/Button';
 import { WelcomePage } from '@/components/welcome/WelcomePage';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useKhata } from '@/providers/contexts';
+import { useAccount, useKhata } from '@/providers/contexts';
 import { saveProfile } from '@/services/account/profile';
 
 export function NameScreen(): ReactNode {
   const { t } = useTranslation();
+  const account = useAccount();
   const khata = useKhata();
   const { control, handleSubmit } = useSchemaForm(namesFormSchema, { name: '', businessName: '' });
   return (
@@ -22,6 +23,7 @@ export function NameScreen(): ReactNode {
       }
     >
       <NameFields control={control} />
+      <Button look="plain" label={t('welcome.otherNumber')} onPress={() => account.leave('keep')} />
     </WelcomePage>
   );
 }

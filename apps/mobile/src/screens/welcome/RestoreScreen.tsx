@@ -19,11 +19,14 @@ export function RestoreScreen(): ReactNode {
     <WelcomePage
       footer={
         isPaused && (
-          <Button
-            look="outline"
-            label={t('welcome.changeNumber')}
-            onPress={() => account.leave('keep')}
-          />
+          <>
+            <Button label={t('kit.retry')} onPress={() => sync.retryNow()} />
+            <Button
+              look="outline"
+              label={t('welcome.otherNumber')}
+              onPress={() => account.leave('keep')}
+            />
+          </>
         )
       }
     >
@@ -34,13 +37,7 @@ export function RestoreScreen(): ReactNode {
           {t('welcome.restored', { percent: Math.floor(progress * 100) })}
         </Text>
       </Panel>
-      {isPaused && (
-        <Notice
-          icon="cloud-offline-outline"
-          text={t('welcome.restorePaused')}
-          action={{ label: t('kit.retry'), onPress: () => sync.retryNow() }}
-        />
-      )}
+      {isPaused && <Notice icon="cloud-offline-outline" text={t('welcome.restorePaused')} />}
     </WelcomePage>
   );
 }
