@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { activeLinkOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Correction } from '@/hooks/voice/useSpokenEntry';
 import { Panel, Section } from '../ui/Card';
 import { Chips } from '../ui/Chips';
@@ -24,6 +25,7 @@ interface EntryPreviewProps {
 export function EntryPreview({ entry, onCorrect }: EntryPreviewProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const isNarrow = useIsNarrow();
   const { contact, direction, amountPaisa } = entry;
   const isLinked = useBooks((state) => activeLinkOf(state, contact?.id) !== undefined);
   return (
@@ -38,7 +40,7 @@ export function EntryPreview({ entry, onCorrect }: EntryPreviewProps): ReactNode
             options={DIRECTIONS.map((value) => ({ value, label: t(`ledger.${value}`) }))}
           />
           {amountPaisa !== undefined && (
-            <Text size="figure" bold ink={direction && INKS[direction]}>
+            <Text size={isNarrow ? 'title' : 'figure'} bold ink={direction && INKS[direction]}>
               {format.money(amountPaisa)}
             </Text>
           )}

@@ -84,7 +84,7 @@ export function SpokenContact({
         <Button
           look="outline"
           shape="compact"
-          label={t('voice.chooseContact')}
+          label={t(listed.length > 0 ? 'voice.someoneElse' : 'voice.chooseContact')}
           onPress={() => setChoosing(true)}
         />
       )}

@@ -23,6 +23,7 @@ export const voice: typeof english = {
   noName: 'কোনো নাম শোনা যায়নি।',
   createContact: 'নতুন নাম যোগ করুন',
   createAs: '{{name}} আপনার কী হন?',
+  someoneElse: 'অন্য কেউ',
   chooseContact: 'খাতা থেকে বাছুন',
   noAmount: 'টাকার পরিমাণ বোঝা যায়নি। আবার বলুন, অথবা টাইপ করুন।',
   noDirection: 'দিলেন না পেলেন, বেছে নিন।',

@@ -5,11 +5,11 @@ export const voice = {
   bn: 'Bangla',
   en: 'English',
   sentence: 'Speak, or type it here',
-  tipTitle: 'Say who, gave or got, and how much',
+  tipTitle: 'Say it like this',
   tipBody: '“Gave Karim 250 taka”\n“Got 500 from Salma”',
   privacy: 'Your phone’s speech service may send your voice over the internet.',
   denied:
-    'Jorakhata may not use the microphone or speech recognition. Allow both in the phone’s settings, or type the entry.',
+    'The microphone or speech recognition is not allowed. Allow both in the phone’s settings, or type the entry.',
   unavailable: 'This phone’s speech service is off or busy. Try again, or type the entry.',
   language:
     'This phone cannot listen in that language. Choose the other one, or type the sentence.',
@@ -23,6 +23,7 @@ export const voice = {
   noName: 'No name was heard.',
   createContact: 'Create contact',
   createAs: 'Add {{name}} as',
+  someoneElse: 'Someone else',
   chooseContact: 'Choose a contact',
   noAmount: 'The amount was not clear. Say it again, or type it.',
   noDirection: 'Choose whether you gave or got.',

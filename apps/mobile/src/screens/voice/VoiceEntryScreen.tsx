@@ -16,6 +16,7 @@ import { SpeechTrouble } from '@/components/voice/SpeechTrouble';
 import { useFormat } from '@/hooks/useFormat';
 import { useListening } from '@/hooks/voice/useListening';
 import { useSpokenEntry } from '@/hooks/voice/useSpokenEntry';
+import { translatorFor } from '@/language/i18n';
 
 export function VoiceEntryScreen(): ReactNode {
   const { t } = useTranslation();
@@ -68,7 +69,7 @@ export function VoiceEntryScreen(): ReactNode {
             <Placeholder
               icon="chatbubble-ellipses-outline"
               title={t('voice.tipTitle')}
-              body={t('voice.tipBody')}
+              body={translatorFor(language)('voice.tipBody')}
             />
             <Text size="small" ink="quiet" className="text-center">
               {t('voice.privacy')}
