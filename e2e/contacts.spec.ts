@@ -7,3 +7,25 @@ test('a number that a search did not find becomes the new contact’s phone', as
   await expect(app.find('textbox', 'Phone (optional)')).toHaveValue('01712345678');
   await expect(app.find('textbox', 'Name')).toHaveValue('');
 });
+
+test('a paper khata is copied name after name, and a supplier is owed unless told otherwise', async ({
+  open,
+}) => {
+  const app = await open(await newShop(), { path: '/contact-form' });
+  async function copy(name: string, due: string, ...choices: string[]) {
+    await app.fill('Name', name);
+    await app.fill('Opening balance (optional)', due);
+    for (const choice of choices) await app.choose(choice);
+    await app.tap('Save and add another');
+    await expect(app.find('textbox', 'Name')).toHaveValue('');
+  }
+
+  await copy('Karim', '900');
+  await copy('Haji Traders', '17000', 'Supplier');
+  await copy('Molla Rice', '500');
+  await copy('Salma', '40', 'Customer');
+  await copy('Jamal', '3', 'You will give', 'Personal');
+  await app.back();
+  await app.seesFigure('You will get ৳940.00');
+  await app.seesFigure('You will give ৳17,503.00');
+});

@@ -35,7 +35,7 @@ for (const look of LOOKS) {
       await tapRow(app, t('ledger.todaysProfit'));
       await shows(app, t('ledger.todaysProfit'), 1240);
       await shows(app, t('shop.cashInHand'), 85_150);
-      await app.sees(t('ledger.soldWithoutCost', { amount: money(1350) }));
+      await app.sees(t('shop.uncosted', { amount: money(1350) }));
       await app.sees(t('shop.stockLoss'));
       await app.sees(money(66));
       await app.sees(t('stock.needRestocking', { count: 1 }));
@@ -112,7 +112,7 @@ for (const look of LOOKS) {
       await app.tap(t('kit.save'));
       await app.tab(t('kit.tabs.shop'));
       await shows(app, t('ledger.todaysProfit'), 1190);
-      await app.sees(t('ledger.soldWithoutCost', { amount: money(50) }));
+      await app.sees(t('shop.uncosted', { amount: money(50) }));
       await app.misses(t('shop.addCosts'));
       await app.shot('shop-costed');
     });

@@ -102,7 +102,7 @@ for (const look of LOOKS) {
     await app.fill(t('stock.form.ownCategory'), names.grains);
     await app.find('switch', starting(t('stock.form.published'))).click();
     await app.shot('product-form-more');
-    await app.tap(t('stock.form.saveAndAdd'));
+    await app.tap(t('kit.saveAndAdd'));
 
     await expect(app.find('textbox', t('stock.form.name'))).toHaveValue('');
     await expect(app.find('textbox', t('stock.form.name'))).toBeFocused();

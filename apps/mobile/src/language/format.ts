@@ -17,7 +17,7 @@ export interface Format {
   money: (amountPaisa: Paisa) => string;
   /** "+৳75.00" or "−৳75.00". */
   signedMoney: (amountPaisa: Paisa) => string;
-  /** "৳75.00 / kg". */
+  /** "৳75.00 / kg", which never breaks across lines. */
   rate: (pricePaisa: Paisa, unit: string) => string;
   /** For filling a field. Nothing gives an empty one. */
   moneyAsTyped: (amountPaisa: Paisa | undefined) => string;
@@ -63,7 +63,7 @@ function create(language: Language): Format {
     time,
     money,
     signedMoney: (amountPaisa) => (amountPaisa > 0 ? '+' : '') + money(amountPaisa),
-    rate: (pricePaisa, name) => `${money(pricePaisa)} / ${unit(name)}`,
+    rate: (pricePaisa, name) => `${money(pricePaisa)}\u00a0/\u00a0${unit(name)}`,
     moneyAsTyped: (amountPaisa) =>
       amountPaisa === undefined ? '' : amountAsTyped(amountPaisa, language),
     quantity: (qty, name) => formatQuantity(qty, language) + (name ? ` ${unit(name, qty)}` : ''),

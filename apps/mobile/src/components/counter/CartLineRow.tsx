@@ -9,7 +9,6 @@ import { View } from 'react-native';
 import type { Ask } from '@/hooks/counter/asked';
 import { useStocked } from '@/hooks/counter/useStocked';
 import { useFormat } from '@/hooks/useFormat';
-import { dotted } from '@/language/dotted';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { SteppedRow } from './SteppedRow';
@@ -40,7 +39,7 @@ export const CartLineRow = memo(function CartLineRow({
   const warning = kind === 'sale' && stocked && stockWarning(stocked, movedQty);
   const change = kind === 'purchase' && !isEdit && stocked && costChangeOf(line, stocked.level);
   const total = format.money(line.totalPaisa);
-  const sum = isAmountOnly(line) ? total : `${lineSum(format, line)} = ${total}`;
+  const free = freeUnits(t, format, line);
 
   return (
     <View>
@@ -50,17 +49,39 @@ export const CartLineRow = memo(function CartLineRow({
         onStep={(qty) => onChange(withQty(line, qty))}
         onPress={() => ask({ about: 'line', line })}
       >
-        <Text size="small" ink={line.needsPrice ? 'waiting' : 'quiet'}>
-          {line.needsPrice ? t('counter.needsPrice') : dotted(sum, freeUnits(t, format, line))}
-        </Text>
-        {warning && (
-          <Text size="small" ink={warning.kind === 'short' ? 'away' : 'waiting'}>
-            {t(`counter.warning.${warning.kind}`, {
-              qty: format.quantity(Math.abs(warning.leftQty), stocked.product.unit),
-            })}
+        {line.needsPrice ? (
+          <Text size="small" ink="waiting">
+            {t('counter.needsPrice')}
+          </Text>
+        ) : (
+          <View className="flex-row flex-wrap gap-x-1">
+            {!isAmountOnly(line) && (
+              <Text size="small" ink="quiet" className="shrink">
+                {lineSum(format, line)}
+              </Text>
+            )}
+            <Text size="small" bold>
+              {isAmountOnly(line) ? total : `= ${total}`}
+            </Text>
+          </View>
+        )}
+        {free !== undefined && (
+          <Text size="small" ink="quiet">
+            {free}
           </Text>
         )}
       </SteppedRow>
+      {warning && (
+        <Text
+          size="small"
+          ink={warning.kind === 'short' ? 'away' : 'waiting'}
+          className="-mt-2 px-3.5 pb-2"
+        >
+          {t(`counter.warning.${warning.kind}`, {
+            qty: format.quantity(Math.abs(warning.leftQty), stocked.product.unit),
+          })}
+        </Text>
+      )}
       {change && (
         <View className="px-2.5 pb-2.5">
           <Notice

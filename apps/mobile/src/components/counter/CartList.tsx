@@ -38,7 +38,7 @@ export function CartList({ till, cart, notice, picking, ask }: CartListProps): R
           .reverse()
           .sort((a, b) => Number(b.key === lastKey) - Number(a.key === lastKey)),
       },
-      { title: t('counter.mostSold'), items: offers.filter(({ id }) => !moved.has(id)) },
+      { title: t('counter.offers'), items: offers.filter(({ id }) => !moved.has(id)) },
     ],
     [items, lastKey, offers, moved, t],
   );

@@ -8,6 +8,7 @@ import { useLineForm } from '@/hooks/counter/useLineForm';
 import { useStocked } from '@/hooks/counter/useStocked';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
+import { UnitSuffix } from '../forms/UnitSuffix';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
 import { FormField } from '../ui/FormField';
@@ -122,6 +123,7 @@ export function LineSheet({ kind, line, onDone, onClose }: LineSheetProps): Reac
             name="freeQty"
             kind="quantity"
             label={t('counter.freeQty')}
+            trailing={<UnitSuffix unit={unit} />}
           />
         </>
       )}

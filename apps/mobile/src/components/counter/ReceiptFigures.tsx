@@ -53,7 +53,10 @@ export function ReceiptFigures({ slip }: { slip: Slip }): ReactNode {
         <Row
           leading={<Avatar name={contact.name} />}
           title={contact.name}
-          subtitle={dotted(balanceLabel(t, balancePaisa), money(Math.abs(balancePaisa)))}
+          subtitle={dotted(
+            balanceLabel(t, balancePaisa),
+            balancePaisa !== 0 && money(Math.abs(balancePaisa)),
+          )}
           trailing={<Icon name="chevron-forward" />}
           onPress={() => navigation.navigate('ContactLedger', { contactId: contact.id })}
         />

@@ -20,6 +20,7 @@ import { FormField } from '../ui/FormField';
 import { Notice } from '../ui/Notice';
 import { Placeholder } from '../ui/Placeholder';
 import { SearchField } from '../ui/SearchField';
+import { Text } from '../ui/Text';
 import { ReturnLineRow } from './ReturnLineRow';
 import { ReturnSheet } from './ReturnSheet';
 import { TextButton } from './TextButton';
@@ -63,7 +64,13 @@ export function ReturnForm(source: ReturnSource): ReactNode {
             <TotalLine
               label={t(`counter.${kind}.refund`)}
               value={format.money(sumOf(chosen.values(), (item) => item.totalPaisa))}
-            />
+            >
+              {source.bill.discountPaisa > 0 && (
+                <Text size="small" ink="quiet">
+                  {t('counter.afterDiscount')}
+                </Text>
+              )}
+            </TotalLine>
             <Chips
               label={t('counter.mode')}
               options={modes.map((value) => ({ value, label: settledBy(t, value) }))}

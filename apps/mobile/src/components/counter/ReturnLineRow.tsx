@@ -36,7 +36,7 @@ export function ReturnLineRow({
     <View>
       <SteppedRow name={line.item.name} qty={chosen?.qty ?? 0} onStep={step} onPress={onPress}>
         <Text size="small" ink="quiet">
-          {mostReturnable(t, format, line)}
+          {t('counter.returnLeft', { most: mostReturnable(format, line) })}
         </Text>
         {chosen && (
           <Text size="small" bold ink="primary">

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { UnitSuffix } from '../forms/UnitSuffix';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
 import { FormField } from '../ui/FormField';
@@ -31,6 +32,7 @@ export function ReturnSheet({ line, chosen, onDone, onClose }: ReturnSheetProps)
   const { t } = useTranslation();
   const format = useFormat();
   const { item, left } = line;
+  const most = mostReturnable(format, line);
   const isMoney = isAmountOnly(item);
   const figure = isMoney ? 'totalPaisa' : 'qty';
   const show = isMoney ? format.moneyAsTyped : format.quantity;
@@ -69,10 +71,9 @@ export function ReturnSheet({ line, chosen, onDone, onClose }: ReturnSheetProps)
         autoFocus
         selectTextOnFocus
         label={t(isMoney ? 'kit.amount' : 'kit.quantity')}
-        hint={mostReturnable(t, format, line)}
-        {...(isTooMuch && {
-          error: `${t('problems.refusal.overReturned')} ${mostReturnable(t, format, line)}`,
-        })}
+        hint={t('counter.returnLeft', { most })}
+        trailing={!isMoney && <UnitSuffix unit={line.unit} />}
+        {...(isTooMuch && { error: t('counter.returnTooMuch', { most }) })}
         onSubmitEditing={() => void done()}
       />
       <Chips

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { balanceOf } from '@/database/selectors';
-import { useContactName } from '@/hooks/ledger/useContactName';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
@@ -31,7 +30,6 @@ interface TenderSheetProps {
 export function TenderSheet({ cart, onDone, onClose }: TenderSheetProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const name = useContactName(cart.contactId);
   const balancePaisa = useBooks((state) => balanceOf(state, cart.contactId ?? ''));
   const { totalPaisa, paidPaisa, changePaisa } = settlementOf(cart);
   const { control, setValue, handleSubmit, formState } = useSchemaForm(tenderFormSchema, {
@@ -93,7 +91,7 @@ export function TenderSheet({ cart, onDone, onClose }: TenderSheetProps): ReactN
         )}
         {balancePaisa !== 0 && (
           <FigureRow
-            label={dotted(name, balanceLabel(t, balancePaisa))}
+            label={dotted(t('counter.soFar'), balanceLabel(t, balancePaisa))}
             value={format.money(Math.abs(balancePaisa))}
             ink="quiet"
           />

@@ -58,10 +58,8 @@ export function settledBy(t: TFunction, mode: PaymentMode): string {
   return t(mode === 'credit' ? 'counter.offDues' : `ledger.mode.${mode}`);
 }
 
-export function mostReturnable(t: TFunction, format: Format, line: ReturnableLine): string {
-  const { item, unit, left } = line;
-  const most = isAmountOnly(item) ? format.money(left.totalPaisa) : format.quantity(left.qty, unit);
-  return t('counter.returnLeft', { most });
+export function mostReturnable(format: Format, { item, unit, left }: ReturnableLine): string {
+  return isAmountOnly(item) ? format.money(left.totalPaisa) : format.quantity(left.qty, unit);
 }
 
 /** A back-dated bill stands at the end of its day, which is not a time that anybody saw. */

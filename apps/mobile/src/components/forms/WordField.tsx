@@ -9,7 +9,9 @@ import type { Bound } from './bound';
 
 interface WordFieldProps<Values extends FieldValues, Saved> extends Bound<Values, Saved> {
   label: string;
-  /** Labels the box for a word of the user's own. */
+  /** The chip that opens a box for a word of the user's own. */
+  ownChip?: string;
+  /** Labels that box. */
   ownLabel: string;
   words: readonly string[];
   show: (word: string) => string;
@@ -23,6 +25,7 @@ export function WordField<Values extends FieldValues, Saved>({
   control,
   name,
   label,
+  ownChip,
   ownLabel,
   words,
   show,
@@ -45,7 +48,7 @@ export function WordField<Values extends FieldValues, Saved>({
           value={chosen}
           options={[
             ...words.map((word, index) => ({ value: index, label: show(word) })),
-            { value: OWN, label: t('stock.form.other') },
+            { value: OWN, label: ownChip ?? t('stock.form.other') },
           ]}
           onChange={(index) => {
             setTyping(index === OWN);

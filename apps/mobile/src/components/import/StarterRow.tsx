@@ -1,11 +1,12 @@
 import type { Starter, TypedFigures } from '@jorakhata/domain/import/starters';
-import { ONE } from '@jorakhata/domain/money/quantity';
+import { FIXED_FACTORS } from '@jorakhata/domain/stock/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FigureProblems } from '@/hooks/import/useStarterTicks';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
+import { packText } from '../stock/wording';
 import { Field } from '../ui/Field';
 import { Toggle } from '../ui/Toggle';
 
@@ -41,8 +42,10 @@ export function StarterRow({
   const title = starter.name[format.language];
   const measures = dotted(
     t('importing.starter.per', { unit: format.unit(starter.unit) }),
-    ...starter.packs.map(({ name, factor }) =>
-      t('importing.starter.pack', { pack: format.unit(name), count: factor / ONE }),
+    ...starter.packs.map((pack) =>
+      FIXED_FACTORS.has(pack.name)
+        ? format.unit(pack.name)
+        : packText(t, format, pack, starter.unit),
     ),
   );
 

@@ -25,7 +25,7 @@ export function ShopNotices({ today, totals }: { today: Day; totals: Totals }): 
         <Notice
           tone="primary"
           icon="pricetag-outline"
-          text={t('ledger.soldWithoutCost', { amount: format.money(totals.uncostedPaisa) })}
+          text={t('shop.uncosted', { amount: format.money(totals.uncostedPaisa) })}
           action={hasCostsToAdd ? addCosts : undefined}
         />
       )}

@@ -2,6 +2,7 @@ import { productFormSchema } from '@jorakhata/domain/stock/forms';
 import { NO_STOCK } from '@jorakhata/domain/stock/level';
 import type { Product } from '@jorakhata/domain/stock/product';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { asTyped } from '@/hooks/stock/typed-product';
 import { useFormat } from '@/hooks/useFormat';
@@ -9,6 +10,7 @@ import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
 import { addProduct } from '@/services/stock/products';
+import { UnitSuffix } from '../forms/UnitSuffix';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Card';
 import { FormField } from '../ui/FormField';
@@ -35,6 +37,7 @@ export function QuickProductSheet({
   const format = useFormat();
   const blank = asTyped(format, { name }, NO_STOCK);
   const { control, formState, handleSubmit } = useSchemaForm(productFormSchema, blank);
+  const unit = useWatch({ control, name: 'unit' });
   const close = useCloseGuard(formState.isDirty, onClose);
 
   const save = handleSubmit(async ({ qty, unitCostPaisa, ...details }) => {
@@ -63,6 +66,7 @@ export function QuickProductSheet({
           kind="quantity"
           label={t('stock.form.stockBefore')}
           placeholder={t('stock.form.optional')}
+          trailing={<UnitSuffix unit={unit} />}
         />
       </Panel>
     </Sheet>

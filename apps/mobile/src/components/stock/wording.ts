@@ -1,6 +1,6 @@
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { inPacks } from '@jorakhata/domain/stock/packs';
-import type { Product } from '@jorakhata/domain/stock/product';
+import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import type { TFunction } from 'i18next';
 import type { Format } from '@/language/format';
 
@@ -10,6 +10,16 @@ export function packedText(format: Format, product: Product, qty: Quantity): str
   if (!packed) return undefined;
   const packs = format.quantity(packed.packQty, packed.pack.name);
   return packed.looseQty ? `${packs} + ${format.quantity(packed.looseQty, product.unit)}` : packs;
+}
+
+/** "1 sack = 50 kg" */
+export function packText(
+  t: TFunction,
+  format: Format,
+  { name, factor }: Pick<Pack, 'name' | 'factor'>,
+  unit: string,
+): string {
+  return t('stock.pack.of', { pack: format.unit(name), holds: format.quantity(factor, unit) });
 }
 
 /** "+50 kg" or "−2 kg" */

@@ -56,13 +56,13 @@ export function useProductForm(product: Partial<Product>): ProductForm {
     isSaving: formState.isSubmitting,
     save: handleSubmit(async (filled) => {
       await (product.id ? change(product.id, filled) : add(filled));
-      toast.done(t('stock.form.saved', { name: filled.name }));
+      toast.done(t('kit.saved', { name: filled.name }));
       leave();
     }),
     saveAndAddAnother: handleSubmit(async (filled) => {
       // Goods are entered shelf by shelf, so the next is likely of the same kind.
       const { name, unit, category, published } = await add(filled);
-      toast.done(t('stock.form.saved', { name }));
+      toast.done(t('kit.saved', { name }));
       setFocus('name');
       reset(asTyped(format, { unit, category, published }, NO_STOCK), { keepFieldsRef: true });
     }),

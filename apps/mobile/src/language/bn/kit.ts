@@ -14,7 +14,9 @@ export const kit: typeof english = {
   menu: 'আরও কাজ',
   clear: 'লেখা মুছুন',
   save: 'সেভ করুন',
-  cancel: 'বাতিল',
+  saveAndAdd: 'সেভ করে আরেকটি',
+  saved: '{{name}} সেভ হয়েছে',
+  cancel: 'থাক',
   delete: 'মুছুন',
   edit: 'বদলান',
   change: 'বদলান',
@@ -48,6 +50,6 @@ export const kit: typeof english = {
   },
   missing: {
     title: 'আপনার খাতায় এটি নেই',
-    body: 'হয়তো এখনও এই ফোনে আসেনি।',
+    body: 'হয়তো এখনও এই ফোনে আসেনি। ইন্টারনেট পেলে আবার দেখুন।',
   },
 };

@@ -9,6 +9,7 @@ export const shop: typeof english = {
   countToday: 'আজ {{count, digits}}টি',
   noneToday: 'আজ হয়নি',
   scanSale: 'স্ক্যান করে বিক্রি',
+  uncosted: '{{amount}} বিক্রির কেনা দাম নেই, লাভ ধরা হয়নি',
   addCosts: 'কেনা দাম দিন',
   stockLoss: 'মালের ক্ষতি',
   week: 'গত ৭ দিনের বিক্রি',

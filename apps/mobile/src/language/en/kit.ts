@@ -12,6 +12,8 @@ export const kit = {
   menu: 'More actions',
   clear: 'Clear',
   save: 'Save',
+  saveAndAdd: 'Save and add another',
+  saved: '{{name}} saved',
   cancel: 'Cancel',
   delete: 'Delete',
   edit: 'Edit',
@@ -46,6 +48,6 @@ export const kit = {
   },
   missing: {
     title: 'Not in your books',
-    body: 'It may not have reached this phone yet.',
+    body: 'It may not have reached this phone yet. Look again once you are online.',
   },
 };

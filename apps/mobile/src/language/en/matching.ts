@@ -77,9 +77,9 @@ export const matching = {
   unlinked:
     'You are no longer linked. This stays as it was agreed, and a correction goes only into your own book.',
   adjustment: 'This brought your earlier entries to the agreed {{amount}}.',
-  corrects: 'It corrects',
+  corrects: 'What it corrects',
   corrections: 'Its corrections',
-  money: 'Money',
+  money: 'How',
   correct: {
     title: 'Correct this',
     goods: 'Short, returned or damaged',
@@ -99,7 +99,7 @@ export const matching = {
     standsAt: 'It stands at {{amount}} now.',
     unchanged: 'That is what it stands at already. Type the right amount.',
     why: 'Why? (optional)',
-    send: 'Send to accept',
+    send: 'Send for them to accept',
     now: 'Now',
     after: 'After this',
   },

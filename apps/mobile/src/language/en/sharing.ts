@@ -23,7 +23,7 @@ export const sharing = {
   revokedNow: 'Link revoked',
   revokedLater: 'The link stops working once this phone is online.',
   links: 'Shared links',
-  linksHint: 'To your statements and receipts',
+  linksHint: 'Statements and receipts you sent',
   noLinks: 'No links shared yet',
   noLinksBody: 'Share a statement from a contact’s ledger, or a receipt after a sale.',
   statement: 'Statement',

@@ -1,5 +1,5 @@
 import type { Settlement } from '@jorakhata/domain/counter/settlement';
-import { isBill, isReturn } from '@jorakhata/domain/documents/document';
+import { isBill, isDealing, isReturn } from '@jorakhata/domain/documents/document';
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import { ReceiptLinkButton } from '@/components/sharing/ReceiptLinkButton';
 import { Button } from '@/components/ui/Button';
 import { Pill } from '@/components/ui/Pill';
 import { useReturns } from '@/hooks/counter/useReturns';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
@@ -33,6 +34,7 @@ export function ReceiptScreen({ route }: StaticScreenProps<Params>): ReactNode {
   const today = useToday();
   const slip = useStored('document', documentId);
   const returns = useReturns(documentId);
+  const name = useContactName(slip && isDealing(slip) ? slip.contactId : undefined);
 
   if (!slip || !returns || !(isBill(slip) || isReturn(slip))) {
     return <Missing title={t('counter.receipt')} isLoading={slip === undefined || !returns} />;
@@ -51,6 +53,7 @@ export function ReceiptScreen({ route }: StaticScreenProps<Params>): ReactNode {
       subtitle={dotted(
         format.day(slip.date, today),
         slipTime(format, slip),
+        name,
         slip.unsent && t('kit.notSynced'),
       )}
       header={

@@ -1,23 +1,18 @@
 import { CONTACT_TYPES } from '@jorakhata/domain/ledger/contact';
-import { contactFormSchema } from '@jorakhata/domain/ledger/forms';
 import { parsePhone } from '@jorakhata/domain/text/phone';
-import { StackActions, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { SaveButtons } from '@/components/forms/SaveButtons';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { AddressBookButton } from '@/components/ledger/AddressBookButton';
-import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Card';
 import { FormChips, FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
+import { useContactForm } from '@/hooks/ledger/useContactForm';
 import { useBooks } from '@/hooks/useBooks';
-import { useFormat } from '@/hooks/useFormat';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useKhata } from '@/providers/contexts';
-import { addContact, changeContact } from '@/services/ledger/contacts';
 
 export function ContactFormScreen({
   route,
@@ -26,21 +21,8 @@ export function ContactFormScreen({
 >): ReactNode {
   const { contactId = '', ...sought } = route.params ?? {};
   const { t } = useTranslation();
-  const khata = useKhata();
-  const format = useFormat();
   const contact = useBooks((state) => state.contact.get(contactId));
-
-  const { control, handleSubmit, formState, getValues, setValue } = useSchemaForm(
-    contactFormSchema,
-    {
-      name: contact?.name ?? sought.name ?? '',
-      phone: contact?.phone ? format.phone(contact.phone) : (sought.phone ?? ''),
-      type: contact?.type ?? 'customer',
-      openingPaisa: '',
-      openingDirection: 'gave',
-    },
-  );
-  const leave = useLeaveGuard(formState.isDirty);
+  const { control, fillFrom, ...saving } = useContactForm(contact, sought);
   const phone = parsePhone(useWatch({ control, name: 'phone' }));
   const namesake = useBooks((state) =>
     [...state.contact.values()].find(
@@ -48,27 +30,10 @@ export function ContactFormScreen({
     ),
   );
 
-  const save = handleSubmit(async ({ openingPaisa, openingDirection, ...details }) => {
-    if (contact) {
-      await changeContact(khata, contact.id, details);
-      return leave();
-    }
-    const opening = openingPaisa
-      ? { amountPaisa: openingPaisa, direction: openingDirection }
-      : undefined;
-    const addedId = await addContact(khata, details, opening);
-    leave(StackActions.replace('ContactLedger', { contactId: addedId }));
-  });
-
-  function fillFrom(picked: { name: string; phone: string }): void {
-    setValue('phone', picked.phone, { shouldDirty: true, shouldValidate: true });
-    if (getValues('name') === '') setValue('name', picked.name);
-  }
-
   return (
     <Screen
       title={t(contact ? 'ledger.contact.edit' : 'ledger.contact.new')}
-      footer={<Button label={t('kit.save')} onPress={save} />}
+      footer={<SaveButtons isNew={!contact} {...saving} />}
     >
       <Body>
         <Panel>
@@ -85,7 +50,7 @@ export function ContactFormScreen({
             kind="phone"
             label={t('ledger.contact.phone')}
           />
-          {namesake && !formState.isSubmitting && (
+          {namesake && !saving.isSaving && (
             <Notice text={t('ledger.contact.samePhone', { name: namesake.name })} />
           )}
           <AddressBookButton onPick={fillFrom} />

@@ -80,6 +80,7 @@ export function ShelfSheet({
             {t('stock.count.inBooks', { qty: format.quantity(stockQty, product.unit) })}
           </Text>
         )}
+        {pack && <Text bold>{label}</Text>}
         <SideBySide key={product.id}>
           {pack && (
             <FormField

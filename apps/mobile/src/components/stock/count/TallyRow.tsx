@@ -33,7 +33,7 @@ export function TallyRow({ product, countedQty, onPress }: TallyRowProps): React
         countedQty === undefined ? (
           <Icon name="ellipse-outline" size={22} />
         ) : (
-          <Pill tone="toward" icon="checkmark" label={format.quantity(countedQty, product.unit)} />
+          <Pill icon="checkmark" label={format.quantity(countedQty, product.unit)} />
         )
       }
       onPress={onPress}

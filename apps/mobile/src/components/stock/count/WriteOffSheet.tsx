@@ -46,7 +46,7 @@ export function WriteOffSheet({
   return (
     <ShelfSheet
       product={product}
-      label={t('kit.quantity')}
+      label={t('stock.adjust.howMuch')}
       range={positiveQuantity}
       submitLabel={t('stock.adjust.save')}
       onSubmit={(qty) => writeOff(khata, product.id, qty, reason).then(onClose)}

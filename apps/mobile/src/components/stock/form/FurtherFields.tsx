@@ -33,6 +33,7 @@ export function FurtherFields({
           control={control}
           name="category"
           label={t('stock.form.category')}
+          ownChip={t('stock.form.newCategory')}
           ownLabel={t('stock.form.ownCategory')}
           words={['', ...categories.slice(0, MOST_CATEGORIES).map(({ name }) => name)]}
           show={(word) => word || t('stock.form.noCategory')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
 import { Row } from '../../ui/Row';
+import { packText } from '../wording';
 
 export function PackRow({
   pack,
@@ -16,10 +17,10 @@ export function PackRow({
 }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { name, factor, pricePaisa, wholesalePricePaisa, barcodes } = pack;
+  const { pricePaisa, wholesalePricePaisa, barcodes } = pack;
   return (
     <Row
-      title={t('stock.pack.of', { pack: format.unit(name), holds: format.quantity(factor, unit) })}
+      title={packText(t, format, pack, unit)}
       subtitle={dotted(
         wholesalePricePaisa !== undefined &&
           t('counter.wholesale', { price: format.money(wholesalePricePaisa) }),

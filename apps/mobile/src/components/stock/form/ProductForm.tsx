@@ -1,11 +1,10 @@
 import type { Product } from '@jorakhata/domain/stock/product';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useProductForm } from '@/hooks/stock/useProductForm';
+import { SaveButtons } from '../../forms/SaveButtons';
 import { Body } from '../../layout/Page';
 import { Screen } from '../../layout/Screen';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
@@ -14,27 +13,14 @@ import { MainFields } from './MainFields';
 
 export function ProductForm({ product }: { product: Partial<Product> }): ReactNode {
   const { t } = useTranslation();
-  const { control, isSaving, save, saveAndAddAnother } = useProductForm(product);
+  const { control, ...saving } = useProductForm(product);
   const isNew = product.id === undefined;
   const [isUnfolded, setUnfolded] = useState(!isNew);
 
   return (
     <Screen
       title={t(isNew ? 'stock.form.new' : 'stock.form.edit')}
-      footer={
-        <View className="flex-row gap-3">
-          {isNew && (
-            <Button
-              look="outline"
-              className="shrink grow"
-              label={t('stock.form.saveAndAdd')}
-              disabled={isSaving}
-              onPress={saveAndAddAnother}
-            />
-          )}
-          <Button className="grow-[3]" label={t('kit.save')} disabled={isSaving} onPress={save} />
-        </View>
-      }
+      footer={<SaveButtons isNew={isNew} {...saving} />}
     >
       <Body>
         <MainFields control={control} productId={product.id} />

@@ -7,6 +7,7 @@ import { dotted } from '@/language/dotted';
 import { Card } from '../../ui/Card';
 import { FigureRow, Row } from '../../ui/Row';
 import { ProductTile } from '../ProductTile';
+import { packText } from '../wording';
 
 export function ProductPrices({
   product,
@@ -24,11 +25,16 @@ export function ProductPrices({
       <Row
         leading={<ProductTile product={product} />}
         title={product.name}
-        subtitle={dotted(
-          format.rate(salePricePaisa, unit),
-          ...packs.map((pack) => format.rate(pack.pricePaisa, pack.name)),
-        )}
+        subtitle={dotted(...product.barcodes)}
       />
+      <FigureRow label={t('stock.form.price')} value={format.rate(salePricePaisa, unit)} />
+      {packs.map((pack) => (
+        <FigureRow
+          key={pack.name}
+          label={packText(t, format, pack, unit)}
+          value={format.money(pack.pricePaisa)}
+        />
+      ))}
       {wholesalePricePaisa !== undefined && (
         <FigureRow
           label={t('stock.form.wholesale')}

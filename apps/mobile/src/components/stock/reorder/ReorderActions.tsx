@@ -52,7 +52,7 @@ export function ReorderActions({ group, onShare }: ReorderActionsProps): ReactNo
         <Button
           shape="compact"
           className="flex-1"
-          icon={hasCatalog ? 'paper-plane-outline' : 'bag-add-outline'}
+          icon={hasCatalog ? 'paper-plane-outline' : undefined}
           label={t(hasCatalog ? 'stock.reorder.order' : 'stock.reorder.buy')}
           disabled={lines.length === 0}
           onPress={buy}

@@ -38,7 +38,7 @@ export function ShelfLink({ goods, shelf, makesProduct, onMatch }: ShelfLinkProp
         role="button"
         aria-label={`${verb} ${goods.name}: ${text}`}
         onPress={() => setOpen(true)}
-        className="-mt-2 min-h-11 flex-row items-center gap-2 px-3.5 py-1 active:opacity-60"
+        className="-mt-2 min-h-11 flex-row items-center gap-2 px-3.5 py-2 active:opacity-60"
       >
         <Icon name="return-down-forward" ink={ink} size={16} />
         <Text size="small" ink={ink} className="flex-1">

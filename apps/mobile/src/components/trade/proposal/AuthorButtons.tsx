@@ -13,10 +13,11 @@ import { NudgeButton } from './NudgeButton';
 interface AuthorButtonsProps {
   proposal: Proposal;
   name: string;
-  isQueued: boolean;
+  /** It has reached the partner, and nothing keeps them from accepting it. */
+  mayNudge: boolean;
 }
 
-export function AuthorButtons({ proposal, name, isQueued }: AuthorButtonsProps): ReactNode {
+export function AuthorButtons({ proposal, name, mayNudge }: AuthorButtonsProps): ReactNode {
   const { t } = useTranslation();
   const khata = useKhata();
   const confirm = useConfirm();
@@ -40,7 +41,7 @@ export function AuthorButtons({ proposal, name, isQueued }: AuthorButtonsProps):
 
   return (
     <>
-      {proposal.status === 'sent' && !isQueued && <NudgeButton proposal={proposal} />}
+      {proposal.status === 'sent' && mayNudge && <NudgeButton proposal={proposal} />}
       {proposal.status === 'changeRequested' && isAnythingLeft && revise && (
         <Button
           icon="checkmark"

@@ -63,10 +63,12 @@ export function ProposalPage({ file, twin }: { file: ProposalFile; twin?: Propos
     <StepCard key={index} step={step} role={role} name={name} />
   ));
   const original = corrected?.original;
-  const mayAccept = !twin && !obstacleTo(file);
+  const isBlocked = obstacleTo(file) !== undefined;
+  const mayAccept = !twin && !isBlocked;
 
   let footer = <OnwardButtons file={file} isQueued={isQueued} />;
-  if (isAuthoring) footer = <AuthorButtons proposal={proposal} name={name} isQueued={isQueued} />;
+  if (isAuthoring)
+    footer = <AuthorButtons proposal={proposal} name={name} mayNudge={!isQueued && !isBlocked} />;
   if (isDeciding)
     footer = (
       <AnswerButtons proposal={proposal} name={name} matches={matches} mayAccept={mayAccept} />

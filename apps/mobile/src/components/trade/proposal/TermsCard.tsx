@@ -85,7 +85,8 @@ export function TermsCard({ proposal, checks, onMatch }: TermsCardProps): ReactN
 function amountsOf(t: TFunction, proposal: Proposal): [label: string, amountPaisa: number][] {
   const { terms, role } = proposal;
   if (terms.kind === 'startingBalance') {
-    return [[balanceLabel(t, agreedChangeOf(proposal)), Math.abs(terms.balancePaisa)]];
+    const label = dotted(t('matching.start.figure'), balanceLabel(t, agreedChangeOf(proposal)));
+    return [[label, Math.abs(terms.balancePaisa)]];
   }
   if (terms.kind === 'reversal') return [];
   if (terms.kind === 'entry') {
