@@ -26,16 +26,16 @@ export function Confirmations({ children }: { children: ReactNode }): ReactNode 
       {asked && (
         <Sheet title={asked.title} onClose={() => answer(false)}>
           {asked.body !== undefined && <Text ink="quiet">{asked.body}</Text>}
-          <View className="flex-row gap-3">
+          <View className="flex-row flex-wrap gap-3">
             <Button
               look="outline"
-              className="flex-1"
+              className="min-w-24 grow"
               label={asked.no ?? t('kit.cancel')}
               onPress={() => answer(false)}
             />
             <Button
               look={asked.isDestructive ? 'away' : 'primary'}
-              className="flex-1"
+              className="min-w-24 shrink grow"
               label={asked.yes}
               onPress={() => answer(true)}
             />

@@ -35,7 +35,7 @@ export function Toggle({
       {role === 'checkbox' && (
         <Icon
           name={value ? 'checkbox' : 'square-outline'}
-          ink={value ? 'primary' : 'quiet'}
+          ink={value && !disabled ? 'primary' : 'quiet'}
           size={24}
         />
       )}
