@@ -61,7 +61,7 @@ export class Reader {
         reverse,
         limit,
       })
-      .then((lines) => lines.map((line) => rowOf<Table>(line.slice(prefix.length))))
+      .then((lines) => lines.map((line) => parseLine<Table>(line.slice(prefix.length))))
       .catch(this.onFailure);
   }
 
@@ -71,10 +71,10 @@ export class Reader {
     field?: string,
   ): Promise<[string, Tables[Table]][]> {
     const lines = await this.store.salvage(table, (line) => !field || line.includes(`"${field}":`));
-    return lines.flatMap((line) => unlessDamaged(() => [rowOf<Table>(line)]) ?? []);
+    return lines.flatMap((line) => unlessDamaged(() => [parseLine<Table>(line)]) ?? []);
   }
 }
 
-function rowOf<Table extends TableName>(line: string): [string, Tables[Table]] {
+function parseLine<Table extends TableName>(line: string): [string, Tables[Table]] {
   return [keyOf(line), parseStored(jsonOf(line))];
 }

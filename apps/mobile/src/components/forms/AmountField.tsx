@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '../ui/Field';
-import { FormField } from '../ui/FormField';
-import type { Bound } from './bound';
+import { type Bound, FormField } from '../ui/FormField';
 
 /** The amount that a form is about, in large type. */
 export function AmountField<Values extends FieldValues, Saved>(

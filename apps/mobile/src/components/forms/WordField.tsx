@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chips } from '../ui/Chips';
 import { Field, Labelled } from '../ui/Field';
-import type { Bound } from './bound';
+import type { Bound } from '../ui/FormField';
 
 interface WordFieldProps<Values extends FieldValues, Saved> extends Bound<Values, Saved> {
   label: string;

@@ -2,7 +2,7 @@ import type { Entry } from '@jorakhata/domain/documents/entry';
 import { DIRECTIONS, ENTRY_MODES } from '@jorakhata/domain/ledger/direction';
 import { entryFormSchema } from '@jorakhata/domain/ledger/forms';
 import type { ReactNode } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useSaveDealing } from '@/hooks/matching/useSaveDealing';
@@ -95,16 +95,7 @@ export function EntryForm({ entry, isNew, deletion, onSaved }: EntryFormProps): 
       <Panel>
         <FormField control={control} name="note" label={t('kit.note')} />
         <FormDay control={control} name="date" label={t('kit.date')} />
-        <Controller
-          control={control}
-          name="photoId"
-          render={({ field }) => (
-            <PhotoField
-              photoId={field.value || undefined}
-              onChange={(id) => field.onChange(id ?? '')}
-            />
-          )}
-        />
+        <PhotoField control={control} name="photoId" />
       </Panel>
     </FormScreen>
   );

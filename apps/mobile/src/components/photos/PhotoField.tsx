@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Picture } from '@/device/device';
@@ -6,18 +7,17 @@ import { useDevice, useKhata } from '@/providers/contexts';
 import { keepPhoto } from '@/services/photos/keep-photo';
 import { Button } from '../ui/Button';
 import { Labelled } from '../ui/Field';
+import type { Bound } from '../ui/FormField';
 import { AttachedPhoto } from './AttachedPhoto';
 import { CameraSheet } from './CameraSheet';
 
-interface PhotoFieldProps {
-  photoId: string | undefined;
-  onChange: (photoId: string | undefined) => void;
-}
-
-export function PhotoField({ photoId, onChange }: PhotoFieldProps): ReactNode {
+export function PhotoField<Values extends FieldValues, Saved>(
+  bound: Bound<Values, Saved>,
+): ReactNode {
   const { t } = useTranslation();
   const khata = useKhata();
   const { photoPicker } = useDevice();
+  const { value: photoId, onChange } = useController(bound).field;
   const [isShooting, setShooting] = useState(false);
   const [isUnreadable, setUnreadable] = useState(false);
 
@@ -32,7 +32,7 @@ export function PhotoField({ photoId, onChange }: PhotoFieldProps): ReactNode {
   return (
     <Labelled label={t('photos.label')} error={isUnreadable ? t('photos.unreadable') : undefined}>
       {photoId ? (
-        <AttachedPhoto photoId={photoId} onRemove={() => onChange(undefined)} />
+        <AttachedPhoto photoId={photoId} onRemove={() => onChange('')} />
       ) : (
         <View className="flex-row gap-2">
           <Button

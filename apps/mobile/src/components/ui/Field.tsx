@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { tv } from 'tailwind-variants/lite';
 import { Input, type InputProps } from './Input';
-import { Text } from './Text';
+import { TAKA, Text } from './Text';
 
 export const fieldFrame = tv({
   base: 'min-h-12 flex-row items-center gap-2 rounded-xl bg-card',
@@ -24,7 +24,6 @@ const KEYPADS = {
   phone: 'tel',
   digits: 'numeric',
 } as const;
-const TAKA = '৳';
 
 interface LabelledProps {
   label: string;

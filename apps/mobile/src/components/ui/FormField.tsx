@@ -11,9 +11,10 @@ import { Chips, type ChipsProps } from './Chips';
 import { DayField, type DayFieldProps } from './DayField';
 import { Field, type FieldProps, Labelled } from './Field';
 
-interface Bound<Values extends FieldValues, Saved> {
+/** Ties a field to one of a form's values. */
+export interface Bound<Values extends FieldValues, Saved, Value = string> {
   control: Control<Values, unknown, Saved>;
-  name: FieldPathByValue<Values, string>;
+  name: FieldPathByValue<Values, Value>;
 }
 
 /** A field of a form whose schema reports the domain's field problems. */

@@ -44,7 +44,7 @@ const INK_CLASS: Record<Ink, string> = {
 };
 
 export const MAX_FONT_SCALE = 1.5;
-const TAKA = '৳';
+export const TAKA = '৳';
 const TAKA_FACES = faces('bangla');
 
 export interface TextProps extends Omit<NativeTextProps, 'children' | 'style'> {

@@ -55,7 +55,7 @@ async function refold(draft: Draft, prefix: string, edits: Moves): Promise<Stock
   let { from, stock } = await startOfRun(committed, prefix, keys[0] ?? '');
 
   function close(lastKey: string, steps: StockStep[]): void {
-    const run = { steps, after: steps.reduce(applyStep, levelOf(stock)) };
+    const run = { steps, after: steps.reduce(applyStep, bareLevel(stock)) };
     draft.set('moveRuns', prefix + lastKey, run);
     stock = stockAfterRun(lastKey, run);
   }
@@ -119,10 +119,10 @@ function withLooseMoves(stock: Stock | undefined, moves: readonly Move[]): Stock
 }
 
 function levelAfter(stock: Stock | undefined, moves: readonly Move[]): StockLevel {
-  return moves.reduce((level, [, change]) => applyStep(level, change), levelOf(stock));
+  return moves.reduce((level, [, change]) => applyStep(level, change), bareLevel(stock));
 }
 
-function levelOf(stock: Stock | undefined): StockLevel {
+function bareLevel(stock: Stock | undefined): StockLevel {
   if (!stock) return NO_STOCK;
   const { lastMovedAt, looseMoveCount, ...level } = stock;
   return level;

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKhata } from '@/providers/contexts';
 import { newInStoreCode } from '@/services/scanner/in-store-codes';
-import type { Bound } from '../../forms/bound';
 import { Button } from '../../ui/Button';
+import type { Bound } from '../../ui/FormField';
 import { BarcodeField } from './BarcodeField';
 
 /** The form holds one text per box, and never none. */

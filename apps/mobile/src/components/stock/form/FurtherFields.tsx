@@ -38,16 +38,7 @@ export function FurtherFields({
           words={['', ...categories.slice(0, MOST_CATEGORIES).map(({ name }) => name)]}
           show={(word) => word || t('stock.form.noCategory')}
         />
-        <Controller
-          control={control}
-          name="photoId"
-          render={({ field }) => (
-            <PhotoField
-              photoId={field.value || undefined}
-              onChange={(id = '') => field.onChange(id)}
-            />
-          )}
-        />
+        <PhotoField control={control} name="photoId" />
         <FormField
           control={control}
           name="wholesalePricePaisa"
