@@ -7,6 +7,7 @@ import type { NodeDevice } from '../../dev/stand-ins/node-device';
 export async function launch({ device, session }: { device: NodeDevice; session: Session }) {
   await device.tokens.write(JSON.stringify(session));
   const account = await Account.open(device);
+  account.startWork();
   onTestFinished(() => account.close());
   return { account, khata: account.state.getState().khata };
 }

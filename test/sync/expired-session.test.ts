@@ -27,6 +27,7 @@ test('a 401 leads to sign-in, and unsent writes wait for their own user', async 
   await market.call(elsewhere, 'POST', '/auth/sign-out-others', {});
 
   const account = await Account.open(device);
+  account.startWork();
   onTestFinished(() => account.close());
   await vi.waitFor(
     () => expect(account.state.getState().expiredPhone).toBe(elsewhere.phone),

@@ -52,6 +52,16 @@ function Opening(): ReactNode {
 
   if (account === 'failed') return <Fault onRetry={() => setAccount('opening')} />;
   if (account === 'opening' || !(hasFonts || fontError)) return <Splash />;
+  return <Opened account={account} />;
+}
+
+function Opened({ account }: { account: Account }): ReactNode {
+  // The first screen is drawn before anything that it does not need.
+  useEffect(() => {
+    const waiting = requestIdleCallback(() => account.startWork(), { timeout: 2000 });
+    return () => cancelIdleCallback(waiting);
+  }, [account]);
+
   return (
     <AccountContext value={account}>
       <AboveKeyboard>

@@ -1,6 +1,6 @@
 import { MARK_HEADER } from '@jorakhata/domain/sync/mark';
 import { Refusal, refusalSchema } from '@jorakhata/domain/sync/refusal';
-import { create, isAxiosError } from 'axios';
+import axios, { isAxiosError } from 'axios';
 
 export interface Call {
   method: 'GET' | 'POST';
@@ -20,17 +20,13 @@ export class Unreachable extends Error {}
 const TIMEOUT_MS = 45_000;
 
 export function connect(baseURL: string, token?: string): Api {
-  const http = create({
-    baseURL,
-    timeout: TIMEOUT_MS,
-    headers: token ? { authorization: `Bearer ${token}` } : {},
-  });
-
+  const authorization = token ? `Bearer ${token}` : undefined;
   return async ({ method, path, body, signal, mark }) => {
     try {
       const data = method === 'POST' ? (body ?? {}) : undefined;
-      const headers = { [MARK_HEADER]: mark };
-      return (await http.request<unknown>({ method, url: path, data, signal, headers })).data;
+      const headers = { authorization, [MARK_HEADER]: mark };
+      const request = { baseURL, method, url: path, data, signal, headers, timeout: TIMEOUT_MS };
+      return (await axios<unknown>(request)).data;
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       const { data: refusal } = refusalSchema.safeParse(error.response?.data);

@@ -7,6 +7,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// React Native's preset leaves these two of its globals out.
+globalThis.requestIdleCallback = (work) => setTimeout(work);
+globalThis.cancelIdleCallback = (waiting) => clearTimeout(waiting);
+
 // Nothing is laid out here, and FlashList draws only what fits. Its own jestSetup mocks the same
 // module, but also replaces the list with an export that no longer exists.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -27,6 +27,7 @@ export class Account {
     readonly preferences: StoreApi<Preferences>,
   ) {}
 
+  /** Does only what the first screen needs. `startWork` does the rest. */
   static async open(device: CoreDevice): Promise<Account> {
     const account = new Account(device, await loadPreferences(device));
     // A keychain that cannot be read leads to sign-in, with the books left as they are.
@@ -55,6 +56,25 @@ export class Account {
     const session = sessionSchema.parse(reply);
     await this.device.tokens.write(JSON.stringify(session));
     await this.begin(session);
+    this.startWork();
+  }
+
+  /** Loads the products, and starts sync and alerts, if someone is signed in. */
+  startWork(): void {
+    const { khata } = this.state.getState();
+    if (!khata || this.stopWork) return;
+    const unsubscribe = khata.sync.status.subscribe(({ connection }) => {
+      if (connection === 'signedOut') this.leave('keep', khata.phone).catch(this.report);
+    });
+    const stopWatchers = startWatchers(khata);
+    const stopSync = khata.sync.start();
+    khata.books.loadShelf().catch(this.report);
+    this.stopWork = async () => {
+      unsubscribe();
+      stopWatchers();
+      await stopSync();
+      await khata.books.idle();
+    };
   }
 
   /** Forgets the session on this phone. Kept books open again at the same user's next sign-in. */
@@ -79,7 +99,7 @@ export class Account {
     try {
       await deleteAccount(khata);
     } catch (error) {
-      this.startWork(khata);
+      this.startWork();
       throw error;
     }
     await this.leave('erase');
@@ -116,23 +136,7 @@ export class Account {
     const { device, preferences } = this;
     const api = connect(device.apiUrl, token);
     const khata = await openKhata({ userId, phone, seat, device, preferences, api });
-    this.startWork(khata);
     this.state.setState({ khata, expiredPhone: undefined });
-    khata.books.loadShelf().catch(this.report);
-  }
-
-  private startWork(khata: Khata): void {
-    const unsubscribe = khata.sync.status.subscribe(({ connection }) => {
-      if (connection === 'signedOut') this.leave('keep', khata.phone).catch(this.report);
-    });
-    const stopWatchers = startWatchers(khata);
-    const stopSync = khata.sync.start();
-    this.stopWork = async () => {
-      unsubscribe();
-      stopWatchers();
-      await stopSync();
-      await khata.books.idle();
-    };
   }
 
   private readonly report = (error: unknown): void => this.device.crashes.report(error);
