@@ -1,4 +1,4 @@
-import { expect, newShop, test } from './support/test';
+import { expect, newShop, shopWithKarim, test } from './support/test';
 
 test('a number that a search did not find becomes the new contact’s phone', async ({ open }) => {
   const app = await open(await newShop());
@@ -28,4 +28,13 @@ test('a paper khata is copied name after name, and a supplier is owed unless tol
   await app.back();
   await app.seesFigure('You will get ৳940.00');
   await app.seesFigure('You will give ৳17,503.00');
+});
+
+test('a search finds a customer while the list shows only suppliers', async ({ open }) => {
+  const { shop } = await shopWithKarim();
+  const app = await open(shop);
+  await app.choose('Suppliers');
+  await app.sees('Nobody found');
+  await app.fill('Search name or phone', 'kar');
+  await app.sees('Karim');
 });

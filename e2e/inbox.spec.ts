@@ -1,11 +1,11 @@
 import { addContact } from '@/services/ledger/contacts';
 import { reverse } from '@/services/matching/corrections';
 import { rejectProposal } from '@/services/trade/answers';
-import { invite } from '@/services/trade/invitations';
+import { invite, openInvitations } from '@/services/trade/invitations';
 import { cancelProposal, takeRequestedEdits } from '@/services/trade/revisions';
 import { stockOf } from '../test/counter/counter';
 import { sendBack } from '../test/matching/bills';
-import { cash, due, enter, syncAll, taka, units } from '../test/support/phones';
+import { cash, due, enter, stateOf, syncAll, taka, units } from '../test/support/phones';
 import { agree, proposalOn, waiting } from '../test/support/proposals';
 import { linkedPair, order, recordBill } from '../test/trade/bazar';
 import { starting } from './support/handset';
@@ -201,4 +201,21 @@ test('a wrong match is put right later, a payment is edited, and the link is end
   await buyer.sees(t('trade.link.invite'));
   await shop.sync.once();
   expect([stockOf(shop, ownRice), due(shop, supplierId)]).toEqual([70, -2950]);
+});
+
+test('a linked supplier adds and invites one more shop from the inbox', async ({ open }) => {
+  const { supplier } = await linkedPair(newShop);
+  const newcomer = await newShop('New Bazar Mart');
+  const seller = await open(supplier, { path: '/inbox' });
+  await seller.tap('Link another shop');
+  await seller.tap('A new customer');
+  await seller.fill('Name', 'New Bazar');
+  await seller.fill('Phone (optional)', newcomer.phone);
+  await seller.tap('Save');
+  await seller.tap('Send invitation');
+  await seller.sees('Waiting for New Bazar');
+
+  const heard = () =>
+    newcomer.sync.once().then(() => openInvitations(stateOf(newcomer), 'invitee'));
+  await expect.poll(heard).toMatchObject([{ partnerPhone: supplier.phone }]);
 });

@@ -1,5 +1,6 @@
 import { saveProfile } from '@/services/account/profile';
 import { createGroup } from '@/services/groups/groups';
+import { shutOutMember } from '@/services/groups/members';
 import { groupOn, messOf, settle, spend } from '../../test/groups/mess';
 import { syncAll } from '../../test/support/phones';
 import type { Handset } from '../support/handset';
@@ -157,3 +158,24 @@ for (const look of LOOKS) {
     await app.sees(t('groups.allSettled'));
   });
 }
+
+test('a member who is shut out while offline is told why their expense was refused', async ({
+  open,
+}) => {
+  const { a, b, groupId } = await messOf({ shop: newShop });
+  const app = await open(b, { path: `/group/${groupId}` });
+  await app.tap('Add expense');
+  await app.setOffline(true);
+  await app.fill('Amount', '1250');
+  await app.tap('Save');
+  await shutOutMember(a, groupOn(a, groupId).members[1]);
+  await a.sync.once();
+
+  await app.setOffline(false);
+  await app.sees('You are not in this group');
+  await app.back();
+  await app.tap(/Review$/);
+  await app.sees(/^You are no longer in this group/);
+  await app.sees('৳1,250.00');
+  await app.shot('group-refused');
+});

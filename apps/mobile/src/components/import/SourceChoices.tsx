@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { dotted } from '@/language/dotted';
 import { Card } from '../ui/Card';
 import { Chips } from '../ui/Chips';
+import { Labelled } from '../ui/Field';
 import { Placeholder } from '../ui/Placeholder';
 import { Row } from '../ui/Row';
 import { ColumnsSheet } from './ColumnsSheet';
@@ -30,13 +31,15 @@ export function SourceChoices({
   return (
     <>
       {tables.length > 1 && (
-        <Chips
-          scrolls
-          label={t('importing.sheets')}
-          options={tables.map(({ name }, index) => ({ value: index, label: name }))}
-          value={tables.indexOf(layout.table)}
-          onChange={(index) => onTable(tables[index] ?? layout.table)}
-        />
+        <Labelled label={t('importing.sheets')}>
+          <Chips
+            scrolls
+            label={t('importing.sheets')}
+            options={tables.map(({ name }, index) => ({ value: index, label: name }))}
+            value={tables.indexOf(layout.table)}
+            onChange={(index) => onTable(tables[index] ?? layout.table)}
+          />
+        </Labelled>
       )}
       {roles.includes('name') ? (
         <Card>
@@ -52,6 +55,7 @@ export function SourceChoices({
         <Placeholder
           icon="grid-outline"
           title={t('importing.columns.ask')}
+          body={t('importing.columns.askWhy')}
           action={{ label: t('importing.columns.pick'), onPress: choose }}
         />
       )}

@@ -15,7 +15,7 @@ import { Notice } from '../ui/Notice';
 import { Spinner } from '../ui/Placeholder';
 import { FigureRow } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { FacingBalances } from './FacingPages';
+import { BothBooks } from './FacingPages';
 
 const FIRST_ROWS = 5;
 
@@ -44,12 +44,7 @@ export function EarlierBooks({
   return (
     <View className="gap-3">
       <Section title={t('matching.start.before')}>
-        <FacingBalances
-          balances={[
-            [t('matching.yourBook'), mine.balancePaisa],
-            [t('matching.theirBook'), theirs.balancePaisa],
-          ]}
-        />
+        <BothBooks ownPaisa={mine.balancePaisa} theirPaisa={theirs.balancePaisa} />
       </Section>
       <WithoutTwin title={t('matching.start.onlyMine')} entries={mine.withoutTwin} />
       <WithoutTwin

@@ -1,4 +1,5 @@
 import type { Paisa } from '@jorakhata/domain/money/amount';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -61,14 +62,35 @@ export function FacingBalances({
   balances: readonly [heading: string, balancePaisa: Paisa][];
 }): ReactNode {
   const { t } = useTranslation();
+  return <FacingPages pages={balances.map((balance) => balancePage(t, ...balance))} />;
+}
+
+/** One account in both books. Both figures are signed as the user's own. */
+export function BothBooks({
+  ownPaisa,
+  theirPaisa,
+}: {
+  ownPaisa: Paisa;
+  theirPaisa: Paisa;
+}): ReactNode {
+  const { t } = useTranslation();
+  const theirs = balancePage(t, t('matching.theirBook'), theirPaisa);
+  const asTheySeeIt = t(theirPaisa > 0 ? 'matching.theyWillGive' : 'matching.theyWillGet');
   return (
     <FacingPages
-      pages={balances.map(([heading, balancePaisa]) => ({
-        heading,
-        amountPaisa: Math.abs(balancePaisa),
-        ink: toneOfBalance(balancePaisa),
-        details: [balanceLabel(t, balancePaisa)],
-      }))}
+      pages={[
+        balancePage(t, t('matching.yourBook'), ownPaisa),
+        theirPaisa === 0 ? theirs : { ...theirs, details: [asTheySeeIt] },
+      ]}
     />
   );
+}
+
+function balancePage(t: TFunction, heading: string, balancePaisa: Paisa): FacingPage {
+  return {
+    heading,
+    amountPaisa: Math.abs(balancePaisa),
+    ink: toneOfBalance(balancePaisa),
+    details: [balanceLabel(t, balancePaisa)],
+  };
 }

@@ -10,7 +10,7 @@ import { checkQuietly } from '@/services/matching/watch-matches';
 import { Section } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { FacingBalances } from './FacingPages';
+import { BothBooks } from './FacingPages';
 import { MatchBadge } from './MatchBadge';
 
 /** The badge of an open ledger. It is checked afresh, and a tap shows what both books came to. */
@@ -20,6 +20,7 @@ export function MatchProof({ link }: { link: Link }): ReactNode {
   const format = useFormat();
   const today = useToday();
   const { status, check } = useMatch(link);
+  const reason = status === 'notAgreed' && !link.isStartAgreed ? 'start' : status;
   const [isOpen, setOpen] = useState(false);
 
   useEffect(() => {
@@ -39,17 +40,12 @@ export function MatchProof({ link }: { link: Link }): ReactNode {
       </Pressable>
       {isOpen && (
         <Sheet title={t('matching.explainTitle')} onClose={() => setOpen(false)}>
-          <Text ink="quiet">{t(`matching.explain.${status}`)}</Text>
+          <Text ink="quiet">{t(`matching.explain.${reason}`)}</Text>
           {check && (
             <Section
               title={t('matching.checkedAt', { when: format.moment(check.checkedAt, today) })}
             >
-              <FacingBalances
-                balances={[
-                  [t('matching.yourBook'), check.agreedPaisa],
-                  [t('matching.theirBook'), 0 - check.partnerAgreedPaisa],
-                ]}
-              />
+              <BothBooks ownPaisa={check.agreedPaisa} theirPaisa={0 - check.partnerAgreedPaisa} />
             </Section>
           )}
         </Sheet>

@@ -44,7 +44,7 @@ export function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
   return (
     <View className="py-3">
       <View className="px-3">
-        <Notice text={causeText(t, cause)} />
+        <Notice text={causeText(t, item)} />
       </View>
       {inBooks && (
         <View className="border-b border-line">
@@ -92,7 +92,8 @@ export function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
   );
 }
 
-function causeText(t: TFunction, cause: ReviewItem['cause']): string {
+function causeText(t: TFunction, { cause, refusedCall }: ReviewItem): string {
+  if (cause === 'notFound' && refusedCall?.request.action === 'group') return t('groups.refused');
   // These changes were valid when written here, so another phone's must have arrived first.
   const lostRace = cause === 'conflict' || cause === 'overReturned' || cause === 'alreadyCorrected';
   return lostRace ? t(`review.${cause}`) : t(`problems.refusal.${cause}`);

@@ -12,6 +12,8 @@ interface ToggleProps {
   /** A switch changes a setting. A checkbox picks something for a later step. */
   role?: 'switch' | 'checkbox';
   disabled?: boolean;
+  /** A pill under the hint. */
+  children?: ReactNode;
 }
 
 /** A row of a card that is on or off. The whole row takes the tap. */
@@ -22,6 +24,7 @@ export function Toggle({
   onChange,
   role = 'switch',
   disabled,
+  children,
 }: ToggleProps): ReactNode {
   const [attempt] = useAttempt();
   return (
@@ -48,6 +51,7 @@ export function Toggle({
             {hint}
           </Text>
         )}
+        {children && <View className="mt-1 items-start">{children}</View>}
       </View>
       {role === 'switch' && (
         <View

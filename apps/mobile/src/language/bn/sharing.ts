@@ -42,7 +42,7 @@ export const sharing: typeof english = {
   notificationsOff: 'তারিখ রাখা হয়েছে, খাতায় চিহ্ন থাকবে। নোটিফিকেশন পেতে ফোনের সেটিংসে অনুমতি দিন।',
   collectOn: 'আদায়: {{day}}',
   dueToday: 'আজ আদায়',
-  overdue: 'তারিখ পার',
+  overdue: 'তারিখ পেরিয়েছে',
   alertTitle: 'আজ আদায়ের দিন: {{name}}',
   alertBody: 'পাবেন {{amount}}।',
   lockedAlertTitle: 'আজ একটি আদায় আছে',

@@ -89,7 +89,7 @@ export const counter = {
   retail: 'Retail {{price}}',
   wholesale: 'Wholesale {{price}}',
   lineTotal: {
-    sale: 'Type an amount, such as 20, to sell that much worth.',
+    sale: 'Type 20 to sell ৳20 worth.',
     purchase: 'Type the memo’s total to work out the price.',
   },
   freeQty: 'Free with it (optional)',

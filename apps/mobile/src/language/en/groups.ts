@@ -90,5 +90,7 @@ export const groups = {
   close: 'Delete group',
   closeTitle: 'Delete this group?',
   closeBody: 'All its expenses go with it. This cannot be undone.',
+  refused:
+    'You are no longer in this group, or what you changed is gone from it. Ask a member, then try again.',
   change: 'A change to a group',
 };

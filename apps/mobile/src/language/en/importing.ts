@@ -106,6 +106,7 @@ export const importing = {
     nth: 'Column {{place, digits}}',
     unused: 'Not used',
     ask: 'Which column has the names?',
+    askWhy: 'No heading such as “Name” or “Product” was found.',
     askHint: 'Tap a column to say what it holds.',
     pick: 'Choose columns',
   },

@@ -12,13 +12,17 @@ export const matching = {
   explain: {
     matched: 'Both books were added up afresh, and they agree to the paisa.',
     waiting: 'Something still waits for an answer. It is in neither balance until it is accepted.',
+    start:
+      'Not yet. Your balances from before the link differ, so compare them and agree on one figure. The figures below leave them out.',
     notAgreed: 'The two books do not show one balance yet.',
     notSynced:
       'This phone has not been checked against their book since it last changed. It will be once it is online.',
   },
-  checkedAt: 'Agreed balance at the last check · {{when}}',
+  checkedAt: 'Agreed balance · {{when}}',
   yourBook: 'Your book',
   theirBook: 'Their book',
+  theyWillGet: 'They will get',
+  theyWillGive: 'They will give',
   ifAcceptedGet: 'Waiting · if accepted you will get {{amount}}',
   ifAcceptedGive: 'Waiting · if accepted you will give {{amount}}',
   ifAcceptedSettled: 'Waiting · if accepted nothing is owed',

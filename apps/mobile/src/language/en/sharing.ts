@@ -49,7 +49,7 @@ export const sharing = {
   pickContact: 'Pick from phone contacts',
   whichNumber: 'Which number?',
   contactsDenied:
-    'Contacts are not allowed. Type the number above, or allow them in the phone’s settings.',
+    'No access to your contacts. Type the number above, or allow access in the phone’s settings.',
   noMobile: 'That contact has no mobile number. Type one above.',
   reminder: 'Reminder',
 };

@@ -52,7 +52,7 @@ export function PublishCatalogScreen(): ReactNode {
 
   return (
     <Screen
-      title={t('trade.publish.title')}
+      title={t('trade.publish.yours')}
       subtitle={t('trade.publish.count', {
         count: all.filter(({ published }) => published).length,
       })}

@@ -2,6 +2,7 @@ import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toast } from '@/hooks/toast';
 import { useBatch } from '@/hooks/trade/useBatch';
 import { useFormat } from '@/hooks/useFormat';
 import { useKhata } from '@/providers/contexts';
@@ -27,6 +28,7 @@ export function BatchPage({ proposals }: { proposals: Proposal[] }): ReactNode {
 
   async function accept(): Promise<void> {
     await acceptSeveral(khata, chosen);
+    toast.done(t('trade.several.accepted', { count }));
     navigation.goBack();
   }
 
@@ -50,14 +52,7 @@ export function BatchPage({ proposals }: { proposals: Proposal[] }): ReactNode {
         ]}
         keyOf={({ proposal }) => proposal.id}
         header={
-          <Section title={t('trade.forecast.mine')}>
-            <ForecastCard forecast={forecast} productLimit={3}>
-              <FigureRow
-                label={t('trade.several.dues')}
-                value={format.signedMoney(duesPaisa)}
-                ink={toneOfBalance(duesPaisa)}
-              />
-            </ForecastCard>
+          proposals.length > 1 && (
             <Card>
               <Toggle
                 role="checkbox"
@@ -66,7 +61,21 @@ export function BatchPage({ proposals }: { proposals: Proposal[] }): ReactNode {
                 onChange={(isChosen) => choose(proposals, isChosen)}
               />
             </Card>
-          </Section>
+          )
+        }
+        // It grows with each tick, so above the list it would move the rows under the thumb.
+        footer={
+          count > 0 && (
+            <Section title={t('trade.forecast.mine')}>
+              <ForecastCard forecast={forecast}>
+                <FigureRow
+                  label={t('trade.several.dues')}
+                  value={format.signedMoney(duesPaisa)}
+                  ink={toneOfBalance(duesPaisa)}
+                />
+              </ForecastCard>
+            </Section>
+          )
         }
         empty={<Placeholder icon="checkmark-done" title={t('trade.inbox.empty.forYou')} />}
         renderItem={(candidate) => (

@@ -9,6 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
 import { partnerName, proposalText } from '@/services/trade/wording';
 import { IconButton } from '../../ui/IconButton';
+import { Pill } from '../../ui/Pill';
 import { Toggle } from '../../ui/Toggle';
 
 export function CandidateRow({
@@ -26,11 +27,18 @@ export function CandidateRow({
       <View className="flex-1">
         <Toggle
           role="checkbox"
-          label={dotted(name, format.money(termsTotal(proposal.terms)))}
-          hint={dotted(proposalText(t, proposal), concern && t(`trade.concern.${concern}`))}
+          label={name}
+          hint={dotted(format.money(termsTotal(proposal.terms)), proposalText(t, proposal))}
           value={isChosen}
           onChange={onChange}
-        />
+        >
+          {concern && (
+            <Pill
+              tone="waiting"
+              label={t(concern === 'short' ? 'trade.several.short' : `trade.concern.${concern}`)}
+            />
+          )}
+        </Toggle>
       </View>
       <IconButton
         icon="chevron-forward"

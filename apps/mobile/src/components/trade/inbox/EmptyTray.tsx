@@ -30,7 +30,10 @@ export function EmptyTray({ tray }: { tray: TrayName }): ReactNode {
         icon={isLinked ? 'file-tray-outline' : 'link-outline'}
         title={t(isLinked ? `trade.inbox.empty.${tray}` : 'trade.inbox.noLinks')}
         body={t(isLinked ? 'trade.inbox.emptyBody' : 'trade.inbox.noLinksBody')}
-        action={{ label: t('trade.inbox.chooseContact'), onPress: () => setChoosing(true) }}
+        action={{
+          label: t(isLinked ? 'trade.inbox.linkAnother' : 'trade.inbox.chooseContact'),
+          onPress: () => setChoosing(true),
+        }}
       />
       {isChoosing && (
         <UnlinkedContactsSheet

@@ -36,7 +36,7 @@ export function LinkedMenu({ contactId, link }: { contactId: string; link: Link 
       />
       <ActionRow
         icon="storefront-outline"
-        label={t('trade.publish.title')}
+        label={t('trade.publish.yours')}
         hint={t('trade.link.publishHint')}
         onPress={() => navigation.navigate('PublishCatalog')}
       />

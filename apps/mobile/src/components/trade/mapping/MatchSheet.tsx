@@ -78,7 +78,7 @@ export function MatchSheet({ goods, current, onMatch, onClose }: MatchSheetProps
             key={each.id}
             role="checkbox"
             label={each.name}
-            hint={format.unit(each.unit)}
+            hint={t('trade.match.yours', { unit: format.unit(each.unit) })}
             value={each.id === product?.id}
             onChange={() => pick(each)}
           />

@@ -106,7 +106,7 @@ export function EditRequestForm(given: { proposal: Proposal }): ReactNode {
           ) : (
             <Panel>
               {terms.kind === 'entry' && <AmountField control={control} name="amountPaisa" />}
-              <FormField control={control} name="note" label={t('trade.edit.note', { name })} />
+              <FormField control={control} name="note" label={t('trade.edit.note')} />
             </Panel>
           )
         }

@@ -13,16 +13,17 @@ import type { Format } from '@/language/format';
 import { LongCard } from '../../lists/LongCard';
 import { FigureRow } from '../../ui/Row';
 
+/** How many show before the user asks for all. Those that would run short come first. */
+const PRODUCTS_AT_FIRST = 12;
+
 interface ForecastCardProps {
   forecast: Forecast;
   /** The row for the balance. */
   children: ReactNode;
-  /** How many products show before the user asks for all. Those that would run short come first. */
-  productLimit: number;
 }
 
 /** Cash and stock as they are, and as accepting would leave them. */
-export function ForecastCard({ forecast, children, productLimit }: ForecastCardProps): ReactNode {
+export function ForecastCard({ forecast, children }: ForecastCardProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const shelves = useShelves();
@@ -57,7 +58,7 @@ export function ForecastCard({ forecast, children, productLimit }: ForecastCardP
     <LongCard
       header={children}
       items={rows}
-      atFirst={rows.length - moved.length + productLimit}
+      atFirst={rows.length - moved.length + PRODUCTS_AT_FIRST}
       renderItem={(row, index) => <FigureRow key={index} {...row} />}
     />
   );

@@ -1,5 +1,6 @@
 import { isBill } from '@jorakhata/domain/documents/document';
 import { balanceIfAccepted } from '@jorakhata/domain/matching/outlook';
+import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Match } from '@jorakhata/domain/trade/answers';
 import { forecastOf, foresee, type Foreseen } from '@jorakhata/domain/trade/forecast';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
@@ -30,8 +31,11 @@ export function Outlook({
   const products = useBooks((state) => state.product);
   const { balancePaisa, agreedPaisa } = useSlices((state) => ownFigures(state, proposal.linkId));
   const afterPaisa = balanceIfAccepted({ balancePaisa, agreedPaisa }, [proposal]);
-  const before = format.money(Math.abs(balancePaisa));
   const changesSides = balancePaisa * afterPaisa < 0;
+  const figure = (amountPaisa: Paisa): string => {
+    const amount = format.money(Math.abs(amountPaisa));
+    return changesSides ? `${balanceLabel(t, amountPaisa)} ${amount}` : amount;
+  };
   const foreseen =
     proposal.role === 'receiver'
       ? foresee(proposal.terms, { matches, products, corrected })
@@ -39,11 +43,11 @@ export function Outlook({
 
   return (
     <Section title={t(`trade.forecast.${headingOf(proposal)}`)}>
-      <ForecastCard forecast={forecastOf(foreseen)} productLimit={12}>
+      <ForecastCard forecast={forecastOf(foreseen)}>
         <FigureRow
-          label={balanceLabel(t, afterPaisa)}
-          from={changesSides ? `${balanceLabel(t, balancePaisa)} ${before}` : before}
-          value={format.money(Math.abs(afterPaisa))}
+          label={changesSides ? t('trade.forecast.balance') : balanceLabel(t, afterPaisa)}
+          from={figure(balancePaisa)}
+          value={figure(afterPaisa)}
           ink={toneOfBalance(afterPaisa)}
         />
       </ForecastCard>
