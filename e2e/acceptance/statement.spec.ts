@@ -75,6 +75,18 @@ for (const look of LOOKS) {
   });
 }
 
+test('a reminder that is looked at and not sent leaves no link', async ({ open }) => {
+  const shop = await newShop();
+  const karim = await addContact(shop, KARIM, { direction: 'gave', amountPaisa: 30_000 });
+  await shop.sync.once();
+
+  const app = await open(shop, { path: `/contact/${karim}` });
+  await app.tap(app.t('sharing.remind'));
+  await app.tap(app.t('kit.close'));
+  await app.page.goto('/shared-links');
+  await app.sees(app.t('sharing.noLinks'));
+});
+
 test('a reminder goes by SMS while offline, and never to someone the user owes', async ({
   open,
 }) => {

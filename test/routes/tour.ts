@@ -12,7 +12,7 @@ import {
 } from '@/services/matching/starting-balance';
 import { answerSame } from '@/services/matching/twin-answers';
 import { dropItem, reviewItems } from '@/services/review';
-import { revokeLinks, shareLink } from '@/services/sharing/links';
+import { revokeLinks } from '@/services/sharing/links';
 import { addProduct } from '@/services/stock/products';
 import { acceptProposal, rejectProposal, rematch, requestChange } from '@/services/trade/answers';
 import { fetchCatalog } from '@/services/trade/catalogs';
@@ -26,6 +26,7 @@ import {
 import { cancelProposal, takeRequestedEdits } from '@/services/trade/revisions';
 import { lineOf, ringUp } from '../../dev/acting/counter';
 import { sharedExpense } from '../../dev/acting/groups';
+import { shareLink } from '../../dev/acting/sharing';
 import { describeApi } from '../../dev/server/openapi';
 import { invitationOn } from '../groups/mess';
 import { enter, link, type Phone, stateOf, syncAll } from '../support/phones';

@@ -1,7 +1,8 @@
 import { linkAddress, newToken } from '@jorakhata/domain/statements/statement-link';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { revokeLinks, sharedLinks, shareLink } from '@/services/sharing/links';
+import { revokeLinks, sharedLinks } from '@/services/sharing/links';
+import { shareLink } from '../../dev/acting/sharing';
 import { openMarket } from '../support/market';
 import { addCustomer, refusalCodes, restart, syncAll } from '../support/phones';
 import { publish, sell, visit } from './sharing';

@@ -1,7 +1,7 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { linkAddress, type LinkSubject } from '@jorakhata/domain/statements/statement-link';
 import { saveDocument } from '@/services/documents';
-import { shareLink } from '@/services/sharing/links';
+import { shareLink } from '../../dev/acting/sharing';
 import { stamp } from '../../dev/acting/stamp';
 import { type Phone, taka, units } from '../support/phones';
 

@@ -1,7 +1,8 @@
 import { saveGroupExpense } from '@/services/groups/expenses';
 import { createGroup } from '@/services/groups/groups';
-import { revokeLinks, shareLink } from '@/services/sharing/links';
+import { revokeLinks } from '@/services/sharing/links';
 import { sharedExpense } from '../../acting/groups';
+import { shareLink } from '../../acting/sharing';
 import { type Actions, anyIn, anyOf, type Turn } from './turn';
 
 function shareCost(turn: Turn): Promise<unknown> {

@@ -2,8 +2,8 @@ import { beforeAll, beforeEach, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { addContact } from '@/services/ledger/contacts';
-import { shareLink } from '@/services/sharing/links';
 import { newShopAt } from '../../../../dev/acting/new-shop';
+import { shareLink } from '../../../../dev/acting/sharing';
 import { nodeDevice } from '../../../../dev/stand-ins/node-device';
 import { API_URL, fill, launch, launchSignedIn, pressBack, sees, t, tap } from '../support/app';
 

@@ -9,7 +9,7 @@ import { toast } from '@/hooks/toast';
 import { useBooks } from '@/hooks/useBooks';
 import { useToday } from '@/hooks/useToday';
 import { useKhata } from '@/providers/contexts';
-import { shareLink } from '@/services/sharing/links';
+import { linkTo } from '@/services/sharing/links';
 import { CollectionPill } from '../reminders/CollectionPill';
 import { CollectionSheet } from '../reminders/CollectionSheet';
 import { LinkSheet } from '../sharing/LinkSheet';
@@ -30,7 +30,7 @@ export function ContactActions({ contact, first }: ContactActionsProps): ReactNo
   const [shared, setShared] = useState<{ link: StatementLink; isReminder: boolean }>();
 
   async function share({ isReminder }: { isReminder: boolean }): Promise<void> {
-    setShared({ link: await shareLink(khata, { contactId: contact.id }), isReminder });
+    setShared({ link: await linkTo(khata, { contactId: contact.id }), isReminder });
   }
 
   function ifOwed(collect: () => unknown): unknown {

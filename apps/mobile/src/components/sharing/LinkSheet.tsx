@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useIsQueued } from '@/hooks/useIsQueued';
 import { dotted } from '@/language/dotted';
 import { useConfirm, useKhata } from '@/providers/contexts';
-import { revokeLinks } from '@/services/sharing/links';
+import { letLinkOut, publishLink, revokeLinks } from '@/services/sharing/links';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -33,6 +33,7 @@ export function LinkSheet({ link, isReminder, onClose }: LinkSheetProps): ReactN
   const amount = useFormat().money(useBooks((state) => balanceOf(state, contactId)));
   const isOffline = useStore(khata.sync.status, ({ connection }) => connection === 'offline');
   const isQueued = useIsQueued(link.id);
+  const isNew = !('version' in link);
   const page = documentId ? 'receipt' : 'statement';
   const message = isReminder ? 'reminder' : page;
 
@@ -58,15 +59,16 @@ export function LinkSheet({ link, isReminder, onClose }: LinkSheetProps): ReactN
         amount,
         link: linkAddress(khata.device.apiUrl, token),
       })}
+      beforeSending={() => publishLink(khata, link).then(() => letLinkOut(khata))}
       onClose={onClose}
     >
-      {isOffline && isQueued && (
+      {isOffline && (isNew || isQueued) && (
         <Notice icon="cloud-offline-outline" text={t('sharing.opensLater')} />
       )}
       <Text size="small" ink="quiet">
         {t(`sharing.${page}Scope`)}
       </Text>
-      {!isReminder && (
+      {!isReminder && !isNew && (
         <Button
           look="danger"
           shape="compact"

@@ -13,6 +13,7 @@ interface MessageSheetProps {
   title: string;
   phone: string | undefined;
   text: string;
+  beforeSending?: () => Promise<void>;
   onClose: () => void;
   /** Notes under the preview. */
   children?: ReactNode;
@@ -23,6 +24,7 @@ export function MessageSheet({
   title,
   phone,
   text,
+  beforeSending,
   onClose,
   children,
 }: MessageSheetProps): ReactNode {
@@ -30,8 +32,11 @@ export function MessageSheet({
   const { messenger, sharer } = useDevice();
   const format = useFormat();
   const hasWhatsApp = useHasWhatsApp();
-  const closeAfter = (handover: Promise<void>): Promise<void> =>
-    handover.then(onClose, () => toast.problem(t('sharing.appFailed')));
+
+  async function send(handOver: () => Promise<void>): Promise<void> {
+    await beforeSending?.();
+    await handOver().then(onClose, () => toast.problem(t('sharing.appFailed')));
+  }
 
   return (
     <Sheet
@@ -42,21 +47,21 @@ export function MessageSheet({
           <Button
             icon="chatbubble-outline"
             label={t('sharing.bySms')}
-            onPress={() => closeAfter(messenger.composeSms(phone, text))}
+            onPress={() => send(() => messenger.composeSms(phone, text))}
           />
           {hasWhatsApp && (
             <Button
               look="toward"
               icon="logo-whatsapp"
               label={t('sharing.byWhatsApp')}
-              onPress={() => closeAfter(messenger.composeWhatsApp(phone, text))}
+              onPress={() => send(() => messenger.composeWhatsApp(phone, text))}
             />
           )}
           <Button
             look="outline"
             icon="share-social-outline"
             label={t('sharing.byOtherApp')}
-            onPress={() => closeAfter(sharer.shareText(text))}
+            onPress={() => send(() => sharer.shareText(text))}
           />
         </>
       }
@@ -65,7 +70,7 @@ export function MessageSheet({
         <Text size="small" ink="quiet">
           {phone ? t('sharing.to', { phone: format.phone(phone) }) : t('sharing.toNobody')}
         </Text>
-        <Text selectable>{text}</Text>
+        <Text selectable={!beforeSending}>{text}</Text>
       </Panel>
       {children}
     </Sheet>

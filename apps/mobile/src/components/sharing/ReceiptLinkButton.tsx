@@ -3,7 +3,7 @@ import type { StatementLink } from '@jorakhata/domain/statements/statement-link'
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKhata } from '@/providers/contexts';
-import { shareLink } from '@/services/sharing/links';
+import { linkTo } from '@/services/sharing/links';
 import { Button } from '../ui/Button';
 import { LinkSheet } from './LinkSheet';
 
@@ -20,7 +20,7 @@ export function ReceiptLinkButton({ dealing }: { dealing: Dealing }): ReactNode 
         look="tinted"
         icon="share-social-outline"
         label={t('sharing.sendReceipt')}
-        onPress={async () => setLink(await shareLink(khata, subject))}
+        onPress={async () => setLink(await linkTo(khata, subject))}
       />
       {link && <LinkSheet link={link} onClose={() => setLink(undefined)} />}
     </>

@@ -10,6 +10,7 @@ import type { Books } from '@/database/books';
 import type { Tables } from '@/database/tables';
 import { act } from '../action';
 import type { Khata } from '../khata';
+import { pause } from '../sync/back-off';
 import { revocationOf, sharingOf } from './calls';
 
 export interface SharedLink {
@@ -17,26 +18,37 @@ export interface SharedLink {
   receipt?: Tables['document'];
 }
 
-/** The subject's link. One is made and queued unless it has one that still works. */
-export function shareLink(khata: Khata, subject: LinkSubject): Promise<StatementLink> {
-  const { books, clock, device } = khata;
-  return act(khata, async (action) => {
-    const active = await activeLinksOf(books, subject);
-    const known = active.find(({ contactId }) => contactId === subject.contactId);
-    if (known) return known;
+const SENDING_MS = 2000;
 
-    const record = {
+/** The subject's link that still works, or else a new one, which opens nothing until it is published. */
+export async function linkTo(
+  { books, clock, device }: Khata,
+  subject: LinkSubject,
+): Promise<StatementLink> {
+  const active = await activeLinksOf(books, subject);
+  return (
+    active.find(({ contactId }) => contactId === subject.contactId) ?? {
       ...subject,
       id: newLinkId(subject, device.randomUuid()),
       token: newToken((count) => device.randomBytes(count)),
       createdAt: clock.now(),
       updatedAt: clock.now(),
       revoked: false,
-    };
-    const { request, expected } = sharingOf(record);
-    await action.request(request, expected);
-    return record;
-  });
+    }
+  );
+}
+
+export async function publishLink(khata: Khata, link: StatementLink): Promise<void> {
+  if (await khata.books.read.get('statementLink', link.id)) return;
+  const { request, expected } = sharingOf(link);
+  await act(khata, (action) => action.request(request, expected));
+}
+
+/** Gives a link a moment to leave before another app takes over. One that does not stays queued. */
+export async function letLinkOut({ sync }: Khata): Promise<void> {
+  const tried = new AbortController();
+  void Promise.allSettled([sync.once()]).then(() => tried.abort());
+  await pause(SENDING_MS, tried.signal);
 }
 
 /** Revokes every link to the subject: two offline phones may each have made one. */
