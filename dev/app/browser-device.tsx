@@ -59,11 +59,11 @@ export const browserDevice: Device = {
   sharer: {
     shareText: (text) => handOver({ via: 'share', text }),
     print: (html) => handOver({ via: 'print', text: html }),
-    shareFile(name, type, bytes) {
-      const href = URL.createObjectURL(new Blob([bytes], { type }));
-      return Promise.resolve(
-        Object.assign(document.createElement('a'), { href, download: name }).click(),
-      );
+    async shareFile({ name, mimeType, write }) {
+      const parts: BlobPart[] = [];
+      await write((bytes) => parts.push(bytes));
+      const href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
+      Object.assign(document.createElement('a'), { href, download: name }).click();
     },
   },
 

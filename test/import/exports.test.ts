@@ -9,7 +9,7 @@ import { createGroup } from '@/services/groups/groups';
 import { addContact } from '@/services/ledger/contacts';
 import { addProduct, changeProduct } from '@/services/stock/products';
 import { enter, offlinePhone, stateOf } from '../support/phones';
-import { importFile, sheetsIn, shelfOf } from './files';
+import { bytesOf, importFile, sheetsIn, shelfOf } from './files';
 
 const ODD_NAMES = [
   '=1+1',
@@ -22,6 +22,9 @@ const ODD_NAMES = [
   'N/A',
   'Tea? 🙂',
 ];
+
+const productsOf = (phone) => bytesOf(exportProducts(phone));
+const booksOf = (phone) => bytesOf(exportBooks(phone, () => {}));
 
 async function stockedPhone() {
   const phone = await offlinePhone();
@@ -53,7 +56,7 @@ async function stockedPhone() {
 test.each(['en', 'bn'] as const)('an export in %s imports again unchanged', async (language) => {
   const { phone } = await stockedPhone();
   phone.preferences.setState({ language });
-  for (const { bytes } of [await exportProducts(phone), await exportBooks(phone)]) {
+  for (const bytes of [await productsOf(phone), await booksOf(phone)]) {
     expect(await importFile(phone, bytes, true)).toEqual(shelfOf(phone).map(() => 'unchanged'));
     const fresh = await offlinePhone();
     await importFile(fresh, bytes);
@@ -64,7 +67,7 @@ test.each(['en', 'bn'] as const)('an export in %s imports again unchanged', asyn
 test('an exported id finds its product whatever else has changed', async () => {
   const { phone, rice } = await stockedPhone();
   const before = shelfOf(phone);
-  const { bytes } = await exportProducts(phone);
+  const bytes = await productsOf(phone);
   await changeProduct(phone, rice.id, { name: 'Other', sku: 'X', barcodes: ['8941100500392'] });
   await importFile(phone, bytes);
   expect(shelfOf(phone)).toEqual(before);
@@ -80,13 +83,13 @@ test('a row copied with its id is a new product, once', async () => {
 
 test('an export saved again as CSV changes nothing', async () => {
   const { phone } = await stockedPhone();
-  const csv = write(read((await exportProducts(phone)).bytes), { type: 'buffer', bookType: 'csv' });
+  const csv = write(read(await productsOf(phone)), { type: 'buffer', bookType: 'csv' });
   expect(await importFile(phone, csv, true)).toEqual(shelfOf(phone).map(() => 'unchanged'));
 });
 
 test("users' text stays text in an export", async () => {
   const { phone } = await stockedPhone();
-  const cells = Object.values(read((await exportProducts(phone)).bytes).Sheets.Products);
+  const cells = Object.values(read(await productsOf(phone)).Sheets.Products);
   for (const name of ODD_NAMES)
     expect(cells).toContainEqual(expect.objectContaining({ t: 's', v: name }));
   expect(cells.filter((cell) => cell.f)).toEqual([]);
@@ -137,7 +140,7 @@ test('the workbook of the books is made offline, and agrees with them', async ()
     deleted: false,
   });
 
-  expect(sheetsIn((await exportBooks(phone)).bytes)).toMatchObject({
+  expect(sheetsIn(await booksOf(phone))).toMatchObject({
     Contacts: [{ Name: 'Karim', Phone: '01700-000001', 'You will get': '350.00' }],
     Ledger: [
       { Date: '2026-12-01', Gave: '500.00', Balance: '500.00', Note: '=SUM(A1)' },

@@ -47,6 +47,12 @@ export function workbook(sheets: Record<string, unknown[][]>, merges: string[] =
   return write(book, { type: 'buffer', bookSST: true });
 }
 
+export async function bytesOf(file) {
+  const parts = [];
+  await file.write((bytes) => parts.push(bytes));
+  return Buffer.concat(parts);
+}
+
 /** Each sheet's rows, by heading, as a spreadsheet shows them. */
 export function sheetsIn(bytes: Uint8Array) {
   const sheets = Object.entries(read(bytes).Sheets);

@@ -89,9 +89,18 @@ export interface AddressBook {
   pick(): Promise<{ name: string; phones: string[] } | 'denied' | undefined>;
 }
 
+export type AppendBytes = (bytes: Uint8Array<ArrayBuffer>) => void;
+
+/** It is written a piece at a time, so it need not fit in memory. */
+export interface FileToWrite {
+  name: string;
+  mimeType: string;
+  write: (append: AppendBytes) => Promise<void>;
+}
+
 export interface Sharer {
   shareText(text: string): Promise<void>;
-  shareFile(name: string, mimeType: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  shareFile(file: FileToWrite): Promise<void>;
   print(html: string): Promise<void>;
 }
 

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShareWorkbook } from '@/hooks/useShareWorkbook';
-import { exportProducts } from '@/services/export/exports';
+import { useExportProducts } from '@/hooks/useExportProducts';
 import { Body } from '../layout/Page';
 import { ActionRow } from '../lists/ActionRow';
 import { Card } from '../ui/Card';
@@ -12,7 +11,7 @@ import { Row } from '../ui/Row';
 /** Says what kind of file to choose, or why the chosen one would not do. */
 export function ImportIntro({ refusal }: { refusal?: string }): ReactNode {
   const { t } = useTranslation();
-  const shareProducts = useShareWorkbook(exportProducts);
+  const shareProducts = useExportProducts();
   return (
     <Body>
       <Placeholder

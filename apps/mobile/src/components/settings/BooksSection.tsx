@@ -3,19 +3,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { profileOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
-import { useShareWorkbook } from '@/hooks/useShareWorkbook';
+import { useExportBooks } from '@/hooks/useExportBooks';
 import { useKhata } from '@/providers/contexts';
-import { exportBooks } from '@/services/export/exports';
 import { publishCatalog } from '@/services/trade/publishing';
 import { ActionRow } from '../lists/ActionRow';
 import { Card, Section } from '../ui/Card';
 import { Toggle } from '../ui/Toggle';
+import { ExportProgress } from './ExportProgress';
 
 export function BooksSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const khata = useKhata();
-  const shareBooks = useShareWorkbook(exportBooks);
+  const exporting = useExportBooks();
   const isPublished = useBooks((state) => profileOf(state)?.catalogPublished === true);
 
   async function publish(isOn: boolean): Promise<void> {
@@ -49,9 +49,10 @@ export function BooksSection(): ReactNode {
           icon="download-outline"
           label={t('settings.export')}
           hint={t('settings.exportHint')}
-          onPress={shareBooks}
+          onPress={exporting.start}
         />
       </Card>
+      <ExportProgress {...exporting} />
     </Section>
   );
 }

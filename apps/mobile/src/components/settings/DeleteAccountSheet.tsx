@@ -1,19 +1,19 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/hooks/toast';
-import { useShareWorkbook } from '@/hooks/useShareWorkbook';
+import { useExportBooks } from '@/hooks/useExportBooks';
 import { useAccount } from '@/providers/contexts';
-import { exportBooks } from '@/services/export/exports';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
+import { ExportProgress } from './ExportProgress';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const shareBooks = useShareWorkbook(exportBooks);
+  const exporting = useExportBooks();
   const [isSure, setSure] = useState(false);
 
   async function remove(): Promise<void> {
@@ -34,7 +34,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
         look="outline"
         icon="download-outline"
         label={t('settings.exportFirst')}
-        onPress={shareBooks}
+        onPress={exporting.start}
       />
       <Card>
         <Toggle
@@ -44,6 +44,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
           onChange={setSure}
         />
       </Card>
+      <ExportProgress {...exporting} />
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
@@ -13,9 +13,15 @@ export const sharer: Sharer = {
     await Share.share({ message });
   },
 
-  async shareFile(name, mimeType, bytes) {
-    const file = new File(Paths.cache, name);
-    file.write(bytes);
+  async shareFile({ name, mimeType, write }) {
+    // An export can be large, so only the latest is kept.
+    const folder = new Directory(Paths.cache, 'shared');
+    if (folder.exists) folder.delete();
+    folder.create();
+    const file = new File(folder, name);
+    file.create();
+    const handle = file.open();
+    await write((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
     await shareAsync(file.uri, { mimeType });
   },
 

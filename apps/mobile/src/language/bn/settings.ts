@@ -22,6 +22,8 @@ export const settings: typeof english = {
   publishHint: 'যুক্ত দোকানগুলো আপনার ক্যাটালগ দেখে অর্ডার দিতে পারবে।',
   chooseProducts: 'ক্যাটালগে কোন পণ্য থাকবে',
   export: 'সব হিসাব নামান',
+  exporting: 'ফাইল তৈরি হচ্ছে…',
+  exportingHint: 'কয়েক বছরের খাতা হলে সময় লাগবে। অ্যাপটি খোলা রাখুন।',
   exportHint: 'পুরো খাতা একটি এক্সেল ফাইলে',
   signOut: 'সাইন আউট',
   signOutTitle: 'এই ফোন থেকে সাইন আউট করবেন?',

@@ -21,6 +21,8 @@ export const settings = {
   publishHint: 'Linked shops can see your published products and order them.',
   chooseProducts: 'Products in the catalogue',
   export: 'Export data',
+  exporting: 'Making the file…',
+  exportingHint: 'Years of books take a while. Keep the app open.',
   exportHint: 'All your books in one Excel file',
   signOut: 'Sign out',
   signOutTitle: 'Sign out of this phone?',

@@ -1,11 +1,11 @@
 import { effectsOf } from '@jorakhata/domain/effects/effects';
 import { categoryName } from '@/language/expense-category';
 import { contactCell, positiveCell } from './dealing-cells';
-import { sheetOf, type Snapshot } from './snapshot';
-import { amountCell, dayCell, type Worksheet } from './workbook';
+import { byDate, sheetOf, type Snapshot } from './snapshot';
+import { amountCell, dayCell, type Worksheet } from './worksheet';
 
 export function expenseSheet(books: Snapshot): Worksheet {
-  const expenses = books.documents.filter((document) => document.kind === 'expense');
+  const expenses = byDate(books, (day) => day.filter((document) => document.kind === 'expense'));
   return sheetOf(books, 'expenses', expenses, [
     ['date', ({ date }) => dayCell(date)],
     ['type', ({ category }) => categoryName(books.t, category)],
@@ -18,12 +18,14 @@ export function expenseSheet(books: Snapshot): Worksheet {
 /** Mobile money is listed beside cash, and only cash moves the balance. */
 export function cashSheet(books: Snapshot): Worksheet {
   let balancePaisa = 0;
-  const moves = books.documents.flatMap((document) => {
-    const { cashMove } = effectsOf(document);
-    if (!cashMove) return [];
-    if (cashMove.mode === 'cash') balancePaisa += cashMove.amountPaisa;
-    return { ...cashMove, document, balancePaisa };
-  });
+  const moves = byDate(books, (day) =>
+    day.flatMap((document) => {
+      const { cashMove } = effectsOf(document);
+      if (!cashMove) return [];
+      if (cashMove.mode === 'cash') balancePaisa += cashMove.amountPaisa;
+      return { ...cashMove, document, balancePaisa };
+    }),
+  );
 
   return sheetOf(books, 'cash', moves, [
     ['date', ({ document }) => dayCell(document.date)],

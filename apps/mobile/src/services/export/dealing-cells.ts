@@ -1,7 +1,7 @@
 import { type BookDocument, type Dealing, isDealing } from '@jorakhata/domain/documents/document';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Snapshot } from './snapshot';
-import { amountCell, type Cell } from './workbook';
+import { amountCell, type Cell } from './worksheet';
 
 export function contactCell({ state }: Snapshot, document: BookDocument): Cell {
   return isDealing(document) ? state.contact.get(document.contactId ?? '')?.name : undefined;

@@ -1,3 +1,4 @@
+import type { FileToWrite } from '@/device/device';
 import { formatFor } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
 import type { Khata } from '../khata';
@@ -5,28 +6,43 @@ import { cashSheet, expenseSheet } from './cash-sheets';
 import { groupExpenseSheet, groupSheet } from './group-sheets';
 import { contactSheet, ledgerSheet } from './ledger-sheets';
 import { productSheet } from './product-sheet';
-import { takeSnapshot } from './snapshot';
+import { type OnProgress, type Snapshot, withSnapshot } from './snapshot';
 import { stockSheet } from './stock-sheet';
 import { tradeSheets } from './trade-sheets';
 import { writeWorkbook } from './workbook';
-
-export interface ExportedFile {
-  name: string;
-  bytes: Uint8Array<ArrayBuffer>;
-}
+import { WORKBOOK_TYPE } from './workbook-xml';
+import type { Worksheet } from './worksheet';
 
 /** A workbook that imports again unchanged. With no products it is a sheet to fill in. */
-export async function exportProducts({ books, clock, preferences }: Khata): Promise<ExportedFile> {
-  await books.loadShelf();
-  const { language } = preferences.getState();
-  const sheet = productSheet(books.state.getState(), translatorFor(language), formatFor(language));
-  return { name: `jorakhata-products-${clock.today()}.xlsx`, bytes: await writeWorkbook([sheet]) };
+export function exportProducts({ books, clock, preferences }: Khata): FileToWrite {
+  return {
+    name: `jorakhata-products-${clock.today()}.xlsx`,
+    mimeType: WORKBOOK_TYPE,
+    async write(append) {
+      await books.loadShelf();
+      const { language } = preferences.getState();
+      const sheet = productSheet(
+        books.state.getState(),
+        translatorFor(language),
+        formatFor(language),
+      );
+      await writeWorkbook([sheet], append);
+    },
+  };
 }
 
 /** One workbook of all the books, from what this phone holds. */
-export async function exportBooks(khata: Khata): Promise<ExportedFile> {
-  const books = await takeSnapshot(khata);
-  const bytes = await writeWorkbook([
+export function exportBooks(khata: Khata, onProgress: OnProgress): FileToWrite {
+  return {
+    name: `jorakhata-books-${khata.clock.today()}.xlsx`,
+    mimeType: WORKBOOK_TYPE,
+    write: (append) =>
+      withSnapshot(khata, onProgress, (books) => writeWorkbook(sheetsOf(books), append)),
+  };
+}
+
+function sheetsOf(books: Snapshot): Worksheet[] {
+  return [
     contactSheet(books),
     ledgerSheet(books),
     ...tradeSheets(books),
@@ -35,7 +51,6 @@ export async function exportBooks(khata: Khata): Promise<ExportedFile> {
     productSheet(books.state, books.t, books.format),
     stockSheet(books),
     groupSheet(books),
-    await groupExpenseSheet(khata, books),
-  ]);
-  return { name: `jorakhata-books-${khata.clock.today()}.xlsx`, bytes };
+    groupExpenseSheet(books),
+  ];
 }

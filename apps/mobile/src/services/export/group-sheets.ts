@@ -1,33 +1,54 @@
-import { expensesOf, joinedGroups, memberName } from '../groups/reading';
-import type { Khata } from '../khata';
+import type { GroupExpense, Share } from '@jorakhata/domain/groups/records';
+import { idAfterDay } from '@/database/tables';
+import { type JoinedGroup, joinedGroups, memberName } from '../groups/reading';
 import { positiveCell } from './dealing-cells';
+import { rowsInBatches } from './history-by-day';
 import { sheetOf, type Snapshot } from './snapshot';
-import { amountCell, dayCell, type Worksheet } from './workbook';
+import { amountCell, dayCell, type Worksheet } from './worksheet';
 
 export function groupSheet(books: Snapshot): Worksheet {
   const members = joinedGroups(books.state).flatMap((joined) =>
     joined.members.map((member) => ({ ...member, group: joined.group })),
   );
-  return sheetOf(books, 'groups', members, [
-    ['group', ({ group }) => group.name],
-    ['member', ({ name }) => name],
-    ['paid', ({ standing }) => amountCell(standing.paidPaisa)],
-    ['share', ({ standing }) => amountCell(standing.sharePaisa)],
-    ['settled', ({ standing }) => amountCell(standing.settledPaisa)],
-    ['isOwed', ({ netPaisa }) => positiveCell(netPaisa)],
-    ['owes', ({ netPaisa }) => positiveCell(-netPaisa)],
-  ]);
+  return sheetOf(
+    books,
+    'groups',
+    [members],
+    [
+      ['group', ({ group }) => group.name],
+      ['member', ({ name }) => name],
+      ['paid', ({ standing }) => amountCell(standing.paidPaisa)],
+      ['share', ({ standing }) => amountCell(standing.sharePaisa)],
+      ['settled', ({ standing }) => amountCell(standing.settledPaisa)],
+      ['isOwed', ({ netPaisa }) => positiveCell(netPaisa)],
+      ['owes', ({ netPaisa }) => positiveCell(-netPaisa)],
+    ],
+  );
+}
+
+interface ShareRow {
+  joined: JoinedGroup;
+  expense: GroupExpense;
+  share: Share;
+  nth: number;
+}
+
+async function* sharesIn({ state, read }: Snapshot): AsyncIterable<ShareRow[]> {
+  for (const joined of joinedGroups(state)) {
+    for await (const rows of rowsInBatches(read, 'groupBook', `${joined.group.id}/`)) {
+      const ids = rows.map(([key]) => idAfterDay(key));
+      yield (await read.getMany('groupExpense', ids)).flatMap((expense) =>
+        !expense || expense.lostCopyOf
+          ? []
+          : expense.shares.map((share, nth) => ({ joined, expense, share, nth })),
+      );
+    }
+  }
 }
 
 /** A row for each share. An expense's amount stands on its first row only, so both columns add up. */
-export async function groupExpenseSheet(khata: Khata, books: Snapshot): Promise<Worksheet> {
-  const reading = joinedGroups(books.state).map(async (joined) =>
-    (await expensesOf(khata.books, joined.group.id))
-      .filter(({ lostCopyOf }) => !lostCopyOf)
-      .reverse()
-      .flatMap((expense) => expense.shares.map((share, nth) => ({ joined, expense, share, nth }))),
-  );
-  return sheetOf(books, 'groupExpenses', (await Promise.all(reading)).flat(), [
+export function groupExpenseSheet(books: Snapshot): Worksheet {
+  return sheetOf(books, 'groupExpenses', sharesIn(books), [
     ['group', ({ joined }) => joined.group.name],
     ['date', ({ expense }) => dayCell(expense.date)],
     ['type', ({ expense }) => books.terms[expense.kind]],

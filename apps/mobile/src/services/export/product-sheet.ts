@@ -6,7 +6,7 @@ import type { TFunction } from 'i18next';
 import { levelOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import type { Format } from '@/language/format';
-import { amountCell, type Cell, quantityCell, type Worksheet } from './workbook';
+import { amountCell, type Cell, mapBatches, quantityCell, type Worksheet } from './worksheet';
 
 const PACK_CELLS: Record<(typeof PACK_ROLES)[number], (pack: Pack, format: Format) => Cell> = {
   packName: ({ name }, format) => format.unit(name),
@@ -48,9 +48,13 @@ export function productSheet(state: BooksState, t: TFunction, format: Format): W
   return {
     name: t('importing.sheet.products'),
     headings: [...columns.map(([role]) => t(`importing.column.${role}`)), ...packHeadings.flat()],
-    rows: products.map((product) => [
-      ...columns.map(([, cellOf]) => cellOf(product, levelOf(state, product.id))),
-      ...product.packs.flatMap((pack) => PACK_ROLES.map((role) => PACK_CELLS[role](pack, format))),
+    rows: mapBatches(products, (product) => [
+      [
+        ...columns.map(([, cellOf]) => cellOf(product, levelOf(state, product.id))),
+        ...product.packs.flatMap((pack) =>
+          PACK_ROLES.map((role) => PACK_CELLS[role](pack, format)),
+        ),
+      ],
     ]),
   };
 }

@@ -1,14 +1,25 @@
 import { type Bill, itemCost } from '@jorakhata/domain/documents/bill';
-import { isBill, isReturn } from '@jorakhata/domain/documents/document';
+import { type BookDocument, isBill, isReturn } from '@jorakhata/domain/documents/document';
 import type { GoodsReturn } from '@jorakhata/domain/documents/goods-return';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { contactCell, statusCell } from './dealing-cells';
-import { type Column, sheetOf, type Snapshot } from './snapshot';
-import { amountCell, dayCell, quantityCell, type Worksheet } from './workbook';
+import { byDate, type Column, sheetOf, type Snapshot } from './snapshot';
+import {
+  amountCell,
+  type Batches,
+  dayCell,
+  mapBatches,
+  quantityCell,
+  type Worksheet,
+} from './worksheet';
 
-interface Line {
+interface Numbered {
   trade: Bill | GoodsReturn;
+  receiptNo?: string;
+}
+
+interface Line extends Numbered {
   name: string;
   unit: string;
   qty: Quantity;
@@ -18,26 +29,38 @@ interface Line {
   costPaisa?: Paisa;
 }
 
-function linesOf({ trade }: Pick<Line, 'trade'>): Line[] {
-  if (isReturn(trade)) return trade.items.map((item) => ({ ...item, trade }));
-  return trade.items.map((item) => ({ ...item, costPaisa: itemCost(item), trade }));
+/** A return has its bill's number. */
+async function tradesAmong({ read }: Snapshot, documents: BookDocument[]): Promise<Numbered[]> {
+  const billIds = documents.filter(isReturn).map(({ correctsId }) => correctsId);
+  const bills = await read.getMany('document', billIds);
+  return documents
+    .filter((document) => isBill(document) || isReturn(document))
+    .map((trade) => {
+      const bill = isReturn(trade) ? bills[billIds.indexOf(trade.correctsId)] : trade;
+      return { trade, receiptNo: bill && isBill(bill) ? bill.receiptNo : undefined };
+    });
 }
 
-/** One sheet of sales, purchases and returns, and one of their lines. A return has its bill's number. */
+function linesOf({ trade, receiptNo }: Numbered): Line[] {
+  if (isReturn(trade)) return trade.items.map((item) => ({ trade, receiptNo, ...item }));
+  return trade.items.map((item) => ({ trade, receiptNo, ...item, costPaisa: itemCost(item) }));
+}
+
+/** One sheet of sales, purchases and returns, and one of their lines. */
 export function tradeSheets(books: Snapshot): Worksheet[] {
-  const { documents, terms, format } = books;
-  const receiptNos = new Map(documents.filter(isBill).map((bill) => [bill.id, bill.receiptNo]));
-  const trades = documents.flatMap((trade) => (isBill(trade) || isReturn(trade) ? { trade } : []));
-  const naming: Column<Pick<Line, 'trade'>>[] = [
+  const { terms, units } = books;
+  const trades = (): Batches<Numbered> => byDate(books, (day) => tradesAmong(books, day));
+  const lines = mapBatches(trades(), (some) => some.flatMap(linesOf));
+  const naming: Column<Numbered>[] = [
     ['date', ({ trade }) => dayCell(trade.date)],
     ['type', ({ trade }) => terms[trade.kind]],
-    ['receiptNo', ({ trade }) => receiptNos.get(isReturn(trade) ? trade.correctsId : trade.id)],
+    ['receiptNo', ({ receiptNo }) => receiptNo],
     ['contact', ({ trade }) => contactCell(books, trade)],
     ['status', ({ trade }) => statusCell(books, trade)],
   ];
 
   return [
-    sheetOf(books, 'bills', trades, [
+    sheetOf(books, 'bills', trades(), [
       ...naming,
       ['discount', ({ trade }) => (isBill(trade) ? amountCell(trade.discountPaisa) : undefined)],
       ['total', ({ trade }) => amountCell(trade.totalPaisa)],
@@ -46,12 +69,12 @@ export function tradeSheets(books: Snapshot): Worksheet[] {
       ['reference', ({ trade }) => trade.reference],
       ['note', ({ trade }) => trade.note],
     ]),
-    sheetOf(books, 'lines', trades.flatMap(linesOf), [
+    sheetOf(books, 'lines', lines, [
       ...naming,
       ['product', ({ name }) => name],
       ['quantity', ({ qty }) => quantityCell(qty)],
       ['free', ({ freeQty }) => quantityCell(freeQty)],
-      ['unit', ({ unit }) => format.unit(unit)],
+      ['unit', ({ unit }) => units.get(unit) ?? unit],
       ['rate', ({ unitPricePaisa }) => amountCell(unitPricePaisa)],
       ['total', ({ totalPaisa }) => amountCell(totalPaisa)],
       ['cost', ({ costPaisa }) => amountCell(costPaisa)],

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShareWorkbook } from '@/hooks/useShareWorkbook';
-import { exportProducts } from '@/services/export/exports';
+import { useExportProducts } from '@/hooks/useExportProducts';
 import { Menu } from '../../ui/Menu';
 
 export function ProductsMenu({ hasProducts }: { hasProducts: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const shareProducts = useShareWorkbook(exportProducts);
+  const shareProducts = useExportProducts();
   return (
     <Menu
       title={t('kit.tabs.products')}
