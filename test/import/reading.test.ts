@@ -213,11 +213,17 @@ describe('a file is refused', () => {
     await expect(layoutFrom(rows(MAX_ROWS + 1))).rejects.toMatchObject({ problem: 'tooManyRows' });
   });
 
-  test('before its cells are read, when it is a workbook with no shorter sheet', async () => {
+  test('before its cells are read, also when the workbook has a shorter sheet', async () => {
+    const goods = Array.from({ length: MAX_ROWS + 1 }, (_, index) => [`Rice ${index}`, 75]);
+    const bytes = workbook({ Items: [['Name', 'Price'], ...goods], Notes: [['Ask Karim']] });
+    const tables = await readTables({ name: '', size: bytes.length, bytes: async () => bytes });
+    expect(tables[0].rows.flat().length).toBeLessThan(200);
+    expect(tables[1].rows).toEqual([['Ask Karim']]);
+    await expect(layoutFrom(bytes)).rejects.toMatchObject({ problem: 'tooManyRows' });
+  });
+
+  test('only for the sheet that is too long', async () => {
     const long = (count: number) => Object.assign([['Name', 'Price']], { [count]: ['Rice', 75] });
-    const bytes = workbook({ Items: long(MAX_ROWS + 1), Blank: [] });
-    const file = { name: '', size: bytes.length, bytes: async () => bytes };
-    await expect(readTables(file)).rejects.toMatchObject({ problem: 'tooManyRows' });
     expect((await preview(workbook({ Items: long(MAX_ROWS) }))).products).toHaveLength(1);
     const books = workbook({ Ledger: long(MAX_ROWS + 1), Items: ROWS });
     expect((await preview(books)).products).toMatchObject([SUGAR]);

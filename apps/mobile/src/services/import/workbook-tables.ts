@@ -1,7 +1,7 @@
 import { type CellObject, read, type WorkBook, type WorkSheet } from '@e965/xlsx';
 import type { Table } from '@jorakhata/domain/import/layout';
-import { LAST_ROW, UnusableFile } from '@jorakhata/domain/import/problems';
-import { sheetLengths } from './sheet-lengths';
+import { UnusableFile } from '@jorakhata/domain/import/problems';
+import { withLongSheetsCut } from './long-sheets';
 
 /** A spreadsheet keeps fifteen digits of a number, and shows zeros for the rest. */
 const DIGITS_KEPT = 15;
@@ -31,23 +31,18 @@ function rowsOf(sheet: WorkSheet | undefined): string[][] {
   return rows;
 }
 
-function hasOnlyLongSheets(bytes: Uint8Array): boolean {
-  const filled = sheetLengths(bytes).filter((length) => length !== 0);
-  return filled.length > 0 && filled.every((length = 0) => length > LAST_ROW);
-}
-
 function open(bytes: Uint8Array, sheetRows: number): WorkBook {
   try {
-    if (hasOnlyLongSheets(bytes)) throw new UnusableFile('tooManyRows');
-    return read(bytes, {
+    const isZip = bytes[0] === 0x50;
+    return read(isZip ? withLongSheetsCut(bytes) : bytes, {
       dense: true,
       cellDates: true,
       cellHTML: false,
       sheetStubs: true,
       sheetRows,
     });
-  } catch (error) {
-    throw error instanceof UnusableFile ? error : new UnusableFile('damaged');
+  } catch {
+    throw new UnusableFile('damaged');
   }
 }
 
