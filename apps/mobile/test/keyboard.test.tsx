@@ -1,11 +1,12 @@
 import { beforeAll, expect, jest, test } from '@jest/globals';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useLayoutEffect, useRef, useState } from 'react';
-import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
+import { DeviceEventEmitter, Keyboard, KeyboardAvoidingView, Platform } from 'react-native';
 import { Overlay, Overlays } from '@/components/layout/Overlay';
 import { Input } from '@/components/ui/Input';
 import { newShopAt } from '../../../dev/acting/new-shop';
 import { API_URL, fill, launchSignedIn, sees, t, tap } from './support/app';
+import { clearedBars } from './support/bars';
 
 let shop;
 beforeAll(async () => {
@@ -24,6 +25,20 @@ test('the tab bar gives its room to the keyboard', async () => {
   expect(screen.queryAllByRole('tab')).toHaveLength(0);
   await moveKeyboard('Hide');
   expect(screen.queryAllByRole('tab')).toHaveLength(5);
+});
+
+test('a sheet ends at the home bar, or at the keyboard once that covers the bar', async () => {
+  await launchSignedIn(shop);
+  await tap(t('kit.sort'));
+  await sees(t('ledger.order.recent'));
+  expect(clearedBars()).toEqual({ top: true, bottom: true });
+
+  const [app] = screen.UNSAFE_getByType(KeyboardAvoidingView).findAllByType('View');
+  fireEvent(app, 'layout', { persist() {}, nativeEvent: { layout: { y: 0, height: 640 } } });
+  await moveKeyboard('Show');
+  expect(app).toHaveStyle({ paddingBottom: 140 });
+  expect(app).toContainElement(screen.getByText(t('ledger.order.recent')));
+  expect(clearedBars()).toEqual({ top: true, bottom: false });
 });
 
 test.each([

@@ -1,9 +1,11 @@
 import { beforeAll, expect, jest, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
+import { BackHandler, Platform, ScrollView } from 'react-native';
 import { getWarnings } from 'react-native-css-interop/test';
 import { Tabs } from '@/navigation/Tabs';
-import { launchSignedIn, sees, t } from './support/app';
+import { launchSignedIn, pressBack, sees, t } from './support/app';
+import { clearedBars } from './support/bars';
 import { fullBooks, OIL } from './support/full-books';
 
 const tables = readdirSync('src/navigation/routes').flatMap((file) =>
@@ -97,8 +99,19 @@ test.each(Object.entries(SCREENS))('%s opens by its link', async (name, { shows,
   await launchSignedIn(books.shop, path);
 
   for (const text of shows) await sees(text);
+  // The masthead comes before the rest.
+  await waitFor(() => expect(clearedBars()).toEqual({ top: true, bottom: true }));
+  // Without this, the first tap only closes the keyboard.
+  for (const { props } of await waitFor(() => screen.UNSAFE_getAllByType(ScrollView)))
+    if (props.scrollEnabled !== false) expect(props.keyboardShouldPersistTaps).toBe('handled');
   expect(screen.queryByText(t('kit.missing.title'))).toBeNull();
   expect(looseText(screen.toJSON())).toEqual([]);
   // These are the classes that it used and that a phone cannot draw.
   expect([...getWarnings().keys()]).toEqual([]);
+
+  if (Platform.OS !== 'android') return;
+  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockClear();
+  await pressBack();
+  await screen.findByRole('tab', { name: t('kit.tabs.home'), selected: true });
+  expect(exitApp).toHaveBeenCalledTimes(name === 'Home' ? 1 : 0);
 });

@@ -1,8 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TabBar, type TabLook } from '@/components/layout/TabBar';
 import { useGroupInvitations } from '@/hooks/groups/useGroupInvitations';
 import { useInboxCount } from '@/hooks/trade/useInboxCount';
@@ -49,13 +48,6 @@ function AppTabBar(props: BottomTabBarProps): ReactNode {
   return <TabBar {...props} tabs={tabs} />;
 }
 
-/** The tab bar already clears the phone's home bar, so a tab's own screen has no inset there. */
 function TabScene({ children }: { children: ReactNode }): ReactNode {
-  const insets = useSafeAreaInsets();
-  const aboveBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
-  return (
-    <SafeAreaInsetsContext value={aboveBar}>
-      <Scene isCovered={!useIsFocused()}>{children}</Scene>
-    </SafeAreaInsetsContext>
-  );
+  return <Scene isCovered={!useIsFocused()}>{children}</Scene>;
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, use } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,7 +15,9 @@ export interface PageProps {
 
 /** The frame of every screen, clear of the phone's bars. */
 export function Page({ masthead, children, footer, floating }: PageProps): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  // In a tab, the tab bar already clears the phone's home bar.
+  const bottom = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   return (
     <View className="flex-1 bg-page">
       {masthead}

@@ -17,7 +17,7 @@ import { units } from './units';
 import { voice } from './voice';
 import { welcome } from './welcome';
 
-/** Hermes has no plural rules, so `_one` and `_other` always hold the same text here. */
+/** Without plural rules, Hermes reads 0 as `_other` and a browser as `_one`. Both must suit it. */
 export const bn = {
   counter,
   groups,
