@@ -1,10 +1,12 @@
+import { inspectBatch } from '@jorakhata/domain/trade/batch';
 import { forecastOf, foresee } from '@jorakhata/domain/trade/forecast';
+import { checkLines, concernIn } from '@jorakhata/domain/trade/inspection';
+import { matchesFor } from '@jorakhata/domain/trade/matches';
 import { expect, test } from 'vitest';
 import { reverse } from '@/services/matching/corrections';
-import { acceptProposal, matchesFor } from '@/services/trade/answers';
-import { inspectBatch } from '@/services/trade/batch';
+import { acceptProposal } from '@/services/trade/answers';
 import { awaitingMe } from '@/services/trade/inbox';
-import { checkLines, concernIn, promisedInQueue } from '@/services/trade/inspection';
+import { promisedInQueue } from '@/services/trade/waiting';
 import { giveBack, shelve, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { cash, enter, type Phone, stateOf, syncAll, units } from '../support/phones';

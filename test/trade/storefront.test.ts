@@ -1,6 +1,6 @@
+import { storefrontOf } from '@jorakhata/domain/trade/storefront';
 import { expect, test } from 'vitest';
 import { chipOf, inCategory } from '@/services/stock/category-filter';
-import { storefrontOf } from '@/services/trade/storefront';
 
 test('a category is one chip in a catalogue, however the supplier spelt it', () => {
   const items = ['Rice', 'rice', 'Oil'].map((category, index) => ({

@@ -9,7 +9,7 @@ import { isSoldLoose } from '../stock/units';
 import { matchKey } from '../text/search';
 import { parseItemKey } from './item-key';
 import type { Mapping, Shelf } from './mapping';
-import type { BillTerms, TradeLine } from './terms';
+import type { TradeLine } from './terms';
 
 /** What a partner tells of one of their items, on a line or in a catalogue. */
 export type PartnerGoods = Pick<
@@ -24,15 +24,6 @@ export interface OwnGoods {
 }
 
 const MOST_LOOKALIKES = 3;
-
-/** The receiver's own product for each line of a trade. */
-export function recogniseLines(terms: BillTerms, own: OwnGoods): (Shelf | undefined)[] {
-  return terms.items.map((line) => {
-    if (terms.kind !== 'order') return recognise(line, own);
-    const { productId } = parseItemKey(line.itemKey ?? '');
-    return own.products.has(productId) ? { productId, factor: line.factor ?? ONE } : undefined;
-  });
-}
 
 /**
  * The owner's product for a partner's goods: the one that either side has mapped them to, else the

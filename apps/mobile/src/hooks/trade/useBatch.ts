@@ -1,10 +1,10 @@
 import { agreedChangeOf } from '@jorakhata/domain/matching/outlook';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
+import { inspectBatch, type Inspected } from '@jorakhata/domain/trade/batch';
 import { type Forecast, forecastOf } from '@jorakhata/domain/trade/forecast';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { useMemo } from 'react';
-import { inspectBatch, type Inspected } from '@/services/trade/batch';
 import { useChoice } from '../useChoice';
 import { usePromised } from './usePromised';
 import { useShelves } from './useShelves';

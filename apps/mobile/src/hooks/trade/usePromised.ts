@@ -1,5 +1,6 @@
+import type { Promised } from '@jorakhata/domain/trade/inspection';
 import { useMemo } from 'react';
-import { type Promised, promisedInQueue } from '@/services/trade/inspection';
+import { promisedInQueue } from '@/services/trade/waiting';
 import { usePending } from './usePending';
 import { useShelves } from './useShelves';
 

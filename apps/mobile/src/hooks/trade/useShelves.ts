@@ -1,4 +1,4 @@
-import type { Shelves } from '@/services/trade/inspection';
+import type { Shelves } from '@jorakhata/domain/trade/inspection';
 import { useSlices } from '../useBooks';
 
 /** The user's products, their stock, and how partners' goods map to them. */

@@ -1,3 +1,4 @@
+import { batchable } from '@jorakhata/domain/trade/batch';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Missing } from '@/components/layout/Missing';
@@ -5,7 +6,6 @@ import { BatchPage } from '@/components/trade/inbox/BatchPage';
 import { useTwins } from '@/hooks/matching/useTwins';
 import { useAwaitingMe } from '@/hooks/trade/useAwaitingMe';
 import { useBooks } from '@/hooks/useBooks';
-import { batchable } from '@/services/trade/batch';
 
 export function AcceptSeveralScreen(): ReactNode {
   const { t } = useTranslation();

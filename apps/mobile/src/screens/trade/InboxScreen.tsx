@@ -1,4 +1,5 @@
 import { dayOf } from '@jorakhata/domain/calendar/day';
+import { batchable } from '@jorakhata/domain/trade/batch';
 import type { Link } from '@jorakhata/domain/trade/link';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { useNavigation } from '@react-navigation/native';
@@ -19,7 +20,6 @@ import { type TrayName, TRAYS, useTrays } from '@/hooks/trade/useTrays';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { runsBy } from '@/services/runs';
-import { batchable } from '@/services/trade/batch';
 
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();

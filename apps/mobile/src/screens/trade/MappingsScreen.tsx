@@ -1,6 +1,7 @@
 import { ONE } from '@jorakhata/domain/money/quantity';
 import { compareText } from '@jorakhata/domain/text/order';
 import type { Mapping } from '@jorakhata/domain/trade/mapping';
+import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ import { useShelves } from '@/hooks/trade/useShelves';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useKhata } from '@/providers/contexts';
-import { ownGoodsOf, saveMapping } from '@/services/trade/mappings';
+import { saveMapping } from '@/services/trade/mappings';
 
 export function MappingsScreen({ route }: StaticScreenProps<{ contactId: string }>): ReactNode {
   const { contactId } = route.params;

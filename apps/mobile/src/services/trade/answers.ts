@@ -7,14 +7,12 @@ import {
   changeRequestSchema,
   type Match,
 } from '@jorakhata/domain/trade/answers';
+import { matchesFor } from '@jorakhata/domain/trade/matches';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import { recogniseLines } from '@jorakhata/domain/trade/recognition';
-import { isBillTerms } from '@jorakhata/domain/trade/terms';
 import { levelOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import { act, type Action } from '../action';
 import type { Khata } from '../khata';
-import { ownGoodsOf } from './mappings';
 import { restoreProducts, retireMadeProducts } from './shelving';
 
 const ROUTES = {
@@ -33,19 +31,6 @@ export function queueAnswer(
 ): Promise<void> {
   const path = `/links/orders/${id}/${ROUTES[answer]}`;
   return action.request({ action: answer, subjectId: id, path, body });
-}
-
-/** The receiver's product for each line: the one they chose, else the one that is recognised. */
-export function matchesFor(
-  state: Pick<BooksState, 'product' | 'mapping'>,
-  { terms, contactId }: Proposal,
-  chosen: readonly Match[] = [],
-): Match[] {
-  if (!isBillTerms(terms)) return [];
-  return recogniseLines(terms, ownGoodsOf(state, contactId)).flatMap((recognised, itemIndex) => {
-    const shelf = chosen.find((match) => match.itemIndex === itemIndex) ?? recognised;
-    return shelf ? { itemIndex, productId: shelf.productId, factor: shelf.factor } : [];
-  });
 }
 
 /** The matches that an acceptance carries. Where it becomes a sale, each takes today's cost. */

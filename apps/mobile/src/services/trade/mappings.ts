@@ -1,22 +1,10 @@
-import { oncePerMap } from '@jorakhata/domain/collections/once-per-map';
-import { mappingsByContact, type Shelf } from '@jorakhata/domain/trade/mapping';
-import type { OwnGoods, PartnerGoods } from '@jorakhata/domain/trade/recognition';
-import type { BooksState } from '@/database/state';
+import type { Shelf } from '@jorakhata/domain/trade/mapping';
+import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
+import type { PartnerGoods } from '@jorakhata/domain/trade/recognition';
 import { act, type Action } from '../action';
 import type { Khata } from '../khata';
 
 type PartnerItem = PartnerGoods & { itemKey: string };
-
-const byContact = oncePerMap((mappings: BooksState['mapping']) =>
-  mappingsByContact(mappings.values()),
-);
-
-export function ownGoodsOf(
-  { product, mapping }: Pick<BooksState, 'product' | 'mapping'>,
-  contactId: string,
-): OwnGoods {
-  return { products: product, mappings: byContact(mapping).get(contactId) ?? new Map() };
-}
 
 /** Says which of the user's products a partner's item is, for every trade accepted from now on. */
 export function saveMapping(

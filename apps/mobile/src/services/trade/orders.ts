@@ -1,13 +1,13 @@
 import { type Bill, billTotal } from '@jorakhata/domain/documents/bill';
 import { type BookDocument, isBill } from '@jorakhata/domain/documents/document';
 import { type CartLine, orderItemOf } from '@jorakhata/domain/trade/cart';
+import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
 import { recognise } from '@jorakhata/domain/trade/recognition';
 import type { Books } from '@/database/books';
 import { documentsById, ledgerOf } from '@/database/history';
 import { act } from '../action';
 import { issueReceiptNo } from '../counter/receipt-numbers';
 import type { Khata } from '../khata';
-import { ownGoodsOf } from './mappings';
 import { restoreProducts } from './shelving';
 
 /** How far back in a supplier's ledger "bought before" looks. */

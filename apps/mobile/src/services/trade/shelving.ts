@@ -3,12 +3,13 @@ import { scale } from '@jorakhata/domain/money/arithmetic';
 import type { Match } from '@jorakhata/domain/trade/answers';
 import { parseItemKey } from '@jorakhata/domain/trade/item-key';
 import type { Shelf } from '@jorakhata/domain/trade/mapping';
+import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
 import type { PartnerGoods } from '@jorakhata/domain/trade/recognition';
 import { isAsMade } from '@jorakhata/domain/trade/shelving';
 import { isBillTerms, type TradeLine } from '@jorakhata/domain/trade/terms';
 import { movesOf } from '@/database/history';
 import type { Action } from '../action';
-import { mapGoods, ownGoodsOf } from './mappings';
+import { mapGoods } from './mappings';
 import { pendingIds } from './waiting';
 
 /** Goods that are bought again bring their product back, or their stock would be out of sight. */

@@ -1,7 +1,9 @@
 import { oncePerMap } from '@jorakhata/domain/collections/once-per-map';
 import { type BookDocument, isBill, isDealing } from '@jorakhata/domain/documents/document';
+import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { compareText } from '@jorakhata/domain/text/order';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
+import { promise, type Promised, type Shelves } from '@jorakhata/domain/trade/inspection';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import { orderTermsOf } from '@jorakhata/domain/trade/order-pricing';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
@@ -60,4 +62,14 @@ function withUnsent(held: Proposal | undefined, own?: Held<BookDocument>): Propo
     linkState === 'ordered' && isBill(own) ? orderTermsOf(own) : termsOf(own, new Map());
   const sent = expectedProposal({ id, linkId, contactId, updatedAt }, terms);
   return held ? { ...sent, revision: held.revision, history: held.history } : sent;
+}
+
+/** An acceptance moves no stock until the server has it, but its goods are spoken for. */
+export function promisedInQueue(shelves: Shelves, { openProposals, requests }: Pending): Promised {
+  const promised = new Map<string, Quantity>();
+  for (const { action, subjectId } of requests.values()) {
+    const proposal = openProposals.get(subjectId);
+    if (proposal && action === 'accept') promise(promised, shelves, proposal);
+  }
+  return promised;
 }

@@ -1,13 +1,13 @@
 import { NO_STOCK } from '@jorakhata/domain/stock/level';
 import { needsRestocking } from '@jorakhata/domain/stock/status';
 import type { CatalogItem } from '@jorakhata/domain/trade/catalog';
+import type { Shelves } from '@jorakhata/domain/trade/inspection';
+import { ownProductId, type Storefront } from '@jorakhata/domain/trade/storefront';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CartControl } from '@/hooks/trade/useCart';
 import { useShelves } from '@/hooks/trade/useShelves';
 import { type CategoryFilter, chipOf, inCategory } from '@/services/stock/category-filter';
-import type { Shelves } from '@/services/trade/inspection';
-import { ownProductId, type Storefront } from '@/services/trade/storefront';
 import { CardList } from '../../layout/CardList';
 import { FilterChips } from '../../lists/FilterChips';
 import { Placeholder } from '../../ui/Placeholder';

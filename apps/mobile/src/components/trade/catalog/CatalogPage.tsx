@@ -10,8 +10,10 @@ import {
   withQuantities,
 } from '@jorakhata/domain/trade/cart';
 import type { Catalog } from '@jorakhata/domain/trade/catalog';
+import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
 import { quotesIn, withQuotes } from '@jorakhata/domain/trade/order-pricing';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { storefrontOf } from '@jorakhata/domain/trade/storefront';
 import { StackActions } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,9 +23,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useToday } from '@/hooks/useToday';
 import { useKhata } from '@/providers/contexts';
-import { ownGoodsOf } from '@/services/trade/mappings';
 import { cartKey, sendOrder } from '@/services/trade/orders';
-import { storefrontOf } from '@/services/trade/storefront';
 import { TotalLine } from '../../forms/TotalLine';
 import { Screen } from '../../layout/Screen';
 import { ScanSheet } from '../../scanner/ScanSheet';

@@ -1,5 +1,6 @@
 import { stockStatusOf } from '@jorakhata/domain/stock/status';
 import type { CatalogItem } from '@jorakhata/domain/trade/catalog';
+import { ownProductId, type Storefront } from '@jorakhata/domain/trade/storefront';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -8,7 +9,6 @@ import type { CartControl } from '@/hooks/trade/useCart';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
-import { ownProductId, type Storefront } from '@/services/trade/storefront';
 import { ProductTile } from '../../stock/ProductTile';
 import { Icon } from '../../ui/Icon';
 import { Stepper } from '../../ui/Stepper';

@@ -1,6 +1,7 @@
 import { noteFormSchema } from '@jorakhata/domain/fields/typed';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import type { CartLine } from '@jorakhata/domain/trade/cart';
+import type { Storefront } from '@jorakhata/domain/trade/storefront';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +11,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useKhata } from '@/providers/contexts';
 import { explain } from '@/services/explain';
 import { saveMapping } from '@/services/trade/mappings';
-import type { Storefront } from '@/services/trade/storefront';
 import { lineSum } from '../../counter/wording';
 import { TotalLine } from '../../forms/TotalLine';
 import { LongCard } from '../../lists/LongCard';

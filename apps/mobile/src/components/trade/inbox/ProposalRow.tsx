@@ -1,4 +1,6 @@
 import { agreedChangeOf } from '@jorakhata/domain/matching/outlook';
+import { checkLines, concernIn } from '@jorakhata/domain/trade/inspection';
+import { matchesFor } from '@jorakhata/domain/trade/matches';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
@@ -10,8 +12,6 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { dotted } from '@/language/dotted';
-import { matchesFor } from '@/services/trade/answers';
-import { checkLines, concernIn } from '@/services/trade/inspection';
 import { kindText, partnerName, proposalText } from '@/services/trade/wording';
 import { toneOfBalance } from '@/theme/colours';
 import { type IconName, IconTile } from '../../ui/Icon';

@@ -5,6 +5,8 @@ import {
   editsIn,
   editsProblem,
 } from '@jorakhata/domain/trade/forms';
+import { checkLines } from '@jorakhata/domain/trade/inspection';
+import { matchesFor } from '@jorakhata/domain/trade/matches';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +17,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKhata } from '@/providers/contexts';
-import { matchesFor, requestChange } from '@/services/trade/answers';
-import { checkLines } from '@/services/trade/inspection';
+import { requestChange } from '@/services/trade/answers';
 import { partnerName } from '@/services/trade/wording';
 import { AmountField } from '../../forms/AmountField';
 import { CardList } from '../../layout/CardList';

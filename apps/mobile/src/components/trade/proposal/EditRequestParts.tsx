@@ -6,6 +6,7 @@ import {
   editsIn,
   editsProblem,
 } from '@jorakhata/domain/trade/forms';
+import type { LineCheck } from '@jorakhata/domain/trade/inspection';
 import { type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
 import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
@@ -13,7 +14,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { z } from 'zod';
 import { useFormat } from '@/hooks/useFormat';
-import type { LineCheck } from '@/services/trade/inspection';
 import { SideBySide } from '../../forms/SideBySide';
 import { TotalLine } from '../../forms/TotalLine';
 import { UnitSuffix } from '../../forms/UnitSuffix';

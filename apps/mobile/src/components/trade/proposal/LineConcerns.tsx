@@ -1,9 +1,9 @@
 import { ONE } from '@jorakhata/domain/money/quantity';
+import type { LineCheck } from '@jorakhata/domain/trade/inspection';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
-import type { LineCheck } from '@/services/trade/inspection';
 import { Pill } from '../../ui/Pill';
 
 /** Under a line in `unit`: stock that does not cover it, and a price that is not the user's own. */

@@ -1,5 +1,6 @@
 import { agreedChangeOf } from '@jorakhata/domain/matching/outlook';
 import type { Match } from '@jorakhata/domain/trade/answers';
+import { concernIn, type LineCheck } from '@jorakhata/domain/trade/inspection';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { isBillTerms, type ReturnTerms, type TradeLine } from '@jorakhata/domain/trade/terms';
 import type { TFunction } from 'i18next';
@@ -8,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { dotted } from '@/language/dotted';
-import { concernIn, type LineCheck } from '@/services/trade/inspection';
 import { ownDirection } from '@/services/trade/wording';
 import { balanceLabel } from '../../ledger/wording';
 import { LongCard } from '../../lists/LongCard';

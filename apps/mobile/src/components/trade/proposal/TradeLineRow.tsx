@@ -1,9 +1,9 @@
+import type { LineCheck } from '@jorakhata/domain/trade/inspection';
 import type { Shelf } from '@jorakhata/domain/trade/mapping';
 import type { Terms, TradeLine } from '@jorakhata/domain/trade/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
-import type { LineCheck } from '@/services/trade/inspection';
 import { lineSum } from '../../counter/wording';
 import { ProductTile } from '../../stock/ProductTile';
 import { Row } from '../../ui/Row';

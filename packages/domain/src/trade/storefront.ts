@@ -1,13 +1,13 @@
-import { indexByCode } from '@jorakhata/domain/barcode/lookup';
-import type { Bill } from '@jorakhata/domain/documents/bill';
-import type { Paisa } from '@jorakhata/domain/money/amount';
-import { categoriesOf, type Category } from '@jorakhata/domain/stock/categories';
-import type { Product } from '@jorakhata/domain/stock/product';
-import { compareText } from '@jorakhata/domain/text/order';
-import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
-import { type CatalogItem, type Listing, listingsOf } from '@jorakhata/domain/trade/catalog';
-import type { Shelf } from '@jorakhata/domain/trade/mapping';
-import { type OwnGoods, recognise } from '@jorakhata/domain/trade/recognition';
+import { indexByCode } from '../barcode/lookup';
+import type { Bill } from '../documents/bill';
+import type { Paisa } from '../money/amount';
+import { categoriesOf, type Category } from '../stock/categories';
+import type { Product } from '../stock/product';
+import { compareText } from '../text/order';
+import { matchKey, wordMatcher } from '../text/search';
+import { type CatalogItem, type Listing, listingsOf } from './catalog';
+import type { Shelf } from './mapping';
+import { type OwnGoods, recognise } from './recognition';
 
 /** A supplier's catalogue, set beside the buyer's own goods and past orders. Maps are by item. */
 export interface Storefront {

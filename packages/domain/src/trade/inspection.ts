@@ -1,16 +1,16 @@
-import { baseQtyOf } from '@jorakhata/domain/documents/bill';
-import type { Paisa } from '@jorakhata/domain/money/amount';
-import type { Quantity } from '@jorakhata/domain/money/quantity';
-import { costOf } from '@jorakhata/domain/stock/level';
-import type { Match } from '@jorakhata/domain/trade/answers';
-import { askingPrice } from '@jorakhata/domain/trade/catalog';
-import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import { isBillTerms, type Terms } from '@jorakhata/domain/trade/terms';
-import type { BooksState } from '@/database/state';
-import { matchesFor } from './answers';
-import type { Pending } from './waiting';
+import { baseQtyOf } from '../documents/bill';
+import type { Paisa } from '../money/amount';
+import type { Quantity } from '../money/quantity';
+import { costOf, type StockLevel } from '../stock/level';
+import type { Match } from './answers';
+import { askingPrice } from './catalog';
+import { type Goods, matchesFor } from './matches';
+import type { Proposal } from './proposal';
+import { isBillTerms, type Terms } from './terms';
 
-export type Shelves = Pick<BooksState, 'product' | 'stock' | 'mapping'>;
+export interface Shelves extends Goods {
+  stock: ReadonlyMap<string, StockLevel>;
+}
 
 /** One line of a trade, held against its receiver's own books. */
 export interface LineCheck {
@@ -83,14 +83,4 @@ export function promise(
     const qty = baseQtyOf({ qty: 0, ...terms.items[itemIndex], factor });
     promised.set(productId, (promised.get(productId) ?? 0) + qty);
   }
-}
-
-/** An acceptance moves no stock until the server has it, but its goods are spoken for. */
-export function promisedInQueue(shelves: Shelves, { openProposals, requests }: Pending): Promised {
-  const promised = new Map<string, Quantity>();
-  for (const { action, subjectId } of requests.values()) {
-    const proposal = openProposals.get(subjectId);
-    if (proposal && action === 'accept') promise(promised, shelves, proposal);
-  }
-  return promised;
 }

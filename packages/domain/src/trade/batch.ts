@@ -1,7 +1,4 @@
-import { foresee, type Foreseen } from '@jorakhata/domain/trade/forecast';
-import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import { isBillTerms, type Terms } from '@jorakhata/domain/trade/terms';
-import { matchesFor } from './answers';
+import { foresee, type Foreseen } from './forecast';
 import {
   checkLines,
   type Concern,
@@ -10,6 +7,9 @@ import {
   type Promised,
   type Shelves,
 } from './inspection';
+import { matchesFor } from './matches';
+import type { Proposal } from './proposal';
+import { isBillTerms, type Terms } from './terms';
 
 export interface Inspected {
   proposal: Proposal;

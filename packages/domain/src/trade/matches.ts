@@ -1,0 +1,42 @@
+import { oncePerMap } from '../collections/once-per-map';
+import { ONE } from '../money/quantity';
+import type { Product } from '../stock/product';
+import type { Match } from './answers';
+import { parseItemKey } from './item-key';
+import { type Mapping, mappingsByContact, type Shelf } from './mapping';
+import type { Proposal } from './proposal';
+import { type OwnGoods, recognise } from './recognition';
+import { isBillTerms, type TradeLine } from './terms';
+
+/** A user's products, and their mappings of every partner's goods. */
+export interface Goods {
+  product: ReadonlyMap<string, Product>;
+  mapping: ReadonlyMap<string, Mapping>;
+}
+
+const byContact = oncePerMap((mappings: Goods['mapping']) => mappingsByContact(mappings.values()));
+
+export function ownGoodsOf({ product, mapping }: Goods, contactId: string): OwnGoods {
+  return { products: product, mappings: byContact(mapping).get(contactId) ?? new Map() };
+}
+
+/** The receiver's product for each line: the one they chose, else the one that is recognised. */
+export function matchesFor(
+  goods: Goods,
+  { terms, contactId }: Proposal,
+  chosen: readonly Match[] = [],
+): Match[] {
+  if (!isBillTerms(terms)) return [];
+  const own = ownGoodsOf(goods, contactId);
+  const shelfOf = terms.kind === 'order' ? orderedShelf : recognise;
+  return terms.items.flatMap((line, itemIndex) => {
+    const shelf = chosen.find((match) => match.itemIndex === itemIndex) ?? shelfOf(line, own);
+    return shelf ? { itemIndex, productId: shelf.productId, factor: shelf.factor } : [];
+  });
+}
+
+/** An order names the supplier's own products. */
+function orderedShelf({ itemKey = '', factor = ONE }: TradeLine, own: OwnGoods): Shelf | undefined {
+  const { productId } = parseItemKey(itemKey);
+  return own.products.has(productId) ? { productId, factor } : undefined;
+}
