@@ -4,7 +4,7 @@ import { shutOutMember } from '@/services/groups/members';
 import { groupOn, messOf, settle, spend } from '../../test/groups/mess';
 import { syncAll } from '../../test/support/phones';
 import type { Handset } from '../support/handset';
-import { expect, LOOKS, newShop, test } from '../support/test';
+import { BANGLA, expect, LOOKS, newShop, test } from '../support/test';
 
 const transfers = (app: Handset) =>
   app.find('button', new RegExp(`→.*${app.t('groups.recordSettlement')}`));
@@ -67,7 +67,7 @@ test('an invited member joins, splits a bill by amount offline, and the founder 
   await a.tap('Save');
   await a.sees('Invited');
 
-  const b = await open(friend, { ...LOOKS[1], path: '/groups' });
+  const b = await open(friend, { ...BANGLA, path: '/groups' });
   const { t } = b;
   await b.sees('Family');
   await b.shot('group-invitation');

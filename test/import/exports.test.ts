@@ -1,14 +1,16 @@
 import { read, write } from '@e965/xlsx';
-import { equalShares } from '@jorakhata/domain/groups/shares';
 import { expect, test } from 'vitest';
 import { saveProfile } from '@/services/account/profile';
-import { saveDocument, voidDocument } from '@/services/documents';
+import { voidDocument } from '@/services/documents';
 import { exportBooks, exportProducts } from '@/services/export/exports';
 import { saveGroupExpense } from '@/services/groups/expenses';
 import { createGroup } from '@/services/groups/groups';
 import { addContact } from '@/services/ledger/contacts';
 import { addProduct, changeProduct } from '@/services/stock/products';
-import { enter, offlinePhone, stateOf } from '../support/phones';
+import { sharedExpense } from '../../dev/acting/groups';
+import { sell } from '../counter/counter';
+import { spend } from '../shop/day-book';
+import { enter, offlinePhone } from '../support/phones';
 import { bytesOf, importFile, sheetsIn, shelfOf } from './files';
 
 const ODD_NAMES = [
@@ -97,7 +99,6 @@ test("users' text stays text in an export", async () => {
 
 test('the workbook of the books is made offline, and agrees with them', async () => {
   const { phone, rice } = await stockedPhone();
-  const dated = () => ({ id: phone.clock.newId(), date: phone.clock.today() });
   const karim = await addContact(phone, {
     name: 'Karim',
     type: 'customer',
@@ -106,39 +107,11 @@ test('the workbook of the books is made offline, and agrees with them', async ()
   await enter(phone, karim, 'gave', 500, { date: '2026-12-01', note: '=SUM(A1)' });
   await voidDocument(phone, await enter(phone, karim, 'got', 1));
   await enter(phone, karim, 'got', 200, { mode: 'mobile' });
-  const line = { productId: rice.id, name: rice.name, unit: 'kg', factor: 1000, qty: 2000 };
-  await saveDocument(phone, {
-    ...dated(),
-    kind: 'sale',
-    receiptNo: 'A-1',
-    contactId: karim,
-    items: [{ ...line, unitPricePaisa: 7500, totalPaisa: 15000, unitCostPaisa: 6782 }],
-    discountPaisa: 0,
-    totalPaisa: 15000,
-    paidPaisa: 10000,
-    mode: 'cash',
-  });
-  await saveDocument(phone, {
-    ...dated(),
-    kind: 'expense',
-    category: 'Van',
-    amountPaisa: 2000,
-    mode: 'cash',
-  });
-
+  await sell(phone, rice, { qty: 2, price: 75 }, { contactId: karim, tenderedPaisa: 10000 });
+  await spend(phone, 20, 'Van');
   await saveProfile(phone, { name: 'Rahim' });
   const groupId = await createGroup(phone, 'Mess', ['Babu']);
-  const { memberIds, createdBy } = stateOf(phone).group.get(groupId);
-  await saveGroupExpense(phone, {
-    ...dated(),
-    groupId,
-    kind: 'expense',
-    payerMemberId: createdBy,
-    amountPaisa: 30000,
-    split: 'equal',
-    shares: equalShares(30000, createdBy, memberIds),
-    deleted: false,
-  });
+  await saveGroupExpense(phone, sharedExpense(phone, groupId, 30000));
 
   expect(sheetsIn(await booksOf(phone))).toMatchObject({
     Contacts: [{ Name: 'Karim', Phone: '01700-000001', 'You will get': '350.00' }],

@@ -1,7 +1,7 @@
 import { dateOf, type Day, dayOf, type Instant, shiftDay } from '@jorakhata/domain/calendar/day';
 import { amountAsTyped, formatAmount, type Paisa } from '@jorakhata/domain/money/amount';
 import { formatQuantity, ONE, type Quantity } from '@jorakhata/domain/money/quantity';
-import { isUsualUnit } from '@jorakhata/domain/stock/units';
+import { unitName } from '@jorakhata/domain/stock/unit-names';
 import { toDigitsOf } from '@jorakhata/domain/text/digits';
 import type { Language } from '@jorakhata/domain/text/language';
 import { formatPhone } from '@jorakhata/domain/text/phone';
@@ -44,8 +44,7 @@ function create(language: Language): Format {
   const time: Format['time'] = (instant) => digits(format(instant, 'HH:mm'));
 
   const money: Format['money'] = (amountPaisa) => formatAmount(amountPaisa, language);
-  const unit: Format['unit'] = (name, qty = ONE) =>
-    isUsualUnit(name) ? t(`units.${name}`, { count: Math.abs(qty) === ONE ? 1 : 2 }) : name;
+  const unit: Format['unit'] = (name, qty = ONE) => unitName(name, qty, language);
 
   const day: Format['day'] = (shown, today) => {
     if (shown === today) return t('kit.today');

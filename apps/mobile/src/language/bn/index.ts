@@ -13,7 +13,6 @@ import { sharing } from './sharing';
 import { shop } from './shop';
 import { stock } from './stock';
 import { trade } from './trade';
-import { units } from './units';
 import { voice } from './voice';
 import { welcome } from './welcome';
 
@@ -34,7 +33,6 @@ export const bn = {
   shop,
   stock,
   trade,
-  units,
   voice,
   welcome,
 };

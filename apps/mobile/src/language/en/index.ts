@@ -13,7 +13,6 @@ import { sharing } from './sharing';
 import { shop } from './shop';
 import { stock } from './stock';
 import { trade } from './trade';
-import { units } from './units';
 import { voice } from './voice';
 import { welcome } from './welcome';
 
@@ -33,7 +32,6 @@ export const en = {
   shop,
   stock,
   trade,
-  units,
   voice,
   welcome,
 };

@@ -2,7 +2,7 @@ import type { Day } from '@jorakhata/domain/calendar/day';
 import type { Dealing } from '@jorakhata/domain/documents/document';
 import { formatAmount, type Paisa } from '@jorakhata/domain/money/amount';
 import { formatQuantity, type Quantity } from '@jorakhata/domain/money/quantity';
-import { unitName } from '@jorakhata/domain/statements/unit-names';
+import { unitName } from '@jorakhata/domain/stock/unit-names';
 import type { Language } from '@jorakhata/domain/text/language';
 import { TEXTS, type Texts } from './texts';
 
