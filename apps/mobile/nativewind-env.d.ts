@@ -1,3 +1,8 @@
 /// <reference types="nativewind/types" />
 
 declare module '*.css';
+
+declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}

@@ -15,7 +15,6 @@ start(browserDevice);
 // A phone has these in its bundle. A browser fetches them, and may be offline when they are needed.
 setTimeout(() => {
   void Promise.allSettled([
-    import('@e965/xlsx'),
     import('@/services/import/csv-table'),
     import('@/services/import/workbook-tables'),
   ]);

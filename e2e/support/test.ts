@@ -6,16 +6,12 @@ import {
   type BrowserContextOptions,
   expect,
 } from '@playwright/test';
-import { connect } from '@/services/api';
 import { newPhoneAt, newShopAt } from '../../dev/acting/new-shop';
 import { newAppTab, phoneOfWidth } from '../../dev/browser-phone';
 import { addCustomer, type Phone } from '../../test/support/phones';
 import { Handset } from './handset';
 
 export { expect };
-
-export const callApi = (method: 'GET' | 'POST', path: string, body?: object) =>
-  connect(process.env.E2E_API)({ method, path, body });
 
 /** A synced phone with no screen. */
 export const anotherPhoneOf = (user: { phone: string }) =>

@@ -31,16 +31,15 @@ describe('the iOS and Android bundles', () => {
     for (const map of maps) expectOnlyWhatShips(map, 'device/real-device.ts');
   });
 
-  test('carry only the fonts and the icon set in use', () => {
+  test('carry only the fonts and icons in use', () => {
     for (const { sources } of maps) {
       const fonts = sources.filter((source) => /\.[ot]tf$|\/glyphmaps\//.test(source));
       expect(fonts.map((font) => basename(font)).sort()).toEqual([
         'Inter_400Regular.ttf',
         'Inter_600SemiBold.ttf',
-        'Ionicons.json',
-        'Ionicons.ttf',
         'NotoSansBengali_400Regular.ttf',
         'NotoSansBengali_600SemiBold.ttf',
+        'icons.ttf',
       ]);
     }
   });

@@ -1,8 +1,13 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { NotoSansBengali_400Regular } from '@expo-google-fonts/noto-sans-bengali/400Regular';
 import { NotoSansBengali_600SemiBold } from '@expo-google-fonts/noto-sans-bengali/600SemiBold';
+import glyphs from './icons.json';
+import iconFont from './icons.ttf';
+
+/** Only those in use, from Ionic's MIT-licensed set. `npm run icons -- NAME` adds one. */
+export const Ionicons = createIconSet(glyphs, 'ionicons', iconFont);
 
 export const FONT_FILES = {
   Inter_400Regular,

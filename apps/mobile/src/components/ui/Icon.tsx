@@ -1,8 +1,8 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColours } from '@/providers/Themed';
 import { type Ink, TINT_CLASS, type Tone } from '@/theme/colours';
+import { Ionicons } from '@/theme/fonts';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
