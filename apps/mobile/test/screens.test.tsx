@@ -60,7 +60,7 @@ const SCREENS = {
   CatalogPreview: { shows: [t('trade.publish.preview'), OIL] },
   Proposal: { shows: [OIL, '৳340'] },
   RequestEdit: { shows: [t('trade.requestEdit'), OIL] },
-  AcceptSeveral: { shows: [t('trade.several.all'), 'Haji Traders'] },
+  AcceptSeveral: { shows: [t('trade.several.title'), 'Haji Traders'] },
   AgreedRecord: { documentId: 'agreedId', shows: ['Haji Traders', '৳300'] },
   CorrectAmount: { documentId: 'agreedId', shows: [t('matching.correct.amountTitle'), '৳300'] },
   StartingBalance: { contactId: 'supplierId', shows: [t('matching.start.title'), 'Haji Traders'] },
