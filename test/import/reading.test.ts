@@ -132,6 +132,27 @@ test('an unquoted 1,250 is named, also when it pushes only an empty cell off the
   expect((await preview('Name,Price,Stock\nOil,185,170,\nSalt,40,5,')).problems).toEqual([]);
 });
 
+test.each([
+  ['1,050', 'Name,Price,Stock\nRice,1,050'],
+  ['1,250', 'Name,Price,Cost\nRice,1,250'],
+  ['1,250', 'Name,Cost,Price,Stock\nRice,950,1,250'],
+  ['12,500', 'Name,Price,Cost,Stock\nRice,12,500,900'],
+  ['১,২৫০', 'নাম,দাম,একক\nচাল,১,২৫০'],
+])('an unquoted %s is named in a row that leaves out its last cell (%#)', async (text, file) => {
+  expect(await preview(file)).toMatchObject({
+    products: [],
+    problems: [{ row: 2, cause: 'splitFigure', text }],
+  });
+});
+
+test.each([
+  'Name,Price,Stock\nSweet,1,250',
+  'Name,Stock,Price\nTea,5,250',
+  'Name,Cost,Price,SKU\nSoap,95,110,001',
+])('two figures that make sense apart are read apart (%#)', async (file) => {
+  expect((await preview(file)).problems).toEqual([]);
+});
+
 test('packs that share a name are named, and left out', async () => {
   const pack = (nth: number) => `Pack ${nth},Units in pack ${nth},Pack price ${nth}`;
   expect(

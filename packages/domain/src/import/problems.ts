@@ -32,6 +32,7 @@ export type CellProblem =
   | 'nameOnly'
   | 'totalRow'
   | 'extraCells'
+  | 'splitFigure'
   | 'otherUnit'
   | 'unitGuessed'
   | 'unitFixed';

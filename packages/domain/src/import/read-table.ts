@@ -4,6 +4,7 @@ import type { Layout } from './layout';
 import { type Listing, listingIn } from './listing';
 import type { CellProblem, RowProblem } from './problems';
 import { columnsOf, RowReader } from './row-reader';
+import { splitFigureIn } from './split-figures';
 
 export interface Reading {
   listings: Listing[];
@@ -54,8 +55,9 @@ export class TableReader {
   }
 
   private take(reader: RowReader): void {
-    const cause = this.faultOf(reader);
-    if (cause) reader.note({ cause, outcome: 'rowLeftOut' });
+    const text = splitFigureIn(this.layout, reader.cells);
+    const cause = this.faultOf(reader) ?? (text ? 'splitFigure' : undefined);
+    if (cause) reader.note({ cause, text, outcome: 'rowLeftOut' });
     const listing = cause ? undefined : this.listingOf(reader);
     if (listing) this.reading.listings.push(listing);
     for (const problem of reader.problems) {

@@ -167,6 +167,8 @@ export const importing = {
     totalRow: 'It is a total, not a product.',
     extraCells:
       'It has more cells than there are headings. Put a name or number that has a comma in quotation marks.',
+    splitFigure:
+      '“{{text}}” looks like one number that its comma cut in two. Write it without the comma. If it is two numbers, save the file as .xlsx.',
     otherUnit: '{{column}} “{{text}}” is not in the product’s unit.',
     unitGuessed:
       '{{column}} “{{text}}” sets the unit, so the sale price is for one of those. If it is not, add a Unit column.',
