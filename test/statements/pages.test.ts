@@ -56,7 +56,7 @@ test('a receipt and a return show prices, and neither cost nor profit', async ()
   expect(items).toMatchObject([{ costPaisa: taka(61.37) }]);
   const returned = await visit(await publish(shop, { contactId, documentId: id }));
   expect(returned.words).toContain(
-    'Miniket rice 1 kg ৳76.00 Total ৳76.00 Paid ৳0.00 Credited to you ৳76.00',
+    'Miniket rice 1 kg ৳76.00 Total ৳76.00 Refunded ৳0.00 Credited to you ৳76.00',
   );
   expect(receipt.source + returned.source).not.toMatch(/61\.?37/);
 });

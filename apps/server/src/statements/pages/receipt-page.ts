@@ -2,7 +2,7 @@ import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Receipt, ReceiptLine } from '@jorakhata/domain/statements/receipt';
 import { frame, type Letterhead } from './frame';
 import { html, type Markup } from './markup';
-import { dotted, type Wording } from './wording';
+import { dotted, paidLabel, type Wording } from './wording';
 
 export function receiptPage(
   { shopName, contactName, wording }: Letterhead,
@@ -45,10 +45,12 @@ function row({ texts, money, quantity }: Wording, line: ReceiptLine): Markup {
   </li>`;
 }
 
-function sums({ texts, money }: Wording, { goods, changePaisa, standing }: Receipt): Markup[] {
+function sums({ texts, money }: Wording, receipt: Receipt): Markup[] {
+  const { goods, changePaisa, standing } = receipt;
   const figures: [label: string, amount: Paisa][] = [];
   if (goods?.discountPaisa) figures.push([texts.discount, -goods.discountPaisa]);
-  if (goods) figures.push([texts.total, goods.totalPaisa], [texts.paid, goods.paidPaisa]);
+  if (goods)
+    figures.push([texts.total, goods.totalPaisa], [paidLabel(texts, receipt), goods.paidPaisa]);
   if (changePaisa !== 0 && !standing) {
     figures.push([changePaisa > 0 ? texts.addedToDue : texts.credited, Math.abs(changePaisa)]);
   }

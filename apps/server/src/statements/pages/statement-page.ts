@@ -3,7 +3,7 @@ import { toDigitsOf } from '@jorakhata/domain/text/digits';
 import type { Statement, StatementLine } from '../statement';
 import { frame, type Letterhead } from './frame';
 import { html, type Markup } from './markup';
-import { dotted, type Wording } from './wording';
+import { dotted, paidLabel, type Wording } from './wording';
 
 export function statementPage(
   { shopName, contactName, wording }: Letterhead,
@@ -42,7 +42,7 @@ function row(wording: Wording, line: StatementLine): Markup {
   const { texts, money, day } = wording;
   const { changePaisa, balanceAfterPaisa, totalPaisa, paidPaisa } = line;
   const partPaid = paidPaisa
-    ? [`${texts.total} ${money(totalPaisa ?? 0)}`, `${texts.paid} ${money(paidPaisa)}`]
+    ? [`${texts.total} ${money(totalPaisa ?? 0)}`, `${paidLabel(texts, line)} ${money(paidPaisa)}`]
     : [];
   const details = [dotted(day(line.date), line.receiptNo), ...partPaid, line.note];
   const balance = balanceAfterPaisa !== 0 && money(Math.abs(balanceAfterPaisa));

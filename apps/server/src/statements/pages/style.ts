@@ -84,10 +84,12 @@ export const STYLE = css`
     border-top: 1px solid var(--line);
   }
   li > p:first-child {
-    flex: 1 0 45%;
+    flex: 1;
     min-width: 0;
   }
   .figure {
+    min-width: min-content;
+    max-width: 52%;
     padding-left: 0.75rem;
     text-align: right;
   }

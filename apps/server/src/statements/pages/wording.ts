@@ -42,3 +42,7 @@ export const WORDING: Record<Language, Wording> = {
 export function dotted(...parts: (string | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function paidLabel(texts: Texts, { kind }: Pick<Dealing, 'kind'>): string {
+  return kind === 'saleReturn' || kind === 'purchaseReturn' ? texts.refunded : texts.paid;
+}
