@@ -119,6 +119,15 @@ for (const look of LOOKS) {
   });
 }
 
+test('an empty cashbox asks for its opening balance, once', async ({ open }) => {
+  const app = await open(await newShop(), { path: '/shop' });
+  await app.tap(/^How much cash did you start with/);
+  await app.fill('Amount', '5000');
+  await app.tap('Save');
+  await shows(app, 'Cash in hand', 5000);
+  await app.misses(/^How much cash/);
+});
+
 test('a new shop is told what will show, and today rolls over at midnight', async ({ open }) => {
   const shop = await newShop();
   const app = await open(shop, { path: '/shop' });

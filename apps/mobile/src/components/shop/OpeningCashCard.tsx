@@ -3,8 +3,8 @@ import { OPENING_CASH_ID } from '@jorakhata/domain/shop/cashbox';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOpeningCash } from '@/hooks/shop/useOpeningCash';
 import { useFormat } from '@/hooks/useFormat';
-import { useStored } from '@/hooks/useHistory';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 
@@ -12,9 +12,8 @@ export function OpeningCashCard({ today }: { today: Day }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const stored = useStored('document', OPENING_CASH_ID);
-  if (stored === undefined) return null;
-  const opening = stored?.kind === 'cashAdjustment' && !stored.deleted ? stored : undefined;
+  const opening = useOpeningCash();
+  if (opening === undefined) return null;
   return (
     <Card>
       <Row

@@ -41,6 +41,7 @@ export const shop: typeof english = {
   mobileOut: 'মোবাইলে গেছে',
   opening: 'শুরুর নগদ',
   openingHint: 'এই খাতা শুরুর সময় ক্যাশবাক্সে যত টাকা ছিল।',
+  askOpening: 'শুরুতে ক্যাশবাক্সে কত ছিল?',
   setOpening: 'লিখুন',
   deleteOpening: 'শুরুর নগদ মুছুন',
   adjust: 'ক্যাশ সমন্বয়',

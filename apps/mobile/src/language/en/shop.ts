@@ -39,6 +39,7 @@ export const shop = {
   mobileOut: 'Mobile money out',
   opening: 'Opening balance',
   openingHint: 'The cash that was in the box when you began this khata.',
+  askOpening: 'How much cash did you start with?',
   setOpening: 'Set',
   deleteOpening: 'Delete opening balance',
   adjust: 'Adjust cash',

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { MastheadFigures } from '@/components/layout/Masthead';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
+import { OpeningCashNotice } from '@/components/shop/OpeningCashNotice';
 import { ShopNotices } from '@/components/shop/ShopNotices';
 import { Tile } from '@/components/shop/Tile';
 import { TodayCard } from '@/components/shop/TodayCard';
@@ -56,6 +57,7 @@ export function ShopScreen(): ReactNode {
       }
     >
       <Body underFloating>
+        {inHandPaisa <= 0 && <OpeningCashNotice />}
         <ShopNotices today={today} totals={totals} />
         <TodayCard totals={totals} />
         <View className="flex-row flex-wrap gap-2.5">
