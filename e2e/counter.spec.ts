@@ -214,7 +214,7 @@ for (const look of LOOKS) {
     const supplier = await newShop('Haji Traders');
     await link(shop, supplier);
     const app = await open(shop, { ...look, path: '/bill/purchase' });
-    const { t, format, money } = app;
+    const { t, format } = app;
     const unit = format.unit('carton');
 
     await app.tap(t('counter.purchase.party'));

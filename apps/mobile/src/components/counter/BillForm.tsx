@@ -67,7 +67,7 @@ export function BillForm({ till, scan = false }: { till: Till; scan?: boolean })
         ))
       }
     >
-      <View className="gap-3 px-4 pt-3">
+      <View className="gap-3 px-4 pb-1 pt-3">
         {isScanning && !isTyping && (
           <ProductScanner
             onPick={picking.pick}

@@ -5,6 +5,7 @@ import type { GoodsReturn, ReturnItem } from '@jorakhata/domain/documents/goods-
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
 import { dotted } from '@/language/dotted';
 import type { Slip } from '@/services/counter/bill-days';
 import { CardList } from '../layout/CardList';
@@ -20,6 +21,7 @@ type Part = { key: string; item?: BillItem | ReturnItem; goodsReturn?: GoodsRetu
 export function ReceiptList({ slip, returns }: { slip: Slip; returns: GoodsReturn[] }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
 
   function describe(item: BillItem | ReturnItem): string | undefined {
     if ('reason' in item) {
@@ -32,7 +34,8 @@ export function ReceiptList({ slip, returns }: { slip: Slip; returns: GoodsRetur
   }
 
   function renderPart({ item, goodsReturn }: Part): ReactNode {
-    if (goodsReturn) return <SlipRow slip={goodsReturn} />;
+    if (goodsReturn)
+      return <SlipRow slip={goodsReturn} day={format.day(goodsReturn.date, today)} />;
     if (!item) return <ReceiptFigures slip={slip} />;
     return (
       <Row title={item.name} subtitle={describe(item)} value={format.money(item.totalPaisa)} />

@@ -11,8 +11,8 @@ import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { settledBy, slipTime } from './wording';
 
-/** A bill or a return in a list. It opens the receipt. */
-export function SlipRow({ slip }: { slip: Slip }): ReactNode {
+/** A bill or a return in a list. It opens the receipt. `day` is for a list with no day headings. */
+export function SlipRow({ slip, day }: { slip: Slip; day?: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -29,6 +29,7 @@ export function SlipRow({ slip }: { slip: Slip }): ReactNode {
       title={party ?? goods}
       subtitle={dotted(
         isBill(slip) ? slip.receiptNo : t(`ledger.kind.${slip.kind}`),
+        day,
         slipTime(format, slip),
         party && goods,
       )}

@@ -68,6 +68,7 @@ export function StarterRow({
                 label={t(`importing.starter.${text}`)}
                 aria-label={dotted(title, t(`importing.starter.${text}`))}
                 autoFocus={takesFocus && text === 'price' && figures === NOTHING_TYPED}
+                hint={kind === 'quantity' ? format.unit(starter.unit, 0) : undefined}
                 value={figures[name]}
                 error={problems[name] && t(`problems.field.${problems[name]}`)}
                 onChangeText={(typed) => onChange({ ...figures, [name]: typed })}

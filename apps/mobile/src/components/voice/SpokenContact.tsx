@@ -18,7 +18,7 @@ const MOST_CANDIDATES = 8;
 const TYPE_ICONS = {
   customer: 'person-outline',
   supplier: 'storefront-outline',
-  personal: 'heart-outline',
+  personal: 'people-outline',
 } as const;
 
 interface SpokenContactProps {

@@ -91,7 +91,7 @@ export const counter: typeof english = {
   wholesale: 'পাইকারি {{price}}',
   lineTotal: {
     sale: '২০ টাকার মাল চাইলে ২০ লিখুন, পরিমাণ নিজেই বসবে।',
-    purchase: 'মেমোর মোট টাকা লিখলে দর নিজেই বসবে।',
+    purchase: 'এই মালের মোট দাম লিখলে দর নিজেই বসবে।',
   },
   freeQty: 'সাথে ফ্রি (না দিলেও চলবে)',
   what: 'কী মাল?',

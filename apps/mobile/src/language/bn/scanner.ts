@@ -2,7 +2,7 @@ import type { scanner as english } from '../en/scanner';
 
 export const scanner: typeof english = {
   title: 'বারকোড স্ক্যান করুন',
-  aim: 'বারকোডটি ঘরের ভেতরে ধরুন',
+  aim: 'বারকোডটি ফ্রেমের ভেতরে ধরুন',
   type: 'কোড লিখুন',
   torchOn: 'টর্চ জ্বালান',
   torchOff: 'টর্চ নেভান',

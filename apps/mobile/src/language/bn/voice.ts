@@ -22,7 +22,7 @@ export const voice: typeof english = {
   unknownName: '“{{name}}” আপনার খাতায় নেই।',
   noName: 'কোনো নাম শোনা যায়নি।',
   createContact: 'নতুন নাম যোগ করুন',
-  createAs: '{{name}} আপনার কী হন?',
+  createAs: '{{name}}: ধরন বেছে নিন',
   someoneElse: 'অন্য কেউ',
   chooseContact: 'খাতা থেকে বাছুন',
   noAmount: 'টাকার পরিমাণ বোঝা যায়নি। আবার বলুন, অথবা টাইপ করুন।',

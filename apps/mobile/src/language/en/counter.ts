@@ -90,7 +90,7 @@ export const counter = {
   wholesale: 'Wholesale {{price}}',
   lineTotal: {
     sale: 'Type 20 to sell ৳20 worth.',
-    purchase: 'Type the memo’s total to work out the price.',
+    purchase: 'Type this item’s total, and the price follows.',
   },
   freeQty: 'Free with it (optional)',
   what: 'What was it?',

@@ -78,6 +78,7 @@ export const stock = {
   },
   barcode: {
     first: 'Barcode',
+    none: 'No barcode',
     nth: 'Barcode {{place, digits}}',
     add: 'Another barcode',
     make: 'Make a shop barcode',

@@ -47,6 +47,7 @@ export function VoiceEntryScreen(): ReactNode {
           submitBehavior="blurAndSubmit"
           returnKeyType="done"
           label={t('voice.sentence')}
+          placeholder={listening.isListening ? t('voice.listening') : undefined}
           value={sentence}
           onChangeText={setSentence}
           error={isTooLong ? t('problems.field.tooLong') : undefined}

@@ -25,7 +25,7 @@ export function ProductPrices({
       <Row
         leading={<ProductTile product={product} />}
         title={product.name}
-        subtitle={dotted(...product.barcodes)}
+        subtitle={dotted(...product.barcodes) || t('stock.barcode.none')}
       />
       <FigureRow label={t('stock.form.price')} value={format.rate(salePricePaisa, unit)} />
       {packs.map((pack) => (

@@ -23,6 +23,7 @@ export function StockCourse({ product, today }: { product: Product; today: Day }
   const format = useFormat();
   const { pace, outlook } = usePace(id, today);
   const points = useHistory(useCallback((books) => closingStocksOf(books, id, today), [id, today]));
+  const hadStockBefore = points?.slice(0, -1).some(({ value }) => value > 0);
   const deliveries = useHistory(useCallback((books) => deliveriesOf(books, id, 1), [id]));
   const delivery = deliveries?.[0];
   const supplier = useContactName(delivery?.supplierId);
@@ -30,7 +31,7 @@ export function StockCourse({ product, today }: { product: Product; today: Day }
 
   return (
     <Card>
-      {points?.some(({ value }) => value > 0) && (
+      {points && hadStockBefore && (
         <View className="px-3.5 py-3">
           <DayLine
             label={t('stock.page.chart', { days: PACE_DAYS })}
