@@ -2,7 +2,6 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '@/components/layout/AboveKeyboard';
 import { Fault, FaultBoundary } from '@/components/layout/FaultBoundary';
@@ -19,20 +18,18 @@ import { Gate } from './Gate';
 
 export function App({ device }: { device: Device }): ReactNode {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <DeviceContext value={device}>
-          <I18nextProvider i18n={i18n}>
-            <Themed>
-              <StatusBar style="light" />
-              <FaultBoundary crashes={device.crashes}>
-                <Opening />
-              </FaultBoundary>
-            </Themed>
-          </I18nextProvider>
-        </DeviceContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <DeviceContext value={device}>
+        <I18nextProvider i18n={i18n}>
+          <Themed>
+            <StatusBar style="light" />
+            <FaultBoundary crashes={device.crashes}>
+              <Opening />
+            </FaultBoundary>
+          </Themed>
+        </I18nextProvider>
+      </DeviceContext>
+    </SafeAreaProvider>
   );
 }
 

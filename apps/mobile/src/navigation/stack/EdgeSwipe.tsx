@@ -1,30 +1,35 @@
 import type { ReactNode } from 'react';
-import { Platform, useWindowDimensions } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { type Animated, StyleSheet, useWindowDimensions } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { finishEntrance } from '@/hooks/useEntrance';
 
 const EDGE_WIDTH = 24;
 const FLICK_SPEED = 800;
 
 interface EdgeSwipeProps {
-  isEnabled: boolean;
-  onDrag: (distance: number) => void;
-  onRelease: (isFarEnough: boolean) => void;
+  /** How far in the card is, which a drag winds back. */
+  entrance: Animated.Value;
+  onBack: (() => void) | undefined;
   children: ReactNode;
 }
 
 /** iOS's swipe back from the left edge. Android has a gesture of its own there. */
-export function EdgeSwipe({ isEnabled, onDrag, onRelease, children }: EdgeSwipeProps): ReactNode {
+export function EdgeSwipe({ entrance, onBack, children }: EdgeSwipeProps): ReactNode {
   const { width } = useWindowDimensions();
-  if (Platform.OS !== 'ios') return children;
-
   const swipe = Gesture.Pan()
-    .enabled(isEnabled)
+    .enabled(onBack !== undefined)
     .runOnJS(true)
     .hitSlop({ left: 0, width: EDGE_WIDTH })
     .activeOffsetX(10)
-    .onChange(({ translationX }) => onDrag(Math.max(0, translationX)))
-    .onEnd(({ translationX, velocityX }) =>
-      onRelease(translationX > width / 3 || velocityX > FLICK_SPEED),
-    );
-  return <GestureDetector gesture={swipe}>{children}</GestureDetector>;
+    .onChange(({ translationX }) => entrance.setValue(1 - Math.max(0, translationX) / width))
+    .onEnd(({ translationX, velocityX }) => {
+      // A form may still refuse to be left, and then the card has to be back in place.
+      void finishEntrance(entrance);
+      if (translationX > width / 3 || velocityX > FLICK_SPEED) onBack?.();
+    });
+  return (
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <GestureDetector gesture={swipe}>{children}</GestureDetector>
+    </GestureHandlerRootView>
+  );
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useLayoutEffect } from 'react';
-import { Animated, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FaultBoundary } from '@/components/layout/FaultBoundary';
-import { finishEntrance, useEntrance } from '@/hooks/useEntrance';
+import { useEntrance } from '@/hooks/useEntrance';
 import { useDevice } from '@/providers/contexts';
 import { Scene } from '../Scene';
 import { EdgeSwipe } from './EdgeSwipe';
@@ -24,28 +24,23 @@ export function StackCard({ isTop, onBack, children }: StackCardProps): ReactNod
     if (!isTop) Keyboard.dismiss();
   }, [isTop]);
 
-  function release(isFarEnough: boolean): void {
-    // A form may still refuse to be left, and then the card has to be back in place.
-    void finishEntrance(entrance);
-    if (isFarEnough) onBack?.();
-  }
-
   // The outer view stays in place, so no tap reaches the screen below while this one slides.
-  return (
-    <EdgeSwipe
-      isEnabled={isTop && onBack !== undefined}
-      onDrag={(distance) => entrance.setValue(1 - distance / width)}
-      onRelease={release}
-    >
-      <View collapsable={false} aria-hidden={!isTop} style={StyleSheet.absoluteFill}>
-        <Animated.View style={[StyleSheet.absoluteFill, { transform: [{ translateX }] }]}>
-          <Scene isCovered={!isTop} className={onBack && 'web:motion-safe:animate-slide-in'}>
-            <FaultBoundary crashes={crashes} onBack={onBack}>
-              {children}
-            </FaultBoundary>
-          </Scene>
-        </Animated.View>
-      </View>
+  const card = (
+    <View collapsable={false} aria-hidden={!isTop} style={StyleSheet.absoluteFill}>
+      <Animated.View style={[StyleSheet.absoluteFill, { transform: [{ translateX }] }]}>
+        <Scene isCovered={!isTop} className={onBack && 'web:motion-safe:animate-slide-in'}>
+          <FaultBoundary crashes={crashes} onBack={onBack}>
+            {children}
+          </FaultBoundary>
+        </Scene>
+      </Animated.View>
+    </View>
+  );
+  return Platform.OS === 'ios' ? (
+    <EdgeSwipe entrance={entrance} onBack={isTop ? onBack : undefined}>
+      {card}
     </EdgeSwipe>
+  ) : (
+    card
   );
 }
