@@ -25,7 +25,7 @@ export function ContactAction({
       role="button"
       aria-label={label}
       onPress={() => attempt(onPress)}
-      className="min-h-14 shrink grow items-center gap-1 px-1 py-2.5 active:bg-line"
+      className="min-h-14 min-w-11 shrink grow items-center gap-1 px-1 py-2.5 active:bg-line"
     >
       <Icon name={icon} ink="primary" size={22} />
       <Text size="caption" ink="quiet" className="text-center">

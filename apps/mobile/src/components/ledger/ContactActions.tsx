@@ -17,7 +17,7 @@ import { ContactAction, type ContactActionProps } from './ContactAction';
 
 interface ContactActionsProps {
   contact: Contact;
-  /** One more action, which leads the row. The others then go by shorter names. */
+  /** One more action, which leads the row. In a row of four, all go by shorter names. */
   first?: ContactActionProps;
 }
 
@@ -26,6 +26,7 @@ export function ContactActions({ contact, first }: ContactActionsProps): ReactNo
   const khata = useKhata();
   const today = useToday();
   const balancePaisa = useBooks((state) => balanceOf(state, contact.id));
+  const mayCollect = balancePaisa >= 0;
   const [isChoosingDate, setChoosingDate] = useState(false);
   const [shared, setShared] = useState<{ link: StatementLink; isReminder: boolean }>();
 
@@ -41,24 +42,27 @@ export function ContactActions({ contact, first }: ContactActionsProps): ReactNo
   function named(
     action: 'setDate' | 'remind' | 'shareStatement',
   ): Pick<ContactActionProps, 'label' | 'caption'> {
-    return { label: t(`sharing.${action}`), caption: first && t(`ledger.brief.${action}`) };
+    const label = t(`sharing.${action}`);
+    return first && mayCollect ? { label, caption: t(`ledger.brief.${action}`) } : { label };
   }
 
   return (
     <View className="overflow-hidden rounded-2xl bg-card">
       <View className="flex-row">
-        {first && <ContactAction {...first} />}
-        <ContactAction
-          icon="calendar-outline"
-          {...named('setDate')}
-          onPress={() => ifOwed(() => setChoosingDate(true))}
-        />
-        {balancePaisa >= 0 && (
-          <ContactAction
-            icon="chatbubble-outline"
-            {...named('remind')}
-            onPress={() => ifOwed(() => share({ isReminder: true }))}
-          />
+        {first && <ContactAction {...first} caption={mayCollect ? first.caption : undefined} />}
+        {mayCollect && (
+          <>
+            <ContactAction
+              icon="calendar-outline"
+              {...named('setDate')}
+              onPress={() => ifOwed(() => setChoosingDate(true))}
+            />
+            <ContactAction
+              icon="chatbubble-outline"
+              {...named('remind')}
+              onPress={() => ifOwed(() => share({ isReminder: true }))}
+            />
+          </>
         )}
         <ContactAction
           icon="share-social-outline"

@@ -229,6 +229,7 @@ export const trade: typeof english = {
   },
   match: {
     title: 'এটি আপনার কোন পণ্য?',
+    whichIs: '“{{name}}” আপনার কোন পণ্য?',
     theirs: 'ওনার পণ্য, {{unit}} হিসেবে',
     yours: 'আপনার পণ্য, {{unit}} হিসেবে',
     find: 'অন্য পণ্য খুঁজুন',

@@ -227,6 +227,7 @@ export const trade = {
   },
   match: {
     title: 'Which of yours is this?',
+    whichIs: 'Which of yours is “{{name}}”?',
     theirs: 'Theirs, by the {{unit}}',
     yours: 'Yours, by the {{unit}}',
     find: 'Find another product',

@@ -64,7 +64,7 @@ export function InvitationCard({ link }: { link: Link }): ReactNode {
         leading={<Avatar name={name} />}
         title={name}
         subtitle={t('trade.news.invited')}
-        trailing={isQueued && <Pill tone="waiting" label={t('trade.status.queued')} />}
+        trailing={isQueued && <Pill tone="waiting" label={t('trade.status.answerQueued')} />}
       >
         <Text size="small" ink="quiet">
           {format.phone(phone ?? '')}

@@ -57,7 +57,13 @@ export function MatchSheet({ goods, current, onMatch, onClose }: MatchSheetProps
 
   if (isSearching) {
     const back = offered.length > 0 ? () => setSearching(false) : onClose;
-    return <ProductPickerSheet title={t('trade.match.title')} onPick={pick} onClose={back} />;
+    return (
+      <ProductPickerSheet
+        title={t('trade.match.whichIs', { name: goods.name })}
+        onPick={pick}
+        onClose={back}
+      />
+    );
   }
   return (
     <Sheet
