@@ -87,12 +87,17 @@ for (const look of LOOKS) {
     const { shop, supplier, shopId, oil } = await linkedPair(newShop);
     const sold = await recordBill(supplier, 'sale', shopId, [oil, 'carton', 1], 2040, 2040);
     await agree(supplier, shop, sold);
-    await agree(supplier, shop, await reverse(supplier, sold));
+    const reversal = await reverse(supplier, sold);
+    await supplier.sync.once();
 
     const seller = await open(supplier, { ...look, path: `/contact/${shopId}` });
     const { t, money } = seller;
     const total = { amount: money(2040) };
     await seller.sees(new RegExp(t('ledger.paidTotal', total)));
+    await seller.sees(t('ledger.undoesPaid', total));
+    await seller.shot('paid-bill-reversing');
+    await agree(supplier, shop, reversal);
+    await seller.sees(t('matching.takenBack'));
     await seller.shot('paid-bill-reversed');
     await seller.tap(new RegExp(t('ledger.undoesPaid', total)));
     await seller.sees(t('matching.corrects'));

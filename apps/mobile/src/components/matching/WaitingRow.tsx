@@ -9,6 +9,7 @@ import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsQueued } from '@/hooks/useIsQueued';
+import { UndoneBill } from '../ledger/UndoneBill';
 import { balanceLabel, directionLabel } from '../ledger/wording';
 import { IconTile } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
@@ -30,6 +31,8 @@ export function WaitingRow({
   const name = useContactName(proposal.contactId);
   const isUnsent = useIsQueued(proposal.id);
   const isMyTurn = needsMyAnswer(proposal) && !isUnsent;
+  const { terms } = proposal;
+  const undoesPaidBill = terms.kind === 'reversal' && terms.amountPaisa === 0;
   const turn = isMyTurn ? t('matching.waitingForYou') : t('matching.waitingFor', { name });
   const tile = isMyTurn ? (
     <IconTile name="hand-left-outline" />
@@ -42,10 +45,11 @@ export function WaitingRow({
       leading={!isNarrow && tile}
       title={titleInLedger(t, proposal)}
       subtitle={isUnsent ? t('kit.notSynced') : turn}
-      value={format.money(Math.abs(agreedChangeOf(proposal)))}
-      caption={captionOf(t, proposal)}
+      value={undoesPaidBill ? undefined : format.money(Math.abs(agreedChangeOf(proposal)))}
+      caption={undoesPaidBill ? undefined : captionOf(t, proposal)}
       onPress={() => navigation.navigate('Proposal', { proposalId: proposal.id })}
     >
+      {undoesPaidBill && <UndoneBill billId={terms.correctsId} />}
       {hasTwin && <Pill tone="waiting" label={t('trade.concern.twin')} />}
     </Row>
   );
