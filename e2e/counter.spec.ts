@@ -98,7 +98,7 @@ test('codes are typed with the camera refused, or come from a hardware scanner',
   await app.tap(/^Soybean oil/);
   await app.fill('Quantity', '');
   await scanByHand(app, OIL);
-  await app.sees(/too large for a quantity/);
+  await app.sees(app.t('problems.field.quantityTooLarge'));
   await app.shot('line-refused');
   await app.tap('Close');
   await app.tap('Leave');

@@ -98,7 +98,7 @@ for (const look of LOOKS) {
     await closeByMistake(app);
     await app.shot('product-pack');
     await app.tap(t('kit.done'));
-    await app.find('radiogroup', t('stock.form.category')).getByText(t('stock.form.other')).click();
+    await app.choose(t('stock.form.newCategory'));
     await app.fill(t('stock.form.ownCategory'), names.grains);
     await app.find('switch', starting(t('stock.form.published'))).click();
     await app.shot('product-form-more');

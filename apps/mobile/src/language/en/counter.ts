@@ -76,7 +76,7 @@ export const counter = {
   asChange: 'As change',
   soFar: 'Khata so far',
   details: 'Date, note',
-  backDated: 'Counted on {{day}}.',
+  backDated: 'It goes in the books for {{day}}.',
   counted_one: '{{name}} was counted after this, so its stock will not change.',
   counted_other:
     '{{count, digits}} of these products were counted after this, so their stock will not change.',
