@@ -162,7 +162,7 @@ for (const look of LOOKS) {
     await shop.tap(t('matching.correct.send'));
     await supplierAccepts();
 
-    await shop.tap(new RegExp(`${t('matching.signed.me')}.*${shop.money(4500)}`));
+    await shop.tap(new RegExp(`${shop.money(4500)}.*${t('matching.signed.me')}`));
     await shop.sees(t('matching.corrects'));
     await shop.tap(t('matching.correct.title'));
     await shop.tap(starting(t('matching.correct.reverse')));
@@ -218,7 +218,7 @@ test('"separate" keeps both payments, and after unlinking an agreed entry is sti
   await unlink(haji, linkId);
   await haji.sync.once();
   await seesBalance(shop, 'youWillGet', 7_654_321.1);
-  await shop.sees(t('trade.link.title'));
+  await expect(shop.find('button', t('trade.link.title'))).toBeVisible();
   await shop.shot('ledger-unlinked');
   await shop.tap(starting(t('ledger.opening')));
   await shop.sees(t('matching.frozen'));
