@@ -3,11 +3,11 @@ import { Books } from '@/database/books';
 import { Clock } from './clock';
 import type { Preferences } from './preferences';
 import { rebuildDamagedBooks } from './recovery/damaged-books';
-import type { Line } from './sync/line';
+import type { SyncLine } from './sync/line';
 import { Sync } from './sync/sync';
 
 /** A signed-in user's books, with all that an action on them needs. Services take it first. */
-export interface Khata extends Line {
+export interface Khata extends SyncLine {
   preferences: StoreApi<Preferences>;
   sync: Sync;
 }

@@ -40,7 +40,7 @@ function gapOf({ amountPaisa, shares }: Pick<GroupExpense, 'amountPaisa' | 'shar
 }
 
 /** The form holds both ways of splitting, so that switching loses no typing. Only one is checked. */
-export const expenseFormSchema = z
+export const sharedExpenseFormSchema = z
   .discriminatedUnion('split', [
     paymentFields.extend({
       split: z.literal('equal'),
@@ -60,7 +60,7 @@ export const expenseFormSchema = z
     return form;
   });
 
-export type ExpenseForm = z.input<typeof expenseFormSchema>;
+export type SharedExpenseForm = z.input<typeof sharedExpenseFormSchema>;
 
 const gapSchema = paymentFields
   .pick({ amountPaisa: true })
@@ -69,7 +69,7 @@ const gapSchema = paymentFields
 
 /** Negative when the typed shares pass the amount, and undefined while any of them cannot be read. */
 export function leftToAssign(
-  typed: Pick<ExpenseForm, 'amountPaisa' | 'shares'>,
+  typed: Pick<SharedExpenseForm, 'amountPaisa' | 'shares'>,
 ): Paisa | undefined {
   return gapSchema.safeParse(typed).data;
 }

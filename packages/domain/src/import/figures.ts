@@ -2,12 +2,12 @@ import type { Paisa } from '../money/amount';
 import type { Quantity } from '../money/quantity';
 import { PACK_UNITS } from '../stock/units';
 import { type CellReader, readAmount, readLabel, readStock, readThreshold } from './cells';
-import type { Role } from './headings';
+import type { ColumnRole } from './headings';
 import type { RowReader } from './row-reader';
 import { unitNamed, usualUnitFor } from './unit-words';
 
 /** A row's prices and quantities, with the one unit that they are all in. */
-export interface Figures {
+export interface RowFigures {
   unit?: string;
   salePricePaisa?: Paisa;
   costPaisa?: Paisa;
@@ -29,11 +29,11 @@ function splitUnit(text: string, read: CellReader<number>): [bare: string, unit?
   return unit && bare && 'value' in read(bare) ? [bare, unit] : [text];
 }
 
-export function figuresIn(reader: RowReader): Figures {
+export function rowFiguresIn(reader: RowReader): RowFigures {
   const named = reader.value('unit', readLabel);
   let unit = named && unitNamed(named);
 
-  function figure(role: Role, read: CellReader<number>): number | undefined {
+  function figure(role: ColumnRole, read: CellReader<number>): number | undefined {
     const text = reader.text(role);
     if (!text) return undefined;
     const [bare, own = named ? undefined : reader.headedUnit(role)] = splitUnit(text, read);

@@ -27,16 +27,16 @@ export const PACK_ROLES = [
 const EXPORTED_ROLES = ['id', 'published', 'archived', 'handle', 'byWeight'] as const;
 const ROLES = [...CHOOSABLE_ROLES, ...PACK_ROLES, ...EXPORTED_ROLES];
 
-export type Role = (typeof ROLES)[number];
+export type ColumnRole = (typeof ROLES)[number];
 
-const REPEATABLE: readonly Role[] = ['barcodes', 'option', ...PACK_ROLES];
+const REPEATABLE: readonly ColumnRole[] = ['barcodes', 'option', ...PACK_ROLES];
 
-export function isRepeatable(role: Role): boolean {
+export function isRepeatable(role: ColumnRole): boolean {
   return REPEATABLE.includes(role);
 }
 
 /** The surest heading comes first, and wins when a file has several for one role. */
-const HEADINGS: Record<Role, string> = {
+const HEADINGS: Record<ColumnRole, string> = {
   name: `product name, item name, পণ্যের নাম, পন্যের নাম, মালের নাম, আইটেমের নাম, প্রোডাক্টের নাম,
     name, নাম, name of product, name of item, product, products, item, items, goods, title, পণ্য,
     পন্য, মাল, আইটেম, প্রোডাক্ট, particulars, item description, product description, description,
@@ -76,7 +76,7 @@ const HEADINGS: Record<Role, string> = {
 };
 
 interface Meaning {
-  role: Role;
+  role: ColumnRole;
   /** Lower is surer. */
   rank: number;
 }

@@ -1,4 +1,4 @@
-import { isRepeatable, meaningOf, PACK_ROLES, type Role } from './headings';
+import { isRepeatable, meaningOf, PACK_ROLES, type ColumnRole } from './headings';
 import { LAST_ROW, UnusableFile } from './problems';
 
 /** A CSV file, or one sheet of a workbook. Cells are trimmed, and empty rows keep their place. */
@@ -15,14 +15,14 @@ export interface Layout {
   firstRow: number;
   headings: readonly string[];
   /** What each column holds, if it is to be imported. */
-  roles: readonly (Role | undefined)[];
+  roles: readonly (ColumnRole | undefined)[];
 }
 
 /** How far down a title and notes may push the headings. */
 export const TOP_ROWS = 50;
 const MAX_COLUMNS = 200;
 
-function rolesOf(headings: readonly string[]): (Role | undefined)[] {
+function rolesOf(headings: readonly string[]): (ColumnRole | undefined)[] {
   const meanings = headings.slice(0, MAX_COLUMNS).map(meaningOf);
   const hasPackSizes = meanings.some((meaning) => meaning?.role === 'packSize');
   return meanings.map((meaning, column) => {
@@ -81,7 +81,7 @@ export function bestLayout(tables: readonly Table[]): Layout {
 }
 
 /** Gives a column a role, taking it from the column that had it. */
-export function reassign(layout: Layout, column: number, role: Role | undefined): Layout {
+export function reassign(layout: Layout, column: number, role: ColumnRole | undefined): Layout {
   const roles = layout.roles.map((held, place) => {
     if (place === column) return role;
     return held && held === role && !isRepeatable(held) ? undefined : held;

@@ -11,12 +11,12 @@ import {
   readYesOrNo,
   splitBarcodes,
 } from './cells';
-import { type Figures, figuresIn } from './figures';
+import { type RowFigures, rowFiguresIn } from './figures';
 import type { RowReader } from './row-reader';
 import { unitNamed } from './unit-words';
 
 /** What one row says about a product. What it leaves out stays as it is. */
-export interface Listing extends Figures, Partial<Omit<Product, 'updatedAt' | 'photoId'>> {
+export interface Listing extends RowFigures, Partial<Omit<Product, 'updatedAt' | 'photoId'>> {
   row: number;
   name: string;
   barcodes: string[];
@@ -64,7 +64,7 @@ function packsIn(reader: RowReader, unit = ''): Pack[] | undefined {
 
 export function listingIn(reader: RowReader, name: string): Listing {
   const exportedId = reader.text('id').toLowerCase();
-  const figures = figuresIn(reader);
+  const figures = rowFiguresIn(reader);
   return {
     row: reader.row,
     name,

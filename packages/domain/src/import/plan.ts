@@ -23,7 +23,7 @@ interface Shelf {
 type Details = Omit<Product, 'id' | 'updatedAt'>;
 
 /** What the import does with one row. */
-export interface Step {
+export interface ImportStep {
   listing: Listing;
   /** The product as it is now, unless the row adds one. */
   held?: Product;
@@ -34,7 +34,7 @@ export interface Step {
 }
 
 export interface Plan {
-  steps: Step[];
+  steps: ImportStep[];
   problems: RowProblem[];
   /** How many products have a stock or cost that the file disagrees with. */
   stockDisagreements: number;
@@ -78,7 +78,7 @@ function detailsOf(listing: Listing, held: Product | undefined): Details {
 }
 
 /** A stock or cost that the books lack is always filled in. One that they have goes only if asked. */
-function countOf(listing: Listing, level: StockLevel, mayReplace: boolean): Step['count'] {
+function countOf(listing: Listing, level: StockLevel, mayReplace: boolean): ImportStep['count'] {
   const taken = (listed: number | undefined, held: number | undefined): number | undefined =>
     held === undefined || (mayReplace && listed !== held) ? listed : undefined;
   return {
@@ -87,7 +87,11 @@ function countOf(listing: Listing, level: StockLevel, mayReplace: boolean): Step
   };
 }
 
-function stepFor(listing: Listing, held: Product | undefined, count: Step['count']): Step {
+function stepFor(
+  listing: Listing,
+  held: Product | undefined,
+  count: ImportStep['count'],
+): ImportStep {
   const details = detailsOf(listing, held);
   if (!held) return { listing, details, count, isEdited: true, result: 'added' };
   const isEdited = JSON.stringify(details, COMPARED) !== JSON.stringify(held, COMPARED);
@@ -97,7 +101,10 @@ function stepFor(listing: Listing, held: Product | undefined, count: Step['count
 }
 
 /** A product that starts at ৳0 is always named, with the cell's own fault where it has one. */
-function withZeroPrices(problems: readonly RowProblem[], steps: readonly Step[]): RowProblem[] {
+function withZeroPrices(
+  problems: readonly RowProblem[],
+  steps: readonly ImportStep[],
+): RowProblem[] {
   const zeroPriced = new Map<number, RowProblem>();
   for (const { held, listing } of steps) {
     const { row, name, salePricePaisa } = listing;
@@ -114,7 +121,7 @@ function withZeroPrices(problems: readonly RowProblem[], steps: readonly Step[])
 export function planImport(reading: Reading, shelf: Shelf, replacesStock = false): Plan {
   const pairs = pair(reading.listings, shelf.product.values());
   const problems = [...reading.problems];
-  const steps: Step[] = [];
+  const steps: ImportStep[] = [];
   let stockDisagreements = 0;
 
   for (const listing of reading.listings) {

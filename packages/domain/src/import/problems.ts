@@ -1,5 +1,5 @@
 import type { FieldProblem } from '../fields/problem';
-import type { Role } from './headings';
+import type { ColumnRole } from './headings';
 
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_ROWS = 20_000;
@@ -41,7 +41,7 @@ export interface RowProblem {
   /** As a spreadsheet numbers it. */
   row: number;
   name?: string;
-  role?: Role;
+  role?: ColumnRole;
   /** The cell as the file has it. */
   text?: string;
   cause: CellProblem;

@@ -1,11 +1,11 @@
 import { toLatinDigits } from '../text/digits';
 import { type CellReader, isNothing } from './cells';
-import type { Role } from './headings';
+import type { ColumnRole } from './headings';
 import type { Layout } from './layout';
 import type { RowProblem } from './problems';
 import { unitInHeading } from './unit-words';
 
-const FIGURES: readonly Role[] = [
+const FIGURES: readonly ColumnRole[] = [
   'price',
   'cost',
   'stock',
@@ -22,7 +22,7 @@ const TWO_WAY_FIGURE = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/;
 /** What every row of one table is read by. */
 interface Columns {
   /** A role's columns, in the order that their headings number them. */
-  places: Partial<Record<Role, number[]>>;
+  places: Partial<Record<ColumnRole, number[]>>;
   /** The unit that each column's heading names. */
   units: (string | undefined)[];
   decimalMark: 'point' | 'comma' | 'unclear';
@@ -60,11 +60,11 @@ export class RowReader {
   ) {}
 
   /** The cells of a role that several columns may have. */
-  texts(role: Role): string[] {
+  texts(role: ColumnRole): string[] {
     return (this.columns.places[role] ?? []).map((_, nth) => this.text(role, nth));
   }
 
-  text(role: Role, nth = 0): string {
+  text(role: ColumnRole, nth = 0): string {
     const column = this.columns.places[role]?.[nth];
     const text = column === undefined ? undefined : this.cells[column];
     if (!text || (role !== 'name' && isNothing(text))) return '';
@@ -72,12 +72,16 @@ export class RowReader {
     return text.replace(/[.,]/g, (mark) => (mark === ',' ? '.' : ','));
   }
 
-  headedUnit(role: Role): string | undefined {
+  headedUnit(role: ColumnRole): string | undefined {
     const column = this.columns.places[role]?.[0];
     return column === undefined ? undefined : this.columns.units[column];
   }
 
-  value<Value>(role: Role, read: CellReader<Value>, text = this.text(role)): Value | undefined {
+  value<Value>(
+    role: ColumnRole,
+    read: CellReader<Value>,
+    text = this.text(role),
+  ): Value | undefined {
     if (!text) return undefined;
     const isUnclear =
       this.columns.decimalMark === 'unclear' && FIGURES.includes(role) && TWO_WAY_FIGURE.test(text);
@@ -88,7 +92,11 @@ export class RowReader {
   }
 
   /** Like `value`, where an empty cell is a problem too. */
-  needed<Value>(role: Role, read: CellReader<Value>, text = this.text(role)): Value | undefined {
+  needed<Value>(
+    role: ColumnRole,
+    read: CellReader<Value>,
+    text = this.text(role),
+  ): Value | undefined {
     if (!text) this.note({ role, cause: 'required', outcome: 'cellLeftOut' });
     return this.value(role, read, text);
   }

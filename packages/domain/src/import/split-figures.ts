@@ -1,8 +1,8 @@
 import { toLatinDigits } from '../text/digits';
-import type { Role } from './headings';
+import type { ColumnRole } from './headings';
 import type { Layout } from './layout';
 
-const PRICES: readonly (Role | undefined)[] = ['price', 'cost'];
+const PRICES: readonly (ColumnRole | undefined)[] = ['price', 'cost'];
 const FIGURES: typeof PRICES = [...PRICES, 'wholesalePrice', 'stock', 'lowStock'];
 const NO_FIGURES: typeof PRICES = ['unit', 'category', 'barcodes'];
 

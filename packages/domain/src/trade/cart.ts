@@ -4,23 +4,23 @@ import { name, positiveQuantity } from '../fields/stored';
 import type { Paisa } from '../money/amount';
 import { lineTotal } from '../money/arithmetic';
 import { MAX_QUANTITY, ONE, type Quantity } from '../money/quantity';
-import type { Listing } from './catalog';
+import type { CatalogListing } from './catalog';
 import { requestedTerms } from './edits';
-import type { Shelf } from './mapping';
+import type { Placement } from './mapping';
 import type { Proposal } from './proposal';
 
 /** What a buyer has picked. It holds no price, so it can never show an old one. */
-export const cartSchema = z.object({
+export const orderCartSchema = z.object({
   quantities: z.record(name, positiveQuantity),
   /** As typed. It is checked on sending. */
   note: z.string(),
 });
 
-export type Cart = z.infer<typeof cartSchema>;
+export type OrderCart = z.infer<typeof orderCartSchema>;
 
-export const EMPTY_CART: Cart = { quantities: {}, note: '' };
+export const EMPTY_CART: OrderCart = { quantities: {}, note: '' };
 
-export interface CartLine extends Listing {
+export interface OrderCartLine extends CatalogListing {
   qty: Quantity;
   totalPaisa: Paisa;
 }
@@ -32,16 +32,16 @@ export interface Wanted {
 }
 
 /** Sets these quantities and keeps the rest. Zero takes a line out. */
-export function withQuantities(cart: Cart, quantities: Cart['quantities']): Cart {
+export function withQuantities(cart: OrderCart, quantities: OrderCart['quantities']): OrderCart {
   const entries = Object.entries({ ...cart.quantities, ...quantities });
   return { ...cart, quantities: Object.fromEntries(entries.filter(([, qty]) => qty > 0)) };
 }
 
 /** The cart at the listed prices, without what is no longer listed. */
 export function cartLines(
-  { quantities }: Pick<Cart, 'quantities'>,
-  listings: ReadonlyMap<string, Listing>,
-): CartLine[] {
+  { quantities }: Pick<OrderCart, 'quantities'>,
+  listings: ReadonlyMap<string, CatalogListing>,
+): OrderCartLine[] {
   return Object.entries(quantities).flatMap(([itemKey, qty]) => {
     const listing = listings.get(itemKey);
     return listing ? { ...listing, qty, totalPaisa: lineTotal(qty, listing.unitPricePaisa) } : [];
@@ -51,8 +51,8 @@ export function cartLines(
 /** What these lines take of each of the supplier's items. */
 export function quantitiesOf(
   lines: readonly { itemKey?: string; qty: Quantity }[],
-): Cart['quantities'] {
-  const quantities: Cart['quantities'] = {};
+): OrderCart['quantities'] {
+  const quantities: OrderCart['quantities'] = {};
   for (const { itemKey, qty } of lines) {
     if (itemKey && qty > 0)
       quantities[itemKey] = Math.min((quantities[itemKey] ?? 0) + qty, MAX_QUANTITY);
@@ -61,7 +61,7 @@ export function quantitiesOf(
 }
 
 /** An order back in a cart, with any edits that were asked of it. */
-export function cartFrom(order: Proposal): Cart {
+export function cartFrom(order: Proposal): OrderCart {
   const terms = requestedTerms(order) ?? order.terms;
   return {
     quantities: quantitiesOf(terms.kind === 'order' ? terms.items : []),
@@ -70,7 +70,7 @@ export function cartFrom(order: Proposal): Cart {
 }
 
 /** A line of the buyer's own purchase. Without a shelf, accepting it makes a new product. */
-export function orderItemOf(line: CartLine, shelf: Shelf | undefined): BillItem {
+export function orderItemOf(line: OrderCartLine, shelf: Placement | undefined): BillItem {
   const { name: itemName, unit, qty, unitPricePaisa, totalPaisa, itemKey } = line;
   return {
     name: itemName,
@@ -90,11 +90,11 @@ export function orderItemOf(line: CartLine, shelf: Shelf | undefined): BillItem 
  */
 export function coverNeeds(
   wanted: readonly Wanted[],
-  shelves: ReadonlyMap<string, Shelf>,
+  shelves: ReadonlyMap<string, Placement>,
   wasBought: (itemKey: string) => boolean,
-): { quantities: Cart['quantities']; missing: string[] } {
+): { quantities: OrderCart['quantities']; missing: string[] } {
   const largestFirst = [...shelves].sort(([, a], [, b]) => b.factor - a.factor);
-  const quantities: Cart['quantities'] = {};
+  const quantities: OrderCart['quantities'] = {};
   const missing: string[] = [];
   for (const { productId, baseQty } of wanted) {
     const ways = largestFirst.filter(([, shelf]) => shelf.productId === productId);

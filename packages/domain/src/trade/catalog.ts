@@ -42,7 +42,7 @@ export type CatalogQuery = z.infer<typeof catalogQuerySchema>;
 export type CatalogReply = z.infer<typeof catalogReplySchema>;
 
 /** An offer, with all that a line of an order says of it. */
-export interface Listing {
+export interface CatalogListing {
   itemKey: string;
   name: string;
   unit: string;
@@ -91,15 +91,15 @@ export function askingPrice(product: Product, factor: Quantity): Paisa | undefin
   return offer && scale(offer.pricePaisa, factor, offer.factor);
 }
 
-function listingOf(item: CatalogItem, offer: CatalogOffer): Listing {
+function listingOf(item: CatalogItem, offer: CatalogOffer): CatalogListing {
   const { itemKey, unit, factor, pricePaisa } = offer;
   const { baseUnit } = item;
   const barcode = item.offers.find((each) => each.unit === baseUnit)?.barcodes[0];
   return { itemKey, name: item.name, unit, baseUnit, factor, barcode, unitPricePaisa: pricePaisa };
 }
 
-export function listingsOf(items: readonly CatalogItem[]): Map<string, Listing> {
-  const listings = new Map<string, Listing>();
+export function listingsOf(items: readonly CatalogItem[]): Map<string, CatalogListing> {
+  const listings = new Map<string, CatalogListing>();
   for (const item of items) {
     for (const offer of item.offers) listings.set(offer.itemKey, listingOf(item, offer));
   }

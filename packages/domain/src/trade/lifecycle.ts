@@ -10,7 +10,7 @@ type ProposalStatus = (typeof PROPOSAL_STATUSES)[number];
 export type Role = 'author' | 'receiver';
 export type Move = 'accept' | 'reject' | 'requestChange' | 'revise' | 'cancel';
 
-export interface Standing {
+export interface ProposalState {
   status: ProposalStatus;
   revision: number;
 }
@@ -25,12 +25,12 @@ const MOVES: Record<Move, { by: Role; from: readonly ProposalStatus[]; to: Propo
   cancel: { by: 'author', from: OPEN_STATUSES, to: 'cancelled' },
 };
 
-export function isOpen({ status }: Pick<Standing, 'status'>): boolean {
+export function isOpen({ status }: Pick<ProposalState, 'status'>): boolean {
   return OPEN_STATUSES.includes(status);
 }
 
 /** Whose answer an open proposal waits for. */
-export function whoseTurn({ status }: Pick<Standing, 'status'>): Role | undefined {
+export function whoseTurn({ status }: Pick<ProposalState, 'status'>): Role | undefined {
   if (status === 'sent') return 'receiver';
   return status === 'changeRequested' ? 'author' : undefined;
 }
@@ -40,11 +40,11 @@ export function whoseTurn({ status }: Pick<Standing, 'status'>): Role | undefine
  * an answer that has already been taken; a `stale` one lost to something that happened meanwhile.
  */
 export function advance(
-  current: Standing,
+  current: ProposalState,
   role: Role,
   move: Move,
   seenRevision: number,
-): Standing | 'repeat' | 'stale' | 'forbidden' {
+): ProposalState | 'repeat' | 'stale' | 'forbidden' {
   const { by, from, to } = MOVES[move];
   if (role !== by) return 'forbidden';
   if (seenRevision !== current.revision) return 'stale';

@@ -3,7 +3,7 @@ import { ONE } from '../money/quantity';
 import type { Product } from '../stock/product';
 import type { Match } from './answers';
 import { parseItemKey } from './item-key';
-import { type Mapping, mappingsByContact, type Shelf } from './mapping';
+import { type Mapping, mappingsByContact, type Placement } from './mapping';
 import type { Proposal } from './proposal';
 import { type OwnGoods, recognise } from './recognition';
 import { isBillTerms, type TradeLine } from './terms';
@@ -36,7 +36,10 @@ export function matchesFor(
 }
 
 /** An order names the supplier's own products. */
-function orderedShelf({ itemKey = '', factor = ONE }: TradeLine, own: OwnGoods): Shelf | undefined {
+function orderedShelf(
+  { itemKey = '', factor = ONE }: TradeLine,
+  own: OwnGoods,
+): Placement | undefined {
   const { productId } = parseItemKey(itemKey);
   return own.products.has(productId) ? { productId, factor } : undefined;
 }

@@ -14,7 +14,7 @@ const SAME = 1;
 const CLOSE = 0.6;
 const TITLE_WEIGHT = 0.1;
 
-export interface Answer<Person> {
+export interface NameFit<Person> {
   /** The best fits. More than one are equally good. */
   people: Person[];
   /** `close` is a sound off. `partial` lacks a word that was said, and has one that was not. */
@@ -66,7 +66,7 @@ export class RollCall<Person extends { name: string }> {
     return longest;
   }
 
-  call({ readings }: NamePhrase): Answer<Person> | undefined {
+  call({ readings }: NamePhrase): NameFit<Person> | undefined {
     const said = readings.map((ways) => ({
       sounds: ways.map(soundOf),
       isTitle: ways.some((way) => TITLES.has(way)),
@@ -94,7 +94,7 @@ export class RollCall<Person extends { name: string }> {
 function scoreOf<Person>(
   { person, words, sounds }: Listed<Person>,
   said: readonly SaidWord[],
-): { person: Person; score: number; fit: Answer<Person>['fit'] } | undefined {
+): { person: Person; score: number; fit: NameFit<Person>['fit'] } | undefined {
   const hits = said.map((word) => ({ ...word, likeness: likenessOf(word.sounds, sounds) }));
   const main = hits.filter(({ isTitle }) => !isTitle).map(({ likeness }) => likeness);
   if (main.every((likeness) => likeness === 0)) return undefined;

@@ -1,4 +1,4 @@
-import { expenseFormSchema } from '@jorakhata/domain/groups/forms';
+import { sharedExpenseFormSchema } from '@jorakhata/domain/groups/forms';
 import { SPLITS } from '@jorakhata/domain/groups/records';
 import { sharersOf } from '@jorakhata/domain/groups/shares';
 import { type ReactNode, useState } from 'react';
@@ -22,7 +22,7 @@ export function SharedExpenseForm({ joined, saved }: PaymentProps): ReactNode {
   const [members] = useState(() => membersFor(joined, saved));
   const customShares = saved?.split === 'custom' ? saved.shares : [];
 
-  const form = useSchemaForm(expenseFormSchema, {
+  const form = useSchemaForm(sharedExpenseFormSchema, {
     amountPaisa: format.moneyAsTyped(saved?.amountPaisa),
     payerMemberId: saved?.payerMemberId ?? joined.membership.memberId,
     date: saved?.date ?? today,

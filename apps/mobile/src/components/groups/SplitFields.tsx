@@ -1,7 +1,7 @@
 import { positivePaisa } from '@jorakhata/domain/fields/stored';
 import {
   type ExpenseDetails,
-  type ExpenseForm,
+  type SharedExpenseForm,
   leftToAssign,
 } from '@jorakhata/domain/groups/forms';
 import type { GroupMember } from '@jorakhata/domain/groups/records';
@@ -18,7 +18,7 @@ import { Notice } from '../ui/Notice';
 import { Toggle } from '../ui/Toggle';
 
 interface SplitProps {
-  control: Control<ExpenseForm, unknown, ExpenseDetails>;
+  control: Control<SharedExpenseForm, unknown, ExpenseDetails>;
   members: readonly GroupMember[];
 }
 

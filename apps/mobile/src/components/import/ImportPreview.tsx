@@ -1,4 +1,4 @@
-import type { Plan, Step } from '@jorakhata/domain/import/plan';
+import type { Plan, ImportStep } from '@jorakhata/domain/import/plan';
 import type { RowProblem } from '@jorakhata/domain/import/problems';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,7 @@ interface ImportPreviewProps {
 
 const LISTS = ['added', 'updated', 'problems', 'unchanged'] as const;
 
-function keyOf(item: Step | RowProblem): string {
+function keyOf(item: ImportStep | RowProblem): string {
   return 'listing' in item ? String(item.listing.row) : JSON.stringify(item);
 }
 
@@ -80,7 +80,7 @@ export function ImportPreview({
   );
 
   return (
-    <CardList<Step | RowProblem>
+    <CardList<ImportStep | RowProblem>
       header={header}
       sections={sections}
       keyOf={keyOf}

@@ -1,4 +1,4 @@
-import type { Step } from '@jorakhata/domain/import/plan';
+import type { ImportStep } from '@jorakhata/domain/import/plan';
 import type { RowProblem } from '@jorakhata/domain/import/problems';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
 /** A product as the import will leave it. */
-export function StepRow({ step: { details, held, count } }: { step: Step }): ReactNode {
+export function StepRow({ step: { details, held, count } }: { step: ImportStep }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const isRepriced = held && held.salePricePaisa !== details.salePricePaisa;

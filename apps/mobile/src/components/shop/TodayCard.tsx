@@ -17,14 +17,14 @@ export function TodayCard({ totals }: { totals: Totals }): ReactNode {
     <Card>
       <Row
         leading={<IconTile name="cart-outline" tone="toward" />}
-        title={t('shop.sales')}
+        title={t('counter.sale.list')}
         subtitle={howMany(totals.saleCount)}
         value={format.money(totals.salesPaisa)}
         onPress={() => navigation.navigate('Bills', { kind: 'sale' })}
       />
       <Row
         leading={<IconTile name="bag-handle-outline" />}
-        title={t('shop.purchases')}
+        title={t('counter.purchase.list')}
         subtitle={howMany(totals.purchaseCount)}
         value={format.money(totals.purchasesPaisa)}
         onPress={() => navigation.navigate('Bills', { kind: 'purchase' })}

@@ -1,4 +1,4 @@
-import { type Cart, withQuantities } from '@jorakhata/domain/trade/cart';
+import { type OrderCart, withQuantities } from '@jorakhata/domain/trade/cart';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKhata } from '@/providers/contexts';
@@ -7,13 +7,13 @@ import { writeLocal } from '@/services/local-values';
 import { toast } from '../toast';
 
 export interface CartControl {
-  cart: Cart;
-  setQuantities: (quantities: Cart['quantities']) => void;
+  cart: OrderCart;
+  setQuantities: (quantities: OrderCart['quantities']) => void;
   setNote: (note: string) => void;
 }
 
 /** A cart that is kept under `key` as it changes, so that it survives a restart. */
-export function useCart(first: Cart, key: string | undefined): CartControl {
+export function useCart(first: OrderCart, key: string | undefined): CartControl {
   const { t } = useTranslation();
   const khata = useKhata();
   const [cart, setCart] = useState(first);

@@ -2,8 +2,6 @@ import type { shop as english } from '../en/shop';
 
 export const shop: typeof english = {
   cashInHand: 'হাতে নগদ',
-  sales: 'বিক্রি',
-  purchases: 'কেনা',
   expenses: 'খরচ',
   cashbox: 'ক্যাশবাক্স',
   countToday: 'আজ {{count, digits}}টি',

@@ -24,7 +24,6 @@ export const stock: typeof english = {
     import: 'ফাইল থেকে আনুন',
     export: 'ফাইলে নামান',
     labels: 'বারকোড লেবেল ছাপুন',
-    publish: 'ক্যাটালগ চালু করুন',
   },
   status: {
     uncounted: 'গোনা হয়নি',

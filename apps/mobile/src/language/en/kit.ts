@@ -47,7 +47,7 @@ export const kit = {
     body: 'Try again. If it keeps happening, close the app and open it again.',
   },
   missing: {
-    title: 'Not in your books',
-    body: 'It may not have reached this phone yet. Look again once you are online.',
+    title: 'Not on this phone',
+    body: 'It may not have arrived yet. Look again once you are online.',
   },
 };

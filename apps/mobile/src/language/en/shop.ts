@@ -1,7 +1,5 @@
 export const shop = {
   cashInHand: 'Cash in hand',
-  sales: 'Sales',
-  purchases: 'Purchases',
   expenses: 'Expenses',
   cashbox: 'Cashbox',
   countToday: '{{count, digits}} today',

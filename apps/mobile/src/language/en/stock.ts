@@ -22,7 +22,6 @@ export const stock = {
     import: 'Import from a file',
     export: 'Export to a file',
     labels: 'Print barcode labels',
-    publish: 'Publish catalogue',
   },
   status: {
     uncounted: 'Not counted',

@@ -1,6 +1,6 @@
 import {
   cartFrom,
-  cartSchema,
+  orderCartSchema,
   EMPTY_CART,
   type Wanted,
   withQuantities,
@@ -45,7 +45,7 @@ export function CatalogScreen({ route }: Props): ReactNode {
     useCallback(
       async (books) => ({
         recent: await recentOrders(books, contactId),
-        cart: (await readLocal(khata, cartKey(contactId), cartSchema)) ?? EMPTY_CART,
+        cart: (await readLocal(khata, cartKey(contactId), orderCartSchema)) ?? EMPTY_CART,
       }),
       [khata, contactId],
     ),

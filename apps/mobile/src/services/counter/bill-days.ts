@@ -21,7 +21,7 @@ export interface BillDays {
   searchedBackTo?: Day;
 }
 
-interface Listing {
+interface BillSearch {
   kind: Bill['kind'];
   query: string;
   limit: number;
@@ -34,7 +34,7 @@ const SEARCH_BATCH = 250;
 /** The latest sales or purchases and their returns, by day. */
 export async function billDays(
   books: Books,
-  { kind, query, limit, depth }: Listing,
+  { kind, query, limit, depth }: BillSearch,
 ): Promise<BillDays> {
   const matches = slipMatcher(books, query);
   const batch = query === '' ? limit : SEARCH_BATCH;

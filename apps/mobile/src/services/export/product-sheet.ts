@@ -1,4 +1,4 @@
-import { PACK_ROLES, type Role } from '@jorakhata/domain/import/headings';
+import { PACK_ROLES, type ColumnRole } from '@jorakhata/domain/import/headings';
 import { costOf, type StockLevel } from '@jorakhata/domain/stock/level';
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import { compareText } from '@jorakhata/domain/text/order';
@@ -23,7 +23,7 @@ function barcodesCell({ barcodes }: Pack | Product): Cell {
 /** All but the photos, under headings that the import knows. */
 export function productSheet(state: BooksState, t: TFunction, format: Format): Worksheet {
   const [yes, no] = [t('importing.yes'), t('importing.no')];
-  const columns: [Role, (product: Product, level: StockLevel) => Cell][] = [
+  const columns: [ColumnRole, (product: Product, level: StockLevel) => Cell][] = [
     ['name', ({ name }) => name],
     ['price', ({ salePricePaisa }) => amountCell(salePricePaisa)],
     ['cost', (_, level) => amountCell(costOf(level))],

@@ -1,10 +1,10 @@
 import type { QueuedRequest } from '@/database/tables';
-import type { Line } from '../sync/line';
+import type { SyncLine } from '../sync/line';
 import { photoKey } from './photo-files';
 
 /** Nothing if another phone took the photo, as with a restored or copied record. */
 export async function uploadOf(
-  { device, userId }: Line,
+  { device, userId }: SyncLine,
   photoId: string,
 ): Promise<QueuedRequest | undefined> {
   const key = photoKey(userId, photoId);

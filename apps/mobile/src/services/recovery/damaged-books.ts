@@ -2,14 +2,14 @@ import { type Change, changeOf, RECORD_TYPES } from '@jorakhata/domain/sync/reco
 import { changesOf, startingPosition } from '@/database/outbox';
 import type { Reader } from '@/database/reader';
 import { type OutboxItem, POSITION } from '@/database/tables';
-import type { Line } from '../sync/line';
+import type { SyncLine } from '../sync/line';
 import { queueAfresh } from './resending';
 
 /**
  * Starts the books again from what only this phone has, so that the next pull fetches the rest.
  * An unsent write stands both in the outbox and on its record, and either copy is enough.
  */
-export function rebuildDamagedBooks(line: Line): Promise<void> {
+export function rebuildDamagedBooks(line: SyncLine): Promise<void> {
   return line.books.rebuild(async (draft, remains) => {
     const old = new Map(await remains.salvage('position')).get(POSITION);
     // The places in the old outbox are in doubt, so the new one is numbered as another phone's.

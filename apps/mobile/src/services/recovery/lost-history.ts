@@ -6,7 +6,7 @@ import {
 } from '@jorakhata/domain/sync/records';
 import type { Draft } from '@/database/draft';
 import { movePosition, settleAnswered } from '@/database/outbox';
-import type { Line } from '../sync/line';
+import type { SyncLine } from '../sync/line';
 import { queueAfresh } from './resending';
 
 const ROWS_PER_READ = 2000;
@@ -15,7 +15,7 @@ const ROWS_PER_READ = 2000;
  * For a server that was restored from a backup: queues again all that this phone got from it
  * after the last version they still share, and then pulls from the start.
  */
-export function giveBackLostHistory(line: Line, sharedVersion: number): Promise<void> {
+export function giveBackLostHistory(line: SyncLine, sharedVersion: number): Promise<void> {
   return line.books.transact(async (draft, { position }) => {
     const outbox = await settleAnswered(draft, { ...position, answeredSeq: position.queuedSeq });
     await movePosition(draft, () => ({

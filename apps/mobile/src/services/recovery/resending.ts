@@ -7,7 +7,7 @@ import type { OutboxItem } from '@/database/tables';
 import { groupCallsFor } from '../groups/calls';
 import { uploadOf } from '../photos/upload-call';
 import { linkCallsFor } from '../sharing/calls';
-import type { Line } from '../sync/line';
+import type { SyncLine } from '../sync/line';
 import { offerOf } from '../trade/offer-call';
 
 interface Resending {
@@ -20,7 +20,7 @@ interface Resending {
 
 /** Fills an empty outbox: first the strays, and then the old items, which may depend on them. */
 export async function queueAfresh(
-  line: Line,
+  line: SyncLine,
   draft: Draft,
   { strays, outbox, seenVersion }: Resending,
 ): Promise<void> {

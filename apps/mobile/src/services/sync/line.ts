@@ -5,7 +5,7 @@ import type { Api } from '../api';
 import type { Clock } from '../clock';
 
 /** The two ends of a sync, and what it needs on the way. */
-export interface Line extends Pick<Session, 'userId' | 'phone' | 'seat'> {
+export interface SyncLine extends Pick<Session, 'userId' | 'phone' | 'seat'> {
   books: Books;
   api: Api;
   clock: Clock;

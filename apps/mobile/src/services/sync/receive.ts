@@ -5,7 +5,7 @@ import { holdPulled } from '@/database/held-records';
 import { keepForgotten, movePosition, settleAnswered } from '@/database/outbox';
 import type { SyncPosition } from '@/database/tables';
 import { Unreachable } from '../api';
-import type { Line } from './line';
+import type { SyncLine } from './line';
 
 /** A restore stores several pages at a time, since each commit rewrites a part of every index. */
 const VERSIONS_PER_COMMIT = 20_000;
@@ -35,7 +35,7 @@ interface Receiving {
 }
 
 /** Pulls until the phone has all that the server has, and then settles what was answered. */
-export async function receive(line: Line, receiving: Receiving): Promise<void> {
+export async function receive(line: SyncLine, receiving: Receiving): Promise<void> {
   const { api, books, clock } = line;
   let { cursor } = books.state.getState().position;
   let wait = receiving.waitSeconds;
@@ -70,7 +70,7 @@ export async function receive(line: Line, receiving: Receiving): Promise<void> {
 }
 
 async function store(
-  { books, clock }: Line,
+  { books, clock }: SyncLine,
   pages: readonly PullReply[],
   receiving: Receiving,
 ): Promise<void> {

@@ -8,7 +8,7 @@ import { Refusal, type RefusalCode } from '@jorakhata/domain/sync/refusal';
 import { markAnswered, type Queued, readOutbox } from '@/database/outbox';
 import { DamagedStore } from '@/database/storage/damage';
 import type { QueuedRequest } from '@/database/tables';
-import type { Line } from './line';
+import type { SyncLine } from './line';
 
 /** Small enough to get through a weak signal before the timeout. One longer write still goes alone. */
 const MAX_PUSH_CHARS = 200_000;
@@ -18,7 +18,7 @@ const NOT_ABOUT_THE_CALL: readonly RefusalCode[] = ['signedOut', 'cursorAhead'];
 type Refusals = Map<number, RefusalCode>;
 
 /** Sends the head of the outbox: one request, or a run of writes. Gives how many were answered. */
-export async function sendNext(line: Line, signal?: AbortSignal): Promise<number> {
+export async function sendNext(line: SyncLine, signal?: AbortSignal): Promise<number> {
   const { books, clock } = line;
   const { answeredSeq } = books.state.getState().position;
   const [first] = await readOutbox(books.read, answeredSeq, 1);
@@ -53,7 +53,7 @@ function leadingWrites(queue: readonly Queued[]): Queued[] {
 }
 
 async function push(
-  { api, books, clock }: Line,
+  { api, books, clock }: SyncLine,
   batch: readonly Queued[],
   signal?: AbortSignal,
 ): Promise<Refusals> {
@@ -71,7 +71,7 @@ async function push(
 }
 
 async function call(
-  { api, device }: Line,
+  { api, device }: SyncLine,
   request: QueuedRequest,
   signal?: AbortSignal,
 ): Promise<Refusals> {

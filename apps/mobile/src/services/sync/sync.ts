@@ -9,7 +9,7 @@ import { type Api, Unreachable } from '../api';
 import { rebuildDamagedBooks } from '../recovery/damaged-books';
 import { giveBackLostHistory } from '../recovery/lost-history';
 import { backOffMs, pause } from './back-off';
-import type { Line } from './line';
+import type { SyncLine } from './line';
 import { type Arrival, receive } from './receive';
 import { sendNext } from './send';
 
@@ -33,9 +33,9 @@ export class Sync {
   /** Raised to give up the present attempt, or the pause after a failed one. */
   private attempt = new AbortController();
 
-  private readonly line: Line;
+  private readonly line: SyncLine;
 
-  constructor(line: Line) {
+  constructor(line: SyncLine) {
     const api: Api = (call) =>
       line.api({ ...call, mark: line.books.state.getState().position.mark });
     this.line = { ...line, api };

@@ -1,4 +1,4 @@
-import type { Shelf } from '@jorakhata/domain/trade/mapping';
+import type { Placement } from '@jorakhata/domain/trade/mapping';
 import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
 import type { PartnerGoods } from '@jorakhata/domain/trade/recognition';
 import { act, type Action } from '../action';
@@ -11,7 +11,7 @@ export function saveMapping(
   khata: Khata,
   contactId: string,
   goods: PartnerItem,
-  shelf: Shelf,
+  shelf: Placement,
 ): Promise<void> {
   return act(khata, (action) => mapGoods(action, contactId, goods, shelf));
 }
@@ -20,7 +20,7 @@ export function mapGoods(
   action: Action,
   contactId: string,
   { itemKey, name, unit }: PartnerItem,
-  { productId, factor }: Shelf,
+  { productId, factor }: Placement,
 ): Promise<void> {
   const held = ownGoodsOf(action.state, contactId).mappings.get(itemKey);
   return action.save('mapping', {

@@ -1,6 +1,6 @@
 import { type Bill, billTotal } from '@jorakhata/domain/documents/bill';
 import { type BookDocument, isBill } from '@jorakhata/domain/documents/document';
-import { type CartLine, orderItemOf } from '@jorakhata/domain/trade/cart';
+import { type OrderCartLine, orderItemOf } from '@jorakhata/domain/trade/cart';
 import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
 import { recognise } from '@jorakhata/domain/trade/recognition';
 import type { Books } from '@/database/books';
@@ -15,7 +15,7 @@ const RECENT_ENTRIES = 60;
 
 interface Ordering {
   contactId: string;
-  lines: readonly CartLine[];
+  lines: readonly OrderCartLine[];
   note?: string;
   /** An open order of the user's, which this revises. */
   orderId?: string;

@@ -1,4 +1,4 @@
-import { OPEN_STATUSES, type Role, type Standing } from '@jorakhata/domain/trade/lifecycle';
+import { OPEN_STATUSES, type Role, type ProposalState } from '@jorakhata/domain/trade/lifecycle';
 import type { Proposal, ProposalEvent } from '@jorakhata/domain/trade/proposal';
 import { type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
 import { and, eq, getTableColumns, inArray, or, type SQL } from 'drizzle-orm';
@@ -85,7 +85,7 @@ export function newProposal(
 export async function saveProposal(
   writing: Writing,
   proposal: StoredProposal,
-  next: Partial<Standing> & { terms?: Terms },
+  next: Partial<ProposalState> & { terms?: Terms },
   happened: readonly NewEvent[],
 ): Promise<StoredProposal> {
   const { id, authorId, receiverId, history } = proposal;

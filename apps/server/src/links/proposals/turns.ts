@@ -1,5 +1,5 @@
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import { advance, type Move, type Standing } from '@jorakhata/domain/trade/lifecycle';
+import { advance, type Move, type ProposalState } from '@jorakhata/domain/trade/lifecycle';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../../database/database';
 import { type Given, prepared } from '../../database/prepared';
@@ -41,7 +41,7 @@ export function takeTurn(
   userId: string,
   move: Move,
   revision: number,
-): Standing | 'repeat' {
+): ProposalState | 'repeat' {
   const outcome = advance(proposal, roleIn(proposal, userId), move, revision);
   if (outcome === 'forbidden') throw new Refusal('forbidden', 'That is for the other side to do');
   if (outcome === 'stale') throw stale(proposal, userId);

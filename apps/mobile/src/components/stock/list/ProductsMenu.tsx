@@ -45,7 +45,7 @@ export function ProductsMenu({ hasProducts }: { hasProducts: boolean }): ReactNo
         },
         hasProducts && {
           icon: 'storefront-outline',
-          label: t('stock.menu.publish'),
+          label: t('trade.publish.title'),
           onPress: () => navigation.navigate('PublishCatalog'),
         },
       ]}

@@ -2,7 +2,7 @@ import { dayOf } from '@jorakhata/domain/calendar/day';
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import {
-  type Cart,
+  type OrderCart,
   cartLines,
   coverNeeds,
   quantitiesOf,
@@ -39,7 +39,7 @@ interface CatalogPageProps {
   name: string;
   catalog: Catalog;
   recent: readonly Bill[];
-  startingCart: Cart;
+  startingCart: OrderCart;
   /** From the Reorder list. It goes into the cart, which opens ready to send. */
   wanted?: readonly Wanted[];
   /** The open order that is being changed. */

@@ -1,6 +1,6 @@
 import { noteFormSchema } from '@jorakhata/domain/fields/typed';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
-import type { CartLine } from '@jorakhata/domain/trade/cart';
+import type { OrderCartLine } from '@jorakhata/domain/trade/cart';
 import type { Storefront } from '@jorakhata/domain/trade/storefront';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ import { PriceChange } from './PriceChange';
 
 interface OrderSheetProps extends Pick<CartControl, 'cart' | 'setNote'> {
   contactId: string;
-  lines: readonly CartLine[];
+  lines: readonly OrderCartLine[];
   storefront: Storefront;
   /** Notices of what was left out. */
   children: ReactNode;
