@@ -3,7 +3,7 @@ import { type BookDocument, isBill } from '@jorakhata/domain/documents/document'
 import { cartLines } from '@jorakhata/domain/trade/cart';
 import { listingsOf } from '@jorakhata/domain/trade/catalog';
 import { requestedTerms } from '@jorakhata/domain/trade/edits';
-import type { Placement } from '@jorakhata/domain/trade/mapping';
+import type { ShelfPlace } from '@jorakhata/domain/trade/mapping';
 import { termsTotal } from '@jorakhata/domain/trade/terms';
 import { acceptProposal, rejectProposal, rematch, requestChange } from '@/services/trade/answers';
 import { cachedCatalog, fetchCatalog } from '@/services/trade/catalogs';
@@ -63,7 +63,7 @@ function takeEdits(turn: Turn): Promise<void> {
   return takeRequestedEdits(turn.khata, proposal);
 }
 
-function anyShelf(turn: Turn): Placement {
+function anyShelf(turn: Turn): ShelfPlace {
   return { productId: anyIn(turn, turn.state.product).id, factor: turn.dice.int(1, 100) * 500 };
 }
 

@@ -6,7 +6,7 @@ import { lineTotal } from '../money/arithmetic';
 import { MAX_QUANTITY, ONE, type Quantity } from '../money/quantity';
 import type { CatalogListing } from './catalog';
 import { requestedTerms } from './edits';
-import type { Placement } from './mapping';
+import type { ShelfPlace } from './mapping';
 import type { Proposal } from './proposal';
 
 /** What a buyer has picked. It holds no price, so it can never show an old one. */
@@ -70,7 +70,7 @@ export function cartFrom(order: Proposal): OrderCart {
 }
 
 /** A line of the buyer's own purchase. Without a shelf, accepting it makes a new product. */
-export function orderItemOf(line: OrderCartLine, shelf: Placement | undefined): BillItem {
+export function orderItemOf(line: OrderCartLine, shelf: ShelfPlace | undefined): BillItem {
   const { name: itemName, unit, qty, unitPricePaisa, totalPaisa, itemKey } = line;
   return {
     name: itemName,
@@ -90,7 +90,7 @@ export function orderItemOf(line: OrderCartLine, shelf: Placement | undefined): 
  */
 export function coverNeeds(
   wanted: readonly Wanted[],
-  shelves: ReadonlyMap<string, Placement>,
+  shelves: ReadonlyMap<string, ShelfPlace>,
   wasBought: (itemKey: string) => boolean,
 ): { quantities: OrderCart['quantities']; missing: string[] } {
   const largestFirst = [...shelves].sort(([, a], [, b]) => b.factor - a.factor);

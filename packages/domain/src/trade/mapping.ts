@@ -15,7 +15,7 @@ export const mappingSchema = recordBase.extend({
 export type Mapping = z.infer<typeof mappingSchema>;
 
 /** Where a partner's goods go among one's own. */
-export type Placement = Pick<Mapping, 'productId' | 'factor'>;
+export type ShelfPlace = Pick<Mapping, 'productId' | 'factor'>;
 
 /** Each partner's mappings by their item. Two offline phones can each map one: the later stands. */
 export function mappingsByContact(mappings: Iterable<Mapping>): Map<string, Map<string, Mapping>> {

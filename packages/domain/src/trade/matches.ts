@@ -3,7 +3,7 @@ import { ONE } from '../money/quantity';
 import type { Product } from '../stock/product';
 import type { Match } from './answers';
 import { parseItemKey } from './item-key';
-import { type Mapping, mappingsByContact, type Placement } from './mapping';
+import { type Mapping, mappingsByContact, type ShelfPlace } from './mapping';
 import type { Proposal } from './proposal';
 import { type OwnGoods, recognise } from './recognition';
 import { isBillTerms, type TradeLine } from './terms';
@@ -39,7 +39,7 @@ export function matchesFor(
 function orderedShelf(
   { itemKey = '', factor = ONE }: TradeLine,
   own: OwnGoods,
-): Placement | undefined {
+): ShelfPlace | undefined {
   const { productId } = parseItemKey(itemKey);
   return own.products.has(productId) ? { productId, factor } : undefined;
 }

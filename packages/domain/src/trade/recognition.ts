@@ -8,7 +8,7 @@ import type { Product } from '../stock/product';
 import { isSoldLoose } from '../stock/units';
 import { matchKey } from '../text/search';
 import { parseItemKey } from './item-key';
-import type { Mapping, Placement } from './mapping';
+import type { Mapping, ShelfPlace } from './mapping';
 import type { TradeLine } from './terms';
 
 /** What a partner tells of one of their items, on a line or in a catalogue. */
@@ -29,7 +29,7 @@ const MOST_LOOKALIKES = 3;
  * The owner's product for a partner's goods: the one that either side has mapped them to, else the
  * only one with their barcode or name. Nothing is guessed where the units cannot be related.
  */
-export function recognise(goods: PartnerGoods, own: OwnGoods): Placement | undefined {
+export function recognise(goods: PartnerGoods, own: OwnGoods): ShelfPlace | undefined {
   const mapping = own.mappings.get(goods.itemKey ?? '');
   if (mapping) return { productId: mapping.productId, factor: mapping.factor };
 

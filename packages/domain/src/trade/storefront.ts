@@ -6,14 +6,14 @@ import type { Product } from '../stock/product';
 import { compareText } from '../text/order';
 import { matchKey, wordMatcher } from '../text/search';
 import { type CatalogItem, type CatalogListing, listingsOf } from './catalog';
-import type { Placement } from './mapping';
+import type { ShelfPlace } from './mapping';
 import { type OwnGoods, recognise } from './recognition';
 
 /** A supplier's catalogue, set beside the buyer's own goods and past orders. Maps are by item. */
 export interface Storefront {
   categories: Category[];
   listings: Map<string, CatalogListing>;
-  shelves: Map<string, Placement>;
+  shelves: Map<string, ShelfPlace>;
   lastPrices: Map<string, Paisa>;
   /** Items by words of their name or category, or by a whole barcode: the supplier's or the buyer's. */
   search: (query: string) => CatalogItem[];
@@ -26,7 +26,7 @@ export function storefrontOf(
   recent: readonly Bill[],
 ): Storefront {
   const listings = listingsOf(items);
-  const shelves = new Map<string, Placement>();
+  const shelves = new Map<string, ShelfPlace>();
   listings.forEach((listing, itemKey) => {
     const shelf = recognise(listing, own);
     if (shelf) shelves.set(itemKey, shelf);

@@ -1,4 +1,5 @@
 import type { Day } from '@jorakhata/domain/calendar/day';
+import { DAY_MS } from '@jorakhata/domain/calendar/durations';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { ONE, type Quantity } from '@jorakhata/domain/money/quantity';
 
@@ -15,7 +16,6 @@ export interface Worksheet {
   rows: Batches<Row>;
 }
 
-const DAY_MS = 86_400_000;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 
 export function amountCell(amountPaisa: Paisa | undefined): Cell {

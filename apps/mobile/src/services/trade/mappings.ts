@@ -1,4 +1,4 @@
-import type { Placement } from '@jorakhata/domain/trade/mapping';
+import type { ShelfPlace } from '@jorakhata/domain/trade/mapping';
 import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
 import type { PartnerGoods } from '@jorakhata/domain/trade/recognition';
 import { act, type Action } from '../action';
@@ -11,7 +11,7 @@ export function saveMapping(
   khata: Khata,
   contactId: string,
   goods: PartnerItem,
-  shelf: Placement,
+  shelf: ShelfPlace,
 ): Promise<void> {
   return act(khata, (action) => mapGoods(action, contactId, goods, shelf));
 }
@@ -20,7 +20,7 @@ export function mapGoods(
   action: Action,
   contactId: string,
   { itemKey, name, unit }: PartnerItem,
-  { productId, factor }: Placement,
+  { productId, factor }: ShelfPlace,
 ): Promise<void> {
   const held = ownGoodsOf(action.state, contactId).mappings.get(itemKey);
   return action.save('mapping', {

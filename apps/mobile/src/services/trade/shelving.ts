@@ -2,7 +2,7 @@ import { isBill } from '@jorakhata/domain/documents/document';
 import { scale } from '@jorakhata/domain/money/arithmetic';
 import type { Match } from '@jorakhata/domain/trade/answers';
 import { parseItemKey } from '@jorakhata/domain/trade/item-key';
-import type { Placement } from '@jorakhata/domain/trade/mapping';
+import type { ShelfPlace } from '@jorakhata/domain/trade/mapping';
 import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
 import type { PartnerGoods } from '@jorakhata/domain/trade/recognition';
 import { isAsMade } from '@jorakhata/domain/trade/shelving';
@@ -51,7 +51,7 @@ async function mapEveryUnit(
   action: Action,
   contactId: string,
   { line, madeId }: { line: TradeLine; madeId: string },
-  shelf: Placement,
+  shelf: ShelfPlace,
 ): Promise<void> {
   const units = new Map<string | undefined, PartnerGoods>();
   for (const open of await action.draft.getMany('document', [...pendingIds(action.state)])) {

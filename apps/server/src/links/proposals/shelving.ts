@@ -2,7 +2,7 @@ import type { Bill, BillItem } from '@jorakhata/domain/documents/bill';
 import { ONE } from '@jorakhata/domain/money/quantity';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { parseItemKey } from '@jorakhata/domain/trade/item-key';
-import type { Mapping, Placement } from '@jorakhata/domain/trade/mapping';
+import type { Mapping, ShelfPlace } from '@jorakhata/domain/trade/mapping';
 import { recognise } from '@jorakhata/domain/trade/recognition';
 import { productFromLine } from '@jorakhata/domain/trade/shelving';
 import type { BillTerms, TradeLine } from '@jorakhata/domain/trade/terms';
@@ -41,7 +41,7 @@ export async function shelve(
   const learned = new Map<string, Mapping>();
   const made = new Map<string, Product>();
 
-  const newShelf = (line: TradeLine, partnerItem: string): Placement => {
+  const newShelf = (line: TradeLine, partnerItem: string): ShelfPlace => {
     const theirId = parseItemKey(partnerItem).productId;
     const product = made.get(theirId) ?? productFromLine(line, writing.newId(), writing.now);
     made.set(theirId, product);

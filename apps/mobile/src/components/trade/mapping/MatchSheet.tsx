@@ -1,6 +1,6 @@
 import type { Product } from '@jorakhata/domain/stock/product';
 import { factorFormSchema } from '@jorakhata/domain/trade/forms';
-import type { Placement } from '@jorakhata/domain/trade/mapping';
+import type { ShelfPlace } from '@jorakhata/domain/trade/mapping';
 import { factorFor, lookalikes, type PartnerGoods } from '@jorakhata/domain/trade/recognition';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,8 +21,8 @@ import { unitText } from '../wording';
 
 interface MatchSheetProps {
   goods: PartnerGoods;
-  current: Placement | undefined;
-  onMatch: (shelf: Placement) => unknown;
+  current: ShelfPlace | undefined;
+  onMatch: (shelf: ShelfPlace) => unknown;
   onClose: () => void;
 }
 

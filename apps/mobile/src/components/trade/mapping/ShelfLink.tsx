@@ -1,6 +1,6 @@
 import { baseQtyOf } from '@jorakhata/domain/documents/bill';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
-import type { Placement } from '@jorakhata/domain/trade/mapping';
+import type { ShelfPlace } from '@jorakhata/domain/trade/mapping';
 import type { PartnerGoods } from '@jorakhata/domain/trade/recognition';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,10 +13,10 @@ import { MatchSheet } from './MatchSheet';
 
 interface ShelfLinkProps {
   goods: PartnerGoods & { qty: Quantity; freeQty?: Quantity };
-  shelf: Placement | undefined;
+  shelf: ShelfPlace | undefined;
   /** Whether the goods become a new product if they stay unmatched. */
   makesProduct: boolean;
-  onMatch: (shelf: Placement) => unknown;
+  onMatch: (shelf: ShelfPlace) => unknown;
 }
 
 /** Under a partner's line: what it is in the user's own stock and units. A tap changes that. */

@@ -1,5 +1,5 @@
 import type { LineCheck } from '@jorakhata/domain/trade/inspection';
-import type { Placement } from '@jorakhata/domain/trade/mapping';
+import type { ShelfPlace } from '@jorakhata/domain/trade/mapping';
 import type { Terms, TradeLine } from '@jorakhata/domain/trade/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ interface TradeLineRowProps {
   line: TradeLine;
   /** Given while the user is deciding whether to accept. */
   check?: LineCheck;
-  onMatch: (shelf: Placement) => void;
+  onMatch: (shelf: ShelfPlace) => void;
 }
 
 export function TradeLineRow({ kind, line, check, onMatch }: TradeLineRowProps): ReactNode {
