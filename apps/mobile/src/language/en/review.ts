@@ -11,7 +11,7 @@ export const review = {
   overReturned:
     'Another phone returned these goods first, so this return is not counted. Open the bill to see what is left.',
   inBooks: 'In your books',
-  keptAside: 'Not in your books',
+  keptAside: 'Left out',
   deleted: 'Deleted',
   request: 'Something that you sent',
   profile: 'Your name',
