@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { amountAsTyped } from '../money/amount';
 import { name, note, positivePaisa, positiveQuantity } from './stored';
 import { orBlank, typedAmount, typedPhone, typedQuantity, typedText } from './typed';
 
@@ -41,6 +42,10 @@ describe('a typed amount', () => {
     ['9'.repeat(60), 'amountTooLarge'],
     ['9'.repeat(100_000), 'tooLong'],
   ])('refusal %# names its cause', (text, cause) => expect(read(amount, text)).toBe(cause));
+
+  test.each(['en', 'bn'])('what the app fills in is never taken for a barcode (%s)', (language) =>
+    expect(read(amount, amountAsTyped(1_700_000_000, language))).toBe(1_700_000_000),
+  );
 });
 
 test('a quantity takes three decimals, and a barcode is not one', () => {

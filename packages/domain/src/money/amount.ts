@@ -8,6 +8,7 @@ export type Paisa = number;
 /** ৳99,999,999. It binds each amount, line and total, and not balances. */
 export const MAX_PAISA: Paisa = 9_999_999_900;
 
+const CRORE: Paisa = 1_000_000_000;
 const CURRENCY = /৳|টাকা|taka|tk\.?|bdt|\/[-=]/giu;
 
 export function parseAmount(text: string): Paisa | DecimalProblem {
@@ -19,8 +20,8 @@ export function formatAmount(amountPaisa: Paisa, language: Language): string {
   return `${sign}৳${toDigitsOf(language, formatMagnitude(amountPaisa, 2))}`;
 }
 
-/** An amount as a person would type it into a field: 125 or 125.50. */
+/** As a person would type it: 125 or 125.50. Crores keep their .00, or could pass for a barcode. */
 export function amountAsTyped(amountPaisa: Paisa, language: Language): string {
-  const size = formatMagnitude(amountPaisa, 2).replace(/,|\.00$/g, '');
+  const size = formatMagnitude(amountPaisa, 2).replace(amountPaisa < CRORE ? /,|\.00$/g : /,/g, '');
   return toDigitsOf(language, amountPaisa < 0 ? `-${size}` : size);
 }

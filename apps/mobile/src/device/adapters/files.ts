@@ -21,7 +21,13 @@ export const sharer: Sharer = {
     const file = new File(folder, name);
     file.create();
     const handle = file.open();
-    await write((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+    try {
+      await write((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+    } catch (error) {
+      // It may have filled the phone, and then no sale could be saved.
+      file.delete();
+      throw error;
+    }
     await shareAsync(file.uri, { mimeType });
   },
 
