@@ -23,7 +23,8 @@ export class Draft {
     table: Table,
     key: string,
   ): Promise<Tables[Table] | undefined> {
-    return (await this.getMany(table, [key]))[0];
+    const written = this.changes(table);
+    return (written.has(key) ? written : await this.before(table, [key])).get(key);
   }
 
   async getMany<Table extends TableName>(

@@ -1,6 +1,6 @@
 import { MARK_HEADER } from '@jorakhata/domain/sync/mark';
 import { Refusal, refusalSchema } from '@jorakhata/domain/sync/refusal';
-import axios, { isAxiosError } from 'axios';
+import { type AxiosInstance, create, isAxiosError } from 'axios';
 
 export interface Call {
   method: 'GET' | 'POST';
@@ -21,12 +21,15 @@ const TIMEOUT_MS = 45_000;
 
 export function connect(baseURL: string, token?: string): Api {
   const authorization = token ? `Bearer ${token}` : undefined;
+  // Made at the first call, so that the library does not load before the first screen.
+  let http: AxiosInstance | undefined;
+
   return async ({ method, path, body, signal, mark }) => {
+    http ??= create({ baseURL, timeout: TIMEOUT_MS });
     try {
       const data = method === 'POST' ? (body ?? {}) : undefined;
       const headers = { authorization, [MARK_HEADER]: mark };
-      const request = { baseURL, method, url: path, data, signal, headers, timeout: TIMEOUT_MS };
-      return (await axios<unknown>(request)).data;
+      return (await http.request<unknown>({ method, url: path, data, signal, headers })).data;
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       const { data: refusal } = refusalSchema.safeParse(error.response?.data);

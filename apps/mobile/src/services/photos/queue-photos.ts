@@ -15,6 +15,7 @@ function photoOf(record: { id: string; photoId?: string } | undefined): string |
 export async function queuePhotos(action: Action): Promise<void> {
   for (const table of ['product', 'document'] as const) {
     const saved = action.draft.changes(table);
+    if (saved.size === 0) continue;
     const before = await action.draft.before(table, [...saved.keys()]);
     for (const [id, record] of saved) {
       const [lost, gained] = [photoOf(before.get(id)), photoOf(record)];
