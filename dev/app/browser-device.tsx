@@ -59,6 +59,7 @@ export const browserDevice: Device = {
   sharer: {
     shareText: (text) => handOver({ via: 'share', text }),
     print: (html) => handOver({ via: 'print', text: html }),
+    forgetFile: () => undefined,
     async shareFile({ name, mimeType, write }) {
       const parts: BlobPart[] = [];
       await write((bytes) => parts.push(bytes));

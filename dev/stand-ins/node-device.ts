@@ -23,6 +23,7 @@ export function nodeDevice(apiUrl: string): NodeDevice {
     connectivity: { onChange: () => () => undefined },
     notifier: new RecordingNotifier(),
     photos: memoryPhotos(),
+    sharer: { forgetFile: () => undefined },
     crashes: { report: (error) => void reported.push(error) },
     reported,
   };

@@ -1,5 +1,5 @@
 import { shiftDay } from '@jorakhata/domain/calendar/day';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { onlyOnPhoneCount, signOut, signOutOthers } from '@/services/account/sign-out';
 import { Unreachable } from '@/services/api';
 import { changeContact } from '@/services/ledger/contacts';
@@ -9,7 +9,7 @@ import { launch } from './signed-in';
 
 const market = openMarket();
 
-test('signing out ends the session, and takes the books and reminders off the phone', async () => {
+test('signing out ends the session, and takes the books, export and reminders off the phone', async () => {
   const shop = await market.shop();
   const id = await addCustomer(shop, 'Karim', 1);
   await changeContact(shop, id, { collectionDate: shiftDay(shop.clock.today(), 1) });
@@ -17,7 +17,9 @@ test('signing out ends the session, and takes the books and reminders off the ph
   const { account } = await launch(shop);
   await expect.poll(() => shop.device.notifier.scheduled).toHaveLength(1);
 
+  const forgetFile = vi.spyOn(shop.device.sharer, 'forgetFile');
   await signOut(account, 'erase');
+  expect(forgetFile).toHaveBeenCalledOnce();
   expect(await shop.device.storage.keys()).toEqual(['preferences/1']);
   expect(await shop.device.tokens.read()).toBeUndefined();
   expect(shop.device.notifier.scheduled).toEqual([]);

@@ -101,6 +101,8 @@ export interface FileToWrite {
 export interface Sharer {
   shareText(text: string): Promise<void>;
   shareFile(file: FileToWrite): Promise<void>;
+  /** Deletes the last shared file, which is kept for the other app to read. */
+  forgetFile(): void;
   print(html: string): Promise<void>;
 }
 
@@ -135,6 +137,7 @@ export interface CoreDevice {
   connectivity: Connectivity;
   notifier: Notifier;
   photos: PhotoStore;
+  sharer: Pick<Sharer, 'forgetFile'>;
   crashes: CrashReporter;
 }
 

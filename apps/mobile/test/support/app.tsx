@@ -41,7 +41,7 @@ export function launch(core: NodeDevice, path = '') {
     biometrics: { support: async () => 'fingerprint', unlock: async () => 'failed' },
     messenger: { hasWhatsApp: async () => true, async composeSms() {}, async composeWhatsApp() {} },
     addressBook: { pick: async () => undefined },
-    sharer: { async shareText() {}, async shareFile() {}, async print() {} },
+    sharer: { async shareText() {}, async shareFile() {}, forgetFile() {}, async print() {} },
     pickFile: async () => undefined,
     DayPicker: () => null,
     SwitcherGuard,

@@ -7,6 +7,8 @@ import type { PickedFile, Sharer } from '../device';
 
 const A4_POINTS = { width: 595, height: 842 };
 
+const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
+
 export const sharer: Sharer = {
   // expo-sharing takes only files on Android.
   async shareText(message) {
@@ -15,8 +17,8 @@ export const sharer: Sharer = {
 
   async shareFile({ name, mimeType, write }) {
     // An export can be large, so only the latest is kept.
-    const folder = new Directory(Paths.cache, 'shared');
-    if (folder.exists) folder.delete();
+    sharer.forgetFile();
+    const folder = sharedFolder();
     folder.create();
     const file = new File(folder, name);
     file.create();
@@ -29,6 +31,11 @@ export const sharer: Sharer = {
       throw error;
     }
     await shareAsync(file.uri, { mimeType });
+  },
+
+  forgetFile() {
+    const folder = sharedFolder();
+    if (folder.exists) folder.delete();
   },
 
   async print(html) {

@@ -123,6 +123,7 @@ export class Account {
   private async erase(userId: string): Promise<void> {
     await Books.erase(this.device.storage, userId);
     await erasePhotos(this.device.photos, userId);
+    this.device.sharer.forgetFile();
     await this.noteKept(userId, false);
     this.state.setState({ expiredPhone: undefined });
   }
