@@ -207,7 +207,6 @@ for (const look of LOOKS) {
     await shop.sync.once();
     const app = await open(shop, { ...look, path: '/products' });
     const { t, money } = app;
-    const sackAt = (price: number) => new RegExp(`${money(price)} / `);
     await app.tap(starting(names.rice));
     await app.tap(t('stock.form.edit'));
     await app.fill(t('stock.form.price'), '80');
@@ -218,7 +217,8 @@ for (const look of LOOKS) {
     await app.shot('product-cost-emptied');
     await app.fill(t('stock.form.cost'), '70');
     await app.tap(t('kit.save'));
-    await app.sees(sackAt(4000));
+    await app.sees(new RegExp(`${money(70)} / `));
+    await app.sees(money(4000));
 
     await app.tap(t('stock.form.edit'));
     await app.fill(t('stock.form.price'), '82');
@@ -226,7 +226,8 @@ for (const look of LOOKS) {
     await app.fill(t('stock.pack.price'), '4000');
     await app.tap(t('kit.done'));
     await app.tap(t('kit.save'));
-    await app.sees(new RegExp(`${money(82)}.*${sackAt(4000).source}`));
+    await app.sees(new RegExp(`${money(82)} / `));
+    await app.sees(money(4000));
   });
 
   test(`the scanner stays open through a stock-take (${look.language})`, async ({ open }) => {

@@ -116,7 +116,7 @@ test('a reminder goes by SMS while offline, and never to someone the user owes',
   await app.misses('Offline — will sync');
   await app.tap('Remind (SMS/WhatsApp)');
   await app.tap('Send by WhatsApp');
-  const [sms, whatsApp] = await app.handovers();
+  const [sms, whatsApp] = await app.handovers(2);
   expect(sms).toEqual({
     via: 'sms',
     to: KARIM.phone,

@@ -60,15 +60,22 @@ export class Handset {
 
   setSwitches = (change: Partial<Switches>) =>
     this.page.evaluate((set) => window.standIns.switches.setState(set), change);
-  handovers = (): Promise<Handover[]> =>
-    this.page.evaluate(() => window.standIns.activity.getState().handovers);
   notifications = () => this.page.evaluate(() => window.standIns.notifier.shown);
   scheduled = () => this.page.evaluate(() => window.standIns.notifier.scheduled);
   tapNotification = () =>
     this.page.evaluate(() => window.standIns.notifier.tap(window.standIns.notifier.shown.at(-1)));
 
+  /** What the app has handed to other apps, once there are so many. */
+  async handovers(least = 1): Promise<Handover[]> {
+    const read = () => this.page.evaluate(() => window.standIns.activity.getState().handovers);
+    await expect.poll(async () => (await read()).length).toBeGreaterThanOrEqual(least);
+    return read();
+  }
+
   /** Has axe check the screen, and saves a picture into the folder named by `SHOTS`, if that is set. */
   async shot(name: string) {
+    // A screen or a sheet is an empty frame for a moment.
+    await expect(this.page.locator('div[aria-busy=true]')).toHaveCount(0);
     await expectAccessible(this.page, name, '#root');
     if (!process.env.SHOTS) return;
     const clip = await this.page.locator('#root').boundingBox();
