@@ -215,7 +215,9 @@ test('a linked supplier adds and invites one more shop from the inbox', async ({
   await seller.tap('Link another shop');
   await seller.tap('A new customer');
   await seller.fill('Name', 'New Bazar');
-  await seller.fill('Phone (optional)', newcomer.phone);
+  await seller.tap('Save');
+  await seller.sees('Fill this in.');
+  await seller.fill('Mobile number', newcomer.phone);
   await seller.tap('Save');
   await seller.tap('Send invitation');
   await seller.sees('Waiting for New Bazar');

@@ -1,6 +1,6 @@
 import { dateOf, type Day, dayOf, type Instant, shiftDay } from '@jorakhata/domain/calendar/day';
 import { amountAsTyped, formatAmount, type Paisa } from '@jorakhata/domain/money/amount';
-import { formatQuantity, ONE, type Quantity } from '@jorakhata/domain/money/quantity';
+import { formatCount, formatQuantity, ONE, type Quantity } from '@jorakhata/domain/money/quantity';
 import { unitName } from '@jorakhata/domain/stock/unit-names';
 import { toDigitsOf } from '@jorakhata/domain/text/digits';
 import type { Language } from '@jorakhata/domain/text/language';
@@ -14,6 +14,8 @@ import { translatorFor } from './i18n';
 export interface Format {
   language: Language;
   digits: (value: number | string) => string;
+  /** With commas, which `digits` leaves out: "20,000". */
+  count: (count: number) => string;
   money: (amountPaisa: Paisa) => string;
   /** "+৳75.00" or "−৳75.00". */
   signedMoney: (amountPaisa: Paisa) => string;
@@ -61,6 +63,7 @@ function create(language: Language): Format {
     date,
     time,
     money,
+    count: (count) => formatCount(count, language),
     signedMoney: (amountPaisa) => (amountPaisa > 0 ? '+' : '') + money(amountPaisa),
     rate: (pricePaisa, name) => `${money(pricePaisa)}\u00a0/\u00a0${unit(name)}`,
     moneyAsTyped: (amountPaisa) =>

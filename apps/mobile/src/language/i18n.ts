@@ -1,3 +1,4 @@
+import { formatCount } from '@jorakhata/domain/money/quantity';
 import { toDigitsOf } from '@jorakhata/domain/text/digits';
 import type { Language } from '@jorakhata/domain/text/language';
 import { createInstance, type TFunction } from 'i18next';
@@ -21,9 +22,14 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** `{{count, digits}}` writes a number in the language's own digits. */
+/** `{{row, digits}}` writes a number in the language's own digits. */
 i18n.services.formatter?.add('digits', (value, language) =>
   toDigitsOf(language === 'bn' ? 'bn' : 'en', String(value)),
+);
+
+/** `{{count, grouped}}` adds the commas too. */
+i18n.services.formatter?.add('grouped', (value, language) =>
+  formatCount(Number(value), language === 'bn' ? 'bn' : 'en'),
 );
 
 /** For text that is made outside a screen, such as a notification. */

@@ -13,6 +13,11 @@ export const contactFormSchema = z.object({
   openingDirection: z.enum(DIRECTIONS),
 });
 
+export const partyFormSchema = contactFormSchema.pick({ name: true, phone: true });
+
+/** An invitation to link goes to a number. */
+export const inviteeFormSchema = partyFormSchema.extend({ phone: typedPhone });
+
 export const entryFormSchema = z.object({
   amountPaisa: typedAmount(positivePaisa),
   direction: z.enum(DIRECTIONS),

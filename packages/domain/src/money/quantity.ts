@@ -18,3 +18,8 @@ export function formatQuantity(qty: Quantity, language: Language): string {
   const size = formatMagnitude(qty, 3).replace(/\.?0{1,3}$/, '');
   return toDigitsOf(language, qty < 0 ? `−${size}` : size);
 }
+
+/** How many things there are, grouped as amounts are: 1,20,000. */
+export function formatCount(count: number, language: Language): string {
+  return formatQuantity(count * ONE, language);
+}

@@ -63,7 +63,7 @@ export function ImportPreview({
       <FilterChips
         options={lists.map(({ name, items }) => ({
           value: name,
-          label: `${t(`importing.show.${name}`)} ${format.digits(items.length)}`,
+          label: `${t(`importing.show.${name}`)} ${format.count(items.length)}`,
         }))}
         value={shown?.name}
         onChange={setChosen}

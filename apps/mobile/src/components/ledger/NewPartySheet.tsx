@@ -1,5 +1,5 @@
 import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
-import { contactFormSchema, nameOrPhone } from '@jorakhata/domain/ledger/forms';
+import { inviteeFormSchema, nameOrPhone, partyFormSchema } from '@jorakhata/domain/ledger/forms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
@@ -10,21 +10,27 @@ import { Button } from '../ui/Button';
 import { FormField } from '../ui/FormField';
 import { Sheet } from '../ui/Sheet';
 
-const partyFormSchema = contactFormSchema.pick({ name: true, phone: true });
-
 interface NewPartySheetProps {
   type: ContactType;
   /** What was searched for: a name or a phone number. */
-  typed: string;
+  typed?: string;
+  needsPhone?: boolean;
   onSaved: (contact: Contact) => void;
   onClose: () => void;
 }
 
-export function NewPartySheet({ type, typed, onSaved, onClose }: NewPartySheetProps): ReactNode {
+export function NewPartySheet({
+  type,
+  typed = '',
+  needsPhone,
+  onSaved,
+  onClose,
+}: NewPartySheetProps): ReactNode {
   const { t } = useTranslation();
   const khata = useKhata();
   const start = nameOrPhone(typed);
-  const { control, handleSubmit, formState } = useSchemaForm(partyFormSchema, start);
+  const schema = needsPhone ? inviteeFormSchema : partyFormSchema;
+  const { control, handleSubmit, formState } = useSchemaForm(schema, start);
   const close = useCloseGuard(formState.isDirty, onClose);
 
   const save = handleSubmit(async (details) => {
@@ -46,7 +52,12 @@ export function NewPartySheet({ type, typed, onSaved, onClose }: NewPartySheetPr
         autoCapitalize="words"
         label={t('ledger.contact.name')}
       />
-      <FormField control={control} name="phone" kind="phone" label={t('ledger.contact.phone')} />
+      <FormField
+        control={control}
+        name="phone"
+        kind="phone"
+        label={t(needsPhone ? 'welcome.phone' : 'ledger.contact.phone')}
+      />
     </Sheet>
   );
 }

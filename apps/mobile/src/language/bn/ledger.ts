@@ -14,8 +14,8 @@ export const ledger: typeof english = {
   opening: 'আগের বাকি',
   startAgreed: 'শুরুর হিসাব মেলানো হলো',
   correction: 'সংশোধন',
-  items_one: '{{count, digits}}টি পণ্য',
-  items_other: '{{count, digits}}টি পণ্য',
+  items_one: '{{count, grouped}}টি পণ্য',
+  items_other: '{{count, grouped}}টি পণ্য',
   kind: {
     entry: 'লেনদেন',
     sale: 'বিক্রি',
@@ -64,8 +64,8 @@ export const ledger: typeof english = {
   byVoice: 'মুখে বলে লিখুন',
   todaysProfit: 'আজকের লাভ',
   saleCount_zero: 'এখনও বিক্রি হয়নি',
-  saleCount_one: '{{count, digits}}টি বিক্রি',
-  saleCount_other: '{{count, digits}}টি বিক্রি',
+  saleCount_one: '{{count, grouped}}টি বিক্রি',
+  saleCount_other: '{{count, grouped}}টি বিক্রি',
   soldWithoutCost: 'কেনা দাম ছাড়া {{amount}} বিক্রি',
   noMatch: 'কাউকে পাওয়া যায়নি',
   empty: {

@@ -4,8 +4,8 @@ export const problems: typeof english = {
   unreachable: 'এর জন্য ইন্টারনেট লাগবে। সংযোগ দেখে আবার চেষ্টা করুন।',
   storage: 'সেভ হয়নি: ফোনের মেমোরি ভরে গেছে বা কাজ করছে না। জায়গা খালি করে আবার চেষ্টা করুন।',
   unknown: 'কাজটি হয়নি। আবার চেষ্টা করুন।',
-  retryIn_one: '{{count, digits}} মিনিট পরে আবার চেষ্টা করুন।',
-  retryIn_other: '{{count, digits}} মিনিট পরে আবার চেষ্টা করুন।',
+  retryIn_one: '{{count, grouped}} মিনিট পরে আবার চেষ্টা করুন।',
+  retryIn_other: '{{count, grouped}} মিনিট পরে আবার চেষ্টা করুন।',
   field: {
     required: 'এই ঘরটি পূরণ করুন।',
     tooLong: 'অনেক লম্বা। ছোট করে লিখুন।',

@@ -1,8 +1,8 @@
 import type { review as english } from '../en/review';
 
 export const review: typeof english = {
-  notice_one: '{{count, digits}}টি বদল খাতায় ওঠেনি',
-  notice_other: '{{count, digits}}টি বদল খাতায় ওঠেনি',
+  notice_one: '{{count, grouped}}টি বদল খাতায় ওঠেনি',
+  notice_other: '{{count, grouped}}টি বদল খাতায় ওঠেনি',
   open: 'দেখুন',
   title: 'যা খাতায় ওঠেনি',
   emptyTitle: 'দেখার মতো কিছু নেই',

@@ -28,8 +28,8 @@ export const settings: typeof english = {
   signOut: 'সাইন আউট',
   signOutTitle: 'সাইন আউট করবেন?',
   signOutBody: 'খাতা এই ফোন থেকে সরে যাবে। আবার সাইন ইন করলেই ফিরে পাবেন।',
-  unsent_one: '{{count, digits}}টি বদল শুধু এই ফোনেই আছে।',
-  unsent_other: '{{count, digits}}টি বদল শুধু এই ফোনেই আছে।',
+  unsent_one: '{{count, grouped}}টি বদল শুধু এই ফোনেই আছে।',
+  unsent_other: '{{count, grouped}}টি বদল শুধু এই ফোনেই আছে।',
   unsentBody:
     'রেখে দিলে, এই নম্বরে এখানে আবার সাইন ইন করার পর সিঙ্ক হবে। অন্য কোনো অ্যাকাউন্ট তা দেখবে না।',
   keepAndSignOut: 'রেখে দিয়ে সাইন আউট',

@@ -4,7 +4,7 @@ export const shop: typeof english = {
   cashInHand: 'হাতে নগদ',
   expenses: 'খরচ',
   cashbox: 'ক্যাশবাক্স',
-  countToday: 'আজ {{count, digits}}টি',
+  countToday: 'আজ {{count, grouped}}টি',
   noneToday: 'আজ হয়নি',
   scanSale: 'স্ক্যান করে বিক্রি',
   uncosted: '{{amount}} বিক্রির কেনা দাম নেই, লাভ ধরা হয়নি',

@@ -1,19 +1,19 @@
 import type { stock as english } from '../en/stock';
 
 export const stock: typeof english = {
-  summary_one: '{{count, digits}}টি পণ্য · স্টকের দাম {{value}}',
-  summary_other: '{{count, digits}}টি পণ্য · স্টকের দাম {{value}}',
+  summary_one: '{{count, grouped}}টি পণ্য · স্টকের দাম {{value}}',
+  summary_other: '{{count, grouped}}টি পণ্য · স্টকের দাম {{value}}',
   search: 'খুঁজুন বা স্ক্যান করুন',
   searchProducts: 'পণ্য খুঁজুন',
   add: 'পণ্য',
   noMatch: 'কোনো পণ্য মেলেনি',
-  moreFound_one: 'আরও {{count, digits}}টি আছে। নাম লিখে খুঁজুন।',
-  moreFound_other: 'আরও {{count, digits}}টি আছে। নাম লিখে খুঁজুন।',
-  needRestocking_one: '{{count, digits}}টি পণ্য আনতে হবে',
-  needRestocking_other: '{{count, digits}}টি পণ্য আনতে হবে',
+  moreFound_one: 'আরও {{count, grouped}}টি আছে। নাম লিখে খুঁজুন।',
+  moreFound_other: 'আরও {{count, grouped}}টি আছে। নাম লিখে খুঁজুন।',
+  needRestocking_one: '{{count, grouped}}টি পণ্য আনতে হবে',
+  needRestocking_other: '{{count, grouped}}টি পণ্য আনতে হবে',
   noCostHint: 'কেনা দাম না থাকলে এগুলোর লাভ হিসাবে আসে না। চাপ দিয়ে কেনা দাম লিখুন।',
-  daysLeft_one: 'প্রায় {{count, digits}} দিন চলবে',
-  daysLeft_other: 'প্রায় {{count, digits}} দিন চলবে',
+  daysLeft_one: 'প্রায় {{count, grouped}} দিন চলবে',
+  daysLeft_other: 'প্রায় {{count, grouped}} দিন চলবে',
   overAYearLeft: 'এক বছরের বেশি চলবে',
   empty: {
     title: 'প্রথম পণ্যটি যোগ করুন',
@@ -155,7 +155,7 @@ export const stock: typeof english = {
   take: {
     title: 'স্টক গণনা',
     hint: 'অনেক পণ্য গুনে গরমিল দেখে নিন',
-    progress: '{{total, digits}}টির মধ্যে {{count, digits}}টি গোনা হয়েছে',
+    progress: '{{total, grouped}}টির মধ্যে {{count, grouped}}টি গোনা হয়েছে',
     intro: 'গুনতে পণ্যে চাপ দিন। এর মধ্যে বিক্রি চলতে পারে, পরে এসেও শেষ করতে পারবেন।',
     left: 'গোনা বাকি',
     counted: 'গোনা হয়েছে',
@@ -169,8 +169,8 @@ export const stock: typeof english = {
     first: 'প্রথমবার গোনা',
     short: 'ঘাটতি',
     over: 'বাড়তি',
-    uncosted_one: '{{count, digits}}টি পণ্যের কেনা দাম নেই, তাই মোট টাকায় ধরা হয়নি।',
-    uncosted_other: '{{count, digits}}টি পণ্যের কেনা দাম নেই, তাই মোট টাকায় ধরা হয়নি।',
+    uncosted_one: '{{count, grouped}}টি পণ্যের কেনা দাম নেই, তাই মোট টাকায় ধরা হয়নি।',
+    uncosted_other: '{{count, grouped}}টি পণ্যের কেনা দাম নেই, তাই মোট টাকায় ধরা হয়নি।',
     save: 'গণনা সেভ করুন',
     saved: 'গণনা সেভ হয়েছে',
     none: 'এখনও কিছু গোনা হয়নি',
@@ -183,8 +183,8 @@ export const stock: typeof english = {
   record: {
     delete: 'এই হিসাব মুছুন',
     deleteAsk: 'এই হিসাব মুছে ফেলবেন?',
-    deleteBody_one: 'এটি বাদ দিয়ে {{count, digits}}টি পণ্যের স্টক আর কেনা দাম আবার হিসাব হবে।',
-    deleteBody_other: 'এটি বাদ দিয়ে {{count, digits}}টি পণ্যের স্টক আর কেনা দাম আবার হিসাব হবে।',
+    deleteBody_one: 'এটি বাদ দিয়ে {{count, grouped}}টি পণ্যের স্টক আর কেনা দাম আবার হিসাব হবে।',
+    deleteBody_other: 'এটি বাদ দিয়ে {{count, grouped}}টি পণ্যের স্টক আর কেনা দাম আবার হিসাব হবে।',
   },
   reorder: {
     title: 'মাল আনুন',
@@ -205,6 +205,6 @@ export const stock: typeof english = {
     one: 'স্টক কম: {{name}}',
     left: 'আর মাত্র {{qty}} আছে।',
     none: 'আর একটুও নেই।',
-    many: 'স্টক কম: {{count, digits}}টি পণ্য',
+    many: 'স্টক কম: {{count, grouped}}টি পণ্য',
   },
 };

@@ -12,8 +12,8 @@ export const ledger = {
   opening: 'Opening balance',
   startAgreed: 'Starting balance agreed',
   correction: 'Correction',
-  items_one: '{{count, digits}} product',
-  items_other: '{{count, digits}} products',
+  items_one: '{{count, grouped}} product',
+  items_other: '{{count, grouped}} products',
   kind: {
     entry: 'Entry',
     sale: 'Sale',
@@ -62,8 +62,8 @@ export const ledger = {
   byVoice: 'Entry by voice',
   todaysProfit: 'Today’s profit',
   saleCount_zero: 'No sales yet',
-  saleCount_one: '{{count, digits}} sale',
-  saleCount_other: '{{count, digits}} sales',
+  saleCount_one: '{{count, grouped}} sale',
+  saleCount_other: '{{count, grouped}} sales',
   soldWithoutCost: '{{amount}} sold without a cost',
   noMatch: 'Nobody found',
   empty: {

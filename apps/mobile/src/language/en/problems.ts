@@ -2,8 +2,8 @@ export const problems = {
   unreachable: 'This needs internet. Check your connection and try again.',
   storage: 'Not saved: the phone’s storage is full or not working. Free some space and try again.',
   unknown: 'That did not work. Try again.',
-  retryIn_one: 'Try again in {{count, digits}} minute.',
-  retryIn_other: 'Try again in {{count, digits}} minutes.',
+  retryIn_one: 'Try again in {{count, grouped}} minute.',
+  retryIn_other: 'Try again in {{count, grouped}} minutes.',
   field: {
     required: 'Fill this in.',
     tooLong: 'Too long. Shorten it.',

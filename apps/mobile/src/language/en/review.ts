@@ -1,6 +1,6 @@
 export const review = {
-  notice_one: '{{count, digits}} change is not in your books',
-  notice_other: '{{count, digits}} changes are not in your books',
+  notice_one: '{{count, grouped}} change is not in your books',
+  notice_other: '{{count, grouped}} changes are not in your books',
   open: 'Review',
   title: 'Changes to review',
   emptyTitle: 'Nothing to review',

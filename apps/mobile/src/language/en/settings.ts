@@ -27,8 +27,8 @@ export const settings = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out of this phone?',
   signOutBody: 'Your books leave this phone, and come back when you sign in again.',
-  unsent_one: '{{count, digits}} change is only on this phone.',
-  unsent_other: '{{count, digits}} changes are only on this phone.',
+  unsent_one: '{{count, grouped}} change is only on this phone.',
+  unsent_other: '{{count, grouped}} changes are only on this phone.',
   unsentBody:
     'What you keep is sent when you next sign in here with this number. No other account can see it.',
   keepAndSignOut: 'Keep changes and sign out',

@@ -2,7 +2,7 @@ export const shop = {
   cashInHand: 'Cash in hand',
   expenses: 'Expenses',
   cashbox: 'Cashbox',
-  countToday: '{{count, digits}} today',
+  countToday: '{{count, grouped}} today',
   noneToday: 'None today',
   scanSale: 'Scan to sell',
   uncosted: 'Profit leaves out {{amount}} sold without a cost',

@@ -39,7 +39,7 @@ export function InboxScreen(): ReactNode {
   const options = TRAYS.map((value) => ({
     value,
     label:
-      t(`trade.inbox.tray.${value}`) + (counts[value] ? ` ${format.digits(counts[value])}` : ''),
+      t(`trade.inbox.tray.${value}`) + (counts[value] ? ` ${format.count(counts[value])}` : ''),
   }));
   const days = proposals && runsBy(proposals, ({ updatedAt }) => dayOf(updatedAt));
   const sections = days && [

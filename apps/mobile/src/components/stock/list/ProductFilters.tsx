@@ -33,7 +33,7 @@ export function ProductFilters({
     .filter(({ value, count }) => count > 0 || value === 'all' || value === filter)
     .map(({ value, name, count }) => ({
       value,
-      label: value === 'all' ? name : `${name} ${format.digits(count)}`,
+      label: value === 'all' ? name : `${name} ${format.count(count)}`,
     }));
 
   return (

@@ -46,7 +46,7 @@ export function EmptyTray({ tray }: { tray: TrayName }): ReactNode {
       {addedType && (
         <NewPartySheet
           type={addedType}
-          typed=""
+          needsPhone
           onSaved={linkWith}
           onClose={() => setAddedType(undefined)}
         />
