@@ -217,7 +217,7 @@ for (const look of LOOKS) {
     await app.shot('product-cost-emptied');
     await app.fill(t('stock.form.cost'), '70');
     await app.tap(t('kit.save'));
-    await app.sees(new RegExp(`${money(70)} / `));
+    await app.sees(app.format.rate(taka(70), 'kg'));
     await app.sees(money(4000));
 
     await app.tap(t('stock.form.edit'));
@@ -226,7 +226,7 @@ for (const look of LOOKS) {
     await app.fill(t('stock.pack.price'), '4000');
     await app.tap(t('kit.done'));
     await app.tap(t('kit.save'));
-    await app.sees(new RegExp(`${money(82)} / `));
+    await app.sees(app.format.rate(taka(82), 'kg'));
     await app.sees(money(4000));
   });
 
