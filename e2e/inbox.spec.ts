@@ -1,7 +1,7 @@
 import { addContact } from '@/services/ledger/contacts';
 import { reverse } from '@/services/matching/corrections';
 import { rejectProposal } from '@/services/trade/answers';
-import { invite, openInvitations } from '@/services/trade/invitations';
+import { invite, openInvitations, unlink } from '@/services/trade/invitations';
 import { cancelProposal, takeRequestedEdits } from '@/services/trade/revisions';
 import { stockOf } from '../test/counter/counter';
 import { sendBack } from '../test/matching/bills';
@@ -225,4 +225,23 @@ test('a linked supplier adds and invites one more shop from the inbox', async ({
   const heard = () =>
     newcomer.sync.once().then(() => openInvitations(stateOf(newcomer), 'invitee'));
   await expect.poll(heard).toMatchObject([{ partnerPhone: supplier.phone }]);
+});
+
+test('a payment that was waiting at an unlink says whose book it stayed in', async ({ open }) => {
+  const { shop, supplier, supplierId, linkId, oil } = await linkedPair(newShop);
+  const paid = await enter(shop, supplierId, 'gave', 500, { mode: 'cash' });
+  await order(shop, supplierId, [[oil, 'carton', 1]]);
+  await shop.sync.once();
+  await unlink(supplier, linkId);
+  await supplier.sync.once();
+
+  const buyer = await open(shop, { path: `/order/${paid}` });
+  await buyer.sees(/^It stayed in your book/);
+
+  const seller = await open(supplier, { path: '/inbox' });
+  await seller.choose('Done');
+  await expect(seller.find('button', /৳2,040\.00.*Cancelled$/)).toBeVisible();
+  await seller.tap(/৳500\.00.*In one book only$/);
+  await seller.sees(/^It stayed in their book only/);
+  await seller.shot('payment-unlinked');
 });

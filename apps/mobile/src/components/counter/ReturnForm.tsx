@@ -113,11 +113,13 @@ export function ReturnForm(source: ReturnSource): ReactNode {
                   text={t('ledger.entry.linked', { name })}
                 />
               )}
-              <TextButton
-                icon="checkmark-done"
-                label={t('counter.returnAll')}
-                onPress={draft.chooseAll}
-              />
+              {query === '' && (
+                <TextButton
+                  icon="checkmark-done"
+                  label={t('counter.returnAll')}
+                  onPress={draft.chooseAll}
+                />
+              )}
             </>
           )
         }

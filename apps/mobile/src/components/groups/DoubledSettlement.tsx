@@ -20,10 +20,11 @@ export function DoubledSettlement({ joined }: { joined: JoinedGroup }): ReactNod
   const double = doubles?.find(({ id }) => !keptIds.includes(id));
   if (!double) return null;
 
+  const amount = format.money(double.amountPaisa);
   const text = t('groups.doubled', {
     from: memberName(joined, double.payerMemberId),
     to: memberName(joined, double.shares[0]?.memberId),
-    amount: format.money(double.amountPaisa),
+    amount,
   });
   return (
     <Menu
@@ -34,6 +35,7 @@ export function DoubledSettlement({ joined }: { joined: JoinedGroup }): ReactNod
         {
           icon: 'git-compare-outline',
           label: t('matching.twin.same'),
+          hint: t('groups.doubledHint', { amount }),
           onPress: () => saveGroupExpense(khata, { ...double, deleted: true }),
         },
         {

@@ -13,7 +13,7 @@ import { Sheet } from '../ui/Sheet';
 interface Picked {
   name: string;
   /** Written as the user would type it. */
-  phone: string;
+  phone?: string;
 }
 
 export function AddressBookButton({ onPick }: { onPick: (picked: Picked) => void }): ReactNode {
@@ -21,7 +21,7 @@ export function AddressBookButton({ onPick }: { onPick: (picked: Picked) => void
   const { addressBook } = useDevice();
   const format = useFormat();
   const [problem, setProblem] = useState<'contactsDenied' | 'noMobile'>();
-  const [choices, setChoices] = useState<Picked[]>();
+  const [choices, setChoices] = useState<Required<Picked>[]>();
 
   async function pick(): Promise<void> {
     setProblem(undefined);
@@ -33,8 +33,8 @@ export function AddressBookButton({ onPick }: { onPick: (picked: Picked) => void
     const mobiles = new Set(person.phones.flatMap((written) => parsePhone(written) ?? []));
     const found = [...mobiles].map((phone) => ({ name: person.name, phone: format.phone(phone) }));
     if (found.length > 1) setChoices(found);
-    else if (found[0]) onPick(found[0]);
-    else setProblem('noMobile');
+    else onPick(found[0] ?? { name: person.name });
+    if (found.length === 0) setProblem('noMobile');
   }
 
   return (

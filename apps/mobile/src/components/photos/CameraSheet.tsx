@@ -14,18 +14,23 @@ const PICTURE_SIZE = '1920x1080';
 
 interface CameraSheetProps {
   onTaken: (picture: Picture) => Promise<void>;
+  /** Opens the gallery, for when the camera cannot be used. */
+  onChoose: () => Promise<void>;
   onClose: () => void;
 }
 
 /** Android may end an app that waits behind the phone's own camera, and its unsaved form with it. */
-export function CameraSheet({ onTaken, onClose }: CameraSheetProps): ReactNode {
+export function CameraSheet({ onTaken, onChoose, onClose }: CameraSheetProps): ReactNode {
   const { t } = useTranslation();
   const camera = useCameraAccess();
   const isLocked = useIsLocked();
   return (
     <Sheet title={t('photos.take')} onClose={onClose}>
       {camera.access === 'refused' || camera.access === 'failed' ? (
-        <CameraTrouble camera={camera} text={t(`photos.${camera.access}`)} />
+        <>
+          <CameraTrouble camera={camera} text={t(`photos.${camera.access}`)} />
+          <Button icon="images-outline" label={t('photos.choose')} onPress={onChoose} />
+        </>
       ) : (
         !isLocked && <Shutter camera={camera} onTaken={onTaken} />
       )}

@@ -29,6 +29,8 @@ export function PhotoField<Values extends FieldValues, Saved>(
     setShooting(false);
   }
 
+  const choose = (): Promise<void> => photoPicker.choose().then(attach);
+
   return (
     <Labelled label={t('photos.label')} error={isUnreadable ? t('photos.unreadable') : undefined}>
       {photoId ? (
@@ -49,11 +51,13 @@ export function PhotoField<Values extends FieldValues, Saved>(
             className="flex-1"
             icon="images-outline"
             label={t('photos.choose')}
-            onPress={() => photoPicker.choose().then(attach)}
+            onPress={choose}
           />
         </View>
       )}
-      {isShooting && <CameraSheet onTaken={attach} onClose={() => setShooting(false)} />}
+      {isShooting && (
+        <CameraSheet onTaken={attach} onChoose={choose} onClose={() => setShooting(false)} />
+      )}
     </Labelled>
   );
 }

@@ -3,9 +3,7 @@ import type { TFunction } from 'i18next';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useFormat } from '@/hooks/useFormat';
-import { useHistory, useStored } from '@/hooks/useHistory';
-import { useToday } from '@/hooks/useToday';
+import { useHistory } from '@/hooks/useHistory';
 import { useConfirm, useKhata } from '@/providers/contexts';
 import {
   billIdOf,
@@ -19,8 +17,8 @@ import {
 import { RefusedGroupRow } from '../groups/RefusedGroupRow';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { Row } from '../ui/Row';
 import { CopyRow } from './CopyRow';
+import { RequestRow } from './RequestRow';
 
 export function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
   const { t } = useTranslation();
@@ -104,22 +102,4 @@ function KeptRow({ item }: { item: ReviewItem }): ReactNode {
   if (change) return <CopyRow change={change} />;
   if (refusedCall?.request.action === 'group') return <RefusedGroupRow call={refusedCall} />;
   return <RequestRow item={item} />;
-}
-
-/** A refused call that wrote no record. An answer to a proposal opens it, to show what happened. */
-function RequestRow({ item }: { item: ReviewItem }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const proposal = useStored('proposal', item.refusedCall?.request.subjectId);
-  return (
-    <Row
-      title={t('review.request')}
-      subtitle={useFormat().moment(item.at, useToday())}
-      value={proposal ? t('review.open') : undefined}
-      valueInk="primary"
-      onPress={
-        proposal ? () => navigation.navigate('Proposal', { proposalId: proposal.id }) : undefined
-      }
-    />
-  );
 }

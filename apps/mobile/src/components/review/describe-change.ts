@@ -6,6 +6,7 @@ import type { BooksState } from '@/database/state';
 import { dotted } from '@/language/dotted';
 import type { Format } from '@/language/format';
 import { typeAndPhone } from '../ledger/wording';
+import { mappingText } from '../trade/wording';
 
 interface Reading extends Pick<BooksState, 'contact' | 'product'> {
   t: TFunction;
@@ -36,7 +37,8 @@ export function describeChange({ type, record }: OwnChange, reading: Reading): D
         title: record.name,
         subtitle: dotted(
           typeAndPhone(t, format, record),
-          record.collectionDate && format.day(record.collectionDate, today),
+          record.collectionDate &&
+            t('sharing.collectOn', { day: format.day(record.collectionDate, today) }),
           archived,
         ),
       };
@@ -53,14 +55,11 @@ export function describeChange({ type, record }: OwnChange, reading: Reading): D
         ),
         value: format.money(record.salePricePaisa),
       };
-    case 'mapping': {
-      const own = reading.product.get(record.productId);
+    case 'mapping':
       return {
-        title: record.partnerName,
-        subtitle: dotted(t('review.mapping'), own?.name),
-        value: format.quantity(record.factor, own?.unit),
+        title: dotted(record.partnerName, reading.contact.get(record.contactId)?.name),
+        subtitle: mappingText(t, format, record, reading.product.get(record.productId)),
       };
-    }
   }
 }
 

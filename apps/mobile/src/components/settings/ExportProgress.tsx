@@ -13,7 +13,7 @@ export function ExportProgress({ percent, stop }: Exporting): ReactNode {
     <Sheet
       title={t('settings.exporting')}
       onClose={stop}
-      footer={<Button look="outline" label={t('kit.cancel')} onPress={stop} />}
+      footer={<Button look="outline" label={t('settings.stopExport')} onPress={stop} />}
     >
       <Text ink="quiet">{t('settings.exportingHint')}</Text>
       <ProgressBar label={t('settings.exporting')} fraction={percent / 100} />

@@ -1,5 +1,5 @@
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
-import { needsMyAnswer, type Proposal } from '@jorakhata/domain/trade/proposal';
+import { needsMyAnswer, type Proposal, stayedWithAuthor } from '@jorakhata/domain/trade/proposal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsQueued } from '@/hooks/useIsQueued';
@@ -15,6 +15,7 @@ const LOOKS = {
   accepted: { tone: 'toward', icon: 'checkmark-done' },
   rejected: { tone: 'away', icon: 'close' },
   cancelled: { tone: 'quiet', icon: 'ban-outline' },
+  unlinked: { tone: 'quiet', icon: 'unlink-outline' },
   merged: { tone: 'quiet', icon: 'git-merge-outline' },
 } as const;
 
@@ -30,6 +31,7 @@ function standingOf(proposal: Proposal): keyof typeof LOOKS {
   const { status, history } = proposal;
   const last = history.at(-1)?.action;
   if (last === undefined) return 'queued';
+  if (stayedWithAuthor(proposal)) return 'unlinked';
   if (status !== 'sent' && status !== 'changeRequested')
     return last === 'merge' ? 'merged' : status;
   if (!needsMyAnswer(proposal)) return 'theirs';

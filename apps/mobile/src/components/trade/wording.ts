@@ -1,6 +1,8 @@
 import { ONE } from '@jorakhata/domain/money/quantity';
+import type { Product } from '@jorakhata/domain/stock/product';
 import { FIXED_FACTORS } from '@jorakhata/domain/stock/units';
 import type { CatalogOffer } from '@jorakhata/domain/trade/catalog';
+import type { Mapping } from '@jorakhata/domain/trade/mapping';
 import type { PartnerGoods } from '@jorakhata/domain/trade/recognition';
 import type { TFunction } from 'i18next';
 import type { Format } from '@/language/format';
@@ -25,4 +27,15 @@ export function offerText(
   offer: CatalogOffer & { baseUnit?: string },
 ): string {
   return `${format.money(offer.pricePaisa)} / ${unitText(t, format, offer)}`;
+}
+
+/** "1 sack = 50 kg of your Miniket rice". */
+export function mappingText(
+  t: TFunction,
+  format: Format,
+  { factor, partnerUnit }: Mapping,
+  own: Product | undefined,
+): string {
+  const yours = t('trade.line.yours', { qty: format.quantity(factor, own?.unit), name: own?.name });
+  return `${format.quantity(ONE, partnerUnit)} = ${yours}`;
 }

@@ -22,7 +22,7 @@ const USUALLY_OWED = { customer: 'gave', supplier: 'got', personal: 'gave' } as 
 interface ContactForm {
   control: Control<Typed, unknown, Filled>;
   isSaving: boolean;
-  fillFrom: (picked: Person) => void;
+  fillFrom: (picked: { name: string; phone?: string }) => void;
   save: () => Promise<void>;
   saveAndAddAnother: () => Promise<void>;
 }
@@ -57,7 +57,7 @@ export function useContactForm(contact: Contact | undefined, sought: Partial<Per
     control,
     isSaving: formState.isSubmitting,
     fillFrom({ name, phone }) {
-      form.setValue('phone', phone, { shouldDirty: true, shouldValidate: true });
+      if (phone) form.setValue('phone', phone, { shouldDirty: true, shouldValidate: true });
       if (form.getValues('name') === '') form.setValue('name', name);
     },
     save: handleSubmit(async (filled) => {

@@ -24,6 +24,7 @@ export const settings: typeof english = {
   export: 'সব হিসাব নামান',
   exporting: 'ফাইল তৈরি হচ্ছে…',
   exportingHint: 'কয়েক বছরের খাতা হলে সময় লাগবে। অ্যাপটি খোলা রাখুন।',
+  stopExport: 'থামান',
   exportHint: 'পুরো খাতা একটি এক্সেল ফাইলে',
   signOut: 'সাইন আউট',
   signOutTitle: 'সাইন আউট করবেন?',

@@ -9,7 +9,7 @@ export const sharing: typeof english = {
   toNobody: 'কাকে পাঠাবেন, পরের ধাপে বেছে নেবেন।',
   remind: 'তাগাদা দিন',
   reminderText: 'আপনার বাকি {{amount}}। হিসাব: {{link}}',
-  nothingDue: '{{name}}: এখন কোনো পাওনা নেই।',
+  nothingDue: '{{name}}-এর কাছে এখন কোনো পাওনা নেই।',
   shareStatement: 'হিসাব পাঠান',
   statementText: '{{shop}} থেকে আপনার হিসাব: {{link}}',
   statementScope:

@@ -91,6 +91,7 @@ export const trade: typeof english = {
     accepted: 'মেনেছেন',
     rejected: 'মানেননি',
     cancelled: 'বাতিল',
+    unlinked: 'শুধু এক খাতায়',
     merged: 'একবার ধরা হয়েছে',
     editAsked: 'বদল চেয়েছেন',
     repriced: 'দাম বদলেছে',
@@ -158,6 +159,10 @@ export const trade: typeof english = {
   next_one: 'পরেরটি দেখুন ({{count, grouped}})',
   next_other: 'পরেরটি দেখুন ({{count, grouped}})',
   undone: 'এটি কোনো খাতাতেই ওঠেনি। স্টক বা ক্যাশ বদলে থাকলে আগের মতো হয়ে গেছে।',
+  stayed: {
+    author: 'এটি আপনার খাতায় থেকে গেছে, ওনার খাতায় ওঠেনি।',
+    receiver: 'এটি শুধু ওনার খাতায় থেকে গেছে। লেনদেনটি হয়ে থাকলে নিজের খাতায় লিখে নিন।',
+  },
   tell: 'ওনাকে জানান',
   tellText:
     '{{name}} জোড়াখাতায় আপনার জবাবের অপেক্ষায় আছেন: {{kind}}, {{amount}}। দেখতে অ্যাপের ইনবক্স খুলুন।',
@@ -308,7 +313,8 @@ export const trade: typeof english = {
     title: 'আপনার অর্ডার',
     send: 'অর্ডার পাঠান',
     hint: '{{name}} মেনে না নেওয়া পর্যন্ত আপনার খাতায় কিছু বদলাবে না।',
-    missing: 'ওনার ক্যাটালগে পাওয়া যায়নি: {{names}}',
+    missing: 'ওনার ক্যাটালগে পাওয়া যায়নি:',
+    moreMissing: 'আরও {{count, grouped}}টি',
     gone_one: '{{count, grouped}}টি পণ্য আর ওনার ক্যাটালগে নেই, তাই বাদ গেছে।',
     gone_other: '{{count, grouped}}টি পণ্য আর ওনার ক্যাটালগে নেই, তাই বাদ গেছে।',
   },

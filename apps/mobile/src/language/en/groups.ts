@@ -65,6 +65,7 @@ export const groups = {
   lostCopyTitle: 'Changed on two phones',
   lostCopyNotice: 'Two phones changed one expense.',
   doubled: '{{from}} → {{to}}: {{amount}} is recorded twice.',
+  doubledHint: 'One {{amount}} is deleted for everyone.',
   useCopy: 'Use this copy instead',
   useCopyHint: 'It replaces the later change, which counts now.',
   dropCopy: 'Discard this copy',

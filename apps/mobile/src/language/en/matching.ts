@@ -14,7 +14,8 @@ export const matching = {
     waiting: 'Something still waits for an answer. It is in neither balance until it is accepted.',
     start:
       'Not yet. Your balances from before the link differ, so compare them and agree on one figure. The figures below leave them out.',
-    notAgreed: 'The two books do not show one balance yet.',
+    notAgreed:
+      'No. What you both accepted adds up differently, through a fault of ours. Send each other a statement and compare them before anyone pays.',
     notSynced:
       'This phone has not been checked against their book since it last changed. It will be once it is online.',
   },

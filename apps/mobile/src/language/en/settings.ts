@@ -23,6 +23,7 @@ export const settings = {
   export: 'Export data',
   exporting: 'Making the file…',
   exportingHint: 'Years of books take a while. Keep the app open.',
+  stopExport: 'Cancel',
   exportHint: 'All your books in one Excel file',
   signOut: 'Sign out',
   signOutTitle: 'Sign out of this phone?',

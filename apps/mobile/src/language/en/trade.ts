@@ -89,6 +89,7 @@ export const trade = {
     accepted: 'Accepted',
     rejected: 'Rejected',
     cancelled: 'Cancelled',
+    unlinked: 'In one book only',
     merged: 'Counted once',
     editAsked: 'Edit requested',
     repriced: 'Prices changed',
@@ -156,6 +157,10 @@ export const trade = {
   next_one: 'Next to answer ({{count, grouped}})',
   next_other: 'Next to answer ({{count, grouped}})',
   undone: 'It is in neither book. Any stock or cash that it moved has gone back.',
+  stayed: {
+    author: 'It stayed in your book, and did not go into theirs.',
+    receiver: 'It stayed in their book only. If it happened, record it in yours.',
+  },
   tell: 'Tell them',
   tellText:
     '{{name}} is waiting for your answer in Jorakhata: {{kind}}, {{amount}}. Open the app’s Inbox to see it.',
@@ -306,7 +311,8 @@ export const trade = {
     title: 'Your order',
     send: 'Send order',
     hint: 'Nothing changes in your books until {{name}} accepts.',
-    missing: 'Not found in their catalogue: {{names}}',
+    missing: 'Not found in their catalogue:',
+    moreMissing: '{{count, grouped}} more',
     gone_one: '{{count, grouped}} product is no longer in their catalogue and is left out.',
     gone_other: '{{count, grouped}} products are no longer in their catalogue and are left out.',
   },

@@ -89,6 +89,7 @@ export function GroupMemberScreen({
               <AddressBookButton
                 onPick={(picked) => {
                   setValue('name', getValues('name') || picked.name);
+                  if (!picked.phone) return;
                   setValue('phone', picked.phone, { shouldDirty: true, shouldValidate: true });
                 }}
               />

@@ -1,4 +1,3 @@
-import { ONE } from '@jorakhata/domain/money/quantity';
 import { compareText } from '@jorakhata/domain/text/order';
 import type { Mapping } from '@jorakhata/domain/trade/mapping';
 import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
@@ -9,6 +8,7 @@ import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { ProductTile } from '@/components/stock/ProductTile';
 import { MatchSheet } from '@/components/trade/mapping/MatchSheet';
+import { mappingText } from '@/components/trade/wording';
 import { Icon } from '@/components/ui/Icon';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Row } from '@/components/ui/Row';
@@ -36,15 +36,6 @@ export function MappingsScreen({ route }: StaticScreenProps<{ contactId: string 
     unit: open.partnerUnit,
   };
 
-  function equation({ productId, factor, partnerUnit }: Mapping): string {
-    const product = products.get(productId);
-    const yours = t('trade.line.yours', {
-      qty: format.quantity(factor, product?.unit),
-      name: product?.name,
-    });
-    return `${format.quantity(ONE, partnerUnit)} = ${yours}`;
-  }
-
   return (
     <Screen title={t('trade.match.list')} subtitle={name}>
       <CardList
@@ -68,7 +59,7 @@ export function MappingsScreen({ route }: StaticScreenProps<{ contactId: string 
           <Row
             leading={<ProductTile product={{ name: mapping.partnerName }} />}
             title={mapping.partnerName}
-            subtitle={equation(mapping)}
+            subtitle={mappingText(t, format, mapping, products.get(mapping.productId))}
             trailing={<Icon name="create-outline" ink="primary" />}
             onPress={() => setOpen(mapping)}
           />

@@ -32,6 +32,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { SearchField } from '../../ui/SearchField';
 import { CatalogList } from './CatalogList';
+import { MissingNotice } from './MissingNotice';
 import { OrderSheet } from './OrderSheet';
 
 interface CatalogPageProps {
@@ -74,10 +75,10 @@ export function CatalogPage(props: CatalogPageProps): ReactNode {
   const gone = Object.keys(cart.quantities).filter((itemKey) => !storefront.listings.has(itemKey));
   const dropGone = (): void =>
     setQuantities(Object.fromEntries(gone.map((itemKey) => [itemKey, 0])));
-  const names = needs.missing.flatMap((id) => product.get(id)?.name ?? []).join(', ');
+  const names = needs.missing.flatMap((id) => product.get(id)?.name ?? []);
   const leftOut = (
     <>
-      {names !== '' && <Notice text={t('trade.cart.missing', { names })} />}
+      <MissingNotice names={names} />
       {gone.length > 0 && (
         <Notice
           text={t('trade.cart.gone', { count: gone.length })}

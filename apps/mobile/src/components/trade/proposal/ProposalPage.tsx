@@ -5,7 +5,7 @@ import { stepsOf } from '@jorakhata/domain/trade/changes';
 import { checkLines } from '@jorakhata/domain/trade/inspection';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import { matchesFor } from '@jorakhata/domain/trade/matches';
-import { type Proposal, wasTurnedBack } from '@jorakhata/domain/trade/proposal';
+import { type Proposal, stayedWithAuthor, wasTurnedBack } from '@jorakhata/domain/trade/proposal';
 import { isBillTerms, termsTotal } from '@jorakhata/domain/trade/terms';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -96,6 +96,9 @@ export function ProposalPage({ file, twin }: { file: ProposalFile; twin?: Propos
         {cards.slice(0, leadCount)}
         {wasTurnedBack(proposal) && own && terms.kind !== 'order' && (
           <Notice tone="primary" icon="arrow-undo-outline" text={t('trade.undone')} />
+        )}
+        {stayedWithAuthor(proposal) && (
+          <Notice tone="primary" icon="book-outline" text={t(`trade.stayed.${role}`)} />
         )}
         <TermsCard
           proposal={proposal}
