@@ -110,6 +110,7 @@ test('codes are typed with the camera refused, or come from a hardware scanner',
   await app.page.waitForFunction(() => getSelection().toString() === '555');
   await app.page.keyboard.type('540\n');
   await app.sees('3 bottles × ৳180.00');
+  await app.sees('= ৳540.00');
 
   await app.page.reload();
   await app.seesFigure('Total · 1 item ৳540.00');
@@ -324,6 +325,7 @@ test('a 600-line invoice from another phone opens, takes one more scan and syncs
   await app.seesFigure('Total · 600 items ৳1,82,103.00');
   await scanByHand(app, 'ITEM-100');
   await app.sees('2 pieces × ৳101.00');
+  await app.sees('= ৳202.00');
   await app.shot('sale-long');
   await app.tap('Save sale');
   await app.seesFigure('Total ৳1,82,204.00');

@@ -54,6 +54,10 @@ for (const look of LOOKS) {
     await seller.shot('accept-several');
     await seller.find('checkbox', new RegExp(t('trade.concern.money'))).click();
     await seller.tap(t('trade.several.accept', { count: 3 }));
+    // It would otherwise be fading, and so too faint, in one of the shots below.
+    const toast = seller.text(t('trade.several.accepted', { count: 3 }));
+    await expect(toast).toBeInViewport();
+    await expect(toast).not.toBeInViewport();
     await seller.choose(starting(t('trade.inbox.tray.sent')));
     await expect(seller.text(t('trade.status.answerQueued'))).toHaveCount(3);
     await seller.shot('inbox-queued');

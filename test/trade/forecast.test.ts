@@ -3,13 +3,14 @@ import { forecastOf, foresee } from '@jorakhata/domain/trade/forecast';
 import { checkLines, concernIn } from '@jorakhata/domain/trade/inspection';
 import { matchesFor } from '@jorakhata/domain/trade/matches';
 import { expect, test } from 'vitest';
+import { saveDocument } from '@/services/documents';
 import { reverse } from '@/services/matching/corrections';
 import { acceptProposal } from '@/services/trade/answers';
 import { awaitingMe } from '@/services/trade/inbox';
 import { promisedInQueue } from '@/services/trade/waiting';
 import { giveBack, shelve, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
-import { cash, enter, type Phone, stateOf, syncAll, units } from '../support/phones';
+import { cash, enter, type Phone, stateOf, syncAll, taka, units } from '../support/phones';
 import { correctedOn, proposalOn } from '../support/proposals';
 import { linkedPair, order, recordBill } from './bazar';
 
@@ -51,7 +52,9 @@ test('what is shown before accepting is what then happens', async () => {
     ['returned', 5],
     ['damaged', 0],
   ] as const) {
-    await accept((await giveBack(shop, bill, { qty: 4, reason })).id, [-800, bottles]);
+    const returned = await giveBack(shop, bill, { qty: 4, reason });
+    await saveDocument(shop, { ...returned, paidPaisa: taka(100) });
+    await accept(returned.id, [-100, bottles]);
   }
 });
 

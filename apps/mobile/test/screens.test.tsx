@@ -99,7 +99,6 @@ test.each(Object.entries(SCREENS))('%s opens by its link', async (name, { shows,
   await launchSignedIn(books.shop, path);
 
   for (const text of shows) await sees(text);
-  // The masthead comes before the rest.
   await waitFor(() => expect(clearedBars()).toEqual({ top: true, bottom: true }));
   // Without this, the first tap only closes the keyboard.
   for (const { props } of await waitFor(() => screen.UNSAFE_getAllByType(ScrollView)))

@@ -15,15 +15,18 @@ test('a line is typed in either script', () => {
   expect(lineFormSchema.parse(LINE)).toMatchObject({ qty: 2500, unitPricePaisa: 18_500 });
 });
 
-test.each(['8941100500392', '12104758', '04124498', '00123457', '০০১২৩৪৫৭'])(
-  'the barcode %s is refused as any figure of a line',
-  (code) => {
-    for (const field of ['qty', 'freeQty', 'unitPricePaisa', 'totalPaisa'])
-      expect(problemOf(lineFormSchema.safeParse({ ...LINE, [field]: code }))).toMatch(
-        /TooLarge|likeBarcode/,
-      );
-  },
-);
+test.each([
+  ['8941100500392', 'quantityTooLarge', 'amountTooLarge'],
+  ['12104758', 'quantityTooLarge', 'likeBarcode'],
+  ['04124498', 'quantityTooLarge', 'likeBarcode'],
+  ['00123457', 'likeBarcode', 'likeBarcode'],
+  ['০০১২৩৪৫৭', 'likeBarcode', 'likeBarcode'],
+])('the barcode %s is refused as any figure of a line', (code, asQuantity, asAmount) => {
+  const problems = ['qty', 'freeQty', 'unitPricePaisa', 'totalPaisa'].map((field) =>
+    problemOf(lineFormSchema.safeParse({ ...LINE, [field]: code })),
+  );
+  expect(problems).toEqual([asQuantity, asQuantity, asAmount, asAmount]);
+});
 
 test('a line may be free, but cannot have a total without a price', () => {
   const free = { ...LINE, unitPricePaisa: '0' };
