@@ -5,6 +5,7 @@ import { billTotal } from '@jorakhata/domain/documents/bill';
 import {
   type BookDocument,
   type Dealing,
+  isAgreed,
   isBill,
   isDealing,
   isLinked,
@@ -30,8 +31,8 @@ import {
 const isPrivate = (document: BookDocument): document is BookDocument => !isLinked(document);
 const isOwnToChange = (document: BookDocument): document is BookDocument =>
   !isDealing(document) || (document.linkState ?? 'waiting') === 'waiting';
-const isAgreed = (document: BookDocument): document is Dealing =>
-  isDealing(document) && (document.linkState === 'accepted' || document.linkState === 'frozen');
+const isAgreedDealing = (document: BookDocument): document is Dealing =>
+  isDealing(document) && isAgreed(document);
 
 async function edit(turn: Turn): Promise<void> {
   const { khata, dice, saves } = turn;
@@ -71,7 +72,7 @@ async function sendBack(turn: Turn): Promise<void> {
 
 async function counterEnter(turn: Turn): Promise<void> {
   const { khata, dice, saves } = turn;
-  const { id } = await recentDocument(turn, isAgreed);
+  const { id } = await recentDocument(turn, isAgreedDealing);
   const correction = {
     direction: dice.pick(DIRECTIONS),
     amountPaisa: dice.int(1, 9000),
@@ -81,7 +82,7 @@ async function counterEnter(turn: Turn): Promise<void> {
 }
 
 async function takeBack(turn: Turn): Promise<void> {
-  const { id } = await recentDocument(turn, isAgreed);
+  const { id } = await recentDocument(turn, isAgreedDealing);
   await turn.saves.record((note) => reverse(turn.khata, id, note));
 }
 

@@ -1,4 +1,4 @@
-import type { LinkState } from '@jorakhata/domain/documents/base';
+import { awaitsPartner, type LinkState } from '@jorakhata/domain/documents/base';
 import type { DocumentKind } from '@jorakhata/domain/documents/document';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
@@ -16,7 +16,7 @@ export function useOpenDocument(): (document: Openable) => void {
     navigation.dispatch(StackActions.push(name, { documentId }));
 
   return ({ id: documentId, kind, linkState }) => {
-    if (linkState === 'waiting' || linkState === 'ordered') {
+    if (awaitsPartner({ linkState })) {
       return navigation.navigate('Proposal', { proposalId: documentId });
     }
     switch (kind) {

@@ -31,7 +31,7 @@ export const FIXED_FACTORS: ReadonlyMap<string, Quantity> = new Map([
   ['dozen', 12 * ONE],
 ]);
 
-export const USUAL_UNITS: readonly string[] = [...BASE_UNITS, ...PACK_UNITS];
+const USUAL_UNITS: readonly string[] = [...BASE_UNITS, ...PACK_UNITS];
 
 /** These are stored by their English name and shown in the reader's language. Any other word also does. */
 export type UsualUnit = (typeof BASE_UNITS)[number] | (typeof PACK_UNITS)[number];

@@ -1,9 +1,10 @@
+import type { Instant } from '@jorakhata/domain/calendar/day';
 import { NO_STOCK, type StockChange, type StockLevel } from '@jorakhata/domain/stock/level';
 import { applyStep, condense, type StockStep } from '@jorakhata/domain/stock/steps';
 import type { Draft } from '../draft';
 import type { Reader } from '../reader';
 import { lowerBound } from '../storage/lines';
-import { fromSortable, type MoveRun, type Stock } from '../tables';
+import { fromSortable, type MoveRun, sortable, type Stock } from '../tables';
 
 /** One product's moves by event time and id. `undefined` is a move that is taken out. */
 export type Moves = Map<string, StockChange | undefined>;
@@ -30,6 +31,22 @@ export async function levelBeforeMove(
   const prefix = `${productId}/`;
   const { from, stock } = await startOfRun(reader, prefix, before);
   return levelAfter(stock, await reader.range('moves', { prefix, from, before }));
+}
+
+/** What moved a product after a time, in no order. Only the moves at the two ends are read singly. */
+export async function stepsSince(
+  reader: Reader,
+  productId: string,
+  since: Instant,
+): Promise<StockStep[]> {
+  const [prefix, from] = [`${productId}/`, sortable(since + 1)];
+  const runs = await reader.range('moveRuns', { prefix, from });
+  const ends = runs.map(([lastKey]) => justAfter(lastKey));
+  const moves = [
+    ...(await reader.range('moves', { prefix, from, before: ends[0] ?? from })),
+    ...(await reader.range('moves', { prefix, from: ends.at(-1) ?? from })),
+  ];
+  return [...moves.map(([, change]) => change), ...runs.slice(1).flatMap(([, run]) => run.steps)];
 }
 
 /** Stores the edits, and the stock that follows. Moves later than all others mostly read nothing. */

@@ -1,6 +1,5 @@
 import type { Day } from '@jorakhata/domain/calendar/day';
 import type { BookDocument } from '@jorakhata/domain/documents/document';
-import { USUAL_UNITS } from '@jorakhata/domain/stock/units';
 import type { TFunction } from 'i18next';
 import type { Reader } from '@/database/reader';
 import type { BooksState } from '@/database/state';
@@ -30,8 +29,6 @@ export interface Snapshot {
   t: TFunction;
   format: Format;
   terms: Terms;
-  /** Translated once, since that is the slowest part of a row. */
-  units: ReadonlyMap<string, string>;
 }
 
 /** Hears how far the work is, from 0 to 1, and can stop it by failing. */
@@ -50,7 +47,6 @@ export function withSnapshot(
   const { language } = preferences.getState();
   const t = translatorFor(language);
   const format = formatFor(language);
-  const units = new Map(USUAL_UNITS.map((unit) => [unit, format.unit(unit)]));
   const terms = {
     ...t('ledger.type', WHOLE),
     ...t('ledger.kind', WHOLE),
@@ -75,7 +71,7 @@ export function withSnapshot(
       return readDays();
     }
 
-    await work({ state, read, days, t, format, terms, units });
+    await work({ state, read, days, t, format, terms });
   });
 }
 

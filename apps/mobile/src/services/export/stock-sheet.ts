@@ -7,7 +7,7 @@ import { sheetOf, type Snapshot } from './snapshot';
 import { amountCell, dayCell, mapBatches, quantityCell, type Worksheet } from './worksheet';
 
 export function stockSheet(books: Snapshot): Worksheet {
-  const { state, terms, units } = books;
+  const { state, terms, format } = books;
   const levels = new Map<string, StockLevel>();
   const moves = mapBatches(books.days(), ({ day, documents }) =>
     documents
@@ -30,7 +30,7 @@ export function stockSheet(books: Snapshot): Worksheet {
     ['contact', ({ document }) => contactCell(books, document)],
     ['change', ({ before, after }) => quantityCell(after.stockQty - before.stockQty)],
     ['stockAfter', ({ after }) => quantityCell(after.stockQty)],
-    ['unit', ({ product }) => product && (units.get(product.unit) ?? product.unit)],
+    ['unit', ({ product }) => product && format.unit(product.unit)],
     ['averageCost', ({ after }) => amountCell(costOf(after))],
     ['note', ({ document }) => document.note],
   ]);

@@ -48,7 +48,7 @@ function linesOf({ trade, receiptNo }: Numbered): Line[] {
 
 /** One sheet of sales, purchases and returns, and one of their lines. */
 export function tradeSheets(books: Snapshot): Worksheet[] {
-  const { terms, units } = books;
+  const { terms, format } = books;
   const trades = (): Batches<Numbered> => byDate(books, (day) => tradesAmong(books, day));
   const lines = mapBatches(trades(), (some) => some.flatMap(linesOf));
   const naming: Column<Numbered>[] = [
@@ -74,7 +74,7 @@ export function tradeSheets(books: Snapshot): Worksheet[] {
       ['product', ({ name }) => name],
       ['quantity', ({ qty }) => quantityCell(qty)],
       ['free', ({ freeQty }) => quantityCell(freeQty)],
-      ['unit', ({ unit }) => units.get(unit) ?? unit],
+      ['unit', ({ unit }) => format.unit(unit)],
       ['rate', ({ unitPricePaisa }) => amountCell(unitPricePaisa)],
       ['total', ({ totalPaisa }) => amountCell(totalPaisa)],
       ['cost', ({ costPaisa }) => amountCell(costPaisa)],

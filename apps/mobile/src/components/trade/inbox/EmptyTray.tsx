@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TrayName } from '@/hooks/trade/useTrays';
 import { useBooks } from '@/hooks/useBooks';
+import { linkedContactIds } from '@/services/trade/invitations';
 import { NewPartySheet } from '../../ledger/NewPartySheet';
 import { Placeholder } from '../../ui/Placeholder';
 import { UnlinkedContactsSheet } from '../linking/UnlinkedContactsSheet';
@@ -14,9 +15,7 @@ export function EmptyTray({ tray }: { tray: TrayName }): ReactNode {
   const navigation = useNavigation();
   const [isChoosing, setChoosing] = useState(false);
   const [addedType, setAddedType] = useState<ContactType>();
-  const isLinked = useBooks(({ link }) =>
-    [...link.values()].some(({ status }) => status === 'active'),
-  );
+  const isLinked = useBooks(({ link }) => linkedContactIds(link).size > 0);
 
   function linkWith({ id }: Contact): void {
     setChoosing(false);
