@@ -1,13 +1,13 @@
-import { bestLayout } from '@jorakhata/domain/import/layout';
-import { planImport } from '@jorakhata/domain/import/plan';
-import { UnusableFile } from '@jorakhata/domain/import/problems';
-import { readTable } from '@jorakhata/domain/import/read-table';
 import { ONE } from '@jorakhata/domain/money/quantity';
+import { bestLayout } from '@jorakhata/domain/stock/import/layout';
+import { planImport } from '@jorakhata/domain/stock/import/plan';
+import { UnusableFile } from '@jorakhata/domain/stock/import/problems';
+import { readTable } from '@jorakhata/domain/stock/import/read-table';
 import { readFile, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { translatorFor } from '@/language/i18n';
-import { problemText, refusalText } from '@/services/import/problem-text';
-import { readTables } from '@/services/import/read-file';
+import { problemText, refusalText } from '@/services/stock/import/problem-text';
+import { readTables } from '@/services/stock/import/read-file';
 
 const t = translatorFor('en');
 

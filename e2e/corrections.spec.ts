@@ -1,7 +1,7 @@
 import { publishCatalog } from '@/services/trade/publishing';
-import { record, sendBack } from '../test/matching/bills';
-import { strangers } from '../test/matching/pair';
 import { agree } from '../test/support/proposals';
+import { record, sendBack } from '../test/trade/bills';
+import { strangers } from '../test/trade/pair';
 import { LOOKS, newShop, test } from './support/test';
 
 for (const look of LOOKS) {
@@ -22,20 +22,22 @@ for (const look of LOOKS) {
 
     const app = await open(supplier, { ...look, width: 320, path: `/contact/${shopId}` });
     const { t } = app;
-    await app.sees(t('matching.waitingForYou'));
+    await app.sees(t('trade.matching.waitingForYou'));
     await app.shot('ledger-four-actions');
-    await app.tap(new RegExp(t('matching.waitingFor', { name: 'Rahim' })));
-    await app.sees(t('matching.blocked.author', { why: t('matching.blocked.overReturned') }));
+    await app.tap(new RegExp(t('trade.matching.waitingFor', { name: 'Rahim' })));
+    await app.sees(
+      t('trade.matching.blocked.author', { why: t('trade.matching.blocked.overReturned') }),
+    );
     await app.shot('return-blocked');
     await app.back();
 
-    await app.tap(new RegExp(t('matching.waitingForYou')));
-    await app.sees(t('matching.offBill.waiting', { goods: 'Rice' }));
+    await app.tap(new RegExp(t('trade.matching.waitingForYou')));
+    await app.sees(t('trade.matching.offBill.waiting', { goods: 'Rice' }));
     await app.shot('return-off-bill');
     await app.tap(t('trade.accept'));
     await app.sees(t('trade.byMe.accept'));
     await app.tap(t('trade.openRecord'));
-    await app.sees(t('matching.offBill.accepted', { goods: 'Rice' }));
+    await app.sees(t('trade.matching.offBill.accepted', { goods: 'Rice' }));
     await app.shot('return-off-bill-accepted');
   });
 }

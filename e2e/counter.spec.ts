@@ -1,5 +1,5 @@
-import { shiftDay } from '@jorakhata/domain/calendar/day';
-import { productsWithCode } from '@/services/scanner/product-codes';
+import { shiftDay } from '@jorakhata/domain/calendar';
+import { productsWithCode } from '@/services/stock/barcode/product-codes';
 import {
   openForm,
   packOf,
@@ -266,11 +266,11 @@ test('a delivery that the supplier has recorded too is asked about, and counts o
   await app.tap(format.rate(taka(2040), 'carton'));
   await app.choose(t('ledger.mode.credit'));
   await app.tap(t('ledger.entry.send'));
-  await app.sees(t('matching.twin.title'));
+  await app.sees(t('trade.matching.twin.title'));
   await app.shot('purchase-twin');
   await app.tap(t('kit.close'));
   await app.tap(t('ledger.entry.send'));
-  await app.tap(t('matching.twin.same'));
+  await app.tap(t('trade.matching.twin.same'));
   await expectSynced(shop, () => [due(shop, supplierId), stockOf(shop, oil)]).toEqual([-2040, 16]);
   await app.shot('purchase-twin-merged');
   await app.page.goto(`/bill/purchase?contactId=${supplierId}`);

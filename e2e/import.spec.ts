@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { addProduct } from '@/services/stock/products';
 import { shelve } from '../test/counter/counter';
-import { shelfOf, workbook } from '../test/import/files';
+import { shelfOf, workbook } from '../test/stock/import/files';
 import type { Phone } from '../test/support/phones';
 import { type Handset, starting } from './support/handset';
 import { expect, expectSynced, LOOKS, newShop, test } from './support/test';
@@ -33,11 +33,11 @@ for (const look of LOOKS) {
     const { t, format } = app;
     await app.tap(t('kit.menu'));
     await app.tap(starting(t('stock.menu.import')));
-    await app.sees(t('importing.intro.title'));
+    await app.sees(t('stock.import.intro.title'));
     await app.shot('import-intro');
 
-    await chooseFile(app, t('importing.choose'), 'huge.csv', `Name\n${'Rice\n'.repeat(20_001)}`);
-    await app.sees(t('importing.refusal.tooManyRows'));
+    await chooseFile(app, t('stock.import.choose'), 'huge.csv', `Name\n${'Rice\n'.repeat(20_001)}`);
+    await app.sees(t('stock.import.refusal.tooManyRows'));
     await app.shot('import-refused');
 
     const barMoved = app.page.waitForFunction(() =>
@@ -45,35 +45,35 @@ for (const look of LOOKS) {
     );
     await chooseFile(
       app,
-      t('importing.chooseAnother'),
+      t('stock.import.chooseAnother'),
       'long.csv',
       `Name,Price\n${'Rice,75\n'.repeat(20_000)}`,
     );
     await barMoved;
     await app.shot('import-reading');
-    await app.sees(t('importing.start', { count: 20_000 }));
+    await app.sees(t('stock.import.start', { count: 20_000 }));
 
-    await chooseFile(app, t('importing.chooseAnother'), 'price list.csv', PRICE_LIST);
+    await chooseFile(app, t('stock.import.chooseAnother'), 'price list.csv', PRICE_LIST);
     await app.sees('চিনি, ৫০০ গ্রাম');
     await app.shot('import-preview');
-    await app.tap(new RegExp(t('importing.toCheck', { count: 3 })));
-    await app.sees(`${t('importing.row', { row: 7 })} · Gift wrap`);
+    await app.tap(new RegExp(t('stock.import.toCheck', { count: 3 })));
+    await app.sees(`${t('stock.import.row', { row: 7 })} · Gift wrap`);
     await app.text(/Drinks/).scrollIntoViewIfNeeded();
     await app.shot('import-problems');
 
-    await app.tap(starting(t('importing.columns.title')));
+    await app.tap(starting(t('stock.import.columns.title')));
     await app.tap(/^Taak/);
-    await app.find('radio', t('importing.columns.unused')).scrollIntoViewIfNeeded();
+    await app.find('radio', t('stock.import.columns.unused')).scrollIntoViewIfNeeded();
     await app.shot('import-columns');
-    await app.choose(t('importing.column.category'));
+    await app.choose(t('stock.import.column.category'));
     await app.tap(t('kit.done'));
 
-    await app.find('checkbox', new RegExp(t('importing.replaceStock'))).click();
-    await app.choose(`${t('importing.show.updated')} ${format.digits(1)}`);
-    await app.sees(t('importing.was', { before: format.money(7500) }));
+    await app.find('checkbox', new RegExp(t('stock.import.replaceStock'))).click();
+    await app.choose(`${t('stock.import.show.updated')} ${format.digits(1)}`);
+    await app.sees(t('stock.import.was', { before: format.money(7500) }));
     await app.shot('import-changed');
-    await app.tap(t('importing.start', { count: 4 }));
-    await app.sees(t('importing.done', { count: 4 }));
+    await app.tap(t('stock.import.start', { count: 4 }));
+    await app.sees(t('stock.import.done', { count: 4 }));
     await app.sees('Gift wrap');
     await syncedShelf(shop).toMatchObject([
       { name: 'Miniket rice', salePricePaisa: 7800, qty: 50000, category: 'Rice' },
@@ -93,20 +93,20 @@ for (const look of LOOKS) {
       look.language === 'bn' ? ['মিনিকেট চাল', 'হাঁসের ডিম'] : ['Miniket rice', 'Duck egg'];
     const tick = (name: string) => app.find('checkbox', starting(name)).click();
 
-    await app.sees(t('importing.starter.owned'));
+    await app.sees(t('stock.import.starter.owned'));
     await tick(rice);
-    await expect(app.find('textbox', `${rice} · ${t('importing.starter.price')}`)).toBeFocused();
+    await expect(app.find('textbox', `${rice} · ${t('stock.import.starter.price')}`)).toBeFocused();
     await app.page.keyboard.type('75.50');
-    await app.fill(`${rice} · ${t('importing.starter.stock')}`, '১৭০');
+    await app.fill(`${rice} · ${t('stock.import.starter.stock')}`, '১৭০');
     await app.shot('starter-list');
-    await app.fill(t('importing.starter.search'), 'ডিম');
+    await app.fill(t('stock.import.starter.search'), 'ডিম');
     await tick(egg);
-    await app.tap(t('importing.addStarters', { count: 2 }));
+    await app.tap(t('stock.import.addStarters', { count: 2 }));
     await app.sees(t('problems.field.required'));
     await app.shot('starter-unpriced');
-    await app.fill(`${egg} · ${t('importing.starter.price')}`, '20');
-    await app.tap(t('importing.addStarters', { count: 2 }));
-    await app.sees(t('importing.startersAdded', { count: 2 }));
+    await app.fill(`${egg} · ${t('stock.import.starter.price')}`, '20');
+    await app.tap(t('stock.import.addStarters', { count: 2 }));
+    await app.sees(t('stock.import.startersAdded', { count: 2 }));
     await syncedShelf(shop).toMatchObject([
       { name: 'Atash rice' },
       { name: rice, unit: 'kg', salePricePaisa: 7550, qty: 170000 },

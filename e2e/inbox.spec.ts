@@ -1,13 +1,13 @@
 import { addContact } from '@/services/ledger/contacts';
-import { reverse } from '@/services/matching/corrections';
 import { rejectProposal } from '@/services/trade/answers';
+import { reverse } from '@/services/trade/corrections';
 import { invite, openInvitations, unlink } from '@/services/trade/invitations';
 import { cancelProposal, takeRequestedEdits } from '@/services/trade/revisions';
 import { stockOf } from '../test/counter/counter';
-import { sendBack } from '../test/matching/bills';
 import { cash, due, enter, stateOf, syncAll, taka, units } from '../test/support/phones';
 import { agree, proposalOn, waiting } from '../test/support/proposals';
 import { linkedPair, order, recordBill } from '../test/trade/bazar';
+import { sendBack } from '../test/trade/bills';
 import { starting } from './support/handset';
 import { BANGLA, expect, LOOKS, newShop, test } from './support/test';
 
@@ -101,10 +101,10 @@ for (const look of LOOKS) {
     await seller.sees(t('ledger.undoesPaid', total));
     await seller.shot('paid-bill-reversing');
     await agree(supplier, shop, reversal);
-    await seller.sees(t('matching.takenBack'));
+    await seller.sees(t('trade.matching.takenBack'));
     await seller.shot('paid-bill-reversed');
     await seller.tap(new RegExp(t('ledger.undoesPaid', total)));
-    await seller.sees(t('matching.corrects'));
+    await seller.sees(t('trade.matching.corrects'));
     await seller.shot('paid-bill-reversal');
   });
 
@@ -122,7 +122,7 @@ for (const look of LOOKS) {
 
     const seller = await open(supplier, { ...look, path: `/order/${reversal}` });
     const { t, format } = seller;
-    await seller.sees(t('shop.cashInHand'));
+    await seller.sees(t('counter.shop.cashInHand'));
     await seller.sees(t('trade.says.got.cash'));
     await seller.shot('reversal-received');
     await seller.tap(t('trade.accept'));
@@ -138,7 +138,7 @@ for (const look of LOOKS) {
     await seller.tap(t('trade.edit.send'));
     await seller.tap(t('trade.tell'));
     await seller.shot('tell');
-    await seller.tap(t('sharing.byWhatsApp'));
+    await seller.tap(t('ledger.sharing.byWhatsApp'));
     expect(await seller.handovers()).toMatchObject([{ via: 'whatsapp', to: shop.phone }]);
     await shop.sync.once();
     await takeRequestedEdits(shop, await proposalOn(shop, returned));

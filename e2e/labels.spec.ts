@@ -19,10 +19,10 @@ const A4_INSIDE_MARGINS = { width: 733, height: 1062 };
 /** Prints a label for each product and pack, on a printer of about 300 dots to the inch. */
 async function printAll(app: Handset, browser: Browser) {
   const { t } = app;
-  await app.find('checkbox', t('scanner.chooseAll', { count: 4 })).click();
+  await app.find('checkbox', t('stock.scanner.chooseAll', { count: 4 })).click();
   await app.shot('labels');
-  await app.tap(t('scanner.print', { count: 4 }));
-  await app.misses(new RegExp(t('scanner.getsCode')));
+  await app.tap(t('stock.scanner.print', { count: 4 }));
+  await app.misses(new RegExp(t('stock.scanner.getsCode')));
   const [printed] = await app.handovers();
   const paper = await browser.newPage({ deviceScaleFactor: 3, viewport: A4_INSIDE_MARGINS });
   await lendBanglaFont(paper);

@@ -1,18 +1,18 @@
 import { addContact } from '@/services/ledger/contacts';
 import { unlink } from '@/services/trade/invitations';
 import { loss, stockOf } from '../test/counter/counter';
-import { openWeek } from '../test/matching/week';
 import { cash, enter, link, syncAll, taka } from '../test/support/phones';
 import { agree, waiting } from '../test/support/proposals';
+import { openWeek } from '../test/trade/week';
 import { type Handset, starting } from './support/handset';
 import { expect, LOOKS, newShop, test } from './support/test';
 
-const matched = ({ t }: Handset) => starting(t('matching.matched', { when: '..:..' }));
+const matched = ({ t }: Handset) => starting(t('trade.matching.matched', { when: '..:..' }));
 
 const seesBalance = (app: Handset, label: 'youWillGet' | 'youWillGive', amount: number) =>
   app.seesFigure(`${app.t(`ledger.${label}`)} ${app.money(amount)}`);
 
-const openWaiting = (app: Handset) => app.tap(new RegExp(app.t('matching.waitingForYou')));
+const openWaiting = (app: Handset) => app.tap(new RegExp(app.t('trade.matching.waitingForYou')));
 
 async function send(app: Handset, direction: 'gave' | 'got', amount: string) {
   await app.tap(app.t(`ledger.${direction}`));
@@ -39,20 +39,20 @@ for (const look of LOOKS) {
     }
 
     await test.step('the starting balance', async () => {
-      await shop.sees(t('matching.notAgreed'));
+      await shop.sees(t('trade.matching.notAgreed'));
       await shop.tap(/^Haji Traders/);
       await seesBalance(shop, 'youWillGive', 17_500);
-      await shop.sees(t('matching.part.notAgreed'));
+      await shop.sees(t('trade.matching.part.notAgreed'));
       await shop.shot('ledger-not-agreed');
-      await shop.tap(starting(t('matching.start.banner')));
-      await shop.sees(t('matching.start.onlyTheirs'));
+      await shop.tap(starting(t('trade.matching.start.banner')));
+      await shop.sees(t('trade.matching.start.onlyTheirs'));
       await shop.sees(money(1200));
       await shop.shot('starting-balance');
       await shop.fill(t('kit.amount'), format.digits(18_000));
-      await shop.tap(t('matching.start.send'));
+      await shop.tap(t('trade.matching.start.send'));
 
       await openWaiting(supplier);
-      await supplier.sees(t('matching.start.onlyMine'));
+      await supplier.sees(t('trade.matching.start.onlyMine'));
       await supplier.shot('starting-balance-offered');
       await supplier.tap(t('trade.accept'));
       await supplier.back();
@@ -65,30 +65,30 @@ for (const look of LOOKS) {
     await test.step('one payment that both record', async () => {
       await supplier.setOffline(true);
       await send(supplier, 'got', '5000');
-      await supplier.sees(t('matching.ifAcceptedGet', { amount: money(31_680) }));
+      await supplier.sees(t('trade.matching.ifAcceptedGet', { amount: money(31_680) }));
       await expect(supplier.find('button', t('kit.notSynced'))).toBeVisible();
       await supplier.shot('ledger-not-synced');
       await send(shop, 'gave', '5000');
-      await shop.sees(t('matching.waitingFor', { name: 'Haji Traders' }));
+      await shop.sees(t('trade.matching.waitingFor', { name: 'Haji Traders' }));
       await shop.shot('ledger-waiting');
       await supplier.setOffline(false);
 
       await supplier.sees(t('trade.concern.twin'));
       await supplier.shot('ledger-twice');
       await openWaiting(supplier);
-      await supplier.sees(t('matching.twin.title'));
+      await supplier.sees(t('trade.matching.twin.title'));
       await supplier.shot('twin-at-accept');
-      await supplier.tap(t('matching.twin.same'));
+      await supplier.tap(t('trade.matching.twin.same'));
       await supplier.back();
       await bothAgreeOn(31_680);
     });
 
     await test.step('two damaged bottles', async () => {
       await shop.tap(starting(t('ledger.kind.purchase')));
-      await shop.sees(t('matching.acceptedBy', { name: 'Haji Traders' }));
-      await shop.tap(t('matching.correct.title'));
+      await shop.sees(t('trade.matching.acceptedBy', { name: 'Haji Traders' }));
+      await shop.tap(t('trade.matching.correct.title'));
       await shop.shot('correct-this');
-      await shop.tap(starting(t('matching.correct.goods')));
+      await shop.tap(starting(t('trade.matching.correct.goods')));
       await shop
         .find('button', t('kit.more', { name: 'Soybean oil 1 L' }))
         .click({ clickCount: 2 });
@@ -98,10 +98,10 @@ for (const look of LOOKS) {
       await openWaiting(supplier);
       await supplier.tap(t('trade.accept'));
       await supplier.back();
-      await shop.sees(t('matching.corrects'));
+      await shop.sees(t('trade.matching.corrects'));
       await shop.shot('correction-agreed');
       await shop.back();
-      await shop.text(t('matching.corrections')).scrollIntoViewIfNeeded();
+      await shop.text(t('trade.matching.corrections')).scrollIntoViewIfNeeded();
       await shop.shot('bill-corrected');
       await shop.back();
       await bothAgreeOn(31_340);
@@ -109,7 +109,7 @@ for (const look of LOOKS) {
 
     await shop.shot('ledger-matched');
     await shop.tap(matched(shop));
-    await shop.seesFigure(starting(`${t('matching.theirBook')} ${money(31_340)}`));
+    await shop.seesFigure(starting(`${t('trade.matching.theirBook')} ${money(31_340)}`));
     await shop.shot('match-proof');
     await shop.tap(t('kit.close'));
     await shop.back();
@@ -135,42 +135,42 @@ for (const look of LOOKS) {
     const { t } = shop;
 
     async function supplierAccepts() {
-      await shop.sees(t('matching.waitingFor', { name: 'Haji Traders' }));
+      await shop.sees(t('trade.matching.waitingFor', { name: 'Haji Traders' }));
       await haji.sync.once();
       await agree(rahim, haji, waiting(haji)[0].id);
     }
 
     await send(shop, 'gave', '5000');
-    await shop.sees(t('matching.twin.title'));
+    await shop.sees(t('trade.matching.twin.title'));
     await shop.shot('twin-at-entry');
     await shop.tap(t('kit.close'));
     await shop.tap(t('ledger.entry.send'));
-    await shop.tap(t('matching.twin.same'));
+    await shop.tap(t('trade.matching.twin.same'));
     await shop.sees(matched(shop));
     await seesBalance(shop, 'youWillGet', 5000);
 
     await shop.tap(/8N7A6D5Q/);
-    await shop.sees(t('matching.recordedBy', { name: 'Haji Traders' }));
+    await shop.sees(t('trade.matching.recordedBy', { name: 'Haji Traders' }));
     await shop.shot('agreed-record');
-    await shop.tap(t('matching.correct.title'));
-    await shop.tap(starting(t('matching.correct.amount')));
-    await shop.fill(t('matching.correct.right'), '5000');
-    await shop.tap(t('matching.correct.send'));
-    await shop.sees(t('matching.correct.unchanged'));
-    await shop.fill(t('matching.correct.right'), '500');
+    await shop.tap(t('trade.matching.correct.title'));
+    await shop.tap(starting(t('trade.matching.correct.amount')));
+    await shop.fill(t('trade.matching.correct.right'), '5000');
+    await shop.tap(t('trade.matching.correct.send'));
+    await shop.sees(t('trade.matching.correct.unchanged'));
+    await shop.fill(t('trade.matching.correct.right'), '500');
     await shop.shot('correct-amount');
-    await shop.tap(t('matching.correct.send'));
+    await shop.tap(t('trade.matching.correct.send'));
     await supplierAccepts();
 
-    await shop.tap(new RegExp(`${shop.money(4500)}.*${t('matching.signed.me')}`));
-    await shop.sees(t('matching.corrects'));
-    await shop.tap(t('matching.correct.title'));
-    await shop.tap(starting(t('matching.correct.reverse')));
-    await shop.fill(t('matching.correct.why'), 'The SMS says 5,000');
+    await shop.tap(new RegExp(`${shop.money(4500)}.*${t('trade.matching.signed.me')}`));
+    await shop.sees(t('trade.matching.corrects'));
+    await shop.tap(t('trade.matching.correct.title'));
+    await shop.tap(starting(t('trade.matching.correct.reverse')));
+    await shop.fill(t('trade.matching.correct.why'), 'The SMS says 5,000');
     await shop.shot('reversal');
-    await shop.tap(t('matching.correct.send'));
+    await shop.tap(t('trade.matching.correct.send'));
     await supplierAccepts();
-    await shop.sees(t('matching.reversed'));
+    await shop.sees(t('trade.matching.reversed'));
     await shop.shot('reversed-record');
 
     await shop.back();
@@ -208,9 +208,9 @@ test('"separate" keeps both payments, and after unlinking an agreed entry is sti
   await shop.sees(t('trade.concern.twin'));
   await shop.shot('ledger-crores');
   await openWaiting(shop);
-  await shop.sees(t('matching.twin.title'));
+  await shop.sees(t('trade.matching.twin.title'));
   await shop.shot('twin-crores');
-  await shop.tap(t('matching.twin.separate'));
+  await shop.tap(t('trade.matching.twin.separate'));
   await shop.tap(t('trade.accept'));
   await shop.back();
   await seesBalance(shop, 'youWillGive', 2_345_678.9);
@@ -221,7 +221,7 @@ test('"separate" keeps both payments, and after unlinking an agreed entry is sti
   await expect(shop.find('button', t('trade.link.title'))).toBeVisible();
   await shop.shot('ledger-unlinked');
   await shop.tap(starting(t('ledger.opening')));
-  await shop.sees(t('matching.frozen'));
-  await shop.sees(t('matching.unlinked'));
+  await shop.sees(t('trade.matching.frozen'));
+  await shop.sees(t('trade.matching.unlinked'));
   await shop.shot('record-unlinked');
 });

@@ -57,7 +57,7 @@ for (const look of LOOKS) {
     await buyer.shot('link-invite');
     await buyer.tap(t('trade.link.invite'));
     await buyer.tap(t('trade.tell'));
-    await buyer.tap(t('sharing.bySms'));
+    await buyer.tap(t('ledger.sharing.bySms'));
     expect(await buyer.handovers()).toMatchObject([{ via: 'sms', to: supplier.phone }]);
     await buyer.shot('link-waiting');
 
@@ -196,9 +196,9 @@ test('a cart survives a restart, and an order queued across a price change comes
   ]);
   const { t, money } = buyer;
   await add(buyer, 'Miniket rice', 2);
-  await buyer.tap(t('scanner.title'));
-  await buyer.fill(t('scanner.code'), OIL_CODE);
-  await buyer.tap(t('scanner.useCode'));
+  await buyer.tap(t('stock.scanner.title'));
+  await buyer.fill(t('stock.scanner.code'), OIL_CODE);
+  await buyer.tap(t('stock.scanner.useCode'));
   await buyer.misses('Miniket rice');
   await buyer.sees('Soybean oil 1 L');
   await buyer.page.goto(`/contact/${supplierId}`);

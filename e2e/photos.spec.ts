@@ -5,7 +5,7 @@ import { expect, LOOKS, newShop } from './support/test';
 
 async function choose(app: Handset, buffer: Buffer) {
   const choosing = app.page.waitForEvent('filechooser');
-  await app.tap(app.t('photos.choose'));
+  await app.tap(app.t('kit.photos.choose'));
   await (await choosing).setFiles({ name: 'memo.png', mimeType: 'image/png', buffer });
 }
 
@@ -30,39 +30,39 @@ for (const look of LOOKS) {
     await shop.sync.once();
     const [app, other] = await Promise.all([open(shop, look), open(shop, look)]);
     const { t } = app;
-    const withPhoto = new RegExp(t('photos.title'));
+    const withPhoto = new RegExp(t('kit.photos.title'));
 
     await app.tap(/^Karim/);
     await app.tap(app.language === 'bn' ? 'দিলাম' : 'Gave');
     await app.fill(t('kit.amount'), '500');
-    await app.find('button', t('photos.choose')).scrollIntoViewIfNeeded();
+    await app.find('button', t('kit.photos.choose')).scrollIntoViewIfNeeded();
     await app.shot('photo-empty');
     await app.setOffline(true);
     await chooseMemo(app);
-    await expect(app.find('button', t('photos.view')).locator('img')).toBeVisible();
-    await app.find('button', t('photos.view')).scrollIntoViewIfNeeded();
+    await expect(app.find('button', t('kit.photos.view')).locator('img')).toBeVisible();
+    await app.find('button', t('kit.photos.view')).scrollIntoViewIfNeeded();
     await app.shot('photo-attached');
     await app.tap(t('kit.save'));
     await app.sees(t('kit.notSynced'));
     await app.setOffline(false);
 
     await other.tap(/^Karim/);
-    await other.sees(t('photos.title'));
+    await other.sees(t('kit.photos.title'));
     await other.setOffline(true);
     await other.tap(withPhoto);
-    await other.text(t('photos.notHere')).scrollIntoViewIfNeeded();
+    await other.text(t('kit.photos.notHere')).scrollIntoViewIfNeeded();
     await other.shot('photo-not-here');
     await other.setOffline(false);
-    await other.tap(t('photos.view'));
-    const photo = other.screen.getByAltText(t('photos.title'));
+    await other.tap(t('kit.photos.view'));
+    const photo = other.screen.getByAltText(t('kit.photos.title'));
     await expect(photo).toHaveJSProperty('naturalHeight', 1024);
     await expect(photo).toHaveJSProperty('naturalWidth', 768);
     await other.shot('photo-open');
 
     await other.tap(t('kit.close'));
-    await other.tap(t('photos.remove'));
+    await other.tap(t('kit.photos.remove'));
     await other.tap(t('kit.save'));
-    await app.misses(t('photos.title'));
+    await app.misses(t('kit.photos.title'));
   });
 
   test(`a picture that will not open says so, and the camera takes one in the app (${look.language})`, async ({
@@ -78,18 +78,18 @@ for (const look of LOOKS) {
 
     await app.fill(t('kit.amount'), '500');
     await choose(app, Buffer.from('Not a picture'));
-    await app.text(t('photos.unreadable')).scrollIntoViewIfNeeded();
+    await app.text(t('kit.photos.unreadable')).scrollIntoViewIfNeeded();
     await app.shot('photo-unreadable');
 
     await camera.show({ code: '8941100500392' });
-    await app.tap(t('photos.take'));
+    await app.tap(t('kit.photos.take'));
     await expect(app.page.locator('video')).toHaveJSProperty('readyState', 4);
     await app.shot('photo-camera');
-    await app.tap(t('photos.shoot'));
-    await expect(app.find('button', t('photos.view')).locator('img')).toBeVisible();
-    await app.misses(t('photos.unreadable'));
+    await app.tap(t('kit.photos.shoot'));
+    await expect(app.find('button', t('kit.photos.view')).locator('img')).toBeVisible();
+    await app.misses(t('kit.photos.unreadable'));
     await app.tap(t('kit.save'));
     await app.tap(/^Karim/);
-    await app.sees(t('photos.title'));
+    await app.sees(t('kit.photos.title'));
   });
 }

@@ -24,10 +24,12 @@ for (const look of LOOKS) {
     });
 
     const percentDone = async () =>
-      Number(await app.find('progressbar', t('welcome.restoring')).getAttribute('aria-valuenow'));
+      Number(
+        await app.find('progressbar', t('account.welcome.restoring')).getAttribute('aria-valuenow'),
+      );
 
     await page.goto('/');
-    await app.sees(t('welcome.restorePaused'));
+    await app.sees(t('account.welcome.restorePaused'));
     const atFirstCut = await percentDone();
     expect(atFirstCut).toBeGreaterThan(0);
     await app.shot('restore-paused');
@@ -35,7 +37,7 @@ for (const look of LOOKS) {
     pagesUntilCut = 1;
     await app.tap(new RegExp(`${t('kit.retry')}$`));
     await expect.poll(percentDone).toBeGreaterThan(atFirstCut);
-    await app.sees(t('welcome.restorePaused'));
+    await app.sees(t('account.welcome.restorePaused'));
 
     await page.goto('about:blank');
     pagesUntilCut = Infinity;

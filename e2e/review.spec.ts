@@ -22,25 +22,25 @@ for (const look of LOOKS) {
     const { shop, karim } = await shopWithConflicts();
     const app = await open(shop, look);
     const { t, format } = app;
-    const leaves = (count) => expect(app.text(t('review.keptAside'))).toHaveCount(count);
+    const leaves = (count) => expect(app.text(t('sync.keptAside'))).toHaveCount(count);
 
     await app.seesFigure(`${t('ledger.youWillGet')} ${format.money(180_000)}`);
-    await app.tap(new RegExp(t('review.notice', { count: 3 })));
-    await app.sees(t('review.inBooks'));
+    await app.tap(new RegExp(t('sync.notice', { count: 3 })));
+    await app.sees(t('sync.inBooks'));
     await app.shot('review');
 
-    await app.tap(t('review.use'));
+    await app.tap(t('sync.use'));
     await leaves(2);
 
-    await app.tap(t('review.fix'));
+    await app.tap(t('sync.fix'));
     await app.fill(t('kit.amount'), '575');
     await app.tap(t('kit.save'));
     await leaves(1);
 
-    await app.tap(t('review.drop'));
-    await app.sees(t('review.dropTitle'));
-    await app.tap(t('review.drop'));
-    await app.sees(t('review.emptyTitle'));
+    await app.tap(t('sync.drop'));
+    await app.sees(t('sync.dropTitle'));
+    await app.tap(t('sync.drop'));
+    await app.sees(t('sync.emptyTitle'));
     await app.shot('review-empty');
 
     await expectSynced(shop, () => due(shop, karim)).toBe(550 + 575 + 600);

@@ -96,7 +96,7 @@ test('only the scanner in front has the camera, and none has it under the lock',
 
   await test.step('under the lock', async () => {
     await stayAway(app, 120);
-    await app.sees(app.t('settings.locked'));
+    await app.sees(app.t('account.settings.locked'));
     await hasOpen(0);
     await unlock(app);
     await hasOpen(1);
@@ -105,7 +105,7 @@ test('only the scanner in front has the camera, and none has it under the lock',
   await test.step('under another scanner', async () => {
     await app.page.evaluate(() => window.standIns.notifier.tap({ path: 'stock-take' }));
     await hasOpen(0);
-    await app.tap(app.t('scanner.title'));
+    await app.tap(app.t('stock.scanner.title'));
     await hasOpen(1);
     await app.page.goBack();
     await camera.show(PACKS[1]);
@@ -119,15 +119,15 @@ test('a camera that another app holds offers typing, and another try', async ({ 
   const { t } = app;
   const lens = await watchLens(app);
   await lens.evaluate((held) => (held.isBusy = true));
-  await app.tap(t('shop.scanSale'));
-  await app.sees(t('scanner.failed'));
-  await expect(app.find('textbox', t('scanner.code'))).toBeVisible();
+  await app.tap(t('counter.shop.scanSale'));
+  await app.sees(t('stock.scanner.failed'));
+  await expect(app.find('textbox', t('stock.scanner.code'))).toBeVisible();
   await app.shot('scanner-failed');
 
   await lens.evaluate((held) => (held.isBusy = false));
   await app.tap(new RegExp(t('kit.retry')));
   await camera.show(PACKS[0]);
-  await app.sees(t('scanner.unknown'));
+  await app.sees(t('stock.scanner.unknown'));
 });
 
 for (const look of LOOKS) {
@@ -149,26 +149,26 @@ for (const look of LOOKS) {
     const app = await open(shop, { ...look, path: '/shop' });
     const { t, format, money } = app;
     async function enter(code: string) {
-      await app.fill(t('scanner.code'), format.digits(code));
-      await app.tap(t('scanner.useCode'));
+      await app.fill(t('stock.scanner.code'), format.digits(code));
+      await app.tap(t('stock.scanner.useCode'));
     }
-    await app.tap(t('shop.scanSale'));
-    await app.sees(t('scanner.refused'));
+    await app.tap(t('counter.shop.scanSale'));
+    await app.sees(t('stock.scanner.refused'));
 
     await enter('8301100201024');
-    await app.sees(t('scanner.whichProduct'));
+    await app.sees(t('stock.scanner.whichProduct'));
     await app.shot('scanner-chooser');
     await app.tap(/^Salt/);
 
     await enter('5030159003931');
-    await app.sees(t('scanner.badCheckDigit'));
+    await app.sees(t('stock.scanner.badCheckDigit'));
     await app.shot('scanner-unknown');
     await app.tap(/^Tea/);
 
     await enter('18941100500399');
-    await app.tap(t('scanner.addToProduct'));
+    await app.tap(t('stock.scanner.addToProduct'));
     await app.tap(/^Soybean/);
-    await app.sees(t('scanner.whichSize'));
+    await app.sees(t('stock.scanner.whichSize'));
     await app.shot('scanner-size');
     await app.tap(new RegExp(format.unit('carton')));
 

@@ -11,38 +11,38 @@ for (const look of LOOKS) {
     const shop = await newShop();
     const app = await open(shop, { ...look, path: '/settings' });
     const { t } = app;
-    await app.sees(t('settings.faceLock'));
+    await app.sees(t('account.settings.faceLock'));
     await app.shot('settings');
 
-    await app.tap(starting(t('settings.names')));
-    await app.fill(t('welcome.name'), 'Rahim Uddin');
-    await app.fill(t('welcome.businessName'), '');
+    await app.tap(starting(t('account.settings.names')));
+    await app.fill(t('account.welcome.name'), 'Rahim Uddin');
+    await app.fill(t('account.welcome.businessName'), '');
     await app.shot('settings-names');
     await app.tap(t('kit.save'));
     await app.sees('Rahim Uddin');
 
-    await app.tap(starting(t('sharing.links')));
-    await app.sees(t('sharing.noLinks'));
+    await app.tap(starting(t('ledger.sharing.links')));
+    await app.sees(t('ledger.sharing.noLinks'));
     await app.shot('shared-links-empty');
     await app.back();
 
     const download = app.page.waitForEvent('download');
-    await app.tap(starting(t('settings.export')));
+    await app.tap(starting(t('account.settings.export')));
     expect((await download).suggestedFilename()).toMatch(/\.xlsx$/);
-    await app.find('button', t('settings.delete')).scrollIntoViewIfNeeded();
+    await app.find('button', t('account.settings.delete')).scrollIntoViewIfNeeded();
     await app.shot('settings-account');
 
     await app.setOffline(true);
-    await app.tap(t('settings.delete'));
-    await expect(app.find('button', t('settings.deleteYes'))).toBeDisabled();
-    await app.find('checkbox', t('settings.deleteSure')).click();
+    await app.tap(t('account.settings.delete'));
+    await expect(app.find('button', t('account.settings.deleteYes'))).toBeDisabled();
+    await app.find('checkbox', t('account.settings.deleteSure')).click();
     await app.shot('delete-account');
-    await app.tap(t('settings.deleteYes'));
+    await app.tap(t('account.settings.deleteYes'));
     await app.sees(t('problems.unreachable'));
     await app.setOffline(false);
-    await app.tap(t('settings.deleteYes'));
-    await app.sees(t('settings.deleted'));
-    await app.misses(t('welcome.expired'));
+    await app.tap(t('account.settings.deleteYes'));
+    await app.sees(t('account.settings.deleted'));
+    await app.misses(t('account.welcome.expired'));
     await expect(shop.sync.once()).rejects.toMatchObject({ code: 'signedOut' });
   });
 }
@@ -55,7 +55,7 @@ test('language and catalogue reach the account, and other phones can be signed o
   await app.sees('Add your first contact');
   await app.setSwitches({ biometrics: 'notEnrolled' });
   await app.tap('Settings');
-  await app.sees(app.t('settings.notEnrolled'));
+  await app.sees(app.t('account.settings.notEnrolled'));
   await expect(app.find('switch', /^Face ID/)).toBeDisabled();
 
   await app.find('switch', /^Publish catalogue/).click();
@@ -86,15 +86,15 @@ for (const look of LOOKS) {
     const app = await open(shop, { ...look, path: '/contact-form' });
     const { t } = app;
     const number = app.format.phone('+8801700000042');
-    await app.sees(t('sharing.pickContact'));
+    await app.sees(t('ledger.sharing.pickContact'));
     await app.setOffline(true);
     await app.setSwitches({ denied: ['contacts'] });
-    await app.tap(t('sharing.pickContact'));
-    await app.sees(t('sharing.contactsDenied'));
+    await app.tap(t('ledger.sharing.pickContact'));
+    await app.sees(t('ledger.sharing.contactsDenied'));
     await app.shot('address-book-denied');
     await app.setSwitches({ denied: [] });
-    await app.tap(t('sharing.pickContact'));
-    await app.sees(t('sharing.whichNumber'));
+    await app.tap(t('ledger.sharing.pickContact'));
+    await app.sees(t('ledger.sharing.whichNumber'));
     await app.shot('address-book-numbers');
     await app.tap(starting(number));
     await expect(app.find('textbox', t('ledger.contact.phone'))).toHaveValue(number);
@@ -103,11 +103,11 @@ for (const look of LOOKS) {
     await app.back();
 
     await app.tap(t('kit.settings'));
-    await app.tap(t('settings.signOut'));
-    await app.sees(t('settings.unsent', { count: 1 }));
+    await app.tap(t('account.settings.signOut'));
+    await app.sees(t('account.settings.unsent', { count: 1 }));
     await app.shot('sign-out-unsent');
-    await app.tap(t('settings.keepAndSignOut'));
-    await app.sees(t('welcome.sendCode'));
+    await app.tap(t('account.settings.keepAndSignOut'));
+    await app.sees(t('account.welcome.sendCode'));
     await app.setOffline(false);
     await app.page.goto('/');
     await signIn(app, shop.phone);
@@ -115,10 +115,10 @@ for (const look of LOOKS) {
     await expectSynced(shop, () => stateOf(shop).contact.size).toBe(1);
 
     await app.tap(t('kit.settings'));
-    await app.tap(t('settings.signOut'));
-    await app.sees(t('settings.signOutBody'));
+    await app.tap(t('account.settings.signOut'));
+    await app.sees(t('account.settings.signOutBody'));
     await app.shot('sign-out');
-    await app.tap(t('settings.signOut'));
-    await app.sees(t('welcome.sendCode'));
+    await app.tap(t('account.settings.signOut'));
+    await app.sees(t('account.welcome.sendCode'));
   });
 }

@@ -1,7 +1,7 @@
-import { lastInstantOf } from '@jorakhata/domain/calendar/day';
+import { lastInstantOf } from '@jorakhata/domain/calendar';
 import { writeOff } from '@/services/stock/counts';
 import { sell, shelve } from '../test/counter/counter';
-import { spend, take } from '../test/shop/day-book';
+import { spend, take } from '../test/counter/day-book';
 import { units } from '../test/support/phones';
 import { type Handset, starting } from './support/handset';
 import { expect, LOOKS, newShop, test } from './support/test';
@@ -34,86 +34,86 @@ for (const look of LOOKS) {
     await test.step('the dashboard', async () => {
       await tapRow(app, t('ledger.todaysProfit'));
       await shows(app, t('ledger.todaysProfit'), 1240);
-      await shows(app, t('shop.cashInHand'), 85_150);
-      await app.sees(t('shop.uncosted', { amount: money(1350) }));
-      await app.sees(t('shop.stockLoss'));
+      await shows(app, t('counter.shop.cashInHand'), 85_150);
+      await app.sees(t('counter.shop.uncosted', { amount: money(1350) }));
+      await app.sees(t('counter.shop.stockLoss'));
       await app.sees(money(66));
       await app.sees(t('stock.needRestocking', { count: 1 }));
       await app.shot('shop');
       await app.choose(new RegExp(money(14_200)));
-      await app.text(t('shop.dayProfit', { amount: money(1420) })).scrollIntoViewIfNeeded();
+      await app.text(t('counter.shop.dayProfit', { amount: money(1420) })).scrollIntoViewIfNeeded();
       await app.shot('shop-week');
     });
 
     await test.step('an expense is added, edited and deleted', async () => {
-      await tapRow(app, t('shop.expenses'));
-      await app.tap(t('shop.addExpense'));
+      await tapRow(app, t('counter.shop.expenses'));
+      await app.tap(t('counter.shop.addExpense'));
       await app.tap(t('kit.save'));
       await app.sees(t('problems.field.required'));
       await app.fill(t('kit.amount'), format.digits(120));
       await app.shot('expense-form');
-      await app.choose(t('shop.categories.transport'));
+      await app.choose(t('counter.shop.categories.transport'));
       await app.tap(t('kit.save'));
       await shows(app, t('kit.today'), 120);
-      await app.sees(t('shop.categories.transport'));
+      await app.sees(t('counter.shop.categories.transport'));
       await app.shot('expenses');
 
-      await tapRow(app, t('shop.categories.transport'));
+      await tapRow(app, t('counter.shop.categories.transport'));
       await app.fill(t('kit.amount'), '150');
       await app.tap(t('kit.save'));
       await shows(app, t('kit.today'), 150);
 
-      await tapRow(app, t('shop.categories.electricity'));
-      await app.tap(t('shop.deleteExpense'));
+      await tapRow(app, t('counter.shop.categories.electricity'));
+      await app.tap(t('counter.shop.deleteExpense'));
       await app.tap(t('kit.delete'));
-      await shows(app, t('shop.thisMonth'), 150);
-      await app.misses(t('shop.categories.electricity'));
+      await shows(app, t('counter.shop.thisMonth'), 150);
+      await app.misses(t('counter.shop.categories.electricity'));
       await app.back();
     });
 
     await test.step('the cashbox takes an opening balance and an adjustment', async () => {
-      await app.tap(t('shop.cashbox'));
-      await tapRow(app, t('shop.opening'));
+      await app.tap(t('counter.shop.cashbox'));
+      await tapRow(app, t('counter.shop.opening'));
       await app.fill(t('kit.amount'), '5,000');
       await app.shot('cash-opening');
       await app.tap(t('kit.save'));
-      await shows(app, t('shop.cashInHand'), 90_000);
+      await shows(app, t('counter.shop.cashInHand'), 90_000);
 
-      await app.tap(t('shop.adjust'));
+      await app.tap(t('counter.shop.adjust'));
       await app.fill(t('kit.amount'), '70000');
       await app.tap(t('kit.save'));
       await app.sees(t('problems.field.required'));
-      await app.fill(t('shop.reason'), 'Sonali Bank');
+      await app.fill(t('counter.shop.reason'), 'Sonali Bank');
       await app.shot('cash-adjustment');
       await app.tap(t('kit.save'));
-      await shows(app, t('shop.cashInHand'), 20_000);
-      await app.sees(t('shop.out', { amount: money(70_150) }));
+      await shows(app, t('counter.shop.cashInHand'), 20_000);
+      await app.sees(t('counter.shop.out', { amount: money(70_150) }));
       await app.shot('cashbox');
 
       await tapRow(app, `${t('kit.today')} `);
-      await shows(app, t('shop.dayStart'), 70_800);
+      await shows(app, t('counter.shop.dayStart'), 70_800);
       await app.sees(/Sonali Bank/);
       await app.shot('cash-day');
       await app.back();
-      await app.sees(t('shop.byDay'));
+      await app.sees(t('counter.shop.byDay'));
       await app.back();
     });
 
     await shows(app, t('ledger.todaysProfit'), 1090);
-    await shows(app, t('shop.cashInHand'), 20_000);
+    await shows(app, t('counter.shop.cashInHand'), 20_000);
     await app.tap(new RegExp(t('stock.reorder.title')));
     await expect(app.page).toHaveURL(/\/reorder/);
     await app.back();
 
     await test.step('a cost that is filled in joins today’s profit', async () => {
-      await app.tap(new RegExp(t('shop.addCosts')));
+      await app.tap(new RegExp(t('counter.shop.addCosts')));
       await tapRow(app, 'Ghee');
       await app.fill(t('stock.form.cost'), '1200');
       await app.tap(t('kit.save'));
       await app.tab(t('kit.tabs.shop'));
       await shows(app, t('ledger.todaysProfit'), 1190);
-      await app.sees(t('shop.uncosted', { amount: money(50) }));
-      await app.misses(t('shop.addCosts'));
+      await app.sees(t('counter.shop.uncosted', { amount: money(50) }));
+      await app.misses(t('counter.shop.addCosts'));
       await app.shot('shop-costed');
     });
   });

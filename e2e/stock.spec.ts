@@ -1,4 +1,4 @@
-import { shiftDay } from '@jorakhata/domain/calendar/day';
+import { shiftDay } from '@jorakhata/domain/calendar';
 import { addContact } from '@/services/ledger/contacts';
 import { publishCatalog } from '@/services/trade/publishing';
 import { buy, openForm, packOf, sell, shelve, stockOf } from '../test/counter/counter';
@@ -237,8 +237,8 @@ for (const look of LOOKS) {
     const app = await open(shop, { ...look, path: '/stock-take' });
     const { t, format } = app;
     const scan = (code = CODE) =>
-      app.fill(t('scanner.code'), code).then(() => app.tap(t('scanner.useCode')));
-    await app.tap(t('scanner.title'));
+      app.fill(t('stock.scanner.code'), code).then(() => app.tap(t('stock.scanner.useCode')));
+    await app.tap(t('stock.scanner.title'));
     await scan();
     await app.fill(t('stock.count.onShelf'), '5');
     await app.tap(t('kit.done'));

@@ -6,18 +6,18 @@ for (const look of LOOKS) {
   test(`a newcomer signs in and keeps a first account (${look.language})`, async ({ open }) => {
     const app = await open(undefined, look);
     const { t, format } = app;
-    await app.sees(t('welcome.promise'));
+    await app.sees(t('account.welcome.promise'));
     await app.shot('sign-in');
 
-    await app.fill(t('welcome.phone'), '01712');
-    await app.tap(t('welcome.sendCode'));
+    await app.fill(t('account.welcome.phone'), '01712');
+    await app.tap(t('account.welcome.sendCode'));
     await app.sees(t('problems.field.badPhone'));
 
     const code = await askForCode(app, freshNumber());
-    await app.fill(t('welcome.code'), code === '000000' ? '111111' : '000000');
+    await app.fill(t('account.welcome.code'), code === '000000' ? '111111' : '000000');
     await app.sees(t('problems.refusal.wrongCode'));
     await app.shot('code');
-    await app.fill(t('welcome.code'), format.digits(code));
+    await app.fill(t('account.welcome.code'), format.digits(code));
     await giveNames(app, 'রহিম', 'মেসার্স রহিম জেনারেল স্টোর');
 
     await app.tap(t('ledger.contact.add'));

@@ -8,10 +8,10 @@ import { levelOf } from '@/database/selectors';
 import type { DocumentInput } from '@/services/action';
 import { Till } from '@/services/counter/till';
 import { saveDocument } from '@/services/documents';
-import type { Khata } from '@/services/khata';
+import type { ShopSession } from '@/services/shop-session';
 
 export function lineOf(
-  { books }: Khata,
+  { books }: ShopSession,
   product: Product,
   { qty, pack, pricePaisa }: { qty: Quantity; pack?: Pack; pricePaisa?: Paisa },
 ): Line {
@@ -22,14 +22,14 @@ export function lineOf(
 
 /** Takes a bill through the till, as the Sale and Purchase form does. Gives its id. */
 export function ringUp(
-  khata: Khata,
+  shop: ShopSession,
   kind: Cart['kind'],
   lines: readonly Line[],
   details: Partial<Cart> = {},
-  save = (bill: DocumentInput<Bill>): Promise<void> => saveDocument(khata, bill),
+  save = (bill: DocumentInput<Bill>): Promise<void> => saveDocument(shop, bill),
 ): Promise<string | undefined> {
-  const onError = (error: unknown): void => khata.device.crashes.report(error);
-  const till = new Till(khata, { ...emptyCart(kind), ...details }, { onError });
+  const onError = (error: unknown): void => shop.device.crashes.report(error);
+  const till = new Till(shop, { ...emptyCart(kind), ...details }, { onError });
   for (const line of lines) till.add(line);
   return till.checkOut((bill) => save(bill).then(() => bill.id));
 }

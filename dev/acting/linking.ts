@@ -1,14 +1,14 @@
 import { needsMyAnswer } from '@jorakhata/domain/trade/proposal';
 import assert from 'node:assert/strict';
-import type { Khata } from '@/services/khata';
+import type { ShopSession } from '@/services/shop-session';
 import { acceptSeveral } from '@/services/trade/answers';
 import { acceptInvitation, invite, openInvitations } from '@/services/trade/invitations';
 
 /** One user invites their contact, and the other accepts with theirs. Gives the link's id. */
 export async function linkContacts(
-  inviter: Khata,
+  inviter: ShopSession,
   inviteeContactId: string,
-  invitee: Khata,
+  invitee: ShopSession,
   inviterContactId: string,
 ): Promise<string> {
   await invite(inviter, inviteeContactId);
@@ -21,7 +21,7 @@ export async function linkContacts(
   return invitation.id;
 }
 
-export async function acceptAllFrom(author: Khata, receiver: Khata): Promise<void> {
+export async function acceptAllFrom(author: ShopSession, receiver: ShopSession): Promise<void> {
   for (const { sync } of [author, receiver]) await sync.once();
   const open = [...receiver.books.state.getState().openProposals.values()];
   await acceptSeveral(receiver, open.filter(needsMyAnswer));

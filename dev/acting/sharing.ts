@@ -1,9 +1,9 @@
-import type { LinkSubject, StatementLink } from '@jorakhata/domain/statements/statement-link';
-import type { Khata } from '@/services/khata';
-import { linkTo, publishLink } from '@/services/sharing/links';
+import type { LinkSubject, StatementLink } from '@jorakhata/domain/ledger/statement-link';
+import { linkTo, publishLink } from '@/services/ledger/statement-links';
+import type { ShopSession } from '@/services/shop-session';
 
-export async function shareLink(khata: Khata, subject: LinkSubject): Promise<StatementLink> {
-  const link = await linkTo(khata, subject);
-  await publishLink(khata, link);
+export async function shareLink(shop: ShopSession, subject: LinkSubject): Promise<StatementLink> {
+  const link = await linkTo(shop, subject);
+  await publishLink(shop, link);
   return link;
 }

@@ -1,7 +1,7 @@
-import type { Day } from '@jorakhata/domain/calendar/day';
-import type { Khata } from '@/services/khata';
+import type { Day } from '@jorakhata/domain/calendar';
+import type { ShopSession } from '@/services/shop-session';
 
 /** The id and date of a document that is written now. */
-export function stamp({ clock }: Khata): { id: string; date: Day } {
+export function stamp({ clock }: ShopSession): { id: string; date: Day } {
   return { id: clock.newId(), date: clock.today() };
 }

@@ -15,8 +15,8 @@ start(browserDevice);
 // A phone has these in its bundle. A browser fetches them, and may be offline when they are needed.
 setTimeout(() => {
   void Promise.allSettled([
-    import('@/services/import/csv-table'),
-    import('@/services/import/workbook-tables'),
+    import('@/services/stock/import/csv-table'),
+    import('@/services/stock/import/workbook-tables'),
   ]);
 }, 5000);
 

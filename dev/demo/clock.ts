@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@jorakhata/domain/calendar/durations';
+import { DAY_MS, HOUR_MS } from '@jorakhata/domain/calendar';
 
 const OPENS_AT = 8;
 const CLOSES_AT = 21;

@@ -1,7 +1,7 @@
-import { shiftDay } from '@jorakhata/domain/calendar/day';
+import { shiftDay } from '@jorakhata/domain/calendar';
 import { saveGroupExpense } from '@/services/groups/expenses';
 import { createGroup } from '@/services/groups/groups';
-import type { Khata } from '@/services/khata';
+import type { ShopSession } from '@/services/shop-session';
 import { sharedExpense } from '../acting/groups';
 
 const MESSMATES = ['Sumon', 'হাবিব ভাই', 'Tareq'];
@@ -17,13 +17,13 @@ const SPENDING: [note: string, taka: number, daysAgo: number][][] = [
   [['মাছ-সবজি', 860, 1]],
 ];
 
-export async function keepMess(khata: Khata): Promise<void> {
-  const groupId = await createGroup(khata, 'Green Road mess', MESSMATES);
-  const memberIds = khata.books.state.getState().group.get(groupId)?.memberIds ?? [];
+export async function keepMess(shop: ShopSession): Promise<void> {
+  const groupId = await createGroup(shop, 'Green Road mess', MESSMATES);
+  const memberIds = shop.books.state.getState().group.get(groupId)?.memberIds ?? [];
   for (const [place, payerMemberId] of memberIds.entries()) {
     for (const [note, taka, daysAgo] of SPENDING[place] ?? []) {
-      const more = { payerMemberId, note, date: shiftDay(khata.clock.today(), -daysAgo) };
-      await saveGroupExpense(khata, sharedExpense(khata, groupId, taka * 100, more));
+      const more = { payerMemberId, note, date: shiftDay(shop.clock.today(), -daysAgo) };
+      await saveGroupExpense(shop, sharedExpense(shop, groupId, taka * 100, more));
     }
   }
 }

@@ -1,7 +1,7 @@
-import { shiftDay } from '@jorakhata/domain/calendar/day';
+import { shiftDay } from '@jorakhata/domain/calendar';
 import { saveDocument } from '@/services/documents';
-import type { Khata } from '@/services/khata';
 import { changeContact } from '@/services/ledger/contacts';
+import type { ShopSession } from '@/services/shop-session';
 import { Dice } from '../acting/dice';
 import { acceptAllFrom, linkContacts } from '../acting/linking';
 import { stamp } from '../acting/stamp';
@@ -21,13 +21,13 @@ export async function seedDemo(databaseUrl: string): Promise<void> {
   const clock = new DemoClock(DAYS);
   const { now } = clock;
   const server = await startDevServer({ databaseUrl, now });
-  const signIn = async (phone: string): Promise<Khata> =>
+  const signIn = async (phone: string): Promise<ShopSession> =>
     openNodePhone({ ...nodeDevice(server.url), now }, await server.sessionFor(phone));
 
   const [grocer, trader] = [TEST_LOGINS.grocery.phone, TEST_LOGINS.wholesaler.phone];
   const grocery = await openShop('grocery', await signIn(grocer), trader);
   const wholesaler = await openShop('wholesaler', await signIn(trader), grocer);
-  await linkContacts(grocery.khata, grocery.partnerId, wholesaler.khata, wholesaler.partnerId);
+  await linkContacts(grocery.shop, grocery.partnerId, wholesaler.shop, wholesaler.partnerId);
 
   const dice = new Dice('demo');
   for (let daysAgo = DAYS - 1; daysAgo >= 0; daysAgo--) {
@@ -38,7 +38,7 @@ export async function seedDemo(databaseUrl: string): Promise<void> {
       clock.moveTo(daysAgo, dice.int(1, 4) / 100);
       await settleMost(wholesaler, wholesaler.supplierId, 'cash');
       await restock(wholesaler);
-      await acceptAllFrom(grocery.khata, wholesaler.khata);
+      await acceptAllFrom(grocery.shop, wholesaler.shop);
     }
     const sales = dice.int(18, 26);
     for (let sale = 1; sale <= sales; sale++) {
@@ -55,11 +55,11 @@ export async function seedDemo(databaseUrl: string): Promise<void> {
   await reorder(grocery);
   await sell(wholesaler, dice, { inPacks: true, contactId: wholesaler.partnerId });
   for (const [days, id] of grocery.customerIds.slice(0, 2).entries()) {
-    await changeContact(grocery.khata, id, {
-      collectionDate: shiftDay(grocery.khata.clock.today(), days),
+    await changeContact(grocery.shop, id, {
+      collectionDate: shiftDay(grocery.shop.clock.today(), days),
     });
   }
-  await keepMess(grocery.khata);
+  await keepMess(grocery.shop);
   await syncInTurn(grocery, wholesaler);
   await server.app.close();
 }
@@ -73,16 +73,16 @@ function serve(
   return sell(shop, dice, { inPacks, contactId });
 }
 
-async function closeDay(shop: DemoShop, dice: Dice): Promise<void> {
-  const { khata, customerIds } = shop;
+async function closeDay(demo: DemoShop, dice: Dice): Promise<void> {
+  const { shop, customerIds } = demo;
   for (const payerId of dice.some(customerIds, 1))
-    await settleMost(shop, payerId, dice.pick(['cash', 'mobile']));
-  await saveDocument(khata, {
-    ...stamp(khata),
+    await settleMost(demo, payerId, dice.pick(['cash', 'mobile']));
+  await saveDocument(shop, {
+    ...stamp(shop),
     kind: 'expense',
     category: dice.pick(['transport', 'food']),
     amountPaisa: dice.int(4, 12) * 1000,
     mode: 'cash',
   });
-  await khata.sync.once();
+  await shop.sync.once();
 }

@@ -1,13 +1,13 @@
-import { OPENING_CASH_ID } from '@jorakhata/domain/shop/cashbox';
+import { OPENING_CASH_ID } from '@jorakhata/domain/counter/cashbox';
 import { saveProfile } from '@/services/account/profile';
 import { saveDocument } from '@/services/documents';
-import type { Khata } from '@/services/khata';
 import { addContact } from '@/services/ledger/contacts';
+import type { ShopSession } from '@/services/shop-session';
 import { addProduct } from '@/services/stock/products';
 import { goodsOf } from './goods';
 
 export interface DemoShop {
-  khata: Khata;
+  shop: ShopSession;
   customerIds: string[];
   /** A supplier who does not use the app. */
   supplierId: string;
@@ -42,37 +42,37 @@ const SHOPS = {
 
 export async function openShop(
   kind: keyof typeof SHOPS,
-  khata: Khata,
+  shop: ShopSession,
   partnerPhone: string,
 ): Promise<DemoShop> {
   const { names, partner, supplier, cashTaka, customers } = SHOPS[kind];
-  await saveProfile(khata, { ...names, catalogPublished: kind === 'wholesaler' });
-  for (const { details, counted } of goodsOf(kind)) await addProduct(khata, details, counted);
-  await saveDocument(khata, {
+  await saveProfile(shop, { ...names, catalogPublished: kind === 'wholesaler' });
+  for (const { details, counted } of goodsOf(kind)) await addProduct(shop, details, counted);
+  await saveDocument(shop, {
     kind: 'cashAdjustment',
     source: 'opening',
     id: OPENING_CASH_ID,
-    date: khata.clock.today(),
+    date: shop.clock.today(),
     amountPaisa: cashTaka * 100,
   });
 
   const customerIds: string[] = [];
   for (const name of customers) {
     const phone = `+88017000001${String(customerIds.length).padStart(2, '0')}`;
-    customerIds.push(await addContact(khata, { name, phone, type: 'customer' }));
+    customerIds.push(await addContact(shop, { name, phone, type: 'customer' }));
   }
   return {
-    khata,
+    shop,
     customerIds,
     supplierId: await addContact(
-      khata,
+      shop,
       { name: supplier.name, type: 'supplier' },
       { direction: 'got', amountPaisa: supplier.owedTaka * 100 },
     ),
-    partnerId: await addContact(khata, { ...partner, phone: partnerPhone }),
+    partnerId: await addContact(shop, { ...partner, phone: partnerPhone }),
   };
 }
 
 export async function syncInTurn(...shops: DemoShop[]): Promise<void> {
-  for (const { khata } of shops) await khata.sync.once();
+  for (const { shop } of shops) await shop.sync.once();
 }

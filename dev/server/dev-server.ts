@@ -1,8 +1,8 @@
 import { codeRequestSchema, type Session } from '@jorakhata/domain/account/sign-in';
-import { Sessions } from '@jorakhata/server/auth/sessions';
+import { Sessions } from '@jorakhata/server/account/sessions';
 import { Database } from '@jorakhata/server/database/database';
+import type { ServerEnvironment } from '@jorakhata/server/environment';
 import { createServer } from '@jorakhata/server/server';
-import type { World } from '@jorakhata/server/world';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { pino } from 'pino';
 
@@ -22,12 +22,12 @@ export interface DevServer {
 
 /** The real server on loopback, with a stand-in for the SMS gateway and two routes under `/dev`. */
 export async function startDevServer(
-  given: Partial<World> & Pick<World, 'databaseUrl'>,
+  given: Partial<ServerEnvironment> & Pick<ServerEnvironment, 'databaseUrl'>,
   port = 0,
 ): Promise<DevServer> {
   const sentSms: SentSms[] = [];
   let url = '';
-  const world: World = {
+  const environment: ServerEnvironment = {
     authSecret: 'only-for-development',
     sms: { send: (to, text) => Promise.resolve(void sentSms.push({ to, text })) },
     log: pino({ level: 'error' }),
@@ -37,7 +37,7 @@ export async function startDevServer(
       return given.publicUrl ?? url;
     },
   };
-  const app = await createServer(world);
+  const app = await createServer(environment);
 
   const sessionFor = (phone: string): Promise<Session> =>
     app.get(Database).transaction((queries) => app.get(Sessions).begin(queries, phone));

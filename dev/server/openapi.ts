@@ -1,6 +1,6 @@
 import { sessionSchema } from '@jorakhata/domain/account/sign-in';
 import { billSchema } from '@jorakhata/domain/documents/bill';
-import { dealingSchema } from '@jorakhata/domain/documents/document';
+import { partyDocumentSchema } from '@jorakhata/domain/documents/document';
 import { entrySchema, reversalSchema } from '@jorakhata/domain/documents/entry';
 import { goodsReturnSchema } from '@jorakhata/domain/documents/goods-return';
 import * as fields from '@jorakhata/domain/fields/stored';
@@ -23,7 +23,7 @@ const NAMED = {
   ...fields,
   ...recordSchemas,
   bill: billSchema,
-  dealing: dealingSchema,
+  dealing: partyDocumentSchema,
   entry: entrySchema,
   goodsReturn: goodsReturnSchema,
   pullReply: pullReplySchema,

@@ -23,7 +23,9 @@ const LONGEST_PAUSE_MS = 20 * 60_000;
 
 const DECK = [keepingBooks, correcting, linking, trading, doubling, sharing, troubles]
   .flatMap((actions) => Object.entries(actions))
-  .flatMap(([name, [weight, act]]) => Array.from({ length: weight }, () => ({ name, act })));
+  .flatMap(([name, [weight, runAction]]) =>
+    Array.from({ length: weight }, () => ({ name, runAction })),
+  );
 
 const SUMMARY = `select
   array(select kind || ' ' || status from proposals) as endings,
@@ -43,10 +45,10 @@ export async function run(
     const [trader, action] = [dice.pick(town.traders), dice.pick(DECK)];
     if (!trader || !action) continue;
     const phone = dice.pick(trader.phones);
-    const { khata, state } = phone;
-    const turn = { ...around, town, trader, phone, khata, state, saves: trader.saves };
-    if ((await attempt(() => action.act(turn))) === 'nothingToDo') continue;
-    const isSynced = dice.percent(70) && (await attempt(() => khata.sync.once())) === 'done';
+    const { shop, state } = phone;
+    const turn = { ...around, town, trader, phone, shop, state, saves: trader.saves };
+    if ((await attempt(() => action.runAction(turn))) === 'nothingToDo') continue;
+    const isSynced = dice.percent(70) && (await attempt(() => shop.sync.once())) === 'done';
     taken++;
     count(action.name);
     if (await phone.restartIfStopped()) count('restart');
@@ -69,9 +71,9 @@ export async function run(
 }
 
 /** Lets through only the failures that the app shows its user. */
-async function attempt(act: () => unknown): Promise<'done' | 'failed' | 'nothingToDo'> {
+async function attempt(runAction: () => unknown): Promise<'done' | 'failed' | 'nothingToDo'> {
   try {
-    await act();
+    await runAction();
     return 'done';
   } catch (error) {
     if (error instanceof NothingToDo) return 'nothingToDo';

@@ -41,26 +41,26 @@ export async function foundTown(around: Surroundings): Promise<Town> {
 export async function signUp(around: Surroundings, town: Town, card: Card): Promise<Trader> {
   const signIn = (): Promise<TroubledPhone> => TroubledPhone.signIn(around, card.phone);
   const phones: Trader['phones'] = [await signIn(), await signIn()];
-  const { khata } = phones[0];
+  const { shop } = phones[0];
 
-  await saveProfile(khata, { name: card.name, catalogPublished: true });
-  await addContact(khata, { name: 'Neighbour', type: 'customer' });
+  await saveProfile(shop, { name: card.name, catalogPublished: true });
+  await addContact(shop, { name: 'Neighbour', type: 'customer' });
   for (const other of town.cards.filter((each) => each !== card)) {
-    await addContact(khata, { ...other, type: 'supplier' });
+    await addContact(shop, { ...other, type: 'supplier' });
   }
   for (const { pack, factor, ...details } of GOODS) {
     const pricePaisa = (around.dice.int(900, 999) * factor) / 100;
     const packs = [{ name: pack, factor, pricePaisa, barcodes: [] }];
-    await addProduct(khata, { ...details, packs, published: true });
+    await addProduct(shop, { ...details, packs, published: true });
   }
   await syncOnGoodSignal(phones);
-  return { card, userId: khata.userId, phones, saves: new SaveLog(() => ++town.marksIssued) };
+  return { card, userId: shop.userId, phones, saves: new SaveLog(() => ++town.marksIssued) };
 }
 
 export async function syncOnGoodSignal(phones: readonly TroubledPhone[]): Promise<void> {
   for (const phone of phones) {
     phone.hasGoodSignal = true;
-    await phone.khata.sync.once();
+    await phone.shop.sync.once();
     phone.hasGoodSignal = false;
   }
 }

@@ -1,4 +1,4 @@
-import type { Instant } from '@jorakhata/domain/calendar/day';
+import type { Instant } from '@jorakhata/domain/calendar';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { BooksState } from '@/database/state';
 import { StorageFailure } from '@/database/storage/row-store';
@@ -29,12 +29,12 @@ export class TroubledPhone {
   private writesLeft = Infinity;
 
   private constructor(
-    public khata: NodePhone<NodeDevice>,
+    public shop: NodePhone<NodeDevice>,
     private readonly around: Surroundings,
   ) {
-    khata.network = this.network;
-    khata.device.now = () => around.clock.now + this.clockErrorMs;
-    khata.device.storage.beforeWrite = () => {
+    shop.network = this.network;
+    shop.device.now = () => around.clock.now + this.clockErrorMs;
+    shop.device.storage.beforeWrite = () => {
       if (this.writesLeft-- <= 0) throw STOPPED;
     };
   }
@@ -46,7 +46,7 @@ export class TroubledPhone {
   }
 
   get state(): BooksState {
-    return this.khata.books.state.getState();
+    return this.shop.books.state.getState();
   }
 
   /** From that write on nothing reaches storage, as if the app had been killed. */
@@ -55,23 +55,23 @@ export class TroubledPhone {
   }
 
   async restartIfStopped(): Promise<boolean> {
-    await this.khata.books.idle();
+    await this.shop.books.idle();
     if (this.writesLeft >= 0) return false;
     await this.restart();
     return true;
   }
 
   async restart(): Promise<void> {
-    const { books, device, session } = this.khata;
+    const { books, device, session } = this.shop;
     await books.idle();
     const fault = device.reported
       .splice(0)
       .find((error) => error !== STOPPED && !(error instanceof StorageFailure));
     if (fault) throw new Error('The app reported a fault', { cause: fault });
     this.writesLeft = Infinity;
-    this.khata = await openNodePhone(device, session);
-    this.khata.network = this.network;
-    await this.khata.books.loadShelf();
+    this.shop = await openNodePhone(device, session);
+    this.shop.network = this.network;
+    await this.shop.books.loadProducts();
   }
 
   private readonly network: Network = async (call, deliver) => {

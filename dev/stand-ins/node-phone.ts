@@ -1,13 +1,13 @@
 import type { Session } from '@jorakhata/domain/account/sign-in';
 import type { CoreDevice } from '@/device/device';
+import { loadPreferences } from '@/services/account/preferences';
 import { type Api, connect } from '@/services/api';
-import { type Khata, openKhata } from '@/services/khata';
-import { loadPreferences } from '@/services/preferences';
+import { openShopSession, type ShopSession } from '@/services/shop-session';
 
 /** Stands between a phone and the server, and may lose, repeat or delay what passes. */
 export type Network = (call: Parameters<Api>[0], deliver: Api) => Promise<unknown>;
 
-export interface NodePhone<Device extends CoreDevice> extends Khata {
+export interface NodePhone<Device extends CoreDevice> extends ShopSession {
   device: Device;
   session: Session;
   network: Network;
@@ -23,7 +23,7 @@ export async function openNodePhone<Device extends CoreDevice>(
   const deliver = connect(device.apiUrl, session.token);
   const api: Api = (call) => phone.network(call, deliver);
   const { userId } = session;
-  const khata = await openKhata({
+  const shop = await openShopSession({
     userId,
     phone: session.phone,
     seat: session.seat,
@@ -31,6 +31,6 @@ export async function openNodePhone<Device extends CoreDevice>(
     api,
     preferences: await loadPreferences(device),
   });
-  const phone: NodePhone<Device> = { ...khata, device, session, network: perfectNetwork };
+  const phone: NodePhone<Device> = { ...shop, device, session, network: perfectNetwork };
   return phone;
 }

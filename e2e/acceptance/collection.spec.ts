@@ -1,4 +1,4 @@
-import { shiftDay } from '@jorakhata/domain/calendar/day';
+import { shiftDay } from '@jorakhata/domain/calendar';
 import { changeContact } from '@/services/ledger/contacts';
 import { addCustomer } from '../../test/support/phones';
 import { expect, LOOKS, newShop, shopWithKarim, test } from '../support/test';
@@ -21,12 +21,12 @@ for (const look of LOOKS) {
 
     const app = await open(shop, look);
     const { t } = app;
-    await expect(app.find('button', /^Salma/)).toContainText(t('sharing.dueToday'));
-    await expect(app.find('button', /^Jamal/)).toContainText(t('sharing.overdue'));
+    await expect(app.find('button', /^Salma/)).toContainText(t('ledger.sharing.dueToday'));
+    await expect(app.find('button', /^Jamal/)).toContainText(t('ledger.sharing.overdue'));
     await app.shot('home-collections');
 
     await app.tap(/^Karim/);
-    await app.tap(t('sharing.setDate'));
+    await app.tap(t('ledger.sharing.setDate'));
     await app.choose(t('kit.tomorrow'));
     await app.shot('collection-date');
     await app.tap(t('kit.save'));
@@ -35,8 +35,8 @@ for (const look of LOOKS) {
     const at = Date.parse(`${shiftDay(shop.clock.today(), 1)}T09:00+06:00`);
     await expect
       .poll(forKarim)
-      .toMatchObject([{ at, title: t('sharing.alertTitle', { name: 'Karim' }) }]);
-    await app.sees(t('sharing.collectOn', { day: t('kit.tomorrow') }));
+      .toMatchObject([{ at, title: t('ledger.sharing.alertTitle', { name: 'Karim' }) }]);
+    await app.sees(t('ledger.sharing.collectOn', { day: t('kit.tomorrow') }));
     await app.shot('collection-set');
 
     await app.tap(t('ledger.got'));
@@ -55,7 +55,7 @@ test('with notifications refused, the date is kept and the user is told', async 
   await app.tap('Set collection date');
   await app.pickDay('Date', day);
   await app.tap('Save');
-  await app.sees(app.t('sharing.notificationsOff'));
+  await app.sees(app.t('ledger.sharing.notificationsOff'));
   await app.shot('collection-denied');
   await app.tap('Done');
   await app.sees(`Collect: ${app.format.day(day, shop.clock.today())}`);

@@ -150,11 +150,11 @@ for (const look of LOOKS) {
     const app = await open(a, { ...look, path: '/groups' });
     const { t } = app;
     await app.tap(/Green Road mess/);
-    await app.tap(new RegExp(t('review.open')));
+    await app.tap(new RegExp(t('sync.open')));
     await app.shot('group-double');
-    await app.tap(new RegExp(t('matching.twin.separate')));
-    await app.tap(new RegExp(`Babul.*${t('review.open')}`));
-    await app.tap(new RegExp(t('matching.twin.same')));
+    await app.tap(new RegExp(t('trade.matching.twin.separate')));
+    await app.tap(new RegExp(`Babul.*${t('sync.open')}`));
+    await app.tap(new RegExp(t('trade.matching.twin.same')));
     await app.sees(t('groups.allSettled'));
   });
 }

@@ -5,7 +5,7 @@ import { signIn } from '../support/signing-in';
 import { expect, expectSynced, LOOKS, shopWithKarim, test } from '../support/test';
 
 async function showsOnlyTheLock(app: Handset) {
-  await app.sees(app.t('settings.locked'));
+  await app.sees(app.t('account.settings.locked'));
   const layers = await app.page.locator('#root, [aria-modal]').allInnerTexts();
   expect(layers.join()).not.toMatch(/Karim|Rahim|৳/);
 }

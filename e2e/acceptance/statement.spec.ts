@@ -1,6 +1,6 @@
 import { saveProfile } from '@/services/account/profile';
 import { addContact } from '@/services/ledger/contacts';
-import { sell } from '../../test/statements/sharing';
+import { sell } from '../../test/ledger/sharing';
 import { addCustomer, enter } from '../../test/support/phones';
 import { expectAccessible } from '../support/accessibility';
 import { lendBanglaFont } from '../support/bangla-font';
@@ -12,7 +12,7 @@ const KARIM = { name: 'Karim', type: 'customer', phone: '+8801700000041' } as co
 /** Opens the link in the last message, as the person who got it would. */
 async function followLink(app: Handset) {
   // The sheet closes once its message has been handed over.
-  await app.misses(app.t('sharing.bySms'));
+  await app.misses(app.t('ledger.sharing.bySms'));
   const page = await app.page.context().newPage();
   await lendBanglaFont(page);
   const [address] = (await app.handovers()).at(-1).text.match(/http\S+\/s\/\w{22}$/);
@@ -42,10 +42,10 @@ for (const look of LOOKS) {
 
     const app = await open(shop, { ...look, path: `/contact/${karim}` });
     const { t, format } = app;
-    await app.tap(t('sharing.shareStatement'));
-    await app.sees(t('sharing.byWhatsApp'));
+    await app.tap(t('ledger.sharing.shareStatement'));
+    await app.sees(t('ledger.sharing.byWhatsApp'));
     await app.shot('share-statement');
-    await app.tap(t('sharing.byOtherApp'));
+    await app.tap(t('ledger.sharing.byOtherApp'));
     const statement = await followLink(app);
     await expect(statement.page.getByRole('listitem')).toHaveCount(4);
     await expect(statement.body).toContainText('Lentils and oil');
@@ -53,20 +53,20 @@ for (const look of LOOKS) {
     await statement.shot('page-statement');
 
     await app.tap(/Miniket rice/);
-    await app.tap(t('sharing.sendReceipt'));
-    await app.sees(t('sharing.byWhatsApp'));
+    await app.tap(t('ledger.sharing.sendReceipt'));
+    await app.sees(t('ledger.sharing.byWhatsApp'));
     await app.shot('share-receipt');
-    await app.tap(t('sharing.bySms'));
+    await app.tap(t('ledger.sharing.bySms'));
     const receipt = await followLink(app);
     await expect(receipt.body).toContainText('Miniket rice');
     await expect(receipt.body).toContainText(format.money(sale.totalPaisa));
     await receipt.shot('page-receipt');
 
     await app.page.goto('/shared-links');
-    await app.tap(new RegExp(`Karim.*${t('sharing.statement')}`));
-    await app.tap(t('sharing.revoke'));
-    await app.tap(t('sharing.revokeYes'));
-    await app.sees(t('sharing.revoked'));
+    await app.tap(new RegExp(`Karim.*${t('ledger.sharing.statement')}`));
+    await app.tap(t('ledger.sharing.revoke'));
+    await app.tap(t('ledger.sharing.revokeYes'));
+    await app.sees(t('ledger.sharing.revoked'));
     await app.misses(t('kit.notSynced'));
     await app.shot('shared-links');
     await statement.page.reload();
@@ -82,10 +82,10 @@ test('a reminder that is looked at and not sent leaves no link', async ({ open }
   await shop.sync.once();
 
   const app = await open(shop, { path: `/contact/${karim}` });
-  await app.tap(app.t('sharing.remind'));
+  await app.tap(app.t('ledger.sharing.remind'));
   await app.tap(app.t('kit.close'));
   await app.page.goto('/shared-links');
-  await app.sees(app.t('sharing.noLinks'));
+  await app.sees(app.t('ledger.sharing.noLinks'));
 });
 
 test('a reminder goes by SMS while offline, and never to someone the user owes', async ({

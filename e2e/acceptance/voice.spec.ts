@@ -11,11 +11,11 @@ async function shopWith(...names: string[]) {
 }
 
 async function say(app: Handset, spoken: string) {
-  await app.find('button', app.t('voice.hold')).hover();
+  await app.find('button', app.t('ledger.voice.hold')).hover();
   await app.setSwitches({ spoken });
   await app.page.mouse.down();
-  await app.sees(app.t('voice.listening'));
-  await expect(app.find('textbox', app.t('voice.sentence'))).toHaveValue(spoken);
+  await app.sees(app.t('ledger.voice.listening'));
+  await expect(app.find('textbox', app.t('ledger.voice.sentence'))).toHaveValue(spoken);
   await app.page.mouse.up();
 }
 
@@ -27,7 +27,7 @@ for (const look of LOOKS) {
     const app = await open(shop, look);
     const { t, format } = app;
     await app.tap(t('ledger.byVoice'));
-    await app.sees(t('voice.tipTitle'));
+    await app.sees(t('ledger.voice.tipTitle'));
     await app.shot('voice');
 
     await say(app, look.language === 'en' ? 'gave Karim 250 taka' : 'করিমকে আড়াইশো টাকা দিলাম');
@@ -36,7 +36,7 @@ for (const look of LOOKS) {
     await app.sees(format.money(25_000));
     await app.shot('voice-preview');
 
-    await app.tap(t('voice.confirm'));
+    await app.tap(t('ledger.voice.confirm'));
     await app.seesFigure(`${t('ledger.youWillGet')} ${format.money(25_000)}`);
     await expectSynced(shop, () => ledgerOf(shop.books, ids[0])).toMatchObject([
       { changePaisa: 25_000, source: 'voice' },
@@ -75,12 +75,12 @@ test('close names ask, an unknown one is created, and a missing amount is typed'
 
 test('a refused microphone is explained, and the typed form is offered', async ({ open }) => {
   const app = await open((await shopWith('Karim')).shop, { ...BANGLA, path: '/voice' });
-  await app.sees(app.t('voice.tipTitle'));
+  await app.sees(app.t('ledger.voice.tipTitle'));
   await app.setSwitches({ denied: ['microphone'] });
-  await app.tap(app.t('voice.hold'));
-  await app.sees(app.t('voice.denied'));
+  await app.tap(app.t('ledger.voice.hold'));
+  await app.sees(app.t('ledger.voice.denied'));
   await app.shot('voice-denied');
-  await app.tap(app.t('voice.typeEntry'));
+  await app.tap(app.t('ledger.voice.typeEntry'));
   await app.tap(/^Karim/);
   await app.sees(app.t('kit.amount'));
 });

@@ -4,7 +4,7 @@ import { expect } from './test';
 /** Afterwards the phone knows nobody, until `unlock`. */
 export async function enableLock(app: Handset) {
   await app.tap(app.t('kit.settings'));
-  const toggle = app.find('switch', new RegExp(app.t('settings.faceLock')));
+  const toggle = app.find('switch', new RegExp(app.t('account.settings.faceLock')));
   await toggle.click();
   await expect(toggle).toBeChecked();
   await app.back();
@@ -13,8 +13,8 @@ export async function enableLock(app: Handset) {
 
 export async function unlock(app: Handset) {
   await app.setSwitches({ unlocking: 'unlocked' });
-  await app.tap(app.t('settings.unlock'));
-  await app.misses(app.t('settings.locked'));
+  await app.tap(app.t('account.settings.unlock'));
+  await app.misses(app.t('account.settings.locked'));
   await app.setSwitches({ unlocking: 'failed' });
 }
 

@@ -1,10 +1,10 @@
 import type { Language } from '@jorakhata/domain/text/language';
 import {
-  test as base,
   type Browser,
   type BrowserContext,
   type BrowserContextOptions,
   expect,
+  test as base,
 } from '@playwright/test';
 import { newPhoneAt, newShopAt } from '../../dev/acting/new-shop';
 import { newAppTab, phoneOfWidth } from '../../dev/browser-phone';

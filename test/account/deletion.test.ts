@@ -2,10 +2,10 @@ import { expect, test } from 'vitest';
 import { ledgerOf } from '@/database/history';
 import { deleteAccount } from '@/services/account/delete-account';
 import { Unreachable } from '@/services/api';
-import { keepPhoto } from '@/services/photos/keep-photo';
 import { addProduct } from '@/services/stock/products';
+import { keepPhoto } from '@/services/sync/keep-photo';
 import { messOf, nets, spend } from '../groups/mess';
-import { publish, sell, visit } from '../statements/sharing';
+import { publish, sell, visit } from '../ledger/sharing';
 import { backUp } from '../support/database';
 import { openMarket } from '../support/market';
 import {
@@ -117,15 +117,15 @@ test('only the caller’s own account can be deleted', async () => {
 test('the phone is emptied only once the server has answered, and the number can start afresh', async () => {
   const shop = await market.shop();
   await keepPhoto(shop, JPEG);
-  const { account, khata } = await launch(shop);
-  const { api } = khata;
+  const { account, shop: launched } = await launch(shop);
+  const { api } = launched;
 
-  khata.api = () => Promise.reject(new Unreachable());
+  launched.api = () => Promise.reject(new Unreachable());
   await expect(account.delete()).rejects.toThrow(Unreachable);
-  const contactId = await addCustomer(khata);
+  const contactId = await addCustomer(launched);
   await expect.poll(() => rowsWith(contactId)).toHaveLength(1);
 
-  khata.api = api;
+  launched.api = api;
   await account.delete();
   expect(account.state.getState()).toEqual({});
   expect(await shop.device.storage.keys()).toEqual(['preferences/1']);

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { Account } from '@/services/account/account';
 import { deleteAccount } from '@/services/account/delete-account';
 import { signOut } from '@/services/account/sign-out';
-import { keepPhoto } from '@/services/photos/keep-photo';
+import { keepPhoto } from '@/services/sync/keep-photo';
 import { openMarket } from '../support/market';
 import { launch } from './signed-in';
 

@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import type { Biometrics } from '@/device/device';
-import { Lock } from '@/services/lock/lock';
-import { choose } from '@/services/preferences';
+import { Lock } from '@/services/account/lock';
+import { choose } from '@/services/account/preferences';
 import { openMarket } from '../support/market';
 import { launch } from './signed-in';
 

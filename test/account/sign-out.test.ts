@@ -1,4 +1,4 @@
-import { shiftDay } from '@jorakhata/domain/calendar/day';
+import { shiftDay } from '@jorakhata/domain/calendar';
 import { expect, test, vi } from 'vitest';
 import { onlyOnPhoneCount, signOut, signOutOthers } from '@/services/account/sign-out';
 import { Unreachable } from '@/services/api';
@@ -32,18 +32,18 @@ test('changes kept at an offline sign-out reach their own account later, and no 
   const { device } = shop;
   const first = await launch(shop);
   await first.account.close();
-  first.khata.api = () => Promise.reject(new Unreachable());
-  const id = await addCustomer(first.khata);
-  expect(onlyOnPhoneCount(stateOf(first.khata))).toBe(1);
+  first.shop.api = () => Promise.reject(new Unreachable());
+  const id = await addCustomer(first.shop);
+  expect(onlyOnPhoneCount(stateOf(first.shop))).toBe(1);
   await signOut(first.account, 'keep');
 
   const second = await launch({ device, session: await market.server.sessionFor(neighbour.phone) });
-  await second.khata.sync.once();
-  expect(stateOf(second.khata).contact.size).toBe(0);
+  await second.shop.sync.once();
+  expect(stateOf(second.shop).contact.size).toBe(0);
   await signOut(second.account, 'erase');
 
   const third = await launch({ device, session: await market.server.sessionFor(shop.phone) });
-  await third.khata.sync.once();
+  await third.shop.sync.once();
   expect(stateOf(await market.phoneOf(shop)).contact.has(id)).toBe(true);
 });
 

@@ -9,5 +9,5 @@ export async function launch({ device, session }: { device: NodeDevice; session:
   const account = await Account.open(device);
   account.startWork();
   onTestFinished(() => account.close());
-  return { account, khata: account.state.getState().khata };
+  return { account, shop: account.state.getState().shop };
 }

@@ -8,7 +8,7 @@ import { profitOf } from '@jorakhata/domain/documents/totals';
 import { costOf } from '@jorakhata/domain/stock/level';
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import { allTimeTotals, levelOf } from '@/database/selectors';
-import { act } from '@/services/action';
+import { runAction } from '@/services/action';
 import { findBill, returnsOf } from '@/services/counter/corrections';
 import { openTill, stockedOf, type TillOpening } from '@/services/counter/open-till';
 import { saveDocument } from '@/services/documents';
@@ -49,7 +49,7 @@ export function shelve(
 
 /** "Item 1" at ৳1.01, "Item 2" at ৳2.02, and so on. */
 export async function shelveMany(phone: Phone, count: number) {
-  await act(phone, async (action) => {
+  await runAction(phone, async (action) => {
     for (let number = 1; number <= count; number++) {
       await action.save('product', {
         id: phone.clock.newId(),

@@ -1,11 +1,11 @@
-import { shiftDay } from '@jorakhata/domain/calendar/day';
+import { shiftDay } from '@jorakhata/domain/calendar';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { expect, onTestFinished, test } from 'vitest';
 import { allTimeTotals } from '@/database/selectors';
 import { watchLateCosts } from '@/services/counter/late-costs';
 import { voidDocument } from '@/services/documents';
-import { reviewItems } from '@/services/review';
 import { changeProduct } from '@/services/stock/products';
+import { reviewItems } from '@/services/sync/review';
 import { openMarket } from '../support/market';
 import { cash, offlinePhone, type Phone, stateOf, syncAll, taka } from '../support/phones';
 import { buy, giveBack, packOf, profit, sell, shelve } from './counter';

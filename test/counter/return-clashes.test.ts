@@ -1,7 +1,7 @@
 import { returnClashes } from '@jorakhata/server/sync/return-clashes';
 import { expect, test } from 'vitest';
 import { voidDocument } from '@/services/documents';
-import { reviewItems } from '@/services/review';
+import { reviewItems } from '@/services/sync/review';
 import { openMarket } from '../support/market';
 import {
   addCustomer,

@@ -1,4 +1,4 @@
-import { lastInstantOf, shiftDay } from '@jorakhata/domain/calendar/day';
+import { lastInstantOf, shiftDay } from '@jorakhata/domain/calendar';
 import { gapIn } from '@jorakhata/domain/counter/checkout';
 import { describe, expect, test } from 'vitest';
 import { billDays } from '@/services/counter/bill-days';

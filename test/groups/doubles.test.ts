@@ -1,4 +1,4 @@
-import { shiftDay } from '@jorakhata/domain/calendar/day';
+import { shiftDay } from '@jorakhata/domain/calendar';
 import { expect, test } from 'vitest';
 import { doublesIn, keepDouble } from '@/services/groups/doubles';
 import { saveGroupExpense } from '@/services/groups/expenses';

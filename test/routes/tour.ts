@@ -4,16 +4,9 @@ import { saveGroupExpense } from '@/services/groups/expenses';
 import { answerMembership, createGroup, renameGroup } from '@/services/groups/groups';
 import { removeMember, saveMember } from '@/services/groups/members';
 import { addContact } from '@/services/ledger/contacts';
-import { checkMatches } from '@/services/matching/checks';
-import { repairLink } from '@/services/matching/repair';
-import {
-  compareEarlierEntries,
-  proposeStartingBalance,
-} from '@/services/matching/starting-balance';
-import { answerSame } from '@/services/matching/twin-answers';
-import { dropItem, reviewItems } from '@/services/review';
-import { revokeLinks } from '@/services/sharing/links';
+import { revokeLinks } from '@/services/ledger/statement-links';
 import { addProduct } from '@/services/stock/products';
+import { dropItem, reviewItems } from '@/services/sync/review';
 import { acceptProposal, rejectProposal, rematch, requestChange } from '@/services/trade/answers';
 import { fetchCatalog } from '@/services/trade/catalogs';
 import {
@@ -23,7 +16,11 @@ import {
   unlink,
   withdrawInvitation,
 } from '@/services/trade/invitations';
+import { checkMatches } from '@/services/trade/match-checks';
+import { repairLink } from '@/services/trade/repair';
 import { cancelProposal, takeRequestedEdits } from '@/services/trade/revisions';
+import { compareEarlierEntries, proposeStartingBalance } from '@/services/trade/starting-balance';
+import { answerSame } from '@/services/trade/twin-answers';
 import { lineOf, ringUp } from '../../dev/acting/counter';
 import { sharedExpense } from '../../dev/acting/groups';
 import { shareLink } from '../../dev/acting/sharing';

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
+import { choose } from '@/services/account/preferences';
 import { voidDocument } from '@/services/documents';
-import { choose } from '@/services/preferences';
 import { countProduct, writeOff } from '@/services/stock/counts';
 import { changeProduct } from '@/services/stock/products';
 import { watchLowStock } from '@/services/stock/watch-low-stock';

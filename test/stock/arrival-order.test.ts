@@ -1,8 +1,8 @@
 import type { BookDocument } from '@jorakhata/domain/documents/document';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { holdPulled } from '@/database/held-records';
 import { movesOf } from '@/database/history';
+import { holdPulled } from '@/database/local-records';
 import { levelOf } from '@/database/selectors';
 import { deliveriesOf } from '@/services/stock/stock-history';
 import { offlinePhone, restart, stateOf } from '../support/phones';
@@ -84,7 +84,7 @@ async function phoneAfter(arriving: Move[], perPull: number) {
     const changes = arriving
       .slice(start, start + perPull)
       .map((move) => ({ type: 'document' as const, record: documentOf(move), version: start + 1 }));
-    await phone.books.transact((draft) => holdPulled(draft, changes));
+    await phone.books.transact((transaction) => holdPulled(transaction, changes));
   }
   return restart(phone);
 }

@@ -1,4 +1,4 @@
-import { shiftDay } from '@jorakhata/domain/calendar/day';
+import { shiftDay } from '@jorakhata/domain/calendar';
 import { expect, test } from 'vitest';
 import { allTimeTotals } from '@/database/selectors';
 import { voidDocument } from '@/services/documents';

@@ -36,7 +36,7 @@ async function oldPhone() {
 }
 
 async function figuresOf(phone: Phone) {
-  await phone.books.loadShelf();
+  await phone.books.loadProducts();
   const state = stateOf(phone);
   const contacts = [...state.contact.values()];
   const ledgers = await Promise.all(contacts.map(({ id }) => ledgerOf(phone.books, id)));

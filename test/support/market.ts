@@ -1,4 +1,4 @@
-import type { World } from '@jorakhata/server/world';
+import type { ServerEnvironment } from '@jorakhata/server/environment';
 import { afterAll, beforeAll } from 'vitest';
 import { newPhoneAt, newShopAt } from '../../dev/acting/new-shop';
 import { type DevServer, startDevServer } from '../../dev/server/dev-server';
@@ -6,7 +6,7 @@ import { type ThrowAwayDatabase, throwAwayDatabase } from '../../dev/server/post
 import { link, type Phone } from './phones';
 
 /** The real server on a throw-away database, for the tests of one file. */
-export function openMarket(world: Partial<World> = {}) {
+export function openMarket(environment: Partial<ServerEnvironment> = {}) {
   const market = {
     server: undefined as unknown as DevServer,
     database: undefined as unknown as ThrowAwayDatabase,
@@ -47,7 +47,7 @@ export function openMarket(world: Partial<World> = {}) {
 
   beforeAll(async () => {
     market.database = await throwAwayDatabase();
-    market.server = await startDevServer({ ...world, databaseUrl: market.database.url });
+    market.server = await startDevServer({ ...environment, databaseUrl: market.database.url });
   });
   afterAll(async () => {
     await market.server.app.close();

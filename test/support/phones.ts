@@ -51,7 +51,7 @@ export async function restart(phone: Phone): Promise<Phone> {
   await phone.books.idle();
   const restarted = await openNodePhone(phone.device, phone.session);
   restarted.network = phone.network;
-  await restarted.books.loadShelf();
+  await restarted.books.loadProducts();
   return restarted;
 }
 

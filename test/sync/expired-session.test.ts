@@ -9,9 +9,9 @@ const market = openMarket();
 async function signIn(account: Account, phone: string) {
   await account.requestCode(phone);
   await account.verify(phone, market.server.sentSms.at(-1).text.match(/\d{6}/)[0]);
-  const { khata } = account.state.getState();
-  await khata.sync.once();
-  return khata;
+  const { shop } = account.state.getState();
+  await shop.sync.once();
+  return shop;
 }
 
 test('a 401 leads to sign-in, and unsent writes wait for their own user', async () => {
@@ -21,9 +21,9 @@ test('a 401 leads to sign-in, and unsent writes wait for their own user', async 
 
   const device = nodeDevice(market.server.url);
   const before = await Account.open(device);
-  const khata = await signIn(before, elsewhere.phone);
+  const shop = await signIn(before, elsewhere.phone);
   await before.close();
-  await enter(khata, karim, 'gave', 500);
+  await enter(shop, karim, 'gave', 500);
   await market.call(elsewhere, 'POST', '/auth/sign-out-others', {});
 
   const account = await Account.open(device);
@@ -33,7 +33,7 @@ test('a 401 leads to sign-in, and unsent writes wait for their own user', async 
     () => expect(account.state.getState().expiredPhone).toBe(elsewhere.phone),
     20_000,
   );
-  expect(account.state.getState().khata).toBeUndefined();
+  expect(account.state.getState().shop).toBeUndefined();
 
   const stranger = await signIn(account, freshNumber());
   expect(stateOf(stranger).balances.size + stateOf(stranger).refused.size).toBe(0);

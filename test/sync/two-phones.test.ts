@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@jorakhata/domain/calendar/durations';
+import { HOUR_MS } from '@jorakhata/domain/calendar';
 import { describe, expect, test } from 'vitest';
 import { ledgerOf } from '@/database/history';
 import { queueWrite, unsentCount } from '@/database/outbox';
@@ -93,7 +93,9 @@ describe('bad networks', () => {
     const { a, b, karim } = await twoPhones();
     const id = await enter(a, karim, 'gave', 10);
     const bad = { ...(await a.books.read.get('document', id)), id: a.clock.newId(), note: 'a\0b' };
-    await a.books.transact((draft) => queueWrite(draft, { type: 'document', record: bad }));
+    await a.books.transact((transaction) =>
+      queueWrite(transaction, { type: 'document', record: bad }),
+    );
     await enter(a, karim, 'gave', 30);
 
     await loseReply(a);

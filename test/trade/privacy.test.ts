@@ -4,7 +4,6 @@ import { addProduct, changeProduct } from '@/services/stock/products';
 import { acceptProposal, rejectProposal, requestChange } from '@/services/trade/answers';
 import { publishCatalog } from '@/services/trade/publishing';
 import { takeRequestedEdits } from '@/services/trade/revisions';
-import { sendBack } from '../matching/bills';
 import { openMarket } from '../support/market';
 import {
   enter,
@@ -18,6 +17,7 @@ import {
 } from '../support/phones';
 import { proposalOn } from '../support/proposals';
 import { linkedPair, order, recordBill } from './bazar';
+import { sendBack } from './bills';
 
 const market = openMarket();
 

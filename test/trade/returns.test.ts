@@ -4,11 +4,11 @@ import { expect, test } from 'vitest';
 import { requestChange } from '@/services/trade/answers';
 import { takeRequestedEdits } from '@/services/trade/revisions';
 import { profit, shelve, stockOf } from '../counter/counter';
-import { billOf, record, sendBack } from '../matching/bills';
-import { partners, saySame } from '../matching/pair';
 import { openMarket } from '../support/market';
 import { type Phone, stateOf, syncAll, units } from '../support/phones';
 import { agree, correctedOn, proposalOn } from '../support/proposals';
+import { billOf, record, sendBack } from './bills';
+import { partners, saySame } from './pair';
 
 const market = openMarket();
 

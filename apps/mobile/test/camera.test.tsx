@@ -26,18 +26,18 @@ async function openCamera(granted) {
   native.requestCameraPermissionsAsync.mockResolvedValue({ granted });
   await launchSignedIn(shop, `contact/${karimId}/entry/got`);
   await fill(t('kit.amount'), '500');
-  await tap(t('photos.take'));
+  await tap(t('kit.photos.take'));
 }
 
 test('a photo is taken once the camera is ready, without leaving the app or the form', async () => {
   await openCamera(true);
   const camera = await preview();
-  expect(screen.getByRole('button', { name: t('photos.shoot') })).toBeDisabled();
+  expect(screen.getByRole('button', { name: t('kit.photos.shoot') })).toBeDisabled();
   await act(async () => fireEvent(camera, 'cameraReady'));
   shoot.mockResolvedValue({ uri: 'file:///memo.jpg', width: 1080, height: 1440 });
-  await tap(t('photos.shoot'));
+  await tap(t('kit.photos.shoot'));
 
-  await sees(t('photos.remove'));
+  await sees(t('kit.photos.remove'));
   expect(screen.getByLabelText(t('kit.amount'))).toHaveDisplayValue('500');
   expect(native.requestCameraPermissionsAsync).not.toHaveBeenCalled();
 });
@@ -47,21 +47,21 @@ test('closing the camera during a shot attaches nothing and is no fault', async 
   fireEvent(await preview(), 'cameraReady');
   let unmounted;
   shoot.mockReturnValue(new Promise((_, reject) => (unmounted = reject)));
-  await tap(t('photos.shoot'));
+  await tap(t('kit.photos.shoot'));
   await tap(t('kit.close'));
   await act(async () => unmounted(new Error('Camera unmounted during taking photo process')));
 
-  await sees(t('photos.choose'));
+  await sees(t('kit.photos.choose'));
   expect(shop.device.reported).toEqual([]);
 });
 
 test('a camera that was refused, or did not start, can be tried again', async () => {
   await openCamera(false);
-  await sees(t('photos.refused'));
+  await sees(t('kit.photos.refused'));
   native.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
-  await tap(new RegExp(t('scanner.allow')));
+  await tap(new RegExp(t('stock.scanner.allow')));
   fireEvent(await preview(), 'mountError');
-  await sees(t('photos.failed'));
+  await sees(t('kit.photos.failed'));
   await tap(new RegExp(t('kit.retry')));
   expect(await preview()).toBeDefined();
 });

@@ -42,7 +42,7 @@ test('a sheet ends at the home bar, or at the keyboard once that covers the bar'
 });
 
 test.each([
-  ['a screen', t('kit.settings'), t('settings.thisPhone')],
+  ['a screen', t('kit.settings'), t('account.settings.thisPhone')],
   ['a sheet', t('kit.sort'), t('ledger.order.recent')],
 ])('the keyboard goes when %s covers its field', async (_, button, shown) => {
   await launchSignedIn(shop);

@@ -16,7 +16,7 @@ const ROUTES = Object.assign({}, Tabs.config.screens, ...tables);
 /** What each screen must show, and which of the books' ids its link takes where there is a choice. */
 const SCREENS = {
   Home: { shows: ['Rahim Store', 'Karim', '৳250'] },
-  Shop: { shows: [t('shop.cashInHand'), '৳1,510'] },
+  Shop: { shows: [t('counter.shop.cashInHand'), '৳1,510'] },
   Products: { shows: [t('stock.add'), OIL] },
   Inbox: { shows: ['Haji Traders', '৳340'] },
   Groups: { shows: ['Green Road mess', '৳300'] },
@@ -25,15 +25,15 @@ const SCREENS = {
   ContactLedger: { contactId: 'supplierId', shows: ['Haji Traders', '৳510', '৳340'] },
   NewEntry: { contactId: 'karimId', shows: ['Karim', t('kit.amount')] },
   EditEntry: { documentId: 'entryId', shows: ['Karim', t('kit.amount')] },
-  VoiceEntry: { shows: [t('voice.hold')] },
-  Review: { shows: [t('review.title'), '৳75'] },
+  VoiceEntry: { shows: [t('ledger.voice.hold')] },
+  Review: { shows: [t('sync.title'), '৳75'] },
   FixEntry: { shows: ['Karim', t('kit.amount')] },
 
-  Expenses: { shows: [t('shop.thisMonth'), 'Transport'] },
+  Expenses: { shows: [t('counter.shop.thisMonth'), 'Transport'] },
   ExpenseForm: { shows: [t('kit.amount'), 'Transport'] },
-  Cashbox: { shows: [t('shop.in', { amount: '৳1,890' })] },
-  CashDay: { shows: [t('shop.dayStart'), '৳80'] },
-  CashAdjustment: { shows: [t('shop.adjust'), t('kit.save')] },
+  Cashbox: { shows: [t('counter.shop.in', { amount: '৳1,890' })] },
+  CashDay: { shows: [t('counter.shop.dayStart'), '৳80'] },
+  CashAdjustment: { shows: [t('counter.shop.adjust'), t('kit.save')] },
   Labels: { shows: [OIL, '8941100500392'] },
 
   BillForm: { shows: [t('counter.sale.new'), OIL] },
@@ -47,8 +47,8 @@ const SCREENS = {
   StockTake: { shows: [t('stock.take.progress', { count: 1, total: 1 }), OIL] },
   StockTakeReview: { shows: [t('stock.take.differences'), OIL] },
   Reorder: { shows: [t('stock.reorder.title'), OIL] },
-  ImportProducts: { shows: [t('importing.choose')] },
-  StarterProducts: { shows: [t('importing.starter.title'), 'rice'] },
+  ImportProducts: { shows: [t('stock.import.choose')] },
+  StarterProducts: { shows: [t('stock.import.starter.title'), 'rice'] },
 
   LinkContact: {
     contactId: 'supplierId',
@@ -62,8 +62,14 @@ const SCREENS = {
   RequestEdit: { shows: [t('trade.requestEdit'), OIL] },
   AcceptSeveral: { shows: [t('trade.several.title'), 'Haji Traders'] },
   AgreedRecord: { documentId: 'agreedId', shows: ['Haji Traders', '৳300'] },
-  CorrectAmount: { documentId: 'agreedId', shows: [t('matching.correct.amountTitle'), '৳300'] },
-  StartingBalance: { contactId: 'supplierId', shows: [t('matching.start.title'), 'Haji Traders'] },
+  CorrectAmount: {
+    documentId: 'agreedId',
+    shows: [t('trade.matching.correct.amountTitle'), '৳300'],
+  },
+  StartingBalance: {
+    contactId: 'supplierId',
+    shows: [t('trade.matching.start.title'), 'Haji Traders'],
+  },
 
   NewGroup: { shows: [t('groups.othersHint')] },
   Group: { shows: ['Babul', '৳600'] },
@@ -71,9 +77,9 @@ const SCREENS = {
   GroupExpense: { shows: ['Babul', t('kit.amount')] },
   GroupSettlement: { shows: ['Babul', t('kit.amount')] },
 
-  SharedLinks: { shows: [t('sharing.links'), 'Karim'] },
-  Settings: { shows: [t('settings.thisPhone'), 'Rahim Store'] },
-  Names: { shows: [t('welcome.businessHint')] },
+  SharedLinks: { shows: [t('ledger.sharing.links'), 'Karim'] },
+  Settings: { shows: [t('account.settings.thisPhone'), 'Rahim Store'] },
+  Names: { shows: [t('account.welcome.businessHint')] },
 };
 
 /** A phone draws text only inside `Text`. The testing library's own check fails under React 19. */

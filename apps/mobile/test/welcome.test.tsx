@@ -5,8 +5,8 @@ import { hide } from 'expo-splash-screen';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { Platform } from 'react-native';
+import { choose } from '@/services/account/preferences';
 import { connect } from '@/services/api';
-import { choose } from '@/services/preferences';
 import { coloursFor } from '@/theme/colours';
 import { freshNumber, newShopAt, sessionAt } from '../../../dev/acting/new-shop';
 import { nodeDevice } from '../../../dev/stand-ins/node-device';
@@ -21,17 +21,17 @@ test('a new user goes from the splash screen to Home, by number, code and name',
   launch(nodeDevice(API_URL));
   expect(hide).not.toHaveBeenCalled();
   const number = freshNumber();
-  await fill(t('welcome.phone'), number);
-  await tap(t('welcome.sendCode'));
-  await sees(t('welcome.resend'));
+  await fill(t('account.welcome.phone'), number);
+  await tap(t('account.welcome.sendCode'));
+  await sees(t('account.welcome.resend'));
   expect(hide).toHaveBeenCalled();
   expect(clearedBars()).toEqual({ top: true, bottom: true });
 
   const sent = await connect(API_URL)({ method: 'GET', path: '/dev/sms' });
   const [code] = /\d{6}/.exec(sent.find(({ to }) => to === number).text);
-  await fill(t('welcome.code'), code);
-  await fill(t('welcome.name'), 'Abdur Rahim');
-  await tap(t('welcome.start'));
+  await fill(t('account.welcome.code'), code);
+  await fill(t('account.welcome.name'), 'Abdur Rahim');
+  await tap(t('account.welcome.start'));
   const [invitation] = await sees(t('ledger.empty.title'));
   expect(invitation).toHaveStyle({ color: coloursFor('light').ink, textAlign: 'center' });
   expect(usePreventScreenCapture).not.toHaveBeenCalled();
@@ -42,7 +42,7 @@ test('books that cannot be fetched yet say what they wait for', async () => {
   await once(outage.unref().listen(0, '127.0.0.1'), 'listening');
   const device = nodeDevice(`http://127.0.0.1:${outage.address().port}`);
   await launchSignedIn(await openNodePhone(device, await sessionAt(API_URL, freshNumber())));
-  expect(await screen.findByText(t('welcome.restorePaused'))).toBeOnTheScreen();
+  expect(await screen.findByText(t('account.welcome.restorePaused'))).toBeOnTheScreen();
   outage.close();
 });
 
@@ -50,7 +50,7 @@ test('a locked app shows the lock and none of the books, also in the app switche
   const shop = await newShopAt(API_URL);
   await choose(shop, { lockEnabled: true });
   await launchSignedIn(shop);
-  await sees(t('settings.lockedBody'));
+  await sees(t('account.settings.lockedBody'));
   expect(screen.queryByText('Rahim Store', { includeHiddenElements: true })).toBeNull();
   expect(usePreventScreenCapture.mock.calls.length > 0).toBe(Platform.OS === 'android');
 });

@@ -1,21 +1,21 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { AccountModule } from './account/account.module';
-import { AuthModule } from './auth/auth.module';
+import { AuthModule } from './account/auth.module';
 import { CoreModule } from './core.module';
+import type { ServerEnvironment } from './environment';
 import { GroupsModule } from './groups/groups.module';
 import { HealthController } from './http/health.controller';
-import { LinksModule } from './links/links.module';
-import { PhotosModule } from './photos/photos.module';
-import { StatementsModule } from './statements/statements.module';
+import { LedgerModule } from './ledger/ledger.module';
+import { PhotosModule } from './sync/photos.module';
 import { SyncModule } from './sync/sync.module';
-import type { World } from './world';
+import { TradeModule } from './trade/trade.module';
 
 @Module({
   imports: [
     AuthModule,
     SyncModule,
-    LinksModule,
-    StatementsModule,
+    TradeModule,
+    LedgerModule,
     GroupsModule,
     PhotosModule,
     AccountModule,
@@ -23,7 +23,7 @@ import type { World } from './world';
   controllers: [HealthController],
 })
 export class AppModule {
-  static in(world: World): DynamicModule {
-    return { module: AppModule, imports: [CoreModule.in(world)] };
+  static in(environment: ServerEnvironment): DynamicModule {
+    return { module: AppModule, imports: [CoreModule.in(environment)] };
   }
 }

@@ -1,20 +1,20 @@
 import { type DynamicModule, Module } from '@nestjs/common';
-import { Scribe } from './books/scribe';
+import { BooksWriter } from './books/books-writer';
 import { Wakeups } from './books/wakeups';
 import { Database } from './database/database';
-import { RateLimits } from './limits/rate-limits';
-import { World } from './world';
+import { ServerEnvironment } from './environment';
+import { RateLimits } from './http/rate-limits';
 
 /** What every area may inject. */
 @Module({})
 export class CoreModule {
-  static in(world: World): DynamicModule {
-    const services = [Database, Scribe, Wakeups, RateLimits];
+  static in(environment: ServerEnvironment): DynamicModule {
+    const services = [Database, BooksWriter, Wakeups, RateLimits];
     return {
       module: CoreModule,
       global: true,
-      providers: [{ provide: World, useValue: world }, ...services],
-      exports: [World, ...services],
+      providers: [{ provide: ServerEnvironment, useValue: environment }, ...services],
+      exports: [ServerEnvironment, ...services],
     };
   }
 }

@@ -1,5 +1,5 @@
 import { pino } from 'pino';
-import { httpSmsGateway } from './auth/http-sms-gateway';
+import { httpSmsGateway } from './account/http-sms-gateway';
 import { createServer } from './server';
 import { readSettings } from './settings';
 

@@ -7,32 +7,38 @@ import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fa
 import { fileURLToPath } from 'node:url';
 import { AppModule } from './app.module';
 import { migrateUnderLock } from './database/migrate';
+import type { ServerEnvironment } from './environment';
 import { drainOnClose } from './http/draining';
 import { invalid } from './http/invalid';
 import { RefusalFilter } from './http/refusal.filter';
 import { logReply } from './http/request-log';
-import type { World } from './world';
 
 /** One folder up from both `src/server.ts` and the built `dist/main.js`. */
 const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
 
 /** Migrates the database and builds the server. The caller makes it listen. */
-export async function createServer(world: World): Promise<NestFastifyApplication> {
-  await migrateUnderLock(world.databaseUrl, MIGRATIONS);
+export async function createServer(
+  environment: ServerEnvironment,
+): Promise<NestFastifyApplication> {
+  await migrateUnderLock(environment.databaseUrl, MIGRATIONS);
 
   const adapter = new FastifyAdapter({
     bodyLimit: MAX_BODY_BYTES,
-    trustProxy: world.trustProxy ?? false,
+    trustProxy: environment.trustProxy ?? false,
     forceCloseConnections: true,
   });
-  const server = await NestFactory.create<NestFastifyApplication>(AppModule.in(world), adapter, {
-    logger: false,
-    abortOnError: false,
-  });
+  const server = await NestFactory.create<NestFastifyApplication>(
+    AppModule.in(environment),
+    adapter,
+    {
+      logger: false,
+      abortOnError: false,
+    },
+  );
   server.useSecurityHeaders();
   server.useGlobalPipes(new StandardSchemaValidationPipe({ exceptionFactory: invalid }));
-  server.useGlobalFilters(new RefusalFilter(world.log));
-  adapter.getInstance().addHook('onResponse', logReply(world.log));
+  server.useGlobalFilters(new RefusalFilter(environment.log));
+  adapter.getInstance().addHook('onResponse', logReply(environment.log));
   drainOnClose(adapter.getInstance());
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   return server;

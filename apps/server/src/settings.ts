@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import type { HttpSmsSettings } from './auth/http-sms-gateway';
-import type { World } from './world';
+import type { HttpSmsSettings } from './account/http-sms-gateway';
+import type { ServerEnvironment } from './environment';
 
-export interface Settings extends Omit<World, 'sms' | 'log' | 'now'> {
+export interface Settings extends Omit<ServerEnvironment, 'sms' | 'log' | 'now'> {
   host: string;
   port: number;
   sms: HttpSmsSettings;

@@ -4,18 +4,18 @@ import { awaitsPartner } from '@jorakhata/domain/documents/base';
 import { billTotal } from '@jorakhata/domain/documents/bill';
 import {
   type BookDocument,
-  type Dealing,
   isAgreed,
   isBill,
-  isDealing,
   isLinked,
+  isPartyDocument,
+  type PartyDocument,
 } from '@jorakhata/domain/documents/document';
 import { RETURN_REASONS } from '@jorakhata/domain/documents/goods-return';
 import { DIRECTIONS, ENTRY_MODES } from '@jorakhata/domain/ledger/direction';
 import { requireEditable, returnsOf } from '@/services/counter/corrections';
 import { saveDocument } from '@/services/documents';
-import { correctByAmount, reverse } from '@/services/matching/corrections';
-import { canRestore, dropItem, restoreItem, reviewItems } from '@/services/review';
+import { canRestore, dropItem, restoreItem, reviewItems } from '@/services/sync/review';
+import { correctByAmount, reverse } from '@/services/trade/corrections';
 import { stamp } from '../../acting/stamp';
 import { markOf } from '../save-log';
 import {
@@ -30,70 +30,70 @@ import {
 
 const isPrivate = (document: BookDocument): document is BookDocument => !isLinked(document);
 const isOwnToChange = (document: BookDocument): document is BookDocument =>
-  !isDealing(document) || (document.linkState ?? 'waiting') === 'waiting';
-const isAgreedDealing = (document: BookDocument): document is Dealing =>
-  isDealing(document) && isAgreed(document);
+  !isPartyDocument(document) || (document.linkState ?? 'waiting') === 'waiting';
+const isAgreedDealing = (document: BookDocument): document is PartyDocument =>
+  isPartyDocument(document) && isAgreed(document);
 
 async function edit(turn: Turn): Promise<void> {
-  const { khata, dice, saves } = turn;
+  const { shop, dice, saves } = turn;
   const replaces = await recentDocument(turn, isOwnToChange);
   const edited = { ...replaces };
   if (edited.kind === 'entry' || edited.kind === 'expense')
     edited.amountPaisa = dice.int(1, 900_000);
   if (isBill(edited) && edited.contactId) {
-    await requireEditable(khata.books, edited.id);
+    await requireEditable(shop.books, edited.id);
     edited.items = edited.items.map((item) => withQty(item, dice.int(1, 5) * 1000));
     edited.totalPaisa = billTotal(edited);
   }
-  await saves.record((note) => saveDocument(khata, { ...edited, note }), { replaces });
+  await saves.record((note) => saveDocument(shop, { ...edited, note }), { replaces });
 }
 
 async function strikeOut(turn: Turn): Promise<void> {
   const replaces = await recentDocument(turn, isPrivate);
-  await turn.saves.record(
-    (note) => saveDocument(turn.khata, { ...replaces, deleted: true, note }),
-    { replaces, isVoid: true },
-  );
+  await turn.saves.record((note) => saveDocument(turn.shop, { ...replaces, deleted: true, note }), {
+    replaces,
+    isVoid: true,
+  });
 }
 
 async function sendBack(turn: Turn): Promise<void> {
-  const { khata, state, dice, saves } = turn;
+  const { shop, state, dice, saves } = turn;
   const bill = await recentDocument(turn, isBill);
   if (awaitsPartner(bill)) throw new NothingToDo();
-  const lines = returnableLines(bill, await returnsOf(khata.books, bill.id), state.product);
+  const lines = returnableLines(bill, await returnsOf(shop.books, bill.id), state.product);
   const line = anyOf(turn, lines);
   const qty = dice.percent(40) ? line.left.qty : dice.int(1, line.left.qty);
   const content = returnContentOf(bill, lines, {
     items: [returnOfQty(line, qty, dice.pick(RETURN_REASONS))],
     mode: bill.contactId ? dice.pick(['cash', 'credit']) : 'cash',
   });
-  await saves.record((note) => saveDealing(turn, { ...stamp(khata), ...content, note }));
+  await saves.record((note) => saveDealing(turn, { ...stamp(shop), ...content, note }));
 }
 
 async function counterEnter(turn: Turn): Promise<void> {
-  const { khata, dice, saves } = turn;
+  const { shop, dice, saves } = turn;
   const { id } = await recentDocument(turn, isAgreedDealing);
   const correction = {
     direction: dice.pick(DIRECTIONS),
     amountPaisa: dice.int(1, 9000),
     mode: dice.pick(ENTRY_MODES),
   };
-  await saves.record((note) => correctByAmount(khata, id, { ...correction, note }));
+  await saves.record((note) => correctByAmount(shop, id, { ...correction, note }));
 }
 
 async function takeBack(turn: Turn): Promise<void> {
   const { id } = await recentDocument(turn, isAgreedDealing);
-  await turn.saves.record((note) => reverse(turn.khata, id, note));
+  await turn.saves.record((note) => reverse(turn.shop, id, note));
 }
 
 async function review(turn: Turn): Promise<void> {
-  const { khata, state, dice, saves } = turn;
+  const { shop, state, dice, saves } = turn;
   const item = anyIn(turn, new Map(reviewItems(state).map((each) => [each.key, each])));
   const kept = item.change?.record;
   const standing =
-    item.change && (await khata.books.read.get(item.change.type, item.change.record.id));
+    item.change && (await shop.books.read.get(item.change.type, item.change.record.id));
   const isRestored = canRestore(item) && dice.percent(50);
-  await (isRestored ? restoreItem : dropItem)(khata, item);
+  await (isRestored ? restoreItem : dropItem)(shop, item);
   if (markOf(kept) !== markOf(standing)) saves.release(isRestored ? standing : kept);
   // A refused write still shows until the next pull, and dropping it meanwhile gives it up too.
   else if (!isRestored && standing?.unsent) saves.release(kept);

@@ -5,14 +5,14 @@ import {
   returnOfAmount,
 } from '@jorakhata/domain/counter/returning';
 import type { Bill } from '@jorakhata/domain/documents/bill';
-import { type Dealing, isBill } from '@jorakhata/domain/documents/document';
+import { isBill, type PartyDocument } from '@jorakhata/domain/documents/document';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { authorGives, isBillTerms, termsTotal } from '@jorakhata/domain/trade/terms';
 import type { DocumentInput } from '@/services/action';
 import { returnsOf } from '@/services/counter/corrections';
 import { saveDocument } from '@/services/documents';
-import { answerSame } from '@/services/matching/twin-answers';
-import { twinsToAnswer } from '@/services/matching/twins';
+import { answerSame } from '@/services/trade/twin-answers';
+import { twinsToAnswer } from '@/services/trade/twins';
 import { lineOf, ringUp } from '../../acting/counter';
 import { stamp } from '../../acting/stamp';
 import {
@@ -26,12 +26,12 @@ import {
   type Turn,
 } from './turn';
 
-type Save = (input: DocumentInput<Dealing>) => Promise<void>;
+type Save = (input: DocumentInput<PartyDocument>) => Promise<void>;
 
-function asEntry({ khata, dice }: Turn, { terms, contactId }: Proposal, save: Save): Promise<void> {
+function asEntry({ shop, dice }: Turn, { terms, contactId }: Proposal, save: Save): Promise<void> {
   const { reference } = terms;
   return save({
-    ...stamp(khata),
+    ...stamp(shop),
     kind: 'entry',
     source: 'manual',
     contactId,
@@ -43,35 +43,35 @@ function asEntry({ khata, dice }: Turn, { terms, contactId }: Proposal, save: Sa
 }
 
 async function asBill(turn: Turn, { terms, contactId }: Proposal, save: Save): Promise<void> {
-  const { khata, state, dice } = turn;
+  const { shop, state, dice } = turn;
   const pricePaisa = termsTotal(terms);
   const line = dice.percent(80)
-    ? lineOf(khata, anyIn(turn, state.product), { qty: 1000, pricePaisa })
+    ? lineOf(shop, anyIn(turn, state.product), { qty: 1000, pricePaisa })
     : amountLine('Goods', pricePaisa);
   const details = { contactId, mode: dice.pick(['cash', 'credit']) };
-  await ringUp(khata, authorGives(terms) ? 'purchase' : 'sale', [line], details, save);
+  await ringUp(shop, authorGives(terms) ? 'purchase' : 'sale', [line], details, save);
 }
 
 async function asReturn(turn: Turn, { terms, contactId }: Proposal, save: Save): Promise<void> {
-  const { khata, state, dice } = turn;
+  const { shop, state, dice } = turn;
   const kind = authorGives(terms) ? 'sale' : 'purchase';
   const bill = await recentDocument(
     turn,
     (each): each is Bill => isBill(each) && each.kind === kind && each.contactId === contactId,
   );
-  const lines = returnableLines(bill, await returnsOf(khata.books, bill.id), state.product);
+  const lines = returnableLines(bill, await returnsOf(shop.books, bill.id), state.product);
   const line = anyOf(
     turn,
     lines.filter(({ left }) => left.totalPaisa >= termsTotal(terms)),
   );
   const items = [returnOfAmount(line, termsTotal(terms))];
   const mode = dice.pick(['cash', 'credit']);
-  await save({ ...stamp(khata), ...returnContentOf(bill, lines, { items, mode }) });
+  await save({ ...stamp(shop), ...returnContentOf(bill, lines, { items, mode }) });
 }
 
 /** Writes down, as one's own, what the partner has sent already. Half the time, as if unaware of it. */
 function recordTwin(turn: Turn): Promise<void> {
-  const { khata, dice, saves } = turn;
+  const { shop, dice, saves } = turn;
   const proposal = openProposal(turn, 'receiver');
   const { terms } = proposal;
   if (!('mode' in terms) || termsTotal(terms) === 0) throw new NothingToDo();
@@ -83,16 +83,16 @@ function recordTwin(turn: Turn): Promise<void> {
     saves.record((note) =>
       dice.percent(50)
         ? saveDealing(turn, { ...input, note })
-        : saveDocument(khata, { ...input, note }),
+        : saveDocument(shop, { ...input, note }),
     ),
   );
 }
 
 async function saySame(turn: Turn): Promise<void> {
   const proposal = openProposal(turn, 'receiver');
-  const twin = (await twinsToAnswer(turn.khata.books)).get(proposal.id);
+  const twin = (await twinsToAnswer(turn.shop.books)).get(proposal.id);
   if (!twin) throw new NothingToDo();
-  await answerSame(turn.khata, proposal, twin);
+  await answerSame(turn.shop, proposal, twin);
 }
 
 export const doubling: Actions = { recordTwin: [32, recordTwin], saySame: [250, saySame] };

@@ -1,4 +1,4 @@
-import { shiftDay } from '@jorakhata/domain/calendar/day';
+import { shiftDay } from '@jorakhata/domain/calendar';
 import { WRITE_OFF_REASONS } from '@jorakhata/domain/documents/stock';
 import { DIRECTIONS, ENTRY_MODES } from '@jorakhata/domain/ledger/direction';
 import { saveDocument } from '@/services/documents';
@@ -11,8 +11,8 @@ import { type Actions, anyIn, inOrder, saveDealing, type Turn } from './turn';
 const STOCK_TAKE_MS = 12 * 3_600_000;
 
 /** One document in five is written down a day or two late. */
-function dated({ khata, dice }: Turn): ReturnType<typeof stamp> {
-  const { id, date } = stamp(khata);
+function dated({ shop, dice }: Turn): ReturnType<typeof stamp> {
+  const { id, date } = stamp(shop);
   return { id, date: dice.percent(20) ? shiftDay(date, -dice.int(1, 2)) : date };
 }
 
@@ -34,9 +34,9 @@ function enter(turn: Turn): Promise<void> {
 }
 
 function bill(turn: Turn, kind: 'sale' | 'purchase'): Promise<void> {
-  const { khata, state, dice, saves } = turn;
+  const { shop, state, dice, saves } = turn;
   const lines = dice.some(inOrder(state.product), 3).map((product) => ({
-    ...lineOf(khata, product, {
+    ...lineOf(shop, product, {
       qty: dice.percent(50) ? dice.int(1, 5) * 1000 : dice.int(100, 9999),
       pack: dice.pick([undefined, ...product.packs]),
       pricePaisa: dice.int(1000, 400_000),
@@ -45,7 +45,7 @@ function bill(turn: Turn, kind: 'sale' | 'purchase'): Promise<void> {
   }));
   const contactId = dice.percent(85) ? anyIn(turn, state.contact).id : undefined;
   return saves.record((note) =>
-    ringUp(khata, kind, lines, {
+    ringUp(shop, kind, lines, {
       note,
       contactId,
       date: dated(turn).date,
@@ -58,22 +58,22 @@ function bill(turn: Turn, kind: 'sale' | 'purchase'): Promise<void> {
 }
 
 function spend(turn: Turn): Promise<void> {
-  const { khata, dice, saves } = turn;
+  const { shop, dice, saves } = turn;
   const expense = {
     category: 'Tea',
     mode: dice.pick(['cash', 'mobile']),
     amountPaisa: dice.int(1, 50_000),
   };
   return saves.record((note) =>
-    saveDocument(khata, { ...dated(turn), ...expense, kind: 'expense', note }),
+    saveDocument(shop, { ...dated(turn), ...expense, kind: 'expense', note }),
   );
 }
 
 function adjustCash(turn: Turn): Promise<void> {
-  const { khata, dice, saves } = turn;
+  const { shop, dice, saves } = turn;
   const amountPaisa = dice.pick([1, -1]) * dice.int(1, 50_000);
   return saves.record((note) =>
-    saveDocument(khata, {
+    saveDocument(shop, {
       ...dated(turn),
       kind: 'cashAdjustment',
       source: 'manual',
@@ -84,42 +84,42 @@ function adjustCash(turn: Turn): Promise<void> {
 }
 
 function countOrWriteOff(turn: Turn): Promise<void> {
-  const { khata, state, dice, saves } = turn;
+  const { shop, state, dice, saves } = turn;
   const items = dice.some(inOrder(state.product), 2).map(({ id }) => ({
     productId: id,
     qty: dice.int(1, 200_000),
-    countedAt: dice.percent(50) ? khata.clock.now() - dice.int(0, STOCK_TAKE_MS) : undefined,
+    countedAt: dice.percent(50) ? shop.clock.now() - dice.int(0, STOCK_TAKE_MS) : undefined,
   }));
   const what = dice.pick([
     { kind: 'count' },
     { kind: 'writeOff', reason: dice.pick(WRITE_OFF_REASONS) },
   ]);
-  return saves.record((note) => saveDocument(khata, { ...dated(turn), ...what, items, note }));
+  return saves.record((note) => saveDocument(shop, { ...dated(turn), ...what, items, note }));
 }
 
-function stockNewProduct({ khata, dice, saves }: Turn): Promise<void> {
+function stockNewProduct({ shop, dice, saves }: Turn): Promise<void> {
   const details = {
     name: `Soap ${dice.int(1, 9)}`,
     salePricePaisa: dice.int(1, 9000),
     published: true,
   };
   return saves.record((sku) =>
-    addProduct(khata, { ...details, sku }, { qty: dice.int(0, 50) * 1000 }),
+    addProduct(shop, { ...details, sku }, { qty: dice.int(0, 50) * 1000 }),
   );
 }
 
 function reprice(turn: Turn): Promise<void> {
-  const { khata, dice, saves } = turn;
+  const { shop, dice, saves } = turn;
   const product = anyIn(turn, turn.state.product);
   const change = { salePricePaisa: dice.int(1, 20_000), published: dice.percent(90) };
-  return saves.record((sku) => changeProduct(khata, product.id, { ...change, sku }), {
+  return saves.record((sku) => changeProduct(shop, product.id, { ...change, sku }), {
     replaces: product,
   });
 }
 
 function renameContact(turn: Turn): Promise<void> {
   const contact = anyIn(turn, turn.state.contact);
-  return turn.saves.record((name) => changeContact(turn.khata, contact.id, { name }), {
+  return turn.saves.record((name) => changeContact(turn.shop, contact.id, { name }), {
     replaces: contact,
   });
 }

@@ -2,8 +2,6 @@ import type { Link } from '@jorakhata/domain/trade/link';
 import assert from 'node:assert/strict';
 import { activeLinkOf, queuedActionOn } from '@/database/selectors';
 import { deleteAccount } from '@/services/account/delete-account';
-import { checkMatches } from '@/services/matching/checks';
-import { proposeStartingBalance } from '@/services/matching/starting-balance';
 import {
   acceptInvitation,
   declineInvitation,
@@ -11,6 +9,8 @@ import {
   unlink,
   withdrawInvitation,
 } from '@/services/trade/invitations';
+import { checkMatches } from '@/services/trade/match-checks';
+import { proposeStartingBalance } from '@/services/trade/starting-balance';
 import { signUp } from '../town';
 import { type Actions, activeLink, anyIn, NothingToDo, type Turn } from './turn';
 
@@ -19,49 +19,49 @@ function invitation(turn: Turn, role: Link['role']): Link {
 }
 
 function sendInvitation(turn: Turn): Promise<void> {
-  const { khata, state } = turn;
+  const { shop, state } = turn;
   const contact = anyIn(turn, state.contact, ({ id, phone }) => phone && !activeLinkOf(state, id));
-  return invite(khata, contact.id);
+  return invite(shop, contact.id);
 }
 
 /** Now and then through the wrong contact, whose ledger may hold what another partner agreed. */
 function answerInvitation(turn: Turn): Promise<void> {
-  const { khata, state, dice } = turn;
+  const { shop, state, dice } = turn;
   const { id, partnerPhone } = invitation(turn, 'invitee');
   if (queuedActionOn(state, id)) throw new NothingToDo();
   const isCareless = dice.percent(10);
   const contact = anyIn(turn, state.contact, ({ phone }) => isCareless || phone === partnerPhone);
-  return dice.percent(95) ? acceptInvitation(khata, id, contact.id) : declineInvitation(khata, id);
+  return dice.percent(95) ? acceptInvitation(shop, id, contact.id) : declineInvitation(shop, id);
 }
 
 function offerStartingBalance(turn: Turn): Promise<string> {
   const { id, isStartAgreed } = activeLink(turn);
   if (isStartAgreed) throw new NothingToDo();
-  return proposeStartingBalance(turn.khata, id, turn.dice.int(-900_000, 900_000));
+  return proposeStartingBalance(turn.shop, id, turn.dice.int(-900_000, 900_000));
 }
 
 /** A repair would cover up the fault that made it necessary. */
 async function checkMatch(turn: Turn): Promise<void> {
   const { id } = activeLink(turn);
-  const outcomes = await checkMatches(turn.khata, [id]);
+  const outcomes = await checkMatches(turn.shop, [id]);
   assert.ok(outcomes.get(id) !== 'repaired', `A phone’s copy of link ${id} needed repair`);
 }
 
 /** The same number then signs up again, with empty books. */
 async function closeAccount(turn: Turn): Promise<void> {
-  const { khata, dice, phone, town, trader } = turn;
+  const { shop, dice, phone, town, trader } = turn;
   if (dice.percent(60)) throw new NothingToDo();
   phone.hasGoodSignal = true;
-  await deleteAccount(khata);
+  await deleteAccount(shop);
   Object.assign(trader, await signUp(turn, town, trader.card));
 }
 
 export const linking: Actions = {
   sendInvitation: [24, sendInvitation],
   answerInvitation: [300, answerInvitation],
-  withdraw: [1, (turn) => withdrawInvitation(turn.khata, invitation(turn, 'inviter').id)],
+  withdraw: [1, (turn) => withdrawInvitation(turn.shop, invitation(turn, 'inviter').id)],
   offerStartingBalance: [12, offerStartingBalance],
   checkMatch: [6, checkMatch],
-  unlink: [2, (turn) => unlink(turn.khata, activeLink(turn).id)],
+  unlink: [2, (turn) => unlink(turn.shop, activeLink(turn).id)],
   closeAccount: [1, closeAccount],
 };

@@ -1,23 +1,23 @@
 import { saveGroupExpense } from '@/services/groups/expenses';
 import { createGroup } from '@/services/groups/groups';
-import { revokeLinks } from '@/services/sharing/links';
+import { revokeLinks } from '@/services/ledger/statement-links';
 import { sharedExpense } from '../../acting/groups';
 import { shareLink } from '../../acting/sharing';
 import { type Actions, anyIn, anyOf, type Turn } from './turn';
 
 function shareCost(turn: Turn): Promise<unknown> {
-  const { khata, state, dice, saves } = turn;
-  if (state.group.size === 0) return createGroup(khata, 'Mess', ['Karim', 'Salma']);
+  const { shop, state, dice, saves } = turn;
+  if (state.group.size === 0) return createGroup(shop, 'Mess', ['Karim', 'Salma']);
   const { id: groupId, memberIds } = anyIn(turn, state.group);
   const [payerMemberId, amountPaisa] = [anyOf(turn, memberIds), dice.int(1, 90_000)];
   return saves.record((note) =>
-    saveGroupExpense(khata, sharedExpense(khata, groupId, amountPaisa, { payerMemberId, note })),
+    saveGroupExpense(shop, sharedExpense(shop, groupId, amountPaisa, { payerMemberId, note })),
   );
 }
 
 function shareOrRevokeStatement(turn: Turn): Promise<unknown> {
-  const { khata, state, dice } = turn;
-  return (dice.percent(50) ? shareLink : revokeLinks)(khata, {
+  const { shop, state, dice } = turn;
+  return (dice.percent(50) ? shareLink : revokeLinks)(shop, {
     contactId: anyIn(turn, state.contact).id,
   });
 }

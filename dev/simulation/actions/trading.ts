@@ -27,25 +27,25 @@ const isAgreedBill = (document: BookDocument): document is Bill =>
   isBill(document) && document.linkState === 'accepted';
 
 async function order(turn: Turn, replaces?: Bill): Promise<void> {
-  const { khata, dice, saves } = turn;
+  const { shop, dice, saves } = turn;
   const contactId = replaces?.contactId ?? activeLink(turn).contactId;
-  const remembered = dice.percent(60) ? await cachedCatalog(khata, contactId) : undefined;
-  const listings = listingsOf((remembered ?? (await fetchCatalog(khata, contactId))).items);
+  const remembered = dice.percent(60) ? await cachedCatalog(shop, contactId) : undefined;
+  const listings = listingsOf((remembered ?? (await fetchCatalog(shop, contactId))).items);
   const wanted = dice
     .some([...listings.keys()].sort(), 3)
     .map((key) => [key, dice.int(1, 6) * 1000] as const);
   const lines = cartLines({ quantities: Object.fromEntries(wanted) }, listings);
   if (lines.length === 0) throw new NothingToDo();
   const ordering = { contactId, lines, orderId: replaces?.id };
-  await saves.record((note) => sendOrder(khata, { ...ordering, note }), { replaces });
+  await saves.record((note) => sendOrder(shop, { ...ordering, note }), { replaces });
 }
 
 function askForEdit(turn: Turn): Promise<void> {
-  const { khata, dice } = turn;
+  const { shop, dice } = turn;
   const proposal = openProposal(turn, 'receiver');
   const { terms } = proposal;
   if (terms.kind === 'entry') {
-    return requestChange(khata, proposal, { amountPaisa: dice.int(1, 90_000) });
+    return requestChange(shop, proposal, { amountPaisa: dice.int(1, 90_000) });
   }
   if (!('items' in terms)) throw new NothingToDo();
   const items = terms.items.map((_, itemIndex) => ({
@@ -53,14 +53,14 @@ function askForEdit(turn: Turn): Promise<void> {
     qty: dice.int(0, 4) * 1000,
     unitPricePaisa: dice.int(1000, 90_000),
   }));
-  return requestChange(khata, proposal, { items });
+  return requestChange(shop, proposal, { items });
 }
 
 /** The app does not offer this for an order whose goods have all left the catalogue. */
 function takeEdits(turn: Turn): Promise<void> {
   const proposal = openProposal(turn, 'author', 'changeRequested');
   if (termsTotal(requestedTerms(proposal) ?? proposal.terms) === 0) throw new NothingToDo();
-  return takeRequestedEdits(turn.khata, proposal);
+  return takeRequestedEdits(turn.shop, proposal);
 }
 
 function anyShelf(turn: Turn): ShelfPlace {
@@ -70,23 +70,23 @@ function anyShelf(turn: Turn): ShelfPlace {
 async function reshelve(turn: Turn): Promise<void> {
   const bill = await recentDocument(turn, isAgreedBill);
   const theirLines = bill.items.flatMap(({ partnerItem }, index) => (partnerItem ? index : []));
-  await rematch(turn.khata, bill, [{ itemIndex: anyOf(turn, theirLines), ...anyShelf(turn) }]);
+  await rematch(turn.shop, bill, [{ itemIndex: anyOf(turn, theirLines), ...anyShelf(turn) }]);
 }
 
 function remap(turn: Turn): Promise<void> {
   const { contactId, partnerItem, partnerName, partnerUnit } = anyIn(turn, turn.state.mapping);
   const goods = { itemKey: partnerItem, name: partnerName, unit: partnerUnit };
-  return saveMapping(turn.khata, contactId, goods, anyShelf(turn));
+  return saveMapping(turn.shop, contactId, goods, anyShelf(turn));
 }
 
 export const trading: Actions = {
   order: [14, (turn) => order(turn)],
   reviseOrder: [14, async (turn) => order(turn, await recentDocument(turn, isOrder))],
-  accept: [160, (turn) => acceptProposal(turn.khata, openProposal(turn, 'receiver'))],
-  reject: [8, (turn) => rejectProposal(turn.khata, openProposal(turn, 'receiver'))],
+  accept: [160, (turn) => acceptProposal(turn.shop, openProposal(turn, 'receiver'))],
+  reject: [8, (turn) => rejectProposal(turn.shop, openProposal(turn, 'receiver'))],
   askForEdit: [12, askForEdit],
   takeEdits: [50, takeEdits],
-  cancel: [4, (turn) => cancelProposal(turn.khata, openProposal(turn, 'author'))],
+  cancel: [4, (turn) => cancelProposal(turn.shop, openProposal(turn, 'author'))],
   reshelve: [8, reshelve],
   remap: [3, remap],
 };

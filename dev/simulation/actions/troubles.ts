@@ -1,10 +1,10 @@
-import { HOUR_MS } from '@jorakhata/domain/calendar/durations';
+import { HOUR_MS } from '@jorakhata/domain/calendar';
 import { type Actions, anyOf } from './turn';
 
 const CLOCK_ERRORS_HOURS = [0, 0, 1, -6, 24 * 365, -24 * 365] as const;
 
 export const troubles: Actions = {
-  sync: [30, ({ khata }) => khata.sync.once()],
+  sync: [30, ({ shop }) => shop.sync.once()],
   goOffline: [
     2,
     ({ phone, clock, dice }) => (phone.offlineUntil = clock.now + dice.int(1, 30) * HOUR_MS),

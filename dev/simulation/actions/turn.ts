@@ -1,12 +1,12 @@
-import type { BookDocument, Dealing } from '@jorakhata/domain/documents/document';
+import type { BookDocument, PartyDocument } from '@jorakhata/domain/documents/document';
 import { compareText } from '@jorakhata/domain/text/order';
 import type { Link } from '@jorakhata/domain/trade/link';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { queuedActionOn } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import type { DocumentInput } from '@/services/action';
-import type { Khata } from '@/services/khata';
-import { saveAskingAboutTwin } from '@/services/matching/twin-answers';
+import type { ShopSession } from '@/services/shop-session';
+import { saveAskingAboutTwin } from '@/services/trade/twin-answers';
 import type { SaveLog } from '../save-log';
 import type { Town, Trader } from '../town';
 import type { Surroundings, TroubledPhone } from '../troubled-phone';
@@ -16,13 +16,13 @@ export interface Turn extends Surroundings {
   town: Town;
   trader: Trader;
   phone: TroubledPhone;
-  khata: Khata;
+  shop: ShopSession;
   state: BooksState;
   saves: SaveLog;
 }
 
 /** How often each action is tried against the others, and what it does. */
-export type Actions = Record<string, [weight: number, act: (turn: Turn) => unknown]>;
+export type Actions = Record<string, [weight: number, runAction: (turn: Turn) => unknown]>;
 
 /** The books offer nothing to do this to, so another action is drawn. */
 export class NothingToDo extends Error {}
@@ -72,7 +72,7 @@ export async function recentDocument<Wanted extends BookDocument>(
   turn: Turn,
   isWanted: (document: BookDocument) => document is Wanted,
 ): Promise<Wanted> {
-  const rows = await turn.khata.books.read.range('document', {
+  const rows = await turn.shop.books.read.range('document', {
     reverse: true,
     limit: LOOKED_THROUGH,
   });
@@ -85,10 +85,10 @@ export async function recentDocument<Wanted extends BookDocument>(
 
 /** Saves as every form does, and mostly answers "same" if asked. */
 export function saveDealing(
-  { khata, dice, count }: Turn,
-  input: DocumentInput<Dealing>,
+  { shop, dice, count }: Turn,
+  input: DocumentInput<PartyDocument>,
 ): Promise<string | undefined> {
-  return saveAskingAboutTwin(khata, input, () => {
+  return saveAskingAboutTwin(shop, input, () => {
     const answer = dice.percent(75) ? 'same' : 'separate';
     count(`${answer} at entry`);
     return Promise.resolve(answer);

@@ -45,7 +45,7 @@ export async function auditPairs(
     const gap = side.agreed_gap || side.whole_gap;
     assert.ok(gap === 0, `The books of link ${side.link_id} differ by ${gap} paisa ${when}`);
 
-    for (const { state } of synced.filter(({ khata }) => khata.userId === side.user_id)) {
+    for (const { state } of synced.filter(({ shop }) => shop.userId === side.user_id)) {
       const shown = state.balances.get(side.contact);
       assert.deepEqual(
         { whole: shown?.balancePaisa ?? 0, agreed: shown?.agreedPaisa?.[side.link_id] ?? 0 },

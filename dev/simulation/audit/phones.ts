@@ -1,14 +1,14 @@
 import { RECORD_TYPES } from '@jorakhata/domain/sync/records';
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
-import { checkMatches } from '@/services/matching/checks';
+import { checkMatches } from '@/services/trade/match-checks';
 import type { Trader } from '../town';
 
 /** A user's phones hold the same records, with nothing unsent and no link in need of repair. */
 export async function auditPhones({ phones }: Trader): Promise<void> {
   for (const type of RECORD_TYPES) {
-    const first = new Map(await phones[0].khata.books.read.range(type));
-    const second = new Map(await phones[1].khata.books.read.range(type));
+    const first = new Map(await phones[0].shop.books.read.range(type));
+    const second = new Map(await phones[1].shop.books.read.range(type));
     for (const [id, { unsent }] of new Map([...first, ...second])) {
       assert.ok(!unsent, `A phone never settled ${type} ${id}`);
       assert.ok(
@@ -21,7 +21,7 @@ export async function auditPhones({ phones }: Trader): Promise<void> {
     phone.hasGoodSignal = true;
     const active = [...phone.state.link.values()].filter(({ status }) => status === 'active');
     assert.deepEqual(
-      await checkMatches(phone.khata),
+      await checkMatches(phone.shop),
       new Map(active.map(({ id }) => [id, 'confirmed'])),
       'The match check did not confirm a phone’s copy',
     );

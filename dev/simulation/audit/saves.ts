@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import type { Client } from 'pg';
-import { reviewItems } from '@/services/review';
+import { reviewItems } from '@/services/sync/review';
 import { markOf } from '../save-log';
 import type { Trader } from '../town';
 

@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/device/device';
-import { Draft } from './draft';
 import { reindex } from './indexes/reindex';
 import { startingPosition } from './outbox';
 import { Reader } from './reader';
@@ -10,12 +9,13 @@ import {
   emptyState,
   LEDGER_TABLES,
   loadTables,
-  SHELF_TABLES,
+  PRODUCT_TABLES,
   stateAfter,
 } from './state';
 import { DamagedStore, skipDamaged } from './storage/damage';
 import { RowStore } from './storage/row-store';
 import { POSITION, type SyncPosition } from './tables';
+import { Transaction } from './transaction';
 
 const FORMAT_VERSION = 1;
 
@@ -72,40 +72,40 @@ export class Books {
   }
 
   /** Brings products and stock into memory. Every transaction waits for this too. */
-  loadShelf(): Promise<void> {
-    return this.inTurn(() => this.loadShelfOnce());
+  loadProducts(): Promise<void> {
+    return this.inTurn(() => this.loadProductsOnce());
   }
 
   /** Runs after earlier transactions. Memory changes only once storage has taken the whole of it. */
   transact<Result>(
-    work: (draft: Draft, state: BooksState) => Result | Promise<Result>,
+    work: (transaction: Transaction, state: BooksState) => Result | Promise<Result>,
   ): Promise<Result> {
     return this.inTurn(async () => {
-      await this.loadShelfOnce();
+      await this.loadProductsOnce();
       const state = this.state.getState();
-      const draft = new Draft(this.read);
-      const result = await work(draft, state);
-      await reindex(draft, state);
+      const transaction = new Transaction(this.read);
+      const result = await work(transaction, state);
+      await reindex(transaction, state);
 
-      const rows = draft.toRows();
+      const rows = transaction.toRows();
       if (rows.size > 0) {
         await this.store.commit(rows).catch(this.fail);
-        this.state.setState(stateAfter(state, draft));
+        this.state.setState(stateAfter(state, transaction));
       }
       return result;
     });
   }
 
   /** Replaces the books with what `work` writes on an empty draft, as one commit. */
-  rebuild(work: (draft: Draft, remains: Reader) => Promise<void>): Promise<void> {
+  rebuild(work: (transaction: Transaction, remains: Reader) => Promise<void>): Promise<void> {
     return this.inTurn(async () => {
       const { position, historyRevision } = this.state.getState();
-      const empty = { ...emptyState(position), historyRevision, isShelfLoaded: true };
-      const draft = new Draft(new Reader(NO_ROWS, this.fail));
-      await work(draft, this.read);
-      await reindex(draft, empty);
-      await this.store.replaceAll(draft.toRows());
-      this.state.setState(stateAfter(empty, draft));
+      const empty = { ...emptyState(position), historyRevision, areProductsLoaded: true };
+      const transaction = new Transaction(new Reader(NO_ROWS, this.fail));
+      await work(transaction, this.read);
+      await reindex(transaction, empty);
+      await this.store.replaceAll(transaction.toRows());
+      this.state.setState(stateAfter(empty, transaction));
     });
   }
 
@@ -125,12 +125,16 @@ export class Books {
       loadTables(this.read, LEDGER_TABLES),
     ]);
     this.state.setState({ ...tables, position: position ?? fresh });
-    if (!position) await this.transact((draft) => draft.set('position', POSITION, fresh));
+    if (!position)
+      await this.transact((transaction) => transaction.set('position', POSITION, fresh));
   }
 
-  private async loadShelfOnce(): Promise<void> {
-    if (this.state.getState().isShelfLoaded) return;
-    this.state.setState({ ...(await loadTables(this.read, SHELF_TABLES)), isShelfLoaded: true });
+  private async loadProductsOnce(): Promise<void> {
+    if (this.state.getState().areProductsLoaded) return;
+    this.state.setState({
+      ...(await loadTables(this.read, PRODUCT_TABLES)),
+      areProductsLoaded: true,
+    });
   }
 }
 

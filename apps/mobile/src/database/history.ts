@@ -1,11 +1,15 @@
-import type { Day, Instant } from '@jorakhata/domain/calendar/day';
-import { type BookDocument, type Dealing, isDealing } from '@jorakhata/domain/documents/document';
+import type { Day, Instant } from '@jorakhata/domain/calendar';
+import {
+  type BookDocument,
+  isPartyDocument,
+  type PartyDocument,
+} from '@jorakhata/domain/documents/document';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { applyChange, type StockChange, type StockLevel } from '@jorakhata/domain/stock/level';
 import type { Books } from './books';
 import type { DaybookList } from './indexes/days';
 import { levelBeforeMove } from './indexes/moves';
-import { fromSortable, type Held, idAfterDay, type LedgerRow, sortable } from './tables';
+import { fromSortable, idAfterDay, type LedgerRow, type LocalRecord, sortable } from './tables';
 
 /** Every list here comes newest first. */
 
@@ -66,7 +70,7 @@ export async function daybookOf(
   books: Books,
   list: DaybookList,
   { day, limit }: { day?: Day; limit?: number } = {},
-): Promise<Held<BookDocument>[]> {
+): Promise<LocalRecord<BookDocument>[]> {
   const rows = await books.read.range('daybook', {
     prefix: `${list}/${day ?? ''}`,
     reverse: true,
@@ -79,18 +83,18 @@ export async function daybookOf(
 }
 
 /** The returns and counter-entries that point to a document, waiting ones among them. */
-export async function correctionsOf(books: Books, documentId: string): Promise<Dealing[]> {
+export async function correctionsOf(books: Books, documentId: string): Promise<PartyDocument[]> {
   const rows = await books.read.range('corrections', { prefix: `${documentId}/`, reverse: true });
   const documents: BookDocument[] = await documentsById(
     books,
     rows.map(([id]) => id),
   );
-  return documents.filter(isDealing);
+  return documents.filter(isPartyDocument);
 }
 
 export async function documentsById(
   books: Books,
   ids: readonly string[],
-): Promise<Held<BookDocument>[]> {
+): Promise<LocalRecord<BookDocument>[]> {
   return (await books.read.getMany('document', ids)).filter((document) => document !== undefined);
 }

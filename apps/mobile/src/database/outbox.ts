@@ -1,8 +1,7 @@
-import type { Instant } from '@jorakhata/domain/calendar/day';
+import type { Instant } from '@jorakhata/domain/calendar';
 import type { OwnChange } from '@jorakhata/domain/sync/own-records';
 import type { Change } from '@jorakhata/domain/sync/records';
-import type { Draft } from './draft';
-import { holdUnsent, releaseUnsent } from './held-records';
+import { holdUnsent, releaseUnsent } from './local-records';
 import type { Reader } from './reader';
 import { DamagedStore } from './storage/damage';
 import {
@@ -14,6 +13,7 @@ import {
   sortable,
   type SyncPosition,
 } from './tables';
+import type { Transaction } from './transaction';
 
 export interface Queued {
   seq: number;
@@ -46,41 +46,42 @@ export function ownChangeOf(item: OutboxItem): OwnChange | undefined {
 }
 
 export async function movePosition(
-  draft: Draft,
+  transaction: Transaction,
   move: (position: SyncPosition) => Partial<SyncPosition>,
 ): Promise<SyncPosition> {
-  const position = await draft.get('position', POSITION);
+  const position = await transaction.get('position', POSITION);
   if (!position) throw new DamagedStore('The sync position is missing');
   const moved = { ...position, ...move(position) };
-  draft.set('position', POSITION, moved);
+  transaction.set('position', POSITION, moved);
   return moved;
 }
 
-async function nextSeq(draft: Draft): Promise<number> {
-  return (await movePosition(draft, ({ queuedSeq }) => ({ queuedSeq: queuedSeq + 1 }))).queuedSeq;
+async function nextSeq(transaction: Transaction): Promise<number> {
+  return (await movePosition(transaction, ({ queuedSeq }) => ({ queuedSeq: queuedSeq + 1 })))
+    .queuedSeq;
 }
 
 /** A write is based on the copy that the phone holds, unless it names another version. */
 export async function queueWrite(
-  draft: Draft,
+  transaction: Transaction,
   write: OwnChange,
   baseVersion?: number,
 ): Promise<void> {
-  const seq = await nextSeq(draft);
-  const heldVersion = await holdUnsent(draft, write, seq);
-  draft.set('outbox', sortable(seq), { write, baseVersion: baseVersion ?? heldVersion });
+  const seq = await nextSeq(transaction);
+  const heldVersion = await holdUnsent(transaction, write, seq);
+  transaction.set('outbox', sortable(seq), { write, baseVersion: baseVersion ?? heldVersion });
 }
 
 export async function queueRequest(
-  draft: Draft,
+  transaction: Transaction,
   request: QueuedRequest,
   expected: Change[],
 ): Promise<void> {
-  const seq = await nextSeq(draft);
-  for (const change of expected) await holdUnsent(draft, change, seq);
-  draft.set('outbox', sortable(seq), { request, expected });
+  const seq = await nextSeq(transaction);
+  for (const change of expected) await holdUnsent(transaction, change, seq);
+  transaction.set('outbox', sortable(seq), { request, expected });
   const { action, subjectId, revision } = request;
-  draft.set('requests', sortable(seq), { action, subjectId, revision });
+  transaction.set('requests', sortable(seq), { action, subjectId, revision });
 }
 
 export async function readOutbox(
@@ -94,12 +95,13 @@ export async function readOutbox(
 
 /** Notes that the server has answered up to `seq`, and keeps what it refused for review. */
 export async function markAnswered(
-  draft: Draft,
+  transaction: Transaction,
   seq: number,
   refusals: readonly (Refused & { seq: number })[],
 ): Promise<void> {
-  await movePosition(draft, () => ({ answeredSeq: seq }));
-  for (const { seq: place, ...refused } of refusals) draft.set('refused', sortable(place), refused);
+  await movePosition(transaction, () => ({ answeredSeq: seq }));
+  for (const { seq: place, ...refused } of refusals)
+    transaction.set('refused', sortable(place), refused);
 }
 
 /**
@@ -107,36 +109,36 @@ export async function markAnswered(
  * became of a write (taken, clamped, beaten, refused or made a proposal), the phone then shows that.
  */
 export async function settleAnswered(
-  draft: Draft,
+  transaction: Transaction,
   { settledSeq, answeredSeq }: SyncPosition,
 ): Promise<Queued[]> {
   if (answeredSeq === settledSeq) return [];
-  const answered = await readOutbox(draft.committed, settledSeq, answeredSeq - settledSeq);
+  const answered = await readOutbox(transaction.committed, settledSeq, answeredSeq - settledSeq);
   await releaseUnsent(
-    draft,
+    transaction,
     answered.flatMap(({ item }) => changesOf(item)),
     answeredSeq,
   );
   for (const { seq, item } of answered) {
-    draft.set('outbox', sortable(seq), undefined);
-    if ('request' in item) draft.set('requests', sortable(seq), undefined);
+    transaction.set('outbox', sortable(seq), undefined);
+    if ('request' in item) transaction.set('requests', sortable(seq), undefined);
   }
-  await movePosition(draft, () => ({ settledSeq: answeredSeq }));
+  await movePosition(transaction, () => ({ settledSeq: answeredSeq }));
   return answered;
 }
 
 /** A server that was restored between a push and the next pull has no trace of what it took. */
 export async function keepForgotten(
-  draft: Draft,
+  transaction: Transaction,
   settled: readonly Queued[],
   at: Instant,
 ): Promise<void> {
   for (const { seq, item } of settled) {
     const change = ownChangeOf(item);
     if (!change) continue;
-    const held = await draft.get(change.type, change.record.id);
+    const held = await transaction.get(change.type, change.record.id);
     const wasStored = held && held.version > ('write' in item ? item.baseVersion : 0);
-    if (wasStored || held?.unsent || (await draft.get('refused', sortable(seq)))) continue;
-    draft.set('refused', sortable(seq), { item, code: 'cursorAhead', at });
+    if (wasStored || held?.unsent || (await transaction.get('refused', sortable(seq)))) continue;
+    transaction.set('refused', sortable(seq), { item, code: 'cursorAhead', at });
   }
 }

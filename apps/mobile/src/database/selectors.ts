@@ -1,6 +1,6 @@
 import { tradingName } from '@jorakhata/domain/account/profile';
-import type { Day } from '@jorakhata/domain/calendar/day';
-import { oncePerMap } from '@jorakhata/domain/collections/once-per-map';
+import type { Day } from '@jorakhata/domain/calendar';
+import { oncePerMap } from '@jorakhata/domain/collections';
 import { NO_TOTALS, type Totals } from '@jorakhata/domain/documents/totals';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';

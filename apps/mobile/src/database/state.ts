@@ -1,7 +1,7 @@
-import type { Draft } from './draft';
 import type { Reader } from './reader';
 import { TableMap } from './table-map';
 import { POSITION, type SyncPosition, type Tables } from './tables';
+import type { Transaction } from './transaction';
 
 /** History stays in storage and is paged in. */
 const PAGED = ['document', 'proposal', 'groupExpense', 'statementLink'] as const;
@@ -26,9 +26,9 @@ export const LEDGER_TABLES = [
 ] as const;
 
 /** Home needs none of these, so they load just after it can be shown. */
-export const SHELF_TABLES = ['product', 'stock', 'mapping'] as const;
+export const PRODUCT_TABLES = ['product', 'stock', 'mapping'] as const;
 
-const RESIDENT = [...LEDGER_TABLES, ...SHELF_TABLES];
+const RESIDENT = [...LEDGER_TABLES, ...PRODUCT_TABLES];
 type Resident = (typeof RESIDENT)[number];
 
 /** The latest days that had any trade, and the all-time row, which sorts after them. */
@@ -41,7 +41,7 @@ type ResidentTables<Some extends Resident = Resident> = {
 /** What is always in memory. A table's map is replaced when it changes, and only then. */
 export interface BooksState extends ResidentTables {
   position: SyncPosition;
-  isShelfLoaded: boolean;
+  areProductsLoaded: boolean;
   /** Part of the store could not be read. Sync then fetches the books again. */
   isDamaged: boolean;
   /** Rises whenever history changes, so that paged lists read again. */
@@ -53,7 +53,7 @@ export function emptyState(position: SyncPosition): BooksState {
     Resident,
     Map<string, never>
   >;
-  return { ...tables, position, isShelfLoaded: false, isDamaged: false, historyRevision: 0 };
+  return { ...tables, position, areProductsLoaded: false, isDamaged: false, historyRevision: 0 };
 }
 
 export async function loadTables(
@@ -70,17 +70,21 @@ export async function loadTables(
   return Object.fromEntries(await Promise.all(loaded));
 }
 
-export function stateAfter(state: BooksState, draft: Draft): BooksState {
-  const next = { ...state, position: draft.changes('position').get(POSITION) ?? state.position };
-  for (const table of RESIDENT) if (draft.hasChanged(table)) applyChanges(next, table, draft);
-  if (PAGED.some((table) => draft.hasChanged(table))) next.historyRevision++;
+export function stateAfter(state: BooksState, transaction: Transaction): BooksState {
+  const next = {
+    ...state,
+    position: transaction.changes('position').get(POSITION) ?? state.position,
+  };
+  for (const table of RESIDENT)
+    if (transaction.hasChanged(table)) applyChanges(next, table, transaction);
+  if (PAGED.some((table) => transaction.hasChanged(table))) next.historyRevision++;
   return next;
 }
 
 function applyChanges<Table extends Resident>(
   tables: ResidentTables<Table>,
   table: Table,
-  draft: Draft,
+  transaction: Transaction,
 ): void {
-  tables[table] = TableMap.after<Tables[Table]>(tables[table], draft.changes(table));
+  tables[table] = TableMap.after<Tables[Table]>(tables[table], transaction.changes(table));
 }

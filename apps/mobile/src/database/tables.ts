@@ -1,10 +1,9 @@
-import type { Day, Instant } from '@jorakhata/domain/calendar/day';
-import type { Dealing } from '@jorakhata/domain/documents/document';
+import type { Day, Instant } from '@jorakhata/domain/calendar';
+import type { PartyDocument } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import type { ReturnItem } from '@jorakhata/domain/documents/goods-return';
 import type { Totals } from '@jorakhata/domain/documents/totals';
 import type { Tally } from '@jorakhata/domain/groups/tally';
-import type { LinkCheck } from '@jorakhata/domain/matching/check';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import type { Delivery, StockChange, StockLevel } from '@jorakhata/domain/stock/level';
@@ -12,10 +11,11 @@ import type { StockStep } from '@jorakhata/domain/stock/steps';
 import type { OwnChange } from '@jorakhata/domain/sync/own-records';
 import type { Change, Records, RecordType } from '@jorakhata/domain/sync/records';
 import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
+import type { LinkCheck } from '@jorakhata/domain/trade/match-check';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 
 /** A record as the phone holds it. */
-export type Held<Value> = Value & {
+export type LocalRecord<Value> = Value & {
   /** The server's version that this copy is, or was edited from. 0 if it has none yet. */
   version: number;
   /** Set from a local write until a pull has shown what the server made of it. */
@@ -31,7 +31,7 @@ export type Held<Value> = Value & {
 export interface LedgerRow
   extends
     Pick<
-      Dealing,
+      PartyDocument,
       'kind' | 'note' | 'reference' | 'linkId' | 'linkState' | 'recordedBy' | 'reversedById'
     >,
     Partial<Pick<Entry, 'source' | 'photoId' | 'correctsId'>> {
@@ -114,7 +114,7 @@ export interface SyncPosition {
   settledSeq: number;
 }
 
-export type RecordTables = { [Type in RecordType]: Held<Records[Type]> };
+export type RecordTables = { [Type in RecordType]: LocalRecord<Records[Type]> };
 
 /** Every table on the phone. A record's table is named after its type and keyed by its id. */
 export interface Tables extends RecordTables {
@@ -130,7 +130,7 @@ export interface Tables extends RecordTables {
   daybook: true;
   /** By original and correcting document. */
   corrections: true;
-  openProposals: Held<Proposal>;
+  openProposals: LocalRecord<Proposal>;
   /** By group, date and expense. */
   groupBook: true;
   /** By group. */

@@ -1,4 +1,4 @@
-import type { Day, Instant } from '@jorakhata/domain/calendar/day';
+import type { Day, Instant } from '@jorakhata/domain/calendar';
 import type { Language } from '@jorakhata/domain/text/language';
 import type { ComponentType } from 'react';
 

@@ -2,14 +2,14 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { BooksState } from '@/database/state';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 
 /**
  * Subscribes to one slice of the books. Select a stored value or a number, never a new object.
  * A covered screen catches up when it is next shown, so a save pays only for what is in view.
  */
 export function useBooks<Slice>(select: (state: BooksState) => Slice): Slice {
-  const { state } = useKhata().books;
+  const { state } = useShop().books;
   const screen = use(NavigationContext);
   const subscribe = useCallback(
     (onChange: () => void) => {

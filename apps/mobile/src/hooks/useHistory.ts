@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { Books } from '@/database/books';
 import type { Tables } from '@/database/tables';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { useBooks } from './useBooks';
 
 const PAGE_SIZE = 60;
@@ -11,7 +11,7 @@ const PAGE_SIZE = 60;
  * ends, and a failed read goes to the screen's error boundary. Wrap `read` in `useCallback`.
  */
 export function useHistory<Value>(read: (books: Books) => Promise<Value>): Value | undefined {
-  const { books } = useKhata();
+  const { books } = useShop();
   const revision = useBooks((state) => state.historyRevision);
   const [outcome, setOutcome] = useState<{ value?: Value; error?: Error }>({});
 

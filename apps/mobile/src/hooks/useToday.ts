@@ -1,14 +1,14 @@
-import { type Day, lastInstantOf } from '@jorakhata/domain/calendar/day';
+import { type Day, lastInstantOf } from '@jorakhata/domain/calendar';
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 
 /** The user or the server may put the clock right while a timer waits. */
 const LONGEST_WAIT_MS = 60_000;
 
 /** The business day, which rolls over at local midnight while the app is open. */
 export function useToday(): Day {
-  const { clock } = useKhata();
+  const { clock } = useShop();
   const subscribe = useCallback(
     (onChange: () => void) => {
       let timer: ReturnType<typeof setTimeout>;

@@ -1,4 +1,4 @@
-import { dateOf, type Day, dayOf, type Instant, shiftDay } from '@jorakhata/domain/calendar/day';
+import { dateOf, type Day, dayOf, type Instant, shiftDay } from '@jorakhata/domain/calendar';
 import { amountAsTyped, formatAmount, type Paisa } from '@jorakhata/domain/money/amount';
 import { formatCount, formatQuantity, ONE, type Quantity } from '@jorakhata/domain/money/quantity';
 import { unitName } from '@jorakhata/domain/stock/unit-names';

@@ -1,25 +1,25 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Overlays } from '@/components/layout/Overlay';
-import { TwinPrompts } from '@/components/matching/TwinPrompts';
+import { TwinPrompts } from '@/components/trade/TwinPrompts';
 import { Confirmations } from '@/components/ui/Confirmations';
 import { useBooks } from '@/hooks/useBooks';
-import { KhataContext, useAccount } from '@/providers/contexts';
-import { NameScreen } from '@/screens/welcome/NameScreen';
-import { RestoreScreen } from '@/screens/welcome/RestoreScreen';
-import { SignInScreen } from '@/screens/welcome/SignInScreen';
+import { ShopContext, useAccount } from '@/providers/contexts';
+import { NameScreen } from '@/screens/account/NameScreen';
+import { RestoreScreen } from '@/screens/account/RestoreScreen';
+import { SignInScreen } from '@/screens/account/SignInScreen';
 import { Navigator } from './Navigator';
 
 /** What must come before the books are shown: signing in, fetching them, and a name. */
 export function Gate(): ReactNode {
-  const khata = useStore(useAccount().state, (state) => state.khata);
-  if (!khata) return <SignInScreen />;
+  const shop = useStore(useAccount().state, (state) => state.shop);
+  if (!shop) return <SignInScreen />;
   return (
-    <KhataContext key={khata.userId} value={khata}>
+    <ShopContext key={shop.userId} value={shop}>
       <Confirmations>
         <SignedIn />
       </Confirmations>
-    </KhataContext>
+    </ShopContext>
   );
 }
 

@@ -2,15 +2,12 @@ import { createStaticNavigation, DefaultTheme, useLinkTo } from '@react-navigati
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useDevice } from '@/providers/contexts';
 import { useColours } from '@/providers/Themed';
+import { accountRoutes } from './routes/account';
 import { counterRoutes } from './routes/counter';
 import { groupRoutes } from './routes/groups';
-import { importRoutes } from './routes/import';
 import { ledgerRoutes } from './routes/ledger';
-import { matchingRoutes } from './routes/matching';
-import { settingsRoutes } from './routes/settings';
-import { sharingRoutes } from './routes/sharing';
-import { shopRoutes } from './routes/shop';
 import { stockRoutes } from './routes/stock';
+import { syncRoutes } from './routes/sync';
 import { tradeRoutes } from './routes/trade';
 import { createStack } from './stack/createStack';
 import { Tabs } from './Tabs';
@@ -19,16 +16,13 @@ const RootStack = createStack({
   layout: ({ children }) => <OpensNotifications>{children}</OpensNotifications>,
   screens: {
     Tabs,
-    ...ledgerRoutes,
-    ...shopRoutes,
+    ...accountRoutes,
     ...counterRoutes,
-    ...stockRoutes,
-    ...importRoutes,
-    ...tradeRoutes,
-    ...matchingRoutes,
-    ...sharingRoutes,
     ...groupRoutes,
-    ...settingsRoutes,
+    ...ledgerRoutes,
+    ...stockRoutes,
+    ...syncRoutes,
+    ...tradeRoutes,
   },
 });
 

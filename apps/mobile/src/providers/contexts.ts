@@ -1,7 +1,7 @@
 import { type Context, createContext, use } from 'react';
 import type { Device } from '@/device/device';
 import type { Account } from '@/services/account/account';
-import type { Khata } from '@/services/khata';
+import type { ShopSession } from '@/services/shop-session';
 
 export interface Question {
   title: string;
@@ -15,7 +15,7 @@ export type Confirm = (question: Question) => Promise<boolean>;
 
 export const DeviceContext = createContext<Device | undefined>(undefined);
 export const AccountContext = createContext<Account | undefined>(undefined);
-export const KhataContext = createContext<Khata | undefined>(undefined);
+export const ShopContext = createContext<ShopSession | undefined>(undefined);
 export const ConfirmContext = createContext<Confirm | undefined>(undefined);
 
 function useProvided<Value>(context: Context<Value | undefined>): Value {
@@ -26,7 +26,7 @@ function useProvided<Value>(context: Context<Value | undefined>): Value {
 
 export const useDevice = (): Device => useProvided(DeviceContext);
 export const useAccount = (): Account => useProvided(AccountContext);
-export const useKhata = (): Khata => useProvided(KhataContext);
+export const useShop = (): ShopSession => useProvided(ShopContext);
 
 /** Asks a yes-or-no question. Dismissing it is a no. */
 export const useConfirm = (): Confirm => useProvided(ConfirmContext);

@@ -1,23 +1,23 @@
-import { type Instant, lastInstantOf } from '@jorakhata/domain/calendar/day';
+import { type Instant, lastInstantOf } from '@jorakhata/domain/calendar';
 import {
   asPrivate,
   type BookDocument,
-  type Dealing,
   documentSchema,
   isAgreed,
-  isDealing,
   isLinked,
+  isPartyDocument,
+  type PartyDocument,
 } from '@jorakhata/domain/documents/document';
 import { ownChangeSchema, type OwnType } from '@jorakhata/domain/sync/own-records';
 import { type Change, changeOf, type Records } from '@jorakhata/domain/sync/records';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { asOffered, canStandAlone } from '@jorakhata/domain/trade/offer';
-import type { Draft } from '@/database/draft';
 import { queueRequest, queueWrite } from '@/database/outbox';
 import type { BooksState } from '@/database/state';
-import type { Held, QueuedRequest } from '@/database/tables';
-import type { Khata } from './khata';
-import { queuePhotos } from './photos/queue-photos';
+import type { LocalRecord, QueuedRequest } from '@/database/tables';
+import type { Transaction } from '@/database/transaction';
+import type { ShopSession } from './shop-session';
+import { queuePhotos } from './sync/queue-photos';
 import { linkForSave, offerOf } from './trade/offer-call';
 
 type Optional<Value, Key extends keyof Value> = Value extends unknown
@@ -32,12 +32,12 @@ export type DocumentInput<Document extends BookDocument = BookDocument> = Option
 >;
 
 /** Runs one thing that the user did. All that it saves and queues is stored together or not at all. */
-export function act<Result>(
-  khata: Khata,
+export function runAction<Result>(
+  shop: ShopSession,
   work: (action: Action) => Result | Promise<Result>,
 ): Promise<Result> {
-  return khata.books.transact(async (draft, state) => {
-    const action = new Action(khata, draft, state);
+  return shop.books.transact(async (transaction, state) => {
+    const action = new Action(shop, transaction, state);
     const result = await work(action);
     await queuePhotos(action);
     return result;
@@ -48,8 +48,8 @@ export class Action {
   private lastEventTime = 0;
 
   constructor(
-    readonly khata: Khata,
-    readonly draft: Draft,
+    readonly shop: ShopSession,
+    readonly transaction: Transaction,
     /** The books as they were when the action began. */
     readonly state: BooksState,
   ) {}
@@ -58,8 +58,11 @@ export class Action {
     type: Type,
     input: Unstamped<Type> & { id: string },
   ): Promise<void> {
-    const record = { ...input, updatedAt: this.editTime(await this.draft.get(type, input.id)) };
-    await queueWrite(this.draft, ownChangeSchema.parse({ type, record }));
+    const record = {
+      ...input,
+      updatedAt: this.editTime(await this.transaction.get(type, input.id)),
+    };
+    await queueWrite(this.transaction, ownChangeSchema.parse({ type, record }));
   }
 
   /**
@@ -67,36 +70,40 @@ export class Action {
    * (an order, if `linkState` says so), editing a waiting one revises it, and voiding cancels it.
    */
   async saveDocument(input: DocumentInput): Promise<void> {
-    const previous = await this.draft.get('document', input.id);
+    const previous = await this.transaction.get('document', input.id);
     const times = {
       occurredAt: this.eventTime(input, previous),
       updatedAt: this.editTime(previous),
     };
     const document = documentSchema.parse({ ...input, deleted: input.deleted ?? false, ...times });
-    if (!isDealing(document)) return queueWrite(this.draft, { type: 'document', record: document });
-    if (previous && isDealing(previous) && isLinked(previous))
+    if (!isPartyDocument(document))
+      return queueWrite(this.transaction, { type: 'document', record: document });
+    if (previous && isPartyDocument(previous) && isLinked(previous))
       return this.changeProposal(previous, document);
 
     const link = linkForSave(this.state, document.contactId, previous);
     if (!link || document.deleted) {
       if (!canStandAlone(document)) throw new Refusal('notLinked', 'The contact is not linked');
-      return queueWrite(this.draft, { type: 'document', record: asPrivate(document) });
+      return queueWrite(this.transaction, { type: 'document', record: asPrivate(document) });
     }
 
     if (previous)
-      return queueWrite(this.draft, { type: 'document', record: asOffered(document, link.id) });
+      return queueWrite(this.transaction, {
+        type: 'document',
+        record: asOffered(document, link.id),
+      });
     const { request, expected } = offerOf(document, link.id);
     return this.request(request, expected);
   }
 
   /** Queues a call. The `expected` records show at once, until the server's own replace them. */
   request(request: QueuedRequest, expected: Change[] = []): Promise<void> {
-    return queueRequest(this.draft, request, expected);
+    return queueRequest(this.transaction, request, expected);
   }
 
   /** Keeps a value on this phone only. `undefined` forgets it. */
   keepLocally(key: string, value: unknown): void {
-    this.draft.set('local', key, value);
+    this.transaction.set('local', key, value);
   }
 
   /** The revision that a proposal will be at once this phone's queued revisions have been sent. */
@@ -107,7 +114,10 @@ export class Action {
     return queued?.revision ?? this.state.openProposals.get(proposalId)?.revision ?? 1;
   }
 
-  private changeProposal(previous: Dealing & Held<BookDocument>, document: Dealing): Promise<void> {
+  private changeProposal(
+    previous: PartyDocument & LocalRecord<BookDocument>,
+    document: PartyDocument,
+  ): Promise<void> {
     const { id, linkId, linkState, recordedBy, contactId } = previous;
     if (isAgreed(previous) || document.contactId !== contactId) {
       throw new Refusal('linkedRecord', 'A linked record changes only through a counter-entry');
@@ -127,12 +137,12 @@ export class Action {
 
   /** Always later than the copy being edited, whatever this phone's clock says. */
   editTime(previous: { updatedAt: Instant } | undefined): Instant {
-    return Math.max(this.khata.clock.now(), (previous?.updatedAt ?? 0) + 1);
+    return Math.max(this.shop.clock.now(), (previous?.updatedAt ?? 0) + 1);
   }
 
   /** Survives edits. Otherwise it is the end of a past day, or after every move that the phone holds. */
   private eventTime(input: DocumentInput, previous: BookDocument | undefined): Instant {
-    const { clock } = this.khata;
+    const { clock } = this.shop;
     if (previous?.date === input.date) return previous.occurredAt;
     if (!previous && input.occurredAt !== undefined) return input.occurredAt;
     if (input.date < clock.today()) return Math.max(0, lastInstantOf(input.date));

@@ -1,4 +1,4 @@
-import { type Day, dayOf, type Instant } from '@jorakhata/domain/calendar/day';
+import { type Day, dayOf, type Instant } from '@jorakhata/domain/calendar';
 import { timeOrderedId } from '@jorakhata/domain/sync/ids';
 import type { CoreDevice } from '@/device/device';
 

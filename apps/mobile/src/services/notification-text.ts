@@ -1,5 +1,5 @@
 import { translatorFor } from '@/language/i18n';
-import type { Preferences } from './preferences';
+import type { Preferences } from './account/preferences';
 
 /** Anyone can read a notification, so behind the lock it gives no name or figure. */
 export function notificationText(
@@ -7,6 +7,6 @@ export function notificationText(
   { title, body, lockedTitle }: Record<'title' | 'body' | 'lockedTitle', string>,
 ): [title: string, body: string] {
   return lockEnabled
-    ? [lockedTitle, translatorFor(language)('sharing.lockedAlertBody')]
+    ? [lockedTitle, translatorFor(language)('ledger.sharing.lockedAlertBody')]
     : [title, body];
 }

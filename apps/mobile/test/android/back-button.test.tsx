@@ -20,9 +20,9 @@ beforeAll(async () => {
 test('Back goes down the stack, then to Home, and only then out of the app', async () => {
   await launchSignedIn(shop, 'shop');
   await tap(t('kit.settings'));
-  await sees(t('settings.thisPhone'));
+  await sees(t('account.settings.thisPhone'));
   await pressBack();
-  await sees(t('shop.cashInHand'));
+  await sees(t('counter.shop.cashInHand'));
   await pressBack();
   await sees('Karim');
   expect(exitApp).not.toHaveBeenCalled();
@@ -47,24 +47,24 @@ test('Back asks before leaving a form with typing in it, and a second Back keeps
 test('Back closes a sheet, or the question that it led to, and leaves the screen', async () => {
   await launchSignedIn(shop, 'shared-links');
   await tap(/Karim/);
-  await sees(t('sharing.revoke'));
+  await sees(t('ledger.sharing.revoke'));
   await pressBack();
-  expect(screen.queryByText(t('sharing.revoke'))).toBeNull();
+  expect(screen.queryByText(t('ledger.sharing.revoke'))).toBeNull();
 
   await tap(/Karim/);
-  await tap(t('sharing.revoke'));
-  await sees(t('sharing.revokeTitle'));
+  await tap(t('ledger.sharing.revoke'));
+  await sees(t('ledger.sharing.revokeTitle'));
   await pressBack();
-  await sees(t('sharing.linksHint'));
+  await sees(t('ledger.sharing.linksHint'));
 });
 
 test('Back at the sign-in code returns to the number as it was typed', async () => {
   launch(nodeDevice(API_URL));
-  await fill(t('welcome.phone'), '01811223344');
-  await tap(t('welcome.sendCode'));
-  await sees(t('welcome.resend'));
+  await fill(t('account.welcome.phone'), '01811223344');
+  await tap(t('account.welcome.sendCode'));
+  await sees(t('account.welcome.resend'));
   await pressBack();
-  expect(screen.getByLabelText(t('welcome.phone'))).toHaveDisplayValue(/01811.?223344/);
+  expect(screen.getByLabelText(t('account.welcome.phone'))).toHaveDisplayValue(/01811.?223344/);
   expect(exitApp).not.toHaveBeenCalled();
   await pressBack();
   expect(exitApp).toHaveBeenCalledTimes(1);

@@ -1,30 +1,30 @@
 import type { DeletionAnswer } from '@jorakhata/domain/account/deletion';
 import { Injectable } from '@nestjs/common';
 import { eq, like } from 'drizzle-orm';
-import { signInCodes } from '../auth/auth.table';
-import { hashOf } from '../auth/sessions';
-import { Scribe } from '../books/scribe';
+import { BooksWriter } from '../books/books-writer';
 import { users } from '../books/users.table';
 import { Wakeups } from '../books/wakeups';
 import { Database } from '../database/database';
 import { leaveAllGroups } from '../groups/group-departure';
-import { rateLimits } from '../limits/rate-limits.table';
+import { rateLimits } from '../http/rate-limits.table';
+import { signInCodes } from './auth.table';
 import { deletedAccounts } from './deleted-accounts.table';
 import { leavePartners } from './leave-partners';
+import { hashOf } from './sessions';
 
 @Injectable()
 export class AccountDeletion {
   constructor(
     private readonly database: Database,
-    private readonly scribe: Scribe,
+    private readonly writer: BooksWriter,
     private readonly wakeups: Wakeups,
   ) {}
 
   async delete(userId: string): Promise<void> {
-    await this.scribe.write([userId], async (writing) => {
-      const { queries } = writing;
-      await leavePartners(writing, userId);
-      await leaveAllGroups(writing, userId);
+    await this.writer.write([userId], async (transaction) => {
+      const { queries } = transaction;
+      await leavePartners(transaction, userId);
+      await leaveAllGroups(transaction, userId);
 
       const ofUser = eq(users.id, userId);
       const phone = queries.select({ phone: users.phone }).from(users).where(ofUser);

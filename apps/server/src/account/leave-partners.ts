@@ -1,16 +1,16 @@
-import { and, isNull, or, eq } from 'drizzle-orm';
-import type { Writing } from '../books/writing';
-import { linksOf, pairingOf, saveLinks } from '../links/link.store';
-import { type LinkRow, links } from '../links/links.table';
-import { endLink } from '../links/unlinking';
+import { and, eq, isNull, or } from 'drizzle-orm';
+import type { BooksTransaction } from '../books/books-transaction';
+import { linksOf, pairingOf, saveLinks } from '../trade/link.store';
+import { type LinkRow, links } from '../trade/links.table';
+import { endLink } from '../trade/unlinking';
 
 /** Ends the links of a user who is being deleted. Each partner keeps their own side of them. */
-export async function leavePartners(writing: Writing, userId: string): Promise<void> {
-  const { queries, now } = writing;
+export async function leavePartners(transaction: BooksTransaction, userId: string): Promise<void> {
+  const { queries, now } = transaction;
   const own = await linksOf(queries, userId);
-  writing.include(own.flatMap(({ inviterId, inviteeId }) => [inviterId, inviteeId]));
+  transaction.include(own.flatMap(({ inviterId, inviteeId }) => [inviterId, inviteeId]));
   for (const pairing of own.flatMap((link) => pairingOf(link, userId) ?? [])) {
-    await endLink(writing, pairing);
+    await endLink(transaction, pairing);
   }
 
   const hasNobodyElse = or(
@@ -24,7 +24,7 @@ export async function leavePartners(writing: Writing, userId: string): Promise<v
     ({ inviterId, inviteeContactId }) => inviterId === userId || inviteeContactId !== null,
   );
   await saveLinks(
-    writing,
+    transaction,
     known.map((link): LinkRow => ({
       ...link,
       status: link.status === 'invited' ? 'withdrawn' : link.status,

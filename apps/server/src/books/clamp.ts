@@ -1,4 +1,4 @@
-import type { Instant } from '@jorakhata/domain/calendar/day';
+import type { Instant } from '@jorakhata/domain/calendar';
 
 /** A corrected clock is still off by the network's delay, which is no reason to reorder moves. */
 const TOLERANCE_MS = 2000;

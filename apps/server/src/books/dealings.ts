@@ -1,14 +1,18 @@
-import { type Dealing, dealingSchema, isDealing } from '@jorakhata/domain/documents/document';
+import {
+  isPartyDocument,
+  type PartyDocument,
+  partyDocumentSchema,
+} from '@jorakhata/domain/documents/document';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queries } from '../database/database';
 import { invalid } from '../http/invalid';
+import { BooksTransaction } from './books-transaction';
 import { documents } from './documents.table';
 import { stores } from './stores';
-import { Writing } from './writing';
 
-const composedSchema = z.compile(dealingSchema);
+const composedSchema = z.compile(partyDocumentSchema);
 
 /** A user, and one of the contacts in their books. */
 export interface Side {
@@ -24,16 +28,16 @@ export async function findDealing(
   queries: Queries,
   ownerId: string,
   id: string,
-): Promise<Dealing | undefined> {
+): Promise<PartyDocument | undefined> {
   const document = await stores.document.find(queries, ownerId, id);
-  return document && isDealing(document) ? document : undefined;
+  return document && isPartyDocument(document) ? document : undefined;
 }
 
 export async function requireDealing(
   queries: Queries,
   ownerId: string,
   id: string,
-): Promise<Dealing> {
+): Promise<PartyDocument> {
   const dealing = await findDealing(queries, ownerId, id);
   if (!dealing) throw new Refusal('notFound', 'No such document');
   return dealing;
@@ -41,11 +45,11 @@ export async function requireDealing(
 
 /** What the server composes is held to the same limits as what a phone sends. */
 export async function saveDealing(
-  writing: Writing,
+  transaction: BooksTransaction,
   ownerId: string,
-  dealing: Dealing,
+  dealing: PartyDocument,
 ): Promise<void> {
-  const { data, error } = composedSchema.safeParse({ ...dealing, updatedAt: writing.now });
+  const { data, error } = composedSchema.safeParse({ ...dealing, updatedAt: transaction.now });
   if (error) throw invalid(error.issues);
-  await stores.document.save(writing, ownerId, [data]);
+  await stores.document.save(transaction, ownerId, [data]);
 }

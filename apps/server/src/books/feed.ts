@@ -2,28 +2,28 @@ import type { RecordType, VersionedChange } from '@jorakhata/domain/sync/records
 import { and, gt, lte, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Queries } from '../database/database';
-import type { Given } from '../database/prepared';
+import type { Param } from '../database/prepared';
 
 /** Versions after `since`, up to and including `until`. */
 export type Span<Version = number> = Record<'since' | 'until', Version>;
 
 /** Reads one user's records of one type whose versions fall in a span. */
-export type Feed<Type extends RecordType> = (
+export type ChangeReader<Type extends RecordType> = (
   queries: Queries,
   userId: string,
   span: Span,
 ) => Promise<VersionedChange<Type>[]>;
 
 /** Two columns that are indexed together, and give a row's version in one user's books. */
-export type Stamp = [user: PgColumn, version: PgColumn];
+export type VersionColumns = [user: PgColumn, version: PgColumn];
 
 /** How a pull reads one type of record, and where it looks to see whether it need do so. */
 export interface Source<Type extends RecordType> {
-  feed: Feed<Type>;
-  stamps: Stamp[];
+  feed: ChangeReader<Type>;
+  stamps: VersionColumns[];
 }
 
-export function givenSpan(given: Given<Span>): Span<Placeholder> {
+export function givenSpan(given: Param<Span>): Span<Placeholder> {
   return { since: given('since'), until: given('until') };
 }
 

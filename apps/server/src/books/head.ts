@@ -2,11 +2,11 @@ import type { Mark } from '@jorakhata/domain/sync/mark';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
-import { type Given, prepared } from '../database/prepared';
+import { type Param, prepared } from '../database/prepared';
 import { marks } from './marks.table';
 import { users } from './users.table';
 
-const markOfUser = prepared((queries, given: Given<{ userId: string }>) => {
+const markOfUser = prepared((queries, given: Param<{ userId: string }>) => {
   const reachedAt = queries
     .select({ at: marks.at })
     .from(marks)

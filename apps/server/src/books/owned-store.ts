@@ -1,7 +1,7 @@
 import type { Records, RecordType, VersionedChange } from '@jorakhata/domain/sync/records';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
-import { eachOf, type Given, prepared } from '../database/prepared';
+import { eachOf, type Param, prepared } from '../database/prepared';
 import type { Source } from './feed';
 import type { Layout } from './layout';
 import { type RecordReader, recordReader, type Stored } from './record-reader';
@@ -28,7 +28,7 @@ export function ownedStore<Type extends RecordType>({
   const { table } = layout;
   const reader = recordReader(layout);
   const byIds = reader.byKeys((key) => eq(table.id, sql`${key}::uuid`));
-  const absent = prepared((queries, given: Given<{ ownerId: string; ids: string[] }>) => {
+  const absent = prepared((queries, given: Param<{ ownerId: string; ids: string[] }>) => {
     const isWanted = and(eq(table.ownerId, given('ownerId')), eq(table.id, sql`wanted`));
     return queries
       .select({ id: sql<string>`wanted` })

@@ -2,7 +2,7 @@ import { and, eq, getTableColumns, type Placeholder, type SQL, sql } from 'drizz
 import { z } from 'zod';
 import type { Queries } from '../database/database';
 import { jsonList, jsonObject } from '../database/json-rows';
-import { eachOf, type Given, prepared } from '../database/prepared';
+import { eachOf, type Param, prepared } from '../database/prepared';
 import { givenSpan, isWithin, type Span } from './feed';
 import type { Layout } from './layout';
 
@@ -45,7 +45,7 @@ export function recordReader<Value>(layout: Layout<Value>): RecordReader<Value> 
     return { record: schema.parse(fields), version, deviceId: deviceId ?? undefined };
   }
 
-  const inSpan = prepared((queries, given: Given<Span & { ownerId: string }>) =>
+  const inSpan = prepared((queries, given: Param<Span & { ownerId: string }>) =>
     queries
       .select(selection)
       .from(table)
@@ -61,7 +61,7 @@ export function recordReader<Value>(layout: Layout<Value>): RecordReader<Value> 
       (await inSpan(queries, { ownerId, ...span })).map(storedOf),
 
     byKeys(hasKey) {
-      const withKeys = prepared((queries, given: Given<{ ownerId: string; keys: string[] }>) => {
+      const withKeys = prepared((queries, given: Param<{ ownerId: string; keys: string[] }>) => {
         // Given `= any(…)` or a plain join, PostgreSQL may walk all of the owner's rows instead.
         // It never merges a subquery that has a limit, and so has to look up each key.
         const found = queries

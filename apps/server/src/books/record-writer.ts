@@ -1,13 +1,13 @@
 import { and, eq, gte, or, sql } from 'drizzle-orm';
 import { alongWith, bulkUpsert, upsertFromJson } from '../database/bulk-upsert';
 import type { Queries } from '../database/database';
-import { eachOf, type Given, prepared } from '../database/prepared';
+import { eachOf, type Param, prepared } from '../database/prepared';
+import type { BooksTransaction } from './books-transaction';
 import type { Layout, List } from './layout';
-import type { Writing } from './writing';
 
 /** Writes whole records under new versions. No id may stand twice. */
 export type RecordWriter<Value> = (
-  writing: Writing,
+  transaction: BooksTransaction,
   ownerId: string,
   records: readonly Value[],
   deviceId?: string,
@@ -26,17 +26,17 @@ export function recordWriter<Value extends { id: string }>(
   const upsertWithLines = list && lineWriter(table, list);
   const withoutList = list && { [list.field]: undefined };
 
-  return (writing, ownerId, records, deviceId) => {
+  return (transaction, ownerId, records, deviceId) => {
     const linesById: LinesById = new Map();
     const rows = records.map((record) => {
       const lines = list?.of(record);
       if (lines) linesById.set(record.id, lines);
-      const version = writing.nextVersion(ownerId, lines?.length);
+      const version = transaction.nextVersion(ownerId, lines?.length);
       return { ownerId, version, deviceId, ...record, ...layout.derive?.(record), ...withoutList };
     });
     return upsertWithLines && linesById.size > 0
-      ? upsertWithLines(writing.queries, ownerId, rows, linesById)
-      : upsert(writing.queries, rows);
+      ? upsertWithLines(transaction.queries, ownerId, rows, linesById)
+      : upsert(transaction.queries, rows);
   };
 }
 
@@ -46,7 +46,7 @@ function lineWriter<Value>(
   { table }: List<Value>,
 ): (queries: Queries, ownerId: string, rows: object[], linesById: LinesById) => Promise<void> {
   const overwrite = prepared(
-    (queries, given: Given<{ ownerId: string; ids: string[]; rows: string; lines: string }>) => {
+    (queries, given: Param<{ ownerId: string; ids: string[]; rows: string; lines: string }>) => {
       const isChild = and(eq(table.ownerId, given('ownerId')), eq(table.parentId, sql`written`));
       return alongWith(
         queries,

@@ -3,14 +3,14 @@ import { sql } from 'drizzle-orm';
 import { EventEmitter } from 'node:events';
 import { Client } from 'pg';
 import { Database } from '../database/database';
-import { type Given, prepared } from '../database/prepared';
+import { type Param, prepared } from '../database/prepared';
+import { ServerEnvironment } from '../environment';
 import { loggable } from '../loggable';
-import { World } from '../world';
 
 const CHANNEL = 'news';
 const RECONNECT_MS = 500;
 
-const notify = prepared((queries, given: Given<{ userIds: string[] }>) =>
+const notify = prepared((queries, given: Param<{ userIds: string[] }>) =>
   queries
     .select({ told: sql`pg_notify(${CHANNEL}, id)` })
     .from(sql`unnest(${given('userIds')}::text[]) as id`),
@@ -28,7 +28,7 @@ export class Wakeups implements OnModuleInit, OnModuleDestroy {
 
   constructor(
     private readonly database: Database,
-    private readonly world: World,
+    private readonly environment: ServerEnvironment,
   ) {}
 
   /** Calls back on each piece of news for the user, until the returned function is called. */
@@ -71,7 +71,10 @@ export class Wakeups implements OnModuleInit, OnModuleDestroy {
   }
 
   private async listen(): Promise<void> {
-    const listener = new Client({ connectionString: this.world.databaseUrl, keepAlive: true });
+    const listener = new Client({
+      connectionString: this.environment.databaseUrl,
+      keepAlive: true,
+    });
     this.listener = listener;
     listener.on('notification', ({ payload }) => this.waiting.emit(payload ?? ''));
     listener.on('error', (error) => this.warn(error));
@@ -94,6 +97,6 @@ export class Wakeups implements OnModuleInit, OnModuleDestroy {
   }
 
   private warn(error: unknown): void {
-    this.world.log.warn(loggable(error), 'wake-ups interrupted');
+    this.environment.log.warn(loggable(error), 'wake-ups interrupted');
   }
 }

@@ -2,7 +2,7 @@ import { getTableColumns, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Queries } from './database';
-import { type AnyValues, type Given, prepared, type Statement } from './prepared';
+import { type AnyValues, type Param, prepared, type Statement } from './prepared';
 
 type Upsert = (queries: Queries, rows: readonly object[]) => Promise<void>;
 
@@ -36,9 +36,9 @@ export function alongWith(queries: Queries, ...writes: SQL[]): ReturnType<Querie
 
 /** Several writes as one statement, and so one round trip. */
 export function preparedWrites<Values extends AnyValues>(
-  writes: (given: Given<Values>) => SQL[],
+  writes: (given: Param<Values>) => SQL[],
 ): Statement<Values, unknown> {
-  return prepared((queries, given: Given<Values>) =>
+  return prepared((queries, given: Param<Values>) =>
     alongWith(queries, ...writes(given))
       .select({})
       .from(sql`(select) as nothing`),
@@ -46,7 +46,7 @@ export function preparedWrites<Values extends AnyValues>(
 }
 
 export function bulkUpsert(table: PgTable, keyFields: readonly string[]): Upsert {
-  const upsert = preparedWrites((given: Given<{ rows: string }>) => [
+  const upsert = preparedWrites((given: Param<{ rows: string }>) => [
     upsertFromJson(table, keyFields, given('rows')),
   ]);
   return async (queries, rows) => {

@@ -2,8 +2,8 @@ import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { Pool, type PoolClient } from 'pg';
+import { ServerEnvironment } from '../environment';
 import { loggable } from '../loggable';
-import { World } from '../world';
 
 /** The pool, or one transaction on it. */
 export type Queries = PgDatabase<NodePgQueryResultHKT>;
@@ -23,16 +23,16 @@ export class Database implements OnApplicationShutdown {
   private readonly pool: Pool;
   private readonly connections = new WeakMap<PoolClient, Queries>();
 
-  constructor(world: World) {
+  constructor(environment: ServerEnvironment) {
     this.pool = new Pool({
-      connectionString: world.databaseUrl,
+      connectionString: environment.databaseUrl,
       max: POOL_SIZE,
       keepAlive: true,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     });
     // A cut connection emits an error, idle or in use, which would otherwise end the process.
     const onLost = (error: Error): void =>
-      world.log.warn(loggable(error), 'database connection lost');
+      environment.log.warn(loggable(error), 'database connection lost');
     this.pool.on('error', onLost).on('connect', (client) => client.on('error', onLost));
     this.queries = queriesOn(this.pool);
   }

@@ -4,7 +4,7 @@ import type { Queries } from './database';
 export type AnyValues = Record<string, unknown>;
 
 /** Stands, while a statement is built, for one of the values that it will be run with. */
-export type Given<Values> = (name: keyof Values & string) => Placeholder;
+export type Param<Values> = (name: keyof Values & string) => Placeholder;
 
 export type Statement<Values, Result> = (queries: Queries, values: Values) => Promise<Result>;
 
@@ -19,7 +19,7 @@ let statementCount = 0;
  * That one plan serves the smallest books and the largest, so write it to fit one index only.
  */
 export function prepared<Values extends AnyValues, Result>(
-  build: (queries: Queries, given: Given<Values>) => { prepare(name: string): Runnable<Result> },
+  build: (queries: Queries, given: Param<Values>) => { prepare(name: string): Runnable<Result> },
 ): Statement<Values, Result> {
   const name = `statement ${++statementCount}`;
   const built = new WeakMap<Queries, Runnable<Result>>();

@@ -20,7 +20,7 @@ export class Expenses {
     const { editId, deviceId, baseVersion, expense } = edit;
     return this.groups.edit(userId, groupId, editId, async (group) => {
       await requireBelonging(group, expense);
-      const { queries, now } = group.writing;
+      const { queries, now } = group.transaction;
       const [stored] = await readExpenses(queries, [expense.id]);
       const updatedAt = Math.min(expense.updatedAt, now);
       const lostCopyOf = stored?.expense.lostCopyOf;
@@ -44,7 +44,7 @@ export class Expenses {
 
 async function store(group: OpenGroup, stored: StoredExpense): Promise<void> {
   const { id, shares } = stored.expense;
-  await writeExpense(group.writing.queries, stored);
+  await writeExpense(group.transaction.queries, stored);
   await group.deliver('groupExpense', [{ id, shareCount: shares.length }]);
 }
 
@@ -55,9 +55,12 @@ async function keepLostCopy(group: OpenGroup, { expense, deviceId }: StoredExpen
   await store(group, { deviceId, expense: copy });
 }
 
-async function requireBelonging({ writing, row }: OpenGroup, expense: GroupExpense): Promise<void> {
+async function requireBelonging(
+  { transaction, row }: OpenGroup,
+  expense: GroupExpense,
+): Promise<void> {
   const ids = new Set([expense.payerMemberId, ...expense.shares.map(({ memberId }) => memberId)]);
-  const known = await writing.queries.$count(
+  const known = await transaction.queries.$count(
     groupMembers,
     and(eq(groupMembers.groupId, row.id), isAnyOf(groupMembers.id, [...ids])),
   );
@@ -66,11 +69,11 @@ async function requireBelonging({ writing, row }: OpenGroup, expense: GroupExpen
 }
 
 async function deliveredVersion(
-  { writing, row }: OpenGroup,
+  { transaction, row }: OpenGroup,
   userId: string,
   expenseId: string,
 ): Promise<number> {
-  const [delivery] = await writing.queries
+  const [delivery] = await transaction.queries
     .select({ version: groupDeliveries.version })
     .from(groupDeliveries)
     .where(

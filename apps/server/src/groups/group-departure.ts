@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import type { Writing } from '../books/writing';
+import type { BooksTransaction } from '../books/books-transaction';
 import { isAnyOf } from '../database/columns';
 import { groupDeliveries, groupMemberships, groups, type MembershipRow } from './groups.table';
 import { endMemberships, membershipsOf } from './membership.store';
@@ -7,9 +7,9 @@ import { OpenGroup } from './open-group';
 
 /** Ends a member's invitation or access. Their expenses and their net stay in the group. */
 export async function makePlainName(group: OpenGroup, memberId: string): Promise<void> {
-  const { writing, row, userIds } = group;
-  const goneIds = await endMemberships(writing, eq(groupMemberships.memberId, memberId));
-  await writing.queries
+  const { transaction, row, userIds } = group;
+  const goneIds = await endMemberships(transaction, eq(groupMemberships.memberId, memberId));
+  await transaction.queries
     .delete(groupDeliveries)
     .where(and(eq(groupDeliveries.groupId, row.id), isAnyOf(groupDeliveries.userId, goneIds)));
   const stayingIds = userIds.filter((userId) => !goneIds.includes(userId));
@@ -18,22 +18,22 @@ export async function makePlainName(group: OpenGroup, memberId: string): Promise
 
 /** A group goes with its last account, as nobody could open it again. */
 export async function leaveGroup(
-  writing: Writing,
+  transaction: BooksTransaction,
   { groupId, memberId }: MembershipRow,
 ): Promise<void> {
-  const group = await OpenGroup.open(writing, groupId);
+  const group = await OpenGroup.open(transaction, groupId);
   if (group.userIds.length > 1) return makePlainName(group, memberId);
-  await endMemberships(writing, eq(groupMemberships.groupId, groupId));
-  await writing.queries.delete(groups).where(eq(groups.id, groupId));
+  await endMemberships(transaction, eq(groupMemberships.groupId, groupId));
+  await transaction.queries.delete(groups).where(eq(groups.id, groupId));
 }
 
 /**
  * Call it before the user's row is deleted. Their unanswered invitations go with that row, and
  * the groups that sent them are told nothing.
  */
-export async function leaveAllGroups(writing: Writing, userId: string): Promise<void> {
+export async function leaveAllGroups(transaction: BooksTransaction, userId: string): Promise<void> {
   const isJoined = eq(groupMemberships.status, 'joined');
-  for (const membership of await membershipsOf(writing.queries, userId, isJoined)) {
-    await leaveGroup(writing, membership);
+  for (const membership of await membershipsOf(transaction.queries, userId, isJoined)) {
+    await leaveGroup(transaction, membership);
   }
 }

@@ -1,7 +1,7 @@
 import { groupRecordSchemas as schemas } from '@jorakhata/domain/groups/records';
 import type { Records } from '@jorakhata/domain/sync/records';
 import { and, eq, getTableColumns, not, sql } from 'drizzle-orm';
-import { type Feed, isWithin } from '../books/feed';
+import { type ChangeReader, isWithin } from '../books/feed';
 import { profiles } from '../books/records.table';
 import { users } from '../books/users.table';
 import { isAnyOf, withoutNulls } from '../database/columns';
@@ -18,7 +18,7 @@ import {
 function deliveredFeed<Type extends DeliveredType>(
   type: Type,
   read: (queries: Queries, ids: string[]) => Promise<Records[Type][]>,
-): Feed<Type> {
+): ChangeReader<Type> {
   return async (queries, userId, span) => {
     const deliveries = await queries
       .select({ id: groupDeliveries.recordId, version: groupDeliveries.version })
@@ -59,7 +59,7 @@ const groupExpense = deliveredFeed('groupExpense', async (queries, ids) =>
   (await readExpenses(queries, ids)).map(({ expense }) => expense),
 );
 
-const groupMembership: Feed<'groupMembership'> = async (queries, userId, span) => {
+const groupMembership: ChangeReader<'groupMembership'> = async (queries, userId, span) => {
   const rows = await queries
     .select({
       ...getTableColumns(groupMemberships),

@@ -1,11 +1,11 @@
-import { DAY_MS } from '@jorakhata/domain/calendar/durations';
+import { DAY_MS } from '@jorakhata/domain/calendar';
 import type { NewGroup, Renaming } from '@jorakhata/domain/groups/commands';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
-import { Scribe } from '../books/scribe';
+import { BooksWriter } from '../books/books-writer';
 import { users } from '../books/users.table';
-import { type Rate, RateLimits } from '../limits/rate-limits';
+import { type Rate, RateLimits } from '../http/rate-limits';
 import { groupEdits, groupMemberships, groups } from './groups.table';
 import { membershipsOf } from './membership.store';
 import { OpenGroup } from './open-group';
@@ -15,13 +15,13 @@ const NEW_GROUPS: Rate = { name: 'new groups', limit: 50, windowMs: DAY_MS };
 @Injectable()
 export class Groups {
   constructor(
-    private readonly scribe: Scribe,
+    private readonly writer: BooksWriter,
     private readonly limits: RateLimits,
   ) {}
 
   create(userId: string, { id, name, founder, others }: NewGroup): Promise<void> {
-    return this.scribe.write([userId], async (writing) => {
-      const { queries, now } = writing;
+    return this.writer.write([userId], async (transaction) => {
+      const { queries, now } = transaction;
       const [repeat] = await membershipsOf(queries, userId, eq(groupMemberships.id, founder.id));
       if (repeat?.groupId === id && repeat.memberId === founder.id) return;
       await this.limits.take(NEW_GROUPS, userId, queries);
@@ -39,14 +39,14 @@ export class Groups {
           memberId: founder.id,
           status: 'joined',
           userId,
-          version: writing.nextVersion(userId),
+          version: transaction.nextVersion(userId),
           updatedAt: now,
         })
         .onConflictDoNothing();
       if (!founded.rowCount || !joined.rowCount) throw new Refusal('inUse', 'The id is taken');
 
       const [user] = await queries.select().from(users).where(eq(users.id, userId));
-      const group = await OpenGroup.open(writing, id);
+      const group = await OpenGroup.open(transaction, id);
       await group.addMembers([founder, ...others]);
       await group.changeMember(founder.id, { status: 'joined', phone: user?.phone });
     });
@@ -63,17 +63,17 @@ export class Groups {
     editId: string,
     work: (group: OpenGroup, ownMemberId: string) => Promise<void>,
   ): Promise<void> {
-    return this.scribe.write([userId], async (writing) => {
+    return this.writer.write([userId], async (transaction) => {
       const [own] = await membershipsOf(
-        writing.queries,
+        transaction.queries,
         userId,
         eq(groupMemberships.groupId, groupId),
         eq(groupMemberships.status, 'joined'),
       );
       if (!own) throw new Refusal('notFound', 'No such group');
 
-      const group = await OpenGroup.open(writing, groupId);
-      const { rowCount } = await writing.queries
+      const group = await OpenGroup.open(transaction, groupId);
+      const { rowCount } = await transaction.queries
         .insert(groupEdits)
         .values({ groupId, id: editId })
         .onConflictDoNothing();

@@ -1,5 +1,5 @@
 import { and, eq, isNull, ne, type SQL } from 'drizzle-orm';
-import type { Writing } from '../books/writing';
+import type { BooksTransaction } from '../books/books-transaction';
 import type { Queries } from '../database/database';
 import { groupMembers, groupMemberships, type MembershipRow } from './groups.table';
 
@@ -16,38 +16,41 @@ export function membershipsOf(
 
 /** Only the membership's own user hears of the change. */
 export async function changeMembership(
-  writing: Writing,
+  transaction: BooksTransaction,
   { id, userId }: Pick<MembershipRow, 'id' | 'userId'>,
   status?: MembershipRow['status'],
 ): Promise<void> {
-  const version = userId ? writing.nextVersion(userId) : 0;
-  await writing.queries
+  const version = userId ? transaction.nextVersion(userId) : 0;
+  await transaction.queries
     .update(groupMemberships)
-    .set({ status, userId, version, updatedAt: writing.now })
+    .set({ status, userId, version, updatedAt: transaction.now })
     .where(eq(groupMemberships.id, id));
 }
 
 /** Gives the users whose memberships it ended. */
-export async function endMemberships(writing: Writing, filter: SQL): Promise<string[]> {
+export async function endMemberships(
+  transaction: BooksTransaction,
+  filter: SQL,
+): Promise<string[]> {
   // The row lock keeps a first sign-in from collecting an invitation while it is being withdrawn.
-  const open = await writing.queries
+  const open = await transaction.queries
     .select()
     .from(groupMemberships)
     .where(and(filter, ne(groupMemberships.status, 'ended')))
     .for('update');
   const userIds = open.flatMap(({ userId }) => userId ?? []);
-  writing.include(userIds);
-  for (const membership of open) await changeMembership(writing, membership, 'ended');
+  transaction.include(userIds);
+  for (const membership of open) await changeMembership(transaction, membership, 'ended');
   return userIds;
 }
 
 /** Hands a new user the invitations sent to their number. The groups learn nothing of it. */
 export async function deliverWaitingGroupInvitations(
-  writing: Writing,
+  transaction: BooksTransaction,
   userId: string,
   phone: string,
 ): Promise<void> {
-  const waiting = await writing.queries
+  const waiting = await transaction.queries
     .select({ id: groupMemberships.id })
     .from(groupMembers)
     .innerJoin(groupMemberships, eq(groupMemberships.memberId, groupMembers.id))
@@ -58,5 +61,5 @@ export async function deliverWaitingGroupInvitations(
         isNull(groupMemberships.userId),
       ),
     );
-  for (const { id } of waiting) await changeMembership(writing, { id, userId });
+  for (const { id } of waiting) await changeMembership(transaction, { id, userId });
 }

@@ -1,13 +1,13 @@
-import { DAY_MS } from '@jorakhata/domain/calendar/durations';
+import { DAY_MS } from '@jorakhata/domain/calendar';
 import type { MemberInvitation } from '@jorakhata/domain/groups/commands';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';
 import { count, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import type { BooksTransaction } from '../books/books-transaction';
+import { BooksWriter } from '../books/books-writer';
 import { userWithPhone } from '../books/phone-owner';
-import { Scribe } from '../books/scribe';
-import type { Writing } from '../books/writing';
-import { type Rate, RateLimits } from '../limits/rate-limits';
+import { type Rate, RateLimits } from '../http/rate-limits';
 import { leaveGroup } from './group-departure';
 import { Groups } from './groups';
 import {
@@ -26,7 +26,7 @@ const INVITATIONS: Rate = { name: 'group invitations', limit: 200, windowMs: DAY
 @Injectable()
 export class Memberships {
   constructor(
-    private readonly scribe: Scribe,
+    private readonly writer: BooksWriter,
     private readonly groups: Groups,
     private readonly limits: RateLimits,
   ) {}
@@ -34,17 +34,17 @@ export class Memberships {
   invite(userId: string, groupId: string, invitation: MemberInvitation): Promise<void> {
     const { editId, memberId, phone } = invitation;
     return this.groups.edit(userId, groupId, editId, async (group) => {
-      const { writing } = group;
+      const { transaction } = group;
       const member = await group.member(memberId);
       if (member.phone === phone) return;
       if (member.status === 'joined') throw new Refusal('stale', 'The member has joined');
       if ((await group.members()).some((other) => other.phone === phone))
         throw new Refusal('alreadyLinked', 'Another member has that number');
-      await this.limits.take(INVITATIONS, userId, writing.queries);
+      await this.limits.take(INVITATIONS, userId, transaction.queries);
 
-      const inviteeId = await userWithPhone(writing.queries, phone);
-      await endMemberships(writing, eq(groupMemberships.memberId, memberId));
-      await writing.queries.insert(groupMemberships).values({
+      const inviteeId = await userWithPhone(transaction.queries, phone);
+      await endMemberships(transaction, eq(groupMemberships.memberId, memberId));
+      await transaction.queries.insert(groupMemberships).values({
         id: randomUUID(),
         groupId,
         groupName: group.row.name,
@@ -52,58 +52,58 @@ export class Memberships {
         status: 'invited',
         inviterId: userId,
         userId: inviteeId,
-        version: inviteeId ? writing.nextVersion(inviteeId) : 0,
-        updatedAt: writing.now,
+        version: inviteeId ? transaction.nextVersion(inviteeId) : 0,
+        updatedAt: transaction.now,
       });
       await group.changeMember(memberId, { status: 'invited', phone });
     });
   }
 
   accept(userId: string, id: string): Promise<void> {
-    return this.answer(userId, id, async (writing, membership) => {
+    return this.answer(userId, id, async (transaction, membership) => {
       if (membership.status === 'joined') return;
       if (membership.status === 'ended') throw new Refusal('stale', 'The invitation has ended');
-      await changeMembership(writing, membership, 'joined');
-      const group = await OpenGroup.open(writing, membership.groupId);
+      await changeMembership(transaction, membership, 'joined');
+      const group = await OpenGroup.open(transaction, membership.groupId);
       await group.changeMember(membership.memberId, { status: 'joined' });
       await deliverWhole(group, userId);
     });
   }
 
   decline(userId: string, id: string): Promise<void> {
-    return this.answer(userId, id, async (writing, membership) => {
+    return this.answer(userId, id, async (transaction, membership) => {
       if (membership.status === 'joined') throw new Refusal('stale', 'The invitation was accepted');
-      await changeMembership(writing, membership, 'ended');
+      await changeMembership(transaction, membership, 'ended');
     });
   }
 
   leave(userId: string, id: string): Promise<void> {
-    return this.answer(userId, id, async (writing, membership) => {
+    return this.answer(userId, id, async (transaction, membership) => {
       if (membership.status === 'invited') throw new Refusal('stale', 'You have not joined');
-      if (membership.status === 'joined') await leaveGroup(writing, membership);
+      if (membership.status === 'joined') await leaveGroup(transaction, membership);
     });
   }
 
   private answer(
     userId: string,
     id: string,
-    work: (writing: Writing, membership: MembershipRow) => Promise<void>,
+    work: (transaction: BooksTransaction, membership: MembershipRow) => Promise<void>,
   ): Promise<void> {
-    return this.scribe.write([userId], async (writing) => {
-      const [own] = await membershipsOf(writing.queries, userId, eq(groupMemberships.id, id));
+    return this.writer.write([userId], async (transaction) => {
+      const [own] = await membershipsOf(transaction.queries, userId, eq(groupMemberships.id, id));
       if (!own) throw new Refusal('notFound', 'No such membership');
-      await work(writing, own);
+      await work(transaction, own);
     });
   }
 }
 
 async function deliverWhole(group: OpenGroup, userId: string): Promise<void> {
-  const { writing, row } = group;
-  const members = await writing.queries
+  const { transaction, row } = group;
+  const members = await transaction.queries
     .select({ id: groupMembers.id })
     .from(groupMembers)
     .where(eq(groupMembers.groupId, row.id));
-  const expenses = await writing.queries
+  const expenses = await transaction.queries
     .select({ id: groupExpenses.id, shareCount: count() })
     .from(groupExpenses)
     .innerJoin(groupShares, eq(groupShares.expenseId, groupExpenses.id))

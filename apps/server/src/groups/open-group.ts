@@ -1,6 +1,6 @@
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { and, eq, not } from 'drizzle-orm';
-import type { Writing } from '../books/writing';
+import type { BooksTransaction } from '../books/books-transaction';
 import { bulkUpsert } from '../database/bulk-upsert';
 import {
   type DeliveredType,
@@ -17,26 +17,26 @@ const upsertDeliveries = bulkUpsert(groupDeliveries, ['groupId', 'userId', 'type
 /** A group in a transaction that holds the lock of everyone who has joined, so its writes take turns. */
 export class OpenGroup {
   private constructor(
-    readonly writing: Writing,
+    readonly transaction: BooksTransaction,
     readonly row: GroupRow,
     readonly userIds: readonly string[],
   ) {}
 
-  static async open(writing: Writing, groupId: string): Promise<OpenGroup> {
-    const joined = await writing.queries
+  static async open(transaction: BooksTransaction, groupId: string): Promise<OpenGroup> {
+    const joined = await transaction.queries
       .select({ row: groups, userId: groupMemberships.userId })
       .from(groups)
       .innerJoin(groupMemberships, eq(groupMemberships.groupId, groups.id))
       .where(and(eq(groups.id, groupId), eq(groupMemberships.status, 'joined')));
     if (!joined[0]) throw new Refusal('notFound', 'No such group');
     const userIds = joined.flatMap(({ userId }) => userId ?? []);
-    writing.include(userIds);
-    return new OpenGroup(writing, joined[0].row, userIds);
+    transaction.include(userIds);
+    return new OpenGroup(transaction, joined[0].row, userIds);
   }
 
   /** Those who have not been removed. */
   members(): Promise<MemberRow[]> {
-    return this.writing.queries
+    return this.transaction.queries
       .select()
       .from(groupMembers)
       .where(and(eq(groupMembers.groupId, this.row.id), not(groupMembers.removed)));
@@ -50,16 +50,20 @@ export class OpenGroup {
 
   /** Also call it when members come or go, since the group's record lists them. */
   async change(change: Partial<Pick<GroupRow, 'name'>> = {}): Promise<void> {
-    await this.writing.queries
+    await this.transaction.queries
       .update(groups)
-      .set({ ...change, updatedAt: this.writing.now })
+      .set({ ...change, updatedAt: this.transaction.now })
       .where(eq(groups.id, this.row.id));
     await this.deliver('group', [this.row]);
   }
 
   async addMembers(named: readonly Pick<MemberRow, 'id' | 'name'>[]): Promise<void> {
-    const shared = { groupId: this.row.id, status: 'named', updatedAt: this.writing.now } as const;
-    const { rowCount } = await this.writing.queries
+    const shared = {
+      groupId: this.row.id,
+      status: 'named',
+      updatedAt: this.transaction.now,
+    } as const;
+    const { rowCount } = await this.transaction.queries
       .insert(groupMembers)
       .values(named.map((member) => ({ ...member, ...shared })))
       .onConflictDoNothing();
@@ -73,9 +77,9 @@ export class OpenGroup {
     change: Partial<Pick<MemberRow, 'name' | 'status' | 'phone' | 'removed'>>,
     userIds = this.userIds,
   ): Promise<void> {
-    await this.writing.queries
+    await this.transaction.queries
       .update(groupMembers)
-      .set({ ...change, updatedAt: this.writing.now })
+      .set({ ...change, updatedAt: this.transaction.now })
       .where(eq(groupMembers.id, id));
     await this.deliver('groupMember', [{ id }], userIds);
   }
@@ -92,9 +96,9 @@ export class OpenGroup {
         userId,
         type,
         recordId: id,
-        version: this.writing.nextVersion(userId, shareCount),
+        version: this.transaction.nextVersion(userId, shareCount),
       })),
     );
-    return upsertDeliveries(this.writing.queries, rows);
+    return upsertDeliveries(this.transaction.queries, rows);
   }
 }

@@ -4,19 +4,19 @@ import {
   type VersionedChange,
 } from '@jorakhata/domain/sync/records';
 import { and, eq, or, type SQL, sql } from 'drizzle-orm';
-import { givenSpan, isWithin, type Source, type Span, type Stamp } from '../books/feed';
+import { givenSpan, isWithin, type Source, type Span, type VersionColumns } from '../books/feed';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
-import { type Given, prepared } from '../database/prepared';
+import { type Param, prepared } from '../database/prepared';
 import { groupFeeds } from '../groups/group.feeds';
 import { groupDeliveries, groupMemberships } from '../groups/groups.table';
-import { linkFeed } from '../links/link.feed';
-import { links } from '../links/links.table';
-import { proposalFeed } from '../links/proposals/proposal.store';
-import { proposals } from '../links/proposals/proposals.table';
-import { statementLinkStore } from '../statements/statement-link.store';
+import { statementLinkStore } from '../ledger/statement-link.store';
+import { linkFeed } from '../trade/link.feed';
+import { links } from '../trade/links.table';
+import { proposalFeed } from '../trade/proposal.store';
+import { proposals } from '../trade/proposals.table';
 
-const delivered: Stamp[] = [[groupDeliveries.userId, groupDeliveries.version]];
+const delivered: VersionColumns[] = [[groupDeliveries.userId, groupDeliveries.version]];
 
 const sources: { [Type in RecordType]: Source<Type> } = {
   ...stores,
@@ -44,8 +44,8 @@ const sources: { [Type in RecordType]: Source<Type> } = {
   },
 };
 
-const typesWithNews = prepared((queries, given: Given<Span & { userId: string }>) => {
-  const hasNews = ([user, version]: Stamp): SQL => {
+const typesWithNews = prepared((queries, given: Param<Span & { userId: string }>) => {
+  const hasNews = ([user, version]: VersionColumns): SQL => {
     const first = queries
       .select({ version })
       .from(version.table)

@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { headOf, latestMark } from '../books/head';
 import { Wakeups } from '../books/wakeups';
 import { Database } from '../database/database';
-import { World } from '../world';
+import { ServerEnvironment } from '../environment';
 import { changesIn } from './feeds';
 
 const PAGE_VERSIONS = 2000;
@@ -14,7 +14,7 @@ export class Pulls {
   constructor(
     private readonly database: Database,
     private readonly wakeups: Wakeups,
-    private readonly world: World,
+    private readonly environment: ServerEnvironment,
   ) {}
 
   async page(
@@ -23,7 +23,8 @@ export class Pulls {
     hangUp: Promise<void>,
   ): Promise<PullReply> {
     const isWanted = wait === 0 || (await this.waitForNews(userId, since, wait, hangUp));
-    if (!isWanted) return { changes: [], cursor: since, head: since, serverTime: this.world.now() };
+    if (!isWanted)
+      return { changes: [], cursor: since, head: since, serverTime: this.environment.now() };
 
     return this.database.snapshot(async (queries) => {
       const mark = await latestMark(queries, userId);
@@ -32,7 +33,13 @@ export class Pulls {
 
       const until = Math.min(head, since + PAGE_VERSIONS);
       const changes = await changesIn(queries, userId, { since, until });
-      return { changes, cursor: until, head, mark: formatMark(mark), serverTime: this.world.now() };
+      return {
+        changes,
+        cursor: until,
+        head,
+        mark: formatMark(mark),
+        serverTime: this.environment.now(),
+      };
     });
   }
 

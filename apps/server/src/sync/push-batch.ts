@@ -1,4 +1,4 @@
-import { asPrivate, isDealing, isLinked } from '@jorakhata/domain/documents/document';
+import { asPrivate, isLinked, isPartyDocument } from '@jorakhata/domain/documents/document';
 import { type Conflict, contest } from '@jorakhata/domain/sync/conflict';
 import { type OwnChange, ownChangeSchema, type OwnType } from '@jorakhata/domain/sync/own-records';
 import type { Write, WriteResult } from '@jorakhata/domain/sync/protocol';
@@ -7,12 +7,12 @@ import { referencesOf } from '@jorakhata/domain/sync/references';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
+import type { BooksTransaction } from '../books/books-transaction';
 import { clampEventTime } from '../books/clamp';
 import { stores } from '../books/stores';
-import type { Writing } from '../books/writing';
 import { invalid } from '../http/invalid';
-import { announceProfile } from '../links/link.store';
-import { savePushedDocuments } from '../links/pushed-documents';
+import { announceProfile } from '../trade/link.store';
+import { savePushedDocuments } from '../trade/pushed-documents';
 import { Copies } from './copies';
 import { returnClashes } from './return-clashes';
 
@@ -32,7 +32,7 @@ export class PushBatch {
   };
 
   constructor(
-    private readonly writing: Writing,
+    private readonly transaction: BooksTransaction,
     private readonly ownerId: string,
     private readonly deviceId: string,
   ) {}
@@ -44,7 +44,7 @@ export class PushBatch {
     const verdicts = parsed.map(({ write, data, error }, index) => {
       if (error) return invalid(error.issues);
       // Times from the future keep their order in the queue.
-      const latest = this.writing.now - (writes.length - 1 - index);
+      const latest = this.transaction.now - (writes.length - 1 - index);
       return this.refusalOf(data) ?? this.judge(this.cleaned(data, latest), write.baseVersion);
     });
     const refused = new Map([...(await this.dropClashes()), ...(await this.save())]);
@@ -58,12 +58,12 @@ export class PushBatch {
   }
 
   private async load(changes: readonly OwnChange[]): Promise<void> {
-    const { writing, ownerId } = this;
+    const { transaction, ownerId } = this;
     const references = changes.flatMap(referencesOf);
     for (const [name, copies] of Object.entries(this.copies)) {
       const written = changes.filter(({ type }) => type === name).map(({ record }) => record.id);
       const named = references.filter(({ type }) => type === name).map(({ id }) => id);
-      await copies.load(writing.queries, ownerId, written, named);
+      await copies.load(transaction.queries, ownerId, written, named);
     }
   }
 
@@ -89,7 +89,7 @@ export class PushBatch {
     if (change.type !== 'document') return change;
 
     if (isLinked(change.record)) this.meantForPartner.add(change.record.id);
-    const own = isDealing(change.record) ? asPrivate(change.record) : change.record;
+    const own = isPartyDocument(change.record) ? asPrivate(change.record) : change.record;
     const stored = this.copies.document.before.get(own.id)?.record;
     return { type: 'document', record: clampEventTime(own, latest, stored) };
   }
@@ -110,7 +110,12 @@ export class PushBatch {
         type,
         record: outcome === 'wins' ? stored.record : record,
       });
-      this.conflicts.push({ id: randomUUID(), updatedAt: this.writing.now, lost, resolved: false });
+      this.conflicts.push({
+        id: randomUUID(),
+        updatedAt: this.transaction.now,
+        lost,
+        resolved: false,
+      });
     }
     if (outcome === 'loses') return 'lost';
     taken.set(record.id, record);
@@ -120,7 +125,7 @@ export class PushBatch {
   /** Takes back the bills and returns that would not agree, and gives their refusals. */
   private async dropClashes(): Promise<Map<string, Refusal>> {
     const { before, taken } = this.copies.document;
-    const { queries } = this.writing;
+    const { queries } = this.transaction;
     const clashes = await returnClashes(queries, this.ownerId, [...taken.values()], before);
     for (const id of clashes.keys()) taken.delete(id);
     this.conflicts = this.conflicts.filter(({ lost }) => !clashes.has(lost.record.id));
@@ -129,11 +134,11 @@ export class PushBatch {
 
   /** Gives the documents that had to become proposals and could not. */
   private async save(): Promise<Map<string, Refusal>> {
-    const { writing, ownerId, deviceId, meantForPartner } = this;
+    const { transaction, ownerId, deviceId, meantForPartner } = this;
     for (const type of ['profile', 'contact', 'product', 'mapping'] as const)
       await this.saveType(type);
-    await stores.conflict.save(writing, ownerId, this.conflicts);
-    if (this.copies.profile.taken.size > 0) await announceProfile(writing, ownerId);
+    await stores.conflict.save(transaction, ownerId, this.conflicts);
+    if (this.copies.profile.taken.size > 0) await announceProfile(transaction, ownerId);
 
     const { before, taken } = this.copies.document;
     const pushed = [...taken.values()].map((document) => ({
@@ -141,12 +146,12 @@ export class PushBatch {
       stored: before.get(document.id)?.record,
       isMeantForPartner: meantForPartner.has(document.id),
     }));
-    return savePushedDocuments(writing, ownerId, deviceId, pushed);
+    return savePushedDocuments(transaction, ownerId, deviceId, pushed);
   }
 
   private saveType<Type extends OwnType>(type: Type): Promise<void> {
     const { store, taken } = this.copies[type];
-    return store.save(this.writing, this.ownerId, [...taken.values()], this.deviceId);
+    return store.save(this.transaction, this.ownerId, [...taken.values()], this.deviceId);
   }
 }
 

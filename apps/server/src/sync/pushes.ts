@@ -1,23 +1,23 @@
 import type { Push, PushReply } from '@jorakhata/domain/sync/protocol';
 import { Injectable } from '@nestjs/common';
-import { Scribe } from '../books/scribe';
-import { World } from '../world';
+import { BooksWriter } from '../books/books-writer';
+import { ServerEnvironment } from '../environment';
 import { PushBatch } from './push-batch';
 import { takeOnce } from './repeats';
 
 @Injectable()
 export class Pushes {
   constructor(
-    private readonly scribe: Scribe,
-    private readonly world: World,
+    private readonly writer: BooksWriter,
+    private readonly environment: ServerEnvironment,
   ) {}
 
   async take(userId: string, push: Push): Promise<PushReply> {
-    const results = await this.scribe.write([userId], (writing) =>
-      takeOnce(writing.queries, userId, push, (fresh) =>
-        new PushBatch(writing, userId, push.deviceId).take(fresh),
+    const results = await this.writer.write([userId], (transaction) =>
+      takeOnce(transaction.queries, userId, push, (fresh) =>
+        new PushBatch(transaction, userId, push.deviceId).take(fresh),
       ),
     );
-    return { results, serverTime: this.world.now() };
+    return { results, serverTime: this.environment.now() };
   }
 }

@@ -2,12 +2,12 @@ import type { Push, Write, WriteResult } from '@jorakhata/domain/sync/protocol';
 import { and, between, eq } from 'drizzle-orm';
 import { bulkUpsert } from '../database/bulk-upsert';
 import type { Queries } from '../database/database';
-import { type Given, prepared } from '../database/prepared';
+import { type Param, prepared } from '../database/prepared';
 import { devices, untakenWrites } from './devices.table';
 
 const upsertDevices = bulkUpsert(devices, ['ownerId', 'id']);
 
-const findDevice = prepared((queries, given: Given<{ ownerId: string; deviceId: string }>) =>
+const findDevice = prepared((queries, given: Param<{ ownerId: string; deviceId: string }>) =>
   queries
     .select({ lastSeq: devices.lastSeq })
     .from(devices)

@@ -1,4 +1,4 @@
-import { groupBy } from '@jorakhata/domain/collections/group-by';
+import { groupBy } from '@jorakhata/domain/collections';
 import { returnProblem } from '@jorakhata/domain/counter/return-problem';
 import { isUndone } from '@jorakhata/domain/documents/base';
 import { type BookDocument, isBill, isReturn } from '@jorakhata/domain/documents/document';

@@ -1,4 +1,4 @@
-import type { Day } from '../calendar/day';
+import type { Day } from '../calendar';
 import type { Bill, BillItem } from '../documents/bill';
 import { costOf, type StockLevel } from '../stock/level';
 import type { Cart, CartLine } from './cart';

@@ -5,7 +5,7 @@ import {
   returnable,
   type ReturnItem,
 } from '../documents/goods-return';
-import { correctionProblem } from '../matching/corrections';
+import { correctionProblem } from '../trade/corrections';
 
 /** Each return shares out what the earlier ones left, so its price drifts by their rounding. */
 const ROUNDING_PAISA = 25;

@@ -7,12 +7,12 @@ import {
   type ReturnItem,
 } from '../documents/goods-return';
 import type { PaymentMode } from '../documents/payment';
-import { stands } from '../matching/corrections';
 import type { Paisa } from '../money/amount';
 import { scale, sumOf } from '../money/arithmetic';
 import type { Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
 import { Refusal } from '../sync/refusal';
+import { stands } from '../trade/corrections';
 
 /** A line of a bill of which something can still go back. */
 export interface ReturnableLine {

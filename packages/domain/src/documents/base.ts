@@ -30,7 +30,7 @@ const linkFields = {
 };
 
 /** A document that can involve a contact. A linked one has its proposal's id, in both books. */
-export const dealingBase = documentBase.extend({
+export const partyDocumentBase = documentBase.extend({
   contactId: id.optional(),
   /** A memo number or a mobile-money transaction id. */
   reference: label.optional(),

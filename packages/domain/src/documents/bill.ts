@@ -12,7 +12,7 @@ import {
 import type { Paisa } from '../money/amount';
 import { lineTotal, scale, spread, sumOf } from '../money/arithmetic';
 import { MAX_QUANTITY, ONE, type Quantity } from '../money/quantity';
-import { dealingBase, MAX_ITEMS } from './base';
+import { MAX_ITEMS, partyDocumentBase } from './base';
 import { checkPayment, paymentFields } from './payment';
 
 /** The part of a line that stands on a memo, and so may be shown to the other party. */
@@ -41,7 +41,7 @@ export const billItemSchema = memoLineSchema.extend({
 export type BillItem = z.infer<typeof billItemSchema>;
 
 /** A sale or a purchase. */
-export const billSchema = dealingBase
+export const billSchema = partyDocumentBase
   .extend({
     kind: z.enum(['sale', 'purchase']),
     receiptNo: label,

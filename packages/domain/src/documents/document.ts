@@ -6,7 +6,7 @@ import { type GoodsReturn, goodsReturnSchema } from './goods-return';
 import { countSchema, writeOffSchema } from './stock';
 
 /** A document that can involve a contact, and so can be proposed to a linked one. */
-export const dealingSchema = z.discriminatedUnion('kind', [
+export const partyDocumentSchema = z.discriminatedUnion('kind', [
   entrySchema,
   billSchema,
   goodsReturnSchema,
@@ -15,7 +15,7 @@ export const dealingSchema = z.discriminatedUnion('kind', [
 
 /** One thing that happened in the shop. It is saved, synced, edited and voided as a whole. */
 export const documentSchema = z.discriminatedUnion('kind', [
-  ...dealingSchema.options,
+  ...partyDocumentSchema.options,
   expenseSchema,
   cashAdjustmentSchema,
   countSchema,
@@ -24,7 +24,7 @@ export const documentSchema = z.discriminatedUnion('kind', [
 
 export type BookDocument = z.infer<typeof documentSchema>;
 export type DocumentKind = BookDocument['kind'];
-export type Dealing = z.infer<typeof dealingSchema>;
+export type PartyDocument = z.infer<typeof partyDocumentSchema>;
 
 export function isBill(document: BookDocument): document is Bill {
   return document.kind === 'sale' || document.kind === 'purchase';
@@ -34,23 +34,23 @@ export function isReturn(document: BookDocument): document is GoodsReturn {
   return document.kind === 'saleReturn' || document.kind === 'purchaseReturn';
 }
 
-export function isDealing(document: BookDocument): document is Dealing {
+export function isPartyDocument(document: BookDocument): document is PartyDocument {
   const { kind } = document;
   return kind === 'entry' || kind === 'reversal' || isBill(document) || isReturn(document);
 }
 
 /** Whether it is shared with a partner, so that only a proposal can change it. */
 export function isLinked(document: BookDocument): boolean {
-  return isDealing(document) && document.linkState !== undefined;
+  return isPartyDocument(document) && document.linkState !== undefined;
 }
 
 /** Whether both partners have agreed to it, so that only a counter-entry can correct it. */
-export function isAgreed({ linkState }: Dealing): boolean {
+export function isAgreed({ linkState }: PartyDocument): boolean {
   return linkState === 'accepted' || linkState === 'frozen';
 }
 
 /** The same dealing as a record of its owner's alone. */
-export function asPrivate(document: Dealing): Dealing {
+export function asPrivate(document: PartyDocument): PartyDocument {
   const { linkId, linkState, recordedBy, reversedById, ...own } = document;
   return own;
 }

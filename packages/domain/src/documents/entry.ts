@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { id, paisa, positivePaisa } from '../fields/stored';
 import { DIRECTIONS, ENTRY_MODES } from '../ledger/direction';
-import { dealingBase } from './base';
+import { partyDocumentBase } from './base';
 
 /** A Gave or a Got. */
-export const entrySchema = dealingBase.extend({
+export const entrySchema = partyDocumentBase.extend({
   kind: z.literal('entry'),
   contactId: id,
   direction: z.enum(DIRECTIONS),
@@ -17,7 +17,7 @@ export const entrySchema = dealingBase.extend({
 });
 
 /** Takes back the whole of an accepted document. Its amount is 0 when that was paid in full. */
-export const reversalSchema = dealingBase.extend({
+export const reversalSchema = partyDocumentBase.extend({
   kind: z.literal('reversal'),
   contactId: id,
   direction: z.enum(DIRECTIONS),

@@ -3,7 +3,7 @@ import { id, instant, label, name, paisa, quantity } from '../fields/stored';
 import type { Paisa } from '../money/amount';
 import { scale, sumOf } from '../money/arithmetic';
 import type { Quantity } from '../money/quantity';
-import { dealingBase, isUndone, MAX_ITEMS } from './base';
+import { isUndone, MAX_ITEMS, partyDocumentBase } from './base';
 import { baseQtyOf, type Bill, itemCost, netTotals } from './bill';
 import { checkPayment, paymentFields } from './payment';
 
@@ -22,7 +22,7 @@ export const returnItemSchema = z.object({
   reason: z.enum(RETURN_REASONS),
 });
 
-export const goodsReturnSchema = dealingBase
+export const goodsReturnSchema = partyDocumentBase
   .extend({
     kind: z.enum(['saleReturn', 'purchaseReturn']),
     correctsId: id,

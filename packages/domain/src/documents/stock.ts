@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Instant } from '../calendar/day';
+import type { Instant } from '../calendar';
 import { id, instant, paisa, positiveQuantity, signedQuantity } from '../fields/stored';
 import { documentBase, MAX_ITEMS } from './base';
 

@@ -1,4 +1,4 @@
-import { type BookDocument, isDealing } from '../documents/document';
+import { type BookDocument, isPartyDocument } from '../documents/document';
 import type { Totals } from '../documents/totals';
 import type { StockMove } from '../stock/level';
 import { type CashMove, cashMoveOf } from './cash-move';
@@ -18,7 +18,7 @@ const NO_EFFECTS: Effects = { stockMoves: [], totals: {} };
 
 /** All that a document does to the books. Nothing else moves a balance, the cashbox or stock. */
 export function effectsOf(document: BookDocument): Effects {
-  const dealing = isDealing(document) ? document : undefined;
+  const dealing = isPartyDocument(document) ? document : undefined;
   if (document.deleted || dealing?.linkState === 'ordered') return NO_EFFECTS;
 
   const entry = dealing && dealing.linkState !== 'waiting' ? ledgerEntryOf(dealing) : undefined;

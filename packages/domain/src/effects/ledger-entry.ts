@@ -1,4 +1,4 @@
-import type { Dealing } from '../documents/document';
+import type { PartyDocument } from '../documents/document';
 import { signed } from '../ledger/direction';
 import type { Paisa } from '../money/amount';
 
@@ -10,7 +10,7 @@ export interface LedgerEntry {
 }
 
 /** What a dealing adds to its contact's balance once it counts. */
-export function balanceChangeOf(dealing: Dealing): Paisa {
+export function balanceChangeOf(dealing: PartyDocument): Paisa {
   switch (dealing.kind) {
     case 'entry':
     case 'reversal':
@@ -24,7 +24,7 @@ export function balanceChangeOf(dealing: Dealing): Paisa {
   }
 }
 
-export function ledgerEntryOf(dealing: Dealing): LedgerEntry | undefined {
+export function ledgerEntryOf(dealing: PartyDocument): LedgerEntry | undefined {
   const { contactId } = dealing;
   const changePaisa = balanceChangeOf(dealing);
   // Partners see every trade that they agreed on, also one that left nothing owing.

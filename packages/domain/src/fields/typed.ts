@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { hasBadCheckDigit } from '../barcode/code';
 import { MAX_PAISA, parseAmount } from '../money/amount';
 import { MAX_QUANTITY, parseQuantity } from '../money/quantity';
+import { hasBadCheckDigit } from '../stock/barcode/code';
 import { toLatinDigits } from '../text/digits';
 import { parsePhone } from '../text/phone';
 import { type FieldProblem, problem } from './problem';

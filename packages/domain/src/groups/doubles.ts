@@ -1,11 +1,13 @@
-import { areNear } from '../matching/twins';
+import { areNear } from '../trade/twins';
 import type { GroupExpense } from './records';
 
 /**
  * The settlements that look like an earlier one, as when payer and receiver each record it. Every
  * phone names the same one of a pair, so two members who both remove it still leave the other.
  */
-export function doubledSettlements<Held extends GroupExpense>(expenses: readonly Held[]): Held[] {
+export function doubledSettlements<LocalRecord extends GroupExpense>(
+  expenses: readonly LocalRecord[],
+): LocalRecord[] {
   const counted = expenses.filter(({ kind, lostCopyOf }) => kind === 'settlement' && !lostCopyOf);
   return counted.filter((later) =>
     counted.some(

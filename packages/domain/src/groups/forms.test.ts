@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { sharedExpenseFormSchema, leftToAssign, settlementFormSchema } from './forms';
+import { leftToAssign, settlementFormSchema, sharedExpenseFormSchema } from './forms';
 
 const ids = [1, 2, 3].map((last) => `00000000-0000-0000-0000-00000000000${last}`);
 const payment = { amountPaisa: '100', payerMemberId: ids[0], date: '2027-01-07', note: '' };

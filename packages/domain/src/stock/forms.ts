@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { typedBarcode } from '../barcode/code';
 import { problem } from '../fields/problem';
 import {
   id,
@@ -16,6 +15,7 @@ import { lineTotal, scale } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
 import { toLatinDigits } from '../text/digits';
 import { matchKey } from '../text/search';
+import { typedBarcode } from './barcode/code';
 import { distinctCodes, type Pack, packSchema } from './product';
 
 const typedBarcodes = z

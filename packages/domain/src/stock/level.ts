@@ -1,4 +1,4 @@
-import type { Instant } from '../calendar/day';
+import type { Instant } from '../calendar';
 import type { Paisa } from '../money/amount';
 import { divideRounded, scale } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';

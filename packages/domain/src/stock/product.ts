@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { codeKey } from '../barcode/code';
 import { id, label, name, paisa, positiveQuantity, quantity, recordBase } from '../fields/stored';
+import { codeKey } from './barcode/code';
 
 export const MAX_BARCODES = 20;
 export const MAX_PACKS = 10;

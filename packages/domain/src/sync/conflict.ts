@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Instant } from '../calendar/day';
+import type { Instant } from '../calendar';
 import { recordBase } from '../fields/stored';
 import { ownChangeSchema } from './own-records';
 

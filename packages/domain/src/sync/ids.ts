@@ -1,4 +1,4 @@
-import type { Instant } from '../calendar/day';
+import type { Instant } from '../calendar';
 
 /**
  * A random UUID with the time written over its start. Records made together then sort together,

@@ -1,4 +1,4 @@
-import type { Instant } from '../calendar/day';
+import type { Instant } from '../calendar';
 import { Refusal } from './refusal';
 
 /** A phone sends back the last mark that it pulled, so that a server which has lost it can say so. */

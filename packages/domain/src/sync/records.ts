@@ -3,7 +3,7 @@ import { profileSchema } from '../account/profile';
 import { documentSchema } from '../documents/document';
 import { groupRecordSchemas } from '../groups/records';
 import { contactSchema } from '../ledger/contact';
-import { statementLinkSchema } from '../statements/statement-link';
+import { statementLinkSchema } from '../ledger/statement-link';
 import { productSchema } from '../stock/product';
 import { linkSchema } from '../trade/link';
 import { mappingSchema } from '../trade/mapping';

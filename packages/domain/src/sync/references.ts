@@ -1,4 +1,4 @@
-import { isDealing, itemsOf } from '../documents/document';
+import { isPartyDocument, itemsOf } from '../documents/document';
 import type { Change } from './records';
 
 export interface Reference {
@@ -17,7 +17,7 @@ export function referencesOf({ type, record }: Change): Reference[] {
   if (type !== 'document') return [];
 
   const references: Reference[] = [];
-  if (isDealing(record) && record.contactId)
+  if (isPartyDocument(record) && record.contactId)
     references.push({ type: 'contact', id: record.contactId });
   for (const { productId } of itemsOf(record)) {
     if (productId) references.push({ type: 'product', id: productId });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_ITEMS } from '../documents/base';
-import { dealingSchema } from '../documents/document';
+import { partyDocumentSchema } from '../documents/document';
 import {
   day,
   id,
@@ -60,11 +60,11 @@ export const startingBalanceSchema = z.object({
 });
 
 /** The author's own document. The server works out from it what the partner may see. */
-export const offerSchema = z.object({ document: dealingSchema });
+export const offerSchema = z.object({ document: partyDocumentSchema });
 export const revisionSchema = answerSchema.extend({
   ...offerSchema.shape,
   /** The unsent revision that this one was edited from, whose number another phone may have taken. */
-  base: dealingSchema.optional(),
+  base: partyDocumentSchema.optional(),
 });
 
 export type Match = z.infer<typeof matchSchema>;

@@ -1,7 +1,7 @@
 import { type Bill, type BillItem, netTotals } from '../documents/bill';
-import { type Dealing, isBill } from '../documents/document';
-import { type Corrected, leftToReturn } from '../matching/corrections';
+import { isBill, type PartyDocument } from '../documents/document';
 import type { Product } from '../stock/product';
+import { type Corrected, leftToReturn } from './corrections';
 import { itemKeyOf, parseItemKey } from './item-key';
 import type { Mapping } from './mapping';
 import type { BillTerms, ReturnTerms, Terms, TradeLine } from './terms';
@@ -13,7 +13,7 @@ type Products = ReadonlyMap<string, Product>;
  * a field added to documents later stays private.
  */
 export function termsOf(
-  document: Dealing,
+  document: PartyDocument,
   products: Products,
   mappings: Iterable<Mapping> = [],
   corrected?: Corrected,
@@ -60,7 +60,7 @@ function billedIn(corrected: Corrected): ReturnTerms['billed'] {
 
 /** When it happened and what was said of it: the same in the terms and in both books. */
 export function eventOf(
-  source: Dealing | Terms,
+  source: PartyDocument | Terms,
 ): Pick<Terms, 'date' | 'occurredAt' | 'note' | 'reference'> {
   const { date, occurredAt, note, reference } = source;
   return { date, occurredAt, note, reference };

@@ -1,5 +1,5 @@
 import { billTotal } from '../documents/bill';
-import { type Dealing, isBill, isReturn } from '../documents/document';
+import { isBill, isReturn, type PartyDocument } from '../documents/document';
 import { portionOf } from '../documents/goods-return';
 import { lineTotal, sumOf } from '../money/arithmetic';
 import type { ChangeRequest } from './answers';
@@ -45,7 +45,7 @@ export function requestedTerms(proposal: Pick<Proposal, 'status' | 'history'>): 
 }
 
 /** The author's document with the requested edits taken. Money that was handed over stays so. */
-export function takeEdits(document: Dealing, requested: Terms): Dealing {
+export function takeEdits(document: PartyDocument, requested: Terms): PartyDocument {
   if (document.kind === 'entry' && requested.kind === 'entry') {
     return { ...document, amountPaisa: requested.amountPaisa };
   }

@@ -1,12 +1,12 @@
 import { type BookDocument, isBill } from '../documents/document';
 import { effectsOf } from '../effects/effects';
-import { type Corrected, NOT_HELD } from '../matching/corrections';
-import { mirrorReturn } from '../matching/mirror-correction';
 import type { Paisa } from '../money/amount';
 import { ONE, type Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
 import type { Match } from './answers';
+import { type Corrected, NOT_HELD } from './corrections';
 import { mirrorBill, mirrorEntry, UNPLACED } from './mirror';
+import { mirrorReturn } from './mirror-correction';
 import type { ReturnTerms, Terms } from './terms';
 
 /** What accepting will add to the cashbox, to mobile money and to each product's stock. */

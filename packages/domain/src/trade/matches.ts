@@ -1,4 +1,4 @@
-import { oncePerMap } from '../collections/once-per-map';
+import { oncePerMap } from '../collections';
 import { ONE } from '../money/quantity';
 import type { Product } from '../stock/product';
 import type { Match } from './answers';

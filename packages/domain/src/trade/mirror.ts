@@ -1,4 +1,4 @@
-import type { Instant } from '../calendar/day';
+import type { Instant } from '../calendar';
 import type { Bill, BillItem } from '../documents/bill';
 import type { Entry } from '../documents/entry';
 import { opposite } from '../ledger/direction';

@@ -1,9 +1,8 @@
-import { codeKey } from '../barcode/code';
-import { isInStoreCode } from '../barcode/in-store';
-import { indexByCode } from '../barcode/lookup';
-import { groupBy } from '../collections/group-by';
-import { oncePerMap } from '../collections/once-per-map';
+import { groupBy, oncePerMap } from '../collections';
 import { ONE, type Quantity } from '../money/quantity';
+import { codeKey } from '../stock/barcode/code';
+import { isInStoreCode } from '../stock/barcode/in-store';
+import { indexByCode } from '../stock/barcode/lookup';
 import type { Product } from '../stock/product';
 import { isSoldLoose } from '../stock/units';
 import { matchKey } from '../text/search';

@@ -1,4 +1,4 @@
-import type { Instant } from '../calendar/day';
+import type { Instant } from '../calendar';
 import { MAX_PAISA } from '../money/amount';
 import { scale } from '../money/arithmetic';
 import { ONE } from '../money/quantity';

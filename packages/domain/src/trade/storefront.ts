@@ -1,6 +1,6 @@
-import { indexByCode } from '../barcode/lookup';
 import type { Bill } from '../documents/bill';
 import type { Paisa } from '../money/amount';
+import { indexByCode } from '../stock/barcode/lookup';
 import { categoriesOf, type Category } from '../stock/categories';
 import type { Product } from '../stock/product';
 import { compareText } from '../text/order';

@@ -10,7 +10,7 @@ import { useBooks } from '@/hooks/useBooks';
 import type { Till } from '@/services/counter/till';
 import { linkForSave } from '@/services/trade/offer-call';
 import { Screen } from '../layout/Screen';
-import { ProductScanner } from '../scanner/ProductScanner';
+import { ProductScanner } from '../stock/barcode/ProductScanner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';

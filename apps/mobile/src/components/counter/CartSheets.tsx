@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Asked } from '@/hooks/counter/asked';
 import { PartySheet } from '../ledger/PartySheet';
-import { CodeResolver } from '../scanner/CodeResolver';
+import { CodeResolver } from '../stock/barcode/CodeResolver';
 import { QuickProductSheet } from '../stock/QuickProductSheet';
 import { DetailsSheet } from './DetailsSheet';
 import { DiscountSheet } from './DiscountSheet';

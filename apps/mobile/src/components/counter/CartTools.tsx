@@ -1,4 +1,4 @@
-import { lastInstantOf } from '@jorakhata/domain/calendar/day';
+import { lastInstantOf } from '@jorakhata/domain/calendar';
 import { type Cart, emptyCart } from '@jorakhata/domain/counter/cart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

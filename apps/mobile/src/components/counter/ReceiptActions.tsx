@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { toast } from '@/hooks/toast';
-import { useConfirm, useKhata } from '@/providers/contexts';
+import { useConfirm, useShop } from '@/providers/contexts';
 import type { Slip } from '@/services/counter/bill-days';
 import { voidDocument } from '@/services/documents';
-import { AgreementPanel } from '../matching/AgreementPanel';
+import { AgreementPanel } from '../trade/AgreementPanel';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
@@ -22,7 +22,7 @@ export function ReceiptActions({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const khata = useKhata();
+  const shop = useShop();
   const confirm = useConfirm();
   const name = useContactName(slip.contactId);
   const { id, linkState } = slip;
@@ -41,7 +41,7 @@ export function ReceiptActions({
       no: t('kit.keep'),
       isDestructive: true,
     };
-    if (await confirm(question)) await voidDocument(khata, id);
+    if (await confirm(question)) await voidDocument(shop, id);
   }
 
   if (slip.deleted) {

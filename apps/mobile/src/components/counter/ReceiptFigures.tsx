@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
 import type { Slip } from '@/services/counter/bill-days';
 import { balanceLabel } from '../ledger/wording';
-import { ActionRow } from '../lists/ActionRow';
+import { ActionRow } from '../ui/ActionRow';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';

@@ -9,7 +9,7 @@ import { useToday } from '@/hooks/useToday';
 import { dotted } from '@/language/dotted';
 import type { Slip } from '@/services/counter/bill-days';
 import { CardList } from '../layout/CardList';
-import { AgreementHistory } from '../matching/AgreementHistory';
+import { AgreementHistory } from '../trade/AgreementHistory';
 import { Row } from '../ui/Row';
 import { ReceiptActions } from './ReceiptActions';
 import { ReceiptFigures } from './ReceiptFigures';

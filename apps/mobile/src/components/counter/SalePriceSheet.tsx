@@ -12,7 +12,7 @@ import { toast } from '@/hooks/toast';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { changeSalePrices } from '@/services/stock/products';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/FormField';
@@ -35,7 +35,7 @@ export function SalePriceSheet({
   onClose,
 }: SalePriceSheetProps): ReactNode {
   const { t } = useTranslation();
-  const khata = useKhata();
+  const shop = useShop();
   const format = useFormat();
   const current = salePricesOf(product);
   const { control, handleSubmit, formState } = useSchemaForm(salePricesFormSchema, {
@@ -50,7 +50,7 @@ export function SalePriceSheet({
       ...price,
       pricePaisa: prices[index] ?? price.pricePaisa,
     }));
-    await changeSalePrices(khata, product.id, changed);
+    await changeSalePrices(shop, product.id, changed);
     onSaved();
     toast.done(t('counter.priceSaved'));
   });

@@ -6,7 +6,7 @@ import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
 import type { Slip } from '@/services/counter/bill-days';
-import { PendingPill } from '../lists/PendingPill';
+import { PendingPill } from '../ui/PendingPill';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { settledBy, slipTime } from './wording';

@@ -1,4 +1,4 @@
-import { lastInstantOf } from '@jorakhata/domain/calendar/day';
+import { lastInstantOf } from '@jorakhata/domain/calendar';
 import type { CostChange } from '@jorakhata/domain/counter/cost-change';
 import { isAmountOnly } from '@jorakhata/domain/counter/line';
 import type { ReturnableLine } from '@jorakhata/domain/counter/returning';

@@ -2,7 +2,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { doublesIn, keepDouble } from '@/services/groups/doubles';
 import { saveGroupExpense } from '@/services/groups/expenses';
 import { type JoinedGroup, memberName } from '@/services/groups/reading';
@@ -11,7 +11,7 @@ import { Notice } from '../ui/Notice';
 
 export function DoubledSettlement({ joined }: { joined: JoinedGroup }): ReactNode {
   const { t } = useTranslation();
-  const khata = useKhata();
+  const shop = useShop();
   const format = useFormat();
   const groupId = joined.group.id;
   const doubles = useHistory(useCallback((books) => doublesIn(books, groupId), [groupId]));
@@ -29,19 +29,19 @@ export function DoubledSettlement({ joined }: { joined: JoinedGroup }): ReactNod
   return (
     <Menu
       key={double.id}
-      title={t('matching.twin.title')}
-      opener={(onPress) => <Notice text={text} action={{ label: t('review.open'), onPress }} />}
+      title={t('trade.matching.twin.title')}
+      opener={(onPress) => <Notice text={text} action={{ label: t('sync.open'), onPress }} />}
       choices={[
         {
           icon: 'git-compare-outline',
-          label: t('matching.twin.same'),
+          label: t('trade.matching.twin.same'),
           hint: t('groups.doubledHint', { amount }),
-          onPress: () => saveGroupExpense(khata, { ...double, deleted: true }),
+          onPress: () => saveGroupExpense(shop, { ...double, deleted: true }),
         },
         {
           icon: 'list-outline',
-          label: t('matching.twin.separate'),
-          onPress: () => keepDouble(khata, double).then(() => setKeptIds([...keptIds, double.id])),
+          label: t('trade.matching.twin.separate'),
+          onPress: () => keepDouble(shop, double).then(() => setKeptIds([...keptIds, double.id])),
         },
       ]}
     />

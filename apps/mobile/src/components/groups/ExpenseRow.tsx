@@ -1,30 +1,30 @@
-import type { Day } from '@jorakhata/domain/calendar/day';
+import type { Day } from '@jorakhata/domain/calendar';
 import type { GroupExpense } from '@jorakhata/domain/groups/records';
 import { sharersOf } from '@jorakhata/domain/groups/shares';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Held } from '@/database/tables';
+import type { LocalRecord } from '@/database/tables';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { restoreLostCopy, saveGroupExpense } from '@/services/groups/expenses';
 import { type JoinedGroup, memberName } from '@/services/groups/reading';
-import { PendingPill } from '../lists/PendingPill';
 import { Menu } from '../ui/Menu';
+import { PendingPill } from '../ui/PendingPill';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 
 interface ExpenseRowProps {
   joined: JoinedGroup;
-  expense: Held<GroupExpense>;
+  expense: LocalRecord<GroupExpense>;
   today: Day;
 }
 
 export function ExpenseRow({ joined, expense, today }: ExpenseRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const khata = useKhata();
+  const shop = useShop();
   const format = useFormat();
   const { id, groupId, note, split, lostCopyOf } = expense;
   const payer = memberName(joined, expense.payerMemberId);
@@ -71,14 +71,14 @@ export function ExpenseRow({ joined, expense, today }: ExpenseRowProps): ReactNo
           icon: 'arrow-undo-outline',
           label: t('groups.useCopy'),
           hint: t('groups.useCopyHint'),
-          onPress: () => restoreLostCopy(khata, expense),
+          onPress: () => restoreLostCopy(shop, expense),
         },
         {
           icon: 'trash-outline',
           label: t('groups.dropCopy'),
           hint: t('groups.dropCopyHint'),
           isDestructive: true,
-          onPress: () => saveGroupExpense(khata, { ...expense, deleted: true }),
+          onPress: () => saveGroupExpense(shop, { ...expense, deleted: true }),
         },
       ]}
     />

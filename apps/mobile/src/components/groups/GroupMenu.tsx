@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useConfirm, useKhata } from '@/providers/contexts';
+import { useConfirm, useShop } from '@/providers/contexts';
 import { answerMembership, renameGroup } from '@/services/groups/groups';
 import type { JoinedGroup } from '@/services/groups/reading';
 import { Button } from '../ui/Button';
@@ -20,7 +20,7 @@ export function GroupMenu({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const khata = useKhata();
+  const shop = useShop();
   const confirm = useConfirm();
   const [isRenaming, setRenaming] = useState(false);
   const isShared = members.some(
@@ -36,7 +36,7 @@ export function GroupMenu({
       isDestructive: true,
     });
     if (!isSure) return;
-    await answerMembership(khata, membership.id, 'leave');
+    await answerMembership(shop, membership.id, 'leave');
     navigation.goBack();
   }
 
@@ -66,13 +66,13 @@ export function GroupMenu({
 
 function RenameSheet({ group, onClose }: { group: Group; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const khata = useKhata();
+  const shop = useShop();
   const { control, handleSubmit, formState } = useSchemaForm(groupNameFormSchema, {
     name: group.name,
   });
   const close = useCloseGuard(formState.isDirty, onClose);
   const save = handleSubmit(async ({ name }) => {
-    await renameGroup(khata, group.id, name);
+    await renameGroup(shop, group.id, name);
     onClose();
   });
   return (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useGroupInvitations } from '@/hooks/groups/useGroupInvitations';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { answerMembership } from '@/services/groups/groups';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Card';
@@ -35,7 +35,7 @@ export function Invitations(): ReactNode {
 
 function Invitation({ id, groupName, inviterName, inviterPhone }: GroupMembership): ReactNode {
   const { t } = useTranslation();
-  const khata = useKhata();
+  const shop = useShop();
   const format = useFormat();
   return (
     <Panel>
@@ -57,13 +57,13 @@ function Invitation({ id, groupName, inviterName, inviterPhone }: GroupMembershi
           shape="compact"
           className="flex-1"
           label={t('groups.decline')}
-          onPress={() => answerMembership(khata, id, 'decline')}
+          onPress={() => answerMembership(shop, id, 'decline')}
         />
         <Button
           shape="compact"
           className="flex-1"
           label={t('groups.join')}
-          onPress={() => answerMembership(khata, id, 'accept')}
+          onPress={() => answerMembership(shop, id, 'accept')}
         />
       </View>
     </Panel>

@@ -1,7 +1,7 @@
 import { mayShutOut } from '@jorakhata/domain/groups/access';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm, useKhata } from '@/providers/contexts';
+import { useConfirm, useShop } from '@/providers/contexts';
 import { removeMember, shutOutMember } from '@/services/groups/members';
 import type { JoinedGroup, ListedMember } from '@/services/groups/reading';
 import { Button } from '../ui/Button';
@@ -18,7 +18,7 @@ const EXITS = { shutOut: shutOutMember, remove: removeMember };
 /** Ends a member's access to the group, or takes a settled one off its list. */
 export function MemberExit({ joined, member, onDone }: MemberExitProps): ReactNode {
   const { t } = useTranslation();
-  const khata = useKhata();
+  const shop = useShop();
   const confirm = useConfirm();
   const exit = member.status === 'joined' ? 'shutOut' : 'remove';
 
@@ -29,7 +29,7 @@ export function MemberExit({ joined, member, onDone }: MemberExitProps): ReactNo
       yes: t(`groups.${exit}`),
       isDestructive: true,
     });
-    if (isSure) await EXITS[exit](khata, member).then(onDone);
+    if (isSure) await EXITS[exit](shop, member).then(onDone);
   }
 
   if (!mayShutOut(joined.group, joined.membership.memberId, member)) return null;

@@ -3,8 +3,8 @@ import type { GroupExpense } from '@jorakhata/domain/groups/records';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { Held } from '@/database/tables';
-import { useKhata } from '@/providers/contexts';
+import type { LocalRecord } from '@/database/tables';
+import { useShop } from '@/providers/contexts';
 import { type ExpenseInput, saveGroupExpense } from '@/services/groups/expenses';
 import type { JoinedGroup } from '@/services/groups/reading';
 import { FormScreen } from '../forms/FormScreen';
@@ -12,7 +12,7 @@ import { FormScreen } from '../forms/FormScreen';
 export interface PaymentProps {
   joined: JoinedGroup;
   /** The record that is being edited, if this is not a new one. */
-  saved?: Held<GroupExpense>;
+  saved?: LocalRecord<GroupExpense>;
 }
 
 interface PaymentFormProps<Typed extends FieldValues> extends PaymentProps {
@@ -31,15 +31,15 @@ export function PaymentForm<Typed extends FieldValues>({
   ...screen
 }: PaymentFormProps<Typed>): ReactNode {
   const { t } = useTranslation();
-  const khata = useKhata();
+  const shop = useShop();
   // Fixed on opening, so that an edit that arrives while the form is open counts as a rival.
   const [opened] = useState(() => ({
-    id: saved?.id ?? khata.clock.newId(),
+    id: saved?.id ?? shop.clock.newId(),
     version: saved?.version,
   }));
 
   const store = (expense: Omit<ExpenseInput, 'id'>): Promise<void> =>
-    saveGroupExpense(khata, { ...expense, ...opened });
+    saveGroupExpense(shop, { ...expense, ...opened });
 
   return (
     <FormScreen

@@ -4,7 +4,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { dotted } from '@/language/dotted';
-import type { ReviewItem } from '@/services/review';
+import type { ReviewItem } from '@/services/sync/review';
 import { Row } from '../ui/Row';
 
 export function RefusedGroupRow({ call }: { call: ReviewItem['refusedCall'] }): ReactNode {

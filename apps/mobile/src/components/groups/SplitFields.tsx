@@ -1,8 +1,8 @@
 import { positivePaisa } from '@jorakhata/domain/fields/stored';
 import {
   type ExpenseDetails,
-  type SharedExpenseForm,
   leftToAssign,
+  type SharedExpenseForm,
 } from '@jorakhata/domain/groups/forms';
 import type { GroupMember } from '@jorakhata/domain/groups/records';
 import { equalShares } from '@jorakhata/domain/groups/shares';

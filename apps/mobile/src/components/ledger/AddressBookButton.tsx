@@ -43,12 +43,12 @@ export function AddressBookButton({ onPick }: { onPick: (picked: Picked) => void
         look="tinted"
         shape="compact"
         icon="people-outline"
-        label={t('sharing.pickContact')}
+        label={t('ledger.sharing.pickContact')}
         onPress={pick}
       />
-      {problem && <Notice text={t(`sharing.${problem}`)} />}
+      {problem && <Notice text={t(`ledger.sharing.${problem}`)} />}
       {choices && (
-        <Sheet title={t('sharing.whichNumber')} onClose={() => setChoices(undefined)}>
+        <Sheet title={t('ledger.sharing.whichNumber')} onClose={() => setChoices(undefined)}>
           <Card>
             {choices.map((choice) => (
               <Row

@@ -1,6 +1,6 @@
 import type { Contact } from '@jorakhata/domain/ledger/contact';
-import { isCollectable } from '@jorakhata/domain/reminders/reminder';
-import type { StatementLink } from '@jorakhata/domain/statements/statement-link';
+import { isCollectable } from '@jorakhata/domain/ledger/reminder';
+import type { StatementLink } from '@jorakhata/domain/ledger/statement-link';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,12 +8,12 @@ import { balanceOf } from '@/database/selectors';
 import { toast } from '@/hooks/toast';
 import { useBooks } from '@/hooks/useBooks';
 import { useToday } from '@/hooks/useToday';
-import { useKhata } from '@/providers/contexts';
-import { linkTo } from '@/services/sharing/links';
-import { CollectionPill } from '../reminders/CollectionPill';
-import { CollectionSheet } from '../reminders/CollectionSheet';
-import { LinkSheet } from '../sharing/LinkSheet';
+import { useShop } from '@/providers/contexts';
+import { linkTo } from '@/services/ledger/statement-links';
+import { CollectionPill } from './CollectionPill';
+import { CollectionSheet } from './CollectionSheet';
 import { ContactAction, type ContactActionProps } from './ContactAction';
+import { LinkSheet } from './LinkSheet';
 
 interface ContactActionsProps {
   contact: Contact;
@@ -23,7 +23,7 @@ interface ContactActionsProps {
 
 export function ContactActions({ contact, first }: ContactActionsProps): ReactNode {
   const { t } = useTranslation();
-  const khata = useKhata();
+  const shop = useShop();
   const today = useToday();
   const balancePaisa = useBooks((state) => balanceOf(state, contact.id));
   const mayCollect = balancePaisa >= 0;
@@ -31,18 +31,18 @@ export function ContactActions({ contact, first }: ContactActionsProps): ReactNo
   const [shared, setShared] = useState<{ link: StatementLink; isReminder: boolean }>();
 
   async function share({ isReminder }: { isReminder: boolean }): Promise<void> {
-    setShared({ link: await linkTo(khata, { contactId: contact.id }), isReminder });
+    setShared({ link: await linkTo(shop, { contactId: contact.id }), isReminder });
   }
 
   function ifOwed(collect: () => unknown): unknown {
     if (isCollectable(balancePaisa)) return collect();
-    return toast.done(t('sharing.nothingDue', { name: contact.name }));
+    return toast.done(t('ledger.sharing.nothingDue', { name: contact.name }));
   }
 
   function named(
     action: 'setDate' | 'remind' | 'shareStatement',
   ): Pick<ContactActionProps, 'label' | 'caption'> {
-    const label = t(`sharing.${action}`);
+    const label = t(`ledger.sharing.${action}`);
     return first && mayCollect ? { label, caption: t(`ledger.brief.${action}`) } : { label };
   }
 

@@ -2,7 +2,7 @@ import type { Contact } from '@jorakhata/domain/ledger/contact';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { changeContact } from '@/services/ledger/contacts';
 import { Menu } from '../ui/Menu';
 
@@ -15,7 +15,7 @@ export function ContactMenu({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const khata = useKhata();
+  const shop = useShop();
   const { id: contactId, name, archived } = contact;
 
   return (
@@ -29,15 +29,15 @@ export function ContactMenu({
         },
         {
           icon: 'link-outline',
-          label: t(isLinked ? 'matching.manageLink' : 'trade.link.title'),
-          hint: isLinked ? undefined : t('matching.linkHint'),
+          label: t(isLinked ? 'trade.matching.manageLink' : 'trade.link.title'),
+          hint: isLinked ? undefined : t('trade.matching.linkHint'),
           onPress: () => navigation.navigate('LinkContact', { contactId }),
         },
         {
           icon: 'archive-outline',
           label: t(archived ? 'ledger.contact.restore' : 'ledger.contact.archive'),
           hint: archived ? undefined : t('ledger.contact.archiveHint'),
-          onPress: () => changeContact(khata, contactId, { archived: !archived }),
+          onPress: () => changeContact(shop, contactId, { archived: !archived }),
         },
       ]}
     />

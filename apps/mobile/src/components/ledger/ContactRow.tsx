@@ -1,5 +1,5 @@
-import type { Day } from '@jorakhata/domain/calendar/day';
-import { isCollectable } from '@jorakhata/domain/reminders/reminder';
+import type { Day } from '@jorakhata/domain/calendar';
+import { isCollectable } from '@jorakhata/domain/ledger/reminder';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { activeLinkOf } from '@/database/selectors';
@@ -7,10 +7,10 @@ import type { ListedContact } from '@/hooks/ledger/useContactList';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
-import { MatchBadge } from '../matching/MatchBadge';
-import { CollectionPill } from '../reminders/CollectionPill';
+import { MatchBadge } from '../trade/MatchBadge';
 import { Avatar } from '../ui/Avatar';
 import { Row } from '../ui/Row';
+import { CollectionPill } from './CollectionPill';
 import { balanceColumn } from './wording';
 
 interface ContactRowProps {

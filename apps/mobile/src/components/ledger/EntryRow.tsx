@@ -1,4 +1,4 @@
-import type { Day } from '@jorakhata/domain/calendar/day';
+import type { Day } from '@jorakhata/domain/calendar';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { dotted } from '@/language/dotted';
 import { toneOfBalance } from '@/theme/colours';
-import { PendingPill } from '../lists/PendingPill';
+import { PendingPill } from '../ui/PendingPill';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
 import { UndoneBill } from './UndoneBill';
@@ -39,7 +39,7 @@ export function EntryRow({ line, today }: EntryRowProps): ReactNode {
   const details = dotted(
     goods?.itemCount === 1 && format.quantity(goods.firstQty, goods.firstUnit),
     line.reference,
-    recordedBy && t(`matching.signed.${recordedBy}`),
+    recordedBy && t(`trade.matching.signed.${recordedBy}`),
   );
 
   return (
@@ -75,10 +75,10 @@ export function EntryRow({ line, today }: EntryRowProps): ReactNode {
         </Text>
       )}
       {line.reversedById !== undefined && (
-        <Pill tone="away" icon="arrow-undo-outline" label={t('matching.takenBack')} />
+        <Pill tone="away" icon="arrow-undo-outline" label={t('trade.matching.takenBack')} />
       )}
       {line.photoId !== undefined && (
-        <Pill tone="quiet" icon="image-outline" label={t('photos.title')} />
+        <Pill tone="quiet" icon="image-outline" label={t('kit.photos.title')} />
       )}
       {line.isUnsent && <PendingPill reason="notSynced" />}
     </Pressable>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { addContact } from '@/services/ledger/contacts';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/FormField';
@@ -27,15 +27,15 @@ export function NewPartySheet({
   onClose,
 }: NewPartySheetProps): ReactNode {
   const { t } = useTranslation();
-  const khata = useKhata();
+  const shop = useShop();
   const start = nameOrPhone(typed);
   const schema = needsPhone ? inviteeFormSchema : partyFormSchema;
   const { control, handleSubmit, formState } = useSchemaForm(schema, start);
   const close = useCloseGuard(formState.isDirty, onClose);
 
   const save = handleSubmit(async (details) => {
-    const id = await addContact(khata, { ...details, type });
-    const contact = khata.books.state.getState().contact.get(id);
+    const id = await addContact(shop, { ...details, type });
+    const contact = shop.books.state.getState().contact.get(id);
     if (contact) onSaved(contact);
   });
 
@@ -56,7 +56,7 @@ export function NewPartySheet({
         control={control}
         name="phone"
         kind="phone"
-        label={t(needsPhone ? 'welcome.phone' : 'ledger.contact.phone')}
+        label={t(needsPhone ? 'account.welcome.phone' : 'ledger.contact.phone')}
       />
     </Sheet>
   );

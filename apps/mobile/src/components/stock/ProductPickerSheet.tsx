@@ -26,7 +26,7 @@ export function ProductPickerSheet({ title, onPick, onClose }: ProductPickerShee
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [isAdding, setAdding] = useState(false);
-  const isLoaded = useBooks((state) => state.isShelfLoaded);
+  const isLoaded = useBooks((state) => state.areProductsLoaded);
   const products = useBooks((state) => state.product);
   const found = searchProducts(products, useDeferredValue(query));
 

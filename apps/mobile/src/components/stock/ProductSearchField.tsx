@@ -3,12 +3,12 @@ import type { Product } from '@jorakhata/domain/stock/product';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooks } from '@/hooks/useBooks';
-import { productsWithCode } from '@/services/scanner/product-codes';
+import { productsWithCode } from '@/services/stock/barcode/product-codes';
 import { searchAllProducts } from '@/services/stock/product-search';
-import { CodeResolver } from '../scanner/CodeResolver';
-import { ScanSheet } from '../scanner/ScanSheet';
 import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
+import { CodeResolver } from './barcode/CodeResolver';
+import { ScanSheet } from './barcode/ScanSheet';
 
 interface ProductSearchFieldProps {
   query: string;
@@ -56,7 +56,7 @@ export function ProductSearchField({
           <>
             <IconButton
               icon={camera?.isOn ? 'videocam-off-outline' : 'barcode-outline'}
-              label={t(camera?.isOn ? 'counter.stopScan' : 'scanner.title')}
+              label={t(camera?.isOn ? 'counter.stopScan' : 'stock.scanner.title')}
               onPress={camera?.toggle ?? (() => setScanning(true))}
             />
             {trailing}

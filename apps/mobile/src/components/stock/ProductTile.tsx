@@ -1,7 +1,7 @@
 import type { Product } from '@jorakhata/domain/stock/product';
 import type { ReactNode } from 'react';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
-import { Thumbnail } from '../photos/Thumbnail';
+import { Thumbnail } from '../forms/Thumbnail';
 import { IconTile } from '../ui/Icon';
 import { productIcon } from './product-icon';
 

@@ -8,7 +8,7 @@ import { asTyped } from '@/hooks/stock/typed-product';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { addProduct } from '@/services/stock/products';
 import { UnitSuffix } from '../forms/UnitSuffix';
 import { Button } from '../ui/Button';
@@ -16,7 +16,7 @@ import { Panel } from '../ui/Card';
 import { FormField } from '../ui/FormField';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
-import { PricingFields } from './form/PricingFields';
+import { PricingFields } from './PricingFields';
 
 interface QuickProductSheetProps {
   name?: string;
@@ -33,7 +33,7 @@ export function QuickProductSheet({
   onClose,
 }: QuickProductSheetProps): ReactNode {
   const { t } = useTranslation();
-  const khata = useKhata();
+  const shop = useShop();
   const format = useFormat();
   const blank = asTyped(format, { name }, NO_STOCK);
   const { control, formState, handleSubmit } = useSchemaForm(productFormSchema, blank);
@@ -42,7 +42,7 @@ export function QuickProductSheet({
 
   const save = handleSubmit(async ({ qty, unitCostPaisa, ...details }) => {
     const barcodes = barcode ? [barcode] : [];
-    onSaved(await addProduct(khata, { ...details, barcodes }, { qty, unitCostPaisa }));
+    onSaved(await addProduct(shop, { ...details, barcodes }, { qty, unitCostPaisa }));
   });
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { queuedActionOn } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { stepText } from '@/services/trade/wording';
 import { Notice } from '../ui/Notice';
 
@@ -11,7 +11,7 @@ import { Notice } from '../ui/Notice';
 export function QueuedNotice({ subjectId }: { subjectId: string }): ReactNode {
   const { t } = useTranslation();
   const action = useBooks((state) => queuedActionOn(state, subjectId));
-  const isOnline = useStore(useKhata().sync.status, ({ connection }) => connection === 'online');
+  const isOnline = useStore(useShop().sync.status, ({ connection }) => connection === 'online');
   if (!action || isOnline) return null;
   const text = t('trade.queued', { what: stepText(t, action) });
   return <Notice tone="primary" icon="cloud-upload-outline" text={text} />;

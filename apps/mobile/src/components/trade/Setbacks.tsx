@@ -5,8 +5,8 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
-import { useKhata } from '@/providers/contexts';
-import { dropItem } from '@/services/review';
+import { useShop } from '@/providers/contexts';
+import { dropItem } from '@/services/sync/review';
 import { readSetbacks } from '@/services/trade/setbacks';
 import { Notice } from '../ui/Notice';
 
@@ -14,7 +14,7 @@ import { Notice } from '../ui/Notice';
 export function Setbacks({ subjectId }: { subjectId?: string }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const khata = useKhata();
+  const shop = useShop();
   const navigation = useNavigation();
   const [attempt] = useAttempt();
   const refused = useBooks((state) => state.refused);
@@ -31,8 +31,8 @@ export function Setbacks({ subjectId }: { subjectId?: string }): ReactNode {
         text={text}
         action={
           holdsWork
-            ? { label: t('review.open'), onPress: () => navigation.navigate('Review') }
-            : { label: t('trade.understood'), onPress: () => attempt(() => dropItem(khata, item)) }
+            ? { label: t('sync.open'), onPress: () => navigation.navigate('Review') }
+            : { label: t('trade.understood'), onPress: () => attempt(() => dropItem(shop, item)) }
         }
       />
     ));

@@ -2,7 +2,7 @@ import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import { needsMyAnswer, type Proposal, stayedWithAuthor } from '@jorakhata/domain/trade/proposal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsQueued } from '@/hooks/useIsQueued';
+import { useIsQueued } from '@/hooks/sync/useIsQueued';
 import { Pill } from '../ui/Pill';
 
 const LOOKS = {

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MessageSheet } from '../sharing/MessageSheet';
+import { MessageSheet } from '../ledger/MessageSheet';
 import { Button } from '../ui/Button';
 
 /** News reaches a partner only while their app is open. This reaches them when it is not. */

@@ -1,4 +1,4 @@
-import type { Day } from '@jorakhata/domain/calendar/day';
+import type { Day } from '@jorakhata/domain/calendar';
 import { type ReactNode, useState } from 'react';
 import { Pressable } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';

@@ -1,9 +1,9 @@
 import { Fragment, type ReactNode } from 'react';
 import {
-  Text as NativeText,
   StyleSheet,
-  type TextStyle,
+  Text as NativeText,
   type TextProps as NativeTextProps,
+  type TextStyle,
 } from 'react-native';
 import type { Ink } from '@/theme/colours';
 import { fontFamily, hasBangla, type Script } from '@/theme/fonts';

@@ -1,8 +1,8 @@
-import { isDealing } from '@jorakhata/domain/documents/document';
+import { isPartyDocument } from '@jorakhata/domain/documents/document';
 import { accumulate, NO_TOTALS, type Totals } from '@jorakhata/domain/documents/totals';
-import { correctedId } from '@jorakhata/domain/matching/corrections';
-import type { Draft } from '../draft';
+import { correctedId } from '@jorakhata/domain/trade/corrections';
 import { ALL_TIME } from '../tables';
+import type { Transaction } from '../transaction';
 import type { Posted, Replacement } from './replacement';
 
 /** `otherCash` holds what moved money and is in none of the other lists. */
@@ -10,16 +10,19 @@ export const DAYBOOK_LISTS = ['sales', 'purchases', 'expenses', 'otherCash'] as 
 export type DaybookList = (typeof DAYBOOK_LISTS)[number];
 
 /** Keeps the lists of documents by day, which document corrects which, and each day's totals. */
-export async function indexDays(draft: Draft, { leaving, entering }: Replacement): Promise<void> {
+export async function indexDays(
+  transaction: Transaction,
+  { leaving, entering }: Replacement,
+): Promise<void> {
   const differences = new Map<string, Totals>();
 
   function post(posted: Posted, sign: 1 | -1): void {
     const { document, effects } = posted;
     const mark = sign > 0 || undefined;
     const list = listOf(posted);
-    if (list) draft.set('daybook', `${list}/${document.date}/${document.id}`, mark);
-    const originalId = isDealing(document) && !document.deleted && correctedId(document);
-    if (originalId) draft.set('corrections', `${originalId}/${document.id}`, mark);
+    if (list) transaction.set('daybook', `${list}/${document.date}/${document.id}`, mark);
+    const originalId = isPartyDocument(document) && !document.deleted && correctedId(document);
+    if (originalId) transaction.set('corrections', `${originalId}/${document.id}`, mark);
 
     for (const key of [document.date, ALL_TIME]) {
       const difference = differences.get(key) ?? { ...NO_TOTALS };
@@ -32,13 +35,13 @@ export async function indexDays(draft: Draft, { leaving, entering }: Replacement
   for (const posted of entering) post(posted, 1);
 
   const changed = [...differences].filter(([, difference]) => !isNothing(difference));
-  const before = await draft.before(
+  const before = await transaction.before(
     'totals',
     changed.map(([key]) => key),
   );
   for (const [key, totals] of changed) {
     accumulate(totals, before.get(key) ?? {});
-    draft.set('totals', key, isNothing(totals) ? undefined : totals);
+    transaction.set('totals', key, isNothing(totals) ? undefined : totals);
   }
 }
 

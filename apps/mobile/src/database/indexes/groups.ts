@@ -1,21 +1,25 @@
 import type { GroupExpense } from '@jorakhata/domain/groups/records';
 import { countExpense, type Tally } from '@jorakhata/domain/groups/tally';
-import type { Draft } from '../draft';
 import type { BooksState } from '../state';
+import type { Transaction } from '../transaction';
 
 /** Sorts after every date, so that the copies that need a look lead a list of the newest first. */
 const LOST = 'lost';
 
 /** Keeps each group's list of expenses and its members' standings. */
-export async function indexGroups(draft: Draft, state: BooksState): Promise<void> {
-  const changed = draft.changes('groupExpense');
-  const before = await draft.before('groupExpense', [...changed.keys()]);
+export async function indexGroups(transaction: Transaction, state: BooksState): Promise<void> {
+  const changed = transaction.changes('groupExpense');
+  const before = await transaction.before('groupExpense', [...changed.keys()]);
   const tallies = new Map<string, Tally>();
 
   function post(expense: GroupExpense | undefined, sign: 1 | -1): void {
     if (!expense || expense.deleted) return;
     const { groupId, id, date, lostCopyOf } = expense;
-    draft.set('groupBook', `${groupId}/${lostCopyOf ? LOST : date}/${id}`, sign > 0 || undefined);
+    transaction.set(
+      'groupBook',
+      `${groupId}/${lostCopyOf ? LOST : date}/${id}`,
+      sign > 0 || undefined,
+    );
     const tally = tallies.get(groupId) ?? { ...state.groupTallies.get(groupId) };
     countExpense(tally, expense, sign);
     tallies.set(groupId, tally);
@@ -26,6 +30,6 @@ export async function indexGroups(draft: Draft, state: BooksState): Promise<void
     post(expense, 1);
   });
   tallies.forEach((tally, groupId) =>
-    draft.set('groupTallies', groupId, Object.keys(tally).length > 0 ? tally : undefined),
+    transaction.set('groupTallies', groupId, Object.keys(tally).length > 0 ? tally : undefined),
   );
 }

@@ -1,17 +1,17 @@
-import type { Day } from '@jorakhata/domain/calendar/day';
-import { type Dealing, isDealing } from '@jorakhata/domain/documents/document';
+import type { Day } from '@jorakhata/domain/calendar';
+import { isPartyDocument, type PartyDocument } from '@jorakhata/domain/documents/document';
 import { effectsOf } from '@jorakhata/domain/effects/effects';
 import { balanceChangeOf } from '@jorakhata/domain/effects/ledger-entry';
-import { correctedId } from '@jorakhata/domain/matching/corrections';
+import { correctedId } from '@jorakhata/domain/trade/corrections';
 import type { BillTerms, ReturnTerms } from '@jorakhata/domain/trade/terms';
-import type { Draft } from '../draft';
 import type { BooksState } from '../state';
 import { type Balance, idAfterDay, type LedgerRow } from '../tables';
+import type { Transaction } from '../transaction';
 import type { Posted, Replacement } from './replacement';
 
 /** Keeps each contact's ledger rows and balance. */
 export async function indexLedger(
-  draft: Draft,
+  transaction: Transaction,
   state: Pick<BooksState, 'balances'>,
   { leaving, entering }: Replacement,
 ): Promise<void> {
@@ -19,10 +19,10 @@ export async function indexLedger(
   const removals = new Map<string, number>();
 
   function post({ document, effects: { entry } }: Posted, sign: 1 | -1): void {
-    if (!entry || !isDealing(document)) return;
+    if (!entry || !isPartyDocument(document)) return;
     const { contactId, changePaisa } = entry;
     const { id, date, linkId } = document;
-    draft.set('ledger', `${contactId}/${date}/${id}`, sign > 0 ? rowOf(document) : undefined);
+    transaction.set('ledger', `${contactId}/${date}/${id}`, sign > 0 ? rowOf(document) : undefined);
 
     const balance = balances.get(contactId) ?? {
       balancePaisa: 0,
@@ -49,48 +49,53 @@ export async function indexLedger(
     const heldDate = state.balances.get(contactId)?.lastEntryDate ?? '';
     const removed = removals.get(contactId);
     const mayHaveGone = removed !== undefined && heldDate > balance.lastEntryDate;
-    const keptDate = mayHaveGone ? await lastKeptDate(draft, contactId, removed) : heldDate;
+    const keptDate = mayHaveGone ? await lastKeptDate(transaction, contactId, removed) : heldDate;
     if (keptDate > balance.lastEntryDate) balance.lastEntryDate = keptDate;
-    draft.set('balances', contactId, balance.lastEntryDate === '' ? undefined : balance);
+    transaction.set('balances', contactId, balance.lastEntryDate === '' ? undefined : balance);
   }
 }
 
 /** The documents that a contact's ledger lists. */
-export async function listedIds(draft: Draft, contactId: string): Promise<string[]> {
-  const rows = await draft.committed.range('ledger', { prefix: `${contactId}/` });
+export async function listedIds(transaction: Transaction, contactId: string): Promise<string[]> {
+  const rows = await transaction.committed.range('ledger', { prefix: `${contactId}/` });
   return rows.map(([key]) => idAfterDay(key));
 }
 
 /** Makes a contact's rows and balance anew from these documents, in a transaction that changes none. */
 export async function rebuildLedger(
-  draft: Draft,
+  transaction: Transaction,
   contactId: string,
   documentIds: readonly string[],
 ): Promise<void> {
   const prefix = `${contactId}/`;
-  for (const [key] of await draft.committed.range('ledger', { prefix })) {
-    draft.set('ledger', prefix + key, undefined);
+  for (const [key] of await transaction.committed.range('ledger', { prefix })) {
+    transaction.set('ledger', prefix + key, undefined);
   }
-  draft.set('balances', contactId, undefined);
+  transaction.set('balances', contactId, undefined);
 
-  const entering = (await draft.getMany('document', [...new Set(documentIds)]))
+  const entering = (await transaction.getMany('document', [...new Set(documentIds)]))
     .flatMap((document) => (document ? { document, effects: effectsOf(document) } : []))
     .filter(({ effects }) => effects.entry?.contactId === contactId);
-  await indexLedger(draft, { balances: new Map() }, { leaving: [], entering });
+  await indexLedger(transaction, { balances: new Map() }, { leaving: [], entering });
 }
 
-async function lastKeptDate(draft: Draft, contactId: string, removed: number): Promise<Day> {
+async function lastKeptDate(
+  transaction: Transaction,
+  contactId: string,
+  removed: number,
+): Promise<Day> {
   const prefix = `${contactId}/`;
-  const newest = await draft.committed.range('ledger', {
+  const newest = await transaction.committed.range('ledger', {
     prefix,
     reverse: true,
     limit: removed + 1,
   });
-  const [key = ''] = newest.find(([each]) => !draft.changes('ledger').has(prefix + each)) ?? [];
+  const [key = ''] =
+    newest.find(([each]) => !transaction.changes('ledger').has(prefix + each)) ?? [];
   return key.slice(0, key.indexOf('/'));
 }
 
-export function rowOf(dealing: Dealing & { unsent?: object }): LedgerRow {
+export function rowOf(dealing: PartyDocument & { unsent?: object }): LedgerRow {
   const { kind, note, reference, linkId, linkState, recordedBy, reversedById } = dealing;
   const entry = kind === 'entry' ? dealing : undefined;
   const mode = kind === 'reversal' ? undefined : dealing.mode;

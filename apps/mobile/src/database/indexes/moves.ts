@@ -1,10 +1,10 @@
-import type { Instant } from '@jorakhata/domain/calendar/day';
+import type { Instant } from '@jorakhata/domain/calendar';
 import { NO_STOCK, type StockChange, type StockLevel } from '@jorakhata/domain/stock/level';
 import { applyStep, condense, type StockStep } from '@jorakhata/domain/stock/steps';
-import type { Draft } from '../draft';
 import type { Reader } from '../reader';
 import { lowerBound } from '../storage/lines';
 import { fromSortable, type MoveRun, sortable, type Stock } from '../tables';
+import type { Transaction } from '../transaction';
 
 /** One product's moves by event time and id. `undefined` is a move that is taken out. */
 export type Moves = Map<string, StockChange | undefined>;
@@ -51,29 +51,33 @@ export async function stepsSince(
 
 /** Stores the edits, and the stock that follows. Moves later than all others mostly read nothing. */
 export async function editMoves(
-  draft: Draft,
+  transaction: Transaction,
   productId: string,
   held: Stock | undefined,
   edits: Moves,
 ): Promise<void> {
   const prefix = `${productId}/`;
-  edits.forEach((change, key) => draft.set('moves', prefix + key, change));
+  edits.forEach((change, key) => transaction.set('moves', prefix + key, change));
   const areLatest = !held || [...edits.keys()].every((key) => timeOfMove(key) > held.lastMovedAt);
   const stock =
     areLatest && (held?.looseMoveCount ?? 0) + edits.size < RUN_LENGTH
       ? withLooseMoves(held, inOrder(edits))
-      : await refold(draft, prefix, edits);
-  draft.set('stock', productId, stock);
+      : await refold(transaction, prefix, edits);
+  transaction.set('stock', productId, stock);
 }
 
-async function refold(draft: Draft, prefix: string, edits: Moves): Promise<Stock | undefined> {
-  const { committed } = draft;
+async function refold(
+  transaction: Transaction,
+  prefix: string,
+  edits: Moves,
+): Promise<Stock | undefined> {
+  const { committed } = transaction;
   const keys = [...edits.keys()].sort();
   let { from, stock } = await startOfRun(committed, prefix, keys[0] ?? '');
 
   function close(lastKey: string, steps: StockStep[]): void {
     const run = { steps, after: steps.reduce(applyStep, bareLevel(stock)) };
-    draft.set('moveRuns', prefix + lastKey, run);
+    transaction.set('moveRuns', prefix + lastKey, run);
     stock = stockAfterRun(lastKey, run);
   }
 
@@ -83,7 +87,7 @@ async function refold(draft: Draft, prefix: string, edits: Moves): Promise<Stock
     const edited = keys.slice(lowerBound(keys, from), lowerBound(keys, before));
     if (run && edited.length === 0) close(lastKey, run.steps);
     else {
-      if (run) draft.set('moveRuns', prefix + lastKey, undefined);
+      if (run) transaction.set('moveRuns', prefix + lastKey, undefined);
       const stored: Moves = new Map(await committed.range('moves', { prefix, from, before }));
       for (const key of edited) stored.set(key, edits.get(key));
       const moves = inOrder(stored);

@@ -1,9 +1,9 @@
 import type { BookDocument } from '@jorakhata/domain/documents/document';
 import type { Effects } from '@jorakhata/domain/effects/effects';
-import type { Held } from '../tables';
+import type { LocalRecord } from '../tables';
 
 export interface Posted {
-  document: Held<BookDocument>;
+  document: LocalRecord<BookDocument>;
   effects: Effects;
 }
 

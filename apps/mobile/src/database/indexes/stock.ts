@@ -1,13 +1,13 @@
 import type { StockChange } from '@jorakhata/domain/stock/level';
-import type { Draft } from '../draft';
 import type { BooksState } from '../state';
 import { sortable } from '../tables';
+import type { Transaction } from '../transaction';
 import { editMoves, type Moves } from './moves';
 import type { Replacement } from './replacement';
 
 /** Keeps each product's moves and deliveries, and its present stock and cost. */
 export async function indexStock(
-  draft: Draft,
+  transaction: Transaction,
   state: BooksState,
   { leaving, entering }: Replacement,
 ): Promise<void> {
@@ -16,12 +16,12 @@ export async function indexStock(
 
   for (const productId of new Set([...before.keys(), ...after.keys()])) {
     const edits: Moves = after.get(productId) ?? new Map<string, StockChange>();
-    indexDeliveries(draft, productId, before.get(productId), edits);
+    indexDeliveries(transaction, productId, before.get(productId), edits);
     before.get(productId)?.forEach((change, key) => {
       if (!edits.has(key)) edits.set(key, undefined);
       else if (JSON.stringify(edits.get(key)) === JSON.stringify(change)) edits.delete(key);
     });
-    if (edits.size > 0) await editMoves(draft, productId, state.stock.get(productId), edits);
+    if (edits.size > 0) await editMoves(transaction, productId, state.stock.get(productId), edits);
   }
 }
 
@@ -37,15 +37,16 @@ function movesByProduct(posted: Replacement['leaving']): Map<string, Moves> {
 }
 
 function indexDeliveries(
-  draft: Draft,
+  transaction: Transaction,
   productId: string,
   leaving: Moves | undefined,
   entering: Moves,
 ): void {
   leaving?.forEach((change, key) => {
-    if (change?.kind === 'purchase') draft.set('deliveries', `${productId}/${key}`, undefined);
+    if (change?.kind === 'purchase')
+      transaction.set('deliveries', `${productId}/${key}`, undefined);
   });
   entering.forEach((change, key) => {
-    if (change?.kind === 'purchase') draft.set('deliveries', `${productId}/${key}`, change);
+    if (change?.kind === 'purchase') transaction.set('deliveries', `${productId}/${key}`, change);
   });
 }

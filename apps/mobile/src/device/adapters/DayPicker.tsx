@@ -1,4 +1,4 @@
-import { dateOf, dayOf } from '@jorakhata/domain/calendar/day';
+import { dateOf, dayOf } from '@jorakhata/domain/calendar';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';

@@ -4,7 +4,7 @@ import { StackActions } from '@react-navigation/native';
 import { notificationAsync } from 'expo-haptics';
 import { useStore } from 'zustand';
 import type { Till } from '@/services/counter/till';
-import { useSaveDealing } from '../matching/useSaveDealing';
+import { useSaveDealing } from '../trade/useSaveDealing';
 import { useLeaveGuard } from '../useLeaveGuard';
 import type { Ask } from './asked';
 

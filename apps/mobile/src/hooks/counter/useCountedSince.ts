@@ -1,4 +1,4 @@
-import type { Instant } from '@jorakhata/domain/calendar/day';
+import type { Instant } from '@jorakhata/domain/calendar';
 import type { BillItem } from '@jorakhata/domain/documents/bill';
 import { useCallback } from 'react';
 import { countedSince } from '@/services/counter/later-counts';

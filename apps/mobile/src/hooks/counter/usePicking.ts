@@ -5,10 +5,10 @@ import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { levelOf } from '@/database/selectors';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import type { Till } from '@/services/counter/till';
 import { explain } from '@/services/explain';
-import { productsWithCode } from '@/services/scanner/product-codes';
+import { productsWithCode } from '@/services/stock/barcode/product-codes';
 import { searchProducts } from '@/services/stock/product-search';
 import { toast } from '../toast';
 import { useFormat } from '../useFormat';
@@ -28,7 +28,7 @@ export interface Picking extends ReturnType<typeof useSearchText> {
 /** Every way that goods get onto the bill. */
 export function usePicking(till: Till, ask: Ask): Picking {
   const { t } = useTranslation();
-  const { books } = useKhata();
+  const { books } = useShop();
   const format = useFormat();
   const { text, query } = useSearchText();
   const [last, setLast] = useState<Pick<Picking, 'status' | 'lastKey'>>();

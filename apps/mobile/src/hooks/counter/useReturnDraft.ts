@@ -14,8 +14,8 @@ import { useMemo, useState } from 'react';
 import type { Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { balanceOf } from '@/database/selectors';
-import { useKhata } from '@/providers/contexts';
-import { useSaveDealing } from '../matching/useSaveDealing';
+import { useShop } from '@/providers/contexts';
+import { useSaveDealing } from '../trade/useSaveDealing';
 import { useBooks } from '../useBooks';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { useSchemaForm } from '../useSchemaForm';
@@ -40,7 +40,7 @@ interface ReturnDraft {
 }
 
 export function useReturnDraft({ bill, returns, edited }: ReturnSource): ReturnDraft {
-  const { clock } = useKhata();
+  const { clock } = useShop();
   const saveDealing = useSaveDealing();
   const products = useBooks((state) => state.product);
   const balancePaisa = useBooks((state) => balanceOf(state, bill.contactId ?? ''));

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { i18n } from '@/language/i18n';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { openTill, type TillOpening } from '@/services/counter/open-till';
 import type { Till } from '@/services/counter/till';
 import { explain } from '@/services/explain';
@@ -8,15 +8,15 @@ import { toast } from '../toast';
 
 /** Undefined while it opens, and null when the bill to start from is not in the books. */
 export function useTill(opening: TillOpening): Till | null | undefined {
-  const khata = useKhata();
+  const shop = useShop();
   const [outcome, setOutcome] = useState<{ till?: Till | null; error?: Error }>({});
 
   useEffect(() => {
-    openTill(khata, opening, (error) => toast.problem(explain(i18n.t, error))).then(
+    openTill(shop, opening, (error) => toast.problem(explain(i18n.t, error))).then(
       (till) => setOutcome({ till }),
       (error: Error) => setOutcome({ error }),
     );
-  }, [khata, opening]);
+  }, [shop, opening]);
 
   if (outcome.error) throw outcome.error;
   return outcome.till;

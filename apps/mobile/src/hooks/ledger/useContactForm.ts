@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { addContact, changeContact } from '@/services/ledger/contacts';
 import { toast } from '../toast';
 import { useFormat } from '../useFormat';
@@ -30,7 +30,7 @@ interface ContactForm {
 /** Edits the contact if there is one. Otherwise what was sought starts a new one. */
 export function useContactForm(contact: Contact | undefined, sought: Partial<Person>): ContactForm {
   const { t } = useTranslation();
-  const khata = useKhata();
+  const shop = useShop();
   const format = useFormat();
   const form = useSchemaForm(contactFormSchema, {
     name: contact?.name ?? sought.name ?? '',
@@ -50,7 +50,7 @@ export function useContactForm(contact: Contact | undefined, sought: Partial<Per
 
   function add({ openingPaisa, openingDirection: direction, ...details }: Filled): Promise<string> {
     const opening = openingPaisa ? { amountPaisa: openingPaisa, direction } : undefined;
-    return addContact(khata, details, opening);
+    return addContact(shop, details, opening);
   }
 
   return {
@@ -64,7 +64,7 @@ export function useContactForm(contact: Contact | undefined, sought: Partial<Per
       if (!contact)
         return leave(StackActions.replace('ContactLedger', { contactId: await add(filled) }));
       const { name, phone, type } = filled;
-      await changeContact(khata, contact.id, { name, phone, type });
+      await changeContact(shop, contact.id, { name, phone, type });
       leave();
     }),
     saveAndAddAnother: handleSubmit(async (filled) => {

@@ -1,4 +1,4 @@
-import { type Day, dayOf } from '@jorakhata/domain/calendar/day';
+import { type Day, dayOf } from '@jorakhata/domain/calendar';
 import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { compareText } from '@jorakhata/domain/text/order';

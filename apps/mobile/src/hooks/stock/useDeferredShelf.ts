@@ -2,16 +2,16 @@ import { useDeferredValue } from 'react';
 import type { BooksState } from '@/database/state';
 import { useSlices } from '../useBooks';
 
-type Shelf = Pick<BooksState, 'product' | 'stock' | 'isShelfLoaded'>;
+type Shelf = Pick<BooksState, 'product' | 'stock' | 'areProductsLoaded'>;
 
-const LOADING: Shelf = { product: new Map(), stock: new Map(), isShelfLoaded: false };
+const LOADING: Shelf = { product: new Map(), stock: new Map(), areProductsLoaded: false };
 
 /** For a screen that goes through every product. It is painted first, and given them just after. */
 export function useDeferredShelf(): Shelf {
-  const shelf = useSlices(({ product, stock, isShelfLoaded }) => ({
+  const shelf = useSlices(({ product, stock, areProductsLoaded }) => ({
     product,
     stock,
-    isShelfLoaded,
+    areProductsLoaded,
   }));
   return useDeferredValue(shelf, LOADING);
 }

@@ -1,4 +1,4 @@
-import type { Day } from '@jorakhata/domain/calendar/day';
+import type { Day } from '@jorakhata/domain/calendar';
 import { daysLeftOf, type Pace } from '@jorakhata/domain/stock/pace';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';

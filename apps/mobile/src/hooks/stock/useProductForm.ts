@@ -10,7 +10,7 @@ import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { levelOf } from '@/database/selectors';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { addProduct, changeProduct } from '@/services/stock/products';
 import { toast } from '../toast';
 import { useBooks } from '../useBooks';
@@ -31,7 +31,7 @@ interface ProductForm {
 /** Edits the product if it has an id. Otherwise what it holds starts a new one. */
 export function useProductForm(product: Partial<Product>): ProductForm {
   const { t } = useTranslation();
-  const khata = useKhata();
+  const shop = useShop();
   const format = useFormat();
   const level = useBooks((state) => levelOf(state, product.id ?? ''));
   const [opened] = useState(() => asTyped(format, product, level));
@@ -41,14 +41,14 @@ export function useProductForm(product: Partial<Product>): ProductForm {
   const leave = useLeaveGuard(formState.isDirty);
 
   function add({ qty, unitCostPaisa, ...details }: FilledProduct): Promise<Product> {
-    return addProduct(khata, details, { qty, unitCostPaisa });
+    return addProduct(shop, details, { qty, unitCostPaisa });
   }
 
   function change(productId: string, filled: FilledProduct): Promise<void> {
     const { qty, unitCostPaisa, ...details } = editsOf(opened, getValues(), filled);
     // A pack that the user set back to its old price stays there, whatever its units now cost.
     if (getFieldState('packs').isTouched) details.packs = filled.packs;
-    return changeProduct(khata, productId, details, { qty, unitCostPaisa });
+    return changeProduct(shop, productId, details, { qty, unitCostPaisa });
   }
 
   return {

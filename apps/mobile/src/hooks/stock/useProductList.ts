@@ -15,11 +15,11 @@ export function useProductList(
   filter: ProductFilter,
   order: ProductOrder,
 ): { products: Product[] | undefined; summary: ShelfSummary } {
-  const { product, stock, isShelfLoaded } = useDeferredShelf();
+  const { product, stock, areProductsLoaded } = useDeferredShelf();
   const summary = useMemo(() => summaryOf({ product, stock }), [product, stock]);
   const products = useMemo(
-    () => (isShelfLoaded ? listProducts({ product, stock }, query, filter, order) : undefined),
-    [isShelfLoaded, product, stock, query, filter, order],
+    () => (areProductsLoaded ? listProducts({ product, stock }, query, filter, order) : undefined),
+    [areProductsLoaded, product, stock, query, filter, order],
   );
   return { products, summary };
 }

@@ -4,5 +4,5 @@ import { useHistory } from '../useHistory';
 
 /** `useHistory` for reads that also need products and stock, which load just after the start. */
 export function useShelfHistory<Value>(read: (books: Books) => Promise<Value>): Value | undefined {
-  return useHistory(useCallback((books) => books.loadShelf().then(() => read(books)), [read]));
+  return useHistory(useCallback((books) => books.loadProducts().then(() => read(books)), [read]));
 }

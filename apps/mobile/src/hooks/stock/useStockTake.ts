@@ -1,7 +1,7 @@
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { forgetTally, noteTally, readTallies } from '@/services/stock/stock-take';
 
 interface StockTake {
@@ -13,28 +13,28 @@ interface StockTake {
 
 /** The stock-take in progress on this phone. */
 export function useStockTake(): StockTake {
-  const khata = useKhata();
+  const shop = useShop();
   const [counted, setCounted] = useState<StockTake['counted']>();
   const [failure, setFailure] = useState<Error>();
 
   useFocusEffect(
     useCallback(() => {
-      readTallies(khata.books).then(
+      readTallies(shop.books).then(
         (tallies) => setCounted(new Map(tallies.map(({ productId, qty }) => [productId, qty]))),
         setFailure,
       );
-    }, [khata]),
+    }, [shop]),
   );
   if (failure) throw failure;
 
   return {
     counted,
     async note(productId, qty) {
-      await noteTally(khata, productId, qty);
+      await noteTally(shop, productId, qty);
       setCounted((held) => new Map(held).set(productId, qty));
     },
     async forget(productId) {
-      await forgetTally(khata, productId);
+      await forgetTally(shop, productId);
       setCounted((held) => new Map([...(held ?? [])].filter(([id]) => id !== productId)));
     },
   };

@@ -20,7 +20,7 @@ export function useTallyList(
 ): TallyList {
   const { t } = useTranslation();
   const query = useDeferredValue(typed);
-  const { product: products, isShelfLoaded: isLoaded } = useDeferredShelf();
+  const { product: products, areProductsLoaded: isLoaded } = useDeferredShelf();
   const all = useMemo(() => (isLoaded ? searchProducts(products, '') : []), [isLoaded, products]);
   const categories = useMemo(() => categoriesOf(all), [all]);
 

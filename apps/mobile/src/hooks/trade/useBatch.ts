@@ -1,8 +1,8 @@
-import { agreedChangeOf } from '@jorakhata/domain/matching/outlook';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { inspectBatch, type Inspected } from '@jorakhata/domain/trade/batch';
 import { type Forecast, forecastOf } from '@jorakhata/domain/trade/forecast';
+import { agreedChangeOf } from '@jorakhata/domain/trade/outlook';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { useMemo } from 'react';
 import { useChoice } from '../useChoice';

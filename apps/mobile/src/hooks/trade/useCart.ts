@@ -1,7 +1,7 @@
 import { type OrderCart, withQuantities } from '@jorakhata/domain/trade/cart';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { explain } from '@/services/explain';
 import { writeLocal } from '@/services/local-values';
 import { toast } from '../toast';
@@ -15,12 +15,12 @@ export interface CartControl {
 /** A cart that is kept under `key` as it changes, so that it survives a restart. */
 export function useCart(first: OrderCart, key: string | undefined): CartControl {
   const { t } = useTranslation();
-  const khata = useKhata();
+  const shop = useShop();
   const [cart, setCart] = useState(first);
 
   useEffect(() => {
-    if (key) writeLocal(khata, key, cart).catch((error) => toast.problem(explain(t, error)));
-  }, [khata, key, cart, t]);
+    if (key) writeLocal(shop, key, cart).catch((error) => toast.problem(explain(t, error)));
+  }, [shop, key, cart, t]);
 
   return {
     cart,

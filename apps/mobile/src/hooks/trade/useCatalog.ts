@@ -2,7 +2,7 @@ import type { Catalog } from '@jorakhata/domain/trade/catalog';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { activeLinkOf } from '@/database/selectors';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { reportUnexpected } from '@/services/explain';
 import { cachedCatalog, fetchCatalog } from '@/services/trade/catalogs';
 import { useBooks } from '../useBooks';
@@ -16,8 +16,8 @@ interface Fetching {
 
 /** A supplier's catalogue: the kept copy at once, and the supplier's own whenever it can be had. */
 export function useCatalog(contactId: string): Fetching {
-  const khata = useKhata();
-  const connection = useStore(khata.sync.status, (status) => status.connection);
+  const shop = useShop();
+  const connection = useStore(shop.sync.status, (status) => status.connection);
   const isPublished = useBooks((state) => activeLinkOf(state, contactId)?.partnerHasCatalog);
   const [cached, setCached] = useState<Catalog | null>();
   const [fetched, setFetched] = useState<Catalog>();
@@ -25,29 +25,29 @@ export function useCatalog(contactId: string): Fetching {
   const [tries, setTries] = useState(0);
 
   useEffect(() => {
-    cachedCatalog(khata, contactId).then(
+    cachedCatalog(shop, contactId).then(
       (catalog) => setCached(catalog ?? null),
       (error) => {
-        khata.device.crashes.report(error);
+        shop.device.crashes.report(error);
         setCached(null);
       },
     );
-  }, [khata, contactId]);
+  }, [shop, contactId]);
 
   useEffect(() => {
     if (cached === undefined) return undefined;
     let isCurrent = true;
-    fetchCatalog(khata, contactId, cached ?? undefined).then(
+    fetchCatalog(shop, contactId, cached ?? undefined).then(
       (catalog) => isCurrent && setFetched(catalog),
       (error) => {
-        reportUnexpected(khata.device.crashes, error);
+        reportUnexpected(shop.device.crashes, error);
         if (isCurrent) setFailure(error);
       },
     );
     return () => {
       isCurrent = false;
     };
-  }, [khata, contactId, cached, connection, isPublished, tries]);
+  }, [shop, contactId, cached, connection, isPublished, tries]);
 
   return {
     catalog: fetched ?? cached ?? undefined,

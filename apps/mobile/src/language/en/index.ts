@@ -1,37 +1,29 @@
+import { settings } from './account.settings';
+import { welcome } from './account.welcome';
 import { counter } from './counter';
+import { shop } from './counter.shop';
 import { groups } from './groups';
-import { importing } from './importing';
 import { kit } from './kit';
+import { photos } from './kit.photos';
 import { ledger } from './ledger';
-import { matching } from './matching';
-import { photos } from './photos';
+import { sharing } from './ledger.sharing';
+import { voice } from './ledger.voice';
 import { problems } from './problems';
-import { review } from './review';
-import { scanner } from './scanner';
-import { settings } from './settings';
-import { sharing } from './sharing';
-import { shop } from './shop';
 import { stock } from './stock';
+import { importing } from './stock.import';
+import { scanner } from './stock.scanner';
+import { sync } from './sync';
 import { trade } from './trade';
-import { voice } from './voice';
-import { welcome } from './welcome';
+import { matching } from './trade.matching';
 
 export const en = {
-  counter,
+  account: { settings, welcome },
+  counter: { ...counter, shop },
   groups,
-  importing,
-  kit,
-  ledger,
-  matching,
-  photos,
+  kit: { ...kit, photos },
+  ledger: { ...ledger, sharing, voice },
   problems,
-  review,
-  scanner,
-  settings,
-  sharing,
-  shop,
-  stock,
-  trade,
-  voice,
-  welcome,
+  stock: { ...stock, import: importing, scanner },
+  sync,
+  trade: { ...trade, matching },
 };

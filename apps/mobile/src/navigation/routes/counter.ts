@@ -1,5 +1,10 @@
 import { BillFormScreen } from '@/screens/counter/BillFormScreen';
 import { BillsScreen } from '@/screens/counter/BillsScreen';
+import { CashAdjustmentScreen } from '@/screens/counter/CashAdjustmentScreen';
+import { CashboxScreen } from '@/screens/counter/CashboxScreen';
+import { CashDayScreen } from '@/screens/counter/CashDayScreen';
+import { ExpenseFormScreen } from '@/screens/counter/ExpenseFormScreen';
+import { ExpensesScreen } from '@/screens/counter/ExpensesScreen';
 import { ReceiptScreen } from '@/screens/counter/ReceiptScreen';
 import { ReturnFormScreen } from '@/screens/counter/ReturnFormScreen';
 import { route } from '../route';
@@ -20,4 +25,9 @@ export const counterRoutes = {
     parse: { settled: dropped, scan },
   }),
   ReturnForm: route(() => ReturnFormScreen, 'return/:billId'),
+  Expenses: route(() => ExpensesScreen, 'expenses'),
+  ExpenseForm: route(() => ExpenseFormScreen, 'expense'),
+  Cashbox: route(() => CashboxScreen, 'cashbox'),
+  CashDay: route(() => CashDayScreen, 'cashbox/:day'),
+  CashAdjustment: route(() => CashAdjustmentScreen, 'cash-adjustment'),
 };

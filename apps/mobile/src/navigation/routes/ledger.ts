@@ -2,9 +2,8 @@ import { ContactFormScreen } from '@/screens/ledger/ContactFormScreen';
 import { ContactLedgerScreen } from '@/screens/ledger/ContactLedgerScreen';
 import { EditEntryScreen } from '@/screens/ledger/EditEntryScreen';
 import { NewEntryScreen } from '@/screens/ledger/NewEntryScreen';
-import { FixEntryScreen } from '@/screens/review/FixEntryScreen';
-import { ReviewScreen } from '@/screens/review/ReviewScreen';
-import { VoiceEntryScreen } from '@/screens/voice/VoiceEntryScreen';
+import { SharedLinksScreen } from '@/screens/ledger/SharedLinksScreen';
+import { VoiceEntryScreen } from '@/screens/ledger/VoiceEntryScreen';
 import { route } from '../route';
 
 export const ledgerRoutes = {
@@ -13,6 +12,5 @@ export const ledgerRoutes = {
   NewEntry: route(() => NewEntryScreen, 'contact/:contactId/entry/:direction'),
   EditEntry: route(() => EditEntryScreen, 'entry/:documentId'),
   VoiceEntry: route(() => VoiceEntryScreen, 'voice'),
-  Review: route(() => ReviewScreen, 'review'),
-  FixEntry: route(() => FixEntryScreen, 'review/:itemKey'),
+  SharedLinks: route(() => SharedLinksScreen, 'shared-links'),
 };

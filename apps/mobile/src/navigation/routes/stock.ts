@@ -1,16 +1,22 @@
+import { ImportProductsScreen } from '@/screens/stock/ImportProductsScreen';
+import { LabelsScreen } from '@/screens/stock/LabelsScreen';
 import { ProductFormScreen } from '@/screens/stock/ProductFormScreen';
 import { ProductScreen } from '@/screens/stock/ProductScreen';
 import { ReorderScreen } from '@/screens/stock/ReorderScreen';
+import { StarterProductsScreen } from '@/screens/stock/StarterProductsScreen';
 import { StockRecordScreen } from '@/screens/stock/StockRecordScreen';
 import { StockTakeReviewScreen } from '@/screens/stock/StockTakeReviewScreen';
 import { StockTakeScreen } from '@/screens/stock/StockTakeScreen';
 import { route } from '../route';
 
 export const stockRoutes = {
+  Labels: route(() => LabelsScreen, 'labels'),
   Product: route(() => ProductScreen, 'product/:productId'),
   ProductForm: route(() => ProductFormScreen, 'product-form'),
   StockRecord: route(() => StockRecordScreen, 'stock-record/:documentId'),
   StockTake: route(() => StockTakeScreen, 'stock-take'),
   StockTakeReview: route(() => StockTakeReviewScreen, 'stock-take/differences'),
   Reorder: route(() => ReorderScreen, 'reorder'),
+  ImportProducts: route(() => ImportProductsScreen, 'import'),
+  StarterProducts: route(() => StarterProductsScreen, 'starter-products'),
 };

@@ -1,11 +1,14 @@
 import { AcceptSeveralScreen } from '@/screens/trade/AcceptSeveralScreen';
+import { AgreedRecordScreen } from '@/screens/trade/AgreedRecordScreen';
 import { CatalogPreviewScreen } from '@/screens/trade/CatalogPreviewScreen';
 import { CatalogScreen } from '@/screens/trade/CatalogScreen';
+import { CorrectAmountScreen } from '@/screens/trade/CorrectAmountScreen';
 import { LinkContactScreen } from '@/screens/trade/LinkContactScreen';
 import { MappingsScreen } from '@/screens/trade/MappingsScreen';
 import { ProposalScreen } from '@/screens/trade/ProposalScreen';
 import { PublishCatalogScreen } from '@/screens/trade/PublishCatalogScreen';
 import { RequestEditScreen } from '@/screens/trade/RequestEditScreen';
+import { StartingBalanceScreen } from '@/screens/trade/StartingBalanceScreen';
 import { route } from '../route';
 
 export const tradeRoutes = {
@@ -17,4 +20,7 @@ export const tradeRoutes = {
   Proposal: route(() => ProposalScreen, 'order/:proposalId'),
   RequestEdit: route(() => RequestEditScreen, 'order/:proposalId/edit'),
   AcceptSeveral: route(() => AcceptSeveralScreen, 'accept-several'),
+  AgreedRecord: route(() => AgreedRecordScreen, 'agreed/:documentId'),
+  CorrectAmount: route(() => CorrectAmountScreen, 'agreed/:documentId/correct'),
+  StartingBalance: route(() => StartingBalanceScreen, 'contact/:contactId/starting-balance'),
 };

@@ -1,5 +1,5 @@
 import type { Settlement } from '@jorakhata/domain/counter/settlement';
-import { isBill, isDealing, isReturn } from '@jorakhata/domain/documents/document';
+import { isBill, isPartyDocument, isReturn } from '@jorakhata/domain/documents/document';
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { remainderOf, slipTime } from '@/components/counter/wording';
 import { MastheadFigures, MastheadTotal } from '@/components/layout/Masthead';
 import { Missing } from '@/components/layout/Missing';
 import { Screen } from '@/components/layout/Screen';
-import { ReceiptLinkButton } from '@/components/sharing/ReceiptLinkButton';
+import { ReceiptLinkButton } from '@/components/ledger/ReceiptLinkButton';
 import { Button } from '@/components/ui/Button';
 import { Pill } from '@/components/ui/Pill';
 import { useReturns } from '@/hooks/counter/useReturns';
@@ -34,7 +34,7 @@ export function ReceiptScreen({ route }: StaticScreenProps<Params>): ReactNode {
   const today = useToday();
   const slip = useStored('document', documentId);
   const returns = useReturns(documentId);
-  const name = useContactName(slip && isDealing(slip) ? slip.contactId : undefined);
+  const name = useContactName(slip && isPartyDocument(slip) ? slip.contactId : undefined);
 
   if (!slip || !returns || !(isBill(slip) || isReturn(slip))) {
     return <Missing title={t('counter.receipt')} isLoading={slip === undefined || !returns} />;

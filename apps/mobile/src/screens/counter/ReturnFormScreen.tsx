@@ -17,9 +17,9 @@ export function ReturnFormScreen({
   const bill = useStored('document', billId);
   const edited = useStored('document', documentId);
   const returns = useReturns(billId);
-  const isShelfLoaded = useBooks((state) => state.isShelfLoaded);
+  const areProductsLoaded = useBooks((state) => state.areProductsLoaded);
 
-  const isLoading = bill === undefined || edited === undefined || !returns || !isShelfLoaded;
+  const isLoading = bill === undefined || edited === undefined || !returns || !areProductsLoaded;
   if (isLoading || !bill || !isBill(bill)) {
     return <Missing title={t('counter.returnTitle')} isLoading={isLoading} />;
   }

@@ -17,7 +17,7 @@ import { useGroup } from '@/hooks/groups/useGroups';
 import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { saveMember } from '@/services/groups/members';
 
 export function GroupMemberScreen({
@@ -25,11 +25,11 @@ export function GroupMemberScreen({
 }: StaticScreenProps<{ groupId: string; memberId?: string }>): ReactNode {
   const { groupId, memberId } = route.params;
   const { t } = useTranslation();
-  const khata = useKhata();
+  const shop = useShop();
   const format = useFormat();
   const joined = useGroup(groupId);
   const member = joined?.members.find((each) => each.id === memberId);
-  const [id] = useState(() => member?.id ?? khata.clock.newId());
+  const [id] = useState(() => member?.id ?? shop.clock.newId());
   const heldPhone = member?.phone ? format.phone(member.phone) : '';
 
   const { control, handleSubmit, formState, getValues, setValue } = useSchemaForm(
@@ -48,7 +48,7 @@ export function GroupMemberScreen({
     if (holder) return;
     // An untouched field must not take back an invitation that another member sent meanwhile.
     const kept = !dirtyFields.phone && { phone: member?.phone };
-    await saveMember(khata, { ...details, ...kept, id, groupId });
+    await saveMember(shop, { ...details, ...kept, id, groupId });
     leave();
   });
 

@@ -75,7 +75,7 @@ export function GroupScreen({ route }: StaticScreenProps<{ groupId: string }>): 
           {items?.[0]?.lostCopyOf !== undefined && (
             <Notice
               text={t('groups.lostCopyNotice')}
-              action={{ label: t('review.open'), onPress: () => setPart('expenses') }}
+              action={{ label: t('sync.open'), onPress: () => setPart('expenses') }}
             />
           )}
           <DoubledSettlement joined={joined} />

@@ -5,7 +5,7 @@ import { Invitations } from '@/components/groups/Invitations';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { balanceColumn } from '@/components/ledger/wording';
-import { ReviewNotice } from '@/components/review/ReviewNotice';
+import { ReviewNotice } from '@/components/sync/ReviewNotice';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/Icon';
 import { Placeholder } from '@/components/ui/Placeholder';

@@ -12,12 +12,12 @@ import { FormField } from '@/components/ui/FormField';
 import { Text } from '@/components/ui/Text';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { createGroup } from '@/services/groups/groups';
 
 export function NewGroupScreen(): ReactNode {
   const { t } = useTranslation();
-  const khata = useKhata();
+  const shop = useShop();
   const { control, handleSubmit, formState } = useSchemaForm(groupFormSchema, {
     name: '',
     others: [{ name: '' }, { name: '' }],
@@ -26,7 +26,7 @@ export function NewGroupScreen(): ReactNode {
   const leave = useLeaveGuard(formState.isDirty);
 
   const save = handleSubmit(async ({ name, others }) => {
-    const groupId = await createGroup(khata, name, others);
+    const groupId = await createGroup(shop, name, others);
     leave(StackActions.replace('Group', { groupId }));
   });
 

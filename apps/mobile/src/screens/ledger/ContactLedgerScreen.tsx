@@ -10,13 +10,13 @@ import { ContactMenu } from '@/components/ledger/ContactMenu';
 import { EntryRow } from '@/components/ledger/EntryRow';
 import { GaveGotButtons } from '@/components/ledger/GaveGotButtons';
 import { balanceLabel } from '@/components/ledger/wording';
-import { MatchProof } from '@/components/matching/MatchProof';
-import { UnagreedStart } from '@/components/matching/UnagreedStart';
-import { WaitingRow } from '@/components/matching/WaitingRow';
+import { MatchProof } from '@/components/trade/MatchProof';
+import { UnagreedStart } from '@/components/trade/UnagreedStart';
+import { WaitingRow } from '@/components/trade/WaitingRow';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { activeLinkOf, balanceOf } from '@/database/selectors';
-import { useLedgerSections } from '@/hooks/matching/useLedgerSections';
-import { useTwins } from '@/hooks/matching/useTwins';
+import { useLedgerSections } from '@/hooks/trade/useLedgerSections';
+import { useTwins } from '@/hooks/trade/useTwins';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
@@ -38,7 +38,7 @@ export function ContactLedgerScreen({
   if (!contact) return <Missing title={t('kit.tabs.home')} />;
 
   const { name, type, phone, archived } = contact;
-  const standing = t(link ? `matching.linkedAs.${type}` : `ledger.type.${type}`);
+  const standing = t(link ? `trade.matching.linkedAs.${type}` : `ledger.type.${type}`);
 
   function tradeAction(): ComponentProps<typeof ContactActions>['first'] {
     if (link?.partnerHasCatalog) {

@@ -4,20 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { Missing } from '@/components/layout/Missing';
 import { EntryForm } from '@/components/ledger/EntryForm';
 import { useStored } from '@/hooks/useHistory';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { voidDocument } from '@/services/documents';
 
 export function EditEntryScreen({ route }: StaticScreenProps<{ documentId: string }>): ReactNode {
   const { documentId } = route.params;
   const { t } = useTranslation();
-  const khata = useKhata();
+  const shop = useShop();
   const entry = useStored('document', documentId);
 
   const deletion = {
     label: t('ledger.entry.delete'),
     question: t('ledger.entry.deleteTitle'),
     consequence: t('ledger.entry.deleteBody'),
-    onDelete: () => voidDocument(khata, documentId),
+    onDelete: () => voidDocument(shop, documentId),
   };
 
   if (entry?.kind !== 'entry')

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Missing } from '@/components/layout/Missing';
 import { EntryForm } from '@/components/ledger/EntryForm';
 import { useBooks } from '@/hooks/useBooks';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 
 type Props = StaticScreenProps<{
   contactId: string;
@@ -17,7 +17,7 @@ type Props = StaticScreenProps<{
 export function NewEntryScreen({ route }: Props): ReactNode {
   const { contactId, direction, amountPaisa, source = 'manual' } = route.params;
   const { t } = useTranslation();
-  const { clock } = useKhata();
+  const { clock } = useShop();
   const contact = useBooks((state) => state.contact.get(contactId));
   // The id is fixed when the form opens, so that saving twice can only ever make one entry.
   const [fixed] = useState(() => ({ id: clock.newId(), date: clock.today() }));

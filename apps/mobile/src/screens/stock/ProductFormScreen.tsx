@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Missing } from '@/components/layout/Missing';
-import { ProductForm } from '@/components/stock/form/ProductForm';
+import { ProductForm } from '@/components/stock/ProductForm';
 import { useBooks } from '@/hooks/useBooks';
 
 export function ProductFormScreen({
@@ -12,7 +12,7 @@ export function ProductFormScreen({
 >): ReactNode {
   const { productId, barcode, name } = route.params ?? {};
   const { t } = useTranslation();
-  const isLoaded = useBooks((state) => state.isShelfLoaded);
+  const isLoaded = useBooks((state) => state.areProductsLoaded);
   const product = useBooks((state) => state.product.get(productId ?? ''));
 
   if (productId && !product) return <Missing title={t('stock.form.edit')} isLoading={!isLoaded} />;

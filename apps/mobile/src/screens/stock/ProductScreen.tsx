@@ -6,12 +6,12 @@ import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures } from '@/components/layout/Masthead';
 import { Missing } from '@/components/layout/Missing';
 import { Screen } from '@/components/layout/Screen';
-import { MoveRow } from '@/components/stock/page/MoveRow';
-import { ProductActions } from '@/components/stock/page/ProductActions';
-import { ProductPrices } from '@/components/stock/page/ProductPrices';
-import { StockButtons } from '@/components/stock/page/StockButtons';
-import { StockCourse } from '@/components/stock/page/StockCourse';
-import { StockWarning } from '@/components/stock/page/StockWarning';
+import { MoveRow } from '@/components/stock/MoveRow';
+import { ProductActions } from '@/components/stock/ProductActions';
+import { ProductPrices } from '@/components/stock/ProductPrices';
+import { StockButtons } from '@/components/stock/StockButtons';
+import { StockCourse } from '@/components/stock/StockCourse';
+import { StockWarning } from '@/components/stock/StockWarning';
 import { packedText } from '@/components/stock/wording';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { levelOf } from '@/database/selectors';
@@ -26,7 +26,7 @@ export function ProductScreen({ route }: StaticScreenProps<{ productId: string }
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const isLoaded = useBooks((state) => state.isShelfLoaded);
+  const isLoaded = useBooks((state) => state.areProductsLoaded);
   const product = useBooks((state) => state.product.get(productId));
   const level = useBooks((state) => levelOf(state, productId));
   const { items, loadMore } = usePagedHistory(

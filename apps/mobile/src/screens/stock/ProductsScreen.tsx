@@ -5,11 +5,11 @@ import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { ProductFilters } from '@/components/stock/list/ProductFilters';
-import { ProductsMenu } from '@/components/stock/list/ProductsMenu';
-import { WaysToStart } from '@/components/stock/list/WaysToStart';
+import { ProductFilters } from '@/components/stock/ProductFilters';
 import { ProductRow } from '@/components/stock/ProductRow';
 import { ProductSearchField } from '@/components/stock/ProductSearchField';
+import { ProductsMenu } from '@/components/stock/ProductsMenu';
+import { WaysToStart } from '@/components/stock/WaysToStart';
 import { Button } from '@/components/ui/Button';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SortMenu } from '@/components/ui/SortMenu';

@@ -5,13 +5,13 @@ import { DeleteButton } from '@/components/forms/DeleteButton';
 import { CardList } from '@/components/layout/CardList';
 import { Missing } from '@/components/layout/Missing';
 import { Screen } from '@/components/layout/Screen';
-import { CountedRow } from '@/components/stock/count/CountedRow';
-import { DifferenceTotals } from '@/components/stock/count/DifferenceTotals';
+import { CountedRow } from '@/components/stock/CountedRow';
+import { DifferenceTotals } from '@/components/stock/DifferenceTotals';
 import { useShelfHistory } from '@/hooks/stock/useShelfHistory';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { dotted } from '@/language/dotted';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { voidDocument } from '@/services/documents';
 import { stockRecordOf } from '@/services/stock/counted-lines';
 
@@ -19,7 +19,7 @@ export function StockRecordScreen({ route }: StaticScreenProps<{ documentId: str
   const { documentId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const khata = useKhata();
+  const shop = useShop();
   const format = useFormat();
   const today = useToday();
   const found = useShelfHistory(
@@ -42,7 +42,7 @@ export function StockRecordScreen({ route }: StaticScreenProps<{ documentId: str
           label={t('stock.record.delete')}
           question={t('stock.record.deleteAsk')}
           consequence={t('stock.record.deleteBody', { count: lines.length })}
-          onDelete={() => voidDocument(khata, documentId).then(() => navigation.goBack())}
+          onDelete={() => voidDocument(shop, documentId).then(() => navigation.goBack())}
         />
       }
       header={

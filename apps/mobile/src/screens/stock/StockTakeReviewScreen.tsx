@@ -3,27 +3,27 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { CountedRow } from '@/components/stock/count/CountedRow';
-import { DifferenceTotals } from '@/components/stock/count/DifferenceTotals';
+import { CountedRow } from '@/components/stock/CountedRow';
+import { DifferenceTotals } from '@/components/stock/DifferenceTotals';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { useShelfHistory } from '@/hooks/stock/useShelfHistory';
 import { toast } from '@/hooks/toast';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { stockTakeLines } from '@/services/stock/counted-lines';
 import { saveStockTake } from '@/services/stock/stock-take';
 
 export function StockTakeReviewScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const khata = useKhata();
+  const shop = useShop();
   const lines = useShelfHistory(stockTakeLines);
   const differing = lines?.filter(({ difference }) => difference?.qty) ?? [];
   const uncosted = differing.filter(({ difference }) => difference?.valuePaisa === undefined);
 
   async function save(): Promise<void> {
-    await saveStockTake(khata);
+    await saveStockTake(shop);
     toast.done(t('stock.take.saved'));
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Products' }));
   }

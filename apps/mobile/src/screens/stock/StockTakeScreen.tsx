@@ -6,24 +6,24 @@ import { View } from 'react-native';
 import { DeleteButton } from '@/components/forms/DeleteButton';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { FilterChips } from '@/components/lists/FilterChips';
-import { ProductScanner } from '@/components/scanner/ProductScanner';
-import { CountSheet } from '@/components/stock/count/CountSheet';
-import { TallyRow } from '@/components/stock/count/TallyRow';
+import { ProductScanner } from '@/components/stock/barcode/ProductScanner';
+import { CountSheet } from '@/components/stock/CountSheet';
 import { NoProducts } from '@/components/stock/NoProducts';
 import { ProductSearchField } from '@/components/stock/ProductSearchField';
+import { TallyRow } from '@/components/stock/TallyRow';
 import { Button } from '@/components/ui/Button';
+import { FilterChips } from '@/components/ui/FilterChips';
 import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { useStockTake } from '@/hooks/stock/useStockTake';
 import { useTallyList } from '@/hooks/stock/useTallyList';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { discardStockTake } from '@/services/stock/stock-take';
 
 export function StockTakeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const khata = useKhata();
+  const shop = useShop();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState('all');
   const [isScanning, setScanning] = useState(false);
@@ -51,7 +51,7 @@ export function StockTakeScreen(): ReactNode {
           <DeleteButton
             label={t('stock.take.discard')}
             question={t('stock.take.discardAsk')}
-            onDelete={() => discardStockTake(khata).then(() => navigation.goBack())}
+            onDelete={() => discardStockTake(shop).then(() => navigation.goBack())}
           />
         )
       }

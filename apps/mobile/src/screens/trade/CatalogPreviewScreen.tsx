@@ -19,7 +19,7 @@ export function CatalogPreviewScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const products = useBooks((state) => state.product);
-  const isLoaded = useBooks((state) => state.isShelfLoaded);
+  const isLoaded = useBooks((state) => state.areProductsLoaded);
   const isPublished = useBooks((state) => profileOf(state)?.catalogPublished);
   const sections = useMemo(() => [{ items: catalogOf(searchProducts(products, '')) }], [products]);
   return (

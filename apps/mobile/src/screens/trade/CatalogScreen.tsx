@@ -1,7 +1,7 @@
 import {
   cartFrom,
-  orderCartSchema,
   EMPTY_CART,
+  orderCartSchema,
   type Wanted,
   withQuantities,
 } from '@jorakhata/domain/trade/cart';
@@ -9,7 +9,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
-import { CatalogPage } from '@/components/trade/catalog/CatalogPage';
+import { CatalogPage } from '@/components/trade/CatalogPage';
 import { Placeholder, Spinner } from '@/components/ui/Placeholder';
 import { activeLinkOf } from '@/database/selectors';
 import { useContactName } from '@/hooks/ledger/useContactName';
@@ -17,7 +17,7 @@ import { useCatalog } from '@/hooks/trade/useCatalog';
 import { useProposal } from '@/hooks/trade/useProposal';
 import { useBooks } from '@/hooks/useBooks';
 import { useHistory } from '@/hooks/useHistory';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { explain } from '@/services/explain';
 import { readLocal } from '@/services/local-values';
 import { cartKey, recentOrders } from '@/services/trade/orders';
@@ -34,20 +34,20 @@ type Props = StaticScreenProps<{
 export function CatalogScreen({ route }: Props): ReactNode {
   const { contactId, wanted, orderId, copyOfId } = route.params;
   const { t } = useTranslation();
-  const khata = useKhata();
+  const shop = useShop();
   const navigation = useNavigation();
   const name = useContactName(contactId) ?? '';
   const link = useBooks((state) => activeLinkOf(state, contactId));
-  const isShelfLoaded = useBooks((state) => state.isShelfLoaded);
+  const areProductsLoaded = useBooks((state) => state.areProductsLoaded);
   const { catalog, failure, retry } = useCatalog(contactId);
   const source = useProposal(orderId ?? copyOfId);
   const kept = useHistory(
     useCallback(
       async (books) => ({
         recent: await recentOrders(books, contactId),
-        cart: (await readLocal(khata, cartKey(contactId), orderCartSchema)) ?? EMPTY_CART,
+        cart: (await readLocal(shop, cartKey(contactId), orderCartSchema)) ?? EMPTY_CART,
       }),
-      [khata, contactId],
+      [shop, contactId],
     ),
   );
 
@@ -89,7 +89,7 @@ export function CatalogScreen({ route }: Props): ReactNode {
       />,
     );
   }
-  if (!catalog || !kept || source === undefined || !isShelfLoaded) return instead(<Spinner />);
+  if (!catalog || !kept || source === undefined || !areProductsLoaded) return instead(<Spinner />);
 
   const copied = source ? cartFrom(source.proposal) : EMPTY_CART;
   return (

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { ProductTile } from '@/components/stock/ProductTile';
-import { MatchSheet } from '@/components/trade/mapping/MatchSheet';
+import { MatchSheet } from '@/components/trade/MatchSheet';
 import { mappingText } from '@/components/trade/wording';
 import { Icon } from '@/components/ui/Icon';
 import { Placeholder } from '@/components/ui/Placeholder';
@@ -17,16 +17,16 @@ import { useContactName } from '@/hooks/ledger/useContactName';
 import { useShelves } from '@/hooks/trade/useShelves';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { saveMapping } from '@/services/trade/mappings';
 
 export function MappingsScreen({ route }: StaticScreenProps<{ contactId: string }>): ReactNode {
   const { contactId } = route.params;
   const { t } = useTranslation();
   const format = useFormat();
-  const khata = useKhata();
+  const shop = useShop();
   const name = useContactName(contactId);
-  const isLoaded = useBooks((state) => state.isShelfLoaded);
+  const isLoaded = useBooks((state) => state.areProductsLoaded);
   const { products, mappings } = ownGoodsOf(useShelves(), contactId);
   const [open, setOpen] = useState<Mapping>();
   const items = [...mappings.values()].sort((a, b) => compareText(a.partnerName, b.partnerName));
@@ -69,7 +69,7 @@ export function MappingsScreen({ route }: StaticScreenProps<{ contactId: string 
         <MatchSheet
           goods={goods}
           current={open}
-          onMatch={(shelf) => saveMapping(khata, contactId, goods, shelf)}
+          onMatch={(shelf) => saveMapping(shop, contactId, goods, shelf)}
           onClose={() => setOpen(undefined)}
         />
       )}

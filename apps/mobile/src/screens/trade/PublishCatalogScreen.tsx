@@ -5,12 +5,12 @@ import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { FilterChips } from '@/components/lists/FilterChips';
 import { NoProducts } from '@/components/stock/NoProducts';
-import { BulkButtons } from '@/components/trade/catalog/BulkButtons';
+import { BulkButtons } from '@/components/trade/BulkButtons';
 import { offerText } from '@/components/trade/wording';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FilterChips } from '@/components/ui/FilterChips';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
 import { Toggle } from '@/components/ui/Toggle';
@@ -18,7 +18,7 @@ import { profileOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
-import { useKhata } from '@/providers/contexts';
+import { useShop } from '@/providers/contexts';
 import { type CategoryFilter, chipOf, inCategory } from '@/services/stock/category-filter';
 import { searchProducts } from '@/services/stock/product-search';
 import { publishCatalog, publishProducts } from '@/services/trade/publishing';
@@ -28,10 +28,10 @@ type Filter = 'all' | 'in' | 'out' | CategoryFilter;
 export function PublishCatalogScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const khata = useKhata();
+  const shop = useShop();
   const navigation = useNavigation();
   const products = useBooks((state) => state.product);
-  const isLoaded = useBooks((state) => state.isShelfLoaded);
+  const isLoaded = useBooks((state) => state.areProductsLoaded);
   const isPublished = useBooks((state) => profileOf(state)?.catalogPublished ?? false);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
@@ -78,7 +78,7 @@ export function PublishCatalogScreen(): ReactNode {
                 label={t('trade.publish.switch')}
                 hint={t(isPublished ? 'trade.publish.on' : 'trade.publish.off')}
                 value={isPublished}
-                onChange={(isOn) => publishCatalog(khata, isOn)}
+                onChange={(isOn) => publishCatalog(shop, isOn)}
               />
             </Card>
             <FilterChips options={options} value={filter} onChange={setFilter} />
@@ -101,7 +101,7 @@ export function PublishCatalogScreen(): ReactNode {
               t('trade.publish.noPrice')
             }
             value={product.published}
-            onChange={(isIn) => publishProducts(khata, [product.id], isIn)}
+            onChange={(isIn) => publishProducts(shop, [product.id], isIn)}
           />
         )}
       />

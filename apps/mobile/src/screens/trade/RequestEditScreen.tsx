@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Missing } from '@/components/layout/Missing';
-import { EditRequestForm } from '@/components/trade/proposal/EditRequestForm';
+import { EditRequestForm } from '@/components/trade/EditRequestForm';
 import { useStored } from '@/hooks/useHistory';
 
 export function RequestEditScreen({ route }: StaticScreenProps<{ proposalId: string }>): ReactNode {

@@ -1,10 +1,10 @@
 import { deletionAnswerSchema } from '@jorakhata/domain/account/deletion';
 import { connect } from '../api';
 import { isExpected } from '../explain';
-import type { Khata } from '../khata';
+import type { ShopSession } from '../shop-session';
 
 /** Removes the user from the server. It is never queued: the user has to see that it was done. */
-export async function deleteAccount({ api }: Khata): Promise<void> {
+export async function deleteAccount({ api }: ShopSession): Promise<void> {
   await api({ method: 'POST', path: '/account/delete' });
 }
 

@@ -1,18 +1,18 @@
 import type { Profile } from '@jorakhata/domain/account/profile';
 import { profileOf } from '@/database/selectors';
-import { act } from '../action';
-import type { Khata } from '../khata';
+import { runAction } from '../action';
+import type { ShopSession } from '../shop-session';
 
 /** Changes part of the profile. The first call, which creates it, gives the name. */
 export function saveProfile(
-  khata: Khata,
+  shop: ShopSession,
   change: Partial<Omit<Profile, 'id' | 'updatedAt'>>,
 ): Promise<void> {
-  return act(khata, (action) => {
+  return runAction(shop, (action) => {
     const blank = {
-      id: khata.userId,
+      id: shop.userId,
       name: '',
-      language: khata.preferences.getState().language,
+      language: shop.preferences.getState().language,
       catalogPublished: false,
     };
     return action.save('profile', { ...blank, ...profileOf(action.state), ...change });

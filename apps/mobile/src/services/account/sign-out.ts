@@ -1,7 +1,7 @@
 import { unsentCount } from '@/database/outbox';
 import type { BooksState } from '@/database/state';
 import { isExpected } from '../explain';
-import type { Khata } from '../khata';
+import type { ShopSession } from '../shop-session';
 import type { Account } from './account';
 
 /** What erasing this phone's books would lose: changes not sent yet, and those the server refused. */
@@ -11,13 +11,13 @@ export function onlyOnPhoneCount({ position, refused }: BooksState): number {
 
 /** Works offline too. The server then keeps a session whose token nobody holds any more. */
 export async function signOut(account: Account, books: 'keep' | 'erase'): Promise<void> {
-  const { khata } = account.state.getState();
+  const { shop } = account.state.getState();
   await account.leave(books);
-  await khata?.api({ method: 'POST', path: '/auth/sign-out' }).catch((error: unknown) => {
+  await shop?.api({ method: 'POST', path: '/auth/sign-out' }).catch((error: unknown) => {
     if (!isExpected(error)) throw error;
   });
 }
 
-export async function signOutOthers({ api }: Khata): Promise<void> {
+export async function signOutOthers({ api }: ShopSession): Promise<void> {
   await api({ method: 'POST', path: '/auth/sign-out-others' });
 }

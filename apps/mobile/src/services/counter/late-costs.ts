@@ -1,4 +1,4 @@
-import { dateOf, type Instant, shiftDay } from '@jorakhata/domain/calendar/day';
+import { dateOf, type Instant, shiftDay } from '@jorakhata/domain/calendar';
 import { isSoldWithoutCost, withLateCosts } from '@jorakhata/domain/counter/late-cost';
 import { isLinked } from '@jorakhata/domain/documents/document';
 import type { StockLevel } from '@jorakhata/domain/stock/level';
@@ -9,16 +9,16 @@ import { queueWrite } from '@/database/outbox';
 import { levelOf } from '@/database/selectors';
 import { TableMap } from '@/database/table-map';
 import type { Unsubscribe } from '@/device/device';
-import type { Khata } from '../khata';
+import type { ShopSession } from '../shop-session';
 import { findBill, returnsOf } from './corrections';
 
 /** With today, the days whose profit the dashboard shows. Older ones are closed. */
 export const DAYS_BEFORE = 6;
 
 /** Gives a product's first cost, typed or bought on any phone, to its recent sales that had none. */
-export function watchLateCosts({ books, clock, device }: Khata): Unsubscribe {
+export function watchLateCosts({ books, clock, device }: ShopSession): Unsubscribe {
   return books.state.subscribe((after, before) => {
-    if (!before.isShelfLoaded) return;
+    if (!before.areProductsLoaded) return;
     const costed = TableMap.changedKeys(before.stock, after.stock).filter(
       (id) =>
         isSoldWithoutCost(levelOf(before, id)) && levelOf(after, id).costMilliPaisa !== undefined,
@@ -30,7 +30,7 @@ export function watchLateCosts({ books, clock, device }: Khata): Unsubscribe {
 }
 
 function fillCosts(books: Books, productIds: readonly string[], since: Instant): Promise<void> {
-  return books.transact(async (draft) => {
+  return books.transact(async (transaction) => {
     for (const [saleId, levels] of await firstCosts(books, productIds, since)) {
       const sale = await findBill(books, saleId);
       const returns = (await returnsOf(books, saleId)).reverse();
@@ -39,7 +39,7 @@ function fillCosts(books: Books, productIds: readonly string[], since: Instant):
       for (const costed of withLateCosts(sale, returns, levels)) {
         // Barely later than the copy it fills, so it never beats what a person did on another phone.
         const updatedAt = costed.updatedAt + 1;
-        await queueWrite(draft, changeOf('document', { ...costed, updatedAt }));
+        await queueWrite(transaction, changeOf('document', { ...costed, updatedAt }));
       }
     }
   });

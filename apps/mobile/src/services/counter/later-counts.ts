@@ -1,4 +1,4 @@
-import type { Instant } from '@jorakhata/domain/calendar/day';
+import type { Instant } from '@jorakhata/domain/calendar';
 import type { BillItem } from '@jorakhata/domain/documents/bill';
 import type { Books } from '@/database/books';
 import { stepsSince } from '@/database/indexes/moves';

@@ -4,8 +4,8 @@ import { MAX_ITEMS } from '@jorakhata/domain/documents/base';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { levelOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
-import type { Khata } from '../khata';
 import { readLocal } from '../local-values';
+import type { ShopSession } from '../shop-session';
 import { findBill } from './corrections';
 import { Till } from './till';
 
@@ -27,19 +27,19 @@ export function stockedOf(state: BooksState, productId: string | undefined): Sto
 
 /** A contact's cart and a copy's are kept apart from the counter's. Null if the bill is not here. */
 export async function openTill(
-  khata: Khata,
+  shop: ShopSession,
   { kind, contactId, documentId, copyOfId, wanted = [] }: TillOpening,
   onError: (error: unknown) => void,
 ): Promise<Till | null> {
-  const { books } = khata;
-  await books.loadShelf();
+  const { books } = shop;
+  await books.loadProducts();
   const billId = documentId ?? copyOfId;
   const bill = billId === undefined ? undefined : await findBill(books, billId);
   if (billId !== undefined && !bill) return null;
-  if (bill && documentId) return new Till(khata, cartOf(bill), { edited: bill, onError });
+  if (bill && documentId) return new Till(shop, cartOf(bill), { edited: bill, onError });
 
   const slot = `cart/${kind}/${copyOfId ?? contactId ?? ''}`;
-  let cart = (await unsavedCart(khata, slot)) ?? (bill ? cartOf(bill) : emptyCart(kind));
+  let cart = (await unsavedCart(shop, slot)) ?? (bill ? cartOf(bill) : emptyCart(kind));
   const held = new Set(cart.items.map(({ productId }) => productId));
   const missing = wanted.filter(({ productId, baseQty }) => baseQty > 0 && !held.has(productId));
   for (const { productId, baseQty } of missing.slice(0, MAX_ITEMS - cart.items.length)) {
@@ -48,11 +48,11 @@ export async function openTill(
   }
 
   const start = { ...cart, contactId: contactId ?? cart.contactId };
-  return new Till(khata, start, { slot, copied: bill, onError });
+  return new Till(shop, start, { slot, copied: bill, onError });
 }
 
-async function unsavedCart(khata: Khata, slot: string): Promise<Cart | undefined> {
-  const cart = await readLocal(khata, slot, cartSchema);
-  const isSaved = cart?.identity && (await findBill(khata.books, cart.identity.id));
+async function unsavedCart(shop: ShopSession, slot: string): Promise<Cart | undefined> {
+  const cart = await readLocal(shop, slot, cartSchema);
+  const isSaved = cart?.identity && (await findBill(shop.books, cart.identity.id));
   return isSaved ? undefined : cart;
 }

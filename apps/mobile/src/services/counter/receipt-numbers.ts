@@ -3,5 +3,5 @@ import type { Action } from '../action';
 import { nextSerial } from '../local-values';
 
 export async function issueReceiptNo(action: Action): Promise<string> {
-  return receiptNumber(action.khata.seat, await nextSerial(action, 'receiptSerial'));
+  return receiptNumber(action.shop.seat, await nextSerial(action, 'receiptSerial'));
 }

@@ -4,9 +4,9 @@ import type { Line } from '@jorakhata/domain/counter/line';
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { levelOf } from '@/database/selectors';
-import { act, type DocumentInput } from '../action';
-import type { Khata } from '../khata';
+import { type DocumentInput, runAction } from '../action';
 import { writeLocal } from '../local-values';
+import type { ShopSession } from '../shop-session';
 import { requireEditable } from './corrections';
 import { issueReceiptNo } from './receipt-numbers';
 
@@ -28,7 +28,7 @@ export class Till {
   private isClosed = false;
 
   constructor(
-    private readonly khata: Khata,
+    private readonly shop: ShopSession,
     start: Cart,
     readonly source: TillSource,
   ) {
@@ -53,7 +53,7 @@ export class Till {
   }
 
   async checkOut(save: SaveBill): Promise<string | undefined> {
-    const { books, clock } = this.khata;
+    const { books, clock } = this.shop;
     const { edited, copied } = this.source;
     const base = edited ? await requireEditable(books, edited.id) : await this.identify();
     const content = billContentOf(this.cart.getState(), clock.today(), (productId) =>
@@ -74,14 +74,14 @@ export class Till {
   private async identify(): Promise<Pick<Bill, 'id' | 'receiptNo'>> {
     const held = this.cart.getState().identity;
     if (held) return held;
-    const receiptNo = await act(this.khata, issueReceiptNo);
-    const identity = this.cart.getState().identity ?? { id: this.khata.clock.newId(), receiptNo };
+    const receiptNo = await runAction(this.shop, issueReceiptNo);
+    const identity = this.cart.getState().identity ?? { id: this.shop.clock.newId(), receiptNo };
     this.set({ identity });
     return identity;
   }
 
   private keep(cart: Cart | undefined): void {
     const { slot, onError } = this.source;
-    if (slot !== undefined) writeLocal(this.khata, slot, cart).catch(onError);
+    if (slot !== undefined) writeLocal(this.shop, slot, cart).catch(onError);
   }
 }

@@ -1,12 +1,12 @@
 import type { Change } from '@jorakhata/domain/sync/records';
 import type { QueuedCall, QueuedRequest } from '@/database/tables';
-import type { SyncLine } from '../sync/line';
+import type { SyncContext } from '../sync/context';
 
 export type GroupCommand =
   'rename' | 'save-expense' | 'name-member' | 'invite-member' | 'shut-out-member' | 'remove-member';
 
 export function groupRequest(
-  { clock }: SyncLine,
+  { clock }: SyncContext,
   groupId: string,
   command: GroupCommand,
   body: object,
@@ -17,7 +17,7 @@ export function groupRequest(
 
 /** The calls that bring a server these groups, names and expenses. Invitations are not repeated. */
 export function groupCallsFor(
-  line: SyncLine,
+  line: SyncContext,
   changes: readonly Change[],
   baseVersion: number,
 ): QueuedCall[] {

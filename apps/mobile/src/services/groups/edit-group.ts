@@ -1,8 +1,8 @@
 import type { Group } from '@jorakhata/domain/groups/records';
 import { type Change, changeOf } from '@jorakhata/domain/sync/records';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import { act, type Action } from '../action';
-import type { Khata } from '../khata';
+import { type Action, runAction } from '../action';
+import type { ShopSession } from '../shop-session';
 import { type GroupCommand, groupRequest } from './calls';
 
 export interface GroupEditing {
@@ -13,18 +13,18 @@ export interface GroupEditing {
 }
 
 export function editGroup(
-  khata: Khata,
+  shop: ShopSession,
   groupId: string,
   work: (editing: GroupEditing) => Promise<void>,
 ): Promise<void> {
-  return act(khata, (action) => {
+  return runAction(shop, (action) => {
     const held = action.state.group.get(groupId);
     if (!held) throw new Refusal('notFound', 'No such group');
     return work({
       action,
       group: changeOf('group', held).record,
       queue: (command, body, ...expected) =>
-        action.request(groupRequest(khata, groupId, command, body), expected),
+        action.request(groupRequest(shop, groupId, command, body), expected),
     });
   });
 }

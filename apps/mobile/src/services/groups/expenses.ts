@@ -1,5 +1,5 @@
 import { type GroupExpense, groupExpenseSchema } from '@jorakhata/domain/groups/records';
-import type { Khata } from '../khata';
+import type { ShopSession } from '../shop-session';
 import { editGroup, type GroupEditing } from './edit-group';
 
 export interface ExpenseInput extends Omit<GroupExpense, 'updatedAt'> {
@@ -8,14 +8,14 @@ export interface ExpenseInput extends Omit<GroupExpense, 'updatedAt'> {
 }
 
 /** Adds, edits or deletes an expense or a settlement. */
-export function saveGroupExpense(khata: Khata, input: ExpenseInput): Promise<void> {
-  return editGroup(khata, input.groupId, (editing) => save(editing, input));
+export function saveGroupExpense(shop: ShopSession, input: ExpenseInput): Promise<void> {
+  return editGroup(shop, input.groupId, (editing) => save(editing, input));
 }
 
 /** Puts the losing copy of an expense in place of the one that won. */
-export function restoreLostCopy(khata: Khata, copy: GroupExpense): Promise<void> {
+export function restoreLostCopy(shop: ShopSession, copy: GroupExpense): Promise<void> {
   const { lostCopyOf, ...expense } = copy;
-  return editGroup(khata, copy.groupId, async (editing) => {
+  return editGroup(shop, copy.groupId, async (editing) => {
     if (!lostCopyOf) return;
     await save(editing, { ...expense, id: lostCopyOf, version: undefined });
     await save(editing, { ...copy, deleted: true });
@@ -23,7 +23,7 @@ export function restoreLostCopy(khata: Khata, copy: GroupExpense): Promise<void>
 }
 
 async function save({ action, queue }: GroupEditing, input: ExpenseInput): Promise<void> {
-  const held = await action.draft.get('groupExpense', input.id);
+  const held = await action.transaction.get('groupExpense', input.id);
   const expense = groupExpenseSchema.parse({ ...input, updatedAt: action.editTime(held) });
   const { deviceId } = action.state.position;
   const baseVersion = input.version ?? held?.version ?? 0;

@@ -3,14 +3,18 @@ import type { GroupMember } from '@jorakhata/domain/groups/records';
 import { type Change, changeOf } from '@jorakhata/domain/sync/records';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { profileOf } from '@/database/selectors';
-import { act } from '../action';
-import type { Khata } from '../khata';
+import { runAction } from '../action';
+import type { ShopSession } from '../shop-session';
 import { editGroup } from './edit-group';
 
 /** Starts a group of the user and some plain names. Gives its id. */
-export function createGroup(khata: Khata, name: string, otherNames: string[]): Promise<string> {
-  const { clock, phone } = khata;
-  return act(khata, async (action) => {
+export function createGroup(
+  shop: ShopSession,
+  name: string,
+  otherNames: string[],
+): Promise<string> {
+  const { clock, phone } = shop;
+  return runAction(shop, async (action) => {
     const body = newGroupSchema.parse({
       id: clock.newId(),
       name,
@@ -44,18 +48,18 @@ export function createGroup(khata: Khata, name: string, otherNames: string[]): P
   });
 }
 
-export function renameGroup(khata: Khata, groupId: string, name: string): Promise<void> {
-  return editGroup(khata, groupId, ({ group, queue }) =>
+export function renameGroup(shop: ShopSession, groupId: string, name: string): Promise<void> {
+  return editGroup(shop, groupId, ({ group, queue }) =>
     queue('rename', { name }, { type: 'group', record: { ...group, name } }),
   );
 }
 
 export function answerMembership(
-  khata: Khata,
+  shop: ShopSession,
   id: string,
   answer: 'accept' | 'decline' | 'leave',
 ): Promise<void> {
-  return act(khata, (action) => {
+  return runAction(shop, (action) => {
     const held = action.state.groupMembership.get(id);
     if (!held) throw new Refusal('notFound', 'No such membership');
     const status = answer === 'accept' ? 'joined' : 'ended';

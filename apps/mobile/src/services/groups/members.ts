@@ -1,20 +1,20 @@
 import { type GroupMember, MAX_MEMBERS } from '@jorakhata/domain/groups/records';
 import { type Change, changeOf } from '@jorakhata/domain/sync/records';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import type { Khata } from '../khata';
+import type { ShopSession } from '../shop-session';
 import { editGroup, type GroupEditing } from './edit-group';
 
 export type MemberDetails = Pick<GroupMember, 'id' | 'groupId' | 'name' | 'phone'>;
 
 /** Adds or renames a member. A new phone number invites them, and clearing it takes that back. */
 export function saveMember(
-  khata: Khata,
+  shop: ShopSession,
   { id, groupId, name, phone }: MemberDetails,
 ): Promise<void> {
-  return editGroup(khata, groupId, async (editing) => {
+  return editGroup(shop, groupId, async (editing) => {
     const { action, group, queue } = editing;
     const held = action.state.groupMember.get(id);
-    const updatedAt = khata.clock.now();
+    const updatedAt = shop.clock.now();
     const member: GroupMember = { id, groupId, status: 'named', ...held, name, updatedAt };
     const naming = { memberId: id, name };
 
@@ -37,12 +37,12 @@ export function saveMember(
   });
 }
 
-export function shutOutMember(khata: Khata, member: GroupMember): Promise<void> {
-  return editGroup(khata, member.groupId, (editing) => shutOut(editing, member));
+export function shutOutMember(shop: ShopSession, member: GroupMember): Promise<void> {
+  return editGroup(shop, member.groupId, (editing) => shutOut(editing, member));
 }
 
-export function removeMember(khata: Khata, { id, groupId }: GroupMember): Promise<void> {
-  return editGroup(khata, groupId, ({ group, queue }) => {
+export function removeMember(shop: ShopSession, { id, groupId }: GroupMember): Promise<void> {
+  return editGroup(shop, groupId, ({ group, queue }) => {
     const memberIds = group.memberIds.filter((memberId) => memberId !== id);
     return queue(
       'remove-member',

@@ -4,7 +4,7 @@ import type { Paisa } from '@jorakhata/domain/money/amount';
 import { compareText } from '@jorakhata/domain/text/order';
 import type { Books } from '@/database/books';
 import type { BooksState } from '@/database/state';
-import { type Held, idAfterDay, type Tables } from '@/database/tables';
+import { idAfterDay, type LocalRecord, type Tables } from '@/database/tables';
 
 export interface ListedMember extends GroupMember {
   standing: Standing;
@@ -54,7 +54,7 @@ export async function expensesOf(
   books: Books,
   groupId: string,
   limit = Infinity,
-): Promise<Held<GroupExpense>[]> {
+): Promise<LocalRecord<GroupExpense>[]> {
   const rows = await books.read.range('groupBook', { prefix: `${groupId}/`, reverse: true, limit });
   const ids = rows.map(([key]) => idAfterDay(key));
   return (await books.read.getMany('groupExpense', ids)).filter((expense) => expense !== undefined);

@@ -1,19 +1,19 @@
 import type { Contact } from '@jorakhata/domain/ledger/contact';
 import type { DirectedAmount } from '@jorakhata/domain/ledger/direction';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import { act } from '../action';
-import type { Khata } from '../khata';
+import { runAction } from '../action';
+import type { ShopSession } from '../shop-session';
 
 export type ContactDetails = Pick<Contact, 'name' | 'phone' | 'type'>;
 
 /** Adds a contact, with what was already owed between you. Gives its id. */
 export function addContact(
-  khata: Khata,
+  shop: ShopSession,
   details: ContactDetails,
   opening?: DirectedAmount,
 ): Promise<string> {
-  const { clock } = khata;
-  return act(khata, async (action) => {
+  const { clock } = shop;
+  return runAction(shop, async (action) => {
     const contactId = clock.newId();
     await action.save('contact', { ...details, id: contactId, archived: false });
     if (opening) {
@@ -32,11 +32,11 @@ export function addContact(
 }
 
 export function changeContact(
-  khata: Khata,
+  shop: ShopSession,
   id: string,
   change: Partial<Omit<Contact, 'id' | 'updatedAt'>>,
 ): Promise<void> {
-  return act(khata, (action) => {
+  return runAction(shop, (action) => {
     const contact = action.state.contact.get(id);
     if (!contact) throw new Refusal('missingContact', 'No such contact');
     return action.save('contact', { ...contact, ...change });

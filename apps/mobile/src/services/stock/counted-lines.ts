@@ -1,4 +1,4 @@
-import type { Instant } from '@jorakhata/domain/calendar/day';
+import type { Instant } from '@jorakhata/domain/calendar';
 import {
   type Count,
   type CountItem,

@@ -3,12 +3,12 @@ import type { CountItem, WriteOff } from '@jorakhata/domain/documents/stock';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { costOf } from '@jorakhata/domain/stock/level';
 import { levelOf } from '@/database/selectors';
-import { act, type Action } from '../action';
-import type { Khata } from '../khata';
+import { type Action, runAction } from '../action';
+import type { ShopSession } from '../shop-session';
 
 /** Saves the items that set something, in as few documents as hold them. */
 export async function saveCounts(action: Action, given: readonly CountItem[]): Promise<void> {
-  const { clock } = action.khata;
+  const { clock } = action.shop;
   const all = given.filter(({ qty, unitCostPaisa }) => (qty ?? unitCostPaisa) !== undefined);
   for (let start = 0; start < all.length; start += MAX_ITEMS) {
     const items = all.slice(start, start + MAX_ITEMS);
@@ -16,22 +16,22 @@ export async function saveCounts(action: Action, given: readonly CountItem[]): P
   }
 }
 
-export function countProduct(khata: Khata, productId: string, qty: Quantity): Promise<void> {
-  return act(khata, (action) => saveCounts(action, [{ productId, qty }]));
+export function countProduct(shop: ShopSession, productId: string, qty: Quantity): Promise<void> {
+  return runAction(shop, (action) => saveCounts(action, [{ productId, qty }]));
 }
 
 /** Takes unsold goods off the shelf, as a loss at today's average cost. */
 export function writeOff(
-  khata: Khata,
+  shop: ShopSession,
   productId: string,
   qty: Quantity,
   reason: WriteOff['reason'],
 ): Promise<void> {
-  return act(khata, (action) =>
+  return runAction(shop, (action) =>
     action.saveDocument({
       kind: 'writeOff',
-      id: khata.clock.newId(),
-      date: khata.clock.today(),
+      id: shop.clock.newId(),
+      date: shop.clock.today(),
       reason,
       items: [{ productId, qty, costPaisa: costOf(levelOf(action.state, productId), qty) }],
     }),

@@ -3,22 +3,22 @@ import { levelOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import { formatFor } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
-import type { Khata } from '../khata';
 import { notificationText } from '../notification-text';
+import type { ShopSession } from '../shop-session';
 
 const MOST_NAMED = 5;
 
 /** One notification for all that ran low together. */
 export async function announceLowStock(
-  khata: Khata,
+  shop: ShopSession,
   state: BooksState,
   crossed: readonly Product[],
 ): Promise<void> {
-  const { notifier } = khata.device;
+  const { notifier } = shop.device;
   const [product] = crossed;
   if (!product || !(await notifier.requestPermission())) return;
 
-  const chosen = khata.preferences.getState();
+  const chosen = shop.preferences.getState();
   const t = translatorFor(chosen.language);
   const lockedTitle = t('stock.status.low');
   const path = crossed.length > 1 ? 'reorder' : `product/${product.id}`;

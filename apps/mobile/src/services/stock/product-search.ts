@@ -1,4 +1,4 @@
-import { codeKey } from '@jorakhata/domain/barcode/code';
+import { codeKey } from '@jorakhata/domain/stock/barcode/code';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { compareText } from '@jorakhata/domain/text/order';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';

@@ -6,8 +6,8 @@ import type { Product } from '@jorakhata/domain/stock/product';
 import { DEFAULT_UNIT } from '@jorakhata/domain/stock/units';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { levelOf } from '@/database/selectors';
-import { act, type Action } from '../action';
-import type { Khata } from '../khata';
+import { type Action, runAction } from '../action';
+import type { ShopSession } from '../shop-session';
 import { saveCounts } from './counts';
 
 type Details = Partial<Omit<Product, 'id' | 'updatedAt'>>;
@@ -16,11 +16,11 @@ type Details = Partial<Omit<Product, 'id' | 'updatedAt'>>;
 type Counted = Pick<CountItem, 'qty' | 'unitCostPaisa'>;
 
 export function addProduct(
-  khata: Khata,
+  shop: ShopSession,
   details: Details & Pick<Product, 'name' | 'salePricePaisa'>,
   counted: Counted = {},
 ): Promise<Product> {
-  return act(khata, async (action) => {
+  return runAction(shop, async (action) => {
     const product: Product = {
       unit: DEFAULT_UNIT,
       barcodes: [],
@@ -28,8 +28,8 @@ export function addProduct(
       published: false,
       archived: false,
       ...details,
-      id: khata.clock.newId(),
-      updatedAt: khata.clock.now(),
+      id: shop.clock.newId(),
+      updatedAt: shop.clock.now(),
     };
     await action.save('product', product);
     await saveCounts(action, [{ productId: product.id, ...counted }]);
@@ -39,23 +39,23 @@ export function addProduct(
 
 /** The record is written only if it differs, so a count alone never contests another phone's edit. */
 export function changeProduct(
-  khata: Khata,
+  shop: ShopSession,
   productId: string,
   change: Details,
   counted: Counted = {},
 ): Promise<void> {
-  return act(khata, async (action) => {
+  return runAction(shop, async (action) => {
     if (Object.keys(change).length > 0) await saveChange(action, productId, change);
     await saveCounts(action, [{ productId, ...counted }]);
   });
 }
 
 export function changeSalePrices(
-  khata: Khata,
+  shop: ShopSession,
   productId: string,
   prices: readonly SalePrice[],
 ): Promise<void> {
-  return act(khata, (action) =>
+  return runAction(shop, (action) =>
     action.save('product', withSalePrices(heldProduct(action, productId), prices)),
   );
 }

@@ -1,4 +1,4 @@
-import type { Day } from '@jorakhata/domain/calendar/day';
+import type { Day } from '@jorakhata/domain/calendar';
 import { movedBeyond } from '@jorakhata/domain/counter/stock-warning';
 import type { Contact } from '@jorakhata/domain/ledger/contact';
 import type { Quantity } from '@jorakhata/domain/money/quantity';

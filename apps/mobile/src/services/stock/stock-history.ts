@@ -4,7 +4,7 @@ import {
   type Instant,
   lastInstantOf,
   shiftDay,
-} from '@jorakhata/domain/calendar/day';
+} from '@jorakhata/domain/calendar';
 import type { BookDocument } from '@jorakhata/domain/documents/document';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { type Delivery, NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';

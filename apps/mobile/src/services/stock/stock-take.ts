@@ -1,11 +1,11 @@
-import type { Instant } from '@jorakhata/domain/calendar/day';
+import type { Instant } from '@jorakhata/domain/calendar';
 import { instant, quantity } from '@jorakhata/domain/fields/stored';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { z } from 'zod';
 import type { Books } from '@/database/books';
-import { act, type Action } from '../action';
-import type { Khata } from '../khata';
+import { type Action, runAction } from '../action';
 import { writeLocal } from '../local-values';
+import type { ShopSession } from '../shop-session';
 import { saveCounts } from './counts';
 
 /** One value per product, so that noting the 800th costs what noting the first did. */
@@ -24,20 +24,20 @@ export async function readTallies(books: Books): Promise<Tally[]> {
   return rows.map(([productId, noted]) => ({ productId, ...notedSchema.parse(noted) }));
 }
 
-export function noteTally(khata: Khata, productId: string, qty: Quantity): Promise<void> {
-  return act(khata, (action) => {
+export function noteTally(shop: ShopSession, productId: string, qty: Quantity): Promise<void> {
+  return runAction(shop, (action) => {
     const lastMovedAt = action.state.stock.get(productId)?.lastMovedAt ?? 0;
-    const noted = { qty, countedAt: Math.max(khata.clock.now(), lastMovedAt + 1) };
+    const noted = { qty, countedAt: Math.max(shop.clock.now(), lastMovedAt + 1) };
     action.keepLocally(PREFIX + productId, noted);
   });
 }
 
-export function forgetTally(khata: Khata, productId: string): Promise<void> {
-  return writeLocal(khata, PREFIX + productId, undefined);
+export function forgetTally(shop: ShopSession, productId: string): Promise<void> {
+  return writeLocal(shop, PREFIX + productId, undefined);
 }
 
-export function saveStockTake(khata: Khata): Promise<void> {
-  return act(khata, async (action) => {
+export function saveStockTake(shop: ShopSession): Promise<void> {
+  return runAction(shop, async (action) => {
     const tallies = await takeTallies(action);
     await saveCounts(
       action,
@@ -46,12 +46,12 @@ export function saveStockTake(khata: Khata): Promise<void> {
   });
 }
 
-export async function discardStockTake(khata: Khata): Promise<void> {
-  await act(khata, takeTallies);
+export async function discardStockTake(shop: ShopSession): Promise<void> {
+  await runAction(shop, takeTallies);
 }
 
 async function takeTallies(action: Action): Promise<Tally[]> {
-  const tallies = await readTallies(action.khata.books);
+  const tallies = await readTallies(action.shop.books);
   for (const { productId } of tallies) action.keepLocally(PREFIX + productId, undefined);
   return tallies;
 }

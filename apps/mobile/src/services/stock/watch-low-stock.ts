@@ -7,21 +7,21 @@ import { levelOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import { TableMap } from '@/database/table-map';
 import type { Unsubscribe } from '@/device/device';
-import type { Khata } from '../khata';
+import type { ShopSession } from '../shop-session';
 import { announceLowStock } from './low-stock-alert';
 
 /**
  * Stock changes only in a transaction, so comparing the books before and after each one finds every
  * crossing exactly once, with nothing to remember over a restart.
  */
-export function watchLowStock(khata: Khata): Unsubscribe {
+export function watchLowStock(shop: ShopSession): Unsubscribe {
   const inTurn = pLimit(1);
-  return khata.books.state.subscribe((after, before) => {
-    if (!before.isShelfLoaded || !before.position.isRestored) return;
+  return shop.books.state.subscribe((after, before) => {
+    if (!before.areProductsLoaded || !before.position.isRestored) return;
     if (after.stock === before.stock && after.product === before.product) return;
-    crossingsOf(khata.books, before, after)
-      .then((crossed) => inTurn(() => announceLowStock(khata, after, crossed)))
-      .catch((error: unknown) => khata.device.crashes.report(error));
+    crossingsOf(shop.books, before, after)
+      .then((crossed) => inTurn(() => announceLowStock(shop, after, crossed)))
+      .catch((error: unknown) => shop.device.crashes.report(error));
   });
 }
 

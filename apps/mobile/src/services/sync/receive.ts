@@ -1,11 +1,11 @@
 import type { PullReply } from '@jorakhata/domain/sync/protocol';
 import type { VersionedChange } from '@jorakhata/domain/sync/records';
 import { z } from 'zod';
-import { holdPulled } from '@/database/held-records';
+import { holdPulled } from '@/database/local-records';
 import { keepForgotten, movePosition, settleAnswered } from '@/database/outbox';
 import type { SyncPosition } from '@/database/tables';
 import { Unreachable } from '../api';
-import type { SyncLine } from './line';
+import type { SyncContext } from './context';
 
 /** A restore stores several pages at a time, since each commit rewrites a part of every index. */
 const VERSIONS_PER_COMMIT = 20_000;
@@ -35,7 +35,7 @@ interface Receiving {
 }
 
 /** Pulls until the phone has all that the server has, and then settles what was answered. */
-export async function receive(line: SyncLine, receiving: Receiving): Promise<void> {
+export async function receive(line: SyncContext, receiving: Receiving): Promise<void> {
   const { api, books, clock } = line;
   let { cursor } = books.state.getState().position;
   let wait = receiving.waitSeconds;
@@ -70,7 +70,7 @@ export async function receive(line: SyncLine, receiving: Receiving): Promise<voi
 }
 
 async function store(
-  { books, clock }: SyncLine,
+  { books, clock }: SyncContext,
   pages: readonly PullReply[],
   receiving: Receiving,
 ): Promise<void> {
@@ -79,11 +79,11 @@ async function store(
   const isAtHead = last.cursor >= last.head;
   const changes = pages.flatMap((page) => page.changes);
   const { position } = books.state.getState();
-  await books.transact(async (draft) => {
-    await holdPulled(draft, changes);
-    const settled = isAtHead ? await settleAnswered(draft, position) : [];
-    await keepForgotten(draft, settled, clock.now());
-    await movePosition(draft, () => ({
+  await books.transact(async (transaction) => {
+    await holdPulled(transaction, changes);
+    const settled = isAtHead ? await settleAnswered(transaction, position) : [];
+    await keepForgotten(transaction, settled, clock.now());
+    await movePosition(transaction, () => ({
       cursor: last.cursor,
       mark: last.mark,
       isRefetching: isAtHead ? undefined : position.isRefetching,

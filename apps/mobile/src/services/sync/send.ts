@@ -8,7 +8,7 @@ import { Refusal, type RefusalCode } from '@jorakhata/domain/sync/refusal';
 import { markAnswered, type Queued, readOutbox } from '@/database/outbox';
 import { DamagedStore } from '@/database/storage/damage';
 import type { QueuedRequest } from '@/database/tables';
-import type { SyncLine } from './line';
+import type { SyncContext } from './context';
 
 /** Small enough to get through a weak signal before the timeout. One longer write still goes alone. */
 const MAX_PUSH_CHARS = 200_000;
@@ -18,7 +18,7 @@ const NOT_ABOUT_THE_CALL: readonly RefusalCode[] = ['signedOut', 'cursorAhead'];
 type Refusals = Map<number, RefusalCode>;
 
 /** Sends the head of the outbox: one request, or a run of writes. Gives how many were answered. */
-export async function sendNext(line: SyncLine, signal?: AbortSignal): Promise<number> {
+export async function sendNext(line: SyncContext, signal?: AbortSignal): Promise<number> {
   const { books, clock } = line;
   const { answeredSeq } = books.state.getState().position;
   const [first] = await readOutbox(books.read, answeredSeq, 1);
@@ -39,7 +39,9 @@ export async function sendNext(line: SyncLine, signal?: AbortSignal): Promise<nu
     const code = refusals.get(queued.seq);
     return code ? { ...queued, code, at: clock.now() } : [];
   });
-  await books.transact((draft) => markAnswered(draft, batch.at(-1)?.seq ?? seq, refused));
+  await books.transact((transaction) =>
+    markAnswered(transaction, batch.at(-1)?.seq ?? seq, refused),
+  );
   return batch.length;
 }
 
@@ -53,7 +55,7 @@ function leadingWrites(queue: readonly Queued[]): Queued[] {
 }
 
 async function push(
-  { api, books, clock }: SyncLine,
+  { api, books, clock }: SyncContext,
   batch: readonly Queued[],
   signal?: AbortSignal,
 ): Promise<Refusals> {
@@ -71,7 +73,7 @@ async function push(
 }
 
 async function call(
-  { api, device }: SyncLine,
+  { api, device }: SyncContext,
   request: QueuedRequest,
   signal?: AbortSignal,
 ): Promise<Refusals> {

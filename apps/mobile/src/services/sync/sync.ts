@@ -6,10 +6,10 @@ import { unsentCount } from '@/database/outbox';
 import { DamagedStore } from '@/database/storage/damage';
 import type { Unsubscribe } from '@/device/device';
 import { type Api, Unreachable } from '../api';
-import { rebuildDamagedBooks } from '../recovery/damaged-books';
-import { giveBackLostHistory } from '../recovery/lost-history';
 import { backOffMs, pause } from './back-off';
-import type { SyncLine } from './line';
+import type { SyncContext } from './context';
+import { rebuildDamagedBooks } from './damaged-books';
+import { giveBackLostHistory } from './lost-history';
 import { type Arrival, receive } from './receive';
 import { sendNext } from './send';
 
@@ -33,9 +33,9 @@ export class Sync {
   /** Raised to give up the present attempt, or the pause after a failed one. */
   private attempt = new AbortController();
 
-  private readonly line: SyncLine;
+  private readonly line: SyncContext;
 
-  constructor(line: SyncLine) {
+  constructor(line: SyncContext) {
     const api: Api = (call) =>
       line.api({ ...call, mark: line.books.state.getState().position.mark });
     this.line = { ...line, api };

@@ -11,8 +11,8 @@ import { matchesFor } from '@jorakhata/domain/trade/matches';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { levelOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
-import { act, type Action } from '../action';
-import type { Khata } from '../khata';
+import { type Action, runAction } from '../action';
+import type { ShopSession } from '../shop-session';
 import { restoreProducts, retireMadeProducts } from './shelving';
 
 const ROUTES = {
@@ -45,48 +45,48 @@ export function acceptedMatches(
 
 /** Accepts the revision that was shown. */
 export function acceptProposal(
-  khata: Khata,
+  shop: ShopSession,
   proposal: Proposal,
   matches: readonly Match[] = [],
 ): Promise<void> {
-  return act(khata, (action) => accept(action, proposal, matches));
+  return runAction(shop, (action) => accept(action, proposal, matches));
 }
 
 /** Each is answered on its own, so one that has moved on does not hold up the rest. */
-export function acceptSeveral(khata: Khata, proposals: readonly Proposal[]): Promise<void> {
-  return act(khata, async (action) => {
+export function acceptSeveral(shop: ShopSession, proposals: readonly Proposal[]): Promise<void> {
+  return runAction(shop, async (action) => {
     for (const proposal of proposals) await accept(action, proposal, []);
   });
 }
 
 export function rejectProposal(
-  khata: Khata,
+  shop: ShopSession,
   { id, revision }: Proposal,
   note?: string,
 ): Promise<void> {
-  return act(khata, (action) =>
+  return runAction(shop, (action) =>
     queueAnswer(action, 'reject', id, answerSchema.parse({ revision, note })),
   );
 }
 
 /** Sends a proposal back to its author, asking for other lines or another amount. */
 export function requestChange(
-  khata: Khata,
+  shop: ShopSession,
   { id, revision }: Proposal,
   request: Partial<Omit<ChangeRequest, 'revision'>>,
 ): Promise<void> {
-  return act(khata, (action) =>
+  return runAction(shop, (action) =>
     queueAnswer(action, 'requestChange', id, changeRequestSchema.parse({ ...request, revision })),
   );
 }
 
 /** Moves lines of an accepted trade to other products of the user's. No amount changes. */
 export function rematch(
-  khata: Khata,
+  shop: ShopSession,
   { id, kind }: Pick<Bill, 'id' | 'kind'>,
   matches: readonly Match[],
 ): Promise<void> {
-  return act(khata, async (action) => {
+  return runAction(shop, async (action) => {
     await retireMadeProducts(action, id, matches);
     await queueAnswer(action, 'rematch', id, {
       matches: kind === 'sale' ? withCosts(action.state, matches) : matches,
@@ -98,7 +98,7 @@ async function accept(action: Action, proposal: Proposal, chosen: readonly Match
   const { id, revision } = proposal;
   const body: Acceptance = {
     revision,
-    date: action.khata.clock.today(),
+    date: action.shop.clock.today(),
     matches: acceptedMatches(action.state, proposal, chosen),
   };
   if (proposal.terms.kind === 'sale') await restoreProducts(action, body.matches);

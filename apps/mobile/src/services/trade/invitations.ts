@@ -4,22 +4,22 @@ import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Link } from '@jorakhata/domain/trade/link';
 import { activeLinkOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
-import { act, type Action } from '../action';
-import type { Khata } from '../khata';
+import { type Action, runAction } from '../action';
 import type { ContactDetails } from '../ledger/contacts';
+import type { ShopSession } from '../shop-session';
 
 const CLOSED_AS = { decline: 'declined', withdraw: 'withdrawn', unlink: 'ended' } as const;
 
-export function invite(khata: Khata, contactId: string): Promise<void> {
-  return act(khata, (action) => {
+export function invite(shop: ShopSession, contactId: string): Promise<void> {
+  return runAction(shop, (action) => {
     const partnerPhone = action.state.contact.get(contactId)?.phone;
     if (!partnerPhone) throw new Refusal('missingPhone', 'The contact has no phone number');
-    if (partnerPhone === khata.phone) throw new Refusal('ownPhone', 'That is your own number');
+    if (partnerPhone === shop.phone) throw new Refusal('ownPhone', 'That is your own number');
 
-    const id = khata.clock.newId();
+    const id = shop.clock.newId();
     const record: Link = {
       id,
-      updatedAt: khata.clock.now(),
+      updatedAt: shop.clock.now(),
       role: 'inviter',
       status: 'invited',
       contactId,
@@ -34,18 +34,22 @@ export function invite(khata: Khata, contactId: string): Promise<void> {
   });
 }
 
-export function acceptInvitation(khata: Khata, linkId: string, contactId: string): Promise<void> {
-  return act(khata, (action) => linkTo(action, linkId, contactId));
+export function acceptInvitation(
+  shop: ShopSession,
+  linkId: string,
+  contactId: string,
+): Promise<void> {
+  return runAction(shop, (action) => linkTo(action, linkId, contactId));
 }
 
 /** Accepts an invitation from someone who is not in the books yet. Gives their contact's id. */
 export function acceptAsNewContact(
-  khata: Khata,
+  shop: ShopSession,
   linkId: string,
   details: ContactDetails,
 ): Promise<string> {
-  return act(khata, async (action) => {
-    const id = khata.clock.newId();
+  return runAction(shop, async (action) => {
+    const id = shop.clock.newId();
     await action.save('contact', { ...details, id, archived: false });
     await linkTo(action, linkId, id);
     return id;
@@ -53,16 +57,16 @@ export function acceptAsNewContact(
 }
 
 /** The sender is not told, and cannot invite again for a while. */
-export function declineInvitation(khata: Khata, linkId: string): Promise<void> {
-  return close(khata, linkId, 'decline');
+export function declineInvitation(shop: ShopSession, linkId: string): Promise<void> {
+  return close(shop, linkId, 'decline');
 }
 
-export function withdrawInvitation(khata: Khata, linkId: string): Promise<void> {
-  return close(khata, linkId, 'withdraw');
+export function withdrawInvitation(shop: ShopSession, linkId: string): Promise<void> {
+  return close(shop, linkId, 'withdraw');
 }
 
-export function unlink(khata: Khata, linkId: string): Promise<void> {
-  return close(khata, linkId, 'unlink');
+export function unlink(shop: ShopSession, linkId: string): Promise<void> {
+  return close(shop, linkId, 'unlink');
 }
 
 /** Unanswered invitations, to the user or from them, newest first. */
@@ -90,8 +94,8 @@ function linkTo(action: Action, linkId: string, contactId: string): Promise<void
   return action.request({ action: 'link', subjectId: linkId, path, body: { contactId } });
 }
 
-function close(khata: Khata, linkId: string, how: keyof typeof CLOSED_AS): Promise<void> {
-  return act(khata, (action) => {
+function close(shop: ShopSession, linkId: string, how: keyof typeof CLOSED_AS): Promise<void> {
+  return runAction(shop, (action) => {
     const held = action.state.link.get(linkId);
     if (!held) throw new Refusal('notFound', 'No such link');
     return action.request({ action: how, subjectId: linkId, path: `/links/${linkId}/${how}` }, [

@@ -1,19 +1,19 @@
 import type { ShelfPlace } from '@jorakhata/domain/trade/mapping';
 import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
 import type { PartnerGoods } from '@jorakhata/domain/trade/recognition';
-import { act, type Action } from '../action';
-import type { Khata } from '../khata';
+import { type Action, runAction } from '../action';
+import type { ShopSession } from '../shop-session';
 
 type PartnerItem = PartnerGoods & { itemKey: string };
 
 /** Says which of the user's products a partner's item is, for every trade accepted from now on. */
 export function saveMapping(
-  khata: Khata,
+  shop: ShopSession,
   contactId: string,
   goods: PartnerItem,
   shelf: ShelfPlace,
 ): Promise<void> {
-  return act(khata, (action) => mapGoods(action, contactId, goods, shelf));
+  return runAction(shop, (action) => mapGoods(action, contactId, goods, shelf));
 }
 
 export function mapGoods(
@@ -24,7 +24,7 @@ export function mapGoods(
 ): Promise<void> {
   const held = ownGoodsOf(action.state, contactId).mappings.get(itemKey);
   return action.save('mapping', {
-    id: held?.id ?? action.khata.clock.newId(),
+    id: held?.id ?? action.shop.clock.newId(),
     contactId,
     partnerItem: itemKey,
     partnerName: name,

@@ -1,11 +1,11 @@
-import type { Dealing } from '@jorakhata/domain/documents/document';
+import type { PartyDocument } from '@jorakhata/domain/documents/document';
 import type { Link } from '@jorakhata/domain/trade/link';
 import { asOffered } from '@jorakhata/domain/trade/offer';
 import { activeLinkOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import type { QueuedCall } from '@/database/tables';
 
-export function offerOf(document: Dealing, linkId: string): QueuedCall {
+export function offerOf(document: PartyDocument, linkId: string): QueuedCall {
   const record = asOffered(document, linkId);
   return {
     request: {
@@ -22,7 +22,7 @@ export function offerOf(document: Dealing, linkId: string): QueuedCall {
 export function linkForSave(
   state: BooksState,
   contactId: string | undefined,
-  edited?: Partial<Pick<Dealing, 'contactId' | 'deleted' | 'linkState'>>,
+  edited?: Partial<Pick<PartyDocument, 'contactId' | 'deleted' | 'linkState'>>,
 ): Link | undefined {
   const staysPrivate =
     edited && !edited.deleted && !edited.linkState && edited.contactId === contactId;

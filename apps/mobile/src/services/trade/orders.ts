@@ -5,9 +5,9 @@ import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
 import { recognise } from '@jorakhata/domain/trade/recognition';
 import type { Books } from '@/database/books';
 import { documentsById, ledgerOf } from '@/database/history';
-import { act } from '../action';
+import { runAction } from '../action';
 import { issueReceiptNo } from '../counter/receipt-numbers';
-import type { Khata } from '../khata';
+import type { ShopSession } from '../shop-session';
 import { restoreProducts } from './shelving';
 
 /** How far back in a supplier's ledger "bought before" looks. */
@@ -26,19 +26,19 @@ export function cartKey(contactId: string): string {
 }
 
 /** Queues an order at the prices that the buyer saw, and empties its cart. Gives its id. */
-export function sendOrder(khata: Khata, ordering: Ordering): Promise<string> {
-  const { contactId, lines, note, orderId: id = khata.clock.newId() } = ordering;
-  return act(khata, async (action) => {
+export function sendOrder(shop: ShopSession, ordering: Ordering): Promise<string> {
+  const { contactId, lines, note, orderId: id = shop.clock.newId() } = ordering;
+  return runAction(shop, async (action) => {
     const own = ownGoodsOf(action.state, contactId);
     const items = lines.map((line) => orderItemOf(line, recognise(line, own)));
     await restoreProducts(action, items);
-    const sent = await action.draft.get('document', id);
+    const sent = await action.transaction.get('document', id);
     await action.saveDocument({
       kind: 'purchase',
       linkState: 'ordered',
       id,
       contactId,
-      date: khata.clock.today(),
+      date: shop.clock.today(),
       note,
       receiptNo: sent && isBill(sent) ? sent.receiptNo : await issueReceiptNo(action),
       items,

@@ -1,5 +1,5 @@
 import type { BookDocument } from '@jorakhata/domain/documents/document';
-import type { Corrected } from '@jorakhata/domain/matching/corrections';
+import type { Corrected } from '@jorakhata/domain/trade/corrections';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { Books } from '@/database/books';
 import { correctionsOf } from '@/database/history';

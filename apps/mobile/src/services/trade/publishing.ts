@@ -1,20 +1,20 @@
 import { saveProfile } from '../account/profile';
-import { act } from '../action';
-import type { Khata } from '../khata';
+import { runAction } from '../action';
+import type { ShopSession } from '../shop-session';
 
 /** Opens the catalogue to linked buyers, or closes it. The choice of products is kept either way. */
-export function publishCatalog(khata: Khata, catalogPublished: boolean): Promise<void> {
-  return saveProfile(khata, { catalogPublished });
+export function publishCatalog(shop: ShopSession, catalogPublished: boolean): Promise<void> {
+  return saveProfile(shop, { catalogPublished });
 }
 
 /** Puts products into the catalogue, or takes them out. */
 export function publishProducts(
-  khata: Khata,
+  shop: ShopSession,
   productIds: readonly string[],
   published: boolean,
 ): Promise<void> {
-  return act(khata, async (action) => {
-    for (const product of await action.draft.getMany('product', productIds)) {
+  return runAction(shop, async (action) => {
+    for (const product of await action.transaction.getMany('product', productIds)) {
       if (product && product.published !== published) {
         await action.save('product', { ...product, published });
       }

@@ -1,16 +1,16 @@
-import { isDealing } from '@jorakhata/domain/documents/document';
+import { isPartyDocument } from '@jorakhata/domain/documents/document';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { requestedTerms, takeEdits } from '@jorakhata/domain/trade/edits';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import { act } from '../action';
-import type { Khata } from '../khata';
+import { runAction } from '../action';
+import type { ShopSession } from '../shop-session';
 import { queueAnswer } from './answers';
 
 /** Resends the user's proposal with all that was asked of it, or as it is if only a note came. */
-export function takeRequestedEdits(khata: Khata, proposal: Proposal): Promise<void> {
-  return act(khata, async (action) => {
-    const own = await action.draft.get('document', proposal.id);
-    if (!own || !isDealing(own)) throw new Refusal('notFound', 'No such document');
+export function takeRequestedEdits(shop: ShopSession, proposal: Proposal): Promise<void> {
+  return runAction(shop, async (action) => {
+    const own = await action.transaction.get('document', proposal.id);
+    if (!own || !isPartyDocument(own)) throw new Refusal('notFound', 'No such document');
     // The edits name lines by position, so they fit only the revision that they were asked of.
     if (action.revisionOf(proposal.id) !== proposal.revision) {
       throw new Refusal('stale', 'It has been revised since');
@@ -20,9 +20,9 @@ export function takeRequestedEdits(khata: Khata, proposal: Proposal): Promise<vo
 }
 
 /** Takes back the user's own open proposal, and whatever it did while it waited. */
-export function cancelProposal(khata: Khata, { id }: Pick<Proposal, 'id'>): Promise<void> {
-  return act(khata, async (action) => {
-    const own = await action.draft.get('document', id);
+export function cancelProposal(shop: ShopSession, { id }: Pick<Proposal, 'id'>): Promise<void> {
+  return runAction(shop, async (action) => {
+    const own = await action.transaction.get('document', id);
     // A starting balance has no document until it is accepted.
     if (!own) return queueAnswer(action, 'cancel', id, { revision: action.revisionOf(id) });
     return action.saveDocument({ ...own, deleted: true });

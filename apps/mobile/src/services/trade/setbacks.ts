@@ -4,7 +4,7 @@ import type { BooksState } from '@/database/state';
 import { dotted } from '@/language/dotted';
 import type { Format } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
-import { type ReviewItem, reviewItems } from '../review';
+import { type ReviewItem, reviewItems } from '../sync/review';
 import { eventText, kindText, partnerName, stepText } from './wording';
 
 /** Something sent or answered that the server refused, with what had happened instead. */

@@ -29,8 +29,8 @@ export async function retireMadeProducts(
   billId: string,
   matches: readonly Match[],
 ): Promise<void> {
-  const bill = await action.draft.get('document', billId);
-  const { terms, contactId = '' } = (await action.draft.get('proposal', billId)) ?? {};
+  const bill = await action.transaction.get('document', billId);
+  const { terms, contactId = '' } = (await action.transaction.get('proposal', billId)) ?? {};
   if (!bill || !isBill(bill) || !terms || !isBillTerms(terms)) return;
 
   for (const match of bill.kind === 'purchase' ? matches : []) {
@@ -39,7 +39,7 @@ export async function retireMadeProducts(
     const line = terms.items.find(({ itemKey }) => itemKey === partnerItem);
     if (!product || !line || productId === match.productId) continue;
     if (!terms.items.some((each) => isAsMade(product, each))) continue;
-    if ((await movesOf(action.khata.books, productId, { limit: 2 })).length > 1) continue;
+    if ((await movesOf(action.shop.books, productId, { limit: 2 })).length > 1) continue;
 
     await action.save('product', { ...product, archived: true });
     await mapEveryUnit(action, contactId, { line, madeId: productId }, match);
@@ -54,7 +54,7 @@ async function mapEveryUnit(
   shelf: ShelfPlace,
 ): Promise<void> {
   const units = new Map<string | undefined, PartnerGoods>();
-  for (const open of await action.draft.getMany('document', [...pendingIds(action.state)])) {
+  for (const open of await action.transaction.getMany('document', [...pendingIds(action.state)])) {
     if (open?.kind === 'purchase') for (const item of open.items) units.set(item.partnerItem, item);
   }
   for (const [itemKey, mapping] of ownGoodsOf(action.state, contactId).mappings) {

@@ -1,5 +1,5 @@
-import { oncePerMap } from '@jorakhata/domain/collections/once-per-map';
-import { type BookDocument, isBill, isDealing } from '@jorakhata/domain/documents/document';
+import { oncePerMap } from '@jorakhata/domain/collections';
+import { type BookDocument, isBill, isPartyDocument } from '@jorakhata/domain/documents/document';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { compareText } from '@jorakhata/domain/text/order';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
@@ -11,7 +11,7 @@ import type { Terms } from '@jorakhata/domain/trade/terms';
 import type { Books } from '@/database/books';
 import { documentsById } from '@/database/history';
 import type { BooksState } from '@/database/state';
-import type { Held } from '@/database/tables';
+import type { LocalRecord } from '@/database/tables';
 
 export type Pending = Pick<BooksState, 'openProposals' | 'requests'>;
 
@@ -53,8 +53,11 @@ export async function proposalsAsShown(books: Books, ids: readonly string[]): Pr
   return held.flatMap((proposal, index) => withUnsent(proposal, documents[index]) ?? []);
 }
 
-function withUnsent(held: Proposal | undefined, own?: Held<BookDocument>): Proposal | undefined {
-  if (!own?.unsent || !isDealing(own) || (held && !isOpen(held))) return held;
+function withUnsent(
+  held: Proposal | undefined,
+  own?: LocalRecord<BookDocument>,
+): Proposal | undefined {
+  if (!own?.unsent || !isPartyDocument(own) || (held && !isOpen(held))) return held;
   const { id, linkId, contactId, updatedAt, linkState } = own;
   if (!linkId || !contactId) return held;
 

@@ -7,8 +7,8 @@ import type { Unsubscribe } from '@/device/device';
 import { dotted } from '@/language/dotted';
 import { type Format, formatFor } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
-import type { Khata } from '../khata';
 import { notificationText } from '../notification-text';
+import type { ShopSession } from '../shop-session';
 import { readSetbacks } from './setbacks';
 import { eventText, kindText, partnerName, proposalText } from './wording';
 
@@ -28,8 +28,8 @@ const INBOX = 'inbox';
 const MOST_NAMED = 5;
 
 /** Raises one notification for each pull that brings a partner's doing, or an answer's failure. */
-export function watchInbox(khata: Khata): Unsubscribe {
-  const { books, device, sync } = khata;
+export function watchInbox(shop: ShopSession): Unsubscribe {
+  const { books, device, sync } = shop;
   let told = books.state.getState();
   let heardVersion = told.position.cursor;
   let links: Link[] = [];
@@ -50,7 +50,7 @@ export function watchInbox(khata: Khata): Unsubscribe {
     );
     const refused = new Map([...state.refused].filter(([key]) => !told.refused.has(key)));
     if (!isRestore) {
-      tell(khata, { proposals, links, refused }).catch((error) => device.crashes.report(error));
+      tell(shop, { proposals, links, refused }).catch((error) => device.crashes.report(error));
     }
     heardVersion = Math.max(heardVersion, state.position.cursor);
     told = state;
@@ -68,7 +68,7 @@ function isNews({ status, role }: Link, before: Link | undefined): boolean {
   return status === 'ended' || status === (role === 'invitee' ? 'invited' : 'active');
 }
 
-async function tell({ books, device, preferences }: Khata, heard: Heard): Promise<void> {
+async function tell({ books, device, preferences }: ShopSession, heard: Heard): Promise<void> {
   const { language } = preferences.getState();
   const t = translatorFor(language);
   const state = books.state.getState();

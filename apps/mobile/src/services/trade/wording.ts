@@ -51,7 +51,7 @@ export function proposalText(
     case 'reversal':
       return t('ledger.kind.reversal');
     case 'startingBalance':
-      return t('matching.start.title');
+      return t('trade.matching.start.title');
     default:
       return t(`trade.says.${terms.kind}.${role}`);
   }

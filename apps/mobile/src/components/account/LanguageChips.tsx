@@ -1,0 +1,28 @@
+import type { Language } from '@jorakhata/domain/text/language';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useFormat } from '@/hooks/useFormat';
+import { useAccount } from '@/providers/contexts';
+import { chooseLanguage } from '@/services/account/language';
+import { Chips } from '../ui/Chips';
+
+/** Each language by its own name, so that it can be found by someone who reads only that one. */
+const OPTIONS: readonly { value: Language; label: string }[] = [
+  { value: 'bn', label: 'বাংলা' },
+  { value: 'en', label: 'English' },
+];
+
+export function LanguageChips(): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const [attempt] = useAttempt();
+  return (
+    <Chips
+      label={t('account.welcome.language')}
+      options={OPTIONS}
+      value={useFormat().language}
+      onChange={(language) => attempt(() => chooseLanguage(account, language))}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Mark } from '../layout/Mark';
+import { Masthead } from '../layout/Masthead';
+import { Body, Page } from '../layout/Page';
+import { Text } from '../ui/Text';
+import { LanguageChips } from './LanguageChips';
+
+/** The frame of the screens that come before the books. */
+export function WelcomePage({
+  children,
+  footer,
+}: {
+  children: ReactNode;
+  footer?: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Page
+      footer={footer}
+      masthead={
+        <Masthead
+          title={t('account.welcome.appName')}
+          leading={
+            <View>
+              <Mark size={48} />
+            </View>
+          }
+        >
+          <Text size="lead" ink="bright">
+            {t('account.welcome.promise')}
+          </Text>
+        </Masthead>
+      }
+    >
+      <Body>
+        <LanguageChips />
+        {children}
+      </Body>
+    </Page>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/language/dotted';
+import type { CountedLine } from '@/services/stock/counted-lines';
+import { toneOfBalance } from '@/theme/colours';
+import { Row } from '../ui/Row';
+import { changeText } from './wording';
+
+export function CountedRow({ line }: { line: CountedLine }): ReactNode {
+  const { productId, qty, unitCostPaisa, difference } = line;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { name = '', unit = '' } = useBooks((state) => state.product.get(productId)) ?? {};
+  const change = difference?.qty ? difference : undefined;
+  const from = qty !== undefined && change ? `${format.quantity(qty - change.qty)} → ` : '';
+
+  return (
+    <Row
+      title={name}
+      subtitle={dotted(
+        qty !== undefined && from + format.quantity(qty, unit),
+        unitCostPaisa !== undefined &&
+          t('stock.move.costing', { rate: format.rate(unitCostPaisa, unit) }),
+      )}
+      value={change && changeText(format, change.qty, unit)}
+      valueInk={change && toneOfBalance(change.qty)}
+      caption={
+        change?.valuePaisa === undefined ? undefined : format.money(Math.abs(change.valuePaisa))
+      }
+    />
+  );
+}

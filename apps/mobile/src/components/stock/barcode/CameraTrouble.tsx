@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CameraAccess } from '@/hooks/stock/useCameraAccess';
+import { useAttempt } from '@/hooks/useAttempt';
+import { Notice } from '../../ui/Notice';
+
+/** Stands in place of a camera that was refused or did not start, and offers the remedy. */
+export function CameraTrouble({ camera, text }: { camera: CameraAccess; text: string }): ReactNode {
+  const { t } = useTranslation();
+  const [attempt] = useAttempt();
+  return (
+    <Notice
+      icon="videocam-off-outline"
+      text={text}
+      action={{
+        label: t(camera.access === 'failed' ? 'kit.retry' : 'stock.scanner.allow'),
+        onPress: () => attempt(camera.tryAgain),
+      }}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { Pack, Product } from '@jorakhata/domain/stock/product';
+import { type ReactNode, useState } from 'react';
+import { useBooks } from '@/hooks/useBooks';
+import { productsWithCode } from '@/services/stock/barcode/product-codes';
+import { Spinner } from '../../ui/Placeholder';
+import { CodeResolver } from './CodeResolver';
+import { Scanner } from './Scanner';
+
+interface ProductScannerProps {
+  onPick: (product: Product, pack?: Pack) => void;
+  status?: string;
+  isPaused?: boolean;
+}
+
+/** Scans product after product, and stops to ask only when a code is on none or on several. */
+export function ProductScanner({ onPick, status, isPaused }: ProductScannerProps): ReactNode {
+  const products = useBooks((state) => state.product);
+  const areProductsLoaded = useBooks((state) => state.areProductsLoaded);
+  const [unclearCode, setUnclearCode] = useState<string>();
+
+  function lookUp(code: string): void {
+    const [match, rival] = productsWithCode(products, code);
+    if (match && !rival) onPick(match.product, match.pack);
+    else setUnclearCode(code);
+  }
+
+  if (!areProductsLoaded) return <Spinner />;
+  return (
+    <>
+      <Scanner onCode={lookUp} status={status} isPaused={isPaused || unclearCode !== undefined} />
+      {unclearCode !== undefined && (
+        <CodeResolver
+          code={unclearCode}
+          onPick={onPick}
+          onClose={() => setUnclearCode(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReviewItems } from '@/hooks/sync/useReviewItems';
+import { Notice } from '../ui/Notice';
+
+export function ReviewNotice(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useReviewItems().length;
+  if (count === 0) return null;
+  return (
+    <Notice
+      tone="away"
+      text={t('sync.notice', { count })}
+      action={{ label: t('sync.open'), onPress: () => navigation.navigate('Review') }}
+    />
+  );
+}

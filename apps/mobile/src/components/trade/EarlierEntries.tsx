@@ -1,0 +1,94 @@
+import type { EarlierEntry } from '@jorakhata/domain/trade/earlier-entries';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useComparison } from '@/hooks/trade/useComparison';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+import { dotted } from '@/language/dotted';
+import { toneOfBalance } from '@/theme/colours';
+import { directionLabel } from '../ledger/wording';
+import { Section } from '../ui/Card';
+import { LongCard } from '../ui/LongCard';
+import { Notice } from '../ui/Notice';
+import { Spinner } from '../ui/Placeholder';
+import { FigureRow } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { BothBooks } from './FacingPages';
+
+const FIRST_ROWS = 5;
+
+/** Nothing once the start is agreed or the link has ended, as there is nothing left to compare. */
+export function EarlierEntries({ linkId }: { linkId: string }): ReactNode {
+  const link = useBooks((state) => state.link.get(linkId));
+  return link?.status === 'active' && !link.isStartAgreed && <FetchedBooks linkId={linkId} />;
+}
+
+function FetchedBooks({ linkId }: { linkId: string }): ReactNode {
+  return <EarlierBooks comparison={useComparison(linkId)} />;
+}
+
+/** Both balances from before the link, and the entries that only one book has. */
+export function EarlierBooks({
+  comparison,
+}: {
+  comparison: ReturnType<typeof useComparison>;
+}): ReactNode {
+  const { t } = useTranslation();
+  if (comparison === 'loading') return <Spinner />;
+  if (comparison === 'unavailable') {
+    return <Notice icon="cloud-offline-outline" text={t('trade.matching.start.offline')} />;
+  }
+  const { mine, theirs } = comparison;
+  return (
+    <View className="gap-3">
+      <Section title={t('trade.matching.start.before')}>
+        <BothBooks ownPaisa={mine.balancePaisa} theirPaisa={theirs.balancePaisa} />
+      </Section>
+      <WithoutTwin title={t('trade.matching.start.onlyMine')} entries={mine.withoutTwin} />
+      <WithoutTwin
+        title={t('trade.matching.start.onlyTheirs')}
+        hint={t('trade.matching.start.asYours')}
+        entries={theirs.withoutTwin}
+      />
+    </View>
+  );
+}
+
+function WithoutTwin({
+  title,
+  hint,
+  entries,
+}: {
+  title: string;
+  hint?: string;
+  entries: readonly EarlierEntry[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  if (entries.length === 0) return null;
+
+  return (
+    <Section title={title}>
+      <LongCard
+        items={entries}
+        atFirst={FIRST_ROWS}
+        renderItem={({ date, changePaisa }, index) => (
+          <FigureRow
+            key={index}
+            label={dotted(format.day(date, today), directionLabel(t, changePaisa))}
+            value={format.money(Math.abs(changePaisa))}
+            ink={toneOfBalance(-changePaisa)}
+          />
+        )}
+      />
+      {hint !== undefined && (
+        <Text size="caption" ink="quiet">
+          {hint}
+        </Text>
+      )}
+    </Section>
+  );
+}

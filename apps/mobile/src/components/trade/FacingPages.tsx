@@ -1,0 +1,98 @@
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '@/hooks/useFormat';
+import { type Ink, toneOfBalance } from '@/theme/colours';
+import { balanceLabel } from '../ledger/wording';
+import { Text } from '../ui/Text';
+
+export interface FacingPage {
+  heading: string;
+  amountPaisa: Paisa;
+  ink?: Ink;
+  details: readonly (string | false | undefined)[];
+}
+
+/** Longer amounts than this would break across lines in half of a narrow phone. */
+const ROOMY_AMOUNT_LENGTH = 10;
+
+/** Two figures as the facing pages of one book. */
+export function FacingPages({ pages }: { pages: readonly FacingPage[] }): ReactNode {
+  const format = useFormat();
+  const isRoomy = pages.every(
+    (page) => format.money(page.amountPaisa).length <= ROOMY_AMOUNT_LENGTH,
+  );
+  return (
+    <View className="flex-row overflow-hidden rounded-2xl bg-card">
+      {pages.map(({ heading, amountPaisa, ink, details }, index) => {
+        const amount = format.money(amountPaisa);
+        const lines = details.filter((detail) => typeof detail === 'string');
+        return (
+          <View
+            key={heading}
+            accessible
+            role="group"
+            aria-label={[heading, amount, ...lines].join(' ')}
+            className={`flex-1 gap-0.5 p-3.5 ${index > 0 ? 'border-l border-line' : ''}`}
+          >
+            <Text size="small" bold ink="quiet">
+              {heading}
+            </Text>
+            <Text size={isRoomy ? 'lead' : 'small'} bold ink={ink}>
+              {amount}
+            </Text>
+            {lines.map((line, place) => (
+              <Text key={place} size="small" ink="quiet" numberOfLines={3}>
+                {line}
+              </Text>
+            ))}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+/** Balances side by side, each as the user's own ledger would show it. */
+export function FacingBalances({
+  balances,
+}: {
+  balances: readonly [heading: string, balancePaisa: Paisa][];
+}): ReactNode {
+  const { t } = useTranslation();
+  return <FacingPages pages={balances.map((balance) => balancePage(t, ...balance))} />;
+}
+
+/** One account in both books. Both figures are signed as the user's own. */
+export function BothBooks({
+  ownPaisa,
+  theirPaisa,
+}: {
+  ownPaisa: Paisa;
+  theirPaisa: Paisa;
+}): ReactNode {
+  const { t } = useTranslation();
+  const theirs = balancePage(t, t('trade.matching.theirBook'), theirPaisa);
+  const asTheySeeIt = t(
+    theirPaisa > 0 ? 'trade.matching.theyWillGive' : 'trade.matching.theyWillGet',
+  );
+  return (
+    <FacingPages
+      pages={[
+        balancePage(t, t('trade.matching.yourBook'), ownPaisa),
+        theirPaisa === 0 ? theirs : { ...theirs, details: [asTheySeeIt] },
+      ]}
+    />
+  );
+}
+
+function balancePage(t: TFunction, heading: string, balancePaisa: Paisa): FacingPage {
+  return {
+    heading,
+    amountPaisa: Math.abs(balancePaisa),
+    ink: toneOfBalance(balancePaisa),
+    details: [balanceLabel(t, balancePaisa)],
+  };
+}

@@ -1,0 +1,98 @@
+import { noteFormSchema } from '@jorakhata/domain/fields/typed';
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
+import type { OrderCartLine } from '@jorakhata/domain/trade/cart';
+import type { Storefront } from '@jorakhata/domain/trade/storefront';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useContactName } from '@/hooks/ledger/useContactName';
+import type { CartControl } from '@/hooks/trade/useCart';
+import { useFormat } from '@/hooks/useFormat';
+import { useShop } from '@/providers/contexts';
+import { explain } from '@/services/explain';
+import { saveMapping } from '@/services/trade/mappings';
+import { lineSum } from '../counter/wording';
+import { TotalLine } from '../forms/TotalLine';
+import { Button } from '../ui/Button';
+import { Panel } from '../ui/Card';
+import { Field } from '../ui/Field';
+import { LongCard } from '../ui/LongCard';
+import { Row } from '../ui/Row';
+import { Sheet } from '../ui/Sheet';
+import { PriceChange } from './PriceChange';
+import { ShelfLink } from './ShelfLink';
+
+interface OrderSheetProps extends Pick<CartControl, 'cart' | 'setNote'> {
+  contactId: string;
+  lines: readonly OrderCartLine[];
+  storefront: Storefront;
+  /** Notices of what was left out. */
+  children: ReactNode;
+  onSend: (note: string | undefined) => Promise<void>;
+  onClose: () => void;
+}
+
+/** The order before it is sent, with where each line will land in the buyer's stock. */
+export function OrderSheet(props: OrderSheetProps): ReactNode {
+  const { contactId, lines, storefront, cart, setNote, children, onSend, onClose } = props;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const shop = useShop();
+  const name = useContactName(contactId);
+  const { data: form, error } = noteFormSchema.safeParse(cart);
+
+  return (
+    <Sheet
+      title={t('trade.cart.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <TotalLine
+            label={t('trade.part.total')}
+            value={format.money(sumOf(lines, (line) => line.totalPaisa))}
+          />
+          <Button
+            icon="paper-plane-outline"
+            label={t('trade.cart.send')}
+            disabled={!form || lines.length === 0}
+            onPress={() => onSend(form?.note)}
+          />
+        </>
+      }
+    >
+      {children}
+      <LongCard
+        items={lines}
+        renderItem={(line) => (
+          <View key={line.itemKey}>
+            <Row
+              title={line.name}
+              subtitle={lineSum(format, line)}
+              value={format.money(line.totalPaisa)}
+            >
+              <PriceChange
+                pricePaisa={line.unitPricePaisa}
+                lastPaisa={storefront.lastPrices.get(line.itemKey)}
+              />
+            </Row>
+            <ShelfLink
+              goods={line}
+              shelf={storefront.shelves.get(line.itemKey)}
+              makesProduct
+              onMatch={(shelf) => saveMapping(shop, contactId, line, shelf)}
+            />
+          </View>
+        )}
+      />
+      <Panel>
+        <Field
+          label={t('kit.note')}
+          hint={t('trade.cart.hint', { name })}
+          error={error && explain(t, error)}
+          value={cart.note}
+          onChangeText={setNote}
+        />
+      </Panel>
+    </Sheet>
+  );
+}

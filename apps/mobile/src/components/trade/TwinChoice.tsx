@@ -1,0 +1,79 @@
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
+import type { ProposalView } from '@jorakhata/domain/trade/twins';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useContactName } from '@/hooks/ledger/useContactName';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+import type { TwinAnswer } from '@/services/trade/twin-answers';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { type FacingPage, FacingPages } from './FacingPages';
+import { titleInLedger } from './matching-wording';
+
+type Written = ProposalView & Partial<Pick<Proposal, 'status'>>;
+
+interface TwinChoiceProps {
+  own: Written;
+  theirs: Proposal;
+  onAnswer: (answer: TwinAnswer) => unknown;
+}
+
+/** What each side recorded, and the two answers. */
+export function TwinChoice({ own, theirs, onAnswer }: TwinChoiceProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const name = useContactName(theirs.contactId);
+
+  const survivor = own.status === 'accepted' ? own : theirs;
+  const pageOf = (heading: string, { terms, role, status }: Written): FacingPage => ({
+    heading,
+    amountPaisa: termsTotal(terms),
+    details: [
+      titleInLedger(t, { terms, role }),
+      paidOn(terms) > 0 && t('counter.paidOf', { amount: format.money(paidOn(terms)) }),
+      format.day(terms.date, today),
+      terms.reference,
+      status === 'accepted' && t('trade.matching.twin.accepted'),
+      role === survivor.role && t('trade.matching.twin.kept'),
+    ],
+  });
+  const amount = format.money(termsTotal(survivor.terms));
+  const differs = [termsTotal, paidOn].some((figure) => figure(own.terms) !== figure(theirs.terms));
+
+  return (
+    <View className="gap-2.5">
+      <Notice
+        icon="copy-outline"
+        text={
+          differs
+            ? t('trade.matching.twin.bodyDiffers', { amount })
+            : t('trade.matching.twin.body', { name })
+        }
+      />
+      <FacingPages
+        pages={[
+          pageOf(t('trade.matching.twin.yours'), own),
+          pageOf(t('trade.matching.twin.theirs'), theirs),
+        ]}
+      />
+      <Button
+        icon="checkmark"
+        label={t('trade.matching.twin.same')}
+        onPress={() => onAnswer('same')}
+      />
+      <Button
+        look="outline"
+        label={t('trade.matching.twin.separate')}
+        onPress={() => onAnswer('separate')}
+      />
+    </View>
+  );
+}
+
+function paidOn(terms: Terms): number {
+  return 'paidPaisa' in terms ? terms.paidPaisa : 0;
+}

@@ -1,0 +1,65 @@
+import { agreedChangeOf } from '@jorakhata/domain/trade/outlook';
+import { needsMyAnswer, type Proposal } from '@jorakhata/domain/trade/proposal';
+import { isBillTerms } from '@jorakhata/domain/trade/terms';
+import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useContactName } from '@/hooks/ledger/useContactName';
+import { useIsQueued } from '@/hooks/sync/useIsQueued';
+import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { UndoneBill } from '../ledger/UndoneBill';
+import { balanceLabel, directionLabel } from '../ledger/wording';
+import { IconTile } from '../ui/Icon';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
+import { titleInLedger } from './matching-wording';
+
+/** A proposal as a ledger shows it: what it would add to the balance, and whose turn it is. */
+export function WaitingRow({
+  proposal,
+  hasTwin,
+}: {
+  proposal: Proposal;
+  hasTwin?: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const isNarrow = useIsNarrow();
+  const name = useContactName(proposal.contactId);
+  const isUnsent = useIsQueued(proposal.id);
+  const isMyTurn = needsMyAnswer(proposal) && !isUnsent;
+  const { terms } = proposal;
+  const undoesPaidBill = terms.kind === 'reversal' && terms.amountPaisa === 0;
+  const turn = isMyTurn
+    ? t('trade.matching.waitingForYou')
+    : t('trade.matching.waitingFor', { name });
+  const tile = isMyTurn ? (
+    <IconTile name="hand-left-outline" />
+  ) : (
+    <IconTile tone="waiting" name={isUnsent ? 'cloud-upload-outline' : 'time-outline'} />
+  );
+
+  return (
+    <Row
+      leading={!isNarrow && tile}
+      title={titleInLedger(t, proposal)}
+      subtitle={isUnsent ? t('kit.notSynced') : turn}
+      value={undoesPaidBill ? undefined : format.money(Math.abs(agreedChangeOf(proposal)))}
+      caption={undoesPaidBill ? undefined : captionOf(t, proposal)}
+      onPress={() => navigation.navigate('Proposal', { proposalId: proposal.id })}
+    >
+      {undoesPaidBill && <UndoneBill billId={terms.correctsId} />}
+      {hasTwin && <Pill tone="waiting" label={t('trade.concern.twin')} />}
+    </Row>
+  );
+}
+
+function captionOf(t: TFunction, proposal: Proposal): string {
+  const { terms } = proposal;
+  if (terms.kind === 'startingBalance') return balanceLabel(t, agreedChangeOf(proposal));
+  if (isBillTerms(terms) && terms.paidPaisa < terms.totalPaisa) return t('trade.matching.onCredit');
+  return directionLabel(t, agreedChangeOf(proposal));
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useColours } from '@/providers/Themed';
+import type { Tone } from '@/theme/colours';
+import { Icon, type IconName, IconTile } from './Icon';
+import { Row } from './Row';
+
+interface ActionRowProps {
+  icon: IconName;
+  tone?: Tone;
+  label: string;
+  hint?: string;
+  onPress: () => unknown;
+}
+
+/** A row that leads on, or does something and shows that it is busy. */
+export function ActionRow({ icon, tone, label, hint, onPress }: ActionRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { primary } = useColours();
+  const [attempt, isBusy] = useAttempt();
+  return (
+    <Row
+      leading={<IconTile name={icon} tone={tone} />}
+      title={label}
+      subtitle={hint}
+      trailing={
+        isBusy ? (
+          <ActivityIndicator aria-label={t('kit.loading')} color={primary} />
+        ) : (
+          <Icon name="chevron-forward" />
+        )
+      }
+      onPress={() => attempt(onPress)}
+    />
+  );
+}

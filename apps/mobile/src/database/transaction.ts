@@ -1,0 +1,77 @@
+import type { Reader } from './reader';
+import type { Rows, TableRows } from './storage/journal';
+import type { TableName, Tables } from './tables';
+
+/** Values by key. `undefined` is a row that is not there. */
+export type Values<Table extends TableName> = Map<string, Tables[Table] | undefined>;
+type ValuesByTable<Some extends TableName = TableName> = { [Table in Some]?: Values<Table> };
+
+function valuesOf<Table extends TableName>(all: ValuesByTable<Table>, table: Table): Values<Table> {
+  const values: Values<Table> = all[table] ?? new Map<string, Tables[Table]>();
+  all[table] = values;
+  return values;
+}
+
+/** The writes of one transaction. It sees them itself, and nothing else does until they commit. */
+export class Transaction {
+  private readonly written: ValuesByTable = {};
+  private readonly read: ValuesByTable = {};
+
+  constructor(readonly committed: Reader) {}
+
+  async get<Table extends TableName>(
+    table: Table,
+    key: string,
+  ): Promise<Tables[Table] | undefined> {
+    const written = this.changes(table);
+    return (written.has(key) ? written : await this.before(table, [key])).get(key);
+  }
+
+  async getMany<Table extends TableName>(
+    table: Table,
+    keys: readonly string[],
+  ): Promise<(Tables[Table] | undefined)[]> {
+    const before = await this.before(table, keys);
+    const written = this.changes(table);
+    return keys.map((key) => (written.has(key) ? written : before).get(key));
+  }
+
+  /** These rows as they were committed. Asking for many at once makes later single reads free. */
+  async before<Table extends TableName>(
+    table: Table,
+    keys: readonly string[],
+  ): Promise<Values<Table>> {
+    const read = valuesOf(this.read, table);
+    const unread = keys.filter((key) => !read.has(key));
+    if (unread.length > 0) {
+      const found = await this.committed.getMany(table, unread);
+      unread.forEach((key, index) => read.set(key, found[index]));
+    }
+    return read;
+  }
+
+  set<Table extends TableName>(table: Table, key: string, value: Tables[Table] | undefined): void {
+    this.changes(table).set(key, value);
+  }
+
+  changes<Table extends TableName>(table: Table): Values<Table> {
+    return valuesOf(this.written, table);
+  }
+
+  hasChanged(table: TableName): boolean {
+    return (this.written[table]?.size ?? 0) > 0;
+  }
+
+  /** A row becomes JSON only as it is written, so a large commit is never in memory twice. */
+  toRows(): Rows {
+    const rows = new Map<string, TableRows>();
+    for (const [table, values] of Object.entries<Map<string, unknown>>(this.written)) {
+      if (values.size === 0) continue;
+      rows.set(table, {
+        keys: () => values.keys(),
+        get: (key) => JSON.stringify(values.get(key)) ?? (values.has(key) ? '' : undefined),
+      });
+    }
+    return rows;
+  }
+}

@@ -1,0 +1,16 @@
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+import type { Lock } from '@/services/account/lock';
+
+export const LockContext = createContext<Lock | undefined>(undefined);
+
+export function useLock(): Lock {
+  const lock = use(LockContext);
+  if (!lock) throw new Error('Used outside LockGate');
+  return lock;
+}
+
+/** Screens stay mounted under the lock, so whatever listens or films has to stop by itself. */
+export function useIsLocked(): boolean {
+  return useStore(useLock().state, ({ isLocked }) => isLocked);
+}

@@ -1,0 +1,9 @@
+import { useMemo } from 'react';
+import { type ReviewItem, reviewItems } from '@/services/sync/review';
+import { useBooks } from '../useBooks';
+
+export function useReviewItems(): ReviewItem[] {
+  const conflict = useBooks((state) => state.conflict);
+  const refused = useBooks((state) => state.refused);
+  return useMemo(() => reviewItems({ conflict, refused }), [conflict, refused]);
+}

@@ -1,0 +1,82 @@
+import { usualCategory } from '@jorakhata/domain/counter/expense';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '@/components/layout/CardList';
+import { MastheadFigures } from '@/components/layout/Masthead';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/Icon';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { Row } from '@/components/ui/Row';
+import { totalsOn } from '@/database/selectors';
+import { useExpenses, useSpentThisMonth } from '@/hooks/counter/useExpenses';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+import { categoryName } from '@/language/expense-category';
+
+const ICONS = {
+  transport: 'bicycle-outline',
+  food: 'cafe-outline',
+  wages: 'people-outline',
+  rent: 'storefront-outline',
+  electricity: 'flash-outline',
+  phone: 'phone-portrait-outline',
+  other: 'receipt-outline',
+} as const;
+
+export function ExpensesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const { days, loadMore } = useExpenses();
+  const todayPaisa = useBooks((state) => totalsOn(state, today).expensesPaisa);
+  const monthPaisa = useSpentThisMonth(today);
+
+  return (
+    <Screen
+      title={t('counter.shop.expenses')}
+      header={
+        <MastheadFigures
+          figures={[
+            { label: t('kit.today'), value: format.money(todayPaisa) },
+            { label: t('counter.shop.thisMonth'), value: format.money(monthPaisa) },
+          ]}
+        />
+      }
+      floating={
+        <Button
+          shape="floating"
+          icon="add"
+          label={t('counter.shop.addExpense')}
+          onPress={() => navigation.navigate('ExpenseForm')}
+        />
+      }
+    >
+      <CardList
+        sections={days?.map(({ key, items }) => ({ title: format.day(key, today), items }))}
+        keyOf={({ id }) => id}
+        renderItem={({ id, category, note, amountPaisa, mode }) => (
+          <Row
+            leading={<IconTile name={ICONS[usualCategory(category) ?? 'other']} tone="away" />}
+            title={categoryName(t, category)}
+            subtitle={note}
+            value={format.money(amountPaisa)}
+            caption={t(`ledger.mode.${mode}`)}
+            onPress={() => navigation.navigate('ExpenseForm', { documentId: id })}
+          />
+        )}
+        onEndReached={loadMore}
+        empty={
+          <Placeholder
+            icon="receipt-outline"
+            title={t('counter.shop.noExpenses')}
+            body={t('counter.shop.noExpensesBody')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

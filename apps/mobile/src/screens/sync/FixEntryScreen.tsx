@@ -1,0 +1,19 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Missing } from '@/components/layout/Missing';
+import { EntryForm } from '@/components/ledger/EntryForm';
+import { useReviewItems } from '@/hooks/sync/useReviewItems';
+import { useShop } from '@/providers/contexts';
+import { keptEntryOf, markFixed } from '@/services/sync/review';
+
+export function FixEntryScreen({ route }: StaticScreenProps<{ itemKey: string }>): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const items = useReviewItems();
+  // Saving takes the item off the list, and the form has to outlive that in order to close.
+  const [item] = useState(items.find(({ key }) => key === route.params.itemKey));
+  const entry = item && keptEntryOf(item);
+  if (!entry) return <Missing title={t('sync.title')} />;
+  return <EntryForm isNew={false} entry={entry} onSaved={() => markFixed(shop, item)} />;
+}

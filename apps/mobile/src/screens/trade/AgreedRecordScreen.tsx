@@ -1,0 +1,60 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AttachedPhoto } from '@/components/forms/AttachedPhoto';
+import { MastheadTotal } from '@/components/layout/Masthead';
+import { Missing } from '@/components/layout/Missing';
+import { Body } from '@/components/layout/Page';
+import { Screen } from '@/components/layout/Screen';
+import { directionLabel, entryTitle } from '@/components/ledger/wording';
+import { AgreementHistory } from '@/components/trade/AgreementHistory';
+import { AgreementPanel } from '@/components/trade/AgreementPanel';
+import { Card } from '@/components/ui/Card';
+import { FigureRow } from '@/components/ui/Row';
+import { rowOf } from '@/database/indexes/ledger';
+import { useContactName } from '@/hooks/ledger/useContactName';
+import { useFormat } from '@/hooks/useFormat';
+import { useStored } from '@/hooks/useHistory';
+
+/** A Gave, a Got or a reversal that is shared with a partner, and so is read and not edited. */
+export function AgreedRecordScreen({
+  route,
+}: StaticScreenProps<{ documentId: string }>): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const stored = useStored('document', route.params.documentId);
+  const record = stored?.kind === 'entry' || stored?.kind === 'reversal' ? stored : undefined;
+  const name = useContactName(record?.contactId) ?? '';
+  if (!record) return <Missing title={t('ledger.kind.entry')} isLoading={stored === undefined} />;
+
+  const { note, reference, photoId, ...row } = rowOf(record);
+  const what = entryTitle(t, row);
+  const direction = directionLabel(t, row.changePaisa);
+  return (
+    <Screen
+      title={name}
+      subtitle={what === direction ? t('ledger.kind.entry') : what}
+      header={
+        record.amountPaisa > 0 && (
+          <MastheadTotal label={direction} value={format.money(record.amountPaisa)} />
+        )
+      }
+    >
+      <Body>
+        <Card>
+          <FigureRow label={t('kit.date')} value={format.date(record.date, 'd MMMM y')} />
+          {record.kind === 'entry' && (
+            <FigureRow label={t('trade.matching.money')} value={t(`ledger.mode.${record.mode}`)} />
+          )}
+          {reference !== undefined && (
+            <FigureRow label={t('counter.reference')} value={reference} />
+          )}
+          {note !== undefined && <FigureRow label={t('counter.note')} value={note} />}
+        </Card>
+        {photoId !== undefined && <AttachedPhoto photoId={photoId} />}
+        <AgreementPanel dealing={record} />
+        <AgreementHistory dealing={record} />
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { type Day, dayOf } from '@jorakhata/domain/calendar';
+import type { BookDocument } from '@jorakhata/domain/documents/document';
+import { stockMovesOf } from '@jorakhata/domain/effects/stock-moves';
+import { compareText } from '@jorakhata/domain/text/order';
+import type { Reader } from '@/database/reader';
+import type { TableName, Tables } from '@/database/tables';
+
+const ROWS_PER_READ = 500;
+
+/** Documents that follow one another in the store. Ids go by time, so a day is mostly one stretch. */
+interface Stretch {
+  firstId: string;
+  firstPlace: number;
+  length: number;
+}
+
+/** Where to find the documents that are dated a day, or that moved stock on it. */
+interface StoredDay {
+  day: Day;
+  stretches: Stretch[];
+}
+
+export async function* rowsInBatches<Table extends TableName>(
+  read: Reader,
+  table: Table,
+  prefix = '',
+): AsyncIterable<[string, Tables[Table]][]> {
+  for (let from: string | undefined = ''; from !== undefined;) {
+    const rows: [string, Tables[Table]][] = await read.range(table, {
+      prefix,
+      from,
+      limit: ROWS_PER_READ + 1,
+    });
+    from = rows[ROWS_PER_READ]?.[0];
+    yield rows.slice(0, ROWS_PER_READ);
+  }
+}
+
+/** No index lists every document by date, so this reads through them once and keeps none. */
+export async function findDays(read: Reader, onBatch: () => unknown): Promise<StoredDay[]> {
+  const days = new Map<Day, StoredDay>();
+  let place = 0;
+  for await (const rows of rowsInBatches(read, 'document')) {
+    await onBatch();
+    for (const [, document] of rows) {
+      const times = new Set(stockMovesOf(document).map(({ occurredAt }) => occurredAt));
+      for (const day of new Set([document.date, ...Array.from(times, dayOf)])) {
+        const stored = days.get(day) ?? { day, stretches: [] };
+        const last = stored.stretches.at(-1);
+        if (last && last.firstPlace + last.length === place) last.length++;
+        else stored.stretches.push({ firstId: document.id, firstPlace: place, length: 1 });
+        days.set(day, stored);
+      }
+      place++;
+    }
+  }
+  return [...days.values()].sort((a, b) => compareText(a.day, b.day));
+}
+
+/** In order of id, without the deleted ones. */
+export async function documentsOn(read: Reader, { stretches }: StoredDay): Promise<BookDocument[]> {
+  const rows = [];
+  for (const { firstId, length } of stretches) {
+    rows.push(await read.range('document', { from: firstId, limit: length }));
+  }
+  return rows.flat().flatMap(([, document]) => (document.deleted ? [] : [document]));
+}

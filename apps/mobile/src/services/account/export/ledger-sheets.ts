@@ -1,0 +1,55 @@
+import { isPartyDocument } from '@jorakhata/domain/documents/document';
+import { effectsOf } from '@jorakhata/domain/effects/effects';
+import { ledgerEntryOf } from '@jorakhata/domain/effects/ledger-entry';
+import { formatPhone } from '@jorakhata/domain/text/phone';
+import { balanceOf } from '@/database/selectors';
+import { contactCell, positiveCell, statusCell } from './dealing-cells';
+import { byDate, sheetOf, type Snapshot } from './snapshot';
+import { amountCell, dayCell, type Worksheet } from './worksheet';
+
+export function contactSheet(books: Snapshot): Worksheet {
+  const { state, terms, t } = books;
+  const contacts = [...state.contact.values()];
+  return sheetOf(
+    books,
+    'contacts',
+    [contacts],
+    [
+      ['name', ({ name }) => name],
+      ['phone', ({ phone }) => phone && formatPhone(phone)],
+      ['type', ({ type }) => terms[type]],
+      ['willGet', ({ id }) => positiveCell(balanceOf(state, id))],
+      ['willGive', ({ id }) => positiveCell(-balanceOf(state, id))],
+      ['collectionDate', ({ collectionDate }) => dayCell(collectionDate)],
+      ['archived', ({ archived }) => (archived ? t('stock.import.yes') : undefined)],
+    ],
+  );
+}
+
+/** What waits for a partner is listed too, and leaves the balance as it was. */
+export function ledgerSheet(books: Snapshot): Worksheet {
+  const { terms } = books;
+  const balances = new Map<string, number>();
+  const lines = byDate(books, (day) =>
+    day.filter(isPartyDocument).flatMap((dealing) => {
+      const entry = ledgerEntryOf(dealing);
+      if (!entry) return [];
+      const countedPaisa = effectsOf(dealing).entry?.changePaisa ?? 0;
+      const balancePaisa = (balances.get(entry.contactId) ?? 0) + countedPaisa;
+      balances.set(entry.contactId, balancePaisa);
+      return { dealing, changePaisa: entry.changePaisa, balancePaisa };
+    }),
+  );
+
+  return sheetOf(books, 'ledger', lines, [
+    ['date', ({ dealing }) => dayCell(dealing.date)],
+    ['contact', ({ dealing }) => contactCell(books, dealing)],
+    ['type', ({ dealing }) => terms[dealing.kind]],
+    ['gave', ({ changePaisa }) => positiveCell(changePaisa)],
+    ['got', ({ changePaisa }) => positiveCell(-changePaisa)],
+    ['balance', ({ balancePaisa }) => amountCell(balancePaisa)],
+    ['status', ({ dealing }) => statusCell(books, dealing)],
+    ['reference', ({ dealing }) => dealing.reference],
+    ['note', ({ dealing }) => dealing.note],
+  ]);
+}

@@ -1,0 +1,81 @@
+import type { Day } from '@jorakhata/domain/calendar';
+import { oncePerMap } from '@jorakhata/domain/collections';
+import {
+  nextNotifyDay,
+  notifyTimeOn,
+  type Reminder,
+  reminderOf,
+} from '@jorakhata/domain/ledger/reminder';
+import { formatAmount, type Paisa } from '@jorakhata/domain/money/amount';
+import { compareText } from '@jorakhata/domain/text/order';
+import { balanceOf } from '@/database/selectors';
+import type { BooksState } from '@/database/state';
+import type { Notifier } from '@/device/device';
+import { translatorFor } from '@/language/i18n';
+import type { Preferences } from '../account/preferences';
+import { notificationText } from '../notification-text';
+import type { ShopSession } from '../shop-session';
+
+const ID_PREFIX = 'collection/';
+
+/** iOS keeps 64 scheduled notifications and silently loses the rest. */
+const MAX_SCHEDULED = 60;
+
+/** All that a notification is made from. */
+interface Alert extends Reminder, Preferences {
+  name: string;
+  balancePaisa: Paisa;
+}
+
+interface AlertPlan {
+  /** The first day that can still be scheduled. The plan is out of date once that moves on. */
+  firstDay: Day;
+  upcoming: Alert[];
+  /** Their time has passed, but Android may deliver an alarm late, so they are not cancelled. */
+  dueIds: string[];
+}
+
+/** The contacts that have a collection date, in its order. */
+export const byCollectionDate = oncePerMap((contacts: BooksState['contact']) =>
+  [...contacts.values()]
+    .filter(({ collectionDate }) => collectionDate)
+    .sort((a, b) => compareText(a.collectionDate ?? '', b.collectionDate ?? '')),
+);
+
+export function planAlerts({ books, device, preferences }: ShopSession): AlertPlan {
+  const state = books.state.getState();
+  const chosen = preferences.getState();
+  // Notifications fire by the phone's own clock, right or wrong.
+  const plan: AlertPlan = { firstDay: nextNotifyDay(device.now()), upcoming: [], dueIds: [] };
+
+  for (const contact of byCollectionDate(state.contact)) {
+    if (plan.upcoming.length === MAX_SCHEDULED) break;
+    const balancePaisa = balanceOf(state, contact.id);
+    const reminder = reminderOf(contact, balancePaisa);
+    if (!reminder) continue;
+    const id = ID_PREFIX + reminder.id;
+    if (reminder.dueDate < plan.firstDay) plan.dueIds.push(id);
+    else plan.upcoming.push({ ...reminder, ...chosen, id, name: contact.name, balancePaisa });
+  }
+  return plan;
+}
+
+export function scheduleAlert(notifier: Notifier, alert: Alert): Promise<void> {
+  const { id, contactId, dueDate, name, balancePaisa, language } = alert;
+  const t = translatorFor(language);
+  const text = notificationText(alert, {
+    title: t('ledger.sharing.alertTitle', { name }),
+    body: t('ledger.sharing.alertBody', { amount: formatAmount(balancePaisa, language) }),
+    lockedTitle: t('ledger.sharing.lockedAlertTitle'),
+  });
+  return notifier.schedule(id, notifyTimeOn(dueDate), ...text, `contact/${contactId}`);
+}
+
+export async function cancelAlerts(
+  notifier: Notifier,
+  keptIds: readonly string[] = [],
+): Promise<void> {
+  for (const id of await notifier.scheduledIds()) {
+    if (id.startsWith(ID_PREFIX) && !keptIds.includes(id)) await notifier.cancel(id);
+  }
+}

@@ -1,0 +1,23 @@
+import type { StatementLink } from '@jorakhata/domain/ledger/statement-link';
+import { changeOf } from '@jorakhata/domain/sync/records';
+import type { QueuedCall } from '@/database/tables';
+
+export function sharingOf(record: StatementLink): QueuedCall {
+  const { createdAt, updatedAt, revoked, ...body } = record;
+  return {
+    request: { action: 'share', subjectId: record.id, path: '/statements', body },
+    expected: [{ type: 'statementLink', record }],
+  };
+}
+
+export function revocationOf(link: StatementLink): QueuedCall {
+  return {
+    request: { action: 'revoke', subjectId: link.id, path: `/statements/${link.token}/revoke` },
+    expected: [changeOf('statementLink', { ...link, revoked: true })],
+  };
+}
+
+/** The calls that bring a server to the link as it stands. */
+export function linkCallsFor(link: StatementLink): QueuedCall[] {
+  return link.revoked ? [sharingOf(link), revocationOf(link)] : [sharingOf(link)];
+}

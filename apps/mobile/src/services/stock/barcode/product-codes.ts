@@ -1,0 +1,61 @@
+import { oncePerMap } from '@jorakhata/domain/collections';
+import {
+  type CodeIndex,
+  type CodeMatch,
+  indexByCode,
+} from '@jorakhata/domain/stock/barcode/lookup';
+import type { Product } from '@jorakhata/domain/stock/product';
+import { compareText } from '@jorakhata/domain/text/order';
+import { TableMap } from '@/database/table-map';
+
+export type ProductMatch = CodeMatch<Product>;
+type Products = ReadonlyMap<string, Product>;
+
+const MOST_EDITS_APART = 200;
+
+let whole: { products: Products; index: CodeIndex<Product> } = {
+  products: new Map(),
+  index: () => [],
+};
+
+/** Products edited since all were last indexed get a small index of their own. */
+const indexOf = oncePerMap((products: Products): CodeIndex<Product> => {
+  const editedIds = TableMap.changedKeys(whole.products, products);
+  if (editedIds.length > MOST_EDITS_APART) {
+    whole = { products, index: indexByCode(products.values()) };
+    return whole.index;
+  }
+  const indexes = [whole.index, indexByCode(editedIds.flatMap((id) => products.get(id) ?? []))];
+  return (code) =>
+    indexes
+      .flatMap((index) => index(code))
+      .filter(({ product }) => products.get(product.id) === product)
+      .sort((a, b) => compareText(a.product.id, b.product.id));
+});
+
+function allWithCode(products: Products, code: string): readonly ProductMatch[] {
+  return indexOf(products)(code);
+}
+
+/** The products and packs that carry a code, leaving out archived ones. */
+export function productsWithCode(products: Products, code: string): ProductMatch[] {
+  return allWithCode(products, code).filter(({ product }) => !product.archived);
+}
+
+export function archivedWithCode(products: Products, code: string): ProductMatch[] {
+  return allWithCode(products, code).filter(({ product }) => product.archived);
+}
+
+export function isCodeTaken(products: Products, code: string): boolean {
+  return allWithCode(products, code).length > 0;
+}
+
+/** All of a product that can carry a code: its base unit, and then each pack. */
+export function sizesOf(product: Product): ProductMatch[] {
+  return [{ product }, ...product.packs.map((pack) => ({ product, pack }))];
+}
+
+/** For the base unit, this is the product's id. */
+export function sizeKey({ product, pack }: ProductMatch): string {
+  return pack ? `${product.id}/${pack.name}` : product.id;
+}

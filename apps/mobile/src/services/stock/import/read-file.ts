@@ -1,0 +1,23 @@
+import type { Table } from '@jorakhata/domain/stock/import/layout';
+import { MAX_FILE_BYTES, MAX_ROWS, UnusableFile } from '@jorakhata/domain/stock/import/problems';
+import type { PickedFile } from '@/device/device';
+
+/** Far enough past the limit to see that a file is over it. */
+const ROWS_READ = MAX_ROWS + 1000;
+
+/** An .xlsx is a zip archive. An .xls, or an .xlsx with a password, is a compound file. */
+const WORKBOOK_STARTS = [
+  [0x50, 0x4b, 0x03, 0x04],
+  [0xd0, 0xcf, 0x11, 0xe0],
+];
+
+/** A file's sheets that hold anything. The parsers are large, so they load only now. */
+export async function readTables(file: PickedFile): Promise<Table[]> {
+  if (file.size > MAX_FILE_BYTES) throw new UnusableFile('tooLarge');
+  const bytes = await file.bytes();
+  const isWorkbook = WORKBOOK_STARTS.some((start) => start.every((byte, at) => bytes[at] === byte));
+  const tables = isWorkbook
+    ? (await import('./workbook-tables')).workbookTables(bytes, ROWS_READ)
+    : [(await import('./csv-table')).csvTable(bytes, ROWS_READ)];
+  return tables.filter(({ rows }) => rows.some((row) => row.some(Boolean)));
+}

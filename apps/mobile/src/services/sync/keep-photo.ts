@@ -1,0 +1,30 @@
+import { shiftDay } from '@jorakhata/domain/calendar';
+import { day } from '@jorakhata/domain/fields/stored';
+import { unsentCount } from '@/database/outbox';
+import { type Action, runAction } from '../action';
+import type { ShopSession } from '../shop-session';
+import { photoKey } from './photo-files';
+import { SPARE_PHOTO } from './queue-photos';
+
+/** Stores a photo on the phone and gives its id. Saving a record with that id uploads it. */
+export function keepPhoto(shop: ShopSession, jpeg: string): Promise<string> {
+  return runAction(shop, async (action) => {
+    await dropSparePhotos(action);
+    const photoId = shop.clock.newId();
+    await shop.device.photos.write(photoKey(shop.userId, photoId), jpeg);
+    action.keepLocally(SPARE_PHOTO + photoId, shop.clock.today());
+    return photoId;
+  });
+}
+
+/** A recent one may be in an open form, and any may be needed by an upload that has yet to succeed. */
+async function dropSparePhotos(action: Action): Promise<void> {
+  const { shop, state } = action;
+  if (unsentCount(state.position) > 0 || state.refused.size > 0) return;
+  const yesterday = shiftDay(shop.clock.today(), -1);
+  for (const [photoId, since] of await shop.books.read.range('local', { prefix: SPARE_PHOTO })) {
+    if (day.parse(since) >= yesterday) continue;
+    await shop.device.photos.remove(photoKey(shop.userId, photoId));
+    action.keepLocally(SPARE_PHOTO + photoId, undefined);
+  }
+}

@@ -1,0 +1,64 @@
+import {
+  type Change,
+  changeOf,
+  RECORD_TYPES,
+  type RecordType,
+} from '@jorakhata/domain/sync/records';
+import { movePosition, settleAnswered } from '@/database/outbox';
+import type { Transaction } from '@/database/transaction';
+import type { SyncContext } from './context';
+import { queueAfresh } from './resending';
+
+const ROWS_PER_READ = 2000;
+
+/**
+ * For a server that was restored from a backup: queues again all that this phone got from it
+ * after the last version they still share, and then pulls from the start.
+ */
+export function giveBackLostHistory(line: SyncContext, sharedVersion: number): Promise<void> {
+  return line.books.transact(async (transaction, { position }) => {
+    const outbox = await settleAnswered(transaction, {
+      ...position,
+      answeredSeq: position.queuedSeq,
+    });
+    await movePosition(transaction, () => ({
+      answeredSeq: position.queuedSeq,
+      cursor: 0,
+      mark: undefined,
+      isRefetching: true,
+    }));
+
+    const strays: Change[][] = [];
+    for (const type of RECORD_TYPES)
+      strays.push(await takeOutNewer(transaction, type, sharedVersion));
+    await queueAfresh(line, transaction, {
+      strays: strays.flat(),
+      outbox: outbox.map(({ item }) => item),
+      seenVersion: Math.min(sharedVersion, position.cursor),
+    });
+  });
+}
+
+async function takeOutNewer(
+  transaction: Transaction,
+  type: RecordType,
+  version: number,
+): Promise<Change[]> {
+  const newer: Change[] = [];
+  let before: string | undefined;
+  do {
+    const rows = await transaction.committed.range(type, {
+      before,
+      reverse: true,
+      limit: ROWS_PER_READ,
+    });
+    for (const [id, held] of rows) {
+      const servers = held.unsent ? held.unsent.server : held;
+      if (!servers || servers.version <= version) continue;
+      newer.push(changeOf(type, servers));
+      transaction.set(type, id, undefined);
+    }
+    before = rows[ROWS_PER_READ - 1]?.[0];
+  } while (before !== undefined);
+  return newer.reverse();
+}

@@ -1,0 +1,81 @@
+import {
+  asPrivate,
+  type BookDocument,
+  isPartyDocument,
+} from '@jorakhata/domain/documents/document';
+import type { OwnChange } from '@jorakhata/domain/sync/own-records';
+import type { Change } from '@jorakhata/domain/sync/records';
+import { changesOf, queueRequest, queueWrite } from '@/database/outbox';
+import type { OutboxItem } from '@/database/tables';
+import type { Transaction } from '@/database/transaction';
+import { groupCallsFor } from '../groups/calls';
+import { linkCallsFor } from '../ledger/statement-link-requests';
+import { offerOf } from '../trade/offer-call';
+import type { SyncContext } from './context';
+import { uploadOf } from './upload-call';
+
+interface Resending {
+  /** Records that the server may lack, and that no item of the outbox would bring it. */
+  strays: readonly Change[];
+  outbox: readonly OutboxItem[];
+  /** The latest version of the server's that this phone is known to have seen. */
+  seenVersion: number;
+}
+
+/** Fills an empty outbox: first the strays, and then the old items, which may depend on them. */
+export async function queueAfresh(
+  line: SyncContext,
+  transaction: Transaction,
+  { strays, outbox, seenVersion }: Resending,
+): Promise<void> {
+  const write = (change: OwnChange): OutboxItem => ({ write: change, baseVersion: seenVersion });
+
+  function keepAside(key: string, change: OwnChange): [] {
+    transaction.set('refused', key, {
+      item: write(change),
+      code: 'cursorAhead',
+      at: line.clock.now(),
+    });
+    return [];
+  }
+
+  /** Only its author can offer a linked document again. The partner keeps a copy to check it by. */
+  function itemsForDocument(record: BookDocument): OutboxItem[] {
+    if (!isPartyDocument(record) || !record.linkId) return [write({ type: 'document', record })];
+    if (record.deleted) return [];
+    const own: OwnChange = { type: 'document', record: asPrivate(record) };
+    if (record.linkState === 'frozen') return [write(own)];
+    const isAdjustment = record.kind === 'entry' && record.source === 'link';
+    return record.recordedBy === 'me' && !isAdjustment
+      ? [offerOf(record, record.linkId)]
+      : keepAside(record.id, own);
+  }
+
+  function itemsFor(change: Change): OutboxItem[] {
+    switch (change.type) {
+      case 'profile':
+      case 'contact':
+      case 'product':
+      case 'mapping':
+        return [write(change)];
+      case 'document':
+        return itemsForDocument(change.record);
+      case 'conflict':
+        return change.record.resolved ? [] : keepAside(change.record.id, change.record.lost);
+      case 'statementLink':
+        return linkCallsFor(change.record);
+      default:
+        return [];
+    }
+  }
+
+  const items = [...strays.flatMap(itemsFor), ...groupCallsFor(line, strays, seenVersion)];
+  for (const { record } of items.flatMap(changesOf)) {
+    const request = 'photoId' in record && record.photoId && (await uploadOf(line, record.photoId));
+    if (request) items.push({ request, expected: [] });
+  }
+  for (const item of [...items, ...outbox]) {
+    if ('request' in item) await queueRequest(transaction, item.request, item.expected);
+    else await queueWrite(transaction, item.write, Math.min(item.baseVersion, seenVersion));
+  }
+}

@@ -1,0 +1,129 @@
+import type { Instant } from '@jorakhata/domain/calendar';
+import { isBill, isReturn } from '@jorakhata/domain/documents/document';
+import type { Entry } from '@jorakhata/domain/documents/entry';
+import type { OwnChange } from '@jorakhata/domain/sync/own-records';
+import { changeOf } from '@jorakhata/domain/sync/records';
+import { referencesOf } from '@jorakhata/domain/sync/references';
+import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
+import type { Books } from '@/database/books';
+import { ownChangeOf } from '@/database/outbox';
+import type { BooksState } from '@/database/state';
+import type { QueuedCall } from '@/database/tables';
+import { type Action, runAction } from '../action';
+import type { ShopSession } from '../shop-session';
+
+/** A change that is not in the books: it lost to another phone's, or the server refused it. */
+export interface ReviewItem {
+  key: string;
+  cause: RefusalCode | 'conflict';
+  at: Instant;
+  /** The user's own copy, where the change had one. */
+  change?: OwnChange;
+  /** The call that was refused, where it was not a plain write. */
+  refusedCall?: QueuedCall;
+}
+
+export function reviewItems({
+  conflict,
+  refused,
+}: Pick<BooksState, 'conflict' | 'refused'>): ReviewItem[] {
+  const conflicts = [...conflict.values()]
+    .filter(({ resolved }) => !resolved)
+    .map(({ id, lost }): ReviewItem => ({
+      key: id,
+      cause: 'conflict',
+      at: lost.record.updatedAt,
+      change: lost,
+    }));
+  const refusals = [...refused].map(([key, { item, code, at }]): ReviewItem => ({
+    key,
+    cause: code,
+    at,
+    change: ownChangeOf(item),
+    ...('request' in item && { refusedCall: item }),
+  }));
+  return [...conflicts, ...refusals];
+}
+
+/** The copy of the item's record that does count, if the books have one. */
+export async function copyInBooks(
+  books: Books,
+  { change }: ReviewItem,
+): Promise<OwnChange | undefined> {
+  const record = change && (await books.read.get(change.type, change.record.id));
+  return record && changeOf(change.type, record);
+}
+
+/** These say that the books have moved on, so the same change would only be refused again. */
+const OVERTAKEN: readonly ReviewItem['cause'][] = [
+  'stale',
+  'forbidden',
+  'linkedRecord',
+  'alreadyAgreed',
+  'alreadyCorrected',
+  'overReturned',
+  'billChanged',
+  'notSameEvent',
+];
+
+export function canRestore({ cause }: ReviewItem): boolean {
+  return !OVERTAKEN.includes(cause);
+}
+
+/** The item as an entry that its form can correct and save. */
+export function keptEntryOf(item: ReviewItem): Entry | undefined {
+  const kept = item.change?.type === 'document' ? item.change.record : undefined;
+  return kept?.kind === 'entry' && !kept.deleted && canRestore(item) ? kept : undefined;
+}
+
+/** The bill that the item would have changed, or returned goods from. */
+export function billIdOf({ change }: ReviewItem): string | undefined {
+  if (change?.type !== 'document') return undefined;
+  const { record } = change;
+  if (isReturn(record)) return record.correctsId;
+  return isBill(record) ? record.id : undefined;
+}
+
+export function dropItem(shop: ShopSession, item: ReviewItem): Promise<void> {
+  return runAction(shop, (action) => takeOffList(action, item));
+}
+
+/** Saves the kept copy as a new edit, or makes the refused call again. What it held up follows. */
+export function restoreItem(shop: ShopSession, item: ReviewItem): Promise<void> {
+  return runAction(shop, async (action) => {
+    await restore(action, item);
+    await restoreDependants(action, item);
+  });
+}
+
+/** For an item that the user has corrected and saved through its form. */
+export function markFixed(shop: ShopSession, item: ReviewItem): Promise<void> {
+  return runAction(shop, async (action) => {
+    await takeOffList(action, item);
+    await restoreDependants(action, item);
+  });
+}
+
+async function restore(action: Action, item: ReviewItem): Promise<void> {
+  const { change, refusedCall } = item;
+  if (change?.type === 'document') await action.saveDocument(change.record);
+  else if (change) await action.save(change.type, change.record);
+  else if (refusedCall) await action.request(refusedCall.request, refusedCall.expected);
+  await takeOffList(action, item);
+}
+
+async function restoreDependants(action: Action, { change }: ReviewItem): Promise<void> {
+  for (const other of reviewItems(action.state)) {
+    const wasHeldUp = other.cause === 'missingContact' || other.cause === 'missingProduct';
+    const needsIt =
+      other.change && referencesOf(other.change).some(({ id }) => id === change?.record.id);
+    if (wasHeldUp && needsIt) await restore(action, other);
+  }
+}
+
+async function takeOffList(action: Action, { key }: ReviewItem): Promise<void> {
+  const conflict = action.state.conflict.get(key);
+  if (!conflict) return action.transaction.set('refused', key, undefined);
+  const request = { action: 'resolve', subjectId: key, path: `/sync/conflicts/${key}/resolve` };
+  await action.request(request, [changeOf('conflict', { ...conflict, resolved: true })]);
+}

@@ -1,0 +1,46 @@
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { startingBalanceSchema } from '@jorakhata/domain/trade/answers';
+import { type Comparison, comparisonSchema } from '@jorakhata/domain/trade/earlier-entries';
+import { runAction } from '../action';
+import type { ShopSession } from '../shop-session';
+import { expectedProposal } from './waiting';
+
+/** Both books from before the link. The partner's is only on the server, so this needs a connection. */
+export async function compareEarlierEntries(
+  shop: ShopSession,
+  linkId: string,
+): Promise<Comparison> {
+  const path = `/links/${linkId}/starting-balance`;
+  return comparisonSchema.parse(await shop.api({ method: 'GET', path }));
+}
+
+/** Offers one figure for all that came before the link. Positive is "you will get". Gives its id. */
+export function proposeStartingBalance(
+  shop: ShopSession,
+  linkId: string,
+  balancePaisa: Paisa,
+  note?: string,
+): Promise<string> {
+  const { clock } = shop;
+  return runAction(shop, async (action) => {
+    const { status, contactId, isStartAgreed } = action.state.link.get(linkId) ?? {};
+    if (status !== 'active' || !contactId) throw new Refusal('notLinked', 'The link is not active');
+    if (isStartAgreed) throw new Refusal('alreadyAgreed', 'The starting balance is agreed');
+
+    const [id, now] = [clock.newId(), clock.now()];
+    const figure = { balancePaisa, date: clock.today(), note };
+    const record = expectedProposal(
+      { id, linkId, contactId, updatedAt: now },
+      { ...figure, kind: 'startingBalance', occurredAt: now },
+    );
+    const request = {
+      action: 'startingBalance',
+      subjectId: id,
+      path: `/links/${linkId}/starting-balance`,
+      body: startingBalanceSchema.parse({ id, ...figure }),
+    };
+    await action.request(request, [{ type: 'proposal', record }]);
+    return id;
+  });
+}

@@ -1,0 +1,92 @@
+import type { PartyDocument } from '@jorakhata/domain/documents/document';
+import { type Change, changeOf } from '@jorakhata/domain/sync/records';
+import type { Merge } from '@jorakhata/domain/trade/answers';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import type { Terms } from '@jorakhata/domain/trade/terms';
+import { Action, type DocumentInput, runAction } from '../action';
+import { saveDocument } from '../documents';
+import type { ShopSession } from '../shop-session';
+import { acceptedMatches } from './answers';
+import { termsOfInput, twinOfInput } from './twins';
+
+export type TwinAnswer = 'same' | 'separate';
+
+/** Gives no answer when the question is dismissed. */
+export type AskAboutTwin = (own: Terms, theirs: Proposal) => Promise<TwinAnswer | undefined>;
+
+/**
+ * Saves a dealing, first asking "same or separate?" if a linked partner seems to have recorded it
+ * too. Gives the id of the record that stands for it, or nothing if the user backed out.
+ */
+export async function saveAskingAboutTwin(
+  shop: ShopSession,
+  input: DocumentInput<PartyDocument>,
+  ask: AskAboutTwin,
+): Promise<string | undefined> {
+  const twin = await twinOfInput(shop, input);
+  if (twin) {
+    const answer = await ask(termsOfInput(input), twin);
+    if (!answer) return undefined;
+    if (answer === 'same') return saveAsSame(shop, input, twin).then(() => twin.id);
+    await answerSeparate(shop, twin.id, input.id);
+  }
+  await saveDocument(shop, input);
+  return input.id;
+}
+
+/** Answers "same" at entry. The record is sent too, so that it stands if the other is withdrawn. */
+export function saveAsSame(
+  shop: ShopSession,
+  input: DocumentInput<PartyDocument>,
+  twin: Proposal,
+): Promise<void> {
+  return runAction(shop, async (action) => {
+    await action.saveDocument(input);
+    const own = { id: input.id, revision: 1 };
+    if (twin.status !== 'accepted') return merge(action, twin.id, own, twin);
+    // The accepted record is in this phone's drawer and stock already.
+    const saved = await action.transaction.get('document', own.id);
+    const expected = saved && [changeOf('document', { ...saved, deleted: true })];
+    return merge(action, own.id, own, twin, expected);
+  });
+}
+
+/** Answers "same" to a partner's proposal. One's own record survives only if it was accepted. */
+export function answerSame(shop: ShopSession, proposal: Proposal, twin: Proposal): Promise<void> {
+  return runAction(shop, (action) =>
+    twin.status === 'accepted'
+      ? merge(action, proposal.id, proposal, twin)
+      : merge(action, proposal.id, twin, proposal),
+  );
+}
+
+/** Stops this phone asking about the pair again, for as long as the partner's proposal is open. */
+export function answerSeparate(
+  shop: ShopSession,
+  proposalId: string,
+  ownId: string,
+): Promise<void> {
+  return runAction(shop, ({ transaction, state: { separateFrom, openProposals } }) => {
+    for (const id of separateFrom.keys()) {
+      if (!openProposals.has(id)) transaction.set('separateFrom', id, undefined);
+    }
+    transaction.set('separateFrom', proposalId, [...(separateFrom.get(proposalId) ?? []), ownId]);
+  });
+}
+
+function merge(
+  action: Action,
+  subjectId: string,
+  { id, revision }: Pick<Proposal, 'id' | 'revision'>,
+  survivor: Proposal,
+  expected?: Change[],
+): Promise<void> {
+  const body: Merge = {
+    revision,
+    survivorId: survivor.id,
+    survivorRevision: survivor.revision,
+    matches: survivor.status === 'accepted' ? [] : acceptedMatches(action.state, survivor),
+  };
+  const request = { action: 'same', subjectId, path: `/links/orders/${id}/same`, body };
+  return action.request(request, expected);
+}

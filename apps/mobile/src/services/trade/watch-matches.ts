@@ -1,0 +1,62 @@
+import { dayOf } from '@jorakhata/domain/calendar';
+import { figuresAgree } from '@jorakhata/domain/trade/match-check';
+import type { Unsubscribe } from '@/device/device';
+import { reportUnexpected } from '../explain';
+import type { ShopSession } from '../shop-session';
+import { activeLinkIds, checkMatches, isSettled, ownFigures } from './match-checks';
+
+/** Checks each link after a sync has changed it, and otherwise once a day. */
+export function watchMatches(shop: ShopSession): Unsubscribe {
+  const stopped = new AbortController();
+  let hasNews = false;
+  let isRunning = false;
+
+  async function run(): Promise<void> {
+    isRunning = true;
+    while (hasNews && !stopped.signal.aborted) {
+      hasNews = false;
+      await checkQuietly(shop, linksDue(shop), stopped.signal);
+    }
+    isRunning = false;
+  }
+
+  const unsubscribe = shop.sync.status.subscribe(({ connection, progress }) => {
+    if (connection !== 'online' || progress < 1) return;
+    hasNews = true;
+    if (!isRunning) void run();
+  });
+  return () => {
+    unsubscribe();
+    stopped.abort();
+  };
+}
+
+/** A check that nobody waits for. If it fails, the badge stays as it is until the next. */
+export async function checkQuietly(
+  shop: ShopSession,
+  linkIds: readonly string[],
+  signal: AbortSignal,
+): Promise<void> {
+  const { crashes } = shop.device;
+  if (!isSettled(shop.books.state.getState())) return;
+  try {
+    // A reply that came after signing out would be written into books that are closed.
+    const api: ShopSession['api'] = (call) => shop.api({ ...call, signal });
+    const outcomes = await checkMatches({ ...shop, api }, linkIds);
+    if ([...outcomes.values()].includes('repaired')) {
+      crashes.report(new Error('A linked ledger differed from the server’s, and was repaired'));
+    }
+  } catch (error) {
+    reportUnexpected(crashes, error);
+  }
+}
+
+function linksDue({ books, clock }: ShopSession): string[] {
+  const state = books.state.getState();
+  const today = clock.today();
+  return activeLinkIds(state).filter((linkId) => {
+    const check = state.matchChecks.get(linkId);
+    if (!check || dayOf(check.checkedAt) !== today) return true;
+    return !figuresAgree(ownFigures(state, linkId), check);
+  });
+}

@@ -1,0 +1,110 @@
+import type { Instant } from '@jorakhata/domain/calendar';
+import { timeOrderedId } from '@jorakhata/domain/sync/ids';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { isAnyOf } from '../database/columns';
+import type { Queries } from '../database/database';
+import { type Param, prepared } from '../database/prepared';
+import { marks } from './marks.table';
+import { users } from './users.table';
+
+const lockUsers = prepared((queries, given: Param<{ userIds: readonly string[] }>) =>
+  queries
+    .select({ id: users.id, version: users.version })
+    .from(users)
+    .where(isAnyOf(users.id, given('userIds')))
+    .orderBy(users.id)
+    .for('no key update'),
+);
+
+/** A user whom the transaction has deleted is not raised, and so gets no mark. */
+const raiseVersions = prepared(
+  (queries, given: Param<{ ids: string[]; versions: number[]; at: Instant }>) => {
+    const place = sql`array_position(${given('ids')}::uuid[], ${users.id})`;
+    const raised = queries.$with('raised').as(
+      queries
+        .update(users)
+        .set({ version: sql`(${given('versions')}::bigint[])[${place}]` })
+        .where(isAnyOf(users.id, given('ids')))
+        .returning({ id: users.id, version: users.version }),
+    );
+    return queries
+      .with(raised)
+      .insert(marks)
+      .select(sql`select id, version, ${given('at')} from ${raised}`);
+  },
+);
+
+/** Ends a transaction that turned out to touch more users, so that it can begin again with them. */
+export class MoreUsersNeeded extends Error {
+  readonly userIds: readonly string[];
+
+  constructor(userIds: readonly string[]) {
+    super('The transaction touches users whom it has not locked');
+    this.userIds = userIds;
+  }
+}
+
+/**
+ * A transaction that holds some users' locks and hands out their next versions. The lock makes
+ * versions commit in order, so a pull never skips one. Locking in id order rules out deadlock.
+ */
+export class BooksTransaction {
+  private readonly raised = new Map<string, number>();
+
+  private constructor(
+    readonly queries: Queries,
+    readonly now: Instant,
+    private readonly asked: readonly string[],
+    private readonly locked: ReadonlyMap<string, number>,
+  ) {}
+
+  static async begin(
+    queries: Queries,
+    userIds: readonly string[],
+    now: Instant,
+  ): Promise<BooksTransaction> {
+    const locked = await lockUsers(queries, { userIds });
+    return new BooksTransaction(
+      queries,
+      now,
+      userIds,
+      new Map(locked.map(({ id, version }) => [id, version])),
+    );
+  }
+
+  /** Makes sure that these users are locked too. Call it before writing, as the work may rerun. */
+  include(userIds: readonly (string | null | undefined)[]): void {
+    const missing = userIds.filter(
+      (id): id is string => typeof id === 'string' && !this.asked.includes(id),
+    );
+    if (missing.length > 0) throw new MoreUsersNeeded(missing);
+  }
+
+  /**
+   * The version for a user's next record. A pull's page is a span of versions, so a record with
+   * many lines takes several, and a page of long invoices stays small.
+   */
+  nextVersion(userId: string, lineCount = 0): number {
+    this.include([userId]);
+    const last = this.raised.get(userId) ?? this.locked.get(userId);
+    if (last === undefined) throw new Refusal('notFound', 'The account no longer exists');
+    const version = last + 1 + Math.floor(lineCount / 2);
+    this.raised.set(userId, version);
+    return version;
+  }
+
+  newId(): string {
+    return timeOrderedId(this.now, randomUUID());
+  }
+
+  /** Stores the raised counters, and names the users who now have news. */
+  async finish(): Promise<string[]> {
+    const ids = [...this.raised.keys()];
+    if (ids.length === 0) return ids;
+    const versions = [...this.raised.values()];
+    await raiseVersions(this.queries, { ids, versions, at: this.now });
+    return ids;
+  }
+}

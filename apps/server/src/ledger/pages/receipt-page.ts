@@ -1,0 +1,60 @@
+import type { Receipt, ReceiptLine } from '@jorakhata/domain/ledger/receipt';
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import { frame, type Letterhead } from './frame';
+import { html, type Markup } from './markup';
+import { dotted, paidLabel, type Wording } from './wording';
+
+export function receiptPage(
+  { shopName, contactName, wording }: Letterhead,
+  receipt: Receipt,
+): string {
+  const { texts, money, day, event } = wording;
+  const { goods, changePaisa, standing, reference, note } = receipt;
+  const lines = goods?.lines.map((line) => row(wording, line));
+  return frame(wording, {
+    title: shopName,
+    header: html`<p>${dotted(texts.receipt, receipt.receiptNo, day(receipt.date))}</p>
+      <p>${contactName}</p>
+      <p class="headline">
+        ${event(receipt)} <b>${money(goods?.totalPaisa ?? Math.abs(changePaisa))}</b>
+      </p>`,
+    main: html`
+      ${standing && html`<p class="card warning">${texts[standing]}</p>`}
+      ${
+        lines &&
+        html`<ul class="card">
+          ${lines}
+        </ul>`
+      }
+      <ul class="card">
+        ${sums(wording, receipt)}
+      </ul>
+      ${reference && html`<p class="card"><small>${texts.reference}</small> ${reference}</p>`}
+      ${note && html`<p class="card">${note}</p>`}
+    `,
+  });
+}
+
+function row({ texts, money, quantity }: Wording, line: ReceiptLine): Markup {
+  const { name, qty, freeQty, unit, unitPricePaisa, totalPaisa } = line;
+  const price = unitPricePaisa !== undefined && `× ${money(unitPricePaisa)}`;
+  const free = freeQty ? `+ ${quantity(freeQty, unit)} ${texts.free}` : undefined;
+  return html`<li>
+    <p><b>${name}</b> <small>${quantity(qty, unit)} ${price} ${free}</small></p>
+    <b class="figure">${money(totalPaisa)}</b>
+  </li>`;
+}
+
+function sums({ texts, money }: Wording, receipt: Receipt): Markup[] {
+  const { goods, changePaisa, standing } = receipt;
+  const figures: [label: string, amount: Paisa][] = [];
+  if (goods?.discountPaisa) figures.push([texts.discount, -goods.discountPaisa]);
+  if (goods)
+    figures.push([texts.total, goods.totalPaisa], [paidLabel(texts, receipt), goods.paidPaisa]);
+  if (changePaisa !== 0 && !standing) {
+    figures.push([changePaisa > 0 ? texts.addedToDue : texts.credited, Math.abs(changePaisa)]);
+  }
+  return figures.map(
+    ([label, amount]) => html`<li>${label} <b class="figure">${money(amount)}</b></li>`,
+  );
+}

@@ -1,0 +1,64 @@
+import { tradingName } from '@jorakhata/domain/account/profile';
+import { receiptOf } from '@jorakhata/domain/ledger/receipt';
+import { linkAddress, linkToken } from '@jorakhata/domain/ledger/statement-link';
+import { Injectable } from '@nestjs/common';
+import { findDealing } from '../books/dealings';
+import { stores } from '../books/stores';
+import { Database, type Queries } from '../database/database';
+import { ServerEnvironment } from '../environment';
+import type { Letterhead } from './pages/frame';
+import { receiptPage } from './pages/receipt-page';
+import { statementPage } from './pages/statement-page';
+import { WORDING } from './pages/wording';
+import { statementOf } from './statement';
+import { linkWithToken } from './statement-link.store';
+import type { StatementLinkRow } from './statement-links.table';
+
+@Injectable()
+export class PublicPages {
+  constructor(
+    private readonly database: Database,
+    private readonly environment: ServerEnvironment,
+  ) {}
+
+  /** The HTML that a token opens, if it opens any. */
+  async find(token: string, page: number): Promise<string | undefined> {
+    if (!linkToken.safeParse(token).success) return undefined;
+    return this.database.snapshot(async (queries) => {
+      const link = await linkWithToken(queries, token);
+      if (!link || link.revoked) return undefined;
+      if (link.documentId) return receiptFor(queries, link, link.documentId);
+      if (!link.contactId) return undefined;
+      return statementPage(
+        await letterheadOf(queries, link),
+        await statementOf(queries, { userId: link.ownerId, contactId: link.contactId }, page),
+        linkAddress(this.environment.publicUrl, token),
+      );
+    });
+  }
+}
+
+async function receiptFor(
+  queries: Queries,
+  link: StatementLinkRow,
+  documentId: string,
+): Promise<string | undefined> {
+  const document = await findDealing(queries, link.ownerId, documentId);
+  if (!document || document.deleted) return undefined;
+  // A sale that was moved to another party is no longer for the first one's eyes.
+  if (link.contactId && link.contactId !== document.contactId) return undefined;
+  return receiptPage(await letterheadOf(queries, link), receiptOf(document));
+}
+
+async function letterheadOf(
+  queries: Queries,
+  { ownerId, contactId }: StatementLinkRow,
+): Promise<Letterhead> {
+  const profile = await stores.profile.find(queries, ownerId, ownerId);
+  const contact = contactId ? await stores.contact.find(queries, ownerId, contactId) : undefined;
+  return {
+    shopName: profile ? tradingName(profile) : '',
+    contactName: contact?.name,
+    wording: WORDING[profile?.language ?? 'bn'],
+  };
+}

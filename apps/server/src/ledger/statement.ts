@@ -1,0 +1,70 @@
+import type { Day } from '@jorakhata/domain/calendar';
+import type { PartyDocument } from '@jorakhata/domain/documents/document';
+import type { Entry } from '@jorakhata/domain/documents/entry';
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import { and, count, desc, isNotNull, sql } from 'drizzle-orm';
+import { isInLedgerOf, type Side } from '../books/dealings';
+import { documents } from '../books/documents.table';
+import type { Queries } from '../database/database';
+
+const LINES_PER_PAGE = 50;
+
+/** All that a contact is shown of one entry. */
+export interface StatementLine {
+  kind: PartyDocument['kind'];
+  source: Entry['source'] | null;
+  date: Day;
+  note: string | null;
+  receiptNo: string | null;
+  totalPaisa: Paisa | null;
+  paidPaisa: Paisa | null;
+  changePaisa: Paisa;
+  balanceAfterPaisa: Paisa;
+}
+
+/** One page of a contact's ledger, newest first. A positive balance is what the contact owes. */
+export interface Statement {
+  balancePaisa: Paisa;
+  lines: StatementLine[];
+  page: number;
+  pageCount: number;
+}
+
+/** A page past the end gives the last one, since entries can be deleted between two visits. */
+export async function statementOf(
+  queries: Queries,
+  side: Side,
+  askedPage: number,
+): Promise<Statement> {
+  const { date, id, note, receiptNo, totalPaisa, paidPaisa, ledgerPaisa } = documents;
+  const inLedger = and(isInLedgerOf(side), isNotNull(ledgerPaisa));
+  const [{ lineCount, balancePaisa } = { lineCount: 0, balancePaisa: 0 }] = await queries
+    .select({
+      lineCount: count(),
+      balancePaisa: sql`coalesce(sum(${ledgerPaisa}), 0)`.mapWith(Number),
+    })
+    .from(documents)
+    .where(inLedger);
+  const pageCount = Math.max(1, Math.ceil(lineCount / LINES_PER_PAGE));
+  const page = Math.min(askedPage, pageCount);
+
+  const fromHereOn = sql`sum(${ledgerPaisa}) over (order by ${date} desc, ${id} desc)`;
+  const lines = await queries
+    .select({
+      kind: sql<StatementLine['kind']>`${documents.kind}`,
+      source: sql<StatementLine['source']>`${documents.source}`,
+      date,
+      note,
+      receiptNo,
+      totalPaisa,
+      paidPaisa,
+      changePaisa: sql`${ledgerPaisa}`.mapWith(Number),
+      balanceAfterPaisa: sql`${balancePaisa} - ${fromHereOn} + ${ledgerPaisa}`.mapWith(Number),
+    })
+    .from(documents)
+    .where(inLedger)
+    .orderBy(desc(date), desc(id))
+    .limit(LINES_PER_PAGE)
+    .offset((page - 1) * LINES_PER_PAGE);
+  return { balancePaisa, lines, page, pageCount };
+}

@@ -1,0 +1,51 @@
+import { compareText } from '@jorakhata/domain/text/order';
+import {
+  type CatalogItem,
+  catalogOf,
+  type CatalogQuery,
+  type CatalogReply,
+} from '@jorakhata/domain/trade/catalog';
+import { Injectable } from '@nestjs/common';
+import { and, eq } from 'drizzle-orm';
+import { hash } from 'node:crypto';
+import { products } from '../books/records.table';
+import { stores } from '../books/stores';
+import { isAnyOf } from '../database/columns';
+import { Database, type Queries } from '../database/database';
+import { ServerEnvironment } from '../environment';
+import { requirePairing } from './link.store';
+
+@Injectable()
+export class Catalogs {
+  constructor(
+    private readonly database: Database,
+    private readonly environment: ServerEnvironment,
+  ) {}
+
+  ofPartner(userId: string, linkId: string, held: CatalogQuery): Promise<CatalogReply> {
+    return this.database.snapshot(async (queries) => {
+      const { partner } = await requirePairing(queries, userId, linkId);
+      const items = await publishedItems(queries, partner.userId);
+      items.sort((a, b) => compareText(a.productId, b.productId));
+      const edition = hash('sha256', JSON.stringify(items), 'base64url');
+      return {
+        edition,
+        fetchedAt: this.environment.now(),
+        items: edition === held.edition ? undefined : items,
+      };
+    });
+  }
+}
+
+/** A supplier's catalogue, or just these products of it. It is empty while not published. */
+export async function publishedItems(
+  queries: Queries,
+  supplierId: string,
+  productIds?: readonly string[],
+): Promise<CatalogItem[]> {
+  const profile = await stores.profile.find(queries, supplierId, supplierId);
+  if (!profile?.catalogPublished) return [];
+  const wanted = and(eq(products.published, true), productIds && isAnyOf(products.id, productIds));
+  const stored = await stores.product.where(queries, supplierId, wanted);
+  return catalogOf(stored.map(({ record }) => record));
+}

@@ -1,0 +1,87 @@
+import { isPartyDocument, type PartyDocument } from '@jorakhata/domain/documents/document';
+import { Refusal, type RefusalCode } from '@jorakhata/domain/sync/refusal';
+import {
+  type Corrected,
+  correctedId,
+  correctionProblem,
+  NOT_HELD,
+} from '@jorakhata/domain/trade/corrections';
+import type { Placement } from '@jorakhata/domain/trade/mirror';
+import { mirrorReturn, mirrorReversal } from '@jorakhata/domain/trade/mirror-correction';
+import { receiverProblem, sharedBill } from '@jorakhata/domain/trade/obstacle';
+import type { ReturnTerms, ReversalTerms } from '@jorakhata/domain/trade/terms';
+import { eq, or } from 'drizzle-orm';
+import type { BooksTransaction } from '../books/books-transaction';
+import { requireDealing, saveDealing, type Side } from '../books/dealings';
+import { documents } from '../books/documents.table';
+import { requireProducts } from '../books/references';
+import { stores } from '../books/stores';
+import type { Queries } from '../database/database';
+
+/** The author's document as it is being accepted, and where the receiver's will go. */
+export interface Sides {
+  authorId: string;
+  authors: PartyDocument;
+  receiver: Side;
+  placement: Placement;
+}
+
+export async function correctedIn(
+  queries: Queries,
+  ownerId: string,
+  originalId: string,
+): Promise<Corrected> {
+  const family = or(eq(documents.id, originalId), eq(documents.correctsId, originalId));
+  const found = (await stores.document.where(queries, ownerId, family)).map(({ record }) => record);
+  return {
+    original: found.find(({ id }) => id === originalId),
+    corrections: found.filter(({ id }) => id !== originalId).filter(isPartyDocument),
+  };
+}
+
+/** Refuses a counter-entry that its owner's books do not allow. Any other document passes. */
+export async function checkCorrection(
+  queries: Queries,
+  ownerId: string,
+  document: PartyDocument,
+): Promise<Corrected> {
+  const originalId = correctedId(document);
+  if (originalId === undefined) return NOT_HELD;
+  const { original, corrections } = await correctedIn(queries, ownerId, originalId);
+  const corrected = { original, corrections: corrections.filter(({ id }) => id !== document.id) };
+  refuseFor(correctionProblem(document, corrected));
+  return corrected;
+}
+
+/** The receiver's side of a return or a reversal. A reversal also marks both originals. */
+export async function mirrorCorrection(
+  transaction: BooksTransaction,
+  sides: Sides,
+  terms: ReturnTerms | ReversalTerms,
+): Promise<PartyDocument> {
+  const { queries } = transaction;
+  const { authorId, authors, receiver, placement } = sides;
+  const author = await checkCorrection(queries, authorId, authors);
+  const held = await correctedIn(queries, receiver.userId, terms.correctsId);
+  refuseFor(receiverProblem(terms, receiver.contactId, held));
+
+  if (terms.kind === 'reversal') {
+    for (const ownerId of [authorId, receiver.userId]) {
+      const original = await requireDealing(queries, ownerId, terms.correctsId);
+      await saveDealing(transaction, ownerId, { ...original, reversedById: placement.id });
+    }
+    return mirrorReversal(terms, placement);
+  }
+
+  const bill = sharedBill(held, receiver.contactId);
+  const receiverProducts = await requireProducts(queries, receiver.userId, bill?.items ?? []);
+  return mirrorReturn(
+    terms,
+    { author, receiver: bill ? held : NOT_HELD, receiverProducts },
+    placement,
+  );
+}
+
+function refuseFor(problem: RefusalCode | undefined): void {
+  if (problem) throw new Refusal(problem, 'The original does not allow this correction');
+}

@@ -1,0 +1,193 @@
+import { DAY_MS } from '@jorakhata/domain/calendar';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import type { Invitation, Link } from '@jorakhata/domain/trade/link';
+import { Injectable } from '@nestjs/common';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { BooksTransaction } from '../books/books-transaction';
+import { BooksWriter } from '../books/books-writer';
+import { userWithPhone } from '../books/phone-owner';
+import { requireContact } from '../books/references';
+import { users } from '../books/users.table';
+import { type Rate, RateLimits } from '../http/rate-limits';
+import { agreeIfCancelling } from './agreed-start';
+import { linksOf, pairingOf, requireLink, saveLinks, UNANSWERED } from './link.store';
+import { type LinkRow, links } from './links.table';
+
+const INVITATIONS: Rate = { name: 'invitations', limit: 200, windowMs: DAY_MS };
+/** Withdrawing and inviting again would otherwise ring one phone all day. */
+const REPEATS: Rate = { name: 'repeated invitations', limit: 3, windowMs: DAY_MS };
+const QUIET_AFTER_DECLINE_MS = 90 * DAY_MS;
+
+/** Whatever an inviter can see is the same whether or not the number has an account. */
+@Injectable()
+export class Invitations {
+  constructor(
+    private readonly writer: BooksWriter,
+    private readonly limits: RateLimits,
+  ) {}
+
+  invite(userId: string, { id, contactId }: Invitation): Promise<void> {
+    return this.writer.write([userId], async (transaction) => {
+      const { queries, now } = transaction;
+      const [repeat] = await queries.select().from(links).where(eq(links.id, id));
+      if (repeat?.inviterId === userId) return;
+      if (repeat) throw new Refusal('inUse', 'The id is taken');
+
+      const { phone } = await requireContact(queries, userId, contactId);
+      if (!phone) throw new Refusal('missingPhone', 'The contact has no phone number');
+      const inviteeId = await userWithPhone(queries, phone);
+      if (inviteeId === userId) throw new Refusal('ownPhone', 'That is your own number');
+      transaction.include([inviteeId]);
+
+      const mine = await linksOf(queries, userId);
+      if (isLinkedAlready(mine, userId, contactId, inviteeId)) return;
+      const crossed = inviteeId && (await invitationTo(transaction, userId, inviteeId));
+      if (crossed) return activate(transaction, crossed, userId, contactId);
+
+      const earlier = mine.filter(
+        (link) => link.inviterId === userId && link.inviteePhone === phone,
+      );
+      const unanswered = earlier.filter((link) => UNANSWERED.includes(link.status));
+      if (unanswered.some((link) => link.inviterContactId === contactId)) return;
+      await this.limits.take(INVITATIONS, userId, queries);
+      if (earlier.some((link) => link.status !== 'ended')) {
+        await this.limits.take(REPEATS, `${userId}:${phone}`, queries);
+      }
+
+      const isUnwelcome = earlier.some(
+        ({ declinedAt }) => (declinedAt ?? 0) > now - QUIET_AFTER_DECLINE_MS,
+      );
+      const invitation: LinkRow = {
+        id,
+        status: isUnwelcome ? 'declined' : 'invited',
+        isStartAgreed: false,
+        inviterId: userId,
+        inviterContactId: contactId,
+        inviterVersion: null,
+        inviteePhone: phone,
+        inviteeId: isUnwelcome ? null : (inviteeId ?? null),
+        inviteeContactId: null,
+        inviteeVersion: null,
+        declinedAt: null,
+        updatedAt: now,
+      };
+      await saveLinks(transaction, [...unanswered.map((link) => withdrawn(link, now)), invitation]);
+    });
+  }
+
+  accept(userId: string, id: string, contactId: string): Promise<void> {
+    return this.answer(userId, id, 'invitee', async (transaction, link) => {
+      if (link.status === 'active' && link.inviteeContactId === contactId) return;
+      if (link.status !== 'invited') throw new Refusal('stale', `The invitation is ${link.status}`);
+      await requireContact(transaction.queries, userId, contactId);
+      await activate(transaction, link, userId, contactId);
+    });
+  }
+
+  decline(userId: string, id: string): Promise<void> {
+    return this.answer(userId, id, 'invitee', async (transaction, link) => {
+      if (link.status === 'active') throw new Refusal('stale', 'The invitation was accepted');
+      if (link.status !== 'invited') return;
+      // The inviter's version stays as it is: even a pull that brought nothing new would tell them.
+      await transaction.queries
+        .update(links)
+        .set({
+          status: 'declined',
+          declinedAt: transaction.now,
+          inviteeVersion: transaction.nextVersion(userId),
+        })
+        .where(eq(links.id, id));
+    });
+  }
+
+  withdraw(userId: string, id: string): Promise<void> {
+    return this.answer(userId, id, 'inviter', async (transaction, link) => {
+      if (link.status === 'active') throw new Refusal('stale', 'The invitation was accepted');
+      if (UNANSWERED.includes(link.status))
+        await saveLinks(transaction, [withdrawn(link, transaction.now)]);
+    });
+  }
+
+  private answer(
+    userId: string,
+    id: string,
+    role: Link['role'],
+    work: (transaction: BooksTransaction, link: LinkRow) => Promise<void>,
+  ): Promise<void> {
+    return this.writer.write([userId], async (transaction) => {
+      const link = await requireLink(transaction.queries, userId, id);
+      if (link[`${role}Id`] !== userId) throw new Refusal('forbidden', `Only the ${role} may`);
+      transaction.include([link.inviterId]);
+      await work(transaction, link);
+    });
+  }
+}
+
+function withdrawn(link: LinkRow, now: number): LinkRow {
+  return { ...link, status: 'withdrawn', updatedAt: now };
+}
+
+/** True when this contact is linked to this partner. One contact or partner in two links is refused. */
+function isLinkedAlready(
+  own: LinkRow[],
+  userId: string,
+  contactId: string,
+  partnerId?: string | null,
+): boolean {
+  const taken = own
+    .flatMap((link) => pairingOf(link, userId) ?? [])
+    .find(({ me, partner }) => me.contactId === contactId || partner.userId === partnerId);
+  if (!taken) return false;
+  if (taken.me.contactId === contactId && taken.partner.userId === partnerId) return true;
+  throw new Refusal('alreadyLinked', 'The contact or the partner is in another link');
+}
+
+async function invitationTo(
+  { queries }: BooksTransaction,
+  userId: string,
+  fromId: string,
+): Promise<LinkRow | undefined> {
+  const ownPhone = queries.select({ phone: users.phone }).from(users).where(eq(users.id, userId));
+  const [link] = await queries
+    .select()
+    .from(links)
+    .where(
+      and(
+        eq(links.inviterId, fromId),
+        inArray(links.inviteePhone, ownPhone),
+        inArray(links.status, UNANSWERED),
+      ),
+    );
+  return link;
+}
+
+async function activate(
+  transaction: BooksTransaction,
+  invitation: LinkRow,
+  inviteeId: string,
+  inviteeContactId: string,
+): Promise<void> {
+  const link: LinkRow = {
+    ...invitation,
+    status: 'active',
+    inviteeId,
+    inviteeContactId,
+    declinedAt: null,
+    updatedAt: transaction.now,
+  };
+  const pairing = pairingOf(link, inviteeId);
+  if (!pairing) throw new Refusal('stale', 'The sender has no account any more');
+
+  const { me, partner } = pairing;
+  for (const [side, other] of [
+    [me, partner],
+    [partner, me],
+  ] as const) {
+    const own = await linksOf(transaction.queries, side.userId, eq(links.status, 'active'));
+    if (isLinkedAlready(own, side.userId, side.contactId, other.userId)) {
+      return saveLinks(transaction, [withdrawn(invitation, transaction.now)]);
+    }
+  }
+  await saveLinks(transaction, [link]);
+  await agreeIfCancelling(transaction, pairing);
+}

@@ -1,0 +1,126 @@
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { and, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import type { BooksTransaction } from '../books/books-transaction';
+import type { Side } from '../books/dealings';
+import { bulkUpsert } from '../database/bulk-upsert';
+import { isAnyOf } from '../database/columns';
+import type { Queries } from '../database/database';
+import { type Param, prepared } from '../database/prepared';
+import { type LinkRow, links } from './links.table';
+
+/** An active link, seen from one of its ends. Each side's contact stands for the other user. */
+export interface Pairing {
+  link: LinkRow;
+  me: Side;
+  partner: Side;
+}
+
+/** To its sender, a declined invitation is still unanswered. */
+export const UNANSWERED: LinkRow['status'][] = ['invited', 'declined'];
+
+const upsertLinks = bulkUpsert(links, ['id']);
+
+const linksOfContacts = prepared(
+  (queries, given: Param<{ userId: string; contactIds: readonly string[] }>) => {
+    const isAt = (end: 'inviter' | 'invitee'): SQL | undefined =>
+      and(
+        eq(links[`${end}Id`], given('userId')),
+        isAnyOf(links[`${end}ContactId`], given('contactIds')),
+      );
+    return queries
+      .select()
+      .from(links)
+      .where(or(isAt('inviter'), isAt('invitee')));
+  },
+);
+
+/** Stores links under a new version for each of their users. */
+export async function saveLinks(
+  transaction: BooksTransaction,
+  rows: readonly LinkRow[],
+): Promise<void> {
+  transaction.include(rows.flatMap((row) => [row.inviterId, row.inviteeId]));
+  const stamped = rows.map((row) => ({
+    ...row,
+    inviterVersion: row.inviterId && transaction.nextVersion(row.inviterId),
+    inviteeVersion: row.inviteeId && transaction.nextVersion(row.inviteeId),
+  }));
+  await upsertLinks(transaction.queries, stamped);
+}
+
+/** The user's links and invitations, at either end. */
+export function linksOf(queries: Queries, userId: string, filter?: SQL): Promise<LinkRow[]> {
+  const isTheirs = or(eq(links.inviterId, userId), eq(links.inviteeId, userId));
+  return queries.select().from(links).where(and(isTheirs, filter));
+}
+
+export async function requireLink(queries: Queries, userId: string, id: string): Promise<LinkRow> {
+  const [link] = await linksOf(queries, userId, eq(links.id, id));
+  if (!link) throw new Refusal('notFound', 'No such link');
+  return link;
+}
+
+export function pairingOf(link: LinkRow, userId: string): Pairing | undefined {
+  const { status, inviterId, inviterContactId, inviteeId, inviteeContactId } = link;
+  if (status !== 'active' || !inviterId || !inviteeId || !inviteeContactId) return undefined;
+  const inviter = { userId: inviterId, contactId: inviterContactId };
+  const invitee = { userId: inviteeId, contactId: inviteeContactId };
+  return userId === inviterId
+    ? { link, me: inviter, partner: invitee }
+    : { link, me: invitee, partner: inviter };
+}
+
+export async function requirePairing(
+  queries: Queries,
+  userId: string,
+  linkId: string,
+): Promise<Pairing> {
+  const pairing = pairingOf(await requireLink(queries, userId, linkId), userId);
+  if (!pairing) throw new Refusal('notLinked', 'The link is not active');
+  return pairing;
+}
+
+/** The active links of these of a user's contacts, by contact. */
+export async function pairingsOf(
+  queries: Queries,
+  userId: string,
+  contactIds: readonly string[],
+): Promise<Map<string, Pairing>> {
+  if (contactIds.length === 0) return new Map();
+  const rows = await linksOfContacts(queries, { userId, contactIds });
+  const pairings = rows.flatMap((link) => pairingOf(link, userId) ?? []);
+  return new Map(pairings.map((pairing) => [pairing.me.contactId, pairing]));
+}
+
+/** A link shows the partner's name and whether they publish a catalogue, so it changes with them. */
+export async function announceProfile(
+  transaction: BooksTransaction,
+  userId: string,
+): Promise<void> {
+  const isShown = or(
+    eq(links.status, 'active'),
+    // A declined one changes too: its standing still would tell the inviter of the decline.
+    and(inArray(links.status, UNANSWERED), eq(links.inviterId, userId)),
+  );
+  await saveLinks(transaction, await linksOf(transaction.queries, userId, isShown));
+}
+
+/** Hands a new user what was sent to their number. The inviters learn nothing of it. */
+export async function deliverWaitingInvitations(
+  transaction: BooksTransaction,
+  userId: string,
+  phone: string,
+): Promise<void> {
+  const waiting = await transaction.queries
+    .select({ id: links.id })
+    .from(links)
+    .where(
+      and(eq(links.inviteePhone, phone), eq(links.status, 'invited'), isNull(links.inviteeId)),
+    );
+  for (const { id } of waiting) {
+    await transaction.queries
+      .update(links)
+      .set({ inviteeId: userId, inviteeVersion: transaction.nextVersion(userId) })
+      .where(eq(links.id, id));
+  }
+}

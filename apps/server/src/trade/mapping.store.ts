@@ -1,0 +1,39 @@
+import { parseItemKey } from '@jorakhata/domain/trade/item-key';
+import { type Mapping, mappingsByContact } from '@jorakhata/domain/trade/mapping';
+import { eq, sql } from 'drizzle-orm';
+import type { Side } from '../books/dealings';
+import { recordsById } from '../books/owned-store';
+import { mappings, productInItemKey } from '../books/records.table';
+import { stores } from '../books/stores';
+import type { Queries } from '../database/database';
+
+const byTheirProduct = stores.mapping.byKeys((id) =>
+  eq(productInItemKey(mappings.partnerItem), id),
+);
+const byOwnProduct = stores.mapping.byKeys((id) => eq(mappings.productId, sql`${id}::uuid`));
+
+/** One side's mappings of these goods of the partner's, in any unit, by the partner's item. */
+export async function mappingsOf(
+  queries: Queries,
+  { userId, contactId }: Side,
+  partnerItems: readonly string[],
+): Promise<Map<string, Mapping>> {
+  const theirIds = partnerItems.map((item) => parseItemKey(item).productId);
+  const stored = await byTheirProduct(queries, userId, theirIds);
+  return mappingsByContact(recordsById(stored).values()).get(contactId) ?? new Map();
+}
+
+/** Those that lead to these of the side's own products, unless a later one has replaced them. */
+export async function mappingsTo(
+  queries: Queries,
+  side: Side,
+  productIds: readonly string[],
+): Promise<Map<string, Mapping>> {
+  const stored = await byOwnProduct(queries, side.userId, productIds);
+  const ofPartner = stored.filter(({ record }) => record.contactId === side.contactId);
+  return mappingsOf(
+    queries,
+    side,
+    ofPartner.map(({ record }) => record.partnerItem),
+  );
+}

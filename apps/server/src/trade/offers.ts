@@ -1,0 +1,127 @@
+import type { Bill } from '@jorakhata/domain/documents/bill';
+import { isBill, itemsOf, type PartyDocument } from '@jorakhata/domain/documents/document';
+import { id } from '@jorakhata/domain/fields/stored';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { termsOf } from '@jorakhata/domain/trade/disclosure';
+import { parseItemKey } from '@jorakhata/domain/trade/item-key';
+import { asOffered } from '@jorakhata/domain/trade/offer';
+import { isPlainOrder, priceOrder, quotesIn } from '@jorakhata/domain/trade/order-pricing';
+import type { ProposalEvent } from '@jorakhata/domain/trade/proposal';
+import type { Terms } from '@jorakhata/domain/trade/terms';
+import type { BooksTransaction } from '../books/books-transaction';
+import { clampEventTime } from '../books/clamp';
+import { findDealing, saveDealing } from '../books/dealings';
+import { requireProducts } from '../books/references';
+import type { Queries } from '../database/database';
+import { publishedItems } from './catalogs';
+import { checkCorrection } from './corrections';
+import type { Pairing } from './link.store';
+import { mappingsTo } from './mapping.store';
+import {
+  findProposal,
+  type NewEvent,
+  newProposal,
+  saveProposal,
+  type StoredProposal,
+} from './proposal.store';
+
+interface Priced {
+  terms: Terms;
+  repriced?: Terms;
+}
+
+/** Sends a document to the partner. Any refusal comes before the first write. */
+export async function propose(
+  transaction: BooksTransaction,
+  pairing: Pairing,
+  sent: PartyDocument,
+  { withNote } = { withNote: true },
+): Promise<StoredProposal> {
+  if (await findProposal(transaction.queries, sent.id))
+    throw new Refusal('inUse', 'The id is taken');
+  const document = asOffered(clampEventTime(sent, transaction.now), pairing.link.id);
+  const priced = await price(
+    transaction.queries,
+    pairing,
+    withNote ? document : { ...document, note: undefined },
+    [],
+  );
+
+  await saveDealing(transaction, pairing.me.userId, document);
+  return record(transaction, newProposal(pairing, document.id, priced.terms), priced, {
+    action: 'send',
+    by: 'author',
+  });
+}
+
+/** Replaces an open proposal's document, as the revision that `proposal` already carries. */
+export async function repropose(
+  transaction: BooksTransaction,
+  pairing: Pairing,
+  proposal: StoredProposal,
+  { document: sent, note }: { document: PartyDocument; note?: string },
+): Promise<StoredProposal> {
+  const stored = await findDealing(transaction.queries, pairing.me.userId, proposal.id);
+  if (sent.id !== stored?.id || sent.kind !== stored.kind || sent.contactId !== stored.contactId) {
+    throw new Refusal('invalid', 'A revision keeps its id, kind and contact');
+  }
+  const revised = { ...clampEventTime(sent, transaction.now, stored), linkState: stored.linkState };
+  const document = asOffered(revised, pairing.link.id);
+  // A note that was held back as private stays so until its author rewrites it.
+  const shown =
+    document.note === stored.note ? { ...document, note: proposal.terms.note } : document;
+  const priced = await price(transaction.queries, pairing, shown, proposal.history);
+
+  await saveDealing(transaction, pairing.me.userId, document);
+  return record(transaction, proposal, priced, {
+    action: 'revise',
+    by: 'author',
+    note,
+    terms: proposal.terms,
+  });
+}
+
+async function price(
+  queries: Queries,
+  { me, partner }: Pairing,
+  document: PartyDocument,
+  history: ProposalEvent[],
+): Promise<Priced> {
+  const products = await requireProducts(queries, me.userId, itemsOf(document));
+  const corrected = await checkCorrection(queries, me.userId, document);
+  if (document.linkState !== 'ordered') {
+    const known = isBill(document)
+      ? await mappingsTo(queries, me, [...products.keys()])
+      : undefined;
+    return { terms: termsOf(document, products, known?.values(), corrected) };
+  }
+
+  if (!isBill(document) || !isPlainOrder(document)) {
+    throw new Refusal('invalid', 'An order names catalogue items and quantities, and nothing else');
+  }
+  return priceOrder(
+    document,
+    await publishedItems(queries, partner.userId, orderedProductIds(document)),
+    quotesIn({ history }),
+  );
+}
+
+function orderedProductIds(order: Bill): string[] {
+  return order.items.flatMap(
+    ({ partnerItem = '' }) => id.safeParse(parseItemKey(partnerItem).productId).data ?? [],
+  );
+}
+
+function record(
+  transaction: BooksTransaction,
+  proposal: StoredProposal,
+  { terms, repriced }: Priced,
+  event: NewEvent,
+): Promise<StoredProposal> {
+  if (!repriced) return saveProposal(transaction, proposal, { status: 'sent', terms }, [event]);
+  const returned: NewEvent = { action: 'reprice', by: 'receiver', terms: repriced };
+  return saveProposal(transaction, proposal, { status: 'changeRequested', terms }, [
+    event,
+    returned,
+  ]);
+}

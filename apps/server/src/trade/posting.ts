@@ -1,0 +1,96 @@
+import type { Bill } from '@jorakhata/domain/documents/bill';
+import { isBill, type PartyDocument } from '@jorakhata/domain/documents/document';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import type { Acceptance } from '@jorakhata/domain/trade/answers';
+import { withOwnLines } from '@jorakhata/domain/trade/merge';
+import { mirrorBill, mirrorEntry } from '@jorakhata/domain/trade/mirror';
+import { isBillTerms, type StartingBalanceTerms, type Terms } from '@jorakhata/domain/trade/terms';
+import type { BooksTransaction } from '../books/books-transaction';
+import { requireDealing, saveDealing } from '../books/dealings';
+import { requireProducts } from '../books/references';
+import { stores } from '../books/stores';
+import { postStartingBalance } from './agreed-start';
+import { checkCorrection, mirrorCorrection, type Sides } from './corrections';
+import { saveProposal, type StoredProposal } from './proposal.store';
+import { shelve } from './shelving';
+
+/** An acceptance, with the receiver's own record of the same delivery if they had made one. */
+type Posting = Omit<Acceptance, 'revision'> & { ownTwin?: Bill };
+
+/** Writes an accepted proposal into both books. It runs inside one transaction, under both locks. */
+export async function post(
+  transaction: BooksTransaction,
+  proposal: StoredProposal,
+  posting: Posting,
+): Promise<StoredProposal> {
+  const { id, authorId, receiverId } = proposal;
+  if (!authorId || !receiverId)
+    throw new Refusal('notLinked', 'The partner has no account any more');
+  if (await stores.document.find(transaction.queries, receiverId, id)) {
+    throw new Refusal('inUse', 'Your books hold another record with this id');
+  }
+
+  const terms = asOfAcceptance(proposal.terms, transaction, posting);
+  if (terms.kind === 'startingBalance') {
+    await postStartingBalance(transaction, authorId, proposal, terms);
+  } else {
+    const receiver = { userId: receiverId, contactId: proposal.receiverContactId };
+    const placement = {
+      id,
+      contactId: receiver.contactId,
+      linkId: proposal.linkId,
+      updatedAt: transaction.now,
+    };
+    const waiting = await requireDealing(transaction.queries, authorId, id);
+    const authors: PartyDocument = {
+      ...waiting,
+      date: terms.date,
+      occurredAt: terms.occurredAt,
+      linkState: 'accepted',
+    };
+    const receivers = await mirror(
+      transaction,
+      { authorId, authors, receiver, placement },
+      terms,
+      posting,
+    );
+
+    for (const [ownerId, document] of [
+      [authorId, authors],
+      [receiverId, receivers],
+    ] as const) {
+      const hasGoods = isBill(document) && isBillTerms(terms);
+      const first = terms.kind === 'order' ? 'remembered' : 'given';
+      await saveDealing(
+        transaction,
+        ownerId,
+        hasGoods ? await shelve(transaction, ownerId, document, terms, first) : document,
+      );
+    }
+  }
+  return saveProposal(transaction, proposal, { status: 'accepted', terms }, [
+    { action: 'accept', by: 'receiver', note: posting.note },
+  ]);
+}
+
+/** An order happens when it is accepted. Everything else had happened already. */
+function asOfAcceptance(terms: Terms, { now }: BooksTransaction, { date }: Posting): Terms {
+  return terms.kind === 'order' ? { ...terms, occurredAt: now, date: date ?? terms.date } : terms;
+}
+
+async function mirror(
+  transaction: BooksTransaction,
+  sides: Sides,
+  terms: Exclude<Terms, StartingBalanceTerms>,
+  { matches, ownTwin }: Posting,
+): Promise<PartyDocument> {
+  if (terms.kind === 'entry') {
+    await checkCorrection(transaction.queries, sides.authorId, sides.authors);
+    return mirrorEntry(terms, sides.placement);
+  }
+  if (!isBillTerms(terms)) return mirrorCorrection(transaction, sides, terms);
+
+  await requireProducts(transaction.queries, sides.receiver.userId, matches);
+  const bill = mirrorBill(terms, matches, sides.placement);
+  return ownTwin ? withOwnLines(bill, ownTwin) : bill;
+}

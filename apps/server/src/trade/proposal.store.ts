@@ -1,0 +1,157 @@
+import { OPEN_STATUSES, type ProposalState, type Role } from '@jorakhata/domain/trade/lifecycle';
+import type { Proposal, ProposalEvent } from '@jorakhata/domain/trade/proposal';
+import { type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
+import { and, eq, getTableColumns, inArray, or, type SQL } from 'drizzle-orm';
+import type { BooksTransaction } from '../books/books-transaction';
+import { type ChangeReader, givenSpan, isWithin, type Span } from '../books/feed';
+import { preparedWrites, upsertFromJson } from '../database/bulk-upsert';
+import type { Queries } from '../database/database';
+import { jsonList } from '../database/json-rows';
+import { type Param, prepared } from '../database/prepared';
+import type { Pairing } from './link.store';
+import { proposalEvents, proposals } from './proposals.table';
+
+export type StoredProposal = typeof proposals.$inferSelect & { history: ProposalEvent[] };
+export type NewEvent = Omit<ProposalEvent, 'at'>;
+
+const { proposalId, position, ...eventFields } = getTableColumns(proposalEvents);
+const withHistory = {
+  ...getTableColumns(proposals),
+  history: jsonList<ProposalEvent>(proposalEvents, eventFields, eq(proposalId, proposals.id)),
+};
+
+const withId = prepared((queries, given: Param<{ id: string }>) =>
+  queries
+    .select(withHistory)
+    .from(proposals)
+    .where(eq(proposals.id, given('id'))),
+);
+
+const inSpan = prepared((queries, given: Param<Span & { userId: string }>) => {
+  const span = givenSpan(given);
+  const isNewTo = (role: Role): SQL | undefined =>
+    and(eq(proposals[`${role}Id`], given('userId')), isWithin(proposals[`${role}Version`], span));
+  return queries
+    .select(withHistory)
+    .from(proposals)
+    .where(or(isNewTo('author'), isNewTo('receiver')));
+});
+
+const upsert = preparedWrites((given: Param<{ proposals: string; events: string }>) => [
+  upsertFromJson(proposals, ['id'], given('proposals')),
+  upsertFromJson(proposalEvents, ['proposalId', 'position'], given('events')),
+]);
+
+export async function findProposal(
+  queries: Queries,
+  id: string,
+): Promise<StoredProposal | undefined> {
+  return (await withId(queries, { id }))[0];
+}
+
+export function openProposalsOf(queries: Queries, linkId: string): Promise<StoredProposal[]> {
+  return queries
+    .select(withHistory)
+    .from(proposals)
+    .where(and(eq(proposals.linkId, linkId), inArray(proposals.status, OPEN_STATUSES)));
+}
+
+/** A proposal from `me` that has not been stored yet. */
+export function newProposal(
+  { link, me, partner }: Pairing,
+  id: string,
+  terms: Terms,
+): StoredProposal {
+  return {
+    id,
+    linkId: link.id,
+    kind: terms.kind,
+    status: 'sent',
+    revision: 1,
+    totalPaisa: termsTotal(terms),
+    terms,
+    authorId: me.userId,
+    authorContactId: me.contactId,
+    authorVersion: 0,
+    receiverId: partner.userId,
+    receiverContactId: partner.contactId,
+    receiverVersion: 0,
+    updatedAt: 0,
+    history: [],
+  };
+}
+
+/** Stores a proposal's next state, with what happened, under a new version for both sides. */
+export async function saveProposal(
+  transaction: BooksTransaction,
+  proposal: StoredProposal,
+  next: Partial<ProposalState> & { terms?: Terms },
+  happened: readonly NewEvent[],
+): Promise<StoredProposal> {
+  const { id, authorId, receiverId, history } = proposal;
+  const terms = next.terms ?? proposal.terms;
+  const lineCount = 'items' in terms ? terms.items.length : 0;
+  const events = happened.map((event) => ({ ...event, at: transaction.now }));
+  const saved: StoredProposal = {
+    ...proposal,
+    ...next,
+    terms,
+    totalPaisa: termsTotal(terms),
+    authorVersion: authorId ? transaction.nextVersion(authorId, lineCount) : 0,
+    receiverVersion: receiverId ? transaction.nextVersion(receiverId, lineCount) : 0,
+    updatedAt: transaction.now,
+    history: [...history, ...events],
+  };
+  await upsert(transaction.queries, {
+    proposals: JSON.stringify([{ ...saved, history: undefined }]),
+    events: JSON.stringify(
+      events.map((event, index) => ({
+        ...event,
+        proposalId: id,
+        position: history.length + index,
+      })),
+    ),
+  });
+  return saved;
+}
+
+/** Cancels a proposal as a consequence of something else that a user did. */
+export function closeProposal(
+  transaction: BooksTransaction,
+  proposal: StoredProposal,
+  action: 'merge' | 'supersede' | 'unlink',
+  userId: string,
+): Promise<StoredProposal> {
+  return saveProposal(transaction, proposal, { status: 'cancelled' }, [
+    { action, by: roleIn(proposal, userId) },
+  ]);
+}
+
+export function roleIn(proposal: StoredProposal, userId: string): Role {
+  return proposal.authorId === userId ? 'author' : 'receiver';
+}
+
+/** All that one side is sent of a proposal. */
+export function viewOf(proposal: StoredProposal, userId: string): Proposal {
+  const { id, linkId, status, revision, terms, history, updatedAt } = proposal;
+  const role = roleIn(proposal, userId);
+  return {
+    id,
+    linkId,
+    contactId: proposal[`${role}ContactId`],
+    role,
+    status,
+    revision,
+    terms,
+    history,
+    updatedAt,
+  };
+}
+
+export const proposalFeed: ChangeReader<'proposal'> = async (queries, userId, span) => {
+  const found = await inSpan(queries, { userId, ...span });
+  return found.map((proposal) => {
+    const record = viewOf(proposal, userId);
+    return { type: 'proposal', record, version: proposal[`${record.role}Version`] };
+  });
+};

@@ -1,0 +1,94 @@
+import {
+  type Acceptance,
+  acceptanceSchema,
+  type Answer,
+  answerSchema,
+  type ChangeRequest,
+  changeRequestSchema,
+  type Offer,
+  offerSchema,
+  type Rematch,
+  rematchSchema,
+  type Revision,
+  revisionSchema,
+} from '@jorakhata/domain/trade/answers';
+import { type Proposal, proposalSchema } from '@jorakhata/domain/trade/proposal';
+import { Body, Controller } from '@nestjs/common';
+import { Caller } from '../http/access';
+import { Command, IdParam } from '../http/routing';
+import { Proposals } from './proposals';
+import { Rematching } from './rematching';
+
+@Controller('links/orders')
+export class ProposalsController {
+  constructor(
+    private readonly proposals: Proposals,
+    private readonly rematching: Rematching,
+  ) {}
+
+  @Command(
+    '',
+    'Propose a document. With no link it is kept privately, and the reply is empty.',
+    proposalSchema,
+  )
+  send(
+    @Caller() userId: string,
+    @Body({ schema: offerSchema }) body: Offer,
+  ): Promise<Proposal | undefined> {
+    return this.proposals.send(userId, body.document);
+  }
+
+  @Command(':id/accept', 'Post a proposal into both books', proposalSchema)
+  accept(
+    @Caller() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: acceptanceSchema }) body: Acceptance,
+  ): Promise<Proposal> {
+    return this.proposals.accept(userId, id, body);
+  }
+
+  @Command(':id/reject', 'Reject a proposal', proposalSchema)
+  reject(
+    @Caller() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: answerSchema }) body: Answer,
+  ): Promise<Proposal> {
+    return this.proposals.close(userId, id, 'reject', body);
+  }
+
+  @Command(':id/request-change', 'Ask a proposal’s author to change it', proposalSchema)
+  requestChange(
+    @Caller() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: changeRequestSchema }) body: ChangeRequest,
+  ): Promise<Proposal> {
+    return this.proposals.requestChange(userId, id, body);
+  }
+
+  @Command(':id/revise', 'Replace an open proposal’s document', proposalSchema)
+  revise(
+    @Caller() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: revisionSchema }) body: Revision,
+  ): Promise<Proposal> {
+    return this.proposals.revise(userId, id, body);
+  }
+
+  @Command(':id/cancel', 'Take back an open proposal', proposalSchema)
+  cancel(
+    @Caller() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: answerSchema }) body: Answer,
+  ): Promise<Proposal> {
+    return this.proposals.close(userId, id, 'cancel', body);
+  }
+
+  @Command(':id/rematch', 'Move an accepted trade’s lines to other products')
+  rematch(
+    @Caller() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: rematchSchema }) body: Rematch,
+  ): Promise<void> {
+    return this.rematching.rematch(userId, id, body.matches);
+  }
+}

@@ -1,0 +1,57 @@
+import { PROPOSAL_STATUSES, type Role } from '@jorakhata/domain/trade/lifecycle';
+import { PROPOSAL_ACTIONS } from '@jorakhata/domain/trade/proposal';
+import type { Terms } from '@jorakhata/domain/trade/terms';
+import { sql } from 'drizzle-orm';
+import { check, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../books/users.table';
+import { isDeclaredValue, whole } from '../database/columns';
+import { links } from './links.table';
+
+/** Link orders of every kind. Each side's own document has the proposal's id. */
+export const proposals = pgTable(
+  'proposals',
+  {
+    id: uuid().primaryKey(),
+    linkId: uuid()
+      .notNull()
+      .references(() => links.id, { onDelete: 'cascade' }),
+    kind: text().$type<Terms['kind']>().notNull(),
+    status: text({ enum: PROPOSAL_STATUSES }).notNull(),
+    revision: integer().notNull(),
+    totalPaisa: whole().notNull(),
+    /** What both sides were shown of this revision, frozen as it was sent. */
+    terms: jsonb().$type<Terms>().notNull(),
+
+    authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    authorContactId: uuid().notNull(),
+    authorVersion: whole().notNull(),
+    receiverId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    receiverContactId: uuid().notNull(),
+    receiverVersion: whole().notNull(),
+
+    updatedAt: whole().notNull(),
+  },
+  (table) => [
+    index().on(table.authorId, table.authorVersion),
+    index().on(table.receiverId, table.receiverVersion),
+    index().on(table.linkId, table.status),
+    check('proposal_status', isDeclaredValue(table.status, PROPOSAL_STATUSES)),
+    check('proposal_revision', sql`${table.revision} > 0`),
+  ],
+);
+
+export const proposalEvents = pgTable(
+  'proposal_events',
+  {
+    proposalId: uuid()
+      .notNull()
+      .references(() => proposals.id, { onDelete: 'cascade' }),
+    position: integer().notNull(),
+    action: text({ enum: PROPOSAL_ACTIONS }).notNull(),
+    by: text().$type<Role>().notNull(),
+    at: whole().notNull(),
+    note: text(),
+    terms: jsonb().$type<Terms>(),
+  },
+  (table) => [primaryKey({ columns: [table.proposalId, table.position] })],
+);

@@ -1,0 +1,152 @@
+import { asPrivate, itemsOf, type PartyDocument } from '@jorakhata/domain/documents/document';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import type { Acceptance, Answer, ChangeRequest, Revision } from '@jorakhata/domain/trade/answers';
+import { termsAskedFor } from '@jorakhata/domain/trade/edits';
+import type { Move } from '@jorakhata/domain/trade/lifecycle';
+import { canStandAlone } from '@jorakhata/domain/trade/offer';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { termsSchema, termsTotal } from '@jorakhata/domain/trade/terms';
+import { Injectable } from '@nestjs/common';
+import type { BooksTransaction } from '../books/books-transaction';
+import { BooksWriter } from '../books/books-writer';
+import { clampEventTime } from '../books/clamp';
+import { findDealing, saveDealing } from '../books/dealings';
+import { requireContact, requireProducts } from '../books/references';
+import { stores } from '../books/stores';
+import { Database, type Queries } from '../database/database';
+import { invalid } from '../http/invalid';
+import { type Pairing, pairingsOf, requirePairing } from './link.store';
+import { propose, repropose } from './offers';
+import { post } from './posting';
+import { findProposal, roleIn, saveProposal, type StoredProposal, viewOf } from './proposal.store';
+import { isRepeatedRequest, isRepeatedRevision, standsAs } from './repeats';
+import { partiesTo, requireProposal, stale, takeTurn } from './turns';
+
+type Step = (transaction: BooksTransaction, proposal: StoredProposal) => Promise<StoredProposal>;
+
+@Injectable()
+export class Proposals {
+  constructor(
+    private readonly database: Database,
+    private readonly writer: BooksWriter,
+  ) {}
+
+  /** Gives no proposal when the link has ended meanwhile and the document was kept as a private one. */
+  async send(userId: string, document: PartyDocument): Promise<Proposal | undefined> {
+    const { id, contactId } = document;
+    if (!contactId) throw new Refusal('missingContact', 'A proposal needs a contact');
+
+    const pairingIn = async (queries: Queries): Promise<Pairing | undefined> =>
+      (await pairingsOf(queries, userId, [contactId])).get(contactId);
+    // This only saves beginning again with the partner's lock. The link may yet change.
+    const expected = await pairingIn(this.database.queries);
+    return this.writer.write([userId, expected?.partner.userId ?? userId], async (transaction) => {
+      const pairing = await pairingIn(transaction.queries);
+      transaction.include([pairing?.partner.userId]);
+
+      if (await stores.document.find(transaction.queries, userId, id)) {
+        const first = await findProposal(transaction.queries, id);
+        if (first && first.authorId !== userId) throw new Refusal('inUse', 'The id is taken');
+        return first && viewOf(first, userId);
+      }
+      if (pairing) return viewOf(await propose(transaction, pairing, document), userId);
+      await keepPrivately(transaction, userId, contactId, document);
+      return undefined;
+    });
+  }
+
+  accept(userId: string, id: string, acceptance: Acceptance): Promise<Proposal> {
+    return this.move(userId, id, 'accept', acceptance, (transaction, proposal) =>
+      post(transaction, proposal, acceptance),
+    );
+  }
+
+  /** Rejecting and cancelling both take away what the document did while it waited. */
+  close(
+    userId: string,
+    id: string,
+    action: 'reject' | 'cancel',
+    answer: Answer,
+  ): Promise<Proposal> {
+    return this.move(userId, id, action, answer, async (transaction, proposal) => {
+      const authorId = proposal.authorId ?? userId;
+      const document = await findDealing(transaction.queries, authorId, id);
+      if (document) await saveDealing(transaction, authorId, { ...document, deleted: true });
+      return saveProposal(transaction, proposal, {}, [
+        { action, by: roleIn(proposal, userId), note: answer.note },
+      ]);
+    });
+  }
+
+  requestChange(userId: string, id: string, request: ChangeRequest): Promise<Proposal> {
+    return this.withProposal(userId, id, async (transaction, proposal) => {
+      if (isRepeatedRequest(userId, proposal, request)) return proposal;
+      const next = takeTurn(proposal, userId, 'requestChange', request.revision);
+      if (next === 'repeat') throw stale(proposal, userId);
+
+      const { data: terms, error } = termsSchema
+        .optional()
+        .safeParse(termsAskedFor(proposal.terms, request));
+      if (error) throw invalid(error.issues);
+      if (terms && termsTotal(terms) === 0) {
+        throw new Refusal('invalid', 'Nothing would be left of it: reject it instead');
+      }
+      return saveProposal(transaction, proposal, next, [
+        { action: 'requestChange', by: 'receiver', note: request.note, terms },
+      ]);
+    });
+  }
+
+  revise(userId: string, id: string, revision: Revision): Promise<Proposal> {
+    return this.withProposal(userId, id, async (transaction, proposal) => {
+      if (await isRepeatedRevision(transaction, userId, proposal, revision)) return proposal;
+      const next = takeTurn(proposal, userId, 'revise', revision.revision);
+      if (next === 'repeat') return proposal;
+      const { base } = revision;
+      if (base && !(await standsAs(transaction, userId, proposal, base)))
+        throw stale(proposal, userId);
+      const pairing = await requirePairing(transaction.queries, userId, proposal.linkId);
+      return repropose(transaction, pairing, { ...proposal, ...next }, revision);
+    });
+  }
+
+  /** Hands `step` the proposal as the move leaves it. A repeated move returns the first result. */
+  private move(
+    userId: string,
+    id: string,
+    move: Move,
+    answer: Answer,
+    step: Step,
+  ): Promise<Proposal> {
+    return this.withProposal(userId, id, async (transaction, proposal) => {
+      const next = takeTurn(proposal, userId, move, answer.revision);
+      if (next !== 'repeat') return step(transaction, { ...proposal, ...next });
+      // An unlink also closes a proposal, but keeps its document, which a cancel would have voided.
+      if (proposal.history.at(-1)?.action === 'unlink' && proposal.kind !== 'order') {
+        throw stale(proposal, userId);
+      }
+      return proposal;
+    });
+  }
+
+  private async withProposal(userId: string, id: string, step: Step): Promise<Proposal> {
+    const parties = await partiesTo(this.database.queries, userId, id);
+    return this.writer.write(parties, async (transaction) => {
+      const proposal = await requireProposal(transaction.queries, userId, id);
+      return viewOf(await step(transaction, proposal), userId);
+    });
+  }
+}
+
+/** For a phone that had not heard of an unlink: what happened at its counter still happened. */
+async function keepPrivately(
+  transaction: BooksTransaction,
+  userId: string,
+  contactId: string,
+  document: PartyDocument,
+): Promise<void> {
+  await requireContact(transaction.queries, userId, contactId);
+  if (!canStandAlone(document)) throw new Refusal('notLinked', 'The contact is not linked');
+  await requireProducts(transaction.queries, userId, itemsOf(document));
+  await saveDealing(transaction, userId, asPrivate(clampEventTime(document, transaction.now)));
+}

@@ -1,0 +1,65 @@
+import { type BookDocument, isPartyDocument } from '@jorakhata/domain/documents/document';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { canStandAlone } from '@jorakhata/domain/trade/offer';
+import type { BooksTransaction } from '../books/books-transaction';
+import { stores } from '../books/stores';
+import { agreeIfCancelling } from './agreed-start';
+import { pairingsOf } from './link.store';
+import { propose } from './offers';
+
+interface Pushed {
+  document: BookDocument;
+  stored: BookDocument | undefined;
+  isMeantForPartner: boolean;
+}
+
+/**
+ * Stores a phone's documents. One that newly involves a linked contact becomes a proposal, whether
+ * or not that phone had heard of the link. Gives those that could not, by id.
+ */
+export async function savePushedDocuments(
+  transaction: BooksTransaction,
+  ownerId: string,
+  deviceId: string,
+  pushed: readonly Pushed[],
+): Promise<Map<string, Refusal>> {
+  const contactIds = new Set(
+    pushed.flatMap(({ document, stored }) => [contactOf(document), contactOf(stored)]),
+  );
+  const pairings = await pairingsOf(
+    transaction.queries,
+    ownerId,
+    [...contactIds].filter((id) => id !== undefined),
+  );
+  transaction.include([...pairings.values()].map(({ partner }) => partner.userId));
+
+  const own: BookDocument[] = [];
+  const refusals = new Map<string, Refusal>();
+  for (const { document, stored, isMeantForPartner } of pushed) {
+    const contactId = contactOf(document);
+    const pairing = contactId === contactOf(stored) ? undefined : pairings.get(contactId ?? '');
+    if (isPartyDocument(document) && pairing) {
+      // A note written for one's own eyes is not passed on.
+      await propose(transaction, pairing, document, { withNote: isMeantForPartner }).catch(
+        (error: unknown) => {
+          if (!(error instanceof Refusal)) throw error;
+          refusals.set(document.id, error);
+        },
+      );
+    } else if (isPartyDocument(document) && !canStandAlone(document)) {
+      refusals.set(document.id, new Refusal('notLinked', 'The contact is not linked'));
+    } else {
+      own.push(document);
+    }
+  }
+
+  await stores.document.save(transaction, ownerId, own, deviceId);
+  for (const pairing of pairings.values()) await agreeIfCancelling(transaction, pairing);
+  return refusals;
+}
+
+function contactOf(document: BookDocument | undefined): string | undefined {
+  return document && isPartyDocument(document) && !document.deleted
+    ? document.contactId
+    : undefined;
+}

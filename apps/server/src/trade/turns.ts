@@ -1,0 +1,54 @@
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { advance, type Move, type ProposalState } from '@jorakhata/domain/trade/lifecycle';
+import { eq } from 'drizzle-orm';
+import type { Queries } from '../database/database';
+import { type Param, prepared } from '../database/prepared';
+import { findProposal, roleIn, type StoredProposal, viewOf } from './proposal.store';
+import { proposals } from './proposals.table';
+
+const NO_SUCH_PROPOSAL = 'No such order';
+
+const partiesOf = prepared((queries, given: Param<{ id: string }>) =>
+  queries
+    .select({ authorId: proposals.authorId, receiverId: proposals.receiverId })
+    .from(proposals)
+    .where(eq(proposals.id, given('id'))),
+);
+
+/** The users to lock before touching a proposal. To anyone else, it does not exist. */
+export async function partiesTo(queries: Queries, userId: string, id: string): Promise<string[]> {
+  const [found] = await partiesOf(queries, { id });
+  const parties = [found?.authorId, found?.receiverId].filter((party) => typeof party === 'string');
+  if (!parties.includes(userId)) throw new Refusal('notFound', NO_SUCH_PROPOSAL);
+  return parties;
+}
+
+export async function requireProposal(
+  queries: Queries,
+  userId: string,
+  id: string,
+): Promise<StoredProposal> {
+  const proposal = await findProposal(queries, id);
+  if (proposal?.authorId !== userId && proposal?.receiverId !== userId) {
+    throw new Refusal('notFound', NO_SUCH_PROPOSAL);
+  }
+  return proposal;
+}
+
+/** Where a user's move leaves a proposal. One that is not theirs to make, or too late, is refused. */
+export function takeTurn(
+  proposal: StoredProposal,
+  userId: string,
+  move: Move,
+  revision: number,
+): ProposalState | 'repeat' {
+  const outcome = advance(proposal, roleIn(proposal, userId), move, revision);
+  if (outcome === 'forbidden') throw new Refusal('forbidden', 'That is for the other side to do');
+  if (outcome === 'stale') throw stale(proposal, userId);
+  return outcome;
+}
+
+export function stale(proposal: StoredProposal, userId: string): Refusal {
+  const message = `It is now ${proposal.status}, at revision ${proposal.revision}`;
+  return new Refusal('stale', message, { current: viewOf(proposal, userId) });
+}

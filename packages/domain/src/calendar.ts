@@ -1,0 +1,31 @@
+import { addDays } from 'date-fns/addDays';
+import { endOfDay } from 'date-fns/endOfDay';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** A business day, `YYYY-MM-DD`, in the device's zone. Days sort as text. */
+export type Day = string;
+
+/** Milliseconds since 1970. */
+export type Instant = number;
+
+export function dayOf(instant: Instant | Date): Day {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** Local midnight at the start of the day. */
+export function dateOf(day: Day): Date {
+  return parseISO(day);
+}
+
+export function shiftDay(day: Day, days: number): Day {
+  return dayOf(addDays(dateOf(day), days));
+}
+
+export function lastInstantOf(day: Day): Instant {
+  return endOfDay(dateOf(day)).getTime();
+}

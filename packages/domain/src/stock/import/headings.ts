@@ -1,0 +1,115 @@
+import { matchKey } from '../../text/search';
+
+/** What a user can say that a column holds. */
+export const CHOOSABLE_ROLES = [
+  'name',
+  'price',
+  'cost',
+  'stock',
+  'unit',
+  'barcodes',
+  'category',
+  'lowStock',
+  'wholesalePrice',
+  'option',
+  'sku',
+] as const;
+
+export const PACK_ROLES = [
+  'packName',
+  'packSize',
+  'packPrice',
+  'packWholesalePrice',
+  'packBarcodes',
+] as const;
+
+/** These come only from our own export, or from Loyverse's. */
+const EXPORTED_ROLES = ['id', 'published', 'archived', 'handle', 'byWeight'] as const;
+const ROLES = [...CHOOSABLE_ROLES, ...PACK_ROLES, ...EXPORTED_ROLES];
+
+export type ColumnRole = (typeof ROLES)[number];
+
+const REPEATABLE: readonly ColumnRole[] = ['barcodes', 'option', ...PACK_ROLES];
+
+export function isRepeatable(role: ColumnRole): boolean {
+  return REPEATABLE.includes(role);
+}
+
+/** The surest heading comes first, and wins when a file has several for one role. */
+const HEADINGS: Record<ColumnRole, string> = {
+  name: `product name, item name, পণ্যের নাম, পন্যের নাম, মালের নাম, আইটেমের নাম, প্রোডাক্টের নাম,
+    name, নাম, name of product, name of item, product, products, item, items, goods, title, পণ্য,
+    পন্য, মাল, আইটেম, প্রোডাক্ট, particulars, item description, product description, description,
+    পণ্যের বিবরণ, মালের বিবরণ, বিবরণ`,
+  price: `sale price, sales price, selling price, sell price, retail price, sale rate, sales rate,
+    selling rate, বিক্রির দাম, বিক্রি দাম, বিক্রয় মূল্য, বিক্রয় মুল্য, বিক্রি মূল্য, বিক্রয় দর, বিক্রয় দাম,
+    বেচা দাম, বেচার দাম, খুচরা দাম, খুচরা মূল্য, price, default price, regular price, unit price,
+    price per unit, দাম, মূল্য, মুল্য, একক মূল্য, rate, দর, রেট, retail, খুচরা, mrp, sale, sell, বিক্রি`,
+  cost: `cost price, purchase price, buying price, buy price, purchase rate, buying rate, unit cost,
+    cost, purchase cost, cost per item, কেনা দাম, কেনার দাম, ক্রয় মূল্য, ক্রয় মুল্য, ক্রয় দর, ক্রয় দাম,
+    কেনা দর, কেনা মূল্য, trade price, tp, buy, কেনা`,
+  stock: `stock, in stock, stock qty, stock quantity, current stock, closing stock, opening stock,
+    on hand, স্টক, মজুদ, মজুত, বর্তমান স্টক, বর্তমান মজুদ, স্টকের পরিমাণ, quantity, qty, পরিমাণ, পরিমান,
+    সংখ্যা`,
+  unit: 'unit, base unit, uom, unit of measure, একক, ইউনিট',
+  barcodes: `barcode, barcodes, barcode no, barcode number, ean, upc, gtin, upc ean isbn, বারকোড,
+    বারকোড নম্বর`,
+  category: `category, categories, category name, product category, ক্যাটাগরি, ক্যাটেগরি, ধরন, ধরণ,
+    পণ্যের ধরন, বিভাগ, শ্রেণি, শ্রেণী, group, department`,
+  lowStock: `low stock level, low stock, low stock at, low stock threshold, low stock alert,
+    reorder level, reorder point, min stock, minimum stock, alert quantity, কম স্টকের সীমা, কম স্টক,
+    সর্বনিম্ন স্টক, সর্বনিম্ন মজুদ`,
+  wholesalePrice: `wholesale price, wholesale rate, wholesale, পাইকারি দাম, পাইকারি মূল্য, পাইকারি দর,
+    পাইকারী দাম, পাইকারী মূল্য, পাইকারি`,
+  option: 'option value, size or variant, variant, size, সাইজ বা রকম, সাইজ',
+  sku: 'sku, item code, product code, stock code, পণ্যের কোড, code, কোড',
+  id: 'jorakhata id, জোড়াখাতা আইডি',
+  published: 'published, ক্যাটালগে আছে',
+  archived: 'archived, তুলে রাখা',
+  handle: 'handle',
+  byWeight: 'sold by weight',
+  packName: 'pack, pack name, প্যাক',
+  packSize: 'units in pack, প্যাকে কতটুকু',
+  packPrice: 'pack price, প্যাকের দাম',
+  packWholesalePrice: 'pack wholesale price, প্যাকের পাইকারি দাম',
+  packBarcodes: 'pack barcode, প্যাকের বারকোড',
+};
+
+interface Meaning {
+  role: ColumnRole;
+  /** Lower is surer. */
+  rank: number;
+}
+
+/** Case, spacing, punctuation and numbering make no difference to a heading. */
+function lettersOf(heading: string): string {
+  return matchKey(heading).replace(/[^\p{L}\p{M}]/gu, '');
+}
+
+let meanings: Map<string, Meaning> | undefined;
+
+function lookUp(heading: string): Meaning | undefined {
+  meanings ??= new Map(
+    ROLES.flatMap((role) =>
+      HEADINGS[role].split(',').map((known, rank) => [lettersOf(known), { role, rank }]),
+    ),
+  );
+  return meanings.get(lettersOf(heading));
+}
+
+export function meaningOf(heading: string): Meaning | undefined {
+  // Open Source POS has a stock column for each of a shop's locations.
+  if (/^location_/i.test(heading)) return lookUp('stock');
+  // An aside either qualifies the heading, "Price (wholesale)", or does not, "Price [Main shop]".
+  const [main = '', aside = ''] = heading
+    .replace(/\b(in )?(tk|taka|bdt)\b|টাকা/gi, '')
+    .split(/[([]/);
+  return lookUp(aside + main) ?? lookUp(main) ?? priceMeaningOf(main);
+}
+
+/** "Price/kg" is a price, though any plain one beats it. "Qty/carton" is no stock. */
+function priceMeaningOf(heading: string): Meaning | undefined {
+  const role = lookUp(heading.replace(/(\/| per | প্রতি ).*/i, ''))?.role;
+  const isPrice = role === 'price' || role === 'cost' || role === 'wholesalePrice';
+  return isPrice ? { role, rank: Number.MAX_SAFE_INTEGER } : undefined;
+}

@@ -1,0 +1,99 @@
+import { matchKey } from '../../text/search';
+import { readName } from './cells';
+import type { Layout } from './layout';
+import { type Listing, listingIn } from './listing';
+import type { CellProblem, RowProblem } from './problems';
+import { columnsOf, RowReader } from './row-reader';
+import { splitFigureIn } from './split-figures';
+
+export interface Reading {
+  listings: Listing[];
+  problems: RowProblem[];
+}
+
+const TOTAL =
+  /^((grand |sub ?)?totals?|sum|(সর্ব ?)?মোট)( (stock|value|amount|price|cost|items|products|qty|স্টক|দাম|মূল্য|টাকা|পণ্য))* ?[:ঃ=]?$/;
+const SPLIT_FIGURE = /,[1-9]\d{0,2},\d{3}(\.\d+)?,/;
+
+/** An unquoted separator inside a cell pushes the rest of the row into the wrong columns. */
+function overflowTest({ table, firstRow }: Layout): (cells: readonly string[]) => boolean {
+  const width = table.rows[firstRow - 1]?.length ?? Infinity;
+  if (!table.separator) return () => false;
+  // Some programs end every row but the headings with a comma.
+  const isPadded = !table.rows.slice(firstRow).some((row) => row.length === width);
+  const mayHaveSplit = table.separator === ',' && !isPadded;
+  return (cells) =>
+    cells.length > width &&
+    (cells.findLastIndex(Boolean) >= width || (mayHaveSplit && SPLIT_FIGURE.test(cells.join())));
+}
+
+/** Reads a table's rows in order, as many at a time as it is asked for. */
+export class TableReader {
+  readonly reading: Reading = { listings: [], problems: [] };
+  /** Loyverse names an item on its first row only, and ties its other variants to it by handle. */
+  private readonly items = new Map<string, Listing>();
+  private readonly columns: ReturnType<typeof columnsOf>;
+  private readonly overflows: ReturnType<typeof overflowTest>;
+  private rowsRead: number;
+
+  constructor(private readonly layout: Layout) {
+    this.columns = columnsOf(layout);
+    this.overflows = overflowTest(layout);
+    this.rowsRead = layout.firstRow;
+  }
+
+  /** Gives how much of the table has been read, from 0 to 1. */
+  advance(rowCount: number): number {
+    const { table, headings } = this.layout;
+    for (const cells of table.rows.slice(this.rowsRead, this.rowsRead + rowCount)) {
+      this.rowsRead++;
+      // This passes over empty rows, and headings that are repeated on each printed page.
+      if (cells.every((cell, at) => !cell || cell === headings[at])) continue;
+      this.take(new RowReader(this.columns, cells, this.rowsRead));
+    }
+    return this.rowsRead / table.rows.length;
+  }
+
+  private take(reader: RowReader): void {
+    const text = splitFigureIn(this.layout, reader.cells);
+    const cause = this.faultOf(reader) ?? (text ? 'splitFigure' : undefined);
+    if (cause) reader.note({ cause, text, outcome: 'rowLeftOut' });
+    const listing = cause ? undefined : this.listingOf(reader);
+    if (listing) this.reading.listings.push(listing);
+    for (const problem of reader.problems) {
+      const name = listing?.name ?? reader.text('name');
+      this.reading.problems.push({ ...problem, name, ...(!listing && { outcome: 'rowLeftOut' }) });
+    }
+  }
+
+  /** Why a filled row is not a product, if it is not. */
+  private faultOf(reader: RowReader): CellProblem | undefined {
+    if (this.overflows(reader.cells)) return 'extraCells';
+    const [first = '', second] = reader.cells.filter(Boolean);
+    if (TOTAL.test(matchKey(first)) && !reader.text('id')) return 'totalRow';
+    const isCaption = !second && reader.text('name') !== '' && this.layout.roles.includes('price');
+    return isCaption ? 'nameOnly' : undefined;
+  }
+
+  private listingOf(reader: RowReader): Listing | undefined {
+    const handle = reader.text('handle');
+    const item = reader.text('name') ? undefined : this.items.get(handle);
+    const itemName = item?.name ?? reader.text('name');
+    const options = reader.texts('option').filter(Boolean).join(' / ');
+    const fullName = itemName && options ? `${itemName} (${options})` : itemName;
+    const name = reader.needed('name', readName, fullName);
+    if (!name) return undefined;
+
+    const listing = listingIn(reader, name);
+    if (handle && !item) this.items.set(handle, { ...listing, name: itemName });
+    listing.category ??= item?.category;
+    listing.isByWeight ??= item?.isByWeight;
+    return listing;
+  }
+}
+
+export function readTable(layout: Layout): Reading {
+  const reader = new TableReader(layout);
+  reader.advance(Infinity);
+  return reader.reading;
+}

@@ -1,0 +1,48 @@
+import { isUndone } from '../documents/base';
+import type { Bill } from '../documents/bill';
+import type { PartyDocument } from '../documents/document';
+import type { Entry } from '../documents/entry';
+import { directed, signed } from '../ledger/direction';
+import type { Paisa } from '../money/amount';
+import { sumOf } from '../money/arithmetic';
+import type { MoneyMode } from '../money/modes';
+
+/** Which figure of a record was wrong. An entry has only its total. */
+export const FIGURE_PARTS = ['total', 'paid'] as const;
+
+export interface Figure {
+  original: Bill | Entry;
+  corrections: readonly PartyDocument[];
+  part: (typeof FIGURE_PARTS)[number];
+}
+
+/** The figure as its corrections leave it, one's own waiting ones too, so that none is sent twice. */
+export function correctedFigure(figure: Figure): Paisa {
+  const { original, corrections, part } = figure;
+  const changePaisa = sumOf(corrections, (correction) => {
+    if (correction.kind !== 'entry' || isUndone(correction)) return 0;
+    const isOfPart =
+      original.kind === 'entry' || (correction.mode === 'none') === (part === 'total');
+    return isOfPart ? signed(correction) : 0;
+  });
+  const writtenPaisa = original.kind === 'entry' ? original.amountPaisa : original[`${part}Paisa`];
+  return writtenPaisa + signOf(figure) * changePaisa;
+}
+
+/** The Gave or Got that brings the figure to the right amount. It moves money if the figure did. */
+export function counterEntryFor(
+  figure: Figure,
+  rightPaisa: Paisa,
+  paidBy: MoneyMode,
+): Pick<Entry, 'direction' | 'amountPaisa' | 'mode'> {
+  const { original, part } = figure;
+  const change = directed(signOf(figure) * (rightPaisa - correctedFigure(figure)));
+  if (original.kind === 'entry') return { ...change, mode: original.mode };
+  return { ...change, mode: part === 'paid' ? paidBy : 'none' };
+}
+
+/** Which way the balance moves as the figure grows. */
+function signOf({ original, part }: Figure): 1 | -1 {
+  if (original.kind === 'entry') return original.direction === 'gave' ? 1 : -1;
+  return (original.kind === 'sale') === (part === 'total') ? 1 : -1;
+}

@@ -1,0 +1,90 @@
+import { MAX_ITEMS } from '../documents/base';
+import { netTotals } from '../documents/bill';
+import { type BookDocument, isBill } from '../documents/document';
+import type { Reversal } from '../documents/entry';
+import { type GoodsReturn, portionOf, type ReturnItem } from '../documents/goods-return';
+import { opposite } from '../ledger/direction';
+import { scale } from '../money/arithmetic';
+import type { Product } from '../stock/product';
+import { type Corrected, leftToReturn } from './corrections';
+import { type Placement, received } from './mirror';
+import type { ReturnTerms, ReversalTerms } from './terms';
+
+export function mirrorReversal(terms: ReversalTerms, placement: Placement): Reversal {
+  const { kind, amountPaisa, correctsId } = terms;
+  const direction = opposite(terms.direction);
+  return { ...received(terms, placement), kind, direction, amountPaisa, correctsId };
+}
+
+/** A position that no bill has, for returned goods that stand on none of the receiver's lines. */
+const NO_LINE = MAX_ITEMS;
+
+/** The lines of a partner's return that moved the balance and no stock. */
+export function offBillItems({ items }: GoodsReturn): ReturnItem[] {
+  return items.filter(({ itemIndex }) => itemIndex === NO_LINE);
+}
+
+interface BothSides {
+  author: Corrected;
+  receiver: Corrected;
+  receiverProducts: ReadonlyMap<string, Product>;
+}
+
+/**
+ * The receiver's side of a return. Each side counts in its own units, so a quantity crosses as a
+ * share of what is left of the line. A receiver who has no such bill takes the amounts alone.
+ */
+export function mirrorReturn(
+  terms: ReturnTerms,
+  sides: BothSides,
+  placement: Placement,
+): GoodsReturn {
+  const { original } = sides.receiver;
+  const authorLeft = leftToReturn(sides.author);
+  const receiverLeft = leftToReturn(sides.receiver);
+  const places = pairLines(sides.author.original, original);
+
+  const items = terms.items.map((item): ReturnItem => {
+    const itemIndex = places[item.itemIndex] ?? NO_LINE;
+    const theirs = authorLeft[item.itemIndex];
+    const mine = receiverLeft[itemIndex];
+    const line = original && isBill(original) ? original.items[itemIndex] : undefined;
+    if (!theirs?.qty || !mine?.qty || !line) return { ...item, itemIndex: NO_LINE };
+
+    const { qty, costPaisa } = portionOf(mine, scale(mine.qty, item.qty, theirs.qty));
+    theirs.qty -= item.qty;
+    mine.qty -= qty;
+    mine.costPaisa &&= mine.costPaisa - (costPaisa ?? 0);
+    const unit = sides.receiverProducts.get(line.productId ?? '')?.unit ?? line.unit;
+    return { ...item, itemIndex, productId: line.productId, unit, qty, costPaisa };
+  });
+
+  const { correctsId, totalPaisa, paidPaisa, mode } = terms;
+  return {
+    ...received(terms, placement),
+    kind: terms.kind === 'saleReturn' ? 'purchaseReturn' : 'saleReturn',
+    correctsId,
+    deliveredAt: original?.occurredAt ?? terms.occurredAt,
+    items,
+    totalPaisa,
+    paidPaisa,
+    mode,
+  };
+}
+
+/**
+ * For each of the author's lines, the receiver's line for the same goods. Where each side wrote its
+ * own lines, only a total that stands once on each bill says so for certain.
+ */
+function pairLines(author?: BookDocument, receiver?: BookDocument): (number | undefined)[] {
+  if (!author || !receiver || !isBill(author) || !isBill(receiver)) return [];
+  if (!author.hasOwnLines && !receiver.hasOwnLines) return author.items.map((_, index) => index);
+
+  const theirs = netTotals(author);
+  const mine = netTotals(receiver);
+  const standsOnce = (totals: number[], total: number): boolean =>
+    totals.includes(total) && totals.indexOf(total) === totals.lastIndexOf(total);
+  return theirs.map((total) =>
+    standsOnce(theirs, total) && standsOnce(mine, total) ? mine.indexOf(total) : undefined,
+  );
+}

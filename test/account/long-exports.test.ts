@@ -1,0 +1,93 @@
+import { read, utils } from '@e965/xlsx';
+import { shiftDay } from '@jorakhata/domain/calendar';
+import { expect, test } from 'vitest';
+import { movesOf } from '@/database/history';
+import { exportBooks } from '@/services/account/export/exports';
+import { writeWorkbook } from '@/services/account/export/workbook';
+import { saveDocument } from '@/services/documents';
+import {
+  contactId,
+  contactsAndProducts,
+  openingStock,
+  product,
+  sales,
+} from '../../bench/workloads';
+import { phoneWith } from '../database/filled-phone';
+import { bytesOf, sheetsIn } from '../stock/import/files';
+import { enter } from '../support/phones';
+
+const shopAfter = (saleCount) =>
+  phoneWith(contactsAndProducts(1), openingStock(1), sales(saleCount, 1));
+const written = (rows) =>
+  bytesOf({
+    write: (append) => writeWorkbook([{ name: 'List', headings: ['Text'], rows }], append),
+  });
+
+test('history is read a little at a time, and the file leaves as it is made', async () => {
+  const shop = await shopAfter(6000);
+  const { storage } = shop.device;
+  const steps = [];
+  let bytesOut = 0;
+  storage.bytesRead = 0;
+  await exportBooks(shop, (fraction) => {
+    steps.push({ fraction, bytesRead: storage.bytesRead, bytesOut });
+    [storage.bytesRead, bytesOut] = [0, 0];
+  }).write((bytes) => (bytesOut += bytes.length));
+
+  // The sales take 4 MB, and their file 2 MB.
+  expect(Math.max(...steps.map((step) => step.bytesRead))).toBeLessThan(500_000);
+  expect(Math.max(bytesOut, ...steps.map((step) => step.bytesOut))).toBeLessThan(200_000);
+  const fractions = steps.map(({ fraction }) => fraction);
+  expect(fractions).toEqual(fractions.toSorted((a, b) => a - b));
+  expect(fractions.at(-1)).toBe(1);
+});
+
+test('what was back-dated stands at its date, and a move at the time that it happened', async () => {
+  const shop = await shopAfter(600);
+  const ago = (days) => shiftDay(shop.clock.today(), -days);
+  await enter(shop, contactId(0), 'got', 100, { date: ago(30) });
+  const [[, last]] = await shop.books.read
+    .range('document', { reverse: true, limit: 2 })
+    .then((rows) => rows.slice(1));
+  await saveDocument(shop, { ...last, date: ago(2) });
+  const items = [{ productId: product(0).id, qty: 7000, countedAt: shop.clock.now() - 2e8 }];
+  await saveDocument(shop, { id: shop.clock.newId(), kind: 'count', date: ago(0), items });
+
+  const sheets = sheetsIn(await bytesOf(exportBooks(shop, () => {})));
+  expect(sheets.Ledger.slice(0, 2)).toMatchObject([
+    { Date: ago(30), Balance: '-100.00' },
+    { Balance: '200.00' },
+  ]);
+  const dates = sheets['Sales and purchases'].map((row) => row.Date);
+  expect(dates).toHaveLength(600);
+  expect(dates).toEqual(dates.toSorted());
+  expect(sheets['Stock moves'].map((row) => row['Stock after'] * 1000).reverse()).toEqual(
+    (await movesOf(shop.books, product(0).id)).map(({ after }) => after.stockQty),
+  );
+});
+
+test('a stopped export lets saves go on', async () => {
+  const shop = await shopAfter(600);
+  const stopHalfWay = (fraction) => expect(fraction).toBeLessThan(0.5);
+  await expect(bytesOf(exportBooks(shop, stopHalfWay))).rejects.toThrow();
+  await expect(enter(shop, contactId(0), 'got', 100)).resolves.toBeDefined();
+});
+
+test('a list too long for one sheet goes on in a second', async () => {
+  const bytes = await written([Array(1_000_000).fill([]), [['One more']]]);
+  const { SheetNames, Sheets } = read(bytes, { sheets: 1 });
+  expect(SheetNames).toEqual(['List', 'List 2']);
+  expect(utils.sheet_to_json(Sheets['List 2'])).toEqual([{ Text: 'One more' }]);
+});
+
+test('any text comes back as it was, also when there are too many to share', async () => {
+  const odd = (mark) =>
+    ['=1+1', ' <b>&"', 'a\x01\nb', '_x0041_x0042_', 'চা 🙂'].map((text) => text + mark);
+  const texts = [
+    ...odd('a'),
+    ...Array.from({ length: 50_000 }, (_, index) => `A-${index}`),
+    ...odd('b'),
+  ];
+  const { List } = sheetsIn(await written([texts.map((text) => [text])]));
+  expect(List.map(({ Text }) => Text)).toEqual(texts);
+});

@@ -1,0 +1,119 @@
+import { shiftDay } from '@jorakhata/domain/calendar';
+import { notifyTimeOn } from '@jorakhata/domain/ledger/reminder';
+import { expect, onTestFinished, test } from 'vitest';
+import { choose } from '@/services/account/preferences';
+import { changeContact } from '@/services/ledger/contacts';
+import { watchCollections } from '@/services/ledger/watch-collections';
+import { openMarket } from '../support/market';
+import {
+  addCustomer,
+  enter,
+  offlinePhone,
+  type Phone,
+  restart,
+  stateOf,
+  syncAll,
+} from '../support/phones';
+
+const market = openMarket();
+const scheduled = (phone: Phone) => expect.poll(() => phone.device.notifier.scheduled);
+const dateOn = (phone: Phone, id: string) =>
+  expect.poll(() => stateOf(phone).contact.get(id).collectionDate);
+
+function watched(phone: Phone) {
+  onTestFinished(watchCollections(phone));
+  return phone;
+}
+
+async function debtor(phone: Phone, inDays = 1) {
+  const id = await addCustomer(phone, 'Karim', 500);
+  const day = shiftDay(phone.clock.today(), inDays);
+  await changeContact(phone, id, { collectionDate: day });
+  return { id, day };
+}
+
+test('one notification follows the date, the amount and the language', async () => {
+  const phone = watched(await offlinePhone());
+  const { id, day } = await debtor(phone);
+  await scheduled(phone).toMatchObject([
+    {
+      at: Date.parse(`${day}T09:00+06:00`),
+      title: 'Collect from Karim today',
+      path: `contact/${id}`,
+    },
+  ]);
+
+  await enter(phone, id, 'got', 200);
+  await changeContact(phone, id, { collectionDate: shiftDay(day, 3) });
+  await choose(phone, { language: 'bn' });
+  await scheduled(phone).toMatchObject([
+    { at: notifyTimeOn(shiftDay(day, 3)), body: 'পাবেন ৳৩০০.০০।' },
+  ]);
+
+  await changeContact(phone, id, { collectionDate: undefined });
+  await scheduled(phone).toEqual([]);
+});
+
+test.for([500, 600])(
+  'a payment of ৳%i cancels it, and a later due does not revive it',
+  async (paid) => {
+    const phone = watched(await market.shop());
+    const { id } = await debtor(phone);
+    await scheduled(phone).toHaveLength(1);
+    await enter(phone, id, 'got', paid);
+    await scheduled(phone).toEqual([]);
+    await enter(phone, id, 'gave', 900);
+    await dateOn(phone, id).toBeUndefined();
+  },
+);
+
+test('another phone schedules it too, and a payment there cancels both with no conflict', async () => {
+  const first = watched(await market.shop());
+  const second = await market.phoneOf(first);
+  const { id } = await debtor(second);
+  await syncAll(second, first);
+  await scheduled(first).toHaveLength(1);
+
+  await enter(second, id, 'got', 500);
+  await syncAll(second, first);
+  await scheduled(first).toEqual([]);
+  await dateOn(watched(second), id).toBeUndefined();
+  await syncAll(first, second);
+  expect(stateOf(first).conflict.size).toBe(0);
+});
+
+test('a restart puts back what the phone lost, and drops what is stale', async () => {
+  const phone = await offlinePhone();
+  const { id } = await debtor(phone);
+  await phone.device.notifier.schedule('collection/someone-else', 1, 'Old', '');
+  await scheduled(watched(await restart(phone))).toMatchObject([{ path: `contact/${id}` }]);
+});
+
+test('after 09:00 nothing is scheduled for today, and an alarm that is running late is left', async () => {
+  const phone = watched(await offlinePhone());
+  const late = await debtor(phone);
+  await scheduled(phone).toHaveLength(1);
+
+  phone.device.now = () => notifyTimeOn(late.day) + 60_000;
+  await debtor(phone, 0);
+  const next = await debtor(phone, 1);
+  await scheduled(phone).toMatchObject([late, next].map(({ id }) => ({ path: `contact/${id}` })));
+});
+
+test('only the nearest sixty are scheduled', async () => {
+  const phone = await offlinePhone();
+  for (let inDays = 70; inDays > 0; inDays--) await debtor(phone, inDays);
+  await scheduled(watched(phone)).toHaveLength(60);
+  expect(phone.device.notifier.scheduled.at(-1).at).toBe(
+    notifyTimeOn(shiftDay(phone.clock.today(), 60)),
+  );
+});
+
+test('with the lock on, a notification gives no name or amount', async () => {
+  const phone = watched(await offlinePhone());
+  await debtor(phone);
+  await choose(phone, { lockEnabled: true });
+  await scheduled(phone).toMatchObject([
+    { title: 'You have a collection today', body: 'Open Jorakhata to see it.' },
+  ]);
+});

@@ -1,0 +1,65 @@
+import { matchStatus } from '@jorakhata/domain/trade/match-check';
+import { expect } from 'vitest';
+import { addContact } from '@/services/ledger/contacts';
+import { activeLinkIds, checkMatches, ownFigures } from '@/services/trade/match-checks';
+import { answerSame } from '@/services/trade/twin-answers';
+import { twinsToAnswer } from '@/services/trade/twins';
+import { shelve } from '../counter/counter';
+import type { openMarket } from '../support/market';
+import { due, link, type Phone, stateOf, syncAll } from '../support/phones';
+import { proposalOn } from '../support/proposals';
+import { billOf } from './bills';
+
+/** What a phone's badge reads after a check, which must have found nothing to repair. */
+export async function badgeOn(phone: Phone) {
+  const [linkId] = activeLinkIds(stateOf(phone));
+  expect([...(await checkMatches(phone))]).toEqual([[linkId, 'confirmed']]);
+  const state = stateOf(phone);
+  const { isStartAgreed } = state.link.get(linkId)!;
+  const check = state.matchChecks.get(linkId);
+  return matchStatus({ isStartAgreed, check, hasUnsent: false, own: ownFigures(state, linkId) });
+}
+
+/** Answers "same" to a proposal, about the twin that the phone itself finds for it. */
+export async function saySame(phone: Phone, id: string) {
+  await answerSame(phone, await proposalOn(phone, id), (await twinsToAnswer(phone.books)).get(id)!);
+}
+
+/** A shop with 20 kg of rice and a supplier with 30 sacks, in each other's books but not linked. */
+export async function strangers(market: Pick<ReturnType<typeof openMarket>, 'shop'>) {
+  const [shop, supplier] = await Promise.all([market.shop(), market.shop('Haji Traders')]);
+  const supplierId = await addContact(shop, {
+    name: 'Haji',
+    phone: supplier.phone,
+    type: 'supplier',
+  });
+  const shopId = await addContact(supplier, { name: 'Rahim', phone: shop.phone, type: 'customer' });
+  const rice = (phone: Phone, details) => shelve(phone, 'Rice', { ...details, published: true });
+  const kilos = await rice(shop, { unit: 'kg', stock: 20, cost: 66, price: 75 });
+  const sacks = await rice(supplier, { unit: 'sack', stock: 30, cost: 3250, price: 3400 });
+  await syncAll(shop, supplier);
+
+  return {
+    shop,
+    supplier,
+    supplierId,
+    shopId,
+    kilos,
+    sacks,
+    sync: () => syncAll(shop, supplier),
+    link: async () => (await link(shop, supplier, { supplierId, shopId })).linkId,
+    /** Two sacks for ৳6,800, as each side would write them down. */
+    purchase: (paid = 0) => billOf(shop, 'purchase', supplierId, [[kilos, 2, 3400, 50]], paid),
+    sale: (paid = 0) => billOf(supplier, 'sale', shopId, [[sacks, 2, 3400]], paid),
+    /** What the shop owes, by its own book and by the supplier's. */
+    debts: () => [0 - due(shop, supplierId), due(supplier, shopId)],
+    badges: async () => [await badgeOn(shop), await badgeOn(supplier)],
+  };
+}
+
+export async function partners(market: ReturnType<typeof openMarket>) {
+  const pair = await strangers(market);
+  return { ...pair, linkId: await pair.link() };
+}
+
+export const MATCHED = ['matched', 'matched'];
