@@ -2,6 +2,7 @@ import { createStaticNavigation, DefaultTheme, useLinkTo } from '@react-navigati
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useDevice } from '@/providers/contexts';
 import { useColours } from '@/providers/Themed';
+import { ProductsGate } from './ProductsGate';
 import { accountRoutes } from './routes/account';
 import { counterRoutes } from './routes/counter';
 import { groupRoutes } from './routes/groups';
@@ -14,15 +15,12 @@ import { Tabs } from './Tabs';
 
 const RootStack = createStack({
   layout: ({ children }) => <OpensNotifications>{children}</OpensNotifications>,
-  screens: {
-    Tabs,
-    ...accountRoutes,
-    ...counterRoutes,
-    ...groupRoutes,
-    ...ledgerRoutes,
-    ...stockRoutes,
-    ...syncRoutes,
-    ...tradeRoutes,
+  screens: { Tabs, ...accountRoutes, ...groupRoutes, ...ledgerRoutes, ...syncRoutes },
+  groups: {
+    UseProducts: {
+      screenLayout: ({ children }) => <ProductsGate>{children}</ProductsGate>,
+      screens: { ...counterRoutes, ...stockRoutes, ...tradeRoutes },
+    },
   },
 });
 

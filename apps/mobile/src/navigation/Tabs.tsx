@@ -10,12 +10,19 @@ import { GroupsScreen } from '@/screens/groups/GroupsScreen';
 import { HomeScreen } from '@/screens/ledger/HomeScreen';
 import { ProductsScreen } from '@/screens/stock/ProductsScreen';
 import { InboxScreen } from '@/screens/trade/InboxScreen';
+import { ProductsGate } from './ProductsGate';
 import { route } from './route';
 import { Scene } from './Scene';
 
+const USE_PRODUCTS = ['Shop', 'Products', 'Inbox'];
+
 export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
-  screenLayout: ({ children }) => <TabScene>{children}</TabScene>,
+  screenLayout: ({ route, children }) => (
+    <TabScene>
+      {USE_PRODUCTS.includes(route.name) ? <ProductsGate>{children}</ProductsGate> : children}
+    </TabScene>
+  ),
   tabBar: (props) => <AppTabBar {...props} />,
   screens: {
     Home: route(() => HomeScreen, ''),
