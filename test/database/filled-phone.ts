@@ -26,7 +26,7 @@ export async function phoneWith(...lists) {
   return phone;
 }
 
-/** What some work reads from storage and writes to it, with any fold that it sets off. */
+/** Measures what `work` reads from and writes to storage, including any compaction it triggers. */
 export async function trafficOf({ books, device: { storage } }, work) {
   await books.idle();
   const keys = [];

@@ -47,7 +47,7 @@ test('an entry is one small value', async () => {
   }
 });
 
-test('a day of sales reads and writes no more, folds included', async () => {
+test('a day of sales reads and writes no more, compactions included', async () => {
   const [small, large] = await inBoth(async (shop) => {
     for (let index = 0; index < 150; index++) await sellThree(shop, index);
   });
@@ -58,16 +58,16 @@ test('a day of sales reads and writes no more, folds included', async () => {
 });
 
 test('voiding the oldest sale leaves the 27,000 later moves of its goods alone', async () => {
-  const shelved = (shop) =>
+  const totalStock = (shop) =>
     Array.from({ length: PRODUCTS }, (_, index) => levelOf(stateOf(shop), product(index).id))
       .map(({ stockQty }) => stockQty)
       .reduce((sum, qty) => sum + qty);
 
   const [, large] = await inBoth(async (shop) => {
-    const before = shelved(shop);
+    const before = totalStock(shop);
     const [[key]] = await shop.books.read.range('daybook', { prefix: 'sales/', limit: 1 });
     await voidDocument(shop, key.split('/')[1]);
-    expect(shelved(shop)).toBe(before + 3000);
+    expect(totalStock(shop)).toBe(before + 3000);
   });
   // Those moves take 3 MB.
   expect(large.bytesRead).toBeLessThan(1_200_000);

@@ -29,7 +29,7 @@ test('a full phone refuses the save, changes nothing, and takes it once there is
   expect(due(await restart(phone), karim)).toBe(300);
 });
 
-test('a phone too full to fold its journal still keeps every save that it confirmed', async () => {
+test('a phone too full to compact its journal still keeps every save that it confirmed', async () => {
   const phone = await offlinePhone();
   const karim = await addCustomer(phone);
   phone.device.storage.capacityBytes = 300_000;

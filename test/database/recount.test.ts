@@ -15,7 +15,7 @@ const KINDS = [
   ...['purchase', 'purchase', 'saleReturn', 'purchaseReturn', 'writeOff'],
 ];
 
-/** A stretch of documents, which replace any that have their numbers. */
+/** A pull of consecutively numbered documents, which replace any with the same numbers. */
 const pull = fc.record({
   first: fc.nat(600),
   count: fc.constantFrom(1, 1, 3, 60, 99, 250),

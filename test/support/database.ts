@@ -28,16 +28,16 @@ export function backUp(url: string): Promise<Backup> {
   });
 }
 
-/** A table whose rows point at others that are not there yet goes to the back of the line. */
+/** Restores a backup. A table that fails on a foreign key is retried after the others. */
 export function restoreBackup(url: string, backup: Backup): Promise<void> {
   return connected(url, async (client) => {
-    const line = Object.keys(backup);
-    await client.query(`truncate ${line.join()} cascade`);
-    for (const table of line) {
+    const queue = Object.keys(backup);
+    await client.query(`truncate ${queue.join()} cascade`);
+    for (const table of queue) {
       const insert = `insert into ${table} select * from json_populate_recordset(null::${table}, $1)`;
       await client.query(insert, [JSON.stringify(backup[table])]).catch((error) => {
-        if (error.code !== '23503' || line.length > 1000) throw error;
-        line.push(table);
+        if (error.code !== '23503' || queue.length > 1000) throw error;
+        queue.push(table);
       });
     }
   });

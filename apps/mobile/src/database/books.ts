@@ -19,10 +19,10 @@ import { Transaction } from './transaction';
 
 const FORMAT_VERSION = 1;
 
-const nothing = (): Promise<never[]> => Promise.resolve([]);
-const NO_ROWS = { getMany: nothing, scan: nothing, salvage: nothing };
+const noRows = (): Promise<never[]> => Promise.resolve([]);
+const NO_ROWS = { getMany: noRows, scan: noRows, salvage: noRows };
 
-interface Opening {
+interface OpenOptions {
   storage: KeyValueStore;
   userId: string;
   newDeviceId: () => string;
@@ -48,7 +48,7 @@ export class Books {
   }
 
   /** Damaged books open too, with `isDamaged` set, so that they can be rebuilt. */
-  static async open({ storage, userId, newDeviceId, onError }: Opening): Promise<Books> {
+  static async open({ storage, userId, newDeviceId, onError }: OpenOptions): Promise<Books> {
     const fresh = startingPosition(newDeviceId());
     const state = createStore(() => emptyState(fresh));
     const store = await RowStore.open(storage, prefixOf(userId), (error) => {
@@ -64,7 +64,7 @@ export class Books {
   static async erase(storage: KeyValueStore, userId: string): Promise<void> {
     const prefix = prefixOf(userId);
     const keys = (await storage.keys()).filter((key) => key.startsWith(prefix));
-    // With the journal and then the root gone, whatever a stop leaves behind is never read.
+    // Delete the journal and root first, so pages left by an interrupted erase are never read.
     for (const part of ['journal/', 'root', 'page/']) {
       const some = keys.filter((key) => key.startsWith(prefix + part));
       if (some.length > 0) await storage.removeMany(some);
@@ -96,8 +96,8 @@ export class Books {
     });
   }
 
-  /** Replaces the books with what `work` writes on an empty draft, as one commit. */
-  rebuild(work: (transaction: Transaction, remains: Reader) => Promise<void>): Promise<void> {
+  /** Replaces the books with what `work` writes into empty tables, as one commit. */
+  rebuild(work: (transaction: Transaction, damaged: Reader) => Promise<void>): Promise<void> {
     return this.inTurn(async () => {
       const { position, historyRevision } = this.state.getState();
       const empty = { ...emptyState(position), historyRevision, areProductsLoaded: true };
@@ -109,7 +109,7 @@ export class Books {
     });
   }
 
-  /** Resolves when all that was started has been written. */
+  /** Resolves when every pending transaction and compaction has been written. */
   idle(): Promise<void> {
     return this.inTurn(() => this.store.idle());
   }

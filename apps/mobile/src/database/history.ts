@@ -11,7 +11,7 @@ import type { DaybookList } from './indexes/days';
 import { levelBeforeMove } from './indexes/moves';
 import { fromSortable, idAfterDay, type LedgerRow, type LocalRecord, sortable } from './tables';
 
-/** Every list here comes newest first. */
+/** A ledger row with its running balance. Like every list in this file, it is read newest first. */
 
 export interface LedgerLine extends LedgerRow {
   /** The document's id. */

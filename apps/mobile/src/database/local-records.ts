@@ -2,36 +2,36 @@ import type { Change, Records, RecordType, VersionedChange } from '@jorakhata/do
 import type { LocalRecord } from './tables';
 import type { Transaction } from './transaction';
 
-type AnyHeld = LocalRecord<Records[RecordType]>;
+type AnyLocalRecord = LocalRecord<Records[RecordType]>;
 
-/** Shows a local write, remembering the server's copy. Gives the version that the write is based on. */
+/** Stores a local write, keeping the server's copy beside it. Returns the write's base version. */
 export async function holdUnsent(
   transaction: Transaction,
   { type, record }: Change,
   seq: number,
 ): Promise<number> {
-  const held = await transaction.get(type, record.id);
-  const version = held?.version ?? 0;
-  const server = held?.unsent ? held.unsent.server : held;
-  hold(transaction, type, record.id, { ...record, version, unsent: { seq, server } });
+  const stored = await transaction.get(type, record.id);
+  const version = stored?.version ?? 0;
+  const server = stored?.unsent ? stored.unsent.server : stored;
+  setLocalRecord(transaction, type, record.id, { ...record, version, unsent: { seq, server } });
   return version;
 }
 
-/** Takes pulled records in. One with an unsent write keeps showing that write. */
+/** Stores pulled records. A record with an unsent write keeps showing that write. */
 export async function holdPulled(
   transaction: Transaction,
   changes: readonly VersionedChange[],
 ): Promise<void> {
   for (const type of new Set(changes.map((change) => change.type))) {
     const ofType = changes.filter((change) => change.type === type);
-    const held = await transaction.getMany(
+    const stored = await transaction.getMany(
       type,
       ofType.map(({ record }) => record.id),
     );
     ofType.forEach(({ record, version }, index) => {
-      const local = held[index];
+      const local = stored[index];
       const server = Object.assign(record, { version });
-      hold(
+      setLocalRecord(
         transaction,
         type,
         record.id,
@@ -41,7 +41,7 @@ export async function holdPulled(
   }
 }
 
-/** Lets the server's copy, or its absence, take over from writes up to `seq`. */
+/** Replaces local writes up to `seq` with the server's copy, or removes them if it has none. */
 export async function releaseUnsent(
   transaction: Transaction,
   changes: readonly Change[],
@@ -49,21 +49,21 @@ export async function releaseUnsent(
 ): Promise<void> {
   for (const type of new Set(changes.map((change) => change.type))) {
     const ids = changes.filter((change) => change.type === type).map(({ record }) => record.id);
-    for (const held of await transaction.getMany(type, ids)) {
-      if (held?.unsent && held.unsent.seq <= seq)
-        hold(transaction, type, held.id, held.unsent.server);
+    for (const stored of await transaction.getMany(type, ids)) {
+      if (stored?.unsent && stored.unsent.seq <= seq)
+        setLocalRecord(transaction, type, stored.id, stored.unsent.server);
     }
   }
 }
 
-function hold(
+function setLocalRecord(
   transaction: Transaction,
   type: RecordType,
   id: string,
-  held: AnyHeld | undefined,
+  stored: AnyLocalRecord | undefined,
 ): void {
   // A resolved conflict is of no more use, and would otherwise be read at every start.
-  const isSpent = held && !held.unsent && 'resolved' in held && held.resolved;
-  const rows: Map<string, AnyHeld | undefined> = transaction.changes(type);
-  rows.set(id, isSpent ? undefined : held);
+  const isResolvedConflict = stored && !stored.unsent && 'resolved' in stored && stored.resolved;
+  const rows: Map<string, AnyLocalRecord | undefined> = transaction.changes(type);
+  rows.set(id, isResolvedConflict ? undefined : stored);
 }

@@ -61,15 +61,15 @@ async function nextSeq(transaction: Transaction): Promise<number> {
     .queuedSeq;
 }
 
-/** A write is based on the copy that the phone holds, unless it names another version. */
+/** Queues a write. Its base version is that of the local copy, unless `baseVersion` is given. */
 export async function queueWrite(
   transaction: Transaction,
   write: OwnChange,
   baseVersion?: number,
 ): Promise<void> {
   const seq = await nextSeq(transaction);
-  const heldVersion = await holdUnsent(transaction, write, seq);
-  transaction.set('outbox', sortable(seq), { write, baseVersion: baseVersion ?? heldVersion });
+  const localVersion = await holdUnsent(transaction, write, seq);
+  transaction.set('outbox', sortable(seq), { write, baseVersion: baseVersion ?? localVersion });
 }
 
 export async function queueRequest(
@@ -100,13 +100,13 @@ export async function markAnswered(
   refusals: readonly (Refused & { seq: number })[],
 ): Promise<void> {
   await movePosition(transaction, () => ({ answeredSeq: seq }));
-  for (const { seq: place, ...refused } of refusals)
-    transaction.set('refused', sortable(place), refused);
+  for (const { seq: refusedSeq, ...refused } of refusals)
+    transaction.set('refused', sortable(refusedSeq), refused);
 }
 
 /**
- * Call it only with a pull that began after the answers and reached the server's head. Whatever
- * became of a write (taken, clamped, beaten, refused or made a proposal), the phone then shows that.
+ * Removes answered items from the outbox, and shows the server's copy of each record instead. Call
+ * it only with a pull that began after the answers and reached the server's head.
  */
 export async function settleAnswered(
   transaction: Transaction,
@@ -127,7 +127,10 @@ export async function settleAnswered(
   return answered;
 }
 
-/** A server that was restored between a push and the next pull has no trace of what it took. */
+/**
+ * Puts settled writes that the server does not have on the review list. That happens when the
+ * server is restored from a backup between a push and the next pull.
+ */
 export async function keepForgotten(
   transaction: Transaction,
   settled: readonly Queued[],
@@ -136,9 +139,9 @@ export async function keepForgotten(
   for (const { seq, item } of settled) {
     const change = ownChangeOf(item);
     if (!change) continue;
-    const held = await transaction.get(change.type, change.record.id);
-    const wasStored = held && held.version > ('write' in item ? item.baseVersion : 0);
-    if (wasStored || held?.unsent || (await transaction.get('refused', sortable(seq)))) continue;
+    const local = await transaction.get(change.type, change.record.id);
+    const wasStored = local && local.version > ('write' in item ? item.baseVersion : 0);
+    if (wasStored || local?.unsent || (await transaction.get('refused', sortable(seq)))) continue;
     transaction.set('refused', sortable(seq), { item, code: 'cursorAhead', at });
   }
 }

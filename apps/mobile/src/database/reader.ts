@@ -1,11 +1,10 @@
-import { unlessDamaged } from './storage/damage';
+import { parseStored, unlessDamaged } from './storage/damage';
 import { jsonOf, keyOf } from './storage/lines';
-import { parseStored } from './storage/parse-stored';
 import type { RowStore } from './storage/row-store';
 import type { TableName, Tables } from './tables';
 
 export interface Range {
-  /** Only keys that start with this. `from` and `before` continue it. */
+  /** Only keys that start with this. `from` and `before` are relative to it. */
   prefix?: string;
   from?: string;
   before?: string;
@@ -19,7 +18,7 @@ const AFTER_EVERY_KEY = '\uffff';
 export class Reader {
   constructor(
     private readonly store: Pick<RowStore, 'getMany' | 'scan' | 'salvage'>,
-    /** Hears of each failed read before its caller does. */
+    /** Called with the error of each failed read, and rethrows it. */
     private readonly onFailure: (error: unknown) => never,
   ) {}
 

@@ -48,7 +48,7 @@ const lastActions = oncePerMap((requests: BooksState['requests']) => {
   return actions;
 });
 
-/** What the user last did to a record that the server has not shown the result of yet. */
+/** The last queued action on a record whose result has not been pulled yet. */
 export function queuedActionOn(state: BooksState, subjectId: string): string | undefined {
   return lastActions(state.requests).get(subjectId);
 }

@@ -3,10 +3,10 @@ import { TableMap } from './table-map';
 import { POSITION, type SyncPosition, type Tables } from './tables';
 import type { Transaction } from './transaction';
 
-/** History stays in storage and is paged in. */
+/** These tables grow without limit, so they stay in storage and are read a page at a time. */
 const PAGED = ['document', 'proposal', 'groupExpense', 'statementLink'] as const;
 
-/** Named here, because taking the names from the records' schemas would build them all at start. */
+/** Loaded at launch. Listed by hand, because deriving the names would build every zod schema. */
 export const LEDGER_TABLES = [
   'profile',
   'contact',
@@ -25,21 +25,21 @@ export const LEDGER_TABLES = [
   'refused',
 ] as const;
 
-/** Home needs none of these, so they load just after it can be shown. */
+/** The Home screen needs none of these tables, so they load after it is drawn. */
 export const PRODUCT_TABLES = ['product', 'stock', 'mapping'] as const;
 
-const RESIDENT = [...LEDGER_TABLES, ...PRODUCT_TABLES];
-type Resident = (typeof RESIDENT)[number];
+const IN_MEMORY = [...LEDGER_TABLES, ...PRODUCT_TABLES];
+type InMemoryName = (typeof IN_MEMORY)[number];
 
-/** The latest days that had any trade, and the all-time row, which sorts after them. */
+/** How many `totals` rows are loaded: the all-time row and the latest days with any trade. */
 const RECENT_TOTALS = 40;
 
-type ResidentTables<Some extends Resident = Resident> = {
+type InMemoryTables<Some extends InMemoryName = InMemoryName> = {
   [Table in Some]: ReadonlyMap<string, Tables[Table]>;
 };
 
 /** What is always in memory. A table's map is replaced when it changes, and only then. */
-export interface BooksState extends ResidentTables {
+export interface BooksState extends InMemoryTables {
   position: SyncPosition;
   areProductsLoaded: boolean;
   /** Part of the store could not be read. Sync then fetches the books again. */
@@ -49,8 +49,8 @@ export interface BooksState extends ResidentTables {
 }
 
 export function emptyState(position: SyncPosition): BooksState {
-  const tables = Object.fromEntries(RESIDENT.map((table) => [table, new Map()])) as Record<
-    Resident,
+  const tables = Object.fromEntries(IN_MEMORY.map((table) => [table, new Map()])) as Record<
+    InMemoryName,
     Map<string, never>
   >;
   return { ...tables, position, areProductsLoaded: false, isDamaged: false, historyRevision: 0 };
@@ -58,7 +58,7 @@ export function emptyState(position: SyncPosition): BooksState {
 
 export async function loadTables(
   reader: Reader,
-  names: readonly Resident[],
+  names: readonly InMemoryName[],
 ): Promise<Partial<BooksState>> {
   const loaded = names.map(async (table) => {
     const rows = await reader.range(
@@ -75,14 +75,14 @@ export function stateAfter(state: BooksState, transaction: Transaction): BooksSt
     ...state,
     position: transaction.changes('position').get(POSITION) ?? state.position,
   };
-  for (const table of RESIDENT)
+  for (const table of IN_MEMORY)
     if (transaction.hasChanged(table)) applyChanges(next, table, transaction);
   if (PAGED.some((table) => transaction.hasChanged(table))) next.historyRevision++;
   return next;
 }
 
-function applyChanges<Table extends Resident>(
-  tables: ResidentTables<Table>,
+function applyChanges<Table extends InMemoryName>(
+  tables: InMemoryTables<Table>,
   table: Table,
   transaction: Transaction,
 ): void {

@@ -1,12 +1,12 @@
 /** Values by key. `undefined` is a removal. */
 type Changes<Value> = ReadonlyMap<string, Value | undefined>;
 
-const MOST_RECENT = 64;
+const MAX_RECENT_CHANGES = 64;
 
 /**
- * A table in memory that never changes. A changed copy shares its rows and lays the recent changes
- * over them, so a save does not copy the table. Look-ups stay with the engine's own `Map`, which a
- * library's tree or trie would have to match in interpreted code.
+ * An immutable table in memory. A changed copy shares the old rows and overlays the recent changes,
+ * so a save does not copy the table. It uses the engine's native `Map`, because a library's tree or
+ * trie would do its look-ups in interpreted code.
  */
 export class TableMap<Value> implements ReadonlyMap<string, Value> {
   constructor(
@@ -17,7 +17,7 @@ export class TableMap<Value> implements ReadonlyMap<string, Value> {
 
   static after<Value>(table: ReadonlyMap<string, Value>, changes: Changes<Value>): TableMap<Value> {
     const before = TableMap.of(table);
-    if (before.recent.size > MOST_RECENT) before.flat();
+    if (before.recent.size > MAX_RECENT_CHANGES) before.flatten();
     const recent = new Map(before.recent);
     let { size } = before;
     changes.forEach((value, key) => {
@@ -27,7 +27,7 @@ export class TableMap<Value> implements ReadonlyMap<string, Value> {
     return new TableMap(before.shared, recent, size);
   }
 
-  /** The keys whose rows differ. Between near copies, only their recent changes are compared. */
+  /** The keys whose rows differ. Copies that share their rows compare only their recent changes. */
   static changedKeys<Value>(
     before: ReadonlyMap<string, Value>,
     after: ReadonlyMap<string, Value>,
@@ -52,26 +52,26 @@ export class TableMap<Value> implements ReadonlyMap<string, Value> {
   }
 
   forEach(visit: (value: Value, key: string, map: ReadonlyMap<string, Value>) => void): void {
-    this.flat().forEach(visit);
+    this.flatten().forEach(visit);
   }
 
   keys(): MapIterator<string> {
-    return this.flat().keys();
+    return this.flatten().keys();
   }
 
   values(): MapIterator<Value> {
-    return this.flat().values();
+    return this.flatten().values();
   }
 
   entries(): MapIterator<[string, Value]> {
-    return this.flat().entries();
+    return this.flatten().entries();
   }
 
   [Symbol.iterator](): MapIterator<[string, Value]> {
     return this.entries();
   }
 
-  private flat(): ReadonlyMap<string, Value> {
+  private flatten(): ReadonlyMap<string, Value> {
     if (this.recent.size === 0) return this.shared;
     const rows = new Map(this.shared);
     this.recent.forEach((value, key) =>

@@ -14,20 +14,20 @@ import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
 import type { LinkCheck } from '@jorakhata/domain/trade/match-check';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 
-/** A record as the phone holds it. */
+/** A record as the phone stores it, with its sync state. */
 export type LocalRecord<Value> = Value & {
-  /** The server's version that this copy is, or was edited from. 0 if it has none yet. */
+  /** The server version that this copy has or was edited from. 0 if it was never synced. */
   version: number;
   /** Set from a local write until a pull has shown what the server made of it. */
   unsent?: {
-    /** The last place in the outbox that changes this record. */
+    /** The sequence number of the last outbox item that changes this record. */
     seq: number;
-    /** The server's latest copy, which takes over when the write is settled. */
+    /** The server's latest copy. It replaces this one when the write is settled. */
     server?: Value & { version: number };
   };
 };
 
-/** What a contact's ledger shows of a document, so that listing it opens none. */
+/** The part of a document that a contact's ledger shows, so the list need not read documents. */
 export interface LedgerRow
   extends
     Pick<
@@ -51,20 +51,20 @@ export interface LedgerRow
 
 export interface Balance {
   balancePaisa: Paisa;
-  /** The part of it that each link covers, by link id. */
+  /** The part of the balance that is agreed with a partner, by link id. */
   agreedPaisa?: Record<string, Paisa>;
-  /** Of the linked entries, for the match check. */
+  /** The sum of the linked entries' versions. The match check compares it with the server's. */
   versionSum?: number;
   lastEntryDate: Day;
 }
 
 export interface Stock extends StockLevel {
   lastMovedAt: Instant;
-  /** The moves since the product's last run. */
+  /** How many of the product's moves come after its last `MoveRun`. */
   looseMoveCount: number;
 }
 
-/** What a stretch of one product's moves comes to. */
+/** A summary of consecutive moves of one product, so that the stock fold can skip them. */
 export interface MoveRun {
   steps: StockStep[];
   after: StockLevel;
@@ -72,11 +72,11 @@ export interface MoveRun {
 
 /** A call to the server that waits in the outbox like any write. Every one is safe to repeat. */
 export interface QueuedRequest {
-  /** What the user did, for screens to show it as on its way or refused. */
+  /** The name of the user's action, so that screens can show it as pending or refused. */
   action: string;
-  /** The record that it is about. */
+  /** The id of the record that the request is about. */
   subjectId: string;
-  /** The revision that it brings a proposal to, which the next queued answer then names. */
+  /** The proposal's revision after this request. The next queued request must name it. */
   revision?: number;
   path: string;
   body?: object;
@@ -105,7 +105,7 @@ export interface SyncPosition {
   isRestored: boolean;
   /** Set while the phone pulls again what it has seen before. */
   isRefetching?: boolean;
-  /** From the last pull. */
+  /** The server's checkpoint from the last pull. */
   mark?: string;
   clockOffsetMs: number;
   /** Outbox items are queued, then answered, and settled once a pull has shown their result. */
@@ -122,7 +122,7 @@ export interface Tables extends RecordTables {
   ledger: LedgerRow;
   /** By product, event time and move. */
   moves: StockChange;
-  /** Under the key of each run's last move. */
+  /** By the key of each run's last move. */
   moveRuns: MoveRun;
   /** The purchases among the moves, under the same keys. */
   deliveries: Delivery;
@@ -135,7 +135,7 @@ export interface Tables extends RecordTables {
   groupBook: true;
   /** By group. */
   groupTallies: Tally;
-  /** By open proposal: the records that the user said it is not a double of. */
+  /** By open proposal: the records that the user said it is not a duplicate of. */
   separateFrom: string[];
   /** By link: what the server last found in both books. */
   matchChecks: LinkCheck;
@@ -146,7 +146,7 @@ export interface Tables extends RecordTables {
   totals: Totals;
 
   position: SyncPosition;
-  /** These three are keyed by place in the outbox. */
+  /** `outbox`, `requests` and `refused` are keyed by the outbox item's sequence number. */
   outbox: OutboxItem;
   requests: Pick<QueuedRequest, 'action' | 'subjectId' | 'revision'>;
   refused: Refused;
@@ -169,7 +169,7 @@ export function fromSortable(text: string): number {
   return parseInt(text, 36);
 }
 
-/** The id in a `date/id` key of a list, as a read by its prefix gives it. */
+/** The id part of a `date/id` key. */
 export function idAfterDay(key: string): string {
   return key.slice(key.indexOf('/') + 1);
 }

@@ -12,7 +12,7 @@ function valuesOf<Table extends TableName>(all: ValuesByTable<Table>, table: Tab
   return values;
 }
 
-/** The writes of one transaction. It sees them itself, and nothing else does until they commit. */
+/** The writes of one transaction. Only its own reads see them until they are committed. */
 export class Transaction {
   private readonly written: ValuesByTable = {};
   private readonly read: ValuesByTable = {};
@@ -36,7 +36,7 @@ export class Transaction {
     return keys.map((key) => (written.has(key) ? written : before).get(key));
   }
 
-  /** These rows as they were committed. Asking for many at once makes later single reads free. */
+  /** Reads rows as they were before this transaction, and caches them for later reads. */
   async before<Table extends TableName>(
     table: Table,
     keys: readonly string[],

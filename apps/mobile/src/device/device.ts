@@ -91,7 +91,7 @@ export interface AddressBook {
 
 export type AppendBytes = (bytes: Uint8Array<ArrayBuffer>) => void;
 
-/** It is written a piece at a time, so it need not fit in memory. */
+/** A file that is written a piece at a time, so it need not fit in memory. */
 export interface FileToWrite {
   name: string;
   mimeType: string;
@@ -128,7 +128,7 @@ export interface CrashReporter {
 export interface CoreDevice {
   apiUrl: string;
   now(): Instant;
-  /** Both from a secure source. */
+  /** `randomUuid` and `randomBytes` must be cryptographically secure. */
   randomUuid(): string;
   randomBytes(count: number): Uint8Array;
   preferredLanguage: Language;
@@ -152,6 +152,6 @@ export interface Device extends CoreDevice {
   pickFile(): Promise<PickedFile | undefined>;
   /** Shows the platform's calendar for as long as it is mounted. */
   DayPicker: ComponentType<DayPickerProps>;
-  /** While it is mounted, blanks the app in the app switcher where a cover would come too late. */
+  /** While mounted, blanks the app in the app switcher where the lock overlay would be too late. */
   SwitcherGuard: ComponentType;
 }

@@ -1,9 +1,12 @@
-type Answer = () => Promise<{ granted: boolean }>;
+type PermissionCall = () => Promise<{ granted: boolean }>;
 
 /**
- * Requests only what is not yet granted. Android pauses the app for a request even when it shows
- * no question, which would end a held press and draw the lock's cover.
+ * Requests a permission only if it is not yet granted. Android pauses the app for a request even
+ * when it shows no dialog, which would end a long press and show the lock overlay.
  */
-export async function obtainPermission(check: Answer, request: Answer): Promise<boolean> {
+export async function obtainPermission(
+  check: PermissionCall,
+  request: PermissionCall,
+): Promise<boolean> {
   return (await check()).granted || (await request()).granted;
 }

@@ -1,7 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import Toast from 'react-native-toast-message';
 
-function raiser(type: string, visibilityTime: number, feedback: NotificationFeedbackType) {
+function toastOfType(type: string, visibilityTime: number, feedback: NotificationFeedbackType) {
   return (text1: string): void => {
     Toast.show({ type, text1, visibilityTime });
     void notificationAsync(feedback);
@@ -9,6 +9,6 @@ function raiser(type: string, visibilityTime: number, feedback: NotificationFeed
 }
 
 export const toast = {
-  done: raiser('done', 2500, NotificationFeedbackType.Success),
-  problem: raiser('problem', 6000, NotificationFeedbackType.Error),
+  done: toastOfType('done', 2500, NotificationFeedbackType.Success),
+  problem: toastOfType('problem', 6000, NotificationFeedbackType.Error),
 };

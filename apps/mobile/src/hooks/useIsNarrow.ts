@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const ROOMY_WIDTH = 360;
 
-/** On a narrow phone, a row's words need the room that its ornament would take. */
+/** Whether the screen is too narrow for a row to show an avatar or icon beside its text. */
 export function useIsNarrow(): boolean {
   return useWindowDimensions().width < ROOMY_WIDTH;
 }

@@ -23,10 +23,10 @@ function useAskToLeave(): (leave: () => void) => void {
 }
 
 /**
- * Asks before a form with unsaved typing is left. Gives the way out for when that has been dealt
- * with, which goes back unless it is told where else.
+ * Asks for confirmation before leaving a form with unsaved input. Returns a function that leaves
+ * without asking, for use after a save. It goes back unless given another navigation action.
  */
-export function useLeaveGuard(hasUnsavedInput: boolean): (way?: NavigationAction) => void {
+export function useLeaveGuard(hasUnsavedInput: boolean): (exit?: NavigationAction) => void {
   const navigation = useNavigation();
   const askToLeave = useAskToLeave();
   const isSaved = useRef(false);
@@ -36,9 +36,9 @@ export function useLeaveGuard(hasUnsavedInput: boolean): (way?: NavigationAction
     else askToLeave(() => navigation.dispatch(action));
   });
 
-  return (way = CommonActions.goBack()) => {
+  return (exit = CommonActions.goBack()) => {
     isSaved.current = true;
-    navigation.dispatch(way);
+    navigation.dispatch(exit);
   };
 }
 

@@ -11,7 +11,7 @@ interface Openable {
 /** Opens the screen that a document of any kind is read or changed on. */
 export function useOpenDocument(): (document: Openable) => void {
   const navigation = useNavigation();
-  // These lead on to others of their kind, which `navigate` would show in their place.
+  // Push these screens: they link to others of the same name, which `navigate` would replace.
   const stack = (name: 'AgreedRecord' | 'EditEntry' | 'Receipt', documentId: string): void =>
     navigation.dispatch(StackActions.push(name, { documentId }));
 

@@ -21,7 +21,7 @@ export interface Format {
   signedMoney: (amountPaisa: Paisa) => string;
   /** "৳75.00 / kg", which never breaks across lines. */
   rate: (pricePaisa: Paisa, unit: string) => string;
-  /** For filling a field. Nothing gives an empty one. */
+  /** An amount as the initial text of a field. `undefined` gives an empty string. */
   moneyAsTyped: (amountPaisa: Paisa | undefined) => string;
   /** A number, with its unit if one is given: "2.5 kg", "3 sacks". */
   quantity: (qty: Quantity, unit?: string) => string;

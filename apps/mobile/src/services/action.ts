@@ -39,7 +39,7 @@ export function runAction<Result>(
   return shop.books.transact(async (transaction, state) => {
     const action = new Action(shop, transaction, state);
     const result = await work(action);
-    await queuePhotos(action);
+    await queuePhotos(shop, transaction);
     return result;
   });
 }
@@ -140,7 +140,10 @@ export class Action {
     return Math.max(this.shop.clock.now(), (previous?.updatedAt ?? 0) + 1);
   }
 
-  /** Survives edits. Otherwise it is the end of a past day, or after every move that the phone holds. */
+  /**
+   * When a document happened: kept on edit, else the end of a past day, else after all its goods'
+   * moves.
+   */
   private eventTime(input: DocumentInput, previous: BookDocument | undefined): Instant {
     const { clock } = this.shop;
     if (previous?.date === input.date) return previous.occurredAt;
@@ -148,10 +151,10 @@ export class Action {
     if (input.date < clock.today()) return Math.max(0, lastInstantOf(input.date));
 
     const lines: readonly { productId?: string }[] = 'items' in input ? input.items : [];
-    const held = lines.map(
+    const lastMoveTimes = lines.map(
       ({ productId = '' }) => this.state.stock.get(productId)?.lastMovedAt ?? 0,
     );
-    this.lastEventTime = Math.max(clock.now(), 1 + Math.max(this.lastEventTime, ...held));
+    this.lastEventTime = Math.max(clock.now(), 1 + Math.max(this.lastEventTime, ...lastMoveTimes));
     return this.lastEventTime;
   }
 }

@@ -13,7 +13,7 @@ export interface Call {
 /** Resolves to the reply's body. Rejects with a `Refusal` for the server's no, else `Unreachable`. */
 export type Api = (call: Call) => Promise<unknown>;
 
-/** No answer, or none that our server chose to give. The call may or may not have been carried out. */
+/** No reply came from our server. The call may or may not have been carried out. */
 export class Unreachable extends Error {}
 
 /** Longer than a waiting pull, and long enough for a full page on a slow network. */
@@ -34,7 +34,7 @@ export function connect(baseURL: string, token?: string): Api {
       if (!isAxiosError(error)) throw error;
       const { data: refusal } = refusalSchema.safeParse(error.response?.data);
       if (refusal) throw new Refusal(refusal.code, refusal.message, refusal);
-      // The library's own error holds the token and the body, so it goes no further.
+      // Do not rethrow the axios error: it contains the token and the request body.
       throw new Unreachable(error.code);
     }
   };

@@ -2,7 +2,7 @@ import { type Day, dayOf, type Instant } from '@jorakhata/domain/calendar';
 import { timeOrderedId } from '@jorakhata/domain/sync/ids';
 import type { CoreDevice } from '@/device/device';
 
-/** Closer than this, a difference from the server is only the network's delay. */
+/** A smaller difference from the server's time is treated as network delay. */
 const TOLERANCE_MS = 1000;
 
 /** The phone's time, corrected by the server's. */

@@ -6,7 +6,7 @@ import { StorageFailure } from '@/database/storage/row-store';
 import type { CrashReporter } from '@/device/device';
 import { Unreachable } from './api';
 
-/** Whether a failure comes from the world or the user, and is no fault of the app's. */
+/** Whether an error comes from the network, server, storage or input, rather than from a bug. */
 export function isExpected(error: unknown): boolean {
   return [Refusal, Unreachable, StorageFailure, ZodError].some((kind) => error instanceof kind);
 }

@@ -17,7 +17,7 @@ export function writeLocal(shop: ShopSession, key: string, value: unknown): Prom
   return runAction(shop, (action) => action.keepLocally(key, value));
 }
 
-/** Counts on from the last number that this phone gave under the key. */
+/** Increments this phone's counter under the key, and returns the new number. */
 export async function nextSerial(action: Action, key: string): Promise<number> {
   const serial = serialSchema.parse(await action.transaction.get('local', key)) + 1;
   action.keepLocally(key, serial);

@@ -3,7 +3,7 @@ export interface Run<Key, Item> {
   items: Item[];
 }
 
-/** Cuts a list wherever the key changes, as from one day to the next. */
+/** Groups consecutive items that have the same key, such as the same day. */
 export function runsBy<Key, Item>(
   items: readonly Item[],
   keyOf: (item: Item) => Key,

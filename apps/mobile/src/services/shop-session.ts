@@ -13,9 +13,9 @@ export interface ShopSession extends SyncContext {
 }
 
 export async function openShopSession(
-  given: Omit<ShopSession, 'books' | 'clock' | 'sync'>,
+  session: Omit<ShopSession, 'books' | 'clock' | 'sync'>,
 ): Promise<ShopSession> {
-  const { userId, device } = given;
+  const { userId, device } = session;
   const books = await Books.open({
     storage: device.storage,
     userId,
@@ -23,7 +23,7 @@ export async function openShopSession(
     onError: (error) => device.crashes.report(error),
   });
   const clock = new Clock(device, books.state.getState().position.clockOffsetMs);
-  const line = { ...given, books, clock };
-  if (books.state.getState().isDamaged) await rebuildDamagedBooks(line);
-  return { ...line, sync: new Sync(line) };
+  const context = { ...session, books, clock };
+  if (books.state.getState().isDamaged) await rebuildDamagedBooks(context);
+  return { ...context, sync: new Sync(context) };
 }

@@ -5,7 +5,7 @@ export type Colours = typeof palette.light;
 /** What a colour says: money toward the user or away, something waiting, or the app's own accent. */
 export type Tone = 'primary' | 'toward' | 'away' | 'waiting' | 'quiet';
 
-/** A colour for text or an icon. `bright` stands on the gradient. */
+/** A colour for text or an icon. `bright` is for use on the gradient. */
 export type Ink = Tone | 'ink' | 'bright';
 
 export const TINT_CLASS: Record<Tone, string> = {

@@ -2,7 +2,7 @@ import { isHiddenFromAccessibility, screen } from '@testing-library/react-native
 import { StyleSheet } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
-/** Deeper than any padding of the app's own, so that only a view that follows them is as deep. */
+/** Safe-area insets larger than any of the app's own padding, so that their use can be detected. */
 const BARS = Object.assign(initialWindowMetrics.insets, { top: 200, bottom: 200 });
 
 /** The phone's bars that the screen or sheet in front leaves room for. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useFormat } from '@/hooks/useFormat';
 import { useAccount } from '@/providers/contexts';
-import { chooseLanguage } from '@/services/account/language';
+import { chooseLanguage } from '@/services/account/profile';
 import { Chips } from '../ui/Chips';
 
 /** Each language by its own name, so that it can be found by someone who reads only that one. */

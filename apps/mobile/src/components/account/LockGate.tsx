@@ -1,11 +1,15 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, BackHandler, Keyboard, Platform } from 'react-native';
+import { AppState, BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { LockContext } from '@/hooks/account/useLock';
+import { LockContext, useLock } from '@/hooks/account/useLock';
 import { useAccount, useDevice } from '@/providers/contexts';
 import { Lock } from '@/services/account/lock';
-import { LockOverlay } from './Veil';
+import { Mark } from '../layout/Mark';
+import { Button } from '../ui/Button';
+import { Gradient } from '../ui/Gradient';
+import { Text } from '../ui/Text';
 
 /** At a locked launch nothing is mounted, so a link or a notification waits for the unlock too. */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
@@ -42,5 +46,64 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
       {isEnabled && <SwitcherGuard />}
       <LockOverlay>{wasOpened && children}</LockOverlay>
     </LockContext>
+  );
+}
+
+/** Puts the lock screen over its children, which stay mounted and so keep what was typed. */
+function LockOverlay({ children }: { children: ReactNode }): ReactNode {
+  const isHidden = useStore(useLock().state, ({ isLocked, isCovered }) => isLocked || isCovered);
+  return (
+    <>
+      <View
+        collapsable={false}
+        aria-hidden={isHidden}
+        pointerEvents={isHidden ? 'none' : 'auto'}
+        className={`flex-1 ${isHidden ? 'opacity-0 web:invisible' : ''}`}
+      >
+        {children}
+      </View>
+      {isHidden && <LockScreen />}
+    </>
+  );
+}
+
+/** Shows the logo, and the unlock buttons while the app is locked. */
+function LockScreen(): ReactNode {
+  const { t } = useTranslation();
+  const lock = useLock();
+  const { isLocked, isStuck } = useStore(lock.state);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View className="absolute inset-0 bg-sky">
+      <Gradient />
+      <View className="flex-1 items-center justify-center">
+        <Mark size={96} />
+      </View>
+      {isLocked && (
+        <View
+          className="gap-2 rounded-t-3xl bg-card px-4 pt-6"
+          style={{ paddingBottom: bottom + 16 }}
+        >
+          <Text role="heading" size="title" bold className="text-center">
+            {t('account.settings.locked')}
+          </Text>
+          <Text ink="quiet" className="mb-3 text-center">
+            {t(isStuck ? 'account.settings.noScreenLock' : 'account.settings.lockedBody')}
+          </Text>
+          {isStuck && (
+            <Button
+              label={t('account.settings.signInByCode')}
+              onPress={() => lock.giveWayToSignIn()}
+            />
+          )}
+          <Button
+            look={isStuck ? 'outline' : 'primary'}
+            icon="lock-open-outline"
+            label={t('account.settings.unlock')}
+            onPress={() => lock.unlock(t('account.settings.unlockPrompt'))}
+          />
+        </View>
+      )}
+    </View>
   );
 }

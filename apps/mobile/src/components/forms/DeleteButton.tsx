@@ -10,7 +10,7 @@ export interface Deletion {
   onDelete: () => Promise<void>;
 }
 
-/** The masthead's bin. It asks first. */
+/** The header's delete button. It asks for confirmation first. */
 export function DeleteButton({ label, question, consequence, onDelete }: Deletion): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();

@@ -10,7 +10,7 @@ interface SaveButtonsProps {
   saveAndAddAnother: () => Promise<void>;
 }
 
-/** The foot of a form for things that are entered many in a row. */
+/** The Save buttons of a form for records that are often entered several in a row. */
 export function SaveButtons({
   isNew,
   isSaving,

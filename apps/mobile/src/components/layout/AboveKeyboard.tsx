@@ -4,8 +4,8 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 
 /**
- * Ends the app where the keyboard begins, which then covers the home bar too.
- * There is one for the whole app, because one that mounts under an open keyboard never hears of it.
+ * Keeps the app above the keyboard, and drops the bottom inset while the keyboard covers it. It
+ * wraps the whole app, because one mounted while the keyboard is open would miss its event.
  */
 export function AboveKeyboard({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();

@@ -1,6 +1,6 @@
 import { type ReactNode, useDeferredValue } from 'react';
 
-/** Lets a frame answer the tap that opened it, and makes what it holds just afterwards. */
+/** Renders its children just after the first frame, so that a screen or sheet opens at once. */
 export function Deferred({
   meanwhile,
   children,

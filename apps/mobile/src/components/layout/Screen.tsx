@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShop } from '@/providers/contexts';
 import { Icon, type IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
 import { Masthead, type MastheadProps } from './Masthead';
-import { OfflineBanner } from './OfflineBanner';
 import { Page, type PageProps } from './Page';
 
 interface ScreenProps
@@ -62,5 +64,16 @@ export function Screen({
       <OfflineBanner />
       {children}
     </Page>
+  );
+}
+
+function OfflineBanner(): ReactNode {
+  const { t } = useTranslation();
+  const isOffline = useStore(useShop().sync.status, ({ connection }) => connection === 'offline');
+  if (!isOffline) return null;
+  return (
+    <View role="status" className="px-4 pb-1 pt-3">
+      <Notice icon="cloud-offline-outline" text={t('kit.offline')} />
+    </View>
   );
 }

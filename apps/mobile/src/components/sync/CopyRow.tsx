@@ -1,13 +1,21 @@
+import type { Day } from '@jorakhata/domain/calendar';
+import { type BookDocument, isPartyDocument } from '@jorakhata/domain/documents/document';
 import type { OwnChange } from '@jorakhata/domain/sync/own-records';
+import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenRecord } from '@/hooks/sync/useOpenRecord';
+import type { BooksState } from '@/database/state';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
+import { dotted } from '@/language/dotted';
+import type { Format } from '@/language/format';
+import { typeAndPhone } from '../ledger/wording';
+import { mappingText } from '../trade/wording';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
-import { describeChange } from './describe-change';
 
 /** One copy of a record: the one that counts, which opens, or the one that was kept aside. */
 export function CopyRow({
@@ -19,7 +27,7 @@ export function CopyRow({
 }): ReactNode {
   const { t } = useTranslation();
   const open = useOpenRecord();
-  const reading = {
+  const context = {
     t,
     format: useFormat(),
     today: useToday(),
@@ -27,11 +35,118 @@ export function CopyRow({
     product: useBooks((state) => state.product),
   };
   return (
-    <Row {...describeChange(change, reading)} onPress={isInBooks ? () => open(change) : undefined}>
+    <Row {...describeChange(change, context)} onPress={isInBooks ? () => open(change) : undefined}>
       <Pill
         tone={isInBooks ? 'toward' : 'waiting'}
         label={t(isInBooks ? 'sync.inBooks' : 'sync.keptAside')}
       />
     </Row>
   );
+}
+
+/** Opens the screen that one of the user's own records is read or changed on. */
+function useOpenRecord(): (change: OwnChange) => void {
+  const navigation = useNavigation();
+  const openDocument = useOpenDocument();
+  return ({ type, record }) => {
+    switch (type) {
+      case 'document':
+        return openDocument(record);
+      case 'product':
+        return navigation.navigate('Product', { productId: record.id });
+      case 'contact':
+        return navigation.navigate('ContactLedger', { contactId: record.id });
+      case 'mapping':
+        return navigation.navigate('ContactLedger', { contactId: record.contactId });
+      case 'profile':
+        return navigation.navigate('Settings');
+    }
+  };
+}
+
+interface DescriptionContext extends Pick<BooksState, 'contact' | 'product'> {
+  t: TFunction;
+  format: Format;
+  today: Day;
+}
+
+interface Description {
+  title: string;
+  subtitle: string;
+  value?: string;
+}
+
+const LINES_SHOWN = 3;
+
+/** Says enough of a record to tell two copies of it apart. */
+function describeChange({ type, record }: OwnChange, context: DescriptionContext): Description {
+  const { t, format, today } = context;
+  const archived =
+    'archived' in record && record.archived ? t('ledger.filter.archived') : undefined;
+  switch (type) {
+    case 'document':
+      return describeDocument(record, context);
+    case 'profile':
+      return { title: t('sync.profile'), subtitle: dotted(record.name, record.businessName) };
+    case 'contact':
+      return {
+        title: record.name,
+        subtitle: dotted(
+          typeAndPhone(t, format, record),
+          record.collectionDate &&
+            t('ledger.sharing.collectOn', { day: format.day(record.collectionDate, today) }),
+          archived,
+        ),
+      };
+    case 'product':
+      return {
+        title: record.name,
+        subtitle: dotted(
+          record.category,
+          ...record.packs.map(
+            (pack) => `${format.unit(pack.name)} ${format.money(pack.pricePaisa)}`,
+          ),
+          ...record.barcodes,
+          archived,
+        ),
+        value: format.money(record.salePricePaisa),
+      };
+    case 'mapping':
+      return {
+        title: dotted(record.partnerName, context.contact.get(record.contactId)?.name),
+        subtitle: mappingText(t, format, record, context.product.get(record.productId)),
+      };
+  }
+}
+
+function describeDocument(record: BookDocument, context: DescriptionContext): Description {
+  const { t, format, today } = context;
+  const what =
+    record.kind === 'entry' ? t(`ledger.${record.direction}`) : t(`ledger.kind.${record.kind}`);
+  const party = isPartyDocument(record) ? context.contact.get(record.contactId ?? '') : undefined;
+  const { amountPaisa, totalPaisa = amountPaisa } = {
+    amountPaisa: undefined,
+    totalPaisa: undefined,
+    ...record,
+  };
+  return {
+    title: dotted(what, 'receiptNo' in record && record.receiptNo, party?.name),
+    subtitle: dotted(
+      record.deleted ? t('sync.deleted') : undefined,
+      format.day(record.date, today),
+      'mode' in record ? t(`ledger.mode.${record.mode}`) : undefined,
+      record.note,
+      ...firstLines(record, context),
+    ),
+    value: totalPaisa === undefined ? undefined : format.money(totalPaisa),
+  };
+}
+
+function firstLines(record: BookDocument, { product, format }: DescriptionContext): string[] {
+  const lines: readonly { productId?: string; name?: string; unit?: string; qty?: number }[] =
+    'items' in record ? record.items : [];
+  return lines.slice(0, LINES_SHOWN).map((line) => {
+    const { name = '', unit, qty } = { ...product.get(line.productId ?? ''), ...line };
+    return qty === undefined ? name : `${name} (${format.quantity(qty, unit)})`;
+  });
 }

@@ -15,7 +15,7 @@ interface ActionRowProps {
   onPress: () => unknown;
 }
 
-/** A row that leads on, or does something and shows that it is busy. */
+/** A row that opens a screen, or runs an action and shows a spinner meanwhile. */
 export function ActionRow({ icon, tone, label, hint, onPress }: ActionRowProps): ReactNode {
   const { t } = useTranslation();
   const { primary } = useColours();

@@ -16,7 +16,7 @@ interface DayLineProps {
   formatValue: (value: number) => string;
 }
 
-/** A figure's course over days. Its range is also written out, and values below zero lie on the axis. */
+/** A line chart by day, with its range written out. Negative values are drawn as zero. */
 export function DayLine({ label, points, formatValue }: DayLineProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -24,7 +24,7 @@ export function DayLine({ label, points, formatValue }: DayLineProps): ReactNode
   const [width, setWidth] = useState(0);
   const values = points.map(({ value }) => value);
   const highest = Math.max(...values);
-  const marks = [0, points.length >> 1, -1].flatMap((index) => points.at(index)?.day ?? []);
+  const axisDays = [0, points.length >> 1, -1].flatMap((index) => points.at(index)?.day ?? []);
 
   return (
     <View className="gap-1">
@@ -69,7 +69,7 @@ export function DayLine({ label, points, formatValue }: DayLineProps): ReactNode
         )}
       </View>
       <View aria-hidden className="flex-row justify-between">
-        {marks.map((day, index) => (
+        {axisDays.map((day, index) => (
           <Text key={index} size="caption" ink="quiet">
             {format.date(day, 'd MMM')}
           </Text>

@@ -13,7 +13,7 @@ interface PlaceholderProps {
   action?: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
 }
 
-/** Stands where a list is empty or could not be read, and says what to do next. */
+/** Shown in place of a list that is empty or could not be read. It says what to do next. */
 export function Placeholder({ icon, title, body, action }: PlaceholderProps): ReactNode {
   return (
     <View className="items-center gap-2 px-6 py-8">

@@ -16,13 +16,13 @@ export async function indexDays(
 ): Promise<void> {
   const differences = new Map<string, Totals>();
 
-  function post(posted: Posted, sign: 1 | -1): void {
-    const { document, effects } = posted;
-    const mark = sign > 0 || undefined;
-    const list = listOf(posted);
-    if (list) transaction.set('daybook', `${list}/${document.date}/${document.id}`, mark);
+  function applyDocument(copy: Posted, sign: 1 | -1): void {
+    const { document, effects } = copy;
+    const listed = sign > 0 || undefined;
+    const list = listOf(copy);
+    if (list) transaction.set('daybook', `${list}/${document.date}/${document.id}`, listed);
     const originalId = isPartyDocument(document) && !document.deleted && correctedId(document);
-    if (originalId) transaction.set('corrections', `${originalId}/${document.id}`, mark);
+    if (originalId) transaction.set('corrections', `${originalId}/${document.id}`, listed);
 
     for (const key of [document.date, ALL_TIME]) {
       const difference = differences.get(key) ?? { ...NO_TOTALS };
@@ -31,17 +31,17 @@ export async function indexDays(
     }
   }
 
-  for (const posted of leaving) post(posted, -1);
-  for (const posted of entering) post(posted, 1);
+  for (const copy of leaving) applyDocument(copy, -1);
+  for (const copy of entering) applyDocument(copy, 1);
 
-  const changed = [...differences].filter(([, difference]) => !isNothing(difference));
+  const changed = [...differences].filter(([, difference]) => !isAllZero(difference));
   const before = await transaction.before(
     'totals',
     changed.map(([key]) => key),
   );
   for (const [key, totals] of changed) {
     accumulate(totals, before.get(key) ?? {});
-    transaction.set('totals', key, isNothing(totals) ? undefined : totals);
+    transaction.set('totals', key, isAllZero(totals) ? undefined : totals);
   }
 }
 
@@ -52,6 +52,6 @@ function listOf({ effects: { totals, cashMove } }: Posted): DaybookList | undefi
   return cashMove && 'otherCash';
 }
 
-function isNothing(totals: Totals): boolean {
+function isAllZero(totals: Totals): boolean {
   return Object.values(totals).every((figure) => figure === 0);
 }

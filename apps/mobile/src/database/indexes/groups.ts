@@ -3,7 +3,7 @@ import { countExpense, type Tally } from '@jorakhata/domain/groups/tally';
 import type { BooksState } from '../state';
 import type { Transaction } from '../transaction';
 
-/** Sorts after every date, so that the copies that need a look lead a list of the newest first. */
+/** Used as the date of a copy that lost a conflict. It sorts last, so those are listed first. */
 const LOST = 'lost';
 
 /** Keeps each group's list of expenses and its members' standings. */
@@ -12,7 +12,7 @@ export async function indexGroups(transaction: Transaction, state: BooksState): 
   const before = await transaction.before('groupExpense', [...changed.keys()]);
   const tallies = new Map<string, Tally>();
 
-  function post(expense: GroupExpense | undefined, sign: 1 | -1): void {
+  function applyExpense(expense: GroupExpense | undefined, sign: 1 | -1): void {
     if (!expense || expense.deleted) return;
     const { groupId, id, date, lostCopyOf } = expense;
     transaction.set(
@@ -26,8 +26,8 @@ export async function indexGroups(transaction: Transaction, state: BooksState): 
   }
 
   changed.forEach((expense, id) => {
-    post(before.get(id), -1);
-    post(expense, 1);
+    applyExpense(before.get(id), -1);
+    applyExpense(expense, 1);
   });
   tallies.forEach((tally, groupId) =>
     transaction.set('groupTallies', groupId, Object.keys(tally).length > 0 ? tally : undefined),

@@ -18,7 +18,7 @@ export async function indexLedger(
   const balances = new Map<string, Balance>();
   const removals = new Map<string, number>();
 
-  function post({ document, effects: { entry } }: Posted, sign: 1 | -1): void {
+  function applyDocument({ document, effects: { entry } }: Posted, sign: 1 | -1): void {
     if (!entry || !isPartyDocument(document)) return;
     const { contactId, changePaisa } = entry;
     const { id, date, linkId } = document;
@@ -42,14 +42,14 @@ export async function indexLedger(
     else if (date > balance.lastEntryDate) balance.lastEntryDate = date;
   }
 
-  for (const posted of leaving) post(posted, -1);
-  for (const posted of entering) post(posted, 1);
+  for (const copy of leaving) applyDocument(copy, -1);
+  for (const copy of entering) applyDocument(copy, 1);
 
   for (const [contactId, balance] of balances) {
-    const heldDate = state.balances.get(contactId)?.lastEntryDate ?? '';
+    const storedDate = state.balances.get(contactId)?.lastEntryDate ?? '';
     const removed = removals.get(contactId);
-    const mayHaveGone = removed !== undefined && heldDate > balance.lastEntryDate;
-    const keptDate = mayHaveGone ? await lastKeptDate(transaction, contactId, removed) : heldDate;
+    const mayHaveGone = removed !== undefined && storedDate > balance.lastEntryDate;
+    const keptDate = mayHaveGone ? await lastKeptDate(transaction, contactId, removed) : storedDate;
     if (keptDate > balance.lastEntryDate) balance.lastEntryDate = keptDate;
     transaction.set('balances', contactId, balance.lastEntryDate === '' ? undefined : balance);
   }
@@ -61,7 +61,7 @@ export async function listedIds(transaction: Transaction, contactId: string): Pr
   return rows.map(([key]) => idAfterDay(key));
 }
 
-/** Makes a contact's rows and balance anew from these documents, in a transaction that changes none. */
+/** Rebuilds a contact's ledger rows and balance. The transaction must not change any document. */
 export async function rebuildLedger(
   transaction: Transaction,
   contactId: string,
@@ -95,29 +95,29 @@ async function lastKeptDate(
   return key.slice(0, key.indexOf('/'));
 }
 
-export function rowOf(dealing: PartyDocument & { unsent?: object }): LedgerRow {
-  const { kind, note, reference, linkId, linkState, recordedBy, reversedById } = dealing;
-  const entry = kind === 'entry' ? dealing : undefined;
-  const mode = kind === 'reversal' ? undefined : dealing.mode;
+export function rowOf(document: PartyDocument & { unsent?: object }): LedgerRow {
+  const { kind, note, reference, linkId, linkState, recordedBy, reversedById } = document;
+  const entry = kind === 'entry' ? document : undefined;
+  const mode = kind === 'reversal' ? undefined : document.mode;
   return {
     kind,
-    changePaisa: balanceChangeOf(dealing),
+    changePaisa: balanceChangeOf(document),
     note,
     reference,
     linkId,
     linkState,
     recordedBy,
     reversedById,
-    correctsId: correctedId(dealing),
+    correctsId: correctedId(document),
     source: entry?.source === 'manual' ? undefined : entry?.source,
     photoId: entry?.photoId,
     mode: mode === 'cash' || mode === 'mobile' ? mode : undefined,
-    goods: 'items' in dealing ? goodsOf(dealing) : undefined,
-    isUnsent: dealing.unsent && true,
+    goods: 'items' in document ? goodsOf(document) : undefined,
+    isUnsent: document.unsent && true,
   };
 }
 
-/** What a row says of a bill's or a return's lines. The reason is given when they all share it. */
+/** Summarises a bill's or return's lines for its ledger row. `reason` is set if all share one. */
 export function goodsOf({
   items,
   totalPaisa,

@@ -11,8 +11,8 @@ export type Moves = Map<string, StockChange | undefined>;
 type Move = [key: string, change: StockChange];
 
 /**
- * The level is stored only after each run of about so many moves. A change in the past then reads
- * its own run again, and passes over each later one in a few steps.
+ * The stock level is stored once per run of about this many moves. Editing an old move then rereads
+ * only its own run, and applies each later run's summary.
  */
 const RUN_LENGTH = 100;
 const AFTER_EVERY_MOVE = '~';
@@ -33,7 +33,7 @@ export async function levelBeforeMove(
   return levelAfter(stock, await reader.range('moves', { prefix, from, before }));
 }
 
-/** What moved a product after a time, in no order. Only the moves at the two ends are read singly. */
+/** A product's stock steps after a time, unordered. Whole runs are read as their summaries. */
 export async function stepsSince(
   reader: Reader,
   productId: string,
@@ -49,19 +49,20 @@ export async function stepsSince(
   return [...moves.map(([, change]) => change), ...runs.slice(1).flatMap(([, run]) => run.steps)];
 }
 
-/** Stores the edits, and the stock that follows. Moves later than all others mostly read nothing. */
+/** Stores edited moves and the resulting stock. Appending the newest moves rarely needs a read. */
 export async function editMoves(
   transaction: Transaction,
   productId: string,
-  held: Stock | undefined,
+  current: Stock | undefined,
   edits: Moves,
 ): Promise<void> {
   const prefix = `${productId}/`;
   edits.forEach((change, key) => transaction.set('moves', prefix + key, change));
-  const areLatest = !held || [...edits.keys()].every((key) => timeOfMove(key) > held.lastMovedAt);
+  const areLatest =
+    !current || [...edits.keys()].every((key) => timeOfMove(key) > current.lastMovedAt);
   const stock =
-    areLatest && (held?.looseMoveCount ?? 0) + edits.size < RUN_LENGTH
-      ? withLooseMoves(held, inOrder(edits))
+    areLatest && (current?.looseMoveCount ?? 0) + edits.size < RUN_LENGTH
+      ? withLooseMoves(current, inOrder(edits))
       : await refold(transaction, prefix, edits);
   transaction.set('stock', productId, stock);
 }
@@ -75,7 +76,7 @@ async function refold(
   const keys = [...edits.keys()].sort();
   let { from, stock } = await startOfRun(committed, prefix, keys[0] ?? '');
 
-  function close(lastKey: string, steps: StockStep[]): void {
+  function closeRun(lastKey: string, steps: StockStep[]): void {
     const run = { steps, after: steps.reduce(applyStep, bareLevel(stock)) };
     transaction.set('moveRuns', prefix + lastKey, run);
     stock = stockAfterRun(lastKey, run);
@@ -85,7 +86,7 @@ async function refold(
   for (const [lastKey, run] of [...runs, [AFTER_EVERY_MOVE, undefined] as const]) {
     const before = justAfter(lastKey);
     const edited = keys.slice(lowerBound(keys, from), lowerBound(keys, before));
-    if (run && edited.length === 0) close(lastKey, run.steps);
+    if (run && edited.length === 0) closeRun(lastKey, run.steps);
     else {
       if (run) transaction.set('moveRuns', prefix + lastKey, undefined);
       const stored: Moves = new Map(await committed.range('moves', { prefix, from, before }));
@@ -93,7 +94,7 @@ async function refold(
       const moves = inOrder(stored);
       if (!run && moves.length < RUN_LENGTH) return withLooseMoves(stock, moves);
       for (const part of inRuns(moves)) {
-        close(part.at(-1)?.[0] ?? '', condense(part.map(([, change]) => change)));
+        closeRun(part.at(-1)?.[0] ?? '', condense(part.map(([, change]) => change)));
       }
     }
     from = before;

@@ -7,7 +7,7 @@ export interface Posted {
   effects: Effects;
 }
 
-/** One transaction's documents: the copies that leave the books, and those that enter. */
+/** One transaction's changed documents: the old copies (`leaving`) and the new (`entering`). */
 export interface Replacement {
   leaving: Posted[];
   entering: Posted[];

@@ -5,7 +5,7 @@ import type { Transaction } from '../transaction';
 import { editMoves, type Moves } from './moves';
 import type { Replacement } from './replacement';
 
-/** Keeps each product's moves and deliveries, and its present stock and cost. */
+/** Updates each product's moves and purchase moves, and its current stock and cost. */
 export async function indexStock(
   transaction: Transaction,
   state: BooksState,
@@ -16,7 +16,7 @@ export async function indexStock(
 
   for (const productId of new Set([...before.keys(), ...after.keys()])) {
     const edits: Moves = after.get(productId) ?? new Map<string, StockChange>();
-    indexDeliveries(transaction, productId, before.get(productId), edits);
+    indexPurchaseMoves(transaction, productId, before.get(productId), edits);
     before.get(productId)?.forEach((change, key) => {
       if (!edits.has(key)) edits.set(key, undefined);
       else if (JSON.stringify(edits.get(key)) === JSON.stringify(change)) edits.delete(key);
@@ -25,9 +25,9 @@ export async function indexStock(
   }
 }
 
-function movesByProduct(posted: Replacement['leaving']): Map<string, Moves> {
+function movesByProduct(documents: Replacement['leaving']): Map<string, Moves> {
   const byProduct = new Map<string, Moves>();
-  for (const { productId, occurredAt, id, change } of posted.flatMap(
+  for (const { productId, occurredAt, id, change } of documents.flatMap(
     ({ effects }) => effects.stockMoves,
   )) {
     const moves: Moves = byProduct.get(productId) ?? new Map<string, StockChange>();
@@ -36,7 +36,7 @@ function movesByProduct(posted: Replacement['leaving']): Map<string, Moves> {
   return byProduct;
 }
 
-function indexDeliveries(
+function indexPurchaseMoves(
   transaction: Transaction,
   productId: string,
   leaving: Moves | undefined,

@@ -8,7 +8,7 @@ export type TableRows = Pick<ReadonlyMap<string, string>, 'keys' | 'get'>;
 /** By table. */
 export type Rows = ReadonlyMap<string, TableRows>;
 
-/** The rows of a run of commits. */
+/** The rows of consecutive commits, by table and key. */
 export type Layer = Map<string, Map<string, string>>;
 
 export const emptyLayer = (): Layer => new Map();
@@ -19,7 +19,7 @@ export function journalKey(prefix: string, seq: number): string {
   return `${prefix}journal/${seq}`;
 }
 
-/** A commit as one value, a line to a row, or nothing if that would be too long. */
+/** Serialises a commit with one line per row. Undefined if it is too long for one stored value. */
 export function journalText(rows: Rows): string | undefined {
   let text = '';
   for (const [table, changed] of rows) {

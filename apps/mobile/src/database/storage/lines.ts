@@ -30,7 +30,7 @@ export function lowerBound(lines: readonly string[], text: string, low = 0): num
 }
 
 export interface Changes {
-  /** In order. */
+  /** Sorted. */
   keys: readonly string[];
   /** Empty text stands for a removal. */
   jsonAt: (key: string) => string;

@@ -7,7 +7,7 @@ export const MAX_VALUE_CHARS = 80_000;
 const CACHED_PAGES = 96;
 const VALUES_PER_WRITE = 64;
 
-/** A page is one stored value, or a run of them when a single row is very long. */
+/** A page is one stored value, or several consecutive ones when a single row is very long. */
 export type PageRef = readonly [firstId: number, valueCount: number, length: number];
 
 /** Lines of text that are written once and never changed, so a cached page is never out of date. */
@@ -27,7 +27,7 @@ export class Pages {
     return pages;
   }
 
-  /** For pages that are about to be replaced, which would only push others out of the cache. */
+  /** Reads without caching, for pages that are about to be replaced. */
   async peek(refs: readonly PageRef[]): Promise<(readonly string[])[]> {
     const cached = refs.map(([id]) => this.cache.get(id));
     const keys = refs
@@ -40,7 +40,8 @@ export class Pages {
       const hit = cached[index];
       if (hit) return hit;
       const text = values.slice(taken, (taken += valueCount)).join('');
-      if (text.length !== length) throw new DamagedStore(`Page ${id} is missing or cut short`);
+      if (text.length !== length)
+        throw new DamagedStore(`Page ${id} is missing or splitIntoValues short`);
       return text.split('\n');
     });
   }
@@ -49,7 +50,8 @@ export class Pages {
   async add(lines: readonly string[]): Promise<PageRef> {
     const text = lines.join('\n');
     const firstId = this.nextId;
-    for (const part of cut(text)) this.unwritten.push([this.keyOf(this.nextId++), part]);
+    for (const part of splitIntoValues(text))
+      this.unwritten.push([this.keyOf(this.nextId++), part]);
     const ref: PageRef = [firstId, this.nextId - firstId, text.length];
     if (this.unwritten.length >= VALUES_PER_WRITE) await this.flush();
     return ref;
@@ -81,9 +83,9 @@ export function idsOf([firstId, valueCount]: PageRef): number[] {
 }
 
 /** Never cuts between the halves of an emoji, which a phone would store as two wrong characters. */
-function cut(text: string): string[] {
+function splitIntoValues(text: string): string[] {
   if (text.length <= MAX_VALUE_CHARS) return [text];
   const splitsPair = (text.codePointAt(MAX_VALUE_CHARS - 1) ?? 0) > 0xffff;
   const end = splitsPair ? MAX_VALUE_CHARS - 1 : MAX_VALUE_CHARS;
-  return [text.slice(0, end), ...cut(text.slice(end))];
+  return [text.slice(0, end), ...splitIntoValues(text.slice(end))];
 }

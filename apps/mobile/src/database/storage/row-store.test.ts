@@ -25,7 +25,7 @@ const commits = fc.array(fc.array(fc.tuple(key, json), { minLength: 1, maxLength
   maxLength: 90,
 });
 
-test('reads as a sorted map would, before and after a restart', () =>
+test('the store reads as a sorted map would, before and after a restart', () =>
   fc.assert(
     fc.asyncProperty(commits, key, key, fc.nat(20), async (all, from, before, limit) => {
       const storage = new MemoryStorage();
@@ -53,7 +53,7 @@ test('reads as a sorted map would, before and after a restart', () =>
     { seed: 1, numRuns: 15 },
   ));
 
-test('stopped at any write, it opens with exactly the commits that it had confirmed', () =>
+test('a store stopped at any write reopens with exactly the commits that it had confirmed', () =>
   fc.assert(
     fc.asyncProperty(commits, fc.nat(300), async (all, writesLeft) => {
       const storage = new MemoryStorage();
@@ -107,7 +107,7 @@ test('a page that was cut short is reported, not read as fewer rows', async () =
   await expect((await open(storage)).scan('table', ALL)).rejects.toThrow(DamagedStore);
 });
 
-test('wherever it was stopped, it later gives back all the space that it does not need', async () => {
+test('a store stopped at any write later frees all the space that it does not need', async () => {
   const rows = (json) => rowsOf(Array.from({ length: 6 }, (_, index) => [String(index), json]));
   const long = JSON.stringify('x'.repeat(10_000));
 

@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '@/device/device';
-import { DamagedStore, unlessDamaged } from './damage';
+import { DamagedStore, parseStored, unlessDamaged } from './damage';
 import {
   changesIn,
   emptyLayer,
@@ -10,19 +10,26 @@ import {
   type Rows,
 } from './journal';
 import { merge } from './lines';
-import { type Litter, litteredKeys, numberedKeys } from './litter';
 import { idsOf, Pages } from './pages';
-import { parseStored } from './parse-stored';
 import { lookUp, salvage, scan, type Span, type Tree, update } from './tree';
 
-/** The one value that says which pages are the books. Writing it commits a fold. */
+/** Stored values that the books no longer need. */
+interface Garbage {
+  pageIds: number[];
+  /** Journal values after this number are garbage, up to the last one compacted. */
+  journalAfter: number;
+  /** Every value up to this number belonged to books that were replaced. */
+  allUpTo?: number;
+}
+
+/** The stored value that lists each table's tree. Writing it commits a compaction. */
 interface Root {
   trees: Record<string, Tree | undefined>;
-  /** The last journal value that the trees include. */
+  /** The last journal value that has been compacted into the trees. */
   foldedSeq: number;
   nextPageId: number;
-  /** Named here in case the app stops before it has deleted them. */
-  litter: Litter;
+  /** Garbage is listed here in case the app stops before deleting it. */
+  litter: Garbage;
 }
 
 const EMPTY_ROOT: Root = {
@@ -32,15 +39,15 @@ const EMPTY_ROOT: Root = {
   litter: { pageIds: [], journalAfter: 0 },
 };
 /** About fifteen sales at the till, which also keeps the cart after each change. */
-const FOLD_AFTER_COMMITS = 96;
-const FOLD_AFTER_CHARS = 200_000;
-const MAX_NAMED_PAGES = 10_000;
+const COMPACT_AFTER_COMMITS = 96;
+const COMPACT_AFTER_CHARS = 200_000;
+const MAX_LISTED_GARBAGE_PAGES = 10_000;
 
 export class StorageFailure extends Error {}
 
 /**
  * Ordered tables with atomic commits, on a key-value store that has neither. A commit is one
- * journal value. The journal is folded into the trees in the background, and a commit too large
+ * journal value. The journal is compacted into the trees in the background, and a commit too large
  * for one value goes straight into them.
  */
 export class RowStore {
@@ -48,18 +55,18 @@ export class RowStore {
   isWhole = true;
   private readonly pages: Pages;
   private lastLayer = emptyLayer();
-  /** What the journal holds beyond the trees, oldest first. New commits join the last layer. */
+  /** Journal rows not yet compacted, oldest first. New commits join the last layer. */
   private layers = [this.lastLayer];
   private seq: number;
   private backlog = { commits: 0, chars: 0 };
-  private folding = Promise.resolve();
+  private compaction = Promise.resolve();
   private readonly reads = new Set<Promise<unknown>>();
 
   private constructor(
     private readonly storage: KeyValueStore,
     private readonly prefix: string,
     private root: Root,
-    private readonly onFoldError: (error: unknown) => void,
+    private readonly onCompactionError: (error: unknown) => void,
   ) {
     this.pages = new Pages(storage, prefix, root.nextPageId);
     this.seq = root.foldedSeq;
@@ -68,11 +75,11 @@ export class RowStore {
   static async open(
     storage: KeyValueStore,
     prefix: string,
-    onFoldError: (error: unknown) => void,
+    onCompactionError: (error: unknown) => void,
   ): Promise<RowStore> {
     const [text] = await storage.getMany([`${prefix}root`]);
     const root = text === undefined ? EMPTY_ROOT : unlessDamaged(() => parseStored<Root>(text));
-    const store = new RowStore(storage, prefix, root ?? EMPTY_ROOT, onFoldError);
+    const store = new RowStore(storage, prefix, root ?? EMPTY_ROOT, onCompactionError);
     store.isWhole = root !== undefined;
     await store.replayJournal();
     return store;
@@ -84,36 +91,41 @@ export class RowStore {
     const tree = this.root.trees[table];
     const found =
       tree && unknown.length > 0
-        ? await this.reading(lookUp(this.pages, tree, unknown))
+        ? await this.trackRead(lookUp(this.pages, tree, unknown))
         : undefined;
     return keys.map((key, index) => (known[index] ?? found?.get(key)) || undefined);
   }
 
-  async scan(table: string, span: Span): Promise<string[]> {
-    const changes = changesIn(this.layers, table, (key) => key >= span.from && key < span.before);
+  async scan(table: string, range: Span): Promise<string[]> {
+    const changes = changesIn(this.layers, table, (key) => key >= range.from && key < range.before);
     const tree = this.root.trees[table];
-    const wider = { ...span, limit: span.limit + changes.keys.length };
-    const lines = tree ? await this.reading(scan(this.pages, tree, wider)) : [];
+    const wider = { ...range, limit: range.limit + changes.keys.length };
+    const lines = tree ? await this.trackRead(scan(this.pages, tree, wider)) : [];
     if (changes.keys.length === 0) return lines;
-    const merged = span.reverse ? merge(lines.reverse(), changes).reverse() : merge(lines, changes);
-    return merged.slice(0, span.limit);
+    const merged = range.reverse
+      ? merge(lines.reverse(), changes).reverse()
+      : merge(lines, changes);
+    return merged.slice(0, range.limit);
   }
 
   /** All of the rows are stored once this resolves, and none if it rejects. One commit at a time. */
   async commit(rows: Rows): Promise<void> {
     const text = journalText(rows);
-    if (text === undefined) return this.enqueueFold(rows);
+    if (text === undefined) return this.enqueueCompaction(rows);
 
     await this.write(this.storage.setMany([[journalKey(this.prefix, this.seq + 1), text]]));
-    this.absorb(text);
-    if (this.backlog.commits >= FOLD_AFTER_COMMITS || this.backlog.chars >= FOLD_AFTER_CHARS) {
-      this.enqueueFold(new Map()).catch(this.onFoldError);
+    this.applyJournalValue(text);
+    if (
+      this.backlog.commits >= COMPACT_AFTER_COMMITS ||
+      this.backlog.chars >= COMPACT_AFTER_CHARS
+    ) {
+      this.enqueueCompaction(new Map()).catch(this.onCompactionError);
     }
   }
 
   /** The wanted lines of a table, leaving out any that are on a damaged page. */
   async salvage(table: string, isWanted: (line: string) => boolean): Promise<string[]> {
-    await this.folding;
+    await this.compaction;
     const tree = this.root.trees[table];
     const lines = tree ? await salvage(this.pages, tree, isWanted) : [];
     return merge(lines, changesIn(this.layers, table)).filter(isWanted);
@@ -121,8 +133,8 @@ export class RowStore {
 
   /** Commits these rows in place of all that the store holds. */
   async replaceAll(rows: Rows): Promise<void> {
-    await this.folding;
-    // Numbering on from every stored key keeps the old values whole until the new root is written.
+    await this.compaction;
+    // Number new values above every stored key, so the old books survive until the root is written.
     const last = (await numberedKeys(this.storage, this.prefix)).reduce(
       (most, { number }) => Math.max(most, number),
       Math.max(this.seq, this.pages.nextId),
@@ -132,46 +144,46 @@ export class RowStore {
     await this.writeRoot({ trees: {}, foldedSeq: last, nextPageId: last + 1, litter }, [rows]);
     this.lastLayer = emptyLayer();
     [this.layers, this.seq, this.isWhole] = [[this.lastLayer], last, true];
-    await this.sweep().catch(this.onFoldError);
+    await this.collectGarbage().catch(this.onCompactionError);
   }
 
-  /** Resolves when no fold is under way. */
+  /** Resolves when no compaction is running. */
   idle(): Promise<void> {
-    return this.folding;
+    return this.compaction;
   }
 
   private async replayJournal(): Promise<void> {
-    const keys = Array.from({ length: FOLD_AFTER_COMMITS }, (_, index) =>
+    const keys = Array.from({ length: COMPACT_AFTER_COMMITS }, (_, index) =>
       journalKey(this.prefix, this.seq + 1 + index),
     );
     for (const text of await this.storage.getMany(keys)) {
       if (text === undefined) return;
-      this.absorb(text);
+      this.applyJournalValue(text);
     }
     return this.replayJournal();
   }
 
-  private absorb(text: string): void {
+  private applyJournalValue(text: string): void {
     if (!unlessDamaged(() => replay(text, this.lastLayer))) this.isWhole = false;
     this.seq++;
     this.backlog = { commits: this.backlog.commits + 1, chars: this.backlog.chars + text.length };
   }
 
-  private enqueueFold(extra: Rows): Promise<void> {
+  private enqueueCompaction(extra: Rows): Promise<void> {
     this.backlog = { commits: 0, chars: 0 };
-    const committed = this.folding.then(() => this.fold(extra));
-    this.folding = committed.then(
-      () => this.sweep().catch(this.onFoldError),
+    const committed = this.compaction.then(() => this.compact(extra));
+    this.compaction = committed.then(
+      () => this.collectGarbage().catch(this.onCompactionError),
       () => undefined,
     );
     return committed;
   }
 
-  private async fold(extra: Rows): Promise<void> {
-    const folded = this.layers;
+  private async compact(extra: Rows): Promise<void> {
+    const compacted = this.layers;
     this.lastLayer = emptyLayer();
-    this.layers = [...folded, this.lastLayer];
-    await this.writeRoot({ ...this.root, foldedSeq: this.seq }, [...folded, extra]);
+    this.layers = [...compacted, this.lastLayer];
+    await this.writeRoot({ ...this.root, foldedSeq: this.seq }, [...compacted, extra]);
     this.layers = [this.lastLayer];
   }
 
@@ -180,8 +192,8 @@ export class RowStore {
     const { pages } = this;
     const firstNewPageId = pages.nextId;
     const trees = { ...base.trees };
-    const ofFailedFolds = idsOf([base.nextPageId, firstNewPageId - base.nextPageId, 0]);
-    const pageIds = [...base.litter.pageIds, ...ofFailedFolds];
+    const abandonedPageIds = idsOf([base.nextPageId, firstNewPageId - base.nextPageId, 0]);
+    const pageIds = [...base.litter.pageIds, ...abandonedPageIds];
     try {
       for (const table of new Set(layers.flatMap((rows) => [...rows.keys()]))) {
         trees[table] = await this.write(
@@ -190,28 +202,28 @@ export class RowStore {
       }
       await this.write(pages.flush());
     } catch (error) {
-      await pages.abandonFrom(firstNewPageId).catch(this.onFoldError);
+      await pages.abandonFrom(firstNewPageId).catch(this.onCompactionError);
       throw error;
     }
 
     const root = { ...base, trees, nextPageId: pages.nextId, litter: { ...base.litter, pageIds } };
-    const litter = { ...root.litter, pageIds: pageIds.slice(-MAX_NAMED_PAGES) };
+    const litter = { ...root.litter, pageIds: pageIds.slice(-MAX_LISTED_GARBAGE_PAGES) };
     const text = JSON.stringify({ ...root, litter });
     await this.write(this.storage.setMany([[`${this.prefix}root`, text]]));
     this.root = root;
   }
 
-  private async sweep(): Promise<void> {
+  private async collectGarbage(): Promise<void> {
     await Promise.allSettled(this.reads);
     const { foldedSeq, litter } = this.root;
-    const keys = await litteredKeys(this.storage, this.prefix, litter, foldedSeq);
+    const keys = await garbageKeys(this.storage, this.prefix, litter, foldedSeq);
     if (keys.length > 0) await this.storage.removeMany(keys);
     await this.pages.remove(litter.pageIds);
     this.root = { ...this.root, litter: { pageIds: [], journalAfter: foldedSeq } };
   }
 
-  /** Pages that a read may still reach are not deleted under it. */
-  private async reading<Result>(read: Promise<Result>): Promise<Result> {
+  /** Registers a running read, so that garbage collection waits before deleting its pages. */
+  private async trackRead<Result>(read: Promise<Result>): Promise<Result> {
     this.reads.add(read);
     try {
       return await read;
@@ -229,4 +241,29 @@ export class RowStore {
         : new StorageFailure('The phone refused a write', { cause });
     }
   }
+}
+
+/** Every page and journal value in storage. */
+async function numberedKeys(
+  storage: KeyValueStore,
+  prefix: string,
+): Promise<{ key: string; number: number }[]> {
+  return (await storage.keys())
+    .filter((key) => key.startsWith(prefix) && /\/\d+$/.test(key))
+    .map((key) => ({ key, number: Number(key.split('/').at(-1)) }));
+}
+
+/** The storage keys of all garbage except `pageIds`. */
+async function garbageKeys(
+  storage: KeyValueStore,
+  prefix: string,
+  { journalAfter, allUpTo }: Garbage,
+  compactedSeq: number,
+): Promise<string[]> {
+  const journal = Array.from({ length: compactedSeq - journalAfter }, (_, index) =>
+    journalKey(prefix, compactedSeq - index),
+  );
+  if (allUpTo === undefined) return journal;
+  const replaced = (await numberedKeys(storage, prefix)).filter(({ number }) => number <= allUpTo);
+  return [...journal, ...replaced.map(({ key }) => key)];
 }

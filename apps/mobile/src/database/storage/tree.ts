@@ -1,7 +1,6 @@
-import { skipDamaged, unlessDamaged } from './damage';
+import { parseStored, skipDamaged, unlessDamaged } from './damage';
 import { type Changes, hasKey, jsonOf, keyOf, lineOf, lowerBound, merge } from './lines';
 import { idsOf, type PageRef, type Pages } from './pages';
-import { parseStored } from './parse-stored';
 
 /**
  * One table's rows in key order, as a B+tree. A leaf holds rows, and a branch holds each child's
@@ -31,33 +30,33 @@ function childFor(branch: readonly string[], key: string): number {
   return Math.max(0, lowerBound(branch, `${key}\n`) - 1);
 }
 
-/** Deals sorted keys out to the children of a branch that they belong to. */
-function dealOut(
+/** Groups sorted keys by the child of the branch that each belongs to. */
+function groupKeysByChild(
   branch: readonly string[],
   keys: readonly string[],
 ): Map<number, readonly string[]> {
-  const hands = new Map<number, readonly string[]>();
+  const keysByChild = new Map<number, readonly string[]>();
   for (let start = 0; start < keys.length;) {
     const child = childFor(branch, keys[start] ?? '');
     const following = branch[child + 1];
     const end = following === undefined ? keys.length : lowerBound(keys, keyOf(following), start);
-    hands.set(child, keys.slice(start, end));
+    keysByChild.set(child, keys.slice(start, end));
     start = end;
   }
-  return hands;
+  return keysByChild;
 }
 
-export async function scan(pages: Pages, tree: Tree, span: Span): Promise<string[]> {
+export async function scan(pages: Pages, tree: Tree, range: Span): Promise<string[]> {
   const found: string[] = [];
 
   async function visit(refs: readonly PageRef[], height: number): Promise<void> {
     // With no limit every page is wanted, and one call to storage fetches them all.
-    const step = span.limit === Infinity ? refs.length : 1;
-    for (let start = 0; start < refs.length && found.length < span.limit; start += step) {
+    const step = range.limit === Infinity ? refs.length : 1;
+    for (let start = 0; start < refs.length && found.length < range.limit; start += step) {
       for (const page of await pages.read(refs.slice(start, start + step))) {
-        const first = height === 0 ? lowerBound(page, span.from) : childFor(page, span.from);
-        const lines = page.slice(first, lowerBound(page, span.before));
-        if (span.reverse) lines.reverse();
+        const first = height === 0 ? lowerBound(page, range.from) : childFor(page, range.from);
+        const lines = page.slice(first, lowerBound(page, range.before));
+        if (range.reverse) lines.reverse();
         if (height === 0) found.push(...lines);
         else await visit(lines.map(refOf), height - 1);
       }
@@ -65,7 +64,7 @@ export async function scan(pages: Pages, tree: Tree, span: Span): Promise<string
   }
 
   await visit([tree.root], tree.height);
-  return found.slice(0, span.limit);
+  return found.slice(0, range.limit);
 }
 
 /** The wanted lines of every page that can still be read. */
@@ -91,20 +90,20 @@ export async function lookUp(
 ): Promise<Map<string, string>> {
   const found = new Map<string, string>();
   const wanted: readonly string[] = [...keys].sort();
-  let level = [{ ref: tree.root, own: wanted }];
+  let level = [{ ref: tree.root, pageKeys: wanted }];
 
   for (let height = tree.height; height >= 0; height--) {
     const read = await pages.read(level.map(({ ref }) => ref));
-    level = level.flatMap(({ own }, index) => {
+    level = level.flatMap(({ pageKeys }, index) => {
       const page = read[index] ?? [];
       if (height > 0) {
-        return [...dealOut(page, own)].map(([child, hand]) => ({
+        return [...groupKeysByChild(page, pageKeys)].map(([child, childKeys]) => ({
           ref: refOf(page[child] ?? ''),
-          own: hand,
+          pageKeys: childKeys,
         }));
       }
       // New records sort after the last line, and need no search.
-      for (const key of own.slice(0, lowerBound(own, page.at(-1) ?? ''))) {
+      for (const key of pageKeys.slice(0, lowerBound(pageKeys, page.at(-1) ?? ''))) {
         const line = page[lowerBound(page, key)];
         if (hasKey(line, key)) found.set(key, jsonOf(line));
       }
@@ -129,7 +128,7 @@ export async function update(
     return branchLines;
   }
 
-  function take(refs: readonly PageRef[]): Promise<(readonly string[])[]> {
+  function readAndRetire(refs: readonly PageRef[]): Promise<(readonly string[])[]> {
     retired.push(...refs.flatMap(idsOf));
     return pages.peek(refs);
   }
@@ -141,17 +140,17 @@ export async function update(
   ): Promise<string[]> {
     if (height === 0) return write(merge(page, { ...changes, keys }));
 
-    const hands = [...dealOut(page, keys)];
-    const taken = await take(hands.map(([child]) => refOf(page[child] ?? '')));
+    const keysByChild = [...groupKeysByChild(page, keys)];
+    const childPages = await readAndRetire(keysByChild.map(([child]) => refOf(page[child] ?? '')));
     const children = page.map((line) => [line]);
-    for (const [index, [child, hand]] of hands.entries()) {
-      children[child] = await rewrite(taken[index] ?? [], height - 1, hand);
+    for (const [index, [child, childKeys]] of keysByChild.entries()) {
+      children[child] = await rewrite(childPages[index] ?? [], height - 1, childKeys);
     }
     return write(children.flat());
   }
 
   let height = tree?.height ?? 0;
-  const [root = []] = await take(tree ? [tree.root] : []);
+  const [root = []] = await readAndRetire(tree ? [tree.root] : []);
   let top = await rewrite(root, height, changes.keys);
   for (; top.length > 1; height++) top = await write(top);
   return top[0] === undefined ? undefined : { root: refOf(top[0]), height };

@@ -1,7 +1,7 @@
 import { usePreventScreenCapture } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
-/** React Native stops drawing as Android pauses it, before the lock's cover can be painted. */
+/** Android pauses React Native before the lock overlay is drawn, so block screen capture instead. */
 function SecureWindow(): null {
   usePreventScreenCapture();
   return null;

@@ -19,7 +19,7 @@ export function crashReporter(dsn: string | undefined): CrashReporter {
   return { report: (error) => void captureException(error) };
 }
 
-/** What is left says where the app failed and how, and nothing of whose books it held. */
+/** Strips user data from a crash report, leaving only where and how the app failed. */
 function withoutPrivateData(event: ErrorEvent): ErrorEvent {
   const { breadcrumbs, extra, logentry, message, request, user, exception, ...kept } = event;
   const values = exception?.values?.map((each) => ({

@@ -26,7 +26,7 @@ export const sharer: Sharer = {
     try {
       await write((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
     } catch (error) {
-      // It may have filled the phone, and then no sale could be saved.
+      // Delete the partial file: if it filled the phone, no sale could be saved.
       file.delete();
       throw error;
     }
@@ -50,7 +50,7 @@ export const sharer: Sharer = {
   },
 };
 
-/** Takes any type, because file managers disagree on that of a CSV file. */
+/** Accepts any MIME type, because file managers disagree on the type of a CSV file. */
 export async function pickFile(): Promise<PickedFile | undefined> {
   const picked = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
   if (!picked) return undefined;

@@ -24,7 +24,7 @@ export function localNotifier(): Notifier {
       }),
   });
 
-  // Android would show its question again straight after a no.
+  // Remember the answer, or Android would show its dialog again straight after a refusal.
   let answer: Promise<{ granted: boolean }> | undefined;
 
   return {

@@ -17,7 +17,7 @@ const PROBLEMS: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechProblem>> =
 };
 
 /** Aborted when the button is let go. */
-let hold: AbortController | undefined;
+let buttonPress: AbortController | undefined;
 
 export const speechRecognizer: SpeechRecognizer = {
   async start(language, listener) {
@@ -25,8 +25,8 @@ export const speechRecognizer: SpeechRecognizer = {
     if (Platform.OS === 'android' && !recognition.isRecognitionAvailable())
       return listener.onEnd('unavailable');
 
-    hold = new AbortController();
-    const released = hold.signal;
+    buttonPress = new AbortController();
+    const released = buttonPress.signal;
     const isAllowed = await obtainPermission(
       () => recognition.getPermissionsAsync(),
       () => recognition.requestPermissionsAsync(),
@@ -35,18 +35,18 @@ export const speechRecognizer: SpeechRecognizer = {
     // Answering the permission dialog lifts the finger, and the microphone must not open after that.
     if (released.aborted) return listener.onEnd('silence');
 
-    relay(listener, released);
+    forwardEvents(listener, released);
     recognition.start({ lang: LOCALES[language], interimResults: true });
   },
 
-  stop: () => hold?.abort(),
+  stop: () => buttonPress?.abort(),
 };
 
-function relay(listener: SpeechListener, released: AbortSignal): void {
+function forwardEvents(listener: SpeechListener, released: AbortSignal): void {
   let hasHeard = false;
   const stop = (): void => recognition.stop();
   const subscriptions = [
-    // On iOS an earlier stop overtakes the start, and leaves the microphone open.
+    // Stop only after audio starts: on iOS an earlier stop leaves the microphone open.
     recognition.addListener('audiostart', () =>
       released.aborted ? stop() : released.addEventListener('abort', stop),
     ),
@@ -57,7 +57,7 @@ function relay(listener: SpeechListener, released: AbortSignal): void {
     }),
     // When iOS cannot create its recogniser, no `end` follows the error.
     recognition.addListener('error', ({ error }) => {
-      // Android calls it the client's fault when a stop finds it not listening.
+      // Android reports a `client` error when it is stopped while not listening.
       const isFromStop = error === 'client' && released.aborted;
       finish(isFromStop ? 'silence' : (PROBLEMS[error] ?? 'unavailable'));
     }),

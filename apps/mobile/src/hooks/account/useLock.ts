@@ -10,7 +10,7 @@ export function useLock(): Lock {
   return lock;
 }
 
-/** Screens stay mounted under the lock, so whatever listens or films has to stop by itself. */
+/** Screens stay mounted while locked, so they use this to stop the microphone and camera. */
 export function useIsLocked(): boolean {
   return useStore(useLock().state, ({ isLocked }) => isLocked);
 }

@@ -1,20 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountSection } from '@/components/account/AccountSection';
-import { BooksSection } from '@/components/account/BooksSection';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+import { ExportProgress, useExportBooks } from '@/components/account/ExportProgress';
 import { LanguageChips } from '@/components/account/LanguageChips';
-import { LockToggle } from '@/components/account/LockToggle';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { ActionRow } from '@/components/ui/ActionRow';
+import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Toggle } from '@/components/ui/Toggle';
 import { profileOf } from '@/database/selectors';
+import type { Biometrics } from '@/device/device';
+import { useLock } from '@/hooks/account/useLock';
+import { toast } from '@/hooks/toast';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
-import { useShop } from '@/providers/contexts';
+import { useAccount, useConfirm, useDevice, useShop } from '@/providers/contexts';
+import { onlyOnPhoneCount, signOut, signOutOthers } from '@/services/account/sign-out';
+import { publishCatalog } from '@/services/trade/publishing';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -48,5 +58,219 @@ export function SettingsScreen(): ReactNode {
         <AccountSection />
       </Body>
     </Screen>
+  );
+}
+
+function LockToggle(): ReactNode {
+  const { t } = useTranslation();
+  const lock = useLock();
+  const support = useBiometricSupport();
+  const isEnabled = useStore(useAccount().preferences, ({ lockEnabled }) => lockEnabled);
+  const isReady = support === 'face' || support === 'fingerprint';
+
+  async function change(isOn: boolean): Promise<void> {
+    const wasSwitched = await lock.setEnabled(isOn, t('account.settings.unlockPrompt'));
+    if (!wasSwitched) toast.problem(t('account.settings.lockUnchanged'));
+  }
+
+  return (
+    <Toggle
+      label={t(isReady ? `account.settings.${support}Lock` : 'account.settings.anyLock')}
+      hint={t(
+        !support || isReady || isEnabled
+          ? 'account.settings.lockHint'
+          : `account.settings.${support}`,
+      )}
+      value={isEnabled}
+      // A lock that is on still opens by passcode, so it can always be switched off.
+      disabled={!isReady && !isEnabled}
+      onChange={change}
+    />
+  );
+}
+
+type Support = Awaited<ReturnType<Biometrics['support']>>;
+
+/** Asks again on a resume, as the user may have been to the phone's settings to set it up. */
+function useBiometricSupport(): Support | undefined {
+  const { biometrics, crashes } = useDevice();
+  const [support, setSupport] = useState<Support>();
+  useEffect(() => {
+    const check = (): void => {
+      biometrics.support().then(setSupport, (error: unknown) => crashes.report(error));
+    };
+    check();
+    const resumes = AppState.addEventListener('change', check);
+    return () => resumes.remove();
+  }, [biometrics, crashes]);
+  return support;
+}
+
+function BooksSection(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const shop = useShop();
+  const exporting = useExportBooks();
+  const isPublished = useBooks((state) => profileOf(state)?.catalogPublished === true);
+
+  async function publish(isOn: boolean): Promise<void> {
+    await publishCatalog(shop, isOn);
+    if (isOn) navigation.navigate('PublishCatalog');
+  }
+
+  return (
+    <Section title={t('account.settings.books')}>
+      <Card>
+        <Toggle
+          label={t('trade.publish.title')}
+          hint={t('account.settings.publishHint')}
+          value={isPublished}
+          onChange={publish}
+        />
+        {isPublished && (
+          <ActionRow
+            icon="list-outline"
+            label={t('account.settings.chooseProducts')}
+            onPress={() => navigation.navigate('PublishCatalog')}
+          />
+        )}
+        <ActionRow
+          icon="link-outline"
+          label={t('ledger.sharing.links')}
+          hint={t('ledger.sharing.linksHint')}
+          onPress={() => navigation.navigate('SharedLinks')}
+        />
+        <ActionRow
+          icon="download-outline"
+          label={t('account.settings.export')}
+          hint={t('account.settings.exportHint')}
+          onPress={exporting.start}
+        />
+      </Card>
+      <ExportProgress {...exporting} />
+    </Section>
+  );
+}
+
+function AccountSection(): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const confirm = useConfirm();
+  const [sheet, setSheet] = useState<'signOut' | 'delete'>();
+
+  async function endOtherSessions(): Promise<void> {
+    const isSure = await confirm({
+      title: t('account.settings.signOutOthersTitle'),
+      body: t('account.settings.signOutOthersBody'),
+      yes: t('account.settings.signOut'),
+    });
+    if (!isSure) return;
+    await signOutOthers(shop);
+    toast.done(t('account.settings.signedOutOthers'));
+  }
+
+  return (
+    <Section title={t('account.settings.account')}>
+      <Card>
+        <ActionRow
+          icon="log-out-outline"
+          label={t('account.settings.signOut')}
+          onPress={() => setSheet('signOut')}
+        />
+        <ActionRow
+          icon="phone-portrait-outline"
+          label={t('account.settings.signOutOthers')}
+          hint={t('account.settings.signOutOthersHint')}
+          onPress={endOtherSessions}
+        />
+        <ActionRow
+          icon="trash-outline"
+          tone="away"
+          label={t('account.settings.delete')}
+          onPress={() => setSheet('delete')}
+        />
+      </Card>
+      {sheet === 'signOut' && <SignOutSheet onClose={() => setSheet(undefined)} />}
+      {sheet === 'delete' && <DeleteAccountSheet onClose={() => setSheet(undefined)} />}
+    </Section>
+  );
+}
+
+function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const count = useBooks(onlyOnPhoneCount);
+  const hasUnsent = count > 0;
+  return (
+    <Sheet
+      title={t('account.settings.signOutTitle')}
+      onClose={onClose}
+      footer={
+        <>
+          {hasUnsent && (
+            <Button
+              label={t('account.settings.keepAndSignOut')}
+              onPress={() => signOut(account, 'keep')}
+            />
+          )}
+          <Button
+            look={hasUnsent ? 'danger' : 'primary'}
+            label={t(hasUnsent ? 'account.settings.discardAndSignOut' : 'account.settings.signOut')}
+            onPress={() => signOut(account, 'erase')}
+          />
+        </>
+      }
+    >
+      {hasUnsent && (
+        <Notice icon="cloud-offline-outline" text={t('account.settings.unsent', { count })} />
+      )}
+      <Text ink="quiet">
+        {t(hasUnsent ? 'account.settings.unsentBody' : 'account.settings.signOutBody')}
+      </Text>
+    </Sheet>
+  );
+}
+
+function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const exporting = useExportBooks();
+  const [isSure, setSure] = useState(false);
+
+  async function remove(): Promise<void> {
+    await account.delete();
+    toast.done(t('account.settings.deleted'));
+  }
+
+  return (
+    <Sheet
+      title={t('account.settings.deleteTitle')}
+      onClose={onClose}
+      footer={
+        <Button
+          look="away"
+          label={t('account.settings.deleteYes')}
+          disabled={!isSure}
+          onPress={remove}
+        />
+      }
+    >
+      <Text ink="quiet">{t('account.settings.deleteBody')}</Text>
+      <Button
+        look="outline"
+        icon="download-outline"
+        label={t('account.settings.exportFirst')}
+        onPress={exporting.start}
+      />
+      <Card>
+        <Toggle
+          role="checkbox"
+          label={t('account.settings.deleteSure')}
+          value={isSure}
+          onChange={setSure}
+        />
+      </Card>
+      <ExportProgress {...exporting} />
+    </Sheet>
   );
 }

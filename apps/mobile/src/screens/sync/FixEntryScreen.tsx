@@ -11,7 +11,7 @@ export function FixEntryScreen({ route }: StaticScreenProps<{ itemKey: string }>
   const { t } = useTranslation();
   const shop = useShop();
   const items = useReviewItems();
-  // Saving takes the item off the list, and the form has to outlive that in order to close.
+  // Keep the item in state: saving removes it from the list before the form has closed.
   const [item] = useState(items.find(({ key }) => key === route.params.itemKey));
   const entry = item && keptEntryOf(item);
   if (!entry) return <Missing title={t('sync.title')} />;

@@ -1,10 +1,34 @@
-import { type ReactNode, useMemo } from 'react';
+import { termsTotal } from '@jorakhata/domain/trade/terms';
+import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import { type ReactNode, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RefusedGroupRow } from '@/components/groups/RefusedGroupRow';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { ReviewCard } from '@/components/sync/ReviewCard';
+import { CopyRow } from '@/components/sync/CopyRow';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
+import { Row } from '@/components/ui/Row';
 import { useReviewItems } from '@/hooks/sync/useReviewItems';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useHistory, useStored } from '@/hooks/useHistory';
+import { useToday } from '@/hooks/useToday';
+import { dotted } from '@/language/dotted';
+import { useConfirm, useShop } from '@/providers/contexts';
+import {
+  billIdOf,
+  canRestore,
+  copyInBooks,
+  dropItem,
+  keptEntryOf,
+  restoreItem,
+  type ReviewItem,
+} from '@/services/sync/review';
+import { kindText, partnerName, stepText } from '@/services/trade/wording';
 
 export function ReviewScreen(): ReactNode {
   const { t } = useTranslation();
@@ -26,4 +50,120 @@ export function ReviewScreen(): ReactNode {
       />
     </Screen>
   );
+}
+
+function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const shop = useShop();
+  const confirm = useConfirm();
+  const inBooks = useHistory(useCallback((books) => copyInBooks(books, item), [item]));
+  const { cause } = item;
+  const billId = canRestore(item) ? undefined : billIdOf(item);
+
+  async function drop(): Promise<void> {
+    const question = {
+      title: t('sync.dropTitle'),
+      body: t('sync.dropBody'),
+      yes: t('sync.drop'),
+      isDestructive: true,
+    };
+    if (await confirm(question)) await dropItem(shop, item);
+  }
+
+  return (
+    <View className="py-3">
+      <View className="px-3">
+        <Notice text={causeText(t, item)} />
+      </View>
+      {inBooks && (
+        <View className="border-b border-line">
+          <CopyRow isInBooks change={inBooks} />
+        </View>
+      )}
+      <KeptRow item={item} />
+      <View className="flex-row flex-wrap gap-2 px-3">
+        <Button
+          look="danger"
+          shape="compact"
+          className="grow"
+          label={t('sync.drop')}
+          onPress={drop}
+        />
+        {keptEntryOf(item) && (
+          <Button
+            look="outline"
+            shape="compact"
+            className="grow"
+            label={t('sync.fix')}
+            onPress={() => navigation.navigate('FixEntry', { itemKey: item.key })}
+          />
+        )}
+        {billId !== undefined && (
+          <Button
+            look="tinted"
+            shape="compact"
+            className="grow"
+            label={t('sync.openBill')}
+            onPress={() => navigation.navigate('Receipt', { documentId: billId })}
+          />
+        )}
+        {canRestore(item) && (
+          <Button
+            look="tinted"
+            shape="compact"
+            className="grow"
+            label={t(cause === 'conflict' ? 'sync.use' : 'kit.retry')}
+            onPress={() => restoreItem(shop, item)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+function causeText(t: TFunction, { cause, refusedCall }: ReviewItem): string {
+  if (cause === 'notFound' && refusedCall?.request.action === 'group') return t('groups.refused');
+  // These changes were valid when saved here, so another phone's change must have arrived first.
+  const lostRace = cause === 'conflict' || cause === 'overReturned' || cause === 'alreadyCorrected';
+  return lostRace ? t(`sync.${cause}`) : t(`problems.refusal.${cause}`);
+}
+
+function KeptRow({ item }: { item: ReviewItem }): ReactNode {
+  const { change, refusedCall } = item;
+  if (change) return <CopyRow change={change} />;
+  if (refusedCall?.request.action === 'group') return <RefusedGroupRow call={refusedCall} />;
+  return <RequestRow item={item} />;
+}
+
+const NAMED_ACTIONS = ['share', 'revoke', 'uploadPhoto', 'startingBalance'] as const;
+
+/** A refused request that carried no record. If it was about a proposal, a tap opens that. */
+function RequestRow({ item }: { item: ReviewItem }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const proposal = useStored('proposal', item.refusedCall?.request.subjectId);
+  const name = useBooks((state) => partnerName(state, proposal ?? {}));
+  const title = titleOf(t, item);
+  if (!proposal) return <Row title={title} subtitle={format.moment(item.at, today)} />;
+
+  const { id, terms } = proposal;
+  return (
+    <Row
+      title={title}
+      subtitle={dotted(name, kindText(t, terms), format.money(termsTotal(terms)))}
+      value={t('sync.open')}
+      valueInk="primary"
+      onPress={() => navigation.navigate('Proposal', { proposalId: id })}
+    />
+  );
+}
+
+function titleOf(t: TFunction, { refusedCall }: ReviewItem): string {
+  const request = refusedCall?.request;
+  const named = NAMED_ACTIONS.find((action) => action === request?.action);
+  if (!named && request?.path.startsWith('/links')) return stepText(t, request.action);
+  return t(`sync.request.${named ?? 'other'}`);
 }

@@ -13,11 +13,11 @@ import { choose, loadPreferences, type Preferences } from './preferences';
 export interface AccountState {
   /** The signed-in user's books, if anyone is signed in. */
   shop?: ShopSession;
-  /** Whose session the server ended. Their books stay on the phone for when they sign in again. */
+  /** The number whose session the server ended. Its books stay on the phone for the next sign-in. */
   expiredPhone?: string;
 }
 
-/** Who is signed in on this phone. It opens their books, and runs sync and alerts while they are. */
+/** Manages sign-in on this phone. Opens the user's books, and runs sync and alerts for them. */
 export class Account {
   readonly state = createStore<AccountState>(() => ({}));
   private stopWork?: () => Promise<void>;
@@ -34,7 +34,7 @@ export class Account {
     const stored = await device.tokens
       .read()
       .catch((error: unknown) => device.crashes.report(error));
-    if (stored) await account.begin(sessionSchema.parse(JSON.parse(stored)));
+    if (stored) await account.openSession(sessionSchema.parse(JSON.parse(stored)));
     account.eraseDeleted().catch(account.report);
     return account;
   }
@@ -55,7 +55,7 @@ export class Account {
     });
     const session = sessionSchema.parse(reply);
     await this.device.tokens.write(JSON.stringify(session));
-    await this.begin(session);
+    await this.openSession(session);
     this.startWork();
   }
 
@@ -112,7 +112,7 @@ export class Account {
     await stopWork?.();
   }
 
-  /** Books whose account was deleted from another phone could never be opened again. */
+  /** Erases kept books whose account was deleted on another phone, since nobody can open them. */
   private async eraseDeleted(): Promise<void> {
     for (const userId of this.preferences.getState().keptUserIds ?? []) {
       if (userId === this.state.getState().shop?.userId) await this.noteKept(userId, false);
@@ -133,7 +133,7 @@ export class Account {
     return choose(this, { keptUserIds: isKept ? [...others, userId] : others });
   }
 
-  private async begin({ token, userId, phone, seat }: Session): Promise<void> {
+  private async openSession({ token, userId, phone, seat }: Session): Promise<void> {
     const { device, preferences } = this;
     const api = connect(device.apiUrl, token);
     const shop = await openShopSession({ userId, phone, seat, device, preferences, api });

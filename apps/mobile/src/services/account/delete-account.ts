@@ -8,7 +8,7 @@ export async function deleteAccount({ api }: ShopSession): Promise<void> {
   await api({ method: 'POST', path: '/account/delete' });
 }
 
-/** Only the server's own yes counts: an account that it merely does not know may have been lost. */
+/** True only if the server confirms the deletion. An unknown account may just have been lost. */
 export async function wasDeleted(apiUrl: string, userId: string): Promise<boolean> {
   try {
     const reply = await connect(apiUrl)({

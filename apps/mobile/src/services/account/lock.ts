@@ -8,7 +8,7 @@ const GRACE_MS = 60_000;
 
 interface LockState {
   isLocked: boolean;
-  /** The app is out of sight, and the app switcher must not show what it held. */
+  /** The app is not in front, so its content is hidden from the app switcher. */
   isCovered: boolean;
   /** False from a locked launch until the first unlock. */
   wasOpened: boolean;
@@ -40,7 +40,7 @@ export class Lock {
     });
   }
 
-  /** iOS is `inactive` under its own prompts and in the app switcher, which is not yet being away. */
+  /** Tracks the app state. On iOS, `inactive` (a prompt, the app switcher) does not start the timer. */
   followApp(status: string): void {
     const now = this.account.device.now();
     if (status === 'background') this.leftAt ??= now;
@@ -66,7 +66,7 @@ export class Lock {
     return isAllowed;
   }
 
-  /** The way past a stuck lock. The session goes first, so the books are never left unguarded. */
+  /** Gets past a stuck lock. Signs out before disabling it, so the books are never unguarded. */
   async giveWayToSignIn(): Promise<void> {
     await this.account.leave('keep', this.account.state.getState().shop?.phone);
     await choose(this.account, { lockEnabled: false });

@@ -8,7 +8,7 @@ const KEY = 'preferences/1';
 const preferencesSchema = z.object({
   language: z.enum(LANGUAGES),
   lockEnabled: z.boolean(),
-  /** Whose books are on the phone without a session. */
+  /** Signed-out users whose books are still on the phone. */
   keptUserIds: z.array(z.string()).optional(),
 });
 

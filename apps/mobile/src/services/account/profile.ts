@@ -1,7 +1,10 @@
 import type { Profile } from '@jorakhata/domain/account/profile';
+import type { Language } from '@jorakhata/domain/text/language';
 import { profileOf } from '@/database/selectors';
 import { runAction } from '../action';
 import type { ShopSession } from '../shop-session';
+import type { Account } from './account';
+import { choose } from './preferences';
 
 /** Changes part of the profile. The first call, which creates it, gives the name. */
 export function saveProfile(
@@ -17,4 +20,11 @@ export function saveProfile(
     };
     return action.save('profile', { ...blank, ...profileOf(action.state), ...change });
   });
+}
+
+/** Sets this phone's language, and that of the user's public pages. */
+export async function chooseLanguage(account: Account, language: Language): Promise<void> {
+  await choose(account, { language });
+  const { shop } = account.state.getState();
+  if (shop && profileOf(shop.books.state.getState())) await saveProfile(shop, { language });
 }

@@ -6,7 +6,7 @@ export function backOffMs(failures: number): number {
   return Math.min(FIRST_DELAY_MS * 2 ** (failures - 1), LONGEST_DELAY_MS);
 }
 
-/** Resolves after the delay, or as soon as the signal is raised. */
+/** Resolves after the delay, or as soon as the signal aborts. */
 export function pause(delayMs: number, signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, signal.aborted ? 0 : delayMs);

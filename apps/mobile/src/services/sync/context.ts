@@ -4,7 +4,7 @@ import type { CoreDevice } from '@/device/device';
 import type { Api } from '../api';
 import type { Clock } from '../clock';
 
-/** The two ends of a sync, and what it needs on the way. */
+/** What sync needs: the local books, the server, and who is signed in (`seat` is the device number). */
 export interface SyncContext extends Pick<Session, 'userId' | 'phone' | 'seat'> {
   books: Books;
   api: Api;

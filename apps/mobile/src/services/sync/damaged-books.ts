@@ -6,30 +6,35 @@ import type { SyncContext } from './context';
 import { queueAfresh } from './resending';
 
 /**
- * Starts the books again from what only this phone has, so that the next pull fetches the rest.
- * An unsent write stands both in the outbox and on its record, and either copy is enough.
+ * Rebuilds the books from what only this phone has. The next pull fetches the rest. An unsent write
+ * is stored both in the outbox and on its record, and either copy is enough.
  */
-export function rebuildDamagedBooks(line: SyncContext): Promise<void> {
-  return line.books.rebuild(async (transaction, remains) => {
-    const old = new Map(await remains.salvage('position')).get(POSITION);
-    // The places in the old outbox are in doubt, so the new one is numbered as another phone's.
-    transaction.set('position', POSITION, startingPosition(line.device.randomUuid()));
-    for (const [key, value] of await remains.salvage('local')) transaction.set('local', key, value);
-    for (const [, kept] of await remains.salvage('refused'))
-      transaction.set('refused', line.clock.newId(), kept);
+export function rebuildDamagedBooks(context: SyncContext): Promise<void> {
+  return context.books.rebuild(async (transaction, damaged) => {
+    const old = new Map(await damaged.salvage('position')).get(POSITION);
+    // The old sequence numbers cannot be trusted, so start again under a new device id.
+    transaction.set('position', POSITION, startingPosition(context.device.randomUuid()));
+    for (const [key, value] of await damaged.salvage('local')) transaction.set('local', key, value);
+    for (const [, kept] of await damaged.salvage('refused'))
+      transaction.set('refused', context.clock.newId(), kept);
 
-    const outbox = (await remains.salvage('outbox')).map(([, item]) => item);
-    const strays = await unsentBeyond(remains, outbox);
-    await queueAfresh(line, transaction, { strays, outbox, seenVersion: old?.cursor ?? 0 });
+    const outbox = (await damaged.salvage('outbox')).map(([, item]) => item);
+    const missing = await unsentMissingFromOutbox(damaged, outbox);
+    await queueAfresh(context, transaction, { missing, outbox, seenVersion: old?.cursor ?? 0 });
   });
 }
 
-async function unsentBeyond(remains: Reader, outbox: readonly OutboxItem[]): Promise<Change[]> {
-  const stampOf = ({ type, record }: Change): string => `${type} ${record.id} ${record.updatedAt}`;
-  const queued = new Set(outbox.flatMap(changesOf).map(stampOf));
+async function unsentMissingFromOutbox(
+  damaged: Reader,
+  outbox: readonly OutboxItem[],
+): Promise<Change[]> {
+  const identityOf = ({ type, record }: Change): string =>
+    `${type} ${record.id} ${record.updatedAt}`;
+  const queued = new Set(outbox.flatMap(changesOf).map(identityOf));
   const unsent: Change[] = [];
   for (const type of RECORD_TYPES) {
-    for (const [, held] of await remains.salvage(type, 'unsent')) unsent.push(changeOf(type, held));
+    for (const [, local] of await damaged.salvage(type, 'unsent'))
+      unsent.push(changeOf(type, local));
   }
-  return unsent.filter((change) => !queued.has(stampOf(change)));
+  return unsent.filter((change) => !queued.has(identityOf(change)));
 }

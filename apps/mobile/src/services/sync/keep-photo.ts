@@ -17,7 +17,7 @@ export function keepPhoto(shop: ShopSession, jpeg: string): Promise<string> {
   });
 }
 
-/** A recent one may be in an open form, and any may be needed by an upload that has yet to succeed. */
+/** Deletes unused photos, except recent ones (an open form may have them) or while uploads wait. */
 async function dropSparePhotos(action: Action): Promise<void> {
   const { shop, state } = action;
   if (unsentCount(state.position) > 0 || state.refused.size > 0) return;

@@ -15,8 +15,8 @@ const ROWS_PER_READ = 2000;
  * For a server that was restored from a backup: queues again all that this phone got from it
  * after the last version they still share, and then pulls from the start.
  */
-export function giveBackLostHistory(line: SyncContext, sharedVersion: number): Promise<void> {
-  return line.books.transact(async (transaction, { position }) => {
+export function giveBackLostHistory(context: SyncContext, sharedVersion: number): Promise<void> {
+  return context.books.transact(async (transaction, { position }) => {
     const outbox = await settleAnswered(transaction, {
       ...position,
       answeredSeq: position.queuedSeq,
@@ -28,11 +28,11 @@ export function giveBackLostHistory(line: SyncContext, sharedVersion: number): P
       isRefetching: true,
     }));
 
-    const strays: Change[][] = [];
+    const missing: Change[][] = [];
     for (const type of RECORD_TYPES)
-      strays.push(await takeOutNewer(transaction, type, sharedVersion));
-    await queueAfresh(line, transaction, {
-      strays: strays.flat(),
+      missing.push(await takeOutNewer(transaction, type, sharedVersion));
+    await queueAfresh(context, transaction, {
+      missing: missing.flat(),
       outbox: outbox.map(({ item }) => item),
       seenVersion: Math.min(sharedVersion, position.cursor),
     });
@@ -52,10 +52,10 @@ async function takeOutNewer(
       reverse: true,
       limit: ROWS_PER_READ,
     });
-    for (const [id, held] of rows) {
-      const servers = held.unsent ? held.unsent.server : held;
-      if (!servers || servers.version <= version) continue;
-      newer.push(changeOf(type, servers));
+    for (const [id, local] of rows) {
+      const serverCopy = local.unsent ? local.unsent.server : local;
+      if (!serverCopy || serverCopy.version <= version) continue;
+      newer.push(changeOf(type, serverCopy));
       transaction.set(type, id, undefined);
     }
     before = rows[ROWS_PER_READ - 1]?.[0];

@@ -1,7 +1,10 @@
-import type { Action } from '../action';
-import { uploadOf } from './upload-call';
+import { queueRequest } from '@/database/outbox';
+import type { QueuedRequest } from '@/database/tables';
+import type { Transaction } from '@/database/transaction';
+import type { SyncContext } from './context';
+import { photoKey } from './photo-files';
 
-/** Marks, with the day, a photo on this phone that no saved record shows. */
+/** Prefix of the local keys that hold the day since which a photo is unused by any record. */
 export const SPARE_PHOTO = 'sparePhoto/';
 
 function photoOf(record: { id: string; photoId?: string } | undefined): string | undefined {
@@ -9,31 +12,49 @@ function photoOf(record: { id: string; photoId?: string } | undefined): string |
 }
 
 /**
- * Follows an action's records with the photos that they gained and lost. The figures so travel
- * first, and a photo from an abandoned form never leaves the phone.
+ * Queues an upload for each photo that the transaction's records gained, and a release for each
+ * they lost. So records are sent before photos, and an abandoned form's photo is never uploaded.
  */
-export async function queuePhotos(action: Action): Promise<void> {
+export async function queuePhotos(context: SyncContext, transaction: Transaction): Promise<void> {
   for (const table of ['product', 'document'] as const) {
-    const saved = action.transaction.changes(table);
+    const saved = transaction.changes(table);
     if (saved.size === 0) continue;
-    const before = await action.transaction.before(table, [...saved.keys()]);
+    const before = await transaction.before(table, [...saved.keys()]);
     for (const [id, record] of saved) {
       const [lost, gained] = [photoOf(before.get(id)), photoOf(record)];
-      if (gained && gained !== lost) await upload(action, gained);
-      if (lost && lost !== gained) await release(action, lost);
+      if (gained && gained !== lost) await queueUpload(context, transaction, gained);
+      if (lost && lost !== gained) await queueRelease(context, transaction, lost);
     }
   }
 }
 
-async function upload(action: Action, photoId: string): Promise<void> {
-  const request = await uploadOf(action.shop, photoId);
+async function queueUpload(
+  context: SyncContext,
+  transaction: Transaction,
+  photoId: string,
+): Promise<void> {
+  const request = await uploadOf(context, photoId);
   if (!request) return;
-  action.keepLocally(SPARE_PHOTO + photoId, undefined);
-  await action.request(request);
+  transaction.set('local', SPARE_PHOTO + photoId, undefined);
+  await queueRequest(transaction, request, []);
 }
 
-function release(action: Action, photoId: string): Promise<void> {
-  action.keepLocally(SPARE_PHOTO + photoId, action.shop.clock.today());
+function queueRelease(
+  context: SyncContext,
+  transaction: Transaction,
+  photoId: string,
+): Promise<void> {
+  transaction.set('local', SPARE_PHOTO + photoId, context.clock.today());
   const path = `/photos/${photoId}/release`;
-  return action.request({ action: 'releasePhoto', subjectId: photoId, path });
+  return queueRequest(transaction, { action: 'releasePhoto', subjectId: photoId, path }, []);
+}
+
+/** The request that uploads a photo. Undefined if the photo is not on this phone. */
+export async function uploadOf(
+  { device, userId }: SyncContext,
+  photoId: string,
+): Promise<QueuedRequest | undefined> {
+  const key = photoKey(userId, photoId);
+  if ((await device.photos.uriOf(key)) === undefined) return undefined;
+  return { action: 'uploadPhoto', subjectId: photoId, path: `/photos/${photoId}`, photoKey: key };
 }

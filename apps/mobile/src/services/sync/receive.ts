@@ -25,9 +25,9 @@ export interface Arrival {
   isRestore: boolean;
 }
 
-interface Receiving {
+interface PullOptions {
   waitSeconds: number;
-  /** Ends the wait for news. Pages that are already flowing are not cut short by it. */
+  /** Ends the long poll. It does not cancel a pull of later pages. */
   interrupt?: AbortSignal;
   signal?: AbortSignal;
   onProgress(fraction: number): void;
@@ -35,18 +35,18 @@ interface Receiving {
 }
 
 /** Pulls until the phone has all that the server has, and then settles what was answered. */
-export async function receive(line: SyncContext, receiving: Receiving): Promise<void> {
-  const { api, books, clock } = line;
+export async function receive(context: SyncContext, options: PullOptions): Promise<void> {
+  const { api, books, clock } = context;
   let { cursor } = books.state.getState().position;
-  let wait = receiving.waitSeconds;
+  let wait = options.waitSeconds;
   const pages: PullReply[] = [];
-  const storePages = (): Promise<void> => store(line, pages.splice(0), receiving);
+  const storePages = (): Promise<void> => store(context, pages.splice(0), options);
 
   for (let isAtHead = false; !isAtHead; wait = 0) {
-    const signal = wait > 0 ? receiving.interrupt : receiving.signal;
+    const signal = wait > 0 ? options.interrupt : options.signal;
     const path = `/sync/pull?since=${cursor}&wait=${wait}`;
     const body = await api({ method: 'GET', path, signal }).catch(async (error: unknown) => {
-      // A network that drops every few pages must still bring the phone nearer each time.
+      // Store the pages so far, so that a network that keeps dropping still makes progress.
       if (error instanceof Unreachable) await storePages();
       throw error;
     });
@@ -65,14 +65,14 @@ export async function receive(line: SyncContext, receiving: Receiving): Promise<
       ? hasMoved || position.answeredSeq > position.settledSeq
       : cursor - position.cursor >= VERSIONS_PER_COMMIT;
     if (isDue) await storePages();
-    receiving.onProgress(isAtHead ? 1 : cursor / reply.head);
+    options.onProgress(isAtHead ? 1 : cursor / reply.head);
   }
 }
 
 async function store(
   { books, clock }: SyncContext,
   pages: readonly PullReply[],
-  receiving: Receiving,
+  options: PullOptions,
 ): Promise<void> {
   const last = pages.at(-1);
   if (!last) return;
@@ -91,7 +91,7 @@ async function store(
       clockOffsetMs: clock.offsetMs,
     }));
   });
-  receiving.onArrival({ changes, isRestore: isRestoring(position) });
+  options.onArrival({ changes, isRestore: isRestoring(position) });
 }
 
 function isRestoring({ isRestored, isRefetching }: SyncPosition): boolean {

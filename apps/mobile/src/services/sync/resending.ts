@@ -12,21 +12,21 @@ import { groupCallsFor } from '../groups/calls';
 import { linkCallsFor } from '../ledger/statement-link-requests';
 import { offerOf } from '../trade/offer-call';
 import type { SyncContext } from './context';
-import { uploadOf } from './upload-call';
+import { uploadOf } from './queue-photos';
 
-interface Resending {
+interface ResendOptions {
   /** Records that the server may lack, and that no item of the outbox would bring it. */
-  strays: readonly Change[];
+  missing: readonly Change[];
   outbox: readonly OutboxItem[];
   /** The latest version of the server's that this phone is known to have seen. */
   seenVersion: number;
 }
 
-/** Fills an empty outbox: first the strays, and then the old items, which may depend on them. */
+/** Fills an empty outbox: first the missing records, then the old items, which may need them. */
 export async function queueAfresh(
-  line: SyncContext,
+  context: SyncContext,
   transaction: Transaction,
-  { strays, outbox, seenVersion }: Resending,
+  { missing, outbox, seenVersion }: ResendOptions,
 ): Promise<void> {
   const write = (change: OwnChange): OutboxItem => ({ write: change, baseVersion: seenVersion });
 
@@ -34,12 +34,12 @@ export async function queueAfresh(
     transaction.set('refused', key, {
       item: write(change),
       code: 'cursorAhead',
-      at: line.clock.now(),
+      at: context.clock.now(),
     });
     return [];
   }
 
-  /** Only its author can offer a linked document again. The partner keeps a copy to check it by. */
+  /** Only its author can offer a linked document again. The partner's copy goes to review. */
   function itemsForDocument(record: BookDocument): OutboxItem[] {
     if (!isPartyDocument(record) || !record.linkId) return [write({ type: 'document', record })];
     if (record.deleted) return [];
@@ -69,9 +69,10 @@ export async function queueAfresh(
     }
   }
 
-  const items = [...strays.flatMap(itemsFor), ...groupCallsFor(line, strays, seenVersion)];
+  const items = [...missing.flatMap(itemsFor), ...groupCallsFor(context, missing, seenVersion)];
   for (const { record } of items.flatMap(changesOf)) {
-    const request = 'photoId' in record && record.photoId && (await uploadOf(line, record.photoId));
+    const request =
+      'photoId' in record && record.photoId && (await uploadOf(context, record.photoId));
     if (request) items.push({ request, expected: [] });
   }
   for (const item of [...items, ...outbox]) {

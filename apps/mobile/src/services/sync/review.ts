@@ -45,7 +45,7 @@ export function reviewItems({
   return [...conflicts, ...refusals];
 }
 
-/** The copy of the item's record that does count, if the books have one. */
+/** The current copy of the item's record, if the books have one. */
 export async function copyInBooks(
   books: Books,
   { change }: ReviewItem,
@@ -54,8 +54,8 @@ export async function copyInBooks(
   return record && changeOf(change.type, record);
 }
 
-/** These say that the books have moved on, so the same change would only be refused again. */
-const OVERTAKEN: readonly ReviewItem['cause'][] = [
+/** Causes that a retry cannot fix: the same change would be refused again. */
+const FINAL_CAUSES: readonly ReviewItem['cause'][] = [
   'stale',
   'forbidden',
   'linkedRecord',
@@ -67,7 +67,7 @@ const OVERTAKEN: readonly ReviewItem['cause'][] = [
 ];
 
 export function canRestore({ cause }: ReviewItem): boolean {
-  return !OVERTAKEN.includes(cause);
+  return !FINAL_CAUSES.includes(cause);
 }
 
 /** The item as an entry that its form can correct and save. */
@@ -88,7 +88,7 @@ export function dropItem(shop: ShopSession, item: ReviewItem): Promise<void> {
   return runAction(shop, (action) => takeOffList(action, item));
 }
 
-/** Saves the kept copy as a new edit, or makes the refused call again. What it held up follows. */
+/** Saves the kept copy as a new edit or repeats the request, then retries items that needed it. */
 export function restoreItem(shop: ShopSession, item: ReviewItem): Promise<void> {
   return runAction(shop, async (action) => {
     await restore(action, item);
@@ -114,10 +114,10 @@ async function restore(action: Action, item: ReviewItem): Promise<void> {
 
 async function restoreDependants(action: Action, { change }: ReviewItem): Promise<void> {
   for (const other of reviewItems(action.state)) {
-    const wasHeldUp = other.cause === 'missingContact' || other.cause === 'missingProduct';
+    const wasBlocked = other.cause === 'missingContact' || other.cause === 'missingProduct';
     const needsIt =
       other.change && referencesOf(other.change).some(({ id }) => id === change?.record.id);
-    if (wasHeldUp && needsIt) await restore(action, other);
+    if (wasBlocked && needsIt) await restore(action, other);
   }
 }
 

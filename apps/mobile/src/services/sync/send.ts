@@ -17,9 +17,9 @@ const NOT_ABOUT_THE_CALL: readonly RefusalCode[] = ['signedOut', 'cursorAhead'];
 
 type Refusals = Map<number, RefusalCode>;
 
-/** Sends the head of the outbox: one request, or a run of writes. Gives how many were answered. */
-export async function sendNext(line: SyncContext, signal?: AbortSignal): Promise<number> {
-  const { books, clock } = line;
+/** Sends the next request, or the next batch of writes. Returns how many items were answered. */
+export async function sendNext(context: SyncContext, signal?: AbortSignal): Promise<number> {
+  const { books, clock } = context;
   const { answeredSeq } = books.state.getState().position;
   const [first] = await readOutbox(books.read, answeredSeq, 1);
   if (!first) throw new DamagedStore('The outbox has lost its next item');
@@ -29,7 +29,10 @@ export async function sendNext(line: SyncContext, signal?: AbortSignal): Promise
     'request' in item
       ? [first]
       : leadingWrites(await readOutbox(books.read, answeredSeq, MAX_PUSH_WRITES));
-  const sending = 'request' in item ? call(line, item.request, signal) : push(line, batch, signal);
+  const sending =
+    'request' in item
+      ? sendRequest(context, item.request, signal)
+      : pushWrites(context, batch, signal);
   const refusals = await sending.catch((error: unknown): Refusals => {
     if (!(error instanceof Refusal) || NOT_ABOUT_THE_CALL.includes(error.code)) throw error;
     return new Map(batch.map((queued) => [queued.seq, error.code]));
@@ -54,7 +57,7 @@ function leadingWrites(queue: readonly Queued[]): Queued[] {
   return queue.slice(0, end < 0 ? undefined : end);
 }
 
-async function push(
+async function pushWrites(
   { api, books, clock }: SyncContext,
   batch: readonly Queued[],
   signal?: AbortSignal,
@@ -72,7 +75,7 @@ async function push(
   );
 }
 
-async function call(
+async function sendRequest(
   { api, device }: SyncContext,
   request: QueuedRequest,
   signal?: AbortSignal,

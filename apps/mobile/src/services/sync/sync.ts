@@ -28,31 +28,31 @@ export class Sync {
   readonly status = createStore<SyncStatus>(() => ({ connection: 'online', progress: 0 }));
   private readonly inTurn = pLimit(1);
   private readonly listeners = new Set<(arrival: Arrival) => void>();
-  /** Raised to end a wait for news. */
+  /** Aborted to end a long poll early. */
   private waiting = new AbortController();
-  /** Raised to give up the present attempt, or the pause after a failed one. */
+  /** Aborted to cancel the current attempt, or the pause after a failed one. */
   private attempt = new AbortController();
 
-  private readonly line: SyncContext;
+  private readonly context: SyncContext;
 
-  constructor(line: SyncContext) {
+  constructor(context: SyncContext) {
     const api: Api = (call) =>
-      line.api({ ...call, mark: line.books.state.getState().position.mark });
-    this.line = { ...line, api };
+      context.api({ ...call, mark: context.books.state.getState().position.mark });
+    this.context = { ...context, api };
   }
 
   /** Sends all that is queued and fetches all that is new. Rejects if the server cannot be reached. */
   once(): Promise<void> {
     this.waiting.abort();
-    return this.inTurn(() => this.exchangeAndMend(0));
+    return this.inTurn(() => this.exchangeWithRecovery(0));
   }
 
   /** Keeps the books in step until the returned function is called. */
   start(): () => Promise<void> {
     const stopped = new AbortController();
     const unsubscribes = [
-      this.line.device.connectivity.onChange(() => this.retryNow()),
-      this.line.books.state.subscribe(
+      this.context.device.connectivity.onChange(() => this.retryNow()),
+      this.context.books.state.subscribe(
         ({ position, isDamaged }) =>
           (isDamaged || unsentCount(position) > 0) && this.waiting.abort(),
       ),
@@ -85,13 +85,13 @@ export class Sync {
       const attempt = (this.attempt = new AbortController());
       try {
         await this.inTurn(() =>
-          this.exchangeAndMend(isInStep ? MAX_WAIT_SECONDS : 0, attempt.signal),
+          this.exchangeWithRecovery(isInStep ? MAX_WAIT_SECONDS : 0, attempt.signal),
         );
         isInStep = !attempt.signal.aborted;
         failures = 0;
       } catch (error) {
         if (this.status.getState().connection === 'signedOut') return;
-        if (!(error instanceof Unreachable)) this.line.device.crashes.report(error);
+        if (!(error instanceof Unreachable)) this.context.device.crashes.report(error);
         isInStep = false;
         await pause(backOffMs(++failures), attempt.signal);
         if (attempt.signal.aborted) failures = 0;
@@ -99,10 +99,10 @@ export class Sync {
     }
   }
 
-  private async exchangeAndMend(waitSeconds: number, signal?: AbortSignal): Promise<void> {
+  private async exchangeWithRecovery(waitSeconds: number, signal?: AbortSignal): Promise<void> {
     try {
       await this.exchange(waitSeconds, signal).catch(async (error: unknown) => {
-        await this.mend(error, signal);
+        await this.recover(error, signal);
         await this.exchange(0, signal);
       });
     } catch (error) {
@@ -113,20 +113,20 @@ export class Sync {
     }
   }
 
-  /** Puts right a server that has lost history or a store that is damaged, and rethrows all else. */
-  private async mend(error: unknown, signal?: AbortSignal): Promise<void> {
-    const { line } = this;
-    if (line.books.state.getState().isDamaged) {
-      // Until the server answers, books with a hole in them are of more use than none.
-      await line.api({ method: 'GET', path: '/health', signal });
-      return rebuildDamagedBooks(line);
+  /** Recovers from a damaged store or a server that has lost history. Rethrows any other error. */
+  private async recover(error: unknown, signal?: AbortSignal): Promise<void> {
+    const { context } = this;
+    if (context.books.state.getState().isDamaged) {
+      // Rebuilding empties the books, so first check that the server is there to refill them.
+      await context.api({ method: 'GET', path: '/health', signal });
+      return rebuildDamagedBooks(context);
     }
     if (!(error instanceof Refusal) || error.code !== 'cursorAhead') throw error;
-    return giveBackLostHistory(line, error.details.sharedVersion ?? 0);
+    return giveBackLostHistory(context, error.details.sharedVersion ?? 0);
   }
 
   private async exchange(waitSeconds: number, signal?: AbortSignal): Promise<void> {
-    const { state } = this.line.books;
+    const { state } = this.context.books;
     if (state.getState().isDamaged) throw new DamagedStore('The books must be rebuilt first');
     const { queuedSeq, settledSeq } = state.getState().position;
     const mayWait = waitSeconds > 0 && queuedSeq === settledSeq && this.inTurn.pendingCount === 0;
@@ -138,7 +138,7 @@ export class Sync {
           let sent = 0;
           sent < ITEMS_PER_SETTLEMENT && unsentCount(state.getState().position) > 0;
         ) {
-          sent += await sendNext(this.line, signal);
+          sent += await sendNext(this.context, signal);
         }
         await this.receive(0, signal);
       } while (unsentCount(state.getState().position) > 0);
@@ -149,7 +149,7 @@ export class Sync {
   }
 
   private receive(waitSeconds: number, signal?: AbortSignal): Promise<void> {
-    return receive(this.line, {
+    return receive(this.context, {
       waitSeconds,
       signal,
       interrupt: this.waiting.signal,

@@ -7,17 +7,17 @@ import type { TableName, Tables } from '@/database/tables';
 
 const ROWS_PER_READ = 500;
 
-/** Documents that follow one another in the store. Ids go by time, so a day is mostly one stretch. */
-interface Stretch {
+/** Documents that are adjacent in the store. Ids sort by time, so a day is usually one range. */
+interface DocumentRange {
   firstId: string;
-  firstPlace: number;
+  firstIndex: number;
   length: number;
 }
 
 /** Where to find the documents that are dated a day, or that moved stock on it. */
 interface StoredDay {
   day: Day;
-  stretches: Stretch[];
+  ranges: DocumentRange[];
 }
 
 export async function* rowsInBatches<Table extends TableName>(
@@ -39,28 +39,28 @@ export async function* rowsInBatches<Table extends TableName>(
 /** No index lists every document by date, so this reads through them once and keeps none. */
 export async function findDays(read: Reader, onBatch: () => unknown): Promise<StoredDay[]> {
   const days = new Map<Day, StoredDay>();
-  let place = 0;
+  let index = 0;
   for await (const rows of rowsInBatches(read, 'document')) {
     await onBatch();
     for (const [, document] of rows) {
       const times = new Set(stockMovesOf(document).map(({ occurredAt }) => occurredAt));
       for (const day of new Set([document.date, ...Array.from(times, dayOf)])) {
-        const stored = days.get(day) ?? { day, stretches: [] };
-        const last = stored.stretches.at(-1);
-        if (last && last.firstPlace + last.length === place) last.length++;
-        else stored.stretches.push({ firstId: document.id, firstPlace: place, length: 1 });
+        const stored = days.get(day) ?? { day, ranges: [] };
+        const last = stored.ranges.at(-1);
+        if (last && last.firstIndex + last.length === index) last.length++;
+        else stored.ranges.push({ firstId: document.id, firstIndex: index, length: 1 });
         days.set(day, stored);
       }
-      place++;
+      index++;
     }
   }
   return [...days.values()].sort((a, b) => compareText(a.day, b.day));
 }
 
 /** In order of id, without the deleted ones. */
-export async function documentsOn(read: Reader, { stretches }: StoredDay): Promise<BookDocument[]> {
+export async function documentsOn(read: Reader, { ranges }: StoredDay): Promise<BookDocument[]> {
   const rows = [];
-  for (const { firstId, length } of stretches) {
+  for (const { firstId, length } of ranges) {
     rows.push(await read.range('document', { from: firstId, limit: length }));
   }
   return rows.flat().flatMap(([, document]) => (document.deleted ? [] : [document]));

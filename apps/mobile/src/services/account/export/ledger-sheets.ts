@@ -26,30 +26,30 @@ export function contactSheet(books: Snapshot): Worksheet {
   );
 }
 
-/** What waits for a partner is listed too, and leaves the balance as it was. */
+/** Entries that await a partner's answer are listed too, but do not change the balance. */
 export function ledgerSheet(books: Snapshot): Worksheet {
   const { terms } = books;
   const balances = new Map<string, number>();
   const lines = byDate(books, (day) =>
-    day.filter(isPartyDocument).flatMap((dealing) => {
-      const entry = ledgerEntryOf(dealing);
+    day.filter(isPartyDocument).flatMap((document) => {
+      const entry = ledgerEntryOf(document);
       if (!entry) return [];
-      const countedPaisa = effectsOf(dealing).entry?.changePaisa ?? 0;
+      const countedPaisa = effectsOf(document).entry?.changePaisa ?? 0;
       const balancePaisa = (balances.get(entry.contactId) ?? 0) + countedPaisa;
       balances.set(entry.contactId, balancePaisa);
-      return { dealing, changePaisa: entry.changePaisa, balancePaisa };
+      return { document, changePaisa: entry.changePaisa, balancePaisa };
     }),
   );
 
   return sheetOf(books, 'ledger', lines, [
-    ['date', ({ dealing }) => dayCell(dealing.date)],
-    ['contact', ({ dealing }) => contactCell(books, dealing)],
-    ['type', ({ dealing }) => terms[dealing.kind]],
+    ['date', ({ document }) => dayCell(document.date)],
+    ['contact', ({ document }) => contactCell(books, document)],
+    ['type', ({ document }) => terms[document.kind]],
     ['gave', ({ changePaisa }) => positiveCell(changePaisa)],
     ['got', ({ changePaisa }) => positiveCell(-changePaisa)],
     ['balance', ({ balancePaisa }) => amountCell(balancePaisa)],
-    ['status', ({ dealing }) => statusCell(books, dealing)],
-    ['reference', ({ dealing }) => dealing.reference],
-    ['note', ({ dealing }) => dealing.note],
+    ['status', ({ document }) => statusCell(books, document)],
+    ['reference', ({ document }) => document.reference],
+    ['note', ({ document }) => document.note],
   ]);
 }

@@ -20,7 +20,7 @@ function barcodesCell({ barcodes }: Pack | Product): Cell {
   return barcodes.join(' | ');
 }
 
-/** All but the photos, under headings that the import knows. */
+/** Every product field except the photo, under headings that the import recognises. */
 export function productSheet(state: BooksState, t: TFunction, format: Format): Worksheet {
   const [yes, no] = [t('stock.import.yes'), t('stock.import.no')];
   const columns: [ColumnRole, (product: Product, level: StockLevel) => Cell][] = [

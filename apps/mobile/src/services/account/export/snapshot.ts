@@ -12,7 +12,7 @@ import { type Batches, type Cell, mapBatches, type Worksheet } from './worksheet
 
 type Texts = (typeof en)['stock']['import'];
 type Ledger = (typeof en)['ledger'];
-/** The screens' word for each kind of thing, unless the workbook has its own. */
+/** Translated names of kinds, modes and reasons. The workbook's own terms override the screens'. */
 type Terms = Ledger['type'] &
   Ledger['kind'] &
   Ledger['mode'] &
@@ -20,25 +20,25 @@ type Terms = Ledger['type'] &
   Texts['term'];
 type Days = AsyncIterable<{ day: Day; documents: BookDocument[] }>;
 
-/** The whole of the books at one moment, with the words to write them in. */
+/** A consistent view of the books, with the translations that the export needs. */
 export interface Snapshot {
   state: BooksState;
   read: Reader;
-  /** One more reading of history, oldest first. A day also has what moved stock on it. */
+  /** Reads all documents by day, oldest first. A day includes those that moved stock on it. */
   days: () => Days;
   t: TFunction;
   format: Format;
   terms: Terms;
 }
 
-/** Hears how far the work is, from 0 to 1, and can stop it by failing. */
+/** Receives progress from 0 to 1. Throwing from it cancels the export. */
 export type OnProgress = (fraction: number) => void | Promise<void>;
 
 export type Column<Item> = [heading: keyof Texts['heading'], cellOf: (item: Item) => Cell];
 
 const WHOLE = { returnObjects: true } as const;
 
-/** Saves and pulls wait until the work ends, so that all of its readings agree. */
+/** Runs `work` in a transaction, so that no save or pull changes the books while it reads. */
 export function withSnapshot(
   { books, preferences }: ShopSession,
   onProgress: OnProgress,
@@ -75,7 +75,7 @@ export function withSnapshot(
   });
 }
 
-/** What each day's documents give, in the ledger's order. */
+/** Maps the documents dated each day to items, in the ledger's order. */
 export function byDate<Item>(
   books: Snapshot,
   itemsOf: (documents: BookDocument[]) => Item[] | Promise<Item[]>,

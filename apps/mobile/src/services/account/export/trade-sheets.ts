@@ -14,12 +14,12 @@ import {
   type Worksheet,
 } from './worksheet';
 
-interface Numbered {
+interface NumberedTrade {
   trade: Bill | GoodsReturn;
   receiptNo?: string;
 }
 
-interface Line extends Numbered {
+interface TradeLine extends NumberedTrade {
   name: string;
   unit: string;
   qty: Quantity;
@@ -29,8 +29,11 @@ interface Line extends Numbered {
   costPaisa?: Paisa;
 }
 
-/** A return has its bill's number. */
-async function tradesAmong({ read }: Snapshot, documents: BookDocument[]): Promise<Numbered[]> {
+/** Pairs each bill and return with its receipt number. A return uses that of its bill. */
+async function tradesAmong(
+  { read }: Snapshot,
+  documents: BookDocument[],
+): Promise<NumberedTrade[]> {
   const billIds = documents.filter(isReturn).map(({ correctsId }) => correctsId);
   const bills = await read.getMany('document', billIds);
   return documents
@@ -41,7 +44,7 @@ async function tradesAmong({ read }: Snapshot, documents: BookDocument[]): Promi
     });
 }
 
-function linesOf({ trade, receiptNo }: Numbered): Line[] {
+function linesOf({ trade, receiptNo }: NumberedTrade): TradeLine[] {
   if (isReturn(trade)) return trade.items.map((item) => ({ trade, receiptNo, ...item }));
   return trade.items.map((item) => ({ trade, receiptNo, ...item, costPaisa: itemCost(item) }));
 }
@@ -49,9 +52,9 @@ function linesOf({ trade, receiptNo }: Numbered): Line[] {
 /** One sheet of sales, purchases and returns, and one of their lines. */
 export function tradeSheets(books: Snapshot): Worksheet[] {
   const { terms, format } = books;
-  const trades = (): Batches<Numbered> => byDate(books, (day) => tradesAmong(books, day));
+  const trades = (): Batches<NumberedTrade> => byDate(books, (day) => tradesAmong(books, day));
   const lines = mapBatches(trades(), (some) => some.flatMap(linesOf));
-  const naming: Column<Numbered>[] = [
+  const sharedColumns: Column<NumberedTrade>[] = [
     ['date', ({ trade }) => dayCell(trade.date)],
     ['type', ({ trade }) => terms[trade.kind]],
     ['receiptNo', ({ receiptNo }) => receiptNo],
@@ -61,7 +64,7 @@ export function tradeSheets(books: Snapshot): Worksheet[] {
 
   return [
     sheetOf(books, 'bills', trades(), [
-      ...naming,
+      ...sharedColumns,
       ['discount', ({ trade }) => (isBill(trade) ? amountCell(trade.discountPaisa) : undefined)],
       ['total', ({ trade }) => amountCell(trade.totalPaisa)],
       ['paid', ({ trade }) => amountCell(trade.paidPaisa)],
@@ -70,7 +73,7 @@ export function tradeSheets(books: Snapshot): Worksheet[] {
       ['note', ({ trade }) => trade.note],
     ]),
     sheetOf(books, 'lines', lines, [
-      ...naming,
+      ...sharedColumns,
       ['product', ({ name }) => name],
       ['quantity', ({ qty }) => quantityCell(qty)],
       ['free', ({ freeQty }) => quantityCell(freeQty)],

@@ -28,16 +28,16 @@ export async function writeWorkbook(
   for (const { name, headings, rows } of sheets) {
     let file: ZipDeflate | undefined;
     let written = 0;
-    for await (const some of inWrites(rows)) {
+    for await (const chunk of inChunks(rows)) {
       const above = written % ROWS_PER_SHEET;
       if (!file || above === 0) {
         file?.push(strToU8(SHEET_END), true);
         names.push(file ? `${name} ${written / ROWS_PER_SHEET + 1}` : name);
         file = addFile(`xl/worksheets/sheet${names.length}.xml`);
-        file.push(strToU8(sheetStart([headings, ...some]) + rowsXml([headings], 1, texts)));
+        file.push(strToU8(sheetStart([headings, ...chunk]) + rowsXml([headings], 1, texts)));
       }
-      file.push(strToU8(rowsXml(some, above + 2, texts)));
-      written += some.length;
+      file.push(strToU8(rowsXml(chunk, above + 2, texts)));
+      written += chunk.length;
     }
     file?.push(strToU8(SHEET_END), true);
   }
@@ -46,8 +46,8 @@ export async function writeWorkbook(
   archive.end();
 }
 
-/** All are full but the last, which is empty only if there are no rows. */
-async function* inWrites(batches: Batches<Row>): AsyncIterable<Row[]> {
+/** Regroups rows into chunks of `ROWS_PER_WRITE`. Always yields at least one, even if empty. */
+async function* inChunks(batches: Batches<Row>): AsyncIterable<Row[]> {
   const rows: Row[] = [];
   for await (const batch of batches) {
     for (const row of batch) {
