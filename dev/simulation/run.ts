@@ -3,7 +3,7 @@ import type { Client } from 'pg';
 import { StorageFailure } from '@/database/storage/row-store';
 import { Unreachable } from '@/services/api';
 import { correcting } from './actions/correcting';
-import { doubling } from './actions/doubling';
+import { duplicating } from './actions/doubling';
 import { keepingBooks } from './actions/keeping-books';
 import { linking } from './actions/linking';
 import { sharing } from './actions/sharing';
@@ -15,16 +15,16 @@ import { auditPairs } from './audit/pairs';
 import { auditPhones } from './audit/phones';
 import { auditFigures } from './audit/recount';
 import { auditSaves } from './audit/saves';
-import { foundTown, syncOnGoodSignal, type Trader } from './town';
+import { createTown, syncOnGoodSignal, type Trader } from './town';
 import type { Surroundings } from './troubled-phone';
 
 const START = Date.UTC(2027, 0, 4, 3);
 const LONGEST_PAUSE_MS = 20 * 60_000;
 
-const DECK = [keepingBooks, correcting, linking, trading, doubling, sharing, troubles]
+const DECK = [keepingBooks, correcting, linking, trading, duplicating, sharing, troubles]
   .flatMap((actions) => Object.entries(actions))
-  .flatMap(([name, [weight, runAction]]) =>
-    Array.from({ length: weight }, () => ({ name, runAction })),
+  .flatMap(([name, [weight, perform]]) =>
+    Array.from({ length: weight }, () => ({ name, perform })),
   );
 
 const SUMMARY = `select
@@ -39,7 +39,7 @@ export async function run(
 ): Promise<string | undefined> {
   const { dice, clock, count } = around;
   clock.now = START;
-  const town = await foundTown(around);
+  const town = await createTown(around);
 
   for (let taken = 0; taken < actionCount;) {
     const [trader, action] = [dice.pick(town.traders), dice.pick(DECK)];
@@ -47,7 +47,7 @@ export async function run(
     const phone = dice.pick(trader.phones);
     const { shop, state } = phone;
     const turn = { ...around, town, trader, phone, shop, state, saves: trader.saves };
-    if ((await attempt(() => action.runAction(turn))) === 'nothingToDo') continue;
+    if ((await attempt(() => action.perform(turn))) === 'nothingToDo') continue;
     const isSynced = dice.percent(70) && (await attempt(() => shop.sync.once())) === 'done';
     taken++;
     count(action.name);
@@ -56,7 +56,7 @@ export async function run(
     clock.now += dice.int(1, LONGEST_PAUSE_MS);
   }
 
-  await calmDown(town.traders, around);
+  await finishSyncing(town.traders, around);
   await auditPairs(database, 'at the end', []);
   await auditAgreements(database);
   for (const trader of town.traders) {
@@ -70,10 +70,10 @@ export async function run(
   return summary?.digest;
 }
 
-/** Lets through only the failures that the app shows its user. */
-async function attempt(runAction: () => unknown): Promise<'done' | 'failed' | 'nothingToDo'> {
+/** Runs an action. Only failures that the app shows its user are tolerated; others are thrown. */
+async function attempt(perform: () => unknown): Promise<'done' | 'failed' | 'nothingToDo'> {
   try {
-    await runAction();
+    await perform();
     return 'done';
   } catch (error) {
     if (error instanceof NothingToDo) return 'nothingToDo';
@@ -82,8 +82,8 @@ async function attempt(runAction: () => unknown): Promise<'done' | 'failed' | 'n
   }
 }
 
-/** Every phone gets through, then the last stray requests land, and every phone hears the result. */
-async function calmDown(traders: readonly Trader[], { late }: Surroundings): Promise<void> {
+/** Syncs every phone, delivers the delayed requests, and syncs every phone again. */
+async function finishSyncing(traders: readonly Trader[], { late }: Surroundings): Promise<void> {
   const phones = traders.flatMap((trader) => trader.phones);
   for (const phone of phones) await phone.restart();
   await syncOnGoodSignal(phones);

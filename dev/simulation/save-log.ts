@@ -1,27 +1,27 @@
-/** The mark that a record carries, wherever in its text that is. */
-export function markOf(record: object | undefined): string | undefined {
+/** The tag, such as `#12`, that a save wrote into one of the record's text fields. */
+export function tagOf(record: object | undefined): string | undefined {
   return /#\d+/.exec(JSON.stringify({ ...record, unsent: undefined }))?.[0];
 }
 
-/** What one user was told had been saved. Each save writes a mark of its own into its record. */
+/** The saves that one user was told had succeeded. Each writes a unique tag into its record. */
 export class SaveLog {
-  /** The marks that the user still expects to find, and whether each stands on a void. */
+  /** The tags that the user still expects to find, and whether each is on a voided record. */
   readonly expected = new Map<string, { isVoid: boolean }>();
 
-  constructor(private readonly nextMark: () => number) {}
+  constructor(private readonly nextTag: () => number) {}
 
-  /** An edit releases the mark of the copy that the user had before them, and of no other. */
+  /** Runs a save and expects its tag. An edit stops expecting the tag of the copy that it replaces. */
   async record(
-    save: (mark: string) => Promise<unknown>,
+    save: (tag: string) => Promise<unknown>,
     { replaces, isVoid = false }: { replaces?: object; isVoid?: boolean } = {},
   ): Promise<void> {
-    const mark = `#${this.nextMark()}`;
-    await save(mark);
+    const tag = `#${this.nextTag()}`;
+    await save(tag);
     this.release(replaces);
-    this.expected.set(mark, { isVoid });
+    this.expected.set(tag, { isVoid });
   }
 
   release(record: object | undefined): void {
-    this.expected.delete(markOf(record) ?? '');
+    this.expected.delete(tagOf(record) ?? '');
   }
 }

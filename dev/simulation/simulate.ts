@@ -1,9 +1,10 @@
+import crypto from 'node:crypto';
+import { syncBuiltinESMExports } from 'node:module';
 import { Client } from 'pg';
 import { Dice } from '../acting/dice';
 import { startDevServer } from '../server/dev-server';
 import { throwAwayDatabase } from '../server/postgres';
 import { run } from './run';
-import { withSeededIds } from './seeded-ids';
 
 export type Tally = Record<string, number>;
 
@@ -11,7 +12,7 @@ interface Outcome {
   seed: number;
   /** How often each thing happened. */
   tally: Tally;
-  /** Of all the books at the end. A seed always gives the same. */
+  /** A hash of all the books at the end. One seed always gives the same hash. */
   digest?: string;
   fault?: unknown;
 }
@@ -47,4 +48,17 @@ export async function* simulate(
     await server.app.close();
     await throwAway.drop();
   }
+}
+
+/** Seeds the server's random ids. They break ties and order lists, so a run repeats only with them. */
+async function withSeededIds<Result>(seed: number, work: () => Promise<Result>): Promise<Result> {
+  const { randomUUID } = crypto;
+  const dice = new Dice(`ids ${seed}`);
+  drawWith(() => dice.uuid());
+  return work().finally(() => drawWith(randomUUID));
+}
+
+function drawWith(randomUUID: () => string): void {
+  Object.assign(crypto, { randomUUID });
+  syncBuiltinESMExports();
 }

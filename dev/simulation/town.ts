@@ -19,7 +19,7 @@ export interface Trader {
 export interface Town {
   cards: Card[];
   traders: Trader[];
-  marksIssued: number;
+  tagsIssued: number;
 }
 
 const NAMES = ['First shop', 'Second shop', 'First supplier', 'Second supplier'];
@@ -31,9 +31,9 @@ const GOODS = [
 ];
 
 /** Traders with two phones each, who know one another's numbers and are not linked yet. */
-export async function foundTown(around: Surroundings): Promise<Town> {
+export async function createTown(around: Surroundings): Promise<Town> {
   const cards = NAMES.map((name, index) => ({ name, phone: `+880190000000${index}` }));
-  const town: Town = { cards, traders: [], marksIssued: 0 };
+  const town: Town = { cards, traders: [], tagsIssued: 0 };
   for (const card of cards) town.traders.push(await signUp(around, town, card));
   return town;
 }
@@ -54,7 +54,7 @@ export async function signUp(around: Surroundings, town: Town, card: Card): Prom
     await addProduct(shop, { ...details, packs, published: true });
   }
   await syncOnGoodSignal(phones);
-  return { card, userId: shop.userId, phones, saves: new SaveLog(() => ++town.marksIssued) };
+  return { card, userId: shop.userId, phones, saves: new SaveLog(() => ++town.tagsIssued) };
 }
 
 export async function syncOnGoodSignal(phones: readonly TroubledPhone[]): Promise<void> {

@@ -15,13 +15,13 @@ export interface Surroundings {
   clock: { now: Instant };
   /** Requests that are still on their way, long after their senders gave up. */
   late: (() => Promise<unknown>)[];
-  /** Hears of each thing that happened, for the tally. */
+  /** Adds one event to the tally. */
   count: (event: string) => void;
 }
 
 const STOPPED = new Error('The app was stopped');
 
-/** The app's real store and sync, on a phone to which everything bad happens. */
+/** The app's real store and sync, on a phone with a bad network, a wrong clock and crashes. */
 export class TroubledPhone {
   offlineUntil = 0;
   clockErrorMs = 0;

@@ -27,7 +27,7 @@ const obstaclesOn = (phones: Phone[], id: string, originalId: string) =>
     ),
   );
 
-test('an amount correction points to its original in both books, and mends both cashboxes', async () => {
+test('an amount correction points to its original in both books, and corrects both cashboxes', async () => {
   const { shop, supplier, supplierId, debts, badges } = await partners(market);
   const paid = await agree(
     shop,

@@ -82,7 +82,7 @@ test('a shortage is counted over all the lines of a product, and a price against
   expect(concerns).toEqual([undefined, 'short', undefined, 'price', 'unmatched']);
 });
 
-test('accepted together, orders share the stock in turn, and no claim of money passes unread', async () => {
+test('accepted together, orders share the stock in turn, and every claim of money is flagged', async () => {
   const { shop, supplier, supplierId, rice, ownOil } = await linkedPair(market.shop);
   for (const sacks of [20, 20, 10, 1]) await order(shop, supplierId, [[rice, 'sack', sacks]]);
   await enter(shop, supplierId, 'gave', 50_000, { mode: 'cash' });
@@ -96,7 +96,7 @@ test('accepted together, orders share the stock in turn, and no claim of money p
   }
   expect(concerns()).toBe('ready short ready short money money ready');
 
-  // An acceptance that has not reached the server has its twenty sacks all the same.
+  // A queued acceptance already reserves its twenty sacks.
   await acceptProposal(supplier, awaitingMe(stateOf(supplier)).at(-2));
   expect(concerns()).toBe('short ready short money money ready');
 });

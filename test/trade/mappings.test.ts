@@ -127,7 +127,7 @@ test('a match that is chosen on accepting beats the barcode', async () => {
   expect([stockOf(shop, ownOil), stockOf(shop, ownRice)]).toEqual([0, 31]);
 });
 
-test('a product made for an unmatched line is put away when the line is matched after all', async () => {
+test('a product made for an unmatched line is archived when the line is matched after all', async () => {
   const { shop, supplierId, rice, ownRice, acceptAll } = await partners();
   const id = await order(shop, supplierId, [[rice, 'sack', 1]]);
   await acceptAll();

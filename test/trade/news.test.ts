@@ -15,7 +15,7 @@ const market = openMarket();
 const told = (phone: Phone) =>
   expect.poll(() => phone.device.notifier.shown.map(({ title, body }) => `${title}: ${body}`));
 
-test('an open app hears of an order unasked, and nobody is told of their own doing', async () => {
+test('an open app is notified of an order, and nobody is notified of their own action', async () => {
   const { shop, supplier, supplierId, biscuit } = await linkedPair(market.shop);
   for (const phone of [shop, supplier]) {
     watchInbox(phone);

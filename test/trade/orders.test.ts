@@ -65,7 +65,7 @@ test('an order changes nothing until accepted, and then posts at the prices it w
   expect(profit(supplier)).toBe(928);
 });
 
-test('requested edits are taken whole, and the supplier’s own quote stands as their price', async () => {
+test('requested edits are taken whole, and the supplier’s own quote counts as their price', async () => {
   const { shop, supplier, shopId, id, move } = await sentOrder();
   await move(supplier, requestChange, {
     items: [edit(0, 3, 3350), edit(1, 0, 2040)],
@@ -209,19 +209,19 @@ test('the catalogue is kept with its date, and follows the supplier’s changes'
 
 test('a catalogue that has not changed is not sent again, though a sale has moved its stock', async () => {
   const { shop, supplier, supplierId, shopId, linkId, rice } = await linkedPair(market.shop);
-  const held = await cachedCatalog(shop, supplierId);
+  const cached = await cachedCatalog(shop, supplierId);
   await recordBill(supplier, 'sale', shopId, [rice, 'sack', 1], 3400);
   await supplier.sync.once();
   const { body } = await market.call(
     shop,
     'GET',
-    `/links/${linkId}/catalog?edition=${held.edition}`,
+    `/links/${linkId}/catalog?edition=${cached.edition}`,
   );
-  expect(body).toEqual({ edition: held.edition, fetchedAt: expect.any(Number) });
-  expect((await fetchCatalog(shop, supplierId, held)).items).toBe(held.items);
+  expect(body).toEqual({ edition: cached.edition, fetchedAt: expect.any(Number) });
+  expect((await fetchCatalog(shop, supplierId, cached)).items).toBe(cached.items);
 
   await repriceSack(supplier, rice, 3550);
-  expect((await fetchCatalog(shop, supplierId, held)).items[0].offers[1].pricePaisa).toBe(
+  expect((await fetchCatalog(shop, supplierId, cached)).items[0].offers[1].pricePaisa).toBe(
     taka(3550),
   );
 });

@@ -39,7 +39,7 @@ function fieldsIn(value: unknown): string[] {
 }
 
 /** All that a user can fetch or provoke about a link: their books, each read, and each refusal. */
-async function overhear(user: Phone, linkId: string) {
+async function fetchAllVisible(user: Phone, linkId: string) {
   const pull = await market.call(user, 'GET', '/sync/pull?since=0');
   expect(pull.body.cursor).toBe(pull.body.head);
   const shared = pull.body.changes.filter(({ type }) => type === 'proposal' || type === 'link');
@@ -175,7 +175,7 @@ test('no byte that a partner receives holds a cost, stock, profit, unpublished p
     [supplier, shop],
   ]) {
     expect(refusalCodes(listener)).toEqual([]);
-    const { bytes, fields } = await overhear(listener, linkId);
+    const { bytes, fields } = await fetchAllVisible(listener, linkId);
     const all = bytes + JSON.stringify(heard.get(listener));
     const isHeard = (secret: string | number) =>
       typeof secret === 'string'
@@ -201,7 +201,7 @@ test('a catalogue that is switched off lists nothing, and takes no order', async
     action: 'reprice',
     terms: { totalPaisa: 0 },
   });
-  expect((await overhear(shop, linkId)).bytes).not.toContain('Renamed in private');
+  expect((await fetchAllVisible(shop, linkId)).bytes).not.toContain('Renamed in private');
 });
 
 test('a note from a phone that had not heard of the link stays private through an edit', async () => {
@@ -225,5 +225,5 @@ test('a note from a phone that had not heard of the link stays private through a
     revision: 2,
     terms: { amountPaisa: taka(450) },
   });
-  expect((await overhear(supplier, linkId)).bytes).not.toContain('overcharges');
+  expect((await fetchAllVisible(supplier, linkId)).bytes).not.toContain('overcharges');
 });

@@ -30,8 +30,8 @@ const market = openMarket({
   log: pino({ level: 'error' }, { write: (line) => logged.push(line) }),
 });
 
-/** Moves the phone's cursor on without the records that it passed. */
-async function syncDeaf(phone: Phone) {
+/** Advances the phone's cursor but drops the pulled records. */
+async function syncDroppingChanges(phone: Phone) {
   phone.network = async (call, deliver) => ({ ...(await deliver(call)), changes: [] });
   await phone.sync.once();
   phone.network = perfectNetwork;
@@ -43,7 +43,7 @@ async function missingAnAcceptance() {
   await pair.sync();
   await acceptProposal(pair.supplier, await proposalOn(pair.supplier, id));
   await pair.supplier.sync.once();
-  await syncDeaf(pair.shop);
+  await syncDroppingChanges(pair.shop);
   expect(pair.debts()).toEqual([0, 6000]);
   return pair;
 }
@@ -66,7 +66,7 @@ async function missing(work: (pair: Awaited<ReturnType<typeof partners>>) => Pro
   const pair = await partners(market);
   const deaf = await market.phoneOf(pair.shop);
   await work(pair);
-  await syncDeaf(deaf);
+  await syncDroppingChanges(deaf);
   expect((await checkMatches(deaf)).get(pair.linkId)).toBe('repaired');
   expect((await checkMatches(deaf)).get(pair.linkId)).toBe('confirmed');
   return deaf;
@@ -97,7 +97,7 @@ test('a missed revision of a waiting entry is found', async () => {
   await sync();
   await enter(supplier, shopId, 'gave', 50, { id });
   await supplier.sync.once();
-  await syncDeaf(shop);
+  await syncDroppingChanges(shop);
   await checkMatches(shop);
   expect(waiting(shop)).toMatchObject([{ terms: { amountPaisa: taka(50) } }]);
 });
@@ -106,7 +106,7 @@ test('a phone that missed an unlink stops showing the link', async () => {
   const { shop, supplier, linkId } = await partners(market);
   await unlink(supplier, linkId);
   await supplier.sync.once();
-  await syncDeaf(shop);
+  await syncDroppingChanges(shop);
   expect((await checkMatches(shop)).get(linkId)).toBe('repaired');
   expect(stateOf(shop).link.get(linkId)?.status).toBe('ended');
 });
@@ -191,7 +191,7 @@ test('a ledger longer than a page is repaired whole', async () => {
   expect(await ledgerOf(shop.books, contactId)).toEqual(ledger);
 });
 
-test('a phone that is merely behind, or ahead, is not judged', async () => {
+test('a phone that is merely behind, or ahead, is neither confirmed nor repaired', async () => {
   const { shop, supplier, supplierId } = await partners(market);
   await enter(shop, supplierId, 'gave', 10);
   expect((await checkMatches(shop)).size).toBe(0);

@@ -102,7 +102,7 @@ test.for(['shop', 'supplier'])(
 );
 
 test.for(['an accepted sale', 'a bare Gave'])(
-  'an order of goods that are new to the shop is shelved when it is the same as %s',
+  'an order of goods that are new to the shop adds their stock when it is the same as %s',
   async (other) => {
     const { shop, supplier, supplierId, shopId, sync, debts } = await partners(market);
     const salt = await shelve(supplier, 'Salt', { unit: 'bag', published: true, price: 900 });
@@ -120,12 +120,12 @@ test.for(['an accepted sale', 'a bare Gave'])(
       await saySame(supplier, ordered);
     }
     await sync();
-    const shelved = productsNamed(shop, 'Salt').map((product) => stockOf(shop, product));
-    expect([debts(), shelved]).toEqual([[1800, 1800], [2]]);
+    const stocked = productsNamed(shop, 'Salt').map((product) => stockOf(shop, product));
+    expect([debts(), stocked]).toEqual([[1800, 1800], [2]]);
   },
 );
 
-test('a bill of an amount alone takes nothing off the shelf when it is merged', async () => {
+test('a bill of an amount alone removes no stock when it is merged', async () => {
   const { shop, supplier, kilos, purchase, sale, sync } = await partners(market);
   const sold = await record(supplier, sale());
   await sync();

@@ -83,7 +83,7 @@ describe('at accept', () => {
     expect((await proposalOn(supplier, got)).history.at(-1)?.action).toBe('merge');
   });
 
-  test('so does one that was accepted while the answer was on its way', async () => {
+  test('a record accepted while the answer was on its way survives', async () => {
     const { shop, supplier, gave, got, isPostedOnce } = await recordedTwice();
     await saySame(supplier, gave);
     await acceptProposal(shop, await proposalOn(shop, got));
@@ -139,7 +139,7 @@ describe('at entry', () => {
     await isPostedOnce();
   });
 
-  test('the entry stands if its twin was withdrawn meanwhile', async () => {
+  test('the entry is kept if the partner’s duplicate was withdrawn meanwhile', async () => {
     const { shop, supplier, shopId, gave, sync } = await paidOnce();
     const input = gotInCash(supplier, shopId, 5000);
     await saveAsSame(supplier, input, (await twinOfInput(supplier, input))!);

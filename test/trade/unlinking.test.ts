@@ -181,15 +181,15 @@ describe('a phone that had not heard of the link', () => {
     const sentBack = await sendBack(unaware, bill, 0, 50);
     await agree(unaware, supplier, bill);
 
-    const [held] = reviewItems(stateOf(unaware));
-    expect([held.cause, canRestore(held)]).toEqual(['notAccepted', true]);
-    await restoreItem(unaware, held);
+    const [refused] = reviewItems(stateOf(unaware));
+    expect([refused.cause, canRestore(refused)]).toEqual(['notAccepted', true]);
+    await restoreItem(unaware, refused);
     await agree(unaware, supplier, sentBack);
     await shop.sync.once();
     expect([debts(), stockOf(shop, kilos)]).toEqual([[3400, 3400], 70]);
   });
 
-  test('nor of its end keeps its entry private', async () => {
+  test('keeps its entry private if the link has ended too', async () => {
     const { shop, supplier, supplierId, link, debts } = await strangers(market);
     const unaware = await market.phoneOf(shop);
     await unlink(supplier, await link());
@@ -224,7 +224,7 @@ describe('a phone that had not heard of the unlink', () => {
     ]);
   });
 
-  test('nor of the next link has its entry proposed under that one', async () => {
+  test('has its entry proposed under the next link, if there is one', async () => {
     const { shop, supplier, supplierId, linkId, link, sync, debts, badges } =
       await partners(market);
     const unaware = await market.phoneOf(shop);

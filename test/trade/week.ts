@@ -58,8 +58,8 @@ export async function openWeek(shop: Phone, supplier: Phone) {
   async function orderBasket() {
     for (const { goods, unit, holds } of basket) {
       const itemKey = itemKeyOf(theirs[goods].id, unit, units(unit === 'carton' ? holds : 1));
-      const shelf = { productId: mine[goods].id, factor: units(holds) };
-      await saveMapping(shop, supplierId, { itemKey, name: goods, unit }, shelf);
+      const target = { productId: mine[goods].id, factor: units(holds) };
+      await saveMapping(shop, supplierId, { itemKey, name: goods, unit }, target);
     }
     const wishes = basket.map(({ goods, unit, qty }) => [theirs[goods], unit, qty]);
     const id = await order(shop, supplierId, wishes);

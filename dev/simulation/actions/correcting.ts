@@ -17,21 +17,21 @@ import { saveDocument } from '@/services/documents';
 import { canRestore, dropItem, restoreItem, reviewItems } from '@/services/sync/review';
 import { correctByAmount, reverse } from '@/services/trade/corrections';
 import { stamp } from '../../acting/stamp';
-import { markOf } from '../save-log';
+import { tagOf } from '../save-log';
 import {
   type Actions,
   anyIn,
   anyOf,
   NothingToDo,
   recentDocument,
-  saveDealing,
+  saveAsFormDoes,
   type Turn,
 } from './turn';
 
 const isPrivate = (document: BookDocument): document is BookDocument => !isLinked(document);
 const isOwnToChange = (document: BookDocument): document is BookDocument =>
   !isPartyDocument(document) || (document.linkState ?? 'waiting') === 'waiting';
-const isAgreedDealing = (document: BookDocument): document is PartyDocument =>
+const isAgreedDocument = (document: BookDocument): document is PartyDocument =>
   isPartyDocument(document) && isAgreed(document);
 
 async function edit(turn: Turn): Promise<void> {
@@ -67,12 +67,12 @@ async function sendBack(turn: Turn): Promise<void> {
     items: [returnOfQty(line, qty, dice.pick(RETURN_REASONS))],
     mode: bill.contactId ? dice.pick(['cash', 'credit']) : 'cash',
   });
-  await saves.record((note) => saveDealing(turn, { ...stamp(shop), ...content, note }));
+  await saves.record((note) => saveAsFormDoes(turn, { ...stamp(shop), ...content, note }));
 }
 
 async function counterEnter(turn: Turn): Promise<void> {
   const { shop, dice, saves } = turn;
-  const { id } = await recentDocument(turn, isAgreedDealing);
+  const { id } = await recentDocument(turn, isAgreedDocument);
   const correction = {
     direction: dice.pick(DIRECTIONS),
     amountPaisa: dice.int(1, 9000),
@@ -82,7 +82,7 @@ async function counterEnter(turn: Turn): Promise<void> {
 }
 
 async function takeBack(turn: Turn): Promise<void> {
-  const { id } = await recentDocument(turn, isAgreedDealing);
+  const { id } = await recentDocument(turn, isAgreedDocument);
   await turn.saves.record((note) => reverse(turn.shop, id, note));
 }
 
@@ -90,13 +90,13 @@ async function review(turn: Turn): Promise<void> {
   const { shop, state, dice, saves } = turn;
   const item = anyIn(turn, new Map(reviewItems(state).map((each) => [each.key, each])));
   const kept = item.change?.record;
-  const standing =
+  const current =
     item.change && (await shop.books.read.get(item.change.type, item.change.record.id));
   const isRestored = canRestore(item) && dice.percent(50);
   await (isRestored ? restoreItem : dropItem)(shop, item);
-  if (markOf(kept) !== markOf(standing)) saves.release(isRestored ? standing : kept);
+  if (tagOf(kept) !== tagOf(current)) saves.release(isRestored ? current : kept);
   // A refused write still shows until the next pull, and dropping it meanwhile gives it up too.
-  else if (!isRestored && standing?.unsent) saves.release(kept);
+  else if (!isRestored && current?.unsent) saves.release(kept);
   else if (isRestored && kept && 'deleted' in kept && kept.deleted) saves.release(kept);
 }
 

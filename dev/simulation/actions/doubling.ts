@@ -22,7 +22,7 @@ import {
   NothingToDo,
   openProposal,
   recentDocument,
-  saveDealing,
+  saveAsFormDoes,
   type Turn,
 } from './turn';
 
@@ -70,7 +70,7 @@ async function asReturn(turn: Turn, { terms, contactId }: Proposal, save: Save):
 }
 
 /** Writes down, as one's own, what the partner has sent already. Half the time, as if unaware of it. */
-function recordTwin(turn: Turn): Promise<void> {
+function recordDuplicate(turn: Turn): Promise<void> {
   const { shop, dice, saves } = turn;
   const proposal = openProposal(turn, 'receiver');
   const { terms } = proposal;
@@ -82,7 +82,7 @@ function recordTwin(turn: Turn): Promise<void> {
   return write(turn, proposal, (input) =>
     saves.record((note) =>
       dice.percent(50)
-        ? saveDealing(turn, { ...input, note })
+        ? saveAsFormDoes(turn, { ...input, note })
         : saveDocument(shop, { ...input, note }),
     ),
   );
@@ -95,4 +95,7 @@ async function saySame(turn: Turn): Promise<void> {
   await answerSame(turn.shop, proposal, twin);
 }
 
-export const doubling: Actions = { recordTwin: [32, recordTwin], saySame: [250, saySame] };
+export const duplicating: Actions = {
+  recordDuplicate: [32, recordDuplicate],
+  saySame: [250, saySame],
+};

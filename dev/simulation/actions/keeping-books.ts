@@ -6,7 +6,7 @@ import { changeContact } from '@/services/ledger/contacts';
 import { addProduct, changeProduct } from '@/services/stock/products';
 import { lineOf, ringUp } from '../../acting/counter';
 import { stamp } from '../../acting/stamp';
-import { type Actions, anyIn, inOrder, saveDealing, type Turn } from './turn';
+import { type Actions, anyIn, inOrder, saveAsFormDoes, type Turn } from './turn';
 
 const STOCK_TAKE_MS = 12 * 3_600_000;
 
@@ -19,7 +19,7 @@ function dated({ shop, dice }: Turn): ReturnType<typeof stamp> {
 function enter(turn: Turn): Promise<void> {
   const { state, dice, saves } = turn;
   return saves.record((note) =>
-    saveDealing(turn, {
+    saveAsFormDoes(turn, {
       ...dated(turn),
       kind: 'entry',
       source: 'manual',

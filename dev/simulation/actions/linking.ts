@@ -24,7 +24,7 @@ function sendInvitation(turn: Turn): Promise<void> {
   return invite(shop, contact.id);
 }
 
-/** Now and then through the wrong contact, whose ledger may hold what another partner agreed. */
+/** Sometimes accepts with the wrong contact, whose ledger may hold another partner's records. */
 function answerInvitation(turn: Turn): Promise<void> {
   const { shop, state, dice } = turn;
   const { id, partnerPhone } = invitation(turn, 'invitee');
@@ -40,7 +40,7 @@ function offerStartingBalance(turn: Turn): Promise<string> {
   return proposeStartingBalance(turn.shop, id, turn.dice.int(-900_000, 900_000));
 }
 
-/** A repair would cover up the fault that made it necessary. */
+/** Fails if a link needed repair, since the repair would hide the fault behind it. */
 async function checkMatch(turn: Turn): Promise<void> {
   const { id } = activeLink(turn);
   const outcomes = await checkMatches(turn.shop, [id]);

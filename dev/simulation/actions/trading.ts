@@ -63,20 +63,20 @@ function takeEdits(turn: Turn): Promise<void> {
   return takeRequestedEdits(turn.shop, proposal);
 }
 
-function anyShelf(turn: Turn): ShelfPlace {
+function anyTarget(turn: Turn): ShelfPlace {
   return { productId: anyIn(turn, turn.state.product).id, factor: turn.dice.int(1, 100) * 500 };
 }
 
-async function reshelve(turn: Turn): Promise<void> {
+async function rematchLine(turn: Turn): Promise<void> {
   const bill = await recentDocument(turn, isAgreedBill);
   const theirLines = bill.items.flatMap(({ partnerItem }, index) => (partnerItem ? index : []));
-  await rematch(turn.shop, bill, [{ itemIndex: anyOf(turn, theirLines), ...anyShelf(turn) }]);
+  await rematch(turn.shop, bill, [{ itemIndex: anyOf(turn, theirLines), ...anyTarget(turn) }]);
 }
 
 function remap(turn: Turn): Promise<void> {
   const { contactId, partnerItem, partnerName, partnerUnit } = anyIn(turn, turn.state.mapping);
   const goods = { itemKey: partnerItem, name: partnerName, unit: partnerUnit };
-  return saveMapping(turn.shop, contactId, goods, anyShelf(turn));
+  return saveMapping(turn.shop, contactId, goods, anyTarget(turn));
 }
 
 export const trading: Actions = {
@@ -87,6 +87,6 @@ export const trading: Actions = {
   askForEdit: [12, askForEdit],
   takeEdits: [50, takeEdits],
   cancel: [4, (turn) => cancelProposal(turn.shop, openProposal(turn, 'author'))],
-  reshelve: [8, reshelve],
+  rematchLine: [8, rematchLine],
   remap: [3, remap],
 };

@@ -11,7 +11,7 @@ import type { SaveLog } from '../save-log';
 import type { Town, Trader } from '../town';
 import type { Surroundings, TroubledPhone } from '../troubled-phone';
 
-/** One user's go, on one of their phones. */
+/** One user's turn to act, on one of their phones. */
 export interface Turn extends Surroundings {
   town: Town;
   trader: Trader;
@@ -22,9 +22,9 @@ export interface Turn extends Surroundings {
 }
 
 /** How often each action is tried against the others, and what it does. */
-export type Actions = Record<string, [weight: number, runAction: (turn: Turn) => unknown]>;
+export type Actions = Record<string, [weight: number, perform: (turn: Turn) => unknown]>;
 
-/** The books offer nothing to do this to, so another action is drawn. */
+/** Thrown when the books have no record for an action, so that another action is drawn. */
 export class NothingToDo extends Error {}
 
 export function anyOf<Item>({ dice }: Turn, items: readonly Item[]): Item {
@@ -33,7 +33,7 @@ export function anyOf<Item>({ dice }: Turn, items: readonly Item[]): Item {
   return picked;
 }
 
-/** By key, since the order in which records arrived is PostgreSQL's to choose. */
+/** A table's values sorted by key, since the order in which they arrived can vary between runs. */
 export function inOrder<Value>(table: ReadonlyMap<string, Value>): Value[] {
   return [...table].sort(([a], [b]) => compareText(a, b)).map(([, value]) => value);
 }
@@ -65,7 +65,7 @@ export function openProposal(
 }
 
 const LOOKED_THROUGH = 80;
-/** Choosing among the latest makes two phones meet on one record often. */
+/** Choosing among the few latest documents makes two phones often edit the same one. */
 const LATEST = 6;
 
 export async function recentDocument<Wanted extends BookDocument>(
@@ -76,15 +76,12 @@ export async function recentDocument<Wanted extends BookDocument>(
     reverse: true,
     limit: LOOKED_THROUGH,
   });
-  const standing: BookDocument[] = rows.map(([, held]) => held).filter(({ deleted }) => !deleted);
-  return anyOf(
-    turn,
-    standing.filter(isWanted).slice(0, turn.dice.percent(80) ? LATEST : undefined),
-  );
+  const live: BookDocument[] = rows.map(([, local]) => local).filter(({ deleted }) => !deleted);
+  return anyOf(turn, live.filter(isWanted).slice(0, turn.dice.percent(80) ? LATEST : undefined));
 }
 
 /** Saves as every form does, and mostly answers "same" if asked. */
-export function saveDealing(
+export function saveAsFormDoes(
   { shop, dice, count }: Turn,
   input: DocumentInput<PartyDocument>,
 ): Promise<string | undefined> {

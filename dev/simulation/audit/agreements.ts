@@ -8,7 +8,7 @@ const AS_PROPOSED = `
     (terms->'totalPaisa')::bigint as total_paisa, (terms->'paidPaisa')::bigint as paid_paisa,
     (terms->'amountPaisa')::bigint as amount_paisa, terms->>'direction' as direction`;
 
-/** What must never be, and the query that finds where it is. Sums would hide two faults that cancel. */
+/** Each fault, with the query that finds it. Sums alone would hide two faults that cancel out. */
 const FAULTS = {
   'An accepted proposal is not in a book as it was proposed': `
     select id from proposals, lateral (values (author_id, 1), (receiver_id, -1)) as side(user_id, sign)
@@ -20,13 +20,13 @@ const FAULTS = {
   'The two copies of a record differ in day, payment or reversal': `
     select id from documents where link_state = 'accepted' group by id
     having count(distinct (date, coalesce(paid_paisa, 0), replace(mode, 'credit', 'none'), reversed_by_id)) > 1`,
-  'A document does not stand as its proposal does': `
+  'A document’s state differs from its proposal’s': `
     select id from documents left join proposals using (id)
     where not deleted and case link_state
       when 'accepted' then status is distinct from 'accepted'
       else coalesce(link_state in ('waiting', 'ordered'), false) <> coalesce(status in ('sent', 'changeRequested'), false)
     end`,
-  'A partner’s goods were bought and reached no shelf': `
+  'A partner’s goods were bought and matched to no product': `
     select id from documents join document_items as item on (item.owner_id, parent_id) = (documents.owner_id, id)
     where kind = 'purchase' and link_state = 'accepted' and partner_item is not null and product_id is null`,
   'Agreed returns come to more than their bill': `

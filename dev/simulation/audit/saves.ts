@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import type { Client } from 'pg';
 import { reviewItems } from '@/services/sync/review';
-import { markOf } from '../save-log';
+import { tagOf } from '../save-log';
 import type { Trader } from '../town';
 
 /** A proposal that was turned down or merged rightly ends as a void. An unlink voids no payment or delivery. */
-const MARKED = `
-  select note as mark, deleted as is_void, exists (
+const TAGGED = `
+  select note as tag, deleted as is_void, exists (
     select from proposal_events join proposals on proposals.id = proposal_id
     where proposal_id = documents.id and (
       action in ('reject', 'cancel', 'merge') or action = 'unlink' and proposals.kind in ('order', 'reversal')
@@ -17,8 +17,8 @@ const MARKED = `
   union all select sku, false, false from products where owner_id = $1
   union all select name, false, false from contacts where owner_id = $1`;
 
-interface Marked {
-  mark: string;
+interface Tagged {
+  tag: string;
   is_void: boolean;
   is_closed: boolean;
 }
@@ -28,16 +28,16 @@ export async function auditSaves(
   database: Client,
   { userId, phones, saves }: Trader,
 ): Promise<void> {
-  const { rows } = await database.query<Marked>(MARKED, [userId]);
+  const { rows } = await database.query<Tagged>(TAGGED, [userId]);
   const inReview = phones
     .flatMap(({ state }) => reviewItems(state))
-    .map(({ change }) => markOf(change?.record));
+    .map(({ change }) => tagOf(change?.record));
 
-  for (const [mark, { isVoid }] of saves.expected) {
-    const marked = rows.filter((row) => row.mark === mark);
-    const copies = marked.filter((row) => row.is_void === isVoid).length;
-    const isAccountedFor = marked.some((row) => row.is_closed) || inReview.includes(mark);
-    assert.ok(copies <= 1, `Save ${mark} is in the books ${copies} times`);
-    assert.ok(copies === 1 || isAccountedFor, `Save ${mark} was lost`);
+  for (const [tag, { isVoid }] of saves.expected) {
+    const tagged = rows.filter((row) => row.tag === tag);
+    const copies = tagged.filter((row) => row.is_void === isVoid).length;
+    const isAccountedFor = tagged.some((row) => row.is_closed) || inReview.includes(tag);
+    assert.ok(copies <= 1, `Save ${tag} is in the books ${copies} times`);
+    assert.ok(copies === 1 || isAccountedFor, `Save ${tag} was lost`);
   }
 }

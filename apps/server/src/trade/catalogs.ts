@@ -22,7 +22,7 @@ export class Catalogs {
     private readonly environment: ServerEnvironment,
   ) {}
 
-  ofPartner(userId: string, linkId: string, held: CatalogQuery): Promise<CatalogReply> {
+  ofPartner(userId: string, linkId: string, cached: CatalogQuery): Promise<CatalogReply> {
     return this.database.snapshot(async (queries) => {
       const { partner } = await requirePairing(queries, userId, linkId);
       const items = await publishedItems(queries, partner.userId);
@@ -31,7 +31,7 @@ export class Catalogs {
       return {
         edition,
         fetchedAt: this.environment.now(),
-        items: edition === held.edition ? undefined : items,
+        items: edition === cached.edition ? undefined : items,
       };
     });
   }

@@ -62,8 +62,8 @@ export async function mirrorCorrection(
   const { queries } = transaction;
   const { authorId, authors, receiver, placement } = sides;
   const author = await checkCorrection(queries, authorId, authors);
-  const held = await correctedIn(queries, receiver.userId, terms.correctsId);
-  refuseFor(receiverProblem(terms, receiver.contactId, held));
+  const receivers = await correctedIn(queries, receiver.userId, terms.correctsId);
+  refuseFor(receiverProblem(terms, receiver.contactId, receivers));
 
   if (terms.kind === 'reversal') {
     for (const ownerId of [authorId, receiver.userId]) {
@@ -73,11 +73,11 @@ export async function mirrorCorrection(
     return mirrorReversal(terms, placement);
   }
 
-  const bill = sharedBill(held, receiver.contactId);
+  const bill = sharedBill(receivers, receiver.contactId);
   const receiverProducts = await requireProducts(queries, receiver.userId, bill?.items ?? []);
   return mirrorReturn(
     terms,
-    { author, receiver: bill ? held : NOT_HELD, receiverProducts },
+    { author, receiver: bill ? receivers : NOT_HELD, receiverProducts },
     placement,
   );
 }

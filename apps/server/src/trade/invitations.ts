@@ -9,12 +9,12 @@ import { userWithPhone } from '../books/phone-owner';
 import { requireContact } from '../books/references';
 import { users } from '../books/users.table';
 import { type Rate, RateLimits } from '../http/rate-limits';
-import { agreeIfCancelling } from './agreed-start';
 import { linksOf, pairingOf, requireLink, saveLinks, UNANSWERED } from './link.store';
 import { type LinkRow, links } from './links.table';
+import { agreeIfCancelling } from './starting-balances';
 
 const INVITATIONS: Rate = { name: 'invitations', limit: 200, windowMs: DAY_MS };
-/** Withdrawing and inviting again would otherwise ring one phone all day. */
+/** Without this limit, withdrawing and inviting again could notify one phone all day. */
 const REPEATS: Rate = { name: 'repeated invitations', limit: 3, windowMs: DAY_MS };
 const QUIET_AFTER_DECLINE_MS = 90 * DAY_MS;
 
@@ -88,7 +88,7 @@ export class Invitations {
     return this.answer(userId, id, 'invitee', async (transaction, link) => {
       if (link.status === 'active') throw new Refusal('stale', 'The invitation was accepted');
       if (link.status !== 'invited') return;
-      // The inviter's version stays as it is: even a pull that brought nothing new would tell them.
+      // Keep the inviter's version: even an empty pull would reveal the decline to them.
       await transaction.queries
         .update(links)
         .set({

@@ -6,7 +6,7 @@ import { profiles } from '../books/records.table';
 import { users } from '../books/users.table';
 import { links } from './links.table';
 
-export const linkFeed: ChangeReader<'link'> = async (queries, userId, span) => {
+export const linkFeed: ChangeReader<'link'> = async (queries, userId, range) => {
   const isInviter = eq(links.inviterId, userId);
   const rows = await queries
     .select({ link: links, phone: users.phone, profile: profiles })
@@ -18,8 +18,8 @@ export const linkFeed: ChangeReader<'link'> = async (queries, userId, span) => {
     .leftJoin(profiles, eq(profiles.ownerId, users.id))
     .where(
       or(
-        and(isInviter, isWithin(links.inviterVersion, span)),
-        and(eq(links.inviteeId, userId), isWithin(links.inviteeVersion, span)),
+        and(isInviter, isWithin(links.inviterVersion, range)),
+        and(eq(links.inviteeId, userId), isWithin(links.inviteeVersion, range)),
       ),
     );
 

@@ -21,11 +21,11 @@ export const UNANSWERED: LinkRow['status'][] = ['invited', 'declined'];
 const upsertLinks = bulkUpsert(links, ['id']);
 
 const linksOfContacts = prepared(
-  (queries, given: Param<{ userId: string; contactIds: readonly string[] }>) => {
+  (queries, param: Param<{ userId: string; contactIds: readonly string[] }>) => {
     const isAt = (end: 'inviter' | 'invitee'): SQL | undefined =>
       and(
-        eq(links[`${end}Id`], given('userId')),
-        isAnyOf(links[`${end}ContactId`], given('contactIds')),
+        eq(links[`${end}Id`], param('userId')),
+        isAnyOf(links[`${end}ContactId`], param('contactIds')),
       );
     return queries
       .select()
@@ -40,12 +40,12 @@ export async function saveLinks(
   rows: readonly LinkRow[],
 ): Promise<void> {
   transaction.include(rows.flatMap((row) => [row.inviterId, row.inviteeId]));
-  const stamped = rows.map((row) => ({
+  const versioned = rows.map((row) => ({
     ...row,
     inviterVersion: row.inviterId && transaction.nextVersion(row.inviterId),
     inviteeVersion: row.inviteeId && transaction.nextVersion(row.inviteeId),
   }));
-  await upsertLinks(transaction.queries, stamped);
+  await upsertLinks(transaction.queries, versioned);
 }
 
 /** The user's links and invitations, at either end. */
@@ -92,20 +92,20 @@ export async function pairingsOf(
   return new Map(pairings.map((pairing) => [pairing.me.contactId, pairing]));
 }
 
-/** A link shows the partner's name and whether they publish a catalogue, so it changes with them. */
+/** Gives a user's links new versions, as a link shows their name and whether they have a catalogue. */
 export async function announceProfile(
   transaction: BooksTransaction,
   userId: string,
 ): Promise<void> {
   const isShown = or(
     eq(links.status, 'active'),
-    // A declined one changes too: its standing still would tell the inviter of the decline.
+    // Include declined invitations: skipping them would reveal the decline to the inviter.
     and(inArray(links.status, UNANSWERED), eq(links.inviterId, userId)),
   );
   await saveLinks(transaction, await linksOf(transaction.queries, userId, isShown));
 }
 
-/** Hands a new user what was sent to their number. The inviters learn nothing of it. */
+/** Attaches to a new user the invitations sent to their number, without telling the inviters. */
 export async function deliverWaitingInvitations(
   transaction: BooksTransaction,
   userId: string,

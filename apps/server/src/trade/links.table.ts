@@ -22,7 +22,7 @@ export const links = pgTable(
     inviteeContactId: uuid(),
     inviteeVersion: whole(),
 
-    /** Outlives a withdrawal, so that withdrawing and inviting again cannot pester. */
+    /** Kept after a withdrawal, so that inviting again cannot skip the quiet period. */
     declinedAt: whole(),
     updatedAt: whole().notNull(),
   },

@@ -23,7 +23,7 @@ export async function mappingsOf(
   return mappingsByContact(recordsById(stored).values()).get(contactId) ?? new Map();
 }
 
-/** Those that lead to these of the side's own products, unless a later one has replaced them. */
+/** The side's current mappings of the partner's goods that were mapped to these own products. */
 export async function mappingsTo(
   queries: Queries,
   side: Side,

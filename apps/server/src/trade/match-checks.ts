@@ -1,16 +1,26 @@
+import { itemsOf } from '@jorakhata/domain/documents/document';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import type { PullReply } from '@jorakhata/domain/sync/protocol';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { booksCancelOut, type Checks, type LinkCheck } from '@jorakhata/domain/trade/match-check';
 import { Injectable } from '@nestjs/common';
-import { inArray } from 'drizzle-orm';
+import { and, eq, gt, inArray } from 'drizzle-orm';
+import { isInLedgerOf } from '../books/dealings';
+import { documents } from '../books/documents.table';
+import { isWithin } from '../books/feed';
 import { headOf } from '../books/head';
+import { asChanges } from '../books/owned-store';
+import { mappings } from '../books/records.table';
+import { stores } from '../books/stores';
 import { Database, type Queries } from '../database/database';
 import { ServerEnvironment } from '../environment';
 import { ledgerSums } from './ledger-sums';
-import { linkRecords } from './link-records';
-import { linksOf, type Pairing, pairingOf } from './link.store';
+import { linkFeed } from './link.feed';
+import { linksOf, type Pairing, pairingOf, requireLink } from './link.store';
 import { links } from './links.table';
-import { openProposalsOf, roleIn } from './proposal.store';
+import { openProposalsOf, proposalFeed, roleIn } from './proposal.store';
+
+const PAGE_DOCUMENTS = 500;
 
 @Injectable()
 export class MatchChecks {
@@ -56,4 +66,45 @@ export class MatchChecks {
     }
     return check;
   }
+}
+
+/** A pull of only what one link involves, so that a repair need not fetch all of a user's books. */
+async function linkRecords(
+  queries: Queries,
+  userId: string,
+  linkId: string,
+  since: number,
+): Promise<Omit<PullReply, 'serverTime'>> {
+  const link = await requireLink(queries, userId, linkId);
+  const contactId = link.inviterId === userId ? link.inviterContactId : link.inviteeContactId;
+  if (!contactId) throw new Refusal('notLinked', 'The invitation was never accepted');
+
+  const me = { userId, contactId };
+  const head = await headOf(queries, userId);
+  const [last] = await queries
+    .select({ version: documents.version })
+    .from(documents)
+    .where(and(isInLedgerOf(me), gt(documents.version, since)))
+    .orderBy(documents.version)
+    .offset(PAGE_DOCUMENTS - 1)
+    .limit(1);
+  const range = { since, until: last?.version ?? head };
+
+  const inPage = and(isInLedgerOf(me), isWithin(documents.version, range));
+  const stored = await stores.document.where(queries, userId, inPage);
+  // An accept can make products and mappings, which a phone that missed it lacks too.
+  const items = stored.flatMap(({ record }) => itemsOf(record));
+  const productIds = items.flatMap(({ productId }) => productId ?? []);
+  const products = await stores.product.byIds(queries, userId, productIds);
+  const mapped = await stores.mapping.where(queries, userId, eq(mappings.contactId, contactId));
+  const proposals = await proposalFeed(queries, userId, range);
+  const links = await linkFeed(queries, userId, range);
+  const changes = [
+    ...asChanges('product', products),
+    ...asChanges('mapping', mapped),
+    ...asChanges('document', stored),
+    ...proposals.filter(({ record }) => record.linkId === link.id),
+    ...links.filter(({ record }) => record.id === link.id),
+  ];
+  return { changes, cursor: range.until, head };
 }

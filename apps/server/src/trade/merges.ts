@@ -1,20 +1,29 @@
-import { isBill } from '@jorakhata/domain/documents/document';
+import type { Bill } from '@jorakhata/domain/documents/bill';
+import { isBill, isReturn } from '@jorakhata/domain/documents/document';
+import type { Entry } from '@jorakhata/domain/documents/entry';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Match, Merge } from '@jorakhata/domain/trade/answers';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
-import { type Mergeable, paymentGap } from '@jorakhata/domain/trade/merge';
+import {
+  type Mergeable,
+  paymentGap,
+  withOwnGoods,
+  withOwnLines,
+} from '@jorakhata/domain/trade/merge';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import type { Terms } from '@jorakhata/domain/trade/terms';
 import { looksLikeTwin } from '@jorakhata/domain/trade/twins';
 import { Injectable } from '@nestjs/common';
 import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
 import { requireDealing, saveDealing } from '../books/dealings';
 import { Database, type Queries } from '../database/database';
+import { checkCorrection, correctedIn } from './corrections';
 import { type Pairing, requirePairing } from './link.store';
 import { propose } from './offers';
-import { keepOwnParts } from './own-parts';
 import { post } from './posting';
 import { closeProposal, type StoredProposal, viewOf } from './proposal.store';
+import { shelve } from './shelving';
 import { partiesTo, requireProposal, stale, takeTurn } from './turns';
 
 @Injectable()
@@ -24,45 +33,47 @@ export class Merges {
     private readonly writer: BooksWriter,
   ) {}
 
-  /** Posts one event that was recorded twice, once: the survivor is accepted and the twin closes. */
-  async merge(userId: string, twinId: string, answer: Merge): Promise<Proposal> {
-    const parties = await partiesTo(this.database.queries, userId, twinId);
+  /** Merges two records of one event: the survivor is accepted, and the duplicate is closed. */
+  async merge(userId: string, duplicateId: string, answer: Merge): Promise<Proposal> {
+    const parties = await partiesTo(this.database.queries, userId, duplicateId);
     return this.writer.write(parties, async (transaction) => {
-      const twin = await requireProposal(transaction.queries, userId, twinId);
+      const duplicate = await requireProposal(transaction.queries, userId, duplicateId);
       const survivor = await requireProposal(transaction.queries, userId, answer.survivorId);
-      // Either side may have said "same" already, each naming its own record as the twin.
-      if (wasMerged(twin, survivor)) return viewOf(survivor, userId);
-      if (wasMerged(survivor, twin)) return viewOf(twin, userId);
+      // Either side may have said "same" already, each naming its own record as the duplicate.
+      if (wasMerged(duplicate, survivor)) return viewOf(survivor, userId);
+      if (wasMerged(survivor, duplicate)) return viewOf(duplicate, userId);
 
-      if (twin.revision !== answer.revision) throw stale(twin, userId);
+      if (duplicate.revision !== answer.revision) throw stale(duplicate, userId);
       if (survivor.revision !== answer.survivorRevision) throw stale(survivor, userId);
-      const isPair = looksLikeTwin(viewOf(twin, userId), viewOf(survivor, userId));
-      if (!isPair || twin.linkId !== survivor.linkId) {
+      const isPair = looksLikeTwin(viewOf(duplicate, userId), viewOf(survivor, userId));
+      if (!isPair || duplicate.linkId !== survivor.linkId) {
         throw new Refusal('notSameEvent', 'The two differ in direction, total or date');
       }
 
       // A record that was accepted while this answer was on its way is the one that survives.
-      const [closing, kept] = twin.status === 'accepted' ? [survivor, twin] : [twin, survivor];
+      const [closing, kept] =
+        duplicate.status === 'accepted' ? [survivor, duplicate] : [duplicate, survivor];
       if (!isOpen(closing)) throw stale(closing, userId);
-      return viewOf(await absorb(transaction, userId, closing, kept, answer.matches), userId);
+      return viewOf(await mergeInto(transaction, userId, closing, kept, answer.matches), userId);
     });
   }
 }
 
-function wasMerged(twin: StoredProposal, survivor: StoredProposal): boolean {
-  return twin.history.at(-1)?.action === 'merge' && survivor.status === 'accepted';
+function wasMerged(duplicate: StoredProposal, survivor: StoredProposal): boolean {
+  return duplicate.history.at(-1)?.action === 'merge' && survivor.status === 'accepted';
 }
 
-async function absorb(
+async function mergeInto(
   transaction: BooksTransaction,
   userId: string,
-  twin: StoredProposal,
+  duplicate: StoredProposal,
   survivor: StoredProposal,
   matches: Match[],
 ): Promise<StoredProposal> {
-  const pairing = await requirePairing(transaction.queries, twin.authorId ?? userId, twin.linkId);
+  const { queries } = transaction;
+  const pairing = await requirePairing(queries, duplicate.authorId ?? userId, duplicate.linkId);
   const ownerId = pairing.me.userId;
-  const written = await mergeable(transaction.queries, ownerId, twin.id);
+  const written = await requireMergeable(queries, ownerId, duplicate.id);
   const isOrder = written.linkState === 'ordered';
   // An order has no event time of its own: its goods came with the delivery.
   const own = isOrder ? { ...written, occurredAt: survivor.terms.occurredAt } : written;
@@ -70,31 +81,31 @@ async function absorb(
   let accepted = survivor;
   if (survivor.status !== 'accepted') {
     takeTurn(survivor, userId, 'accept', survivor.revision);
-    const ownTwin = isBill(own) ? own : undefined;
-    accepted = await post(transaction, survivor, { matches, date: own.date, ownTwin });
+    const ownDuplicate = isBill(own) ? own : undefined;
+    accepted = await post(transaction, survivor, { matches, date: own.date, ownDuplicate });
   }
   const kept = await keepOwnParts(transaction, ownerId, {
-    kept: await mergeable(transaction.queries, ownerId, survivor.id),
+    kept: await requireMergeable(queries, ownerId, survivor.id),
     own,
-    ownTerms: twin.terms,
+    ownTerms: duplicate.terms,
   });
 
   await saveDealing(transaction, ownerId, { ...written, deleted: true });
-  await closeProposal(transaction, twin, 'merge', userId);
-  if (!isOrder) await proposePaymentGap(transaction, pairing, own, kept);
+  await closeProposal(transaction, duplicate, 'merge', userId);
+  if (!isOrder) await proposePaymentDifference(transaction, pairing, own, kept);
   return accepted;
 }
 
-async function proposePaymentGap(
+async function proposePaymentDifference(
   transaction: BooksTransaction,
   pairing: Pairing,
   own: Mergeable,
   kept: Mergeable,
 ): Promise<void> {
-  const gap = paymentGap(own, kept);
-  if (!gap) return;
+  const difference = paymentGap(own, kept);
+  if (!difference) return;
   await propose(transaction, pairing, {
-    ...gap,
+    ...difference,
     kind: 'entry',
     id: transaction.newId(),
     contactId: pairing.me.contactId,
@@ -106,8 +117,62 @@ async function proposePaymentGap(
   });
 }
 
-async function mergeable(queries: Queries, ownerId: string, id: string): Promise<Mergeable> {
+async function requireMergeable(queries: Queries, ownerId: string, id: string): Promise<Mergeable> {
   const dealing = await requireDealing(queries, ownerId, id);
   if (dealing.kind === 'reversal') throw new Refusal('notSameEvent', 'A reversal is never merged');
   return dealing;
+}
+
+/** Two records of one event in one side's books: the survivor, and that side's own duplicate. */
+interface Duplicates<Kept = Mergeable, Own = Mergeable> {
+  kept: Kept;
+  own: Own;
+  ownTerms: Terms;
+}
+
+/** Moves the duplicate's private parts, its lines or its photo, onto the survivor. */
+async function keepOwnParts(
+  transaction: BooksTransaction,
+  ownerId: string,
+  duplicates: Duplicates,
+): Promise<Mergeable> {
+  if (duplicates.kept.reversedById) {
+    throw new Refusal('alreadyCorrected', 'The accepted record was reversed');
+  }
+  const merged = await withOwnParts(transaction, ownerId, duplicates);
+  await saveDealing(transaction, ownerId, merged);
+  return merged;
+}
+
+async function withOwnParts(
+  transaction: BooksTransaction,
+  ownerId: string,
+  { kept, own, ownTerms }: Duplicates,
+): Promise<Mergeable> {
+  if (own.kind === 'entry' && kept.kind === 'entry') {
+    return { ...kept, photoId: kept.photoId ?? own.photoId };
+  }
+  if (isBill(own) && !isReturn(kept))
+    return asOwnBill(transaction, ownerId, { kept, own, ownTerms });
+  if (!isReturn(own) || isBill(kept)) return kept;
+
+  const merged = withOwnGoods(kept, own);
+  if (merged !== kept) await checkCorrection(transaction.queries, ownerId, merged);
+  return merged;
+}
+
+async function asOwnBill(
+  transaction: BooksTransaction,
+  ownerId: string,
+  { kept, own, ownTerms }: Duplicates<Bill | Entry, Bill>,
+): Promise<Bill | Entry> {
+  const { corrections } = await correctedIn(transaction.queries, ownerId, kept.id);
+  // Returns point at lines by position, so a bill that has any keeps the lines it has.
+  if (corrections.some((each) => isReturn(each) && !each.deleted)) return kept;
+
+  const bill = isBill(kept) && kept.hasOwnLines ? kept : withOwnLines(kept, own);
+  // An order's lines are matched to products on acceptance, which a merged order never reaches.
+  return ownTerms.kind === 'order'
+    ? shelve(transaction, ownerId, bill, ownTerms, 'remembered')
+    : bill;
 }

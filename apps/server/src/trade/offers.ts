@@ -25,7 +25,7 @@ import {
   type StoredProposal,
 } from './proposal.store';
 
-interface Priced {
+interface PricedTerms {
   terms: Terms;
   repriced?: Terms;
 }
@@ -40,18 +40,12 @@ export async function propose(
   if (await findProposal(transaction.queries, sent.id))
     throw new Refusal('inUse', 'The id is taken');
   const document = asOffered(clampEventTime(sent, transaction.now), pairing.link.id);
-  const priced = await price(
-    transaction.queries,
-    pairing,
-    withNote ? document : { ...document, note: undefined },
-    [],
-  );
+  const shown = withNote ? document : { ...document, note: undefined };
+  const priced = await termsToSend(transaction.queries, pairing, shown, []);
 
   await saveDealing(transaction, pairing.me.userId, document);
-  return record(transaction, newProposal(pairing, document.id, priced.terms), priced, {
-    action: 'send',
-    by: 'author',
-  });
+  const proposal = newProposal(pairing, document.id, priced.terms);
+  return saveTerms(transaction, proposal, priced, { action: 'send', by: 'author' });
 }
 
 /** Replaces an open proposal's document, as the revision that `proposal` already carries. */
@@ -70,10 +64,10 @@ export async function repropose(
   // A note that was held back as private stays so until its author rewrites it.
   const shown =
     document.note === stored.note ? { ...document, note: proposal.terms.note } : document;
-  const priced = await price(transaction.queries, pairing, shown, proposal.history);
+  const priced = await termsToSend(transaction.queries, pairing, shown, proposal.history);
 
   await saveDealing(transaction, pairing.me.userId, document);
-  return record(transaction, proposal, priced, {
+  return saveTerms(transaction, proposal, priced, {
     action: 'revise',
     by: 'author',
     note,
@@ -81,12 +75,12 @@ export async function repropose(
   });
 }
 
-async function price(
+async function termsToSend(
   queries: Queries,
   { me, partner }: Pairing,
   document: PartyDocument,
   history: ProposalEvent[],
-): Promise<Priced> {
+): Promise<PricedTerms> {
   const products = await requireProducts(queries, me.userId, itemsOf(document));
   const corrected = await checkCorrection(queries, me.userId, document);
   if (document.linkState !== 'ordered') {
@@ -112,16 +106,13 @@ function orderedProductIds(order: Bill): string[] {
   );
 }
 
-function record(
+function saveTerms(
   transaction: BooksTransaction,
   proposal: StoredProposal,
-  { terms, repriced }: Priced,
+  { terms, repriced }: PricedTerms,
   event: NewEvent,
 ): Promise<StoredProposal> {
   if (!repriced) return saveProposal(transaction, proposal, { status: 'sent', terms }, [event]);
-  const returned: NewEvent = { action: 'reprice', by: 'receiver', terms: repriced };
-  return saveProposal(transaction, proposal, { status: 'changeRequested', terms }, [
-    event,
-    returned,
-  ]);
+  const events: NewEvent[] = [event, { action: 'reprice', by: 'receiver', terms: repriced }];
+  return saveProposal(transaction, proposal, { status: 'changeRequested', terms }, events);
 }

@@ -9,13 +9,13 @@ import type { BooksTransaction } from '../books/books-transaction';
 import { requireDealing, saveDealing } from '../books/dealings';
 import { requireProducts } from '../books/references';
 import { stores } from '../books/stores';
-import { postStartingBalance } from './agreed-start';
 import { checkCorrection, mirrorCorrection, type Sides } from './corrections';
 import { saveProposal, type StoredProposal } from './proposal.store';
 import { shelve } from './shelving';
+import { postStartingBalance } from './starting-balances';
 
 /** An acceptance, with the receiver's own record of the same delivery if they had made one. */
-type Posting = Omit<Acceptance, 'revision'> & { ownTwin?: Bill };
+type Posting = Omit<Acceptance, 'revision'> & { ownDuplicate?: Bill };
 
 /** Writes an accepted proposal into both books. It runs inside one transaction, under both locks. */
 export async function post(
@@ -48,23 +48,19 @@ export async function post(
       occurredAt: terms.occurredAt,
       linkState: 'accepted',
     };
-    const receivers = await mirror(
-      transaction,
-      { authorId, authors, receiver, placement },
-      terms,
-      posting,
-    );
+    const sides = { authorId, authors, receiver, placement };
+    const receivers = await mirror(transaction, sides, terms, posting);
 
     for (const [ownerId, document] of [
       [authorId, authors],
       [receiverId, receivers],
     ] as const) {
       const hasGoods = isBill(document) && isBillTerms(terms);
-      const first = terms.kind === 'order' ? 'remembered' : 'given';
+      const prefer = terms.kind === 'order' ? 'remembered' : 'given';
       await saveDealing(
         transaction,
         ownerId,
-        hasGoods ? await shelve(transaction, ownerId, document, terms, first) : document,
+        hasGoods ? await shelve(transaction, ownerId, document, terms, prefer) : document,
       );
     }
   }
@@ -73,7 +69,7 @@ export async function post(
   ]);
 }
 
-/** An order happens when it is accepted. Everything else had happened already. */
+/** Dates an order at its acceptance. Other kinds record something that has already happened. */
 function asOfAcceptance(terms: Terms, { now }: BooksTransaction, { date }: Posting): Terms {
   return terms.kind === 'order' ? { ...terms, occurredAt: now, date: date ?? terms.date } : terms;
 }
@@ -82,7 +78,7 @@ async function mirror(
   transaction: BooksTransaction,
   sides: Sides,
   terms: Exclude<Terms, StartingBalanceTerms>,
-  { matches, ownTwin }: Posting,
+  { matches, ownDuplicate }: Posting,
 ): Promise<PartyDocument> {
   if (terms.kind === 'entry') {
     await checkCorrection(transaction.queries, sides.authorId, sides.authors);
@@ -92,5 +88,5 @@ async function mirror(
 
   await requireProducts(transaction.queries, sides.receiver.userId, matches);
   const bill = mirrorBill(terms, matches, sides.placement);
-  return ownTwin ? withOwnLines(bill, ownTwin) : bill;
+  return ownDuplicate ? withOwnLines(bill, ownDuplicate) : bill;
 }

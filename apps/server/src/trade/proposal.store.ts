@@ -20,26 +20,26 @@ const withHistory = {
   history: jsonList<ProposalEvent>(proposalEvents, eventFields, eq(proposalId, proposals.id)),
 };
 
-const withId = prepared((queries, given: Param<{ id: string }>) =>
+const withId = prepared((queries, param: Param<{ id: string }>) =>
   queries
     .select(withHistory)
     .from(proposals)
-    .where(eq(proposals.id, given('id'))),
+    .where(eq(proposals.id, param('id'))),
 );
 
-const inSpan = prepared((queries, given: Param<Span & { userId: string }>) => {
-  const span = givenSpan(given);
+const changedInRange = prepared((queries, param: Param<Span & { userId: string }>) => {
+  const range = givenSpan(param);
   const isNewTo = (role: Role): SQL | undefined =>
-    and(eq(proposals[`${role}Id`], given('userId')), isWithin(proposals[`${role}Version`], span));
+    and(eq(proposals[`${role}Id`], param('userId')), isWithin(proposals[`${role}Version`], range));
   return queries
     .select(withHistory)
     .from(proposals)
     .where(or(isNewTo('author'), isNewTo('receiver')));
 });
 
-const upsert = preparedWrites((given: Param<{ proposals: string; events: string }>) => [
-  upsertFromJson(proposals, ['id'], given('proposals')),
-  upsertFromJson(proposalEvents, ['proposalId', 'position'], given('events')),
+const upsert = preparedWrites((param: Param<{ proposals: string; events: string }>) => [
+  upsertFromJson(proposals, ['id'], param('proposals')),
+  upsertFromJson(proposalEvents, ['proposalId', 'position'], param('events')),
 ]);
 
 export async function findProposal(
@@ -131,7 +131,7 @@ export function roleIn(proposal: StoredProposal, userId: string): Role {
   return proposal.authorId === userId ? 'author' : 'receiver';
 }
 
-/** All that one side is sent of a proposal. */
+/** A proposal as it is sent to one of its two users. */
 export function viewOf(proposal: StoredProposal, userId: string): Proposal {
   const { id, linkId, status, revision, terms, history, updatedAt } = proposal;
   const role = roleIn(proposal, userId);
@@ -148,8 +148,8 @@ export function viewOf(proposal: StoredProposal, userId: string): Proposal {
   };
 }
 
-export const proposalFeed: ChangeReader<'proposal'> = async (queries, userId, span) => {
-  const found = await inSpan(queries, { userId, ...span });
+export const proposalFeed: ChangeReader<'proposal'> = async (queries, userId, range) => {
+  const found = await changedInRange(queries, { userId, ...range });
   return found.map((proposal) => {
     const record = viewOf(proposal, userId);
     return { type: 'proposal', record, version: proposal[`${record.role}Version`] };

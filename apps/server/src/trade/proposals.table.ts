@@ -7,7 +7,7 @@ import { users } from '../books/users.table';
 import { isDeclaredValue, whole } from '../database/columns';
 import { links } from './links.table';
 
-/** Link orders of every kind. Each side's own document has the proposal's id. */
+/** Proposals of every kind. Each side's own document has the proposal's id. */
 export const proposals = pgTable(
   'proposals',
   {

@@ -4,9 +4,10 @@ import type { Acceptance, Answer, ChangeRequest, Revision } from '@jorakhata/dom
 import { termsAskedFor } from '@jorakhata/domain/trade/edits';
 import type { Move } from '@jorakhata/domain/trade/lifecycle';
 import { canStandAlone } from '@jorakhata/domain/trade/offer';
-import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { eventsAt, type Proposal, termsAt } from '@jorakhata/domain/trade/proposal';
 import { termsSchema, termsTotal } from '@jorakhata/domain/trade/terms';
 import { Injectable } from '@nestjs/common';
+import { isDeepStrictEqual } from 'node:util';
 import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
 import { clampEventTime } from '../books/clamp';
@@ -19,10 +20,9 @@ import { type Pairing, pairingsOf, requirePairing } from './link.store';
 import { propose, repropose } from './offers';
 import { post } from './posting';
 import { findProposal, roleIn, saveProposal, type StoredProposal, viewOf } from './proposal.store';
-import { isRepeatedRequest, isRepeatedRevision, standsAs } from './repeats';
 import { partiesTo, requireProposal, stale, takeTurn } from './turns';
 
-type Step = (transaction: BooksTransaction, proposal: StoredProposal) => Promise<StoredProposal>;
+type Update = (transaction: BooksTransaction, proposal: StoredProposal) => Promise<StoredProposal>;
 
 @Injectable()
 export class Proposals {
@@ -38,7 +38,7 @@ export class Proposals {
 
     const pairingIn = async (queries: Queries): Promise<Pairing | undefined> =>
       (await pairingsOf(queries, userId, [contactId])).get(contactId);
-    // This only saves beginning again with the partner's lock. The link may yet change.
+    // Guess the partner to lock both users at once. The link is read again under the lock.
     const expected = await pairingIn(this.database.queries);
     return this.writer.write([userId, expected?.partner.userId ?? userId], async (transaction) => {
       const pairing = await pairingIn(transaction.queries);
@@ -103,24 +103,24 @@ export class Proposals {
       const next = takeTurn(proposal, userId, 'revise', revision.revision);
       if (next === 'repeat') return proposal;
       const { base } = revision;
-      if (base && !(await standsAs(transaction, userId, proposal, base)))
+      if (base && !(await equalsStored(transaction, userId, proposal, base)))
         throw stale(proposal, userId);
       const pairing = await requirePairing(transaction.queries, userId, proposal.linkId);
       return repropose(transaction, pairing, { ...proposal, ...next }, revision);
     });
   }
 
-  /** Hands `step` the proposal as the move leaves it. A repeated move returns the first result. */
+  /** Calls `update` with the proposal after the move. A repeated move returns the first result. */
   private move(
     userId: string,
     id: string,
     move: Move,
     answer: Answer,
-    step: Step,
+    update: Update,
   ): Promise<Proposal> {
     return this.withProposal(userId, id, async (transaction, proposal) => {
       const next = takeTurn(proposal, userId, move, answer.revision);
-      if (next !== 'repeat') return step(transaction, { ...proposal, ...next });
+      if (next !== 'repeat') return update(transaction, { ...proposal, ...next });
       // An unlink also closes a proposal, but keeps its document, which a cancel would have voided.
       if (proposal.history.at(-1)?.action === 'unlink' && proposal.kind !== 'order') {
         throw stale(proposal, userId);
@@ -129,16 +129,16 @@ export class Proposals {
     });
   }
 
-  private async withProposal(userId: string, id: string, step: Step): Promise<Proposal> {
+  private async withProposal(userId: string, id: string, update: Update): Promise<Proposal> {
     const parties = await partiesTo(this.database.queries, userId, id);
     return this.writer.write(parties, async (transaction) => {
       const proposal = await requireProposal(transaction.queries, userId, id);
-      return viewOf(await step(transaction, proposal), userId);
+      return viewOf(await update(transaction, proposal), userId);
     });
   }
 }
 
-/** For a phone that had not heard of an unlink: what happened at its counter still happened. */
+/** Saves a document as private when its phone had missed an unlink, so that it is not lost. */
 async function keepPrivately(
   transaction: BooksTransaction,
   userId: string,
@@ -149,4 +149,61 @@ async function keepPrivately(
   if (!canStandAlone(document)) throw new Refusal('notLinked', 'The contact is not linked');
   await requireProducts(transaction.queries, userId, itemsOf(document));
   await saveDealing(transaction, userId, asPrivate(clampEventTime(document, transaction.now)));
+}
+
+/** Detects a retried revision: the proposal is one revision ahead, with the same document. */
+async function isRepeatedRevision(
+  transaction: BooksTransaction,
+  userId: string,
+  proposal: StoredProposal,
+  { revision, document }: Revision,
+): Promise<boolean> {
+  if (proposal.authorId !== userId || proposal.revision !== revision + 1) return false;
+  return equalsStored(transaction, userId, proposal, document);
+}
+
+/** Whether the author's stored document equals this copy in every field that the author sets. */
+async function equalsStored(
+  { queries }: BooksTransaction,
+  userId: string,
+  proposal: StoredProposal,
+  document: PartyDocument,
+): Promise<boolean> {
+  const stored = await findDealing(queries, userId, proposal.id);
+  const fields = proposal.kind === 'order' ? buyerFields : authorFields;
+  return stored !== undefined && isSameJson(fields(stored), fields(document));
+}
+
+/** Detects a retried edit request in the history, even after the author has answered it. */
+function isRepeatedRequest(
+  userId: string,
+  proposal: StoredProposal,
+  request: ChangeRequest,
+): boolean {
+  const first = eventsAt(proposal, request.revision).find(
+    ({ action }) => action === 'requestChange',
+  );
+  if (proposal.receiverId !== userId || !first) return false;
+  const seen = termsAt(proposal, request.revision);
+  return isSameJson([first.note, first.terms], [request.note, termsAskedFor(seen, request)]);
+}
+
+/** The fields that an author sets, without those that the server fills in or clamps. */
+function authorFields(document: PartyDocument): object {
+  const { updatedAt, occurredAt, deleted, ...fields } = asPrivate(document);
+  return fields;
+}
+
+/** The fields that a buyer sets. Accepting an order changes its date and its lines' products. */
+function buyerFields(order: PartyDocument): object {
+  const lines = order.kind === 'purchase' ? order.items : [];
+  return [
+    order.note,
+    lines.map(({ partnerItem, qty, totalPaisa }) => [partnerItem, qty, totalPaisa]),
+  ];
+}
+
+/** Storage drops a field that is undefined, so both values are compared as they would be stored. */
+function isSameJson(a: object, b: object): boolean {
+  return isDeepStrictEqual(JSON.parse(JSON.stringify(a)), JSON.parse(JSON.stringify(b)));
 }

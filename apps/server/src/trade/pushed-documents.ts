@@ -3,9 +3,9 @@ import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { canStandAlone } from '@jorakhata/domain/trade/offer';
 import type { BooksTransaction } from '../books/books-transaction';
 import { stores } from '../books/stores';
-import { agreeIfCancelling } from './agreed-start';
 import { pairingsOf } from './link.store';
 import { propose } from './offers';
+import { agreeIfCancelling } from './starting-balances';
 
 interface Pushed {
   document: BookDocument;
@@ -15,7 +15,7 @@ interface Pushed {
 
 /**
  * Stores a phone's documents. One that newly involves a linked contact becomes a proposal, whether
- * or not that phone had heard of the link. Gives those that could not, by id.
+ * or not that phone knew of the link. Returns the refusals, by document id.
  */
 export async function savePushedDocuments(
   transaction: BooksTransaction,
@@ -23,14 +23,10 @@ export async function savePushedDocuments(
   deviceId: string,
   pushed: readonly Pushed[],
 ): Promise<Map<string, Refusal>> {
-  const contactIds = new Set(
-    pushed.flatMap(({ document, stored }) => [contactOf(document), contactOf(stored)]),
-  );
-  const pairings = await pairingsOf(
-    transaction.queries,
-    ownerId,
-    [...contactIds].filter((id) => id !== undefined),
-  );
+  const contactIds = pushed
+    .flatMap(({ document, stored }) => [contactOf(document), contactOf(stored)])
+    .filter((id) => id !== undefined);
+  const pairings = await pairingsOf(transaction.queries, ownerId, [...new Set(contactIds)]);
   transaction.include([...pairings.values()].map(({ partner }) => partner.userId));
 
   const own: BookDocument[] = [];
@@ -39,7 +35,7 @@ export async function savePushedDocuments(
     const contactId = contactOf(document);
     const pairing = contactId === contactOf(stored) ? undefined : pairings.get(contactId ?? '');
     if (isPartyDocument(document) && pairing) {
-      // A note written for one's own eyes is not passed on.
+      // A note written before the phone knew of the link is private, so it is not sent.
       await propose(transaction, pairing, document, { withNote: isMeantForPartner }).catch(
         (error: unknown) => {
           if (!(error instanceof Refusal)) throw error;

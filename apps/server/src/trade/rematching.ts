@@ -33,11 +33,8 @@ export class Rematching {
           matches.find(({ itemIndex }) => itemIndex === index) ?? item;
         return { ...item, productId, factor, unitCostPaisa };
       });
-      await saveDealing(
-        transaction,
-        userId,
-        await shelve(transaction, userId, { ...bill, items }, proposal.terms),
-      );
+      const matched = await shelve(transaction, userId, { ...bill, items }, proposal.terms);
+      await saveDealing(transaction, userId, matched);
     });
   }
 }

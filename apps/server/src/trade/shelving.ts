@@ -13,16 +13,16 @@ import type { Queries } from '../database/database';
 import { mappingsOf } from './mapping.store';
 
 /**
- * Gives each line that names a partner's goods its place on the owner's shelf: the match that came
- * with it, else the remembered one, else for a buyer a new product. Matches are remembered.
- * A buyer may correct a mapping while their order waits, so there the `remembered` one comes first.
+ * Matches each line that names a partner's goods to one of the owner's products: the match that
+ * came with it, else the remembered one, else for a buyer a new product. Saves matches as mappings.
+ * `prefer` is `remembered` for an order, as its buyer may correct a mapping while it waits.
  */
 export async function shelve(
   transaction: BooksTransaction,
   ownerId: string,
   bill: Bill,
   terms: BillTerms,
-  first: 'given' | 'remembered' = 'given',
+  prefer: 'given' | 'remembered' = 'given',
 ): Promise<Bill> {
   const { contactId } = bill;
   const lines = new Map(terms.items.map((line) => [line.itemKey, line]));
@@ -41,7 +41,7 @@ export async function shelve(
   const learned = new Map<string, Mapping>();
   const made = new Map<string, Product>();
 
-  const newShelf = (line: TradeLine, partnerItem: string): ShelfPlace => {
+  const newTarget = (line: TradeLine, partnerItem: string): ShelfPlace => {
     const theirId = parseItemKey(partnerItem).productId;
     const product =
       made.get(theirId) ?? productFromLine(line, transaction.newId(), transaction.now);
@@ -57,11 +57,11 @@ export async function shelve(
     const mapping = known.get(partnerItem);
     const given = item.productId ? { productId: item.productId, factor: item.factor } : undefined;
     const remembered = recognise(line, { products, mappings: known });
-    const matched = first === 'given' ? (given ?? remembered) : (remembered ?? given);
-    const shelf = matched ?? (bill.kind === 'purchase' ? newShelf(line, partnerItem) : undefined);
-    if (!shelf) return item;
+    const matched = prefer === 'given' ? (given ?? remembered) : (remembered ?? given);
+    const target = matched ?? (bill.kind === 'purchase' ? newTarget(line, partnerItem) : undefined);
+    if (!target) return item;
 
-    const { productId, factor } = shelf;
+    const { productId, factor } = target;
     if (mapping?.productId !== productId || mapping.factor !== factor) {
       const theirs = { contactId, partnerItem, partnerName: line.name, partnerUnit: line.unit };
       learned.set(partnerItem, {

@@ -1,13 +1,34 @@
+import { isPartyDocument, type PartyDocument } from '@jorakhata/domain/documents/document';
+import { directed } from '@jorakhata/domain/ledger/direction';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { StartingBalance } from '@jorakhata/domain/trade/answers';
-import { compareEarlier, type Comparison } from '@jorakhata/domain/trade/earlier-entries';
+import { eventOf } from '@jorakhata/domain/trade/disclosure';
+import {
+  compareEarlier,
+  type Comparison,
+  type OwnEarlierEntry,
+} from '@jorakhata/domain/trade/earlier-entries';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import type { StartingBalanceTerms } from '@jorakhata/domain/trade/terms';
 import { Injectable } from '@nestjs/common';
+import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
+import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
-import { Database } from '../database/database';
-import { earlierEntries, supersede } from './agreed-start';
-import { requirePairing } from './link.store';
-import { findProposal, newProposal, saveProposal, viewOf } from './proposal.store';
+import { isInLedgerOf, saveDealing, type Side } from '../books/dealings';
+import { documents } from '../books/documents.table';
+import { stores } from '../books/stores';
+import { Database, type Queries } from '../database/database';
+import { ledgerSums } from './ledger-sums';
+import { type Pairing, requirePairing, saveLinks } from './link.store';
+import {
+  closeProposal,
+  findProposal,
+  newProposal,
+  openProposalsOf,
+  saveProposal,
+  type StoredProposal,
+  viewOf,
+} from './proposal.store';
 
 @Injectable()
 export class StartingBalances {
@@ -43,10 +64,113 @@ export class StartingBalances {
         occurredAt: transaction.now,
         ...figure,
       });
-      return viewOf(
-        await saveProposal(transaction, proposal, {}, [{ action: 'send', by: 'author' }]),
-        userId,
-      );
+      const sent = [{ action: 'send', by: 'author' }] as const;
+      return viewOf(await saveProposal(transaction, proposal, {}, sent), userId);
     });
   }
+}
+
+/** Gives each side the adjustment that brings its earlier entries to the figure, and freezes them. */
+export async function postStartingBalance(
+  transaction: BooksTransaction,
+  authorId: string,
+  { id, linkId }: StoredProposal,
+  terms: StartingBalanceTerms,
+): Promise<void> {
+  const pairing = await requirePairing(transaction.queries, authorId, linkId);
+  if (await stores.document.find(transaction.queries, authorId, id))
+    throw new Refusal('inUse', 'The id is taken');
+  const sides = [
+    { side: pairing.me, agreedPaisa: terms.balancePaisa, recordedBy: 'me' },
+    { side: pairing.partner, agreedPaisa: -terms.balancePaisa, recordedBy: 'partner' },
+  ] as const;
+
+  for (const { side, agreedPaisa, recordedBy } of sides) {
+    const adjustmentPaisa = agreedPaisa - (await earlierBalance(transaction.queries, side, linkId));
+    if (adjustmentPaisa === 0) continue;
+    await saveDealing(transaction, side.userId, {
+      ...eventOf(terms),
+      ...directed(adjustmentPaisa),
+      kind: 'entry',
+      id,
+      contactId: side.contactId,
+      mode: 'none',
+      source: 'link',
+      deleted: false,
+      updatedAt: transaction.now,
+      linkId,
+      linkState: 'accepted',
+      recordedBy,
+    });
+  }
+  await freeze(transaction, pairing, id);
+}
+
+/** Marks the start as agreed if both earlier ledgers already cancel out, with no proposal needed. */
+export async function agreeIfCancelling(
+  transaction: BooksTransaction,
+  pairing: Pairing,
+): Promise<void> {
+  const { link, me, partner } = pairing;
+  if (link.isStartAgreed) return;
+  const mine = await earlierBalance(transaction.queries, me, link.id);
+  if (mine + (await earlierBalance(transaction.queries, partner, link.id)) === 0)
+    await freeze(transaction, pairing);
+}
+
+async function freeze(
+  transaction: BooksTransaction,
+  pairing: Pairing,
+  agreedId?: string,
+): Promise<void> {
+  const { link, me, partner } = pairing;
+  for (const side of [me, partner]) {
+    const filter = isEarlier(side, link.id);
+    const earlier = await stores.document.where(transaction.queries, side.userId, filter);
+    const frozen = earlier
+      .map(({ record }) => record)
+      .filter(isPartyDocument)
+      .map((document): PartyDocument => ({
+        ...document,
+        linkId: link.id,
+        linkState: document.linkState ?? 'frozen',
+      }));
+    await stores.document.save(transaction, side.userId, frozen);
+  }
+  await supersede(transaction, pairing, (rival) => rival.id !== agreedId);
+  await saveLinks(transaction, [{ ...link, isStartAgreed: true, updatedAt: transaction.now }]);
+}
+
+async function supersede(
+  transaction: BooksTransaction,
+  { link, me }: Pairing,
+  isOutdated: (figure: StoredProposal) => boolean,
+): Promise<void> {
+  for (const open of await openProposalsOf(transaction.queries, link.id)) {
+    if (open.kind === 'startingBalance' && isOutdated(open)) {
+      await closeProposal(transaction, open, 'supersede', me.userId);
+    }
+  }
+}
+
+/** A contact's documents that this link has not covered, those of an earlier link among them. */
+function isEarlier(side: Side, linkId: string): SQL | undefined {
+  return and(
+    isInLedgerOf(side),
+    eq(documents.deleted, false),
+    sql`${documents.linkId} is distinct from ${linkId}`,
+  );
+}
+
+function earlierEntries(queries: Queries, side: Side, linkId: string): Promise<OwnEarlierEntry[]> {
+  const changePaisa = sql`${documents.ledgerPaisa}`.mapWith(Number);
+  return queries
+    .select({ date: documents.date, linkId: documents.linkId, changePaisa })
+    .from(documents)
+    .where(and(isEarlier(side, linkId), ne(documents.ledgerPaisa, 0)));
+}
+
+async function earlierBalance(queries: Queries, side: Side, linkId: string): Promise<number> {
+  const { balancePaisa, agreedPaisa } = await ledgerSums(queries, side, linkId);
+  return balancePaisa - agreedPaisa;
 }

@@ -8,14 +8,14 @@ import { proposals } from './proposals.table';
 
 const NO_SUCH_PROPOSAL = 'No such order';
 
-const partiesOf = prepared((queries, given: Param<{ id: string }>) =>
+const partiesOf = prepared((queries, param: Param<{ id: string }>) =>
   queries
     .select({ authorId: proposals.authorId, receiverId: proposals.receiverId })
     .from(proposals)
-    .where(eq(proposals.id, given('id'))),
+    .where(eq(proposals.id, param('id'))),
 );
 
-/** The users to lock before touching a proposal. To anyone else, it does not exist. */
+/** The users to lock before changing a proposal. Anyone but those two gets `notFound`. */
 export async function partiesTo(queries: Queries, userId: string, id: string): Promise<string[]> {
   const [found] = await partiesOf(queries, { id });
   const parties = [found?.authorId, found?.receiverId].filter((party) => typeof party === 'string');

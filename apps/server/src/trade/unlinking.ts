@@ -20,7 +20,7 @@ export class Unlinking {
   }
 }
 
-/** What was accepted stays in both books. What was waiting becomes its author's own record. */
+/** Ends a link. Accepted documents stay in both books, and waiting ones become private. */
 export async function endLink(
   transaction: BooksTransaction,
   { link, me, partner }: Pairing,

@@ -12,7 +12,7 @@ export const documentBase = recordBase.extend({
 });
 
 /**
- * Where a document stands with a linked partner. A private document has no state.
+ * A document's state with a linked partner. A private document has none.
  * - `ordered`: asked for, and nothing has happened yet.
  * - `waiting`: the goods or money moved, and the ledger waits for the partner.
  * - `accepted`: in both books.
@@ -21,7 +21,7 @@ export const documentBase = recordBase.extend({
 export const LINK_STATES = ['ordered', 'waiting', 'accepted', 'frozen'] as const;
 export type LinkState = (typeof LINK_STATES)[number];
 
-/** Only the server sets these. A phone fills them in just to show what it expects. */
+/** Only the server sets these. A phone fills them in to show the expected result until it syncs. */
 const linkFields = {
   linkId: id.optional(),
   linkState: z.enum(LINK_STATES).optional(),
@@ -38,8 +38,8 @@ export const partyDocumentBase = documentBase.extend({
 });
 
 /** Voided or reversed. */
-export function isUndone(dealing: { deleted: boolean; reversedById?: string }): boolean {
-  return dealing.deleted || dealing.reversedById !== undefined;
+export function isUndone(document: { deleted: boolean; reversedById?: string }): boolean {
+  return document.deleted || document.reversedById !== undefined;
 }
 
 export function awaitsPartner({ linkState }: { linkState?: LinkState }): boolean {

@@ -15,7 +15,7 @@ import { MAX_QUANTITY, ONE, type Quantity } from '../money/quantity';
 import { MAX_ITEMS, partyDocumentBase } from './base';
 import { checkPayment, paymentFields } from './payment';
 
-/** The part of a line that stands on a memo, and so may be shown to the other party. */
+/** The fields of a line that are printed on a memo, and so may be shown to the other party. */
 export const memoLineSchema = z.object({
   name,
   /** The base unit or the pack that `qty` and the price are in. */
@@ -23,7 +23,7 @@ export const memoLineSchema = z.object({
   qty: positiveQuantity,
   freeQty: quantity.optional(),
   unitPricePaisa: paisa,
-  /** Stored once and then only copied: "৳20 of lentils" fixes it and derives the quantity. */
+  /** Stored, never recomputed: for "৳20 of lentils" the total is exact and the quantity rounded. */
   totalPaisa: paisa,
 });
 
@@ -34,7 +34,7 @@ export const billItemSchema = memoLineSchema.extend({
   factor: positiveQuantity,
   /** On a sale, what one `unit` cost at the time, so that past profit never shifts. */
   unitCostPaisa: paisa.optional(),
-  /** The linked partner's goods that this line stands for. */
+  /** The item key of the linked partner's product on this line. */
   partnerItem: name.optional(),
 });
 
@@ -49,7 +49,7 @@ export const billSchema = partyDocumentBase
     discountPaisa: paisa,
     totalPaisa: positivePaisa,
     ...paymentFields,
-    /** Both partners recorded this trade, so its lines need not pair with theirs by position. */
+    /** Set when both partners recorded this trade, so that their lines may differ from these. */
     hasOwnLines: z.boolean().optional(),
   })
   .superRefine((bill, context) => {

@@ -34,12 +34,20 @@ export function isReturn(document: BookDocument): document is GoodsReturn {
   return document.kind === 'saleReturn' || document.kind === 'purchaseReturn';
 }
 
+const PARTY_KINDS: Record<PartyDocument['kind'], true> = {
+  entry: true,
+  reversal: true,
+  sale: true,
+  purchase: true,
+  saleReturn: true,
+  purchaseReturn: true,
+};
+
 export function isPartyDocument(document: BookDocument): document is PartyDocument {
-  const { kind } = document;
-  return kind === 'entry' || kind === 'reversal' || isBill(document) || isReturn(document);
+  return document.kind in PARTY_KINDS;
 }
 
-/** Whether it is shared with a partner, so that only a proposal can change it. */
+/** Whether a document is shared with a partner, so that only a proposal can change it. */
 export function isLinked(document: BookDocument): boolean {
   return isPartyDocument(document) && document.linkState !== undefined;
 }
@@ -49,7 +57,7 @@ export function isAgreed({ linkState }: PartyDocument): boolean {
   return linkState === 'accepted' || linkState === 'frozen';
 }
 
-/** The same dealing as a record of its owner's alone. */
+/** The document without its link fields, as a private record of its owner's. */
 export function asPrivate(document: PartyDocument): PartyDocument {
   const { linkId, linkState, recordedBy, reversedById, ...own } = document;
   return own;

@@ -64,7 +64,7 @@ export function returnable(bill: Bill, returns: readonly GoodsReturn[]): Portion
   });
 }
 
-/** Prices `qty` of what is left. Sharing out what is left makes the last return take the remainder. */
+/** Prices `qty` as a share of what is left, so that the last return takes any rounding remainder. */
 export function portionOf(left: Portion, qty: Quantity): Portion {
   return {
     qty,

@@ -8,7 +8,7 @@ const countItemSchema = z.object({
   productId: id,
   qty: signedQuantity.optional(),
   unitCostPaisa: paisa.optional(),
-  /** In a stock-take, when this shelf was counted. What was sold after that still comes off it. */
+  /** When this line was counted in a stock-take. Later sales still reduce the stock. */
   countedAt: instant.optional(),
 });
 
@@ -25,7 +25,7 @@ const writeOffItemSchema = z.object({
   costPaisa: z.int().min(0).optional(),
 });
 
-/** Goods that left the shelf unsold. */
+/** Goods that left the stock unsold. */
 export const writeOffSchema = documentBase.extend({
   kind: z.literal('writeOff'),
   reason: z.enum(WRITE_OFF_REASONS),
@@ -36,7 +36,7 @@ export type CountItem = z.infer<typeof countItemSchema>;
 export type Count = z.infer<typeof countSchema>;
 export type WriteOff = z.infer<typeof writeOffSchema>;
 
-/** The server clamps the document's time, which so bounds the lines of a phone with a fast clock. */
+/** When a line was counted. A fast clock is capped by the document's time, which the server clamps. */
 export function countTimeOf({ occurredAt }: Count, { countedAt = occurredAt }: CountItem): Instant {
   return Math.min(countedAt, occurredAt);
 }

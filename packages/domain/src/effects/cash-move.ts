@@ -1,7 +1,7 @@
 import type { BookDocument } from '../documents/document';
-import { signed } from '../ledger/direction';
 import type { Paisa } from '../money/amount';
 import type { MoneyMode } from '../money/modes';
+import { paymentReceivedIn } from './ledger-entry';
 
 /** Money in (positive) or out. It has its document's id and date. Only cash moves the cashbox. */
 export interface CashMove {
@@ -13,15 +13,13 @@ export interface CashMove {
 export function cashMoveOf(document: BookDocument): CashMove | undefined {
   switch (document.kind) {
     case 'sale':
-      return move('sale', document.mode, document.paidPaisa);
     case 'saleReturn':
-      return move('sale', document.mode, -document.paidPaisa);
+      return move('sale', document.mode, paymentReceivedIn(document));
     case 'purchase':
-      return move('purchase', document.mode, -document.paidPaisa);
     case 'purchaseReturn':
-      return move('purchase', document.mode, document.paidPaisa);
+      return move('purchase', document.mode, paymentReceivedIn(document));
     case 'entry':
-      return move('due', document.mode, -signed(document));
+      return move('due', document.mode, paymentReceivedIn(document));
     case 'expense':
       return move('expense', document.mode, -document.amountPaisa);
     case 'cashAdjustment':
@@ -30,6 +28,8 @@ export function cashMoveOf(document: BookDocument): CashMove | undefined {
     case 'count':
     case 'writeOff':
       return undefined;
+    default:
+      return document satisfies never;
   }
 }
 

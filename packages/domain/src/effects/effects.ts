@@ -18,12 +18,12 @@ const NO_EFFECTS: Effects = { stockMoves: [], totals: {} };
 
 /** All that a document does to the books. Nothing else moves a balance, the cashbox or stock. */
 export function effectsOf(document: BookDocument): Effects {
-  const dealing = isPartyDocument(document) ? document : undefined;
-  if (document.deleted || dealing?.linkState === 'ordered') return NO_EFFECTS;
+  const party = isPartyDocument(document) ? document : undefined;
+  if (document.deleted || party?.linkState === 'ordered') return NO_EFFECTS;
 
-  const entry = dealing && dealing.linkState !== 'waiting' ? ledgerEntryOf(dealing) : undefined;
+  const entry = party && party.linkState !== 'waiting' ? ledgerEntryOf(party) : undefined;
   // A reversed document stays in the ledger, where its reversal cancels it.
-  if (dealing?.reversedById) return { ...NO_EFFECTS, entry };
+  if (party?.reversedById) return { ...NO_EFFECTS, entry };
 
   const cashMove = cashMoveOf(document);
   return {

@@ -1,5 +1,5 @@
 import type { PartyDocument } from '../documents/document';
-import { signed } from '../ledger/direction';
+import { type DirectedAmount, type Direction, signed } from '../ledger/direction';
 import type { Paisa } from '../money/amount';
 
 /** A line in a contact's ledger. It has its document's id, date and note. */
@@ -9,25 +9,45 @@ export interface LedgerEntry {
   changePaisa: Paisa;
 }
 
-/** What a dealing adds to its contact's balance once it counts. */
-export function balanceChangeOf(dealing: PartyDocument): Paisa {
-  switch (dealing.kind) {
-    case 'entry':
-    case 'reversal':
-      return signed(dealing);
-    case 'sale':
-    case 'purchaseReturn':
-      return dealing.totalPaisa - dealing.paidPaisa;
-    case 'purchase':
-    case 'saleReturn':
-      return dealing.paidPaisa - dealing.totalPaisa;
-  }
+/** The fields that decide a sign. Party documents and proposals' terms both have them. */
+type Amounts =
+  | ({ kind: 'entry' | 'reversal' } & DirectedAmount)
+  | { kind: keyof typeof GOODS_DIRECTION; totalPaisa: Paisa; paidPaisa: Paisa };
+
+/** Goods that leave the shop are a Gave, and goods that come in are a Got. */
+const GOODS_DIRECTION = {
+  sale: 'gave',
+  purchaseReturn: 'gave',
+  order: 'got',
+  purchase: 'got',
+  saleReturn: 'got',
+} as const;
+
+export function directionOf(document: Amounts): Direction {
+  return hasGoods(document) ? GOODS_DIRECTION[document.kind] : document.direction;
 }
 
-export function ledgerEntryOf(dealing: PartyDocument): LedgerEntry | undefined {
-  const { contactId } = dealing;
-  const changePaisa = balanceChangeOf(dealing);
+/** What a document adds to its contact's balance once it is in effect. */
+export function balanceChangeOf(document: Amounts): Paisa {
+  if (!hasGoods(document)) return signed(document);
+  const amountPaisa = document.totalPaisa - document.paidPaisa;
+  return signed({ direction: directionOf(document), amountPaisa });
+}
+
+/** The payment that came in (positive) or went out. Goods are paid for in the other direction. */
+export function paymentReceivedIn(document: Amounts): Paisa {
+  if (!hasGoods(document)) return 0 - signed(document);
+  return signed({ direction: directionOf(document), amountPaisa: document.paidPaisa });
+}
+
+function hasGoods(document: Amounts): document is Exclude<Amounts, DirectedAmount> {
+  return document.kind in GOODS_DIRECTION;
+}
+
+export function ledgerEntryOf(document: PartyDocument): LedgerEntry | undefined {
+  const { contactId } = document;
+  const changePaisa = balanceChangeOf(document);
   // Partners see every trade that they agreed on, also one that left nothing owing.
-  const isListed = changePaisa !== 0 || dealing.linkState === 'accepted';
+  const isListed = changePaisa !== 0 || document.linkState === 'accepted';
   return contactId && isListed ? { contactId, changePaisa } : undefined;
 }

@@ -18,7 +18,10 @@ export function stockMovesOf(document: BookDocument): StockMove[] {
       return document.items.map(({ productId, qty }, index) =>
         moveOf(document, index, productId, { kind: 'writeOff', qty: -qty }),
       );
-    default:
+    case 'entry':
+    case 'reversal':
+    case 'expense':
+    case 'cashAdjustment':
       return [];
   }
 }
@@ -53,7 +56,7 @@ function returnMoves(goodsReturn: GoodsReturn): StockMove[] {
     const change = { kind, qty: kind === 'saleReturn' ? qty : -qty };
     const move = moveOf(goodsReturn, index, productId, change);
     if (reason !== 'short') return move;
-    // Goods that never came leave directly after their delivery, so a later count still stands.
+    // Date short goods just after their bill, or they would come off a later count a second time.
     const id = `${moveId(goodsReturn.correctsId, itemIndex)}.${move.id}`;
     return { ...move, id, occurredAt: goodsReturn.deliveredAt };
   });

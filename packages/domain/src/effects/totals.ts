@@ -43,7 +43,10 @@ function tradeTotals(document: BookDocument): Partial<Totals> {
       return { expensesPaisa: document.amountPaisa, expenseCount: 1 };
     case 'writeOff':
       return { lossPaisa: knownCost(document.items) };
-    default:
+    case 'entry':
+    case 'reversal':
+    case 'cashAdjustment':
+    case 'count':
       return {};
   }
 }

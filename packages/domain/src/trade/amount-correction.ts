@@ -2,6 +2,7 @@ import { isUndone } from '../documents/base';
 import type { Bill } from '../documents/bill';
 import type { PartyDocument } from '../documents/document';
 import type { Entry } from '../documents/entry';
+import { directionOf } from '../effects/ledger-entry';
 import { directed, signed } from '../ledger/direction';
 import type { Paisa } from '../money/amount';
 import { sumOf } from '../money/arithmetic';
@@ -16,7 +17,7 @@ export interface Figure {
   part: (typeof FIGURE_PARTS)[number];
 }
 
-/** The figure as its corrections leave it, one's own waiting ones too, so that none is sent twice. */
+/** The figure after its corrections. Waiting ones count too, so that none is sent twice. */
 export function correctedFigure(figure: Figure): Paisa {
   const { original, corrections, part } = figure;
   const changePaisa = sumOf(corrections, (correction) => {
@@ -42,7 +43,7 @@ export function counterEntryFor(
 }
 
 /** Which way the balance moves as the figure grows. */
-function signOf({ original, part }: Figure): 1 | -1 {
-  if (original.kind === 'entry') return original.direction === 'gave' ? 1 : -1;
-  return (original.kind === 'sale') === (part === 'total') ? 1 : -1;
+function signOf({ original, part }: Figure): number {
+  const isPayment = original.kind !== 'entry' && part === 'paid';
+  return signed({ direction: directionOf(original), amountPaisa: isPayment ? -1 : 1 });
 }

@@ -20,7 +20,7 @@ const matchSchema = z.object({
   unitCostPaisa: paisa.optional(),
 });
 
-/** Every answer names the revision that it saw. */
+/** An answer names the revision that the user saw, so that it cannot apply to a newer one. */
 export const answerSchema = z.object({ revision: z.int32().min(1), note: note.optional() });
 
 export const acceptanceSchema = answerSchema.extend({
@@ -44,7 +44,7 @@ export const changeRequestSchema = answerSchema.extend({
   amountPaisa: positivePaisa.optional(),
 });
 
-/** Says that a waiting proposal records the same event as the survivor. */
+/** Says that a waiting proposal duplicates another, the survivor, which is the one to keep. */
 export const mergeSchema = answerSchema.extend({
   survivorId: id,
   survivorRevision: z.int32().min(1),
@@ -63,7 +63,7 @@ export const startingBalanceSchema = z.object({
 export const offerSchema = z.object({ document: partyDocumentSchema });
 export const revisionSchema = answerSchema.extend({
   ...offerSchema.shape,
-  /** The unsent revision that this one was edited from, whose number another phone may have taken. */
+  /** The unsent revision that this was edited from. Another phone may have taken its number. */
   base: partyDocumentSchema.optional(),
 });
 

@@ -17,33 +17,34 @@ export interface Inspected {
   foreseen: Foreseen[];
 }
 
-/** Trades and payments. A correction, a starting balance or a possible double is read on its own. */
+/** The proposals that can be accepted together: no correction, starting balance or duplicate. */
 export function batchable(
   awaiting: readonly Proposal[],
-  twins: ReadonlyMap<string, unknown>,
+  duplicates: ReadonlyMap<string, unknown>,
 ): Proposal[] {
   return awaiting.filter(({ id, role, terms }) => {
     const isPlain = isBillTerms(terms) || (terms.kind === 'entry' && !terms.correctsId);
-    return role === 'receiver' && isPlain && !twins.has(id);
+    return role === 'receiver' && isPlain && !duplicates.has(id);
   });
 }
 
-/** Oldest first. Stock goes to whoever asked first, so those without a concern can all be filled. */
+/** Checks proposals oldest first, reserving stock, so that all without a concern can be filled. */
 export function inspectBatch(
-  shelves: Shelves,
+  inventory: Shelves,
   newestFirst: readonly Proposal[],
   queued: Promised,
 ): Inspected[] {
-  const promised = new Map(queued);
+  const reserved = new Map(queued);
   return [...newestFirst].reverse().map((proposal): Inspected => {
     const { terms } = proposal;
-    const matches = matchesFor(shelves, proposal);
-    const foreseen = foresee(terms, { matches, products: shelves.product });
-    const concern = concernIn(checkLines(shelves, terms, matches, promised));
-    if (concern || claimsMoney(terms)) return { proposal, foreseen, concern: concern ?? 'money' };
+    const matches = matchesFor(inventory, proposal);
+    const previewed = foresee(terms, { matches, products: inventory.product });
+    const concern = concernIn(checkLines(inventory, terms, matches, reserved));
+    if (concern || claimsMoney(terms))
+      return { proposal, foreseen: previewed, concern: concern ?? 'money' };
 
-    promise(promised, shelves, proposal);
-    return { proposal, foreseen };
+    promise(reserved, inventory, proposal);
+    return { proposal, foreseen: previewed };
   });
 }
 

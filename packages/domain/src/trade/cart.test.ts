@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { coverNeeds, EMPTY_CART, withQuantities } from './cart';
 
-const shelves = new Map([
+const targets = new Map([
   ['kg', { productId: 'rice', factor: 1000 }],
   ['sack', { productId: 'rice', factor: 50_000 }],
 ]);
@@ -13,7 +13,7 @@ test.each([
   [120_000, 'kg', { kg: 120_000 }],
 ])('a need of %i, having bought by the "%s", takes %o', (baseQty, bought, quantities) => {
   const wanted = ['rice', 'tea'].map((productId) => ({ productId, baseQty }));
-  expect(coverNeeds(wanted, shelves, (key) => key === bought)).toEqual({
+  expect(coverNeeds(wanted, targets, (key) => key === bought)).toEqual({
     quantities,
     missing: ['tea'],
   });

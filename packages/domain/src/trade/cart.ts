@@ -25,7 +25,7 @@ export interface OrderCartLine extends CatalogListing {
   totalPaisa: Paisa;
 }
 
-/** So much of one of the buyer's own products. */
+/** A quantity that the buyer needs of one of their own products. */
 export interface Wanted {
   productId: string;
   baseQty: Quantity;
@@ -69,8 +69,8 @@ export function cartFrom(order: Proposal): OrderCart {
   };
 }
 
-/** A line of the buyer's own purchase. Without a shelf, accepting it makes a new product. */
-export function orderItemOf(line: OrderCartLine, shelf: ShelfPlace | undefined): BillItem {
+/** A line of the buyer's own purchase. Without a match target, accepting it makes a new product. */
+export function orderItemOf(line: OrderCartLine, target: ShelfPlace | undefined): BillItem {
   const { name: itemName, unit, qty, unitPricePaisa, totalPaisa, itemKey } = line;
   return {
     name: itemName,
@@ -79,8 +79,8 @@ export function orderItemOf(line: OrderCartLine, shelf: ShelfPlace | undefined):
     unitPricePaisa,
     totalPaisa,
     partnerItem: itemKey,
-    productId: shelf?.productId,
-    factor: shelf?.factor ?? line.factor,
+    productId: target?.productId,
+    factor: target?.factor ?? line.factor,
   };
 }
 
@@ -90,21 +90,21 @@ export function orderItemOf(line: OrderCartLine, shelf: ShelfPlace | undefined):
  */
 export function coverNeeds(
   wanted: readonly Wanted[],
-  shelves: ReadonlyMap<string, ShelfPlace>,
+  targets: ReadonlyMap<string, ShelfPlace>,
   wasBought: (itemKey: string) => boolean,
 ): { quantities: OrderCart['quantities']; missing: string[] } {
-  const largestFirst = [...shelves].sort(([, a], [, b]) => b.factor - a.factor);
+  const largestFirst = [...targets].sort(([, a], [, b]) => b.factor - a.factor);
   const quantities: OrderCart['quantities'] = {};
   const missing: string[] = [];
   for (const { productId, baseQty } of wanted) {
-    const ways = largestFirst.filter(([, shelf]) => shelf.productId === productId);
-    const [itemKey, shelf] =
+    const ways = largestFirst.filter(([, target]) => target.productId === productId);
+    const [itemKey, target] =
       ways.find(([key]) => wasBought(key)) ??
       ways.find(([, { factor }]) => factor <= baseQty) ??
       ways.at(-1) ??
       [];
-    if (itemKey && shelf) {
-      quantities[itemKey] = Math.min(Math.ceil(baseQty / shelf.factor) * ONE, MAX_QUANTITY);
+    if (itemKey && target) {
+      quantities[itemKey] = Math.min(Math.ceil(baseQty / target.factor) * ONE, MAX_QUANTITY);
     } else {
       missing.push(productId);
     }

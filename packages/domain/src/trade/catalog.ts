@@ -31,7 +31,7 @@ export const catalogSchema = z.object({
   fetchedAt: instant,
 });
 
-/** A phone names the edition that it holds, and is sent no items while that one stands. */
+/** A phone sends the edition that it has cached, and gets no items if that is still current. */
 export const catalogQuerySchema = catalogSchema.pick({ edition: true }).partial();
 export const catalogReplySchema = catalogSchema.partial({ items: true });
 
@@ -48,7 +48,7 @@ export interface CatalogListing {
   unit: string;
   baseUnit: string;
   factor: Quantity;
-  /** The base unit's. */
+  /** The base unit's barcode. */
   barcode?: string;
   unitPricePaisa: Paisa;
 }
@@ -67,7 +67,7 @@ export function catalogOf(products: readonly Product[]): CatalogItem[] {
     .filter(({ offers }) => offers.length > 0);
 }
 
-/** At the wholesale price where there is one. What has no price yet is not offered for nothing. */
+/** A product's units, at the wholesale price where there is one. Unpriced units are left out. */
 export function offersOf(product: Product): CatalogOffer[] {
   return measuresOf(product)
     .filter(
@@ -84,7 +84,7 @@ export function offersOf(product: Product): CatalogOffer[] {
     .filter(({ pricePaisa }) => pricePaisa > 0);
 }
 
-/** What the supplier asks of a buyer for so many base units sold as one. */
+/** The supplier's price for a unit that holds `factor` base units. */
 export function askingPrice(product: Product, factor: Quantity): Paisa | undefined {
   const offers = offersOf(product);
   const offer = offers.find((each) => each.factor === factor) ?? offers[0];

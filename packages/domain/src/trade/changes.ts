@@ -66,7 +66,7 @@ function lineChanges(before: Map<string, Line>, after: Map<string, Line>): Terms
   });
 }
 
-/** By their goods, as a revision may drop or reorder lines. The same goods twice count in order. */
+/** Lines keyed by their goods, as a revision may reorder them. Repeated goods get a suffix. */
 function linesOf(terms: Terms): Map<string, Line> {
   const lines: readonly Line[] = 'items' in terms ? terms.items : [];
   const byGoods = new Map<string, Line>();

@@ -24,12 +24,12 @@ export function correctedId(document: PartyDocument): string | undefined {
   return isBill(document) ? undefined : document.correctsId;
 }
 
-/** Whether a dealing counts in the ledger: not voided, reversed or still waiting. */
-export function stands(dealing: PartyDocument): boolean {
-  return !isUndone(dealing) && !awaitsPartner(dealing);
+/** Whether a document counts in the ledger: not voided, reversed or still waiting. */
+export function stands(document: PartyDocument): boolean {
+  return !isUndone(document) && !awaitsPartner(document);
 }
 
-/** What is left to return of each line, or nothing when the original is not a standing bill. */
+/** What is left to return of each line. Empty unless the original is a bill that is in effect. */
 export function leftToReturn({ original, corrections }: Corrected): Portion[] {
   if (!original || !isBill(original) || !stands(original)) return [];
   return returnable(original, corrections.filter(stands).filter(isReturn));
@@ -69,13 +69,13 @@ export function canReverse(
   return stands(original) && isReversible(original) && corrections.every(isUndone);
 }
 
-/** Only what stands alike in both books can be reversed. A starting adjustment differs by side. */
-export function isReversible(dealing: PartyDocument): boolean {
-  const isAdjustment = dealing.kind === 'entry' && dealing.source === 'link';
-  return dealing.linkState === 'accepted' && dealing.kind !== 'reversal' && !isAdjustment;
+/** Only a document that is the same in both books can be reversed. A starting adjustment is not. */
+export function isReversible(document: PartyDocument): boolean {
+  const isAdjustment = document.kind === 'entry' && document.source === 'link';
+  return document.linkState === 'accepted' && document.kind !== 'reversal' && !isAdjustment;
 }
 
-/** Where each side wrote its own lines, a partner's return may stand on none, and still counts here. */
+/** The bill's total less its returns, including a partner's that match none of its lines. */
 export function valueLeft({ original, corrections }: Corrected): Paisa {
   if (!original || !isBill(original)) return 0;
   const returns = corrections.filter(stands).filter(isReturn);

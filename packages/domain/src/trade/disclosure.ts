@@ -46,7 +46,7 @@ export function termsOf(
   }
 }
 
-/** A bill from before the link was never shared, and a return from it tells nothing more of it. */
+/** What a return discloses of its bill: nothing if the bill is from before the link, so private. */
 function billedIn(corrected: Corrected): ReturnTerms['billed'] {
   const { original } = corrected;
   if (!original || !isBill(original) || original.linkState !== 'accepted') return undefined;
@@ -58,7 +58,7 @@ function billedIn(corrected: Corrected): ReturnTerms['billed'] {
   return { items, hasOwnLines: original.hasOwnLines };
 }
 
-/** When it happened and what was said of it: the same in the terms and in both books. */
+/** The fields that are the same in a proposal's terms and in both partners' documents. */
 export function eventOf(
   source: PartyDocument | Terms,
 ): Pick<Terms, 'date' | 'occurredAt' | 'note' | 'reference'> {
@@ -80,7 +80,7 @@ export function billTermsOf(
   return { kind, ...eventOf(bill), receiptNo, items, discountPaisa, totalPaisa, paidPaisa, mode };
 }
 
-/** A product that several of the partner's are mapped to stands for none of them in particular. */
+/** Mappings by own product. One mapped from several partner products is ambiguous, and gets none. */
 function mappingByProduct(
   mappings: Iterable<Mapping>,
 ): Map<string | undefined, Mapping | undefined> {
@@ -88,9 +88,9 @@ function mappingByProduct(
   const byProduct = new Map<string, Mapping | undefined>();
   for (const mapping of mappings) {
     const { productId } = mapping;
-    const hasRival =
+    const isAmbiguous =
       byProduct.has(productId) && theirId(byProduct.get(productId)) !== theirId(mapping);
-    byProduct.set(productId, hasRival ? undefined : mapping);
+    byProduct.set(productId, isAmbiguous ? undefined : mapping);
   }
   return byProduct;
 }
@@ -102,8 +102,10 @@ function receiverKeyOf(
 ): string | undefined {
   const theirs = parseItemKey(mapping?.partnerItem ?? '');
   if (!mapping || !theirs.factor) return undefined;
-  const held = (factor * theirs.factor) / mapping.factor;
-  return Number.isSafeInteger(held) ? itemKeyOf(theirs.productId, unit, held) : undefined;
+  const theirFactor = (factor * theirs.factor) / mapping.factor;
+  return Number.isSafeInteger(theirFactor)
+    ? itemKeyOf(theirs.productId, unit, theirFactor)
+    : undefined;
 }
 
 function tradeLineOf(item: BillItem, product: Product | undefined): TradeLine {

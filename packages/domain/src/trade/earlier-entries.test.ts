@@ -16,7 +16,7 @@ test('a run of entries that one side wrote late pairs off whole', () => {
   expect([mine.withoutTwin, theirs.withoutTwin]).toEqual([[], on(500, 10, 29)]);
 });
 
-test('a Gave is no twin of the partner’s Gave', () => {
+test('a Gave does not pair with the partner’s Gave', () => {
   const { mine, theirs } = compareEarlier(on(500, 10), on(500, 10));
   expect([mine.withoutTwin, theirs.withoutTwin]).toEqual([on(500, 10), on(-500, 10)]);
 });

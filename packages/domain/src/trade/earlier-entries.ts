@@ -33,8 +33,8 @@ export function compareEarlier(
   function pairOff(keyOf: (entry: EarlierEntry) => string): void {
     const latestFirst = groupBy(theirs.filter((each) => !paired.has(each)).reverse(), keyOf);
     for (const entry of mine.filter((each) => !paired.has(each))) {
-      const twin = takeEarliestNear(latestFirst.get(keyOf(entry)) ?? [], entry);
-      if (twin) paired.add(entry).add(twin);
+      const counterpart = takeEarliestNear(latestFirst.get(keyOf(entry)) ?? [], entry);
+      if (counterpart) paired.add(entry).add(counterpart);
     }
   }
   pairOff(({ changePaisa, date }) => `${changePaisa} ${date}`);
@@ -55,7 +55,7 @@ function inOrder(entries: readonly OwnEarlierEntry[], sign: 1 | -1): OwnEarlierE
     .sort((a, b) => compareText(a.date, b.date));
 }
 
-/** What an earlier link between the two settled needs no twin, as it is equal in sum. */
+/** Entries under an earlier link between the two. They are equal in sum, so need no pairing. */
 function agreedBefore(mine: OwnEarlierEntry[], theirs: OwnEarlierEntry[]): Set<EarlierEntry> {
   const all = [...mine, ...theirs];
   const sumUnder = (entries: OwnEarlierEntry[], linkId: string): number =>
@@ -66,7 +66,7 @@ function agreedBefore(mine: OwnEarlierEntry[], theirs: OwnEarlierEntry[]): Set<E
   return new Set(all.filter((entry) => settled.includes(entry.linkId)));
 }
 
-/** Entries are asked about in date order, so one too early for this is too early for the rest. */
+/** Pops the earliest entry near the date. Calls come in date order, so older entries are dropped. */
 function takeEarliestNear(
   latestFirst: EarlierEntry[],
   { date }: EarlierEntry,

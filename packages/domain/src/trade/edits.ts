@@ -8,7 +8,7 @@ import { type BillTerms, isBillTerms, isReturnTerms, type ReturnTerms, type Term
 
 type LineEdits = ChangeRequest['items'];
 
-/** Lines keep their places, a dropped one with quantity 0, so that the two can be shown side by side. */
+/** Applies edits. A dropped line stays with quantity 0, so that old and new lines align. */
 export function withLineEdits(terms: BillTerms, edits: LineEdits): BillTerms {
   const byLine = new Map(edits.map((edit) => [edit.itemIndex, edit]));
   const items = terms.items.map((line, index) => {
@@ -44,7 +44,7 @@ export function requestedTerms(proposal: Pick<Proposal, 'status' | 'history'>): 
   return proposal.status === 'changeRequested' ? proposal.history.at(-1)?.terms : undefined;
 }
 
-/** The author's document with the requested edits taken. Money that was handed over stays so. */
+/** The author's document with the requested edits applied. What was paid does not change. */
 export function takeEdits(document: PartyDocument, requested: Terms): PartyDocument {
   if (document.kind === 'entry' && requested.kind === 'entry') {
     return { ...document, amountPaisa: requested.amountPaisa };

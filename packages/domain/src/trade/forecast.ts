@@ -29,22 +29,19 @@ interface ReceiversBooks {
   corrected?: Corrected;
 }
 
-export function forecastOf(foreseen: readonly Foreseen[]): Forecast {
-  const forecast: Forecast = { cashPaisa: 0, mobilePaisa: 0, stock: new Map() };
-  for (const { document: posted, sign } of foreseen) {
+export function forecastOf(documents: readonly Foreseen[]): Forecast {
+  const preview: Forecast = { cashPaisa: 0, mobilePaisa: 0, stock: new Map() };
+  for (const { document: posted, sign } of documents) {
     const { cashMove, stockMoves } = effectsOf(posted);
-    if (cashMove) forecast[`${cashMove.mode}Paisa`] += sign * cashMove.amountPaisa;
+    if (cashMove) preview[`${cashMove.mode}Paisa`] += sign * cashMove.amountPaisa;
     for (const { productId, change } of stockMoves) {
-      forecast.stock.set(
-        productId,
-        (forecast.stock.get(productId) ?? 0) + sign * (change.qty ?? 0),
-      );
+      preview.stock.set(productId, (preview.stock.get(productId) ?? 0) + sign * (change.qty ?? 0));
     }
   }
-  return forecast;
+  return preview;
 }
 
-/** The receiver's side of a proposal, made by the rules that the server will post it by. */
+/** The documents that accepting would post for the receiver, by the rules that the server uses. */
 export function foresee(terms: Terms, books: ReceiversBooks): Foreseen[] {
   const { matches, products, corrected } = books;
   switch (terms.kind) {
@@ -60,16 +57,18 @@ export function foresee(terms: Terms, books: ReceiversBooks): Foreseen[] {
       const sides = { author: authorsBill(terms, receiver), receiver, receiverProducts: products };
       return [{ document: mirrorReturn(terms, sides, UNPLACED), sign: 1 }];
     }
-    default:
+    case 'order':
+    case 'purchase':
+    case 'sale':
       return [{ document: mirrorBill(terms, matches, UNPLACED), sign: 1 }];
   }
 }
 
-/** The author's bill is not on this phone, so it is drawn from the figures that their return tells. */
+/** The author's bill is not on this phone, so this rebuilds it from the figures in their return. */
 function authorsBill({ billed }: ReturnTerms, { original }: Corrected): Corrected {
   if (!billed || !original || !isBill(original)) return NOT_HELD;
-  const untold = { name: '', unit: '', factor: ONE, unitPricePaisa: 0 };
-  const items = billed.items.map((line) => ({ ...untold, ...line }));
+  const blank = { name: '', unit: '', factor: ONE, unitPricePaisa: 0 };
+  const items = billed.items.map((line) => ({ ...blank, ...line }));
   const { hasOwnLines } = billed;
   return { original: { ...original, items, discountPaisa: 0, hasOwnLines }, corrections: [] };
 }

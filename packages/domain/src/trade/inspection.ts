@@ -12,7 +12,7 @@ export interface Shelves extends Goods {
   stock: ReadonlyMap<string, StockLevel>;
 }
 
-/** One line of a trade, held against its receiver's own books. */
+/** One line of a trade, checked against its receiver's own prices and stock. */
 export interface LineCheck {
   match?: Match;
   /** The base unit of the matched product. */
@@ -31,10 +31,10 @@ export type Promised = ReadonlyMap<string, Quantity>;
 export type Concern = 'short' | 'price' | 'unmatched';
 
 export function checkLines(
-  shelves: Shelves,
+  inventory: Shelves,
   terms: Terms,
   matches: readonly Match[],
-  promised?: Promised,
+  reserved?: Promised,
 ): LineCheck[] {
   if (!isBillTerms(terms)) return [];
   const isSelling = terms.kind !== 'sale';
@@ -43,14 +43,14 @@ export function checkLines(
 
   return terms.items.map((line, index) => {
     const match = byLine.get(index);
-    const product = match && shelves.product.get(match.productId);
+    const product = match && inventory.product.get(match.productId);
     if (!match || !product) return { isPriceOff: false };
 
     const { factor } = match;
-    const level = shelves.stock.get(product.id);
+    const level = inventory.stock.get(product.id);
     const ownPricePaisa = isSelling ? askingPrice(product, factor) : level && costOf(level, factor);
     const neededQty =
-      (taken.get(product.id) ?? promised?.get(product.id) ?? 0) + baseQtyOf({ ...line, factor });
+      (taken.get(product.id) ?? reserved?.get(product.id) ?? 0) + baseQtyOf({ ...line, factor });
     taken.set(product.id, neededQty);
     const isShort = isSelling && level?.isTracked && neededQty > level.stockQty;
     return {
@@ -64,23 +64,23 @@ export function checkLines(
   });
 }
 
-/** The weightiest reason to look at a trade before accepting it. */
+/** The most serious reason to look at a trade before accepting it. */
 export function concernIn(checks: readonly LineCheck[]): Concern | undefined {
   if (checks.some(({ onlyQty }) => onlyQty !== undefined)) return 'short';
   if (checks.some(({ isPriceOff }) => isPriceOff)) return 'price';
   return checks.some(({ match }) => !match) ? 'unmatched' : undefined;
 }
 
-/** Adds what accepting a proposal takes off the user's shelves. */
+/** Adds to `reserved` the stock that accepting the proposal would take. */
 export function promise(
-  promised: Map<string, Quantity>,
-  shelves: Shelves,
+  reserved: Map<string, Quantity>,
+  inventory: Shelves,
   proposal: Proposal,
 ): void {
   const { terms } = proposal;
   if (!isBillTerms(terms) || terms.kind === 'sale') return;
-  for (const { itemIndex, productId, factor } of matchesFor(shelves, proposal)) {
+  for (const { itemIndex, productId, factor } of matchesFor(inventory, proposal)) {
     const qty = baseQtyOf({ qty: 0, ...terms.items[itemIndex], factor });
-    promised.set(productId, (promised.get(productId) ?? 0) + qty);
+    reserved.set(productId, (reserved.get(productId) ?? 0) + qty);
   }
 }

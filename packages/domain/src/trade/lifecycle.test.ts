@@ -3,7 +3,7 @@ import { advance, PROPOSAL_STATUSES } from './lifecycle';
 
 const MOVES = ['accept', 'reject', 'requestChange', 'revise', 'cancel'] as const;
 
-test('these are all the moves there are', () => {
+test('a proposal allows only these moves, by status and side', () => {
   const allowed = PROPOSAL_STATUSES.flatMap((status) =>
     (['author', 'receiver'] as const).flatMap((role) =>
       MOVES.flatMap((move) => {

@@ -14,17 +14,17 @@ export const mappingSchema = recordBase.extend({
 
 export type Mapping = z.infer<typeof mappingSchema>;
 
-/** Where a partner's goods go among one's own. */
+/** The own product that a partner's item is matched to, and how many base units the item holds. */
 export type ShelfPlace = Pick<Mapping, 'productId' | 'factor'>;
 
-/** Each partner's mappings by their item. Two offline phones can each map one: the later stands. */
+/** Mappings by contact, then by item. If two offline phones mapped one item, the later wins. */
 export function mappingsByContact(mappings: Iterable<Mapping>): Map<string, Map<string, Mapping>> {
   const byContact = new Map<string, Map<string, Mapping>>();
   for (const mapping of mappings) {
     const latest = byContact.get(mapping.contactId) ?? new Map<string, Mapping>();
     byContact.set(mapping.contactId, latest);
-    const held = latest.get(mapping.partnerItem);
-    if (!held || held.updatedAt <= mapping.updatedAt) latest.set(mapping.partnerItem, mapping);
+    const other = latest.get(mapping.partnerItem);
+    if (!other || other.updatedAt <= mapping.updatedAt) latest.set(mapping.partnerItem, mapping);
   }
   return byContact;
 }

@@ -8,7 +8,7 @@ const figuresSchema = z.object({
   balancePaisa: z.int(),
   agreedPaisa: z.int(),
   waitingCount: z.int(),
-  /** Of the linked entries and open proposals. It shows a missed record that the money would hide. */
+  /** Sum of linked entries' and open proposals' versions. It reveals missed records that cancel out. */
   versionSum: z.int(),
 });
 
@@ -51,7 +51,7 @@ interface Evidence {
   check: LinkCheck | undefined;
 }
 
-/** Matched is never assumed: it takes a check of both books that the phone's copy still equals. */
+/** A link is `matched` only if the server checked both books and the phone's copy equals that check. */
 export function matchStatus({ isStartAgreed, hasUnsent, own, check }: Evidence): MatchStatus {
   if (hasUnsent) return 'notSynced';
   if (!isStartAgreed || (check && !booksCancelOut(check))) return 'notAgreed';

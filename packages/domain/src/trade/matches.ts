@@ -28,15 +28,15 @@ export function matchesFor(
 ): Match[] {
   if (!isBillTerms(terms)) return [];
   const own = ownGoodsOf(goods, contactId);
-  const shelfOf = terms.kind === 'order' ? orderedShelf : recognise;
+  const targetOf = terms.kind === 'order' ? orderedTarget : recognise;
   return terms.items.flatMap((line, itemIndex) => {
-    const shelf = chosen.find((match) => match.itemIndex === itemIndex) ?? shelfOf(line, own);
-    return shelf ? { itemIndex, productId: shelf.productId, factor: shelf.factor } : [];
+    const target = chosen.find((match) => match.itemIndex === itemIndex) ?? targetOf(line, own);
+    return target ? { itemIndex, productId: target.productId, factor: target.factor } : [];
   });
 }
 
 /** An order names the supplier's own products. */
-function orderedShelf(
+function orderedTarget(
   { itemKey = '', factor = ONE }: TradeLine,
   own: OwnGoods,
 ): ShelfPlace | undefined {

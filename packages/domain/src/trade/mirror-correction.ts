@@ -16,7 +16,7 @@ export function mirrorReversal(terms: ReversalTerms, placement: Placement): Reve
   return { ...received(terms, placement), kind, direction, amountPaisa, correctsId };
 }
 
-/** A position that no bill has, for returned goods that stand on none of the receiver's lines. */
+/** A line index that no bill has, for returned goods that match none of the receiver's lines. */
 const NO_LINE = MAX_ITEMS;
 
 /** The lines of a partner's return that moved the balance and no stock. */
@@ -74,7 +74,7 @@ export function mirrorReturn(
 
 /**
  * For each of the author's lines, the receiver's line for the same goods. Where each side wrote its
- * own lines, only a total that stands once on each bill says so for certain.
+ * own lines, two are paired only by a total that appears exactly once on each bill.
  */
 function pairLines(author?: BookDocument, receiver?: BookDocument): (number | undefined)[] {
   if (!author || !receiver || !isBill(author) || !isBill(receiver)) return [];
@@ -82,9 +82,9 @@ function pairLines(author?: BookDocument, receiver?: BookDocument): (number | un
 
   const theirs = netTotals(author);
   const mine = netTotals(receiver);
-  const standsOnce = (totals: number[], total: number): boolean =>
+  const appearsOnce = (totals: number[], total: number): boolean =>
     totals.includes(total) && totals.indexOf(total) === totals.lastIndexOf(total);
   return theirs.map((total) =>
-    standsOnce(theirs, total) && standsOnce(mine, total) ? mine.indexOf(total) : undefined,
+    appearsOnce(theirs, total) && appearsOnce(mine, total) ? mine.indexOf(total) : undefined,
   );
 }

@@ -15,7 +15,7 @@ export interface Placement {
   updatedAt: Instant;
 }
 
-/** For a side that is only looked at, and never stored. */
+/** A blank placement, for a document that is previewed and never stored. */
 export const UNPLACED: Placement = { id: '', contactId: '', linkId: '', updatedAt: 0 };
 
 const FROM_PARTNER = { linkState: 'accepted', recordedBy: 'partner', deleted: false } as const;

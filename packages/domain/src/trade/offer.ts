@@ -6,7 +6,7 @@ export function asOffered(document: PartyDocument, linkId: string): PartyDocumen
   return { ...asPrivate(document), deleted: false, linkId, linkState, recordedBy: 'me' };
 }
 
-/** An order or a reversal means nothing without a partner to accept it. */
-export function canStandAlone(dealing: PartyDocument): boolean {
-  return dealing.linkState !== 'ordered' && dealing.kind !== 'reversal';
+/** Whether a document can be kept as a private one. An order or a reversal needs a partner. */
+export function canStandAlone(document: PartyDocument): boolean {
+  return document.linkState !== 'ordered' && document.kind !== 'reversal';
 }

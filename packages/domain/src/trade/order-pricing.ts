@@ -23,7 +23,7 @@ export function isPlainOrder(order: Bill): boolean {
   );
 }
 
-/** An order as its buyer wrote it, before the catalogue has had its say. */
+/** An order as its buyer wrote it, before its prices are checked against the catalogue. */
 export function orderTermsOf(order: Bill): BillTerms {
   const terms = billTermsOf(order, new Map());
   const items = terms.items.map((line, index) => ({
@@ -40,7 +40,7 @@ export function quotesIn({ history }: Pick<Proposal, 'history'>): Quotes {
   return new Map(lines.map((line) => [line.itemKey, line.unitPricePaisa]));
 }
 
-/** The catalogue as it stands for an order that has such prices. */
+/** The catalogue with the supplier's quoted prices in place of the listed ones. */
 export function withQuotes(catalog: readonly CatalogItem[], quotes: Quotes): CatalogItem[] {
   return catalog.map((item) => ({
     ...item,
@@ -52,8 +52,8 @@ export function withQuotes(catalog: readonly CatalogItem[], quotes: Quotes): Cat
 }
 
 /**
- * Holds the prices that a buyer saw against the catalogue, and against any that the supplier
- * quoted in an edit request. `repriced` is what goes back to the buyer if one no longer stands.
+ * Checks the prices that a buyer saw against the catalogue, and against any that the supplier
+ * quoted in an edit request. `repriced` goes back to the buyer if a price has changed.
  */
 export function priceOrder(
   order: Bill,
@@ -71,8 +71,8 @@ export function priceOrder(
   const edits = items.flatMap(({ itemKey, qty, unitPricePaisa }, itemIndex) => {
     const listedPaisa = listings.get(itemKey ?? '')?.unitPricePaisa;
     if (listedPaisa === undefined) return { itemIndex, qty: 0, unitPricePaisa };
-    const stands = unitPricePaisa === listedPaisa || unitPricePaisa === quotes.get(itemKey);
-    return stands ? [] : { itemIndex, qty, unitPricePaisa: listedPaisa };
+    const isCurrent = unitPricePaisa === listedPaisa || unitPricePaisa === quotes.get(itemKey);
+    return isCurrent ? [] : { itemIndex, qty, unitPricePaisa: listedPaisa };
   });
 
   const terms: BillTerms = { ...seen, items };

@@ -14,7 +14,7 @@ const myPayment = {
 const start = (role: string, balancePaisa: number) =>
   ({ role, terms: { kind: 'startingBalance', balancePaisa } }) as ProposalView;
 
-test('what waits on either side is added from the asker’s end', () => {
+test('waiting proposals of both sides are added with the user’s signs', () => {
   expect(balanceIfAccepted(figures, [theirSale, myPayment])).toBe(-1750);
 });
 

@@ -1,17 +1,16 @@
+import { balanceChangeOf } from '../effects/ledger-entry';
 import type { Paisa } from '../money/amount';
 import { sumOf } from '../money/arithmetic';
 import type { LinkFigures } from './match-check';
-import { authorBalanceChange } from './terms';
 import type { ProposalView } from './twins';
 
-/** What a proposal adds to the asker's agreed balance. A starting figure adds the whole of itself. */
+/** What accepting a proposal adds to the user's agreed balance. A starting balance adds all of it. */
 export function agreedChangeOf({ terms, role }: ProposalView): Paisa {
-  const authors =
-    terms.kind === 'startingBalance' ? terms.balancePaisa : authorBalanceChange(terms);
+  const authors = terms.kind === 'startingBalance' ? terms.balancePaisa : balanceChangeOf(terms);
   return role === 'author' ? authors : 0 - authors;
 }
 
-/** The balance once all that waits is accepted. Of rival starting figures, the first listed counts. */
+/** The balance if every waiting proposal is accepted. Only the first starting balance counts. */
 export function balanceIfAccepted(
   { balancePaisa, agreedPaisa }: Pick<LinkFigures, 'balancePaisa' | 'agreedPaisa'>,
   waiting: readonly ProposalView[],

@@ -30,7 +30,7 @@ const proposalEventSchema = z.object({
   terms: termsSchema.optional(),
 });
 
-/** A link order, as one of its two users sees it. Only the server writes it. */
+/** A document sent to a partner to accept, as one of the two sees it. Only the server writes it. */
 export const proposalSchema = recordBase.extend({
   linkId: id,
   /** This user's contact for the partner. */
@@ -62,7 +62,7 @@ export function needsMyAnswer(proposal: Proposal): boolean {
   return whoseTurn(proposal) === proposal.role;
 }
 
-/** Whether it is the user's own, and ended in neither book by a rejection or a cancellation. */
+/** Whether the proposal is the user's own, and was rejected or cancelled. */
 export function wasTurnedBack({ role, history }: Proposal): boolean {
   const last = history.at(-1)?.action;
   return role === 'author' && (last === 'reject' || last === 'cancel');

@@ -27,7 +27,7 @@ test('a barcode in any spelling comes before a name', () => {
   expect(among({}, { name: 'miniket  RICE' })).toEqual({ productId: 'p0', factor: 50_000 });
 });
 
-test('their sack holds what they say it does, whatever one’s own sack holds', () => {
+test('a partner’s pack keeps its own size, even if the user has a pack of that name', () => {
   const own = { name: sack.name, packs: [{ name: 'sack', factor: 25_000, barcodes: [] }] };
   expect(among({}, own).factor).toBe(50_000);
 });

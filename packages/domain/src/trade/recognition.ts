@@ -22,7 +22,7 @@ export interface OwnGoods {
   mappings: ReadonlyMap<string, Mapping>;
 }
 
-const MOST_LOOKALIKES = 3;
+const MAX_SUGGESTIONS = 3;
 
 /**
  * The owner's product for a partner's goods: the one that either side has mapped them to, else the
@@ -37,20 +37,20 @@ export function recognise(goods: PartnerGoods, own: OwnGoods): ShelfPlace | unde
 
   const theirId = parseItemKey(goods.itemKey ?? '').productId;
   const inOtherUnit = own.products.get(mappedProducts(own.mappings).get(theirId) ?? '');
-  const [product, ...rivals] = inOtherUnit ? [inOtherUnit] : namesakes(goods, own.products);
-  const held = product && rivals.length === 0 ? factorFor(product, goods) : undefined;
-  return product && held ? { productId: product.id, factor: held } : undefined;
+  const [product, ...rivals] = inOtherUnit ? [inOtherUnit] : exactMatches(goods, own.products);
+  const unitFactor = product && rivals.length === 0 ? factorFor(product, goods) : undefined;
+  return product && unitFactor ? { productId: product.id, factor: unitFactor } : undefined;
 }
 
 /** How many of a product's base units one of the partner's units holds, where that can be told. */
 export function factorFor(product: Product, goods: PartnerGoods): Quantity | undefined {
-  if (product.unit === goods.baseUnit || isSameThing(product, goods)) return goods.factor;
+  if (product.unit === goods.baseUnit || sharesBarcode(product, goods)) return goods.factor;
   if (product.unit === goods.unit) return ONE;
   return product.packs.find((pack) => pack.name === goods.unit)?.factor;
 }
 
-/** One barcode stands on one thing, which one shop counts as a bottle and another as a piece. */
-function isSameThing(
+/** A shared barcode means the same unit, even if one shop calls it a bottle and another a piece. */
+function sharesBarcode(
   { unit, barcodes }: Product,
   { baseUnit = '', barcode }: PartnerGoods,
 ): boolean {
@@ -69,10 +69,10 @@ export function lookalikes(goods: PartnerGoods, products: OwnGoods['products']):
     .filter(({ shared }) => shared > 0)
     .sort((a, b) => b.shared - a.shared)
     .flatMap(({ named }) => named);
-  return [...new Set([...namesakes(goods, products), ...sharing])].slice(0, MOST_LOOKALIKES);
+  return [...new Set([...exactMatches(goods, products), ...sharing])].slice(0, MAX_SUGGESTIONS);
 }
 
-function namesakes({ name, barcode }: PartnerGoods, products: OwnGoods['products']): Product[] {
+function exactMatches({ name, barcode }: PartnerGoods, products: OwnGoods['products']): Product[] {
   const { withCode, byName } = indexOf(products);
   // A code that a shop made up for itself means other goods in another shop.
   const coded = barcode === undefined || isInStoreCode(barcode) ? [] : withCode(barcode);

@@ -26,10 +26,10 @@ export function storefrontOf(
   recent: readonly Bill[],
 ): Storefront {
   const listings = listingsOf(items);
-  const shelves = new Map<string, ShelfPlace>();
+  const targets = new Map<string, ShelfPlace>();
   listings.forEach((listing, itemKey) => {
-    const shelf = recognise(listing, own);
-    if (shelf) shelves.set(itemKey, shelf);
+    const target = recognise(listing, own);
+    if (target) targets.set(itemKey, target);
   });
 
   const lastPrices = new Map<string, Paisa>();
@@ -39,18 +39,20 @@ export function storefrontOf(
   return {
     categories: categoriesOf(items),
     listings,
-    shelves,
+    shelves: targets,
     lastPrices,
-    search: searchOf(items, (item) => own.products.get(ownProductId({ shelves }, item) ?? '')),
+    search: searchOf(items, (item) =>
+      own.products.get(ownProductId({ shelves: targets }, item) ?? ''),
+    ),
   };
 }
 
 /** The buyer's own product for an item, by whichever of its units is mapped. */
 export function ownProductId(
-  { shelves }: Pick<Storefront, 'shelves'>,
+  { shelves: targets }: Pick<Storefront, 'shelves'>,
   item: CatalogItem,
 ): string | undefined {
-  return item.offers.map(({ itemKey }) => shelves.get(itemKey)).find(Boolean)?.productId;
+  return item.offers.map(({ itemKey }) => targets.get(itemKey)).find(Boolean)?.productId;
 }
 
 function searchOf(

@@ -3,6 +3,7 @@ import { MAX_ITEMS } from '../documents/base';
 import { memoLineSchema } from '../documents/bill';
 import { returnItemSchema } from '../documents/goods-return';
 import { paymentFields } from '../documents/payment';
+import { directionOf } from '../effects/ledger-entry';
 import {
   day,
   id,
@@ -110,7 +111,7 @@ export function isReturnTerms(terms: Terms): terms is ReturnTerms {
   return terms.kind === 'saleReturn' || terms.kind === 'purchaseReturn';
 }
 
-/** The figure that a proposal is known by. */
+/** The amount that is shown for a proposal, and compared to find duplicates. */
 export function termsTotal(terms: Terms): Paisa {
   if (terms.kind === 'startingBalance') return Math.abs(terms.balancePaisa);
   if (terms.kind === 'reversal') return terms.goodsPaisa ?? terms.amountPaisa;
@@ -119,12 +120,5 @@ export function termsTotal(terms: Terms): Paisa {
 
 /** Whether the goods or the money went from the author to the receiver. */
 export function authorGives(terms: Terms): boolean {
-  if ('direction' in terms) return terms.direction === 'gave';
-  return terms.kind === 'sale' || terms.kind === 'purchaseReturn';
-}
-
-/** What accepting adds to the author's balance. The receiver's moves by the opposite. */
-export function authorBalanceChange(terms: Exclude<Terms, StartingBalanceTerms>): Paisa {
-  const owedPaisa = 'direction' in terms ? terms.amountPaisa : terms.totalPaisa - terms.paidPaisa;
-  return authorGives(terms) ? owedPaisa : 0 - owedPaisa;
+  return terms.kind !== 'startingBalance' && directionOf(terms) === 'gave';
 }

@@ -41,17 +41,17 @@ test.for([
   ['a return and a cash payment', sentBack, got, false],
   ['a return and a purchase', sentBack, purchase, false],
   ['a reversal and a payment', { ...got, kind: 'reversal' }, gave, false],
-] as const)('%s', ([, own, other, isTwin]) => {
-  expect(looksLikeTwin(mine(own), theirs(other))).toBe(isTwin);
-  expect(looksLikeTwin(theirs(other), mine(own))).toBe(isTwin);
+] as const)('%s', ([, own, other, isDuplicate]) => {
+  expect(looksLikeTwin(mine(own), theirs(other))).toBe(isDuplicate);
+  expect(looksLikeTwin(theirs(other), mine(own))).toBe(isDuplicate);
 });
 
-test('two records from one side are never twins', () => {
+test('two records from one side are never duplicates', () => {
   expect(looksLikeTwin(mine(gave), mine(gave))).toBe(false);
   expect(looksLikeTwin(mine(gave), mine(got))).toBe(false);
 });
 
-test('the likeliest twin has the reference, or else the nearest date', () => {
+test('the likeliest duplicate has the reference, or else the nearest date', () => {
   const referenced = theirs({ ...got, date: '2027-01-08', reference: 'A' });
   const near = theirs(got);
   expect(likeliestTwin(mine({ ...gave, reference: 'A' }), [near, referenced])).toBe(referenced);

@@ -6,7 +6,7 @@ import { authorGives, isBillTerms, isReturnTerms, type Terms, termsTotal } from 
 
 export const TWIN_WINDOW_DAYS = 3;
 
-/** A proposal's terms, and which end of it the person asking holds. */
+/** A proposal's terms, and whether the user is its author or its receiver. */
 export interface ProposalView {
   terms: Terms;
   role: Role;
@@ -20,15 +20,15 @@ export function areNear(a: Day, b: Day): boolean {
   return daysApart(a, b) <= TWIN_WINDOW_DAYS;
 }
 
-/** Whether each side may have recorded one event. Only a person can say that they did. */
+/** Whether the two partners may have recorded the same event. Only a person can confirm it. */
 export function looksLikeTwin(a: ProposalView, b: ProposalView): boolean {
   if (a.role === b.role || authorGives(a.terms) === authorGives(b.terms)) return false;
-  if (!areOfOneSort(a.terms, b.terms)) return false;
+  if (!areComparableKinds(a.terms, b.terms)) return false;
   if (shareReference(a.terms, b.terms)) return true;
   return termsTotal(a.terms) === termsTotal(b.terms) && areNear(a.terms.date, b.terms.date);
 }
 
-/** Of the records that look like its twin, one with its reference, or else the nearest in date. */
+/** Of a record's possible duplicates, the one with its reference, or else the nearest in date. */
 export function likeliestTwin<Other extends ProposalView>(
   record: ProposalView,
   others: readonly Other[],
@@ -40,7 +40,7 @@ export function likeliestTwin<Other extends ProposalView>(
     .sort((a, b) => distance(a) - distance(b))[0];
 }
 
-function areOfOneSort(a: Terms, b: Terms): boolean {
+function areComparableKinds(a: Terms, b: Terms): boolean {
   if (a.kind === 'entry' && b.kind === 'entry') return true;
   if (mayBeDelivery(a) && mayBeDelivery(b)) return true;
   return mayBeReturn(a) && mayBeReturn(b);

@@ -52,7 +52,7 @@ export function acceptProposal(
   return runAction(shop, (action) => accept(action, proposal, matches));
 }
 
-/** Each is answered on its own, so one that has moved on does not hold up the rest. */
+/** Queues one acceptance for each proposal, so that a stale one does not block the rest. */
 export function acceptSeveral(shop: ShopSession, proposals: readonly Proposal[]): Promise<void> {
   return runAction(shop, async (action) => {
     for (const proposal of proposals) await accept(action, proposal, []);

@@ -10,10 +10,10 @@ import { type Action, runAction } from '../action';
 import { readLocal } from '../local-values';
 import type { ShopSession } from '../shop-session';
 
-/** No stored value may be large, and a change of one price then rewrites only its part. */
+/** Items are stored in parts, to keep values small and so that a new price rewrites only one. */
 const ITEMS_PER_PART = 50;
 
-const coverKey = (contactId: string): string => `catalog-cover/${contactId}`;
+const headerKey = (contactId: string): string => `catalog-cover/${contactId}`;
 const partsPrefix = (contactId: string): string => `catalog/${contactId}/`;
 
 /** A supplier's catalogue as this phone last saw it. */
@@ -21,30 +21,30 @@ export async function cachedCatalog(
   shop: ShopSession,
   contactId: string,
 ): Promise<Catalog | undefined> {
-  const cover = await readLocal(shop, coverKey(contactId), catalogReplySchema);
-  if (!cover) return undefined;
+  const header = await readLocal(shop, headerKey(contactId), catalogReplySchema);
+  if (!header) return undefined;
   const parts = await shop.books.read.range('local', { prefix: partsPrefix(contactId) });
-  return catalogSchema.parse({ ...cover, items: parts.flatMap(([, items]) => items) });
+  return catalogSchema.parse({ ...header, items: parts.flatMap(([, items]) => items) });
 }
 
-/** Fetches a linked supplier's catalogue, unless it is still the `held` one, and keeps it. */
+/** Fetches and stores a linked supplier's catalogue. No items are sent if `cached` is current. */
 export async function fetchCatalog(
   shop: ShopSession,
   contactId: string,
-  held?: Catalog,
+  cached?: Catalog,
 ): Promise<Catalog> {
   const link = activeLinkOf(shop.books.state.getState(), contactId);
   if (!link) throw new Refusal('notLinked', 'The contact is not linked');
-  const query = held ? `?edition=${encodeURIComponent(held.edition)}` : '';
-  const { items, ...cover } = catalogReplySchema.parse(
+  const query = cached ? `?edition=${encodeURIComponent(cached.edition)}` : '';
+  const { items, ...header } = catalogReplySchema.parse(
     await shop.api({ method: 'GET', path: `/links/${link.id}/catalog${query}` }),
   );
-  const catalog = { ...cover, items: items ?? held?.items ?? [] };
+  const catalog = { ...header, items: items ?? cached?.items ?? [] };
 
   await runAction(shop, async (action) => {
-    const kept = await readLocal(shop, coverKey(contactId), catalogReplySchema);
-    if (kept?.edition !== cover.edition) await keepItems(action, contactId, catalog.items);
-    action.keepLocally(coverKey(contactId), cover);
+    const kept = await readLocal(shop, headerKey(contactId), catalogReplySchema);
+    if (kept?.edition !== header.edition) await keepItems(action, contactId, catalog.items);
+    action.keepLocally(headerKey(contactId), header);
   });
   return catalog;
 }

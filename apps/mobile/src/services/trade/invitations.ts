@@ -96,10 +96,10 @@ function linkTo(action: Action, linkId: string, contactId: string): Promise<void
 
 function close(shop: ShopSession, linkId: string, how: keyof typeof CLOSED_AS): Promise<void> {
   return runAction(shop, (action) => {
-    const held = action.state.link.get(linkId);
-    if (!held) throw new Refusal('notFound', 'No such link');
+    const link = action.state.link.get(linkId);
+    if (!link) throw new Refusal('notFound', 'No such link');
     return action.request({ action: how, subjectId: linkId, path: `/links/${linkId}/${how}` }, [
-      changeOf('link', { ...held, status: CLOSED_AS[how], partnerHasCatalog: false }),
+      changeOf('link', { ...link, status: CLOSED_AS[how], partnerHasCatalog: false }),
     ]);
   });
 }

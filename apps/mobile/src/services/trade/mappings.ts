@@ -11,9 +11,9 @@ export function saveMapping(
   shop: ShopSession,
   contactId: string,
   goods: PartnerItem,
-  shelf: ShelfPlace,
+  target: ShelfPlace,
 ): Promise<void> {
-  return runAction(shop, (action) => mapGoods(action, contactId, goods, shelf));
+  return runAction(shop, (action) => mapGoods(action, contactId, goods, target));
 }
 
 export function mapGoods(
@@ -22,9 +22,9 @@ export function mapGoods(
   { itemKey, name, unit }: PartnerItem,
   { productId, factor }: ShelfPlace,
 ): Promise<void> {
-  const held = ownGoodsOf(action.state, contactId).mappings.get(itemKey);
+  const stored = ownGoodsOf(action.state, contactId).mappings.get(itemKey);
   return action.save('mapping', {
-    id: held?.id ?? action.shop.clock.newId(),
+    id: stored?.id ?? action.shop.clock.newId(),
     contactId,
     partnerItem: itemKey,
     partnerName: name,

@@ -27,14 +27,14 @@ export function activeLinkIds({ link }: BooksState): string[] {
   return [...link.values()].filter(({ status }) => status === 'active').map(({ id }) => id);
 }
 
-/** Whether the books are purely the server's as of the cursor, with no local write laid over them. */
+/** Whether the local books equal the server's at the cursor, with no unconfirmed local write. */
 export function isSettled({ position }: BooksState): boolean {
   return position.isRestored && position.queuedSeq === position.settledSeq;
 }
 
 /**
- * Has the server compare both books of each link, holds this phone's copy against the result, and
- * repairs a copy that differs. A link is left out of the answer while a sync is due, since the two
+ * Has the server compare both books of each link, checks this phone's copy against the result, and
+ * repairs a copy that differs. A link is left out of the result while a sync is due, since the two
  * may then rightly differ.
  */
 export async function checkMatches(

@@ -23,18 +23,20 @@ export async function repairLink(shop: ShopSession, linkId: string): Promise<boo
   const isReplaced = await books.transact(async (transaction, state) => {
     if (state.position.cursor !== cursor) return false;
     await holdPulled(transaction, changes);
-    const strays = (await listedIds(transaction, contactId)).filter((id) => !documentIds.has(id));
-    await putUpForReview(transaction, contactId, strays, clock.now());
+    const localOnly = (await listedIds(transaction, contactId)).filter(
+      (id) => !documentIds.has(id),
+    );
+    await putUpForReview(transaction, contactId, localOnly, clock.now());
     for (const open of state.openProposals.values()) {
       if (open.linkId !== linkId || proposalIds.has(open.id)) continue;
-      const held = await transaction.get('proposal', open.id);
-      if (!held?.unsent) transaction.set('proposal', open.id, undefined);
+      const local = await transaction.get('proposal', open.id);
+      if (!local?.unsent) transaction.set('proposal', open.id, undefined);
     }
     return true;
   });
   if (!isReplaced) return false;
 
-  // Summaries move by differences, so a wrong one outlives the records' repair and is summed afresh.
+  // Summaries are updated by differences, so a wrong one survives the repair unless rebuilt.
   await books.transact(async (transaction, state) => {
     const queue = await readOutbox(transaction.committed, state.position.settledSeq, Infinity);
     const unsentIds = queue.flatMap(({ item }) => changesOf(item)).map(({ record }) => record.id);
@@ -57,17 +59,18 @@ async function fetchLinkRecords(
   }
 }
 
-/** A record that only this phone has leaves the sums, but it is the user's to keep or drop. */
+/** Moves documents that the server lacks out of the books, for the user to restore or drop. */
 async function putUpForReview(
   transaction: Transaction,
   contactId: string,
   ids: readonly string[],
   at: number,
 ): Promise<void> {
-  for (const held of await transaction.getMany('document', ids)) {
-    if (!held || held.unsent || !isPartyDocument(held) || held.contactId !== contactId) continue;
-    const write = changeOf('document', held);
-    transaction.set('refused', held.id, { item: { write, baseVersion: 0 }, code: 'notFound', at });
-    transaction.set('document', held.id, undefined);
+  for (const local of await transaction.getMany('document', ids)) {
+    if (!local || local.unsent || !isPartyDocument(local) || local.contactId !== contactId)
+      continue;
+    const write = changeOf('document', local);
+    transaction.set('refused', local.id, { item: { write, baseVersion: 0 }, code: 'notFound', at });
+    transaction.set('document', local.id, undefined);
   }
 }

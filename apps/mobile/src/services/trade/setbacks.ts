@@ -7,13 +7,13 @@ import { translatorFor } from '@/language/i18n';
 import { type ReviewItem, reviewItems } from '../sync/review';
 import { eventText, kindText, partnerName, stepText } from './wording';
 
-/** Something sent or answered that the server refused, with what had happened instead. */
-interface Setback {
+/** A trade request that the server refused, with text that says why. */
+interface RejectedRequest {
   item: ReviewItem;
   subjectId: string;
   name: string;
   text: string;
-  /** Whether it holds the only copy of something that the user wrote. */
+  /** Whether the request holds the only copy of something that the user wrote. */
   holdsWork: boolean;
 }
 
@@ -21,7 +21,7 @@ export function readSetbacks(
   books: Books,
   refused: BooksState['refused'],
   format: Format,
-): Promise<Setback[]> {
+): Promise<RejectedRequest[]> {
   const items = reviewItems({ refused, conflict: new Map() });
   return Promise.all(
     items.flatMap((item) => {
@@ -36,7 +36,7 @@ async function describe(
   format: Format,
   item: ReviewItem,
   { action, subjectId }: { action: string; subjectId: string },
-): Promise<Setback> {
+): Promise<RejectedRequest> {
   const t = translatorFor(format.language);
   const proposal = await books.read.get('proposal', subjectId);
   const state = books.state.getState();

@@ -12,7 +12,7 @@ import type { Action } from '../action';
 import { mapGoods } from './mappings';
 import { pendingIds } from './waiting';
 
-/** Goods that are bought again bring their product back, or their stock would be out of sight. */
+/** Unarchives products that are bought again, since their new stock would otherwise be hidden. */
 export async function restoreProducts(
   action: Action,
   lines: readonly { productId?: string }[],
@@ -23,7 +23,7 @@ export async function restoreProducts(
   }
 }
 
-/** Archives each product that a purchase made and these matches leave with nothing to its name. */
+/** Archives each product that a purchase created, if these matches leave it unused and unedited. */
 export async function retireMadeProducts(
   action: Action,
   billId: string,
@@ -46,12 +46,12 @@ export async function retireMadeProducts(
   }
 }
 
-/** Every unit of the partner's goods follows, also one that only a waiting order names. */
+/** Maps every unit of the partner's product to the target, even one only in a waiting order. */
 async function mapEveryUnit(
   action: Action,
   contactId: string,
   { line, madeId }: { line: TradeLine; madeId: string },
-  shelf: ShelfPlace,
+  target: ShelfPlace,
 ): Promise<void> {
   const units = new Map<string | undefined, PartnerGoods>();
   for (const open of await action.transaction.getMany('document', [...pendingIds(action.state)])) {
@@ -64,9 +64,9 @@ async function mapEveryUnit(
 
   const matched = parseItemKey(line.itemKey ?? '');
   for (const [itemKey = '', goods] of units) {
-    const { productId, factor: held } = parseItemKey(itemKey);
-    if (productId !== matched.productId || !held || !matched.factor) continue;
-    const factor = Math.max(1, scale(held, shelf.factor, matched.factor));
-    await mapGoods(action, contactId, { ...goods, itemKey }, { ...shelf, factor });
+    const { productId, factor: theirFactor } = parseItemKey(itemKey);
+    if (productId !== matched.productId || !theirFactor || !matched.factor) continue;
+    const factor = Math.max(1, scale(theirFactor, target.factor, matched.factor));
+    await mapGoods(action, contactId, { ...goods, itemKey }, { ...target, factor });
   }
 }

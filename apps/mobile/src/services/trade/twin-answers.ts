@@ -15,48 +15,52 @@ export type TwinAnswer = 'same' | 'separate';
 export type AskAboutTwin = (own: Terms, theirs: Proposal) => Promise<TwinAnswer | undefined>;
 
 /**
- * Saves a dealing, first asking "same or separate?" if a linked partner seems to have recorded it
- * too. Gives the id of the record that stands for it, or nothing if the user backed out.
+ * Saves a document, first asking "same or separate?" if a linked partner seems to have recorded it
+ * too. Returns the id of the record that is kept, or nothing if the user backed out.
  */
 export async function saveAskingAboutTwin(
   shop: ShopSession,
   input: DocumentInput<PartyDocument>,
   ask: AskAboutTwin,
 ): Promise<string | undefined> {
-  const twin = await twinOfInput(shop, input);
-  if (twin) {
-    const answer = await ask(termsOfInput(input), twin);
+  const duplicate = await twinOfInput(shop, input);
+  if (duplicate) {
+    const answer = await ask(termsOfInput(input), duplicate);
     if (!answer) return undefined;
-    if (answer === 'same') return saveAsSame(shop, input, twin).then(() => twin.id);
-    await answerSeparate(shop, twin.id, input.id);
+    if (answer === 'same') return saveAsSame(shop, input, duplicate).then(() => duplicate.id);
+    await answerSeparate(shop, duplicate.id, input.id);
   }
   await saveDocument(shop, input);
   return input.id;
 }
 
-/** Answers "same" at entry. The record is sent too, so that it stands if the other is withdrawn. */
+/** Answers "same" while saving. The record is sent too, in case the partner withdraws theirs. */
 export function saveAsSame(
   shop: ShopSession,
   input: DocumentInput<PartyDocument>,
-  twin: Proposal,
+  duplicate: Proposal,
 ): Promise<void> {
   return runAction(shop, async (action) => {
     await action.saveDocument(input);
     const own = { id: input.id, revision: 1 };
-    if (twin.status !== 'accepted') return merge(action, twin.id, own, twin);
-    // The accepted record is in this phone's drawer and stock already.
+    if (duplicate.status !== 'accepted') return merge(action, duplicate.id, own, duplicate);
+    // The accepted record has moved cash and stock already, so show the new one as voided.
     const saved = await action.transaction.get('document', own.id);
     const expected = saved && [changeOf('document', { ...saved, deleted: true })];
-    return merge(action, own.id, own, twin, expected);
+    return merge(action, own.id, own, duplicate, expected);
   });
 }
 
 /** Answers "same" to a partner's proposal. One's own record survives only if it was accepted. */
-export function answerSame(shop: ShopSession, proposal: Proposal, twin: Proposal): Promise<void> {
+export function answerSame(
+  shop: ShopSession,
+  proposal: Proposal,
+  duplicate: Proposal,
+): Promise<void> {
   return runAction(shop, (action) =>
-    twin.status === 'accepted'
-      ? merge(action, proposal.id, proposal, twin)
-      : merge(action, proposal.id, twin, proposal),
+    duplicate.status === 'accepted'
+      ? merge(action, proposal.id, proposal, duplicate)
+      : merge(action, proposal.id, duplicate, proposal),
   );
 }
 

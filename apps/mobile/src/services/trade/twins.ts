@@ -11,7 +11,7 @@ import { idAfterDay } from '@/database/tables';
 import type { DocumentInput } from '../action';
 import type { ShopSession } from '../shop-session';
 
-/** A reference is a twin's mark whatever its date, and is looked for this far back in the ledger. */
+/** How many ledger rows to search for an equal reference, which marks a duplicate at any date. */
 const REFERENCE_REACH_ROWS = 200;
 
 type Recorded = Pick<Proposal, 'id' | 'linkId' | 'contactId' | 'role' | 'terms'>;
@@ -21,14 +21,14 @@ export async function twinsToAnswer(
   books: Books,
   state = books.state.getState(),
 ): Promise<Map<string, Proposal>> {
-  const twins = new Map<string, Proposal>();
+  const duplicates = new Map<string, Proposal>();
   for (const proposal of state.openProposals.values()) {
     const { id, role, status } = proposal;
     if (role === 'author' || status !== 'sent' || queuedActionOn(state, id)) continue;
-    const twin = await twinOf(books, state, proposal);
-    if (twin) twins.set(id, twin);
+    const duplicate = await findDuplicate(books, state, proposal);
+    if (duplicate) duplicates.set(id, duplicate);
   }
-  return twins;
+  return duplicates;
 }
 
 /** The partner's record of what the user is about to write down as new, if there seems to be one. */
@@ -42,7 +42,7 @@ export async function twinOfInput(
   if (!link || !contactId || linkState === 'ordered') return undefined;
   if (await books.read.get('document', id)) return undefined;
   const terms = termsOfInput(input);
-  return twinOf(books, state, { id, linkId: link.id, contactId, role: 'author', terms });
+  return findDuplicate(books, state, { id, linkId: link.id, contactId, role: 'author', terms });
 }
 
 /** What the partner would be told of a form's record, as far as comparing it needs. */
@@ -50,7 +50,7 @@ export function termsOfInput(input: DocumentInput<PartyDocument>): Terms {
   return termsOf({ ...input, occurredAt: 0, updatedAt: 0, deleted: false }, new Map());
 }
 
-async function twinOf(
+async function findDuplicate(
   books: Books,
   state: BooksState,
   record: Recorded,
@@ -69,7 +69,7 @@ function canMerge(state: BooksState, { id, role, status }: Proposal): boolean {
   return !isSentBack && (queued === undefined || queued === 'accept');
 }
 
-/** What the other side recorded near the record's date and had accepted. Never the whole ledger. */
+/** The other side's accepted proposals near the record's date, without reading the whole ledger. */
 async function acceptedAround(
   { read }: Books,
   { contactId, role, terms }: Recorded,

@@ -34,7 +34,7 @@ export function expectedProposal(
   return { id, linkId, contactId, updatedAt, ...sent, terms, history: [] };
 }
 
-/** All that waits on either side of any link, newest first, with what has not left this phone yet. */
+/** Every open proposal on either side, newest first, including those not sent yet. */
 export async function allWaiting(books: Books): Promise<Proposal[]> {
   const { openProposals, requests } = books.state.getState();
   const queued = await documentsById(books, [...queuedIds(requests)]);
@@ -46,33 +46,36 @@ export async function allWaiting(books: Books): Promise<Proposal[]> {
 
 /** Proposals with what this phone has sent or revised and the server has not confirmed yet. */
 export async function proposalsAsShown(books: Books, ids: readonly string[]): Promise<Proposal[]> {
-  const [held, documents] = await Promise.all([
+  const [stored, documents] = await Promise.all([
     books.read.getMany('proposal', ids),
     books.read.getMany('document', ids),
   ]);
-  return held.flatMap((proposal, index) => withUnsent(proposal, documents[index]) ?? []);
+  return stored.flatMap((proposal, index) => withUnsent(proposal, documents[index]) ?? []);
 }
 
 function withUnsent(
-  held: Proposal | undefined,
+  stored: Proposal | undefined,
   own?: LocalRecord<BookDocument>,
 ): Proposal | undefined {
-  if (!own?.unsent || !isPartyDocument(own) || (held && !isOpen(held))) return held;
+  if (!own?.unsent || !isPartyDocument(own) || (stored && !isOpen(stored))) return stored;
   const { id, linkId, contactId, updatedAt, linkState } = own;
-  if (!linkId || !contactId) return held;
+  if (!linkId || !contactId) return stored;
 
   const terms =
     linkState === 'ordered' && isBill(own) ? orderTermsOf(own) : termsOf(own, new Map());
   const sent = expectedProposal({ id, linkId, contactId, updatedAt }, terms);
-  return held ? { ...sent, revision: held.revision, history: held.history } : sent;
+  return stored ? { ...sent, revision: stored.revision, history: stored.history } : sent;
 }
 
-/** An acceptance moves no stock until the server has it, but its goods are spoken for. */
-export function promisedInQueue(shelves: Shelves, { openProposals, requests }: Pending): Promised {
-  const promised = new Map<string, Quantity>();
+/** The stock that queued acceptances will take. It moves only once the server has them. */
+export function promisedInQueue(
+  inventory: Shelves,
+  { openProposals, requests }: Pending,
+): Promised {
+  const reserved = new Map<string, Quantity>();
   for (const { action, subjectId } of requests.values()) {
     const proposal = openProposals.get(subjectId);
-    if (proposal && action === 'accept') promise(promised, shelves, proposal);
+    if (proposal && action === 'accept') promise(reserved, inventory, proposal);
   }
-  return promised;
+  return reserved;
 }

@@ -12,7 +12,7 @@ import type { ShopSession } from '../shop-session';
 import { readSetbacks } from './setbacks';
 import { eventText, kindText, partnerName, proposalText } from './wording';
 
-interface Heard {
+interface Arrivals {
   proposals: Proposal[];
   links: Link[];
   refused: BooksState['refused'];
@@ -27,11 +27,11 @@ interface News {
 const INBOX = 'inbox';
 const MOST_NAMED = 5;
 
-/** Raises one notification for each pull that brings a partner's doing, or an answer's failure. */
+/** Raises one notification for each pull that brings a partner's action or a rejected request. */
 export function watchInbox(shop: ShopSession): Unsubscribe {
   const { books, device, sync } = shop;
-  let told = books.state.getState();
-  let heardVersion = told.position.cursor;
+  let seen = books.state.getState();
+  let seenVersion = seen.position.cursor;
   let links: Link[] = [];
 
   const stopLinks = books.state.subscribe((state, before) => {
@@ -44,16 +44,16 @@ export function watchInbox(shop: ShopSession): Unsubscribe {
 
   const stopArrivals = sync.onArrival(({ changes, isRestore }) => {
     const state = books.state.getState();
-    // A repair fetches old records again, and those are no news.
+    // A repair fetches old records again, which must not notify twice.
     const proposals = changes.flatMap((change) =>
-      change.type === 'proposal' && change.version > heardVersion ? change.record : [],
+      change.type === 'proposal' && change.version > seenVersion ? change.record : [],
     );
-    const refused = new Map([...state.refused].filter(([key]) => !told.refused.has(key)));
+    const refused = new Map([...state.refused].filter(([key]) => !seen.refused.has(key)));
     if (!isRestore) {
-      tell(shop, { proposals, links, refused }).catch((error) => device.crashes.report(error));
+      notify(shop, { proposals, links, refused }).catch((error) => device.crashes.report(error));
     }
-    heardVersion = Math.max(heardVersion, state.position.cursor);
-    told = state;
+    seenVersion = Math.max(seenVersion, state.position.cursor);
+    seen = state;
     links = [];
   });
 
@@ -68,36 +68,39 @@ function isNews({ status, role }: Link, before: Link | undefined): boolean {
   return status === 'ended' || status === (role === 'invitee' ? 'invited' : 'active');
 }
 
-async function tell({ books, device, preferences }: ShopSession, heard: Heard): Promise<void> {
+async function notify(
+  { books, device, preferences }: ShopSession,
+  arrivals: Arrivals,
+): Promise<void> {
   const { language } = preferences.getState();
   const t = translatorFor(language);
   const state = books.state.getState();
-  const setbacks = await readSetbacks(books, heard.refused, formatFor(language));
-  const isUntold = ({ id }: { id: string }): boolean =>
-    !setbacks.some(({ subjectId }) => subjectId === id);
+  const rejected = await readSetbacks(books, arrivals.refused, formatFor(language));
+  const isNotRejected = ({ id }: { id: string }): boolean =>
+    !rejected.some(({ subjectId }) => subjectId === id);
 
   const news: News[] = [
-    ...setbacks.map(({ name, text }) => ({
+    ...rejected.map(({ name, text }) => ({
       title: name || t('trade.inbox.title'),
       body: text,
       path: INBOX,
     })),
-    ...heard.links.filter(isUntold).map((link) => ({
+    ...arrivals.links.filter(isNotRejected).map((link) => ({
       title: partnerName(state, link),
       body: t(`trade.news.${link.status}`),
       path: INBOX,
     })),
-    ...heard.proposals
-      .filter(isUntold)
+    ...arrivals.proposals
+      .filter(isNotRejected)
       .flatMap((each) => newsOf(t, formatFor(language), each, partnerName(state, each)) ?? []),
   ];
   const [first, ...more] = news;
   if (!first || !(await device.notifier.requestPermission())) return;
   const count = t('trade.news.many', { count: news.length });
   const names = [...new Set(news.map(({ title }) => title))].slice(0, MOST_NAMED).join(', ');
-  const told = more.length === 0 ? first : { title: count, body: names, path: INBOX };
-  const text = notificationText(preferences.getState(), { ...told, lockedTitle: count });
-  return device.notifier.notifyNow(...text, told.path);
+  const shown = more.length === 0 ? first : { title: count, body: names, path: INBOX };
+  const text = notificationText(preferences.getState(), { ...shown, lockedTitle: count });
+  return device.notifier.notifyNow(...text, shown.path);
 }
 
 function newsOf(t: TFunction, format: Format, proposal: Proposal, name: string): News | undefined {

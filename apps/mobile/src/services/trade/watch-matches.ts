@@ -31,7 +31,7 @@ export function watchMatches(shop: ShopSession): Unsubscribe {
   };
 }
 
-/** A check that nobody waits for. If it fails, the badge stays as it is until the next. */
+/** Checks links in the background. On failure, the badge stays as it is until the next check. */
 export async function checkQuietly(
   shop: ShopSession,
   linkIds: readonly string[],

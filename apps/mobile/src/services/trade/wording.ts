@@ -6,7 +6,7 @@ import type { Terms } from '@jorakhata/domain/trade/terms';
 import type { TFunction } from 'i18next';
 import type { BooksState } from '@/database/state';
 
-const STEPS = [
+const NAMED_ACTIONS = [
   'send',
   'revise',
   'cancel',
@@ -27,7 +27,7 @@ export function partnerName(
   );
 }
 
-/** Terms are written from the author's side. */
+/** A direction as the user sees it. Terms are written from the author's side. */
 export function ownDirection(direction: Direction, role: Role): Direction {
   return role === 'author' ? direction : opposite(direction);
 }
@@ -52,7 +52,9 @@ export function proposalText(
       return t('ledger.kind.reversal');
     case 'startingBalance':
       return t('trade.matching.start.title');
-    default:
+    case 'order':
+    case 'purchase':
+    case 'sale':
       return t(`trade.says.${terms.kind}.${role}`);
   }
 }
@@ -67,7 +69,10 @@ export function kindText(t: TFunction, terms: Terms): string {
       return t('trade.kind.goodsReturn');
     case 'reversal':
       return t('ledger.correction');
-    default:
+    case 'order':
+    case 'purchase':
+    case 'sale':
+    case 'startingBalance':
       return t(`trade.kind.${terms.kind}`);
   }
 }
@@ -84,5 +89,5 @@ export function eventText(
 
 /** Names something that the user queued: "Your acceptance". */
 export function stepText(t: TFunction, action: string): string {
-  return t(`trade.step.${STEPS.find((step) => step === action) ?? 'other'}`);
+  return t(`trade.step.${NAMED_ACTIONS.find((named) => named === action) ?? 'other'}`);
 }
