@@ -1,7 +1,6 @@
 import { shiftDay } from '@jorakhata/domain/calendar';
 import { expect, test } from 'vitest';
-import { doublesIn, keepDouble } from '@/services/groups/doubles';
-import { saveGroupExpense } from '@/services/groups/expenses';
+import { doublesIn, keepDouble, saveGroupExpense } from '@/services/groups/expenses';
 import { expensesOf } from '@/services/groups/reading';
 import { openMarket } from '../support/market';
 import { restart, syncAll } from '../support/phones';
@@ -21,8 +20,8 @@ test('a settlement that both recorded counts once, even if both say that it is t
   const { a, b, groupId } = await settledByBoth();
   expect(nets(a, groupId)).toEqual([0, 100, -100]);
   for (const phone of [a, b]) {
-    const [double] = await doublesIn(phone.books, groupId);
-    await saveGroupExpense(phone, { ...double, deleted: true });
+    const [duplicate] = await doublesIn(phone.books, groupId);
+    await saveGroupExpense(phone, { ...duplicate, deleted: true });
   }
   await syncAll(a, b, a);
   for (const phone of [a, b]) {
@@ -38,7 +37,7 @@ test('"separate" keeps both, and is not asked again', async () => {
   expect(nets(a, groupId)).toEqual([0, 100, -100]);
 });
 
-test('another payer, receiver, amount or week is no double, and nor is a repeated expense', async () => {
+test('another payer, receiver, amount or week is not a duplicate, and nor is a repeated expense', async () => {
   const { a, groupId, ids } = await messOf(market);
   await settle(a, groupId, ids[1], ids[0], 100);
   await settle(a, groupId, ids[2], ids[0], 100);

@@ -51,7 +51,7 @@ describe('whether a number has an account', () => {
     expect(seen[1]).toEqual(seen[0]);
   });
 
-  test('signing up finds the invitation, and neither that nor declining moves the group', async () => {
+  test('signing up finds the invitation, and the group sees neither the sign-up nor the decline', async () => {
     const { a, groupId } = await messOf(market);
     const number = freshNumber();
     await inviteAs(a, groupId, 'Chandan', number);

@@ -30,7 +30,7 @@ test('a group made offline survives a restart, and then reaches the user’s oth
   expect(nets(await market.phoneOf(a), groupId)).toEqual([200, -100, -100]);
 });
 
-test('two members add to one group offline, and both end with all of it', async () => {
+test('two members add to one group offline, and both end with every change', async () => {
   const { a, b, groupId } = await messOf(market);
   a.network = b.network = noNetwork;
   await spend(a, groupId, 300);
@@ -90,7 +90,7 @@ test.each(['earlier', 'later'])(
   },
 );
 
-test('a repeat after a lost reply does not undo what another member did since', async () => {
+test('a request repeated after a lost reply does not undo what another member did since', async () => {
   const { a, b, groupId } = await messOf(market);
   const { id } = await spend(a, groupId, 300);
   await loseReply(a);
@@ -112,7 +112,7 @@ test('a removed member stays listed when an offline expense leaves them owing', 
   expect(groupOn(a, groupId).members[2].isRemoved).toBe(true);
 });
 
-test('someone who leaves becomes a plain name, and the group goes with its last account', async () => {
+test('someone who leaves becomes a plain name, and the group ends when its last user leaves', async () => {
   const { a, b, groupId } = await messOf(market);
   const c = await market.shop();
   await spend(a, groupId, 300);

@@ -55,7 +55,7 @@ test('one notification follows the date, the amount and the language', async () 
 });
 
 test.for([500, 600])(
-  'a payment of ৳%i cancels it, and a later due does not revive it',
+  'a payment of ৳%i cancels the notification, and a later due does not revive it',
   async (paid) => {
     const phone = watched(await market.shop());
     const { id } = await debtor(phone);
@@ -67,7 +67,7 @@ test.for([500, 600])(
   },
 );
 
-test('another phone schedules it too, and a payment there cancels both with no conflict', async () => {
+test('a second phone schedules the notification too, and a payment there cancels both with no conflict', async () => {
   const first = watched(await market.shop());
   const second = await market.phoneOf(first);
   const { id } = await debtor(second);
@@ -82,7 +82,7 @@ test('another phone schedules it too, and a payment there cancels both with no c
   expect(stateOf(first).conflict.size).toBe(0);
 });
 
-test('a restart puts back what the phone lost, and drops what is stale', async () => {
+test('a restart reschedules lost notifications, and cancels stale ones', async () => {
   const phone = await offlinePhone();
   const { id } = await debtor(phone);
   await phone.device.notifier.schedule('collection/someone-else', 1, 'Old', '');
@@ -100,7 +100,7 @@ test('after 09:00 nothing is scheduled for today, and an alarm that is running l
   await scheduled(phone).toMatchObject([late, next].map(({ id }) => ({ path: `contact/${id}` })));
 });
 
-test('only the nearest sixty are scheduled', async () => {
+test('only the nearest sixty notifications are scheduled', async () => {
   const phone = await offlinePhone();
   for (let inDays = 70; inDays > 0; inDays--) await debtor(phone, inDays);
   await scheduled(watched(phone)).toHaveLength(60);

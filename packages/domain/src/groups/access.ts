@@ -1,6 +1,6 @@
 import type { Group, GroupMember } from './records';
 
-/** Any member may withdraw an invitation. Only the founder shuts out someone who has joined. */
+/** Any member may withdraw an invitation. Only the founder can end a joined member's access. */
 export function mayShutOut(
   group: Pick<Group, 'createdBy'>,
   ownMemberId: string,

@@ -15,7 +15,7 @@ export const newGroupSchema = z.object({
     .pipe(z.array(newMemberSchema)),
 });
 
-/** The server takes each `editId` once, so a repeat cannot undo what another member did since. */
+/** The server applies each `editId` once, so a retry cannot undo another member's later edit. */
 const editSchema = z.object({ editId: id });
 
 export const renamingSchema = editSchema.extend({ name });

@@ -3,11 +3,12 @@ import type { GroupExpense } from './records';
 
 /**
  * The settlements that look like an earlier one, as when payer and receiver each record it. Every
- * phone names the same one of a pair, so two members who both remove it still leave the other.
+ * phone picks the later id of a pair, so if two members both delete the duplicate, the original
+ * stays.
  */
-export function doubledSettlements<LocalRecord extends GroupExpense>(
-  expenses: readonly LocalRecord[],
-): LocalRecord[] {
+export function doubledSettlements<Expense extends GroupExpense>(
+  expenses: readonly Expense[],
+): Expense[] {
   const counted = expenses.filter(({ kind, lostCopyOf }) => kind === 'settlement' && !lostCopyOf);
   return counted.filter((later) =>
     counted.some(

@@ -6,7 +6,7 @@ import { sumOf } from '../money/arithmetic';
 import type { GroupExpense } from './records';
 import { equalShares } from './shares';
 
-/** What a form decides about an expense. */
+/** The fields of an expense that its form sets. */
 export type ExpenseDetails = Pick<
   GroupExpense,
   'amountPaisa' | 'payerMemberId' | 'date' | 'note' | 'split' | 'shares'
@@ -35,7 +35,10 @@ const typedShares = z
     shares.flatMap(({ memberId, amountPaisa }) => (amountPaisa ? { memberId, amountPaisa } : [])),
   );
 
-function gapOf({ amountPaisa, shares }: Pick<GroupExpense, 'amountPaisa' | 'shares'>): Paisa {
+function unassignedPaisaOf({
+  amountPaisa,
+  shares,
+}: Pick<GroupExpense, 'amountPaisa' | 'shares'>): Paisa {
   return amountPaisa - sumOf(shares, (share) => share.amountPaisa);
 }
 
@@ -56,22 +59,22 @@ export const sharedExpenseFormSchema = z
   .transform(({ sharerIds, ...form }, context): ExpenseDetails => {
     if (form.split === 'equal')
       return { ...form, shares: equalShares(form.amountPaisa, form.payerMemberId, sharerIds) };
-    if (gapOf(form) !== 0) context.addIssue({ code: 'custom', path: ['split'] });
+    if (unassignedPaisaOf(form) !== 0) context.addIssue({ code: 'custom', path: ['split'] });
     return form;
   });
 
 export type SharedExpenseForm = z.input<typeof sharedExpenseFormSchema>;
 
-const gapSchema = paymentFields
+const unassignedSchema = paymentFields
   .pick({ amountPaisa: true })
   .extend({ shares: typedShares })
-  .transform(gapOf);
+  .transform(unassignedPaisaOf);
 
-/** Negative when the typed shares pass the amount, and undefined while any of them cannot be read. */
+/** The amount less the typed shares. Undefined while any of them is not a valid amount. */
 export function leftToAssign(
   typed: Pick<SharedExpenseForm, 'amountPaisa' | 'shares'>,
 ): Paisa | undefined {
-  return gapSchema.safeParse(typed).data;
+  return unassignedSchema.safeParse(typed).data;
 }
 
 export const settlementFormSchema = paymentFields

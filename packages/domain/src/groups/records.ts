@@ -14,7 +14,7 @@ export const SPLITS = ['equal', 'custom'] as const;
 
 const groupSchema = recordBase.extend({
   name,
-  /** Today's members. A removed one keeps its record, since old expenses name it. */
+  /** Current members. A removed member's record is kept, since old expenses refer to it. */
   memberIds: z.array(id),
   /** The member who started the group. */
   createdBy: id,
@@ -23,7 +23,7 @@ const groupSchema = recordBase.extend({
 const groupMemberSchema = recordBase.extend({
   groupId: id,
   name,
-  /** Stays `invited` after a refusal, which would otherwise reveal that the number has an account. */
+  /** Stays `invited` after a decline, which would otherwise reveal that the number has an account. */
   status: z.enum(MEMBER_STATUSES),
   phone: phone.optional(),
 });
@@ -53,7 +53,7 @@ export const groupExpenseSchema = recordBase
     date: day,
     note: note.optional(),
     deleted: z.boolean(),
-    /** Marks the losing copy of that expense, which two phones changed. It is outside every sum. */
+    /** Set on the copy that lost when two phones edited the expense with this id. Totals skip it. */
     lostCopyOf: id.optional(),
   })
   .refine(

@@ -56,7 +56,7 @@ test('deleted expenses and losing copies count for nothing', () => {
   ).toEqual({});
 });
 
-test('any bills settle to zero in fewer transfers than members, and can be taken out again', () => {
+test('any bills settle to zero in fewer transfers than members, and removing them empties the tally', () => {
   const members = [...'ABCDEF'];
   const anyBill = fc
     .tuple(

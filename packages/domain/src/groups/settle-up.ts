@@ -11,7 +11,7 @@ export interface Transfer {
 /** The largest debtor pays the largest creditor, until all nets are zero. Ties go to the lower id. */
 export function settleUp(tally: Tally): Transfer[] {
   const nets = Object.entries(tally)
-    .map(([memberId, standing]) => ({ memberId, paisa: netOf(standing) }))
+    .map(([memberId, totals]) => ({ memberId, paisa: netOf(totals) }))
     .sort((a, b) => compareText(a.memberId, b.memberId));
   const transfers: Transfer[] = [];
 

@@ -8,7 +8,7 @@ export interface Standing {
   settledPaisa: Paisa;
 }
 
-/** A group's standings by member id. A member with nothing to show is left out. */
+/** A group's totals by member id. A member whose totals are all zero is left out. */
 export type Tally = Record<string, Standing>;
 
 export const NO_STANDING: Standing = { paidPaisa: 0, sharePaisa: 0, settledPaisa: 0 };
@@ -23,9 +23,9 @@ export function countExpense(tally: Tally, expense: GroupExpense, sign: 1 | -1 =
   if (expense.deleted || expense.lostCopyOf) return;
 
   function add(memberId: string, figure: keyof Standing, amountPaisa: Paisa): void {
-    const standing = { ...NO_STANDING, ...tally[memberId] };
-    standing[figure] += sign * amountPaisa;
-    if (Object.values(standing).some((each) => each !== 0)) tally[memberId] = standing;
+    const totals = { ...NO_STANDING, ...tally[memberId] };
+    totals[figure] += sign * amountPaisa;
+    if (Object.values(totals).some((each) => each !== 0)) tally[memberId] = totals;
     else delete tally[memberId];
   }
 

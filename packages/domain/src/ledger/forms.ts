@@ -15,7 +15,7 @@ export const contactFormSchema = z.object({
 
 export const partyFormSchema = contactFormSchema.pick({ name: true, phone: true });
 
-/** An invitation to link goes to a number. */
+/** The phone is required here, because a link invitation is sent to it. */
 export const inviteeFormSchema = partyFormSchema.extend({ phone: typedPhone });
 
 export const entryFormSchema = z.object({
@@ -28,7 +28,7 @@ export const entryFormSchema = z.object({
   photoId: orBlank(id),
 });
 
-/** What a search that found nobody says about the contact to add. */
+/** Prefills a new contact from a search that found nobody: the query is its phone or its name. */
 export function nameOrPhone(query: string): { name: string; phone: string } {
   const typed = query.trim();
   return parsePhone(typed) ? { name: '', phone: typed } : { name: typed, phone: '' };

@@ -14,7 +14,7 @@ export interface ReceiptLine {
   totalPaisa: Paisa;
 }
 
-/** All that the holder of a link is shown of a dealing. Costs and product ids are not part of it. */
+/** What a public receipt page shows of a party document. It leaves out costs and product ids. */
 export interface Receipt {
   kind: PartyDocument['kind'];
   date: Day;
@@ -23,33 +23,33 @@ export interface Receipt {
   note?: string;
   standing?: 'waiting' | 'reversed';
   goods?: { lines: ReceiptLine[]; discountPaisa: Paisa; totalPaisa: Paisa; paidPaisa: Paisa };
-  /** What it adds to the contact's due. */
+  /** What the document adds to the contact's due. */
   changePaisa: Paisa;
 }
 
-export function receiptOf(dealing: PartyDocument): Receipt {
-  const { kind, date, reference, note } = dealing;
+export function receiptOf(document: PartyDocument): Receipt {
+  const { kind, date, reference, note } = document;
   return {
     kind,
     date,
     reference,
     note,
-    receiptNo: 'receiptNo' in dealing ? dealing.receiptNo : undefined,
-    standing: standingOf(dealing),
-    goods: goodsOf(dealing),
-    changePaisa: balanceChangeOf(dealing),
+    receiptNo: 'receiptNo' in document ? document.receiptNo : undefined,
+    standing: standingOf(document),
+    goods: goodsOf(document),
+    changePaisa: balanceChangeOf(document),
   };
 }
 
-function standingOf(dealing: PartyDocument): Receipt['standing'] {
-  if (dealing.reversedById) return 'reversed';
-  return awaitsPartner(dealing) ? 'waiting' : undefined;
+function standingOf(document: PartyDocument): Receipt['standing'] {
+  if (document.reversedById) return 'reversed';
+  return awaitsPartner(document) ? 'waiting' : undefined;
 }
 
-function goodsOf(dealing: PartyDocument): Receipt['goods'] {
-  if (!('items' in dealing)) return undefined;
-  const { items, totalPaisa, paidPaisa } = dealing;
-  const discountPaisa = 'discountPaisa' in dealing ? dealing.discountPaisa : 0;
+function goodsOf(document: PartyDocument): Receipt['goods'] {
+  if (!('items' in document)) return undefined;
+  const { items, totalPaisa, paidPaisa } = document;
+  const discountPaisa = 'discountPaisa' in document ? document.discountPaisa : 0;
   return { lines: items.map(lineOf), discountPaisa, totalPaisa, paidPaisa };
 }
 

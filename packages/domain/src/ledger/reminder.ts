@@ -5,7 +5,7 @@ import type { Contact } from './contact';
 
 const NOTIFY_HOUR = 9;
 
-/** It is worked out from the contact and the balance, so every phone of a user has the same ones. */
+/** A reminder is derived from the contact and their balance, so all of a user's phones agree. */
 export interface Reminder {
   id: string;
   contactId: string;

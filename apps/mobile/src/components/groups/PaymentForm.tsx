@@ -32,7 +32,7 @@ export function PaymentForm<Typed extends FieldValues>({
 }: PaymentFormProps<Typed>): ReactNode {
   const { t } = useTranslation();
   const shop = useShop();
-  // Fixed on opening, so that an edit that arrives while the form is open counts as a rival.
+  // Keep the version seen on opening, so that an edit synced meanwhile is treated as a conflict.
   const [opened] = useState(() => ({
     id: saved?.id ?? shop.clock.newId(),
     version: saved?.version,

@@ -11,14 +11,14 @@ export function RefusedGroupRow({ call }: { call: ReviewItem['refusedCall'] }): 
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const held = useBooks((state) => state.group.get(call?.request.subjectId ?? ''));
+  const group = useBooks((state) => state.group.get(call?.request.subjectId ?? ''));
   const membership = call?.expected.find((change) => change.type === 'groupMembership')?.record;
   const expense = call?.expected.find((change) => change.type === 'groupExpense')?.record;
   return (
     <Row
       title={expense ? t(`groups.${expense.kind}`) : t('groups.change')}
       subtitle={dotted(
-        held?.name ?? membership?.groupName,
+        group?.name ?? membership?.groupName,
         expense && format.day(expense.date, today),
         expense?.note,
       )}

@@ -1,23 +1,32 @@
+import { shiftDay } from '@jorakhata/domain/calendar';
 import type { Contact } from '@jorakhata/domain/ledger/contact';
-import { isCollectable } from '@jorakhata/domain/ledger/reminder';
+import { isCollectable, notifyTimeOn } from '@jorakhata/domain/ledger/reminder';
 import type { StatementLink } from '@jorakhata/domain/ledger/statement-link';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { balanceOf } from '@/database/selectors';
 import { toast } from '@/hooks/toast';
+import { useAttempt } from '@/hooks/useAttempt';
 import { useBooks } from '@/hooks/useBooks';
 import { useToday } from '@/hooks/useToday';
 import { useShop } from '@/providers/contexts';
+import { changeContact } from '@/services/ledger/contacts';
 import { linkTo } from '@/services/ledger/statement-links';
+import { Button } from '../ui/Button';
+import { Panel } from '../ui/Card';
+import { Chips } from '../ui/Chips';
+import { DayField } from '../ui/DayField';
+import { Icon, type IconName } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 import { CollectionPill } from './CollectionPill';
-import { CollectionSheet } from './CollectionSheet';
-import { ContactAction, type ContactActionProps } from './ContactAction';
 import { LinkSheet } from './LinkSheet';
 
 interface ContactActionsProps {
   contact: Contact;
-  /** One more action, which leads the row. In a row of four, all go by shorter names. */
+  /** An extra action, shown first. With four actions in the row, all use short captions. */
   first?: ContactActionProps;
 }
 
@@ -39,7 +48,7 @@ export function ContactActions({ contact, first }: ContactActionsProps): ReactNo
     return toast.done(t('ledger.sharing.nothingDue', { name: contact.name }));
   }
 
-  function named(
+  function labelsOf(
     action: 'setDate' | 'remind' | 'shareStatement',
   ): Pick<ContactActionProps, 'label' | 'caption'> {
     const label = t(`ledger.sharing.${action}`);
@@ -54,19 +63,19 @@ export function ContactActions({ contact, first }: ContactActionsProps): ReactNo
           <>
             <ContactAction
               icon="calendar-outline"
-              {...named('setDate')}
+              {...labelsOf('setDate')}
               onPress={() => ifOwed(() => setChoosingDate(true))}
             />
             <ContactAction
               icon="chatbubble-outline"
-              {...named('remind')}
+              {...labelsOf('remind')}
               onPress={() => ifOwed(() => share({ isReminder: true }))}
             />
           </>
         )}
         <ContactAction
           icon="share-social-outline"
-          {...named('shareStatement')}
+          {...labelsOf('shareStatement')}
           onPress={() => share({ isReminder: false })}
         />
       </View>
@@ -80,5 +89,109 @@ export function ContactActions({ contact, first }: ContactActionsProps): ReactNo
       )}
       {shared && <LinkSheet {...shared} onClose={() => setShared(undefined)} />}
     </View>
+  );
+}
+
+interface ContactActionProps {
+  icon: IconName;
+  label: string;
+  /** Shown in place of the label, which a screen reader still says. */
+  caption?: string;
+  onPress: () => unknown;
+}
+
+/** One of the actions in the row above a contact's ledger. */
+function ContactAction({ icon, label, caption = label, onPress }: ContactActionProps): ReactNode {
+  const [attempt] = useAttempt();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => attempt(onPress)}
+      className="min-h-14 min-w-11 shrink grow items-center gap-1 px-1 py-2.5 active:bg-line"
+    >
+      <Icon name={icon} ink="primary" size={22} />
+      <Text size="caption" ink="quiet" className="text-center">
+        {caption}
+      </Text>
+    </Pressable>
+  );
+}
+
+const USUAL_WAITS = [
+  [1, 'kit.tomorrow'],
+  [7, 'ledger.sharing.inAWeek'],
+  [30, 'ledger.sharing.inAMonth'],
+] as const;
+
+interface CollectionSheetProps {
+  contact: Contact;
+  onClose: () => void;
+}
+
+function CollectionSheet({
+  contact: { id, collectionDate },
+  onClose,
+}: CollectionSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const today = useToday();
+  const [day, setDay] = useState(
+    collectionDate && collectionDate >= today ? collectionDate : shiftDay(today, 1),
+  );
+  const willNotify = notifyTimeOn(day) > shop.device.now();
+  const [wasRefused, setRefused] = useState(false);
+
+  async function save(): Promise<void> {
+    await changeContact(shop, id, { collectionDate: day });
+    if (willNotify && !(await shop.device.notifier.requestPermission())) setRefused(true);
+    else onClose();
+  }
+
+  async function remove(): Promise<void> {
+    await changeContact(shop, id, { collectionDate: undefined });
+    onClose();
+  }
+
+  if (wasRefused) {
+    return (
+      <Sheet
+        title={t('ledger.sharing.setDate')}
+        onClose={onClose}
+        footer={<Button label={t('kit.done')} onPress={onClose} />}
+      >
+        <Notice icon="notifications-off-outline" text={t('ledger.sharing.notificationsOff')} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title={t('ledger.sharing.setDate')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label={t('kit.save')} onPress={save} />
+          {collectionDate !== undefined && (
+            <Button look="danger" label={t('ledger.sharing.removeDate')} onPress={remove} />
+          )}
+        </>
+      }
+    >
+      <Panel>
+        <Chips
+          label={t('ledger.sharing.when')}
+          options={USUAL_WAITS.map(([days, key]) => ({
+            value: shiftDay(today, days),
+            label: t(key),
+          }))}
+          value={day}
+          onChange={setDay}
+        />
+        <DayField label={t('kit.date')} range="future" value={day} onChange={setDay} />
+        <Text size="small" ink="quiet">
+          {t(willNotify ? 'ledger.sharing.dateHint' : 'ledger.sharing.dateHintPast')}
+        </Text>
+      </Panel>
+    </Sheet>
   );
 }

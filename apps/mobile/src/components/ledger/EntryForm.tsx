@@ -33,7 +33,7 @@ interface EntryFormProps {
 export function EntryForm({ entry, isNew, deletion, onSaved }: EntryFormProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const saveDealing = useSaveDealing();
+  const savePartyDocument = useSaveDealing();
   const name = useContactName(entry.contactId);
   const edited = isNew ? undefined : entry;
   const goesToPartner = useBooks(
@@ -60,7 +60,7 @@ export function EntryForm({ entry, isNew, deletion, onSaved }: EntryFormProps): 
       form={form}
       saveLabel={t(goesToPartner ? 'ledger.entry.send' : 'kit.save')}
       onSave={async (filled) =>
-        (await saveDealing({ ...entry, ...filled })) ? onSaved?.() : false
+        (await savePartyDocument({ ...entry, ...filled })) ? onSaved?.() : false
       }
       deletion={deletion}
     >

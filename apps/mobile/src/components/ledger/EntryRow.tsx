@@ -20,7 +20,7 @@ interface EntryRowProps {
   today: Day;
 }
 
-/** It is set line by line, so that a long running balance does not squeeze the title as in a `Row`. */
+/** A ledger line. It does not use `Row`, where a long running balance would squeeze the title. */
 export function EntryRow({ line, today }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();

@@ -17,7 +17,7 @@ import { MessageSheet } from './MessageSheet';
 
 interface LinkSheetProps {
   link: StatementLink;
-  /** Words a statement's link as a reminder of the due. */
+  /** Whether the message is a payment reminder instead of a plain statement link. */
   isReminder?: boolean;
   onClose: () => void;
 }

@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHasWhatsApp } from '@/hooks/ledger/useHasWhatsApp';
 import { toast } from '@/hooks/toast';
 import { useFormat } from '@/hooks/useFormat';
 import { useDevice } from '@/providers/contexts';
@@ -77,4 +76,11 @@ export function MessageSheet({
       {children}
     </Sheet>
   );
+}
+
+function useHasWhatsApp(): boolean {
+  const { messenger } = useDevice();
+  const [hasWhatsApp, setHasWhatsApp] = useState(false);
+  useEffect(() => void messenger.hasWhatsApp().then(setHasWhatsApp), [messenger]);
+  return hasWhatsApp;
 }

@@ -20,7 +20,7 @@ interface PartySheetProps {
   type: ContactType;
   title?: string;
   onPick: (contact: Contact) => void;
-  /** Offers to go on with nobody. */
+  /** When given, the sheet offers to continue without a contact. */
   onClear?: () => void;
   /** Also called just before `onPick` and `onClear`. */
   onClose: () => void;

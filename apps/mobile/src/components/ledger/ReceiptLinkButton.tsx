@@ -7,13 +7,13 @@ import { linkTo } from '@/services/ledger/statement-links';
 import { Button } from '../ui/Button';
 import { LinkSheet } from './LinkSheet';
 
-export function ReceiptLinkButton({ dealing }: { dealing: PartyDocument }): ReactNode {
+export function ReceiptLinkButton({ dealing: document }: { dealing: PartyDocument }): ReactNode {
   const { t } = useTranslation();
   const shop = useShop();
   const [link, setLink] = useState<StatementLink>();
-  const subject = { documentId: dealing.id, contactId: dealing.contactId };
+  const subject = { documentId: document.id, contactId: document.contactId };
 
-  if (dealing.deleted) return null;
+  if (document.deleted) return null;
   return (
     <>
       <Button

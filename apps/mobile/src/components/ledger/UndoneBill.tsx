@@ -4,7 +4,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { Text } from '../ui/Text';
 
-/** A reversal holds only what was left owing, so a paid bill's total comes from the bill. */
+/** Shows a reversed paid bill's total. It is read from the bill: a reversal has only the unpaid part. */
 export function UndoneBill({ billId }: { billId: string }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();

@@ -33,7 +33,7 @@ export function entryTitle(t: TFunction, row: LedgerRow): string {
   return mode ? t(`ledger.payment.${mode}`) : directionLabel(t, row.changePaisa);
 }
 
-/** A balance as the end of a row shows it. */
+/** The `Row` props that show a balance at the end of the row. */
 export function balanceColumn(
   t: TFunction,
   format: Format,
@@ -43,7 +43,7 @@ export function balanceColumn(
   return { value, valueInk: toneOfBalance(balancePaisa), caption: balanceLabel(t, balancePaisa) };
 }
 
-/** What tells a contact from a namesake. */
+/** A subtitle that tells apart contacts with the same name. */
 export function typeAndPhone(t: TFunction, format: Format, { type, phone }: Contact): string {
   return dotted(t(`ledger.type.${type}`), phone && format.phone(phone));
 }

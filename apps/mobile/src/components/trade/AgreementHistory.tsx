@@ -1,26 +1,31 @@
 import { isPartyDocument, type PartyDocument } from '@jorakhata/domain/documents/document';
 import { correctedId } from '@jorakhata/domain/trade/corrections';
+import type { ProposalEvent } from '@jorakhata/domain/trade/proposal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { rowOf } from '@/database/indexes/ledger';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { useCorrections } from '@/hooks/trade/useCorrections';
-import { useWaiting } from '@/hooks/trade/useWaiting';
+import { useWaiting } from '@/hooks/trade/usePending';
+import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
 import { EntryRow } from '../ledger/EntryRow';
 import { Card, Section } from '../ui/Card';
-import { Signatures } from './Signatures';
+import { IconTile } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
 import { WaitingRow } from './WaitingRow';
 
 /** What an agreed record corrects, what has corrected it, and who agreed to it. */
-export function AgreementHistory({ dealing }: { dealing: PartyDocument }): ReactNode {
+export function AgreementHistory({ dealing: document }: { dealing: PartyDocument }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const original = useStored('document', correctedId(dealing));
+  const original = useStored('document', correctedId(document));
   const entered =
-    useCorrections(dealing.id)?.filter(({ linkState }) => linkState !== 'waiting') ?? [];
-  const waiting = (useWaiting(dealing.contactId) ?? []).filter(
-    ({ terms }) => 'correctsId' in terms && terms.correctsId === dealing.id,
+    useCorrections(document.id)?.filter(({ linkState }) => linkState !== 'waiting') ?? [];
+  const waiting = (useWaiting(document.contactId) ?? []).filter(
+    ({ terms }) => 'correctsId' in terms && terms.correctsId === document.id,
   );
 
   const pointerTo = (other: PartyDocument): ReactNode => (
@@ -48,7 +53,50 @@ export function AgreementHistory({ dealing }: { dealing: PartyDocument }): React
           </Card>
         </Section>
       )}
-      {dealing.linkState === 'accepted' && <Signatures dealing={dealing} />}
+      {document.linkState === 'accepted' && <Signatures document={document} />}
     </>
+  );
+}
+
+/** Who recorded an accepted record and who accepted it, and when. */
+function Signatures({ document }: { document: PartyDocument }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const name = useContactName(document.contactId);
+  const { terms, history } = useStored('proposal', document.id) ?? {};
+  const isOwn = document.recordedBy === 'me';
+
+  function when(wanted: ProposalEvent['action']): string | undefined {
+    const event = history?.find(({ action }) => action === wanted);
+    return event && format.moment(event.at, today);
+  }
+
+  return (
+    <Section title={t('trade.matching.part.agreed')}>
+      {terms?.kind === 'startingBalance' && (
+        <Notice
+          tone="primary"
+          icon="git-compare-outline"
+          text={t('trade.matching.adjustment', {
+            amount: format.money(Math.abs(terms.balancePaisa)),
+          })}
+        />
+      )}
+      <Card>
+        <Row
+          leading={<IconTile name="paper-plane-outline" />}
+          title={isOwn ? t('trade.matching.signed.me') : t('trade.matching.recordedBy', { name })}
+          subtitle={when('send')}
+        />
+        <Row
+          leading={<IconTile name="checkmark-done" tone="toward" />}
+          title={
+            isOwn ? t('trade.matching.acceptedBy', { name }) : t('trade.matching.acceptedByYou')
+          }
+          subtitle={when('accept')}
+        />
+      </Card>
+    </Section>
   );
 }

@@ -1,28 +1,47 @@
-import { isAgreed, isReturn, type PartyDocument } from '@jorakhata/domain/documents/document';
-import { stands } from '@jorakhata/domain/trade/corrections';
+import {
+  isAgreed,
+  isBill,
+  isReturn,
+  type PartyDocument,
+} from '@jorakhata/domain/documents/document';
+import { balanceChangeOf } from '@jorakhata/domain/effects/ledger-entry';
+import { noteFormSchema } from '@jorakhata/domain/fields/typed';
+import { canReverse, isReversible, stands } from '@jorakhata/domain/trade/corrections';
 import { offBillItems } from '@jorakhata/domain/trade/mirror-correction';
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { activeLinkOf } from '@/database/selectors';
+import { useContactName } from '@/hooks/ledger/useContactName';
+import { toast } from '@/hooks/toast';
 import { useCorrections } from '@/hooks/trade/useCorrections';
 import { useBooks } from '@/hooks/useBooks';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useShop } from '@/providers/contexts';
+import { reverse } from '@/services/trade/corrections';
+import { Button } from '../ui/Button';
+import { FormField } from '../ui/FormField';
+import { type Choice, Menu } from '../ui/Menu';
 import { Notice } from '../ui/Notice';
-import { CorrectButton } from './CorrectButton';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { BalanceChange } from './FacingPages';
 
-/** How an agreed record stands, and the way to correct it. Nothing for any other record. */
-export function AgreementPanel({ dealing }: { dealing: PartyDocument }): ReactNode {
-  return isAgreed(dealing) && <Agreement key={dealing.id} dealing={dealing} />;
+/** The status of a document agreed with a partner, and its Correct button. Hidden for others. */
+export function AgreementPanel({ dealing: document }: { dealing: PartyDocument }): ReactNode {
+  return isAgreed(document) && <Agreement key={document.id} document={document} />;
 }
 
-function Agreement({ dealing }: { dealing: PartyDocument }): ReactNode {
+function Agreement({ document }: { document: PartyDocument }): ReactNode {
   const { t } = useTranslation();
-  const isLinked = useBooks((state) => activeLinkOf(state, dealing.contactId) !== undefined);
-  const corrections = useCorrections(dealing.id);
-  const unmoved = isReturn(dealing) && stands(dealing) ? offBillItems(dealing) : [];
+  const isLinked = useBooks((state) => activeLinkOf(state, document.contactId) !== undefined);
+  const corrections = useCorrections(document.id);
+  const unmoved = isReturn(document) && stands(document) ? offBillItems(document) : [];
 
   return (
     <>
-      {dealing.reversedById !== undefined && (
+      {document.reversedById !== undefined && (
         <Notice tone="away" icon="arrow-undo-outline" text={t('trade.matching.reversed')} />
       )}
       {unmoved.length > 0 && (
@@ -33,15 +52,107 @@ function Agreement({ dealing }: { dealing: PartyDocument }): ReactNode {
           })}
         />
       )}
-      {dealing.linkState === 'frozen' && (
+      {document.linkState === 'frozen' && (
         <Notice tone="primary" icon="lock-closed-outline" text={t('trade.matching.frozen')} />
       )}
       {!isLinked && (
         <Notice tone="primary" icon="unlink-outline" text={t('trade.matching.unlinked')} />
       )}
-      {corrections && stands(dealing) && (
-        <CorrectButton original={dealing} corrections={corrections} isLinked={isLinked} />
+      {corrections && stands(document) && (
+        <CorrectButton original={document} corrections={corrections} isLinked={isLinked} />
       )}
     </>
+  );
+}
+
+interface CorrectButtonProps {
+  original: PartyDocument;
+  corrections: readonly PartyDocument[];
+  isLinked: boolean;
+}
+
+/** "Correct this", with each way that the record can be corrected. */
+function CorrectButton({ original, corrections, isLinked }: CorrectButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isReversing, setReversing] = useState(false);
+  const title = t('trade.matching.correct.title');
+  const obstacle = canReverse(original, corrections)
+    ? undefined
+    : t('trade.matching.correct.reverseBlocked');
+
+  const choices: (Choice | false)[] = [
+    isBill(original) && {
+      icon: 'cube-outline',
+      label: t('trade.matching.correct.goods'),
+      hint: t('trade.matching.correct.goodsHint'),
+      onPress: () => navigation.navigate('ReturnForm', { billId: original.id }),
+    },
+    (isBill(original) || original.kind === 'entry') && {
+      icon: 'calculator-outline',
+      label: t('trade.matching.correct.amount'),
+      hint: t('trade.matching.correct.amountHint'),
+      onPress: () => navigation.navigate('CorrectAmount', { documentId: original.id }),
+    },
+    isLinked &&
+      isReversible(original) && {
+        icon: 'arrow-undo-outline',
+        label: t('trade.matching.correct.reverse'),
+        hint: obstacle ?? t('trade.matching.correct.reverseHint'),
+        isDestructive: true,
+        onPress: () => (obstacle ? toast.problem(obstacle) : setReversing(true)),
+      },
+  ];
+  if (!choices.some(Boolean)) return null;
+
+  return (
+    <>
+      <Menu
+        title={title}
+        choices={choices}
+        opener={(open) => (
+          <Button
+            look="outline"
+            shape="compact"
+            icon="create-outline"
+            label={title}
+            onPress={open}
+          />
+        )}
+      />
+      {isReversing && <ReversalSheet original={original} onClose={() => setReversing(false)} />}
+    </>
+  );
+}
+
+function ReversalSheet({
+  original,
+  onClose,
+}: {
+  original: PartyDocument;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const name = useContactName(original.contactId);
+  const { control, handleSubmit, formState } = useSchemaForm(noteFormSchema, { note: '' });
+  const close = useCloseGuard(formState.isDirty, onClose);
+
+  const send = handleSubmit(async ({ note }) => {
+    await reverse(shop, original.id, note);
+    onClose();
+    toast.done(t('trade.matching.sent', { name }));
+  });
+
+  return (
+    <Sheet
+      title={t('trade.matching.correct.reverse')}
+      onClose={close}
+      footer={<Button label={t('trade.matching.correct.send')} onPress={send} />}
+    >
+      <Text ink="quiet">{t('trade.matching.correct.reverseBody', { name })}</Text>
+      <BalanceChange contactId={original.contactId} changePaisa={-balanceChangeOf(original)} />
+      <FormField control={control} name="note" label={t('trade.matching.correct.why')} />
+    </Sheet>
   );
 }

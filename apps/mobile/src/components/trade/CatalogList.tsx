@@ -1,18 +1,35 @@
 import { NO_STOCK } from '@jorakhata/domain/stock/level';
-import { needsRestocking } from '@jorakhata/domain/stock/status';
+import { needsRestocking, stockStatusOf } from '@jorakhata/domain/stock/status';
 import type { CatalogItem } from '@jorakhata/domain/trade/catalog';
+import { offersFormSchema } from '@jorakhata/domain/trade/forms';
 import type { Shelves } from '@jorakhata/domain/trade/inspection';
 import { ownProductId, type Storefront } from '@jorakhata/domain/trade/storefront';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { levelOf } from '@/database/selectors';
 import type { CartControl } from '@/hooks/trade/useCart';
 import { useShelves } from '@/hooks/trade/useShelves';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { type CategoryFilter, chipOf, inCategory } from '@/services/stock/category-filter';
+import { UnitSuffix } from '../forms/UnitSuffix';
 import { CardList } from '../layout/CardList';
+import { ProductTile } from '../stock/ProductTile';
+import { Button } from '../ui/Button';
+import { Panel } from '../ui/Card';
 import { FilterChips } from '../ui/FilterChips';
+import { FormField } from '../ui/FormField';
+import { Icon } from '../ui/Icon';
 import { Placeholder } from '../ui/Placeholder';
-import { CatalogRow } from './CatalogRow';
-import { OffersSheet } from './OffersSheet';
+import { Sheet } from '../ui/Sheet';
+import { Stepper } from '../ui/Stepper';
+import { Text } from '../ui/Text';
+import { PriceChange } from './PriceChange';
+import { offerText } from './wording';
 
 type Filter = 'all' | 'low' | 'bought' | CategoryFilter;
 
@@ -27,18 +44,20 @@ export function CatalogList({
   storefront,
   query,
   children,
-  ...picking
+  ...cartProps
 }: CatalogListProps): ReactNode {
   const { t } = useTranslation();
-  const shelves = useShelves();
+  const inventory = useShelves();
   const [chosen, setChosen] = useState<Filter>('all');
   const [opened, setOpened] = useState<CatalogItem>();
-  const sought = useDeferredValue(query);
+  const searched = useDeferredValue(query);
   // A search looks through the whole catalogue, whichever chip was chosen.
-  const filter = sought === '' ? chosen : 'all';
+  const filter = searched === '' ? chosen : 'all';
   const sections = useMemo(
-    () => [{ items: storefront.search(sought).filter(testFor(filter, storefront, shelves)) }],
-    [storefront, sought, filter, shelves],
+    () => [
+      { items: storefront.search(searched).filter(filterPredicate(filter, storefront, inventory)) },
+    ],
+    [storefront, searched, filter, inventory],
   );
   const options: { value: Filter; label: string }[] = [
     { value: 'all', label: t('kit.all') },
@@ -54,7 +73,9 @@ export function CatalogList({
         keyOf={(item) => item.productId}
         header={
           <>
-            {sought === '' && <FilterChips options={options} value={filter} onChange={setChosen} />}
+            {searched === '' && (
+              <FilterChips options={options} value={filter} onChange={setChosen} />
+            )}
             {children}
           </>
         }
@@ -64,19 +85,19 @@ export function CatalogList({
             item={item}
             storefront={storefront}
             onOpen={() => setOpened(item)}
-            {...picking}
+            {...cartProps}
           />
         )}
       />
-      {opened && <OffersSheet item={opened} onClose={() => setOpened(undefined)} {...picking} />}
+      {opened && <OffersSheet item={opened} onClose={() => setOpened(undefined)} {...cartProps} />}
     </>
   );
 }
 
-function testFor(
+function filterPredicate(
   filter: Filter,
   storefront: Storefront,
-  shelves: Shelves,
+  inventory: Shelves,
 ): (item: CatalogItem) => boolean {
   const { categories, lastPrices } = storefront;
   if (filter === 'all') return () => true;
@@ -84,9 +105,136 @@ function testFor(
     return ({ offers }) => offers.some(({ itemKey }) => lastPrices.has(itemKey));
   if (filter !== 'low') return inCategory(categories, filter);
   return (item) => {
-    const product = shelves.product.get(ownProductId(storefront, item) ?? '');
+    const product = inventory.product.get(ownProductId(storefront, item) ?? '');
     return (
-      product !== undefined && needsRestocking(product, shelves.stock.get(product.id) ?? NO_STOCK)
+      product !== undefined && needsRestocking(product, inventory.stock.get(product.id) ?? NO_STOCK)
     );
   };
+}
+
+interface CatalogRowProps extends Pick<CartControl, 'cart' | 'setQuantities'> {
+  item: CatalogItem;
+  storefront: Storefront;
+  onOpen: () => void;
+}
+
+/** One row per unit in the cart. With none there, shows the unit bought before, or the largest. */
+function CatalogRow({ item, storefront, cart, setQuantities, onOpen }: CatalogRowProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const hasTile = !useIsNarrow();
+  const largestFirst = [...item.offers].sort((a, b) => b.factor - a.factor);
+  const picked = largestFirst.filter(({ itemKey }) => cart.quantities[itemKey]);
+  const bought = largestFirst.filter(({ itemKey }) => storefront.lastPrices.has(itemKey));
+  const shown = picked.length > 0 ? picked : [...bought, ...largestFirst].slice(0, 1);
+
+  return shown.map((offer, index) => (
+    <View key={index} className="flex-row items-center gap-1 px-3">
+      <Pressable
+        role="button"
+        onPress={onOpen}
+        className="flex-1 flex-row items-center gap-2.5 py-2.5 active:opacity-60"
+      >
+        {hasTile && <ProductTile product={item} />}
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row items-center gap-1">
+            <Text bold numberOfLines={2} className="shrink">
+              {item.name}
+            </Text>
+            {item.offers.length > 1 && <Icon name="chevron-down" size={14} />}
+          </View>
+          <Text size="small" ink="quiet">
+            {offerText(t, format, offer)}
+          </Text>
+          <PriceChange
+            pricePaisa={offer.pricePaisa}
+            lastPaisa={storefront.lastPrices.get(offer.itemKey)}
+          />
+          {index === 0 && <OwnStock productId={ownProductId(storefront, item)} />}
+        </View>
+      </Pressable>
+      <Stepper
+        name={shown.length > 1 ? `${item.name} (${format.unit(offer.unit)})` : item.name}
+        qty={cart.quantities[offer.itemKey] ?? 0}
+        onChange={(qty) => setQuantities({ [offer.itemKey]: qty })}
+      />
+    </View>
+  ));
+}
+
+const STOCK_INKS = {
+  uncounted: 'quiet',
+  enough: 'quiet',
+  low: 'waiting',
+  out: 'away',
+  negative: 'away',
+} as const;
+
+function OwnStock({ productId = '' }: { productId: string | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const product = useBooks((state) => state.product.get(productId));
+  const level = useBooks((state) => levelOf(state, productId));
+  const status = stockStatusOf(product ?? {}, level);
+
+  let text: string = t('trade.catalog.have', {
+    qty: format.quantity(level.stockQty, product?.unit),
+  });
+  if (level.stockQty <= 0) text = t('trade.catalog.haveNone');
+  if (status === 'uncounted') text = t(product ? 'trade.catalog.uncounted' : 'trade.catalog.new');
+  return (
+    <Text size="small" ink={STOCK_INKS[status]}>
+      {text}
+    </Text>
+  );
+}
+
+interface OffersSheetProps extends Pick<CartControl, 'cart' | 'setQuantities'> {
+  item: CatalogItem;
+  onClose: () => void;
+}
+
+/** Asks how many of a product to order, in each unit that it is sold in. */
+function OffersSheet({ item, cart, setQuantities, onClose }: OffersSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { baseUnit } = item;
+  const offers = [...item.offers].sort((a, b) => b.factor - a.factor);
+  const { control, handleSubmit, formState } = useSchemaForm(offersFormSchema, {
+    offers: offers.map(({ itemKey }) => {
+      const qty = cart.quantities[itemKey];
+      return { qty: qty ? format.quantity(qty) : '' };
+    }),
+  });
+  const close = useCloseGuard(formState.isDirty, onClose);
+  const save = handleSubmit((form) => {
+    const typed = offers.map(
+      ({ itemKey }, index) => [itemKey, form.offers[index]?.qty ?? 0] as const,
+    );
+    setQuantities(Object.fromEntries(typed));
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={item.name}
+      onClose={close}
+      footer={<Button label={t('kit.done')} onPress={save} />}
+    >
+      <Panel>
+        {offers.map((offer, index) => (
+          <FormField
+            key={offer.itemKey}
+            control={control}
+            name={`offers.${index}.qty`}
+            kind="quantity"
+            selectTextOnFocus
+            placeholder={format.quantity(0)}
+            label={offerText(t, format, { ...offer, baseUnit })}
+            trailing={<UnitSuffix unit={offer.unit} />}
+          />
+        ))}
+      </Panel>
+    </Sheet>
+  );
 }

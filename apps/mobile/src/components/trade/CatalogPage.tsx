@@ -32,7 +32,6 @@ import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { SearchField } from '../ui/SearchField';
 import { CatalogList } from './CatalogList';
-import { MissingNotice } from './MissingNotice';
 import { OrderSheet } from './OrderSheet';
 
 interface CatalogPageProps {
@@ -41,7 +40,7 @@ interface CatalogPageProps {
   catalog: Catalog;
   recent: readonly Bill[];
   startingCart: OrderCart;
-  /** From the Reorder list. It goes into the cart, which opens ready to send. */
+  /** Products from the Reorder screen. They are put in the cart, and the order sheet opens. */
   wanted?: readonly Wanted[];
   /** The open order that is being changed. */
   order?: Proposal;
@@ -62,9 +61,12 @@ export function CatalogPage(props: CatalogPageProps): ReactNode {
   const [needs] = useState(() =>
     coverNeeds(wanted, storefront.shelves, (key) => storefront.lastPrices.has(key)),
   );
-  const [first] = useState(() => withQuantities(startingCart, needs.quantities));
-  const { cart, setQuantities, setNote } = useCart(first, order ? undefined : cartKey(contactId));
-  const leave = useLeaveGuard(order !== undefined && cart !== first);
+  const [initialCart] = useState(() => withQuantities(startingCart, needs.quantities));
+  const { cart, setQuantities, setNote } = useCart(
+    initialCart,
+    order ? undefined : cartKey(contactId),
+  );
+  const leave = useLeaveGuard(order !== undefined && cart !== initialCart);
   const [query, setQuery] = useState('');
   const [sheet, setSheet] = useState<'scan' | 'order' | undefined>(
     needs.missing.length < wanted.length ? 'order' : undefined,
@@ -159,5 +161,24 @@ export function CatalogPage(props: CatalogPageProps): ReactNode {
         </OrderSheet>
       )}
     </Screen>
+  );
+}
+
+const NAMES_SHOWN = 3;
+
+/** The products of a reorder list that the supplier does not offer. */
+function MissingNotice({ names }: { names: readonly string[] }): ReactNode {
+  const { t } = useTranslation();
+  const [isExpanded, setExpanded] = useState(false);
+  if (names.length === 0) return null;
+
+  const shown = isExpanded ? names : names.slice(0, NAMES_SHOWN);
+  const count = names.length - shown.length;
+  const more = { label: t('trade.cart.moreMissing', { count }), onPress: () => setExpanded(true) };
+  return (
+    <Notice
+      text={[t('trade.cart.missing'), ...shown].join('\n• ')}
+      action={count > 0 ? more : undefined}
+    />
   );
 }

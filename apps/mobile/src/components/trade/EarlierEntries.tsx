@@ -19,13 +19,16 @@ import { BothBooks } from './FacingPages';
 
 const FIRST_ROWS = 5;
 
-/** Nothing once the start is agreed or the link has ended, as there is nothing left to compare. */
+/**
+ * Compares both books from before the link. Hidden once the starting balance is agreed or the link
+ * ends.
+ */
 export function EarlierEntries({ linkId }: { linkId: string }): ReactNode {
   const link = useBooks((state) => state.link.get(linkId));
-  return link?.status === 'active' && !link.isStartAgreed && <FetchedBooks linkId={linkId} />;
+  return link?.status === 'active' && !link.isStartAgreed && <FetchedComparison linkId={linkId} />;
 }
 
-function FetchedBooks({ linkId }: { linkId: string }): ReactNode {
+function FetchedComparison({ linkId }: { linkId: string }): ReactNode {
   return <EarlierBooks comparison={useComparison(linkId)} />;
 }
 
@@ -46,8 +49,8 @@ export function EarlierBooks({
       <Section title={t('trade.matching.start.before')}>
         <BothBooks ownPaisa={mine.balancePaisa} theirPaisa={theirs.balancePaisa} />
       </Section>
-      <WithoutTwin title={t('trade.matching.start.onlyMine')} entries={mine.withoutTwin} />
-      <WithoutTwin
+      <UnmatchedEntries title={t('trade.matching.start.onlyMine')} entries={mine.withoutTwin} />
+      <UnmatchedEntries
         title={t('trade.matching.start.onlyTheirs')}
         hint={t('trade.matching.start.asYours')}
         entries={theirs.withoutTwin}
@@ -56,7 +59,7 @@ export function EarlierBooks({
   );
 }
 
-function WithoutTwin({
+function UnmatchedEntries({
   title,
   hint,
   entries,

@@ -3,6 +3,8 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { balanceOf } from '@/database/selectors';
+import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { type Ink, toneOfBalance } from '@/theme/colours';
 import { balanceLabel } from '../ledger/wording';
@@ -18,15 +20,15 @@ export interface FacingPage {
 /** Longer amounts than this would break across lines in half of a narrow phone. */
 const ROOMY_AMOUNT_LENGTH = 10;
 
-/** Two figures as the facing pages of one book. */
-export function FacingPages({ pages }: { pages: readonly FacingPage[] }): ReactNode {
+/** Two amounts side by side, each with a heading and details. */
+export function FacingPages({ columns }: { columns: readonly FacingPage[] }): ReactNode {
   const format = useFormat();
-  const isRoomy = pages.every(
-    (page) => format.money(page.amountPaisa).length <= ROOMY_AMOUNT_LENGTH,
+  const isRoomy = columns.every(
+    (column) => format.money(column.amountPaisa).length <= ROOMY_AMOUNT_LENGTH,
   );
   return (
     <View className="flex-row overflow-hidden rounded-2xl bg-card">
-      {pages.map(({ heading, amountPaisa, ink, details }, index) => {
+      {columns.map(({ heading, amountPaisa, ink, details }, index) => {
         const amount = format.money(amountPaisa);
         const lines = details.filter((detail) => typeof detail === 'string');
         return (
@@ -62,7 +64,7 @@ export function FacingBalances({
   balances: readonly [heading: string, balancePaisa: Paisa][];
 }): ReactNode {
   const { t } = useTranslation();
-  return <FacingPages pages={balances.map((balance) => balancePage(t, ...balance))} />;
+  return <FacingPages columns={balances.map((balance) => balanceColumnOf(t, ...balance))} />;
 }
 
 /** One account in both books. Both figures are signed as the user's own. */
@@ -74,25 +76,45 @@ export function BothBooks({
   theirPaisa: Paisa;
 }): ReactNode {
   const { t } = useTranslation();
-  const theirs = balancePage(t, t('trade.matching.theirBook'), theirPaisa);
+  const theirs = balanceColumnOf(t, t('trade.matching.theirBook'), theirPaisa);
   const asTheySeeIt = t(
     theirPaisa > 0 ? 'trade.matching.theyWillGive' : 'trade.matching.theyWillGet',
   );
   return (
     <FacingPages
-      pages={[
-        balancePage(t, t('trade.matching.yourBook'), ownPaisa),
+      columns={[
+        balanceColumnOf(t, t('trade.matching.yourBook'), ownPaisa),
         theirPaisa === 0 ? theirs : { ...theirs, details: [asTheySeeIt] },
       ]}
     />
   );
 }
 
-function balancePage(t: TFunction, heading: string, balancePaisa: Paisa): FacingPage {
+function balanceColumnOf(t: TFunction, heading: string, balancePaisa: Paisa): FacingPage {
   return {
     heading,
     amountPaisa: Math.abs(balancePaisa),
     ink: toneOfBalance(balancePaisa),
     details: [balanceLabel(t, balancePaisa)],
   };
+}
+
+/** A contact's balance now, beside what a correction would make it. */
+export function BalanceChange({
+  contactId = '',
+  changePaisa,
+}: {
+  contactId?: string;
+  changePaisa: Paisa;
+}): ReactNode {
+  const { t } = useTranslation();
+  const balancePaisa = useBooks((state) => balanceOf(state, contactId));
+  return (
+    <FacingBalances
+      balances={[
+        [t('trade.matching.correct.now'), balancePaisa],
+        [t('trade.matching.correct.after'), balancePaisa + changePaisa],
+      ]}
+    />
+  );
 }

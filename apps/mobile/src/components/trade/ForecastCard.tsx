@@ -1,44 +1,60 @@
+import { isBill } from '@jorakhata/domain/documents/document';
 import { cashOf } from '@jorakhata/domain/documents/totals';
+import type { Paisa } from '@jorakhata/domain/money/amount';
 import { ONE, type Quantity } from '@jorakhata/domain/money/quantity';
 import { bulkPackOf } from '@jorakhata/domain/stock/packs';
 import type { Product } from '@jorakhata/domain/stock/product';
-import type { Forecast } from '@jorakhata/domain/trade/forecast';
+import type { Match } from '@jorakhata/domain/trade/answers';
+import {
+  type Forecast,
+  forecastOf,
+  foresee,
+  type Foreseen,
+} from '@jorakhata/domain/trade/forecast';
+import { balanceIfAccepted } from '@jorakhata/domain/trade/outlook';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { isBillTerms } from '@jorakhata/domain/trade/terms';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { allTimeTotals } from '@/database/selectors';
 import { useShelves } from '@/hooks/trade/useShelves';
-import { useBooks } from '@/hooks/useBooks';
+import { useBooks, useSlices } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import type { Format } from '@/language/format';
+import { ownFigures } from '@/services/trade/match-checks';
+import type { ProposalFile } from '@/services/trade/proposal-file';
+import { toneOfBalance } from '@/theme/colours';
+import { balanceLabel } from '../ledger/wording';
+import { Section } from '../ui/Card';
 import { LongCard } from '../ui/LongCard';
 import { FigureRow } from '../ui/Row';
 
-/** How many show before the user asks for all. Those that would run short come first. */
+/** Products shown before the card is expanded. Those that would run short come first. */
 const PRODUCTS_AT_FIRST = 12;
 
-interface ForecastCardProps {
-  forecast: Forecast;
+interface PreviewCardProps {
+  preview: Forecast;
   /** The row for the balance. */
   children: ReactNode;
 }
 
 /** Cash and stock as they are, and as accepting would leave them. */
-export function ForecastCard({ forecast, children }: ForecastCardProps): ReactNode {
+export function ForecastCard({ preview, children }: PreviewCardProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const shelves = useShelves();
+  const inventory = useShelves();
   const cashPaisa = useBooks((state) => cashOf(allTimeTotals(state)));
 
-  const moved = [...forecast.stock]
+  const moved = [...preview.stock]
     .flatMap(([productId, qty]) => {
-      const product = shelves.product.get(productId);
-      const { stockQty = 0, isTracked = false } = shelves.stock.get(productId) ?? {};
+      const product = inventory.product.get(productId);
+      const { stockQty = 0, isTracked = false } = inventory.stock.get(productId) ?? {};
       const isShort = isTracked && qty < 0 && stockQty + qty < 0;
       return product ? { product, stockQty, qty, isShort } : [];
     })
     .sort((a, b) => Number(b.isShort) - Number(a.isShort));
 
-  const { cashPaisa: cashChange, mobilePaisa } = forecast;
+  const { cashPaisa: cashChange, mobilePaisa } = preview;
   const rows: ComponentProps<typeof FigureRow>[] = moved.map(
     ({ product, stockQty, qty, isShort }) => ({
       label: product.name,
@@ -78,4 +94,54 @@ function stockFigures(
     from: format.quantity((before * ONE) / factor),
     value: format.quantity((after * ONE) / factor, name),
   };
+}
+
+/** What accepting one proposal will do to the user's own books. */
+export function Outlook({
+  file,
+  matches,
+}: {
+  file: ProposalFile;
+  matches: readonly Match[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { proposal, corrected } = file;
+  const products = useBooks((state) => state.product);
+  const { balancePaisa, agreedPaisa } = useSlices((state) => ownFigures(state, proposal.linkId));
+  const afterPaisa = balanceIfAccepted({ balancePaisa, agreedPaisa }, [proposal]);
+  const changesSides = balancePaisa * afterPaisa < 0;
+  const figure = (amountPaisa: Paisa): string => {
+    const amount = format.money(Math.abs(amountPaisa));
+    return changesSides ? `${balanceLabel(t, amountPaisa)} ${amount}` : amount;
+  };
+  const previewed =
+    proposal.role === 'receiver'
+      ? foresee(proposal.terms, { matches, products, corrected })
+      : unappliedDocuments(file);
+
+  return (
+    <Section title={t(`trade.forecast.${headingOf(proposal)}`)}>
+      <ForecastCard preview={forecastOf(previewed)}>
+        <FigureRow
+          label={changesSides ? t('trade.forecast.balance') : balanceLabel(t, afterPaisa)}
+          from={figure(balancePaisa)}
+          value={figure(afterPaisa)}
+          ink={toneOfBalance(afterPaisa)}
+        />
+      </ForecastCard>
+    </Section>
+  );
+}
+
+/** An author's stock and cash move when they save, so only an order has any left to preview. */
+function unappliedDocuments({ own }: ProposalFile): Foreseen[] {
+  if (!own || !isBill(own) || own.linkState !== 'ordered') return [];
+  return [{ document: { ...own, linkState: 'accepted' }, sign: 1 }];
+}
+
+function headingOf({ role, terms }: Proposal): 'theirs' | 'mine' | 'sale' | 'purchase' {
+  if (role === 'author') return 'theirs';
+  if (!isBillTerms(terms)) return 'mine';
+  return terms.kind === 'sale' ? 'purchase' : 'sale';
 }

@@ -24,7 +24,7 @@ import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { UnlinkedContactsSheet } from './UnlinkedContactsSheet';
 
-/** An invitation to the user, with what linking shares and whom in their books it will link. */
+/** A received link invitation: what linking shares, and which contact it will link. */
 export function InvitationCard({ link }: { link: Link }): ReactNode {
   const { id, partnerPhone: phone } = link;
   const { t } = useTranslation();

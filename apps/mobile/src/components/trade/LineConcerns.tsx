@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { Pill } from '../ui/Pill';
 
-/** Under a line in `unit`: stock that does not cover it, and a price that is not the user's own. */
+/** Warns that stock does not cover a trade line, or that its price differs from the user's own. */
 export function LineConcerns({ check, unit }: { check: LineCheck; unit: string }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();

@@ -1,12 +1,23 @@
 import { dayOf } from '@jorakhata/domain/calendar';
 import type { Link } from '@jorakhata/domain/trade/link';
-import type { ReactNode } from 'react';
+import { type LinkCheck, matchStatus, type MatchStatus } from '@jorakhata/domain/trade/match-check';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMatch } from '@/hooks/trade/useMatch';
+import { Pressable } from 'react-native';
+import { queuedActionOn } from '@/database/selectors';
+import { useWaiting } from '@/hooks/trade/usePending';
+import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { useShop } from '@/providers/contexts';
+import { ownFigures } from '@/services/trade/match-checks';
+import { checkQuietly } from '@/services/trade/watch-matches';
+import { Section } from '../ui/Card';
 import { PendingPill } from '../ui/PendingPill';
 import { Pill } from '../ui/Pill';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { BothBooks } from './FacingPages';
 
 export function MatchBadge({ link }: { link: Link }): ReactNode {
   const { t } = useTranslation();
@@ -28,4 +39,62 @@ export function MatchBadge({ link }: { link: Link }): ReactNode {
     return <Pill tone="away" icon="alert-circle-outline" label={t('trade.matching.notAgreed')} />;
   }
   return <Pill tone="quiet" icon="cloud-upload-outline" label={t('kit.notSynced')} />;
+}
+
+/** The match badge on a ledger screen. It rechecks on opening, and a tap shows both balances. */
+export function MatchProof({ link }: { link: Link }): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const format = useFormat();
+  const today = useToday();
+  const { status, check } = useMatch(link);
+  const reason = status === 'notAgreed' && !link.isStartAgreed ? 'start' : status;
+  const [isOpen, setOpen] = useState(false);
+
+  useEffect(() => {
+    const unmounted = new AbortController();
+    void checkQuietly(shop, [link.id], unmounted.signal);
+    return () => unmounted.abort();
+  }, [shop, link.id]);
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        onPress={() => setOpen(true)}
+        className="-my-2 min-h-11 justify-center active:opacity-70"
+      >
+        <MatchBadge link={link} />
+      </Pressable>
+      {isOpen && (
+        <Sheet title={t('trade.matching.explainTitle')} onClose={() => setOpen(false)}>
+          <Text ink="quiet">{t(`trade.matching.explain.${reason}`)}</Text>
+          {check && (
+            <Section
+              title={t('trade.matching.checkedAt', { when: format.moment(check.checkedAt, today) })}
+            >
+              <BothBooks ownPaisa={check.agreedPaisa} theirPaisa={0 - check.partnerAgreedPaisa} />
+            </Section>
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function useMatch({ id, contactId, isStartAgreed }: Link): {
+  status: MatchStatus;
+  check: LinkCheck | undefined;
+} {
+  const waiting = useWaiting(contactId) ?? [];
+  const check = useBooks((state) => state.matchChecks.get(id));
+  const status = useBooks((state) =>
+    matchStatus({
+      isStartAgreed,
+      check,
+      own: ownFigures(state, id),
+      hasUnsent: waiting.some((each) => queuedActionOn(state, each.id) !== undefined),
+    }),
+  );
+  return { status, check };
 }

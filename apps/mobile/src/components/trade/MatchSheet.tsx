@@ -22,7 +22,7 @@ import { unitText } from './wording';
 interface MatchSheetProps {
   goods: PartnerGoods;
   current: ShelfPlace | undefined;
-  onMatch: (shelf: ShelfPlace) => unknown;
+  onMatch: (target: ShelfPlace) => unknown;
   onClose: () => void;
 }
 

@@ -26,13 +26,13 @@ interface OrderSheetProps extends Pick<CartControl, 'cart' | 'setNote'> {
   contactId: string;
   lines: readonly OrderCartLine[];
   storefront: Storefront;
-  /** Notices of what was left out. */
+  /** Notices about products that could not go into the order. */
   children: ReactNode;
   onSend: (note: string | undefined) => Promise<void>;
   onClose: () => void;
 }
 
-/** The order before it is sent, with where each line will land in the buyer's stock. */
+/** Reviews an order before it is sent, showing the buyer's own product for each line. */
 export function OrderSheet(props: OrderSheetProps): ReactNode {
   const { contactId, lines, storefront, cart, setNote, children, onSend, onClose } = props;
   const { t } = useTranslation();
@@ -77,9 +77,9 @@ export function OrderSheet(props: OrderSheetProps): ReactNode {
             </Row>
             <ShelfLink
               goods={line}
-              shelf={storefront.shelves.get(line.itemKey)}
+              target={storefront.shelves.get(line.itemKey)}
               makesProduct
-              onMatch={(shelf) => saveMapping(shop, contactId, line, shelf)}
+              onMatch={(target) => saveMapping(shop, contactId, line, target)}
             />
           </View>
         )}

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { queuedActionOn } from '@/database/selectors';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
@@ -8,9 +10,10 @@ import { useHistory } from '@/hooks/useHistory';
 import { useShop } from '@/providers/contexts';
 import { dropItem } from '@/services/sync/review';
 import { readSetbacks } from '@/services/trade/setbacks';
+import { stepText } from '@/services/trade/wording';
 import { Notice } from '../ui/Notice';
 
-/** Says what became of queued steps that came too late: all of them, or those of one record. */
+/** Explains queued trade requests that the server rejected: all, or those about `subjectId`. */
 export function Setbacks({ subjectId }: { subjectId?: string }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -18,12 +21,12 @@ export function Setbacks({ subjectId }: { subjectId?: string }): ReactNode {
   const navigation = useNavigation();
   const [attempt] = useAttempt();
   const refused = useBooks((state) => state.refused);
-  const setbacks = useHistory(
+  const rejected = useHistory(
     useCallback((books) => readSetbacks(books, refused, format), [refused, format]),
   );
 
-  return setbacks
-    ?.filter((setback) => subjectId === undefined || setback.subjectId === subjectId)
+  return rejected
+    ?.filter((request) => subjectId === undefined || request.subjectId === subjectId)
     .map(({ item, text, holdsWork }) => (
       <Notice
         key={item.key}
@@ -36,4 +39,14 @@ export function Setbacks({ subjectId }: { subjectId?: string }): ReactNode {
         }
       />
     ));
+}
+
+/** Shows while something that the user did to a record waits for a connection. */
+export function QueuedNotice({ subjectId }: { subjectId: string }): ReactNode {
+  const { t } = useTranslation();
+  const action = useBooks((state) => queuedActionOn(state, subjectId));
+  const isOnline = useStore(useShop().sync.status, ({ connection }) => connection === 'online');
+  if (!action || isOnline) return null;
+  const text = t('trade.queued', { what: stepText(t, action) });
+  return <Notice tone="primary" icon="cloud-upload-outline" text={text} />;
 }

@@ -11,22 +11,27 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { MatchSheet } from './MatchSheet';
 
-interface ShelfLinkProps {
+interface MatchTargetButtonProps {
   goods: PartnerGoods & { qty: Quantity; freeQty?: Quantity };
-  shelf: ShelfPlace | undefined;
+  target: ShelfPlace | undefined;
   /** Whether the goods become a new product if they stay unmatched. */
   makesProduct: boolean;
-  onMatch: (shelf: ShelfPlace) => unknown;
+  onMatch: (target: ShelfPlace) => unknown;
 }
 
-/** Under a partner's line: what it is in the user's own stock and units. A tap changes that. */
-export function ShelfLink({ goods, shelf, makesProduct, onMatch }: ShelfLinkProps): ReactNode {
+/** Shows a partner's line as the user's own product and quantity. A tap changes the match. */
+export function ShelfLink({
+  goods,
+  target,
+  makesProduct,
+  onMatch,
+}: MatchTargetButtonProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [isOpen, setOpen] = useState(false);
-  const product = useBooks((state) => shelf && state.product.get(shelf.productId));
+  const product = useBooks((state) => target && state.product.get(target.productId));
   const qty =
-    shelf && format.quantity(baseQtyOf({ ...goods, factor: shelf.factor }), product?.unit);
+    target && format.quantity(baseQtyOf({ ...goods, factor: target.factor }), product?.unit);
   const unmatched = t(makesProduct ? 'trade.line.newProduct' : 'trade.line.noStock');
   const text = product ? t('trade.line.yours', { qty, name: product.name }) : unmatched;
   const verb = t(product ? 'kit.change' : 'trade.line.match');
@@ -51,7 +56,7 @@ export function ShelfLink({ goods, shelf, makesProduct, onMatch }: ShelfLinkProp
       {isOpen && (
         <MatchSheet
           goods={goods}
-          current={shelf}
+          current={target}
           onMatch={onMatch}
           onClose={() => setOpen(false)}
         />

@@ -15,14 +15,14 @@ import { Notice } from '../ui/Notice';
 import { FigureRow } from '../ui/Row';
 import { ShelfLink } from './ShelfLink';
 
-/** Where the partner's goods of an accepted trade went in the user's stock, to be put right. */
+/** Shows which own product each line of an accepted trade was matched to, and lets it be changed. */
 export function ShelvedLines({ bill, terms }: { bill: Bill; terms: BillTerms }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const shop = useShop();
-  const told = new Map(terms.items.map((line) => [line.itemKey, line]));
+  const partnerLines = new Map(terms.items.map((line) => [line.itemKey, line]));
   const lines = bill.items.flatMap((item, itemIndex) => {
-    const goods = item.partnerItem && told.get(item.partnerItem);
+    const goods = item.partnerItem && partnerLines.get(item.partnerItem);
     return goods
       ? { ...item, itemIndex, goods: { ...goods, qty: item.qty, freeQty: item.freeQty } }
       : [];
@@ -38,9 +38,9 @@ export function ShelvedLines({ bill, terms }: { bill: Bill; terms: BillTerms }):
             <FigureRow label={goods.name} value={format.quantity(goods.qty, goods.unit)} />
             <ShelfLink
               goods={goods}
-              shelf={productId ? { productId, factor } : undefined}
+              target={productId ? { productId, factor } : undefined}
               makesProduct={false}
-              onMatch={(shelf) => rematch(shop, bill, [{ ...shelf, itemIndex }])}
+              onMatch={(target) => rematch(shop, bill, [{ ...target, itemIndex }])}
             />
             {bill.kind === 'purchase' && <PriceReminder productId={productId} line={goods} />}
           </View>
@@ -50,7 +50,7 @@ export function ShelvedLines({ bill, terms }: { bill: Bill; terms: BillTerms }):
   );
 }
 
-/** A product that a trade made sells at cost until its owner prices it. */
+/** A product created by a trade sells at cost, so remind its owner to set a price. */
 function PriceReminder({ productId, line }: { productId?: string; line: TradeLine }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -23,11 +23,11 @@ export function StatusPill({ proposal }: { proposal: Proposal }): ReactNode {
   const { t } = useTranslation();
   const isQueued = useIsQueued(proposal.id);
   const unsent = proposal.role === 'author' ? 'queued' : 'answerQueued';
-  const standing = isQueued && isOpen(proposal) ? unsent : standingOf(proposal);
-  return <Pill {...LOOKS[standing]} label={t(`trade.status.${standing}`)} />;
+  const shownStatus = isQueued && isOpen(proposal) ? unsent : shownStatusOf(proposal);
+  return <Pill {...LOOKS[shownStatus]} label={t(`trade.status.${shownStatus}`)} />;
 }
 
-function standingOf(proposal: Proposal): keyof typeof LOOKS {
+function shownStatusOf(proposal: Proposal): keyof typeof LOOKS {
   const { status, history } = proposal;
   const last = history.at(-1)?.action;
   if (last === undefined) return 'queued';

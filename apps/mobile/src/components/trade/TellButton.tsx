@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MessageSheet } from '../ledger/MessageSheet';
 import { Button } from '../ui/Button';
 
-/** News reaches a partner only while their app is open. This reaches them when it is not. */
+/** Messages a partner by SMS or another app, since Jorakhata alerts them only while it is open. */
 export function TellButton({
   phone,
   text,

@@ -1,21 +1,31 @@
 import type { Match } from '@jorakhata/domain/trade/answers';
 import { concernIn, type LineCheck } from '@jorakhata/domain/trade/inspection';
+import type { ShelfPlace } from '@jorakhata/domain/trade/mapping';
 import { agreedChangeOf } from '@jorakhata/domain/trade/outlook';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import { isBillTerms, type ReturnTerms, type TradeLine } from '@jorakhata/domain/trade/terms';
+import {
+  isBillTerms,
+  type ReturnTerms,
+  type Terms,
+  type TradeLine,
+} from '@jorakhata/domain/trade/terms';
 import type { TFunction } from 'i18next';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { dotted } from '@/language/dotted';
 import { ownDirection } from '@/services/trade/wording';
+import { lineSum } from '../counter/wording';
 import { balanceLabel } from '../ledger/wording';
 import { ProductTile } from '../stock/ProductTile';
+import { Icon } from '../ui/Icon';
 import { LongCard } from '../ui/LongCard';
 import { FigureRow, Row } from '../ui/Row';
-import { Quote } from './Quote';
-import { TradeLineRow } from './TradeLineRow';
+import { Text } from '../ui/Text';
+import { LineConcerns } from './LineConcerns';
+import { ShelfLink } from './ShelfLink';
 
 const LINES_AT_FIRST = 12;
 
@@ -34,12 +44,13 @@ export function TermsCard({ proposal, checks, onMatch }: TermsCardProps): ReactN
   const today = useToday();
   const { terms } = proposal;
   const lines: readonly Line[] = 'items' in terms ? terms.items : [];
-  // What needs a look is not left below the fold of a long trade. The order then holds still.
-  const [pressing] = useState(() =>
+  // In a long trade, lines with a concern go first, so that they show without expanding the card.
+  // They are picked once, so that rows stay put as the user matches products.
+  const [showsFirst] = useState(() =>
     checks.map((check) => checks.length > LINES_AT_FIRST && concernIn([check]) !== undefined),
   );
-  const placed = [...lines.entries()].sort(
-    ([a], [b]) => Number(pressing[b] ?? false) - Number(pressing[a] ?? false),
+  const sortedLines = [...lines.entries()].sort(
+    ([a], [b]) => Number(showsFirst[b] ?? false) - Number(showsFirst[a] ?? false),
   );
 
   function renderLine([itemIndex, line]: [number, Line]): ReactElement {
@@ -61,13 +72,13 @@ export function TermsCard({ proposal, checks, onMatch }: TermsCardProps): ReactN
         kind={terms.kind}
         line={line}
         check={checks[itemIndex]}
-        onMatch={(shelf) => onMatch({ ...shelf, itemIndex })}
+        onMatch={(target) => onMatch({ ...target, itemIndex })}
       />
     );
   }
 
   return (
-    <LongCard items={placed} atFirst={LINES_AT_FIRST} renderItem={renderLine}>
+    <LongCard items={sortedLines} atFirst={LINES_AT_FIRST} renderItem={renderLine}>
       {amountsOf(t, proposal).map(([label, amountPaisa]) => (
         <FigureRow key={label} label={label} value={format.money(amountPaisa)} />
       ))}
@@ -107,4 +118,59 @@ function amountsOf(t: TFunction, proposal: Proposal): [label: string, amountPais
     [t('counter.againstDues'), -unpaidPaisa],
   ];
   return amounts.filter(([, amountPaisa]) => amountPaisa > 0);
+}
+
+interface TradeLineRowProps {
+  kind: Terms['kind'];
+  line: TradeLine;
+  /** Given while the user is deciding whether to accept. */
+  check?: LineCheck;
+  onMatch: (target: ShelfPlace) => void;
+}
+
+function TradeLineRow({ kind, line, check, onMatch }: TradeLineRowProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isBuying = kind === 'sale';
+  const free = line.freeQty
+    ? ` ${t('trade.terms.free', { qty: format.quantity(line.freeQty) })}`
+    : '';
+
+  return (
+    <>
+      <Row
+        leading={<ProductTile product={line} />}
+        title={line.name}
+        subtitle={lineSum(format, line) + free}
+        value={format.money(line.totalPaisa)}
+        trailing={
+          !isBuying &&
+          check?.ownPricePaisa === line.unitPricePaisa && (
+            <Text size="small" ink="toward">
+              {t('trade.line.yourPrice')}
+            </Text>
+          )
+        }
+      />
+      {check && <LineConcerns check={check} unit={line.unit} />}
+      {check && kind !== 'order' && (
+        <ShelfLink
+          goods={line}
+          target={check.match}
+          makesProduct={isBuying && line.itemKey !== undefined}
+          onMatch={onMatch}
+        />
+      )}
+    </>
+  );
+}
+
+/** Someone's own words, as a row of a card. */
+function Quote({ text }: { text: string }): ReactNode {
+  return (
+    <View className="min-h-11 flex-row items-center gap-2.5 px-3.5 py-2.5">
+      <Icon name="chatbox-ellipses-outline" size={18} />
+      <Text className="flex-1">{text}</Text>
+    </View>
+  );
 }

@@ -11,25 +11,25 @@ import type { TwinAnswer } from '@/services/trade/twin-answers';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { type FacingPage, FacingPages } from './FacingPages';
-import { titleInLedger } from './matching-wording';
+import { titleInLedger } from './wording';
 
-type Written = ProposalView & Partial<Pick<Proposal, 'status'>>;
+type ComparedRecord = ProposalView & Partial<Pick<Proposal, 'status'>>;
 
-interface TwinChoiceProps {
-  own: Written;
+interface DuplicateChoiceProps {
+  own: ComparedRecord;
   theirs: Proposal;
   onAnswer: (answer: TwinAnswer) => unknown;
 }
 
-/** What each side recorded, and the two answers. */
-export function TwinChoice({ own, theirs, onAnswer }: TwinChoiceProps): ReactNode {
+/** Shows two records that may be duplicates side by side, and asks "same or separate?". */
+export function TwinChoice({ own, theirs, onAnswer }: DuplicateChoiceProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const name = useContactName(theirs.contactId);
 
-  const survivor = own.status === 'accepted' ? own : theirs;
-  const pageOf = (heading: string, { terms, role, status }: Written): FacingPage => ({
+  const kept = own.status === 'accepted' ? own : theirs;
+  const columnOf = (heading: string, { terms, role, status }: ComparedRecord): FacingPage => ({
     heading,
     amountPaisa: termsTotal(terms),
     details: [
@@ -38,10 +38,10 @@ export function TwinChoice({ own, theirs, onAnswer }: TwinChoiceProps): ReactNod
       format.day(terms.date, today),
       terms.reference,
       status === 'accepted' && t('trade.matching.twin.accepted'),
-      role === survivor.role && t('trade.matching.twin.kept'),
+      role === kept.role && t('trade.matching.twin.kept'),
     ],
   });
-  const amount = format.money(termsTotal(survivor.terms));
+  const amount = format.money(termsTotal(kept.terms));
   const differs = [termsTotal, paidOn].some((figure) => figure(own.terms) !== figure(theirs.terms));
 
   return (
@@ -55,9 +55,9 @@ export function TwinChoice({ own, theirs, onAnswer }: TwinChoiceProps): ReactNod
         }
       />
       <FacingPages
-        pages={[
-          pageOf(t('trade.matching.twin.yours'), own),
-          pageOf(t('trade.matching.twin.theirs'), theirs),
+        columns={[
+          columnOf(t('trade.matching.twin.yours'), own),
+          columnOf(t('trade.matching.twin.theirs'), theirs),
         ]}
       />
       <Button

@@ -7,34 +7,34 @@ import type { AskAboutTwin, TwinAnswer } from '@/services/trade/twin-answers';
 import { Sheet } from '../ui/Sheet';
 import { TwinChoice } from './TwinChoice';
 
-interface Asked {
+interface DuplicateQuestion {
   terms: Terms;
   theirs: Proposal;
   resolve: (answer: TwinAnswer | undefined) => void;
 }
 
-/** Shows the "same or separate?" that `useSaveDealing` asks, over whichever form is saving. */
+/** Shows the "same or separate?" that `useSavePartyDocument` asks, over the form being saved. */
 export function TwinPrompts({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const [asked, setAsked] = useState<Asked>();
+  const [question, setQuestion] = useState<DuplicateQuestion>();
   const ask = useCallback<AskAboutTwin>(
-    (terms, theirs) => new Promise((resolve) => setAsked({ terms, theirs, resolve })),
+    (terms, theirs) => new Promise((resolve) => setQuestion({ terms, theirs, resolve })),
     [],
   );
 
   function close(answer?: TwinAnswer): void {
-    setAsked(undefined);
-    asked?.resolve(answer);
+    setQuestion(undefined);
+    question?.resolve(answer);
   }
 
   return (
     <AskAboutTwinContext value={ask}>
       {children}
-      {asked && (
+      {question && (
         <Sheet title={t('trade.matching.twin.title')} onClose={() => close()}>
           <TwinChoice
-            own={{ terms: asked.terms, role: 'author' }}
-            theirs={asked.theirs}
+            own={{ terms: question.terms, role: 'author' }}
+            theirs={question.theirs}
             onAnswer={close}
           />
         </Sheet>

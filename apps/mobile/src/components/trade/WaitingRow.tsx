@@ -14,15 +14,15 @@ import { balanceLabel, directionLabel } from '../ledger/wording';
 import { IconTile } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
-import { titleInLedger } from './matching-wording';
+import { titleInLedger } from './wording';
 
 /** A proposal as a ledger shows it: what it would add to the balance, and whose turn it is. */
 export function WaitingRow({
   proposal,
-  hasTwin,
+  hasDuplicate,
 }: {
   proposal: Proposal;
-  hasTwin?: boolean;
+  hasDuplicate?: boolean;
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -52,7 +52,7 @@ export function WaitingRow({
       onPress={() => navigation.navigate('Proposal', { proposalId: proposal.id })}
     >
       {undoesPaidBill && <UndoneBill billId={terms.correctsId} />}
-      {hasTwin && <Pill tone="waiting" label={t('trade.concern.twin')} />}
+      {hasDuplicate && <Pill tone="waiting" label={t('trade.concern.twin')} />}
     </Row>
   );
 }

@@ -3,9 +3,14 @@ import type { Product } from '@jorakhata/domain/stock/product';
 import { FIXED_FACTORS } from '@jorakhata/domain/stock/units';
 import type { CatalogOffer } from '@jorakhata/domain/trade/catalog';
 import type { Mapping } from '@jorakhata/domain/trade/mapping';
+import { agreedChangeOf } from '@jorakhata/domain/trade/outlook';
 import type { PartnerGoods } from '@jorakhata/domain/trade/recognition';
+import type { ProposalView } from '@jorakhata/domain/trade/twins';
 import type { TFunction } from 'i18next';
+import { goodsOf } from '@/database/indexes/ledger';
+import { dotted } from '@/language/dotted';
 import type { Format } from '@/language/format';
+import { entryTitle } from '../ledger/wording';
 
 /** "sack of 50 kg", or without the base unit "carton of 12". A base unit or a dozen is just its name. */
 export function unitText(
@@ -38,4 +43,29 @@ export function mappingText(
 ): string {
   const yours = t('trade.line.yours', { qty: format.quantity(factor, own?.unit), name: own?.name });
   return `${format.quantity(ONE, partnerUnit)} = ${yours}`;
+}
+
+const AS_RECEIVED = {
+  entry: 'entry',
+  reversal: 'reversal',
+  sale: 'purchase',
+  purchase: 'sale',
+  saleReturn: 'purchaseReturn',
+  purchaseReturn: 'saleReturn',
+} as const;
+
+/** What a proposal will be called in this user's ledger. */
+export function titleInLedger(t: TFunction, { terms, role }: ProposalView): string {
+  if (terms.kind === 'startingBalance') return t('trade.matching.start.title');
+  if (terms.kind === 'order') {
+    return dotted(t('trade.kind.order'), t('ledger.items', { count: terms.items.length }));
+  }
+  return entryTitle(t, {
+    kind: role === 'author' ? terms.kind : AS_RECEIVED[terms.kind],
+    changePaisa: agreedChangeOf({ terms, role }),
+    note: terms.note,
+    correctsId: 'correctsId' in terms ? terms.correctsId : undefined,
+    mode: terms.kind === 'entry' && terms.mode !== 'none' ? terms.mode : undefined,
+    goods: 'items' in terms ? goodsOf(terms) : undefined,
+  });
 }

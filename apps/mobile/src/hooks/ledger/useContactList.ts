@@ -29,7 +29,7 @@ function activeOn({ lastEntryDate, contact }: ListedContact): Day {
   return lastEntryDate ?? dayOf(contact.updatedAt);
 }
 
-/** A search looks past the filter and among the archived, so that nobody is added twice. */
+/** A search ignores the filter and includes archived contacts, so that nobody is added twice. */
 export function useContactList(
   query: string,
   filter: ContactFilter,

@@ -10,7 +10,7 @@ export interface Correction {
   direction?: Direction;
 }
 
-interface Understanding {
+interface SpokenEntryState {
   sentence: string;
   /** A new sentence drops the corrections to the old one. */
   setSentence: (sentence: string) => void;
@@ -18,27 +18,27 @@ interface Understanding {
   correct: (correction: Correction) => void;
 }
 
-/** What a sentence says, with the user's own choices laid over it. */
-export function useSpokenEntry(): Understanding {
+/** The entry parsed from a sentence, with the user's corrections applied. */
+export function useSpokenEntry(): SpokenEntryState {
   const contacts = useBooks((state) => state.contact);
-  const [{ sentence, contactId = '', direction }, setGiven] = useState<
+  const [{ sentence, contactId = '', direction }, setInput] = useState<
     Correction & { sentence: string }
   >({ sentence: '' });
-  const rollCall = useMemo(
+  const nameMatcher = useMemo(
     () => new NameMatcher([...contacts.values()].filter(({ archived }) => !archived)),
     [contacts],
   );
-  const heard = useMemo(() => parseSpokenEntry(sentence, rollCall), [sentence, rollCall]);
+  const heard = useMemo(() => parseSpokenEntry(sentence, nameMatcher), [sentence, nameMatcher]);
   const contact = contacts.get(contactId);
 
   return {
     sentence,
-    setSentence: (said) => setGiven({ sentence: said }),
+    setSentence: (said) => setInput({ sentence: said }),
     entry: {
       ...heard,
       ...(contact && { contact, candidates: [], newName: undefined }),
       direction: direction ?? heard.direction,
     },
-    correct: (correction) => setGiven((given) => ({ ...given, ...correction })),
+    correct: (correction) => setInput((input) => ({ ...input, ...correction })),
   };
 }

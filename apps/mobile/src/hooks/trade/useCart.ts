@@ -12,11 +12,11 @@ export interface CartControl {
   setNote: (note: string) => void;
 }
 
-/** A cart that is kept under `key` as it changes, so that it survives a restart. */
-export function useCart(first: OrderCart, key: string | undefined): CartControl {
+/** An order cart that is stored under `key` on each change, so that it survives a restart. */
+export function useCart(initialCart: OrderCart, key: string | undefined): CartControl {
   const { t } = useTranslation();
   const shop = useShop();
-  const [cart, setCart] = useState(first);
+  const [cart, setCart] = useState(initialCart);
 
   useEffect(() => {
     if (key) writeLocal(shop, key, cart).catch((error) => toast.problem(explain(t, error)));
@@ -24,7 +24,7 @@ export function useCart(first: OrderCart, key: string | undefined): CartControl 
 
   return {
     cart,
-    setQuantities: (quantities) => setCart((held) => withQuantities(held, quantities)),
-    setNote: (note) => setCart((held) => ({ ...held, note })),
+    setQuantities: (quantities) => setCart((current) => withQuantities(current, quantities)),
+    setNote: (note) => setCart((current) => ({ ...current, note })),
   };
 }

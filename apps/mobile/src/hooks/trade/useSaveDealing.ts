@@ -8,7 +8,7 @@ export const AskAboutTwinContext = createContext<AskAboutTwin>(() =>
   Promise.reject(new Error('Used outside its provider')),
 );
 
-/** Saves a form's dealing, and puts any "same or separate?" to the user over that form. */
+/** Saves a party document, first asking "same or separate?" if it may be a duplicate. */
 export function useSaveDealing(): (
   input: DocumentInput<PartyDocument>,
 ) => Promise<string | undefined> {

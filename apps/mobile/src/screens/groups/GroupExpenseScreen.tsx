@@ -1,14 +1,35 @@
+import { positivePaisa } from '@jorakhata/domain/fields/stored';
+import {
+  type ExpenseDetails,
+  leftToAssign,
+  type SharedExpenseForm,
+  sharedExpenseFormSchema,
+} from '@jorakhata/domain/groups/forms';
+import { type GroupMember, SPLITS } from '@jorakhata/domain/groups/records';
+import { equalShares, sharersOf } from '@jorakhata/domain/groups/shares';
+import { parseAmount } from '@jorakhata/domain/money/amount';
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { type Control, useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AmountField } from '@/components/forms/AmountField';
 import { NotInGroup } from '@/components/groups/NotInGroup';
+import { PaymentForm, type PaymentProps } from '@/components/groups/PaymentForm';
 import { SettlementForm } from '@/components/groups/SettlementForm';
-import { SharedExpenseForm } from '@/components/groups/SharedExpenseForm';
 import { Missing } from '@/components/layout/Missing';
+import { Card, Panel } from '@/components/ui/Card';
+import { FormChips, FormDay, FormField } from '@/components/ui/FormField';
+import { Notice } from '@/components/ui/Notice';
+import { Toggle } from '@/components/ui/Toggle';
 import { useGroup } from '@/hooks/groups/useGroups';
+import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useToday } from '@/hooks/useToday';
+import { membersFor } from '@/services/groups/reading';
 
-/** A new expense, or a saved expense or settlement. */
+/** Adds a group expense, or edits a saved expense or settlement. */
 export function GroupExpenseScreen({
   route,
 }: StaticScreenProps<{ groupId: string; expenseId?: string }>): ReactNode {
@@ -18,9 +39,144 @@ export function GroupExpenseScreen({
   const saved = useStored('groupExpense', expenseId);
 
   if (!joined) return <NotInGroup />;
-  if (!expenseId) return <SharedExpenseForm joined={joined} />;
+  if (!expenseId) return <ExpenseForm joined={joined} />;
   if (saved?.groupId !== groupId)
     return <Missing title={t('groups.editExpense')} isLoading={saved === undefined} />;
-  const Form = saved.kind === 'settlement' ? SettlementForm : SharedExpenseForm;
+  const Form = saved.kind === 'settlement' ? SettlementForm : ExpenseForm;
   return <Form key={saved.id} joined={joined} saved={saved} />;
+}
+
+function ExpenseForm({ joined, saved }: PaymentProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  // The form stores shares by position, so the member list must not change while it is open.
+  const [members] = useState(() => membersFor(joined, saved));
+  const customShares = saved?.split === 'custom' ? saved.shares : [];
+
+  const form = useSchemaForm(sharedExpenseFormSchema, {
+    amountPaisa: format.moneyAsTyped(saved?.amountPaisa),
+    payerMemberId: saved?.payerMemberId ?? joined.membership.memberId,
+    date: saved?.date ?? today,
+    note: saved?.note ?? '',
+    split: saved?.split ?? 'equal',
+    sharerIds: saved ? sharersOf(saved) : joined.group.memberIds,
+    shares: members.map(({ id }) => ({
+      memberId: id,
+      amountPaisa: format.moneyAsTyped(
+        customShares.find(({ memberId }) => memberId === id)?.amountPaisa,
+      ),
+    })),
+  });
+  const { control } = form;
+  const Split = useWatch({ control, name: 'split' }) === 'equal' ? EqualSplit : CustomSplit;
+
+  return (
+    <PaymentForm
+      kind="expense"
+      title={t(saved ? 'groups.editExpense' : 'groups.addExpense')}
+      joined={joined}
+      saved={saved}
+      form={form}
+      warning={<SplitWarning control={control} />}
+    >
+      <Panel>
+        <AmountField control={control} name="amountPaisa" autoFocus={!saved} />
+        <FormField control={control} name="note" label={t('groups.whatFor')} />
+        <FormChips
+          control={control}
+          name="payerMemberId"
+          label={t('groups.payer')}
+          options={members.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+        <FormDay control={control} name="date" label={t('kit.date')} />
+      </Panel>
+      <FormChips
+        control={control}
+        name="split"
+        label={t('groups.split')}
+        options={SPLITS.map((value) => ({ value, label: t(`groups.${value}`) }))}
+      />
+      <Split control={control} members={members} />
+    </PaymentForm>
+  );
+}
+
+interface SplitProps {
+  control: Control<SharedExpenseForm, unknown, ExpenseDetails>;
+  members: readonly GroupMember[];
+}
+
+function EqualSplit({ control, members }: SplitProps): ReactNode {
+  const format = useFormat();
+  const { value: sharerIds, onChange } = useController({ control, name: 'sharerIds' }).field;
+  const [typedAmount, payerMemberId] = useWatch({
+    control,
+    name: ['amountPaisa', 'payerMemberId'],
+  });
+  const amountPaisa = positivePaisa.safeParse(parseAmount(typedAmount)).data;
+  const shares =
+    amountPaisa && sharerIds.length > 0 ? equalShares(amountPaisa, payerMemberId, sharerIds) : [];
+  return (
+    <Card>
+      {members.map(({ id, name }) => {
+        const share = shares.find(({ memberId }) => memberId === id);
+        return (
+          <Toggle
+            key={id}
+            role="checkbox"
+            label={name}
+            hint={share && format.money(share.amountPaisa)}
+            value={sharerIds.includes(id)}
+            onChange={(isSharing) =>
+              onChange(isSharing ? [...sharerIds, id] : sharerIds.filter((other) => other !== id))
+            }
+          />
+        );
+      })}
+    </Card>
+  );
+}
+
+function CustomSplit({ control, members }: SplitProps): ReactNode {
+  return (
+    <Panel>
+      {members.map(({ id, name }, index) => (
+        <FormField
+          key={id}
+          control={control}
+          name={`shares.${index}.amountPaisa`}
+          kind="amount"
+          label={name}
+        />
+      ))}
+    </Panel>
+  );
+}
+
+/** Says why the split cannot be saved yet. */
+function SplitWarning({ control }: Pick<SplitProps, 'control'>): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { isSubmitted } = useFormState({ control });
+  const [split, sharerIds, amountPaisa, shares] = useWatch({
+    control,
+    name: ['split', 'sharerIds', 'amountPaisa', 'shares'],
+  });
+
+  function warning(): string | undefined {
+    if (split === 'equal') return sharerIds.length === 0 ? t('groups.chooseSharer') : undefined;
+    const leftPaisa = leftToAssign({ amountPaisa, shares });
+    if (!leftPaisa) return undefined;
+    const amount = format.money(Math.abs(leftPaisa));
+    return t(leftPaisa > 0 ? 'groups.leftToAssign' : 'groups.overAssigned', { amount });
+  }
+
+  const text = warning();
+  if (!text) return null;
+  return (
+    <View role={isSubmitted ? 'alert' : 'status'}>
+      <Notice tone={isSubmitted ? 'away' : 'waiting'} text={text} />
+    </View>
+  );
 }

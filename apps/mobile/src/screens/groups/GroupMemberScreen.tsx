@@ -1,10 +1,10 @@
+import { mayShutOut } from '@jorakhata/domain/groups/access';
 import { memberFormSchema } from '@jorakhata/domain/groups/forms';
 import { parsePhone } from '@jorakhata/domain/text/phone';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MemberExit } from '@/components/groups/MemberExit';
 import { NotInGroup } from '@/components/groups/NotInGroup';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -13,12 +13,14 @@ import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { useGroup } from '@/hooks/groups/useGroups';
 import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useShop } from '@/providers/contexts';
-import { saveMember } from '@/services/groups/members';
+import { useConfirm, useShop } from '@/providers/contexts';
+import { removeMember, saveMember, shutOutMember } from '@/services/groups/members';
+import type { JoinedGroup, ListedMember } from '@/services/groups/reading';
 
 export function GroupMemberScreen({
   route,
@@ -30,22 +32,24 @@ export function GroupMemberScreen({
   const joined = useGroup(groupId);
   const member = joined?.members.find((each) => each.id === memberId);
   const [id] = useState(() => member?.id ?? shop.clock.newId());
-  const heldPhone = member?.phone ? format.phone(member.phone) : '';
+  const storedPhone = member?.phone ? format.phone(member.phone) : '';
 
   const { control, handleSubmit, formState, getValues, setValue } = useSchemaForm(
     memberFormSchema,
     {
       name: member?.name ?? '',
-      phone: heldPhone,
+      phone: storedPhone,
     },
   );
   const { isDirty, dirtyFields } = formState;
   const leave = useLeaveGuard(isDirty);
   const phone = parsePhone(useWatch({ control, name: 'phone' }));
-  const holder = joined?.members.find((other) => phone && other.phone === phone && other.id !== id);
+  const phoneOwner = joined?.members.find(
+    (other) => phone && other.phone === phone && other.id !== id,
+  );
 
   const save = handleSubmit(async (details) => {
-    if (holder) return;
+    if (phoneOwner) return;
     // An untouched field must not take back an invitation that another member sent meanwhile.
     const kept = !dirtyFields.phone && { phone: member?.phone };
     await saveMember(shop, { ...details, ...kept, id, groupId });
@@ -72,7 +76,7 @@ export function GroupMemberScreen({
             <Notice
               tone="primary"
               icon="phone-portrait-outline"
-              text={t('groups.joinedWith', { phone: heldPhone })}
+              text={t('groups.joinedWith', { phone: storedPhone })}
             />
           ) : (
             <>
@@ -84,7 +88,7 @@ export function GroupMemberScreen({
                 hint={t(
                   phone && phone === member?.phone ? 'groups.invitedHint' : 'groups.inviteHint',
                 )}
-                {...(holder && { error: t('groups.phoneTaken', { name: holder.name }) })}
+                {...(phoneOwner && { error: t('groups.phoneTaken', { name: phoneOwner.name }) })}
               />
               <AddressBookButton
                 onPick={(picked) => {
@@ -96,8 +100,46 @@ export function GroupMemberScreen({
             </>
           )}
         </Panel>
-        {member && <MemberExit joined={joined} member={member} onDone={() => leave()} />}
+        {member && <RemoveMemberButton joined={joined} member={member} onDone={() => leave()} />}
       </Body>
     </Screen>
+  );
+}
+
+interface RemoveMemberButtonProps {
+  joined: JoinedGroup;
+  member: ListedMember;
+  onDone: () => void;
+}
+
+const EXITS = { shutOut: shutOutMember, remove: removeMember };
+
+/** Ends a member's access to the group, or takes a settled one off its list. */
+function RemoveMemberButton({ joined, member, onDone }: RemoveMemberButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const confirm = useConfirm();
+  const exit = member.status === 'joined' ? 'shutOut' : 'remove';
+
+  async function ask(): Promise<void> {
+    const isSure = await confirm({
+      title: t(`groups.${exit}Title`, { name: member.name }),
+      body: t(`groups.${exit}Body`),
+      yes: t(`groups.${exit}`),
+      isDestructive: true,
+    });
+    if (isSure) await EXITS[exit](shop, member).then(onDone);
+  }
+
+  if (!mayShutOut(joined.group, joined.membership.memberId, member)) return null;
+  if (exit === 'remove' && member.netPaisa !== 0) {
+    return (
+      <Text size="small" ink="quiet">
+        {t('groups.removeUnsettled')}
+      </Text>
+    );
+  }
+  return (
+    <Button look="danger" icon="person-remove-outline" label={t(`groups.${exit}`)} onPress={ask} />
   );
 }

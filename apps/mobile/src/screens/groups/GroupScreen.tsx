@@ -1,10 +1,11 @@
+import type { Day } from '@jorakhata/domain/calendar';
+import type { GroupExpense } from '@jorakhata/domain/groups/records';
+import { sharersOf } from '@jorakhata/domain/groups/shares';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Balances } from '@/components/groups/Balances';
-import { DoubledSettlement } from '@/components/groups/DoubledSettlement';
-import { ExpenseRow } from '@/components/groups/ExpenseRow';
 import { GroupMenu } from '@/components/groups/GroupMenu';
 import { NotInGroup } from '@/components/groups/NotInGroup';
 import { CardList } from '@/components/layout/CardList';
@@ -14,13 +15,26 @@ import { Screen } from '@/components/layout/Screen';
 import { balanceLabel } from '@/components/ledger/wording';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
+import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
+import { PendingPill } from '@/components/ui/PendingPill';
+import { Pill } from '@/components/ui/Pill';
 import { Placeholder } from '@/components/ui/Placeholder';
+import { Row } from '@/components/ui/Row';
+import type { LocalRecord } from '@/database/tables';
 import { useGroup } from '@/hooks/groups/useGroups';
 import { useFormat } from '@/hooks/useFormat';
-import { usePagedHistory } from '@/hooks/useHistory';
+import { useHistory, usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { expensesOf } from '@/services/groups/reading';
+import { dotted } from '@/language/dotted';
+import { useShop } from '@/providers/contexts';
+import {
+  doublesIn,
+  keepDouble,
+  restoreLostCopy,
+  saveGroupExpense,
+} from '@/services/groups/expenses';
+import { expensesOf, type JoinedGroup, memberName } from '@/services/groups/reading';
 
 const PARTS = ['balances', 'expenses'] as const;
 
@@ -78,7 +92,7 @@ export function GroupScreen({ route }: StaticScreenProps<{ groupId: string }>): 
               action={{ label: t('sync.open'), onPress: () => setPart('expenses') }}
             />
           )}
-          <DoubledSettlement joined={joined} />
+          <DuplicateSettlementNotice joined={joined} />
           <Balances joined={joined} />
         </Body>
       ) : (
@@ -98,5 +112,115 @@ export function GroupScreen({ route }: StaticScreenProps<{ groupId: string }>): 
         />
       )}
     </Screen>
+  );
+}
+
+function DuplicateSettlementNotice({ joined }: { joined: JoinedGroup }): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const format = useFormat();
+  const groupId = joined.group.id;
+  const duplicates = useHistory(useCallback((books) => doublesIn(books, groupId), [groupId]));
+  // Keeping both changes no history, so the list is not read again.
+  const [keptIds, setKeptIds] = useState<string[]>([]);
+  const duplicate = duplicates?.find(({ id }) => !keptIds.includes(id));
+  if (!duplicate) return null;
+
+  const amount = format.money(duplicate.amountPaisa);
+  const text = t('groups.doubled', {
+    from: memberName(joined, duplicate.payerMemberId),
+    to: memberName(joined, duplicate.shares[0]?.memberId),
+    amount,
+  });
+  return (
+    <Menu
+      key={duplicate.id}
+      title={t('trade.matching.twin.title')}
+      opener={(onPress) => <Notice text={text} action={{ label: t('sync.open'), onPress }} />}
+      choices={[
+        {
+          icon: 'git-compare-outline',
+          label: t('trade.matching.twin.same'),
+          hint: t('groups.doubledHint', { amount }),
+          onPress: () => saveGroupExpense(shop, { ...duplicate, deleted: true }),
+        },
+        {
+          icon: 'list-outline',
+          label: t('trade.matching.twin.separate'),
+          onPress: () =>
+            keepDouble(shop, duplicate).then(() => setKeptIds([...keptIds, duplicate.id])),
+        },
+      ]}
+    />
+  );
+}
+
+interface ExpenseRowProps {
+  joined: JoinedGroup;
+  expense: LocalRecord<GroupExpense>;
+  today: Day;
+}
+
+function ExpenseRow({ joined, expense, today }: ExpenseRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const shop = useShop();
+  const format = useFormat();
+  const { id, groupId, note, split, lostCopyOf } = expense;
+  const payer = memberName(joined, expense.payerMemberId);
+  const { title, detail, caption } =
+    expense.kind === 'settlement'
+      ? {
+          title: t('groups.transfer', {
+            from: payer,
+            to: memberName(joined, expense.shares[0]?.memberId),
+          }),
+          detail: note,
+          caption: t('groups.settlement'),
+        }
+      : {
+          title: note ?? t('groups.expense'),
+          detail: t('groups.paidBy', { name: payer }),
+          caption: t(`groups.${split}Among`, { count: sharersOf(expense).length }),
+        };
+
+  const row = (onPress: () => void): ReactNode => (
+    <Row
+      title={title}
+      subtitle={dotted(format.day(expense.date, today), detail)}
+      value={format.money(expense.amountPaisa)}
+      caption={caption}
+      onPress={onPress}
+    >
+      {lostCopyOf !== undefined && (
+        <Pill tone="waiting" icon="git-compare-outline" label={t('groups.lostCopy')} />
+      )}
+      {expense.unsent && <PendingPill reason="notSynced" />}
+    </Row>
+  );
+
+  if (!lostCopyOf)
+    return row(() => navigation.navigate('GroupExpense', { groupId, expenseId: id }));
+  return (
+    <Menu
+      key={id}
+      title={t('groups.lostCopyTitle')}
+      opener={row}
+      choices={[
+        {
+          icon: 'arrow-undo-outline',
+          label: t('groups.useCopy'),
+          hint: t('groups.useCopyHint'),
+          onPress: () => restoreLostCopy(shop, expense),
+        },
+        {
+          icon: 'trash-outline',
+          label: t('groups.dropCopy'),
+          hint: t('groups.dropCopyHint'),
+          isDestructive: true,
+          onPress: () => saveGroupExpense(shop, { ...expense, deleted: true }),
+        },
+      ]}
+    />
   );
 }

@@ -1,26 +1,37 @@
+import type { Contact } from '@jorakhata/domain/ledger/contact';
+import type { Link } from '@jorakhata/domain/trade/link';
+import { balanceIfAccepted } from '@jorakhata/domain/trade/outlook';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { MastheadTotal } from '@/components/layout/Masthead';
 import { Missing } from '@/components/layout/Missing';
 import { Screen } from '@/components/layout/Screen';
 import { ContactActions } from '@/components/ledger/ContactActions';
-import { ContactMenu } from '@/components/ledger/ContactMenu';
 import { EntryRow } from '@/components/ledger/EntryRow';
-import { GaveGotButtons } from '@/components/ledger/GaveGotButtons';
 import { balanceLabel } from '@/components/ledger/wording';
-import { MatchProof } from '@/components/trade/MatchProof';
-import { UnagreedStart } from '@/components/trade/UnagreedStart';
+import { FacingBalances } from '@/components/trade/FacingPages';
+import { MatchProof } from '@/components/trade/MatchBadge';
 import { WaitingRow } from '@/components/trade/WaitingRow';
+import { Button } from '@/components/ui/Button';
+import { Menu } from '@/components/ui/Menu';
+import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
+import { type LedgerLine, ledgerOf } from '@/database/history';
 import { activeLinkOf, balanceOf } from '@/database/selectors';
-import { useLedgerSections } from '@/hooks/trade/useLedgerSections';
-import { useTwins } from '@/hooks/trade/useTwins';
-import { useBooks } from '@/hooks/useBooks';
+import { useTwins, useWaiting } from '@/hooks/trade/usePending';
+import { useBooks, useSlices } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
 import { dotted } from '@/language/dotted';
+import { useShop } from '@/providers/contexts';
+import { changeContact } from '@/services/ledger/contacts';
+import { runsBy } from '@/services/runs';
+import { ownFigures } from '@/services/trade/match-checks';
 
 export function ContactLedgerScreen({
   route,
@@ -33,12 +44,12 @@ export function ContactLedgerScreen({
   const contact = useBooks((state) => state.contact.get(contactId));
   const link = useBooks((state) => activeLinkOf(state, contactId));
   const balancePaisa = useBooks((state) => balanceOf(state, contactId));
-  const twins = useTwins();
+  const duplicates = useTwins();
   const { sections, loadMore } = useLedgerSections(contactId, link);
   if (!contact) return <Missing title={t('kit.tabs.home')} />;
 
   const { name, type, phone, archived } = contact;
-  const standing = t(link ? `trade.matching.linkedAs.${type}` : `ledger.type.${type}`);
+  const relationship = t(link ? `trade.matching.linkedAs.${type}` : `ledger.type.${type}`);
 
   function tradeAction(): ComponentProps<typeof ContactActions>['first'] {
     if (link?.partnerHasCatalog) {
@@ -59,7 +70,7 @@ export function ContactLedgerScreen({
     <Screen
       title={name}
       subtitle={dotted(
-        archived ? t('ledger.filter.archived') : standing,
+        archived ? t('ledger.filter.archived') : relationship,
         !link && phone && format.phone(phone),
       )}
       actions={<ContactMenu contact={contact} isLinked={link !== undefined} />}
@@ -78,7 +89,7 @@ export function ContactLedgerScreen({
         keyOf={(item) => ('terms' in item ? `waiting ${item.id}` : item.id)}
         renderItem={(item) =>
           'terms' in item ? (
-            <WaitingRow proposal={item} hasTwin={twins?.has(item.id)} />
+            <WaitingRow proposal={item} hasDuplicate={duplicates?.has(item.id)} />
           ) : (
             <EntryRow line={item} today={today} />
           )
@@ -86,7 +97,9 @@ export function ContactLedgerScreen({
         header={
           <>
             <ContactActions contact={contact} first={tradeAction()} />
-            {link && !link.isStartAgreed && <UnagreedStart link={link} contactId={contactId} />}
+            {link && !link.isStartAgreed && (
+              <StartingBalanceNotice link={link} contactId={contactId} />
+            )}
           </>
         }
         empty={
@@ -100,4 +113,129 @@ export function ContactLedgerScreen({
       />
     </Screen>
   );
+}
+
+function ContactMenu({ contact, isLinked }: { contact: Contact; isLinked: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const shop = useShop();
+  const { id: contactId, name, archived } = contact;
+
+  return (
+    <Menu
+      title={name}
+      choices={[
+        {
+          icon: 'create-outline',
+          label: t('ledger.contact.edit'),
+          onPress: () => navigation.navigate('ContactForm', { contactId }),
+        },
+        {
+          icon: 'link-outline',
+          label: t(isLinked ? 'trade.matching.manageLink' : 'trade.link.title'),
+          hint: isLinked ? undefined : t('trade.matching.linkHint'),
+          onPress: () => navigation.navigate('LinkContact', { contactId }),
+        },
+        {
+          icon: 'archive-outline',
+          label: t(archived ? 'ledger.contact.restore' : 'ledger.contact.archive'),
+          hint: archived ? undefined : t('ledger.contact.archiveHint'),
+          onPress: () => changeContact(shop, contactId, { archived: !archived }),
+        },
+      ]}
+    />
+  );
+}
+
+/** Prompts the user to agree a starting balance, and shows how much of the balance is agreed. */
+function StartingBalanceNotice({ link, contactId }: { link: Link; contactId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { balancePaisa, agreedPaisa } = useSlices((state) => ownFigures(state, link.id));
+
+  return (
+    <>
+      <Notice
+        icon="git-compare-outline"
+        text={t('trade.matching.start.banner')}
+        action={{
+          label: t('trade.matching.start.open'),
+          onPress: () => navigation.navigate('StartingBalance', { contactId }),
+        }}
+      />
+      {agreedPaisa !== 0 && (
+        <FacingBalances
+          balances={[
+            [t('trade.matching.part.agreed'), agreedPaisa],
+            [t('trade.matching.notAgreed'), balancePaisa - agreedPaisa],
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+function GaveGotButtons({ contactId }: { contactId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row gap-3">
+      <Button
+        look="away"
+        icon="arrow-up"
+        className="flex-1"
+        label={t('ledger.gave')}
+        onPress={() => navigation.navigate('NewEntry', { contactId, direction: 'gave' })}
+      />
+      <Button
+        look="toward"
+        icon="arrow-down"
+        className="flex-1"
+        label={t('ledger.got')}
+        onPress={() => navigation.navigate('NewEntry', { contactId, direction: 'got' })}
+      />
+    </View>
+  );
+}
+
+type AgreementState = 'agreed' | 'frozen' | 'notAgreed';
+
+interface LedgerSections {
+  sections: { title?: string; items: (LedgerLine | Proposal)[] }[] | undefined;
+  loadMore: () => void;
+}
+
+/** A contact's ledger. If linked: waiting proposals first, then lines headed as agreed or not. */
+function useLedgerSections(contactId: string, link: Link | undefined): LedgerSections {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const waiting = useWaiting(contactId);
+  const { items, loadMore } = usePagedHistory(
+    useCallback((books, limit) => ledgerOf(books, contactId, limit), [contactId]),
+  );
+  const previewPaisa = useBooks((state) =>
+    link && waiting ? balanceIfAccepted(ownFigures(state, link.id), waiting) : 0,
+  );
+
+  if (!items || !waiting) return { sections: undefined, loadMore };
+  if (!link) return { sections: [{ items }], loadMore };
+
+  const amount = format.money(Math.abs(previewPaisa));
+  const preview =
+    previewPaisa === 0
+      ? t('trade.matching.ifAcceptedSettled')
+      : t(previewPaisa > 0 ? 'trade.matching.ifAcceptedGet' : 'trade.matching.ifAcceptedGive', {
+          amount,
+        });
+  // Lines stay in date order, so that the running balance can be followed down the page.
+  const runs = runsBy(items, (line) => agreementStateOf(line, link)).map((run) => ({
+    ...run,
+    title: t(`trade.matching.part.${run.key}`),
+  }));
+  return { sections: [{ title: preview, items: waiting }, ...runs], loadMore };
+}
+
+function agreementStateOf({ linkId, linkState }: LedgerLine, link: Link): AgreementState {
+  if (linkId !== link.id) return 'notAgreed';
+  return linkState === 'frozen' ? 'frozen' : 'agreed';
 }

@@ -1,31 +1,43 @@
+import type { Day } from '@jorakhata/domain/calendar';
+import { profitOf } from '@jorakhata/domain/documents/totals';
 import { CONTACT_TYPES } from '@jorakhata/domain/ledger/contact';
 import { nameOrPhone } from '@jorakhata/domain/ledger/forms';
+import { isCollectable } from '@jorakhata/domain/ledger/reminder';
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures } from '@/components/layout/Masthead';
 import { Screen } from '@/components/layout/Screen';
-import { ContactRow } from '@/components/ledger/ContactRow';
-import { ProfitCard } from '@/components/ledger/ProfitCard';
+import { CollectionPill } from '@/components/ledger/CollectionPill';
+import { balanceColumn } from '@/components/ledger/wording';
 import { ReviewNotice } from '@/components/sync/ReviewNotice';
+import { MatchBadge } from '@/components/trade/MatchBadge';
+import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { FilterChips } from '@/components/ui/FilterChips';
+import { IconTile } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Placeholder } from '@/components/ui/Placeholder';
+import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
 import { SortMenu } from '@/components/ui/SortMenu';
-import { ownName } from '@/database/selectors';
+import { Text } from '@/components/ui/Text';
+import { activeLinkOf, ownName, totalsOn } from '@/database/selectors';
 import {
   CONTACT_ORDERS,
   type ContactFilter,
   type ContactOrder,
+  type ListedContact,
   useContactList,
 } from '@/hooks/ledger/useContactList';
-import { useDueTotals } from '@/hooks/ledger/useDueTotals';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { dotted } from '@/language/dotted';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -135,5 +147,82 @@ export function HomeScreen(): ReactNode {
         }
       />
     </Screen>
+  );
+}
+
+interface ContactRowProps {
+  listed: ListedContact;
+  today: Day;
+  onPress: () => void;
+}
+
+function ContactRow({
+  listed: { contact, balancePaisa, lastEntryDate },
+  today,
+  onPress,
+}: ContactRowProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const link = useBooks((state) => activeLinkOf(state, contact.id));
+  const isToCollect = contact.collectionDate !== undefined && isCollectable(balancePaisa);
+  const hasPill = link !== undefined || isToCollect;
+  const about = dotted(
+    contact.archived ? t('ledger.filter.archived') : t(`ledger.type.${contact.type}`),
+    lastEntryDate && format.day(lastEntryDate, today),
+  );
+  return (
+    <Row
+      leading={<Avatar name={contact.name} />}
+      title={contact.name}
+      subtitle={hasPill && !contact.archived ? undefined : about}
+      {...balanceColumn(t, format, balancePaisa)}
+      onPress={onPress}
+    >
+      {link && <MatchBadge link={link} />}
+      {isToCollect && <CollectionPill contact={contact} today={today} />}
+    </Row>
+  );
+}
+
+function ProfitCard(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const totals = useBooks((state) => totalsOn(state, today));
+  const profitPaisa = profitOf(totals);
+  const tone = profitPaisa < 0 ? 'away' : 'toward';
+  return (
+    <Card>
+      <Row
+        leading={<IconTile name={profitPaisa < 0 ? 'trending-down' : 'trending-up'} tone={tone} />}
+        title={t('ledger.todaysProfit')}
+        subtitle={t('ledger.saleCount', { count: totals.saleCount })}
+        trailing={
+          <Text size="lead" bold ink={tone}>
+            {format.money(profitPaisa)}
+          </Text>
+        }
+        onPress={() => navigation.navigate('Tabs', { screen: 'Shop' })}
+      >
+        {totals.uncostedPaisa > 0 && (
+          <Text size="small" ink="waiting">
+            {t('ledger.soldWithoutCost', { amount: format.money(totals.uncostedPaisa) })}
+          </Text>
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+/** Archived contacts count too: archiving someone does not settle what they owe. */
+function useDueTotals(): { getPaisa: Paisa; givePaisa: Paisa } {
+  const balances = useBooks((state) => state.balances);
+  return useMemo(
+    () => ({
+      getPaisa: sumOf(balances.values(), ({ balancePaisa }) => Math.max(balancePaisa, 0)),
+      givePaisa: sumOf(balances.values(), ({ balancePaisa }) => Math.max(-balancePaisa, 0)),
+    }),
+    [balances],
   );
 }

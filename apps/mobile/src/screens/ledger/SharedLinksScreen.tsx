@@ -1,14 +1,21 @@
+import { type Day, dayOf } from '@jorakhata/domain/calendar';
 import type { StatementLink } from '@jorakhata/domain/ledger/statement-link';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { LinkSheet } from '@/components/ledger/LinkSheet';
-import { SharedLinkRow } from '@/components/ledger/SharedLinkRow';
+import { IconTile } from '@/components/ui/Icon';
+import { PendingPill } from '@/components/ui/PendingPill';
+import { Pill } from '@/components/ui/Pill';
 import { Placeholder } from '@/components/ui/Placeholder';
+import { Row } from '@/components/ui/Row';
+import { useContactName } from '@/hooks/ledger/useContactName';
+import { useFormat } from '@/hooks/useFormat';
 import { usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { sharedLinks } from '@/services/ledger/statement-links';
+import { dotted } from '@/language/dotted';
+import { type SharedLink, sharedLinks } from '@/services/ledger/statement-links';
 
 export function SharedLinksScreen(): ReactNode {
   const { t } = useTranslation();
@@ -34,5 +41,42 @@ export function SharedLinksScreen(): ReactNode {
       />
       {opened && <LinkSheet link={opened} onClose={() => setOpened(undefined)} />}
     </Screen>
+  );
+}
+
+interface SharedLinkRowProps extends SharedLink {
+  today: Day;
+  onPress: () => void;
+}
+
+function SharedLinkRow({ link, receipt, today, onPress }: SharedLinkRowProps): ReactNode {
+  const { contactId = '', documentId, createdAt, revoked, unsent } = link;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const name = useContactName(contactId);
+  const what = dotted(
+    t(documentId ? 'ledger.sharing.receipt' : 'ledger.sharing.statement'),
+    receipt && 'totalPaisa' in receipt && format.money(receipt.totalPaisa),
+  );
+  return (
+    <Row
+      leading={
+        <IconTile
+          name={documentId ? 'receipt-outline' : 'reader-outline'}
+          tone={revoked ? 'quiet' : 'primary'}
+        />
+      }
+      title={name ?? what}
+      subtitle={dotted(name && what, format.day(dayOf(createdAt), today))}
+      trailing={
+        <Pill
+          tone={revoked ? 'quiet' : 'toward'}
+          label={t(revoked ? 'ledger.sharing.revoked' : 'ledger.sharing.active')}
+        />
+      }
+      onPress={revoked ? undefined : onPress}
+    >
+      {unsent && <PendingPill reason="notSynced" />}
+    </Row>
   );
 }

@@ -1,22 +1,30 @@
+import type { Contact } from '@jorakhata/domain/ledger/contact';
+import { type Direction, usualMode } from '@jorakhata/domain/ledger/direction';
 import { MAX_SENTENCE_LENGTH } from '@jorakhata/domain/ledger/voice/spoken-entry';
-import { LANGUAGES } from '@jorakhata/domain/text/language';
-import { type ReactNode, useState } from 'react';
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import { type Language, LANGUAGES } from '@jorakhata/domain/text/language';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { EntryPreview } from '@/components/ledger/EntryPreview';
-import { HoldToSpeak } from '@/components/ledger/HoldToSpeak';
-import { PreviewButtons } from '@/components/ledger/PreviewButtons';
-import { SpeechTrouble } from '@/components/ledger/SpeechTrouble';
+import { PartySheet } from '@/components/ledger/PartySheet';
+import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
+import { Gradient } from '@/components/ui/Gradient';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Text } from '@/components/ui/Text';
-import { useListening } from '@/hooks/ledger/useListening';
+import type { SpeechProblem } from '@/device/device';
 import { useSpokenEntry } from '@/hooks/ledger/useSpokenEntry';
+import { useSaveDealing } from '@/hooks/trade/useSaveDealing';
 import { useFormat } from '@/hooks/useFormat';
 import { translatorFor } from '@/language/i18n';
+import { useDevice, useShop } from '@/providers/contexts';
 
 export function VoiceEntryScreen(): ReactNode {
   const { t } = useTranslation();
@@ -40,7 +48,7 @@ export function VoiceEntryScreen(): ReactNode {
       }
     >
       <Body>
-        {problem && <SpeechTrouble problem={problem} />}
+        {problem && <SpeechProblemNotice problem={problem} />}
 
         <Field
           multiline
@@ -80,4 +88,162 @@ export function VoiceEntryScreen(): ReactNode {
       </Body>
     </Screen>
   );
+}
+
+interface HoldToSpeakProps {
+  isListening: boolean;
+  /** Whether this is the screen's main button. It is not once there is an entry to confirm. */
+  isMain: boolean;
+  start: () => void;
+  stop: () => void;
+}
+
+function HoldToSpeak({ isListening, isMain, start, stop }: HoldToSpeakProps): ReactNode {
+  const { t } = useTranslation();
+  const ink = isMain ? 'bright' : 'primary';
+  const wasPressedIn = useRef(false);
+
+  function hold(): void {
+    wasPressedIn.current = true;
+    start();
+  }
+
+  /** A screen reader presses without holding, so its presses start and stop in turn. */
+  function press(): void {
+    if (wasPressedIn.current) wasPressedIn.current = false;
+    else if (isListening) stop();
+    else start();
+  }
+
+  return (
+    <Pressable
+      role="button"
+      onPressIn={hold}
+      onPressOut={stop}
+      pressRetentionOffset={120}
+      onPress={press}
+      className="min-h-16 select-none flex-row items-center justify-center gap-2 overflow-hidden rounded-2xl bg-primary-tint px-3 active:opacity-80"
+    >
+      {isMain && <Gradient />}
+      <Icon name={isListening ? 'pulse' : 'mic'} ink={ink} size={26} />
+      <Text size="lead" bold ink={ink}>
+        {t(isListening ? 'ledger.voice.listening' : 'ledger.voice.hold')}
+      </Text>
+    </Pressable>
+  );
+}
+
+interface PreviewButtonsProps {
+  contact: Contact;
+  direction: Direction;
+  amountPaisa?: Paisa;
+}
+
+function PreviewButtons({ contact, direction, amountPaisa }: PreviewButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { clock } = useShop();
+  const savePartyDocument = useSaveDealing();
+  // The id is fixed while the preview shows, so that confirming twice makes one entry.
+  const [id] = useState(() => clock.newId());
+  const spoken = { contactId: contact.id, direction, source: 'voice' } as const;
+
+  const edit = (): void =>
+    navigation.dispatch(StackActions.replace('NewEntry', { ...spoken, amountPaisa }));
+  if (amountPaisa === undefined)
+    return <Button label={t('ledger.voice.typeAmount')} onPress={edit} />;
+
+  const confirm = async (): Promise<void> => {
+    const mode = usualMode(contact.type, direction);
+    if (
+      await savePartyDocument({
+        ...spoken,
+        kind: 'entry',
+        id,
+        amountPaisa,
+        mode,
+        date: clock.today(),
+      })
+    )
+      navigation.dispatch(StackActions.replace('ContactLedger', { contactId: contact.id }));
+  };
+
+  return (
+    <View className="flex-row gap-2.5">
+      <Button look="outline" className="flex-1" label={t('kit.edit')} onPress={edit} />
+      <Button
+        className="flex-1"
+        icon="checkmark"
+        label={t('ledger.voice.confirm')}
+        onPress={confirm}
+      />
+    </View>
+  );
+}
+
+/** Says why nothing was heard, and offers the typed form. */
+function SpeechProblemNotice({ problem }: { problem: SpeechProblem }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isChoosing, setChoosing] = useState(false);
+  return (
+    <>
+      <View role="alert">
+        <Notice text={t(`ledger.voice.${problem}`)} />
+      </View>
+      <Button
+        look="outline"
+        shape="compact"
+        icon="create-outline"
+        label={t('ledger.voice.typeEntry')}
+        onPress={() => setChoosing(true)}
+      />
+      {isChoosing && (
+        <PartySheet
+          type="customer"
+          title={t('ledger.voice.chooseContact')}
+          onClose={() => setChoosing(false)}
+          onPick={({ id }) =>
+            navigation.dispatch(
+              StackActions.replace('NewEntry', { contactId: id, direction: 'gave' }),
+            )
+          }
+        />
+      )}
+    </>
+  );
+}
+
+interface Listening {
+  isListening: boolean;
+  /** Why the last attempt to listen failed. */
+  problem?: SpeechProblem;
+  start: () => void;
+  stop: () => void;
+}
+
+function useListening(language: Language, onTranscript: (text: string) => void): Listening {
+  const { speech, crashes } = useDevice();
+  const [state, setState] = useState<Pick<Listening, 'isListening' | 'problem'>>({
+    isListening: false,
+  });
+  const isRunning = useRef(false);
+  useEffect(() => () => speech.stop(), [speech]);
+
+  function onEnd(problem?: SpeechProblem): void {
+    isRunning.current = false;
+    setState({ isListening: false, problem });
+  }
+
+  function start(): void {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setState({ isListening: true });
+    speech.start(language, { onTranscript, onEnd }).catch((error: unknown) => {
+      crashes.report(error);
+      onEnd('unavailable');
+    });
+  }
+
+  return { ...state, start, stop: () => speech.stop() };
 }

@@ -16,7 +16,7 @@ import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 
-/** A Gave, a Got or a reversal that is shared with a partner, and so is read and not edited. */
+/** Shows an entry or a reversal read-only, because it is shared with a partner. */
 export function AgreedRecordScreen({
   route,
 }: StaticScreenProps<{ documentId: string }>): ReactNode {

@@ -14,18 +14,17 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { searchProducts } from '@/services/stock/product-search';
 
-/** The user's catalogue, made by the rule that the server makes it by. */
+/** The user's catalogue as buyers see it. The server builds it with the same `catalogOf`. */
 export function CatalogPreviewScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const products = useBooks((state) => state.product);
-  const isLoaded = useBooks((state) => state.areProductsLoaded);
   const isPublished = useBooks((state) => profileOf(state)?.catalogPublished);
   const sections = useMemo(() => [{ items: catalogOf(searchProducts(products, '')) }], [products]);
   return (
     <Screen title={useBooks(ownName)} subtitle={t('trade.publish.preview')}>
       <CardList
-        sections={isLoaded ? sections : undefined}
+        sections={sections}
         keyOf={(item) => item.productId}
         header={!isPublished && <Notice icon="eye-off-outline" text={t('trade.publish.off')} />}
         empty={<Placeholder icon="storefront-outline" title={t('trade.publish.nothing')} />}

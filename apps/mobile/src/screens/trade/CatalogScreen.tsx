@@ -5,21 +5,23 @@ import {
   type Wanted,
   withQuantities,
 } from '@jorakhata/domain/trade/cart';
+import type { Catalog } from '@jorakhata/domain/trade/catalog';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { Screen } from '@/components/layout/Screen';
 import { CatalogPage } from '@/components/trade/CatalogPage';
 import { Placeholder, Spinner } from '@/components/ui/Placeholder';
 import { activeLinkOf } from '@/database/selectors';
 import { useContactName } from '@/hooks/ledger/useContactName';
-import { useCatalog } from '@/hooks/trade/useCatalog';
-import { useProposal } from '@/hooks/trade/useProposal';
+import { useProposal } from '@/hooks/trade/usePending';
 import { useBooks } from '@/hooks/useBooks';
 import { useHistory } from '@/hooks/useHistory';
 import { useShop } from '@/providers/contexts';
-import { explain } from '@/services/explain';
+import { explain, reportUnexpected } from '@/services/explain';
 import { readLocal } from '@/services/local-values';
+import { cachedCatalog, fetchCatalog } from '@/services/trade/catalogs';
 import { cartKey, recentOrders } from '@/services/trade/orders';
 
 type Props = StaticScreenProps<{
@@ -38,10 +40,9 @@ export function CatalogScreen({ route }: Props): ReactNode {
   const navigation = useNavigation();
   const name = useContactName(contactId) ?? '';
   const link = useBooks((state) => activeLinkOf(state, contactId));
-  const areProductsLoaded = useBooks((state) => state.areProductsLoaded);
   const { catalog, failure, retry } = useCatalog(contactId);
   const source = useProposal(orderId ?? copyOfId);
-  const kept = useHistory(
+  const stored = useHistory(
     useCallback(
       async (books) => ({
         recent: await recentOrders(books, contactId),
@@ -51,7 +52,7 @@ export function CatalogScreen({ route }: Props): ReactNode {
     ),
   );
 
-  function instead(content: ReactNode): ReactNode {
+  function screenWith(content: ReactNode): ReactNode {
     return (
       <Screen title={name} subtitle={t('trade.catalog.title')}>
         {content}
@@ -64,13 +65,13 @@ export function CatalogScreen({ route }: Props): ReactNode {
       label: t('trade.link.title'),
       onPress: () => navigation.navigate('LinkContact', { contactId }),
     };
-    return instead(
+    return screenWith(
       <Placeholder icon="link-outline" title={t('trade.catalog.unlinked')} action={action} />,
     );
   }
   if (!link.partnerHasCatalog || catalog?.items.length === 0) {
     const onPress = (): void => navigation.navigate('BillForm', { kind: 'purchase', contactId });
-    return instead(
+    return screenWith(
       <Placeholder
         icon="storefront-outline"
         title={t('trade.catalog.empty', { name })}
@@ -80,7 +81,7 @@ export function CatalogScreen({ route }: Props): ReactNode {
     );
   }
   if (!catalog && failure) {
-    return instead(
+    return screenWith(
       <Placeholder
         icon="cloud-offline-outline"
         title={t('trade.catalog.failed')}
@@ -89,15 +90,67 @@ export function CatalogScreen({ route }: Props): ReactNode {
       />,
     );
   }
-  if (!catalog || !kept || source === undefined || !areProductsLoaded) return instead(<Spinner />);
+  if (!catalog || !stored || source === undefined) return screenWith(<Spinner />);
 
   const copied = source ? cartFrom(source.proposal) : EMPTY_CART;
   return (
     <CatalogPage
       {...{ contactId, name, catalog, wanted }}
-      recent={kept.recent}
-      startingCart={orderId ? copied : withQuantities(kept.cart, copied.quantities)}
+      recent={stored.recent}
+      startingCart={orderId ? copied : withQuantities(stored.cart, copied.quantities)}
       order={orderId ? source?.proposal : undefined}
     />
   );
+}
+
+interface CatalogState {
+  catalog?: Catalog;
+  /** Why there is no catalogue to show. */
+  failure?: unknown;
+  retry: () => void;
+}
+
+/** A supplier's catalogue: the cached copy at once, then a fresh one when the server answers. */
+function useCatalog(contactId: string): CatalogState {
+  const shop = useShop();
+  const connection = useStore(shop.sync.status, (status) => status.connection);
+  const isPublished = useBooks((state) => activeLinkOf(state, contactId)?.partnerHasCatalog);
+  const [cached, setCached] = useState<Catalog | null>();
+  const [fetched, setFetched] = useState<Catalog>();
+  const [failure, setFailure] = useState<unknown>();
+  const [tries, setTries] = useState(0);
+
+  useEffect(() => {
+    cachedCatalog(shop, contactId).then(
+      (catalog) => setCached(catalog ?? null),
+      (error) => {
+        shop.device.crashes.report(error);
+        setCached(null);
+      },
+    );
+  }, [shop, contactId]);
+
+  useEffect(() => {
+    if (cached === undefined) return undefined;
+    let isCurrent = true;
+    fetchCatalog(shop, contactId, cached ?? undefined).then(
+      (catalog) => isCurrent && setFetched(catalog),
+      (error) => {
+        reportUnexpected(shop.device.crashes, error);
+        if (isCurrent) setFailure(error);
+      },
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [shop, contactId, cached, connection, isPublished, tries]);
+
+  return {
+    catalog: fetched ?? cached ?? undefined,
+    failure: cached === null ? failure : undefined,
+    retry() {
+      setFailure(undefined);
+      setTries(tries + 1);
+    },
+  };
 }

@@ -1,42 +1,61 @@
 import { dayOf } from '@jorakhata/domain/calendar';
+import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
 import { batchable } from '@jorakhata/domain/trade/batch';
+import { checkLines, concernIn } from '@jorakhata/domain/trade/inspection';
 import type { Link } from '@jorakhata/domain/trade/link';
+import { matchesFor } from '@jorakhata/domain/trade/matches';
+import { agreedChangeOf } from '@jorakhata/domain/trade/outlook';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { EmptyTray } from '@/components/trade/EmptyTray';
+import { NewPartySheet } from '@/components/ledger/NewPartySheet';
 import { InvitationCard } from '@/components/trade/InvitationCard';
-import { ProposalRow } from '@/components/trade/ProposalRow';
-import { SentInvitationRow } from '@/components/trade/SentInvitationRow';
 import { Setbacks } from '@/components/trade/Setbacks';
+import { StatusPill } from '@/components/trade/StatusPill';
+import { UnlinkedContactsSheet } from '@/components/trade/UnlinkedContactsSheet';
+import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { FilterChips } from '@/components/ui/FilterChips';
+import { type IconName, IconTile } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { Row } from '@/components/ui/Row';
+import { useIsQueued } from '@/hooks/sync/useIsQueued';
 import { useInboxCount } from '@/hooks/trade/useInboxCount';
-import { type TrayName, TRAYS, useTrays } from '@/hooks/trade/useTrays';
-import { useTwins } from '@/hooks/trade/useTwins';
+import { useAwaitingMe, usePending, usePromised, useTwins } from '@/hooks/trade/usePending';
+import { useShelves } from '@/hooks/trade/useShelves';
+import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useHistory, usePagedHistory } from '@/hooks/useHistory';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
+import { dotted } from '@/language/dotted';
 import { runsBy } from '@/services/runs';
+import { awaitingOthers, closedProposals } from '@/services/trade/inbox';
+import { linkedContactIds, openInvitations } from '@/services/trade/invitations';
+import { kindText, partnerName, proposalText } from '@/services/trade/wording';
+import { toneOfBalance } from '@/theme/colours';
 
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const navigation = useNavigation();
-  const [shown, setShown] = useState<TrayName>('forYou');
-  const trays = useTrays(shown);
-  const twins = useTwins();
+  const [shown, setShown] = useState<InboxTab>('forYou');
+  const tabs = useInboxTabs(shown);
+  const duplicates = useTwins();
   const count = useInboxCount();
-  const { proposals, invitations, loadMore } = trays[shown];
+  const { proposals, invitations, loadMore } = tabs[shown];
   const counts = {
     forYou: count,
-    sent: (trays.sent.proposals?.length ?? 0) + trays.sent.invitations.length,
+    sent: (tabs.sent.proposals?.length ?? 0) + tabs.sent.invitations.length,
     done: 0,
   };
-  const options = TRAYS.map((value) => ({
+  const options = INBOX_TABS.map((value) => ({
     value,
     label:
       t(`trade.inbox.tray.${value}`) + (counts[value] ? ` ${format.count(counts[value])}` : ''),
@@ -46,7 +65,8 @@ export function InboxScreen(): ReactNode {
     ...days.map(({ key, items }) => ({ title: format.day(key, today), items })),
     { title: t('trade.inbox.invitations'), items: invitations },
   ];
-  const hasSeveral = shown === 'forYou' && twins && batchable(proposals ?? [], twins).length > 1;
+  const hasSeveral =
+    shown === 'forYou' && duplicates && batchable(proposals ?? [], duplicates).length > 1;
 
   function renderItem(item: Proposal | Link): ReactNode {
     if (!('terms' in item)) {
@@ -58,7 +78,11 @@ export function InboxScreen(): ReactNode {
     }
     const isToAccept = shown === 'forYou' && item.role === 'receiver';
     return (
-      <ProposalRow proposal={item} isToAccept={isToAccept} hasTwin={twins?.has(item.id) ?? false} />
+      <ProposalRow
+        proposal={item}
+        isToAccept={isToAccept}
+        hasDuplicate={duplicates?.has(item.id) ?? false}
+      />
     );
   }
 
@@ -89,8 +113,155 @@ export function InboxScreen(): ReactNode {
             <Setbacks />
           </>
         }
-        empty={<EmptyTray tray={shown} />}
+        empty={<EmptyInboxTab tab={shown} />}
       />
     </Screen>
   );
+}
+
+const ICONS: Record<Terms['kind'], IconName> = {
+  order: 'cart-outline',
+  purchase: 'bag-handle-outline',
+  sale: 'receipt-outline',
+  entry: 'cash-outline',
+  saleReturn: 'return-up-back-outline',
+  purchaseReturn: 'return-up-back-outline',
+  reversal: 'arrow-undo-outline',
+  startingBalance: 'flag-outline',
+};
+
+interface ProposalRowProps {
+  proposal: Proposal;
+  isToAccept: boolean;
+  hasDuplicate: boolean;
+}
+
+function ProposalRow({ proposal, isToAccept, hasDuplicate }: ProposalRowProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
+  const name = useBooks((state) => partnerName(state, proposal));
+  const { id, terms, updatedAt } = proposal;
+  const tone = terms.kind === 'entry' ? toneOfBalance(-agreedChangeOf(proposal)) : 'primary';
+  return (
+    <Row
+      leading={!isNarrow && <IconTile name={ICONS[terms.kind]} tone={tone} />}
+      title={name}
+      subtitle={dotted(proposalText(t, proposal), format.time(updatedAt))}
+      value={format.money(termsTotal(terms))}
+      trailing={
+        isToAccept ? (
+          <ConcernPill proposal={proposal} hasDuplicate={hasDuplicate} />
+        ) : (
+          <StatusPill proposal={proposal} />
+        )
+      }
+      onPress={() => navigation.navigate('Proposal', { proposalId: id })}
+    />
+  );
+}
+
+/** Names the concern to check before accepting, or the proposal's kind if there is none. */
+function ConcernPill({ proposal, hasDuplicate }: Omit<ProposalRowProps, 'isToAccept'>): ReactNode {
+  const { t } = useTranslation();
+  const inventory = useShelves();
+  const promised = usePromised();
+  const checks = checkLines(inventory, proposal.terms, matchesFor(inventory, proposal), promised);
+  const concern = hasDuplicate ? 'twin' : concernIn(checks);
+  if (!concern) return <Pill label={kindText(t, proposal.terms)} />;
+  return (
+    <Pill tone={concern === 'short' ? 'away' : 'waiting'} label={t(`trade.concern.${concern}`)} />
+  );
+}
+
+function SentInvitationRow({ link }: { link: Link }): ReactNode {
+  const { id, contactId = '' } = link;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const name = useBooks((state) => partnerName(state, link));
+  const isQueued = useIsQueued(id);
+  return (
+    <Row
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={t('trade.link.invited')}
+      trailing={isQueued && <Pill tone="waiting" label={t('trade.status.queued')} />}
+      onPress={() => navigation.navigate('LinkContact', { contactId })}
+    />
+  );
+}
+
+/** An empty inbox tab, which offers to link with a shop. */
+function EmptyInboxTab({ tab }: { tab: InboxTab }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isChoosing, setChoosing] = useState(false);
+  const [addedType, setAddedType] = useState<ContactType>();
+  const isLinked = useBooks(({ link }) => linkedContactIds(link).size > 0);
+
+  function linkWith({ id }: Contact): void {
+    setChoosing(false);
+    setAddedType(undefined);
+    navigation.navigate('LinkContact', { contactId: id });
+  }
+
+  return (
+    <>
+      <Placeholder
+        icon={isLinked ? 'file-tray-outline' : 'link-outline'}
+        title={t(isLinked ? `trade.inbox.empty.${tab}` : 'trade.inbox.noLinks')}
+        body={t(isLinked ? 'trade.inbox.emptyBody' : 'trade.inbox.noLinksBody')}
+        action={{
+          label: t(isLinked ? 'trade.inbox.linkAnother' : 'trade.inbox.chooseContact'),
+          onPress: () => setChoosing(true),
+        }}
+      />
+      {isChoosing && (
+        <UnlinkedContactsSheet
+          title={t('trade.inbox.chooseContact')}
+          onPick={linkWith}
+          onNew={setAddedType}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+      {addedType && (
+        <NewPartySheet
+          type={addedType}
+          needsPhone
+          onSaved={linkWith}
+          onClose={() => setAddedType(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const INBOX_TABS = ['forYou', 'sent', 'done'] as const;
+type InboxTab = (typeof INBOX_TABS)[number];
+
+interface TabContents {
+  /** Undefined while loading. */
+  proposals: Proposal[] | undefined;
+  invitations: Link[];
+  loadMore?: () => void;
+}
+
+/** The contents of the inbox's tabs. Closed proposals are read only while the Done tab shows. */
+function useInboxTabs(shown: InboxTab): Record<InboxTab, TabContents> {
+  const pending = usePending();
+  const link = useBooks((state) => state.link);
+  const sent = useHistory(useCallback((books) => awaitingOthers(books, pending), [pending]));
+  const isDoneShown = shown === 'done';
+  const { items, loadMore } = usePagedHistory(
+    useCallback(
+      async (books, limit) => (isDoneShown ? closedProposals(books, limit) : []),
+      [isDoneShown],
+    ),
+  );
+  return {
+    forYou: { proposals: useAwaitingMe(), invitations: openInvitations({ link }, 'invitee') },
+    sent: { proposals: sent, invitations: openInvitations({ link }, 'inviter') },
+    done: { proposals: items, invitations: [], loadMore },
+  };
 }

@@ -1,19 +1,34 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import type { Contact } from '@jorakhata/domain/ledger/contact';
+import type { Link } from '@jorakhata/domain/trade/link';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Missing } from '@/components/layout/Missing';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
-import { LinkButtons } from '@/components/trade/LinkButtons';
-import { LinkedMenu } from '@/components/trade/LinkedMenu';
-import { QueuedNotice } from '@/components/trade/QueuedNotice';
-import { Setbacks } from '@/components/trade/Setbacks';
-import { WhatIsShared } from '@/components/trade/WhatIsShared';
+import { QueuedNotice, Setbacks } from '@/components/trade/Setbacks';
+import { TellButton } from '@/components/trade/TellButton';
+import { ActionRow } from '@/components/ui/ActionRow';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/Icon';
 import { Placeholder } from '@/components/ui/Placeholder';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { ownName } from '@/database/selectors';
+import { useIsQueued } from '@/hooks/sync/useIsQueued';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
-import { linkOrInvitation } from '@/services/trade/invitations';
+import { useConfirm, useShop } from '@/providers/contexts';
+import {
+  acceptInvitation,
+  invite,
+  linkOrInvitation,
+  unlink,
+  withdrawInvitation,
+} from '@/services/trade/invitations';
 
 export function LinkContactScreen({ route }: StaticScreenProps<{ contactId: string }>): ReactNode {
   const { contactId } = route.params;
@@ -54,5 +69,132 @@ export function LinkContactScreen({ route }: StaticScreenProps<{ contactId: stri
         <WhatIsShared />
       </Body>
     </Screen>
+  );
+}
+
+/** Invites, accepts, withdraws or unlinks. `link` is the active link or an open invitation. */
+function LinkButtons({ contact, link }: { contact: Contact; link?: Link }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const shop = useShop();
+  const confirm = useConfirm();
+  const navigation = useNavigation();
+  const name = useBooks(ownName);
+  const isQueued = useIsQueued(link?.id);
+
+  async function end(linkId: string): Promise<void> {
+    const isSure = await confirm({
+      title: t('trade.link.unlinkTitle', { name: contact.name }),
+      body: t('trade.link.unlinkBody'),
+      yes: t('trade.link.unlink'),
+      isDestructive: true,
+    });
+    if (isSure) await unlink(shop, linkId);
+  }
+
+  if (!link && !contact.phone) {
+    const edit = (): void => navigation.navigate('ContactForm', { contactId: contact.id });
+    return <Button icon="call-outline" label={t('trade.link.addPhone')} onPress={edit} />;
+  }
+  if (!link) {
+    return (
+      <Button
+        icon="paper-plane-outline"
+        label={t('trade.link.invite')}
+        onPress={() => invite(shop, contact.id)}
+      />
+    );
+  }
+  if (link.status === 'active') {
+    return (
+      <Button
+        look="danger"
+        icon="unlink-outline"
+        label={t('trade.link.unlink')}
+        onPress={() => end(link.id)}
+      />
+    );
+  }
+  if (link.role === 'invitee') {
+    const accept = (): Promise<void> => acceptInvitation(shop, link.id, contact.id);
+    return (
+      <Button
+        icon="link-outline"
+        label={t('trade.link.accept')}
+        disabled={isQueued}
+        onPress={accept}
+      />
+    );
+  }
+  const text = t('trade.link.tellText', { name, phone: format.phone(link.partnerPhone ?? '') });
+  return (
+    <>
+      <Button
+        look="danger"
+        label={t('trade.link.withdraw')}
+        onPress={() => withdrawInvitation(shop, link.id)}
+      />
+      <TellButton phone={link.partnerPhone} text={text} />
+    </>
+  );
+}
+
+function LinkedMenu({ contactId, link }: { contactId: string; link: Link }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+
+  return (
+    <Card>
+      <Row
+        leading={<IconTile name="link-outline" tone="toward" />}
+        title={t('trade.link.active', { name: link.partnerName })}
+        subtitle={format.phone(link.partnerPhone ?? '')}
+      />
+      {link.partnerHasCatalog && (
+        <ActionRow
+          icon="list-outline"
+          label={t('trade.catalog.title')}
+          hint={t('trade.link.orderHint')}
+          onPress={() => navigation.navigate('Catalog', { contactId })}
+        />
+      )}
+      <ActionRow
+        icon="git-compare-outline"
+        label={t('trade.match.list')}
+        hint={t('trade.match.listHint')}
+        onPress={() => navigation.navigate('Mappings', { contactId })}
+      />
+      <ActionRow
+        icon="storefront-outline"
+        label={t('trade.publish.yours')}
+        hint={t('trade.link.publishHint')}
+        onPress={() => navigation.navigate('PublishCatalog')}
+      />
+    </Card>
+  );
+}
+
+const SIDES = [
+  { side: 'shared', name: 'eye-outline', tone: 'primary' },
+  { side: 'private', name: 'lock-closed-outline', tone: 'toward' },
+] as const;
+
+function WhatIsShared(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      {SIDES.map(({ side, ...tile }) => (
+        <View key={side} className="flex-row gap-3 px-3.5 py-3">
+          <IconTile {...tile} />
+          <View className="flex-1 gap-0.5">
+            <Text bold>{t(`trade.link.${side}`)}</Text>
+            <Text size="small" ink="quiet">
+              {t(`trade.link.${side}Body`)}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </Card>
   );
 }

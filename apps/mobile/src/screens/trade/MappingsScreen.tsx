@@ -15,7 +15,6 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useShelves } from '@/hooks/trade/useShelves';
-import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useShop } from '@/providers/contexts';
 import { saveMapping } from '@/services/trade/mappings';
@@ -26,7 +25,6 @@ export function MappingsScreen({ route }: StaticScreenProps<{ contactId: string 
   const format = useFormat();
   const shop = useShop();
   const name = useContactName(contactId);
-  const isLoaded = useBooks((state) => state.areProductsLoaded);
   const { products, mappings } = ownGoodsOf(useShelves(), contactId);
   const [open, setOpen] = useState<Mapping>();
   const items = [...mappings.values()].sort((a, b) => compareText(a.partnerName, b.partnerName));
@@ -39,7 +37,7 @@ export function MappingsScreen({ route }: StaticScreenProps<{ contactId: string 
   return (
     <Screen title={t('trade.match.list')} subtitle={name}>
       <CardList
-        sections={isLoaded ? [{ items }] : undefined}
+        sections={[{ items }]}
         keyOf={(mapping) => mapping.id}
         header={
           items.length > 0 && (
@@ -69,7 +67,7 @@ export function MappingsScreen({ route }: StaticScreenProps<{ contactId: string 
         <MatchSheet
           goods={goods}
           current={open}
-          onMatch={(shelf) => saveMapping(shop, contactId, goods, shelf)}
+          onMatch={(target) => saveMapping(shop, contactId, goods, target)}
           onClose={() => setOpen(undefined)}
         />
       )}

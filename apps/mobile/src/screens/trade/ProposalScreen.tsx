@@ -1,21 +1,226 @@
+import {
+  isBill,
+  isPartyDocument,
+  isReturn,
+  type PartyDocument,
+} from '@jorakhata/domain/documents/document';
+import type { Match } from '@jorakhata/domain/trade/answers';
+import { stepsOf } from '@jorakhata/domain/trade/changes';
+import { termsOf } from '@jorakhata/domain/trade/disclosure';
+import { foresee } from '@jorakhata/domain/trade/forecast';
+import { checkLines } from '@jorakhata/domain/trade/inspection';
+import { isOpen } from '@jorakhata/domain/trade/lifecycle';
+import { matchesFor } from '@jorakhata/domain/trade/matches';
+import { offBillItems } from '@jorakhata/domain/trade/mirror-correction';
+import { obstacleTo } from '@jorakhata/domain/trade/obstacle';
+import { type Proposal, stayedWithAuthor, wasTurnedBack } from '@jorakhata/domain/trade/proposal';
+import { isBillTerms, termsTotal } from '@jorakhata/domain/trade/terms';
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MastheadTotal } from '@/components/layout/Masthead';
 import { Missing } from '@/components/layout/Missing';
-import { ProposalPage } from '@/components/trade/ProposalPage';
-import { useProposal } from '@/hooks/trade/useProposal';
-import { useTwins } from '@/hooks/trade/useTwins';
+import { Body } from '@/components/layout/Page';
+import { Screen } from '@/components/layout/Screen';
+import { AnswerButtons, AuthorButtons, OnwardButtons } from '@/components/trade/AnswerButtons';
+import { EarlierEntries } from '@/components/trade/EarlierEntries';
+import { Outlook } from '@/components/trade/ForecastCard';
+import { QueuedNotice, Setbacks } from '@/components/trade/Setbacks';
+import { ShelvedLines } from '@/components/trade/ShelvedLines';
+import { StatusPill } from '@/components/trade/StatusPill';
+import { StepCard } from '@/components/trade/StepCard';
+import { TermsCard } from '@/components/trade/TermsCard';
+import { TwinChoice } from '@/components/trade/TwinChoice';
+import { Card, Section } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { queuedActionOn } from '@/database/selectors';
+import { toast } from '@/hooks/toast';
+import { usePromised, useProposal, useTwins } from '@/hooks/trade/usePending';
+import { useShelves } from '@/hooks/trade/useShelves';
 import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useOpenDocument } from '@/hooks/useOpenDocument';
+import { useToday } from '@/hooks/useToday';
+import { dotted } from '@/language/dotted';
+import { useShop } from '@/providers/contexts';
+import type { ProposalFile } from '@/services/trade/proposal-file';
+import { answerSame, answerSeparate, type TwinAnswer } from '@/services/trade/twin-answers';
+import { partnerName, proposalText } from '@/services/trade/wording';
 
 export function ProposalScreen({ route }: StaticScreenProps<{ proposalId: string }>): ReactNode {
   const { t } = useTranslation();
   const file = useProposal(route.params.proposalId);
-  const twins = useTwins();
-  const areProductsLoaded = useBooks((state) => state.areProductsLoaded);
-  if (!file || !twins || !areProductsLoaded) {
+  const duplicates = useTwins();
+  if (!file || !duplicates) {
     return <Missing title={t('trade.inbox.title')} isLoading={file !== null} />;
   }
-  // Matches are chosen by line, so they start afresh with each revision.
+  // The user's product matches are tied to line positions, so the key resets them on each revision.
   const { id, revision } = file.proposal;
-  return <ProposalPage key={`${id}/${revision}`} file={file} twin={twins.get(id)} />;
+  return <ProposalPage key={`${id}/${revision}`} file={file} duplicate={duplicates.get(id)} />;
+}
+
+/** One revision of a proposal. `duplicate` is another proposal that may record the same event. */
+function ProposalPage({
+  file,
+  duplicate,
+}: {
+  file: ProposalFile;
+  duplicate?: Proposal;
+}): ReactNode {
+  const { proposal, own, corrected } = file;
+  const { id, role, status, terms } = proposal;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const inventory = useShelves();
+  const promised = usePromised();
+  const name = useBooks((state) => partnerName(state, proposal));
+  const queued = useBooks((state) => queuedActionOn(state, id));
+  const [chosen, setChosen] = useState<Match[]>([]);
+
+  const isQueued = queued !== undefined;
+  const isDeciding = role === 'receiver' && status === 'sent' && !isQueued;
+  const isAuthoring =
+    role === 'author' && isOpen(proposal) && queued !== 'cancel' && queued !== 'same';
+  const matches = isDeciding ? matchesFor(inventory, proposal, chosen) : [];
+  const steps = stepsOf(proposal).reverse();
+  // The latest step goes at the top when it explains the status, as a rejection's reason does.
+  const leadCount = steps.length > 1 && status !== 'accepted' ? 1 : 0;
+  const cards = steps.map((step, index) => (
+    <StepCard key={index} step={step} role={role} name={name} />
+  ));
+  const original = corrected?.original;
+  const isBlocked = obstacleTo(file) !== undefined;
+  const mayAccept = !duplicate && !isBlocked;
+
+  let footer = <OnwardButtons file={file} isQueued={isQueued} />;
+  if (isAuthoring)
+    footer = <AuthorButtons proposal={proposal} name={name} mayNudge={!isQueued && !isBlocked} />;
+  if (isDeciding)
+    footer = (
+      <AnswerButtons proposal={proposal} name={name} matches={matches} mayAccept={mayAccept} />
+    );
+
+  return (
+    <Screen
+      title={name}
+      subtitle={dotted(
+        proposalText(t, proposal),
+        format.moment(steps.at(-1)?.at ?? proposal.updatedAt, today),
+      )}
+      header={
+        <MastheadTotal value={format.money(termsTotal(terms))}>
+          <StatusPill proposal={proposal} />
+        </MastheadTotal>
+      }
+      footer={footer}
+    >
+      <Body>
+        <Setbacks subjectId={id} />
+        <QueuedNotice subjectId={id} />
+        {duplicate && !isQueued && <DuplicateQuestion proposal={proposal} duplicate={duplicate} />}
+        {!duplicate && !isQueued && <CorrectionNotice file={file} />}
+        {cards.slice(0, leadCount)}
+        {wasTurnedBack(proposal) && own && terms.kind !== 'order' && (
+          <Notice tone="primary" icon="arrow-undo-outline" text={t('trade.undone')} />
+        )}
+        {stayedWithAuthor(proposal) && (
+          <Notice tone="primary" icon="book-outline" text={t(`trade.stayed.${role}`)} />
+        )}
+        <TermsCard
+          proposal={proposal}
+          checks={isDeciding ? checkLines(inventory, terms, matches, promised) : []}
+          onMatch={(match) => setChosen([match, ...chosen])}
+        />
+        {terms.kind === 'startingBalance' && isOpen(proposal) && (
+          <EarlierEntries linkId={proposal.linkId} />
+        )}
+        {original && isPartyDocument(original) && (
+          <OriginalCard original={original} isReversed={terms.kind === 'reversal'} />
+        )}
+        {status === 'sent' && (isDeciding || isAuthoring) && mayAccept && (
+          <Outlook file={file} matches={matches} />
+        )}
+        {status === 'accepted' && own && isBill(own) && isBillTerms(terms) && (
+          <ShelvedLines bill={own} terms={terms} />
+        )}
+        {cards.length > 0 && <Section title={t('trade.history')}>{cards.slice(leadCount)}</Section>}
+      </Body>
+    </Screen>
+  );
+}
+
+/** Asked before a possible duplicate can be accepted. Answering "separate" brings Accept back. */
+function DuplicateQuestion({
+  proposal,
+  duplicate,
+}: {
+  proposal: Proposal;
+  duplicate: Proposal;
+}): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+
+  async function saveAnswer(answer: TwinAnswer): Promise<void> {
+    if (answer === 'separate') return answerSeparate(shop, proposal.id, duplicate.id);
+    await answerSame(shop, proposal, duplicate);
+    toast.done(t('trade.matching.twin.counted'));
+  }
+
+  return (
+    <Section title={t('trade.matching.twin.title')}>
+      <TwinChoice own={duplicate} theirs={proposal} onAnswer={saveAnswer} />
+    </Section>
+  );
+}
+
+/** Says why a counter-entry can no longer be accepted, or which goods accepting would not move. */
+function CorrectionNotice({ file }: { file: ProposalFile }): ReactNode {
+  const { t } = useTranslation();
+  const { proposal, corrected } = file;
+  const { role, status, terms } = proposal;
+
+  const obstacle = obstacleTo(file);
+  if (obstacle) {
+    const why = obstacle === 'overReturned' || obstacle === 'alreadyCorrected' ? obstacle : 'other';
+    const text = t(`trade.matching.blocked.${role}`, { why: t(`trade.matching.blocked.${why}`) });
+    return <Notice tone="away" text={text} />;
+  }
+
+  if (!corrected || role === 'author' || status !== 'sent') return null;
+  const unmoved = foresee(terms, { matches: [], products: new Map(), corrected }).flatMap(
+    ({ document }) => (isReturn(document) ? offBillItems(document) : []),
+  );
+  if (unmoved.length === 0) return null;
+  const goods = unmoved.map(({ name }) => name).join(', ');
+  return <Notice icon="cube-outline" text={t('trade.matching.offBill.waiting', { goods })} />;
+}
+
+interface OriginalCardProps {
+  original: PartyDocument;
+  isReversed: boolean;
+}
+
+/** The user's own record that a counter-entry points to. */
+function OriginalCard({ original, isReversed }: OriginalCardProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const openDocument = useOpenDocument();
+  const terms = termsOf(original, new Map());
+  return (
+    <Section title={t(isReversed ? 'trade.terms.reverses' : 'trade.terms.corrects')}>
+      <Card>
+        <Row
+          leading={<IconTile name="document-text-outline" />}
+          title={proposalText(t, { terms, role: 'author' })}
+          subtitle={format.day(terms.date, today)}
+          value={format.money(termsTotal(terms))}
+          onPress={() => openDocument(original)}
+        />
+      </Card>
+    </Section>
+  );
 }

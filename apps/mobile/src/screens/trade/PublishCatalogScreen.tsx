@@ -1,12 +1,13 @@
 import { categoriesOf } from '@jorakhata/domain/stock/categories';
+import type { Product } from '@jorakhata/domain/stock/product';
 import { offersOf } from '@jorakhata/domain/trade/catalog';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { NoProducts } from '@/components/stock/NoProducts';
-import { BulkButtons } from '@/components/trade/BulkButtons';
 import { offerText } from '@/components/trade/wording';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -31,7 +32,6 @@ export function PublishCatalogScreen(): ReactNode {
   const shop = useShop();
   const navigation = useNavigation();
   const products = useBooks((state) => state.product);
-  const isLoaded = useBooks((state) => state.areProductsLoaded);
   const isPublished = useBooks((state) => profileOf(state)?.catalogPublished ?? false);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
@@ -69,7 +69,7 @@ export function PublishCatalogScreen(): ReactNode {
       }
     >
       <CardList
-        sections={isLoaded ? [{ items }] : undefined}
+        sections={[{ items }]}
         keyOf={(product) => product.id}
         header={
           <>
@@ -106,5 +106,32 @@ export function PublishCatalogScreen(): ReactNode {
         )}
       />
     </Screen>
+  );
+}
+
+/** Publishes or unpublishes all the listed products at once. */
+function BulkButtons({ products }: { products: readonly Product[] }): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  return (
+    <View className="flex-row gap-2">
+      {[true, false].map((isIn) => {
+        const ids = products.filter(({ published }) => published !== isIn).map(({ id }) => id);
+        return (
+          ids.length > 0 && (
+            <Button
+              key={String(isIn)}
+              look={isIn ? 'tinted' : 'outline'}
+              shape="compact"
+              className="flex-1"
+              label={t(isIn ? 'trade.publish.addAll' : 'trade.publish.removeAll', {
+                count: ids.length,
+              })}
+              onPress={() => publishProducts(shop, ids, isIn)}
+            />
+          )
+        );
+      })}
+    </View>
   );
 }

@@ -1,12 +1,31 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import type { Contact } from '@jorakhata/domain/ledger/contact';
+import { directed, signed } from '@jorakhata/domain/ledger/direction';
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import { startingBalanceFormSchema } from '@jorakhata/domain/trade/matching-forms';
+import { termsTotal } from '@jorakhata/domain/trade/terms';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { Missing } from '@/components/layout/Missing';
 import { Screen } from '@/components/layout/Screen';
-import { StartingBalanceForm } from '@/components/trade/StartingBalanceForm';
+import { EarlierBooks } from '@/components/trade/EarlierEntries';
+import { Button } from '@/components/ui/Button';
+import { Panel, Section } from '@/components/ui/Card';
+import { FormChips, FormField } from '@/components/ui/FormField';
+import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
+import { Text } from '@/components/ui/Text';
 import { activeLinkOf } from '@/database/selectors';
+import { useComparison } from '@/hooks/trade/useComparison';
+import { useWaiting } from '@/hooks/trade/usePending';
 import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useShop } from '@/providers/contexts';
+import { ownFigures } from '@/services/trade/match-checks';
+import { proposeStartingBalance } from '@/services/trade/starting-balance';
 
 export function StartingBalanceScreen({
   route,
@@ -32,4 +51,102 @@ export function StartingBalanceScreen({
       )}
     </Screen>
   );
+}
+
+function StartingBalanceForm({ contact, linkId }: { contact: Contact; linkId: string }): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const format = useFormat();
+  const comparison = useComparison(linkId);
+  const ownPaisa = useBooks((state) => {
+    const { balancePaisa, agreedPaisa } = ownFigures(state, linkId);
+    return balancePaisa - agreedPaisa;
+  });
+  const usualDirection = contact.type === 'supplier' ? 'got' : 'gave';
+  const form = useSchemaForm(startingBalanceFormSchema, {
+    amountPaisa: format.moneyAsTyped(Math.abs(ownPaisa)),
+    direction: ownPaisa === 0 ? usualDirection : directed(ownPaisa).direction,
+    note: '',
+  });
+  const { control, setValue } = form;
+
+  const shortcut = (label: string, balancePaisa: Paisa): ReactNode => (
+    <Button
+      look="tinted"
+      shape="compact"
+      className="flex-1"
+      label={label}
+      onPress={() => {
+        const { amountPaisa, direction } = directed(balancePaisa);
+        setValue('amountPaisa', format.moneyAsTyped(amountPaisa), { shouldValidate: true });
+        setValue('direction', direction);
+      }}
+    />
+  );
+
+  return (
+    <FormScreen
+      title={t('trade.matching.start.title')}
+      subtitle={contact.name}
+      form={form}
+      saveLabel={t('trade.matching.start.send')}
+      onSave={(figure) => proposeStartingBalance(shop, linkId, signed(figure), figure.note)}
+    >
+      <ProposedBalances contactId={contact.id} name={contact.name} />
+      <EarlierBooks comparison={comparison} />
+      <Section title={t('trade.matching.start.figure')}>
+        <Text size="small" ink="quiet">
+          {t('trade.matching.start.hint')}
+        </Text>
+        <Panel>
+          <FormField control={control} name="amountPaisa" kind="amount" label={t('kit.amount')} />
+          {typeof comparison === 'object' && (
+            <View className="flex-row gap-2">
+              {shortcut(t('trade.matching.start.useMine'), ownPaisa)}
+              {shortcut(t('trade.matching.start.useTheirs'), comparison.theirs.balancePaisa)}
+            </View>
+          )}
+          <FormChips
+            control={control}
+            name="direction"
+            label={t('ledger.contact.whoOwes')}
+            options={[
+              { value: 'gave', label: t('ledger.youWillGet') },
+              { value: 'got', label: t('ledger.youWillGive') },
+            ]}
+          />
+          <FormField control={control} name="note" label={t('kit.note')} />
+        </Panel>
+      </Section>
+    </FormScreen>
+  );
+}
+
+/** The starting figures that either side has sent and the other has not answered. */
+function ProposedBalances({ contactId, name }: { contactId: string; name: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const offered = useWaiting(contactId)?.filter(({ terms }) => terms.kind === 'startingBalance');
+
+  return offered?.map(({ id, role, terms }) => (
+    <Notice
+      key={id}
+      tone="primary"
+      icon="time-outline"
+      text={t(
+        role === 'author'
+          ? 'trade.matching.start.youProposed'
+          : 'trade.matching.start.theyProposed',
+        {
+          name,
+          amount: format.money(termsTotal(terms)),
+        },
+      )}
+      action={{
+        label: t('trade.matching.start.see'),
+        onPress: () => navigation.navigate('Proposal', { proposalId: id }),
+      }}
+    />
+  ));
 }

@@ -15,27 +15,27 @@ export function groupRequest(
   return { action: 'group', subjectId: groupId, path, body: { ...body, editId: clock.newId() } };
 }
 
-/** The calls that bring a server these groups, names and expenses. Invitations are not repeated. */
+/** The calls that resend these groups, members and expenses to the server. Invitations are not resent. */
 export function groupCallsFor(
-  line: SyncContext,
+  context: SyncContext,
   changes: readonly Change[],
   baseVersion: number,
 ): QueuedCall[] {
-  const { group, groupMember, position } = line.books.state.getState();
+  const { group, groupMember, position } = context.books.state.getState();
 
   function requestFor({ type, record }: Change): QueuedRequest | undefined {
     if (type === 'groupExpense' && !record.lostCopyOf) {
       const body = { expense: record, deviceId: position.deviceId, baseVersion };
-      return groupRequest(line, record.groupId, 'save-expense', body);
+      return groupRequest(context, record.groupId, 'save-expense', body);
     }
     if (type === 'groupMember' && group.get(record.groupId)?.memberIds.includes(record.id)) {
-      return groupRequest(line, record.groupId, 'name-member', {
+      return groupRequest(context, record.groupId, 'name-member', {
         memberId: record.id,
         name: record.name,
       });
     }
     const founder = type === 'group' ? groupMember.get(record.createdBy) : undefined;
-    if (type !== 'group' || founder?.phone !== line.phone) return undefined;
+    if (type !== 'group' || founder?.phone !== context.phone) return undefined;
     const body = { id: record.id, name: record.name, founder, others: [] };
     return { action: 'group', subjectId: record.id, path: '/groups', body };
   }

@@ -18,11 +18,11 @@ export function editGroup(
   work: (editing: GroupEditing) => Promise<void>,
 ): Promise<void> {
   return runAction(shop, (action) => {
-    const held = action.state.group.get(groupId);
-    if (!held) throw new Refusal('notFound', 'No such group');
+    const stored = action.state.group.get(groupId);
+    if (!stored) throw new Refusal('notFound', 'No such group');
     return work({
       action,
-      group: changeOf('group', held).record,
+      group: changeOf('group', stored).record,
       queue: (command, body, ...expected) =>
         action.request(groupRequest(shop, groupId, command, body), expected),
     });

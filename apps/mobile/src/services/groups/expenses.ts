@@ -1,6 +1,11 @@
+import { doubledSettlements } from '@jorakhata/domain/groups/doubles';
 import { type GroupExpense, groupExpenseSchema } from '@jorakhata/domain/groups/records';
+import type { Books } from '@/database/books';
+import type { LocalRecord } from '@/database/tables';
+import { writeLocal } from '../local-values';
 import type { ShopSession } from '../shop-session';
 import { editGroup, type GroupEditing } from './edit-group';
+import { expensesOf } from './reading';
 
 export interface ExpenseInput extends Omit<GroupExpense, 'updatedAt'> {
   /** The version that the user was looking at, if a newer one may have arrived since. */
@@ -12,7 +17,7 @@ export function saveGroupExpense(shop: ShopSession, input: ExpenseInput): Promis
   return editGroup(shop, input.groupId, (editing) => save(editing, input));
 }
 
-/** Puts the losing copy of an expense in place of the one that won. */
+/** Undoes a conflict's outcome: the copy of the expense that lost replaces the one that won. */
 export function restoreLostCopy(shop: ShopSession, copy: GroupExpense): Promise<void> {
   const { lostCopyOf, ...expense } = copy;
   return editGroup(shop, copy.groupId, async (editing) => {
@@ -23,13 +28,31 @@ export function restoreLostCopy(shop: ShopSession, copy: GroupExpense): Promise<
 }
 
 async function save({ action, queue }: GroupEditing, input: ExpenseInput): Promise<void> {
-  const held = await action.transaction.get('groupExpense', input.id);
-  const expense = groupExpenseSchema.parse({ ...input, updatedAt: action.editTime(held) });
+  const stored = await action.transaction.get('groupExpense', input.id);
+  const expense = groupExpenseSchema.parse({ ...input, updatedAt: action.editTime(stored) });
   const { deviceId } = action.state.position;
-  const baseVersion = input.version ?? held?.version ?? 0;
+  const baseVersion = input.version ?? stored?.version ?? 0;
   await queue(
     'save-expense',
     { expense, deviceId, baseVersion },
     { type: 'groupExpense', record: expense },
   );
+}
+
+const RECENT_EXPENSES = 200;
+
+const separateKey = ({ id }: GroupExpense): string => `separateSettlement/${id}`;
+
+/** A group's recent duplicate settlements, except those answered "separate" on this phone. */
+export async function doublesIn(
+  books: Books,
+  groupId: string,
+): Promise<LocalRecord<GroupExpense>[]> {
+  const duplicates = doubledSettlements(await expensesOf(books, groupId, RECENT_EXPENSES));
+  const answers = await books.read.getMany('local', duplicates.map(separateKey));
+  return duplicates.filter((_, index) => !answers[index]);
+}
+
+export function keepDouble(shop: ShopSession, settlement: GroupExpense): Promise<void> {
+  return writeLocal(shop, separateKey(settlement), true);
 }

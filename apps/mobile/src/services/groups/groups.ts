@@ -60,12 +60,12 @@ export function answerMembership(
   answer: 'accept' | 'decline' | 'leave',
 ): Promise<void> {
   return runAction(shop, (action) => {
-    const held = action.state.groupMembership.get(id);
-    if (!held) throw new Refusal('notFound', 'No such membership');
+    const stored = action.state.groupMembership.get(id);
+    if (!stored) throw new Refusal('notFound', 'No such membership');
     const status = answer === 'accept' ? 'joined' : 'ended';
     return action.request(
-      { action: 'group', subjectId: held.groupId, path: `/groups/memberships/${id}/${answer}` },
-      [changeOf('groupMembership', { ...held, status })],
+      { action: 'group', subjectId: stored.groupId, path: `/groups/memberships/${id}/${answer}` },
+      [changeOf('groupMembership', { ...stored, status })],
     );
   });
 }

@@ -13,26 +13,26 @@ export function saveMember(
 ): Promise<void> {
   return editGroup(shop, groupId, async (editing) => {
     const { action, group, queue } = editing;
-    const held = action.state.groupMember.get(id);
+    const stored = action.state.groupMember.get(id);
     const updatedAt = shop.clock.now();
-    const member: GroupMember = { id, groupId, status: 'named', ...held, name, updatedAt };
+    const member: GroupMember = { id, groupId, status: 'named', ...stored, name, updatedAt };
     const naming = { memberId: id, name };
 
-    if (!held) {
+    if (!stored) {
       const memberIds = [...group.memberIds, id];
       if (memberIds.length > MAX_MEMBERS) throw new Refusal('limitReached', 'The group is full');
-      await queue('name-member', naming, shown(member), {
+      await queue('name-member', naming, memberChange(member), {
         type: 'group',
         record: { ...group, memberIds },
       });
-    } else if (name !== held.name) await queue('name-member', naming, shown(member));
+    } else if (name !== stored.name) await queue('name-member', naming, memberChange(member));
 
     if (member.status === 'joined' || phone === member.phone) return;
     if (!phone) return shutOut(editing, member);
     await queue(
       'invite-member',
       { memberId: id, phone },
-      shown({ ...member, status: 'invited', phone }),
+      memberChange({ ...member, status: 'invited', phone }),
     );
   });
 }
@@ -53,10 +53,10 @@ export function removeMember(shop: ShopSession, { id, groupId }: GroupMember): P
 }
 
 function shutOut({ queue }: GroupEditing, member: GroupMember): Promise<void> {
-  const plainName = shown({ ...member, status: 'named', phone: undefined });
+  const plainName = memberChange({ ...member, status: 'named', phone: undefined });
   return queue('shut-out-member', { memberId: member.id }, plainName);
 }
 
-function shown(member: GroupMember): Change {
+function memberChange(member: GroupMember): Change {
   return changeOf('groupMember', member);
 }

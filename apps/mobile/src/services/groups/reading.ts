@@ -17,7 +17,7 @@ export interface JoinedGroup {
   membership: GroupMembership;
   /** Everyone who is or ever was in the group, in the order that they were added. */
   everyone: ListedMember[];
-  /** Today's members, and any removed one who still owes or is owed. */
+  /** Current members, and any removed one who still owes or is owed. */
   members: ListedMember[];
   tally: Tally;
   ownNetPaisa: Paisa;
@@ -35,9 +35,9 @@ export function joinedGroups(tables: GroupTables): JoinedGroup[] {
     const everyone = allMembers
       .filter(({ groupId }) => groupId === group.id)
       .map((member) => {
-        const standing = tally[member.id] ?? NO_STANDING;
+        const totals = tally[member.id] ?? NO_STANDING;
         const isRemoved = !group.memberIds.includes(member.id);
-        return { ...member, standing, isRemoved, netPaisa: netOf(standing) };
+        return { ...member, standing: totals, isRemoved, netPaisa: netOf(totals) };
       });
     const members = everyone.filter(({ isRemoved, netPaisa }) => !isRemoved || netPaisa !== 0);
     const ownNetPaisa = netOf(tally[membership.memberId] ?? NO_STANDING);
@@ -49,7 +49,7 @@ export function memberName({ everyone }: JoinedGroup, memberId: string | undefin
   return everyone.find(({ id }) => id === memberId)?.name ?? '';
 }
 
-/** Newest first, after any losing copies. Deleted expenses are left out. */
+/** A group's undeleted expenses: copies that lost a conflict first, then the rest, newest first. */
 export async function expensesOf(
   books: Books,
   groupId: string,
@@ -60,7 +60,7 @@ export async function expensesOf(
   return (await books.read.getMany('groupExpense', ids)).filter((expense) => expense !== undefined);
 }
 
-/** Whom a form offers: the listed members, and any removed one whom the saved expense names. */
+/** The members to offer in a form: those listed, and any removed one named in the saved expense. */
 export function membersFor(
   { everyone, members }: JoinedGroup,
   saved?: GroupExpense,

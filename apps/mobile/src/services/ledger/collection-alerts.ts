@@ -21,7 +21,7 @@ const ID_PREFIX = 'collection/';
 /** iOS keeps 64 scheduled notifications and silently loses the rest. */
 const MAX_SCHEDULED = 60;
 
-/** All that a notification is made from. */
+/** Everything that affects a notification, so that a changed alert means rescheduling it. */
 interface Alert extends Reminder, Preferences {
   name: string;
   balancePaisa: Paisa;
@@ -31,11 +31,11 @@ interface AlertPlan {
   /** The first day that can still be scheduled. The plan is out of date once that moves on. */
   firstDay: Day;
   upcoming: Alert[];
-  /** Their time has passed, but Android may deliver an alarm late, so they are not cancelled. */
+  /** Alerts whose time has passed. They are not cancelled, as Android may deliver an alarm late. */
   dueIds: string[];
 }
 
-/** The contacts that have a collection date, in its order. */
+/** The contacts that have a collection date, earliest first. */
 export const byCollectionDate = oncePerMap((contacts: BooksState['contact']) =>
   [...contacts.values()]
     .filter(({ collectionDate }) => collectionDate)

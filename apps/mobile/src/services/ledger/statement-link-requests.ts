@@ -17,7 +17,7 @@ export function revocationOf(link: StatementLink): QueuedCall {
   };
 }
 
-/** The calls that bring a server to the link as it stands. */
+/** The calls that resend a link to the server, and revoke it if it is revoked. */
 export function linkCallsFor(link: StatementLink): QueuedCall[] {
   return link.revoked ? [sharingOf(link), revocationOf(link)] : [sharingOf(link)];
 }

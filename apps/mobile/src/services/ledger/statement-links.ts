@@ -18,9 +18,9 @@ export interface SharedLink {
   receipt?: Tables['document'];
 }
 
-const SENDING_MS = 2000;
+const SYNC_WAIT_MS = 2000;
 
-/** The subject's link that still works, or else a new one, which opens nothing until it is published. */
+/** The subject's active link, or a new one. A new link works only after `publishLink`. */
 export async function linkTo(
   { books, clock, device }: ShopSession,
   subject: LinkSubject,
@@ -44,11 +44,11 @@ export async function publishLink(shop: ShopSession, link: StatementLink): Promi
   await runAction(shop, (action) => action.request(request, expected));
 }
 
-/** Gives a link a moment to leave before another app takes over. One that does not stays queued. */
+/** Waits briefly for a link to sync before another app opens. If it does not, it stays queued. */
 export async function letLinkOut({ sync }: ShopSession): Promise<void> {
-  const tried = new AbortController();
-  void Promise.allSettled([sync.once()]).then(() => tried.abort());
-  await pause(SENDING_MS, tried.signal);
+  const syncEnded = new AbortController();
+  void Promise.allSettled([sync.once()]).then(() => syncEnded.abort());
+  await pause(SYNC_WAIT_MS, syncEnded.signal);
 }
 
 /** Revokes every link to the subject: two offline phones may each have made one. */

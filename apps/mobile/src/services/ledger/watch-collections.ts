@@ -1,21 +1,22 @@
 import type { Day } from '@jorakhata/domain/calendar';
+import type { Contact } from '@jorakhata/domain/ledger/contact';
 import { isCollectable, nextNotifyDay } from '@jorakhata/domain/ledger/reminder';
 import pLimit from 'p-limit';
 import { balanceOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import { TableMap } from '@/database/table-map';
 import type { Unsubscribe } from '@/device/device';
+import { runAction } from '../action';
 import { reportUnexpected } from '../explain';
 import type { ShopSession } from '../shop-session';
-import { cancelAlerts, planAlerts, scheduleAlert } from './collection-alerts';
-import { clearSettledDates } from './settled-dates';
+import { byCollectionDate, cancelAlerts, planAlerts, scheduleAlert } from './collection-alerts';
 
 /** Keeps the phone's scheduled notifications in step with the books' collection dates. */
 export function watchCollections(shop: ShopSession): Unsubscribe {
   const { notifier, crashes } = shop.device;
   const inTurn = pLimit(1);
-  /** What the phone was last given, by id. Unknown after a start. */
-  let given: Map<string, string> | undefined;
+  /** The alerts last scheduled, as JSON by id. Undefined after a launch or a failure. */
+  let scheduled: Map<string, string> | undefined;
   let planned: { firstDay?: Day; contactIds: readonly string[] } = { contactIds: [] };
   let isStopped = false;
 
@@ -27,21 +28,21 @@ export function watchCollections(shop: ShopSession): Unsubscribe {
     planned = { firstDay, contactIds: upcoming.map(({ contactId }) => contactId) };
     const wanted = new Map(upcoming.map((alert) => [alert.id, JSON.stringify(alert)]));
     for (const id of dueIds) wanted.set(id, '');
-    if (!given || [...given.keys()].some((id) => !wanted.has(id))) {
+    if (!scheduled || [...scheduled.keys()].some((id) => !wanted.has(id))) {
       await cancelAlerts(notifier, [...wanted.keys()]);
     }
 
-    const changed = upcoming.filter(({ id }) => given?.get(id) !== wanted.get(id));
-    // The date may have been set on another phone, and this one never asked.
+    const changed = upcoming.filter(({ id }) => scheduled?.get(id) !== wanted.get(id));
+    // A date set on another phone can arrive before this one has asked for permission.
     if (changed.length > 0) await notifier.requestPermission();
     for (const alert of changed) if (!isStopped) await scheduleAlert(notifier, alert);
-    given = wanted;
+    scheduled = wanted;
   }
 
   function check(): void {
     if (inTurn.pendingCount > 0) return;
     inTurn(reconcile).catch((error: unknown) => {
-      given = undefined;
+      scheduled = undefined;
       reportUnexpected(crashes, error);
     });
   }
@@ -51,9 +52,10 @@ export function watchCollections(shop: ShopSession): Unsubscribe {
       if (altersPlan(before, state, planned.contactIds)) check();
     }),
     shop.preferences.subscribe(check),
-    // Every attempt to sync ends here, also the first after a resume, when time has freed places.
+    // Sync status changes on every attempt, including after a resume. Use that to notice a new day,
+    // when past alerts have left room for more.
     shop.sync.status.subscribe(() => {
-      if (!given || planned.firstDay !== nextNotifyDay(shop.device.now())) check();
+      if (!scheduled || planned.firstDay !== nextNotifyDay(shop.device.now())) check();
     }),
   ];
   check();
@@ -63,7 +65,7 @@ export function watchCollections(shop: ShopSession): Unsubscribe {
   };
 }
 
-/** Planning goes through every contact, so it is spared the saves that cannot change its result. */
+/** Whether a change can affect the alerts. Planning reads every contact, so other changes skip it. */
 function altersPlan(before: BooksState, after: BooksState, plannedIds: readonly string[]): boolean {
   const hasDate = (id: string): boolean =>
     [before, after].some(({ contact }) => contact.get(id)?.collectionDate);
@@ -75,4 +77,20 @@ function altersPlan(before: BooksState, after: BooksState, plannedIds: readonly 
     TableMap.changedKeys(before.contact, after.contact).some(hasDate) ||
     TableMap.changedKeys(before.balances, after.balances).filter(hasDate).some(altersAlert)
   );
+}
+
+/** Clears the collection date of contacts who have paid, so that a later due does not revive it. */
+async function clearSettledDates(shop: ShopSession): Promise<void> {
+  if (paidUpContacts(shop.books.state.getState()).length === 0) return;
+  await runAction(shop, async (action) => {
+    for (const contact of paidUpContacts(action.state)) {
+      await action.save('contact', { ...contact, collectionDate: undefined });
+    }
+  });
+}
+
+function paidUpContacts(state: BooksState): Contact[] {
+  // Part-way through a restore, a contact can be here before their entries are.
+  if (!state.position.isRestored) return [];
+  return byCollectionDate(state.contact).filter(({ id }) => !isCollectable(balanceOf(state, id)));
 }

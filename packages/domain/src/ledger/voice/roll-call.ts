@@ -3,7 +3,7 @@ import { soundOf, soundsClose } from './sound';
 import { type NamePhrase, readingsOf } from './spoken-name';
 import { type Run, wordSet, wordsOf } from './words';
 
-/** Many names carry these and speakers add or drop them, so they only break ties. */
+/** Titles and shop words. Speakers add or drop them freely, so they only break ties. */
 const TITLES =
   wordSet(`md mohammad mohammed muhammad mr mrs haji bhai vai bhaiya apa apu chacha mama
   uncle sir saheb mia miah begum store stores traders enterprise
@@ -15,32 +15,37 @@ const CLOSE = 0.6;
 const TITLE_WEIGHT = 0.1;
 
 export interface NameFit<Person> {
-  /** The best fits. More than one are equally good. */
+  /** The best matches. There are several only when they tie. */
   people: Person[];
-  /** `close` is a sound off. `partial` lacks a word that was said, and has one that was not. */
+  /** `close`: a near match. `partial`: the name lacks a spoken word, and has one that was not spoken. */
   fit: 'same' | 'close' | 'partial';
 }
 
-interface Listed<Person> {
+interface IndexedName<Person> {
   person: Person;
   place: number;
   words: string[];
   sounds: string[];
 }
 
-interface SaidWord {
+interface SpokenWord {
   sounds: string[];
   isTitle: boolean;
 }
 
-/** Finds who answers to a spoken name. */
+/** Finds the people whose names sound like a spoken name. */
 export class NameMatcher<Person extends { name: string }> {
-  private readonly bySound = new Map<string, Listed<Person>[]>();
+  private readonly bySound = new Map<string, IndexedName<Person>[]>();
 
   constructor(people: readonly Person[]) {
     const known = new Map<string, string>();
     people.forEach((person, place) => {
-      const listed: Listed<Person> = { person, place, words: wordsOf(person.name), sounds: [] };
+      const listed: IndexedName<Person> = {
+        person,
+        place,
+        words: wordsOf(person.name),
+        sounds: [],
+      };
       for (const word of listed.words) {
         const sound = known.get(word) ?? soundOf(word);
         known.set(word, sound);
@@ -52,7 +57,7 @@ export class NameMatcher<Person extends { name: string }> {
     });
   }
 
-  /** The longest name of several words that is said in full. "Five Star" then holds no number. */
+  /** Finds the longest multi-word name said in full, so that "Five Star" is not read as a number. */
   fullNameIn(sentence: readonly string[]): Run | undefined {
     const readings = sentence.map(readingsOf);
     let longest: Run | undefined;
@@ -66,7 +71,7 @@ export class NameMatcher<Person extends { name: string }> {
     return longest;
   }
 
-  call({ readings }: NamePhrase): NameFit<Person> | undefined {
+  match({ readings }: NamePhrase): NameFit<Person> | undefined {
     const said = readings.map((ways) => ({
       sounds: ways.map(soundOf),
       isTitle: ways.some((way) => TITLES.has(way)),
@@ -83,7 +88,7 @@ export class NameMatcher<Person extends { name: string }> {
     return { people, fit: best.fit };
   }
 
-  private soundingLike(said: readonly string[]): Listed<Person>[] {
+  private soundingLike(said: readonly string[]): IndexedName<Person>[] {
     const found = [...this.bySound].flatMap(([sound, sharing]) =>
       likenessOf(said, [sound]) > 0 ? sharing : [],
     );
@@ -92,8 +97,8 @@ export class NameMatcher<Person extends { name: string }> {
 }
 
 function scoreOf<Person>(
-  { person, words, sounds }: Listed<Person>,
-  said: readonly SaidWord[],
+  { person, words, sounds }: IndexedName<Person>,
+  said: readonly SpokenWord[],
 ): { person: Person; score: number; fit: NameFit<Person>['fit'] } | undefined {
   const hits = said.map((word) => ({ ...word, likeness: likenessOf(word.sounds, sounds) }));
   const main = hits.filter(({ isTitle }) => !isTitle).map(({ likeness }) => likeness);

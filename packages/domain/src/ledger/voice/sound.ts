@@ -63,20 +63,20 @@ const LATIN_RULES: Rules = [
 
 /** One key for the ways that a name is written in either script: Karim, Kareem and করিম. */
 export function soundOf(word: string): string {
-  const latin = applied(BANGLA_RULES, word).replace(
+  const latin = applyRules(BANGLA_RULES, word).replace(
     /[\u0980-\u09ff]/g,
     (letter) => LATIN.get(letter) ?? '',
   );
-  return applied(LATIN_RULES, latin);
+  return applyRules(LATIN_RULES, latin);
 }
 
-function applied(rules: Rules, word: string): string {
+function applyRules(rules: Rules, word: string): string {
   return rules.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), word);
 }
 
 /**
- * One letter added, dropped or changed, which in a short key would make another name altogether,
- * or a name cut short, as Shafiq is of Shafiqul.
+ * Whether two sound keys differ by one letter, or one is the other cut short (Shafiq, Shafiqul).
+ * Short keys are never close, because one letter makes a different name.
  */
 export function soundsClose(a: string, b: string): boolean {
   const [short, long] = a.length <= b.length ? [a, b] : [b, a];

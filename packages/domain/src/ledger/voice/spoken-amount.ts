@@ -1,7 +1,85 @@
 import { MAX_PAISA, type Paisa } from '../../money/amount';
 import { sumOf } from '../../money/arithmetic';
-import { type Numeral, numeralsOf } from './number-words';
-import { type Run, runsOf, wordSet } from './words';
+import { parseDecimal } from '../../money/decimal';
+import { type Run, runsOf, wordSet, wordsOf } from './words';
+
+/** A piece of a spoken number. Sizes are in hundredths, so that দেড় and 1.5 stay whole. */
+type Numeral =
+  | { kind: 'count'; hundredths: number; isFigure?: boolean }
+  | { kind: 'scale'; times: number }
+  /** সাড়ে, সোয়া and পৌনে shift the count that follows them. */
+  | { kind: 'shift'; hundredths: number }
+  | { kind: 'half' }
+  | { kind: 'unreadable' };
+
+/** Counting up from one. A bar separates the ways to say one number. */
+const COUNTINGS = [
+  `one two three four five six seven eight nine ten
+   eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen`,
+  `এক দুই|দু তিন চার পাঁচ ছয়|ছ সাত আট নয় দশ
+   এগারো বারো তেরো চৌদ্দ|চোদ্দ পনেরো|পনর ষোলো সতেরো|সতর আঠারো|আঠেরো উনিশ বিশ|কুড়ি
+   একুশ বাইশ তেইশ চব্বিশ পঁচিশ ছাব্বিশ সাতাশ|সাতাইশ আটাশ|আঠাশ|আটাইশ উনত্রিশ ত্রিশ
+   একত্রিশ বত্রিশ তেত্রিশ চৌত্রিশ পঁয়ত্রিশ ছত্রিশ সাঁইত্রিশ আটত্রিশ উনচল্লিশ চল্লিশ
+   একচল্লিশ বিয়াল্লিশ|বেয়াল্লিশ তেতাল্লিশ চুয়াল্লিশ|চৌচল্লিশ পঁয়তাল্লিশ
+   ছেচল্লিশ|ছিচল্লিশ সাতচল্লিশ আটচল্লিশ উনপঞ্চাশ পঞ্চাশ
+   একান্ন বাহান্ন|বায়ান্ন তিপ্পান্ন|তেপ্পান্ন চুয়ান্ন পঞ্চান্ন ছাপ্পান্ন সাতান্ন আটান্ন উনষাট ষাট|ষাইট
+   একষট্টি বাষট্টি তেষট্টি চৌষট্টি পঁয়ষট্টি ছেষট্টি সাতষট্টি আটষট্টি উনসত্তর সত্তর
+   একাত্তর বাহাত্তর তিয়াত্তর|তেহাত্তর চুয়াত্তর পঁচাত্তর ছিয়াত্তর সাতাত্তর আটাত্তর উনআশি|উনাশি আশি
+   একাশি বিরাশি তিরাশি চুরাশি পঁচাশি ছিয়াশি সাতাশি আটাশি|অষ্টাশি|অষ্টআশি উননব্বই|উনানব্বই নব্বই
+   একানব্বই বিরানব্বই তিরানব্বই চুরানব্বই পঁচানব্বই ছিয়ানব্বই সাতানব্বই আটানব্বই নিরানব্বই`,
+];
+
+const count = (value: number): Numeral => ({ kind: 'count', hundredths: value * 100 });
+
+const MEANINGS: (readonly [words: string, numeral: Numeral])[] = [
+  ...COUNTINGS.flatMap((counting) =>
+    counting.split(/\s+/).map((ways, index) => [ways, count(index + 1)] as const),
+  ),
+  ...wordsOf('twenty thirty forty fifty sixty seventy eighty ninety').map(
+    (word, index) => [word, count(20 + 10 * index)] as const,
+  ),
+  ['দেড়', count(1.5)],
+  ['আড়াই', count(2.5)],
+  ['সাড়ে', { kind: 'shift', hundredths: 50 }],
+  ['সোয়া সওয়া', { kind: 'shift', hundredths: 25 }],
+  ['পৌনে', { kind: 'shift', hundredths: -25 }],
+  ['half আধা', { kind: 'half' }],
+  ['hundred শো শত', { kind: 'scale', times: 100 }],
+  ['thousand hajar hazar হাজার', { kind: 'scale', times: 1000 }],
+  ['lakh lakhs lac lacs লাখ লক্ষ', { kind: 'scale', times: 100_000 }],
+  ['million', { kind: 'scale', times: 1_000_000 }],
+  ['crore crores কোটি', { kind: 'scale', times: 10_000_000 }],
+  ['point minus zero দশমিক শূন্য', { kind: 'unreadable' }],
+];
+
+/** Normalises spellings: পাঁচশো and পাচশ, ঊনিশ and উনিশ, তিরিশ and ত্রিশ. */
+function normalizeSpelling(word: string): string {
+  return word.replace(/[ঁো']/gu, '').replace('ঊ', 'উ').replace('তিরিশ', 'ত্রিশ');
+}
+
+const NUMERALS = new Map(
+  MEANINGS.flatMap(([words, numeral]) =>
+    wordsOf(words).map((word) => [normalizeSpelling(word), numeral] as const),
+  ),
+);
+
+const JOINED_SCALE = /^(.+)(শত?|হাজার|লাখ)$/u;
+
+/** A word's numerals: none if it is not part of a number, and two for one like পাঁচশো. */
+function numeralsOf(word: string): Numeral[] {
+  if (/\d/.test(word)) {
+    const hundredths = parseDecimal(word, 2);
+    return [
+      typeof hundredths === 'number'
+        ? { kind: 'count', hundredths, isFigure: true }
+        : { kind: 'unreadable' },
+    ];
+  }
+  const key = normalizeSpelling(word);
+  const parts = NUMERALS.has(key) ? [key] : (JOINED_SCALE.exec(key)?.slice(1) ?? []);
+  const numerals = parts.flatMap((part) => NUMERALS.get(part) ?? []);
+  return numerals.length === parts.length ? numerals : [];
+}
 
 const TAKA = wordSet('৳ tk bdt taka takas rs rupee rupees টাকা টাকার টেকা');
 const PAISA = wordSet('paisa poisha পয়সা');
@@ -18,7 +96,7 @@ export function isAboutAmount(word: string): boolean {
   );
 }
 
-/** The one amount in a sentence. With none, or with rivals, it is left for the user to type. */
+/** The amount in a sentence. Undefined if there is none or several, so that the user types it. */
 export function spokenAmount(sentence: readonly string[]): Paisa | undefined {
   const words = sentence.filter((word) => !JOINERS.has(word));
   const numbers = runsOf(words, (word) => numeralsOf(word).length > 0)
@@ -33,8 +111,8 @@ export function spokenAmount(sentence: readonly string[]): Paisa | undefined {
 
   const coins = numbers.filter(({ after }) => PAISA.has(after));
   const others = numbers.filter(({ after }) => !PAISA.has(after));
-  const marked = others.filter(({ before, after }) => TAKA.has(before) || TAKA.has(after));
-  const takas = marked.length > 0 ? marked : others;
+  const withCurrency = others.filter(({ before, after }) => TAKA.has(before) || TAKA.has(after));
+  const takas = withCurrency.length > 0 ? withCurrency : others;
   if (takas.length > 1 || coins.length > 1) return undefined;
 
   const amountPaisa = (takas[0]?.hundredths ?? 0) + (coins[0]?.hundredths ?? 0) / 100;
@@ -53,7 +131,7 @@ function isFragment(words: readonly string[], { start, end }: Run): boolean {
   return !isAboutAmount(words[end] ?? '') && TAKA.has(words[end + 1] ?? '');
 }
 
-/** In hundredths, or NaN for numerals that make no one number, as in "two fifty" or "200 300". */
+/** The value in hundredths, or NaN if the numerals are not one number, as in "two fifty" or "200 300". */
 function valueOf(numerals: readonly Numeral[]): number {
   let scaled: { hundredths: number; times: number }[] = [];
   let pending: number | undefined;

@@ -14,7 +14,7 @@ const THEY_GOT =
   wordSet(`নিল নিলো নিলেন নিয়েছে নিয়েছেন নিয়েছিল নিছে নিসে পেল পেলো পেলেন পেয়েছে পাইছে
   nilo niyeche niche nise`);
 
-/** An English verb turns round when the contact is its subject. */
+/** An English verb's direction is reversed when the contact is its subject. */
 const ENGLISH_GAVE = wordSet('gave give given gives paid pay pays repaid returned lent sent sold');
 const ENGLISH_GOT = wordSet('got get received receive took take taken borrowed collected bought');
 
@@ -31,7 +31,7 @@ export function isAboutDirection(word: string): boolean {
   return [...VERBS, SPEAKER_ACTS, SPEAKER_RECEIVES, NEGATIONS].some((set) => set.has(word));
 }
 
-/** Where the contact's name stands. "To", "from", কে and থেকে make it an object. */
+/** The name's position in the sentence. "To", "from", কে and থেকে make it an object. */
 export interface NamePlace {
   start: number;
   end: number;
@@ -48,13 +48,13 @@ export function spokenDirection(words: readonly string[], name?: NamePlace): Dir
     if (THEY_GOT.has(word)) return [name?.isObject ? undefined : 'gave'];
     if (!ENGLISH_GAVE.has(word) && !ENGLISH_GOT.has(word)) return [];
     const plain = ENGLISH_GAVE.has(word) ? 'gave' : 'got';
-    const doer = doerOf(words, index, name);
-    return [doer && (doer === 'speaker' ? plain : opposite(plain))];
+    const subject = subjectOf(words, index, name);
+    return [subject && (subject === 'speaker' ? plain : opposite(plain))];
   });
   return new Set(readings).size === 1 ? readings[0] : undefined;
 }
 
-function doerOf(
+function subjectOf(
   words: readonly string[],
   verbAt: number,
   name?: NamePlace,

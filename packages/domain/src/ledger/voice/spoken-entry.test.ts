@@ -85,7 +85,7 @@ describe('names', () => {
     expect(hear('gave Shafiq 50', ['মোঃ শফিকুল ইসলাম']).contact).toBe('মোঃ শফিকুল ইসলাম');
   });
 
-  test('sharing half a name settles nothing', () => {
+  test('a contact who shares half the name is only a candidate', () => {
     expect(hear('gave Jamal Uddin 50')).toMatchObject({
       contact: undefined,
       candidates: ['Rahim Uddin'],
@@ -123,11 +123,11 @@ test('a missing amount leaves the rest', () => {
   expect(hear('gave Karim')).toEqual({ contact: 'Karim', direction: 'gave', candidates: [] });
 });
 
-test('a sentence past the limit says nothing', () => {
+test('a sentence past the length limit gives an empty entry', () => {
   expect(hear(`gave Karim 250 ${'taka '.repeat(40)}`)).toEqual({ candidates: [] });
 });
 
-test('no text makes it throw, or gives an amount that cannot be saved', () => {
+test('no text makes the parser throw, or gives an amount that cannot be saved', () => {
   const word = fc.oneof(
     fc.string({ unit: 'binary', maxLength: 6 }),
     fc.string({

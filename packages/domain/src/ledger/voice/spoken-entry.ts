@@ -8,18 +8,18 @@ import { wordsOf } from './words';
 
 export const MAX_SENTENCE_LENGTH = 200;
 
-/** What a sentence says. Whatever it leaves out or leaves in doubt is undefined. */
+/** The entry that a sentence describes. A missing or ambiguous part is undefined. */
 export interface SpokenEntry<Person> {
   direction?: Direction;
   amountPaisa?: Paisa;
   contact?: Person;
-  /** Whom it might mean, when it does not settle on one contact. */
+  /** The possible contacts, when the name does not identify exactly one. */
   candidates: Person[];
   /** The name as heard, when no contact has quite that name. */
   newName?: string;
 }
 
-/** Reads English, Bangla or a mix, in any word order. A sentence past the limit says nothing. */
+/** Reads English, Bangla or a mix, in any word order. A sentence that is too long gives no entry. */
 export function parseSpokenEntry<Person extends { name: string }>(
   sentence: string,
   contacts: NameMatcher<Person>,
@@ -30,18 +30,21 @@ export function parseSpokenEntry<Person extends { name: string }>(
   const isKnown = (index: number): boolean => index >= start && index < end;
   const rest = words.map((word, index) => (isKnown(index) ? '' : word));
 
-  const calls = namePhrases(words, isKnown).map((phrase) => ({ phrase, ...contacts.call(phrase) }));
-  const exact = calls.filter(({ fit }) => fit === 'same');
-  const answered = exact.length > 0 ? exact : calls.filter(({ fit }) => fit !== undefined);
-  const { phrase, fit } = answered[0] ?? calls[0] ?? {};
-  const people = [...new Set(answered.flatMap((call) => call.people ?? []))];
-  const isSettled = people.length === 1 && fit !== 'partial';
+  const matches = namePhrases(words, isKnown).map((phrase) => ({
+    phrase,
+    ...contacts.match(phrase),
+  }));
+  const exact = matches.filter(({ fit }) => fit === 'same');
+  const found = exact.length > 0 ? exact : matches.filter(({ fit }) => fit !== undefined);
+  const { phrase, fit } = found[0] ?? matches[0] ?? {};
+  const people = [...new Set(found.flatMap((match) => match.people ?? []))];
+  const isCertain = people.length === 1 && fit !== 'partial';
 
   return {
     direction: spokenDirection(rest, phrase),
     amountPaisa: spokenAmount(rest),
-    contact: isSettled ? people[0] : undefined,
-    candidates: isSettled ? [] : people,
+    contact: isCertain ? people[0] : undefined,
+    candidates: isCertain ? [] : people,
     newName: fit === 'same' ? undefined : phrase?.name,
   };
 }

@@ -23,7 +23,7 @@ const POSSIBLE_ENDINGS = [OBJECT_ENDING, OWNER_ENDING, /\u09c7(রে)?$/u, /(?<
 export interface NamePhrase extends NamePlace {
   /** For each word, what it may be with and without a case ending. */
   readings: string[][];
-  /** As a new contact would be called. */
+  /** The name to give a new contact: capitalised, and without case endings. */
   name: string;
 }
 
@@ -32,7 +32,7 @@ function mayBeName(word: string): boolean {
   return !(sets.some((set) => set.has(word)) || isAboutDirection(word) || isAboutAmount(word));
 }
 
-/** The stretches of a sentence that may name the contact. `isKnown` vouches for a word by its place. */
+/** The phrases that may name the contact. `isKnown` says if a word is part of a known full name. */
 export function namePhrases(
   words: readonly string[],
   isKnown: (index: number) => boolean,
