@@ -27,7 +27,7 @@ export async function newAppTab(
   return page;
 }
 
-/** Runs in the page. The app forgets a session that it finds on a fresh install, so this is not one. */
+/** Runs in the page. It stores preferences too, as the app drops a session on a fresh install. */
 function plantSession(session: string): Promise<void> {
   localStorage.setItem('session 1', session);
   return new Promise((resolve) => {

@@ -13,7 +13,7 @@ async function chooseFile(app: Handset, button: string, name: string, content: s
   await (await choosing).setFiles(file);
 }
 
-const syncedShelf = (shop: Phone) => expectSynced(shop, () => shelfOf(shop));
+const syncedProducts = (shop: Phone) => expectSynced(shop, () => shelfOf(shop));
 
 const PRICE_LIST = `Rahim Store price list
 
@@ -75,7 +75,7 @@ for (const look of LOOKS) {
     await app.tap(t('stock.import.start', { count: 4 }));
     await app.sees(t('stock.import.done', { count: 4 }));
     await app.sees('Gift wrap');
-    await syncedShelf(shop).toMatchObject([
+    await syncedProducts(shop).toMatchObject([
       { name: 'Miniket rice', salePricePaisa: 7800, qty: 50000, category: 'Rice' },
       { name: 'চিনি, ৫০০ গ্রাম', unit: 'packet', costPaisa: 6200, barcodes: ['12104758'] },
       { salePricePaisa: 12500000, barcodes: [] },
@@ -107,7 +107,7 @@ for (const look of LOOKS) {
     await app.fill(`${egg} · ${t('stock.import.starter.price')}`, '20');
     await app.tap(t('stock.import.addStarters', { count: 2 }));
     await app.sees(t('stock.import.startersAdded', { count: 2 }));
-    await syncedShelf(shop).toMatchObject([
+    await syncedProducts(shop).toMatchObject([
       { name: 'Atash rice' },
       { name: rice, unit: 'kg', salePricePaisa: 7550, qty: 170000 },
       { name: egg, packs: [{ name: 'hali', pricePaisa: 8000 }, { name: 'dozen' }] },
@@ -150,5 +150,8 @@ test('an export changes nothing when imported, and unheaded columns can be named
   await app.sees(app.t('problems.storage'));
   await app.setSwitches({ isStorageFull: false });
   await app.tap('Import 1 product');
-  await syncedShelf(shop).toMatchObject([{ name: '=1+1' }, { name: 'Salt', salePricePaisa: 4000 }]);
+  await syncedProducts(shop).toMatchObject([
+    { name: '=1+1' },
+    { name: 'Salt', salePricePaisa: 4000 },
+  ]);
 });

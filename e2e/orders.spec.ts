@@ -20,9 +20,7 @@ async function add(app: Handset, name: string, times = 1) {
 }
 
 for (const look of LOOKS) {
-  test(`from an invitation to an edited order on the shelf (${look.language})`, async ({
-    open,
-  }) => {
+  test(`from an invitation to an edited order in stock (${look.language})`, async ({ open }) => {
     const [shop, supplier] = await Promise.all([newShop(), newShop('Haji Traders')]);
     const { rice } = await stockWarehouse(supplier, false);
     const { ownRice, ownOil } = await stockShop(shop);
@@ -117,8 +115,8 @@ for (const look of LOOKS) {
 
     await syncAll(shop, supplier);
     expect(due(shop, supplierId)).toBe(-18_680);
-    const shelf = [ownRice, ownOil, ...productsNamed(shop, 'Toast biscuit')];
-    expect(shelf.map((product) => stockOf(shop, product))).toEqual([220, 24, 48]);
+    const products = [ownRice, ownOil, ...productsNamed(shop, 'Toast biscuit')];
+    expect(products.map((product) => stockOf(shop, product))).toEqual([220, 24, 48]);
     expect(stockOf(supplier, rice)).toBe(1300);
 
     await buyer.back();

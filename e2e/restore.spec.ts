@@ -1,6 +1,5 @@
 import { saveProfile } from '@/services/account/profile';
-import { pushAll } from '../bench/server/pushing';
-import { contactsAndProducts, sales } from '../bench/workloads';
+import { contactsAndProducts, pushAll, sales } from '../bench/workloads';
 import { expect, LOOKS, newShop, test } from './support/test';
 
 for (const look of LOOKS) {

@@ -118,13 +118,13 @@ test('a camera that another app holds offers typing, and another try', async ({ 
   const app = await open(await newShop(), { ...BANGLA, path: '/shop', browser: camera.browser });
   const { t } = app;
   const lens = await watchLens(app);
-  await lens.evaluate((held) => (held.isBusy = true));
+  await lens.evaluate((state) => (state.isBusy = true));
   await app.tap(t('counter.shop.scanSale'));
   await app.sees(t('stock.scanner.failed'));
   await expect(app.find('textbox', t('stock.scanner.code'))).toBeVisible();
   await app.shot('scanner-failed');
 
-  await lens.evaluate((held) => (held.isBusy = false));
+  await lens.evaluate((state) => (state.isBusy = false));
   await app.tap(new RegExp(t('kit.retry')));
   await camera.show(PACKS[0]);
   await app.sees(t('stock.scanner.unknown'));

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-/** Chance that comes out the same for the same seed. */
+/** A seeded random generator: the same seed gives the same values. */
 export class Dice {
   private throws = 0;
 

@@ -1,6 +1,6 @@
 import type { Product } from '@jorakhata/domain/stock/product';
 
-/** Prices are in taka for one unit: what the wholesaler pays, what it asks, and the shelf price. */
+/** Prices are in taka for one unit: the wholesaler's cost, its price, and the retail price. */
 type Good = [
   name: string,
   category: string,
@@ -36,18 +36,18 @@ export function wholesalerCostOf(name: string): number {
   return (GOODS.find(([each]) => each === name)?.[3][0] ?? 0) * 100;
 }
 
-interface Stocking {
+interface StockedProduct {
   details: Omit<Product, 'id' | 'updatedAt' | 'archived'>;
   counted: { qty: number; unitCostPaisa: number };
 }
 
-const SHELVES = {
-  wholesaler: { tier: 0, packsHeld: 14, packsWhenLow: 5 },
-  grocery: { tier: 1, packsHeld: 1, packsWhenLow: 0.3 },
+const STOCK_LEVELS = {
+  wholesaler: { tier: 0, packsInStock: 14, packsWhenLow: 5 },
+  grocery: { tier: 1, packsInStock: 1, packsWhenLow: 0.3 },
 };
 
-export function goodsOf(shop: keyof typeof SHELVES): Stocking[] {
-  const { tier, packsHeld, packsWhenLow } = SHELVES[shop];
+export function goodsOf(shop: keyof typeof STOCK_LEVELS): StockedProduct[] {
+  const { tier, packsInStock, packsWhenLow } = STOCK_LEVELS[shop];
   return GOODS.map(([name, category, unit, prices, pack, packSize, barcode]) => {
     const [unitCostPaisa = 0, salePricePaisa = 0] = prices.slice(tier).map((taka) => taka * 100);
     return {
@@ -68,7 +68,7 @@ export function goodsOf(shop: keyof typeof SHELVES): Stocking[] {
         ],
         published: shop === 'wholesaler',
       },
-      counted: { qty: packSize * packsHeld * 1000, unitCostPaisa },
+      counted: { qty: packSize * packsInStock * 1000, unitCostPaisa },
     };
   });
 }

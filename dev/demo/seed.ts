@@ -1,18 +1,44 @@
-import { shiftDay } from '@jorakhata/domain/calendar';
+import { DAY_MS, HOUR_MS, shiftDay } from '@jorakhata/domain/calendar';
 import { saveDocument } from '@/services/documents';
+import { saveGroupExpense } from '@/services/groups/expenses';
+import { createGroup } from '@/services/groups/groups';
 import { changeContact } from '@/services/ledger/contacts';
 import type { ShopSession } from '@/services/shop-session';
 import { Dice } from '../acting/dice';
+import { sharedExpense } from '../acting/groups';
 import { acceptAllFrom, linkContacts } from '../acting/linking';
 import { stamp } from '../acting/stamp';
 import { startDevServer } from '../server/dev-server';
 import { nodeDevice } from '../stand-ins/node-device';
 import { openNodePhone } from '../stand-ins/node-phone';
-import { DemoClock } from './clock';
 import { TEST_LOGINS } from './logins';
-import { keepMess } from './mess';
 import { type DemoShop, openShop, syncInTurn } from './shops';
 import { reorder, restock, sell, settleMost } from './trade';
+
+const OPENS_AT = 8;
+const CLOSES_AT = 21;
+
+/** A running clock that starts some days back, and only ever moves towards the present. */
+class DemoClock {
+  private behindMs: number;
+
+  constructor(daysAgo: number) {
+    this.behindMs = daysAgo * DAY_MS;
+  }
+
+  readonly now = (): number => Date.now() - this.behindMs;
+
+  /** Moves to a point of that day's opening hours, from 0 to 1. Today's hours end now. */
+  moveTo(daysAgo: number, part: number): void {
+    const present = Date.now();
+    const at = (hour: number): number =>
+      new Date(present - daysAgo * DAY_MS).setHours(hour, 0, 0, 0);
+    const closes = Math.min(at(CLOSES_AT), present);
+    const opens = Math.max(at(0), Math.min(at(OPENS_AT), closes - HOUR_MS));
+    const instant = Math.round(opens + (closes - opens) * part);
+    this.behindMs = Math.min(this.behindMs, present - instant);
+  }
+}
 
 const DAYS = 30;
 
@@ -85,4 +111,28 @@ async function closeDay(demo: DemoShop, dice: Dice): Promise<void> {
     mode: 'cash',
   });
   await shop.sync.once();
+}
+
+const MESSMATES = ['Sumon', 'হাবিব ভাই', 'Tareq'];
+
+/** What each member paid for, the founder first. */
+const SPENDING: [note: string, taka: number, daysAgo: number][][] = [
+  [
+    ['Gas cylinder', 1450, 12],
+    ['চাল আর তেল', 2350, 3],
+  ],
+  [['Electricity', 1280, 9]],
+  [['বুয়ার বেতন', 3000, 6]],
+  [['মাছ-সবজি', 860, 1]],
+];
+
+async function keepMess(shop: ShopSession): Promise<void> {
+  const groupId = await createGroup(shop, 'Green Road mess', MESSMATES);
+  const memberIds = shop.books.state.getState().group.get(groupId)?.memberIds ?? [];
+  for (const [place, payerMemberId] of memberIds.entries()) {
+    for (const [note, taka, daysAgo] of SPENDING[place] ?? []) {
+      const more = { payerMemberId, note, date: shiftDay(shop.clock.today(), -daysAgo) };
+      await saveGroupExpense(shop, sharedExpense(shop, groupId, taka * 100, more));
+    }
+  }
 }

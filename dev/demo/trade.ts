@@ -13,7 +13,7 @@ import { stamp } from '../acting/stamp';
 import { wholesalerCostOf } from './goods';
 import type { DemoShop } from './shops';
 
-/** Sells a few things that are on the shelf: on credit to a contact, or else for money. */
+/** Sells a few products that are in stock: on credit to a contact, or else for money. */
 export async function sell(
   { shop }: DemoShop,
   dice: Dice,

@@ -1,7 +1,7 @@
 import { startDevServer } from './dev-server';
 import { throwAwayDatabase } from './postgres';
 
-// A dev server in a process of its own. It tells its parent its address, and ends when the parent lets go.
+// A dev server in a child process. It sends its URL to the parent, and stops on disconnect.
 const [givenUrl] = process.argv.slice(2);
 const database = givenUrl ? { url: givenUrl, drop: undefined } : await throwAwayDatabase();
 const { app, url } = await startDevServer({ databaseUrl: database.url });

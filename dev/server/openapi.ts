@@ -18,7 +18,7 @@ import {
 } from '@nestjs/swagger';
 import { z } from 'zod';
 
-/** The schemas that stand once, under a name, wherever they are used. */
+/** The schemas that become named components, which each use then refers to. */
 const NAMED = {
   ...fields,
   ...recordSchemas,

@@ -38,7 +38,7 @@ export async function throwAwayDatabase(): Promise<ThrowAwayDatabase> {
   return { name, url: urlOf(name), drop: () => ask(`drop database ${name} with (force)`) };
 }
 
-/** The address of a database that stays. A new one gets its name only once `fill` has finished. */
+/** The URL of a persistent database. A new one gets its name only once `fill` has finished. */
 export async function lastingDatabase(
   name: string,
   fill: (url: string) => Promise<void>,

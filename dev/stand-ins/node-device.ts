@@ -9,7 +9,7 @@ export interface NodeDevice extends CoreDevice {
   reported: unknown[];
 }
 
-/** A phone with no screen, for tests, benchmarks and demo data. Reassign a member to misbehave. */
+/** A phone with no screen, for tests, benchmarks and demos. Replace a member to inject a fault. */
 export function nodeDevice(apiUrl: string): NodeDevice {
   const reported: unknown[] = [];
   return {
@@ -30,9 +30,9 @@ export function nodeDevice(apiUrl: string): NodeDevice {
 }
 
 function memoryTokens(): TokenStore {
-  let held: string | undefined;
-  const hold = (secret?: string): Promise<void> => Promise.resolve(void (held = secret));
-  return { read: () => Promise.resolve(held), write: hold, clear: hold };
+  let stored: string | undefined;
+  const store = (secret?: string): Promise<void> => Promise.resolve(void (stored = secret));
+  return { read: () => Promise.resolve(stored), write: store, clear: store };
 }
 
 function memoryPhotos(): PhotoStore {

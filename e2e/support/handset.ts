@@ -65,7 +65,7 @@ export class Handset {
   tapNotification = () =>
     this.page.evaluate(() => window.standIns.notifier.tap(window.standIns.notifier.shown.at(-1)));
 
-  /** What the app has handed to other apps, once there are so many. */
+  /** What the app has handed to other apps. Waits until there are `least` of them. */
   async handovers(least = 1): Promise<Handover[]> {
     const read = () => this.page.evaluate(() => window.standIns.activity.getState().handovers);
     await expect.poll(async () => (await read()).length).toBeGreaterThanOrEqual(least);

@@ -1,7 +1,7 @@
 import type { Handset } from './handset';
 import { expect } from './test';
 
-/** Afterwards the phone knows nobody, until `unlock`. */
+/** Turns the lock on. Biometric prompts then fail until `unlock` is called. */
 export async function enableLock(app: Handset) {
   await app.tap(app.t('kit.settings'));
   const toggle = app.find('switch', new RegExp(app.t('account.settings.faceLock')));

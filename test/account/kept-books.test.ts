@@ -10,7 +10,7 @@ import { launch } from './signed-in';
 const market = openMarket();
 const SOON = { timeout: 10_000 };
 
-const heldOn = async ({ storage, photos }) =>
+const storedOn = async ({ storage, photos }) =>
   [...(await storage.keys()), ...(await photos.ids())].filter((key) => key !== 'preferences/1');
 
 test('a deleted account’s other phone erases its books and photos', async () => {
@@ -20,19 +20,19 @@ test('a deleted account’s other phone erases its books and photos', async () =
   const { account } = await launch(other);
 
   await deleteAccount(shop);
-  await expect.poll(() => heldOn(other.device), SOON).toEqual([]);
+  await expect.poll(() => storedOn(other.device), SOON).toEqual([]);
   await expect.poll(account.state.getState, SOON).toEqual({});
 });
 
-test('so does one that had signed out and kept them, when it next starts', async () => {
+test('a signed-out phone erases a deleted account’s books when it next starts', async () => {
   const shop = await market.shop();
   const other = await market.phoneOf(shop);
   await signOut((await launch(other)).account, 'keep');
 
   await deleteAccount(shop);
-  expect(await heldOn(other.device)).not.toEqual([]);
+  expect(await storedOn(other.device)).not.toEqual([]);
   await Account.open(other.device);
-  await expect.poll(() => heldOn(other.device), SOON).toEqual([]);
+  await expect.poll(() => storedOn(other.device), SOON).toEqual([]);
 });
 
 test('books stay when only the session has ended, or the server has lost the account', async () => {
@@ -40,6 +40,6 @@ test('books stay when only the session has ended, or the server has lost the acc
   for (const userId of [session.userId, randomUUID()]) {
     const { account } = await launch({ device, session: { ...session, userId } });
     await account.leave('keep', phone);
-    expect(await heldOn(device)).toContainEqual(expect.stringContaining(userId));
+    expect(await storedOn(device)).toContainEqual(expect.stringContaining(userId));
   }
 });

@@ -26,7 +26,7 @@ async function lockedApp(lockEnabled = true) {
   return { account, lock, prompt, pass, isLockedAfter };
 }
 
-test('it locks at launch, and stays locked until a prompt succeeds', async () => {
+test('the app locks at launch, and stays locked until a prompt succeeds', async () => {
   const { lock, prompt } = await lockedApp();
   prompt.mockResolvedValueOnce('failed');
   await Promise.all([lock.unlock(''), lock.unlock('')]);
@@ -36,7 +36,7 @@ test('it locks at launch, and stays locked until a prompt succeeds', async () =>
   expect(lock.state.getState()).toMatchObject({ isLocked: false, wasOpened: true });
 });
 
-test('it locks after 60 s in the background, or when the clock went back', async () => {
+test('the app locks after 60 s in the background, or when the clock went back', async () => {
   const { lock, isLockedAfter } = await lockedApp();
   await lock.unlock('');
   expect(isLockedAfter(59_999)).toBe(false);
@@ -48,7 +48,7 @@ test('it locks after 60 s in the background, or when the clock went back', async
   expect(isLockedAfter(-1)).toBe(true);
 });
 
-test('a slowly typed passcode does not lock it again', async () => {
+test('a slowly typed passcode does not lock the app again', async () => {
   const { lock, pass } = await lockedApp();
   lock.followApp('background');
   pass(90_000);
@@ -57,7 +57,7 @@ test('a slowly typed passcode does not lock it again', async () => {
   expect(lock.state.getState()).toMatchObject({ isLocked: false, isCovered: false });
 });
 
-test('it does nothing while off, and only the owner can switch it', async () => {
+test('the lock does nothing while off, and only the owner can switch it', async () => {
   const { lock, prompt, isLockedAfter } = await lockedApp(false);
   for (const outcome of ['failed', 'impossible'] as const) {
     prompt.mockResolvedValueOnce(outcome);

@@ -23,7 +23,7 @@ const written = (rows) =>
     write: (append) => writeWorkbook([{ name: 'List', headings: ['Text'], rows }], append),
   });
 
-test('history is read a little at a time, and the file leaves as it is made', async () => {
+test('history is read a little at a time, and the file is streamed as it is made', async () => {
   const shop = await shopAfter(6000);
   const { storage } = shop.device;
   const steps = [];
@@ -42,7 +42,7 @@ test('history is read a little at a time, and the file leaves as it is made', as
   expect(fractions.at(-1)).toBe(1);
 });
 
-test('what was back-dated stands at its date, and a move at the time that it happened', async () => {
+test('a back-dated document is listed at its date, and a stock move at its event time', async () => {
   const shop = await shopAfter(600);
   const ago = (days) => shiftDay(shop.clock.today(), -days);
   await enter(shop, contactId(0), 'got', 100, { date: ago(30) });
@@ -80,9 +80,9 @@ test('a list too long for one sheet goes on in a second', async () => {
   expect(utils.sheet_to_json(Sheets['List 2'])).toEqual([{ Text: 'One more' }]);
 });
 
-test('any text comes back as it was, also when there are too many to share', async () => {
-  const odd = (mark) =>
-    ['=1+1', ' <b>&"', 'a\x01\nb', '_x0041_x0042_', 'চা 🙂'].map((text) => text + mark);
+test('any text comes back as it was, also when there are too many for shared strings', async () => {
+  const odd = (suffix) =>
+    ['=1+1', ' <b>&"', 'a\x01\nb', '_x0041_x0042_', 'চা 🙂'].map((text) => text + suffix);
   const texts = [
     ...odd('a'),
     ...Array.from({ length: 50_000 }, (_, index) => `A-${index}`),

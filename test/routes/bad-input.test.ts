@@ -82,7 +82,7 @@ test('a real call with any one value spoiled gets a clear answer, and never a 50
   expect((await market.phoneOf(shop)).books.state.getState().position.isRestored).toBe(true);
 });
 
-test('so does one with any text for its id or in its query', async () => {
+test('a call with any text for its id or in its query gets a clear answer', async () => {
   for (const [route, [{ user, method, path, body }]] of examples) {
     const property = fc.asyncProperty(text, async (value) => {
       const odd = path.replace(/[\w-]{20,}|(?<==)\w+/g, `x${encodeURIComponent(value)}`);

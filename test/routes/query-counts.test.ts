@@ -35,7 +35,7 @@ test.each([1, 500])('%i entries take a fixed number of queries to push and pull'
   expect(due(await market.phoneOf(shop), karim)).toBe(count);
 });
 
-test.each([3, 300])('so do %i lines to send and accept', async (count) => {
+test.each([3, 300])('%i lines take fixed queries to send and accept', async (count) => {
   const [shop, supplier] = [await market.shop(), await market.shop()];
   const lines = [];
   for (let index = 0; index < count; index++) {

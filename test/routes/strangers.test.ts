@@ -14,7 +14,7 @@ const OPEN_TO_ALL = [
 ];
 const ABOUT_THE_CALLER = ['/auth/sign-out-others', '/auth/sign-out', '/account/delete'];
 
-test('on no route can another user, or nobody, read or change a user’s records', async () => {
+test('no route lets a stranger, signed in or not, read or change a user’s records', async () => {
   const owners = [await market.shop(`${SECRET} Store`), await market.shop(`${SECRET} Traders`)];
   const routes = routesOf(market.server);
   const tried = new Set(OPEN_TO_ALL);
@@ -49,7 +49,7 @@ test('on no route can another user, or nobody, read or change a user’s records
     tried.add(route);
   }
 
-  // Each call is copied word for word. One that names a record goes first too, while it could still work.
+  // A stranger replays each call. One that names a record is also tried before the owner's own.
   let intruders = 0;
   for (const owner of owners) {
     owner.network = async (call, deliver) => {

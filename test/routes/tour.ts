@@ -28,7 +28,7 @@ import { describeApi } from '../../dev/server/openapi';
 import { invitationOn } from '../groups/mess';
 import { enter, link, type Phone, stateOf, syncAll } from '../support/phones';
 
-/** It stands in every name and note of the two users. */
+/** A word in every name and note of the two users, so that a leak can be searched for. */
 export const SECRET = 'Gopon';
 
 const JPEG = Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 0, 0xff, 0xd9]).toString('base64');

@@ -11,7 +11,7 @@ import { freshNumber } from '../support/phones';
 
 const market = openMarket();
 
-/** Unwoken, the pull would hold its peace for 25 seconds, which is longer than a poll waits. */
+/** Starts a pull that, unless woken, waits 25 seconds: longer than `expect.poll` does. */
 async function waitAt(server: DevServer, number: string) {
   const subscribe = vi.spyOn(server.app.get(Wakeups), 'subscribe');
   const { token } = await server.sessionFor(number);
@@ -46,7 +46,7 @@ test('a server that stops answers its waiting pulls first, and logs no failure',
   expect(write).not.toHaveBeenCalled();
 });
 
-test('nor is a phone that hangs up on a long reply a failure', async () => {
+test('a phone that hangs up on a long reply is not logged as a failure', async () => {
   const { server, write } = await watchedServer();
   const api = connect(server.url, (await server.sessionFor(freshNumber())).token);
   const leaving = new AbortController();

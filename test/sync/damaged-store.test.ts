@@ -10,7 +10,7 @@ import { addCustomer, due, enter, noNetwork, restart, stateOf } from '../support
 
 const market = openMarket();
 
-/** 150 synced entries of ৳10, and 60 unsent ones of ৳1: some folded into pages, some in the journal. */
+/** 150 synced entries of ৳10, and 60 unsent ones of ৳1: some compacted, some in the journal. */
 async function busyPhone() {
   const phone = await market.shop();
   const karim = await addCustomer(phone);

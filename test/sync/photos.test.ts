@@ -88,11 +88,11 @@ test("accounts on one phone neither see nor erase each other's photos", async ()
 test('a photo leaves the server with the last record that shows it', async () => {
   const phone = await market.shop();
   const { productId, photoId } = await photographedProduct(phone);
-  const twin = await addProduct(phone, { name: 'Atap rice', salePricePaisa: 6000, photoId });
+  const duplicate = await addProduct(phone, { name: 'Atap rice', salePricePaisa: 6000, photoId });
   await changeProduct(phone, productId, { photoId: undefined });
   await phone.sync.once();
   expect(await statusOf(phone, photoId)).toBe(200);
-  await changeProduct(phone, twin.id, { photoId: undefined });
+  await changeProduct(phone, duplicate.id, { photoId: undefined });
   await phone.sync.once();
   expect(await statusOf(phone, photoId)).toBe(404);
   expect(refusalCodes(phone)).toEqual([]);
@@ -131,7 +131,7 @@ test('a full account takes no new photo, and still answers a repeat of its last'
   expect((await upload(phone, jpegOf())).body.code).toBe('limitReached');
 });
 
-test('photos go with their owner', async () => {
+test('deleting an account deletes its photos', async () => {
   const [leaver, stayer, id] = [await market.shop(), await market.shop(), randomUUID()];
   for (const user of [leaver, stayer]) expect((await upload(user, jpegOf(), id)).status).toBe(200);
   await market.call(leaver, 'POST', '/account/delete');

@@ -49,7 +49,7 @@ test('a phone gives back what the server lost, and its unsent writes follow', as
   }
 });
 
-test('it notices even after another phone has carried the server past its cursor', async () => {
+test('a phone notices the loss even after another has moved the server past its cursor', async () => {
   const { shop, karim } = await shopWithKarim();
   const other = await market.phoneOf(shop);
   await lose(() => enter(shop, karim, 'gave', 30).then(() => shop.sync.once()));

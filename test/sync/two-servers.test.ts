@@ -58,19 +58,19 @@ function balanced(phone, servers, onCall) {
   };
 }
 
-/** Three pairs pay and accept side by side, and `strike` hits at every so many calls. */
-async function tradeThrough(servers, strike) {
+/** Three pairs pay and accept at once, while `injectFault` runs on every 25th call. */
+async function tradeThrough(servers, injectFault) {
   let calls = 0;
   const trading = [1, 2, 3].map(async () => {
     const [shop, supplier] = [await newShopAt(first.url), await newShopAt(first.url)];
     return { shop, supplier, ...(await link(shop, supplier)) };
   });
   const pairs = await Promise.all(trading);
-  const strikes = [];
+  const faults = [];
   await Promise.all(
     pairs.map(async ({ shop, supplier, supplierId }) => {
       for (const phone of [shop, supplier])
-        balanced(phone, servers, () => ++calls % 25 === 0 && strikes.push(strike()));
+        balanced(phone, servers, () => ++calls % 25 === 0 && faults.push(injectFault()));
       for (let paid = 0; paid < 10; paid++) {
         await enter(shop, supplierId, 'gave', 100);
         await shop.sync.once();
@@ -80,7 +80,7 @@ async function tradeThrough(servers, strike) {
       }
     }),
   );
-  expect((await Promise.all(strikes)).length).toBeGreaterThan(4);
+  expect((await Promise.all(faults)).length).toBeGreaterThan(4);
 
   for (const { shop, supplier, supplierId, shopId } of pairs) {
     expect([shop, supplier].flatMap(refusalCodes)).toEqual([]);
@@ -91,13 +91,13 @@ async function tradeThrough(servers, strike) {
   }
 }
 
-test('killing one under load loses nothing and unmatches nothing', async () => {
+test('killing one server under load loses nothing and unmatches nothing', async () => {
   const doomed = await startApi(database.url);
   await tradeThrough([first, doomed], () => doomed.process.kill('SIGKILL'));
   expect(doomed.process.signalCode).toBe('SIGKILL');
 });
 
-test('nor does cutting every database connection, again and again', async () => {
+test('repeatedly cutting every database connection loses and unmatches nothing', async () => {
   await tradeThrough([first, second], () =>
     admin.query(
       'select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()',
@@ -105,7 +105,7 @@ test('nor does cutting every database connection, again and again', async () => 
   );
 });
 
-test('afterwards, a write through one still wakes a phone that waits at the other', async () => {
+test('afterwards, a write through one server still wakes a phone that waits at the other', async () => {
   const shop = await newShopAt(first.url);
   const waiting = await newPhoneAt(second.url, shop.phone);
   const isWaiting = new Promise((resolve) => {
@@ -119,6 +119,6 @@ test('afterwards, a write through one still wakes a phone that waits at the othe
 
   const karim = await addCustomer(shop);
   await shop.sync.once();
-  // Unwoken, the pull would hold its peace for 25 seconds.
+  // Without a wake-up, the pull would wait for 25 seconds.
   await expect.poll(() => stateOf(waiting).contact.has(karim), { timeout: 15_000 }).toBe(true);
 });

@@ -14,7 +14,7 @@ export abstract class ServerEnvironment {
   abstract readonly authSecret: string;
   /** The sign-in message, with `{code}` for the code. */
   abstract readonly codeText?: string;
-  /** The proxies whose forwarded client address is believed. */
+  /** The proxies whose forwarded client address is trusted. */
   abstract readonly trustProxy?: string;
   abstract readonly sms: SmsGateway;
   abstract readonly log: Logger;

@@ -4,14 +4,20 @@ import { MAX_BODY_BYTES } from '@jorakhata/domain/sync/protocol';
 import { StandardSchemaValidationPipe } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { FastifyInstance, onResponseHookHandler } from 'fastify';
+import { once } from 'node:events';
+import type { ServerResponse } from 'node:http';
 import { fileURLToPath } from 'node:url';
+import { Client } from 'pg';
+import type { Logger } from 'pino';
 import { AppModule } from './app.module';
-import { migrateUnderLock } from './database/migrate';
 import type { ServerEnvironment } from './environment';
-import { drainOnClose } from './http/draining';
 import { invalid } from './http/invalid';
 import { RefusalFilter } from './http/refusal.filter';
-import { logReply } from './http/request-log';
+
+const GRACE_MS = 5000;
 
 /** One folder up from both `src/server.ts` and the built `dist/main.js`. */
 const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
@@ -42,4 +48,46 @@ export async function createServer(
   drainOnClose(adapter.getInstance());
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   return server;
+}
+
+/** Lets the requests that have begun finish before a stopping server cuts its connections. */
+function drainOnClose(fastify: FastifyInstance): void {
+  const unfinished = new Set<ServerResponse>();
+  fastify.addHook('onRequest', (_, { raw }, done) => {
+    unfinished.add(raw.once('close', () => unfinished.delete(raw)));
+    done();
+  });
+  fastify.addHook('preClose', async () => {
+    await Promise.allSettled(
+      [...unfinished].map((reply) =>
+        once(reply, 'close', { signal: AbortSignal.timeout(GRACE_MS) }),
+      ),
+    );
+  });
+}
+
+/** Logs a route's pattern and never its URL, which can contain a token. */
+function logReply(log: Logger): onResponseHookHandler {
+  return (request, reply, done) => {
+    const { method, routeOptions } = request;
+    log.info({
+      method,
+      route: routeOptions.url,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+    });
+    done();
+  };
+}
+
+/** The lock lets several copies of the server start at once. It ends with the connection. */
+async function migrateUnderLock(databaseUrl: string, migrationsFolder: string): Promise<void> {
+  const client = new Client(databaseUrl);
+  await client.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtext('jorakhata migrations'))");
+    await migrate(drizzle(client), { migrationsFolder });
+  } finally {
+    await client.end();
+  }
 }

@@ -1,15 +1,17 @@
 import type { DeletionAnswer } from '@jorakhata/domain/account/deletion';
 import { Injectable } from '@nestjs/common';
-import { eq, like } from 'drizzle-orm';
+import { and, eq, isNull, like, or } from 'drizzle-orm';
+import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
 import { users } from '../books/users.table';
 import { Wakeups } from '../books/wakeups';
 import { Database } from '../database/database';
 import { leaveAllGroups } from '../groups/group-departure';
 import { rateLimits } from '../http/rate-limits.table';
-import { signInCodes } from './auth.table';
-import { deletedAccounts } from './deleted-accounts.table';
-import { leavePartners } from './leave-partners';
+import { linksOf, pairingOf, saveLinks } from '../trade/link.store';
+import { type LinkRow, links } from '../trade/links.table';
+import { endLink } from '../trade/unlinking';
+import { deletedAccounts, signInCodes } from './auth.table';
 import { hashOf } from './sessions';
 
 @Injectable()
@@ -37,7 +39,7 @@ export class AccountDeletion {
         .values({ userIdHash: hashOf(userId) })
         .onConflictDoNothing();
     });
-    // The user's other phones stop waiting for news, and find their sessions gone.
+    // Wake the waiting pulls of the user's other phones, so that they find their sessions gone.
     this.wakeups.announce([userId]);
   }
 
@@ -45,4 +47,34 @@ export class AccountDeletion {
     const ofUser = eq(deletedAccounts.userIdHash, hashOf(userId));
     return { isDeleted: (await this.database.queries.$count(deletedAccounts, ofUser)) > 0 };
   }
+}
+
+/** Ends the links of a user who is being deleted. Each partner keeps their own side of them. */
+async function leavePartners(transaction: BooksTransaction, userId: string): Promise<void> {
+  const { queries, now } = transaction;
+  const own = await linksOf(queries, userId);
+  transaction.include(own.flatMap(({ inviterId, inviteeId }) => [inviterId, inviteeId]));
+  for (const pairing of own.flatMap((link) => pairingOf(link, userId) ?? [])) {
+    await endLink(transaction, pairing);
+  }
+
+  const hasNobodyElse = or(
+    and(eq(links.inviterId, userId), isNull(links.inviteeId)),
+    and(eq(links.inviteeId, userId), isNull(links.inviterId)),
+  );
+  await queries.delete(links).where(hasNobodyElse);
+
+  // Skip invitations never accepted: a change would tell the sender that the number had an account.
+  const known = (await linksOf(queries, userId)).filter(
+    ({ inviterId, inviteeContactId }) => inviterId === userId || inviteeContactId !== null,
+  );
+  await saveLinks(
+    transaction,
+    known.map((link): LinkRow => ({
+      ...link,
+      status: link.status === 'invited' ? 'withdrawn' : link.status,
+      inviteePhone: link.inviteeId === userId ? null : link.inviteePhone,
+      updatedAt: now,
+    })),
+  );
 }

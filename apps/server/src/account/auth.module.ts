@@ -1,9 +1,34 @@
-import { Module } from '@nestjs/common';
-import { APP_GUARD } from '@nestjs/core';
+import { cursorAhead, MARK_HEADER, parseMark } from '@jorakhata/domain/sync/mark';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { type CanActivate, type ExecutionContext, Injectable, Module } from '@nestjs/common';
+import { APP_GUARD, Reflector } from '@nestjs/core';
+import type { FastifyRequest } from 'fastify';
+import { IS_PUBLIC } from '../http/access';
 import { AuthController } from './auth.controller';
-import { SessionGuard } from './session.guard';
 import { Sessions } from './sessions';
 import { SignIn } from './sign-in';
+
+@Injectable()
+class SessionGuard implements CanActivate {
+  constructor(
+    private readonly reflector: Reflector,
+    private readonly sessions: Sessions,
+  ) {}
+
+  async canActivate(context: ExecutionContext): Promise<boolean> {
+    if (this.reflector.getAllAndOverride(IS_PUBLIC, [context.getHandler(), context.getClass()])) {
+      return true;
+    }
+    const request = context.switchToHttp().getRequest<FastifyRequest>();
+    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const seen = parseMark(request.headers[MARK_HEADER]);
+    const session = token === undefined ? undefined : await this.sessions.find(token, seen);
+    if (!session) throw new Refusal('signedOut', 'Sign in first');
+    if (session.sharedVersion < seen.version) throw cursorAhead(session.sharedVersion);
+    request.session = session;
+    return true;
+  }
+}
 
 @Module({
   controllers: [AuthController],

@@ -2,6 +2,9 @@ import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../books/users.table';
 import { whole } from '../database/columns';
 
+/** Lets phones erase a deleted account's books, but keep those of one that a restore has lost. */
+export const deletedAccounts = pgTable('deleted_accounts', { userIdHash: text().primaryKey() });
+
 export const signInCodes = pgTable('sign_in_codes', {
   phone: text().primaryKey(),
   codeHash: text(),

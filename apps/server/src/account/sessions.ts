@@ -1,36 +1,41 @@
 import type { Session } from '@jorakhata/domain/account/sign-in';
+import type { Instant } from '@jorakhata/domain/calendar';
 import type { Mark } from '@jorakhata/domain/sync/mark';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, lt, lte, ne, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import { hash, randomBytes } from 'node:crypto';
+import { hash, randomBytes, randomUUID } from 'node:crypto';
+import { BooksTransaction } from '../books/books-transaction';
 import { marks } from '../books/marks.table';
+import { holdPhone } from '../books/phone-owner';
+import { users } from '../books/users.table';
 import { Wakeups } from '../books/wakeups';
 import { Database, type Queries } from '../database/database';
 import { type Param, prepared } from '../database/prepared';
 import { ServerEnvironment } from '../environment';
+import { deliverWaitingGroupInvitations } from '../groups/membership.store';
 import type { CallerSession } from '../http/access';
+import { deliverWaitingInvitations } from '../trade/link.store';
 import { sessions } from './auth.table';
-import { enrol } from './enrol';
 
 const TOKEN_BYTES = 32;
 
-/** Only for values too random to guess. */
+/** An unsalted hash, so use it only for values too random to guess. */
 export function hashOf(value: string): string {
   return hash('sha256', value, 'base64url');
 }
 
 const findSession = prepared(
-  (queries, given: Param<{ tokenHash: string; version: number; at: number }>) => {
-    const lastVouched = (isCandidate: SQL): SQLWrapper =>
+  (queries, param: Param<{ tokenHash: string; version: number; at: number }>) => {
+    const lastShared = (isCandidate: SQL): SQLWrapper =>
       queries
         .select({ version: marks.version })
         .from(marks)
-        .where(and(eq(marks.ownerId, sessions.userId), isCandidate, lte(marks.at, given('at'))))
+        .where(and(eq(marks.ownerId, sessions.userId), isCandidate, lte(marks.at, param('at'))))
         .orderBy(desc(marks.version))
         .limit(1);
-    // Only after a restore is the mark itself missing, and need the earlier ones be searched.
-    const exact = lastVouched(eq(marks.version, given('version')));
-    const earlier = lastVouched(lt(marks.version, given('version')));
+    // Earlier checkpoints are searched only if the phone's own is missing, as after a restore.
+    const exact = lastShared(eq(marks.version, param('version')));
+    const earlier = lastShared(lt(marks.version, param('version')));
     return queries
       .select({
         userId: sessions.userId,
@@ -38,7 +43,7 @@ const findSession = prepared(
         sharedVersion: sql`coalesce(${exact}, ${earlier}, 0)`.mapWith(Number),
       })
       .from(sessions)
-      .where(eq(sessions.tokenHash, given('tokenHash')));
+      .where(eq(sessions.tokenHash, param('tokenHash')));
   },
 );
 
@@ -50,23 +55,23 @@ export class Sessions {
     private readonly environment: ServerEnvironment,
   ) {}
 
-  /** Signs in the owner of a phone number that has been proved. */
+  /** Signs in the owner of a phone number. The caller must have verified the number. */
   async begin(queries: Queries, phone: string): Promise<Session> {
     const now = this.environment.now();
-    const { userId, seat } = await enrol(queries, phone, now);
+    const { userId, seat } = await findOrCreateUser(queries, phone, now);
     const token = randomBytes(TOKEN_BYTES).toString('base64url');
     await queries.insert(sessions).values({ tokenHash: hashOf(token), userId, createdAt: now });
     return { token, userId, phone, seat, serverTime: now };
   }
 
-  /** With the session comes the last version of its books that the phone's mark vouches for. */
+  /** The token's session, with the newest version that both the phone and the server have. */
   async find(
     token: string,
     seen: Mark,
   ): Promise<(CallerSession & { sharedVersion: number }) | undefined> {
     const [session] = await findSession(this.database.queries, {
-      tokenHash: hashOf(token),
       ...seen,
+      tokenHash: hashOf(token),
     });
     return session;
   }
@@ -82,4 +87,27 @@ export class Sessions {
     // A lost phone's waiting pull must end now, or it would still bring the next change.
     this.wakeups.announce([userId]);
   }
+}
+
+/** Finds or creates the user with this number, and gives this sign-in the next device number. */
+async function findOrCreateUser(
+  queries: Queries,
+  phone: string,
+  now: Instant,
+): Promise<Pick<Session, 'userId' | 'seat'>> {
+  const [user] = await queries
+    .insert(users)
+    .values({ id: randomUUID(), phone, lastSeat: 1, createdAt: now })
+    .onConflictDoUpdate({ target: users.phone, set: { lastSeat: sql`${users.lastSeat} + 1` } })
+    .returning({ userId: users.id, seat: users.lastSeat });
+  if (!user) throw new Error('An upsert returned no row');
+
+  if (user.seat === 1) {
+    await holdPhone(queries, phone);
+    const transaction = await BooksTransaction.begin(queries, [user.userId], now);
+    await deliverWaitingInvitations(transaction, user.userId, phone);
+    await deliverWaitingGroupInvitations(transaction, user.userId, phone);
+    await transaction.finish();
+  }
+  return user;
 }

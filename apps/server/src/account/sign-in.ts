@@ -36,14 +36,14 @@ export class SignIn {
     if (earlier && earlier.lockedUntil > now) throw lockedOut(earlier.lockedUntil, now);
     await this.limits.take(PER_ADDRESS, this.keyedHash(address));
     await this.limits.take(PER_PHONE, this.keyedHash(phone));
-    // A number that never finished signing in belongs to no user, and is not ours to keep.
+    // Delete old codes, so that numbers which never finished signing in are not kept.
     await queries.delete(signInCodes).where(lte(signInCodes.expiresAt, now - DAY_MS));
 
     const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
     const fresh = { codeHash: this.keyedHash(phone + code), expiresAt: now + CODE_LIFE_MS };
     await queries
       .insert(signInCodes)
-      .values({ phone, ...fresh })
+      .values({ ...fresh, phone })
       .onConflictDoUpdate({
         target: signInCodes.phone,
         set: fresh,

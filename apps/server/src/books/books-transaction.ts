@@ -9,30 +9,30 @@ import { type Param, prepared } from '../database/prepared';
 import { marks } from './marks.table';
 import { users } from './users.table';
 
-const lockUsers = prepared((queries, given: Param<{ userIds: readonly string[] }>) =>
+const lockUsers = prepared((queries, param: Param<{ userIds: readonly string[] }>) =>
   queries
     .select({ id: users.id, version: users.version })
     .from(users)
-    .where(isAnyOf(users.id, given('userIds')))
+    .where(isAnyOf(users.id, param('userIds')))
     .orderBy(users.id)
     .for('no key update'),
 );
 
-/** A user whom the transaction has deleted is not raised, and so gets no mark. */
+/** Saves each user's new version and its checkpoint. Deleted users have no row, and are skipped. */
 const raiseVersions = prepared(
-  (queries, given: Param<{ ids: string[]; versions: number[]; at: Instant }>) => {
-    const place = sql`array_position(${given('ids')}::uuid[], ${users.id})`;
+  (queries, param: Param<{ ids: string[]; versions: number[]; at: Instant }>) => {
+    const place = sql`array_position(${param('ids')}::uuid[], ${users.id})`;
     const raised = queries.$with('raised').as(
       queries
         .update(users)
-        .set({ version: sql`(${given('versions')}::bigint[])[${place}]` })
-        .where(isAnyOf(users.id, given('ids')))
+        .set({ version: sql`(${param('versions')}::bigint[])[${place}]` })
+        .where(isAnyOf(users.id, param('ids')))
         .returning({ id: users.id, version: users.version }),
     );
     return queries
       .with(raised)
       .insert(marks)
-      .select(sql`select id, version, ${given('at')} from ${raised}`);
+      .select(sql`select id, version, ${param('at')} from ${raised}`);
   },
 );
 
@@ -56,7 +56,7 @@ export class BooksTransaction {
   private constructor(
     readonly queries: Queries,
     readonly now: Instant,
-    private readonly asked: readonly string[],
+    private readonly includedIds: readonly string[],
     private readonly locked: ReadonlyMap<string, number>,
   ) {}
 
@@ -77,14 +77,14 @@ export class BooksTransaction {
   /** Makes sure that these users are locked too. Call it before writing, as the work may rerun. */
   include(userIds: readonly (string | null | undefined)[]): void {
     const missing = userIds.filter(
-      (id): id is string => typeof id === 'string' && !this.asked.includes(id),
+      (id): id is string => typeof id === 'string' && !this.includedIds.includes(id),
     );
     if (missing.length > 0) throw new MoreUsersNeeded(missing);
   }
 
   /**
-   * The version for a user's next record. A pull's page is a span of versions, so a record with
-   * many lines takes several, and a page of long invoices stays small.
+   * The version for a user's next record. A pull's page is a fixed range of versions, so a record
+   * with many lines uses up several, which keeps a page of long invoices small.
    */
   nextVersion(userId: string, lineCount = 0): number {
     this.include([userId]);
@@ -99,7 +99,7 @@ export class BooksTransaction {
     return timeOrderedId(this.now, randomUUID());
   }
 
-  /** Stores the raised counters, and names the users who now have news. */
+  /** Saves the new versions, and returns the ids of the users whose books changed. */
   async finish(): Promise<string[]> {
     const ids = [...this.raised.keys()];
     if (ids.length === 0) return ids;

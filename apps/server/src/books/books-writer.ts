@@ -4,7 +4,7 @@ import { ServerEnvironment } from '../environment';
 import { BooksTransaction, MoreUsersNeeded } from './books-transaction';
 import { Wakeups } from './wakeups';
 
-/** The one way that users' books are written: all or nothing, and their phones are told. */
+/** Writes users' books in one transaction, and then wakes their phones. */
 @Injectable()
 export class BooksWriter {
   constructor(

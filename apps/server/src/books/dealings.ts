@@ -43,7 +43,7 @@ export async function requireDealing(
   return dealing;
 }
 
-/** What the server composes is held to the same limits as what a phone sends. */
+/** Validates first, so that a document built by the server has the same limits as a phone's. */
 export async function saveDealing(
   transaction: BooksTransaction,
   ownerId: string,

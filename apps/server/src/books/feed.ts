@@ -7,24 +7,24 @@ import type { Param } from '../database/prepared';
 /** Versions after `since`, up to and including `until`. */
 export type Span<Version = number> = Record<'since' | 'until', Version>;
 
-/** Reads one user's records of one type whose versions fall in a span. */
+/** Reads one user's records of one type whose versions are in a range. */
 export type ChangeReader<Type extends RecordType> = (
   queries: Queries,
   userId: string,
-  span: Span,
+  range: Span,
 ) => Promise<VersionedChange<Type>[]>;
 
 /** Two columns that are indexed together, and give a row's version in one user's books. */
 export type VersionColumns = [user: PgColumn, version: PgColumn];
 
-/** How a pull reads one type of record, and where it looks to see whether it need do so. */
+/** How a pull reads one type of record, and the columns that show whether any has changed. */
 export interface Source<Type extends RecordType> {
   feed: ChangeReader<Type>;
   stamps: VersionColumns[];
 }
 
-export function givenSpan(given: Param<Span>): Span<Placeholder> {
-  return { since: given('since'), until: given('until') };
+export function givenSpan(param: Param<Span>): Span<Placeholder> {
+  return { since: param('since'), until: param('until') };
 }
 
 export function isWithin(

@@ -6,7 +6,7 @@ import { type Param, prepared } from '../database/prepared';
 import { marks } from './marks.table';
 import { users } from './users.table';
 
-const markOfUser = prepared((queries, given: Param<{ userId: string }>) => {
+const checkpointOfUser = prepared((queries, param: Param<{ userId: string }>) => {
   const reachedAt = queries
     .select({ at: marks.at })
     .from(marks)
@@ -14,13 +14,13 @@ const markOfUser = prepared((queries, given: Param<{ userId: string }>) => {
   return queries
     .select({ version: users.version, at: sql`coalesce(${reachedAt}, 0)`.mapWith(Number) })
     .from(users)
-    .where(eq(users.id, given('userId')));
+    .where(eq(users.id, param('userId')));
 });
 
 export async function latestMark(queries: Queries, userId: string): Promise<Mark> {
-  const [mark] = await markOfUser(queries, { userId });
-  if (!mark) throw new Refusal('signedOut', 'The account no longer exists');
-  return mark;
+  const [checkpoint] = await checkpointOfUser(queries, { userId });
+  if (!checkpoint) throw new Refusal('signedOut', 'The account no longer exists');
+  return checkpoint;
 }
 
 /** The newest version in a user's books. */

@@ -26,7 +26,7 @@ export function ownedKeys(
 ): PgTableExtraConfigValue[] {
   return [
     primaryKey({ columns: [table.ownerId, table.id] }),
-    // The condition always holds. It keeps a look-up by id from walking all the owner's versions.
+    // The condition is always true. It stops PostgreSQL choosing this index for a look-up by id.
     index().on(table.ownerId, table.version).where(isNotNull(table.version)),
   ];
 }

@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { eachOf, type Param, prepared } from '../database/prepared';
 import type { Source } from './feed';
-import type { Layout } from './layout';
+import type { CompleteLayout } from './layout';
 import { type RecordReader, recordReader, type Stored } from './record-reader';
 import { type RecordWriter, recordWriter } from './record-writer';
 
@@ -15,24 +15,25 @@ export interface OwnedStore<Type extends RecordType>
     ids: readonly string[],
   ): Promise<Stored<Records[Type]>[]>;
   find(queries: Queries, ownerId: string, id: string): Promise<Records[Type] | undefined>;
-  /** Those of the ids that the owner has no record with. */
+  /** The ids for which the owner has no record. */
   missing(queries: Queries, ownerId: string, ids: readonly string[]): Promise<Set<string>>;
   save: RecordWriter<Records[Type]>;
 }
 
 /** Reads and writes one type of record. Every query is bound to an owner, so none can cross users. */
-export function ownedStore<Type extends RecordType>({
-  type,
-  ...layout
-}: Layout<Records[Type]> & { type: Type }): OwnedStore<Type> {
-  const { table } = layout;
+export function ownedStore<
+  Type extends RecordType,
+  ListField extends string = never,
+  Derived extends object = object,
+>(layout: CompleteLayout<Records[Type], ListField, Derived> & { type: Type }): OwnedStore<Type> {
+  const { type, table } = layout;
   const reader = recordReader(layout);
   const byIds = reader.byKeys((key) => eq(table.id, sql`${key}::uuid`));
-  const absent = prepared((queries, given: Param<{ ownerId: string; ids: string[] }>) => {
-    const isWanted = and(eq(table.ownerId, given('ownerId')), eq(table.id, sql`wanted`));
+  const absent = prepared((queries, param: Param<{ ownerId: string; ids: string[] }>) => {
+    const isWanted = and(eq(table.ownerId, param('ownerId')), eq(table.id, sql`wanted`));
     return queries
       .select({ id: sql<string>`wanted` })
-      .from(sql`${eachOf(given('ids'), 'uuid')} as wanted`)
+      .from(sql`${eachOf(param('ids'), 'uuid')} as wanted`)
       .where(eq(queries.$count(table, isWanted), 0));
   });
 
@@ -48,8 +49,8 @@ export function ownedStore<Type extends RecordType>({
     },
 
     stamps: [[table.ownerId, table.version]],
-    feed: async (queries, ownerId, span) =>
-      asChanges(type, await reader.within(queries, ownerId, span)),
+    feed: async (queries, ownerId, range) =>
+      asChanges(type, await reader.within(queries, ownerId, range)),
   };
 }
 

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { users } from './users.table';
 
-/** An invitation to a number and its first sign-in take turns, so that they cannot miss each other. */
+/** Locks a number, so that an invitation to it and its first sign-in cannot miss each other. */
 export async function holdPhone(queries: Queries, phone: string): Promise<void> {
   await queries.execute(sql`select pg_advisory_xact_lock(hashtextextended(${phone}, 0))`);
 }

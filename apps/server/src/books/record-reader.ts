@@ -22,7 +22,7 @@ type Read<Wanted, Value> = (
 export interface RecordReader<Value> {
   where: Read<SQL | undefined, Value>;
   within: Read<Span, Value>;
-  /** Makes a read by any number of keys. An index on the owner and the key must exist. */
+  /** Builds a reader that looks records up by keys. It needs an index on the owner and the key. */
   byKeys(hasKey: (key: SQL) => SQL | undefined): Read<readonly string[], Value>;
 }
 
@@ -45,11 +45,11 @@ export function recordReader<Value>(layout: Layout<Value>): RecordReader<Value> 
     return { record: schema.parse(fields), version, deviceId: deviceId ?? undefined };
   }
 
-  const inSpan = prepared((queries, given: Param<Span & { ownerId: string }>) =>
+  const inRange = prepared((queries, param: Param<Span & { ownerId: string }>) =>
     queries
       .select(selection)
       .from(table)
-      .where(isOwned(given('ownerId'), isWithin(table.version, givenSpan(given))))
+      .where(isOwned(param('ownerId'), isWithin(table.version, givenSpan(param))))
       .orderBy(table.version),
   );
 
@@ -57,23 +57,23 @@ export function recordReader<Value>(layout: Layout<Value>): RecordReader<Value> 
     where: async (queries, ownerId, filter) =>
       (await queries.select(selection).from(table).where(isOwned(ownerId, filter))).map(storedOf),
 
-    within: async (queries, ownerId, span) =>
-      (await inSpan(queries, { ownerId, ...span })).map(storedOf),
+    within: async (queries, ownerId, range) =>
+      (await inRange(queries, { ...range, ownerId })).map(storedOf),
 
     byKeys(hasKey) {
-      const withKeys = prepared((queries, given: Param<{ ownerId: string; keys: string[] }>) => {
+      const withKeys = prepared((queries, param: Param<{ ownerId: string; keys: string[] }>) => {
         // Given `= any(…)` or a plain join, PostgreSQL may walk all of the owner's rows instead.
         // It never merges a subquery that has a limit, and so has to look up each key.
         const found = queries
           .select(selection)
           .from(table)
-          .where(isOwned(given('ownerId'), hasKey(sql`key`)))
+          .where(isOwned(param('ownerId'), hasKey(sql`key`)))
           .limit(Number.MAX_SAFE_INTEGER)
           .as('found');
         const { fields, lines, version, deviceId } = found;
         return queries
           .select({ fields, lines, version, deviceId })
-          .from(sql`${eachOf(given('keys'), 'text')} as key`)
+          .from(sql`${eachOf(param('keys'), 'text')} as key`)
           .crossJoinLateral(found);
       });
       return async (queries, ownerId, keys) => {

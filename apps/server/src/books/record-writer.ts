@@ -5,7 +5,7 @@ import { eachOf, type Param, prepared } from '../database/prepared';
 import type { BooksTransaction } from './books-transaction';
 import type { Layout, List } from './layout';
 
-/** Writes whole records under new versions. No id may stand twice. */
+/** Writes whole records under new versions. Their ids must be distinct. */
 export type RecordWriter<Value> = (
   transaction: BooksTransaction,
   ownerId: string,
@@ -28,11 +28,12 @@ export function recordWriter<Value extends { id: string }>(
 
   return (transaction, ownerId, records, deviceId) => {
     const linesById: LinesById = new Map();
-    const rows = records.map((record) => {
+    const rows: object[] = records.map((record) => {
       const lines = list?.of(record);
       if (lines) linesById.set(record.id, lines);
       const version = transaction.nextVersion(ownerId, lines?.length);
-      return { ownerId, version, deviceId, ...record, ...layout.derive?.(record), ...withoutList };
+      // The server's columns come last, so that no field of a record can replace its owner.
+      return { ...record, ...layout.derive?.(record), ...withoutList, ownerId, version, deviceId };
     });
     return upsertWithLines && linesById.size > 0
       ? upsertWithLines(transaction.queries, ownerId, rows, linesById)
@@ -46,21 +47,21 @@ function lineWriter<Value>(
   { table }: List<Value>,
 ): (queries: Queries, ownerId: string, rows: object[], linesById: LinesById) => Promise<void> {
   const overwrite = prepared(
-    (queries, given: Param<{ ownerId: string; ids: string[]; rows: string; lines: string }>) => {
-      const isChild = and(eq(table.ownerId, given('ownerId')), eq(table.parentId, sql`written`));
+    (queries, param: Param<{ ownerId: string; ids: string[]; rows: string; lines: string }>) => {
+      const isChild = and(eq(table.ownerId, param('ownerId')), eq(table.parentId, sql`written`));
       return alongWith(
         queries,
-        upsertFromJson(parents, RECORD_KEY, given('rows')),
-        upsertFromJson(table, LINE_KEY, given('lines')),
+        upsertFromJson(parents, RECORD_KEY, param('rows')),
+        upsertFromJson(table, LINE_KEY, param('lines')),
       )
         .select({ id: sql<string>`written`, earlierCount: queries.$count(table, isChild) })
-        .from(sql`${eachOf(given('ids'), 'uuid')} as written`);
+        .from(sql`${eachOf(param('ids'), 'uuid')} as written`);
     },
   );
 
   return async (queries, ownerId, rows, linesById) => {
     const lines = [...linesById].flatMap(([parentId, list]) =>
-      list.map((line, position) => ({ ownerId, parentId, position, ...line })),
+      list.map((line, position) => ({ ...line, ownerId, parentId, position })),
     );
     const written = await overwrite(queries, {
       ownerId,

@@ -105,7 +105,7 @@ export const mappings = pgTable(
   },
   (table) => [
     ...ownedKeys(table),
-    // These have a condition for the reason that the index on versions has one.
+    // The conditions are always true. They stop PostgreSQL choosing these for a look-up by id.
     index().on(table.ownerId, table.productId).where(isNotNull(table.productId)),
     index('mappings_by_partner_product')
       .on(table.ownerId, productInItemKey(table.partnerItem))
@@ -118,7 +118,7 @@ export const conflicts = pgTable(
   'conflicts',
   {
     ...ownedColumns,
-    /** The losing record of any type, exactly as it stood. Nothing queries inside it. */
+    /** The whole losing record, of any type. Nothing queries inside it. */
     lost: jsonb().notNull(),
     resolved: boolean().notNull(),
   },

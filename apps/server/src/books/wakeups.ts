@@ -10,20 +10,20 @@ import { loggable } from '../loggable';
 const CHANNEL = 'news';
 const RECONNECT_MS = 500;
 
-const notify = prepared((queries, given: Param<{ userIds: string[] }>) =>
+const notify = prepared((queries, param: Param<{ userIds: string[] }>) =>
   queries
     .select({ told: sql`pg_notify(${CHANNEL}, id)` })
-    .from(sql`unnest(${given('userIds')}::text[]) as id`),
+    .from(sql`unnest(${param('userIds')}::text[]) as id`),
 );
 
 /** Tells waiting pulls, on every copy of the server, that a user's books changed. */
 @Injectable()
 export class Wakeups implements OnModuleInit, OnModuleDestroy {
   private readonly waiting = new EventEmitter().setMaxListeners(0);
-  private readonly untold = new Set<string>();
+  private readonly pending = new Set<string>();
   private listener?: Client;
   private reconnection?: NodeJS.Timeout;
-  private isTelling = false;
+  private isSending = false;
   private isClosed = false;
 
   constructor(
@@ -31,27 +31,27 @@ export class Wakeups implements OnModuleInit, OnModuleDestroy {
     private readonly environment: ServerEnvironment,
   ) {}
 
-  /** Calls back on each piece of news for the user, until the returned function is called. */
-  subscribe(userId: string, onNews: () => void): () => void {
-    if (this.isClosed) onNews();
-    this.waiting.on(userId, onNews);
-    return () => this.waiting.off(userId, onNews);
+  /** Calls back whenever the user's books change, until the returned function is called. */
+  subscribe(userId: string, onChange: () => void): () => void {
+    if (this.isClosed) onChange();
+    this.waiting.on(userId, onChange);
+    return () => this.waiting.off(userId, onChange);
   }
 
   /**
-   * Runs after the commit, because a NOTIFY inside a transaction makes all such commits queue for
-   * one lock. If it is lost, the pull still finds the news when its wait ends.
+   * Call it after the commit, because a NOTIFY inside a transaction makes all such commits queue
+   * for one lock. If a wake-up is lost, the pull still finds the change when its wait ends.
    */
   announce(userIds: readonly string[]): void {
-    for (const userId of userIds) this.untold.add(userId);
-    if (!this.isTelling) void this.tell();
+    for (const userId of userIds) this.pending.add(userId);
+    if (!this.isSending) void this.sendPending();
   }
 
   onModuleInit(): Promise<void> {
     return this.listen();
   }
 
-  /** No pull waits at a server that is stopping. */
+  /** Ends every waiting pull, so that the server can stop. */
   async onModuleDestroy(): Promise<void> {
     this.isClosed = true;
     this.wakeAll();
@@ -59,15 +59,15 @@ export class Wakeups implements OnModuleInit, OnModuleDestroy {
     await this.listener?.end();
   }
 
-  /** News that comes while some is being told goes out together, in the next query. */
-  private async tell(): Promise<void> {
-    this.isTelling = true;
-    while (this.untold.size > 0) {
-      const userIds = [...this.untold];
-      this.untold.clear();
+  /** Sends one query at a time. Users announced meanwhile are batched into the next. */
+  private async sendPending(): Promise<void> {
+    this.isSending = true;
+    while (this.pending.size > 0) {
+      const userIds = [...this.pending];
+      this.pending.clear();
       await notify(this.database.queries, { userIds }).catch((error: unknown) => this.warn(error));
     }
-    this.isTelling = false;
+    this.isSending = false;
   }
 
   private async listen(): Promise<void> {
@@ -84,7 +84,7 @@ export class Wakeups implements OnModuleInit, OnModuleDestroy {
     try {
       await listener.connect();
       await listener.query(`listen ${CHANNEL}`);
-      // Anything may have happened while nobody was listening.
+      // Notifications may have been missed while the listener was disconnected.
       this.wakeAll();
     } catch (error) {
       this.warn(error);

@@ -4,7 +4,11 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Queries } from './database';
 import { type AnyValues, type Param, prepared, type Statement } from './prepared';
 
-type Upsert = (queries: Queries, rows: readonly object[]) => Promise<void>;
+/** A row with a field that the table lacks is a type error, as the write would drop that field. */
+type Upsert<Table> = <Row extends Record<Exclude<keyof Row, keyof Table>, 'a field with a column'>>(
+  queries: Queries,
+  rows: readonly Row[],
+) => Promise<void>;
 
 /**
  * Writes any number of rows, which travel as one JSON parameter. A `values` list would meet
@@ -36,18 +40,21 @@ export function alongWith(queries: Queries, ...writes: SQL[]): ReturnType<Querie
 
 /** Several writes as one statement, and so one round trip. */
 export function preparedWrites<Values extends AnyValues>(
-  writes: (given: Param<Values>) => SQL[],
+  writes: (param: Param<Values>) => SQL[],
 ): Statement<Values, unknown> {
-  return prepared((queries, given: Param<Values>) =>
-    alongWith(queries, ...writes(given))
+  return prepared((queries, param: Param<Values>) =>
+    alongWith(queries, ...writes(param))
       .select({})
       .from(sql`(select) as nothing`),
   );
 }
 
-export function bulkUpsert(table: PgTable, keyFields: readonly string[]): Upsert {
-  const upsert = preparedWrites((given: Param<{ rows: string }>) => [
-    upsertFromJson(table, keyFields, given('rows')),
+export function bulkUpsert<Table extends PgTable>(
+  table: Table,
+  keyFields: string[],
+): Upsert<Table> {
+  const upsert = preparedWrites((param: Param<{ rows: string }>) => [
+    upsertFromJson(table, keyFields, param('rows')),
   ]);
   return async (queries, rows) => {
     if (rows.length > 0) await upsert(queries, { rows: JSON.stringify(rows) });

@@ -1,5 +1,22 @@
 import { type Placeholder, type SQL, sql } from 'drizzle-orm';
-import { bigint, type PgBigInt53BuilderInitial, type PgColumn } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  type PgBigInt53BuilderInitial,
+  type PgColumn,
+  type PgTable,
+} from 'drizzle-orm/pg-core';
+
+/** The field names of a type, or of every member of a union. */
+export type FieldOf<Value> = Value extends unknown ? keyof Value & string : never;
+
+/**
+ * A table with a column for each field of `Value`, other than those stored or computed `Elsewhere`.
+ * A write would silently drop a field that has no column, so this makes it a type error.
+ */
+export type TableFor<Value, Elsewhere = never> = PgTable &
+  ColumnForEachField<Exclude<FieldOf<Value>, Elsewhere>>;
+
+export type ColumnForEachField<Field extends string> = { [Name in Field]: PgColumn };
 
 /** Paisa, thousandths, versions and instants. All stay below 2^53, so they travel as numbers. */
 export function whole(): PgBigInt53BuilderInitial<''> {
@@ -17,7 +34,7 @@ export function isAnyOf(column: PgColumn, ids: readonly string[] | Placeholder):
   return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
 
-/** Records leave out what they lack, where rows hold a null. */
+/** Drops a row's nulls, because a record omits the optional fields that it lacks. */
 export function withoutNulls(row: object): Record<string, unknown> {
   const present: Record<string, unknown> = {};
   for (const [key, value] of Object.entries(row)) if (value !== null) present[key] = value;

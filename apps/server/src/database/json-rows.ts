@@ -1,17 +1,18 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { ColumnForEachField, FieldOf } from './columns';
 
 type Fields = Record<string, SQLWrapper>;
 
-/** These fields as one object that leaves out what is null, as records do. */
+/** Selects the fields as one JSON object, omitting nulls as records do. */
 export function jsonObject<Value>(fields: Fields): SQL<Value> {
   return sql`(select json_strip_nulls(to_json(one)) from (select ${named(fields)}) as one)`;
 }
 
-/** A row's children as a list of such objects, so that they take no query of their own. */
+/** Selects a row's child rows as a JSON array, so that they need no query of their own. */
 export function jsonList<Value>(
   table: PgTable & { position: PgColumn },
-  fields: Fields,
+  fields: ColumnForEachField<FieldOf<Value>>,
   isChild: SQL | undefined,
 ): SQL<Value[]> {
   const children = sql`select ${named(fields)} from ${table} where ${isChild} order by ${table.position}`;

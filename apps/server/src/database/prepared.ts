@@ -3,7 +3,7 @@ import type { Queries } from './database';
 
 export type AnyValues = Record<string, unknown>;
 
-/** Stands, while a statement is built, for one of the values that it will be run with. */
+/** Gives the placeholder for one of the values that a prepared statement is run with. */
 export type Param<Values> = (name: keyof Values & string) => Placeholder;
 
 export type Statement<Values, Result> = (queries: Queries, values: Values) => Promise<Result>;
@@ -15,11 +15,11 @@ interface Runnable<Result> {
 let statementCount = 0;
 
 /**
- * A statement that each connection builds, parses and plans once, which costs more than running it.
- * That one plan serves the smallest books and the largest, so write it to fit one index only.
+ * A statement that each connection builds and plans only once, as that costs more than running it.
+ * The one plan serves small and large books alike, so write the query to fit one index only.
  */
 export function prepared<Values extends AnyValues, Result>(
-  build: (queries: Queries, given: Param<Values>) => { prepare(name: string): Runnable<Result> },
+  build: (queries: Queries, param: Param<Values>) => { prepare(name: string): Runnable<Result> },
 ): Statement<Values, Result> {
   const name = `statement ${++statementCount}`;
   const built = new WeakMap<Queries, Runnable<Result>>();
@@ -30,7 +30,7 @@ export function prepared<Values extends AnyValues, Result>(
   };
 }
 
-/** A given list as rows. The inner select hides its length, or PostgreSQL would plan for each anew. */
+/** An array parameter as rows. The inner select hides its length, which would force a new plan. */
 export function eachOf(list: Placeholder, type: 'uuid' | 'text'): SQL {
   return sql`unnest((select ${list}::${sql.raw(type)}[]))`;
 }

@@ -15,11 +15,11 @@ import type { OpenGroup } from './open-group';
 export class Expenses {
   constructor(private readonly groups: Groups) {}
 
-  /** Adds, edits or deletes. Of two rival edits the later wins, and the group keeps the other. */
+  /** Adds, edits or deletes an expense. In a conflict the later edit wins, and the other is kept. */
   save(userId: string, groupId: string, edit: ExpenseEdit): Promise<void> {
     const { editId, deviceId, baseVersion, expense } = edit;
     return this.groups.edit(userId, groupId, editId, async (group) => {
-      await requireBelonging(group, expense);
+      await requireOwnMembers(group, expense);
       const { queries, now } = group.transaction;
       const [stored] = await readExpenses(queries, [expense.id]);
       const updatedAt = Math.min(expense.updatedAt, now);
@@ -30,7 +30,7 @@ export class Expenses {
 
       const outcome = contest(
         {
-          version: await deliveredVersion(group, userId, expense.id),
+          version: await versionForUser(group, userId, expense.id),
           deviceId: stored.deviceId,
           updatedAt: stored.expense.updatedAt,
         },
@@ -48,14 +48,14 @@ async function store(group: OpenGroup, stored: StoredExpense): Promise<void> {
   await group.deliver('groupExpense', [{ id, shareCount: shares.length }]);
 }
 
-/** A deletion that lost holds nothing to keep: the expense is there to be deleted again. */
+/** Keeps a conflict's loser for review. A losing deletion is not kept, as it can just be redone. */
 async function keepLostCopy(group: OpenGroup, { expense, deviceId }: StoredExpense): Promise<void> {
   if (expense.deleted || expense.lostCopyOf) return;
   const copy = { ...expense, id: randomUUID(), lostCopyOf: expense.id };
   await store(group, { deviceId, expense: copy });
 }
 
-async function requireBelonging(
+async function requireOwnMembers(
   { transaction, row }: OpenGroup,
   expense: GroupExpense,
 ): Promise<void> {
@@ -68,12 +68,12 @@ async function requireBelonging(
     throw new Refusal('invalid', 'The expense names another group, or someone outside this one');
 }
 
-async function deliveredVersion(
+async function versionForUser(
   { transaction, row }: OpenGroup,
   userId: string,
   expenseId: string,
 ): Promise<number> {
-  const [delivery] = await transaction.queries
+  const [found] = await transaction.queries
     .select({ version: groupDeliveries.version })
     .from(groupDeliveries)
     .where(
@@ -84,5 +84,5 @@ async function deliveredVersion(
         eq(groupDeliveries.recordId, expenseId),
       ),
     );
-  return delivery?.version ?? 0;
+  return found?.version ?? 0;
 }

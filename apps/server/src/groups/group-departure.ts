@@ -16,7 +16,7 @@ export async function makePlainName(group: OpenGroup, memberId: string): Promise
   await group.changeMember(memberId, { status: 'named', phone: null }, stayingIds);
 }
 
-/** A group goes with its last account, as nobody could open it again. */
+/** When the last joined user leaves, the group is deleted, as nobody could open it again. */
 export async function leaveGroup(
   transaction: BooksTransaction,
   { groupId, memberId }: MembershipRow,

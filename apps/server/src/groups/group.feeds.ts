@@ -15,29 +15,29 @@ import {
   groups,
 } from './groups.table';
 
-function deliveredFeed<Type extends DeliveredType>(
+function changeReaderFor<Type extends DeliveredType>(
   type: Type,
   read: (queries: Queries, ids: string[]) => Promise<Records[Type][]>,
 ): ChangeReader<Type> {
-  return async (queries, userId, span) => {
-    const deliveries = await queries
+  return async (queries, userId, range) => {
+    const changed = await queries
       .select({ id: groupDeliveries.recordId, version: groupDeliveries.version })
       .from(groupDeliveries)
       .where(
         and(
           eq(groupDeliveries.userId, userId),
           eq(groupDeliveries.type, type),
-          isWithin(groupDeliveries.version, span),
+          isWithin(groupDeliveries.version, range),
         ),
       );
-    if (deliveries.length === 0) return [];
-    const versions = new Map(deliveries.map(({ id, version }) => [id, version]));
+    if (changed.length === 0) return [];
+    const versions = new Map(changed.map(({ id, version }) => [id, version]));
     const records = await read(queries, [...versions.keys()]);
     return records.map((record) => ({ type, record, version: versions.get(record.id) ?? 0 }));
   };
 }
 
-const group = deliveredFeed('group', async (queries, ids) => {
+const group = changeReaderFor('group', async (queries, ids) => {
   const rows = await queries
     .select({
       ...getTableColumns(groups),
@@ -50,16 +50,16 @@ const group = deliveredFeed('group', async (queries, ids) => {
   return rows.map((row) => schemas.group.parse(row));
 });
 
-const groupMember = deliveredFeed('groupMember', async (queries, ids) => {
+const groupMember = changeReaderFor('groupMember', async (queries, ids) => {
   const rows = await queries.select().from(groupMembers).where(isAnyOf(groupMembers.id, ids));
   return rows.map((row) => schemas.groupMember.parse(withoutNulls(row)));
 });
 
-const groupExpense = deliveredFeed('groupExpense', async (queries, ids) =>
+const groupExpense = changeReaderFor('groupExpense', async (queries, ids) =>
   (await readExpenses(queries, ids)).map(({ expense }) => expense),
 );
 
-const groupMembership: ChangeReader<'groupMembership'> = async (queries, userId, span) => {
+const groupMembership: ChangeReader<'groupMembership'> = async (queries, userId, range) => {
   const rows = await queries
     .select({
       ...getTableColumns(groupMemberships),
@@ -72,7 +72,7 @@ const groupMembership: ChangeReader<'groupMembership'> = async (queries, userId,
       and(eq(users.id, groupMemberships.inviterId), eq(groupMemberships.status, 'invited')),
     )
     .leftJoin(profiles, eq(profiles.ownerId, users.id))
-    .where(and(eq(groupMemberships.userId, userId), isWithin(groupMemberships.version, span)));
+    .where(and(eq(groupMemberships.userId, userId), isWithin(groupMemberships.version, range)));
   return rows.map((row) => ({
     type: 'groupMembership',
     record: schemas.groupMembership.parse(withoutNulls(row)),

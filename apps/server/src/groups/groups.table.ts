@@ -1,7 +1,12 @@
 import {
   EXPENSE_KINDS,
+  type Group,
+  type GroupExpense,
+  type GroupMember,
+  type GroupMembership,
   MEMBER_STATUSES,
   MEMBERSHIP_STATUSES,
+  type Share,
   SPLITS,
 } from '@jorakhata/domain/groups/records';
 import { sql } from 'drizzle-orm';
@@ -17,14 +22,14 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { users } from '../books/users.table';
-import { isDeclaredValue, whole } from '../database/columns';
+import { isDeclaredValue, type TableFor, whole } from '../database/columns';
 
 export const groups = pgTable('groups', {
   id: uuid().primaryKey(),
   name: text().notNull(),
   createdBy: uuid().notNull(),
   updatedAt: whole().notNull(),
-});
+}) satisfies TableFor<Group, 'memberIds'>;
 
 const ofGroup = {
   groupId: uuid()
@@ -48,7 +53,7 @@ export const groupMembers = pgTable(
     index().on(table.phone),
     check('member_status', isDeclaredValue(table.status, MEMBER_STATUSES)),
   ],
-);
+) satisfies TableFor<GroupMember>;
 
 /** Outlives its group, so that each of the user's phones hears that it has ended. */
 export const groupMemberships = pgTable(
@@ -74,7 +79,7 @@ export const groupMemberships = pgTable(
       .where(sql`${table.status} <> 'ended'`),
     check('membership_status', isDeclaredValue(table.status, MEMBERSHIP_STATUSES)),
   ],
-);
+) satisfies TableFor<GroupMembership, 'inviterName' | 'inviterPhone'>;
 
 export const groupExpenses = pgTable(
   'group_expenses',
@@ -101,7 +106,7 @@ export const groupExpenses = pgTable(
     check('expense_split', isDeclaredValue(table.split, SPLITS)),
     check('expense_amount', sql`${table.amountPaisa} > 0`),
   ],
-);
+) satisfies TableFor<GroupExpense, 'shares'>;
 
 export const groupShares = pgTable(
   'group_shares',
@@ -119,9 +124,9 @@ export const groupShares = pgTable(
     index().on(table.memberId),
     check('share_amount', sql`${table.amountPaisa} >= 0`),
   ],
-);
+) satisfies TableFor<Share>;
 
-/** The edits that have been taken. */
+/** The ids of the edits already applied, so that a repeated request changes nothing. */
 export const groupEdits = pgTable('group_edits', { ...ofGroup, id: uuid().notNull() }, (table) => [
   primaryKey({ columns: [table.groupId, table.id] }),
 ]);

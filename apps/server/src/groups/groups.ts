@@ -56,7 +56,7 @@ export class Groups {
     return this.edit(userId, groupId, editId, (group) => group.change({ name }));
   }
 
-  /** The one door to a group. To anyone who has not joined it, the group does not exist. */
+  /** Runs an edit of a group, once per `editId`. A user who has not joined gets `notFound`. */
   edit(
     userId: string,
     groupId: string,

@@ -14,7 +14,7 @@ export function membershipsOf(
     .where(and(eq(groupMemberships.userId, userId), ...filters));
 }
 
-/** Only the membership's own user hears of the change. */
+/** The change is synced only to the membership's own user, and not to the group. */
 export async function changeMembership(
   transaction: BooksTransaction,
   { id, userId }: Pick<MembershipRow, 'id' | 'userId'>,
@@ -27,7 +27,7 @@ export async function changeMembership(
     .where(eq(groupMemberships.id, id));
 }
 
-/** Gives the users whose memberships it ended. */
+/** Returns the ids of the users whose memberships it ended. */
 export async function endMemberships(
   transaction: BooksTransaction,
   filter: SQL,

@@ -66,7 +66,7 @@ export class Memberships {
       await changeMembership(transaction, membership, 'joined');
       const group = await OpenGroup.open(transaction, membership.groupId);
       await group.changeMember(membership.memberId, { status: 'joined' });
-      await deliverWhole(group, userId);
+      await sendWholeGroup(group, userId);
     });
   }
 
@@ -97,7 +97,7 @@ export class Memberships {
   }
 }
 
-async function deliverWhole(group: OpenGroup, userId: string): Promise<void> {
+async function sendWholeGroup(group: OpenGroup, userId: string): Promise<void> {
   const { transaction, row } = group;
   const members = await transaction.queries
     .select({ id: groupMembers.id })

@@ -12,9 +12,9 @@ import {
   type MemberRow,
 } from './groups.table';
 
-const upsertDeliveries = bulkUpsert(groupDeliveries, ['groupId', 'userId', 'type', 'recordId']);
+const upsertVersions = bulkUpsert(groupDeliveries, ['groupId', 'userId', 'type', 'recordId']);
 
-/** A group in a transaction that holds the lock of everyone who has joined, so its writes take turns. */
+/** A group in a transaction that has locked all its joined users, so its writes cannot overlap. */
 export class OpenGroup {
   private constructor(
     readonly transaction: BooksTransaction,
@@ -34,7 +34,7 @@ export class OpenGroup {
     return new OpenGroup(transaction, joined[0].row, userIds);
   }
 
-  /** Those who have not been removed. */
+  /** The members who have not been removed. */
   members(): Promise<MemberRow[]> {
     return this.transaction.queries
       .select()
@@ -48,7 +48,7 @@ export class OpenGroup {
     return member;
   }
 
-  /** Also call it when members come or go, since the group's record lists them. */
+  /** Updates the group's record. Call it when members come or go too, as the record lists them. */
   async change(change: Partial<Pick<GroupRow, 'name'>> = {}): Promise<void> {
     await this.transaction.queries
       .update(groups)
@@ -99,6 +99,6 @@ export class OpenGroup {
         version: this.transaction.nextVersion(userId, shareCount),
       })),
     );
-    return upsertDeliveries(this.transaction.queries, rows);
+    return upsertVersions(this.transaction.queries, rows);
   }
 }

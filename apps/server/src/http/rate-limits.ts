@@ -23,7 +23,7 @@ export class RateLimits implements OnModuleInit, OnModuleDestroy {
     private readonly environment: ServerEnvironment,
   ) {}
 
-  /** Uses up one of a subject's allowance, or refuses and says how long to wait. */
+  /** Counts one use by the subject. Past the limit, it refuses and says how long to wait. */
   async take(rate: Rate, subject: string, queries: Queries = this.database.queries): Promise<void> {
     const now = this.environment.now();
     const isOver = lte(rateLimits.resetsAt, now);

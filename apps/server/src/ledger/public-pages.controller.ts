@@ -3,8 +3,19 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { Public } from '../http/access';
 import { Read } from '../http/routing';
-import { INACTIVE_PAGE } from './pages/inactive-page';
+import { frame } from './pages/frame';
+import { html } from './pages/markup';
+import { TEXTS } from './pages/texts';
+import { WORDING } from './pages/wording';
 import { PublicPages } from './public-pages';
+
+/** In both languages, so that it tells nothing of whose link it was, or whether there was one. */
+const INACTIVE_PAGE = frame(WORDING.en, {
+  title: TEXTS.en.inactive,
+  header: html`<p lang="bn"><b>${TEXTS.bn.inactive}</b></p>`,
+  main: html`<p class="card">${TEXTS.en.inactiveAdvice}</p>
+    <p class="card" lang="bn">${TEXTS.bn.inactiveAdvice}</p>`,
+});
 
 const querySchema = z.object({ page: z.coerce.number().int().min(1).default(1) });
 

@@ -45,7 +45,7 @@ async function receiptFor(
 ): Promise<string | undefined> {
   const document = await findDealing(queries, link.ownerId, documentId);
   if (!document || document.deleted) return undefined;
-  // A sale that was moved to another party is no longer for the first one's eyes.
+  // Hide a sale that has been moved to another contact since the link was shared.
   if (link.contactId && link.contactId !== document.contactId) return undefined;
   return receiptPage(await letterheadOf(queries, link), receiptOf(document));
 }

@@ -4,14 +4,14 @@ import { foreignKey, integer, pgTable, primaryKey, text, uuid } from 'drizzle-or
 import { ownedColumns } from '../books/owned-columns';
 import { whole } from '../database/columns';
 
-/** How far each phone's queue has been taken, which is what makes a repeated push harmless. */
+/** The last write processed from each phone's outbox, so that a repeated push changes nothing. */
 export const devices = pgTable(
   'devices',
   { ownerId: ownedColumns.ownerId, id: uuid().notNull(), lastSeq: whole().notNull() },
   (table) => [primaryKey({ columns: [table.ownerId, table.id] })],
 );
 
-/** The writes that were not simply taken, so that a repeat gets the same answer. */
+/** The writes that were refused or lost a conflict, so that a repeat gets the same answer. */
 export const untakenWrites = pgTable(
   'untaken_writes',
   {

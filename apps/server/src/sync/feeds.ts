@@ -1,11 +1,13 @@
 import {
   RECORD_TYPES,
+  type Records,
   type RecordType,
   type VersionedChange,
 } from '@jorakhata/domain/sync/records';
 import { and, eq, or, type SQL, sql } from 'drizzle-orm';
 import { givenSpan, isWithin, type Source, type Span, type VersionColumns } from '../books/feed';
 import { stores } from '../books/stores';
+import type { TableFor } from '../database/columns';
 import type { Queries } from '../database/database';
 import { type Param, prepared } from '../database/prepared';
 import { groupFeeds } from '../groups/group.feeds';
@@ -16,7 +18,15 @@ import { links } from '../trade/links.table';
 import { proposalFeed } from '../trade/proposal.store';
 import { proposals } from '../trade/proposals.table';
 
-const delivered: VersionColumns[] = [[groupDeliveries.userId, groupDeliveries.version]];
+// Both users share one row of these tables. The fields named here are added when it is read.
+const link = links satisfies TableFor<Records['link'], 'role' | 'contactId' | PartnerField>;
+const proposal = proposals satisfies TableFor<
+  Records['proposal'],
+  'role' | 'contactId' | 'history'
+>;
+type PartnerField = 'partnerName' | 'partnerPhone' | 'partnerHasCatalog';
+
+const groupVersions: VersionColumns[] = [[groupDeliveries.userId, groupDeliveries.version]];
 
 const sources: { [Type in RecordType]: Source<Type> } = {
   ...stores,
@@ -24,38 +34,38 @@ const sources: { [Type in RecordType]: Source<Type> } = {
   link: {
     feed: linkFeed,
     stamps: [
-      [links.inviterId, links.inviterVersion],
-      [links.inviteeId, links.inviteeVersion],
+      [link.inviterId, link.inviterVersion],
+      [link.inviteeId, link.inviteeVersion],
     ],
   },
   proposal: {
     feed: proposalFeed,
     stamps: [
-      [proposals.authorId, proposals.authorVersion],
-      [proposals.receiverId, proposals.receiverVersion],
+      [proposal.authorId, proposal.authorVersion],
+      [proposal.receiverId, proposal.receiverVersion],
     ],
   },
-  group: { feed: groupFeeds.group, stamps: delivered },
-  groupMember: { feed: groupFeeds.groupMember, stamps: delivered },
-  groupExpense: { feed: groupFeeds.groupExpense, stamps: delivered },
+  group: { feed: groupFeeds.group, stamps: groupVersions },
+  groupMember: { feed: groupFeeds.groupMember, stamps: groupVersions },
+  groupExpense: { feed: groupFeeds.groupExpense, stamps: groupVersions },
   groupMembership: {
     feed: groupFeeds.groupMembership,
     stamps: [[groupMemberships.userId, groupMemberships.version]],
   },
 };
 
-const typesWithNews = prepared((queries, given: Param<Span & { userId: string }>) => {
-  const hasNews = ([user, version]: VersionColumns): SQL => {
+const changedTypes = prepared((queries, param: Param<Span & { userId: string }>) => {
+  const hasChanges = ([user, version]: VersionColumns): SQL => {
     const first = queries
       .select({ version })
       .from(version.table)
-      .where(and(eq(user, given('userId')), isWithin(version, givenSpan(given))))
+      .where(and(eq(user, param('userId')), isWithin(version, givenSpan(param))))
       .orderBy(version)
       .limit(1);
     return sql`${first} is not null`;
   };
   const verdicts = RECORD_TYPES.map(
-    (type) => sql`(${type}, ${or(...sources[type].stamps.map(hasNews))})`,
+    (type) => sql`(${type}, ${or(...sources[type].stamps.map(hasChanges))})`,
   );
   return queries
     .select({ type: sql<RecordType>`type` })
@@ -63,16 +73,16 @@ const typesWithNews = prepared((queries, given: Param<Span & { userId: string }>
     .where(sql`has_news`);
 });
 
-/** A user's records whose versions fall in a span. Only the types that have any are read. */
+/** A user's records whose versions are in a range. Only the types that have changes are read. */
 export async function changesIn(
   queries: Queries,
   userId: string,
-  span: Span,
+  range: Span,
 ): Promise<VersionedChange[]> {
   const changes: VersionedChange[] = [];
-  if (span.until === span.since) return changes;
-  for (const { type } of await typesWithNews(queries, { userId, ...span })) {
-    changes.push(...(await sources[type].feed(queries, userId, span)));
+  if (range.until === range.since) return changes;
+  for (const { type } of await changedTypes(queries, { ...range, userId })) {
+    changes.push(...(await sources[type].feed(queries, userId, range)));
   }
   return changes;
 }

@@ -35,7 +35,7 @@ export class Photos {
     return photo.jpeg;
   }
 
-  /** Deletes it unless a record still shows it, as when the edit that took it off lost a conflict. */
+  /** Deletes a photo unless a record still uses it, as when its removal lost a conflict. */
   async release(ownerId: string, id: string): Promise<void> {
     const { queries } = this.database;
     const isUnused = [products, documents].map((table) =>

@@ -22,13 +22,13 @@ export class Pulls {
     { since, wait }: PullQuery,
     hangUp: Promise<void>,
   ): Promise<PullReply> {
-    const isWanted = wait === 0 || (await this.waitForNews(userId, since, wait, hangUp));
+    const isWanted = wait === 0 || (await this.waitForChange(userId, since, wait, hangUp));
     if (!isWanted)
       return { changes: [], cursor: since, head: since, serverTime: this.environment.now() };
 
     return this.database.snapshot(async (queries) => {
-      const mark = await latestMark(queries, userId);
-      const head = mark.version;
+      const checkpoint = await latestMark(queries, userId);
+      const head = checkpoint.version;
       if (since > head) throw cursorAhead(head);
 
       const until = Math.min(head, since + PAGE_VERSIONS);
@@ -37,21 +37,21 @@ export class Pulls {
         changes,
         cursor: until,
         head,
-        mark: formatMark(mark),
+        mark: formatMark(checkpoint),
         serverTime: this.environment.now(),
       };
     });
   }
 
   /** Holds no database connection while it waits. False when the phone hung up meanwhile. */
-  private async waitForNews(
+  private async waitForChange(
     userId: string,
     since: number,
     seconds: number,
     hangUp: Promise<void>,
   ): Promise<boolean> {
     let stopWaiting = (): void => undefined;
-    // Subscribing before looking leaves no moment in which news could go unnoticed.
+    // Subscribe before reading the version, so that a change between the two is not missed.
     const woken = new Promise<boolean>((resolve) => {
       const timer = setTimeout(resolve, seconds * 1000, true);
       const unsubscribe = this.wakeups.subscribe(userId, () => resolve(true));

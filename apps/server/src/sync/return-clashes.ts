@@ -11,8 +11,8 @@ import { isAnyOf } from '../database/columns';
 import type { Queries } from '../database/database';
 
 /**
- * A bill and its returns are separate records, so two offline phones can change them in ways that
- * cannot both stand. The first to arrive stays. This gives the pushed ones that cannot, by id.
+ * A bill and its returns are separate records, so two offline phones can make them contradict each
+ * other. The change that arrived first wins. Returns refusals for the pushed losers, by id.
  */
 export async function returnClashes(
   queries: Queries,
@@ -28,10 +28,12 @@ export async function returnClashes(
 
   const related = or(isAnyOf(documents.id, billIds), isAnyOf(documents.correctsId, billIds));
   const stored = (await stores.document.where(queries, ownerId, related)).map((row) => row.record);
-  const [held, sent] = [groupBy(stored, billIdOf), groupBy(pushed, billIdOf)];
+  const [storedByBill, pushedByBill] = [groupBy(stored, billIdOf), groupBy(pushed, billIdOf)];
   return new Map(
     billIds
-      .flatMap((billId) => losersOf(billId, held.get(billId) ?? [], sent.get(billId) ?? []))
+      .flatMap((billId) =>
+        losersOf(billId, storedByBill.get(billId) ?? [], pushedByBill.get(billId) ?? []),
+      )
       .map(([id, code]) => [id, new Refusal(code, 'The bill and its returns would not agree')]),
   );
 }
@@ -41,12 +43,12 @@ function losersOf(
   stored: readonly BookDocument[],
   pushed: readonly BookDocument[],
 ): [id: string, code: RefusalCode][] {
-  const standing = [...stored];
+  const inEffect = [...stored];
   const problemWith = (
     added: readonly BookDocument[],
     only?: GoodsReturn,
   ): RefusalCode | undefined => {
-    const family = new Map([...standing, ...added].map((each) => [each.id, each]));
+    const family = new Map([...inEffect, ...added].map((each) => [each.id, each]));
     const returns = [...family.values()].filter(isLiveReturn);
     return (only ? [only] : returns)
       .map((each) => returnProblem(each, family.get(billId), returns))
@@ -55,17 +57,17 @@ function losersOf(
   if (!problemWith(pushed)) return [];
 
   const losers: [string, RefusalCode][] = [];
-  // Returns are voided to clear the way for the bill's own change, so they share its fate.
+  // Returns are voided so that their bill can change, so both are applied or refused together.
   const billChange = pushed.filter((each) => !isLiveReturn(each));
   if (billChange.some(isBill) && problemWith(billChange)) {
     for (const { id } of billChange) losers.push([id, 'alreadyCorrected']);
   } else {
-    standing.push(...billChange);
+    inEffect.push(...billChange);
   }
   for (const goodsReturn of pushed.filter(isLiveReturn)) {
     const problem = problemWith([goodsReturn], goodsReturn);
     if (problem) losers.push([goodsReturn.id, problem]);
-    else standing.push(goodsReturn);
+    else inEffect.push(goodsReturn);
   }
   return losers;
 }

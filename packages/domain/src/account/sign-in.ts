@@ -16,7 +16,7 @@ export const sessionSchema = z.object({
   token: z.string(),
   userId: id,
   phone,
-  /** No two sign-ins of one user share it, so numbers that start with it are unique offline. */
+  /** The device number. Each sign-in gets its own, which keeps receipt numbers unique offline. */
   seat: z.int().min(1),
   serverTime: instant,
 });

@@ -18,7 +18,7 @@ const filled = z
   .min(1, problem('required'))
   .max(MAX_TYPED_LENGTH, problem('tooLong'));
 
-/** What a keyboard-style scanner types, of the codes that are short enough to pass for a figure. */
+/** Whether a hardware scanner typed this: a barcode short enough to pass for a number. */
 function isBarcode(text: string): boolean {
   const digits = toLatinDigits(text);
   return /^0\d{6,}$/.test(digits) || (/^\d{8}$/.test(digits) && !hasBadCheckDigit(digits));
@@ -28,7 +28,7 @@ function typedNumber(parse: (text: string) => number | FieldProblem, max: number
   return filled.transform((text, context) => {
     const parsed = parse(text);
     const value = Number(parsed) <= max && isBarcode(text) ? 'likeBarcode' : parsed;
-    // Holding a huge value just past the limit lets the range check name the cause.
+    // Clamp a huge value to just past the limit, so that the range check reports it as too large.
     if (typeof value === 'number') return Math.max(-max - 1, Math.min(value, max + 1));
     context.addIssue(value);
     return z.NEVER;

@@ -5,7 +5,7 @@ import { type DecimalProblem, formatMagnitude, parseDecimal } from './decimal';
 /** A whole number of hundredths of a taka. */
 export type Paisa = number;
 
-/** ৳99,999,999. It binds each amount, line and total, and not balances. */
+/** ৳99,999,999. It limits each amount, line and total, but not balances. */
 export const MAX_PAISA: Paisa = 9_999_999_900;
 
 const CRORE: Paisa = 1_000_000_000;

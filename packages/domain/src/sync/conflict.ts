@@ -3,7 +3,7 @@ import type { Instant } from '../calendar';
 import { recordBase } from '../fields/stored';
 import { ownChangeSchema } from './own-records';
 
-/** The losing copy of a record that two phones changed. It stands outside every sum. */
+/** The losing copy of a record that two phones changed. No total counts it. */
 export const conflictSchema = recordBase.extend({ lost: ownChangeSchema, resolved: z.boolean() });
 
 export type Conflict = z.infer<typeof conflictSchema>;

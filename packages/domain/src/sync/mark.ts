@@ -1,7 +1,7 @@
 import type { Instant } from '../calendar';
 import { Refusal } from './refusal';
 
-/** A phone sends back the last mark that it pulled, so that a server which has lost it can say so. */
+/** A phone sends its last pulled checkpoint here, so that a restored server can detect its loss. */
 export const MARK_HEADER = 'x-books-mark';
 
 /** A version of a user's books, and when the server reached it. */

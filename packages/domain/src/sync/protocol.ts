@@ -9,7 +9,7 @@ export const MAX_WAIT_SECONDS = 25;
 
 /** The record is checked on its own, so that a bad one is refused without the rest of its batch. */
 const writeSchema = z.object({
-  /** The write's place in its phone's queue. The server takes each number once. */
+  /** The write's position in its phone's outbox. The server applies each number once. */
   seq: z.int().min(1),
   /** The version that the phone edited, or 0 for a record that it has never pulled. */
   baseVersion: z.int().min(0),
@@ -30,7 +30,7 @@ export const pushSchema = z.object({
 
 const writeResultSchema = z.object({
   seq: z.int(),
-  /** 200 when taken, 409 when kept only as a conflict's losing copy, and 422 when refused. */
+  /** 200 when applied, 409 when kept only as a conflict's losing copy, and 422 when refused. */
   status: z.literal([200, 409, 422]),
   refusal: refusalSchema.optional(),
 });

@@ -37,10 +37,10 @@ export type VersionedChange<Type extends RecordType = RecordType> = {
   [Each in Type]: { type: Each; record: Records[Each]; version: number };
 }[Type];
 
-/** A held copy as its plain record, without what the phone keeps beside it. */
-export function changeOf<Type extends RecordType>(type: Type, held: Records[Type]): Change<Type> {
+/** A local record as a change, without the sync fields that the phone keeps on it. */
+export function changeOf<Type extends RecordType>(type: Type, local: Records[Type]): Change<Type> {
   const schemas: { [Each in RecordType]: z.ZodType<Records[Each]> } = recordSchemas;
-  return { type, record: schemas[type].parse(held) };
+  return { type, record: schemas[type].parse(local) };
 }
 
 function isRecordType(name: string): name is RecordType {

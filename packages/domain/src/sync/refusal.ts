@@ -48,7 +48,7 @@ export const refusalSchema = z.object({
 
 export type RefusalBody = z.infer<typeof refusalSchema>;
 
-/** A no that trying again unchanged will not turn into a yes, unless it says when to. */
+/** A rejected request. Retrying it unchanged will not help, unless it has `retryAfterSeconds`. */
 export class Refusal extends Error {
   readonly code: RefusalCode;
   readonly details: Omit<RefusalBody, 'code' | 'message'> & { current?: unknown };
