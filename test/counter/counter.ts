@@ -10,7 +10,7 @@ import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import { allTimeTotals, levelOf } from '@/database/selectors';
 import { runAction } from '@/services/action';
 import { findBill, returnsOf } from '@/services/counter/corrections';
-import { openTill, stockedOf, type TillOpening } from '@/services/counter/open-till';
+import { openTill, stockedOf, type TillOpening } from '@/services/counter/till';
 import { saveDocument } from '@/services/documents';
 import { addProduct } from '@/services/stock/products';
 import { stamp } from '../../dev/acting/stamp';
@@ -74,7 +74,7 @@ interface TypedLine {
   free?: number;
 }
 
-/** The form without its screen: the same till, worked in taka and units. */
+/** Drives the bill form's till without its screen, in taka and whole units. */
 export async function openForm(phone: Phone, opening: TillOpening) {
   const till = (await openTill(phone, opening, phone.device.crashes.report))!;
   const totalSets = opening.kind === 'sale' ? 'qty' : 'unitPricePaisa';

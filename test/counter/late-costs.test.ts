@@ -27,7 +27,7 @@ async function earnings(phone: Phone) {
   return { profit: profit(phone), uncosted: allTimeTotals(stateOf(phone)).uncostedPaisa / 100 };
 }
 
-test('a cost typed later brings sales and their returns into profit, and a second shifts nothing', async () => {
+test('a cost typed later brings sales and their returns into profit, and a second cost changes nothing', async () => {
   const phone = watched(await offlinePhone());
   const tea = await uncostedTea(phone);
   await sell(phone, tea, { qty: 2 });
@@ -40,7 +40,7 @@ test('a cost typed later brings sales and their returns into profit, and a secon
   expect(await earnings(phone)).toEqual({ profit: 160, uncosted: 0 });
 });
 
-test('a memo entered late costs the sales of the last seven days, and no older one', async () => {
+test('a late purchase gives its cost to the sales of the last seven days, and no older one', async () => {
   const phone = watched(await offlinePhone());
   const tea = await uncostedTea(phone);
   await sell(phone, tea, { qty: 2 }, { date: shiftDay(phone.clock.today(), -6) });

@@ -1,6 +1,6 @@
 import { stockWarning } from '@jorakhata/domain/counter/stock-warning';
 import { expect, test } from 'vitest';
-import { stockedOf } from '@/services/counter/open-till';
+import { stockedOf } from '@/services/counter/till';
 import { addContact } from '@/services/ledger/contacts';
 import { cash, due, offlinePhone, stateOf, units } from '../support/phones';
 import { buy, costPrice, packOf, profit, sell, shelve, stockOf } from './counter';
@@ -63,7 +63,7 @@ test('20 at ৳33 on a stock of −2 of unknown cost is 18 at ৳33.00', async (
   expect([stockOf(phone, soap), costPrice(phone, soap)]).toEqual([18, 33]);
 });
 
-test('free units given with a sale leave the shelf and come out of its profit', async () => {
+test('free units given with a sale come out of stock and out of its profit', async () => {
   const phone = await offlinePhone();
   const egg = await shelve(phone, 'Egg', { price: 13, cost: 11, stock: 30 });
   await sell(phone, egg, { qty: 12, free: 1 });

@@ -35,7 +35,7 @@ async function twoPhones() {
     change(editing, karim);
     await editing.save();
   }
-  async function meet() {
+  async function syncBoth() {
     await syncAll(first, second);
     const [books, others] = [first, second].map((phone) => ({
       cash: cash(phone),
@@ -46,42 +46,42 @@ async function twoPhones() {
     expect(reviewItems(stateOf(first))).toEqual([]);
     return { ...books, review: reviewItems(stateOf(second)).map(({ cause }) => cause) };
   }
-  return { first, second, id, edit, meet };
+  return { first, second, id, edit, syncBoth };
 }
 
 test('a line that two offline phones both return is refunded once', async () => {
-  const { first, second, id, meet } = await twoPhones();
+  const { first, second, id, syncBoth } = await twoPhones();
   await giveBack(first, id, { qty: 2 });
   await giveBack(second, id, { qty: 2 });
   await giveBack(second, id, { line: 1 });
-  expect(await meet()).toEqual({ cash: 100, tea: 9, profit: 30, review: ['overReturned'] });
+  expect(await syncBoth()).toEqual({ cash: 100, tea: 9, profit: 30, review: ['overReturned'] });
 });
 
-test('returns from two phones that fit together both stand', async () => {
-  const { first, second, id, meet } = await twoPhones();
+test('returns from two phones are both kept when together they fit the bill', async () => {
+  const { first, second, id, syncBoth } = await twoPhones();
   await giveBack(first, id, { qty: 2 });
   await giveBack(second, id, { qty: 1 });
-  expect(await meet()).toEqual({ cash: 40, tea: 10, profit: 0, review: [] });
+  expect(await syncBoth()).toEqual({ cash: 40, tea: 10, profit: 0, review: [] });
 });
 
 test('a return of a bill that another phone voided goes to review', async () => {
-  const { first, second, id, meet } = await twoPhones();
+  const { first, second, id, syncBoth } = await twoPhones();
   await voidDocument(first, id);
   await giveBack(second, id, {});
-  expect(await meet()).toEqual({ cash: 0, tea: 10, profit: 0, review: ['billChanged'] });
+  expect(await syncBoth()).toEqual({ cash: 0, tea: 10, profit: 0, review: ['billChanged'] });
 });
 
 test('a void that missed a return goes to review whole, with the returns that it voided', async () => {
-  const { first, second, id, meet } = await twoPhones();
+  const { first, second, id, syncBoth } = await twoPhones();
   await giveBack(first, id, {});
-  await meet();
+  await syncBoth();
   await giveBack(first, id, {});
   await voidDocument(second, id);
   const review = ['alreadyCorrected', 'alreadyCorrected'];
-  expect(await meet()).toEqual({ cash: 140, tea: 9, profit: 30, review });
+  expect(await syncBoth()).toEqual({ cash: 140, tea: 9, profit: 30, review });
 
   await voidDocument(second, id);
-  expect(await meet()).toEqual({ cash: 0, tea: 10, profit: 0, review });
+  expect(await syncBoth()).toEqual({ cash: 0, tea: 10, profit: 0, review });
 });
 
 const EDITS: [string, (form: Form, contactId: string) => void, number][] = [
@@ -92,38 +92,38 @@ const EDITS: [string, (form: Form, contactId: string) => void, number][] = [
 ];
 
 test.each(EDITS)('a return loses to an earlier edit that %s', async (_, change, cashAfter) => {
-  const { first, second, id, edit, meet } = await twoPhones();
+  const { first, second, id, edit, syncBoth } = await twoPhones();
   await edit(first, change);
   await giveBack(second, id, { qty: 2 });
-  expect(await meet()).toMatchObject({ cash: cashAfter, review: { length: 1 } });
+  expect(await syncBoth()).toMatchObject({ cash: cashAfter, review: { length: 1 } });
 });
 
 test.each(EDITS)('an edit that %s loses to an earlier return', async (_, change) => {
-  const { first, second, id, edit, meet } = await twoPhones();
+  const { first, second, id, edit, syncBoth } = await twoPhones();
   await edit(first, (form) => form.till.set({ note: 'Paid by his son' }));
   await giveBack(first, id, { qty: 2 });
   await edit(second, change);
-  expect(await meet()).toEqual({ cash: 140, tea: 9, profit: 30, review: ['alreadyCorrected'] });
+  expect(await syncBoth()).toEqual({ cash: 140, tea: 9, profit: 30, review: ['alreadyCorrected'] });
 });
 
-test('an edit that leaves the returned line alone stands beside the return', async () => {
-  const { first, second, id, edit, meet } = await twoPhones();
+test('an edit that leaves the returned line alone is kept along with the return', async () => {
+  const { first, second, id, edit, syncBoth } = await twoPhones();
   await giveBack(first, id, { qty: 2 });
   await edit(second, (form) => form.setQty(1, 2));
-  expect(await meet()).toEqual({ cash: 180, tea: 9, profit: 30, review: [] });
+  expect(await syncBoth()).toEqual({ cash: 180, tea: 9, profit: 30, review: [] });
 });
 
 test('one offline phone may return, void that, edit and return again', async () => {
-  const { second, id, edit, meet } = await twoPhones();
+  const { second, id, edit, syncBoth } = await twoPhones();
   const mistaken = await giveBack(second, id, { qty: 3 });
-  await meet();
+  await syncBoth();
   await voidDocument(second, mistaken.id);
   await edit(second, (form) => form.setQty(0, 2));
   await giveBack(second, id, { qty: 1 });
-  expect(await meet()).toEqual({ cash: 140, tea: 9, profit: 30, review: [] });
+  expect(await syncBoth()).toEqual({ cash: 140, tea: 9, profit: 30, review: [] });
 });
 
-test('a push of new bills alone is passed without the database', async () => {
+test('a push of new bills alone is checked without a database query', async () => {
   const phone = await offlinePhone();
   const sale = await sell(phone, await shelve(phone, 'Tea', { price: 100 }));
   expect(await returnClashes(undefined, phone.userId, [sale], new Set())).toEqual(new Map());

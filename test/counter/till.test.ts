@@ -81,7 +81,7 @@ describe('the cart', () => {
   });
 });
 
-test('a back-dated sale names the goods that a later count covers, and leaves them alone', async () => {
+test('a back-dated sale names the goods counted since, and leaves their stock alone', async () => {
   const { phone, rice } = await shopWithRice();
   const salt = await shelve(phone, 'Salt', { price: 42, cost: 38 });
   const date = shiftDay(phone.clock.today(), -1);
@@ -108,7 +108,7 @@ describe('the Sales list', () => {
     const list = async (query: string) =>
       (await billDays(phone.books, { kind: 'sale', query, limit: 60, depth: 1000 })).days;
     const ids = async (query: string) =>
-      (await list(query)).flatMap(({ slips }) => slips.map(({ id }) => id));
+      (await list(query)).flatMap(({ documents }) => documents.map(({ id }) => id));
 
     expect((await list('')).map(({ totals }) => totals.salesPaisa)).toEqual([4200, 30_000]);
     for (const query of ['করিম', 'RICE', old.receiptNo, '৩০০'])
@@ -126,7 +126,7 @@ describe('the Sales list', () => {
       billDays(phone.books, { kind: 'sale', query: 'wedding', limit: 60, depth });
     expect(await search(250)).toMatchObject({ days: [], searchedBackTo: sale.date });
     expect(await search(500)).toMatchObject({
-      days: [{ slips: [{ id: sale.id }] }],
+      days: [{ documents: [{ id: sale.id }] }],
       searchedBackTo: undefined,
     });
   });

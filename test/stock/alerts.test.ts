@@ -31,7 +31,7 @@ async function shopWithSoap(details = {}) {
   return { shop, soap: await shelve(shop, 'Soap', { ...FIVE_OVER_THREE, ...details }) };
 }
 
-test('one crossing is one alert, over a restart, until the stock has been above the threshold', async () => {
+test('low stock alerts once, even over a restart, until it has been above the threshold again', async () => {
   const { shop, soap } = await shopWithSoap();
   await sell(shop, soap);
   expect([await alertsOn(shop), shop.device.notifier.timesAsked]).toEqual([[], 0]);
@@ -68,7 +68,7 @@ test.each([
       await voidDocument(shop, purchase.id);
     },
   ],
-])('%s crosses too', async (_, cause) => {
+])('%s also raises an alert', async (_, cause) => {
   const { shop, soap } = await shopWithSoap();
   await cause(shop, soap);
   expect(await alertsOn(shop)).toHaveLength(1);
@@ -79,13 +79,13 @@ test.each([
   ['was never counted or bought', { stock: undefined }],
   ['was low from the start', { stock: 2 }],
   ['is archived', { archived: true }],
-])('a product that %s raises none', async (_, details) => {
+])('a product that %s raises no alert', async (_, details) => {
   const { shop, soap } = await shopWithSoap(details);
   await sell(shop, soap, { qty: 6 });
   expect(await alertsOn(shop)).toEqual([]);
 });
 
-test('crossings in one sale or one pull share an alert, and a first sync raises none', async () => {
+test('products that run low in one sale or pull share an alert, and a first sync raises none', async () => {
   const { shop, soap } = await shopWithSoap();
   const salt = await shelve(shop, 'Salt', FIVE_OVER_THREE);
   await shop.sync.once();
@@ -104,7 +104,7 @@ test('crossings in one sale or one pull share an alert, and a first sync raises 
   expect(stockOf(fresh, soap)).toBe(2);
 });
 
-test('a pull that brings both a restocking and its selling out is a crossing', async () => {
+test('a pull that brings both a restocking and its selling out raises an alert', async () => {
   const { shop, soap } = await shopWithSoap({ stock: 2 });
   await shop.sync.once();
   const second = watched(await market.phoneOf(shop));
@@ -114,7 +114,7 @@ test('a pull that brings both a restocking and its selling out is a crossing', a
   expect(await alertsOn(second)).toHaveLength(1);
 });
 
-test('behind the lock an alert names no product and no figure, and still opens it', async () => {
+test('with the app lock on, an alert names no product or figure but still opens the product', async () => {
   const { shop, soap } = await shopWithSoap();
   await choose(shop, { lockEnabled: true });
   await sell(shop, soap, { qty: 3 });

@@ -62,9 +62,9 @@ function recount(moves: Move[]) {
   let costMilliPaisa: number | undefined;
   return moves.map(({ kind, qty, paisa }) => {
     if (kind === 'purchase') {
-      const held = BigInt(costMilliPaisa === undefined || stockQty < 0 ? 0 : stockQty);
-      const value = held * BigInt(costMilliPaisa ?? 0) + BigInt(paisa) * 1_000_000n;
-      costMilliPaisa = Number(((2n * value) / (held + BigInt(qty)) + 1n) / 2n);
+      const onHand = BigInt(costMilliPaisa === undefined || stockQty < 0 ? 0 : stockQty);
+      const value = onHand * BigInt(costMilliPaisa ?? 0) + BigInt(paisa) * 1_000_000n;
+      costMilliPaisa = Number(((2n * value) / (onHand + BigInt(qty)) + 1n) / 2n);
     }
     if (kind === 'cost') costMilliPaisa = paisa * 1000;
     else if (kind === 'count') stockQty = qty;
@@ -104,20 +104,20 @@ test('moves, edits and voids in any order of arrival give the stock and cost of 
       const phone = await phoneAfter(arriving, perPull);
 
       for (const productId of PRODUCTS) {
-        const standing = given
+        const inEffect = given
           .map(({ move }, number) => ({ ...move, id: idOf(number) }))
           .filter((move) => move.productId === productId && !move.deleted)
           .sort((a, b) => a.occurredAt - b.occurredAt);
-        const expected = recount(standing);
+        const expected = recount(inEffect);
         const stored = (await movesOf(phone.books, productId)).reverse();
         expect(stored.map(({ after }) => figures(after))).toEqual(expected);
         expect(figures(levelOf(stateOf(phone), productId))).toEqual(
           expected.at(-1) ?? { stockQty: 0 },
         );
 
-        const delivered = (await deliveriesOf(phone.books, productId, Infinity)).reverse();
-        const bought = standing.filter(({ kind }) => kind === 'purchase');
-        expect(delivered.map(({ qty }) => qty)).toEqual(bought.map(({ qty }) => qty));
+        const purchases = (await deliveriesOf(phone.books, productId, Infinity)).reverse();
+        const bought = inEffect.filter(({ kind }) => kind === 'purchase');
+        expect(purchases.map(({ qty }) => qty)).toEqual(bought.map(({ qty }) => qty));
       }
     },
   );

@@ -1,8 +1,7 @@
 import { MAX_BARCODES, type Product } from '@jorakhata/domain/stock/product';
 import { expect, test } from 'vitest';
 import { formatFor } from '@/language/format';
-import { assignCode, bringBack } from '@/services/stock/barcode/assign-code';
-import { newInStoreCode } from '@/services/stock/barcode/in-store-codes';
+import { assignCode, bringBack, newInStoreCode } from '@/services/stock/barcode/assign-code';
 import { prepareLabels } from '@/services/stock/barcode/labels';
 import {
   archivedWithCode,

@@ -79,7 +79,7 @@ test('the search follows a rename and an archiving, and never shows another user
   expect([search(other, ''), search(shop, 'tea')]).toEqual([['Black tea'], []]);
 });
 
-test('the summary counts each chip, and values only what is on the shelf', () => {
+test('the summary counts each chip, and values only what is in stock', () => {
   const { counts, categories, valuePaisa } = summaryOf(stateOf(shop));
   expect(Object.fromEntries(counts)).toEqual({ all: 5, low: 1, out: 1, noCost: 2, archived: 1 });
   expect(categories).toMatchObject([{ key: 'rice', count: 2 }]);

@@ -65,7 +65,7 @@ test('a sale pushed hours late reaches a phone that pulled meanwhile, and takes 
   expect([...stocks(a, b), costPrice(a, rice), costPrice(b, rice)]).toEqual([10, 10, 110, 110]);
 });
 
-test('a count typed into the form does not contest the other phone’s rename', async () => {
+test('a count typed into the form does not conflict with the other phone’s rename', async () => {
   const { a, b, rice, stocks } = await twoPhones(10);
   await changeProduct(b, rice.id, { name: 'Miniket' });
   anHourPasses();

@@ -117,10 +117,10 @@ test("an import of more than one count's worth reaches the owner's other phone",
   const rows = Array.from({ length: 1100 }, (_, index) => `Item ${index},10,7,${index}`);
   await importFile(phone, ['Name,Price,Cost,Stock', ...rows].join('\n'));
   await phone.sync.once();
-  const shelf = shelfOf(await market.phoneOf(phone));
+  const products = shelfOf(await market.phoneOf(phone));
   expect(refusalCodes(phone)).toEqual([]);
-  expect(shelf).toEqual(shelfOf(phone));
-  expect(shelf[1099]).toMatchObject({ name: 'Item 1099', qty: 1099000, costPaisa: 700 });
+  expect(products).toEqual(shelfOf(phone));
+  expect(products[1099]).toMatchObject({ name: 'Item 1099', qty: 1099000, costPaisa: 700 });
 });
 
 test.each(['en', 'bn'] as const)(

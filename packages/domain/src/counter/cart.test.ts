@@ -13,7 +13,7 @@ const handed = (cart: Cart, tenderedPaisa: number) =>
   withTender(cart, { tenderedPaisa, surplusUse: 'change' });
 
 describe('adding', () => {
-  test('a product again joins its line, at the price agreed for that line', () => {
+  test('a product a second time joins its line, at the price agreed for that line', () => {
     const bargained = { ...LENTILS, unitPricePaisa: 13_000, totalPaisa: 13_000 };
     expect(cartWith(bargained, LENTILS).items).toMatchObject([{ qty: 2000, totalPaisa: 26_000 }]);
   });
@@ -27,7 +27,7 @@ describe('adding', () => {
     ]);
   });
 
-  test('past the most lines of a bill is refused by name', () => {
+  test('a line past the limit of a bill is refused with tooManyItems', () => {
     const full = cartWith(...Array(MAX_ITEMS).fill(amountLine('Other', 100)));
     expect(() => addLine(full, LENTILS)).toThrow('tooManyItems');
   });
@@ -51,7 +51,7 @@ describe('paying', () => {
     expect(settlementOf(grown)).toMatchObject({ paidPaisa: 27_000, changePaisa: 0 });
   });
 
-  test('more gives change, and needs no name', () => {
+  test('more than the total gives change, and needs no contact', () => {
     expect(settlementOf(handed(cart, 50_000))).toMatchObject({
       paidPaisa: 13_500,
       changePaisa: 36_500,
@@ -59,23 +59,23 @@ describe('paying', () => {
     expect(gapIn(handed(cart, 50_000))).toBeUndefined();
   });
 
-  test('less, or against old dues, needs a name', () => {
+  test('less than the total, or extra against old dues, needs a contact', () => {
     const towardDues = withTender(cart, { tenderedPaisa: 50_000, surplusUse: 'dues' });
     for (const each of [handed(cart, 10_000), withMode(cart, 'credit'), towardDues]) {
       expect(gapIn(each)).toEqual({ about: 'debtor' });
     }
   });
 
-  test('nothing is credit, and something is not', () => {
+  test('zero makes the bill credit, and any other amount makes it cash', () => {
     expect(handed(cart, 0).mode).toBe('credit');
     expect(handed(withMode(cart, 'credit'), 100).mode).toBe('cash');
   });
 
-  test('waits for a discount that swallows the bill to be made smaller', () => {
+  test('is blocked while the discount covers the whole bill', () => {
     expect(gapIn({ ...cart, discountPaisa: 13_500 })).toEqual({ about: 'discount' });
   });
 
-  test('is helped by round sums', () => {
+  test('suggests round amounts and discounts that round the total', () => {
     expect(likelyTenders(60_750)).toEqual([60_750, 65_000, 70_000, 100_000]);
     expect(roundingDiscounts(60_750)).toEqual([50, 750]);
     expect(roundingDiscounts(1900)).toEqual([]);

@@ -18,14 +18,14 @@ export const cartSchema = z.object({
   discountPaisa: paisa,
   contactId: id.optional(),
   mode: z.enum(PAYMENT_MODES),
-  /** What was handed over. While absent, it is whatever the total comes to. */
+  /** What was handed over. When absent, exactly the total. */
   tenderedPaisa: paisa.optional(),
   surplusUse: z.enum(SURPLUS_USES),
-  /** While absent, it is the day of saving. */
+  /** When absent, the bill takes the day on which it is saved. */
   date: day.optional(),
   note: note.optional(),
   reference: label.optional(),
-  /** Given at the first try at saving, so that no later try can make a second bill. */
+  /** Set on the first attempt to save, so that a retry cannot make a second bill. */
   identity: z.object({ id, receiptNo: label }).optional(),
 });
 
@@ -63,7 +63,7 @@ export function subtotalOf({ items }: Pick<Bill, 'items'>): Paisa {
  * typed, as in "৳20 worth", keeps it.
  */
 export function addLine(cart: Cart, added: Line): { cart: Cart; line: CartLine } {
-  const held = cart.items.findLast(
+  const existing = cart.items.findLast(
     ({ productId, unit, factor, qty, unitPricePaisa, totalPaisa }) =>
       productId !== undefined &&
       productId === added.productId &&
@@ -71,8 +71,8 @@ export function addLine(cart: Cart, added: Line): { cart: Cart; line: CartLine }
       factor === added.factor &&
       totalPaisa === lineTotal(qty, unitPricePaisa),
   );
-  if (held) {
-    const line = withQty(held, Math.min(held.qty + added.qty, MAX_QUANTITY));
+  if (existing) {
+    const line = withQty(existing, Math.min(existing.qty + added.qty, MAX_QUANTITY));
     return { cart: putLine(cart, line), line };
   }
   lineCount.parse(cart.items.length + 1);
@@ -82,6 +82,6 @@ export function addLine(cart: Cart, added: Line): { cart: Cart; line: CartLine }
 
 /** Replaces the line that has this one's key. A quantity of zero takes it out. */
 export function putLine(cart: Cart, line: CartLine): Cart {
-  const items = cart.items.map((held) => (held.key === line.key ? line : held));
+  const items = cart.items.map((item) => (item.key === line.key ? line : item));
   return { ...cart, items: items.filter(({ qty }) => qty > 0) };
 }

@@ -6,7 +6,7 @@ import { settlementOf } from './settlement';
 
 export type Gap = { about: 'line'; line: CartLine } | { about: 'discount' | 'debtor' };
 
-/** The first thing that the user must still settle before the cart can be saved. */
+/** The first thing that the user must fill in or correct before the cart can be saved. */
 export function gapIn(cart: Cart): Gap | undefined {
   const line = cart.items.find(({ needsPrice }) => needsPrice);
   if (line) return { about: 'line', line };
@@ -18,7 +18,7 @@ export function gapIn(cart: Cart): Gap | undefined {
 
 type BillContent = Omit<Bill, 'id' | 'receiptNo' | 'updatedAt' | 'occurredAt' | 'deleted'>;
 
-/** A sale's line takes today's cost, unless it was sold before and so has one already. */
+/** A sale's line takes the current average cost, unless it has a cost from an earlier save. */
 export function billContentOf(
   cart: Cart,
   today: Day,
@@ -32,4 +32,16 @@ export function billContentOf(
     return { ...item, unitCostPaisa };
   });
   return { kind, items, discountPaisa, contactId, date, note, reference, ...payment };
+}
+
+/** No I or O, which would be read as digits on paper. */
+const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
+
+/** "A-17". The letters encode the device number, which is unique among a shop's phones. */
+export function receiptNumber(deviceNumber: number, serial: number): string {
+  let letters = '';
+  for (let rest = deviceNumber; rest > 0; rest = Math.floor((rest - 1) / LETTERS.length)) {
+    letters = LETTERS.charAt((rest - 1) % LETTERS.length) + letters;
+  }
+  return `${letters}-${serial}`;
 }

@@ -6,7 +6,7 @@ import { amountLine, withQty } from './line';
 const LEVEL = { ...NO_STOCK, costMilliPaisa: 6_400_000, lastCostMilliPaisa: 6_600_000 };
 const sack = (pricePaisa: number) => ({ ...amountLine('Rice', pricePaisa), factor: 50_000 });
 
-test('a changed cost is told per base unit', () => {
+test('a changed cost is reported per base unit', () => {
   expect(costChangeOf(sack(355_000), LEVEL)).toEqual({ fromPaisa: 6600, toPaisa: 7100 });
 });
 

@@ -23,7 +23,7 @@ export function costChangeOf(line: Line, level: StockLevel): CostChange | undefi
 
 const TAKA = 100;
 
-/** The price that keeps the margin. One in whole taka stays so, by rounding up. */
+/** The price that keeps the margin. It is rounded up to whole taka if the old price was whole. */
 export function priceKeepingMargin(pricePaisa: Paisa, { fromPaisa, toPaisa }: CostChange): Paisa {
   const exact = scale(pricePaisa, toPaisa, fromPaisa);
   return pricePaisa % TAKA === 0 ? Math.ceil(exact / TAKA) * TAKA : exact;

@@ -3,7 +3,7 @@ import { expenseSchema } from '../documents/cash';
 import { day, label, positivePaisa } from '../fields/stored';
 import { orBlank, typedAmount, typedNote, typedText } from '../fields/typed';
 
-/** These are stored by their English name and shown in the reader's language. Any other word also does. */
+/** Stored by their English name and shown in the user's language. Users may also type their own. */
 export const EXPENSE_CATEGORIES = [
   'transport',
   'food',

@@ -7,8 +7,8 @@ export function isSoldWithoutCost({ saleCount, costMilliPaisa }: StockLevel): bo
 }
 
 /**
- * The sale and those of its returns that gain a cost from these levels, which are by product.
- * A cost that a line already has never changes. The returns come oldest first.
+ * Fills in missing costs from `levels` (by product id), and gives the sale and returns that
+ * changed. An existing cost never changes. `returns` must be oldest first.
  */
 export function withLateCosts(
   sale: Bill,

@@ -43,7 +43,9 @@ export function figureAfter(
   return undefined;
 }
 
-/** Whether a sale's total can be met by its quantity. Pieces are not split: "3 for ৳35" is a price. */
+/**
+ * Whether a typed total may set the quantity. Pieces are not split, so "3 for ৳35" sets the price.
+ */
 export function canSellWorth(
   { unitPricePaisa, totalPaisa = 0 }: Figures,
   factor: Quantity,

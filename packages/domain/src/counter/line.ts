@@ -8,11 +8,11 @@ import { bulkPackOf } from '../stock/packs';
 import type { Pack, Product } from '../stock/product';
 
 export const lineSchema = billItemSchema.extend({
-  /** It may pass the limit while the bill is being written. Saving refuses that. */
+  /** A total may exceed the limit in the cart. Saving the bill refuses it. */
   totalPaisa: z.number(),
-  /** Nobody has said what it costs yet, which is not the same as free. */
+  /** No price has been entered yet, which is not the same as free. */
   needsPrice: z.literal(true).optional(),
-  /** The sale price has followed this line's cost, and must not be raised for it twice. */
+  /** The sale price was already updated for this line's cost, so that is not offered again. */
   isRepriced: z.literal(true).optional(),
 });
 
@@ -61,7 +61,7 @@ export function productLine(
   };
 }
 
-/** So many base units, in the largest pack that they fill exactly. */
+/** A line for `baseQty` base units, in the largest pack that they fill exactly. */
 export function wantedLine(kind: 'sale' | 'purchase', stocked: Stocked, baseQty: Quantity): Line {
   const packs = stocked.product.packs.filter(({ factor }) => baseQty % factor === 0);
   const line = productLine(kind, stocked, bulkPackOf({ packs }));
@@ -82,7 +82,7 @@ export function withQty<Some extends Line>(line: Some, qty: Quantity): Some {
   return { ...line, qty, totalPaisa: lineTotal(qty, line.unitPricePaisa) };
 }
 
-/** The line in another unit. The cost that it was sold at follows, so past profit keeps its basis. */
+/** The line in another unit. Its recorded cost is scaled to match, so past profit is kept. */
 export function inMeasure<Some extends Line>(line: Some, { name, factor }: Measure): Some {
   const unitCostPaisa = line.unitCostPaisa && scale(line.unitCostPaisa, factor, line.factor);
   return { ...line, unit: name, factor, unitCostPaisa };

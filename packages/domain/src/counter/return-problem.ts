@@ -10,7 +10,7 @@ import { correctionProblem } from '../trade/corrections';
 /** Each return shares out what the earlier ones left, so its price drifts by their rounding. */
 const ROUNDING_PAISA = 25;
 
-/** Why a return cannot stand beside the bill as it now is and that bill's other returns. */
+/** Why a return no longer fits its bill and that bill's other returns, if it does not. */
 export function returnProblem(
   goodsReturn: GoodsReturn,
   bill: BookDocument | undefined,
@@ -21,11 +21,11 @@ export function returnProblem(
   const isAsBilled = ({ itemIndex, productId, name, qty, totalPaisa }: ReturnItem): boolean => {
     const [item, whole] = [bill.items[itemIndex], wholeLines[itemIndex]];
     if (!item || !whole?.qty || item.productId !== productId) return false;
-    // An amount-only line goes back by its money, and so has no price to keep to.
+    // An amount-only line is returned by amount, so it has no unit price to compare.
     if (productId === undefined) return item.name === name;
     return Math.abs(portionOf(whole, qty).totalPaisa - totalPaisa) <= ROUNDING_PAISA;
   };
-  // A linked bill never changes, and a partner's return of it goes by the partner's own lines.
+  // Skip linked bills: they never change, and a partner's return uses the partner's own lines.
   if (!isLinked(bill) && !goodsReturn.items.every(isAsBilled)) return 'billChanged';
 
   const corrections = returns.filter(({ id }) => id !== goodsReturn.id);

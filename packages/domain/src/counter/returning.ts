@@ -45,7 +45,7 @@ export function returnOfQty(
   return { itemIndex, productId, name, unit, reason, ...portionOf(left, qty) };
 }
 
-/** An amount-only line goes back by its money. Its quantity runs out only when that does. */
+/** Returns part of an amount-only line. Its quantity reaches zero only when its money does. */
 export function returnOfAmount(
   line: ReturnableLine,
   totalPaisa: Paisa,

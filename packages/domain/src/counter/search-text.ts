@@ -3,7 +3,7 @@ import { typedAmount } from '../fields/typed';
 import type { Paisa } from '../money/amount';
 import { toLatinDigits } from '../text/digits';
 
-/** The counter's one field takes names, amounts and what a hardware scanner types. */
+/** Tells a scanned code from the names and amounts typed into the same search field. */
 
 const CODE = /^(0\d+|\d{6,}|(?=.*\d)(?=.*[a-z-])[^\s\u0980-\u09ff]{6,})$/i;
 const amount = typedAmount(positivePaisa);

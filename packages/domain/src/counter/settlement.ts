@@ -19,7 +19,7 @@ export function settlementOf(cart: Cart): Settlement {
   return { totalPaisa, paidPaisa, changePaisa: tenderedPaisa - paidPaisa, mode: cart.mode };
 }
 
-/** Nothing handed over is credit, and anything else is not. The exact total follows the total. */
+/** Tendering zero means credit. The exact total is not stored, so it follows later changes. */
 export function withTender(
   cart: Cart,
   { tenderedPaisa, surplusUse }: Required<Pick<Cart, 'tenderedPaisa' | 'surplusUse'>>,

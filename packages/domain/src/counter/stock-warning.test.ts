@@ -11,7 +11,7 @@ test('all lines of a product count together, less what the bill had moved before
   expect(movedBeyond([EGG], [HALI]).get('egg')).toBe(-3000);
 });
 
-test('it warns at the threshold, at none and below none, but not of stock never counted', () => {
+test('a sale warns at the threshold, at zero and below zero, but not if never counted', () => {
   const product = { lowStockAt: 3000 };
   const level = { ...NO_STOCK, stockQty: 5000, isTracked: true };
   const kinds = [1000, 2000, 5000, 5001].map((qty) => stockWarning({ product, level }, qty)?.kind);

@@ -23,7 +23,7 @@ export interface StockWarning {
   leftQty: Quantity;
 }
 
-/** It never blocks a sale: the goods are in the customer's hand, whatever the books say. */
+/** Only a warning, never a refusal: the customer has the goods, whatever the books say. */
 export function stockWarning(
   { product, level }: Stocked,
   soldQty: Quantity,

@@ -8,7 +8,7 @@ import {
   productFormSchema,
   shelfFormSchema,
 } from './forms';
-import { marginOf } from './margin';
+import { marginOf } from './product';
 
 const typed = {
   name: ' চিনি ',
@@ -84,7 +84,7 @@ test('a unit and its packs all have different names', () => {
   ]);
 });
 
-test('a shelf is counted in packs and loose units, and empty boxes are not a count of zero', () => {
+test('stock is counted in packs and loose units, and empty boxes are not a count of zero', () => {
   const counting = shelfFormSchema(50_000, quantity);
   expect(counting.parse({ packQty: '৩', qty: '20.5' })).toEqual({ qty: 170_500 });
   expect(counting.parse({ packQty: '', qty: '0' })).toEqual({ qty: 0 });

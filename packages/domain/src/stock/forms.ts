@@ -45,7 +45,7 @@ export const productFormSchema = z
 export type TypedProduct = z.input<typeof productFormSchema>;
 export type FilledProduct = z.output<typeof productFormSchema>;
 
-/** Stock and cost come from the product's history, so once known they can only be corrected. */
+/** Stock and cost come from the product's history, so once known they cannot be left blank. */
 export function formSchemaFor(opened: TypedProduct): typeof productFormSchema {
   return productFormSchema.superRefine((filled, context) => {
     for (const field of ['unitCostPaisa', 'qty'] as const) {
@@ -73,7 +73,7 @@ export function editsOf(
 
 type TypedPack = Record<Exclude<keyof Pack, 'barcodes'>, string> & { barcodes: string[] };
 
-/** A pack with no price of its own sells for what its units do. Lines know a pack by its name. */
+/** A pack's price defaults to that of its units. Names are unique, as bill lines refer to them. */
 export function packFormSchema(
   takenNames: readonly string[],
   unitPricePaisa: Paisa | undefined,
@@ -97,7 +97,7 @@ export function packFormSchema(
     .pipe(packSchema);
 }
 
-/** Full packs and loose units, as they stand on a shelf, to one quantity in base units. */
+/** Turns typed full packs and loose units into one quantity in base units. */
 export function shelfFormSchema(
   factor: Quantity,
   range: z.ZodNumber,
@@ -113,7 +113,7 @@ export function shelfFormSchema(
     .pipe(z.object({ qty: range }));
 }
 
-/** What a search that found nothing says about the product to add. */
+/** Prefills a new product from a search that found nothing. */
 export function nameOrBarcode(query: string): { name?: string; barcode?: string } {
   const digits = toLatinDigits(query.trim());
   return /^\d{6,14}$/.test(digits) ? { barcode: digits } : { name: query.trim() };

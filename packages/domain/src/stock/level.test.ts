@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { differenceOf } from './difference';
 import {
   applyChange,
   costOf,
+  differenceOf,
   hasMoved,
   lastCostOf,
   NO_STOCK,
@@ -70,7 +70,7 @@ test.each([
   expect(alertStateOf({ lowStockAt }, level)).toBe(alert);
 });
 
-test('a count differs from the books at cost, and a first count from nothing', () => {
+test('a count’s difference is valued at cost, and a first count has none', () => {
   expect(differenceOf(fold(count(230, 69)), 228_000)).toEqual({ qty: -2000, valuePaisa: -13_800 });
   expect(differenceOf(fold(sell(2)), 5000)).toBeUndefined();
 });

@@ -33,7 +33,7 @@ export interface StockLevel {
   /** Whether the product was ever counted or bought. Until then its stock means nothing. */
   isTracked: boolean;
   saleCount: number;
-  /** All that was ever sold, less returns. Two levels so give the sales between them. */
+  /** All that was ever sold, less returns. Subtracting two levels gives the sales between them. */
   soldQty: Quantity;
 }
 
@@ -69,7 +69,8 @@ export function applyChange(level: StockLevel, change: StockChange): StockLevel 
         saleCount: level.saleCount + (change.kind === 'sale' ? 1 : 0),
         soldQty: level.soldQty - change.qty,
       };
-    default:
+    case 'purchaseReturn':
+    case 'writeOff':
       return { ...level, stockQty: level.stockQty + change.qty };
   }
 }
@@ -79,13 +80,13 @@ function averageCost(
   boughtQty: Quantity,
   totalPaisa: Paisa,
 ): number | undefined {
-  // A free sample does not make the goods that were there free too.
+  // Free goods must not give a cost of zero to existing stock whose cost is unknown.
   if (totalPaisa === 0 && level.costMilliPaisa === undefined && level.stockQty > 0)
     return undefined;
-  const heldQty = level.costMilliPaisa === undefined ? 0 : Math.max(level.stockQty, 0);
-  const heldValue = BigInt(heldQty) * BigInt(level.costMilliPaisa ?? 0);
+  const oldQty = level.costMilliPaisa === undefined ? 0 : Math.max(level.stockQty, 0);
+  const oldValue = BigInt(oldQty) * BigInt(level.costMilliPaisa ?? 0);
   const boughtValue = BigInt(totalPaisa) * BigInt(MILLI * ONE);
-  return divideRounded(heldValue + boughtValue, BigInt(heldQty + boughtQty));
+  return divideRounded(oldValue + boughtValue, BigInt(oldQty + boughtQty));
 }
 
 /** What so many base units cost at the average. One unit gives the product's cost price. */
@@ -99,12 +100,12 @@ export function lastCostOf(level: StockLevel, baseQty: Quantity = ONE): Paisa | 
   return costOf({ ...level, costMilliPaisa: level.lastCostMilliPaisa }, baseQty);
 }
 
-/** What the goods on the shelf cost. Stock below zero is worth nothing. */
+/** The stock's value at the average cost. Stock below zero is worth nothing. */
 export function stockValueOf(level: StockLevel): Paisa | undefined {
   return costOf(level, Math.max(level.stockQty, 0));
 }
 
-/** Whether any quantity is on record, which fixes the product's unit. A cost alone is none. */
+/** Whether any quantity is on record, which fixes the product's unit. A cost alone does not. */
 export function hasMoved({ isTracked, saleCount, stockQty }: StockLevel): boolean {
   return isTracked || saleCount > 0 || stockQty !== 0;
 }
@@ -112,4 +113,18 @@ export function hasMoved({ isTracked, saleCount, stockQty }: StockLevel): boolea
 /** What so many base units cost in one purchase, after its discount and free units. */
 export function pricePaidFor({ totalPaisa, qty }: Delivery, baseQty: Quantity = ONE): Paisa {
   return scale(totalPaisa, baseQty, qty);
+}
+
+export interface Difference {
+  /** Below zero when less was counted than the books have. */
+  qty: Quantity;
+  /** At the average cost, if that is known. */
+  valuePaisa?: Paisa;
+}
+
+/** How a count differs from the books. A product's first count has nothing to differ from. */
+export function differenceOf(before: StockLevel, countedQty: Quantity): Difference | undefined {
+  if (!before.isTracked) return undefined;
+  const qty = countedQty - before.stockQty;
+  return { qty, valuePaisa: costOf(before, qty) };
 }

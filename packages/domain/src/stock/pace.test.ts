@@ -42,8 +42,8 @@ test.each([
   ['less what is on order', 15, 100, 10, 1],
   ['nothing when enough is on order', 15, 150, 10, 0],
 ])('a reorder is %s', (_, stock, ordered, daily, sacks) => {
-  const held = { stockQty: stock * 1000, orderedQty: ordered * 1000 };
-  expect(suggestOrder(rice, held, perDay(daily))).toEqual({
+  const onHand = { stockQty: stock * 1000, orderedQty: ordered * 1000 };
+  expect(suggestOrder(rice, onHand, perDay(daily))).toEqual({
     qty: sacks * 1000,
     unit: 'sack',
     factor: 50_000,
@@ -51,8 +51,8 @@ test.each([
 });
 
 test('loose goods are reordered in whole units', () => {
-  const held = { stockQty: 0, orderedQty: 0 };
-  expect(suggestOrder({ unit: 'kg', packs: [] }, held, perDay(0.3))).toMatchObject({
+  const onHand = { stockQty: 0, orderedQty: 0 };
+  expect(suggestOrder({ unit: 'kg', packs: [] }, onHand, perDay(0.3))).toMatchObject({
     qty: 5000,
     unit: 'kg',
   });

@@ -19,7 +19,7 @@ export function daysLeftOf(stockQty: Quantity, { soldQty, days }: Pace): number 
   return Math.max(1, scale(stockQty, days, soldQty));
 }
 
-/** So many of a unit or a pack, which holds `factor` base units. */
+/** A quantity to order, in a unit or a pack that holds `factor` base units. */
 export interface Suggestion {
   qty: Quantity;
   unit: string;
@@ -28,7 +28,7 @@ export interface Suggestion {
 
 /**
  * Enough to stay above the threshold for `COVER_DAYS`, and at least to reach twice the threshold,
- * less what is held or on order, rounded up to whole packs.
+ * less what is in stock or on order, rounded up to whole packs.
  */
 export function suggestOrder(
   product: Pick<Product, 'unit' | 'packs' | 'lowStockAt'>,

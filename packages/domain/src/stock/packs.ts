@@ -8,7 +8,7 @@ export function bulkPackOf({ packs }: Pick<Product, 'packs'>): Pack | undefined 
   return packs.filter(({ factor }) => factor > ONE).sort((a, b) => b.factor - a.factor)[0];
 }
 
-/** A pack that sells for just what its units do follows their price. Any other keeps its own. */
+/** A pack priced at exactly the sum of its units follows a new unit price. Others keep theirs. */
 export function packsAtPrice(
   { packs, salePricePaisa }: Pick<Product, 'packs' | 'salePricePaisa'>,
   unitPricePaisa: Paisa = salePricePaisa,

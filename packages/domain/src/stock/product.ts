@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { id, label, name, paisa, positiveQuantity, quantity, recordBase } from '../fields/stored';
+import type { Paisa } from '../money/amount';
+import { scale } from '../money/arithmetic';
 import { codeKey } from './barcode/code';
 
 export const MAX_BARCODES = 20;
@@ -41,4 +43,17 @@ export function distinctCodes(codes: string[]): string[] {
   if (codes.length < 2) return codes;
   const keys = codes.map(codeKey);
   return codes.filter((code, index) => keys.indexOf(codeKey(code)) === index);
+}
+
+interface Margin {
+  /** Below zero when the price is under the cost. */
+  profitPaisa: Paisa;
+  /** Of the price, to one decimal. */
+  percent: number;
+}
+
+export function marginOf(pricePaisa?: Paisa, costPaisa?: Paisa): Margin | undefined {
+  if (!pricePaisa || costPaisa === undefined) return undefined;
+  const profitPaisa = pricePaisa - costPaisa;
+  return { profitPaisa, percent: scale(profitPaisa, 1000, pricePaisa) / 10 };
 }

@@ -1,13 +1,23 @@
 import { applyChange, NO_STOCK, type StockChange, type StockLevel } from './level';
 
-/** The sum of moves that do the same whatever the level is: all but counts and purchases. */
+/** The sum of a run of moves that can be added up in any order. */
 interface Flow extends Pick<StockLevel, 'stockQty' | 'saleCount' | 'soldQty'> {
   kind: 'flow';
 }
 
 export type StockStep = StockChange | Flow;
 
-/** The fewest steps that do to any level what these changes do. */
+/** A count replaces the level and a purchase's average cost depends on it, so their order matters. */
+const IS_SUMMABLE: Record<StockChange['kind'], boolean> = {
+  count: false,
+  purchase: false,
+  sale: true,
+  saleReturn: true,
+  purchaseReturn: true,
+  writeOff: true,
+};
+
+/** The fewest steps that have the same effect on any level as these changes. */
 export function condense(changes: readonly StockChange[]): StockStep[] {
   const steps: StockStep[] = [];
   let flow = NO_STOCK;
@@ -19,7 +29,7 @@ export function condense(changes: readonly StockChange[]): StockStep[] {
   }
 
   for (const change of changes) {
-    if (change.kind === 'count' || change.kind === 'purchase') {
+    if (!IS_SUMMABLE[change.kind]) {
       endFlow();
       steps.push(change);
     } else flow = applyChange(flow, change);

@@ -23,7 +23,7 @@ const NAMES: Record<UsualUnit, [englishPlural: string, bangla: string]> = {
   tin: ['tins', 'টিন'],
 };
 
-/** As the app and the public pages both write it. A user's own word stays as typed. */
+/** A unit's name for the app and the public pages. A user's own word stays as typed. */
 export function unitName(unit: string, qty: Quantity, language: Language): string {
   if (!isUsualUnit(unit)) return unit;
   const [plural, bangla] = NAMES[unit];

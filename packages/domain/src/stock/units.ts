@@ -33,7 +33,7 @@ export const FIXED_FACTORS: ReadonlyMap<string, Quantity> = new Map([
 
 const USUAL_UNITS: readonly string[] = [...BASE_UNITS, ...PACK_UNITS];
 
-/** These are stored by their English name and shown in the reader's language. Any other word also does. */
+/** Stored by their English name and shown in the user's language. Users may also type their own. */
 export type UsualUnit = (typeof BASE_UNITS)[number] | (typeof PACK_UNITS)[number];
 
 export function isUsualUnit(unit: string): unit is UsualUnit {

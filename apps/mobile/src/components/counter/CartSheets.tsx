@@ -1,27 +1,53 @@
-import { type Cart, type CartLine, putLine } from '@jorakhata/domain/counter/cart';
+import { type Cart, type CartLine, putLine, subtotalOf } from '@jorakhata/domain/counter/cart';
+import {
+  billDetailsFormSchema,
+  discountFormSchema,
+  tenderFormSchema,
+} from '@jorakhata/domain/counter/forms';
+import {
+  likelyTenders,
+  roundingDiscounts,
+  settlementOf,
+  withTender,
+} from '@jorakhata/domain/counter/settlement';
+import { scale } from '@jorakhata/domain/money/arithmetic';
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { balanceOf } from '@/database/selectors';
 import type { Asked } from '@/hooks/counter/asked';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useToday } from '@/hooks/useToday';
+import { dotted } from '@/language/dotted';
+import { AmountField } from '../forms/AmountField';
 import { PartySheet } from '../ledger/PartySheet';
+import { balanceLabel } from '../ledger/wording';
 import { CodeResolver } from '../stock/barcode/CodeResolver';
 import { QuickProductSheet } from '../stock/QuickProductSheet';
-import { DetailsSheet } from './DetailsSheet';
-import { DiscountSheet } from './DiscountSheet';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Chips } from '../ui/Chips';
+import { FormChips, FormDay, FormField } from '../ui/FormField';
+import { FigureRow } from '../ui/Row';
+import { Sheet } from '../ui/Sheet';
 import { LineSheet } from './LineSheet';
 import { SalePriceSheet } from './SalePriceSheet';
-import { TenderSheet } from './TenderSheet';
+import { remainderOf } from './wording';
 
 interface CartSheetsProps {
-  asked: Asked;
+  sheet: Asked;
   cart: Cart;
   onChange: (change: Partial<Cart>) => void;
   onPick: (product: Product, pack?: Pack) => void;
   onClose: () => void;
 }
 
-/** The sheet for whatever the form is asking. */
-export function CartSheets({ asked, cart, onChange, onPick, onClose }: CartSheetsProps): ReactNode {
+/** Draws whichever sheet the bill form has open. */
+export function CartSheets({ sheet, cart, onChange, onPick, onClose }: CartSheetsProps): ReactNode {
   const { t } = useTranslation();
 
   function onDone(change: Partial<Cart>): void {
@@ -30,15 +56,15 @@ export function CartSheets({ asked, cart, onChange, onPick, onClose }: CartSheet
   }
   const put = (line: CartLine): void => onDone(putLine(cart, line));
 
-  switch (asked.about) {
+  switch (sheet.about) {
     case 'line':
-      return <LineSheet kind={cart.kind} line={asked.line} onDone={put} onClose={onClose} />;
+      return <LineSheet kind={cart.kind} line={sheet.line} onDone={put} onClose={onClose} />;
     case 'salePrice':
       return (
         <SalePriceSheet
-          product={asked.product}
-          change={asked.change}
-          onSaved={() => put({ ...asked.line, isRepriced: true })}
+          product={sheet.product}
+          change={sheet.change}
+          onSaved={() => put({ ...sheet.line, isRepriced: true })}
           onClose={onClose}
         />
       );
@@ -53,18 +79,18 @@ export function CartSheets({ asked, cart, onChange, onPick, onClose }: CartSheet
       return (
         <PartySheet
           type={cart.kind === 'sale' ? 'customer' : 'supplier'}
-          title={asked.about === 'debtor' ? t('counter.partyNeeded') : undefined}
+          title={sheet.about === 'debtor' ? t('counter.partyNeeded') : undefined}
           onPick={({ id }) => onChange({ contactId: id })}
           onClear={cart.contactId ? () => onChange({ contactId: undefined }) : undefined}
           onClose={onClose}
         />
       );
     case 'code':
-      return <CodeResolver code={asked.code} onPick={onPick} onClose={onClose} />;
+      return <CodeResolver code={sheet.code} onPick={onPick} onClose={onClose} />;
     case 'newProduct':
       return (
         <QuickProductSheet
-          name={asked.name}
+          name={sheet.name}
           onSaved={(product) => {
             onClose();
             onPick(product);
@@ -73,4 +99,189 @@ export function CartSheets({ asked, cart, onChange, onPick, onClose }: CartSheet
         />
       );
   }
+}
+
+interface TenderSheetProps {
+  cart: Cart;
+  onDone: (cart: Cart) => void;
+  onClose: () => void;
+}
+
+/** What is handed over now, and what that leaves: change, a due, or a payment of old dues. */
+function TenderSheet({ cart, onDone, onClose }: TenderSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const balancePaisa = useBooks((state) => balanceOf(state, cart.contactId ?? ''));
+  const { totalPaisa, paidPaisa, changePaisa } = settlementOf(cart);
+  const { control, setValue, handleSubmit, formState } = useSchemaForm(tenderFormSchema, {
+    tenderedPaisa: format.moneyAsTyped(paidPaisa + changePaisa),
+    surplusUse: cart.surplusUse,
+  });
+  const close = useCloseGuard(formState.isDirty, onClose);
+  const typed = tenderFormSchema.safeParse(useWatch({ control })).data;
+  const remainder = typed && remainderOf(t, cart.kind, settlementOf(withTender(cart, typed)));
+  const done = handleSubmit((tender) => onDone(withTender(cart, tender)));
+
+  return (
+    <Sheet
+      title={t('counter.payment')}
+      onClose={close}
+      footer={<Button label={t('kit.done')} onPress={done} />}
+    >
+      <AmountField
+        control={control}
+        name="tenderedPaisa"
+        autoFocus
+        selectTextOnFocus
+        label={t(`counter.${cart.kind}.tendered`)}
+      />
+      <Chips
+        scrolls
+        label={t('counter.quick')}
+        options={likelyTenders(totalPaisa).map((value) => ({
+          value,
+          label: value === totalPaisa ? t('counter.exact') : format.money(value),
+        }))}
+        value={typed?.tenderedPaisa}
+        onChange={(paisa) =>
+          setValue('tenderedPaisa', format.moneyAsTyped(paisa), {
+            shouldValidate: true,
+            shouldDirty: true,
+          })
+        }
+      />
+      {typed && typed.tenderedPaisa > totalPaisa && (
+        <FormChips
+          control={control}
+          name="surplusUse"
+          label={t('counter.surplus', { amount: format.money(typed.tenderedPaisa - totalPaisa) })}
+          options={[
+            { value: 'change', label: t('counter.asChange') },
+            { value: 'dues', label: t('counter.againstDues') },
+          ]}
+        />
+      )}
+      <Card>
+        <FigureRow label={t('counter.total')} value={format.money(totalPaisa)} />
+        {remainder && (
+          <FigureRow
+            label={remainder.label}
+            value={format.money(remainder.paisa)}
+            ink={remainder.tone}
+          />
+        )}
+        {balancePaisa !== 0 && (
+          <FigureRow
+            label={dotted(t('counter.soFar'), balanceLabel(t, balancePaisa))}
+            value={format.money(Math.abs(balancePaisa))}
+            ink="quiet"
+          />
+        )}
+      </Card>
+    </Sheet>
+  );
+}
+
+const PERCENTS = [2, 5, 10];
+
+interface DiscountSheetProps {
+  cart: Cart;
+  onDone: (change: Pick<Cart, 'discountPaisa'>) => void;
+  onClose: () => void;
+}
+
+function DiscountSheet({ cart, onDone, onClose }: DiscountSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const subtotalPaisa = subtotalOf(cart);
+  const schema = discountFormSchema(subtotalPaisa);
+  const { control, setValue, handleSubmit, formState } = useSchemaForm(schema, {
+    discountPaisa: format.moneyAsTyped(cart.discountPaisa || undefined),
+  });
+  const close = useCloseGuard(formState.isDirty, onClose);
+  const typedPaisa = schema.safeParse(useWatch({ control })).data?.discountPaisa;
+  const done = handleSubmit(({ discountPaisa = 0 }) => onDone({ discountPaisa }));
+
+  const suggestions = new Map<number, string>();
+  for (const paisa of roundingDiscounts(subtotalPaisa)) {
+    suggestions.set(paisa, t('counter.roundTo', { amount: format.money(subtotalPaisa - paisa) }));
+  }
+  for (const count of PERCENTS) {
+    suggestions.set(scale(subtotalPaisa, count, 100), t('counter.percent', { count }));
+  }
+
+  return (
+    <Sheet
+      title={t('counter.discount')}
+      onClose={close}
+      footer={<Button label={t('kit.done')} onPress={done} />}
+    >
+      <AmountField
+        control={control}
+        name="discountPaisa"
+        autoFocus
+        selectTextOnFocus
+
+        onSubmitEditing={() => void done()}
+      />
+      <Chips
+        label={t('counter.quick')}
+        options={[...suggestions].map(([value, label]) => ({ value, label }))}
+        value={typedPaisa}
+        onChange={(paisa) =>
+          setValue('discountPaisa', format.moneyAsTyped(paisa), {
+            shouldValidate: true,
+            shouldDirty: true,
+          })
+        }
+      />
+      <Card>
+        <FigureRow
+          label={t('counter.total')}
+          from={typedPaisa ? format.money(subtotalPaisa) : undefined}
+          value={format.money(subtotalPaisa - (typedPaisa ?? 0))}
+        />
+      </Card>
+    </Sheet>
+  );
+}
+
+type Details = Pick<Cart, 'date' | 'note' | 'reference'>;
+
+interface DetailsSheetProps {
+  cart: Details;
+  onDone: (details: Details) => void;
+  onClose: () => void;
+}
+
+function DetailsSheet({ cart, onDone, onClose }: DetailsSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { date = today, note = '', reference = '' } = cart;
+  const { control, handleSubmit, formState } = useSchemaForm(billDetailsFormSchema, {
+    date,
+    note,
+    reference,
+  });
+  const close = useCloseGuard(formState.isDirty, onClose);
+  const done = handleSubmit((details) =>
+    onDone({ ...details, date: details.date === today ? undefined : details.date }),
+  );
+  return (
+    <Sheet
+      title={t('counter.details')}
+      onClose={close}
+      footer={<Button label={t('kit.done')} onPress={done} />}
+    >
+      <FormDay control={control} name="date" label={t('kit.date')} />
+      <FormField
+        control={control}
+        name="reference"
+        autoCapitalize="characters"
+        label={t('ledger.entry.reference')}
+        hint={t('ledger.entry.referenceHint')}
+      />
+      <FormField control={control} name="note" label={t('kit.note')} />
+    </Sheet>
+  );
 }

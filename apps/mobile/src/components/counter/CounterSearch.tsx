@@ -1,13 +1,23 @@
+import { amountIn, looksLikeCode } from '@jorakhata/domain/counter/search-text';
+import type { Product } from '@jorakhata/domain/stock/product';
+import { matchKey } from '@jorakhata/domain/text/search';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
-import type { Picking } from '@/hooks/counter/usePicking';
+import type { Ask } from '@/hooks/counter/asked';
+import { type Picking, useOffers } from '@/hooks/counter/usePicking';
+import { useFormat } from '@/hooks/useFormat';
+import { CardList } from '../layout/CardList';
+import { IconTile } from '../ui/Icon';
+import type { Choice } from '../ui/Menu';
+import { Row } from '../ui/Row';
 import { SearchField } from '../ui/SearchField';
+import { OfferRow } from './OfferRow';
 
 interface CounterSearchProps {
-  picking: Picking;
+  picker: Picking;
   /** The field takes the focus whenever this changes to something other than undefined. */
   focusCue: object | undefined;
   /** Whether the phone's keyboard is up for this field. */
@@ -16,9 +26,11 @@ interface CounterSearchProps {
   trailing: ReactNode;
 }
 
-/** It holds the focus, ready for a hardware scanner, and raises the keyboard only when tapped. */
+/**
+ * The search field keeps the focus for a hardware scanner, and opens the keyboard only when tapped.
+ */
 export function CounterSearch({
-  picking,
+  picker,
   focusCue,
   isTyping,
   onTyping,
@@ -26,7 +38,7 @@ export function CounterSearch({
 }: CounterSearchProps): ReactNode {
   const { t } = useTranslation();
   const field = useRef<TextInput>(null);
-  const text = useStore(picking.text);
+  const text = useStore(picker.text);
   const isOnTop = useIsFocused();
 
   useEffect(() => {
@@ -44,16 +56,76 @@ export function CounterSearch({
       ref={field}
       label={t('counter.search')}
       value={text}
-      onChangeText={(typed) => picking.text.setState(typed)}
+      onChangeText={(typed) => picker.text.setState(typed)}
       // A scanner types faster than React renders, so the event has the whole code and state may not.
-      onSubmitEditing={({ nativeEvent }) => picking.submit(nativeEvent.text)}
+      onSubmitEditing={({ nativeEvent }) => picker.submit(nativeEvent.text)}
       submitBehavior="submit"
-      // react-native-web knows only this older name for it.
+      // react-native-web ignores `submitBehavior` and reads only this older prop.
       blurOnSubmit={false}
       showSoftInputOnFocus={isTyping}
       onPressIn={() => onTyping(true)}
       onBlur={() => onTyping(false)}
       trailing={trailing}
+    />
+  );
+}
+
+interface SearchResultsProps {
+  kind: 'sale' | 'purchase';
+  picker: Picking;
+  openSheet: Ask;
+}
+
+/** All that the typed text could mean: an amount, a product in the list, or a new one. */
+export function SearchResults({ kind, picker, openSheet }: SearchResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { query } = picker;
+  const products = useOffers(query);
+  const amountPaisa = amountIn(query);
+
+  const first: Choice[] = [];
+  const last: Choice[] = [];
+  if (amountPaisa !== undefined) {
+    first.push({
+      icon: 'cash-outline',
+      label: t('counter.addAmount', { amount: format.money(amountPaisa) }),
+      hint: t('counter.addAmountHint'),
+      onPress: () => picker.addAmount(amountPaisa),
+    });
+  }
+  if (looksLikeCode(query)) {
+    last.push({
+      icon: 'barcode-outline',
+      label: t('counter.useCode', { code: query }),
+      onPress: () => picker.submit(query),
+    });
+  }
+  const isListed = products.some(({ name }) => matchKey(name) === matchKey(query));
+  if (amountPaisa === undefined && !isListed && /\p{L}/u.test(query)) {
+    last.push({
+      icon: 'add',
+      label: t('counter.newProduct', { name: query }),
+      onPress: () => openSheet({ about: 'newProduct', name: query }),
+    });
+  }
+
+  return (
+    <CardList<Choice | Product>
+      sections={[{ items: first }, { items: products }, { items: last }]}
+      keyOf={(item) => ('id' in item ? item.id : item.icon)}
+      renderItem={(item) =>
+        'id' in item ? (
+          <OfferRow kind={kind} product={item} showsPacks onPick={picker.pick} />
+        ) : (
+          <Row
+            leading={<IconTile name={item.icon} />}
+            title={item.label}
+            subtitle={item.hint}
+            onPress={item.onPress}
+          />
+        )
+      }
     />
   );
 }

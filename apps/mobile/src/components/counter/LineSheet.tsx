@@ -1,13 +1,29 @@
 import type { Cart, CartLine } from '@jorakhata/domain/counter/cart';
-import { measuresOf } from '@jorakhata/domain/counter/line';
-import { quickQuantities } from '@jorakhata/domain/counter/line-figures';
-import type { ReactNode } from 'react';
+import { lineFormSchema } from '@jorakhata/domain/counter/forms';
+import {
+  inMeasure,
+  isAmountOnly,
+  type Measure,
+  measuresOf,
+  type Stocked,
+  usualPrice,
+} from '@jorakhata/domain/counter/line';
+import {
+  canSellWorth,
+  figureAfter,
+  type Figures,
+  figuresIn,
+  quickQuantities,
+} from '@jorakhata/domain/counter/line-figures';
+import { type ReactNode, useRef, useState } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useLineForm } from '@/hooks/counter/useLineForm';
+import { type TextInputProps, View } from 'react-native';
+import type { z } from 'zod';
 import { useStocked } from '@/hooks/counter/useStocked';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { UnitSuffix } from '../forms/UnitSuffix';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
@@ -129,4 +145,86 @@ export function LineSheet({ kind, line, onDone, onClose }: LineSheetProps): Reac
       )}
     </Sheet>
   );
+}
+
+const FIGURES = ['qty', 'unitPricePaisa', 'totalPaisa'] as const;
+type Figure = (typeof FIGURES)[number];
+type LineControl = Control<
+  z.input<typeof lineFormSchema>,
+  unknown,
+  z.output<typeof lineFormSchema>
+>;
+
+interface LineForm extends Pick<CartLine, 'unit' | 'factor'> {
+  control: LineControl;
+  figures: Figures;
+  isAmountOnly: boolean;
+  isDirty: boolean;
+  /** Sets one figure's text, and recalculates the figure that depends on it. */
+  enter: (name: Figure, text: string) => void;
+  figureField: (name: Figure) => { control: LineControl; name: Figure } & TextInputProps;
+  measureIn: (measure: Measure) => void;
+  submit: () => Promise<void>;
+}
+
+/** One line's quantity, price and total, each of which can be typed. */
+function useLineForm(
+  kind: Cart['kind'],
+  start: CartLine,
+  stocked: Stocked | undefined,
+  onDone: (line: CartLine) => void,
+): LineForm {
+  const format = useFormat();
+  const [line, setLine] = useState(start);
+  const { control, getValues, setValue, handleSubmit, formState } = useSchemaForm(lineFormSchema, {
+    name: start.name,
+    qty: format.quantity(start.qty),
+    unitPricePaisa: start.needsPrice ? '' : format.moneyAsTyped(start.unitPricePaisa),
+    totalPaisa: start.needsPrice ? '' : format.moneyAsTyped(start.totalPaisa),
+    freeQty: start.freeQty ? format.quantity(start.freeQty) : '',
+  });
+  const figures = figuresIn(useWatch({ control }));
+  // The figures before the user began typing a total. Every keystroke recalculates from these, so
+  // that rounding from a half-typed total does not carry over.
+  const beforeTotal = useRef<Record<Figure, string>>(undefined);
+  const checking = { shouldValidate: formState.isSubmitted, shouldDirty: true };
+
+  const submit = handleSubmit(({ freeQty, ...typed }) =>
+    onDone({ ...line, ...typed, freeQty: freeQty || undefined, needsPrice: undefined }),
+  );
+
+  function enter(name: Figure, text: string): void {
+    beforeTotal.current = name === 'totalPaisa' ? (beforeTotal.current ?? getValues()) : undefined;
+    const texts = { ...(beforeTotal.current ?? getValues()), [name]: text };
+    const typed = figuresIn(texts);
+    const totalSetsQty =
+      kind === 'sale' && stocked && canSellWorth(typed, line.factor, stocked.product.unit);
+    const derived = figureAfter(name, typed, totalSetsQty ? 'qty' : 'unitPricePaisa');
+    const show = derived?.name === 'qty' ? format.quantity : format.moneyAsTyped;
+    if (derived) texts[derived.name] = show(derived.value);
+    for (const figure of FIGURES) setValue(figure, texts[figure], checking);
+  }
+
+  return {
+    control,
+    figures,
+    unit: line.unit,
+    factor: line.factor,
+    isAmountOnly: isAmountOnly(start),
+    isDirty: formState.isDirty,
+    enter,
+    submit,
+    figureField: (name) => ({
+      control,
+      name,
+      selectTextOnFocus: true,
+      onChangeText: (text) => enter(name, text),
+      onSubmitEditing: () => void submit(),
+    }),
+    measureIn(measure) {
+      setLine(inMeasure(start, measure));
+      const pricePaisa = stocked && usualPrice(kind, stocked.level, measure);
+      enter('unitPricePaisa', format.moneyAsTyped(pricePaisa));
+    },
+  };
 }

@@ -13,7 +13,7 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 
-interface OfferRowProps {
+interface ProductSuggestionRowProps {
   kind: 'sale' | 'purchase';
   product: Product;
   /** Gives each pack a button of its own. */
@@ -27,7 +27,7 @@ export const OfferRow = memo(function OfferRow({
   product,
   showsPacks,
   onPick,
-}: OfferRowProps): ReactNode {
+}: ProductSuggestionRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const indent = useIsNarrow() ? 'pl-3.5' : 'pl-[70px]';

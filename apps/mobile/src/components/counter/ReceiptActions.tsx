@@ -12,25 +12,26 @@ import { AgreementPanel } from '../trade/AgreementPanel';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
-/** Where a bill or a return stands, and the ways to put it right. */
+/** The status of a bill or return, and the buttons to edit, return or void it. */
 export function ReceiptActions({
-  slip,
+  document,
   hasReturns,
 }: {
-  slip: Slip;
+  document: Slip;
   hasReturns: boolean;
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const shop = useShop();
   const confirm = useConfirm();
-  const name = useContactName(slip.contactId);
-  const { id, linkState } = slip;
+  const name = useContactName(document.contactId);
+  const { id, linkState } = document;
 
   function edit(): void {
     if (hasReturns) toast.problem(t('counter.editBlocked'));
-    else if (isBill(slip)) navigation.navigate('BillForm', { kind: slip.kind, documentId: id });
-    else navigation.navigate('ReturnForm', { billId: slip.correctsId, documentId: id });
+    else if (isBill(document))
+      navigation.navigate('BillForm', { kind: document.kind, documentId: id });
+    else navigation.navigate('ReturnForm', { billId: document.correctsId, documentId: id });
   }
 
   async function makeVoid(): Promise<void> {
@@ -44,14 +45,14 @@ export function ReceiptActions({
     if (await confirm(question)) await voidDocument(shop, id);
   }
 
-  if (slip.deleted) {
-    const copy = isBill(slip) && {
+  if (document.deleted) {
+    const copy = isBill(document) && {
       label: t('counter.copy'),
-      onPress: () => navigation.navigate('BillForm', { kind: slip.kind, copyOfId: id }),
+      onPress: () => navigation.navigate('BillForm', { kind: document.kind, copyOfId: id }),
     };
     return <Notice tone="away" text={t('counter.voided')} action={copy || undefined} />;
   }
-  if (isAgreed(slip)) return <AgreementPanel dealing={slip} />;
+  if (isAgreed(document)) return <AgreementPanel dealing={document} />;
 
   return (
     <>
@@ -74,7 +75,7 @@ export function ReceiptActions({
             label={t('kit.edit')}
             onPress={edit}
           />
-          {isBill(slip) && !linkState && (
+          {isBill(document) && !linkState && (
             <Button
               look="outline"
               shape="compact"

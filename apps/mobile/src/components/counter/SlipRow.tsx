@@ -12,15 +12,15 @@ import { Row } from '../ui/Row';
 import { settledBy, slipTime } from './wording';
 
 /** A bill or a return in a list. It opens the receipt. `day` is for a list with no day headings. */
-export function SlipRow({ slip, day }: { slip: Slip; day?: string }): ReactNode {
+export function SlipRow({ document, day }: { document: Slip; day?: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const party = useContactName(slip.contactId);
-  const { items, totalPaisa, paidPaisa } = slip;
+  const party = useContactName(document.contactId);
+  const { items, totalPaisa, paidPaisa } = document;
   const name = items[0]?.name ?? '';
   const goods = items.length > 1 ? t('counter.andMore', { name, count: items.length - 1 }) : name;
-  const duePaisa = isBill(slip) ? totalPaisa - paidPaisa : 0;
+  const duePaisa = isBill(document) ? totalPaisa - paidPaisa : 0;
   const onCredit =
     paidPaisa > 0 ? `${t('counter.due')} ${format.money(duePaisa)}` : t('counter.due');
 
@@ -28,19 +28,19 @@ export function SlipRow({ slip, day }: { slip: Slip; day?: string }): ReactNode 
     <Row
       title={party ?? goods}
       subtitle={dotted(
-        isBill(slip) ? slip.receiptNo : t(`ledger.kind.${slip.kind}`),
+        isBill(document) ? document.receiptNo : t(`ledger.kind.${document.kind}`),
         day,
-        slipTime(format, slip),
+        slipTime(format, document),
         party && goods,
       )}
-      value={format.money(isBill(slip) ? totalPaisa : -totalPaisa)}
-      valueInk={isBill(slip) ? 'ink' : 'away'}
-      caption={duePaisa > 0 ? undefined : settledBy(t, slip.mode)}
+      value={format.money(isBill(document) ? totalPaisa : -totalPaisa)}
+      valueInk={isBill(document) ? 'ink' : 'away'}
+      caption={duePaisa > 0 ? undefined : settledBy(t, document.mode)}
       trailing={duePaisa > 0 && <Pill tone="waiting" label={onCredit} />}
-      onPress={() => navigation.dispatch(StackActions.push('Receipt', { documentId: slip.id }))}
+      onPress={() => navigation.dispatch(StackActions.push('Receipt', { documentId: document.id }))}
     >
-      {slip.linkState === 'waiting' && <PendingPill reason="waiting" />}
-      {slip.unsent && <PendingPill reason="notSynced" />}
+      {document.linkState === 'waiting' && <PendingPill reason="waiting" />}
+      {document.unsent && <PendingPill reason="notSynced" />}
     </Row>
   );
 }

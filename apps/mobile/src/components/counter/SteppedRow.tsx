@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 
-interface SteppedRowProps {
+interface StepperRowProps {
   name: string;
   qty: Quantity;
   onStep: (qty: Quantity) => void;
@@ -14,7 +14,7 @@ interface SteppedRowProps {
 }
 
 /** A row that opens on a tap, with a stepper beside it and not inside its button. */
-export function SteppedRow({ name, qty, onStep, onPress, children }: SteppedRowProps): ReactNode {
+export function SteppedRow({ name, qty, onStep, onPress, children }: StepperRowProps): ReactNode {
   return (
     <View className="flex-row items-center pr-2.5">
       <Pressable

@@ -36,7 +36,7 @@ export function costChangeText(
   });
 }
 
-/** What a payment leaves over, if anything. */
+/** The change, the due, or the extra paid against old dues. Undefined for an exact payment. */
 export function remainderOf(
   t: TFunction,
   kind: 'sale' | 'purchase',
@@ -53,7 +53,7 @@ export function remainderOf(
   return duePaisa > 0 ? { label: t('counter.due'), paisa: duePaisa, tone: 'waiting' } : undefined;
 }
 
-/** How an amount was settled in full. With no money moved, that is through the balance. */
+/** Names the payment mode. Credit moves no money, so it reads as coming off the dues. */
 export function settledBy(t: TFunction, mode: PaymentMode): string {
   return t(mode === 'credit' ? 'counter.offDues' : `ledger.mode.${mode}`);
 }
@@ -62,7 +62,7 @@ export function mostReturnable(format: Format, { item, unit, left }: ReturnableL
   return isAmountOnly(item) ? format.money(left.totalPaisa) : format.quantity(left.qty, unit);
 }
 
-/** A back-dated bill stands at the end of its day, which is not a time that anybody saw. */
+/** Undefined for a back-dated bill, whose time is just the last instant of its day. */
 export function slipTime(format: Format, { date, occurredAt }: Slip): string | undefined {
   return occurredAt === lastInstantOf(date) ? undefined : format.time(occurredAt);
 }

@@ -1,15 +1,23 @@
+import { orBlank } from '@jorakhata/domain/fields/typed';
+import { hasBadCheckDigit, typedBarcode } from '@jorakhata/domain/stock/barcode/code';
 import { MAX_BARCODES } from '@jorakhata/domain/stock/product';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useBooks } from '@/hooks/useBooks';
 import { useShop } from '@/providers/contexts';
-import { newInStoreCode } from '@/services/stock/barcode/in-store-codes';
+import { explain } from '@/services/explain';
+import { newInStoreCode } from '@/services/stock/barcode/assign-code';
+import { productsWithCode } from '@/services/stock/barcode/product-codes';
 import { Button } from '../ui/Button';
+import { Field } from '../ui/Field';
 import type { Bound } from '../ui/FormField';
-import { BarcodeField } from './BarcodeField';
+import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
+import { ScanSheet } from './barcode/ScanSheet';
 
-/** The form holds one text per box, and never none. */
+/** The form's value is one string per input, and always has at least one. */
 export function BarcodesField<Values extends FieldValues, Saved>({
   productId,
   ...bound
@@ -30,7 +38,7 @@ export function BarcodesField<Values extends FieldValues, Saved>({
           productId={productId}
           value={code}
           onChange={(typed) =>
-            onChange(value.map((held, index) => (index === place ? typed : held)))
+            onChange(value.map((other, index) => (index === place ? typed : other)))
           }
           onRemove={() =>
             onChange(value.length > 1 ? value.filter((_, index) => index !== place) : [''])
@@ -55,6 +63,64 @@ export function BarcodesField<Values extends FieldValues, Saved>({
           onPress={() => onChange([...value, ''])}
         />
       )}
+    </View>
+  );
+}
+
+const codeSchema = orBlank(typedBarcode);
+
+interface BarcodeFieldProps {
+  label: string;
+  productId: string | undefined;
+  value: string;
+  onChange: (value: string) => void;
+  onRemove: () => void;
+}
+
+/** One barcode, typed or scanned. A doubtful or shared code is warned of and still saved. */
+function BarcodeField({
+  label,
+  productId,
+  value,
+  onChange,
+  onRemove,
+}: BarcodeFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const products = useBooks((state) => state.product);
+  const [isScanning, setScanning] = useState(false);
+  const { data: code, error } = codeSchema.safeParse(value);
+  const duplicate =
+    code && productsWithCode(products, code).find(({ product }) => product.id !== productId);
+
+  return (
+    <View className="gap-2">
+      <Field
+        label={label}
+        placeholder={t('stock.form.optional')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={value}
+        onChangeText={onChange}
+        error={error && explain(t, error)}
+        trailing={
+          <View className="-mr-2">
+            {value === '' ? (
+              <IconButton
+                icon="barcode-outline"
+                label={t('stock.scanner.title')}
+                onPress={() => setScanning(true)}
+              />
+            ) : (
+              <IconButton icon="close" label={t('stock.barcode.remove')} onPress={onRemove} />
+            )}
+          </View>
+        }
+      />
+      {hasBadCheckDigit(value) && <Notice text={t('stock.barcode.badCheckDigit')} />}
+      {duplicate ? (
+        <Notice text={t('stock.barcode.shared', { name: duplicate.product.name })} />
+      ) : null}
+      {isScanning && <ScanSheet onCode={onChange} onClose={() => setScanning(false)} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { quantity } from '@jorakhata/domain/fields/stored';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
-import { differenceOf } from '@jorakhata/domain/stock/difference';
+import { differenceOf } from '@jorakhata/domain/stock/level';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { levelOf } from '@/database/selectors';
@@ -12,18 +12,18 @@ import { ShelfSheet, type ShelfSheetProps } from './ShelfSheet';
 import { differenceText } from './wording';
 
 interface CountSheetProps extends Omit<ShelfSheetProps, 'label' | 'range' | 'children'> {
-  /** What the stock-take already has for this product, perhaps from another shelf. */
+  /** The quantity already noted for this product in the current stock-take. */
   earlierQty?: Quantity;
 }
 
-/** Asks what is on the shelf, and shows how that differs from the books as it is typed. */
+/** Asks for the counted quantity, and shows how it differs from the books as it is typed. */
 export function CountSheet({ earlierQty, ...props }: CountSheetProps): ReactNode {
   const { id, unit } = props.product;
   const { t } = useTranslation();
   const format = useFormat();
   const level = useBooks((state) => levelOf(state, id));
 
-  function verdictOn(countedQty: Quantity | undefined): ReactNode {
+  function differenceNotice(countedQty: Quantity | undefined): ReactNode {
     const difference = countedQty !== undefined && differenceOf(level, countedQty);
     if (!difference) return null;
     const { qty, valuePaisa } = difference;
@@ -43,7 +43,7 @@ export function CountSheet({ earlierQty, ...props }: CountSheetProps): ReactNode
               text={t('stock.take.again', { qty: format.quantity(earlierQty, unit) })}
             />
           )}
-          {verdictOn(qty)}
+          {differenceNotice(qty)}
         </>
       )}
     </ShelfSheet>

@@ -1,3 +1,4 @@
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooks } from '@/hooks/useBooks';
@@ -5,6 +6,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
 import type { CountedLine } from '@/services/stock/counted-lines';
 import { toneOfBalance } from '@/theme/colours';
+import { MastheadFigures } from '../layout/Masthead';
 import { Row } from '../ui/Row';
 import { changeText } from './wording';
 
@@ -29,6 +31,24 @@ export function CountedRow({ line }: { line: CountedLine }): ReactNode {
       caption={
         change?.valuePaisa === undefined ? undefined : format.money(Math.abs(change.valuePaisa))
       }
+    />
+  );
+}
+
+/** What is short and what is extra, at cost, for the masthead. */
+export function DifferenceTotals({ lines }: { lines: readonly CountedLine[] }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const totalOf = (sign: 1 | -1): string =>
+    format.money(
+      sumOf(lines, ({ difference }) => Math.max(0, sign * (difference?.valuePaisa ?? 0))),
+    );
+  return (
+    <MastheadFigures
+      figures={[
+        { label: t('stock.take.short'), value: totalOf(-1) },
+        { label: t('stock.take.over'), value: totalOf(1) },
+      ]}
     />
   );
 }

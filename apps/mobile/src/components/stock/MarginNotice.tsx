@@ -1,5 +1,5 @@
 import type { Paisa } from '@jorakhata/domain/money/amount';
-import { marginOf } from '@jorakhata/domain/stock/margin';
+import { marginOf } from '@jorakhata/domain/stock/product';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';

@@ -1,7 +1,6 @@
 import { type Day, lastInstantOf } from '@jorakhata/domain/calendar';
 import { isPartyDocument } from '@jorakhata/domain/documents/document';
-import { differenceOf } from '@jorakhata/domain/stock/difference';
-import { pricePaidFor } from '@jorakhata/domain/stock/level';
+import { differenceOf, pricePaidFor } from '@jorakhata/domain/stock/level';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContactName } from '@/hooks/ledger/useContactName';
@@ -26,8 +25,8 @@ export function MoveRow({
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpenDocument();
-  const dealing = isPartyDocument(source) ? source : undefined;
-  const party = useContactName(dealing?.contactId);
+  const bill = isPartyDocument(source) ? source : undefined;
+  const party = useContactName(bill?.contactId);
   const isBackDated = move.occurredAt === lastInstantOf(source.date);
   const when = isBackDated ? format.day(source.date, today) : format.moment(move.occurredAt, today);
 
@@ -73,7 +72,7 @@ export function MoveRow({
       caption={t('stock.move.after', { qty: format.quantity(after.stockQty, unit) })}
       onPress={() => open(source)}
     >
-      {dealing?.linkState === 'waiting' && <PendingPill reason="waiting" />}
+      {bill?.linkState === 'waiting' && <PendingPill reason="waiting" />}
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Placeholder } from '../ui/Placeholder';
 
-/** Stands on a screen that has nothing to work on until the shop has a product. */
+/** The empty state of a screen that needs at least one product. */
 export function NoProducts(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,16 +1,33 @@
+import { lineTotal } from '@jorakhata/domain/money/arithmetic';
+import { packFormSchema } from '@jorakhata/domain/stock/forms';
 import { packsAtPrice } from '@jorakhata/domain/stock/packs';
 import { MAX_PACKS, type Pack } from '@jorakhata/domain/stock/product';
+import { FIXED_FACTORS, PACK_UNITS } from '@jorakhata/domain/stock/units';
 import { type ReactNode, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ProductControl } from '@/hooks/stock/useProductForm';
-import { useTypedPrices } from '@/hooks/stock/useTypedPrices';
+import {
+  type ProductControl,
+  type TypedPrices,
+  useTypedPrices,
+} from '@/hooks/stock/useProductForm';
 import { useBooks } from '@/hooks/useBooks';
-import { Card } from '../ui/Card';
+import { useFormat } from '@/hooks/useFormat';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { dotted } from '@/language/dotted';
+import { SideBySide } from '../forms/SideBySide';
+import { UnitSuffix } from '../forms/UnitSuffix';
+import { WordField } from '../forms/WordField';
+import { Button } from '../ui/Button';
+import { Card, Panel } from '../ui/Card';
+import { FormField } from '../ui/FormField';
 import { IconTile } from '../ui/Icon';
 import { Row } from '../ui/Row';
-import { PackRow } from './PackRow';
-import { PackSheet } from './PackSheet';
+import { Sheet } from '../ui/Sheet';
+import { BarcodesField } from './BarcodesField';
+import { MarginNotice } from './MarginNotice';
+import { packText } from './wording';
 
 export function PacksField({
   control,
@@ -24,14 +41,14 @@ export function PacksField({
     field: { value, onChange, onBlur },
     fieldState: { isTouched },
   } = useController({ control, name: 'packs' });
-  const single = useTypedPrices(control);
+  const baseUnit = useTypedPrices(control);
   const salePricePaisa = useBooks(
     (state) => state.product.get(productId ?? '')?.salePricePaisa ?? 0,
   );
   const packs = isTouched
     ? value
-    : packsAtPrice({ packs: value, salePricePaisa }, single.pricePaisa);
-  /** The place of the pack that is open. The one past the end is a new pack. */
+    : packsAtPrice({ packs: value, salePricePaisa }, baseUnit.pricePaisa);
+  /** The index of the pack being edited. `packs.length` means a new pack. */
   const [place, setPlace] = useState<number>();
 
   function replace(index: number, pack: Pack | undefined): void {
@@ -44,7 +61,12 @@ export function PacksField({
     <>
       <Card>
         {packs.map((pack, index) => (
-          <PackRow key={pack.name} pack={pack} unit={single.unit} onPress={() => setPlace(index)} />
+          <PackRow
+            key={pack.name}
+            pack={pack}
+            unit={baseUnit.unit}
+            onPress={() => setPlace(index)}
+          />
         ))}
         {packs.length < MAX_PACKS && (
           <Row
@@ -59,9 +81,9 @@ export function PacksField({
         <PackSheet
           productId={productId}
           pack={packs[place]}
-          single={single}
+          baseUnit={baseUnit}
           takenNames={[
-            single.unit,
+            baseUnit.unit,
             ...packs.filter((_, index) => index !== place).map(({ name }) => name),
           ]}
           onDone={(pack) => replace(place, pack)}
@@ -69,5 +91,126 @@ export function PacksField({
         />
       )}
     </>
+  );
+}
+
+function PackRow({
+  pack,
+  unit,
+  onPress,
+}: {
+  pack: Pack;
+  unit: string;
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { pricePaisa, wholesalePricePaisa, barcodes } = pack;
+  return (
+    <Row
+      title={packText(t, format, pack, unit)}
+      subtitle={dotted(
+        wholesalePricePaisa !== undefined &&
+          t('counter.wholesale', { price: format.money(wholesalePricePaisa) }),
+        ...barcodes,
+      )}
+      value={format.money(pricePaisa)}
+      onPress={onPress}
+    />
+  );
+}
+
+interface PackSheetProps {
+  productId: string | undefined;
+  /** Absent for a new pack. */
+  pack: Pack | undefined;
+  baseUnit: TypedPrices;
+  takenNames: readonly string[];
+  /** With nothing, the pack is removed. */
+  onDone: (pack?: Pack) => void;
+  onClose: () => void;
+}
+
+function PackSheet({
+  productId,
+  pack,
+  baseUnit,
+  takenNames,
+  onDone,
+  onClose,
+}: PackSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = PACK_UNITS.filter((word) => !takenNames.includes(word));
+  const schema = packFormSchema(takenNames, baseUnit.pricePaisa);
+  const { control, formState, handleSubmit, setValue } = useSchemaForm(schema, {
+    name: pack?.name ?? words[0] ?? '',
+    factor: pack ? format.quantity(pack.factor) : '',
+    pricePaisa: format.moneyAsTyped(pack?.pricePaisa),
+    wholesalePricePaisa: format.moneyAsTyped(pack?.wholesalePricePaisa),
+    barcodes: pack?.barcodes.length ? pack.barcodes : [''],
+  });
+  const typed = schema.safeParse(useWatch({ control })).data;
+  const close = useCloseGuard(formState.isDirty, onClose);
+
+  function fillFactor(word: string): void {
+    const factor = FIXED_FACTORS.get(word);
+    if (factor) setValue('factor', format.quantity(factor), { shouldValidate: true });
+  }
+
+  return (
+    <Sheet
+      title={t(pack ? 'stock.pack.edit' : 'stock.pack.add')}
+      onClose={close}
+      footer={
+        <SideBySide>
+          {pack && <Button look="danger" label={t('stock.pack.remove')} onPress={() => onDone()} />}
+          <Button label={t('kit.done')} onPress={handleSubmit((filled) => onDone(filled))} />
+        </SideBySide>
+      }
+    >
+      <Panel>
+        <WordField
+          control={control}
+          name="name"
+          label={t('stock.pack.kind')}
+          ownLabel={t('stock.pack.own')}
+          words={words}
+          show={format.unit}
+          onChosen={fillFactor}
+        />
+        <FormField
+          control={control}
+          name="factor"
+          kind="quantity"
+          label={t('stock.pack.holds')}
+          trailing={<UnitSuffix unit={baseUnit.unit} />}
+        />
+        <SideBySide>
+          <FormField
+            control={control}
+            name="pricePaisa"
+            kind="amount"
+            label={t('stock.pack.price')}
+            placeholder={format.moneyAsTyped(typed?.pricePaisa)}
+          />
+          <FormField
+            control={control}
+            name="wholesalePricePaisa"
+            kind="amount"
+            label={t('stock.form.wholesale')}
+            placeholder={t('stock.form.optional')}
+          />
+        </SideBySide>
+        {typed && baseUnit.costPaisa !== undefined && (
+          <MarginNotice
+            pricePaisa={typed.pricePaisa}
+            costPaisa={lineTotal(typed.factor, baseUnit.costPaisa)}
+            unit={typed.name}
+          />
+        )}
+        <BarcodesField control={control} name="barcodes" productId={productId} />
+      </Panel>
+    </Sheet>
   );
 }

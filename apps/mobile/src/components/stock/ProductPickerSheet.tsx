@@ -6,7 +6,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { searchProducts } from '@/services/stock/product-search';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Placeholder, Spinner } from '../ui/Placeholder';
+import { Placeholder } from '../ui/Placeholder';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -26,7 +26,6 @@ export function ProductPickerSheet({ title, onPick, onClose }: ProductPickerShee
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [isAdding, setAdding] = useState(false);
-  const isLoaded = useBooks((state) => state.areProductsLoaded);
   const products = useBooks((state) => state.product);
   const found = searchProducts(products, useDeferredValue(query));
 
@@ -63,8 +62,7 @@ export function ProductPickerSheet({ title, onPick, onClose }: ProductPickerShee
           {t('stock.moreFound', { count: found.length - MOST_SHOWN })}
         </Text>
       )}
-      {found.length === 0 &&
-        (isLoaded ? <Placeholder icon="search-outline" title={t('stock.noMatch')} /> : <Spinner />)}
+      {found.length === 0 && <Placeholder icon="search-outline" title={t('stock.noMatch')} />}
     </Sheet>
   );
 }

@@ -58,10 +58,10 @@ export const ProductRow = memo(function ProductRow({
   );
 });
 
-/** Reads from storage, so it is mounted only for rows in view that have something to tell. */
+/** Reads from storage, so it is mounted only for visible rows whose product has sales. */
 function DaysLeft({ productId }: { productId: string }): ReactNode {
-  const { outlook } = usePace(productId, useToday());
-  return outlook !== undefined && <Caption text={outlook} />;
+  const { daysLeftText } = usePace(productId, useToday());
+  return daysLeftText !== undefined && <Caption text={daysLeftText} />;
 }
 
 function Caption({ text }: { text: string }): ReactNode {

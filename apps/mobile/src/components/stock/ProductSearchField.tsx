@@ -33,9 +33,9 @@ export function ProductSearchField({
   const [unclearCode, setUnclearCode] = useState<string>();
 
   function lookUp(code: string): void {
-    const [match, ...rivals] = productsWithCode(products, code);
+    const [match, ...others] = productsWithCode(products, code);
     onChange('');
-    if (match && rivals.every(({ product }) => product === match.product)) onScanned(match.product);
+    if (match && others.every(({ product }) => product === match.product)) onScanned(match.product);
     else setUnclearCode(code);
   }
 

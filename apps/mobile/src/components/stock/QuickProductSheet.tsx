@@ -4,7 +4,7 @@ import type { Product } from '@jorakhata/domain/stock/product';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { asTyped } from '@/hooks/stock/typed-product';
+import { asTyped } from '@/hooks/stock/useProductForm';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';

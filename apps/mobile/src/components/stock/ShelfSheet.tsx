@@ -23,13 +23,13 @@ import { Text } from '../ui/Text';
 const BLANK = { packQty: '', qty: '' };
 
 export interface ShelfSheetProps {
-  /** It may change while the sheet stays open, which empties the boxes. */
+  /** Changing the product while the sheet is open empties the inputs. */
   product: Product;
   label: string;
   range: z.ZodNumber;
-  /** A shelf is counted from its full packs, while what is lost is mostly loose. */
+  /** Focuses the packs input first. A count starts with full packs; a write-off is mostly loose. */
   startsWithPacks?: boolean;
-  /** What goes under the boxes, given the quantity that they make so far. */
+  /** Drawn under the inputs, given the quantity typed so far. */
   children: (qty: Quantity | undefined) => ReactNode;
   submitLabel: string;
   otherAction?: Pick<ButtonProps, 'label' | 'onPress'>;

@@ -1,12 +1,23 @@
+import { WRITE_OFF_REASONS, type WriteOff } from '@jorakhata/domain/documents/stock';
+import { positiveQuantity } from '@jorakhata/domain/fields/stored';
+import type { Quantity } from '@jorakhata/domain/money/quantity';
+import { costOf } from '@jorakhata/domain/stock/level';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { levelOf } from '@/database/selectors';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/language/dotted';
 import { useShop } from '@/providers/contexts';
-import { countProduct } from '@/services/stock/counts';
+import { countProduct, writeOff } from '@/services/stock/counts';
 import { SideBySide } from '../forms/SideBySide';
 import { Button } from '../ui/Button';
+import { Chips } from '../ui/Chips';
+import { Labelled } from '../ui/Field';
+import { Notice } from '../ui/Notice';
 import { CountSheet } from './CountSheet';
-import { WriteOffSheet } from './WriteOffSheet';
+import { ShelfSheet } from './ShelfSheet';
 
 export function StockButtons({ product }: { product: Product }): ReactNode {
   const { t } = useTranslation();
@@ -38,5 +49,55 @@ export function StockButtons({ product }: { product: Product }): ReactNode {
         />
       )}
     </>
+  );
+}
+
+function WriteOffSheet({ product, onClose }: { product: Product; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const format = useFormat();
+  const level = useBooks((state) => levelOf(state, product.id));
+  const [reason, setReason] = useState<WriteOff['reason']>('damaged');
+
+  function outcomeOf(qty: Quantity): ReactNode {
+    const leftQty = level.stockQty - qty;
+    const lossPaisa = costOf(level, qty);
+    return (
+      <Notice
+        tone={leftQty < 0 ? 'away' : 'primary'}
+        text={dotted(
+          t('stock.adjust.leaves', { qty: format.quantity(leftQty, product.unit) }),
+          lossPaisa !== undefined && t('stock.adjust.loss', { amount: format.money(lossPaisa) }),
+        )}
+      />
+    );
+  }
+
+  return (
+    <ShelfSheet
+      product={product}
+      label={t('stock.adjust.howMuch')}
+      range={positiveQuantity}
+      submitLabel={t('stock.adjust.save')}
+      onSubmit={(qty) => writeOff(shop, product.id, qty, reason).then(onClose)}
+      onClose={onClose}
+    >
+      {(qty) => (
+        <>
+          <Labelled label={t('stock.adjust.reason')}>
+            <Chips
+              label={t('stock.adjust.reason')}
+              value={reason}
+              onChange={setReason}
+              options={WRITE_OFF_REASONS.map((value) => ({
+                value,
+                label: t(`stock.reason.${value}`),
+              }))}
+            />
+          </Labelled>
+          {qty !== undefined && outcomeOf(qty)}
+        </>
+      )}
+    </ShelfSheet>
   );
 }

@@ -3,7 +3,7 @@ import type { Gap } from '@jorakhata/domain/counter/checkout';
 import type { CostChange } from '@jorakhata/domain/counter/cost-change';
 import type { Product } from '@jorakhata/domain/stock/product';
 
-/** What the Sale or Purchase form has a sheet open about. */
+/** The sheet that is open over the sale or purchase form. */
 export type Asked =
   | Gap
   | { about: 'party' | 'tender' | 'details' }
@@ -11,4 +11,4 @@ export type Asked =
   | { about: 'code'; code: string }
   | { about: 'newProduct'; name: string };
 
-export type Ask = (asked: Asked) => void;
+export type Ask = (sheet: Asked) => void;

@@ -2,8 +2,9 @@ import { amountLine, type Line, productLine } from '@jorakhata/domain/counter/li
 import { amountIn, looksLikeCode } from '@jorakhata/domain/counter/search-text';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
-import { useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { levelOf } from '@/database/selectors';
 import { useShop } from '@/providers/contexts';
 import type { Till } from '@/services/counter/till';
@@ -11,9 +12,9 @@ import { explain } from '@/services/explain';
 import { productsWithCode } from '@/services/stock/barcode/product-codes';
 import { searchProducts } from '@/services/stock/product-search';
 import { toast } from '../toast';
+import { useBooks } from '../useBooks';
 import { useFormat } from '../useFormat';
 import type { Ask } from './asked';
-import { useSearchText } from './useSearchText';
 
 export interface Picking extends ReturnType<typeof useSearchText> {
   /** What the last pick did, and to which line. */
@@ -25,26 +26,26 @@ export interface Picking extends ReturnType<typeof useSearchText> {
   submit: (text: string) => void;
 }
 
-/** Every way that goods get onto the bill. */
-export function usePicking(till: Till, ask: Ask): Picking {
+/** Adds goods to the bill, whether tapped, searched for, scanned or typed as an amount. */
+export function usePicking(till: Till, openSheet: Ask): Picking {
   const { t } = useTranslation();
   const { books } = useShop();
   const format = useFormat();
   const { text, query } = useSearchText();
   const [last, setLast] = useState<Pick<Picking, 'status' | 'lastKey'>>();
 
-  function addAndTell(added: Line): void {
+  function addAndReport(added: Line): void {
     const line = till.add(added);
-    const told = { name: line.name, qty: format.quantity(line.qty, line.unit) };
-    const status = t(line.qty > added.qty ? 'counter.addedAgain' : 'counter.added', told);
+    const wording = { name: line.name, qty: format.quantity(line.qty, line.unit) };
+    const status = t(line.qty > added.qty ? 'counter.addedAgain' : 'counter.added', wording);
     setLast({ status, lastKey: line.key });
-    if (line.needsPrice) ask({ about: 'line', line });
+    if (line.needsPrice) openSheet({ about: 'line', line });
   }
 
   function add(added: Line): void {
     text.setState('');
     try {
-      addAndTell(added);
+      addAndReport(added);
     } catch (error) {
       toast.problem(explain(t, error));
     }
@@ -61,11 +62,11 @@ export function usePicking(till: Till, ask: Ask): Picking {
     const typed = entered.trim();
     if (typed === '') return;
     const products = books.state.getState().product;
-    const [coded, rival] = productsWithCode(products, typed);
-    if (coded && !rival) return pick(coded.product, coded.pack);
-    if (rival || looksLikeCode(typed)) {
+    const [coded, duplicate] = productsWithCode(products, typed);
+    if (coded && !duplicate) return pick(coded.product, coded.pack);
+    if (duplicate || looksLikeCode(typed)) {
       text.setState('');
-      return ask({ about: 'code', code: typed });
+      return openSheet({ about: 'code', code: typed });
     }
     const amountPaisa = amountIn(typed);
     if (amountPaisa !== undefined) return addAmount(amountPaisa);
@@ -74,4 +75,42 @@ export function usePicking(till: Till, ask: Ask): Picking {
   }
 
   return { ...last, text, query, pick, addAmount, submit };
+}
+
+/** Longer than a hardware scanner takes between keys, and too short for a person to notice. */
+const PAUSE_MS = 100;
+
+/** `text` is a store, so that typing redraws only the field. `query` follows it after a pause. */
+function useSearchText(): { text: StoreApi<string>; query: string } {
+  const [text] = useState(() => createStore(() => ''));
+  const [query, setQuery] = useState('');
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    return text.subscribe((typed) => {
+      clearTimeout(timer);
+      if (typed === '') setQuery('');
+      else timer = setTimeout(() => setQuery(typed.trim()), PAUSE_MS);
+    });
+  }, [text]);
+
+  return { text, query };
+}
+
+/** Past this many, typing another letter is quicker than scrolling. */
+const MAX_SUGGESTIONS = 100;
+
+/** The products to pick from, most sold first. */
+export function useOffers(query: string): Product[] {
+  const products = useBooks((state) => state.product);
+  const stock = useBooks((state) => state.stock);
+  return useMemo(
+    () =>
+      searchProducts(products, query)
+        .map((product) => ({ product, sales: stock.get(product.id)?.saleCount ?? 0 }))
+        .sort((a, b) => b.sales - a.sales)
+        .slice(0, MAX_SUGGESTIONS)
+        .map(({ product }) => product),
+    [products, stock, query],
+  );
 }

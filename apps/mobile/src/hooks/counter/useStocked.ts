@@ -1,5 +1,5 @@
 import type { Stocked } from '@jorakhata/domain/counter/line';
-import { stockedOf } from '@/services/counter/open-till';
+import { stockedOf } from '@/services/counter/till';
 import { useSlices } from '../useBooks';
 
 export function useStocked(productId: string | undefined): Stocked | undefined {

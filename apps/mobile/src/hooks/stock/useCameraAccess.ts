@@ -7,7 +7,7 @@ import { obtainPermission } from '@/device/permission';
 export interface CameraAccess {
   access: 'asking' | 'granted' | 'refused' | 'failed';
   onFailed: () => void;
-  /** Starts a failed camera anew, or asks again, or opens the phone's settings once it may not ask. */
+  /** Restarts a failed camera or asks for permission again. Opens settings if it may not ask. */
   tryAgain: () => unknown;
 }
 
@@ -24,8 +24,8 @@ export function useCameraAccess(): CameraAccess {
 
   useEffect(() => {
     if (!isRefused) return undefined;
-    const returns = AppState.addEventListener('change', () => void check());
-    return () => returns.remove();
+    const subscription = AppState.addEventListener('change', () => void check());
+    return () => subscription.remove();
   }, [isRefused, check]);
 
   const onFailed = (): void => setFailed(true);

@@ -10,8 +10,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/providers/contexts';
 import { refusalText } from '@/services/stock/import/problem-text';
-import { readTables } from '@/services/stock/import/read-file';
-import { readRows } from '@/services/stock/import/read-rows';
+import { readRows, readTables } from '@/services/stock/import/read-file';
 import { toast } from '../toast';
 
 export interface ImportFile {
@@ -28,12 +27,12 @@ export interface ImportFile {
 interface ImportFileState {
   file: ImportFile | undefined;
   pick: () => Promise<void>;
-  /** Says why if the sheet cannot be used, and then keeps the present one. */
+  /** If the sheet cannot be used, shows why and keeps the current one. */
   chooseTable: (table: Table) => Promise<void>;
   setLayout: (layout: Layout) => Promise<void>;
 }
 
-/** A callback runs ahead of its frame, so only the second follows one that was drawn. */
+/** An animation callback runs before its frame is drawn, so wait for a second one. */
 function frameDrawn(): Promise<unknown> {
   return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
 }

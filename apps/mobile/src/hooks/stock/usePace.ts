@@ -10,7 +10,7 @@ import { useHistory } from '../useHistory';
 const DAYS_IN_A_YEAR = 365;
 
 /** How fast a product sells, and in words how long its stock will last. */
-export function usePace(productId: string, today: Day): { pace?: Pace; outlook?: string } {
+export function usePace(productId: string, today: Day): { pace?: Pace; daysLeftText?: string } {
   const { t } = useTranslation();
   const stockQty = useBooks((state) => levelOf(state, productId).stockQty);
   const pace = useHistory(
@@ -26,6 +26,7 @@ export function usePace(productId: string, today: Day): { pace?: Pace; outlook?:
   if (count === undefined) return { pace };
   return {
     pace,
-    outlook: count > DAYS_IN_A_YEAR ? t('stock.overAYearLeft') : t('stock.daysLeft', { count }),
+    daysLeftText:
+      count > DAYS_IN_A_YEAR ? t('stock.overAYearLeft') : t('stock.daysLeft', { count }),
   };
 }

@@ -1,15 +1,20 @@
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import { MAX_QUANTITY } from '@jorakhata/domain/money/quantity';
 import {
   editsOf,
   type FilledProduct,
   formSchemaFor,
+  productFormSchema,
   type TypedProduct,
 } from '@jorakhata/domain/stock/forms';
-import { NO_STOCK } from '@jorakhata/domain/stock/level';
+import { costOf, NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
 import type { Product } from '@jorakhata/domain/stock/product';
+import { DEFAULT_UNIT } from '@jorakhata/domain/stock/units';
 import { useState } from 'react';
-import type { Control } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { levelOf } from '@/database/selectors';
+import type { Format } from '@/language/format';
 import { useShop } from '@/providers/contexts';
 import { addProduct, changeProduct } from '@/services/stock/products';
 import { toast } from '../toast';
@@ -17,7 +22,6 @@ import { useBooks } from '../useBooks';
 import { useFormat } from '../useFormat';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { useSchemaForm } from '../useSchemaForm';
-import { asTyped } from './typed-product';
 
 export type ProductControl = Control<TypedProduct, unknown, FilledProduct>;
 
@@ -28,7 +32,7 @@ interface ProductForm {
   saveAndAddAnother: () => Promise<void>;
 }
 
-/** Edits the product if it has an id. Otherwise what it holds starts a new one. */
+/** Edits the product if it has an id. Otherwise its fields prefill a new product. */
 export function useProductForm(product: Partial<Product>): ProductForm {
   const { t } = useTranslation();
   const shop = useShop();
@@ -46,7 +50,7 @@ export function useProductForm(product: Partial<Product>): ProductForm {
 
   function change(productId: string, filled: FilledProduct): Promise<void> {
     const { qty, unitCostPaisa, ...details } = editsOf(opened, getValues(), filled);
-    // A pack that the user set back to its old price stays there, whatever its units now cost.
+    // Save touched packs even if unchanged, or their prices would follow the new unit price.
     if (getFieldState('packs').isTouched) details.packs = filled.packs;
     return changeProduct(shop, productId, details, { qty, unitCostPaisa });
   }
@@ -60,11 +64,54 @@ export function useProductForm(product: Partial<Product>): ProductForm {
       leave();
     }),
     saveAndAddAnother: handleSubmit(async (filled) => {
-      // Goods are entered shelf by shelf, so the next is likely of the same kind.
+      // Similar goods are entered together, so the next product starts with the same settings.
       const { name, unit, category, published } = await add(filled);
       toast.done(t('kit.saved', { name }));
       setFocus('name');
       reset(asTyped(format, { unit, category, published }, NO_STOCK), { keepFieldsRef: true });
     }),
+  };
+}
+
+export function asTyped(
+  format: Format,
+  product: Partial<Product>,
+  level: StockLevel,
+): TypedProduct {
+  // Stock can exceed the form's limit. Leave it blank then, so that other edits can be saved.
+  const showsStock = level.isTracked && Math.abs(level.stockQty) <= MAX_QUANTITY;
+  return {
+    name: product.name ?? '',
+    salePricePaisa: format.moneyAsTyped(product.salePricePaisa),
+    unitCostPaisa: format.moneyAsTyped(costOf(level)),
+    unit: product.unit ?? DEFAULT_UNIT,
+    qty: showsStock ? format.quantity(level.stockQty) : '',
+    lowStockAt: product.lowStockAt === undefined ? '' : format.quantity(product.lowStockAt),
+    barcodes: product.barcodes?.length ? product.barcodes : [''],
+    packs: product.packs ?? [],
+    category: product.category ?? '',
+    photoId: product.photoId ?? '',
+    wholesalePricePaisa: format.moneyAsTyped(product.wholesalePricePaisa),
+    published: product.published ?? false,
+  };
+}
+
+export interface TypedPrices {
+  unit: string;
+  pricePaisa: Paisa | undefined;
+  costPaisa: Paisa | undefined;
+}
+
+/** The product form's price and cost of one unit, as far as they can be read yet. */
+export function useTypedPrices(control: ProductControl): TypedPrices {
+  const [unit, price, cost] = useWatch({
+    control,
+    name: ['unit', 'salePricePaisa', 'unitCostPaisa'],
+  });
+  const { salePricePaisa, unitCostPaisa } = productFormSchema.shape;
+  return {
+    unit,
+    pricePaisa: salePricePaisa.safeParse(price).data,
+    costPaisa: unitCostPaisa.safeParse(cost).data,
   };
 }

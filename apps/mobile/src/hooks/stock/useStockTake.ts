@@ -31,11 +31,11 @@ export function useStockTake(): StockTake {
     counted,
     async note(productId, qty) {
       await noteTally(shop, productId, qty);
-      setCounted((held) => new Map(held).set(productId, qty));
+      setCounted((current) => new Map(current).set(productId, qty));
     },
     async forget(productId) {
       await forgetTally(shop, productId);
-      setCounted((held) => new Map([...(held ?? [])].filter(([id]) => id !== productId)));
+      setCounted((current) => new Map([...(current ?? [])].filter(([id]) => id !== productId)));
     },
   };
 }

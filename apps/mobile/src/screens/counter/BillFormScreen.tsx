@@ -1,10 +1,40 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { Cart } from '@jorakhata/domain/counter/cart';
+import { gapIn } from '@jorakhata/domain/counter/checkout';
+import { settlementOf, withMode } from '@jorakhata/domain/counter/settlement';
+import { PAYMENT_MODES, type PaymentMode } from '@jorakhata/domain/documents/payment';
+import { StackActions, type StaticScreenProps } from '@react-navigation/native';
+import { notificationAsync } from 'expo-haptics';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BillForm } from '@/components/counter/BillForm';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { CartList } from '@/components/counter/CartList';
+import { CartSheets } from '@/components/counter/CartSheets';
+import { CounterSearch, SearchResults } from '@/components/counter/CounterSearch';
+import { TextButton } from '@/components/counter/TextButton';
+import { remainderOf } from '@/components/counter/wording';
+import { TotalLine } from '@/components/forms/TotalLine';
 import { Missing } from '@/components/layout/Missing';
-import { useTill } from '@/hooks/counter/useTill';
-import type { TillOpening } from '@/services/counter/open-till';
+import { Screen } from '@/components/layout/Screen';
+import { ProductScanner } from '@/components/stock/barcode/ProductScanner';
+import { Button } from '@/components/ui/Button';
+import { Chips } from '@/components/ui/Chips';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import type { Ask, Asked } from '@/hooks/counter/asked';
+import { usePicking } from '@/hooks/counter/usePicking';
+import { useContactName } from '@/hooks/ledger/useContactName';
+import { toast } from '@/hooks/toast';
+import { useSaveDealing } from '@/hooks/trade/useSaveDealing';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { i18n } from '@/language/i18n';
+import { useShop } from '@/providers/contexts';
+import { openTill, type Till, type TillOpening } from '@/services/counter/till';
+import { explain } from '@/services/explain';
+import { linkForSave } from '@/services/trade/offer-call';
 
 /** `scan` opens the form with the camera on. */
 export function BillFormScreen({
@@ -15,4 +45,195 @@ export function BillFormScreen({
   if (till) return <BillForm till={till} scan={params.scan} />;
   const title = t(`counter.${params.kind}.${params.documentId ? 'edit' : 'new'}`);
   return <Missing title={title} isLoading={till === undefined} />;
+}
+
+/** Undefined while it opens, and null when the bill to start from is not in the books. */
+function useTill(opening: TillOpening): Till | null | undefined {
+  const shop = useShop();
+  const [outcome, setOutcome] = useState<{ till?: Till | null; error?: Error }>({});
+
+  useEffect(() => {
+    openTill(shop, opening, (error) => toast.problem(explain(i18n.t, error))).then(
+      (till) => setOutcome({ till }),
+      (error: Error) => setOutcome({ error }),
+    );
+  }, [shop, opening]);
+
+  if (outcome.error) throw outcome.error;
+  return outcome.till;
+}
+
+/** The one form for a sale or a purchase. */
+function BillForm({ till, scan = false }: { till: Till; scan?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const cart = useStore(till.cart);
+  const [sheet, openSheet] = useState<Asked>();
+  const [isScanning, setScanning] = useState(scan);
+  const [isTyping, setTyping] = useState(false);
+  const picker = usePicking(till, openSheet);
+  const checkOut = useCheckOut(till, openSheet, isScanning);
+
+  const { kind, contactId } = cart;
+  const { edited } = till.source;
+  const name = useContactName(contactId);
+  const isSent = edited?.linkState !== undefined;
+  const goesToPartner = useBooks((state) => linkForSave(state, contactId, edited) !== undefined);
+  const save = (
+    <Button
+      label={t(goesToPartner ? 'ledger.entry.send' : `counter.${kind}.save`)}
+      onPress={checkOut}
+    />
+  );
+
+  return (
+    <Screen
+      title={t(`counter.${kind}.${edited ? 'edit' : 'new'}`)}
+      subtitle={name ?? t(`counter.${kind}.noParty`)}
+      actions={
+        !isSent && (
+          <IconButton
+            look="header"
+            icon={contactId ? 'person' : 'person-add-outline'}
+            label={t(`counter.${kind}.party`)}
+            onPress={() => openSheet({ about: 'party' })}
+          />
+        )
+      }
+      footer={
+        cart.items.length > 0 &&
+        (isTyping ? (
+          save
+        ) : (
+          <PaymentBar till={till} cart={cart} openSheet={openSheet}>
+            {save}
+          </PaymentBar>
+        ))
+      }
+    >
+      <View className="gap-3 px-4 pb-1 pt-3">
+        {isScanning && !isTyping && (
+          <ProductScanner
+            onPick={picker.pick}
+            status={picker.status}
+            isPaused={sheet !== undefined}
+          />
+        )}
+        <CounterSearch
+          picker={picker}
+          focusCue={sheet || isScanning ? undefined : cart}
+          isTyping={isTyping}
+          onTyping={setTyping}
+          trailing={
+            <IconButton
+              icon={isScanning ? 'videocam-off-outline' : 'barcode-outline'}
+              label={t(isScanning ? 'counter.stopScan' : 'counter.scan')}
+              onPress={() => setScanning(!isScanning)}
+            />
+          }
+        />
+      </View>
+      {picker.query === '' ? (
+        <CartList
+          till={till}
+          cart={cart}
+          notice={
+            goesToPartner && (
+              <Notice tone="primary" icon="link-outline" text={t('counter.linked', { name })} />
+            )
+          }
+          picker={picker}
+          openSheet={openSheet}
+        />
+      ) : (
+        <SearchResults kind={kind} picker={picker} openSheet={openSheet} />
+      )}
+      {sheet && (
+        <CartSheets
+          sheet={sheet}
+          cart={cart}
+          onChange={(change) => till.set(change)}
+          onPick={picker.pick}
+          // A sheet can open the next one before it closes itself, so close only this one.
+          onClose={() => openSheet((open) => (open === sheet ? undefined : open))}
+        />
+      )}
+    </Screen>
+  );
+}
+
+interface PaymentBarProps {
+  till: Till;
+  cart: Cart;
+  openSheet: Ask;
+  /** The Save button. On a narrow phone the paid amount moves down beside it. */
+  children: ReactNode;
+}
+
+/** The total and how it is paid. By default a bill is paid in full in cash. */
+function PaymentBar({ till, cart, openSheet, children }: PaymentBarProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const settlement = settlementOf(cart);
+  const remainder = remainderOf(t, cart.kind, settlement);
+  const tenderedPaisa = settlement.paidPaisa + settlement.changePaisa;
+
+  function payBy(mode: PaymentMode): void {
+    till.change((current) => withMode(current, mode));
+    if (mode === 'credit' && cart.contactId === undefined) openSheet({ about: 'debtor' });
+  }
+
+  return (
+    <View className="-mt-1.5">
+      <TotalLine
+        label={t('counter.totalOf', { count: cart.items.length })}
+        value={format.money(settlement.totalPaisa)}
+      >
+        {remainder && (
+          <Text size="small" bold ink={remainder.tone}>
+            {`${remainder.label} ${format.money(remainder.paisa)}`}
+          </Text>
+        )}
+      </TotalLine>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <Chips
+          label={t('counter.mode')}
+          options={PAYMENT_MODES.map((value) => ({ value, label: t(`ledger.mode.${value}`) }))}
+          value={cart.mode}
+          onChange={payBy}
+        />
+        <TextButton
+          icon="create-outline"
+          label={t('counter.paidOf', { amount: format.money(tenderedPaisa) })}
+          onPress={() => openSheet({ about: 'tender' })}
+        />
+        <View className="grow basis-36">{children}</View>
+      </View>
+    </View>
+  );
+}
+
+/** Saves the bill and shows its receipt, or opens the sheet for a missing detail. */
+function useCheckOut(till: Till, openSheet: Ask, scan: boolean): () => Promise<void> {
+  const savePartyDocument = useSaveDealing();
+  const { edited } = till.source;
+  // A new bill's cart is stored on the phone, so only leaving an edit can lose work.
+  const leave = useLeaveGuard(
+    useStore(till.cart, (cart) => edited !== undefined && cart !== till.cart.getInitialState()),
+  );
+
+  return async () => {
+    const missing = gapIn(till.cart.getState());
+    if (missing) return openSheet(missing);
+    const documentId = await till.checkOut(savePartyDocument);
+    if (documentId === undefined) return;
+
+    void notificationAsync();
+    if (edited) return leave();
+    const cart = till.cart.getState();
+    leave(
+      documentId === cart.identity?.id
+        ? StackActions.replace('Receipt', { documentId, settled: settlementOf(cart), scan })
+        : StackActions.replace('Proposal', { proposalId: documentId }),
+    );
+  };
 }

@@ -1,5 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SlipRow } from '@/components/counter/SlipRow';
 import { CardList } from '@/components/layout/CardList';
@@ -9,11 +9,12 @@ import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
 import { totalsOn } from '@/database/selectors';
-import { useBillDays } from '@/hooks/counter/useBillDays';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
 import { dotted } from '@/language/dotted';
+import { type BillDays, billDays } from '@/services/counter/bill-days';
 
 export function BillsScreen({
   route,
@@ -45,16 +46,16 @@ export function BillsScreen({
       }
     >
       <CardList
-        sections={found?.days.map(({ day, totals, slips }) => ({
+        sections={found?.days.map(({ day, totals, documents }) => ({
           title: dotted(
             format.day(day, today),
             !isSearching && t('counter.billCount', { count: totals[`${kind}Count`] }),
             !isSearching && format.money(totals[`${kind}sPaisa`]),
           ),
-          items: slips,
+          items: documents,
         }))}
         keyOf={({ id }) => id}
-        renderItem={(slip) => <SlipRow slip={slip} />}
+        renderItem={(document) => <SlipRow document={document} />}
         header={
           found?.searchedBackTo !== undefined && (
             <Notice
@@ -82,4 +83,31 @@ export function BillsScreen({
       />
     </Screen>
   );
+}
+
+const PAGE_SIZE = 60;
+const SEARCH_DEPTH = 1000;
+
+interface PagedBills {
+  found: BillDays | undefined;
+  loadMore: () => void;
+  searchOlder: () => void;
+}
+
+function useBillDays(kind: 'sale' | 'purchase', typed: string): PagedBills {
+  const query = useDeferredValue(typed);
+  const start = { query, limit: PAGE_SIZE, depth: SEARCH_DEPTH };
+  const [paging, setPaging] = useState(start);
+  const { limit, depth } = paging.query === query ? paging : start;
+  const found = useHistory(
+    useCallback(
+      (books) => billDays(books, { kind, query, limit, depth }),
+      [kind, query, limit, depth],
+    ),
+  );
+  return {
+    found,
+    loadMore: () => found?.hasMore && setPaging({ query, limit: limit * 2, depth }),
+    searchOlder: () => setPaging({ query, limit, depth: depth * 5 }),
+  };
 }

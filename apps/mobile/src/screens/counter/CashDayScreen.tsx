@@ -1,20 +1,26 @@
 import type { Day } from '@jorakhata/domain/calendar';
+import { type BookDocument, isBill, isPartyDocument } from '@jorakhata/domain/documents/document';
 import { day as daySchema } from '@jorakhata/domain/fields/stored';
 import type { StaticScreenProps } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CashLineRow } from '@/components/counter/CashLineRow';
 import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures } from '@/components/layout/Masthead';
 import { Missing } from '@/components/layout/Missing';
 import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
 import { Placeholder } from '@/components/ui/Placeholder';
-import { FigureRow } from '@/components/ui/Row';
+import { FigureRow, Row } from '@/components/ui/Row';
+import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
+import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
-import { cashDaysOf, cashLinesOn } from '@/services/counter/cashbox';
+import { dotted } from '@/language/dotted';
+import { categoryName } from '@/language/expense-category';
+import { cashDaysOf, type CashLine, cashLinesOn } from '@/services/counter/cashbox';
+import { toneOfBalance } from '@/theme/colours';
 
 const FLOWS = [
   ['cashIn', 'toward'],
@@ -73,4 +79,46 @@ export function CashDayScreen({ route }: StaticScreenProps<{ day: Day }>): React
       />
     </Screen>
   );
+}
+
+function CashLineRow({ line }: { line: CashLine }): ReactNode {
+  const { document, amountPaisa, mode } = line;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const open = useOpenDocument();
+  const name = useContactName(isPartyDocument(document) ? document.contactId : undefined);
+  return (
+    <Row
+      title={dotted(cashPurpose(t, document), name)}
+      subtitle={dotted(
+        t(`ledger.mode.${mode}`),
+        isBill(document) && document.receiptNo,
+        document.note,
+      )}
+      value={format.signedMoney(amountPaisa)}
+      valueInk={mode === 'cash' ? toneOfBalance(amountPaisa) : 'quiet'}
+      onPress={() => open(document)}
+    />
+  );
+}
+
+/** What money came in or went out for. */
+function cashPurpose(t: TFunction, document: BookDocument): string {
+  switch (document.kind) {
+    case 'expense':
+      return categoryName(t, document.category);
+    case 'entry':
+      return t(`ledger.${document.direction}`);
+    case 'cashAdjustment':
+      if (document.source === 'opening') return t('counter.shop.opening');
+      return t(document.amountPaisa > 0 ? 'counter.shop.ways.in' : 'counter.shop.ways.out');
+    case 'sale':
+    case 'purchase':
+    case 'saleReturn':
+    case 'purchaseReturn':
+    case 'reversal':
+    case 'count':
+    case 'writeOff':
+      return t(`ledger.kind.${document.kind}`);
+  }
 }

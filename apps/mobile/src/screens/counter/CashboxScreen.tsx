@@ -1,18 +1,20 @@
-import type { CashDay } from '@jorakhata/domain/counter/cashbox';
+import type { Day } from '@jorakhata/domain/calendar';
+import { type CashDay, OPENING_CASH_ID } from '@jorakhata/domain/counter/cashbox';
 import { cashOf, mobileOf } from '@jorakhata/domain/documents/totals';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OpeningCashCard } from '@/components/counter/OpeningCashCard';
 import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures } from '@/components/layout/Masthead';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Books } from '@/database/books';
 import { allTimeTotals } from '@/database/selectors';
+import { useOpeningCash } from '@/hooks/counter/useOpeningCash';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { usePagedHistory } from '@/hooks/useHistory';
@@ -84,5 +86,24 @@ export function CashboxScreen(): ReactNode {
         }
       />
     </Screen>
+  );
+}
+
+function OpeningCashCard({ today }: { today: Day }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const opening = useOpeningCash();
+  if (opening === undefined) return null;
+  return (
+    <Card>
+      <Row
+        title={t('counter.shop.opening')}
+        subtitle={opening ? format.day(opening.date, today) : t('counter.shop.openingHint')}
+        value={opening ? format.money(opening.amountPaisa) : t('counter.shop.setOpening')}
+        valueInk={opening ? 'ink' : 'primary'}
+        onPress={() => navigation.navigate('CashAdjustment', { documentId: OPENING_CASH_ID })}
+      />
+    </Card>
   );
 }

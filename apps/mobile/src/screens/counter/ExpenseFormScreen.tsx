@@ -1,9 +1,23 @@
+import {
+  EXPENSE_CATEGORIES,
+  expenseFormSchema,
+  usualCategory,
+} from '@jorakhata/domain/counter/expense';
+import { type Expense, expenseSchema } from '@jorakhata/domain/documents/cash';
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ExpenseForm } from '@/components/counter/ExpenseForm';
+import { CashFormFrame } from '@/components/counter/CashFormFrame';
+import { AmountField } from '@/components/forms/AmountField';
 import { Missing } from '@/components/layout/Missing';
+import { Panel } from '@/components/ui/Card';
+import { FormChips, FormDay, FormField } from '@/components/ui/FormField';
+import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { categoryName } from '@/language/expense-category';
+import { useShop } from '@/providers/contexts';
 
 export function ExpenseFormScreen({
   route,
@@ -15,4 +29,57 @@ export function ExpenseFormScreen({
   if (documentId === undefined) return <ExpenseForm />;
   if (stored?.kind === 'expense') return <ExpenseForm stored={stored} />;
   return <Missing title={t('counter.shop.editExpense')} isLoading={stored === undefined} />;
+}
+
+const MODES = expenseSchema.shape.mode.options;
+
+function ExpenseForm({ stored }: { stored?: Expense }): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useShop();
+  const format = useFormat();
+  const [id] = useState(() => stored?.id ?? clock.newId());
+  const { category = 'other', mode = 'cash', date = clock.today(), note = '' } = stored ?? {};
+  const form = useSchemaForm(expenseFormSchema, {
+    amountPaisa: format.moneyAsTyped(stored?.amountPaisa),
+    category: usualCategory(category) ?? 'other',
+    ownCategory: usualCategory(category) ? '' : category,
+    mode,
+    date,
+    note,
+  });
+  const { control, formState } = form;
+  const isOther = useWatch({ control, name: 'category' }) === 'other';
+
+  return (
+    <CashFormFrame
+      title={t(stored ? 'counter.shop.editExpense' : 'counter.shop.newExpense')}
+      deleteLabel={t('counter.shop.deleteExpense')}
+      stored={stored}
+      form={form}
+      toDocument={(saved) => ({ ...saved, id, kind: 'expense' })}
+    >
+      <Panel>
+        <AmountField control={control} name="amountPaisa" autoFocus={!stored} />
+        <FormChips
+          control={control}
+          name="category"
+          label={t('counter.shop.category')}
+          options={EXPENSE_CATEGORIES.map((value) => ({ value, label: categoryName(t, value) }))}
+        />
+        {(isOther || formState.errors.ownCategory) && (
+          <FormField control={control} name="ownCategory" label={t('counter.shop.ownCategory')} />
+        )}
+      </Panel>
+      <Panel>
+        <FormChips
+          control={control}
+          name="mode"
+          label={t('counter.shop.paidBy')}
+          options={MODES.map((value) => ({ value, label: t(`ledger.mode.${value}`) }))}
+        />
+        <FormField control={control} name="note" label={t('kit.note')} />
+        <FormDay control={control} name="date" label={t('kit.date')} />
+      </Panel>
+    </CashFormFrame>
+  );
 }

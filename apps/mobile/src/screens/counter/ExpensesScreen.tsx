@@ -1,4 +1,9 @@
+import type { Day } from '@jorakhata/domain/calendar';
 import { usualCategory } from '@jorakhata/domain/counter/expense';
+import type { Expense } from '@jorakhata/domain/documents/cash';
+import type { BookDocument } from '@jorakhata/domain/documents/document';
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +14,15 @@ import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/Icon';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Row } from '@/components/ui/Row';
+import type { Books } from '@/database/books';
+import { daybookOf } from '@/database/history';
 import { totalsOn } from '@/database/selectors';
-import { useExpenses, useSpentThisMonth } from '@/hooks/counter/useExpenses';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
 import { categoryName } from '@/language/expense-category';
+import { type Run, runsBy } from '@/services/runs';
 
 const ICONS = {
   transport: 'bicycle-outline',
@@ -78,5 +86,23 @@ export function ExpensesScreen(): ReactNode {
         }
       />
     </Screen>
+  );
+}
+
+function readExpenses(books: Books, limit: number): Promise<BookDocument[]> {
+  return daybookOf(books, 'expenses', { limit });
+}
+
+function useExpenses(): { days: Run<Day, Expense>[] | undefined; loadMore: () => void } {
+  const { items, loadMore } = usePagedHistory(readExpenses);
+  const expenses = items?.filter((document) => document.kind === 'expense');
+  return { days: expenses && runsBy(expenses, ({ date }) => date), loadMore };
+}
+
+/** Sums the daily totals in memory, which always cover more than a month. */
+function useSpentThisMonth(today: Day): Paisa {
+  const month = today.slice(0, 'YYYY-MM'.length);
+  return useBooks((state) =>
+    sumOf(state.totals, ([day, totals]) => (day.startsWith(month) ? totals.expensesPaisa : 0)),
   );
 }

@@ -1,26 +1,42 @@
+import { subtotalOf } from '@jorakhata/domain/counter/cart';
+import { isAmountOnly } from '@jorakhata/domain/counter/line';
 import type { Settlement } from '@jorakhata/domain/counter/settlement';
-import { isBill, isPartyDocument, isReturn } from '@jorakhata/domain/documents/document';
+import type { BillItem } from '@jorakhata/domain/documents/bill';
+import { isAgreed, isBill, isPartyDocument, isReturn } from '@jorakhata/domain/documents/document';
+import type { GoodsReturn, ReturnItem } from '@jorakhata/domain/documents/goods-return';
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReceiptList } from '@/components/counter/ReceiptList';
-import { remainderOf, slipTime } from '@/components/counter/wording';
+import { ReceiptActions } from '@/components/counter/ReceiptActions';
+import { SlipRow } from '@/components/counter/SlipRow';
+import { freeUnits, lineSum, remainderOf, slipTime } from '@/components/counter/wording';
+import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures, MastheadTotal } from '@/components/layout/Masthead';
 import { Missing } from '@/components/layout/Missing';
 import { Screen } from '@/components/layout/Screen';
 import { ReceiptLinkButton } from '@/components/ledger/ReceiptLinkButton';
+import { balanceLabel } from '@/components/ledger/wording';
+import { AgreementHistory } from '@/components/trade/AgreementHistory';
+import { ActionRow } from '@/components/ui/ActionRow';
+import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
+import { FigureRow, Row } from '@/components/ui/Row';
+import { balanceOf } from '@/database/selectors';
 import { useReturns } from '@/hooks/counter/useReturns';
 import { useContactName } from '@/hooks/ledger/useContactName';
+import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
 import { dotted } from '@/language/dotted';
+import type { Slip } from '@/services/counter/bill-days';
 
 type Params = {
   documentId: string;
-  /** Given straight after saving. Change is no part of the books, so only this tells of it. */
+  /** Passed straight after saving, to show the change given, which the books do not store. */
   settled?: Settlement;
   /** Whether the camera was on, and so should be for the next customer. */
   scan?: boolean;
@@ -32,29 +48,31 @@ export function ReceiptScreen({ route }: StaticScreenProps<Params>): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
-  const slip = useStored('document', documentId);
+  const document = useStored('document', documentId);
   const returns = useReturns(documentId);
-  const name = useContactName(slip && isPartyDocument(slip) ? slip.contactId : undefined);
+  const name = useContactName(
+    document && isPartyDocument(document) ? document.contactId : undefined,
+  );
 
-  if (!slip || !returns || !(isBill(slip) || isReturn(slip))) {
-    return <Missing title={t('counter.receipt')} isLoading={slip === undefined || !returns} />;
+  if (!document || !returns || !(isBill(document) || isReturn(document))) {
+    return <Missing title={t('counter.receipt')} isLoading={document === undefined || !returns} />;
   }
 
-  const kind = t(`ledger.kind.${slip.kind}`);
-  const bill = isBill(slip) && !slip.deleted ? slip : undefined;
-  const total = { label: t('counter.total'), value: format.money(slip.totalPaisa) };
+  const kind = t(`ledger.kind.${document.kind}`);
+  const bill = isBill(document) && !document.deleted ? document : undefined;
+  const total = { label: t('counter.total'), value: format.money(document.totalPaisa) };
   const isAsSettled =
-    settled?.totalPaisa === slip.totalPaisa && settled.paidPaisa === slip.paidPaisa;
+    settled?.totalPaisa === document.totalPaisa && settled.paidPaisa === document.paidPaisa;
   const remainder = bill && remainderOf(t, bill.kind, isAsSettled ? settled : bill);
 
   return (
     <Screen
-      title={isBill(slip) ? `${kind} ${slip.receiptNo}` : kind}
+      title={isBill(document) ? `${kind} ${document.receiptNo}` : kind}
       subtitle={dotted(
-        format.day(slip.date, today),
-        slipTime(format, slip),
+        format.day(document.date, today),
+        slipTime(format, document),
         name,
-        slip.unsent && t('kit.notSynced'),
+        document.unsent && t('kit.notSynced'),
       )}
       header={
         remainder ? (
@@ -68,9 +86,9 @@ export function ReceiptScreen({ route }: StaticScreenProps<Params>): ReactNode {
         )
       }
       footer={
-        !slip.deleted && (
+        !document.deleted && (
           <>
-            <ReceiptLinkButton dealing={slip} />
+            <ReceiptLinkButton dealing={document} />
             {bill && settled && (
               <Button
                 icon="add"
@@ -84,7 +102,112 @@ export function ReceiptScreen({ route }: StaticScreenProps<Params>): ReactNode {
         )
       }
     >
-      <ReceiptList slip={slip} returns={returns} />
+      <ReceiptList document={document} returns={returns} />
     </Screen>
+  );
+}
+
+type ReceiptRow = { key: string; item?: BillItem | ReturnItem; goodsReturn?: GoodsReturn };
+
+function ReceiptList({ document, returns }: { document: Slip; returns: GoodsReturn[] }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+
+  function describe(item: BillItem | ReturnItem): string | undefined {
+    if ('reason' in item) {
+      const qty = item.productId && format.quantity(item.qty, item.unit);
+      return dotted(qty, t(`counter.reason.${item.reason}`));
+    }
+    return isAmountOnly(item)
+      ? undefined
+      : dotted(lineSum(format, item), freeUnits(t, format, item));
+  }
+
+  function renderRow({ item, goodsReturn }: ReceiptRow): ReactNode {
+    if (goodsReturn)
+      return <SlipRow document={goodsReturn} day={format.day(goodsReturn.date, today)} />;
+    if (!item) return <ReceiptFigures document={document} />;
+    return (
+      <Row title={item.name} subtitle={describe(item)} value={format.money(item.totalPaisa)} />
+    );
+  }
+
+  return (
+    <CardList<ReceiptRow>
+      sections={[
+        { items: document.items.map((item, index) => ({ key: String(index), item })) },
+        { items: [{ key: 'figures' }] },
+        {
+          title: t('counter.returns'),
+          // A linked bill's returns are already listed in its agreement history.
+          items: document.linkState
+            ? []
+            : returns.map((goodsReturn) => ({ key: goodsReturn.id, goodsReturn })),
+        },
+      ]}
+      keyOf={({ key }) => key}
+      renderItem={renderRow}
+      header={<ReceiptActions document={document} hasReturns={returns.length > 0} />}
+      footer={isAgreed(document) && <AgreementHistory dealing={document} />}
+    />
+  );
+}
+
+/** The foot of a receipt: the sums, who it was with, and what was noted. */
+function ReceiptFigures({ document }: { document: Slip }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { money } = useFormat();
+  const contact = useBooks((state) => state.contact.get(document.contactId ?? ''));
+  const balancePaisa = useBooks((state) => balanceOf(state, document.contactId ?? ''));
+  const { totalPaisa, paidPaisa, mode, note, reference } = document;
+  const bill = isBill(document) ? document : undefined;
+  const hasDiscount = bill !== undefined && bill.discountPaisa > 0;
+  const remainder = bill && remainderOf(t, bill.kind, bill);
+
+  return (
+    <Card>
+      {hasDiscount && <FigureRow label={t('counter.subtotal')} value={money(subtotalOf(bill))} />}
+      {hasDiscount && (
+        <FigureRow label={t('counter.discount')} value={money(-bill.discountPaisa)} />
+      )}
+      <FigureRow label={t('counter.total')} value={money(totalPaisa)} />
+      {paidPaisa > 0 && (
+        <FigureRow
+          label={dotted(t(bill ? 'counter.paid' : 'counter.refunded'), t(`ledger.mode.${mode}`))}
+          value={money(paidPaisa)}
+        />
+      )}
+      {remainder && (
+        <FigureRow label={remainder.label} value={money(remainder.paisa)} ink={remainder.tone} />
+      )}
+      {!bill && paidPaisa < totalPaisa && (
+        <FigureRow label={t('counter.offDues')} value={money(totalPaisa - paidPaisa)} />
+      )}
+      {reference && <FigureRow label={t('counter.reference')} value={reference} />}
+      {note && <FigureRow label={t('counter.note')} value={note} />}
+      {contact && (
+        <Row
+          leading={<Avatar name={contact.name} />}
+          title={contact.name}
+          subtitle={dotted(
+            balanceLabel(t, balancePaisa),
+            balancePaisa !== 0 && money(Math.abs(balancePaisa)),
+          )}
+          trailing={<Icon name="chevron-forward" />}
+          onPress={() => navigation.navigate('ContactLedger', { contactId: contact.id })}
+        />
+      )}
+      {!isBill(document) && !document.linkState && (
+        <ActionRow
+          icon="receipt-outline"
+          label={t('counter.original')}
+          onPress={() =>
+            navigation.dispatch(StackActions.push('Receipt', { documentId: document.correctsId }))
+          }
+        />
+      )}
+    </Card>
   );
 }

@@ -1,12 +1,50 @@
+import {
+  type ReturnableLine,
+  returnableLines,
+  returnContentOf,
+  returnOfQty,
+  usualRefundMode,
+} from '@jorakhata/domain/counter/returning';
+import type { Bill } from '@jorakhata/domain/documents/bill';
 import { isBill, isReturn } from '@jorakhata/domain/documents/document';
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { GoodsReturn, ReturnItem } from '@jorakhata/domain/documents/goods-return';
+import { PAYMENT_MODES, type PaymentMode } from '@jorakhata/domain/documents/payment';
+import { noteFormSchema } from '@jorakhata/domain/fields/typed';
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
+import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
+import { StackActions, type StaticScreenProps } from '@react-navigation/native';
+import { type ReactNode, useMemo, useState } from 'react';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ReturnForm } from '@/components/counter/ReturnForm';
+import type { z } from 'zod';
+import { ReturnLineRow } from '@/components/counter/ReturnLineRow';
+import { ReturnSheet } from '@/components/counter/ReturnSheet';
+import { TextButton } from '@/components/counter/TextButton';
+import { settledBy } from '@/components/counter/wording';
+import { TotalLine } from '@/components/forms/TotalLine';
+import { CardList } from '@/components/layout/CardList';
 import { Missing } from '@/components/layout/Missing';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { Panel } from '@/components/ui/Card';
+import { Chips } from '@/components/ui/Chips';
+import { FormField } from '@/components/ui/FormField';
+import { Notice } from '@/components/ui/Notice';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { SearchField } from '@/components/ui/SearchField';
+import { Text } from '@/components/ui/Text';
+import { balanceOf } from '@/database/selectors';
 import { useReturns } from '@/hooks/counter/useReturns';
+import { useContactName } from '@/hooks/ledger/useContactName';
+import { useSaveDealing } from '@/hooks/trade/useSaveDealing';
 import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { dotted } from '@/language/dotted';
+import { useShop } from '@/providers/contexts';
+import { linkForSave } from '@/services/trade/offer-call';
 
 /** `documentId` edits a return, or starts a new one from a rejected one. */
 export function ReturnFormScreen({
@@ -17,9 +55,8 @@ export function ReturnFormScreen({
   const bill = useStored('document', billId);
   const edited = useStored('document', documentId);
   const returns = useReturns(billId);
-  const areProductsLoaded = useBooks((state) => state.areProductsLoaded);
 
-  const isLoading = bill === undefined || edited === undefined || !returns || !areProductsLoaded;
+  const isLoading = bill === undefined || edited === undefined || !returns;
   if (isLoading || !bill || !isBill(bill)) {
     return <Missing title={t('counter.returnTitle')} isLoading={isLoading} />;
   }
@@ -30,4 +67,196 @@ export function ReturnFormScreen({
       edited={edited && isReturn(edited) ? edited : undefined}
     />
   );
+}
+
+const SEARCHED_FROM_LINES = 8;
+const NOTE = { itemIndex: -1 };
+
+/** Goods that go back, came short or were damaged, at the prices of their bill. */
+function ReturnForm(source: ReturnSource): ReactNode {
+  const { kind, contactId, receiptNo } = source.bill;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { lines, chosen, setItem, ...draft } = useReturnDraft(source);
+  const [query, setQuery] = useState('');
+  const [opened, setOpened] = useState<ReturnableLine>();
+  const name = useContactName(contactId);
+  const goesToPartner = useBooks(
+    (state) => linkForSave(state, contactId, source.edited) !== undefined,
+  );
+  const modes = PAYMENT_MODES.filter((mode) => mode !== 'credit' || contactId !== undefined);
+
+  const sections = useMemo(() => {
+    const matches = wordMatcher(query);
+    const shown = lines.filter(({ item }) => matches(matchKey(item.name)));
+    return shown.length > 0 ? [{ items: shown }, { items: [NOTE] }] : [];
+  }, [lines, query]);
+
+  return (
+    <Screen
+      title={t('counter.returnTitle')}
+      subtitle={dotted(`${t(`ledger.kind.${kind}`)} ${receiptNo}`, name)}
+      header={
+        lines.length >= SEARCHED_FROM_LINES && (
+          <SearchField label={t('counter.returnSearch')} value={query} onChangeText={setQuery} />
+        )
+      }
+      footer={
+        chosen.size > 0 && (
+          <>
+            <TotalLine
+              label={t(`counter.${kind}.refund`)}
+              value={format.money(sumOf(chosen.values(), (item) => item.totalPaisa))}
+            >
+              {source.bill.discountPaisa > 0 && (
+                <Text size="small" ink="quiet">
+                  {t('counter.afterDiscount')}
+                </Text>
+              )}
+            </TotalLine>
+            <Chips
+              label={t('counter.mode')}
+              options={modes.map((value) => ({ value, label: settledBy(t, value) }))}
+              value={draft.mode}
+              onChange={draft.setMode}
+            />
+            <Button
+              label={t(goesToPartner ? 'ledger.entry.send' : 'counter.returnSave')}
+              onPress={draft.save}
+            />
+          </>
+        )
+      }
+    >
+      <CardList<ReturnableLine | typeof NOTE>
+        sections={sections}
+        keyOf={({ itemIndex }) => String(itemIndex)}
+        renderItem={(line) =>
+          'item' in line ? (
+            <ReturnLineRow
+              kind={kind}
+              line={line}
+              chosen={chosen.get(line.itemIndex)}
+              onChange={(item) => setItem(line, item)}
+              onPress={() => setOpened(line)}
+            />
+          ) : (
+            <Panel>
+              <FormField control={draft.control} name="note" label={t('kit.note')} />
+            </Panel>
+          )
+        }
+        header={
+          lines.length > 0 && (
+            <>
+              {goesToPartner && (
+                <Notice
+                  tone="primary"
+                  icon="link-outline"
+                  text={t('ledger.entry.linked', { name })}
+                />
+              )}
+              {query === '' && (
+                <TextButton
+                  icon="checkmark-done"
+                  label={t('counter.returnAll')}
+                  onPress={draft.chooseAll}
+                />
+              )}
+            </>
+          )
+        }
+        empty={
+          <Placeholder
+            icon="arrow-undo-outline"
+            title={t(lines.length > 0 ? 'counter.noBills' : 'counter.nothingLeft')}
+          />
+        }
+      />
+      {opened && (
+        <ReturnSheet
+          line={opened}
+          chosen={chosen.get(opened.itemIndex)}
+          onDone={(item) => {
+            setOpened(undefined);
+            setItem(opened, item);
+          }}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+interface ReturnSource {
+  bill: Bill;
+  /** All of the bill's returns, waiting ones too. */
+  returns: readonly GoodsReturn[];
+  edited?: GoodsReturn;
+}
+
+interface ReturnDraft {
+  lines: ReturnableLine[];
+  /** By the line's position in the bill. */
+  chosen: ReadonlyMap<number, ReturnItem>;
+  setItem: (line: ReturnableLine, item: ReturnItem | undefined) => void;
+  chooseAll: () => void;
+  mode: PaymentMode;
+  setMode: (mode: PaymentMode) => void;
+  control: Control<{ note: string }, unknown, z.output<typeof noteFormSchema>>;
+  save: () => Promise<void>;
+}
+
+function useReturnDraft({ bill, returns, edited }: ReturnSource): ReturnDraft {
+  const { clock } = useShop();
+  const savePartyDocument = useSaveDealing();
+  const products = useBooks((state) => state.product);
+  const balancePaisa = useBooks((state) => balanceOf(state, bill.contactId ?? ''));
+  // A rejected or voided return cannot be edited, so saving makes a new one.
+  const revised = edited?.deleted ? undefined : edited;
+  const [id] = useState(() => revised?.id ?? clock.newId());
+  const [start] = useState(edited?.items ?? []);
+  const [items, setItems] = useState(start);
+  const [mode, setMode] = useState(edited?.mode ?? usualRefundMode(bill, balancePaisa));
+  const { control, handleSubmit, formState } = useSchemaForm(noteFormSchema, {
+    note: edited?.note ?? '',
+  });
+  const leave = useLeaveGuard(items !== start || formState.isDirty);
+
+  const lines = useMemo(() => {
+    const others = returns.filter((other) => other.id !== id);
+    return returnableLines(bill, others, products);
+  }, [bill, returns, id, products]);
+  const chosen = new Map(items.map((item) => [item.itemIndex, item]));
+
+  const save = handleSubmit(async ({ note }) => {
+    const content = returnContentOf(bill, lines, { items, mode });
+    const documentId = await savePartyDocument({
+      date: clock.today(),
+      ...revised,
+      ...content,
+      id,
+      note,
+    });
+    if (documentId === undefined) return;
+    if (revised || documentId !== id) leave();
+    else leave(StackActions.replace('Receipt', { documentId }));
+  });
+
+  return {
+    lines,
+    chosen,
+    setItem: ({ itemIndex }, item) =>
+      setItems((current) =>
+        current.filter((other) => other.itemIndex !== itemIndex).concat(item ?? []),
+      ),
+    chooseAll: () =>
+      setItems(
+        lines.map((line) => returnOfQty(line, line.left.qty, chosen.get(line.itemIndex)?.reason)),
+      ),
+    mode,
+    setMode,
+    control,
+    save,
+  };
 }

@@ -1,22 +1,34 @@
-import { cashOf, profitOf } from '@jorakhata/domain/documents/totals';
+import { dateOf, type Day, shiftDay } from '@jorakhata/domain/calendar';
+import { OPENING_CASH_ID } from '@jorakhata/domain/counter/cashbox';
+import { isSoldWithoutCost } from '@jorakhata/domain/counter/late-cost';
+import { cashOf, profitOf, type Totals } from '@jorakhata/domain/documents/totals';
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
+import { NO_STOCK } from '@jorakhata/domain/stock/level';
+import { needsRestocking } from '@jorakhata/domain/stock/status';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { OpeningCashNotice } from '@/components/counter/OpeningCashNotice';
-import { ShopNotices } from '@/components/counter/ShopNotices';
-import { Tile } from '@/components/counter/Tile';
-import { TodayCard } from '@/components/counter/TodayCard';
-import { WeekCard } from '@/components/counter/WeekCard';
+import { Pressable, View } from 'react-native';
 import { MastheadFigures } from '@/components/layout/Masthead';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
+import { Card, Panel } from '@/components/ui/Card';
+import { DayBars } from '@/components/ui/DayBars';
+import { Icon, type IconName, IconTile } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { allTimeTotals, totalsOn } from '@/database/selectors';
-import { useBooks } from '@/hooks/useBooks';
+import { useOpeningCash } from '@/hooks/counter/useOpeningCash';
+import { useBooks, useSlices } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
+import { dotted } from '@/language/dotted';
+import { DAYS_BEFORE } from '@/services/counter/late-costs';
+import { toneOfBalance } from '@/theme/colours';
 
 export function ShopScreen(): ReactNode {
   const { t } = useTranslation();
@@ -75,5 +87,189 @@ export function ShopScreen(): ReactNode {
         <WeekCard today={today} />
       </Body>
     </Screen>
+  );
+}
+
+/** Without an opening balance, a new shop's first purchase takes its cash below zero. */
+function OpeningCashNotice(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (useOpeningCash() !== null) return null;
+  return (
+    <Notice
+      tone="primary"
+      icon="wallet-outline"
+      text={t('counter.shop.askOpening')}
+      action={{
+        label: t('counter.shop.setOpening'),
+        onPress: () => navigation.navigate('CashAdjustment', { documentId: OPENING_CASH_ID }),
+      }}
+    />
+  );
+}
+
+/** What today's profit leaves out, and what is running low. */
+function ShopNotices({ today, totals }: { today: Day; totals: Totals }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const lowCount = useRestockCount();
+  const hasCostsToAdd = useHasCostsToAdd(today);
+  const addCosts = {
+    label: t('counter.shop.addCosts'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Products', params: { show: 'noCost' } }),
+  };
+  return (
+    <>
+      {totals.uncostedPaisa > 0 && (
+        <Notice
+          tone="primary"
+          icon="pricetag-outline"
+          text={t('counter.shop.uncosted', { amount: format.money(totals.uncostedPaisa) })}
+          action={hasCostsToAdd ? addCosts : undefined}
+        />
+      )}
+      {lowCount > 0 && (
+        <Notice
+          text={t('stock.needRestocking', { count: lowCount })}
+          action={{
+            label: t('stock.reorder.title'),
+            onPress: () => navigation.navigate('Reorder'),
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+function useRestockCount(): number {
+  const products = useBooks((state) => state.product);
+  const stock = useBooks((state) => state.stock);
+  return useMemo(
+    () =>
+      [...products.values()].filter(
+        (product) =>
+          !product.archived && needsRestocking(product, stock.get(product.id) ?? NO_STOCK),
+      ).length,
+    [products, stock],
+  );
+}
+
+/** Whether a product sold today has no cost. Amount-only lines have no product, so do not count. */
+function useHasCostsToAdd(today: Day): boolean {
+  const stock = useBooks((state) => totalsOn(state, today).uncostedPaisa > 0 && state.stock);
+  return useMemo(() => {
+    const midnight = dateOf(today).getTime();
+    const levels = stock ? [...stock.values()] : [];
+    return levels.some((level) => level.lastMovedAt >= midnight && isSoldWithoutCost(level));
+  }, [stock, today]);
+}
+
+function TodayCard({ totals }: { totals: Totals }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const howMany = (count: number): string =>
+    count === 0 ? t('counter.shop.noneToday') : t('counter.shop.countToday', { count });
+  return (
+    <Card>
+      <Row
+        leading={<IconTile name="cart-outline" tone="toward" />}
+        title={t('counter.sale.list')}
+        subtitle={howMany(totals.saleCount)}
+        value={format.money(totals.salesPaisa)}
+        onPress={() => navigation.navigate('Bills', { kind: 'sale' })}
+      />
+      <Row
+        leading={<IconTile name="bag-handle-outline" />}
+        title={t('counter.purchase.list')}
+        subtitle={howMany(totals.purchaseCount)}
+        value={format.money(totals.purchasesPaisa)}
+        onPress={() => navigation.navigate('Bills', { kind: 'purchase' })}
+      />
+      <Row
+        leading={<IconTile name="receipt-outline" tone="away" />}
+        title={t('counter.shop.expenses')}
+        subtitle={howMany(totals.expenseCount)}
+        value={format.money(totals.expensesPaisa)}
+        onPress={() => navigation.navigate('Expenses')}
+      />
+      {totals.lossPaisa > 0 && (
+        <Row
+          leading={<IconTile name="trash-bin-outline" tone="waiting" />}
+          title={t('counter.shop.stockLoss')}
+          subtitle={t('counter.shop.notInProfit')}
+          value={format.money(totals.lossPaisa)}
+        />
+      )}
+    </Card>
+  );
+}
+
+interface TileProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+/** A link to another screen. Tiles share a row as long as their labels fit. */
+function Tile({ icon, label, onPress }: TileProps): ReactNode {
+  const isNarrow = useIsNarrow();
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="min-h-14 min-w-[47%] grow flex-row items-center gap-2.5 rounded-2xl bg-card px-3.5 py-2.5 active:bg-line"
+    >
+      {isNarrow ? <Icon name={icon} ink="primary" /> : <IconTile name={icon} />}
+      <Text bold>{label}</Text>
+    </Pressable>
+  );
+}
+
+function WeekCard({ today }: { today: Day }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [chosen, setChosen] = useState(DAYS_BEFORE);
+  const dayAt = (index: number): Day => shiftDay(today, index - DAYS_BEFORE);
+  const days = Array.from({ length: DAYS_BEFORE + 1 }, (_, index) => dayAt(index));
+  const chosenDay = dayAt(chosen);
+  const week = useSlices((state) => days.map((day) => totalsOn(state, day)));
+  const totals = useBooks((state) => totalsOn(state, chosenDay));
+  return (
+    <Panel>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text role="heading" bold>
+          {t('counter.shop.week')}
+        </Text>
+        <Text bold>{format.money(sumOf(week, ({ salesPaisa }) => salesPaisa))}</Text>
+      </View>
+      <View className="-mx-1">
+        <DayBars
+          label={t('counter.shop.week')}
+          chosen={chosen}
+          onChoose={setChosen}
+          bars={week.map(({ salesPaisa }, index) => {
+            const label = index === DAYS_BEFORE ? t('kit.today') : format.date(dayAt(index), 'EEE');
+            return {
+              value: salesPaisa,
+              label,
+              description: `${label} ${format.money(salesPaisa)}`,
+            };
+          })}
+        />
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-3 border-t border-line pt-2.5">
+        <Text size="small" ink="quiet">
+          {dotted(
+            format.day(chosenDay, today),
+            t('counter.shop.daySales', { amount: format.money(totals.salesPaisa) }),
+          )}
+        </Text>
+        <Text size="small" bold ink={toneOfBalance(profitOf(totals))}>
+          {t('counter.shop.dayProfit', { amount: format.money(profitOf(totals)) })}
+        </Text>
+      </View>
+    </Panel>
   );
 }

@@ -1,18 +1,28 @@
+import type { Table } from '@jorakhata/domain/stock/import/layout';
+import { type Plan, planImport } from '@jorakhata/domain/stock/import/plan';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
-import { ImportIntro } from '@/components/stock/import/ImportIntro';
 import { ImportPreview } from '@/components/stock/import/ImportPreview';
-import { ImportProgress } from '@/components/stock/import/ImportProgress';
 import { SourceChoices } from '@/components/stock/import/SourceChoices';
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Button } from '@/components/ui/Button';
+import { Card, Panel } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { useImportFile } from '@/hooks/stock/useImportFile';
-import { useImportPlan } from '@/hooks/stock/useImportPlan';
+import { Placeholder, Spinner } from '@/components/ui/Placeholder';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useExportProducts } from '@/hooks/stock/useExportProducts';
+import { type ImportFile, useImportFile } from '@/hooks/stock/useImportFile';
 import { toast } from '@/hooks/toast';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useBooks } from '@/hooks/useBooks';
+import { useShop } from '@/providers/contexts';
+import { importProducts } from '@/services/stock/import/import-products';
 
 export function ImportProductsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -88,5 +98,101 @@ export function ImportProductsScreen(): ReactNode {
         <Body>{choices}</Body>
       )}
     </Screen>
+  );
+}
+
+interface ImportPlanState {
+  /** Absent until a column holds the names, and from the start of saving. */
+  plan: Plan | undefined;
+  replacesStock: boolean;
+  setReplacesStock: (replaces: boolean) => void;
+  /** From 0 to 1, once saving has begun. */
+  progress: number | undefined;
+  save: () => Promise<void>;
+}
+
+function useImportPlan(file: ImportFile | undefined): ImportPlanState {
+  const { layout, reading } = file ?? {};
+  const shop = useShop();
+  const product = useBooks((state) => state.product);
+  const stock = useBooks((state) => state.stock);
+  const [progress, setProgress] = useState<number>();
+  const isSaving = progress !== undefined;
+
+  // The choice to replace stock applies to one sheet, and resets when another is chosen.
+  const [replacingTable, setReplacingTable] = useState<Table>();
+  const replacesStock = replacingTable !== undefined && replacingTable === layout?.table;
+
+  const plan = useMemo(
+    () =>
+      reading && !isSaving ? planImport(reading, { product, stock }, replacesStock) : undefined,
+    [reading, isSaving, product, stock, replacesStock],
+  );
+
+  return {
+    plan,
+    replacesStock,
+    setReplacesStock: (replaces) => setReplacingTable(replaces ? layout?.table : undefined),
+    progress,
+    async save() {
+      if (!reading) return;
+      setProgress(0);
+      try {
+        await importProducts(shop, reading, { replacesStock, onProgress: setProgress });
+      } catch (error) {
+        setProgress(undefined);
+        throw error;
+      }
+    },
+  };
+}
+
+/** Says what kind of file to choose, or why the chosen one would not do. */
+function ImportIntro({ refusal }: { refusal?: string }): ReactNode {
+  const { t } = useTranslation();
+  const shareProducts = useExportProducts();
+  return (
+    <Body>
+      <Placeholder
+        icon={refusal ? 'alert-circle-outline' : 'document-text-outline'}
+        title={refusal ? t('stock.import.refused') : t('stock.import.intro.title')}
+        body={refusal ?? t('stock.import.intro.body')}
+      />
+      <Card>
+        <Row
+          leading={<IconTile name="pricetag-outline" />}
+          title={t('stock.import.intro.columns')}
+          subtitle={t('stock.import.intro.columnsHint')}
+        />
+        <Row
+          leading={<IconTile name="repeat-outline" />}
+          title={t('stock.import.intro.again')}
+          subtitle={t('stock.import.intro.againHint')}
+        />
+      </Card>
+      <Card>
+        <ActionRow
+          icon="download-outline"
+          label={t('stock.import.intro.template')}
+          hint={t('stock.import.intro.templateHint')}
+          onPress={shareProducts}
+        />
+      </Card>
+    </Body>
+  );
+}
+
+/** The spinner is native, so it keeps turning while parsing or a commit blocks the bar. */
+function ImportProgress({ label, fraction }: { label: string; fraction: number }): ReactNode {
+  return (
+    <Body>
+      <Panel>
+        <Spinner />
+        <Text size="lead" bold className="text-center">
+          {label}
+        </Text>
+        <ProgressBar label={label} fraction={fraction} />
+      </Panel>
+    </Body>
   );
 }

@@ -1,20 +1,31 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { PrintBar } from '@/components/stock/barcode/PrintBar';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Chips } from '@/components/ui/Chips';
+import { Labelled } from '@/components/ui/Field';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
 import { Toggle } from '@/components/ui/Toggle';
-import { LABEL_FILTERS, type LabelFilter, useLabelChoice } from '@/hooks/stock/useLabelChoice';
 import { useBooks } from '@/hooks/useBooks';
+import { type Choosing, useChoice } from '@/hooks/useChoice';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/language/dotted';
-import { labelCodeOf, labelPriceOf } from '@/services/stock/barcode/labels';
-import { sizeKey } from '@/services/stock/barcode/product-codes';
+import { useDevice, useShop } from '@/providers/contexts';
+import { LABELS_PER_PAGE } from '@/services/stock/barcode/label-sheet';
+import {
+  labelCodeOf,
+  labelPriceOf,
+  lacksMakersCode,
+  MAX_LABELS,
+  prepareLabels,
+} from '@/services/stock/barcode/labels';
+import { type ProductMatch, sizeKey, sizesOf } from '@/services/stock/barcode/product-codes';
+import { searchProducts } from '@/services/stock/product-search';
 
 export function LabelsScreen({
   route,
@@ -25,7 +36,6 @@ export function LabelsScreen({
   const format = useFormat();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<LabelFilter>('all');
-  const areProductsLoaded = useBooks((state) => state.areProductsLoaded);
   const choice = useLabelChoice(productId, useDeferredValue(query), filter);
   const { listed, isChosen, choose } = choice;
 
@@ -65,7 +75,7 @@ export function LabelsScreen({
             )}
           </>
         }
-        sections={areProductsLoaded ? [{ items: listed }] : undefined}
+        sections={[{ items: listed }]}
         keyOf={sizeKey}
         renderItem={(item) => (
           <Toggle
@@ -91,5 +101,66 @@ export function LabelsScreen({
         }
       />
     </Screen>
+  );
+}
+
+const LABEL_FILTERS = ['all', 'unmarked'] as const;
+type LabelFilter = (typeof LABEL_FILTERS)[number];
+
+interface LabelChoice extends Choosing<ProductMatch> {
+  listed: ProductMatch[];
+  /** All that is ticked, including what the current search or filter hides. */
+  chosen: ProductMatch[];
+}
+
+/** The products and packs to label: those of one product if it is named, and otherwise any. */
+function useLabelChoice(
+  productId: string | undefined,
+  query: string,
+  filter: LabelFilter,
+): LabelChoice {
+  const products = useBooks((state) => state.product);
+  const { isChosen, choose } = useChoice(sizeKey, productId ? [productId] : []);
+
+  const all = useMemo(() => searchProducts(products, '').flatMap(sizesOf), [products]);
+  const listed = useMemo(() => {
+    if (productId) return all.filter(({ product }) => product.id === productId);
+    const found = searchProducts(products, query).flatMap(sizesOf);
+    return filter === 'all' ? found : found.filter(lacksMakersCode);
+  }, [all, products, productId, query, filter]);
+
+  return { listed, chosen: all.filter(isChosen), isChosen, choose };
+}
+
+const COPIES = [1, 4, 8, 20, LABELS_PER_PAGE];
+
+function PrintBar({ goods }: { goods: readonly ProductMatch[] }): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const { sharer } = useDevice();
+  const format = useFormat();
+  const [copies, setCopies] = useState(1);
+  const count = goods.length * copies;
+  const isTooMany = count > MAX_LABELS;
+  return (
+    <>
+      <Labelled
+        label={t('stock.scanner.copies')}
+        error={isTooMany ? t('stock.scanner.tooManyLabels', { count: MAX_LABELS }) : undefined}
+      >
+        <Chips
+          label={t('stock.scanner.copies')}
+          value={copies}
+          onChange={setCopies}
+          options={COPIES.map((value) => ({ value, label: format.digits(value) }))}
+        />
+      </Labelled>
+      <Button
+        icon="print-outline"
+        label={count === 0 ? t('stock.scanner.chooseToPrint') : t('stock.scanner.print', { count })}
+        disabled={count === 0 || isTooMany}
+        onPress={async () => sharer.print(await prepareLabels(shop, goods, { copies, format }))}
+      />
+    </>
   );
 }

@@ -1,9 +1,31 @@
+import { categoriesOf } from '@jorakhata/domain/stock/categories';
+import type { Product } from '@jorakhata/domain/stock/product';
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
+import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { PhotoField } from '@/components/forms/PhotoField';
+import { SaveButtons } from '@/components/forms/SaveButtons';
+import { SideBySide } from '@/components/forms/SideBySide';
+import { UnitSuffix } from '@/components/forms/UnitSuffix';
+import { WordField } from '@/components/forms/WordField';
 import { Missing } from '@/components/layout/Missing';
-import { ProductForm } from '@/components/stock/ProductForm';
+import { Body } from '@/components/layout/Page';
+import { Screen } from '@/components/layout/Screen';
+import { BarcodesField } from '@/components/stock/BarcodesField';
+import { MarginNotice } from '@/components/stock/MarginNotice';
+import { PacksField } from '@/components/stock/PacksField';
+import { PricingFields } from '@/components/stock/PricingFields';
+import { Card, Panel } from '@/components/ui/Card';
+import { FormField } from '@/components/ui/FormField';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { Toggle } from '@/components/ui/Toggle';
+import { levelOf } from '@/database/selectors';
+import { type ProductControl, useProductForm, useTypedPrices } from '@/hooks/stock/useProductForm';
 import { useBooks } from '@/hooks/useBooks';
+import { productsNamed, searchProducts } from '@/services/stock/product-search';
 
 export function ProductFormScreen({
   route,
@@ -12,14 +34,153 @@ export function ProductFormScreen({
 >): ReactNode {
   const { productId, barcode, name } = route.params ?? {};
   const { t } = useTranslation();
-  const isLoaded = useBooks((state) => state.areProductsLoaded);
   const product = useBooks((state) => state.product.get(productId ?? ''));
 
-  if (productId && !product) return <Missing title={t('stock.form.edit')} isLoading={!isLoaded} />;
+  if (productId && !product) return <Missing title={t('stock.form.edit')} />;
   return (
     <ProductForm
       key={productId}
       product={product ?? { name, barcodes: barcode ? [barcode] : [] }}
     />
+  );
+}
+
+function ProductForm({ product }: { product: Partial<Product> }): ReactNode {
+  const { t } = useTranslation();
+  const { control, ...saving } = useProductForm(product);
+  const isNew = product.id === undefined;
+  const [isExpanded, setExpanded] = useState(!isNew);
+
+  return (
+    <Screen
+      title={t(isNew ? 'stock.form.new' : 'stock.form.edit')}
+      footer={<SaveButtons isNew={isNew} {...saving} />}
+    >
+      <Body>
+        <MainFields control={control} productId={product.id} />
+        {isExpanded ? (
+          <FurtherFields control={control} productId={product.id} />
+        ) : (
+          <Card>
+            <Row
+              title={t('stock.form.more')}
+              subtitle={t('stock.form.moreHint')}
+              trailing={<Icon name="chevron-down" ink="primary" />}
+              onPress={() => setExpanded(true)}
+            />
+          </Card>
+        )}
+      </Body>
+    </Screen>
+  );
+}
+
+interface MainFieldsProps {
+  control: ProductControl;
+  productId: string | undefined;
+}
+
+function MainFields({ control, productId }: MainFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const baseUnit = useTypedPrices(control);
+  const name = useWatch({ control, name: 'name' });
+  const isNameTaken = useBooks((state) =>
+    productsNamed(state.product, name).some(({ id }) => id !== productId),
+  );
+  const level = useBooks((state) => levelOf(state, productId ?? ''));
+  const { errors } = useFormState({ control, name: ['unitCostPaisa', 'qty'] });
+  const whyRequired = (field: 'unitCostPaisa' | 'qty'): ReactNode =>
+    errors[field]?.message === 'required' && <Notice text={t('stock.form.staysKnown')} />;
+
+  return (
+    <>
+      <Panel>
+        <FormField
+          control={control}
+          name="name"
+          label={t('stock.form.name')}
+          autoFocus={!productId}
+        />
+        {isNameTaken && <Notice text={t('stock.form.sameName')} />}
+        <PricingFields control={control} level={level}>
+          {whyRequired('unitCostPaisa')}
+          <MarginNotice {...baseUnit} />
+        </PricingFields>
+      </Panel>
+      <Panel>
+        <SideBySide>
+          <FormField
+            control={control}
+            name="qty"
+            kind="quantity"
+            label={t('stock.form.stock')}
+            trailing={<UnitSuffix unit={baseUnit.unit} />}
+          />
+          <FormField
+            control={control}
+            name="lowStockAt"
+            kind="quantity"
+            label={t('stock.form.lowStockAt')}
+            trailing={<UnitSuffix unit={baseUnit.unit} />}
+          />
+        </SideBySide>
+        {whyRequired('qty')}
+        <BarcodesField control={control} name="barcodes" productId={productId} />
+      </Panel>
+    </>
+  );
+}
+
+const MOST_CATEGORIES = 20;
+
+function FurtherFields({
+  control,
+  productId,
+}: {
+  control: ProductControl;
+  productId: string | undefined;
+}): ReactNode {
+  const { t } = useTranslation();
+  const products = useBooks((state) => state.product);
+  const categories = useMemo(() => categoriesOf(searchProducts(products, '')), [products]);
+
+  return (
+    <>
+      <PacksField control={control} productId={productId} />
+      <Panel>
+        <WordField
+          control={control}
+          name="category"
+          label={t('stock.form.category')}
+          ownChip={t('stock.form.newCategory')}
+          ownLabel={t('stock.form.ownCategory')}
+          words={['', ...categories.slice(0, MOST_CATEGORIES).map(({ name }) => name)]}
+          show={(word) => word || t('stock.form.noCategory')}
+        />
+        <PhotoField control={control} name="photoId" />
+        <FormField
+          control={control}
+          name="wholesalePricePaisa"
+          kind="amount"
+          label={t('stock.form.wholesale')}
+          hint={t('stock.form.wholesaleHint')}
+          placeholder={t('stock.form.optional')}
+        />
+      </Panel>
+      <Card>
+        <Controller
+          control={control}
+          name="published"
+          render={({ field }) => (
+            <Toggle
+              label={t('stock.form.published')}
+              hint={t('stock.form.publishedHint')}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Card>
+    </>
   );
 }

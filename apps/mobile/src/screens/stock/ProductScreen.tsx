@@ -1,39 +1,59 @@
-import { hasMoved, stockValueOf } from '@jorakhata/domain/stock/level';
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type Day, dayOf } from '@jorakhata/domain/calendar';
+import {
+  costOf,
+  hasMoved,
+  pricePaidFor,
+  type StockLevel,
+  stockValueOf,
+} from '@jorakhata/domain/stock/level';
+import { PACE_DAYS } from '@jorakhata/domain/stock/pace';
+import { inPacks } from '@jorakhata/domain/stock/packs';
+import type { Product } from '@jorakhata/domain/stock/product';
+import { needsRestocking } from '@jorakhata/domain/stock/status';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures } from '@/components/layout/Masthead';
 import { Missing } from '@/components/layout/Missing';
 import { Screen } from '@/components/layout/Screen';
 import { MoveRow } from '@/components/stock/MoveRow';
-import { ProductActions } from '@/components/stock/ProductActions';
-import { ProductPrices } from '@/components/stock/ProductPrices';
+import { ProductTile } from '@/components/stock/ProductTile';
 import { StockButtons } from '@/components/stock/StockButtons';
-import { StockCourse } from '@/components/stock/StockCourse';
-import { StockWarning } from '@/components/stock/StockWarning';
-import { packedText } from '@/components/stock/wording';
+import { packedText, packText } from '@/components/stock/wording';
+import { Card } from '@/components/ui/Card';
+import { DayLine } from '@/components/ui/DayLine';
+import { IconButton } from '@/components/ui/IconButton';
+import { Menu } from '@/components/ui/Menu';
+import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
+import { FigureRow, Row } from '@/components/ui/Row';
 import { levelOf } from '@/database/selectors';
+import { useContactName } from '@/hooks/ledger/useContactName';
+import { usePace } from '@/hooks/stock/usePace';
+import { useAttempt } from '@/hooks/useAttempt';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { usePagedHistory } from '@/hooks/useHistory';
+import { useHistory, usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { toldMovesOf } from '@/services/stock/stock-history';
+import { dotted } from '@/language/dotted';
+import { useShop } from '@/providers/contexts';
+import { changeProduct } from '@/services/stock/products';
+import { closingStocksOf, deliveriesOf, toldMovesOf } from '@/services/stock/stock-history';
 
 export function ProductScreen({ route }: StaticScreenProps<{ productId: string }>): ReactNode {
   const { productId } = route.params;
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const isLoaded = useBooks((state) => state.areProductsLoaded);
   const product = useBooks((state) => state.product.get(productId));
   const level = useBooks((state) => levelOf(state, productId));
   const { items, loadMore } = usePagedHistory(
     useCallback((books, limit) => toldMovesOf(books, productId, limit), [productId]),
   );
 
-  if (!product) return <Missing title={t('kit.tabs.products')} isLoading={!isLoaded} />;
+  if (!product) return <Missing title={t('kit.tabs.products')} />;
   const valuePaisa = level.isTracked ? stockValueOf(level) : undefined;
   const figures = [
     {
@@ -77,5 +97,149 @@ export function ProductScreen({ route }: StaticScreenProps<{ productId: string }
         onEndReached={loadMore}
       />
     </Screen>
+  );
+}
+
+function ProductActions({ product }: { product: Product }): ReactNode {
+  const { id: productId, name, archived } = product;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const shop = useShop();
+  return (
+    <View className="flex-row gap-2">
+      <IconButton
+        look="header"
+        icon="create-outline"
+        label={t('stock.form.edit')}
+        onPress={() => navigation.navigate('ProductForm', { productId })}
+      />
+      <Menu
+        title={name}
+        choices={[
+          !archived && {
+            icon: 'barcode-outline',
+            label: t('stock.menu.labels'),
+            onPress: () => navigation.navigate('Labels', { productId }),
+          },
+          {
+            icon: 'archive-outline',
+            label: t(archived ? 'stock.page.restore' : 'stock.page.archive'),
+            hint: archived ? undefined : t('stock.page.archiveHint'),
+            onPress: () => changeProduct(shop, productId, { archived: !archived }),
+          },
+        ]}
+      />
+    </View>
+  );
+}
+
+/** A notice for an archived, low or negative product, with the action that fixes it. */
+function StockWarning({ product, level }: { product: Product; level: StockLevel }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const shop = useShop();
+  const [attempt] = useAttempt();
+
+  if (product.archived) {
+    const restore = (): void => attempt(() => changeProduct(shop, product.id, { archived: false }));
+    return (
+      <Notice
+        tone="primary"
+        icon="archive-outline"
+        text={t('stock.page.archived')}
+        action={{ label: t('stock.page.restore'), onPress: restore }}
+      />
+    );
+  }
+  if (!needsRestocking(product, level)) return null;
+  return (
+    <>
+      <Notice
+        tone={level.stockQty > 0 ? 'waiting' : 'away'}
+        text={t(level.stockQty > 0 ? 'stock.status.low' : 'stock.status.out')}
+        action={{ label: t('stock.reorder.title'), onPress: () => navigation.navigate('Reorder') }}
+      />
+      {level.stockQty < 0 && <Notice icon="help-circle-outline" text={t('stock.page.negative')} />}
+    </>
+  );
+}
+
+function ProductPrices({ product, level }: { product: Product; level: StockLevel }): ReactNode {
+  const { unit, packs, salePricePaisa, wholesalePricePaisa } = product;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const costPaisa = costOf(level);
+  return (
+    <Card>
+      <Row
+        leading={<ProductTile product={product} />}
+        title={product.name}
+        subtitle={dotted(...product.barcodes) || t('stock.barcode.none')}
+      />
+      <FigureRow label={t('stock.form.price')} value={format.rate(salePricePaisa, unit)} />
+      {packs.map((pack) => (
+        <FigureRow
+          key={pack.name}
+          label={packText(t, format, pack, unit)}
+          value={format.money(pack.pricePaisa)}
+        />
+      ))}
+      {wholesalePricePaisa !== undefined && (
+        <FigureRow
+          label={t('stock.form.wholesale')}
+          value={format.rate(wholesalePricePaisa, unit)}
+        />
+      )}
+      <FigureRow
+        label={t('stock.page.averageCost')}
+        value={costPaisa === undefined ? t('stock.page.unknown') : format.rate(costPaisa, unit)}
+        ink={costPaisa === undefined ? 'waiting' : 'ink'}
+      />
+    </Card>
+  );
+}
+
+/** A product's recent stock as a chart, how long it will last, and its last purchase. */
+function StockCourse({ product, today }: { product: Product; today: Day }): ReactNode {
+  const { id, unit } = product;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { pace, daysLeftText } = usePace(id, today);
+  const points = useHistory(useCallback((books) => closingStocksOf(books, id, today), [id, today]));
+  const hadStockBefore = points?.slice(0, -1).some(({ value }) => value > 0);
+  const purchases = useHistory(useCallback((books) => deliveriesOf(books, id, 1), [id]));
+  const purchase = purchases?.[0];
+  const supplier = useContactName(purchase?.supplierId);
+  const pack = purchase && inPacks(product, purchase.qty)?.pack;
+
+  return (
+    <Card>
+      {points && hadStockBefore && (
+        <View className="px-3.5 py-3">
+          <DayLine
+            label={t('stock.page.chart', { days: PACE_DAYS })}
+            points={points}
+            formatValue={(qty) => format.quantity(qty, unit)}
+          />
+        </View>
+      )}
+      {pace && (
+        <FigureRow
+          label={t('stock.page.sold', { days: PACE_DAYS })}
+          value={format.quantity(pace.soldQty, unit)}
+        />
+      )}
+      {daysLeftText !== undefined && (
+        <FigureRow label={t('stock.page.atThisRate')} value={daysLeftText} />
+      )}
+      {purchase && (
+        <Row
+          title={t('stock.page.lastBought')}
+          subtitle={dotted(supplier, format.day(dayOf(purchase.occurredAt), today))}
+          value={format.rate(pricePaidFor(purchase), unit)}
+          caption={pack && format.rate(pricePaidFor(purchase, pack.factor), pack.name)}
+        />
+      )}
+    </Card>
   );
 }

@@ -5,20 +5,28 @@ import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { ProductFilters } from '@/components/stock/ProductFilters';
 import { ProductRow } from '@/components/stock/ProductRow';
 import { ProductSearchField } from '@/components/stock/ProductSearchField';
-import { ProductsMenu } from '@/components/stock/ProductsMenu';
-import { WaysToStart } from '@/components/stock/WaysToStart';
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FilterChips } from '@/components/ui/FilterChips';
+import { Menu } from '@/components/ui/Menu';
+import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SortMenu } from '@/components/ui/SortMenu';
-import { useProductList } from '@/hooks/stock/useProductList';
+import { useExportProducts } from '@/hooks/stock/useExportProducts';
+import { useStockTake } from '@/hooks/stock/useStockTake';
+import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { filterOf } from '@/services/stock/category-filter';
 import {
+  listProducts,
   PRODUCT_ORDERS,
   type ProductFilter,
   type ProductOrder,
+  type ShelfSummary,
+  summaryOf,
 } from '@/services/stock/product-list';
 
 export function ProductsScreen({
@@ -35,7 +43,7 @@ export function ProductsScreen({
   const order = chosenOrder ?? (filter === 'noCost' ? 'sold' : 'name');
 
   const { products, summary } = useProductList(query, filter, order);
-  const sections = useMemo(() => products && [{ items: products }], [products]);
+  const sections = useMemo(() => [{ items: products }], [products]);
   const count = summary.counts.get('all') ?? 0;
   const hasProducts = [...summary.counts.values()].some(Boolean);
   const opens = filter === 'noCost' ? 'ProductForm' : 'Product';
@@ -108,5 +116,152 @@ export function ProductsScreen({
         }
       />
     </Screen>
+  );
+}
+
+function useProductList(
+  query: string,
+  filter: ProductFilter,
+  order: ProductOrder,
+): { products: Product[]; summary: ShelfSummary } {
+  const product = useBooks((state) => state.product);
+  const stock = useBooks((state) => state.stock);
+  const summary = useMemo(() => summaryOf({ product, stock }), [product, stock]);
+  const products = useMemo(
+    () => listProducts({ product, stock }, query, filter, order),
+    [product, stock, query, filter, order],
+  );
+  return { products, summary };
+}
+
+interface ProductFiltersProps {
+  summary: ShelfSummary;
+  filter: ProductFilter;
+  onChange: (filter: ProductFilter) => void;
+}
+
+/** The filter chips above the product list, and notices for what needs attention. */
+function ProductFilters({
+  summary: { counts, categories },
+  filter,
+  onChange,
+}: ProductFiltersProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const isCounting = Boolean(useStockTake().counted?.size);
+  const restockCount = (counts.get('low') ?? 0) + (counts.get('out') ?? 0);
+
+  const options = [
+    ...[...counts].map(([value, count]) => ({ value, count, name: t(`stock.filter.${value}`) })),
+    ...categories.map((category) => ({ ...category, value: filterOf(category) })),
+  ]
+    .filter(({ value, count }) => count > 0 || value === 'all' || value === filter)
+    .map(({ value, name, count }) => ({
+      value,
+      label: value === 'all' ? name : `${name} ${format.count(count)}`,
+    }));
+
+  return (
+    <>
+      <FilterChips options={options} value={filter} onChange={onChange} />
+      {isCounting && (
+        <Notice
+          tone="primary"
+          icon="clipboard-outline"
+          text={t('stock.take.unsaved')}
+          action={{
+            label: t('stock.take.resume'),
+            onPress: () => navigation.navigate('StockTake'),
+          }}
+        />
+      )}
+      {filter === 'noCost' && <Notice tone="primary" text={t('stock.noCostHint')} />}
+      {filter !== 'noCost' && restockCount > 0 && (
+        <Notice
+          text={t('stock.needRestocking', { count: restockCount })}
+          action={{
+            label: t('stock.reorder.title'),
+            onPress: () => navigation.navigate('Reorder'),
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+function ProductsMenu({ hasProducts }: { hasProducts: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const shareProducts = useExportProducts();
+  return (
+    <Menu
+      title={t('kit.tabs.products')}
+      choices={[
+        hasProducts && {
+          icon: 'clipboard-outline',
+          label: t('stock.take.title'),
+          hint: t('stock.take.hint'),
+          onPress: () => navigation.navigate('StockTake'),
+        },
+        hasProducts && {
+          icon: 'cart-outline',
+          label: t('stock.reorder.title'),
+          onPress: () => navigation.navigate('Reorder'),
+        },
+        {
+          icon: 'list-outline',
+          label: t('stock.menu.starter'),
+          onPress: () => navigation.navigate('StarterProducts'),
+        },
+        {
+          icon: 'download-outline',
+          label: t('stock.menu.import'),
+          onPress: () => navigation.navigate('ImportProducts'),
+        },
+        hasProducts && {
+          icon: 'share-outline',
+          label: t('stock.menu.export'),
+          onPress: shareProducts,
+        },
+        hasProducts && {
+          icon: 'barcode-outline',
+          label: t('stock.menu.labels'),
+          onPress: () => navigation.navigate('Labels'),
+        },
+        hasProducts && {
+          icon: 'storefront-outline',
+          label: t('trade.publish.title'),
+          onPress: () => navigation.navigate('PublishCatalog'),
+        },
+      ]}
+    />
+  );
+}
+
+/** The ways to set up a shop that has no products yet. */
+function WaysToStart(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Placeholder
+        icon="cube-outline"
+        title={t('stock.empty.title')}
+        body={t('stock.empty.body')}
+      />
+      <Card>
+        <ActionRow
+          icon="list-outline"
+          label={t('stock.menu.starter')}
+          onPress={() => navigation.navigate('StarterProducts')}
+        />
+        <ActionRow
+          icon="download-outline"
+          label={t('stock.menu.import')}
+          onPress={() => navigation.navigate('ImportProducts')}
+        />
+      </Card>
+    </>
   );
 }

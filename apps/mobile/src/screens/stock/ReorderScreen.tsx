@@ -1,14 +1,29 @@
+import { baseQtyOf } from '@jorakhata/domain/documents/bill';
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
+import type { Quantity } from '@jorakhata/domain/money/quantity';
+import { lastCostOf } from '@jorakhata/domain/stock/level';
 import { COVER_DAYS } from '@jorakhata/domain/stock/pace';
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { ReorderActions } from '@/components/stock/ReorderActions';
-import { ReorderRow } from '@/components/stock/ReorderRow';
+import { StockPill } from '@/components/stock/StockPill';
+import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { Pill } from '@/components/ui/Pill';
 import { Placeholder } from '@/components/ui/Placeholder';
-import { useReorderList } from '@/hooks/stock/useReorderList';
-import type { ReorderGroup, ReorderLine } from '@/services/stock/reorder';
+import { FigureRow, Row } from '@/components/ui/Row';
+import { Stepper } from '@/components/ui/Stepper';
+import { Text } from '@/components/ui/Text';
+import { activeLinkOf, ownName } from '@/database/selectors';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useHistory } from '@/hooks/useHistory';
+import { useToday } from '@/hooks/useToday';
+import { useDevice } from '@/providers/contexts';
+import { type ReorderGroup, reorderGroupsOf, type ReorderLine } from '@/services/stock/reorder';
 
 export function ReorderScreen(): ReactNode {
   const { t } = useTranslation();
@@ -52,5 +67,144 @@ export function ReorderScreen(): ReactNode {
         }
       />
     </Screen>
+  );
+}
+
+interface ReorderList {
+  groups: ReorderGroup[] | undefined;
+  setQty: (line: ReorderLine, qty: Quantity) => void;
+  /** Sends names and quantities only, since it goes to a supplier. */
+  share: (lines: readonly ReorderLine[]) => Promise<void>;
+}
+
+/**
+ * Includes `orderedQty`, so that a chosen quantity resets after ordering and is not ordered twice.
+ */
+function keyOf({ product, orderedQty }: ReorderLine): string {
+  return `${product.id} ${orderedQty}`;
+}
+
+function useReorderList(): ReorderList {
+  const { t } = useTranslation();
+  const { sharer } = useDevice();
+  const format = useFormat();
+  const today = useToday();
+  const shopName = useBooks(ownName);
+  const products = useBooks((state) => state.product);
+  const [chosen, setChosen] = useState<Record<string, Quantity>>({});
+
+  const suggested = useHistory(
+    useCallback((books) => reorderGroupsOf(books, products, today), [products, today]),
+  );
+  const groups = useMemo(
+    () =>
+      suggested?.map(({ supplier, lines }) => ({
+        supplier,
+        lines: lines.map((line) => ({ ...line, qty: chosen[keyOf(line)] ?? line.qty })),
+      })),
+    [suggested, chosen],
+  );
+
+  return {
+    groups,
+    setQty: (line, qty) => setChosen({ ...chosen, [keyOf(line)]: qty }),
+    share(lines) {
+      const items = lines.map(
+        ({ product, qty, unit }, index) =>
+          `${format.digits(index + 1)}. ${product.name} — ${format.quantity(qty, unit)}`,
+      );
+      return sharer.shareText(
+        [t('stock.reorder.heading', { shop: shopName }), ...items].join('\n'),
+      );
+    },
+  };
+}
+
+function ReorderRow({
+  line,
+  onChange,
+}: {
+  line: ReorderLine;
+  onChange: (qty: Quantity) => void;
+}): ReactNode {
+  const { product, orderedQty, qty, unit } = line;
+  const { stockQty } = line.level;
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Row
+      title={product.name}
+      subtitle={
+        stockQty > 0
+          ? t('stock.reorder.left', { qty: format.quantity(stockQty, product.unit) })
+          : undefined
+      }
+      trailing={
+        <View className="items-center">
+          <Stepper name={product.name} qty={qty} onChange={onChange} />
+          <Text size="caption" ink="quiet" numberOfLines={1}>
+            {format.unit(unit, qty)}
+          </Text>
+        </View>
+      }
+    >
+      {stockQty <= 0 && <StockPill status="out" />}
+      {orderedQty > 0 && (
+        <Pill
+          icon="time-outline"
+          label={t('stock.reorder.ordered', { qty: format.quantity(orderedQty, product.unit) })}
+        />
+      )}
+    </Row>
+  );
+}
+
+interface ReorderActionsProps {
+  group: ReorderGroup;
+  onShare: (lines: readonly ReorderLine[]) => Promise<void>;
+}
+
+/** The end of one supplier's list: its estimated cost, and buttons to share or order it. */
+function ReorderActions({ group, onShare }: ReorderActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const contactId = group.supplier?.id;
+  const hasCatalog = useBooks((state) => activeLinkOf(state, contactId)?.partnerHasCatalog);
+  const lines = group.lines.filter(({ qty }) => qty > 0);
+  const costs = lines.map((line) => lastCostOf(line.level, baseQtyOf(line)));
+  const isPriced = costs.length > 0 && !costs.includes(undefined);
+  const estimatePaisa = sumOf(costs, (costPaisa) => costPaisa ?? 0);
+
+  function buy(): void {
+    const wanted = lines.map((line) => ({ productId: line.product.id, baseQty: baseQtyOf(line) }));
+    if (contactId && hasCatalog) navigation.navigate('Catalog', { contactId, wanted });
+    else navigation.navigate('BillForm', { kind: 'purchase', contactId, wanted });
+  }
+
+  return (
+    <View>
+      {isPriced && (
+        <FigureRow label={t('stock.reorder.estimate')} value={format.money(estimatePaisa)} />
+      )}
+      <View className={`flex-row gap-2 px-3.5 pb-3.5 ${isPriced ? '' : 'pt-3.5'}`}>
+        <Button
+          look="tinted"
+          shape="compact"
+          icon="share-social-outline"
+          label={t('stock.reorder.share')}
+          disabled={lines.length === 0}
+          onPress={() => onShare(lines)}
+        />
+        <Button
+          shape="compact"
+          className="flex-1"
+          icon={hasCatalog ? 'paper-plane-outline' : undefined}
+          label={t(hasCatalog ? 'stock.reorder.order' : 'stock.reorder.buy')}
+          disabled={lines.length === 0}
+          onPress={buy}
+        />
+      </View>
+    </View>
   );
 }

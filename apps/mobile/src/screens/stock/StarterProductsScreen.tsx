@@ -1,18 +1,33 @@
-import type { Starter } from '@jorakhata/domain/stock/import/starters';
-import { type ReactNode, useState } from 'react';
+import { type FieldProblem, problemIn } from '@jorakhata/domain/fields/problem';
+import {
+  allStarters,
+  type Starter,
+  starterFiguresSchema,
+  starterListing,
+  type TypedFigures,
+} from '@jorakhata/domain/stock/import/starters';
+import { FIXED_FACTORS } from '@jorakhata/domain/stock/units';
+import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { StarterRow } from '@/components/stock/import/StarterRow';
+import { packText } from '@/components/stock/wording';
 import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
-import { useStarterList } from '@/hooks/stock/useStarterList';
-import { useStarterTicks } from '@/hooks/stock/useStarterTicks';
+import { Toggle } from '@/components/ui/Toggle';
 import { toast } from '@/hooks/toast';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { dotted } from '@/language/dotted';
+import { useShop } from '@/providers/contexts';
+import { importProducts } from '@/services/stock/import/import-products';
 
 /** What the list shows, besides one category. */
 const ALL = 'all';
@@ -22,7 +37,7 @@ export function StarterProductsScreen(): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(ALL);
-  const { shelves, isOwned } = useStarterList(query);
+  const { sections, isOwned } = useStarterList(query);
   const { ticks, setTick, faulty, problemsOf, save } = useStarterTicks();
   const leave = useLeaveGuard(ticks.size > 0);
   const count = ticks.size;
@@ -52,7 +67,7 @@ export function StarterProductsScreen(): ReactNode {
     <FilterChips
       options={[
         { value: ALL, label: t('kit.all') },
-        ...shelves.map(({ title }) => ({ value: title, label: title })),
+        ...sections.map(({ title }) => ({ value: title, label: title })),
       ]}
       value={filter}
       onChange={setFilter}
@@ -82,7 +97,7 @@ export function StarterProductsScreen(): ReactNode {
         sections={
           isFixing
             ? [{ items: faulty }]
-            : shelves.filter(({ title }) => filter === ALL || filter === title)
+            : sections.filter(({ title }) => filter === ALL || filter === title)
         }
         keyOf={({ name }) => name.en}
         renderItem={(starter) => (
@@ -105,4 +120,157 @@ export function StarterProductsScreen(): ReactNode {
       />
     </Screen>
   );
+}
+
+interface StarterList {
+  /** The starters that match the query in either language, by category. */
+  sections: { title: string; items: Starter[] }[];
+  isOwned: (starter: Starter) => boolean;
+}
+
+function useStarterList(query: string): StarterList {
+  const { language } = useFormat();
+  const [starters] = useState(allStarters);
+  const products = useBooks((state) => state.product);
+  const ownedNames = useMemo(
+    () => new Set([...products.values()].map(({ name }) => matchKey(name))),
+    [products],
+  );
+
+  const matches = wordMatcher(query);
+  const found = starters.filter(({ keys }) => keys.some(matches));
+  const titles = [...new Set(starters.map(({ category }) => category[language]))];
+  return {
+    sections: titles.map((title) => ({
+      title,
+      items: found.filter(({ category }) => category[language] === title),
+    })),
+    isOwned: ({ keys }) => keys.some((key) => ownedNames.has(key)),
+  };
+}
+
+interface StarterRowProps {
+  starter: Starter;
+  isOwned: boolean;
+  /** What has been typed, once the row is ticked. */
+  figures: TypedFigures | undefined;
+  problems: FigureProblems;
+  onChange: (figures: TypedFigures | undefined) => void;
+  /** Only the row that was just ticked takes the keyboard, and not one that scrolls into view. */
+  takesFocus: boolean;
+}
+
+const NOTHING_TYPED: TypedFigures = { salePricePaisa: '', costPaisa: '', stockQty: '' };
+
+const FIELDS = [
+  { name: 'salePricePaisa', text: 'price', kind: 'amount' },
+  { name: 'costPaisa', text: 'cost', kind: 'amount' },
+  { name: 'stockQty', text: 'stock', kind: 'quantity' },
+] as const;
+
+function StarterRow({
+  starter,
+  isOwned,
+  figures,
+  problems,
+  onChange,
+  takesFocus,
+}: StarterRowProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const title = starter.name[format.language];
+  const measures = dotted(
+    t('stock.import.starter.per', { unit: format.unit(starter.unit) }),
+    ...starter.packs.map((pack) =>
+      FIXED_FACTORS.has(pack.name)
+        ? format.unit(pack.name)
+        : packText(t, format, pack, starter.unit),
+    ),
+  );
+
+  return (
+    <>
+      <Toggle
+        role="checkbox"
+        label={title}
+        hint={isOwned ? t('stock.import.starter.owned') : measures}
+        value={isOwned || figures !== undefined}
+        disabled={isOwned}
+        onChange={(isTicked) => onChange(isTicked ? NOTHING_TYPED : undefined)}
+      />
+      {figures && (
+        <View key={title} className="flex-row gap-2 px-3.5 pb-3">
+          {FIELDS.map(({ name, text, kind }) => (
+            <View key={name} className={kind === 'amount' ? 'flex-[4]' : 'flex-[3]'}>
+              <Field
+                kind={kind}
+                label={t(`stock.import.starter.${text}`)}
+                aria-label={dotted(title, t(`stock.import.starter.${text}`))}
+                autoFocus={takesFocus && text === 'price' && figures === NOTHING_TYPED}
+                hint={kind === 'quantity' ? format.unit(starter.unit, 0) : undefined}
+                value={figures[name]}
+                error={problems[name] && t(`problems.field.${problems[name]}`)}
+                onChangeText={(typed) => onChange({ ...figures, [name]: typed })}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+type FigureProblems = Partial<Record<keyof TypedFigures, FieldProblem>>;
+
+interface StarterTicks {
+  ticks: ReadonlyMap<Starter, TypedFigures>;
+  /** `undefined` takes the tick off. */
+  setTick: (starter: Starter, figures: TypedFigures | undefined) => void;
+  /** The starters that stopped the last save. They stay listed while they are being corrected. */
+  faulty: readonly Starter[];
+  problemsOf: (starter: Starter) => FigureProblems;
+  /** Resolves to true if every figure was valid and the products were added. */
+  save: () => Promise<boolean>;
+}
+
+function useStarterTicks(): StarterTicks {
+  const shop = useShop();
+  const { language } = useFormat();
+  const [ticks, setTicks] = useState<StarterTicks['ticks']>(new Map());
+  const [faulty, setFaulty] = useState<readonly Starter[]>([]);
+
+  return {
+    ticks,
+    faulty,
+
+    setTick: (starter, figures) =>
+      setTicks((current) => {
+        const next = new Map(current);
+        if (figures) next.set(starter, figures);
+        else next.delete(starter);
+        return next;
+      }),
+
+    problemsOf(starter) {
+      if (!faulty.includes(starter)) return {};
+      const issues = starterFiguresSchema.safeParse(ticks.get(starter)).error?.issues ?? [];
+      return Object.fromEntries(
+        issues.map(({ path, message }) => [String(path[0]), problemIn(message)]),
+      );
+    },
+
+    async save() {
+      const read = [...ticks].map(([starter, typed]) => ({
+        starter,
+        figures: starterFiguresSchema.safeParse(typed).data,
+      }));
+      setFaulty(read.flatMap(({ starter, figures }) => (figures ? [] : starter)));
+      const listings = read.flatMap(({ starter, figures }) =>
+        figures ? starterListing(starter, figures, language) : [],
+      );
+      if (listings.length < ticks.size) return false;
+      await importProducts(shop, { listings, problems: [] });
+      return true;
+    },
+  };
 }

@@ -5,10 +5,9 @@ import { DeleteButton } from '@/components/forms/DeleteButton';
 import { CardList } from '@/components/layout/CardList';
 import { Missing } from '@/components/layout/Missing';
 import { Screen } from '@/components/layout/Screen';
-import { CountedRow } from '@/components/stock/CountedRow';
-import { DifferenceTotals } from '@/components/stock/DifferenceTotals';
-import { useShelfHistory } from '@/hooks/stock/useShelfHistory';
+import { CountedRow, DifferenceTotals } from '@/components/stock/CountedRow';
 import { useFormat } from '@/hooks/useFormat';
+import { useHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
 import { dotted } from '@/language/dotted';
 import { useShop } from '@/providers/contexts';
@@ -22,9 +21,7 @@ export function StockRecordScreen({ route }: StaticScreenProps<{ documentId: str
   const shop = useShop();
   const format = useFormat();
   const today = useToday();
-  const found = useShelfHistory(
-    useCallback((books) => stockRecordOf(books, documentId), [documentId]),
-  );
+  const found = useHistory(useCallback((books) => stockRecordOf(books, documentId), [documentId]));
 
   if (!found) return <Missing title={t('ledger.kind.count')} isLoading={found === undefined} />;
   const { record, lines } = found;

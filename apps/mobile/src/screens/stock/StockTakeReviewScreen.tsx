@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { CountedRow } from '@/components/stock/CountedRow';
-import { DifferenceTotals } from '@/components/stock/DifferenceTotals';
+import { CountedRow, DifferenceTotals } from '@/components/stock/CountedRow';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
-import { useShelfHistory } from '@/hooks/stock/useShelfHistory';
 import { toast } from '@/hooks/toast';
+import { useHistory } from '@/hooks/useHistory';
 import { useShop } from '@/providers/contexts';
 import { stockTakeLines } from '@/services/stock/counted-lines';
 import { saveStockTake } from '@/services/stock/stock-take';
@@ -18,7 +17,7 @@ export function StockTakeReviewScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const shop = useShop();
-  const lines = useShelfHistory(stockTakeLines);
+  const lines = useHistory(stockTakeLines);
   const differing = lines?.filter(({ difference }) => difference?.qty) ?? [];
   const uncosted = differing.filter(({ difference }) => difference?.valuePaisa === undefined);
 

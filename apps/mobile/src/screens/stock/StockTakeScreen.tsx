@@ -1,6 +1,8 @@
+import type { Quantity } from '@jorakhata/domain/money/quantity';
+import { categoriesOf } from '@jorakhata/domain/stock/categories';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DeleteButton } from '@/components/forms/DeleteButton';
@@ -10,14 +12,21 @@ import { ProductScanner } from '@/components/stock/barcode/ProductScanner';
 import { CountSheet } from '@/components/stock/CountSheet';
 import { NoProducts } from '@/components/stock/NoProducts';
 import { ProductSearchField } from '@/components/stock/ProductSearchField';
-import { TallyRow } from '@/components/stock/TallyRow';
+import { ProductTile } from '@/components/stock/ProductTile';
 import { Button } from '@/components/ui/Button';
 import { FilterChips } from '@/components/ui/FilterChips';
+import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
+import { Pill } from '@/components/ui/Pill';
 import { Placeholder } from '@/components/ui/Placeholder';
+import { Row } from '@/components/ui/Row';
+import { levelOf } from '@/database/selectors';
 import { useStockTake } from '@/hooks/stock/useStockTake';
-import { useTallyList } from '@/hooks/stock/useTallyList';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
 import { useShop } from '@/providers/contexts';
+import { chipOf, inCategory } from '@/services/stock/category-filter';
+import { searchProducts } from '@/services/stock/product-search';
 import { discardStockTake } from '@/services/stock/stock-take';
 
 export function StockTakeScreen(): ReactNode {
@@ -31,7 +40,7 @@ export function StockTakeScreen(): ReactNode {
   const { shown, total, filters } = useTallyList(query, filter, counted);
   const count = counted?.size ?? 0;
 
-  // The sheet walks on down the list, so that a shelf is counted without leaving the keypad.
+  // The sheet moves on to the next uncounted product, so the user never leaves the keypad.
   const [[current, ...following], setQueue] = useState<Product[]>([]);
   const moveOn = (): void => setQueue(following);
   const countOnly = (product: Product): void => setQueue([product]);
@@ -119,5 +128,72 @@ export function StockTakeScreen(): ReactNode {
         />
       )}
     </Screen>
+  );
+}
+
+interface TallyList {
+  shown: Product[] | undefined;
+  total: number;
+  filters: { value: string; label: string }[];
+}
+
+/** The products of a stock-take: all, those left, those counted, or one category. */
+function useTallyList(
+  typed: string,
+  filter: string,
+  counted: ReadonlyMap<string, unknown> | undefined,
+): TallyList {
+  const { t } = useTranslation();
+  const query = useDeferredValue(typed);
+  const products = useBooks((state) => state.product);
+  const all = useMemo(() => searchProducts(products, ''), [products]);
+  const categories = useMemo(() => categoriesOf(all), [all]);
+
+  const shown = useMemo(() => {
+    if (!counted) return undefined;
+    const found = searchProducts(products, query);
+    if (filter === 'all') return found;
+    if (filter !== 'left' && filter !== 'counted')
+      return found.filter(inCategory(categories, filter));
+    return found.filter(({ id }) => counted.has(id) === (filter === 'counted'));
+  }, [products, categories, query, filter, counted]);
+
+  const filters = [
+    { value: 'all', label: t('kit.all') },
+    { value: 'left', label: t('stock.take.left') },
+    { value: 'counted', label: t('stock.take.counted') },
+    ...categories.map(chipOf),
+  ];
+  return { shown, total: all.length, filters };
+}
+
+interface TallyRowProps {
+  product: Product;
+  countedQty: Quantity | undefined;
+  onPress: () => void;
+}
+
+function TallyRow({ product, countedQty, onPress }: TallyRowProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { stockQty, isTracked } = useBooks((state) => levelOf(state, product.id));
+  return (
+    <Row
+      leading={<ProductTile product={product} />}
+      title={product.name}
+      subtitle={
+        isTracked
+          ? t('stock.count.inBooks', { qty: format.quantity(stockQty, product.unit) })
+          : undefined
+      }
+      trailing={
+        countedQty === undefined ? (
+          <Icon name="ellipse-outline" size={22} />
+        ) : (
+          <Pill icon="checkmark" label={format.quantity(countedQty, product.unit)} />
+        )
+      }
+      onPress={onPress}
+    />
   );
 }

@@ -10,11 +10,11 @@ import { documentsById } from '@/database/history';
 import { idAfterDay } from '@/database/tables';
 import { runsBy } from '../runs';
 
-/** What has a receipt: a bill or a return. */
+/** A document that has a receipt. */
 export type Slip = (Bill | GoodsReturn) & { unsent?: object };
 
 export interface BillDays {
-  days: { day: Day; totals: Totals; slips: Slip[] }[];
+  days: { day: Day; totals: Totals; documents: Slip[] }[];
   /** Whether the limit cut the list short. */
   hasMore: boolean;
   /** Set when a search stopped at this day, with older ones unread. */
@@ -25,7 +25,7 @@ interface BillSearch {
   kind: Bill['kind'];
   query: string;
   limit: number;
-  /** How many of the latest a search may read, so that its time does not grow with the books. */
+  /** The most documents that a search reads, so that its time does not grow with the books. */
   depth: number;
 }
 
@@ -36,7 +36,7 @@ export async function billDays(
   books: Books,
   { kind, query, limit, depth }: BillSearch,
 ): Promise<BillDays> {
-  const matches = slipMatcher(books, query);
+  const matches = billMatcher(books, query);
   const batch = query === '' ? limit : SEARCH_BATCH;
   const found: Slip[] = [];
   let before: string | undefined;
@@ -46,8 +46,8 @@ export async function billDays(
     const range = { prefix: `${kind}s/`, before, reverse: true, limit: batch };
     const keys = (await books.read.range('daybook', range)).map(([key]) => key);
     const ids = keys.map(idAfterDay);
-    for (const held of await documentsById(books, ids)) {
-      if ((isBill(held) || isReturn(held)) && matches(held)) found.push(held);
+    for (const document of await documentsById(books, ids)) {
+      if ((isBill(document) || isReturn(document)) && matches(document)) found.push(document);
     }
     read += keys.length;
     before = keys[batch - 1];
@@ -58,26 +58,26 @@ export async function billDays(
   return { days: await byDay(books, found), hasMore, searchedBackTo };
 }
 
-/** By total, or by words of the number, the party, the goods and the note. */
-function slipMatcher(books: Books, query: string): (slip: Slip) => boolean {
+/** Matches the total, or words in the receipt number, party, goods, reference and note. */
+function billMatcher(books: Books, query: string): (document: Slip) => boolean {
   if (query === '') return () => true;
   const contacts = books.state.getState().contact;
   const hasWords = wordMatcher(query);
   const totalPaisa = parseAmount(query);
-  return (slip) => {
+  return (document) => {
     const words = [
-      isBill(slip) ? slip.receiptNo : '',
-      contacts.get(slip.contactId ?? '')?.name,
-      slip.reference,
-      slip.note,
-      ...slip.items.map(({ name }) => name),
+      isBill(document) ? document.receiptNo : '',
+      contacts.get(document.contactId ?? '')?.name,
+      document.reference,
+      document.note,
+      ...document.items.map(({ name }) => name),
     ];
-    return slip.totalPaisa === totalPaisa || hasWords(matchKey(words.join(' ')));
+    return document.totalPaisa === totalPaisa || hasWords(matchKey(words.join(' ')));
   };
 }
 
-async function byDay(books: Books, slips: readonly Slip[]): Promise<BillDays['days']> {
-  const days = runsBy(slips, ({ date }) => date);
+async function byDay(books: Books, documents: readonly Slip[]): Promise<BillDays['days']> {
+  const days = runsBy(documents, ({ date }) => date);
   const totals = await books.read.getMany(
     'totals',
     days.map(({ key }) => key),
@@ -85,6 +85,6 @@ async function byDay(books: Books, slips: readonly Slip[]): Promise<BillDays['da
   return days.map(({ key, items }, at) => ({
     day: key,
     totals: totals[at] ?? NO_TOTALS,
-    slips: items,
+    documents: items,
   }));
 }

@@ -14,7 +14,7 @@ export async function returnsOf(books: Books, billId: string): Promise<GoodsRetu
   return (await correctionsOf(books, billId)).filter(isReturn);
 }
 
-/** A return holds its bill's prices and the positions of its lines, so the bill must stay as it is. */
+/** Refuses a bill that has returns, because they refer to its prices and line positions. */
 export async function requireEditable(books: Books, billId: string): Promise<Bill> {
   const bill = await findBill(books, billId);
   if (!bill) throw new Refusal('notFound', 'No such bill');

@@ -12,13 +12,12 @@ import type { Unsubscribe } from '@/device/device';
 import type { ShopSession } from '../shop-session';
 import { findBill, returnsOf } from './corrections';
 
-/** With today, the days whose profit the dashboard shows. Older ones are closed. */
+/** The Shop tab shows profit for today and this many earlier days. Older sales get no late cost. */
 export const DAYS_BEFORE = 6;
 
 /** Gives a product's first cost, typed or bought on any phone, to its recent sales that had none. */
 export function watchLateCosts({ books, clock, device }: ShopSession): Unsubscribe {
   return books.state.subscribe((after, before) => {
-    if (!before.areProductsLoaded) return;
     const costed = TableMap.changedKeys(before.stock, after.stock).filter(
       (id) =>
         isSoldWithoutCost(levelOf(before, id)) && levelOf(after, id).costMilliPaisa !== undefined,
@@ -37,7 +36,7 @@ function fillCosts(books: Books, productIds: readonly string[], since: Instant):
       if (!sale || [sale, ...returns].some(isLinked)) continue;
 
       for (const costed of withLateCosts(sale, returns, levels)) {
-        // Barely later than the copy it fills, so it never beats what a person did on another phone.
+        // Only 1 ms newer, so that a person's edit on another phone always wins over this one.
         const updatedAt = costed.updatedAt + 1;
         await queueWrite(transaction, changeOf('document', { ...costed, updatedAt }));
       }
@@ -45,7 +44,10 @@ function fillCosts(books: Books, productIds: readonly string[], since: Instant):
   });
 }
 
-/** By sale and product, the first level from then on that has a cost. All phones find the same. */
+/**
+ * By sale and product, the first stock level at or after the sale that has a cost. It depends only
+ * on the moves, so every phone finds the same.
+ */
 async function firstCosts(
   books: Books,
   productIds: readonly string[],

@@ -3,7 +3,10 @@ import type { BillItem } from '@jorakhata/domain/documents/bill';
 import type { Books } from '@/database/books';
 import { stepsSince } from '@/database/indexes/moves';
 
-/** A count replaces all that came before it, so an earlier bill leaves these goods' stock alone. */
+/**
+ * Names of the products counted after `since`. A count overrides earlier moves, so a bill dated
+ * before it does not change their stock.
+ */
 export async function countedSince(
   books: Books,
   items: readonly BillItem[],

@@ -1,4 +1,4 @@
-import { receiptNumber } from '@jorakhata/domain/counter/receipt-number';
+import { receiptNumber } from '@jorakhata/domain/counter/checkout';
 import type { Action } from '../action';
 import { nextSerial } from '../local-values';
 

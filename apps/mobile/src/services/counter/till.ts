@@ -1,28 +1,89 @@
-import { addLine, type Cart, type CartLine } from '@jorakhata/domain/counter/cart';
+import {
+  addLine,
+  type Cart,
+  type CartLine,
+  cartOf,
+  cartSchema,
+  emptyCart,
+} from '@jorakhata/domain/counter/cart';
 import { billContentOf } from '@jorakhata/domain/counter/checkout';
-import type { Line } from '@jorakhata/domain/counter/line';
+import { type Line, type Stocked, wantedLine } from '@jorakhata/domain/counter/line';
+import { MAX_ITEMS } from '@jorakhata/domain/documents/base';
 import type { Bill } from '@jorakhata/domain/documents/bill';
+import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { levelOf } from '@/database/selectors';
+import type { BooksState } from '@/database/state';
 import { type DocumentInput, runAction } from '../action';
-import { writeLocal } from '../local-values';
+import { readLocal, writeLocal } from '../local-values';
 import type { ShopSession } from '../shop-session';
-import { requireEditable } from './corrections';
+import { findBill, requireEditable } from './corrections';
 import { issueReceiptNo } from './receipt-numbers';
 
+export type TillOpening = {
+  kind: Cart['kind'];
+  contactId?: string;
+  /** A bill to edit, or a waiting one to revise. */
+  documentId?: string;
+  /** A rejected or voided bill to start from. */
+  copyOfId?: string;
+  /** What the Reorder list asks for. */
+  wanted?: { productId: string; baseQty: Quantity }[];
+};
+
+export function stockedOf(state: BooksState, productId: string | undefined): Stocked | undefined {
+  const product = state.product.get(productId ?? '');
+  return product && { product, level: levelOf(state, product.id) };
+}
+
+/**
+ * Resumes the unsaved cart, if any. Each contact and each copied bill has a cart of its own. Null
+ * if the bill to edit or copy is not in the books.
+ */
+export async function openTill(
+  shop: ShopSession,
+  { kind, contactId, documentId, copyOfId, wanted = [] }: TillOpening,
+  onError: (error: unknown) => void,
+): Promise<Till | null> {
+  const { books } = shop;
+  await books.loadProducts();
+  const billId = documentId ?? copyOfId;
+  const bill = billId === undefined ? undefined : await findBill(books, billId);
+  if (billId !== undefined && !bill) return null;
+  if (bill && documentId) return new Till(shop, cartOf(bill), { edited: bill, onError });
+
+  const storageKey = `cart/${kind}/${copyOfId ?? contactId ?? ''}`;
+  let cart = (await unsavedCart(shop, storageKey)) ?? (bill ? cartOf(bill) : emptyCart(kind));
+  const inCart = new Set(cart.items.map(({ productId }) => productId));
+  const missing = wanted.filter(({ productId, baseQty }) => baseQty > 0 && !inCart.has(productId));
+  for (const { productId, baseQty } of missing.slice(0, MAX_ITEMS - cart.items.length)) {
+    const stocked = stockedOf(books.state.getState(), productId);
+    if (stocked) ({ cart } = addLine(cart, wantedLine(kind, stocked, baseQty)));
+  }
+
+  const start = { ...cart, contactId: contactId ?? cart.contactId };
+  return new Till(shop, start, { storageKey, copied: bill, onError });
+}
+
+async function unsavedCart(shop: ShopSession, storageKey: string): Promise<Cart | undefined> {
+  const cart = await readLocal(shop, storageKey, cartSchema);
+  const isSaved = cart?.identity && (await findBill(shop.books, cart.identity.id));
+  return isSaved ? undefined : cart;
+}
+
 interface TillSource {
-  /** Where the phone keeps the cart between runs. An edit is not kept. */
-  slot?: string;
+  /** The local key under which the cart survives a restart. Absent for an edit. */
+  storageKey?: string;
   edited?: Bill;
   copied?: Bill;
-  /** Hears that the cart could not be kept. It is still whole on the screen. */
+  /** Called when the cart could not be stored. The cart on screen is unaffected. */
   onError: (error: unknown) => void;
 }
 
-/** Saves a bill and gives the id that stands for it, or nothing if the user backed out. */
+/** Saves a bill and resolves to the id of the resulting document, or undefined if cancelled. */
 type SaveBill = (bill: DocumentInput<Bill>) => Promise<string | undefined>;
 
-/** One cart, from its first line until it is a bill. */
+/** Holds one cart from its first line until it is saved as a bill. */
 export class Till {
   readonly cart: StoreApi<Cart>;
   private isClosed = false;
@@ -39,7 +100,7 @@ export class Till {
     if (this.isClosed) return;
     const cart = edit(this.cart.getState());
     this.cart.setState(cart, true);
-    this.keep(cart.items.length > 0 ? cart : undefined);
+    this.store(cart.items.length > 0 ? cart : undefined);
   }
 
   set(details: Partial<Cart>): void {
@@ -55,33 +116,33 @@ export class Till {
   async checkOut(save: SaveBill): Promise<string | undefined> {
     const { books, clock } = this.shop;
     const { edited, copied } = this.source;
-    const base = edited ? await requireEditable(books, edited.id) : await this.identify();
+    const base = edited ? await requireEditable(books, edited.id) : await this.reserveIdentity();
     const content = billContentOf(this.cart.getState(), clock.today(), (productId) =>
       levelOf(books.state.getState(), productId),
     );
-    // The goods of a copy moved when the original's did, perhaps before a count.
+    // A copy keeps the original's time, so that a count made since then still covers its goods.
     const occurredAt = copied?.date === content.date ? copied.occurredAt : undefined;
 
     const savedId = await save({ ...base, ...content, occurredAt });
     if (savedId !== undefined) {
       this.isClosed = true;
-      this.keep(undefined);
+      this.store(undefined);
     }
     return savedId;
   }
 
-  /** The id is kept before the bill is, so that a restart can tell a saved cart from an open one. */
-  private async identify(): Promise<Pick<Bill, 'id' | 'receiptNo'>> {
-    const held = this.cart.getState().identity;
-    if (held) return held;
+  /** Stores the bill's id in the cart first, so that a restart can tell whether it was saved. */
+  private async reserveIdentity(): Promise<Pick<Bill, 'id' | 'receiptNo'>> {
+    const existing = this.cart.getState().identity;
+    if (existing) return existing;
     const receiptNo = await runAction(this.shop, issueReceiptNo);
     const identity = this.cart.getState().identity ?? { id: this.shop.clock.newId(), receiptNo };
     this.set({ identity });
     return identity;
   }
 
-  private keep(cart: Cart | undefined): void {
-    const { slot, onError } = this.source;
-    if (slot !== undefined) writeLocal(this.shop, slot, cart).catch(onError);
+  private store(cart: Cart | undefined): void {
+    const { storageKey, onError } = this.source;
+    if (storageKey !== undefined) writeLocal(this.shop, storageKey, cart).catch(onError);
   }
 }

@@ -5,7 +5,7 @@ import {
   countTimeOf,
   type WriteOff,
 } from '@jorakhata/domain/documents/stock';
-import { type Difference, differenceOf } from '@jorakhata/domain/stock/difference';
+import { type Difference, differenceOf } from '@jorakhata/domain/stock/level';
 import type { Books } from '@/database/books';
 import { levelBefore } from './stock-history';
 import { readTallies } from './stock-take';
@@ -16,7 +16,9 @@ export type CountedLine = CountItem & { difference?: Difference };
 /** What saving the stock-take in progress would do, the costliest difference first. */
 export async function stockTakeLines(books: Books): Promise<CountedLine[]> {
   const tallies = await readTallies(books);
-  const lines = await Promise.all(tallies.map((tally) => compared(books, tally, tally.countedAt)));
+  const lines = await Promise.all(
+    tallies.map((tally) => withDifference(books, tally, tally.countedAt)),
+  );
   const weight = ({ difference }: CountedLine): number => Math.abs(difference?.valuePaisa ?? 0);
   return lines.sort((a, b) => weight(b) - weight(a));
 }
@@ -29,7 +31,9 @@ export async function stockRecordOf(
   const record = await books.read.get('document', documentId);
   if (!record || record.deleted) return null;
   if (record.kind === 'count') {
-    const lines = record.items.map((item) => compared(books, item, countTimeOf(record, item)));
+    const lines = record.items.map((item) =>
+      withDifference(books, item, countTimeOf(record, item)),
+    );
     return { record, lines: await Promise.all(lines) };
   }
   if (record.kind !== 'writeOff') return null;
@@ -40,8 +44,8 @@ export async function stockRecordOf(
   return { record, lines };
 }
 
-/** Against the books as they stood when the shelf was counted, so later sales are no difference. */
-async function compared(books: Books, item: CountItem, at: Instant): Promise<CountedLine> {
+/** Compares with the stock at the time of the count, so that later sales are not a difference. */
+async function withDifference(books: Books, item: CountItem, at: Instant): Promise<CountedLine> {
   if (item.qty === undefined) return item;
   return {
     ...item,

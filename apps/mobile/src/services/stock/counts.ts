@@ -6,7 +6,7 @@ import { levelOf } from '@/database/selectors';
 import { type Action, runAction } from '../action';
 import type { ShopSession } from '../shop-session';
 
-/** Saves the items that set something, in as few documents as hold them. */
+/** Saves the items that set a quantity or a cost, in as few documents as possible. */
 export async function saveCounts(action: Action, given: readonly CountItem[]): Promise<void> {
   const { clock } = action.shop;
   const all = given.filter(({ qty, unitCostPaisa }) => (qty ?? unitCostPaisa) !== undefined);
@@ -20,7 +20,7 @@ export function countProduct(shop: ShopSession, productId: string, qty: Quantity
   return runAction(shop, (action) => saveCounts(action, [{ productId, qty }]));
 }
 
-/** Takes unsold goods off the shelf, as a loss at today's average cost. */
+/** Takes unsold goods out of stock, as a loss at today's average cost. */
 export function writeOff(
   shop: ShopSession,
   productId: string,

@@ -15,10 +15,10 @@ type StockFilter = (typeof STOCK_FILTERS)[number];
 export type ProductFilter = StockFilter | CategoryFilter;
 export type ProductOrder = (typeof PRODUCT_ORDERS)[number];
 
-type Shelf = Pick<BooksState, 'product' | 'stock'>;
-type Measure<Value> = (product: Product, level: StockLevel) => Value;
+type ProductTables = Pick<BooksState, 'product' | 'stock'>;
+type Metric<Value> = (product: Product, level: StockLevel) => Value;
 
-const TESTS: Record<StockFilter, Measure<boolean>> = {
+const TESTS: Record<StockFilter, Metric<boolean>> = {
   all: ({ archived }) => !archived,
   low: (product, level) => !product.archived && stockStatusOf(product, level) === 'low',
   out: ({ archived }, level) => !archived && level.isTracked && level.stockQty <= 0,
@@ -27,7 +27,7 @@ const TESTS: Record<StockFilter, Measure<boolean>> = {
 };
 
 /** The lowest comes first. Ties stay in order of name. */
-const RANKS: Record<Exclude<ProductOrder, 'name'>, Measure<number>> = {
+const RANKS: Record<Exclude<ProductOrder, 'name'>, Metric<number>> = {
   least: (_, level) => (level.isTracked ? level.stockQty : Number.MAX_SAFE_INTEGER),
   sold: (_, level) => -level.saleCount,
   value: (_, level) => -valueOf(level),
@@ -40,25 +40,28 @@ export interface ShelfSummary {
   valuePaisa: Paisa;
 }
 
-function measuring<Value>({ stock }: Shelf, measure: Measure<Value>): (product: Product) => Value {
+function withLevel<Value>(
+  { stock }: ProductTables,
+  measure: Metric<Value>,
+): (product: Product) => Value {
   return (product) => measure(product, stock.get(product.id) ?? NO_STOCK);
 }
 
-export function summaryOf(shelf: Shelf): ShelfSummary {
-  const all = [...shelf.product.values()].map(
-    measuring(shelf, (product, level) => ({ product, level })),
+export function summaryOf(tables: ProductTables): ShelfSummary {
+  const all = [...tables.product.values()].map(
+    withLevel(tables, (product, level) => ({ product, level })),
   );
-  const kept = all.filter(({ product }) => !product.archived);
-  const countOf = (test: Measure<boolean>): number =>
+  const active = all.filter(({ product }) => !product.archived);
+  const countOf = (test: Metric<boolean>): number =>
     all.filter(({ product, level }) => test(product, level)).length;
   return {
     counts: new Map(STOCK_FILTERS.map((name) => [name, countOf(TESTS[name])])),
-    categories: categoriesOf(kept.map(({ product }) => product)),
-    valuePaisa: sumOf(kept, ({ level }) => valueOf(level)),
+    categories: categoriesOf(active.map(({ product }) => product)),
+    valuePaisa: sumOf(active, ({ level }) => valueOf(level)),
   };
 }
 
-/** Exact arithmetic is slow, and a sale replaces the levels of only its own products. */
+/** Caches stock values: exact arithmetic is slow, and a sale changes only a few levels. */
 const values = new WeakMap<StockLevel, Paisa>();
 
 function valueOf(level: StockLevel): Paisa {
@@ -68,26 +71,26 @@ function valueOf(level: StockLevel): Paisa {
 
 /** A search of all products also finds archived ones, so that nothing is added twice. */
 export function listProducts(
-  shelf: Shelf,
+  tables: ProductTables,
   query: string,
   filter: ProductFilter,
   order: ProductOrder,
 ): Product[] {
-  const found = searchAllProducts(shelf.product, query);
+  const found = searchAllProducts(tables.product, query);
   const shown =
     filter === 'all' && query.trim() !== ''
       ? found
-      : found.filter(measuring(shelf, testFor(filter, found)));
+      : found.filter(withLevel(tables, testFor(filter, found)));
   if (order === 'name') return shown;
 
-  const rankOf = measuring(shelf, RANKS[order]);
+  const rankOf = withLevel(tables, RANKS[order]);
   return shown
     .map((product) => ({ product, rank: rankOf(product) }))
     .sort((a, b) => a.rank - b.rank)
     .map(({ product }) => product);
 }
 
-function testFor(filter: ProductFilter, products: readonly Product[]): Measure<boolean> {
+function testFor(filter: ProductFilter, products: readonly Product[]): Metric<boolean> {
   const named = STOCK_FILTERS.find((name) => name === filter);
   if (named) return TESTS[named];
   const isIn = inCategory(categoriesOf(products), filter);

@@ -12,7 +12,7 @@ interface Entry {
   codes: string;
 }
 
-/** The 500 of "sugar 500" is a size. It would also be found inside many barcodes. */
+/** Shorter text is not looked for in codes: the 500 of "sugar 500" is inside many barcodes. */
 const PART_OF_A_CODE = /^\S{4,}$/;
 
 let index: { products: Products; entries: Entry[] } = { products: new Map(), entries: [] };

@@ -12,7 +12,7 @@ import { saveCounts } from './counts';
 
 type Details = Partial<Omit<Product, 'id' | 'updatedAt'>>;
 
-/** The stock and the cost to set. What is left out stays as the moves make it. */
+/** The stock and the cost to set. One that is left out is unchanged. */
 type Counted = Pick<CountItem, 'qty' | 'unitCostPaisa'>;
 
 export function addProduct(
@@ -37,7 +37,10 @@ export function addProduct(
   });
 }
 
-/** The record is written only if it differs, so a count alone never contests another phone's edit. */
+/**
+ * Saves the product only if `change` has fields, so a count cannot conflict with another phone's
+ * edit.
+ */
 export function changeProduct(
   shop: ShopSession,
   productId: string,
@@ -56,21 +59,21 @@ export function changeSalePrices(
   prices: readonly SalePrice[],
 ): Promise<void> {
   return runAction(shop, (action) =>
-    action.save('product', withSalePrices(heldProduct(action, productId), prices)),
+    action.save('product', withSalePrices(requireProduct(action, productId), prices)),
   );
 }
 
 function saveChange(action: Action, productId: string, change: Details): Promise<void> {
-  const held = heldProduct(action, productId);
-  const product = { ...held, packs: packsAtPrice(held, change.salePricePaisa), ...change };
-  if (product.unit !== held.unit && hasMoved(levelOf(action.state, productId))) {
+  const stored = requireProduct(action, productId);
+  const product = { ...stored, packs: packsAtPrice(stored, change.salePricePaisa), ...change };
+  if (product.unit !== stored.unit && hasMoved(levelOf(action.state, productId))) {
     throw new Refusal('inUse', 'The unit is fixed once stock has moved');
   }
   return action.save('product', product);
 }
 
-function heldProduct({ state }: Action, productId: string): Product {
-  const held = state.product.get(productId);
-  if (!held) throw new Refusal('missingProduct', 'No such product');
-  return held;
+function requireProduct({ state }: Action, productId: string): Product {
+  const stored = state.product.get(productId);
+  if (!stored) throw new Refusal('missingProduct', 'No such product');
+  return stored;
 }

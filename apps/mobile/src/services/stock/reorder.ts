@@ -13,8 +13,8 @@ import { pendingIds } from '../trade/waiting';
 import { searchProducts } from './product-search';
 import { deliveriesOf, paceOf } from './stock-history';
 
-/** A few purchases in the bazaar, from nobody named, do not make a product lose its supplier. */
-const DELIVERIES_SEARCHED = 10;
+/** How many recent purchases to search for a supplier, since cash purchases often name none. */
+const PURCHASES_SEARCHED = 10;
 
 export interface ReorderLine extends Suggestion {
   product: Product;
@@ -28,7 +28,7 @@ export interface ReorderGroup {
   lines: ReorderLine[];
 }
 
-/** All that is low or out, by last supplier. The longest list comes first, and no supplier last. */
+/** Low and sold-out products by last supplier: longest list first, those with no supplier last. */
 export async function reorderGroupsOf(
   books: Books,
   products: ReadonlyMap<string, Product>,
@@ -60,16 +60,16 @@ async function lineFor(
 ): Promise<ReorderLine> {
   const state = books.state.getState();
   const level = levelOf(state, product.id);
-  const held = { stockQty: level.stockQty, orderedQty };
-  const deliveries = await deliveriesOf(books, product.id, DELIVERIES_SEARCHED);
-  const supplier = deliveries
+  const onHand = { stockQty: level.stockQty, orderedQty };
+  const purchases = await deliveriesOf(books, product.id, PURCHASES_SEARCHED);
+  const supplier = purchases
     .map(({ supplierId = '' }) => state.contact.get(supplierId))
     .find((contact) => contact && !contact.archived);
-  const suggestion = suggestOrder(product, held, await paceOf(books, product.id, today));
+  const suggestion = suggestOrder(product, onHand, await paceOf(books, product.id, today));
   return { ...suggestion, product, level, orderedQty, supplier };
 }
 
-/** What is in orders that are queued or wait for an answer, by product. */
+/** The quantity of each product in orders that are unsent or unanswered. */
 async function orderedQuantities(books: Books): Promise<Map<string, Quantity>> {
   const open = await documentsById(books, [...pendingIds(books.state.getState())]);
 

@@ -54,20 +54,20 @@ export async function paceOf(books: Books, productId: string, today: Day): Promi
   };
 }
 
-type DatedDelivery = Delivery & { occurredAt: Instant };
+type DatedPurchaseMove = Delivery & { occurredAt: Instant };
 
 /** A product's latest purchases, newest first. */
 export async function deliveriesOf(
   books: Books,
   productId: string,
   limit: number,
-): Promise<DatedDelivery[]> {
+): Promise<DatedPurchaseMove[]> {
   const rows = await books.read.range('deliveries', {
     prefix: `${productId}/`,
     reverse: true,
     limit,
   });
-  return rows.map(([key, delivery]) => ({ ...delivery, occurredAt: timeOfMove(key) }));
+  return rows.map(([key, move]) => ({ ...move, occurredAt: timeOfMove(key) }));
 }
 
 export interface ToldMove extends MoveLine {

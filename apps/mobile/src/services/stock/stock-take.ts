@@ -8,7 +8,7 @@ import { writeLocal } from '../local-values';
 import type { ShopSession } from '../shop-session';
 import { saveCounts } from './counts';
 
-/** One value per product, so that noting the 800th costs what noting the first did. */
+/** Each product has its own local key, so that noting a count never rewrites the others. */
 const PREFIX = 'stockTake/';
 const notedSchema = z.object({ qty: quantity, countedAt: instant });
 

@@ -7,17 +7,19 @@ import { levelOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import { TableMap } from '@/database/table-map';
 import type { Unsubscribe } from '@/device/device';
+import { formatFor } from '@/language/format';
+import { translatorFor } from '@/language/i18n';
+import { notificationText } from '../notification-text';
 import type { ShopSession } from '../shop-session';
-import { announceLowStock } from './low-stock-alert';
 
 /**
- * Stock changes only in a transaction, so comparing the books before and after each one finds every
- * crossing exactly once, with nothing to remember over a restart.
+ * Notifies when a product falls to its low-stock level. Stock changes only in a transaction, so
+ * comparing the state before and after finds each fall once, with nothing to store over a restart.
  */
 export function watchLowStock(shop: ShopSession): Unsubscribe {
   const inTurn = pLimit(1);
   return shop.books.state.subscribe((after, before) => {
-    if (!before.areProductsLoaded || !before.position.isRestored) return;
+    if (!before.position.isRestored) return;
     if (after.stock === before.stock && after.product === before.product) return;
     crossingsOf(shop.books, before, after)
       .then((crossed) => inTurn(() => announceLowStock(shop, after, crossed)))
@@ -55,4 +57,39 @@ async function crossingsOf(
     }
   }
   return crossed;
+}
+
+const MOST_NAMED = 5;
+
+/** One notification for all that ran low together. */
+async function announceLowStock(
+  shop: ShopSession,
+  state: BooksState,
+  crossed: readonly Product[],
+): Promise<void> {
+  const { notifier } = shop.device;
+  const [product] = crossed;
+  if (!product || !(await notifier.requestPermission())) return;
+
+  const chosen = shop.preferences.getState();
+  const t = translatorFor(chosen.language);
+  const lockedTitle = t('stock.status.low');
+  const path = crossed.length > 1 ? 'reorder' : `product/${product.id}`;
+  const notify = (title: string, body: string): Promise<void> =>
+    notifier.notifyNow(...notificationText(chosen, { title, body, lockedTitle }), path);
+
+  if (crossed.length > 1) {
+    const names = crossed.slice(0, MOST_NAMED).map(({ name }) => name);
+    return notify(
+      t('stock.alert.many', { count: crossed.length }),
+      names.join(', ') + (crossed.length > MOST_NAMED ? '…' : ''),
+    );
+  }
+
+  const { stockQty } = levelOf(state, product.id);
+  const qty = formatFor(chosen.language).quantity(stockQty, product.unit);
+  return notify(
+    t('stock.alert.one', { name: product.name }),
+    stockQty > 0 ? t('stock.alert.left', { qty }) : t('stock.alert.none'),
+  );
 }

@@ -91,9 +91,9 @@ describe('a typed code', () => {
   );
 
   test('with any one digit wrong is noticed', () => {
-    const slip = [fc.nat(12), fc.integer({ min: 1, max: 9 })] as const;
+    const typo = [fc.nat(12), fc.integer({ min: 1, max: 9 })] as const;
     fc.assert(
-      fc.property(fc.stringMatching(/^\d{12}$/), ...slip, (body, place, error) => {
+      fc.property(fc.stringMatching(/^\d{12}$/), ...typo, (body, place, error) => {
         const digits = [...(body + checkDigitOf(body))];
         digits[place] = String((Number(digits[place]) + error) % 10);
         return hasBadCheckDigit(digits.join(''));

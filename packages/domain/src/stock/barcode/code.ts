@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { label } from '../../fields/stored';
 import { toLatinDigits } from '../../text/digits';
-import { productNumberIn } from './gs1';
 import { expandUpcE, hasGtinLength, isGtin } from './gtin';
 
 /** Some readers name the kind of barcode first, as in `]E0` or `]d2`. */
@@ -31,7 +30,7 @@ function inFull(digits: string): string {
   return expandUpcE(digits) ?? digits;
 }
 
-/** Whether it looks like a product number and cannot be one, which usually means a typing slip. */
+/** Whether a code has a product number's length but a wrong check digit, usually from a typo. */
 export function hasBadCheckDigit(code: string): boolean {
   const clean = cleanCode(code);
   return hasGtinLength(clean) && !isGtin(inFull(clean));
@@ -40,4 +39,22 @@ export function hasBadCheckDigit(code: string): boolean {
 /** The code in what a camera read, or nothing if no product could have it. */
 export function scannedCode({ type, data }: { type: string; data: string }): string | undefined {
   return typedBarcode.safeParse(type === 'upc_e' ? (expandUpcE(data) ?? data) : data).data;
+}
+
+/** Ends a field of no fixed length, such as a batch. Some readers also put one first. */
+const GROUP_SEPARATOR = '\x1d';
+
+/** Field 01 is the product number. Dates (11 to 17) and a variant (20) may run straight into it. */
+const IN_FIELDS = /^(?:1[1-7]\d{6}|20\d\d)*01(\d{14})(?:\d\d.|$)/;
+
+/** The same field as it is written for people, and in a GS1 web address. */
+const SPELLED_OUT = /(?:\(01\)|\/01\/)(\d{14})(?!\d)/;
+
+/** The product number inside a GS1 code, which also carries a batch, an expiry day or a serial. */
+function productNumberIn(text: string): string | undefined {
+  return text
+    .split(GROUP_SEPARATOR)
+    .map((part) => (IN_FIELDS.exec(part) ?? SPELLED_OUT.exec(part))?.[1] ?? '')
+    .find(isGtin)
+    ?.replace(/^(0{6}|0)/, '');
 }

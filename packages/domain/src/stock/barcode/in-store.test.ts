@@ -4,9 +4,12 @@ import { isGtin } from './gtin';
 import { inStoreCode, isInStoreCode } from './in-store';
 
 test('codes 9 and 90 of any two phones of a shop are four valid EAN-13s in 200–299', () => {
-  const seats = fc.uniqueArray(fc.integer({ min: 1, max: 99_999 }), { minLength: 2, maxLength: 2 });
+  const devices = fc.uniqueArray(fc.integer({ min: 1, max: 99_999 }), {
+    minLength: 2,
+    maxLength: 2,
+  });
   fc.assert(
-    fc.property(fc.uuid(), seats, (userId, pair) => {
+    fc.property(fc.uuid(), devices, (userId, pair) => {
       const codes = pair.flatMap((seat) => [9, 90].map((n) => inStoreCode({ userId, seat }, n)));
       expect(new Set(codes).size).toBe(4);
       expect(codes.filter((code) => /^2\d{12}$/.test(code) && isGtin(code))).toEqual(codes);

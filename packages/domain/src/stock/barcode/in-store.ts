@@ -2,7 +2,7 @@ import { codeKey } from './code';
 import { checkDigitOf } from './gtin';
 
 const NUMBERS = 10 ** 11;
-const PER_SEAT = 10 ** 6;
+const PER_DEVICE = 10 ** 6;
 
 /**
  * An EAN-13 in 200–299, the range kept for a shop's own use. Each sign-in has its own million
@@ -10,12 +10,12 @@ const PER_SEAT = 10 ** 6;
  * its random id, so that a supplier's label does not scan as one of the shop's own goods.
  */
 export function inStoreCode(issuer: { userId: string; seat: number }, serial: number): string {
-  const start = parseInt(issuer.userId.slice(-12), 16) + issuer.seat * PER_SEAT;
+  const start = parseInt(issuer.userId.slice(-12), 16) + issuer.seat * PER_DEVICE;
   const digits = String(2 * NUMBERS + ((start + serial) % NUMBERS));
   return digits + checkDigitOf(digits);
 }
 
-/** Such a number can mean something else in another shop, so it never matches a partner's goods. */
+/** An in-store code means something else in another shop, so it never matches a partner's goods. */
 export function isInStoreCode(code: string): boolean {
   return /^(02\d{12}|00[24]\d{11}|0{6}[02]\d{7})$/.test(codeKey(code));
 }

@@ -16,7 +16,7 @@ export interface CodeMatch<Goods extends CodedGoods> {
 
 export type CodeIndex<Goods extends CodedGoods> = (code: string) => readonly CodeMatch<Goods>[];
 
-/** Finds all that carry a code, in any of its spellings, in a time that does not grow with the list. */
+/** Builds a constant-time lookup of the products and packs with a code, in any of its spellings. */
 export function indexByCode<Goods extends CodedGoods>(goods: Iterable<Goods>): CodeIndex<Goods> {
   const index = new Map<string, CodeMatch<Goods>[]>();
 

@@ -7,11 +7,11 @@ const OIL = '8941100500392';
 
 /** Plays frames to the scanner and gives the codes that counted. A frame with no code is empty. */
 function counted(frames: (string | undefined)[], frameMs = 1000 / 30) {
-  const sightings = new Sightings();
-  let beats = 0;
+  const scans = new Sightings();
+  let ticks = 0;
   return frames.filter((code, index) => {
-    for (; (beats + 1) * BEAT_MS <= index * frameMs; beats++) sightings.beat();
-    return code !== undefined && sightings.read(code);
+    for (; (ticks + 1) * BEAT_MS <= index * frameMs; ticks++) scans.beat();
+    return code !== undefined && scans.read(code);
   });
 }
 
@@ -26,7 +26,7 @@ test('a one-frame misread does not count, though its check digit is right', () =
   expect(counted([MISREAD, TEA, TEA, TEA])).toEqual([TEA]);
 });
 
-test('nor does the same misread coming back among good reads', () => {
+test('a misread that recurs among good reads does not count', () => {
   expect(counted([MISREAD, ...frames(8, TEA), MISREAD, ...frames(8, TEA)])).toEqual([TEA]);
 });
 

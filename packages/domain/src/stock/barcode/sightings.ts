@@ -3,25 +3,25 @@ import { codeKey } from './code';
 export const BEAT_MS = 250;
 
 /** A code held quite still may be reported only every 600 ms, and a shaky one drops frames. */
-const BEATS_TO_LEAVE = 6;
+const TICKS_TO_LEAVE = 6;
 
-/** The read that confirms a code comes within this many. A few codes in view take turns. */
+/** A second read must come within this many reads. Several codes in view are read in turn. */
 const READS_TO_CONFIRM = 3;
 
-interface ProposalView {
-  lastBeat: number;
+interface SeenCode {
+  lastTick: number;
   lastRead: number;
   isCounted: boolean;
 }
 
 /**
- * Turns a camera's stream of reads into one count for each time that a code is shown.
- * Time passes in beats of a timer and not by the clock: a phone that freezes for two seconds
- * delivers neither reads nor beats, and so does not take the same item for a second one.
+ * Turns a camera's stream of reads into one scan each time a code comes into view. Time is counted
+ * in timer ticks and not by the clock: a phone that freezes for two seconds delivers neither reads
+ * nor ticks, and so does not take the same item for a second one.
  */
 export class Sightings {
-  private readonly inView = new Map<string, ProposalView>();
-  private beats = 0;
+  private readonly inView = new Map<string, SeenCode>();
+  private ticks = 0;
   private reads = 0;
 
   /** Whether this read counts. A first one never does, since a single frame can be misread. */
@@ -31,14 +31,14 @@ export class Sightings {
     const earlier = this.inView.get(key);
     const wasCounted = earlier?.isCounted ?? false;
     const isConfirmed = earlier !== undefined && lastRead - earlier.lastRead <= READS_TO_CONFIRM;
-    this.inView.set(key, { lastBeat: this.beats, lastRead, isCounted: wasCounted || isConfirmed });
+    this.inView.set(key, { lastTick: this.ticks, lastRead, isCounted: wasCounted || isConfirmed });
     return isConfirmed && !wasCounted;
   }
 
   beat(): void {
-    this.beats++;
-    for (const [key, { lastBeat }] of this.inView) {
-      if (this.beats - lastBeat >= BEATS_TO_LEAVE) this.inView.delete(key);
+    this.ticks++;
+    for (const [key, { lastTick }] of this.inView) {
+      if (this.ticks - lastTick >= TICKS_TO_LEAVE) this.inView.delete(key);
     }
   }
 }

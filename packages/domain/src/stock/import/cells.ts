@@ -24,29 +24,29 @@ const ROUNDED = /^\d([.,]\d+e\+?|e\+)\d+$/i;
 const YES = ['yes', 'y', 'true', '1', 'হ্যাঁ', 'হ্যা'];
 const NO = ['no', 'n', 'false', '0', 'না'];
 
-function by<Value>(schema: z.ZodType<Value, string>): CellReader<Value> {
+function schemaReader<Value>(schema: z.ZodType<Value, string>): CellReader<Value> {
   return (text) => {
     const { data, error } = schema.safeParse(text);
     return error ? { cause: problemIn(error.issues[0]?.message) } : { value: data };
   };
 }
 
-function words(stored: z.ZodString): CellReader<string> {
-  const read = by(typedText(stored));
+function textReader(stored: z.ZodString): CellReader<string> {
+  const read = schemaReader(typedText(stored));
   return (text) =>
     GARBLED.test(text) ? { cause: 'garbled' } : read(text.replace(/[\t\n\r\u00a0]+/g, ' '));
 }
 
 /** Four decimals or more come from a formula, so they are rounded. Fewer were typed, and must fit. */
-function figure(schema: z.ZodType<number, string>, places: number): CellReader<number> {
-  const read = by(schema);
+function numberReader(schema: z.ZodType<number, string>, places: number): CellReader<number> {
+  const read = schemaReader(schema);
   return (text) => {
     const plain = text.replace(/^\+|(?<=\d)\s(?=\d{3}\b)/g, '');
     return read(/^-?\d+\.\d{4,}$/.test(plain) ? Number(plain).toFixed(places) : plain);
   };
 }
 
-function code(read: CellReader<string>): CellReader<string> {
+function codeReader(read: CellReader<string>): CellReader<string> {
   return (text) => {
     // Exporters write '123 or ="123" to keep a code as text, and some write a number as 123.0.
     const plain = text.replace(/^'|^="(.*)"$|^(\d{6,})\.0+$/, '$1$2');
@@ -54,14 +54,14 @@ function code(read: CellReader<string>): CellReader<string> {
   };
 }
 
-export const readName = words(name);
-export const readLabel = words(label);
-export const readAmount = figure(typedAmount(paisa), 2);
-export const readStock = figure(typedQuantity(signedQuantity), 3);
-export const readThreshold = figure(typedQuantity(quantity), 3);
-export const readPackSize = figure(typedQuantity(positiveQuantity), 3);
-export const readSku = code(readLabel);
-export const readBarcode = code(by(typedBarcode));
+export const readName = textReader(name);
+export const readLabel = textReader(label);
+export const readAmount = numberReader(typedAmount(paisa), 2);
+export const readStock = numberReader(typedQuantity(signedQuantity), 3);
+export const readThreshold = numberReader(typedQuantity(quantity), 3);
+export const readPackSize = numberReader(typedQuantity(positiveQuantity), 3);
+export const readSku = codeReader(readLabel);
+export const readBarcode = codeReader(schemaReader(typedBarcode));
 
 export const readYesOrNo: CellReader<boolean> = (text) => {
   const word = matchKey(text);

@@ -100,14 +100,14 @@ function lookUp(heading: string): Meaning | undefined {
 export function meaningOf(heading: string): Meaning | undefined {
   // Open Source POS has a stock column for each of a shop's locations.
   if (/^location_/i.test(heading)) return lookUp('stock');
-  // An aside either qualifies the heading, "Price (wholesale)", or does not, "Price [Main shop]".
+  // Text in brackets may change the meaning, "Price (wholesale)", or not, "Price [Main shop]".
   const [main = '', aside = ''] = heading
     .replace(/\b(in )?(tk|taka|bdt)\b|টাকা/gi, '')
     .split(/[([]/);
   return lookUp(aside + main) ?? lookUp(main) ?? priceMeaningOf(main);
 }
 
-/** "Price/kg" is a price, though any plain one beats it. "Qty/carton" is no stock. */
+/** "Price/kg" is a price, ranked below any plain price heading. "Qty/carton" is not stock. */
 function priceMeaningOf(heading: string): Meaning | undefined {
   const role = lookUp(heading.replace(/(\/| per | প্রতি ).*/i, ''))?.role;
   const isPrice = role === 'price' || role === 'cost' || role === 'wholesalePrice';

@@ -43,7 +43,7 @@ export function findHeadings(rows: Table['rows']): { index: number; known: numbe
   return { index: counts.indexOf(known), known };
 }
 
-/** Headings that we do not know still stand out: they fill the first full row, with no figure. */
+/** With no known headings, the first full row is taken as headings if every cell has letters. */
 function firstRowOf(rows: Table['rows']): number {
   const { index, known } = findHeadings(rows);
   const top = rows.slice(0, TOP_ROWS).map((row) => row.filter(Boolean));
@@ -82,9 +82,9 @@ export function bestLayout(tables: readonly Table[]): Layout {
 
 /** Gives a column a role, taking it from the column that had it. */
 export function reassign(layout: Layout, column: number, role: ColumnRole | undefined): Layout {
-  const roles = layout.roles.map((held, place) => {
+  const roles = layout.roles.map((current, place) => {
     if (place === column) return role;
-    return held && held === role && !isRepeatable(held) ? undefined : held;
+    return current && current === role && !isRepeatable(current) ? undefined : current;
   });
   return { ...layout, roles };
 }

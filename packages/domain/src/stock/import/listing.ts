@@ -1,19 +1,76 @@
 import { id } from '../../fields/stored';
+import type { Paisa } from '../../money/amount';
+import type { Quantity } from '../../money/quantity';
 import { matchKey } from '../../text/search';
 import { hasBadCheckDigit } from '../barcode/code';
 import { distinctCodes, MAX_BARCODES, MAX_PACKS, type Pack, type Product } from '../product';
+import { PACK_UNITS } from '../units';
 import {
+  type CellReader,
   readAmount,
   readBarcode,
   readLabel,
   readPackSize,
   readSku,
+  readStock,
+  readThreshold,
   readYesOrNo,
   splitBarcodes,
 } from './cells';
-import { type RowFigures, rowFiguresIn } from './figures';
+import type { ColumnRole } from './headings';
 import type { RowReader } from './row-reader';
-import { unitNamed } from './unit-words';
+import { unitNamed, usualUnitFor } from './unit-words';
+
+/** A row's prices and quantities, with the one unit that they are all in. */
+interface RowFigures {
+  unit?: string;
+  salePricePaisa?: Paisa;
+  costPaisa?: Paisa;
+  wholesalePricePaisa?: Paisa;
+  stockQty?: Quantity;
+  lowStockAt?: Quantity;
+}
+
+/** People write the unit into the cell too: "20 kg", "75/kg", "৭৫ টাকা কেজি". */
+const WITH_UNIT = /^(.{1,30}?) ?(?:\/ ?|per |প্রতি )?(\p{L}[\p{L}\p{M}.]*)$/u;
+
+/** Units that goods are often stocked in but not priced in: 2 sacks, at 75 a kg. */
+const SELDOM_PRICED: readonly string[] = [...PACK_UNITS, 'gram'];
+
+function splitUnit(text: string, read: CellReader<number>): [bare: string, unit?: string] {
+  if (/\d$/.test(text)) return [text];
+  const [, bare, word] = WITH_UNIT.exec(text) ?? [];
+  const unit = word && usualUnitFor(word);
+  return unit && bare && 'value' in read(bare) ? [bare, unit] : [text];
+}
+
+function rowFiguresIn(reader: RowReader): RowFigures {
+  const named = reader.value('unit', readLabel);
+  let unit = named && unitNamed(named);
+
+  function figure(role: ColumnRole, read: CellReader<number>): number | undefined {
+    const text = reader.text(role);
+    if (!text) return undefined;
+    const [bare, own = named ? undefined : reader.headedUnit(role)] = splitUnit(text, read);
+    if (!unit && own && role !== 'price' && SELDOM_PRICED.includes(own)) {
+      reader.note({ role, text, cause: 'unitGuessed', outcome: 'kept' });
+    }
+    unit ??= own;
+    if (!own || own === unit) return reader.value(role, read, bare);
+    reader.note({ role, text, cause: 'otherUnit', outcome: 'cellLeftOut' });
+    return undefined;
+  }
+
+  const figures = {
+    // Other programs write 0 for a price that nobody typed.
+    salePricePaisa: figure('price', readAmount) || undefined,
+    costPaisa: figure('cost', readAmount) || undefined,
+    wholesalePricePaisa: figure('wholesalePrice', readAmount) || undefined,
+    stockQty: figure('stock', readStock),
+    lowStockAt: figure('lowStock', readThreshold),
+  };
+  return { ...figures, unit };
+}
 
 /** What one row says about a product. What it leaves out stays as it is. */
 export interface Listing extends RowFigures, Partial<Omit<Product, 'updatedAt' | 'photoId'>> {
@@ -38,7 +95,7 @@ function barcodesIn(reader: RowReader, role: 'barcodes' | 'packBarcodes', text: 
   return codes;
 }
 
-/** All of the row's packs or none, so that one bad cell never takes a pack off a product. */
+/** Gives all of the row's packs or none, so that one bad cell never removes a product's pack. */
 function packsIn(reader: RowReader, unit = ''): Pack[] | undefined {
   const taken = new Set([unit.toLowerCase()]);
   const names = reader.texts('packName').slice(0, MAX_PACKS);

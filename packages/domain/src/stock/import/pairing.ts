@@ -10,12 +10,12 @@ interface Identity {
   sku?: string;
   name: string;
   codes: string[];
-  hasSoundCode: boolean;
+  hasValidCode: boolean;
 }
 
-interface Clue {
+interface MatchRule {
   keysOf: (identity: Identity) => string[];
-  rulesOut?: (listed: Identity, held: Identity) => boolean;
+  rulesOut?: (listed: Identity, stored: Identity) => boolean;
 }
 
 function identityOf({ id, sku, name, barcodes }: Listing | Product): Identity {
@@ -24,24 +24,24 @@ function identityOf({ id, sku, name, barcodes }: Listing | Product): Identity {
     sku: sku && matchKey(sku),
     name: matchKey(name),
     codes: barcodes.map(codeKey),
-    hasSoundCode: !barcodes.every(hasBadCheckDigit),
+    hasValidCode: !barcodes.every(hasBadCheckDigit),
   };
 }
 
-/** A mistyped code that the file now corrects does not make it another product. */
-function codesDiffer(listed: Identity, held: Identity): boolean {
-  const isShared = listed.codes.some((code) => held.codes.includes(code));
-  return listed.codes.length > 0 && held.hasSoundCode && !isShared;
+/** A stored code with a bad check digit is ignored, since the file may be correcting it. */
+function codesDiffer(listed: Identity, stored: Identity): boolean {
+  const isShared = listed.codes.some((code) => stored.codes.includes(code));
+  return listed.codes.length > 0 && stored.hasValidCode && !isShared;
 }
 
 /** A spreadsheet drops the zeros that a SKU starts with. */
 function skusDiffer(...pair: [Identity, Identity]): boolean {
-  const [listed, held] = pair.map(({ sku }) => sku?.replace(/^0+/, ''));
-  return listed !== undefined && held !== undefined && listed !== held;
+  const [listed, stored] = pair.map(({ sku }) => sku?.replace(/^0+/, ''));
+  return listed !== undefined && stored !== undefined && listed !== stored;
 }
 
-/** The surest first. An id or SKU with its name comes ahead of it alone, because people copy rows. */
-const CLUES: readonly Clue[] = [
+/** Most reliable first. An id or SKU with the name beats one alone, because people copy rows. */
+const MATCH_RULES: readonly MatchRule[] = [
   { keysOf: ({ id, name }) => (id ? [`${id}\n${name}`] : []) },
   { keysOf: ({ id }) => (id ? [id] : []) },
   { keysOf: ({ sku, name }) => (sku ? [`${sku}\n${name}`] : []) },
@@ -49,11 +49,11 @@ const CLUES: readonly Clue[] = [
   { keysOf: ({ name, codes }) => [[name, ...codes].join('\n')], rulesOut: skusDiffer },
   { keysOf: ({ name, codes }) => codes.map((code) => `${name}\n${code}`), rulesOut: skusDiffer },
   { keysOf: ({ name }) => [name], rulesOut: (a, b) => skusDiffer(a, b) || codesDiffer(a, b) },
-  // Only a full product number says enough to give a product another name.
+  // A barcode alone can rename a product, so it must be a full product number.
   { keysOf: ({ codes }) => codes.filter(hasGtinLength), rulesOut: skusDiffer },
 ];
 
-/** Keeps a file of thousands of namesakes from being compared with every other. */
+/** Avoids quadratic time on a file in which thousands of rows share a name. */
 const MAX_TRIES = 100;
 
 /**
@@ -66,39 +66,39 @@ export function pair(
 ): Map<Listing, Product> {
   const oldestFirst = [...products].sort((a, b) => compareText(a.id, b.id));
   const free = new Map(oldestFirst.map((product) => [product, identityOf(product)]));
-  const pairs = new Map<Listing, Product>();
-  if (free.size === 0) return pairs;
-  const unpaired = new Map(listings.map((listing) => [listing, identityOf(listing)]));
+  const matches = new Map<Listing, Product>();
+  if (free.size === 0) return matches;
+  const unmatched = new Map(listings.map((listing) => [listing, identityOf(listing)]));
 
-  for (const { keysOf, rulesOut } of CLUES) {
-    if (free.size === 0 || unpaired.size === 0) break;
+  for (const { keysOf, rulesOut } of MATCH_RULES) {
+    if (free.size === 0 || unmatched.size === 0) break;
     const byKey = new Map<string, Map<Product, Identity>>();
-    for (const [product, held] of free) {
-      for (const key of keysOf(held)) {
-        byKey.set(key, (byKey.get(key) ?? new Map<Product, Identity>()).set(product, held));
+    for (const [product, stored] of free) {
+      for (const key of keysOf(stored)) {
+        byKey.set(key, (byKey.get(key) ?? new Map<Product, Identity>()).set(product, stored));
       }
     }
 
     const take = (listed: Identity): Product | undefined => {
       let tries = 0;
       for (const key of keysOf(listed)) {
-        for (const [product, held] of byKey.get(key) ?? []) {
+        for (const [product, stored] of byKey.get(key) ?? []) {
           if (++tries > MAX_TRIES) return undefined;
-          if (rulesOut?.(listed, held)) continue;
-          for (const own of keysOf(held)) byKey.get(own)?.delete(product);
+          if (rulesOut?.(listed, stored)) continue;
+          for (const own of keysOf(stored)) byKey.get(own)?.delete(product);
           return product;
         }
       }
       return undefined;
     };
 
-    for (const [listing, listed] of unpaired) {
+    for (const [listing, listed] of unmatched) {
       const product = take(listed);
       if (!product) continue;
-      pairs.set(listing, product);
-      unpaired.delete(listing);
+      matches.set(listing, product);
+      unmatched.delete(listing);
       free.delete(product);
     }
   }
-  return pairs;
+  return matches;
 }

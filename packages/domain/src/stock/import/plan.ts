@@ -9,7 +9,7 @@ import type { RowProblem } from './problems';
 import type { Reading } from './read-table';
 import { unitNamed } from './unit-words';
 
-interface Shelf {
+interface ProductTables {
   product: ReadonlyMap<string, Product>;
   stock: ReadonlyMap<string, StockLevel>;
 }
@@ -20,7 +20,7 @@ type Details = Omit<Product, 'id' | 'updatedAt'>;
 export interface ImportStep {
   listing: Listing;
   /** The product as it is now, unless the row adds one. */
-  held?: Product;
+  stored?: Product;
   details: Details;
   isEdited: boolean;
   count: Omit<CountItem, 'productId'>;
@@ -39,42 +39,42 @@ const COMPARED = Object.keys({
   ...packSchema.shape,
 });
 
-/** The shop's own word for a unit stays, where the file means the same by another. */
-function keepWord(unit: string, held: string | undefined): string {
-  return held !== undefined && unitNamed(held) === unit ? held : unit;
+/** Keeps the shop's own spelling of a unit when the file names the same unit. */
+function keepWord(unit: string, stored: string | undefined): string {
+  return stored !== undefined && unitNamed(stored) === unit ? stored : unit;
 }
 
-function detailsOf(listing: Listing, held: Product | undefined): Details {
+function detailsOf(listing: Listing, stored: Product | undefined): Details {
   // Our own export lists all of a product's codes. Any other file may know only one of them.
-  const isWholeList = listing.id === held?.id && listing.barcodes.length > 0;
+  const isWholeList = listing.id === stored?.id && listing.barcodes.length > 0;
   const barcodes = isWholeList
     ? listing.barcodes
-    : distinctCodes([...(held?.barcodes ?? []), ...listing.barcodes]).slice(0, MAX_BARCODES);
+    : distinctCodes([...(stored?.barcodes ?? []), ...listing.barcodes]).slice(0, MAX_BARCODES);
   const packs = listing.packs?.map((pack, nth) => ({
     ...pack,
-    name: keepWord(pack.name, held?.packs[nth]?.name),
+    name: keepWord(pack.name, stored?.packs[nth]?.name),
   }));
-  const unit = listing.unit ?? held?.unit ?? (listing.isByWeight ? 'kg' : DEFAULT_UNIT);
+  const unit = listing.unit ?? stored?.unit ?? (listing.isByWeight ? 'kg' : DEFAULT_UNIT);
   return {
     name: listing.name,
-    unit: keepWord(unit, held?.unit),
-    salePricePaisa: listing.salePricePaisa ?? held?.salePricePaisa ?? 0,
-    wholesalePricePaisa: listing.wholesalePricePaisa ?? held?.wholesalePricePaisa,
-    lowStockAt: listing.lowStockAt ?? held?.lowStockAt,
-    category: listing.category ?? held?.category,
-    sku: listing.sku ?? held?.sku,
-    photoId: held?.photoId,
+    unit: keepWord(unit, stored?.unit),
+    salePricePaisa: listing.salePricePaisa ?? stored?.salePricePaisa ?? 0,
+    wholesalePricePaisa: listing.wholesalePricePaisa ?? stored?.wholesalePricePaisa,
+    lowStockAt: listing.lowStockAt ?? stored?.lowStockAt,
+    category: listing.category ?? stored?.category,
+    sku: listing.sku ?? stored?.sku,
+    photoId: stored?.photoId,
     barcodes,
-    packs: packs ?? (held ? packsAtPrice(held, listing.salePricePaisa) : []),
-    published: listing.published ?? held?.published ?? false,
-    archived: listing.archived ?? held?.archived ?? false,
+    packs: packs ?? (stored ? packsAtPrice(stored, listing.salePricePaisa) : []),
+    published: listing.published ?? stored?.published ?? false,
+    archived: listing.archived ?? stored?.archived ?? false,
   };
 }
 
-/** A stock or cost that the books lack is always filled in. One that they have goes only if asked. */
+/** A missing stock or cost is always filled in. A known one is replaced only if `mayReplace`. */
 function countOf(listing: Listing, level: StockLevel, mayReplace: boolean): ImportStep['count'] {
-  const taken = (listed: number | undefined, held: number | undefined): number | undefined =>
-    held === undefined || (mayReplace && listed !== held) ? listed : undefined;
+  const taken = (listed: number | undefined, stored: number | undefined): number | undefined =>
+    stored === undefined || (mayReplace && listed !== stored) ? listed : undefined;
   return {
     qty: taken(listing.stockQty, hasMoved(level) ? level.stockQty : undefined),
     unitCostPaisa: taken(listing.costPaisa, costOf(level)),
@@ -83,26 +83,26 @@ function countOf(listing: Listing, level: StockLevel, mayReplace: boolean): Impo
 
 function stepFor(
   listing: Listing,
-  held: Product | undefined,
+  stored: Product | undefined,
   count: ImportStep['count'],
 ): ImportStep {
-  const details = detailsOf(listing, held);
-  if (!held) return { listing, details, count, isEdited: true, result: 'added' };
-  const isEdited = JSON.stringify(details, COMPARED) !== JSON.stringify(held, COMPARED);
+  const details = detailsOf(listing, stored);
+  if (!stored) return { listing, details, count, isEdited: true, result: 'added' };
+  const isEdited = JSON.stringify(details, COMPARED) !== JSON.stringify(stored, COMPARED);
   const isCounted = (count.qty ?? count.unitCostPaisa) !== undefined;
   const result = isEdited || isCounted ? 'updated' : 'unchanged';
-  return { listing, held, details, count, isEdited, result };
+  return { listing, stored, details, count, isEdited, result };
 }
 
-/** A product that starts at ৳0 is always named, with the cell's own fault where it has one. */
+/** Reports each new product priced at ৳0, reusing the price cell's problem if it has one. */
 function withZeroPrices(
   problems: readonly RowProblem[],
   steps: readonly ImportStep[],
 ): RowProblem[] {
   const zeroPriced = new Map<number, RowProblem>();
-  for (const { held, listing } of steps) {
+  for (const { stored, listing } of steps) {
     const { row, name, salePricePaisa } = listing;
-    if (held || salePricePaisa !== undefined) continue;
+    if (stored || salePricePaisa !== undefined) continue;
     zeroPriced.set(row, { row, name, cause: 'noPrice', outcome: 'zeroPrice' });
   }
   const named = problems.map((problem): RowProblem => {
@@ -112,17 +112,17 @@ function withZeroPrices(
   return [...named, ...zeroPriced.values()].sort((a, b) => a.row - b.row);
 }
 
-export function planImport(reading: Reading, shelf: Shelf, replacesStock = false): Plan {
-  const pairs = pair(reading.listings, shelf.product.values());
+export function planImport(reading: Reading, tables: ProductTables, replacesStock = false): Plan {
+  const matches = pair(reading.listings, tables.product.values());
   const problems = [...reading.problems];
   const steps: ImportStep[] = [];
   let stockDisagreements = 0;
 
   for (const listing of reading.listings) {
     const { row, name, unit } = listing;
-    const held = pairs.get(listing);
-    const level = (held && shelf.stock.get(held.id)) ?? NO_STOCK;
-    if (held && unit && keepWord(unit, held.unit) !== held.unit && hasMoved(level)) {
+    const stored = matches.get(listing);
+    const level = (stored && tables.stock.get(stored.id)) ?? NO_STOCK;
+    if (stored && unit && keepWord(unit, stored.unit) !== stored.unit && hasMoved(level)) {
       // The row's price and stock are in its own unit too, so none of it can be used.
       problems.push({ row, name, cause: 'unitFixed', outcome: 'rowLeftOut' });
       continue;
@@ -131,7 +131,7 @@ export function planImport(reading: Reading, shelf: Shelf, replacesStock = false
     if (filling.qty !== replacing.qty || filling.unitCostPaisa !== replacing.unitCostPaisa) {
       stockDisagreements++;
     }
-    steps.push(stepFor(listing, held, replacesStock ? replacing : filling));
+    steps.push(stepFor(listing, stored, replacesStock ? replacing : filling));
   }
   return { steps, problems: withZeroPrices(problems, steps), stockDisagreements };
 }

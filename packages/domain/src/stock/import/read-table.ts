@@ -1,10 +1,11 @@
+import { toLatinDigits } from '../../text/digits';
 import { matchKey } from '../../text/search';
 import { readName } from './cells';
+import type { ColumnRole } from './headings';
 import type { Layout } from './layout';
 import { type Listing, listingIn } from './listing';
 import type { CellProblem, RowProblem } from './problems';
 import { columnsOf, RowReader } from './row-reader';
-import { splitFigureIn } from './split-figures';
 
 export interface Reading {
   listings: Listing[];
@@ -42,21 +43,21 @@ export class TableReader {
     this.rowsRead = layout.firstRow;
   }
 
-  /** Gives how much of the table has been read, from 0 to 1. */
+  /** Reads up to `rowCount` more rows, and returns the share of the table read, from 0 to 1. */
   advance(rowCount: number): number {
     const { table, headings } = this.layout;
     for (const cells of table.rows.slice(this.rowsRead, this.rowsRead + rowCount)) {
       this.rowsRead++;
       // This passes over empty rows, and headings that are repeated on each printed page.
       if (cells.every((cell, at) => !cell || cell === headings[at])) continue;
-      this.take(new RowReader(this.columns, cells, this.rowsRead));
+      this.readRow(new RowReader(this.columns, cells, this.rowsRead));
     }
     return this.rowsRead / table.rows.length;
   }
 
-  private take(reader: RowReader): void {
+  private readRow(reader: RowReader): void {
     const text = splitFigureIn(this.layout, reader.cells);
-    const cause = this.faultOf(reader) ?? (text ? 'splitFigure' : undefined);
+    const cause = this.problemOf(reader) ?? (text ? 'splitFigure' : undefined);
     if (cause) reader.note({ cause, text, outcome: 'rowLeftOut' });
     const listing = cause ? undefined : this.listingOf(reader);
     if (listing) this.reading.listings.push(listing);
@@ -67,7 +68,7 @@ export class TableReader {
   }
 
   /** Why a filled row is not a product, if it is not. */
-  private faultOf(reader: RowReader): CellProblem | undefined {
+  private problemOf(reader: RowReader): CellProblem | undefined {
     if (this.overflows(reader.cells)) return 'extraCells';
     const [first = '', second] = reader.cells.filter(Boolean);
     if (TOTAL.test(matchKey(first)) && !reader.text('id')) return 'totalRow';
@@ -96,4 +97,27 @@ export function readTable(layout: Layout): Reading {
   const reader = new TableReader(layout);
   reader.advance(Infinity);
   return reader.reading;
+}
+
+const PRICES: readonly (ColumnRole | undefined)[] = ['price', 'cost'];
+const FIGURES: typeof PRICES = [...PRICES, 'wholesalePrice', 'stock', 'lowStock'];
+const NO_FIGURES: typeof PRICES = ['unit', 'category', 'barcodes'];
+
+/**
+ * Finds an unquoted 1,250 that was split into two cells in a row that omits its last cell. It is
+ * reported only where two cells make no sense: a price of 1 and a stock of 250 may be a sweet.
+ */
+function splitFigureIn({ table, roles }: Layout, row: readonly string[]): string | undefined {
+  if (table.separator !== ',') return undefined;
+  const cells = row.map(toLatinDigits);
+  const start = cells.findIndex((head, at) => {
+    const tail = cells[at + 1] ?? '';
+    if (!FIGURES.includes(roles[at]) || !/^[1-9]\d{0,2},\d{3}(\.\d+)?$/.test(`${head},${tail}`))
+      return false;
+    if (tail.startsWith('0') && FIGURES.includes(roles[at + 1])) return true;
+    if (!PRICES.includes(roles[at])) return false;
+    if (head.length === 1 && NO_FIGURES.includes(roles[at + 1])) return true;
+    return PRICES.some((role) => Number(cells[roles.indexOf(role)]) > 10 * Number(head));
+  });
+  return start < 0 ? undefined : row.slice(start, start + 2).join();
 }

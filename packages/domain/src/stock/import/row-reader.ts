@@ -19,7 +19,7 @@ const FIGURES: readonly ColumnRole[] = [
 /** 1,250 and 1.250 are each either over a thousand or one and a quarter. */
 const TWO_WAY_FIGURE = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/;
 
-/** What every row of one table is read by. */
+/** How to read a table's columns, worked out once for all its rows. */
 interface Columns {
   /** A role's columns, in the order that their headings number them. */
   places: Partial<Record<ColumnRole, number[]>>;
@@ -45,11 +45,11 @@ function markIn({ table, firstRow }: Layout, columns: readonly number[]): Column
     table.rows.slice(firstRow).some((row) => columns.some((at) => pattern.test(row[at] ?? '')));
   if (!has(/\d,\d\d?$/) || has(/\d\.\d\d?$/)) return 'point';
   // Spreadsheets separate with semicolons where a comma is the decimal mark. Elsewhere, a figure
-  // such as 12,50 may be only a slip.
+  // such as 12,50 may be only a typo.
   return table.separator === ';' ? 'comma' : 'unclear';
 }
 
-/** Takes values from one row, and notes each cell that has none to give. */
+/** Reads values from one row, and records a problem for each cell that cannot be read. */
 export class RowReader {
   readonly problems: RowProblem[] = [];
 

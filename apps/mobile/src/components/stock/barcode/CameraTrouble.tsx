@@ -4,7 +4,7 @@ import type { CameraAccess } from '@/hooks/stock/useCameraAccess';
 import { useAttempt } from '@/hooks/useAttempt';
 import { Notice } from '../../ui/Notice';
 
-/** Stands in place of a camera that was refused or did not start, and offers the remedy. */
+/** Shown when the camera was refused or failed to start, with a button to try again. */
 export function CameraTrouble({ camera, text }: { camera: CameraAccess; text: string }): ReactNode {
   const { t } = useTranslation();
   const [attempt] = useAttempt();

@@ -1,13 +1,28 @@
-import { cleanCode } from '@jorakhata/domain/stock/barcode/code';
+import { cleanCode, hasBadCheckDigit } from '@jorakhata/domain/stock/barcode/code';
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
 import { useShop } from '@/providers/contexts';
-import { type ProductMatch, productsWithCode } from '@/services/stock/barcode/product-codes';
+import { assignCode, bringBack } from '@/services/stock/barcode/assign-code';
+import {
+  archivedWithCode,
+  type ProductMatch,
+  productsWithCode,
+  sizeKey,
+  sizesOf,
+} from '@/services/stock/barcode/product-codes';
+import { Button } from '../../ui/Button';
+import { Card, Section } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { MatchList } from './MatchList';
-import { UnknownCode } from './UnknownCode';
+import { ProductPickerSheet } from '../ProductPickerSheet';
+import { ProductTile } from '../ProductTile';
+import { QuickProductSheet } from '../QuickProductSheet';
 
 interface CodeResolverProps {
   /** As it was scanned or typed. */
@@ -21,7 +36,7 @@ interface CodeResolverProps {
 export function CodeResolver({ code: given, onPick, onClose }: CodeResolverProps): ReactNode {
   const { t } = useTranslation();
   const { books } = useShop();
-  // Held as they were, so that giving an unknown code to a product does not change the question.
+  // A snapshot, so that assigning an unknown code to a product does not switch the open sheet.
   const [products] = useState(() => books.state.getState().product);
   const code = cleanCode(given);
   const matches = productsWithCode(products, code);
@@ -37,5 +52,103 @@ export function CodeResolver({ code: given, onPick, onClose }: CodeResolverProps
       <Text ink="quiet">{t('stock.scanner.sharedCode', { code })}</Text>
       <MatchList matches={matches} onPick={pick} />
     </Sheet>
+  );
+}
+
+interface UnknownCodeProps {
+  code: string;
+  onPick: (match: ProductMatch) => void;
+  onClose: () => void;
+}
+
+/** Finds a product for a code without leaving the screen, so that a cart or a count stays as it is. */
+function UnknownCode({ code, onPick, onClose }: UnknownCodeProps): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const [attempt] = useAttempt();
+  const [way, setWay] = useState<'create' | 'assign'>();
+  const [packed, setPacked] = useState<Product>();
+  const products = useBooks((state) => state.product);
+  const archived = archivedWithCode(products, code);
+
+  const back = (): void => setWay(undefined);
+  const assign = (target: ProductMatch): void =>
+    attempt(async () => onPick(await assignCode(shop, target, code)));
+
+  if (packed) {
+    return (
+      <Sheet title={t('stock.scanner.whichSize')} onClose={() => setPacked(undefined)}>
+        <MatchList matches={sizesOf(packed)} onPick={assign} />
+      </Sheet>
+    );
+  }
+  if (way === 'create') {
+    return (
+      <QuickProductSheet barcode={code} onSaved={(product) => onPick({ product })} onClose={back} />
+    );
+  }
+  if (way === 'assign') {
+    return (
+      <ProductPickerSheet
+        title={t('stock.scanner.addToProduct')}
+        onPick={(product) => (product.packs.length > 0 ? setPacked(product) : assign({ product }))}
+        onClose={back}
+      />
+    );
+  }
+  return (
+    <Sheet title={t('stock.scanner.unknown')} onClose={onClose}>
+      <Text ink="quiet">{t('stock.scanner.unknownCode', { code })}</Text>
+      {hasBadCheckDigit(code) && <Notice text={t('stock.scanner.badCheckDigit')} />}
+      {archived.length > 0 && (
+        <Section title={t('stock.scanner.bringBack')}>
+          <MatchList
+            matches={archived}
+            onPick={(match) => attempt(async () => onPick(await bringBack(shop, match)))}
+          />
+        </Section>
+      )}
+      <Button icon="add" label={t('stock.form.new')} onPress={() => setWay('create')} />
+      {products.size > 0 && (
+        <Button
+          look="outline"
+          icon="link-outline"
+          label={t('stock.scanner.addToProduct')}
+          onPress={() => setWay('assign')}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+interface MatchListProps {
+  matches: readonly ProductMatch[];
+  onPick: (match: ProductMatch) => void;
+}
+
+/** Products and packs to choose between, told apart by size and price. */
+function MatchList({ matches, onPick }: MatchListProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card>
+      {matches.map(({ product, pack }) => (
+        <Row
+          key={sizeKey({ product, pack })}
+          leading={<ProductTile product={product} />}
+          title={product.name}
+          subtitle={
+            pack
+              ? t('stock.scanner.packOf', {
+                  pack: format.unit(pack.name),
+                  contents: format.quantity(pack.factor, product.unit),
+                })
+              : t('stock.scanner.single', { unit: format.unit(product.unit) })
+          }
+          value={format.money(pack?.pricePaisa ?? product.salePricePaisa)}
+          onPress={() => onPick({ product, pack })}
+        />
+      ))}
+    </Card>
   );
 }

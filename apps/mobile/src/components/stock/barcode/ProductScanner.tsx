@@ -2,7 +2,6 @@ import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import { type ReactNode, useState } from 'react';
 import { useBooks } from '@/hooks/useBooks';
 import { productsWithCode } from '@/services/stock/barcode/product-codes';
-import { Spinner } from '../../ui/Placeholder';
 import { CodeResolver } from './CodeResolver';
 import { Scanner } from './Scanner';
 
@@ -15,16 +14,14 @@ interface ProductScannerProps {
 /** Scans product after product, and stops to ask only when a code is on none or on several. */
 export function ProductScanner({ onPick, status, isPaused }: ProductScannerProps): ReactNode {
   const products = useBooks((state) => state.product);
-  const areProductsLoaded = useBooks((state) => state.areProductsLoaded);
   const [unclearCode, setUnclearCode] = useState<string>();
 
   function lookUp(code: string): void {
-    const [match, rival] = productsWithCode(products, code);
-    if (match && !rival) onPick(match.product, match.pack);
+    const [match, another] = productsWithCode(products, code);
+    if (match && !another) onPick(match.product, match.pack);
     else setUnclearCode(code);
   }
 
-  if (!areProductsLoaded) return <Spinner />;
   return (
     <>
       <Scanner onCode={lookUp} status={status} isPaused={isPaused || unclearCode !== undefined} />

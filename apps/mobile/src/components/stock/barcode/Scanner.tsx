@@ -1,25 +1,32 @@
+import { scannedCode, typedBarcode } from '@jorakhata/domain/stock/barcode/code';
+import { BEAT_MS, Sightings } from '@jorakhata/domain/stock/barcode/sightings';
+import { useIsFocused } from '@react-navigation/native';
+import { type BarcodeScanningResult, type BarcodeSettings, CameraView } from 'expo-camera';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsLocked } from '@/hooks/account/useLock';
 import { useCameraAccess } from '@/hooks/stock/useCameraAccess';
 import { toast } from '@/hooks/toast';
+import { useColours } from '@/providers/Themed';
+import { explain } from '@/services/explain';
+import { Field } from '../../ui/Field';
+import { IconButton, type IconButtonProps } from '../../ui/IconButton';
 import { Pill } from '../../ui/Pill';
 import { CameraTrouble } from './CameraTrouble';
-import { TypedCode } from './TypedCode';
-import { Viewfinder } from './Viewfinder';
 
 interface ScannerProps {
-  /** Called once for each showing of a code, and for each one typed. */
+  /** Called once each time a code comes into view, and for each code typed. */
   onCode: (code: string) => void;
   /** What the last code did, such as "Soybean oil 1 L added". */
   status?: string;
-  /** Lets codes pass uncounted. One that is still in view afterwards is not counted either. */
+  /** Ignores codes. A code that is still in view when the pause ends is ignored too. */
   isPaused?: boolean;
   isTall?: boolean;
 }
 
-/** The camera, open for item after item. Without it, the code is typed. */
+/** Keeps the camera open for item after item. Without a camera, the code is typed. */
 export function Scanner({ onCode, status, isPaused, isTall }: ScannerProps): ReactNode {
   const { t } = useTranslation();
   const camera = useCameraAccess();
@@ -61,5 +68,148 @@ export function Scanner({ onCode, status, isPaused, isTall }: ScannerProps): Rea
       </Viewfinder>
       {isTyping && <TypedCode onCode={take} autoFocus />}
     </View>
+  );
+}
+
+const SETTINGS: BarcodeSettings = {
+  barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'itf14', 'datamatrix'],
+};
+
+/** On a screen lower than this, the list under the camera needs the room. */
+const SHORT_SCREEN = 700;
+
+interface ViewfinderProps {
+  isAllowed: boolean;
+  isTall?: boolean;
+  onShown: (code: string | undefined) => void;
+  onFailed: () => void;
+  onType: () => void;
+  /** Drawn under the aiming frame. */
+  children: ReactNode;
+}
+
+function Viewfinder({
+  isAllowed,
+  isTall,
+  onShown,
+  onFailed,
+  onType,
+  children,
+}: ViewfinderProps): ReactNode {
+  const { t } = useTranslation();
+  const [isLit, setLit] = useState(false);
+  // A phone runs one preview at a time, so a screen that is covered gives the camera up.
+  const isInFront = useIsFocused();
+  const isLocked = useIsLocked();
+  const onRead = useCountedReads(onShown);
+  const usualHeight = useWindowDimensions().height < SHORT_SCREEN ? 128 : 160;
+  const dimAround = { boxShadow: `0 0 0 100px ${useColours().scrim}` };
+  return (
+    <View
+      className="overflow-hidden rounded-2xl bg-night"
+      style={{ height: isTall ? 240 : usualHeight }}
+    >
+      {isAllowed && isInFront && !isLocked && (
+        <CameraView
+          style={StyleSheet.absoluteFill}
+          facing="back"
+          enableTorch={isLit}
+          barcodeScannerSettings={SETTINGS}
+          onBarcodeScanned={onRead}
+          onMountError={onFailed}
+        />
+      )}
+      <View className="flex-1 flex-row gap-2 px-2 pt-2">
+        <CornerButton icon="keypad-outline" label={t('stock.scanner.type')} onPress={onType} />
+        <View className="mt-3 flex-1 rounded-xl border-2 border-beam" style={dimAround} />
+        <CornerButton
+          icon={isLit ? 'flashlight' : 'flashlight-outline'}
+          label={t(isLit ? 'stock.scanner.torchOff' : 'stock.scanner.torchOn')}
+          onPress={() => setLit(!isLit)}
+        />
+      </View>
+      <View className="min-h-10 items-center justify-center px-3 py-1">{children}</View>
+    </View>
+  );
+}
+
+function CornerButton(button: IconButtonProps): ReactNode {
+  return (
+    <View className="self-start rounded-xl bg-scrim" style={{ zIndex: 1 }}>
+      <IconButton look="header" {...button} />
+    </View>
+  );
+}
+
+/**
+ * A handler for the camera's reads, which calls `onShown` once each time a barcode comes into view.
+ * The code is undefined when the barcode holds something other than a product's code.
+ */
+function useCountedReads(
+  onShown: (code: string | undefined) => void,
+): (read: BarcodeScanningResult) => void {
+  const [scans] = useState(() => new Sightings());
+  // In a browser, expo-camera keeps calling the first handler that it was given.
+  const latest = useRef(onShown);
+  useEffect(() => {
+    latest.current = onShown;
+  });
+
+  useEffect(() => {
+    const timer = setInterval(() => scans.beat(), BEAT_MS);
+    return () => clearInterval(timer);
+  }, [scans]);
+
+  return useCallback(
+    (read) => {
+      const code = scannedCode(read);
+      if (scans.read(code ?? read.data)) latest.current(code);
+    },
+    [scans],
+  );
+}
+
+/** Takes code after code from a keypad, or from a hardware scanner, which ends each with Enter. */
+function TypedCode({
+  onCode,
+  autoFocus,
+}: {
+  onCode: (code: string) => void;
+  autoFocus: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const [problem, setProblem] = useState<string>();
+
+  function submit(typed: string): void {
+    const { data: code, error } = typedBarcode.safeParse(typed);
+    setProblem(error && explain(t, error));
+    if (code === undefined) return;
+    setText('');
+    onCode(code);
+  }
+
+  return (
+    <Field
+      label={t('stock.scanner.code')}
+      placeholder={t('stock.scanner.codeHint')}
+      error={problem}
+      value={text}
+      onChangeText={setText}
+      autoFocus={autoFocus}
+      autoCorrect={false}
+      autoCapitalize="characters"
+      enterKeyHint="go"
+      blurOnSubmit={false}
+      // A scanner types faster than the screen is drawn, so the state may be behind the event.
+      onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
+      trailing={
+        <IconButton
+          icon="arrow-forward"
+          label={t('stock.scanner.useCode')}
+          onPress={() => submit(text)}
+        />
+      }
+    />
   );
 }

@@ -3,12 +3,16 @@ import type { RowProblem } from '@jorakhata/domain/stock/import/problems';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/language/dotted';
+import { problemText } from '@/services/stock/import/problem-text';
 import { CardList } from '../../layout/CardList';
 import { Card } from '../../ui/Card';
 import { FilterChips } from '../../ui/FilterChips';
+import { Icon } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
 import { Toggle } from '../../ui/Toggle';
-import { ProblemRow, StepRow } from './PreviewRows';
 
 interface ImportPreviewProps {
   plan: Plan;
@@ -24,7 +28,7 @@ function keyOf(item: ImportStep | RowProblem): string {
   return 'listing' in item ? String(item.listing.row) : JSON.stringify(item);
 }
 
-/** All that the import would do, before any of it is done. */
+/** Lists what the import would do, before anything is saved. */
 export function ImportPreview({
   plan,
   replacesStock,
@@ -88,5 +92,57 @@ export function ImportPreview({
         'listing' in item ? <StepRow step={item} /> : <ProblemRow problem={item} />
       }
     />
+  );
+}
+
+/** A product as the import will leave it. */
+function StepRow({ step: { details, stored, count } }: { step: ImportStep }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isRepriced = stored && stored.salePricePaisa !== details.salePricePaisa;
+  return (
+    <Row
+      title={details.name}
+      subtitle={dotted(
+        count.qty !== undefined && format.quantity(count.qty, details.unit),
+        count.unitCostPaisa !== undefined &&
+          t('stock.import.cost', { amount: format.money(count.unitCostPaisa) }),
+        details.category,
+        ...details.barcodes,
+      )}
+      value={format.money(details.salePricePaisa)}
+      caption={
+        isRepriced
+          ? t('stock.import.was', { before: format.money(stored.salePricePaisa) })
+          : `/ ${format.unit(details.unit)}`
+      }
+    >
+      {stored && stored.name !== details.name && (
+        <Text size="small" ink="waiting">
+          {t('stock.import.was', { before: stored.name })}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+function ProblemRow({ problem }: { problem: RowProblem }): ReactNode {
+  const { t } = useTranslation();
+  const isLeftOut = problem.outcome === 'rowLeftOut';
+  return (
+    <Row
+      leading={
+        <Icon
+          name={isLeftOut ? 'close-circle-outline' : 'alert-circle-outline'}
+          ink={isLeftOut ? 'away' : 'waiting'}
+          size={24}
+        />
+      }
+      title={dotted(t('stock.import.row', { row: problem.row }), problem.name)}
+    >
+      <Text size="small" ink="quiet" className="max-w-full">
+        {problemText(t, problem)}
+      </Text>
+    </Row>
   );
 }

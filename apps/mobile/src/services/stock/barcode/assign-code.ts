@@ -1,16 +1,18 @@
+import { inStoreCode } from '@jorakhata/domain/stock/barcode/in-store';
 import { MAX_BARCODES, type Product } from '@jorakhata/domain/stock/product';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { type Action, runAction } from '../../action';
+import { nextSerial } from '../../local-values';
 import type { ShopSession } from '../../shop-session';
-import type { ProductMatch } from './product-codes';
+import { isCodeTaken, type ProductMatch } from './product-codes';
 
-/** Adds a code to a product or one of its packs, and gives them back as they then are. */
+/** Adds a code to a product or one of its packs, and returns the updated match. */
 export async function addCode(
   action: Action,
   target: ProductMatch,
   code: string,
 ): Promise<ProductMatch> {
-  const { product, pack } = await current(action, target);
+  const { product, pack } = await reloadMatch(action, target);
   const barcodes = [...new Set([...(pack ?? product).barcodes, code])];
   if (barcodes.length > MAX_BARCODES) throw new Refusal('limitReached', 'Too many barcodes');
 
@@ -18,7 +20,7 @@ export async function addCode(
     ? { packs: product.packs.map((each) => (each === pack ? { ...pack, barcodes } : each)) }
     : { barcodes };
   await action.save('product', { ...product, ...change });
-  return current(action, target);
+  return reloadMatch(action, target);
 }
 
 export function assignCode(
@@ -32,16 +34,28 @@ export function assignCode(
 /** Puts an archived product, whose code was just scanned, back on sale. */
 export function bringBack(shop: ShopSession, target: ProductMatch): Promise<ProductMatch> {
   return runAction(shop, async (action) => {
-    const { product } = await current(action, target);
+    const { product } = await reloadMatch(action, target);
     await action.save('product', { ...product, archived: false });
-    return current(action, target);
+    return reloadMatch(action, target);
   });
 }
 
-/** Another phone may have changed the product since it was picked. */
-async function current(action: Action, picked: ProductMatch): Promise<ProductMatch> {
+/** Reads the product again, since another phone may have changed it after it was picked. */
+async function reloadMatch(action: Action, picked: ProductMatch): Promise<ProductMatch> {
   const product = await action.transaction.get('product', picked.product.id);
   const pack = product?.packs.find(({ name }) => name === picked.pack?.name);
   if (!product || (picked.pack && !pack)) throw new Refusal('notFound', 'No such product or pack');
   return { product, pack };
+}
+
+export async function takeInStoreCode(action: Action): Promise<string> {
+  const code = inStoreCode(action.shop, await nextSerial(action, 'inStoreSerial'));
+  // Skip codes in use: the serial restarts if the phone loses its storage, but its products come
+  // back from the server.
+  return isCodeTaken(action.state.product, code) ? takeInStoreCode(action) : code;
+}
+
+/** A code for goods that have none. This phone never issues it again, even if it goes unused. */
+export function newInStoreCode(shop: ShopSession): Promise<string> {
+  return runAction(shop, takeInStoreCode);
 }

@@ -2,10 +2,8 @@ import { isInStoreCode } from '@jorakhata/domain/stock/barcode/in-store';
 import type { Format } from '@/language/format';
 import { runAction } from '../../action';
 import type { ShopSession } from '../../shop-session';
-import { addCode } from './assign-code';
-import { isPrintable } from './bars';
-import { takeInStoreCode } from './in-store-codes';
-import { type Label, labelSheet } from './label-sheet';
+import { addCode, takeInStoreCode } from './assign-code';
+import { isPrintable, type Label, labelSheet } from './label-sheet';
 import type { ProductMatch } from './product-codes';
 
 /** Twenty-five pages. A phone lays the whole sheet out in memory before it prints. */

@@ -11,21 +11,21 @@ import { TableMap } from '@/database/table-map';
 export type ProductMatch = CodeMatch<Product>;
 type Products = ReadonlyMap<string, Product>;
 
-const MOST_EDITS_APART = 200;
+const MAX_EDITS_BEFORE_REBUILD = 200;
 
-let whole: { products: Products; index: CodeIndex<Product> } = {
+let fullIndex: { products: Products; index: CodeIndex<Product> } = {
   products: new Map(),
   index: () => [],
 };
 
-/** Products edited since all were last indexed get a small index of their own. */
+/** Products edited since the last full index get a small second index, to avoid a rebuild. */
 const indexOf = oncePerMap((products: Products): CodeIndex<Product> => {
-  const editedIds = TableMap.changedKeys(whole.products, products);
-  if (editedIds.length > MOST_EDITS_APART) {
-    whole = { products, index: indexByCode(products.values()) };
-    return whole.index;
+  const editedIds = TableMap.changedKeys(fullIndex.products, products);
+  if (editedIds.length > MAX_EDITS_BEFORE_REBUILD) {
+    fullIndex = { products, index: indexByCode(products.values()) };
+    return fullIndex.index;
   }
-  const indexes = [whole.index, indexByCode(editedIds.flatMap((id) => products.get(id) ?? []))];
+  const indexes = [fullIndex.index, indexByCode(editedIds.flatMap((id) => products.get(id) ?? []))];
   return (code) =>
     indexes
       .flatMap((index) => index(code))

@@ -11,7 +11,7 @@ interface Options {
 }
 
 const ROWS_PER_FRAME = 250;
-/** The rest of the bar stands for the commit. */
+/** The share of the progress bar for saving rows. The rest is for the commit. */
 const SHARE_OF_ROWS = 0.8;
 
 /** Imports all of the rows or none. It plans afresh, since a pull may have followed the preview. */
@@ -28,7 +28,7 @@ export function importProducts(
     const steps = plan.steps.map((step) => {
       const { id: exported } = step.listing;
       const isFree = exported !== undefined && !usedIds.has(exported);
-      const id = step.held?.id ?? (isFree ? exported : shop.clock.newId());
+      const id = step.stored?.id ?? (isFree ? exported : shop.clock.newId());
       usedIds.add(id);
       return { ...step, id };
     });

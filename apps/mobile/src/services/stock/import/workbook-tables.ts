@@ -1,7 +1,7 @@
 import { type CellObject, read, type WorkBook, type WorkSheet } from '@e965/xlsx';
-import type { Table } from '@jorakhata/domain/stock/import/layout';
-import { UnusableFile } from '@jorakhata/domain/stock/import/problems';
-import { withLongSheetsCut } from './long-sheets';
+import { type Table, TOP_ROWS } from '@jorakhata/domain/stock/import/layout';
+import { LAST_ROW, UnusableFile } from '@jorakhata/domain/stock/import/problems';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 /** A spreadsheet keeps fifteen digits of a number, and shows zeros for the rest. */
 const DIGITS_KEPT = 15;
@@ -50,4 +50,43 @@ export function workbookTables(bytes: Uint8Array, rowLimit: number): Table[] {
   const { SheetNames, Sheets, Workbook } = open(bytes, rowLimit);
   const visible = SheetNames.filter((_, index) => !Workbook?.Sheets?.[index]?.Hidden);
   return visible.map((name) => ({ name, rows: rowsOf(Sheets[name]) }));
+}
+
+const END_BYTES = 128 * 1024;
+const TEXTS = 'xl/sharedStrings.xml';
+const TEXT_NUMBER = /(<c [^>]*\bt="s"[^/>]*>(?:(?!<\/c>)[^])*?<v>)(\d+)/g;
+const PAST_THE_LIMIT = `<row r="${LAST_ROW + 1}"><c><v>1</v></c></row></sheetData></worksheet>`;
+
+/** Finds the last filled row, because a sheet's declared size includes empty formatted rows. */
+function isTooLong(sheet: Uint8Array): boolean {
+  const rows = strFromU8(sheet.subarray(-END_BYTES)).split('<row ');
+  const lastFilled = rows.findLast((xml) => /<\/(v|is)>/.test(xml)) ?? '';
+  return Number(/^r="(\d+)"/.exec(lastFilled)?.[1]) > LAST_ROW;
+}
+
+function topOf(sheet: Uint8Array): string {
+  const whole = strFromU8(sheet.subarray(0, END_BYTES)).split('<row ').slice(0, -1);
+  return whole.slice(0, TOP_ROWS + 1).join('<row ');
+}
+
+/**
+ * The .xlsx with each over-long sheet cut down to its headings and one row past the limit. That is
+ * enough to refuse such a sheet, and spares the parser the rest of its cells and their texts.
+ */
+function withLongSheetsCut(bytes: Uint8Array): Uint8Array {
+  const files = unzipSync(bytes);
+  const sheets = Object.entries(files).filter(([path]) => /worksheets\/[^/]+\.xml$/.test(path));
+  if (!sheets.some(([, sheet]) => isTooLong(sheet))) return bytes;
+
+  const texts = files[TEXTS] && strFromU8(files[TEXTS]).replace('</sst>', '').split('<si').slice(1);
+  const kept: string[] = [];
+  const renumbered = (_: string, start: string, number: string): string =>
+    start + (kept.push(`<si${texts?.[Number(number)]}`) - 1);
+
+  for (const [path, sheet] of sheets) {
+    const xml = isTooLong(sheet) ? topOf(sheet) + PAST_THE_LIMIT : strFromU8(sheet);
+    files[path] = strToU8(texts ? xml.replace(TEXT_NUMBER, renumbered) : xml);
+  }
+  if (texts) files[TEXTS] = strToU8(`<sst>${kept.join('')}</sst>`);
+  return zipSync(files, { level: 0 });
 }
