@@ -2,7 +2,7 @@ import { TEST_LOGINS } from './demo/logins';
 import { seedDemo } from './demo/seed';
 import { runExpo } from './expo';
 import { startDevServer } from './server/dev-server';
-import { checkPostgres, lastingDatabase } from './server/postgres';
+import { checkPostgres, persistentDatabase } from './server/postgres';
 
 const API_PORT = 3000;
 const APP_PORT = 8081;
@@ -12,7 +12,7 @@ await checkPostgres().catch(({ message }: Error) => {
   process.exit(1);
 });
 
-const databaseUrl = await lastingDatabase('jorakhata_dev', (url) => {
+const databaseUrl = await persistentDatabase('jorakhata_dev', (url) => {
   console.log('Writing a month of books for the demo shops…');
   return seedDemo(url);
 });

@@ -1,4 +1,4 @@
-import { publishCatalog } from '@/services/trade/publishing';
+import { publishCatalog } from '@/services/trade/catalogs';
 import { agree } from '../test/support/proposals';
 import { record, sendBack } from '../test/trade/bills';
 import { strangers } from '../test/trade/pair';

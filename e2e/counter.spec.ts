@@ -1,12 +1,12 @@
 import { shiftDay } from '@jorakhata/domain/calendar';
 import { productsWithCode } from '@/services/stock/barcode/product-codes';
 import {
+  newProduct,
+  newProducts,
   openForm,
   packOf,
   profit,
   sell,
-  shelve,
-  shelveMany,
   stockOf,
 } from '../test/counter/counter';
 import { addCustomer, cash, due, enter, link, stateOf, taka, units } from '../test/support/phones';
@@ -22,7 +22,7 @@ const NAMES = {
 
 async function grocery(names = NAMES.en) {
   const shop = await newShop();
-  const oil = await shelve(shop, names.oil, {
+  const oil = await newProduct(shop, names.oil, {
     unit: 'bottle',
     price: 185,
     cost: 170,
@@ -31,14 +31,14 @@ async function grocery(names = NAMES.en) {
     barcodes: [OIL],
     packs: [{ ...packOf('carton', 12, 2160), wholesalePricePaisa: taka(2100), barcodes: [CARTON] }],
   });
-  const lentils = await shelve(shop, names.lentils, {
+  const lentils = await newProduct(shop, names.lentils, {
     unit: 'kg',
     price: 135,
     cost: 120,
     stock: 18,
     wholesalePricePaisa: taka(128),
   });
-  const egg = await shelve(shop, names.egg, {
+  const egg = await newProduct(shop, names.egg, {
     price: 13,
     cost: 11,
     stock: 96,
@@ -257,7 +257,7 @@ test('a delivery that the supplier has recorded too is asked about, and counts o
   const { shop, oil } = await grocery();
   const supplier = await newShop('Haji Traders');
   const { shopId, supplierId } = await link(shop, supplier);
-  const theirs = await shelve(supplier, 'Oil carton', { price: 2040 });
+  const theirs = await newProduct(supplier, 'Oil carton', { price: 2040 });
   await sell(supplier, theirs, {}, { contactId: shopId, mode: 'credit' });
   await supplier.sync.once();
 
@@ -266,13 +266,13 @@ test('a delivery that the supplier has recorded too is asked about, and counts o
   await app.tap(format.rate(taka(2040), 'carton'));
   await app.choose(t('ledger.mode.credit'));
   await app.tap(t('ledger.entry.send'));
-  await app.sees(t('trade.matching.twin.title'));
-  await app.shot('purchase-twin');
+  await app.sees(t('trade.matching.duplicate.title'));
+  await app.shot('purchase-duplicate');
   await app.tap(t('kit.close'));
   await app.tap(t('ledger.entry.send'));
-  await app.tap(t('trade.matching.twin.same'));
+  await app.tap(t('trade.matching.duplicate.same'));
   await expectSynced(shop, () => [due(shop, supplierId), stockOf(shop, oil)]).toEqual([-2040, 16]);
-  await app.shot('purchase-twin-merged');
+  await app.shot('purchase-duplicate-merged');
   await app.page.goto(`/bill/purchase?contactId=${supplierId}`);
   await app.sees(t('counter.offers'));
   await app.misses(t('ledger.entry.send'));
@@ -315,7 +315,7 @@ test('a 600-line invoice from another phone opens, takes one more scan and syncs
 }) => {
   const shop = await newShop();
   const form = await openForm(shop, { kind: 'sale' });
-  for (const product of await shelveMany(shop, 600)) form.add(product);
+  for (const product of await newProducts(shop, 600)) form.add(product);
   await form.save();
   await shop.sync.once();
 

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { addProduct } from '@/services/stock/products';
-import { shelve } from '../test/counter/counter';
-import { shelfOf, workbook } from '../test/stock/import/files';
+import { newProduct } from '../test/counter/counter';
+import { productsOn, workbook } from '../test/stock/import/files';
 import type { Phone } from '../test/support/phones';
 import { type Handset, starting } from './support/handset';
 import { expect, expectSynced, LOOKS, newShop, test } from './support/test';
@@ -13,7 +13,7 @@ async function chooseFile(app: Handset, button: string, name: string, content: s
   await (await choosing).setFiles(file);
 }
 
-const syncedProducts = (shop: Phone) => expectSynced(shop, () => shelfOf(shop));
+const syncedProducts = (shop: Phone) => expectSynced(shop, () => productsOn(shop));
 
 const PRICE_LIST = `Rahim Store price list
 
@@ -27,7 +27,7 @@ Drinks;;;;;`;
 for (const look of LOOKS) {
   test(`a price list is previewed, corrected and imported (${look.language})`, async ({ open }) => {
     const shop = await newShop();
-    await shelve(shop, 'Miniket rice', { unit: 'kg', price: 75, stock: 20 });
+    await newProduct(shop, 'Miniket rice', { unit: 'kg', price: 75, stock: 20 });
     await shop.sync.once();
     const app = await open(shop, { ...look, path: '/products' });
     const { t, format } = app;

@@ -1,8 +1,7 @@
 import { addContact } from '@/services/ledger/contacts';
-import { rejectProposal } from '@/services/trade/answers';
-import { reverse } from '@/services/trade/corrections';
+import { cancelProposal, rejectProposal, takeRequestedEdits } from '@/services/trade/answers';
+import { reverseDocument } from '@/services/trade/corrections';
 import { invite, openInvitations, unlink } from '@/services/trade/invitations';
-import { cancelProposal, takeRequestedEdits } from '@/services/trade/revisions';
 import { stockOf } from '../test/counter/counter';
 import { cash, due, enter, stateOf, syncAll, taka, units } from '../test/support/phones';
 import { agree, proposalOn, waiting } from '../test/support/proposals';
@@ -58,14 +57,14 @@ for (const look of LOOKS) {
     const toast = seller.text(t('trade.several.accepted', { count: 3 }));
     await expect(toast).toBeInViewport();
     await expect(toast).not.toBeInViewport();
-    await seller.choose(starting(t('trade.inbox.tray.sent')));
+    await seller.choose(starting(t('trade.inbox.tab.sent')));
     await expect(seller.text(t('trade.status.answerQueued'))).toHaveCount(3);
     await seller.shot('inbox-queued');
 
     await cancelProposal(shop, { id: regretted });
     await shop.sync.once();
     await seller.setOffline(false);
-    await seller.choose(starting(t('trade.inbox.tray.forYou')));
+    await seller.choose(starting(t('trade.inbox.tab.forYou')));
     const why = t('trade.byThem.cancel', { name: 'Rahim Store' });
     await seller.sees(new RegExp(`^${t('trade.step.accept')}.*${why}`));
     await seller.shot('inbox-too-late');
@@ -75,7 +74,7 @@ for (const look of LOOKS) {
     await seller.shot('link-decline');
     await seller.tap(t('trade.link.decline'));
     await seller.sees(t('trade.inbox.empty.forYou'));
-    await seller.choose(t('trade.inbox.tray.done'));
+    await seller.choose(t('trade.inbox.tab.done'));
     await expect(seller.text(t('trade.status.accepted'))).toHaveCount(3);
     await seller.shot('inbox-done');
 
@@ -91,7 +90,7 @@ for (const look of LOOKS) {
     const { shop, supplier, shopId, oil } = await linkedPair(newShop);
     const sold = await recordBill(supplier, 'sale', shopId, [oil, 'carton', 1], 2040, 2040);
     await agree(supplier, shop, sold);
-    const reversal = await reverse(supplier, sold);
+    const reversal = await reverseDocument(supplier, sold);
     await supplier.sync.once();
 
     const seller = await open(supplier, { ...look, path: `/contact/${shopId}` });
@@ -117,7 +116,7 @@ for (const look of LOOKS) {
     await agree(shop, supplier, paid);
     await rejectProposal(shop, await proposalOn(shop, refused), 'Still on my shelf');
     const returned = await sendBack(shop, sold, 0, 5);
-    const reversal = await reverse(shop, paid, 'Written by mistake');
+    const reversal = await reverseDocument(shop, paid, 'Written by mistake');
     await shop.sync.once();
 
     const seller = await open(supplier, { ...look, path: `/order/${reversal}` });
@@ -148,7 +147,7 @@ for (const look of LOOKS) {
 
     await seller.back();
     await seller.tab(t('kit.tabs.inbox'));
-    await seller.choose(t('trade.inbox.tray.done'));
+    await seller.choose(t('trade.inbox.tab.done'));
     await seller.tap(new RegExp(`${t('trade.status.rejected')}$`));
     await seller.sees('Still on my shelf');
     await seller.shot('return-rejected');

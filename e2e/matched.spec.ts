@@ -73,12 +73,12 @@ for (const look of LOOKS) {
       await shop.shot('ledger-waiting');
       await supplier.setOffline(false);
 
-      await supplier.sees(t('trade.concern.twin'));
+      await supplier.sees(t('trade.concern.duplicate'));
       await supplier.shot('ledger-twice');
       await openWaiting(supplier);
-      await supplier.sees(t('trade.matching.twin.title'));
-      await supplier.shot('twin-at-accept');
-      await supplier.tap(t('trade.matching.twin.same'));
+      await supplier.sees(t('trade.matching.duplicate.title'));
+      await supplier.shot('duplicate-at-accept');
+      await supplier.tap(t('trade.matching.duplicate.same'));
       await supplier.back();
       await bothAgreeOn(31_680);
     });
@@ -141,11 +141,11 @@ for (const look of LOOKS) {
     }
 
     await send(shop, 'gave', '5000');
-    await shop.sees(t('trade.matching.twin.title'));
-    await shop.shot('twin-at-entry');
+    await shop.sees(t('trade.matching.duplicate.title'));
+    await shop.shot('duplicate-at-entry');
     await shop.tap(t('kit.close'));
     await shop.tap(t('ledger.entry.send'));
-    await shop.tap(t('trade.matching.twin.same'));
+    await shop.tap(t('trade.matching.duplicate.same'));
     await shop.sees(matched(shop));
     await seesBalance(shop, 'youWillGet', 5000);
 
@@ -205,12 +205,12 @@ test('"separate" keeps both payments, and after unlinking an agreed entry is sti
   const shop = await open(rahim, { width: 320, path: `/contact/${supplierId}` });
   const { t } = shop;
 
-  await shop.sees(t('trade.concern.twin'));
+  await shop.sees(t('trade.concern.duplicate'));
   await shop.shot('ledger-crores');
   await openWaiting(shop);
-  await shop.sees(t('trade.matching.twin.title'));
-  await shop.shot('twin-crores');
-  await shop.tap(t('trade.matching.twin.separate'));
+  await shop.sees(t('trade.matching.duplicate.title'));
+  await shop.shot('duplicate-crores');
+  await shop.tap(t('trade.matching.duplicate.separate'));
   await shop.tap(t('trade.accept'));
   await shop.back();
   await seesBalance(shop, 'youWillGive', 2_345_678.9);

@@ -94,7 +94,7 @@ for (const look of LOOKS) {
         body: `${t('trade.says.order.receiver')} · ${money(22_080)}`,
       });
     await seller.tapNotification();
-    await seller.sees(t('trade.forecast.sale'));
+    await seller.sees(t('trade.ifAccepted.sale'));
     await seller.shot('order-received');
     await seller.tap(t('trade.requestEdit'));
     await seller.tap(t('trade.edit.send'));

@@ -1,4 +1,4 @@
-import { giveBack, sell, shelve } from '../test/counter/counter';
+import { newProduct, returnGoods, sell } from '../test/counter/counter';
 import { addCustomer, due, enter, syncAll } from '../test/support/phones';
 import { anotherPhoneOf, expect, expectSynced, LOOKS, newShop, test } from './support/test';
 
@@ -49,14 +49,14 @@ for (const look of LOOKS) {
 
 test('a return that another phone made first leads to its bill', async ({ open }) => {
   const shop = await newShop();
-  const sale = await sell(shop, await shelve(shop, 'Tea', { price: 100 }), { qty: 3 });
+  const sale = await sell(shop, await newProduct(shop, 'Tea', { price: 100 }), { qty: 3 });
   await shop.sync.once();
   const app = await open(shop, { path: `/return/${sale.id}` });
   await app.tap('Return everything');
   await app.setOffline(true);
   await app.tap('Save return');
   await app.sees('Send receipt link');
-  await giveBack(shop, sale.id, { qty: 2 });
+  await returnGoods(shop, sale.id, { qty: 2 });
   await shop.sync.once();
   await app.setOffline(false);
 

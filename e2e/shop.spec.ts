@@ -1,7 +1,7 @@
 import { lastInstantOf } from '@jorakhata/domain/calendar';
 import { writeOff } from '@/services/stock/counts';
-import { sell, shelve } from '../test/counter/counter';
-import { spend, take } from '../test/counter/day-book';
+import { newProduct, sell } from '../test/counter/counter';
+import { sellAmount, spend } from '../test/counter/day-book';
 import { units } from '../test/support/phones';
 import { type Handset, starting } from './support/handset';
 import { expect, LOOKS, newShop, test } from './support/test';
@@ -14,13 +14,18 @@ const tapRow = (app: Handset, title: string) => app.tap(starting(title));
 async function busyShop() {
   const shop = await newShop();
   for (const [index, amount] of [11_900, 14_200, 0, 12_600, 11_000, 16_100].entries()) {
-    if (amount) await take(shop, amount, { daysAgo: index + 1, cost: amount * 0.9 });
+    if (amount) await sellAmount(shop, amount, { daysAgo: index + 1, cost: amount * 0.9 });
   }
-  await take(shop, 18_000, { cost: 16_760 });
-  await sell(shop, await shelve(shop, 'Ghee', { price: 1300 }));
-  await take(shop, 50);
+  await sellAmount(shop, 18_000, { cost: 16_760 });
+  await sell(shop, await newProduct(shop, 'Ghee', { price: 1300 }));
+  await sellAmount(shop, 50);
   await spend(shop, 950, 'electricity', { daysAgo: 1, mode: 'mobile' });
-  const eggs = await shelve(shop, 'Egg', { price: 13, cost: 11, stock: 20, lowStockAt: units(24) });
+  const eggs = await newProduct(shop, 'Egg', {
+    price: 13,
+    cost: 11,
+    stock: 20,
+    lowStockAt: units(24),
+  });
   await writeOff(shop, eggs.id, units(6), 'damaged');
   await shop.sync.once();
   return shop;
@@ -143,7 +148,7 @@ test('a new shop is told what will show, and today rolls over at midnight', asyn
   await app.shot('expenses-empty');
   await app.back();
 
-  await take(shop, 500, { cost: 400 });
+  await sellAmount(shop, 500, { cost: 400 });
   await shop.sync.once();
   await shows(app, 'Today’s profit', 100);
 

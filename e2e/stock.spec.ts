@@ -1,7 +1,7 @@
 import { shiftDay } from '@jorakhata/domain/calendar';
 import { addContact } from '@/services/ledger/contacts';
-import { publishCatalog } from '@/services/trade/publishing';
-import { buy, openForm, packOf, sell, shelve, stockOf } from '../test/counter/counter';
+import { publishCatalog } from '@/services/trade/catalogs';
+import { buy, newProduct, openForm, packOf, sell, stockOf } from '../test/counter/counter';
 import { link, stateOf, taka, units } from '../test/support/phones';
 import { agree } from '../test/support/proposals';
 import { type Handset, starting } from './support/handset';
@@ -38,16 +38,16 @@ async function grocery(names = NAMES.en) {
   const shop = await newShop();
   const ago = (days: number) => shiftDay(shop.clock.today(), -days);
   const grain = { unit: 'kg', category: names.grains };
-  const rice = await shelve(shop, names.rice, { ...grain, price: 75, packs: [SACK] });
-  const lentils = await shelve(shop, names.lentils, { ...grain, price: 135 });
-  const oil = await shelve(shop, names.oil, {
+  const rice = await newProduct(shop, names.rice, { ...grain, price: 75, packs: [SACK] });
+  const lentils = await newProduct(shop, names.lentils, { ...grain, price: 135 });
+  const oil = await newProduct(shop, names.oil, {
     unit: 'bottle',
     price: 185,
     lowStockAt: units(6),
     barcodes: [CODE],
     packs: [CARTON],
   });
-  await shelve(shop, names.tea, { unit: 'packet', price: 120, stock: 0 });
+  await newProduct(shop, names.tea, { unit: 'packet', price: 120, stock: 0 });
 
   const purchase = await openForm(shop, { kind: 'purchase' });
   purchase.add(rice, { pack: SACK, qty: 6, price: 3400 });
@@ -166,7 +166,7 @@ for (const look of LOOKS) {
     await app.tap(starting(names.rice));
     await app.fill(t('stock.count.packs'), '3');
     await app.tap(t('stock.take.next'));
-    await expect(app.find('textbox', t('stock.count.onShelf'))).toBeFocused();
+    await expect(app.find('textbox', t('stock.count.inStock'))).toBeFocused();
     await app.page.keyboard.type('19');
     await app.shot('stock-take-count');
     await app.page.keyboard.press('Enter');
@@ -203,7 +203,7 @@ for (const look of LOOKS) {
   }) => {
     const shop = await newShop();
     const packs = [{ ...SACK, pricePaisa: taka(3750) }];
-    await shelve(shop, names.rice, { unit: 'kg', price: 75, cost: 66, packs });
+    await newProduct(shop, names.rice, { unit: 'kg', price: 75, cost: 66, packs });
     await shop.sync.once();
     const app = await open(shop, { ...look, path: '/products' });
     const { t, money } = app;
@@ -232,7 +232,7 @@ for (const look of LOOKS) {
 
   test(`the scanner stays open through a stock-take (${look.language})`, async ({ open }) => {
     const shop = await newShop();
-    await shelve(shop, names.tea, { unit: 'packet', price: 120, stock: 9, barcodes: [CODE] });
+    await newProduct(shop, names.tea, { unit: 'packet', price: 120, stock: 9, barcodes: [CODE] });
     await shop.sync.once();
     const app = await open(shop, { ...look, path: '/stock-take' });
     const { t, format } = app;
@@ -240,7 +240,7 @@ for (const look of LOOKS) {
       app.fill(t('stock.scanner.code'), code).then(() => app.tap(t('stock.scanner.useCode')));
     await app.tap(t('stock.scanner.title'));
     await scan();
-    await app.fill(t('stock.count.onShelf'), '5');
+    await app.fill(t('stock.count.inStock'), '5');
     await app.tap(t('kit.done'));
     await app.sees(t('stock.take.progress', { count: 1, total: 1 }));
     await app.shot('stock-take-scanning');
@@ -299,9 +299,9 @@ test('low stock becomes a sent order in four taps', async ({ open }) => {
   const [shop, supplier] = await Promise.all([newShop(), newShop('Haji Traders')]);
   const { supplierId } = await link(shop, supplier);
   const goods = { unit: 'kg', price: 75, packs: [SACK] };
-  await shelve(supplier, 'Miniket rice', { ...goods, published: true });
+  await newProduct(supplier, 'Miniket rice', { ...goods, published: true });
   await publishCatalog(supplier, true);
-  const rice = await shelve(shop, 'Miniket rice', { ...goods, lowStockAt: units(60) });
+  const rice = await newProduct(shop, 'Miniket rice', { ...goods, lowStockAt: units(60) });
   const { id } = await buy(shop, rice, { pack: SACK, price: 3600 }, { contactId: supplierId });
   await agree(shop, supplier, id);
 

@@ -1,18 +1,18 @@
 import { equalShares } from '@jorakhata/domain/groups/shares';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import assert from 'node:assert/strict';
-import type { ExpenseInput } from '@/services/groups/expenses';
-import { joinedGroups } from '@/services/groups/reading';
+import type { GroupExpenseInput } from '@/services/groups/expenses';
+import { joinedGroups } from '@/services/groups/read-groups';
 import type { ShopSession } from '@/services/shop-session';
-import { stamp } from './stamp';
+import { newIdAndDate } from './id-and-date';
 
 /** Shared equally by everyone. It is paid today by the phone's user, unless told otherwise. */
 export function sharedExpense(
   shop: ShopSession,
   groupId: string,
   amountPaisa: Paisa,
-  more: Partial<ExpenseInput> = {},
-): ExpenseInput {
+  more: Partial<GroupExpenseInput> = {},
+): GroupExpenseInput {
   const joined = joinedGroups(shop.books.state.getState()).find(
     ({ group }) => group.id === groupId,
   );
@@ -20,5 +20,12 @@ export function sharedExpense(
   const { payerMemberId = joined.membership.memberId } = more;
   const shares = equalShares(amountPaisa, payerMemberId, joined.group.memberIds);
   const paid = { groupId, payerMemberId, amountPaisa, shares };
-  return { ...stamp(shop), ...paid, kind: 'expense', split: 'equal', deleted: false, ...more };
+  return {
+    ...newIdAndDate(shop),
+    ...paid,
+    kind: 'expense',
+    split: 'equal',
+    deleted: false,
+    ...more,
+  };
 }

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { randomInt } from 'node:crypto';
 import { z } from 'zod';
 import { saveProfile } from '@/services/account/profile';
-import { connect } from '@/services/api';
+import { createApi } from '@/services/api';
 import { type NodeDevice, nodeDevice } from '../stand-ins/node-device';
 import { type NodePhone, openNodePhone } from '../stand-ins/node-phone';
 
@@ -12,7 +12,7 @@ export const freshNumber = (): string => `+88018${randomInt(10_000_000, 100_000_
 /** A test login at a dev server. */
 export async function sessionAt(apiUrl: string, phone: string): Promise<Session> {
   return sessionSchema.parse(
-    await connect(apiUrl)({ method: 'POST', path: '/dev/session', body: { phone } }),
+    await createApi(apiUrl)({ method: 'POST', path: '/dev/session', body: { phone } }),
   );
 }
 
@@ -20,7 +20,7 @@ export async function sessionAt(apiUrl: string, phone: string): Promise<Session>
 export async function codeSentTo(apiUrl: string, phone: string): Promise<string> {
   const sent = z
     .array(z.object({ to: z.string(), text: z.string() }))
-    .parse(await connect(apiUrl)({ method: 'GET', path: '/dev/sms' }));
+    .parse(await createApi(apiUrl)({ method: 'GET', path: '/dev/sms' }));
   const code = sent.findLast(({ to }) => to === phone)?.text.match(/\d{6}/)?.[0];
   return code ?? assert.fail(`No code was sent to ${phone}`);
 }

@@ -6,8 +6,8 @@ import { changeContact } from '@/services/ledger/contacts';
 import type { ShopSession } from '@/services/shop-session';
 import { Dice } from '../acting/dice';
 import { sharedExpense } from '../acting/groups';
+import { newIdAndDate } from '../acting/id-and-date';
 import { acceptAllFrom, linkContacts } from '../acting/linking';
-import { stamp } from '../acting/stamp';
 import { startDevServer } from '../server/dev-server';
 import { nodeDevice } from '../stand-ins/node-device';
 import { openNodePhone } from '../stand-ins/node-phone';
@@ -104,7 +104,7 @@ async function closeDay(demo: DemoShop, dice: Dice): Promise<void> {
   for (const payerId of dice.some(customerIds, 1))
     await settleMost(demo, payerId, dice.pick(['cash', 'mobile']));
   await saveDocument(shop, {
-    ...stamp(shop),
+    ...newIdAndDate(shop),
     kind: 'expense',
     category: dice.pick(['transport', 'food']),
     amountPaisa: dice.int(4, 12) * 1000,

@@ -1,6 +1,6 @@
 import type { EntryMode } from '@jorakhata/domain/ledger/direction';
 import type { Product } from '@jorakhata/domain/stock/product';
-import { cartLines } from '@jorakhata/domain/trade/cart';
+import { orderCartLines } from '@jorakhata/domain/trade/cart';
 import { listingsOf } from '@jorakhata/domain/trade/catalog';
 import { balanceOf, levelOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
@@ -9,7 +9,7 @@ import { fetchCatalog } from '@/services/trade/catalogs';
 import { sendOrder } from '@/services/trade/orders';
 import { lineOf, ringUp } from '../acting/counter';
 import type { Dice } from '../acting/dice';
-import { stamp } from '../acting/stamp';
+import { newIdAndDate } from '../acting/id-and-date';
 import { wholesalerCostOf } from './goods';
 import type { DemoShop } from './shops';
 
@@ -42,7 +42,7 @@ export async function settleMost(
   if (amountPaisa === 0) return;
   const direction = balancePaisa > 0 ? 'got' : 'gave';
   await saveDocument(shop, {
-    ...stamp(shop),
+    ...newIdAndDate(shop),
     kind: 'entry',
     source: 'manual',
     contactId,
@@ -82,6 +82,6 @@ export async function reorder({ shop, partnerId }: DemoShop): Promise<void> {
   const quantities = Object.fromEntries(
     wanted.map(([key, { factor }]) => [key, factor > 25_000 ? 1000 : 2000]),
   );
-  const lines = cartLines({ quantities }, listings);
+  const lines = orderCartLines({ quantities }, listings);
   if (lines.length > 0) await sendOrder(shop, { contactId: partnerId, lines });
 }

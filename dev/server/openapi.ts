@@ -4,7 +4,7 @@ import { partyDocumentSchema } from '@jorakhata/domain/documents/document';
 import { entrySchema, reversalSchema } from '@jorakhata/domain/documents/entry';
 import { goodsReturnSchema } from '@jorakhata/domain/documents/goods-return';
 import * as fields from '@jorakhata/domain/fields/stored';
-import { MARK_HEADER } from '@jorakhata/domain/sync/mark';
+import { CHECKPOINT_HEADER } from '@jorakhata/domain/sync/checkpoint';
 import { pullReplySchema } from '@jorakhata/domain/sync/protocol';
 import { recordSchemas } from '@jorakhata/domain/sync/records';
 import { refusalSchema } from '@jorakhata/domain/sync/refusal';
@@ -56,7 +56,7 @@ export function describeApi(app: INestApplication): OpenAPIObject {
     .setDescription(
       [
         'Money is in paisa, quantities in thousandths and times in milliseconds since 1970.',
-        `A phone sends the mark of its last pull in the header ${MARK_HEADER}.`,
+        `A phone sends the mark of its last pull in the header ${CHECKPOINT_HEADER}.`,
         'A signed-in call that gets a 5xx or no answer is safe to repeat.',
       ].join(' '),
     )

@@ -39,7 +39,7 @@ export async function throwAwayDatabase(): Promise<ThrowAwayDatabase> {
 }
 
 /** The URL of a persistent database. A new one gets its name only once `fill` has finished. */
-export async function lastingDatabase(
+export async function persistentDatabase(
   name: string,
   fill: (url: string) => Promise<void>,
 ): Promise<string> {

@@ -3,7 +3,7 @@ import type { Client } from 'pg';
 import { StorageFailure } from '@/database/storage/row-store';
 import { Unreachable } from '@/services/api';
 import { correcting } from './actions/correcting';
-import { duplicating } from './actions/doubling';
+import { duplicating } from './actions/duplicating';
 import { keepingBooks } from './actions/keeping-books';
 import { linking } from './actions/linking';
 import { sharing } from './actions/sharing';

@@ -2,7 +2,7 @@ import type { Instant } from '@jorakhata/domain/calendar';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { BooksState } from '@/database/state';
 import { StorageFailure } from '@/database/storage/row-store';
-import { type Api, type Call, Unreachable } from '@/services/api';
+import { type Api, type ApiCall, Unreachable } from '@/services/api';
 import type { Dice } from '../acting/dice';
 import type { DevServer } from '../server/dev-server';
 import { type NodeDevice, nodeDevice } from '../stand-ins/node-device';
@@ -93,7 +93,7 @@ export class TroubledPhone {
 }
 
 /** Loopback loses nothing, so a call that fails there met a fault in the server. */
-function withoutFaults(deliver: Api, call: Call, { count }: Surroundings): Promise<unknown> {
+function withoutFaults(deliver: Api, call: ApiCall, { count }: Surroundings): Promise<unknown> {
   return deliver(call).catch((cause: unknown) => {
     if (cause instanceof Refusal) count(`refused as ${cause.code}`);
     throw cause instanceof Unreachable ? new Error(`${call.path} failed`, { cause }) : cause;

@@ -1,7 +1,7 @@
 import type { Session } from '@jorakhata/domain/account/sign-in';
 import type { CoreDevice } from '@/device/device';
 import { loadPreferences } from '@/services/account/preferences';
-import { type Api, connect } from '@/services/api';
+import { type Api, createApi } from '@/services/api';
 import { openShopSession, type ShopSession } from '@/services/shop-session';
 
 /** Stands between a phone and the server, and may lose, repeat or delay what passes. */
@@ -20,7 +20,7 @@ export async function openNodePhone<Device extends CoreDevice>(
   device: Device,
   session: Session,
 ): Promise<NodePhone<Device>> {
-  const deliver = connect(device.apiUrl, session.token);
+  const deliver = createApi(device.apiUrl, session.token);
   const api: Api = (call) => phone.network(call, deliver);
   const { userId } = session;
   const shop = await openShopSession({

@@ -1,6 +1,6 @@
 import { saveProfile } from '@/services/account/profile';
 import { createGroup } from '@/services/groups/groups';
-import { shutOutMember } from '@/services/groups/members';
+import { revokeMemberAccess } from '@/services/groups/members';
 import { groupOn, messOf, settle, spend } from '../../test/groups/mess';
 import { syncAll } from '../../test/support/phones';
 import type { Handset } from '../support/handset';
@@ -152,9 +152,9 @@ for (const look of LOOKS) {
     await app.tap(/Green Road mess/);
     await app.tap(new RegExp(t('sync.open')));
     await app.shot('group-double');
-    await app.tap(new RegExp(t('trade.matching.twin.separate')));
+    await app.tap(new RegExp(t('trade.matching.duplicate.separate')));
     await app.tap(new RegExp(`Babul.*${t('sync.open')}`));
-    await app.tap(new RegExp(t('trade.matching.twin.same')));
+    await app.tap(new RegExp(t('trade.matching.duplicate.same')));
     await app.sees(t('groups.allSettled'));
   });
 }
@@ -168,7 +168,7 @@ test('a member who is shut out while offline is told why their expense was refus
   await app.setOffline(true);
   await app.fill('Amount', '1250');
   await app.tap('Save');
-  await shutOutMember(a, groupOn(a, groupId).members[1]);
+  await revokeMemberAccess(a, groupOn(a, groupId).members[1]);
   await a.sync.once();
 
   await app.setOffline(false);

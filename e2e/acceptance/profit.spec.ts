@@ -1,9 +1,9 @@
-import { shelve } from '../../test/counter/counter';
+import { newProduct } from '../../test/counter/counter';
 import { expect, newShop, test } from '../support/test';
 
 test('check 6: two sold at ৳100 that cost ৳70, less a ৳20 expense, make ৳40', async ({ open }) => {
   const shop = await newShop();
-  await shelve(shop, 'Soap', { price: 100, cost: 70, stock: 10 });
+  await newProduct(shop, 'Soap', { price: 100, cost: 70, stock: 10 });
   await shop.sync.once();
 
   const app = await open(shop);

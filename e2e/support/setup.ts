@@ -1,4 +1,4 @@
-import { startApi, startApp } from '../../dev/stage';
+import { startApi, startApp } from '../../dev/test-servers';
 
 export default async function setUp() {
   const api = await startApi();

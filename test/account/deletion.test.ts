@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { ledgerOf } from '@/database/history';
-import { deleteAccount } from '@/services/account/delete-account';
+import { deleteAccount } from '@/services/account/account';
 import { Unreachable } from '@/services/api';
 import { addProduct } from '@/services/stock/products';
-import { keepPhoto } from '@/services/sync/keep-photo';
+import { keepPhoto } from '@/services/sync/photos';
 import { messOf, nets, spend } from '../groups/mess';
 import { publish, sell, visit } from '../ledger/sharing';
 import { backUp } from '../support/database';

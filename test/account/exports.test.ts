@@ -10,7 +10,7 @@ import { addProduct, changeProduct } from '@/services/stock/products';
 import { sharedExpense } from '../../dev/acting/groups';
 import { sell } from '../counter/counter';
 import { spend } from '../counter/day-book';
-import { bytesOf, importFile, sheetsIn, shelfOf } from '../stock/import/files';
+import { bytesOf, importFile, productsOn, sheetsIn } from '../stock/import/files';
 import { enter, offlinePhone } from '../support/phones';
 
 const ODD_NAMES = [
@@ -59,20 +59,20 @@ test.each(['en', 'bn'] as const)('an export in %s imports again unchanged', asyn
   const { phone } = await stockedPhone();
   phone.preferences.setState({ language });
   for (const bytes of [await productsOf(phone), await booksOf(phone)]) {
-    expect(await importFile(phone, bytes, true)).toEqual(shelfOf(phone).map(() => 'unchanged'));
+    expect(await importFile(phone, bytes, true)).toEqual(productsOn(phone).map(() => 'unchanged'));
     const fresh = await offlinePhone();
     await importFile(fresh, bytes);
-    expect(shelfOf(fresh)).toEqual(shelfOf(phone));
+    expect(productsOn(fresh)).toEqual(productsOn(phone));
   }
 });
 
 test('an exported id finds its product whatever else has changed', async () => {
   const { phone, rice } = await stockedPhone();
-  const before = shelfOf(phone);
+  const before = productsOn(phone);
   const bytes = await productsOf(phone);
   await changeProduct(phone, rice.id, { name: 'Other', sku: 'X', barcodes: ['8941100500392'] });
   await importFile(phone, bytes);
-  expect(shelfOf(phone)).toEqual(before);
+  expect(productsOn(phone)).toEqual(before);
 });
 
 test('a row copied with its id is a new product, once', async () => {
@@ -86,7 +86,7 @@ test('a row copied with its id is a new product, once', async () => {
 test('an export saved again as CSV changes nothing', async () => {
   const { phone } = await stockedPhone();
   const csv = write(read(await productsOf(phone)), { type: 'buffer', bookType: 'csv' });
-  expect(await importFile(phone, csv, true)).toEqual(shelfOf(phone).map(() => 'unchanged'));
+  expect(await importFile(phone, csv, true)).toEqual(productsOn(phone).map(() => 'unchanged'));
 });
 
 test("users' text stays text in an export", async () => {

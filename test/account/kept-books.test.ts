@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { Account } from '@/services/account/account';
-import { deleteAccount } from '@/services/account/delete-account';
+import { Account, deleteAccount } from '@/services/account/account';
 import { signOut } from '@/services/account/sign-out';
-import { keepPhoto } from '@/services/sync/keep-photo';
+import { keepPhoto } from '@/services/sync/photos';
 import { openMarket } from '../support/market';
 import { launch } from './signed-in';
 

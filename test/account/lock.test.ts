@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import type { Biometrics } from '@/device/device';
 import { Lock } from '@/services/account/lock';
-import { choose } from '@/services/account/preferences';
+import { savePreferences } from '@/services/account/preferences';
 import { openMarket } from '../support/market';
 import { launch } from './signed-in';
 
@@ -9,7 +9,7 @@ const market = openMarket();
 
 async function lockedApp(lockEnabled = true) {
   const shop = await market.shop();
-  await choose(shop, { lockEnabled });
+  await savePreferences(shop, { lockEnabled });
   const { account } = await launch(shop);
   const prompt = vi.fn<Biometrics['unlock']>().mockResolvedValue('unlocked');
   const lock = new Lock(account, { support: async () => 'face', unlock: prompt });
@@ -18,9 +18,9 @@ async function lockedApp(lockEnabled = true) {
   const pass = (ms: number) => (now += ms);
 
   function isLockedAfter(ms: number, status = 'background') {
-    lock.followApp(status);
+    lock.onAppStateChange(status);
     pass(ms);
-    lock.followApp('active');
+    lock.onAppStateChange('active');
     return lock.state.getState().isLocked;
   }
   return { account, lock, prompt, pass, isLockedAfter };
@@ -50,10 +50,10 @@ test('the app locks after 60 s in the background, or when the clock went back', 
 
 test('a slowly typed passcode does not lock the app again', async () => {
   const { lock, pass } = await lockedApp();
-  lock.followApp('background');
+  lock.onAppStateChange('background');
   pass(90_000);
   await lock.unlock('');
-  lock.followApp('active');
+  lock.onAppStateChange('active');
   expect(lock.state.getState()).toMatchObject({ isLocked: false, isCovered: false });
 });
 

@@ -14,7 +14,7 @@ import {
   syncAll,
   taka,
 } from '../support/phones';
-import { spend, take } from './day-book';
+import { sellAmount, spend } from './day-book';
 
 const market = openMarket();
 
@@ -25,8 +25,8 @@ async function closings(phone: Phone) {
 
 test('a back-dated expense moves every later day, and deleting it moves them back', async () => {
   const phone = await offlinePhone();
-  await take(phone, 1000, { daysAgo: 3 });
-  await take(phone, 200);
+  await sellAmount(phone, 1000, { daysAgo: 3 });
+  await sellAmount(phone, 200);
   const rent = await spend(phone, 300, 'rent', { daysAgo: 2 });
   expect(await closings(phone)).toEqual([900, 700, 1000]);
   await voidDocument(phone, rent);
@@ -35,7 +35,7 @@ test('a back-dated expense moves every later day, and deleting it moves them bac
 
 test('a day older than those in memory has its own balances after a restart', async () => {
   const phone = await offlinePhone();
-  for (let daysAgo = 0; daysAgo < 60; daysAgo++) await take(phone, 10, { daysAgo });
+  for (let daysAgo = 0; daysAgo < 60; daysAgo++) await sellAmount(phone, 10, { daysAgo });
   const from = shiftDay(phone.clock.today(), -55);
   const days = await cashDaysOf((await restart(phone)).books, { from });
   expect(days.at(-1)).toMatchObject({ day: from, openingPaisa: taka(40), closingPaisa: taka(50) });
@@ -44,8 +44,8 @@ test('a day older than those in memory has its own balances after a restart', as
 test('a day lists all that moved money, newest first, and nothing else', async () => {
   const phone = await offlinePhone();
   const karim = await addCustomer(phone);
-  await take(phone, 999, { daysAgo: 1 });
-  await take(phone, 200);
+  await sellAmount(phone, 999, { daysAgo: 1 });
+  await sellAmount(phone, 200);
   await enter(phone, karim, 'gave', 500);
   await enter(phone, karim, 'got', 150, { mode: 'cash' });
   await spend(phone, 30, 'phone', { mode: 'mobile' });

@@ -6,19 +6,19 @@ import { addCustomer, cash, due, enter, offlinePhone, stateOf, taka } from '../s
 import {
   buy,
   costPrice,
-  giveBack,
+  newProduct,
   openForm,
   packOf,
   profit,
+  returnGoods,
   sell,
-  shelve,
   stockOf,
 } from './counter';
 
 async function shopWithTea(cost = 70) {
   const phone = await offlinePhone();
   const contactId = await addCustomer(phone);
-  const tea = await shelve(phone, 'Tea', { price: 100, cost, stock: 10 });
+  const tea = await newProduct(phone, 'Tea', { price: 100, cost, stock: 10 });
   const books = () => ({
     stock: stockOf(phone, tea),
     due: due(phone, contactId),
@@ -62,10 +62,10 @@ test('an edit keeps the cost that the goods were sold at', async () => {
 test('the ৳400 line of a ৳1,000 bill with ৳100 off refunds ৳360', async () => {
   const { phone, tea } = await shopWithTea();
   const form = await openForm(phone, { kind: 'sale' });
-  form.add(await shelve(phone, 'Ghee', { price: 600 }));
+  form.add(await newProduct(phone, 'Ghee', { price: 600 }));
   form.add(tea, { qty: 4 });
   const { id } = await form.save({ discountPaisa: taka(100) });
-  expect(await giveBack(phone, id, { line: 1, qty: 4 })).toMatchObject({ paidPaisa: taka(360) });
+  expect(await returnGoods(phone, id, { line: 1, qty: 4 })).toMatchObject({ paidPaisa: taka(360) });
   expect([cash(phone), stockOf(phone, tea), profit(phone)]).toEqual([540, 10, 0]);
 });
 
@@ -82,11 +82,11 @@ test.each([
 test('a pack goes back in base units, and the last return takes the remainder', async () => {
   const phone = await offlinePhone();
   const pack = packOf('box', 3, 100);
-  const soap = await shelve(phone, 'Soap', { price: 35, cost: 30, stock: 3, packs: [pack] });
+  const soap = await newProduct(phone, 'Soap', { price: 35, cost: 30, stock: 3, packs: [pack] });
   const { id } = await sell(phone, soap, { pack });
-  const refunds = [await giveBack(phone, id, {}), await giveBack(phone, id, {})];
-  await expect(giveBack(phone, id, { qty: 2 })).rejects.toMatchObject({ code: 'overReturned' });
-  refunds.push(await giveBack(phone, id, {}));
+  const refunds = [await returnGoods(phone, id, {}), await returnGoods(phone, id, {})];
+  await expect(returnGoods(phone, id, { qty: 2 })).rejects.toMatchObject({ code: 'overReturned' });
+  refunds.push(await returnGoods(phone, id, {}));
   expect(refunds.map(({ totalPaisa }) => totalPaisa)).toEqual([3333, 3334, 3333]);
   expect([cash(phone), profit(phone), stockOf(phone, soap)]).toEqual([0, 0, 3]);
 });
@@ -94,7 +94,7 @@ test('a pack goes back in base units, and the last return takes the remainder', 
 test('damaged goods come off the due and show as a loss, not as stock', async () => {
   const { phone, contactId, tea, books } = await shopWithTea();
   const { id } = await sell(phone, tea, { qty: 3 }, { contactId, mode: 'credit' });
-  await giveBack(phone, id, { reason: 'damaged', mode: 'credit' });
+  await returnGoods(phone, id, { reason: 'damaged', mode: 'credit' });
   expect(books()).toEqual({ stock: 7, due: 200, cash: 0, profit: 60 });
   expect(allTimeTotals(stateOf(phone)).lossPaisa).toBe(taka(70));
 });
@@ -103,7 +103,7 @@ test('a bill with a return cannot be edited, and voiding it voids the return too
   const { phone, tea } = await shopWithTea();
   const { id } = await sell(phone, tea, { qty: 3 });
   const form = await openForm(phone, { kind: 'sale', documentId: id });
-  await giveBack(phone, id, { qty: 2 });
+  await returnGoods(phone, id, { qty: 2 });
   form.setQty(0, 1);
   await expect(form.save()).rejects.toMatchObject({ code: 'alreadyCorrected' });
 

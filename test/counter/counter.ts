@@ -1,6 +1,6 @@
 import { type Cart, putLine } from '@jorakhata/domain/counter/cart';
 import { productLine, withQty } from '@jorakhata/domain/counter/line';
-import { figureAfter, type Figures } from '@jorakhata/domain/counter/line-figures';
+import { derivedFigure, type LineFigures } from '@jorakhata/domain/counter/line-figures';
 import { returnableLines, returnContentOf, returnOfQty } from '@jorakhata/domain/counter/returning';
 import type { ReturnItem } from '@jorakhata/domain/documents/goods-return';
 import type { PaymentMode } from '@jorakhata/domain/documents/payment';
@@ -10,10 +10,10 @@ import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import { allTimeTotals, levelOf } from '@/database/selectors';
 import { runAction } from '@/services/action';
 import { findBill, returnsOf } from '@/services/counter/corrections';
-import { openTill, stockedOf, type TillOpening } from '@/services/counter/till';
+import { openTill, productWithStockOf, type TillParams } from '@/services/counter/till';
 import { saveDocument } from '@/services/documents';
 import { addProduct } from '@/services/stock/products';
-import { stamp } from '../../dev/acting/stamp';
+import { newIdAndDate } from '../../dev/acting/id-and-date';
 import { type Phone, stateOf, taka, units } from '../support/phones';
 
 export const stockOf = (phone: Phone, { id }: Product) =>
@@ -30,7 +30,7 @@ export function packOf(name: string, holds: number, price = 0): Pack {
   return { name, factor: units(holds), pricePaisa: taka(price), barcodes: [] };
 }
 
-export function shelve(
+export function newProduct(
   phone: Phone,
   name: string,
   {
@@ -48,7 +48,7 @@ export function shelve(
 }
 
 /** "Item 1" at ৳1.01, "Item 2" at ৳2.02, and so on. */
-export async function shelveMany(phone: Phone, count: number) {
+export async function newProducts(phone: Phone, count: number) {
   await runAction(phone, async (action) => {
     for (let number = 1; number <= count; number++) {
       await action.save('product', {
@@ -75,7 +75,7 @@ interface TypedLine {
 }
 
 /** Drives the bill form's till without its screen, in taka and whole units. */
-export async function openForm(phone: Phone, opening: TillOpening) {
+export async function openForm(phone: Phone, opening: TillParams) {
   const till = (await openTill(phone, opening, phone.device.crashes.report))!;
   const totalSets = opening.kind === 'sale' ? 'qty' : 'unitPricePaisa';
   return {
@@ -83,10 +83,10 @@ export async function openForm(phone: Phone, opening: TillOpening) {
     cart: () => till.cart.getState(),
 
     add(product: Product, { pack, qty, price, total, free }: TypedLine = {}) {
-      const line = productLine(opening.kind, stockedOf(stateOf(phone), product.id)!, pack);
-      const enter = (name: keyof Figures, value: number) => {
+      const line = productLine(opening.kind, productWithStockOf(stateOf(phone), product.id)!, pack);
+      const enter = (name: keyof LineFigures, value: number) => {
         line[name] = value;
-        const derived = figureAfter(name, line, totalSets)!;
+        const derived = derivedFigure(name, line, totalSets)!;
         line[derived.name] = derived.value;
       };
       if (qty) enter('qty', units(qty));
@@ -117,7 +117,7 @@ const oneLine =
 export const sell = oneLine('sale');
 export const buy = oneLine('purchase');
 
-export async function giveBack(
+export async function returnGoods(
   phone: Phone,
   billId: string,
   { line = 0, qty = 1, mode = 'cash' as PaymentMode, reason = 'returned' as ReturnItem['reason'] },
@@ -129,7 +129,7 @@ export async function giveBack(
     items: [returnOfQty(chosen, units(qty), reason)],
     mode,
   });
-  const goodsReturn = { ...content, ...stamp(phone) };
+  const goodsReturn = { ...content, ...newIdAndDate(phone) };
   await saveDocument(phone, goodsReturn);
   return goodsReturn;
 }

@@ -14,7 +14,11 @@ function stamp({ clock }: Phone, { daysAgo = 0, mode = 'cash' }: Dated) {
 }
 
 /** A sale of one amount-only line, paid in full. Amounts are in taka. */
-export async function take(phone: Phone, amount: number, more: Dated & { cost?: number } = {}) {
+export async function sellAmount(
+  phone: Phone,
+  amount: number,
+  more: Dated & { cost?: number } = {},
+) {
   const totalPaisa = taka(amount);
   const line = amountLine('Goods', totalPaisa);
   await saveDocument(phone, {

@@ -8,7 +8,7 @@ import { changeProduct } from '@/services/stock/products';
 import { reviewItems } from '@/services/sync/review';
 import { openMarket } from '../support/market';
 import { cash, offlinePhone, type Phone, stateOf, syncAll, taka } from '../support/phones';
-import { buy, giveBack, packOf, profit, sell, shelve } from './counter';
+import { buy, newProduct, packOf, profit, returnGoods, sell } from './counter';
 
 const market = openMarket();
 const BOX = packOf('box', 6, 540);
@@ -18,7 +18,7 @@ function watched(phone: Phone) {
   return phone;
 }
 
-const uncostedTea = (phone: Phone) => shelve(phone, 'Tea', { price: 100, packs: [BOX] });
+const uncostedTea = (phone: Phone) => newProduct(phone, 'Tea', { price: 100, packs: [BOX] });
 const typeCost = (phone: Phone, { id }: Product, cost: number) =>
   changeProduct(phone, id, {}, { unitCostPaisa: taka(cost) });
 
@@ -31,7 +31,7 @@ test('a cost typed later brings sales and their returns into profit, and a secon
   const phone = watched(await offlinePhone());
   const tea = await uncostedTea(phone);
   await sell(phone, tea, { qty: 2 });
-  await giveBack(phone, (await sell(phone, tea, { pack: BOX })).id, { qty: 1 });
+  await returnGoods(phone, (await sell(phone, tea, { pack: BOX })).id, { qty: 1 });
   expect(await earnings(phone)).toEqual({ profit: 0, uncosted: 650 });
 
   await typeCost(phone, tea, 70);
@@ -64,7 +64,7 @@ test.each([
   const { owner, helper, tea, sale } = await twoPhonesWithASale();
   await typeCost(owner, tea, 70);
   if (day.sold > 0) await sell(helper, tea, { qty: day.sold });
-  await giveBack(helper, sale.id, { qty: day.returned });
+  await returnGoods(helper, sale.id, { qty: day.returned });
   await syncAll(owner, helper);
   await syncAll(helper, owner);
   for (const phone of [owner, helper]) {

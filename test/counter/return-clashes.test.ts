@@ -12,7 +12,7 @@ import {
   syncAll,
   taka,
 } from '../support/phones';
-import { giveBack, openForm, profit, sell, shelve, stockOf } from './counter';
+import { newProduct, openForm, profit, returnGoods, sell, stockOf } from './counter';
 
 const market = openMarket();
 
@@ -21,11 +21,11 @@ type Form = Awaited<ReturnType<typeof openForm>>;
 /** Two phones that hold a cash sale of 3 teas at ৳100 and a salt at ৳40. `first` syncs first. */
 async function twoPhones() {
   const first = await market.shop();
-  const tea = await shelve(first, 'Tea', { price: 100, cost: 70, stock: 10 });
+  const tea = await newProduct(first, 'Tea', { price: 100, cost: 70, stock: 10 });
   const karim = await addCustomer(first);
   const form = await openForm(first, { kind: 'sale' });
   form.add(tea, { qty: 3 });
-  form.add(await shelve(first, 'Salt', { price: 40, cost: 40 }));
+  form.add(await newProduct(first, 'Salt', { price: 40, cost: 40 }));
   const { id } = await form.save();
   await first.sync.once();
   const second = await market.phoneOf(first);
@@ -51,31 +51,31 @@ async function twoPhones() {
 
 test('a line that two offline phones both return is refunded once', async () => {
   const { first, second, id, syncBoth } = await twoPhones();
-  await giveBack(first, id, { qty: 2 });
-  await giveBack(second, id, { qty: 2 });
-  await giveBack(second, id, { line: 1 });
+  await returnGoods(first, id, { qty: 2 });
+  await returnGoods(second, id, { qty: 2 });
+  await returnGoods(second, id, { line: 1 });
   expect(await syncBoth()).toEqual({ cash: 100, tea: 9, profit: 30, review: ['overReturned'] });
 });
 
 test('returns from two phones are both kept when together they fit the bill', async () => {
   const { first, second, id, syncBoth } = await twoPhones();
-  await giveBack(first, id, { qty: 2 });
-  await giveBack(second, id, { qty: 1 });
+  await returnGoods(first, id, { qty: 2 });
+  await returnGoods(second, id, { qty: 1 });
   expect(await syncBoth()).toEqual({ cash: 40, tea: 10, profit: 0, review: [] });
 });
 
 test('a return of a bill that another phone voided goes to review', async () => {
   const { first, second, id, syncBoth } = await twoPhones();
   await voidDocument(first, id);
-  await giveBack(second, id, {});
+  await returnGoods(second, id, {});
   expect(await syncBoth()).toEqual({ cash: 0, tea: 10, profit: 0, review: ['billChanged'] });
 });
 
 test('a void that missed a return goes to review whole, with the returns that it voided', async () => {
   const { first, second, id, syncBoth } = await twoPhones();
-  await giveBack(first, id, {});
+  await returnGoods(first, id, {});
   await syncBoth();
-  await giveBack(first, id, {});
+  await returnGoods(first, id, {});
   await voidDocument(second, id);
   const review = ['alreadyCorrected', 'alreadyCorrected'];
   expect(await syncBoth()).toEqual({ cash: 140, tea: 9, profit: 30, review });
@@ -94,37 +94,37 @@ const EDITS: [string, (form: Form, contactId: string) => void, number][] = [
 test.each(EDITS)('a return loses to an earlier edit that %s', async (_, change, cashAfter) => {
   const { first, second, id, edit, syncBoth } = await twoPhones();
   await edit(first, change);
-  await giveBack(second, id, { qty: 2 });
+  await returnGoods(second, id, { qty: 2 });
   expect(await syncBoth()).toMatchObject({ cash: cashAfter, review: { length: 1 } });
 });
 
 test.each(EDITS)('an edit that %s loses to an earlier return', async (_, change) => {
   const { first, second, id, edit, syncBoth } = await twoPhones();
   await edit(first, (form) => form.till.set({ note: 'Paid by his son' }));
-  await giveBack(first, id, { qty: 2 });
+  await returnGoods(first, id, { qty: 2 });
   await edit(second, change);
   expect(await syncBoth()).toEqual({ cash: 140, tea: 9, profit: 30, review: ['alreadyCorrected'] });
 });
 
 test('an edit that leaves the returned line alone is kept along with the return', async () => {
   const { first, second, id, edit, syncBoth } = await twoPhones();
-  await giveBack(first, id, { qty: 2 });
+  await returnGoods(first, id, { qty: 2 });
   await edit(second, (form) => form.setQty(1, 2));
   expect(await syncBoth()).toEqual({ cash: 180, tea: 9, profit: 30, review: [] });
 });
 
 test('one offline phone may return, void that, edit and return again', async () => {
   const { second, id, edit, syncBoth } = await twoPhones();
-  const mistaken = await giveBack(second, id, { qty: 3 });
+  const mistaken = await returnGoods(second, id, { qty: 3 });
   await syncBoth();
   await voidDocument(second, mistaken.id);
   await edit(second, (form) => form.setQty(0, 2));
-  await giveBack(second, id, { qty: 1 });
+  await returnGoods(second, id, { qty: 1 });
   expect(await syncBoth()).toEqual({ cash: 140, tea: 9, profit: 30, review: [] });
 });
 
 test('a push of new bills alone is checked without a database query', async () => {
   const phone = await offlinePhone();
-  const sale = await sell(phone, await shelve(phone, 'Tea', { price: 100 }));
+  const sale = await sell(phone, await newProduct(phone, 'Tea', { price: 100 }));
   expect(await returnClashes(undefined, phone.userId, [sale], new Set())).toEqual(new Map());
 });

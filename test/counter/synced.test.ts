@@ -4,13 +4,13 @@ import { voidDocument } from '@/services/documents';
 import { openMarket } from '../support/market';
 import { cash, due, refusalCodes } from '../support/phones';
 import { agree } from '../support/proposals';
-import { buy, giveBack, openForm, sell, shelve, shelveMany, stockOf } from './counter';
+import { buy, newProduct, newProducts, openForm, returnGoods, sell, stockOf } from './counter';
 
 const market = openMarket();
 
 test('two offline phones never issue the same receipt number', async () => {
   const first = await market.shop();
-  const tea = await shelve(first, 'Tea', { price: 10 });
+  const tea = await newProduct(first, 'Tea', { price: 10 });
   await first.sync.once();
   const second = await market.phoneOf(first);
   const numbers = [];
@@ -21,7 +21,7 @@ test('two offline phones never issue the same receipt number', async () => {
 
 test('a 600-line invoice saves, syncs and opens on another phone', async () => {
   const shop = await market.shop();
-  const products = await shelveMany(shop, 600);
+  const products = await newProducts(shop, 600);
   const form = await openForm(shop, { kind: 'sale' });
   for (const product of products) form.add(product, { qty: 2 });
   const { id, items } = await form.save({ discountPaisa: 20_600 });
@@ -35,7 +35,7 @@ test('a 600-line invoice saves, syncs and opens on another phone', async () => {
 test('a linked purchase is revised while it waits, and only corrected once accepted', async () => {
   const { shop, supplier, supplierId, shopId } = await market.linkedShops();
   const accept = (id: string) => agree(shop, supplier, id);
-  const oil = await shelve(shop, 'Oil', { price: 185 });
+  const oil = await newProduct(shop, 'Oil', { price: 185 });
   const { id } = await buy(
     shop,
     oil,
@@ -49,7 +49,7 @@ test('a linked purchase is revised while it waits, and only corrected once accep
 
   await accept(id);
   await expect(voidDocument(shop, id)).rejects.toMatchObject({ code: 'linkedRecord' });
-  await accept((await giveBack(shop, id, { qty: 2, reason: 'short', mode: 'credit' })).id);
+  await accept((await returnGoods(shop, id, { qty: 2, reason: 'short', mode: 'credit' })).id);
   expect([stockOf(shop, oil), due(shop, supplierId), due(supplier, shopId)]).toEqual([
     10, -1700, 1700,
   ]);

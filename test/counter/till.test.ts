@@ -1,20 +1,20 @@
 import { lastInstantOf, shiftDay } from '@jorakhata/domain/calendar';
-import { gapIn } from '@jorakhata/domain/counter/checkout';
+import { firstMissingDetail } from '@jorakhata/domain/counter/checkout';
 import { describe, expect, test } from 'vitest';
-import { billDays } from '@/services/counter/bill-days';
-import { countedSince } from '@/services/counter/later-counts';
+import { listBillsByDay } from '@/services/counter/bill-days';
 import { saveDocument, voidDocument } from '@/services/documents';
 import { addContact } from '@/services/ledger/contacts';
 import { changeProduct } from '@/services/stock/products';
+import { countedSince } from '@/services/stock/stock-history';
 import { cash, offlinePhone, restart, taka, units } from '../support/phones';
-import { giveBack, openForm, packOf, sell, shelve, stockOf } from './counter';
+import { newProduct, openForm, packOf, returnGoods, sell, stockOf } from './counter';
 
 const SACK = packOf('sack', 50, 3600);
 
 async function shopWithRice() {
   const phone = await offlinePhone();
   const details = { unit: 'kg', price: 75, cost: 66, stock: 20, packs: [SACK] };
-  return { phone, rice: await shelve(phone, 'Miniket rice', details) };
+  return { phone, rice: await newProduct(phone, 'Miniket rice', details) };
 }
 
 describe('the cart', () => {
@@ -56,7 +56,7 @@ describe('the cart', () => {
 
   test('from the Reorder list is in whole packs, keeps changes, and asks for an unknown cost', async () => {
     const { phone, rice } = await shopWithRice();
-    const salt = await shelve(phone, 'Salt', { price: 42 });
+    const salt = await newProduct(phone, 'Salt', { price: 42 });
     const wanted = [
       { productId: rice.id, baseQty: units(100) },
       { productId: salt.id, baseQty: units(12) },
@@ -67,7 +67,7 @@ describe('the cart', () => {
       { unit: 'sack', qty: units(2), totalPaisa: taka(6600) },
       { unit: 'piece', qty: units(24) },
     ]);
-    expect(gapIn(cart)).toMatchObject({ about: 'line', line: { name: 'Salt' } });
+    expect(firstMissingDetail(cart)).toMatchObject({ about: 'line', line: { name: 'Salt' } });
   });
 
   test('copied from a voided bill is a new bill, whose goods a later count still covers', async () => {
@@ -83,7 +83,7 @@ describe('the cart', () => {
 
 test('a back-dated sale names the goods counted since, and leaves their stock alone', async () => {
   const { phone, rice } = await shopWithRice();
-  const salt = await shelve(phone, 'Salt', { price: 42, cost: 38 });
+  const salt = await newProduct(phone, 'Salt', { price: 42, cost: 38 });
   const date = shiftDay(phone.clock.today(), -1);
   const form = await openForm(phone, { kind: 'sale' });
   form.add(rice);
@@ -103,10 +103,10 @@ describe('the Sales list', () => {
       { qty: 4 },
       { contactId, date: shiftDay(phone.clock.today(), -60) },
     );
-    const fresh = await sell(phone, await shelve(phone, 'Salt', { price: 42 }), { qty: 2 });
-    const returned = await giveBack(phone, fresh.id, {});
+    const fresh = await sell(phone, await newProduct(phone, 'Salt', { price: 42 }), { qty: 2 });
+    const returned = await returnGoods(phone, fresh.id, {});
     const list = async (query: string) =>
-      (await billDays(phone.books, { kind: 'sale', query, limit: 60, depth: 1000 })).days;
+      (await listBillsByDay(phone.books, { kind: 'sale', query, limit: 60, depth: 1000 })).days;
     const ids = async (query: string) =>
       (await list(query)).flatMap(({ documents }) => documents.map(({ id }) => id));
 
@@ -123,7 +123,7 @@ describe('the Sales list', () => {
       await saveDocument(phone, { ...sale, id: phone.clock.newId(), note: undefined });
     }
     const search = (depth: number) =>
-      billDays(phone.books, { kind: 'sale', query: 'wedding', limit: 60, depth });
+      listBillsByDay(phone.books, { kind: 'sale', query: 'wedding', limit: 60, depth });
     expect(await search(250)).toMatchObject({ days: [], searchedBackTo: sale.date });
     expect(await search(500)).toMatchObject({
       days: [{ documents: [{ id: sale.id }] }],

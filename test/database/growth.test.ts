@@ -3,11 +3,10 @@ import { beforeAll, expect, test } from 'vitest';
 import { ledgerOf } from '@/database/history';
 import { levelOf } from '@/database/selectors';
 import { Unreachable } from '@/services/api';
-import { billDays } from '@/services/counter/bill-days';
+import { listBillsByDay } from '@/services/counter/bill-days';
 import { cashDaysOf, cashLinesOn } from '@/services/counter/cashbox';
-import { countedSince } from '@/services/counter/later-counts';
 import { saveDocument, voidDocument } from '@/services/documents';
-import { paceOf, toldMovesOf } from '@/services/stock/stock-history';
+import { countedSince, movesWithDocumentsOf, paceOf } from '@/services/stock/stock-history';
 import { sellThree } from '../../bench/store/selling';
 import {
   contactId,
@@ -78,8 +77,8 @@ test.each(
   Object.entries({
     'a ledger': ({ books }) => ledgerOf(books, contactId(1), 60),
     'a search that finds no sale': ({ books }) =>
-      billDays(books, { kind: 'sale', query: 'saffron', limit: 60, depth: 1000 }),
-    'a product’s history': ({ books }) => toldMovesOf(books, product(0).id, 60),
+      listBillsByDay(books, { kind: 'sale', query: 'saffron', limit: 60, depth: 1000 }),
+    'a product’s history': ({ books }) => movesWithDocumentsOf(books, product(0).id, 60),
     'a product’s pace': ({ books, clock }) => paceOf(books, product(0).id, clock.today()),
     'the cashbox': ({ books }) => cashDaysOf(books, { limit: 10 }),
     'a day’s cash': ({ books, clock }) => cashLinesOn(books, shiftDay(clock.today(), -2)),

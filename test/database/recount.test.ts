@@ -1,11 +1,11 @@
-import { accumulate, NO_TOTALS } from '@jorakhata/domain/documents/totals';
+import { addToTotals, NO_TOTALS } from '@jorakhata/domain/documents/totals';
 import { effectsOf } from '@jorakhata/domain/effects/effects';
 import { applyChange, NO_STOCK } from '@jorakhata/domain/stock/level';
 import { compareText } from '@jorakhata/domain/text/order';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { movesOf } from '@/database/history';
-import { holdPulled } from '@/database/local-records';
+import { storePulled } from '@/database/local-records';
 import { allTimeTotals, balanceOf } from '@/database/selectors';
 import { levelBefore } from '@/services/stock/stock-history';
 import { offlinePhone, restart, stateOf } from '../support/phones';
@@ -43,7 +43,7 @@ function documentsOf({ first, count, shift, deleted, salt }) {
 function recount(documents) {
   const effects = [...documents.values()].map(effectsOf);
   const totals = { ...NO_TOTALS };
-  for (const each of effects) accumulate(totals, each.totals);
+  for (const each of effects) addToTotals(totals, each.totals);
   let level = NO_STOCK;
   const moves = effects
     .flatMap(({ stockMoves }) => stockMoves)
@@ -61,7 +61,7 @@ test('through edits and voids deep in a long history, every summary equals a rec
       for (const records of pulls.map(documentsOf)) {
         for (const record of records) documents.set(record.id, record);
         const changes = records.map((record) => ({ type: 'document', record, version: 1 }));
-        await phone.books.transact((transaction) => holdPulled(transaction, changes));
+        await phone.books.transact((transaction) => storePulled(transaction, changes));
 
         const { totals, moves, balancePaisa } = recount(documents);
         const { looseMoveCount, ...stock } = stateOf(phone).stock.get('rice') ?? {};

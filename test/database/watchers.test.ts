@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { writeOff } from '@/services/stock/counts';
 import { startWatchers } from '@/services/watchers';
 import { openNodePhone } from '../../dev/stand-ins/node-phone';
-import { shelve } from '../counter/counter';
+import { newProduct } from '../counter/counter';
 import { offlinePhone, stateOf, units } from '../support/phones';
 
 test.each([
@@ -11,8 +11,8 @@ test.each([
   ['stay off if they were stopped meanwhile', true, []],
 ])('watchers started before the products load %s', async (_, isStopped, titles) => {
   const first = await offlinePhone();
-  const soap = await shelve(first, 'Soap', { price: 40, stock: 4, lowStockAt: units(3) });
-  await shelve(first, 'Salt', { price: 40, stock: 1, lowStockAt: units(3) });
+  const soap = await newProduct(first, 'Soap', { price: 40, stock: 4, lowStockAt: units(3) });
+  await newProduct(first, 'Salt', { price: 40, stock: 1, lowStockAt: units(3) });
   await first.books.transact((transaction, { position }) =>
     transaction.set('position', 'position', { ...position, isRestored: true }),
   );

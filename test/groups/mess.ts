@@ -1,7 +1,7 @@
 import { saveGroupExpense } from '@/services/groups/expenses';
 import { answerMembership, createGroup } from '@/services/groups/groups';
 import { saveMember } from '@/services/groups/members';
-import { joinedGroups } from '@/services/groups/reading';
+import { joinedGroups } from '@/services/groups/read-groups';
 import { sharedExpense } from '../../dev/acting/groups';
 import { type Phone, stateOf, syncAll, taka } from '../support/phones';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { answerMembership, createGroup } from '@/services/groups/groups';
-import { shutOutMember } from '@/services/groups/members';
+import { revokeMemberAccess } from '@/services/groups/members';
 import { sharedExpense } from '../../dev/acting/groups';
 import { openMarket } from '../support/market';
 import { freshNumber, refusalCodes, stateOf, syncAll } from '../support/phones';
@@ -71,7 +71,7 @@ describe('outsiders', () => {
     const { a, b, groupId, ids } = await messOf(market);
     const [stranger, invitee] = [await market.shop(), await market.shop()];
     const expense = await spend(a, groupId, 300);
-    await shutOutMember(a, groupOn(a, groupId).members[1]);
+    await revokeMemberAccess(a, groupOn(a, groupId).members[1]);
     await inviteAs(a, groupId, 'Chandan', invitee.phone);
     const { head } = await pull(a);
 

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { restoreLostCopy, saveGroupExpense } from '@/services/groups/expenses';
 import { answerMembership, createGroup, renameGroup } from '@/services/groups/groups';
 import { removeMember, saveMember } from '@/services/groups/members';
-import { expensesOf } from '@/services/groups/reading';
+import { readGroupExpenses } from '@/services/groups/read-groups';
 import { perfectNetwork } from '../../dev/stand-ins/node-phone';
 import { openMarket } from '../support/market';
 import { loseReply, noNetwork, refusalCodes, restart, syncAll } from '../support/phones';
@@ -12,7 +12,7 @@ import { groupOn, invitationOn, inviteAs, messOf, nets, spend } from './mess';
 const market = openMarket();
 
 const amounts = async (phone, groupId) =>
-  (await expensesOf(phone.books, groupId)).map(({ amountPaisa, lostCopyOf }) =>
+  (await readGroupExpenses(phone.books, groupId)).map(({ amountPaisa, lostCopyOf }) =>
     lostCopyOf ? `lost ${amountPaisa / 100}` : amountPaisa / 100,
   );
 
@@ -83,7 +83,7 @@ test.each(['earlier', 'later'])(
       expect(nets(phone, groupId)).toEqual([-120, 240, -120]);
     }
 
-    await restoreLostCopy(a, (await expensesOf(a.books, groupId))[0]);
+    await restoreLostCopy(a, (await readGroupExpenses(a.books, groupId))[0]);
     await syncAll(a, b);
     expect(await amounts(b, groupId)).toEqual([330]);
     expect(nets(b, groupId)).toEqual([220, -110, -110]);

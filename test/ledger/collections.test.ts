@@ -1,7 +1,7 @@
 import { shiftDay } from '@jorakhata/domain/calendar';
 import { notifyTimeOn } from '@jorakhata/domain/ledger/reminder';
 import { expect, onTestFinished, test } from 'vitest';
-import { choose } from '@/services/account/preferences';
+import { savePreferences } from '@/services/account/preferences';
 import { changeContact } from '@/services/ledger/contacts';
 import { watchCollections } from '@/services/ledger/watch-collections';
 import { openMarket } from '../support/market';
@@ -45,7 +45,7 @@ test('one notification follows the date, the amount and the language', async () 
 
   await enter(phone, id, 'got', 200);
   await changeContact(phone, id, { collectionDate: shiftDay(day, 3) });
-  await choose(phone, { language: 'bn' });
+  await savePreferences(phone, { language: 'bn' });
   await scheduled(phone).toMatchObject([
     { at: notifyTimeOn(shiftDay(day, 3)), body: 'পাবেন ৳৩০০.০০।' },
   ]);
@@ -112,7 +112,7 @@ test('only the nearest sixty notifications are scheduled', async () => {
 test('with the lock on, a notification gives no name or amount', async () => {
   const phone = watched(await offlinePhone());
   await debtor(phone);
-  await choose(phone, { lockEnabled: true });
+  await savePreferences(phone, { lockEnabled: true });
   await scheduled(phone).toMatchObject([
     { title: 'You have a collection today', body: 'Open Jorakhata to see it.' },
   ]);

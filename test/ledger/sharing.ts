@@ -1,8 +1,8 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { linkAddress, type LinkSubject } from '@jorakhata/domain/ledger/statement-link';
 import { saveDocument } from '@/services/documents';
+import { newIdAndDate } from '../../dev/acting/id-and-date';
 import { shareLink } from '../../dev/acting/sharing';
-import { stamp } from '../../dev/acting/stamp';
 import { type Phone, taka, units } from '../support/phones';
 
 /** Shares the subject, syncs, and gives the page's address. */
@@ -16,7 +16,7 @@ export async function publish(phone: Phone, subject: LinkSubject) {
 export async function sell(phone: Phone, more: Partial<Bill> = {}) {
   const sale = {
     kind: 'sale' as const,
-    ...stamp(phone),
+    ...newIdAndDate(phone),
     receiptNo: 'A-17',
     items: [
       {

@@ -1,4 +1,4 @@
-import { linkAddress, newToken } from '@jorakhata/domain/ledger/statement-link';
+import { linkAddress, newLinkToken } from '@jorakhata/domain/ledger/statement-link';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { revokeLinks, sharedLinks } from '@/services/ledger/statement-links';
@@ -8,7 +8,7 @@ import { addCustomer, refusalCodes, restart, syncAll } from '../support/phones';
 import { publish, sell, visit } from './sharing';
 
 const market = openMarket();
-const freshLink = () => ({ id: randomUUID(), token: newToken(randomBytes) });
+const freshLink = () => ({ id: randomUUID(), token: newLinkToken(randomBytes) });
 const pageOf = (token: string) => visit(linkAddress(market.server.url, token));
 
 async function shopWithKarim() {

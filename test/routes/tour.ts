@@ -6,9 +6,17 @@ import { removeMember, saveMember } from '@/services/groups/members';
 import { addContact } from '@/services/ledger/contacts';
 import { revokeLinks } from '@/services/ledger/statement-links';
 import { addProduct } from '@/services/stock/products';
-import { dropItem, reviewItems } from '@/services/sync/review';
-import { acceptProposal, rejectProposal, rematch, requestChange } from '@/services/trade/answers';
+import { dropReviewItem, reviewItems } from '@/services/sync/review';
+import {
+  acceptProposal,
+  cancelProposal,
+  rejectProposal,
+  rematch,
+  requestChange,
+  takeRequestedEdits,
+} from '@/services/trade/answers';
 import { fetchCatalog } from '@/services/trade/catalogs';
+import { answerSame } from '@/services/trade/duplicates';
 import {
   declineInvitation,
   invite,
@@ -18,9 +26,7 @@ import {
 } from '@/services/trade/invitations';
 import { checkMatches } from '@/services/trade/match-checks';
 import { repairLink } from '@/services/trade/repair';
-import { cancelProposal, takeRequestedEdits } from '@/services/trade/revisions';
 import { compareEarlierEntries, proposeStartingBalance } from '@/services/trade/starting-balance';
-import { answerSame } from '@/services/trade/twin-answers';
 import { lineOf, ringUp } from '../../dev/acting/counter';
 import { sharedExpense } from '../../dev/acting/groups';
 import { shareLink } from '../../dev/acting/sharing';
@@ -67,7 +73,7 @@ async function keepBooks(shop: Phone, settle) {
     body: { deviceId: shop.clock.newId(), writes },
   });
   await settle();
-  await dropItem(shop, reviewItems(stateOf(shop))[0]);
+  await dropReviewItem(shop, reviewItems(stateOf(shop))[0]);
   await revokeLinks(shop, { contactId });
 
   const path = `/photos/${shop.clock.newId()}`;

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { pino } from 'pino';
 import { expect, test, vi } from 'vitest';
-import { connect } from '@/services/api';
+import { createApi } from '@/services/api';
 import { type DevServer, startDevServer } from '../../dev/server/dev-server';
 import { openMarket } from '../support/market';
 import { freshNumber } from '../support/phones';
@@ -16,7 +16,7 @@ async function waitAt(server: DevServer, number: string) {
   const subscribe = vi.spyOn(server.app.get(Wakeups), 'subscribe');
   const { token } = await server.sessionFor(number);
   const answered = vi.fn();
-  connect(
+  createApi(
     server.url,
     token,
   )({ method: 'GET', path: '/sync/pull?wait=25' }).then(answered, answered);
@@ -48,7 +48,7 @@ test('a server that stops answers its waiting pulls first, and logs no failure',
 
 test('a phone that hangs up on a long reply is not logged as a failure', async () => {
   const { server, write } = await watchedServer();
-  const api = connect(server.url, (await server.sessionFor(freshNumber())).token);
+  const api = createApi(server.url, (await server.sessionFor(freshNumber())).token);
   const leaving = new AbortController();
   const arrival = once(server.app.getHttpServer(), 'request');
   const take = vi.spyOn(server.app.get(Pushes), 'take').mockImplementation(async () => {

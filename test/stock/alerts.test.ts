@@ -1,13 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
-import { choose } from '@/services/account/preferences';
+import { savePreferences } from '@/services/account/preferences';
 import { voidDocument } from '@/services/documents';
 import { countProduct, writeOff } from '@/services/stock/counts';
+import { watchLowStock } from '@/services/stock/low-stock-alerts';
 import { changeProduct } from '@/services/stock/products';
-import { watchLowStock } from '@/services/stock/watch-low-stock';
 import { nodeDevice } from '../../dev/stand-ins/node-device';
 import { openNodePhone } from '../../dev/stand-ins/node-phone';
-import { buy, openForm, sell, shelve, stockOf } from '../counter/counter';
+import { buy, newProduct, openForm, sell, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { type Phone, restart, syncAll, units } from '../support/phones';
 
@@ -28,7 +28,7 @@ async function alertsOn(phone: Phone) {
 
 async function shopWithSoap(details = {}) {
   const shop = watched(await market.shop());
-  return { shop, soap: await shelve(shop, 'Soap', { ...FIVE_OVER_THREE, ...details }) };
+  return { shop, soap: await newProduct(shop, 'Soap', { ...FIVE_OVER_THREE, ...details }) };
 }
 
 test('low stock alerts once, even over a restart, until it has been above the threshold again', async () => {
@@ -48,7 +48,7 @@ test('low stock alerts once, even over a restart, until it has been above the th
   await sell(restarted, soap);
   expect(await alertsOn(restarted)).toHaveLength(1);
 
-  await choose(restarted, { language: 'bn' });
+  await savePreferences(restarted, { language: 'bn' });
   await buy(restarted, soap, { qty: 2 });
   await sell(restarted, soap, { qty: 9 });
   expect((await alertsOn(restarted)).slice(1)).toMatchObject([
@@ -87,7 +87,7 @@ test.each([
 
 test('products that run low in one sale or pull share an alert, and a first sync raises none', async () => {
   const { shop, soap } = await shopWithSoap();
-  const salt = await shelve(shop, 'Salt', FIVE_OVER_THREE);
+  const salt = await newProduct(shop, 'Salt', FIVE_OVER_THREE);
   await shop.sync.once();
   const second = watched(await market.phoneOf(shop));
 
@@ -116,7 +116,7 @@ test('a pull that brings both a restocking and its selling out raises an alert',
 
 test('with the app lock on, an alert names no product or figure but still opens the product', async () => {
   const { shop, soap } = await shopWithSoap();
-  await choose(shop, { lockEnabled: true });
+  await savePreferences(shop, { lockEnabled: true });
   await sell(shop, soap, { qty: 3 });
   expect(await alertsOn(shop)).toEqual([
     { title: 'Low stock', body: 'Open Jorakhata to see it.', path: `product/${soap.id}` },

@@ -2,9 +2,9 @@ import type { BookDocument } from '@jorakhata/domain/documents/document';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { movesOf } from '@/database/history';
-import { holdPulled } from '@/database/local-records';
+import { storePulled } from '@/database/local-records';
 import { levelOf } from '@/database/selectors';
-import { deliveriesOf } from '@/services/stock/stock-history';
+import { purchaseMovesOf } from '@/services/stock/stock-history';
 import { offlinePhone, restart, stateOf } from '../support/phones';
 
 const idOf = (number: number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
@@ -84,7 +84,7 @@ async function phoneAfter(arriving: Move[], perPull: number) {
     const changes = arriving
       .slice(start, start + perPull)
       .map((move) => ({ type: 'document' as const, record: documentOf(move), version: start + 1 }));
-    await phone.books.transact((transaction) => holdPulled(transaction, changes));
+    await phone.books.transact((transaction) => storePulled(transaction, changes));
   }
   return restart(phone);
 }
@@ -115,7 +115,7 @@ test('moves, edits and voids in any order of arrival give the stock and cost of 
           expected.at(-1) ?? { stockQty: 0 },
         );
 
-        const purchases = (await deliveriesOf(phone.books, productId, Infinity)).reverse();
+        const purchases = (await purchaseMovesOf(phone.books, productId, Infinity)).reverse();
         const bought = inEffect.filter(({ kind }) => kind === 'purchase');
         expect(purchases.map(({ qty }) => qty)).toEqual(bought.map(({ qty }) => qty));
       }

@@ -6,15 +6,15 @@ import { addContact } from '@/services/ledger/contacts';
 import { writeOff } from '@/services/stock/counts';
 import { changeProduct } from '@/services/stock/products';
 import { reorderGroupsOf } from '@/services/stock/reorder';
-import { closingStocksOf, paceOf, toldMovesOf } from '@/services/stock/stock-history';
-import { buy, giveBack, packOf, profit, sell, shelve, stockOf } from '../counter/counter';
+import { closingStocksOf, movesWithDocumentsOf, paceOf } from '@/services/stock/stock-history';
+import { buy, newProduct, packOf, profit, returnGoods, sell, stockOf } from '../counter/counter';
 import { offlinePhone, stateOf, taka, units } from '../support/phones';
 
 async function riceShop() {
   const shop = await offlinePhone();
   const today = shop.clock.today();
   const sack = packOf('sack', 50, 3600);
-  const rice = await shelve(shop, 'Rice', {
+  const rice = await newProduct(shop, 'Rice', {
     price: 75,
     unit: 'kg',
     lowStockAt: units(20),
@@ -29,12 +29,12 @@ test('the pace and the chart cover the last 30 days, net of returns', async () =
   const sale = await sell(shop, rice, { qty: 25 }, ago(1));
   await sell(shop, rice, { qty: 40 }, ago(29));
   await sell(shop, rice, { qty: 10 }, ago(30));
-  await giveBack(shop, sale.id, { qty: 5 });
+  await returnGoods(shop, sale.id, { qty: 5 });
 
   expect(await paceOf(shop.books, rice.id, today)).toEqual({ soldQty: units(60), days: 30 });
   const closings = await closingStocksOf(shop.books, rice.id, today);
   expect(closings.map(({ value }) => value / 1000)).toEqual([...Array(28).fill(150), 125, 130]);
-  const moves = await toldMovesOf(shop.books, rice.id, 2);
+  const moves = await movesWithDocumentsOf(shop.books, rice.id, 2);
   expect(
     moves.map(({ source, before, after }) => [source.kind, before.stockQty, after.stockQty]),
   ).toEqual([
@@ -54,8 +54,8 @@ test('what is low is listed under its last named supplier, and a voided purchase
   const { shop, rice, today, ago } = await riceShop();
   const haji = await addContact(shop, { name: 'Haji', type: 'supplier' });
   const molla = await addContact(shop, { name: 'Molla', type: 'supplier' });
-  await shelve(shop, 'Candles', { price: 10, stock: 0 });
-  await shelve(shop, 'Salt', { price: 40, stock: 9, lowStockAt: units(3) });
+  await newProduct(shop, 'Candles', { price: 10, stock: 0 });
+  await newProduct(shop, 'Salt', { price: 40, stock: 9, lowStockAt: units(3) });
   await buy(shop, rice, { qty: 100, price: 66 }, { ...ago(9), contactId: haji });
   await buy(shop, rice, { qty: 10, price: 70 }, ago(2));
   await voidDocument(shop, (await buy(shop, rice, { price: 60 }, { contactId: molla })).id);
@@ -80,7 +80,7 @@ test('a write-off is a loss beside profit, and archiving keeps it and the stock'
     0,
     taka(137),
   ]);
-  expect(await toldMovesOf(shop.books, rice.id, 10)).toHaveLength(2);
+  expect(await movesWithDocumentsOf(shop.books, rice.id, 10)).toHaveLength(2);
 });
 
 test('the unit can change only until stock has moved', async () => {

@@ -1,7 +1,7 @@
 import { MAX_BARCODES, type Product } from '@jorakhata/domain/stock/product';
 import { expect, test } from 'vitest';
 import { formatFor } from '@/language/format';
-import { assignCode, bringBack, newInStoreCode } from '@/services/stock/barcode/assign-code';
+import { assignCode, newInStoreCode, unarchiveProduct } from '@/services/stock/barcode/assign-code';
 import { prepareLabels } from '@/services/stock/barcode/labels';
 import {
   archivedWithCode,
@@ -75,7 +75,7 @@ test('an archived product scans only once it is brought back', async () => {
   const phone = await offlinePhone();
   await add(phone, 'Tea', { barcodes: [CODE], archived: true });
   expect(scan(phone, CODE)).toEqual([]);
-  await bringBack(phone, archivedWithCode(stateOf(phone).product, CODE)[0]);
+  await unarchiveProduct(phone, archivedWithCode(stateOf(phone).product, CODE)[0]);
   expect(scan(phone, CODE)).toEqual(['Tea']);
 });
 

@@ -3,11 +3,11 @@ import {
   listProducts,
   type ProductFilter,
   type ProductOrder,
-  summaryOf,
+  productSummaryOf,
 } from '@/services/stock/product-list';
 import { searchProducts } from '@/services/stock/product-search';
 import { changeProduct } from '@/services/stock/products';
-import { shelve } from '../counter/counter';
+import { newProduct } from '../counter/counter';
 import { offlinePhone, type Phone, stateOf, taka, units } from '../support/phones';
 
 const SOYBEAN = 'স\u09dfাবিন তেল';
@@ -19,28 +19,28 @@ let shop: Phone;
 beforeAll(async () => {
   shop = await offlinePhone();
   const carton = { name: 'carton', factor: units(12), pricePaisa: 0, barcodes: ['5030159003930'] };
-  await shelve(shop, SOYBEAN, {
+  await newProduct(shop, SOYBEAN, {
     price: 185,
     cost: 170,
     stock: 4,
     lowStockAt: units(5),
     packs: [carton],
   });
-  await shelve(shop, 'Sugar 500 g', { price: 70, cost: 60, stock: -1, sku: 'SG-0071' });
-  await shelve(shop, 'Miniket rice', {
+  await newProduct(shop, 'Sugar 500 g', { price: 70, cost: 60, stock: -1, sku: 'SG-0071' });
+  await newProduct(shop, 'Miniket rice', {
     price: 75,
     cost: 66,
     stock: 170,
     category: 'Rice',
     barcodes: ['035017009029'],
   });
-  await shelve(shop, 'chinigura rice', {
+  await newProduct(shop, 'chinigura rice', {
     price: 150,
     category: 'rice',
     barcodes: ['8941100500392'],
   });
-  await shelve(shop, 'আলু বোখারা', { price: 90, stock: 9, barcodes: ['041244000098'] });
-  await shelve(shop, 'Old rice', {
+  await newProduct(shop, 'আলু বোখারা', { price: 90, stock: 9, barcodes: ['041244000098'] });
+  await newProduct(shop, 'Old rice', {
     price: 50,
     cost: 40,
     stock: 3,
@@ -70,8 +70,8 @@ test.each([
 
 test('the search follows a rename and an archiving, and never shows another user’s products', async () => {
   const other = await offlinePhone();
-  const tea = await shelve(other, 'Tea', { price: 120 });
-  const salt = await shelve(other, 'Salt', { price: 40 });
+  const tea = await newProduct(other, 'Tea', { price: 120 });
+  const salt = await newProduct(other, 'Salt', { price: 40 });
   expect(search(other, '')).toEqual(['Salt', 'Tea']);
   await changeProduct(other, tea.id, { name: 'Black tea' });
   expect(search(other, '')).toEqual(['Black tea', 'Salt']);
@@ -80,7 +80,7 @@ test('the search follows a rename and an archiving, and never shows another user
 });
 
 test('the summary counts each chip, and values only what is in stock', () => {
-  const { counts, categories, valuePaisa } = summaryOf(stateOf(shop));
+  const { counts, categories, valuePaisa } = productSummaryOf(stateOf(shop));
   expect(Object.fromEntries(counts)).toEqual({ all: 5, low: 1, out: 1, noCost: 2, archived: 1 });
   expect(categories).toMatchObject([{ key: 'rice', count: 2 }]);
   expect(valuePaisa).toBe(taka(4 * 170 + 170 * 66));

@@ -3,7 +3,7 @@ import { stockTakeLines } from '@/services/stock/counted-lines';
 import { countProduct } from '@/services/stock/counts';
 import { changeProduct } from '@/services/stock/products';
 import { noteTally, readTallies, saveStockTake } from '@/services/stock/stock-take';
-import { buy, costPrice, sell, shelve, shelveMany, stockOf } from '../counter/counter';
+import { buy, costPrice, newProduct, newProducts, sell, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import {
   type Phone,
@@ -25,7 +25,7 @@ async function twoPhones(stock: number) {
   const b = await market.phoneOf(a);
   for (const phone of [a, b]) phone.device.now = now;
   await syncAll(a, b);
-  const rice = await shelve(a, 'Rice', { price: 120, cost: 100, stock, unit: 'kg' });
+  const rice = await newProduct(a, 'Rice', { price: 120, cost: 100, stock, unit: 'kg' });
   await syncAll(a, b);
   anHourPasses();
   const stocks = (...phones: Phone[]) => phones.map((phone) => stockOf(phone, rice));
@@ -96,7 +96,7 @@ test('a stock-take survives a restart, and what is sold during it still comes of
 
 test('a stock-take of more products than one document holds is saved whole', async () => {
   const { a, b } = await twoPhones(1);
-  const products = await shelveMany(a, 1001);
+  const products = await newProducts(a, 1001);
   for (const { id } of products) await noteTally(a, id, units(7));
   await saveStockTake(a);
   await syncAll(a, b);

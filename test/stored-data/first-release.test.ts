@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { ledgerOf } from '@/database/history';
-import { joinedGroups } from '@/services/groups/reading';
+import { joinedGroups } from '@/services/groups/read-groups';
 import { acceptSeveral } from '@/services/trade/answers';
 import { newPhoneAt } from '../../dev/acting/new-shop';
 import { startDevServer } from '../../dev/server/dev-server';

@@ -8,9 +8,9 @@ import { Unreachable } from '@/services/api';
 import { saveDocument } from '@/services/documents';
 import { addContact } from '@/services/ledger/contacts';
 import { invite } from '@/services/trade/invitations';
+import { newIdAndDate } from '../../dev/acting/id-and-date';
 import { linkContacts } from '../../dev/acting/linking';
 import { freshNumber } from '../../dev/acting/new-shop';
-import { stamp } from '../../dev/acting/stamp';
 import { type NodeDevice, nodeDevice } from '../../dev/stand-ins/node-device';
 import {
   type Network,
@@ -79,7 +79,13 @@ export async function enter(
   amount: number,
   more: Partial<Entry> = {},
 ) {
-  const entry = { ...stamp(phone), contactId, direction, amountPaisa: taka(amount), ...more };
+  const entry = {
+    ...newIdAndDate(phone),
+    contactId,
+    direction,
+    amountPaisa: taka(amount),
+    ...more,
+  };
   await saveDocument(phone, { kind: 'entry', source: 'manual', mode: 'none', ...entry });
   return entry.id;
 }

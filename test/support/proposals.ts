@@ -1,4 +1,4 @@
-import type { Match } from '@jorakhata/domain/trade/answers';
+import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import { correctionsOf } from '@/database/history';
 import { acceptProposal } from '@/services/trade/answers';
 import { type Phone, stateOf, syncAll } from './phones';
@@ -13,7 +13,7 @@ export const correctedOn = async (phone: Phone, id: string) => ({
 });
 
 /** Delivers a proposal, accepts it, and lets both phones hear the result. */
-export async function agree(author: Phone, receiver: Phone, id: string, matches?: Match[]) {
+export async function agree(author: Phone, receiver: Phone, id: string, matches?: LineMatch[]) {
   await syncAll(author, receiver);
   await acceptProposal(receiver, await proposalOn(receiver, id), matches);
   await syncAll(receiver, author);

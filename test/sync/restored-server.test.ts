@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { voidDocument } from '@/services/documents';
 import { createGroup } from '@/services/groups/groups';
-import { joinedGroups } from '@/services/groups/reading';
+import { joinedGroups } from '@/services/groups/read-groups';
 import { revokeLinks } from '@/services/ledger/statement-links';
-import { restoreItem, reviewItems } from '@/services/sync/review';
+import { restoreReviewItem, reviewItems } from '@/services/sync/review';
 import { shareLink } from '../../dev/acting/sharing';
 import { perfectNetwork } from '../../dev/stand-ins/node-phone';
 import { spend } from '../groups/mess';
@@ -69,7 +69,7 @@ test('a write that was taken and lost before any pull is kept for review', async
 
   shop.network = perfectNetwork;
   await shop.sync.once();
-  await restoreItem(shop, reviewItems(stateOf(shop))[0]);
+  await restoreReviewItem(shop, reviewItems(stateOf(shop))[0]);
   await shop.sync.once();
   expect(due(await market.phoneOf(shop), karim)).toBe(600);
 });

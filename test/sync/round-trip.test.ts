@@ -7,13 +7,13 @@ import { stores } from '@jorakhata/server/books/stores';
 import { Database } from '@jorakhata/server/database/database';
 import { writeExpense } from '@jorakhata/server/groups/expense.store';
 import {
-  groupDeliveries,
   groupMembers,
   groupMemberships,
+  groupRecordVersions,
   groups,
 } from '@jorakhata/server/groups/groups.table';
 import { statementLinkStore } from '@jorakhata/server/ledger/statement-link.store';
-import { changesIn } from '@jorakhata/server/sync/feeds';
+import { changesIn } from '@jorakhata/server/sync/change-sources';
 import { saveLinks } from '@jorakhata/server/trade/link.store';
 import { saveProposal } from '@jorakhata/server/trade/proposal.store';
 import fc from 'fast-check';
@@ -148,7 +148,7 @@ async function saveGroup(transaction, group, members, [type, recordId]) {
   await queries.insert(groupMembers).values(members.map((member) => ({ ...usual, ...member })));
   const version = transaction.nextVersion(userId);
   await queries
-    .insert(groupDeliveries)
+    .insert(groupRecordVersions)
     .values({ groupId: group.id, userId, type, recordId, version });
 }
 

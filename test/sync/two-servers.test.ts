@@ -1,10 +1,10 @@
 import { Client } from 'pg';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { connect, Unreachable } from '@/services/api';
+import { createApi, Unreachable } from '@/services/api';
 import { acceptSeveral } from '@/services/trade/answers';
 import { newPhoneAt, newShopAt } from '../../dev/acting/new-shop';
 import { throwAwayDatabase } from '../../dev/server/postgres';
-import { startApi } from '../../dev/stage';
+import { startApi } from '../../dev/test-servers';
 import {
   addCustomer,
   due,
@@ -28,7 +28,7 @@ afterAll(async () => {
 });
 
 const outcomeOf = ({ url }, path, body) =>
-  connect(url)({ method: 'POST', path, body }).then(
+  createApi(url)({ method: 'POST', path, body }).then(
     () => 'done',
     ({ code }) => code,
   );
@@ -50,7 +50,7 @@ test('two processes count codes and wrong guesses as one', async () => {
 function balanced(phone, servers, onCall) {
   let turn = 0;
   phone.network = async (call) => {
-    const reply = connect(servers[turn++ % servers.length].url, phone.session.token)(call);
+    const reply = createApi(servers[turn++ % servers.length].url, phone.session.token)(call);
     onCall();
     return reply.catch((error) =>
       error instanceof Unreachable ? phone.network(call) : Promise.reject(error),

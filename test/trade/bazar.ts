@@ -1,12 +1,11 @@
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
-import { cartLines } from '@jorakhata/domain/trade/cart';
+import { orderCartLines } from '@jorakhata/domain/trade/cart';
 import { listingsOf } from '@jorakhata/domain/trade/catalog';
 import { changeProduct } from '@/services/stock/products';
-import { cachedCatalog, fetchCatalog } from '@/services/trade/catalogs';
+import { cachedCatalog, fetchCatalog, publishCatalog } from '@/services/trade/catalogs';
 import { sendOrder } from '@/services/trade/orders';
-import { publishCatalog } from '@/services/trade/publishing';
 import { lineOf, ringUp } from '../../dev/acting/counter';
-import { packOf, shelve } from '../counter/counter';
+import { newProduct, packOf } from '../counter/counter';
 import { link, type Phone, stateOf, taka, units } from '../support/phones';
 
 export const OIL_CODE = '8941100500392';
@@ -14,7 +13,7 @@ export const OIL_CODE = '8941100500392';
 /** 30 sacks of rice, 240 bottles of oil and 480 packets of biscuits. */
 export async function stockWarehouse(supplier: Phone, published = true) {
   const offer = (name: string, details, pack: Pack) =>
-    shelve(supplier, name, { ...details, packs: [pack], published });
+    newProduct(supplier, name, { ...details, packs: [pack], published });
   const rice = { unit: 'kg', category: 'Rice', price: 72, cost: 65, stock: 1500 };
   const oil = { unit: 'bottle', barcodes: [OIL_CODE], price: 180, cost: 160, stock: 240 };
   const biscuit = { unit: 'packet', category: 'Snacks', price: 25, cost: 19, stock: 480 };
@@ -35,8 +34,8 @@ export async function stockShop(shop: Phone) {
   const rice = { unit: 'kg', price: 75, cost: 66, stock: 20, lowStockAt: units(50) };
   const oil = { unit: 'bottle', barcodes: [OIL_CODE], price: 185, stock: 0, lowStockAt: units(6) };
   return {
-    ownRice: await shelve(shop, 'Rice, loose', rice),
-    ownOil: await shelve(shop, 'Teer oil', oil),
+    ownRice: await newProduct(shop, 'Rice, loose', rice),
+    ownOil: await newProduct(shop, 'Teer oil', oil),
   };
 }
 
@@ -62,7 +61,7 @@ export async function order(shop: Phone, contactId: string, wishes: Wish[], orde
   return sendOrder(shop, {
     contactId,
     orderId,
-    lines: cartLines({ quantities }, listingsOf(items)),
+    lines: orderCartLines({ quantities }, listingsOf(items)),
   });
 }
 

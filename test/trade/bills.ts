@@ -6,12 +6,12 @@ import type { Bill } from '@jorakhata/domain/documents/bill';
 import { isReturn } from '@jorakhata/domain/documents/document';
 import type { ReturnItem } from '@jorakhata/domain/documents/goods-return';
 import type { Product } from '@jorakhata/domain/stock/product';
-import { stands } from '@jorakhata/domain/trade/corrections';
+import { isInEffect } from '@jorakhata/domain/trade/corrections';
 import { levelOf } from '@/database/selectors';
 import type { DocumentInput } from '@/services/action';
 import { saveDocument } from '@/services/documents';
 import { lineOf } from '../../dev/acting/counter';
-import { stamp } from '../../dev/acting/stamp';
+import { newIdAndDate } from '../../dev/acting/id-and-date';
 import { packOf } from '../counter/counter';
 import { type Phone, stateOf, taka, units } from '../support/phones';
 import { correctedOn } from '../support/proposals';
@@ -35,7 +35,7 @@ export function billOf(
     }),
   );
   const cart = withTender({ ...emptyCart(kind), contactId, items }, { tenderedPaisa: taka(paid) });
-  const { id, date } = stamp(phone);
+  const { id, date } = newIdAndDate(phone);
   return { ...billContentOf(cart, date, (id) => levelOf(stateOf(phone), id)), id, receiptNo: '1' };
 }
 
@@ -55,13 +55,13 @@ export async function sendBack(
   const { original, corrections } = await correctedOn(phone, billId);
   const lines = returnableLines(
     original,
-    corrections.filter(stands).filter(isReturn),
+    corrections.filter(isInEffect).filter(isReturn),
     stateOf(phone).product,
   );
   const line = lines.find((each) => each.itemIndex === itemIndex);
   const items = [returnOfQty(line, units(qty), reason)];
   return record(phone, {
-    ...stamp(phone),
+    ...newIdAndDate(phone),
     ...returnContentOf(original, lines, { items, mode: 'credit' }),
   });
 }

@@ -1,9 +1,9 @@
-import { obstacleTo } from '@jorakhata/domain/trade/obstacle';
+import { acceptanceProblem } from '@jorakhata/domain/trade/acceptance-problem';
 import { termsTotal } from '@jorakhata/domain/trade/terms';
 import { describe, expect, test } from 'vitest';
 import { correctionsOf, ledgerOf } from '@/database/history';
 import { rejectProposal } from '@/services/trade/answers';
-import { correctByAmount, reverse } from '@/services/trade/corrections';
+import { correctByAmount, reverseDocument } from '@/services/trade/corrections';
 import { costPrice, profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { cash, enter, type Phone, refusalCodes, taka } from '../support/phones';
@@ -19,7 +19,7 @@ const twice = (code: string) => [code, code];
 const obstaclesOn = (phones: Phone[], id: string, originalId: string) =>
   Promise.all(
     phones.map(async (phone) =>
-      obstacleTo({
+      acceptanceProblem({
         proposal: await proposalOn(phone, id),
         own: await documentOn(phone, id),
         corrected: await correctedOn(phone, originalId),
@@ -79,7 +79,7 @@ describe('the cap on returns', () => {
     const { shop, supplier, kilos, sacks, purchase, debts } = await partners(market);
     const bill = await agree(shop, supplier, await record(shop, purchase()));
     const mistaken = await agree(shop, supplier, await sendBack(shop, bill, 0, 100));
-    await agree(supplier, shop, await reverse(supplier, mistaken));
+    await agree(supplier, shop, await reverseDocument(supplier, mistaken));
     await agree(shop, supplier, await sendBack(shop, bill, 0, 50));
     expect([debts(), stockOf(shop, kilos), stockOf(supplier, sacks)]).toEqual([
       [3400, 3400],
@@ -94,7 +94,7 @@ describe('a reversal', () => {
     const { shop, supplier, shopId, kilos, sacks, purchase, sync, debts, badges } =
       await partners(market);
     const bill = await agree(shop, supplier, await record(shop, purchase(paid)));
-    const id = await reverse(supplier, bill);
+    const id = await reverseDocument(supplier, bill);
     await sync();
     expect([stockOf(shop, kilos), costPrice(shop, kilos), profit(supplier)]).toEqual([
       120, 67.67, 300,
@@ -116,7 +116,10 @@ describe('a reversal', () => {
   test('posts once when both sides send one', async () => {
     const { shop, supplier, purchase, debts } = await partners(market);
     const bill = await agree(shop, supplier, await record(shop, purchase()));
-    const [shops, suppliers] = [await reverse(shop, bill), await reverse(supplier, bill)];
+    const [shops, suppliers] = [
+      await reverseDocument(shop, bill),
+      await reverseDocument(supplier, bill),
+    ];
     await agree(shop, supplier, shops);
     await agree(supplier, shop, suppliers);
     expect([refusalCodes(shop), debts()]).toEqual([['alreadyCorrected'], [0, 0]]);
@@ -125,12 +128,12 @@ describe('a reversal', () => {
   test('is refused once goods have gone back, at accept and at entry', async () => {
     const { shop, supplier, purchase, debts } = await partners(market);
     const bill = await agree(shop, supplier, await record(shop, purchase()));
-    const reversal = await reverse(supplier, bill);
+    const reversal = await reverseDocument(supplier, bill);
     await agree(shop, supplier, await sendBack(shop, bill, 0, 50));
     expect(await obstaclesOn([shop, supplier], reversal, bill)).toEqual(twice('alreadyCorrected'));
     await agree(supplier, shop, reversal);
     expect([refusalCodes(shop), debts()]).toEqual([['alreadyCorrected'], [3400, 3400]]);
-    await expect(reverse(shop, bill)).rejects.toMatchObject({ code: 'alreadyCorrected' });
+    await expect(reverseDocument(shop, bill)).rejects.toMatchObject({ code: 'alreadyCorrected' });
   });
 
   test('leaves nothing for a correction that was waiting', async () => {
@@ -141,7 +144,7 @@ describe('a reversal', () => {
       amountPaisa: 100,
       mode: 'none',
     });
-    await agree(supplier, shop, await reverse(supplier, bill));
+    await agree(supplier, shop, await reverseDocument(supplier, bill));
     expect(await obstaclesOn([shop, supplier], discount, bill)).toEqual(twice('alreadyCorrected'));
     await agree(shop, supplier, discount);
     expect([refusalCodes(supplier), debts()]).toEqual([['alreadyCorrected'], [0, 0]]);

@@ -1,12 +1,12 @@
 import { MAX_PAISA } from '@jorakhata/domain/money/amount';
-import { itemKeyOf } from '@jorakhata/domain/trade/item-key';
+import { itemKeyOf } from '@jorakhata/domain/trade/mapping';
 import { expect, test } from 'vitest';
 import { changeProduct } from '@/services/stock/products';
 import { acceptSeveral, rematch } from '@/services/trade/answers';
 import { fetchCatalog } from '@/services/trade/catalogs';
 import { awaitingMe } from '@/services/trade/inbox';
 import { saveMapping } from '@/services/trade/mappings';
-import { costPrice, packOf, profit, shelve, stockOf } from '../counter/counter';
+import { costPrice, newProduct, packOf, profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { due, stateOf, syncAll, taka, units } from '../support/phones';
 import { agree } from '../support/proposals';
@@ -75,7 +75,7 @@ test('goods that are new to a buyer become one product, in whatever units they a
 test('a pack whose size was mistyped makes a product that the buyer can still pull', async () => {
   const { shop, supplier, supplierId, shopId, acceptAll } = await partners();
   const packs = [packOf('drum', 0.001, 120_000)];
-  const ghee = await shelve(supplier, 'Ghee', { unit: 'kg', price: 1200, packs });
+  const ghee = await newProduct(supplier, 'Ghee', { unit: 'kg', price: 1200, packs });
   await recordBill(supplier, 'sale', shopId, [ghee, 'drum', 1], 120_000);
   await acceptAll();
   expect(due(shop, supplierId)).toBe(-120_000);

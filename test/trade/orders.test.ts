@@ -1,13 +1,17 @@
-import { stepsOf } from '@jorakhata/domain/trade/changes';
+import { historyStepsOf } from '@jorakhata/domain/trade/changes';
 import { expect, test } from 'vitest';
 import { saveDocument } from '@/services/documents';
 import { changeProduct } from '@/services/stock/products';
-import { acceptProposal, rejectProposal, requestChange } from '@/services/trade/answers';
-import { cachedCatalog, fetchCatalog } from '@/services/trade/catalogs';
+import {
+  acceptProposal,
+  cancelProposal,
+  rejectProposal,
+  requestChange,
+  takeRequestedEdits,
+} from '@/services/trade/answers';
+import { cachedCatalog, fetchCatalog, publishProducts } from '@/services/trade/catalogs';
 import { awaitingMe, awaitingOthers } from '@/services/trade/inbox';
 import { unlink } from '@/services/trade/invitations';
-import { publishProducts } from '@/services/trade/publishing';
-import { cancelProposal, takeRequestedEdits } from '@/services/trade/revisions';
 import { profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import {
@@ -77,7 +81,7 @@ test('requested edits are taken whole, and the supplier’s own quote counts as 
   await move(supplier, acceptProposal);
 
   expect(due(supplier, shopId)).toBe(11_050);
-  const [, asked, revised] = stepsOf(await proposalOn(shop, id));
+  const [, asked, revised] = historyStepsOf(await proposalOn(shop, id));
   expect(asked.changes).toMatchObject([
     { part: 'qty', name: 'Miniket rice', from: 4000, to: 3000 },
     { part: 'price', name: 'Miniket rice', from: taka(3400), to: taka(3350) },

@@ -1,10 +1,9 @@
 import { matchStatus } from '@jorakhata/domain/trade/match-check';
 import { expect } from 'vitest';
 import { addContact } from '@/services/ledger/contacts';
-import { activeLinkIds, checkMatches, ownFigures } from '@/services/trade/match-checks';
-import { answerSame } from '@/services/trade/twin-answers';
-import { twinsToAnswer } from '@/services/trade/twins';
-import { shelve } from '../counter/counter';
+import { answerSame, duplicatesToAnswer } from '@/services/trade/duplicates';
+import { activeLinkIds, checkMatches, localLinkFigures } from '@/services/trade/match-checks';
+import { newProduct } from '../counter/counter';
 import type { openMarket } from '../support/market';
 import { due, link, type Phone, stateOf, syncAll } from '../support/phones';
 import { proposalOn } from '../support/proposals';
@@ -17,12 +16,21 @@ export async function badgeOn(phone: Phone) {
   const state = stateOf(phone);
   const { isStartAgreed } = state.link.get(linkId)!;
   const check = state.matchChecks.get(linkId);
-  return matchStatus({ isStartAgreed, check, hasUnsent: false, own: ownFigures(state, linkId) });
+  return matchStatus({
+    isStartAgreed,
+    check,
+    hasUnsent: false,
+    own: localLinkFigures(state, linkId),
+  });
 }
 
-/** Answers "same" to a proposal, about the twin that the phone itself finds for it. */
+/** Answers "same" to a proposal, about the duplicate that the phone itself finds for it. */
 export async function saySame(phone: Phone, id: string) {
-  await answerSame(phone, await proposalOn(phone, id), (await twinsToAnswer(phone.books)).get(id)!);
+  await answerSame(
+    phone,
+    await proposalOn(phone, id),
+    (await duplicatesToAnswer(phone.books)).get(id)!,
+  );
 }
 
 /** A shop with 20 kg of rice and a supplier with 30 sacks, in each other's books but not linked. */
@@ -34,7 +42,8 @@ export async function strangers(market: Pick<ReturnType<typeof openMarket>, 'sho
     type: 'supplier',
   });
   const shopId = await addContact(supplier, { name: 'Rahim', phone: shop.phone, type: 'customer' });
-  const rice = (phone: Phone, details) => shelve(phone, 'Rice', { ...details, published: true });
+  const rice = (phone: Phone, details) =>
+    newProduct(phone, 'Rice', { ...details, published: true });
   const kilos = await rice(shop, { unit: 'kg', stock: 20, cost: 66, price: 75 });
   const sacks = await rice(supplier, { unit: 'sack', stock: 30, cost: 3250, price: 3400 });
   await syncAll(shop, supplier);

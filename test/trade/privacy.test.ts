@@ -1,9 +1,13 @@
 import { expect, test } from 'vitest';
 import { addContact, changeContact } from '@/services/ledger/contacts';
 import { addProduct, changeProduct } from '@/services/stock/products';
-import { acceptProposal, rejectProposal, requestChange } from '@/services/trade/answers';
-import { publishCatalog } from '@/services/trade/publishing';
-import { takeRequestedEdits } from '@/services/trade/revisions';
+import {
+  acceptProposal,
+  rejectProposal,
+  requestChange,
+  takeRequestedEdits,
+} from '@/services/trade/answers';
+import { publishCatalog } from '@/services/trade/catalogs';
 import { openMarket } from '../support/market';
 import {
   enter,

@@ -6,9 +6,9 @@ import { acceptProposal } from '@/services/trade/answers';
 import { unlink } from '@/services/trade/invitations';
 import { checkMatches } from '@/services/trade/match-checks';
 import { watchMatches } from '@/services/trade/watch-matches';
-import { stamp } from '../../dev/acting/stamp';
+import { newIdAndDate } from '../../dev/acting/id-and-date';
 import { perfectNetwork } from '../../dev/stand-ins/node-phone';
-import { shelve, stockOf } from '../counter/counter';
+import { newProduct, stockOf } from '../counter/counter';
 import { query } from '../support/database';
 import { openMarket } from '../support/market';
 import {
@@ -82,7 +82,7 @@ test('two missed entries that cancel out are found, and the cash is put right', 
 
 test('a missed delivery that was paid in full is found, with the product that it made', async () => {
   const repaired = await missing(async ({ shop, supplier, shopId }) => {
-    const salt = await shelve(supplier, 'Salt', { unit: 'bag', stock: 9, price: 900 });
+    const salt = await newProduct(supplier, 'Salt', { unit: 'bag', stock: 9, price: 900 });
     const sale = billOf(supplier, 'sale', shopId, [[salt, 2, 900]], 1800);
     await agree(supplier, shop, await record(supplier, sale));
   });
@@ -123,7 +123,7 @@ test('the watcher repairs after a sync, and then asks nothing until the link cha
   const checkCount = () =>
     network.mock.calls.filter(([{ path }]) => path === '/links/checks').length;
   await record(shop, {
-    ...stamp(shop),
+    ...newIdAndDate(shop),
     kind: 'expense',
     category: 'rent',
     amountPaisa: 100,
@@ -180,7 +180,7 @@ test('a ledger longer than a page is repaired whole', async () => {
   const entry = { kind: 'entry', source: 'manual', direction: 'got', mode: 'none' } as const;
   await runAction(shop, async (action) => {
     for (let count = 0; count < 1100; count++) {
-      await action.saveDocument({ ...stamp(shop), ...entry, contactId, amountPaisa: 100 });
+      await action.saveDocument({ ...newIdAndDate(shop), ...entry, contactId, amountPaisa: 100 });
     }
   });
   await link();

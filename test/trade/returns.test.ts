@@ -1,9 +1,8 @@
 import type { Product } from '@jorakhata/domain/stock/product';
-import { forecastOf, foresee } from '@jorakhata/domain/trade/forecast';
+import { previewDocuments, previewEffects } from '@jorakhata/domain/trade/preview';
 import { expect, test } from 'vitest';
-import { requestChange } from '@/services/trade/answers';
-import { takeRequestedEdits } from '@/services/trade/revisions';
-import { profit, shelve, stockOf } from '../counter/counter';
+import { requestChange, takeRequestedEdits } from '@/services/trade/answers';
+import { newProduct, profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { type Phone, stateOf, syncAll, units } from '../support/phones';
 import { agree, correctedOn, proposalOn } from '../support/proposals';
@@ -18,7 +17,7 @@ async function shownAndMoved(author: Phone, receiver: Phone, id: string, product
   const { terms } = await proposalOn(receiver, id);
   const corrected = await correctedOn(receiver, terms.correctsId);
   const products = stateOf(receiver).product;
-  const shown = forecastOf(foresee(terms, { matches: [], corrected, products })).stock;
+  const shown = previewEffects(previewDocuments(terms, { matches: [], corrected, products })).stock;
   const before = stockOf(receiver, product);
   await agree(author, receiver, id);
   return [(shown.get(product.id) ?? 0) / 1000, stockOf(receiver, product) - before];
@@ -29,8 +28,8 @@ test.for([
   ['the line was free', 'packet', 0],
 ])('a return moves the stock that was shown, when %s', async ([, unit, price]) => {
   const { shop, supplier, shopId, sacks } = await partners(market);
-  const jars = await shelve(supplier, 'Toffee jar', { unit, stock: 9, price: 90 });
-  const sweets = await shelve(shop, 'Toffee', { stock: 0, price: 2 });
+  const jars = await newProduct(supplier, 'Toffee jar', { unit, stock: 9, price: 90 });
+  const sweets = await newProduct(shop, 'Toffee', { stock: 0, price: 2 });
   const lines = [
     [jars, 3, price],
     [sacks, 1, 3400],
@@ -46,7 +45,7 @@ test.for([
 
 test('a return moves the stock that was shown, when each side wrote its lines in its own order', async () => {
   const { shop, supplier, shopId, supplierId, kilos, sacks, sync } = await partners(market);
-  const salt = (phone: Phone) => shelve(phone, 'Salt', { unit: 'kg', stock: 50, price: 40 });
+  const salt = (phone: Phone) => newProduct(phone, 'Salt', { unit: 'kg', stock: 50, price: 40 });
   const [mine, theirs] = [await salt(shop), await salt(supplier)];
   const bought = [
     [kilos, 2, 3400, 50],

@@ -1,6 +1,6 @@
 import { storefrontOf } from '@jorakhata/domain/trade/storefront';
 import { expect, test } from 'vitest';
-import { chipOf, inCategory } from '@/services/stock/category-filter';
+import { categoryChipOf, inCategory } from '@/services/stock/category-filter';
 
 test('a category is one chip in a catalogue, however the supplier spelt it', () => {
   const items = ['Rice', 'rice', 'Oil'].map((category, index) => ({
@@ -10,7 +10,7 @@ test('a category is one chip in a catalogue, however the supplier spelt it', () 
     offers: [],
   }));
   const { categories } = storefrontOf(items, { products: new Map(), mappings: new Map() }, []);
-  const chips = categories.map(chipOf);
+  const chips = categories.map(categoryChipOf);
   expect(chips.map(({ label }) => label)).toEqual(['Rice', 'Oil']);
   expect(items.filter(inCategory(categories, chips[0].value))).toEqual(items.slice(0, 2));
 });

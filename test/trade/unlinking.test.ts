@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { voidDocument } from '@/services/documents';
 import { changeContact } from '@/services/ledger/contacts';
-import { canRestore, restoreItem, reviewItems } from '@/services/sync/review';
+import { canRestore, restoreReviewItem, reviewItems } from '@/services/sync/review';
 import { acceptProposal } from '@/services/trade/answers';
-import { reverse } from '@/services/trade/corrections';
+import { reverseDocument } from '@/services/trade/corrections';
 import { unlink } from '@/services/trade/invitations';
 import { compareEarlierEntries, proposeStartingBalance } from '@/services/trade/starting-balance';
 import { stockOf } from '../counter/counter';
@@ -30,7 +30,7 @@ describe('unlinking', () => {
     const { shop, supplier, supplierId, linkId, purchase, sync, debts } = await partners(market);
     const bill = await agree(shop, supplier, await record(shop, purchase()));
     const paid = await enter(shop, supplierId, 'gave', 800, { mode: 'cash' });
-    const reversal = await reverse(shop, bill);
+    const reversal = await reverseDocument(shop, bill);
     await unlink(supplier, linkId);
     await sync();
 
@@ -67,7 +67,7 @@ describe('linking again', () => {
     await link();
     expect([debts(), await badges()]).toEqual([[6800, 6800], MATCHED]);
 
-    await agree(shop, supplier, await reverse(shop, bill));
+    await agree(shop, supplier, await reverseDocument(shop, bill));
     expect([debts(), await badges()]).toEqual([[0, 0], MATCHED]);
   });
 
@@ -116,7 +116,7 @@ describe('linking again', () => {
     expect([dues(), await badges()]).toEqual([[-6800, -6000, 6000], MATCHED]);
 
     // The shop's copy is in the old contact's ledger, which the new link does not cover.
-    await agree(supplier, shop, await reverse(supplier, bill));
+    await agree(supplier, shop, await reverseDocument(supplier, bill));
     expect([refusalCodes(shop), dues()]).toEqual([['notFound'], [-6800, -6000, 6000]]);
   });
 
@@ -183,7 +183,7 @@ describe('a phone that had not heard of the link', () => {
 
     const [refused] = reviewItems(stateOf(unaware));
     expect([refused.cause, canRestore(refused)]).toEqual(['notAccepted', true]);
-    await restoreItem(unaware, refused);
+    await restoreReviewItem(unaware, refused);
     await agree(unaware, supplier, sentBack);
     await shop.sync.once();
     expect([debts(), stockOf(shop, kilos)]).toEqual([[3400, 3400], 70]);

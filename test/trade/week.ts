@@ -1,10 +1,10 @@
 import type { Pack } from '@jorakhata/domain/stock/product';
-import { itemKeyOf } from '@jorakhata/domain/trade/item-key';
+import { itemKeyOf } from '@jorakhata/domain/trade/mapping';
 import { addContact } from '@/services/ledger/contacts';
+import { publishCatalog } from '@/services/trade/catalogs';
 import { saveMapping } from '@/services/trade/mappings';
-import { publishCatalog } from '@/services/trade/publishing';
-import { stamp } from '../../dev/acting/stamp';
-import { packOf, shelve } from '../counter/counter';
+import { newIdAndDate } from '../../dev/acting/id-and-date';
+import { newProduct, packOf } from '../counter/counter';
 import { enter, link, type Phone, syncAll, taka, units } from '../support/phones';
 import { order } from './bazar';
 import { record } from './bills';
@@ -14,20 +14,20 @@ const [RICE, OIL, BISCUITS] = ['Miniket rice', 'Soybean oil 1 L', 'Toast biscuit
 /** A shop and its supplier, just linked, whose old ledgers differ by one entry of ৳1,200. */
 export async function openWeek(shop: Phone, supplier: Phone) {
   const offer = (name: string, unit: string, [stock, cost, price]: number[], ...packs: Pack[]) =>
-    shelve(supplier, name, { unit, stock, cost, price, packs, published: true });
+    newProduct(supplier, name, { unit, stock, cost, price, packs, published: true });
   const theirs = {
     rice: await offer(RICE, 'sack', [30, 3250, 3400]),
     oil: await offer(OIL, 'bottle', [240, 160, 175], packOf('carton', 12, 2040)),
     biscuits: await offer(BISCUITS, 'packet', [480, 19, 22], packOf('carton', 48, 1000)),
   };
   const mine = {
-    rice: await shelve(shop, RICE, { unit: 'kg', stock: 20, cost: 66, price: 75 }),
-    oil: await shelve(shop, OIL, { unit: 'bottle', stock: 0, price: 185 }),
-    biscuits: await shelve(shop, BISCUITS, { unit: 'packet', stock: -2, price: 25 }),
+    rice: await newProduct(shop, RICE, { unit: 'kg', stock: 20, cost: 66, price: 75 }),
+    oil: await newProduct(shop, OIL, { unit: 'bottle', stock: 0, price: 185 }),
+    biscuits: await newProduct(shop, BISCUITS, { unit: 'packet', stock: -2, price: 25 }),
   };
   const opening = { kind: 'cashAdjustment', source: 'opening' } as const;
-  await record(supplier, { ...stamp(supplier), ...opening, amountPaisa: taka(20_000) });
-  await record(shop, { ...stamp(shop), ...opening, amountPaisa: taka(10_000) });
+  await record(supplier, { ...newIdAndDate(supplier), ...opening, amountPaisa: taka(20_000) });
+  await record(shop, { ...newIdAndDate(shop), ...opening, amountPaisa: taka(10_000) });
   await publishCatalog(supplier, true);
 
   const supplierId = await addContact(shop, {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { ledgerOf } from '@/database/history';
-import { deleteAccount } from '@/services/account/delete-account';
+import { deleteAccount } from '@/services/account/account';
 import { countProduct } from '@/services/stock/counts';
 import { changeProduct } from '@/services/stock/products';
 import { rejectProposal } from '@/services/trade/answers';

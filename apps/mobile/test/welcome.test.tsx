@@ -5,8 +5,8 @@ import { hide } from 'expo-splash-screen';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { Platform } from 'react-native';
-import { choose } from '@/services/account/preferences';
-import { connect } from '@/services/api';
+import { savePreferences } from '@/services/account/preferences';
+import { createApi } from '@/services/api';
 import { coloursFor } from '@/theme/colours';
 import { freshNumber, newShopAt, sessionAt } from '../../../dev/acting/new-shop';
 import { nodeDevice } from '../../../dev/stand-ins/node-device';
@@ -27,7 +27,7 @@ test('a new user goes from the splash screen to Home, by number, code and name',
   expect(hide).toHaveBeenCalled();
   expect(clearedBars()).toEqual({ top: true, bottom: true });
 
-  const sent = await connect(API_URL)({ method: 'GET', path: '/dev/sms' });
+  const sent = await createApi(API_URL)({ method: 'GET', path: '/dev/sms' });
   const [code] = /\d{6}/.exec(sent.find(({ to }) => to === number).text);
   await fill(t('account.welcome.code'), code);
   await fill(t('account.welcome.name'), 'Abdur Rahim');
@@ -48,7 +48,7 @@ test('books that cannot be fetched yet say what they wait for', async () => {
 
 test('a locked app shows the lock and none of the books, also in the app switcher', async () => {
   const shop = await newShopAt(API_URL);
-  await choose(shop, { lockEnabled: true });
+  await savePreferences(shop, { lockEnabled: true });
   await launchSignedIn(shop);
   await sees(t('account.settings.lockedBody'));
   expect(screen.queryByText('Rahim Store', { includeHiddenElements: true })).toBeNull();

@@ -14,7 +14,7 @@ import { Client } from 'pg';
 import type { Logger } from 'pino';
 import { AppModule } from './app.module';
 import type { ServerEnvironment } from './environment';
-import { invalid } from './http/invalid';
+import { invalidInput } from './http/invalid';
 import { RefusalFilter } from './http/refusal.filter';
 
 const GRACE_MS = 5000;
@@ -42,7 +42,7 @@ export async function createServer(
     },
   );
   server.useSecurityHeaders();
-  server.useGlobalPipes(new StandardSchemaValidationPipe({ exceptionFactory: invalid }));
+  server.useGlobalPipes(new StandardSchemaValidationPipe({ exceptionFactory: invalidInput }));
   server.useGlobalFilters(new RefusalFilter(environment.log));
   adapter.getInstance().addHook('onResponse', logReply(environment.log));
   drainOnClose(adapter.getInstance());

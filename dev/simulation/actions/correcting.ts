@@ -14,9 +14,9 @@ import { RETURN_REASONS } from '@jorakhata/domain/documents/goods-return';
 import { DIRECTIONS, ENTRY_MODES } from '@jorakhata/domain/ledger/direction';
 import { requireEditable, returnsOf } from '@/services/counter/corrections';
 import { saveDocument } from '@/services/documents';
-import { canRestore, dropItem, restoreItem, reviewItems } from '@/services/sync/review';
-import { correctByAmount, reverse } from '@/services/trade/corrections';
-import { stamp } from '../../acting/stamp';
+import { canRestore, dropReviewItem, restoreReviewItem, reviewItems } from '@/services/sync/review';
+import { correctByAmount, reverseDocument } from '@/services/trade/corrections';
+import { newIdAndDate } from '../../acting/id-and-date';
 import { tagOf } from '../save-log';
 import {
   type Actions,
@@ -67,7 +67,7 @@ async function sendBack(turn: Turn): Promise<void> {
     items: [returnOfQty(line, qty, dice.pick(RETURN_REASONS))],
     mode: bill.contactId ? dice.pick(['cash', 'credit']) : 'cash',
   });
-  await saves.record((note) => saveAsFormDoes(turn, { ...stamp(shop), ...content, note }));
+  await saves.record((note) => saveAsFormDoes(turn, { ...newIdAndDate(shop), ...content, note }));
 }
 
 async function counterEnter(turn: Turn): Promise<void> {
@@ -83,7 +83,7 @@ async function counterEnter(turn: Turn): Promise<void> {
 
 async function takeBack(turn: Turn): Promise<void> {
   const { id } = await recentDocument(turn, isAgreedDocument);
-  await turn.saves.record((note) => reverse(turn.shop, id, note));
+  await turn.saves.record((note) => reverseDocument(turn.shop, id, note));
 }
 
 async function review(turn: Turn): Promise<void> {
@@ -93,7 +93,7 @@ async function review(turn: Turn): Promise<void> {
   const current =
     item.change && (await shop.books.read.get(item.change.type, item.change.record.id));
   const isRestored = canRestore(item) && dice.percent(50);
-  await (isRestored ? restoreItem : dropItem)(shop, item);
+  await (isRestored ? restoreReviewItem : dropReviewItem)(shop, item);
   if (tagOf(kept) !== tagOf(current)) saves.release(isRestored ? current : kept);
   // A refused write still shows until the next pull, and dropping it meanwhile gives it up too.
   else if (!isRestored && current?.unsent) saves.release(kept);

@@ -5,14 +5,14 @@ import { saveDocument } from '@/services/documents';
 import { changeContact } from '@/services/ledger/contacts';
 import { addProduct, changeProduct } from '@/services/stock/products';
 import { lineOf, ringUp } from '../../acting/counter';
-import { stamp } from '../../acting/stamp';
+import { newIdAndDate } from '../../acting/id-and-date';
 import { type Actions, anyIn, inOrder, saveAsFormDoes, type Turn } from './turn';
 
 const STOCK_TAKE_MS = 12 * 3_600_000;
 
 /** One document in five is written down a day or two late. */
-function dated({ shop, dice }: Turn): ReturnType<typeof stamp> {
-  const { id, date } = stamp(shop);
+function dated({ shop, dice }: Turn): ReturnType<typeof newIdAndDate> {
+  const { id, date } = newIdAndDate(shop);
   return { id, date: dice.percent(20) ? shiftDay(date, -dice.int(1, 2)) : date };
 }
 

@@ -1,7 +1,7 @@
 import type { Link } from '@jorakhata/domain/trade/link';
 import assert from 'node:assert/strict';
 import { activeLinkOf, queuedActionOn } from '@/database/selectors';
-import { deleteAccount } from '@/services/account/delete-account';
+import { deleteAccount } from '@/services/account/account';
 import {
   acceptInvitation,
   declineInvitation,

@@ -1,15 +1,21 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { type BookDocument, isBill } from '@jorakhata/domain/documents/document';
-import { cartLines } from '@jorakhata/domain/trade/cart';
+import { orderCartLines } from '@jorakhata/domain/trade/cart';
 import { listingsOf } from '@jorakhata/domain/trade/catalog';
 import { requestedTerms } from '@jorakhata/domain/trade/edits';
-import type { ShelfPlace } from '@jorakhata/domain/trade/mapping';
+import type { MatchTarget } from '@jorakhata/domain/trade/mapping';
 import { termsTotal } from '@jorakhata/domain/trade/terms';
-import { acceptProposal, rejectProposal, rematch, requestChange } from '@/services/trade/answers';
+import {
+  acceptProposal,
+  cancelProposal,
+  rejectProposal,
+  rematch,
+  requestChange,
+  takeRequestedEdits,
+} from '@/services/trade/answers';
 import { cachedCatalog, fetchCatalog } from '@/services/trade/catalogs';
 import { saveMapping } from '@/services/trade/mappings';
 import { sendOrder } from '@/services/trade/orders';
-import { cancelProposal, takeRequestedEdits } from '@/services/trade/revisions';
 import {
   type Actions,
   activeLink,
@@ -34,7 +40,7 @@ async function order(turn: Turn, replaces?: Bill): Promise<void> {
   const wanted = dice
     .some([...listings.keys()].sort(), 3)
     .map((key) => [key, dice.int(1, 6) * 1000] as const);
-  const lines = cartLines({ quantities: Object.fromEntries(wanted) }, listings);
+  const lines = orderCartLines({ quantities: Object.fromEntries(wanted) }, listings);
   if (lines.length === 0) throw new NothingToDo();
   const ordering = { contactId, lines, orderId: replaces?.id };
   await saves.record((note) => sendOrder(shop, { ...ordering, note }), { replaces });
@@ -63,7 +69,7 @@ function takeEdits(turn: Turn): Promise<void> {
   return takeRequestedEdits(turn.shop, proposal);
 }
 
-function anyTarget(turn: Turn): ShelfPlace {
+function anyTarget(turn: Turn): MatchTarget {
   return { productId: anyIn(turn, turn.state.product).id, factor: turn.dice.int(1, 100) * 500 };
 }
 

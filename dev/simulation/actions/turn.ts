@@ -6,7 +6,7 @@ import { queuedActionOn } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import type { DocumentInput } from '@/services/action';
 import type { ShopSession } from '@/services/shop-session';
-import { saveAskingAboutTwin } from '@/services/trade/twin-answers';
+import { saveAskingIfDuplicate } from '@/services/trade/duplicates';
 import type { SaveLog } from '../save-log';
 import type { Town, Trader } from '../town';
 import type { Surroundings, TroubledPhone } from '../troubled-phone';
@@ -85,7 +85,7 @@ export function saveAsFormDoes(
   { shop, dice, count }: Turn,
   input: DocumentInput<PartyDocument>,
 ): Promise<string | undefined> {
-  return saveAskingAboutTwin(shop, input, () => {
+  return saveAskingIfDuplicate(shop, input, () => {
     const answer = dice.percent(75) ? 'same' : 'separate';
     count(`${answer} at entry`);
     return Promise.resolve(answer);

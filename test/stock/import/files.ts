@@ -29,7 +29,7 @@ export async function importFile(phone: Phone, content: Content, replacesStock =
 }
 
 /** The phone's products, oldest first, with their stock and cost. */
-export function shelfOf(phone: Phone) {
+export function productsOn(phone: Phone) {
   return [...stateOf(phone).product.values()]
     .sort((a, b) => a.id.localeCompare(b.id))
     .map(({ version, unsent, updatedAt, ...product }) => {

@@ -1,4 +1,4 @@
-import { reassign } from '@jorakhata/domain/stock/import/layout';
+import { assignColumnRole } from '@jorakhata/domain/stock/import/layout';
 import { MAX_FILE_BYTES, MAX_ROWS } from '@jorakhata/domain/stock/import/problems';
 import { readTable } from '@jorakhata/domain/stock/import/read-table';
 import { describe, expect, test, vi } from 'vitest';
@@ -212,7 +212,11 @@ test("a workbook's figures are read by value, and its codes as they are shown", 
 test.each(['Rice,75\nSalt,40', 'Jinish,Koto\nRice,75\nSalt,40'])(
   'columns with no known heading can be assigned: %j',
   async (file) => {
-    const layout = reassign(reassign(await layoutFrom(file), 0, 'name'), 1, 'price');
+    const layout = assignColumnRole(
+      assignColumnRole(await layoutFrom(file), 0, 'name'),
+      1,
+      'price',
+    );
     expect(readTable(layout).listings).toMatchObject([
       { name: 'Rice', salePricePaisa: 7500 },
       { name: 'Salt', salePricePaisa: 4000 },

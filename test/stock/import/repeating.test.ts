@@ -6,7 +6,7 @@ import { importProducts } from '@/services/stock/import/import-products';
 import { addProduct, changeProduct } from '@/services/stock/products';
 import { openMarket } from '../../support/market';
 import { offlinePhone, refusalCodes, restart, stateOf } from '../../support/phones';
-import { importFile, shelfOf } from './files';
+import { importFile, productsOn } from './files';
 
 const market = openMarket();
 
@@ -24,7 +24,7 @@ test('any rows become as many products, and importing them again writes nothing'
     await importFile(phone, file);
     const queued = unsentCount(stateOf(phone).position);
     expect(await importFile(phone, file, true)).toEqual(rows.map(() => 'unchanged'));
-    expect(shelfOf(phone)).toHaveLength(rows.length);
+    expect(productsOn(phone)).toHaveLength(rows.length);
     expect(unsentCount(stateOf(phone).position)).toBe(queued);
   });
   await fc.assert(repeats, { seed: 3, numRuns: 150 });
@@ -47,7 +47,7 @@ test.each([
   const phone = await offlinePhone();
   await importFile(phone, `SKU,Name,Barcode,Price\n${first},10`);
   expect(await importFile(phone, `SKU,Name,Barcode,Price\n${second},20`)).toEqual([result]);
-  const prices = shelfOf(phone).map(({ salePricePaisa }) => salePricePaisa);
+  const prices = productsOn(phone).map(({ salePricePaisa }) => salePricePaisa);
   expect(prices).toEqual(result === 'added' ? [1000, 2000] : [2000]);
 });
 
@@ -56,12 +56,12 @@ test('existing stock and cost change only when asked, and missing ones are fille
   await importFile(phone, 'Name,Price,Cost,Stock\nRice,75,66,20\nSalt,40,,');
   const later = 'Name,Price,Cost,Stock\nRice,78,70,50\nSalt,40,35,5';
   await importFile(phone, later);
-  expect(shelfOf(phone)).toMatchObject([
+  expect(productsOn(phone)).toMatchObject([
     { salePricePaisa: 7800, costPaisa: 6600, qty: 20000 },
     { costPaisa: 3500, qty: 5000 },
   ]);
   expect(await importFile(phone, later, true)).toEqual(['updated', 'unchanged']);
-  expect(shelfOf(phone)[0]).toMatchObject({ costPaisa: 7000, qty: 50000 });
+  expect(productsOn(phone)[0]).toMatchObject({ costPaisa: 7000, qty: 50000 });
 });
 
 test('an empty, zero or bad cell takes nothing away from a product', async () => {
@@ -75,7 +75,7 @@ test('an empty, zero or bad cell takes nothing away from a product', async () =>
   await addProduct(phone, details, { qty: 4000, unitCostPaisa: 17000 });
   await importFile(phone, 'Name,Price,Cost,Stock,Category,Barcode\nOil,?,0,,,12104758', true);
   await importFile(phone, 'Name,Price,Barcode\nOil,0.00,0');
-  expect(shelfOf(phone)).toMatchObject([{ ...details, qty: 4000, costPaisa: 17000 }]);
+  expect(productsOn(phone)).toMatchObject([{ ...details, qty: 4000, costPaisa: 17000 }]);
 });
 
 test('a new price reaches the packs that sell for what they hold, typed or imported', async () => {
@@ -84,7 +84,7 @@ test('a new price reaches the packs that sell for what they hold, typed or impor
     { name: 'hali', factor: 4000, pricePaisa: 5200, barcodes: [] },
     { name: 'dozen', factor: 12000, pricePaisa: 15000, barcodes: [] },
   ];
-  const packPrices = () => shelfOf(phone)[0].packs.map(({ pricePaisa }) => pricePaisa);
+  const packPrices = () => productsOn(phone)[0].packs.map(({ pricePaisa }) => pricePaisa);
   const egg = await addProduct(phone, { name: 'Egg', salePricePaisa: 1300, packs });
   await importFile(phone, 'Name,Price\nEgg,14');
   expect(packPrices()).toEqual([5600, 15000]);
@@ -96,7 +96,7 @@ test('a row in another unit leaves a stocked product alone', async () => {
   const phone = await offlinePhone();
   await importFile(phone, 'Name,Price,Stock,Unit\nRice,75,20,kg');
   expect(await importFile(phone, 'Name,Price,Stock,Unit\nRice,3400,2,sack', true)).toEqual([]);
-  expect(shelfOf(phone)).toMatchObject([{ unit: 'kg', salePricePaisa: 7500, qty: 20000 }]);
+  expect(productsOn(phone)).toMatchObject([{ unit: 'kg', salePricePaisa: 7500, qty: 20000 }]);
 });
 
 test('a full phone imports nothing, and takes the file whole once there is room', async () => {
@@ -106,10 +106,10 @@ test('a full phone imports nothing, and takes the file whole once there is room'
   const file = `Name,Price,Stock\n${'Rice,75,1\n'.repeat(1200)}`;
   storage.setMany = () => Promise.reject(new Error('disk is full'));
   await expect(importFile(phone, file)).rejects.toThrow();
-  expect(shelfOf(phone)).toEqual([]);
+  expect(productsOn(phone)).toEqual([]);
   storage.setMany = setMany;
   await importFile(phone, file);
-  expect(shelfOf(await restart(phone))).toHaveLength(1200);
+  expect(productsOn(await restart(phone))).toHaveLength(1200);
 });
 
 test("an import of more than one count's worth reaches the owner's other phone", async () => {
@@ -117,9 +117,9 @@ test("an import of more than one count's worth reaches the owner's other phone",
   const rows = Array.from({ length: 1100 }, (_, index) => `Item ${index},10,7,${index}`);
   await importFile(phone, ['Name,Price,Cost,Stock', ...rows].join('\n'));
   await phone.sync.once();
-  const products = shelfOf(await market.phoneOf(phone));
+  const products = productsOn(await market.phoneOf(phone));
   expect(refusalCodes(phone)).toEqual([]);
-  expect(products).toEqual(shelfOf(phone));
+  expect(products).toEqual(productsOn(phone));
   expect(products[1099]).toMatchObject({ name: 'Item 1099', qty: 1099000, costPaisa: 700 });
 });
 
@@ -130,8 +130,8 @@ test.each(['en', 'bn'] as const)(
     const figures = { salePricePaisa: 1300, costPaisa: undefined, stockQty: undefined };
     const listings = allStarters().map((starter) => starterListing(starter, figures, language));
     await importProducts(phone, { listings, problems: [] });
-    expect(new Set(shelfOf(phone).map(({ name }) => name)).size).toBe(listings.length);
-    expect(shelfOf(phone)[0].packs).toMatchObject([
+    expect(new Set(productsOn(phone).map(({ name }) => name)).size).toBe(listings.length);
+    expect(productsOn(phone)[0].packs).toMatchObject([
       { name: 'sack', factor: 50000, pricePaisa: 65000 },
     ]);
   },

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/device/device';
 import { reindex } from './indexes/reindex';
 import { startingPosition } from './outbox';
-import { Reader } from './reader';
+import { TableReader } from './reader';
 import {
   type BooksState,
   emptyState,
@@ -14,7 +14,7 @@ import {
 } from './state';
 import { DamagedStore, skipDamaged } from './storage/damage';
 import { RowStore } from './storage/row-store';
-import { POSITION, type SyncPosition } from './tables';
+import { POSITION_KEY, type SyncPosition } from './tables';
 import { Transaction } from './transaction';
 
 const FORMAT_VERSION = 1;
@@ -38,13 +38,13 @@ function prefixOf(userId: string): string {
 export class Books {
   private readonly inTurn = pLimit(1);
 
-  readonly read: Reader;
+  readonly read: TableReader;
 
   private constructor(
     private readonly store: RowStore,
     readonly state: StoreApi<BooksState>,
   ) {
-    this.read = new Reader(store, this.fail);
+    this.read = new TableReader(store, this.fail);
   }
 
   /** Damaged books open too, with `isDamaged` set, so that they can be rebuilt. */
@@ -97,11 +97,11 @@ export class Books {
   }
 
   /** Replaces the books with what `work` writes into empty tables, as one commit. */
-  rebuild(work: (transaction: Transaction, damaged: Reader) => Promise<void>): Promise<void> {
+  rebuild(work: (transaction: Transaction, damaged: TableReader) => Promise<void>): Promise<void> {
     return this.inTurn(async () => {
       const { position, historyRevision } = this.state.getState();
       const empty = { ...emptyState(position), historyRevision, areProductsLoaded: true };
-      const transaction = new Transaction(new Reader(NO_ROWS, this.fail));
+      const transaction = new Transaction(new TableReader(NO_ROWS, this.fail));
       await work(transaction, this.read);
       await reindex(transaction, empty);
       await this.store.replaceAll(transaction.toRows());
@@ -121,12 +121,12 @@ export class Books {
 
   private async loadLedger(fresh: SyncPosition): Promise<void> {
     const [position, tables] = await Promise.all([
-      this.read.get('position', POSITION),
+      this.read.get('position', POSITION_KEY),
       loadTables(this.read, LEDGER_TABLES),
     ]);
     this.state.setState({ ...tables, position: position ?? fresh });
     if (!position)
-      await this.transact((transaction) => transaction.set('position', POSITION, fresh));
+      await this.transact((transaction) => transaction.set('position', POSITION_KEY, fresh));
   }
 
   private async loadProductsOnce(): Promise<void> {

@@ -9,7 +9,13 @@ import { applyChange, type StockChange, type StockLevel } from '@jorakhata/domai
 import type { Books } from './books';
 import type { DaybookList } from './indexes/days';
 import { levelBeforeMove } from './indexes/moves';
-import { fromSortable, idAfterDay, type LedgerRow, type LocalRecord, sortable } from './tables';
+import {
+  fromSortableKey,
+  idAfterDay,
+  type LedgerRow,
+  type LocalRecord,
+  toSortableKey,
+} from './tables';
 
 /** A ledger row with its running balance. Like every list in this file, it is read newest first. */
 
@@ -50,7 +56,7 @@ export async function movesOf(
 ): Promise<MoveLine[]> {
   const rows = await books.read.range('moves', {
     prefix: `${productId}/`,
-    from: sortable(since),
+    from: toSortableKey(since),
     reverse: true,
     limit,
   });
@@ -61,7 +67,7 @@ export async function movesOf(
     const [time = '', id = ''] = key.split('/');
     const documentId = id.split('.').at(-2) ?? '';
     after = applyChange(after, change);
-    return { id, documentId, occurredAt: fromSortable(time), change, after };
+    return { id, documentId, occurredAt: fromSortableKey(time), change, after };
   });
   return lines.reverse();
 }

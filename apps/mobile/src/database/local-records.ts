@@ -5,7 +5,7 @@ import type { Transaction } from './transaction';
 type AnyLocalRecord = LocalRecord<Records[RecordType]>;
 
 /** Stores a local write, keeping the server's copy beside it. Returns the write's base version. */
-export async function holdUnsent(
+export async function storeUnsent(
   transaction: Transaction,
   { type, record }: Change,
   seq: number,
@@ -18,7 +18,7 @@ export async function holdUnsent(
 }
 
 /** Stores pulled records. A record with an unsent write keeps showing that write. */
-export async function holdPulled(
+export async function storePulled(
   transaction: Transaction,
   changes: readonly VersionedChange[],
 ): Promise<void> {
@@ -42,7 +42,7 @@ export async function holdPulled(
 }
 
 /** Replaces local writes up to `seq` with the server's copy, or removes them if it has none. */
-export async function releaseUnsent(
+export async function settleUnsent(
   transaction: Transaction,
   changes: readonly Change[],
   seq: number,

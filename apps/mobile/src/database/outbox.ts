@@ -1,21 +1,21 @@
 import type { Instant } from '@jorakhata/domain/calendar';
 import type { OwnChange } from '@jorakhata/domain/sync/own-records';
 import type { Change } from '@jorakhata/domain/sync/records';
-import { holdUnsent, releaseUnsent } from './local-records';
-import type { Reader } from './reader';
+import { settleUnsent, storeUnsent } from './local-records';
+import type { TableReader } from './reader';
 import { DamagedStore } from './storage/damage';
 import {
-  fromSortable,
+  fromSortableKey,
   type OutboxItem,
-  POSITION,
+  POSITION_KEY,
   type QueuedRequest,
-  type Refused,
-  sortable,
+  type RefusedItem,
   type SyncPosition,
+  toSortableKey,
 } from './tables';
 import type { Transaction } from './transaction';
 
-export interface Queued {
+export interface QueuedItem {
   seq: number;
   item: OutboxItem;
 }
@@ -45,19 +45,19 @@ export function ownChangeOf(item: OutboxItem): OwnChange | undefined {
   return 'write' in item ? item.write : item.expected.find((each) => each.type === 'document');
 }
 
-export async function movePosition(
+export async function updateSyncPosition(
   transaction: Transaction,
   move: (position: SyncPosition) => Partial<SyncPosition>,
 ): Promise<SyncPosition> {
-  const position = await transaction.get('position', POSITION);
+  const position = await transaction.get('position', POSITION_KEY);
   if (!position) throw new DamagedStore('The sync position is missing');
   const moved = { ...position, ...move(position) };
-  transaction.set('position', POSITION, moved);
+  transaction.set('position', POSITION_KEY, moved);
   return moved;
 }
 
 async function nextSeq(transaction: Transaction): Promise<number> {
-  return (await movePosition(transaction, ({ queuedSeq }) => ({ queuedSeq: queuedSeq + 1 })))
+  return (await updateSyncPosition(transaction, ({ queuedSeq }) => ({ queuedSeq: queuedSeq + 1 })))
     .queuedSeq;
 }
 
@@ -68,8 +68,11 @@ export async function queueWrite(
   baseVersion?: number,
 ): Promise<void> {
   const seq = await nextSeq(transaction);
-  const localVersion = await holdUnsent(transaction, write, seq);
-  transaction.set('outbox', sortable(seq), { write, baseVersion: baseVersion ?? localVersion });
+  const localVersion = await storeUnsent(transaction, write, seq);
+  transaction.set('outbox', toSortableKey(seq), {
+    write,
+    baseVersion: baseVersion ?? localVersion,
+  });
 }
 
 export async function queueRequest(
@@ -78,30 +81,30 @@ export async function queueRequest(
   expected: Change[],
 ): Promise<void> {
   const seq = await nextSeq(transaction);
-  for (const change of expected) await holdUnsent(transaction, change, seq);
-  transaction.set('outbox', sortable(seq), { request, expected });
+  for (const change of expected) await storeUnsent(transaction, change, seq);
+  transaction.set('outbox', toSortableKey(seq), { request, expected });
   const { action, subjectId, revision } = request;
-  transaction.set('requests', sortable(seq), { action, subjectId, revision });
+  transaction.set('requests', toSortableKey(seq), { action, subjectId, revision });
 }
 
 export async function readOutbox(
-  reader: Reader,
+  reader: TableReader,
   afterSeq: number,
   limit: number,
-): Promise<Queued[]> {
-  const rows = await reader.range('outbox', { from: sortable(afterSeq + 1), limit });
-  return rows.map(([key, item]) => ({ seq: fromSortable(key), item }));
+): Promise<QueuedItem[]> {
+  const rows = await reader.range('outbox', { from: toSortableKey(afterSeq + 1), limit });
+  return rows.map(([key, item]) => ({ seq: fromSortableKey(key), item }));
 }
 
 /** Notes that the server has answered up to `seq`, and keeps what it refused for review. */
 export async function markAnswered(
   transaction: Transaction,
   seq: number,
-  refusals: readonly (Refused & { seq: number })[],
+  refusals: readonly (RefusedItem & { seq: number })[],
 ): Promise<void> {
-  await movePosition(transaction, () => ({ answeredSeq: seq }));
+  await updateSyncPosition(transaction, () => ({ answeredSeq: seq }));
   for (const { seq: refusedSeq, ...refused } of refusals)
-    transaction.set('refused', sortable(refusedSeq), refused);
+    transaction.set('refused', toSortableKey(refusedSeq), refused);
 }
 
 /**
@@ -111,19 +114,19 @@ export async function markAnswered(
 export async function settleAnswered(
   transaction: Transaction,
   { settledSeq, answeredSeq }: SyncPosition,
-): Promise<Queued[]> {
+): Promise<QueuedItem[]> {
   if (answeredSeq === settledSeq) return [];
   const answered = await readOutbox(transaction.committed, settledSeq, answeredSeq - settledSeq);
-  await releaseUnsent(
+  await settleUnsent(
     transaction,
     answered.flatMap(({ item }) => changesOf(item)),
     answeredSeq,
   );
   for (const { seq, item } of answered) {
-    transaction.set('outbox', sortable(seq), undefined);
-    if ('request' in item) transaction.set('requests', sortable(seq), undefined);
+    transaction.set('outbox', toSortableKey(seq), undefined);
+    if ('request' in item) transaction.set('requests', toSortableKey(seq), undefined);
   }
-  await movePosition(transaction, () => ({ settledSeq: answeredSeq }));
+  await updateSyncPosition(transaction, () => ({ settledSeq: answeredSeq }));
   return answered;
 }
 
@@ -131,9 +134,9 @@ export async function settleAnswered(
  * Puts settled writes that the server does not have on the review list. That happens when the
  * server is restored from a backup between a push and the next pull.
  */
-export async function keepForgotten(
+export async function keepLostWritesForReview(
   transaction: Transaction,
-  settled: readonly Queued[],
+  settled: readonly QueuedItem[],
   at: Instant,
 ): Promise<void> {
   for (const { seq, item } of settled) {
@@ -141,7 +144,8 @@ export async function keepForgotten(
     if (!change) continue;
     const local = await transaction.get(change.type, change.record.id);
     const wasStored = local && local.version > ('write' in item ? item.baseVersion : 0);
-    if (wasStored || local?.unsent || (await transaction.get('refused', sortable(seq)))) continue;
-    transaction.set('refused', sortable(seq), { item, code: 'cursorAhead', at });
+    if (wasStored || local?.unsent || (await transaction.get('refused', toSortableKey(seq))))
+      continue;
+    transaction.set('refused', toSortableKey(seq), { item, code: 'cursorAhead', at });
   }
 }

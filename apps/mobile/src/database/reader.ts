@@ -3,7 +3,7 @@ import { jsonOf, keyOf } from './storage/lines';
 import type { RowStore } from './storage/row-store';
 import type { TableName, Tables } from './tables';
 
-export interface Range {
+export interface RangeQuery {
   /** Only keys that start with this. `from` and `before` are relative to it. */
   prefix?: string;
   from?: string;
@@ -15,7 +15,7 @@ export interface Range {
 const AFTER_EVERY_KEY = '\uffff';
 
 /** Typed reads of what is committed. */
-export class Reader {
+export class TableReader {
   constructor(
     private readonly store: Pick<RowStore, 'getMany' | 'scan' | 'salvage'>,
     /** Called with the error of each failed read, and rethrows it. */
@@ -44,7 +44,7 @@ export class Reader {
   /** Rows in key order. Keys come back without the prefix. */
   range<Table extends TableName>(
     table: Table,
-    range: Range = {},
+    range: RangeQuery = {},
   ): Promise<[string, Tables[Table]][]> {
     const {
       prefix = '',

@@ -1,6 +1,6 @@
-import type { Reader } from './reader';
+import type { TableReader } from './reader';
 import { TableMap } from './table-map';
-import { POSITION, type SyncPosition, type Tables } from './tables';
+import { POSITION_KEY, type SyncPosition, type Tables } from './tables';
 import type { Transaction } from './transaction';
 
 /** These tables grow without limit, so they stay in storage and are read a page at a time. */
@@ -57,7 +57,7 @@ export function emptyState(position: SyncPosition): BooksState {
 }
 
 export async function loadTables(
-  reader: Reader,
+  reader: TableReader,
   names: readonly InMemoryName[],
 ): Promise<Partial<BooksState>> {
   const loaded = names.map(async (table) => {
@@ -73,7 +73,7 @@ export async function loadTables(
 export function stateAfter(state: BooksState, transaction: Transaction): BooksState {
   const next = {
     ...state,
-    position: transaction.changes('position').get(POSITION) ?? state.position,
+    position: transaction.changes('position').get(POSITION_KEY) ?? state.position,
   };
   for (const table of IN_MEMORY)
     if (transaction.hasChanged(table)) applyChanges(next, table, transaction);

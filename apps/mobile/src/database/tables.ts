@@ -3,10 +3,10 @@ import type { PartyDocument } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import type { ReturnItem } from '@jorakhata/domain/documents/goods-return';
 import type { Totals } from '@jorakhata/domain/documents/totals';
-import type { Tally } from '@jorakhata/domain/groups/tally';
+import type { GroupTally } from '@jorakhata/domain/groups/tally';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
-import type { Delivery, StockChange, StockLevel } from '@jorakhata/domain/stock/level';
+import type { PurchaseMove, StockChange, StockLevel } from '@jorakhata/domain/stock/level';
 import type { StockStep } from '@jorakhata/domain/stock/steps';
 import type { OwnChange } from '@jorakhata/domain/sync/own-records';
 import type { Change, Records, RecordType } from '@jorakhata/domain/sync/records';
@@ -92,7 +92,7 @@ export interface QueuedCall {
 
 export type OutboxItem = { write: OwnChange; baseVersion: number } | QueuedCall;
 
-export interface Refused {
+export interface RefusedItem {
   item: OutboxItem;
   code: RefusalCode;
   at: Instant;
@@ -125,7 +125,7 @@ export interface Tables extends RecordTables {
   /** By the key of each run's last move. */
   moveRuns: MoveRun;
   /** The purchases among the moves, under the same keys. */
-  deliveries: Delivery;
+  deliveries: PurchaseMove;
   /** By list, date and document. */
   daybook: true;
   /** By original and correcting document. */
@@ -134,7 +134,7 @@ export interface Tables extends RecordTables {
   /** By group, date and expense. */
   groupBook: true;
   /** By group. */
-  groupTallies: Tally;
+  groupTallies: GroupTally;
   /** By open proposal: the records that the user said it is not a duplicate of. */
   separateFrom: string[];
   /** By link: what the server last found in both books. */
@@ -149,7 +149,7 @@ export interface Tables extends RecordTables {
   /** `outbox`, `requests` and `refused` are keyed by the outbox item's sequence number. */
   outbox: OutboxItem;
   requests: Pick<QueuedRequest, 'action' | 'subjectId' | 'revision'>;
-  refused: Refused;
+  refused: RefusedItem;
 
   /** What stays on this phone, such as a cart in progress. */
   local: unknown;
@@ -158,14 +158,14 @@ export interface Tables extends RecordTables {
 export type TableName = keyof Tables;
 
 export const ALL_TIME = 'all';
-export const POSITION = 'position';
+export const POSITION_KEY = 'position';
 
 /** A number as text that sorts the way the number does. */
-export function sortable(value: number): string {
+export function toSortableKey(value: number): string {
   return value.toString(36).padStart(9, '0');
 }
 
-export function fromSortable(text: string): number {
+export function fromSortableKey(text: string): number {
   return parseInt(text, 36);
 }
 

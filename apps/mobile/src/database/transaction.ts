@@ -1,13 +1,16 @@
-import type { Reader } from './reader';
+import type { TableReader } from './reader';
 import type { Rows, TableRows } from './storage/journal';
 import type { TableName, Tables } from './tables';
 
 /** Values by key. `undefined` is a row that is not there. */
-export type Values<Table extends TableName> = Map<string, Tables[Table] | undefined>;
-type ValuesByTable<Some extends TableName = TableName> = { [Table in Some]?: Values<Table> };
+export type TableValues<Table extends TableName> = Map<string, Tables[Table] | undefined>;
+type ValuesByTable<Some extends TableName = TableName> = { [Table in Some]?: TableValues<Table> };
 
-function valuesOf<Table extends TableName>(all: ValuesByTable<Table>, table: Table): Values<Table> {
-  const values: Values<Table> = all[table] ?? new Map<string, Tables[Table]>();
+function valuesOf<Table extends TableName>(
+  all: ValuesByTable<Table>,
+  table: Table,
+): TableValues<Table> {
+  const values: TableValues<Table> = all[table] ?? new Map<string, Tables[Table]>();
   all[table] = values;
   return values;
 }
@@ -17,7 +20,7 @@ export class Transaction {
   private readonly written: ValuesByTable = {};
   private readonly read: ValuesByTable = {};
 
-  constructor(readonly committed: Reader) {}
+  constructor(readonly committed: TableReader) {}
 
   async get<Table extends TableName>(
     table: Table,
@@ -40,7 +43,7 @@ export class Transaction {
   async before<Table extends TableName>(
     table: Table,
     keys: readonly string[],
-  ): Promise<Values<Table>> {
+  ): Promise<TableValues<Table>> {
     const read = valuesOf(this.read, table);
     const unread = keys.filter((key) => !read.has(key));
     if (unread.length > 0) {
@@ -54,7 +57,7 @@ export class Transaction {
     this.changes(table).set(key, value);
   }
 
-  changes<Table extends TableName>(table: Table): Values<Table> {
+  changes<Table extends TableName>(table: Table): TableValues<Table> {
     return valuesOf(this.written, table);
   }
 

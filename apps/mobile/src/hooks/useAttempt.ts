@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { i18n } from '@/language/i18n';
 import { useDevice } from '@/providers/contexts';
-import { explain, reportUnexpected } from '@/services/explain';
+import { explainError, reportUnexpected } from '@/services/errors';
 import { toast } from './toast';
 
 /** Runs what a tap asked for. A second tap meanwhile does nothing, and a failure is shown. */
@@ -19,7 +19,7 @@ export function useAttempt(): [attempt: (work: () => unknown) => void, isBusy: b
       await result;
     } catch (error) {
       reportUnexpected(crashes, error);
-      toast.problem(explain(i18n.t, error));
+      toast.problem(explainError(i18n.t, error));
     }
     isRunning.current = false;
     setBusy(false);

@@ -1,9 +1,8 @@
 import { dateOf, type Day, dayOf, type Instant, shiftDay } from '@jorakhata/domain/calendar';
 import { amountAsTyped, formatAmount, type Paisa } from '@jorakhata/domain/money/amount';
 import { formatCount, formatQuantity, ONE, type Quantity } from '@jorakhata/domain/money/quantity';
-import { unitName } from '@jorakhata/domain/stock/unit-names';
-import { toDigitsOf } from '@jorakhata/domain/text/digits';
-import type { Language } from '@jorakhata/domain/text/language';
+import { unitName } from '@jorakhata/domain/stock/units';
+import { type Language, toDigitsOf } from '@jorakhata/domain/text/language';
 import { formatPhone } from '@jorakhata/domain/text/phone';
 import { format } from 'date-fns/format';
 import { bn } from 'date-fns/locale/bn';

@@ -1,6 +1,5 @@
 import { formatCount } from '@jorakhata/domain/money/quantity';
-import { toDigitsOf } from '@jorakhata/domain/text/digits';
-import type { Language } from '@jorakhata/domain/text/language';
+import { type Language, toDigitsOf } from '@jorakhata/domain/text/language';
 import { createInstance, type TFunction } from 'i18next';
 import { bn } from './bn';
 import { en } from './en';

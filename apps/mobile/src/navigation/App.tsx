@@ -1,17 +1,22 @@
 import { useFonts } from 'expo-font';
+import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, View } from 'react-native';
+import {
+  SafeAreaInsetsContext,
+  SafeAreaProvider,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { LockGate } from '@/components/account/LockGate';
-import { AboveKeyboard } from '@/components/layout/AboveKeyboard';
-import { Fault, FaultBoundary } from '@/components/layout/FaultBoundary';
-import { Splash } from '@/components/layout/Splash';
+import { ErrorBoundary, ErrorFallback } from '@/components/layout/ErrorBoundary';
 import { Toasts } from '@/components/ui/Toasts';
 import type { Device } from '@/device/device';
+import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 import { i18n } from '@/language/i18n';
 import { AccountContext, DeviceContext, useDevice } from '@/providers/contexts';
-import { Themed } from '@/providers/Themed';
+import { ThemeProvider } from '@/providers/ThemeProvider';
 import { Account } from '@/services/account/account';
 import { FONT_FILES } from '@/theme/fonts';
 import { Gate } from './Gate';
@@ -21,12 +26,12 @@ export function App({ device }: { device: Device }): ReactNode {
     <SafeAreaProvider>
       <DeviceContext value={device}>
         <I18nextProvider i18n={i18n}>
-          <Themed>
+          <ThemeProvider>
             <StatusBar style="light" />
-            <FaultBoundary crashes={device.crashes}>
+            <ErrorBoundary crashes={device.crashes}>
               <Opening />
-            </FaultBoundary>
-          </Themed>
+            </ErrorBoundary>
+          </ThemeProvider>
         </I18nextProvider>
       </DeviceContext>
     </SafeAreaProvider>
@@ -47,7 +52,7 @@ function Opening(): ReactNode {
     });
   }, [account, device]);
 
-  if (account === 'failed') return <Fault onRetry={() => setAccount('opening')} />;
+  if (account === 'failed') return <ErrorFallback onRetry={() => setAccount('opening')} />;
   if (account === 'opening' || !(hasFonts || fontError)) return <Splash />;
   return <Opened account={account} />;
 }
@@ -77,4 +82,25 @@ async function openInLanguage(device: Device): Promise<Account> {
   await i18n.changeLanguage(account.preferences.getState().language);
   account.preferences.subscribe(({ language }) => void i18n.changeLanguage(language));
   return account;
+}
+
+/** Holds the phone's splash screen for as long as it is mounted. */
+function Splash(): ReactNode {
+  useEffect(() => hide, []);
+  return <View className="flex-1 bg-sky" />;
+}
+
+/**
+ * Keeps the app above the keyboard, and drops the bottom inset while the keyboard covers it. It
+ * wraps the whole app, because one mounted while the keyboard is open would miss its event.
+ */
+function AboveKeyboard({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isUp = useIsKeyboardUp();
+  const remaining = useMemo(() => (isUp ? { ...insets, bottom: 0 } : insets), [insets, isUp]);
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+      <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>
+    </KeyboardAvoidingView>
+  );
 }

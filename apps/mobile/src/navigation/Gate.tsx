@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Overlays } from '@/components/layout/Overlay';
-import { TwinPrompts } from '@/components/trade/TwinPrompts';
-import { Confirmations } from '@/components/ui/Confirmations';
+import { DuplicatePrompts } from '@/components/trade/DuplicatePrompts';
+import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
 import { useBooks } from '@/hooks/useBooks';
 import { ShopContext, useAccount } from '@/providers/contexts';
 import { NameScreen } from '@/screens/account/NameScreen';
@@ -16,9 +16,9 @@ export function Gate(): ReactNode {
   if (!shop) return <SignInScreen />;
   return (
     <ShopContext key={shop.userId} value={shop}>
-      <Confirmations>
+      <ConfirmProvider>
         <SignedIn />
-      </Confirmations>
+      </ConfirmProvider>
     </ShopContext>
   );
 }
@@ -29,10 +29,10 @@ function SignedIn(): ReactNode {
   if (!isRestored) return <RestoreScreen />;
   if (!hasProfile) return <NameScreen />;
   return (
-    <TwinPrompts>
+    <DuplicatePrompts>
       <Overlays>
         <Navigator />
       </Overlays>
-    </TwinPrompts>
+    </DuplicatePrompts>
   );
 }

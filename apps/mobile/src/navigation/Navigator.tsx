@@ -1,7 +1,7 @@
 import { createStaticNavigation, DefaultTheme, useLinkTo } from '@react-navigation/native';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useDevice } from '@/providers/contexts';
-import { useColours } from '@/providers/Themed';
+import { useColours } from '@/providers/ThemeProvider';
 import { ProductsGate } from './ProductsGate';
 import { accountRoutes } from './routes/account';
 import { counterRoutes } from './routes/counter';

@@ -3,7 +3,7 @@ import type { Device } from '@/device/device';
 import type { Account } from '@/services/account/account';
 import type { ShopSession } from '@/services/shop-session';
 
-export interface Question {
+export interface ConfirmOptions {
   title: string;
   body?: string;
   yes: string;
@@ -11,7 +11,7 @@ export interface Question {
   isDestructive?: boolean;
 }
 
-export type Confirm = (question: Question) => Promise<boolean>;
+export type Confirm = (question: ConfirmOptions) => Promise<boolean>;
 
 export const DeviceContext = createContext<Device | undefined>(undefined);
 export const AccountContext = createContext<Account | undefined>(undefined);

@@ -1,7 +1,9 @@
 import { type Instant, lastInstantOf } from '@jorakhata/domain/calendar';
 import {
   asPrivate,
+  asProposed,
   type BookDocument,
+  canBePrivate,
   documentSchema,
   isAgreed,
   isLinked,
@@ -11,21 +13,20 @@ import {
 import { ownChangeSchema, type OwnType } from '@jorakhata/domain/sync/own-records';
 import { type Change, changeOf, type Records } from '@jorakhata/domain/sync/records';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import { asOffered, canStandAlone } from '@jorakhata/domain/trade/offer';
 import { queueRequest, queueWrite } from '@/database/outbox';
 import type { BooksState } from '@/database/state';
 import type { LocalRecord, QueuedRequest } from '@/database/tables';
 import type { Transaction } from '@/database/transaction';
 import type { ShopSession } from './shop-session';
 import { queuePhotos } from './sync/queue-photos';
-import { linkForSave, offerOf } from './trade/offer-call';
+import { linkForSave, proposalCallOf } from './trade/proposal-call';
 
 type Optional<Value, Key extends keyof Value> = Value extends unknown
   ? Omit<Value, Key> & Partial<Pick<Value, Key>>
   : never;
 
 /** A record as a form makes it. Its times are filled in when it is saved. */
-export type Unstamped<Type extends OwnType> = Optional<Records[Type], 'updatedAt'>;
+export type RecordInput<Type extends OwnType> = Optional<Records[Type], 'updatedAt'>;
 export type DocumentInput<Document extends BookDocument = BookDocument> = Optional<
   Document,
   'updatedAt' | 'occurredAt' | 'deleted'
@@ -56,7 +57,7 @@ export class Action {
 
   async save<Type extends Exclude<OwnType, 'document'>>(
     type: Type,
-    input: Unstamped<Type> & { id: string },
+    input: RecordInput<Type> & { id: string },
   ): Promise<void> {
     const record = {
       ...input,
@@ -83,16 +84,16 @@ export class Action {
 
     const link = linkForSave(this.state, document.contactId, previous);
     if (!link || document.deleted) {
-      if (!canStandAlone(document)) throw new Refusal('notLinked', 'The contact is not linked');
+      if (!canBePrivate(document)) throw new Refusal('notLinked', 'The contact is not linked');
       return queueWrite(this.transaction, { type: 'document', record: asPrivate(document) });
     }
 
     if (previous)
       return queueWrite(this.transaction, {
         type: 'document',
-        record: asOffered(document, link.id),
+        record: asProposed(document, link.id),
       });
-    const { request, expected } = offerOf(document, link.id);
+    const { request, expected } = proposalCallOf(document, link.id);
     return this.request(request, expected);
   }
 

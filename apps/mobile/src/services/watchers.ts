@@ -2,7 +2,7 @@ import type { Unsubscribe } from '@/device/device';
 import { watchLateCosts } from './counter/late-costs';
 import { watchCollections } from './ledger/watch-collections';
 import type { ShopSession } from './shop-session';
-import { watchLowStock } from './stock/watch-low-stock';
+import { watchLowStock } from './stock/low-stock-alerts';
 import { watchInbox } from './trade/watch-inbox';
 import { watchMatches } from './trade/watch-matches';
 

@@ -1,5 +1,5 @@
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import { cartLines } from '@jorakhata/domain/trade/cart';
+import { orderCartLines } from '@jorakhata/domain/trade/cart';
 import { listingsOf } from '@jorakhata/domain/trade/catalog';
 import { saveDocument } from '@/services/documents';
 import { createGroup } from '@/services/groups/groups';
@@ -7,13 +7,12 @@ import { addContact } from '@/services/ledger/contacts';
 import { addProduct } from '@/services/stock/products';
 import { noteTally } from '@/services/stock/stock-take';
 import { acceptSeveral } from '@/services/trade/answers';
-import { fetchCatalog } from '@/services/trade/catalogs';
+import { fetchCatalog, publishCatalog } from '@/services/trade/catalogs';
 import { sendOrder } from '@/services/trade/orders';
-import { publishCatalog } from '@/services/trade/publishing';
 import { lineOf, ringUp } from '../../../../dev/acting/counter';
+import { newIdAndDate } from '../../../../dev/acting/id-and-date';
 import { newShopAt } from '../../../../dev/acting/new-shop';
 import { shareLink } from '../../../../dev/acting/sharing';
-import { stamp } from '../../../../dev/acting/stamp';
 import { goodsOf } from '../../../../dev/demo/goods';
 import { spend } from '../../../../test/groups/mess';
 import {
@@ -42,8 +41,12 @@ export async function fullBooks() {
   await shareLink(shop, { contactId: karimId });
 
   const expense = { kind: 'expense', category: 'transport', amountPaisa: taka(80), mode: 'cash' };
-  await saveDocument(shop, { ...stamp(shop), ...expense });
-  const count = { ...stamp(shop), kind: 'count', items: [{ productId: oil.id, qty: units(2) }] };
+  await saveDocument(shop, { ...newIdAndDate(shop), ...expense });
+  const count = {
+    ...newIdAndDate(shop),
+    kind: 'count',
+    items: [{ productId: oil.id, qty: units(2) }],
+  };
   await saveDocument(shop, count);
   await noteTally(shop, oil.id, units(1));
 
@@ -71,7 +74,7 @@ async function tradeWithSupplier(shop: Phone) {
 
   const listings = listingsOf((await fetchCatalog(shop, supplierId)).items);
   const [key] = [...listings].find(([, { unit }]) => unit === oil.unit);
-  const lines = cartLines({ quantities: { [key]: units(3) }, note: '' }, listings);
+  const lines = orderCartLines({ quantities: { [key]: units(3) }, note: '' }, listings);
   await sendOrder(shop, { contactId: supplierId, lines });
   const agreedId = await enter(shop, supplierId, 'gave', 300, { mode: 'cash' });
   await syncAll(shop, supplier);

@@ -53,7 +53,7 @@ export class AccountDeletion {
 async function leavePartners(transaction: BooksTransaction, userId: string): Promise<void> {
   const { queries, now } = transaction;
   const own = await linksOf(queries, userId);
-  transaction.include(own.flatMap(({ inviterId, inviteeId }) => [inviterId, inviteeId]));
+  transaction.requireLocks(own.flatMap(({ inviterId, inviteeId }) => [inviterId, inviteeId]));
   for (const pairing of own.flatMap((link) => pairingOf(link, userId) ?? [])) {
     await endLink(transaction, pairing);
   }

@@ -1,4 +1,4 @@
-import { cursorAhead, MARK_HEADER, parseMark } from '@jorakhata/domain/sync/mark';
+import { CHECKPOINT_HEADER, cursorAhead, parseCheckpoint } from '@jorakhata/domain/sync/checkpoint';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { type CanActivate, type ExecutionContext, Injectable, Module } from '@nestjs/common';
 import { APP_GUARD, Reflector } from '@nestjs/core';
@@ -21,7 +21,7 @@ class SessionGuard implements CanActivate {
     }
     const request = context.switchToHttp().getRequest<FastifyRequest>();
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const seen = parseMark(request.headers[MARK_HEADER]);
+    const seen = parseCheckpoint(request.headers[CHECKPOINT_HEADER]);
     const session = token === undefined ? undefined : await this.sessions.find(token, seen);
     if (!session) throw new Refusal('signedOut', 'Sign in first');
     if (session.sharedVersion < seen.version) throw cursorAhead(session.sharedVersion);

@@ -1,6 +1,6 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../books/users.table';
-import { whole } from '../database/columns';
+import { wholeNumber } from '../database/columns';
 
 /** Lets phones erase a deleted account's books, but keep those of one that a restore has lost. */
 export const deletedAccounts = pgTable('deleted_accounts', { userIdHash: text().primaryKey() });
@@ -8,10 +8,10 @@ export const deletedAccounts = pgTable('deleted_accounts', { userIdHash: text().
 export const signInCodes = pgTable('sign_in_codes', {
   phone: text().primaryKey(),
   codeHash: text(),
-  expiresAt: whole().notNull(),
+  expiresAt: wholeNumber().notNull(),
   /** Asking for a new code does not reset this. */
   wrongCount: integer().notNull().default(0),
-  lockedUntil: whole().notNull().default(0),
+  lockedUntil: wholeNumber().notNull().default(0),
 });
 
 export const sessions = pgTable(
@@ -21,7 +21,7 @@ export const sessions = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    createdAt: whole().notNull(),
+    createdAt: wholeNumber().notNull(),
   },
   (table) => [index().on(table.userId)],
 );

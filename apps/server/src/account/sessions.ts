@@ -1,18 +1,18 @@
 import type { Session } from '@jorakhata/domain/account/sign-in';
 import type { Instant } from '@jorakhata/domain/calendar';
-import type { Mark } from '@jorakhata/domain/sync/mark';
+import type { Checkpoint } from '@jorakhata/domain/sync/checkpoint';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, lt, lte, ne, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { BooksTransaction } from '../books/books-transaction';
-import { marks } from '../books/marks.table';
-import { holdPhone } from '../books/phone-owner';
+import { checkpoints } from '../books/checkpoints.table';
+import { lockPhoneNumber } from '../books/phone-owner';
 import { users } from '../books/users.table';
 import { Wakeups } from '../books/wakeups';
 import { Database, type Queries } from '../database/database';
 import { type Param, prepared } from '../database/prepared';
 import { ServerEnvironment } from '../environment';
-import { deliverWaitingGroupInvitations } from '../groups/membership.store';
+import { claimGroupInvitations } from '../groups/membership.store';
 import type { CallerSession } from '../http/access';
 import { deliverWaitingInvitations } from '../trade/link.store';
 import { sessions } from './auth.table';
@@ -28,14 +28,20 @@ const findSession = prepared(
   (queries, param: Param<{ tokenHash: string; version: number; at: number }>) => {
     const lastShared = (isCandidate: SQL): SQLWrapper =>
       queries
-        .select({ version: marks.version })
-        .from(marks)
-        .where(and(eq(marks.ownerId, sessions.userId), isCandidate, lte(marks.at, param('at'))))
-        .orderBy(desc(marks.version))
+        .select({ version: checkpoints.version })
+        .from(checkpoints)
+        .where(
+          and(
+            eq(checkpoints.ownerId, sessions.userId),
+            isCandidate,
+            lte(checkpoints.at, param('at')),
+          ),
+        )
+        .orderBy(desc(checkpoints.version))
         .limit(1);
     // Earlier checkpoints are searched only if the phone's own is missing, as after a restore.
-    const exact = lastShared(eq(marks.version, param('version')));
-    const earlier = lastShared(lt(marks.version, param('version')));
+    const exact = lastShared(eq(checkpoints.version, param('version')));
+    const earlier = lastShared(lt(checkpoints.version, param('version')));
     return queries
       .select({
         userId: sessions.userId,
@@ -67,7 +73,7 @@ export class Sessions {
   /** The token's session, with the newest version that both the phone and the server have. */
   async find(
     token: string,
-    seen: Mark,
+    seen: Checkpoint,
   ): Promise<(CallerSession & { sharedVersion: number }) | undefined> {
     const [session] = await findSession(this.database.queries, {
       ...seen,
@@ -103,10 +109,10 @@ async function findOrCreateUser(
   if (!user) throw new Error('An upsert returned no row');
 
   if (user.seat === 1) {
-    await holdPhone(queries, phone);
+    await lockPhoneNumber(queries, phone);
     const transaction = await BooksTransaction.begin(queries, [user.userId], now);
     await deliverWaitingInvitations(transaction, user.userId, phone);
-    await deliverWaitingGroupInvitations(transaction, user.userId, phone);
+    await claimGroupInvitations(transaction, user.userId, phone);
     await transaction.finish();
   }
   return user;

@@ -6,7 +6,7 @@ import { eq, lte } from 'drizzle-orm';
 import { createHmac, randomInt } from 'node:crypto';
 import { Database, type Queries } from '../database/database';
 import { ServerEnvironment } from '../environment';
-import { type Rate, RateLimits } from '../http/rate-limits';
+import { type RateLimit, RateLimits } from '../http/rate-limits';
 import { loggable } from '../loggable';
 import { signInCodes } from './auth.table';
 import { Sessions } from './sessions';
@@ -16,9 +16,9 @@ const LOCKOUT_MS = 10 * MINUTE_MS;
 const MAX_WRONG_CODES = 5;
 const CODE_TEXT = 'জোড়াখাতা কোড (Jorakhata code): {code}';
 
-const PER_PHONE: Rate = { name: 'codes for one phone', limit: 5, windowMs: 15 * MINUTE_MS };
+const PER_PHONE: RateLimit = { name: 'codes for one phone', limit: 5, windowMs: 15 * MINUTE_MS };
 /** Generous, because a mobile operator puts many phones behind one address. */
-const PER_ADDRESS: Rate = { name: 'codes for one address', limit: 100, windowMs: HOUR_MS };
+const PER_ADDRESS: RateLimit = { name: 'codes for one address', limit: 100, windowMs: HOUR_MS };
 
 @Injectable()
 export class SignIn {
@@ -34,8 +34,8 @@ export class SignIn {
     const now = this.environment.now();
     const [earlier] = await queries.select().from(signInCodes).where(eq(signInCodes.phone, phone));
     if (earlier && earlier.lockedUntil > now) throw lockedOut(earlier.lockedUntil, now);
-    await this.limits.take(PER_ADDRESS, this.keyedHash(address));
-    await this.limits.take(PER_PHONE, this.keyedHash(phone));
+    await this.limits.consume(PER_ADDRESS, this.keyedHash(address));
+    await this.limits.consume(PER_PHONE, this.keyedHash(phone));
     // Delete old codes, so that numbers which never finished signing in are not kept.
     await queries.delete(signInCodes).where(lte(signInCodes.expiresAt, now - DAY_MS));
 

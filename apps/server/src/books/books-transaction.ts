@@ -6,7 +6,7 @@ import { randomUUID } from 'node:crypto';
 import { isAnyOf } from '../database/columns';
 import type { Queries } from '../database/database';
 import { type Param, prepared } from '../database/prepared';
-import { marks } from './marks.table';
+import { checkpoints } from './checkpoints.table';
 import { users } from './users.table';
 
 const lockUsers = prepared((queries, param: Param<{ userIds: readonly string[] }>) =>
@@ -31,7 +31,7 @@ const raiseVersions = prepared(
     );
     return queries
       .with(raised)
-      .insert(marks)
+      .insert(checkpoints)
       .select(sql`select id, version, ${param('at')} from ${raised}`);
   },
 );
@@ -75,7 +75,7 @@ export class BooksTransaction {
   }
 
   /** Makes sure that these users are locked too. Call it before writing, as the work may rerun. */
-  include(userIds: readonly (string | null | undefined)[]): void {
+  requireLocks(userIds: readonly (string | null | undefined)[]): void {
     const missing = userIds.filter(
       (id): id is string => typeof id === 'string' && !this.includedIds.includes(id),
     );
@@ -87,7 +87,7 @@ export class BooksTransaction {
    * with many lines uses up several, which keeps a page of long invoices small.
    */
   nextVersion(userId: string, lineCount = 0): number {
-    this.include([userId]);
+    this.requireLocks([userId]);
     const last = this.raised.get(userId) ?? this.locked.get(userId);
     if (last === undefined) throw new Refusal('notFound', 'The account no longer exists');
     const version = last + 1 + Math.floor(lineCount / 2);

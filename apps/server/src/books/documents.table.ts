@@ -12,7 +12,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { isDeclaredValue, whole } from '../database/columns';
+import { isDeclaredValue, wholeNumber } from '../database/columns';
 import { ownedColumns, ownedKeys } from './owned-columns';
 
 /** Entries, sales, purchases, returns, expenses, counts and adjustments. A kind fills its own columns. */
@@ -22,7 +22,7 @@ export const documents = pgTable(
     ...ownedColumns,
     kind: text().notNull(),
     date: date().notNull(),
-    occurredAt: whole().notNull(),
+    occurredAt: wholeNumber().notNull(),
     note: text(),
     deleted: boolean().notNull(),
 
@@ -30,7 +30,7 @@ export const documents = pgTable(
     reference: text(),
     correctsId: uuid(),
     /** The document's ledger entry, from its effects: positive for Gave, null when it has none. */
-    ledgerPaisa: whole(),
+    ledgerPaisa: wholeNumber(),
 
     linkId: uuid(),
     linkState: text({ enum: LINK_STATES }),
@@ -39,7 +39,7 @@ export const documents = pgTable(
     hasOwnLines: boolean(),
 
     direction: text(),
-    amountPaisa: whole(),
+    amountPaisa: wholeNumber(),
     mode: text(),
     source: text(),
     photoId: uuid(),
@@ -47,10 +47,10 @@ export const documents = pgTable(
     reason: text(),
 
     receiptNo: text(),
-    discountPaisa: whole(),
-    totalPaisa: whole(),
-    paidPaisa: whole(),
-    deliveredAt: whole(),
+    discountPaisa: wholeNumber(),
+    totalPaisa: wholeNumber(),
+    paidPaisa: wholeNumber(),
+    deliveredAt: wholeNumber(),
   },
   (table) => [
     ...ownedKeys(table),
@@ -75,15 +75,15 @@ export const documentItems = pgTable(
     productId: uuid(),
     name: text(),
     unit: text(),
-    factor: whole(),
-    qty: whole(),
-    freeQty: whole(),
-    unitPricePaisa: whole(),
-    totalPaisa: whole(),
-    unitCostPaisa: whole(),
-    costPaisa: whole(),
+    factor: wholeNumber(),
+    qty: wholeNumber(),
+    freeQty: wholeNumber(),
+    unitPricePaisa: wholeNumber(),
+    totalPaisa: wholeNumber(),
+    unitCostPaisa: wholeNumber(),
+    costPaisa: wholeNumber(),
     partnerItem: text(),
-    countedAt: whole(),
+    countedAt: wholeNumber(),
     itemIndex: integer(),
     reason: text(),
   },

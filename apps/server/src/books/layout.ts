@@ -6,13 +6,13 @@ import type { ColumnForEachField, TableFor } from '../database/columns';
 export interface Layout<Value, Derived = object> {
   schema: z.ZodType<Value>;
   table: PgTable & ColumnForEachField<'ownerId' | 'id' | 'version' | 'deviceId'>;
-  list?: List<Value>;
+  list?: ListLayout<Value>;
   /** Extra columns, computed from the record for queries to use. */
   derive?(record: Value): Derived;
 }
 
 /** A list inside the record, such as a bill's lines, that has a table of its own. */
-export interface List<Value> {
+export interface ListLayout<Value> {
   field: string;
   table: PgTable & ColumnForEachField<'ownerId' | 'parentId' | 'position'>;
   of(record: Value): readonly object[] | undefined;

@@ -6,7 +6,7 @@ import {
   primaryKey,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { whole } from '../database/columns';
+import { wholeNumber } from '../database/columns';
 import { users } from './users.table';
 
 /** The columns of every record that belongs to one user. */
@@ -15,10 +15,10 @@ export const ownedColumns = {
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' }),
   id: uuid().notNull(),
-  version: whole().notNull(),
+  version: wholeNumber().notNull(),
   /** The phone that wrote this copy. Null when the server did. */
   deviceId: uuid(),
-  updatedAt: whole().notNull(),
+  updatedAt: wholeNumber().notNull(),
 };
 
 export function ownedKeys(

@@ -1,14 +1,14 @@
 import type { Records, RecordType, VersionedChange } from '@jorakhata/domain/sync/records';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
-import { eachOf, type Param, prepared } from '../database/prepared';
-import type { Source } from './feed';
+import { type Param, prepared, unnested } from '../database/prepared';
+import type { ChangeSource } from './change-reader';
 import type { CompleteLayout } from './layout';
 import { type RecordReader, recordReader, type Stored } from './record-reader';
 import { type RecordWriter, recordWriter } from './record-writer';
 
 export interface OwnedStore<Type extends RecordType>
-  extends RecordReader<Records[Type]>, Source<Type> {
+  extends RecordReader<Records[Type]>, ChangeSource<Type> {
   byIds(
     queries: Queries,
     ownerId: string,
@@ -33,7 +33,7 @@ export function ownedStore<
     const isWanted = and(eq(table.ownerId, param('ownerId')), eq(table.id, sql`wanted`));
     return queries
       .select({ id: sql<string>`wanted` })
-      .from(sql`${eachOf(param('ids'), 'uuid')} as wanted`)
+      .from(sql`${unnested(param('ids'), 'uuid')} as wanted`)
       .where(eq(queries.$count(table, isWanted), 0));
   });
 
@@ -48,9 +48,9 @@ export function ownedStore<
       return new Set(rows.map(({ id }) => id));
     },
 
-    stamps: [[table.ownerId, table.version]],
-    feed: async (queries, ownerId, range) =>
-      asChanges(type, await reader.within(queries, ownerId, range)),
+    versionColumns: [[table.ownerId, table.version]],
+    readChanges: async (queries, ownerId, range) =>
+      asChanges(type, await reader.inRange(queries, ownerId, range)),
   };
 }
 

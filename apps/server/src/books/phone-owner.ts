@@ -3,13 +3,13 @@ import type { Queries } from '../database/database';
 import { users } from './users.table';
 
 /** Locks a number, so that an invitation to it and its first sign-in cannot miss each other. */
-export async function holdPhone(queries: Queries, phone: string): Promise<void> {
+export async function lockPhoneNumber(queries: Queries, phone: string): Promise<void> {
   await queries.execute(sql`select pg_advisory_xact_lock(hashtextextended(${phone}, 0))`);
 }
 
 /** Who has this phone number, if anyone. The answer holds to the end of the transaction. */
 export async function userWithPhone(queries: Queries, phone: string): Promise<string | undefined> {
-  await holdPhone(queries, phone);
+  await lockPhoneNumber(queries, phone);
   const [user] = await queries.select({ id: users.id }).from(users).where(eq(users.phone, phone));
   return user?.id;
 }

@@ -2,8 +2,8 @@ import { and, eq, getTableColumns, type Placeholder, type SQL, sql } from 'drizz
 import { z } from 'zod';
 import type { Queries } from '../database/database';
 import { jsonList, jsonObject } from '../database/json-rows';
-import { eachOf, type Param, prepared } from '../database/prepared';
-import { givenSpan, isWithin, type Span } from './feed';
+import { type Param, prepared, unnested } from '../database/prepared';
+import { isInRange, rangeParams, type VersionRange } from './change-reader';
 import type { Layout } from './layout';
 
 export interface Stored<Value> {
@@ -21,7 +21,7 @@ type Read<Wanted, Value> = (
 /** Each read is one query, however many records and lines it gives. */
 export interface RecordReader<Value> {
   where: Read<SQL | undefined, Value>;
-  within: Read<Span, Value>;
+  inRange: Read<VersionRange, Value>;
   /** Builds a reader that looks records up by keys. It needs an index on the owner and the key. */
   byKeys(hasKey: (key: SQL) => SQL | undefined): Read<readonly string[], Value>;
 }
@@ -45,11 +45,11 @@ export function recordReader<Value>(layout: Layout<Value>): RecordReader<Value> 
     return { record: schema.parse(fields), version, deviceId: deviceId ?? undefined };
   }
 
-  const inRange = prepared((queries, param: Param<Span & { ownerId: string }>) =>
+  const inRange = prepared((queries, param: Param<VersionRange & { ownerId: string }>) =>
     queries
       .select(selection)
       .from(table)
-      .where(isOwned(param('ownerId'), isWithin(table.version, givenSpan(param))))
+      .where(isOwned(param('ownerId'), isInRange(table.version, rangeParams(param))))
       .orderBy(table.version),
   );
 
@@ -57,7 +57,7 @@ export function recordReader<Value>(layout: Layout<Value>): RecordReader<Value> 
     where: async (queries, ownerId, filter) =>
       (await queries.select(selection).from(table).where(isOwned(ownerId, filter))).map(storedOf),
 
-    within: async (queries, ownerId, range) =>
+    inRange: async (queries, ownerId, range) =>
       (await inRange(queries, { ...range, ownerId })).map(storedOf),
 
     byKeys(hasKey) {
@@ -73,7 +73,7 @@ export function recordReader<Value>(layout: Layout<Value>): RecordReader<Value> 
         const { fields, lines, version, deviceId } = found;
         return queries
           .select({ fields, lines, version, deviceId })
-          .from(sql`${eachOf(param('keys'), 'text')} as key`)
+          .from(sql`${unnested(param('keys'), 'text')} as key`)
           .crossJoinLateral(found);
       });
       return async (queries, ownerId, keys) => {

@@ -1,9 +1,9 @@
 import { and, eq, gte, or, sql } from 'drizzle-orm';
-import { alongWith, bulkUpsert, upsertFromJson } from '../database/bulk-upsert';
+import { bulkUpsert, upsertFromJson, withWrites } from '../database/bulk-upsert';
 import type { Queries } from '../database/database';
-import { eachOf, type Param, prepared } from '../database/prepared';
+import { type Param, prepared, unnested } from '../database/prepared';
 import type { BooksTransaction } from './books-transaction';
-import type { Layout, List } from './layout';
+import type { Layout, ListLayout } from './layout';
 
 /** Writes whole records under new versions. Their ids must be distinct. */
 export type RecordWriter<Value> = (
@@ -44,18 +44,18 @@ export function recordWriter<Value extends { id: string }>(
 /** Lines are written over the earlier ones, so only a list that has shrunk takes a second query. */
 function lineWriter<Value>(
   parents: Layout<Value>['table'],
-  { table }: List<Value>,
+  { table }: ListLayout<Value>,
 ): (queries: Queries, ownerId: string, rows: object[], linesById: LinesById) => Promise<void> {
   const overwrite = prepared(
     (queries, param: Param<{ ownerId: string; ids: string[]; rows: string; lines: string }>) => {
       const isChild = and(eq(table.ownerId, param('ownerId')), eq(table.parentId, sql`written`));
-      return alongWith(
+      return withWrites(
         queries,
         upsertFromJson(parents, RECORD_KEY, param('rows')),
         upsertFromJson(table, LINE_KEY, param('lines')),
       )
         .select({ id: sql<string>`written`, earlierCount: queries.$count(table, isChild) })
-        .from(sql`${eachOf(param('ids'), 'uuid')} as written`);
+        .from(sql`${unnested(param('ids'), 'uuid')} as written`);
     },
   );
 

@@ -15,7 +15,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { isDeclaredValue, whole } from '../database/columns';
+import { isDeclaredValue, wholeNumber } from '../database/columns';
 import { ownedColumns, ownedKeys } from './owned-columns';
 
 export const profiles = pgTable(
@@ -52,9 +52,9 @@ export const products = pgTable(
     ...ownedColumns,
     name: text().notNull(),
     unit: text().notNull(),
-    salePricePaisa: whole().notNull(),
-    wholesalePricePaisa: whole(),
-    lowStockAt: whole(),
+    salePricePaisa: wholeNumber().notNull(),
+    wholesalePricePaisa: wholeNumber(),
+    lowStockAt: wholeNumber(),
     category: text(),
     sku: text(),
     photoId: uuid(),
@@ -72,9 +72,9 @@ export const productPacks = pgTable(
     parentId: uuid().notNull(),
     position: integer().notNull(),
     name: text().notNull(),
-    factor: whole().notNull(),
-    pricePaisa: whole().notNull(),
-    wholesalePricePaisa: whole(),
+    factor: wholeNumber().notNull(),
+    pricePaisa: wholeNumber().notNull(),
+    wholesalePricePaisa: wholeNumber(),
     barcodes: text().array().notNull(),
   },
   (table) => [
@@ -101,7 +101,7 @@ export const mappings = pgTable(
     partnerName: text().notNull(),
     partnerUnit: text().notNull(),
     productId: uuid().notNull(),
-    factor: whole().notNull(),
+    factor: wholeNumber().notNull(),
   },
   (table) => [
     ...ownedKeys(table),

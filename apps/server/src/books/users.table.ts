@@ -1,11 +1,11 @@
 import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { whole } from '../database/columns';
+import { wholeNumber } from '../database/columns';
 
 export const users = pgTable('users', {
   id: uuid().primaryKey(),
   phone: text().notNull().unique(),
   /** The last version given to any of this user's records. It rises only under this row's lock. */
-  version: whole().notNull().default(0),
-  lastSeat: whole().notNull().default(0),
-  createdAt: whole().notNull(),
+  version: wholeNumber().notNull().default(0),
+  lastSeat: wholeNumber().notNull().default(0),
+  createdAt: wholeNumber().notNull(),
 });

@@ -32,7 +32,7 @@ export function upsertFromJson(
 }
 
 /** Begins a query that also makes these writes. Its own select sees the rows as they were before. */
-export function alongWith(queries: Queries, ...writes: SQL[]): ReturnType<Queries['with']> {
+export function withWrites(queries: Queries, ...writes: SQL[]): ReturnType<Queries['with']> {
   return queries.with(
     ...writes.map((write, index) => queries.$with(`write${index}`, {}).as(write)),
   );
@@ -43,7 +43,7 @@ export function preparedWrites<Values extends AnyValues>(
   writes: (param: Param<Values>) => SQL[],
 ): Statement<Values, unknown> {
   return prepared((queries, param: Param<Values>) =>
-    alongWith(queries, ...writes(param))
+    withWrites(queries, ...writes(param))
       .select({})
       .from(sql`(select) as nothing`),
   );

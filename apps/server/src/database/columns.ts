@@ -19,7 +19,7 @@ export type TableFor<Value, Elsewhere = never> = PgTable &
 export type ColumnForEachField<Field extends string> = { [Name in Field]: PgColumn };
 
 /** Paisa, thousandths, versions and instants. All stay below 2^53, so they travel as numbers. */
-export function whole(): PgBigInt53BuilderInitial<''> {
+export function wholeNumber(): PgBigInt53BuilderInitial<''> {
   return bigint({ mode: 'number' });
 }
 

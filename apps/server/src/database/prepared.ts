@@ -31,6 +31,6 @@ export function prepared<Values extends AnyValues, Result>(
 }
 
 /** An array parameter as rows. The inner select hides its length, which would force a new plan. */
-export function eachOf(list: Placeholder, type: 'uuid' | 'text'): SQL {
+export function unnested(list: Placeholder, type: 'uuid' | 'text'): SQL {
   return sql`unnest((select ${list}::${sql.raw(type)}[]))`;
 }

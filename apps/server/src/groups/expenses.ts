@@ -1,6 +1,6 @@
 import type { ExpenseEdit } from '@jorakhata/domain/groups/commands';
 import type { GroupExpense } from '@jorakhata/domain/groups/records';
-import { contest } from '@jorakhata/domain/sync/conflict';
+import { resolveConflict } from '@jorakhata/domain/sync/conflict';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
@@ -8,8 +8,8 @@ import { randomUUID } from 'node:crypto';
 import { isAnyOf } from '../database/columns';
 import { readExpenses, type StoredExpense, writeExpense } from './expense.store';
 import { Groups } from './groups';
-import { groupDeliveries, groupMembers } from './groups.table';
-import type { OpenGroup } from './open-group';
+import { groupMembers, groupRecordVersions } from './groups.table';
+import type { LockedGroup } from './locked-group';
 
 @Injectable()
 export class Expenses {
@@ -28,7 +28,7 @@ export class Expenses {
       if (!stored) return store(group, incoming);
       if (stored.expense.groupId !== groupId) throw new Refusal('inUse', 'The id is taken');
 
-      const outcome = contest(
+      const outcome = resolveConflict(
         {
           version: await versionForUser(group, userId, expense.id),
           deviceId: stored.deviceId,
@@ -42,21 +42,24 @@ export class Expenses {
   }
 }
 
-async function store(group: OpenGroup, stored: StoredExpense): Promise<void> {
+async function store(group: LockedGroup, stored: StoredExpense): Promise<void> {
   const { id, shares } = stored.expense;
   await writeExpense(group.transaction.queries, stored);
-  await group.deliver('groupExpense', [{ id, shareCount: shares.length }]);
+  await group.syncToUsers('groupExpense', [{ id, shareCount: shares.length }]);
 }
 
 /** Keeps a conflict's loser for review. A losing deletion is not kept, as it can just be redone. */
-async function keepLostCopy(group: OpenGroup, { expense, deviceId }: StoredExpense): Promise<void> {
+async function keepLostCopy(
+  group: LockedGroup,
+  { expense, deviceId }: StoredExpense,
+): Promise<void> {
   if (expense.deleted || expense.lostCopyOf) return;
   const copy = { ...expense, id: randomUUID(), lostCopyOf: expense.id };
   await store(group, { deviceId, expense: copy });
 }
 
 async function requireOwnMembers(
-  { transaction, row }: OpenGroup,
+  { transaction, row }: LockedGroup,
   expense: GroupExpense,
 ): Promise<void> {
   const ids = new Set([expense.payerMemberId, ...expense.shares.map(({ memberId }) => memberId)]);
@@ -69,19 +72,19 @@ async function requireOwnMembers(
 }
 
 async function versionForUser(
-  { transaction, row }: OpenGroup,
+  { transaction, row }: LockedGroup,
   userId: string,
   expenseId: string,
 ): Promise<number> {
   const [found] = await transaction.queries
-    .select({ version: groupDeliveries.version })
-    .from(groupDeliveries)
+    .select({ version: groupRecordVersions.version })
+    .from(groupRecordVersions)
     .where(
       and(
-        eq(groupDeliveries.groupId, row.id),
-        eq(groupDeliveries.userId, userId),
-        eq(groupDeliveries.type, 'groupExpense'),
-        eq(groupDeliveries.recordId, expenseId),
+        eq(groupRecordVersions.groupId, row.id),
+        eq(groupRecordVersions.userId, userId),
+        eq(groupRecordVersions.type, 'groupExpense'),
+        eq(groupRecordVersions.recordId, expenseId),
       ),
     );
   return found?.version ?? 0;

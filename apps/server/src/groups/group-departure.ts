@@ -1,17 +1,19 @@
 import { and, eq } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import { isAnyOf } from '../database/columns';
-import { groupDeliveries, groupMemberships, groups, type MembershipRow } from './groups.table';
+import { groupMemberships, groupRecordVersions, groups, type MembershipRow } from './groups.table';
+import { LockedGroup } from './locked-group';
 import { endMemberships, membershipsOf } from './membership.store';
-import { OpenGroup } from './open-group';
 
 /** Ends a member's invitation or access. Their expenses and their net stay in the group. */
-export async function makePlainName(group: OpenGroup, memberId: string): Promise<void> {
+export async function endMemberAccess(group: LockedGroup, memberId: string): Promise<void> {
   const { transaction, row, userIds } = group;
   const goneIds = await endMemberships(transaction, eq(groupMemberships.memberId, memberId));
   await transaction.queries
-    .delete(groupDeliveries)
-    .where(and(eq(groupDeliveries.groupId, row.id), isAnyOf(groupDeliveries.userId, goneIds)));
+    .delete(groupRecordVersions)
+    .where(
+      and(eq(groupRecordVersions.groupId, row.id), isAnyOf(groupRecordVersions.userId, goneIds)),
+    );
   const stayingIds = userIds.filter((userId) => !goneIds.includes(userId));
   await group.changeMember(memberId, { status: 'named', phone: null }, stayingIds);
 }
@@ -21,8 +23,8 @@ export async function leaveGroup(
   transaction: BooksTransaction,
   { groupId, memberId }: MembershipRow,
 ): Promise<void> {
-  const group = await OpenGroup.open(transaction, groupId);
-  if (group.userIds.length > 1) return makePlainName(group, memberId);
+  const group = await LockedGroup.lock(transaction, groupId);
+  if (group.userIds.length > 1) return endMemberAccess(group, memberId);
   await endMemberships(transaction, eq(groupMemberships.groupId, groupId));
   await transaction.queries.delete(groups).where(eq(groups.id, groupId));
 }

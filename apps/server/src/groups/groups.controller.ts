@@ -1,6 +1,8 @@
 import {
   type ExpenseEdit,
   expenseEditSchema,
+  type GroupRenaming,
+  groupRenamingSchema,
   type MemberEdit,
   memberEditSchema,
   type MemberInvitation,
@@ -9,8 +11,6 @@ import {
   memberNamingSchema,
   type NewGroup,
   newGroupSchema,
-  type Renaming,
-  renamingSchema,
 } from '@jorakhata/domain/groups/commands';
 import { Body, Controller } from '@nestjs/common';
 import { Caller } from '../http/access';
@@ -41,7 +41,7 @@ export class GroupsController {
   rename(
     @Caller() userId: string,
     @IdParam() id: string,
-    @Body({ schema: renamingSchema }) body: Renaming,
+    @Body({ schema: groupRenamingSchema }) body: GroupRenaming,
   ): Promise<void> {
     return this.groups.rename(userId, id, body);
   }

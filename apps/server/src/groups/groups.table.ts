@@ -22,13 +22,13 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { users } from '../books/users.table';
-import { isDeclaredValue, type TableFor, whole } from '../database/columns';
+import { isDeclaredValue, type TableFor, wholeNumber } from '../database/columns';
 
 export const groups = pgTable('groups', {
   id: uuid().primaryKey(),
   name: text().notNull(),
   createdBy: uuid().notNull(),
-  updatedAt: whole().notNull(),
+  updatedAt: wholeNumber().notNull(),
 }) satisfies TableFor<Group, 'memberIds'>;
 
 const ofGroup = {
@@ -46,7 +46,7 @@ export const groupMembers = pgTable(
     status: text({ enum: MEMBER_STATUSES }).notNull(),
     phone: text(),
     removed: boolean().notNull().default(false),
-    updatedAt: whole().notNull(),
+    updatedAt: wholeNumber().notNull(),
   },
   (table) => [
     uniqueIndex().on(table.groupId, table.phone),
@@ -67,8 +67,8 @@ export const groupMemberships = pgTable(
     inviterId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** Null until the invitation has reached an account. */
     userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
-    version: whole().notNull(),
-    updatedAt: whole().notNull(),
+    version: wholeNumber().notNull(),
+    updatedAt: wholeNumber().notNull(),
   },
   (table) => [
     index().on(table.userId, table.version),
@@ -90,14 +90,14 @@ export const groupExpenses = pgTable(
     payerMemberId: uuid()
       .notNull()
       .references(() => groupMembers.id, { onDelete: 'cascade' }),
-    amountPaisa: whole().notNull(),
+    amountPaisa: wholeNumber().notNull(),
     split: text({ enum: SPLITS }).notNull(),
     date: date().notNull(),
     note: text(),
     deleted: boolean().notNull(),
     lostCopyOf: uuid(),
     deviceId: uuid().notNull(),
-    updatedAt: whole().notNull(),
+    updatedAt: wholeNumber().notNull(),
   },
   (table) => [
     index().on(table.groupId),
@@ -117,7 +117,7 @@ export const groupShares = pgTable(
     memberId: uuid()
       .notNull()
       .references(() => groupMembers.id, { onDelete: 'cascade' }),
-    amountPaisa: whole().notNull(),
+    amountPaisa: wholeNumber().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.expenseId, table.memberId] }),
@@ -132,7 +132,7 @@ export const groupEdits = pgTable('group_edits', { ...ofGroup, id: uuid().notNul
 ]);
 
 /** A group's record is stored once, and has a version in the books of each user who has joined. */
-export const groupDeliveries = pgTable(
+export const groupRecordVersions = pgTable(
   'group_deliveries',
   {
     ...ofGroup,
@@ -141,7 +141,7 @@ export const groupDeliveries = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     type: text({ enum: ['group', 'groupMember', 'groupExpense'] }).notNull(),
     recordId: uuid().notNull(),
-    version: whole().notNull(),
+    version: wholeNumber().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.groupId, table.userId, table.type, table.recordId] }),
@@ -152,4 +152,4 @@ export const groupDeliveries = pgTable(
 export type GroupRow = typeof groups.$inferSelect;
 export type MemberRow = typeof groupMembers.$inferSelect;
 export type MembershipRow = typeof groupMemberships.$inferSelect;
-export type DeliveredType = (typeof groupDeliveries.$inferSelect)['type'];
+export type SharedRecordType = (typeof groupRecordVersions.$inferSelect)['type'];

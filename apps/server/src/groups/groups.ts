@@ -1,16 +1,16 @@
 import { DAY_MS } from '@jorakhata/domain/calendar';
-import type { NewGroup, Renaming } from '@jorakhata/domain/groups/commands';
+import type { GroupRenaming, NewGroup } from '@jorakhata/domain/groups/commands';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { BooksWriter } from '../books/books-writer';
 import { users } from '../books/users.table';
-import { type Rate, RateLimits } from '../http/rate-limits';
+import { type RateLimit, RateLimits } from '../http/rate-limits';
 import { groupEdits, groupMemberships, groups } from './groups.table';
+import { LockedGroup } from './locked-group';
 import { membershipsOf } from './membership.store';
-import { OpenGroup } from './open-group';
 
-const NEW_GROUPS: Rate = { name: 'new groups', limit: 50, windowMs: DAY_MS };
+const NEW_GROUPS: RateLimit = { name: 'new groups', limit: 50, windowMs: DAY_MS };
 
 @Injectable()
 export class Groups {
@@ -24,7 +24,7 @@ export class Groups {
       const { queries, now } = transaction;
       const [repeat] = await membershipsOf(queries, userId, eq(groupMemberships.id, founder.id));
       if (repeat?.groupId === id && repeat.memberId === founder.id) return;
-      await this.limits.take(NEW_GROUPS, userId, queries);
+      await this.limits.consume(NEW_GROUPS, userId, queries);
 
       const founded = await queries
         .insert(groups)
@@ -46,13 +46,13 @@ export class Groups {
       if (!founded.rowCount || !joined.rowCount) throw new Refusal('inUse', 'The id is taken');
 
       const [user] = await queries.select().from(users).where(eq(users.id, userId));
-      const group = await OpenGroup.open(transaction, id);
+      const group = await LockedGroup.lock(transaction, id);
       await group.addMembers([founder, ...others]);
       await group.changeMember(founder.id, { status: 'joined', phone: user?.phone });
     });
   }
 
-  rename(userId: string, groupId: string, { editId, name }: Renaming): Promise<void> {
+  rename(userId: string, groupId: string, { editId, name }: GroupRenaming): Promise<void> {
     return this.edit(userId, groupId, editId, (group) => group.change({ name }));
   }
 
@@ -61,7 +61,7 @@ export class Groups {
     userId: string,
     groupId: string,
     editId: string,
-    work: (group: OpenGroup, ownMemberId: string) => Promise<void>,
+    work: (group: LockedGroup, ownMemberId: string) => Promise<void>,
   ): Promise<void> {
     return this.writer.write([userId], async (transaction) => {
       const [own] = await membershipsOf(
@@ -72,7 +72,7 @@ export class Groups {
       );
       if (!own) throw new Refusal('notFound', 'No such group');
 
-      const group = await OpenGroup.open(transaction, groupId);
+      const group = await LockedGroup.lock(transaction, groupId);
       const { rowCount } = await transaction.queries
         .insert(groupEdits)
         .values({ groupId, id: editId })

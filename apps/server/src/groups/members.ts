@@ -1,9 +1,12 @@
-import { mayShutOut } from '@jorakhata/domain/groups/access';
-import type { MemberEdit, MemberNaming } from '@jorakhata/domain/groups/commands';
+import {
+  mayRevokeAccess,
+  type MemberEdit,
+  type MemberNaming,
+} from '@jorakhata/domain/groups/commands';
 import { MAX_MEMBERS } from '@jorakhata/domain/groups/records';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';
-import { makePlainName } from './group-departure';
+import { endMemberAccess } from './group-departure';
 import { Groups } from './groups';
 
 @Injectable()
@@ -23,9 +26,9 @@ export class Members {
 
   shutOut(userId: string, groupId: string, { editId, memberId }: MemberEdit): Promise<void> {
     return this.groups.edit(userId, groupId, editId, async (group, ownMemberId) => {
-      if (!mayShutOut(group.row, ownMemberId, await group.member(memberId)))
+      if (!mayRevokeAccess(group.row, ownMemberId, await group.member(memberId)))
         throw new Refusal('forbidden', 'Only the founder shuts out another who has joined');
-      await makePlainName(group, memberId);
+      await endMemberAccess(group, memberId);
     });
   }
 
@@ -37,7 +40,7 @@ export class Members {
     return this.groups.edit(userId, groupId, editId, async (group) => {
       const { status } = await group.member(memberId);
       if (status === 'joined') throw new Refusal('stale', 'The member has joined');
-      await makePlainName(group, memberId);
+      await endMemberAccess(group, memberId);
       await group.changeMember(memberId, { removed: true });
       await group.change();
     });

@@ -39,13 +39,13 @@ export async function endMemberships(
     .where(and(filter, ne(groupMemberships.status, 'ended')))
     .for('update');
   const userIds = open.flatMap(({ userId }) => userId ?? []);
-  transaction.include(userIds);
+  transaction.requireLocks(userIds);
   for (const membership of open) await changeMembership(transaction, membership, 'ended');
   return userIds;
 }
 
 /** Hands a new user the invitations sent to their number. The groups learn nothing of it. */
-export async function deliverWaitingGroupInvitations(
+export async function claimGroupInvitations(
   transaction: BooksTransaction,
   userId: string,
   phone: string,

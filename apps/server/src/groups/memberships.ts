@@ -7,7 +7,7 @@ import { randomUUID } from 'node:crypto';
 import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
 import { userWithPhone } from '../books/phone-owner';
-import { type Rate, RateLimits } from '../http/rate-limits';
+import { type RateLimit, RateLimits } from '../http/rate-limits';
 import { leaveGroup } from './group-departure';
 import { Groups } from './groups';
 import {
@@ -17,10 +17,10 @@ import {
   groupShares,
   type MembershipRow,
 } from './groups.table';
+import { LockedGroup } from './locked-group';
 import { changeMembership, endMemberships, membershipsOf } from './membership.store';
-import { OpenGroup } from './open-group';
 
-const INVITATIONS: Rate = { name: 'group invitations', limit: 200, windowMs: DAY_MS };
+const INVITATIONS: RateLimit = { name: 'group invitations', limit: 200, windowMs: DAY_MS };
 
 /** Until an invitation is accepted, a group sees the same whether or not the number has an account. */
 @Injectable()
@@ -40,7 +40,7 @@ export class Memberships {
       if (member.status === 'joined') throw new Refusal('stale', 'The member has joined');
       if ((await group.members()).some((other) => other.phone === phone))
         throw new Refusal('alreadyLinked', 'Another member has that number');
-      await this.limits.take(INVITATIONS, userId, transaction.queries);
+      await this.limits.consume(INVITATIONS, userId, transaction.queries);
 
       const inviteeId = await userWithPhone(transaction.queries, phone);
       await endMemberships(transaction, eq(groupMemberships.memberId, memberId));
@@ -64,7 +64,7 @@ export class Memberships {
       if (membership.status === 'joined') return;
       if (membership.status === 'ended') throw new Refusal('stale', 'The invitation has ended');
       await changeMembership(transaction, membership, 'joined');
-      const group = await OpenGroup.open(transaction, membership.groupId);
+      const group = await LockedGroup.lock(transaction, membership.groupId);
       await group.changeMember(membership.memberId, { status: 'joined' });
       await sendWholeGroup(group, userId);
     });
@@ -97,7 +97,7 @@ export class Memberships {
   }
 }
 
-async function sendWholeGroup(group: OpenGroup, userId: string): Promise<void> {
+async function sendWholeGroup(group: LockedGroup, userId: string): Promise<void> {
   const { transaction, row } = group;
   const members = await transaction.queries
     .select({ id: groupMembers.id })
@@ -109,8 +109,8 @@ async function sendWholeGroup(group: OpenGroup, userId: string): Promise<void> {
     .innerJoin(groupShares, eq(groupShares.expenseId, groupExpenses.id))
     .where(eq(groupExpenses.groupId, row.id))
     .groupBy(groupExpenses.id);
-  await group.deliver('groupMember', members, [userId]);
-  await group.deliver('groupExpense', expenses, [userId]);
+  await group.syncToUsers('groupMember', members, [userId]);
+  await group.syncToUsers('groupExpense', expenses, [userId]);
   // The group comes last, so that a phone shows no nets until it holds every expense.
-  await group.deliver('group', [row], [userId]);
+  await group.syncToUsers('group', [row], [userId]);
 }

@@ -8,7 +8,7 @@ interface Issue {
 const MAX_NAMED_ISSUES = 5;
 
 /** The refusal for input that failed a schema. It names the fields at fault. */
-export function invalid(issues: readonly Issue[]): Refusal {
+export function invalidInput(issues: readonly Issue[]): Refusal {
   const faults = issues.slice(0, MAX_NAMED_ISSUES).map(({ path = [], message }) => {
     const field = path.map((step) => String(typeof step === 'object' ? step.key : step)).join('.');
     return field ? `${field}: ${message}` : message;

@@ -1,8 +1,8 @@
 import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { whole } from '../database/columns';
+import { wholeNumber } from '../database/columns';
 
 export const rateLimits = pgTable(
   'rate_limits',
-  { key: text().primaryKey(), used: integer().notNull(), resetsAt: whole().notNull() },
+  { key: text().primaryKey(), used: integer().notNull(), resetsAt: wholeNumber().notNull() },
   (table) => [index().on(table.resetsAt)],
 );

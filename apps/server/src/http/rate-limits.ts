@@ -7,7 +7,7 @@ import { ServerEnvironment } from '../environment';
 import { loggable } from '../loggable';
 import { rateLimits } from './rate-limits.table';
 
-export interface Rate {
+export interface RateLimit {
   name: string;
   limit: number;
   windowMs: number;
@@ -24,7 +24,11 @@ export class RateLimits implements OnModuleInit, OnModuleDestroy {
   ) {}
 
   /** Counts one use by the subject. Past the limit, it refuses and says how long to wait. */
-  async take(rate: Rate, subject: string, queries: Queries = this.database.queries): Promise<void> {
+  async consume(
+    rate: RateLimit,
+    subject: string,
+    queries: Queries = this.database.queries,
+  ): Promise<void> {
     const now = this.environment.now();
     const isOver = lte(rateLimits.resetsAt, now);
     const [window] = await queries

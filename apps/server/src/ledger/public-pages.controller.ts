@@ -3,14 +3,14 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { Public } from '../http/access';
 import { Read } from '../http/routing';
-import { frame } from './pages/frame';
+import { pageFrame } from './pages/frame';
 import { html } from './pages/markup';
 import { TEXTS } from './pages/texts';
 import { WORDING } from './pages/wording';
 import { PublicPages } from './public-pages';
 
 /** In both languages, so that it tells nothing of whose link it was, or whether there was one. */
-const INACTIVE_PAGE = frame(WORDING.en, {
+const INACTIVE_PAGE = pageFrame(WORDING.en, {
   title: TEXTS.en.inactive,
   header: html`<p lang="bn"><b>${TEXTS.bn.inactive}</b></p>`,
   main: html`<p class="card">${TEXTS.en.inactiveAdvice}</p>

@@ -2,7 +2,7 @@ import { tradingName } from '@jorakhata/domain/account/profile';
 import { receiptOf } from '@jorakhata/domain/ledger/receipt';
 import { linkAddress, linkToken } from '@jorakhata/domain/ledger/statement-link';
 import { Injectable } from '@nestjs/common';
-import { findDealing } from '../books/dealings';
+import { findPartyDocument } from '../books/party-documents';
 import { stores } from '../books/stores';
 import { Database, type Queries } from '../database/database';
 import { ServerEnvironment } from '../environment';
@@ -43,7 +43,7 @@ async function receiptFor(
   link: StatementLinkRow,
   documentId: string,
 ): Promise<string | undefined> {
-  const document = await findDealing(queries, link.ownerId, documentId);
+  const document = await findPartyDocument(queries, link.ownerId, documentId);
   if (!document || document.deleted) return undefined;
   // Hide a sale that has been moved to another contact since the link was shared.
   if (link.contactId && link.contactId !== document.contactId) return undefined;

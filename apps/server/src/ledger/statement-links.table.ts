@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { ownedColumns, ownedKeys } from '../books/owned-columns';
-import { whole } from '../database/columns';
+import { wholeNumber } from '../database/columns';
 
 export const statementLinks = pgTable(
   'statement_links',
@@ -10,7 +10,7 @@ export const statementLinks = pgTable(
     token: text().notNull().unique(),
     contactId: uuid(),
     documentId: uuid(),
-    createdAt: whole().notNull(),
+    createdAt: wholeNumber().notNull(),
     revoked: boolean().notNull(),
   },
   (table) => [

@@ -3,7 +3,7 @@ import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { BooksWriter } from '../books/books-writer';
-import { requireDealing } from '../books/dealings';
+import { requirePartyDocument } from '../books/party-documents';
 import { requireContact } from '../books/references';
 import { linkWithToken, statementLinkStore } from './statement-link.store';
 import { statementLinks } from './statement-links.table';
@@ -22,7 +22,7 @@ export class StatementLinks {
         throw new Refusal('inUse', 'The id or the token is taken');
       }
       if (request.contactId) await requireContact(queries, userId, request.contactId);
-      if (request.documentId) await requireDealing(queries, userId, request.documentId);
+      if (request.documentId) await requirePartyDocument(queries, userId, request.documentId);
       await statementLinkStore.save(transaction, userId, [
         { ...request, createdAt: now, updatedAt: now, revoked: false },
       ]);

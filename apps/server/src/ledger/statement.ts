@@ -3,8 +3,8 @@ import type { PartyDocument } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { and, count, desc, isNotNull, sql } from 'drizzle-orm';
-import { isInLedgerOf, type Side } from '../books/dealings';
 import { documents } from '../books/documents.table';
+import { isInLedgerOf, type UserContact } from '../books/party-documents';
 import type { Queries } from '../database/database';
 
 const LINES_PER_PAGE = 50;
@@ -33,7 +33,7 @@ export interface Statement {
 /** A page past the end gives the last one, since entries can be deleted between two visits. */
 export async function statementOf(
   queries: Queries,
-  side: Side,
+  side: UserContact,
   askedPage: number,
 ): Promise<Statement> {
   const { date, id, note, receiptNo, totalPaisa, paidPaisa, ledgerPaisa } = documents;

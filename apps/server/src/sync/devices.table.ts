@@ -2,12 +2,12 @@ import type { WriteResult } from '@jorakhata/domain/sync/protocol';
 import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
 import { foreignKey, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { ownedColumns } from '../books/owned-columns';
-import { whole } from '../database/columns';
+import { wholeNumber } from '../database/columns';
 
 /** The last write processed from each phone's outbox, so that a repeated push changes nothing. */
 export const devices = pgTable(
   'devices',
-  { ownerId: ownedColumns.ownerId, id: uuid().notNull(), lastSeq: whole().notNull() },
+  { ownerId: ownedColumns.ownerId, id: uuid().notNull(), lastSeq: wholeNumber().notNull() },
   (table) => [primaryKey({ columns: [table.ownerId, table.id] })],
 );
 
@@ -17,7 +17,7 @@ export const untakenWrites = pgTable(
   {
     ownerId: uuid().notNull(),
     deviceId: uuid().notNull(),
-    seq: whole().notNull(),
+    seq: wholeNumber().notNull(),
     status: integer().$type<WriteResult['status']>().notNull(),
     code: text().$type<RefusalCode>(),
     message: text(),

@@ -1,4 +1,4 @@
-import { type Photo, photoSchema } from '@jorakhata/domain/sync/photo';
+import { type Photo, photoSchema } from '@jorakhata/domain/sync/protocol';
 import { Body, Controller, Header } from '@nestjs/common';
 import { Caller } from '../http/access';
 import { Command, IdParam, Read } from '../http/routing';
@@ -14,7 +14,7 @@ export class PhotosController {
     @IdParam() id: string,
     @Body({ schema: photoSchema }) photo: Photo,
   ): Promise<void> {
-    return this.photos.keep(userId, id, Buffer.from(photo.jpeg, 'base64'));
+    return this.photos.save(userId, id, Buffer.from(photo.jpeg, 'base64'));
   }
 
   @Read(':id', 'Give one of the user’s photos', photoSchema)

@@ -19,7 +19,7 @@ export class Photos {
   constructor(private readonly database: Database) {}
 
   /** A photo never changes, so a repeated upload keeps the first. */
-  async keep(ownerId: string, id: string, jpeg: Buffer): Promise<void> {
+  async save(ownerId: string, id: string, jpeg: Buffer): Promise<void> {
     if (jpeg.length > MAX_PHOTO_BYTES) throw new Refusal('tooLarge', 'A photo is at most 1 MB');
     const { queries } = this.database;
     const others = and(eq(photos.ownerId, ownerId), ne(photos.id, id));

@@ -1,11 +1,11 @@
-import { cursorAhead, formatMark } from '@jorakhata/domain/sync/mark';
+import { cursorAhead, formatCheckpoint } from '@jorakhata/domain/sync/checkpoint';
 import type { PullQuery, PullReply } from '@jorakhata/domain/sync/protocol';
 import { Injectable } from '@nestjs/common';
-import { headOf, latestMark } from '../books/head';
+import { latestCheckpoint, latestVersion } from '../books/latest-checkpoint';
 import { Wakeups } from '../books/wakeups';
 import { Database } from '../database/database';
 import { ServerEnvironment } from '../environment';
-import { changesIn } from './feeds';
+import { changesIn } from './change-sources';
 
 const PAGE_VERSIONS = 2000;
 
@@ -27,7 +27,7 @@ export class Pulls {
       return { changes: [], cursor: since, head: since, serverTime: this.environment.now() };
 
     return this.database.snapshot(async (queries) => {
-      const checkpoint = await latestMark(queries, userId);
+      const checkpoint = await latestCheckpoint(queries, userId);
       const head = checkpoint.version;
       if (since > head) throw cursorAhead(head);
 
@@ -37,7 +37,7 @@ export class Pulls {
         changes,
         cursor: until,
         head,
-        mark: formatMark(checkpoint),
+        mark: formatCheckpoint(checkpoint),
         serverTime: this.environment.now(),
       };
     });
@@ -62,7 +62,7 @@ export class Pulls {
       };
     });
     try {
-      return (await headOf(this.database.queries, userId)) !== since || (await woken);
+      return (await latestVersion(this.database.queries, userId)) !== since || (await woken);
     } finally {
       stopWaiting();
     }

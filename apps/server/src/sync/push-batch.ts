@@ -1,5 +1,5 @@
 import { asPrivate, isLinked, isPartyDocument } from '@jorakhata/domain/documents/document';
-import { type Conflict, contest } from '@jorakhata/domain/sync/conflict';
+import { type Conflict, resolveConflict } from '@jorakhata/domain/sync/conflict';
 import { type OwnChange, ownChangeSchema, type OwnType } from '@jorakhata/domain/sync/own-records';
 import type { Write, WriteResult } from '@jorakhata/domain/sync/protocol';
 import type { Change, Records } from '@jorakhata/domain/sync/records';
@@ -8,12 +8,12 @@ import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import type { BooksTransaction } from '../books/books-transaction';
-import { clampEventTime } from '../books/clamp';
+import { clampEventTime } from '../books/clamp-event-time';
 import type { OwnedStore } from '../books/owned-store';
 import type { Stored } from '../books/record-reader';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
-import { invalid } from '../http/invalid';
+import { invalidInput } from '../http/invalid';
 import { announceProfile } from '../trade/link.store';
 import { savePushedDocuments } from '../trade/pushed-documents';
 import { returnClashes } from './return-clashes';
@@ -70,7 +70,7 @@ export class PushBatch {
     await this.load(parsed.flatMap(({ data }) => data ?? []));
 
     const verdicts = parsed.map(({ write, data, error }, index) => {
-      if (error) return invalid(error.issues);
+      if (error) return invalidInput(error.issues);
       // Clamp each write 1 ms after the one before, so that future times keep their order.
       const latest = this.transaction.now - (writes.length - 1 - index);
       return (
@@ -132,7 +132,7 @@ export class PushBatch {
     const stored = taken.has(record.id) ? undefined : before.get(record.id);
     const incoming = { version: baseVersion, deviceId: this.deviceId, updatedAt: record.updatedAt };
     const outcome = stored
-      ? contest({ ...stored, updatedAt: stored.record.updatedAt }, incoming)
+      ? resolveConflict({ ...stored, updatedAt: stored.record.updatedAt }, incoming)
       : 'follows';
 
     if (stored && outcome !== 'follows' && !hasSameContent(stored.record, record)) {

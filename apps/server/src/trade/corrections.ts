@@ -1,36 +1,40 @@
 import { isPartyDocument, type PartyDocument } from '@jorakhata/domain/documents/document';
 import { Refusal, type RefusalCode } from '@jorakhata/domain/sync/refusal';
+import { receiverProblem, sharedBill } from '@jorakhata/domain/trade/acceptance-problem';
 import {
-  type Corrected,
+  type CorrectedDocument,
   correctedId,
   correctionProblem,
-  NOT_HELD,
+  NO_ORIGINAL,
 } from '@jorakhata/domain/trade/corrections';
-import type { Placement } from '@jorakhata/domain/trade/mirror';
+import type { ReceiverPlacement } from '@jorakhata/domain/trade/mirror';
 import { mirrorReturn, mirrorReversal } from '@jorakhata/domain/trade/mirror-correction';
-import { receiverProblem, sharedBill } from '@jorakhata/domain/trade/obstacle';
 import type { ReturnTerms, ReversalTerms } from '@jorakhata/domain/trade/terms';
 import { eq, or } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
-import { requireDealing, saveDealing, type Side } from '../books/dealings';
 import { documents } from '../books/documents.table';
+import {
+  requirePartyDocument,
+  savePartyDocument,
+  type UserContact,
+} from '../books/party-documents';
 import { requireProducts } from '../books/references';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
 
 /** The author's document as it is being accepted, and where the receiver's will go. */
-export interface Sides {
+export interface MirrorContext {
   authorId: string;
   authors: PartyDocument;
-  receiver: Side;
-  placement: Placement;
+  receiver: UserContact;
+  placement: ReceiverPlacement;
 }
 
-export async function correctedIn(
+export async function findWithCorrections(
   queries: Queries,
   ownerId: string,
   originalId: string,
-): Promise<Corrected> {
+): Promise<CorrectedDocument> {
   const family = or(eq(documents.id, originalId), eq(documents.correctsId, originalId));
   const found = (await stores.document.where(queries, ownerId, family)).map(({ record }) => record);
   return {
@@ -44,10 +48,10 @@ export async function checkCorrection(
   queries: Queries,
   ownerId: string,
   document: PartyDocument,
-): Promise<Corrected> {
+): Promise<CorrectedDocument> {
   const originalId = correctedId(document);
-  if (originalId === undefined) return NOT_HELD;
-  const { original, corrections } = await correctedIn(queries, ownerId, originalId);
+  if (originalId === undefined) return NO_ORIGINAL;
+  const { original, corrections } = await findWithCorrections(queries, ownerId, originalId);
   const corrected = { original, corrections: corrections.filter(({ id }) => id !== document.id) };
   refuseFor(correctionProblem(document, corrected));
   return corrected;
@@ -56,19 +60,19 @@ export async function checkCorrection(
 /** The receiver's side of a return or a reversal. A reversal also marks both originals. */
 export async function mirrorCorrection(
   transaction: BooksTransaction,
-  sides: Sides,
+  sides: MirrorContext,
   terms: ReturnTerms | ReversalTerms,
 ): Promise<PartyDocument> {
   const { queries } = transaction;
   const { authorId, authors, receiver, placement } = sides;
   const author = await checkCorrection(queries, authorId, authors);
-  const receivers = await correctedIn(queries, receiver.userId, terms.correctsId);
+  const receivers = await findWithCorrections(queries, receiver.userId, terms.correctsId);
   refuseFor(receiverProblem(terms, receiver.contactId, receivers));
 
   if (terms.kind === 'reversal') {
     for (const ownerId of [authorId, receiver.userId]) {
-      const original = await requireDealing(queries, ownerId, terms.correctsId);
-      await saveDealing(transaction, ownerId, { ...original, reversedById: placement.id });
+      const original = await requirePartyDocument(queries, ownerId, terms.correctsId);
+      await savePartyDocument(transaction, ownerId, { ...original, reversedById: placement.id });
     }
     return mirrorReversal(terms, placement);
   }
@@ -77,7 +81,7 @@ export async function mirrorCorrection(
   const receiverProducts = await requireProducts(queries, receiver.userId, bill?.items ?? []);
   return mirrorReturn(
     terms,
-    { author, receiver: bill ? receivers : NOT_HELD, receiverProducts },
+    { author, receiver: bill ? receivers : NO_ORIGINAL, receiverProducts },
     placement,
   );
 }

@@ -8,14 +8,14 @@ import { BooksWriter } from '../books/books-writer';
 import { userWithPhone } from '../books/phone-owner';
 import { requireContact } from '../books/references';
 import { users } from '../books/users.table';
-import { type Rate, RateLimits } from '../http/rate-limits';
-import { linksOf, pairingOf, requireLink, saveLinks, UNANSWERED } from './link.store';
+import { type RateLimit, RateLimits } from '../http/rate-limits';
+import { linksOf, pairingOf, requireLink, saveLinks, UNANSWERED_STATUSES } from './link.store';
 import { type LinkRow, links } from './links.table';
-import { agreeIfCancelling } from './starting-balances';
+import { agreeStartIfBalanced } from './starting-balances';
 
-const INVITATIONS: Rate = { name: 'invitations', limit: 200, windowMs: DAY_MS };
+const INVITATIONS: RateLimit = { name: 'invitations', limit: 200, windowMs: DAY_MS };
 /** Without this limit, withdrawing and inviting again could notify one phone all day. */
-const REPEATS: Rate = { name: 'repeated invitations', limit: 3, windowMs: DAY_MS };
+const REPEATS: RateLimit = { name: 'repeated invitations', limit: 3, windowMs: DAY_MS };
 const QUIET_AFTER_DECLINE_MS = 90 * DAY_MS;
 
 /** Whatever an inviter can see is the same whether or not the number has an account. */
@@ -37,7 +37,7 @@ export class Invitations {
       if (!phone) throw new Refusal('missingPhone', 'The contact has no phone number');
       const inviteeId = await userWithPhone(queries, phone);
       if (inviteeId === userId) throw new Refusal('ownPhone', 'That is your own number');
-      transaction.include([inviteeId]);
+      transaction.requireLocks([inviteeId]);
 
       const mine = await linksOf(queries, userId);
       if (isLinkedAlready(mine, userId, contactId, inviteeId)) return;
@@ -47,11 +47,11 @@ export class Invitations {
       const earlier = mine.filter(
         (link) => link.inviterId === userId && link.inviteePhone === phone,
       );
-      const unanswered = earlier.filter((link) => UNANSWERED.includes(link.status));
+      const unanswered = earlier.filter((link) => UNANSWERED_STATUSES.includes(link.status));
       if (unanswered.some((link) => link.inviterContactId === contactId)) return;
-      await this.limits.take(INVITATIONS, userId, queries);
+      await this.limits.consume(INVITATIONS, userId, queries);
       if (earlier.some((link) => link.status !== 'ended')) {
-        await this.limits.take(REPEATS, `${userId}:${phone}`, queries);
+        await this.limits.consume(REPEATS, `${userId}:${phone}`, queries);
       }
 
       const isUnwelcome = earlier.some(
@@ -103,7 +103,7 @@ export class Invitations {
   withdraw(userId: string, id: string): Promise<void> {
     return this.answer(userId, id, 'inviter', async (transaction, link) => {
       if (link.status === 'active') throw new Refusal('stale', 'The invitation was accepted');
-      if (UNANSWERED.includes(link.status))
+      if (UNANSWERED_STATUSES.includes(link.status))
         await saveLinks(transaction, [withdrawn(link, transaction.now)]);
     });
   }
@@ -117,7 +117,7 @@ export class Invitations {
     return this.writer.write([userId], async (transaction) => {
       const link = await requireLink(transaction.queries, userId, id);
       if (link[`${role}Id`] !== userId) throw new Refusal('forbidden', `Only the ${role} may`);
-      transaction.include([link.inviterId]);
+      transaction.requireLocks([link.inviterId]);
       await work(transaction, link);
     });
   }
@@ -155,7 +155,7 @@ async function invitationTo(
       and(
         eq(links.inviterId, fromId),
         inArray(links.inviteePhone, ownPhone),
-        inArray(links.status, UNANSWERED),
+        inArray(links.status, UNANSWERED_STATUSES),
       ),
     );
   return link;
@@ -189,5 +189,5 @@ async function activate(
     }
   }
   await saveLinks(transaction, [link]);
-  await agreeIfCancelling(transaction, pairing);
+  await agreeStartIfBalanced(transaction, pairing);
 }

@@ -1,13 +1,13 @@
 import type { LinkFigures } from '@jorakhata/domain/trade/match-check';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
-import { isInLedgerOf, type Side } from '../books/dealings';
 import { documents } from '../books/documents.table';
+import { isInLedgerOf, type UserContact } from '../books/party-documents';
 import type { Queries } from '../database/database';
 
 /** Sums one side's ledger from its entries. No running total is trusted. */
 export async function ledgerSums(
   queries: Queries,
-  side: Side,
+  side: UserContact,
   linkId: string,
 ): Promise<Omit<LinkFigures, 'waitingCount'>> {
   const total = sql`sum(${documents.ledgerPaisa})`;

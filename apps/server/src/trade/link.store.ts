@@ -1,22 +1,63 @@
+import { tradingName } from '@jorakhata/domain/account/profile';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import { and, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import type { Link } from '@jorakhata/domain/trade/link';
+import { and, eq, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
-import type { Side } from '../books/dealings';
+import { type ChangeReader, isInRange } from '../books/change-reader';
+import type { UserContact } from '../books/party-documents';
+import { profiles } from '../books/records.table';
+import { users } from '../books/users.table';
 import { bulkUpsert } from '../database/bulk-upsert';
 import { isAnyOf } from '../database/columns';
 import type { Queries } from '../database/database';
 import { type Param, prepared } from '../database/prepared';
 import { type LinkRow, links } from './links.table';
 
+export const readLinkChanges: ChangeReader<'link'> = async (queries, userId, range) => {
+  const isInviter = eq(links.inviterId, userId);
+  const rows = await queries
+    .select({ link: links, phone: users.phone, profile: profiles })
+    .from(links)
+    .leftJoin(
+      users,
+      eq(users.id, sql`case when ${isInviter} then ${links.inviteeId} else ${links.inviterId} end`),
+    )
+    .leftJoin(profiles, eq(profiles.ownerId, users.id))
+    .where(
+      or(
+        and(isInviter, isInRange(links.inviterVersion, range)),
+        and(eq(links.inviteeId, userId), isInRange(links.inviteeVersion, range)),
+      ),
+    );
+
+  return rows.map(({ link, phone, profile }) => {
+    const { id, status, isStartAgreed, updatedAt } = link;
+    const role = link.inviterId === userId ? 'inviter' : 'invitee';
+    const isNamed = role === 'invitee' || link.inviteeContactId !== null;
+    const record: Link = {
+      id,
+      updatedAt,
+      role,
+      status: role === 'inviter' && status === 'declined' ? 'invited' : status,
+      isStartAgreed,
+      contactId: link[`${role}ContactId`] ?? undefined,
+      partnerName: isNamed && profile ? tradingName(profile) : undefined,
+      partnerPhone: (role === 'inviter' ? link.inviteePhone : phone) ?? undefined,
+      partnerHasCatalog: status === 'active' && profile?.catalogPublished === true,
+    };
+    return { type: 'link', record, version: link[`${role}Version`] ?? 0 };
+  });
+};
+
 /** An active link, seen from one of its ends. Each side's contact stands for the other user. */
 export interface Pairing {
   link: LinkRow;
-  me: Side;
-  partner: Side;
+  me: UserContact;
+  partner: UserContact;
 }
 
 /** To its sender, a declined invitation is still unanswered. */
-export const UNANSWERED: LinkRow['status'][] = ['invited', 'declined'];
+export const UNANSWERED_STATUSES: LinkRow['status'][] = ['invited', 'declined'];
 
 const upsertLinks = bulkUpsert(links, ['id']);
 
@@ -39,7 +80,7 @@ export async function saveLinks(
   transaction: BooksTransaction,
   rows: readonly LinkRow[],
 ): Promise<void> {
-  transaction.include(rows.flatMap((row) => [row.inviterId, row.inviteeId]));
+  transaction.requireLocks(rows.flatMap((row) => [row.inviterId, row.inviteeId]));
   const versioned = rows.map((row) => ({
     ...row,
     inviterVersion: row.inviterId && transaction.nextVersion(row.inviterId),
@@ -100,7 +141,7 @@ export async function announceProfile(
   const isShown = or(
     eq(links.status, 'active'),
     // Include declined invitations: skipping them would reveal the decline to the inviter.
-    and(inArray(links.status, UNANSWERED), eq(links.inviterId, userId)),
+    and(inArray(links.status, UNANSWERED_STATUSES), eq(links.inviterId, userId)),
   );
   await saveLinks(transaction, await linksOf(transaction.queries, userId, isShown));
 }

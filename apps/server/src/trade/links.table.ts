@@ -2,7 +2,7 @@ import { LINK_STATUSES } from '@jorakhata/domain/trade/link';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../books/users.table';
-import { isDeclaredValue, whole } from '../database/columns';
+import { isDeclaredValue, wholeNumber } from '../database/columns';
 
 /** An invitation, and the link that it becomes. Linking again after an unlink makes a new row. */
 export const links = pgTable(
@@ -14,17 +14,17 @@ export const links = pgTable(
 
     inviterId: uuid().references(() => users.id, { onDelete: 'set null' }),
     inviterContactId: uuid().notNull(),
-    inviterVersion: whole(),
+    inviterVersion: wholeNumber(),
 
     inviteePhone: text(),
     /** Null until the invitation has reached an account. */
     inviteeId: uuid().references(() => users.id, { onDelete: 'set null' }),
     inviteeContactId: uuid(),
-    inviteeVersion: whole(),
+    inviteeVersion: wholeNumber(),
 
     /** Kept after a withdrawal, so that inviting again cannot skip the quiet period. */
-    declinedAt: whole(),
-    updatedAt: whole().notNull(),
+    declinedAt: wholeNumber(),
+    updatedAt: wholeNumber().notNull(),
   },
   (table) => [
     index().on(table.inviterId, table.inviterVersion),

@@ -1,8 +1,7 @@
-import { parseItemKey } from '@jorakhata/domain/trade/item-key';
-import { type Mapping, mappingsByContact } from '@jorakhata/domain/trade/mapping';
+import { type Mapping, mappingsByContact, parseItemKey } from '@jorakhata/domain/trade/mapping';
 import { eq, sql } from 'drizzle-orm';
-import type { Side } from '../books/dealings';
 import { recordsById } from '../books/owned-store';
+import type { UserContact } from '../books/party-documents';
 import { mappings, productInItemKey } from '../books/records.table';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
@@ -15,7 +14,7 @@ const byOwnProduct = stores.mapping.byKeys((id) => eq(mappings.productId, sql`${
 /** One side's mappings of these goods of the partner's, in any unit, by the partner's item. */
 export async function mappingsOf(
   queries: Queries,
-  { userId, contactId }: Side,
+  { userId, contactId }: UserContact,
   partnerItems: readonly string[],
 ): Promise<Map<string, Mapping>> {
   const theirIds = partnerItems.map((item) => parseItemKey(item).productId);
@@ -26,7 +25,7 @@ export async function mappingsOf(
 /** The side's current mappings of the partner's goods that were mapped to these own products. */
 export async function mappingsTo(
   queries: Queries,
-  side: Side,
+  side: UserContact,
   productIds: readonly string[],
 ): Promise<Map<string, Mapping>> {
   const stored = await byOwnProduct(queries, side.userId, productIds);

@@ -2,23 +2,26 @@ import { itemsOf } from '@jorakhata/domain/documents/document';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import type { PullReply } from '@jorakhata/domain/sync/protocol';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import { booksCancelOut, type Checks, type LinkCheck } from '@jorakhata/domain/trade/match-check';
+import {
+  booksCancelOut,
+  type CheckReply,
+  type LinkCheck,
+} from '@jorakhata/domain/trade/match-check';
 import { Injectable } from '@nestjs/common';
 import { and, eq, gt, inArray } from 'drizzle-orm';
-import { isInLedgerOf } from '../books/dealings';
+import { isInRange } from '../books/change-reader';
 import { documents } from '../books/documents.table';
-import { isWithin } from '../books/feed';
-import { headOf } from '../books/head';
+import { latestVersion } from '../books/latest-checkpoint';
 import { asChanges } from '../books/owned-store';
+import { isInLedgerOf } from '../books/party-documents';
 import { mappings } from '../books/records.table';
 import { stores } from '../books/stores';
 import { Database, type Queries } from '../database/database';
 import { ServerEnvironment } from '../environment';
 import { ledgerSums } from './ledger-sums';
-import { linkFeed } from './link.feed';
-import { linksOf, type Pairing, pairingOf, requireLink } from './link.store';
+import { linksOf, type Pairing, pairingOf, readLinkChanges, requireLink } from './link.store';
 import { links } from './links.table';
-import { openProposalsOf, proposalFeed, roleIn } from './proposal.store';
+import { openProposalsOf, proposalSideOf, readProposalChanges } from './proposal.store';
 
 const PAGE_DOCUMENTS = 500;
 
@@ -30,14 +33,14 @@ export class MatchChecks {
   ) {}
 
   /** Compares both books of each of these links that is the caller's and active. */
-  run(userId: string, linkIds: string[]): Promise<Checks> {
+  run(userId: string, linkIds: string[]): Promise<CheckReply> {
     return this.database.snapshot(async (queries) => {
       const checks: LinkCheck[] = [];
       for (const link of await linksOf(queries, userId, inArray(links.id, linkIds))) {
         const pairing = pairingOf(link, userId);
         if (pairing) checks.push(await this.check(queries, pairing));
       }
-      return { cursor: await headOf(queries, userId), links: checks };
+      return { cursor: await latestVersion(queries, userId), links: checks };
     });
   }
 
@@ -58,7 +61,8 @@ export class MatchChecks {
       partnerAgreedPaisa: (await ledgerSums(queries, partner, link.id)).agreedPaisa,
       waitingCount: waiting.length,
       versionSum:
-        own.versionSum + sumOf(waiting, (open) => open[`${roleIn(open, me.userId)}Version`]),
+        own.versionSum +
+        sumOf(waiting, (open) => open[`${proposalSideOf(open, me.userId)}Version`]),
       checkedAt: this.environment.now(),
     };
     if (!booksCancelOut(check)) {
@@ -80,7 +84,7 @@ async function linkRecords(
   if (!contactId) throw new Refusal('notLinked', 'The invitation was never accepted');
 
   const me = { userId, contactId };
-  const head = await headOf(queries, userId);
+  const head = await latestVersion(queries, userId);
   const [last] = await queries
     .select({ version: documents.version })
     .from(documents)
@@ -90,15 +94,15 @@ async function linkRecords(
     .limit(1);
   const range = { since, until: last?.version ?? head };
 
-  const inPage = and(isInLedgerOf(me), isWithin(documents.version, range));
+  const inPage = and(isInLedgerOf(me), isInRange(documents.version, range));
   const stored = await stores.document.where(queries, userId, inPage);
   // An accept can make products and mappings, which a phone that missed it lacks too.
   const items = stored.flatMap(({ record }) => itemsOf(record));
   const productIds = items.flatMap(({ productId }) => productId ?? []);
   const products = await stores.product.byIds(queries, userId, productIds);
   const mapped = await stores.mapping.where(queries, userId, eq(mappings.contactId, contactId));
-  const proposals = await proposalFeed(queries, userId, range);
-  const links = await linkFeed(queries, userId, range);
+  const proposals = await readProposalChanges(queries, userId, range);
+  const links = await readLinkChanges(queries, userId, range);
   const changes = [
     ...asChanges('product', products),
     ...asChanges('mapping', mapped),

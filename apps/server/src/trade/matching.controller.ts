@@ -5,17 +5,17 @@ import {
   pullReplySchema,
 } from '@jorakhata/domain/sync/protocol';
 import {
-  type Merge,
+  type MergeRequest,
   mergeSchema,
   type StartingBalance,
   startingBalanceSchema,
 } from '@jorakhata/domain/trade/answers';
-import { type Comparison, comparisonSchema } from '@jorakhata/domain/trade/earlier-entries';
+import { comparisonSchema, type LedgerComparison } from '@jorakhata/domain/trade/earlier-entries';
 import {
+  type CheckReply,
+  checkReplySchema,
   type CheckRequest,
   checkRequestSchema,
-  type Checks,
-  checksSchema,
 } from '@jorakhata/domain/trade/match-check';
 import { type Proposal, proposalSchema } from '@jorakhata/domain/trade/proposal';
 import { Body, Controller, Query } from '@nestjs/common';
@@ -33,11 +33,11 @@ export class MatchingController {
     private readonly merges: Merges,
   ) {}
 
-  @Command('checks', 'Compare both books of each of these links', checksSchema)
+  @Command('checks', 'Compare both books of each of these links', checkReplySchema)
   check(
     @Caller() userId: string,
     @Body({ schema: checkRequestSchema }) body: CheckRequest,
-  ): Promise<Checks> {
+  ): Promise<CheckReply> {
     return this.checks.run(userId, body.linkIds);
   }
 
@@ -55,7 +55,7 @@ export class MatchingController {
     'Compare both sides’ entries from before the link',
     comparisonSchema,
   )
-  compare(@Caller() userId: string, @IdParam() id: string): Promise<Comparison> {
+  compare(@Caller() userId: string, @IdParam() id: string): Promise<LedgerComparison> {
     return this.startingBalances.compare(userId, id);
   }
 
@@ -76,7 +76,7 @@ export class MatchingController {
   merge(
     @Caller() userId: string,
     @IdParam() id: string,
-    @Body({ schema: mergeSchema }) body: Merge,
+    @Body({ schema: mergeSchema }) body: MergeRequest,
   ): Promise<Proposal> {
     return this.merges.merge(userId, id, body);
   }

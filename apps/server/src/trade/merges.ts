@@ -2,29 +2,29 @@ import type { Bill } from '@jorakhata/domain/documents/bill';
 import { isBill, isReturn } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import type { Match, Merge } from '@jorakhata/domain/trade/answers';
+import type { LineMatch, MergeRequest } from '@jorakhata/domain/trade/answers';
+import { looksLikeDuplicate } from '@jorakhata/domain/trade/duplicates';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import {
-  type Mergeable,
-  paymentGap,
+  type MergeableDocument,
+  paymentDifference,
   withOwnGoods,
   withOwnLines,
 } from '@jorakhata/domain/trade/merge';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import type { Terms } from '@jorakhata/domain/trade/terms';
-import { looksLikeTwin } from '@jorakhata/domain/trade/twins';
 import { Injectable } from '@nestjs/common';
 import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
-import { requireDealing, saveDealing } from '../books/dealings';
+import { requirePartyDocument, savePartyDocument } from '../books/party-documents';
 import { Database, type Queries } from '../database/database';
-import { checkCorrection, correctedIn } from './corrections';
+import { checkCorrection, findWithCorrections } from './corrections';
+import { matchBillLines } from './line-matching';
 import { type Pairing, requirePairing } from './link.store';
-import { propose } from './offers';
-import { post } from './posting';
-import { closeProposal, type StoredProposal, viewOf } from './proposal.store';
-import { shelve } from './shelving';
-import { partiesTo, requireProposal, stale, takeTurn } from './turns';
+import { postProposal } from './posting';
+import { requireProposal, staleRefusal, stateAfterMove, usersOfProposal } from './proposal-moves';
+import { closeProposal, proposalSeenBy, type StoredProposal } from './proposal.store';
+import { propose } from './proposing';
 
 @Injectable()
 export class Merges {
@@ -34,18 +34,21 @@ export class Merges {
   ) {}
 
   /** Merges two records of one event: the survivor is accepted, and the duplicate is closed. */
-  async merge(userId: string, duplicateId: string, answer: Merge): Promise<Proposal> {
-    const parties = await partiesTo(this.database.queries, userId, duplicateId);
+  async merge(userId: string, duplicateId: string, answer: MergeRequest): Promise<Proposal> {
+    const parties = await usersOfProposal(this.database.queries, userId, duplicateId);
     return this.writer.write(parties, async (transaction) => {
       const duplicate = await requireProposal(transaction.queries, userId, duplicateId);
       const survivor = await requireProposal(transaction.queries, userId, answer.survivorId);
       // Either side may have said "same" already, each naming its own record as the duplicate.
-      if (wasMerged(duplicate, survivor)) return viewOf(survivor, userId);
-      if (wasMerged(survivor, duplicate)) return viewOf(duplicate, userId);
+      if (wasMerged(duplicate, survivor)) return proposalSeenBy(survivor, userId);
+      if (wasMerged(survivor, duplicate)) return proposalSeenBy(duplicate, userId);
 
-      if (duplicate.revision !== answer.revision) throw stale(duplicate, userId);
-      if (survivor.revision !== answer.survivorRevision) throw stale(survivor, userId);
-      const isPair = looksLikeTwin(viewOf(duplicate, userId), viewOf(survivor, userId));
+      if (duplicate.revision !== answer.revision) throw staleRefusal(duplicate, userId);
+      if (survivor.revision !== answer.survivorRevision) throw staleRefusal(survivor, userId);
+      const isPair = looksLikeDuplicate(
+        proposalSeenBy(duplicate, userId),
+        proposalSeenBy(survivor, userId),
+      );
       if (!isPair || duplicate.linkId !== survivor.linkId) {
         throw new Refusal('notSameEvent', 'The two differ in direction, total or date');
       }
@@ -53,8 +56,11 @@ export class Merges {
       // A record that was accepted while this answer was on its way is the one that survives.
       const [closing, kept] =
         duplicate.status === 'accepted' ? [survivor, duplicate] : [duplicate, survivor];
-      if (!isOpen(closing)) throw stale(closing, userId);
-      return viewOf(await mergeInto(transaction, userId, closing, kept, answer.matches), userId);
+      if (!isOpen(closing)) throw staleRefusal(closing, userId);
+      return proposalSeenBy(
+        await mergeInto(transaction, userId, closing, kept, answer.matches),
+        userId,
+      );
     });
   }
 }
@@ -68,7 +74,7 @@ async function mergeInto(
   userId: string,
   duplicate: StoredProposal,
   survivor: StoredProposal,
-  matches: Match[],
+  matches: LineMatch[],
 ): Promise<StoredProposal> {
   const { queries } = transaction;
   const pairing = await requirePairing(queries, duplicate.authorId ?? userId, duplicate.linkId);
@@ -80,9 +86,9 @@ async function mergeInto(
 
   let accepted = survivor;
   if (survivor.status !== 'accepted') {
-    takeTurn(survivor, userId, 'accept', survivor.revision);
+    stateAfterMove(survivor, userId, 'accept', survivor.revision);
     const ownDuplicate = isBill(own) ? own : undefined;
-    accepted = await post(transaction, survivor, { matches, date: own.date, ownDuplicate });
+    accepted = await postProposal(transaction, survivor, { matches, date: own.date, ownDuplicate });
   }
   const kept = await keepOwnParts(transaction, ownerId, {
     kept: await requireMergeable(queries, ownerId, survivor.id),
@@ -90,7 +96,7 @@ async function mergeInto(
     ownTerms: duplicate.terms,
   });
 
-  await saveDealing(transaction, ownerId, { ...written, deleted: true });
+  await savePartyDocument(transaction, ownerId, { ...written, deleted: true });
   await closeProposal(transaction, duplicate, 'merge', userId);
   if (!isOrder) await proposePaymentDifference(transaction, pairing, own, kept);
   return accepted;
@@ -99,10 +105,10 @@ async function mergeInto(
 async function proposePaymentDifference(
   transaction: BooksTransaction,
   pairing: Pairing,
-  own: Mergeable,
-  kept: Mergeable,
+  own: MergeableDocument,
+  kept: MergeableDocument,
 ): Promise<void> {
-  const difference = paymentGap(own, kept);
+  const difference = paymentDifference(own, kept);
   if (!difference) return;
   await propose(transaction, pairing, {
     ...difference,
@@ -117,14 +123,18 @@ async function proposePaymentDifference(
   });
 }
 
-async function requireMergeable(queries: Queries, ownerId: string, id: string): Promise<Mergeable> {
-  const dealing = await requireDealing(queries, ownerId, id);
+async function requireMergeable(
+  queries: Queries,
+  ownerId: string,
+  id: string,
+): Promise<MergeableDocument> {
+  const dealing = await requirePartyDocument(queries, ownerId, id);
   if (dealing.kind === 'reversal') throw new Refusal('notSameEvent', 'A reversal is never merged');
   return dealing;
 }
 
 /** Two records of one event in one side's books: the survivor, and that side's own duplicate. */
-interface Duplicates<Kept = Mergeable, Own = Mergeable> {
+interface Duplicates<Kept = MergeableDocument, Own = MergeableDocument> {
   kept: Kept;
   own: Own;
   ownTerms: Terms;
@@ -135,12 +145,12 @@ async function keepOwnParts(
   transaction: BooksTransaction,
   ownerId: string,
   duplicates: Duplicates,
-): Promise<Mergeable> {
+): Promise<MergeableDocument> {
   if (duplicates.kept.reversedById) {
     throw new Refusal('alreadyCorrected', 'The accepted record was reversed');
   }
   const merged = await withOwnParts(transaction, ownerId, duplicates);
-  await saveDealing(transaction, ownerId, merged);
+  await savePartyDocument(transaction, ownerId, merged);
   return merged;
 }
 
@@ -148,7 +158,7 @@ async function withOwnParts(
   transaction: BooksTransaction,
   ownerId: string,
   { kept, own, ownTerms }: Duplicates,
-): Promise<Mergeable> {
+): Promise<MergeableDocument> {
   if (own.kind === 'entry' && kept.kind === 'entry') {
     return { ...kept, photoId: kept.photoId ?? own.photoId };
   }
@@ -166,13 +176,13 @@ async function asOwnBill(
   ownerId: string,
   { kept, own, ownTerms }: Duplicates<Bill | Entry, Bill>,
 ): Promise<Bill | Entry> {
-  const { corrections } = await correctedIn(transaction.queries, ownerId, kept.id);
+  const { corrections } = await findWithCorrections(transaction.queries, ownerId, kept.id);
   // Returns point at lines by position, so a bill that has any keeps the lines it has.
   if (corrections.some((each) => isReturn(each) && !each.deleted)) return kept;
 
   const bill = isBill(kept) && kept.hasOwnLines ? kept : withOwnLines(kept, own);
   // An order's lines are matched to products on acceptance, which a merged order never reaches.
   return ownTerms.kind === 'order'
-    ? shelve(transaction, ownerId, bill, ownTerms, 'remembered')
+    ? matchBillLines(transaction, ownerId, bill, ownTerms, 'remembered')
     : bill;
 }

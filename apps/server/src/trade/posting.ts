@@ -6,19 +6,19 @@ import { withOwnLines } from '@jorakhata/domain/trade/merge';
 import { mirrorBill, mirrorEntry } from '@jorakhata/domain/trade/mirror';
 import { isBillTerms, type StartingBalanceTerms, type Terms } from '@jorakhata/domain/trade/terms';
 import type { BooksTransaction } from '../books/books-transaction';
-import { requireDealing, saveDealing } from '../books/dealings';
+import { requirePartyDocument, savePartyDocument } from '../books/party-documents';
 import { requireProducts } from '../books/references';
 import { stores } from '../books/stores';
-import { checkCorrection, mirrorCorrection, type Sides } from './corrections';
+import { checkCorrection, type MirrorContext, mirrorCorrection } from './corrections';
+import { matchBillLines } from './line-matching';
 import { saveProposal, type StoredProposal } from './proposal.store';
-import { shelve } from './shelving';
 import { postStartingBalance } from './starting-balances';
 
 /** An acceptance, with the receiver's own record of the same delivery if they had made one. */
 type Posting = Omit<Acceptance, 'revision'> & { ownDuplicate?: Bill };
 
 /** Writes an accepted proposal into both books. It runs inside one transaction, under both locks. */
-export async function post(
+export async function postProposal(
   transaction: BooksTransaction,
   proposal: StoredProposal,
   posting: Posting,
@@ -41,7 +41,7 @@ export async function post(
       linkId: proposal.linkId,
       updatedAt: transaction.now,
     };
-    const waiting = await requireDealing(transaction.queries, authorId, id);
+    const waiting = await requirePartyDocument(transaction.queries, authorId, id);
     const authors: PartyDocument = {
       ...waiting,
       date: terms.date,
@@ -57,10 +57,10 @@ export async function post(
     ] as const) {
       const hasGoods = isBill(document) && isBillTerms(terms);
       const prefer = terms.kind === 'order' ? 'remembered' : 'given';
-      await saveDealing(
+      await savePartyDocument(
         transaction,
         ownerId,
-        hasGoods ? await shelve(transaction, ownerId, document, terms, prefer) : document,
+        hasGoods ? await matchBillLines(transaction, ownerId, document, terms, prefer) : document,
       );
     }
   }
@@ -76,7 +76,7 @@ function asOfAcceptance(terms: Terms, { now }: BooksTransaction, { date }: Posti
 
 async function mirror(
   transaction: BooksTransaction,
-  sides: Sides,
+  sides: MirrorContext,
   terms: Exclude<Terms, StartingBalanceTerms>,
   { matches, ownDuplicate }: Posting,
 ): Promise<PartyDocument> {

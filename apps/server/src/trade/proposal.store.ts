@@ -1,9 +1,18 @@
-import { OPEN_STATUSES, type ProposalState, type Role } from '@jorakhata/domain/trade/lifecycle';
+import {
+  OPEN_STATUSES,
+  type ProposalSide,
+  type ProposalState,
+} from '@jorakhata/domain/trade/lifecycle';
 import type { Proposal, ProposalEvent } from '@jorakhata/domain/trade/proposal';
 import { type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
 import { and, eq, getTableColumns, inArray, or, type SQL } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
-import { type ChangeReader, givenSpan, isWithin, type Span } from '../books/feed';
+import {
+  type ChangeReader,
+  isInRange,
+  rangeParams,
+  type VersionRange,
+} from '../books/change-reader';
 import { preparedWrites, upsertFromJson } from '../database/bulk-upsert';
 import type { Queries } from '../database/database';
 import { jsonList } from '../database/json-rows';
@@ -12,7 +21,7 @@ import type { Pairing } from './link.store';
 import { proposalEvents, proposals } from './proposals.table';
 
 export type StoredProposal = typeof proposals.$inferSelect & { history: ProposalEvent[] };
-export type NewEvent = Omit<ProposalEvent, 'at'>;
+export type NewProposalEvent = Omit<ProposalEvent, 'at'>;
 
 const { proposalId, position, ...eventFields } = getTableColumns(proposalEvents);
 const withHistory = {
@@ -27,10 +36,10 @@ const withId = prepared((queries, param: Param<{ id: string }>) =>
     .where(eq(proposals.id, param('id'))),
 );
 
-const changedInRange = prepared((queries, param: Param<Span & { userId: string }>) => {
-  const range = givenSpan(param);
-  const isNewTo = (role: Role): SQL | undefined =>
-    and(eq(proposals[`${role}Id`], param('userId')), isWithin(proposals[`${role}Version`], range));
+const changedInRange = prepared((queries, param: Param<VersionRange & { userId: string }>) => {
+  const range = rangeParams(param);
+  const isNewTo = (role: ProposalSide): SQL | undefined =>
+    and(eq(proposals[`${role}Id`], param('userId')), isInRange(proposals[`${role}Version`], range));
   return queries
     .select(withHistory)
     .from(proposals)
@@ -86,7 +95,7 @@ export async function saveProposal(
   transaction: BooksTransaction,
   proposal: StoredProposal,
   next: Partial<ProposalState> & { terms?: Terms },
-  happened: readonly NewEvent[],
+  happened: readonly NewProposalEvent[],
 ): Promise<StoredProposal> {
   const { id, authorId, receiverId, history } = proposal;
   const terms = next.terms ?? proposal.terms;
@@ -123,18 +132,18 @@ export function closeProposal(
   userId: string,
 ): Promise<StoredProposal> {
   return saveProposal(transaction, proposal, { status: 'cancelled' }, [
-    { action, by: roleIn(proposal, userId) },
+    { action, by: proposalSideOf(proposal, userId) },
   ]);
 }
 
-export function roleIn(proposal: StoredProposal, userId: string): Role {
+export function proposalSideOf(proposal: StoredProposal, userId: string): ProposalSide {
   return proposal.authorId === userId ? 'author' : 'receiver';
 }
 
 /** A proposal as it is sent to one of its two users. */
-export function viewOf(proposal: StoredProposal, userId: string): Proposal {
+export function proposalSeenBy(proposal: StoredProposal, userId: string): Proposal {
   const { id, linkId, status, revision, terms, history, updatedAt } = proposal;
-  const role = roleIn(proposal, userId);
+  const role = proposalSideOf(proposal, userId);
   return {
     id,
     linkId,
@@ -148,10 +157,10 @@ export function viewOf(proposal: StoredProposal, userId: string): Proposal {
   };
 }
 
-export const proposalFeed: ChangeReader<'proposal'> = async (queries, userId, range) => {
+export const readProposalChanges: ChangeReader<'proposal'> = async (queries, userId, range) => {
   const found = await changedInRange(queries, { userId, ...range });
   return found.map((proposal) => {
-    const record = viewOf(proposal, userId);
+    const record = proposalSeenBy(proposal, userId);
     return { type: 'proposal', record, version: proposal[`${record.role}Version`] };
   });
 };

@@ -1,15 +1,15 @@
 import {
   type Acceptance,
   acceptanceSchema,
-  type Answer,
   answerSchema,
   type ChangeRequest,
   changeRequestSchema,
-  type Offer,
-  offerSchema,
-  type Rematch,
+  type ProposalAnswer,
+  type ProposalRequest,
+  proposalRequestSchema,
+  type RematchRequest,
   rematchSchema,
-  type Revision,
+  type RevisionRequest,
   revisionSchema,
 } from '@jorakhata/domain/trade/answers';
 import { type Proposal, proposalSchema } from '@jorakhata/domain/trade/proposal';
@@ -33,7 +33,7 @@ export class ProposalsController {
   )
   send(
     @Caller() userId: string,
-    @Body({ schema: offerSchema }) body: Offer,
+    @Body({ schema: proposalRequestSchema }) body: ProposalRequest,
   ): Promise<Proposal | undefined> {
     return this.proposals.send(userId, body.document);
   }
@@ -51,7 +51,7 @@ export class ProposalsController {
   reject(
     @Caller() userId: string,
     @IdParam() id: string,
-    @Body({ schema: answerSchema }) body: Answer,
+    @Body({ schema: answerSchema }) body: ProposalAnswer,
   ): Promise<Proposal> {
     return this.proposals.close(userId, id, 'reject', body);
   }
@@ -69,7 +69,7 @@ export class ProposalsController {
   revise(
     @Caller() userId: string,
     @IdParam() id: string,
-    @Body({ schema: revisionSchema }) body: Revision,
+    @Body({ schema: revisionSchema }) body: RevisionRequest,
   ): Promise<Proposal> {
     return this.proposals.revise(userId, id, body);
   }
@@ -78,7 +78,7 @@ export class ProposalsController {
   cancel(
     @Caller() userId: string,
     @IdParam() id: string,
-    @Body({ schema: answerSchema }) body: Answer,
+    @Body({ schema: answerSchema }) body: ProposalAnswer,
   ): Promise<Proposal> {
     return this.proposals.close(userId, id, 'cancel', body);
   }
@@ -87,7 +87,7 @@ export class ProposalsController {
   rematch(
     @Caller() userId: string,
     @IdParam() id: string,
-    @Body({ schema: rematchSchema }) body: Rematch,
+    @Body({ schema: rematchSchema }) body: RematchRequest,
   ): Promise<void> {
     return this.rematching.rematch(userId, id, body.matches);
   }

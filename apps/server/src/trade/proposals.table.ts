@@ -1,10 +1,10 @@
-import { PROPOSAL_STATUSES, type Role } from '@jorakhata/domain/trade/lifecycle';
+import { PROPOSAL_STATUSES, type ProposalSide } from '@jorakhata/domain/trade/lifecycle';
 import { PROPOSAL_ACTIONS } from '@jorakhata/domain/trade/proposal';
 import type { Terms } from '@jorakhata/domain/trade/terms';
 import { sql } from 'drizzle-orm';
 import { check, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../books/users.table';
-import { isDeclaredValue, whole } from '../database/columns';
+import { isDeclaredValue, wholeNumber } from '../database/columns';
 import { links } from './links.table';
 
 /** Proposals of every kind. Each side's own document has the proposal's id. */
@@ -18,18 +18,18 @@ export const proposals = pgTable(
     kind: text().$type<Terms['kind']>().notNull(),
     status: text({ enum: PROPOSAL_STATUSES }).notNull(),
     revision: integer().notNull(),
-    totalPaisa: whole().notNull(),
+    totalPaisa: wholeNumber().notNull(),
     /** What both sides were shown of this revision, frozen as it was sent. */
     terms: jsonb().$type<Terms>().notNull(),
 
     authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     authorContactId: uuid().notNull(),
-    authorVersion: whole().notNull(),
+    authorVersion: wholeNumber().notNull(),
     receiverId: uuid().references(() => users.id, { onDelete: 'set null' }),
     receiverContactId: uuid().notNull(),
-    receiverVersion: whole().notNull(),
+    receiverVersion: wholeNumber().notNull(),
 
-    updatedAt: whole().notNull(),
+    updatedAt: wholeNumber().notNull(),
   },
   (table) => [
     index().on(table.authorId, table.authorVersion),
@@ -48,8 +48,8 @@ export const proposalEvents = pgTable(
       .references(() => proposals.id, { onDelete: 'cascade' }),
     position: integer().notNull(),
     action: text({ enum: PROPOSAL_ACTIONS }).notNull(),
-    by: text().$type<Role>().notNull(),
-    at: whole().notNull(),
+    by: text().$type<ProposalSide>().notNull(),
+    at: wholeNumber().notNull(),
     note: text(),
     terms: jsonb().$type<Terms>(),
   },

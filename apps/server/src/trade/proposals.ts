@@ -1,26 +1,41 @@
-import { asPrivate, itemsOf, type PartyDocument } from '@jorakhata/domain/documents/document';
+import {
+  asPrivate,
+  canBePrivate,
+  itemsOf,
+  type PartyDocument,
+} from '@jorakhata/domain/documents/document';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import type { Acceptance, Answer, ChangeRequest, Revision } from '@jorakhata/domain/trade/answers';
+import type {
+  Acceptance,
+  ChangeRequest,
+  ProposalAnswer,
+  RevisionRequest,
+} from '@jorakhata/domain/trade/answers';
 import { termsAskedFor } from '@jorakhata/domain/trade/edits';
-import type { Move } from '@jorakhata/domain/trade/lifecycle';
-import { canStandAlone } from '@jorakhata/domain/trade/offer';
+import type { ProposalMove } from '@jorakhata/domain/trade/lifecycle';
 import { eventsAt, type Proposal, termsAt } from '@jorakhata/domain/trade/proposal';
 import { termsSchema, termsTotal } from '@jorakhata/domain/trade/terms';
 import { Injectable } from '@nestjs/common';
 import { isDeepStrictEqual } from 'node:util';
 import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
-import { clampEventTime } from '../books/clamp';
-import { findDealing, saveDealing } from '../books/dealings';
+import { clampEventTime } from '../books/clamp-event-time';
+import { findPartyDocument, savePartyDocument } from '../books/party-documents';
 import { requireContact, requireProducts } from '../books/references';
 import { stores } from '../books/stores';
 import { Database, type Queries } from '../database/database';
-import { invalid } from '../http/invalid';
+import { invalidInput } from '../http/invalid';
 import { type Pairing, pairingsOf, requirePairing } from './link.store';
-import { propose, repropose } from './offers';
-import { post } from './posting';
-import { findProposal, roleIn, saveProposal, type StoredProposal, viewOf } from './proposal.store';
-import { partiesTo, requireProposal, stale, takeTurn } from './turns';
+import { postProposal } from './posting';
+import { requireProposal, staleRefusal, stateAfterMove, usersOfProposal } from './proposal-moves';
+import {
+  findProposal,
+  proposalSeenBy,
+  proposalSideOf,
+  saveProposal,
+  type StoredProposal,
+} from './proposal.store';
+import { propose, repropose } from './proposing';
 
 type Update = (transaction: BooksTransaction, proposal: StoredProposal) => Promise<StoredProposal>;
 
@@ -42,14 +57,14 @@ export class Proposals {
     const expected = await pairingIn(this.database.queries);
     return this.writer.write([userId, expected?.partner.userId ?? userId], async (transaction) => {
       const pairing = await pairingIn(transaction.queries);
-      transaction.include([pairing?.partner.userId]);
+      transaction.requireLocks([pairing?.partner.userId]);
 
       if (await stores.document.find(transaction.queries, userId, id)) {
         const first = await findProposal(transaction.queries, id);
         if (first && first.authorId !== userId) throw new Refusal('inUse', 'The id is taken');
-        return first && viewOf(first, userId);
+        return first && proposalSeenBy(first, userId);
       }
-      if (pairing) return viewOf(await propose(transaction, pairing, document), userId);
+      if (pairing) return proposalSeenBy(await propose(transaction, pairing, document), userId);
       await keepPrivately(transaction, userId, contactId, document);
       return undefined;
     });
@@ -57,7 +72,7 @@ export class Proposals {
 
   accept(userId: string, id: string, acceptance: Acceptance): Promise<Proposal> {
     return this.move(userId, id, 'accept', acceptance, (transaction, proposal) =>
-      post(transaction, proposal, acceptance),
+      postProposal(transaction, proposal, acceptance),
     );
   }
 
@@ -66,14 +81,14 @@ export class Proposals {
     userId: string,
     id: string,
     action: 'reject' | 'cancel',
-    answer: Answer,
+    answer: ProposalAnswer,
   ): Promise<Proposal> {
     return this.move(userId, id, action, answer, async (transaction, proposal) => {
       const authorId = proposal.authorId ?? userId;
-      const document = await findDealing(transaction.queries, authorId, id);
-      if (document) await saveDealing(transaction, authorId, { ...document, deleted: true });
+      const document = await findPartyDocument(transaction.queries, authorId, id);
+      if (document) await savePartyDocument(transaction, authorId, { ...document, deleted: true });
       return saveProposal(transaction, proposal, {}, [
-        { action, by: roleIn(proposal, userId), note: answer.note },
+        { action, by: proposalSideOf(proposal, userId), note: answer.note },
       ]);
     });
   }
@@ -81,13 +96,13 @@ export class Proposals {
   requestChange(userId: string, id: string, request: ChangeRequest): Promise<Proposal> {
     return this.withProposal(userId, id, async (transaction, proposal) => {
       if (isRepeatedRequest(userId, proposal, request)) return proposal;
-      const next = takeTurn(proposal, userId, 'requestChange', request.revision);
-      if (next === 'repeat') throw stale(proposal, userId);
+      const next = stateAfterMove(proposal, userId, 'requestChange', request.revision);
+      if (next === 'repeat') throw staleRefusal(proposal, userId);
 
       const { data: terms, error } = termsSchema
         .optional()
         .safeParse(termsAskedFor(proposal.terms, request));
-      if (error) throw invalid(error.issues);
+      if (error) throw invalidInput(error.issues);
       if (terms && termsTotal(terms) === 0) {
         throw new Refusal('invalid', 'Nothing would be left of it: reject it instead');
       }
@@ -97,14 +112,14 @@ export class Proposals {
     });
   }
 
-  revise(userId: string, id: string, revision: Revision): Promise<Proposal> {
+  revise(userId: string, id: string, revision: RevisionRequest): Promise<Proposal> {
     return this.withProposal(userId, id, async (transaction, proposal) => {
       if (await isRepeatedRevision(transaction, userId, proposal, revision)) return proposal;
-      const next = takeTurn(proposal, userId, 'revise', revision.revision);
+      const next = stateAfterMove(proposal, userId, 'revise', revision.revision);
       if (next === 'repeat') return proposal;
       const { base } = revision;
       if (base && !(await equalsStored(transaction, userId, proposal, base)))
-        throw stale(proposal, userId);
+        throw staleRefusal(proposal, userId);
       const pairing = await requirePairing(transaction.queries, userId, proposal.linkId);
       return repropose(transaction, pairing, { ...proposal, ...next }, revision);
     });
@@ -114,26 +129,26 @@ export class Proposals {
   private move(
     userId: string,
     id: string,
-    move: Move,
-    answer: Answer,
+    move: ProposalMove,
+    answer: ProposalAnswer,
     update: Update,
   ): Promise<Proposal> {
     return this.withProposal(userId, id, async (transaction, proposal) => {
-      const next = takeTurn(proposal, userId, move, answer.revision);
+      const next = stateAfterMove(proposal, userId, move, answer.revision);
       if (next !== 'repeat') return update(transaction, { ...proposal, ...next });
       // An unlink also closes a proposal, but keeps its document, which a cancel would have voided.
       if (proposal.history.at(-1)?.action === 'unlink' && proposal.kind !== 'order') {
-        throw stale(proposal, userId);
+        throw staleRefusal(proposal, userId);
       }
       return proposal;
     });
   }
 
   private async withProposal(userId: string, id: string, update: Update): Promise<Proposal> {
-    const parties = await partiesTo(this.database.queries, userId, id);
+    const parties = await usersOfProposal(this.database.queries, userId, id);
     return this.writer.write(parties, async (transaction) => {
       const proposal = await requireProposal(transaction.queries, userId, id);
-      return viewOf(await update(transaction, proposal), userId);
+      return proposalSeenBy(await update(transaction, proposal), userId);
     });
   }
 }
@@ -146,9 +161,13 @@ async function keepPrivately(
   document: PartyDocument,
 ): Promise<void> {
   await requireContact(transaction.queries, userId, contactId);
-  if (!canStandAlone(document)) throw new Refusal('notLinked', 'The contact is not linked');
+  if (!canBePrivate(document)) throw new Refusal('notLinked', 'The contact is not linked');
   await requireProducts(transaction.queries, userId, itemsOf(document));
-  await saveDealing(transaction, userId, asPrivate(clampEventTime(document, transaction.now)));
+  await savePartyDocument(
+    transaction,
+    userId,
+    asPrivate(clampEventTime(document, transaction.now)),
+  );
 }
 
 /** Detects a retried revision: the proposal is one revision ahead, with the same document. */
@@ -156,7 +175,7 @@ async function isRepeatedRevision(
   transaction: BooksTransaction,
   userId: string,
   proposal: StoredProposal,
-  { revision, document }: Revision,
+  { revision, document }: RevisionRequest,
 ): Promise<boolean> {
   if (proposal.authorId !== userId || proposal.revision !== revision + 1) return false;
   return equalsStored(transaction, userId, proposal, document);
@@ -169,7 +188,7 @@ async function equalsStored(
   proposal: StoredProposal,
   document: PartyDocument,
 ): Promise<boolean> {
-  const stored = await findDealing(queries, userId, proposal.id);
+  const stored = await findPartyDocument(queries, userId, proposal.id);
   const fields = proposal.kind === 'order' ? buyerFields : authorFields;
   return stored !== undefined && isSameJson(fields(stored), fields(document));
 }

@@ -1,11 +1,14 @@
-import { type BookDocument, isPartyDocument } from '@jorakhata/domain/documents/document';
+import {
+  type BookDocument,
+  canBePrivate,
+  isPartyDocument,
+} from '@jorakhata/domain/documents/document';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import { canStandAlone } from '@jorakhata/domain/trade/offer';
 import type { BooksTransaction } from '../books/books-transaction';
 import { stores } from '../books/stores';
 import { pairingsOf } from './link.store';
-import { propose } from './offers';
-import { agreeIfCancelling } from './starting-balances';
+import { propose } from './proposing';
+import { agreeStartIfBalanced } from './starting-balances';
 
 interface Pushed {
   document: BookDocument;
@@ -27,7 +30,7 @@ export async function savePushedDocuments(
     .flatMap(({ document, stored }) => [contactOf(document), contactOf(stored)])
     .filter((id) => id !== undefined);
   const pairings = await pairingsOf(transaction.queries, ownerId, [...new Set(contactIds)]);
-  transaction.include([...pairings.values()].map(({ partner }) => partner.userId));
+  transaction.requireLocks([...pairings.values()].map(({ partner }) => partner.userId));
 
   const own: BookDocument[] = [];
   const refusals = new Map<string, Refusal>();
@@ -42,7 +45,7 @@ export async function savePushedDocuments(
           refusals.set(document.id, error);
         },
       );
-    } else if (isPartyDocument(document) && !canStandAlone(document)) {
+    } else if (isPartyDocument(document) && !canBePrivate(document)) {
       refusals.set(document.id, new Refusal('notLinked', 'The contact is not linked'));
     } else {
       own.push(document);
@@ -50,7 +53,7 @@ export async function savePushedDocuments(
   }
 
   await stores.document.save(transaction, ownerId, own, deviceId);
-  for (const pairing of pairings.values()) await agreeIfCancelling(transaction, pairing);
+  for (const pairing of pairings.values()) await agreeStartIfBalanced(transaction, pairing);
   return refusals;
 }
 

@@ -1,11 +1,11 @@
 import { isPartyDocument, type PartyDocument } from '@jorakhata/domain/documents/document';
-import { directed } from '@jorakhata/domain/ledger/direction';
+import { directedAmount } from '@jorakhata/domain/ledger/direction';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { StartingBalance } from '@jorakhata/domain/trade/answers';
-import { eventOf } from '@jorakhata/domain/trade/disclosure';
+import { commonFieldsOf } from '@jorakhata/domain/trade/disclosure';
 import {
-  compareEarlier,
-  type Comparison,
+  compareLedgers,
+  type LedgerComparison,
   type OwnEarlierEntry,
 } from '@jorakhata/domain/trade/earlier-entries';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
@@ -14,8 +14,8 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
-import { isInLedgerOf, saveDealing, type Side } from '../books/dealings';
 import { documents } from '../books/documents.table';
+import { isInLedgerOf, savePartyDocument, type UserContact } from '../books/party-documents';
 import { stores } from '../books/stores';
 import { Database, type Queries } from '../database/database';
 import { ledgerSums } from './ledger-sums';
@@ -25,9 +25,9 @@ import {
   findProposal,
   newProposal,
   openProposalsOf,
+  proposalSeenBy,
   saveProposal,
   type StoredProposal,
-  viewOf,
 } from './proposal.store';
 
 @Injectable()
@@ -37,10 +37,10 @@ export class StartingBalances {
     private readonly writer: BooksWriter,
   ) {}
 
-  compare(userId: string, linkId: string): Promise<Comparison> {
+  compare(userId: string, linkId: string): Promise<LedgerComparison> {
     return this.database.snapshot(async (queries) => {
       const { me, partner } = await requirePairing(queries, userId, linkId);
-      return compareEarlier(
+      return compareLedgers(
         await earlierEntries(queries, me, linkId),
         await earlierEntries(queries, partner, linkId),
       );
@@ -50,10 +50,10 @@ export class StartingBalances {
   propose(userId: string, linkId: string, { id, ...figure }: StartingBalance): Promise<Proposal> {
     return this.writer.write([userId], async (transaction) => {
       const first = await findProposal(transaction.queries, id);
-      if (first?.authorId === userId) return viewOf(first, userId);
+      if (first?.authorId === userId) return proposalSeenBy(first, userId);
 
       const pairing = await requirePairing(transaction.queries, userId, linkId);
-      transaction.include([pairing.partner.userId]);
+      transaction.requireLocks([pairing.partner.userId]);
       if (pairing.link.isStartAgreed)
         throw new Refusal('alreadyAgreed', 'The starting balance is agreed');
       if (first) throw new Refusal('inUse', 'The id is taken');
@@ -65,7 +65,7 @@ export class StartingBalances {
         ...figure,
       });
       const sent = [{ action: 'send', by: 'author' }] as const;
-      return viewOf(await saveProposal(transaction, proposal, {}, sent), userId);
+      return proposalSeenBy(await saveProposal(transaction, proposal, {}, sent), userId);
     });
   }
 }
@@ -88,9 +88,9 @@ export async function postStartingBalance(
   for (const { side, agreedPaisa, recordedBy } of sides) {
     const adjustmentPaisa = agreedPaisa - (await earlierBalance(transaction.queries, side, linkId));
     if (adjustmentPaisa === 0) continue;
-    await saveDealing(transaction, side.userId, {
-      ...eventOf(terms),
-      ...directed(adjustmentPaisa),
+    await savePartyDocument(transaction, side.userId, {
+      ...commonFieldsOf(terms),
+      ...directedAmount(adjustmentPaisa),
       kind: 'entry',
       id,
       contactId: side.contactId,
@@ -107,7 +107,7 @@ export async function postStartingBalance(
 }
 
 /** Marks the start as agreed if both earlier ledgers already cancel out, with no proposal needed. */
-export async function agreeIfCancelling(
+export async function agreeStartIfBalanced(
   transaction: BooksTransaction,
   pairing: Pairing,
 ): Promise<void> {
@@ -154,7 +154,7 @@ async function supersede(
 }
 
 /** A contact's documents that this link has not covered, those of an earlier link among them. */
-function isEarlier(side: Side, linkId: string): SQL | undefined {
+function isEarlier(side: UserContact, linkId: string): SQL | undefined {
   return and(
     isInLedgerOf(side),
     eq(documents.deleted, false),
@@ -162,7 +162,11 @@ function isEarlier(side: Side, linkId: string): SQL | undefined {
   );
 }
 
-function earlierEntries(queries: Queries, side: Side, linkId: string): Promise<OwnEarlierEntry[]> {
+function earlierEntries(
+  queries: Queries,
+  side: UserContact,
+  linkId: string,
+): Promise<OwnEarlierEntry[]> {
   const changePaisa = sql`${documents.ledgerPaisa}`.mapWith(Number);
   return queries
     .select({ date: documents.date, linkId: documents.linkId, changePaisa })
@@ -170,7 +174,11 @@ function earlierEntries(queries: Queries, side: Side, linkId: string): Promise<O
     .where(and(isEarlier(side, linkId), ne(documents.ledgerPaisa, 0)));
 }
 
-async function earlierBalance(queries: Queries, side: Side, linkId: string): Promise<number> {
+async function earlierBalance(
+  queries: Queries,
+  side: UserContact,
+  linkId: string,
+): Promise<number> {
   const { balancePaisa, agreedPaisa } = await ledgerSums(queries, side, linkId);
   return balancePaisa - agreedPaisa;
 }

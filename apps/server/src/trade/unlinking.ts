@@ -1,9 +1,8 @@
-import { asPrivate } from '@jorakhata/domain/documents/document';
-import { canStandAlone } from '@jorakhata/domain/trade/offer';
+import { asPrivate, canBePrivate } from '@jorakhata/domain/documents/document';
 import { Injectable } from '@nestjs/common';
 import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
-import { findDealing } from '../books/dealings';
+import { findPartyDocument } from '../books/party-documents';
 import { stores } from '../books/stores';
 import { type Pairing, pairingOf, requireLink, saveLinks } from './link.store';
 import { closeProposal, openProposalsOf } from './proposal.store';
@@ -25,14 +24,14 @@ export async function endLink(
   transaction: BooksTransaction,
   { link, me, partner }: Pairing,
 ): Promise<void> {
-  transaction.include([partner.userId]);
+  transaction.requireLocks([partner.userId]);
   for (const proposal of await openProposalsOf(transaction.queries, link.id)) {
     const authorId = proposal.authorId === me.userId ? me.userId : partner.userId;
     await closeProposal(transaction, proposal, 'unlink', me.userId);
 
-    const document = await findDealing(transaction.queries, authorId, proposal.id);
+    const document = await findPartyDocument(transaction.queries, authorId, proposal.id);
     if (!document) continue;
-    const kept = canStandAlone(document) ? asPrivate(document) : { ...document, deleted: true };
+    const kept = canBePrivate(document) ? asPrivate(document) : { ...document, deleted: true };
     await stores.document.save(transaction, authorId, [{ ...kept, updatedAt: transaction.now }]);
   }
   await saveLinks(transaction, [{ ...link, status: 'ended', updatedAt: transaction.now }]);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, instant, phone } from '../fields/stored';
 import { typedPhone } from '../fields/typed';
-import { toLatinDigits } from '../text/digits';
+import { toLatinDigits } from '../text/language';
 
 export const CODE_LENGTH = 6;
 

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { MAX_ITEMS } from '../documents/base';
 import { addLine, type Cart, emptyCart, putLine } from './cart';
-import { gapIn } from './checkout';
+import { firstMissingDetail } from './checkout';
 import { amountLine, inMeasure, type Line } from './line';
 import { likelyTenders, roundingDiscounts, settlementOf, withMode, withTender } from './settlement';
 
@@ -56,13 +56,13 @@ describe('paying', () => {
       paidPaisa: 13_500,
       changePaisa: 36_500,
     });
-    expect(gapIn(handed(cart, 50_000))).toBeUndefined();
+    expect(firstMissingDetail(handed(cart, 50_000))).toBeUndefined();
   });
 
   test('less than the total, or extra against old dues, needs a contact', () => {
     const towardDues = withTender(cart, { tenderedPaisa: 50_000, surplusUse: 'dues' });
     for (const each of [handed(cart, 10_000), withMode(cart, 'credit'), towardDues]) {
-      expect(gapIn(each)).toEqual({ about: 'debtor' });
+      expect(firstMissingDetail(each)).toEqual({ about: 'debtor' });
     }
   });
 
@@ -72,7 +72,7 @@ describe('paying', () => {
   });
 
   test('is blocked while the discount covers the whole bill', () => {
-    expect(gapIn({ ...cart, discountPaisa: 13_500 })).toEqual({ about: 'discount' });
+    expect(firstMissingDetail({ ...cart, discountPaisa: 13_500 })).toEqual({ about: 'discount' });
   });
 
   test('suggests round amounts and discounts that round the total', () => {

@@ -4,10 +4,10 @@ import { costOf, type StockLevel } from '../stock/level';
 import type { Cart, CartLine } from './cart';
 import { settlementOf } from './settlement';
 
-export type Gap = { about: 'line'; line: CartLine } | { about: 'discount' | 'debtor' };
+export type MissingDetail = { about: 'line'; line: CartLine } | { about: 'discount' | 'debtor' };
 
 /** The first thing that the user must fill in or correct before the cart can be saved. */
-export function gapIn(cart: Cart): Gap | undefined {
+export function firstMissingDetail(cart: Cart): MissingDetail | undefined {
   const line = cart.items.find(({ needsPrice }) => needsPrice);
   if (line) return { about: 'line', line };
   const { totalPaisa, paidPaisa } = settlementOf(cart);

@@ -1,5 +1,5 @@
 import type { Bill } from '../documents/bill';
-import { type GoodsReturn, portionOf, returnable } from '../documents/goods-return';
+import { type GoodsReturn, portionOf, returnablePortions } from '../documents/goods-return';
 import { costOf, type StockLevel } from '../stock/level';
 
 export function isSoldWithoutCost({ saleCount, costMilliPaisa }: StockLevel): boolean {
@@ -26,7 +26,7 @@ export function withLateCosts(
 
   const earlier: GoodsReturn[] = [];
   for (const goodsReturn of returns) {
-    const lines = returnable(costed, earlier);
+    const lines = returnablePortions(costed, earlier);
     const returned = goodsReturn.items.map((item) => {
       const left = lines[item.itemIndex];
       if (item.costPaisa !== undefined || left?.costPaisa === undefined || left.qty <= 0) {

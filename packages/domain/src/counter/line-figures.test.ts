@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { canSellWorth } from './line-figures';
+import { canTotalSetQty } from './line-figures';
 
 test.each([
   ['৳20 of lentils at ৳135 a kg', 13_500, 2000, 1000, 'kg', true],
@@ -12,6 +12,6 @@ test.each([
 ])(
   'whether the total sets the quantity: %s',
   (_, unitPricePaisa, totalPaisa, factor, unit, can) => {
-    expect(canSellWorth({ unitPricePaisa, totalPaisa }, factor, unit)).toBe(can);
+    expect(canTotalSetQty({ unitPricePaisa, totalPaisa }, factor, unit)).toBe(can);
   },
 );

@@ -5,13 +5,13 @@ import { isSoldLoose, isUsualUnit } from '../stock/units';
 import { lineFormSchema } from './forms';
 
 /** A figure is absent while its field does not hold a valid one. */
-export interface Figures {
+export interface LineFigures {
   qty?: Quantity;
   unitPricePaisa?: Paisa;
   totalPaisa?: Paisa;
 }
 
-export function figuresIn(typed: Partial<Record<keyof Figures, string>>): Figures {
+export function parseLineFigures(typed: Partial<Record<keyof LineFigures, string>>): LineFigures {
   const { qty, unitPricePaisa, totalPaisa } = lineFormSchema.shape;
   return {
     qty: qty.safeParse(typed.qty).data,
@@ -24,11 +24,11 @@ export function figuresIn(typed: Partial<Record<keyof Figures, string>>): Figure
  * The figure that follows from the one just typed. A customer's "৳20 of lentils" sets the quantity,
  * while a memo's "50 kg for ৳3,425" sets the price.
  */
-export function figureAfter(
-  typed: keyof Figures,
-  { qty, unitPricePaisa, totalPaisa }: Figures,
+export function derivedFigure(
+  typed: keyof LineFigures,
+  { qty, unitPricePaisa, totalPaisa }: LineFigures,
   totalSets: 'qty' | 'unitPricePaisa',
-): { name: keyof Figures; value: number } | undefined {
+): { name: keyof LineFigures; value: number } | undefined {
   if (typed !== 'totalPaisa') {
     if (qty === undefined || unitPricePaisa === undefined) return undefined;
     return { name: 'totalPaisa', value: lineTotal(qty, unitPricePaisa) };
@@ -46,8 +46,8 @@ export function figureAfter(
 /**
  * Whether a typed total may set the quantity. Pieces are not split, so "3 for ৳35" sets the price.
  */
-export function canSellWorth(
-  { unitPricePaisa, totalPaisa = 0 }: Figures,
+export function canTotalSetQty(
+  { unitPricePaisa, totalPaisa = 0 }: LineFigures,
   factor: Quantity,
   baseUnit: string,
 ): boolean {

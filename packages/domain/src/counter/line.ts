@@ -21,7 +21,7 @@ export type Line = z.infer<typeof lineSchema>;
 /** A product's base unit or one of its packs. */
 export type Measure = Omit<Pack, 'barcodes'>;
 
-export interface Stocked {
+export interface ProductWithStock {
   product: Product;
   level: StockLevel;
 }
@@ -45,7 +45,7 @@ export function usualPrice(
 
 export function productLine(
   kind: 'sale' | 'purchase',
-  { product, level }: Stocked,
+  { product, level }: ProductWithStock,
   measure: Measure = baseMeasureOf(product),
 ): Line {
   const pricePaisa = usualPrice(kind, level, measure);
@@ -62,7 +62,11 @@ export function productLine(
 }
 
 /** A line for `baseQty` base units, in the largest pack that they fill exactly. */
-export function wantedLine(kind: 'sale' | 'purchase', stocked: Stocked, baseQty: Quantity): Line {
+export function lineForBaseQty(
+  kind: 'sale' | 'purchase',
+  stocked: ProductWithStock,
+  baseQty: Quantity,
+): Line {
   const packs = stocked.product.packs.filter(({ factor }) => baseQty % factor === 0);
   const line = productLine(kind, stocked, bulkPackOf({ packs }));
   return withQty(line, scale(baseQty, ONE, line.factor));

@@ -2,7 +2,7 @@ import { type BookDocument, isBill, isLinked } from '../documents/document';
 import {
   type GoodsReturn,
   portionOf,
-  returnable,
+  returnablePortions,
   type ReturnItem,
 } from '../documents/goods-return';
 import { correctionProblem } from '../trade/corrections';
@@ -17,7 +17,7 @@ export function returnProblem(
   returns: readonly GoodsReturn[],
 ): 'billChanged' | 'overReturned' | undefined {
   if (!bill || !isBill(bill)) return 'billChanged';
-  const wholeLines = returnable(bill, []);
+  const wholeLines = returnablePortions(bill, []);
   const isAsBilled = ({ itemIndex, productId, name, qty, totalPaisa }: ReturnItem): boolean => {
     const [item, whole] = [bill.items[itemIndex], wholeLines[itemIndex]];
     if (!item || !whole?.qty || item.productId !== productId) return false;

@@ -1,9 +1,9 @@
 import type { Bill, BillItem } from '../documents/bill';
 import {
   type GoodsReturn,
-  type Portion,
+  type LinePortion,
   portionOf,
-  returnable,
+  returnablePortions,
   type ReturnItem,
 } from '../documents/goods-return';
 import type { PaymentMode } from '../documents/payment';
@@ -12,7 +12,7 @@ import { scale, sumOf } from '../money/arithmetic';
 import type { Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
 import { Refusal } from '../sync/refusal';
-import { stands } from '../trade/corrections';
+import { isInEffect } from '../trade/corrections';
 
 /** A line of a bill of which something can still go back. */
 export interface ReturnableLine {
@@ -20,7 +20,7 @@ export interface ReturnableLine {
   item: BillItem;
   /** The base unit, which `left` is in. */
   unit: string;
-  left: Portion;
+  left: LinePortion;
 }
 
 export function returnableLines(
@@ -28,8 +28,8 @@ export function returnableLines(
   returns: readonly GoodsReturn[],
   products: ReadonlyMap<string, Product>,
 ): ReturnableLine[] {
-  if (!stands(bill)) return [];
-  return returnable(bill, returns).flatMap((left, itemIndex) => {
+  if (!isInEffect(bill)) return [];
+  return returnablePortions(bill, returns).flatMap((left, itemIndex) => {
     const item = bill.items[itemIndex];
     if (!item || left.qty <= 0) return [];
     return { itemIndex, item, unit: products.get(item.productId ?? '')?.unit ?? item.unit, left };

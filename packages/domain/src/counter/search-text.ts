@@ -1,7 +1,7 @@
 import { positivePaisa } from '../fields/stored';
 import { typedAmount } from '../fields/typed';
 import type { Paisa } from '../money/amount';
-import { toLatinDigits } from '../text/digits';
+import { toLatinDigits } from '../text/language';
 
 /** Tells a scanned code from the names and amounts typed into the same search field. */
 

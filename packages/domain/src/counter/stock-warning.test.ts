@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest';
 import { NO_STOCK } from '../stock/level';
 import { amountLine } from './line';
-import { movedBeyond, stockWarning } from './stock-warning';
+import { netQtyByProduct, stockWarning } from './stock-warning';
 
 const EGG = { ...amountLine('Egg', 1300), productId: 'egg' };
 const HALI = { ...EGG, unit: 'hali', factor: 4000 };
 
 test('all lines of a product count together, less what the bill had moved before an edit', () => {
-  expect(movedBeyond([EGG, { ...HALI, freeQty: 1000 }]).get('egg')).toBe(9000);
-  expect(movedBeyond([EGG], [HALI]).get('egg')).toBe(-3000);
+  expect(netQtyByProduct([EGG, { ...HALI, freeQty: 1000 }]).get('egg')).toBe(9000);
+  expect(netQtyByProduct([EGG], [HALI]).get('egg')).toBe(-3000);
 });
 
 test('a sale warns at the threshold, at zero and below zero, but not if never counted', () => {

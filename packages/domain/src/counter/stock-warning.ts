@@ -1,10 +1,10 @@
 import { baseQtyOf, type BillItem } from '../documents/bill';
 import type { Quantity } from '../money/quantity';
 import { needsRestocking } from '../stock/status';
-import type { Stocked } from './line';
+import type { ProductWithStock } from './line';
 
 /** The base units of each product that saving would move, beyond what the saved bill moved already. */
-export function movedBeyond(
+export function netQtyByProduct(
   items: readonly BillItem[],
   saved: readonly BillItem[] = [],
 ): Map<string, Quantity> {
@@ -25,7 +25,7 @@ export interface StockWarning {
 
 /** Only a warning, never a refusal: the customer has the goods, whatever the books say. */
 export function stockWarning(
-  { product, level }: Stocked,
+  { product, level }: ProductWithStock,
   soldQty: Quantity,
 ): StockWarning | undefined {
   const leftQty = level.stockQty - soldQty;

@@ -10,7 +10,7 @@ import {
   quantity,
 } from '../fields/stored';
 import type { Paisa } from '../money/amount';
-import { lineTotal, scale, spread, sumOf } from '../money/arithmetic';
+import { allocate, lineTotal, scale, sumOf } from '../money/arithmetic';
 import { MAX_QUANTITY, ONE, type Quantity } from '../money/quantity';
 import { MAX_ITEMS, partyDocumentBase } from './base';
 import { checkPayment, paymentFields } from './payment';
@@ -82,7 +82,7 @@ export function billTotal({ items, discountPaisa }: Priced): Paisa {
 /** Each line's total less its share of the discount. Profit, cost and returns work from these. */
 export function netTotals({ items, discountPaisa }: Priced): Paisa[] {
   const totals = items.map((item) => item.totalPaisa);
-  const shares = spread(discountPaisa, totals);
+  const shares = allocate(discountPaisa, totals);
   return totals.map((total, index) => total - (shares[index] ?? 0));
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { problem } from '../fields/problem';
 import { label, positivePaisa, signedPaisa } from '../fields/stored';
-import { MONEY_MODES } from '../money/modes';
+import { MONEY_MODES } from '../money/amount';
 import { documentBase } from './base';
 
 export const expenseSchema = documentBase.extend({

@@ -66,3 +66,14 @@ export function asPrivate(document: PartyDocument): PartyDocument {
 export function itemsOf(document: BookDocument): readonly { productId?: string }[] {
   return 'items' in document ? document.items : [];
 }
+
+/** An author's document while the partner has not answered. */
+export function asProposed(document: PartyDocument, linkId: string): PartyDocument {
+  const linkState = document.linkState === 'ordered' ? 'ordered' : 'waiting';
+  return { ...asPrivate(document), deleted: false, linkId, linkState, recordedBy: 'me' };
+}
+
+/** Whether a document can be kept as a private one. An order or a reversal needs a partner. */
+export function canBePrivate(document: PartyDocument): boolean {
+  return document.linkState !== 'ordered' && document.kind !== 'reversal';
+}

@@ -42,14 +42,14 @@ export type ReturnItem = z.infer<typeof returnItemSchema>;
 export type GoodsReturn = z.infer<typeof goodsReturnSchema>;
 
 /** Some base units of a bill's line, with their share of its price and cost. */
-export interface Portion {
+export interface LinePortion {
   qty: Quantity;
   totalPaisa: Paisa;
   costPaisa?: Paisa;
 }
 
 /** For each line of the bill, what the given returns have not taken yet. */
-export function returnable(bill: Bill, returns: readonly GoodsReturn[]): Portion[] {
+export function returnablePortions(bill: Bill, returns: readonly GoodsReturn[]): LinePortion[] {
   const taken = returns.filter((each) => !isUndone(each)).flatMap((each) => each.items);
   const nets = netTotals(bill);
 
@@ -65,7 +65,7 @@ export function returnable(bill: Bill, returns: readonly GoodsReturn[]): Portion
 }
 
 /** Prices `qty` as a share of what is left, so that the last return takes any rounding remainder. */
-export function portionOf(left: Portion, qty: Quantity): Portion {
+export function portionOf(left: LinePortion, qty: Quantity): LinePortion {
   return {
     qty,
     totalPaisa: scale(left.totalPaisa, qty, left.qty),

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { problem } from '../fields/problem';
 import { paisa } from '../fields/stored';
-import type { Paisa } from '../money/amount';
-import { MONEY_MODES } from '../money/modes';
+import { MONEY_MODES, type Paisa } from '../money/amount';
 
 export const PAYMENT_MODES = [...MONEY_MODES, 'credit'] as const;
 export type PaymentMode = (typeof PAYMENT_MODES)[number];

@@ -33,7 +33,7 @@ export function mobileOf(totals: Totals): number {
 }
 
 /** Adds a part into running totals, or takes it back out. */
-export function accumulate(totals: Totals, part: Partial<Totals>, sign: 1 | -1 = 1): void {
+export function addToTotals(totals: Totals, part: Partial<Totals>, sign: 1 | -1 = 1): void {
   let figure: keyof Totals;
   for (figure in part) totals[figure] += sign * (part[figure] ?? 0);
 }

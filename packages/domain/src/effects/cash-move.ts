@@ -1,6 +1,5 @@
 import type { BookDocument } from '../documents/document';
-import type { Paisa } from '../money/amount';
-import type { MoneyMode } from '../money/modes';
+import type { MoneyMode, Paisa } from '../money/amount';
 import { paymentReceivedIn } from './ledger-entry';
 
 /** Money in (positive) or out. It has its document's id and date. Only cash moves the cashbox. */

@@ -1,5 +1,5 @@
 import type { PartyDocument } from '../documents/document';
-import { type DirectedAmount, type Direction, signed } from '../ledger/direction';
+import { type DirectedAmount, type Direction, signedAmount } from '../ledger/direction';
 import type { Paisa } from '../money/amount';
 
 /** A line in a contact's ledger. It has its document's id, date and note. */
@@ -29,15 +29,15 @@ export function directionOf(document: Amounts): Direction {
 
 /** What a document adds to its contact's balance once it is in effect. */
 export function balanceChangeOf(document: Amounts): Paisa {
-  if (!hasGoods(document)) return signed(document);
+  if (!hasGoods(document)) return signedAmount(document);
   const amountPaisa = document.totalPaisa - document.paidPaisa;
-  return signed({ direction: directionOf(document), amountPaisa });
+  return signedAmount({ direction: directionOf(document), amountPaisa });
 }
 
 /** The payment that came in (positive) or went out. Goods are paid for in the other direction. */
 export function paymentReceivedIn(document: Amounts): Paisa {
-  if (!hasGoods(document)) return 0 - signed(document);
-  return signed({ direction: directionOf(document), amountPaisa: document.paidPaisa });
+  if (!hasGoods(document)) return 0 - signedAmount(document);
+  return signedAmount({ direction: directionOf(document), amountPaisa: document.paidPaisa });
 }
 
 function hasGoods(document: Amounts): document is Exclude<Amounts, DirectedAmount> {

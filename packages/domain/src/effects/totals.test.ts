@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import type { BookDocument } from '../documents/document';
-import { accumulate, cashOf, mobileOf, NO_TOTALS, profitOf } from '../documents/totals';
+import { addToTotals, cashOf, mobileOf, NO_TOTALS, profitOf } from '../documents/totals';
 import { effectsOf } from './effects';
 
 function dayWith(...documents: object[]) {
   const totals = { ...NO_TOTALS };
-  for (const document of documents) accumulate(totals, effectsOf(document as BookDocument).totals);
+  for (const document of documents) addToTotals(totals, effectsOf(document as BookDocument).totals);
   return totals;
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_PAISA, parseAmount } from '../money/amount';
 import { MAX_QUANTITY, parseQuantity } from '../money/quantity';
 import { hasBadCheckDigit } from '../stock/barcode/code';
-import { toLatinDigits } from '../text/digits';
+import { toLatinDigits } from '../text/language';
 import { parsePhone } from '../text/phone';
 import { type FieldProblem, problem } from './problem';
 import { note } from './stored';

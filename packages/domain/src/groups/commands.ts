@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id, name, phone } from '../fields/stored';
-import { groupExpenseSchema, MAX_MEMBERS } from './records';
+import { type Group, groupExpenseSchema, type GroupMember, MAX_MEMBERS } from './records';
 
 const newMemberSchema = z.object({ id, name });
 
@@ -18,7 +18,7 @@ export const newGroupSchema = z.object({
 /** The server applies each `editId` once, so a retry cannot undo another member's later edit. */
 const editSchema = z.object({ editId: id });
 
-export const renamingSchema = editSchema.extend({ name });
+export const groupRenamingSchema = editSchema.extend({ name });
 export const memberEditSchema = editSchema.extend({ memberId: id });
 export const memberNamingSchema = memberEditSchema.extend({ name });
 export const memberInvitationSchema = memberEditSchema.extend({ phone });
@@ -30,8 +30,18 @@ export const expenseEditSchema = editSchema.extend({
 });
 
 export type NewGroup = z.infer<typeof newGroupSchema>;
-export type Renaming = z.infer<typeof renamingSchema>;
+export type GroupRenaming = z.infer<typeof groupRenamingSchema>;
 export type MemberEdit = z.infer<typeof memberEditSchema>;
 export type MemberNaming = z.infer<typeof memberNamingSchema>;
 export type MemberInvitation = z.infer<typeof memberInvitationSchema>;
 export type ExpenseEdit = z.infer<typeof expenseEditSchema>;
+
+/** Any member may withdraw an invitation. Only the founder can end a joined member's access. */
+export function mayRevokeAccess(
+  group: Pick<Group, 'createdBy'>,
+  ownMemberId: string,
+  member: Pick<GroupMember, 'id' | 'status'>,
+): boolean {
+  if (member.id === ownMemberId) return false;
+  return member.status !== 'joined' || group.createdBy === ownMemberId;
+}

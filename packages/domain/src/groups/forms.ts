@@ -63,7 +63,7 @@ export const sharedExpenseFormSchema = z
     return form;
   });
 
-export type SharedExpenseForm = z.input<typeof sharedExpenseFormSchema>;
+export type SharedExpenseFormInput = z.input<typeof sharedExpenseFormSchema>;
 
 const unassignedSchema = paymentFields
   .pick({ amountPaisa: true })
@@ -72,7 +72,7 @@ const unassignedSchema = paymentFields
 
 /** The amount less the typed shares. Undefined while any of them is not a valid amount. */
 export function leftToAssign(
-  typed: Pick<SharedExpenseForm, 'amountPaisa' | 'shares'>,
+  typed: Pick<SharedExpenseFormInput, 'amountPaisa' | 'shares'>,
 ): Paisa | undefined {
   return unassignedSchema.safeParse(typed).data;
 }

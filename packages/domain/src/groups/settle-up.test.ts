@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { settleUp } from './settle-up';
 import { equalShares } from './shares';
-import { countExpense, netOf } from './tally';
+import { addToTally, memberNetOf } from './tally';
 
 const bill = (payerMemberId, amountPaisa, sharers) => ({
   kind: 'expense',
@@ -17,7 +17,7 @@ const settlement = ({ fromMemberId, toMemberId, amountPaisa }) => ({
 
 function tallyOf(expenses) {
   const tally = {};
-  for (const expense of expenses) countExpense(tally, expense);
+  for (const expense of expenses) addToTally(tally, expense);
   return tally;
 }
 
@@ -26,7 +26,7 @@ const transfersAfter = (...bills) =>
     (each) => `${each.fromMemberId}→${each.toMemberId} ${each.amountPaisa}`,
   );
 const netsOnceSettled = (bills) =>
-  Object.values(tallyOf([...bills, ...settleUp(tallyOf(bills)).map(settlement)])).map(netOf);
+  Object.values(tallyOf([...bills, ...settleUp(tallyOf(bills)).map(settlement)])).map(memberNetOf);
 
 test('A pays ৳100 for B, C and D: each pays A ৳33.33, and all nets reach zero', () => {
   const bills = [bill('A', 10_000, 'BCD')];
@@ -70,7 +70,7 @@ test('any bills settle to zero in fewer transfers than members, and removing the
       expect(netsOnceSettled(bills).filter((net) => net !== 0)).toEqual([]);
       expect(transfersAfter(...bills).length).toBeLessThan(members.length);
       const tally = tallyOf(bills);
-      for (const each of bills) countExpense(tally, each, -1);
+      for (const each of bills) addToTally(tally, each, -1);
       expect(tally).toEqual({});
     }),
     { seed: 9 },

@@ -1,6 +1,6 @@
 import type { Paisa } from '../money/amount';
 import { compareText } from '../text/order';
-import { netOf, type Tally } from './tally';
+import { type GroupTally, memberNetOf } from './tally';
 
 export interface Transfer {
   fromMemberId: string;
@@ -9,9 +9,9 @@ export interface Transfer {
 }
 
 /** The largest debtor pays the largest creditor, until all nets are zero. Ties go to the lower id. */
-export function settleUp(tally: Tally): Transfer[] {
+export function settleUp(tally: GroupTally): Transfer[] {
   const nets = Object.entries(tally)
-    .map(([memberId, totals]) => ({ memberId, paisa: netOf(totals) }))
+    .map(([memberId, totals]) => ({ memberId, paisa: memberNetOf(totals) }))
     .sort((a, b) => compareText(a.memberId, b.memberId));
   const transfers: Transfer[] = [];
 

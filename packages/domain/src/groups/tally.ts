@@ -1,7 +1,7 @@
 import type { Paisa } from '../money/amount';
 import type { GroupExpense } from './records';
 
-export interface Standing {
+export interface MemberTotals {
   paidPaisa: Paisa;
   sharePaisa: Paisa;
   /** Settlements given, less those received. */
@@ -9,21 +9,21 @@ export interface Standing {
 }
 
 /** A group's totals by member id. A member whose totals are all zero is left out. */
-export type Tally = Record<string, Standing>;
+export type GroupTally = Record<string, MemberTotals>;
 
-export const NO_STANDING: Standing = { paidPaisa: 0, sharePaisa: 0, settledPaisa: 0 };
+export const NO_MEMBER_TOTALS: MemberTotals = { paidPaisa: 0, sharePaisa: 0, settledPaisa: 0 };
 
 /** Positive for a member whom the group owes. */
-export function netOf({ paidPaisa, sharePaisa, settledPaisa }: Standing): Paisa {
+export function memberNetOf({ paidPaisa, sharePaisa, settledPaisa }: MemberTotals): Paisa {
   return paidPaisa - sharePaisa + settledPaisa;
 }
 
 /** Counts an expense into a tally, or with a sign of −1 takes it out again. */
-export function countExpense(tally: Tally, expense: GroupExpense, sign: 1 | -1 = 1): void {
+export function addToTally(tally: GroupTally, expense: GroupExpense, sign: 1 | -1 = 1): void {
   if (expense.deleted || expense.lostCopyOf) return;
 
-  function add(memberId: string, figure: keyof Standing, amountPaisa: Paisa): void {
-    const totals = { ...NO_STANDING, ...tally[memberId] };
+  function add(memberId: string, figure: keyof MemberTotals, amountPaisa: Paisa): void {
+    const totals = { ...NO_MEMBER_TOTALS, ...tally[memberId] };
     totals[figure] += sign * amountPaisa;
     if (Object.values(totals).some((each) => each !== 0)) tally[memberId] = totals;
     else delete tally[memberId];

@@ -1,5 +1,4 @@
-import type { Paisa } from '../money/amount';
-import { MONEY_MODES } from '../money/modes';
+import { MONEY_MODES, type Paisa } from '../money/amount';
 import type { ContactType } from './contact';
 
 export const DIRECTIONS = ['gave', 'got'] as const;
@@ -13,20 +12,20 @@ export interface DirectedAmount {
   amountPaisa: Paisa;
 }
 
-export function opposite(direction: Direction): Direction {
+export function oppositeDirection(direction: Direction): Direction {
   return direction === 'gave' ? 'got' : 'gave';
 }
 
 /** What an entry adds to a balance. A positive balance is "you will get". */
-export function signed({ direction, amountPaisa }: DirectedAmount): Paisa {
+export function signedAmount({ direction, amountPaisa }: DirectedAmount): Paisa {
   return direction === 'gave' ? amountPaisa : 0 - amountPaisa;
 }
 
-export function directed(changePaisa: Paisa): DirectedAmount {
+export function directedAmount(changePaisa: Paisa): DirectedAmount {
   return { direction: changePaisa < 0 ? 'got' : 'gave', amountPaisa: Math.abs(changePaisa) };
 }
 
 /** A customer's payment and a payment to a supplier usually pass through the cashbox. */
-export function usualMode(type: ContactType, direction: Direction): EntryMode {
+export function usualEntryMode(type: ContactType, direction: Direction): EntryMode {
   return type === (direction === 'got' ? 'customer' : 'supplier') ? 'cash' : 'none';
 }

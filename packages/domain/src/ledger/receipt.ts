@@ -21,7 +21,7 @@ export interface Receipt {
   receiptNo?: string;
   reference?: string;
   note?: string;
-  standing?: 'waiting' | 'reversed';
+  status?: 'waiting' | 'reversed';
   goods?: { lines: ReceiptLine[]; discountPaisa: Paisa; totalPaisa: Paisa; paidPaisa: Paisa };
   /** What the document adds to the contact's due. */
   changePaisa: Paisa;
@@ -35,13 +35,13 @@ export function receiptOf(document: PartyDocument): Receipt {
     reference,
     note,
     receiptNo: 'receiptNo' in document ? document.receiptNo : undefined,
-    standing: standingOf(document),
+    status: statusOf(document),
     goods: goodsOf(document),
     changePaisa: balanceChangeOf(document),
   };
 }
 
-function standingOf(document: PartyDocument): Receipt['standing'] {
+function statusOf(document: PartyDocument): Receipt['status'] {
   if (document.reversedById) return 'reversed';
   return awaitsPartner(document) ? 'waiting' : undefined;
 }

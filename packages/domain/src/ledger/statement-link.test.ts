@@ -5,12 +5,12 @@ import {
   linkIdPrefix,
   linkRequestSchema,
   newLinkId,
-  newToken,
+  newLinkToken,
 } from './statement-link';
 
 test('a token is 22 letters and digits, whatever the bytes', () => {
   const tokens = Array.from({ length: 256 }, (_, byte) =>
-    newToken((count) => new Uint8Array(count).fill(byte)),
+    newLinkToken((count) => new Uint8Array(count).fill(byte)),
   );
   for (const token of tokens) expect(token).toMatch(/^[A-Za-z\d]{22}$/);
   expect(new Set(tokens).size).toBe(62);

@@ -45,7 +45,7 @@ export function newLinkId(subject: LinkSubject, randomUuid: string): string {
   return linkIdPrefix(subject) + randomUuid.slice(SHARED_ID_LENGTH);
 }
 
-export function newToken(randomBytes: (count: number) => Uint8Array): string {
+export function newLinkToken(randomBytes: (count: number) => Uint8Array): string {
   return Array.from(randomBytes(TOKEN_LENGTH), (byte) =>
     TOKEN_ALPHABET.charAt(byte % TOKEN_ALPHABET.length),
   ).join('');

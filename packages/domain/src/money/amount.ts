@@ -1,6 +1,9 @@
-import { toDigitsOf } from '../text/digits';
-import type { Language } from '../text/language';
+import { type Language, toDigitsOf } from '../text/language';
 import { type DecimalProblem, formatMagnitude, parseDecimal } from './decimal';
+
+/** The ways that money changes hands. */
+export const MONEY_MODES = ['cash', 'mobile'] as const;
+export type MoneyMode = (typeof MONEY_MODES)[number];
 
 /** A whole number of hundredths of a taka. */
 export type Paisa = number;

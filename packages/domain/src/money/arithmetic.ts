@@ -28,7 +28,7 @@ export function quantityWorth(amountPaisa: Paisa, unitPricePaisa: Paisa): Quanti
 }
 
 /** Shares an amount in proportion to the weights by largest remainder, so the shares add up to it. */
-export function spread(amountPaisa: Paisa, weights: readonly number[]): Paisa[] {
+export function allocate(amountPaisa: Paisa, weights: readonly number[]): Paisa[] {
   const whole = BigInt(sumOf(weights, (weight) => weight));
   if (amountPaisa === 0 || whole === 0n) return weights.map(() => 0);
 

@@ -1,4 +1,4 @@
-import { toLatinDigits } from '../text/digits';
+import { toLatinDigits } from '../text/language';
 
 export type DecimalProblem = 'notANumber' | 'commaAsPoint' | 'tooManyDecimals';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { amountAsTyped, formatAmount, MAX_PAISA, parseAmount } from './amount';
-import { lineTotal, quantityWorth, spread, sumOf } from './arithmetic';
+import { allocate, lineTotal, quantityWorth, sumOf } from './arithmetic';
 import { formatQuantity, MAX_QUANTITY, parseQuantity } from './quantity';
 
 const SEEDED = { seed: 1, numRuns: 500 };
@@ -54,7 +54,7 @@ test('shares add up to the amount, and each is within a paisa of its proportion'
   const weights = fc.array(fc.integer({ min: 1, max: MAX_PAISA }), { minLength: 1 });
   fc.assert(
     fc.property(fc.integer({ min: 0, max: MAX_PAISA }), weights, (paisa, given) => {
-      const shares = spread(paisa, given);
+      const shares = allocate(paisa, given);
       const whole = sumOf(given, Number);
       expect(sumOf(shares, Number)).toBe(paisa);
       shares.forEach((share, index) =>

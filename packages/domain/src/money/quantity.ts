@@ -1,5 +1,4 @@
-import { toDigitsOf } from '../text/digits';
-import type { Language } from '../text/language';
+import { type Language, toDigitsOf } from '../text/language';
 import { type DecimalProblem, formatMagnitude, parseDecimal } from './decimal';
 
 /** A whole number of thousandths of a unit: 2.5 kg is 2500. Pack factors are quantities too. */

@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 import { positiveQuantity, quantity } from '../fields/stored';
 import {
-  editsOf,
-  formSchemaFor,
   nameOrBarcode,
+  packedQuantityFormSchema,
   packFormSchema,
+  productEditSchemaFor,
+  productEditsOf,
   productFormSchema,
-  shelfFormSchema,
 } from './forms';
 import { marginOf } from './product';
 
@@ -56,7 +56,7 @@ test('two spellings of one barcode are saved once', () => {
 test('an edit holds only what was changed, a cleared field included', () => {
   const opened = { ...typed, qty: '10', unitCostPaisa: '67.82', lowStockAt: '3' };
   const edited = { ...opened, name: 'Sugar', lowStockAt: '' };
-  expect(editsOf(opened, edited, productFormSchema.parse(edited))).toStrictEqual({
+  expect(productEditsOf(opened, edited, productFormSchema.parse(edited))).toStrictEqual({
     name: 'Sugar',
     lowStockAt: undefined,
   });
@@ -64,11 +64,11 @@ test('an edit holds only what was changed, a cleared field included', () => {
 
 test('a stock or cost that the books know cannot be emptied', () => {
   const opened = { ...typed, qty: '10', unitCostPaisa: '66' };
-  expect(problemsOf(formSchemaFor(opened), typed)).toEqual([
+  expect(problemsOf(productEditSchemaFor(opened), typed)).toEqual([
     'unitCostPaisa required',
     'qty required',
   ]);
-  expect(problemsOf(formSchemaFor(typed), typed)).toBeUndefined();
+  expect(problemsOf(productEditSchemaFor(typed), typed)).toBeUndefined();
 });
 
 test('a pack with no price sells for what its units do', () => {
@@ -85,16 +85,16 @@ test('a unit and its packs all have different names', () => {
 });
 
 test('stock is counted in packs and loose units, and empty boxes are not a count of zero', () => {
-  const counting = shelfFormSchema(50_000, quantity);
+  const counting = packedQuantityFormSchema(50_000, quantity);
   expect(counting.parse({ packQty: '৩', qty: '20.5' })).toEqual({ qty: 170_500 });
   expect(counting.parse({ packQty: '', qty: '0' })).toEqual({ qty: 0 });
   expect(problemsOf(counting, { packQty: '', qty: '' })).toEqual(['qty required']);
   expect(problemsOf(counting, { packQty: '8941100500392', qty: '' })).toEqual([
     'packQty quantityTooLarge',
   ]);
-  expect(problemsOf(shelfFormSchema(1000, positiveQuantity), { packQty: '', qty: '0' })).toEqual([
-    'qty notPositive',
-  ]);
+  expect(
+    problemsOf(packedQuantityFormSchema(1000, positiveQuantity), { packQty: '', qty: '0' }),
+  ).toEqual(['qty notPositive']);
 });
 
 test('the margin is a share of the price, and unknown without a cost', () => {

@@ -13,7 +13,7 @@ import { orBlank, typedAmount, typedQuantity, typedText } from '../fields/typed'
 import type { Paisa } from '../money/amount';
 import { lineTotal, scale } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
-import { toLatinDigits } from '../text/digits';
+import { toLatinDigits } from '../text/language';
 import { matchKey } from '../text/search';
 import { typedBarcode } from './barcode/code';
 import { distinctCodes, type Pack, packSchema } from './product';
@@ -46,7 +46,7 @@ export type TypedProduct = z.input<typeof productFormSchema>;
 export type FilledProduct = z.output<typeof productFormSchema>;
 
 /** Stock and cost come from the product's history, so once known they cannot be left blank. */
-export function formSchemaFor(opened: TypedProduct): typeof productFormSchema {
+export function productEditSchemaFor(opened: TypedProduct): typeof productFormSchema {
   return productFormSchema.superRefine((filled, context) => {
     for (const field of ['unitCostPaisa', 'qty'] as const) {
       if (opened[field] === '' || filled[field] !== undefined) continue;
@@ -59,7 +59,7 @@ export function formSchemaFor(opened: TypedProduct): typeof productFormSchema {
  * Only what the user changed. A stock figure that was merely shown must not become a count, which
  * would wipe out what was sold meanwhile.
  */
-export function editsOf(
+export function productEditsOf(
   opened: TypedProduct,
   typed: TypedProduct,
   filled: FilledProduct,
@@ -98,7 +98,7 @@ export function packFormSchema(
 }
 
 /** Turns typed full packs and loose units into one quantity in base units. */
-export function shelfFormSchema(
+export function packedQuantityFormSchema(
   factor: Quantity,
   range: z.ZodNumber,
 ): z.ZodType<{ qty: Quantity }, { packQty: string; qty: string }> {

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import {
   applyChange,
   costOf,
-  differenceOf,
+  countDifferenceOf,
   hasMoved,
   lastCostOf,
   NO_STOCK,
@@ -71,6 +71,9 @@ test.each([
 });
 
 test('a count’s difference is valued at cost, and a first count has none', () => {
-  expect(differenceOf(fold(count(230, 69)), 228_000)).toEqual({ qty: -2000, valuePaisa: -13_800 });
-  expect(differenceOf(fold(sell(2)), 5000)).toBeUndefined();
+  expect(countDifferenceOf(fold(count(230, 69)), 228_000)).toEqual({
+    qty: -2000,
+    valuePaisa: -13_800,
+  });
+  expect(countDifferenceOf(fold(sell(2)), 5000)).toBeUndefined();
 });

@@ -3,7 +3,7 @@ import type { Paisa } from '../money/amount';
 import { divideRounded, scale } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
 
-export interface Delivery {
+export interface PurchaseMove {
   kind: 'purchase';
   qty: Quantity;
   totalPaisa: Paisa;
@@ -13,7 +13,7 @@ export interface Delivery {
 /** What a move does, in the product's base unit. */
 export type StockChange =
   | { kind: 'count'; qty?: Quantity; unitCostPaisa?: Paisa }
-  | Delivery
+  | PurchaseMove
   | { kind: 'sale' | 'saleReturn' | 'purchaseReturn' | 'writeOff'; qty: Quantity };
 
 export interface StockMove {
@@ -111,11 +111,11 @@ export function hasMoved({ isTracked, saleCount, stockQty }: StockLevel): boolea
 }
 
 /** What so many base units cost in one purchase, after its discount and free units. */
-export function pricePaidFor({ totalPaisa, qty }: Delivery, baseQty: Quantity = ONE): Paisa {
+export function pricePaidFor({ totalPaisa, qty }: PurchaseMove, baseQty: Quantity = ONE): Paisa {
   return scale(totalPaisa, baseQty, qty);
 }
 
-export interface Difference {
+export interface CountDifference {
   /** Below zero when less was counted than the books have. */
   qty: Quantity;
   /** At the average cost, if that is known. */
@@ -123,7 +123,10 @@ export interface Difference {
 }
 
 /** How a count differs from the books. A product's first count has nothing to differ from. */
-export function differenceOf(before: StockLevel, countedQty: Quantity): Difference | undefined {
+export function countDifferenceOf(
+  before: StockLevel,
+  countedQty: Quantity,
+): CountDifference | undefined {
   if (!before.isTracked) return undefined;
   const qty = countedQty - before.stockQty;
   return { qty, valuePaisa: costOf(before, qty) };

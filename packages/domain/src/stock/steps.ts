@@ -18,7 +18,7 @@ const IS_SUMMABLE: Record<StockChange['kind'], boolean> = {
 };
 
 /** The fewest steps that have the same effect on any level as these changes. */
-export function condense(changes: readonly StockChange[]): StockStep[] {
+export function condenseChanges(changes: readonly StockChange[]): StockStep[] {
   const steps: StockStep[] = [];
   let flow = NO_STOCK;
 

@@ -19,7 +19,7 @@ interface Copy {
  * An incoming copy `follows` a stored one that its phone had seen, or had written itself.
  * Otherwise they conflict, and the later edit wins.
  */
-export function contest(stored: Copy, incoming: Copy): 'follows' | 'wins' | 'loses' {
+export function resolveConflict(stored: Copy, incoming: Copy): 'follows' | 'wins' | 'loses' {
   if (incoming.version >= stored.version || incoming.deviceId === stored.deviceId) {
     return 'follows';
   }

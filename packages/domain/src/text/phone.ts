@@ -1,5 +1,5 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
-import { toLatinDigits } from './digits';
+import { toLatinDigits } from './language';
 
 /** A mobile number in E.164. One with no country code is read as Bangladeshi. */
 export function parsePhone(text: string): string | undefined {

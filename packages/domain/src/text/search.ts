@@ -1,4 +1,4 @@
-import { toLatinDigits } from './digits';
+import { toLatinDigits } from './language';
 
 /** One spelling for all the ways that keyboards encode the same word. For comparing, never showing. */
 export function matchKey(text: string): string {

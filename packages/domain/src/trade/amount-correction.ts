@@ -3,28 +3,27 @@ import type { Bill } from '../documents/bill';
 import type { PartyDocument } from '../documents/document';
 import type { Entry } from '../documents/entry';
 import { directionOf } from '../effects/ledger-entry';
-import { directed, signed } from '../ledger/direction';
-import type { Paisa } from '../money/amount';
+import { directedAmount, signedAmount } from '../ledger/direction';
+import type { MoneyMode, Paisa } from '../money/amount';
 import { sumOf } from '../money/arithmetic';
-import type { MoneyMode } from '../money/modes';
 
 /** Which figure of a record was wrong. An entry has only its total. */
 export const FIGURE_PARTS = ['total', 'paid'] as const;
 
-export interface Figure {
+export interface FigureToCorrect {
   original: Bill | Entry;
   corrections: readonly PartyDocument[];
   part: (typeof FIGURE_PARTS)[number];
 }
 
 /** The figure after its corrections. Waiting ones count too, so that none is sent twice. */
-export function correctedFigure(figure: Figure): Paisa {
+export function correctedFigure(figure: FigureToCorrect): Paisa {
   const { original, corrections, part } = figure;
   const changePaisa = sumOf(corrections, (correction) => {
     if (correction.kind !== 'entry' || isUndone(correction)) return 0;
     const isOfPart =
       original.kind === 'entry' || (correction.mode === 'none') === (part === 'total');
-    return isOfPart ? signed(correction) : 0;
+    return isOfPart ? signedAmount(correction) : 0;
   });
   const writtenPaisa = original.kind === 'entry' ? original.amountPaisa : original[`${part}Paisa`];
   return writtenPaisa + signOf(figure) * changePaisa;
@@ -32,18 +31,18 @@ export function correctedFigure(figure: Figure): Paisa {
 
 /** The Gave or Got that brings the figure to the right amount. It moves money if the figure did. */
 export function counterEntryFor(
-  figure: Figure,
+  figure: FigureToCorrect,
   rightPaisa: Paisa,
   paidBy: MoneyMode,
 ): Pick<Entry, 'direction' | 'amountPaisa' | 'mode'> {
   const { original, part } = figure;
-  const change = directed(signOf(figure) * (rightPaisa - correctedFigure(figure)));
+  const change = directedAmount(signOf(figure) * (rightPaisa - correctedFigure(figure)));
   if (original.kind === 'entry') return { ...change, mode: original.mode };
   return { ...change, mode: part === 'paid' ? paidBy : 'none' };
 }
 
 /** Which way the balance moves as the figure grows. */
-function signOf({ original, part }: Figure): number {
+function signOf({ original, part }: FigureToCorrect): number {
   const isPayment = original.kind !== 'entry' && part === 'paid';
-  return signed({ direction: directionOf(original), amountPaisa: isPayment ? -1 : 1 });
+  return signedAmount({ direction: directionOf(original), amountPaisa: isPayment ? -1 : 1 });
 }

@@ -60,19 +60,19 @@ export const startingBalanceSchema = z.object({
 });
 
 /** The author's own document. The server works out from it what the partner may see. */
-export const offerSchema = z.object({ document: partyDocumentSchema });
+export const proposalRequestSchema = z.object({ document: partyDocumentSchema });
 export const revisionSchema = answerSchema.extend({
-  ...offerSchema.shape,
+  ...proposalRequestSchema.shape,
   /** The unsent revision that this was edited from. Another phone may have taken its number. */
   base: partyDocumentSchema.optional(),
 });
 
-export type Match = z.infer<typeof matchSchema>;
-export type Answer = z.infer<typeof answerSchema>;
+export type LineMatch = z.infer<typeof matchSchema>;
+export type ProposalAnswer = z.infer<typeof answerSchema>;
 export type Acceptance = z.infer<typeof acceptanceSchema>;
-export type Offer = z.infer<typeof offerSchema>;
-export type Revision = z.infer<typeof revisionSchema>;
-export type Rematch = z.infer<typeof rematchSchema>;
+export type ProposalRequest = z.infer<typeof proposalRequestSchema>;
+export type RevisionRequest = z.infer<typeof revisionSchema>;
+export type RematchRequest = z.infer<typeof rematchSchema>;
 export type ChangeRequest = z.infer<typeof changeRequestSchema>;
-export type Merge = z.infer<typeof mergeSchema>;
+export type MergeRequest = z.infer<typeof mergeSchema>;
 export type StartingBalance = z.infer<typeof startingBalanceSchema>;

@@ -1,24 +1,24 @@
-import { foresee, type Foreseen } from './forecast';
 import {
   checkLines,
-  type Concern,
   concernIn,
-  promise,
-  type Promised,
-  type Shelves,
+  type Inventory,
+  type ReservedStock,
+  reserveStock,
+  type TradeConcern,
 } from './inspection';
 import { matchesFor } from './matches';
+import { type PreviewDocument, previewDocuments } from './preview';
 import type { Proposal } from './proposal';
 import { isBillTerms, type Terms } from './terms';
 
-export interface Inspected {
+export interface InspectedProposal {
   proposal: Proposal;
-  concern?: Concern | 'money';
-  foreseen: Foreseen[];
+  concern?: TradeConcern | 'money';
+  previewed: PreviewDocument[];
 }
 
 /** The proposals that can be accepted together: no correction, starting balance or duplicate. */
-export function batchable(
+export function batchableProposals(
   awaiting: readonly Proposal[],
   duplicates: ReadonlyMap<string, unknown>,
 ): Proposal[] {
@@ -30,21 +30,20 @@ export function batchable(
 
 /** Checks proposals oldest first, reserving stock, so that all without a concern can be filled. */
 export function inspectBatch(
-  inventory: Shelves,
+  inventory: Inventory,
   newestFirst: readonly Proposal[],
-  queued: Promised,
-): Inspected[] {
+  queued: ReservedStock,
+): InspectedProposal[] {
   const reserved = new Map(queued);
-  return [...newestFirst].reverse().map((proposal): Inspected => {
+  return [...newestFirst].reverse().map((proposal): InspectedProposal => {
     const { terms } = proposal;
     const matches = matchesFor(inventory, proposal);
-    const previewed = foresee(terms, { matches, products: inventory.product });
+    const previewed = previewDocuments(terms, { matches, products: inventory.product });
     const concern = concernIn(checkLines(inventory, terms, matches, reserved));
-    if (concern || claimsMoney(terms))
-      return { proposal, foreseen: previewed, concern: concern ?? 'money' };
+    if (concern || claimsMoney(terms)) return { proposal, previewed, concern: concern ?? 'money' };
 
-    promise(reserved, inventory, proposal);
-    return { proposal, foreseen: previewed };
+    reserveStock(reserved, inventory, proposal);
+    return { proposal, previewed };
   });
 }
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { coverNeeds, EMPTY_CART, withQuantities } from './cart';
+import { coverNeeds, EMPTY_ORDER_CART, withQuantities } from './cart';
 
 const targets = new Map([
   ['kg', { productId: 'rice', factor: 1000 }],
@@ -20,6 +20,6 @@ test.each([
 });
 
 test('a quantity of zero takes its line out and leaves the rest', () => {
-  const cart = withQuantities(EMPTY_CART, { kg: 1000, sack: 2000 });
+  const cart = withQuantities(EMPTY_ORDER_CART, { kg: 1000, sack: 2000 });
   expect(withQuantities(cart, { kg: 0 }).quantities).toEqual({ sack: 2000 });
 });

@@ -6,7 +6,7 @@ import { lineTotal } from '../money/arithmetic';
 import { MAX_QUANTITY, ONE, type Quantity } from '../money/quantity';
 import type { CatalogListing } from './catalog';
 import { requestedTerms } from './edits';
-import type { ShelfPlace } from './mapping';
+import type { MatchTarget } from './mapping';
 import type { Proposal } from './proposal';
 
 /** What a buyer has picked. It holds no price, so it can never show an old one. */
@@ -18,7 +18,7 @@ export const orderCartSchema = z.object({
 
 export type OrderCart = z.infer<typeof orderCartSchema>;
 
-export const EMPTY_CART: OrderCart = { quantities: {}, note: '' };
+export const EMPTY_ORDER_CART: OrderCart = { quantities: {}, note: '' };
 
 export interface OrderCartLine extends CatalogListing {
   qty: Quantity;
@@ -26,7 +26,7 @@ export interface OrderCartLine extends CatalogListing {
 }
 
 /** A quantity that the buyer needs of one of their own products. */
-export interface Wanted {
+export interface NeededStock {
   productId: string;
   baseQty: Quantity;
 }
@@ -38,7 +38,7 @@ export function withQuantities(cart: OrderCart, quantities: OrderCart['quantitie
 }
 
 /** The cart at the listed prices, without what is no longer listed. */
-export function cartLines(
+export function orderCartLines(
   { quantities }: Pick<OrderCart, 'quantities'>,
   listings: ReadonlyMap<string, CatalogListing>,
 ): OrderCartLine[] {
@@ -61,7 +61,7 @@ export function quantitiesOf(
 }
 
 /** An order back in a cart, with any edits that were asked of it. */
-export function cartFrom(order: Proposal): OrderCart {
+export function orderCartFrom(order: Proposal): OrderCart {
   const terms = requestedTerms(order) ?? order.terms;
   return {
     quantities: quantitiesOf(terms.kind === 'order' ? terms.items : []),
@@ -70,7 +70,7 @@ export function cartFrom(order: Proposal): OrderCart {
 }
 
 /** A line of the buyer's own purchase. Without a match target, accepting it makes a new product. */
-export function orderItemOf(line: OrderCartLine, target: ShelfPlace | undefined): BillItem {
+export function orderItemOf(line: OrderCartLine, target: MatchTarget | undefined): BillItem {
   const { name: itemName, unit, qty, unitPricePaisa, totalPaisa, itemKey } = line;
   return {
     name: itemName,
@@ -89,8 +89,8 @@ export function orderItemOf(line: OrderCartLine, target: ShelfPlace | undefined)
  * fills, else the smallest. `missing` are the products that the supplier does not list.
  */
 export function coverNeeds(
-  wanted: readonly Wanted[],
-  targets: ReadonlyMap<string, ShelfPlace>,
+  wanted: readonly NeededStock[],
+  targets: ReadonlyMap<string, MatchTarget>,
   wasBought: (itemKey: string) => boolean,
 ): { quantities: OrderCart['quantities']; missing: string[] } {
   const largestFirst = [...targets].sort(([, a], [, b]) => b.factor - a.factor);

@@ -5,7 +5,7 @@ import type { Paisa } from '../money/amount';
 import { scale } from '../money/arithmetic';
 import type { Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
-import { itemKeyOf } from './item-key';
+import { itemKeyOf } from './mapping';
 
 /** One way to buy a product: by its base unit, or by one of its packs. */
 const catalogOfferSchema = z.object({

@@ -7,10 +7,10 @@ import { type Terms, termsTotal } from './terms';
 export type TermsChange =
   | { part: 'qty' | 'free' | 'price'; name: string; unit: string; from: number; to: number }
   | { part: 'discount' | 'paid' | 'total'; from: Paisa; to: Paisa }
-  | { part: Detail; from: Terms; to: Terms };
+  | { part: TermsDetail; from: Terms; to: Terms };
 
 const DETAILS = ['direction', 'mode', 'date', 'reference', 'note'] as const;
-export type Detail = (typeof DETAILS)[number];
+export type TermsDetail = (typeof DETAILS)[number];
 
 interface Line {
   name: string;
@@ -22,12 +22,12 @@ interface Line {
   unitPricePaisa?: Paisa;
 }
 
-export interface Step extends ProposalEvent {
+export interface HistoryStep extends ProposalEvent {
   changes: TermsChange[];
 }
 
 /** A proposal's history, oldest first, with what each step changed or asked to change. */
-export function stepsOf(proposal: Pick<Proposal, 'history' | 'terms'>): Step[] {
+export function historyStepsOf(proposal: Pick<Proposal, 'history' | 'terms'>): HistoryStep[] {
   let revision = 1;
   return proposal.history.map((event) => {
     const isRevision = event.action === 'revise';
@@ -86,9 +86,9 @@ function figuresOf(terms: Terms): Record<'discount' | 'paid' | 'total', Paisa> {
   };
 }
 
-function detailOf(terms: Terms, part: Detail): string | undefined {
+function detailOf(terms: Terms, part: TermsDetail): string | undefined {
   // An order takes the day of its acceptance, which nobody chose.
   if (terms.kind === 'order' && part === 'date') return undefined;
-  const details: Partial<Record<Detail, string>> = terms;
+  const details: Partial<Record<TermsDetail, string>> = terms;
   return details[part];
 }

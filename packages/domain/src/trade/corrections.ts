@@ -6,55 +6,56 @@ import {
   isReturn,
   type PartyDocument,
 } from '../documents/document';
-import { type GoodsReturn, type Portion, returnable } from '../documents/goods-return';
+import { type GoodsReturn, type LinePortion, returnablePortions } from '../documents/goods-return';
 import { balanceChangeOf } from '../effects/ledger-entry';
 import type { Paisa } from '../money/amount';
 import { sumOf } from '../money/arithmetic';
 import type { RefusalCode } from '../sync/refusal';
 
 /** A document in one side's books, with every other document there that corrects it. */
-export interface Corrected {
+export interface CorrectedDocument {
   original: BookDocument | undefined;
   corrections: readonly PartyDocument[];
 }
 
-export const NOT_HELD: Corrected = { original: undefined, corrections: [] };
+export const NO_ORIGINAL: CorrectedDocument = { original: undefined, corrections: [] };
 
 export function correctedId(document: PartyDocument): string | undefined {
   return isBill(document) ? undefined : document.correctsId;
 }
 
 /** Whether a document counts in the ledger: not voided, reversed or still waiting. */
-export function stands(document: PartyDocument): boolean {
+export function isInEffect(document: PartyDocument): boolean {
   return !isUndone(document) && !awaitsPartner(document);
 }
 
 /** What is left to return of each line. Empty unless the original is a bill that is in effect. */
-export function leftToReturn({ original, corrections }: Corrected): Portion[] {
-  if (!original || !isBill(original) || !stands(original)) return [];
-  return returnable(original, corrections.filter(stands).filter(isReturn));
+export function leftToReturn({ original, corrections }: CorrectedDocument): LinePortion[] {
+  if (!original || !isBill(original) || !isInEffect(original)) return [];
+  return returnablePortions(original, corrections.filter(isInEffect).filter(isReturn));
 }
 
 /** Why a counter-entry cannot be made. It is asked on sending, and again on accepting. */
 export function correctionProblem(
   correction: PartyDocument,
-  corrected: Corrected,
+  corrected: CorrectedDocument,
 ): RefusalCode | undefined {
   const { original, corrections } = corrected;
   if (!original || !isPartyDocument(original) || original.contactId !== correction.contactId) {
     return 'notFound';
   }
   if (original.linkState === 'waiting' && !original.deleted) return 'notAccepted';
-  if (!stands(original)) return 'alreadyCorrected';
+  if (!isInEffect(original)) return 'alreadyCorrected';
 
   if (isReturn(correction)) {
     if (correction.kind !== `${original.kind}Return`) return 'invalid';
     const isWithinCap =
-      fits(correction, leftToReturn(corrected)) && correction.totalPaisa <= valueLeft(corrected);
+      fits(correction, leftToReturn(corrected)) &&
+      correction.totalPaisa <= valueLeftToReturn(corrected);
     return isWithinCap ? undefined : 'overReturned';
   }
   if (correction.kind === 'reversal') {
-    if (corrections.some(stands)) return 'alreadyCorrected';
+    if (corrections.some(isInEffect)) return 'alreadyCorrected';
     const cancels = balanceChangeOf(correction) + balanceChangeOf(original) === 0;
     return cancels && isReversible(original) ? undefined : 'invalid';
   }
@@ -66,7 +67,7 @@ export function canReverse(
   original: PartyDocument,
   corrections: readonly PartyDocument[],
 ): boolean {
-  return stands(original) && isReversible(original) && corrections.every(isUndone);
+  return isInEffect(original) && isReversible(original) && corrections.every(isUndone);
 }
 
 /** Only a document that is the same in both books can be reversed. A starting adjustment is not. */
@@ -76,13 +77,13 @@ export function isReversible(document: PartyDocument): boolean {
 }
 
 /** The bill's total less its returns, including a partner's that match none of its lines. */
-export function valueLeft({ original, corrections }: Corrected): Paisa {
+export function valueLeftToReturn({ original, corrections }: CorrectedDocument): Paisa {
   if (!original || !isBill(original)) return 0;
-  const returns = corrections.filter(stands).filter(isReturn);
+  const returns = corrections.filter(isInEffect).filter(isReturn);
   return original.totalPaisa - sumOf(returns, (each) => each.totalPaisa);
 }
 
-function fits(goodsReturn: GoodsReturn, left: Portion[]): boolean {
+function fits(goodsReturn: GoodsReturn, left: LinePortion[]): boolean {
   return goodsReturn.items.every(({ itemIndex, qty, totalPaisa }) => {
     const line = left[itemIndex];
     if (!line || qty === 0) return false;

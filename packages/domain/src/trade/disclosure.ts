@@ -1,9 +1,8 @@
 import { type Bill, type BillItem, netTotals } from '../documents/bill';
 import { isBill, type PartyDocument } from '../documents/document';
 import type { Product } from '../stock/product';
-import { type Corrected, leftToReturn } from './corrections';
-import { itemKeyOf, parseItemKey } from './item-key';
-import type { Mapping } from './mapping';
+import { type CorrectedDocument, leftToReturn } from './corrections';
+import { itemKeyOf, type Mapping, parseItemKey } from './mapping';
 import type { BillTerms, ReturnTerms, Terms, TradeLine } from './terms';
 
 type Products = ReadonlyMap<string, Product>;
@@ -16,9 +15,9 @@ export function termsOf(
   document: PartyDocument,
   products: Products,
   mappings: Iterable<Mapping> = [],
-  corrected?: Corrected,
+  corrected?: CorrectedDocument,
 ): Terms {
-  const event = eventOf(document);
+  const event = commonFieldsOf(document);
   switch (document.kind) {
     case 'sale':
     case 'purchase':
@@ -47,7 +46,7 @@ export function termsOf(
 }
 
 /** What a return discloses of its bill: nothing if the bill is from before the link, so private. */
-function billedIn(corrected: Corrected): ReturnTerms['billed'] {
+function billedIn(corrected: CorrectedDocument): ReturnTerms['billed'] {
   const { original } = corrected;
   if (!original || !isBill(original) || original.linkState !== 'accepted') return undefined;
   const left = leftToReturn(corrected);
@@ -59,7 +58,7 @@ function billedIn(corrected: Corrected): ReturnTerms['billed'] {
 }
 
 /** The fields that are the same in a proposal's terms and in both partners' documents. */
-export function eventOf(
+export function commonFieldsOf(
   source: PartyDocument | Terms,
 ): Pick<Terms, 'date' | 'occurredAt' | 'note' | 'reference'> {
   const { date, occurredAt, note, reference } = source;
@@ -77,7 +76,16 @@ export function billTermsOf(
     ...tradeLineOf(item, products.get(item.productId ?? '')),
     receiverKey: receiverKeyOf(item, theirs.get(item.productId)),
   }));
-  return { kind, ...eventOf(bill), receiptNo, items, discountPaisa, totalPaisa, paidPaisa, mode };
+  return {
+    kind,
+    ...commonFieldsOf(bill),
+    receiptNo,
+    items,
+    discountPaisa,
+    totalPaisa,
+    paidPaisa,
+    mode,
+  };
 }
 
 /** Mappings by own product. One mapped from several partner products is ambiguous, and gets none. */

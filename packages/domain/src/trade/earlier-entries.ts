@@ -3,7 +3,7 @@ import { groupBy } from '../collections';
 import { day } from '../fields/stored';
 import { sumOf } from '../money/arithmetic';
 import { compareText } from '../text/order';
-import { areNear } from './twins';
+import { areDaysNear } from './duplicates';
 
 /** Date, direction and amount: all that a partner learns of an entry from before the link. */
 const earlierEntrySchema = z.object({ date: day, changePaisa: z.int() });
@@ -14,7 +14,7 @@ const sideSchema = z.object({ balancePaisa: z.int(), withoutTwin: z.array(earlie
 export const comparisonSchema = z.object({ mine: sideSchema, theirs: sideSchema });
 
 export type EarlierEntry = z.infer<typeof earlierEntrySchema>;
-export type Comparison = z.infer<typeof comparisonSchema>;
+export type LedgerComparison = z.infer<typeof comparisonSchema>;
 
 /** An entry in its owner's books, with the earlier link that covered it, if one did. */
 export interface OwnEarlierEntry extends EarlierEntry {
@@ -22,10 +22,10 @@ export interface OwnEarlierEntry extends EarlierEntry {
 }
 
 /** Pairs off entries of one amount made within days of each other, the same day first. */
-export function compareEarlier(
+export function compareLedgers(
   own: readonly OwnEarlierEntry[],
   partners: readonly OwnEarlierEntry[],
-): Comparison {
+): LedgerComparison {
   const mine = inOrder(own, 1);
   const theirs = inOrder(partners, -1);
   const paired = agreedBefore(mine, theirs);
@@ -40,7 +40,7 @@ export function compareEarlier(
   pairOff(({ changePaisa, date }) => `${changePaisa} ${date}`);
   pairOff(({ changePaisa }) => `${changePaisa}`);
 
-  const side = (entries: EarlierEntry[]): Comparison['mine'] => ({
+  const side = (entries: EarlierEntry[]): LedgerComparison['mine'] => ({
     balancePaisa: sumOf(entries, (entry) => entry.changePaisa),
     withoutTwin: entries
       .filter((entry) => !paired.has(entry))
@@ -72,7 +72,7 @@ function takeEarliestNear(
   { date }: EarlierEntry,
 ): EarlierEntry | undefined {
   for (let earliest = latestFirst.at(-1); earliest; earliest = latestFirst.at(-1)) {
-    if (areNear(earliest.date, date)) return latestFirst.pop();
+    if (areDaysNear(earliest.date, date)) return latestFirst.pop();
     if (earliest.date > date) break;
     latestFirst.pop();
   }

@@ -2,19 +2,19 @@ import { baseQtyOf } from '../documents/bill';
 import type { Paisa } from '../money/amount';
 import type { Quantity } from '../money/quantity';
 import { costOf, type StockLevel } from '../stock/level';
-import type { Match } from './answers';
+import type { LineMatch } from './answers';
 import { askingPrice } from './catalog';
-import { type Goods, matchesFor } from './matches';
+import { matchesFor, type ProductsAndMappings } from './matches';
 import type { Proposal } from './proposal';
 import { isBillTerms, type Terms } from './terms';
 
-export interface Shelves extends Goods {
+export interface Inventory extends ProductsAndMappings {
   stock: ReadonlyMap<string, StockLevel>;
 }
 
 /** One line of a trade, checked against its receiver's own prices and stock. */
 export interface LineCheck {
-  match?: Match;
+  match?: LineMatch;
   /** The base unit of the matched product. */
   unit?: string;
   isSelling?: boolean;
@@ -26,15 +26,15 @@ export interface LineCheck {
 }
 
 /** Base units of each product that other trades will have taken first. */
-export type Promised = ReadonlyMap<string, Quantity>;
+export type ReservedStock = ReadonlyMap<string, Quantity>;
 
-export type Concern = 'short' | 'price' | 'unmatched';
+export type TradeConcern = 'short' | 'price' | 'unmatched';
 
 export function checkLines(
-  inventory: Shelves,
+  inventory: Inventory,
   terms: Terms,
-  matches: readonly Match[],
-  reserved?: Promised,
+  matches: readonly LineMatch[],
+  reserved?: ReservedStock,
 ): LineCheck[] {
   if (!isBillTerms(terms)) return [];
   const isSelling = terms.kind !== 'sale';
@@ -65,16 +65,16 @@ export function checkLines(
 }
 
 /** The most serious reason to look at a trade before accepting it. */
-export function concernIn(checks: readonly LineCheck[]): Concern | undefined {
+export function concernIn(checks: readonly LineCheck[]): TradeConcern | undefined {
   if (checks.some(({ onlyQty }) => onlyQty !== undefined)) return 'short';
   if (checks.some(({ isPriceOff }) => isPriceOff)) return 'price';
   return checks.some(({ match }) => !match) ? 'unmatched' : undefined;
 }
 
 /** Adds to `reserved` the stock that accepting the proposal would take. */
-export function promise(
+export function reserveStock(
   reserved: Map<string, Quantity>,
-  inventory: Shelves,
+  inventory: Inventory,
   proposal: Proposal,
 ): void {
   const { terms } = proposal;

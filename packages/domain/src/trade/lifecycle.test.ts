@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { advance, PROPOSAL_STATUSES } from './lifecycle';
+import { advanceProposal, PROPOSAL_STATUSES } from './lifecycle';
 
 const MOVES = ['accept', 'reject', 'requestChange', 'revise', 'cancel'] as const;
 
@@ -7,7 +7,7 @@ test('a proposal allows only these moves, by status and side', () => {
   const allowed = PROPOSAL_STATUSES.flatMap((status) =>
     (['author', 'receiver'] as const).flatMap((role) =>
       MOVES.flatMap((move) => {
-        const next = advance({ status, revision: 1 }, role, move, 1);
+        const next = advanceProposal({ status, revision: 1 }, role, move, 1);
         return typeof next === 'string'
           ? []
           : `${status}: ${role} ${move} → ${next.status} ${next.revision}`;
@@ -26,7 +26,11 @@ test('a proposal allows only these moves, by status and side', () => {
 });
 
 test('an answer holds only for the revision that it saw', () => {
-  expect(advance({ status: 'sent', revision: 2 }, 'receiver', 'accept', 1)).toBe('stale');
-  expect(advance({ status: 'accepted', revision: 2 }, 'receiver', 'accept', 2)).toBe('repeat');
-  expect(advance({ status: 'accepted', revision: 2 }, 'receiver', 'reject', 2)).toBe('stale');
+  expect(advanceProposal({ status: 'sent', revision: 2 }, 'receiver', 'accept', 1)).toBe('stale');
+  expect(advanceProposal({ status: 'accepted', revision: 2 }, 'receiver', 'accept', 2)).toBe(
+    'repeat',
+  );
+  expect(advanceProposal({ status: 'accepted', revision: 2 }, 'receiver', 'reject', 2)).toBe(
+    'stale',
+  );
 });

@@ -7,8 +7,8 @@ export const PROPOSAL_STATUSES = [
 ] as const;
 
 type ProposalStatus = (typeof PROPOSAL_STATUSES)[number];
-export type Role = 'author' | 'receiver';
-export type Move = 'accept' | 'reject' | 'requestChange' | 'revise' | 'cancel';
+export type ProposalSide = 'author' | 'receiver';
+export type ProposalMove = 'accept' | 'reject' | 'requestChange' | 'revise' | 'cancel';
 
 export interface ProposalState {
   status: ProposalStatus;
@@ -17,7 +17,10 @@ export interface ProposalState {
 
 export const OPEN_STATUSES: readonly ProposalStatus[] = ['sent', 'changeRequested'];
 
-const MOVES: Record<Move, { by: Role; from: readonly ProposalStatus[]; to: ProposalStatus }> = {
+const MOVES: Record<
+  ProposalMove,
+  { by: ProposalSide; from: readonly ProposalStatus[]; to: ProposalStatus }
+> = {
   accept: { by: 'receiver', from: ['sent'], to: 'accepted' },
   reject: { by: 'receiver', from: ['sent'], to: 'rejected' },
   requestChange: { by: 'receiver', from: ['sent'], to: 'changeRequested' },
@@ -30,7 +33,7 @@ export function isOpen({ status }: Pick<ProposalState, 'status'>): boolean {
 }
 
 /** Whose answer an open proposal waits for. */
-export function whoseTurn({ status }: Pick<ProposalState, 'status'>): Role | undefined {
+export function whoseTurn({ status }: Pick<ProposalState, 'status'>): ProposalSide | undefined {
   if (status === 'sent') return 'receiver';
   return status === 'changeRequested' ? 'author' : undefined;
 }
@@ -39,10 +42,10 @@ export function whoseTurn({ status }: Pick<ProposalState, 'status'>): Role | und
  * Where a move by one side, made on the revision that they saw, leaves a proposal. A `repeat` is
  * an answer that has already been taken; a `stale` one lost to something that happened meanwhile.
  */
-export function advance(
+export function advanceProposal(
   current: ProposalState,
-  role: Role,
-  move: Move,
+  role: ProposalSide,
+  move: ProposalMove,
   seenRevision: number,
 ): ProposalState | 'repeat' | 'stale' | 'forbidden' {
   const { by, from, to } = MOVES[move];

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { id, label, name, positiveQuantity, recordBase } from '../fields/stored';
+import type { Quantity } from '../money/quantity';
 
 /** "Their sack is 50 of my kg": one of a partner's items as one of the owner's products. */
 export const mappingSchema = recordBase.extend({
@@ -15,7 +16,7 @@ export const mappingSchema = recordBase.extend({
 export type Mapping = z.infer<typeof mappingSchema>;
 
 /** The own product that a partner's item is matched to, and how many base units the item holds. */
-export type ShelfPlace = Pick<Mapping, 'productId' | 'factor'>;
+export type MatchTarget = Pick<Mapping, 'productId' | 'factor'>;
 
 /** Mappings by contact, then by item. If two offline phones mapped one item, the later wins. */
 export function mappingsByContact(mappings: Iterable<Mapping>): Map<string, Map<string, Mapping>> {
@@ -27,4 +28,17 @@ export function mappingsByContact(mappings: Iterable<Mapping>): Map<string, Map<
     if (!other || other.updatedAt <= mapping.updatedAt) latest.set(mapping.partnerItem, mapping);
   }
   return byContact;
+}
+
+/**
+ * Names one product in one unit to a partner, who maps it to a product of their own. A pack that
+ * changes size is another item, so no old mapping, cart line or price can be taken for it.
+ */
+export function itemKeyOf(productId: string, unit: string, factor: Quantity): string {
+  return `${productId}/${factor}/${unit}`;
+}
+
+export function parseItemKey(itemKey: string): { productId: string; factor?: Quantity } {
+  const [productId = '', factor = ''] = itemKey.split('/');
+  return { productId, factor: /^[1-9]\d{0,8}$/.test(factor) ? Number(factor) : undefined };
 }

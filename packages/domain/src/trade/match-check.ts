@@ -23,7 +23,7 @@ const linkCheckSchema = figuresSchema.extend({
 
 export const checkRequestSchema = z.object({ linkIds: z.array(id).max(MAX_LINKS_PER_CHECK) });
 
-export const checksSchema = z.object({
+export const checkReplySchema = z.object({
   /** The version of the caller's books that was summed. */
   cursor: z.int(),
   links: z.array(linkCheckSchema),
@@ -32,7 +32,7 @@ export const checksSchema = z.object({
 export type LinkFigures = z.infer<typeof figuresSchema>;
 export type LinkCheck = z.infer<typeof linkCheckSchema>;
 export type CheckRequest = z.infer<typeof checkRequestSchema>;
-export type Checks = z.infer<typeof checksSchema>;
+export type CheckReply = z.infer<typeof checkReplySchema>;
 
 export type MatchStatus = 'matched' | 'waiting' | 'notAgreed' | 'notSynced';
 

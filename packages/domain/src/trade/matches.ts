@@ -1,34 +1,38 @@
+import type { Instant } from '../calendar';
 import { oncePerMap } from '../collections';
+import { MAX_PAISA } from '../money/amount';
+import { scale } from '../money/arithmetic';
 import { ONE } from '../money/quantity';
 import type { Product } from '../stock/product';
-import type { Match } from './answers';
-import { parseItemKey } from './item-key';
-import { type Mapping, mappingsByContact, type ShelfPlace } from './mapping';
+import type { LineMatch } from './answers';
+import { type Mapping, mappingsByContact, type MatchTarget, parseItemKey } from './mapping';
 import type { Proposal } from './proposal';
-import { type OwnGoods, recognise } from './recognition';
+import { type OwnGoods, recogniseGoods } from './recognition';
 import { isBillTerms, type TradeLine } from './terms';
 
 /** A user's products, and their mappings of every partner's goods. */
-export interface Goods {
+export interface ProductsAndMappings {
   product: ReadonlyMap<string, Product>;
   mapping: ReadonlyMap<string, Mapping>;
 }
 
-const byContact = oncePerMap((mappings: Goods['mapping']) => mappingsByContact(mappings.values()));
+const byContact = oncePerMap((mappings: ProductsAndMappings['mapping']) =>
+  mappingsByContact(mappings.values()),
+);
 
-export function ownGoodsOf({ product, mapping }: Goods, contactId: string): OwnGoods {
+export function ownGoodsOf({ product, mapping }: ProductsAndMappings, contactId: string): OwnGoods {
   return { products: product, mappings: byContact(mapping).get(contactId) ?? new Map() };
 }
 
 /** The receiver's product for each line: the one they chose, else the one that is recognised. */
 export function matchesFor(
-  goods: Goods,
+  goods: ProductsAndMappings,
   { terms, contactId }: Proposal,
-  chosen: readonly Match[] = [],
-): Match[] {
+  chosen: readonly LineMatch[] = [],
+): LineMatch[] {
   if (!isBillTerms(terms)) return [];
   const own = ownGoodsOf(goods, contactId);
-  const targetOf = terms.kind === 'order' ? orderedTarget : recognise;
+  const targetOf = terms.kind === 'order' ? orderedTarget : recogniseGoods;
   return terms.items.flatMap((line, itemIndex) => {
     const target = chosen.find((match) => match.itemIndex === itemIndex) ?? targetOf(line, own);
     return target ? { itemIndex, productId: target.productId, factor: target.factor } : [];
@@ -39,7 +43,31 @@ export function matchesFor(
 function orderedTarget(
   { itemKey = '', factor = ONE }: TradeLine,
   own: OwnGoods,
-): ShelfPlace | undefined {
+): MatchTarget | undefined {
   const { productId } = parseItemKey(itemKey);
   return own.products.has(productId) ? { productId, factor } : undefined;
+}
+
+/** The product that an unmatched line makes for its buyer, priced at cost until they price it. */
+export function productFromLine(line: TradeLine, id: string, updatedAt: Instant): Product {
+  const { name, unit, baseUnit = unit, factor = ONE, unitPricePaisa, barcode } = line;
+  const isPack = unit !== baseUnit;
+  return {
+    id,
+    updatedAt,
+    name,
+    unit: baseUnit,
+    salePricePaisa: Math.min(scale(unitPricePaisa, ONE, factor), MAX_PAISA),
+    barcodes: barcode === undefined ? [] : [barcode],
+    packs: isPack ? [{ name: unit, factor, pricePaisa: unitPricePaisa, barcodes: [] }] : [],
+    published: false,
+    archived: false,
+  };
+}
+
+/** Whether a product is the one that this line made, and its owner has not named or priced it since. */
+export function isUneditedProductOf(product: Product, line: TradeLine): boolean {
+  const made = productFromLine(line, product.id, product.updatedAt);
+  const fields = ['name', 'unit', 'salePricePaisa', 'published', 'archived'] as const;
+  return fields.every((field) => product[field] === made[field]);
 }

@@ -2,13 +2,13 @@ import { type Bill, netTotals } from '../documents/bill';
 import type { Entry } from '../documents/entry';
 import type { GoodsReturn } from '../documents/goods-return';
 import { paymentReceivedIn } from '../effects/ledger-entry';
-import { directed, type DirectedAmount, type EntryMode } from '../ledger/direction';
+import { directedAmount, type DirectedAmount, type EntryMode } from '../ledger/direction';
 import type { Paisa } from '../money/amount';
-import { spread } from '../money/arithmetic';
+import { allocate } from '../money/arithmetic';
 import { offBillItems } from './mirror-correction';
 
 /** The kinds of document that both partners may record for one event. */
-export type Mergeable = Bill | Entry | GoodsReturn;
+export type MergeableDocument = Bill | Entry | GoodsReturn;
 
 /** The survivor of a merge with the lines of the user's duplicate, scaled to the agreed total. */
 export function withOwnLines(survivor: Bill | Entry, duplicate: Bill): Bill {
@@ -19,7 +19,7 @@ export function withOwnLines(survivor: Bill | Entry, duplicate: Bill): Bill {
   if (duplicate.totalPaisa === agreed.totalPaisa) {
     return { ...own, items: duplicate.items, discountPaisa: duplicate.discountPaisa };
   }
-  const items = withTotals(duplicate.items, spread(agreed.totalPaisa, netTotals(duplicate)));
+  const items = withTotals(duplicate.items, allocate(agreed.totalPaisa, netTotals(duplicate)));
   return { ...own, items, discountPaisa: 0 };
 }
 
@@ -27,7 +27,7 @@ export function withOwnLines(survivor: Bill | Entry, duplicate: Bill): Bill {
 export function withOwnGoods(survivor: GoodsReturn | Entry, duplicate: GoodsReturn): GoodsReturn {
   if (survivor.kind !== 'entry' && offBillItems(survivor).length === 0) return survivor;
   const agreed = survivor.kind === 'entry' ? onCredit(survivor, duplicate) : survivor;
-  const totals = spread(
+  const totals = allocate(
     agreed.totalPaisa,
     duplicate.items.map((item) => item.totalPaisa),
   );
@@ -52,14 +52,14 @@ function onCredit<Goods extends Bill | GoodsReturn>(entry: Entry, duplicate: Goo
 }
 
 /** The payment that a duplicate records beyond the survivor. Both are from one side's books. */
-export function paymentGap(
-  duplicate: Mergeable,
-  survivor: Mergeable,
+export function paymentDifference(
+  duplicate: MergeableDocument,
+  survivor: MergeableDocument,
 ): (DirectedAmount & { mode: EntryMode }) | undefined {
   // A delivery that was written down as a bare amount says nothing of what was paid for it.
   if (duplicate.kind === 'entry' && survivor.kind !== 'entry') return undefined;
   const extraPaidPaisa = paymentReceivedIn(survivor) - paymentReceivedIn(duplicate);
   if (extraPaidPaisa === 0) return undefined;
   const mode = paymentReceivedIn(duplicate) === 0 ? survivor.mode : duplicate.mode;
-  return { ...directed(extraPaidPaisa), mode: mode === 'credit' ? 'none' : mode };
+  return { ...directedAmount(extraPaidPaisa), mode: mode === 'credit' ? 'none' : mode };
 }

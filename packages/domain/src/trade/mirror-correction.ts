@@ -3,17 +3,17 @@ import { netTotals } from '../documents/bill';
 import { type BookDocument, isBill } from '../documents/document';
 import type { Reversal } from '../documents/entry';
 import { type GoodsReturn, portionOf, type ReturnItem } from '../documents/goods-return';
-import { opposite } from '../ledger/direction';
+import { oppositeDirection } from '../ledger/direction';
 import { scale } from '../money/arithmetic';
 import type { Product } from '../stock/product';
-import { type Corrected, leftToReturn } from './corrections';
-import { type Placement, received } from './mirror';
+import { type CorrectedDocument, leftToReturn } from './corrections';
+import { receiverFieldsOf, type ReceiverPlacement } from './mirror';
 import type { ReturnTerms, ReversalTerms } from './terms';
 
-export function mirrorReversal(terms: ReversalTerms, placement: Placement): Reversal {
+export function mirrorReversal(terms: ReversalTerms, placement: ReceiverPlacement): Reversal {
   const { kind, amountPaisa, correctsId } = terms;
-  const direction = opposite(terms.direction);
-  return { ...received(terms, placement), kind, direction, amountPaisa, correctsId };
+  const direction = oppositeDirection(terms.direction);
+  return { ...receiverFieldsOf(terms, placement), kind, direction, amountPaisa, correctsId };
 }
 
 /** A line index that no bill has, for returned goods that match none of the receiver's lines. */
@@ -25,8 +25,8 @@ export function offBillItems({ items }: GoodsReturn): ReturnItem[] {
 }
 
 interface BothSides {
-  author: Corrected;
-  receiver: Corrected;
+  author: CorrectedDocument;
+  receiver: CorrectedDocument;
   receiverProducts: ReadonlyMap<string, Product>;
 }
 
@@ -37,7 +37,7 @@ interface BothSides {
 export function mirrorReturn(
   terms: ReturnTerms,
   sides: BothSides,
-  placement: Placement,
+  placement: ReceiverPlacement,
 ): GoodsReturn {
   const { original } = sides.receiver;
   const authorLeft = leftToReturn(sides.author);
@@ -61,7 +61,7 @@ export function mirrorReturn(
 
   const { correctsId, totalPaisa, paidPaisa, mode } = terms;
   return {
-    ...received(terms, placement),
+    ...receiverFieldsOf(terms, placement),
     kind: terms.kind === 'saleReturn' ? 'purchaseReturn' : 'saleReturn',
     correctsId,
     deliveredAt: original?.occurredAt ?? terms.occurredAt,

@@ -63,13 +63,13 @@ export function needsMyAnswer(proposal: Proposal): boolean {
 }
 
 /** Whether the proposal is the user's own, and was rejected or cancelled. */
-export function wasTurnedBack({ role, history }: Proposal): boolean {
+export function isOwnRejectedOrCancelled({ role, history }: Proposal): boolean {
   const last = history.at(-1)?.action;
   return role === 'author' && (last === 'reject' || last === 'cancel');
 }
 
 /** Whether an unlink closed it and left it as its author's private record. */
-export function stayedWithAuthor({ terms, history }: Proposal): boolean {
+export function wasKeptPrivate({ terms, history }: Proposal): boolean {
   const needsBoth = ['order', 'reversal', 'startingBalance'].includes(terms.kind);
   return history.at(-1)?.action === 'unlink' && !needsBoth;
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { recognise } from './recognition';
+import { recogniseGoods } from './recognition';
 
 const sack = {
   name: 'Miniket rice',
@@ -14,7 +14,7 @@ function among(goods: object, ...own: object[]) {
   const products = new Map(
     own.map((each, index) => [`p${index}`, { ...blank, ...each, id: `p${index}` }]),
   );
-  return recognise({ ...sack, ...goods }, { products, mappings: new Map() });
+  return recogniseGoods({ ...sack, ...goods }, { products, mappings: new Map() });
 }
 
 test('a barcode in any spelling comes before a name', () => {

@@ -6,8 +6,7 @@ import { indexByCode } from '../stock/barcode/lookup';
 import type { Product } from '../stock/product';
 import { isSoldLoose } from '../stock/units';
 import { matchKey } from '../text/search';
-import { parseItemKey } from './item-key';
-import type { Mapping, ShelfPlace } from './mapping';
+import { type Mapping, type MatchTarget, parseItemKey } from './mapping';
 import type { TradeLine } from './terms';
 
 /** What a partner tells of one of their items, on a line or in a catalogue. */
@@ -28,7 +27,7 @@ const MAX_SUGGESTIONS = 3;
  * The owner's product for a partner's goods: the one that either side has mapped them to, else the
  * only one with their barcode or name. Nothing is guessed where the units cannot be related.
  */
-export function recognise(goods: PartnerGoods, own: OwnGoods): ShelfPlace | undefined {
+export function recogniseGoods(goods: PartnerGoods, own: OwnGoods): MatchTarget | undefined {
   const mapping = own.mappings.get(goods.itemKey ?? '');
   if (mapping) return { productId: mapping.productId, factor: mapping.factor };
 
@@ -60,7 +59,7 @@ function sharesBarcode(
 }
 
 /** The few products worth offering when a person is asked to match the goods. */
-export function lookalikes(goods: PartnerGoods, products: OwnGoods['products']): Product[] {
+export function similarProducts(goods: PartnerGoods, products: OwnGoods['products']): Product[] {
   const words = matchKey(goods.name)
     .split(' ')
     .filter((word) => word.length > 2);

@@ -6,14 +6,14 @@ import type { Product } from '../stock/product';
 import { compareText } from '../text/order';
 import { matchKey, wordMatcher } from '../text/search';
 import { type CatalogItem, type CatalogListing, listingsOf } from './catalog';
-import type { ShelfPlace } from './mapping';
-import { type OwnGoods, recognise } from './recognition';
+import type { MatchTarget } from './mapping';
+import { type OwnGoods, recogniseGoods } from './recognition';
 
 /** A supplier's catalogue, set beside the buyer's own goods and past orders. Maps are by item. */
 export interface Storefront {
   categories: Category[];
   listings: Map<string, CatalogListing>;
-  shelves: Map<string, ShelfPlace>;
+  targets: Map<string, MatchTarget>;
   lastPrices: Map<string, Paisa>;
   /** Items by words of their name or category, or by a whole barcode: the supplier's or the buyer's. */
   search: (query: string) => CatalogItem[];
@@ -26,9 +26,9 @@ export function storefrontOf(
   recent: readonly Bill[],
 ): Storefront {
   const listings = listingsOf(items);
-  const targets = new Map<string, ShelfPlace>();
+  const targets = new Map<string, MatchTarget>();
   listings.forEach((listing, itemKey) => {
-    const target = recognise(listing, own);
+    const target = recogniseGoods(listing, own);
     if (target) targets.set(itemKey, target);
   });
 
@@ -39,17 +39,15 @@ export function storefrontOf(
   return {
     categories: categoriesOf(items),
     listings,
-    shelves: targets,
+    targets,
     lastPrices,
-    search: searchOf(items, (item) =>
-      own.products.get(ownProductId({ shelves: targets }, item) ?? ''),
-    ),
+    search: searchOf(items, (item) => own.products.get(ownProductId({ targets }, item) ?? '')),
   };
 }
 
 /** The buyer's own product for an item, by whichever of its units is mapped. */
 export function ownProductId(
-  { shelves: targets }: Pick<Storefront, 'shelves'>,
+  { targets }: Pick<Storefront, 'targets'>,
   item: CatalogItem,
 ): string | undefined {
   return item.offers.map(({ itemKey }) => targets.get(itemKey)).find(Boolean)?.productId;

@@ -8,7 +8,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
-export function ExportProgress({ percent, stop }: Exporting): ReactNode {
+export function ExportProgress({ percent, stop }: BooksExport): ReactNode {
   const { t } = useTranslation();
   if (percent === undefined) return null;
   return (
@@ -25,14 +25,14 @@ export function ExportProgress({ percent, stop }: Exporting): ReactNode {
 
 const DRAW_EVERY_MS = 100;
 
-export interface Exporting {
+export interface BooksExport {
   /** Set while the file is being written. */
   percent?: number;
   start: () => Promise<void>;
   stop: () => void;
 }
 
-export function useExportBooks(): Exporting {
+export function useExportBooks(): BooksExport {
   const shop = useShop();
   const { sharer } = useDevice();
   const [percent, setPercent] = useState<number>();

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { LockContext, useLock } from '@/hooks/account/useLock';
 import { useAccount, useDevice } from '@/providers/contexts';
 import { Lock } from '@/services/account/lock';
-import { Mark } from '../layout/Mark';
+import { Logo } from '../layout/Logo';
 import { Button } from '../ui/Button';
 import { Gradient } from '../ui/Gradient';
 import { Text } from '../ui/Text';
@@ -21,7 +21,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
   const isEnabled = useStore(account.preferences, ({ lockEnabled }) => lockEnabled);
 
   useEffect(() => {
-    const changes = AppState.addEventListener('change', (status) => lock.followApp(status));
+    const changes = AppState.addEventListener('change', (status) => lock.onAppStateChange(status));
     return () => changes.remove();
   }, [lock]);
 
@@ -77,7 +77,7 @@ function LockScreen(): ReactNode {
     <View className="absolute inset-0 bg-sky">
       <Gradient />
       <View className="flex-1 items-center justify-center">
-        <Mark size={96} />
+        <Logo size={96} />
       </View>
       {isLocked && (
         <View
@@ -93,7 +93,7 @@ function LockScreen(): ReactNode {
           {isStuck && (
             <Button
               label={t('account.settings.signInByCode')}
-              onPress={() => lock.giveWayToSignIn()}
+              onPress={() => lock.signOutAndDisable()}
             />
           )}
           <Button

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Mark } from '../layout/Mark';
+import { Logo } from '../layout/Logo';
 import { Masthead } from '../layout/Masthead';
 import { Body, Page } from '../layout/Page';
 import { Text } from '../ui/Text';
@@ -24,7 +24,7 @@ export function WelcomePage({
           title={t('account.welcome.appName')}
           leading={
             <View>
-              <Mark size={48} />
+              <Logo size={48} />
             </View>
           }
         >

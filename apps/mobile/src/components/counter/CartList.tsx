@@ -2,39 +2,39 @@ import { type Instant, lastInstantOf } from '@jorakhata/domain/calendar';
 import { type Cart, type CartLine, emptyCart, putLine } from '@jorakhata/domain/counter/cart';
 import { costChangeOf } from '@jorakhata/domain/counter/cost-change';
 import { isAmountOnly, withQty } from '@jorakhata/domain/counter/line';
-import { movedBeyond, stockWarning } from '@jorakhata/domain/counter/stock-warning';
+import { netQtyByProduct, stockWarning } from '@jorakhata/domain/counter/stock-warning';
 import type { BillItem } from '@jorakhata/domain/documents/bill';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { memo, type ReactNode, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Ask } from '@/hooks/counter/asked';
-import { type Picking, useOffers } from '@/hooks/counter/usePicking';
-import { useStocked } from '@/hooks/counter/useStocked';
+import type { OpenBillSheet } from '@/hooks/counter/bill-sheet';
+import { type ProductPicker, useProductSuggestions } from '@/hooks/counter/useProductPicker';
+import { useProductWithStock } from '@/hooks/counter/useProductWithStock';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { useConfirm } from '@/providers/contexts';
-import { countedSince } from '@/services/counter/later-counts';
 import type { Till } from '@/services/counter/till';
+import { countedSince } from '@/services/stock/stock-history';
 import { CardList } from '../layout/CardList';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { Placeholder } from '../ui/Placeholder';
 import { Text } from '../ui/Text';
-import { OfferRow } from './OfferRow';
-import { SteppedRow } from './SteppedRow';
+import { ProductSuggestionRow } from './ProductSuggestionRow';
+import { StepperRow } from './StepperRow';
 import { TextButton } from './TextButton';
-import { costChangeText, freeUnits, lineSum } from './wording';
+import { costChangeText, freeUnitsText, qtyTimesPriceText } from './wording';
 
 interface CartListProps {
   till: Till;
   cart: Cart;
   notice: ReactNode;
-  picker: Picking;
-  openSheet: Ask;
+  picker: ProductPicker;
+  openSheet: OpenBillSheet;
 }
 
 /** The bill's lines, last picked first so that it is in view, followed by the best sellers. */
@@ -42,9 +42,9 @@ export function CartList({ till, cart, notice, picker, openSheet }: CartListProp
   const { t } = useTranslation();
   const { kind, items } = cart;
   const { lastKey } = picker;
-  const suggestions = useOffers('');
+  const suggestions = useProductSuggestions('');
   const saved = till.source.edited;
-  const moved = useMemo(() => movedBeyond(items, saved?.items), [items, saved]);
+  const moved = useMemo(() => netQtyByProduct(items, saved?.items), [items, saved]);
   const put = useCallback(
     (line: CartLine) => till.change((current) => putLine(current, line)),
     [till],
@@ -77,7 +77,7 @@ export function CartList({ till, cart, notice, picker, openSheet }: CartListProp
             openSheet={openSheet}
           />
         ) : (
-          <OfferRow
+          <ProductSuggestionRow
             kind={kind}
             product={item}
             showsPacks={kind === 'purchase'}
@@ -114,7 +114,7 @@ interface CartLineRowProps {
   /** An edit shows no cost change: the last cost may come from this bill or a later one. */
   isEdit: boolean;
   onChange: (line: CartLine) => void;
-  openSheet: Ask;
+  openSheet: OpenBillSheet;
 }
 
 const CartLineRow = memo(function CartLineRow({
@@ -127,15 +127,15 @@ const CartLineRow = memo(function CartLineRow({
 }: CartLineRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const stocked = useStocked(line.productId);
+  const stocked = useProductWithStock(line.productId);
   const warning = kind === 'sale' && stocked && stockWarning(stocked, movedQty);
   const change = kind === 'purchase' && !isEdit && stocked && costChangeOf(line, stocked.level);
   const total = format.money(line.totalPaisa);
-  const free = freeUnits(t, format, line);
+  const free = freeUnitsText(t, format, line);
 
   return (
     <View>
-      <SteppedRow
+      <StepperRow
         name={line.name}
         qty={line.qty}
         onStep={(qty) => onChange(withQty(line, qty))}
@@ -149,7 +149,7 @@ const CartLineRow = memo(function CartLineRow({
           <View className="flex-row flex-wrap gap-x-1">
             {!isAmountOnly(line) && (
               <Text size="small" ink="quiet" className="shrink">
-                {lineSum(format, line)}
+                {qtyTimesPriceText(format, line)}
               </Text>
             )}
             <Text size="small" bold>
@@ -162,7 +162,7 @@ const CartLineRow = memo(function CartLineRow({
             {free}
           </Text>
         )}
-      </SteppedRow>
+      </StepperRow>
       {warning && (
         <Text
           size="small"
@@ -204,7 +204,7 @@ function CartTools({
 }: {
   till: Till;
   cart: Cart;
-  openSheet: Ask;
+  openSheet: OpenBillSheet;
 }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -217,7 +217,7 @@ function CartTools({
     cart.items,
     edited?.date === date ? edited.occurredAt : backDatedTo,
   );
-  const remarks = dotted(cart.reference, cart.note);
+  const remarks = joinWithDots(cart.reference, cart.note);
 
   async function clear(): Promise<void> {
     const question = {

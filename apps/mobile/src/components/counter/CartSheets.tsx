@@ -16,13 +16,13 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { balanceOf } from '@/database/selectors';
-import type { Asked } from '@/hooks/counter/asked';
+import type { BillSheet } from '@/hooks/counter/bill-sheet';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useToday } from '@/hooks/useToday';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { AmountField } from '../forms/AmountField';
 import { PartySheet } from '../ledger/PartySheet';
 import { balanceLabel } from '../ledger/wording';
@@ -36,10 +36,10 @@ import { FigureRow } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { LineSheet } from './LineSheet';
 import { SalePriceSheet } from './SalePriceSheet';
-import { remainderOf } from './wording';
+import { paymentRemainderOf } from './wording';
 
 interface CartSheetsProps {
-  sheet: Asked;
+  sheet: BillSheet;
   cart: Cart;
   onChange: (change: Partial<Cart>) => void;
   onPick: (product: Product, pack?: Pack) => void;
@@ -119,7 +119,8 @@ function TenderSheet({ cart, onDone, onClose }: TenderSheetProps): ReactNode {
   });
   const close = useCloseGuard(formState.isDirty, onClose);
   const typed = tenderFormSchema.safeParse(useWatch({ control })).data;
-  const remainder = typed && remainderOf(t, cart.kind, settlementOf(withTender(cart, typed)));
+  const remainder =
+    typed && paymentRemainderOf(t, cart.kind, settlementOf(withTender(cart, typed)));
   const done = handleSubmit((tender) => onDone(withTender(cart, tender)));
 
   return (
@@ -172,7 +173,7 @@ function TenderSheet({ cart, onDone, onClose }: TenderSheetProps): ReactNode {
         )}
         {balancePaisa !== 0 && (
           <FigureRow
-            label={dotted(t('counter.soFar'), balanceLabel(t, balancePaisa))}
+            label={joinWithDots(t('counter.soFar'), balanceLabel(t, balancePaisa))}
             value={format.money(Math.abs(balancePaisa))}
             ink="quiet"
           />

@@ -6,18 +6,18 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
-import type { Ask } from '@/hooks/counter/asked';
-import { type Picking, useOffers } from '@/hooks/counter/usePicking';
+import type { OpenBillSheet } from '@/hooks/counter/bill-sheet';
+import { type ProductPicker, useProductSuggestions } from '@/hooks/counter/useProductPicker';
 import { useFormat } from '@/hooks/useFormat';
 import { CardList } from '../layout/CardList';
 import { IconTile } from '../ui/Icon';
-import type { Choice } from '../ui/Menu';
+import type { MenuChoice } from '../ui/Menu';
 import { Row } from '../ui/Row';
 import { SearchField } from '../ui/SearchField';
-import { OfferRow } from './OfferRow';
+import { ProductSuggestionRow } from './ProductSuggestionRow';
 
 interface CounterSearchProps {
-  picker: Picking;
+  picker: ProductPicker;
   /** The field takes the focus whenever this changes to something other than undefined. */
   focusCue: object | undefined;
   /** Whether the phone's keyboard is up for this field. */
@@ -72,8 +72,8 @@ export function CounterSearch({
 
 interface SearchResultsProps {
   kind: 'sale' | 'purchase';
-  picker: Picking;
-  openSheet: Ask;
+  picker: ProductPicker;
+  openSheet: OpenBillSheet;
 }
 
 /** All that the typed text could mean: an amount, a product in the list, or a new one. */
@@ -81,11 +81,11 @@ export function SearchResults({ kind, picker, openSheet }: SearchResultsProps): 
   const { t } = useTranslation();
   const format = useFormat();
   const { query } = picker;
-  const products = useOffers(query);
+  const products = useProductSuggestions(query);
   const amountPaisa = amountIn(query);
 
-  const first: Choice[] = [];
-  const last: Choice[] = [];
+  const first: MenuChoice[] = [];
+  const last: MenuChoice[] = [];
   if (amountPaisa !== undefined) {
     first.push({
       icon: 'cash-outline',
@@ -111,12 +111,12 @@ export function SearchResults({ kind, picker, openSheet }: SearchResultsProps): 
   }
 
   return (
-    <CardList<Choice | Product>
+    <CardList<MenuChoice | Product>
       sections={[{ items: first }, { items: products }, { items: last }]}
       keyOf={(item) => ('id' in item ? item.id : item.icon)}
       renderItem={(item) =>
         'id' in item ? (
-          <OfferRow kind={kind} product={item} showsPacks onPick={picker.pick} />
+          <ProductSuggestionRow kind={kind} product={item} showsPacks onPick={picker.pick} />
         ) : (
           <Row
             leading={<IconTile name={item.icon} />}

@@ -5,14 +5,14 @@ import {
   isAmountOnly,
   type Measure,
   measuresOf,
-  type Stocked,
+  type ProductWithStock,
   usualPrice,
 } from '@jorakhata/domain/counter/line';
 import {
-  canSellWorth,
-  figureAfter,
-  type Figures,
-  figuresIn,
+  canTotalSetQty,
+  derivedFigure,
+  type LineFigures,
+  parseLineFigures,
   quickQuantities,
 } from '@jorakhata/domain/counter/line-figures';
 import { type ReactNode, useRef, useState } from 'react';
@@ -20,7 +20,7 @@ import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type TextInputProps, View } from 'react-native';
 import type { z } from 'zod';
-import { useStocked } from '@/hooks/counter/useStocked';
+import { useProductWithStock } from '@/hooks/counter/useProductWithStock';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -41,7 +41,7 @@ interface LineSheetProps {
 export function LineSheet({ kind, line, onDone, onClose }: LineSheetProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const stocked = useStocked(line.productId);
+  const stocked = useProductWithStock(line.productId);
   const form = useLineForm(kind, line, stocked, onDone);
   const { control, unit, figures, enter } = form;
   const close = useCloseGuard(form.isDirty, onClose);
@@ -157,7 +157,7 @@ type LineControl = Control<
 
 interface LineForm extends Pick<CartLine, 'unit' | 'factor'> {
   control: LineControl;
-  figures: Figures;
+  figures: LineFigures;
   isAmountOnly: boolean;
   isDirty: boolean;
   /** Sets one figure's text, and recalculates the figure that depends on it. */
@@ -171,7 +171,7 @@ interface LineForm extends Pick<CartLine, 'unit' | 'factor'> {
 function useLineForm(
   kind: Cart['kind'],
   start: CartLine,
-  stocked: Stocked | undefined,
+  stocked: ProductWithStock | undefined,
   onDone: (line: CartLine) => void,
 ): LineForm {
   const format = useFormat();
@@ -183,7 +183,7 @@ function useLineForm(
     totalPaisa: start.needsPrice ? '' : format.moneyAsTyped(start.totalPaisa),
     freeQty: start.freeQty ? format.quantity(start.freeQty) : '',
   });
-  const figures = figuresIn(useWatch({ control }));
+  const figures = parseLineFigures(useWatch({ control }));
   // The figures before the user began typing a total. Every keystroke recalculates from these, so
   // that rounding from a half-typed total does not carry over.
   const beforeTotal = useRef<Record<Figure, string>>(undefined);
@@ -196,10 +196,10 @@ function useLineForm(
   function enter(name: Figure, text: string): void {
     beforeTotal.current = name === 'totalPaisa' ? (beforeTotal.current ?? getValues()) : undefined;
     const texts = { ...(beforeTotal.current ?? getValues()), [name]: text };
-    const typed = figuresIn(texts);
+    const typed = parseLineFigures(texts);
     const totalSetsQty =
-      kind === 'sale' && stocked && canSellWorth(typed, line.factor, stocked.product.unit);
-    const derived = figureAfter(name, typed, totalSetsQty ? 'qty' : 'unitPricePaisa');
+      kind === 'sale' && stocked && canTotalSetQty(typed, line.factor, stocked.product.unit);
+    const derived = derivedFigure(name, typed, totalSetsQty ? 'qty' : 'unitPricePaisa');
     const show = derived?.name === 'qty' ? format.quantity : format.moneyAsTyped;
     if (derived) texts[derived.name] = show(derived.value);
     for (const figure of FIGURES) setValue(figure, texts[figure], checking);

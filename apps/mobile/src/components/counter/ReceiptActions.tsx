@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { toast } from '@/hooks/toast';
 import { useConfirm, useShop } from '@/providers/contexts';
-import type { Slip } from '@/services/counter/bill-days';
+import type { BillOrReturn } from '@/services/counter/bill-days';
 import { voidDocument } from '@/services/documents';
 import { AgreementPanel } from '../trade/AgreementPanel';
 import { Button } from '../ui/Button';
@@ -17,7 +17,7 @@ export function ReceiptActions({
   document,
   hasReturns,
 }: {
-  document: Slip;
+  document: BillOrReturn;
   hasReturns: boolean;
 }): ReactNode {
   const { t } = useTranslation();
@@ -52,7 +52,7 @@ export function ReceiptActions({
     };
     return <Notice tone="away" text={t('counter.voided')} action={copy || undefined} />;
   }
-  if (isAgreed(document)) return <AgreementPanel dealing={document} />;
+  if (isAgreed(document)) return <AgreementPanel document={document} />;
 
   return (
     <>

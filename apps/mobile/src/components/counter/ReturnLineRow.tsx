@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { Chips } from '../ui/Chips';
 import { Text } from '../ui/Text';
-import { SteppedRow } from './SteppedRow';
-import { mostReturnable } from './wording';
+import { StepperRow } from './StepperRow';
+import { maxReturnableText } from './wording';
 
 interface ReturnLineRowProps {
   kind: 'sale' | 'purchase';
@@ -34,16 +34,16 @@ export function ReturnLineRow({
 
   return (
     <View>
-      <SteppedRow name={line.item.name} qty={chosen?.qty ?? 0} onStep={step} onPress={onPress}>
+      <StepperRow name={line.item.name} qty={chosen?.qty ?? 0} onStep={step} onPress={onPress}>
         <Text size="small" ink="quiet">
-          {t('counter.returnLeft', { most: mostReturnable(format, line) })}
+          {t('counter.returnLeft', { most: maxReturnableText(format, line) })}
         </Text>
         {chosen && (
           <Text size="small" bold ink="primary">
             {format.money(chosen.totalPaisa)}
           </Text>
         )}
-      </SteppedRow>
+      </StepperRow>
       {chosen && (
         <View className="px-3.5 pb-1.5">
           <Chips

@@ -18,7 +18,7 @@ import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
 import { FormField } from '../ui/FormField';
 import { Sheet } from '../ui/Sheet';
-import { mostReturnable } from './wording';
+import { maxReturnableText } from './wording';
 
 interface ReturnSheetProps {
   line: ReturnableLine;
@@ -32,7 +32,7 @@ export function ReturnSheet({ line, chosen, onDone, onClose }: ReturnSheetProps)
   const { t } = useTranslation();
   const format = useFormat();
   const { item, left } = line;
-  const most = mostReturnable(format, line);
+  const most = maxReturnableText(format, line);
   const isMoney = isAmountOnly(item);
   const figure = isMoney ? 'totalPaisa' : 'qty';
   const show = isMoney ? format.moneyAsTyped : format.quantity;

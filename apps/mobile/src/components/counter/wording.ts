@@ -8,18 +8,18 @@ import type { PaymentMode } from '@jorakhata/domain/documents/payment';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { TFunction } from 'i18next';
 import type { Format } from '@/language/format';
-import type { Slip } from '@/services/counter/bill-days';
+import type { BillOrReturn } from '@/services/counter/bill-days';
 import type { Tone } from '@/theme/colours';
 
 /** "2.5 kg × ৳75.00". */
-export function lineSum(
+export function qtyTimesPriceText(
   format: Format,
   { qty, unit, unitPricePaisa }: Pick<BillItem, 'qty' | 'unit' | 'unitPricePaisa'>,
 ): string {
   return `${format.quantity(qty, unit)} × ${format.money(unitPricePaisa)}`;
 }
 
-export function freeUnits(t: TFunction, format: Format, item: BillItem): string | undefined {
+export function freeUnitsText(t: TFunction, format: Format, item: BillItem): string | undefined {
   const { freeQty, unit } = item;
   return freeQty ? t('counter.free', { qty: format.quantity(freeQty, unit) }) : undefined;
 }
@@ -37,7 +37,7 @@ export function costChangeText(
 }
 
 /** The change, the due, or the extra paid against old dues. Undefined for an exact payment. */
-export function remainderOf(
+export function paymentRemainderOf(
   t: TFunction,
   kind: 'sale' | 'purchase',
   {
@@ -54,15 +54,18 @@ export function remainderOf(
 }
 
 /** Names the payment mode. Credit moves no money, so it reads as coming off the dues. */
-export function settledBy(t: TFunction, mode: PaymentMode): string {
+export function paymentModeText(t: TFunction, mode: PaymentMode): string {
   return t(mode === 'credit' ? 'counter.offDues' : `ledger.mode.${mode}`);
 }
 
-export function mostReturnable(format: Format, { item, unit, left }: ReturnableLine): string {
+export function maxReturnableText(format: Format, { item, unit, left }: ReturnableLine): string {
   return isAmountOnly(item) ? format.money(left.totalPaisa) : format.quantity(left.qty, unit);
 }
 
 /** Undefined for a back-dated bill, whose time is just the last instant of its day. */
-export function slipTime(format: Format, { date, occurredAt }: Slip): string | undefined {
+export function receiptTimeText(
+  format: Format,
+  { date, occurredAt }: BillOrReturn,
+): string | undefined {
   return occurredAt === lastInstantOf(date) ? undefined : format.time(occurredAt);
 }

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '../ui/Field';
-import { type Bound, FormField } from '../ui/FormField';
+import { type FieldBinding, FormField } from '../ui/FormField';
 
 /** The amount that a form is about, in large type. */
 export function AmountField<Values extends FieldValues, Saved>(
-  props: Bound<Values, Saved> & Partial<FieldProps>,
+  props: FieldBinding<Values, Saved> & Partial<FieldProps>,
 ): ReactNode {
   const { t } = useTranslation();
   return <FormField kind="amount" large {...props} label={props.label ?? t('kit.amount')} />;

@@ -7,16 +7,16 @@ import type { Picture } from '@/device/device';
 import { useIsLocked } from '@/hooks/account/useLock';
 import { type CameraAccess, useCameraAccess } from '@/hooks/stock/useCameraAccess';
 import { useDevice, useShop } from '@/providers/contexts';
-import { keepPhoto } from '@/services/sync/keep-photo';
-import { CameraTrouble } from '../stock/barcode/CameraTrouble';
+import { keepPhoto } from '@/services/sync/photos';
+import { CameraUnavailableNotice } from '../stock/barcode/CameraUnavailableNotice';
 import { Button } from '../ui/Button';
 import { Labelled } from '../ui/Field';
-import type { Bound } from '../ui/FormField';
+import type { FieldBinding } from '../ui/FormField';
 import { Sheet } from '../ui/Sheet';
 import { AttachedPhoto } from './AttachedPhoto';
 
 export function PhotoField<Values extends FieldValues, Saved>(
-  bound: Bound<Values, Saved>,
+  bound: FieldBinding<Values, Saved>,
 ): ReactNode {
   const { t } = useTranslation();
   const shop = useShop();
@@ -88,7 +88,7 @@ function CameraSheet({ onTaken, onChoose, onClose }: CameraSheetProps): ReactNod
     <Sheet title={t('kit.photos.take')} onClose={onClose}>
       {camera.access === 'refused' || camera.access === 'failed' ? (
         <>
-          <CameraTrouble camera={camera} text={t(`kit.photos.${camera.access}`)} />
+          <CameraUnavailableNotice camera={camera} text={t(`kit.photos.${camera.access}`)} />
           <Button icon="images-outline" label={t('kit.photos.choose')} onPress={onChoose} />
         </>
       ) : (

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chips } from '../ui/Chips';
 import { Field, Labelled } from '../ui/Field';
-import type { Bound } from '../ui/FormField';
+import type { FieldBinding } from '../ui/FormField';
 
-interface WordFieldProps<Values extends FieldValues, Saved> extends Bound<Values, Saved> {
+interface WordFieldProps<Values extends FieldValues, Saved> extends FieldBinding<Values, Saved> {
   label: string;
   /** The chip that opens a box for a word of the user's own. */
   ownChip?: string;

@@ -7,7 +7,7 @@ import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useConfirm, useShop } from '@/providers/contexts';
 import { answerMembership, renameGroup } from '@/services/groups/groups';
-import type { JoinedGroup } from '@/services/groups/reading';
+import type { JoinedGroup } from '@/services/groups/read-groups';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/FormField';
 import { Menu } from '../ui/Menu';

@@ -6,19 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useToday } from '@/hooks/useToday';
-import { membersFor } from '@/services/groups/reading';
+import { selectableMembers } from '@/services/groups/read-groups';
 import { AmountField } from '../forms/AmountField';
 import { Panel } from '../ui/Card';
 import { Chips } from '../ui/Chips';
 import { Labelled } from '../ui/Field';
 import { FormChips, FormDay, FormField } from '../ui/FormField';
-import { PaymentForm, type PaymentProps } from './PaymentForm';
+import { GroupPaymentForm, type GroupPaymentProps } from './GroupPaymentForm';
 
 export function SettlementForm({
   joined,
   saved,
   suggested,
-}: PaymentProps & { suggested?: Partial<Transfer> }): ReactNode {
+}: GroupPaymentProps & { suggested?: Partial<Transfer> }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -32,10 +32,13 @@ export function SettlementForm({
   const { control } = form;
   const payerMemberId = useWatch({ control, name: 'payerMemberId' });
   const { field, fieldState } = useController({ control, name: 'toMemberId' });
-  const options = membersFor(joined, saved).map(({ id, name }) => ({ value: id, label: name }));
+  const options = selectableMembers(joined, saved).map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }));
 
   return (
-    <PaymentForm
+    <GroupPaymentForm
       kind="settlement"
       title={t(saved ? 'groups.editSettlement' : 'groups.recordSettlement')}
       joined={joined}
@@ -66,6 +69,6 @@ export function SettlementForm({
         <FormField control={control} name="note" label={t('kit.note')} />
         <FormDay control={control} name="date" label={t('kit.date')} />
       </Panel>
-    </PaymentForm>
+    </GroupPaymentForm>
   );
 }

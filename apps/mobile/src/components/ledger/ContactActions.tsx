@@ -12,7 +12,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useToday } from '@/hooks/useToday';
 import { useShop } from '@/providers/contexts';
 import { changeContact } from '@/services/ledger/contacts';
-import { linkTo } from '@/services/ledger/statement-links';
+import { statementLinkFor } from '@/services/ledger/statement-links';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Card';
 import { Chips } from '../ui/Chips';
@@ -22,7 +22,7 @@ import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { CollectionPill } from './CollectionPill';
-import { LinkSheet } from './LinkSheet';
+import { StatementLinkSheet } from './StatementLinkSheet';
 
 interface ContactActionsProps {
   contact: Contact;
@@ -40,7 +40,7 @@ export function ContactActions({ contact, first }: ContactActionsProps): ReactNo
   const [shared, setShared] = useState<{ link: StatementLink; isReminder: boolean }>();
 
   async function share({ isReminder }: { isReminder: boolean }): Promise<void> {
-    setShared({ link: await linkTo(shop, { contactId: contact.id }), isReminder });
+    setShared({ link: await statementLinkFor(shop, { contactId: contact.id }), isReminder });
   }
 
   function ifOwed(collect: () => unknown): unknown {
@@ -87,7 +87,7 @@ export function ContactActions({ contact, first }: ContactActionsProps): ReactNo
       {isChoosingDate && (
         <CollectionSheet contact={contact} onClose={() => setChoosingDate(false)} />
       )}
-      {shared && <LinkSheet {...shared} onClose={() => setShared(undefined)} />}
+      {shared && <StatementLinkSheet {...shared} onClose={() => setShared(undefined)} />}
     </View>
   );
 }

@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useContactName } from '@/hooks/ledger/useContactName';
-import { useSaveDealing } from '@/hooks/trade/useSaveDealing';
+import { useSavePartyDocument } from '@/hooks/trade/useSavePartyDocument';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { DocumentInput } from '@/services/action';
-import { linkForSave } from '@/services/trade/offer-call';
+import { linkForSave } from '@/services/trade/proposal-call';
 import { AmountField } from '../forms/AmountField';
 import type { Deletion } from '../forms/DeleteButton';
 import { FormScreen } from '../forms/FormScreen';
@@ -33,7 +33,7 @@ interface EntryFormProps {
 export function EntryForm({ entry, isNew, deletion, onSaved }: EntryFormProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const savePartyDocument = useSaveDealing();
+  const savePartyDocument = useSavePartyDocument();
   const name = useContactName(entry.contactId);
   const edited = isNew ? undefined : entry;
   const goesToPartner = useBooks(

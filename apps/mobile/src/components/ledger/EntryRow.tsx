@@ -6,12 +6,11 @@ import { Pressable, View } from 'react-native';
 import type { LedgerLine } from '@/database/history';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { toneOfBalance } from '@/theme/colours';
-import { PendingPill } from '../ui/PendingPill';
-import { Pill } from '../ui/Pill';
+import { PendingPill, Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
-import { UndoneBill } from './UndoneBill';
+import { ReversedBillTotal } from './ReversedBillTotal';
 import { directionLabel, entryTitle } from './wording';
 
 interface EntryRowProps {
@@ -36,7 +35,7 @@ export function EntryRow({ line, today }: EntryRowProps): ReactNode {
       amount: format.money(Math.abs(balancePaisa)),
     });
 
-  const details = dotted(
+  const details = joinWithDots(
     goods?.itemCount === 1 && format.quantity(goods.firstQty, goods.firstUnit),
     line.reference,
     recordedBy && t(`trade.matching.signed.${recordedBy}`),
@@ -60,7 +59,7 @@ export function EntryRow({ line, today }: EntryRowProps): ReactNode {
       </View>
       <View className="w-full flex-row flex-wrap gap-x-3">
         <Text size="small" ink="quiet">
-          {dotted(format.day(line.date, today), direction !== title && direction)}
+          {joinWithDots(format.day(line.date, today), direction !== title && direction)}
         </Text>
         {balanceAfterPaisa !== undefined && (
           <Text size="small" ink="quiet" className="ml-auto">
@@ -68,7 +67,7 @@ export function EntryRow({ line, today }: EntryRowProps): ReactNode {
           </Text>
         )}
       </View>
-      {isPaid && line.kind === 'reversal' && <UndoneBill billId={line.correctsId ?? ''} />}
+      {isPaid && line.kind === 'reversal' && <ReversedBillTotal billId={line.correctsId ?? ''} />}
       {details !== '' && (
         <Text size="caption" ink="quiet">
           {details}

@@ -2,8 +2,8 @@ import type { Contact } from '@jorakhata/domain/ledger/contact';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { TFunction } from 'i18next';
 import type { LedgerRow } from '@/database/tables';
-import { dotted } from '@/language/dotted';
 import type { Format } from '@/language/format';
+import { joinWithDots } from '@/language/join-with-dots';
 import { type Tone, toneOfBalance } from '@/theme/colours';
 
 export function balanceLabel(t: TFunction, balancePaisa: Paisa): string {
@@ -24,10 +24,10 @@ export function entryTitle(t: TFunction, row: LedgerRow): string {
       goods &&
       (goods.itemCount === 1 ? goods.firstName : t('ledger.items', { count: goods.itemCount }));
     const event = goods?.reason ? t(`ledger.returnOf.${goods.reason}`) : t(`ledger.kind.${kind}`);
-    return dotted(event, what);
+    return joinWithDots(event, what);
   }
   if (source === 'link') return t('ledger.startAgreed');
-  if (row.correctsId) return dotted(t('ledger.correction'), note);
+  if (row.correctsId) return joinWithDots(t('ledger.correction'), note);
   if (note) return note;
   if (source === 'opening') return t('ledger.opening');
   return mode ? t(`ledger.payment.${mode}`) : directionLabel(t, row.changePaisa);
@@ -45,5 +45,5 @@ export function balanceColumn(
 
 /** A subtitle that tells apart contacts with the same name. */
 export function typeAndPhone(t: TFunction, format: Format, { type, phone }: Contact): string {
-  return dotted(t(`ledger.type.${type}`), phone && format.phone(phone));
+  return joinWithDots(t(`ledger.type.${type}`), phone && format.phone(phone));
 }

@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBooks } from '@/hooks/useBooks';
 import { useShop } from '@/providers/contexts';
-import { explain } from '@/services/explain';
+import { explainError } from '@/services/errors';
 import { newInStoreCode } from '@/services/stock/barcode/assign-code';
 import { productsWithCode } from '@/services/stock/barcode/product-codes';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
-import type { Bound } from '../ui/FormField';
+import type { FieldBinding } from '../ui/FormField';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { ScanSheet } from './barcode/ScanSheet';
@@ -21,7 +21,7 @@ import { ScanSheet } from './barcode/ScanSheet';
 export function BarcodesField<Values extends FieldValues, Saved>({
   productId,
   ...bound
-}: Bound<Values, Saved, string[]> & { productId: string | undefined }): ReactNode {
+}: FieldBinding<Values, Saved, string[]> & { productId: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const shop = useShop();
   const { field } = useController(bound);
@@ -101,7 +101,7 @@ function BarcodeField({
         autoCorrect={false}
         value={value}
         onChangeText={onChange}
-        error={error && explain(t, error)}
+        error={error && explainError(t, error)}
         trailing={
           <View className="-mr-2">
             {value === '' ? (

@@ -1,17 +1,17 @@
 import { quantity } from '@jorakhata/domain/fields/stored';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
-import { differenceOf } from '@jorakhata/domain/stock/level';
+import { countDifferenceOf } from '@jorakhata/domain/stock/level';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { levelOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { Notice } from '../ui/Notice';
-import { ShelfSheet, type ShelfSheetProps } from './ShelfSheet';
+import { QuantitySheet, type QuantitySheetProps } from './QuantitySheet';
 import { differenceText } from './wording';
 
-interface CountSheetProps extends Omit<ShelfSheetProps, 'label' | 'range' | 'children'> {
+interface CountSheetProps extends Omit<QuantitySheetProps, 'label' | 'range' | 'children'> {
   /** The quantity already noted for this product in the current stock-take. */
   earlierQty?: Quantity;
 }
@@ -24,17 +24,17 @@ export function CountSheet({ earlierQty, ...props }: CountSheetProps): ReactNode
   const level = useBooks((state) => levelOf(state, id));
 
   function differenceNotice(countedQty: Quantity | undefined): ReactNode {
-    const difference = countedQty !== undefined && differenceOf(level, countedQty);
+    const difference = countedQty !== undefined && countDifferenceOf(level, countedQty);
     if (!difference) return null;
     const { qty, valuePaisa } = difference;
     if (qty === 0)
       return <Notice tone="toward" icon="checkmark-circle-outline" text={t('stock.count.same')} />;
     const value = valuePaisa !== undefined && format.money(Math.abs(valuePaisa));
-    return <Notice text={dotted(differenceText(t, format, qty, unit), value)} />;
+    return <Notice text={joinWithDots(differenceText(t, format, qty, unit), value)} />;
   }
 
   return (
-    <ShelfSheet {...props} startsWithPacks label={t('stock.count.onShelf')} range={quantity}>
+    <QuantitySheet {...props} startsWithPacks label={t('stock.count.inStock')} range={quantity}>
       {(qty) => (
         <>
           {earlierQty !== undefined && (
@@ -46,6 +46,6 @@ export function CountSheet({ earlierQty, ...props }: CountSheetProps): ReactNode
           {differenceNotice(qty)}
         </>
       )}
-    </ShelfSheet>
+    </QuantitySheet>
   );
 }

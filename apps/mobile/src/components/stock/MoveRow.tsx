@@ -1,23 +1,23 @@
 import { type Day, lastInstantOf } from '@jorakhata/domain/calendar';
 import { isPartyDocument } from '@jorakhata/domain/documents/document';
-import { differenceOf, pricePaidFor } from '@jorakhata/domain/stock/level';
+import { countDifferenceOf, pricePaidFor } from '@jorakhata/domain/stock/level';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
-import { dotted } from '@/language/dotted';
-import type { ToldMove } from '@/services/stock/stock-history';
-import { PendingPill } from '../ui/PendingPill';
+import { joinWithDots } from '@/language/join-with-dots';
+import type { MoveWithDocument } from '@/services/stock/stock-history';
+import { PendingPill } from '../ui/Pill';
 import { Row } from '../ui/Row';
-import { changeText, differenceText } from './wording';
+import { differenceText, signedQuantityText } from './wording';
 
 export function MoveRow({
   move,
   unit,
   today,
 }: {
-  move: ToldMove;
+  move: MoveWithDocument;
   unit: string;
   today: Day;
 }): ReactNode {
@@ -43,11 +43,11 @@ export function MoveRow({
         />
       );
     }
-    const differingQty = differenceOf(before, qty)?.qty;
+    const differingQty = countDifferenceOf(before, qty)?.qty;
     return (
       <Row
         title={t('stock.move.count')}
-        subtitle={dotted(when, rate)}
+        subtitle={joinWithDots(when, rate)}
         value={format.quantity(qty, unit)}
         caption={differingQty ? differenceText(t, format, differingQty, unit) : undefined}
         onPress={() => open(source)}
@@ -62,12 +62,12 @@ export function MoveRow({
           ? t(`stock.reason.${source.reason}`)
           : t(`stock.move.${change.kind}`)
       }
-      subtitle={dotted(
+      subtitle={joinWithDots(
         when,
         party,
         change.kind === 'purchase' && format.rate(pricePaidFor(change), unit),
       )}
-      value={changeText(format, change.qty, unit)}
+      value={signedQuantityText(format, change.qty, unit)}
       valueInk={change.qty > 0 ? 'toward' : 'away'}
       caption={t('stock.move.after', { qty: format.quantity(after.stockQty, unit) })}
       onPress={() => open(source)}

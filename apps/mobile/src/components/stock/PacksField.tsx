@@ -15,7 +15,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { SideBySide } from '../forms/SideBySide';
 import { UnitSuffix } from '../forms/UnitSuffix';
 import { WordField } from '../forms/WordField';
@@ -109,7 +109,7 @@ function PackRow({
   return (
     <Row
       title={packText(t, format, pack, unit)}
-      subtitle={dotted(
+      subtitle={joinWithDots(
         wholesalePricePaisa !== undefined &&
           t('counter.wholesale', { price: format.money(wholesalePricePaisa) }),
         ...barcodes,

@@ -5,7 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { levelOf } from '@/database/selectors';
-import { usePace } from '@/hooks/stock/usePace';
+import { useSalesPace } from '@/hooks/stock/useSalesPace';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
@@ -60,7 +60,7 @@ export const ProductRow = memo(function ProductRow({
 
 /** Reads from storage, so it is mounted only for visible rows whose product has sales. */
 function DaysLeft({ productId }: { productId: string }): ReactNode {
-  const { daysLeftText } = usePace(productId, useToday());
+  const { daysLeftText } = useSalesPace(productId, useToday());
   return daysLeftText !== undefined && <Caption text={daysLeftText} />;
 }
 

@@ -4,7 +4,7 @@ import type { Product } from '@jorakhata/domain/stock/product';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { asTyped } from '@/hooks/stock/useProductForm';
+import { productFormValues } from '@/hooks/stock/useProductForm';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -35,7 +35,7 @@ export function QuickProductSheet({
   const { t } = useTranslation();
   const shop = useShop();
   const format = useFormat();
-  const blank = asTyped(format, { name }, NO_STOCK);
+  const blank = productFormValues(format, { name }, NO_STOCK);
   const { control, formState, handleSubmit } = useSchemaForm(productFormSchema, blank);
   const unit = useWatch({ control, name: 'unit' });
   const close = useCloseGuard(formState.isDirty, onClose);

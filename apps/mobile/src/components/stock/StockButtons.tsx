@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { levelOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import { countProduct, writeOff } from '@/services/stock/counts';
 import { SideBySide } from '../forms/SideBySide';
@@ -17,7 +17,7 @@ import { Chips } from '../ui/Chips';
 import { Labelled } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { CountSheet } from './CountSheet';
-import { ShelfSheet } from './ShelfSheet';
+import { QuantitySheet } from './QuantitySheet';
 
 export function StockButtons({ product }: { product: Product }): ReactNode {
   const { t } = useTranslation();
@@ -65,7 +65,7 @@ function WriteOffSheet({ product, onClose }: { product: Product; onClose: () => 
     return (
       <Notice
         tone={leftQty < 0 ? 'away' : 'primary'}
-        text={dotted(
+        text={joinWithDots(
           t('stock.adjust.leaves', { qty: format.quantity(leftQty, product.unit) }),
           lossPaisa !== undefined && t('stock.adjust.loss', { amount: format.money(lossPaisa) }),
         )}
@@ -74,7 +74,7 @@ function WriteOffSheet({ product, onClose }: { product: Product; onClose: () => 
   }
 
   return (
-    <ShelfSheet
+    <QuantitySheet
       product={product}
       label={t('stock.adjust.howMuch')}
       range={positiveQuantity}
@@ -98,6 +98,6 @@ function WriteOffSheet({ product, onClose }: { product: Product; onClose: () => 
           {qty !== undefined && outcomeOf(qty)}
         </>
       )}
-    </ShelfSheet>
+    </QuantitySheet>
   );
 }

@@ -23,7 +23,7 @@ export function packText(
 }
 
 /** "+50 kg" or "−2 kg" */
-export function changeText(format: Format, qty: Quantity, unit: string): string {
+export function signedQuantityText(format: Format, qty: Quantity, unit: string): string {
   return (qty > 0 ? '+' : '') + format.quantity(qty, unit);
 }
 

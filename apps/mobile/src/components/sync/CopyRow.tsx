@@ -10,8 +10,8 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
-import { dotted } from '@/language/dotted';
 import type { Format } from '@/language/format';
+import { joinWithDots } from '@/language/join-with-dots';
 import { typeAndPhone } from '../ledger/wording';
 import { mappingText } from '../trade/wording';
 import { Pill } from '../ui/Pill';
@@ -87,11 +87,11 @@ function describeChange({ type, record }: OwnChange, context: DescriptionContext
     case 'document':
       return describeDocument(record, context);
     case 'profile':
-      return { title: t('sync.profile'), subtitle: dotted(record.name, record.businessName) };
+      return { title: t('sync.profile'), subtitle: joinWithDots(record.name, record.businessName) };
     case 'contact':
       return {
         title: record.name,
-        subtitle: dotted(
+        subtitle: joinWithDots(
           typeAndPhone(t, format, record),
           record.collectionDate &&
             t('ledger.sharing.collectOn', { day: format.day(record.collectionDate, today) }),
@@ -101,7 +101,7 @@ function describeChange({ type, record }: OwnChange, context: DescriptionContext
     case 'product':
       return {
         title: record.name,
-        subtitle: dotted(
+        subtitle: joinWithDots(
           record.category,
           ...record.packs.map(
             (pack) => `${format.unit(pack.name)} ${format.money(pack.pricePaisa)}`,
@@ -113,7 +113,7 @@ function describeChange({ type, record }: OwnChange, context: DescriptionContext
       };
     case 'mapping':
       return {
-        title: dotted(record.partnerName, context.contact.get(record.contactId)?.name),
+        title: joinWithDots(record.partnerName, context.contact.get(record.contactId)?.name),
         subtitle: mappingText(t, format, record, context.product.get(record.productId)),
       };
   }
@@ -130,8 +130,8 @@ function describeDocument(record: BookDocument, context: DescriptionContext): De
     ...record,
   };
   return {
-    title: dotted(what, 'receiptNo' in record && record.receiptNo, party?.name),
-    subtitle: dotted(
+    title: joinWithDots(what, 'receiptNo' in record && record.receiptNo, party?.name),
+    subtitle: joinWithDots(
       record.deleted ? t('sync.deleted') : undefined,
       format.day(record.date, today),
       'mode' in record ? t(`ledger.mode.${record.mode}`) : undefined,

@@ -3,10 +3,10 @@ import { correctedId } from '@jorakhata/domain/trade/corrections';
 import type { ProposalEvent } from '@jorakhata/domain/trade/proposal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { rowOf } from '@/database/indexes/ledger';
+import { ledgerRowOf } from '@/database/indexes/ledger';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useCorrections } from '@/hooks/trade/useCorrections';
-import { useWaiting } from '@/hooks/trade/usePending';
+import { useWaitingProposals } from '@/hooks/trade/useProposals';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
@@ -18,20 +18,20 @@ import { Row } from '../ui/Row';
 import { WaitingRow } from './WaitingRow';
 
 /** What an agreed record corrects, what has corrected it, and who agreed to it. */
-export function AgreementHistory({ dealing: document }: { dealing: PartyDocument }): ReactNode {
+export function AgreementHistory({ document }: { document: PartyDocument }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const original = useStored('document', correctedId(document));
   const entered =
     useCorrections(document.id)?.filter(({ linkState }) => linkState !== 'waiting') ?? [];
-  const waiting = (useWaiting(document.contactId) ?? []).filter(
+  const waiting = (useWaitingProposals(document.contactId) ?? []).filter(
     ({ terms }) => 'correctsId' in terms && terms.correctsId === document.id,
   );
 
   const pointerTo = (other: PartyDocument): ReactNode => (
     <EntryRow
       key={other.id}
-      line={{ ...rowOf(other), id: other.id, date: other.date }}
+      line={{ ...ledgerRowOf(other), id: other.id, date: other.date }}
       today={today}
     />
   );

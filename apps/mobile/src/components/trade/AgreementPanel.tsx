@@ -6,7 +6,7 @@ import {
 } from '@jorakhata/domain/documents/document';
 import { balanceChangeOf } from '@jorakhata/domain/effects/ledger-entry';
 import { noteFormSchema } from '@jorakhata/domain/fields/typed';
-import { canReverse, isReversible, stands } from '@jorakhata/domain/trade/corrections';
+import { canReverse, isInEffect, isReversible } from '@jorakhata/domain/trade/corrections';
 import { offBillItems } from '@jorakhata/domain/trade/mirror-correction';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
@@ -19,17 +19,17 @@ import { useBooks } from '@/hooks/useBooks';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
-import { reverse } from '@/services/trade/corrections';
+import { reverseDocument } from '@/services/trade/corrections';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/FormField';
-import { type Choice, Menu } from '../ui/Menu';
+import { Menu, type MenuChoice } from '../ui/Menu';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { BalanceChange } from './FacingPages';
+import { BalanceChange } from './AmountColumns';
 
 /** The status of a document agreed with a partner, and its Correct button. Hidden for others. */
-export function AgreementPanel({ dealing: document }: { dealing: PartyDocument }): ReactNode {
+export function AgreementPanel({ document }: { document: PartyDocument }): ReactNode {
   return isAgreed(document) && <Agreement key={document.id} document={document} />;
 }
 
@@ -37,7 +37,7 @@ function Agreement({ document }: { document: PartyDocument }): ReactNode {
   const { t } = useTranslation();
   const isLinked = useBooks((state) => activeLinkOf(state, document.contactId) !== undefined);
   const corrections = useCorrections(document.id);
-  const unmoved = isReturn(document) && stands(document) ? offBillItems(document) : [];
+  const unmoved = isReturn(document) && isInEffect(document) ? offBillItems(document) : [];
 
   return (
     <>
@@ -58,7 +58,7 @@ function Agreement({ document }: { document: PartyDocument }): ReactNode {
       {!isLinked && (
         <Notice tone="primary" icon="unlink-outline" text={t('trade.matching.unlinked')} />
       )}
-      {corrections && stands(document) && (
+      {corrections && isInEffect(document) && (
         <CorrectButton original={document} corrections={corrections} isLinked={isLinked} />
       )}
     </>
@@ -81,7 +81,7 @@ function CorrectButton({ original, corrections, isLinked }: CorrectButtonProps):
     ? undefined
     : t('trade.matching.correct.reverseBlocked');
 
-  const choices: (Choice | false)[] = [
+  const choices: (MenuChoice | false)[] = [
     isBill(original) && {
       icon: 'cube-outline',
       label: t('trade.matching.correct.goods'),
@@ -139,7 +139,7 @@ function ReversalSheet({
   const close = useCloseGuard(formState.isDirty, onClose);
 
   const send = handleSubmit(async ({ note }) => {
-    await reverse(shop, original.id, note);
+    await reverseDocument(shop, original.id, note);
     onClose();
     toast.done(t('trade.matching.sent', { name }));
   });

@@ -2,26 +2,26 @@ import { NO_STOCK } from '@jorakhata/domain/stock/level';
 import { needsRestocking, stockStatusOf } from '@jorakhata/domain/stock/status';
 import type { CatalogItem } from '@jorakhata/domain/trade/catalog';
 import { offersFormSchema } from '@jorakhata/domain/trade/forms';
-import type { Shelves } from '@jorakhata/domain/trade/inspection';
+import type { Inventory } from '@jorakhata/domain/trade/inspection';
 import { ownProductId, type Storefront } from '@jorakhata/domain/trade/storefront';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { levelOf } from '@/database/selectors';
-import type { CartControl } from '@/hooks/trade/useCart';
-import { useShelves } from '@/hooks/trade/useShelves';
+import { useInventory } from '@/hooks/trade/useInventory';
+import type { OrderCartControl } from '@/hooks/trade/useOrderCart';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { type CategoryFilter, chipOf, inCategory } from '@/services/stock/category-filter';
+import { categoryChipOf, type CategoryFilter, inCategory } from '@/services/stock/category-filter';
 import { UnitSuffix } from '../forms/UnitSuffix';
 import { CardList } from '../layout/CardList';
 import { ProductTile } from '../stock/ProductTile';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Card';
-import { FilterChips } from '../ui/FilterChips';
+import { FilterChips } from '../ui/Chips';
 import { FormField } from '../ui/FormField';
 import { Icon } from '../ui/Icon';
 import { Placeholder } from '../ui/Placeholder';
@@ -33,7 +33,7 @@ import { offerText } from './wording';
 
 type Filter = 'all' | 'low' | 'bought' | CategoryFilter;
 
-interface CatalogListProps extends Pick<CartControl, 'cart' | 'setQuantities'> {
+interface CatalogListProps extends Pick<OrderCartControl, 'cart' | 'setQuantities'> {
   storefront: Storefront;
   query: string;
   /** Notices above the list. */
@@ -47,7 +47,7 @@ export function CatalogList({
   ...cartProps
 }: CatalogListProps): ReactNode {
   const { t } = useTranslation();
-  const inventory = useShelves();
+  const inventory = useInventory();
   const [chosen, setChosen] = useState<Filter>('all');
   const [opened, setOpened] = useState<CatalogItem>();
   const searched = useDeferredValue(query);
@@ -63,7 +63,7 @@ export function CatalogList({
     { value: 'all', label: t('kit.all') },
     { value: 'low', label: t('trade.catalog.low') },
     { value: 'bought', label: t('trade.catalog.bought') },
-    ...storefront.categories.map(chipOf),
+    ...storefront.categories.map(categoryChipOf),
   ];
 
   return (
@@ -97,7 +97,7 @@ export function CatalogList({
 function filterPredicate(
   filter: Filter,
   storefront: Storefront,
-  inventory: Shelves,
+  inventory: Inventory,
 ): (item: CatalogItem) => boolean {
   const { categories, lastPrices } = storefront;
   if (filter === 'all') return () => true;
@@ -112,7 +112,7 @@ function filterPredicate(
   };
 }
 
-interface CatalogRowProps extends Pick<CartControl, 'cart' | 'setQuantities'> {
+interface CatalogRowProps extends Pick<OrderCartControl, 'cart' | 'setQuantities'> {
   item: CatalogItem;
   storefront: Storefront;
   onOpen: () => void;
@@ -189,7 +189,7 @@ function OwnStock({ productId = '' }: { productId: string | undefined }): ReactN
   );
 }
 
-interface OffersSheetProps extends Pick<CartControl, 'cart' | 'setQuantities'> {
+interface OffersSheetProps extends Pick<OrderCartControl, 'cart' | 'setQuantities'> {
   item: CatalogItem;
   onClose: () => void;
 }

@@ -2,11 +2,11 @@ import { dayOf } from '@jorakhata/domain/calendar';
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import {
-  cartLines,
   coverNeeds,
+  type NeededStock,
   type OrderCart,
+  orderCartLines,
   quantitiesOf,
-  type Wanted,
   withQuantities,
 } from '@jorakhata/domain/trade/cart';
 import type { Catalog } from '@jorakhata/domain/trade/catalog';
@@ -17,13 +17,13 @@ import { storefrontOf } from '@jorakhata/domain/trade/storefront';
 import { StackActions } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCart } from '@/hooks/trade/useCart';
-import { useShelves } from '@/hooks/trade/useShelves';
+import { useInventory } from '@/hooks/trade/useInventory';
+import { useOrderCart } from '@/hooks/trade/useOrderCart';
 import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useToday } from '@/hooks/useToday';
 import { useShop } from '@/providers/contexts';
-import { cartKey, sendOrder } from '@/services/trade/orders';
+import { orderCartKey, sendOrder } from '@/services/trade/orders';
 import { TotalLine } from '../forms/TotalLine';
 import { Screen } from '../layout/Screen';
 import { ScanSheet } from '../stock/barcode/ScanSheet';
@@ -41,7 +41,7 @@ interface CatalogPageProps {
   recent: readonly Bill[];
   startingCart: OrderCart;
   /** Products from the Reorder screen. They are put in the cart, and the order sheet opens. */
-  wanted?: readonly Wanted[];
+  wanted?: readonly NeededStock[];
   /** The open order that is being changed. */
   order?: Proposal;
 }
@@ -52,19 +52,19 @@ export function CatalogPage(props: CatalogPageProps): ReactNode {
   const format = useFormat();
   const today = useToday();
   const shop = useShop();
-  const { product, mapping } = useShelves();
+  const { product, mapping } = useInventory();
   const storefront = useMemo(() => {
     const items = order ? withQuotes(catalog.items, quotesIn(order)) : catalog.items;
     return storefrontOf(items, ownGoodsOf({ product, mapping }, contactId), recent);
   }, [catalog, order, product, mapping, contactId, recent]);
 
   const [needs] = useState(() =>
-    coverNeeds(wanted, storefront.shelves, (key) => storefront.lastPrices.has(key)),
+    coverNeeds(wanted, storefront.targets, (key) => storefront.lastPrices.has(key)),
   );
   const [initialCart] = useState(() => withQuantities(startingCart, needs.quantities));
-  const { cart, setQuantities, setNote } = useCart(
+  const { cart, setQuantities, setNote } = useOrderCart(
     initialCart,
-    order ? undefined : cartKey(contactId),
+    order ? undefined : orderCartKey(contactId),
   );
   const leave = useLeaveGuard(order !== undefined && cart !== initialCart);
   const [query, setQuery] = useState('');
@@ -73,7 +73,7 @@ export function CatalogPage(props: CatalogPageProps): ReactNode {
   );
   const close = (): void => setSheet(undefined);
 
-  const lines = cartLines(cart, storefront.listings);
+  const lines = orderCartLines(cart, storefront.listings);
   const gone = Object.keys(cart.quantities).filter((itemKey) => !storefront.listings.has(itemKey));
   const dropGone = (): void =>
     setQuantities(Object.fromEntries(gone.map((itemKey) => [itemKey, 0])));

@@ -2,11 +2,11 @@ import type { EarlierEntry } from '@jorakhata/domain/trade/earlier-entries';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useComparison } from '@/hooks/trade/useComparison';
+import { useBooksComparison } from '@/hooks/trade/useBooksComparison';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { toneOfBalance } from '@/theme/colours';
 import { directionLabel } from '../ledger/wording';
 import { Section } from '../ui/Card';
@@ -15,7 +15,7 @@ import { Notice } from '../ui/Notice';
 import { Spinner } from '../ui/Placeholder';
 import { FigureRow } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { BothBooks } from './FacingPages';
+import { OwnAndPartnerBalances } from './AmountColumns';
 
 const FIRST_ROWS = 5;
 
@@ -29,14 +29,14 @@ export function EarlierEntries({ linkId }: { linkId: string }): ReactNode {
 }
 
 function FetchedComparison({ linkId }: { linkId: string }): ReactNode {
-  return <EarlierBooks comparison={useComparison(linkId)} />;
+  return <BooksComparison comparison={useBooksComparison(linkId)} />;
 }
 
 /** Both balances from before the link, and the entries that only one book has. */
-export function EarlierBooks({
+export function BooksComparison({
   comparison,
 }: {
-  comparison: ReturnType<typeof useComparison>;
+  comparison: ReturnType<typeof useBooksComparison>;
 }): ReactNode {
   const { t } = useTranslation();
   if (comparison === 'loading') return <Spinner />;
@@ -47,7 +47,7 @@ export function EarlierBooks({
   return (
     <View className="gap-3">
       <Section title={t('trade.matching.start.before')}>
-        <BothBooks ownPaisa={mine.balancePaisa} theirPaisa={theirs.balancePaisa} />
+        <OwnAndPartnerBalances ownPaisa={mine.balancePaisa} theirPaisa={theirs.balancePaisa} />
       </Section>
       <UnmatchedEntries title={t('trade.matching.start.onlyMine')} entries={mine.withoutTwin} />
       <UnmatchedEntries
@@ -81,7 +81,7 @@ function UnmatchedEntries({
         renderItem={({ date, changePaisa }, index) => (
           <FigureRow
             key={index}
-            label={dotted(format.day(date, today), directionLabel(t, changePaisa))}
+            label={joinWithDots(format.day(date, today), directionLabel(t, changePaisa))}
             value={format.money(Math.abs(changePaisa))}
             ink={toneOfBalance(-changePaisa)}
           />

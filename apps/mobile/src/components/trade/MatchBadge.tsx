@@ -5,19 +5,18 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { queuedActionOn } from '@/database/selectors';
-import { useWaiting } from '@/hooks/trade/usePending';
+import { useWaitingProposals } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { useShop } from '@/providers/contexts';
-import { ownFigures } from '@/services/trade/match-checks';
-import { checkQuietly } from '@/services/trade/watch-matches';
+import { localLinkFigures } from '@/services/trade/match-checks';
+import { checkMatchesQuietly } from '@/services/trade/watch-matches';
 import { Section } from '../ui/Card';
-import { PendingPill } from '../ui/PendingPill';
-import { Pill } from '../ui/Pill';
+import { PendingPill, Pill } from '../ui/Pill';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { BothBooks } from './FacingPages';
+import { OwnAndPartnerBalances } from './AmountColumns';
 
 export function MatchBadge({ link }: { link: Link }): ReactNode {
   const { t } = useTranslation();
@@ -42,7 +41,7 @@ export function MatchBadge({ link }: { link: Link }): ReactNode {
 }
 
 /** The match badge on a ledger screen. It rechecks on opening, and a tap shows both balances. */
-export function MatchProof({ link }: { link: Link }): ReactNode {
+export function MatchDetailsButton({ link }: { link: Link }): ReactNode {
   const { t } = useTranslation();
   const shop = useShop();
   const format = useFormat();
@@ -53,7 +52,7 @@ export function MatchProof({ link }: { link: Link }): ReactNode {
 
   useEffect(() => {
     const unmounted = new AbortController();
-    void checkQuietly(shop, [link.id], unmounted.signal);
+    void checkMatchesQuietly(shop, [link.id], unmounted.signal);
     return () => unmounted.abort();
   }, [shop, link.id]);
 
@@ -73,7 +72,10 @@ export function MatchProof({ link }: { link: Link }): ReactNode {
             <Section
               title={t('trade.matching.checkedAt', { when: format.moment(check.checkedAt, today) })}
             >
-              <BothBooks ownPaisa={check.agreedPaisa} theirPaisa={0 - check.partnerAgreedPaisa} />
+              <OwnAndPartnerBalances
+                ownPaisa={check.agreedPaisa}
+                theirPaisa={0 - check.partnerAgreedPaisa}
+              />
             </Section>
           )}
         </Sheet>
@@ -86,13 +88,13 @@ function useMatch({ id, contactId, isStartAgreed }: Link): {
   status: MatchStatus;
   check: LinkCheck | undefined;
 } {
-  const waiting = useWaiting(contactId) ?? [];
+  const waiting = useWaitingProposals(contactId) ?? [];
   const check = useBooks((state) => state.matchChecks.get(id));
   const status = useBooks((state) =>
     matchStatus({
       isStartAgreed,
       check,
-      own: ownFigures(state, id),
+      own: localLinkFigures(state, id),
       hasUnsent: waiting.some((each) => queuedActionOn(state, each.id) !== undefined),
     }),
   );

@@ -6,12 +6,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useContactName } from '@/hooks/ledger/useContactName';
-import type { CartControl } from '@/hooks/trade/useCart';
+import type { OrderCartControl } from '@/hooks/trade/useOrderCart';
 import { useFormat } from '@/hooks/useFormat';
 import { useShop } from '@/providers/contexts';
-import { explain } from '@/services/explain';
+import { explainError } from '@/services/errors';
 import { saveMapping } from '@/services/trade/mappings';
-import { lineSum } from '../counter/wording';
+import { qtyTimesPriceText } from '../counter/wording';
 import { TotalLine } from '../forms/TotalLine';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Card';
@@ -19,10 +19,10 @@ import { Field } from '../ui/Field';
 import { LongCard } from '../ui/LongCard';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
+import { MatchTargetButton } from './MatchTargetButton';
 import { PriceChange } from './PriceChange';
-import { ShelfLink } from './ShelfLink';
 
-interface OrderSheetProps extends Pick<CartControl, 'cart' | 'setNote'> {
+interface OrderSheetProps extends Pick<OrderCartControl, 'cart' | 'setNote'> {
   contactId: string;
   lines: readonly OrderCartLine[];
   storefront: Storefront;
@@ -67,7 +67,7 @@ export function OrderSheet(props: OrderSheetProps): ReactNode {
           <View key={line.itemKey}>
             <Row
               title={line.name}
-              subtitle={lineSum(format, line)}
+              subtitle={qtyTimesPriceText(format, line)}
               value={format.money(line.totalPaisa)}
             >
               <PriceChange
@@ -75,9 +75,9 @@ export function OrderSheet(props: OrderSheetProps): ReactNode {
                 lastPaisa={storefront.lastPrices.get(line.itemKey)}
               />
             </Row>
-            <ShelfLink
+            <MatchTargetButton
               goods={line}
-              target={storefront.shelves.get(line.itemKey)}
+              target={storefront.targets.get(line.itemKey)}
               makesProduct
               onMatch={(target) => saveMapping(shop, contactId, line, target)}
             />
@@ -88,7 +88,7 @@ export function OrderSheet(props: OrderSheetProps): ReactNode {
         <Field
           label={t('kit.note')}
           hint={t('trade.cart.hint', { name })}
-          error={error && explain(t, error)}
+          error={error && explainError(t, error)}
           value={cart.note}
           onChangeText={setNote}
         />

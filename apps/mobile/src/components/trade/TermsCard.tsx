@@ -1,7 +1,7 @@
-import type { Match } from '@jorakhata/domain/trade/answers';
+import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import { concernIn, type LineCheck } from '@jorakhata/domain/trade/inspection';
-import type { ShelfPlace } from '@jorakhata/domain/trade/mapping';
-import { agreedChangeOf } from '@jorakhata/domain/trade/outlook';
+import type { MatchTarget } from '@jorakhata/domain/trade/mapping';
+import { agreedChangeOf } from '@jorakhata/domain/trade/preview';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import {
   isBillTerms,
@@ -15,9 +15,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { ownDirection } from '@/services/trade/wording';
-import { lineSum } from '../counter/wording';
+import { qtyTimesPriceText } from '../counter/wording';
 import { balanceLabel } from '../ledger/wording';
 import { ProductTile } from '../stock/ProductTile';
 import { Icon } from '../ui/Icon';
@@ -25,7 +25,7 @@ import { LongCard } from '../ui/LongCard';
 import { FigureRow, Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { LineConcerns } from './LineConcerns';
-import { ShelfLink } from './ShelfLink';
+import { MatchTargetButton } from './MatchTargetButton';
 
 const LINES_AT_FIRST = 12;
 
@@ -34,7 +34,7 @@ type Line = TradeLine | ReturnTerms['items'][number];
 interface TermsCardProps {
   proposal: Proposal;
   checks: readonly LineCheck[];
-  onMatch: (match: Match) => void;
+  onMatch: (match: LineMatch) => void;
 }
 
 /** What both sides see of a proposal: its lines, its money and its note. */
@@ -61,7 +61,7 @@ export function TermsCard({ proposal, checks, onMatch }: TermsCardProps): ReactN
           key={itemIndex}
           leading={<ProductTile product={line} />}
           title={line.name}
-          subtitle={dotted(format.quantity(line.qty, line.unit), reason)}
+          subtitle={joinWithDots(format.quantity(line.qty, line.unit), reason)}
           value={format.money(line.totalPaisa)}
         />
       );
@@ -96,7 +96,7 @@ export function TermsCard({ proposal, checks, onMatch }: TermsCardProps): ReactN
 function amountsOf(t: TFunction, proposal: Proposal): [label: string, amountPaisa: number][] {
   const { terms, role } = proposal;
   if (terms.kind === 'startingBalance') {
-    const label = dotted(
+    const label = joinWithDots(
       t('trade.matching.start.figure'),
       balanceLabel(t, agreedChangeOf(proposal)),
     );
@@ -105,7 +105,9 @@ function amountsOf(t: TFunction, proposal: Proposal): [label: string, amountPais
   if (terms.kind === 'reversal') return [];
   if (terms.kind === 'entry') {
     const mode = t(`ledger.mode.${terms.mode}`);
-    return [[dotted(t(`ledger.${ownDirection(terms.direction, role)}`), mode), terms.amountPaisa]];
+    return [
+      [joinWithDots(t(`ledger.${ownDirection(terms.direction, role)}`), mode), terms.amountPaisa],
+    ];
   }
   const unpaidPaisa = terms.totalPaisa - terms.paidPaisa;
   const amounts: [string, number][] = [
@@ -125,7 +127,7 @@ interface TradeLineRowProps {
   line: TradeLine;
   /** Given while the user is deciding whether to accept. */
   check?: LineCheck;
-  onMatch: (target: ShelfPlace) => void;
+  onMatch: (target: MatchTarget) => void;
 }
 
 function TradeLineRow({ kind, line, check, onMatch }: TradeLineRowProps): ReactNode {
@@ -141,7 +143,7 @@ function TradeLineRow({ kind, line, check, onMatch }: TradeLineRowProps): ReactN
       <Row
         leading={<ProductTile product={line} />}
         title={line.name}
-        subtitle={lineSum(format, line) + free}
+        subtitle={qtyTimesPriceText(format, line) + free}
         value={format.money(line.totalPaisa)}
         trailing={
           !isBuying &&
@@ -154,7 +156,7 @@ function TradeLineRow({ kind, line, check, onMatch }: TradeLineRowProps): ReactN
       />
       {check && <LineConcerns check={check} unit={line.unit} />}
       {check && kind !== 'order' && (
-        <ShelfLink
+        <MatchTargetButton
           goods={line}
           target={check.match}
           makesProduct={isBuying && line.itemKey !== undefined}

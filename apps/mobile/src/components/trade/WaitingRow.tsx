@@ -1,4 +1,4 @@
-import { agreedChangeOf } from '@jorakhata/domain/trade/outlook';
+import { agreedChangeOf } from '@jorakhata/domain/trade/preview';
 import { needsMyAnswer, type Proposal } from '@jorakhata/domain/trade/proposal';
 import { isBillTerms } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
@@ -9,7 +9,7 @@ import { useContactName } from '@/hooks/ledger/useContactName';
 import { useIsQueued } from '@/hooks/sync/useIsQueued';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
-import { UndoneBill } from '../ledger/UndoneBill';
+import { ReversedBillTotal } from '../ledger/ReversedBillTotal';
 import { balanceLabel, directionLabel } from '../ledger/wording';
 import { IconTile } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
@@ -51,8 +51,8 @@ export function WaitingRow({
       caption={undoesPaidBill ? undefined : captionOf(t, proposal)}
       onPress={() => navigation.navigate('Proposal', { proposalId: proposal.id })}
     >
-      {undoesPaidBill && <UndoneBill billId={terms.correctsId} />}
-      {hasDuplicate && <Pill tone="waiting" label={t('trade.concern.twin')} />}
+      {undoesPaidBill && <ReversedBillTotal billId={terms.correctsId} />}
+      {hasDuplicate && <Pill tone="waiting" label={t('trade.concern.duplicate')} />}
     </Row>
   );
 }

@@ -2,14 +2,14 @@ import { ONE } from '@jorakhata/domain/money/quantity';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { FIXED_FACTORS } from '@jorakhata/domain/stock/units';
 import type { CatalogOffer } from '@jorakhata/domain/trade/catalog';
+import type { ProposalView } from '@jorakhata/domain/trade/duplicates';
 import type { Mapping } from '@jorakhata/domain/trade/mapping';
-import { agreedChangeOf } from '@jorakhata/domain/trade/outlook';
+import { agreedChangeOf } from '@jorakhata/domain/trade/preview';
 import type { PartnerGoods } from '@jorakhata/domain/trade/recognition';
-import type { ProposalView } from '@jorakhata/domain/trade/twins';
 import type { TFunction } from 'i18next';
-import { goodsOf } from '@/database/indexes/ledger';
-import { dotted } from '@/language/dotted';
+import { goodsSummaryOf } from '@/database/indexes/ledger';
 import type { Format } from '@/language/format';
+import { joinWithDots } from '@/language/join-with-dots';
 import { entryTitle } from '../ledger/wording';
 
 /** "sack of 50 kg", or without the base unit "carton of 12". A base unit or a dozen is just its name. */
@@ -58,7 +58,7 @@ const AS_RECEIVED = {
 export function titleInLedger(t: TFunction, { terms, role }: ProposalView): string {
   if (terms.kind === 'startingBalance') return t('trade.matching.start.title');
   if (terms.kind === 'order') {
-    return dotted(t('trade.kind.order'), t('ledger.items', { count: terms.items.length }));
+    return joinWithDots(t('trade.kind.order'), t('ledger.items', { count: terms.items.length }));
   }
   return entryTitle(t, {
     kind: role === 'author' ? terms.kind : AS_RECEIVED[terms.kind],
@@ -66,6 +66,6 @@ export function titleInLedger(t: TFunction, { terms, role }: ProposalView): stri
     note: terms.note,
     correctsId: 'correctsId' in terms ? terms.correctsId : undefined,
     mode: terms.kind === 'entry' && terms.mode !== 'none' ? terms.mode : undefined,
-    goods: 'items' in terms ? goodsOf(terms) : undefined,
+    goods: 'items' in terms ? goodsSummaryOf(terms) : undefined,
   });
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { tv } from 'tailwind-variants/lite';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useColours } from '@/providers/Themed';
+import { useColours } from '@/providers/ThemeProvider';
 import type { Ink } from '@/theme/colours';
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';

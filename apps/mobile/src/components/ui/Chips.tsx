@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Text } from './Text';
 
@@ -59,4 +60,12 @@ export function Chips<Value extends string | number>({
       {group}
     </ScrollView>
   );
+}
+
+/** The line of chips above a list, which chooses what it shows. */
+export function FilterChips<Value extends string>(
+  props: Omit<ChipsProps<Value>, 'label'>,
+): ReactNode {
+  const { t } = useTranslation();
+  return <Chips scrolls label={t('kit.show')} {...props} />;
 }

@@ -12,7 +12,7 @@ import { DayField, type DayFieldProps } from './DayField';
 import { Field, type FieldProps, Labelled } from './Field';
 
 /** Ties a field to one of a form's values. */
-export interface Bound<Values extends FieldValues, Saved, Value = string> {
+export interface FieldBinding<Values extends FieldValues, Saved, Value = string> {
   control: Control<Values, unknown, Saved>;
   name: FieldPathByValue<Values, Value>;
 }
@@ -22,7 +22,7 @@ export function FormField<Values extends FieldValues, Saved>({
   control,
   name,
   ...rest
-}: Bound<Values, Saved> & FieldProps): ReactNode {
+}: FieldBinding<Values, Saved> & FieldProps): ReactNode {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange, onBlur },
@@ -46,7 +46,7 @@ export function FormChips<Values extends FieldValues, Saved>({
   name,
   hint,
   ...rest
-}: Bound<Values, Saved> &
+}: FieldBinding<Values, Saved> &
   Pick<ChipsProps<string>, 'label' | 'options'> & { hint?: string }): ReactNode {
   const { field } = useController({ control, name });
   return (
@@ -60,7 +60,7 @@ export function FormDay<Values extends FieldValues, Saved>({
   control,
   name,
   ...rest
-}: Bound<Values, Saved> & Omit<DayFieldProps, 'value' | 'onChange'>): ReactNode {
+}: FieldBinding<Values, Saved> & Omit<DayFieldProps, 'value' | 'onChange'>): ReactNode {
   const { field } = useController({ control, name });
   return <DayField value={field.value} onChange={field.onChange} {...rest} />;
 }

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useColours } from '@/providers/Themed';
+import { useColours } from '@/providers/ThemeProvider';
 
 /** Fills its parent with the sky-to-indigo gradient. The parent clips it to its corners. */
 export function Gradient(): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useColours } from '@/providers/Themed';
+import { useColours } from '@/providers/ThemeProvider';
 import { type Ink, TINT_CLASS, type Tone } from '@/theme/colours';
 import { Ionicons } from '@/theme/fonts';
 

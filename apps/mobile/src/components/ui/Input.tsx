@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useLayoutEffect, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { createStore, useStore } from 'zustand';
-import { useColours } from '@/providers/Themed';
+import { useColours } from '@/providers/ThemeProvider';
 import { fontFamily, hasBangla } from '@/theme/fonts';
 import { MAX_FONT_SCALE } from './Text';
 

@@ -2,12 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '@/hooks/useAttempt';
 import { Card } from './Card';
+import type { ChipsProps } from './Chips';
 import { type IconName, IconTile } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
 
-export interface Choice {
+export interface MenuChoice {
   label: string;
   hint?: string;
   icon: IconName;
@@ -18,7 +19,7 @@ export interface Choice {
 interface MenuProps {
   title: string;
   /** A choice that does not apply is given as `false`. */
-  choices: readonly (Choice | false | undefined)[];
+  choices: readonly (MenuChoice | false | undefined)[];
   /** Draws what opens the menu. By default it is the header's three dots. */
   opener?: (open: () => void) => ReactNode;
 }
@@ -62,5 +63,25 @@ export function Menu({ title, choices, opener }: MenuProps): ReactNode {
         </Sheet>
       )}
     </>
+  );
+}
+
+/** A button that asks which order a list should be in. */
+export function SortMenu<Order>({
+  options,
+  value,
+  onChange,
+}: Pick<ChipsProps<Order>, 'options' | 'value' | 'onChange'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Menu
+      title={t('kit.sort')}
+      opener={(open) => <IconButton icon="swap-vertical" label={t('kit.sort')} onPress={open} />}
+      choices={options.map((option) => ({
+        label: option.label,
+        icon: option.value === value ? 'radio-button-on' : 'radio-button-off',
+        onPress: () => onChange(option.value),
+      }))}
+    />
   );
 }

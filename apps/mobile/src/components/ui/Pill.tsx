@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TINT_CLASS, type Tone } from '@/theme/colours';
 import { Icon, type IconName } from './Icon';
@@ -23,4 +24,12 @@ export function Pill({
       </Text>
     </View>
   );
+}
+
+const ICONS = { notSynced: 'cloud-upload-outline', waiting: 'time-outline' } as const;
+
+/** Marks a record that waits for a connection, or for a partner's answer. */
+export function PendingPill({ reason }: { reason: keyof typeof ICONS }): ReactNode {
+  const { t } = useTranslation();
+  return <Pill tone="waiting" icon={ICONS[reason]} label={t(`kit.${reason}`)} />;
 }

@@ -6,7 +6,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { useEntrance } from '@/hooks/useEntrance';
 import { useDevice } from '@/providers/contexts';
 import { Deferred } from '../layout/Deferred';
-import { FaultBoundary } from '../layout/FaultBoundary';
+import { ErrorBoundary } from '../layout/ErrorBoundary';
 import { Overlay } from '../layout/Overlay';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -55,7 +55,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
               keyboardShouldPersistTaps="handled"
               contentContainerClassName={`gap-3 px-4 ${footer ? 'pb-1' : 'pb-4'}`}
             >
-              <FaultBoundary crashes={crashes}>{children}</FaultBoundary>
+              <ErrorBoundary crashes={crashes}>{children}</ErrorBoundary>
             </ScrollView>
             {footer && <View className="gap-2 px-4 pb-4 pt-3">{footer}</View>}
           </View>

@@ -1,9 +1,9 @@
 import { isPartyDocument } from '@jorakhata/domain/documents/document';
-import { accumulate, NO_TOTALS, type Totals } from '@jorakhata/domain/documents/totals';
+import { addToTotals, NO_TOTALS, type Totals } from '@jorakhata/domain/documents/totals';
 import { correctedId } from '@jorakhata/domain/trade/corrections';
 import { ALL_TIME } from '../tables';
 import type { Transaction } from '../transaction';
-import type { Posted, Replacement } from './replacement';
+import type { DocumentChanges, DocumentWithEffects } from './document-changes';
 
 /** `otherCash` holds what moved money and is in none of the other lists. */
 export const DAYBOOK_LISTS = ['sales', 'purchases', 'expenses', 'otherCash'] as const;
@@ -12,11 +12,11 @@ export type DaybookList = (typeof DAYBOOK_LISTS)[number];
 /** Keeps the lists of documents by day, which document corrects which, and each day's totals. */
 export async function indexDays(
   transaction: Transaction,
-  { leaving, entering }: Replacement,
+  { leaving, entering }: DocumentChanges,
 ): Promise<void> {
   const differences = new Map<string, Totals>();
 
-  function applyDocument(copy: Posted, sign: 1 | -1): void {
+  function applyDocument(copy: DocumentWithEffects, sign: 1 | -1): void {
     const { document, effects } = copy;
     const listed = sign > 0 || undefined;
     const list = listOf(copy);
@@ -26,7 +26,7 @@ export async function indexDays(
 
     for (const key of [document.date, ALL_TIME]) {
       const difference = differences.get(key) ?? { ...NO_TOTALS };
-      accumulate(difference, effects.totals, sign);
+      addToTotals(difference, effects.totals, sign);
       differences.set(key, difference);
     }
   }
@@ -40,12 +40,12 @@ export async function indexDays(
     changed.map(([key]) => key),
   );
   for (const [key, totals] of changed) {
-    accumulate(totals, before.get(key) ?? {});
+    addToTotals(totals, before.get(key) ?? {});
     transaction.set('totals', key, isAllZero(totals) ? undefined : totals);
   }
 }
 
-function listOf({ effects: { totals, cashMove } }: Posted): DaybookList | undefined {
+function listOf({ effects: { totals, cashMove } }: DocumentWithEffects): DaybookList | undefined {
   if ('salesPaisa' in totals) return 'sales';
   if ('purchasesPaisa' in totals) return 'purchases';
   if ('expensesPaisa' in totals) return 'expenses';

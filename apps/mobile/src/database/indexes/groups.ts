@@ -1,5 +1,5 @@
 import type { GroupExpense } from '@jorakhata/domain/groups/records';
-import { countExpense, type Tally } from '@jorakhata/domain/groups/tally';
+import { addToTally, type GroupTally } from '@jorakhata/domain/groups/tally';
 import type { BooksState } from '../state';
 import type { Transaction } from '../transaction';
 
@@ -10,7 +10,7 @@ const LOST = 'lost';
 export async function indexGroups(transaction: Transaction, state: BooksState): Promise<void> {
   const changed = transaction.changes('groupExpense');
   const before = await transaction.before('groupExpense', [...changed.keys()]);
-  const tallies = new Map<string, Tally>();
+  const tallies = new Map<string, GroupTally>();
 
   function applyExpense(expense: GroupExpense | undefined, sign: 1 | -1): void {
     if (!expense || expense.deleted) return;
@@ -21,7 +21,7 @@ export async function indexGroups(transaction: Transaction, state: BooksState): 
       sign > 0 || undefined,
     );
     const tally = tallies.get(groupId) ?? { ...state.groupTallies.get(groupId) };
-    countExpense(tally, expense, sign);
+    addToTally(tally, expense, sign);
     tallies.set(groupId, tally);
   }
 

@@ -7,22 +7,29 @@ import type { BillTerms, ReturnTerms } from '@jorakhata/domain/trade/terms';
 import type { BooksState } from '../state';
 import { type Balance, idAfterDay, type LedgerRow } from '../tables';
 import type { Transaction } from '../transaction';
-import type { Posted, Replacement } from './replacement';
+import type { DocumentChanges, DocumentWithEffects } from './document-changes';
 
 /** Keeps each contact's ledger rows and balance. */
 export async function indexLedger(
   transaction: Transaction,
   state: Pick<BooksState, 'balances'>,
-  { leaving, entering }: Replacement,
+  { leaving, entering }: DocumentChanges,
 ): Promise<void> {
   const balances = new Map<string, Balance>();
   const removals = new Map<string, number>();
 
-  function applyDocument({ document, effects: { entry } }: Posted, sign: 1 | -1): void {
+  function applyDocument(
+    { document, effects: { entry } }: DocumentWithEffects,
+    sign: 1 | -1,
+  ): void {
     if (!entry || !isPartyDocument(document)) return;
     const { contactId, changePaisa } = entry;
     const { id, date, linkId } = document;
-    transaction.set('ledger', `${contactId}/${date}/${id}`, sign > 0 ? rowOf(document) : undefined);
+    transaction.set(
+      'ledger',
+      `${contactId}/${date}/${id}`,
+      sign > 0 ? ledgerRowOf(document) : undefined,
+    );
 
     const balance = balances.get(contactId) ?? {
       balancePaisa: 0,
@@ -56,7 +63,10 @@ export async function indexLedger(
 }
 
 /** The documents that a contact's ledger lists. */
-export async function listedIds(transaction: Transaction, contactId: string): Promise<string[]> {
+export async function ledgerDocumentIds(
+  transaction: Transaction,
+  contactId: string,
+): Promise<string[]> {
   const rows = await transaction.committed.range('ledger', { prefix: `${contactId}/` });
   return rows.map(([key]) => idAfterDay(key));
 }
@@ -95,7 +105,7 @@ async function lastKeptDate(
   return key.slice(0, key.indexOf('/'));
 }
 
-export function rowOf(document: PartyDocument & { unsent?: object }): LedgerRow {
+export function ledgerRowOf(document: PartyDocument & { unsent?: object }): LedgerRow {
   const { kind, note, reference, linkId, linkState, recordedBy, reversedById } = document;
   const entry = kind === 'entry' ? document : undefined;
   const mode = kind === 'reversal' ? undefined : document.mode;
@@ -112,13 +122,13 @@ export function rowOf(document: PartyDocument & { unsent?: object }): LedgerRow 
     source: entry?.source === 'manual' ? undefined : entry?.source,
     photoId: entry?.photoId,
     mode: mode === 'cash' || mode === 'mobile' ? mode : undefined,
-    goods: 'items' in document ? goodsOf(document) : undefined,
+    goods: 'items' in document ? goodsSummaryOf(document) : undefined,
     isUnsent: document.unsent && true,
   };
 }
 
 /** Summarises a bill's or return's lines for its ledger row. `reason` is set if all share one. */
-export function goodsOf({
+export function goodsSummaryOf({
   items,
   totalPaisa,
 }: Pick<BillTerms | ReturnTerms, 'items' | 'totalPaisa'>): LedgerRow['goods'] {

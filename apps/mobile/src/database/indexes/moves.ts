@@ -1,13 +1,13 @@
 import type { Instant } from '@jorakhata/domain/calendar';
 import { NO_STOCK, type StockChange, type StockLevel } from '@jorakhata/domain/stock/level';
-import { applyStep, condense, type StockStep } from '@jorakhata/domain/stock/steps';
-import type { Reader } from '../reader';
+import { applyStep, condenseChanges, type StockStep } from '@jorakhata/domain/stock/steps';
+import type { TableReader } from '../reader';
 import { lowerBound } from '../storage/lines';
-import { fromSortable, type MoveRun, sortable, type Stock } from '../tables';
+import { fromSortableKey, type MoveRun, type Stock, toSortableKey } from '../tables';
 import type { Transaction } from '../transaction';
 
 /** One product's moves by event time and id. `undefined` is a move that is taken out. */
-export type Moves = Map<string, StockChange | undefined>;
+export type MovesByKey = Map<string, StockChange | undefined>;
 type Move = [key: string, change: StockChange];
 
 /**
@@ -20,11 +20,11 @@ const AFTER_EVERY_MOVE = '~';
 const justAfter = (key: string): string => `${key} `;
 
 export function timeOfMove(key: string): number {
-  return fromSortable(key.slice(0, key.indexOf('/')));
+  return fromSortableKey(key.slice(0, key.indexOf('/')));
 }
 
 export async function levelBeforeMove(
-  reader: Reader,
+  reader: TableReader,
   productId: string,
   before: string,
 ): Promise<StockLevel> {
@@ -35,11 +35,11 @@ export async function levelBeforeMove(
 
 /** A product's stock steps after a time, unordered. Whole runs are read as their summaries. */
 export async function stepsSince(
-  reader: Reader,
+  reader: TableReader,
   productId: string,
   since: Instant,
 ): Promise<StockStep[]> {
-  const [prefix, from] = [`${productId}/`, sortable(since + 1)];
+  const [prefix, from] = [`${productId}/`, toSortableKey(since + 1)];
   const runs = await reader.range('moveRuns', { prefix, from });
   const ends = runs.map(([lastKey]) => justAfter(lastKey));
   const moves = [
@@ -54,7 +54,7 @@ export async function editMoves(
   transaction: Transaction,
   productId: string,
   current: Stock | undefined,
-  edits: Moves,
+  edits: MovesByKey,
 ): Promise<void> {
   const prefix = `${productId}/`;
   edits.forEach((change, key) => transaction.set('moves', prefix + key, change));
@@ -70,7 +70,7 @@ export async function editMoves(
 async function refold(
   transaction: Transaction,
   prefix: string,
-  edits: Moves,
+  edits: MovesByKey,
 ): Promise<Stock | undefined> {
   const { committed } = transaction;
   const keys = [...edits.keys()].sort();
@@ -89,12 +89,12 @@ async function refold(
     if (run && edited.length === 0) closeRun(lastKey, run.steps);
     else {
       if (run) transaction.set('moveRuns', prefix + lastKey, undefined);
-      const stored: Moves = new Map(await committed.range('moves', { prefix, from, before }));
+      const stored: MovesByKey = new Map(await committed.range('moves', { prefix, from, before }));
       for (const key of edited) stored.set(key, edits.get(key));
       const moves = inOrder(stored);
       if (!run && moves.length < RUN_LENGTH) return withLooseMoves(stock, moves);
       for (const part of inRuns(moves)) {
-        closeRun(part.at(-1)?.[0] ?? '', condense(part.map(([, change]) => change)));
+        closeRun(part.at(-1)?.[0] ?? '', condenseChanges(part.map(([, change]) => change)));
       }
     }
     from = before;
@@ -104,7 +104,7 @@ async function refold(
 
 /** Where the run that a key falls in begins, and the stock until then. */
 async function startOfRun(
-  reader: Reader,
+  reader: TableReader,
   prefix: string,
   before: string,
 ): Promise<{ from: string; stock?: Stock }> {
@@ -122,7 +122,7 @@ function inRuns(moves: readonly Move[]): Move[][] {
   );
 }
 
-function inOrder(moves: Moves): Move[] {
+function inOrder(moves: MovesByKey): Move[] {
   return [...moves.keys()].sort().flatMap((key): Move[] => {
     const change = moves.get(key);
     return change ? [[key, change]] : [];

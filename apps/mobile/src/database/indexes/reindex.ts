@@ -3,9 +3,9 @@ import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import type { BooksState } from '../state';
 import type { Transaction } from '../transaction';
 import { indexDays } from './days';
+import type { DocumentChanges } from './document-changes';
 import { indexGroups } from './groups';
 import { indexLedger } from './ledger';
-import type { Replacement } from './replacement';
 import { indexStock } from './stock';
 
 /** Brings every index and summary in line with the records that a transaction changed. */
@@ -20,7 +20,7 @@ export async function reindex(transaction: Transaction, state: BooksState): Prom
   const changed = transaction.changes('document');
   if (changed.size === 0) return;
   const before = await transaction.before('document', [...changed.keys()]);
-  const replacement: Replacement = { leaving: [], entering: [] };
+  const replacement: DocumentChanges = { leaving: [], entering: [] };
   changed.forEach((document, id) => {
     const old = before.get(id);
     if (old) replacement.leaving.push({ document: old, effects: effectsOf(old) });

@@ -1,21 +1,21 @@
 import type { StockChange } from '@jorakhata/domain/stock/level';
 import type { BooksState } from '../state';
-import { sortable } from '../tables';
+import { toSortableKey } from '../tables';
 import type { Transaction } from '../transaction';
-import { editMoves, type Moves } from './moves';
-import type { Replacement } from './replacement';
+import type { DocumentChanges } from './document-changes';
+import { editMoves, type MovesByKey } from './moves';
 
 /** Updates each product's moves and purchase moves, and its current stock and cost. */
 export async function indexStock(
   transaction: Transaction,
   state: BooksState,
-  { leaving, entering }: Replacement,
+  { leaving, entering }: DocumentChanges,
 ): Promise<void> {
   const before = movesByProduct(leaving);
   const after = movesByProduct(entering);
 
   for (const productId of new Set([...before.keys(), ...after.keys()])) {
-    const edits: Moves = after.get(productId) ?? new Map<string, StockChange>();
+    const edits: MovesByKey = after.get(productId) ?? new Map<string, StockChange>();
     indexPurchaseMoves(transaction, productId, before.get(productId), edits);
     before.get(productId)?.forEach((change, key) => {
       if (!edits.has(key)) edits.set(key, undefined);
@@ -25,13 +25,13 @@ export async function indexStock(
   }
 }
 
-function movesByProduct(documents: Replacement['leaving']): Map<string, Moves> {
-  const byProduct = new Map<string, Moves>();
+function movesByProduct(documents: DocumentChanges['leaving']): Map<string, MovesByKey> {
+  const byProduct = new Map<string, MovesByKey>();
   for (const { productId, occurredAt, id, change } of documents.flatMap(
     ({ effects }) => effects.stockMoves,
   )) {
-    const moves: Moves = byProduct.get(productId) ?? new Map<string, StockChange>();
-    byProduct.set(productId, moves.set(`${sortable(occurredAt)}/${id}`, change));
+    const moves: MovesByKey = byProduct.get(productId) ?? new Map<string, StockChange>();
+    byProduct.set(productId, moves.set(`${toSortableKey(occurredAt)}/${id}`, change));
   }
   return byProduct;
 }
@@ -39,8 +39,8 @@ function movesByProduct(documents: Replacement['leaving']): Map<string, Moves> {
 function indexPurchaseMoves(
   transaction: Transaction,
   productId: string,
-  leaving: Moves | undefined,
-  entering: Moves,
+  leaving: MovesByKey | undefined,
+  entering: MovesByKey,
 ): void {
   leaving?.forEach((change, key) => {
     if (change?.kind === 'purchase')

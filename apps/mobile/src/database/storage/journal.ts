@@ -1,5 +1,5 @@
 import { DamagedStore } from './damage';
-import type { Changes } from './lines';
+import type { RowChanges } from './lines';
 import { MAX_VALUE_CHARS } from './pages';
 
 /** JSON by key. Empty text stands for a removal. */
@@ -9,9 +9,9 @@ export type TableRows = Pick<ReadonlyMap<string, string>, 'keys' | 'get'>;
 export type Rows = ReadonlyMap<string, TableRows>;
 
 /** The rows of consecutive commits, by table and key. */
-export type Layer = Map<string, Map<string, string>>;
+export type JournalLayer = Map<string, Map<string, string>>;
 
-export const emptyLayer = (): Layer => new Map();
+export const emptyLayer = (): JournalLayer => new Map();
 
 const END = 'end';
 
@@ -32,7 +32,7 @@ export function journalText(rows: Rows): string | undefined {
 }
 
 /** Adds the whole of a journal value to a layer, or none of it. */
-export function replay(text: string, layer: Layer): Layer {
+export function replayCommit(text: string, layer: JournalLayer): JournalLayer {
   const lines = text.split('\n');
   if (lines.pop() !== END) throw new DamagedStore('A journal value is cut short');
   for (const line of lines) {
@@ -56,7 +56,7 @@ export function changesIn(
   layers: readonly Rows[],
   table: string,
   isWanted: (key: string) => boolean = () => true,
-): Changes {
+): RowChanges {
   let keys: string[] = [];
   for (const rows of layers.flatMap((layer) => layer.get(table) ?? [])) {
     keys = keys.filter((key) => rows.get(key) === undefined).concat([...rows.keys()]);

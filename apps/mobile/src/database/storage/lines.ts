@@ -29,14 +29,14 @@ export function lowerBound(lines: readonly string[], text: string, low = 0): num
   return low;
 }
 
-export interface Changes {
+export interface RowChanges {
   /** Sorted. */
   keys: readonly string[];
   /** Empty text stands for a removal. */
   jsonAt: (key: string) => string;
 }
 
-export function merge(lines: readonly string[], { keys, jsonAt }: Changes): string[] {
+export function mergeLines(lines: readonly string[], { keys, jsonAt }: RowChanges): string[] {
   const merged: string[] = [];
   let next = 0;
   for (const key of keys) {

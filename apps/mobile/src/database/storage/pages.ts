@@ -31,7 +31,7 @@ export class Pages {
   async peek(refs: readonly PageRef[]): Promise<(readonly string[])[]> {
     const cached = refs.map(([id]) => this.cache.get(id));
     const keys = refs
-      .flatMap((ref, index) => (cached[index] ? [] : idsOf(ref)))
+      .flatMap((ref, index) => (cached[index] ? [] : valueIdsOf(ref)))
       .map((id) => this.keyOf(id));
     const values = keys.length > 0 ? await this.storage.getMany(keys) : [];
 
@@ -65,7 +65,7 @@ export class Pages {
   /** Gives back the space of pages that were added and then not committed. */
   abandonFrom(firstId: number): Promise<void> {
     this.unwritten = [];
-    return this.remove(idsOf([firstId, this.nextId - firstId, 0]));
+    return this.remove(valueIdsOf([firstId, this.nextId - firstId, 0]));
   }
 
   async remove(ids: readonly number[]): Promise<void> {
@@ -78,7 +78,7 @@ export class Pages {
   }
 }
 
-export function idsOf([firstId, valueCount]: PageRef): number[] {
+export function valueIdsOf([firstId, valueCount]: PageRef): number[] {
   return Array.from({ length: valueCount }, (_, index) => firstId + index);
 }
 

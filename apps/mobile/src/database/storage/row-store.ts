@@ -6,12 +6,12 @@ import {
   journalKey,
   journalText,
   latestIn,
-  replay,
+  replayCommit,
   type Rows,
 } from './journal';
-import { merge } from './lines';
-import { idsOf, Pages } from './pages';
-import { lookUp, salvage, scan, type Span, type Tree, update } from './tree';
+import { mergeLines } from './lines';
+import { Pages, valueIdsOf } from './pages';
+import { type KeyRange, lookUpInTree, salvageTree, scanTree, type Tree, updateTree } from './tree';
 
 /** Stored values that the books no longer need. */
 interface Garbage {
@@ -91,20 +91,20 @@ export class RowStore {
     const tree = this.root.trees[table];
     const found =
       tree && unknown.length > 0
-        ? await this.trackRead(lookUp(this.pages, tree, unknown))
+        ? await this.trackRead(lookUpInTree(this.pages, tree, unknown))
         : undefined;
     return keys.map((key, index) => (known[index] ?? found?.get(key)) || undefined);
   }
 
-  async scan(table: string, range: Span): Promise<string[]> {
+  async scan(table: string, range: KeyRange): Promise<string[]> {
     const changes = changesIn(this.layers, table, (key) => key >= range.from && key < range.before);
     const tree = this.root.trees[table];
     const wider = { ...range, limit: range.limit + changes.keys.length };
-    const lines = tree ? await this.trackRead(scan(this.pages, tree, wider)) : [];
+    const lines = tree ? await this.trackRead(scanTree(this.pages, tree, wider)) : [];
     if (changes.keys.length === 0) return lines;
     const merged = range.reverse
-      ? merge(lines.reverse(), changes).reverse()
-      : merge(lines, changes);
+      ? mergeLines(lines.reverse(), changes).reverse()
+      : mergeLines(lines, changes);
     return merged.slice(0, range.limit);
   }
 
@@ -127,8 +127,8 @@ export class RowStore {
   async salvage(table: string, isWanted: (line: string) => boolean): Promise<string[]> {
     await this.compaction;
     const tree = this.root.trees[table];
-    const lines = tree ? await salvage(this.pages, tree, isWanted) : [];
-    return merge(lines, changesIn(this.layers, table)).filter(isWanted);
+    const lines = tree ? await salvageTree(this.pages, tree, isWanted) : [];
+    return mergeLines(lines, changesIn(this.layers, table)).filter(isWanted);
   }
 
   /** Commits these rows in place of all that the store holds. */
@@ -164,7 +164,7 @@ export class RowStore {
   }
 
   private applyJournalValue(text: string): void {
-    if (!unlessDamaged(() => replay(text, this.lastLayer))) this.isWhole = false;
+    if (!unlessDamaged(() => replayCommit(text, this.lastLayer))) this.isWhole = false;
     this.seq++;
     this.backlog = { commits: this.backlog.commits + 1, chars: this.backlog.chars + text.length };
   }
@@ -192,12 +192,12 @@ export class RowStore {
     const { pages } = this;
     const firstNewPageId = pages.nextId;
     const trees = { ...base.trees };
-    const abandonedPageIds = idsOf([base.nextPageId, firstNewPageId - base.nextPageId, 0]);
+    const abandonedPageIds = valueIdsOf([base.nextPageId, firstNewPageId - base.nextPageId, 0]);
     const pageIds = [...base.litter.pageIds, ...abandonedPageIds];
     try {
       for (const table of new Set(layers.flatMap((rows) => [...rows.keys()]))) {
         trees[table] = await this.write(
-          update(pages, trees[table], changesIn(layers, table), pageIds),
+          updateTree(pages, trees[table], changesIn(layers, table), pageIds),
         );
       }
       await this.write(pages.flush());

@@ -1,6 +1,6 @@
 import { parseStored, skipDamaged, unlessDamaged } from './damage';
-import { type Changes, hasKey, jsonOf, keyOf, lineOf, lowerBound, merge } from './lines';
-import { idsOf, type PageRef, type Pages } from './pages';
+import { hasKey, jsonOf, keyOf, lineOf, lowerBound, mergeLines, type RowChanges } from './lines';
+import { type PageRef, type Pages, valueIdsOf } from './pages';
 
 /**
  * One table's rows in key order, as a B+tree. A leaf holds rows, and a branch holds each child's
@@ -11,7 +11,7 @@ export interface Tree {
   height: number;
 }
 
-export interface Span {
+export interface KeyRange {
   from: string;
   before: string;
   reverse: boolean;
@@ -46,7 +46,7 @@ function groupKeysByChild(
   return keysByChild;
 }
 
-export async function scan(pages: Pages, tree: Tree, range: Span): Promise<string[]> {
+export async function scanTree(pages: Pages, tree: Tree, range: KeyRange): Promise<string[]> {
   const found: string[] = [];
 
   async function visit(refs: readonly PageRef[], height: number): Promise<void> {
@@ -68,7 +68,7 @@ export async function scan(pages: Pages, tree: Tree, range: Span): Promise<strin
 }
 
 /** The wanted lines of every page that can still be read. */
-export async function salvage(
+export async function salvageTree(
   pages: Pages,
   { root, height }: Tree,
   isWanted: (line: string) => boolean,
@@ -77,13 +77,13 @@ export async function salvage(
   if (height === 0) return page.filter(isWanted);
   const found: string[][] = [];
   for (const child of page.flatMap((line) => unlessDamaged(() => [refOf(line)]) ?? [])) {
-    found.push(await salvage(pages, { root: child, height: height - 1 }, isWanted));
+    found.push(await salvageTree(pages, { root: child, height: height - 1 }, isWanted));
   }
   return found.flat();
 }
 
 /** The JSON under each of these keys that the tree holds. */
-export async function lookUp(
+export async function lookUpInTree(
   pages: Pages,
   tree: Tree,
   keys: readonly string[],
@@ -114,10 +114,10 @@ export async function lookUp(
 }
 
 /** The tree with changes applied. The ids of the pages that it replaced go to `retired`. */
-export async function update(
+export async function updateTree(
   pages: Pages,
   tree: Tree | undefined,
-  changes: Changes,
+  changes: RowChanges,
   retired: number[],
 ): Promise<Tree | undefined> {
   async function write(lines: readonly string[]): Promise<string[]> {
@@ -129,7 +129,7 @@ export async function update(
   }
 
   function readAndRetire(refs: readonly PageRef[]): Promise<(readonly string[])[]> {
-    retired.push(...refs.flatMap(idsOf));
+    retired.push(...refs.flatMap(valueIdsOf));
     return pages.peek(refs);
   }
 
@@ -138,7 +138,7 @@ export async function update(
     height: number,
     keys: readonly string[],
   ): Promise<string[]> {
-    if (height === 0) return write(merge(page, { ...changes, keys }));
+    if (height === 0) return write(mergeLines(page, { ...changes, keys }));
 
     const keysByChild = [...groupKeysByChild(page, keys)];
     const childPages = await readAndRetire(keysByChild.map(([child]) => refOf(page[child] ?? '')));

@@ -1,11 +1,11 @@
 import type { Contact } from '@jorakhata/domain/ledger/contact';
 import type { Direction } from '@jorakhata/domain/ledger/direction';
-import { NameMatcher } from '@jorakhata/domain/ledger/voice/roll-call';
+import { NameMatcher } from '@jorakhata/domain/ledger/voice/name-matcher';
 import { parseSpokenEntry, type SpokenEntry } from '@jorakhata/domain/ledger/voice/spoken-entry';
 import { useMemo, useState } from 'react';
 import { useBooks } from '../useBooks';
 
-export interface Correction {
+export interface SpokenEntryCorrection {
   contactId?: string;
   direction?: Direction;
 }
@@ -15,14 +15,14 @@ interface SpokenEntryState {
   /** A new sentence drops the corrections to the old one. */
   setSentence: (sentence: string) => void;
   entry: SpokenEntry<Contact>;
-  correct: (correction: Correction) => void;
+  correct: (correction: SpokenEntryCorrection) => void;
 }
 
 /** The entry parsed from a sentence, with the user's corrections applied. */
 export function useSpokenEntry(): SpokenEntryState {
   const contacts = useBooks((state) => state.contact);
   const [{ sentence, contactId = '', direction }, setInput] = useState<
-    Correction & { sentence: string }
+    SpokenEntryCorrection & { sentence: string }
   >({ sentence: '' });
   const nameMatcher = useMemo(
     () => new NameMatcher([...contacts.values()].filter(({ archived }) => !archived)),

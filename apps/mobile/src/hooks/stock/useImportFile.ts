@@ -5,12 +5,12 @@ import {
   type Table,
 } from '@jorakhata/domain/stock/import/layout';
 import { UnusableFile } from '@jorakhata/domain/stock/import/problems';
-import type { Reading } from '@jorakhata/domain/stock/import/read-table';
+import type { ParsedTable } from '@jorakhata/domain/stock/import/read-table';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/providers/contexts';
 import { refusalText } from '@/services/stock/import/problem-text';
-import { readRows, readTables } from '@/services/stock/import/read-file';
+import { readTableInBatches, readTables } from '@/services/stock/import/read-file';
 import { toast } from '../toast';
 
 export interface ImportFile {
@@ -20,7 +20,7 @@ export interface ImportFile {
   progress?: number;
   layout?: Layout;
   /** Absent until a column holds the names. */
-  reading?: Reading;
+  reading?: ParsedTable;
   refusal?: string;
 }
 
@@ -44,7 +44,7 @@ export function useImportFile(): ImportFileState {
 
   async function show({ name, tables }: ImportFile, layout: Layout): Promise<void> {
     const reading = layout.roles.includes('name')
-      ? await readRows(layout, (progress) => setFile({ name, tables, progress }))
+      ? await readTableInBatches(layout, (progress) => setFile({ name, tables, progress }))
       : undefined;
     setFile({ name, tables, layout, reading });
   }

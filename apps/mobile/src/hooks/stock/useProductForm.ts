@@ -1,9 +1,9 @@
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { MAX_QUANTITY } from '@jorakhata/domain/money/quantity';
 import {
-  editsOf,
   type FilledProduct,
-  formSchemaFor,
+  productEditSchemaFor,
+  productEditsOf,
   productFormSchema,
   type TypedProduct,
 } from '@jorakhata/domain/stock/forms';
@@ -38,8 +38,8 @@ export function useProductForm(product: Partial<Product>): ProductForm {
   const shop = useShop();
   const format = useFormat();
   const level = useBooks((state) => levelOf(state, product.id ?? ''));
-  const [opened] = useState(() => asTyped(format, product, level));
-  const [schema] = useState(() => formSchemaFor(opened));
+  const [opened] = useState(() => productFormValues(format, product, level));
+  const [schema] = useState(() => productEditSchemaFor(opened));
   const { control, handleSubmit, formState, getFieldState, getValues, reset, setFocus } =
     useSchemaForm(schema, opened);
   const leave = useLeaveGuard(formState.isDirty);
@@ -49,7 +49,7 @@ export function useProductForm(product: Partial<Product>): ProductForm {
   }
 
   function change(productId: string, filled: FilledProduct): Promise<void> {
-    const { qty, unitCostPaisa, ...details } = editsOf(opened, getValues(), filled);
+    const { qty, unitCostPaisa, ...details } = productEditsOf(opened, getValues(), filled);
     // Save touched packs even if unchanged, or their prices would follow the new unit price.
     if (getFieldState('packs').isTouched) details.packs = filled.packs;
     return changeProduct(shop, productId, details, { qty, unitCostPaisa });
@@ -68,12 +68,14 @@ export function useProductForm(product: Partial<Product>): ProductForm {
       const { name, unit, category, published } = await add(filled);
       toast.done(t('kit.saved', { name }));
       setFocus('name');
-      reset(asTyped(format, { unit, category, published }, NO_STOCK), { keepFieldsRef: true });
+      reset(productFormValues(format, { unit, category, published }, NO_STOCK), {
+        keepFieldsRef: true,
+      });
     }),
   };
 }
 
-export function asTyped(
+export function productFormValues(
   format: Format,
   product: Partial<Product>,
   level: StockLevel,

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShop } from '@/providers/contexts';
-import { reportUnexpected } from '@/services/explain';
+import { reportUnexpected } from '@/services/errors';
 import { backOffMs, pause } from '@/services/sync/back-off';
-import { fetchPhoto } from '@/services/sync/fetch-photo';
+import { fetchPhoto } from '@/services/sync/photos';
 
 /** Keeps trying for as long as it is shown, because a record can arrive ahead of its photo. */
 export function usePhotoUri(photoId: string | undefined): { uri?: string; isMissing?: boolean } {

@@ -136,7 +136,7 @@ export const stock: typeof english = {
   },
   count: {
     action: 'গুনুন',
-    onShelf: 'দোকানে কত আছে?',
+    inStock: 'দোকানে কত আছে?',
     packs: 'আস্ত প্যাক',
     loose: 'খোলা',
     inBooks: 'খাতায় আছে {{qty}}',

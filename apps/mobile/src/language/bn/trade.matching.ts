@@ -61,7 +61,7 @@ export const matching: typeof english = {
     agreed: 'শুরুর হিসাব মেলানো হয়ে গেছে',
     agreedBody: 'কোনো ভুল থাকলে সেই লেনদেন খুলে সংশোধন করুন।',
   },
-  twin: {
+  duplicate: {
     title: 'একই, না আলাদা?',
     body: 'আপনি আর {{name}} দুজনেই এমন একটি লেনদেন লিখেছেন।',
     bodyDiffers:

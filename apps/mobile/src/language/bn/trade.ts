@@ -6,7 +6,7 @@ export const trade: typeof english = {
     needAnswer_one: '{{count, grouped}}টির জবাব দিতে হবে',
     needAnswer_other: '{{count, grouped}}টির জবাব দিতে হবে',
     clear: 'জবাব দেওয়ার কিছু নেই',
-    tray: {
+    tab: {
       forYou: 'আপনার জন্য',
       sent: 'পাঠানো',
       done: 'হয়ে গেছে',
@@ -40,7 +40,7 @@ export const trade: typeof english = {
     open: '{{name}}-এরটি খুলুন',
   },
   concern: {
-    twin: 'দুবার লেখা?',
+    duplicate: 'দুবার লেখা?',
     short: 'এত মাল নেই',
     price: 'দাম আলাদা',
     money: 'অঙ্কটি মিলিয়ে নিন',
@@ -122,7 +122,7 @@ export const trade: typeof english = {
     unlink: 'খাতা আলাদা হওয়ায় বন্ধ হয়েছে',
   },
   queued: '{{what}} এই ফোনে রাখা আছে, ইন্টারনেট পেলেই চলে যাবে।',
-  setback: '{{what}} কার্যকর হয়নি। {{why}}',
+  requestRejected: '{{what}} কার্যকর হয়নি। {{why}}',
   understood: 'ঠিক আছে',
   step: {
     send: 'আপনার লেখা হিসাব',
@@ -212,7 +212,7 @@ export const trade: typeof english = {
     setPrice: 'দাম দিন',
     match: 'মেলান',
   },
-  forecast: {
+  ifAccepted: {
     sale: 'মেনে নিলে এটি আপনার বিক্রি হবে',
     purchase: 'মেনে নিলে এটি আপনার কেনা হবে',
     mine: 'মেনে নিলে',
@@ -220,7 +220,7 @@ export const trade: typeof english = {
     balance: 'হিসাব',
   },
   history: 'যা যা হয়েছে',
-  onShelf: 'আপনার স্টকে',
+  inStock: 'আপনার স্টকে',
   edit: {
     price: 'দাম',
     send: 'অনুরোধ পাঠান',

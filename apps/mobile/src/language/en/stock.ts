@@ -134,7 +134,7 @@ export const stock = {
   },
   count: {
     action: 'Count',
-    onShelf: 'How much is on the shelf?',
+    inStock: 'How much is on the shelf?',
     packs: 'Full packs',
     loose: 'Loose',
     inBooks: 'The books say {{qty}}',

@@ -60,7 +60,7 @@ export const matching = {
     agreed: 'The starting balance is agreed',
     agreedBody: 'If something in it was wrong, open that entry and correct it.',
   },
-  twin: {
+  duplicate: {
     title: 'Same or separate?',
     body: 'You and {{name}} may both have recorded this.',
     bodyDiffers:

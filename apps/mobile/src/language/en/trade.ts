@@ -4,7 +4,7 @@ export const trade = {
     needAnswer_one: '{{count, grouped}} needs your answer',
     needAnswer_other: '{{count, grouped}} need your answer',
     clear: 'Nothing to answer',
-    tray: {
+    tab: {
       forYou: 'For you',
       sent: 'Sent',
       done: 'Done',
@@ -38,7 +38,7 @@ export const trade = {
     open: 'Open the one from {{name}}',
   },
   concern: {
-    twin: 'Recorded twice?',
+    duplicate: 'Recorded twice?',
     short: 'Stock is short',
     price: 'Price differs',
     unmatched: 'Which product?',
@@ -120,7 +120,7 @@ export const trade = {
     unlink: 'Closed when your accounts were unlinked',
   },
   queued: '{{what}} is saved on this phone, and goes as soon as there is internet.',
-  setback: '{{what}} did not go through. {{why}}',
+  requestRejected: '{{what}} did not go through. {{why}}',
   understood: 'OK',
   step: {
     send: 'What you wrote',
@@ -210,7 +210,7 @@ export const trade = {
     setPrice: 'Set price',
     match: 'Match',
   },
-  forecast: {
+  ifAccepted: {
     sale: 'If you accept, this becomes your sale',
     purchase: 'If you accept, this becomes your purchase',
     mine: 'If you accept',
@@ -218,7 +218,7 @@ export const trade = {
     balance: 'Balance',
   },
   history: 'History',
-  onShelf: 'In your stock',
+  inStock: 'In your stock',
   edit: {
     price: 'Price',
     send: 'Send request',

@@ -1,6 +1,6 @@
 import { type ReactNode, useLayoutEffect } from 'react';
 import { Animated, Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { FaultBoundary } from '@/components/layout/FaultBoundary';
+import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { useEntrance } from '@/hooks/useEntrance';
 import { useDevice } from '@/providers/contexts';
 import { Scene } from '../Scene';
@@ -29,9 +29,9 @@ export function StackCard({ isTop, onBack, children }: StackCardProps): ReactNod
     <View collapsable={false} aria-hidden={!isTop} style={StyleSheet.absoluteFill}>
       <Animated.View style={[StyleSheet.absoluteFill, { transform: [{ translateX }] }]}>
         <Scene isCovered={!isTop} className={onBack && 'web:motion-safe:animate-slide-in'}>
-          <FaultBoundary crashes={crashes} onBack={onBack}>
+          <ErrorBoundary crashes={crashes} onBack={onBack}>
             {children}
-          </FaultBoundary>
+          </ErrorBoundary>
         </Scene>
       </Animated.View>
     </View>

@@ -21,10 +21,10 @@ import { useLock } from '@/hooks/account/useLock';
 import { toast } from '@/hooks/toast';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { useAccount, useConfirm, useDevice, useShop } from '@/providers/contexts';
 import { onlyOnPhoneCount, signOut, signOutOthers } from '@/services/account/sign-out';
-import { publishCatalog } from '@/services/trade/publishing';
+import { publishCatalog } from '@/services/trade/catalogs';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function SettingsScreen(): ReactNode {
           <ActionRow
             icon="storefront-outline"
             label={t('account.settings.names')}
-            hint={dotted(profile?.name, profile?.businessName)}
+            hint={joinWithDots(profile?.name, profile?.businessName)}
             onPress={() => navigation.navigate('Names')}
           />
         </Card>

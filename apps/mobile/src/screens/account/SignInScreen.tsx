@@ -1,5 +1,5 @@
 import { CODE_LENGTH, codeRequestSchema } from '@jorakhata/domain/account/sign-in';
-import { toLatinDigits } from '@jorakhata/domain/text/digits';
+import { toLatinDigits } from '@jorakhata/domain/text/language';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
@@ -20,8 +20,8 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useAccount, useDevice } from '@/providers/contexts';
-import { connect, Unreachable } from '@/services/api';
-import { explain, reportUnexpected } from '@/services/explain';
+import { createApi, Unreachable } from '@/services/api';
+import { explainError, reportUnexpected } from '@/services/errors';
 
 export function SignInScreen(): ReactNode {
   const expiredPhone = useStore(useAccount().state, (state) => state.expiredPhone);
@@ -194,7 +194,7 @@ function useSignInCall(): SignInCall {
 
   useEffect(() => {
     const probe = (): void =>
-      void connect(apiUrl)({ method: 'GET', path: '/health' }).then(
+      void createApi(apiUrl)({ method: 'GET', path: '/health' }).then(
         () => setOffline(false),
         () => setOffline(true),
       );
@@ -216,5 +216,5 @@ function useSignInCall(): SignInCall {
     }
   }
 
-  return { isOffline, problem: failure === undefined ? undefined : explain(t, failure), call };
+  return { isOffline, problem: failure === undefined ? undefined : explainError(t, failure), call };
 }

@@ -1,5 +1,5 @@
 import type { Cart } from '@jorakhata/domain/counter/cart';
-import { gapIn } from '@jorakhata/domain/counter/checkout';
+import { firstMissingDetail } from '@jorakhata/domain/counter/checkout';
 import { settlementOf, withMode } from '@jorakhata/domain/counter/settlement';
 import { PAYMENT_MODES, type PaymentMode } from '@jorakhata/domain/documents/payment';
 import { StackActions, type StaticScreenProps } from '@react-navigation/native';
@@ -12,9 +12,9 @@ import { CartList } from '@/components/counter/CartList';
 import { CartSheets } from '@/components/counter/CartSheets';
 import { CounterSearch, SearchResults } from '@/components/counter/CounterSearch';
 import { TextButton } from '@/components/counter/TextButton';
-import { remainderOf } from '@/components/counter/wording';
+import { paymentRemainderOf } from '@/components/counter/wording';
 import { TotalLine } from '@/components/forms/TotalLine';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
 import { ProductScanner } from '@/components/stock/barcode/ProductScanner';
 import { Button } from '@/components/ui/Button';
@@ -22,38 +22,38 @@ import { Chips } from '@/components/ui/Chips';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import type { Ask, Asked } from '@/hooks/counter/asked';
-import { usePicking } from '@/hooks/counter/usePicking';
+import type { BillSheet, OpenBillSheet } from '@/hooks/counter/bill-sheet';
+import { useProductPicker } from '@/hooks/counter/useProductPicker';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { toast } from '@/hooks/toast';
-import { useSaveDealing } from '@/hooks/trade/useSaveDealing';
+import { useSavePartyDocument } from '@/hooks/trade/useSavePartyDocument';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { i18n } from '@/language/i18n';
 import { useShop } from '@/providers/contexts';
-import { openTill, type Till, type TillOpening } from '@/services/counter/till';
-import { explain } from '@/services/explain';
-import { linkForSave } from '@/services/trade/offer-call';
+import { openTill, type Till, type TillParams } from '@/services/counter/till';
+import { explainError } from '@/services/errors';
+import { linkForSave } from '@/services/trade/proposal-call';
 
 /** `scan` opens the form with the camera on. */
 export function BillFormScreen({
   route: { params },
-}: StaticScreenProps<TillOpening & { scan?: boolean }>): ReactNode {
+}: StaticScreenProps<TillParams & { scan?: boolean }>): ReactNode {
   const { t } = useTranslation();
   const till = useTill(params);
   if (till) return <BillForm till={till} scan={params.scan} />;
   const title = t(`counter.${params.kind}.${params.documentId ? 'edit' : 'new'}`);
-  return <Missing title={title} isLoading={till === undefined} />;
+  return <MissingRecord title={title} isLoading={till === undefined} />;
 }
 
 /** Undefined while it opens, and null when the bill to start from is not in the books. */
-function useTill(opening: TillOpening): Till | null | undefined {
+function useTill(opening: TillParams): Till | null | undefined {
   const shop = useShop();
   const [outcome, setOutcome] = useState<{ till?: Till | null; error?: Error }>({});
 
   useEffect(() => {
-    openTill(shop, opening, (error) => toast.problem(explain(i18n.t, error))).then(
+    openTill(shop, opening, (error) => toast.problem(explainError(i18n.t, error))).then(
       (till) => setOutcome({ till }),
       (error: Error) => setOutcome({ error }),
     );
@@ -67,10 +67,10 @@ function useTill(opening: TillOpening): Till | null | undefined {
 function BillForm({ till, scan = false }: { till: Till; scan?: boolean }): ReactNode {
   const { t } = useTranslation();
   const cart = useStore(till.cart);
-  const [sheet, openSheet] = useState<Asked>();
+  const [sheet, openSheet] = useState<BillSheet>();
   const [isScanning, setScanning] = useState(scan);
   const [isTyping, setTyping] = useState(false);
-  const picker = usePicking(till, openSheet);
+  const picker = useProductPicker(till, openSheet);
   const checkOut = useCheckOut(till, openSheet, isScanning);
 
   const { kind, contactId } = cart;
@@ -164,7 +164,7 @@ function BillForm({ till, scan = false }: { till: Till; scan?: boolean }): React
 interface PaymentBarProps {
   till: Till;
   cart: Cart;
-  openSheet: Ask;
+  openSheet: OpenBillSheet;
   /** The Save button. On a narrow phone the paid amount moves down beside it. */
   children: ReactNode;
 }
@@ -174,7 +174,7 @@ function PaymentBar({ till, cart, openSheet, children }: PaymentBarProps): React
   const { t } = useTranslation();
   const format = useFormat();
   const settlement = settlementOf(cart);
-  const remainder = remainderOf(t, cart.kind, settlement);
+  const remainder = paymentRemainderOf(t, cart.kind, settlement);
   const tenderedPaisa = settlement.paidPaisa + settlement.changePaisa;
 
   function payBy(mode: PaymentMode): void {
@@ -213,8 +213,8 @@ function PaymentBar({ till, cart, openSheet, children }: PaymentBarProps): React
 }
 
 /** Saves the bill and shows its receipt, or opens the sheet for a missing detail. */
-function useCheckOut(till: Till, openSheet: Ask, scan: boolean): () => Promise<void> {
-  const savePartyDocument = useSaveDealing();
+function useCheckOut(till: Till, openSheet: OpenBillSheet, scan: boolean): () => Promise<void> {
+  const savePartyDocument = useSavePartyDocument();
   const { edited } = till.source;
   // A new bill's cart is stored on the phone, so only leaving an edit can lose work.
   const leave = useLeaveGuard(
@@ -222,7 +222,7 @@ function useCheckOut(till: Till, openSheet: Ask, scan: boolean): () => Promise<v
   );
 
   return async () => {
-    const missing = gapIn(till.cart.getState());
+    const missing = firstMissingDetail(till.cart.getState());
     if (missing) return openSheet(missing);
     const documentId = await till.checkOut(savePartyDocument);
     if (documentId === undefined) return;

@@ -1,7 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SlipRow } from '@/components/counter/SlipRow';
+import { BillSummaryRow } from '@/components/counter/BillSummaryRow';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -13,8 +13,8 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { dotted } from '@/language/dotted';
-import { type BillDays, billDays } from '@/services/counter/bill-days';
+import { joinWithDots } from '@/language/join-with-dots';
+import { type BillDays, listBillsByDay } from '@/services/counter/bill-days';
 
 export function BillsScreen({
   route,
@@ -47,7 +47,7 @@ export function BillsScreen({
     >
       <CardList
         sections={found?.days.map(({ day, totals, documents }) => ({
-          title: dotted(
+          title: joinWithDots(
             format.day(day, today),
             !isSearching && t('counter.billCount', { count: totals[`${kind}Count`] }),
             !isSearching && format.money(totals[`${kind}sPaisa`]),
@@ -55,7 +55,7 @@ export function BillsScreen({
           items: documents,
         }))}
         keyOf={({ id }) => id}
-        renderItem={(document) => <SlipRow document={document} />}
+        renderItem={(document) => <BillSummaryRow document={document} />}
         header={
           found?.searchedBackTo !== undefined && (
             <Notice
@@ -101,7 +101,7 @@ function useBillDays(kind: 'sale' | 'purchase', typed: string): PagedBills {
   const { limit, depth } = paging.query === query ? paging : start;
   const found = useHistory(
     useCallback(
-      (books) => billDays(books, { kind, query, limit, depth }),
+      (books) => listBillsByDay(books, { kind, query, limit, depth }),
       [kind, query, limit, depth],
     ),
   );

@@ -11,14 +11,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CashFormFrame } from '@/components/counter/CashFormFrame';
 import { AmountField } from '@/components/forms/AmountField';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Panel } from '@/components/ui/Card';
 import { FormChips, FormDay, FormField } from '@/components/ui/FormField';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory, useStored } from '@/hooks/useHistory';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
-import { beginningOf } from '@/services/counter/cashbox';
+import { firstTradingDayOf } from '@/services/counter/cashbox';
 
 export function CashAdjustmentScreen({
   route,
@@ -27,14 +27,14 @@ export function CashAdjustmentScreen({
   const documentId = route.params?.documentId;
   const document = useStored('document', documentId);
   const stored = document?.kind === 'cashAdjustment' ? document : undefined;
-  const beginning = useHistory(beginningOf);
+  const beginning = useHistory(firstTradingDayOf);
   const isLoading = document === undefined || beginning === undefined;
 
   if (documentId === OPENING_CASH_ID && !isLoading) {
     return <OpeningCashForm stored={stored} firstDay={beginning.firstDay} />;
   }
   if (documentId === undefined || stored) return <AdjustmentForm stored={stored} />;
-  return <Missing title={t('counter.shop.cashbox')} isLoading={isLoading} />;
+  return <MissingRecord title={t('counter.shop.cashbox')} isLoading={isLoading} />;
 }
 
 function AdjustmentForm({ stored }: { stored?: CashAdjustment }): ReactNode {

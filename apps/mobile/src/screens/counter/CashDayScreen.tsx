@@ -7,7 +7,7 @@ import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures } from '@/components/layout/Masthead';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
 import { Placeholder } from '@/components/ui/Placeholder';
@@ -17,8 +17,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
-import { dotted } from '@/language/dotted';
 import { categoryName } from '@/language/expense-category';
+import { joinWithDots } from '@/language/join-with-dots';
 import { cashDaysOf, type CashLine, cashLinesOn } from '@/services/counter/cashbox';
 import { toneOfBalance } from '@/theme/colours';
 
@@ -38,7 +38,7 @@ export function CashDayScreen({ route }: StaticScreenProps<{ day: Day }>): React
   const since = useHistory(useCallback((books) => cashDaysOf(books, { from: day }), [day]));
   const summary = since?.findLast((each) => each.day === day);
 
-  if (!daySchema.safeParse(day).success) return <Missing title={t('counter.shop.cashbox')} />;
+  if (!daySchema.safeParse(day).success) return <MissingRecord title={t('counter.shop.cashbox')} />;
   return (
     <Screen
       title={t('counter.shop.cashbox')}
@@ -89,8 +89,8 @@ function CashLineRow({ line }: { line: CashLine }): ReactNode {
   const name = useContactName(isPartyDocument(document) ? document.contactId : undefined);
   return (
     <Row
-      title={dotted(cashPurpose(t, document), name)}
-      subtitle={dotted(
+      title={joinWithDots(cashPurpose(t, document), name)}
+      subtitle={joinWithDots(
         t(`ledger.mode.${mode}`),
         isBill(document) && document.receiptNo,
         document.note,

@@ -10,7 +10,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CashFormFrame } from '@/components/counter/CashFormFrame';
 import { AmountField } from '@/components/forms/AmountField';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Panel } from '@/components/ui/Card';
 import { FormChips, FormDay, FormField } from '@/components/ui/FormField';
 import { useFormat } from '@/hooks/useFormat';
@@ -28,7 +28,7 @@ export function ExpenseFormScreen({
 
   if (documentId === undefined) return <ExpenseForm />;
   if (stored?.kind === 'expense') return <ExpenseForm stored={stored} />;
-  return <Missing title={t('counter.shop.editExpense')} isLoading={stored === undefined} />;
+  return <MissingRecord title={t('counter.shop.editExpense')} isLoading={stored === undefined} />;
 }
 
 const MODES = expenseSchema.shape.mode.options;

@@ -22,7 +22,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
 import { categoryName } from '@/language/expense-category';
-import { type Run, runsBy } from '@/services/runs';
+import { type ConsecutiveGroup, groupConsecutive } from '@/services/group-consecutive';
 
 const ICONS = {
   transport: 'bicycle-outline',
@@ -93,10 +93,13 @@ function readExpenses(books: Books, limit: number): Promise<BookDocument[]> {
   return daybookOf(books, 'expenses', { limit });
 }
 
-function useExpenses(): { days: Run<Day, Expense>[] | undefined; loadMore: () => void } {
+function useExpenses(): {
+  days: ConsecutiveGroup<Day, Expense>[] | undefined;
+  loadMore: () => void;
+} {
   const { items, loadMore } = usePagedHistory(readExpenses);
   const expenses = items?.filter((document) => document.kind === 'expense');
-  return { days: expenses && runsBy(expenses, ({ date }) => date), loadMore };
+  return { days: expenses && groupConsecutive(expenses, ({ date }) => date), loadMore };
 }
 
 /** Sums the daily totals in memory, which always cover more than a month. */

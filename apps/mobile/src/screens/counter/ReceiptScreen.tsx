@@ -2,19 +2,31 @@ import { subtotalOf } from '@jorakhata/domain/counter/cart';
 import { isAmountOnly } from '@jorakhata/domain/counter/line';
 import type { Settlement } from '@jorakhata/domain/counter/settlement';
 import type { BillItem } from '@jorakhata/domain/documents/bill';
-import { isAgreed, isBill, isPartyDocument, isReturn } from '@jorakhata/domain/documents/document';
+import {
+  isAgreed,
+  isBill,
+  isPartyDocument,
+  isReturn,
+  type PartyDocument,
+} from '@jorakhata/domain/documents/document';
 import type { GoodsReturn, ReturnItem } from '@jorakhata/domain/documents/goods-return';
+import type { StatementLink } from '@jorakhata/domain/ledger/statement-link';
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BillSummaryRow } from '@/components/counter/BillSummaryRow';
 import { ReceiptActions } from '@/components/counter/ReceiptActions';
-import { SlipRow } from '@/components/counter/SlipRow';
-import { freeUnits, lineSum, remainderOf, slipTime } from '@/components/counter/wording';
+import {
+  freeUnitsText,
+  paymentRemainderOf,
+  qtyTimesPriceText,
+  receiptTimeText,
+} from '@/components/counter/wording';
 import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures, MastheadTotal } from '@/components/layout/Masthead';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
-import { ReceiptLinkButton } from '@/components/ledger/ReceiptLinkButton';
+import { StatementLinkSheet } from '@/components/ledger/StatementLinkSheet';
 import { balanceLabel } from '@/components/ledger/wording';
 import { AgreementHistory } from '@/components/trade/AgreementHistory';
 import { ActionRow } from '@/components/ui/ActionRow';
@@ -31,8 +43,10 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { dotted } from '@/language/dotted';
-import type { Slip } from '@/services/counter/bill-days';
+import { joinWithDots } from '@/language/join-with-dots';
+import { useShop } from '@/providers/contexts';
+import type { BillOrReturn } from '@/services/counter/bill-days';
+import { statementLinkFor } from '@/services/ledger/statement-links';
 
 type Params = {
   documentId: string;
@@ -55,7 +69,9 @@ export function ReceiptScreen({ route }: StaticScreenProps<Params>): ReactNode {
   );
 
   if (!document || !returns || !(isBill(document) || isReturn(document))) {
-    return <Missing title={t('counter.receipt')} isLoading={document === undefined || !returns} />;
+    return (
+      <MissingRecord title={t('counter.receipt')} isLoading={document === undefined || !returns} />
+    );
   }
 
   const kind = t(`ledger.kind.${document.kind}`);
@@ -63,14 +79,14 @@ export function ReceiptScreen({ route }: StaticScreenProps<Params>): ReactNode {
   const total = { label: t('counter.total'), value: format.money(document.totalPaisa) };
   const isAsSettled =
     settled?.totalPaisa === document.totalPaisa && settled.paidPaisa === document.paidPaisa;
-  const remainder = bill && remainderOf(t, bill.kind, isAsSettled ? settled : bill);
+  const remainder = bill && paymentRemainderOf(t, bill.kind, isAsSettled ? settled : bill);
 
   return (
     <Screen
       title={isBill(document) ? `${kind} ${document.receiptNo}` : kind}
-      subtitle={dotted(
+      subtitle={joinWithDots(
         format.day(document.date, today),
-        slipTime(format, document),
+        receiptTimeText(format, document),
         name,
         document.unsent && t('kit.notSynced'),
       )}
@@ -88,7 +104,7 @@ export function ReceiptScreen({ route }: StaticScreenProps<Params>): ReactNode {
       footer={
         !document.deleted && (
           <>
-            <ReceiptLinkButton dealing={document} />
+            <ReceiptLinkButton document={document} />
             {bill && settled && (
               <Button
                 icon="add"
@@ -109,7 +125,13 @@ export function ReceiptScreen({ route }: StaticScreenProps<Params>): ReactNode {
 
 type ReceiptRow = { key: string; item?: BillItem | ReturnItem; goodsReturn?: GoodsReturn };
 
-function ReceiptList({ document, returns }: { document: Slip; returns: GoodsReturn[] }): ReactNode {
+function ReceiptList({
+  document,
+  returns,
+}: {
+  document: BillOrReturn;
+  returns: GoodsReturn[];
+}): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -117,16 +139,16 @@ function ReceiptList({ document, returns }: { document: Slip; returns: GoodsRetu
   function describe(item: BillItem | ReturnItem): string | undefined {
     if ('reason' in item) {
       const qty = item.productId && format.quantity(item.qty, item.unit);
-      return dotted(qty, t(`counter.reason.${item.reason}`));
+      return joinWithDots(qty, t(`counter.reason.${item.reason}`));
     }
     return isAmountOnly(item)
       ? undefined
-      : dotted(lineSum(format, item), freeUnits(t, format, item));
+      : joinWithDots(qtyTimesPriceText(format, item), freeUnitsText(t, format, item));
   }
 
   function renderRow({ item, goodsReturn }: ReceiptRow): ReactNode {
     if (goodsReturn)
-      return <SlipRow document={goodsReturn} day={format.day(goodsReturn.date, today)} />;
+      return <BillSummaryRow document={goodsReturn} day={format.day(goodsReturn.date, today)} />;
     if (!item) return <ReceiptFigures document={document} />;
     return (
       <Row title={item.name} subtitle={describe(item)} value={format.money(item.totalPaisa)} />
@@ -149,13 +171,13 @@ function ReceiptList({ document, returns }: { document: Slip; returns: GoodsRetu
       keyOf={({ key }) => key}
       renderItem={renderRow}
       header={<ReceiptActions document={document} hasReturns={returns.length > 0} />}
-      footer={isAgreed(document) && <AgreementHistory dealing={document} />}
+      footer={isAgreed(document) && <AgreementHistory document={document} />}
     />
   );
 }
 
 /** The foot of a receipt: the sums, who it was with, and what was noted. */
-function ReceiptFigures({ document }: { document: Slip }): ReactNode {
+function ReceiptFigures({ document }: { document: BillOrReturn }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { money } = useFormat();
@@ -164,7 +186,7 @@ function ReceiptFigures({ document }: { document: Slip }): ReactNode {
   const { totalPaisa, paidPaisa, mode, note, reference } = document;
   const bill = isBill(document) ? document : undefined;
   const hasDiscount = bill !== undefined && bill.discountPaisa > 0;
-  const remainder = bill && remainderOf(t, bill.kind, bill);
+  const remainder = bill && paymentRemainderOf(t, bill.kind, bill);
 
   return (
     <Card>
@@ -175,7 +197,10 @@ function ReceiptFigures({ document }: { document: Slip }): ReactNode {
       <FigureRow label={t('counter.total')} value={money(totalPaisa)} />
       {paidPaisa > 0 && (
         <FigureRow
-          label={dotted(t(bill ? 'counter.paid' : 'counter.refunded'), t(`ledger.mode.${mode}`))}
+          label={joinWithDots(
+            t(bill ? 'counter.paid' : 'counter.refunded'),
+            t(`ledger.mode.${mode}`),
+          )}
           value={money(paidPaisa)}
         />
       )}
@@ -191,7 +216,7 @@ function ReceiptFigures({ document }: { document: Slip }): ReactNode {
         <Row
           leading={<Avatar name={contact.name} />}
           title={contact.name}
-          subtitle={dotted(
+          subtitle={joinWithDots(
             balanceLabel(t, balancePaisa),
             balancePaisa !== 0 && money(Math.abs(balancePaisa)),
           )}
@@ -209,5 +234,25 @@ function ReceiptFigures({ document }: { document: Slip }): ReactNode {
         />
       )}
     </Card>
+  );
+}
+
+function ReceiptLinkButton({ document }: { document: PartyDocument }): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const [link, setLink] = useState<StatementLink>();
+  const subject = { documentId: document.id, contactId: document.contactId };
+
+  if (document.deleted) return null;
+  return (
+    <>
+      <Button
+        look="tinted"
+        icon="share-social-outline"
+        label={t('ledger.sharing.sendReceipt')}
+        onPress={async () => setLink(await statementLinkFor(shop, subject))}
+      />
+      {link && <StatementLinkSheet link={link} onClose={() => setLink(undefined)} />}
+    </>
   );
 }

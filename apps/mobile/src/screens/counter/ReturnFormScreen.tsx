@@ -20,10 +20,10 @@ import type { z } from 'zod';
 import { ReturnLineRow } from '@/components/counter/ReturnLineRow';
 import { ReturnSheet } from '@/components/counter/ReturnSheet';
 import { TextButton } from '@/components/counter/TextButton';
-import { settledBy } from '@/components/counter/wording';
+import { paymentModeText } from '@/components/counter/wording';
 import { TotalLine } from '@/components/forms/TotalLine';
 import { CardList } from '@/components/layout/CardList';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Card';
@@ -36,15 +36,15 @@ import { Text } from '@/components/ui/Text';
 import { balanceOf } from '@/database/selectors';
 import { useReturns } from '@/hooks/counter/useReturns';
 import { useContactName } from '@/hooks/ledger/useContactName';
-import { useSaveDealing } from '@/hooks/trade/useSaveDealing';
+import { useSavePartyDocument } from '@/hooks/trade/useSavePartyDocument';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
-import { linkForSave } from '@/services/trade/offer-call';
+import { linkForSave } from '@/services/trade/proposal-call';
 
 /** `documentId` edits a return, or starts a new one from a rejected one. */
 export function ReturnFormScreen({
@@ -58,7 +58,7 @@ export function ReturnFormScreen({
 
   const isLoading = bill === undefined || edited === undefined || !returns;
   if (isLoading || !bill || !isBill(bill)) {
-    return <Missing title={t('counter.returnTitle')} isLoading={isLoading} />;
+    return <MissingRecord title={t('counter.returnTitle')} isLoading={isLoading} />;
   }
   return (
     <ReturnForm
@@ -95,7 +95,7 @@ function ReturnForm(source: ReturnSource): ReactNode {
   return (
     <Screen
       title={t('counter.returnTitle')}
-      subtitle={dotted(`${t(`ledger.kind.${kind}`)} ${receiptNo}`, name)}
+      subtitle={joinWithDots(`${t(`ledger.kind.${kind}`)} ${receiptNo}`, name)}
       header={
         lines.length >= SEARCHED_FROM_LINES && (
           <SearchField label={t('counter.returnSearch')} value={query} onChangeText={setQuery} />
@@ -116,7 +116,7 @@ function ReturnForm(source: ReturnSource): ReactNode {
             </TotalLine>
             <Chips
               label={t('counter.mode')}
-              options={modes.map((value) => ({ value, label: settledBy(t, value) }))}
+              options={modes.map((value) => ({ value, label: paymentModeText(t, value) }))}
               value={draft.mode}
               onChange={draft.setMode}
             />
@@ -209,7 +209,7 @@ interface ReturnDraft {
 
 function useReturnDraft({ bill, returns, edited }: ReturnSource): ReturnDraft {
   const { clock } = useShop();
-  const savePartyDocument = useSaveDealing();
+  const savePartyDocument = useSavePartyDocument();
   const products = useBooks((state) => state.product);
   const balancePaisa = useBooks((state) => balanceOf(state, bill.contactId ?? ''));
   // A rejected or voided return cannot be edited, so saving makes a new one.

@@ -14,7 +14,7 @@ import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card, Panel } from '@/components/ui/Card';
-import { DayBars } from '@/components/ui/DayBars';
+import { DayBarChart } from '@/components/ui/DayBarChart';
 import { Icon, type IconName, IconTile } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -26,8 +26,8 @@ import { useBooks, useSlices } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
-import { dotted } from '@/language/dotted';
-import { DAYS_BEFORE } from '@/services/counter/late-costs';
+import { joinWithDots } from '@/language/join-with-dots';
+import { RECENT_DAYS } from '@/services/counter/late-costs';
 import { toneOfBalance } from '@/theme/colours';
 
 export function ShopScreen(): ReactNode {
@@ -230,9 +230,9 @@ function Tile({ icon, label, onPress }: TileProps): ReactNode {
 function WeekCard({ today }: { today: Day }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const [chosen, setChosen] = useState(DAYS_BEFORE);
-  const dayAt = (index: number): Day => shiftDay(today, index - DAYS_BEFORE);
-  const days = Array.from({ length: DAYS_BEFORE + 1 }, (_, index) => dayAt(index));
+  const [chosen, setChosen] = useState(RECENT_DAYS);
+  const dayAt = (index: number): Day => shiftDay(today, index - RECENT_DAYS);
+  const days = Array.from({ length: RECENT_DAYS + 1 }, (_, index) => dayAt(index));
   const chosenDay = dayAt(chosen);
   const week = useSlices((state) => days.map((day) => totalsOn(state, day)));
   const totals = useBooks((state) => totalsOn(state, chosenDay));
@@ -245,12 +245,12 @@ function WeekCard({ today }: { today: Day }): ReactNode {
         <Text bold>{format.money(sumOf(week, ({ salesPaisa }) => salesPaisa))}</Text>
       </View>
       <View className="-mx-1">
-        <DayBars
+        <DayBarChart
           label={t('counter.shop.week')}
           chosen={chosen}
           onChoose={setChosen}
           bars={week.map(({ salesPaisa }, index) => {
-            const label = index === DAYS_BEFORE ? t('kit.today') : format.date(dayAt(index), 'EEE');
+            const label = index === RECENT_DAYS ? t('kit.today') : format.date(dayAt(index), 'EEE');
             return {
               value: salesPaisa,
               label,
@@ -261,7 +261,7 @@ function WeekCard({ today }: { today: Day }): ReactNode {
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3 border-t border-line pt-2.5">
         <Text size="small" ink="quiet">
-          {dotted(
+          {joinWithDots(
             format.day(chosenDay, today),
             t('counter.shop.daySales', { amount: format.money(totals.salesPaisa) }),
           )}

@@ -2,7 +2,7 @@ import { positivePaisa } from '@jorakhata/domain/fields/stored';
 import {
   type ExpenseDetails,
   leftToAssign,
-  type SharedExpenseForm,
+  type SharedExpenseFormInput,
   sharedExpenseFormSchema,
 } from '@jorakhata/domain/groups/forms';
 import { type GroupMember, SPLITS } from '@jorakhata/domain/groups/records';
@@ -14,10 +14,10 @@ import { type Control, useController, useFormState, useWatch } from 'react-hook-
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AmountField } from '@/components/forms/AmountField';
+import { GroupPaymentForm, type GroupPaymentProps } from '@/components/groups/GroupPaymentForm';
 import { NotInGroup } from '@/components/groups/NotInGroup';
-import { PaymentForm, type PaymentProps } from '@/components/groups/PaymentForm';
 import { SettlementForm } from '@/components/groups/SettlementForm';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Card, Panel } from '@/components/ui/Card';
 import { FormChips, FormDay, FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
@@ -27,7 +27,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useToday } from '@/hooks/useToday';
-import { membersFor } from '@/services/groups/reading';
+import { selectableMembers } from '@/services/groups/read-groups';
 
 /** Adds a group expense, or edits a saved expense or settlement. */
 export function GroupExpenseScreen({
@@ -41,17 +41,17 @@ export function GroupExpenseScreen({
   if (!joined) return <NotInGroup />;
   if (!expenseId) return <ExpenseForm joined={joined} />;
   if (saved?.groupId !== groupId)
-    return <Missing title={t('groups.editExpense')} isLoading={saved === undefined} />;
+    return <MissingRecord title={t('groups.editExpense')} isLoading={saved === undefined} />;
   const Form = saved.kind === 'settlement' ? SettlementForm : ExpenseForm;
   return <Form key={saved.id} joined={joined} saved={saved} />;
 }
 
-function ExpenseForm({ joined, saved }: PaymentProps): ReactNode {
+function ExpenseForm({ joined, saved }: GroupPaymentProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   // The form stores shares by position, so the member list must not change while it is open.
-  const [members] = useState(() => membersFor(joined, saved));
+  const [members] = useState(() => selectableMembers(joined, saved));
   const customShares = saved?.split === 'custom' ? saved.shares : [];
 
   const form = useSchemaForm(sharedExpenseFormSchema, {
@@ -72,7 +72,7 @@ function ExpenseForm({ joined, saved }: PaymentProps): ReactNode {
   const Split = useWatch({ control, name: 'split' }) === 'equal' ? EqualSplit : CustomSplit;
 
   return (
-    <PaymentForm
+    <GroupPaymentForm
       kind="expense"
       title={t(saved ? 'groups.editExpense' : 'groups.addExpense')}
       joined={joined}
@@ -98,12 +98,12 @@ function ExpenseForm({ joined, saved }: PaymentProps): ReactNode {
         options={SPLITS.map((value) => ({ value, label: t(`groups.${value}`) }))}
       />
       <Split control={control} members={members} />
-    </PaymentForm>
+    </GroupPaymentForm>
   );
 }
 
 interface SplitProps {
-  control: Control<SharedExpenseForm, unknown, ExpenseDetails>;
+  control: Control<SharedExpenseFormInput, unknown, ExpenseDetails>;
   members: readonly GroupMember[];
 }
 

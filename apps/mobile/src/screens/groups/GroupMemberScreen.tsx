@@ -1,4 +1,4 @@
-import { mayShutOut } from '@jorakhata/domain/groups/access';
+import { mayRevokeAccess } from '@jorakhata/domain/groups/commands';
 import { memberFormSchema } from '@jorakhata/domain/groups/forms';
 import { parsePhone } from '@jorakhata/domain/text/phone';
 import type { StaticScreenProps } from '@react-navigation/native';
@@ -19,8 +19,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useConfirm, useShop } from '@/providers/contexts';
-import { removeMember, saveMember, shutOutMember } from '@/services/groups/members';
-import type { JoinedGroup, ListedMember } from '@/services/groups/reading';
+import { removeMember, revokeMemberAccess, saveMember } from '@/services/groups/members';
+import type { JoinedGroup, ListedMember } from '@/services/groups/read-groups';
 
 export function GroupMemberScreen({
   route,
@@ -112,7 +112,7 @@ interface RemoveMemberButtonProps {
   onDone: () => void;
 }
 
-const EXITS = { shutOut: shutOutMember, remove: removeMember };
+const EXITS = { shutOut: revokeMemberAccess, remove: removeMember };
 
 /** Ends a member's access to the group, or takes a settled one off its list. */
 function RemoveMemberButton({ joined, member, onDone }: RemoveMemberButtonProps): ReactNode {
@@ -131,7 +131,7 @@ function RemoveMemberButton({ joined, member, onDone }: RemoveMemberButtonProps)
     if (isSure) await EXITS[exit](shop, member).then(onDone);
   }
 
-  if (!mayShutOut(joined.group, joined.membership.memberId, member)) return null;
+  if (!mayRevokeAccess(joined.group, joined.membership.memberId, member)) return null;
   if (exit === 'remove' && member.netPaisa !== 0) {
     return (
       <Text size="small" ink="quiet">

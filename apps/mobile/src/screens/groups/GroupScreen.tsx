@@ -5,7 +5,7 @@ import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Balances } from '@/components/groups/Balances';
+import { GroupBalances } from '@/components/groups/GroupBalances';
 import { GroupMenu } from '@/components/groups/GroupMenu';
 import { NotInGroup } from '@/components/groups/NotInGroup';
 import { CardList } from '@/components/layout/CardList';
@@ -17,8 +17,7 @@ import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
-import { PendingPill } from '@/components/ui/PendingPill';
-import { Pill } from '@/components/ui/Pill';
+import { PendingPill, Pill } from '@/components/ui/Pill';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Row } from '@/components/ui/Row';
 import type { LocalRecord } from '@/database/tables';
@@ -26,15 +25,15 @@ import { useGroup } from '@/hooks/groups/useGroups';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory, usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import {
-  doublesIn,
-  keepDouble,
+  keepSettlementSeparate,
+  readDuplicateSettlements,
   restoreLostCopy,
   saveGroupExpense,
 } from '@/services/groups/expenses';
-import { expensesOf, type JoinedGroup, memberName } from '@/services/groups/reading';
+import { type JoinedGroup, memberName, readGroupExpenses } from '@/services/groups/read-groups';
 
 const PARTS = ['balances', 'expenses'] as const;
 
@@ -47,7 +46,7 @@ export function GroupScreen({ route }: StaticScreenProps<{ groupId: string }>): 
   const joined = useGroup(groupId);
   const [part, setPart] = useState<(typeof PARTS)[number]>('balances');
   const { items, loadMore } = usePagedHistory(
-    useCallback((books, limit) => expensesOf(books, groupId, limit), [groupId]),
+    useCallback((books, limit) => readGroupExpenses(books, groupId, limit), [groupId]),
   );
 
   if (!joined) return <NotInGroup />;
@@ -93,7 +92,7 @@ export function GroupScreen({ route }: StaticScreenProps<{ groupId: string }>): 
             />
           )}
           <DuplicateSettlementNotice joined={joined} />
-          <Balances joined={joined} />
+          <GroupBalances joined={joined} />
         </Body>
       ) : (
         <CardList
@@ -120,7 +119,9 @@ function DuplicateSettlementNotice({ joined }: { joined: JoinedGroup }): ReactNo
   const shop = useShop();
   const format = useFormat();
   const groupId = joined.group.id;
-  const duplicates = useHistory(useCallback((books) => doublesIn(books, groupId), [groupId]));
+  const duplicates = useHistory(
+    useCallback((books) => readDuplicateSettlements(books, groupId), [groupId]),
+  );
   // Keeping both changes no history, so the list is not read again.
   const [keptIds, setKeptIds] = useState<string[]>([]);
   const duplicate = duplicates?.find(({ id }) => !keptIds.includes(id));
@@ -135,20 +136,22 @@ function DuplicateSettlementNotice({ joined }: { joined: JoinedGroup }): ReactNo
   return (
     <Menu
       key={duplicate.id}
-      title={t('trade.matching.twin.title')}
+      title={t('trade.matching.duplicate.title')}
       opener={(onPress) => <Notice text={text} action={{ label: t('sync.open'), onPress }} />}
       choices={[
         {
           icon: 'git-compare-outline',
-          label: t('trade.matching.twin.same'),
+          label: t('trade.matching.duplicate.same'),
           hint: t('groups.doubledHint', { amount }),
           onPress: () => saveGroupExpense(shop, { ...duplicate, deleted: true }),
         },
         {
           icon: 'list-outline',
-          label: t('trade.matching.twin.separate'),
+          label: t('trade.matching.duplicate.separate'),
           onPress: () =>
-            keepDouble(shop, duplicate).then(() => setKeptIds([...keptIds, duplicate.id])),
+            keepSettlementSeparate(shop, duplicate).then(() =>
+              setKeptIds([...keptIds, duplicate.id]),
+            ),
         },
       ]}
     />
@@ -187,7 +190,7 @@ function ExpenseRow({ joined, expense, today }: ExpenseRowProps): ReactNode {
   const row = (onPress: () => void): ReactNode => (
     <Row
       title={title}
-      subtitle={dotted(format.day(expense.date, today), detail)}
+      subtitle={joinWithDots(format.day(expense.date, today), detail)}
       value={format.money(expense.amountPaisa)}
       caption={caption}
       onPress={onPress}

@@ -1,6 +1,6 @@
 import type { Contact } from '@jorakhata/domain/ledger/contact';
 import type { Link } from '@jorakhata/domain/trade/link';
-import { balanceIfAccepted } from '@jorakhata/domain/trade/outlook';
+import { balanceIfAccepted } from '@jorakhata/domain/trade/preview';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ComponentProps, type ReactNode, useCallback } from 'react';
@@ -8,13 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { MastheadTotal } from '@/components/layout/Masthead';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
 import { ContactActions } from '@/components/ledger/ContactActions';
 import { EntryRow } from '@/components/ledger/EntryRow';
 import { balanceLabel } from '@/components/ledger/wording';
-import { FacingBalances } from '@/components/trade/FacingPages';
-import { MatchProof } from '@/components/trade/MatchBadge';
+import { BalanceColumns } from '@/components/trade/AmountColumns';
+import { MatchDetailsButton } from '@/components/trade/MatchBadge';
 import { WaitingRow } from '@/components/trade/WaitingRow';
 import { Button } from '@/components/ui/Button';
 import { Menu } from '@/components/ui/Menu';
@@ -22,16 +22,16 @@ import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { type LedgerLine, ledgerOf } from '@/database/history';
 import { activeLinkOf, balanceOf } from '@/database/selectors';
-import { useTwins, useWaiting } from '@/hooks/trade/usePending';
+import { useDuplicates, useWaitingProposals } from '@/hooks/trade/useProposals';
 import { useBooks, useSlices } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
+import { groupConsecutive } from '@/services/group-consecutive';
 import { changeContact } from '@/services/ledger/contacts';
-import { runsBy } from '@/services/runs';
-import { ownFigures } from '@/services/trade/match-checks';
+import { localLinkFigures } from '@/services/trade/match-checks';
 
 export function ContactLedgerScreen({
   route,
@@ -44,9 +44,9 @@ export function ContactLedgerScreen({
   const contact = useBooks((state) => state.contact.get(contactId));
   const link = useBooks((state) => activeLinkOf(state, contactId));
   const balancePaisa = useBooks((state) => balanceOf(state, contactId));
-  const duplicates = useTwins();
+  const duplicates = useDuplicates();
   const { sections, loadMore } = useLedgerSections(contactId, link);
-  if (!contact) return <Missing title={t('kit.tabs.home')} />;
+  if (!contact) return <MissingRecord title={t('kit.tabs.home')} />;
 
   const { name, type, phone, archived } = contact;
   const relationship = t(link ? `trade.matching.linkedAs.${type}` : `ledger.type.${type}`);
@@ -69,7 +69,7 @@ export function ContactLedgerScreen({
   return (
     <Screen
       title={name}
-      subtitle={dotted(
+      subtitle={joinWithDots(
         archived ? t('ledger.filter.archived') : relationship,
         !link && phone && format.phone(phone),
       )}
@@ -79,7 +79,7 @@ export function ContactLedgerScreen({
           label={balanceLabel(t, balancePaisa)}
           value={format.money(Math.abs(balancePaisa))}
         >
-          {link && <MatchProof link={link} />}
+          {link && <MatchDetailsButton link={link} />}
         </MastheadTotal>
       }
       footer={<GaveGotButtons contactId={contactId} />}
@@ -151,7 +151,7 @@ function ContactMenu({ contact, isLinked }: { contact: Contact; isLinked: boolea
 function StartingBalanceNotice({ link, contactId }: { link: Link; contactId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { balancePaisa, agreedPaisa } = useSlices((state) => ownFigures(state, link.id));
+  const { balancePaisa, agreedPaisa } = useSlices((state) => localLinkFigures(state, link.id));
 
   return (
     <>
@@ -164,7 +164,7 @@ function StartingBalanceNotice({ link, contactId }: { link: Link; contactId: str
         }}
       />
       {agreedPaisa !== 0 && (
-        <FacingBalances
+        <BalanceColumns
           balances={[
             [t('trade.matching.part.agreed'), agreedPaisa],
             [t('trade.matching.notAgreed'), balancePaisa - agreedPaisa],
@@ -209,12 +209,12 @@ interface LedgerSections {
 function useLedgerSections(contactId: string, link: Link | undefined): LedgerSections {
   const { t } = useTranslation();
   const format = useFormat();
-  const waiting = useWaiting(contactId);
+  const waiting = useWaitingProposals(contactId);
   const { items, loadMore } = usePagedHistory(
     useCallback((books, limit) => ledgerOf(books, contactId, limit), [contactId]),
   );
   const previewPaisa = useBooks((state) =>
-    link && waiting ? balanceIfAccepted(ownFigures(state, link.id), waiting) : 0,
+    link && waiting ? balanceIfAccepted(localLinkFigures(state, link.id), waiting) : 0,
   );
 
   if (!items || !waiting) return { sections: undefined, loadMore };
@@ -228,7 +228,7 @@ function useLedgerSections(contactId: string, link: Link | undefined): LedgerSec
           amount,
         });
   // Lines stay in date order, so that the running balance can be followed down the page.
-  const runs = runsBy(items, (line) => agreementStateOf(line, link)).map((run) => ({
+  const runs = groupConsecutive(items, (line) => agreementStateOf(line, link)).map((run) => ({
     ...run,
     title: t(`trade.matching.part.${run.key}`),
   }));

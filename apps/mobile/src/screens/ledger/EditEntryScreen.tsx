@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { EntryForm } from '@/components/ledger/EntryForm';
 import { useStored } from '@/hooks/useHistory';
 import { useShop } from '@/providers/contexts';
@@ -21,6 +21,6 @@ export function EditEntryScreen({ route }: StaticScreenProps<{ documentId: strin
   };
 
   if (entry?.kind !== 'entry')
-    return <Missing title={t('ledger.entry.edit')} isLoading={entry === undefined} />;
+    return <MissingRecord title={t('ledger.entry.edit')} isLoading={entry === undefined} />;
   return <EntryForm isNew={false} entry={{ ...entry, deleted: false }} deletion={deletion} />;
 }

@@ -18,13 +18,13 @@ import { MatchBadge } from '@/components/trade/MatchBadge';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FilterChips } from '@/components/ui/FilterChips';
+import { FilterChips } from '@/components/ui/Chips';
 import { IconTile } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { SortMenu } from '@/components/ui/Menu';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
-import { SortMenu } from '@/components/ui/SortMenu';
 import { Text } from '@/components/ui/Text';
 import { activeLinkOf, ownName, totalsOn } from '@/database/selectors';
 import {
@@ -37,7 +37,7 @@ import {
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -166,7 +166,7 @@ function ContactRow({
   const link = useBooks((state) => activeLinkOf(state, contact.id));
   const isToCollect = contact.collectionDate !== undefined && isCollectable(balancePaisa);
   const hasPill = link !== undefined || isToCollect;
-  const about = dotted(
+  const about = joinWithDots(
     contact.archived ? t('ledger.filter.archived') : t(`ledger.type.${contact.type}`),
     lastEntryDate && format.day(lastEntryDate, today),
   );

@@ -1,8 +1,8 @@
-import { type Direction, usualMode } from '@jorakhata/domain/ledger/direction';
+import { type Direction, usualEntryMode } from '@jorakhata/domain/ledger/direction';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { EntryForm } from '@/components/ledger/EntryForm';
 import { useBooks } from '@/hooks/useBooks';
 import { useShop } from '@/providers/contexts';
@@ -22,8 +22,8 @@ export function NewEntryScreen({ route }: Props): ReactNode {
   // The id is fixed when the form opens, so that saving twice can only ever make one entry.
   const [fixed] = useState(() => ({ id: clock.newId(), date: clock.today() }));
 
-  if (!contact) return <Missing title={t('ledger.entry.new')} />;
-  const mode = usualMode(contact.type, direction);
+  if (!contact) return <MissingRecord title={t('ledger.entry.new')} />;
+  const mode = usualEntryMode(contact.type, direction);
   return (
     <EntryForm
       isNew

@@ -4,17 +4,16 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { LinkSheet } from '@/components/ledger/LinkSheet';
+import { StatementLinkSheet } from '@/components/ledger/StatementLinkSheet';
 import { IconTile } from '@/components/ui/Icon';
-import { PendingPill } from '@/components/ui/PendingPill';
-import { Pill } from '@/components/ui/Pill';
+import { PendingPill, Pill } from '@/components/ui/Pill';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Row } from '@/components/ui/Row';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { type SharedLink, sharedLinks } from '@/services/ledger/statement-links';
 
 export function SharedLinksScreen(): ReactNode {
@@ -39,7 +38,7 @@ export function SharedLinksScreen(): ReactNode {
         }
         onEndReached={loadMore}
       />
-      {opened && <LinkSheet link={opened} onClose={() => setOpened(undefined)} />}
+      {opened && <StatementLinkSheet link={opened} onClose={() => setOpened(undefined)} />}
     </Screen>
   );
 }
@@ -54,7 +53,7 @@ function SharedLinkRow({ link, receipt, today, onPress }: SharedLinkRowProps): R
   const { t } = useTranslation();
   const format = useFormat();
   const name = useContactName(contactId);
-  const what = dotted(
+  const what = joinWithDots(
     t(documentId ? 'ledger.sharing.receipt' : 'ledger.sharing.statement'),
     receipt && 'totalPaisa' in receipt && format.money(receipt.totalPaisa),
   );
@@ -67,7 +66,7 @@ function SharedLinkRow({ link, receipt, today, onPress }: SharedLinkRowProps): R
         />
       }
       title={name ?? what}
-      subtitle={dotted(name && what, format.day(dayOf(createdAt), today))}
+      subtitle={joinWithDots(name && what, format.day(dayOf(createdAt), today))}
       trailing={
         <Pill
           tone={revoked ? 'quiet' : 'toward'}

@@ -1,5 +1,5 @@
 import type { Contact } from '@jorakhata/domain/ledger/contact';
-import { type Direction, usualMode } from '@jorakhata/domain/ledger/direction';
+import { type Direction, usualEntryMode } from '@jorakhata/domain/ledger/direction';
 import { MAX_SENTENCE_LENGTH } from '@jorakhata/domain/ledger/voice/spoken-entry';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { type Language, LANGUAGES } from '@jorakhata/domain/text/language';
@@ -9,8 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
-import { EntryPreview } from '@/components/ledger/EntryPreview';
 import { PartySheet } from '@/components/ledger/PartySheet';
+import { SpokenEntryPreview } from '@/components/ledger/SpokenEntryPreview';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
@@ -21,7 +21,7 @@ import { Placeholder } from '@/components/ui/Placeholder';
 import { Text } from '@/components/ui/Text';
 import type { SpeechProblem } from '@/device/device';
 import { useSpokenEntry } from '@/hooks/ledger/useSpokenEntry';
-import { useSaveDealing } from '@/hooks/trade/useSaveDealing';
+import { useSavePartyDocument } from '@/hooks/trade/useSavePartyDocument';
 import { useFormat } from '@/hooks/useFormat';
 import { translatorFor } from '@/language/i18n';
 import { useDevice, useShop } from '@/providers/contexts';
@@ -60,7 +60,7 @@ export function VoiceEntryScreen(): ReactNode {
           onChangeText={setSentence}
           error={isTooLong ? t('problems.field.tooLong') : undefined}
         />
-        {hasPreview && <EntryPreview entry={entry} onCorrect={correct} />}
+        {hasPreview && <SpokenEntryPreview entry={entry} onCorrect={correct} />}
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text size="small" bold ink="quiet">
             {t('ledger.voice.spokenLanguage')}
@@ -143,7 +143,7 @@ function PreviewButtons({ contact, direction, amountPaisa }: PreviewButtonsProps
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clock } = useShop();
-  const savePartyDocument = useSaveDealing();
+  const savePartyDocument = useSavePartyDocument();
   // The id is fixed while the preview shows, so that confirming twice makes one entry.
   const [id] = useState(() => clock.newId());
   const spoken = { contactId: contact.id, direction, source: 'voice' } as const;
@@ -154,7 +154,7 @@ function PreviewButtons({ contact, direction, amountPaisa }: PreviewButtonsProps
     return <Button label={t('ledger.voice.typeAmount')} onPress={edit} />;
 
   const confirm = async (): Promise<void> => {
-    const mode = usualMode(contact.type, direction);
+    const mode = usualEntryMode(contact.type, direction);
     if (
       await savePartyDocument({
         ...spoken,

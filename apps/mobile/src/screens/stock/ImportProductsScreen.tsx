@@ -1,12 +1,12 @@
 import type { Table } from '@jorakhata/domain/stock/import/layout';
-import { type Plan, planImport } from '@jorakhata/domain/stock/import/plan';
+import { type ImportPlan, planImport } from '@jorakhata/domain/stock/import/plan';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
-import { ImportPreview } from '@/components/stock/import/ImportPreview';
-import { SourceChoices } from '@/components/stock/import/SourceChoices';
+import { ImportPreview } from '@/components/stock/ImportPreview';
+import { ImportSourceChoices } from '@/components/stock/ImportSourceChoices';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Button } from '@/components/ui/Button';
 import { Card, Panel } from '@/components/ui/Card';
@@ -62,7 +62,7 @@ export function ImportProductsScreen(): ReactNode {
   }
 
   const choices = (
-    <SourceChoices
+    <ImportSourceChoices
       tables={file.tables}
       layout={file.layout}
       onTable={(table) => attempt(() => chooseTable(table))}
@@ -103,7 +103,7 @@ export function ImportProductsScreen(): ReactNode {
 
 interface ImportPlanState {
   /** Absent until a column holds the names, and from the start of saving. */
-  plan: Plan | undefined;
+  plan: ImportPlan | undefined;
   replacesStock: boolean;
   setReplacesStock: (replaces: boolean) => void;
   /** From 0 to 1, once saving has begun. */

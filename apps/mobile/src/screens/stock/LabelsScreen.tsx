@@ -5,16 +5,15 @@ import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Chips } from '@/components/ui/Chips';
+import { Chips, FilterChips } from '@/components/ui/Chips';
 import { Labelled } from '@/components/ui/Field';
-import { FilterChips } from '@/components/ui/FilterChips';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
 import { Toggle } from '@/components/ui/Toggle';
 import { useBooks } from '@/hooks/useBooks';
-import { type Choosing, useChoice } from '@/hooks/useChoice';
 import { useFormat } from '@/hooks/useFormat';
-import { dotted } from '@/language/dotted';
+import { type ItemSelection, useSelection } from '@/hooks/useSelection';
+import { joinWithDots } from '@/language/join-with-dots';
 import { useDevice, useShop } from '@/providers/contexts';
 import { LABELS_PER_PAGE } from '@/services/stock/barcode/label-sheet';
 import {
@@ -81,7 +80,7 @@ export function LabelsScreen({
           <Toggle
             role="checkbox"
             label={item.product.name}
-            hint={dotted(
+            hint={joinWithDots(
               labelPriceOf(format, item),
               labelCodeOf(item) ?? t('stock.scanner.getsCode'),
             )}
@@ -107,7 +106,7 @@ export function LabelsScreen({
 const LABEL_FILTERS = ['all', 'unmarked'] as const;
 type LabelFilter = (typeof LABEL_FILTERS)[number];
 
-interface LabelChoice extends Choosing<ProductMatch> {
+interface LabelChoice extends ItemSelection<ProductMatch> {
   listed: ProductMatch[];
   /** All that is ticked, including what the current search or filter hides. */
   chosen: ProductMatch[];
@@ -120,7 +119,7 @@ function useLabelChoice(
   filter: LabelFilter,
 ): LabelChoice {
   const products = useBooks((state) => state.product);
-  const { isChosen, choose } = useChoice(sizeKey, productId ? [productId] : []);
+  const { isChosen, choose } = useSelection(sizeKey, productId ? [productId] : []);
 
   const all = useMemo(() => searchProducts(products, '').flatMap(sizesOf), [products]);
   const listed = useMemo(() => {

@@ -9,7 +9,7 @@ import { SaveButtons } from '@/components/forms/SaveButtons';
 import { SideBySide } from '@/components/forms/SideBySide';
 import { UnitSuffix } from '@/components/forms/UnitSuffix';
 import { WordField } from '@/components/forms/WordField';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { BarcodesField } from '@/components/stock/BarcodesField';
@@ -36,7 +36,7 @@ export function ProductFormScreen({
   const { t } = useTranslation();
   const product = useBooks((state) => state.product.get(productId ?? ''));
 
-  if (productId && !product) return <Missing title={t('stock.form.edit')} />;
+  if (productId && !product) return <MissingRecord title={t('stock.form.edit')} />;
   return (
     <ProductForm
       key={productId}

@@ -6,9 +6,9 @@ import {
   type StockLevel,
   stockValueOf,
 } from '@jorakhata/domain/stock/level';
-import { PACE_DAYS } from '@jorakhata/domain/stock/pace';
 import { inPacks } from '@jorakhata/domain/stock/packs';
 import type { Product } from '@jorakhata/domain/stock/product';
+import { PACE_DAYS } from '@jorakhata/domain/stock/reorder';
 import { needsRestocking } from '@jorakhata/domain/stock/status';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
@@ -16,14 +16,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures } from '@/components/layout/Masthead';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
 import { MoveRow } from '@/components/stock/MoveRow';
 import { ProductTile } from '@/components/stock/ProductTile';
 import { StockButtons } from '@/components/stock/StockButtons';
 import { packedText, packText } from '@/components/stock/wording';
 import { Card } from '@/components/ui/Card';
-import { DayLine } from '@/components/ui/DayLine';
+import { DayLineChart } from '@/components/ui/DayLineChart';
 import { IconButton } from '@/components/ui/IconButton';
 import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
@@ -31,16 +31,20 @@ import { Placeholder } from '@/components/ui/Placeholder';
 import { FigureRow, Row } from '@/components/ui/Row';
 import { levelOf } from '@/database/selectors';
 import { useContactName } from '@/hooks/ledger/useContactName';
-import { usePace } from '@/hooks/stock/usePace';
+import { useSalesPace } from '@/hooks/stock/useSalesPace';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory, usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import { changeProduct } from '@/services/stock/products';
-import { closingStocksOf, deliveriesOf, toldMovesOf } from '@/services/stock/stock-history';
+import {
+  closingStocksOf,
+  movesWithDocumentsOf,
+  purchaseMovesOf,
+} from '@/services/stock/stock-history';
 
 export function ProductScreen({ route }: StaticScreenProps<{ productId: string }>): ReactNode {
   const { productId } = route.params;
@@ -50,10 +54,10 @@ export function ProductScreen({ route }: StaticScreenProps<{ productId: string }
   const product = useBooks((state) => state.product.get(productId));
   const level = useBooks((state) => levelOf(state, productId));
   const { items, loadMore } = usePagedHistory(
-    useCallback((books, limit) => toldMovesOf(books, productId, limit), [productId]),
+    useCallback((books, limit) => movesWithDocumentsOf(books, productId, limit), [productId]),
   );
 
-  if (!product) return <Missing title={t('kit.tabs.products')} />;
+  if (!product) return <MissingRecord title={t('kit.tabs.products')} />;
   const valuePaisa = level.isTracked ? stockValueOf(level) : undefined;
   const figures = [
     {
@@ -174,7 +178,7 @@ function ProductPrices({ product, level }: { product: Product; level: StockLevel
       <Row
         leading={<ProductTile product={product} />}
         title={product.name}
-        subtitle={dotted(...product.barcodes) || t('stock.barcode.none')}
+        subtitle={joinWithDots(...product.barcodes) || t('stock.barcode.none')}
       />
       <FigureRow label={t('stock.form.price')} value={format.rate(salePricePaisa, unit)} />
       {packs.map((pack) => (
@@ -204,10 +208,10 @@ function StockCourse({ product, today }: { product: Product; today: Day }): Reac
   const { id, unit } = product;
   const { t } = useTranslation();
   const format = useFormat();
-  const { pace, daysLeftText } = usePace(id, today);
+  const { pace, daysLeftText } = useSalesPace(id, today);
   const points = useHistory(useCallback((books) => closingStocksOf(books, id, today), [id, today]));
   const hadStockBefore = points?.slice(0, -1).some(({ value }) => value > 0);
-  const purchases = useHistory(useCallback((books) => deliveriesOf(books, id, 1), [id]));
+  const purchases = useHistory(useCallback((books) => purchaseMovesOf(books, id, 1), [id]));
   const purchase = purchases?.[0];
   const supplier = useContactName(purchase?.supplierId);
   const pack = purchase && inPacks(product, purchase.qty)?.pack;
@@ -216,7 +220,7 @@ function StockCourse({ product, today }: { product: Product; today: Day }): Reac
     <Card>
       {points && hadStockBefore && (
         <View className="px-3.5 py-3">
-          <DayLine
+          <DayLineChart
             label={t('stock.page.chart', { days: PACE_DAYS })}
             points={points}
             formatValue={(qty) => format.quantity(qty, unit)}
@@ -235,7 +239,7 @@ function StockCourse({ product, today }: { product: Product; today: Day }): Reac
       {purchase && (
         <Row
           title={t('stock.page.lastBought')}
-          subtitle={dotted(supplier, format.day(dayOf(purchase.occurredAt), today))}
+          subtitle={joinWithDots(supplier, format.day(dayOf(purchase.occurredAt), today))}
           value={format.rate(pricePaidFor(purchase), unit)}
           caption={pack && format.rate(pricePaidFor(purchase, pack.factor), pack.name)}
         />

@@ -10,23 +10,22 @@ import { ProductSearchField } from '@/components/stock/ProductSearchField';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FilterChips } from '@/components/ui/FilterChips';
-import { Menu } from '@/components/ui/Menu';
+import { FilterChips } from '@/components/ui/Chips';
+import { Menu, SortMenu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
-import { SortMenu } from '@/components/ui/SortMenu';
 import { useExportProducts } from '@/hooks/stock/useExportProducts';
 import { useStockTake } from '@/hooks/stock/useStockTake';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { filterOf } from '@/services/stock/category-filter';
+import { categoryFilterOf } from '@/services/stock/category-filter';
 import {
   listProducts,
   PRODUCT_ORDERS,
   type ProductFilter,
   type ProductOrder,
-  type ShelfSummary,
-  summaryOf,
+  type ProductSummary,
+  productSummaryOf,
 } from '@/services/stock/product-list';
 
 export function ProductsScreen({
@@ -123,10 +122,10 @@ function useProductList(
   query: string,
   filter: ProductFilter,
   order: ProductOrder,
-): { products: Product[]; summary: ShelfSummary } {
+): { products: Product[]; summary: ProductSummary } {
   const product = useBooks((state) => state.product);
   const stock = useBooks((state) => state.stock);
-  const summary = useMemo(() => summaryOf({ product, stock }), [product, stock]);
+  const summary = useMemo(() => productSummaryOf({ product, stock }), [product, stock]);
   const products = useMemo(
     () => listProducts({ product, stock }, query, filter, order),
     [product, stock, query, filter, order],
@@ -135,7 +134,7 @@ function useProductList(
 }
 
 interface ProductFiltersProps {
-  summary: ShelfSummary;
+  summary: ProductSummary;
   filter: ProductFilter;
   onChange: (filter: ProductFilter) => void;
 }
@@ -154,7 +153,7 @@ function ProductFilters({
 
   const options = [
     ...[...counts].map(([value, count]) => ({ value, count, name: t(`stock.filter.${value}`) })),
-    ...categories.map((category) => ({ ...category, value: filterOf(category) })),
+    ...categories.map((category) => ({ ...category, value: categoryFilterOf(category) })),
   ]
     .filter(({ value, count }) => count > 0 || value === 'all' || value === filter)
     .map(({ value, name, count }) => ({

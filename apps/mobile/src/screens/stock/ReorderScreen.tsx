@@ -2,7 +2,7 @@ import { baseQtyOf } from '@jorakhata/domain/documents/bill';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { lastCostOf } from '@jorakhata/domain/stock/level';
-import { COVER_DAYS } from '@jorakhata/domain/stock/pace';
+import { COVER_DAYS } from '@jorakhata/domain/stock/reorder';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -15,8 +15,8 @@ import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { packText } from '@/components/stock/wording';
 import { Button } from '@/components/ui/Button';
+import { FilterChips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
-import { FilterChips } from '@/components/ui/FilterChips';
 import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
@@ -25,7 +25,7 @@ import { toast } from '@/hooks/toast';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import { importProducts } from '@/services/stock/import/import-products';
 
@@ -179,7 +179,7 @@ function StarterRow({
   const { t } = useTranslation();
   const format = useFormat();
   const title = starter.name[format.language];
-  const measures = dotted(
+  const measures = joinWithDots(
     t('stock.import.starter.per', { unit: format.unit(starter.unit) }),
     ...starter.packs.map((pack) =>
       FIXED_FACTORS.has(pack.name)
@@ -205,7 +205,7 @@ function StarterRow({
               <Field
                 kind={kind}
                 label={t(`stock.import.starter.${text}`)}
-                aria-label={dotted(title, t(`stock.import.starter.${text}`))}
+                aria-label={joinWithDots(title, t(`stock.import.starter.${text}`))}
                 autoFocus={takesFocus && text === 'price' && figures === NOTHING_TYPED}
                 hint={kind === 'quantity' ? format.unit(starter.unit, 0) : undefined}
                 value={figures[name]}

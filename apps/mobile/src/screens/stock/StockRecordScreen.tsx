@@ -3,13 +3,13 @@ import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '@/components/forms/DeleteButton';
 import { CardList } from '@/components/layout/CardList';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
-import { CountedRow, DifferenceTotals } from '@/components/stock/CountedRow';
+import { CountedRow, DifferenceTotals } from '@/components/stock/CountedLines';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import { voidDocument } from '@/services/documents';
 import { stockRecordOf } from '@/services/stock/counted-lines';
@@ -23,13 +23,14 @@ export function StockRecordScreen({ route }: StaticScreenProps<{ documentId: str
   const today = useToday();
   const found = useHistory(useCallback((books) => stockRecordOf(books, documentId), [documentId]));
 
-  if (!found) return <Missing title={t('ledger.kind.count')} isLoading={found === undefined} />;
+  if (!found)
+    return <MissingRecord title={t('ledger.kind.count')} isLoading={found === undefined} />;
   const { record, lines } = found;
   const isCount = record.kind === 'count';
   return (
     <Screen
       title={t(`ledger.kind.${record.kind}`)}
-      subtitle={dotted(
+      subtitle={joinWithDots(
         !isCount && t(`stock.reason.${record.reason}`),
         format.moment(record.occurredAt, today),
         record.note,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { CountedRow, DifferenceTotals } from '@/components/stock/CountedRow';
+import { CountedRow, DifferenceTotals } from '@/components/stock/CountedLines';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';

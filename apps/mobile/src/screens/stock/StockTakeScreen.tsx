@@ -14,7 +14,7 @@ import { NoProducts } from '@/components/stock/NoProducts';
 import { ProductSearchField } from '@/components/stock/ProductSearchField';
 import { ProductTile } from '@/components/stock/ProductTile';
 import { Button } from '@/components/ui/Button';
-import { FilterChips } from '@/components/ui/FilterChips';
+import { FilterChips } from '@/components/ui/Chips';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
@@ -25,7 +25,7 @@ import { useStockTake } from '@/hooks/stock/useStockTake';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useShop } from '@/providers/contexts';
-import { chipOf, inCategory } from '@/services/stock/category-filter';
+import { categoryChipOf, inCategory } from '@/services/stock/category-filter';
 import { searchProducts } from '@/services/stock/product-search';
 import { discardStockTake } from '@/services/stock/stock-take';
 
@@ -162,7 +162,7 @@ function useTallyList(
     { value: 'all', label: t('kit.all') },
     { value: 'left', label: t('stock.take.left') },
     { value: 'counted', label: t('stock.take.counted') },
-    ...categories.map(chipOf),
+    ...categories.map(categoryChipOf),
   ];
   return { shown, total: all.length, filters };
 }

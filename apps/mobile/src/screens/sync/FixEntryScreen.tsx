@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { EntryForm } from '@/components/ledger/EntryForm';
 import { useReviewItems } from '@/hooks/sync/useReviewItems';
 import { useShop } from '@/providers/contexts';
@@ -14,6 +14,6 @@ export function FixEntryScreen({ route }: StaticScreenProps<{ itemKey: string }>
   // Keep the item in state: saving removes it from the list before the form has closed.
   const [item] = useState(items.find(({ key }) => key === route.params.itemKey));
   const entry = item && keptEntryOf(item);
-  if (!entry) return <Missing title={t('sync.title')} />;
+  if (!entry) return <MissingRecord title={t('sync.title')} />;
   return <EntryForm isNew={false} entry={entry} onSaved={() => markFixed(shop, item)} />;
 }

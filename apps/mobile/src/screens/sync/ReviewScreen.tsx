@@ -4,7 +4,6 @@ import type { TFunction } from 'i18next';
 import { type ReactNode, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RefusedGroupRow } from '@/components/groups/RefusedGroupRow';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { CopyRow } from '@/components/sync/CopyRow';
@@ -17,18 +16,18 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory, useStored } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { useConfirm, useShop } from '@/providers/contexts';
 import {
   billIdOf,
   canRestore,
   copyInBooks,
-  dropItem,
+  dropReviewItem,
   keptEntryOf,
-  restoreItem,
+  restoreReviewItem,
   type ReviewItem,
 } from '@/services/sync/review';
-import { kindText, partnerName, stepText } from '@/services/trade/wording';
+import { kindText, partnerName, queuedActionText } from '@/services/trade/wording';
 
 export function ReviewScreen(): ReactNode {
   const { t } = useTranslation();
@@ -68,7 +67,7 @@ function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
       yes: t('sync.drop'),
       isDestructive: true,
     };
-    if (await confirm(question)) await dropItem(shop, item);
+    if (await confirm(question)) await dropReviewItem(shop, item);
   }
 
   return (
@@ -114,7 +113,7 @@ function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
             shape="compact"
             className="grow"
             label={t(cause === 'conflict' ? 'sync.use' : 'kit.retry')}
-            onPress={() => restoreItem(shop, item)}
+            onPress={() => restoreReviewItem(shop, item)}
           />
         )}
       </View>
@@ -153,7 +152,7 @@ function RequestRow({ item }: { item: ReviewItem }): ReactNode {
   return (
     <Row
       title={title}
-      subtitle={dotted(name, kindText(t, terms), format.money(termsTotal(terms)))}
+      subtitle={joinWithDots(name, kindText(t, terms), format.money(termsTotal(terms)))}
       value={t('sync.open')}
       valueInk="primary"
       onPress={() => navigation.navigate('Proposal', { proposalId: id })}
@@ -164,6 +163,26 @@ function RequestRow({ item }: { item: ReviewItem }): ReactNode {
 function titleOf(t: TFunction, { refusedCall }: ReviewItem): string {
   const request = refusedCall?.request;
   const named = NAMED_ACTIONS.find((action) => action === request?.action);
-  if (!named && request?.path.startsWith('/links')) return stepText(t, request.action);
+  if (!named && request?.path.startsWith('/links')) return queuedActionText(t, request.action);
   return t(`sync.request.${named ?? 'other'}`);
+}
+
+function RefusedGroupRow({ call }: { call: ReviewItem['refusedCall'] }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const group = useBooks((state) => state.group.get(call?.request.subjectId ?? ''));
+  const membership = call?.expected.find((change) => change.type === 'groupMembership')?.record;
+  const expense = call?.expected.find((change) => change.type === 'groupExpense')?.record;
+  return (
+    <Row
+      title={expense ? t(`groups.${expense.kind}`) : t('groups.change')}
+      subtitle={joinWithDots(
+        group?.name ?? membership?.groupName,
+        expense && format.day(expense.date, today),
+        expense?.note,
+      )}
+      value={expense && format.money(expense.amountPaisa)}
+    />
+  );
 }

@@ -1,8 +1,15 @@
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
-import { batchable, inspectBatch, type Inspected } from '@jorakhata/domain/trade/batch';
-import { type Forecast, forecastOf } from '@jorakhata/domain/trade/forecast';
-import { agreedChangeOf } from '@jorakhata/domain/trade/outlook';
+import {
+  batchableProposals,
+  inspectBatch,
+  type InspectedProposal,
+} from '@jorakhata/domain/trade/batch';
+import {
+  type AcceptancePreview,
+  agreedChangeOf,
+  previewEffects,
+} from '@jorakhata/domain/trade/preview';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { termsTotal } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
@@ -10,9 +17,9 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
-import { ForecastCard } from '@/components/trade/ForecastCard';
+import { PreviewCard } from '@/components/trade/ProposalPreview';
 import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -21,12 +28,12 @@ import { Placeholder } from '@/components/ui/Placeholder';
 import { FigureRow } from '@/components/ui/Row';
 import { Toggle } from '@/components/ui/Toggle';
 import { toast } from '@/hooks/toast';
-import { useAwaitingMe, usePromised, useTwins } from '@/hooks/trade/usePending';
-import { useShelves } from '@/hooks/trade/useShelves';
+import { useInventory } from '@/hooks/trade/useInventory';
+import { useDuplicates, useProposalsToAnswer, useReservedStock } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
-import { useChoice } from '@/hooks/useChoice';
 import { useFormat } from '@/hooks/useFormat';
-import { dotted } from '@/language/dotted';
+import { useSelection } from '@/hooks/useSelection';
+import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import { acceptSeveral } from '@/services/trade/answers';
 import { partnerName, proposalText } from '@/services/trade/wording';
@@ -34,13 +41,13 @@ import { toneOfBalance } from '@/theme/colours';
 
 export function AcceptSeveralScreen(): ReactNode {
   const { t } = useTranslation();
-  const awaiting = useAwaitingMe();
-  const duplicates = useTwins();
+  const awaiting = useProposalsToAnswer();
+  const duplicates = useDuplicates();
   const proposals = useMemo(
-    () => duplicates && batchable(awaiting, duplicates),
+    () => duplicates && batchableProposals(awaiting, duplicates),
     [awaiting, duplicates],
   );
-  if (!proposals) return <Missing title={t('trade.several.title')} isLoading />;
+  if (!proposals) return <MissingRecord title={t('trade.several.title')} isLoading />;
   return <BatchPage proposals={proposals} />;
 }
 
@@ -92,14 +99,14 @@ function BatchPage({ proposals }: { proposals: Proposal[] }): ReactNode {
         // The preview grows with each tick. Above the list, it would shift the rows being tapped.
         footer={
           count > 0 && (
-            <Section title={t('trade.forecast.mine')}>
-              <ForecastCard preview={preview}>
+            <Section title={t('trade.ifAccepted.mine')}>
+              <PreviewCard preview={preview}>
                 <FigureRow
                   label={t('trade.several.dues')}
                   value={format.signedMoney(duesPaisa)}
                   ink={toneOfBalance(duesPaisa)}
                 />
-              </ForecastCard>
+              </PreviewCard>
             </Section>
           )
         }
@@ -131,7 +138,7 @@ function CandidateRow({
         <Toggle
           role="checkbox"
           label={name}
-          hint={dotted(format.money(termsTotal(proposal.terms)), proposalText(t, proposal))}
+          hint={joinWithDots(format.money(termsTotal(proposal.terms)), proposalText(t, proposal))}
           value={isChosen}
           onChange={onChange}
         >
@@ -152,14 +159,14 @@ function CandidateRow({
   );
 }
 
-interface Candidate extends Inspected {
+interface Candidate extends InspectedProposal {
   isChosen: boolean;
 }
 
 interface Batch {
   candidates: Candidate[];
   chosen: Proposal[];
-  preview: Forecast;
+  preview: AcceptancePreview;
   duesPaisa: Paisa;
   choose: (proposals: readonly Proposal[], isChosen: boolean) => void;
 }
@@ -169,13 +176,13 @@ const keyOf = ({ id, revision }: Proposal): string => `${id}/${revision}`;
 
 /** Proposals to accept together. Those that raise no concern start out chosen. */
 function useBatch(proposals: readonly Proposal[]): Batch {
-  const inventory = useShelves();
-  const queued = usePromised();
+  const inventory = useInventory();
+  const queued = useReservedStock();
   const inspected = useMemo(
     () => inspectBatch(inventory, proposals, queued),
     [proposals, inventory, queued],
   );
-  const { isChosen, choose } = useChoice(
+  const { isChosen, choose } = useSelection(
     keyOf,
     inspected.flatMap(({ proposal, concern }) => (concern ? [] : keyOf(proposal))),
   );
@@ -186,7 +193,7 @@ function useBatch(proposals: readonly Proposal[]): Batch {
   return {
     candidates,
     chosen,
-    preview: forecastOf(picked.flatMap(({ foreseen }) => foreseen)),
+    preview: previewEffects(picked.flatMap(({ previewed: foreseen }) => foreseen)),
     duesPaisa: sumOf(chosen, agreedChangeOf),
     choose,
   };

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AttachedPhoto } from '@/components/forms/AttachedPhoto';
 import { MastheadTotal } from '@/components/layout/Masthead';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { directionLabel, entryTitle } from '@/components/ledger/wording';
@@ -11,7 +11,7 @@ import { AgreementHistory } from '@/components/trade/AgreementHistory';
 import { AgreementPanel } from '@/components/trade/AgreementPanel';
 import { Card } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Row';
-import { rowOf } from '@/database/indexes/ledger';
+import { ledgerRowOf } from '@/database/indexes/ledger';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
@@ -25,9 +25,10 @@ export function AgreedRecordScreen({
   const stored = useStored('document', route.params.documentId);
   const record = stored?.kind === 'entry' || stored?.kind === 'reversal' ? stored : undefined;
   const name = useContactName(record?.contactId) ?? '';
-  if (!record) return <Missing title={t('ledger.kind.entry')} isLoading={stored === undefined} />;
+  if (!record)
+    return <MissingRecord title={t('ledger.kind.entry')} isLoading={stored === undefined} />;
 
-  const { note, reference, photoId, ...row } = rowOf(record);
+  const { note, reference, photoId, ...row } = ledgerRowOf(record);
   const what = entryTitle(t, row);
   const direction = directionLabel(t, row.changePaisa);
   return (
@@ -52,8 +53,8 @@ export function AgreedRecordScreen({
           {note !== undefined && <FigureRow label={t('counter.note')} value={note} />}
         </Card>
         {photoId !== undefined && <AttachedPhoto photoId={photoId} />}
-        <AgreementPanel dealing={record} />
-        <AgreementHistory dealing={record} />
+        <AgreementPanel document={record} />
+        <AgreementHistory document={record} />
       </Body>
     </Screen>
   );

@@ -1,8 +1,8 @@
 import {
-  cartFrom,
-  EMPTY_CART,
+  EMPTY_ORDER_CART,
+  type NeededStock,
+  orderCartFrom,
   orderCartSchema,
-  type Wanted,
   withQuantities,
 } from '@jorakhata/domain/trade/cart';
 import type { Catalog } from '@jorakhata/domain/trade/catalog';
@@ -15,18 +15,18 @@ import { CatalogPage } from '@/components/trade/CatalogPage';
 import { Placeholder, Spinner } from '@/components/ui/Placeholder';
 import { activeLinkOf } from '@/database/selectors';
 import { useContactName } from '@/hooks/ledger/useContactName';
-import { useProposal } from '@/hooks/trade/usePending';
+import { useProposal } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
 import { useHistory } from '@/hooks/useHistory';
 import { useShop } from '@/providers/contexts';
-import { explain, reportUnexpected } from '@/services/explain';
+import { explainError, reportUnexpected } from '@/services/errors';
 import { readLocal } from '@/services/local-values';
 import { cachedCatalog, fetchCatalog } from '@/services/trade/catalogs';
-import { cartKey, recentOrders } from '@/services/trade/orders';
+import { orderCartKey, recentOrders } from '@/services/trade/orders';
 
 type Props = StaticScreenProps<{
   contactId: string;
-  wanted?: Wanted[];
+  wanted?: NeededStock[];
   /** An open order to change. */
   orderId?: string;
   /** A closed order whose lines go into the cart. */
@@ -46,7 +46,7 @@ export function CatalogScreen({ route }: Props): ReactNode {
     useCallback(
       async (books) => ({
         recent: await recentOrders(books, contactId),
-        cart: (await readLocal(shop, cartKey(contactId), orderCartSchema)) ?? EMPTY_CART,
+        cart: (await readLocal(shop, orderCartKey(contactId), orderCartSchema)) ?? EMPTY_ORDER_CART,
       }),
       [shop, contactId],
     ),
@@ -85,14 +85,14 @@ export function CatalogScreen({ route }: Props): ReactNode {
       <Placeholder
         icon="cloud-offline-outline"
         title={t('trade.catalog.failed')}
-        body={explain(t, failure)}
+        body={explainError(t, failure)}
         action={{ label: t('kit.retry'), onPress: retry }}
       />,
     );
   }
   if (!catalog || !stored || source === undefined) return screenWith(<Spinner />);
 
-  const copied = source ? cartFrom(source.proposal) : EMPTY_CART;
+  const copied = source ? orderCartFrom(source.proposal) : EMPTY_ORDER_CART;
   return (
     <CatalogPage
       {...{ contactId, name, catalog, wanted }}

@@ -1,21 +1,21 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { isBill, type PartyDocument } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
-import { signed } from '@jorakhata/domain/ledger/direction';
+import { signedAmount } from '@jorakhata/domain/ledger/direction';
 import {
   correctedFigure,
   counterEntryFor,
   FIGURE_PARTS,
 } from '@jorakhata/domain/trade/amount-correction';
-import { correctionFormSchema } from '@jorakhata/domain/trade/matching-forms';
+import { correctionFormSchema } from '@jorakhata/domain/trade/forms';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '@/components/forms/AmountField';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { Missing } from '@/components/layout/Missing';
-import { BalanceChange } from '@/components/trade/FacingPages';
+import { MissingRecord } from '@/components/layout/MissingRecord';
+import { BalanceChange } from '@/components/trade/AmountColumns';
 import { Panel } from '@/components/ui/Card';
 import { FormChips, FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
@@ -40,7 +40,7 @@ export function CorrectAmountScreen({
     return <AmountCorrectionForm original={original} corrections={corrections} />;
   }
   const isLoading = original === undefined || corrections === undefined;
-  return <Missing title={t('trade.matching.correct.amountTitle')} isLoading={isLoading} />;
+  return <MissingRecord title={t('trade.matching.correct.amountTitle')} isLoading={isLoading} />;
 }
 
 interface AmountCorrectionFormProps {
@@ -118,7 +118,7 @@ function AmountCorrectionForm({ original, corrections }: AmountCorrectionFormPro
         )}
         <FormField control={control} name="note" label={t('trade.matching.correct.why')} />
       </Panel>
-      <BalanceChange contactId={original.contactId} changePaisa={signed(counterEntry)} />
+      <BalanceChange contactId={original.contactId} changePaisa={signedAmount(counterEntry)} />
       {isLinked && (
         <Notice tone="primary" icon="link-outline" text={t('ledger.entry.linked', { name })} />
       )}

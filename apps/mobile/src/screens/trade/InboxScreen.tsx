@@ -1,10 +1,10 @@
 import { dayOf } from '@jorakhata/domain/calendar';
 import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
-import { batchable } from '@jorakhata/domain/trade/batch';
+import { batchableProposals } from '@jorakhata/domain/trade/batch';
 import { checkLines, concernIn } from '@jorakhata/domain/trade/inspection';
 import type { Link } from '@jorakhata/domain/trade/link';
 import { matchesFor } from '@jorakhata/domain/trade/matches';
-import { agreedChangeOf } from '@jorakhata/domain/trade/outlook';
+import { agreedChangeOf } from '@jorakhata/domain/trade/preview';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
@@ -13,28 +13,33 @@ import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { NewPartySheet } from '@/components/ledger/NewPartySheet';
-import { InvitationCard } from '@/components/trade/InvitationCard';
-import { Setbacks } from '@/components/trade/Setbacks';
-import { StatusPill } from '@/components/trade/StatusPill';
+import { LinkInvitationCard } from '@/components/trade/LinkInvitationCard';
+import { ProposalStatusPill } from '@/components/trade/ProposalStatusPill';
+import { RejectedRequestNotices } from '@/components/trade/RequestNotices';
 import { UnlinkedContactsSheet } from '@/components/trade/UnlinkedContactsSheet';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
-import { FilterChips } from '@/components/ui/FilterChips';
+import { FilterChips } from '@/components/ui/Chips';
 import { type IconName, IconTile } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Row } from '@/components/ui/Row';
 import { useIsQueued } from '@/hooks/sync/useIsQueued';
-import { useInboxCount } from '@/hooks/trade/useInboxCount';
-import { useAwaitingMe, usePending, usePromised, useTwins } from '@/hooks/trade/usePending';
-import { useShelves } from '@/hooks/trade/useShelves';
+import { useInventory } from '@/hooks/trade/useInventory';
+import {
+  useDuplicates,
+  useInboxCount,
+  usePendingProposals,
+  useProposalsToAnswer,
+  useReservedStock,
+} from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory, usePagedHistory } from '@/hooks/useHistory';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
-import { dotted } from '@/language/dotted';
-import { runsBy } from '@/services/runs';
+import { joinWithDots } from '@/language/join-with-dots';
+import { groupConsecutive } from '@/services/group-consecutive';
 import { awaitingOthers, closedProposals } from '@/services/trade/inbox';
 import { linkedContactIds, openInvitations } from '@/services/trade/invitations';
 import { kindText, partnerName, proposalText } from '@/services/trade/wording';
@@ -47,7 +52,7 @@ export function InboxScreen(): ReactNode {
   const navigation = useNavigation();
   const [shown, setShown] = useState<InboxTab>('forYou');
   const tabs = useInboxTabs(shown);
-  const duplicates = useTwins();
+  const duplicates = useDuplicates();
   const count = useInboxCount();
   const { proposals, invitations, loadMore } = tabs[shown];
   const counts = {
@@ -57,21 +62,20 @@ export function InboxScreen(): ReactNode {
   };
   const options = INBOX_TABS.map((value) => ({
     value,
-    label:
-      t(`trade.inbox.tray.${value}`) + (counts[value] ? ` ${format.count(counts[value])}` : ''),
+    label: t(`trade.inbox.tab.${value}`) + (counts[value] ? ` ${format.count(counts[value])}` : ''),
   }));
-  const days = proposals && runsBy(proposals, ({ updatedAt }) => dayOf(updatedAt));
+  const days = proposals && groupConsecutive(proposals, ({ updatedAt }) => dayOf(updatedAt));
   const sections = days && [
     ...days.map(({ key, items }) => ({ title: format.day(key, today), items })),
     { title: t('trade.inbox.invitations'), items: invitations },
   ];
   const hasSeveral =
-    shown === 'forYou' && duplicates && batchable(proposals ?? [], duplicates).length > 1;
+    shown === 'forYou' && duplicates && batchableProposals(proposals ?? [], duplicates).length > 1;
 
   function renderItem(item: Proposal | Link): ReactNode {
     if (!('terms' in item)) {
       return item.role === 'invitee' ? (
-        <InvitationCard key={item.id} link={item} />
+        <LinkInvitationCard key={item.id} link={item} />
       ) : (
         <SentInvitationRow link={item} />
       );
@@ -110,7 +114,7 @@ export function InboxScreen(): ReactNode {
         header={
           <>
             <FilterChips options={options} value={shown} onChange={setShown} />
-            <Setbacks />
+            <RejectedRequestNotices />
           </>
         }
         empty={<EmptyInboxTab tab={shown} />}
@@ -148,13 +152,13 @@ function ProposalRow({ proposal, isToAccept, hasDuplicate }: ProposalRowProps): 
     <Row
       leading={!isNarrow && <IconTile name={ICONS[terms.kind]} tone={tone} />}
       title={name}
-      subtitle={dotted(proposalText(t, proposal), format.time(updatedAt))}
+      subtitle={joinWithDots(proposalText(t, proposal), format.time(updatedAt))}
       value={format.money(termsTotal(terms))}
       trailing={
         isToAccept ? (
           <ConcernPill proposal={proposal} hasDuplicate={hasDuplicate} />
         ) : (
-          <StatusPill proposal={proposal} />
+          <ProposalStatusPill proposal={proposal} />
         )
       }
       onPress={() => navigation.navigate('Proposal', { proposalId: id })}
@@ -165,10 +169,10 @@ function ProposalRow({ proposal, isToAccept, hasDuplicate }: ProposalRowProps): 
 /** Names the concern to check before accepting, or the proposal's kind if there is none. */
 function ConcernPill({ proposal, hasDuplicate }: Omit<ProposalRowProps, 'isToAccept'>): ReactNode {
   const { t } = useTranslation();
-  const inventory = useShelves();
-  const promised = usePromised();
+  const inventory = useInventory();
+  const promised = useReservedStock();
   const checks = checkLines(inventory, proposal.terms, matchesFor(inventory, proposal), promised);
-  const concern = hasDuplicate ? 'twin' : concernIn(checks);
+  const concern = hasDuplicate ? 'duplicate' : concernIn(checks);
   if (!concern) return <Pill label={kindText(t, proposal.terms)} />;
   return (
     <Pill tone={concern === 'short' ? 'away' : 'waiting'} label={t(`trade.concern.${concern}`)} />
@@ -249,7 +253,7 @@ interface TabContents {
 
 /** The contents of the inbox's tabs. Closed proposals are read only while the Done tab shows. */
 function useInboxTabs(shown: InboxTab): Record<InboxTab, TabContents> {
-  const pending = usePending();
+  const pending = usePendingProposals();
   const link = useBooks((state) => state.link);
   const sent = useHistory(useCallback((books) => awaitingOthers(books, pending), [pending]));
   const isDoneShown = shown === 'done';
@@ -260,7 +264,10 @@ function useInboxTabs(shown: InboxTab): Record<InboxTab, TabContents> {
     ),
   );
   return {
-    forYou: { proposals: useAwaitingMe(), invitations: openInvitations({ link }, 'invitee') },
+    forYou: {
+      proposals: useProposalsToAnswer(),
+      invitations: openInvitations({ link }, 'invitee'),
+    },
     sent: { proposals: sent, invitations: openInvitations({ link }, 'inviter') },
     done: { proposals: items, invitations: [], loadMore },
   };

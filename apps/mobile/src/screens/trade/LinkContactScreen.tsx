@@ -4,11 +4,11 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
-import { QueuedNotice, Setbacks } from '@/components/trade/Setbacks';
-import { TellButton } from '@/components/trade/TellButton';
+import { MessagePartnerButton } from '@/components/trade/MessagePartnerButton';
+import { QueuedNotice, RejectedRequestNotices } from '@/components/trade/RequestNotices';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -20,7 +20,7 @@ import { ownName } from '@/database/selectors';
 import { useIsQueued } from '@/hooks/sync/useIsQueued';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { useConfirm, useShop } from '@/providers/contexts';
 import {
   acceptInvitation,
@@ -36,7 +36,7 @@ export function LinkContactScreen({ route }: StaticScreenProps<{ contactId: stri
   const format = useFormat();
   const contact = useBooks((state) => state.contact.get(contactId));
   const link = useBooks((state) => linkOrInvitation(state, contactId));
-  if (!contact) return <Missing title={t('trade.link.title')} />;
+  if (!contact) return <MissingRecord title={t('trade.link.title')} />;
 
   const { name } = contact;
   const phone = format.phone(link?.partnerPhone ?? contact.phone ?? '');
@@ -45,11 +45,11 @@ export function LinkContactScreen({ route }: StaticScreenProps<{ contactId: stri
   return (
     <Screen
       title={t(isActive ? 'trade.link.linked' : 'trade.link.title')}
-      subtitle={dotted(name, !link && phone)}
+      subtitle={joinWithDots(name, !link && phone)}
       footer={<LinkButtons contact={contact} link={link} />}
     >
       <Body>
-        {!isActive && <Setbacks />}
+        {!isActive && <RejectedRequestNotices />}
         {link && <QueuedNotice subjectId={link.id} />}
         {isActive && <LinkedMenu contactId={contactId} link={link} />}
         {isWaiting && (
@@ -134,7 +134,7 @@ function LinkButtons({ contact, link }: { contact: Contact; link?: Link }): Reac
         label={t('trade.link.withdraw')}
         onPress={() => withdrawInvitation(shop, link.id)}
       />
-      <TellButton phone={link.partnerPhone} text={text} />
+      <MessagePartnerButton phone={link.partnerPhone} text={text} />
     </>
   );
 }

@@ -7,14 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { ProductTile } from '@/components/stock/ProductTile';
-import { MatchSheet } from '@/components/trade/MatchSheet';
+import { ProductMatchSheet } from '@/components/trade/ProductMatchSheet';
 import { mappingText } from '@/components/trade/wording';
 import { Icon } from '@/components/ui/Icon';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useContactName } from '@/hooks/ledger/useContactName';
-import { useShelves } from '@/hooks/trade/useShelves';
+import { useInventory } from '@/hooks/trade/useInventory';
 import { useFormat } from '@/hooks/useFormat';
 import { useShop } from '@/providers/contexts';
 import { saveMapping } from '@/services/trade/mappings';
@@ -25,7 +25,7 @@ export function MappingsScreen({ route }: StaticScreenProps<{ contactId: string 
   const format = useFormat();
   const shop = useShop();
   const name = useContactName(contactId);
-  const { products, mappings } = ownGoodsOf(useShelves(), contactId);
+  const { products, mappings } = ownGoodsOf(useInventory(), contactId);
   const [open, setOpen] = useState<Mapping>();
   const items = [...mappings.values()].sort((a, b) => compareText(a.partnerName, b.partnerName));
   const goods = open && {
@@ -64,7 +64,7 @@ export function MappingsScreen({ route }: StaticScreenProps<{ contactId: string 
         )}
       />
       {goods && (
-        <MatchSheet
+        <ProductMatchSheet
           goods={goods}
           current={open}
           onMatch={(target) => saveMapping(shop, contactId, goods, target)}

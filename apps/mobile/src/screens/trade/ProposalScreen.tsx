@@ -4,57 +4,61 @@ import {
   isReturn,
   type PartyDocument,
 } from '@jorakhata/domain/documents/document';
-import type { Match } from '@jorakhata/domain/trade/answers';
-import { stepsOf } from '@jorakhata/domain/trade/changes';
+import { acceptanceProblem } from '@jorakhata/domain/trade/acceptance-problem';
+import type { LineMatch } from '@jorakhata/domain/trade/answers';
+import { historyStepsOf } from '@jorakhata/domain/trade/changes';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
-import { foresee } from '@jorakhata/domain/trade/forecast';
 import { checkLines } from '@jorakhata/domain/trade/inspection';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import { matchesFor } from '@jorakhata/domain/trade/matches';
 import { offBillItems } from '@jorakhata/domain/trade/mirror-correction';
-import { obstacleTo } from '@jorakhata/domain/trade/obstacle';
-import { type Proposal, stayedWithAuthor, wasTurnedBack } from '@jorakhata/domain/trade/proposal';
+import { previewDocuments } from '@jorakhata/domain/trade/preview';
+import {
+  isOwnRejectedOrCancelled,
+  type Proposal,
+  wasKeptPrivate,
+} from '@jorakhata/domain/trade/proposal';
 import { isBillTerms, termsTotal } from '@jorakhata/domain/trade/terms';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MastheadTotal } from '@/components/layout/Masthead';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
-import { AnswerButtons, AuthorButtons, OnwardButtons } from '@/components/trade/AnswerButtons';
+import { DuplicateChoice } from '@/components/trade/DuplicateChoice';
 import { EarlierEntries } from '@/components/trade/EarlierEntries';
-import { Outlook } from '@/components/trade/ForecastCard';
-import { QueuedNotice, Setbacks } from '@/components/trade/Setbacks';
-import { ShelvedLines } from '@/components/trade/ShelvedLines';
-import { StatusPill } from '@/components/trade/StatusPill';
-import { StepCard } from '@/components/trade/StepCard';
+import { MatchedLines } from '@/components/trade/MatchedLines';
+import { AnswerButtons, AuthorButtons, FollowUpButtons } from '@/components/trade/ProposalButtons';
+import { ProposalPreview } from '@/components/trade/ProposalPreview';
+import { ProposalStatusPill } from '@/components/trade/ProposalStatusPill';
+import { ProposalStepCard } from '@/components/trade/ProposalStepCard';
+import { QueuedNotice, RejectedRequestNotices } from '@/components/trade/RequestNotices';
 import { TermsCard } from '@/components/trade/TermsCard';
-import { TwinChoice } from '@/components/trade/TwinChoice';
 import { Card, Section } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { queuedActionOn } from '@/database/selectors';
 import { toast } from '@/hooks/toast';
-import { usePromised, useProposal, useTwins } from '@/hooks/trade/usePending';
-import { useShelves } from '@/hooks/trade/useShelves';
+import { useInventory } from '@/hooks/trade/useInventory';
+import { useDuplicates, useProposal, useReservedStock } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
-import type { ProposalFile } from '@/services/trade/proposal-file';
-import { answerSame, answerSeparate, type TwinAnswer } from '@/services/trade/twin-answers';
+import { answerSame, answerSeparate, type DuplicateAnswer } from '@/services/trade/duplicates';
+import type { ProposalWithDocuments } from '@/services/trade/inbox';
 import { partnerName, proposalText } from '@/services/trade/wording';
 
 export function ProposalScreen({ route }: StaticScreenProps<{ proposalId: string }>): ReactNode {
   const { t } = useTranslation();
   const file = useProposal(route.params.proposalId);
-  const duplicates = useTwins();
+  const duplicates = useDuplicates();
   if (!file || !duplicates) {
-    return <Missing title={t('trade.inbox.title')} isLoading={file !== null} />;
+    return <MissingRecord title={t('trade.inbox.title')} isLoading={file !== null} />;
   }
   // The user's product matches are tied to line positions, so the key resets them on each revision.
   const { id, revision } = file.proposal;
@@ -66,7 +70,7 @@ function ProposalPage({
   file,
   duplicate,
 }: {
-  file: ProposalFile;
+  file: ProposalWithDocuments;
   duplicate?: Proposal;
 }): ReactNode {
   const { proposal, own, corrected } = file;
@@ -74,28 +78,28 @@ function ProposalPage({
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const inventory = useShelves();
-  const promised = usePromised();
+  const inventory = useInventory();
+  const promised = useReservedStock();
   const name = useBooks((state) => partnerName(state, proposal));
   const queued = useBooks((state) => queuedActionOn(state, id));
-  const [chosen, setChosen] = useState<Match[]>([]);
+  const [chosen, setChosen] = useState<LineMatch[]>([]);
 
   const isQueued = queued !== undefined;
   const isDeciding = role === 'receiver' && status === 'sent' && !isQueued;
   const isAuthoring =
     role === 'author' && isOpen(proposal) && queued !== 'cancel' && queued !== 'same';
   const matches = isDeciding ? matchesFor(inventory, proposal, chosen) : [];
-  const steps = stepsOf(proposal).reverse();
+  const steps = historyStepsOf(proposal).reverse();
   // The latest step goes at the top when it explains the status, as a rejection's reason does.
   const leadCount = steps.length > 1 && status !== 'accepted' ? 1 : 0;
   const cards = steps.map((step, index) => (
-    <StepCard key={index} step={step} role={role} name={name} />
+    <ProposalStepCard key={index} step={step} role={role} name={name} />
   ));
   const original = corrected?.original;
-  const isBlocked = obstacleTo(file) !== undefined;
+  const isBlocked = acceptanceProblem(file) !== undefined;
   const mayAccept = !duplicate && !isBlocked;
 
-  let footer = <OnwardButtons file={file} isQueued={isQueued} />;
+  let footer = <FollowUpButtons file={file} isQueued={isQueued} />;
   if (isAuthoring)
     footer = <AuthorButtons proposal={proposal} name={name} mayNudge={!isQueued && !isBlocked} />;
   if (isDeciding)
@@ -106,27 +110,27 @@ function ProposalPage({
   return (
     <Screen
       title={name}
-      subtitle={dotted(
+      subtitle={joinWithDots(
         proposalText(t, proposal),
         format.moment(steps.at(-1)?.at ?? proposal.updatedAt, today),
       )}
       header={
         <MastheadTotal value={format.money(termsTotal(terms))}>
-          <StatusPill proposal={proposal} />
+          <ProposalStatusPill proposal={proposal} />
         </MastheadTotal>
       }
       footer={footer}
     >
       <Body>
-        <Setbacks subjectId={id} />
+        <RejectedRequestNotices subjectId={id} />
         <QueuedNotice subjectId={id} />
         {duplicate && !isQueued && <DuplicateQuestion proposal={proposal} duplicate={duplicate} />}
         {!duplicate && !isQueued && <CorrectionNotice file={file} />}
         {cards.slice(0, leadCount)}
-        {wasTurnedBack(proposal) && own && terms.kind !== 'order' && (
+        {isOwnRejectedOrCancelled(proposal) && own && terms.kind !== 'order' && (
           <Notice tone="primary" icon="arrow-undo-outline" text={t('trade.undone')} />
         )}
-        {stayedWithAuthor(proposal) && (
+        {wasKeptPrivate(proposal) && (
           <Notice tone="primary" icon="book-outline" text={t(`trade.stayed.${role}`)} />
         )}
         <TermsCard
@@ -141,10 +145,10 @@ function ProposalPage({
           <OriginalCard original={original} isReversed={terms.kind === 'reversal'} />
         )}
         {status === 'sent' && (isDeciding || isAuthoring) && mayAccept && (
-          <Outlook file={file} matches={matches} />
+          <ProposalPreview file={file} matches={matches} />
         )}
         {status === 'accepted' && own && isBill(own) && isBillTerms(terms) && (
-          <ShelvedLines bill={own} terms={terms} />
+          <MatchedLines bill={own} terms={terms} />
         )}
         {cards.length > 0 && <Section title={t('trade.history')}>{cards.slice(leadCount)}</Section>}
       </Body>
@@ -163,26 +167,26 @@ function DuplicateQuestion({
   const { t } = useTranslation();
   const shop = useShop();
 
-  async function saveAnswer(answer: TwinAnswer): Promise<void> {
+  async function saveAnswer(answer: DuplicateAnswer): Promise<void> {
     if (answer === 'separate') return answerSeparate(shop, proposal.id, duplicate.id);
     await answerSame(shop, proposal, duplicate);
-    toast.done(t('trade.matching.twin.counted'));
+    toast.done(t('trade.matching.duplicate.counted'));
   }
 
   return (
-    <Section title={t('trade.matching.twin.title')}>
-      <TwinChoice own={duplicate} theirs={proposal} onAnswer={saveAnswer} />
+    <Section title={t('trade.matching.duplicate.title')}>
+      <DuplicateChoice own={duplicate} theirs={proposal} onAnswer={saveAnswer} />
     </Section>
   );
 }
 
 /** Says why a counter-entry can no longer be accepted, or which goods accepting would not move. */
-function CorrectionNotice({ file }: { file: ProposalFile }): ReactNode {
+function CorrectionNotice({ file }: { file: ProposalWithDocuments }): ReactNode {
   const { t } = useTranslation();
   const { proposal, corrected } = file;
   const { role, status, terms } = proposal;
 
-  const obstacle = obstacleTo(file);
+  const obstacle = acceptanceProblem(file);
   if (obstacle) {
     const why = obstacle === 'overReturned' || obstacle === 'alreadyCorrected' ? obstacle : 'other';
     const text = t(`trade.matching.blocked.${role}`, { why: t(`trade.matching.blocked.${why}`) });
@@ -190,7 +194,7 @@ function CorrectionNotice({ file }: { file: ProposalFile }): ReactNode {
   }
 
   if (!corrected || role === 'author' || status !== 'sent') return null;
-  const unmoved = foresee(terms, { matches: [], products: new Map(), corrected }).flatMap(
+  const unmoved = previewDocuments(terms, { matches: [], products: new Map(), corrected }).flatMap(
     ({ document }) => (isReturn(document) ? offBillItems(document) : []),
   );
   if (unmoved.length === 0) return null;

@@ -11,18 +11,18 @@ import { NoProducts } from '@/components/stock/NoProducts';
 import { offerText } from '@/components/trade/wording';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FilterChips } from '@/components/ui/FilterChips';
+import { FilterChips } from '@/components/ui/Chips';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
 import { Toggle } from '@/components/ui/Toggle';
 import { profileOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { dotted } from '@/language/dotted';
+import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
-import { type CategoryFilter, chipOf, inCategory } from '@/services/stock/category-filter';
+import { categoryChipOf, type CategoryFilter, inCategory } from '@/services/stock/category-filter';
 import { searchProducts } from '@/services/stock/product-search';
-import { publishCatalog, publishProducts } from '@/services/trade/publishing';
+import { publishCatalog, publishProducts } from '@/services/trade/catalogs';
 
 type Filter = 'all' | 'in' | 'out' | CategoryFilter;
 
@@ -47,7 +47,7 @@ export function PublishCatalogScreen(): ReactNode {
     { value: 'all', label: t('kit.all') },
     { value: 'in', label: t('trade.publish.in') },
     { value: 'out', label: t('trade.publish.out') },
-    ...categories.map(chipOf),
+    ...categories.map(categoryChipOf),
   ];
 
   return (
@@ -97,7 +97,7 @@ export function PublishCatalogScreen(): ReactNode {
             role="checkbox"
             label={product.name}
             hint={
-              dotted(...offersOf(product).map((offer) => offerText(t, format, offer))) ||
+              joinWithDots(...offersOf(product).map((offer) => offerText(t, format, offer))) ||
               t('trade.publish.noPrice')
             }
             value={product.published}

@@ -22,7 +22,7 @@ import { SideBySide } from '@/components/forms/SideBySide';
 import { TotalLine } from '@/components/forms/TotalLine';
 import { UnitSuffix } from '@/components/forms/UnitSuffix';
 import { CardList } from '@/components/layout/CardList';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
 import { LineConcerns } from '@/components/trade/LineConcerns';
 import { Button } from '@/components/ui/Button';
@@ -31,8 +31,8 @@ import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
-import { usePromised } from '@/hooks/trade/usePending';
-import { useShelves } from '@/hooks/trade/useShelves';
+import { useInventory } from '@/hooks/trade/useInventory';
+import { useReservedStock } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
@@ -46,7 +46,7 @@ export function RequestEditScreen({ route }: StaticScreenProps<{ proposalId: str
   const { t } = useTranslation();
   const proposal = useStored('proposal', route.params.proposalId);
   if (!proposal)
-    return <Missing title={t('trade.requestEdit')} isLoading={proposal === undefined} />;
+    return <MissingRecord title={t('trade.requestEdit')} isLoading={proposal === undefined} />;
   return <EditRequestForm proposal={proposal} />;
 }
 
@@ -62,8 +62,8 @@ function EditRequestForm(props: { proposal: Proposal }): ReactNode {
   const shop = useShop();
   const name = useBooks((state) => partnerName(state, proposal));
 
-  const inventory = useShelves();
-  const promised = usePromised();
+  const inventory = useInventory();
+  const promised = useReservedStock();
   const checks = useMemo(
     () => checkLines(inventory, proposal.terms, matchesFor(inventory, proposal), promised),
     [inventory, proposal, promised],

@@ -1,16 +1,16 @@
 import type { Contact } from '@jorakhata/domain/ledger/contact';
-import { directed, signed } from '@jorakhata/domain/ledger/direction';
+import { directedAmount, signedAmount } from '@jorakhata/domain/ledger/direction';
 import type { Paisa } from '@jorakhata/domain/money/amount';
-import { startingBalanceFormSchema } from '@jorakhata/domain/trade/matching-forms';
+import { startingBalanceFormSchema } from '@jorakhata/domain/trade/forms';
 import { termsTotal } from '@jorakhata/domain/trade/terms';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { Missing } from '@/components/layout/Missing';
+import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
-import { EarlierBooks } from '@/components/trade/EarlierEntries';
+import { BooksComparison } from '@/components/trade/EarlierEntries';
 import { Button } from '@/components/ui/Button';
 import { Panel, Section } from '@/components/ui/Card';
 import { FormChips, FormField } from '@/components/ui/FormField';
@@ -18,13 +18,13 @@ import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Text } from '@/components/ui/Text';
 import { activeLinkOf } from '@/database/selectors';
-import { useComparison } from '@/hooks/trade/useComparison';
-import { useWaiting } from '@/hooks/trade/usePending';
+import { useBooksComparison } from '@/hooks/trade/useBooksComparison';
+import { useWaitingProposals } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
-import { ownFigures } from '@/services/trade/match-checks';
+import { localLinkFigures } from '@/services/trade/match-checks';
 import { proposeStartingBalance } from '@/services/trade/starting-balance';
 
 export function StartingBalanceScreen({
@@ -35,7 +35,7 @@ export function StartingBalanceScreen({
   const contact = useBooks((state) => state.contact.get(contactId));
   const link = useBooks((state) => activeLinkOf(state, contactId));
 
-  if (!contact) return <Missing title={t('trade.matching.start.title')} />;
+  if (!contact) return <MissingRecord title={t('trade.matching.start.title')} />;
   if (link && !link.isStartAgreed)
     return <StartingBalanceForm contact={contact} linkId={link.id} />;
   return (
@@ -57,15 +57,15 @@ function StartingBalanceForm({ contact, linkId }: { contact: Contact; linkId: st
   const { t } = useTranslation();
   const shop = useShop();
   const format = useFormat();
-  const comparison = useComparison(linkId);
+  const comparison = useBooksComparison(linkId);
   const ownPaisa = useBooks((state) => {
-    const { balancePaisa, agreedPaisa } = ownFigures(state, linkId);
+    const { balancePaisa, agreedPaisa } = localLinkFigures(state, linkId);
     return balancePaisa - agreedPaisa;
   });
   const usualDirection = contact.type === 'supplier' ? 'got' : 'gave';
   const form = useSchemaForm(startingBalanceFormSchema, {
     amountPaisa: format.moneyAsTyped(Math.abs(ownPaisa)),
-    direction: ownPaisa === 0 ? usualDirection : directed(ownPaisa).direction,
+    direction: ownPaisa === 0 ? usualDirection : directedAmount(ownPaisa).direction,
     note: '',
   });
   const { control, setValue } = form;
@@ -77,7 +77,7 @@ function StartingBalanceForm({ contact, linkId }: { contact: Contact; linkId: st
       className="flex-1"
       label={label}
       onPress={() => {
-        const { amountPaisa, direction } = directed(balancePaisa);
+        const { amountPaisa, direction } = directedAmount(balancePaisa);
         setValue('amountPaisa', format.moneyAsTyped(amountPaisa), { shouldValidate: true });
         setValue('direction', direction);
       }}
@@ -90,10 +90,10 @@ function StartingBalanceForm({ contact, linkId }: { contact: Contact; linkId: st
       subtitle={contact.name}
       form={form}
       saveLabel={t('trade.matching.start.send')}
-      onSave={(figure) => proposeStartingBalance(shop, linkId, signed(figure), figure.note)}
+      onSave={(figure) => proposeStartingBalance(shop, linkId, signedAmount(figure), figure.note)}
     >
       <ProposedBalances contactId={contact.id} name={contact.name} />
-      <EarlierBooks comparison={comparison} />
+      <BooksComparison comparison={comparison} />
       <Section title={t('trade.matching.start.figure')}>
         <Text size="small" ink="quiet">
           {t('trade.matching.start.hint')}
@@ -127,7 +127,9 @@ function ProposedBalances({ contactId, name }: { contactId: string; name: string
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const offered = useWaiting(contactId)?.filter(({ terms }) => terms.kind === 'startingBalance');
+  const offered = useWaitingProposals(contactId)?.filter(
+    ({ terms }) => terms.kind === 'startingBalance',
+  );
 
   return offered?.map(({ id, role, terms }) => (
     <Notice

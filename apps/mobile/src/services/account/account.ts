@@ -1,14 +1,15 @@
+import { deletionAnswerSchema } from '@jorakhata/domain/account/deletion';
 import { type Session, sessionSchema } from '@jorakhata/domain/account/sign-in';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Books } from '@/database/books';
 import type { CoreDevice } from '@/device/device';
-import { connect } from '../api';
-import { cancelAlerts } from '../ledger/collection-alerts';
+import { createApi } from '../api';
+import { isExpectedError } from '../errors';
+import { cancelCollectionAlerts } from '../ledger/collection-alerts';
 import { openShopSession, type ShopSession } from '../shop-session';
 import { erasePhotos } from '../sync/photo-files';
 import { startWatchers } from '../watchers';
-import { deleteAccount, wasDeleted } from './delete-account';
-import { choose, loadPreferences, type Preferences } from './preferences';
+import { loadPreferences, type Preferences, savePreferences } from './preferences';
 
 export interface AccountState {
   /** The signed-in user's books, if anyone is signed in. */
@@ -40,7 +41,7 @@ export class Account {
   }
 
   async requestCode(phone: string): Promise<void> {
-    await connect(this.device.apiUrl)({
+    await createApi(this.device.apiUrl)({
       method: 'POST',
       path: '/auth/request-code',
       body: { phone },
@@ -48,7 +49,7 @@ export class Account {
   }
 
   async verify(phone: string, code: string): Promise<void> {
-    const reply = await connect(this.device.apiUrl)({
+    const reply = await createApi(this.device.apiUrl)({
       method: 'POST',
       path: '/auth/verify',
       body: { phone, code },
@@ -85,7 +86,7 @@ export class Account {
     this.state.setState({ shop: undefined, expiredPhone });
     await this.close();
     if (shop && books === 'erase') await this.erase(shop.userId);
-    await cancelAlerts(notifier);
+    await cancelCollectionAlerts(notifier);
     if (shop && books === 'keep') await this.noteKept(shop.userId, true);
     if (expiredPhone) await this.eraseDeleted();
   }
@@ -130,15 +131,35 @@ export class Account {
 
   private noteKept(userId: string, isKept: boolean): Promise<void> {
     const others = this.preferences.getState().keptUserIds?.filter((id) => id !== userId) ?? [];
-    return choose(this, { keptUserIds: isKept ? [...others, userId] : others });
+    return savePreferences(this, { keptUserIds: isKept ? [...others, userId] : others });
   }
 
   private async openSession({ token, userId, phone, seat }: Session): Promise<void> {
     const { device, preferences } = this;
-    const api = connect(device.apiUrl, token);
+    const api = createApi(device.apiUrl, token);
     const shop = await openShopSession({ userId, phone, seat, device, preferences, api });
     this.state.setState({ shop, expiredPhone: undefined });
   }
 
   private readonly report = (error: unknown): void => this.device.crashes.report(error);
+}
+
+/** Removes the user from the server. It is never queued: the user has to see that it was done. */
+export async function deleteAccount({ api }: ShopSession): Promise<void> {
+  await api({ method: 'POST', path: '/account/delete' });
+}
+
+/** True only if the server confirms the deletion. An unknown account may just have been lost. */
+export async function wasDeleted(apiUrl: string, userId: string): Promise<boolean> {
+  try {
+    const reply = await createApi(apiUrl)({
+      method: 'POST',
+      path: '/account/was-deleted',
+      body: { userId },
+    });
+    return deletionAnswerSchema.parse(reply).isDeleted;
+  } catch (error) {
+    if (!isExpectedError(error)) throw error;
+    return false;
+  }
 }

@@ -2,7 +2,7 @@ import type { Instant } from '@jorakhata/domain/calendar';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Biometrics } from '@/device/device';
 import type { Account } from './account';
-import { choose } from './preferences';
+import { savePreferences } from './preferences';
 
 const GRACE_MS = 60_000;
 
@@ -41,7 +41,7 @@ export class Lock {
   }
 
   /** Tracks the app state. On iOS, `inactive` (a prompt, the app switcher) does not start the timer. */
-  followApp(status: string): void {
+  onAppStateChange(status: string): void {
     const now = this.account.device.now();
     if (status === 'background') this.leftAt ??= now;
     if (status !== 'active') return this.state.setState({ isCovered: this.isArmed() });
@@ -62,14 +62,14 @@ export class Lock {
   async setEnabled(lockEnabled: boolean, message: string): Promise<boolean> {
     const outcome = await this.ask(message);
     const isAllowed = outcome === 'unlocked' || (outcome === 'impossible' && !lockEnabled);
-    if (isAllowed) await choose(this.account, { lockEnabled });
+    if (isAllowed) await savePreferences(this.account, { lockEnabled });
     return isAllowed;
   }
 
   /** Gets past a stuck lock. Signs out before disabling it, so the books are never unguarded. */
-  async giveWayToSignIn(): Promise<void> {
+  async signOutAndDisable(): Promise<void> {
     await this.account.leave('keep', this.account.state.getState().shop?.phone);
-    await choose(this.account, { lockEnabled: false });
+    await savePreferences(this.account, { lockEnabled: false });
   }
 
   private isArmed(): boolean {

@@ -31,7 +31,7 @@ export async function loadPreferences(device: CoreDevice): Promise<StoreApi<Pref
 }
 
 /** Only what was chosen is stored, so the language follows the phone's until the user picks one. */
-export async function choose(
+export async function savePreferences(
   { device, preferences }: { device: CoreDevice; preferences: StoreApi<Preferences> },
   choice: Partial<Preferences>,
 ): Promise<void> {

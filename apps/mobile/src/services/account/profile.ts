@@ -4,7 +4,7 @@ import { profileOf } from '@/database/selectors';
 import { runAction } from '../action';
 import type { ShopSession } from '../shop-session';
 import type { Account } from './account';
-import { choose } from './preferences';
+import { savePreferences } from './preferences';
 
 /** Changes part of the profile. The first call, which creates it, gives the name. */
 export function saveProfile(
@@ -24,7 +24,7 @@ export function saveProfile(
 
 /** Sets this phone's language, and that of the user's public pages. */
 export async function chooseLanguage(account: Account, language: Language): Promise<void> {
-  await choose(account, { language });
+  await savePreferences(account, { language });
   const { shop } = account.state.getState();
   if (shop && profileOf(shop.books.state.getState())) await saveProfile(shop, { language });
 }

@@ -1,6 +1,6 @@
 import { unsentCount } from '@/database/outbox';
 import type { BooksState } from '@/database/state';
-import { isExpected } from '../explain';
+import { isExpectedError } from '../errors';
 import type { ShopSession } from '../shop-session';
 import type { Account } from './account';
 
@@ -14,7 +14,7 @@ export async function signOut(account: Account, books: 'keep' | 'erase'): Promis
   const { shop } = account.state.getState();
   await account.leave(books);
   await shop?.api({ method: 'POST', path: '/auth/sign-out' }).catch((error: unknown) => {
-    if (!isExpected(error)) throw error;
+    if (!isExpectedError(error)) throw error;
   });
 }
 

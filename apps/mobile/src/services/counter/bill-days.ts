@@ -8,13 +8,13 @@ import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
 import type { Books } from '@/database/books';
 import { documentsById } from '@/database/history';
 import { idAfterDay } from '@/database/tables';
-import { runsBy } from '../runs';
+import { groupConsecutive } from '../group-consecutive';
 
 /** A document that has a receipt. */
-export type Slip = (Bill | GoodsReturn) & { unsent?: object };
+export type BillOrReturn = (Bill | GoodsReturn) & { unsent?: object };
 
 export interface BillDays {
-  days: { day: Day; totals: Totals; documents: Slip[] }[];
+  days: { day: Day; totals: Totals; documents: BillOrReturn[] }[];
   /** Whether the limit cut the list short. */
   hasMore: boolean;
   /** Set when a search stopped at this day, with older ones unread. */
@@ -32,13 +32,13 @@ interface BillSearch {
 const SEARCH_BATCH = 250;
 
 /** The latest sales or purchases and their returns, by day. */
-export async function billDays(
+export async function listBillsByDay(
   books: Books,
   { kind, query, limit, depth }: BillSearch,
 ): Promise<BillDays> {
   const matches = billMatcher(books, query);
   const batch = query === '' ? limit : SEARCH_BATCH;
-  const found: Slip[] = [];
+  const found: BillOrReturn[] = [];
   let before: string | undefined;
   let read = 0;
 
@@ -59,7 +59,7 @@ export async function billDays(
 }
 
 /** Matches the total, or words in the receipt number, party, goods, reference and note. */
-function billMatcher(books: Books, query: string): (document: Slip) => boolean {
+function billMatcher(books: Books, query: string): (document: BillOrReturn) => boolean {
   if (query === '') return () => true;
   const contacts = books.state.getState().contact;
   const hasWords = wordMatcher(query);
@@ -76,8 +76,8 @@ function billMatcher(books: Books, query: string): (document: Slip) => boolean {
   };
 }
 
-async function byDay(books: Books, documents: readonly Slip[]): Promise<BillDays['days']> {
-  const days = runsBy(documents, ({ date }) => date);
+async function byDay(books: Books, documents: readonly BillOrReturn[]): Promise<BillDays['days']> {
+  const days = groupConsecutive(documents, ({ date }) => date);
   const totals = await books.read.getMany(
     'totals',
     days.map(({ key }) => key),

@@ -23,7 +23,7 @@ export async function cashDaysOf(
   return cashDays(cashOf(allTimeTotals(books.state.getState())), days);
 }
 
-export async function beginningOf(books: Books): Promise<{ firstDay?: Day }> {
+export async function firstTradingDayOf(books: Books): Promise<{ firstDay?: Day }> {
   const [first] = await books.read.range('totals', { before: ALL_TIME, limit: 1 });
   return { firstDay: first?.[0] };
 }

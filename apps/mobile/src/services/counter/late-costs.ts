@@ -13,7 +13,7 @@ import type { ShopSession } from '../shop-session';
 import { findBill, returnsOf } from './corrections';
 
 /** The Shop tab shows profit for today and this many earlier days. Older sales get no late cost. */
-export const DAYS_BEFORE = 6;
+export const RECENT_DAYS = 6;
 
 /** Gives a product's first cost, typed or bought on any phone, to its recent sales that had none. */
 export function watchLateCosts({ books, clock, device }: ShopSession): Unsubscribe {
@@ -23,7 +23,7 @@ export function watchLateCosts({ books, clock, device }: ShopSession): Unsubscri
         isSoldWithoutCost(levelOf(before, id)) && levelOf(after, id).costMilliPaisa !== undefined,
     );
     if (costed.length === 0) return;
-    const since = dateOf(shiftDay(clock.today(), -DAYS_BEFORE)).getTime();
+    const since = dateOf(shiftDay(clock.today(), -RECENT_DAYS)).getTime();
     fillCosts(books, costed, since).catch((error: unknown) => device.crashes.report(error));
   });
 }

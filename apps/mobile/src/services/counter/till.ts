@@ -6,21 +6,20 @@ import {
   cartSchema,
   emptyCart,
 } from '@jorakhata/domain/counter/cart';
-import { billContentOf } from '@jorakhata/domain/counter/checkout';
-import { type Line, type Stocked, wantedLine } from '@jorakhata/domain/counter/line';
+import { billContentOf, receiptNumber } from '@jorakhata/domain/counter/checkout';
+import { type Line, lineForBaseQty, type ProductWithStock } from '@jorakhata/domain/counter/line';
 import { MAX_ITEMS } from '@jorakhata/domain/documents/base';
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { levelOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
-import { type DocumentInput, runAction } from '../action';
-import { readLocal, writeLocal } from '../local-values';
+import { type Action, type DocumentInput, runAction } from '../action';
+import { nextSerial, readLocal, writeLocal } from '../local-values';
 import type { ShopSession } from '../shop-session';
 import { findBill, requireEditable } from './corrections';
-import { issueReceiptNo } from './receipt-numbers';
 
-export type TillOpening = {
+export type TillParams = {
   kind: Cart['kind'];
   contactId?: string;
   /** A bill to edit, or a waiting one to revise. */
@@ -31,7 +30,10 @@ export type TillOpening = {
   wanted?: { productId: string; baseQty: Quantity }[];
 };
 
-export function stockedOf(state: BooksState, productId: string | undefined): Stocked | undefined {
+export function productWithStockOf(
+  state: BooksState,
+  productId: string | undefined,
+): ProductWithStock | undefined {
   const product = state.product.get(productId ?? '');
   return product && { product, level: levelOf(state, product.id) };
 }
@@ -42,7 +44,7 @@ export function stockedOf(state: BooksState, productId: string | undefined): Sto
  */
 export async function openTill(
   shop: ShopSession,
-  { kind, contactId, documentId, copyOfId, wanted = [] }: TillOpening,
+  { kind, contactId, documentId, copyOfId, wanted = [] }: TillParams,
   onError: (error: unknown) => void,
 ): Promise<Till | null> {
   const { books } = shop;
@@ -57,8 +59,8 @@ export async function openTill(
   const inCart = new Set(cart.items.map(({ productId }) => productId));
   const missing = wanted.filter(({ productId, baseQty }) => baseQty > 0 && !inCart.has(productId));
   for (const { productId, baseQty } of missing.slice(0, MAX_ITEMS - cart.items.length)) {
-    const stocked = stockedOf(books.state.getState(), productId);
-    if (stocked) ({ cart } = addLine(cart, wantedLine(kind, stocked, baseQty)));
+    const stocked = productWithStockOf(books.state.getState(), productId);
+    if (stocked) ({ cart } = addLine(cart, lineForBaseQty(kind, stocked, baseQty)));
   }
 
   const start = { ...cart, contactId: contactId ?? cart.contactId };
@@ -145,4 +147,8 @@ export class Till {
     const { storageKey, onError } = this.source;
     if (storageKey !== undefined) writeLocal(this.shop, storageKey, cart).catch(onError);
   }
+}
+
+export async function issueReceiptNo(action: Action): Promise<string> {
+  return receiptNumber(action.shop.seat, await nextSerial(action, 'receiptSerial'));
 }

@@ -16,7 +16,7 @@ export function groupRequest(
 }
 
 /** The calls that resend these groups, members and expenses to the server. Invitations are not resent. */
-export function groupCallsFor(
+export function callsToResendGroups(
   context: SyncContext,
   changes: readonly Change[],
   baseVersion: number,

@@ -1,19 +1,19 @@
-import { doubledSettlements } from '@jorakhata/domain/groups/doubles';
+import { duplicateSettlements } from '@jorakhata/domain/groups/duplicate-settlements';
 import { type GroupExpense, groupExpenseSchema } from '@jorakhata/domain/groups/records';
 import type { Books } from '@/database/books';
 import type { LocalRecord } from '@/database/tables';
 import { writeLocal } from '../local-values';
 import type { ShopSession } from '../shop-session';
 import { editGroup, type GroupEditing } from './edit-group';
-import { expensesOf } from './reading';
+import { readGroupExpenses } from './read-groups';
 
-export interface ExpenseInput extends Omit<GroupExpense, 'updatedAt'> {
+export interface GroupExpenseInput extends Omit<GroupExpense, 'updatedAt'> {
   /** The version that the user was looking at, if a newer one may have arrived since. */
   version?: number;
 }
 
 /** Adds, edits or deletes an expense or a settlement. */
-export function saveGroupExpense(shop: ShopSession, input: ExpenseInput): Promise<void> {
+export function saveGroupExpense(shop: ShopSession, input: GroupExpenseInput): Promise<void> {
   return editGroup(shop, input.groupId, (editing) => save(editing, input));
 }
 
@@ -27,7 +27,7 @@ export function restoreLostCopy(shop: ShopSession, copy: GroupExpense): Promise<
   });
 }
 
-async function save({ action, queue }: GroupEditing, input: ExpenseInput): Promise<void> {
+async function save({ action, queue }: GroupEditing, input: GroupExpenseInput): Promise<void> {
   const stored = await action.transaction.get('groupExpense', input.id);
   const expense = groupExpenseSchema.parse({ ...input, updatedAt: action.editTime(stored) });
   const { deviceId } = action.state.position;
@@ -44,15 +44,15 @@ const RECENT_EXPENSES = 200;
 const separateKey = ({ id }: GroupExpense): string => `separateSettlement/${id}`;
 
 /** A group's recent duplicate settlements, except those answered "separate" on this phone. */
-export async function doublesIn(
+export async function readDuplicateSettlements(
   books: Books,
   groupId: string,
 ): Promise<LocalRecord<GroupExpense>[]> {
-  const duplicates = doubledSettlements(await expensesOf(books, groupId, RECENT_EXPENSES));
+  const duplicates = duplicateSettlements(await readGroupExpenses(books, groupId, RECENT_EXPENSES));
   const answers = await books.read.getMany('local', duplicates.map(separateKey));
   return duplicates.filter((_, index) => !answers[index]);
 }
 
-export function keepDouble(shop: ShopSession, settlement: GroupExpense): Promise<void> {
+export function keepSettlementSeparate(shop: ShopSession, settlement: GroupExpense): Promise<void> {
   return writeLocal(shop, separateKey(settlement), true);
 }

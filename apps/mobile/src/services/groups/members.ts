@@ -28,7 +28,7 @@ export function saveMember(
     } else if (name !== stored.name) await queue('name-member', naming, memberChange(member));
 
     if (member.status === 'joined' || phone === member.phone) return;
-    if (!phone) return shutOut(editing, member);
+    if (!phone) return revokeAccess(editing, member);
     await queue(
       'invite-member',
       { memberId: id, phone },
@@ -37,8 +37,8 @@ export function saveMember(
   });
 }
 
-export function shutOutMember(shop: ShopSession, member: GroupMember): Promise<void> {
-  return editGroup(shop, member.groupId, (editing) => shutOut(editing, member));
+export function revokeMemberAccess(shop: ShopSession, member: GroupMember): Promise<void> {
+  return editGroup(shop, member.groupId, (editing) => revokeAccess(editing, member));
 }
 
 export function removeMember(shop: ShopSession, { id, groupId }: GroupMember): Promise<void> {
@@ -52,7 +52,7 @@ export function removeMember(shop: ShopSession, { id, groupId }: GroupMember): P
   });
 }
 
-function shutOut({ queue }: GroupEditing, member: GroupMember): Promise<void> {
+function revokeAccess({ queue }: GroupEditing, member: GroupMember): Promise<void> {
   const plainName = memberChange({ ...member, status: 'named', phone: undefined });
   return queue('shut-out-member', { memberId: member.id }, plainName);
 }

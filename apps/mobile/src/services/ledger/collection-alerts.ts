@@ -36,19 +36,19 @@ interface AlertPlan {
 }
 
 /** The contacts that have a collection date, earliest first. */
-export const byCollectionDate = oncePerMap((contacts: BooksState['contact']) =>
+export const contactsByCollectionDate = oncePerMap((contacts: BooksState['contact']) =>
   [...contacts.values()]
     .filter(({ collectionDate }) => collectionDate)
     .sort((a, b) => compareText(a.collectionDate ?? '', b.collectionDate ?? '')),
 );
 
-export function planAlerts({ books, device, preferences }: ShopSession): AlertPlan {
+export function planCollectionAlerts({ books, device, preferences }: ShopSession): AlertPlan {
   const state = books.state.getState();
   const chosen = preferences.getState();
   // Notifications fire by the phone's own clock, right or wrong.
   const plan: AlertPlan = { firstDay: nextNotifyDay(device.now()), upcoming: [], dueIds: [] };
 
-  for (const contact of byCollectionDate(state.contact)) {
+  for (const contact of contactsByCollectionDate(state.contact)) {
     if (plan.upcoming.length === MAX_SCHEDULED) break;
     const balancePaisa = balanceOf(state, contact.id);
     const reminder = reminderOf(contact, balancePaisa);
@@ -60,7 +60,7 @@ export function planAlerts({ books, device, preferences }: ShopSession): AlertPl
   return plan;
 }
 
-export function scheduleAlert(notifier: Notifier, alert: Alert): Promise<void> {
+export function scheduleCollectionAlert(notifier: Notifier, alert: Alert): Promise<void> {
   const { id, contactId, dueDate, name, balancePaisa, language } = alert;
   const t = translatorFor(language);
   const text = notificationText(alert, {
@@ -71,7 +71,7 @@ export function scheduleAlert(notifier: Notifier, alert: Alert): Promise<void> {
   return notifier.schedule(id, notifyTimeOn(dueDate), ...text, `contact/${contactId}`);
 }
 
-export async function cancelAlerts(
+export async function cancelCollectionAlerts(
   notifier: Notifier,
   keptIds: readonly string[] = [],
 ): Promise<void> {

@@ -2,7 +2,7 @@ import type { StatementLink } from '@jorakhata/domain/ledger/statement-link';
 import { changeOf } from '@jorakhata/domain/sync/records';
 import type { QueuedCall } from '@/database/tables';
 
-export function sharingOf(record: StatementLink): QueuedCall {
+export function shareLinkCall(record: StatementLink): QueuedCall {
   const { createdAt, updatedAt, revoked, ...body } = record;
   return {
     request: { action: 'share', subjectId: record.id, path: '/statements', body },
@@ -10,7 +10,7 @@ export function sharingOf(record: StatementLink): QueuedCall {
   };
 }
 
-export function revocationOf(link: StatementLink): QueuedCall {
+export function revokeLinkCall(link: StatementLink): QueuedCall {
   return {
     request: { action: 'revoke', subjectId: link.id, path: `/statements/${link.token}/revoke` },
     expected: [changeOf('statementLink', { ...link, revoked: true })],
@@ -18,6 +18,6 @@ export function revocationOf(link: StatementLink): QueuedCall {
 }
 
 /** The calls that resend a link to the server, and revoke it if it is revoked. */
-export function linkCallsFor(link: StatementLink): QueuedCall[] {
-  return link.revoked ? [sharingOf(link), revocationOf(link)] : [sharingOf(link)];
+export function callsToResendLink(link: StatementLink): QueuedCall[] {
+  return link.revoked ? [shareLinkCall(link), revokeLinkCall(link)] : [shareLinkCall(link)];
 }

@@ -2,7 +2,7 @@ import {
   linkIdPrefix,
   type LinkSubject,
   newLinkId,
-  newToken,
+  newLinkToken,
   type StatementLink,
   subjectIdOf,
 } from '@jorakhata/domain/ledger/statement-link';
@@ -11,7 +11,7 @@ import type { Tables } from '@/database/tables';
 import { runAction } from '../action';
 import type { ShopSession } from '../shop-session';
 import { pause } from '../sync/back-off';
-import { revocationOf, sharingOf } from './statement-link-requests';
+import { revokeLinkCall, shareLinkCall } from './statement-link-requests';
 
 export interface SharedLink {
   link: Tables['statementLink'];
@@ -21,7 +21,7 @@ export interface SharedLink {
 const SYNC_WAIT_MS = 2000;
 
 /** The subject's active link, or a new one. A new link works only after `publishLink`. */
-export async function linkTo(
+export async function statementLinkFor(
   { books, clock, device }: ShopSession,
   subject: LinkSubject,
 ): Promise<StatementLink> {
@@ -30,7 +30,7 @@ export async function linkTo(
     active.find(({ contactId }) => contactId === subject.contactId) ?? {
       ...subject,
       id: newLinkId(subject, device.randomUuid()),
-      token: newToken((count) => device.randomBytes(count)),
+      token: newLinkToken((count) => device.randomBytes(count)),
       createdAt: clock.now(),
       updatedAt: clock.now(),
       revoked: false,
@@ -40,12 +40,12 @@ export async function linkTo(
 
 export async function publishLink(shop: ShopSession, link: StatementLink): Promise<void> {
   if (await shop.books.read.get('statementLink', link.id)) return;
-  const { request, expected } = sharingOf(link);
+  const { request, expected } = shareLinkCall(link);
   await runAction(shop, (action) => action.request(request, expected));
 }
 
 /** Waits briefly for a link to sync before another app opens. If it does not, it stays queued. */
-export async function letLinkOut({ sync }: ShopSession): Promise<void> {
+export async function waitForLinkSync({ sync }: ShopSession): Promise<void> {
   const syncEnded = new AbortController();
   void Promise.allSettled([sync.once()]).then(() => syncEnded.abort());
   await pause(SYNC_WAIT_MS, syncEnded.signal);
@@ -55,7 +55,7 @@ export async function letLinkOut({ sync }: ShopSession): Promise<void> {
 export function revokeLinks(shop: ShopSession, subject: LinkSubject): Promise<void> {
   return runAction(shop, async (action) => {
     for (const link of await activeLinksOf(shop.books, subject)) {
-      const { request, expected } = revocationOf(link);
+      const { request, expected } = revokeLinkCall(link);
       await action.request(request, expected);
     }
   });

@@ -7,9 +7,14 @@ import type { BooksState } from '@/database/state';
 import { TableMap } from '@/database/table-map';
 import type { Unsubscribe } from '@/device/device';
 import { runAction } from '../action';
-import { reportUnexpected } from '../explain';
+import { reportUnexpected } from '../errors';
 import type { ShopSession } from '../shop-session';
-import { byCollectionDate, cancelAlerts, planAlerts, scheduleAlert } from './collection-alerts';
+import {
+  cancelCollectionAlerts,
+  contactsByCollectionDate,
+  planCollectionAlerts,
+  scheduleCollectionAlert,
+} from './collection-alerts';
 
 /** Keeps the phone's scheduled notifications in step with the books' collection dates. */
 export function watchCollections(shop: ShopSession): Unsubscribe {
@@ -24,18 +29,18 @@ export function watchCollections(shop: ShopSession): Unsubscribe {
     if (isStopped) return;
     await clearSettledDates(shop);
 
-    const { firstDay, upcoming, dueIds } = planAlerts(shop);
+    const { firstDay, upcoming, dueIds } = planCollectionAlerts(shop);
     planned = { firstDay, contactIds: upcoming.map(({ contactId }) => contactId) };
     const wanted = new Map(upcoming.map((alert) => [alert.id, JSON.stringify(alert)]));
     for (const id of dueIds) wanted.set(id, '');
     if (!scheduled || [...scheduled.keys()].some((id) => !wanted.has(id))) {
-      await cancelAlerts(notifier, [...wanted.keys()]);
+      await cancelCollectionAlerts(notifier, [...wanted.keys()]);
     }
 
     const changed = upcoming.filter(({ id }) => scheduled?.get(id) !== wanted.get(id));
     // A date set on another phone can arrive before this one has asked for permission.
     if (changed.length > 0) await notifier.requestPermission();
-    for (const alert of changed) if (!isStopped) await scheduleAlert(notifier, alert);
+    for (const alert of changed) if (!isStopped) await scheduleCollectionAlert(notifier, alert);
     scheduled = wanted;
   }
 
@@ -92,5 +97,7 @@ async function clearSettledDates(shop: ShopSession): Promise<void> {
 function paidUpContacts(state: BooksState): Contact[] {
   // Part-way through a restore, a contact can be here before their entries are.
   if (!state.position.isRestored) return [];
-  return byCollectionDate(state.contact).filter(({ id }) => !isCollectable(balanceOf(state, id)));
+  return contactsByCollectionDate(state.contact).filter(
+    ({ id }) => !isCollectable(balanceOf(state, id)),
+  );
 }

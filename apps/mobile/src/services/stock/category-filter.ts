@@ -2,12 +2,12 @@ import type { Category } from '@jorakhata/domain/stock/categories';
 
 export type CategoryFilter = `category:${string}`;
 
-export function filterOf({ key }: Category): CategoryFilter {
+export function categoryFilterOf({ key }: Category): CategoryFilter {
   return `category:${key}`;
 }
 
-export function chipOf(category: Category): { value: CategoryFilter; label: string } {
-  return { value: filterOf(category), label: category.name };
+export function categoryChipOf(category: Category): { value: CategoryFilter; label: string } {
+  return { value: categoryFilterOf(category), label: category.name };
 }
 
 /** A test for the goods of the filter's category, however each spells it. */
@@ -15,6 +15,6 @@ export function inCategory(
   categories: readonly Category[],
   filter: string,
 ): (goods: { category?: string }) => boolean {
-  const { spellings = [] } = categories.find((each) => filterOf(each) === filter) ?? {};
+  const { spellings = [] } = categories.find((each) => categoryFilterOf(each) === filter) ?? {};
   return ({ category = '' }) => spellings.includes(category);
 }

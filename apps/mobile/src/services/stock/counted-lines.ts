@@ -5,13 +5,13 @@ import {
   countTimeOf,
   type WriteOff,
 } from '@jorakhata/domain/documents/stock';
-import { type Difference, differenceOf } from '@jorakhata/domain/stock/level';
+import { type CountDifference, countDifferenceOf } from '@jorakhata/domain/stock/level';
 import type { Books } from '@/database/books';
 import { levelBefore } from './stock-history';
 import { readTallies } from './stock-take';
 
 /** A product's line in a count or a write-off: what was set, and what that changes. */
-export type CountedLine = CountItem & { difference?: Difference };
+export type CountedLine = CountItem & { difference?: CountDifference };
 
 /** What saving the stock-take in progress would do, the costliest difference first. */
 export async function stockTakeLines(books: Books): Promise<CountedLine[]> {
@@ -49,6 +49,6 @@ async function withDifference(books: Books, item: CountItem, at: Instant): Promi
   if (item.qty === undefined) return item;
   return {
     ...item,
-    difference: differenceOf(await levelBefore(books, item.productId, at), item.qty),
+    difference: countDifferenceOf(await levelBefore(books, item.productId, at), item.qty),
   };
 }

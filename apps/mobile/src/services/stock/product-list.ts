@@ -34,7 +34,7 @@ const RANKS: Record<Exclude<ProductOrder, 'name'>, Metric<number>> = {
   recent: (product) => -product.updatedAt,
 };
 
-export interface ShelfSummary {
+export interface ProductSummary {
   counts: Map<StockFilter, number>;
   categories: Category[];
   valuePaisa: Paisa;
@@ -47,7 +47,7 @@ function withLevel<Value>(
   return (product) => measure(product, stock.get(product.id) ?? NO_STOCK);
 }
 
-export function summaryOf(tables: ProductTables): ShelfSummary {
+export function productSummaryOf(tables: ProductTables): ProductSummary {
   const all = [...tables.product.values()].map(
     withLevel(tables, (product, level) => ({ product, level })),
   );

@@ -1,22 +1,22 @@
 import type { Day } from '@jorakhata/domain/calendar';
-import { movedBeyond } from '@jorakhata/domain/counter/stock-warning';
+import { netQtyByProduct } from '@jorakhata/domain/counter/stock-warning';
 import type { Contact } from '@jorakhata/domain/ledger/contact';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import type { StockLevel } from '@jorakhata/domain/stock/level';
-import { type Suggestion, suggestOrder } from '@jorakhata/domain/stock/pace';
 import type { Product } from '@jorakhata/domain/stock/product';
+import { type OrderSuggestion, suggestOrder } from '@jorakhata/domain/stock/reorder';
 import { needsRestocking } from '@jorakhata/domain/stock/status';
 import type { Books } from '@/database/books';
 import { documentsById } from '@/database/history';
 import { levelOf } from '@/database/selectors';
 import { pendingIds } from '../trade/waiting';
 import { searchProducts } from './product-search';
-import { deliveriesOf, paceOf } from './stock-history';
+import { paceOf, purchaseMovesOf } from './stock-history';
 
 /** How many recent purchases to search for a supplier, since cash purchases often name none. */
 const PURCHASES_SEARCHED = 10;
 
-export interface ReorderLine extends Suggestion {
+export interface ReorderLine extends OrderSuggestion {
   product: Product;
   level: StockLevel;
   orderedQty: Quantity;
@@ -61,7 +61,7 @@ async function lineFor(
   const state = books.state.getState();
   const level = levelOf(state, product.id);
   const onHand = { stockQty: level.stockQty, orderedQty };
-  const purchases = await deliveriesOf(books, product.id, PURCHASES_SEARCHED);
+  const purchases = await purchaseMovesOf(books, product.id, PURCHASES_SEARCHED);
   const supplier = purchases
     .map(({ supplierId = '' }) => state.contact.get(supplierId))
     .find((contact) => contact && !contact.archived);
@@ -73,7 +73,7 @@ async function lineFor(
 async function orderedQuantities(books: Books): Promise<Map<string, Quantity>> {
   const open = await documentsById(books, [...pendingIds(books.state.getState())]);
 
-  return movedBeyond(
+  return netQtyByProduct(
     open.flatMap((order) =>
       order.kind === 'purchase' && order.linkState === 'ordered' && !order.deleted
         ? order.items

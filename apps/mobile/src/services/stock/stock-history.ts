@@ -5,16 +5,17 @@ import {
   lastInstantOf,
   shiftDay,
 } from '@jorakhata/domain/calendar';
+import type { BillItem } from '@jorakhata/domain/documents/bill';
 import type { BookDocument } from '@jorakhata/domain/documents/document';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
-import { type Delivery, NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
-import { type Pace, PACE_DAYS } from '@jorakhata/domain/stock/pace';
+import { NO_STOCK, type PurchaseMove, type StockLevel } from '@jorakhata/domain/stock/level';
+import { PACE_DAYS, type SalesPace } from '@jorakhata/domain/stock/reorder';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { Books } from '@/database/books';
 import { documentsById, type MoveLine, movesOf } from '@/database/history';
-import { levelBeforeMove, timeOfMove } from '@/database/indexes/moves';
+import { levelBeforeMove, stepsSince, timeOfMove } from '@/database/indexes/moves';
 import { levelOf } from '@/database/selectors';
-import { sortable } from '@/database/tables';
+import { toSortableKey } from '@/database/tables';
 
 export async function levelBefore(
   books: Books,
@@ -23,7 +24,7 @@ export async function levelBefore(
 ): Promise<StockLevel> {
   const stock = books.state.getState().stock.get(productId);
   if (!stock || stock.lastMovedAt < at) return stock ?? NO_STOCK;
-  return levelBeforeMove(books.read, productId, sortable(at));
+  return levelBeforeMove(books.read, productId, toSortableKey(at));
 }
 
 /** The stock at the close of each recent day, oldest first. */
@@ -40,7 +41,7 @@ export function closingStocksOf(
   );
 }
 
-export async function paceOf(books: Books, productId: string, today: Day): Promise<Pace> {
+export async function paceOf(books: Books, productId: string, today: Day): Promise<SalesPace> {
   const { soldQty } = levelOf(books.state.getState(), productId);
   if (soldQty === 0) return { soldQty, days: PACE_DAYS };
 
@@ -54,10 +55,10 @@ export async function paceOf(books: Books, productId: string, today: Day): Promi
   };
 }
 
-type DatedPurchaseMove = Delivery & { occurredAt: Instant };
+type DatedPurchaseMove = PurchaseMove & { occurredAt: Instant };
 
 /** A product's latest purchases, newest first. */
-export async function deliveriesOf(
+export async function purchaseMovesOf(
   books: Books,
   productId: string,
   limit: number,
@@ -70,17 +71,17 @@ export async function deliveriesOf(
   return rows.map(([key, move]) => ({ ...move, occurredAt: timeOfMove(key) }));
 }
 
-export interface ToldMove extends MoveLine {
+export interface MoveWithDocument extends MoveLine {
   before: StockLevel;
   source: BookDocument;
 }
 
 /** A product's latest moves, each with its document. */
-export async function toldMovesOf(
+export async function movesWithDocumentsOf(
   books: Books,
   productId: string,
   limit: number,
-): Promise<ToldMove[]> {
+): Promise<MoveWithDocument[]> {
   const moves = await movesOf(books, productId, { limit: limit + 1 });
   const found = await documentsById(books, [...new Set(moves.map((move) => move.documentId))]);
   const sources = new Map(found.map((source) => [source.id, source]));
@@ -88,4 +89,23 @@ export async function toldMovesOf(
     const source = sources.get(move.documentId);
     return source ? { ...move, source, before: moves[index + 1]?.after ?? NO_STOCK } : [];
   });
+}
+
+/**
+ * Names of the products counted after `since`. A count overrides earlier moves, so a bill dated
+ * before it does not change their stock.
+ */
+export async function countedSince(
+  books: Books,
+  items: readonly BillItem[],
+  since: Instant,
+): Promise<string[]> {
+  const { stock } = books.state.getState();
+  const counted: string[] = [];
+  for (const [productId, name] of new Map(items.map((item) => [item.productId, item.name]))) {
+    if (productId === undefined || (stock.get(productId)?.lastMovedAt ?? 0) <= since) continue;
+    const steps = await stepsSince(books.read, productId, since);
+    if (steps.some((step) => step.kind === 'count' && step.qty !== undefined)) counted.push(name);
+  }
+  return counted;
 }

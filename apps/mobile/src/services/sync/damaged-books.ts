@@ -1,9 +1,9 @@
 import { type Change, changeOf, RECORD_TYPES } from '@jorakhata/domain/sync/records';
 import { changesOf, startingPosition } from '@/database/outbox';
-import type { Reader } from '@/database/reader';
-import { type OutboxItem, POSITION } from '@/database/tables';
+import type { TableReader } from '@/database/reader';
+import { type OutboxItem, POSITION_KEY } from '@/database/tables';
 import type { SyncContext } from './context';
-import { queueAfresh } from './resending';
+import { refillOutbox } from './refill-outbox';
 
 /**
  * Rebuilds the books from what only this phone has. The next pull fetches the rest. An unsent write
@@ -11,21 +11,21 @@ import { queueAfresh } from './resending';
  */
 export function rebuildDamagedBooks(context: SyncContext): Promise<void> {
   return context.books.rebuild(async (transaction, damaged) => {
-    const old = new Map(await damaged.salvage('position')).get(POSITION);
+    const old = new Map(await damaged.salvage('position')).get(POSITION_KEY);
     // The old sequence numbers cannot be trusted, so start again under a new device id.
-    transaction.set('position', POSITION, startingPosition(context.device.randomUuid()));
+    transaction.set('position', POSITION_KEY, startingPosition(context.device.randomUuid()));
     for (const [key, value] of await damaged.salvage('local')) transaction.set('local', key, value);
     for (const [, kept] of await damaged.salvage('refused'))
       transaction.set('refused', context.clock.newId(), kept);
 
     const outbox = (await damaged.salvage('outbox')).map(([, item]) => item);
     const missing = await unsentMissingFromOutbox(damaged, outbox);
-    await queueAfresh(context, transaction, { missing, outbox, seenVersion: old?.cursor ?? 0 });
+    await refillOutbox(context, transaction, { missing, outbox, seenVersion: old?.cursor ?? 0 });
   });
 }
 
 async function unsentMissingFromOutbox(
-  damaged: Reader,
+  damaged: TableReader,
   outbox: readonly OutboxItem[],
 ): Promise<Change[]> {
   const identityOf = ({ type, record }: Change): string =>

@@ -4,10 +4,10 @@ import {
   RECORD_TYPES,
   type RecordType,
 } from '@jorakhata/domain/sync/records';
-import { movePosition, settleAnswered } from '@/database/outbox';
+import { settleAnswered, updateSyncPosition } from '@/database/outbox';
 import type { Transaction } from '@/database/transaction';
 import type { SyncContext } from './context';
-import { queueAfresh } from './resending';
+import { refillOutbox } from './refill-outbox';
 
 const ROWS_PER_READ = 2000;
 
@@ -15,13 +15,13 @@ const ROWS_PER_READ = 2000;
  * For a server that was restored from a backup: queues again all that this phone got from it
  * after the last version they still share, and then pulls from the start.
  */
-export function giveBackLostHistory(context: SyncContext, sharedVersion: number): Promise<void> {
+export function resendLostHistory(context: SyncContext, sharedVersion: number): Promise<void> {
   return context.books.transact(async (transaction, { position }) => {
     const outbox = await settleAnswered(transaction, {
       ...position,
       answeredSeq: position.queuedSeq,
     });
-    await movePosition(transaction, () => ({
+    await updateSyncPosition(transaction, () => ({
       answeredSeq: position.queuedSeq,
       cursor: 0,
       mark: undefined,
@@ -31,7 +31,7 @@ export function giveBackLostHistory(context: SyncContext, sharedVersion: number)
     const missing: Change[][] = [];
     for (const type of RECORD_TYPES)
       missing.push(await takeOutNewer(transaction, type, sharedVersion));
-    await queueAfresh(context, transaction, {
+    await refillOutbox(context, transaction, {
       missing: missing.flat(),
       outbox: outbox.map(({ item }) => item),
       seenVersion: Math.min(sharedVersion, position.cursor),

@@ -33,7 +33,7 @@ async function queueUpload(
   transaction: Transaction,
   photoId: string,
 ): Promise<void> {
-  const request = await uploadOf(context, photoId);
+  const request = await photoUploadRequest(context, photoId);
   if (!request) return;
   transaction.set('local', SPARE_PHOTO + photoId, undefined);
   await queueRequest(transaction, request, []);
@@ -50,7 +50,7 @@ function queueRelease(
 }
 
 /** The request that uploads a photo. Undefined if the photo is not on this phone. */
-export async function uploadOf(
+export async function photoUploadRequest(
   { device, userId }: SyncContext,
   photoId: string,
 ): Promise<QueuedRequest | undefined> {

@@ -1,8 +1,8 @@
 import type { PullReply } from '@jorakhata/domain/sync/protocol';
 import type { VersionedChange } from '@jorakhata/domain/sync/records';
 import { z } from 'zod';
-import { holdPulled } from '@/database/local-records';
-import { keepForgotten, movePosition, settleAnswered } from '@/database/outbox';
+import { storePulled } from '@/database/local-records';
+import { keepLostWritesForReview, settleAnswered, updateSyncPosition } from '@/database/outbox';
 import type { SyncPosition } from '@/database/tables';
 import { Unreachable } from '../api';
 import type { SyncContext } from './context';
@@ -19,7 +19,7 @@ export const pullEnvelopeSchema: z.ZodType<PullReply> = z.object({
   serverTime: z.int(),
 });
 
-export interface Arrival {
+export interface PulledBatch {
   changes: readonly VersionedChange[];
   /** True while a phone is fetching its books for the first time, when nothing in them is news. */
   isRestore: boolean;
@@ -31,11 +31,11 @@ interface PullOptions {
   interrupt?: AbortSignal;
   signal?: AbortSignal;
   onProgress(fraction: number): void;
-  onArrival(arrival: Arrival): void;
+  onArrival(arrival: PulledBatch): void;
 }
 
 /** Pulls until the phone has all that the server has, and then settles what was answered. */
-export async function receive(context: SyncContext, options: PullOptions): Promise<void> {
+export async function pullChanges(context: SyncContext, options: PullOptions): Promise<void> {
   const { api, books, clock } = context;
   let { cursor } = books.state.getState().position;
   let wait = options.waitSeconds;
@@ -80,10 +80,10 @@ async function store(
   const changes = pages.flatMap((page) => page.changes);
   const { position } = books.state.getState();
   await books.transact(async (transaction) => {
-    await holdPulled(transaction, changes);
+    await storePulled(transaction, changes);
     const settled = isAtHead ? await settleAnswered(transaction, position) : [];
-    await keepForgotten(transaction, settled, clock.now());
-    await movePosition(transaction, () => ({
+    await keepLostWritesForReview(transaction, settled, clock.now());
+    await updateSyncPosition(transaction, () => ({
       cursor: last.cursor,
       mark: last.mark,
       isRefetching: isAtHead ? undefined : position.isRefetching,

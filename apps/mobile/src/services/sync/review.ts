@@ -84,12 +84,12 @@ export function billIdOf({ change }: ReviewItem): string | undefined {
   return isBill(record) ? record.id : undefined;
 }
 
-export function dropItem(shop: ShopSession, item: ReviewItem): Promise<void> {
+export function dropReviewItem(shop: ShopSession, item: ReviewItem): Promise<void> {
   return runAction(shop, (action) => takeOffList(action, item));
 }
 
 /** Saves the kept copy as a new edit or repeats the request, then retries items that needed it. */
-export function restoreItem(shop: ShopSession, item: ReviewItem): Promise<void> {
+export function restoreReviewItem(shop: ShopSession, item: ReviewItem): Promise<void> {
   return runAction(shop, async (action) => {
     await restore(action, item);
     await restoreDependants(action, item);

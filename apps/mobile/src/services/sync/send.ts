@@ -5,7 +5,7 @@ import {
   type Write,
 } from '@jorakhata/domain/sync/protocol';
 import { Refusal, type RefusalCode } from '@jorakhata/domain/sync/refusal';
-import { markAnswered, type Queued, readOutbox } from '@/database/outbox';
+import { markAnswered, type QueuedItem, readOutbox } from '@/database/outbox';
 import { DamagedStore } from '@/database/storage/damage';
 import type { QueuedRequest } from '@/database/tables';
 import type { SyncContext } from './context';
@@ -48,7 +48,7 @@ export async function sendNext(context: SyncContext, signal?: AbortSignal): Prom
   return batch.length;
 }
 
-function leadingWrites(queue: readonly Queued[]): Queued[] {
+function leadingWrites(queue: readonly QueuedItem[]): QueuedItem[] {
   let chars = 0;
   const end = queue.findIndex(({ item }, index) => {
     chars += JSON.stringify(item).length;
@@ -59,7 +59,7 @@ function leadingWrites(queue: readonly Queued[]): Queued[] {
 
 async function pushWrites(
   { api, books, clock }: SyncContext,
-  batch: readonly Queued[],
+  batch: readonly QueuedItem[],
   signal?: AbortSignal,
 ): Promise<Refusals> {
   const writes = batch.flatMap(({ seq, item }): Write[] =>

@@ -9,8 +9,8 @@ import { type Api, Unreachable } from '../api';
 import { backOffMs, pause } from './back-off';
 import type { SyncContext } from './context';
 import { rebuildDamagedBooks } from './damaged-books';
-import { giveBackLostHistory } from './lost-history';
-import { type Arrival, receive } from './receive';
+import { resendLostHistory } from './lost-history';
+import { pullChanges, type PulledBatch } from './receive';
 import { sendNext } from './send';
 
 export interface SyncStatus {
@@ -27,7 +27,7 @@ const ITEMS_PER_SETTLEMENT = 2000;
 export class Sync {
   readonly status = createStore<SyncStatus>(() => ({ connection: 'online', progress: 0 }));
   private readonly inTurn = pLimit(1);
-  private readonly listeners = new Set<(arrival: Arrival) => void>();
+  private readonly listeners = new Set<(arrival: PulledBatch) => void>();
   /** Aborted to end a long poll early. */
   private waiting = new AbortController();
   /** Aborted to cancel the current attempt, or the pause after a failed one. */
@@ -37,7 +37,7 @@ export class Sync {
 
   constructor(context: SyncContext) {
     const api: Api = (call) =>
-      context.api({ ...call, mark: context.books.state.getState().position.mark });
+      context.api({ ...call, checkpoint: context.books.state.getState().position.mark });
     this.context = { ...context, api };
   }
 
@@ -72,7 +72,7 @@ export class Sync {
   }
 
   /** Calls back with each batch of pulled records, once it is stored. */
-  onArrival(listener: (arrival: Arrival) => void): Unsubscribe {
+  onArrival(listener: (arrival: PulledBatch) => void): Unsubscribe {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   }
@@ -122,7 +122,7 @@ export class Sync {
       return rebuildDamagedBooks(context);
     }
     if (!(error instanceof Refusal) || error.code !== 'cursorAhead') throw error;
-    return giveBackLostHistory(context, error.details.sharedVersion ?? 0);
+    return resendLostHistory(context, error.details.sharedVersion ?? 0);
   }
 
   private async exchange(waitSeconds: number, signal?: AbortSignal): Promise<void> {
@@ -149,7 +149,7 @@ export class Sync {
   }
 
   private receive(waitSeconds: number, signal?: AbortSignal): Promise<void> {
-    return receive(this.context, {
+    return pullChanges(this.context, {
       waitSeconds,
       signal,
       interrupt: this.waiting.signal,

@@ -1,19 +1,22 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
+import { isPartyDocument } from '@jorakhata/domain/documents/document';
 import { costOf } from '@jorakhata/domain/stock/level';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
 import {
   type Acceptance,
   answerSchema,
   type ChangeRequest,
   changeRequestSchema,
-  type Match,
+  type LineMatch,
 } from '@jorakhata/domain/trade/answers';
+import { requestedTerms, takeEdits } from '@jorakhata/domain/trade/edits';
 import { matchesFor } from '@jorakhata/domain/trade/matches';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { levelOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import { type Action, runAction } from '../action';
 import type { ShopSession } from '../shop-session';
-import { restoreProducts, retireMadeProducts } from './shelving';
+import { archiveReplacedProducts, unarchiveProducts } from './mappings';
 
 const ROUTES = {
   accept: 'accept',
@@ -37,8 +40,8 @@ export function queueAnswer(
 export function acceptedMatches(
   state: BooksState,
   proposal: Proposal,
-  chosen: readonly Match[] = [],
-): Match[] {
+  chosen: readonly LineMatch[] = [],
+): LineMatch[] {
   const matches = matchesFor(state, proposal, chosen);
   return proposal.terms.kind === 'sale' ? matches : withCosts(state, matches);
 }
@@ -47,7 +50,7 @@ export function acceptedMatches(
 export function acceptProposal(
   shop: ShopSession,
   proposal: Proposal,
-  matches: readonly Match[] = [],
+  matches: readonly LineMatch[] = [],
 ): Promise<void> {
   return runAction(shop, (action) => accept(action, proposal, matches));
 }
@@ -84,30 +87,57 @@ export function requestChange(
 export function rematch(
   shop: ShopSession,
   { id, kind }: Pick<Bill, 'id' | 'kind'>,
-  matches: readonly Match[],
+  matches: readonly LineMatch[],
 ): Promise<void> {
   return runAction(shop, async (action) => {
-    await retireMadeProducts(action, id, matches);
+    await archiveReplacedProducts(action, id, matches);
     await queueAnswer(action, 'rematch', id, {
       matches: kind === 'sale' ? withCosts(action.state, matches) : matches,
     });
   });
 }
 
-async function accept(action: Action, proposal: Proposal, chosen: readonly Match[]): Promise<void> {
+async function accept(
+  action: Action,
+  proposal: Proposal,
+  chosen: readonly LineMatch[],
+): Promise<void> {
   const { id, revision } = proposal;
   const body: Acceptance = {
     revision,
     date: action.shop.clock.today(),
     matches: acceptedMatches(action.state, proposal, chosen),
   };
-  if (proposal.terms.kind === 'sale') await restoreProducts(action, body.matches);
+  if (proposal.terms.kind === 'sale') await unarchiveProducts(action, body.matches);
   return queueAnswer(action, 'accept', id, body);
 }
 
-function withCosts(state: BooksState, matches: readonly Match[]): Match[] {
+function withCosts(state: BooksState, matches: readonly LineMatch[]): LineMatch[] {
   return matches.map((match) => ({
     ...match,
     unitCostPaisa: costOf(levelOf(state, match.productId), match.factor),
   }));
+}
+
+/** Resends the user's proposal with all that was asked of it, or as it is if only a note came. */
+export function takeRequestedEdits(shop: ShopSession, proposal: Proposal): Promise<void> {
+  return runAction(shop, async (action) => {
+    const own = await action.transaction.get('document', proposal.id);
+    if (!own || !isPartyDocument(own)) throw new Refusal('notFound', 'No such document');
+    // The edits name lines by position, so they fit only the revision that they were asked of.
+    if (action.revisionOf(proposal.id) !== proposal.revision) {
+      throw new Refusal('stale', 'It has been revised since');
+    }
+    await action.saveDocument(takeEdits(own, requestedTerms(proposal) ?? proposal.terms));
+  });
+}
+
+/** Takes back the user's own open proposal, and whatever it did while it waited. */
+export function cancelProposal(shop: ShopSession, { id }: Pick<Proposal, 'id'>): Promise<void> {
+  return runAction(shop, async (action) => {
+    const own = await action.transaction.get('document', id);
+    // A starting balance has no document until it is accepted.
+    if (!own) return queueAnswer(action, 'cancel', id, { revision: action.revisionOf(id) });
+    return action.saveDocument({ ...own, deleted: true });
+  });
 }

@@ -1,9 +1,9 @@
 import { isPartyDocument, type PartyDocument } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import { balanceChangeOf } from '@jorakhata/domain/effects/ledger-entry';
-import { directed } from '@jorakhata/domain/ledger/direction';
+import { directedAmount } from '@jorakhata/domain/ledger/direction';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import { canReverse, stands } from '@jorakhata/domain/trade/corrections';
+import { canReverse, isInEffect } from '@jorakhata/domain/trade/corrections';
 import { correctionsOf } from '@/database/history';
 import { type Action, runAction } from '../action';
 import type { ShopSession } from '../shop-session';
@@ -22,13 +22,17 @@ export function correctByAmount(
 }
 
 /** Asks the partner to take back every effect of an accepted record. Gives the reversal's id. */
-export function reverse(shop: ShopSession, originalId: string, note?: string): Promise<string> {
+export function reverseDocument(
+  shop: ShopSession,
+  originalId: string,
+  note?: string,
+): Promise<string> {
   return runAction(shop, async (action) => {
     const { original, counter } = await counterTo(action, originalId);
     if (!canReverse(original, await correctionsOf(shop.books, originalId))) {
       throw new Refusal('alreadyCorrected', 'The record cannot be reversed as it stands');
     }
-    const undoing = directed(0 - balanceChangeOf(original));
+    const undoing = directedAmount(0 - balanceChangeOf(original));
     await action.saveDocument({ ...undoing, ...counter, kind: 'reversal', note });
     return counter.id;
   });
@@ -45,7 +49,7 @@ async function counterTo(
   if (!original || !isPartyDocument(original) || !original.contactId) {
     throw new Refusal('notFound', 'No such record with a contact');
   }
-  if (!stands(original)) throw new Refusal('alreadyCorrected', 'The record no longer stands');
+  if (!isInEffect(original)) throw new Refusal('alreadyCorrected', 'The record no longer stands');
   const { contactId } = original;
   return { original, counter: { id: clock.newId(), date: clock.today(), contactId, correctsId } };
 }

@@ -1,12 +1,39 @@
+import type { BookDocument } from '@jorakhata/domain/documents/document';
+import type { CorrectedDocument } from '@jorakhata/domain/trade/corrections';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import { needsMyAnswer, type Proposal } from '@jorakhata/domain/trade/proposal';
-import type { Books } from '@/database/books';
+import { Books } from '@/database/books';
+import { correctionsOf } from '@/database/history';
 import type { BooksState } from '@/database/state';
 import { openInvitations } from './invitations';
-import { type Pending, pendingIds, proposalsAsShown, queuedIds } from './waiting';
+import { pendingIds, type PendingProposals, proposalsAsShown, queuedIds } from './waiting';
+
+export interface ProposalWithDocuments {
+  proposal: Proposal;
+  /** The user's own document for it, which a receiver has only after accepting. */
+  own?: BookDocument;
+  corrected?: CorrectedDocument;
+}
+
+export async function readProposalWithDocuments(
+  books: Books,
+  id: string,
+): Promise<ProposalWithDocuments | null> {
+  const [proposal] = await proposalsAsShown(books, [id]);
+  if (!proposal) return null;
+  const own = await books.read.get('document', id);
+  const originalId = 'correctsId' in proposal.terms ? proposal.terms.correctsId : undefined;
+  if (!originalId) return { proposal, own };
+  const original = await books.read.get('document', originalId);
+  return {
+    proposal,
+    own,
+    corrected: { original, corrections: await correctionsOf(books, originalId) },
+  };
+}
 
 /** What waits for the user's answer, newest first. An answer that is only queued counts as given. */
-export function awaitingMe({ openProposals, requests }: Pending): Proposal[] {
+export function awaitingMe({ openProposals, requests }: PendingProposals): Proposal[] {
   return newestFirst(
     [...openProposals.values()].filter(
       (proposal) => needsMyAnswer(proposal) && !queuedIds(requests).has(proposal.id),
@@ -22,7 +49,7 @@ export function inboxCount(state: BooksState): number {
 }
 
 /** What waits for a partner, or for a connection. */
-export async function awaitingOthers(books: Books, pending: Pending): Promise<Proposal[]> {
+export async function awaitingOthers(books: Books, pending: PendingProposals): Promise<Proposal[]> {
   const ids = pendingIds(pending);
   for (const { id } of awaitingMe(pending)) ids.delete(id);
   return newestFirst((await proposalsAsShown(books, [...ids])).filter(isOpen));

@@ -1,6 +1,6 @@
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import {
-  checksSchema,
+  checkReplySchema,
   figuresAgree,
   type LinkFigures,
   MAX_LINKS_PER_CHECK,
@@ -12,7 +12,7 @@ import { repairLink } from './repair';
 type Outcomes = Map<string, 'confirmed' | 'repaired'>;
 
 /** What this phone's copy of a link adds up to. */
-export function ownFigures(state: BooksState, linkId: string): LinkFigures {
+export function localLinkFigures(state: BooksState, linkId: string): LinkFigures {
   const balance = state.balances.get(state.link.get(linkId)?.contactId ?? '');
   const waiting = [...state.openProposals.values()].filter((open) => open.linkId === linkId);
   return {
@@ -28,7 +28,7 @@ export function activeLinkIds({ link }: BooksState): string[] {
 }
 
 /** Whether the local books equal the server's at the cursor, with no unconfirmed local write. */
-export function isSettled({ position }: BooksState): boolean {
+export function isFullySynced({ position }: BooksState): boolean {
   return position.isRestored && position.queuedSeq === position.settledSeq;
 }
 
@@ -45,14 +45,14 @@ export async function checkMatches(
   for (let start = 0; start < linkIds.length; start += MAX_LINKS_PER_CHECK) {
     const body = { linkIds: linkIds.slice(start, start + MAX_LINKS_PER_CHECK) };
     const reply = await shop.api({ method: 'POST', path: '/links/checks', body });
-    const { cursor, links } = checksSchema.parse(reply);
+    const { cursor, links } = checkReplySchema.parse(reply);
 
     const differing = await shop.books.transact((transaction, state) => {
-      if (!isSettled(state) || state.position.cursor !== cursor) return [];
+      if (!isFullySynced(state) || state.position.cursor !== cursor) return [];
       for (const check of links) {
         const { linkId } = check;
         transaction.set('matchChecks', linkId, check);
-        if (figuresAgree(ownFigures(state, linkId), check)) outcomes.set(linkId, 'confirmed');
+        if (figuresAgree(localLinkFigures(state, linkId), check)) outcomes.set(linkId, 'confirmed');
       }
       // The server leaves out a link that has ended, which this phone may have missed.
       return activeLinkIds(state).filter((id) => body.linkIds.includes(id) && !outcomes.has(id));

@@ -2,13 +2,13 @@ import { type Bill, billTotal } from '@jorakhata/domain/documents/bill';
 import { type BookDocument, isBill } from '@jorakhata/domain/documents/document';
 import { type OrderCartLine, orderItemOf } from '@jorakhata/domain/trade/cart';
 import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
-import { recognise } from '@jorakhata/domain/trade/recognition';
+import { recogniseGoods } from '@jorakhata/domain/trade/recognition';
 import type { Books } from '@/database/books';
 import { documentsById, ledgerOf } from '@/database/history';
 import { runAction } from '../action';
-import { issueReceiptNo } from '../counter/receipt-numbers';
+import { issueReceiptNo } from '../counter/till';
 import type { ShopSession } from '../shop-session';
-import { restoreProducts } from './shelving';
+import { unarchiveProducts } from './mappings';
 
 /** How far back in a supplier's ledger "bought before" looks. */
 const RECENT_ENTRIES = 60;
@@ -21,7 +21,7 @@ interface Ordering {
   orderId?: string;
 }
 
-export function cartKey(contactId: string): string {
+export function orderCartKey(contactId: string): string {
   return `order-cart/${contactId}`;
 }
 
@@ -30,8 +30,8 @@ export function sendOrder(shop: ShopSession, ordering: Ordering): Promise<string
   const { contactId, lines, note, orderId: id = shop.clock.newId() } = ordering;
   return runAction(shop, async (action) => {
     const own = ownGoodsOf(action.state, contactId);
-    const items = lines.map((line) => orderItemOf(line, recognise(line, own)));
-    await restoreProducts(action, items);
+    const items = lines.map((line) => orderItemOf(line, recogniseGoods(line, own)));
+    await unarchiveProducts(action, items);
     const sent = await action.transaction.get('document', id);
     await action.saveDocument({
       kind: 'purchase',
@@ -47,7 +47,7 @@ export function sendOrder(shop: ShopSession, ordering: Ordering): Promise<string
       paidPaisa: 0,
       mode: 'credit',
     });
-    if (!ordering.orderId) action.keepLocally(cartKey(contactId), undefined);
+    if (!ordering.orderId) action.keepLocally(orderCartKey(contactId), undefined);
     return id;
   });
 }

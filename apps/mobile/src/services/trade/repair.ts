@@ -1,7 +1,7 @@
 import { isPartyDocument } from '@jorakhata/domain/documents/document';
 import { changeOf, type VersionedChange } from '@jorakhata/domain/sync/records';
-import { listedIds, rebuildLedger } from '@/database/indexes/ledger';
-import { holdPulled } from '@/database/local-records';
+import { ledgerDocumentIds, rebuildLedger } from '@/database/indexes/ledger';
+import { storePulled } from '@/database/local-records';
 import { changesOf, readOutbox } from '@/database/outbox';
 import type { Transaction } from '@/database/transaction';
 import type { ShopSession } from '../shop-session';
@@ -22,8 +22,8 @@ export async function repairLink(shop: ShopSession, linkId: string): Promise<boo
 
   const isReplaced = await books.transact(async (transaction, state) => {
     if (state.position.cursor !== cursor) return false;
-    await holdPulled(transaction, changes);
-    const localOnly = (await listedIds(transaction, contactId)).filter(
+    await storePulled(transaction, changes);
+    const localOnly = (await ledgerDocumentIds(transaction, contactId)).filter(
       (id) => !documentIds.has(id),
     );
     await putUpForReview(transaction, contactId, localOnly, clock.now());

@@ -1,7 +1,7 @@
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { startingBalanceSchema } from '@jorakhata/domain/trade/answers';
-import { type Comparison, comparisonSchema } from '@jorakhata/domain/trade/earlier-entries';
+import { comparisonSchema, type LedgerComparison } from '@jorakhata/domain/trade/earlier-entries';
 import { runAction } from '../action';
 import type { ShopSession } from '../shop-session';
 import { expectedProposal } from './waiting';
@@ -10,7 +10,7 @@ import { expectedProposal } from './waiting';
 export async function compareEarlierEntries(
   shop: ShopSession,
   linkId: string,
-): Promise<Comparison> {
+): Promise<LedgerComparison> {
   const path = `/links/${linkId}/starting-balance`;
   return comparisonSchema.parse(await shop.api({ method: 'GET', path }));
 }

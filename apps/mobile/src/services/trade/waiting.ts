@@ -3,7 +3,11 @@ import { type BookDocument, isBill, isPartyDocument } from '@jorakhata/domain/do
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { compareText } from '@jorakhata/domain/text/order';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
-import { promise, type Promised, type Shelves } from '@jorakhata/domain/trade/inspection';
+import {
+  type Inventory,
+  type ReservedStock,
+  reserveStock,
+} from '@jorakhata/domain/trade/inspection';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import { orderTermsOf } from '@jorakhata/domain/trade/order-pricing';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
@@ -13,15 +17,15 @@ import { documentsById } from '@/database/history';
 import type { BooksState } from '@/database/state';
 import type { LocalRecord } from '@/database/tables';
 
-export type Pending = Pick<BooksState, 'openProposals' | 'requests'>;
+export type PendingProposals = Pick<BooksState, 'openProposals' | 'requests'>;
 
 export const queuedIds = oncePerMap(
-  (requests: Pending['requests']) =>
+  (requests: PendingProposals['requests']) =>
     new Set([...requests.values()].map(({ subjectId }) => subjectId)),
 );
 
 /** Every record that waits for an answer or for a connection. */
-export function pendingIds({ openProposals, requests }: Pending): Set<string> {
+export function pendingIds({ openProposals, requests }: PendingProposals): Set<string> {
   return new Set([...openProposals.keys(), ...queuedIds(requests)]);
 }
 
@@ -68,14 +72,14 @@ function withUnsent(
 }
 
 /** The stock that queued acceptances will take. It moves only once the server has them. */
-export function promisedInQueue(
-  inventory: Shelves,
-  { openProposals, requests }: Pending,
-): Promised {
+export function stockReservedInQueue(
+  inventory: Inventory,
+  { openProposals, requests }: PendingProposals,
+): ReservedStock {
   const reserved = new Map<string, Quantity>();
   for (const { action, subjectId } of requests.values()) {
     const proposal = openProposals.get(subjectId);
-    if (proposal && action === 'accept') promise(reserved, inventory, proposal);
+    if (proposal && action === 'accept') reserveStock(reserved, inventory, proposal);
   }
   return reserved;
 }

@@ -4,12 +4,12 @@ import { termsTotal } from '@jorakhata/domain/trade/terms';
 import type { TFunction } from 'i18next';
 import type { BooksState } from '@/database/state';
 import type { Unsubscribe } from '@/device/device';
-import { dotted } from '@/language/dotted';
 import { type Format, formatFor } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
+import { joinWithDots } from '@/language/join-with-dots';
 import { notificationText } from '../notification-text';
 import type { ShopSession } from '../shop-session';
-import { readSetbacks } from './setbacks';
+import { readRejectedRequests } from './rejected-requests';
 import { eventText, kindText, partnerName, proposalText } from './wording';
 
 interface Arrivals {
@@ -75,7 +75,7 @@ async function notify(
   const { language } = preferences.getState();
   const t = translatorFor(language);
   const state = books.state.getState();
-  const rejected = await readSetbacks(books, arrivals.refused, formatFor(language));
+  const rejected = await readRejectedRequests(books, arrivals.refused, formatFor(language));
   const isNotRejected = ({ id }: { id: string }): boolean =>
     !rejected.some(({ subjectId }) => subjectId === id);
 
@@ -112,6 +112,10 @@ function newsOf(t: TFunction, format: Format, proposal: Proposal, name: string):
   const what =
     event.action === 'send'
       ? proposalText(t, proposal)
-      : dotted(eventText(t, event, role, name), kindText(t, terms));
-  return { title: name, body: dotted(what, format.money(termsTotal(terms))), path: `order/${id}` };
+      : joinWithDots(eventText(t, event, role, name), kindText(t, terms));
+  return {
+    title: name,
+    body: joinWithDots(what, format.money(termsTotal(terms))),
+    path: `order/${id}`,
+  };
 }

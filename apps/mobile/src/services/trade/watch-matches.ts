@@ -1,9 +1,9 @@
 import { dayOf } from '@jorakhata/domain/calendar';
 import { figuresAgree } from '@jorakhata/domain/trade/match-check';
 import type { Unsubscribe } from '@/device/device';
-import { reportUnexpected } from '../explain';
+import { reportUnexpected } from '../errors';
 import type { ShopSession } from '../shop-session';
-import { activeLinkIds, checkMatches, isSettled, ownFigures } from './match-checks';
+import { activeLinkIds, checkMatches, isFullySynced, localLinkFigures } from './match-checks';
 
 /** Checks each link after a sync has changed it, and otherwise once a day. */
 export function watchMatches(shop: ShopSession): Unsubscribe {
@@ -15,7 +15,7 @@ export function watchMatches(shop: ShopSession): Unsubscribe {
     isRunning = true;
     while (hasNews && !stopped.signal.aborted) {
       hasNews = false;
-      await checkQuietly(shop, linksDue(shop), stopped.signal);
+      await checkMatchesQuietly(shop, linksDue(shop), stopped.signal);
     }
     isRunning = false;
   }
@@ -32,13 +32,13 @@ export function watchMatches(shop: ShopSession): Unsubscribe {
 }
 
 /** Checks links in the background. On failure, the badge stays as it is until the next check. */
-export async function checkQuietly(
+export async function checkMatchesQuietly(
   shop: ShopSession,
   linkIds: readonly string[],
   signal: AbortSignal,
 ): Promise<void> {
   const { crashes } = shop.device;
-  if (!isSettled(shop.books.state.getState())) return;
+  if (!isFullySynced(shop.books.state.getState())) return;
   try {
     // A reply that came after signing out would be written into books that are closed.
     const api: ShopSession['api'] = (call) => shop.api({ ...call, signal });
@@ -57,6 +57,6 @@ function linksDue({ books, clock }: ShopSession): string[] {
   return activeLinkIds(state).filter((linkId) => {
     const check = state.matchChecks.get(linkId);
     if (!check || dayOf(check.checkedAt) !== today) return true;
-    return !figuresAgree(ownFigures(state, linkId), check);
+    return !figuresAgree(localLinkFigures(state, linkId), check);
   });
 }

@@ -1,5 +1,5 @@
-import { type Direction, opposite } from '@jorakhata/domain/ledger/direction';
-import type { Role } from '@jorakhata/domain/trade/lifecycle';
+import { type Direction, oppositeDirection } from '@jorakhata/domain/ledger/direction';
+import type { ProposalSide } from '@jorakhata/domain/trade/lifecycle';
 import type { Link } from '@jorakhata/domain/trade/link';
 import type { Proposal, ProposalEvent } from '@jorakhata/domain/trade/proposal';
 import type { Terms } from '@jorakhata/domain/trade/terms';
@@ -28,8 +28,8 @@ export function partnerName(
 }
 
 /** A direction as the user sees it. Terms are written from the author's side. */
-export function ownDirection(direction: Direction, role: Role): Direction {
-  return role === 'author' ? direction : opposite(direction);
+export function ownDirection(direction: Direction, role: ProposalSide): Direction {
+  return role === 'author' ? direction : oppositeDirection(direction);
 }
 
 /** What a proposal says happened, from the reader's side: "Bought from you". */
@@ -80,7 +80,7 @@ export function kindText(t: TFunction, terms: Terms): string {
 export function eventText(
   t: TFunction,
   { action, by }: ProposalEvent,
-  role: Role,
+  role: ProposalSide,
   name: string,
 ): string {
   if (action === 'supersede' || action === 'unlink') return t(`trade.closedBy.${action}`);
@@ -88,6 +88,6 @@ export function eventText(
 }
 
 /** Names something that the user queued: "Your acceptance". */
-export function stepText(t: TFunction, action: string): string {
+export function queuedActionText(t: TFunction, action: string): string {
   return t(`trade.step.${NAMED_ACTIONS.find((named) => named === action) ?? 'other'}`);
 }

@@ -160,7 +160,7 @@ interface Content {
 }
 
 /** The empty icon keeps browsers from asking for one. */
-export function frame({ language, texts }: Wording, { title, header, main }: Content): string {
+export function pageFrame({ language, texts }: Wording, { title, header, main }: Content): string {
   return html`<!doctype html>
     <html lang="${language}">
       <head>

@@ -1,19 +1,19 @@
 import type { Receipt, ReceiptLine } from '@jorakhata/domain/ledger/receipt';
 import type { Paisa } from '@jorakhata/domain/money/amount';
-import { frame, type Letterhead } from './frame';
+import { type Letterhead, pageFrame } from './frame';
 import { html, type Markup } from './markup';
-import { dotted, paidLabel, type Wording } from './wording';
+import { joinWithDots, paidLabel, type Wording } from './wording';
 
 export function receiptPage(
   { shopName, contactName, wording }: Letterhead,
   receipt: Receipt,
 ): string {
   const { texts, money, day, event } = wording;
-  const { goods, changePaisa, standing, reference, note } = receipt;
+  const { goods, changePaisa, status: standing, reference, note } = receipt;
   const lines = goods?.lines.map((line) => row(wording, line));
-  return frame(wording, {
+  return pageFrame(wording, {
     title: shopName,
-    header: html`<p>${dotted(texts.receipt, receipt.receiptNo, day(receipt.date))}</p>
+    header: html`<p>${joinWithDots(texts.receipt, receipt.receiptNo, day(receipt.date))}</p>
       <p>${contactName}</p>
       <p class="headline">
         ${event(receipt)} <b>${money(goods?.totalPaisa ?? Math.abs(changePaisa))}</b>
@@ -46,7 +46,7 @@ function row({ texts, money, quantity }: Wording, line: ReceiptLine): Markup {
 }
 
 function sums({ texts, money }: Wording, receipt: Receipt): Markup[] {
-  const { goods, changePaisa, standing } = receipt;
+  const { goods, changePaisa, status: standing } = receipt;
   const figures: [label: string, amount: Paisa][] = [];
   if (goods?.discountPaisa) figures.push([texts.discount, -goods.discountPaisa]);
   if (goods)

@@ -1,9 +1,9 @@
 import type { Paisa } from '@jorakhata/domain/money/amount';
-import { toDigitsOf } from '@jorakhata/domain/text/digits';
+import { toDigitsOf } from '@jorakhata/domain/text/language';
 import type { Statement, StatementLine } from '../statement';
-import { frame, type Letterhead } from './frame';
+import { type Letterhead, pageFrame } from './frame';
 import { html, type Markup } from './markup';
-import { dotted, paidLabel, type Wording } from './wording';
+import { joinWithDots, paidLabel, type Wording } from './wording';
 
 export function statementPage(
   { shopName, contactName, wording }: Letterhead,
@@ -18,9 +18,9 @@ export function statementPage(
       : html`<ul class="card">
           ${lines.map((line) => row(wording, line))}
         </ul>`;
-  return frame(wording, {
+  return pageFrame(wording, {
     title: shopName,
-    header: html`<p>${dotted(texts.statement, contactName)}</p>
+    header: html`<p>${joinWithDots(texts.statement, contactName)}</p>
       <p class="headline">
         ${balanceLabel(wording, balancePaisa)} <b>${money(Math.abs(balancePaisa))}</b>
       </p>`,
@@ -44,7 +44,7 @@ function row(wording: Wording, line: StatementLine): Markup {
   const partPaid = paidPaisa
     ? [`${texts.total} ${money(totalPaisa ?? 0)}`, `${paidLabel(texts, line)} ${money(paidPaisa)}`]
     : [];
-  const details = [dotted(day(line.date), line.receiptNo), ...partPaid, line.note];
+  const details = [joinWithDots(day(line.date), line.receiptNo), ...partPaid, line.note];
   const balance = balanceAfterPaisa !== 0 && money(Math.abs(balanceAfterPaisa));
   return html`<li>
     <p>

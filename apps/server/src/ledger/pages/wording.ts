@@ -2,7 +2,7 @@ import type { Day } from '@jorakhata/domain/calendar';
 import type { PartyDocument } from '@jorakhata/domain/documents/document';
 import { formatAmount, type Paisa } from '@jorakhata/domain/money/amount';
 import { formatQuantity, type Quantity } from '@jorakhata/domain/money/quantity';
-import { unitName } from '@jorakhata/domain/stock/unit-names';
+import { unitName } from '@jorakhata/domain/stock/units';
 import type { Language } from '@jorakhata/domain/text/language';
 import { TEXTS, type Texts } from './texts';
 
@@ -39,7 +39,7 @@ export const WORDING: Record<Language, Wording> = {
   en: create('en', 'en-GB'),
 };
 
-export function dotted(...parts: (string | null | undefined)[]): string {
+export function joinWithDots(...parts: (string | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { soundOf } from './sound';
+import { phoneticKey } from './sound';
 import { wordsOf } from './words';
 
-const soundsIn = (names) => new Set(wordsOf(names).map(soundOf));
+const soundsIn = (names) => new Set(wordsOf(names).map(phoneticKey));
 
 test.each([
   'Karim Korim Kareem করিম',

@@ -62,7 +62,7 @@ const LATIN_RULES: Rules = [
 ];
 
 /** One key for the ways that a name is written in either script: Karim, Kareem and করিম. */
-export function soundOf(word: string): string {
+export function phoneticKey(word: string): string {
   const latin = applyRules(BANGLA_RULES, word).replace(
     /[\u0980-\u09ff]/g,
     (letter) => LATIN.get(letter) ?? '',

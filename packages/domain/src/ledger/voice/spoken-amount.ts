@@ -1,7 +1,7 @@
 import { MAX_PAISA, type Paisa } from '../../money/amount';
 import { sumOf } from '../../money/arithmetic';
 import { parseDecimal } from '../../money/decimal';
-import { type Run, runsOf, wordSet, wordsOf } from './words';
+import { type WordRange, wordRangesWhere, wordSet, wordsOf } from './words';
 
 /** A piece of a spoken number. Sizes are in hundredths, so that দেড় and 1.5 stay whole. */
 type Numeral =
@@ -90,7 +90,7 @@ const MEASURES = wordSet(`kg kilo kilos gram grams litre litres liter liters pie
   packets sack sacks bag bags bottle bottles dozen times day days st nd rd th
   কেজি গ্রাম লিটার পিস প্যাকেট বস্তা বোতল ডজন হালি টা টি তারিখ তারিখে দিন`);
 
-export function isAboutAmount(word: string): boolean {
+export function isAmountWord(word: string): boolean {
   return (
     numeralsOf(word).length > 0 || [TAKA, PAISA, JOINERS, MEASURES].some((set) => set.has(word))
   );
@@ -99,7 +99,7 @@ export function isAboutAmount(word: string): boolean {
 /** The amount in a sentence. Undefined if there is none or several, so that the user types it. */
 export function spokenAmount(sentence: readonly string[]): Paisa | undefined {
   const words = sentence.filter((word) => !JOINERS.has(word));
-  const numbers = runsOf(words, (word) => numeralsOf(word).length > 0)
+  const numbers = wordRangesWhere(words, (word) => numeralsOf(word).length > 0)
     .map((run) => ({
       hundredths: isFragment(words, run)
         ? NaN
@@ -125,10 +125,10 @@ export function spokenAmount(sentence: readonly string[]): Paisa | undefined {
  * Whether a word of the number seems to have been misheard: one stands between it and "taka", or a
  * Bangla হাজার has no count before it. হাজার দুই means "about two thousand", and never 1,002.
  */
-function isFragment(words: readonly string[], { start, end }: Run): boolean {
+function isFragment(words: readonly string[], { start, end }: WordRange): boolean {
   const first = words[start] ?? '';
   if (numeralsOf(first)[0]?.kind === 'scale' && !/^[a-z]/.test(first)) return true;
-  return !isAboutAmount(words[end] ?? '') && TAKA.has(words[end + 1] ?? '');
+  return !isAmountWord(words[end] ?? '') && TAKA.has(words[end + 1] ?? '');
 }
 
 /** The value in hundredths, or NaN if the numerals are not one number, as in "two fifty" or "200 300". */

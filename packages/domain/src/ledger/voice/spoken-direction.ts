@@ -1,5 +1,5 @@
-import { type Direction, opposite } from '../direction';
-import { isAboutAmount } from './spoken-amount';
+import { type Direction, oppositeDirection } from '../direction';
+import { isAmountWord } from './spoken-amount';
 import { wordSet } from './words';
 
 /** A Bangla verb says who did it: দিলাম is "I gave", and দিল is "they gave". */
@@ -27,19 +27,22 @@ const NEGATIONS = wordSet("not never didn't hasn't haven't will না নাই
 
 const VERBS = [I_GAVE, I_GOT, THEY_GAVE, THEY_GOT, ENGLISH_GAVE, ENGLISH_GOT];
 
-export function isAboutDirection(word: string): boolean {
+export function isDirectionWord(word: string): boolean {
   return [...VERBS, SPEAKER_ACTS, SPEAKER_RECEIVES, NEGATIONS].some((set) => set.has(word));
 }
 
 /** The name's position in the sentence. "To", "from", কে and থেকে make it an object. */
-export interface NamePlace {
+export interface NamePosition {
   start: number;
   end: number;
   isObject: boolean;
 }
 
 /** Undefined when the sentence can be read both ways, so that the user is asked. */
-export function spokenDirection(words: readonly string[], name?: NamePlace): Direction | undefined {
+export function spokenDirection(
+  words: readonly string[],
+  name?: NamePosition,
+): Direction | undefined {
   if (words.some((word) => NEGATIONS.has(word))) return undefined;
   const readings = words.flatMap((word, index): (Direction | undefined)[] => {
     if (I_GAVE.has(word)) return ['gave'];
@@ -49,7 +52,7 @@ export function spokenDirection(words: readonly string[], name?: NamePlace): Dir
     if (!ENGLISH_GAVE.has(word) && !ENGLISH_GOT.has(word)) return [];
     const plain = ENGLISH_GAVE.has(word) ? 'gave' : 'got';
     const subject = subjectOf(words, index, name);
-    return [subject && (subject === 'speaker' ? plain : opposite(plain))];
+    return [subject && (subject === 'speaker' ? plain : oppositeDirection(plain))];
   });
   return new Set(readings).size === 1 ? readings[0] : undefined;
 }
@@ -57,7 +60,7 @@ export function spokenDirection(words: readonly string[], name?: NamePlace): Dir
 function subjectOf(
   words: readonly string[],
   verbAt: number,
-  name?: NamePlace,
+  name?: NamePosition,
 ): 'speaker' | 'contact' | undefined {
   if (name && words[name.start - 1] === 'by') return 'contact';
   if (name?.isObject || words.slice(0, verbAt).some((word) => SPEAKER_ACTS.has(word)))
@@ -65,7 +68,7 @@ function subjectOf(
   if (words.some((word) => SPEAKER_RECEIVES.has(word))) return 'contact';
   if (!name || name.start > verbAt) return 'speaker';
 
-  const isSubject = !words.slice(name.end, verbAt).some(isAboutAmount);
+  const isSubject = !words.slice(name.end, verbAt).some(isAmountWord);
   if (ALSO_LABELS.has(words[verbAt] ?? '')) return isSubject ? undefined : 'speaker';
   return isSubject ? 'contact' : undefined;
 }

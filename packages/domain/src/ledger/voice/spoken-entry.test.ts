@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { MAX_PAISA } from '../../money/amount';
-import { NameMatcher } from './roll-call';
+import { NameMatcher } from './name-matcher';
 import { parseSpokenEntry } from './spoken-entry';
 
 const USUAL = ['Karim', 'সালমা বেগম', 'Rahim Uddin', 'Five Star Traders', 'তাহের', 'Haji Traders'];

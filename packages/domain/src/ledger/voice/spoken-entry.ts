@@ -1,6 +1,6 @@
 import type { Paisa } from '../../money/amount';
 import type { Direction } from '../direction';
-import type { NameMatcher } from './roll-call';
+import type { NameMatcher } from './name-matcher';
 import { spokenAmount } from './spoken-amount';
 import { spokenDirection } from './spoken-direction';
 import { namePhrases } from './spoken-name';

@@ -1,6 +1,6 @@
-import { isAboutAmount } from './spoken-amount';
-import { isAboutDirection, type NamePlace } from './spoken-direction';
-import { runsOf, wordSet } from './words';
+import { isAmountWord } from './spoken-amount';
+import { isDirectionWord, type NamePosition } from './spoken-direction';
+import { wordRangesWhere, wordSet } from './words';
 
 const BEFORE_OBJECT = wordSet('to from');
 const AFTER_OWNER = wordSet('কাছ কাছে থেকে হতে নিকট হাতে kach kache theke');
@@ -20,7 +20,7 @@ const OWNER_ENDING = /(?<=ই|উ|ও)য\u09bcের$|(?<=.{2})\u09c7?র$/u;
 /** Any of these may instead be the end of the name itself, as in তাহের and মনির. */
 const POSSIBLE_ENDINGS = [OBJECT_ENDING, OWNER_ENDING, /\u09c7(রে)?$/u, /(?<=.{3})('s|ke|er)$/];
 
-export interface NamePhrase extends NamePlace {
+export interface NamePhrase extends NamePosition {
   /** For each word, what it may be with and without a case ending. */
   readings: string[][];
   /** The name to give a new contact: capitalised, and without case endings. */
@@ -29,7 +29,7 @@ export interface NamePhrase extends NamePlace {
 
 function mayBeName(word: string): boolean {
   const sets = [BEFORE_OBJECT, AFTER_OWNER, LOOSE_ENDINGS, BEFORE_PURPOSE, AFTER_PURPOSE, FILLERS];
-  return !(sets.some((set) => set.has(word)) || isAboutDirection(word) || isAboutAmount(word));
+  return !(sets.some((set) => set.has(word)) || isDirectionWord(word) || isAmountWord(word));
 }
 
 /** The phrases that may name the contact. `isKnown` says if a word is part of a known full name. */
@@ -37,7 +37,7 @@ export function namePhrases(
   words: readonly string[],
   isKnown: (index: number) => boolean,
 ): NamePhrase[] {
-  const phrases = runsOf(
+  const phrases = wordRangesWhere(
     words,
     (word, index) =>
       isKnown(index) || (mayBeName(word) && !AFTER_PURPOSE.has(words[index + 1] ?? '')),

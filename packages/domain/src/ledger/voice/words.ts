@@ -12,11 +12,11 @@ export function wordSet(list: string): ReadonlySet<string> {
 }
 
 /** The stretches of neighbouring words that pass a test, each with its place in the sentence. */
-export function runsOf(
+export function wordRangesWhere(
   words: readonly string[],
   belongs: (word: string, index: number) => boolean,
-): Run[] {
-  const runs: Run[] = [];
+): WordRange[] {
+  const runs: WordRange[] = [];
   words.forEach((word, index) => {
     if (!belongs(word, index)) return;
     const last = runs.at(-1);
@@ -26,7 +26,7 @@ export function runsOf(
   return runs;
 }
 
-export interface Run {
+export interface WordRange {
   start: number;
   /** Just past the last word. */
   end: number;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { label } from '../../fields/stored';
-import { toLatinDigits } from '../../text/digits';
+import { toLatinDigits } from '../../text/language';
 import { expandUpcE, hasGtinLength, isGtin } from './gtin';
 
 /** Some readers name the kind of barcode first, as in `]E0` or `]d2`. */

@@ -9,7 +9,7 @@ import {
   signedQuantity,
 } from '../../fields/stored';
 import { typedAmount, typedQuantity, typedText } from '../../fields/typed';
-import { toLatinDigits } from '../../text/digits';
+import { toLatinDigits } from '../../text/language';
 import { matchKey } from '../../text/search';
 import { typedBarcode } from '../barcode/code';
 import type { CellProblem } from './problems';
@@ -83,6 +83,6 @@ export function splitBarcodes(text: string): string[] {
 }
 
 /** What people and exporters put in a cell to say that it is empty. */
-export function isNothing(text: string): boolean {
+export function isBlankCell(text: string): boolean {
   return /^([-–—]*|n\/?a|null|none|nil|নেই|নাই)$/i.test(text);
 }

@@ -97,7 +97,7 @@ function lookUp(heading: string): Meaning | undefined {
   return meanings.get(lettersOf(heading));
 }
 
-export function meaningOf(heading: string): Meaning | undefined {
+export function headingMeaningOf(heading: string): Meaning | undefined {
   // Open Source POS has a stock column for each of a shop's locations.
   if (/^location_/i.test(heading)) return lookUp('stock');
   // Text in brackets may change the meaning, "Price (wholesale)", or not, "Price [Main shop]".

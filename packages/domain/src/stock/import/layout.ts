@@ -1,4 +1,4 @@
-import { type ColumnRole, isRepeatable, meaningOf, PACK_ROLES } from './headings';
+import { type ColumnRole, headingMeaningOf, isRepeatable, PACK_ROLES } from './headings';
 import { LAST_ROW, UnusableFile } from './problems';
 
 /** A CSV file, or one sheet of a workbook. Cells are trimmed, and empty rows keep their place. */
@@ -23,7 +23,7 @@ export const TOP_ROWS = 50;
 const MAX_COLUMNS = 200;
 
 function rolesOf(headings: readonly string[]): (ColumnRole | undefined)[] {
-  const meanings = headings.slice(0, MAX_COLUMNS).map(meaningOf);
+  const meanings = headings.slice(0, MAX_COLUMNS).map(headingMeaningOf);
   const hasPackSizes = meanings.some((meaning) => meaning?.role === 'packSize');
   return meanings.map((meaning, column) => {
     if (!hasPackSizes && PACK_ROLES.some((role) => role === meaning?.role)) return undefined;
@@ -81,7 +81,11 @@ export function bestLayout(tables: readonly Table[]): Layout {
 }
 
 /** Gives a column a role, taking it from the column that had it. */
-export function reassign(layout: Layout, column: number, role: ColumnRole | undefined): Layout {
+export function assignColumnRole(
+  layout: Layout,
+  column: number,
+  role: ColumnRole | undefined,
+): Layout {
   const roles = layout.roles.map((current, place) => {
     if (place === column) return role;
     return current && current === role && !isRepeatable(current) ? undefined : current;

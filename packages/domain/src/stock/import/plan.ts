@@ -4,9 +4,9 @@ import { packsAtPrice } from '../packs';
 import { distinctCodes, MAX_BARCODES, packSchema, type Product, productSchema } from '../product';
 import { DEFAULT_UNIT } from '../units';
 import type { Listing } from './listing';
-import { pair } from './pairing';
+import { matchListings } from './match-listings';
 import type { RowProblem } from './problems';
-import type { Reading } from './read-table';
+import type { ParsedTable } from './read-table';
 import { unitNamed } from './unit-words';
 
 interface ProductTables {
@@ -27,7 +27,7 @@ export interface ImportStep {
   result: 'added' | 'updated' | 'unchanged';
 }
 
-export interface Plan {
+export interface ImportPlan {
   steps: ImportStep[];
   problems: RowProblem[];
   /** How many products have a stock or cost that the file disagrees with. */
@@ -112,8 +112,12 @@ function withZeroPrices(
   return [...named, ...zeroPriced.values()].sort((a, b) => a.row - b.row);
 }
 
-export function planImport(reading: Reading, tables: ProductTables, replacesStock = false): Plan {
-  const matches = pair(reading.listings, tables.product.values());
+export function planImport(
+  reading: ParsedTable,
+  tables: ProductTables,
+  replacesStock = false,
+): ImportPlan {
+  const matches = matchListings(reading.listings, tables.product.values());
   const problems = [...reading.problems];
   const steps: ImportStep[] = [];
   let stockDisagreements = 0;

@@ -1,4 +1,4 @@
-import { toLatinDigits } from '../../text/digits';
+import { toLatinDigits } from '../../text/language';
 import { matchKey } from '../../text/search';
 import { readName } from './cells';
 import type { ColumnRole } from './headings';
@@ -7,7 +7,7 @@ import { type Listing, listingIn } from './listing';
 import type { CellProblem, RowProblem } from './problems';
 import { columnsOf, RowReader } from './row-reader';
 
-export interface Reading {
+export interface ParsedTable {
   listings: Listing[];
   problems: RowProblem[];
 }
@@ -30,7 +30,7 @@ function overflowTest({ table, firstRow }: Layout): (cells: readonly string[]) =
 
 /** Reads a table's rows in order, as many at a time as it is asked for. */
 export class TableReader {
-  readonly reading: Reading = { listings: [], problems: [] };
+  readonly reading: ParsedTable = { listings: [], problems: [] };
   /** Loyverse names an item on its first row only, and ties its other variants to it by handle. */
   private readonly items = new Map<string, Listing>();
   private readonly columns: ReturnType<typeof columnsOf>;
@@ -93,7 +93,7 @@ export class TableReader {
   }
 }
 
-export function readTable(layout: Layout): Reading {
+export function readTable(layout: Layout): ParsedTable {
   const reader = new TableReader(layout);
   reader.advance(Infinity);
   return reader.reading;

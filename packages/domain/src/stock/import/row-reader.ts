@@ -1,5 +1,5 @@
-import { toLatinDigits } from '../../text/digits';
-import { type CellReader, isNothing } from './cells';
+import { toLatinDigits } from '../../text/language';
+import { type CellReader, isBlankCell } from './cells';
 import type { ColumnRole } from './headings';
 import type { Layout } from './layout';
 import type { RowProblem } from './problems';
@@ -67,7 +67,7 @@ export class RowReader {
   text(role: ColumnRole, nth = 0): string {
     const column = this.columns.places[role]?.[nth];
     const text = column === undefined ? undefined : this.cells[column];
-    if (!text || (role !== 'name' && isNothing(text))) return '';
+    if (!text || (role !== 'name' && isBlankCell(text))) return '';
     if (this.columns.decimalMark !== 'comma' || !FIGURES.includes(role)) return text;
     return text.replace(/[.,]/g, (mark) => (mark === ',' ? '.' : ','));
   }

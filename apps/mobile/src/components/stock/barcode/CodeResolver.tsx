@@ -6,7 +6,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useShop } from '@/providers/contexts';
-import { assignCode, bringBack } from '@/services/stock/barcode/assign-code';
+import { assignCode, unarchiveProduct } from '@/services/stock/barcode/assign-code';
 import {
   archivedWithCode,
   type ProductMatch,
@@ -104,7 +104,7 @@ function UnknownCode({ code, onPick, onClose }: UnknownCodeProps): ReactNode {
         <Section title={t('stock.scanner.bringBack')}>
           <MatchList
             matches={archived}
-            onPick={(match) => attempt(async () => onPick(await bringBack(shop, match)))}
+            onPick={(match) => attempt(async () => onPick(await unarchiveProduct(shop, match)))}
           />
         </Section>
       )}

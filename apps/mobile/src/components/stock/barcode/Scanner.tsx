@@ -1,5 +1,5 @@
 import { scannedCode, typedBarcode } from '@jorakhata/domain/stock/barcode/code';
-import { BEAT_MS, Sightings } from '@jorakhata/domain/stock/barcode/sightings';
+import { SCAN_TICK_MS, ScanDebouncer } from '@jorakhata/domain/stock/barcode/scan-debouncer';
 import { useIsFocused } from '@react-navigation/native';
 import { type BarcodeScanningResult, type BarcodeSettings, CameraView } from 'expo-camera';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
@@ -9,12 +9,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsLocked } from '@/hooks/account/useLock';
 import { useCameraAccess } from '@/hooks/stock/useCameraAccess';
 import { toast } from '@/hooks/toast';
-import { useColours } from '@/providers/Themed';
-import { explain } from '@/services/explain';
+import { useColours } from '@/providers/ThemeProvider';
+import { explainError } from '@/services/errors';
 import { Field } from '../../ui/Field';
 import { IconButton, type IconButtonProps } from '../../ui/IconButton';
 import { Pill } from '../../ui/Pill';
-import { CameraTrouble } from './CameraTrouble';
+import { CameraUnavailableNotice } from './CameraUnavailableNotice';
 
 interface ScannerProps {
   /** Called once each time a code comes into view, and for each code typed. */
@@ -44,7 +44,7 @@ export function Scanner({ onCode, status, isPaused, isTall }: ScannerProps): Rea
   if (camera.access === 'refused' || camera.access === 'failed') {
     return (
       <View className="gap-2">
-        <CameraTrouble camera={camera} text={t(`stock.scanner.${camera.access}`)} />
+        <CameraUnavailableNotice camera={camera} text={t(`stock.scanner.${camera.access}`)} />
         <TypedCode onCode={take} autoFocus={false} />
         <View aria-live="polite" className="items-start">
           {outcome}
@@ -148,7 +148,7 @@ function CornerButton(button: IconButtonProps): ReactNode {
 function useCountedReads(
   onShown: (code: string | undefined) => void,
 ): (read: BarcodeScanningResult) => void {
-  const [scans] = useState(() => new Sightings());
+  const [scans] = useState(() => new ScanDebouncer());
   // In a browser, expo-camera keeps calling the first handler that it was given.
   const latest = useRef(onShown);
   useEffect(() => {
@@ -156,7 +156,7 @@ function useCountedReads(
   });
 
   useEffect(() => {
-    const timer = setInterval(() => scans.beat(), BEAT_MS);
+    const timer = setInterval(() => scans.tick(), SCAN_TICK_MS);
     return () => clearInterval(timer);
   }, [scans]);
 
@@ -183,7 +183,7 @@ function TypedCode({
 
   function submit(typed: string): void {
     const { data: code, error } = typedBarcode.safeParse(typed);
-    setProblem(error && explain(t, error));
+    setProblem(error && explainError(t, error));
     if (code === undefined) return;
     setText('');
     onCode(code);

@@ -1,6 +1,6 @@
 import { effectsOf } from '@jorakhata/domain/effects/effects';
 import { categoryName } from '@/language/expense-category';
-import { contactCell, positiveCell } from './dealing-cells';
+import { contactCell, positiveCell } from './document-cells';
 import { byDate, sheetOf, type Snapshot } from './snapshot';
 import { amountCell, dayCell, type Worksheet } from './worksheet';
 

@@ -1,7 +1,7 @@
 import type { GroupExpense, Share } from '@jorakhata/domain/groups/records';
 import { idAfterDay } from '@/database/tables';
-import { type JoinedGroup, joinedGroups, memberName } from '../../groups/reading';
-import { positiveCell } from './dealing-cells';
+import { type JoinedGroup, joinedGroups, memberName } from '../../groups/read-groups';
+import { positiveCell } from './document-cells';
 import { rowsInBatches } from './history-by-day';
 import { sheetOf, type Snapshot } from './snapshot';
 import { amountCell, dayCell, type Worksheet } from './worksheet';
@@ -17,9 +17,9 @@ export function groupSheet(books: Snapshot): Worksheet {
     [
       ['group', ({ group }) => group.name],
       ['member', ({ name }) => name],
-      ['paid', ({ standing }) => amountCell(standing.paidPaisa)],
-      ['share', ({ standing }) => amountCell(standing.sharePaisa)],
-      ['settled', ({ standing }) => amountCell(standing.settledPaisa)],
+      ['paid', ({ totals: standing }) => amountCell(standing.paidPaisa)],
+      ['share', ({ totals: standing }) => amountCell(standing.sharePaisa)],
+      ['settled', ({ totals: standing }) => amountCell(standing.settledPaisa)],
       ['isOwed', ({ netPaisa }) => positiveCell(netPaisa)],
       ['owes', ({ netPaisa }) => positiveCell(-netPaisa)],
     ],

@@ -2,7 +2,7 @@ import { type Day, dayOf } from '@jorakhata/domain/calendar';
 import type { BookDocument } from '@jorakhata/domain/documents/document';
 import { stockMovesOf } from '@jorakhata/domain/effects/stock-moves';
 import { compareText } from '@jorakhata/domain/text/order';
-import type { Reader } from '@/database/reader';
+import type { TableReader } from '@/database/reader';
 import type { TableName, Tables } from '@/database/tables';
 
 const ROWS_PER_READ = 500;
@@ -21,7 +21,7 @@ interface StoredDay {
 }
 
 export async function* rowsInBatches<Table extends TableName>(
-  read: Reader,
+  read: TableReader,
   table: Table,
   prefix = '',
 ): AsyncIterable<[string, Tables[Table]][]> {
@@ -37,7 +37,7 @@ export async function* rowsInBatches<Table extends TableName>(
 }
 
 /** No index lists every document by date, so this reads through them once and keeps none. */
-export async function findDays(read: Reader, onBatch: () => unknown): Promise<StoredDay[]> {
+export async function findDays(read: TableReader, onBatch: () => unknown): Promise<StoredDay[]> {
   const days = new Map<Day, StoredDay>();
   let index = 0;
   for await (const rows of rowsInBatches(read, 'document')) {
@@ -58,7 +58,10 @@ export async function findDays(read: Reader, onBatch: () => unknown): Promise<St
 }
 
 /** In order of id, without the deleted ones. */
-export async function documentsOn(read: Reader, { ranges }: StoredDay): Promise<BookDocument[]> {
+export async function documentsOn(
+  read: TableReader,
+  { ranges }: StoredDay,
+): Promise<BookDocument[]> {
   const rows = [];
   for (const { firstId, length } of ranges) {
     rows.push(await read.range('document', { from: firstId, limit: length }));

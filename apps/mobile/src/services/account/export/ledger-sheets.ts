@@ -3,7 +3,7 @@ import { effectsOf } from '@jorakhata/domain/effects/effects';
 import { ledgerEntryOf } from '@jorakhata/domain/effects/ledger-entry';
 import { formatPhone } from '@jorakhata/domain/text/phone';
 import { balanceOf } from '@/database/selectors';
-import { contactCell, positiveCell, statusCell } from './dealing-cells';
+import { contactCell, positiveCell, statusCell } from './document-cells';
 import { byDate, sheetOf, type Snapshot } from './snapshot';
 import { amountCell, dayCell, type Worksheet } from './worksheet';
 

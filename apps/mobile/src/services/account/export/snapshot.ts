@@ -1,7 +1,7 @@
 import type { Day } from '@jorakhata/domain/calendar';
 import type { BookDocument } from '@jorakhata/domain/documents/document';
 import type { TFunction } from 'i18next';
-import type { Reader } from '@/database/reader';
+import type { TableReader } from '@/database/reader';
 import type { BooksState } from '@/database/state';
 import type { en } from '@/language/en';
 import { type Format, formatFor } from '@/language/format';
@@ -23,7 +23,7 @@ type Days = AsyncIterable<{ day: Day; documents: BookDocument[] }>;
 /** A consistent view of the books, with the translations that the export needs. */
 export interface Snapshot {
   state: BooksState;
-  read: Reader;
+  read: TableReader;
   /** Reads all documents by day, oldest first. A day includes those that moved stock on it. */
   days: () => Days;
   t: TFunction;

@@ -2,7 +2,7 @@ import { dayOf } from '@jorakhata/domain/calendar';
 import { effectsOf } from '@jorakhata/domain/effects/effects';
 import { applyChange, costOf, NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
 import { compareText } from '@jorakhata/domain/text/order';
-import { contactCell } from './dealing-cells';
+import { contactCell } from './document-cells';
 import { sheetOf, type Snapshot } from './snapshot';
 import { amountCell, dayCell, mapBatches, quantityCell, type Worksheet } from './worksheet';
 

@@ -3,7 +3,7 @@ import { type BookDocument, isBill, isReturn } from '@jorakhata/domain/documents
 import type { GoodsReturn } from '@jorakhata/domain/documents/goods-return';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
-import { contactCell, statusCell } from './dealing-cells';
+import { contactCell, statusCell } from './document-cells';
 import { byDate, type Column, sheetOf, type Snapshot } from './snapshot';
 import {
   amountCell,

@@ -32,7 +32,7 @@ export function assignCode(
 }
 
 /** Puts an archived product, whose code was just scanned, back on sale. */
-export function bringBack(shop: ShopSession, target: ProductMatch): Promise<ProductMatch> {
+export function unarchiveProduct(shop: ShopSession, target: ProductMatch): Promise<ProductMatch> {
   return runAction(shop, async (action) => {
     const { product } = await reloadMatch(action, target);
     await action.save('product', { ...product, archived: false });

@@ -1,5 +1,5 @@
-import { type Plan, planImport } from '@jorakhata/domain/stock/import/plan';
-import type { Reading } from '@jorakhata/domain/stock/import/read-table';
+import { type ImportPlan, planImport } from '@jorakhata/domain/stock/import/plan';
+import type { ParsedTable } from '@jorakhata/domain/stock/import/read-table';
 import { runAction } from '../../action';
 import type { ShopSession } from '../../shop-session';
 import { saveCounts } from '../counts';
@@ -17,9 +17,9 @@ const SHARE_OF_ROWS = 0.8;
 /** Imports all of the rows or none. It plans afresh, since a pull may have followed the preview. */
 export function importProducts(
   shop: ShopSession,
-  reading: Reading,
+  reading: ParsedTable,
   { replacesStock, onProgress }: Options = {},
-): Promise<Plan> {
+): Promise<ImportPlan> {
   return runAction(shop, async (action) => {
     const plan = planImport(reading, action.state, replacesStock);
 

@@ -1,6 +1,6 @@
 import type { Layout, Table } from '@jorakhata/domain/stock/import/layout';
 import { MAX_FILE_BYTES, MAX_ROWS, UnusableFile } from '@jorakhata/domain/stock/import/problems';
-import { type Reading, TableReader } from '@jorakhata/domain/stock/import/read-table';
+import { type ParsedTable, TableReader } from '@jorakhata/domain/stock/import/read-table';
 import type { PickedFile } from '@/device/device';
 import { letScreenDraw } from './let-screen-draw';
 
@@ -27,10 +27,10 @@ export async function readTables(file: PickedFile): Promise<Table[]> {
 const ROWS_PER_FRAME = 500;
 
 /** Reads a table without holding up the screen. A short one reports no progress. */
-export async function readRows(
+export async function readTableInBatches(
   layout: Layout,
   onProgress: (fraction: number) => void,
-): Promise<Reading> {
+): Promise<ParsedTable> {
   const reader = new TableReader(layout);
   for (;;) {
     const fraction = reader.advance(ROWS_PER_FRAME);

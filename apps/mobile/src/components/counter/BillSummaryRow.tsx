@@ -1,0 +1,51 @@
+import { isBill } from '@jorakhata/domain/documents/document';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useContactName } from '@/hooks/ledger/useContactName';
+import { useFormat } from '@/hooks/useFormat';
+import { joinWithDots } from '@/language/join-with-dots';
+import type { BillOrReturn } from '@/services/counter/bill-days';
+import { PendingPill, Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
+import { paymentModeText, receiptTimeText } from './wording';
+
+/** A bill or a return in a list. It opens the receipt. `day` is for a list with no day headings. */
+export function BillSummaryRow({
+  document,
+  day,
+}: {
+  document: BillOrReturn;
+  day?: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const party = useContactName(document.contactId);
+  const { items, totalPaisa, paidPaisa } = document;
+  const name = items[0]?.name ?? '';
+  const goods = items.length > 1 ? t('counter.andMore', { name, count: items.length - 1 }) : name;
+  const duePaisa = isBill(document) ? totalPaisa - paidPaisa : 0;
+  const onCredit =
+    paidPaisa > 0 ? `${t('counter.due')} ${format.money(duePaisa)}` : t('counter.due');
+
+  return (
+    <Row
+      title={party ?? goods}
+      subtitle={joinWithDots(
+        isBill(document) ? document.receiptNo : t(`ledger.kind.${document.kind}`),
+        day,
+        receiptTimeText(format, document),
+        party && goods,
+      )}
+      value={format.money(isBill(document) ? totalPaisa : -totalPaisa)}
+      valueInk={isBill(document) ? 'ink' : 'away'}
+      caption={duePaisa > 0 ? undefined : paymentModeText(t, document.mode)}
+      trailing={duePaisa > 0 && <Pill tone="waiting" label={onCredit} />}
+      onPress={() => navigation.dispatch(StackActions.push('Receipt', { documentId: document.id }))}
+    >
+      {document.linkState === 'waiting' && <PendingPill reason="waiting" />}
+      {document.unsent && <PendingPill reason="notSynced" />}
+    </Row>
+  );
+}

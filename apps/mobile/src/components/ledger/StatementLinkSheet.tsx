@@ -1,0 +1,87 @@
+import { linkAddress, type StatementLink } from '@jorakhata/domain/ledger/statement-link';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { balanceOf, ownName } from '@/database/selectors';
+import { useIsQueued } from '@/hooks/sync/useIsQueued';
+import { toast } from '@/hooks/toast';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { joinWithDots } from '@/language/join-with-dots';
+import { useConfirm, useShop } from '@/providers/contexts';
+import { publishLink, revokeLinks, waitForLinkSync } from '@/services/ledger/statement-links';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { MessageSheet } from './MessageSheet';
+
+interface StatementLinkSheetProps {
+  link: StatementLink;
+  /** Whether the message is a payment reminder instead of a plain statement link. */
+  isReminder?: boolean;
+  onClose: () => void;
+}
+
+/** Sends or revokes a link to a statement or a receipt. */
+export function StatementLinkSheet({
+  link,
+  isReminder,
+  onClose,
+}: StatementLinkSheetProps): ReactNode {
+  const { contactId = '', documentId, token } = link;
+  const { t } = useTranslation();
+  const shop = useShop();
+  const confirm = useConfirm();
+  const shopName = useBooks(ownName);
+  const contact = useBooks((state) => state.contact.get(contactId));
+  const amount = useFormat().money(useBooks((state) => balanceOf(state, contactId)));
+  const isOffline = useStore(shop.sync.status, ({ connection }) => connection === 'offline');
+  const isQueued = useIsQueued(link.id);
+  const isNew = !('version' in link);
+  const page = documentId ? 'receipt' : 'statement';
+  const message = isReminder ? 'reminder' : page;
+
+  async function revoke(): Promise<void> {
+    onClose();
+    const isSure = await confirm({
+      title: t('ledger.sharing.revokeTitle'),
+      body: t('ledger.sharing.revokeBody'),
+      yes: t('ledger.sharing.revokeYes'),
+      isDestructive: true,
+    });
+    if (!isSure) return;
+    await revokeLinks(shop, link);
+    toast.done(t(isOffline ? 'ledger.sharing.revokedLater' : 'ledger.sharing.revokedNow'));
+  }
+
+  return (
+    <MessageSheet
+      title={joinWithDots(t(`ledger.sharing.${message}`), contact?.name)}
+      phone={contact?.phone}
+      text={t(`ledger.sharing.${message}Text`, {
+        shop: shopName,
+        amount,
+        link: linkAddress(shop.device.apiUrl, token),
+      })}
+      beforeSending={() => publishLink(shop, link).then(() => waitForLinkSync(shop))}
+      onClose={onClose}
+    >
+      {isOffline && (isNew || isQueued) && (
+        <Notice icon="cloud-offline-outline" text={t('ledger.sharing.opensLater')} />
+      )}
+      <Text size="small" ink="quiet">
+        {t(`ledger.sharing.${page}Scope`)}
+      </Text>
+      {!isReminder && !isNew && (
+        <Button
+          look="danger"
+          shape="compact"
+          icon="unlink-outline"
+          className="self-start"
+          label={t('ledger.sharing.revoke')}
+          onPress={revoke}
+        />
+      )}
+    </MessageSheet>
+  );
+}

@@ -1,0 +1,66 @@
+import { baseQtyOf } from '@jorakhata/domain/documents/bill';
+import type { Quantity } from '@jorakhata/domain/money/quantity';
+import type { MatchTarget } from '@jorakhata/domain/trade/mapping';
+import type { PartnerGoods } from '@jorakhata/domain/trade/recognition';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { ProductMatchSheet } from './ProductMatchSheet';
+
+interface MatchTargetButtonProps {
+  goods: PartnerGoods & { qty: Quantity; freeQty?: Quantity };
+  target: MatchTarget | undefined;
+  /** Whether the goods become a new product if they stay unmatched. */
+  makesProduct: boolean;
+  onMatch: (target: MatchTarget) => unknown;
+}
+
+/** Shows a partner's line as the user's own product and quantity. A tap changes the match. */
+export function MatchTargetButton({
+  goods,
+  target,
+  makesProduct,
+  onMatch,
+}: MatchTargetButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [isOpen, setOpen] = useState(false);
+  const product = useBooks((state) => target && state.product.get(target.productId));
+  const qty =
+    target && format.quantity(baseQtyOf({ ...goods, factor: target.factor }), product?.unit);
+  const unmatched = t(makesProduct ? 'trade.line.newProduct' : 'trade.line.noStock');
+  const text = product ? t('trade.line.yours', { qty, name: product.name }) : unmatched;
+  const verb = t(product ? 'kit.change' : 'trade.line.match');
+  const ink = product ? 'quiet' : 'waiting';
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={`${verb} ${goods.name}: ${text}`}
+        onPress={() => setOpen(true)}
+        className="-mt-2 min-h-11 flex-row items-center gap-2 px-3.5 py-2 active:opacity-60"
+      >
+        <Icon name="return-down-forward" ink={ink} size={16} />
+        <Text size="small" ink={ink} className="flex-1">
+          {text}
+        </Text>
+        <Text size="small" bold ink="primary">
+          {verb}
+        </Text>
+      </Pressable>
+      {isOpen && (
+        <ProductMatchSheet
+          goods={goods}
+          current={target}
+          onMatch={onMatch}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { Bill } from '@jorakhata/domain/documents/bill';
+import { isUneditedProductOf } from '@jorakhata/domain/trade/matches';
+import type { BillTerms, TradeLine } from '@jorakhata/domain/trade/terms';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useShop } from '@/providers/contexts';
+import { rematch } from '@/services/trade/answers';
+import { Section } from '../ui/Card';
+import { LongCard } from '../ui/LongCard';
+import { Notice } from '../ui/Notice';
+import { FigureRow } from '../ui/Row';
+import { MatchTargetButton } from './MatchTargetButton';
+
+/** Shows which own product each line of an accepted trade was matched to, and lets it be changed. */
+export function MatchedLines({ bill, terms }: { bill: Bill; terms: BillTerms }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const shop = useShop();
+  const partnerLines = new Map(terms.items.map((line) => [line.itemKey, line]));
+  const lines = bill.items.flatMap((item, itemIndex) => {
+    const goods = item.partnerItem && partnerLines.get(item.partnerItem);
+    return goods
+      ? { ...item, itemIndex, goods: { ...goods, qty: item.qty, freeQty: item.freeQty } }
+      : [];
+  });
+  if (lines.length === 0 || bill.reversedById) return null;
+
+  return (
+    <Section title={t('trade.inStock')}>
+      <LongCard
+        items={lines}
+        renderItem={({ goods, itemIndex, productId, factor }) => (
+          <View key={itemIndex}>
+            <FigureRow label={goods.name} value={format.quantity(goods.qty, goods.unit)} />
+            <MatchTargetButton
+              goods={goods}
+              target={productId ? { productId, factor } : undefined}
+              makesProduct={false}
+              onMatch={(target) => rematch(shop, bill, [{ ...target, itemIndex }])}
+            />
+            {bill.kind === 'purchase' && <PriceReminder productId={productId} line={goods} />}
+          </View>
+        )}
+      />
+    </Section>
+  );
+}
+
+/** A product created by a trade sells at cost, so remind its owner to set a price. */
+function PriceReminder({ productId, line }: { productId?: string; line: TradeLine }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const product = useBooks((state) => state.product.get(productId ?? ''));
+  if (!product || !isUneditedProductOf(product, line)) return null;
+  const onPress = (): void => navigation.navigate('ProductForm', { productId });
+  return (
+    <View className="px-3.5 pb-3">
+      <Notice
+        icon="pricetag-outline"
+        text={t('trade.line.atCost')}
+        action={{ label: t('trade.line.setPrice'), onPress }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,291 @@
+import { noteFormSchema } from '@jorakhata/domain/fields/typed';
+import type { LineMatch } from '@jorakhata/domain/trade/answers';
+import { requestedTerms } from '@jorakhata/domain/trade/edits';
+import { isOpen } from '@jorakhata/domain/trade/lifecycle';
+import { isOwnRejectedOrCancelled, type Proposal } from '@jorakhata/domain/trade/proposal';
+import { termsTotal } from '@jorakhata/domain/trade/terms';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ownName } from '@/database/selectors';
+import { useProposalsToAnswer } from '@/hooks/trade/useProposals';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import { useCloseGuard } from '@/hooks/useLeaveGuard';
+import { useOpenDocument } from '@/hooks/useOpenDocument';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useConfirm, useShop } from '@/providers/contexts';
+import {
+  acceptProposal,
+  cancelProposal,
+  rejectProposal,
+  takeRequestedEdits,
+} from '@/services/trade/answers';
+import type { ProposalWithDocuments } from '@/services/trade/inbox';
+import { kindText } from '@/services/trade/wording';
+import { Button } from '../ui/Button';
+import { Panel } from '../ui/Card';
+import { FormChips, FormField } from '../ui/FormField';
+import { Sheet } from '../ui/Sheet';
+import { MessagePartnerButton } from './MessagePartnerButton';
+
+interface AnswerButtonsProps {
+  proposal: Proposal;
+  name: string;
+  matches: readonly LineMatch[];
+  /** False while "same or separate?" is unanswered, or a correction no longer applies. */
+  mayAccept: boolean;
+}
+
+export function AnswerButtons({
+  proposal,
+  name,
+  matches,
+  mayAccept,
+}: AnswerButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const navigation = useNavigation();
+  const [isRejecting, setRejecting] = useState(false);
+  const { id: proposalId, contactId, terms } = proposal;
+  const changeButton =
+    terms.kind === 'startingBalance'
+      ? {
+          label: t('trade.otherFigure'),
+          onPress: () => navigation.navigate('StartingBalance', { contactId }),
+        }
+      : {
+          label: t('trade.requestEdit'),
+          onPress: () => navigation.navigate('RequestEdit', { proposalId }),
+        };
+
+  return (
+    <>
+      {mayAccept && (
+        <Button
+          icon="checkmark"
+          label={t('trade.accept')}
+          onPress={() => acceptProposal(shop, proposal, matches)}
+        />
+      )}
+      <View className="flex-row gap-3">
+        <Button
+          look="danger"
+          className="flex-1"
+          label={t('trade.reject')}
+          onPress={() => setRejecting(true)}
+        />
+        {terms.kind !== 'reversal' && (
+          <Button look="outline" className="flex-1" {...changeButton} />
+        )}
+      </View>
+      {isRejecting && (
+        <RejectSheet proposal={proposal} name={name} onClose={() => setRejecting(false)} />
+      )}
+    </>
+  );
+}
+
+const FOR_ORDERS = ['noStock', 'duesFirst'] as const;
+const FOR_RECORDS = ['wrongAmount', 'neverHappened'] as const;
+
+interface RejectSheetProps {
+  proposal: Proposal;
+  name: string;
+  onClose: () => void;
+}
+
+function RejectSheet({ proposal, name, onClose }: RejectSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const { control, handleSubmit, formState } = useSchemaForm(noteFormSchema, { note: '' });
+  const close = useCloseGuard(formState.isDirty, onClose);
+  const usual = (proposal.terms.kind === 'order' ? FOR_ORDERS : FOR_RECORDS)
+    .map((reason) => t(`trade.rejecting.${reason}`))
+    .map((label) => ({ label, value: label }));
+  const reject = handleSubmit(async ({ note }) => {
+    await rejectProposal(shop, proposal, note);
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={t('trade.rejecting.title')}
+      onClose={close}
+      footer={<Button look="away" label={t('trade.reject')} onPress={reject} />}
+    >
+      <Panel>
+        <FormChips
+          control={control}
+          name="note"
+          label={t('trade.rejecting.usual')}
+          options={usual}
+        />
+        <FormField
+          control={control}
+          name="note"
+          label={t('trade.rejecting.reason')}
+          hint={t('trade.rejecting.hint', { name })}
+        />
+      </Panel>
+    </Sheet>
+  );
+}
+
+interface AuthorButtonsProps {
+  proposal: Proposal;
+  name: string;
+  /** Whether to offer a reminder: the proposal has reached the partner, who can accept it. */
+  mayNudge: boolean;
+}
+
+export function AuthorButtons({ proposal, name, mayNudge }: AuthorButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const confirm = useConfirm();
+  const { revise } = useProposalForms(proposal);
+  const asked = requestedTerms(proposal);
+  const isAnythingLeft = !asked || termsTotal(asked) > 0;
+  const take = t(
+    proposal.history.at(-1)?.action === 'reprice' ? 'trade.takePrices' : 'trade.takeEdits',
+  );
+
+  async function cancel(): Promise<void> {
+    const isSure = await confirm({
+      title: t('trade.cancelTitle'),
+      body: t('trade.cancelBody', { name }),
+      yes: t('trade.cancel'),
+      no: t('kit.keep'),
+      isDestructive: true,
+    });
+    if (isSure) await cancelProposal(shop, proposal);
+  }
+
+  return (
+    <>
+      {proposal.status === 'sent' && mayNudge && <NudgeButton proposal={proposal} />}
+      {proposal.status === 'changeRequested' && isAnythingLeft && revise && (
+        <Button
+          icon="checkmark"
+          label={asked ? take : t('trade.sendAgain')}
+          onPress={() => takeRequestedEdits(shop, proposal)}
+        />
+      )}
+      <View className="flex-row gap-3">
+        <Button look="danger" className="flex-1" label={t('trade.cancel')} onPress={cancel} />
+        {revise && (
+          <Button look="outline" className="flex-1" label={t('kit.edit')} onPress={revise} />
+        )}
+      </View>
+    </>
+  );
+}
+
+/** Where to go from a proposal that the user has nothing more to decide on. */
+export function FollowUpButtons({
+  file,
+  isQueued,
+}: {
+  file: ProposalWithDocuments;
+  isQueued: boolean;
+}): ReactNode {
+  const { proposal, own } = file;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openDocument = useOpenDocument();
+  const { copy } = useProposalForms(proposal);
+  const others = useProposalsToAnswer().filter(({ id }) => id !== proposal.id);
+  const [next] = others;
+
+  function openBooks(): void {
+    if (own && proposal.status === 'accepted') openDocument(own);
+    else navigation.navigate('ContactLedger', { contactId: proposal.contactId });
+  }
+
+  let first = (
+    <Button look="outline" icon="book-outline" label={t('trade.openRecord')} onPress={openBooks} />
+  );
+  if (isOpen(proposal) && !isQueued) first = <NudgeButton proposal={proposal} />;
+  if (isOwnRejectedOrCancelled(proposal))
+    first = <Button icon="copy-outline" label={t('trade.sendCopy')} onPress={copy} />;
+
+  // Next sits away from where Accept was, so repeated taps cannot accept the following proposal.
+  return (
+    <>
+      {first}
+      {next && (
+        <Button
+          look="tinted"
+          icon="arrow-forward"
+          label={t('trade.next', { count: others.length })}
+          onPress={() =>
+            navigation.dispatch(StackActions.replace('Proposal', { proposalId: next.id }))
+          }
+        />
+      )}
+    </>
+  );
+}
+
+/** Tells the partner that a proposal waits for them. */
+function NudgeButton({ proposal: { linkId, terms } }: { proposal: Proposal }): ReactNode {
+  const { t } = useTranslation();
+  const amount = useFormat().money(termsTotal(terms));
+  const name = useBooks(ownName);
+  const phone = useBooks((state) => state.link.get(linkId)?.partnerPhone);
+  return (
+    <MessagePartnerButton
+      phone={phone}
+      text={t('trade.tellText', { name, amount, kind: kindText(t, terms) })}
+    />
+  );
+}
+
+interface ProposalForms {
+  revise?: () => void;
+  copy: () => void;
+}
+
+/** Opens the form in which an author changes an open proposal, or writes a closed one again. */
+function useProposalForms({ id, contactId, terms }: Proposal): ProposalForms {
+  const navigation = useNavigation();
+  const correctAgain = (documentId: string): void =>
+    navigation.navigate('AgreedRecord', { documentId });
+
+  switch (terms.kind) {
+    case 'order':
+      return {
+        revise: () => navigation.navigate('Catalog', { contactId, orderId: id }),
+        copy: () => navigation.navigate('Catalog', { contactId, copyOfId: id }),
+      };
+    case 'sale':
+    case 'purchase': {
+      const { kind } = terms;
+      return {
+        revise: () => navigation.navigate('BillForm', { kind, documentId: id }),
+        copy: () => navigation.navigate('BillForm', { kind, copyOfId: id }),
+      };
+    }
+    case 'saleReturn':
+    case 'purchaseReturn': {
+      const openForm = (): void =>
+        navigation.navigate('ReturnForm', { billId: terms.correctsId, documentId: id });
+      return { revise: openForm, copy: openForm };
+    }
+    case 'entry': {
+      const { direction, amountPaisa, correctsId } = terms;
+      return {
+        revise: () => navigation.navigate('EditEntry', { documentId: id }),
+        copy: () =>
+          correctsId
+            ? correctAgain(correctsId)
+            : navigation.navigate('NewEntry', { contactId, direction, amountPaisa }),
+      };
+    }
+    case 'reversal':
+      return { copy: () => correctAgain(terms.correctsId) };
+    case 'startingBalance':
+      return { copy: () => navigation.navigate('StartingBalance', { contactId }) };
+  }
+}

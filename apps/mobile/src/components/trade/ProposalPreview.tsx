@@ -1,0 +1,149 @@
+import { isBill } from '@jorakhata/domain/documents/document';
+import { cashOf } from '@jorakhata/domain/documents/totals';
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import { ONE, type Quantity } from '@jorakhata/domain/money/quantity';
+import { bulkPackOf } from '@jorakhata/domain/stock/packs';
+import type { Product } from '@jorakhata/domain/stock/product';
+import type { LineMatch } from '@jorakhata/domain/trade/answers';
+import {
+  type AcceptancePreview,
+  balanceIfAccepted,
+  type PreviewDocument,
+  previewDocuments,
+  previewEffects,
+} from '@jorakhata/domain/trade/preview';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { isBillTerms } from '@jorakhata/domain/trade/terms';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { allTimeTotals } from '@/database/selectors';
+import { useInventory } from '@/hooks/trade/useInventory';
+import { useBooks, useSlices } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import type { Format } from '@/language/format';
+import type { ProposalWithDocuments } from '@/services/trade/inbox';
+import { localLinkFigures } from '@/services/trade/match-checks';
+import { toneOfBalance } from '@/theme/colours';
+import { balanceLabel } from '../ledger/wording';
+import { Section } from '../ui/Card';
+import { LongCard } from '../ui/LongCard';
+import { FigureRow } from '../ui/Row';
+
+/** Products shown before the card is expanded. Those that would run short come first. */
+const PRODUCTS_AT_FIRST = 12;
+
+interface PreviewCardProps {
+  preview: AcceptancePreview;
+  /** The row for the balance. */
+  children: ReactNode;
+}
+
+/** Cash and stock as they are, and as accepting would leave them. */
+export function PreviewCard({ preview, children }: PreviewCardProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const inventory = useInventory();
+  const cashPaisa = useBooks((state) => cashOf(allTimeTotals(state)));
+
+  const moved = [...preview.stock]
+    .flatMap(([productId, qty]) => {
+      const product = inventory.product.get(productId);
+      const { stockQty = 0, isTracked = false } = inventory.stock.get(productId) ?? {};
+      const isShort = isTracked && qty < 0 && stockQty + qty < 0;
+      return product ? { product, stockQty, qty, isShort } : [];
+    })
+    .sort((a, b) => Number(b.isShort) - Number(a.isShort));
+
+  const { cashPaisa: cashChange, mobilePaisa } = preview;
+  const rows: ComponentProps<typeof FigureRow>[] = moved.map(
+    ({ product, stockQty, qty, isShort }) => ({
+      label: product.name,
+      ...stockFigures(format, product, stockQty, stockQty + qty),
+      ink: isShort ? 'away' : 'ink',
+    }),
+  );
+  if (mobilePaisa !== 0) {
+    rows.unshift({ label: t('counter.shop.mobileNet'), value: format.signedMoney(mobilePaisa) });
+  }
+  if (cashChange !== 0) {
+    const [from, value] = [format.money(cashPaisa), format.money(cashPaisa + cashChange)];
+    rows.unshift({ label: t('counter.shop.cashInHand'), from, value });
+  }
+
+  return (
+    <LongCard
+      header={children}
+      items={rows}
+      atFirst={rows.length - moved.length + PRODUCTS_AT_FIRST}
+      renderItem={(row, index) => <FigureRow key={index} {...row} />}
+    />
+  );
+}
+
+/** In sacks or cartons where both figures are whole ones, which is how a wholesaler counts. */
+function stockFigures(
+  format: Format,
+  product: Product,
+  before: Quantity,
+  after: Quantity,
+): { from: string; value: string } {
+  const pack = bulkPackOf(product);
+  const isWhole = pack && before % pack.factor === 0 && after % pack.factor === 0;
+  const { name, factor } = isWhole ? pack : { name: product.unit, factor: ONE };
+  return {
+    from: format.quantity((before * ONE) / factor),
+    value: format.quantity((after * ONE) / factor, name),
+  };
+}
+
+/** What accepting one proposal will do to the user's own books. */
+export function ProposalPreview({
+  file,
+  matches,
+}: {
+  file: ProposalWithDocuments;
+  matches: readonly LineMatch[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { proposal, corrected } = file;
+  const products = useBooks((state) => state.product);
+  const { balancePaisa, agreedPaisa } = useSlices((state) =>
+    localLinkFigures(state, proposal.linkId),
+  );
+  const afterPaisa = balanceIfAccepted({ balancePaisa, agreedPaisa }, [proposal]);
+  const changesSides = balancePaisa * afterPaisa < 0;
+  const figure = (amountPaisa: Paisa): string => {
+    const amount = format.money(Math.abs(amountPaisa));
+    return changesSides ? `${balanceLabel(t, amountPaisa)} ${amount}` : amount;
+  };
+  const previewed =
+    proposal.role === 'receiver'
+      ? previewDocuments(proposal.terms, { matches, products, corrected })
+      : unappliedDocuments(file);
+
+  return (
+    <Section title={t(`trade.ifAccepted.${headingOf(proposal)}`)}>
+      <PreviewCard preview={previewEffects(previewed)}>
+        <FigureRow
+          label={changesSides ? t('trade.ifAccepted.balance') : balanceLabel(t, afterPaisa)}
+          from={figure(balancePaisa)}
+          value={figure(afterPaisa)}
+          ink={toneOfBalance(afterPaisa)}
+        />
+      </PreviewCard>
+    </Section>
+  );
+}
+
+/** An author's stock and cash move when they save, so only an order has any left to preview. */
+function unappliedDocuments({ own }: ProposalWithDocuments): PreviewDocument[] {
+  if (!own || !isBill(own) || own.linkState !== 'ordered') return [];
+  return [{ document: { ...own, linkState: 'accepted' }, sign: 1 }];
+}
+
+function headingOf({ role, terms }: Proposal): 'theirs' | 'mine' | 'sale' | 'purchase' {
+  if (role === 'author') return 'theirs';
+  if (!isBillTerms(terms)) return 'mine';
+  return terms.kind === 'sale' ? 'purchase' : 'sale';
+}

@@ -1,0 +1,40 @@
+import { isOpen } from '@jorakhata/domain/trade/lifecycle';
+import { needsMyAnswer, type Proposal, wasKeptPrivate } from '@jorakhata/domain/trade/proposal';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsQueued } from '@/hooks/sync/useIsQueued';
+import { Pill } from '../ui/Pill';
+
+const LOOKS = {
+  queued: { tone: 'waiting', icon: 'cloud-upload-outline' },
+  answerQueued: { tone: 'waiting', icon: 'cloud-upload-outline' },
+  yours: { tone: 'waiting', icon: 'time-outline' },
+  editAsked: { tone: 'waiting', icon: 'create-outline' },
+  repriced: { tone: 'waiting', icon: 'pricetag-outline' },
+  theirs: { tone: 'primary', icon: 'time-outline' },
+  accepted: { tone: 'toward', icon: 'checkmark-done' },
+  rejected: { tone: 'away', icon: 'close' },
+  cancelled: { tone: 'quiet', icon: 'ban-outline' },
+  unlinked: { tone: 'quiet', icon: 'unlink-outline' },
+  merged: { tone: 'quiet', icon: 'git-merge-outline' },
+} as const;
+
+export function ProposalStatusPill({ proposal }: { proposal: Proposal }): ReactNode {
+  const { t } = useTranslation();
+  const isQueued = useIsQueued(proposal.id);
+  const unsent = proposal.role === 'author' ? 'queued' : 'answerQueued';
+  const shownStatus = isQueued && isOpen(proposal) ? unsent : shownStatusOf(proposal);
+  return <Pill {...LOOKS[shownStatus]} label={t(`trade.status.${shownStatus}`)} />;
+}
+
+function shownStatusOf(proposal: Proposal): keyof typeof LOOKS {
+  const { status, history } = proposal;
+  const last = history.at(-1)?.action;
+  if (last === undefined) return 'queued';
+  if (wasKeptPrivate(proposal)) return 'unlinked';
+  if (status !== 'sent' && status !== 'changeRequested')
+    return last === 'merge' ? 'merged' : status;
+  if (!needsMyAnswer(proposal)) return 'theirs';
+  if (status === 'sent') return 'yours';
+  return last === 'reprice' ? 'repriced' : 'editAsked';
+}

@@ -1,0 +1,35 @@
+import type { Day } from '@jorakhata/domain/calendar';
+import { daysLeftOf, type SalesPace } from '@jorakhata/domain/stock/reorder';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { levelOf } from '@/database/selectors';
+import { paceOf } from '@/services/stock/stock-history';
+import { useBooks } from '../useBooks';
+import { useHistory } from '../useHistory';
+
+const DAYS_IN_A_YEAR = 365;
+
+/** How fast a product sells, and in words how long its stock will last. */
+export function useSalesPace(
+  productId: string,
+  today: Day,
+): { pace?: SalesPace; daysLeftText?: string } {
+  const { t } = useTranslation();
+  const stockQty = useBooks((state) => levelOf(state, productId).stockQty);
+  const pace = useHistory(
+    useCallback(
+      async (books) => ({ productId, ...(await paceOf(books, productId, today)) }),
+      [productId, today],
+    ),
+  );
+  // A recycled row still holds the pace of the product that it showed before.
+  if (pace?.productId !== productId) return {};
+
+  const count = daysLeftOf(stockQty, pace);
+  if (count === undefined) return { pace };
+  return {
+    pace,
+    daysLeftText:
+      count > DAYS_IN_A_YEAR ? t('stock.overAYearLeft') : t('stock.daysLeft', { count }),
+  };
+}

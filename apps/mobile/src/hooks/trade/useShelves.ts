@@ -1,7 +1,0 @@
-import type { Shelves } from '@jorakhata/domain/trade/inspection';
-import { useSlices } from '../useBooks';
-
-/** The user's products, their stock, and how partners' goods map to them. */
-export function useShelves(): Shelves {
-  return useSlices(({ product, stock, mapping }) => ({ product, stock, mapping }));
-}

@@ -1,4 +1,0 @@
-/** Joins the parts of a line that apply: "4 Jan · Gave". */
-export function dotted(...parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}

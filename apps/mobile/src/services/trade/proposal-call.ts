@@ -1,0 +1,29 @@
+import { asProposed, type PartyDocument } from '@jorakhata/domain/documents/document';
+import type { Link } from '@jorakhata/domain/trade/link';
+import { activeLinkOf } from '@/database/selectors';
+import type { BooksState } from '@/database/state';
+import type { QueuedCall } from '@/database/tables';
+
+export function proposalCallOf(document: PartyDocument, linkId: string): QueuedCall {
+  const record = asProposed(document, linkId);
+  return {
+    request: {
+      action: 'send',
+      subjectId: record.id,
+      path: '/links/orders',
+      body: { document: record },
+    },
+    expected: [{ type: 'document', record }],
+  };
+}
+
+/** The link that a save goes through. A record that was the contact's before the link stays private. */
+export function linkForSave(
+  state: BooksState,
+  contactId: string | undefined,
+  edited?: Partial<Pick<PartyDocument, 'contactId' | 'deleted' | 'linkState'>>,
+): Link | undefined {
+  const staysPrivate =
+    edited && !edited.deleted && !edited.linkState && edited.contactId === contactId;
+  return staysPrivate ? undefined : activeLinkOf(state, contactId);
+}

@@ -1,0 +1,67 @@
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import {
+  advanceProposal,
+  type ProposalMove,
+  type ProposalState,
+} from '@jorakhata/domain/trade/lifecycle';
+import { eq } from 'drizzle-orm';
+import type { Queries } from '../database/database';
+import { type Param, prepared } from '../database/prepared';
+import {
+  findProposal,
+  proposalSeenBy,
+  proposalSideOf,
+  type StoredProposal,
+} from './proposal.store';
+import { proposals } from './proposals.table';
+
+const NO_SUCH_PROPOSAL = 'No such order';
+
+const partiesOf = prepared((queries, param: Param<{ id: string }>) =>
+  queries
+    .select({ authorId: proposals.authorId, receiverId: proposals.receiverId })
+    .from(proposals)
+    .where(eq(proposals.id, param('id'))),
+);
+
+/** The users to lock before changing a proposal. Anyone but those two gets `notFound`. */
+export async function usersOfProposal(
+  queries: Queries,
+  userId: string,
+  id: string,
+): Promise<string[]> {
+  const [found] = await partiesOf(queries, { id });
+  const parties = [found?.authorId, found?.receiverId].filter((party) => typeof party === 'string');
+  if (!parties.includes(userId)) throw new Refusal('notFound', NO_SUCH_PROPOSAL);
+  return parties;
+}
+
+export async function requireProposal(
+  queries: Queries,
+  userId: string,
+  id: string,
+): Promise<StoredProposal> {
+  const proposal = await findProposal(queries, id);
+  if (proposal?.authorId !== userId && proposal?.receiverId !== userId) {
+    throw new Refusal('notFound', NO_SUCH_PROPOSAL);
+  }
+  return proposal;
+}
+
+/** Where a user's move leaves a proposal. One that is not theirs to make, or too late, is refused. */
+export function stateAfterMove(
+  proposal: StoredProposal,
+  userId: string,
+  move: ProposalMove,
+  revision: number,
+): ProposalState | 'repeat' {
+  const outcome = advanceProposal(proposal, proposalSideOf(proposal, userId), move, revision);
+  if (outcome === 'forbidden') throw new Refusal('forbidden', 'That is for the other side to do');
+  if (outcome === 'stale') throw staleRefusal(proposal, userId);
+  return outcome;
+}
+
+export function staleRefusal(proposal: StoredProposal, userId: string): Refusal {
+  const message = `It is now ${proposal.status}, at revision ${proposal.revision}`;
+  return new Refusal('stale', message, { current: proposalSeenBy(proposal, userId) });
+}

@@ -1,0 +1,44 @@
+import { scale } from '../money/arithmetic';
+import { MAX_QUANTITY, ONE, type Quantity } from '../money/quantity';
+import { bulkPackOf } from './packs';
+import type { Product } from './product';
+
+/** How far back sales are averaged. */
+export const PACE_DAYS = 30;
+/** How long a reorder should last. */
+export const COVER_DAYS = 14;
+
+/** What was sold, less returns, over the last days. A newer product has fewer than `PACE_DAYS`. */
+export interface SalesPace {
+  soldQty: Quantity;
+  days: number;
+}
+
+export function daysLeftOf(stockQty: Quantity, { soldQty, days }: SalesPace): number | undefined {
+  if (stockQty <= 0 || soldQty <= 0) return undefined;
+  return Math.max(1, scale(stockQty, days, soldQty));
+}
+
+/** A quantity to order, in a unit or a pack that holds `factor` base units. */
+export interface OrderSuggestion {
+  qty: Quantity;
+  unit: string;
+  factor: Quantity;
+}
+
+/**
+ * Enough to stay above the threshold for `COVER_DAYS`, and at least to reach twice the threshold,
+ * less what is in stock or on order, rounded up to whole packs.
+ */
+export function suggestOrder(
+  product: Pick<Product, 'unit' | 'packs' | 'lowStockAt'>,
+  { stockQty, orderedQty }: { stockQty: Quantity; orderedQty: Quantity },
+  pace: SalesPace,
+): OrderSuggestion {
+  const { lowStockAt = 0 } = product;
+  const { name: unit, factor } = bulkPackOf(product) ?? { name: product.unit, factor: ONE };
+  const coverQty = Math.max(scale(pace.soldQty, COVER_DAYS, pace.days), lowStockAt, ONE);
+  const lackingQty = Math.max(0, lowStockAt + coverQty - Math.max(stockQty, 0) - orderedQty);
+  const count = Math.min(Math.ceil(lackingQty / factor), Math.floor(MAX_QUANTITY / factor));
+  return { qty: count * ONE, unit, factor };
+}

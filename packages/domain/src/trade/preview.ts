@@ -1,0 +1,95 @@
+import { type BookDocument, isBill } from '../documents/document';
+import { effectsOf } from '../effects/effects';
+import { balanceChangeOf } from '../effects/ledger-entry';
+import type { Paisa } from '../money/amount';
+import { sumOf } from '../money/arithmetic';
+import { ONE, type Quantity } from '../money/quantity';
+import type { Product } from '../stock/product';
+import type { LineMatch } from './answers';
+import { type CorrectedDocument, NO_ORIGINAL } from './corrections';
+import type { ProposalView } from './duplicates';
+import type { LinkFigures } from './match-check';
+import { mirrorBill, mirrorEntry, PREVIEW_PLACEMENT } from './mirror';
+import { mirrorReturn } from './mirror-correction';
+import type { ReturnTerms, Terms } from './terms';
+
+/** What accepting will add to the cashbox, to mobile money and to each product's stock. */
+export interface AcceptancePreview {
+  cashPaisa: Paisa;
+  mobilePaisa: Paisa;
+  stock: Map<string, Quantity>;
+}
+
+/** A document that accepting will post, or with sign −1 take back. */
+export interface PreviewDocument {
+  document: BookDocument;
+  sign: 1 | -1;
+}
+
+interface ReceiversBooks {
+  matches: readonly LineMatch[];
+  products: ReadonlyMap<string, Product>;
+  /** For a counter-entry, what it corrects. */
+  corrected?: CorrectedDocument;
+}
+
+export function previewEffects(documents: readonly PreviewDocument[]): AcceptancePreview {
+  const preview: AcceptancePreview = { cashPaisa: 0, mobilePaisa: 0, stock: new Map() };
+  for (const { document: posted, sign } of documents) {
+    const { cashMove, stockMoves } = effectsOf(posted);
+    if (cashMove) preview[`${cashMove.mode}Paisa`] += sign * cashMove.amountPaisa;
+    for (const { productId, change } of stockMoves) {
+      preview.stock.set(productId, (preview.stock.get(productId) ?? 0) + sign * (change.qty ?? 0));
+    }
+  }
+  return preview;
+}
+
+/** The documents that accepting would post for the receiver, by the rules that the server uses. */
+export function previewDocuments(terms: Terms, books: ReceiversBooks): PreviewDocument[] {
+  const { matches, products, corrected } = books;
+  switch (terms.kind) {
+    case 'startingBalance':
+      return [];
+    case 'entry':
+      return [{ document: mirrorEntry(terms, PREVIEW_PLACEMENT), sign: 1 }];
+    case 'reversal':
+      return corrected?.original ? [{ document: corrected.original, sign: -1 }] : [];
+    case 'saleReturn':
+    case 'purchaseReturn': {
+      const receiver = corrected ?? NO_ORIGINAL;
+      const sides = { author: authorsBill(terms, receiver), receiver, receiverProducts: products };
+      return [{ document: mirrorReturn(terms, sides, PREVIEW_PLACEMENT), sign: 1 }];
+    }
+    case 'order':
+    case 'purchase':
+    case 'sale':
+      return [{ document: mirrorBill(terms, matches, PREVIEW_PLACEMENT), sign: 1 }];
+  }
+}
+
+/** The author's bill is not on this phone, so this rebuilds it from the figures in their return. */
+function authorsBill({ billed }: ReturnTerms, { original }: CorrectedDocument): CorrectedDocument {
+  if (!billed || !original || !isBill(original)) return NO_ORIGINAL;
+  const blank = { name: '', unit: '', factor: ONE, unitPricePaisa: 0 };
+  const items = billed.items.map((line) => ({ ...blank, ...line }));
+  const { hasOwnLines } = billed;
+  return { original: { ...original, items, discountPaisa: 0, hasOwnLines }, corrections: [] };
+}
+
+/** What accepting a proposal adds to the user's agreed balance. A starting balance adds all of it. */
+export function agreedChangeOf({ terms, role }: ProposalView): Paisa {
+  const authors = terms.kind === 'startingBalance' ? terms.balancePaisa : balanceChangeOf(terms);
+  return role === 'author' ? authors : 0 - authors;
+}
+
+/** The balance if every waiting proposal is accepted. Only the first starting balance counts. */
+export function balanceIfAccepted(
+  { balancePaisa, agreedPaisa }: Pick<LinkFigures, 'balancePaisa' | 'agreedPaisa'>,
+  waiting: readonly ProposalView[],
+): Paisa {
+  const isStart = ({ terms }: ProposalView): boolean => terms.kind === 'startingBalance';
+  const start = waiting.find(isStart);
+  const basePaisa = start ? agreedPaisa + agreedChangeOf(start) : balancePaisa;
+  return basePaisa + sumOf(waiting, (each) => (isStart(each) ? 0 : agreedChangeOf(each)));
+}

@@ -1,0 +1,77 @@
+import { expect, test } from 'vitest';
+import { correctionsOf } from '@/database/history';
+import { reverseDocument } from '@/services/trade/corrections';
+import { profit, stockOf } from '../counter/counter';
+import { openMarket } from '../support/market';
+import { enter, refusalCodes } from '../support/phones';
+import { agree } from '../support/proposals';
+import { record, sendBack } from './bills';
+import { MATCHED, partners, saySame, strangers } from './pair';
+
+const market = openMarket();
+
+test('a return that both recorded counts once', async () => {
+  const { shop, supplier, kilos, sacks, purchase, sync, debts, badges } = await partners(market);
+  const bill = await agree(shop, supplier, await record(shop, purchase()));
+  const returned = await sendBack(shop, bill, 0, 50);
+  await sendBack(supplier, bill, 0, 1);
+  await sync();
+  await saySame(supplier, returned);
+  await sync();
+  expect([debts(), stockOf(shop, kilos), stockOf(supplier, sacks)]).toEqual([[3400, 3400], 70, 29]);
+  expect(await badges()).toEqual(MATCHED);
+});
+
+test.for(['waiting', 'accepted'])(
+  'goods from before the link go back on each side’s own bill, when one return is %s',
+  async (state) => {
+    const { shop, supplier, kilos, sacks, purchase, sale, link, sync, debts, badges } =
+      await strangers(market);
+    const [bought, sold] = [await record(shop, purchase()), await record(supplier, sale())];
+    await link();
+    const sentBack = await sendBack(shop, bought, 0, 50);
+    const takenBack = await sendBack(supplier, sold, 0, 1);
+    await (state === 'accepted' ? agree(shop, supplier, sentBack) : sync());
+    await saySame(shop, takenBack);
+    await sync();
+
+    expect([debts(), stockOf(shop, kilos), stockOf(supplier, sacks)]).toEqual([
+      [3400, 3400],
+      70,
+      29,
+    ]);
+    expect(profit(supplier)).toBe(150);
+    expect(await correctionsOf(shop.books, bought)).toHaveLength(1);
+    expect(await correctionsOf(supplier.books, sold)).toHaveLength(1);
+    expect(await badges()).toEqual(MATCHED);
+  },
+);
+
+test.for(['shop', 'supplier'])(
+  'a return and a bare Got are one, when the %s says so',
+  async (who) => {
+    const { shop, supplier, shopId, kilos, purchase, sync, debts, badges } = await partners(market);
+    const bill = await agree(shop, supplier, await record(shop, purchase()));
+    const sentBack = await sendBack(shop, bill, 0, 50, 'damaged');
+    const got = await enter(supplier, shopId, 'got', 3400);
+    await sync();
+    const survivor = who === 'shop' ? got : sentBack;
+    await saySame(who === 'shop' ? shop : supplier, survivor);
+    await sync();
+    expect([debts(), stockOf(shop, kilos), await badges()]).toEqual([[3400, 3400], 70, MATCHED]);
+
+    await agree(supplier, shop, await reverseDocument(supplier, survivor));
+    expect([debts(), stockOf(shop, kilos), await badges()]).toEqual([[6800, 6800], 120, MATCHED]);
+  },
+);
+
+test('"same" cannot take back goods that another return has taken meanwhile', async () => {
+  const { shop, supplier, shopId, purchase, sync, debts } = await partners(market);
+  const bill = await agree(shop, supplier, await record(shop, purchase()));
+  await sendBack(shop, bill, 0, 50);
+  const got = await enter(supplier, shopId, 'got', 3400);
+  await agree(supplier, shop, await sendBack(supplier, bill, 0, 2));
+  await saySame(shop, got);
+  await sync();
+  expect([refusalCodes(shop), debts()]).toEqual([['overReturned'], [0, 0]]);
+});
