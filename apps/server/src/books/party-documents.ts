@@ -38,18 +38,18 @@ export async function requirePartyDocument(
   ownerId: string,
   id: string,
 ): Promise<PartyDocument> {
-  const dealing = await findPartyDocument(queries, ownerId, id);
-  if (!dealing) throw new Refusal('notFound', 'No such document');
-  return dealing;
+  const document = await findPartyDocument(queries, ownerId, id);
+  if (!document) throw new Refusal('notFound', 'No such document');
+  return document;
 }
 
 /** Validates first, so that a document built by the server has the same limits as a phone's. */
 export async function savePartyDocument(
   transaction: BooksTransaction,
   ownerId: string,
-  dealing: PartyDocument,
+  document: PartyDocument,
 ): Promise<void> {
-  const { data, error } = composedSchema.safeParse({ ...dealing, updatedAt: transaction.now });
+  const { data, error } = composedSchema.safeParse({ ...document, updatedAt: transaction.now });
   if (error) throw invalidInput(error.issues);
   await stores.document.save(transaction, ownerId, [data]);
 }

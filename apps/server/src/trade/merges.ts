@@ -128,9 +128,9 @@ async function requireMergeable(
   ownerId: string,
   id: string,
 ): Promise<MergeableDocument> {
-  const dealing = await requirePartyDocument(queries, ownerId, id);
-  if (dealing.kind === 'reversal') throw new Refusal('notSameEvent', 'A reversal is never merged');
-  return dealing;
+  const document = await requirePartyDocument(queries, ownerId, id);
+  if (document.kind === 'reversal') throw new Refusal('notSameEvent', 'A reversal is never merged');
+  return document;
 }
 
 /** Two records of one event in one side's books: the survivor, and that side's own duplicate. */

@@ -193,7 +193,7 @@ function useBatch(proposals: readonly Proposal[]): Batch {
   return {
     candidates,
     chosen,
-    preview: previewEffects(picked.flatMap(({ previewed: foreseen }) => foreseen)),
+    preview: previewEffects(picked.flatMap(({ previewed }) => previewed)),
     duesPaisa: sumOf(chosen, agreedChangeOf),
     choose,
   };

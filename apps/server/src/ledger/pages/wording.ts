@@ -14,7 +14,7 @@ export interface Wording {
   quantity: (qty: Quantity, unit: string) => string;
   day: (day: Day) => string;
   /** What happened, as the contact would say it. */
-  event: (dealing: { kind: PartyDocument['kind']; changePaisa: Paisa }) => string;
+  event: (document: { kind: PartyDocument['kind']; changePaisa: Paisa }) => string;
 }
 
 function create(language: Language, locale: string): Wording {
