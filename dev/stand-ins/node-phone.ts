@@ -1,4 +1,5 @@
 import type { Session } from '@jorakhata/domain/account/sign-in';
+import { createStore } from 'zustand/vanilla';
 import type { CoreDevice } from '@/device/device';
 import { loadPreferences } from '@/services/account/preferences';
 import { type Api, createApi } from '@/services/api';
@@ -23,13 +24,14 @@ export async function openNodePhone<Device extends CoreDevice>(
   const deliver = createApi(device.apiUrl, session.token);
   const api: Api = (call) => phone.network(call, deliver);
   const { userId } = session;
+  const preferences = await loadPreferences(device);
   const shop = await openShopSession({
     userId,
     phone: session.phone,
     seat: session.seat,
     device,
     api,
-    preferences: await loadPreferences(device),
+    preferences: createStore(() => preferences),
   });
   const phone: NodePhone<Device> = { ...shop, device, session, network: perfectNetwork };
   return phone;

@@ -30,7 +30,7 @@ test('a signed-out phone erases a deleted account’s books when it next starts'
 
   await deleteAccount(shop);
   expect(await storedOn(other.device)).not.toEqual([]);
-  await Account.open(other.device);
+  await new Account(other.device).open();
   await expect.poll(() => storedOn(other.device), SOON).toEqual([]);
 });
 

@@ -17,7 +17,7 @@ import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 import { i18n } from '@/language/i18n';
 import { AccountContext, DeviceContext, useDevice } from '@/providers/contexts';
 import { ThemeProvider } from '@/providers/ThemeProvider';
-import { Account } from '@/services/account/account';
+import { type Account, accountOf } from '@/services/account/account';
 import { FONT_FILES } from '@/theme/fonts';
 import { Gate } from './Gate';
 
@@ -42,18 +42,27 @@ export function App({ device }: { device: Device }): ReactNode {
 function Opening(): ReactNode {
   const device = useDevice();
   const [hasFonts, fontError] = useFonts(FONT_FILES);
-  const [account, setAccount] = useState<Account | 'opening' | 'failed'>('opening');
+  const account = accountOf(device);
+  const [stage, setStage] = useState<'opening' | 'open' | 'failed'>('opening');
 
   useEffect(() => {
-    if (account !== 'opening') return;
-    openInLanguage(device).then(setAccount, (error: unknown) => {
-      device.crashes.report(error);
-      setAccount('failed');
-    });
-  }, [account, device]);
+    void i18n.changeLanguage(account.preferences.getState().language);
+    return account.preferences.subscribe(({ language }) => void i18n.changeLanguage(language));
+  }, [account]);
 
-  if (account === 'failed') return <ErrorFallback onRetry={() => setAccount('opening')} />;
-  if (account === 'opening' || !(hasFonts || fontError)) return <Splash />;
+  useEffect(() => {
+    if (stage !== 'opening') return;
+    account.open().then(
+      () => setStage('open'),
+      (error: unknown) => {
+        device.crashes.report(error);
+        setStage('failed');
+      },
+    );
+  }, [account, device, stage]);
+
+  if (stage === 'failed') return <ErrorFallback onRetry={() => setStage('opening')} />;
+  if (stage === 'opening' || !(hasFonts || fontError)) return <Splash />;
   return <Opened account={account} />;
 }
 
@@ -74,14 +83,6 @@ function Opened({ account }: { account: Account }): ReactNode {
       </AboveKeyboard>
     </AccountContext>
   );
-}
-
-async function openInLanguage(device: Device): Promise<Account> {
-  await i18n.changeLanguage(device.preferredLanguage);
-  const account = await Account.open(device);
-  await i18n.changeLanguage(account.preferences.getState().language);
-  account.preferences.subscribe(({ language }) => void i18n.changeLanguage(language));
-  return account;
 }
 
 /** Holds the phone's splash screen for as long as it is mounted. */

@@ -13,7 +13,7 @@ import type { Phone } from '../../../../test/support/phones';
 export const API_URL = process.env.TEST_API_URL;
 export const t = translatorFor('en');
 
-const opening = jest.spyOn(Account, 'open');
+const opening = jest.spyOn(Account.prototype, 'open');
 
 configure({ asyncUtilTimeout: 60_000 });
 setupAllComponents();
@@ -25,8 +25,8 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  for (const { value } of opening.mock.results.splice(0)) {
-    const account = await value;
+  await Promise.all(opening.mock.results.splice(0).map(({ value }) => value));
+  for (const account of opening.mock.contexts.splice(0)) {
     await account.close();
     expect(account.device.reported.splice(0)).toEqual([]);
   }
@@ -48,6 +48,7 @@ export function launch(core: NodeDevice, path = '') {
   };
   jest.mocked(Linking.getInitialURL).mockReturnValue(`jorakhata://${path}`);
   render(<App device={device} />);
+  return device;
 }
 
 export async function launchSignedIn(phone: Phone, path?: string) {

@@ -9,7 +9,12 @@ import { cancelCollectionAlerts } from '../ledger/collection-alerts';
 import { openShopSession, type ShopSession } from '../shop-session';
 import { erasePhotos } from '../sync/photo-files';
 import { startWatchers } from '../watchers';
-import { loadPreferences, type Preferences, savePreferences } from './preferences';
+import {
+  defaultPreferences,
+  loadPreferences,
+  type Preferences,
+  savePreferences,
+} from './preferences';
 
 export interface AccountState {
   /** The signed-in user's books, if anyone is signed in. */
@@ -18,26 +23,36 @@ export interface AccountState {
   expiredPhone?: string;
 }
 
+const accounts = new WeakMap<CoreDevice, Account>();
+
+/**
+ * The process's one account. Android mounts the app again when it recreates its activity, and a
+ * background task runs beside the screens. Two accounts would write over each other's books.
+ */
+export function accountOf(device: CoreDevice): Account {
+  const account = accounts.get(device) ?? new Account(device);
+  accounts.set(device, account);
+  return account;
+}
+
 /** Manages sign-in on this phone. Opens the user's books, and runs sync and alerts for them. */
 export class Account {
   readonly state = createStore<AccountState>(() => ({}));
+  readonly preferences: StoreApi<Preferences>;
+  private opening?: Promise<void>;
   private stopWork?: () => Promise<void>;
 
-  private constructor(
-    readonly device: CoreDevice,
-    readonly preferences: StoreApi<Preferences>,
-  ) {}
+  constructor(readonly device: CoreDevice) {
+    this.preferences = createStore(() => defaultPreferences(device));
+  }
 
-  /** Does only what the first screen needs. `startWork` does the rest. */
-  static async open(device: CoreDevice): Promise<Account> {
-    const account = new Account(device, await loadPreferences(device));
-    // A keychain that cannot be read leads to sign-in, with the books left as they are.
-    const stored = await device.tokens
-      .read()
-      .catch((error: unknown) => device.crashes.report(error));
-    if (stored) await account.openSession(sessionSchema.parse(JSON.parse(stored)));
-    account.eraseDeleted().catch(account.report);
-    return account;
+  /** Does what the first screen needs, once unless it fails. `startWork` does the rest. */
+  open(): Promise<void> {
+    this.opening ??= this.resume().catch((error: unknown) => {
+      this.opening = undefined;
+      throw error;
+    });
+    return this.opening;
   }
 
   async requestCode(phone: string): Promise<void> {
@@ -111,6 +126,14 @@ export class Account {
     const { stopWork } = this;
     this.stopWork = undefined;
     await stopWork?.();
+  }
+
+  private async resume(): Promise<void> {
+    this.preferences.setState(await loadPreferences(this.device));
+    // A keychain that cannot be read leads to sign-in, with the books left as they are.
+    const stored = await this.device.tokens.read().catch(this.report);
+    if (stored) await this.openSession(sessionSchema.parse(JSON.parse(stored)));
+    this.eraseDeleted().catch(this.report);
   }
 
   /** Erases kept books whose account was deleted on another phone, since nobody can open them. */

@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@jorakhata/domain/text/language';
 import { z } from 'zod';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 import type { CoreDevice } from '@/device/device';
 
 const KEY = 'preferences/1';
@@ -20,14 +20,18 @@ async function readChosen(device: CoreDevice): Promise<Partial<Preferences> | un
   return stored === undefined ? undefined : preferencesSchema.partial().parse(JSON.parse(stored));
 }
 
-export async function loadPreferences(device: CoreDevice): Promise<StoreApi<Preferences>> {
+export function defaultPreferences(device: CoreDevice): Preferences {
+  return { language: device.preferredLanguage, lockEnabled: false };
+}
+
+export async function loadPreferences(device: CoreDevice): Promise<Preferences> {
   const chosen = await readChosen(device);
   if (!chosen) {
     // On iOS the keychain outlives an uninstall and the lock setting does not.
     await device.tokens.clear();
     await device.storage.setMany([[KEY, '{}']]);
   }
-  return createStore(() => ({ language: device.preferredLanguage, lockEnabled: false, ...chosen }));
+  return { ...defaultPreferences(device), ...chosen };
 }
 
 /** Only what was chosen is stored, so the language follows the phone's until the user picks one. */
