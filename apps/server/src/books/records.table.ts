@@ -51,6 +51,7 @@ export const products = pgTable(
   {
     ...ownedColumns,
     name: text().notNull(),
+    formerNames: text().array(),
     unit: text().notNull(),
     salePricePaisa: wholeNumber().notNull(),
     wholesalePricePaisa: wholeNumber(),
@@ -61,6 +62,7 @@ export const products = pgTable(
     barcodes: text().array().notNull(),
     published: boolean().notNull(),
     archived: boolean().notNull(),
+    removed: boolean(),
   },
   (table) => [...ownedKeys(table), check('product_price', sql`${table.salePricePaisa} >= 0`)],
 );

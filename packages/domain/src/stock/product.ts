@@ -6,6 +6,7 @@ import { codeKey } from './barcode/code';
 
 export const MAX_BARCODES = 20;
 export const MAX_PACKS = 10;
+const MAX_FORMER_NAMES = 10;
 
 const barcodes = z.array(label).max(MAX_BARCODES);
 
@@ -21,6 +22,8 @@ export const packSchema = z.object({
 /** Stock and cost are not here: they are folded from the product's moves. */
 export const productSchema = recordBase.extend({
   name,
+  /** What it was called before being renamed in the app, so that an older file still finds it. */
+  formerNames: z.array(name).max(MAX_FORMER_NAMES).optional(),
   unit: label,
   salePricePaisa: paisa,
   wholesalePricePaisa: paisa.optional(),
@@ -33,6 +36,8 @@ export const productSchema = recordBase.extend({
   packs: z.array(packSchema).max(MAX_PACKS),
   published: z.boolean(),
   archived: z.boolean(),
+  /** The import that added it was undone. The record stays, as another phone may have sold it. */
+  removed: z.boolean().optional(),
 });
 
 export type Pack = z.infer<typeof packSchema>;
@@ -43,6 +48,18 @@ export function distinctCodes(codes: string[]): string[] {
   if (codes.length < 2) return codes;
   const keys = codes.map(codeKey);
   return codes.filter((code, index) => keys.indexOf(codeKey(code)) === index);
+}
+
+/** The product's former names, oldest first, once it is given a new name. */
+export function formerNamesAfter(product: Product, newName = product.name): string[] | undefined {
+  if (newName === product.name) return product.formerNames;
+  const others = product.formerNames?.filter((former) => former !== newName) ?? [];
+  return [...others, product.name].slice(-MAX_FORMER_NAMES);
+}
+
+/** A removed product is shown nowhere. If it turns out to have stock moves, it is only archived. */
+export function isRemoved(product: Product, stock: ReadonlyMap<string, unknown>): boolean {
+  return product.removed === true && product.archived && !stock.has(product.id);
 }
 
 interface Margin {

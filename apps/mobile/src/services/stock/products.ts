@@ -2,7 +2,7 @@ import { type SalePrice, withSalePrices } from '@jorakhata/domain/counter/cost-c
 import type { CountItem } from '@jorakhata/domain/documents/stock';
 import { hasMoved } from '@jorakhata/domain/stock/level';
 import { packsAtPrice } from '@jorakhata/domain/stock/packs';
-import type { Product } from '@jorakhata/domain/stock/product';
+import { formerNamesAfter, type Product } from '@jorakhata/domain/stock/product';
 import { DEFAULT_UNIT } from '@jorakhata/domain/stock/units';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { levelOf } from '@/database/selectors';
@@ -65,7 +65,12 @@ export function changeSalePrices(
 
 function saveChange(action: Action, productId: string, change: Details): Promise<void> {
   const stored = requireProduct(action, productId);
-  const product = { ...stored, packs: packsAtPrice(stored, change.salePricePaisa), ...change };
+  const product = {
+    ...stored,
+    packs: packsAtPrice(stored, change.salePricePaisa),
+    formerNames: formerNamesAfter(stored, change.name),
+    ...change,
+  };
   if (product.unit !== stored.unit && hasMoved(levelOf(action.state, productId))) {
     throw new Refusal('inUse', 'The unit is fixed once stock has moved');
   }
