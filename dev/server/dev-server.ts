@@ -43,11 +43,12 @@ export async function startDevServer(
     app.get(Database).transaction((queries) => app.get(Sessions).begin(queries, phone));
 
   app.enableCors({ origin: /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/, maxAge: 600 });
+  const open = { config: { needsNoFormat: true } };
   app
     .getHttpAdapter()
     .getInstance()
-    .get('/dev/sms', () => sentSms)
-    .post('/dev/session', ({ body }) => sessionFor(codeRequestSchema.parse(body).phone));
+    .get('/dev/sms', open, () => sentSms)
+    .post('/dev/session', open, ({ body }) => sessionFor(codeRequestSchema.parse(body).phone));
 
   await app.listen(port, '127.0.0.1');
   url = await app.getUrl();

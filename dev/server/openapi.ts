@@ -8,6 +8,7 @@ import { CHECKPOINT_HEADER } from '@jorakhata/domain/sync/checkpoint';
 import { pullReplySchema } from '@jorakhata/domain/sync/protocol';
 import { recordSchemas } from '@jorakhata/domain/sync/records';
 import { refusalSchema } from '@jorakhata/domain/sync/refusal';
+import { API_FORMAT, FORMAT_HEADER, GZIPPED_JSON } from '@jorakhata/domain/sync/wire';
 import { termsSchema } from '@jorakhata/domain/trade/terms';
 import type { INestApplication } from '@nestjs/common';
 import {
@@ -56,6 +57,8 @@ export function describeApi(app: INestApplication): OpenAPIObject {
     .setDescription(
       [
         'Money is in paisa, quantities in thousandths and times in milliseconds since 1970.',
+        `Every call but /health and /s/{token} needs the header "${FORMAT_HEADER}: ${API_FORMAT}", or gets 426.`,
+        `A body may be sent compressed, as ${GZIPPED_JSON}.`,
         `A phone sends the mark of its last pull in the header ${CHECKPOINT_HEADER}.`,
         'A signed-in call that gets a 5xx or no answer is safe to repeat.',
       ].join(' '),

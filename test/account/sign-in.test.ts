@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@jorakhata/domain/calendar';
+import { API_FORMAT, FORMAT_HEADER } from '@jorakhata/domain/sync/wire';
 import { pino } from 'pino';
 import { beforeEach, expect, test } from 'vitest';
 import { backUp } from '../support/database';
@@ -91,7 +92,11 @@ test('one address gets a hundred codes in an hour, whatever it says it forwards'
   for (let sent = 1; sent < 100; sent++) expect((await request(freshNumber())).status).toBe(200);
   const reply = await fetch(`${market.server.url}/auth/request-code`, {
     method: 'POST',
-    headers: { 'content-type': 'application/json', 'x-forwarded-for': '203.0.113.9' },
+    headers: {
+      [FORMAT_HEADER]: API_FORMAT,
+      'content-type': 'application/json',
+      'x-forwarded-for': '203.0.113.9',
+    },
     body: JSON.stringify({ phone: freshNumber() }),
   });
   expect(reply.status).toBe(429);

@@ -1,3 +1,4 @@
+import { API_FORMAT, FORMAT_HEADER } from '@jorakhata/domain/sync/wire';
 import type { ServerEnvironment } from '@jorakhata/server/environment';
 import { afterAll, beforeAll } from 'vitest';
 import { newPhoneAt, newShopAt } from '../../dev/acting/new-shop';
@@ -29,6 +30,7 @@ export function openMarket(environment: Partial<ServerEnvironment> = {}) {
       const reply = await fetch(market.server.url + path, {
         method,
         headers: {
+          [FORMAT_HEADER]: API_FORMAT,
           ...(user && { authorization: `Bearer ${user.session.token}` }),
           ...(body !== undefined && { 'content-type': 'application/json' }),
         },

@@ -1,6 +1,7 @@
 import 'reflect-metadata';
 import compress from '@fastify/compress';
 import { MAX_BODY_BYTES } from '@jorakhata/domain/sync/protocol';
+import { COMPRESS_FROM_BYTES } from '@jorakhata/domain/sync/wire';
 import { StandardSchemaValidationPipe } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
@@ -14,6 +15,8 @@ import { Client } from 'pg';
 import type { Logger } from 'pino';
 import { AppModule } from './app.module';
 import type { ServerEnvironment } from './environment';
+import { checkFormat } from './http/format-check';
+import { acceptGzippedJson } from './http/gzipped-json';
 import { invalidInput } from './http/invalid';
 import { RefusalFilter } from './http/refusal.filter';
 
@@ -44,9 +47,15 @@ export async function createServer(
   server.useSecurityHeaders();
   server.useGlobalPipes(new StandardSchemaValidationPipe({ exceptionFactory: invalidInput }));
   server.useGlobalFilters(new RefusalFilter(environment.log));
-  adapter.getInstance().addHook('onResponse', logReply(environment.log));
-  drainOnClose(adapter.getInstance());
-  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  const fastify: FastifyInstance = adapter.getInstance();
+  fastify.addHook('preParsing', checkFormat).addHook('onResponse', logReply(environment.log));
+  acceptGzippedJson(fastify);
+  drainOnClose(fastify);
+  await server.register(compress, {
+    encodings: ['gzip'],
+    threshold: COMPRESS_FROM_BYTES,
+    globalDecompression: false,
+  });
   return server;
 }
 

@@ -2,6 +2,7 @@ import { Controller, HttpStatus, Param, Query, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { Public } from '../http/access';
+import { NeedsNoFormat } from '../http/format-check';
 import { Read } from '../http/routing';
 import { pageFrame } from './pages/frame';
 import { html } from './pages/markup';
@@ -38,6 +39,7 @@ export class PublicPagesController {
     'Show a shared statement or receipt. An inactive link gets a page with 404.',
     'page',
   )
+  @NeedsNoFormat()
   async show(
     @Param('token') token: string,
     @Query({ schema: querySchema }) query: z.infer<typeof querySchema>,

@@ -26,6 +26,7 @@ export const REFUSAL_STATUS = {
   ownPhone: 422,
   linkedRecord: 422,
   limitReached: 422,
+  updateNeeded: 426,
   lockedOut: 429,
   tooManyRequests: 429,
   smsFailed: 502,

@@ -51,6 +51,7 @@ export const problems: typeof english = {
     ownPhone: 'এটি আপনার নিজের নম্বর।',
     linkedRecord: 'এটি দুই পক্ষের খাতাতেই আছে। খুলে সংশোধন পাঠান।',
     limitReached: 'আর যোগ করা যাবে না।',
+    updateNeeded: 'অ্যাপটি পুরোনো হয়ে গেছে। আগে আপডেট করে নিন।',
     lockedOut: 'অনেকবার ভুল কোড দেওয়া হয়েছে।',
     tooManyRequests: 'অনেকবার চেষ্টা করা হয়েছে।',
     smsFailed: 'এসএমএস পাঠানো যায়নি। একটু পরে আবার চেষ্টা করুন।',

@@ -50,6 +50,7 @@ export const problems = {
     ownPhone: 'That is your own number.',
     linkedRecord: 'It is shared with your partner. Open it and send a correction instead.',
     limitReached: 'No more can be added.',
+    updateNeeded: 'Update the app first. This version is too old.',
     lockedOut: 'Too many wrong codes.',
     tooManyRequests: 'That was asked too often.',
     smsFailed: 'We could not send the SMS. Try again in a moment.',
