@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant } from '../fields/stored';
+import { id, instant, label } from '../fields/stored';
 import { RECORD_TYPES, recordSchemas, type VersionedChange } from './records';
 import { refusalSchema } from './refusal';
 
@@ -15,12 +15,32 @@ export const MAX_PUSH_WRITES = 500;
 export const MAX_BODY_BYTES = 4 * 1024 * 1024;
 export const MAX_WAIT_SECONDS = 25;
 
+/** What the phone knew when it made a write. The server judges clashes with other phones by it. */
+const writeBasisSchema = z.object({
+  baseVersion: z
+    .int()
+    .min(0)
+    .describe('The version that was edited, or 0 for a record that the phone has never pulled'),
+  was: z
+    .record(z.string(), z.unknown())
+    .optional()
+    .describe(
+      'Each field that an edit of a profile, contact or product changed, as it was, or null',
+    ),
+  isHousekeeping: z
+    .boolean()
+    .optional()
+    .describe('The app made this edit by itself, so it gives way to any person’s'),
+  units: z
+    .array(label.nullable())
+    .optional()
+    .describe('The unit of the product on each of a document’s lines'),
+});
+
 /** The record is checked on its own, so that a bad one is refused without the rest of its batch. */
-const writeSchema = z.object({
+const writeSchema = writeBasisSchema.extend({
   /** The write's position in its phone's outbox. The server applies each number once. */
   seq: z.int().min(1),
-  /** The version that the phone edited, or 0 for a record that it has never pulled. */
-  baseVersion: z.int().min(0),
   type: z.string(),
   record: z.unknown().describe('A whole profile, contact, product, mapping or document'),
 });
@@ -68,6 +88,7 @@ export const pullReplySchema = z.object({
   serverTime: instant,
 });
 
+export type WriteBasis = z.infer<typeof writeBasisSchema>;
 export type Write = z.infer<typeof writeSchema>;
 export type Push = z.infer<typeof pushSchema>;
 export type WriteResult = z.infer<typeof writeResultSchema>;
