@@ -75,9 +75,11 @@ function consistentDocument({ linkId, linkState, ...document }) {
 
   document.items = withSumInRange(document.items, 'totalPaisa');
   for (const item of document.items) if (item.factor) item.factor = Math.ceil(item.factor / 2000);
+  for (const item of document.items) item.freePerUnit &&= Math.max(item.freePerUnit, 1000);
   const sum = sumOf(document.items, (item) => item.totalPaisa);
   if (document.discountPaisa) document.discountPaisa %= sum + 1;
   document.totalPaisa = sum - (document.discountPaisa ?? 0);
+  if (document.mode !== 'mobile') delete document.mobilePaisa;
   if (document.mode === 'credit') document.paidPaisa = 0;
   else if (!document.contactId) document.paidPaisa = document.totalPaisa;
   return document;

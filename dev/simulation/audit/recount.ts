@@ -7,6 +7,11 @@ import { OWED } from './owed';
 
 const HAPPENED = `not deleted and reversed_by_id is null and link_state is distinct from 'ordered'`;
 
+const BILLED_QTY = `coalesce(
+  round(qty * factor / 1000.0) + round(free_qty::numeric * factor / free_per_unit),
+  round((qty + coalesce(free_qty, 0)) * factor / 1000.0))`;
+const PAID_IN_CASH = `(paid_paisa - coalesce(mobile_paisa, 0))`;
+
 /** Every figure that is not zero, worked out by PostgreSQL from the rules alone. */
 const RECOUNT = `
   with moves as (
@@ -15,8 +20,8 @@ const RECOUNT = `
       case when item.reason = 'short' then corrects_id else id end as tie,
       case kind
         when 'count' then qty
-        when 'purchase' then round((qty + coalesce(free_qty, 0)) * factor / 1000.0)
-        when 'sale' then -round((qty + coalesce(free_qty, 0)) * factor / 1000.0)
+        when 'purchase' then ${BILLED_QTY}
+        when 'sale' then -${BILLED_QTY}
         when 'saleReturn' then case item.reason when 'damaged' then 0 else qty end
         else -qty
       end as qty
@@ -34,11 +39,13 @@ const RECOUNT = `
     where owner_id = $1 and contact_id is not null group by contact_id
     union all
     select 'cash', sum(case
-      when kind in ('sale', 'purchaseReturn') then paid_paisa
-      when kind in ('purchase', 'saleReturn') then -paid_paisa
+      when kind in ('sale', 'purchaseReturn') then ${PAID_IN_CASH}
+      when kind in ('purchase', 'saleReturn') then -${PAID_IN_CASH}
+      when kind = 'transfer' and mode = 'cash' then -amount_paisa - coalesce(fee_paisa, 0)
       when kind = 'expense' or direction = 'gave' then -amount_paisa
       else amount_paisa
-    end) from documents where owner_id = $1 and (mode = 'cash' or kind = 'cashAdjustment') and ${HAPPENED}
+    end) from documents where owner_id = $1 and ${HAPPENED} and (
+      mode = 'cash' or mobile_paisa is not null or kind = 'transfer' or kind = 'cashAdjustment' and mode is null)
   ) as figures where figure <> 0`;
 
 function figuresShown({ stock, balances, totals }: BooksState): Record<string, number> {

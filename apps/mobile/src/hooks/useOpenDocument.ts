@@ -31,6 +31,7 @@ export function useOpenDocument(): (document: Openable) => void {
       case 'expense':
         return navigation.navigate('ExpenseForm', { documentId });
       case 'cashAdjustment':
+      case 'transfer':
         return navigation.navigate('CashAdjustment', { documentId });
       case 'count':
       case 'writeOff':

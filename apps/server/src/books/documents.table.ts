@@ -40,6 +40,7 @@ export const documents = pgTable(
 
     direction: text(),
     amountPaisa: wholeNumber(),
+    feePaisa: wholeNumber(),
     mode: text(),
     source: text(),
     photoId: uuid(),
@@ -50,6 +51,7 @@ export const documents = pgTable(
     discountPaisa: wholeNumber(),
     totalPaisa: wholeNumber(),
     paidPaisa: wholeNumber(),
+    mobilePaisa: wholeNumber(),
     deliveredAt: wholeNumber(),
   },
   (table) => [
@@ -78,6 +80,8 @@ export const documentItems = pgTable(
     factor: wholeNumber(),
     qty: wholeNumber(),
     freeQty: wholeNumber(),
+    freeUnit: text(),
+    freePerUnit: wholeNumber(),
     unitPricePaisa: wholeNumber(),
     totalPaisa: wholeNumber(),
     unitCostPaisa: wholeNumber(),

@@ -22,6 +22,9 @@ export const memoLineSchema = z.object({
   unit: label,
   qty: positiveQuantity,
   freeQty: quantity.optional(),
+  /** Set together when the free goods are in another unit: its name, and how many one `unit` holds. */
+  freeUnit: label.optional(),
+  freePerUnit: positiveQuantity.optional(),
   unitPricePaisa: paisa,
   /** Stored, never recomputed: for "৳20 of lentils" the total is exact and the quantity rounded. */
   totalPaisa: paisa,
@@ -87,8 +90,12 @@ export function netTotals({ items, discountPaisa }: Priced): Paisa[] {
 }
 
 /** The base units that a line moves, free ones included. */
-export function baseQtyOf(item: Pick<BillItem, 'qty' | 'freeQty' | 'factor'>): Quantity {
-  return scale(item.qty + (item.freeQty ?? 0), item.factor, ONE);
+export function baseQtyOf(
+  item: Pick<BillItem, 'qty' | 'freeQty' | 'freePerUnit' | 'factor'>,
+): Quantity {
+  const { qty, freeQty = 0, freePerUnit, factor } = item;
+  if (freePerUnit === undefined) return scale(qty + freeQty, factor, ONE);
+  return scale(qty, factor, ONE) + scale(freeQty, factor, freePerUnit);
 }
 
 export function itemCost(item: BillItem): Paisa | undefined {

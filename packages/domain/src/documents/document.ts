@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { type Bill, billSchema } from './bill';
-import { cashAdjustmentSchema, expenseSchema } from './cash';
+import { cashAdjustmentSchema, expenseSchema, transferSchema } from './cash';
 import { entrySchema, reversalSchema } from './entry';
 import { type GoodsReturn, goodsReturnSchema } from './goods-return';
 import { countSchema, writeOffSchema } from './stock';
@@ -18,6 +18,7 @@ export const documentSchema = z.discriminatedUnion('kind', [
   ...partyDocumentSchema.options,
   expenseSchema,
   cashAdjustmentSchema,
+  transferSchema,
   countSchema,
   writeOffSchema,
 ]);

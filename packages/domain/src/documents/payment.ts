@@ -1,19 +1,48 @@
 import { z } from 'zod';
 import { problem } from '../fields/problem';
-import { paisa } from '../fields/stored';
-import { MONEY_MODES, type Paisa } from '../money/amount';
+import { paisa, positivePaisa } from '../fields/stored';
+import { MONEY_MODES, type MoneyMode, type Paisa } from '../money/amount';
 
 export const PAYMENT_MODES = [...MONEY_MODES, 'credit'] as const;
 export type PaymentMode = (typeof PAYMENT_MODES)[number];
 
-/** The mode describes the part paid now. What is paid over the total goes against old dues. */
-export const paymentFields = { paidPaisa: paisa, mode: z.enum(PAYMENT_MODES) };
+export const paymentFields = {
+  /** Net of change. What is paid over the total goes against old dues. */
+  paidPaisa: paisa,
+  /** Describes the part paid now. */
+  mode: z.enum(PAYMENT_MODES),
+  /**
+   * Set, with the mode `mobile`, when cash moved too: what went by mobile. The rest of `paidPaisa`
+   * is cash, and is below zero when a mobile payment's change was given in cash.
+   */
+  mobilePaisa: positivePaisa.optional(),
+};
 
-interface Payable {
+export type Payment = z.infer<z.ZodObject<typeof paymentFields>>;
+
+export const NOTHING_PAID: Payment = { paidPaisa: 0, mode: 'credit', mobilePaisa: undefined };
+
+/** The payment alone, for copying from one record to another. */
+export function paymentOf({ paidPaisa, mode, mobilePaisa }: Payment): Payment {
+  return { paidPaisa, mode, mobilePaisa };
+}
+
+/** The payment of a net amount, of which `mobilePaisa` went by mobile. */
+export function paymentFrom(paidPaisa: Paisa, mobilePaisa: Paisa): Payment {
+  if (mobilePaisa === 0) return { ...NOTHING_PAID, paidPaisa, mode: paidPaisa ? 'cash' : 'credit' };
+  const isSplit = mobilePaisa !== paidPaisa;
+  return { paidPaisa, mode: 'mobile', mobilePaisa: isSplit ? mobilePaisa : undefined };
+}
+
+/** What was paid each way. */
+export function paidByMode({ paidPaisa, mode, mobilePaisa }: Payment): Record<MoneyMode, Paisa> {
+  const mobile = mode === 'mobile' ? (mobilePaisa ?? paidPaisa) : 0;
+  return { cash: paidPaisa - mobile, mobile };
+}
+
+interface Payable extends Payment {
   contactId?: string;
   totalPaisa: Paisa;
-  paidPaisa: Paisa;
-  mode: PaymentMode;
 }
 
 export function checkPayment(document: Payable, context: z.RefinementCtx): void {
@@ -26,5 +55,8 @@ export function checkPayment(document: Payable, context: z.RefinementCtx): void 
   }
   if (document.mode === 'credit' && document.paidPaisa > 0) {
     context.addIssue({ code: 'custom', path: ['mode'], message: 'Nothing is paid on credit' });
+  }
+  if (document.mode !== 'mobile' && document.mobilePaisa !== undefined) {
+    context.addIssue({ code: 'custom', path: ['mode'], message: 'A split payment is mobile' });
   }
 }

@@ -1,6 +1,10 @@
+import type { Bill } from '../documents/bill';
 import type { BookDocument } from '../documents/document';
-import type { MoneyMode, Paisa } from '../money/amount';
-import { paymentReceivedIn } from './ledger-entry';
+import type { GoodsReturn } from '../documents/goods-return';
+import { paidByMode } from '../documents/payment';
+import { signedAmount } from '../ledger/direction';
+import { MONEY_MODES, type MoneyMode, type Paisa } from '../money/amount';
+import { directionOf, paymentReceivedIn } from './ledger-entry';
 
 /** Money in (positive) or out. It has its document's id and date. Only cash moves the cashbox. */
 export interface CashMove {
@@ -9,30 +13,45 @@ export interface CashMove {
   amountPaisa: Paisa;
 }
 
-export function cashMoveOf(document: BookDocument): CashMove | undefined {
+export function cashMovesOf(document: BookDocument): CashMove[] {
   switch (document.kind) {
     case 'sale':
     case 'saleReturn':
-      return move('sale', document.mode, paymentReceivedIn(document));
+      return paymentMoves('sale', document);
     case 'purchase':
     case 'purchaseReturn':
-      return move('purchase', document.mode, paymentReceivedIn(document));
+      return paymentMoves('purchase', document);
     case 'entry':
       return move('due', document.mode, paymentReceivedIn(document));
     case 'expense':
       return move('expense', document.mode, -document.amountPaisa);
     case 'cashAdjustment':
-      return move('adjust', 'cash', document.amountPaisa);
+      return move('adjust', document.mode ?? 'cash', document.amountPaisa);
+    case 'transfer': {
+      const { mode, amountPaisa, feePaisa = 0 } = document;
+      return [
+        ...move('adjust', mode, -amountPaisa),
+        ...move('adjust', mode === 'cash' ? 'mobile' : 'cash', amountPaisa),
+        ...move('expense', mode, -feePaisa),
+      ];
+    }
     case 'reversal':
     case 'count':
     case 'writeOff':
-      return undefined;
-    default:
-      return document satisfies never;
+      return [];
   }
 }
 
-function move(kind: CashMove['kind'], mode: string, amountPaisa: Paisa): CashMove | undefined {
+function paymentMoves(kind: CashMove['kind'], document: Bill | GoodsReturn): CashMove[] {
+  const paid = paidByMode(document);
+  const direction = directionOf(document);
+  return MONEY_MODES.flatMap((mode) =>
+    move(kind, mode, signedAmount({ direction, amountPaisa: paid[mode] })),
+  );
+}
+
+/** Empty if no money moved. */
+function move(kind: CashMove['kind'], mode: string, amountPaisa: Paisa): CashMove[] {
   const isMoney = mode === 'cash' || mode === 'mobile';
-  return isMoney && amountPaisa !== 0 ? { kind, mode, amountPaisa } : undefined;
+  return isMoney && amountPaisa !== 0 ? [{ kind, mode, amountPaisa }] : [];
 }

@@ -1,20 +1,20 @@
 import { type BookDocument, isPartyDocument } from '../documents/document';
 import type { Totals } from '../documents/totals';
 import type { StockMove } from '../stock/level';
-import { type CashMove, cashMoveOf } from './cash-move';
+import { type CashMove, cashMovesOf } from './cash-move';
 import { type LedgerEntry, ledgerEntryOf } from './ledger-entry';
 import { stockMovesOf } from './stock-moves';
 import { totalsOf } from './totals';
 
 export interface Effects {
   entry?: LedgerEntry;
-  cashMove?: CashMove;
+  cashMoves: readonly CashMove[];
   stockMoves: readonly StockMove[];
   /** What the document adds to its day. */
   totals: Partial<Totals>;
 }
 
-const NO_EFFECTS: Effects = { stockMoves: [], totals: {} };
+const NO_EFFECTS: Effects = { cashMoves: [], stockMoves: [], totals: {} };
 
 /** All that a document does to the books. Nothing else moves a balance, the cashbox or stock. */
 export function effectsOf(document: BookDocument): Effects {
@@ -25,11 +25,11 @@ export function effectsOf(document: BookDocument): Effects {
   // A reversed document stays in the ledger, where its reversal cancels it.
   if (party?.reversedById) return { ...NO_EFFECTS, entry };
 
-  const cashMove = cashMoveOf(document);
+  const cashMoves = cashMovesOf(document);
   return {
     entry,
-    cashMove,
+    cashMoves,
     stockMoves: stockMovesOf(document),
-    totals: totalsOf(document, cashMove),
+    totals: totalsOf(document, cashMoves),
   };
 }

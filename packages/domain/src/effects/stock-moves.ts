@@ -22,6 +22,7 @@ export function stockMovesOf(document: BookDocument): StockMove[] {
     case 'reversal':
     case 'expense':
     case 'cashAdjustment':
+    case 'transfer':
       return [];
   }
 }

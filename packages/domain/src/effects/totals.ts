@@ -10,11 +10,11 @@ interface CostedLine {
   costPaisa?: Paisa;
 }
 
-export function totalsOf(document: BookDocument, cashMove: CashMove | undefined): Partial<Totals> {
+export function totalsOf(document: BookDocument, cashMoves: readonly CashMove[]): Partial<Totals> {
   const totals = tradeTotals(document);
-  if (cashMove) {
-    const way = cashMove.amountPaisa > 0 ? 'In' : 'Out';
-    totals[`${cashMove.mode}${way}Paisa`] = Math.abs(cashMove.amountPaisa);
+  for (const { mode, amountPaisa } of cashMoves) {
+    const figure = `${mode}${amountPaisa > 0 ? 'In' : 'Out'}Paisa` as const;
+    totals[figure] = (totals[figure] ?? 0) + Math.abs(amountPaisa);
   }
   return totals;
 }
@@ -41,6 +41,8 @@ function tradeTotals(document: BookDocument): Partial<Totals> {
       return { purchasesPaisa: -document.totalPaisa };
     case 'expense':
       return { expensesPaisa: document.amountPaisa, expenseCount: 1 };
+    case 'transfer':
+      return document.feePaisa ? { expensesPaisa: document.feePaisa, expenseCount: 1 } : {};
     case 'writeOff':
       return { lossPaisa: knownCost(document.items) };
     case 'entry':

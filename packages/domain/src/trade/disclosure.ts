@@ -1,5 +1,6 @@
 import { type Bill, type BillItem, netTotals } from '../documents/bill';
 import { isBill, type PartyDocument } from '../documents/document';
+import { paymentOf } from '../documents/payment';
 import type { Product } from '../stock/product';
 import { type CorrectedDocument, leftToReturn } from './corrections';
 import { itemKeyOf, type Mapping, parseItemKey } from './mapping';
@@ -8,7 +9,7 @@ import type { BillTerms, ReturnTerms, Terms, TradeLine } from './terms';
 type Products = ReadonlyMap<string, Product>;
 
 /**
- * What a partner is told of a document. Every field is named here, and none is spread in, so that
+ * What a partner is told of a document. Every field is picked by name, so that
  * a field added to documents later stays private.
  */
 export function termsOf(
@@ -34,13 +35,13 @@ export function termsOf(
     }
     case 'saleReturn':
     case 'purchaseReturn': {
-      const { kind, correctsId, totalPaisa, paidPaisa, mode } = document;
+      const { kind, correctsId, totalPaisa } = document;
       const items = document.items.map((item) => {
         const { itemIndex, name, unit, qty, reason } = item;
         return { itemIndex, name, unit, qty, reason, totalPaisa: item.totalPaisa };
       });
       const billed = corrected && billedIn(corrected);
-      return { kind, ...event, correctsId, items, billed, totalPaisa, paidPaisa, mode };
+      return { kind, ...event, correctsId, items, billed, totalPaisa, ...paymentOf(document) };
     }
   }
 }
@@ -70,7 +71,7 @@ export function billTermsOf(
   products: Products,
   mappings: Iterable<Mapping> = [],
 ): BillTerms {
-  const { kind, receiptNo, discountPaisa, totalPaisa, paidPaisa, mode } = bill;
+  const { kind, receiptNo, discountPaisa, totalPaisa } = bill;
   const theirs = mappingByProduct(mappings);
   const items = bill.items.map((item) => ({
     ...tradeLineOf(item, products.get(item.productId ?? '')),
@@ -83,8 +84,7 @@ export function billTermsOf(
     items,
     discountPaisa,
     totalPaisa,
-    paidPaisa,
-    mode,
+    ...paymentOf(bill),
   };
 }
 
@@ -117,8 +117,8 @@ function receiverKeyOf(
 }
 
 function tradeLineOf(item: BillItem, product: Product | undefined): TradeLine {
-  const { name, unit, qty, freeQty, unitPricePaisa, totalPaisa } = item;
-  const line = { name, unit, qty, freeQty, unitPricePaisa, totalPaisa };
+  const { name, unit, qty, freeQty, freeUnit, freePerUnit, unitPricePaisa, totalPaisa } = item;
+  const line = { name, unit, qty, freeQty, freeUnit, freePerUnit, unitPricePaisa, totalPaisa };
   if (!product) return line;
   return {
     ...line,

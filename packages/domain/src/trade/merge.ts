@@ -1,6 +1,7 @@
 import { type Bill, netTotals } from '../documents/bill';
 import type { Entry } from '../documents/entry';
 import type { GoodsReturn } from '../documents/goods-return';
+import { NOTHING_PAID } from '../documents/payment';
 import { paymentReceivedIn } from '../effects/ledger-entry';
 import { directedAmount, type DirectedAmount, type EntryMode } from '../ledger/direction';
 import type { Paisa } from '../money/amount';
@@ -48,7 +49,7 @@ function withTotals<Item>(items: readonly Item[], totals: readonly Paisa[]): Ite
 function onCredit<Goods extends Bill | GoodsReturn>(entry: Entry, duplicate: Goods): Goods {
   const { id, date, linkId, linkState, recordedBy, amountPaisa } = entry;
   const agreed = { id, date, linkId, linkState, recordedBy, totalPaisa: amountPaisa };
-  return { ...duplicate, ...agreed, paidPaisa: 0, mode: 'credit' };
+  return { ...duplicate, ...agreed, ...NOTHING_PAID };
 }
 
 /** The payment that a duplicate records beyond the survivor. Both are from one side's books. */

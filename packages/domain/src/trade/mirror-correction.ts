@@ -3,6 +3,7 @@ import { netTotals } from '../documents/bill';
 import { type BookDocument, isBill } from '../documents/document';
 import type { Reversal } from '../documents/entry';
 import { type GoodsReturn, portionOf, type ReturnItem } from '../documents/goods-return';
+import { paymentOf } from '../documents/payment';
 import { oppositeDirection } from '../ledger/direction';
 import { scale } from '../money/arithmetic';
 import type { Product } from '../stock/product';
@@ -59,7 +60,7 @@ export function mirrorReturn(
     return { ...item, itemIndex, productId: line.productId, unit, qty, costPaisa };
   });
 
-  const { correctsId, totalPaisa, paidPaisa, mode } = terms;
+  const { correctsId, totalPaisa } = terms;
   return {
     ...receiverFieldsOf(terms, placement),
     kind: terms.kind === 'saleReturn' ? 'purchaseReturn' : 'saleReturn',
@@ -67,8 +68,7 @@ export function mirrorReturn(
     deliveredAt: original?.occurredAt ?? terms.occurredAt,
     items,
     totalPaisa,
-    paidPaisa,
-    mode,
+    ...paymentOf(terms),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { Instant } from '../calendar';
 import type { Bill, BillItem } from '../documents/bill';
 import type { Entry } from '../documents/entry';
+import { paymentOf } from '../documents/payment';
 import { oppositeDirection } from '../ledger/direction';
 import { ONE } from '../money/quantity';
 import type { LineMatch } from './answers';
@@ -54,7 +55,7 @@ export function mirrorBill(
   matches: readonly LineMatch[],
   placement: ReceiverPlacement,
 ): Bill {
-  const { receiptNo, discountPaisa, totalPaisa, paidPaisa, mode } = terms;
+  const { receiptNo, discountPaisa, totalPaisa } = terms;
   const byLine = new Map(matches.map((match) => [match.itemIndex, match]));
   return {
     ...receiverFieldsOf(terms, placement),
@@ -63,8 +64,7 @@ export function mirrorBill(
     items: terms.items.map((line, index) => mirrorItem(line, byLine.get(index))),
     discountPaisa,
     totalPaisa,
-    paidPaisa,
-    mode,
+    ...paymentOf(terms),
   };
 }
 

@@ -36,8 +36,8 @@ interface ReceiversBooks {
 export function previewEffects(documents: readonly PreviewDocument[]): AcceptancePreview {
   const preview: AcceptancePreview = { cashPaisa: 0, mobilePaisa: 0, stock: new Map() };
   for (const { document: posted, sign } of documents) {
-    const { cashMove, stockMoves } = effectsOf(posted);
-    if (cashMove) preview[`${cashMove.mode}Paisa`] += sign * cashMove.amountPaisa;
+    const { cashMoves, stockMoves } = effectsOf(posted);
+    for (const { mode, amountPaisa } of cashMoves) preview[`${mode}Paisa`] += sign * amountPaisa;
     for (const { productId, change } of stockMoves) {
       preview.stock.set(productId, (preview.stock.get(productId) ?? 0) + sign * (change.qty ?? 0));
     }

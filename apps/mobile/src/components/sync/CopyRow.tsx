@@ -134,7 +134,7 @@ function describeDocument(record: BookDocument, context: DescriptionContext): De
     subtitle: joinWithDots(
       record.deleted ? t('sync.deleted') : undefined,
       format.day(record.date, today),
-      'mode' in record ? t(`ledger.mode.${record.mode}`) : undefined,
+      'mode' in record && record.mode && t(`ledger.mode.${record.mode}`),
       record.note,
       ...firstLines(record, context),
     ),

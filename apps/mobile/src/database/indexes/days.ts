@@ -1,4 +1,4 @@
-import { isPartyDocument } from '@jorakhata/domain/documents/document';
+import { isBill, isPartyDocument } from '@jorakhata/domain/documents/document';
 import { addToTotals, NO_TOTALS, type Totals } from '@jorakhata/domain/documents/totals';
 import { correctedId } from '@jorakhata/domain/trade/corrections';
 import { ALL_TIME } from '../tables';
@@ -45,11 +45,14 @@ export async function indexDays(
   }
 }
 
-function listOf({ effects: { totals, cashMove } }: DocumentWithEffects): DaybookList | undefined {
+/** A bill stays in its list once voided or reversed, so that every receipt number can be found. */
+function listOf({ document, effects }: DocumentWithEffects): DaybookList | undefined {
+  if (isBill(document) && document.linkState !== 'ordered') return `${document.kind}s`;
+  const { totals, cashMoves } = effects;
   if ('salesPaisa' in totals) return 'sales';
   if ('purchasesPaisa' in totals) return 'purchases';
   if ('expensesPaisa' in totals) return 'expenses';
-  return cashMove && 'otherCash';
+  return cashMoves.length > 0 ? 'otherCash' : undefined;
 }
 
 function isAllZero(totals: Totals): boolean {

@@ -25,6 +25,7 @@ export const ledger: typeof english = {
     reversal: 'পুরোটা বাতিল',
     expense: 'খরচ',
     cashAdjustment: 'ক্যাশ সমন্বয়',
+    transfer: 'ক্যাশ ইন-আউট',
     count: 'স্টক গণনা',
     writeOff: 'স্টক থেকে বাদ',
   },

@@ -23,6 +23,7 @@ export const ledger = {
     reversal: 'Taken back in full',
     expense: 'Expense',
     cashAdjustment: 'Cash adjustment',
+    transfer: 'Money moved',
     count: 'Stock count',
     writeOff: 'Taken off stock',
   },

@@ -73,7 +73,7 @@ export function CashDayScreen({ route }: StaticScreenProps<{ day: Day }>): React
           )
         }
         sections={lines && [{ items: lines }]}
-        keyOf={({ document }) => document.id}
+        keyOf={({ document, kind, mode }) => `${document.id}/${kind}/${mode}`}
         renderItem={(line) => <CashLineRow line={line} />}
         empty={<Placeholder icon="wallet-outline" title={t('counter.shop.noCash')} />}
       />
@@ -112,6 +112,7 @@ function cashPurpose(t: TFunction, document: BookDocument): string {
     case 'cashAdjustment':
       if (document.source === 'opening') return t('counter.shop.opening');
       return t(document.amountPaisa > 0 ? 'counter.shop.ways.in' : 'counter.shop.ways.out');
+    case 'transfer':
     case 'sale':
     case 'purchase':
     case 'saleReturn':

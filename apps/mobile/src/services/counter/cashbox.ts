@@ -2,7 +2,8 @@ import type { Day } from '@jorakhata/domain/calendar';
 import { type CashDay, cashDays } from '@jorakhata/domain/counter/cashbox';
 import type { BookDocument } from '@jorakhata/domain/documents/document';
 import { cashOf } from '@jorakhata/domain/documents/totals';
-import { type CashMove, cashMoveOf } from '@jorakhata/domain/effects/cash-move';
+import type { CashMove } from '@jorakhata/domain/effects/cash-move';
+import { effectsOf } from '@jorakhata/domain/effects/effects';
 import { compareText } from '@jorakhata/domain/text/order';
 import type { Books } from '@/database/books';
 import { daybookOf } from '@/database/history';
@@ -34,8 +35,5 @@ export async function cashLinesOn(books: Books, day: Day): Promise<CashLine[]> {
   return lists
     .flat()
     .sort((a, b) => compareText(b.id, a.id))
-    .flatMap((document) => {
-      const move = cashMoveOf(document);
-      return move ? { ...move, document } : [];
-    });
+    .flatMap((document) => effectsOf(document).cashMoves.map((move) => ({ ...move, document })));
 }

@@ -17,14 +17,14 @@ export function expenseSheet(books: Snapshot): Worksheet {
 
 /** Mobile money is listed beside cash, and only cash moves the balance. */
 export function cashSheet(books: Snapshot): Worksheet {
-  let balancePaisa = 0;
+  const balances = { cash: 0, mobile: 0 };
   const moves = byDate(books, (day) =>
-    day.flatMap((document) => {
-      const { cashMove } = effectsOf(document);
-      if (!cashMove) return [];
-      if (cashMove.mode === 'cash') balancePaisa += cashMove.amountPaisa;
-      return { ...cashMove, document, balancePaisa };
-    }),
+    day.flatMap((document) =>
+      effectsOf(document).cashMoves.map((move) => {
+        balances[move.mode] += move.amountPaisa;
+        return { ...move, document, after: { ...balances } };
+      }),
+    ),
   );
 
   return sheetOf(books, 'cash', moves, [
@@ -34,7 +34,7 @@ export function cashSheet(books: Snapshot): Worksheet {
     ['mode', ({ mode }) => books.terms[mode]],
     ['in', ({ amountPaisa }) => positiveCell(amountPaisa)],
     ['out', ({ amountPaisa }) => positiveCell(-amountPaisa)],
-    ['balance', (move) => amountCell(move.balancePaisa)],
+    ['balance', ({ after }) => amountCell(after.cash)],
     ['note', ({ document }) => document.note],
   ]);
 }
