@@ -33,6 +33,8 @@ const SCREENS = {
   ExpenseForm: { shows: [t('kit.amount'), 'Transport'] },
   Cashbox: { shows: [t('counter.shop.in', { amount: '৳1,890' })] },
   CashDay: { shows: [t('counter.shop.dayStart'), '৳80'] },
+  CashCount: { shows: [t('counter.money.count.cash'), '৳1,510'] },
+  Transfer: { shows: [t('counter.money.transfer.fee'), t('kit.save')] },
   CashAdjustment: { shows: [t('counter.shop.adjust'), t('kit.save')] },
   Labels: { shows: [OIL, '8941100500392'] },
 

@@ -30,8 +30,9 @@ export function useOpenDocument(): (document: Openable) => void {
         return stack('Receipt', documentId);
       case 'expense':
         return navigation.navigate('ExpenseForm', { documentId });
-      case 'cashAdjustment':
       case 'transfer':
+        return navigation.navigate('Transfer', { documentId });
+      case 'cashAdjustment':
         return navigation.navigate('CashAdjustment', { documentId });
       case 'count':
       case 'writeOff':

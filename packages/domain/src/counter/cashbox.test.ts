@@ -17,7 +17,7 @@ test('each day opens with what the day before closed on', () => {
 });
 
 test('cash taken out is negative, and needs a reason', () => {
-  const typed = { amountPaisa: '১,২৫০', way: 'out', date };
+  const typed = { amountPaisa: '১,২৫০', way: 'out', mode: 'cash', date };
   expect(adjustmentFormSchema.parse({ ...typed, note: 'Bank' }).amountPaisa).toBe(-125_000);
   expect(adjustmentFormSchema.safeParse({ ...typed, note: ' ' }).error?.issues).toMatchObject([
     { path: ['note'], message: 'required' },

@@ -1,18 +1,20 @@
-import type { CashAdjustment, Expense } from '@jorakhata/domain/documents/cash';
+import type { CashAdjustment, Expense, Transfer } from '@jorakhata/domain/documents/cash';
 import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
 import { useShop } from '@/providers/contexts';
 import type { DocumentInput } from '@/services/action';
 import { saveDocument, voidDocument } from '@/services/documents';
+import { doubtsAbout } from '@/services/doubts';
 import { FormScreen } from '../forms/FormScreen';
 
 interface CashFormFrameProps<Typed extends FieldValues, Saved> {
   title: string;
   deleteLabel: string;
   /** What is being edited. A new record has nothing to delete. */
-  stored: Expense | CashAdjustment | undefined;
+  stored: Expense | CashAdjustment | Transfer | undefined;
   form: UseFormReturn<Typed, unknown, Saved>;
   toDocument: (saved: Saved) => DocumentInput;
   children: ReactNode;
@@ -28,6 +30,7 @@ export function CashFormFrame<Typed extends FieldValues, Saved>({
   const { t } = useTranslation();
   const shop = useShop();
   const format = useFormat();
+  const confirmFigures = useConfirmFigures();
   const deletion = stored && {
     label: deleteLabel,
     question: t('counter.shop.deleteTitle', { amount: format.money(Math.abs(stored.amountPaisa)) }),
@@ -35,11 +38,12 @@ export function CashFormFrame<Typed extends FieldValues, Saved>({
     onDelete: () => voidDocument(shop, stored.id),
   };
 
-  return (
-    <FormScreen
-      {...screen}
-      onSave={(saved) => saveDocument(shop, toDocument(saved))}
-      deletion={stored?.deleted ? undefined : deletion}
-    />
-  );
+  async function save(saved: Saved): Promise<boolean> {
+    const input = toDocument(saved);
+    const isMeant = await confirmFigures(await doubtsAbout(shop.books, input));
+    if (isMeant) await saveDocument(shop, input);
+    return isMeant;
+  }
+
+  return <FormScreen {...screen} onSave={save} deletion={stored?.deleted ? undefined : deletion} />;
 }

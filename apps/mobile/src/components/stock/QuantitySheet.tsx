@@ -1,3 +1,4 @@
+import { type Doubt, quantityDoubts } from '@jorakhata/domain/doubts';
 import { ONE, type Quantity } from '@jorakhata/domain/money/quantity';
 import { packedQuantityFormSchema } from '@jorakhata/domain/stock/forms';
 import { bulkPackOf } from '@jorakhata/domain/stock/packs';
@@ -9,6 +10,7 @@ import type { z } from 'zod';
 import { levelOf } from '@/database/selectors';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useBooks } from '@/hooks/useBooks';
+import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -31,6 +33,8 @@ export interface QuantitySheetProps {
   startsWithPacks?: boolean;
   /** Drawn under the inputs, given the quantity typed so far. */
   children: (qty: Quantity | undefined) => ReactNode;
+  /** What to question besides a fraction of counted goods. */
+  doubtsOf?: (qty: Quantity) => Doubt[];
   submitLabel: string;
   otherAction?: Pick<ButtonProps, 'label' | 'onPress'>;
   onSubmit: (qty: Quantity) => Promise<void>;
@@ -44,6 +48,7 @@ export function QuantitySheet({
   range,
   startsWithPacks = false,
   children,
+  doubtsOf,
   submitLabel,
   otherAction,
   onSubmit,
@@ -51,6 +56,7 @@ export function QuantitySheet({
 }: QuantitySheetProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const confirmFigures = useConfirmFigures();
   const [attempt] = useAttempt();
   const { stockQty, isTracked } = useBooks((state) => levelOf(state, product.id));
   const pack = bulkPackOf(product);
@@ -60,7 +66,12 @@ export function QuantitySheet({
   const typed = schema.safeParse(useWatch({ control })).data;
   const close = useCloseGuard(formState.isDirty, onClose);
 
-  const submit = (): void => attempt(handleSubmit((filled) => onSubmit(filled.qty)));
+  async function confirmAndSubmit({ qty }: { qty: Quantity }): Promise<void> {
+    const doubts = [...quantityDoubts({ ...product, qty }), ...(doubtsOf?.(qty) ?? [])];
+    if (await confirmFigures(doubts)) await onSubmit(qty);
+  }
+
+  const submit = (): void => attempt(handleSubmit(confirmAndSubmit));
   const focusesPacks = startsWithPacks && pack !== undefined;
 
   return (

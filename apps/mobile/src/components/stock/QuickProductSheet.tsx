@@ -1,3 +1,4 @@
+import { productDoubts } from '@jorakhata/domain/doubts';
 import { productFormSchema } from '@jorakhata/domain/stock/forms';
 import { NO_STOCK } from '@jorakhata/domain/stock/level';
 import type { Product } from '@jorakhata/domain/stock/product';
@@ -5,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { productFormValues } from '@/hooks/stock/useProductForm';
+import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -35,12 +37,15 @@ export function QuickProductSheet({
   const { t } = useTranslation();
   const shop = useShop();
   const format = useFormat();
+  const confirmFigures = useConfirmFigures();
   const blank = productFormValues(format, { name }, NO_STOCK);
   const { control, formState, handleSubmit } = useSchemaForm(productFormSchema, blank);
   const unit = useWatch({ control, name: 'unit' });
   const close = useCloseGuard(formState.isDirty, onClose);
 
-  const save = handleSubmit(async ({ qty, unitCostPaisa, ...details }) => {
+  const save = handleSubmit(async (filled) => {
+    if (!(await confirmFigures(productDoubts(filled)))) return;
+    const { qty, unitCostPaisa, ...details } = filled;
     const barcodes = barcode ? [barcode] : [];
     onSaved(await addProduct(shop, { ...details, barcodes }, { qty, unitCostPaisa }));
   });

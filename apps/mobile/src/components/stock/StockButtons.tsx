@@ -1,4 +1,5 @@
 import { WRITE_OFF_REASONS, type WriteOff } from '@jorakhata/domain/documents/stock';
+import { writeOffDoubts } from '@jorakhata/domain/doubts';
 import { positiveQuantity } from '@jorakhata/domain/fields/stored';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { costOf } from '@jorakhata/domain/stock/level';
@@ -78,6 +79,7 @@ function WriteOffSheet({ product, onClose }: { product: Product; onClose: () => 
       product={product}
       label={t('stock.adjust.howMuch')}
       range={positiveQuantity}
+      doubtsOf={(qty) => writeOffDoubts(product, qty, level)}
       submitLabel={t('stock.adjust.save')}
       onSubmit={(qty) => writeOff(shop, product.id, qty, reason).then(onClose)}
       onClose={onClose}

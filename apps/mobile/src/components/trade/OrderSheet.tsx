@@ -1,3 +1,4 @@
+import { quantityDoubts } from '@jorakhata/domain/doubts';
 import { noteFormSchema } from '@jorakhata/domain/fields/typed';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import type { OrderCartLine } from '@jorakhata/domain/trade/cart';
@@ -7,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import type { OrderCartControl } from '@/hooks/trade/useOrderCart';
+import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
 import { useShop } from '@/providers/contexts';
 import { explainError } from '@/services/errors';
@@ -40,6 +42,11 @@ export function OrderSheet(props: OrderSheetProps): ReactNode {
   const shop = useShop();
   const name = useContactName(contactId);
   const { data: form, error } = noteFormSchema.safeParse(cart);
+  const confirmFigures = useConfirmFigures();
+
+  async function send(): Promise<void> {
+    if (await confirmFigures(lines.flatMap(quantityDoubts))) await onSend(form?.note);
+  }
 
   return (
     <Sheet
@@ -55,7 +62,7 @@ export function OrderSheet(props: OrderSheetProps): ReactNode {
             icon="paper-plane-outline"
             label={t('trade.cart.send')}
             disabled={!form || lines.length === 0}
-            onPress={() => onSend(form?.note)}
+            onPress={send}
           />
         </>
       }

@@ -2,17 +2,23 @@ import type { PartyDocument } from '@jorakhata/domain/documents/document';
 import { createContext, use } from 'react';
 import { useShop } from '@/providers/contexts';
 import type { DocumentInput } from '@/services/action';
+import { doubtsAbout } from '@/services/doubts';
 import { type AskAboutDuplicate, saveAskingIfDuplicate } from '@/services/trade/duplicates';
+import { useConfirmFigures } from '../useConfirmFigures';
 
 export const AskAboutDuplicateContext = createContext<AskAboutDuplicate>(() =>
   Promise.reject(new Error('Used outside its provider')),
 );
 
-/** Saves a party document, first asking "same or separate?" if it may be a duplicate. */
+/** Saves a party document, first asking about unusual figures, and whether it is a duplicate. */
 export function useSavePartyDocument(): (
   input: DocumentInput<PartyDocument>,
 ) => Promise<string | undefined> {
   const shop = useShop();
   const ask = use(AskAboutDuplicateContext);
-  return (input) => saveAskingIfDuplicate(shop, input, ask);
+  const confirmFigures = useConfirmFigures();
+  return async (input) => {
+    if (!(await confirmFigures(await doubtsAbout(shop.books, input)))) return undefined;
+    return saveAskingIfDuplicate(shop, input, ask);
+  };
 }

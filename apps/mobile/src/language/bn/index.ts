@@ -1,9 +1,11 @@
 import { settings } from './account.settings';
 import { welcome } from './account.welcome';
 import { counter } from './counter';
+import { money } from './counter.money';
 import { shop } from './counter.shop';
 import { groups } from './groups';
 import { kit } from './kit';
+import { doubts } from './kit.doubts';
 import { photos } from './kit.photos';
 import { ledger } from './ledger';
 import { sharing } from './ledger.sharing';
@@ -19,9 +21,9 @@ import { matching } from './trade.matching';
 /** Without plural rules, Hermes reads 0 as `_other` and a browser as `_one`. Both must suit it. */
 export const bn = {
   account: { settings, welcome },
-  counter: { ...counter, shop },
+  counter: { ...counter, money, shop },
   groups,
-  kit: { ...kit, photos },
+  kit: { ...kit, doubts, photos },
   ledger: { ...ledger, sharing, voice },
   problems,
   stock: { ...stock, import: importing, scanner },

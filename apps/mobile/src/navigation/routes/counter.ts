@@ -2,11 +2,13 @@ import { BillFormScreen } from '@/screens/counter/BillFormScreen';
 import { BillsScreen } from '@/screens/counter/BillsScreen';
 import { CashAdjustmentScreen } from '@/screens/counter/CashAdjustmentScreen';
 import { CashboxScreen } from '@/screens/counter/CashboxScreen';
+import { CashCountScreen } from '@/screens/counter/CashCountScreen';
 import { CashDayScreen } from '@/screens/counter/CashDayScreen';
 import { ExpenseFormScreen } from '@/screens/counter/ExpenseFormScreen';
 import { ExpensesScreen } from '@/screens/counter/ExpensesScreen';
 import { ReceiptScreen } from '@/screens/counter/ReceiptScreen';
 import { ReturnFormScreen } from '@/screens/counter/ReturnFormScreen';
+import { TransferScreen } from '@/screens/counter/TransferScreen';
 import { route } from '../route';
 
 const kind = (text: string): 'sale' | 'purchase' => (text === 'purchase' ? text : 'sale');
@@ -30,4 +32,6 @@ export const counterRoutes = {
   Cashbox: route(() => CashboxScreen, 'cashbox'),
   CashDay: route(() => CashDayScreen, 'cashbox/:day'),
   CashAdjustment: route(() => CashAdjustmentScreen, 'cash-adjustment'),
+  CashCount: route(() => CashCountScreen, 'cash-count'),
+  Transfer: route(() => TransferScreen, 'transfer'),
 };

@@ -2,18 +2,23 @@ import type { Day } from '@jorakhata/domain/calendar';
 import {
   adjustmentFormSchema,
   CASH_WAYS,
-  OPENING_CASH_ID,
-  openingCashFormSchema,
+  OPENING_IDS,
+  openingFormSchema,
 } from '@jorakhata/domain/counter/cashbox';
 import type { CashAdjustment } from '@jorakhata/domain/documents/cash';
-import type { StaticScreenProps } from '@react-navigation/native';
+import { MONEY_MODES, type MoneyMode } from '@jorakhata/domain/money/amount';
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { openingTexts } from '@/components/counter/cash-wording';
 import { CashFormFrame } from '@/components/counter/CashFormFrame';
+import { MoneyModeChips } from '@/components/counter/MoneyModeChips';
+import { TextButton } from '@/components/counter/TextButton';
 import { AmountField } from '@/components/forms/AmountField';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Panel } from '@/components/ui/Card';
 import { FormChips, FormDay, FormField } from '@/components/ui/FormField';
+import { useHasMobileMoney } from '@/hooks/counter/useHasMobileMoney';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory, useStored } from '@/hooks/useHistory';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -30,8 +35,9 @@ export function CashAdjustmentScreen({
   const beginning = useHistory(firstTradingDayOf);
   const isLoading = document === undefined || beginning === undefined;
 
-  if (documentId === OPENING_CASH_ID && !isLoading) {
-    return <OpeningCashForm stored={stored} firstDay={beginning.firstDay} />;
+  const opened = MONEY_MODES.find((mode) => OPENING_IDS[mode] === documentId);
+  if (opened && !isLoading) {
+    return <OpeningForm mode={opened} stored={stored} firstDay={beginning.firstDay} />;
   }
   if (documentId === undefined || stored) return <AdjustmentForm stored={stored} />;
   return <MissingRecord title={t('counter.shop.cashbox')} isLoading={isLoading} />;
@@ -42,10 +48,12 @@ function AdjustmentForm({ stored }: { stored?: CashAdjustment }): ReactNode {
   const { clock } = useShop();
   const format = useFormat();
   const [id] = useState(() => stored?.id ?? clock.newId());
+  const source = stored?.source ?? 'manual';
   const form = useSchemaForm(adjustmentFormSchema, {
     amountPaisa: format.moneyAsTyped(stored && Math.abs(stored.amountPaisa)),
     way: stored && stored.amountPaisa > 0 ? 'in' : 'out',
-    note: stored?.note ?? '',
+    mode: stored?.mode ?? 'cash',
+    note: stored?.note ?? (source === 'count' ? t('counter.money.count.title') : ''),
     date: stored?.date ?? clock.today(),
   });
   const { control } = form;
@@ -56,9 +64,10 @@ function AdjustmentForm({ stored }: { stored?: CashAdjustment }): ReactNode {
       deleteLabel={t('counter.shop.deleteAdjustment')}
       stored={stored}
       form={form}
-      toDocument={(saved) => ({ ...saved, id, kind: 'cashAdjustment', source: 'manual' })}
+      toDocument={(saved) => ({ ...saved, id, kind: 'cashAdjustment', source })}
     >
       <Panel>
+        <MoneyModeChips control={control} name="mode" />
         <FormChips
           control={control}
           name="way"
@@ -78,40 +87,53 @@ function AdjustmentForm({ stored }: { stored?: CashAdjustment }): ReactNode {
   );
 }
 
-const OPENING = { id: OPENING_CASH_ID, kind: 'cashAdjustment', source: 'opening' } as const;
-
-interface OpeningCashFormProps {
+interface OpeningFormProps {
+  mode: MoneyMode;
   stored?: CashAdjustment;
   /** The first day that has any trade. */
   firstDay?: Day;
 }
 
-function OpeningCashForm({ stored, firstDay }: OpeningCashFormProps): ReactNode {
+function OpeningForm({ mode, stored, firstDay }: OpeningFormProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { clock } = useShop();
-  const form = useSchemaForm(openingCashFormSchema, {
+  const hasMobileMoney = useHasMobileMoney();
+  const { title, hint } = openingTexts(t, mode);
+  const form = useSchemaForm(openingFormSchema, {
     amountPaisa: useFormat().moneyAsTyped(stored?.amountPaisa),
     date: stored?.date ?? firstDay ?? clock.today(),
   });
+  const opening = {
+    id: OPENING_IDS[mode],
+    kind: 'cashAdjustment',
+    source: 'opening',
+    mode,
+  } as const;
 
   return (
     <CashFormFrame
-      title={t('counter.shop.opening')}
+      title={title}
       deleteLabel={t('counter.shop.deleteOpening')}
       stored={stored}
       form={form}
-      toDocument={(saved) => ({ ...saved, ...OPENING })}
+      toDocument={(saved) => ({ ...saved, ...opening })}
     >
       <Panel>
-        <AmountField
-          control={form.control}
-          name="amountPaisa"
-          autoFocus={!stored}
-
-          hint={t('counter.shop.openingHint')}
-        />
+        <AmountField control={form.control} name="amountPaisa" autoFocus={!stored} hint={hint} />
         <FormDay control={form.control} name="date" label={t('kit.date')} />
       </Panel>
+      {mode === 'cash' && !hasMobileMoney && (
+        <TextButton
+          icon="phone-portrait-outline"
+          label={t('counter.money.alsoMobile')}
+          onPress={() =>
+            navigation.dispatch(
+              StackActions.push('CashAdjustment', { documentId: OPENING_IDS.mobile }),
+            )
+          }
+        />
+      )}
     </CashFormFrame>
   );
 }

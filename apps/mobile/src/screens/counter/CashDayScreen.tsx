@@ -1,10 +1,10 @@
 import type { Day } from '@jorakhata/domain/calendar';
-import { type BookDocument, isBill, isPartyDocument } from '@jorakhata/domain/documents/document';
+import { isBill, isPartyDocument } from '@jorakhata/domain/documents/document';
 import { day as daySchema } from '@jorakhata/domain/fields/stored';
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { TFunction } from 'i18next';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { cashPurpose } from '@/components/counter/cash-wording';
 import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures } from '@/components/layout/Masthead';
 import { MissingRecord } from '@/components/layout/MissingRecord';
@@ -17,7 +17,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
-import { categoryName } from '@/language/expense-category';
 import { joinWithDots } from '@/language/join-with-dots';
 import { cashDaysOf, type CashLine, cashLinesOn } from '@/services/counter/cashbox';
 import { toneOfBalance } from '@/theme/colours';
@@ -89,7 +88,7 @@ function CashLineRow({ line }: { line: CashLine }): ReactNode {
   const name = useContactName(isPartyDocument(document) ? document.contactId : undefined);
   return (
     <Row
-      title={joinWithDots(cashPurpose(t, document), name)}
+      title={joinWithDots(cashPurpose(t, line), name)}
       subtitle={joinWithDots(
         t(`ledger.mode.${mode}`),
         isBill(document) && document.receiptNo,
@@ -100,26 +99,4 @@ function CashLineRow({ line }: { line: CashLine }): ReactNode {
       onPress={() => open(document)}
     />
   );
-}
-
-/** What money came in or went out for. */
-function cashPurpose(t: TFunction, document: BookDocument): string {
-  switch (document.kind) {
-    case 'expense':
-      return categoryName(t, document.category);
-    case 'entry':
-      return t(`ledger.${document.direction}`);
-    case 'cashAdjustment':
-      if (document.source === 'opening') return t('counter.shop.opening');
-      return t(document.amountPaisa > 0 ? 'counter.shop.ways.in' : 'counter.shop.ways.out');
-    case 'transfer':
-    case 'sale':
-    case 'purchase':
-    case 'saleReturn':
-    case 'purchaseReturn':
-    case 'reversal':
-    case 'count':
-    case 'writeOff':
-      return t(`ledger.kind.${document.kind}`);
-  }
 }

@@ -1,12 +1,15 @@
 import type { Day } from '@jorakhata/domain/calendar';
-import { type CashDay, OPENING_CASH_ID } from '@jorakhata/domain/counter/cashbox';
+import { type CashDay, OPENING_IDS } from '@jorakhata/domain/counter/cashbox';
 import { cashOf, mobileOf } from '@jorakhata/domain/documents/totals';
+import type { MoneyMode } from '@jorakhata/domain/money/amount';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { openingTexts } from '@/components/counter/cash-wording';
 import { CardList } from '@/components/layout/CardList';
-import { MastheadFigures } from '@/components/layout/Masthead';
+import { MastheadFigures, MastheadTotal } from '@/components/layout/Masthead';
 import { Screen } from '@/components/layout/Screen';
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Placeholder } from '@/components/ui/Placeholder';
@@ -14,6 +17,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Books } from '@/database/books';
 import { allTimeTotals } from '@/database/selectors';
+import { useHasMobileMoney } from '@/hooks/counter/useHasMobileMoney';
 import { useOpeningCash } from '@/hooks/counter/useOpeningCash';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
@@ -32,17 +36,15 @@ export function CashboxScreen(): ReactNode {
   const today = useToday();
   const allTime = useBooks(allTimeTotals);
   const { items, loadMore } = usePagedHistory(readDays);
+  const hasMobileMoney = useHasMobileMoney();
+  const cash = { label: t('counter.shop.cashInHand'), value: format.money(cashOf(allTime)) };
+  const mobile = { label: t('counter.shop.mobileNet'), value: format.money(mobileOf(allTime)) };
 
   return (
     <Screen
       title={t('counter.shop.cashbox')}
       header={
-        <MastheadFigures
-          figures={[
-            { label: t('counter.shop.cashInHand'), value: format.money(cashOf(allTime)) },
-            { label: t('counter.shop.mobileNet'), value: format.money(mobileOf(allTime)) },
-          ]}
-        />
+        hasMobileMoney ? <MastheadFigures figures={[cash, mobile]} /> : <MastheadTotal {...cash} />
       }
       floating={
         <Button
@@ -54,7 +56,24 @@ export function CashboxScreen(): ReactNode {
       }
     >
       <CardList
-        header={<OpeningCashCard today={today} />}
+        header={
+          <Card>
+            <ActionRow
+              icon="calculator-outline"
+              label={t('counter.money.count.title')}
+              onPress={() => navigation.navigate('CashCount')}
+            />
+            {hasMobileMoney && (
+              <ActionRow
+                icon="swap-horizontal-outline"
+                label={t('counter.money.transfer.title')}
+                onPress={() => navigation.navigate('Transfer')}
+              />
+            )}
+            <OpeningRow mode="cash" today={today} />
+            {hasMobileMoney && <OpeningRow mode="mobile" today={today} />}
+          </Card>
+        }
         sections={items && [{ title: t('counter.shop.byDay'), items }]}
         keyOf={({ day }) => day}
         renderItem={({ day, totals: { cashInPaisa, cashOutPaisa }, closingPaisa }) => (
@@ -89,21 +108,20 @@ export function CashboxScreen(): ReactNode {
   );
 }
 
-function OpeningCashCard({ today }: { today: Day }): ReactNode {
+function OpeningRow({ mode, today }: { mode: MoneyMode; today: Day }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const opening = useOpeningCash();
+  const opening = useOpeningCash(mode);
+  const { title, hint } = openingTexts(t, mode);
   if (opening === undefined) return null;
   return (
-    <Card>
-      <Row
-        title={t('counter.shop.opening')}
-        subtitle={opening ? format.day(opening.date, today) : t('counter.shop.openingHint')}
-        value={opening ? format.money(opening.amountPaisa) : t('counter.shop.setOpening')}
-        valueInk={opening ? 'ink' : 'primary'}
-        onPress={() => navigation.navigate('CashAdjustment', { documentId: OPENING_CASH_ID })}
-      />
-    </Card>
+    <Row
+      title={title}
+      subtitle={opening ? format.day(opening.date, today) : hint}
+      value={opening ? format.money(opening.amountPaisa) : t('counter.shop.setOpening')}
+      valueInk={opening ? 'ink' : 'primary'}
+      onPress={() => navigation.navigate('CashAdjustment', { documentId: OPENING_IDS[mode] })}
+    />
   );
 }

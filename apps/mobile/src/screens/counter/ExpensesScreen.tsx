@@ -1,6 +1,5 @@
 import type { Day } from '@jorakhata/domain/calendar';
-import { usualCategory } from '@jorakhata/domain/counter/expense';
-import type { Expense } from '@jorakhata/domain/documents/cash';
+import { type Spending, spendingIn, usualCategory } from '@jorakhata/domain/counter/expense';
 import type { BookDocument } from '@jorakhata/domain/documents/document';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
@@ -20,6 +19,7 @@ import { totalsOn } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { usePagedHistory } from '@/hooks/useHistory';
+import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
 import { categoryName } from '@/language/expense-category';
 import { type ConsecutiveGroup, groupConsecutive } from '@/services/group-consecutive';
@@ -37,6 +37,7 @@ const ICONS = {
 export function ExpensesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const open = useOpenDocument();
   const format = useFormat();
   const today = useToday();
   const { days, loadMore } = useExpenses();
@@ -66,14 +67,14 @@ export function ExpensesScreen(): ReactNode {
       <CardList
         sections={days?.map(({ key, items }) => ({ title: format.day(key, today), items }))}
         keyOf={({ id }) => id}
-        renderItem={({ id, category, note, amountPaisa, mode }) => (
+        renderItem={({ id, kind, category, note, amountPaisa, mode }) => (
           <Row
             leading={<IconTile name={ICONS[usualCategory(category) ?? 'other']} tone="away" />}
             title={categoryName(t, category)}
             subtitle={note}
             value={format.money(amountPaisa)}
             caption={t(`ledger.mode.${mode}`)}
-            onPress={() => navigation.navigate('ExpenseForm', { documentId: id })}
+            onPress={() => open({ id, kind })}
           />
         )}
         onEndReached={loadMore}
@@ -94,11 +95,11 @@ function readExpenses(books: Books, limit: number): Promise<BookDocument[]> {
 }
 
 function useExpenses(): {
-  days: ConsecutiveGroup<Day, Expense>[] | undefined;
+  days: ConsecutiveGroup<Day, Spending>[] | undefined;
   loadMore: () => void;
 } {
   const { items, loadMore } = usePagedHistory(readExpenses);
-  const expenses = items?.filter((document) => document.kind === 'expense');
+  const expenses = items?.flatMap(spendingIn);
   return { days: expenses && groupConsecutive(expenses, ({ date }) => date), loadMore };
 }
 

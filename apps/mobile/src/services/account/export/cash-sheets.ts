@@ -1,3 +1,4 @@
+import { spendingIn } from '@jorakhata/domain/counter/expense';
 import { effectsOf } from '@jorakhata/domain/effects/effects';
 import { categoryName } from '@/language/expense-category';
 import { contactCell, positiveCell } from './document-cells';
@@ -5,7 +6,7 @@ import { byDate, sheetOf, type Snapshot } from './snapshot';
 import { amountCell, dayCell, type Worksheet } from './worksheet';
 
 export function expenseSheet(books: Snapshot): Worksheet {
-  const expenses = byDate(books, (day) => day.filter((document) => document.kind === 'expense'));
+  const expenses = byDate(books, (day) => day.flatMap(spendingIn));
   return sheetOf(books, 'expenses', expenses, [
     ['date', ({ date }) => dayCell(date)],
     ['type', ({ category }) => categoryName(books.t, category)],
@@ -29,7 +30,7 @@ export function cashSheet(books: Snapshot): Worksheet {
 
   return sheetOf(books, 'cash', moves, [
     ['date', ({ document }) => dayCell(document.date)],
-    ['type', ({ document }) => books.terms[document.kind]],
+    ['type', ({ kind, document }) => books.terms[kind === 'expense' ? kind : document.kind]],
     ['contact', ({ document }) => contactCell(books, document)],
     ['mode', ({ mode }) => books.terms[mode]],
     ['in', ({ amountPaisa }) => positiveCell(amountPaisa)],

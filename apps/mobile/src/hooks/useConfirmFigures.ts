@@ -1,0 +1,56 @@
+import type { Doubt } from '@jorakhata/domain/doubts';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import type { Format } from '@/language/format';
+import { useConfirm } from '@/providers/contexts';
+import { useFormat } from './useFormat';
+
+const DOUBTS_SHOWN = 4;
+
+/** Asks once about all of a form's unusual figures. True if there are none, or they are meant. */
+export function useConfirmFigures(): (doubts: readonly Doubt[]) => Promise<boolean> {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
+
+  return async (doubts) => {
+    if (doubts.length === 0) return true;
+    const texts = doubts.slice(0, DOUBTS_SHOWN).map((doubt) => doubtText(t, format, doubt));
+    const count = doubts.length - DOUBTS_SHOWN;
+    if (count > 0) texts.push(t('kit.doubts.more', { count }));
+    return confirm({
+      title: t('kit.doubts.title'),
+      body: texts.join('\n\n'),
+      yes: t('kit.doubts.yes'),
+      no: t('kit.doubts.no'),
+    });
+  };
+}
+
+function doubtText(t: TFunction, format: Format, doubt: Doubt): string {
+  switch (doubt.about) {
+    case 'fraction':
+      return t('kit.doubts.fraction', {
+        name: doubt.name,
+        qty: format.quantity(doubt.qty, doubt.unit),
+      });
+    case 'overStock':
+      return t('kit.doubts.overStock', {
+        name: doubt.name,
+        qty: format.quantity(doubt.qty, doubt.unit),
+        held: format.quantity(doubt.heldQty, doubt.unit),
+      });
+    case 'underCost':
+    case 'farPrice':
+      return t(`kit.doubts.${doubt.about}`, {
+        name: doubt.name,
+        price: format.rate(doubt.pricePaisa, doubt.unit),
+        usual: format.money(doubt.usualPaisa),
+      });
+    case 'overdrawn':
+      return t(`kit.doubts.overdrawn.${doubt.mode}`, {
+        amount: format.money(doubt.amountPaisa),
+        held: format.money(doubt.heldPaisa),
+      });
+  }
+}

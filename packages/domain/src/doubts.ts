@@ -1,0 +1,144 @@
+import { type Bill, baseQtyOf, netTotals } from './documents/bill';
+import { type BookDocument, isBill, isPartyDocument, isReturn } from './documents/document';
+import { cashMovesOf } from './effects/cash-move';
+import { MONEY_MODES, type MoneyMode, type Paisa } from './money/amount';
+import { scale, sumOf } from './money/arithmetic';
+import { ONE, type Quantity } from './money/quantity';
+import { costOf, lastCostOf, NO_STOCK, type StockLevel } from './stock/level';
+import type { Product } from './stock/product';
+import { isSoldLoose, isUsualUnit } from './stock/units';
+
+interface Goods {
+  name: string;
+  unit: string;
+}
+
+/** A figure that may be right, but is more likely a slip. It is questioned, and never refused. */
+export type Doubt =
+  | (Goods & { about: 'fraction'; qty: Quantity })
+  | (Goods & { about: 'overStock'; qty: Quantity; heldQty: Quantity })
+  | (Goods & { about: 'underCost' | 'farPrice'; pricePaisa: Paisa; usualPaisa: Paisa })
+  | { about: 'overdrawn'; mode: MoneyMode; amountPaisa: Paisa; heldPaisa: Paisa };
+
+/** A price this many times the usual one, or as far below it, has a digit too many or too few. */
+const FAR_TIMES = 10;
+
+/** Part of a thing that is counted. Half a carton of 12 is whole bottles, and so is no doubt. */
+export function quantityDoubts(
+  line: Goods & { qty: Quantity; baseUnit?: string; factor?: Quantity },
+): Doubt[] {
+  const { name, baseUnit: unit = line.unit, factor = ONE } = line;
+  const qty = scale(line.qty, factor, ONE);
+  const isCounted = isUsualUnit(unit) && !isSoldLoose(unit);
+  return isCounted && qty % ONE !== 0 ? [{ about: 'fraction', name, unit, qty }] : [];
+}
+
+/** More taken off the stock than the books hold. */
+export function writeOffDoubts({ name, unit }: Goods, qty: Quantity, level: StockLevel): Doubt[] {
+  const { isTracked, stockQty: heldQty } = level;
+  return isTracked && qty > heldQty ? [{ about: 'overStock', name, unit, qty, heldQty }] : [];
+}
+
+/** A price under the cost, or far from the usual one. */
+export function priceDoubts(
+  { name, unit }: Goods,
+  pricePaisa: Paisa | undefined,
+  { usualPaisa = 0, costPaisa = 0 }: { usualPaisa?: Paisa; costPaisa?: Paisa },
+): Doubt[] {
+  if (pricePaisa === undefined) return [];
+  const priced = { name, unit, pricePaisa };
+  if (pricePaisa < costPaisa) return [{ about: 'underCost', ...priced, usualPaisa: costPaisa }];
+  const [low, high] = [Math.min(pricePaisa, usualPaisa), Math.max(pricePaisa, usualPaisa)];
+  return low > 0 && high >= low * FAR_TIMES ? [{ about: 'farPrice', ...priced, usualPaisa }] : [];
+}
+
+type ProductFigures = Goods & { salePricePaisa: Paisa; unitCostPaisa?: Paisa; qty?: Quantity };
+
+/** What a product's form holds, beside what it held when it was opened. */
+export function productDoubts(typed: ProductFigures, before?: ProductFigures): Doubt[] {
+  const usual = before?.unit === typed.unit ? before : undefined;
+  const doubtsOf = ({
+    name,
+    unit,
+    salePricePaisa,
+    unitCostPaisa,
+    qty = 0,
+  }: ProductFigures): Doubt[] => [
+    // A sale price of zero means that it is given at the counter.
+    ...priceDoubts({ name, unit }, salePricePaisa || undefined, {
+      usualPaisa: usual?.salePricePaisa,
+      costPaisa: unitCostPaisa,
+    }),
+    ...quantityDoubts({ name, unit, qty }),
+  ];
+  return newDoubts(doubtsOf, typed, before && { ...before, name: typed.name });
+}
+
+/** What a document's figures are held against. */
+export interface UsualFigures {
+  product: ReadonlyMap<string, Product>;
+  stock: ReadonlyMap<string, StockLevel>;
+  money: Record<MoneyMode, { heldPaisa: Paisa; hasOpening: boolean }>;
+}
+
+/** `saved` is the copy that an edit replaces. */
+export function documentDoubts(
+  document: BookDocument,
+  saved: BookDocument | undefined,
+  usual: UsualFigures,
+): Doubt[] {
+  return [
+    ...newDoubts((each) => goodsDoubts(each, usual), document, saved),
+    ...MONEY_MODES.flatMap((mode): Doubt[] => {
+      const [amountPaisa, savedPaisa] = [paidOut(document, mode), saved ? paidOut(saved, mode) : 0];
+      const { hasOpening } = usual.money[mode];
+      const heldPaisa = usual.money[mode].heldPaisa + savedPaisa;
+      // Many keep dues and bills without keeping a cashbox, and their cash figure means nothing.
+      const isKnown = hasOpening || (heldPaisa > 0 && !isPartyDocument(document));
+      const isOver = amountPaisa > Math.max(heldPaisa, savedPaisa, 0);
+      return isKnown && isOver ? [{ about: 'overdrawn', mode, amountPaisa, heldPaisa }] : [];
+    }),
+  ];
+}
+
+function paidOut(document: BookDocument, mode: MoneyMode): Paisa {
+  return sumOf(cashMovesOf(document), (move) => (move.mode === mode ? -move.amountPaisa : 0));
+}
+
+function goodsDoubts(document: BookDocument, usual: UsualFigures): Doubt[] {
+  if (isBill(document)) return billDoubts(document, usual);
+  if (!isReturn(document)) return [];
+  return document.items.flatMap((item) => (item.productId ? quantityDoubts(item) : []));
+}
+
+function billDoubts(bill: Bill, usual: UsualFigures): Doubt[] {
+  const nets = netTotals(bill);
+  return bill.items.flatMap((item, index) => {
+    const { productId = '', name, factor, unitPricePaisa, totalPaisa } = item;
+    const product = usual.product.get(productId);
+    if (!product) return [];
+    const level = usual.stock.get(productId) ?? NO_STOCK;
+    const netPricePaisa = totalPaisa && scale(unitPricePaisa, nets[index] ?? 0, totalPaisa);
+    const prices =
+      bill.kind === 'sale'
+        ? {
+            usualPaisa: scale(product.salePricePaisa, factor, ONE),
+            costPaisa: costOf(level, factor),
+          }
+        : { usualPaisa: lastCostOf(level, factor) };
+    return [
+      ...priceDoubts(item, netPricePaisa, prices),
+      ...quantityDoubts({ name, unit: product.unit, qty: baseQtyOf(item) }),
+    ];
+  });
+}
+
+/** An edit is not asked again about what was already saved. */
+function newDoubts<Subject>(
+  doubtsOf: (subject: Subject) => Doubt[],
+  edited: Subject,
+  saved: Subject | undefined,
+): Doubt[] {
+  const settled = new Set((saved ? doubtsOf(saved) : []).map((doubt) => JSON.stringify(doubt)));
+  return doubtsOf(edited).filter((doubt) => !settled.has(JSON.stringify(doubt)));
+}
