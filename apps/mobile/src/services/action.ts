@@ -145,7 +145,7 @@ export class Action {
    * When a document happened: kept on edit, else the end of a past day, else after all its goods'
    * moves.
    */
-  private eventTime(input: DocumentInput, previous: BookDocument | undefined): Instant {
+  eventTime(input: DocumentInput, previous: BookDocument | undefined): Instant {
     const { clock } = this.shop;
     if (previous?.date === input.date) return previous.occurredAt;
     if (!previous && input.occurredAt !== undefined) return input.occurredAt;

@@ -1,3 +1,4 @@
+import { isInEffect } from '../documents/base';
 import type { Bill, BillItem } from '../documents/bill';
 import {
   type GoodsReturn,
@@ -12,7 +13,6 @@ import { scale, sumOf } from '../money/arithmetic';
 import type { Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
 import { Refusal } from '../sync/refusal';
-import { isInEffect } from '../trade/corrections';
 
 /** A line of a bill of which something can still go back. */
 export interface ReturnableLine {

@@ -45,3 +45,8 @@ export function isUndone(document: { deleted: boolean; reversedById?: string }):
 export function awaitsPartner({ linkState }: { linkState?: LinkState }): boolean {
   return linkState === 'ordered' || linkState === 'waiting';
 }
+
+/** Whether a document counts in the ledger: not voided, reversed or still waiting. */
+export function isInEffect(document: z.infer<typeof partyDocumentBase>): boolean {
+  return !isUndone(document) && !awaitsPartner(document);
+}
