@@ -1,3 +1,4 @@
+import type { FieldTimes } from '@jorakhata/domain/sync/field-edits';
 import { and, eq, getTableColumns, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queries } from '../database/database';
@@ -6,10 +7,18 @@ import { type Param, prepared, unnested } from '../database/prepared';
 import { isInRange, rangeParams, type VersionRange } from './change-reader';
 import type { Layout } from './layout';
 
+/** What the server remembers of a record's edits, to judge those that arrive late. */
+export interface EditLog {
+  fieldTimes?: FieldTimes;
+  /** A product's unit and prices from before its unit was last changed. */
+  inFormerUnit?: Record<string, unknown>;
+}
+
 export interface Stored<Value> {
   record: Value;
   version: number;
   deviceId: string | undefined;
+  editLog?: EditLog;
 }
 
 type Read<Wanted, Value> = (
@@ -27,7 +36,7 @@ export interface RecordReader<Value> {
 }
 
 interface Row {
-  fields: Record<string, unknown>;
+  fields: Record<string, unknown> & { editLog?: EditLog };
   lines: unknown;
   version: number;
   deviceId: string | null;
@@ -42,7 +51,8 @@ export function recordReader<Value>(layout: Layout<Value>): RecordReader<Value> 
 
   function storedOf({ fields, lines, version, deviceId }: Row): Stored<Value> {
     if (list) fields[list.field] = lines;
-    return { record: schema.parse(fields), version, deviceId: deviceId ?? undefined };
+    const { editLog } = fields;
+    return { record: schema.parse(fields), version, deviceId: deviceId ?? undefined, editLog };
   }
 
   const inRange = prepared((queries, param: Param<VersionRange & { ownerId: string }>) =>

@@ -18,10 +18,13 @@ import {
 import { isDeclaredValue, wholeNumber } from '../database/columns';
 import { ownedColumns, ownedKeys } from './owned-columns';
 
+/** For records whose edits are merged field by field. The `EditLog` stays on the server. */
+const mergedColumns = { ...ownedColumns, editLog: jsonb() };
+
 export const profiles = pgTable(
   'profiles',
   {
-    ...ownedColumns,
+    ...mergedColumns,
     name: text().notNull(),
     businessName: text(),
     language: text({ enum: LANGUAGES }).notNull(),
@@ -33,7 +36,7 @@ export const profiles = pgTable(
 export const contacts = pgTable(
   'contacts',
   {
-    ...ownedColumns,
+    ...mergedColumns,
     name: text().notNull(),
     phone: text(),
     type: text({ enum: CONTACT_TYPES }).notNull(),
@@ -49,7 +52,7 @@ export const contacts = pgTable(
 export const products = pgTable(
   'products',
   {
-    ...ownedColumns,
+    ...mergedColumns,
     name: text().notNull(),
     formerNames: text().array(),
     unit: text().notNull(),
@@ -122,6 +125,8 @@ export const conflicts = pgTable(
     ...ownedColumns,
     /** The whole losing record, of any type. Nothing queries inside it. */
     lost: jsonb().notNull(),
+    lostFields: text().array(),
+    cause: text(),
     resolved: boolean().notNull(),
   },
   ownedKeys,

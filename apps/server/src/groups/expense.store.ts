@@ -36,8 +36,8 @@ export async function writeExpense(
   queries: Queries,
   { expense, deviceId }: StoredExpense,
 ): Promise<void> {
-  const { shares, note = null, lostCopyOf = null, ...rest } = expense;
-  const row = { ...rest, note, lostCopyOf, deviceId };
+  const { shares, note = null, lostCopyOf = null, isLostDeletion = null, ...rest } = expense;
+  const row = { ...rest, note, lostCopyOf, isLostDeletion, deviceId };
   const { rowCount } = await queries
     .insert(groupExpenses)
     .values(row)

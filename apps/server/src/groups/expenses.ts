@@ -23,8 +23,8 @@ export class Expenses {
       const { queries, now } = group.transaction;
       const [stored] = await readExpenses(queries, [expense.id]);
       const updatedAt = Math.min(expense.updatedAt, now);
-      const lostCopyOf = stored?.expense.lostCopyOf;
-      const incoming = { deviceId, expense: { ...expense, updatedAt, lostCopyOf } };
+      const { lostCopyOf, isLostDeletion } = stored?.expense ?? {};
+      const incoming = { deviceId, expense: { ...expense, updatedAt, lostCopyOf, isLostDeletion } };
       if (!stored) return store(group, incoming);
       if (stored.expense.groupId !== groupId) throw new Refusal('inUse', 'The id is taken');
 
@@ -37,7 +37,8 @@ export class Expenses {
         { version: baseVersion, deviceId, updatedAt },
       );
       if (outcome !== 'loses') await store(group, incoming);
-      if (outcome !== 'follows') await keepLostCopy(group, outcome === 'wins' ? stored : incoming);
+      if (outcome === 'follows' || (expense.deleted && stored.expense.deleted)) return;
+      await keepLostCopy(group, outcome === 'wins' ? stored : incoming);
     });
   }
 }
@@ -48,13 +49,20 @@ async function store(group: LockedGroup, stored: StoredExpense): Promise<void> {
   await group.syncToUsers('groupExpense', [{ id, shareCount: shares.length }]);
 }
 
-/** Keeps a conflict's loser for review. A losing deletion is not kept, as it can just be redone. */
+/** Keeps a conflict's loser for review. */
 async function keepLostCopy(
   group: LockedGroup,
   { expense, deviceId }: StoredExpense,
 ): Promise<void> {
-  if (expense.deleted || expense.lostCopyOf) return;
-  const copy = { ...expense, id: randomUUID(), lostCopyOf: expense.id };
+  if (expense.lostCopyOf) return;
+  const isLostDeletion = expense.deleted || undefined;
+  const copy = {
+    ...expense,
+    id: randomUUID(),
+    lostCopyOf: expense.id,
+    deleted: false,
+    isLostDeletion,
+  };
   await store(group, { deviceId, expense: copy });
 }
 

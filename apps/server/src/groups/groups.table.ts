@@ -96,6 +96,7 @@ export const groupExpenses = pgTable(
     note: text(),
     deleted: boolean().notNull(),
     lostCopyOf: uuid(),
+    isLostDeletion: boolean(),
     deviceId: uuid().notNull(),
     updatedAt: wholeNumber().notNull(),
   },

@@ -1,48 +1,26 @@
 import { asPrivate, isLinked, isPartyDocument } from '@jorakhata/domain/documents/document';
-import { type Conflict, resolveConflict } from '@jorakhata/domain/sync/conflict';
-import { type OwnChange, ownChangeSchema, type OwnType } from '@jorakhata/domain/sync/own-records';
-import type { Write, WriteResult } from '@jorakhata/domain/sync/protocol';
-import type { Change, Records } from '@jorakhata/domain/sync/records';
+import type { Conflict } from '@jorakhata/domain/sync/conflict';
+import {
+  isMergedByField,
+  type OwnChange,
+  ownChangeSchema,
+  type OwnType,
+} from '@jorakhata/domain/sync/own-records';
+import type { Write, WriteBasis, WriteResult } from '@jorakhata/domain/sync/protocol';
+import type { Change } from '@jorakhata/domain/sync/records';
 import { referencesOf } from '@jorakhata/domain/sync/references';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import type { BooksTransaction } from '../books/books-transaction';
 import { clampEventTime } from '../books/clamp-event-time';
-import type { OwnedStore } from '../books/owned-store';
-import type { Stored } from '../books/record-reader';
 import { stores } from '../books/stores';
-import type { Queries } from '../database/database';
 import { invalidInput } from '../http/invalid';
 import { announceProfile } from '../trade/link.store';
 import { savePushedDocuments } from '../trade/pushed-documents';
+import { PushedRecords } from './pushed-records';
 import { returnClashes } from './return-clashes';
-
-/** One type's records in a push: the stored copies, and the pushed ones that will replace them. */
-class PushedRecords<Type extends OwnType> {
-  readonly before = new Map<string, Stored<Records[Type]>>();
-  readonly taken = new Map<string, Records[Type]>();
-  private missing = new Set<string>();
-
-  constructor(readonly store: OwnedStore<Type>) {}
-
-  /** Loads the records being written. For those only referred to, it checks that they exist. */
-  async load(
-    queries: Queries,
-    ownerId: string,
-    writtenIds: string[],
-    referencedIds: string[],
-  ): Promise<void> {
-    for (const stored of await this.store.byIds(queries, ownerId, writtenIds)) {
-      this.before.set(stored.record.id, stored);
-    }
-    this.missing = await this.store.missing(queries, ownerId, referencedIds);
-  }
-
-  lacks(referencedId: string): boolean {
-    return this.missing.has(referencedId) && !this.taken.has(referencedId);
-  }
-}
+import { type PushedWrite, UnitGuard } from './unit-guard';
 
 const changeSchema = z.compile(ownChangeSchema);
 
@@ -52,12 +30,18 @@ export class PushBatch {
   /** The documents that were written knowing that a partner would see them. */
   private readonly meantForPartner = new Set<string>();
   private readonly records: { [Type in OwnType]: PushedRecords<Type> } = {
-    profile: new PushedRecords(stores.profile),
-    contact: new PushedRecords(stores.contact),
-    product: new PushedRecords(stores.product),
-    mapping: new PushedRecords(stores.mapping),
-    document: new PushedRecords(stores.document),
+    profile: new PushedRecords('profile', stores.profile),
+    contact: new PushedRecords('contact', stores.contact),
+    product: new PushedRecords('product', stores.product),
+    mapping: new PushedRecords('mapping', stores.mapping),
+    document: new PushedRecords('document', stores.document),
   };
+  private readonly units = new UnitGuard(
+    this.records.product,
+    this.records.document,
+    (record, lostFields) =>
+      this.keepForReview({ lost: { type: 'product', record }, lostFields, cause: 'unitInUse' }),
+  );
 
   constructor(
     private readonly transaction: BooksTransaction,
@@ -67,14 +51,18 @@ export class PushBatch {
 
   async take(writes: readonly Write[]): Promise<WriteResult[]> {
     const parsed = writes.map((write) => ({ write, ...changeSchema.safeParse(write) }));
-    await this.load(parsed.flatMap(({ data }) => data ?? []));
+    await this.load(
+      parsed.flatMap(({ write, data }) => (data ? { change: data, basis: write } : [])),
+    );
 
     const verdicts = parsed.map(({ write, data, error }, index) => {
       if (error) return invalidInput(error.issues);
       // Clamp each write 1 ms after the one before, so that future times keep their order.
       const latest = this.transaction.now - (writes.length - 1 - index);
       return (
-        this.refusalOf(data) ?? this.applyOrLose(this.cleaned(data, latest), write.baseVersion)
+        this.refusalOf(data) ??
+        this.units.admit({ change: data, basis: write }) ??
+        this.apply(this.cleaned(data, latest), write)
       );
     });
     const refused = new Map([...(await this.dropClashes()), ...(await this.save())]);
@@ -87,14 +75,22 @@ export class PushBatch {
     });
   }
 
-  private async load(changes: readonly OwnChange[]): Promise<void> {
-    const { transaction, ownerId } = this;
+  private async load(writes: readonly PushedWrite[]): Promise<void> {
+    const { ownerId } = this;
+    const { queries } = this.transaction;
+    const changes = writes.map(({ change }) => change);
     const references = changes.flatMap(referencesOf);
+    const named = (name: OwnType): string[] =>
+      references.filter(({ type }) => type === name).map(({ id }) => id);
+    const doubtful: Partial<Record<string, Set<string>>> = {
+      contact: await stores.contact.missing(queries, ownerId, named('contact')),
+      product: await UnitGuard.doubtfulProducts(queries, ownerId, named('product'), writes),
+    };
     for (const [name, records] of Object.entries(this.records)) {
       const written = changes.filter(({ type }) => type === name).map(({ record }) => record.id);
-      const named = references.filter(({ type }) => type === name).map(({ id }) => id);
-      await records.load(transaction.queries, ownerId, written, named);
+      await records.load(queries, ownerId, written, doubtful[name]);
     }
+    await this.units.load(queries, ownerId, writes);
   }
 
   private refusalOf(change: OwnChange): Refusal | undefined {
@@ -124,32 +120,27 @@ export class PushBatch {
     return { type: 'document', record: clampEventTime(own, latest, stored) };
   }
 
-  private applyOrLose<Type extends OwnType>(
+  private apply<Type extends OwnType>(
     { type, record }: Change<Type>,
-    baseVersion: number,
-  ): 'taken' | 'lost' {
-    const { before, taken } = this.records[type];
-    const stored = taken.has(record.id) ? undefined : before.get(record.id);
-    const incoming = { version: baseVersion, deviceId: this.deviceId, updatedAt: record.updatedAt };
-    const outcome = stored
-      ? resolveConflict({ ...stored, updatedAt: stored.record.updatedAt }, incoming)
-      : 'follows';
+    basis: WriteBasis,
+  ): 'taken' | 'lost' | Refusal {
+    const records = this.records[type];
+    const current = basis.was && isMergedByField(type) && records.current(record.id);
+    const { verdict, loser } = current
+      ? records.merge(current, record, basis)
+      : records.replace(record, basis.baseVersion, this.deviceId);
+    if (!loser) return verdict;
 
-    if (stored && outcome !== 'follows' && !hasSameContent(stored.record, record)) {
-      const lost = changeSchema.parse({
-        type,
-        record: outcome === 'wins' ? stored.record : record,
-      });
-      this.conflicts.push({
-        id: randomUUID(),
-        updatedAt: this.transaction.now,
-        lost,
-        resolved: false,
-      });
-    }
-    if (outcome === 'loses') return 'lost';
-    taken.set(record.id, record);
-    return 'taken';
+    // A list's losing merge may pass a limit that the winning one does not.
+    const kept = changeSchema.safeParse({ type, record: loser.record }).data;
+    const lost = kept ?? changeSchema.parse({ type, record });
+    this.keepForReview({ lost, lostFields: loser.fields });
+    return verdict;
+  }
+
+  private keepForReview(copy: Pick<Conflict, 'lost' | 'lostFields' | 'cause'>): void {
+    const updatedAt = this.transaction.now;
+    this.conflicts.push({ ...copy, id: randomUUID(), updatedAt, resolved: false });
   }
 
   /** Drops the pushed bills and returns that contradict each other, and returns their refusals. */
@@ -166,7 +157,7 @@ export class PushBatch {
   private async save(): Promise<Map<string, Refusal>> {
     const { transaction, ownerId, deviceId, meantForPartner } = this;
     for (const type of ['profile', 'contact', 'product', 'mapping'] as const)
-      await this.saveType(type);
+      await this.records[type].save(transaction, ownerId, deviceId);
     await stores.conflict.save(transaction, ownerId, this.conflicts);
     if (this.records.profile.taken.size > 0) await announceProfile(transaction, ownerId);
 
@@ -178,14 +169,4 @@ export class PushBatch {
     }));
     return savePushedDocuments(transaction, ownerId, deviceId, pushed);
   }
-
-  private saveType<Type extends OwnType>(type: Type): Promise<void> {
-    const { store, taken } = this.records[type];
-    return store.save(this.transaction, this.ownerId, [...taken.values()], this.deviceId);
-  }
-}
-
-/** Two phones that made the same change leave nothing to review. */
-function hasSameContent(a: object, b: object): boolean {
-  return JSON.stringify({ ...a, updatedAt: 0 }) === JSON.stringify({ ...b, updatedAt: 0 });
 }

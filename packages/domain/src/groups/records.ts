@@ -55,6 +55,8 @@ export const groupExpenseSchema = recordBase
     deleted: z.boolean(),
     /** Set on the copy that lost when two phones edited the expense with this id. Totals skip it. */
     lostCopyOf: id.optional(),
+    /** The edit that lost was a deletion. On a lost copy, `deleted` only means discarded. */
+    isLostDeletion: z.boolean().optional(),
   })
   .refine(
     ({ shares, amountPaisa }) => sumOf(shares, (share) => share.amountPaisa) === amountPaisa,

@@ -4,7 +4,14 @@ import { recordBase } from '../fields/stored';
 import { ownChangeSchema } from './own-records';
 
 /** The losing copy of a record that two phones changed. No total counts it. */
-export const conflictSchema = recordBase.extend({ lost: ownChangeSchema, resolved: z.boolean() });
+export const conflictSchema = recordBase.extend({
+  lost: ownChangeSchema,
+  /** The fields that lost, where the rest of both edits stands. */
+  lostFields: z.array(z.string()).optional(),
+  /** Why it lost, where that was not for being the earlier edit. */
+  cause: z.literal('unitInUse').optional(),
+  resolved: z.boolean(),
+});
 
 export type Conflict = z.infer<typeof conflictSchema>;
 

@@ -16,3 +16,8 @@ export const ownChangeSchema = z.discriminatedUnion('type', [
 
 export type OwnChange = z.infer<typeof ownChangeSchema>;
 export type OwnType = OwnChange['type'];
+
+/** Two edits of such a record both stand if they change different fields. Others go as a whole. */
+export function isMergedByField(type: OwnType): boolean {
+  return type === 'profile' || type === 'contact' || type === 'product';
+}

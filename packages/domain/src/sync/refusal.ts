@@ -17,6 +17,8 @@ export const REFUSAL_STATUS = {
   billChanged: 409,
   notSameEvent: 409,
   inUse: 409,
+  unitInUse: 409,
+  otherUnit: 409,
   cursorAhead: 409,
   tooLarge: 413,
   invalid: 422,

@@ -39,6 +39,10 @@ export const problems = {
     billChanged:
       'Another phone edited or voided its bill first, so this return is not counted. Open the bill and check it.',
     notSameEvent: 'The two differ in amount or date, so they stay separate.',
+    unitInUse:
+      'Another phone had already counted or sold this product, so its unit stays as it was.',
+    otherUnit:
+      'This was written in a unit that the product no longer has. Check its figures before you use it.',
     inUse: 'Other records depend on it, so it cannot be changed.',
     cursorAhead:
       'The server lost this. If it is shared, it will come to your Inbox again: discard this copy then.',
