@@ -7,6 +7,7 @@ import {
   foreignKey,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -37,6 +38,13 @@ export const documents = pgTable(
     recordedBy: text(),
     reversedById: uuid(),
     hasOwnLines: boolean(),
+    correctedById: uuid(),
+    postedPaisa: wholeNumber(),
+
+    /** A correction's two versions of its original, kept as they were sent. */
+    before: jsonb(),
+    after: jsonb(),
+    lacksOriginal: boolean(),
 
     direction: text(),
     amountPaisa: wholeNumber(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { day, id, instant, label, note, recordBase } from '../fields/stored';
+import { day, id, instant, label, note, recordBase, signedPaisa } from '../fields/stored';
 
 export const MAX_ITEMS = 1000;
 
@@ -27,6 +27,10 @@ const linkFields = {
   linkState: z.enum(LINK_STATES).optional(),
   recordedBy: z.enum(['me', 'partner']).optional(),
   reversedById: id.optional(),
+  /** The latest correction, which gave the document its present version. */
+  correctedById: id.optional(),
+  /** What it posted to the ledger before any correction. Each of those posts its own difference. */
+  postedPaisa: signedPaisa.optional(),
 };
 
 /** A document that can involve a contact. A linked one has its proposal's id, in both books. */

@@ -14,6 +14,7 @@ export const REFUSAL_STATUS = {
   notAccepted: 409,
   alreadyAgreed: 409,
   overReturned: 409,
+  belowReturns: 409,
   billChanged: 409,
   notSameEvent: 409,
   inUse: 409,

@@ -36,8 +36,10 @@ export const problems = {
     notAccepted: 'Its bill has not been accepted yet. Try again once it has.',
     alreadyAgreed: 'The starting balance is already agreed.',
     overReturned: 'That is more than is left to return.',
+    belowReturns:
+      'More has been returned from this bill than would be left on it. Take the return back first.',
     billChanged:
-      'Another phone edited or voided its bill first, so this return is not counted. Open the bill and check it.',
+      'Its bill was changed or voided first, so this return is not counted. Open the bill and check it.',
     notSameEvent: 'The two differ in amount or date, so they stay separate.',
     unitInUse:
       'Another phone had already counted or sold this product, so its unit stays as it was.',
