@@ -5,5 +5,9 @@ import { useBooks } from '../useBooks';
 export function useReviewItems(): ReviewItem[] {
   const conflict = useBooks((state) => state.conflict);
   const refused = useBooks((state) => state.refused);
-  return useMemo(() => reviewItems({ conflict, refused }), [conflict, refused]);
+  const openProposals = useBooks((state) => state.openProposals);
+  return useMemo(
+    () => reviewItems({ conflict, refused, openProposals }),
+    [conflict, refused, openProposals],
+  );
 }

@@ -21,12 +21,15 @@ export interface ReviewItem {
   change?: OwnChange;
   /** The call that was refused, where it was not a plain write. */
   refusedCall?: QueuedCall;
+  /** An edit of a proposal that another phone edited first, and that still waits. */
+  isOvertaken?: boolean;
 }
 
 export function reviewItems({
   conflict,
   refused,
-}: Pick<BooksState, 'conflict' | 'refused'>): ReviewItem[] {
+  openProposals,
+}: Pick<BooksState, 'conflict' | 'refused' | 'openProposals'>): ReviewItem[] {
   const conflicts = [...conflict.values()]
     .filter(({ resolved }) => !resolved)
     .map(({ id, lost }): ReviewItem => ({
@@ -40,7 +43,13 @@ export function reviewItems({
     cause: code,
     at,
     change: ownChangeOf(item),
-    ...('request' in item && { refusedCall: item }),
+    ...('request' in item && {
+      refusedCall: item,
+      isOvertaken:
+        code === 'stale' &&
+        item.request.action === 'revise' &&
+        openProposals.has(item.request.subjectId),
+    }),
   }));
   return [...conflicts, ...refusals];
 }
@@ -62,12 +71,13 @@ const FINAL_CAUSES: readonly ReviewItem['cause'][] = [
   'alreadyAgreed',
   'alreadyCorrected',
   'overReturned',
+  'belowReturns',
   'billChanged',
   'notSameEvent',
 ];
 
-export function canRestore({ cause }: ReviewItem): boolean {
-  return !FINAL_CAUSES.includes(cause);
+export function canRestore({ cause, isOvertaken = false }: ReviewItem): boolean {
+  return isOvertaken || !FINAL_CAUSES.includes(cause);
 }
 
 /** The item as an entry that its form can correct and save. */

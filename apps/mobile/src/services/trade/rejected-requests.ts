@@ -22,7 +22,7 @@ export function readRejectedRequests(
   refused: BooksState['refused'],
   format: Format,
 ): Promise<RejectedRequest[]> {
-  const items = reviewItems({ refused, conflict: new Map() });
+  const items = reviewItems({ refused, conflict: new Map(), openProposals: new Map() });
   return Promise.all(
     items.flatMap((item) => {
       const request = item.refusedCall?.request;
