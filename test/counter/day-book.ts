@@ -3,6 +3,7 @@ import { amountLine } from '@jorakhata/domain/counter/line';
 import type { Expense } from '@jorakhata/domain/documents/cash';
 import { saveDocument } from '@/services/documents';
 import { type Phone, taka } from '../support/phones';
+import { newProduct } from './counter';
 
 interface Dated {
   daysAgo?: number;
@@ -13,7 +14,7 @@ function stamp({ clock }: Phone, { daysAgo = 0, mode = 'cash' }: Dated) {
   return { id: clock.newId(), date: shiftDay(clock.today(), -daysAgo), mode };
 }
 
-/** A sale of one amount-only line, paid in full. Amounts are in taka. */
+/** A sale of one line, paid in full. Without a cost it names no product. Amounts are in taka. */
 export async function sellAmount(
   phone: Phone,
   amount: number,
@@ -21,11 +22,13 @@ export async function sellAmount(
 ) {
   const totalPaisa = taka(amount);
   const line = amountLine('Goods', totalPaisa);
+  const { cost } = more;
+  const product = cost ? await newProduct(phone, 'Goods', { price: amount, cost }) : undefined;
   await saveDocument(phone, {
     ...stamp(phone, more),
     kind: 'sale',
     receiptNo: '1',
-    items: [{ ...line, unitCostPaisa: more.cost && taka(more.cost) }],
+    items: [{ ...line, productId: product?.id }],
     discountPaisa: 0,
     totalPaisa,
     paidPaisa: totalPaisa,

@@ -1,6 +1,8 @@
 import { addToTotals, NO_TOTALS } from '@jorakhata/domain/documents/totals';
 import { effectsOf } from '@jorakhata/domain/effects/effects';
-import { applyChange, NO_STOCK } from '@jorakhata/domain/stock/level';
+import { earningsOf } from '@jorakhata/domain/stock/earnings';
+import { foldMoves } from '@jorakhata/domain/stock/fold';
+import { NO_STOCK } from '@jorakhata/domain/stock/level';
 import { compareText } from '@jorakhata/domain/text/order';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -34,7 +36,11 @@ function documentsOf({ first, count, shift, deleted, salt }) {
       kind: roll % 211 === 0 ? 'count' : KINDS[roll % KINDS.length],
       date: `2027-01-0${1 + (roll % 9)}`,
       occurredAt: Math.floor(number / 2) + shift,
-      items: [{ productId: 'rice', qty, factor: roll % 19 > 13 ? 8000 : 1000, totalPaisa }],
+      correctsId: String(Math.floor(number / 3)).padStart(4, '0'),
+      deliveredAt: Math.floor(number / 6),
+      items: [
+        { productId: 'rice', itemIndex: 0, qty, factor: roll % 19 > 13 ? 8000 : 1000, totalPaisa },
+      ],
       ...{ contactId: 'karim', mode: 'cash', discountPaisa: 0, paidPaisa: 50, totalPaisa, deleted },
     };
   });
@@ -44,11 +50,13 @@ function recount(documents) {
   const effects = [...documents.values()].map(effectsOf);
   const totals = { ...NO_TOTALS };
   for (const each of effects) addToTotals(totals, each.totals);
-  let level = NO_STOCK;
-  const moves = effects
+  const inOrder = effects
     .flatMap(({ stockMoves }) => stockMoves)
-    .sort((a, b) => a.occurredAt - b.occurredAt || compareText(a.id, b.id))
-    .map(({ occurredAt, change }) => ({ occurredAt, after: (level = applyChange(level, change)) }));
+    .sort((a, b) => a.occurredAt - b.occurredAt || compareText(a.id, b.id));
+  const { firstCostMilliPaisa } = foldMoves(NO_STOCK, inOrder).at(-1)?.after ?? {};
+  const steps = foldMoves(NO_STOCK, inOrder, { firstCostMilliPaisa });
+  for (const { move } of steps) addToTotals(totals, earningsOf(move));
+  const moves = steps.map(({ move, after }) => ({ occurredAt: move.occurredAt, after }));
   const balancePaisa = effects.reduce((sum, { entry }) => sum + (entry?.changePaisa ?? 0), 0);
   return { totals, moves, balancePaisa };
 }

@@ -43,6 +43,7 @@ function documentOf({ kind, productId, qty, paisa, ...common }: Move) {
     qty,
     factor: 1000,
     totalPaisa: paisa,
+    itemIndex: 0,
     reason: 'returned',
   };
   const money = { discountPaisa: 0, totalPaisa: paisa, paidPaisa: paisa, mode: 'cash' };

@@ -113,7 +113,7 @@ test('a week of trade leaves both books right after every step', async () => {
   await holds(6, 31_680, 'matched');
 
   await agree(shop, supplier, await sendBack(shop, ordered, 0, 50, 'short'));
-  await holds(7, 28_280, 'matched', { rice: [170, 67.82] }, { rice: [27, 3250], profit: 778 });
+  await holds(7, 28_280, 'matched', { rice: [170, 67.76] }, { rice: [27, 3250], profit: 778 });
 
   await agree(shop, supplier, await sendBack(shop, ordered, 1, 2, 'damaged'));
   await holds(8, 27_940, 'matched', { oil: [22, 170] }, { profit: 758, loss: 320 });
@@ -122,13 +122,13 @@ test('a week of trade leaves both books right after every step', async () => {
     shop,
     billOf(shop, 'purchase', supplierId, [[mine.rice, 2, 3550, 50]], 2000),
   );
-  await holds(9, 27_940, 'waiting', { rice: [270, 69], cash: 3000 });
+  await holds(9, 27_940, 'waiting', { rice: [270, 68.96], cash: 3000 });
 
   await record(shop, billOf(shop, 'sale', undefined, [[mine.rice, 40, 75]], 3000));
-  await holds(10, 27_940, 'waiting', { rice: [230, 69], cash: 6000, profit: 240 });
+  await holds(10, 27_940, 'waiting', { rice: [230, 68.96], cash: 6000, profit: 241.48 });
 
   await countProduct(shop, mine.rice.id, units(228));
-  await holds(11, 27_940, 'waiting', { rice: [228, 69] });
+  await holds(11, 27_940, 'waiting', { rice: [228, 68.96], loss: 137.93 });
 
   await agree(shop, supplier, bought);
   await holds(12, 33_040, 'matched', {}, { rice: [25, 3250], cash: 27_000, profit: 1358 });

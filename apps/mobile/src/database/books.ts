@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/device/device';
 import { reindex } from './indexes/reindex';
+import { foldStaleStock } from './indexes/stock';
 import { startingPosition } from './outbox';
 import { TableReader } from './reader';
 import {
@@ -37,12 +38,14 @@ function prefixOf(userId: string): string {
 /** One user's books on this phone. */
 export class Books {
   private readonly inTurn = pLimit(1);
+  private readonly inBackground = pLimit(1);
 
   readonly read: TableReader;
 
   private constructor(
     private readonly store: RowStore,
     readonly state: StoreApi<BooksState>,
+    private readonly onError: OpenOptions['onError'],
   ) {
     this.read = new TableReader(store, this.fail);
   }
@@ -55,7 +58,7 @@ export class Books {
       noteDamage(state, error);
       onError(error);
     });
-    const books = new Books(store, state);
+    const books = new Books(store, state, onError);
     if (store.isWhole) await books.loadLedger(fresh).catch(skipDamaged);
     else state.setState({ isDamaged: true });
     return books;
@@ -91,6 +94,7 @@ export class Books {
       if (rows.size > 0) {
         await this.store.commit(rows).catch(this.fail);
         this.state.setState(stateAfter(state, transaction));
+        this.startCatchingUp();
       }
       return result;
     });
@@ -109,9 +113,29 @@ export class Books {
     });
   }
 
+  /**
+   * Resolves once no product's stock is stale. A change far back in history is folded through the
+   * later moves in short transactions, and the screen and other saves have their turn in between.
+   */
+  catchUp(): Promise<void> {
+    return this.inBackground(async () => {
+      while (this.state.getState().staleStock.size > 0) {
+        await new Promise((resolve) => setTimeout(resolve));
+        await this.transact(foldStaleStock);
+      }
+    });
+  }
+
   /** Resolves when every pending transaction and compaction has been written. */
-  idle(): Promise<void> {
-    return this.inTurn(() => this.store.idle());
+  async idle(): Promise<void> {
+    await this.inTurn(() => undefined);
+    await this.catchUp().catch(this.onError);
+    await this.inTurn(() => this.store.idle());
+  }
+
+  private startCatchingUp(): void {
+    const isStale = this.state.getState().staleStock.size > 0;
+    if (isStale && this.inBackground.pendingCount === 0) this.catchUp().catch(this.onError);
   }
 
   private readonly fail = (error: unknown): never => {
@@ -135,6 +159,7 @@ export class Books {
       ...(await loadTables(this.read, PRODUCT_TABLES)),
       areProductsLoaded: true,
     });
+    this.startCatchingUp();
   }
 }
 

@@ -1,21 +1,17 @@
-import type { Day, Instant } from '@jorakhata/domain/calendar';
+import type { Day } from '@jorakhata/domain/calendar';
 import {
   type BookDocument,
   isPartyDocument,
   type PartyDocument,
 } from '@jorakhata/domain/documents/document';
+import { effectsOf } from '@jorakhata/domain/effects/effects';
 import type { Paisa } from '@jorakhata/domain/money/amount';
-import { applyChange, type StockChange, type StockLevel } from '@jorakhata/domain/stock/level';
+import type { StockLevel } from '@jorakhata/domain/stock/level';
+import { sourceOf, type ValuedMove } from '@jorakhata/domain/stock/move';
 import type { Books } from './books';
 import type { DaybookList } from './indexes/days';
-import { levelBeforeMove } from './indexes/moves';
-import {
-  fromSortableKey,
-  idAfterDay,
-  type LedgerRow,
-  type LocalRecord,
-  toSortableKey,
-} from './tables';
+import { StoredMoves, withStoredValue } from './stock/stored-moves';
+import { idAfterDay, type LedgerRow, type LocalRecord } from './tables';
 
 /** A ledger row with its running balance. Like every list in this file, it is read newest first. */
 
@@ -26,11 +22,8 @@ export interface LedgerLine extends LedgerRow {
   balanceAfterPaisa: Paisa;
 }
 
-export interface MoveLine {
-  id: string;
+export interface MoveLine extends ValuedMove {
   documentId: string;
-  occurredAt: Instant;
-  change: StockChange;
   after: StockLevel;
 }
 
@@ -52,24 +45,21 @@ export async function ledgerOf(
 export async function movesOf(
   books: Books,
   productId: string,
-  { since = 0, limit = Infinity } = {},
+  span: { since?: number; limit?: number } = {},
 ): Promise<MoveLine[]> {
-  const rows = await books.read.range('moves', {
-    prefix: `${productId}/`,
-    from: toSortableKey(since),
-    reverse: true,
-    limit,
-  });
-  const [earliest] = rows.reverse();
-  if (!earliest) return [];
-  let after = await levelBeforeMove(books.read, productId, earliest[0]);
-  const lines = rows.map(([key, change]) => {
-    const [time = '', id = ''] = key.split('/');
-    const documentId = id.split('.').at(-2) ?? '';
-    after = applyChange(after, change);
-    return { id, documentId, occurredAt: fromSortableKey(time), change, after };
-  });
-  return lines.reverse();
+  const steps = await new StoredMoves(books.read, productId).latest(span);
+  return steps.map(({ move, after }) => ({
+    ...move,
+    documentId: sourceOf(move).documentId,
+    after,
+  }));
+}
+
+/** A document's moves in the order of its lines, with their costs, gains and losses. */
+export function valuedMovesOf(books: Books, document: BookDocument): Promise<ValuedMove[]> {
+  return Promise.all(
+    effectsOf(document).stockMoves.map((move) => withStoredValue(books.read, move)),
+  );
 }
 
 export async function daybookOf(

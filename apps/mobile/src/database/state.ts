@@ -4,7 +4,14 @@ import { POSITION_KEY, type SyncPosition, type Tables } from './tables';
 import type { Transaction } from './transaction';
 
 /** These tables grow without limit, so they stay in storage and are read a page at a time. */
-const PAGED = ['document', 'proposal', 'groupExpense', 'statementLink'] as const;
+const PAGED = [
+  'document',
+  'proposal',
+  'groupExpense',
+  'statementLink',
+  'moveRuns',
+  'moves',
+] as const;
 
 /** Loaded at launch. Listed by hand, because deriving the names would build every zod schema. */
 export const LEDGER_TABLES = [
@@ -26,7 +33,7 @@ export const LEDGER_TABLES = [
 ] as const;
 
 /** The Home screen needs none of these tables, so they load after it is drawn. */
-export const PRODUCT_TABLES = ['product', 'stock', 'mapping'] as const;
+export const PRODUCT_TABLES = ['product', 'stock', 'staleStock', 'mapping'] as const;
 
 const IN_MEMORY = [...LEDGER_TABLES, ...PRODUCT_TABLES];
 type InMemoryName = (typeof IN_MEMORY)[number];

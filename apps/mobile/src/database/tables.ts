@@ -6,13 +6,15 @@ import type { Totals } from '@jorakhata/domain/documents/totals';
 import type { GroupTally } from '@jorakhata/domain/groups/tally';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
-import type { PurchaseMove, StockChange, StockLevel } from '@jorakhata/domain/stock/level';
-import type { StockStep } from '@jorakhata/domain/stock/steps';
+import type { StockLevel } from '@jorakhata/domain/stock/level';
+import type { PurchaseMove } from '@jorakhata/domain/stock/move';
+import type { RunSummary } from '@jorakhata/domain/stock/run-summary';
 import type { OwnChange } from '@jorakhata/domain/sync/own-records';
 import type { Change, Records, RecordType } from '@jorakhata/domain/sync/records';
 import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
 import type { LinkCheck } from '@jorakhata/domain/trade/match-check';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import type { MoveRow } from './stock/move-rows';
 
 /** A record as the phone stores it, with its sync state. */
 export type LocalRecord<Value> = Value & {
@@ -60,14 +62,8 @@ export interface Balance {
 
 export interface Stock extends StockLevel {
   lastMovedAt: Instant;
-  /** How many of the product's moves come after its last `MoveRun`. */
+  /** How many of the product's moves are in its open run. */
   looseMoveCount: number;
-}
-
-/** A summary of consecutive moves of one product, so that the stock fold can skip them. */
-export interface MoveRun {
-  steps: StockStep[];
-  after: StockLevel;
 }
 
 /** A call to the server that waits in the outbox like any write. Every one is safe to repeat. */
@@ -120,12 +116,17 @@ export type RecordTables = { [Type in RecordType]: LocalRecord<Records[Type]> };
 export interface Tables extends RecordTables {
   /** By contact, date and document. */
   ledger: LedgerRow;
-  /** By product, event time and move. */
-  moves: StockChange;
-  /** By the key of each run's last move. */
-  moveRuns: MoveRun;
-  /** The purchases among the moves, under the same keys. */
+  /** By product and the event time of the row's first move. */
+  moves: MoveRow;
+  /** By product and the event time of the run's last move. */
+  moveRuns: RunSummary;
+  /** The purchases and the typed costs among the moves, by product, event time and move. */
   deliveries: PurchaseMove;
+  typedCosts: Paisa;
+  /** By date, document and `gain` or `loss`. A loss is below zero. */
+  gains: Paisa;
+  /** By month and product: what its sales brought in over their cost. */
+  productMargins: Paisa;
   /** By list, date and document. */
   daybook: true;
   /** By original and correcting document. */
@@ -142,6 +143,8 @@ export interface Tables extends RecordTables {
 
   balances: Balance;
   stock: Stock;
+  /** By product: the event time from which its moves have yet to be folded again. */
+  staleStock: Instant;
   /** By day, and under `ALL_TIME`. */
   totals: Totals;
 
@@ -165,6 +168,7 @@ export function toSortableKey(value: number): string {
   return value.toString(36).padStart(9, '0');
 }
 
+/** The number that a key starts with. */
 export function fromSortableKey(text: string): number {
   return parseInt(text, 36);
 }

@@ -1,5 +1,4 @@
 import type { Unsubscribe } from '@/device/device';
-import { watchLateCosts } from './counter/late-costs';
 import { watchCollections } from './ledger/watch-collections';
 import type { ShopSession } from './shop-session';
 import { watchLowStock } from './stock/low-stock-alerts';
@@ -10,13 +9,12 @@ type Watcher = (shop: ShopSession) => Unsubscribe;
 
 /** These start at once: they read no products, and must hear the result of the first sync. */
 const LEDGER_WATCHERS = [watchInbox, watchMatches, watchCollections];
-/** These compare stock before and after each change, and would take loading it for a change. */
-const STOCK_WATCHERS = [watchLowStock, watchLateCosts];
 
 /** Starts all that follows the books in the background while a user is signed in. */
 export function startWatchers(shop: ShopSession): Unsubscribe {
   const stops = [
-    ...STOCK_WATCHERS.map((watch) => startOnceProductsLoad(shop, watch)),
+    // It compares stock before and after each change, and would take loading it for a change.
+    startOnceProductsLoad(shop, watchLowStock),
     ...LEDGER_WATCHERS.map((watch) => watch(shop)),
   ];
   return () => stops.forEach((stop) => stop());

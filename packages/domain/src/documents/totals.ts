@@ -10,6 +10,8 @@ export const NO_TOTALS = {
   marginPaisa: 0,
   /** What was sold with no known cost, and so stays out of profit. */
   uncostedPaisa: 0,
+  /** Stock at cost that came or went with no trade to explain it. These stand beside profit. */
+  gainPaisa: 0,
   lossPaisa: 0,
   cashInPaisa: 0,
   cashOutPaisa: 0,

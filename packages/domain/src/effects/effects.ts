@@ -1,6 +1,6 @@
 import { type BookDocument, isPartyDocument } from '../documents/document';
 import type { Totals } from '../documents/totals';
-import type { StockMove } from '../stock/level';
+import type { StockMove } from '../stock/move';
 import { type CashMove, cashMovesOf } from './cash-move';
 import { type LedgerEntry, ledgerEntryOf } from './ledger-entry';
 import { stockMovesOf } from './stock-moves';
@@ -10,7 +10,7 @@ export interface Effects {
   entry?: LedgerEntry;
   cashMoves: readonly CashMove[];
   stockMoves: readonly StockMove[];
-  /** What the document adds to its day. */
+  /** What the document adds to its day. The stock fold adds what its moves earn. */
   totals: Partial<Totals>;
 }
 
@@ -26,10 +26,6 @@ export function effectsOf(document: BookDocument): Effects {
   if (party?.reversedById) return { ...NO_EFFECTS, entry };
 
   const cashMoves = cashMovesOf(document);
-  return {
-    entry,
-    cashMoves,
-    stockMoves: stockMovesOf(document),
-    totals: totalsOf(document, cashMoves),
-  };
+  const stockMoves = stockMovesOf(document);
+  return { entry, cashMoves, stockMoves, totals: totalsOf(document, cashMoves, stockMoves) };
 }

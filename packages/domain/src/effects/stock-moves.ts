@@ -1,8 +1,8 @@
 import { baseQtyOf, type Bill, netTotals } from '../documents/bill';
 import type { BookDocument } from '../documents/document';
-import type { GoodsReturn } from '../documents/goods-return';
+import type { GoodsReturn, ReturnItem } from '../documents/goods-return';
 import { type Count, countTimeOf } from '../documents/stock';
-import type { StockChange, StockMove } from '../stock/level';
+import { moveId, shortMoveId, type StockChange, type StockMove } from '../stock/move';
 
 export function stockMovesOf(document: BookDocument): StockMove[] {
   switch (document.kind) {
@@ -40,38 +40,42 @@ function billMoves(bill: Bill): StockMove[] {
   return bill.items.flatMap((item, index) => {
     const qty = baseQtyOf(item);
     if (item.productId === undefined || qty === 0) return [];
+    const totalPaisa = nets[index] ?? 0;
     const change: StockChange =
       bill.kind === 'sale'
-        ? { kind: 'sale', qty: -qty }
-        : { kind: 'purchase', qty, totalPaisa: nets[index] ?? 0, supplierId: bill.contactId };
+        ? { kind: 'sale', qty: -qty, totalPaisa }
+        : { kind: 'purchase', qty, totalPaisa, supplierId: bill.contactId };
     return moveOf(bill, index, item.productId, change);
   });
 }
 
 function returnMoves(goodsReturn: GoodsReturn): StockMove[] {
-  const { kind } = goodsReturn;
-  return goodsReturn.items.flatMap(({ productId, qty, reason, itemIndex }, index) => {
-    const isLoss = kind === 'saleReturn' && reason === 'damaged';
-    if (productId === undefined || qty === 0 || isLoss) return [];
-
-    const change = { kind, qty: kind === 'saleReturn' ? qty : -qty };
-    const move = moveOf(goodsReturn, index, productId, change);
-    if (reason !== 'short') return move;
+  const { kind, correctsId, deliveredAt } = goodsReturn;
+  return goodsReturn.items.flatMap((item, index) => {
+    if (item.productId === undefined || item.qty === 0) return [];
+    const delivery = { id: moveId(correctsId, item.itemIndex), occurredAt: deliveredAt };
+    const move = moveOf(goodsReturn, index, item.productId, returnChange(kind, item, delivery));
+    if (item.reason !== 'short') return move;
     // Date short goods just after their bill, or they would come off a later count a second time.
-    const id = `${moveId(goodsReturn.correctsId, itemIndex)}.${move.id}`;
-    return { ...move, id, occurredAt: goodsReturn.deliveredAt };
+    return { ...move, id: shortMoveId(delivery.id, move.id), occurredAt: deliveredAt };
   });
 }
 
+function returnChange(
+  kind: GoodsReturn['kind'],
+  { qty, totalPaisa, reason }: ReturnItem,
+  delivery: Pick<StockMove, 'id' | 'occurredAt'>,
+): StockChange {
+  if (kind === 'purchaseReturn') return { kind, qty: -qty, totalPaisa };
+  const goods = reason === 'damaged' ? { qty: 0, damagedQty: qty } : { qty };
+  return { kind, ...goods, totalPaisa, sale: delivery };
+}
+
 function moveOf(
-  document: BookDocument,
+  { id, occurredAt, date }: BookDocument,
   index: number,
   productId: string,
   change: StockChange,
 ): StockMove {
-  return { id: moveId(document.id, index), productId, occurredAt: document.occurredAt, change };
-}
-
-function moveId(documentId: string, index: number): string {
-  return `${documentId}.${index.toString(36).padStart(2, '0')}`;
+  return { id: moveId(id, index), productId, occurredAt, date, change };
 }

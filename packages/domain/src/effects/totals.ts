@@ -1,17 +1,16 @@
-import { itemCost, netTotals } from '../documents/bill';
 import type { BookDocument } from '../documents/document';
 import type { Totals } from '../documents/totals';
 import type { Paisa } from '../money/amount';
 import { sumOf } from '../money/arithmetic';
+import type { StockMove } from '../stock/move';
 import type { CashMove } from './cash-move';
 
-interface CostedLine {
-  totalPaisa: Paisa;
-  costPaisa?: Paisa;
-}
-
-export function totalsOf(document: BookDocument, cashMoves: readonly CashMove[]): Partial<Totals> {
-  const totals = tradeTotals(document);
+export function totalsOf(
+  document: BookDocument,
+  cashMoves: readonly CashMove[],
+  stockMoves: readonly StockMove[],
+): Partial<Totals> {
+  const totals = tradeTotals(document, stockMoves);
   for (const { mode, amountPaisa } of cashMoves) {
     const figure = `${mode}${amountPaisa > 0 ? 'In' : 'Out'}Paisa` as const;
     totals[figure] = (totals[figure] ?? 0) + Math.abs(amountPaisa);
@@ -19,21 +18,18 @@ export function totalsOf(document: BookDocument, cashMoves: readonly CashMove[])
   return totals;
 }
 
-function tradeTotals(document: BookDocument): Partial<Totals> {
+function tradeTotals(document: BookDocument, stockMoves: readonly StockMove[]): Partial<Totals> {
   switch (document.kind) {
-    case 'sale': {
-      const nets = netTotals(document);
-      const lines = document.items.map((item, index) => ({
-        totalPaisa: nets[index] ?? 0,
-        costPaisa: itemCost(item),
-      }));
-      return { salesPaisa: document.totalPaisa, saleCount: 1, ...earnings(lines, 1) };
-    }
+    case 'sale':
+      return {
+        salesPaisa: document.totalPaisa,
+        saleCount: 1,
+        uncostedPaisa: document.totalPaisa - tradedIn(stockMoves),
+      };
     case 'saleReturn':
       return {
         salesPaisa: -document.totalPaisa,
-        lossPaisa: knownCost(document.items.filter((item) => item.reason === 'damaged')),
-        ...earnings(document.items, -1),
+        uncostedPaisa: tradedIn(stockMoves) - document.totalPaisa,
       };
     case 'purchase':
       return { purchasesPaisa: document.totalPaisa, purchaseCount: 1 };
@@ -44,7 +40,6 @@ function tradeTotals(document: BookDocument): Partial<Totals> {
     case 'transfer':
       return document.feePaisa ? { expensesPaisa: document.feePaisa, expenseCount: 1 } : {};
     case 'writeOff':
-      return { lossPaisa: knownCost(document.items) };
     case 'entry':
     case 'reversal':
     case 'cashAdjustment':
@@ -53,16 +48,7 @@ function tradeTotals(document: BookDocument): Partial<Totals> {
   }
 }
 
-function earnings(lines: readonly CostedLine[], sign: 1 | -1): Partial<Totals> {
-  let marginPaisa = 0;
-  let uncostedPaisa = 0;
-  for (const { totalPaisa, costPaisa } of lines) {
-    if (costPaisa === undefined) uncostedPaisa += sign * totalPaisa;
-    else marginPaisa += sign * (totalPaisa - costPaisa);
-  }
-  return { marginPaisa, uncostedPaisa };
-}
-
-function knownCost(lines: readonly { costPaisa?: Paisa }[]): Paisa {
-  return sumOf(lines, (line) => line.costPaisa ?? 0);
+/** The total of the lines that move stock. No other line can have a cost. */
+function tradedIn(stockMoves: readonly StockMove[]): Paisa {
+  return sumOf(stockMoves, ({ change }) => ('totalPaisa' in change ? change.totalPaisa : 0));
 }

@@ -1,17 +1,14 @@
 import { expect, test } from 'vitest';
-import {
-  applyChange,
-  costOf,
-  countDifferenceOf,
-  hasMoved,
-  lastCostOf,
-  NO_STOCK,
-  type StockChange,
-  stockValueOf,
-} from './level';
+import { applyChange } from './costing';
+import { costOf, countDifferenceOf, hasMoved, lastCostOf, NO_STOCK, stockValueOf } from './level';
+import type { StockChange } from './move';
 import { alertStateOf, stockStatusOf } from './status';
 
-const fold = (...changes: StockChange[]) => changes.reduce(applyChange, NO_STOCK);
+const fold = (...changes: StockChange[]) =>
+  changes.reduce(
+    (level, change) => applyChange(level, change, level.costMilliPaisa).after,
+    NO_STOCK,
+  );
 const count = (units?: number, taka?: number): StockChange => ({
   kind: 'count',
   qty: units && units * 1000,
@@ -22,7 +19,7 @@ const buy = (units: number, taka: number): StockChange => ({
   qty: units * 1000,
   totalPaisa: taka * 100,
 });
-const sell = (units: number): StockChange => ({ kind: 'sale', qty: -units * 1000 });
+const sell = (units: number): StockChange => ({ kind: 'sale', qty: -units * 1000, totalPaisa: 0 });
 
 test.each<[string, StockChange[], number, number | undefined]>([
   ['a purchase is averaged in', [count(10, 100), buy(10, 1200)], 20_000, 11_000],
@@ -33,7 +30,7 @@ test.each<[string, StockChange[], number, number | undefined]>([
   ['a typed cost keeps the stock', [buy(10, 1000), count(undefined, 90)], 10_000, 9000],
   [
     'a return keeps the cost',
-    [buy(10, 1000), { kind: 'purchaseReturn', qty: -2000 }],
+    [buy(10, 1000), { kind: 'purchaseReturn', qty: -2000, totalPaisa: 0 }],
     8000,
     10_000,
   ],

@@ -1,37 +1,22 @@
-import type { Instant } from '../calendar';
 import type { Paisa } from '../money/amount';
-import { divideRounded, scale } from '../money/arithmetic';
+import { scale } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
+import type { PurchaseMove } from './move';
 
-export interface PurchaseMove {
-  kind: 'purchase';
-  qty: Quantity;
-  totalPaisa: Paisa;
-  supplierId?: string;
-}
-
-/** What a move does, in the product's base unit. */
-export type StockChange =
-  | { kind: 'count'; qty?: Quantity; unitCostPaisa?: Paisa }
-  | PurchaseMove
-  | { kind: 'sale' | 'saleReturn' | 'purchaseReturn' | 'writeOff'; qty: Quantity };
-
-export interface StockMove {
-  /** Orders moves that share an event time. */
-  id: string;
-  productId: string;
-  occurredAt: Instant;
-  change: StockChange;
-}
-
+/** What the stock fold carries from one move to the next. */
 export interface StockLevel {
   stockQty: Quantity;
   /** The moving average cost of one base unit. Absent while unknown, which is not zero. */
   costMilliPaisa?: number;
   /** What one base unit cost in the last purchase that was not free, or as last typed. */
   lastCostMilliPaisa?: number;
+  /** The first cost that was known. The moves before it take it too. */
+  firstCostMilliPaisa?: number;
+  /** What was charged for a base unit of the stock below zero, once the average has moved on. */
+  oversoldMilliPaisa?: number;
   /** Whether the product was ever counted or bought. Until then its stock means nothing. */
   isTracked: boolean;
+  isCounted?: true;
   saleCount: number;
   /** All that was ever sold, less returns. Subtracting two levels gives the sales between them. */
   soldQty: Quantity;
@@ -39,60 +24,16 @@ export interface StockLevel {
 
 export const NO_STOCK: StockLevel = { stockQty: 0, isTracked: false, saleCount: 0, soldQty: 0 };
 
-const MILLI = 1000;
+export const MILLI = 1000;
 
-/** One step of the fold over a product's moves, taken in order of event time and then id. */
-export function applyChange(level: StockLevel, change: StockChange): StockLevel {
-  switch (change.kind) {
-    case 'count':
-      return {
-        ...level,
-        ...(change.qty !== undefined && { stockQty: change.qty, isTracked: true }),
-        ...(change.unitCostPaisa !== undefined && {
-          costMilliPaisa: change.unitCostPaisa * MILLI,
-          lastCostMilliPaisa: change.unitCostPaisa * MILLI,
-        }),
-      };
-    case 'purchase':
-      return {
-        ...level,
-        stockQty: level.stockQty + change.qty,
-        costMilliPaisa: averageCost(level, change.qty, change.totalPaisa),
-        ...(change.totalPaisa > 0 && { lastCostMilliPaisa: pricePaidFor(change, MILLI * ONE) }),
-        isTracked: true,
-      };
-    case 'sale':
-    case 'saleReturn':
-      return {
-        ...level,
-        stockQty: level.stockQty + change.qty,
-        saleCount: level.saleCount + (change.kind === 'sale' ? 1 : 0),
-        soldQty: level.soldQty - change.qty,
-      };
-    case 'purchaseReturn':
-    case 'writeOff':
-      return { ...level, stockQty: level.stockQty + change.qty };
-  }
-}
-
-function averageCost(
-  level: StockLevel,
-  boughtQty: Quantity,
-  totalPaisa: Paisa,
-): number | undefined {
-  // Free goods must not give a cost of zero to existing stock whose cost is unknown.
-  if (totalPaisa === 0 && level.costMilliPaisa === undefined && level.stockQty > 0)
-    return undefined;
-  const oldQty = level.costMilliPaisa === undefined ? 0 : Math.max(level.stockQty, 0);
-  const oldValue = BigInt(oldQty) * BigInt(level.costMilliPaisa ?? 0);
-  const boughtValue = BigInt(totalPaisa) * BigInt(MILLI * ONE);
-  return divideRounded(oldValue + boughtValue, BigInt(oldQty + boughtQty));
+export function costAt(costMilliPaisa: number, baseQty: Quantity): Paisa {
+  return scale(costMilliPaisa, baseQty, MILLI * ONE);
 }
 
 /** What so many base units cost at the average. One unit gives the product's cost price. */
 export function costOf(level: StockLevel, baseQty: Quantity = ONE): Paisa | undefined {
   if (level.costMilliPaisa === undefined) return undefined;
-  return scale(level.costMilliPaisa, baseQty, MILLI * ONE);
+  return costAt(level.costMilliPaisa, baseQty);
 }
 
 /** What so many base units would cost at the last price. The average lags behind it. */
@@ -110,6 +51,10 @@ export function hasMoved({ isTracked, saleCount, stockQty }: StockLevel): boolea
   return isTracked || saleCount > 0 || stockQty !== 0;
 }
 
+export function isSoldWithoutCost({ saleCount, costMilliPaisa }: StockLevel): boolean {
+  return saleCount > 0 && costMilliPaisa === undefined;
+}
+
 /** What so many base units cost in one purchase, after its discount and free units. */
 export function pricePaidFor({ totalPaisa, qty }: PurchaseMove, baseQty: Quantity = ONE): Paisa {
   return scale(totalPaisa, baseQty, qty);
@@ -122,12 +67,27 @@ export interface CountDifference {
   valuePaisa?: Paisa;
 }
 
-/** How a count differs from the books. A product's first count has nothing to differ from. */
+/**
+ * How a count differs from the books. A product's first count finds what the shop had all along,
+ * so it differs only if goods that were bought are missing.
+ */
 export function countDifferenceOf(
   before: StockLevel,
   countedQty: Quantity,
 ): CountDifference | undefined {
-  if (!before.isTracked) return undefined;
+  const { costMilliPaisa, oversoldMilliPaisa } = before;
   const qty = countedQty - before.stockQty;
-  return { qty, valuePaisa: costOf(before, qty) };
+  if (!before.isTracked || (!before.isCounted && qty > 0)) return undefined;
+  if (costMilliPaisa === undefined || oversoldMilliPaisa === undefined) {
+    return { qty, valuePaisa: costOf(before, qty) };
+  }
+  const oversoldQty = oversoldPart(before, qty);
+  const valuePaisa =
+    costAt(oversoldMilliPaisa, oversoldQty) + costAt(costMilliPaisa, qty - oversoldQty);
+  return { qty, valuePaisa };
+}
+
+/** How much of some incoming goods only brings the stock back up to zero. */
+export function oversoldPart({ stockQty }: StockLevel, incomingQty: Quantity): Quantity {
+  return Math.max(0, Math.min(-stockQty, incomingQty));
 }

@@ -55,6 +55,18 @@ export function MoveRow({
     );
   }
 
+  if (change.kind === 'saleReturn' && change.damagedQty !== undefined) {
+    return (
+      <Row
+        title={t('stock.move.saleReturn')}
+        subtitle={joinWithDots(when, party)}
+        value={format.quantity(change.damagedQty, unit)}
+        caption={t('stock.reason.damaged')}
+        onPress={() => open(source)}
+      />
+    );
+  }
+
   return (
     <Row
       title={

@@ -1,8 +1,7 @@
 import { isBill, isPartyDocument } from '@jorakhata/domain/documents/document';
-import { addToTotals, NO_TOTALS, type Totals } from '@jorakhata/domain/documents/totals';
 import { correctedId } from '@jorakhata/domain/trade/corrections';
-import { ALL_TIME } from '../tables';
 import type { Transaction } from '../transaction';
+import { DayTotals } from './day-totals';
 import type { DocumentChanges, DocumentWithEffects } from './document-changes';
 
 /** `otherCash` holds what moved money and is in none of the other lists. */
@@ -14,7 +13,7 @@ export async function indexDays(
   transaction: Transaction,
   { leaving, entering }: DocumentChanges,
 ): Promise<void> {
-  const differences = new Map<string, Totals>();
+  const days = new DayTotals();
 
   function applyDocument(copy: DocumentWithEffects, sign: 1 | -1): void {
     const { document, effects } = copy;
@@ -23,26 +22,12 @@ export async function indexDays(
     if (list) transaction.set('daybook', `${list}/${document.date}/${document.id}`, listed);
     const originalId = isPartyDocument(document) && !document.deleted && correctedId(document);
     if (originalId) transaction.set('corrections', `${originalId}/${document.id}`, listed);
-
-    for (const key of [document.date, ALL_TIME]) {
-      const difference = differences.get(key) ?? { ...NO_TOTALS };
-      addToTotals(difference, effects.totals, sign);
-      differences.set(key, difference);
-    }
+    days.add(document.date, effects.totals, sign);
   }
 
   for (const copy of leaving) applyDocument(copy, -1);
   for (const copy of entering) applyDocument(copy, 1);
-
-  const changed = [...differences].filter(([, difference]) => !isAllZero(difference));
-  const before = await transaction.before(
-    'totals',
-    changed.map(([key]) => key),
-  );
-  for (const [key, totals] of changed) {
-    addToTotals(totals, before.get(key) ?? {});
-    transaction.set('totals', key, isAllZero(totals) ? undefined : totals);
-  }
+  await days.write(transaction);
 }
 
 /** A bill stays in its list once voided or reversed, so that every receipt number can be found. */
@@ -53,8 +38,4 @@ function listOf({ document, effects }: DocumentWithEffects): DaybookList | undef
   if ('purchasesPaisa' in totals) return 'purchases';
   if ('expensesPaisa' in totals) return 'expenses';
   return cashMoves.length > 0 ? 'otherCash' : undefined;
-}
-
-function isAllZero(totals: Totals): boolean {
-  return Object.values(totals).every((figure) => figure === 0);
 }

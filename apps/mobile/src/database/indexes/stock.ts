@@ -1,52 +1,58 @@
-import type { StockChange } from '@jorakhata/domain/stock/level';
+import { groupBy } from '@jorakhata/domain/collections';
+import type { StockMove } from '@jorakhata/domain/stock/move';
 import type { BooksState } from '../state';
-import { toSortableKey } from '../tables';
+import { type MoveChanges, moveKey } from '../stock/edited-runs';
+import { StockUpdate } from '../stock/stock-update';
 import type { Transaction } from '../transaction';
 import type { DocumentChanges } from './document-changes';
-import { editMoves, type MovesByKey } from './moves';
+import { indexEarnings } from './earnings';
 
-/** Updates each product's moves and purchase moves, and its current stock and cost. */
+/** Updates each product's moves, its stock and cost, and what its moves earned. */
 export async function indexStock(
   transaction: Transaction,
   state: BooksState,
-  { leaving, entering }: DocumentChanges,
+  documents: DocumentChanges,
 ): Promise<void> {
-  const before = movesByProduct(leaving);
-  const after = movesByProduct(entering);
+  const { leaving, entering } = changedMoves(documents);
+  for (const move of leaving) listMove(transaction, move, false);
+  for (const move of entering) listMove(transaction, move, true);
 
-  for (const productId of new Set([...before.keys(), ...after.keys()])) {
-    const edits: MovesByKey = after.get(productId) ?? new Map<string, StockChange>();
-    indexPurchaseMoves(transaction, productId, before.get(productId), edits);
-    before.get(productId)?.forEach((change, key) => {
-      if (!edits.has(key)) edits.set(key, undefined);
-      else if (JSON.stringify(edits.get(key)) === JSON.stringify(change)) edits.delete(key);
-    });
-    if (edits.size > 0) await editMoves(transaction, productId, state.stock.get(productId), edits);
+  const update = new StockUpdate(transaction, state);
+  const before = groupBy(leaving, (move) => move.productId);
+  const after = groupBy(entering, (move) => move.productId);
+  for (const id of new Set([...before.keys(), ...after.keys()])) {
+    await update.edit(id, { leaving: before.get(id) ?? [], entering: after.get(id) ?? [] });
   }
+  await indexEarnings(transaction, update.changes);
 }
 
-function movesByProduct(documents: DocumentChanges['leaving']): Map<string, MovesByKey> {
-  const byProduct = new Map<string, MovesByKey>();
-  for (const { productId, occurredAt, id, change } of documents.flatMap(
-    ({ effects }) => effects.stockMoves,
-  )) {
-    const moves: MovesByKey = byProduct.get(productId) ?? new Map<string, StockChange>();
-    byProduct.set(productId, moves.set(`${toSortableKey(occurredAt)}/${id}`, change));
-  }
-  return byProduct;
+/** One step towards an empty `staleStock`. The transaction must not change any document. */
+export async function foldStaleStock(transaction: Transaction, state: BooksState): Promise<void> {
+  const update = new StockUpdate(transaction, state);
+  await update.catchUp();
+  await indexEarnings(transaction, update.changes);
 }
 
-function indexPurchaseMoves(
-  transaction: Transaction,
-  productId: string,
-  leaving: MovesByKey | undefined,
-  entering: MovesByKey,
-): void {
-  leaving?.forEach((change, key) => {
-    if (change?.kind === 'purchase')
-      transaction.set('deliveries', `${productId}/${key}`, undefined);
-  });
-  entering.forEach((change, key) => {
-    if (change?.kind === 'purchase') transaction.set('deliveries', `${productId}/${key}`, change);
-  });
+/** Leaves out the moves that a document's old and new copies share. */
+function changedMoves({ leaving, entering }: DocumentChanges): MoveChanges {
+  const old = new Map(
+    leaving.flatMap(({ effects }) => effects.stockMoves).map((move) => [move.id, move]),
+  );
+  const changed: StockMove[] = [];
+  for (const move of entering.flatMap(({ effects }) => effects.stockMoves)) {
+    const previous = old.get(move.id);
+    if (previous && JSON.stringify(previous) === JSON.stringify(move)) old.delete(move.id);
+    else changed.push(move);
+  }
+  return { leaving: [...old.values()], entering: changed };
+}
+
+function listMove(transaction: Transaction, move: StockMove, isListed: boolean): void {
+  const { id, change } = move;
+  const key = (): string => `${moveKey(move)}/${id}`;
+  if (change.kind === 'purchase') {
+    transaction.set('deliveries', key(), isListed ? change : undefined);
+  } else if (change.kind === 'count' && change.unitCostPaisa !== undefined) {
+    transaction.set('typedCosts', key(), isListed ? change.unitCostPaisa : undefined);
+  }
 }

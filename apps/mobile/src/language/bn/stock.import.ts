@@ -77,6 +77,7 @@ export const importing: typeof english = {
     settled: 'শোধ',
     isOwed: 'পাবেন',
     owes: 'দেবেন',
+    gainOrLoss: 'বাড়তি বা ক্ষতি',
     averageCost: 'গড় কেনা দাম',
   },
   term: {

@@ -76,6 +76,7 @@ export const importing = {
     isOwed: 'Is owed',
     owes: 'Owes',
     averageCost: 'Average cost',
+    gainOrLoss: 'Gain or loss',
   },
   term: {
     settlement: 'Settlement',

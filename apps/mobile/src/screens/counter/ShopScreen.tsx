@@ -1,9 +1,8 @@
 import { dateOf, type Day, shiftDay } from '@jorakhata/domain/calendar';
 import { OPENING_CASH_ID } from '@jorakhata/domain/counter/cashbox';
-import { isSoldWithoutCost } from '@jorakhata/domain/counter/late-cost';
 import { cashOf, profitOf, type Totals } from '@jorakhata/domain/documents/totals';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
-import { NO_STOCK } from '@jorakhata/domain/stock/level';
+import { isSoldWithoutCost, NO_STOCK } from '@jorakhata/domain/stock/level';
 import { needsRestocking } from '@jorakhata/domain/stock/status';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -27,7 +26,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
 import { joinWithDots } from '@/language/join-with-dots';
-import { RECENT_DAYS } from '@/services/counter/late-costs';
 import { toneOfBalance } from '@/theme/colours';
 
 export function ShopScreen(): ReactNode {
@@ -226,6 +224,9 @@ function Tile({ icon, label, onPress }: TileProps): ReactNode {
     </Pressable>
   );
 }
+
+/** The chart shows today and this many earlier days. */
+const RECENT_DAYS = 6;
 
 function WeekCard({ today }: { today: Day }): ReactNode {
   const { t } = useTranslation();

@@ -7,6 +7,8 @@ import {
 } from '@jorakhata/domain/documents/stock';
 import { type CountDifference, countDifferenceOf } from '@jorakhata/domain/stock/level';
 import type { Books } from '@/database/books';
+import { valuedMovesOf } from '@/database/history';
+import { levelOf } from '@/database/selectors';
 import { levelBefore } from './stock-history';
 import { readTallies } from './stock-take';
 
@@ -37,9 +39,9 @@ export async function stockRecordOf(
     return { record, lines: await Promise.all(lines) };
   }
   if (record.kind !== 'writeOff') return null;
-  const lines = record.items.map(({ productId, qty, costPaisa }) => ({
+  const lines = (await valuedMovesOf(books, record)).map(({ productId, change, gainPaisa }) => ({
     productId,
-    difference: { qty: -qty, valuePaisa: costPaisa && -costPaisa },
+    difference: { qty: change.qty ?? 0, valuePaisa: gainPaisa },
   }));
   return { record, lines };
 }
@@ -47,8 +49,8 @@ export async function stockRecordOf(
 /** Compares with the stock at the time of the count, so that later sales are not a difference. */
 async function withDifference(books: Books, item: CountItem, at: Instant): Promise<CountedLine> {
   if (item.qty === undefined) return item;
-  return {
-    ...item,
-    difference: countDifferenceOf(await levelBefore(books, item.productId, at), item.qty),
-  };
+  const before = await levelBefore(books, item.productId, at);
+  const { firstCostMilliPaisa } = levelOf(books.state.getState(), item.productId);
+  const costMilliPaisa = before.costMilliPaisa ?? firstCostMilliPaisa;
+  return { ...item, difference: countDifferenceOf({ ...before, costMilliPaisa }, item.qty) };
 }

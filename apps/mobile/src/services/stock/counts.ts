@@ -1,8 +1,6 @@
 import { MAX_ITEMS } from '@jorakhata/domain/documents/base';
 import type { CountItem, WriteOff } from '@jorakhata/domain/documents/stock';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
-import { costOf } from '@jorakhata/domain/stock/level';
-import { levelOf } from '@/database/selectors';
 import { type Action, runAction } from '../action';
 import type { ShopSession } from '../shop-session';
 
@@ -20,7 +18,7 @@ export function countProduct(shop: ShopSession, productId: string, qty: Quantity
   return runAction(shop, (action) => saveCounts(action, [{ productId, qty }]));
 }
 
-/** Takes unsold goods out of stock, as a loss at today's average cost. */
+/** Takes unsold goods out of stock, as a loss at their cost. */
 export function writeOff(
   shop: ShopSession,
   productId: string,
@@ -33,7 +31,7 @@ export function writeOff(
       id: shop.clock.newId(),
       date: shop.clock.today(),
       reason,
-      items: [{ productId, qty, costPaisa: costOf(levelOf(action.state, productId), qty) }],
+      items: [{ productId, qty }],
     }),
   );
 }

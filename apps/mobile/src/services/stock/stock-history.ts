@@ -8,14 +8,15 @@ import {
 import type { BillItem } from '@jorakhata/domain/documents/bill';
 import type { BookDocument } from '@jorakhata/domain/documents/document';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
-import { NO_STOCK, type PurchaseMove, type StockLevel } from '@jorakhata/domain/stock/level';
+import { NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
+import type { PurchaseMove } from '@jorakhata/domain/stock/move';
 import { PACE_DAYS, type SalesPace } from '@jorakhata/domain/stock/reorder';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { Books } from '@/database/books';
 import { documentsById, type MoveLine, movesOf } from '@/database/history';
-import { levelBeforeMove, stepsSince, timeOfMove } from '@/database/indexes/moves';
 import { levelOf } from '@/database/selectors';
-import { toSortableKey } from '@/database/tables';
+import { StoredMoves } from '@/database/stock/stored-moves';
+import { fromSortableKey } from '@/database/tables';
 
 export async function levelBefore(
   books: Books,
@@ -24,7 +25,7 @@ export async function levelBefore(
 ): Promise<StockLevel> {
   const stock = books.state.getState().stock.get(productId);
   if (!stock || stock.lastMovedAt < at) return stock ?? NO_STOCK;
-  return levelBeforeMove(books.read, productId, toSortableKey(at));
+  return new StoredMoves(books.read, productId).levelBefore(at);
 }
 
 /** The stock at the close of each recent day, oldest first. */
@@ -47,8 +48,7 @@ export async function paceOf(books: Books, productId: string, today: Day): Promi
 
   const start = dateOf(shiftDay(today, 1 - PACE_DAYS)).getTime();
   const before = await levelBefore(books, productId, start);
-  const [first] = await books.read.range('moves', { prefix: `${productId}/`, limit: 1 });
-  const since = Math.max(start, first ? timeOfMove(first[0]) : start);
+  const since = Math.max(start, (await new StoredMoves(books.read, productId).firstMovedAt()) ?? 0);
   return {
     soldQty: Math.max(0, soldQty - before.soldQty),
     days: Math.max(1, differenceInCalendarDays(dateOf(today), since) + 1),
@@ -68,7 +68,7 @@ export async function purchaseMovesOf(
     reverse: true,
     limit,
   });
-  return rows.map(([key, move]) => ({ ...move, occurredAt: timeOfMove(key) }));
+  return rows.map(([key, move]) => ({ ...move, occurredAt: fromSortableKey(key) }));
 }
 
 export interface MoveWithDocument extends MoveLine {
@@ -104,8 +104,7 @@ export async function countedSince(
   const counted: string[] = [];
   for (const [productId, name] of new Map(items.map((item) => [item.productId, item.name]))) {
     if (productId === undefined || (stock.get(productId)?.lastMovedAt ?? 0) <= since) continue;
-    const steps = await stepsSince(books.read, productId, since);
-    if (steps.some((step) => step.kind === 'count' && step.qty !== undefined)) counted.push(name);
+    if (await new StoredMoves(books.read, productId).isCountedAfter(since)) counted.push(name);
   }
   return counted;
 }

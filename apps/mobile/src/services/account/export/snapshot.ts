@@ -18,7 +18,7 @@ type Terms = Ledger['type'] &
   Ledger['mode'] &
   (typeof en)['stock']['reason'] &
   Texts['term'];
-type Days = AsyncIterable<{ day: Day; documents: BookDocument[] }>;
+export type Days = AsyncIterable<{ day: Day; documents: BookDocument[] }>;
 
 /** A consistent view of the books, with the translations that the export needs. */
 export interface Snapshot {
@@ -39,7 +39,7 @@ export type Column<Item> = [heading: keyof Texts['heading'], cellOf: (item: Item
 const WHOLE = { returnObjects: true } as const;
 
 /** Runs `work` in a transaction, so that no save or pull changes the books while it reads. */
-export function withSnapshot(
+export async function withSnapshot(
   { books, preferences }: ShopSession,
   onProgress: OnProgress,
   work: (snapshot: Snapshot) => Promise<void>,
@@ -55,6 +55,7 @@ export function withSnapshot(
     ...t('stock.import.term', WHOLE),
   };
 
+  await books.catchUp();
   return books.transact(async ({ committed: read }, state) => {
     const storedDays = await findDays(read, () => onProgress(0));
     const dayCount = { asked: 0, read: 0 };

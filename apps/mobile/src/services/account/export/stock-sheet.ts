@@ -1,27 +1,22 @@
-import { dayOf } from '@jorakhata/domain/calendar';
-import { effectsOf } from '@jorakhata/domain/effects/effects';
-import { applyChange, costOf, NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
-import { compareText } from '@jorakhata/domain/text/order';
+import { costOf } from '@jorakhata/domain/stock/level';
+import { sourceOf } from '@jorakhata/domain/stock/move';
 import { contactCell } from './document-cells';
+import { foldedDays } from './folded-days';
 import { sheetOf, type Snapshot } from './snapshot';
 import { amountCell, dayCell, mapBatches, quantityCell, type Worksheet } from './worksheet';
 
 export function stockSheet(books: Snapshot): Worksheet {
   const { state, terms, format } = books;
-  const levels = new Map<string, StockLevel>();
-  const moves = mapBatches(books.days(), ({ day, documents }) =>
-    documents
-      .flatMap((document) => effectsOf(document).stockMoves.map((move) => ({ ...move, document })))
-      .filter(({ occurredAt }) => dayOf(occurredAt) === day)
-      .sort((a, b) => a.occurredAt - b.occurredAt || compareText(a.id, b.id))
-      .map(({ productId, change, document }) => {
-        const before = levels.get(productId) ?? NO_STOCK;
-        const after = applyChange(before, change);
-        levels.set(productId, after);
-        const cause = document.kind === 'writeOff' ? document.reason : change.kind;
-        return { product: state.product.get(productId), document, cause, before, after };
-      }),
-  );
+  const moves = mapBatches(foldedDays(books, books.days()), ({ documents, steps }) => {
+    const byId = new Map(documents.map((document) => [document.id, document]));
+    return steps.flatMap((step) => {
+      const { productId, change } = step.move;
+      const document = byId.get(sourceOf(step.move).documentId);
+      if (!document) return [];
+      const cause = document.kind === 'writeOff' ? document.reason : change.kind;
+      return { ...step, product: state.product.get(productId), document, cause };
+    });
+  });
 
   return sheetOf(books, 'moves', moves, [
     ['date', ({ document }) => dayCell(document.date)],
@@ -32,6 +27,7 @@ export function stockSheet(books: Snapshot): Worksheet {
     ['stockAfter', ({ after }) => quantityCell(after.stockQty)],
     ['unit', ({ product }) => product && format.unit(product.unit)],
     ['averageCost', ({ after }) => amountCell(costOf(after))],
+    ['gainOrLoss', ({ move }) => amountCell(move.gainPaisa)],
     ['note', ({ document }) => document.note],
   ]);
 }

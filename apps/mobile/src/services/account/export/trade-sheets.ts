@@ -1,18 +1,16 @@
-import { type Bill, itemCost } from '@jorakhata/domain/documents/bill';
+import type { Bill } from '@jorakhata/domain/documents/bill';
 import { type BookDocument, isBill, isReturn } from '@jorakhata/domain/documents/document';
 import type { GoodsReturn } from '@jorakhata/domain/documents/goods-return';
+import { effectsOf } from '@jorakhata/domain/effects/effects';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
+import { costOfMove } from '@jorakhata/domain/stock/earnings';
+import { sourceOf } from '@jorakhata/domain/stock/move';
+import { withStoredValue } from '@/database/stock/stored-moves';
 import { contactCell, statusCell } from './document-cells';
+import { type FoldedDay, foldedDays } from './folded-days';
 import { byDate, type Column, sheetOf, type Snapshot } from './snapshot';
-import {
-  amountCell,
-  type Batches,
-  dayCell,
-  mapBatches,
-  quantityCell,
-  type Worksheet,
-} from './worksheet';
+import { amountCell, dayCell, mapBatches, quantityCell, type Worksheet } from './worksheet';
 
 interface NumberedTrade {
   trade: Bill | GoodsReturn;
@@ -44,16 +42,34 @@ async function tradesAmong(
     });
 }
 
-function linesOf({ trade, receiptNo }: NumberedTrade): TradeLine[] {
-  if (isReturn(trade)) return trade.items.map((item) => ({ trade, receiptNo, ...item }));
-  return trade.items.map((item) => ({ trade, receiptNo, ...item, costPaisa: itemCost(item) }));
+async function linesOn(
+  books: Snapshot,
+  { day, documents, steps }: FoldedDay,
+): Promise<TradeLine[]> {
+  const folded = new Map(steps.map(({ move }) => [move.id, move]));
+  const lines: TradeLine[] = [];
+  for (const numbered of await tradesAmong(
+    books,
+    documents.filter(({ date }) => date === day),
+  )) {
+    const costs = new Map<number, Paisa | undefined>();
+    for (const move of effectsOf(numbered.trade).stockMoves) {
+      // A move's event time can be on another day than its document's date.
+      const valued = folded.get(move.id) ?? (await withStoredValue(books.read, move));
+      costs.set(sourceOf(move).lineIndex, costOfMove(valued));
+    }
+    numbered.trade.items.forEach((item, index) => {
+      lines.push({ ...numbered, ...item, costPaisa: costs.get(index) });
+    });
+  }
+  return lines;
 }
 
 /** One sheet of sales, purchases and returns, and one of their lines. */
 export function tradeSheets(books: Snapshot): Worksheet[] {
   const { terms, format } = books;
-  const trades = (): Batches<NumberedTrade> => byDate(books, (day) => tradesAmong(books, day));
-  const lines = mapBatches(trades(), (some) => some.flatMap(linesOf));
+  const trades = byDate(books, (day) => tradesAmong(books, day));
+  const lines = mapBatches(foldedDays(books, books.days()), (day) => linesOn(books, day));
   const sharedColumns: Column<NumberedTrade>[] = [
     ['date', ({ trade }) => dayCell(trade.date)],
     ['type', ({ trade }) => terms[trade.kind]],
@@ -63,7 +79,7 @@ export function tradeSheets(books: Snapshot): Worksheet[] {
   ];
 
   return [
-    sheetOf(books, 'bills', trades(), [
+    sheetOf(books, 'bills', trades, [
       ...sharedColumns,
       ['discount', ({ trade }) => (isBill(trade) ? amountCell(trade.discountPaisa) : undefined)],
       ['total', ({ trade }) => amountCell(trade.totalPaisa)],

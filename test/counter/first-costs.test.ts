@@ -1,8 +1,7 @@
 import { shiftDay } from '@jorakhata/domain/calendar';
 import type { Product } from '@jorakhata/domain/stock/product';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { allTimeTotals } from '@/database/selectors';
-import { watchLateCosts } from '@/services/counter/late-costs';
 import { voidDocument } from '@/services/documents';
 import { changeProduct } from '@/services/stock/products';
 import { reviewItems } from '@/services/sync/review';
@@ -13,48 +12,42 @@ import { buy, newProduct, packOf, profit, returnGoods, sell } from './counter';
 const market = openMarket();
 const BOX = packOf('box', 6, 540);
 
-function watched(phone: Phone) {
-  onTestFinished(watchLateCosts(phone));
-  return phone;
-}
-
 const uncostedTea = (phone: Phone) => newProduct(phone, 'Tea', { price: 100, packs: [BOX] });
 const typeCost = (phone: Phone, { id }: Product, cost: number) =>
   changeProduct(phone, id, {}, { unitCostPaisa: taka(cost) });
 
-async function earnings(phone: Phone) {
-  await phone.books.idle();
+function earnings(phone: Phone) {
   return { profit: profit(phone), uncosted: allTimeTotals(stateOf(phone)).uncostedPaisa / 100 };
 }
 
 test('a cost typed later brings sales and their returns into profit, and a second cost changes nothing', async () => {
-  const phone = watched(await offlinePhone());
+  const phone = await offlinePhone();
   const tea = await uncostedTea(phone);
   await sell(phone, tea, { qty: 2 });
   await returnGoods(phone, (await sell(phone, tea, { pack: BOX })).id, { qty: 1 });
-  expect(await earnings(phone)).toEqual({ profit: 0, uncosted: 650 });
+  expect(earnings(phone)).toEqual({ profit: 0, uncosted: 650 });
 
   await typeCost(phone, tea, 70);
-  expect(await earnings(phone)).toEqual({ profit: 160, uncosted: 0 });
+  expect(earnings(phone)).toEqual({ profit: 160, uncosted: 0 });
   await typeCost(phone, tea, 80);
-  expect(await earnings(phone)).toEqual({ profit: 160, uncosted: 0 });
+  expect(earnings(phone)).toEqual({ profit: 160, uncosted: 0 });
 });
 
-test('a late purchase gives its cost to the sales of the last seven days, and no older one', async () => {
-  const phone = watched(await offlinePhone());
+test('a late purchase gives its cost to every earlier sale, however old', async () => {
+  const phone = await offlinePhone();
   const tea = await uncostedTea(phone);
   await sell(phone, tea, { qty: 2 }, { date: shiftDay(phone.clock.today(), -6) });
-  await sell(phone, tea, { qty: 1 }, { date: shiftDay(phone.clock.today(), -7) });
+  await sell(phone, tea, { qty: 1 }, { date: shiftDay(phone.clock.today(), -400) });
   await buy(phone, tea, { qty: 10, price: 75 });
-  expect(await earnings(phone)).toEqual({ profit: 50, uncosted: 100 });
+  expect(earnings(phone)).toEqual({ profit: 75, uncosted: 0 });
 });
 
 async function twoPhonesWithASale() {
-  const owner = watched(await market.shop());
+  const owner = await market.shop();
   const tea = await uncostedTea(owner);
   const sale = await sell(owner, tea, { qty: 3 });
   await owner.sync.once();
-  return { owner, helper: watched(await market.phoneOf(owner)), tea, sale };
+  return { owner, helper: await market.phoneOf(owner), tea, sale };
 }
 
 test.each([
@@ -68,7 +61,7 @@ test.each([
   await syncAll(owner, helper);
   await syncAll(helper, owner);
   for (const phone of [owner, helper]) {
-    expect(await earnings(phone)).toEqual({ profit: day.profit, uncosted: 0 });
+    expect(earnings(phone)).toEqual({ profit: day.profit, uncosted: 0 });
     expect(reviewItems(stateOf(phone))).toEqual([]);
   }
 });
@@ -77,7 +70,7 @@ test('filling in a cost does not bring back a sale that another phone voided', a
   const { owner, helper, tea, sale } = await twoPhonesWithASale();
   await voidDocument(helper, sale.id);
   await typeCost(owner, tea, 70);
-  expect(await earnings(owner)).toEqual({ profit: 90, uncosted: 0 });
+  expect(earnings(owner)).toEqual({ profit: 90, uncosted: 0 });
   await syncAll(owner, helper);
   expect([cash(owner), profit(owner)]).toEqual([0, 0]);
 });

@@ -1,0 +1,134 @@
+import type { Instant } from '@jorakhata/domain/calendar';
+import { foldMoves, saleOf } from '@jorakhata/domain/stock/fold';
+import { NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
+import { compareMoves, type ValuedMove } from '@jorakhata/domain/stock/move';
+import { type RunSummary, summaryFrom, summaryOf } from '@jorakhata/domain/stock/run-summary';
+import type { BooksState } from '../state';
+import type { Transaction } from '../transaction';
+import { type EditedRun, EditedRuns, type MoveChanges, moveKey, RUN_LENGTH } from './edited-runs';
+import { packMoves } from './move-rows';
+
+/** How many runs one transaction reads only to value them again. The rest wait in `staleStock`. */
+const RUNS_PER_TRANSACTION = 20;
+
+const NEVER_MOVED = { ...NO_STOCK, lastMovedAt: -1, looseMoveCount: 0 };
+
+/** How far a fold came: to the product's present level, or to a run that it had no time for. */
+type Progress = { level: StockLevel } | { staleFrom: Instant; firstCostMilliPaisa?: number };
+
+/** One transaction's work on moves, their values, and the stock that follows from them. */
+export class StockUpdate {
+  /** Every move that came, went or changed its value. */
+  readonly changes: MoveChanges[] = [];
+  private runsLeft = RUNS_PER_TRANSACTION;
+
+  constructor(
+    private readonly transaction: Transaction,
+    private readonly state: Pick<BooksState, 'stock' | 'staleStock'>,
+  ) {}
+
+  /** Call it once for a product. */
+  async edit(productId: string, edits: MoveChanges): Promise<void> {
+    const isAppended = edits.leaving.length === 0 && this.append(productId, edits.entering);
+    if (!isAppended) await this.refold(productId, edits);
+  }
+
+  /** Goes on with the folds that earlier transactions left unfinished. */
+  async catchUp(): Promise<void> {
+    for (const productId of this.state.staleStock.keys()) {
+      await this.refold(productId, { leaving: [], entering: [] });
+      if (--this.runsLeft <= 0) return;
+    }
+  }
+
+  /** Adds a product's newest moves without a read, unless they have to do with earlier ones. */
+  private append(productId: string, moves: ValuedMove[]): boolean {
+    const stock = this.state.stock.get(productId);
+    const { lastMovedAt, looseMoveCount: looseBefore, ...level } = stock ?? NEVER_MOVED;
+    const looseMoveCount = looseBefore + moves.length;
+    const reachesBack = ({ occurredAt, change }: ValuedMove): boolean =>
+      occurredAt <= lastMovedAt || change.kind === 'saleReturn';
+    if (looseMoveCount >= RUN_LENGTH || moves.some(reachesBack)) return false;
+
+    const steps = foldMoves(level, moves.sort(compareMoves), level);
+    const [first, last] = [steps[0], steps.at(-1)];
+    if (!first || !last) return true;
+    const givesFirstCost = last.after.firstCostMilliPaisa !== level.firstCostMilliPaisa;
+    if (givesFirstCost && (stock || steps.length > 1)) return false;
+
+    const entering = steps.map(({ move }) => move);
+    const end = { lastMovedAt: last.move.occurredAt, looseMoveCount };
+    this.transaction.set('moves', moveKey(first.move), packMoves(entering));
+    this.transaction.set('stock', productId, { ...last.after, ...end });
+    this.changes.push({ leaving: [], entering });
+    return true;
+  }
+
+  private async refold(productId: string, edits: MoveChanges): Promise<void> {
+    const { transaction, state } = this;
+    const stock = state.stock.get(productId) ?? NO_STOCK;
+    const since = [...edits.leaving, ...edits.entering].reduce(
+      (earliest, { occurredAt }) => Math.min(earliest, occurredAt),
+      state.staleStock.get(productId) ?? Infinity,
+    );
+
+    const edited = new EditedRuns(transaction, productId);
+    const before = await edited.reachBackTo(since);
+    await edited.edit(edits, before);
+    const end = await edited.end();
+    const progress = await this.fold(edited, before, stock.firstCostMilliPaisa);
+    this.changes.push(edited.write());
+
+    if ('level' in progress) {
+      transaction.set('stock', productId, end && { ...progress.level, ...end });
+      if (state.staleStock.has(productId)) transaction.set('staleStock', productId, undefined);
+    } else {
+      const { staleFrom, firstCostMilliPaisa } = progress;
+      transaction.set('stock', productId, end && { ...stock, firstCostMilliPaisa, ...end });
+      transaction.set('staleStock', productId, staleFrom);
+    }
+  }
+
+  /** Takes the first cost to be as it was. If it proves otherwise, starts from the first move. */
+  private async fold(
+    edited: EditedRuns,
+    before: StockLevel,
+    firstCostMilliPaisa: number | undefined,
+  ): Promise<Progress> {
+    let level = before;
+    for (const run of edited.runs) {
+      let summary = run.summary && summaryFrom(level, run.summary, firstCostMilliPaisa);
+      if (!summary && !run.moves && this.runsLeft-- <= 0) {
+        return { staleFrom: run.endsAt, firstCostMilliPaisa };
+      }
+      summary ??= await valueRun(edited, run, level, firstCostMilliPaisa);
+      edited.summarise(run, summary);
+      level = summary.after;
+      if ((level.firstCostMilliPaisa ?? firstCostMilliPaisa) !== firstCostMilliPaisa) break;
+    }
+    if (level.firstCostMilliPaisa === firstCostMilliPaisa) return { level };
+    return this.fold(edited, await edited.reachBackTo(0), level.firstCostMilliPaisa);
+  }
+}
+
+async function valueRun(
+  edited: EditedRuns,
+  run: EditedRun,
+  before: StockLevel,
+  firstCostMilliPaisa: number | undefined,
+): Promise<RunSummary> {
+  const moves = await edited.read(run);
+  const sales = new Map<ValuedMove, ValuedMove | undefined>();
+  for (const move of moves) {
+    const soldAt = move.change.kind === 'saleReturn' ? move.change.sale?.occurredAt : undefined;
+    if (soldAt === undefined || soldAt >= run.startsAt) continue;
+    sales.set(move, saleOf(move, await edited.around(soldAt)));
+  }
+
+  const steps = foldMoves(before, moves, {
+    firstCostMilliPaisa,
+    costWhenSold: (move) => sales.get(move)?.costMilliPaisa,
+  });
+  run.moves = steps.map(({ move }) => move);
+  return summaryOf(before, steps);
+}

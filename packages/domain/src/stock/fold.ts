@@ -1,0 +1,101 @@
+import { applyChange } from './costing';
+import type { StockLevel } from './level';
+import { isShortOf, type MoveValue, type StockChange, type ValuedMove } from './move';
+
+export interface FoldStep {
+  move: ValuedMove;
+  after: StockLevel;
+}
+
+/** What a fold over some of a product's moves needs to know of the rest. */
+interface OtherMoves {
+  /** The product's first cost, which the moves before it take. It changes no level. */
+  firstCostMilliPaisa?: number;
+  /** What a return's goods left at, when their sale came before these moves. */
+  costWhenSold?: (saleReturn: ValuedMove) => number | undefined;
+}
+
+/**
+ * Values one product's moves, which must be in order and include all that share an event time.
+ * A move that already has the right value comes back as the same object.
+ */
+export function foldMoves(
+  start: StockLevel,
+  moves: readonly ValuedMove[],
+  { firstCostMilliPaisa, costWhenSold }: OtherMoves = {},
+): FoldStep[] {
+  const steps: FoldStep[] = [];
+  const valued: ValuedMove[] = [];
+  let level = start;
+
+  for (const { move, shorts } of withShorts(moves)) {
+    const leftAt =
+      move.change.kind === 'saleReturn'
+        ? (saleOf(move, valued)?.costMilliPaisa ?? costWhenSold?.(move))
+        : undefined;
+    const cost = leftAt ?? level.costMilliPaisa ?? firstCostMilliPaisa;
+
+    // Each report of short goods takes the delivery again from the start, that much smaller.
+    let { change } = move;
+    let outcome = applyChange(level, change, cost);
+    const { after } = outcome;
+    const shortSteps = shorts.map((short) => {
+      change = lessShort(change, short.change);
+      outcome = applyChange(level, change, cost);
+      const { costMilliPaisa } = outcome;
+      return { move: withValue(short, { costMilliPaisa }), after: outcome.after };
+    });
+
+    const step = { move: withValue(move, outcome), after };
+    valued.push(step.move);
+    steps.push(step, ...shortSteps);
+    level = outcome.after;
+  }
+  return steps;
+}
+
+/** The level after each of some moves that have their values already. */
+export function replayMoves(start: StockLevel, moves: readonly ValuedMove[]): FoldStep[] {
+  const steps = foldMoves(start, moves, { costWhenSold: (move) => move.costMilliPaisa });
+  return steps.map(({ move, after }, index) => ({ move: moves[index] ?? move, after }));
+}
+
+/** The sale that a customer's return takes back, if it is among these moves. */
+export function saleOf(
+  { change }: ValuedMove,
+  moves: readonly ValuedMove[],
+): ValuedMove | undefined {
+  const sale = change.kind === 'saleReturn' ? change.sale : undefined;
+  const sales = moves.filter(
+    (move) => move.occurredAt === sale?.occurredAt && move.change.kind === 'sale',
+  );
+  return sales.find(({ id }) => id === sale?.id) ?? sales[0];
+}
+
+interface Delivery {
+  move: ValuedMove;
+  shorts: ValuedMove[];
+}
+
+function withShorts(moves: readonly ValuedMove[]): Delivery[] {
+  const deliveries: Delivery[] = [];
+  for (const move of moves) {
+    const last = deliveries.at(-1);
+    if (last && isShortOf(move, last.move)) last.shorts.push(move);
+    else deliveries.push({ move, shorts: [] });
+  }
+  return deliveries;
+}
+
+function lessShort(delivery: StockChange, short: StockChange): StockChange {
+  if (!('totalPaisa' in delivery && 'totalPaisa' in short)) return delivery;
+  const totalPaisa = delivery.totalPaisa - short.totalPaisa;
+  return { ...delivery, qty: delivery.qty + short.qty, totalPaisa };
+}
+
+function withValue(move: ValuedMove, value: MoveValue): ValuedMove {
+  const { costMilliPaisa } = value;
+  const gainPaisa = value.gainPaisa === 0 ? undefined : value.gainPaisa;
+  const isSame = move.costMilliPaisa === costMilliPaisa && move.gainPaisa === gainPaisa;
+  return isSame ? move : { ...move, costMilliPaisa, gainPaisa };
+}

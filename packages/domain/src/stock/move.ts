@@ -1,0 +1,81 @@
+import type { Day, Instant } from '../calendar';
+import type { Paisa } from '../money/amount';
+import type { Quantity } from '../money/quantity';
+import { compareText } from '../text/order';
+
+/** A line of a bill or a return. `totalPaisa` is after its share of the discount. */
+interface Traded {
+  qty: Quantity;
+  totalPaisa: Paisa;
+}
+
+export interface PurchaseMove extends Traded {
+  kind: 'purchase';
+  supplierId?: string;
+}
+
+export interface SaleReturnMove extends Traded {
+  kind: 'saleReturn';
+  /** The event time and the move id of the sale. */
+  sale?: Pick<StockMove, 'occurredAt' | 'id'>;
+  /** Goods that were refunded and do not go back into stock. `qty` is then zero. */
+  damagedQty?: Quantity;
+}
+
+export interface CountMove {
+  kind: 'count';
+  qty?: Quantity;
+  unitCostPaisa?: Paisa;
+}
+
+/** What a move does, in the product's base unit. Goods that leave have a `qty` below zero. */
+export type StockChange =
+  | CountMove
+  | PurchaseMove
+  | SaleReturnMove
+  | ({ kind: 'sale' | 'purchaseReturn' } & Traded)
+  | { kind: 'writeOff'; qty: Quantity };
+
+export interface StockMove {
+  /** Orders moves that share an event time. */
+  id: string;
+  productId: string;
+  occurredAt: Instant;
+  /** Its document's date: the day that its profit, gain or loss belongs to. */
+  date: Day;
+  change: StockChange;
+}
+
+/** What the stock fold works out for a move. */
+export interface MoveValue {
+  /** What one base unit of a sale or a customer's return cost. Absent while that is unknown. */
+  costMilliPaisa?: number;
+  /** Below zero for a loss, and absent for neither. */
+  gainPaisa?: Paisa;
+}
+
+export type ValuedMove = StockMove & MoveValue;
+
+/** The order of the stock fold. */
+export function compareMoves(a: StockMove, b: StockMove): number {
+  return a.occurredAt - b.occurredAt || compareText(a.id, b.id);
+}
+
+export function moveId(documentId: string, lineIndex: number): string {
+  return `${documentId}.${lineIndex.toString(36).padStart(2, '0')}`;
+}
+
+/** Short goods sort straight after the move that delivered them. */
+export function shortMoveId(deliveryId: string, ownId: string): string {
+  return `${deliveryId}.${ownId}`;
+}
+
+export function isShortOf(move: StockMove, delivery: StockMove): boolean {
+  return move.occurredAt === delivery.occurredAt && move.id.startsWith(`${delivery.id}.`);
+}
+
+/** The document and the line that made a move. */
+export function sourceOf({ id }: Pick<StockMove, 'id'>): { documentId: string; lineIndex: number } {
+  const [documentId = '', line = ''] = id.split('.').slice(-2);
+  return { documentId, lineIndex: parseInt(line, 36) };
+}
