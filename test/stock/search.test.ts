@@ -5,7 +5,7 @@ import {
   type ProductOrder,
   productSummaryOf,
 } from '@/services/stock/product-list';
-import { searchProducts } from '@/services/stock/product-search';
+import { doubleOf, onlyProductFor, searchProducts } from '@/services/stock/product-search';
 import { changeProduct } from '@/services/stock/products';
 import { newProduct } from '../counter/counter';
 import { offlinePhone, type Phone, stateOf, taka, units } from '../support/phones';
@@ -64,6 +64,11 @@ test.each([
   ['04124498', ['আলু বোখারা']],
   ['01089411005003921728063010AB12', ['chinigura rice']],
   ['.*', []],
+  ['soybean', [SOYBEAN]],
+  ['soyabin tel', [SOYBEAN]],
+  ['মিনিকেট', ['Miniket rice']],
+  ['চিনি ৫০০', ['Sugar 500 g']],
+  ['চিনি ২৫০', []],
 ])('searching for %s', (query, names) => {
   expect(search(shop, query)).toEqual(names);
 });
@@ -77,6 +82,33 @@ test('the search follows a rename and an archiving, and never shows another user
   expect(search(other, '')).toEqual(['Black tea', 'Salt']);
   await changeProduct(other, salt.id, { archived: true });
   expect([search(other, ''), search(shop, 'tea')]).toEqual([['Black tea'], []]);
+});
+
+test('a match by sound comes after exact ones in any order, and never settles which is meant', async () => {
+  const other = await offlinePhone();
+  const rice = await newProduct(other, 'মোটা চাল', { price: 50, cost: 40, stock: 100 });
+  await newProduct(other, 'Chalk', { price: 5, cost: 4, stock: 1 });
+  expect(namesOf(listProducts(stateOf(other), 'chal', 'all', 'value'))).toEqual([
+    'Chalk',
+    'মোটা চাল',
+  ]);
+  expect(onlyProductFor(stateOf(other).product, 'mota')).toBeUndefined();
+  expect(onlyProductFor(stateOf(other).product, 'মোটা').id).toBe(rice.id);
+
+  await changeProduct(other, rice.id, { name: 'আতপ চাল' });
+  expect([search(other, 'mota'), search(other, 'atop chal')]).toEqual([[], ['আতপ চাল']]);
+});
+
+test.each([
+  ['Soybean oil', SOYBEAN],
+  ['চাল মিনিকেট', 'Miniket rice'],
+  ['চিনি ০.৫ কেজি', 'Sugar 500 g'],
+  ['old  RICE', 'Old rice'],
+  ['চিনি ১ কেজি', undefined],
+  ['চাল', undefined],
+  ['', undefined],
+])('a new product "%s" may be a double of %s', (name, double) => {
+  expect(doubleOf(stateOf(shop).product, name)?.name).toBe(double);
 });
 
 test('the summary counts each chip, and values only what is in stock', () => {

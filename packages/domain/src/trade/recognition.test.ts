@@ -43,6 +43,7 @@ test('one barcode is one thing, whether it is called a bottle or a piece', () =>
 test.each([
   ['two products share the name', {}, [{ name: sack.name }, { name: sack.name }]],
   ['the units cannot be related', {}, [{ name: sack.name, unit: 'packet' }]],
+  ['the name only sounds the same', {}, [{ name: 'মিনিকেট রাইস' }]],
   ['the product is archived', {}, [{ name: sack.name, archived: true }]],
   ['the code is a shop’s own', { barcode: '2000000000091' }, [{ barcodes: ['2000000000091'] }]],
 ])('nothing is guessed when %s', (_, goods, own) => {

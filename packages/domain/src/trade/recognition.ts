@@ -4,6 +4,7 @@ import { codeKey } from '../stock/barcode/code';
 import { isInStoreCode } from '../stock/barcode/in-store';
 import { indexByCode } from '../stock/barcode/lookup';
 import type { Product } from '../stock/product';
+import { goodsLike } from '../stock/similar-goods';
 import { isSoldLoose } from '../stock/units';
 import { matchKey } from '../text/search';
 import { type Mapping, type MatchTarget, parseItemKey } from './mapping';
@@ -60,15 +61,8 @@ function sharesBarcode(
 
 /** The few products worth offering when a person is asked to match the goods. */
 export function similarProducts(goods: PartnerGoods, products: OwnGoods['products']): Product[] {
-  const words = matchKey(goods.name)
-    .split(' ')
-    .filter((word) => word.length > 2);
-  const sharing = [...indexOf(products).byName]
-    .map(([key, named]) => ({ named, shared: words.filter((word) => key.includes(word)).length }))
-    .filter(({ shared }) => shared > 0)
-    .sort((a, b) => b.shared - a.shared)
-    .flatMap(({ named }) => named);
-  return [...new Set([...exactMatches(goods, products), ...sharing])].slice(0, MAX_SUGGESTIONS);
+  const alike = goodsLike(goods.name, indexOf(products).onSale);
+  return [...new Set([...exactMatches(goods, products), ...alike])].slice(0, MAX_SUGGESTIONS);
 }
 
 function exactMatches({ name, barcode }: PartnerGoods, products: OwnGoods['products']): Product[] {
@@ -82,7 +76,7 @@ function exactMatches({ name, barcode }: PartnerGoods, products: OwnGoods['produ
 const indexOf = oncePerMap((products: OwnGoods['products']) => {
   const onSale = [...products.values()].filter(({ archived }) => !archived);
   const byName = groupBy(onSale, ({ name }) => matchKey(name));
-  return { withCode: indexByCode(onSale), byName };
+  return { onSale, withCode: indexByCode(onSale), byName };
 });
 
 /** Having mapped a partner's sack of rice says which product their loose rice is, too. */

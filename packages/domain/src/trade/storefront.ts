@@ -2,9 +2,11 @@ import type { Bill } from '../documents/bill';
 import type { Paisa } from '../money/amount';
 import { indexByCode } from '../stock/barcode/lookup';
 import { categoriesOf, type Category } from '../stock/categories';
+import { goodsSynonyms } from '../stock/goods-name';
 import type { Product } from '../stock/product';
 import { compareText } from '../text/order';
 import { matchKey, wordMatcher } from '../text/search';
+import { SoundIndex } from '../text/sound-search';
 import { type CatalogItem, type CatalogListing, listingsOf } from './catalog';
 import type { MatchTarget } from './mapping';
 import { type OwnGoods, recogniseGoods } from './recognition';
@@ -15,7 +17,7 @@ export interface Storefront {
   listings: Map<string, CatalogListing>;
   targets: Map<string, MatchTarget>;
   lastPrices: Map<string, Paisa>;
-  /** Items by words of their name or category, or by a whole barcode: the supplier's or the buyer's. */
+  /** Items by name or category in either script, or by a whole barcode: the supplier's or the buyer's. */
   search: (query: string) => CatalogItem[];
 }
 
@@ -63,6 +65,7 @@ function searchOf(
       key: matchKey([item.name, item.category, ownProduct(item)?.name].join(' ')),
     }))
     .sort((a, b) => compareText(a.key, b.key));
+  const sounds = new SoundIndex(keyed, goodsSynonyms);
   const withCode = indexByCode(
     items.map((item) => ({
       item,
@@ -73,6 +76,7 @@ function searchOf(
   return (query) => {
     const coded = new Set(withCode(query).map(({ product }) => product.item));
     const matches = wordMatcher(query);
-    return keyed.filter(({ item, key }) => matches(key) || coded.has(item)).map(({ item }) => item);
+    const exact = keyed.filter(({ item, key }) => matches(key) || coded.has(item));
+    return exact.concat(...sounds.soundingLike(query)).map(({ item }) => item);
   };
 }

@@ -1,6 +1,7 @@
 import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
 import { inviteeFormSchema, nameOrPhone, partyFormSchema } from '@jorakhata/domain/ledger/forms';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -9,6 +10,7 @@ import { addContact } from '@/services/ledger/contacts';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/FormField';
 import { Sheet } from '../ui/Sheet';
+import { DoubleContactNotice } from './DoubleContactNotice';
 
 interface NewPartySheetProps {
   type: ContactType;
@@ -31,6 +33,7 @@ export function NewPartySheet({
   const start = nameOrPhone(typed);
   const schema = needsPhone ? inviteeFormSchema : partyFormSchema;
   const { control, handleSubmit, formState } = useSchemaForm(schema, start);
+  const name = useWatch({ control, name: 'name' });
   const close = useCloseGuard(formState.isDirty, onClose);
 
   const save = handleSubmit(async (details) => {
@@ -52,6 +55,7 @@ export function NewPartySheet({
         autoCapitalize="words"
         label={t('ledger.contact.name')}
       />
+      {!formState.isSubmitting && <DoubleContactNotice name={name} />}
       <FormField
         control={control}
         name="phone"

@@ -1,7 +1,7 @@
 import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useContactList } from '@/hooks/ledger/useContactList';
+import { type ListedContact, useContactList } from '@/hooks/ledger/useContactList';
 import { useFormat } from '@/hooks/useFormat';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
@@ -33,8 +33,10 @@ export function PartySheet({ type, title, onPick, onClear, onClose }: PartySheet
   const [query, setQuery] = useState('');
   const [isAdding, setAdding] = useState(false);
   const typed = query.trim();
+  const rankOf = ({ contact, isBySound }: ListedContact): number =>
+    isBySound ? 2 : Number(contact.type !== type);
   const listed = [...useContactList(typed, 'all', 'recent')]
-    .sort((a, b) => Number(b.contact.type === type) - Number(a.contact.type === type))
+    .sort((a, b) => rankOf(a) - rankOf(b))
     .slice(0, MOST_LISTED);
 
   function pick(contact: Contact | undefined): void {

@@ -1,20 +1,22 @@
-import { type Contact, CONTACT_TYPES } from '@jorakhata/domain/ledger/contact';
-import { DIRECTIONS, usualEntryMode } from '@jorakhata/domain/ledger/direction';
-import type { SpokenEntry } from '@jorakhata/domain/ledger/voice/spoken-entry';
+import { CONTACT_TYPES } from '@jorakhata/domain/ledger/contact';
+import { DIRECTIONS, ENTRY_MODES } from '@jorakhata/domain/ledger/direction';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { activeLinkOf } from '@/database/selectors';
-import type { SpokenEntryCorrection } from '@/hooks/ledger/useSpokenEntry';
+import type { PreviewedEntry, SpokenEntryCorrection } from '@/hooks/ledger/useSpokenEntry';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useToday } from '@/hooks/useToday';
+import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import { addContact } from '@/services/ledger/contacts';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card, Panel, Section } from '../ui/Card';
 import { Chips } from '../ui/Chips';
+import { DayField } from '../ui/DayField';
 import { Menu } from '../ui/Menu';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
@@ -25,15 +27,16 @@ import { typeAndPhone } from './wording';
 const INKS = { gave: 'away', got: 'toward' } as const;
 
 interface SpokenEntryPreviewProps {
-  entry: SpokenEntry<Contact>;
+  entry: PreviewedEntry;
   onCorrect: (correction: SpokenEntryCorrection) => void;
 }
 
 export function SpokenEntryPreview({ entry, onCorrect }: SpokenEntryPreviewProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
   const isNarrow = useIsNarrow();
-  const { contact, direction, amountPaisa } = entry;
+  const { contact, direction, amountPaisa, mode, date } = entry;
   const isLinked = useBooks((state) => activeLinkOf(state, contact?.id) !== undefined);
   return (
     <Section title={t('ledger.voice.preview')}>
@@ -55,9 +58,34 @@ export function SpokenEntryPreview({ entry, onCorrect }: SpokenEntryPreviewProps
         {!direction && <Notice text={t('ledger.voice.noDirection')} />}
         {amountPaisa === undefined && <Notice text={t('ledger.voice.noAmount')} />}
         {contact && direction && (
-          <Text size="small" ink="quiet">
-            {t(`ledger.entry.modeHint.${usualEntryMode(contact.type, direction)}`)}
-          </Text>
+          <View>
+            <Chips
+              label={t('ledger.entry.mode')}
+              value={mode}
+              onChange={(chosen) => onCorrect({ mode: chosen })}
+              options={ENTRY_MODES.map((value) => ({ value, label: t(`ledger.mode.${value}`) }))}
+            />
+            {mode ? (
+              <Text size="small" ink="quiet">
+                {t(`ledger.entry.modeHint.${mode}`)}
+              </Text>
+            ) : (
+              <Notice text={t('ledger.voice.noMode')} />
+            )}
+          </View>
+        )}
+        {contact && (
+          <DayField
+            label={t('kit.date')}
+            value={date ?? today}
+            onChange={(chosen) => onCorrect({ date: chosen })}
+          />
+        )}
+        {contact && !date && (
+          <Notice
+            text={t('ledger.voice.noDate')}
+            action={{ label: format.day(today, today), onPress: () => onCorrect({ date: today }) }}
+          />
         )}
       </Panel>
       {isLinked && (
@@ -79,7 +107,7 @@ const TYPE_ICONS = {
 } as const;
 
 interface SpokenContactProps {
-  entry: SpokenEntry<Contact>;
+  entry: PreviewedEntry;
   onPick: (contactId: string) => void;
 }
 
@@ -110,7 +138,10 @@ function SpokenContact({
               key={each.id}
               leading={<Avatar name={each.name} />}
               title={each.name}
-              subtitle={typeAndPhone(t, format, each)}
+              subtitle={joinWithDots(
+                typeAndPhone(t, format, each),
+                each.archived && t('ledger.filter.archived'),
+              )}
               value={t(contact ? 'ledger.voice.change' : 'ledger.voice.choose')}
               valueInk="primary"
               onPress={() => (contact ? setChoosing(true) : onPick(each.id))}

@@ -10,7 +10,7 @@ import { useShop } from '@/providers/contexts';
 import type { Till } from '@/services/counter/till';
 import { explainError } from '@/services/errors';
 import { productsWithCode } from '@/services/stock/barcode/product-codes';
-import { searchProducts } from '@/services/stock/product-search';
+import { onlyProductFor, searchProducts } from '@/services/stock/product-search';
 import { toast } from '../toast';
 import { useBooks } from '../useBooks';
 import { useFormat } from '../useFormat';
@@ -70,8 +70,8 @@ export function useProductPicker(till: Till, openSheet: OpenBillSheet): ProductP
     }
     const amountPaisa = amountIn(typed);
     if (amountPaisa !== undefined) return addAmount(amountPaisa);
-    const [named, another] = searchProducts(products, typed);
-    if (named && !another) pick(named);
+    const named = onlyProductFor(products, typed);
+    if (named) pick(named);
   }
 
   return { ...last, text, query, pick, addAmount, submit };
@@ -104,13 +104,8 @@ const MAX_SUGGESTIONS = 100;
 export function useProductSuggestions(query: string): Product[] {
   const products = useBooks((state) => state.product);
   const stock = useBooks((state) => state.stock);
-  return useMemo(
-    () =>
-      searchProducts(products, query)
-        .map((product) => ({ product, sales: stock.get(product.id)?.saleCount ?? 0 }))
-        .sort((a, b) => b.sales - a.sales)
-        .slice(0, MAX_SUGGESTIONS)
-        .map(({ product }) => product),
-    [products, stock, query],
-  );
+  return useMemo(() => {
+    const mostSold = ({ id }: Product): number => -(stock.get(id)?.saleCount ?? 0);
+    return searchProducts(products, query, mostSold).slice(0, MAX_SUGGESTIONS);
+  }, [products, stock, query]);
 }

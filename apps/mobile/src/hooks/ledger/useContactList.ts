@@ -1,9 +1,12 @@
 import { type Day, dayOf } from '@jorakhata/domain/calendar';
+import { oncePerMap } from '@jorakhata/domain/collections';
 import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { compareText } from '@jorakhata/domain/text/order';
+import { titleSynonyms } from '@jorakhata/domain/text/person-name';
 import { formatPhone } from '@jorakhata/domain/text/phone';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
+import { SoundIndex } from '@jorakhata/domain/text/sound-search';
 import { useMemo } from 'react';
 import { useBooks } from '../useBooks';
 
@@ -16,6 +19,8 @@ export interface ListedContact {
   searchKey: string;
   balancePaisa: Paisa;
   lastEntryDate?: Day;
+  /** Set when a search found the name only by its sound. */
+  isBySound?: boolean;
 }
 
 const COMPARE: Record<ContactOrder, (a: ListedContact, b: ListedContact) => number> = {
@@ -29,7 +34,18 @@ function activeOn({ lastEntryDate, contact }: ListedContact): Day {
   return lastEntryDate ?? dayOf(contact.updatedAt);
 }
 
-/** A search ignores the filter and includes archived contacts, so that nobody is added twice. */
+const soundIndexOf = oncePerMap(
+  (contacts: ReadonlyMap<string, Contact>) =>
+    new SoundIndex(
+      [...contacts.values()].map(({ id, name }) => ({ id, key: matchKey(name) })),
+      titleSynonyms,
+    ),
+);
+
+/**
+ * A search ignores the filter, includes archived contacts, and ends with the names that only sound
+ * like it, so that nobody is added twice.
+ */
 export function useContactList(
   query: string,
   filter: ContactFilter,
@@ -58,8 +74,13 @@ export function useContactList(
     const matches = wordMatcher(query);
     const isInFilter = ({ archived, type }: Contact): boolean =>
       archived ? filter === 'archived' : filter === 'all' || filter === type;
-    return sorted.filter(({ contact, searchKey }) =>
-      query === '' ? isInFilter(contact) : matches(searchKey),
-    );
-  }, [sorted, query, filter]);
+    if (query === '') return sorted.filter(({ contact }) => isInFilter(contact));
+
+    const alike = soundIndexOf(contacts)
+      .soundingLike(query)
+      .map((group) => new Set(group.map(({ id }) => id)))
+      .flatMap((ids) => sorted.filter(({ contact }) => ids.has(contact.id)))
+      .map((listed) => ({ ...listed, isBySound: true }));
+    return [...sorted.filter(({ searchKey }) => matches(searchKey)), ...alike];
+  }, [contacts, sorted, query, filter]);
 }

@@ -27,6 +27,8 @@ export const voice: typeof english = {
   chooseContact: 'খাতা থেকে বাছুন',
   noAmount: 'টাকার পরিমাণ বোঝা যায়নি। আবার বলুন, অথবা টাইপ করুন।',
   noDirection: 'দিলেন না পেলেন, বেছে নিন।',
+  noMode: 'টাকা হাতে না মোবাইলে, বেছে নিন।',
+  noDate: 'কোন দিনের কথা? তারিখ বেছে নিন।',
   confirm: 'ঠিক আছে',
   choose: 'বাছুন',
   typeAmount: 'টাকার পরিমাণ লিখুন',

@@ -27,6 +27,8 @@ export const voice = {
   chooseContact: 'Choose a contact',
   noAmount: 'The amount was not clear. Say it again, or type it.',
   noDirection: 'Choose whether you gave or got.',
+  noMode: 'Choose how the money moved.',
+  noDate: 'Which day was it? Choose the date.',
   confirm: 'Confirm',
   choose: 'Choose',
   typeAmount: 'Type the amount',

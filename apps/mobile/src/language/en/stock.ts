@@ -69,7 +69,7 @@ export const stock = {
     publishedHint: 'Linked shops see its name and price, never its cost or stock.',
     staysKnown:
       'A stock or cost can be corrected, but not left empty. If it was typed by mistake, delete it in Stock history.',
-    sameName: 'You already have a product with this name.',
+    sameName: 'You already have “{{name}}”.',
   },
   margin: {
     profit: 'Profit {{rate}} · {{percent}}%\u00a0margin',

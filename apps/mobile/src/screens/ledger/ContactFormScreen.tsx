@@ -10,6 +10,7 @@ import { SaveButtons } from '@/components/forms/SaveButtons';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { AddressBookButton } from '@/components/ledger/AddressBookButton';
+import { DoubleContactNotice } from '@/components/ledger/DoubleContactNotice';
 import { Panel } from '@/components/ui/Card';
 import { FormChips, FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
@@ -30,6 +31,7 @@ export function ContactFormScreen({
   const { t } = useTranslation();
   const contact = useBooks((state) => state.contact.get(contactId));
   const { control, fillFrom, ...saving } = useContactForm(contact, searched);
+  const name = useWatch({ control, name: 'name' });
   const phone = parsePhone(useWatch({ control, name: 'phone' }));
   const phoneOwner = useBooks((state) =>
     [...state.contact.values()].find(
@@ -51,6 +53,9 @@ export function ContactFormScreen({
             autoCapitalize="words"
             autoFocus={!contact}
           />
+          {name !== contact?.name && !saving.isSaving && (
+            <DoubleContactNotice name={name} contactId={contactId} />
+          )}
           <FormField
             control={control}
             name="phone"

@@ -1,4 +1,5 @@
-import { type Direction, usualEntryMode } from '@jorakhata/domain/ledger/direction';
+import type { Day } from '@jorakhata/domain/calendar';
+import { type Direction, type EntryMode, usualEntryMode } from '@jorakhata/domain/ledger/direction';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,8 @@ type Props = StaticScreenProps<{
   contactId: string;
   direction: Direction;
   amountPaisa?: number;
+  mode?: EntryMode;
+  date?: Day;
   source?: 'voice';
 }>;
 
@@ -20,10 +23,10 @@ export function NewEntryScreen({ route }: Props): ReactNode {
   const { clock } = useShop();
   const contact = useBooks((state) => state.contact.get(contactId));
   // The id is fixed when the form opens, so that saving twice can only ever make one entry.
-  const [fixed] = useState(() => ({ id: clock.newId(), date: clock.today() }));
+  const [fixed] = useState(() => ({ id: clock.newId(), date: route.params.date ?? clock.today() }));
 
   if (!contact) return <MissingRecord title={t('ledger.entry.new')} />;
-  const mode = usualEntryMode(contact.type, direction);
+  const mode = route.params.mode ?? usualEntryMode(contact.type, direction);
   return (
     <EntryForm
       isNew

@@ -1,7 +1,4 @@
-import type { Contact } from '@jorakhata/domain/ledger/contact';
-import { type Direction, usualEntryMode } from '@jorakhata/domain/ledger/direction';
 import { MAX_SENTENCE_LENGTH } from '@jorakhata/domain/ledger/voice/spoken-entry';
-import type { Paisa } from '@jorakhata/domain/money/amount';
 import { type Language, LANGUAGES } from '@jorakhata/domain/text/language';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
@@ -20,7 +17,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Text } from '@/components/ui/Text';
 import type { SpeechProblem } from '@/device/device';
-import { useSpokenEntry } from '@/hooks/ledger/useSpokenEntry';
+import { type PreviewedEntry, useSpokenEntry } from '@/hooks/ledger/useSpokenEntry';
 import { useSavePartyDocument } from '@/hooks/trade/useSavePartyDocument';
 import { useFormat } from '@/hooks/useFormat';
 import { translatorFor } from '@/language/i18n';
@@ -31,7 +28,6 @@ export function VoiceEntryScreen(): ReactNode {
   const [language, setLanguage] = useState(useFormat().language);
   const { sentence, setSentence, entry, correct } = useSpokenEntry();
   const { problem, ...listening } = useListening(language, setSentence);
-  const { contact, direction, amountPaisa } = entry;
   const isTooLong = sentence.length > MAX_SENTENCE_LENGTH;
   const hasPreview = sentence.trim() !== '' && !isTooLong && !listening.isListening;
 
@@ -40,9 +36,7 @@ export function VoiceEntryScreen(): ReactNode {
       title={t('ledger.byVoice')}
       footer={
         <>
-          {hasPreview && contact && direction && (
-            <PreviewButtons contact={contact} direction={direction} amountPaisa={amountPaisa} />
-          )}
+          {hasPreview && <PreviewButtons entry={entry} />}
           <HoldToSpeak {...listening} isMain={!hasPreview} />
         </>
       }
@@ -133,20 +127,17 @@ function HoldToSpeak({ isListening, isMain, start, stop }: HoldToSpeakProps): Re
   );
 }
 
-interface PreviewButtonsProps {
-  contact: Contact;
-  direction: Direction;
-  amountPaisa?: Paisa;
-}
-
-function PreviewButtons({ contact, direction, amountPaisa }: PreviewButtonsProps): ReactNode {
+/** Shown once every question but the amount is answered. */
+function PreviewButtons({ entry }: { entry: PreviewedEntry }): ReactNode {
+  const { contact, direction, amountPaisa, mode, date } = entry;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clock } = useShop();
   const savePartyDocument = useSavePartyDocument();
   // The id is fixed while the preview shows, so that confirming twice makes one entry.
   const [id] = useState(() => clock.newId());
-  const spoken = { contactId: contact.id, direction, source: 'voice' } as const;
+  if (!contact || !direction || !mode || !date) return null;
+  const spoken = { contactId: contact.id, direction, mode, date, source: 'voice' } as const;
 
   const edit = (): void =>
     navigation.dispatch(StackActions.replace('NewEntry', { ...spoken, amountPaisa }));
@@ -154,17 +145,7 @@ function PreviewButtons({ contact, direction, amountPaisa }: PreviewButtonsProps
     return <Button label={t('ledger.voice.typeAmount')} onPress={edit} />;
 
   const confirm = async (): Promise<void> => {
-    const mode = usualEntryMode(contact.type, direction);
-    if (
-      await savePartyDocument({
-        ...spoken,
-        kind: 'entry',
-        id,
-        amountPaisa,
-        mode,
-        date: clock.today(),
-      })
-    )
+    if (await savePartyDocument({ ...spoken, kind: 'entry', id, amountPaisa }))
       navigation.dispatch(StackActions.replace('ContactLedger', { contactId: contact.id }));
   };
 

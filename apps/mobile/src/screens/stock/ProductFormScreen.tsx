@@ -2,7 +2,7 @@ import { categoriesOf } from '@jorakhata/domain/stock/categories';
 import type { Product } from '@jorakhata/domain/stock/product';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
-import { Controller, useFormState, useWatch } from 'react-hook-form';
+import { Controller, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PhotoField } from '@/components/forms/PhotoField';
 import { SaveButtons } from '@/components/forms/SaveButtons';
@@ -13,6 +13,7 @@ import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { BarcodesField } from '@/components/stock/BarcodesField';
+import { DoubleProductNotice } from '@/components/stock/DoubleProductNotice';
 import { MarginNotice } from '@/components/stock/MarginNotice';
 import { PacksField } from '@/components/stock/PacksField';
 import { PricingFields } from '@/components/stock/PricingFields';
@@ -25,7 +26,7 @@ import { Toggle } from '@/components/ui/Toggle';
 import { levelOf } from '@/database/selectors';
 import { type ProductControl, useProductForm, useTypedPrices } from '@/hooks/stock/useProductForm';
 import { useBooks } from '@/hooks/useBooks';
-import { productsNamed, searchProducts } from '@/services/stock/product-search';
+import { searchProducts } from '@/services/stock/product-search';
 
 export function ProductFormScreen({
   route,
@@ -83,10 +84,6 @@ interface MainFieldsProps {
 function MainFields({ control, productId }: MainFieldsProps): ReactNode {
   const { t } = useTranslation();
   const baseUnit = useTypedPrices(control);
-  const name = useWatch({ control, name: 'name' });
-  const isNameTaken = useBooks((state) =>
-    productsNamed(state.product, name).some(({ id }) => id !== productId),
-  );
   const level = useBooks((state) => levelOf(state, productId ?? ''));
   const { errors } = useFormState({ control, name: ['unitCostPaisa', 'qty'] });
   const whyRequired = (field: 'unitCostPaisa' | 'qty'): ReactNode =>
@@ -101,7 +98,7 @@ function MainFields({ control, productId }: MainFieldsProps): ReactNode {
           label={t('stock.form.name')}
           autoFocus={!productId}
         />
-        {isNameTaken && <Notice text={t('stock.form.sameName')} />}
+        <DoubleProductNotice control={control} productId={productId} />
         <PricingFields control={control} level={level}>
           {whyRequired('unitCostPaisa')}
           <MarginNotice {...baseUnit} />

@@ -8,6 +8,7 @@ import {
 } from '@jorakhata/domain/stock/import/starters';
 import { FIXED_FACTORS } from '@jorakhata/domain/stock/units';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
+import { SoundIndex } from '@jorakhata/domain/text/sound-search';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -136,9 +137,17 @@ function useStarterList(query: string): StarterList {
     () => new Set([...products.values()].map(({ name }) => matchKey(name))),
     [products],
   );
+  const sounds = useMemo(
+    () => new SoundIndex(starters.map((starter) => ({ starter, key: starter.keys.join(' ') }))),
+    [starters],
+  );
 
   const matches = wordMatcher(query);
-  const found = starters.filter(({ keys }) => keys.some(matches));
+  const alike = sounds.soundingLike(query).flat();
+  const found = [
+    ...starters.filter(({ keys }) => matches(keys.join(' '))),
+    ...alike.map(({ starter }) => starter),
+  ];
   const titles = [...new Set(starters.map(({ category }) => category[language]))];
   return {
     sections: titles.map((title) => ({

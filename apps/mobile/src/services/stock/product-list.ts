@@ -76,18 +76,11 @@ export function listProducts(
   filter: ProductFilter,
   order: ProductOrder,
 ): Product[] {
-  const found = searchAllProducts(tables.product, query);
-  const shown =
-    filter === 'all' && query.trim() !== ''
-      ? found
-      : found.filter(withLevel(tables, testFor(filter, found)));
-  if (order === 'name') return shown;
-
-  const rankOf = withLevel(tables, RANKS[order]);
-  return shown
-    .map((product) => ({ product, rank: rankOf(product) }))
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ product }) => product);
+  const rankOf = order === 'name' ? undefined : withLevel(tables, RANKS[order]);
+  const found = searchAllProducts(tables.product, query, rankOf);
+  return filter === 'all' && query.trim() !== ''
+    ? found
+    : found.filter(withLevel(tables, testFor(filter, found)));
 }
 
 function testFor(filter: ProductFilter, products: readonly Product[]): Metric<boolean> {

@@ -1,121 +1,118 @@
+import { groupBy } from '../../collections';
 import { sumOf } from '../../money/arithmetic';
-import { phoneticKey, soundsClose } from './sound';
-import { type NamePhrase, readingsOf } from './spoken-name';
-import { type WordRange, wordSet, wordsOf } from './words';
-
-/** Titles and shop words. Speakers add or drop them freely, so they only break ties. */
-const TITLES =
-  wordSet(`md mohammad mohammed muhammad mr mrs haji bhai vai bhaiya apa apu chacha mama
-  uncle sir saheb mia miah begum store stores traders enterprise
-  মো মোঃ মোহাম্মদ মুহাম্মদ হাজী হাজি ভাই ভাইয়া আপা আপু চাচা মামা কাকা খালা ভাবি দাদা স্যার সাহেব মিয়া বেগম
-  স্টোর ট্রেডার্স এন্টারপ্রাইজ`);
+import { type NameWord, nameWordOf } from '../../text/person-name';
+import { type Sound, soundsAlike, soundsClose, soundsSame } from '../../text/sound';
+import { type WordRange, wordsOf } from '../../text/words';
+import { type NamePhrase, readingsAt } from './spoken-name';
 
 const SAME = 1;
 const CLOSE = 0.6;
 const TITLE_WEIGHT = 0.1;
 
 export interface NameMatch<Person> {
-  /** The best matches. There are several only when they tie. */
   people: Person[];
-  /** `close`: a near match. `partial`: the name lacks a spoken word, and has one that was not spoken. */
-  fit: 'same' | 'close' | 'partial';
+  /** Whether they have the name that was said. Otherwise they only come near it, nearest first. */
+  isSame: boolean;
 }
 
-interface IndexedName<Person> {
+interface ListedName<Person> {
   person: Person;
   place: number;
-  words: string[];
-  sounds: string[];
+  words: NameWord[];
 }
 
+/** A spoken word, with and without what may be a case ending. */
 interface SpokenWord {
-  sounds: string[];
-  isTitle: boolean;
+  sounds: Sound[];
+  title: NameWord['title'];
 }
 
 /** Finds the people whose names sound like a spoken name. */
 export class NameMatcher<Person extends { name: string }> {
-  private readonly bySound = new Map<string, IndexedName<Person>[]>();
+  private readonly bySound: Map<Sound, { listed: ListedName<Person> }[]>;
 
   constructor(people: readonly Person[]) {
-    const known = new Map<string, string>();
-    people.forEach((person, place) => {
-      const listed: IndexedName<Person> = {
-        person,
-        place,
-        words: wordsOf(person.name),
-        sounds: [],
-      };
-      for (const word of listed.words) {
-        const sound = known.get(word) ?? phoneticKey(word);
-        known.set(word, sound);
-        listed.sounds.push(sound);
-        const sharing = this.bySound.get(sound) ?? [];
-        sharing.push(listed);
-        this.bySound.set(sound, sharing);
-      }
-    });
+    const words = people
+      .map((person, place) => ({ person, place, words: wordsOf(person.name).map(nameWordOf) }))
+      .flatMap((listed) => listed.words.map(({ sound }) => ({ sound, listed })));
+    this.bySound = groupBy(words, ({ sound }) => sound);
   }
 
   /** Finds the longest multi-word name said in full, so that "Five Star" is not read as a number. */
   fullNameIn(sentence: readonly string[]): WordRange | undefined {
-    const readings = sentence.map(readingsOf);
+    const said = sentence.map((_, index) => spokenWordOf(readingsAt(sentence, index)));
     let longest: WordRange | undefined;
-    for (const { words } of this.soundingLike(readings.flat().map(phoneticKey))) {
+    for (const { words } of this.soundingLike(said)) {
       if (words.length <= (longest ? longest.end - longest.start : 1)) continue;
-      const start = readings.findIndex((_, from) =>
-        words.every((word, index) => readings[from + index]?.includes(word)),
+      const start = said.findIndex((_, from) =>
+        words.every((word, index) => isSame(said[from + index], word)),
       );
       if (start >= 0) longest = { start, end: start + words.length };
     }
     return longest;
   }
 
-  match({ readings }: NamePhrase): NameMatch<Person> | undefined {
-    const said = readings.map((ways) => ({
-      sounds: ways.map(phoneticKey),
-      isTitle: ways.some((way) => TITLES.has(way)),
-    }));
+  match({ readings }: NamePhrase): NameMatch<Person> {
+    const said = readings.map(spokenWordOf);
+    const untitled = said.filter(({ title }) => !title);
     // Someone may be listed as just মামা or "Haji Traders".
-    if (said.every(({ isTitle }) => isTitle)) for (const word of said) word.isTitle = false;
+    const main = untitled.length > 0 ? untitled : said;
+    const near = this.soundingLike(main);
 
-    const scored = this.soundingLike(said.flatMap(({ sounds }) => sounds))
-      .flatMap((listed) => scoreOf(listed, said) ?? [])
-      .sort((a, b) => b.score - a.score);
-    const [best] = scored;
-    if (!best) return undefined;
-    const people = scored.filter(({ score }) => score === best.score).map(({ person }) => person);
-    return { people, fit: best.fit };
+    const called = near.filter(({ words }) => hasAll(words, main) && titlesFit(words, said));
+    const withTitles = called.filter(({ words }) => hasAll(words, said));
+    const inFull = withTitles.filter(({ words }) =>
+      words.every((word) => said.some((spoken) => isSame(spoken, word))),
+    );
+    const closest = untitled.length > 0 ? [inFull, withTitles, called] : [inFull];
+    const same = closest.find((names) => names.length > 0);
+    const found =
+      same ??
+      near
+        .map(({ person, words }) => ({ person, score: scoreOf(words, said) }))
+        .sort((a, b) => b.score - a.score);
+    return { people: found.map(({ person }) => person), isSame: same !== undefined };
   }
 
-  private soundingLike(said: readonly string[]): IndexedName<Person>[] {
-    const found = [...this.bySound].flatMap(([sound, sharing]) =>
-      likenessOf(said, [sound]) > 0 ? sharing : [],
-    );
+  private soundingLike(said: readonly SpokenWord[]): ListedName<Person>[] {
+    const found = [...this.bySound]
+      .filter(([sound]) => said.some((spoken) => isNear(spoken, sound)))
+      .flatMap(([, sharing]) => sharing.map(({ listed }) => listed));
     return [...new Set(found)].sort((a, b) => a.place - b.place);
   }
 }
 
-function scoreOf<Person>(
-  { person, words, sounds }: IndexedName<Person>,
-  said: readonly SpokenWord[],
-): { person: Person; score: number; fit: NameMatch<Person>['fit'] } | undefined {
-  const hits = said.map((word) => ({ ...word, likeness: likenessOf(word.sounds, sounds) }));
-  const main = hits.filter(({ isTitle }) => !isTitle).map(({ likeness }) => likeness);
-  if (main.every((likeness) => likeness === 0)) return undefined;
-
-  const allSaid = said.flatMap((word) => word.sounds);
-  const unsaid = words.filter(
-    (_, index) => likenessOf(allSaid, sounds.slice(index, index + 1)) === 0,
-  );
-  const score =
-    sumOf(hits, ({ isTitle, likeness }) => likeness * (isTitle ? TITLE_WEIGHT : 1)) +
-    (unsaid.length === 0 ? TITLE_WEIGHT / 2 : 0);
-  if (main.every((likeness) => likeness === SAME)) return { person, score, fit: 'same' };
-  return { person, score, fit: main.includes(0) && unsaid.length > 0 ? 'partial' : 'close' };
+function spokenWordOf(readings: readonly string[]): SpokenWord {
+  const words = readings.map(nameWordOf);
+  return {
+    sounds: words.map(({ sound }) => sound),
+    title: words.find(({ title }) => title)?.title,
+  };
 }
 
-function likenessOf(said: readonly string[], listed: readonly string[]): number {
-  if (said.some((sound) => listed.includes(sound))) return SAME;
-  return said.some((sound) => listed.some((other) => soundsClose(sound, other))) ? CLOSE : 0;
+function isSame(spoken: SpokenWord | undefined, { sound }: NameWord): boolean {
+  return spoken?.sounds.some((said) => soundsSame(said, sound)) ?? false;
+}
+
+function isNear({ sounds }: SpokenWord, sound: Sound): boolean {
+  return sounds.some((said) => soundsAlike(said, sound) || soundsClose(said, sound));
+}
+
+function hasAll(words: readonly NameWord[], said: readonly SpokenWord[]): boolean {
+  return said.every((spoken) => words.some((word) => isSame(spoken, word)));
+}
+
+/** Speakers add ভাই or Md. freely. But Karim's shop is not Karim, nor an uncle a brother. */
+function titlesFit(words: readonly NameWord[], said: readonly SpokenWord[]): boolean {
+  const isKin = words.some(({ title }) => title === 'kin');
+  const telling = said.filter(({ title }) => title === 'shop' || (title === 'kin' && isKin));
+  return hasAll(words, telling);
+}
+
+function scoreOf(words: readonly NameWord[], said: readonly SpokenWord[]): number {
+  return sumOf(said, (spoken) => {
+    const weight = spoken.title ? TITLE_WEIGHT : 1;
+    if (hasAll(words, [spoken])) return weight * SAME;
+    return words.some(({ sound }) => isNear(spoken, sound)) ? weight * CLOSE : 0;
+  });
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
+import { wordsOf } from '../../text/words';
 import { spokenAmount } from './spoken-amount';
-import { wordsOf } from './words';
 
 test.each([
   ['250', 250],

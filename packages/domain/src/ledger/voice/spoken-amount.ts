@@ -1,7 +1,7 @@
 import { MAX_PAISA, type Paisa } from '../../money/amount';
 import { sumOf } from '../../money/arithmetic';
 import { parseDecimal } from '../../money/decimal';
-import { type WordRange, wordRangesWhere, wordSet, wordsOf } from './words';
+import { type WordRange, wordRangesWhere, wordSet, wordsOf } from '../../text/words';
 
 /** A piece of a spoken number. Sizes are in hundredths, so that দেড় and 1.5 stay whole. */
 type Numeral =
@@ -85,10 +85,18 @@ const TAKA = wordSet('৳ tk bdt taka takas rs rupee rupees টাকা টা�
 const PAISA = wordSet('paisa poisha পয়সা');
 const JOINERS = wordSet('and a');
 
-/** A number before one of these counts goods or days, not money. */
-const MEASURES = wordSet(`kg kilo kilos gram grams litre litres liter liters piece pieces pcs packet
-  packets sack sacks bag bags bottle bottles dozen times day days st nd rd th
-  কেজি গ্রাম লিটার পিস প্যাকেট বস্তা বোতল ডজন হালি টা টি তারিখ তারিখে দিন`);
+const UNITS = wordSet(`kg kilo kilos gram grams litre litres liter liters piece pieces pcs packet
+  packets sack sacks bag bags bottle bottles dozen কেজি গ্রাম লিটার পিস প্যাকেট বস্তা বোতল ডজন হালি`);
+const COUNTS_GOODS = new Set([...UNITS, ...wordsOf('times টা টি')]);
+
+/** A number before one of these counts goods or time, not money. */
+const MEASURES = new Set([
+  ...COUNTS_GOODS,
+  ...wordsOf('day days week weeks month months st nd rd th am pm তারিখ তারিখে দিন সপ্তাহ মাস টায়'),
+]);
+
+const BEFORE_RATE = wordSet('at each rate প্রতিটা প্রতিটি দর রেট কেজিতে');
+const AFTER_RATE = wordSet('per each apiece করে দরে প্রতি কেজিতে রেটে হিসাবে');
 
 export function isAmountWord(word: string): boolean {
   return (
@@ -96,7 +104,7 @@ export function isAmountWord(word: string): boolean {
   );
 }
 
-/** The amount in a sentence. Undefined if there is none or several, so that the user types it. */
+/** The amount in a sentence. The user types it if there is none, several, or only a unit's price. */
 export function spokenAmount(sentence: readonly string[]): Paisa | undefined {
   const words = sentence.filter((word) => !JOINERS.has(word));
   const numbers = wordRangesWhere(words, (word) => numeralsOf(word).length > 0)
@@ -106,6 +114,7 @@ export function spokenAmount(sentence: readonly string[]): Paisa | undefined {
         : valueOf(words.slice(run.start, run.end).flatMap(numeralsOf)),
       before: words[run.start - 1] ?? '',
       after: words[run.end] ?? '',
+      isRate: isRate(words, run),
     }))
     .filter(({ after }) => !MEASURES.has(after));
 
@@ -113,12 +122,32 @@ export function spokenAmount(sentence: readonly string[]): Paisa | undefined {
   const others = numbers.filter(({ after }) => !PAISA.has(after));
   const withCurrency = others.filter(({ before, after }) => TAKA.has(before) || TAKA.has(after));
   const takas = withCurrency.length > 0 ? withCurrency : others;
-  if (takas.length > 1 || coins.length > 1) return undefined;
+  if (takas.length > 1 || coins.length > 1 || takas[0]?.isRate) return undefined;
 
   const amountPaisa = (takas[0]?.hundredths ?? 0) + (coins[0]?.hundredths ?? 0) / 100;
   return Number.isInteger(amountPaisa) && amountPaisa > 0 && amountPaisa <= MAX_PAISA
     ? amountPaisa
     : undefined;
+}
+
+/** Whether a number is the price of one unit: "70 taka a kg", "কেজি ৭০ টাকা", "১০ টাকার ৫ প্যাকেট". */
+function isRate(words: readonly string[], { start, end }: WordRange): boolean {
+  const isNumber = (word: string): boolean => numeralsOf(word).length > 0;
+  const [before = '', earlier = ''] = words
+    .slice(0, start)
+    .filter((word) => !TAKA.has(word))
+    .reverse();
+  const following = words.slice(end).filter((word) => !TAKA.has(word));
+  const [after = ''] = following;
+  if (BEFORE_RATE.has(before) || (UNITS.has(before) && !isNumber(earlier))) return true;
+  if (words[end] !== 'টাকার') return AFTER_RATE.has(after) || UNITS.has(after);
+  return isNumber(after) && COUNTS_GOODS.has(following.find((word) => !isNumber(word)) ?? '');
+}
+
+/** A one-word number in figures, so that "Sumon two" can be the contact Sumon 2. */
+export function inFigures(word: string): string {
+  const [numeral, more] = numeralsOf(word);
+  return numeral?.kind === 'count' && !more ? String(numeral.hundredths / 100) : word;
 }
 
 /**

@@ -1,6 +1,6 @@
+import { wordSet } from '../../text/words';
 import { type Direction, oppositeDirection } from '../direction';
 import { isAmountWord } from './spoken-amount';
-import { wordSet } from './words';
 
 /** A Bangla verb says who did it: দিলাম is "I gave", and দিল is "they gave". */
 const I_GAVE = wordSet(`দিলাম দিয়েছি দিছি দিসি দিচ্ছি দিলুম দিয়েছিলাম দিছিলাম পাঠালাম পাঠিয়েছি পাঠাইছি

@@ -1,10 +1,12 @@
 import type { Paisa } from '../../money/amount';
-import type { Direction } from '../direction';
+import { type WordRange, wordsOf } from '../../text/words';
+import type { Direction, EntryMode } from '../direction';
 import type { NameMatcher } from './name-matcher';
 import { spokenAmount } from './spoken-amount';
+import { spokenDaysAgo } from './spoken-day';
 import { spokenDirection } from './spoken-direction';
+import { spokenMode } from './spoken-mode';
 import { namePhrases } from './spoken-name';
-import { wordsOf } from './words';
 
 export const MAX_SENTENCE_LENGTH = 200;
 
@@ -12,6 +14,9 @@ export const MAX_SENTENCE_LENGTH = 200;
 export interface SpokenEntry<Person> {
   direction?: Direction;
   amountPaisa?: Paisa;
+  /** These two are undefined when the sentence does not speak of them. */
+  mode?: EntryMode | 'unclear';
+  daysAgo?: number | 'unclear';
   contact?: Person;
   /** The possible contacts, when the name does not identify exactly one. */
   candidates: Person[];
@@ -26,25 +31,43 @@ export function parseSpokenEntry<Person extends { name: string }>(
 ): SpokenEntry<Person> {
   if (sentence.length > MAX_SENTENCE_LENGTH) return { candidates: [] };
   const words = wordsOf(sentence.replace(/(\d) ?k\b/gi, '$1 thousand'));
-  const { start, end } = contacts.fullNameIn(words) ?? { start: 0, end: 0 };
-  const isKnown = (index: number): boolean => index >= start && index < end;
+  const fullName = contacts.fullNameIn(words);
+  const plain = readEntry(words, contacts, { start: 0, end: 0 });
+  if (!fullName) return plain;
+  const named = readEntry(words, contacts, fullName);
+  if (plain.amountPaisa === undefined || plain.amountPaisa === named.amountPaisa) return named;
+
+  // A number may end the name or begin the amount, as in "gave Sumon 2 thousand".
+  const people = new Set([plain, named].flatMap((entry) => entry.contact ?? entry.candidates));
+  const choice = people.size > 1 && { contact: undefined, candidates: [...people] };
+  return { ...named, ...choice, amountPaisa: undefined };
+}
+
+/** Reads a sentence, taking the words in `fullName` as a name whatever else they could mean. */
+function readEntry<Person extends { name: string }>(
+  words: readonly string[],
+  contacts: NameMatcher<Person>,
+  fullName: WordRange,
+): SpokenEntry<Person> {
+  const isKnown = (index: number): boolean => index >= fullName.start && index < fullName.end;
   const rest = words.map((word, index) => (isKnown(index) ? '' : word));
 
-  const matches = namePhrases(words, isKnown).map((phrase) => ({
-    phrase,
-    ...contacts.match(phrase),
-  }));
-  const exact = matches.filter(({ fit }) => fit === 'same');
-  const found = exact.length > 0 ? exact : matches.filter(({ fit }) => fit !== undefined);
-  const { phrase, fit } = found[0] ?? matches[0] ?? {};
-  const people = [...new Set(found.flatMap((match) => match.people ?? []))];
-  const isCertain = people.length === 1 && fit !== 'partial';
+  const all = namePhrases(words, isKnown).map((phrase) => ({ phrase, ...contacts.match(phrase) }));
+  const objects = all.filter(({ phrase }) => phrase.isObject);
+  const matches = objects.length > 0 ? objects : all;
+  const same = matches.filter(({ isSame }) => isSame);
+  const found = same.length > 0 ? same : all.filter(({ people }) => people.length > 0);
+  const { phrase } = matches.find((match) => found.includes(match)) ?? matches[0] ?? {};
+  const people = [...new Set(found.flatMap((match) => match.people))];
+  const isCertain = same.length > 0 && people.length === 1;
 
   return {
     direction: spokenDirection(rest, phrase),
     amountPaisa: spokenAmount(rest),
+    mode: spokenMode(rest),
+    daysAgo: spokenDaysAgo(rest),
     contact: isCertain ? people[0] : undefined,
     candidates: isCertain ? [] : people,
-    newName: fit === 'same' ? undefined : phrase?.name,
+    newName: same.length > 0 ? undefined : phrase?.name,
   };
 }

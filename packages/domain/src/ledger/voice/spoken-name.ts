@@ -1,24 +1,29 @@
-import { isAmountWord } from './spoken-amount';
+import { wordRangesWhere, wordSet } from '../../text/words';
+import { inFigures, isAmountWord } from './spoken-amount';
+import { isTimeWord } from './spoken-day';
 import { isDirectionWord, type NamePosition } from './spoken-direction';
-import { wordRangesWhere, wordSet } from './words';
+import { isModeWord } from './spoken-mode';
 
 const BEFORE_OBJECT = wordSet('to from');
 const AFTER_OWNER = wordSet('কাছ কাছে থেকে হতে নিকট হাতে kach kache theke');
 const LOOSE_ENDINGS = wordSet('কে রে এর ke re er');
 const BEFORE_PURPOSE = wordSet('for of');
 const AFTER_PURPOSE = wordSet('জন্য বাবদ');
-const FILLERS =
-  wordSet(`the an some my has have had is did just already back today yesterday ago now
-  he she him her they them said owe owes
-  please only by in on as with via worth cash bkash nagad loan credit due payment money ami amake baki
-  আমি আমরা আমার আজ আজকে গতকাল কাল এখন আরও আরো মোট মাত্র নগদ নগদে বিকাশে ক্যাশ ধার বাকি বাকিতে
-  জমা ফেরত শোধ মাল দিয়ে করে করলাম করল করেছে গেল গেছে পাবো পাব পাবে`);
+const FILLERS = wordSet(`the an some my has have had is did just already back he she him her they
+  them said owe owes please only by in on at as with via through worth per each loan due payment
+  money ami amake baki আমি আমরা আমার আরও আরো মোট মাত্র ধার বাকি জমা ফেরত শোধ মাল দিয়ে করে দরে
+  করলাম করল করেছে গেল গেছে পাবো পাব পাবে এসে দোকানে বাজারে ঘরে বাইরে`);
 
 const OBJECT_ENDING = /(?<=.{2})(কে|রে)$/u;
 const OWNER_ENDING = /(?<=ই|উ|ও)য\u09bcের$|(?<=.{2})\u09c7?র$/u;
 
-/** Any of these may instead be the end of the name itself, as in তাহের and মনির. */
-const POSSIBLE_ENDINGS = [OBJECT_ENDING, OWNER_ENDING, /\u09c7(রে)?$/u, /(?<=.{3})('s|ke|er)$/];
+/** Any of these may instead be the end of the name itself, as in তাহের. */
+const POSSIBLE_ENDINGS = [
+  OBJECT_ENDING,
+  /(?<=ই|উ|ও)য\u09bcের$|(?<=.{2})\u09c7র$/u,
+  /\u09c7(রে)?$/u,
+  /(?<=.{3})('s|ke|er)$/,
+];
 
 export interface NamePhrase extends NamePosition {
   /** For each word, what it may be with and without a case ending. */
@@ -29,7 +34,8 @@ export interface NamePhrase extends NamePosition {
 
 function mayBeName(word: string): boolean {
   const sets = [BEFORE_OBJECT, AFTER_OWNER, LOOSE_ENDINGS, BEFORE_PURPOSE, AFTER_PURPOSE, FILLERS];
-  return !(sets.some((set) => set.has(word)) || isDirectionWord(word) || isAmountWord(word));
+  const tests = [isDirectionWord, isAmountWord, isTimeWord, isModeWord];
+  return !sets.some((set) => set.has(word)) && !tests.some((test) => test(word));
 }
 
 /** The phrases that may name the contact. `isKnown` says if a word is part of a known full name. */
@@ -37,26 +43,28 @@ export function namePhrases(
   words: readonly string[],
   isKnown: (index: number) => boolean,
 ): NamePhrase[] {
-  const phrases = wordRangesWhere(
+  return wordRangesWhere(
     words,
     (word, index) =>
       isKnown(index) || (mayBeName(word) && !AFTER_PURPOSE.has(words[index + 1] ?? '')),
   )
     .filter(({ start }) => !BEFORE_PURPOSE.has(words[start - 1] ?? ''))
-    .map(({ start, end }) => {
+    .flatMap(({ start, end }) => {
       const endingAt = words.slice(start, end).findIndex((word) => OBJECT_ENDING.test(word));
-      return phraseAt(
-        words,
-        start,
-        endingAt < 0 || isKnown(start + endingAt + 1) ? end : start + endingAt + 1,
-      );
+      const cut = start + endingAt + 1;
+      return endingAt < 0 || cut === end || (isKnown(cut - 1) && isKnown(cut))
+        ? phraseAt(words, start, end)
+        : [phraseAt(words, start, cut), phraseAt(words, cut, end)];
     });
-  const objects = phrases.filter(({ isObject }) => isObject);
-  return objects.length > 0 ? objects : phrases;
 }
 
-export function readingsOf(word: string): string[] {
-  return [...new Set([word, ...POSSIBLE_ENDINGS.map((ending) => word.replace(ending, ''))])];
+/** What a word of a sentence may be. A bare র is an ending only before থেকে and the like: মনির is not মনি. */
+export function readingsAt(words: readonly string[], index: number): string[] {
+  const word = words[index] ?? '';
+  const isOwner = AFTER_OWNER.has(words[index + 1] ?? '');
+  const endings = isOwner ? [OWNER_ENDING, ...POSSIBLE_ENDINGS] : POSSIBLE_ENDINGS;
+  const bare = [word, ...endings.map((ending) => word.replace(ending, ''))];
+  return [...new Set([...bare, ...bare.map(inFigures)])];
 }
 
 function phraseAt(words: readonly string[], start: number, end: number): NamePhrase {
@@ -73,7 +81,7 @@ function phraseAt(words: readonly string[], start: number, end: number): NamePhr
       bare !== text ||
       LOOSE_ENDINGS.has(next) ||
       BEFORE_OBJECT.has(words[start - 1] ?? ''),
-    readings: said.map(readingsOf),
+    readings: said.map((_, index) => readingsAt(words, start + index)),
     name: bare.replace(/(^| )[a-z]/g, (initial) => initial.toUpperCase()),
   };
 }

@@ -1,4 +1,4 @@
-import { matchKey } from '../../text/search';
+import { matchKey } from './search';
 
 const WORD = /(?:(?<=^|[ ৳])\.)?\d+(?:[.,/:]\d+)*|[\p{L}\p{M}]+(?:'\p{L}+)?|৳/gu;
 

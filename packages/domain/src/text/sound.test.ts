@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { phoneticKey } from './sound';
+import { soundOf, soundsSame } from './sound';
 import { wordsOf } from './words';
 
-const soundsIn = (names) => new Set(wordsOf(names).map(phoneticKey));
+const soundsIn = (names) => new Set(wordsOf(names).map((word) => soundOf(word).key));
 
 test.each([
   'Karim Korim Kareem করিম',
@@ -27,4 +27,21 @@ test.each([
   'Mamun Moon',
 ])('%s are two names', (names) => {
   expect(soundsIn(names).size).toBe(2);
+});
+
+test.each([
+  ['Kareem Karim', true],
+  ['Korim করিম', true],
+  ['করীম করিম', true],
+  ['Hossain হোসেন', true],
+  ['Rahman রহমান', true],
+  ['Anwar আনোয়ার', true],
+  ['কামাল কমল', false],
+  ['কোমল কমল', false],
+  ['আলী অলি', false],
+  ['Komol কামাল', false],
+  ['Komol Kamal', false],
+])('whether %s are surely one name: %s', (names, isSame) => {
+  const [a, b] = wordsOf(names).map(soundOf);
+  expect(soundsSame(a, b)).toBe(isSame);
 });
