@@ -18,6 +18,7 @@ import { PhotoField } from '../forms/PhotoField';
 import { Panel } from '../ui/Card';
 import { FormChips, FormDay, FormField } from '../ui/FormField';
 import { Notice } from '../ui/Notice';
+import { MoveEntryButton } from './MoveEntryButton';
 
 export type EntryDraft = Omit<DocumentInput<Entry>, 'amountPaisa'> &
   Partial<Pick<Entry, 'amountPaisa'>>;
@@ -26,11 +27,13 @@ interface EntryFormProps {
   entry: EntryDraft;
   isNew: boolean;
   deletion?: Deletion;
+  /** Whether to offer moving the saved entry to another contact. */
+  canMove?: boolean;
   /** Runs once the entry is saved, before the form closes. */
   onSaved?: () => Promise<void>;
 }
 
-export function EntryForm({ entry, isNew, deletion, onSaved }: EntryFormProps): ReactNode {
+export function EntryForm({ entry, isNew, deletion, canMove, onSaved }: EntryFormProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const savePartyDocument = useSavePartyDocument();
@@ -97,6 +100,7 @@ export function EntryForm({ entry, isNew, deletion, onSaved }: EntryFormProps): 
         <FormDay control={control} name="date" label={t('kit.date')} />
         <PhotoField control={control} name="photoId" />
       </Panel>
+      {canMove && <MoveEntryButton entryId={entry.id} hasUnsavedEdits={form.formState.isDirty} />}
     </FormScreen>
   );
 }

@@ -22,5 +22,7 @@ export function EditEntryScreen({ route }: StaticScreenProps<{ documentId: strin
 
   if (entry?.kind !== 'entry')
     return <MissingRecord title={t('ledger.entry.edit')} isLoading={entry === undefined} />;
-  return <EntryForm isNew={false} entry={{ ...entry, deleted: false }} deletion={deletion} />;
+  return (
+    <EntryForm canMove isNew={false} entry={{ ...entry, deleted: false }} deletion={deletion} />
+  );
 }

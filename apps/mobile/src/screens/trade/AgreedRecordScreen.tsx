@@ -6,6 +6,7 @@ import { MastheadTotal } from '@/components/layout/Masthead';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
+import { MoveEntryButton } from '@/components/ledger/MoveEntryButton';
 import { directionLabel, entryTitle } from '@/components/ledger/wording';
 import { AgreementHistory } from '@/components/trade/AgreementHistory';
 import { AgreementPanel } from '@/components/trade/AgreementPanel';
@@ -54,6 +55,7 @@ export function AgreedRecordScreen({
         </Card>
         {photoId !== undefined && <AttachedPhoto photoId={photoId} />}
         <AgreementPanel document={record} />
+        <MoveEntryButton entryId={record.id} />
         <AgreementHistory document={record} />
       </Body>
     </Screen>

@@ -1,0 +1,28 @@
+import { isUndone } from '../documents/base';
+import { isAgreed, type PartyDocument } from '../documents/document';
+import type { Entry } from '../documents/entry';
+import { canReverse } from '../trade/corrections';
+
+/**
+ * How an entry leaves the wrong contact's ledger.
+ * - `edit`: it is private, and simply changes its contact.
+ * - `cancel`: it still waits for a partner.
+ * - `reverse`: a partner accepted it, and must accept its reversal.
+ * - `offset`: it is agreed but cannot be reversed, being from before a link or from an ended one.
+ */
+export type EntryRemoval = 'edit' | 'cancel' | 'reverse' | 'offset';
+
+/** Undefined if it cannot move: a partner wrote it, or it is a correction or has one in the way. */
+export function entryRemovalOf(
+  entry: Entry,
+  corrections: readonly PartyDocument[],
+  isContactLinked: boolean,
+): EntryRemoval | undefined {
+  const { recordedBy, source, correctsId, linkState } = entry;
+  if (isUndone(entry) || recordedBy === 'partner' || source === 'link' || correctsId)
+    return undefined;
+  if (isContactLinked && canReverse(entry, corrections)) return 'reverse';
+  if (!corrections.every(isUndone)) return undefined;
+  if (isAgreed(entry)) return 'offset';
+  return linkState ? 'cancel' : 'edit';
+}
