@@ -109,16 +109,13 @@ test('afterwards, a write through one server still wakes a phone that waits at t
   const shop = await newShopAt(first.url);
   const waiting = await newPhoneAt(second.url, shop.phone);
   const isWaiting = new Promise((resolve) => {
-    waiting.network = (call, deliver) => (
-      call.path.endsWith('wait=25') && resolve(true),
-      deliver(call)
-    );
+    waiting.network = (call, deliver) => (call.waitSeconds > 0 && resolve(true), deliver(call));
   });
   onTestFinished(waiting.sync.start());
   await isWaiting;
 
   const karim = await addCustomer(shop);
   await shop.sync.once();
-  // Without a wake-up, the pull would wait for 25 seconds.
+  // Without a wake-up, the pull would wait for 50 seconds.
   await expect.poll(() => stateOf(waiting).contact.has(karim), { timeout: 15_000 }).toBe(true);
 });

@@ -3,8 +3,10 @@ import { Refusal, refusalSchema } from '@jorakhata/domain/sync/refusal';
 import {
   API_FORMAT,
   COMPRESS_FROM_BYTES,
+  doneSchema,
   FORMAT_HEADER,
   GZIPPED_JSON,
+  healthSchema,
 } from '@jorakhata/domain/sync/wire';
 import { type AxiosInstance, create, isAxiosError } from 'axios';
 import { gzipSync, strToU8 } from 'fflate';
@@ -38,6 +40,15 @@ export function parseReply<Reply>(schema: z.ZodType<Reply>, body: unknown): Repl
   const reply = schema.safeParse(body);
   if (!reply.success) throw new Unreachable('The reply is not from our server');
   return reply.data;
+}
+
+/** Resolves only once our server has said that it is done. */
+export async function sendCommand(api: Api, call: Omit<ApiCall, 'method'>): Promise<void> {
+  parseReply(doneSchema, await api({ ...call, method: 'POST' }));
+}
+
+export async function checkHealth(api: Api, signal?: AbortSignal): Promise<void> {
+  parseReply(healthSchema, await api({ method: 'GET', path: '/health', signal }));
 }
 
 interface EncodedCall {

@@ -1,12 +1,11 @@
+import { healthSchema } from '@jorakhata/domain/sync/wire';
 import { Controller, ServiceUnavailableException } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { Database } from '../database/database';
 import { Public } from './access';
 import { NeedsNoFormat } from './format-check';
 import { Read } from './routing';
-
-const healthSchema = z.object({ status: z.literal('ok') });
 
 @Public()
 @Controller('health')

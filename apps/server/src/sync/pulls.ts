@@ -7,8 +7,6 @@ import { Database } from '../database/database';
 import { ServerEnvironment } from '../environment';
 import { changesIn } from './change-sources';
 
-const PAGE_VERSIONS = 2000;
-
 @Injectable()
 export class Pulls {
   constructor(
@@ -19,8 +17,8 @@ export class Pulls {
 
   async page(
     userId: string,
-    { since, wait }: PullQuery,
-    hangUp: Promise<void>,
+    { since, limit, wait }: PullQuery,
+    hangUp?: Promise<void>,
   ): Promise<PullReply> {
     const isWanted = wait === 0 || (await this.waitForChange(userId, since, wait, hangUp));
     if (!isWanted)
@@ -31,7 +29,7 @@ export class Pulls {
       const head = checkpoint.version;
       if (since > head) throw cursorAhead(head);
 
-      const until = Math.min(head, since + PAGE_VERSIONS);
+      const until = Math.min(head, since + limit);
       const changes = await changesIn(queries, userId, { since, until });
       return {
         changes,
@@ -48,14 +46,14 @@ export class Pulls {
     userId: string,
     since: number,
     seconds: number,
-    hangUp: Promise<void>,
+    hangUp?: Promise<void>,
   ): Promise<boolean> {
     let stopWaiting = (): void => undefined;
     // Subscribe before reading the version, so that a change between the two is not missed.
     const woken = new Promise<boolean>((resolve) => {
       const timer = setTimeout(resolve, seconds * 1000, true);
       const unsubscribe = this.wakeups.subscribe(userId, () => resolve(true));
-      void hangUp.then(() => resolve(false));
+      void hangUp?.then(() => resolve(false));
       stopWaiting = () => {
         clearTimeout(timer);
         unsubscribe();

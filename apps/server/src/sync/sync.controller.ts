@@ -25,8 +25,15 @@ export class SyncController {
   ) {}
 
   @Command('push', 'Store a phone’s queued writes, each of them once', pushReplySchema)
-  push(@Caller() userId: string, @Body({ schema: pushSchema }) push: Push): Promise<PushReply> {
-    return this.pushes.take(userId, push);
+  async push(
+    @Caller() userId: string,
+    @Body({ schema: pushSchema }) push: Push,
+  ): Promise<PushReply> {
+    const reply = await this.pushes.take(userId, push);
+    return {
+      ...reply,
+      page: push.pull && (await this.pulls.page(userId, { ...push.pull, wait: 0 })),
+    };
   }
 
   @Read('pull', 'Give the records changed since a version, or wait for some', pullReplySchema)

@@ -13,7 +13,9 @@ export type Photo = z.infer<typeof photoSchema>;
 
 export const MAX_PUSH_WRITES = 500;
 export const MAX_BODY_BYTES = 4 * 1024 * 1024;
-export const MAX_WAIT_SECONDS = 25;
+export const MAX_PAGE_VERSIONS = 2000;
+/** Within the 60 seconds that most proxies give a request. */
+export const MAX_WAIT_SECONDS = 50;
 
 /** What the phone knew when it made a write. The server judges clashes with other phones by it. */
 const writeBasisSchema = z.object({
@@ -45,6 +47,14 @@ const writeSchema = writeBasisSchema.extend({
   record: z.unknown().describe('A whole profile, contact, product, mapping or document'),
 });
 
+export const pullQuerySchema = z.object({
+  since: z.coerce.number().int().min(0).default(0),
+  /** How many versions the page may span. */
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_VERSIONS).default(MAX_PAGE_VERSIONS),
+  /** How long the server may hold the request while there is nothing new. */
+  wait: z.coerce.number().int().min(0).max(MAX_WAIT_SECONDS).default(0),
+});
+
 export const pushSchema = z.object({
   deviceId: id,
   writes: z
@@ -54,6 +64,10 @@ export const pushSchema = z.object({
       (writes) => writes.every((write, index) => write.seq > (writes[index - 1]?.seq ?? 0)),
       'Writes come in rising order of seq',
     ),
+  pull: pullQuerySchema
+    .omit({ wait: true })
+    .optional()
+    .describe('A pull to make after the writes. Its reply comes as `page`.'),
 });
 
 const writeResultSchema = z.object({
@@ -61,17 +75,6 @@ const writeResultSchema = z.object({
   /** 200 when applied, 409 when kept only as a conflict's losing copy, and 422 when refused. */
   status: z.literal([200, 409, 422]),
   refusal: refusalSchema.optional(),
-});
-
-export const pushReplySchema = z.object({
-  results: z.array(writeResultSchema),
-  serverTime: instant,
-});
-
-export const pullQuerySchema = z.object({
-  since: z.coerce.number().int().min(0).default(0),
-  /** How long the server may hold the request while there is nothing new. */
-  wait: z.coerce.number().int().min(0).max(MAX_WAIT_SECONDS).default(0),
 });
 
 const changeSchemas = RECORD_TYPES.map((type) =>
@@ -85,6 +88,12 @@ export const pullReplySchema = z.object({
     .describe('The `since` of the next pull. More pages follow until it reaches `head`.'),
   head: z.int(),
   mark: z.string().optional().describe('For the phone to send back with its later calls'),
+  serverTime: instant,
+});
+
+export const pushReplySchema = z.object({
+  results: z.array(writeResultSchema),
+  page: pullReplySchema.optional(),
   serverTime: instant,
 });
 

@@ -15,3 +15,5 @@ export const COMPRESS_FROM_BYTES = 300;
 
 /** What a command answers when it has nothing else to say, since any proxy can send a bare 200. */
 export const doneSchema = z.object({ done: z.literal(true) });
+
+export const healthSchema = z.object({ status: z.literal('ok') });

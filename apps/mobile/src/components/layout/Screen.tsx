@@ -69,11 +69,17 @@ export function Screen({
 
 function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
-  const isOffline = useStore(useShop().sync.status, ({ connection }) => connection === 'offline');
+  const { status } = useShop().sync;
+  const needsUpdate = useStore(status, (now) => now.needsUpdate);
+  const isOffline = useStore(status, ({ connection }) => connection === 'offline');
   if (!isOffline) return null;
   return (
     <View role="status" className="px-4 pb-1 pt-3">
-      <Notice icon="cloud-offline-outline" text={t('kit.offline')} />
+      {needsUpdate ? (
+        <Notice icon="download-outline" text={t('sync.updateNeeded')} />
+      ) : (
+        <Notice icon="cloud-offline-outline" text={t('kit.offline')} />
+      )}
     </View>
   );
 }

@@ -10,6 +10,9 @@ export const sync = {
     'Another phone recorded a return or a correction first, so this change is not counted. Open the original and check it.',
   overReturned:
     'Another phone returned these goods first, so this return is not counted. Open the bill to see what is left.',
+  unreadablePhoto:
+    'This phone could not read the photo. Try again, or discard it and take another.',
+  updateNeeded: 'Update the app to sync. Until then, all you write is kept on this phone.',
   inBooks: 'In your books',
   keptAside: 'Left out',
   deleted: 'Deleted',

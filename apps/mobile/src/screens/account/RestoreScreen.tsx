@@ -13,7 +13,7 @@ export function RestoreScreen(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const { sync } = useShop();
-  const { connection, progress } = useStore(sync.status);
+  const { connection, needsUpdate, progress } = useStore(sync.status);
   const isPaused = connection === 'offline';
   return (
     <WelcomePage
@@ -38,7 +38,10 @@ export function RestoreScreen(): ReactNode {
         </Text>
       </Panel>
       {isPaused && (
-        <Notice icon="cloud-offline-outline" text={t('account.welcome.restorePaused')} />
+        <Notice
+          icon="cloud-offline-outline"
+          text={t(needsUpdate ? 'problems.refusal.updateNeeded' : 'account.welcome.restorePaused')}
+        />
       )}
     </WelcomePage>
   );

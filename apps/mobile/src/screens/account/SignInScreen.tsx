@@ -20,7 +20,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useAccount, useDevice } from '@/providers/contexts';
-import { createApi, Unreachable } from '@/services/api';
+import { checkHealth, createApi, Unreachable } from '@/services/api';
 import { explainError, reportUnexpected } from '@/services/errors';
 
 export function SignInScreen(): ReactNode {
@@ -194,7 +194,7 @@ function useSignInCall(): SignInCall {
 
   useEffect(() => {
     const probe = (): void =>
-      void createApi(apiUrl)({ method: 'GET', path: '/health' }).then(
+      void checkHealth(createApi(apiUrl)).then(
         () => setOffline(false),
         () => setOffline(true),
       );

@@ -123,6 +123,7 @@ function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
 
 function causeText(t: TFunction, { cause, refusedCall }: ReviewItem): string {
   if (cause === 'notFound' && refusedCall?.request.action === 'group') return t('groups.refused');
+  if (cause === 'notFound' && refusedCall?.request.photoKey) return t('sync.unreadablePhoto');
   // These changes were valid when saved here, so another phone's change must have arrived first.
   const lostRace = cause === 'conflict' || cause === 'overReturned' || cause === 'alreadyCorrected';
   return lostRace ? t(`sync.${cause}`) : t(`problems.refusal.${cause}`);

@@ -3,7 +3,7 @@ import { type Session, sessionSchema } from '@jorakhata/domain/account/sign-in';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Books } from '@/database/books';
 import type { CoreDevice } from '@/device/device';
-import { createApi } from '../api';
+import { createApi, parseReply, sendCommand } from '../api';
 import { isExpectedError } from '../errors';
 import { cancelCollectionAlerts } from '../ledger/collection-alerts';
 import { openShopSession, type ShopSession } from '../shop-session';
@@ -56,8 +56,7 @@ export class Account {
   }
 
   async requestCode(phone: string): Promise<void> {
-    await createApi(this.device.apiUrl)({
-      method: 'POST',
+    await sendCommand(createApi(this.device.apiUrl), {
       path: '/auth/request-code',
       body: { phone },
     });
@@ -69,7 +68,7 @@ export class Account {
       path: '/auth/verify',
       body: { phone, code },
     });
-    const session = sessionSchema.parse(reply);
+    const session = parseReply(sessionSchema, reply);
     await this.device.tokens.write(JSON.stringify(session));
     await this.openSession(session);
     this.startWork();
@@ -169,7 +168,7 @@ export class Account {
 
 /** Removes the user from the server. It is never queued: the user has to see that it was done. */
 export async function deleteAccount({ api }: ShopSession): Promise<void> {
-  await api({ method: 'POST', path: '/account/delete' });
+  await sendCommand(api, { path: '/account/delete' });
 }
 
 /** True only if the server confirms the deletion. An unknown account may just have been lost. */
@@ -180,7 +179,7 @@ export async function wasDeleted(apiUrl: string, userId: string): Promise<boolea
       path: '/account/was-deleted',
       body: { userId },
     });
-    return deletionAnswerSchema.parse(reply).isDeleted;
+    return parseReply(deletionAnswerSchema, reply).isDeleted;
   } catch (error) {
     if (!isExpectedError(error)) throw error;
     return false;

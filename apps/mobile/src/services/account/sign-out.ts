@@ -1,5 +1,6 @@
 import { unsentCount } from '@/database/outbox';
 import type { BooksState } from '@/database/state';
+import { sendCommand } from '../api';
 import { isExpectedError } from '../errors';
 import type { ShopSession } from '../shop-session';
 import type { Account } from './account';
@@ -19,5 +20,5 @@ export async function signOut(account: Account, books: 'keep' | 'erase'): Promis
 }
 
 export async function signOutOthers({ api }: ShopSession): Promise<void> {
-  await api({ method: 'POST', path: '/auth/sign-out-others' });
+  await sendCommand(api, { path: '/auth/sign-out-others' });
 }

@@ -1,5 +1,5 @@
 const FIRST_DELAY_MS = 2000;
-const LONGEST_DELAY_MS = 5 * 60_000;
+export const LONGEST_DELAY_MS = 5 * 60_000;
 
 /** How long to wait after so many failures in a row. */
 export function backOffMs(failures: number): number {

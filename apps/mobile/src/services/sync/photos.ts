@@ -4,6 +4,7 @@ import { photoSchema } from '@jorakhata/domain/sync/protocol';
 import pLimit from 'p-limit';
 import { unsentCount } from '@/database/outbox';
 import { type Action, runAction } from '../action';
+import { parseReply } from '../api';
 import type { ShopSession } from '../shop-session';
 import { photoKey } from './photo-files';
 import { SPARE_PHOTO } from './queue-photos';
@@ -44,6 +45,6 @@ export async function fetchPhoto(
   const kept = await device.photos.uriOf(key);
   if (kept) return kept;
   const reply = await fewAtOnce(() => api({ method: 'GET', path: `/photos/${photoId}`, signal }));
-  await device.photos.write(key, photoSchema.parse(reply).jpeg);
+  await device.photos.write(key, parseReply(photoSchema, reply).jpeg);
   return device.photos.uriOf(key);
 }

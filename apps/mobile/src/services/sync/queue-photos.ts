@@ -7,6 +7,8 @@ import { photoKey } from './photo-files';
 /** Prefix of the local keys that hold the day since which a photo is unused by any record. */
 export const SPARE_PHOTO = 'sparePhoto/';
 
+export const UPLOAD_PHOTO = 'uploadPhoto';
+
 function photoOf(record: { id: string; photoId?: string } | undefined): string | undefined {
   return record?.photoId;
 }
@@ -49,6 +51,16 @@ function queueRelease(
   return queueRequest(transaction, { action: 'releasePhoto', subjectId: photoId, path }, []);
 }
 
+/** For a photo that has just been uploaded. Its release may have gone ahead, and found nothing. */
+export async function releaseIfSpare(
+  context: SyncContext,
+  transaction: Transaction,
+  photoId: string,
+): Promise<void> {
+  if (await transaction.get('local', SPARE_PHOTO + photoId))
+    await queueRelease(context, transaction, photoId);
+}
+
 /** The request that uploads a photo. Undefined if the photo is not on this phone. */
 export async function photoUploadRequest(
   { device, userId }: SyncContext,
@@ -56,5 +68,5 @@ export async function photoUploadRequest(
 ): Promise<QueuedRequest | undefined> {
   const key = photoKey(userId, photoId);
   if ((await device.photos.uriOf(key)) === undefined) return undefined;
-  return { action: 'uploadPhoto', subjectId: photoId, path: `/photos/${photoId}`, photoKey: key };
+  return { action: UPLOAD_PHOTO, subjectId: photoId, path: `/photos/${photoId}`, photoKey: key };
 }

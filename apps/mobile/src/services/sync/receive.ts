@@ -1,18 +1,27 @@
 import type { PullReply } from '@jorakhata/domain/sync/protocol';
-import type { VersionedChange } from '@jorakhata/domain/sync/records';
+import { RECORD_TYPES, type VersionedChange } from '@jorakhata/domain/sync/records';
 import { z } from 'zod';
 import { storePulled } from '@/database/local-records';
 import { keepLostWritesForReview, settleAnswered, updateSyncPosition } from '@/database/outbox';
 import type { SyncPosition } from '@/database/tables';
-import { Unreachable } from '../api';
+import { parseReply, Unreachable } from '../api';
+import { type BatchSize, startStopwatch } from './batch-size';
 import type { SyncContext } from './context';
 
 /** A restore stores several pages at a time, since each commit rewrites a part of every index. */
 const VERSIONS_PER_COMMIT = 20_000;
+/** On a slow link it stores sooner, so that closing the app wastes little of the download. */
+const MS_PER_COMMIT = 30_000;
+
+const changeSchema = z.object({
+  type: z.enum(RECORD_TYPES),
+  version: z.int(),
+  record: z.object({ id: z.string() }),
+});
 
 /** The server checked each record on the way in and on the way out, so only the envelope is checked here. */
 export const pullEnvelopeSchema: z.ZodType<PullReply> = z.object({
-  changes: z.custom<VersionedChange[]>(Array.isArray),
+  changes: z.array(z.custom<VersionedChange>((change) => changeSchema.safeParse(change).success)),
   cursor: z.int(),
   head: z.int(),
   mark: z.string().optional(),
@@ -25,32 +34,40 @@ export interface PulledBatch {
   isRestore: boolean;
 }
 
-interface PullOptions {
-  waitSeconds: number;
+export interface PullOptions {
+  /** How many versions to ask for at a time. */
+  pageSize: BatchSize;
+  /** The first page, if a push has brought it. */
+  firstPage?: PullReply;
+  waitSeconds?: number;
   /** Ends the long poll. It does not cancel a pull of later pages. */
   interrupt?: AbortSignal;
   signal?: AbortSignal;
-  onProgress(fraction: number): void;
+  onProgress?(fraction: number): void;
   onArrival(arrival: PulledBatch): void;
 }
 
 /** Pulls until the phone has all that the server has, and then settles what was answered. */
 export async function pullChanges(context: SyncContext, options: PullOptions): Promise<void> {
-  const { api, books, clock } = context;
+  const { books, clock } = context;
   let { cursor } = books.state.getState().position;
-  let wait = options.waitSeconds;
+  let { firstPage, waitSeconds = 0 } = options;
+  let sinceCommitMs = startStopwatch();
   const pages: PullReply[] = [];
-  const storePages = (): Promise<void> => store(context, pages.splice(0), options);
+  const storePages = async (): Promise<void> => {
+    await store(context, pages.splice(0), options);
+    sinceCommitMs = startStopwatch();
+  };
+  const keepProgress = async (error: unknown): Promise<never> => {
+    // Store the pages so far, so that a network that keeps dropping still makes progress.
+    if (error instanceof Unreachable) await storePages();
+    throw error;
+  };
 
-  for (let isAtHead = false; !isAtHead; wait = 0) {
-    const signal = wait > 0 ? options.interrupt : options.signal;
-    const path = `/sync/pull?since=${cursor}&wait=${wait}`;
-    const body = await api({ method: 'GET', path, signal }).catch(async (error: unknown) => {
-      // Store the pages so far, so that a network that keeps dropping still makes progress.
-      if (error instanceof Unreachable) await storePages();
-      throw error;
-    });
-    const reply = pullEnvelopeSchema.parse(body);
+  for (let isAtHead = false; !isAtHead; firstPage = undefined, waitSeconds = 0) {
+    const reply =
+      firstPage ??
+      (await fetchPage(context, cursor, { ...options, waitSeconds }).catch(keepProgress));
     clock.correct(reply.serverTime);
     pages.push(reply);
     cursor = reply.cursor;
@@ -63,10 +80,22 @@ export async function pullChanges(context: SyncContext, options: PullOptions): P
       clock.offsetMs !== position.clockOffsetMs;
     const isDue = isAtHead
       ? hasMoved || position.answeredSeq > position.settledSeq
-      : cursor - position.cursor >= VERSIONS_PER_COMMIT;
+      : cursor - position.cursor >= VERSIONS_PER_COMMIT || sinceCommitMs() >= MS_PER_COMMIT;
     if (isDue) await storePages();
-    options.onProgress(isAtHead ? 1 : cursor / reply.head);
+    options.onProgress?.(isAtHead ? 1 : cursor / reply.head);
   }
+}
+
+function fetchPage(
+  { api }: SyncContext,
+  since: number,
+  { pageSize, waitSeconds = 0, interrupt, signal }: PullOptions,
+): Promise<PullReply> {
+  const path = `/sync/pull?since=${since}&limit=${pageSize.current}&wait=${waitSeconds}`;
+  const get = async (until?: AbortSignal): Promise<PullReply> =>
+    parseReply(pullEnvelopeSchema, await api({ method: 'GET', path, waitSeconds, signal: until }));
+  // The time that a long poll takes says nothing about the link.
+  return waitSeconds > 0 ? get(interrupt) : pageSize.measure(pageSize.current, () => get(signal));
 }
 
 async function store(

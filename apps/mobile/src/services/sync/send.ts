@@ -2,87 +2,137 @@ import {
   MAX_PUSH_WRITES,
   type Push,
   pushReplySchema,
+  type PullReply,
   type Write,
 } from '@jorakhata/domain/sync/protocol';
-import { Refusal, type RefusalCode } from '@jorakhata/domain/sync/refusal';
-import { markAnswered, type QueuedItem, readOutbox } from '@/database/outbox';
+import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
+import { doneSchema } from '@jorakhata/domain/sync/wire';
+import { z } from 'zod';
+import { markAnswered, type QueuedItem, queueRequest, readOutbox } from '@/database/outbox';
 import { DamagedStore } from '@/database/storage/damage';
 import type { QueuedRequest } from '@/database/tables';
+import { parseReply, Unreachable } from '../api';
+import { BatchSize } from './batch-size';
 import type { SyncContext } from './context';
+import { uploadOf } from './photo-uploads';
+import { pullEnvelopeSchema } from './receive';
+import { finalRefusalOf, isRefusal } from './refusals';
 
-/** Small enough to get through a weak signal before the timeout. One longer write still goes alone. */
+/** Before compression. One longer write still goes alone. */
 const MAX_PUSH_CHARS = 200_000;
 
-const NOT_ABOUT_THE_CALL: readonly RefusalCode[] = ['signedOut', 'cursorAhead'];
+const pushEnvelopeSchema = pushReplySchema.extend({ page: pullEnvelopeSchema.optional() });
+/** A queued call is answered with "done", or with the record that it changed. */
+const callReplySchema = z.union([doneSchema, z.object({ id: z.string(), updatedAt: z.int() })]);
 
-type Refusals = Map<number, RefusalCode>;
-
-/** Sends the next request, or the next batch of writes. Returns how many items were answered. */
-export async function sendNext(context: SyncContext, signal?: AbortSignal): Promise<number> {
-  const { books, clock } = context;
-  const { answeredSeq } = books.state.getState().position;
-  const [first] = await readOutbox(books.read, answeredSeq, 1);
-  if (!first) throw new DamagedStore('The outbox has lost its next item');
-
-  const { seq, item } = first;
-  const batch =
-    'request' in item
-      ? [first]
-      : leadingWrites(await readOutbox(books.read, answeredSeq, MAX_PUSH_WRITES));
-  const sending =
-    'request' in item
-      ? sendRequest(context, item.request, signal)
-      : pushWrites(context, batch, signal);
-  const refusals = await sending.catch((error: unknown): Refusals => {
-    if (!(error instanceof Refusal) || NOT_ABOUT_THE_CALL.includes(error.code)) throw error;
-    return new Map(batch.map((queued) => [queued.seq, error.code]));
-  });
-
-  const refused = batch.flatMap((queued) => {
-    const code = refusals.get(queued.seq);
-    return code ? { ...queued, code, at: clock.now() } : [];
-  });
-  await books.transact((transaction) =>
-    markAnswered(transaction, batch.at(-1)?.seq ?? seq, refused),
-  );
-  return batch.length;
+interface Answer {
+  /** The last item that was answered. */
+  seq: number;
+  refusals: ReadonlyMap<number, RefusalCode | undefined>;
+  page?: PullReply;
 }
 
-function leadingWrites(queue: readonly QueuedItem[]): QueuedItem[] {
-  let chars = 0;
-  const end = queue.findIndex(({ item }, index) => {
-    chars += JSON.stringify(item).length;
-    return 'request' in item || (index > 0 && chars > MAX_PUSH_CHARS);
-  });
-  return queue.slice(0, end < 0 ? undefined : end);
+interface SendOptions {
+  /** A pull to make within the push, if that push empties the outbox. */
+  pull?: Push['pull'];
+  signal?: AbortSignal;
 }
 
-async function pushWrites(
-  { api, books, clock }: SyncContext,
-  batch: readonly QueuedItem[],
-  signal?: AbortSignal,
-): Promise<Refusals> {
-  const writes = batch.flatMap(({ seq, item }): Write[] =>
-    'write' in item ? [{ seq, baseVersion: item.baseVersion, ...item.write }] : [],
-  );
-  const body: Push = { deviceId: books.state.getState().position.deviceId, writes };
-  const reply = pushReplySchema.parse(
-    await api({ method: 'POST', path: '/sync/push', body, signal }),
-  );
-  clock.correct(reply.serverTime);
-  return new Map(
-    reply.results.flatMap(({ seq, refusal }) => (refusal ? [[seq, refusal.code]] : [])),
-  );
+/** Sends the outbox in order, except that everything else goes ahead of photos. */
+export class Sender {
+  private readonly chars = new BatchSize(MAX_PUSH_CHARS);
+
+  constructor(private readonly context: SyncContext) {}
+
+  /** Sends the next call, or the next batch of writes. Gives the pulled page, if it got one. */
+  async sendNext(options: SendOptions): Promise<PullReply | undefined> {
+    const { books, clock } = this.context;
+    const { answeredSeq } = books.state.getState().position;
+    const [first] = await readOutbox(books.read, answeredSeq, 1);
+    if (!first) throw new DamagedStore('The outbox has lost its next item');
+
+    const call = callOf(first);
+    const batch = call ? [first] : await this.nextBatch(answeredSeq);
+    const { seq, refusals, page } = call
+      ? await this.sendCall(first.seq, call, options)
+      : await this.push(batch, options);
+
+    const answered = batch.filter((queued) => queued.seq <= seq);
+    const refused = answered.flatMap((queued) => {
+      const code = refusals.get(queued.seq);
+      return code ? { ...queued, code, at: clock.now() } : [];
+    });
+    await books.transact(async (transaction) => {
+      await markAnswered(transaction, seq, refused);
+      for (const { item } of answered) {
+        const upload = uploadOf(item);
+        if (upload) await queueRequest(transaction, upload, []);
+      }
+    });
+    return page;
+  }
+
+  /** The leading writes, with the photos among them, which then move to the back of the outbox. */
+  private async nextBatch(answeredSeq: number): Promise<QueuedItem[]> {
+    const queue = await readOutbox(this.context.books.read, answeredSeq, MAX_PUSH_WRITES);
+    let chars = 0;
+    const end = queue.findIndex((queued, index) => {
+      chars += JSON.stringify(queued.item).length;
+      return callOf(queued) !== undefined || (index > 0 && chars > this.chars.current);
+    });
+    return queue.slice(0, end < 0 ? undefined : end);
+  }
+
+  private async push(batch: readonly QueuedItem[], options: SendOptions): Promise<Answer> {
+    const { deviceId, queuedSeq } = this.context.books.state.getState().position;
+    const seq = Math.max(...batch.map((queued) => queued.seq));
+    const writes = batch.flatMap(writeOf);
+    if (writes.length === 0) return { seq, refusals: new Map() };
+
+    const body: Push = { deviceId, writes, pull: seq === queuedSeq ? options.pull : undefined };
+    try {
+      const send = (): Promise<Answer> => this.sendPush(seq, body, options);
+      return await this.chars.measure(JSON.stringify(writes).length, send);
+    } catch (error) {
+      // No other refusal of a whole push is about what is in it.
+      if (!isRefusal(error, 'invalid', 'tooLarge')) throw error;
+      if (batch.length > 1) return this.push(batch.slice(0, batch.length / 2), options);
+      return { seq, refusals: new Map([[seq, error.code]]) };
+    }
+  }
+
+  private async sendPush(seq: number, body: Push, { signal }: SendOptions): Promise<Answer> {
+    const { api, clock } = this.context;
+    const reply = await api({ method: 'POST', path: '/sync/push', body, signal });
+    const { results, page, serverTime } = parseReply(pushEnvelopeSchema, reply);
+    const refusals = new Map(results.map((result) => [result.seq, result.refusal?.code]));
+    if (body.writes.some((write) => !refusals.has(write.seq)))
+      throw new Unreachable('A write was not answered');
+    clock.correct(serverTime);
+    return { seq, refusals, page };
+  }
+
+  private async sendCall(
+    seq: number,
+    { path, body }: QueuedRequest,
+    { signal }: SendOptions,
+  ): Promise<Answer> {
+    try {
+      parseReply(callReplySchema, await this.context.api({ method: 'POST', path, body, signal }));
+      return { seq, refusals: new Map() };
+    } catch (error) {
+      return { seq, refusals: new Map([[seq, finalRefusalOf(error)]]) };
+    }
+  }
 }
 
-async function sendRequest(
-  { api, device }: SyncContext,
-  request: QueuedRequest,
-  signal?: AbortSignal,
-): Promise<Refusals> {
-  const body = request.photoKey
-    ? { jpeg: await device.photos.read(request.photoKey) }
-    : request.body;
-  await api({ method: 'POST', path: request.path, body, signal });
-  return new Map();
+/** The item's request, if it is a queued call other than a photo's upload. */
+function callOf({ item }: QueuedItem): QueuedRequest | undefined {
+  return 'request' in item && !uploadOf(item) ? item.request : undefined;
+}
+
+function writeOf({ seq, item }: QueuedItem): Write[] {
+  if (!('write' in item)) return [];
+  const { write, ...basis } = item;
+  return [{ seq, ...basis, ...write }];
 }

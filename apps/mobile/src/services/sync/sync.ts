@@ -1,27 +1,37 @@
-import { MAX_WAIT_SECONDS } from '@jorakhata/domain/sync/protocol';
-import { Refusal } from '@jorakhata/domain/sync/refusal';
+import {
+  MAX_PAGE_VERSIONS,
+  MAX_WAIT_SECONDS,
+  type PullReply,
+} from '@jorakhata/domain/sync/protocol';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { unsentCount } from '@/database/outbox';
 import { DamagedStore } from '@/database/storage/damage';
 import type { Unsubscribe } from '@/device/device';
-import { type Api, Unreachable } from '../api';
+import { type Api, checkHealth, Unreachable } from '../api';
 import { backOffMs, pause } from './back-off';
+import { BatchSize, startStopwatch } from './batch-size';
 import type { SyncContext } from './context';
 import { rebuildDamagedBooks } from './damaged-books';
 import { resendLostHistory } from './lost-history';
-import { pullChanges, type PulledBatch } from './receive';
-import { sendNext } from './send';
+import { hasUnsentChanges, PhotoUploads } from './photo-uploads';
+import { pullChanges, type PulledBatch, type PullOptions } from './receive';
+import { isRefusal, retryAfterMs } from './refusals';
+import { Sender } from './send';
 
 export interface SyncStatus {
   /** What the last request showed. */
   connection: 'online' | 'offline' | 'signedOut';
+  /** Set while the phone is offline because the server no longer speaks this app's format. */
+  needsUpdate?: boolean;
   /** How much of the server's books the phone has fetched, from 0 to 1. */
   progress: number;
 }
 
 /** A long queue is settled in parts, so that no single commit grows with it. */
 const ITEMS_PER_SETTLEMENT = 2000;
+/** On a slow link the parts are smaller, so that partners' news arrives meanwhile. */
+const MS_PER_SETTLEMENT = 30_000;
 
 /** Sends the outbox and pulls, strictly in turns, so that a reply never races another. */
 export class Sync {
@@ -33,18 +43,27 @@ export class Sync {
   /** Aborted to cancel the current attempt, or the pause after a failed one. */
   private attempt = new AbortController();
 
+  private readonly pageSize = new BatchSize(MAX_PAGE_VERSIONS);
   private readonly context: SyncContext;
+  private readonly sender: Sender;
+  private readonly photos: PhotoUploads;
 
   constructor(context: SyncContext) {
     const api: Api = (call) =>
       context.api({ ...call, checkpoint: context.books.state.getState().position.mark });
     this.context = { ...context, api };
+    this.sender = new Sender(this.context);
+    this.photos = new PhotoUploads(this.context, () => this.waiting.abort());
   }
 
   /** Sends all that is queued and fetches all that is new. Rejects if the server cannot be reached. */
-  once(): Promise<void> {
+  async once(): Promise<void> {
     this.waiting.abort();
-    return this.inTurn(() => this.exchangeWithRecovery(0));
+    this.photos.retryNow();
+    await this.inTurn(() => this.exchangeWithRecovery(false));
+    if (unsentCount(this.context.books.state.getState().position) === 0) return;
+    await this.photos.latest;
+    return this.once();
   }
 
   /** Keeps the books in step until the returned function is called. */
@@ -53,8 +72,7 @@ export class Sync {
     const unsubscribes = [
       this.context.device.connectivity.onChange(() => this.retryNow()),
       this.context.books.state.subscribe(
-        ({ position, isDamaged }) =>
-          (isDamaged || unsentCount(position) > 0) && this.waiting.abort(),
+        (state) => (state.isDamaged || hasUnsentChanges(state)) && this.waiting.abort(),
       ),
     ];
     const running = this.run(stopped.signal);
@@ -62,13 +80,14 @@ export class Sync {
       for (const unsubscribe of unsubscribes) unsubscribe();
       stopped.abort();
       this.retryNow();
-      return running;
+      return running.then(() => this.inTurn(() => this.photos.stop()));
     };
   }
 
   retryNow(): void {
     this.waiting.abort();
     this.attempt.abort();
+    this.photos.retryNow();
   }
 
   /** Calls back with each batch of pulled records, once it is stored. */
@@ -83,32 +102,35 @@ export class Sync {
     let isInStep = false;
     while (!stopped.aborted) {
       const attempt = (this.attempt = new AbortController());
+      const before = this.context.books.state.getState().position;
       try {
-        await this.inTurn(() =>
-          this.exchangeWithRecovery(isInStep ? MAX_WAIT_SECONDS : 0, attempt.signal),
-        );
+        await this.inTurn(() => this.exchangeWithRecovery(isInStep, attempt.signal));
         isInStep = !attempt.signal.aborted;
         failures = 0;
       } catch (error) {
         if (this.status.getState().connection === 'signedOut') return;
-        if (!(error instanceof Unreachable)) this.context.device.crashes.report(error);
+        if (!isTemporary(error) && !isRefusal(error, 'updateNeeded'))
+          this.context.device.crashes.report(error);
         isInStep = false;
-        await pause(backOffMs(++failures), attempt.signal);
+        // A link that keeps dropping is worth trying again soon, as long as it gets somewhere.
+        const { answeredSeq, cursor } = this.context.books.state.getState().position;
+        if (answeredSeq > before.answeredSeq || cursor > before.cursor) failures = 0;
+        await pause(Math.max(backOffMs(++failures), retryAfterMs(error)), attempt.signal);
         if (attempt.signal.aborted) failures = 0;
       }
     }
   }
 
-  private async exchangeWithRecovery(waitSeconds: number, signal?: AbortSignal): Promise<void> {
+  private async exchangeWithRecovery(isInStep: boolean, signal?: AbortSignal): Promise<void> {
     try {
-      await this.exchange(waitSeconds, signal).catch(async (error: unknown) => {
+      await this.exchange(isInStep, signal).catch(async (error: unknown) => {
         await this.recover(error, signal);
-        await this.exchange(0, signal);
+        await this.exchange(false, signal);
       });
     } catch (error) {
-      const isSignedOut = error instanceof Refusal && error.code === 'signedOut';
-      if (isSignedOut) this.status.setState({ connection: 'signedOut' });
-      else if (!signal?.aborted) this.status.setState({ connection: 'offline' });
+      const needsUpdate = isRefusal(error, 'updateNeeded');
+      if (isRefusal(error, 'signedOut')) this.status.setState({ connection: 'signedOut' });
+      else if (!signal?.aborted) this.status.setState({ connection: 'offline', needsUpdate });
       throw error;
     }
   }
@@ -118,43 +140,74 @@ export class Sync {
     const { context } = this;
     if (context.books.state.getState().isDamaged) {
       // Rebuilding empties the books, so first check that the server is there to refill them.
-      await context.api({ method: 'GET', path: '/health', signal });
+      await checkHealth(context.api, signal);
       return rebuildDamagedBooks(context);
     }
-    if (!(error instanceof Refusal) || error.code !== 'cursorAhead') throw error;
+    if (!isRefusal(error, 'cursorAhead')) throw error;
     return resendLostHistory(context, error.details.sharedVersion ?? 0);
   }
 
-  private async exchange(waitSeconds: number, signal?: AbortSignal): Promise<void> {
+  /** A phone is in step if its last exchange went well, and so left little or nothing to pull. */
+  private async exchange(isInStep: boolean, signal?: AbortSignal): Promise<void> {
     const { state } = this.context.books;
     if (state.getState().isDamaged) throw new DamagedStore('The books must be rebuilt first');
-    const { queuedSeq, settledSeq } = state.getState().position;
-    const mayWait = waitSeconds > 0 && queuedSeq === settledSeq && this.inTurn.pendingCount === 0;
-    const waiting = (this.waiting = new AbortController());
+    this.waiting = new AbortController();
+    do {
+      await this.photos.recordOutcomes();
+      const { answeredSeq, settledSeq } = state.getState().position;
+      const mayWait = isInStep && answeredSeq === settledSeq && this.inTurn.pendingCount === 0;
+      if (hasUnsentChanges(state.getState()))
+        await this.receive({ signal, firstPage: await this.sendPart(isInStep, signal) });
+      else if (mayWait) await this.waitForNews(signal);
+      else await this.receive({ signal });
+    } while (hasUnsentChanges(state.getState()));
+    await this.photos.startNext();
+  }
+
+  /** Sends as much as is settled together. A phone in step saves a call by pulling as it pushes. */
+  private async sendPart(isInStep: boolean, signal?: AbortSignal): Promise<PullReply | undefined> {
+    const { state } = this.context.books;
+    const { cursor, answeredSeq } = state.getState().position;
+    const elapsedMs = startStopwatch();
+    const hasRoom = (): boolean =>
+      state.getState().position.answeredSeq - answeredSeq < ITEMS_PER_SETTLEMENT &&
+      elapsedMs() < MS_PER_SETTLEMENT;
     try {
-      if (mayWait) return await this.receive(waitSeconds, signal);
-      do {
-        for (
-          let sent = 0;
-          sent < ITEMS_PER_SETTLEMENT && unsentCount(state.getState().position) > 0;
-        ) {
-          sent += await sendNext(this.context, signal);
-        }
-        await this.receive(0, signal);
-      } while (unsentCount(state.getState().position) > 0);
+      const pull = isInStep ? { since: cursor, limit: this.pageSize.current } : undefined;
+      const page = await this.sender.sendNext({ pull, signal });
+      while (!page && hasUnsentChanges(state.getState()) && hasRoom())
+        await this.sender.sendNext({ signal });
+      return page;
     } catch (error) {
-      const wasInterrupted = mayWait && waiting.signal.aborted && error instanceof Unreachable;
-      if (!wasInterrupted) throw error;
+      // A pull may get through where a push does not. The phone still counts as offline.
+      if (isTemporary(error) && !signal?.aborted)
+        await this.receive({ signal, onProgress: undefined });
+      throw error;
     }
   }
 
-  private receive(waitSeconds: number, signal?: AbortSignal): Promise<void> {
+  private async waitForNews(signal?: AbortSignal): Promise<void> {
+    const interrupt = this.waiting.signal;
+    if (signal?.aborted) return;
+    try {
+      await this.receive({ signal, interrupt, waitSeconds: MAX_WAIT_SECONDS });
+    } catch (error) {
+      if (!interrupt.aborted || !(error instanceof Unreachable)) throw error;
+    }
+  }
+
+  private receive(options: Partial<PullOptions>): Promise<void> {
     return pullChanges(this.context, {
-      waitSeconds,
-      signal,
-      interrupt: this.waiting.signal,
-      onProgress: (progress) => this.status.setState({ connection: 'online', progress }),
+      pageSize: this.pageSize,
+      onProgress: (progress) =>
+        this.status.setState({ connection: 'online', needsUpdate: undefined, progress }),
       onArrival: (arrival) => this.listeners.forEach((listener) => listener(arrival)),
+      ...options,
     });
   }
+}
+
+/** Trouble with the link or a busy server, which passes by itself. */
+function isTemporary(error: unknown): boolean {
+  return error instanceof Unreachable || isRefusal(error, 'tooManyRequests');
 }

@@ -8,6 +8,7 @@ import {
 import { activeLinkOf } from '@/database/selectors';
 import { saveProfile } from '../account/profile';
 import { type Action, runAction } from '../action';
+import { parseReply } from '../api';
 import { readLocal } from '../local-values';
 import type { ShopSession } from '../shop-session';
 
@@ -37,7 +38,8 @@ export async function fetchCatalog(
   const link = activeLinkOf(shop.books.state.getState(), contactId);
   if (!link) throw new Refusal('notLinked', 'The contact is not linked');
   const query = cached ? `?edition=${encodeURIComponent(cached.edition)}` : '';
-  const { items, ...header } = catalogReplySchema.parse(
+  const { items, ...header } = parseReply(
+    catalogReplySchema,
     await shop.api({ method: 'GET', path: `/links/${link.id}/catalog${query}` }),
   );
   const catalog = { ...header, items: items ?? cached?.items ?? [] };

@@ -6,6 +6,7 @@ import {
   MAX_LINKS_PER_CHECK,
 } from '@jorakhata/domain/trade/match-check';
 import type { BooksState } from '@/database/state';
+import { parseReply } from '../api';
 import type { ShopSession } from '../shop-session';
 import { repairLink } from './repair';
 
@@ -45,7 +46,7 @@ export async function checkMatches(
   for (let start = 0; start < linkIds.length; start += MAX_LINKS_PER_CHECK) {
     const body = { linkIds: linkIds.slice(start, start + MAX_LINKS_PER_CHECK) };
     const reply = await shop.api({ method: 'POST', path: '/links/checks', body });
-    const { cursor, links } = checkReplySchema.parse(reply);
+    const { cursor, links } = parseReply(checkReplySchema, reply);
 
     const differing = await shop.books.transact((transaction, state) => {
       if (!isFullySynced(state) || state.position.cursor !== cursor) return [];

@@ -4,6 +4,7 @@ import { ledgerDocumentIds, rebuildLedger } from '@/database/indexes/ledger';
 import { storePulled } from '@/database/local-records';
 import { changesOf, readOutbox } from '@/database/outbox';
 import type { Transaction } from '@/database/transaction';
+import { parseReply } from '../api';
 import type { ShopSession } from '../shop-session';
 import { pullEnvelopeSchema } from '../sync/receive';
 
@@ -52,7 +53,7 @@ async function fetchLinkRecords(
   const pages: VersionedChange[][] = [];
   for (let since = 0; ;) {
     const reply = await api({ method: 'GET', path: `/links/${linkId}/records?since=${since}` });
-    const { changes, cursor, head } = pullEnvelopeSchema.parse(reply);
+    const { changes, cursor, head } = parseReply(pullEnvelopeSchema, reply);
     pages.push(changes);
     if (cursor >= head) return { changes: pages.flat(), cursor };
     since = cursor;

@@ -3,6 +3,7 @@ import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { startingBalanceSchema } from '@jorakhata/domain/trade/answers';
 import { comparisonSchema, type LedgerComparison } from '@jorakhata/domain/trade/earlier-entries';
 import { runAction } from '../action';
+import { parseReply } from '../api';
 import type { ShopSession } from '../shop-session';
 import { expectedProposal } from './waiting';
 
@@ -12,7 +13,7 @@ export async function compareEarlierEntries(
   linkId: string,
 ): Promise<LedgerComparison> {
   const path = `/links/${linkId}/starting-balance`;
-  return comparisonSchema.parse(await shop.api({ method: 'GET', path }));
+  return parseReply(comparisonSchema, await shop.api({ method: 'GET', path }));
 }
 
 /** Offers one figure for all that came before the link. Positive is "you will get". Gives its id. */

@@ -1,0 +1,40 @@
+import { Unreachable } from '../api';
+
+/** Long enough that latency costs little, and short enough that a dropped call loses little. */
+const TARGET_MS = 15_000;
+const FASTEST_GROWTH = 4;
+const SMALLEST_SHARE = 1 / 100;
+
+/** How much one call should carry. It follows what has lately got through, and how quickly. */
+export class BatchSize {
+  current: number;
+
+  constructor(private readonly largest: number) {
+    this.current = largest;
+  }
+
+  /** Makes a call that carries this much. */
+  async measure<Reply>(size: number, call: () => Promise<Reply>): Promise<Reply> {
+    const elapsedMs = startStopwatch();
+    try {
+      const reply = await call();
+      const growth = Math.min(TARGET_MS / elapsedMs(), FASTEST_GROWTH);
+      // A small call that went quickly says nothing against larger ones.
+      this.resize(growth < 1 ? size * growth : Math.max(size * growth, this.current));
+      return reply;
+    } catch (error) {
+      if (error instanceof Unreachable) this.resize(size / 2);
+      throw error;
+    }
+  }
+
+  private resize(size: number): void {
+    this.current = Math.ceil(Math.min(Math.max(size, this.largest * SMALLEST_SHARE), this.largest));
+  }
+}
+
+/** Gives the milliseconds since it was started, whatever is done to the phone's clock. */
+export function startStopwatch(): () => number {
+  const start = performance.now();
+  return () => performance.now() - start;
+}
