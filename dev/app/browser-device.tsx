@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { connectivityTo } from '@/device/adapters/connectivity';
 import { photoPicker } from '@/device/adapters/photo-picker';
 import type { Device, SpeechListener } from '@/device/device';
-import { photos, storage, tokens } from './browser-stores';
+import { cache, files, photos, storage, tokens } from './browser-stores';
 import { handOver, notifier, switches } from './panel';
 import { apiUrl } from './tab';
 
@@ -16,6 +16,8 @@ export const browserDevice: Device = {
   randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
   preferredLanguage: navigator.language.startsWith('bn') ? 'bn' : 'en',
   storage,
+  files,
+  cache,
   tokens,
   photos,
   notifier,

@@ -3,23 +3,29 @@ import type { KeyValueStore, PhotoStore, TokenStore } from '@/device/device';
 import { switches } from './panel';
 import { phoneName } from './tab';
 
-const values = createStore(`jorakhata ${phoneName}`, 'values');
 const pictures = createStore(`jorakhata ${phoneName} photos`, 'photos');
 const TOKEN_KEY = `session ${phoneName}`;
 
 /** On IndexedDB, because AsyncStorage holds only about 5 MB in a browser. */
-export const storage: KeyValueStore = {
-  getMany: (wanted) => getMany<string>([...wanted], values),
-  setMany: (entries) =>
-    switches.getState().isStorageFull
-      ? Promise.reject(new Error('database or disk is full'))
-      : setMany(
-          entries.map(([key, value]) => [key, value]),
-          values,
-        ),
-  removeMany: (unwanted) => delMany([...unwanted], values),
-  keys: () => keys<string>(values),
-};
+function keyValueStore(name: string): KeyValueStore {
+  const values = createStore(name, 'values');
+  return {
+    getMany: (wanted) => getMany<string>([...wanted], values),
+    setMany: (entries) =>
+      switches.getState().isStorageFull
+        ? Promise.reject(new Error('database or disk is full'))
+        : setMany(
+            entries.map(([key, value]) => [key, value]),
+            values,
+          ),
+    removeMany: (unwanted) => delMany([...unwanted], values),
+    keys: () => keys<string>(values),
+  };
+}
+
+export const storage = keyValueStore(`jorakhata ${phoneName}`);
+export const files = keyValueStore(`jorakhata ${phoneName} files`);
+export const cache = keyValueStore(`jorakhata ${phoneName} cache`);
 
 export const tokens: TokenStore = {
   read: () => Promise.resolve(localStorage.getItem(TOKEN_KEY) ?? undefined),

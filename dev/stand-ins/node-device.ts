@@ -5,6 +5,8 @@ import { RecordingNotifier } from './recording-notifier';
 
 export interface NodeDevice extends CoreDevice {
   storage: MemoryStorage;
+  files: MemoryStorage;
+  cache: MemoryStorage;
   notifier: RecordingNotifier;
   reported: unknown[];
 }
@@ -19,6 +21,8 @@ export function nodeDevice(apiUrl: string): NodeDevice {
     randomBytes,
     preferredLanguage: 'en',
     storage: new MemoryStorage(),
+    files: new MemoryStorage(),
+    cache: new MemoryStorage(),
     tokens: memoryTokens(),
     connectivity: { onChange: () => () => undefined },
     notifier: new RecordingNotifier(),

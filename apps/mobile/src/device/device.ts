@@ -133,6 +133,10 @@ export interface CoreDevice {
   randomBytes(count: number): Uint8Array;
   preferredLanguage: Language;
   storage: KeyValueStore;
+  /** Second copies of some of `storage`, which outlive its loss. A stopped write can cut one short. */
+  files: KeyValueStore;
+  /** No backup or transfer to another phone includes this, and the phone may empty it at any time. */
+  cache: KeyValueStore;
   tokens: TokenStore;
   connectivity: Connectivity;
   notifier: Notifier;

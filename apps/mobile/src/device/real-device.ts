@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
+import { Paths } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import uuid from 'react-native-uuid';
 import { z } from 'zod';
@@ -8,6 +9,7 @@ import { biometrics } from './adapters/biometrics';
 import { connectivityTo } from './adapters/connectivity';
 import { crashReporter } from './adapters/crash-reporter';
 import { DayPicker } from './adapters/DayPicker';
+import { fileStore } from './adapters/file-store';
 import { pickFile, sharer } from './adapters/files';
 import { messenger } from './adapters/messenger';
 import { localNotifier } from './adapters/notifier';
@@ -40,6 +42,8 @@ export function realDevice(): Device {
     randomUuid: () => uuid.v4({ random: [...randomBytes(16)] }),
     preferredLanguage: getLocales()[0].languageCode === 'bn' ? 'bn' : 'en',
     storage,
+    files: fileStore(Paths.document),
+    cache: fileStore(Paths.cache),
     tokens: tokenStore,
     connectivity: connectivityTo(apiUrl),
     notifier: localNotifier(),

@@ -1,13 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { PhotoStore } from '../device';
+import { deferred } from './file-store';
 
 /** In the documents folder, because the system may empty the cache at any time. */
 export function photoStore(): PhotoStore {
   const folder = new Directory(Paths.document, 'photos');
   const fileOf = (id: string): File => new File(folder, `${id}.jpg`);
-  // These file calls are synchronous. Deferring them turns a throw into a rejection.
-  const deferred = <Result>(work: () => Result | Promise<Result>): Promise<Result> =>
-    Promise.resolve().then(work);
 
   return {
     write: (id, jpeg) =>

@@ -1,0 +1,33 @@
+import { Directory, File } from 'expo-file-system';
+import type { KeyValueStore } from '../device';
+
+/** Keeps each value in a file of its own. Keys hold no dot, which stands for a slash in a name. */
+export function fileStore(parent: Directory): KeyValueStore {
+  const folder = new Directory(parent, 'values');
+  const fileOf = (key: string): File => new File(folder, key.replaceAll('/', '.'));
+  // `text()` rejects on iOS when a file ends inside a letter, as one that was cut short can.
+  const read = async (file: File): Promise<string | undefined> =>
+    file.exists ? new TextDecoder().decode(await file.bytes()) : undefined;
+
+  return {
+    getMany: (keys) => Promise.all(keys.map(fileOf).map(read)),
+    setMany: (entries) =>
+      deferred(() => {
+        folder.create({ idempotent: true, intermediates: true });
+        for (const [key, value] of entries) fileOf(key).write(value);
+      }),
+    removeMany: (keys) =>
+      deferred(() => {
+        for (const file of keys.map(fileOf)) if (file.exists) file.delete();
+      }),
+    keys: () =>
+      deferred(() =>
+        (folder.exists ? folder.list() : []).map(({ name }) => name.replaceAll('.', '/')),
+      ),
+  };
+}
+
+/** Most file calls are synchronous. Deferring them turns a throw into a rejection. */
+export function deferred<Result>(work: () => Result | Promise<Result>): Promise<Result> {
+  return Promise.resolve().then(work);
+}
