@@ -18,6 +18,7 @@ import { Panel } from '../ui/Card';
 import { FormField } from '../ui/FormField';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
+import { DoubleProductNotice } from './DoubleProductNotice';
 import { PricingFields } from './PricingFields';
 
 interface QuickProductSheetProps {
@@ -64,6 +65,7 @@ export function QuickProductSheet({
           label={t('stock.form.name')}
           autoFocus={name === ''}
         />
+        <DoubleProductNotice control={control} />
         <PricingFields control={control} level={NO_STOCK} autoFocus={name !== ''} />
         <FormField
           control={control}
