@@ -54,6 +54,7 @@ export function routesOf({ app }) {
 /** Takes two users through every route that the app calls with a session, signing out aside. */
 export async function tour(shop: Phone, supplier: Phone) {
   const settle = () => syncAll(shop, supplier, shop);
+  await shop.api({ method: 'GET', path: '/sync/time' });
   await keepBooks(shop, settle);
   await trade(shop, supplier, settle);
   await share(shop, supplier, settle);

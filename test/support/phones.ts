@@ -27,7 +27,8 @@ export { freshNumber };
 
 export const noNetwork: Network = () => Promise.reject(new Unreachable());
 export const lostReplies: Network = async (call, deliver) => {
-  await deliver(call);
+  const reply = await deliver(call);
+  if (call.path === '/sync/time') return reply;
   throw new Unreachable();
 };
 

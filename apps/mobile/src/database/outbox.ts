@@ -1,5 +1,6 @@
 import type { Instant } from '@jorakhata/domain/calendar';
 import type { OwnChange } from '@jorakhata/domain/sync/own-records';
+import type { WriteBasis } from '@jorakhata/domain/sync/protocol';
 import type { Change } from '@jorakhata/domain/sync/records';
 import { settleUnsent, storeUnsent } from './local-records';
 import type { TableReader } from './reader';
@@ -65,12 +66,13 @@ async function nextSeq(transaction: Transaction): Promise<number> {
 export async function queueWrite(
   transaction: Transaction,
   write: OwnChange,
-  baseVersion?: number,
+  { baseVersion, ...basis }: Partial<WriteBasis> = {},
 ): Promise<void> {
   const seq = await nextSeq(transaction);
   const localVersion = await storeUnsent(transaction, write, seq);
   transaction.set('outbox', toSortableKey(seq), {
     write,
+    ...basis,
     baseVersion: baseVersion ?? localVersion,
   });
 }

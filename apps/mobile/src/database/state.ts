@@ -1,3 +1,4 @@
+import { dayOf } from '@jorakhata/domain/calendar';
 import type { TableReader } from './reader';
 import { TableMap } from './table-map';
 import { POSITION_KEY, type SyncPosition, type Tables } from './tables';
@@ -38,8 +39,8 @@ export const PRODUCT_TABLES = ['product', 'stock', 'staleStock', 'mapping'] as c
 const IN_MEMORY = [...LEDGER_TABLES, ...PRODUCT_TABLES];
 type InMemoryName = (typeof IN_MEMORY)[number];
 
-/** How many `totals` rows are loaded: the all-time row and the latest days with any trade. */
-const RECENT_TOTALS = 40;
+/** How many past days with any trade have their `totals` loaded. */
+const RECENT_DAYS = 40;
 
 type InMemoryTables<Some extends InMemoryName = InMemoryName> = {
   [Table in Some]: ReadonlyMap<string, Tables[Table]>;
@@ -68,13 +69,21 @@ export async function loadTables(
   names: readonly InMemoryName[],
 ): Promise<Partial<BooksState>> {
   const loaded = names.map(async (table) => {
-    const rows = await reader.range(
-      table,
-      table === 'totals' ? { reverse: true, limit: RECENT_TOTALS } : {},
-    );
-    return [table, new Map(rows)] as const;
+    const rows = await (table === 'totals' ? recentTotals(reader) : reader.range(table));
+    return [table, new Map<string, unknown>(rows)] as const;
   });
   return Object.fromEntries(await Promise.all(loaded));
+}
+
+/** Counts back from a day that is known to have come, so that future days crowd out no others. */
+async function recentTotals(reader: TableReader): Promise<[string, Tables['totals']][]> {
+  const position = await reader.get('position', POSITION_KEY);
+  const knownDay = dayOf(position?.clockLog?.checkedAt ?? 0);
+  const [past, laterAndAllTime] = await Promise.all([
+    reader.range('totals', { before: knownDay, reverse: true, limit: RECENT_DAYS }),
+    reader.range('totals', { from: knownDay }),
+  ]);
+  return [...past, ...laterAndAllTime];
 }
 
 export function stateAfter(state: BooksState, transaction: Transaction): BooksState {

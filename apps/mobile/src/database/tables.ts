@@ -9,7 +9,9 @@ import type { Quantity } from '@jorakhata/domain/money/quantity';
 import type { StockLevel } from '@jorakhata/domain/stock/level';
 import type { PurchaseMove } from '@jorakhata/domain/stock/move';
 import type { RunSummary } from '@jorakhata/domain/stock/run-summary';
+import type { ClockLog } from '@jorakhata/domain/sync/clock-log';
 import type { OwnChange } from '@jorakhata/domain/sync/own-records';
+import type { WriteBasis } from '@jorakhata/domain/sync/protocol';
 import type { Change, Records, RecordType } from '@jorakhata/domain/sync/records';
 import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
 import type { LinkCheck } from '@jorakhata/domain/trade/match-check';
@@ -76,6 +78,8 @@ export interface QueuedRequest {
   revision?: number;
   path: string;
   body?: object;
+  /** When the body's `date` was read from the clock, so that it moves if the clock was wrong. */
+  datedAt?: Instant;
   /** Sends this photo from the phone's photo store as the body. */
   photoKey?: string;
 }
@@ -86,7 +90,7 @@ export interface QueuedCall {
   expected: Change[];
 }
 
-export type OutboxItem = { write: OwnChange; baseVersion: number } | QueuedCall;
+export type OutboxItem = (WriteBasis & { write: OwnChange }) | QueuedCall;
 
 export interface RefusedItem {
   item: OutboxItem;
@@ -104,6 +108,7 @@ export interface SyncPosition {
   /** The server's checkpoint from the last pull. */
   mark?: string;
   clockOffsetMs: number;
+  clockLog?: Omit<ClockLog, 'offsetMs'>;
   /** Outbox items are queued, then answered, and settled once a pull has shown their result. */
   queuedSeq: number;
   answeredSeq: number;

@@ -1,21 +1,27 @@
 import { type Day, dayOf, type Instant } from '@jorakhata/domain/calendar';
+import { type ClockLog, readClock, startClockLog } from '@jorakhata/domain/sync/clock-log';
 import { timeOrderedId } from '@jorakhata/domain/sync/ids';
+import type { SyncPosition } from '@/database/tables';
 import type { CoreDevice } from '@/device/device';
 
-/** A smaller difference from the server's time is treated as network delay. */
-const TOLERANCE_MS = 1000;
+type StoredClock = Pick<SyncPosition, 'clockOffsetMs' | 'clockLog'>;
 
-/** The phone's time, corrected by the server's. */
+/** The books' time: the phone's, corrected by the server's, and carried on over the phone's jumps. */
 export class Clock {
+  private log: ClockLog;
+  private readAtAwakeMs: number;
   private lastIdAt = 0;
 
   constructor(
     private readonly device: CoreDevice,
-    public offsetMs: number,
-  ) {}
+    { clockOffsetMs: offsetMs, clockLog }: StoredClock,
+  ) {
+    this.log = clockLog ? { ...clockLog, offsetMs } : startClockLog(device.now(), offsetMs);
+    this.readAtAwakeMs = performance.now();
+  }
 
   now(): Instant {
-    return Math.max(0, this.device.now() + this.offsetMs);
+    return this.read().time;
   }
 
   today(): Day {
@@ -28,10 +34,21 @@ export class Clock {
     return timeOrderedId(this.lastIdAt, this.device.randomUuid());
   }
 
-  correct(serverTime: Instant): void {
-    const offsetMs = serverTime - this.device.now();
-    if (Math.abs(offsetMs - this.offsetMs) <= TOLERANCE_MS) return;
-    this.offsetMs = offsetMs;
-    this.lastIdAt = 0;
+  read(): ClockLog {
+    const awakeMs = performance.now();
+    this.log = readClock(this.log, this.device.now(), Math.floor(awakeMs - this.readAtAwakeMs));
+    this.readAtAwakeMs = awakeMs;
+    return this.log;
+  }
+
+  /** Replaces the log with one for the present moment. */
+  set(log: ClockLog): void {
+    if (log.offsetMs !== this.log.offsetMs) this.lastIdAt = 0;
+    this.log = log;
+  }
+
+  toStored(): StoredClock {
+    const { offsetMs, ...clockLog } = this.read();
+    return { clockOffsetMs: offsetMs, clockLog };
   }
 }

@@ -22,7 +22,7 @@ export async function openShopSession(
     newDeviceId: () => device.randomUuid(),
     onError: (error) => device.crashes.report(error),
   });
-  const clock = new Clock(device, books.state.getState().position.clockOffsetMs);
+  const clock = new Clock(device, books.state.getState().position);
   const context = { ...session, books, clock };
   if (books.state.getState().isDamaged) await rebuildDamagedBooks(context);
   return { ...context, sync: new Sync(context) };

@@ -5,7 +5,6 @@ import { BooksWriter } from '../books/books-writer';
 import { bulkUpsert } from '../database/bulk-upsert';
 import type { Queries } from '../database/database';
 import { type Param, prepared } from '../database/prepared';
-import { ServerEnvironment } from '../environment';
 import { devices, untakenWrites } from './devices.table';
 import { PushBatch } from './push-batch';
 
@@ -20,10 +19,7 @@ const findDevice = prepared((queries, param: Param<{ ownerId: string; deviceId: 
 
 @Injectable()
 export class Pushes {
-  constructor(
-    private readonly writer: BooksWriter,
-    private readonly environment: ServerEnvironment,
-  ) {}
+  constructor(private readonly writer: BooksWriter) {}
 
   async take(userId: string, push: Push): Promise<PushReply> {
     const results = await this.writer.write([userId], (transaction) =>
@@ -31,7 +27,7 @@ export class Pushes {
         new PushBatch(transaction, userId, push.deviceId).take(fresh),
       ),
     );
-    return { results, serverTime: this.environment.now() };
+    return { results };
   }
 }
 

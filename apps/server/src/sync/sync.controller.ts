@@ -7,9 +7,12 @@ import {
   type PushReply,
   pushReplySchema,
   pushSchema,
+  type ServerTime,
+  serverTimeSchema,
 } from '@jorakhata/domain/sync/protocol';
 import { Body, Controller, Header, Query, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
+import { ServerEnvironment } from '../environment';
 import { Caller } from '../http/access';
 import { Command, IdParam, Read } from '../http/routing';
 import { Conflicts } from './conflicts';
@@ -22,7 +25,14 @@ export class SyncController {
     private readonly pushes: Pushes,
     private readonly pulls: Pulls,
     private readonly conflicts: Conflicts,
+    private readonly environment: ServerEnvironment,
   ) {}
+
+  @Read('time', 'Give the time, for a phone to check its clock before it sends', serverTimeSchema)
+  @Header('cache-control', 'no-store')
+  time(): ServerTime {
+    return { serverTime: this.environment.now() };
+  }
 
   @Command('push', 'Store a phone’s queued writes, each of them once', pushReplySchema)
   async push(

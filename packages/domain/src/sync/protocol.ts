@@ -91,13 +91,15 @@ export const pullReplySchema = z.object({
   serverTime: instant,
 });
 
+export const serverTimeSchema = z.object({ serverTime: instant });
+
 export const pushReplySchema = z.object({
   results: z.array(writeResultSchema),
   page: pullReplySchema.optional(),
-  serverTime: instant,
 });
 
 export type WriteBasis = z.infer<typeof writeBasisSchema>;
+export type ServerTime = z.infer<typeof serverTimeSchema>;
 export type Write = z.infer<typeof writeSchema>;
 export type Push = z.infer<typeof pushSchema>;
 export type WriteResult = z.infer<typeof writeResultSchema>;

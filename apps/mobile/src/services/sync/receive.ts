@@ -6,12 +6,15 @@ import { keepLostWritesForReview, settleAnswered, updateSyncPosition } from '@/d
 import type { SyncPosition } from '@/database/tables';
 import { parseReply, Unreachable } from '../api';
 import { type BatchSize, startStopwatch } from './batch-size';
+import { learnTime } from './check-clock';
 import type { SyncContext } from './context';
 
 /** A restore stores several pages at a time, since each commit rewrites a part of every index. */
 const VERSIONS_PER_COMMIT = 20_000;
 /** On a slow link it stores sooner, so that closing the app wastes little of the download. */
 const MS_PER_COMMIT = 30_000;
+/** A slower reply does not tell the server's time closely enough to set the clock by. */
+const TIMELY_REPLY_MS = 5000;
 
 const changeSchema = z.object({
   type: z.enum(RECORD_TYPES),
@@ -65,19 +68,18 @@ export async function pullChanges(context: SyncContext, options: PullOptions): P
   };
 
   for (let isAtHead = false; !isAtHead; firstPage = undefined, waitSeconds = 0) {
+    const asked = clock.read();
     const reply =
       firstPage ??
       (await fetchPage(context, cursor, { ...options, waitSeconds }).catch(keepProgress));
-    clock.correct(reply.serverTime);
+    if (asked.gaps.length > 0 && !firstPage && clock.now() - asked.time <= TIMELY_REPLY_MS)
+      await learnTime(context, asked, reply.serverTime);
     pages.push(reply);
     cursor = reply.cursor;
     isAtHead = cursor >= reply.head;
 
     const { position } = books.state.getState();
-    const hasMoved =
-      cursor !== position.cursor ||
-      isRestoring(position) ||
-      clock.offsetMs !== position.clockOffsetMs;
+    const hasMoved = cursor !== position.cursor || isRestoring(position);
     const isDue = isAtHead
       ? hasMoved || position.answeredSeq > position.settledSeq
       : cursor - position.cursor >= VERSIONS_PER_COMMIT || sinceCommitMs() >= MS_PER_COMMIT;
@@ -117,7 +119,6 @@ async function store(
       mark: last.mark,
       isRefetching: isAtHead ? undefined : position.isRefetching,
       isRestored: position.isRestored || isAtHead,
-      clockOffsetMs: clock.offsetMs,
     }));
   });
   options.onArrival({ changes, isRestore: isRestoring(position) });

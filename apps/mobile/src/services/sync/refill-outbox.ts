@@ -80,6 +80,11 @@ export async function refillOutbox(
   }
   for (const item of [...items, ...outbox]) {
     if ('request' in item) await queueRequest(transaction, item.request, item.expected);
-    else await queueWrite(transaction, item.write, Math.min(item.baseVersion, seenVersion));
+    else {
+      const { write: change, ...basis } = item;
+      // An edit of a copy that the server has lost must bring the whole record.
+      const isBaseLost = basis.baseVersion > seenVersion;
+      await queueWrite(transaction, change, isBaseLost ? { baseVersion: seenVersion } : basis);
+    }
   }
 }

@@ -1,6 +1,7 @@
 import type { Instant } from '@jorakhata/domain/calendar';
 import { isBill, isReturn } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
+import { pickFields } from '@jorakhata/domain/sync/field-edits';
 import type { OwnChange } from '@jorakhata/domain/sync/own-records';
 import { changeOf } from '@jorakhata/domain/sync/records';
 import { referencesOf } from '@jorakhata/domain/sync/references';
@@ -19,6 +20,8 @@ export interface ReviewItem {
   at: Instant;
   /** The user's own copy, where the change had one. */
   change?: OwnChange;
+  /** The fields that were left out, where the record's others may have changed since. */
+  fields?: string[];
   /** The call that was refused, where it was not a plain write. */
   refusedCall?: QueuedCall;
   /** An edit of a proposal that another phone edited first, and that still waits. */
@@ -32,17 +35,19 @@ export function reviewItems({
 }: Pick<BooksState, 'conflict' | 'refused' | 'openProposals'>): ReviewItem[] {
   const conflicts = [...conflict.values()]
     .filter(({ resolved }) => !resolved)
-    .map(({ id, lost }): ReviewItem => ({
+    .map(({ id, lost, lostFields, cause }): ReviewItem => ({
       key: id,
-      cause: 'conflict',
+      cause: cause ?? 'conflict',
       at: lost.record.updatedAt,
       change: lost,
+      fields: lostFields,
     }));
   const refusals = [...refused].map(([key, { item, code, at }]): ReviewItem => ({
     key,
     cause: code,
     at,
     change: ownChangeOf(item),
+    ...('write' in item && item.was && { fields: Object.keys(item.was) }),
     ...('request' in item && {
       refusedCall: item,
       isOvertaken:
@@ -74,6 +79,7 @@ const FINAL_CAUSES: readonly ReviewItem['cause'][] = [
   'belowReturns',
   'billChanged',
   'notSameEvent',
+  'unitInUse',
 ];
 
 export function canRestore({ cause, isOvertaken = false }: ReviewItem): boolean {
@@ -115,10 +121,14 @@ export function markFixed(shop: ShopSession, item: ReviewItem): Promise<void> {
 }
 
 async function restore(action: Action, item: ReviewItem): Promise<void> {
-  const { change, refusedCall } = item;
+  const { change, fields, refusedCall } = item;
   if (change?.type === 'document') await action.saveDocument(change.record);
-  else if (change) await action.save(change.type, change.record);
-  else if (refusedCall) await action.request(refusedCall.request, refusedCall.expected);
+  else if (change) {
+    const current = await action.transaction.get(change.type, change.record.id);
+    const record =
+      current && fields ? { ...current, ...pickFields(change.record, fields) } : change.record;
+    await action.save(change.type, record);
+  } else if (refusedCall) await action.request(refusedCall.request, refusedCall.expected);
   await takeOffList(action, item);
 }
 

@@ -13,6 +13,7 @@ import { DamagedStore } from '@/database/storage/damage';
 import type { QueuedRequest } from '@/database/tables';
 import { parseReply, Unreachable } from '../api';
 import { BatchSize } from './batch-size';
+import { checkClock } from './check-clock';
 import type { SyncContext } from './context';
 import { uploadOf } from './photo-uploads';
 import { pullEnvelopeSchema } from './receive';
@@ -46,6 +47,7 @@ export class Sender {
 
   /** Sends the next call, or the next batch of writes. Gives the pulled page, if it got one. */
   async sendNext(options: SendOptions): Promise<PullReply | undefined> {
+    await checkClock(this.context, options.signal);
     const { books, clock } = this.context;
     const { answeredSeq } = books.state.getState().position;
     const [first] = await readOutbox(books.read, answeredSeq, 1);
@@ -102,13 +104,12 @@ export class Sender {
   }
 
   private async sendPush(seq: number, body: Push, { signal }: SendOptions): Promise<Answer> {
-    const { api, clock } = this.context;
+    const { api } = this.context;
     const reply = await api({ method: 'POST', path: '/sync/push', body, signal });
-    const { results, page, serverTime } = parseReply(pushEnvelopeSchema, reply);
+    const { results, page } = parseReply(pushEnvelopeSchema, reply);
     const refusals = new Map(results.map((result) => [result.seq, result.refusal?.code]));
     if (body.writes.some((write) => !refusals.has(write.seq)))
       throw new Unreachable('A write was not answered');
-    clock.correct(serverTime);
     return { seq, refusals, page };
   }
 

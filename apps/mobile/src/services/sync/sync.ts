@@ -11,6 +11,7 @@ import type { Unsubscribe } from '@/device/device';
 import { type Api, checkHealth, Unreachable } from '../api';
 import { backOffMs, pause } from './back-off';
 import { BatchSize, startStopwatch } from './batch-size';
+import { checkClock } from './check-clock';
 import type { SyncContext } from './context';
 import { rebuildDamagedBooks } from './damaged-books';
 import { resendLostHistory } from './lost-history';
@@ -190,6 +191,7 @@ export class Sync {
     const interrupt = this.waiting.signal;
     if (signal?.aborted) return;
     try {
+      await checkClock(this.context, interrupt);
       await this.receive({ signal, interrupt, waitSeconds: MAX_WAIT_SECONDS });
     } catch (error) {
       if (!interrupt.aborted || !(error instanceof Unreachable)) throw error;
