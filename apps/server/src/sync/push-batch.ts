@@ -61,7 +61,7 @@ export class PushBatch {
       const latest = this.transaction.now - (writes.length - 1 - index);
       return (
         this.refusalOf(data) ??
-        this.units.admit({ change: data, basis: write }) ??
+        this.units.admit({ change: data, basis: write }, this.deviceId) ??
         this.apply(this.cleaned(data, latest), write)
       );
     });
