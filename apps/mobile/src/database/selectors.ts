@@ -3,6 +3,7 @@ import type { Day } from '@jorakhata/domain/calendar';
 import { oncePerMap } from '@jorakhata/domain/collections';
 import { NO_TOTALS, type Totals } from '@jorakhata/domain/documents/totals';
 import type { Paisa } from '@jorakhata/domain/money/amount';
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
 import type { Link } from '@jorakhata/domain/trade/link';
 import type { BooksState } from './state';
@@ -29,6 +30,12 @@ export function levelOf(state: BooksState, productId: string): StockLevel {
 /** Only recent days are in memory. Older ones are read from the `totals` table. */
 export function totalsOn(state: BooksState, day: Day): Totals {
   return state.totals.get(day) ?? NO_TOTALS;
+}
+
+/** The days in memory always cover more than the present month. */
+export function sumInMonthOf(state: BooksState, today: Day, figure: keyof Totals): number {
+  const month = today.slice(0, 'YYYY-MM'.length);
+  return sumOf(state.totals, ([day, totals]) => (day.startsWith(month) ? totals[figure] : 0));
 }
 
 export function allTimeTotals(state: BooksState): Totals {

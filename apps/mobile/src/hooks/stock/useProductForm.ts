@@ -1,3 +1,4 @@
+import { dayOf } from '@jorakhata/domain/calendar';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { MAX_QUANTITY } from '@jorakhata/domain/money/quantity';
 import {
@@ -17,6 +18,7 @@ import { levelOf } from '@/database/selectors';
 import type { Format } from '@/language/format';
 import { useShop } from '@/providers/contexts';
 import { addProduct, changeProduct } from '@/services/stock/products';
+import { lastTypedCostOf, type TypedCost } from '@/services/stock/typed-costs';
 import { toast } from '../toast';
 import { useBooks } from '../useBooks';
 import { useFormat } from '../useFormat';
@@ -25,8 +27,17 @@ import { useSchemaForm } from '../useSchemaForm';
 
 export type ProductControl = Control<TypedProduct, unknown, FilledProduct>;
 
+/** Holds up a save that changes a cost at which goods may have moved. */
+export interface CostQuestion {
+  typed: TypedCost;
+  unitCostPaisa: Paisa;
+  answer: (wasCostWrong: boolean) => Promise<void>;
+  dismiss: () => void;
+}
+
 interface ProductForm {
   control: ProductControl;
+  costQuestion?: CostQuestion;
   isSaving: boolean;
   save: () => Promise<void>;
   saveAndAddAnother: () => Promise<void>;
@@ -43,25 +54,45 @@ export function useProductForm(product: Partial<Product>): ProductForm {
   const { control, handleSubmit, formState, getFieldState, getValues, reset, setFocus } =
     useSchemaForm(schema, opened);
   const leave = useLeaveGuard(formState.isDirty);
+  const [costQuestion, setCostQuestion] = useState<CostQuestion>();
 
   function add({ qty, unitCostPaisa, ...details }: FilledProduct): Promise<Product> {
     return addProduct(shop, details, { qty, unitCostPaisa });
   }
 
-  function change(productId: string, filled: FilledProduct): Promise<void> {
+  function finish({ name }: FilledProduct): void {
+    toast.done(t('kit.saved', { name }));
+    leave();
+  }
+
+  async function change(productId: string, filled: FilledProduct): Promise<void> {
     const { qty, unitCostPaisa, ...details } = productEditsOf(opened, getValues(), filled);
     // Save touched packs even if unchanged, or their prices would follow the new unit price.
     if (getFieldState('packs').isTouched) details.packs = filled.packs;
-    return changeProduct(shop, productId, details, { qty, unitCostPaisa });
+
+    const dismiss = (): void => setCostQuestion(undefined);
+    async function answer(wasCostWrong: boolean): Promise<void> {
+      await changeProduct(shop, productId, details, { qty, unitCostPaisa, wasCostWrong });
+      dismiss();
+      finish(filled);
+    }
+
+    if (unitCostPaisa === undefined) return answer(false);
+    const typed = await lastTypedCostOf(shop.books, productId);
+    if (!typed || typed.unitCostPaisa === unitCostPaisa) return answer(false);
+    if (typed.isUsed) return setCostQuestion({ typed, unitCostPaisa, answer, dismiss });
+    // A slip that is caught the same day must not stay on record, where a late sale would take it.
+    return answer(dayOf(typed.occurredAt) === shop.clock.today());
   }
 
   return {
     control,
+    costQuestion,
     isSaving: formState.isSubmitting,
     save: handleSubmit(async (filled) => {
-      await (product.id ? change(product.id, filled) : add(filled));
-      toast.done(t('kit.saved', { name: filled.name }));
-      leave();
+      if (product.id) return change(product.id, filled);
+      await add(filled);
+      finish(filled);
     }),
     saveAndAddAnother: handleSubmit(async (filled) => {
       // Similar goods are entered together, so the next product starts with the same settings.

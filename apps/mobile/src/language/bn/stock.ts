@@ -117,6 +117,14 @@ export const stock: typeof english = {
     archived: 'পণ্যটি তুলে রাখা হয়েছে।',
     range: 'সর্বনিম্ন {{lowest}} · সর্বোচ্চ {{highest}}',
   },
+  costChange: {
+    title: 'কেনা দাম ভুল ছিল, নাকি বদলেছে?',
+    body: 'আগে লেখা কেনা দাম: {{old}} ({{day}})',
+    changed: 'দাম বদলেছে',
+    changedHint: 'এখন থেকে {{cost}}। আগের লাভ যা ছিল তাই থাকবে।',
+    wrong: '{{old}} ভুল ছিল',
+    wrongHint: 'ওটা {{cost}} হবে, আগের লাভও নতুন করে হিসাব হবে।',
+  },
   move: {
     sale: 'বিক্রি',
     purchase: 'কেনা',

@@ -115,6 +115,14 @@ export const stock = {
     archived: 'This product is archived.',
     range: 'Lowest {{lowest}} · highest {{highest}}',
   },
+  costChange: {
+    title: 'Was the cost wrong, or has it changed?',
+    body: 'Cost typed before: {{old}} ({{day}})',
+    changed: 'It has changed',
+    changedHint: '{{cost}} from now on. Past profit stays as it is.',
+    wrong: '{{old}} was wrong',
+    wrongHint: 'It becomes {{cost}}, and past profit is worked out again.',
+  },
   move: {
     sale: 'Sale',
     purchase: 'Purchase',

@@ -6,6 +6,7 @@ import { CashCountScreen } from '@/screens/counter/CashCountScreen';
 import { CashDayScreen } from '@/screens/counter/CashDayScreen';
 import { ExpenseFormScreen } from '@/screens/counter/ExpenseFormScreen';
 import { ExpensesScreen } from '@/screens/counter/ExpensesScreen';
+import { GainsScreen } from '@/screens/counter/GainsScreen';
 import { ReceiptScreen } from '@/screens/counter/ReceiptScreen';
 import { ReturnFormScreen } from '@/screens/counter/ReturnFormScreen';
 import { TransferScreen } from '@/screens/counter/TransferScreen';
@@ -29,6 +30,7 @@ export const counterRoutes = {
   ReturnForm: route(() => ReturnFormScreen, 'return/:billId'),
   Expenses: route(() => ExpensesScreen, 'expenses'),
   ExpenseForm: route(() => ExpenseFormScreen, 'expense'),
+  Gains: route(() => GainsScreen, 'gains'),
   Cashbox: route(() => CashboxScreen, 'cashbox'),
   CashDay: route(() => CashDayScreen, 'cashbox/:day'),
   CashAdjustment: route(() => CashAdjustmentScreen, 'cash-adjustment'),

@@ -1,8 +1,6 @@
 import type { Day } from '@jorakhata/domain/calendar';
 import { type Spending, spendingIn, usualCategory } from '@jorakhata/domain/counter/expense';
 import type { BookDocument } from '@jorakhata/domain/documents/document';
-import type { Paisa } from '@jorakhata/domain/money/amount';
-import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +13,7 @@ import { Placeholder } from '@/components/ui/Placeholder';
 import { Row } from '@/components/ui/Row';
 import type { Books } from '@/database/books';
 import { daybookOf } from '@/database/history';
-import { totalsOn } from '@/database/selectors';
+import { sumInMonthOf, totalsOn } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { usePagedHistory } from '@/hooks/useHistory';
@@ -42,7 +40,7 @@ export function ExpensesScreen(): ReactNode {
   const today = useToday();
   const { days, loadMore } = useExpenses();
   const todayPaisa = useBooks((state) => totalsOn(state, today).expensesPaisa);
-  const monthPaisa = useSpentThisMonth(today);
+  const monthPaisa = useBooks((state) => sumInMonthOf(state, today, 'expensesPaisa'));
 
   return (
     <Screen
@@ -101,12 +99,4 @@ function useExpenses(): {
   const { items, loadMore } = usePagedHistory(readExpenses);
   const expenses = items?.flatMap(spendingIn);
   return { days: expenses && groupConsecutive(expenses, ({ date }) => date), loadMore };
-}
-
-/** Sums the daily totals in memory, which always cover more than a month. */
-function useSpentThisMonth(today: Day): Paisa {
-  const month = today.slice(0, 'YYYY-MM'.length);
-  return useBooks((state) =>
-    sumOf(state.totals, ([day, totals]) => (day.startsWith(month) ? totals.expensesPaisa : 0)),
-  );
 }

@@ -34,7 +34,8 @@ export function ShopScreen(): ReactNode {
   const format = useFormat();
   const today = useToday();
   const totals = useBooks((state) => totalsOn(state, today));
-  const inHandPaisa = cashOf(useBooks(allTimeTotals));
+  const allTime = useBooks(allTimeTotals);
+  const inHandPaisa = cashOf(allTime);
 
   return (
     <Screen
@@ -81,6 +82,13 @@ export function ShopScreen(): ReactNode {
             label={t('kit.tabs.products')}
             onPress={() => navigation.navigate('Tabs', { screen: 'Products' })}
           />
+          {allTime.gainPaisa + allTime.lossPaisa > 0 && (
+            <Tile
+              icon="swap-vertical"
+              label={t('counter.shop.gains')}
+              onPress={() => navigation.navigate('Gains')}
+            />
+          )}
         </View>
         <WeekCard today={today} />
       </Body>
@@ -194,10 +202,20 @@ function TodayCard({ totals }: { totals: Totals }): ReactNode {
       />
       {totals.lossPaisa > 0 && (
         <Row
-          leading={<IconTile name="trash-bin-outline" tone="waiting" />}
+          leading={<IconTile name="trending-down" tone="away" />}
           title={t('counter.shop.stockLoss')}
           subtitle={t('counter.shop.notInProfit')}
           value={format.money(totals.lossPaisa)}
+          onPress={() => navigation.navigate('Gains')}
+        />
+      )}
+      {totals.gainPaisa > 0 && (
+        <Row
+          leading={<IconTile name="trending-up" tone="toward" />}
+          title={t('counter.shop.stockGain')}
+          subtitle={t('counter.shop.notInProfit')}
+          value={format.money(totals.gainPaisa)}
+          onPress={() => navigation.navigate('Gains')}
         />
       )}
     </Card>

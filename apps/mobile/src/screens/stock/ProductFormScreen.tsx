@@ -13,6 +13,7 @@ import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { BarcodesField } from '@/components/stock/BarcodesField';
+import { CostChangeSheet } from '@/components/stock/CostChangeSheet';
 import { DoubleProductNotice } from '@/components/stock/DoubleProductNotice';
 import { MarginNotice } from '@/components/stock/MarginNotice';
 import { PacksField } from '@/components/stock/PacksField';
@@ -48,7 +49,7 @@ export function ProductFormScreen({
 
 function ProductForm({ product }: { product: Partial<Product> }): ReactNode {
   const { t } = useTranslation();
-  const { control, ...saving } = useProductForm(product);
+  const { control, costQuestion, ...saving } = useProductForm(product);
   const isNew = product.id === undefined;
   const [isExpanded, setExpanded] = useState(!isNew);
 
@@ -72,6 +73,7 @@ function ProductForm({ product }: { product: Partial<Product> }): ReactNode {
           </Card>
         )}
       </Body>
+      {costQuestion && <CostChangeSheet {...costQuestion} />}
     </Screen>
   );
 }

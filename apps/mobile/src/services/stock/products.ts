@@ -9,6 +9,7 @@ import { levelOf } from '@/database/selectors';
 import { type Action, runAction } from '../action';
 import type { ShopSession } from '../shop-session';
 import { saveCounts } from './counts';
+import { correctTypedCost } from './typed-costs';
 
 type Details = Partial<Omit<Product, 'id' | 'updatedAt'>>;
 
@@ -39,17 +40,20 @@ export function addProduct(
 
 /**
  * Saves the product only if `change` has fields, so a count cannot conflict with another phone's
- * edit.
+ * edit. A new cost applies from now on, unless `wasCostWrong`: then it replaces the one last typed.
  */
 export function changeProduct(
   shop: ShopSession,
   productId: string,
   change: Details,
-  counted: Counted = {},
+  { qty, unitCostPaisa, wasCostWrong }: Counted & { wasCostWrong?: boolean } = {},
 ): Promise<void> {
   return runAction(shop, async (action) => {
     if (Object.keys(change).length > 0) await saveChange(action, productId, change);
-    await saveCounts(action, [{ productId, ...counted }]);
+    if (wasCostWrong && unitCostPaisa !== undefined) {
+      await correctTypedCost(action, productId, unitCostPaisa);
+      await saveCounts(action, [{ productId, qty }]);
+    } else await saveCounts(action, [{ productId, qty, unitCostPaisa }]);
   });
 }
 

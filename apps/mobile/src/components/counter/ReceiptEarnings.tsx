@@ -1,0 +1,56 @@
+import type { BookDocument } from '@jorakhata/domain/documents/document';
+import type { TFunction } from 'i18next';
+import { type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { useHistory } from '@/hooks/useHistory';
+import { totalsOfDocument } from '@/services/counter/earnings';
+import { toneOfBalance } from '@/theme/colours';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Row';
+
+/** What a bill or a return earned. Only its owner sees this: a shared receipt has none of it. */
+export function ReceiptEarnings({ document }: { document: BookDocument }): ReactNode {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const totals = useHistory(useCallback((books) => totalsOfDocument(books, document), [document]));
+  if (!totals) return null;
+
+  const { salesPaisa, marginPaisa, uncostedPaisa, gainPaisa, lossPaisa } = totals;
+  const hasProfit = marginPaisa !== 0 || uncostedPaisa !== salesPaisa;
+  const beside = [
+    { title: t('counter.shop.stockGain'), paisa: gainPaisa },
+    { title: t('counter.shop.stockLoss'), paisa: lossPaisa },
+  ].filter(({ paisa }) => paisa > 0);
+  if (!hasProfit && beside.length === 0) return null;
+
+  return (
+    <Card>
+      {hasProfit && (
+        <Row
+          title={t('counter.shop.profit')}
+          subtitle={
+            uncostedPaisa === 0
+              ? t('counter.shop.onlyYou')
+              : t('counter.shop.uncosted', { amount: money(Math.abs(uncostedPaisa)) })
+          }
+          value={money(marginPaisa)}
+          valueInk={toneOfBalance(marginPaisa)}
+        />
+      )}
+      {beside.map(({ title, paisa }) => (
+        <Row
+          key={title}
+          title={title}
+          subtitle={gainCauseText(t, document.kind)}
+          value={money(paisa)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+function gainCauseText(t: TFunction, kind: BookDocument['kind']): string | undefined {
+  const hasCause = kind === 'purchase' || kind === 'purchaseReturn' || kind === 'saleReturn';
+  return hasCause ? t(`counter.shop.gainCause.${kind}`) : undefined;
+}
