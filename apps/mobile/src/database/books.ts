@@ -17,11 +17,18 @@ import { DamagedStore, skipDamaged } from './storage/damage';
 import { RowStore } from './storage/row-store';
 import { POSITION_KEY, type SyncPosition } from './tables';
 import { Transaction } from './transaction';
+import { format1Prefix, Format1Store } from './upgrade/format-1';
+import { upgrade } from './upgrade/upgrade';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 const noRows = (): Promise<never[]> => Promise.resolve([]);
 const NO_ROWS = { getMany: noRows, scan: noRows, salvage: noRows };
+
+export interface RebuildProgress {
+  reason: 'upgrade' | 'repair';
+  fraction: number;
+}
 
 interface OpenOptions {
   storage: KeyValueStore;
@@ -29,6 +36,8 @@ interface OpenOptions {
   newDeviceId: () => string;
   /** For a failure in background work, which no caller is waiting on. */
   onError: (error: unknown) => void;
+  /** Follows an upgrade or a repair. Called with nothing when it is done. */
+  onRebuild?: (progress?: RebuildProgress) => void;
 }
 
 function prefixOf(userId: string): string {
@@ -51,7 +60,8 @@ export class Books {
   }
 
   /** Damaged books open too, with `isDamaged` set, so that they can be rebuilt. */
-  static async open({ storage, userId, newDeviceId, onError }: OpenOptions): Promise<Books> {
+  static async open(options: OpenOptions): Promise<Books> {
+    const { storage, userId, newDeviceId, onError } = options;
     const fresh = startingPosition(newDeviceId());
     const state = createStore(() => emptyState(fresh));
     const store = await RowStore.open(storage, prefixOf(userId), (error) => {
@@ -59,12 +69,13 @@ export class Books {
       onError(error);
     });
     const books = new Books(store, state, onError);
-    if (store.isWhole) await books.loadLedger(fresh).catch(skipDamaged);
+    if (store.isWhole) await books.loadLedger(fresh, options).catch(skipDamaged);
     else state.setState({ isDamaged: true });
     return books;
   }
 
   static async erase(storage: KeyValueStore, userId: string): Promise<void> {
+    await removeFormat1(storage, userId);
     const prefix = prefixOf(userId);
     const keys = (await storage.keys()).filter((key) => key.startsWith(prefix));
     // Delete the journal and root first, so pages left by an interrupted erase are never read.
@@ -143,14 +154,21 @@ export class Books {
     throw error;
   };
 
-  private async loadLedger(fresh: SyncPosition): Promise<void> {
-    const [position, tables] = await Promise.all([
-      this.read.get('position', POSITION_KEY),
-      loadTables(this.read, LEDGER_TABLES),
-    ]);
-    this.state.setState({ ...tables, position: position ?? fresh });
-    if (!position)
-      await this.transact((transaction) => transaction.set('position', POSITION_KEY, fresh));
+  private async loadLedger(fresh: SyncPosition, options: OpenOptions): Promise<void> {
+    const { storage, userId, onRebuild } = options;
+    const stored = await this.read.get('position', POSITION_KEY);
+    const old = stored ? undefined : await Format1Store.open(storage, userId);
+    const upgraded =
+      old &&
+      (await upgrade(old, this.store, (fraction) => onRebuild?.({ reason: 'upgrade', fraction })));
+    const position = stored ?? upgraded ?? fresh;
+    this.state.setState({ ...(await loadTables(this.read, LEDGER_TABLES)), position });
+    if (!stored)
+      await this.transact((transaction) => transaction.set('position', POSITION_KEY, position));
+    if (!old) return;
+    this.state.setState({ isDamaged: !old.isWhole || old.damagedTables.size > 0 });
+    await removeFormat1(storage, userId);
+    onRebuild?.();
   }
 
   private async loadProductsOnce(): Promise<void> {
@@ -165,4 +183,9 @@ export class Books {
 
 function noteDamage(state: StoreApi<BooksState>, error: unknown): void {
   if (error instanceof DamagedStore) state.setState({ isDamaged: true });
+}
+
+async function removeFormat1(storage: KeyValueStore, userId: string): Promise<void> {
+  const keys = (await storage.keys()).filter((key) => key.startsWith(format1Prefix(userId)));
+  if (keys.length > 0) await storage.removeMany(keys);
 }

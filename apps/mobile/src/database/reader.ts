@@ -19,7 +19,7 @@ export class TableReader {
   constructor(
     private readonly store: Pick<RowStore, 'getMany' | 'scan' | 'salvage'>,
     /** Called with the error of each failed read, and rethrows it. */
-    private readonly onFailure: (error: unknown) => never,
+    private readonly onFailure?: (error: unknown) => never,
   ) {}
 
   async get<Table extends TableName>(

@@ -9,15 +9,19 @@ import {
   SafeAreaProvider,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { LockGate } from '@/components/account/LockGate';
 import { ErrorBoundary, ErrorFallback } from '@/components/layout/ErrorBoundary';
 import { Toasts } from '@/components/ui/Toasts';
+import { StorageFailure } from '@/database/storage/row-store';
 import type { Device } from '@/device/device';
 import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 import { i18n } from '@/language/i18n';
 import { AccountContext, DeviceContext, useDevice } from '@/providers/contexts';
 import { ThemeProvider } from '@/providers/ThemeProvider';
+import { RebuildScreen } from '@/screens/account/RebuildScreen';
 import { type Account, accountOf } from '@/services/account/account';
+import { reportUnexpected } from '@/services/errors';
 import { FONT_FILES } from '@/theme/fonts';
 import { Gate } from './Gate';
 
@@ -43,7 +47,8 @@ function Opening(): ReactNode {
   const device = useDevice();
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const account = accountOf(device);
-  const [stage, setStage] = useState<'opening' | 'open' | 'failed'>('opening');
+  const [stage, setStage] = useState<'opening' | 'open' | 'failed' | 'noRoom'>('opening');
+  const rebuild = useStore(account.state, (state) => state.rebuild);
 
   useEffect(() => {
     void i18n.changeLanguage(account.preferences.getState().language);
@@ -55,15 +60,21 @@ function Opening(): ReactNode {
     account.open().then(
       () => setStage('open'),
       (error: unknown) => {
-        device.crashes.report(error);
-        setStage('failed');
+        reportUnexpected(device.crashes, error);
+        setStage(error instanceof StorageFailure ? 'noRoom' : 'failed');
       },
     );
   }, [account, device, stage]);
 
-  if (stage === 'failed') return <ErrorFallback onRetry={() => setStage('opening')} />;
-  if (stage === 'opening' || !(hasFonts || fontError)) return <Splash />;
-  return <Opened account={account} />;
+  const retry = (): void => setStage('opening');
+  if (!(hasFonts || fontError) || (stage === 'opening' && !rebuild)) return <Splash />;
+  if (stage === 'open') return <Opened account={account} />;
+  if (stage === 'failed' || !rebuild) return <ErrorFallback onRetry={retry} />;
+  return (
+    <AccountContext value={account}>
+      <RebuildScreen progress={rebuild} onRetry={stage === 'noRoom' ? retry : undefined} />
+    </AccountContext>
+  );
 }
 
 function Opened({ account }: { account: Account }): ReactNode {

@@ -1,17 +1,28 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { Covered } from '@/components/layout/Covered';
 import { Overlays } from '@/components/layout/Overlay';
 import { DuplicatePrompts } from '@/components/trade/DuplicatePrompts';
 import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
 import { useBooks } from '@/hooks/useBooks';
 import { ShopContext, useAccount } from '@/providers/contexts';
 import { NameScreen } from '@/screens/account/NameScreen';
+import { RebuildScreen } from '@/screens/account/RebuildScreen';
 import { RestoreScreen } from '@/screens/account/RestoreScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';
 import { Navigator } from './Navigator';
 
 /** What must come before the books are shown: signing in, fetching them, and a name. */
 export function Gate(): ReactNode {
+  const rebuild = useStore(useAccount().state, (state) => state.rebuild);
+  return (
+    <Covered by={rebuild && <RebuildScreen progress={rebuild} />}>
+      <SignInGate />
+    </Covered>
+  );
+}
+
+function SignInGate(): ReactNode {
   const shop = useStore(useAccount().state, (state) => state.shop);
   if (!shop) return <SignInScreen />;
   return (

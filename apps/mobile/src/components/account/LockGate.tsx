@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { LockContext, useLock } from '@/hooks/account/useLock';
 import { useAccount, useDevice } from '@/providers/contexts';
 import { Lock } from '@/services/account/lock';
+import { Covered } from '../layout/Covered';
 import { Logo } from '../layout/Logo';
 import { Button } from '../ui/Button';
 import { Gradient } from '../ui/Gradient';
@@ -49,22 +50,9 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** Puts the lock screen over its children, which stay mounted and so keep what was typed. */
 function LockOverlay({ children }: { children: ReactNode }): ReactNode {
   const isHidden = useStore(useLock().state, ({ isLocked, isCovered }) => isLocked || isCovered);
-  return (
-    <>
-      <View
-        collapsable={false}
-        aria-hidden={isHidden}
-        pointerEvents={isHidden ? 'none' : 'auto'}
-        className={`flex-1 ${isHidden ? 'opacity-0 web:invisible' : ''}`}
-      >
-        {children}
-      </View>
-      {isHidden && <LockScreen />}
-    </>
-  );
+  return <Covered by={isHidden && <LockScreen />}>{children}</Covered>;
 }
 
 /** Shows the logo, and the unlock buttons while the app is locked. */
@@ -74,7 +62,7 @@ function LockScreen(): ReactNode {
   const { isLocked, isStuck } = useStore(lock.state);
   const { bottom } = useSafeAreaInsets();
   return (
-    <View className="absolute inset-0 bg-sky">
+    <View className="flex-1 bg-sky">
       <Gradient />
       <View className="flex-1 items-center justify-center">
         <Logo size={96} />

@@ -34,4 +34,10 @@ export const welcome = {
   restoring: 'Fetching your books',
   restored: '{{percent, digits}}% done',
   restorePaused: 'Waiting for internet. It will carry on from here.',
+  rebuilding: {
+    upgrade: 'Getting your books ready for this version',
+    repair: 'Checking and repairing your books',
+    hint: 'This needs no internet. If the app closes, it carries on next time.',
+    noRoom: 'The phone’s storage is full. Your books are safe. Free some space and try again.',
+  },
 };

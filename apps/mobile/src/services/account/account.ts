@@ -1,7 +1,7 @@
 import { deletionAnswerSchema } from '@jorakhata/domain/account/deletion';
 import { type Session, sessionSchema } from '@jorakhata/domain/account/sign-in';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { Books } from '@/database/books';
+import { Books, type RebuildProgress } from '@/database/books';
 import type { CoreDevice } from '@/device/device';
 import { createApi, parseReply, sendCommand } from '../api';
 import { isExpectedError } from '../errors';
@@ -21,6 +21,8 @@ export interface AccountState {
   shop?: ShopSession;
   /** The number whose session the server ended. Its books stay on the phone for the next sign-in. */
   expiredPhone?: string;
+  /** Set while the books are upgraded or repaired, and after that has stopped at a failure. */
+  rebuild?: RebuildProgress;
 }
 
 const accounts = new WeakMap<CoreDevice, Account>();
@@ -70,7 +72,7 @@ export class Account {
     });
     const session = parseReply(sessionSchema, reply);
     await this.device.tokens.write(JSON.stringify(session));
-    await this.openSession(session);
+    await this.openSession(session).finally(() => this.state.setState({ rebuild: undefined }));
     this.startWork();
   }
 

@@ -1,0 +1,43 @@
+import type { RecordType } from '@jorakhata/domain/sync/records';
+import type { TableName } from './tables';
+
+/**
+ * Where a table's rows can be had again: a `record` from the server, a `derived` row from the
+ * records by `reindex`, and a `phoneOnly` row from nowhere.
+ */
+type TableKind = 'record' | 'derived' | 'phoneOnly';
+
+const KINDS: Partial<Record<string, TableKind>> = {
+  ledger: 'derived',
+  moves: 'derived',
+  moveRuns: 'derived',
+  deliveries: 'derived',
+  typedCosts: 'derived',
+  gains: 'derived',
+  productMargins: 'derived',
+  staleStock: 'derived',
+  daybook: 'derived',
+  corrections: 'derived',
+  openProposals: 'derived',
+  groupBook: 'derived',
+  groupTallies: 'derived',
+  balances: 'derived',
+  stock: 'derived',
+  totals: 'derived',
+
+  separateFrom: 'phoneOnly',
+  matchChecks: 'phoneOnly',
+  position: 'phoneOnly',
+  outbox: 'phoneOnly',
+  requests: 'phoneOnly',
+  refused: 'phoneOnly',
+  local: 'phoneOnly',
+} satisfies Record<Exclude<TableName, RecordType>, TableKind>;
+
+export function kindOf(table: string): TableKind {
+  return KINDS[table] ?? 'record';
+}
+
+export const PHONE_ONLY_TABLES = Object.keys(KINDS).filter(
+  (table): table is TableName => kindOf(table) === 'phoneOnly',
+);

@@ -1,0 +1,139 @@
+import { compareText } from '@jorakhata/domain/text/order';
+import type { KeyValueStore } from '@/device/device';
+import type { ReadPage, TableSource } from '../copy-tables';
+import { parseStored, unlessDamaged } from '../storage/damage';
+import type { TableName, Tables } from '../tables';
+
+type PageRef = [firstId: number, valueCount: number, length: number];
+type Row = [key: string, json: string];
+
+interface Root {
+  trees: Partial<Record<string, { root: PageRef; height: number }>>;
+  foldedSeq: number;
+}
+
+/** A leaf page and the least key that belongs on it. A table with no tree has one, with no page. */
+interface Leaf {
+  from: string;
+  ref?: PageRef;
+}
+
+export function format1Prefix(userId: string): string {
+  return `books/1/${userId}/`;
+}
+
+/**
+ * Reads the store of release 1.0.0, and changes nothing. It knows that layout by itself, so that
+ * today's store is free to change.
+ */
+export class Format1Store implements TableSource {
+  /** False when the root or a journal value could not be read. */
+  isWhole = true;
+  /** The tables in which a page has turned out to be unreadable. */
+  readonly damagedTables = new Set<string>();
+  private root: Root = { trees: {}, foldedSeq: 0 };
+  private readonly journal = new Map<string, Map<string, string>>();
+
+  private constructor(
+    private readonly storage: KeyValueStore,
+    private readonly prefix: string,
+  ) {}
+
+  /** Undefined if the user has no such store on this phone. */
+  static async open(storage: KeyValueStore, userId: string): Promise<Format1Store | undefined> {
+    const prefix = format1Prefix(userId);
+    const keys = (await storage.keys()).filter((key) => key.startsWith(prefix));
+    if (keys.length === 0) return undefined;
+    const store = new Format1Store(storage, prefix);
+    await store.load(keys.map((key) => key.slice(prefix.length)));
+    return store;
+  }
+
+  async pagesOf<Table extends TableName>(table: Table): Promise<ReadPage<Table>[]> {
+    const tree = this.root.trees[table];
+    const [first, ...others] = tree ? await this.leaves(table, '', tree.root, tree.height) : [];
+    const leaves = [{ ...first, from: '' }, ...others];
+    return leaves.map((leaf, index) => () => this.rowsOf(table, leaf, others[index]?.from));
+  }
+
+  private async load(names: readonly string[]): Promise<void> {
+    if (names.includes('root')) {
+      const root = await this.read(['root'], (text) => parseStored<Root>(text));
+      if (root) this.root = root;
+      else this.isWhole = false;
+    }
+    const lastSeq = names
+      .filter((name) => name.startsWith('journal/'))
+      .reduce((last, name) => Math.max(last, Number(name.slice('journal/'.length))), 0);
+    for (let seq = this.root.foldedSeq + 1; seq <= lastSeq; seq++) {
+      const name = `journal/${seq}`;
+      const lines = names.includes(name) ? await this.read([name], commitLines) : undefined;
+      if (!lines) this.isWhole = false;
+      for (const [table = '', key = '', json = ''] of lines ?? []) {
+        const rows = this.journal.get(table) ?? new Map<string, string>();
+        this.journal.set(table, rows.set(key, json));
+      }
+    }
+  }
+
+  private async leaves(table: string, from: string, ref: PageRef, height: number): Promise<Leaf[]> {
+    if (height === 0) return [{ from, ref }];
+    const leaves: Leaf[] = [];
+    for (const [key, child] of await this.readPage<PageRef>(table, ref))
+      leaves.push(...(await this.leaves(table, key, child, height - 1)));
+    return leaves;
+  }
+
+  /** A leaf's rows, with the journal's changes to them. */
+  private async rowsOf<Table extends TableName>(
+    table: Table,
+    { from, ref }: Leaf,
+    before = '\uffff',
+  ): Promise<[string, Tables[Table]][]> {
+    const rows = new Map(ref && (await this.readPage<Tables[Table]>(table, ref)));
+    for (const [key, json] of this.journal.get(table) ?? []) {
+      if (key < from || key >= before) continue;
+      if (json) rows.set(key, parseStored(json));
+      else rows.delete(key);
+    }
+    return [...rows].sort(([a], [b]) => compareText(a, b));
+  }
+
+  private async readPage<Value>(
+    table: string,
+    [firstId, valueCount, length]: PageRef,
+  ): Promise<[string, Value][]> {
+    const names = Array.from({ length: valueCount }, (_, index) => `page/${firstId + index}`);
+    const rows = await this.read(names, (text) =>
+      text.length === length
+        ? pageRows(text).map(([key, json]): [string, Value] => [key, parseStored(json)])
+        : undefined,
+    );
+    if (!rows) this.damagedTables.add(table);
+    return rows ?? [];
+  }
+
+  /** Joins and parses values. It tries twice, because a phone can read a value as empty once. */
+  private async read<Value>(
+    names: readonly string[],
+    parse: (text: string) => Value | undefined,
+  ): Promise<Value | undefined> {
+    const attempt = async (): Promise<Value | undefined> => {
+      const values = await this.storage.getMany(names.map((name) => this.prefix + name));
+      return unlessDamaged(() => parse(values.join('')));
+    };
+    return (await attempt()) ?? attempt();
+  }
+}
+
+function commitLines(text: string): string[][] | undefined {
+  const lines = text.split('\n');
+  return lines.pop() === 'end' ? lines.map((line) => line.split('\t')) : undefined;
+}
+
+function pageRows(text: string): Row[] {
+  return text.split('\n').map((line) => {
+    const [key = '', json = ''] = line.split('\t');
+    return [key, json];
+  });
+}
