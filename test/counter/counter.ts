@@ -2,6 +2,12 @@ import { type Cart, putLine } from '@jorakhata/domain/counter/cart';
 import { productLine, withQty } from '@jorakhata/domain/counter/line';
 import { derivedFigure, type LineFigures } from '@jorakhata/domain/counter/line-figures';
 import { returnableLines, returnContentOf, returnOfQty } from '@jorakhata/domain/counter/returning';
+import {
+  isPaymentInDoubt,
+  paymentInFull,
+  settlementOf,
+  withFixedPayment,
+} from '@jorakhata/domain/counter/settlement';
 import type { ReturnItem } from '@jorakhata/domain/documents/goods-return';
 import type { PaymentMode } from '@jorakhata/domain/documents/payment';
 import { profitOf } from '@jorakhata/domain/documents/totals';
@@ -99,8 +105,12 @@ export async function openForm(phone: Phone, opening: TillParams) {
       till.change((cart) => putLine(cart, withQty(cart.items[place], units(qty))));
     },
 
+    /** Unless told otherwise, it answers that an edited bill is still paid in full. */
     async save(details: Partial<Cart> = {}) {
       till.set(details);
+      till.change((cart) =>
+        isPaymentInDoubt(cart) ? withFixedPayment(cart, paymentInFull(settlementOf(cart))) : cart,
+      );
       const id = await till.checkOut((bill) => saveDocument(phone, bill).then(() => bill.id));
       return (await findBill(phone.books, id!))!;
     },

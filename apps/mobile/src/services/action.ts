@@ -17,6 +17,7 @@ import { queueRequest, queueWrite } from '@/database/outbox';
 import type { BooksState } from '@/database/state';
 import type { LocalRecord, QueuedRequest } from '@/database/tables';
 import type { Transaction } from '@/database/transaction';
+import { withReceiptNo } from './counter/receipt-numbers';
 import type { ShopSession } from './shop-session';
 import { queuePhotos } from './sync/queue-photos';
 import { linkForSave, proposalCallOf } from './trade/proposal-call';
@@ -76,7 +77,12 @@ export class Action {
       occurredAt: this.eventTime(input, previous),
       updatedAt: this.editTime(previous),
     };
-    const document = documentSchema.parse({ ...input, deleted: input.deleted ?? false, ...times });
+    const numbered = await withReceiptNo(this, input, previous);
+    const document = documentSchema.parse({
+      ...numbered,
+      deleted: input.deleted ?? false,
+      ...times,
+    });
     if (!isPartyDocument(document))
       return queueWrite(this.transaction, { type: 'document', record: document });
     if (previous && isPartyDocument(previous) && isLinked(previous))

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_ITEMS } from '../documents/base';
 import { type Bill, billTotal } from '../documents/bill';
-import { PAYMENT_MODES } from '../documents/payment';
+import { PAYMENT_MODES, paymentFields, paymentOf } from '../documents/payment';
 import { problem } from '../fields/problem';
 import { day, id, label, note, paisa } from '../fields/stored';
 import type { Paisa } from '../money/amount';
@@ -18,15 +18,19 @@ export const cartSchema = z.object({
   discountPaisa: paisa,
   contactId: id.optional(),
   mode: z.enum(PAYMENT_MODES),
-  /** What was handed over. When absent, exactly the total. */
+  /** What was handed over. When absent, exactly the total, or on credit nothing. */
   tenderedPaisa: paisa.optional(),
+  /** The part of that which came by mobile, where the mode does not say it. */
+  mobilePaisa: paisa.optional(),
+  /** On an edit, the payment and the total that it was made for. It does not follow the lines. */
+  fixedPayment: z.object({ ...paymentFields, totalPaisa: z.int() }).optional(),
   surplusUse: z.enum(SURPLUS_USES),
   /** When absent, the bill takes the day on which it is saved. */
   date: day.optional(),
   note: note.optional(),
   reference: label.optional(),
   /** Set on the first attempt to save, so that a retry cannot make a second bill. */
-  identity: z.object({ id, receiptNo: label }).optional(),
+  identity: z.object({ id }).optional(),
 });
 
 export type Cart = z.infer<typeof cartSchema>;
@@ -39,7 +43,7 @@ export function emptyCart(kind: Cart['kind']): Cart {
 }
 
 export function cartOf(bill: Bill): Cart {
-  const { kind, discountPaisa, contactId, mode, paidPaisa, totalPaisa, date } = bill;
+  const { kind, discountPaisa, contactId, mode, paidPaisa, mobilePaisa, totalPaisa, date } = bill;
   return {
     kind,
     items: bill.items.map((item, key) => ({ ...item, key })),
@@ -47,6 +51,7 @@ export function cartOf(bill: Bill): Cart {
     contactId,
     mode,
     tenderedPaisa: paidPaisa === totalPaisa || mode === 'credit' ? undefined : paidPaisa,
+    mobilePaisa,
     surplusUse: paidPaisa > totalPaisa ? 'dues' : 'change',
     date,
     note: bill.note,
@@ -54,21 +59,28 @@ export function cartOf(bill: Bill): Cart {
   };
 }
 
+/** Money that has changed hands stays as it was, whatever the edit does to the goods. */
+export function cartForEditing(bill: Bill): Cart {
+  return { ...cartOf(bill), fixedPayment: { ...paymentOf(bill), totalPaisa: bill.totalPaisa } };
+}
+
 export function subtotalOf({ items }: Pick<Bill, 'items'>): Paisa {
   return billTotal({ items, discountPaisa: 0 });
 }
 
 /**
- * More of a product in the same unit joins its line, at that line's price. A line whose total was
- * typed, as in "৳20 worth", keeps it.
+ * More of a product in the same unit joins its line, at the price bargained for that line. A line
+ * whose total was typed, as in "৳20 worth", stays apart, as does one from before a change of price.
  */
 export function addLine(cart: Cart, added: Line): { cart: Cart; line: CartLine } {
   const existing = cart.items.findLast(
-    ({ productId, unit, factor, qty, unitPricePaisa, totalPaisa }) =>
+    ({ productId, unit, factor, qty, unitPricePaisa, totalPaisa, usualPaisa, isWorth }) =>
       productId !== undefined &&
       productId === added.productId &&
       unit === added.unit &&
       factor === added.factor &&
+      (usualPaisa === added.usualPaisa || unitPricePaisa === added.unitPricePaisa) &&
+      !isWorth &&
       totalPaisa === lineTotal(qty, unitPricePaisa),
   );
   if (existing) {

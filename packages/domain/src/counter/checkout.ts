@@ -1,10 +1,10 @@
 import type { Day } from '../calendar';
-import type { Bill, BillItem } from '../documents/bill';
-import { costOf, type StockLevel } from '../stock/level';
+import type { Bill } from '../documents/bill';
 import type { Cart, CartLine } from './cart';
-import { settlementOf } from './settlement';
+import { isPaymentInDoubt, settlementOf } from './settlement';
 
-export type MissingDetail = { about: 'line'; line: CartLine } | { about: 'discount' | 'debtor' };
+export type MissingDetail =
+  { about: 'line'; line: CartLine } | { about: 'discount' | 'editedPayment' | 'debtor' };
 
 /** The first thing that the user must fill in or correct before the cart can be saved. */
 export function firstMissingDetail(cart: Cart): MissingDetail | undefined {
@@ -12,25 +12,17 @@ export function firstMissingDetail(cart: Cart): MissingDetail | undefined {
   if (line) return { about: 'line', line };
   const { totalPaisa, paidPaisa } = settlementOf(cart);
   if (cart.discountPaisa > 0 && totalPaisa <= 0) return { about: 'discount' };
+  if (isPaymentInDoubt(cart)) return { about: 'editedPayment' };
   if (paidPaisa !== totalPaisa && cart.contactId === undefined) return { about: 'debtor' };
   return undefined;
 }
 
 type BillContent = Omit<Bill, 'id' | 'receiptNo' | 'updatedAt' | 'occurredAt' | 'deleted'>;
 
-/** A sale's line takes the current average cost, unless it has a cost from an earlier save. */
-export function billContentOf(
-  cart: Cart,
-  today: Day,
-  levelOf: (productId: string) => StockLevel,
-): BillContent {
+export function billContentOf(cart: Cart, today: Day): BillContent {
   const { kind, discountPaisa, contactId, date = today, note, reference } = cart;
   const { changePaisa, ...payment } = settlementOf(cart);
-  const items = cart.items.map(({ key, needsPrice, ...item }): BillItem => {
-    if (kind === 'purchase' || item.productId === undefined) return item;
-    const unitCostPaisa = item.unitCostPaisa ?? costOf(levelOf(item.productId), item.factor);
-    return { ...item, unitCostPaisa };
-  });
+  const items = cart.items.map(({ key, needsPrice, usualPaisa, isWorth, ...item }) => item);
   return { kind, items, discountPaisa, contactId, date, note, reference, ...payment };
 }
 

@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { problem } from '../fields/problem';
 import { day, label, name, paisa, positiveQuantity, quantity } from '../fields/stored';
 import { orBlank, typedAmount, typedNote, typedQuantity, typedText } from '../fields/typed';
-import type { Paisa } from '../money/amount';
+import { MAX_PAISA, type Paisa } from '../money/amount';
 import { SURPLUS_USES } from './cart';
+import type { Tender } from './settlement';
 
 export const lineFormSchema = z
   .object({
@@ -25,10 +26,22 @@ export function discountFormSchema(
   return z.object({ discountPaisa: orBlank(typedAmount(range)) });
 }
 
-export const tenderFormSchema = z.object({
-  tenderedPaisa: typedAmount(paisa),
-  surplusUse: z.enum(SURPLUS_USES),
-});
+export const tenderFormSchema = z
+  .object({
+    cash: orBlank(typedAmount(paisa)),
+    mobile: orBlank(typedAmount(paisa)),
+    surplusUse: z.enum(SURPLUS_USES),
+  })
+  .refine(({ cash = 0, mobile = 0 }) => cash + mobile <= MAX_PAISA, {
+    path: ['cash'],
+    when: ({ issues }) => issues.length === 0,
+    ...problem('amountTooLarge'),
+  })
+  .transform(({ cash = 0, mobile = 0, surplusUse }): Tender => ({
+    tenderedPaisa: cash + mobile,
+    mobilePaisa: mobile,
+    surplusUse,
+  }));
 
 export const billDetailsFormSchema = z.object({
   date: day,

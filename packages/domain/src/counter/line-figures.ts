@@ -43,17 +43,36 @@ export function derivedFigure(
   return undefined;
 }
 
-/**
- * Whether a typed total may set the quantity. Pieces are not split, so "3 for ৳35" sets the price.
- */
-export function canTotalSetQty(
-  { unitPricePaisa, totalPaisa = 0 }: LineFigures,
-  factor: Quantity,
-  baseUnit: string,
-): boolean {
+/** What the user has settled about a line, which typing another figure must not undo. */
+export interface LineEntry {
+  kind: 'sale' | 'purchase';
+  /** The product's base unit, while the line is in it and not in a pack. */
+  looseUnit?: string;
+  isQtyChosen: boolean;
+  /** A purchase's total is from its memo, so the price gives way to it. */
+  isTotalKept: boolean;
+}
+
+export function figureFollowing(
+  typed: keyof LineFigures,
+  figures: LineFigures,
+  entry: LineEntry,
+): ReturnType<typeof derivedFigure> {
+  const leading = typed === 'qty' && entry.isTotalKept ? 'totalPaisa' : typed;
+  const setsQty = canSellByAmount(entry) && buysSensibleQty(figures, entry.looseUnit);
+  return derivedFigure(leading, figures, setsQty ? 'qty' : 'unitPricePaisa');
+}
+
+/** Whether a typed total means "৳20 worth". Of a chosen quantity or a pack, it is a bargain. */
+export function canSellByAmount({ kind, looseUnit, isQtyChosen }: LineEntry): boolean {
+  return kind === 'sale' && looseUnit !== undefined && !isQtyChosen;
+}
+
+/** Pieces are not split, so ৳35 for a ৳40 soap sets the price. */
+function buysSensibleQty({ unitPricePaisa, totalPaisa = 0 }: LineFigures, unit = ''): boolean {
   if (!unitPricePaisa) return false;
-  if (isSoldLoose(baseUnit) || !isUsualUnit(baseUnit)) return true;
-  return scale(quantityWorth(totalPaisa, unitPricePaisa), factor, ONE) % ONE === 0;
+  if (isSoldLoose(unit) || !isUsualUnit(unit)) return true;
+  return totalPaisa % unitPricePaisa === 0;
 }
 
 export function quickQuantities(unit: string): Quantity[] {

@@ -12,6 +12,10 @@ export const lineSchema = billItemSchema.extend({
   totalPaisa: z.number(),
   /** No price has been entered yet, which is not the same as free. */
   needsPrice: z.literal(true).optional(),
+  /** The price that the line started at. While the two are equal, nobody has bargained. */
+  usualPaisa: z.number().optional(),
+  /** The quantity came from a typed total, as in "৳20 worth". */
+  isWorth: z.literal(true).optional(),
   /** The sale price was already updated for this line's cost, so that is not offered again. */
   isRepriced: z.literal(true).optional(),
 });
@@ -57,7 +61,7 @@ export function productLine(
     qty: ONE,
     unitPricePaisa: pricePaisa ?? 0,
     totalPaisa: pricePaisa ?? 0,
-    ...(pricePaisa === undefined && { needsPrice: true }),
+    ...(pricePaisa === undefined ? { needsPrice: true } : { usualPaisa: pricePaisa }),
   };
 }
 
@@ -83,11 +87,5 @@ export function isAmountOnly(line: Line): boolean {
 }
 
 export function withQty<Some extends Line>(line: Some, qty: Quantity): Some {
-  return { ...line, qty, totalPaisa: lineTotal(qty, line.unitPricePaisa) };
-}
-
-/** The line in another unit. Its recorded cost is scaled to match, so past profit is kept. */
-export function inMeasure<Some extends Line>(line: Some, { name, factor }: Measure): Some {
-  const unitCostPaisa = line.unitCostPaisa && scale(line.unitCostPaisa, factor, line.factor);
-  return { ...line, unit: name, factor, unitCostPaisa };
+  return { ...line, qty, isWorth: undefined, totalPaisa: lineTotal(qty, line.unitPricePaisa) };
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { amountLine } from './line';
-import { returnableLines, returnOfAmount, usualRefundMode } from './returning';
+import { returnableLines, returnOfAmount } from './returning';
 
 const SALE = { kind: 'sale', items: [amountLine('Other', 7000)], discountPaisa: 0, mode: 'mobile' };
 const leftAfter = (...items) => returnableLines(SALE, [{ items }], new Map());
@@ -21,8 +21,3 @@ test.each([{ deleted: true }, { linkState: 'waiting' }, { reversedById: 'reversa
     expect(returnableLines({ ...SALE, ...state }, [], new Map())).toEqual([]);
   },
 );
-
-test('a refund comes off what the buyer owes, or else goes back the way it was paid', () => {
-  expect([100, 0].map((balance) => usualRefundMode(SALE, balance))).toEqual(['credit', 'mobile']);
-  expect(usualRefundMode({ ...SALE, kind: 'purchase' }, -100)).toBe('credit');
-});

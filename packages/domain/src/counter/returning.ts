@@ -7,12 +7,12 @@ import {
   returnablePortions,
   type ReturnItem,
 } from '../documents/goods-return';
-import type { PaymentMode } from '../documents/payment';
 import type { Paisa } from '../money/amount';
 import { scale, sumOf } from '../money/arithmetic';
 import type { Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
 import { Refusal } from '../sync/refusal';
+import { refundOf } from './refund';
 
 /** A line of a bill of which something can still go back. */
 export interface ReturnableLine {
@@ -57,19 +57,13 @@ export function returnOfAmount(
   return { ...returnOfQty(line, Math.max(share, 1), reason), totalPaisa };
 }
 
-/** Money goes back the way it came, unless the buyer still owes some. */
-export function usualRefundMode(bill: Bill, balancePaisa: Paisa): PaymentMode {
-  const buyerOwes = bill.kind === 'sale' ? balancePaisa > 0 : balancePaisa < 0;
-  return buyerOwes ? 'credit' : bill.mode;
-}
-
 type ReturnContent = Omit<GoodsReturn, 'id' | 'date' | 'updatedAt' | 'occurredAt' | 'deleted'>;
 
 /** On credit, the refund comes off the balance and no money moves. */
 export function returnContentOf(
   bill: Bill,
   lines: readonly ReturnableLine[],
-  { items, mode }: Pick<GoodsReturn, 'items' | 'mode'>,
+  { items, mode, offDuesPaisa }: Pick<GoodsReturn, 'items' | 'mode'> & { offDuesPaisa?: Paisa },
 ): ReturnContent {
   const leftOf = new Map(lines.map(({ itemIndex, left }) => [itemIndex, left]));
   for (const { itemIndex, qty, totalPaisa } of items) {
@@ -86,7 +80,6 @@ export function returnContentOf(
     deliveredAt: bill.occurredAt,
     items: [...items].sort((a, b) => a.itemIndex - b.itemIndex),
     totalPaisa,
-    paidPaisa: mode === 'credit' ? 0 : totalPaisa,
-    mode,
+    ...refundOf(totalPaisa, mode, offDuesPaisa),
   };
 }

@@ -1,3 +1,4 @@
+import { isUndone } from '@jorakhata/domain/documents/base';
 import { isBill } from '@jorakhata/domain/documents/document';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -8,7 +9,7 @@ import { joinWithDots } from '@/language/join-with-dots';
 import type { BillOrReturn } from '@/services/counter/bill-days';
 import { PendingPill, Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
-import { paymentModeText, receiptTimeText } from './wording';
+import { paidByText, receiptTimeText } from './wording';
 
 /** A bill or a return in a list. It opens the receipt. `day` is for a list with no day headings. */
 export function BillSummaryRow({
@@ -29,6 +30,22 @@ export function BillSummaryRow({
   const onCredit =
     paidPaisa > 0 ? `${t('counter.due')} ${format.money(duePaisa)}` : t('counter.due');
 
+  const figures = isUndone(document)
+    ? ({
+        valueInk: 'quiet',
+        trailing: (
+          <Pill
+            tone="away"
+            label={t(document.deleted ? 'counter.money.voided' : 'ledger.kind.reversal')}
+          />
+        ),
+      } as const)
+    : ({
+        valueInk: isBill(document) ? 'ink' : 'away',
+        caption: duePaisa > 0 ? undefined : paidByText(t, document),
+        trailing: duePaisa > 0 && <Pill tone="waiting" label={onCredit} />,
+      } as const);
+
   return (
     <Row
       title={party ?? goods}
@@ -39,12 +56,10 @@ export function BillSummaryRow({
         party && goods,
       )}
       value={format.money(isBill(document) ? totalPaisa : -totalPaisa)}
-      valueInk={isBill(document) ? 'ink' : 'away'}
-      caption={duePaisa > 0 ? undefined : paymentModeText(t, document.mode)}
-      trailing={duePaisa > 0 && <Pill tone="waiting" label={onCredit} />}
+      {...figures}
       onPress={() => navigation.dispatch(StackActions.push('Receipt', { documentId: document.id }))}
     >
-      {document.linkState === 'waiting' && <PendingPill reason="waiting" />}
+      {document.linkState === 'waiting' && !document.deleted && <PendingPill reason="waiting" />}
       {document.unsent && <PendingPill reason="notSynced" />}
     </Row>
   );

@@ -1,53 +1,49 @@
 import { type Cart, type CartLine, putLine, subtotalOf } from '@jorakhata/domain/counter/cart';
-import {
-  billDetailsFormSchema,
-  discountFormSchema,
-  tenderFormSchema,
-} from '@jorakhata/domain/counter/forms';
-import {
-  likelyTenders,
-  roundingDiscounts,
-  settlementOf,
-  withTender,
-} from '@jorakhata/domain/counter/settlement';
+import { billDetailsFormSchema, discountFormSchema } from '@jorakhata/domain/counter/forms';
+import { roundingDiscounts } from '@jorakhata/domain/counter/settlement';
 import { scale } from '@jorakhata/domain/money/arithmetic';
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { balanceOf } from '@/database/selectors';
 import type { BillSheet } from '@/hooks/counter/bill-sheet';
-import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { AmountField } from '../forms/AmountField';
 import { PartySheet } from '../ledger/PartySheet';
-import { balanceLabel } from '../ledger/wording';
 import { CodeResolver } from '../stock/barcode/CodeResolver';
 import { QuickProductSheet } from '../stock/QuickProductSheet';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chips } from '../ui/Chips';
-import { FormChips, FormDay, FormField } from '../ui/FormField';
+import { FormDay, FormField } from '../ui/FormField';
 import { FigureRow } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { LineSheet } from './LineSheet';
+import { EditedPaymentSheet, TenderSheet } from './PaymentSheets';
 import { SalePriceSheet } from './SalePriceSheet';
-import { paymentRemainderOf } from './wording';
 
 interface CartSheetsProps {
   sheet: BillSheet;
   cart: Cart;
   onChange: (change: Partial<Cart>) => void;
   onPick: (product: Product, pack?: Pack) => void;
+  /** Goes on with the save that a question held up. */
+  onSave: () => void;
   onClose: () => void;
 }
 
 /** Draws whichever sheet the bill form has open. */
-export function CartSheets({ sheet, cart, onChange, onPick, onClose }: CartSheetsProps): ReactNode {
+export function CartSheets({
+  sheet,
+  cart,
+  onChange,
+  onPick,
+  onSave,
+  onClose,
+}: CartSheetsProps): ReactNode {
   const { t } = useTranslation();
 
   function onDone(change: Partial<Cart>): void {
@@ -72,6 +68,17 @@ export function CartSheets({ sheet, cart, onChange, onPick, onClose }: CartSheet
       return <DiscountSheet cart={cart} onDone={onDone} onClose={onClose} />;
     case 'tender':
       return <TenderSheet cart={cart} onDone={onDone} onClose={onClose} />;
+    case 'editedPayment':
+      return (
+        <EditedPaymentSheet
+          cart={cart}
+          onDone={(paid) => {
+            onDone(paid);
+            onSave();
+          }}
+          onClose={onClose}
+        />
+      );
     case 'details':
       return <DetailsSheet cart={cart} onDone={onDone} onClose={onClose} />;
     case 'party':
@@ -99,88 +106,6 @@ export function CartSheets({ sheet, cart, onChange, onPick, onClose }: CartSheet
         />
       );
   }
-}
-
-interface TenderSheetProps {
-  cart: Cart;
-  onDone: (cart: Cart) => void;
-  onClose: () => void;
-}
-
-/** What is handed over now, and what that leaves: change, a due, or a payment of old dues. */
-function TenderSheet({ cart, onDone, onClose }: TenderSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const balancePaisa = useBooks((state) => balanceOf(state, cart.contactId ?? ''));
-  const { totalPaisa, paidPaisa, changePaisa } = settlementOf(cart);
-  const { control, setValue, handleSubmit, formState } = useSchemaForm(tenderFormSchema, {
-    tenderedPaisa: format.moneyAsTyped(paidPaisa + changePaisa),
-    surplusUse: cart.surplusUse,
-  });
-  const close = useCloseGuard(formState.isDirty, onClose);
-  const typed = tenderFormSchema.safeParse(useWatch({ control })).data;
-  const remainder =
-    typed && paymentRemainderOf(t, cart.kind, settlementOf(withTender(cart, typed)));
-  const done = handleSubmit((tender) => onDone(withTender(cart, tender)));
-
-  return (
-    <Sheet
-      title={t('counter.payment')}
-      onClose={close}
-      footer={<Button label={t('kit.done')} onPress={done} />}
-    >
-      <AmountField
-        control={control}
-        name="tenderedPaisa"
-        autoFocus
-        selectTextOnFocus
-        label={t(`counter.${cart.kind}.tendered`)}
-      />
-      <Chips
-        scrolls
-        label={t('counter.quick')}
-        options={likelyTenders(totalPaisa).map((value) => ({
-          value,
-          label: value === totalPaisa ? t('counter.exact') : format.money(value),
-        }))}
-        value={typed?.tenderedPaisa}
-        onChange={(paisa) =>
-          setValue('tenderedPaisa', format.moneyAsTyped(paisa), {
-            shouldValidate: true,
-            shouldDirty: true,
-          })
-        }
-      />
-      {typed && typed.tenderedPaisa > totalPaisa && (
-        <FormChips
-          control={control}
-          name="surplusUse"
-          label={t('counter.surplus', { amount: format.money(typed.tenderedPaisa - totalPaisa) })}
-          options={[
-            { value: 'change', label: t('counter.asChange') },
-            { value: 'dues', label: t('counter.againstDues') },
-          ]}
-        />
-      )}
-      <Card>
-        <FigureRow label={t('counter.total')} value={format.money(totalPaisa)} />
-        {remainder && (
-          <FigureRow
-            label={remainder.label}
-            value={format.money(remainder.paisa)}
-            ink={remainder.tone}
-          />
-        )}
-        {balancePaisa !== 0 && (
-          <FigureRow
-            label={joinWithDots(t('counter.soFar'), balanceLabel(t, balancePaisa))}
-            value={format.money(Math.abs(balancePaisa))}
-            ink="quiet"
-          />
-        )}
-      </Card>
-    </Sheet>
-  );
 }
 
 const PERCENTS = [2, 5, 10];

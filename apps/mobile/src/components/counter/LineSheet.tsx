@@ -1,29 +1,13 @@
 import type { Cart, CartLine } from '@jorakhata/domain/counter/cart';
-import { lineFormSchema } from '@jorakhata/domain/counter/forms';
-import {
-  inMeasure,
-  isAmountOnly,
-  type Measure,
-  measuresOf,
-  type ProductWithStock,
-  usualPrice,
-} from '@jorakhata/domain/counter/line';
-import {
-  canTotalSetQty,
-  derivedFigure,
-  type LineFigures,
-  parseLineFigures,
-  quickQuantities,
-} from '@jorakhata/domain/counter/line-figures';
-import { type ReactNode, useRef, useState } from 'react';
-import { type Control, useWatch } from 'react-hook-form';
+import { measuresOf } from '@jorakhata/domain/counter/line';
+import { quickQuantities } from '@jorakhata/domain/counter/line-figures';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInputProps, View } from 'react-native';
-import type { z } from 'zod';
+import { View } from 'react-native';
+import { useLineForm } from '@/hooks/counter/useLineForm';
 import { useProductWithStock } from '@/hooks/counter/useProductWithStock';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { UnitSuffix } from '../forms/UnitSuffix';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
@@ -132,99 +116,28 @@ export function LineSheet({ kind, line, onDone, onClose }: LineSheetProps): Reac
             {...form.figureField('totalPaisa')}
             kind="amount"
             label={t('counter.total')}
-            hint={t(`counter.lineTotal.${kind}`)}
+            hint={t(form.sellsByAmount ? 'counter.lineTotal.sale' : 'counter.lineTotal.purchase')}
           />
           <FormField
             control={control}
             name="freeQty"
             kind="quantity"
             label={t('counter.freeQty')}
-            trailing={<UnitSuffix unit={unit} />}
+            trailing={<UnitSuffix unit={form.freeUnit} />}
           />
+          {form.freeUnits.length > 1 && (
+            <Chips
+              label={t('counter.money.freeUnit')}
+              options={form.freeUnits.map((value) => ({
+                value,
+                label: t('counter.free', { qty: format.quantity(form.freeQty, value) }),
+              }))}
+              value={form.freeUnit}
+              onChange={form.setFreeUnit}
+            />
+          )}
         </>
       )}
     </Sheet>
   );
-}
-
-const FIGURES = ['qty', 'unitPricePaisa', 'totalPaisa'] as const;
-type Figure = (typeof FIGURES)[number];
-type LineControl = Control<
-  z.input<typeof lineFormSchema>,
-  unknown,
-  z.output<typeof lineFormSchema>
->;
-
-interface LineForm extends Pick<CartLine, 'unit' | 'factor'> {
-  control: LineControl;
-  figures: LineFigures;
-  isAmountOnly: boolean;
-  isDirty: boolean;
-  /** Sets one figure's text, and recalculates the figure that depends on it. */
-  enter: (name: Figure, text: string) => void;
-  figureField: (name: Figure) => { control: LineControl; name: Figure } & TextInputProps;
-  measureIn: (measure: Measure) => void;
-  submit: () => Promise<void>;
-}
-
-/** One line's quantity, price and total, each of which can be typed. */
-function useLineForm(
-  kind: Cart['kind'],
-  start: CartLine,
-  stocked: ProductWithStock | undefined,
-  onDone: (line: CartLine) => void,
-): LineForm {
-  const format = useFormat();
-  const [line, setLine] = useState(start);
-  const { control, getValues, setValue, handleSubmit, formState } = useSchemaForm(lineFormSchema, {
-    name: start.name,
-    qty: format.quantity(start.qty),
-    unitPricePaisa: start.needsPrice ? '' : format.moneyAsTyped(start.unitPricePaisa),
-    totalPaisa: start.needsPrice ? '' : format.moneyAsTyped(start.totalPaisa),
-    freeQty: start.freeQty ? format.quantity(start.freeQty) : '',
-  });
-  const figures = parseLineFigures(useWatch({ control }));
-  // The figures before the user began typing a total. Every keystroke recalculates from these, so
-  // that rounding from a half-typed total does not carry over.
-  const beforeTotal = useRef<Record<Figure, string>>(undefined);
-  const checking = { shouldValidate: formState.isSubmitted, shouldDirty: true };
-
-  const submit = handleSubmit(({ freeQty, ...typed }) =>
-    onDone({ ...line, ...typed, freeQty: freeQty || undefined, needsPrice: undefined }),
-  );
-
-  function enter(name: Figure, text: string): void {
-    beforeTotal.current = name === 'totalPaisa' ? (beforeTotal.current ?? getValues()) : undefined;
-    const texts = { ...(beforeTotal.current ?? getValues()), [name]: text };
-    const typed = parseLineFigures(texts);
-    const totalSetsQty =
-      kind === 'sale' && stocked && canTotalSetQty(typed, line.factor, stocked.product.unit);
-    const derived = derivedFigure(name, typed, totalSetsQty ? 'qty' : 'unitPricePaisa');
-    const show = derived?.name === 'qty' ? format.quantity : format.moneyAsTyped;
-    if (derived) texts[derived.name] = show(derived.value);
-    for (const figure of FIGURES) setValue(figure, texts[figure], checking);
-  }
-
-  return {
-    control,
-    figures,
-    unit: line.unit,
-    factor: line.factor,
-    isAmountOnly: isAmountOnly(start),
-    isDirty: formState.isDirty,
-    enter,
-    submit,
-    figureField: (name) => ({
-      control,
-      name,
-      selectTextOnFocus: true,
-      onChangeText: (text) => enter(name, text),
-      onSubmitEditing: () => void submit(),
-    }),
-    measureIn(measure) {
-      setLine(inMeasure(start, measure));
-      const pricePaisa = stocked && usualPrice(kind, stocked.level, measure);
-      enter('unitPricePaisa', format.moneyAsTyped(pricePaisa));
-    },
-  };
 }

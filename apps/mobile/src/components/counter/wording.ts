@@ -4,8 +4,8 @@ import { isAmountOnly } from '@jorakhata/domain/counter/line';
 import type { ReturnableLine } from '@jorakhata/domain/counter/returning';
 import type { Settlement } from '@jorakhata/domain/counter/settlement';
 import type { BillItem } from '@jorakhata/domain/documents/bill';
-import type { PaymentMode } from '@jorakhata/domain/documents/payment';
-import type { Paisa } from '@jorakhata/domain/money/amount';
+import { paidByMode, type Payment, type PaymentMode } from '@jorakhata/domain/documents/payment';
+import type { MoneyMode, Paisa } from '@jorakhata/domain/money/amount';
 import type { TFunction } from 'i18next';
 import type { Format } from '@/language/format';
 import type { BillOrReturn } from '@/services/counter/bill-days';
@@ -20,8 +20,8 @@ export function qtyTimesPriceText(
 }
 
 export function freeUnitsText(t: TFunction, format: Format, item: BillItem): string | undefined {
-  const { freeQty, unit } = item;
-  return freeQty ? t('counter.free', { qty: format.quantity(freeQty, unit) }) : undefined;
+  const { freeQty, freeUnit = item.unit } = item;
+  return freeQty ? t('counter.free', { qty: format.quantity(freeQty, freeUnit) }) : undefined;
 }
 
 export function costChangeText(
@@ -56,6 +56,27 @@ export function paymentRemainderOf(
 /** Names the payment mode. Credit moves no money, so it reads as coming off the dues. */
 export function paymentModeText(t: TFunction, mode: PaymentMode): string {
   return t(mode === 'credit' ? 'counter.offDues' : `ledger.mode.${mode}`);
+}
+
+/** Names the way that a bill or a refund was paid, which may be both. */
+export function paidByText(t: TFunction, payment: Payment): string {
+  const { cash, mobile } = paidByMode(payment);
+  return cash > 0 && mobile > 0 ? t('counter.money.both') : paymentModeText(t, payment.mode);
+}
+
+/** A row for each way that money went. `labelOf` names what was paid. */
+export function paymentRows(
+  t: TFunction,
+  payment: Payment,
+  labelOf: (mode: MoneyMode) => string,
+): [label: string, amountPaisa: Paisa][] {
+  const { cash, mobile } = paidByMode(payment);
+  const rows: [string, Paisa][] = [
+    [labelOf('cash'), cash],
+    [labelOf('mobile'), mobile],
+    [t('counter.money.changeInCash'), -cash],
+  ];
+  return rows.filter(([, amountPaisa]) => amountPaisa > 0);
 }
 
 export function maxReturnableText(format: Format, { item, unit, left }: ReturnableLine): string {

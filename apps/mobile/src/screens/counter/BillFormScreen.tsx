@@ -1,7 +1,5 @@
-import type { Cart } from '@jorakhata/domain/counter/cart';
 import { firstMissingDetail } from '@jorakhata/domain/counter/checkout';
-import { settlementOf, withMode } from '@jorakhata/domain/counter/settlement';
-import { PAYMENT_MODES, type PaymentMode } from '@jorakhata/domain/documents/payment';
+import { settlementOf } from '@jorakhata/domain/counter/settlement';
 import { StackActions, type StaticScreenProps } from '@react-navigation/native';
 import { notificationAsync } from 'expo-haptics';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -11,24 +9,20 @@ import { useStore } from 'zustand';
 import { CartList } from '@/components/counter/CartList';
 import { CartSheets } from '@/components/counter/CartSheets';
 import { CounterSearch, SearchResults } from '@/components/counter/CounterSearch';
-import { TextButton } from '@/components/counter/TextButton';
-import { paymentRemainderOf } from '@/components/counter/wording';
-import { TotalLine } from '@/components/forms/TotalLine';
+import { PaymentBar } from '@/components/counter/PaymentBar';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
 import { ProductScanner } from '@/components/stock/barcode/ProductScanner';
 import { Button } from '@/components/ui/Button';
-import { Chips } from '@/components/ui/Chips';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
 import type { BillSheet, OpenBillSheet } from '@/hooks/counter/bill-sheet';
 import { useProductPicker } from '@/hooks/counter/useProductPicker';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { toast } from '@/hooks/toast';
 import { useSavePartyDocument } from '@/hooks/trade/useSavePartyDocument';
+import { useAttempt } from '@/hooks/useAttempt';
 import { useBooks } from '@/hooks/useBooks';
-import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { i18n } from '@/language/i18n';
 import { useShop } from '@/providers/contexts';
@@ -72,6 +66,8 @@ function BillForm({ till, scan = false }: { till: Till; scan?: boolean }): React
   const [isTyping, setTyping] = useState(false);
   const picker = useProductPicker(till, openSheet);
   const checkOut = useCheckOut(till, openSheet, isScanning);
+  const [attempt] = useAttempt();
+  useEffect(() => till.watchProducts(), [till]);
 
   const { kind, contactId } = cart;
   const { edited } = till.source;
@@ -153,62 +149,12 @@ function BillForm({ till, scan = false }: { till: Till; scan?: boolean }): React
           cart={cart}
           onChange={(change) => till.set(change)}
           onPick={picker.pick}
+          onSave={() => attempt(checkOut)}
           // A sheet can open the next one before it closes itself, so close only this one.
           onClose={() => openSheet((open) => (open === sheet ? undefined : open))}
         />
       )}
     </Screen>
-  );
-}
-
-interface PaymentBarProps {
-  till: Till;
-  cart: Cart;
-  openSheet: OpenBillSheet;
-  /** The Save button. On a narrow phone the paid amount moves down beside it. */
-  children: ReactNode;
-}
-
-/** The total and how it is paid. By default a bill is paid in full in cash. */
-function PaymentBar({ till, cart, openSheet, children }: PaymentBarProps): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const settlement = settlementOf(cart);
-  const remainder = paymentRemainderOf(t, cart.kind, settlement);
-  const tenderedPaisa = settlement.paidPaisa + settlement.changePaisa;
-
-  function payBy(mode: PaymentMode): void {
-    till.change((current) => withMode(current, mode));
-    if (mode === 'credit' && cart.contactId === undefined) openSheet({ about: 'debtor' });
-  }
-
-  return (
-    <View className="-mt-1.5">
-      <TotalLine
-        label={t('counter.totalOf', { count: cart.items.length })}
-        value={format.money(settlement.totalPaisa)}
-      >
-        {remainder && (
-          <Text size="small" bold ink={remainder.tone}>
-            {`${remainder.label} ${format.money(remainder.paisa)}`}
-          </Text>
-        )}
-      </TotalLine>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <Chips
-          label={t('counter.mode')}
-          options={PAYMENT_MODES.map((value) => ({ value, label: t(`ledger.mode.${value}`) }))}
-          value={cart.mode}
-          onChange={payBy}
-        />
-        <TextButton
-          icon="create-outline"
-          label={t('counter.paidOf', { amount: format.money(tenderedPaisa) })}
-          onPress={() => openSheet({ about: 'tender' })}
-        />
-        <View className="grow basis-36">{children}</View>
-      </View>
-    </View>
   );
 }
 

@@ -19,6 +19,7 @@ import { ReceiptActions } from '@/components/counter/ReceiptActions';
 import {
   freeUnitsText,
   paymentRemainderOf,
+  paymentRows,
   qtyTimesPriceText,
   receiptTimeText,
 } from '@/components/counter/wording';
@@ -183,10 +184,13 @@ function ReceiptFigures({ document }: { document: BillOrReturn }): ReactNode {
   const { money } = useFormat();
   const contact = useBooks((state) => state.contact.get(document.contactId ?? ''));
   const balancePaisa = useBooks((state) => balanceOf(state, document.contactId ?? ''));
-  const { totalPaisa, paidPaisa, mode, note, reference } = document;
+  const { totalPaisa, paidPaisa, note, reference } = document;
   const bill = isBill(document) ? document : undefined;
   const hasDiscount = bill !== undefined && bill.discountPaisa > 0;
   const remainder = bill && paymentRemainderOf(t, bill.kind, bill);
+  const paid = paymentRows(t, document, (mode) =>
+    joinWithDots(t(bill ? 'counter.paid' : 'counter.refunded'), t(`ledger.mode.${mode}`)),
+  );
 
   return (
     <Card>
@@ -195,15 +199,9 @@ function ReceiptFigures({ document }: { document: BillOrReturn }): ReactNode {
         <FigureRow label={t('counter.discount')} value={money(-bill.discountPaisa)} />
       )}
       <FigureRow label={t('counter.total')} value={money(totalPaisa)} />
-      {paidPaisa > 0 && (
-        <FigureRow
-          label={joinWithDots(
-            t(bill ? 'counter.paid' : 'counter.refunded'),
-            t(`ledger.mode.${mode}`),
-          )}
-          value={money(paidPaisa)}
-        />
-      )}
+      {paid.map(([label, amountPaisa]) => (
+        <FigureRow key={label} label={label} value={money(amountPaisa)} />
+      ))}
       {remainder && (
         <FigureRow label={remainder.label} value={money(remainder.paisa)} ink={remainder.tone} />
       )}

@@ -3,12 +3,11 @@ import {
   returnableLines,
   returnContentOf,
   returnOfQty,
-  usualRefundMode,
 } from '@jorakhata/domain/counter/returning';
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { isBill, isReturn } from '@jorakhata/domain/documents/document';
 import type { GoodsReturn, ReturnItem } from '@jorakhata/domain/documents/goods-return';
-import { PAYMENT_MODES, type PaymentMode } from '@jorakhata/domain/documents/payment';
+import { PAYMENT_MODES } from '@jorakhata/domain/documents/payment';
 import { noteFormSchema } from '@jorakhata/domain/fields/typed';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
@@ -33,7 +32,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
-import { balanceOf } from '@/database/selectors';
+import { Toggle } from '@/components/ui/Toggle';
+import { type RefundChoice, useRefund } from '@/hooks/counter/useRefund';
 import { useReturns } from '@/hooks/counter/useReturns';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useSavePartyDocument } from '@/hooks/trade/useSavePartyDocument';
@@ -77,7 +77,7 @@ function ReturnForm(source: ReturnSource): ReactNode {
   const { kind, contactId, receiptNo } = source.bill;
   const { t } = useTranslation();
   const format = useFormat();
-  const { lines, chosen, setItem, ...draft } = useReturnDraft(source);
+  const { lines, chosen, setItem, refund, ...draft } = useReturnDraft(source);
   const [query, setQuery] = useState('');
   const [opened, setOpened] = useState<ReturnableLine>();
   const name = useContactName(contactId);
@@ -106,7 +106,9 @@ function ReturnForm(source: ReturnSource): ReactNode {
           <>
             <TotalLine
               label={t(`counter.${kind}.refund`)}
-              value={format.money(sumOf(chosen.values(), (item) => item.totalPaisa))}
+              value={format.money(
+                sumOf(chosen.values(), (item) => item.totalPaisa) - refund.offDuesPaisa,
+              )}
             >
               {source.bill.discountPaisa > 0 && (
                 <Text size="small" ink="quiet">
@@ -117,9 +119,17 @@ function ReturnForm(source: ReturnSource): ReactNode {
             <Chips
               label={t('counter.mode')}
               options={modes.map((value) => ({ value, label: paymentModeText(t, value) }))}
-              value={draft.mode}
-              onChange={draft.setMode}
+              value={refund.mode}
+              onChange={refund.setMode}
             />
+            {refund.duePaisa > 0 && (
+              <Toggle
+                role="checkbox"
+                label={t('counter.money.duesFirst', { amount: format.money(refund.duePaisa) })}
+                value={refund.offDuesPaisa > 0}
+                onChange={refund.setDueTaken}
+              />
+            )}
             <Button
               label={t(goesToPartner ? 'ledger.entry.send' : 'counter.returnSave')}
               onPress={draft.save}
@@ -201,8 +211,7 @@ interface ReturnDraft {
   chosen: ReadonlyMap<number, ReturnItem>;
   setItem: (line: ReturnableLine, item: ReturnItem | undefined) => void;
   chooseAll: () => void;
-  mode: PaymentMode;
-  setMode: (mode: PaymentMode) => void;
+  refund: RefundChoice;
   control: Control<{ note: string }, unknown, z.output<typeof noteFormSchema>>;
   save: () => Promise<void>;
 }
@@ -211,13 +220,16 @@ function useReturnDraft({ bill, returns, edited }: ReturnSource): ReturnDraft {
   const { clock } = useShop();
   const savePartyDocument = useSavePartyDocument();
   const products = useBooks((state) => state.product);
-  const balancePaisa = useBooks((state) => balanceOf(state, bill.contactId ?? ''));
   // A rejected or voided return cannot be edited, so saving makes a new one.
   const revised = edited?.deleted ? undefined : edited;
   const [id] = useState(() => revised?.id ?? clock.newId());
   const [start] = useState(edited?.items ?? []);
   const [items, setItems] = useState(start);
-  const [mode, setMode] = useState(edited?.mode ?? usualRefundMode(bill, balancePaisa));
+  const refund = useRefund(
+    bill,
+    edited,
+    sumOf(items, (item) => item.totalPaisa),
+  );
   const { control, handleSubmit, formState } = useSchemaForm(noteFormSchema, {
     note: edited?.note ?? '',
   });
@@ -230,7 +242,7 @@ function useReturnDraft({ bill, returns, edited }: ReturnSource): ReturnDraft {
   const chosen = new Map(items.map((item) => [item.itemIndex, item]));
 
   const save = handleSubmit(async ({ note }) => {
-    const content = returnContentOf(bill, lines, { items, mode });
+    const content = returnContentOf(bill, lines, { items, ...refund });
     const documentId = await savePartyDocument({
       date: clock.today(),
       ...revised,
@@ -254,8 +266,7 @@ function useReturnDraft({ bill, returns, edited }: ReturnSource): ReturnDraft {
       setItems(
         lines.map((line) => returnOfQty(line, line.left.qty, chosen.get(line.itemIndex)?.reason)),
       ),
-    mode,
-    setMode,
+    refund,
     control,
     save,
   };

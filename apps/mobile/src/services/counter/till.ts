@@ -2,11 +2,13 @@ import {
   addLine,
   type Cart,
   type CartLine,
+  cartForEditing,
   cartOf,
   cartSchema,
   emptyCart,
 } from '@jorakhata/domain/counter/cart';
-import { billContentOf, receiptNumber } from '@jorakhata/domain/counter/checkout';
+import { billContentOf } from '@jorakhata/domain/counter/checkout';
+import { followProduct } from '@jorakhata/domain/counter/kept-line';
 import { type Line, lineForBaseQty, type ProductWithStock } from '@jorakhata/domain/counter/line';
 import { MAX_ITEMS } from '@jorakhata/domain/documents/base';
 import type { Bill } from '@jorakhata/domain/documents/bill';
@@ -14,10 +16,12 @@ import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { levelOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
-import { type Action, type DocumentInput, runAction } from '../action';
-import { nextSerial, readLocal, writeLocal } from '../local-values';
+import type { Unsubscribe } from '@/device/device';
+import type { DocumentInput } from '../action';
+import { readLocal, writeLocal } from '../local-values';
 import type { ShopSession } from '../shop-session';
 import { findBill, requireEditable } from './corrections';
+import { UNNUMBERED } from './receipt-numbers';
 
 export type TillParams = {
   kind: Cart['kind'];
@@ -52,10 +56,11 @@ export async function openTill(
   const billId = documentId ?? copyOfId;
   const bill = billId === undefined ? undefined : await findBill(books, billId);
   if (billId !== undefined && !bill) return null;
-  if (bill && documentId) return new Till(shop, cartOf(bill), { edited: bill, onError });
+  if (bill && documentId) return new Till(shop, cartForEditing(bill), { edited: bill, onError });
 
   const storageKey = `cart/${kind}/${copyOfId ?? contactId ?? ''}`;
   let cart = (await unsavedCart(shop, storageKey)) ?? (bill ? cartOf(bill) : emptyCart(kind));
+  cart = followingProducts(cart, books.state.getState());
   const inCart = new Set(cart.items.map(({ productId }) => productId));
   const missing = wanted.filter(({ productId, baseQty }) => baseQty > 0 && !inCart.has(productId));
   for (const { productId, baseQty } of missing.slice(0, MAX_ITEMS - cart.items.length)) {
@@ -65,6 +70,14 @@ export async function openTill(
 
   const start = { ...cart, contactId: contactId ?? cart.contactId };
   return new Till(shop, start, { storageKey, copied: bill, onError });
+}
+
+function followingProducts(cart: Cart, state: BooksState): Cart {
+  const items = cart.items.map((line) => {
+    const stocked = productWithStockOf(state, line.productId);
+    return stocked ? followProduct(cart.kind, line, stocked) : line;
+  });
+  return { ...cart, items };
 }
 
 async function unsavedCart(shop: ShopSession, storageKey: string): Promise<Cart | undefined> {
@@ -115,13 +128,22 @@ export class Till {
     return line;
   }
 
+  /** Keeps a new bill's lines in step with products that change while it is open. */
+  watchProducts(): Unsubscribe {
+    return this.shop.books.state.subscribe((state, before) => {
+      if (state.product === before.product || this.source.storageKey === undefined) return;
+      if (this.cart.getState().items.length > 0)
+        this.change((cart) => followingProducts(cart, state));
+    });
+  }
+
   async checkOut(save: SaveBill): Promise<string | undefined> {
     const { books, clock } = this.shop;
     const { edited, copied } = this.source;
-    const base = edited ? await requireEditable(books, edited.id) : await this.reserveIdentity();
-    const content = billContentOf(this.cart.getState(), clock.today(), (productId) =>
-      levelOf(books.state.getState(), productId),
-    );
+    const base = edited
+      ? await requireEditable(books, edited.id)
+      : { id: this.reserveId(), receiptNo: UNNUMBERED };
+    const content = billContentOf(this.cart.getState(), clock.today());
     // A copy keeps the original's time, so that a count made since then still covers its goods.
     const occurredAt = copied?.date === content.date ? copied.occurredAt : undefined;
 
@@ -134,21 +156,14 @@ export class Till {
   }
 
   /** Stores the bill's id in the cart first, so that a restart can tell whether it was saved. */
-  private async reserveIdentity(): Promise<Pick<Bill, 'id' | 'receiptNo'>> {
-    const existing = this.cart.getState().identity;
-    if (existing) return existing;
-    const receiptNo = await runAction(this.shop, issueReceiptNo);
-    const identity = this.cart.getState().identity ?? { id: this.shop.clock.newId(), receiptNo };
+  private reserveId(): string {
+    const identity = this.cart.getState().identity ?? { id: this.shop.clock.newId() };
     this.set({ identity });
-    return identity;
+    return identity.id;
   }
 
   private store(cart: Cart | undefined): void {
     const { storageKey, onError } = this.source;
     if (storageKey !== undefined) writeLocal(this.shop, storageKey, cart).catch(onError);
   }
-}
-
-export async function issueReceiptNo(action: Action): Promise<string> {
-  return receiptNumber(action.shop.seat, await nextSerial(action, 'receiptSerial'));
 }

@@ -6,7 +6,7 @@ import { recogniseGoods } from '@jorakhata/domain/trade/recognition';
 import type { Books } from '@/database/books';
 import { documentsById, ledgerOf } from '@/database/history';
 import { runAction } from '../action';
-import { issueReceiptNo } from '../counter/till';
+import { UNNUMBERED } from '../counter/receipt-numbers';
 import type { ShopSession } from '../shop-session';
 import { unarchiveProducts } from './mappings';
 
@@ -32,7 +32,6 @@ export function sendOrder(shop: ShopSession, ordering: Ordering): Promise<string
     const own = ownGoodsOf(action.state, contactId);
     const items = lines.map((line) => orderItemOf(line, recogniseGoods(line, own)));
     await unarchiveProducts(action, items);
-    const sent = await action.transaction.get('document', id);
     await action.saveDocument({
       kind: 'purchase',
       linkState: 'ordered',
@@ -40,7 +39,7 @@ export function sendOrder(shop: ShopSession, ordering: Ordering): Promise<string
       contactId,
       date: shop.clock.today(),
       note,
-      receiptNo: sent && isBill(sent) ? sent.receiptNo : await issueReceiptNo(action),
+      receiptNo: UNNUMBERED,
       items,
       discountPaisa: 0,
       totalPaisa: billTotal({ items, discountPaisa: 0 }),

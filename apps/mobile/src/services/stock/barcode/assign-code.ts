@@ -2,7 +2,7 @@ import { inStoreCode } from '@jorakhata/domain/stock/barcode/in-store';
 import { MAX_BARCODES, type Product } from '@jorakhata/domain/stock/product';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { type Action, runAction } from '../../action';
-import { nextSerial } from '../../local-values';
+import { nextSerial } from '../../serials';
 import type { ShopSession } from '../../shop-session';
 import { isCodeTaken, type ProductMatch } from './product-codes';
 

@@ -1,0 +1,44 @@
+import { baseQtyOf } from '../documents/bill';
+import { quantityWorth, scale } from '../money/arithmetic';
+import { MAX_QUANTITY, ONE } from '../money/quantity';
+import type { Cart, CartLine } from './cart';
+import { freeGoodsOf, freeMeasuresOf } from './free-goods';
+import { measuresOf, type ProductWithStock, usualPrice, withQty } from './line';
+
+/** An unsaved line with its product's name, unit and sale price of now. A bargained price stays. */
+export function followProduct(
+  kind: Cart['kind'],
+  kept: CartLine,
+  { product, level }: ProductWithStock,
+): CartLine {
+  const measures = measuresOf(product);
+  const measure =
+    measures.find(({ name }) => name === kept.unit) ??
+    measures.find(({ factor }) => factor === kept.factor);
+  if (!measure) return { ...inBaseUnits(kept, product.unit), name: product.name };
+
+  const line = { ...kept, name: product.name, unit: measure.name, factor: measure.factor };
+  if (kept.freeUnit !== undefined) {
+    const free = freeMeasuresOf(line, product).find(({ name }) => name === kept.freeUnit);
+    Object.assign(
+      line,
+      freeGoodsOf(line, kept.freeQty, free ?? { name: product.unit, factor: ONE }),
+    );
+  }
+
+  const usualPaisa = usualPrice(kind, level, measure);
+  const isUntouched = kept.needsPrice ?? kept.unitPricePaisa === kept.usualPaisa;
+  if (kind !== 'sale' || !isUntouched || !usualPaisa || usualPaisa === kept.usualPaisa) return line;
+  const repriced = { ...line, usualPaisa, unitPricePaisa: usualPaisa, needsPrice: undefined };
+  if (!kept.isWorth) return withQty(repriced, kept.qty);
+  return { ...repriced, qty: Math.max(quantityWorth(kept.totalPaisa, usualPaisa), 1) };
+}
+
+/** The same goods for the same total, once the line's pack is gone. */
+function inBaseUnits(line: CartLine, unit: string): CartLine {
+  const base = { unit, factor: ONE };
+  const qty = Math.min(Math.max(scale(line.qty, line.factor, ONE), 1), MAX_QUANTITY);
+  const free = freeGoodsOf(base, baseQtyOf({ ...line, qty: 0 }), { name: unit, factor: ONE });
+  const unitPricePaisa = scale(line.totalPaisa, ONE, qty);
+  return { ...line, ...base, ...free, qty, unitPricePaisa, usualPaisa: undefined };
+}
