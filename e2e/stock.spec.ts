@@ -1,4 +1,5 @@
 import { shiftDay } from '@jorakhata/domain/calendar';
+import { saveDocument } from '@/services/documents';
 import { addContact } from '@/services/ledger/contacts';
 import { publishCatalog } from '@/services/trade/catalogs';
 import { buy, newProduct, openForm, packOf, sell, stockOf } from '../test/counter/counter';
@@ -49,6 +50,8 @@ async function grocery(names = NAMES.en) {
   });
   await newProduct(shop, names.tea, { unit: 'packet', price: 120, stock: 0 });
 
+  const items = [{ productId: lentils.id, qty: 0 }];
+  await saveDocument(shop, { kind: 'count', id: shop.clock.newId(), date: ago(24), items });
   const purchase = await openForm(shop, { kind: 'purchase' });
   purchase.add(rice, { pack: SACK, qty: 6, price: 3400 });
   purchase.add(lentils, { qty: 60, price: 120 });

@@ -118,9 +118,15 @@ async function store(
       cursor: last.cursor,
       mark: last.mark,
       isRefetching: isAtHead ? undefined : position.isRefetching,
-      isRestored: position.isRestored || isAtHead,
     }));
   });
+  if (isAtHead && !position.isRestored) {
+    // Documents do not arrive in the order that they happened, so some stock may still be stale.
+    await books.catchUp();
+    await books.transact((transaction) =>
+      updateSyncPosition(transaction, () => ({ isRestored: true })),
+    );
+  }
   options.onArrival({ changes, isRestore: isRestoring(position) });
 }
 
