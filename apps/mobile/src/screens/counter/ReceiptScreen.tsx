@@ -16,6 +16,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BillSummaryRow } from '@/components/counter/BillSummaryRow';
 import { ReceiptActions } from '@/components/counter/ReceiptActions';
+import { ReceiptEarnings } from '@/components/counter/ReceiptEarnings';
 import {
   freeUnitsText,
   paymentRemainderOf,
@@ -172,7 +173,12 @@ function ReceiptList({
       keyOf={({ key }) => key}
       renderItem={renderRow}
       header={<ReceiptActions document={document} hasReturns={returns.length > 0} />}
-      footer={isAgreed(document) && <AgreementHistory document={document} />}
+      footer={
+        <>
+          <ReceiptEarnings document={document} />
+          {isAgreed(document) && <AgreementHistory document={document} />}
+        </>
+      }
     />
   );
 }
