@@ -328,6 +328,7 @@ test('a 600-line invoice from another phone opens, takes one more scan and syncs
   await app.sees('= ৳202.00');
   await app.shot('sale-long');
   await app.tap('Save sale');
+  await app.tap(/^All of ৳1,82,204.00/);
   await app.seesFigure('Total ৳1,82,204.00');
   await expectSynced(shop, () => cash(shop)).toBe(182_204);
 });

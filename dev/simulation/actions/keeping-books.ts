@@ -41,7 +41,8 @@ function bill(turn: Turn, kind: 'sale' | 'purchase'): Promise<void> {
       pack: dice.pick([undefined, ...product.packs]),
       pricePaisa: dice.int(1000, 400_000),
     }),
-    freeQty: dice.percent(15) ? 1000 : undefined,
+    ...(dice.percent(15) &&
+      dice.pick([{ freeQty: 1000 }, { freeQty: 4000, freeUnit: 'packet', freePerUnit: 24_000 }])),
   }));
   const contactId = dice.percent(85) ? anyIn(turn, state.contact).id : undefined;
   return saves.record((note) =>
@@ -52,7 +53,8 @@ function bill(turn: Turn, kind: 'sale' | 'purchase'): Promise<void> {
       discountPaisa: dice.percent(30) ? dice.int(1, 99) : 0,
       mode: dice.pick(contactId ? ['cash', 'mobile', 'credit'] : ['cash', 'mobile']),
       tenderedPaisa: contactId && dice.percent(50) ? dice.int(1, 500_000) : undefined,
-      surplusUse: dice.pick(['change', 'dues']),
+      mobilePaisa: dice.percent(20) ? dice.int(1, 500_000) : undefined,
+      surplusUse: dice.pick(contactId ? ['change', 'dues'] : ['change']),
     }),
   );
 }
@@ -75,9 +77,11 @@ function adjustCash(turn: Turn): Promise<void> {
   return saves.record((note) =>
     saveDocument(shop, {
       ...dated(turn),
-      kind: 'cashAdjustment',
-      source: 'manual',
-      amountPaisa,
+      ...dice.pick([
+        { kind: 'cashAdjustment', source: 'manual', amountPaisa },
+        { kind: 'transfer', amountPaisa: Math.abs(amountPaisa), feePaisa: dice.int(1, 900) },
+      ]),
+      mode: dice.pick(['cash', 'mobile']),
       note,
     }),
   );

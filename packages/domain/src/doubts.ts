@@ -2,16 +2,18 @@ import { type Bill, baseQtyOf, netTotals } from './documents/bill';
 import { type BookDocument, isBill, isPartyDocument, isReturn } from './documents/document';
 import { cashMovesOf } from './effects/cash-move';
 import { MONEY_MODES, type MoneyMode, type Paisa } from './money/amount';
-import { scale, sumOf } from './money/arithmetic';
+import { lineTotal, scale, sumOf } from './money/arithmetic';
 import { ONE, type Quantity } from './money/quantity';
 import { costOf, lastCostOf, NO_STOCK, type StockLevel } from './stock/level';
-import type { Product } from './stock/product';
+import type { Pack, Product } from './stock/product';
 import { isSoldLoose, isUsualUnit } from './stock/units';
 
 interface Goods {
   name: string;
   unit: string;
 }
+
+type MeasuredGoods = Goods & { qty: Quantity; baseUnit?: string; factor?: Quantity };
 
 /** A figure that may be right, but is more likely a slip. It is questioned, and never refused. */
 export type Doubt =
@@ -24,9 +26,7 @@ export type Doubt =
 const FAR_TIMES = 10;
 
 /** Part of a thing that is counted. Half a carton of 12 is whole bottles, and so is no doubt. */
-export function quantityDoubts(
-  line: Goods & { qty: Quantity; baseUnit?: string; factor?: Quantity },
-): Doubt[] {
+export function quantityDoubts(line: MeasuredGoods): Doubt[] {
   const { name, baseUnit: unit = line.unit, factor = ONE } = line;
   const qty = scale(line.qty, factor, ONE);
   const isCounted = isUsualUnit(unit) && !isSoldLoose(unit);
@@ -52,6 +52,21 @@ export function priceDoubts(
   return low > 0 && high >= low * FAR_TIMES ? [{ about: 'farPrice', ...priced, usualPaisa }] : [];
 }
 
+/** The changes that are asked of a partner's lines. */
+export function editDoubts(
+  lines: readonly (MeasuredGoods & { unitPricePaisa?: Paisa })[],
+  edits: readonly { itemIndex: number; qty: Quantity; unitPricePaisa?: Paisa }[],
+): Doubt[] {
+  return edits.flatMap(({ itemIndex, qty, unitPricePaisa }) => {
+    const line = lines[itemIndex];
+    if (!line) return [];
+    return [
+      ...priceDoubts(line, unitPricePaisa, { usualPaisa: line.unitPricePaisa }),
+      ...newDoubts(quantityDoubts, { ...line, qty }, line),
+    ];
+  });
+}
+
 type ProductFigures = Goods & { salePricePaisa: Paisa; unitCostPaisa?: Paisa; qty?: Quantity };
 
 /** What a product's form holds, beside what it held when it was opened. */
@@ -72,6 +87,22 @@ export function productDoubts(typed: ProductFigures, before?: ProductFigures): D
     ...quantityDoubts({ name, unit, qty }),
   ];
   return newDoubts(doubtsOf, typed, before && { ...before, name: typed.name });
+}
+
+/** A pack's size and price, beside the price and cost of one base unit. */
+export function packDoubts(
+  typed: Pack,
+  before: Pack | undefined,
+  { name, unit, pricePaisa = 0, costPaisa = 0 }: Goods & { pricePaisa?: Paisa; costPaisa?: Paisa },
+): Doubt[] {
+  const doubtsOf = (pack: Pack): Doubt[] => [
+    ...priceDoubts({ name, unit: pack.name }, pack.pricePaisa || undefined, {
+      usualPaisa: lineTotal(pack.factor, pricePaisa),
+      costPaisa: lineTotal(pack.factor, costPaisa),
+    }),
+    ...quantityDoubts({ name, unit, qty: pack.factor }),
+  ];
+  return newDoubts(doubtsOf, typed, before);
 }
 
 /** What a document's figures are held against. */
@@ -122,7 +153,7 @@ function billDoubts(bill: Bill, usual: UsualFigures): Doubt[] {
     const prices =
       bill.kind === 'sale'
         ? {
-            usualPaisa: scale(product.salePricePaisa, factor, ONE),
+            usualPaisa: lineTotal(factor, product.salePricePaisa),
             costPaisa: costOf(level, factor),
           }
         : { usualPaisa: lastCostOf(level, factor) };

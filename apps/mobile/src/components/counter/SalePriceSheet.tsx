@@ -4,11 +4,15 @@ import {
   salePricesOf,
 } from '@jorakhata/domain/counter/cost-change';
 import { salePricesFormSchema } from '@jorakhata/domain/counter/forms';
+import { priceDoubts } from '@jorakhata/domain/doubts';
+import { lineTotal } from '@jorakhata/domain/money/arithmetic';
+import { ONE } from '@jorakhata/domain/money/quantity';
 import type { Product } from '@jorakhata/domain/stock/product';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { toast } from '@/hooks/toast';
+import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -37,6 +41,7 @@ export function SalePriceSheet({
   const { t } = useTranslation();
   const shop = useShop();
   const format = useFormat();
+  const confirmFigures = useConfirmFigures();
   const current = salePricesOf(product);
   const { control, handleSubmit, formState } = useSchemaForm(salePricesFormSchema, {
     prices: current.map(({ pricePaisa }) =>
@@ -50,6 +55,16 @@ export function SalePriceSheet({
       ...price,
       pricePaisa: prices[index] ?? price.pricePaisa,
     }));
+    const doubts = current.flatMap(({ unit, pricePaisa }, index) =>
+      priceDoubts({ name: product.name, unit }, prices[index] || undefined, {
+        usualPaisa: pricePaisa,
+        costPaisa: lineTotal(
+          product.packs.find(({ name }) => name === unit)?.factor ?? ONE,
+          change.toPaisa,
+        ),
+      }),
+    );
+    if (!(await confirmFigures(doubts))) return;
     await changeSalePrices(shop, product.id, changed);
     onSaved();
     toast.done(t('counter.priceSaved'));

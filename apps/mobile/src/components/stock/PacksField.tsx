@@ -1,3 +1,4 @@
+import { packDoubts } from '@jorakhata/domain/doubts';
 import { lineTotal } from '@jorakhata/domain/money/arithmetic';
 import { packFormSchema } from '@jorakhata/domain/stock/forms';
 import { packsAtPrice } from '@jorakhata/domain/stock/packs';
@@ -12,6 +13,7 @@ import {
   useTypedPrices,
 } from '@/hooks/stock/useProductForm';
 import { useBooks } from '@/hooks/useBooks';
+import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -153,6 +155,12 @@ function PackSheet({
   const typed = schema.safeParse(useWatch({ control })).data;
   const close = useCloseGuard(formState.isDirty, onClose);
 
+  const confirmFigures = useConfirmFigures();
+  const done = handleSubmit(async (filled) => {
+    const doubts = packDoubts(filled, pack, { ...baseUnit, name: format.unit(filled.name) });
+    if (await confirmFigures(doubts)) onDone(filled);
+  });
+
   function fillFactor(word: string): void {
     const factor = FIXED_FACTORS.get(word);
     if (factor) setValue('factor', format.quantity(factor), { shouldValidate: true });
@@ -165,7 +173,7 @@ function PackSheet({
       footer={
         <SideBySide>
           {pack && <Button look="danger" label={t('stock.pack.remove')} onPress={() => onDone()} />}
-          <Button label={t('kit.done')} onPress={handleSubmit((filled) => onDone(filled))} />
+          <Button label={t('kit.done')} onPress={done} />
         </SideBySide>
       }
     >

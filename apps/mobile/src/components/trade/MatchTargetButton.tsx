@@ -12,7 +12,7 @@ import { Text } from '../ui/Text';
 import { ProductMatchSheet } from './ProductMatchSheet';
 
 interface MatchTargetButtonProps {
-  goods: PartnerGoods & { qty: Quantity; freeQty?: Quantity };
+  goods: PartnerGoods & { qty: Quantity; freeQty?: Quantity; freePerUnit?: Quantity };
   target: MatchTarget | undefined;
   /** Whether the goods become a new product if they stay unmatched. */
   makesProduct: boolean;

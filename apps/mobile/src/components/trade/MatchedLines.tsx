@@ -23,9 +23,8 @@ export function MatchedLines({ bill, terms }: { bill: Bill; terms: BillTerms }):
   const partnerLines = new Map(terms.items.map((line) => [line.itemKey, line]));
   const lines = bill.items.flatMap((item, itemIndex) => {
     const goods = item.partnerItem && partnerLines.get(item.partnerItem);
-    return goods
-      ? { ...item, itemIndex, goods: { ...goods, qty: item.qty, freeQty: item.freeQty } }
-      : [];
+    const { qty, freeQty, freePerUnit } = item;
+    return goods ? { ...item, itemIndex, goods: { ...goods, qty, freeQty, freePerUnit } } : [];
   });
   if (lines.length === 0 || bill.reversedById) return null;
 

@@ -1,4 +1,5 @@
 import { dayOf } from '@jorakhata/domain/calendar';
+import { productDoubts } from '@jorakhata/domain/doubts';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { MAX_QUANTITY } from '@jorakhata/domain/money/quantity';
 import {
@@ -21,6 +22,7 @@ import { addProduct, changeProduct } from '@/services/stock/products';
 import { lastTypedCostOf, type TypedCost } from '@/services/stock/typed-costs';
 import { toast } from '../toast';
 import { useBooks } from '../useBooks';
+import { useConfirmFigures } from '../useConfirmFigures';
 import { useFormat } from '../useFormat';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { useSchemaForm } from '../useSchemaForm';
@@ -56,6 +58,12 @@ export function useProductForm(product: Partial<Product>): ProductForm {
   const leave = useLeaveGuard(formState.isDirty);
   const [costQuestion, setCostQuestion] = useState<CostQuestion>();
 
+  const confirmFigures = useConfirmFigures();
+
+  function isMeant(filled: FilledProduct): Promise<boolean> {
+    return confirmFigures(productDoubts(filled, schema.safeParse(opened).data));
+  }
+
   function add({ qty, unitCostPaisa, ...details }: FilledProduct): Promise<Product> {
     return addProduct(shop, details, { qty, unitCostPaisa });
   }
@@ -90,11 +98,13 @@ export function useProductForm(product: Partial<Product>): ProductForm {
     costQuestion,
     isSaving: formState.isSubmitting,
     save: handleSubmit(async (filled) => {
+      if (!(await isMeant(filled))) return;
       if (product.id) return change(product.id, filled);
       await add(filled);
       finish(filled);
     }),
     saveAndAddAnother: handleSubmit(async (filled) => {
+      if (!(await isMeant(filled))) return;
       // Similar goods are entered together, so the next product starts with the same settings.
       const { name, unit, category, published } = await add(filled);
       toast.done(t('kit.saved', { name }));

@@ -1,3 +1,4 @@
+import { editDoubts } from '@jorakhata/domain/doubts';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
 import { termsAskedFor } from '@jorakhata/domain/trade/edits';
 import {
@@ -34,6 +35,7 @@ import { Text } from '@/components/ui/Text';
 import { useInventory } from '@/hooks/trade/useInventory';
 import { useReservedStock } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
+import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -86,11 +88,13 @@ function EditRequestForm(props: { proposal: Proposal }): ReactNode {
     amountPaisa: format.moneyAsTyped(terms.kind === 'entry' ? terms.amountPaisa : undefined),
     note: '',
   });
+  const confirmFigures = useConfirmFigures();
   const leave = useLeaveGuard(formState.isDirty);
 
   const send = handleSubmit(async (form) => {
     const edits = editsIn(terms, form);
     if (editsProblem(terms, edits)) return;
+    if (!(await confirmFigures(editDoubts(editableLines(terms), edits.items)))) return;
     await requestChange(shop, proposal, edits);
     leave();
   });

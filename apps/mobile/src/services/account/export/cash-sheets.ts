@@ -16,7 +16,7 @@ export function expenseSheet(books: Snapshot): Worksheet {
   ]);
 }
 
-/** Mobile money is listed beside cash, and only cash moves the balance. */
+/** Mobile money is listed beside cash, with a balance of its own. */
 export function cashSheet(books: Snapshot): Worksheet {
   const balances = { cash: 0, mobile: 0 };
   const moves = byDate(books, (day) =>
@@ -37,5 +37,9 @@ export function cashSheet(books: Snapshot): Worksheet {
     ['out', ({ amountPaisa }) => positiveCell(-amountPaisa)],
     ['balance', ({ after }) => amountCell(after.cash)],
     ['note', ({ document }) => document.note],
+    [
+      'mobileBalance',
+      ({ mode, after }) => (mode === 'mobile' ? amountCell(after.mobile) : undefined),
+    ],
   ]);
 }

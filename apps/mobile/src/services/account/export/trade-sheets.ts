@@ -1,13 +1,14 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { type BookDocument, isBill, isReturn } from '@jorakhata/domain/documents/document';
 import type { GoodsReturn } from '@jorakhata/domain/documents/goods-return';
+import { paidByMode } from '@jorakhata/domain/documents/payment';
 import { effectsOf } from '@jorakhata/domain/effects/effects';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { costOfMove } from '@jorakhata/domain/stock/earnings';
 import { sourceOf } from '@jorakhata/domain/stock/move';
 import { withStoredValue } from '@/database/stock/stored-moves';
-import { contactCell, statusCell } from './document-cells';
+import { contactCell, positiveCell, statusCell } from './document-cells';
 import { type FoldedDay, foldedDays } from './folded-days';
 import { byDate, type Column, sheetOf, type Snapshot } from './snapshot';
 import { amountCell, dayCell, mapBatches, quantityCell, type Worksheet } from './worksheet';
@@ -22,6 +23,7 @@ interface TradeLine extends NumberedTrade {
   unit: string;
   qty: Quantity;
   freeQty?: Quantity;
+  freeUnit?: string;
   unitPricePaisa?: Paisa;
   totalPaisa: Paisa;
   costPaisa?: Paisa;
@@ -84,9 +86,13 @@ export function tradeSheets(books: Snapshot): Worksheet[] {
       ['discount', ({ trade }) => (isBill(trade) ? amountCell(trade.discountPaisa) : undefined)],
       ['total', ({ trade }) => amountCell(trade.totalPaisa)],
       ['paid', ({ trade }) => amountCell(trade.paidPaisa)],
-      ['mode', ({ trade }) => terms[trade.mode]],
+      [
+        'mode',
+        ({ trade }) => (trade.mobilePaisa ? books.t('counter.money.both') : terms[trade.mode]),
+      ],
       ['reference', ({ trade }) => trade.reference],
       ['note', ({ trade }) => trade.note],
+      ['byMobile', ({ trade }) => positiveCell(paidByMode(trade).mobile)],
     ]),
     sheetOf(books, 'lines', lines, [
       ...sharedColumns,
@@ -97,6 +103,10 @@ export function tradeSheets(books: Snapshot): Worksheet[] {
       ['rate', ({ unitPricePaisa }) => amountCell(unitPricePaisa)],
       ['total', ({ totalPaisa }) => amountCell(totalPaisa)],
       ['cost', ({ costPaisa }) => amountCell(costPaisa)],
+      [
+        'freeUnit',
+        ({ freeQty, unit, freeUnit = unit }) => (freeQty ? format.unit(freeUnit) : undefined),
+      ],
     ]),
   ];
 }
