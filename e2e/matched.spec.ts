@@ -124,7 +124,7 @@ for (const look of LOOKS) {
 }
 
 for (const look of LOOKS) {
-  test(`a payment is found to be the same at entry, corrected, and its correction taken back (${look.language})`, async ({
+  test(`a payment is found to be the same at entry, corrected, and taken back (${look.language})`, async ({
     open,
   }) => {
     const [rahim, haji] = [await newShop(), await newShop('Haji Traders')];
@@ -153,17 +153,18 @@ for (const look of LOOKS) {
     await shop.sees(t('trade.matching.recordedBy', { name: 'Haji Traders' }));
     await shop.shot('agreed-record');
     await shop.tap(t('trade.matching.correct.title'));
-    await shop.tap(starting(t('trade.matching.correct.amount')));
-    await shop.fill(t('trade.matching.correct.right'), '5000');
-    await shop.tap(t('trade.matching.correct.send'));
+    await shop.tap(starting(t('trade.matching.correct.rewrite')));
+    await shop.tap(t('ledger.entry.send'));
     await shop.sees(t('trade.matching.correct.unchanged'));
-    await shop.fill(t('trade.matching.correct.right'), '500');
-    await shop.shot('correct-amount');
-    await shop.tap(t('trade.matching.correct.send'));
+    await shop.fill(t('kit.amount'), '500');
+    await shop.shot('correct-entry');
+    await shop.tap(t('ledger.entry.send'));
     await supplierAccepts();
 
     await shop.tap(new RegExp(`${shop.money(4500)}.*${t('trade.matching.signed.me')}`));
     await shop.sees(t('trade.matching.corrects'));
+    await shop.shot('entry-correction');
+    await shop.back();
     await shop.tap(t('trade.matching.correct.title'));
     await shop.tap(starting(t('trade.matching.correct.reverse')));
     await shop.fill(t('trade.matching.correct.why'), 'The SMS says 5,000');
@@ -174,9 +175,7 @@ for (const look of LOOKS) {
     await shop.shot('reversed-record');
 
     await shop.back();
-    await shop.sees('8N7A6D5Q');
-    await shop.back();
-    await seesBalance(shop, 'youWillGet', 5000);
+    await shop.seesFigure(`${t('ledger.settled')} ${shop.money(0)}`);
     await shop.sees(matched(shop));
     await shop.shot('ledger-reversed');
   });

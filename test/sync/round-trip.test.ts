@@ -71,6 +71,10 @@ const withSumInRange = (lines, field) =>
 
 function consistentDocument({ linkId, linkState, ...document }) {
   if (linkId && linkState) Object.assign(document, { linkId, linkState });
+  if (document.kind === 'correction') {
+    const [before, after] = [document.before, document.after].map(consistentDocument);
+    return { ...document, before, after };
+  }
   if (!('totalPaisa' in document)) return document;
 
   document.items = withSumInRange(document.items, 'totalPaisa');

@@ -2,19 +2,20 @@ import { emptyCart } from '@jorakhata/domain/counter/cart';
 import { billContentOf } from '@jorakhata/domain/counter/checkout';
 import { returnableLines, returnContentOf, returnOfQty } from '@jorakhata/domain/counter/returning';
 import { withTender } from '@jorakhata/domain/counter/settlement';
+import { isInEffect } from '@jorakhata/domain/documents/base';
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { isReturn } from '@jorakhata/domain/documents/document';
 import type { ReturnItem } from '@jorakhata/domain/documents/goods-return';
 import type { Product } from '@jorakhata/domain/stock/product';
-import { isInEffect } from '@jorakhata/domain/trade/corrections';
 import { levelOf } from '@/database/selectors';
 import type { DocumentInput } from '@/services/action';
 import { saveDocument } from '@/services/documents';
+import { correctDocument } from '@/services/trade/corrections';
 import { lineOf } from '../../dev/acting/counter';
 import { newIdAndDate } from '../../dev/acting/id-and-date';
 import { packOf } from '../counter/counter';
 import { type Phone, stateOf, taka, units } from '../support/phones';
-import { correctedOn } from '../support/proposals';
+import { correctedOn, documentOn } from '../support/proposals';
 
 /** `per` is the base units in one of those that are traded. */
 type Line = [product: Product, qty: number, price: number, per?: number];
@@ -64,4 +65,15 @@ export async function sendBack(
     ...newIdAndDate(phone),
     ...returnContentOf(original, lines, { items, mode: 'credit' }),
   });
+}
+
+/** Sends the record with these fields put right. Gives the correction's id. */
+export async function correct(phone: Phone, id: string, right: object) {
+  return correctDocument(phone, { ...(await documentOn(phone, id)), note: undefined, ...right });
+}
+
+export async function correctLines(phone: Phone, id: string, lines: Line[]) {
+  const { kind, contactId } = await documentOn(phone, id);
+  const { items, totalPaisa } = billOf(phone, kind, contactId, lines);
+  return correct(phone, id, { items, totalPaisa });
 }

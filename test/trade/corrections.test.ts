@@ -3,12 +3,12 @@ import { termsTotal } from '@jorakhata/domain/trade/terms';
 import { describe, expect, test } from 'vitest';
 import { correctionsOf, ledgerOf } from '@/database/history';
 import { rejectProposal } from '@/services/trade/answers';
-import { correctByAmount, reverseDocument } from '@/services/trade/corrections';
+import { reverseDocument } from '@/services/trade/corrections';
 import { costPrice, profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { cash, enter, type Phone, refusalCodes, taka } from '../support/phones';
 import { agree, correctedOn, documentOn, proposalOn } from '../support/proposals';
-import { record, sendBack } from './bills';
+import { correct, record, sendBack } from './bills';
 import { MATCHED, partners } from './pair';
 
 const market = openMarket();
@@ -27,18 +27,14 @@ const obstaclesOn = (phones: Phone[], id: string, originalId: string) =>
     ),
   );
 
-test('an amount correction points to its original in both books, and corrects both cashboxes', async () => {
+test('a correction points to its original in both books, and corrects both cashboxes', async () => {
   const { shop, supplier, supplierId, debts, badges } = await partners(market);
   const paid = await agree(
     shop,
     supplier,
     await enter(shop, supplierId, 'gave', 5000, { mode: 'cash' }),
   );
-  const id = await correctByAmount(supplier, paid, {
-    direction: 'gave',
-    amountPaisa: taka(4500),
-    mode: 'cash',
-  });
+  const id = await correct(supplier, paid, { amountPaisa: taka(500) });
   await agree(supplier, shop, id);
 
   expect([debts(), cash(shop), cash(supplier)]).toEqual([[-500, -500], -500, 500]);
@@ -139,11 +135,7 @@ describe('a reversal', () => {
   test('leaves nothing for a correction that was waiting', async () => {
     const { shop, supplier, purchase, debts } = await partners(market);
     const bill = await agree(shop, supplier, await record(shop, purchase()));
-    const discount = await correctByAmount(shop, bill, {
-      direction: 'gave',
-      amountPaisa: 100,
-      mode: 'none',
-    });
+    const discount = await correct(shop, bill, { discountPaisa: 100, totalPaisa: taka(6799) });
     await agree(supplier, shop, await reverseDocument(supplier, bill));
     expect(await obstaclesOn([shop, supplier], discount, bill)).toEqual(twice('alreadyCorrected'));
     await agree(shop, supplier, discount);

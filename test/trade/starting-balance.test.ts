@@ -2,13 +2,12 @@ import { describe, expect, test } from 'vitest';
 import { ledgerOf } from '@/database/history';
 import { voidDocument } from '@/services/documents';
 import { acceptProposal } from '@/services/trade/answers';
-import { correctByAmount } from '@/services/trade/corrections';
 import { proposeStartingBalance } from '@/services/trade/starting-balance';
 import { stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { enter, refusalCodes, taka } from '../support/phones';
 import { agree, documentOn, proposalOn, waiting } from '../support/proposals';
-import { record, sendBack } from './bills';
+import { correct, record, sendBack } from './bills';
 import { MATCHED, strangers } from './pair';
 
 const market = openMarket();
@@ -102,8 +101,8 @@ describe('earlier entries freeze', () => {
     await expect(voidDocument(shop, bill)).rejects.toMatchObject({ code: 'linkedRecord' });
 
     await agree(shop, supplier, await sendBack(shop, bill, 0, 50));
-    const discount = { direction: 'gave', amountPaisa: taka(400), mode: 'none' } as const;
-    await agree(shop, supplier, await correctByAmount(shop, bill, discount));
+    const discount = { discountPaisa: taka(800), totalPaisa: taka(6000) };
+    await agree(shop, supplier, await correct(shop, bill, discount));
     expect([debts(), stockOf(shop, kilos)]).toEqual([[3000, 3000], 70]);
     expect(await badges()).toEqual(MATCHED);
   });

@@ -64,9 +64,9 @@ const SCREENS = {
   RequestEdit: { shows: [t('trade.requestEdit'), OIL] },
   AcceptSeveral: { shows: [t('trade.several.title'), 'Haji Traders'] },
   AgreedRecord: { documentId: 'agreedId', shows: ['Haji Traders', '৳300'] },
-  CorrectAmount: {
+  CorrectEntry: {
     documentId: 'agreedId',
-    shows: [t('trade.matching.correct.amountTitle'), '৳300'],
+    shows: [t('trade.matching.correct.formTitle'), 'Haji Traders'],
   },
   StartingBalance: {
     contactId: 'supplierId',

@@ -12,10 +12,12 @@ import {
 } from '@jorakhata/domain/documents/document';
 import { RETURN_REASONS } from '@jorakhata/domain/documents/goods-return';
 import { DIRECTIONS, ENTRY_MODES } from '@jorakhata/domain/ledger/direction';
+import { isCorrectable } from '@jorakhata/domain/trade/corrections';
+import { correctionsOf } from '@/database/history';
 import { requireEditable, returnsOf } from '@/services/counter/corrections';
 import { saveDocument } from '@/services/documents';
 import { canRestore, dropReviewItem, restoreReviewItem, reviewItems } from '@/services/sync/review';
-import { correctByAmount, reverseDocument } from '@/services/trade/corrections';
+import { correctDocument, reverseDocument } from '@/services/trade/corrections';
 import { newIdAndDate } from '../../acting/id-and-date';
 import { tagOf } from '../save-log';
 import {
@@ -28,7 +30,8 @@ import {
   type Turn,
 } from './turn';
 
-const isPrivate = (document: BookDocument): document is BookDocument => !isLinked(document);
+const isPrivate = (document: BookDocument): document is BookDocument =>
+  !isLinked(document) && document.kind !== 'correction';
 const isOwnToChange = (document: BookDocument): document is BookDocument =>
   !isPartyDocument(document) || (document.linkState ?? 'waiting') === 'waiting';
 const isAgreedDocument = (document: BookDocument): document is PartyDocument =>
@@ -70,15 +73,32 @@ async function sendBack(turn: Turn): Promise<void> {
   await saves.record((note) => saveAsFormDoes(turn, { ...newIdAndDate(shop), ...content, note }));
 }
 
-async function counterEnter(turn: Turn): Promise<void> {
+async function putRight(turn: Turn): Promise<void> {
   const { shop, dice, saves } = turn;
-  const { id } = await recentDocument(turn, isAgreedDocument);
-  const correction = {
-    direction: dice.pick(DIRECTIONS),
-    amountPaisa: dice.int(1, 9000),
-    mode: dice.pick(ENTRY_MODES),
-  };
-  await saves.record((note) => correctByAmount(shop, id, { ...correction, note }));
+  const original = await recentDocument(turn, isAgreedDocument);
+  if (!isCorrectable(original)) throw new NothingToDo();
+  const replaces = (await correctionsOf(shop.books, original.id)).find(
+    (each) => each.kind === 'correction' && awaitsPartner(each),
+  );
+  const right = { ...original };
+  if (right.kind === 'entry') {
+    right.direction = dice.pick(DIRECTIONS);
+    right.amountPaisa = dice.int(1, 900_000);
+    right.mode = dice.pick(ENTRY_MODES);
+  } else {
+    const kept = right.items.slice(dice.int(0, right.items.length - 1));
+    right.items = kept.map((item) =>
+      withQty({ ...item, unitPricePaisa: dice.int(100, 9000) }, dice.int(1, 5) * 1000),
+    );
+    right.discountPaisa = dice.int(0, 99);
+    right.totalPaisa = billTotal(right);
+  }
+  await saves.record(
+    async (note) => {
+      if (!(await correctDocument(shop, { ...right, note }))) throw new NothingToDo();
+    },
+    { replaces },
+  );
 }
 
 async function takeBack(turn: Turn): Promise<void> {
@@ -104,7 +124,7 @@ export const correcting: Actions = {
   edit: [20, edit],
   strikeOut: [4, strikeOut],
   sendBack: [16, sendBack],
-  counterEnter: [5, counterEnter],
+  putRight: [10, putRight],
   takeBack: [7, takeBack],
   review: [4, review],
 };

@@ -6,7 +6,7 @@ import { OWED } from './owed';
 const AS_PROPOSED = `
   select false as deleted, 'accepted' as link_state, replace(terms->>'kind', 'order', 'purchase') as kind,
     (terms->'totalPaisa')::bigint as total_paisa, (terms->'paidPaisa')::bigint as paid_paisa,
-    (terms->'amountPaisa')::bigint as amount_paisa, terms->>'direction' as direction`;
+    (terms->'amountPaisa')::bigint as amount_paisa, terms->>'direction' as direction, null::bigint as posted_paisa`;
 
 /** Each fault, with the query that finds it. Sums alone would hide two faults that cancel out. */
 const FAULTS = {
@@ -18,7 +18,7 @@ const FAULTS = {
         where (owner_id, documents.id) = (user_id, proposals.id) and link_state = 'accepted' and not deleted
       )`,
   'The two copies of a record differ in day, payment or reversal': `
-    select id from documents where link_state = 'accepted' group by id
+    select id from documents where link_state = 'accepted' group by id, corrected_by_id
     having count(distinct (date, coalesce(paid_paisa, 0), replace(mode, 'credit', 'none'), reversed_by_id)) > 1`,
   'A document’s state differs from its proposal’s': `
     select id from documents left join proposals using (id)

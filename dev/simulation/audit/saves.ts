@@ -9,7 +9,7 @@ const TAGGED = `
   select note as tag, deleted as is_void, exists (
     select from proposal_events join proposals on proposals.id = proposal_id
     where proposal_id = documents.id and (
-      action in ('reject', 'cancel', 'merge') or action = 'unlink' and proposals.kind in ('order', 'reversal')
+      action in ('reject', 'cancel', 'merge', 'outdate') or action = 'unlink' and proposals.kind in ('order', 'reversal')
     )
   ) as is_closed
   from documents where owner_id = $1

@@ -40,6 +40,8 @@ export interface LedgerRow
     >,
     Partial<Pick<Entry, 'source' | 'photoId' | 'correctsId'>> {
   changePaisa: Paisa;
+  /** The right amount or total, where a later line corrects this one. */
+  correctedPaisa?: Paisa;
   /** Left out when no money moved. */
   mode?: 'cash' | 'mobile';
   goods?: {

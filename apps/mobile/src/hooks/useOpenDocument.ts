@@ -23,6 +23,8 @@ export function useOpenDocument(): (document: Openable) => void {
       case 'entry':
       case 'reversal':
         return stack(linkState ? 'AgreedRecord' : 'EditEntry', documentId);
+      case 'correction':
+        return stack('AgreedRecord', documentId);
       case 'sale':
       case 'purchase':
       case 'saleReturn':

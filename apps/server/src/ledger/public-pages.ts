@@ -6,6 +6,7 @@ import { findPartyDocument } from '../books/party-documents';
 import { stores } from '../books/stores';
 import { Database, type Queries } from '../database/database';
 import { ServerEnvironment } from '../environment';
+import { findWithCorrections } from '../trade/corrections';
 import type { Letterhead } from './pages/frame';
 import { receiptPage } from './pages/receipt-page';
 import { statementPage } from './pages/statement-page';
@@ -47,7 +48,9 @@ async function receiptFor(
   if (!document || document.deleted) return undefined;
   // Hide a sale that has been moved to another contact since the link was shared.
   if (link.contactId && link.contactId !== document.contactId) return undefined;
-  return receiptPage(await letterheadOf(queries, link), receiptOf(document));
+  const originalId = document.kind === 'reversal' ? document.correctsId : documentId;
+  const related = await findWithCorrections(queries, link.ownerId, originalId);
+  return receiptPage(await letterheadOf(queries, link), receiptOf(document, related));
 }
 
 async function letterheadOf(

@@ -2,7 +2,8 @@ import type { Day } from '@jorakhata/domain/calendar';
 import type { PartyDocument } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import type { Paisa } from '@jorakhata/domain/money/amount';
-import { and, count, desc, isNotNull, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { documents } from '../books/documents.table';
 import { isInLedgerOf, type UserContact } from '../books/party-documents';
 import type { Queries } from '../database/database';
@@ -16,8 +17,11 @@ export interface StatementLine {
   date: Day;
   note: string | null;
   receiptNo: string | null;
+  /** On a reversal, these are of the bill that it takes back. */
   totalPaisa: Paisa | null;
   paidPaisa: Paisa | null;
+  /** The right amount, where a later line corrects this one. */
+  correctedPaisa: Paisa | null;
   changePaisa: Paisa;
   balanceAfterPaisa: Paisa;
 }
@@ -49,19 +53,29 @@ export async function statementOf(
   const page = Math.min(askedPage, pageCount);
 
   const fromHereOn = sql`sum(${ledgerPaisa}) over (order by ${date} desc, ${id} desc)`;
+  const rightPaisa = sql`coalesce(${totalPaisa}, ${documents.amountPaisa})`;
+  const undone = alias(documents, 'undone');
+  const isUndone = and(
+    eq(documents.kind, 'reversal'),
+    eq(undone.ownerId, documents.ownerId),
+    eq(undone.id, documents.correctsId),
+  );
   const lines = await queries
     .select({
       kind: sql<StatementLine['kind']>`${documents.kind}`,
       source: sql<StatementLine['source']>`${documents.source}`,
       date,
       note,
-      receiptNo,
-      totalPaisa,
-      paidPaisa,
+      receiptNo: sql<string | null>`coalesce(${receiptNo}, ${undone.receiptNo})`,
+      totalPaisa: sql`coalesce(${totalPaisa}, ${undone.totalPaisa})`.mapWith(Number),
+      paidPaisa: sql`coalesce(${paidPaisa}, ${undone.paidPaisa})`.mapWith(Number),
+      correctedPaisa:
+        sql`case when ${isNotNull(documents.postedPaisa)} then ${rightPaisa} end`.mapWith(Number),
       changePaisa: sql`${ledgerPaisa}`.mapWith(Number),
       balanceAfterPaisa: sql`${balancePaisa} - ${fromHereOn} + ${ledgerPaisa}`.mapWith(Number),
     })
     .from(documents)
+    .leftJoin(undone, isUndone)
     .where(inLedger)
     .orderBy(desc(date), desc(id))
     .limit(LINES_PER_PAGE)

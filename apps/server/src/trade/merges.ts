@@ -129,7 +129,9 @@ async function requireMergeable(
   id: string,
 ): Promise<MergeableDocument> {
   const document = await requirePartyDocument(queries, ownerId, id);
-  if (document.kind === 'reversal') throw new Refusal('notSameEvent', 'A reversal is never merged');
+  if (document.kind === 'reversal' || document.kind === 'correction') {
+    throw new Refusal('notSameEvent', `A ${document.kind} is never merged`);
+  }
   return document;
 }
 

@@ -12,6 +12,7 @@ import { stores } from '../books/stores';
 import { checkCorrection, type MirrorContext, mirrorCorrection } from './corrections';
 import { matchBillLines } from './line-matching';
 import { saveProposal, type StoredProposal } from './proposal.store';
+import { correctBothBooks } from './right-versions';
 import { postStartingBalance } from './starting-balances';
 
 /** An acceptance, with the receiver's own record of the same delivery if they had made one. */
@@ -84,6 +85,7 @@ async function mirror(
     await checkCorrection(transaction.queries, sides.authorId, sides.authors);
     return mirrorEntry(terms, sides.placement);
   }
+  if (terms.kind === 'correction') return correctBothBooks(transaction, sides, terms, matches);
   if (!isBillTerms(terms)) return mirrorCorrection(transaction, sides, terms);
 
   await requireProducts(transaction.queries, sides.receiver.userId, matches);

@@ -4,7 +4,7 @@ import {
   type ProposalState,
 } from '@jorakhata/domain/trade/lifecycle';
 import type { Proposal, ProposalEvent } from '@jorakhata/domain/trade/proposal';
-import { type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
+import { rightTermsOf, type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
 import { and, eq, getTableColumns, inArray, or, type SQL } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import {
@@ -99,7 +99,8 @@ export async function saveProposal(
 ): Promise<StoredProposal> {
   const { id, authorId, receiverId, history } = proposal;
   const terms = next.terms ?? proposal.terms;
-  const lineCount = 'items' in terms ? terms.items.length : 0;
+  const right = rightTermsOf(terms);
+  const lineCount = 'items' in right ? right.items.length : 0;
   const events = happened.map((event) => ({ ...event, at: transaction.now }));
   const saved: StoredProposal = {
     ...proposal,
@@ -128,7 +129,7 @@ export async function saveProposal(
 export function closeProposal(
   transaction: BooksTransaction,
   proposal: StoredProposal,
-  action: 'merge' | 'supersede' | 'unlink',
+  action: 'merge' | 'supersede' | 'outdate' | 'unlink',
   userId: string,
 ): Promise<StoredProposal> {
   return saveProposal(transaction, proposal, { status: 'cancelled' }, [

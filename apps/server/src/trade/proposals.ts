@@ -36,6 +36,7 @@ import {
   type StoredProposal,
 } from './proposal.store';
 import { propose, repropose } from './proposing';
+import { correctOwnBook } from './right-versions';
 
 type Update = (transaction: BooksTransaction, proposal: StoredProposal) => Promise<StoredProposal>;
 
@@ -161,13 +162,11 @@ async function keepPrivately(
   document: PartyDocument,
 ): Promise<void> {
   await requireContact(transaction.queries, userId, contactId);
-  if (!canBePrivate(document)) throw new Refusal('notLinked', 'The contact is not linked');
   await requireProducts(transaction.queries, userId, itemsOf(document));
-  await savePartyDocument(
-    transaction,
-    userId,
-    asPrivate(clampEventTime(document, transaction.now)),
-  );
+  const kept = clampEventTime(document, transaction.now);
+  if (kept.kind === 'correction') return correctOwnBook(transaction, userId, kept);
+  if (!canBePrivate(kept)) throw new Refusal('notLinked', 'The contact is not linked');
+  await savePartyDocument(transaction, userId, asPrivate(kept));
 }
 
 /** Detects a retried revision: the proposal is one revision ahead, with the same document. */

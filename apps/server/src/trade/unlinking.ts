@@ -1,11 +1,14 @@
 import { asPrivate, canBePrivate } from '@jorakhata/domain/documents/document';
+import { correctionProblem } from '@jorakhata/domain/trade/corrections';
 import { Injectable } from '@nestjs/common';
 import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
 import { findPartyDocument } from '../books/party-documents';
 import { stores } from '../books/stores';
+import { findWithCorrections } from './corrections';
 import { type Pairing, pairingOf, requireLink, saveLinks } from './link.store';
 import { closeProposal, openProposalsOf } from './proposal.store';
+import { correctOwnBook } from './right-versions';
 
 @Injectable()
 export class Unlinking {
@@ -27,10 +30,20 @@ export async function endLink(
   transaction.requireLocks([partner.userId]);
   for (const proposal of await openProposalsOf(transaction.queries, link.id)) {
     const authorId = proposal.authorId === me.userId ? me.userId : partner.userId;
-    await closeProposal(transaction, proposal, 'unlink', me.userId);
-
     const document = await findPartyDocument(transaction.queries, authorId, proposal.id);
+    const isOutdated =
+      document?.kind === 'correction' &&
+      correctionProblem(
+        document,
+        await findWithCorrections(transaction.queries, authorId, document.correctsId),
+      );
+    await closeProposal(transaction, proposal, isOutdated ? 'outdate' : 'unlink', me.userId);
+
     if (!document) continue;
+    if (document.kind === 'correction' && !isOutdated) {
+      await correctOwnBook(transaction, authorId, document);
+      continue;
+    }
     const kept = canBePrivate(document) ? asPrivate(document) : { ...document, deleted: true };
     await stores.document.save(transaction, authorId, [{ ...kept, updatedAt: transaction.now }]);
   }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { type Bill, billSchema } from './bill';
 import { cashAdjustmentSchema, expenseSchema, transferSchema } from './cash';
+import { correctionSchema } from './correction';
 import { entrySchema, reversalSchema } from './entry';
 import { type GoodsReturn, goodsReturnSchema } from './goods-return';
 import { countSchema, writeOffSchema } from './stock';
@@ -11,6 +12,7 @@ export const partyDocumentSchema = z.discriminatedUnion('kind', [
   billSchema,
   goodsReturnSchema,
   reversalSchema,
+  correctionSchema,
 ]);
 
 /** One thing that happened in the shop. It is saved, synced, edited and voided as a whole. */
@@ -38,6 +40,7 @@ export function isReturn(document: BookDocument): document is GoodsReturn {
 const PARTY_KINDS: Record<PartyDocument['kind'], true> = {
   entry: true,
   reversal: true,
+  correction: true,
   sale: true,
   purchase: true,
   saleReturn: true,
@@ -60,11 +63,13 @@ export function isAgreed({ linkState }: PartyDocument): boolean {
 
 /** The document without its link fields, as a private record of its owner's. */
 export function asPrivate(document: PartyDocument): PartyDocument {
-  const { linkId, linkState, recordedBy, reversedById, ...own } = document;
+  const { linkId, linkState, recordedBy, reversedById, correctedById, postedPaisa, ...own } =
+    document;
   return own;
 }
 
 export function itemsOf(document: BookDocument): readonly { productId?: string }[] {
+  if (document.kind === 'correction') return [document.before, document.after].flatMap(itemsOf);
   return 'items' in document ? document.items : [];
 }
 
@@ -74,7 +79,7 @@ export function asProposed(document: PartyDocument, linkId: string): PartyDocume
   return { ...asPrivate(document), deleted: false, linkId, linkState, recordedBy: 'me' };
 }
 
-/** Whether a document can be kept as a private one. An order or a reversal needs a partner. */
-export function canBePrivate(document: PartyDocument): boolean {
-  return document.linkState !== 'ordered' && document.kind !== 'reversal';
+/** Whether a phone alone can write it. An order needs a partner, and an agreed record the server. */
+export function canBePrivate({ linkState, kind }: PartyDocument): boolean {
+  return linkState !== 'ordered' && kind !== 'reversal' && kind !== 'correction';
 }

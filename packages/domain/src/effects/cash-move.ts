@@ -1,9 +1,11 @@
 import type { Bill } from '../documents/bill';
+import type { Correction } from '../documents/correction';
 import type { BookDocument } from '../documents/document';
 import type { GoodsReturn } from '../documents/goods-return';
 import { paidByMode } from '../documents/payment';
 import { signedAmount } from '../ledger/direction';
 import { MONEY_MODES, type MoneyMode, type Paisa } from '../money/amount';
+import { sumOf } from '../money/arithmetic';
 import { directionOf, paymentReceivedIn } from './ledger-entry';
 
 /** Money in (positive) or out. It has its document's id and date. Only cash moves the cashbox. */
@@ -35,6 +37,8 @@ export function cashMovesOf(document: BookDocument): CashMove[] {
         ...move('expense', mode, -feePaisa),
       ];
     }
+    case 'correction':
+      return document.lacksOriginal ? differenceMoves(document) : [];
     case 'reversal':
     case 'count':
     case 'writeOff':
@@ -47,6 +51,14 @@ function paymentMoves(kind: CashMove['kind'], document: Bill | GoodsReturn): Cas
   const direction = directionOf(document);
   return MONEY_MODES.flatMap((mode) =>
     move(kind, mode, signedAmount({ direction, amountPaisa: paid[mode] })),
+  );
+}
+
+function differenceMoves({ before, after }: Correction): CashMove[] {
+  const received = (version: BookDocument, mode: MoneyMode): Paisa =>
+    sumOf(cashMovesOf(version), (each) => (each.mode === mode ? each.amountPaisa : 0));
+  return MONEY_MODES.flatMap((mode) =>
+    move('due', mode, received(after, mode) - received(before, mode)),
   );
 }
 

@@ -11,7 +11,7 @@ export interface LedgerEntry {
 
 /** The fields that decide a sign. Party documents and proposals' terms both have them. */
 type Amounts =
-  | ({ kind: 'entry' | 'reversal' } & DirectedAmount)
+  | ({ kind: 'entry' | 'reversal' | 'correction' } & DirectedAmount)
   | { kind: keyof typeof GOODS_DIRECTION; totalPaisa: Paisa; paidPaisa: Paisa };
 
 /** Goods that leave the shop are a Gave, and goods that come in are a Got. */
@@ -34,6 +34,11 @@ export function balanceChangeOf(document: Amounts): Paisa {
   return signedAmount({ direction: directionOf(document), amountPaisa });
 }
 
+/** A document's own line in the ledger, which no later correction alters. */
+export function postedChangeOf(document: PartyDocument): Paisa {
+  return document.postedPaisa ?? balanceChangeOf(document);
+}
+
 /** The payment that came in (positive) or went out. Goods are paid for in the other direction. */
 export function paymentReceivedIn(document: Amounts): Paisa {
   if (!hasGoods(document)) return 0 - signedAmount(document);
@@ -46,7 +51,7 @@ function hasGoods(document: Amounts): document is Exclude<Amounts, DirectedAmoun
 
 export function ledgerEntryOf(document: PartyDocument): LedgerEntry | undefined {
   const { contactId } = document;
-  const changePaisa = balanceChangeOf(document);
+  const changePaisa = postedChangeOf(document);
   // Partners see every trade that they agreed on, also one that left nothing owing.
   const isListed = changePaisa !== 0 || document.linkState === 'accepted';
   return contactId && isListed ? { contactId, changePaisa } : undefined;

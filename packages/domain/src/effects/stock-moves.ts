@@ -20,6 +20,7 @@ export function stockMovesOf(document: BookDocument): StockMove[] {
       );
     case 'entry':
     case 'reversal':
+    case 'correction':
     case 'expense':
     case 'cashAdjustment':
     case 'transfer':

@@ -42,6 +42,7 @@ function tradeTotals(document: BookDocument, stockMoves: readonly StockMove[]): 
     case 'writeOff':
     case 'entry':
     case 'reversal':
+    case 'correction':
     case 'cashAdjustment':
     case 'count':
       return {};

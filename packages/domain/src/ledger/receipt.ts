@@ -1,9 +1,11 @@
 import type { Day } from '../calendar';
-import { awaitsPartner } from '../documents/base';
-import type { PartyDocument } from '../documents/document';
+import { awaitsPartner, isUndone } from '../documents/base';
+import { isPartyDocument, isReturn, type PartyDocument } from '../documents/document';
 import { balanceChangeOf } from '../effects/ledger-entry';
 import type { Paisa } from '../money/amount';
 import type { Quantity } from '../money/quantity';
+import { compareText } from '../text/order';
+import { type CorrectedDocument, NO_ORIGINAL } from '../trade/corrections';
 
 export interface ReceiptLine {
   name: string;
@@ -25,10 +27,22 @@ export interface Receipt {
   goods?: { lines: ReceiptLine[]; discountPaisa: Paisa; totalPaisa: Paisa; paidPaisa: Paisa };
   /** What the document adds to the contact's due. */
   changePaisa: Paisa;
+  isCorrected: boolean;
+  /** The goods that went back from a bill, oldest first. */
+  returns: Receipt[];
 }
 
-export function receiptOf(document: PartyDocument): Receipt {
-  const { kind, date, reference, note } = document;
+/** A bill is shown with its returns, and a reversal with the goods that it takes back. */
+export function receiptOf(
+  document: PartyDocument,
+  { original, corrections }: CorrectedDocument = NO_ORIGINAL,
+): Receipt {
+  const { id, kind, date, reference, note } = document;
+  const undone =
+    kind === 'reversal' && original && isPartyDocument(original) ? original : undefined;
+  const returns = corrections
+    .filter(isReturn)
+    .filter((each) => each.correctsId === id && !isUndone(each));
   return {
     kind,
     date,
@@ -36,8 +50,10 @@ export function receiptOf(document: PartyDocument): Receipt {
     note,
     receiptNo: 'receiptNo' in document ? document.receiptNo : undefined,
     status: statusOf(document),
-    goods: goodsOf(document),
+    goods: goodsOf(undone ?? document),
     changePaisa: balanceChangeOf(document),
+    isCorrected: document.correctedById !== undefined,
+    returns: returns.sort((a, b) => compareText(a.id, b.id)).map((each) => receiptOf(each)),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Bill } from '../documents/bill';
+import { type Bill, netTotals } from '../documents/bill';
 import { type BookDocument, isBill, isPartyDocument } from '../documents/document';
 import type { RefusalCode } from '../sync/refusal';
 import {
@@ -11,7 +11,8 @@ import { isOpen } from './lifecycle';
 import { PREVIEW_PLACEMENT } from './mirror';
 import { mirrorReversal } from './mirror-correction';
 import type { Proposal } from './proposal';
-import { isReturnTerms, type Terms } from './terms';
+import { receiveCorrection } from './received-correction';
+import { isReturnTerms, type ReturnTerms, type Terms } from './terms';
 
 /** The receiver's copy of the bill that a return names. A bill from before the link has none. */
 export function sharedBill({ original }: CorrectedDocument, contactId: string): Bill | undefined {
@@ -32,15 +33,33 @@ export function receiverProblem(
   }
   const { original } = corrected;
   if (original && isPartyDocument(original) && original.reversedById) return 'alreadyCorrected';
+  if (terms.kind === 'correction') {
+    const received = receiveCorrection(terms, corrected, [], { ...PREVIEW_PLACEMENT, contactId });
+    return received.rewrites ? undefined : 'belowReturns';
+  }
+  if (terms.kind === 'entry') {
+    return original && isPartyDocument(original) && original.correctedById
+      ? 'alreadyCorrected'
+      : undefined;
+  }
 
   const bill = sharedBill(corrected, contactId);
   if (!bill || !isReturnTerms(terms)) return undefined;
+  if (wasBilledOtherwise(terms, bill)) return 'billChanged';
   const linesMayDiffer = bill.hasOwnLines ?? terms.billed?.hasOwnLines;
   const left = linesMayDiffer ? [] : leftToReturn(corrected);
   const isWithinCap =
     terms.totalPaisa <= valueLeftToReturn(corrected) &&
     terms.items.every((item) => item.totalPaisa <= (left[item.itemIndex]?.totalPaisa ?? Infinity));
   return isWithinCap ? undefined : 'overReturned';
+}
+
+/** Whether the returned lines were corrected after the return was sent. */
+function wasBilledOtherwise({ billed, items }: ReturnTerms, bill: Bill): boolean {
+  if (!billed || !bill.correctedById) return false;
+  if (bill.hasOwnLines ?? billed.hasOwnLines) return false;
+  const nets = netTotals(bill);
+  return items.some(({ itemIndex }) => billed.items[itemIndex]?.totalPaisa !== nets[itemIndex]);
 }
 
 /** Why an open counter-entry would be refused at accept, as either side's own books show it. */
@@ -56,5 +75,7 @@ export function acceptanceProblem({
   const { role, terms, contactId } = proposal;
   if (!corrected || !isOpen(proposal)) return undefined;
   if (role === 'receiver') return receiverProblem(terms, contactId, corrected);
+  const bill = sharedBill(corrected, contactId);
+  if (bill && isReturnTerms(terms) && wasBilledOtherwise(terms, bill)) return 'billChanged';
   return own && isPartyDocument(own) ? correctionProblem(own, corrected) : undefined;
 }

@@ -1,7 +1,7 @@
 import type { Paisa } from '../money/amount';
 import type { Quantity } from '../money/quantity';
 import { type Proposal, type ProposalEvent, termsAt } from './proposal';
-import { type Terms, termsTotal } from './terms';
+import { rightTermsOf, type Terms, termsTotal } from './terms';
 
 /** One difference between two versions of a proposal. A line that is not there has quantity 0. */
 export type TermsChange =
@@ -34,11 +34,11 @@ export function historyStepsOf(proposal: Pick<Proposal, 'history' | 'terms'>): H
     const current = termsAt(proposal, isRevision ? ++revision : revision);
     if (!event.terms) return { ...event, changes: [] };
     const [before, after] = isRevision ? [event.terms, current] : [current, event.terms];
-    return { ...event, changes: changesBetween(before, after) };
+    return { ...event, changes: changesBetween(rightTermsOf(before), rightTermsOf(after)) };
   });
 }
 
-function changesBetween(before: Terms, after: Terms): TermsChange[] {
+export function changesBetween(before: Terms, after: Terms): TermsChange[] {
   const [old, next] = [figuresOf(before), figuresOf(after)];
   const figures = (['discount', 'paid', 'total'] as const).map((part) => ({
     part,

@@ -1,10 +1,18 @@
 import { type Bill, type BillItem, netTotals } from '../documents/bill';
+import type { Correction, EntryOrBill } from '../documents/correction';
 import { isBill, type PartyDocument } from '../documents/document';
 import { paymentOf } from '../documents/payment';
 import type { Product } from '../stock/product';
-import { type CorrectedDocument, leftToReturn } from './corrections';
+import { type CorrectedDocument, isCorrectable, leftToReturn, NO_ORIGINAL } from './corrections';
 import { itemKeyOf, type Mapping, parseItemKey } from './mapping';
-import type { BillTerms, ReturnTerms, Terms, TradeLine } from './terms';
+import type {
+  BillTerms,
+  CorrectionTerms,
+  EntryTerms,
+  ReturnTerms,
+  Terms,
+  TradeLine,
+} from './terms';
 
 type Products = ReadonlyMap<string, Product>;
 
@@ -22,11 +30,10 @@ export function termsOf(
   switch (document.kind) {
     case 'sale':
     case 'purchase':
-      return billTermsOf(document, products, mappings);
-    case 'entry': {
-      const { kind, direction, amountPaisa, mode, correctsId } = document;
-      return { kind, ...event, direction, amountPaisa, mode, correctsId };
-    }
+    case 'entry':
+      return versionTermsOf(document, products, mappings);
+    case 'correction':
+      return correctionTermsOf(document, products, mappings, corrected);
     case 'reversal': {
       const { kind, direction, amountPaisa, correctsId } = document;
       const original = corrected?.original;
@@ -44,6 +51,38 @@ export function termsOf(
       return { kind, ...event, correctsId, items, billed, totalPaisa, ...paymentOf(document) };
     }
   }
+}
+
+function versionTermsOf(
+  document: EntryOrBill,
+  products: Products,
+  mappings: Iterable<Mapping> = [],
+): BillTerms | EntryTerms {
+  if (document.kind !== 'entry') return billTermsOf(document, products, mappings);
+  const { kind, direction, amountPaisa, mode, correctsId } = document;
+  return { kind, ...commonFieldsOf(document), direction, amountPaisa, mode, correctsId };
+}
+
+/** The original's note is left out, as it may be from before the link. */
+function correctionTermsOf(
+  correction: Correction,
+  products: Products,
+  mappings: Iterable<Mapping>,
+  { original }: CorrectedDocument = NO_ORIGINAL,
+): CorrectionTerms {
+  const { kind, direction, amountPaisa, correctsId, after } = correction;
+  const before = original && isCorrectable(original) ? original : correction.before;
+  return {
+    kind,
+    ...commonFieldsOf(correction),
+    direction,
+    amountPaisa,
+    correctsId,
+    followsId: before.correctedById,
+    before: versionTermsOf({ ...before, note: undefined }, products),
+    after: versionTermsOf({ ...after, note: undefined }, products, mappings),
+    hasOwnLines: isBill(before) ? before.hasOwnLines : undefined,
+  };
 }
 
 /** What a return discloses of its bill: nothing if the bill is from before the link, so private. */

@@ -2,17 +2,10 @@ import { z } from 'zod';
 import { paisa, positivePaisa, positiveQuantity, quantity } from '../fields/stored';
 import { noteFormSchema, orBlank, typedAmount, typedQuantity } from '../fields/typed';
 import { DIRECTIONS } from '../ledger/direction';
-import { MAX_PAISA, MONEY_MODES, type Paisa } from '../money/amount';
-import { FIGURE_PARTS } from './amount-correction';
+import { MAX_PAISA, type Paisa } from '../money/amount';
 import type { ChangeRequest } from './answers';
 import { termsAskedFor } from './edits';
 import { isReturnTerms, type Terms, termsTotal, type TradeLine } from './terms';
-
-export const correctionFormSchema = noteFormSchema.extend({
-  part: z.enum(FIGURE_PARTS),
-  rightPaisa: typedAmount(paisa),
-  paidBy: z.enum(MONEY_MODES),
-});
 
 export const startingBalanceFormSchema = noteFormSchema.extend({
   amountPaisa: typedAmount(paisa),

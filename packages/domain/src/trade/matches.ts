@@ -8,7 +8,7 @@ import type { LineMatch } from './answers';
 import { type Mapping, mappingsByContact, type MatchTarget, parseItemKey } from './mapping';
 import type { Proposal } from './proposal';
 import { type OwnGoods, recogniseGoods } from './recognition';
-import { isBillTerms, type TradeLine } from './terms';
+import { isBillTerms, rightTermsOf, type TradeLine } from './terms';
 
 /** A user's products, and their mappings of every partner's goods. */
 export interface ProductsAndMappings {
@@ -27,11 +27,12 @@ export function ownGoodsOf({ product, mapping }: ProductsAndMappings, contactId:
 /** The receiver's product for each line: the one they chose, else the one that is recognised. */
 export function matchesFor(
   goods: ProductsAndMappings,
-  { terms, contactId }: Proposal,
+  proposal: Proposal,
   chosen: readonly LineMatch[] = [],
 ): LineMatch[] {
+  const terms = rightTermsOf(proposal.terms);
   if (!isBillTerms(terms)) return [];
-  const own = ownGoodsOf(goods, contactId);
+  const own = ownGoodsOf(goods, proposal.contactId);
   const targetOf = terms.kind === 'order' ? orderedTarget : recogniseGoods;
   return terms.items.flatMap((line, itemIndex) => {
     const target = chosen.find((match) => match.itemIndex === itemIndex) ?? targetOf(line, own);

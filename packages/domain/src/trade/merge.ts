@@ -47,9 +47,10 @@ function withTotals<Item>(items: readonly Item[], totals: readonly Paisa[]): Ite
 }
 
 function onCredit<Goods extends Bill | GoodsReturn>(entry: Entry, duplicate: Goods): Goods {
-  const { id, date, linkId, linkState, recordedBy, amountPaisa } = entry;
+  const { id, date, linkId, linkState, recordedBy, amountPaisa, correctedById, postedPaisa } =
+    entry;
   const agreed = { id, date, linkId, linkState, recordedBy, totalPaisa: amountPaisa };
-  return { ...duplicate, ...agreed, ...NOTHING_PAID };
+  return { ...duplicate, ...agreed, correctedById, postedPaisa, ...NOTHING_PAID };
 }
 
 /** The payment that a duplicate records beyond the survivor. Both are from one side's books. */

@@ -1,5 +1,4 @@
 import { MAX_ITEMS } from '../documents/base';
-import { netTotals } from '../documents/bill';
 import { type BookDocument, isBill } from '../documents/document';
 import type { Reversal } from '../documents/entry';
 import { type GoodsReturn, portionOf, type ReturnItem } from '../documents/goods-return';
@@ -8,6 +7,7 @@ import { oppositeDirection } from '../ledger/direction';
 import { scale } from '../money/arithmetic';
 import type { Product } from '../stock/product';
 import { type CorrectedDocument, leftToReturn } from './corrections';
+import { pairByTotal } from './line-places';
 import { receiverFieldsOf, type ReceiverPlacement } from './mirror';
 import type { ReturnTerms, ReversalTerms } from './terms';
 
@@ -72,19 +72,9 @@ export function mirrorReturn(
   };
 }
 
-/**
- * For each of the author's lines, the receiver's line for the same goods. Where each side wrote its
- * own lines, two are paired only by a total that appears exactly once on each bill.
- */
+/** For each of the author's lines, the receiver's line for the same goods. */
 function pairLines(author?: BookDocument, receiver?: BookDocument): (number | undefined)[] {
   if (!author || !receiver || !isBill(author) || !isBill(receiver)) return [];
   if (!author.hasOwnLines && !receiver.hasOwnLines) return author.items.map((_, index) => index);
-
-  const theirs = netTotals(author);
-  const mine = netTotals(receiver);
-  const appearsOnce = (totals: number[], total: number): boolean =>
-    totals.includes(total) && totals.indexOf(total) === totals.lastIndexOf(total);
-  return theirs.map((total) =>
-    appearsOnce(theirs, total) && appearsOnce(mine, total) ? mine.indexOf(total) : undefined,
-  );
+  return pairByTotal(author, receiver);
 }

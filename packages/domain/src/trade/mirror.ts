@@ -68,7 +68,7 @@ export function mirrorBill(
   };
 }
 
-function mirrorItem(line: TradeLine, match: LineMatch | undefined): BillItem {
+export function mirrorItem(line: TradeLine, match: LineMatch | undefined): BillItem {
   const { itemKey, receiverKey, baseUnit, factor, barcode, ...memo } = line;
   return {
     ...memo,

@@ -11,6 +11,8 @@ import type { ProposalView } from './duplicates';
 import type { LinkFigures } from './match-check';
 import { mirrorBill, mirrorEntry, PREVIEW_PLACEMENT } from './mirror';
 import { mirrorReturn } from './mirror-correction';
+import { receiveCorrection } from './received-correction';
+import type { Rewrite } from './right-version';
 import type { ReturnTerms, Terms } from './terms';
 
 /** What accepting will add to the cashbox, to mobile money and to each product's stock. */
@@ -29,8 +31,9 @@ export interface PreviewDocument {
 interface ReceiversBooks {
   matches: readonly LineMatch[];
   products: ReadonlyMap<string, Product>;
-  /** For a counter-entry, what it corrects. */
+  /** For a counter-entry, what it corrects and whose ledger it is for. */
   corrected?: CorrectedDocument;
+  contactId?: string;
 }
 
 export function previewEffects(documents: readonly PreviewDocument[]): AcceptancePreview {
@@ -42,12 +45,13 @@ export function previewEffects(documents: readonly PreviewDocument[]): Acceptanc
       preview.stock.set(productId, (preview.stock.get(productId) ?? 0) + sign * (change.qty ?? 0));
     }
   }
+  for (const [productId, qty] of preview.stock) if (qty === 0) preview.stock.delete(productId);
   return preview;
 }
 
 /** The documents that accepting would post for the receiver, by the rules that the server uses. */
 export function previewDocuments(terms: Terms, books: ReceiversBooks): PreviewDocument[] {
-  const { matches, products, corrected } = books;
+  const { matches, products, corrected, contactId = '' } = books;
   switch (terms.kind) {
     case 'startingBalance':
       return [];
@@ -55,6 +59,16 @@ export function previewDocuments(terms: Terms, books: ReceiversBooks): PreviewDo
       return [{ document: mirrorEntry(terms, PREVIEW_PLACEMENT), sign: 1 }];
     case 'reversal':
       return corrected?.original ? [{ document: corrected.original, sign: -1 }] : [];
+    case 'correction': {
+      const placement = { ...PREVIEW_PLACEMENT, contactId };
+      const { correction, rewrites } = receiveCorrection(
+        terms,
+        corrected ?? NO_ORIGINAL,
+        matches,
+        placement,
+      );
+      return [{ document: correction, sign: 1 }, ...previewRewrites(rewrites)];
+    }
     case 'saleReturn':
     case 'purchaseReturn': {
       const receiver = corrected ?? NO_ORIGINAL;
@@ -66,6 +80,13 @@ export function previewDocuments(terms: Terms, books: ReceiversBooks): PreviewDo
     case 'sale':
       return [{ document: mirrorBill(terms, matches, PREVIEW_PLACEMENT), sign: 1 }];
   }
+}
+
+export function previewRewrites(rewrites: readonly Rewrite[] = []): PreviewDocument[] {
+  return rewrites.flatMap(({ from, to }) => [
+    { document: from, sign: -1 },
+    { document: to, sign: 1 },
+  ]);
 }
 
 /** The author's bill is not on this phone, so this rebuilds it from the figures in their return. */

@@ -18,6 +18,8 @@ export const PROPOSAL_ACTIONS = [
   'merge',
   /** A starting balance closed because another was agreed. */
   'supersede',
+  /** A correction closed because its record had changed. */
+  'outdate',
   'unlink',
 ] as const;
 

@@ -81,6 +81,21 @@ const reversalTermsSchema = event.extend({
   goodsPaisa: paisa.optional(),
 });
 
+const versionTermsSchema = z.discriminatedUnion('kind', [billTermsSchema, entryTermsSchema]);
+
+/** The direction and amount are those of the difference that accepting posts. */
+const correctionTermsSchema = event.extend({
+  kind: z.literal('correction'),
+  correctsId: id,
+  /** The correction that made the version being corrected, unless that is the first. */
+  followsId: id.optional(),
+  direction: z.enum(DIRECTIONS),
+  amountPaisa: paisa,
+  before: versionTermsSchema,
+  after: versionTermsSchema,
+  hasOwnLines: z.boolean().optional(),
+});
+
 const startingBalanceTermsSchema = event.extend({
   kind: z.literal('startingBalance'),
   balancePaisa: signedPaisa,
@@ -92,6 +107,7 @@ export const termsSchema = z.discriminatedUnion('kind', [
   entryTermsSchema,
   returnTermsSchema,
   reversalTermsSchema,
+  correctionTermsSchema,
   startingBalanceTermsSchema,
 ]);
 
@@ -101,6 +117,7 @@ export type BillTerms = z.infer<typeof billTermsSchema>;
 export type EntryTerms = z.infer<typeof entryTermsSchema>;
 export type ReturnTerms = z.infer<typeof returnTermsSchema>;
 export type ReversalTerms = z.infer<typeof reversalTermsSchema>;
+export type CorrectionTerms = z.infer<typeof correctionTermsSchema>;
 export type StartingBalanceTerms = z.infer<typeof startingBalanceTermsSchema>;
 
 export function isBillTerms(terms: Terms): terms is BillTerms {
@@ -111,9 +128,15 @@ export function isReturnTerms(terms: Terms): terms is ReturnTerms {
   return terms.kind === 'saleReturn' || terms.kind === 'purchaseReturn';
 }
 
+/** What a proposal says happened: for a correction, the right version. */
+export function rightTermsOf(terms: Terms): Terms {
+  return terms.kind === 'correction' ? terms.after : terms;
+}
+
 /** The amount that is shown for a proposal, and compared to find duplicates. */
 export function termsTotal(terms: Terms): Paisa {
   if (terms.kind === 'startingBalance') return Math.abs(terms.balancePaisa);
+  if (terms.kind === 'correction') return termsTotal(terms.after);
   if (terms.kind === 'reversal') return terms.goodsPaisa ?? terms.amountPaisa;
   return 'totalPaisa' in terms ? terms.totalPaisa : terms.amountPaisa;
 }

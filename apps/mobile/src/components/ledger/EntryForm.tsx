@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useContactName } from '@/hooks/ledger/useContactName';
+import { useSaveCorrection } from '@/hooks/trade/useCorrections';
 import { useSavePartyDocument } from '@/hooks/trade/useSavePartyDocument';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
@@ -26,6 +27,8 @@ export type EntryDraft = Omit<DocumentInput<Entry>, 'amountPaisa'> &
 interface EntryFormProps {
   entry: EntryDraft;
   isNew: boolean;
+  /** The entry is agreed, so saving sends a correction, and the note is its reason. */
+  isCorrection?: boolean;
   deletion?: Deletion;
   /** Whether to offer moving the saved entry to another contact. */
   canMove?: boolean;
@@ -33,10 +36,20 @@ interface EntryFormProps {
   onSaved?: () => Promise<void>;
 }
 
-export function EntryForm({ entry, isNew, deletion, canMove, onSaved }: EntryFormProps): ReactNode {
+export function EntryForm({
+  entry,
+  isNew,
+  isCorrection,
+  deletion,
+  canMove,
+  onSaved,
+}: EntryFormProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const savePartyDocument = useSavePartyDocument();
+  const saveCorrection = useSaveCorrection();
+  const save = isCorrection ? saveCorrection : savePartyDocument;
+  const title = isNew ? 'ledger.entry.new' : 'ledger.entry.edit';
   const name = useContactName(entry.contactId);
   const edited = isNew ? undefined : entry;
   const goesToPartner = useBooks(
@@ -58,17 +71,19 @@ export function EntryForm({ entry, isNew, deletion, canMove, onSaved }: EntryFor
 
   return (
     <FormScreen
-      title={t(isNew ? 'ledger.entry.new' : 'ledger.entry.edit')}
+      title={t(isCorrection ? 'trade.matching.correct.formTitle' : title)}
       subtitle={name}
       form={form}
       saveLabel={t(goesToPartner ? 'ledger.entry.send' : 'kit.save')}
-      onSave={async (filled) =>
-        (await savePartyDocument({ ...entry, ...filled })) ? onSaved?.() : false
-      }
+      onSave={async (filled) => ((await save({ ...entry, ...filled })) ? onSaved?.() : false)}
       deletion={deletion}
     >
       {goesToPartner && (
-        <Notice tone="primary" icon="link-outline" text={t('ledger.entry.linked', { name })} />
+        <Notice
+          tone="primary"
+          icon="link-outline"
+          text={t(isCorrection ? 'trade.matching.correct.linked' : 'ledger.entry.linked', { name })}
+        />
       )}
       <Panel>
         <AmountField control={control} name="amountPaisa" autoFocus={isNew} />
@@ -96,9 +111,13 @@ export function EntryForm({ entry, isNew, deletion, canMove, onSaved }: EntryFor
         )}
       </Panel>
       <Panel>
-        <FormField control={control} name="note" label={t('kit.note')} />
+        <FormField
+          control={control}
+          name="note"
+          label={t(isCorrection ? 'trade.matching.correct.why' : 'kit.note')}
+        />
         <FormDay control={control} name="date" label={t('kit.date')} />
-        <PhotoField control={control} name="photoId" />
+        {!isCorrection && <PhotoField control={control} name="photoId" />}
       </Panel>
       {canMove && <MoveEntryButton entryId={entry.id} hasUnsavedEdits={form.formState.isDirty} />}
     </FormScreen>

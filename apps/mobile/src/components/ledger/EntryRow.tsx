@@ -24,11 +24,13 @@ export function EntryRow({ line, today }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpenDocument();
-  const { changePaisa, balanceAfterPaisa, goods, recordedBy } = line;
+  const { changePaisa, balanceAfterPaisa, goods, recordedBy, correctedPaisa } = line;
   const title = entryTitle(t, line);
   const isPaid = changePaisa === 0;
   const direction = isPaid
-    ? goods && t('ledger.paidTotal', { amount: format.money(goods.totalPaisa) })
+    ? goods &&
+      correctedPaisa === undefined &&
+      t('ledger.paidTotal', { amount: format.money(goods.totalPaisa) })
     : directionLabel(t, changePaisa);
   const balanceText = (balancePaisa: Paisa): string =>
     t(balancePaisa < 0 ? 'ledger.thenToGive' : 'ledger.thenToGet', {
@@ -72,6 +74,13 @@ export function EntryRow({ line, today }: EntryRowProps): ReactNode {
         <Text size="caption" ink="quiet">
           {details}
         </Text>
+      )}
+      {correctedPaisa !== undefined && (
+        <Pill
+          tone="primary"
+          icon="create-outline"
+          label={t('trade.matching.correct.correctedTo', { amount: format.money(correctedPaisa) })}
+        />
       )}
       {line.reversedById !== undefined && (
         <Pill tone="away" icon="arrow-undo-outline" label={t('trade.matching.takenBack')} />

@@ -19,7 +19,7 @@ export function directionLabel(t: TFunction, changePaisa: Paisa): string {
 /** What a ledger line is called: the user's own note, or else what happened. */
 export function entryTitle(t: TFunction, row: LedgerRow): string {
   const { kind, goods, source, mode, note } = row;
-  if (kind !== 'entry') {
+  if (kind !== 'entry' && kind !== 'correction') {
     const what =
       goods &&
       (goods.itemCount === 1 ? goods.firstName : t('ledger.items', { count: goods.itemCount }));
@@ -27,7 +27,7 @@ export function entryTitle(t: TFunction, row: LedgerRow): string {
     return joinWithDots(event, what);
   }
   if (source === 'link') return t('ledger.startAgreed');
-  if (row.correctsId) return joinWithDots(t('ledger.correction'), note);
+  if (row.correctsId) return joinWithDots(t('ledger.kind.correction'), note);
   if (note) return note;
   if (source === 'opening') return t('ledger.opening');
   return mode ? t(`ledger.payment.${mode}`) : directionLabel(t, row.changePaisa);

@@ -12,6 +12,7 @@ import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
 import type { Format } from '@/language/format';
 import { joinWithDots } from '@/language/join-with-dots';
+import { ReversedBillTotal } from '../ledger/ReversedBillTotal';
 import { typeAndPhone } from '../ledger/wording';
 import { mappingText } from '../trade/wording';
 import { Pill } from '../ui/Pill';
@@ -34,8 +35,12 @@ export function CopyRow({
     contact: useBooks((state) => state.contact),
     product: useBooks((state) => state.product),
   };
+  const { type, record } = change;
+  const undoesPaidBill =
+    type === 'document' && record.kind === 'reversal' && record.amountPaisa === 0;
   return (
     <Row {...describeChange(change, context)} onPress={isInBooks ? () => open(change) : undefined}>
+      {undoesPaidBill && <ReversedBillTotal billId={record.correctsId} />}
       <Pill
         tone={isInBooks ? 'toward' : 'waiting'}
         label={t(isInBooks ? 'sync.inBooks' : 'sync.keptAside')}
@@ -121,6 +126,10 @@ function describeChange({ type, record }: OwnChange, context: DescriptionContext
 
 function describeDocument(record: BookDocument, context: DescriptionContext): Description {
   const { t, format, today } = context;
+  if (record.kind === 'correction') {
+    const right = describeDocument({ ...record.after, note: record.note }, context);
+    return { ...right, title: joinWithDots(t('ledger.kind.correction'), right.title) };
+  }
   const what =
     record.kind === 'entry' ? t(`ledger.${record.direction}`) : t(`ledger.kind.${record.kind}`);
   const party = isPartyDocument(record) ? context.contact.get(record.contactId ?? '') : undefined;
@@ -138,7 +147,7 @@ function describeDocument(record: BookDocument, context: DescriptionContext): De
       record.note,
       ...firstLines(record, context),
     ),
-    value: totalPaisa === undefined ? undefined : format.money(totalPaisa),
+    value: totalPaisa ? format.money(totalPaisa) : undefined,
   };
 }
 

@@ -1,3 +1,4 @@
+import { isInEffect } from '@jorakhata/domain/documents/base';
 import {
   isAgreed,
   isBill,
@@ -6,7 +7,7 @@ import {
 } from '@jorakhata/domain/documents/document';
 import { balanceChangeOf } from '@jorakhata/domain/effects/ledger-entry';
 import { noteFormSchema } from '@jorakhata/domain/fields/typed';
-import { canReverse, isInEffect, isReversible } from '@jorakhata/domain/trade/corrections';
+import { canReverse, isCorrectable, isReversible } from '@jorakhata/domain/trade/corrections';
 import { offBillItems } from '@jorakhata/domain/trade/mirror-correction';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
@@ -14,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { activeLinkOf } from '@/database/selectors';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { toast } from '@/hooks/toast';
-import { useCorrections } from '@/hooks/trade/useCorrections';
+import { useCorrections, useOpenCorrection } from '@/hooks/trade/useCorrections';
 import { useBooks } from '@/hooks/useBooks';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -41,6 +42,9 @@ function Agreement({ document }: { document: PartyDocument }): ReactNode {
 
   return (
     <>
+      {document.postedPaisa !== undefined && isInEffect(document) && (
+        <Notice tone="primary" icon="create-outline" text={t('trade.matching.corrected')} />
+      )}
       {document.reversedById !== undefined && (
         <Notice tone="away" icon="arrow-undo-outline" text={t('trade.matching.reversed')} />
       )}
@@ -75,6 +79,7 @@ interface CorrectButtonProps {
 function CorrectButton({ original, corrections, isLinked }: CorrectButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openCorrection = useOpenCorrection();
   const [isReversing, setReversing] = useState(false);
   const title = t('trade.matching.correct.title');
   const obstacle = canReverse(original, corrections)
@@ -88,11 +93,11 @@ function CorrectButton({ original, corrections, isLinked }: CorrectButtonProps):
       hint: t('trade.matching.correct.goodsHint'),
       onPress: () => navigation.navigate('ReturnForm', { billId: original.id }),
     },
-    (isBill(original) || original.kind === 'entry') && {
+    isCorrectable(original) && {
       icon: 'calculator-outline',
-      label: t('trade.matching.correct.amount'),
-      hint: t('trade.matching.correct.amountHint'),
-      onPress: () => navigation.navigate('CorrectAmount', { documentId: original.id }),
+      label: t('trade.matching.correct.rewrite'),
+      hint: t('trade.matching.correct.rewriteHint'),
+      onPress: () => openCorrection(original),
     },
     isLinked &&
       isReversible(original) && {

@@ -9,6 +9,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ownName } from '@/database/selectors';
+import { useProposalForms } from '@/hooks/trade/useProposalForms';
 import { useProposalsToAnswer } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
@@ -76,7 +77,7 @@ export function AnswerButtons({
           label={t('trade.reject')}
           onPress={() => setRejecting(true)}
         />
-        {terms.kind !== 'reversal' && (
+        {terms.kind !== 'reversal' && terms.kind !== 'correction' && (
           <Button look="outline" className="flex-1" {...changeButton} />
         )}
       </View>
@@ -240,52 +241,4 @@ function NudgeButton({ proposal: { linkId, terms } }: { proposal: Proposal }): R
       text={t('trade.tellText', { name, amount, kind: kindText(t, terms) })}
     />
   );
-}
-
-interface ProposalForms {
-  revise?: () => void;
-  copy: () => void;
-}
-
-/** Opens the form in which an author changes an open proposal, or writes a closed one again. */
-function useProposalForms({ id, contactId, terms }: Proposal): ProposalForms {
-  const navigation = useNavigation();
-  const correctAgain = (documentId: string): void =>
-    navigation.navigate('AgreedRecord', { documentId });
-
-  switch (terms.kind) {
-    case 'order':
-      return {
-        revise: () => navigation.navigate('Catalog', { contactId, orderId: id }),
-        copy: () => navigation.navigate('Catalog', { contactId, copyOfId: id }),
-      };
-    case 'sale':
-    case 'purchase': {
-      const { kind } = terms;
-      return {
-        revise: () => navigation.navigate('BillForm', { kind, documentId: id }),
-        copy: () => navigation.navigate('BillForm', { kind, copyOfId: id }),
-      };
-    }
-    case 'saleReturn':
-    case 'purchaseReturn': {
-      const openForm = (): void =>
-        navigation.navigate('ReturnForm', { billId: terms.correctsId, documentId: id });
-      return { revise: openForm, copy: openForm };
-    }
-    case 'entry': {
-      const { direction, amountPaisa, correctsId } = terms;
-      return {
-        revise: () => navigation.navigate('EditEntry', { documentId: id }),
-        copy: () =>
-          correctsId
-            ? correctAgain(correctsId)
-            : navigation.navigate('NewEntry', { contactId, direction, amountPaisa }),
-      };
-    }
-    case 'reversal':
-      return { copy: () => correctAgain(terms.correctsId) };
-    case 'startingBalance':
-      return { copy: () => navigation.navigate('StartingBalance', { contactId }) };
-  }
 }

@@ -11,8 +11,10 @@ import {
   type PreviewDocument,
   previewDocuments,
   previewEffects,
+  previewRewrites,
 } from '@jorakhata/domain/trade/preview';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { rewritesFor } from '@jorakhata/domain/trade/right-version';
 import { isBillTerms } from '@jorakhata/domain/trade/terms';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -119,7 +121,12 @@ export function ProposalPreview({
   };
   const previewed =
     proposal.role === 'receiver'
-      ? previewDocuments(proposal.terms, { matches, products, corrected })
+      ? previewDocuments(proposal.terms, {
+          matches,
+          products,
+          corrected,
+          contactId: proposal.contactId,
+        })
       : unappliedDocuments(file);
 
   return (
@@ -136,8 +143,10 @@ export function ProposalPreview({
   );
 }
 
-/** An author's stock and cash move when they save, so only an order has any left to preview. */
-function unappliedDocuments({ own }: ProposalWithDocuments): PreviewDocument[] {
+/** An author's stock and cash move when they save, except for an order or a correction. */
+function unappliedDocuments({ own, corrected }: ProposalWithDocuments): PreviewDocument[] {
+  if (own?.kind === 'correction')
+    return previewRewrites(rewritesFor(own, corrected?.corrections ?? []));
   if (!own || !isBill(own) || own.linkState !== 'ordered') return [];
   return [{ document: { ...own, linkState: 'accepted' }, sign: 1 }];
 }

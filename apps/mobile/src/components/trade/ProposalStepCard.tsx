@@ -22,6 +22,7 @@ const TILES = {
   cancel: { name: 'ban-outline', tone: 'quiet' },
   merge: { name: 'git-merge-outline', tone: 'quiet' },
   supersede: { name: 'swap-horizontal-outline', tone: 'quiet' },
+  outdate: { name: 'swap-horizontal-outline', tone: 'quiet' },
   unlink: { name: 'unlink-outline', tone: 'quiet' },
 } as const;
 
@@ -58,7 +59,14 @@ export function ProposalStepCard({
   );
 }
 
-function ChangeRow({ change, role }: { change: TermsChange; role: ProposalSide }): ReactNode {
+/** One difference, old beside new. */
+export function ChangeRow({
+  change,
+  role,
+}: {
+  change: TermsChange;
+  role: ProposalSide;
+}): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();

@@ -102,7 +102,7 @@ function amountsOf(t: TFunction, proposal: Proposal): [label: string, amountPais
     );
     return [[label, Math.abs(terms.balancePaisa)]];
   }
-  if (terms.kind === 'reversal') return [];
+  if (terms.kind === 'reversal' || terms.kind === 'correction') return [];
   if (terms.kind === 'entry') {
     const mode = t(`ledger.mode.${terms.mode}`);
     return [
@@ -130,7 +130,7 @@ interface TradeLineRowProps {
   onMatch: (target: MatchTarget) => void;
 }
 
-function TradeLineRow({ kind, line, check, onMatch }: TradeLineRowProps): ReactNode {
+export function TradeLineRow({ kind, line, check, onMatch }: TradeLineRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const isBuying = kind === 'sale';
@@ -168,7 +168,7 @@ function TradeLineRow({ kind, line, check, onMatch }: TradeLineRowProps): ReactN
 }
 
 /** Someone's own words, as a row of a card. */
-function Quote({ text }: { text: string }): ReactNode {
+export function Quote({ text }: { text: string }): ReactNode {
   return (
     <View className="min-h-11 flex-row items-center gap-2.5 px-3.5 py-2.5">
       <Icon name="chatbox-ellipses-outline" size={18} />

@@ -1,6 +1,6 @@
 import { agreedChangeOf } from '@jorakhata/domain/trade/preview';
 import { needsMyAnswer, type Proposal } from '@jorakhata/domain/trade/proposal';
-import { isBillTerms } from '@jorakhata/domain/trade/terms';
+import { isBillTerms, termsTotal } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
@@ -9,6 +9,7 @@ import { useContactName } from '@/hooks/ledger/useContactName';
 import { useIsQueued } from '@/hooks/sync/useIsQueued';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import type { Format } from '@/language/format';
 import { ReversedBillTotal } from '../ledger/ReversedBillTotal';
 import { balanceLabel, directionLabel } from '../ledger/wording';
 import { IconTile } from '../ui/Icon';
@@ -47,14 +48,25 @@ export function WaitingRow({
       leading={!isNarrow && tile}
       title={titleInLedger(t, proposal)}
       subtitle={isUnsent ? t('kit.notSynced') : turn}
-      value={undoesPaidBill ? undefined : format.money(Math.abs(agreedChangeOf(proposal)))}
-      caption={undoesPaidBill ? undefined : captionOf(t, proposal)}
+      {...figureOf(t, format, proposal)}
       onPress={() => navigation.navigate('Proposal', { proposalId: proposal.id })}
     >
       {undoesPaidBill && <ReversedBillTotal billId={terms.correctsId} />}
       {hasDuplicate && <Pill tone="waiting" label={t('trade.concern.duplicate')} />}
     </Row>
   );
+}
+
+/** Where the balance would not move, a paid bill shows its total and a counter-entry no figure. */
+function figureOf(
+  t: TFunction,
+  format: Format,
+  proposal: Proposal,
+): { value?: string; caption?: string } {
+  const { terms } = proposal;
+  const amountPaisa = Math.abs(agreedChangeOf(proposal));
+  if (amountPaisa === 0 && 'amountPaisa' in terms) return {};
+  return { value: format.money(amountPaisa || termsTotal(terms)), caption: captionOf(t, proposal) };
 }
 
 function captionOf(t: TFunction, proposal: Proposal): string {

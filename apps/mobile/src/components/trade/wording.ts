@@ -48,6 +48,7 @@ export function mappingText(
 const AS_RECEIVED = {
   entry: 'entry',
   reversal: 'reversal',
+  correction: 'correction',
   sale: 'purchase',
   purchase: 'sale',
   saleReturn: 'purchaseReturn',

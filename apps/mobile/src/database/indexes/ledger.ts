@@ -1,7 +1,7 @@
 import type { Day } from '@jorakhata/domain/calendar';
 import { isPartyDocument, type PartyDocument } from '@jorakhata/domain/documents/document';
 import { effectsOf } from '@jorakhata/domain/effects/effects';
-import { balanceChangeOf } from '@jorakhata/domain/effects/ledger-entry';
+import { postedChangeOf } from '@jorakhata/domain/effects/ledger-entry';
 import { correctedId } from '@jorakhata/domain/trade/corrections';
 import type { BillTerms, ReturnTerms } from '@jorakhata/domain/trade/terms';
 import type { BooksState } from '../state';
@@ -108,10 +108,12 @@ async function lastKeptDate(
 export function ledgerRowOf(document: PartyDocument & { unsent?: object }): LedgerRow {
   const { kind, note, reference, linkId, linkState, recordedBy, reversedById } = document;
   const entry = kind === 'entry' ? document : undefined;
-  const mode = kind === 'reversal' ? undefined : document.mode;
+  const mode = 'mode' in document ? document.mode : undefined;
+  const wholePaisa = 'totalPaisa' in document ? document.totalPaisa : document.amountPaisa;
   return {
     kind,
-    changePaisa: balanceChangeOf(document),
+    changePaisa: postedChangeOf(document),
+    correctedPaisa: document.postedPaisa === undefined ? undefined : wholePaisa,
     note,
     reference,
     linkId,

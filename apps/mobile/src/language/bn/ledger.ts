@@ -13,7 +13,6 @@ export const ledger: typeof english = {
   paidInFull: 'পুরো শোধ',
   opening: 'আগের বাকি',
   startAgreed: 'শুরুর হিসাব মেলানো হলো',
-  correction: 'সংশোধন',
   items_one: '{{count, grouped}}টি পণ্য',
   items_other: '{{count, grouped}}টি পণ্য',
   kind: {
@@ -23,6 +22,7 @@ export const ledger: typeof english = {
     saleReturn: 'বিক্রি ফেরত',
     purchaseReturn: 'কেনা ফেরত',
     reversal: 'পুরোটা বাতিল',
+    correction: 'সংশোধন',
     expense: 'খরচ',
     cashAdjustment: 'ক্যাশ সমন্বয়',
     transfer: 'ক্যাশ ইন-আউট',

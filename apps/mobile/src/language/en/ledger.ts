@@ -11,7 +11,6 @@ export const ledger = {
   paidInFull: 'Paid in full',
   opening: 'Opening balance',
   startAgreed: 'Starting balance agreed',
-  correction: 'Correction',
   items_one: '{{count, grouped}} product',
   items_other: '{{count, grouped}} products',
   kind: {
@@ -21,6 +20,7 @@ export const ledger = {
     saleReturn: 'Sale return',
     purchaseReturn: 'Purchase return',
     reversal: 'Taken back in full',
+    correction: 'Correction',
     expense: 'Expense',
     cashAdjustment: 'Cash adjustment',
     transfer: 'Money moved',

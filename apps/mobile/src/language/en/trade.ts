@@ -117,6 +117,7 @@ export const trade = {
   },
   closedBy: {
     supersede: 'Another starting balance was agreed',
+    outdate: 'Closed, as the original was changed first',
     unlink: 'Closed when your accounts were unlinked',
   },
   queued: '{{what}} is saved on this phone, and goes as soon as there is internet.',

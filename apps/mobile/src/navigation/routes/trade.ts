@@ -2,7 +2,7 @@ import { AcceptSeveralScreen } from '@/screens/trade/AcceptSeveralScreen';
 import { AgreedRecordScreen } from '@/screens/trade/AgreedRecordScreen';
 import { CatalogPreviewScreen } from '@/screens/trade/CatalogPreviewScreen';
 import { CatalogScreen } from '@/screens/trade/CatalogScreen';
-import { CorrectAmountScreen } from '@/screens/trade/CorrectAmountScreen';
+import { CorrectEntryScreen } from '@/screens/trade/CorrectEntryScreen';
 import { LinkContactScreen } from '@/screens/trade/LinkContactScreen';
 import { MappingsScreen } from '@/screens/trade/MappingsScreen';
 import { ProposalScreen } from '@/screens/trade/ProposalScreen';
@@ -21,6 +21,6 @@ export const tradeRoutes = {
   RequestEdit: route(() => RequestEditScreen, 'order/:proposalId/edit'),
   AcceptSeveral: route(() => AcceptSeveralScreen, 'accept-several'),
   AgreedRecord: route(() => AgreedRecordScreen, 'agreed/:documentId'),
-  CorrectAmount: route(() => CorrectAmountScreen, 'agreed/:documentId/correct'),
+  CorrectEntry: route(() => CorrectEntryScreen, 'agreed/:documentId/correct'),
   StartingBalance: route(() => StartingBalanceScreen, 'contact/:contactId/starting-balance'),
 };

@@ -1,5 +1,6 @@
 import { firstMissingDetail } from '@jorakhata/domain/counter/checkout';
 import { settlementOf } from '@jorakhata/domain/counter/settlement';
+import { isAgreed } from '@jorakhata/domain/documents/document';
 import { StackActions, type StaticScreenProps } from '@react-navigation/native';
 import { notificationAsync } from 'expo-haptics';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -20,6 +21,7 @@ import type { BillSheet, OpenBillSheet } from '@/hooks/counter/bill-sheet';
 import { useProductPicker } from '@/hooks/counter/useProductPicker';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { toast } from '@/hooks/toast';
+import { useSaveCorrection } from '@/hooks/trade/useCorrections';
 import { useSavePartyDocument } from '@/hooks/trade/useSavePartyDocument';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useBooks } from '@/hooks/useBooks';
@@ -73,6 +75,7 @@ function BillForm({ till, scan = false }: { till: Till; scan?: boolean }): React
   const { edited } = till.source;
   const name = useContactName(contactId);
   const isSent = edited?.linkState !== undefined;
+  const isCorrection = edited !== undefined && isAgreed(edited);
   const goesToPartner = useBooks((state) => linkForSave(state, contactId, edited) !== undefined);
   const save = (
     <Button
@@ -83,7 +86,11 @@ function BillForm({ till, scan = false }: { till: Till; scan?: boolean }): React
 
   return (
     <Screen
-      title={t(`counter.${kind}.${edited ? 'edit' : 'new'}`)}
+      title={t(
+        isCorrection
+          ? 'trade.matching.correct.formTitle'
+          : `counter.${kind}.${edited ? 'edit' : 'new'}`,
+      )}
       subtitle={name ?? t(`counter.${kind}.noParty`)}
       actions={
         !isSent && (
@@ -134,7 +141,13 @@ function BillForm({ till, scan = false }: { till: Till; scan?: boolean }): React
           cart={cart}
           notice={
             goesToPartner && (
-              <Notice tone="primary" icon="link-outline" text={t('counter.linked', { name })} />
+              <Notice
+                tone="primary"
+                icon="link-outline"
+                text={t(isCorrection ? 'trade.matching.correct.linked' : 'counter.linked', {
+                  name,
+                })}
+              />
             )
           }
           picker={picker}
@@ -161,6 +174,7 @@ function BillForm({ till, scan = false }: { till: Till; scan?: boolean }): React
 /** Saves the bill and shows its receipt, or opens the sheet for a missing detail. */
 function useCheckOut(till: Till, openSheet: OpenBillSheet, scan: boolean): () => Promise<void> {
   const savePartyDocument = useSavePartyDocument();
+  const saveCorrection = useSaveCorrection();
   const { edited } = till.source;
   // A new bill's cart is stored on the phone, so only leaving an edit can lose work.
   const leave = useLeaveGuard(
@@ -170,7 +184,9 @@ function useCheckOut(till: Till, openSheet: OpenBillSheet, scan: boolean): () =>
   return async () => {
     const missing = firstMissingDetail(till.cart.getState());
     if (missing) return openSheet(missing);
-    const documentId = await till.checkOut(savePartyDocument);
+    const documentId = await till.checkOut(
+      edited && isAgreed(edited) ? saveCorrection : savePartyDocument,
+    );
     if (documentId === undefined) return;
 
     void notificationAsync();

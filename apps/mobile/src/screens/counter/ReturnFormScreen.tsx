@@ -11,6 +11,7 @@ import { PAYMENT_MODES } from '@jorakhata/domain/documents/payment';
 import { noteFormSchema } from '@jorakhata/domain/fields/typed';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
+import { isAsBilled } from '@jorakhata/domain/trade/corrections';
 import { StackActions, type StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import type { Control } from 'react-hook-form';
@@ -223,7 +224,8 @@ function useReturnDraft({ bill, returns, edited }: ReturnSource): ReturnDraft {
   // A rejected or voided return cannot be edited, so saving makes a new one.
   const revised = edited?.deleted ? undefined : edited;
   const [id] = useState(() => revised?.id ?? clock.newId());
-  const [start] = useState(edited?.items ?? []);
+  // Goods that were chosen before the bill was corrected are chosen again, at its right prices.
+  const [start] = useState(edited && isAsBilled(edited, bill) ? edited.items : []);
   const [items, setItems] = useState(start);
   const refund = useRefund(
     bill,

@@ -1,3 +1,4 @@
+import { signedAmount } from '@jorakhata/domain/ledger/direction';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +8,10 @@ import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { MoveEntryButton } from '@/components/ledger/MoveEntryButton';
-import { directionLabel, entryTitle } from '@/components/ledger/wording';
+import { entryTitle } from '@/components/ledger/wording';
 import { AgreementHistory } from '@/components/trade/AgreementHistory';
 import { AgreementPanel } from '@/components/trade/AgreementPanel';
+import { OwnCorrectionCard } from '@/components/trade/CorrectionCard';
 import { Card } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Row';
 import { ledgerRowOf } from '@/database/indexes/ledger';
@@ -17,21 +19,21 @@ import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 
-/** Shows an entry or a reversal read-only, because it is shared with a partner. */
+/** Shows an entry, a reversal or a correction read-only, because it is shared with a partner. */
 export function AgreedRecordScreen({
   route,
 }: StaticScreenProps<{ documentId: string }>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const stored = useStored('document', route.params.documentId);
-  const record = stored?.kind === 'entry' || stored?.kind === 'reversal' ? stored : undefined;
+  const record = stored && 'direction' in stored ? stored : undefined;
   const name = useContactName(record?.contactId) ?? '';
   if (!record)
     return <MissingRecord title={t('ledger.kind.entry')} isLoading={stored === undefined} />;
 
   const { note, reference, photoId, ...row } = ledgerRowOf(record);
-  const what = entryTitle(t, row);
-  const direction = directionLabel(t, row.changePaisa);
+  const what = entryTitle(t, { ...row, changePaisa: signedAmount(record) });
+  const direction = t(`ledger.${record.direction}`);
   return (
     <Screen
       title={name}
@@ -53,6 +55,7 @@ export function AgreedRecordScreen({
           )}
           {note !== undefined && <FigureRow label={t('counter.note')} value={note} />}
         </Card>
+        {record.kind === 'correction' && <OwnCorrectionCard correction={record} />}
         {photoId !== undefined && <AttachedPhoto photoId={photoId} />}
         <AgreementPanel document={record} />
         <MoveEntryButton entryId={record.id} />

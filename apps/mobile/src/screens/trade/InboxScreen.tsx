@@ -131,6 +131,7 @@ const ICONS: Record<Terms['kind'], IconName> = {
   saleReturn: 'return-up-back-outline',
   purchaseReturn: 'return-up-back-outline',
   reversal: 'arrow-undo-outline',
+  correction: 'create-outline',
   startingBalance: 'flag-outline',
 };
 

@@ -4,6 +4,7 @@ import {
   isReturn,
   type PartyDocument,
 } from '@jorakhata/domain/documents/document';
+import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
 import { acceptanceProblem } from '@jorakhata/domain/trade/acceptance-problem';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import { historyStepsOf } from '@jorakhata/domain/trade/changes';
@@ -18,7 +19,7 @@ import {
   type Proposal,
   wasKeptPrivate,
 } from '@jorakhata/domain/trade/proposal';
-import { isBillTerms, termsTotal } from '@jorakhata/domain/trade/terms';
+import { isBillTerms, rightTermsOf, termsTotal } from '@jorakhata/domain/trade/terms';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,7 @@ import { MastheadTotal } from '@/components/layout/Masthead';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
+import { CorrectionCard } from '@/components/trade/CorrectionCard';
 import { DuplicateChoice } from '@/components/trade/DuplicateChoice';
 import { EarlierEntries } from '@/components/trade/EarlierEntries';
 import { MatchedLines } from '@/components/trade/MatchedLines';
@@ -83,6 +85,7 @@ function ProposalPage({
   const name = useBooks((state) => partnerName(state, proposal));
   const queued = useBooks((state) => queuedActionOn(state, id));
   const [chosen, setChosen] = useState<LineMatch[]>([]);
+  const choose = (match: LineMatch): void => setChosen([match, ...chosen]);
 
   const isQueued = queued !== undefined;
   const isDeciding = role === 'receiver' && status === 'sent' && !isQueued;
@@ -96,6 +99,8 @@ function ProposalPage({
     <ProposalStepCard key={index} step={step} role={role} name={name} />
   ));
   const original = corrected?.original;
+  const bill = terms.kind === 'correction' ? original : own;
+  const rightTerms = rightTermsOf(terms);
   const isBlocked = acceptanceProblem(file) !== undefined;
   const mayAccept = !duplicate && !isBlocked;
 
@@ -127,17 +132,29 @@ function ProposalPage({
         {duplicate && !isQueued && <DuplicateQuestion proposal={proposal} duplicate={duplicate} />}
         {!duplicate && !isQueued && <CorrectionNotice file={file} />}
         {cards.slice(0, leadCount)}
-        {isOwnRejectedOrCancelled(proposal) && own && terms.kind !== 'order' && (
-          <Notice tone="primary" icon="arrow-undo-outline" text={t('trade.undone')} />
-        )}
+        {isOwnRejectedOrCancelled(proposal) &&
+          own &&
+          terms.kind !== 'order' &&
+          terms.kind !== 'correction' && (
+            <Notice tone="primary" icon="arrow-undo-outline" text={t('trade.undone')} />
+          )}
         {wasKeptPrivate(proposal) && (
           <Notice tone="primary" icon="book-outline" text={t(`trade.stayed.${role}`)} />
         )}
-        <TermsCard
-          proposal={proposal}
-          checks={isDeciding ? checkLines(inventory, terms, matches, promised) : []}
-          onMatch={(match) => setChosen([match, ...chosen])}
-        />
+        {terms.kind === 'correction' ? (
+          <CorrectionCard
+            file={file}
+            terms={terms}
+            matches={isDeciding ? matches : undefined}
+            onMatch={choose}
+          />
+        ) : (
+          <TermsCard
+            proposal={proposal}
+            checks={isDeciding ? checkLines(inventory, terms, matches, promised) : []}
+            onMatch={choose}
+          />
+        )}
         {terms.kind === 'startingBalance' && isOpen(proposal) && (
           <EarlierEntries linkId={proposal.linkId} />
         )}
@@ -147,8 +164,8 @@ function ProposalPage({
         {status === 'sent' && (isDeciding || isAuthoring) && mayAccept && (
           <ProposalPreview file={file} matches={matches} />
         )}
-        {status === 'accepted' && own && isBill(own) && isBillTerms(terms) && (
-          <MatchedLines bill={own} terms={terms} />
+        {status === 'accepted' && bill && isBill(bill) && isBillTerms(rightTerms) && (
+          <MatchedLines bill={bill} terms={rightTerms} />
         )}
         {cards.length > 0 && <Section title={t('trade.history')}>{cards.slice(leadCount)}</Section>}
       </Body>
@@ -180,6 +197,15 @@ function DuplicateQuestion({
   );
 }
 
+const OBSTACLES: Partial<
+  Record<RefusalCode, 'overReturned' | 'belowReturns' | 'alreadyCorrected'>
+> = {
+  overReturned: 'overReturned',
+  belowReturns: 'belowReturns',
+  alreadyCorrected: 'alreadyCorrected',
+  billChanged: 'alreadyCorrected',
+};
+
 /** Says why a counter-entry can no longer be accepted, or which goods accepting would not move. */
 function CorrectionNotice({ file }: { file: ProposalWithDocuments }): ReactNode {
   const { t } = useTranslation();
@@ -188,12 +214,13 @@ function CorrectionNotice({ file }: { file: ProposalWithDocuments }): ReactNode 
 
   const obstacle = acceptanceProblem(file);
   if (obstacle) {
-    const why = obstacle === 'overReturned' || obstacle === 'alreadyCorrected' ? obstacle : 'other';
+    const why = OBSTACLES[obstacle] ?? 'other';
     const text = t(`trade.matching.blocked.${role}`, { why: t(`trade.matching.blocked.${why}`) });
     return <Notice tone="away" text={text} />;
   }
 
-  if (!corrected || role === 'author' || status !== 'sent') return null;
+  if (!corrected || role === 'author' || status !== 'sent' || terms.kind === 'correction')
+    return null;
   const unmoved = previewDocuments(terms, { matches: [], products: new Map(), corrected }).flatMap(
     ({ document }) => (isReturn(document) ? offBillItems(document) : []),
   );

@@ -12,6 +12,7 @@ import { followProduct } from '@jorakhata/domain/counter/kept-line';
 import { type Line, lineForBaseQty, type ProductWithStock } from '@jorakhata/domain/counter/line';
 import { MAX_ITEMS } from '@jorakhata/domain/documents/base';
 import type { Bill } from '@jorakhata/domain/documents/bill';
+import { isAgreed } from '@jorakhata/domain/documents/document';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { levelOf } from '@/database/selectors';
@@ -20,15 +21,16 @@ import type { Unsubscribe } from '@/device/device';
 import type { DocumentInput } from '../action';
 import { readLocal, writeLocal } from '../local-values';
 import type { ShopSession } from '../shop-session';
+import { draftVersionOf } from '../trade/corrections';
 import { findBill, requireEditable } from './corrections';
 import { UNNUMBERED } from './receipt-numbers';
 
 export type TillParams = {
   kind: Cart['kind'];
   contactId?: string;
-  /** A bill to edit, or a waiting one to revise. */
+  /** A bill to edit, a waiting one to revise, or an agreed one to correct. */
   documentId?: string;
-  /** A rejected or voided bill to start from. */
+  /** A rejected or voided bill, or a correction, to start from. */
   copyOfId?: string;
   /** What the Reorder list asks for. */
   wanted?: { productId: string; baseQty: Quantity }[];
@@ -56,7 +58,10 @@ export async function openTill(
   const billId = documentId ?? copyOfId;
   const bill = billId === undefined ? undefined : await findBill(books, billId);
   if (billId !== undefined && !bill) return null;
-  if (bill && documentId) return new Till(shop, cartForEditing(bill), { edited: bill, onError });
+  if (bill && documentId) {
+    const start = isAgreed(bill) ? await draftVersionOf(books, bill, copyOfId) : bill;
+    return new Till(shop, cartForEditing(start), { edited: bill, onError });
+  }
 
   const storageKey = `cart/${kind}/${copyOfId ?? contactId ?? ''}`;
   let cart = (await unsavedCart(shop, storageKey)) ?? (bill ? cartOf(bill) : emptyCart(kind));
@@ -140,9 +145,8 @@ export class Till {
   async checkOut(save: SaveBill): Promise<string | undefined> {
     const { books, clock } = this.shop;
     const { edited, copied } = this.source;
-    const base = edited
-      ? await requireEditable(books, edited.id)
-      : { id: this.reserveId(), receiptNo: UNNUMBERED };
+    const stored = edited && (isAgreed(edited) ? edited : await requireEditable(books, edited.id));
+    const base = stored ?? { id: this.reserveId(), receiptNo: UNNUMBERED };
     const content = billContentOf(this.cart.getState(), clock.today());
     // A copy keeps the original's time, so that a count made since then still covers its goods.
     const occurredAt = copied?.date === content.date ? copied.occurredAt : undefined;

@@ -1,24 +1,121 @@
-import { isPartyDocument, type PartyDocument } from '@jorakhata/domain/documents/document';
+import { awaitsPartner, isInEffect } from '@jorakhata/domain/documents/base';
+import {
+  type Correction,
+  correctionSchema,
+  type EntryOrBill,
+} from '@jorakhata/domain/documents/correction';
+import {
+  isAgreed,
+  isPartyDocument,
+  type PartyDocument,
+} from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import { balanceChangeOf } from '@jorakhata/domain/effects/ledger-entry';
 import { directedAmount } from '@jorakhata/domain/ledger/direction';
+import { changeOf } from '@jorakhata/domain/sync/records';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import { canReverse, isInEffect } from '@jorakhata/domain/trade/corrections';
+import { changesBetween } from '@jorakhata/domain/trade/changes';
+import { canReverse, isCorrectable } from '@jorakhata/domain/trade/corrections';
+import { termsOf } from '@jorakhata/domain/trade/disclosure';
+import {
+  differenceOf,
+  type Rewrite,
+  rewritesFor,
+  rewritten,
+} from '@jorakhata/domain/trade/right-version';
+import type { Books } from '@/database/books';
 import { correctionsOf } from '@/database/history';
-import { type Action, runAction } from '../action';
+import { activeLinkOf } from '@/database/selectors';
+import { type Action, type DocumentInput, runAction } from '../action';
 import type { ShopSession } from '../shop-session';
+import { sendRequestOf } from './proposal-call';
 
-/** Sends a Gave or a Got that points to the record it corrects. Gives its id. */
-export function correctByAmount(
+/** What a correction's form starts from: the named or still waiting correction, else the original. */
+export async function draftVersionOf<Version extends EntryOrBill>(
+  books: Books,
+  original: Version,
+  copyOfId?: string,
+): Promise<Version> {
+  const earlier = copyOfId
+    ? await books.read.get('document', copyOfId)
+    : (await correctionsOf(books, original.id)).find(isWaitingCorrection);
+  if (earlier?.kind !== 'correction') return { ...original, note: undefined };
+  const { linkState, correctedById } = original;
+  const cleared = { reference: undefined, mobilePaisa: undefined };
+  return {
+    ...original,
+    ...cleared,
+    ...earlier.after,
+    linkState,
+    correctedById,
+    note: earlier.note,
+  };
+}
+
+/**
+ * Proposes the right version of an agreed record, whose note is taken as the reason. It replaces
+ * one's own correction that still waits. Gives the correction's id, or none if nothing would change.
+ */
+export function correctDocument(
   shop: ShopSession,
-  originalId: string,
-  correction: Pick<Entry, 'direction' | 'amountPaisa' | 'mode' | 'note'>,
-): Promise<string> {
+  right: DocumentInput<EntryOrBill>,
+): Promise<string | undefined> {
   return runAction(shop, async (action) => {
-    const { counter } = await counterTo(action, originalId);
-    await action.saveDocument({ ...correction, ...counter, kind: 'entry', source: 'manual' });
-    return counter.id;
+    const { original: before, counter } = await counterTo(action, right.id);
+    if (!isCorrectable(before) || !isAgreed(before))
+      throw new Refusal('invalid', 'It is not an agreed entry or bill');
+    if (before.correctedById !== right.correctedById) {
+      throw new Refusal('alreadyCorrected', 'It was corrected while the form was open');
+    }
+    const { note, updatedAt } = before;
+    const kept = { note, updatedAt, occurredAt: action.eventTime(right, before), deleted: false };
+    const after = correctionSchema.shape.after.parse({ ...right, ...kept });
+    const { product } = action.state;
+    if (changesBetween(termsOf(before, product), termsOf(after, product)).length === 0)
+      return undefined;
+
+    const followers = await correctionsOf(shop.books, before.id);
+    const { id } = followers.find(isWaitingCorrection) ?? counter;
+    const rewrites = rewritesFor({ id, before, after }, followers);
+    if (!rewrites) throw new Refusal('belowReturns', 'More was returned than the bill would hold');
+
+    const difference = directedAmount(differenceOf(rewrites));
+    const correction: DocumentInput<Correction> = {
+      ...counter,
+      ...difference,
+      kind: 'correction',
+      id,
+      before,
+      after,
+      note: right.note,
+    };
+    if (activeLinkOf(action.state, counter.contactId)) await action.saveDocument(correction);
+    else await correctOwnBook(action, correction, rewrites);
+    return id;
   });
+}
+
+function isWaitingCorrection(document: PartyDocument): boolean {
+  return document.kind === 'correction' && awaitsPartner(document);
+}
+
+/** With no partner to ask it shows at once, though only the server may rewrite an agreed record. */
+function correctOwnBook(
+  action: Action,
+  input: DocumentInput<Correction>,
+  rewrites: readonly Rewrite[],
+): Promise<void> {
+  const now = action.shop.clock.now();
+  const correction = correctionSchema.parse({
+    ...input,
+    occurredAt: now,
+    updatedAt: now,
+    deleted: false,
+  });
+  const expected = [correction, ...rewrites.map(rewritten)].map((each) =>
+    changeOf('document', each),
+  );
+  return action.request(sendRequestOf(correction), expected);
 }
 
 /** Asks the partner to take back every effect of an accepted record. Gives the reversal's id. */

@@ -6,15 +6,11 @@ import type { QueuedCall } from '@/database/tables';
 
 export function proposalCallOf(document: PartyDocument, linkId: string): QueuedCall {
   const record = asProposed(document, linkId);
-  return {
-    request: {
-      action: 'send',
-      subjectId: record.id,
-      path: '/links/orders',
-      body: { document: record },
-    },
-    expected: [{ type: 'document', record }],
-  };
+  return { request: sendRequestOf(record), expected: [{ type: 'document', record }] };
+}
+
+export function sendRequestOf(document: PartyDocument): QueuedCall['request'] {
+  return { action: 'send', subjectId: document.id, path: '/links/orders', body: { document } };
 }
 
 /** The link that a save goes through. A record that was the contact's before the link stays private. */

@@ -54,19 +54,28 @@ export async function proposalsAsShown(books: Books, ids: readonly string[]): Pr
     books.read.getMany('proposal', ids),
     books.read.getMany('document', ids),
   ]);
-  return stored.flatMap((proposal, index) => withUnsent(proposal, documents[index]) ?? []);
+  const shown = await Promise.all(
+    stored.map((proposal, index) => withUnsent(books, proposal, documents[index])),
+  );
+  return shown.filter((proposal) => proposal !== undefined);
 }
 
-function withUnsent(
+async function withUnsent(
+  books: Books,
   stored: Proposal | undefined,
   own?: LocalRecord<BookDocument>,
-): Proposal | undefined {
+): Promise<Proposal | undefined> {
   if (!own?.unsent || !isPartyDocument(own) || (stored && !isOpen(stored))) return stored;
   const { id, linkId, contactId, updatedAt, linkState } = own;
   if (!linkId || !contactId) return stored;
 
+  // A reversal holds only the unpaid part of its bill, and is shown with the total.
+  const original =
+    own.kind === 'reversal' ? await books.read.get('document', own.correctsId) : undefined;
   const terms =
-    linkState === 'ordered' && isBill(own) ? orderTermsOf(own) : termsOf(own, new Map());
+    linkState === 'ordered' && isBill(own)
+      ? orderTermsOf(own)
+      : termsOf(own, new Map(), [], { original, corrections: [] });
   const sent = expectedProposal({ id, linkId, contactId, updatedAt }, terms);
   return stored ? { ...sent, revision: stored.revision, history: stored.history } : sent;
 }

@@ -49,7 +49,8 @@ export function proposalText(
       return t(isSeller ? 'trade.says.offSale' : 'trade.says.offPurchase');
     }
     case 'reversal':
-      return t('ledger.kind.reversal');
+    case 'correction':
+      return t(`ledger.kind.${terms.kind}`);
     case 'startingBalance':
       return t('trade.matching.start.title');
     case 'order':
@@ -62,13 +63,14 @@ export function proposalText(
 export function kindText(t: TFunction, terms: Terms): string {
   switch (terms.kind) {
     case 'entry':
-      if (terms.correctsId) return t('ledger.correction');
+      if (terms.correctsId) return t('ledger.kind.correction');
       return t(terms.mode === 'none' ? 'ledger.kind.entry' : 'trade.kind.payment');
     case 'saleReturn':
     case 'purchaseReturn':
       return t('trade.kind.goodsReturn');
     case 'reversal':
-      return t('ledger.correction');
+    case 'correction':
+      return t('ledger.kind.correction');
     case 'order':
     case 'purchase':
     case 'sale':
@@ -83,7 +85,8 @@ export function eventText(
   role: ProposalSide,
   name: string,
 ): string {
-  if (action === 'supersede' || action === 'unlink') return t(`trade.closedBy.${action}`);
+  if (action === 'supersede' || action === 'outdate' || action === 'unlink')
+    return t(`trade.closedBy.${action}`);
   return by === role ? t(`trade.byMe.${action}`) : t(`trade.byThem.${action}`, { name });
 }
 

@@ -1,5 +1,6 @@
 import type { Receipt, ReceiptLine } from '@jorakhata/domain/ledger/receipt';
 import type { Paisa } from '@jorakhata/domain/money/amount';
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { type Letterhead, pageFrame } from './frame';
 import { html, type Markup } from './markup';
 import { joinWithDots, paidLabel, type Wording } from './wording';
@@ -20,6 +21,7 @@ export function receiptPage(
       </p>`,
     main: html`
       ${standing && html`<p class="card warning">${texts[standing]}</p>`}
+      ${receipt.isCorrected && !standing && html`<p class="card">${texts.corrected}</p>`}
       ${
         lines &&
         html`<ul class="card">
@@ -29,10 +31,35 @@ export function receiptPage(
       <ul class="card">
         ${sums(wording, receipt)}
       </ul>
+      ${receipt.returns.map((each) => returnCard(wording, each))} ${afterReturns(wording, receipt)}
       ${reference && html`<p class="card"><small>${texts.reference}</small> ${reference}</p>`}
       ${note && html`<p class="card">${note}</p>`}
     `,
   });
+}
+
+function returnCard(wording: Wording, goodsReturn: Receipt): Markup {
+  const { texts, day, event } = wording;
+  const { date, status, goods } = goodsReturn;
+  return html`<ul class="card">
+    <li>
+      <p>
+        <b>${event(goodsReturn)}</b>
+        <small>${joinWithDots(day(date), status && texts[status])}</small>
+      </p>
+    </li>
+    ${goods?.lines.map((line) => row(wording, line))} ${sums(wording, goodsReturn)}
+  </ul>`;
+}
+
+/** A return that still waits is listed, and not counted. */
+function afterReturns({ texts, money }: Wording, { goods, returns }: Receipt): Markup | undefined {
+  const counted = returns.flatMap((each) => (each.status ? [] : (each.goods ?? [])));
+  if (!goods || counted.length === 0) return undefined;
+  const leftPaisa = goods.totalPaisa - sumOf(counted, (each) => each.totalPaisa);
+  return html`<ul class="card">
+    <li>${texts.afterReturns} <b class="figure">${money(leftPaisa)}</b></li>
+  </ul>`;
 }
 
 function row({ texts, money, quantity }: Wording, line: ReceiptLine): Markup {

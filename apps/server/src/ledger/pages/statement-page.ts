@@ -40,11 +40,13 @@ function titleOf({ texts, event }: Wording, line: StatementLine): string {
 
 function row(wording: Wording, line: StatementLine): Markup {
   const { texts, money, day } = wording;
-  const { changePaisa, balanceAfterPaisa, totalPaisa, paidPaisa } = line;
+  const { changePaisa, balanceAfterPaisa, totalPaisa, paidPaisa, correctedPaisa } = line;
   const partPaid = paidPaisa
     ? [`${texts.total} ${money(totalPaisa ?? 0)}`, `${paidLabel(texts, line)} ${money(paidPaisa)}`]
     : [];
-  const details = [joinWithDots(day(line.date), line.receiptNo), ...partPaid, line.note];
+  const corrected = correctedPaisa !== null && `${texts.correctedTo} ${money(correctedPaisa)}`;
+  const change = changePaisa !== 0 && money(Math.abs(changePaisa));
+  const details = [joinWithDots(day(line.date), line.receiptNo), corrected, ...partPaid, line.note];
   const balance = balanceAfterPaisa !== 0 && money(Math.abs(balanceAfterPaisa));
   return html`<li>
     <p>
@@ -52,7 +54,7 @@ function row(wording: Wording, line: StatementLine): Markup {
       ${details.filter(Boolean).map((detail) => html`<small>${detail}</small>`)}
     </p>
     <p class="figure">
-      <b class="${changePaisa > 0 ? 'away' : 'toward'}">${money(Math.abs(changePaisa))}</b>
+      <b class="${changePaisa > 0 ? 'away' : 'toward'}">${change}</b>
       <small>${balanceLabel(wording, balanceAfterPaisa)} ${balance}</small>
     </p>
   </li>`;

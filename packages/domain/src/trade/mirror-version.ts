@@ -1,0 +1,133 @@
+import { baseQtyOf, type Bill, type BillItem, netTotals } from '../documents/bill';
+import type { EntryOrBill } from '../documents/correction';
+import type { Entry } from '../documents/entry';
+import { paymentOf } from '../documents/payment';
+import { oppositeDirection } from '../ledger/direction';
+import type { Paisa } from '../money/amount';
+import { allocate, scale } from '../money/arithmetic';
+import { ONE, type Quantity } from '../money/quantity';
+import type { LineMatch } from './answers';
+import { linePlaces, pairByTotal } from './line-places';
+import { parseItemKey } from './mapping';
+import { mirrorBill, mirrorItem } from './mirror';
+import type { BillTerms, CorrectionTerms, TradeLine } from './terms';
+
+/** The author's bill before and after a correction. */
+interface BillChange extends Pick<CorrectionTerms, 'hasOwnLines'> {
+  before: BillTerms;
+  after: BillTerms;
+}
+
+/**
+ * The receiver's own record with the author's changes. What the author left alone stays as the
+ * receiver has it. Undefined when a delivery is said to have been no delivery at all.
+ */
+export function mirrorVersion(
+  terms: CorrectionTerms,
+  original: EntryOrBill,
+  matches: readonly LineMatch[],
+): EntryOrBill | undefined {
+  const { before, after } = terms;
+  const own = {
+    ...original,
+    ...(after.date !== before.date && { date: after.date, occurredAt: after.occurredAt }),
+    ...(after.reference !== before.reference && { reference: after.reference }),
+  };
+  if (before.kind !== 'entry' && after.kind !== 'entry') {
+    if (own.kind === 'entry') return entryForBill(own, after);
+    const isPaidAlike = JSON.stringify(paymentOf(before)) === JSON.stringify(paymentOf(after));
+    const payment = paymentOf(isPaidAlike ? own : after);
+    return { ...withLinesOf(own, { ...terms, before, after }, matches), ...payment };
+  }
+
+  if (before.kind !== 'entry' || after.kind !== 'entry') return undefined;
+  const { amountPaisa } = after;
+  if (own.kind === 'entry') {
+    const mode = after.mode === before.mode ? own.mode : after.mode;
+    return { ...own, amountPaisa, mode, direction: oppositeDirection(after.direction) };
+  }
+  const isStillDelivery = after.mode === 'none' && after.direction === before.direction;
+  return isStillDelivery ? scaledTo(own, amountPaisa) : undefined;
+}
+
+/** The positions of the right version's lines that the receiver has yet to match to a product. */
+export function linesToMatch(terms: CorrectionTerms, own: Bill): number[] {
+  const { before, after } = terms;
+  if (before.kind === 'entry' || after.kind === 'entry') return [];
+  const followed = followedLines(own, { ...terms, before, after }) ?? [];
+  return followed.flatMap((item, index) => (item ? [] : index));
+}
+
+/** A delivery that was written down as a bare amount becomes a bill once something is paid on it. */
+function entryForBill(own: Entry, after: BillTerms): EntryOrBill {
+  if (after.paidPaisa === 0) return { ...own, amountPaisa: after.totalPaisa };
+  const { id, contactId, linkId = '', updatedAt } = own;
+  const bill = mirrorBill(after, [], { id, contactId, linkId, updatedAt });
+  return { ...bill, note: own.note, items: bill.items.map(({ partnerItem, ...item }) => item) };
+}
+
+function withLinesOf(own: Bill, change: BillChange, matches: readonly LineMatch[]): Bill {
+  const { items: lines, discountPaisa, totalPaisa } = change.after;
+  const followed = followedLines(own, change);
+  if (!followed) return scaledTo(own, totalPaisa);
+  const byLine = new Map(matches.map((match) => [match.itemIndex, match]));
+  const items = lines.map((line, index) => followed[index] ?? mirrorItem(line, byLine.get(index)));
+  return { ...own, items, discountPaisa, totalPaisa, hasOwnLines: undefined };
+}
+
+const goodsOf = ({ itemKey, name }: TradeLine): string =>
+  itemKey ? parseItemKey(itemKey).productId : name;
+
+const amountOfGoods = (line: TradeLine): Quantity =>
+  baseQtyOf({ ...line, factor: line.factor ?? ONE });
+
+/**
+ * For each line of the right version, the receiver's own line brought up to date, if they had one.
+ * Undefined when each side wrote its own lines and the change says nothing of the receiver's goods.
+ */
+function followedLines(
+  own: Bill,
+  { before, after, hasOwnLines = own.hasOwnLines }: BillChange,
+): (BillItem | undefined)[] | undefined {
+  const places = linePlaces(before.items, after.items, goodsOf);
+  const ownPlaces = hasOwnLines ? pairByTotal(before, own) : [...before.items.keys()];
+  const followed = after.items.map((): BillItem | undefined => undefined);
+  let isPaired = own.items.length === before.items.length;
+  let hasSameGoods = after.items.length === before.items.length;
+
+  for (const [index, line] of before.items.entries()) {
+    const place = places[index] ?? -1;
+    const [item, right] = [own.items[ownPlaces[index] ?? -1], after.items[place]];
+    isPaired &&= item !== undefined;
+    hasSameGoods &&= right !== undefined && amountOfGoods(right) === amountOfGoods(line);
+    if (item && right) followed[place] = followLine(item, line, right);
+  }
+  const namesGoods = after.items.some((line) => line.itemKey);
+  return hasOwnLines && (!namesGoods || (hasSameGoods && !isPaired)) ? undefined : followed;
+}
+
+/** A copy of the author's line changes with it. One in other units changes in proportion. */
+function followLine(item: BillItem, before: TradeLine, after: TradeLine): BillItem {
+  const { unit, qty, freeQty, freeUnit, freePerUnit, unitPricePaisa, totalPaisa } = after;
+  if (item.unit === before.unit && item.qty === before.qty && item.freeQty === before.freeQty) {
+    const factor = scale(item.factor, after.factor ?? ONE, before.factor ?? ONE);
+    const free = { freeQty, freeUnit, freePerUnit };
+    return { ...item, unit, factor, qty, ...free, unitPricePaisa, totalPaisa };
+  }
+  const resized = (own: Quantity): Quantity =>
+    Math.max(1, scale(own, amountOfGoods(after), amountOfGoods(before) || 1));
+  const goods = { qty: resized(item.qty), freeQty: item.freeQty && resized(item.freeQty) };
+  return pricedAt({ ...item, ...goods }, totalPaisa);
+}
+
+/** The receiver's own lines, sharing another total. */
+function scaledTo(own: Bill, totalPaisa: Paisa): Bill {
+  if (totalPaisa === own.totalPaisa) return { ...own, hasOwnLines: true };
+  const totals = allocate(totalPaisa, netTotals(own));
+  const items = own.items.map((item, index) => pricedAt(item, totals[index] ?? 0));
+  return { ...own, items, discountPaisa: 0, totalPaisa, hasOwnLines: true };
+}
+
+function pricedAt(item: BillItem, totalPaisa: Paisa): BillItem {
+  return { ...item, totalPaisa, unitPricePaisa: scale(totalPaisa, ONE, item.qty) };
+}
