@@ -12,6 +12,7 @@ let listening: SpeechListener | undefined;
 export const browserDevice: Device = {
   apiUrl,
   now: () => Date.now(),
+  awakeMs: () => performance.now(),
   randomUuid: () => crypto.randomUUID(),
   randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
   preferredLanguage: navigator.language.startsWith('bn') ? 'bn' : 'en',

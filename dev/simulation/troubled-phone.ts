@@ -41,7 +41,13 @@ export class TroubledPhone {
 
   static async signIn(around: Surroundings, number: string): Promise<TroubledPhone> {
     const { server, dice } = around;
-    const device = { ...nodeDevice(server.url), randomUuid: () => dice.uuid() };
+    const device = {
+      ...nodeDevice(server.url),
+      now: () => around.clock.now,
+      // The town's time passes between turns, while its phones sleep.
+      awakeMs: () => 0,
+      randomUuid: () => dice.uuid(),
+    };
     return new TroubledPhone(await openNodePhone(device, await server.sessionFor(number)), around);
   }
 

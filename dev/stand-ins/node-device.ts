@@ -17,6 +17,7 @@ export function nodeDevice(apiUrl: string): NodeDevice {
   return {
     apiUrl,
     now: () => Date.now(),
+    awakeMs: () => performance.now(),
     randomUuid: randomUUID,
     randomBytes,
     preferredLanguage: 'en',

@@ -128,6 +128,8 @@ export interface CrashReporter {
 export interface CoreDevice {
   apiUrl: string;
   now(): Instant;
+  /** A steady count of milliseconds. It may stand still in deep sleep, and begins anew at a restart. */
+  awakeMs(): number;
   /** `randomUuid` and `randomBytes` must be cryptographically secure. */
   randomUuid(): string;
   randomBytes(count: number): Uint8Array;

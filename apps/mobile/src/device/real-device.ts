@@ -37,6 +37,7 @@ export function realDevice(): Device {
   return {
     apiUrl,
     now: Date.now,
+    awakeMs: () => performance.now(),
     randomBytes,
     // Left to itself, this library draws on Math.random.
     randomUuid: () => uuid.v4({ random: [...randomBytes(16)] }),

@@ -2,13 +2,22 @@ import { type Day, lastInstantOf } from '@jorakhata/domain/calendar';
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useShop } from '@/providers/contexts';
+import type { Clock } from '@/services/clock';
 
-/** The user or the server may put the clock right while a timer waits. */
+/** The user may put the clock right while a timer waits. */
 const LONGEST_WAIT_MS = 60_000;
 
 /** The business day, which rolls over at local midnight while the app is open. */
 export function useToday(): Day {
-  const { clock } = useShop();
+  return useClock((clock) => clock.today());
+}
+
+export function useIsDateUnknown(): boolean {
+  return useClock((clock) => clock.read().isDateUnknown === true);
+}
+
+function useClock<Value>(read: (clock: Clock) => Value): Value {
+  const { books, clock } = useShop();
   const subscribe = useCallback(
     (onChange: () => void) => {
       let timer: ReturnType<typeof setTimeout>;
@@ -21,12 +30,16 @@ export function useToday(): Day {
       check();
       // Timers stand still while the app is in the background.
       const resumes = AppState.addEventListener('change', check);
+      const stopFollowing = books.state.subscribe(
+        (after, before) => after.position.clockLog !== before.position.clockLog && check(),
+      );
       return () => {
+        stopFollowing();
         clearTimeout(timer);
         resumes.remove();
       };
     },
-    [clock],
+    [books, clock],
   );
-  return useSyncExternalStore(subscribe, () => clock.today());
+  return useSyncExternalStore(subscribe, () => read(clock));
 }

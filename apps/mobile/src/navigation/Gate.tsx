@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Covered } from '@/components/layout/Covered';
 import { Overlays } from '@/components/layout/Overlay';
+import { DateQuestion } from '@/components/sync/DateQuestion';
 import { DuplicatePrompts } from '@/components/trade/DuplicatePrompts';
 import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
 import { useBooks } from '@/hooks/useBooks';
@@ -43,6 +44,7 @@ function SignedIn(): ReactNode {
     <DuplicatePrompts>
       <Overlays>
         <Navigator />
+        <DateQuestion />
       </Overlays>
     </DuplicatePrompts>
   );

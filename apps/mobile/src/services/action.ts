@@ -13,12 +13,13 @@ import {
 import { ownChangeSchema, type OwnType } from '@jorakhata/domain/sync/own-records';
 import { type Change, changeOf, type Records } from '@jorakhata/domain/sync/records';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import { queueRequest, queueWrite } from '@/database/outbox';
+import { queueRequest, updateSyncPosition } from '@/database/outbox';
 import type { BooksState } from '@/database/state';
 import type { LocalRecord, QueuedRequest } from '@/database/tables';
 import type { Transaction } from '@/database/transaction';
 import { withReceiptNo } from './counter/receipt-numbers';
 import type { ShopSession } from './shop-session';
+import { type EditOrigin, type OpenedDocument, queueDocument, queueEdit } from './sync/queue-edits';
 import { queuePhotos } from './sync/queue-photos';
 import { linkForSave, proposalCallOf } from './trade/proposal-call';
 
@@ -31,7 +32,7 @@ export type RecordInput<Type extends OwnType> = Optional<Records[Type], 'updated
 export type DocumentInput<Document extends BookDocument = BookDocument> = Optional<
   Document,
   'updatedAt' | 'occurredAt' | 'deleted'
->;
+> & { opened?: OpenedDocument };
 
 /** Runs one thing that the user did. All that it saves and queues is stored together or not at all. */
 export function runAction<Result>(
@@ -42,6 +43,12 @@ export function runAction<Result>(
     const action = new Action(shop, transaction, state);
     const result = await work(action);
     await queuePhotos(shop, transaction);
+    // The clock's log is stored with what it dated, so that a correction after a restart finds it.
+    if (
+      transaction.hasChanged('outbox') ||
+      shop.clock.read().gaps !== state.position.clockLog?.gaps
+    )
+      await updateSyncPosition(transaction, () => shop.clock.toStored());
     return result;
   });
 }
@@ -59,12 +66,11 @@ export class Action {
   async save<Type extends Exclude<OwnType, 'document'>>(
     type: Type,
     input: RecordInput<Type> & { id: string },
+    origin: EditOrigin<Records[Type]> = {},
   ): Promise<void> {
-    const record = {
-      ...input,
-      updatedAt: this.editTime(await this.transaction.get(type, input.id)),
-    };
-    await queueWrite(this.transaction, ownChangeSchema.parse({ type, record }));
+    const stored = await this.transaction.get(type, input.id);
+    const record = { ...input, updatedAt: this.editTime(stored) };
+    await queueEdit(this, ownChangeSchema.parse({ type, record }), stored, origin);
   }
 
   /**
@@ -72,6 +78,7 @@ export class Action {
    * (an order, if `linkState` says so), editing a waiting one revises it, and voiding cancels it.
    */
   async saveDocument(input: DocumentInput): Promise<void> {
+    const { opened } = input;
     const previous = await this.transaction.get('document', input.id);
     const times = {
       occurredAt: this.eventTime(input, previous),
@@ -83,22 +90,17 @@ export class Action {
       deleted: input.deleted ?? false,
       ...times,
     });
-    if (!isPartyDocument(document))
-      return queueWrite(this.transaction, { type: 'document', record: document });
+    if (!isPartyDocument(document)) return queueDocument(this, document, opened);
     if (previous && isPartyDocument(previous) && isLinked(previous))
-      return this.changeProposal(previous, document);
+      return this.changeProposal(previous, document, opened);
 
     const link = linkForSave(this.state, document.contactId, previous);
     if (!link || document.deleted) {
       if (!canBePrivate(document)) throw new Refusal('notLinked', 'The contact is not linked');
-      return queueWrite(this.transaction, { type: 'document', record: asPrivate(document) });
+      return queueDocument(this, asPrivate(document), opened);
     }
 
-    if (previous)
-      return queueWrite(this.transaction, {
-        type: 'document',
-        record: asProposed(document, link.id),
-      });
+    if (previous) return queueDocument(this, asProposed(document, link.id), opened);
     const { request, expected } = proposalCallOf(document, link.id);
     return this.request(request, expected);
   }
@@ -124,6 +126,7 @@ export class Action {
   private changeProposal(
     previous: PartyDocument & LocalRecord<BookDocument>,
     document: PartyDocument,
+    opened: OpenedDocument | undefined,
   ): Promise<void> {
     const { id, linkId, linkState, recordedBy, contactId } = previous;
     if (isAgreed(previous) || document.contactId !== contactId) {
@@ -133,8 +136,8 @@ export class Action {
 
     const revision = this.revisionOf(id);
     const record = { ...document, linkId, linkState, recordedBy };
-    const base =
-      previous.unsent && revision > 1 ? changeOf('document', previous).record : undefined;
+    const edited = opened ?? (previous.unsent && revision > 1 ? previous : undefined);
+    const base = edited && changeOf('document', edited).record;
     const request = document.deleted
       ? { action: 'cancel', body: { revision } }
       : { action: 'revise', body: { revision, document: record, base }, revision: revision + 1 };

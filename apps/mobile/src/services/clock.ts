@@ -17,7 +17,7 @@ export class Clock {
     { clockOffsetMs: offsetMs, clockLog }: StoredClock,
   ) {
     this.log = clockLog ? { ...clockLog, offsetMs } : startClockLog(device.now(), offsetMs);
-    this.readAtAwakeMs = performance.now();
+    this.readAtAwakeMs = device.awakeMs();
   }
 
   now(): Instant {
@@ -35,7 +35,7 @@ export class Clock {
   }
 
   read(): ClockLog {
-    const awakeMs = performance.now();
+    const awakeMs = this.device.awakeMs();
     this.log = readClock(this.log, this.device.now(), Math.floor(awakeMs - this.readAtAwakeMs));
     this.readAtAwakeMs = awakeMs;
     return this.log;

@@ -67,7 +67,7 @@ export function SettlementForm({
       </Panel>
       <Panel>
         <FormField control={control} name="note" label={t('kit.note')} />
-        <FormDay control={control} name="date" label={t('kit.date')} />
+        <FormDay control={control} name="date" label={t('kit.date')} followsToday={!saved} />
       </Panel>
     </GroupPaymentForm>
   );

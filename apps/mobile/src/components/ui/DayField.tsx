@@ -12,15 +12,16 @@ export interface DayFieldProps {
   label: string;
   value: Day;
   onChange: (day: Day) => void;
-  /** Today is in both. */
-  range?: 'past' | 'future';
+  /** Today is in each. With `any`, the day is spelt out, as today may not be known. */
+  range?: 'past' | 'future' | 'any';
 }
 
 export function DayField({ label, value, onChange, range = 'past' }: DayFieldProps): ReactNode {
   const { DayPicker } = useDevice();
   const [isPicking, setPicking] = useState(false);
   const today = useToday();
-  const shown = useFormat().day(value, today);
+  const format = useFormat();
+  const shown = range === 'any' ? format.date(value, 'EEEE, d MMM y') : format.day(value, today);
   return (
     <Labelled label={label}>
       <Pressable
@@ -37,7 +38,8 @@ export function DayField({ label, value, onChange, range = 'past' }: DayFieldPro
         <DayPicker
           label={label}
           value={value}
-          {...(range === 'past' ? { max: today } : { min: today })}
+          min={range === 'future' ? today : undefined}
+          max={range === 'past' ? today : undefined}
           onDone={(day) => {
             setPicking(false);
             if (day) onChange(day);

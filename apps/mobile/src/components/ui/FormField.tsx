@@ -1,5 +1,6 @@
+import type { Day } from '@jorakhata/domain/calendar';
 import { problemIn } from '@jorakhata/domain/fields/problem';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import {
   type Control,
   type FieldPathByValue,
@@ -7,6 +8,7 @@ import {
   useController,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '@/hooks/useToday';
 import { Chips, type ChipsProps } from './Chips';
 import { DayField, type DayFieldProps } from './DayField';
 import { Field, type FieldProps, Labelled } from './Field';
@@ -56,11 +58,30 @@ export function FormChips<Values extends FieldValues, Saved>({
   );
 }
 
+interface FormDayProps extends Omit<DayFieldProps, 'value' | 'onChange'> {
+  /** For a new record: until a day is picked, it stays on today as the clock moves or is put right. */
+  followsToday?: boolean;
+}
+
 export function FormDay<Values extends FieldValues, Saved>({
   control,
   name,
+  followsToday = false,
   ...rest
-}: FieldBinding<Values, Saved> & Omit<DayFieldProps, 'value' | 'onChange'>): ReactNode {
-  const { field } = useController({ control, name });
-  return <DayField value={field.value} onChange={field.onChange} {...rest} />;
+}: FieldBinding<Values, Saved> & FormDayProps): ReactNode {
+  const {
+    field: { value, onChange },
+  } = useController({ control, name });
+  const [isPicked, setPicked] = useState(false);
+  const today = useToday();
+  useEffect(() => {
+    if (followsToday && !isPicked && value !== today) onChange(today);
+  }, [followsToday, isPicked, value, today, onChange]);
+
+  function pick(day: Day): void {
+    setPicked(true);
+    onChange(day);
+  }
+
+  return <DayField value={value} onChange={pick} {...rest} />;
 }

@@ -30,8 +30,13 @@ export const settings = {
   signOutBody: 'Your books leave this phone, and come back when you sign in again.',
   unsent_one: '{{count, grouped}} change is only on this phone.',
   unsent_other: '{{count, grouped}} changes are only on this phone.',
+  drafts: {
+    cart: 'A sale or purchase is not saved yet.',
+    order: 'An order is not sent yet.',
+    stockTake: 'A stock-take is not saved yet.',
+  },
   unsentBody:
-    'What you keep is sent when you next sign in here with this number. No other account can see it.',
+    'What you keep waits here until you sign in again with this number. No other account can see it.',
   keepAndSignOut: 'Keep changes and sign out',
   discardAndSignOut: 'Discard changes and sign out',
   signOutOthers: 'Sign out other phones',

@@ -21,9 +21,11 @@ import { useLock } from '@/hooks/account/useLock';
 import { toast } from '@/hooks/toast';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useHistory } from '@/hooks/useHistory';
 import { joinWithDots } from '@/language/join-with-dots';
 import { useAccount, useConfirm, useDevice, useShop } from '@/providers/contexts';
 import { onlyOnPhoneCount, signOut, signOutOthers } from '@/services/account/sign-out';
+import { unfinishedDrafts } from '@/services/drafts';
 import { publishCatalog } from '@/services/trade/catalogs';
 
 export function SettingsScreen(): ReactNode {
@@ -200,7 +202,10 @@ function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const count = useBooks(onlyOnPhoneCount);
-  const hasUnsent = count > 0;
+  const drafts = useHistory(unfinishedDrafts);
+  if (!drafts) return null;
+
+  const hasUnsent = count + drafts.length > 0;
   return (
     <Sheet
       title={t('account.settings.signOutTitle')}
@@ -221,7 +226,10 @@ function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
         </>
       }
     >
-      {hasUnsent && (
+      {drafts.map((kind) => (
+        <Notice key={kind} text={t(`account.settings.drafts.${kind}`)} />
+      ))}
+      {count > 0 && (
         <Notice icon="cloud-offline-outline" text={t('account.settings.unsent', { count })} />
       )}
       <Text ink="quiet">

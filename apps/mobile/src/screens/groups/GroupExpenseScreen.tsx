@@ -89,7 +89,7 @@ function ExpenseForm({ joined, saved }: GroupPaymentProps): ReactNode {
           label={t('groups.payer')}
           options={members.map(({ id, name }) => ({ value: id, label: name }))}
         />
-        <FormDay control={control} name="date" label={t('kit.date')} />
+        <FormDay control={control} name="date" label={t('kit.date')} followsToday={!saved} />
       </Panel>
       <FormChips
         control={control}

@@ -50,9 +50,13 @@ export function GroupMemberScreen({
 
   const save = handleSubmit(async (details) => {
     if (phoneOwner) return;
-    // An untouched field must not take back an invitation that another member sent meanwhile.
-    const kept = !dirtyFields.phone && { phone: member?.phone };
-    await saveMember(shop, { ...details, ...kept, id, groupId });
+    // An untouched field must not take back another member's renaming or invitation.
+    await saveMember(shop, {
+      id,
+      groupId,
+      name: member && !dirtyFields.name ? member.name : details.name,
+      phone: dirtyFields.phone ? details.phone : member?.phone,
+    });
     leave();
   });
 

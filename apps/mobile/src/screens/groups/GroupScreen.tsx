@@ -190,7 +190,11 @@ function ExpenseRow({ joined, expense, today }: ExpenseRowProps): ReactNode {
   const row = (onPress: () => void): ReactNode => (
     <Row
       title={title}
-      subtitle={joinWithDots(format.day(expense.date, today), detail)}
+      subtitle={joinWithDots(
+        expense.isLostDeletion && t('sync.deleted'),
+        format.day(expense.date, today),
+        detail,
+      )}
       value={format.money(expense.amountPaisa)}
       caption={caption}
       onPress={onPress}

@@ -4,6 +4,7 @@ import type { Books } from '@/database/books';
 import type { LocalRecord } from '@/database/tables';
 import { writeLocal } from '../local-values';
 import type { ShopSession } from '../shop-session';
+import { groupRequest } from './calls';
 import { editGroup, type GroupEditing } from './edit-group';
 import { readGroupExpenses } from './read-groups';
 
@@ -19,24 +20,30 @@ export function saveGroupExpense(shop: ShopSession, input: GroupExpenseInput): P
 
 /** Undoes a conflict's outcome: the copy of the expense that lost replaces the one that won. */
 export function restoreLostCopy(shop: ShopSession, copy: GroupExpense): Promise<void> {
-  const { lostCopyOf, ...expense } = copy;
+  const { lostCopyOf, isLostDeletion = false, ...expense } = copy;
   return editGroup(shop, copy.groupId, async (editing) => {
     if (!lostCopyOf) return;
-    await save(editing, { ...expense, id: lostCopyOf, version: undefined });
+    await save(editing, {
+      ...expense,
+      id: lostCopyOf,
+      deleted: isLostDeletion,
+      version: undefined,
+    });
     await save(editing, { ...copy, deleted: true });
   });
 }
 
-async function save({ action, queue }: GroupEditing, input: GroupExpenseInput): Promise<void> {
+async function save({ action }: GroupEditing, input: GroupExpenseInput): Promise<void> {
   const stored = await action.transaction.get('groupExpense', input.id);
   const expense = groupExpenseSchema.parse({ ...input, updatedAt: action.editTime(stored) });
   const { deviceId } = action.state.position;
   const baseVersion = input.version ?? stored?.version ?? 0;
-  await queue(
-    'save-expense',
-    { expense, deviceId, baseVersion },
-    { type: 'groupExpense', record: expense },
-  );
+  const body = { expense, deviceId, baseVersion };
+  const request = groupRequest(action.shop, expense.groupId, 'save-expense', body);
+  // A date that the server already has did not come from this phone's clock just now.
+  const synced = stored?.unsent ? stored.unsent.server : stored;
+  const datedAt = synced?.date === expense.date ? undefined : expense.updatedAt;
+  await action.request({ ...request, datedAt }, [{ type: 'groupExpense', record: expense }]);
 }
 
 const RECENT_EXPENSES = 200;

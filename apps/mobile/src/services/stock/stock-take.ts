@@ -4,12 +4,13 @@ import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { z } from 'zod';
 import type { Books } from '@/database/books';
 import { type Action, runAction } from '../action';
+import { DRAFT_PREFIXES } from '../drafts';
 import { writeLocal } from '../local-values';
 import type { ShopSession } from '../shop-session';
 import { saveCounts } from './counts';
 
 /** Each product has its own local key, so that noting a count never rewrites the others. */
-const PREFIX = 'stockTake/';
+const PREFIX = DRAFT_PREFIXES.stockTake;
 const notedSchema = z.object({ qty: quantity, countedAt: instant });
 
 /** One product's count in a stock-take. It stays on this phone, out of the books, until saved. */

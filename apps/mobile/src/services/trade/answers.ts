@@ -33,7 +33,8 @@ export function queueAnswer(
   body: object,
 ): Promise<void> {
   const path = `/links/orders/${id}/${ROUTES[answer]}`;
-  return action.request({ action: answer, subjectId: id, path, body });
+  const datedAt = answer === 'accept' ? action.shop.clock.now() : undefined;
+  return action.request({ action: answer, subjectId: id, path, body, datedAt });
 }
 
 /** The matches that an acceptance carries. Where it becomes a sale, each takes today's cost. */

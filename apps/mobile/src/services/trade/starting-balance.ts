@@ -40,6 +40,7 @@ export function proposeStartingBalance(
       subjectId: id,
       path: `/links/${linkId}/starting-balance`,
       body: startingBalanceSchema.parse({ id, ...figure }),
+      datedAt: now,
     };
     await action.request(request, [{ type: 'proposal', record }]);
     return id;
