@@ -1,15 +1,24 @@
 import { ONE } from '@jorakhata/domain/money/quantity';
-import { bestLayout } from '@jorakhata/domain/stock/import/layout';
+import { bestLayout, type Layout } from '@jorakhata/domain/stock/import/layout';
 import { planImport } from '@jorakhata/domain/stock/import/plan';
 import { UnusableFile } from '@jorakhata/domain/stock/import/problems';
 import { readTable } from '@jorakhata/domain/stock/import/read-table';
 import { readFile, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { translatorFor } from '@/language/i18n';
-import { problemText, refusalText } from '@/services/stock/import/problem-text';
+import { problemText, refusalText, unusedColumnsText } from '@/services/stock/import/problem-text';
 import { readTables } from '@/services/stock/import/read-file';
 
 const t = translatorFor('en');
+
+/** What the app says, or asks, about whole columns. */
+function columnMessages(layout: Layout): string[] {
+  const unclear = layout.headings[layout.unclearColumn ?? -1];
+  const question =
+    unclear &&
+    `${t('stock.import.stockOrSize.ask', { column: unclear })} Head it "Size" or "Stock".`;
+  return [question, unusedColumnsText(t, layout)].flatMap((message) => message ?? []);
+}
 
 /** What importing the file into empty books would do. An unknown cost or stock is null. */
 async function preview(name: string | undefined): Promise<object> {
@@ -31,10 +40,10 @@ async function preview(name: string | undefined): Promise<object> {
       stockQty: count.qty === undefined ? null : count.qty / ONE,
       barcodes: details.barcodes,
     })),
-    problems: plan.problems.map((problem) => ({
-      row: problem.row,
-      message: problemText(t, problem),
-    })),
+    problems: [
+      ...columnMessages(layout).map((message) => ({ row: layout.firstRow, message })),
+      ...plan.problems.map((problem) => ({ row: problem.row, message: problemText(t, problem) })),
+    ],
   };
 }
 

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { addProduct } from '@/services/stock/products';
-import { newProduct } from '../test/counter/counter';
-import { productsOn, workbook } from '../test/stock/import/files';
+import { newProduct, packOf, sell } from '../test/counter/counter';
+import { numberedRows, productsOn, workbook } from '../test/stock/import/files';
 import type { Phone } from '../test/support/phones';
 import { type Handset, starting } from './support/handset';
 import { expect, expectSynced, LOOKS, newShop, test } from './support/test';
@@ -47,7 +47,7 @@ for (const look of LOOKS) {
       app,
       t('stock.import.chooseAnother'),
       'long.csv',
-      `Name,Price\n${'Rice,75\n'.repeat(20_000)}`,
+      `Name,Price\n${numberedRows(20_000, '75')}`,
     );
     await barMoved;
     await app.shot('import-reading');
@@ -68,7 +68,7 @@ for (const look of LOOKS) {
     await app.choose(t('stock.import.column.category'));
     await app.tap(t('kit.done'));
 
-    await app.find('checkbox', new RegExp(t('stock.import.replaceStock'))).click();
+    await app.find('checkbox', new RegExp(t('stock.import.replace.stock'))).click();
     await app.choose(`${t('stock.import.show.updated')} ${format.digits(1)}`);
     await app.sees(t('stock.import.was', { before: format.money(7500) }));
     await app.shot('import-changed');
@@ -80,6 +80,62 @@ for (const look of LOOKS) {
       { name: 'চিনি, ৫০০ গ্রাম', unit: 'packet', costPaisa: 6200, barcodes: ['12104758'] },
       { salePricePaisa: 12500000, barcodes: [] },
       { name: 'Gift wrap', salePricePaisa: 0 },
+    ]);
+  });
+
+  test(`sizes are asked about, old values are shown, and an import is undone (${look.language})`, async ({
+    open,
+  }) => {
+    const shop = await newShop();
+    const egg = await newProduct(shop, 'Egg', {
+      price: 12.5,
+      cost: 11,
+      stock: 24,
+      packs: [packOf('hali', 4, 50)],
+    });
+    await sell(shop, egg, { qty: 4 });
+    await newProduct(shop, 'Tea', { price: 9, archived: true });
+    await shop.sync.once();
+    const app = await open(shop, { ...look, path: '/products' });
+    const { t, format } = app;
+    const openImport = async () => {
+      await app.tap(t('kit.menu'));
+      await app.tap(starting(t('stock.menu.import')));
+    };
+    await openImport();
+    const file =
+      'নাম,পরিমাণ,Variant price,Cost,Available stock quantity,Kena\nEgg,,15,13,24,1\nআটা,২ কেজি,130,118,6,4\nTea,,10,,,7';
+    await chooseFile(app, t('stock.import.choose'), 'list.csv', file);
+    await app.sees(t('stock.import.stockOrSize.ask', { column: 'পরিমাণ' }));
+    await app.shot('import-question');
+    await app.tap(starting(t('stock.import.stockOrSize.option')));
+    await app.sees(t('stock.import.columns.unusedFigures', { columns: '“Kena”' }));
+    await app.find('checkbox', starting(t('stock.import.replace.cost'))).click();
+    await app.shot('import-choices');
+    await app.choose(`${t('stock.import.show.updated')} ${format.digits(2)}`);
+    await app.text(t('stock.import.column.archived')).scrollIntoViewIfNeeded();
+    await app.sees(
+      `${t('stock.import.column.cost')}: ${format.money(1300)} (${t('stock.import.was', { before: format.money(1100) })})`,
+    );
+    await app.shot('import-old-values');
+    await app.tap(t('stock.import.start', { count: 3 }));
+    await syncedProducts(shop).toMatchObject([
+      { qty: 20000, costPaisa: 1300, packs: [{ pricePaisa: 6000 }] },
+      { archived: true },
+      { name: 'আটা (২ কেজি)', unit: 'piece', qty: 6000 },
+    ]);
+
+    await openImport();
+    await app.sees(t('stock.import.undo.title'));
+    await app.tap(starting(t('stock.import.undo.title')));
+    await app.sees(t('stock.import.undo.ask'));
+    await app.shot('import-undo');
+    await app.tap(t('stock.import.undo.yes'));
+    await app.sees(t('stock.import.undo.done'));
+    await syncedProducts(shop).toMatchObject([
+      { qty: 20000, costPaisa: 1100, packs: [{ pricePaisa: 5000 }] },
+      { salePricePaisa: 900 },
+      { removed: true, qty: 0 },
     ]);
   });
 

@@ -22,11 +22,19 @@ export async function preview(content: Content) {
   return { products: steps.map(({ details, count }) => ({ ...details, ...count })), problems };
 }
 
+export async function importWith(phone: Phone, content: Content, replacing = {}) {
+  const reading = readTable(await layoutFrom(content));
+  return importProducts(phone, reading, { fileName: 'list.csv', replacing });
+}
+
 /** Gives what became of each row. */
-export async function importFile(phone: Phone, content: Content, replacesStock = false) {
-  const plan = await importProducts(phone, readTable(await layoutFrom(content)), { replacesStock });
+export async function importFile(phone: Phone, content: Content, replaces = false) {
+  const plan = await importWith(phone, content, { stock: replaces, cost: replaces });
   return plan.steps.map(({ result }) => result);
 }
+
+export const numberedRows = (count: number, rest: string) =>
+  Array.from({ length: count }, (_, index) => `Rice ${index},${rest}`).join('\n');
 
 /** The phone's products, oldest first, with their stock and cost. */
 export function productsOn(phone: Phone) {

@@ -1,9 +1,10 @@
 import { assignColumnRole } from '@jorakhata/domain/stock/import/layout';
 import { MAX_FILE_BYTES, MAX_ROWS } from '@jorakhata/domain/stock/import/problems';
 import { readTable } from '@jorakhata/domain/stock/import/read-table';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test, vi } from 'vitest';
 import { readTables } from '@/services/stock/import/read-file';
-import { layoutFrom, preview, workbook } from './files';
+import { layoutFrom, numberedRows, preview, workbook } from './files';
 
 const CLEAN = 'Barcode,Name,Price\n12104758,"চিনি, ৫০০ গ্রাম",70\n';
 const SUGAR = { name: 'চিনি, ৫০০ গ্রাম', salePricePaisa: 7000, barcodes: ['12104758'] };
@@ -224,13 +225,40 @@ test.each(['Rice,75\nSalt,40', 'Jinish,Koto\nRice,75\nSalt,40'])(
   },
 );
 
+const SHEET = 'xl/worksheets/sheet1.xml';
+
+function withSheetEdited(edit: (xml: string) => string): Buffer {
+  const parts = unzipSync(workbook({ ROWS }));
+  return Buffer.from(zipSync({ ...parts, [SHEET]: strToU8(edit(strFromU8(parts[SHEET]))) }));
+}
+
+test('an empty cell in the last column of a workbook does not widen its row', async () => {
+  const bytes = withSheetEdited((xml) =>
+    xml.replace(/(<row r="(\d+)".*?)<\/row>/g, '$1<c r="XFD$2" s="0"/></row>'),
+  );
+  expect((await layoutFrom(bytes)).table.rows.map(({ length }) => length)).toEqual([3, 3]);
+});
+
 describe('a file is refused', () => {
-  const rows = (count: number) => `Name,Price\n${'Rice,75\n'.repeat(count)}`;
+  const rows = (count: number) => `Name,Price\n${numberedRows(count, '75')}\n`;
 
   test('unread, when it is over 10 MB', async () => {
     const file = { name: '', size: MAX_FILE_BYTES + 1, bytes: vi.fn() };
     await expect(readTables(file)).rejects.toMatchObject({ problem: 'tooLarge' });
     expect(file.bytes).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['tooLargeUnzipped', 150_000_000],
+    ['damaged', 5000],
+  ])('as %s, when a long sheet says that it unzips to %i bytes', async (problem, declared) => {
+    const padding = Array.from({ length: 100_000 }, (_, index) => index * index).join();
+    const bytes = withSheetEdited((xml) =>
+      xml.replace('</sheetData>', `</sheetData><!--${padding}-->`),
+    );
+    // A zip's directory gives a part's size 22 bytes before its name.
+    bytes.writeUInt32LE(declared, bytes.lastIndexOf(SHEET) - 22);
+    await expect(layoutFrom(bytes)).rejects.toMatchObject({ problem });
   });
 
   test('from one row past the limit', async () => {

@@ -9,12 +9,16 @@ export function bulkPackOf({ packs }: Pick<Product, 'packs'>): Pack | undefined 
 }
 
 /** A pack priced at exactly the sum of its units follows a new unit price. Others keep theirs. */
+export function followsUnitPrice(pack: Pack, unitPricePaisa: Paisa): boolean {
+  return pack.pricePaisa === lineTotal(pack.factor, unitPricePaisa);
+}
+
 export function packsAtPrice(
   { packs, salePricePaisa }: Pick<Product, 'packs' | 'salePricePaisa'>,
   unitPricePaisa: Paisa = salePricePaisa,
 ): Pack[] {
   return packs.map((pack) =>
-    pack.pricePaisa === lineTotal(pack.factor, salePricePaisa)
+    followsUnitPrice(pack, salePricePaisa)
       ? { ...pack, pricePaisa: Math.min(lineTotal(pack.factor, unitPricePaisa), MAX_PAISA) }
       : pack,
   );

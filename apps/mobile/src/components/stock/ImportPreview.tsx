@@ -1,4 +1,4 @@
-import type { ImportPlan, ImportStep } from '@jorakhata/domain/stock/import/plan';
+import type { ImportPlan, ImportStep, Replacing } from '@jorakhata/domain/stock/import/plan';
 import type { RowProblem } from '@jorakhata/domain/stock/import/problems';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,16 +13,18 @@ import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
+import { ImportStepRow } from './ImportStepRow';
 
 interface ImportPreviewProps {
   plan: ImportPlan;
-  replacesStock: boolean;
-  onReplacesStock: (replaces: boolean) => void;
+  replacing: Replacing;
+  onReplacing: (replacing: Replacing) => void;
   /** The choice of sheet and columns. */
   children: ReactNode;
 }
 
 const LISTS = ['added', 'updated', 'problems', 'unchanged'] as const;
+const FIGURES = ['stock', 'cost'] as const;
 
 function keyOf(item: ImportStep | RowProblem): string {
   return 'listing' in item ? String(item.listing.row) : JSON.stringify(item);
@@ -31,8 +33,8 @@ function keyOf(item: ImportStep | RowProblem): string {
 /** Lists what the import would do, before anything is saved. */
 export function ImportPreview({
   plan,
-  replacesStock,
-  onReplacesStock,
+  replacing,
+  onReplacing,
   children,
 }: ImportPreviewProps): ReactNode {
   const { t } = useTranslation();
@@ -49,19 +51,23 @@ export function ImportPreview({
   );
   const shown = lists.find(({ name }) => name === chosen) ?? lists[0];
   const sections = useMemo(() => (shown ? [shown] : []), [shown]);
+  const disputed = FIGURES.filter((figure) => plan.disagreements[figure] > 0);
 
   const header = (
     <>
       {children}
-      {plan.stockDisagreements > 0 && (
+      {disputed.length > 0 && (
         <Card>
-          <Toggle
-            role="checkbox"
-            label={t('stock.import.replaceStock')}
-            hint={t('stock.import.replaceStockHint', { count: plan.stockDisagreements })}
-            value={replacesStock}
-            onChange={onReplacesStock}
-          />
+          {disputed.map((figure) => (
+            <Toggle
+              key={figure}
+              role="checkbox"
+              label={t(`stock.import.replace.${figure}`)}
+              hint={t('stock.import.replace.hint', { count: plan.disagreements[figure] })}
+              value={replacing[figure] ?? false}
+              onChange={(replaces) => onReplacing({ ...replacing, [figure]: replaces })}
+            />
+          ))}
         </Card>
       )}
       <FilterChips
@@ -89,40 +95,9 @@ export function ImportPreview({
       sections={sections}
       keyOf={keyOf}
       renderItem={(item) =>
-        'listing' in item ? <StepRow step={item} /> : <ProblemRow problem={item} />
+        'listing' in item ? <ImportStepRow step={item} /> : <ProblemRow problem={item} />
       }
     />
-  );
-}
-
-/** A product as the import will leave it. */
-function StepRow({ step: { details, stored, count } }: { step: ImportStep }): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const isRepriced = stored && stored.salePricePaisa !== details.salePricePaisa;
-  return (
-    <Row
-      title={details.name}
-      subtitle={joinWithDots(
-        count.qty !== undefined && format.quantity(count.qty, details.unit),
-        count.unitCostPaisa !== undefined &&
-          t('stock.import.cost', { amount: format.money(count.unitCostPaisa) }),
-        details.category,
-        ...details.barcodes,
-      )}
-      value={format.money(details.salePricePaisa)}
-      caption={
-        isRepriced
-          ? t('stock.import.was', { before: format.money(stored.salePricePaisa) })
-          : `/ ${format.unit(details.unit)}`
-      }
-    >
-      {stored && stored.name !== details.name && (
-        <Text size="small" ink="waiting">
-          {t('stock.import.was', { before: stored.name })}
-        </Text>
-      )}
-    </Row>
   );
 }
 

@@ -5,14 +5,17 @@ import {
   type Table,
   TOP_ROWS,
 } from '@jorakhata/domain/stock/import/layout';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { joinWithDots } from '@/language/join-with-dots';
+import { columnTitle, unusedColumnsText } from '@/services/stock/import/problem-text';
+import { ActionRow } from '../ui/ActionRow';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chips } from '../ui/Chips';
 import { Labelled } from '../ui/Field';
+import { Notice } from '../ui/Notice';
 import { Pill } from '../ui/Pill';
 import { Placeholder } from '../ui/Placeholder';
 import { Row } from '../ui/Row';
@@ -37,6 +40,7 @@ export function ImportSourceChoices({
   const [isChoosing, setChoosing] = useState(false);
   const choose = (): void => setChoosing(true);
   const roles = [...new Set(layout.roles)];
+  const unused = useMemo(() => unusedColumnsText(t, layout), [t, layout]);
 
   return (
     <>
@@ -71,6 +75,10 @@ export function ImportSourceChoices({
           action={{ label: t('stock.import.columns.pick'), onPress: choose }}
         />
       )}
+      {unused && roles.includes('name') && (
+        <Notice text={unused} action={{ label: t('stock.import.columns.use'), onPress: choose }} />
+      )}
+      <StockOrSizeQuestion layout={layout} onLayout={onLayout} />
       {isChoosing && (
         <ColumnsSheet
           layout={layout}
@@ -90,6 +98,36 @@ const SAMPLES = 2;
 function samplesOf({ table, firstRow }: Layout, column: number): string {
   const cells = table.rows.slice(firstRow, firstRow + TOP_ROWS).map((row) => row[column]);
   return joinWithDots(...[...new Set(cells)].filter(Boolean).slice(0, SAMPLES));
+}
+
+function StockOrSizeQuestion({
+  layout,
+  onLayout,
+}: Pick<ImportSourceChoicesProps, 'layout' | 'onLayout'>): ReactNode {
+  const { t } = useTranslation();
+  const column = layout.unclearColumn;
+  if (column === undefined) return null;
+  return (
+    <>
+      <View className="gap-1 px-1">
+        <Text size="lead" bold>
+          {t('stock.import.stockOrSize.ask', { column: columnTitle(t, layout, column) })}
+        </Text>
+        <Text ink="quiet">{samplesOf(layout, column)}</Text>
+      </View>
+      <Card>
+        {(['option', 'stock'] as const).map((role) => (
+          <ActionRow
+            key={role}
+            icon={role === 'stock' ? 'cube-outline' : 'pricetag-outline'}
+            label={t(`stock.import.stockOrSize.${role}`)}
+            hint={t(`stock.import.stockOrSize.${role}Hint`)}
+            onPress={() => onLayout(assignColumnRole(layout, column, role))}
+          />
+        ))}
+      </Card>
+    </>
+  );
 }
 
 interface ColumnsSheetProps {
@@ -113,8 +151,7 @@ function ColumnsSheet({ layout: given, onClose }: ColumnsSheetProps): ReactNode 
       <Text ink="quiet">{t('stock.import.columns.askHint')}</Text>
       <Card>
         {layout.roles.map((role, column) => {
-          const title =
-            layout.headings[column] || t('stock.import.columns.nth', { place: column + 1 });
+          const title = columnTitle(t, layout, column);
           const offered = new Set([...CHOOSABLE_ROLES, given.roles[column], undefined]);
           const labelOf = (each: typeof role): string =>
             each ? t(`stock.import.column.${each}`) : t('stock.import.columns.unused');

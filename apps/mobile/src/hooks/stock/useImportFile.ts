@@ -19,7 +19,7 @@ export interface ImportFile {
   /** From 0 to 1, while it is being read. */
   progress?: number;
   layout?: Layout;
-  /** Absent until a column holds the names. */
+  /** Absent until a column holds the names, and no column is unclear. */
   reading?: ParsedTable;
   refusal?: string;
 }
@@ -43,9 +43,10 @@ export function useImportFile(): ImportFileState {
   const [file, setFile] = useState<ImportFile>();
 
   async function show({ name, tables }: ImportFile, layout: Layout): Promise<void> {
-    const reading = layout.roles.includes('name')
-      ? await readTableInBatches(layout, (progress) => setFile({ name, tables, progress }))
-      : undefined;
+    const reading =
+      layout.roles.includes('name') && layout.unclearColumn === undefined
+        ? await readTableInBatches(layout, (progress) => setFile({ name, tables, progress }))
+        : undefined;
     setFile({ name, tables, layout, reading });
   }
 

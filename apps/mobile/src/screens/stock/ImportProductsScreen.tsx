@@ -1,12 +1,11 @@
-import type { Table } from '@jorakhata/domain/stock/import/layout';
-import { type ImportPlan, planImport } from '@jorakhata/domain/stock/import/plan';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { ImportPreview } from '@/components/stock/ImportPreview';
 import { ImportSourceChoices } from '@/components/stock/ImportSourceChoices';
+import { UndoImportCard } from '@/components/stock/UndoImportCard';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Button } from '@/components/ui/Button';
 import { Card, Panel } from '@/components/ui/Card';
@@ -17,26 +16,28 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useExportProducts } from '@/hooks/stock/useExportProducts';
-import { type ImportFile, useImportFile } from '@/hooks/stock/useImportFile';
+import { useImportFile } from '@/hooks/stock/useImportFile';
+import { useImportPlan } from '@/hooks/stock/useImportPlan';
 import { toast } from '@/hooks/toast';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useBooks } from '@/hooks/useBooks';
-import { useShop } from '@/providers/contexts';
-import { importProducts } from '@/services/stock/import/import-products';
 
 export function ImportProductsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [attempt] = useAttempt();
   const { file, pick, chooseTable, setLayout } = useImportFile();
-  const { plan, replacesStock, setReplacesStock, progress, save } = useImportPlan(file);
+  const { plan, replacing, setReplacing, progress, save } = useImportPlan(file);
   const count = plan?.steps.filter(({ result }) => result !== 'unchanged').length ?? 0;
   const naming = { title: t('stock.import.title'), subtitle: file?.name };
+
+  function leave(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
 
   async function finish(): Promise<void> {
     await save();
     toast.done(t('stock.import.done', { count }));
-    if (navigation.isFocused()) navigation.goBack();
+    leave();
   }
 
   const fraction = progress ?? file?.progress;
@@ -56,7 +57,7 @@ export function ImportProductsScreen(): ReactNode {
         {...naming}
         footer={<Button icon="folder-open-outline" label={label} onPress={pick} />}
       >
-        <ImportIntro refusal={file?.refusal} />
+        <ImportIntro refusal={file?.refusal} onUndone={leave} />
       </Screen>
     );
   }
@@ -91,7 +92,7 @@ export function ImportProductsScreen(): ReactNode {
       }
     >
       {plan ? (
-        <ImportPreview plan={plan} replacesStock={replacesStock} onReplacesStock={setReplacesStock}>
+        <ImportPreview plan={plan} replacing={replacing} onReplacing={setReplacing}>
           {choices}
         </ImportPreview>
       ) : (
@@ -101,58 +102,13 @@ export function ImportProductsScreen(): ReactNode {
   );
 }
 
-interface ImportPlanState {
-  /** Absent until a column holds the names, and from the start of saving. */
-  plan: ImportPlan | undefined;
-  replacesStock: boolean;
-  setReplacesStock: (replaces: boolean) => void;
-  /** From 0 to 1, once saving has begun. */
-  progress: number | undefined;
-  save: () => Promise<void>;
-}
-
-function useImportPlan(file: ImportFile | undefined): ImportPlanState {
-  const { layout, reading } = file ?? {};
-  const shop = useShop();
-  const product = useBooks((state) => state.product);
-  const stock = useBooks((state) => state.stock);
-  const [progress, setProgress] = useState<number>();
-  const isSaving = progress !== undefined;
-
-  // The choice to replace stock applies to one sheet, and resets when another is chosen.
-  const [replacingTable, setReplacingTable] = useState<Table>();
-  const replacesStock = replacingTable !== undefined && replacingTable === layout?.table;
-
-  const plan = useMemo(
-    () =>
-      reading && !isSaving ? planImport(reading, { product, stock }, replacesStock) : undefined,
-    [reading, isSaving, product, stock, replacesStock],
-  );
-
-  return {
-    plan,
-    replacesStock,
-    setReplacesStock: (replaces) => setReplacingTable(replaces ? layout?.table : undefined),
-    progress,
-    async save() {
-      if (!reading) return;
-      setProgress(0);
-      try {
-        await importProducts(shop, reading, { replacesStock, onProgress: setProgress });
-      } catch (error) {
-        setProgress(undefined);
-        throw error;
-      }
-    },
-  };
-}
-
 /** Says what kind of file to choose, or why the chosen one would not do. */
-function ImportIntro({ refusal }: { refusal?: string }): ReactNode {
+function ImportIntro({ refusal, onUndone }: { refusal?: string; onUndone: () => void }): ReactNode {
   const { t } = useTranslation();
   const shareProducts = useExportProducts();
   return (
     <Body>
+      {!refusal && <UndoImportCard onUndone={onUndone} />}
       <Placeholder
         icon={refusal ? 'alert-circle-outline' : 'document-text-outline'}
         title={refusal ? t('stock.import.refused') : t('stock.import.intro.title')}

@@ -6,6 +6,7 @@ import {
   starterListing,
   type TypedFigures,
 } from '@jorakhata/domain/stock/import/starters';
+import { isRemoved } from '@jorakhata/domain/stock/product';
 import { FIXED_FACTORS } from '@jorakhata/domain/stock/units';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
 import { SoundIndex } from '@jorakhata/domain/text/sound-search';
@@ -133,9 +134,15 @@ function useStarterList(query: string): StarterList {
   const { language } = useFormat();
   const [starters] = useState(allStarters);
   const products = useBooks((state) => state.product);
+  const stock = useBooks((state) => state.stock);
   const ownedNames = useMemo(
-    () => new Set([...products.values()].map(({ name }) => matchKey(name))),
-    [products],
+    () =>
+      new Set(
+        [...products.values()].flatMap((each) =>
+          isRemoved(each, stock) ? [] : matchKey(each.name),
+        ),
+      ),
+    [products, stock],
   );
   const sounds = useMemo(
     () => new SoundIndex(starters.map((starter) => ({ starter, key: starter.keys.join(' ') }))),

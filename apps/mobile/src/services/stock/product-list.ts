@@ -2,7 +2,7 @@ import type { Paisa } from '@jorakhata/domain/money/amount';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { categoriesOf, type Category } from '@jorakhata/domain/stock/categories';
 import { NO_STOCK, type StockLevel, stockValueOf } from '@jorakhata/domain/stock/level';
-import type { Product } from '@jorakhata/domain/stock/product';
+import { isRemoved, type Product } from '@jorakhata/domain/stock/product';
 import { stockStatusOf } from '@jorakhata/domain/stock/status';
 import type { BooksState } from '@/database/state';
 import { type CategoryFilter, inCategory } from './category-filter';
@@ -48,9 +48,9 @@ function withLevel<Value>(
 }
 
 export function productSummaryOf(tables: ProductTables): ProductSummary {
-  const all = [...tables.product.values()].map(
-    withLevel(tables, (product, level) => ({ product, level })),
-  );
+  const all = [...tables.product.values()]
+    .filter((product) => !isRemoved(product, tables.stock))
+    .map(withLevel(tables, (product, level) => ({ product, level })));
   const active = all.filter(({ product }) => !product.archived);
   const countOf = (test: Metric<boolean>): number =>
     all.filter(({ product, level }) => test(product, level)).length;
@@ -77,7 +77,9 @@ export function listProducts(
   order: ProductOrder,
 ): Product[] {
   const rankOf = order === 'name' ? undefined : withLevel(tables, RANKS[order]);
-  const found = searchAllProducts(tables.product, query, rankOf);
+  const found = searchAllProducts(tables.product, query, rankOf).filter(
+    (product) => !isRemoved(product, tables.stock),
+  );
   return filter === 'all' && query.trim() !== ''
     ? found
     : found.filter(withLevel(tables, testFor(filter, found)));

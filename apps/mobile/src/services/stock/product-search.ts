@@ -56,7 +56,8 @@ export function onlyProductFor(products: Products, query: string): Product | und
 /** Another product, archived or not, that a product of this name may be a double of. */
 export function doubleOf(products: Products, name: string, ownId?: string): Product | undefined {
   const key = matchKey(name);
-  const isOther = ({ product }: Entry): boolean => product.id !== ownId;
+  const isOther = ({ product }: Entry): boolean =>
+    product.id !== ownId && !(product.removed && product.archived);
   const same = entriesOf(products).find((entry) => entry.key === key && isOther(entry));
   if (same) return same.product;
   const word = readGoodsName(name).words.find((each) => !/\d/.test(each)) ?? '';

@@ -1,5 +1,15 @@
-import { type ColumnRole, headingMeaningOf, isRepeatable, PACK_ROLES } from './headings';
+import { toLatinDigits } from '../../text/language';
+import { isBlankCell } from './cells';
+import {
+  type ColumnRole,
+  headingMeaningOf,
+  headsRowNumbers,
+  isRepeatable,
+  mayHeadSizes,
+  PACK_ROLES,
+} from './headings';
 import { LAST_ROW, UnusableFile } from './problems';
+import { isSize } from './unit-words';
 
 /** A CSV file, or one sheet of a workbook. Cells are trimmed, and empty rows keep their place. */
 export interface Table {
@@ -16,17 +26,24 @@ export interface Layout {
   headings: readonly string[];
   /** What each column holds, if it is to be imported. */
   roles: readonly (ColumnRole | undefined)[];
+  /** A column that may hold stock or sizes. It has no role until the user says which. */
+  unclearColumn?: number;
 }
 
 /** How far down a title and notes may push the headings. */
 export const TOP_ROWS = 50;
-const MAX_COLUMNS = 200;
+export const MAX_COLUMNS = 200;
 
 function rolesOf(headings: readonly string[]): (ColumnRole | undefined)[] {
   const meanings = headings.slice(0, MAX_COLUMNS).map(headingMeaningOf);
-  const hasPackSizes = meanings.some((meaning) => meaning?.role === 'packSize');
+  const found = new Set(meanings.map((meaning) => meaning?.role));
   return meanings.map((meaning, column) => {
-    if (!hasPackSizes && PACK_ROLES.some((role) => role === meaning?.role)) return undefined;
+    if (!found.has('packSize') && PACK_ROLES.some((role) => role === meaning?.role))
+      return undefined;
+    // A web shop's "Published" must not show products to this shop's partners.
+    if (meaning?.role === 'published' && !found.has('id')) return undefined;
+    if (meaning?.role === 'conversionRate' && !found.has('secondUnit')) return undefined;
+    if (meaning?.role === 'regularPrice' && !found.has('price')) return 'price';
     if (!meaning || isRepeatable(meaning.role)) return meaning?.role;
     const isBeaten = meanings.some(
       (rival, place) =>
@@ -68,7 +85,35 @@ export function layoutOf(table: Table): Layout {
     { length: Math.min(width, MAX_COLUMNS) },
     (_, column) => rows[firstRow - 1]?.[column] ?? '',
   );
-  return { table, firstRow, headings, roles: rolesOf(headings) };
+  const layout = { table, firstRow, headings, roles: rolesOf(headings) };
+  const unclearColumn = headings.findIndex(
+    (heading, column) => mayHeadSizes(heading) && filledCellsOf(layout, column).some(isSize),
+  );
+  if (unclearColumn < 0) return layout;
+  return { ...assignColumnRole(layout, unclearColumn, undefined), unclearColumn };
+}
+
+function filledCellsOf({ table, firstRow }: Layout, column: number): string[] {
+  return table.rows
+    .slice(firstRow)
+    .map((row) => row[column] ?? '')
+    .filter(Boolean);
+}
+
+/** A number, perhaps with a currency before it or a unit after it. */
+const FIGURE = /^(\p{Sc}|tk\.?|bdt)? ?-?\d[\d,. ]*(\/-|\/?[\p{L}\p{M}.\p{Sc}]{0,8})$/iu;
+
+/** The columns that hold mostly figures, not all zero, and are not imported. */
+export function unusedFigureColumns(layout: Layout): number[] {
+  return [...layout.headings.entries()].flatMap(([column, heading]) => {
+    if (layout.roles[column] || column === layout.unclearColumn || headsRowNumbers(heading))
+      return [];
+    const cells = filledCellsOf(layout, column).filter((cell) => !isBlankCell(cell));
+    const figures = cells.map(toLatinDigits).filter((cell) => FIGURE.test(cell));
+    const holdsFigures =
+      2 * figures.length >= cells.length && figures.some((cell) => /[1-9]/.test(cell));
+    return holdsFigures ? column : [];
+  });
 }
 
 /** The sheet that looks most like a product list. */
@@ -90,5 +135,6 @@ export function assignColumnRole(
     if (place === column) return role;
     return current && current === role && !isRepeatable(current) ? undefined : current;
   });
-  return { ...layout, roles };
+  const unclearColumn = column === layout.unclearColumn ? undefined : layout.unclearColumn;
+  return { ...layout, roles, unclearColumn };
 }

@@ -4,7 +4,7 @@ import type { Quantity } from '../../money/quantity';
 import { matchKey } from '../../text/search';
 import { hasBadCheckDigit } from '../barcode/code';
 import { distinctCodes, MAX_BARCODES, MAX_PACKS, type Pack, type Product } from '../product';
-import { PACK_UNITS } from '../units';
+import { DEFAULT_UNIT, isSoldLoose, PACK_UNITS } from '../units';
 import {
   type CellReader,
   readAmount,
@@ -19,10 +19,11 @@ import {
 } from './cells';
 import type { ColumnRole } from './headings';
 import type { RowReader } from './row-reader';
+import { withSecondUnit } from './second-unit';
 import { unitNamed, usualUnitFor } from './unit-words';
 
 /** A row's prices and quantities, with the one unit that they are all in. */
-interface RowFigures {
+export interface RowFigures {
   unit?: string;
   salePricePaisa?: Paisa;
   costPaisa?: Paisa;
@@ -63,7 +64,7 @@ function rowFiguresIn(reader: RowReader): RowFigures {
 
   const figures = {
     // Other programs write 0 for a price that nobody typed.
-    salePricePaisa: figure('price', readAmount) || undefined,
+    salePricePaisa: [figure('price', readAmount), figure('regularPrice', readAmount)].find(Boolean),
     costPaisa: figure('cost', readAmount) || undefined,
     wholesalePricePaisa: figure('wholesalePrice', readAmount) || undefined,
     stockQty: figure('stock', readStock),
@@ -72,11 +73,19 @@ function rowFiguresIn(reader: RowReader): RowFigures {
   return { ...figures, unit };
 }
 
+/** A pack with no price costs what its units do. */
+export type ListedPack = Omit<Pack, 'pricePaisa'> & { pricePaisa?: Paisa };
+
 /** What one row says about a product. What it leaves out stays as it is. */
-export interface Listing extends RowFigures, Partial<Omit<Product, 'updatedAt' | 'photoId'>> {
+export interface Listing
+  extends RowFigures, Partial<Pick<Product, 'id' | 'sku' | 'category' | 'published' | 'archived'>> {
   row: number;
   name: string;
   barcodes: string[];
+  /** All of the product's packs. */
+  packs?: ListedPack[];
+  /** One pack, to join those that the product has. */
+  extraPack?: ListedPack;
   /** Chooses the unit of a new product, when the row names none. */
   isByWeight?: boolean;
 }
@@ -96,10 +105,10 @@ function barcodesIn(reader: RowReader, role: 'barcodes' | 'packBarcodes', text: 
 }
 
 /** Gives all of the row's packs or none, so that one bad cell never removes a product's pack. */
-function packsIn(reader: RowReader, unit = ''): Pack[] | undefined {
+function packsIn(reader: RowReader, unit = ''): ListedPack[] | undefined {
   const taken = new Set([unit.toLowerCase()]);
   const names = reader.texts('packName').slice(0, MAX_PACKS);
-  const packs = names.flatMap((text, nth): Pack[] => {
+  const packs = names.flatMap((text, nth): ListedPack[] => {
     const name = reader.value('packName', readLabel, text);
     if (!name) return [];
     const key = matchKey(unitNamed(name));
@@ -109,19 +118,34 @@ function packsIn(reader: RowReader, unit = ''): Pack[] | undefined {
     }
     taken.add(key);
     const factor = reader.needed('packSize', readPackSize, reader.text('packSize', nth));
-    const pricePaisa = reader.needed('packPrice', readAmount, reader.text('packPrice', nth));
+    const price = reader.text('packPrice', nth);
+    const pricePaisa = reader.value('packPrice', readAmount, price);
     const wholesale = reader.text('packWholesalePrice', nth);
     const wholesalePricePaisa = reader.value('packWholesalePrice', readAmount, wholesale);
     const barcodes = barcodesIn(reader, 'packBarcodes', reader.text('packBarcodes', nth));
-    if (factor === undefined || pricePaisa === undefined) return [];
+    if (factor === undefined || (price && pricePaisa === undefined)) return [];
     return [{ name: unitNamed(name), factor, pricePaisa, wholesalePricePaisa, barcodes }];
   });
   return packs.length > 0 && packs.length === names.filter(Boolean).length ? packs : undefined;
 }
 
+function withSecondUnitIn(reader: RowReader, figures: RowFigures): RowFigures {
+  const { unit = DEFAULT_UNIT } = figures;
+  const named = reader.value('secondUnit', readLabel);
+  if (!named || unitNamed(named) === unit) return figures;
+  const rate = reader.needed('conversionRate', readPackSize);
+  if (rate === undefined) return figures;
+  const packed = withSecondUnit(figures, unitNamed(named), rate);
+  // Grams need no pack, since any part of a kg can be sold.
+  if (!packed && !isSoldLoose(unit)) {
+    reader.note({ role: 'secondUnit', text: named, cause: 'inexactPack', outcome: 'cellLeftOut' });
+  }
+  return packed ?? figures;
+}
+
 export function listingIn(reader: RowReader, name: string): Listing {
   const exportedId = reader.text('id').toLowerCase();
-  const figures = rowFiguresIn(reader);
+  const figures = withSecondUnitIn(reader, rowFiguresIn(reader));
   return {
     row: reader.row,
     name,

@@ -1,54 +1,59 @@
 import { compareText } from '../../text/order';
-import { matchKey } from '../../text/search';
-import { codeKey, hasBadCheckDigit } from '../barcode/code';
 import { hasGtinLength } from '../barcode/gtin';
 import type { Product } from '../product';
+import { identitiesOf, type Identity } from './identities';
 import type { Listing } from './listing';
-
-interface Identity {
-  id?: string;
-  sku?: string;
-  name: string;
-  codes: string[];
-  hasValidCode: boolean;
-}
 
 interface MatchRule {
   keysOf: (identity: Identity) => string[];
   rulesOut?: (listed: Identity, stored: Identity) => boolean;
 }
 
-function identityOf({ id, sku, name, barcodes }: Listing | Product): Identity {
-  return {
-    id,
-    sku: sku && matchKey(sku),
-    name: matchKey(name),
-    codes: barcodes.map(codeKey),
-    hasValidCode: !barcodes.every(hasBadCheckDigit),
-  };
+function shareCode(listed: Identity, stored: Identity): boolean {
+  return listed.codes.some((code) => stored.codes.includes(code));
 }
 
-/** A stored code with a bad check digit is ignored, since the file may be correcting it. */
 function codesDiffer(listed: Identity, stored: Identity): boolean {
-  const isShared = listed.codes.some((code) => stored.codes.includes(code));
-  return listed.codes.length > 0 && stored.hasValidCode && !isShared;
+  return listed.hasMakersCode && stored.hasMakersCode && !shareCode(listed, stored);
 }
 
-/** A spreadsheet drops the zeros that a SKU starts with. */
-function skusDiffer(...pair: [Identity, Identity]): boolean {
-  const [listed, stored] = pair.map(({ sku }) => sku?.replace(/^0+/, ''));
-  return listed !== undefined && stored !== undefined && listed !== stored;
+function skusDiffer(listed: Identity, stored: Identity): boolean {
+  return listed.sku !== undefined && stored.sku !== undefined && listed.sku !== stored.sku;
 }
+
+/** Whether one name is the other with words added, or with a slip of a letter or two put right. */
+function isReworded(one: string, other: string): boolean {
+  const [short, long] = one.length < other.length ? [one, other] : [other, one];
+  if (short.split(' ').every((word) => long.split(' ').includes(word))) return true;
+  let [start, end] = [0, 0];
+  while (start < short.length && short[start] === long[start]) start++;
+  while (start + end < short.length && short.at(-1 - end) === long.at(-1 - end)) end++;
+  const changed = long.slice(start, long.length - end);
+  return changed.length <= Math.min(2, long.length / 5) && !/\d/.test(changed);
+}
+
+/** A row number says where a row stands, and not what it is, so it needs other evidence. */
+function skuIsNotEnough(listed: Identity, stored: Identity): boolean {
+  if (codesDiffer(listed, stored)) return true;
+  const isAlike = listed.names.some((name) => stored.names.some((old) => isReworded(name, old)));
+  return listed.isNumbered && !isAlike && !shareCode(listed, stored);
+}
+
+const withNames = (names: string[], key: string | undefined): string[] =>
+  key === undefined ? [] : names.map((name) => `${name}\n${key}`);
 
 /** Most reliable first. An id or SKU with the name beats one alone, because people copy rows. */
 const MATCH_RULES: readonly MatchRule[] = [
-  { keysOf: ({ id, name }) => (id ? [`${id}\n${name}`] : []) },
+  { keysOf: ({ id, names }) => withNames(names, id) },
   { keysOf: ({ id }) => (id ? [id] : []) },
-  { keysOf: ({ sku, name }) => (sku ? [`${sku}\n${name}`] : []) },
-  { keysOf: ({ sku }) => (sku ? [sku] : []), rulesOut: codesDiffer },
-  { keysOf: ({ name, codes }) => [[name, ...codes].join('\n')], rulesOut: skusDiffer },
-  { keysOf: ({ name, codes }) => codes.map((code) => `${name}\n${code}`), rulesOut: skusDiffer },
-  { keysOf: ({ name }) => [name], rulesOut: (a, b) => skusDiffer(a, b) || codesDiffer(a, b) },
+  { keysOf: ({ sku, names }) => withNames(names, sku) },
+  {
+    keysOf: ({ names, codes }) => withNames(names, codes.join()),
+    rulesOut: (a, b) => skusDiffer(a, b) || codesDiffer(a, b),
+  },
+  { keysOf: ({ names, codes }) => codes.flatMap((code) => withNames(names, code)) },
+  { keysOf: ({ names }) => names, rulesOut: codesDiffer },
+  { keysOf: ({ sku }) => (sku ? [sku] : []), rulesOut: skuIsNotEnough },
   // A barcode alone can rename a product, so it must be a full product number.
   { keysOf: ({ codes }) => codes.filter(hasGtinLength), rulesOut: skusDiffer },
 ];
@@ -62,13 +67,12 @@ const MAX_TRIES = 100;
  */
 export function matchListings(
   listings: readonly Listing[],
-  products: Iterable<Product>,
+  products: readonly Product[],
 ): Map<Listing, Product> {
-  const oldestFirst = [...products].sort((a, b) => compareText(a.id, b.id));
-  const free = new Map(oldestFirst.map((product) => [product, identityOf(product)]));
   const matches = new Map<Listing, Product>();
-  if (free.size === 0) return matches;
-  const unmatched = new Map(listings.map((listing) => [listing, identityOf(listing)]));
+  if (products.length === 0) return matches;
+  const oldestFirst = [...products].sort((a, b) => compareText(a.id, b.id));
+  const { listed: unmatched, stored: free } = identitiesOf(listings, oldestFirst);
 
   for (const { keysOf, rulesOut } of MATCH_RULES) {
     if (free.size === 0 || unmatched.size === 0) break;

@@ -1,20 +1,26 @@
 import type { CountItem } from '../../documents/stock';
+import { matchKey } from '../../text/search';
 import { costOf, hasMoved, NO_STOCK, type StockLevel } from '../level';
 import { packsAtPrice } from '../packs';
-import { distinctCodes, MAX_BARCODES, packSchema, type Product, productSchema } from '../product';
-import { DEFAULT_UNIT } from '../units';
+import { isRemoved, type Product } from '../product';
+import { type Details, detailsOf, isSame } from './details';
 import type { Listing } from './listing';
 import { matchListings } from './match-listings';
 import type { RowProblem } from './problems';
 import type { ParsedTable } from './read-table';
-import { unitNamed } from './unit-words';
 
 interface ProductTables {
   product: ReadonlyMap<string, Product>;
   stock: ReadonlyMap<string, StockLevel>;
 }
 
-type Details = Omit<Product, 'id' | 'updatedAt'>;
+type Counted = Pick<CountItem, 'qty' | 'unitCostPaisa'>;
+
+/** Which of the books' known figures give way to the file's. Missing ones are always filled in. */
+export interface Replacing {
+  stock?: boolean;
+  cost?: boolean;
+}
 
 /** What the import does with one row. */
 export interface ImportStep {
@@ -23,75 +29,59 @@ export interface ImportStep {
   stored?: Product;
   details: Details;
   isEdited: boolean;
-  count: Omit<CountItem, 'productId'>;
+  /** The stock and cost in the books now, where they are known. */
+  known: Counted;
+  /** The stock and cost to set. */
+  count: Counted;
   result: 'added' | 'updated' | 'unchanged';
 }
 
 export interface ImportPlan {
   steps: ImportStep[];
   problems: RowProblem[];
-  /** How many products have a stock or cost that the file disagrees with. */
-  stockDisagreements: number;
+  /** How many products have a stock, and a cost, that the file disagrees with. */
+  disagreements: Record<keyof Replacing, number>;
 }
 
-const COMPARED = Object.keys({
-  ...productSchema.omit({ id: true, updatedAt: true }).shape,
-  ...packSchema.shape,
-});
-
-/** Keeps the shop's own spelling of a unit when the file names the same unit. */
-function keepWord(unit: string, stored: string | undefined): string {
-  return stored !== undefined && unitNamed(stored) === unit ? stored : unit;
+function disagree(listed: number | undefined, known: number | undefined): boolean {
+  return listed !== undefined && known !== undefined && listed !== known;
 }
 
-function detailsOf(listing: Listing, stored: Product | undefined): Details {
-  // Our own export lists all of a product's codes. Any other file may know only one of them.
-  const isWholeList = listing.id === stored?.id && listing.barcodes.length > 0;
-  const barcodes = isWholeList
-    ? listing.barcodes
-    : distinctCodes([...(stored?.barcodes ?? []), ...listing.barcodes]).slice(0, MAX_BARCODES);
-  const packs = listing.packs?.map((pack, nth) => ({
-    ...pack,
-    name: keepWord(pack.name, stored?.packs[nth]?.name),
-  }));
-  const unit = listing.unit ?? stored?.unit ?? (listing.isByWeight ? 'kg' : DEFAULT_UNIT);
-  return {
-    name: listing.name,
-    unit: keepWord(unit, stored?.unit),
-    salePricePaisa: listing.salePricePaisa ?? stored?.salePricePaisa ?? 0,
-    wholesalePricePaisa: listing.wholesalePricePaisa ?? stored?.wholesalePricePaisa,
-    lowStockAt: listing.lowStockAt ?? stored?.lowStockAt,
-    category: listing.category ?? stored?.category,
-    sku: listing.sku ?? stored?.sku,
-    photoId: stored?.photoId,
-    barcodes,
-    packs: packs ?? (stored ? packsAtPrice(stored, listing.salePricePaisa) : []),
-    published: listing.published ?? stored?.published ?? false,
-    archived: listing.archived ?? stored?.archived ?? false,
-  };
-}
-
-/** A missing stock or cost is always filled in. A known one is replaced only if `mayReplace`. */
-function countOf(listing: Listing, level: StockLevel, mayReplace: boolean): ImportStep['count'] {
-  const taken = (listed: number | undefined, stored: number | undefined): number | undefined =>
-    stored === undefined || (mayReplace && listed !== stored) ? listed : undefined;
-  return {
-    qty: taken(listing.stockQty, hasMoved(level) ? level.stockQty : undefined),
-    unitCostPaisa: taken(listing.costPaisa, costOf(level)),
-  };
+function figureToSet(listed?: number, known?: number, mayReplace = false): number | undefined {
+  return known === undefined || (mayReplace && listed !== known) ? listed : undefined;
 }
 
 function stepFor(
   listing: Listing,
   stored: Product | undefined,
-  count: ImportStep['count'],
+  level: StockLevel,
+  replacing: Replacing,
 ): ImportStep {
   const details = detailsOf(listing, stored);
-  if (!stored) return { listing, details, count, isEdited: true, result: 'added' };
-  const isEdited = JSON.stringify(details, COMPARED) !== JSON.stringify(stored, COMPARED);
+  const known = { qty: level.isTracked ? level.stockQty : undefined, unitCostPaisa: costOf(level) };
+  const count = {
+    qty: figureToSet(listing.stockQty, known.qty, replacing.stock),
+    unitCostPaisa: figureToSet(listing.costPaisa, known.unitCostPaisa, replacing.cost),
+  };
+  if (!stored) return { listing, details, known, count, isEdited: true, result: 'added' };
+  const isEdited = !isSame(details, stored);
   const isCounted = (count.qty ?? count.unitCostPaisa) !== undefined;
   const result = isEdited || isCounted ? 'updated' : 'unchanged';
-  return { listing, stored, details, count, isEdited, result };
+  return { listing, stored, details, known, count, isEdited, result };
+}
+
+export function changesUnit({ stored, details }: ImportStep): boolean {
+  return stored !== undefined && stored.unit !== details.unit;
+}
+
+/**
+ * A row in another unit with the same price or stock only puts the unit's name right: the 20 pieces
+ * were 20 kg all along. With other figures it may mean sacks of the goods that are counted in kg.
+ */
+function onlyRenamesUnit({ listing, stored, details, known }: ImportStep): boolean {
+  if (listing.stockQty && listing.stockQty === known.qty) return true;
+  if (listing.salePricePaisa === undefined && disagree(listing.stockQty, known.qty)) return false;
+  return details.salePricePaisa === stored?.salePricePaisa;
 }
 
 /** Reports each new product priced at ৳0, reusing the price cell's problem if it has one. */
@@ -112,30 +102,66 @@ function withZeroPrices(
   return [...named, ...zeroPriced.values()].sort((a, b) => a.row - b.row);
 }
 
+/** What may surprise the user about a product that the shop already has. */
+function warningsOf({ listing, stored, details }: ImportStep): RowProblem[] {
+  if (!stored) return [];
+  const warning = { row: listing.row, name: listing.name, outcome: 'kept' } as const;
+  const warnings: RowProblem[] = [];
+  if (details.archived && !listing.archived) warnings.push({ ...warning, cause: 'archived' });
+  const isPackLeftBehind = packsAtPrice(stored, details.salePricePaisa).some((following, nth) => {
+    const before = stored.packs[nth]?.pricePaisa;
+    return following.pricePaisa !== before && details.packs[nth]?.pricePaisa === before;
+  });
+  if (isPackLeftBehind) warnings.push({ ...warning, cause: 'oldPackPrice' });
+  return warnings;
+}
+
+/** Reports each new product that shares its name or SKU with a product that no row found. */
+function possibleDoubles(steps: readonly ImportStep[], products: Product[]): RowProblem[] {
+  const keysOf = ({ name, sku }: Details): string[] =>
+    sku ? [matchKey(name), `\n${matchKey(sku)}`] : [matchKey(name)];
+  const found = new Set(steps.map(({ stored }) => stored));
+  const unfound = new Map(
+    products
+      .filter((product) => !found.has(product))
+      .flatMap((product) => keysOf(product).map((key) => [key, product.name] as const)),
+  );
+  if (unfound.size === 0) return [];
+  return steps.flatMap(({ stored, details, listing: { row, name } }): RowProblem[] => {
+    const [text] = stored ? [] : keysOf(details).flatMap((key) => unfound.get(key) ?? []);
+    return text ? [{ row, name, text, cause: 'mayBeDouble', outcome: 'addedAsNew' }] : [];
+  });
+}
+
+/** `tradedIds` are products with a move other than a count. Sales show in the level anyway. */
 export function planImport(
   reading: ParsedTable,
   tables: ProductTables,
-  replacesStock = false,
+  replacing: Replacing = {},
+  tradedIds?: ReadonlySet<string>,
 ): ImportPlan {
-  const matches = matchListings(reading.listings, tables.product.values());
+  const products = [...tables.product.values()].filter((each) => !isRemoved(each, tables.stock));
+  const matches = matchListings(reading.listings, products);
   const problems = [...reading.problems];
   const steps: ImportStep[] = [];
-  let stockDisagreements = 0;
+  const disagreements = { stock: 0, cost: 0 };
 
   for (const listing of reading.listings) {
-    const { row, name, unit } = listing;
     const stored = matches.get(listing);
     const level = (stored && tables.stock.get(stored.id)) ?? NO_STOCK;
-    if (stored && unit && keepWord(unit, stored.unit) !== stored.unit && hasMoved(level)) {
+    const step = stepFor(listing, stored, level, replacing);
+    const isTraded = level.saleCount > 0 || (stored && tradedIds?.has(stored.id)) === true;
+    if (changesUnit(step) && hasMoved(level) && (isTraded || !onlyRenamesUnit(step))) {
       // The row's price and stock are in its own unit too, so none of it can be used.
+      const { row, name } = listing;
       problems.push({ row, name, cause: 'unitFixed', outcome: 'rowLeftOut' });
       continue;
     }
-    const [filling, replacing] = [countOf(listing, level, false), countOf(listing, level, true)];
-    if (filling.qty !== replacing.qty || filling.unitCostPaisa !== replacing.unitCostPaisa) {
-      stockDisagreements++;
-    }
-    steps.push(stepFor(listing, stored, replacesStock ? replacing : filling));
+    if (disagree(listing.stockQty, step.known.qty)) disagreements.stock++;
+    if (disagree(listing.costPaisa, step.known.unitCostPaisa)) disagreements.cost++;
+    problems.push(...warningsOf(step));
+    steps.push(step);
   }
-  return { steps, problems: withZeroPrices(problems, steps), stockDisagreements };
+  const all = [...problems, ...possibleDoubles(steps, products)];
+  return { steps, problems: withZeroPrices(all, steps), disagreements };
 }

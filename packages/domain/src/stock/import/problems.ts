@@ -2,11 +2,14 @@ import type { FieldProblem } from '../../fields/problem';
 import type { ColumnRole } from './headings';
 
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
+/** A workbook is a zip archive, and a small one can hold more than a phone's memory. */
+export const MAX_UNZIPPED_BYTES = 100 * 1024 * 1024;
 export const MAX_ROWS = 20_000;
 /** The lowest row that may be filled, counting one row of headings. */
 export const LAST_ROW = MAX_ROWS + 1;
 
-type FileProblem = 'tooLarge' | 'tooManyRows' | 'notATable' | 'damaged' | 'empty' | 'openQuote';
+type FileProblem =
+  'tooLarge' | 'tooLargeUnzipped' | 'tooManyRows' | 'notATable' | 'damaged' | 'empty' | 'openQuote';
 
 /** A file that nothing can be taken from. */
 export class UnusableFile extends Error {
@@ -35,7 +38,13 @@ export type CellProblem =
   | 'splitFigure'
   | 'otherUnit'
   | 'unitGuessed'
-  | 'unitFixed';
+  | 'unitFixed'
+  | 'inexactPack'
+  | 'oldPackPrice'
+  | 'repeatedRow'
+  | 'repeatedName'
+  | 'mayBeDouble'
+  | 'archived';
 
 export interface RowProblem {
   /** As a spreadsheet numbers it. */
@@ -44,6 +53,8 @@ export interface RowProblem {
   role?: ColumnRole;
   /** The cell as the file has it. */
   text?: string;
+  /** The earlier row that this one repeats. */
+  earlierRow?: number;
   cause: CellProblem;
-  outcome: 'rowLeftOut' | 'cellLeftOut' | 'kept' | 'zeroPrice';
+  outcome: 'rowLeftOut' | 'cellLeftOut' | 'kept' | 'zeroPrice' | 'addedAsNew';
 }

@@ -5,6 +5,7 @@ import type { ColumnRole } from './headings';
 import type { Layout } from './layout';
 import { type Listing, listingIn } from './listing';
 import type { CellProblem, RowProblem } from './problems';
+import { RepeatFinder } from './repeats';
 import { columnsOf, RowReader } from './row-reader';
 
 export interface ParsedTable {
@@ -28,11 +29,18 @@ function overflowTest({ table, firstRow }: Layout): (cells: readonly string[]) =
     (cells.findLastIndex(Boolean) >= width || (mayHaveSplit && SPLIT_FIGURE.test(cells.join())));
 }
 
+/** Exports fill in "Default Title" (Shopify) or "Regular" (Square) for an item with no variants. */
+function variantIn(reader: RowReader): string {
+  const options = reader.texts('option').filter((option) => !/^(default( title)?)?$/i.test(option));
+  return options.join(' / ') || reader.text('variation').replace(/^(regular|default|dummy)$/i, '');
+}
+
 /** Reads a table's rows in order, as many at a time as it is asked for. */
 export class TableReader {
   readonly reading: ParsedTable = { listings: [], problems: [] };
-  /** Loyverse names an item on its first row only, and ties its other variants to it by handle. */
+  /** Loyverse and Shopify name an item on its first row only, and tie its variants to it by handle. */
   private readonly items = new Map<string, Listing>();
+  private readonly repeats = new RepeatFinder();
   private readonly columns: ReturnType<typeof columnsOf>;
   private readonly overflows: ReturnType<typeof overflowTest>;
   private rowsRead: number;
@@ -60,6 +68,9 @@ export class TableReader {
     const cause = this.problemOf(reader) ?? (text ? 'splitFigure' : undefined);
     if (cause) reader.note({ cause, text, outcome: 'rowLeftOut' });
     const listing = cause ? undefined : this.listingOf(reader);
+    const repeat = listing && this.repeats.check(listing);
+    if (repeat) this.reading.problems.push(repeat);
+    if (repeat?.outcome === 'rowLeftOut') return;
     if (listing) this.reading.listings.push(listing);
     for (const problem of reader.problems) {
       const name = listing?.name ?? reader.text('name');
@@ -80,7 +91,9 @@ export class TableReader {
     const handle = reader.text('handle');
     const item = reader.text('name') ? undefined : this.items.get(handle);
     const itemName = item?.name ?? reader.text('name');
-    const options = reader.texts('option').filter(Boolean).join(' / ');
+    const options = variantIn(reader);
+    // Shopify gives each further photo of an item a row of its own.
+    if (item && !options && !reader.text('price') && !reader.text('sku')) return undefined;
     const fullName = itemName && options ? `${itemName} (${options})` : itemName;
     const name = reader.needed('name', readName, fullName);
     if (!name) return undefined;

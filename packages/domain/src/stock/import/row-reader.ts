@@ -1,6 +1,6 @@
 import { toLatinDigits } from '../../text/language';
 import { type CellReader, isBlankCell } from './cells';
-import type { ColumnRole } from './headings';
+import { type ColumnRole, PACK_ROLES } from './headings';
 import type { Layout } from './layout';
 import type { RowProblem } from './problems';
 import { unitInHeading } from './unit-words';
@@ -35,6 +35,13 @@ export function columnsOf(layout: Layout): Columns {
   for (const column of [...roles.keys()].sort((a, b) => (numbers[a] ?? 0) - (numbers[b] ?? 0))) {
     const role = roles[column];
     if (role) (places[role] ??= []).push(column);
+  }
+  // With "Pack price 1" deleted from a sheet, "Pack price 2" still belongs to the second pack.
+  const packNumbers = [...new Set(places.packName?.map((column) => numbers[column]))];
+  for (const role of packNumbers.length > 1 ? PACK_ROLES : []) {
+    places[role] = packNumbers.map((number) =>
+      roles.findIndex((each, column) => each === role && numbers[column] === number),
+    );
   }
   const figures = FIGURES.flatMap((role) => places[role] ?? []);
   return { places, units: headings.map(unitInHeading), decimalMark: markIn(layout, figures) };

@@ -1,10 +1,10 @@
 import { matchKey } from '../../text/search';
-import { DEFAULT_UNIT, type UsualUnit } from '../units';
+import { DEFAULT_UNIT, isSoldLoose, type UsualUnit } from '../units';
 
 const SPELLINGS: Record<UsualUnit, string> = {
-  piece: 'pieces pc pcs each ea no nos unit units পিস পিছ টি টা',
+  piece: 'pieces pc pcs each ea no nos numbers unit units পিস পিছ টি টা',
   kg: 'kgs kilo kilogram kilograms কেজি কিলো কিলোগ্রাম',
-  gram: 'grams g gm gms গ্রাম',
+  gram: 'grams grammes g gm gms গ্রাম',
   litre: 'litres liter liters l lt ltr ltrs লিটার',
   packet: 'packets pkt pkts প্যাকেট',
   bottle: 'bottles btl বোতল',
@@ -18,7 +18,7 @@ const SPELLINGS: Record<UsualUnit, string> = {
   hali: 'হালি',
   tray: 'trays ট্রে',
   strip: 'strips পাতা',
-  bundle: 'bundles আঁটি',
+  bundle: 'bundles bdl আঁটি',
   tin: 'tins টিন',
 };
 
@@ -41,6 +41,14 @@ export function unitInHeading(heading: string): string | undefined {
   return named.length === 1 && unit !== DEFAULT_UNIT ? unit : undefined;
 }
 
+/** Some exports give a unit's short form after it: "KILOGRAMS (Kg)". */
 export function unitNamed(word: string): string {
-  return usualUnitFor(word) ?? word;
+  const [long, short] = word.split(/[()]/, 2).map(usualUnitFor);
+  return long && (short === long || !word.includes('(')) ? long : word;
+}
+
+/** A weight or a volume, such as "২ কেজি" or "500ml". */
+export function isSize(text: string): boolean {
+  const [, word = ''] = /^[\d.,/]+ ?(\D+)$/.exec(matchKey(text)) ?? [];
+  return /^(ml|mg|মিলি)/.test(word) || isSoldLoose(unitNamed(word));
 }

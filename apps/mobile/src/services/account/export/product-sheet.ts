@@ -1,6 +1,7 @@
 import { type ColumnRole, PACK_ROLES } from '@jorakhata/domain/stock/import/headings';
 import { costOf, type StockLevel } from '@jorakhata/domain/stock/level';
-import type { Pack, Product } from '@jorakhata/domain/stock/product';
+import { followsUnitPrice } from '@jorakhata/domain/stock/packs';
+import { isRemoved, type Pack, type Product } from '@jorakhata/domain/stock/product';
 import { compareText } from '@jorakhata/domain/text/order';
 import type { TFunction } from 'i18next';
 import { levelOf } from '@/database/selectors';
@@ -8,10 +9,15 @@ import type { BooksState } from '@/database/state';
 import type { Format } from '@/language/format';
 import { amountCell, type Cell, mapBatches, quantityCell, type Worksheet } from './worksheet';
 
-const PACK_CELLS: Record<(typeof PACK_ROLES)[number], (pack: Pack, format: Format) => Cell> = {
+const PACK_CELLS: Record<
+  (typeof PACK_ROLES)[number],
+  (pack: Pack, format: Format, product: Product) => Cell
+> = {
   packName: ({ name }, format) => format.unit(name),
   packSize: ({ factor }) => quantityCell(factor),
-  packPrice: ({ pricePaisa }) => amountCell(pricePaisa),
+  // Left empty, the price goes on following the unit price when that is changed in the file.
+  packPrice: (pack, _, { salePricePaisa }) =>
+    followsUnitPrice(pack, salePricePaisa) ? undefined : amountCell(pack.pricePaisa),
   packWholesalePrice: ({ wholesalePricePaisa }) => amountCell(wholesalePricePaisa),
   packBarcodes: barcodesCell,
 };
@@ -39,7 +45,9 @@ export function productSheet(state: BooksState, t: TFunction, format: Format): W
     ['id', ({ id }) => id],
   ];
 
-  const products = [...state.product.values()].sort((a, b) => compareText(a.name, b.name));
+  const products = [...state.product.values()]
+    .filter((product) => !isRemoved(product, state.stock))
+    .sort((a, b) => compareText(a.name, b.name));
   const packCount = products.reduce((most, { packs }) => Math.max(most, packs.length), 1);
   const packHeadings = Array.from({ length: packCount }, (_, index) =>
     PACK_ROLES.map((role) => `${t(`stock.import.column.${role}`)} ${format.digits(index + 1)}`),
@@ -55,7 +63,7 @@ export function productSheet(state: BooksState, t: TFunction, format: Format): W
       [
         ...columns.map(([, cellOf]) => cellOf(product, levelOf(state, product.id))),
         ...product.packs.flatMap((pack) =>
-          PACK_ROLES.map((role) => PACK_CELLS[role](pack, format)),
+          PACK_ROLES.map((role) => PACK_CELLS[role](pack, format, product)),
         ),
       ],
     ]),

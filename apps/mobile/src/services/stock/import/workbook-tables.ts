@@ -1,7 +1,8 @@
 import { type CellObject, read, type WorkBook, type WorkSheet } from '@e965/xlsx';
-import { type Table, TOP_ROWS } from '@jorakhata/domain/stock/import/layout';
+import { MAX_COLUMNS, type Table, TOP_ROWS } from '@jorakhata/domain/stock/import/layout';
 import { LAST_ROW, UnusableFile } from '@jorakhata/domain/stock/import/problems';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, type Unzipped, zipSync } from 'fflate';
+import { unzipWorkbook } from './unzip-workbook';
 
 /** A spreadsheet keeps fifteen digits of a number, and shows zeros for the rest. */
 const DIGITS_KEPT = 15;
@@ -17,11 +18,18 @@ function textOf(cell: CellObject | undefined): string {
   return String(Number(cell.v.toPrecision(DIGITS_KEPT)));
 }
 
+/** A formatted but empty cell can stand as far out as column 16,384, so a row ends with its text. */
+function textsOf(row: readonly CellObject[] = []): string[] {
+  const texts = Array.from(row.slice(0, MAX_COLUMNS), textOf);
+  return texts.slice(0, texts.findLastIndex(Boolean) + 1);
+}
+
 function rowsOf(sheet: WorkSheet | undefined): string[][] {
   const cells = sheet?.['!data'] ?? [];
-  const rows = Array.from(cells, (row: CellObject[] | undefined) => Array.from(row ?? [], textOf));
+  const rows = Array.from(cells, textsOf);
   // A cell merged down a column, as a category often is, holds for each of its rows.
   for (const { s: start, e: end } of sheet?.['!merges'] ?? []) {
+    if (start.c >= MAX_COLUMNS) continue;
     for (const row of rows.slice(start.r + 1, end.r + 1)) {
       if (!row.some(Boolean)) continue;
       while (row.length < start.c) row.push('');
@@ -34,15 +42,17 @@ function rowsOf(sheet: WorkSheet | undefined): string[][] {
 function open(bytes: Uint8Array, sheetRows: number): WorkBook {
   try {
     const isZip = bytes[0] === 0x50;
-    return read(isZip ? withLongSheetsCut(bytes) : bytes, {
+    // The parser would unzip without a limit, so it gets the checked parts, stored uncompressed.
+    const checked = isZip ? zipSync(withLongSheetsCut(unzipWorkbook(bytes)), { level: 0 }) : bytes;
+    return read(checked, {
       dense: true,
       cellDates: true,
       cellHTML: false,
       sheetStubs: true,
       sheetRows,
     });
-  } catch {
-    throw new UnusableFile('damaged');
+  } catch (error) {
+    throw error instanceof UnusableFile ? error : new UnusableFile('damaged');
   }
 }
 
@@ -73,10 +83,9 @@ function topOf(sheet: Uint8Array): string {
  * The .xlsx with each over-long sheet cut down to its headings and one row past the limit. That is
  * enough to refuse such a sheet, and spares the parser the rest of its cells and their texts.
  */
-function withLongSheetsCut(bytes: Uint8Array): Uint8Array {
-  const files = unzipSync(bytes);
+function withLongSheetsCut(files: Unzipped): Unzipped {
   const sheets = Object.entries(files).filter(([path]) => /worksheets\/[^/]+\.xml$/.test(path));
-  if (!sheets.some(([, sheet]) => isTooLong(sheet))) return bytes;
+  if (!sheets.some(([, sheet]) => isTooLong(sheet))) return files;
 
   const texts = files[TEXTS] && strFromU8(files[TEXTS]).replace('</sst>', '').split('<si').slice(1);
   const kept: string[] = [];
@@ -88,5 +97,5 @@ function withLongSheetsCut(bytes: Uint8Array): Uint8Array {
     files[path] = strToU8(texts ? xml.replace(TEXT_NUMBER, renumbered) : xml);
   }
   if (texts) files[TEXTS] = strToU8(`<sst>${kept.join('')}</sst>`);
-  return zipSync(files, { level: 0 });
+  return files;
 }
