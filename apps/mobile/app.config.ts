@@ -49,6 +49,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './android-plugin.cjs',
+    'expo-background-task',
     ['expo-camera', { recordAudioAndroid: false }],
     'expo-contacts',
     'expo-image-picker',

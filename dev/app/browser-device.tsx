@@ -26,6 +26,7 @@ export const browserDevice: Device = {
   connectivity: connectivityTo(apiUrl),
   crashes: { report: (error) => reportError(error) },
   SwitcherGuard: () => null,
+  runInBackground: () => Promise.resolve(),
 
   speech: {
     start(_, listener) {

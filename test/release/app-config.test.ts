@@ -48,6 +48,11 @@ test('Android has room for years of books, and does not back them up', () => {
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
 });
 
+test('iOS may sync in the background', () => {
+  expect(infoPlist.UIBackgroundModes).toContain('processing');
+  expect(infoPlist.BGTaskSchedulerPermittedIdentifiers).toHaveLength(1);
+});
+
 test('both platforms may ask whether WhatsApp is installed', () => {
   expect(JSON.stringify(manifest.queries)).toContain('{"android:scheme":"whatsapp"}');
   expect(infoPlist.LSApplicationQueriesSchemes).toContain('whatsapp');

@@ -4,10 +4,15 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import type { Device } from '@/device/device';
 import { App } from '@/navigation/App';
+import { syncInBackground } from '@/services/sync/background';
 
 export function start(device: Device): void {
   // The phone would otherwise take its splash screen away at the first view, before the books open.
   void preventAutoHideAsync();
+  // Not in a screen: when the system starts the app for this, none is mounted.
+  device
+    .runInBackground(() => syncInBackground(device))
+    .catch((error: unknown) => device.crashes.report(error));
   registerRootComponent(function Jorakhata(): ReactNode {
     return <App device={device} />;
   });

@@ -155,6 +155,8 @@ export interface Device extends CoreDevice {
   messenger: Messenger;
   addressBook: AddressBook;
   sharer: Sharer;
+  /** Has the system run the work now and then while the app is closed. Call it at every launch. */
+  runInBackground(work: () => Promise<void>): Promise<void>;
   pickFile(): Promise<PickedFile | undefined>;
   /** Shows the platform's calendar for as long as it is mounted. */
   DayPicker: ComponentType<DayPickerProps>;

@@ -5,6 +5,7 @@ import { getLocales } from 'expo-localization';
 import uuid from 'react-native-uuid';
 import { z } from 'zod';
 import { addressBook } from './adapters/address-book';
+import { runInBackground } from './adapters/background-task';
 import { biometrics } from './adapters/biometrics';
 import { connectivityTo } from './adapters/connectivity';
 import { crashReporter } from './adapters/crash-reporter';
@@ -56,6 +57,7 @@ export function realDevice(): Device {
     messenger,
     addressBook,
     sharer,
+    runInBackground,
     pickFile,
     DayPicker,
     SwitcherGuard,

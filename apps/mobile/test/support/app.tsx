@@ -42,6 +42,7 @@ export function launch(core: NodeDevice, path = '') {
     messenger: { hasWhatsApp: async () => true, async composeSms() {}, async composeWhatsApp() {} },
     addressBook: { pick: async () => undefined },
     sharer: { async shareText() {}, async shareFile() {}, forgetFile() {}, async print() {} },
+    async runInBackground() {},
     pickFile: async () => undefined,
     DayPicker: () => null,
     SwitcherGuard,

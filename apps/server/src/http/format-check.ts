@@ -19,8 +19,8 @@ export function NeedsNoFormat(): MethodDecorator {
  * older app takes those refusals as final, and would drop the call from its outbox.
  */
 export const checkFormat: preParsingHookHandler = (request, reply, _, done) => {
-  if (request.routeOptions.config.needsNoFormat) return done();
   if (request.headers[FORMAT_HEADER] !== API_FORMAT) {
+    if (request.routeOptions.config.needsNoFormat) return done();
     const advice = `Update the app, or use that format and send the header "${FORMAT_HEADER}: ${API_FORMAT}".`;
     return done(new Refusal('updateNeeded', `This server speaks format ${API_FORMAT}. ${advice}`));
   }

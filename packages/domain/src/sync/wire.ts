@@ -17,3 +17,6 @@ export const COMPRESS_FROM_BYTES = 300;
 export const doneSchema = z.object({ done: z.literal(true) });
 
 export const healthSchema = z.object({ status: z.literal('ok') });
+
+/** How often an open app checks that the server can still be reached. */
+export const HEALTH_PROBE_SECONDS = 300;

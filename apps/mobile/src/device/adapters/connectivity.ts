@@ -1,3 +1,4 @@
+import { API_FORMAT, FORMAT_HEADER, HEALTH_PROBE_SECONDS } from '@jorakhata/domain/sync/wire';
 import { addEventListener, configure } from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import type { Connectivity } from '../device';
@@ -7,6 +8,10 @@ export function connectivityTo(apiUrl: string): Connectivity {
   configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: ({ status }) => Promise.resolve(status === 200),
+    reachabilityHeaders: { [FORMAT_HEADER]: API_FORMAT },
+    reachabilityLongTimeout: HEALTH_PROBE_SECONDS * 1000,
+    // A probe waits behind an upload on a slow link. Its failure would restart what is on its way.
+    reachabilityRequestTimeout: 60_000,
     useNativeReachability: false,
   });
 

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { AppState } from 'react-native';
 import type { Notifier } from '../device';
 
 const channelId = 'alerts';
@@ -36,7 +37,8 @@ export function localNotifier(): Notifier {
         importance,
       });
       const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-      if (granted || !canAskAgain) return granted;
+      // With no screen to ask on, Android would record the request as refused for good.
+      if (granted || !canAskAgain || AppState.currentState === 'background') return granted;
       answer ??= Notifications.requestPermissionsAsync();
       return (await answer).granted;
     },

@@ -8,6 +8,7 @@ import { TableMap } from '@/database/table-map';
 import type { Unsubscribe } from '@/device/device';
 import { runAction } from '../action';
 import { reportUnexpected } from '../errors';
+import { trackAlert } from '../pending-alerts';
 import type { ShopSession } from '../shop-session';
 import {
   cancelCollectionAlerts,
@@ -46,10 +47,11 @@ export function watchCollections(shop: ShopSession): Unsubscribe {
 
   function check(): void {
     if (inTurn.pendingCount > 0) return;
-    inTurn(reconcile).catch((error: unknown) => {
+    const scheduling = inTurn(reconcile).catch((error: unknown) => {
       scheduled = undefined;
       reportUnexpected(crashes, error);
     });
+    trackAlert(scheduling);
   }
 
   const stops = [

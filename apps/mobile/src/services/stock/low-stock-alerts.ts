@@ -10,6 +10,7 @@ import type { Unsubscribe } from '@/device/device';
 import { formatFor } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
 import { notificationText } from '../notification-text';
+import { trackAlert } from '../pending-alerts';
 import type { ShopSession } from '../shop-session';
 
 /**
@@ -21,9 +22,10 @@ export function watchLowStock(shop: ShopSession): Unsubscribe {
   return shop.books.state.subscribe((after, before) => {
     if (!before.position.isRestored) return;
     if (after.stock === before.stock && after.product === before.product) return;
-    crossingsOf(shop.books, before, after)
-      .then((crossed) => inTurn(() => announceLowStock(shop, after, crossed)))
-      .catch((error: unknown) => shop.device.crashes.report(error));
+    const raising = crossingsOf(shop.books, before, after).then((crossed) =>
+      inTurn(() => announceLowStock(shop, after, crossed)),
+    );
+    trackAlert(raising.catch((error: unknown) => shop.device.crashes.report(error)));
   });
 }
 

@@ -3,11 +3,14 @@ import { Unreachable } from '../api';
 /** Long enough that latency costs little, and short enough that a dropped call loses little. */
 const TARGET_MS = 15_000;
 const FASTEST_GROWTH = 4;
+const GROWTH_STEP = 0.25;
 const SMALLEST_SHARE = 1 / 100;
 
 /** How much one call should carry. It follows what has lately got through, and how quickly. */
 export class BatchSize {
   current: number;
+  /** Recovers slowly after a failure, or every other call would be too large again. */
+  private maxGrowth = FASTEST_GROWTH;
 
   constructor(private readonly largest: number) {
     this.current = largest;
@@ -18,12 +21,16 @@ export class BatchSize {
     const elapsedMs = startStopwatch();
     try {
       const reply = await call();
-      const growth = Math.min(TARGET_MS / elapsedMs(), FASTEST_GROWTH);
+      const growth = Math.min(TARGET_MS / elapsedMs(), this.maxGrowth);
+      this.maxGrowth = Math.min(this.maxGrowth + GROWTH_STEP, FASTEST_GROWTH);
       // A small call that went quickly says nothing against larger ones.
       this.resize(growth < 1 ? size * growth : Math.max(size * growth, this.current));
       return reply;
     } catch (error) {
-      if (error instanceof Unreachable) this.resize(size / 2);
+      if (error instanceof Unreachable) {
+        this.resize(size / 2);
+        this.maxGrowth = 1;
+      }
       throw error;
     }
   }

@@ -8,6 +8,7 @@ import { type Format, formatFor } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
 import { joinWithDots } from '@/language/join-with-dots';
 import { notificationText } from '../notification-text';
+import { trackAlert } from '../pending-alerts';
 import type { ShopSession } from '../shop-session';
 import { readRejectedRequests } from './rejected-requests';
 import { eventText, kindText, partnerName, proposalText } from './wording';
@@ -50,7 +51,8 @@ export function watchInbox(shop: ShopSession): Unsubscribe {
     );
     const refused = new Map([...state.refused].filter(([key]) => !seen.refused.has(key)));
     if (!isRestore) {
-      notify(shop, { proposals, links, refused }).catch((error) => device.crashes.report(error));
+      const raising = notify(shop, { proposals, links, refused });
+      trackAlert(raising.catch((error: unknown) => device.crashes.report(error)));
     }
     seenVersion = Math.max(seenVersion, state.position.cursor);
     seen = state;
