@@ -1,5 +1,8 @@
+import { shiftDay } from '@jorakhata/domain/calendar';
 import { ledgerOf } from '@/database/history';
-import { addCustomer } from '../../test/support/phones';
+import { changeContact } from '@/services/ledger/contacts';
+import { addCustomer, due, enter, link } from '../../test/support/phones';
+import { agree, waiting } from '../../test/support/proposals';
 import type { Handset } from '../support/handset';
 import { BANGLA, expect, expectSynced, LOOKS, newShop, test } from '../support/test';
 
@@ -42,7 +45,77 @@ for (const look of LOOKS) {
       { changePaisa: 25_000, source: 'voice' },
     ]);
   });
+
+  test(`an archived contact, bKash and yesterday are heard, and the entry can be moved (${look.language})`, async ({
+    open,
+  }) => {
+    const { shop, ids } = await shopWith('Jalil', 'Salma');
+    await changeContact(shop, ids[0], { archived: true });
+    await shop.sync.once();
+    const app = await open(shop, { ...look, path: '/voice' });
+    const { t, format } = app;
+    const today = shop.clock.today();
+    const saved = [{ changePaisa: -100_000, mode: 'mobile', date: shiftDay(today, -1) }];
+
+    await say(
+      app,
+      look.language === 'en'
+        ? 'got 1000 from Jalil by bKash yesterday'
+        : 'গতকাল জলিল বিকাশে ১০০০ টাকা দিল',
+    );
+    await expect(app.find('radio', t('ledger.mode.mobile'))).toBeChecked();
+    await app.sees(format.day(saved[0].date, today));
+    await app.shot('voice-mode-and-day');
+    await app.tap(t('ledger.voice.confirm'));
+    await expectSynced(shop, () => ledgerOf(shop.books, ids[0])).toMatchObject(saved);
+
+    await app.find('button', /./).filter({ hasText: app.money(1000) }).first().click();
+    await app.tap(t('ledger.entry.move.title'));
+    await app.tap(/^Salma/);
+    await app.sees(t('ledger.entry.move.edit', { from: 'Jalil' }));
+    await app.shot('move-entry');
+    await app.tap(t('ledger.entry.move.yes'));
+    await app.sees(t('ledger.entry.move.done', { to: 'Salma' }));
+    await app.misses(t('ledger.entry.move.title'));
+    await expectSynced(shop, () => ledgerOf(shop.books, ids[1])).toMatchObject(saved);
+    expect(await ledgerOf(shop.books, ids[0])).toEqual([]);
+  });
 }
+
+test('nothing can be confirmed until each doubt is answered', async ({ open }) => {
+  const app = await open((await shopWith('Sumon', 'Sumon 2', 'Nasir')).shop, { path: '/voice' });
+  await say(app, 'gave Bashir 400 taka');
+  await app.sees('Nasir');
+  await app.sees('Create contact');
+  await app.misses('Confirm');
+
+  await say(app, 'gave Sumon 2 thousand taka by bKash on Friday');
+  await app.sees('Whom do you mean?');
+  await app.tap(/^Sumon(?! 2)/);
+  await app.sees('৳2,000.00');
+  await app.misses('Confirm');
+  await app.shot('voice-which-day');
+  await app.tap(/Which day was it/);
+  await app.tap('Edit');
+  await expect(app.find('textbox', 'Amount')).toHaveValue('2000');
+  await expect(app.find('radio', 'Mobile')).toBeChecked();
+});
+
+test('an entry that a partner accepted is moved by asking them to reverse it', async ({ open }) => {
+  const [{ shop, ids }, supplier] = await Promise.all([shopWith('Salma'), newShop()]);
+  const { supplierId } = await link(shop, supplier);
+  const id = await agree(shop, supplier, await enter(shop, supplierId, 'gave', 500));
+  const app = await open(shop, { path: `/agreed/${id}` });
+  await app.tap('Move to another contact');
+  await app.tap(/^Salma/);
+  await app.sees(/is asked to reverse it/);
+  await app.shot('move-accepted-entry');
+  await app.tap('Move');
+  await expectSynced(shop, () => due(shop, ids[0])).toBe(500);
+  await expectSynced(supplier, () => waiting(supplier)).toMatchObject([
+    { terms: { kind: 'reversal', correctsId: id } },
+  ]);
+});
 
 test('close names ask, an unknown one is created, and a missing amount is typed', async ({
   open,
