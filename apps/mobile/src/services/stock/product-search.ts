@@ -13,9 +13,10 @@ interface Entry {
   product: Product;
   /** The name's match key. */
   key: string;
-  codes: string;
-  /** The barcodes' standard spellings. Worked out when figures are first searched for. */
-  codeKeys?: string;
+  /** Whether it has a SKU or a barcode that words could be part of. */
+  hasLettersInCode: boolean;
+  /** Worked out when a search first needs them. */
+  codes?: string;
 }
 
 /** The lowest comes first. */
@@ -23,6 +24,7 @@ type Rank = (product: Product) => number;
 
 /** Shorter text is not looked for in codes: the 500 of "sugar 500" is inside many barcodes. */
 const PART_OF_A_CODE = /^\S{4,}$/;
+const NOT_A_FIGURE = /\D/;
 
 let index: { products: Products; entries: Entry[] } = { products: new Map(), entries: [] };
 const sounds = new SoundIndex<Entry>([], goodsSynonyms);
@@ -81,12 +83,12 @@ function codeMatcher(query: string): (entry: Entry) => boolean {
   const [part, whole] = [matchKey(query), matchKey(codeKey(query))];
   const mayBePart = PART_OF_A_CODE.test(part);
   const mayBeWhole = whole !== part && PART_OF_A_CODE.test(whole);
-  const isIn = (codes: string): boolean =>
-    (mayBePart && codes.includes(part)) || (mayBeWhole && codes.includes(whole));
-  if (!/\d{4}/.test(whole)) return ({ codes }) => isIn(codes);
-  return (entry) =>
-    isIn(entry.codes) ||
-    isIn((entry.codeKeys ??= matchKey(barcodesOf(entry.product).map(codeKey).join(' '))));
+  const isFigures = !NOT_A_FIGURE.test(part) || !NOT_A_FIGURE.test(whole);
+  return (entry) => {
+    if (!(mayBePart || mayBeWhole) || !(isFigures || entry.hasLettersInCode)) return false;
+    const codes = (entry.codes ??= codesOf(entry.product));
+    return (mayBePart && codes.includes(part)) || (mayBeWhole && codes.includes(whole));
+  };
 }
 
 /** A product that did not change keeps its entry and its place, so one edit costs little. */
@@ -108,8 +110,15 @@ function entriesOf(products: Products): Entry[] {
 }
 
 function entryOf(product: Product): Entry {
-  const codes = matchKey([product.sku, ...barcodesOf(product)].join(' '));
-  return { product, key: matchKey(product.name), codes };
+  const hasLettersInCode = barcodesOf(product)
+    .concat(product.sku ?? [])
+    .some((code) => NOT_A_FIGURE.test(code));
+  return { product, key: matchKey(product.name), hasLettersInCode, codes: undefined };
+}
+
+function codesOf(product: Product): string {
+  const barcodes = barcodesOf(product);
+  return matchKey([product.sku, ...barcodes, ...barcodes.map(codeKey)].join(' '));
 }
 
 function barcodesOf({ barcodes, packs }: Product): string[] {
