@@ -3,7 +3,7 @@ import { amountLine } from '@jorakhata/domain/counter/line';
 import { expect, test } from 'vitest';
 import { saveProfile } from '@/services/account/profile';
 import { saveDocument, voidDocument } from '@/services/documents';
-import { returnGoods } from '../counter/counter';
+import { profit, returnGoods } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { addCustomer, enter, taka } from '../support/phones';
 import { publish, sell, visit } from './sharing';
@@ -52,8 +52,8 @@ test('a receipt and a return show prices, and neither cost nor profit', async ()
       'Added to your due ৳40.00 Kept with Jorakhata',
   );
 
-  const { id, items } = await returnGoods(shop, sale.id, { mode: 'credit' });
-  expect(items).toMatchObject([{ costPaisa: taka(61.37) }]);
+  const { id } = await returnGoods(shop, sale.id, { mode: 'credit' });
+  expect(profit(shop)).toBe(21.94);
   const returned = await visit(await publish(shop, { contactId, documentId: id }));
   expect(returned.words).toContain(
     'Miniket rice 1 kg ৳76.00 Total ৳76.00 Refunded ৳0.00 Credited to you ৳76.00',

@@ -3,6 +3,7 @@ import { linkAddress, type LinkSubject } from '@jorakhata/domain/ledger/statemen
 import { saveDocument } from '@/services/documents';
 import { newIdAndDate } from '../../dev/acting/id-and-date';
 import { shareLink } from '../../dev/acting/sharing';
+import { newProduct } from '../counter/counter';
 import { type Phone, taka, units } from '../support/phones';
 
 /** Shares the subject, syncs, and gives the page's address. */
@@ -14,18 +15,19 @@ export async function publish(phone: Phone, subject: LinkSubject) {
 
 /** 2.5 kg at ৳80 that cost ৳61.37 each, less ৳10, with ৳150 paid when there is a party. */
 export async function sell(phone: Phone, more: Partial<Bill> = {}) {
+  const rice = await newProduct(phone, 'Miniket rice', { unit: 'kg', price: 80, cost: 61.37 });
   const sale = {
     kind: 'sale' as const,
     ...newIdAndDate(phone),
     receiptNo: 'A-17',
     items: [
       {
+        productId: rice.id,
         name: 'Miniket rice',
         unit: 'kg',
         factor: units(1),
         qty: units(2.5),
         unitPricePaisa: taka(80),
-        unitCostPaisa: taka(61.37),
         totalPaisa: taka(200),
       },
     ],

@@ -113,9 +113,7 @@ async function trade(shop: Phone, supplier: Phone, settle) {
   });
   await takeRequestedEdits(shop, await seenBy(shop, id));
   await acceptProposal(supplier, await seenBy(supplier, id));
-  await rematch(supplier, { id, kind: 'sale' }, [
-    { itemIndex: 0, productId: rice.id, factor: 2000 },
-  ]);
+  await rematch(supplier, { id }, [{ itemIndex: 0, productId: rice.id, factor: 2000 }]);
 
   const [paid, got] = [
     await enter(shop, supplierId, 'gave', 9),

@@ -112,9 +112,7 @@ test('an unmatched line moves no stock for a supplier until it is matched, and i
   await acceptAll();
   expect([stockOf(supplier, rice), due(supplier, shopId)]).toEqual([1500, 7000]);
 
-  await rematch(supplier, { id, kind: 'sale' }, [
-    { itemIndex: 0, productId: rice.id, factor: units(1) },
-  ]);
+  await rematch(supplier, { id }, [{ itemIndex: 0, productId: rice.id, factor: units(1) }]);
   await recordBill(shop, 'purchase', supplierId, [ownRice, 'kg', 10], 70);
   await acceptAll();
   expect([stockOf(supplier, rice), profit(supplier)]).toEqual([1390, 550]);
@@ -132,9 +130,7 @@ test('a product made for an unmatched line is archived when the line is matched 
   const id = await order(shop, supplierId, [[rice, 'sack', 1]]);
   await acceptAll();
   await order(shop, supplierId, [[rice, 'kg', 5]]);
-  await rematch(shop, { id, kind: 'purchase' }, [
-    { itemIndex: 0, productId: ownRice.id, factor: units(50) },
-  ]);
+  await rematch(shop, { id }, [{ itemIndex: 0, productId: ownRice.id, factor: units(50) }]);
   await acceptAll();
   const [made] = productsNamed(shop, rice.name);
   expect([stockOf(shop, ownRice), stockOf(shop, made), made.archived]).toEqual([75, 0, true]);
@@ -148,9 +144,7 @@ test.for(['priced', 'bought again'])('a made product that was %s stays', async (
   if (what === 'priced') await changeProduct(shop, made.id, { salePricePaisa: taka(75) });
   else await order(shop, supplierId, [[rice, 'sack', 1]]);
   await acceptAll();
-  await rematch(shop, { id, kind: 'purchase' }, [
-    { itemIndex: 0, productId: ownRice.id, factor: units(50) },
-  ]);
+  await rematch(shop, { id }, [{ itemIndex: 0, productId: ownRice.id, factor: units(50) }]);
   await shop.sync.once();
   expect(productsNamed(shop, rice.name)).toMatchObject([{ archived: false }]);
 });

@@ -92,8 +92,8 @@ export const documentItems = pgTable(
     freePerUnit: wholeNumber(),
     unitPricePaisa: wholeNumber(),
     totalPaisa: wholeNumber(),
+    /** A cost that was typed in a count. */
     unitCostPaisa: wholeNumber(),
-    costPaisa: wholeNumber(),
     partnerItem: text(),
     countedAt: wholeNumber(),
     itemIndex: integer(),

@@ -33,9 +33,8 @@ export class Rematching {
 
       await requireProducts(transaction.queries, userId, matches);
       const items = bill.items.map((item, index) => {
-        const { productId, factor, unitCostPaisa } =
-          matches.find(({ itemIndex }) => itemIndex === index) ?? item;
-        return { ...item, productId, factor, unitCostPaisa };
+        const { productId, factor } = matches.find(({ itemIndex }) => itemIndex === index) ?? item;
+        return { ...item, productId, factor };
       });
       const matched = await matchBillLines(transaction, userId, { ...bill, items }, proposal.terms);
       await savePartyDocument(transaction, userId, matched);

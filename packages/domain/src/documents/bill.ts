@@ -10,7 +10,7 @@ import {
   quantity,
 } from '../fields/stored';
 import type { Paisa } from '../money/amount';
-import { allocate, lineTotal, scale, sumOf } from '../money/arithmetic';
+import { allocate, scale, sumOf } from '../money/arithmetic';
 import { MAX_QUANTITY, ONE, type Quantity } from '../money/quantity';
 import { MAX_ITEMS, partyDocumentBase } from './base';
 import { checkPayment, paymentFields } from './payment';
@@ -35,8 +35,6 @@ export const billItemSchema = memoLineSchema.extend({
   productId: id.optional(),
   /** Base units in one `unit`. */
   factor: positiveQuantity,
-  /** On a sale, what one `unit` cost at the time, so that past profit never shifts. */
-  unitCostPaisa: paisa.optional(),
   /** The item key of the linked partner's product on this line. */
   partnerItem: name.optional(),
 });
@@ -96,9 +94,4 @@ export function baseQtyOf(
   const { qty, freeQty = 0, freePerUnit, factor } = item;
   if (freePerUnit === undefined) return scale(qty + freeQty, factor, ONE);
   return scale(qty, factor, ONE) + scale(freeQty, factor, freePerUnit);
-}
-
-export function itemCost(item: BillItem): Paisa | undefined {
-  if (item.unitCostPaisa === undefined) return undefined;
-  return lineTotal(item.qty + (item.freeQty ?? 0), item.unitCostPaisa);
 }

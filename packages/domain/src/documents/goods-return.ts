@@ -4,7 +4,7 @@ import type { Paisa } from '../money/amount';
 import { scale, sumOf } from '../money/arithmetic';
 import type { Quantity } from '../money/quantity';
 import { isUndone, MAX_ITEMS, partyDocumentBase } from './base';
-import { baseQtyOf, type Bill, itemCost, netTotals } from './bill';
+import { baseQtyOf, type Bill, netTotals } from './bill';
 import { checkPayment, paymentFields } from './payment';
 
 export const RETURN_REASONS = ['returned', 'short', 'damaged'] as const;
@@ -18,7 +18,6 @@ export const returnItemSchema = z.object({
   unit: label,
   qty: quantity,
   totalPaisa: paisa,
-  costPaisa: z.int().min(0).optional(),
   reason: z.enum(RETURN_REASONS),
 });
 
@@ -41,11 +40,10 @@ export const goodsReturnSchema = partyDocumentBase
 export type ReturnItem = z.infer<typeof returnItemSchema>;
 export type GoodsReturn = z.infer<typeof goodsReturnSchema>;
 
-/** Some base units of a bill's line, with their share of its price and cost. */
+/** Some base units of a bill's line, with their share of its price. */
 export interface LinePortion {
   qty: Quantity;
   totalPaisa: Paisa;
-  costPaisa?: Paisa;
 }
 
 /** For each line of the bill, what the given returns have not taken yet. */
@@ -55,20 +53,14 @@ export function returnablePortions(bill: Bill, returns: readonly GoodsReturn[]):
 
   return bill.items.map((item, index) => {
     const own = taken.filter((line) => line.itemIndex === index);
-    const costPaisa = itemCost(item);
     return {
       qty: baseQtyOf(item) - sumOf(own, (line) => line.qty),
       totalPaisa: (nets[index] ?? 0) - sumOf(own, (line) => line.totalPaisa),
-      costPaisa: costPaisa && costPaisa - sumOf(own, (line) => line.costPaisa ?? 0),
     };
   });
 }
 
 /** Prices `qty` as a share of what is left, so that the last return takes any rounding remainder. */
 export function portionOf(left: LinePortion, qty: Quantity): LinePortion {
-  return {
-    qty,
-    totalPaisa: scale(left.totalPaisa, qty, left.qty),
-    costPaisa: left.costPaisa && scale(left.costPaisa, qty, left.qty),
-  };
+  return { qty, totalPaisa: scale(left.totalPaisa, qty, left.qty) };
 }

@@ -19,11 +19,7 @@ export const countSchema = documentBase.extend({
 
 export const WRITE_OFF_REASONS = ['damaged', 'expired', 'ownUse', 'lost'] as const;
 
-const writeOffItemSchema = z.object({
-  productId: id,
-  qty: positiveQuantity,
-  costPaisa: z.int().min(0).optional(),
-});
+const writeOffItemSchema = z.object({ productId: id, qty: positiveQuantity });
 
 /** Goods that left the stock unsold. */
 export const writeOffSchema = documentBase.extend({

@@ -17,7 +17,6 @@ const matchSchema = z.object({
   itemIndex: z.int().min(0).max(MAX_ITEMS),
   productId: id,
   factor: positiveQuantity,
-  unitCostPaisa: paisa.optional(),
 });
 
 /** An answer names the revision that the user saw, so that it cannot apply to a newer one. */

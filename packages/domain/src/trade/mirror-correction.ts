@@ -1,7 +1,7 @@
 import { MAX_ITEMS } from '../documents/base';
 import { type BookDocument, isBill } from '../documents/document';
 import type { Reversal } from '../documents/entry';
-import { type GoodsReturn, portionOf, type ReturnItem } from '../documents/goods-return';
+import { type GoodsReturn, type ReturnItem } from '../documents/goods-return';
 import { paymentOf } from '../documents/payment';
 import { oppositeDirection } from '../ledger/direction';
 import { scale } from '../money/arithmetic';
@@ -52,12 +52,11 @@ export function mirrorReturn(
     const line = original && isBill(original) ? original.items[itemIndex] : undefined;
     if (!theirs?.qty || !mine?.qty || !line) return { ...item, itemIndex: NO_LINE };
 
-    const { qty, costPaisa } = portionOf(mine, scale(mine.qty, item.qty, theirs.qty));
+    const qty = scale(mine.qty, item.qty, theirs.qty);
     theirs.qty -= item.qty;
     mine.qty -= qty;
-    mine.costPaisa &&= mine.costPaisa - (costPaisa ?? 0);
     const unit = sides.receiverProducts.get(line.productId ?? '')?.unit ?? line.unit;
-    return { ...item, itemIndex, productId: line.productId, unit, qty, costPaisa };
+    return { ...item, itemIndex, productId: line.productId, unit, qty };
   });
 
   const { correctsId, totalPaisa } = terms;

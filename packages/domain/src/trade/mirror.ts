@@ -74,7 +74,6 @@ export function mirrorItem(line: TradeLine, match: LineMatch | undefined): BillI
     ...memo,
     productId: match?.productId,
     factor: match?.factor ?? ONE,
-    unitCostPaisa: match?.unitCostPaisa,
     partnerItem: itemKey,
   };
 }

@@ -65,7 +65,7 @@ const billedSchema = z.object({
 const returnTermsSchema = event.extend({
   kind: z.enum(['saleReturn', 'purchaseReturn']),
   correctsId: id,
-  items: z.array(returnItemSchema.omit({ productId: true, costPaisa: true })).max(MAX_ITEMS),
+  items: z.array(returnItemSchema.omit({ productId: true })).max(MAX_ITEMS),
   /** Filled in by the server. */
   billed: billedSchema.optional(),
   totalPaisa: paisa,

@@ -10,7 +10,14 @@ import type { QueuedRequest } from '../tables';
  */
 export const RECORD_CONVERSIONS: {
   [Type in RecordType]?: (old: Records[Type]) => Records[Type];
-} = {};
+} = { document: withoutLineCosts };
+
+/** Only a count sets a cost. Format 1 also copied one onto each line that left the stock. */
+function withoutLineCosts<Document extends Records['document']>(old: Document): Document {
+  if (!('items' in old) || old.kind === 'count') return old;
+  const lines: readonly { qty: number; unitCostPaisa?: number; costPaisa?: number }[] = old.items;
+  return { ...old, items: lines.map(({ unitCostPaisa, costPaisa, ...line }) => line) };
+}
 
 /** Queued and refused calls, by action. */
 export const CALL_CONVERSIONS: Partial<Record<string, (old: QueuedRequest) => QueuedRequest>> = {};

@@ -1,6 +1,5 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { isPartyDocument } from '@jorakhata/domain/documents/document';
-import { costOf } from '@jorakhata/domain/stock/level';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import {
   type Acceptance,
@@ -12,8 +11,6 @@ import {
 import { requestedTerms, takeEdits } from '@jorakhata/domain/trade/edits';
 import { matchesFor } from '@jorakhata/domain/trade/matches';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import { levelOf } from '@/database/selectors';
-import type { BooksState } from '@/database/state';
 import { type Action, runAction } from '../action';
 import type { ShopSession } from '../shop-session';
 import { archiveReplacedProducts, unarchiveProducts } from './mappings';
@@ -35,16 +32,6 @@ export function queueAnswer(
   const path = `/links/orders/${id}/${ROUTES[answer]}`;
   const datedAt = answer === 'accept' ? action.shop.clock.now() : undefined;
   return action.request({ action: answer, subjectId: id, path, body, datedAt });
-}
-
-/** The matches that an acceptance carries. Where it becomes a sale, each takes today's cost. */
-export function acceptedMatches(
-  state: BooksState,
-  proposal: Proposal,
-  chosen: readonly LineMatch[] = [],
-): LineMatch[] {
-  const matches = matchesFor(state, proposal, chosen);
-  return proposal.terms.kind === 'sale' ? matches : withCosts(state, matches);
 }
 
 /** Accepts the revision that was shown. */
@@ -87,14 +74,12 @@ export function requestChange(
 /** Moves lines of an accepted trade to other products of the user's. No amount changes. */
 export function rematch(
   shop: ShopSession,
-  { id, kind }: Pick<Bill, 'id' | 'kind'>,
+  { id }: Pick<Bill, 'id'>,
   matches: readonly LineMatch[],
 ): Promise<void> {
   return runAction(shop, async (action) => {
     await archiveReplacedProducts(action, id, matches);
-    await queueAnswer(action, 'rematch', id, {
-      matches: kind === 'sale' ? withCosts(action.state, matches) : matches,
-    });
+    await queueAnswer(action, 'rematch', id, { matches });
   });
 }
 
@@ -107,17 +92,10 @@ async function accept(
   const body: Acceptance = {
     revision,
     date: action.shop.clock.today(),
-    matches: acceptedMatches(action.state, proposal, chosen),
+    matches: matchesFor(action.state, proposal, chosen),
   };
   if (proposal.terms.kind === 'sale') await unarchiveProducts(action, body.matches);
   return queueAnswer(action, 'accept', id, body);
-}
-
-function withCosts(state: BooksState, matches: readonly LineMatch[]): LineMatch[] {
-  return matches.map((match) => ({
-    ...match,
-    unitCostPaisa: costOf(levelOf(state, match.productId), match.factor),
-  }));
 }
 
 /** Resends the user's proposal with all that was asked of it, or as it is if only a note came. */

@@ -4,6 +4,7 @@ import { type Change, changeOf } from '@jorakhata/domain/sync/records';
 import type { MergeRequest } from '@jorakhata/domain/trade/answers';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
 import { DUPLICATE_WINDOW_DAYS, likeliestDuplicate } from '@jorakhata/domain/trade/duplicates';
+import { matchesFor } from '@jorakhata/domain/trade/matches';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import type { Terms } from '@jorakhata/domain/trade/terms';
 import type { Books } from '@/database/books';
@@ -13,7 +14,6 @@ import { idAfterDay } from '@/database/tables';
 import { Action, type DocumentInput, runAction } from '../action';
 import { saveDocument } from '../documents';
 import type { ShopSession } from '../shop-session';
-import { acceptedMatches } from './answers';
 
 export type DuplicateAnswer = 'same' | 'separate';
 
@@ -98,7 +98,7 @@ function merge(
     revision,
     survivorId: survivor.id,
     survivorRevision: survivor.revision,
-    matches: survivor.status === 'accepted' ? [] : acceptedMatches(action.state, survivor),
+    matches: survivor.status === 'accepted' ? [] : matchesFor(action.state, survivor),
   };
   const request = { action: 'same', subjectId, path: `/links/orders/${id}/same`, body };
   return action.request(request, expected);
