@@ -4,17 +4,19 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
+import { useOpened } from '@/hooks/useOpened';
 import { useShop } from '@/providers/contexts';
 import type { DocumentInput } from '@/services/action';
 import { saveDocument, voidDocument } from '@/services/documents';
 import { doubtsAbout } from '@/services/doubts';
+import type { Versioned } from '@/services/sync/queue-edits';
 import { FormScreen } from '../forms/FormScreen';
 
 interface CashFormFrameProps<Typed extends FieldValues, Saved> {
   title: string;
   deleteLabel: string;
   /** What is being edited. A new record has nothing to delete. */
-  stored: Expense | CashAdjustment | Transfer | undefined;
+  stored: Versioned<Expense | CashAdjustment | Transfer> | undefined;
   form: UseFormReturn<Typed, unknown, Saved>;
   toDocument: (saved: Saved) => DocumentInput;
   children: ReactNode;
@@ -31,17 +33,18 @@ export function CashFormFrame<Typed extends FieldValues, Saved>({
   const shop = useShop();
   const format = useFormat();
   const confirmFigures = useConfirmFigures();
+  const opened = useOpened(stored ?? null);
   const deletion = stored && {
     label: deleteLabel,
     question: t('counter.shop.deleteTitle', { amount: format.money(Math.abs(stored.amountPaisa)) }),
     consequence: t('counter.shop.deleteBody'),
-    onDelete: () => voidDocument(shop, stored.id),
+    onDelete: () => voidDocument(shop, stored.id, opened),
   };
 
   async function save(saved: Saved): Promise<boolean> {
     const input = toDocument(saved);
     const isMeant = await confirmFigures(await doubtsAbout(shop.books, input));
-    if (isMeant) await saveDocument(shop, input);
+    if (isMeant) await saveDocument(shop, { ...input, opened });
     return isMeant;
   }
 

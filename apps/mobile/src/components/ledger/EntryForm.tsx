@@ -116,7 +116,7 @@ export function EntryForm({
           name="note"
           label={t(isCorrection ? 'trade.matching.correct.why' : 'kit.note')}
         />
-        <FormDay control={control} name="date" label={t('kit.date')} />
+        <FormDay control={control} name="date" label={t('kit.date')} followsToday={isNew} />
         {!isCorrection && <PhotoField control={control} name="photoId" />}
       </Panel>
       {canMove && <MoveEntryButton entryId={entry.id} hasUnsavedEdits={form.formState.isDirty} />}

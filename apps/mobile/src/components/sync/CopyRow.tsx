@@ -114,7 +114,7 @@ function describeChange({ type, record }: OwnChange, context: DescriptionContext
           ...record.barcodes,
           archived,
         ),
-        value: format.money(record.salePricePaisa),
+        value: format.rate(record.salePricePaisa, record.unit),
       };
     case 'mapping':
       return {

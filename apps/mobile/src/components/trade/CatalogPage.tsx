@@ -20,7 +20,9 @@ import { useTranslation } from 'react-i18next';
 import { useInventory } from '@/hooks/trade/useInventory';
 import { useOrderCart } from '@/hooks/trade/useOrderCart';
 import { useFormat } from '@/hooks/useFormat';
+import { useStored } from '@/hooks/useHistory';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useOpened } from '@/hooks/useOpened';
 import { useToday } from '@/hooks/useToday';
 import { useShop } from '@/providers/contexts';
 import { orderCartKey, sendOrder } from '@/services/trade/orders';
@@ -51,6 +53,7 @@ export function CatalogPage(props: CatalogPageProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
+  const opened = useOpened(useStored('document', order?.id));
   const shop = useShop();
   const { product, mapping } = useInventory();
   const storefront = useMemo(() => {
@@ -95,7 +98,13 @@ export function CatalogPage(props: CatalogPageProps): ReactNode {
     dayOf(fetchedAt) === today ? format.time(fetchedAt) : format.moment(fetchedAt, today);
 
   async function send(note: string | undefined): Promise<void> {
-    const proposalId = await sendOrder(shop, { contactId, lines, note, orderId: order?.id });
+    const proposalId = await sendOrder(shop, {
+      contactId,
+      lines,
+      note,
+      orderId: order?.id,
+      opened,
+    });
     leave(order ? undefined : StackActions.replace('Proposal', { proposalId }));
   }
 

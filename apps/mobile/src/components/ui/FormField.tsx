@@ -72,8 +72,8 @@ export function FormDay<Values extends FieldValues, Saved>({
   const {
     field: { value, onChange },
   } = useController({ control, name });
-  const [isPicked, setPicked] = useState(false);
   const today = useToday();
+  const [isPicked, setPicked] = useState(value !== today);
   useEffect(() => {
     if (followsToday && !isPicked && value !== today) onChange(today);
   }, [followsToday, isPicked, value, today, onChange]);

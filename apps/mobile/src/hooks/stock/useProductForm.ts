@@ -25,6 +25,7 @@ import { useBooks } from '../useBooks';
 import { useConfirmFigures } from '../useConfirmFigures';
 import { useFormat } from '../useFormat';
 import { useLeaveGuard } from '../useLeaveGuard';
+import { useOpened } from '../useOpened';
 import { useSchemaForm } from '../useSchemaForm';
 
 export type ProductControl = Control<TypedProduct, unknown, FilledProduct>;
@@ -51,6 +52,7 @@ export function useProductForm(product: Partial<Product>): ProductForm {
   const shop = useShop();
   const format = useFormat();
   const level = useBooks((state) => levelOf(state, product.id ?? ''));
+  const original = useOpened(useBooks((state) => state.product.get(product.id ?? '')));
   const [opened] = useState(() => productFormValues(format, product, level));
   const [schema] = useState(() => productEditSchemaFor(opened));
   const { control, handleSubmit, formState, getFieldState, getValues, reset, setFocus } =
@@ -80,7 +82,7 @@ export function useProductForm(product: Partial<Product>): ProductForm {
 
     const dismiss = (): void => setCostQuestion(undefined);
     async function answer(wasCostWrong: boolean): Promise<void> {
-      await changeProduct(shop, productId, details, { qty, unitCostPaisa, wasCostWrong });
+      await changeProduct(shop, productId, details, { qty, unitCostPaisa, wasCostWrong }, original);
       dismiss();
       finish(filled);
     }

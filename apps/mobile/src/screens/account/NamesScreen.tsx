@@ -5,6 +5,7 @@ import { NameFields } from '@/components/account/NameFields';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { profileOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
+import { useOpened } from '@/hooks/useOpened';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
 import { saveProfile } from '@/services/account/profile';
@@ -12,14 +13,15 @@ import { saveProfile } from '@/services/account/profile';
 export function NamesScreen(): ReactNode {
   const { t } = useTranslation();
   const shop = useShop();
-  const { name = '', businessName = '' } = useBooks(profileOf) ?? {};
+  const opened = useOpened(useBooks(profileOf));
+  const { name = '', businessName = '' } = opened ?? {};
   const form = useSchemaForm(namesFormSchema, { name, businessName });
 
   return (
     <FormScreen
       title={t('account.settings.names')}
       form={form}
-      onSave={(names) => saveProfile(shop, names)}
+      onSave={(names) => saveProfile(shop, names, opened)}
     >
       <NameFields control={form.control} />
     </FormScreen>

@@ -24,6 +24,7 @@ import { useHistory, useStored } from '@/hooks/useHistory';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
 import { firstTradingDayOf } from '@/services/counter/cashbox';
+import type { Versioned } from '@/services/sync/queue-edits';
 
 export function CashAdjustmentScreen({
   route,
@@ -43,7 +44,7 @@ export function CashAdjustmentScreen({
   return <MissingRecord title={t('counter.shop.cashbox')} isLoading={isLoading} />;
 }
 
-function AdjustmentForm({ stored }: { stored?: CashAdjustment }): ReactNode {
+function AdjustmentForm({ stored }: { stored?: Versioned<CashAdjustment> }): ReactNode {
   const { t } = useTranslation();
   const { clock } = useShop();
   const format = useFormat();
@@ -81,7 +82,7 @@ function AdjustmentForm({ stored }: { stored?: CashAdjustment }): ReactNode {
           label={t('counter.shop.reason')}
           hint={t('counter.shop.reasonHint')}
         />
-        <FormDay control={control} name="date" label={t('kit.date')} />
+        <FormDay control={control} name="date" label={t('kit.date')} followsToday={!stored} />
       </Panel>
     </CashFormFrame>
   );
@@ -89,7 +90,7 @@ function AdjustmentForm({ stored }: { stored?: CashAdjustment }): ReactNode {
 
 interface OpeningFormProps {
   mode: MoneyMode;
-  stored?: CashAdjustment;
+  stored?: Versioned<CashAdjustment>;
   /** The first day that has any trade. */
   firstDay?: Day;
 }
@@ -121,7 +122,12 @@ function OpeningForm({ mode, stored, firstDay }: OpeningFormProps): ReactNode {
     >
       <Panel>
         <AmountField control={form.control} name="amountPaisa" autoFocus={!stored} hint={hint} />
-        <FormDay control={form.control} name="date" label={t('kit.date')} />
+        <FormDay
+          control={form.control}
+          name="date"
+          label={t('kit.date')}
+          followsToday={!stored && !firstDay}
+        />
       </Panel>
       {mode === 'cash' && !hasMobileMoney && (
         <TextButton

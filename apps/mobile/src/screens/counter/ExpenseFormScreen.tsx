@@ -18,6 +18,7 @@ import { useStored } from '@/hooks/useHistory';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { categoryName } from '@/language/expense-category';
 import { useShop } from '@/providers/contexts';
+import type { Versioned } from '@/services/sync/queue-edits';
 
 export function ExpenseFormScreen({
   route,
@@ -33,7 +34,7 @@ export function ExpenseFormScreen({
 
 const MODES = expenseSchema.shape.mode.options;
 
-function ExpenseForm({ stored }: { stored?: Expense }): ReactNode {
+function ExpenseForm({ stored }: { stored?: Versioned<Expense> }): ReactNode {
   const { t } = useTranslation();
   const { clock } = useShop();
   const format = useFormat();
@@ -78,7 +79,7 @@ function ExpenseForm({ stored }: { stored?: Expense }): ReactNode {
           options={MODES.map((value) => ({ value, label: t(`ledger.mode.${value}`) }))}
         />
         <FormField control={control} name="note" label={t('kit.note')} />
-        <FormDay control={control} name="date" label={t('kit.date')} />
+        <FormDay control={control} name="date" label={t('kit.date')} followsToday={!stored} />
       </Panel>
     </CashFormFrame>
   );

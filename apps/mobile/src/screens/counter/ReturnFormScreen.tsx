@@ -45,6 +45,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
+import type { Versioned } from '@/services/sync/queue-edits';
 import { linkForSave } from '@/services/trade/proposal-call';
 
 /** `documentId` edits a return, or starts a new one from a rejected one. */
@@ -203,7 +204,7 @@ interface ReturnSource {
   bill: Bill;
   /** All of the bill's returns, waiting ones too. */
   returns: readonly GoodsReturn[];
-  edited?: GoodsReturn;
+  edited?: Versioned<GoodsReturn>;
 }
 
 interface ReturnDraft {
@@ -222,7 +223,7 @@ function useReturnDraft({ bill, returns, edited }: ReturnSource): ReturnDraft {
   const savePartyDocument = useSavePartyDocument();
   const products = useBooks((state) => state.product);
   // A rejected or voided return cannot be edited, so saving makes a new one.
-  const revised = edited?.deleted ? undefined : edited;
+  const [revised] = useState(edited?.deleted ? undefined : edited);
   const [id] = useState(() => revised?.id ?? clock.newId());
   // Goods that were chosen before the bill was corrected are chosen again, at its right prices.
   const [start] = useState(edited && isAsBilled(edited, bill) ? edited.items : []);
@@ -251,6 +252,7 @@ function useReturnDraft({ bill, returns, edited }: ReturnSource): ReturnDraft {
       ...content,
       id,
       note,
+      opened: revised,
     });
     if (documentId === undefined) return;
     if (revised || documentId !== id) leave();

@@ -13,6 +13,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
+import type { Versioned } from '@/services/sync/queue-edits';
 
 /** A move between mobile money and cash, with its fee. */
 export function TransferScreen({
@@ -31,7 +32,7 @@ export function TransferScreen({
 
 const SOURCES = ['mobile', 'cash'] as const;
 
-function TransferForm({ stored }: { stored?: Transfer }): ReactNode {
+function TransferForm({ stored }: { stored?: Versioned<Transfer> }): ReactNode {
   const { t } = useTranslation();
   const { clock } = useShop();
   const format = useFormat();
@@ -73,7 +74,7 @@ function TransferForm({ stored }: { stored?: Transfer }): ReactNode {
           hint={t(`counter.money.transfer.feeHint.${mode}`)}
         />
         <FormField control={control} name="note" label={t('kit.note')} />
-        <FormDay control={control} name="date" label={t('kit.date')} />
+        <FormDay control={control} name="date" label={t('kit.date')} followsToday={!stored} />
       </Panel>
     </CashFormFrame>
   );

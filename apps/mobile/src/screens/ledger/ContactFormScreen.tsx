@@ -18,6 +18,7 @@ import { toast } from '@/hooks/toast';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useOpened } from '@/hooks/useOpened';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
 import { addContact, changeContact } from '@/services/ledger/contacts';
@@ -118,6 +119,7 @@ function useContactForm(contact: Contact | undefined, searched: Partial<Person>)
   const { t } = useTranslation();
   const shop = useShop();
   const format = useFormat();
+  const opened = useOpened(contact);
   const form = useSchemaForm(contactFormSchema, {
     name: contact?.name ?? searched.name ?? '',
     phone: contact?.phone ? format.phone(contact.phone) : (searched.phone ?? ''),
@@ -154,7 +156,7 @@ function useContactForm(contact: Contact | undefined, searched: Partial<Person>)
       if (!contact)
         return leave(StackActions.replace('ContactLedger', { contactId: await add(filled) }));
       const { name, phone, type } = filled;
-      await changeContact(shop, contact.id, { name, phone, type });
+      await changeContact(shop, contact.id, { name, phone, type }, opened);
       leave();
     }),
     saveAndAddAnother: handleSubmit(async (filled) => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { EntryForm } from '@/components/ledger/EntryForm';
 import { useStored } from '@/hooks/useHistory';
+import { useOpened } from '@/hooks/useOpened';
 import { useShop } from '@/providers/contexts';
 import { voidDocument } from '@/services/documents';
 
@@ -12,17 +13,23 @@ export function EditEntryScreen({ route }: StaticScreenProps<{ documentId: strin
   const { t } = useTranslation();
   const shop = useShop();
   const entry = useStored('document', documentId);
+  const opened = useOpened(entry);
 
   const deletion = {
     label: t('ledger.entry.delete'),
     question: t('ledger.entry.deleteTitle'),
     consequence: t('ledger.entry.deleteBody'),
-    onDelete: () => voidDocument(shop, documentId),
+    onDelete: () => voidDocument(shop, documentId, opened),
   };
 
   if (entry?.kind !== 'entry')
     return <MissingRecord title={t('ledger.entry.edit')} isLoading={entry === undefined} />;
   return (
-    <EntryForm canMove isNew={false} entry={{ ...entry, deleted: false }} deletion={deletion} />
+    <EntryForm
+      canMove
+      isNew={false}
+      entry={{ ...entry, deleted: false, opened }}
+      deletion={deletion}
+    />
   );
 }

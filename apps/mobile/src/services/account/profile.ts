@@ -10,6 +10,7 @@ import { savePreferences } from './preferences';
 export function saveProfile(
   shop: ShopSession,
   change: Partial<Omit<Profile, 'id' | 'updatedAt'>>,
+  opened?: Profile,
 ): Promise<void> {
   return runAction(shop, (action) => {
     const blank = {
@@ -18,7 +19,8 @@ export function saveProfile(
       language: shop.preferences.getState().language,
       catalogPublished: false,
     };
-    return action.save('profile', { ...blank, ...profileOf(action.state), ...change });
+    const profile = opened ?? profileOf(action.state) ?? blank;
+    return action.save('profile', { ...profile, ...change }, { opened });
   });
 }
 

@@ -4,8 +4,9 @@ import type { GoodsReturn } from '@jorakhata/domain/documents/goods-return';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Books } from '@/database/books';
 import { correctionsOf } from '@/database/history';
+import type { Versioned } from '../sync/queue-edits';
 
-export async function findBill(books: Books, id: string): Promise<Bill | undefined> {
+export async function findBill(books: Books, id: string): Promise<Versioned<Bill> | undefined> {
   const found = await books.read.get('document', id);
   return found && isBill(found) ? found : undefined;
 }

@@ -19,8 +19,10 @@ import { levelOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import type { Unsubscribe } from '@/device/device';
 import type { DocumentInput } from '../action';
+import { DRAFT_PREFIXES } from '../drafts';
 import { readLocal, writeLocal } from '../local-values';
 import type { ShopSession } from '../shop-session';
+import type { Versioned } from '../sync/queue-edits';
 import { draftVersionOf } from '../trade/corrections';
 import { findBill, requireEditable } from './corrections';
 import { UNNUMBERED } from './receipt-numbers';
@@ -63,7 +65,7 @@ export async function openTill(
     return new Till(shop, cartForEditing(start), { edited: bill, onError });
   }
 
-  const storageKey = `cart/${kind}/${copyOfId ?? contactId ?? ''}`;
+  const storageKey = `${DRAFT_PREFIXES.cart}${kind}/${copyOfId ?? contactId ?? ''}`;
   let cart = (await unsavedCart(shop, storageKey)) ?? (bill ? cartOf(bill) : emptyCart(kind));
   cart = followingProducts(cart, books.state.getState());
   const inCart = new Set(cart.items.map(({ productId }) => productId));
@@ -94,7 +96,7 @@ async function unsavedCart(shop: ShopSession, storageKey: string): Promise<Cart 
 interface TillSource {
   /** The local key under which the cart survives a restart. Absent for an edit. */
   storageKey?: string;
-  edited?: Bill;
+  edited?: Versioned<Bill>;
   copied?: Bill;
   /** Called when the cart could not be stored. The cart on screen is unaffected. */
   onError: (error: unknown) => void;
@@ -151,7 +153,7 @@ export class Till {
     // A copy keeps the original's time, so that a count made since then still covers its goods.
     const occurredAt = copied?.date === content.date ? copied.occurredAt : undefined;
 
-    const savedId = await save({ ...base, ...content, occurredAt });
+    const savedId = await save({ ...base, ...content, occurredAt, opened: edited });
     if (savedId !== undefined) {
       this.isClosed = true;
       this.store(undefined);

@@ -35,10 +35,11 @@ export function changeContact(
   shop: ShopSession,
   id: string,
   change: Partial<Omit<Contact, 'id' | 'updatedAt'>>,
+  opened?: Contact,
 ): Promise<void> {
   return runAction(shop, (action) => {
     const contact = action.state.contact.get(id);
     if (!contact) throw new Refusal('missingContact', 'No such contact');
-    return action.save('contact', { ...contact, ...change });
+    return action.save('contact', { ...(opened ?? contact), ...change }, { opened });
   });
 }

@@ -91,7 +91,11 @@ async function clearSettledDates(shop: ShopSession): Promise<void> {
   if (paidUpContacts(shop.books.state.getState()).length === 0) return;
   await runAction(shop, async (action) => {
     for (const contact of paidUpContacts(action.state)) {
-      await action.save('contact', { ...contact, collectionDate: undefined });
+      await action.save(
+        'contact',
+        { ...contact, collectionDate: undefined },
+        { isHousekeeping: true },
+      );
     }
   });
 }

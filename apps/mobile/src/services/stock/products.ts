@@ -47,9 +47,12 @@ export function changeProduct(
   productId: string,
   change: Details,
   { qty, unitCostPaisa, wasCostWrong }: Counted & { wasCostWrong?: boolean } = {},
+  opened?: Product,
 ): Promise<void> {
   return runAction(shop, async (action) => {
-    if (Object.keys(change).length > 0) await saveChange(action, productId, change);
+    if (opened && opened.unit !== requireProduct(action, productId).unit)
+      throw new Refusal('otherUnit', 'The unit has changed since the form was opened');
+    if (Object.keys(change).length > 0) await saveChange(action, productId, change, opened);
     if (wasCostWrong && unitCostPaisa !== undefined) {
       await correctTypedCost(action, productId, unitCostPaisa);
       await saveCounts(action, [{ productId, qty }]);
@@ -67,8 +70,13 @@ export function changeSalePrices(
   );
 }
 
-function saveChange(action: Action, productId: string, change: Details): Promise<void> {
-  const stored = requireProduct(action, productId);
+function saveChange(
+  action: Action,
+  productId: string,
+  change: Details,
+  opened?: Product,
+): Promise<void> {
+  const stored = opened ?? requireProduct(action, productId);
   const product = {
     ...stored,
     packs: packsAtPrice(stored, change.salePricePaisa),
@@ -78,7 +86,7 @@ function saveChange(action: Action, productId: string, change: Details): Promise
   if (product.unit !== stored.unit && hasMoved(levelOf(action.state, productId))) {
     throw new Refusal('inUse', 'The unit is fixed once stock has moved');
   }
-  return action.save('product', product);
+  return action.save('product', product, { opened });
 }
 
 function requireProduct({ state }: Action, productId: string): Product {

@@ -8,7 +8,6 @@ import {
 import { changeOf } from '@jorakhata/domain/sync/records';
 import { queueWrite } from '@/database/outbox';
 import type { BooksState } from '@/database/state';
-import type { LocalRecord } from '@/database/tables';
 import type { Transaction } from '@/database/transaction';
 
 interface OpenAction {
@@ -23,8 +22,10 @@ export interface EditOrigin<Edited = OwnChange['record']> {
   isHousekeeping?: boolean;
 }
 
+export type Versioned<Stored> = Stored & { version: number };
+
 /** The copy that a form opened, or null if it opened blank. A change since then is a conflict. */
-export type OpenedDocument = LocalRecord<BookDocument> | null;
+export type OpenedDocument = Versioned<BookDocument> | null;
 
 /** Queues a record with the earlier values of what changed, for the server to merge by. */
 export function queueEdit(

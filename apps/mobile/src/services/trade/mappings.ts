@@ -47,7 +47,8 @@ export async function unarchiveProducts(
 ): Promise<void> {
   for (const id of new Set(lines.map(({ productId }) => productId))) {
     const product = action.state.product.get(id ?? '');
-    if (product?.archived) await action.save('product', { ...product, archived: false });
+    if (product?.archived)
+      await action.save('product', { ...product, archived: false }, { isHousekeeping: true });
   }
 }
 
@@ -69,7 +70,7 @@ export async function archiveReplacedProducts(
     if (!terms.items.some((each) => isUneditedProductOf(product, each))) continue;
     if ((await movesOf(action.shop.books, productId, { limit: 2 })).length > 1) continue;
 
-    await action.save('product', { ...product, archived: true });
+    await action.save('product', { ...product, archived: true }, { isHousekeeping: true });
     await mapEveryUnit(action, contactId, { line, madeId: productId }, match);
   }
 }

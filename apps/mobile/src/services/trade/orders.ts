@@ -7,7 +7,9 @@ import type { Books } from '@/database/books';
 import { documentsById, ledgerOf } from '@/database/history';
 import { runAction } from '../action';
 import { UNNUMBERED } from '../counter/receipt-numbers';
+import { DRAFT_PREFIXES } from '../drafts';
 import type { ShopSession } from '../shop-session';
+import type { OpenedDocument } from '../sync/queue-edits';
 import { unarchiveProducts } from './mappings';
 
 /** How far back in a supplier's ledger "bought before" looks. */
@@ -19,10 +21,11 @@ interface Ordering {
   note?: string;
   /** An open order of the user's, which this revises. */
   orderId?: string;
+  opened?: OpenedDocument;
 }
 
 export function orderCartKey(contactId: string): string {
-  return `order-cart/${contactId}`;
+  return DRAFT_PREFIXES.order + contactId;
 }
 
 /** Queues an order at the prices that the buyer saw, and empties its cart. Gives its id. */
@@ -45,6 +48,7 @@ export function sendOrder(shop: ShopSession, ordering: Ordering): Promise<string
       totalPaisa: billTotal({ items, discountPaisa: 0 }),
       paidPaisa: 0,
       mode: 'credit',
+      opened: ordering.opened,
     });
     if (!ordering.orderId) action.keepLocally(orderCartKey(contactId), undefined);
     return id;
