@@ -33,9 +33,12 @@ export function useImportPlan(file: ImportFile | undefined): ImportPlanState {
 
   const previewed = useHistory(
     useCallback(
-      async ({ read }) => {
+      async (books) => {
         if (!reading || isSaving) return undefined;
-        return { reading, plan: await previewImport(read, { product, stock }, reading, replacing) };
+        return {
+          reading,
+          plan: await previewImport(books, { product, stock }, reading, replacing),
+        };
       },
       [reading, isSaving, product, stock, replacing],
     ),

@@ -6,7 +6,8 @@ import {
 } from '@jorakhata/domain/stock/import/plan';
 import type { ParsedTable } from '@jorakhata/domain/stock/import/read-table';
 import { isRemoved } from '@jorakhata/domain/stock/product';
-import type { TableReader } from '@/database/reader';
+import type { Books } from '@/database/books';
+import { movesOf } from '@/database/history';
 import type { BooksState } from '@/database/state';
 import { runAction } from '../../action';
 import type { ShopSession } from '../../shop-session';
@@ -27,7 +28,7 @@ const SHARE_OF_ROWS = 0.8;
 
 /** What the import would do. It reads the moves of only those products whose unit would change. */
 export async function previewImport(
-  reader: TableReader,
+  books: Books,
   tables: Pick<BooksState, 'product' | 'stock'>,
   reading: ParsedTable,
   replacing?: Replacing,
@@ -35,8 +36,8 @@ export async function previewImport(
   const plan = planImport(reading, tables, replacing);
   const tradedIds = new Set<string>();
   for (const { id } of plan.steps.filter(changesUnit).flatMap(({ stored }) => stored ?? [])) {
-    const moves = await reader.range('moves', { prefix: `${id}/` });
-    if (moves.some(([, { change }]) => change.kind !== 'count')) tradedIds.add(id);
+    const moves = await movesOf(books, id);
+    if (moves.some(({ change }) => change.kind !== 'count')) tradedIds.add(id);
   }
   return tradedIds.size > 0 ? planImport(reading, tables, replacing, tradedIds) : plan;
 }
@@ -49,7 +50,7 @@ export function importProducts(
 ): Promise<ImportPlan> {
   return runAction(shop, async (action) => {
     const { state, transaction } = action;
-    const plan = await previewImport(transaction.committed, state, reading, replacing);
+    const plan = await previewImport(shop.books, state, reading, replacing);
 
     // A new product keeps its exported id, so that the same file finds it again after a rename.
     const usedIds = new Set(

@@ -90,7 +90,7 @@ export async function planUndo(books: Books): Promise<UndoStep[]> {
 async function hasMovedSince(books: Books, imported: Imported, last: LastImport): Promise<boolean> {
   const moves = await movesOf(books, imported.id);
   return moves.some(({ change, documentId, occurredAt }) => {
-    const isEarlierCount = imported.before && change.kind === 'count' && occurredAt < last.at;
+    const isEarlierCount = imported.before && change.kind === 'count' && occurredAt <= last.at;
     return !isEarlierCount && !last.countIds.includes(documentId);
   });
 }
