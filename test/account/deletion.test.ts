@@ -128,7 +128,9 @@ test('the phone is emptied only once the server has answered, and the number can
   launched.api = api;
   await account.delete();
   expect(account.state.getState()).toEqual({});
-  expect(await shop.device.storage.keys()).toEqual(['preferences/1']);
+  for (const { values } of [shop.device.storage, shop.device.files])
+    expect([...values]).toEqual([['preferences/1', '{"keptUserIds":[]}']]);
+  expect(await shop.device.cache.keys()).toEqual([]);
   expect(await shop.device.photos.ids()).toEqual([]);
   expect(stateOf(await market.phoneOf(shop)).contact.size).toBe(0);
 });

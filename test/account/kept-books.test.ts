@@ -9,8 +9,13 @@ import { launch } from './signed-in';
 const market = openMarket();
 const SOON = { timeout: 10_000 };
 
-const storedOn = async ({ storage, photos }) =>
-  [...(await storage.keys()), ...(await photos.ids())].filter((key) => key !== 'preferences/1');
+const storedOn = async ({ storage, files, cache, photos }) =>
+  [
+    ...(await storage.keys()),
+    ...(await files.keys()),
+    ...(await cache.keys()),
+    ...(await photos.ids()),
+  ].filter((key) => key !== 'preferences/1');
 
 test('a deleted account’s other phone erases its books and photos', async () => {
   const shop = await market.shop();

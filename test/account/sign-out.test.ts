@@ -20,7 +20,9 @@ test('signing out ends the session, and takes the books, export and reminders of
   const forgetFile = vi.spyOn(shop.device.sharer, 'forgetFile');
   await signOut(account, 'erase');
   expect(forgetFile).toHaveBeenCalledOnce();
-  expect(await shop.device.storage.keys()).toEqual(['preferences/1']);
+  for (const { values } of [shop.device.storage, shop.device.files])
+    expect([...values]).toEqual([['preferences/1', '{"keptUserIds":[]}']]);
+  expect(await shop.device.cache.keys()).toEqual([]);
   expect(await shop.device.tokens.read()).toBeUndefined();
   expect(shop.device.notifier.scheduled).toEqual([]);
   expect((await market.call(shop, 'GET', '/sync/pull')).status).toBe(401);

@@ -20,13 +20,15 @@ test('a 401 leads to sign-in, and unsent writes wait for their own user', async 
   await elsewhere.sync.once();
 
   const device = nodeDevice(market.server.url);
-  const before = await Account.open(device);
+  const before = new Account(device);
+  await before.open();
   const shop = await signIn(before, elsewhere.phone);
   await before.close();
   await enter(shop, karim, 'gave', 500);
   await market.call(elsewhere, 'POST', '/auth/sign-out-others', {});
 
-  const account = await Account.open(device);
+  const account = new Account(device);
+  await account.open();
   account.startWork();
   onTestFinished(() => account.close());
   await vi.waitFor(

@@ -1,10 +1,10 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { KeyValueStore } from '@/device/device';
 import { reindex } from './indexes/reindex';
 import { foldStaleStock } from './indexes/stock';
-import { startingPosition } from './outbox';
+import { positionRows, startingPosition, updateSyncPosition } from './outbox';
 import { TableReader } from './reader';
+import { repairStore } from './repair';
 import {
   type BooksState,
   emptyState,
@@ -14,16 +14,13 @@ import {
   stateAfter,
 } from './state';
 import { DamagedStore, skipDamaged } from './storage/damage';
-import { RowStore } from './storage/row-store';
+import type { RowStore } from './storage/row-store';
+import { openRowStore, type Stores } from './stored-books';
+import { isPhoneOnly } from './table-kinds';
 import { POSITION_KEY, type SyncPosition } from './tables';
 import { Transaction } from './transaction';
-import { format1Prefix, Format1Store } from './upgrade/format-1';
-import { upgrade } from './upgrade/upgrade';
-
-const FORMAT_VERSION = 2;
-
-const noRows = (): Promise<never[]> => Promise.resolve([]);
-const NO_ROWS = { getMany: noRows, scan: noRows, salvage: noRows };
+import { Format1Store } from './upgrade/format-1';
+import { removeOldStore, upgrade } from './upgrade/upgrade';
 
 export interface RebuildProgress {
   reason: 'upgrade' | 'repair';
@@ -31,63 +28,58 @@ export interface RebuildProgress {
 }
 
 interface OpenOptions {
-  storage: KeyValueStore;
+  stores: Stores;
   userId: string;
-  newDeviceId: () => string;
+  newId: () => string;
   /** For a failure in background work, which no caller is waiting on. */
   onError: (error: unknown) => void;
-  /** Follows an upgrade or a repair. Called with nothing when it is done. */
+  /** Follows an upgrade or a repair. Called with nothing when it ends. */
   onRebuild?: (progress?: RebuildProgress) => void;
-}
-
-function prefixOf(userId: string): string {
-  return `books/${FORMAT_VERSION}/${userId}/`;
 }
 
 /** One user's books on this phone. */
 export class Books {
+  readonly read: TableReader;
+  readonly state: StoreApi<BooksState>;
   private readonly inTurn = pLimit(1);
   private readonly inBackground = pLimit(1);
-
-  readonly read: TableReader;
+  /** New at each opening, so that a copy of these books never numbers a write as they do. */
+  private runId: string;
+  private needsRepair = false;
+  private repairing?: Promise<void>;
 
   private constructor(
     private readonly store: RowStore,
-    readonly state: StoreApi<BooksState>,
-    private readonly onError: OpenOptions['onError'],
+    private readonly options: OpenOptions,
   ) {
-    this.read = new TableReader(store, this.fail);
+    this.read = new TableReader(store, { onFailure: this.fail, waitFor: () => this.repairing });
+    this.state = createStore(() => emptyState(startingPosition(options.newId())));
+    this.runId = options.newId();
   }
 
-  /** Damaged books open too, with `isDamaged` set, so that they can be rebuilt. */
+  /** Upgrades books of an older format, and repairs damaged ones. Neither needs the server. */
   static async open(options: OpenOptions): Promise<Books> {
-    const { storage, userId, newDeviceId, onError } = options;
-    const fresh = startingPosition(newDeviceId());
-    const state = createStore(() => emptyState(fresh));
-    const store = await RowStore.open(storage, prefixOf(userId), (error) => {
-      noteDamage(state, error);
-      onError(error);
+    const opened: { books?: Books; hasRecovered?: boolean } = {};
+    const store = await openRowStore(options.stores, options.userId, {
+      onError: (error) => {
+        opened.books?.noteFailure(error);
+        options.onError(error);
+      },
+      onRecovered: () => {
+        opened.hasRecovered = true;
+        void opened.books?.noteRecovery();
+      },
     });
-    const books = new Books(store, state, onError);
-    if (store.isWhole) await books.loadLedger(fresh, options).catch(skipDamaged);
-    else state.setState({ isDamaged: true });
+    const books = new Books(store, options);
+    await books.inTurn(() => books.start());
+    opened.books = books;
+    if (opened.hasRecovered) await books.noteRecovery();
     return books;
   }
 
-  static async erase(storage: KeyValueStore, userId: string): Promise<void> {
-    await removeFormat1(storage, userId);
-    const prefix = prefixOf(userId);
-    const keys = (await storage.keys()).filter((key) => key.startsWith(prefix));
-    // Delete the journal and root first, so pages left by an interrupted erase are never read.
-    for (const part of ['journal/', 'root', 'page/']) {
-      const some = keys.filter((key) => key.startsWith(prefix + part));
-      if (some.length > 0) await storage.removeMany(some);
-    }
-  }
-
-  /** Brings products and stock into memory. Every transaction waits for this too. */
+  /** Brings products and stock into memory, after any repair. Every transaction waits for this too. */
   loadProducts(): Promise<void> {
-    return this.inTurn(() => this.loadProductsOnce());
+    return this.inTurn(() => this.getReady()).then(() => this.startCatchingUp());
   }
 
   /** Runs after earlier transactions. Memory changes only once storage has taken the whole of it. */
@@ -95,9 +87,9 @@ export class Books {
     work: (transaction: Transaction, state: BooksState) => Result | Promise<Result>,
   ): Promise<Result> {
     return this.inTurn(async () => {
-      await this.loadProductsOnce();
+      await this.getReady();
       const state = this.state.getState();
-      const transaction = new Transaction(this.read);
+      const transaction = new Transaction(this.read, this.runId);
       const result = await work(transaction, state);
       await reindex(transaction, state);
 
@@ -107,20 +99,27 @@ export class Books {
         this.state.setState(stateAfter(state, transaction));
         this.startCatchingUp();
       }
+      for (const followUp of transaction.afterCommit) await followUp().catch(this.options.onError);
       return result;
     });
   }
 
-  /** Replaces the books with what `work` writes into empty tables, as one commit. */
-  rebuild(work: (transaction: Transaction, damaged: TableReader) => Promise<void>): Promise<void> {
+  /** A transaction that first drops every record and index. `read` sees them until it commits. */
+  startOver(
+    work: (transaction: Transaction, position: SyncPosition) => Promise<void>,
+  ): Promise<void> {
+    const nameOf = (table: string): string | undefined => (isPhoneOnly(table) ? table : undefined);
     return this.inTurn(async () => {
-      const { position, historyRevision } = this.state.getState();
-      const empty = { ...emptyState(position), historyRevision, areProductsLoaded: true };
-      const transaction = new Transaction(new TableReader(NO_ROWS, this.fail));
-      await work(transaction, this.read);
-      await reindex(transaction, empty);
-      await this.store.replaceAll(transaction.toRows());
-      this.state.setState(stateAfter(empty, transaction));
+      const { position } = this.state.getState();
+      const kept = new TableReader(this.store, {
+        nameOf: (table) => nameOf(table) ?? '',
+        onFailure: this.fail,
+      });
+      const transaction = new Transaction(kept, this.runId);
+      await work(transaction, position);
+      await reindex(transaction, emptyState(position));
+      await this.store.rearrange({ nameOf }, transaction.toRows()).catch(this.fail);
+      await this.load(true);
     });
   }
 
@@ -140,52 +139,98 @@ export class Books {
   /** Resolves when every pending transaction and compaction has been written. */
   async idle(): Promise<void> {
     await this.inTurn(() => undefined);
-    await this.catchUp().catch(this.onError);
+    await this.catchUp().catch(this.options.onError);
     await this.inTurn(() => this.store.idle());
   }
 
   private startCatchingUp(): void {
     const isStale = this.state.getState().staleStock.size > 0;
-    if (isStale && this.inBackground.pendingCount === 0) this.catchUp().catch(this.onError);
+    if (isStale && this.inBackground.pendingCount === 0) this.catchUp().catch(this.options.onError);
+  }
+
+  private async start(): Promise<void> {
+    const { store } = this;
+    const { stores, userId } = this.options;
+    const { position: fresh } = this.state.getState();
+    const readPosition = (): Promise<SyncPosition | undefined> =>
+      this.read.get('position', POSITION_KEY).catch(skipDamaged);
+
+    if (!(await readPosition()) && !this.needsRepair) {
+      const old = await Format1Store.open(stores.storage, userId);
+      if (old) await this.withProgress('upgrade', (report) => upgrade(old, store, fresh, report));
+      else if (store.isWhole) await store.commit(positionRows(fresh));
+    }
+    const position = await readPosition();
+    if (position?.hasOldStore) await removeOldStore(stores.storage, userId, store, position);
+    if (!store.isWhole || position?.isReindexing) this.needsRepair = true;
+    if (!this.needsRepair) await this.load(false).catch(skipDamaged);
+    if (this.needsRepair) await this.repair();
+  }
+
+  private async getReady(): Promise<void> {
+    if (!this.needsRepair && !this.state.getState().areProductsLoaded) {
+      const tables = await loadTables(this.read, PRODUCT_TABLES).catch(skipDamaged);
+      if (tables) this.state.setState({ ...tables, areProductsLoaded: true });
+    }
+    if (this.needsRepair) await this.repair();
+  }
+
+  private async load(areProductsLoaded: boolean): Promise<void> {
+    const [position, tables] = await Promise.all([
+      this.read.get('position', POSITION_KEY),
+      loadTables(this.read, [...LEDGER_TABLES, ...(areProductsLoaded ? PRODUCT_TABLES : [])]),
+    ]);
+    if (!position) return this.fail(new DamagedStore('The sync position is missing'));
+    const isDamaged = position.lost !== undefined;
+    const historyRevision = this.state.getState().historyRevision + 1;
+    this.state.setState({ ...tables, position, isDamaged, areProductsLoaded, historyRevision });
+  }
+
+  /** Reads wait meanwhile. After a repair that stopped halfway they fail, until the next one. */
+  private async repair(): Promise<void> {
+    const { newId } = this.options;
+    // The position may go back, and number some writes a second time.
+    this.runId = newId();
+    this.repairing = this.withProgress('repair', (report) =>
+      repairStore(this.store, startingPosition(newId()), report),
+    );
+    await this.repairing;
+    [this.repairing, this.needsRepair] = [undefined, false];
+    await this.load(true);
+  }
+
+  private async withProgress(
+    reason: RebuildProgress['reason'],
+    work: (report: (fraction: number) => void) => Promise<void>,
+  ): Promise<void> {
+    const { onRebuild } = this.options;
+    let reported = 0;
+    onRebuild?.({ reason, fraction: 0 });
+    await work((fraction) => {
+      if (Math.abs(fraction - reported) < 0.01) return;
+      reported = fraction;
+      onRebuild?.({ reason, fraction });
+    }).finally(() => onRebuild?.());
   }
 
   private readonly fail = (error: unknown): never => {
-    noteDamage(this.state, error);
+    this.noteFailure(error);
     throw error;
   };
 
-  private async loadLedger(fresh: SyncPosition, options: OpenOptions): Promise<void> {
-    const { storage, userId, onRebuild } = options;
-    const stored = await this.read.get('position', POSITION_KEY);
-    const old = stored ? undefined : await Format1Store.open(storage, userId);
-    const upgraded =
-      old &&
-      (await upgrade(old, this.store, (fraction) => onRebuild?.({ reason: 'upgrade', fraction })));
-    const position = stored ?? upgraded ?? fresh;
-    this.state.setState({ ...(await loadTables(this.read, LEDGER_TABLES)), position });
-    if (!stored)
-      await this.transact((transaction) => transaction.set('position', POSITION_KEY, position));
-    if (!old) return;
-    this.state.setState({ isDamaged: !old.isWhole || old.damagedTables.size > 0 });
-    await removeFormat1(storage, userId);
-    onRebuild?.();
+  private noteFailure(error: unknown): void {
+    if (!(error instanceof DamagedStore) || this.needsRepair) return;
+    this.needsRepair = true;
+    this.state.setState({ isDamaged: true });
+    this.loadProducts().catch(this.options.onError);
   }
 
-  private async loadProductsOnce(): Promise<void> {
-    if (this.state.getState().areProductsLoaded) return;
-    this.state.setState({
-      ...(await loadTables(this.read, PRODUCT_TABLES)),
-      areProductsLoaded: true,
+  /** Tells the user that a lost value came back from its copy. */
+  private async noteRecovery(): Promise<void> {
+    const noted = this.transact(async (transaction, { position }) => {
+      if (!position.damageNotice)
+        await updateSyncPosition(transaction, () => ({ damageNotice: 'repaired' }));
     });
-    this.startCatchingUp();
+    await noted.catch(this.options.onError);
   }
-}
-
-function noteDamage(state: StoreApi<BooksState>, error: unknown): void {
-  if (error instanceof DamagedStore) state.setState({ isDamaged: true });
-}
-
-async function removeFormat1(storage: KeyValueStore, userId: string): Promise<void> {
-  const keys = (await storage.keys()).filter((key) => key.startsWith(format1Prefix(userId)));
-  if (keys.length > 0) await storage.removeMany(keys);
 }

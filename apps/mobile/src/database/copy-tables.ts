@@ -1,18 +1,13 @@
 import { reindex } from './indexes/reindex';
+import { foldStaleStock } from './indexes/stock';
 import { startingPosition } from './outbox';
 import { TableReader } from './reader';
 import { emptyState, LEDGER_TABLES, loadTables, PRODUCT_TABLES, stateAfter } from './state';
 import type { RowStore } from './storage/row-store';
-import type { TableName, Tables } from './tables';
+import type { TableName } from './tables';
 import { Transaction } from './transaction';
 
-/** Reads some consecutive rows of a table. */
-export type ReadPage<Table extends TableName> = () => Promise<[key: string, row: Tables[Table]][]>;
-
-export interface TableSource {
-  /** In key order. */
-  pagesOf<Table extends TableName>(table: Table): Promise<ReadPage<Table>[]>;
-}
+export type TableSource = Pick<TableReader, 'pagesOf'>;
 
 /** About 4 MB. Each commit rewrites a part of every index, so smaller ones are much slower. */
 const PAGES_PER_COMMIT = 250;
@@ -36,6 +31,12 @@ export async function copyTables(
   const pageCount = pagesByTable.reduce((count, { pages }) => count + pages.length, 0);
   let copiedCount = 0;
 
+  async function commit(transaction: Transaction, index: typeof reindex): Promise<void> {
+    await index(transaction, state);
+    await store.commit(transaction.toRows());
+    state = stateAfter(state, transaction);
+  }
+
   for (const { table, pages } of pagesByTable) {
     const [[lastKey] = ['']] = await reader.range(table, { reverse: true, limit: 1 });
     while (pages.length > 0) {
@@ -45,12 +46,9 @@ export async function copyTables(
           if (key > lastKey) transaction.set(table, key, row);
         copiedCount++;
       }
-      if (transaction.hasChanged(table)) {
-        await reindex(transaction, state);
-        await store.commit(transaction.toRows());
-        state = stateAfter(state, transaction);
-      }
+      await commit(transaction, reindex);
       onProgress(copiedCount / pageCount);
     }
   }
+  while (state.staleStock.size > 0) await commit(new Transaction(reader), foldStaleStock);
 }

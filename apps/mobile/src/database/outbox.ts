@@ -5,6 +5,7 @@ import type { Change } from '@jorakhata/domain/sync/records';
 import { settleUnsent, storeUnsent } from './local-records';
 import type { TableReader } from './reader';
 import { DamagedStore } from './storage/damage';
+import type { Rows } from './storage/journal';
 import {
   fromSortableKey,
   type OutboxItem,
@@ -31,6 +32,10 @@ export function startingPosition(deviceId: string): SyncPosition {
     answeredSeq: 0,
     settledSeq: 0,
   };
+}
+
+export function positionRows(position: SyncPosition): Rows {
+  return new Map([['position', new Map([[POSITION_KEY, JSON.stringify(position)]])]]);
 }
 
 export function unsentCount({ queuedSeq, answeredSeq }: SyncPosition): number {
@@ -73,6 +78,7 @@ export async function queueWrite(
   transaction.set('outbox', toSortableKey(seq), {
     write,
     ...basis,
+    runId: transaction.runId,
     baseVersion: baseVersion ?? localVersion,
   });
 }
@@ -87,6 +93,15 @@ export async function queueRequest(
   transaction.set('outbox', toSortableKey(seq), { request, expected });
   const { action, subjectId, revision } = request;
   transaction.set('requests', toSortableKey(seq), { action, subjectId, revision });
+}
+
+/** Stores again the records that queued items show, after damage has taken them. */
+export async function showQueued(
+  transaction: Transaction,
+  queued: readonly QueuedItem[],
+): Promise<void> {
+  for (const { seq, item } of queued)
+    for (const change of changesOf(item)) await storeUnsent(transaction, change, seq);
 }
 
 export async function readOutbox(

@@ -1,4 +1,4 @@
-import { parseStored, unlessDamaged } from './storage/damage';
+import { parseStored } from './storage/damage';
 import { jsonOf, keyOf } from './storage/lines';
 import type { RowStore } from './storage/row-store';
 import type { TableName, Tables } from './tables';
@@ -12,15 +12,30 @@ export interface RangeQuery {
   limit?: number;
 }
 
+/** Reads some consecutive rows of a table. */
+export type ReadPage<Table extends TableName> = () => Promise<[key: string, row: Tables[Table]][]>;
+
+interface ReaderOptions {
+  /** The name that a table is stored under. */
+  nameOf: (table: TableName) => string;
+  /** Called with the error of each failed read, and rethrows it. */
+  onFailure?: (error: unknown) => never;
+  /** What each read has to wait for, if anything. */
+  waitFor?: () => Promise<void> | undefined;
+}
+
 const AFTER_EVERY_KEY = '\uffff';
 
 /** Typed reads of what is committed. */
 export class TableReader {
+  private readonly options: ReaderOptions;
+
   constructor(
-    private readonly store: Pick<RowStore, 'getMany' | 'scan' | 'salvage'>,
-    /** Called with the error of each failed read, and rethrows it. */
-    private readonly onFailure?: (error: unknown) => never,
-  ) {}
+    private readonly store: RowStore,
+    options: Partial<ReaderOptions> = {},
+  ) {
+    this.options = { nameOf: (table) => table, ...options };
+  }
 
   async get<Table extends TableName>(
     table: Table,
@@ -33,12 +48,11 @@ export class TableReader {
     table: Table,
     keys: readonly string[],
   ): Promise<(Tables[Table] | undefined)[]> {
-    return this.store
-      .getMany(table, keys)
-      .then((found) =>
-        found.map((json) => (json === undefined ? undefined : parseStored<Tables[Table]>(json))),
-      )
-      .catch(this.onFailure);
+    return this.reading(table, async (name) =>
+      (await this.store.getMany(name, keys)).map((json) =>
+        json === undefined ? undefined : parseStored<Tables[Table]>(json),
+      ),
+    );
   }
 
   /** Rows in key order. Keys come back without the prefix. */
@@ -53,24 +67,28 @@ export class TableReader {
       reverse = false,
       limit = Infinity,
     } = range;
-    return this.store
-      .scan(table, {
-        from: prefix + from,
-        before: prefix + before,
-        reverse,
-        limit,
-      })
-      .then((lines) => lines.map((line) => parseLine<Table>(line.slice(prefix.length))))
-      .catch(this.onFailure);
+    return this.reading(table, async (name) => {
+      const keys = { from: prefix + from, before: prefix + before, reverse, limit };
+      const lines = await this.store.scan(name, keys);
+      return lines.map((line) => parseLine<Table>(line.slice(prefix.length)));
+    });
   }
 
-  /** The rows that can still be read from damaged books, or those of them that have a field. */
-  async salvage<Table extends TableName>(
-    table: Table,
-    field?: string,
-  ): Promise<[string, Tables[Table]][]> {
-    const lines = await this.store.salvage(table, (line) => !field || line.includes(`"${field}":`));
-    return lines.flatMap((line) => unlessDamaged(() => [parseLine<Table>(line)]) ?? []);
+  /** A whole table in key order, to be read a page at a time. */
+  async pagesOf<Table extends TableName>(table: Table): Promise<ReadPage<Table>[]> {
+    const starts = await this.reading(table, (name) => this.store.pageStarts(name));
+    return starts.map(
+      (from, index) => () => this.range(table, { from, before: starts[index + 1] }),
+    );
+  }
+
+  private reading<Result>(
+    table: TableName,
+    read: (name: string) => Promise<Result>,
+  ): Promise<Result> {
+    const { nameOf, onFailure, waitFor } = this.options;
+    const start = (): Promise<Result> => read(nameOf(table));
+    return (waitFor?.()?.then(start) ?? start()).catch(onFailure);
   }
 }
 

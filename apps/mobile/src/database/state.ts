@@ -50,7 +50,7 @@ type InMemoryTables<Some extends InMemoryName = InMemoryName> = {
 export interface BooksState extends InMemoryTables {
   position: SyncPosition;
   areProductsLoaded: boolean;
-  /** Part of the store could not be read. Sync then fetches the books again. */
+  /** Part of the store is unreadable or lost. What a repair cannot bring back, sync fetches again. */
   isDamaged: boolean;
   /** Rises whenever history changes, so that paged lists read again. */
   historyRevision: number;

@@ -38,6 +38,10 @@ export function kindOf(table: string): TableKind {
   return KINDS[table] ?? 'record';
 }
 
-export const PHONE_ONLY_TABLES = Object.keys(KINDS).filter(
-  (table): table is TableName => kindOf(table) === 'phoneOnly',
+export function isPhoneOnly(table: string): boolean {
+  return kindOf(table) === 'phoneOnly';
+}
+
+export const PHONE_ONLY_TABLES = Object.keys(KINDS).filter((table): table is TableName =>
+  isPhoneOnly(table),
 );

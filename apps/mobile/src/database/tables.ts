@@ -102,6 +102,8 @@ export interface RefusedItem {
 
 export interface SyncPosition {
   deviceId: string;
+  /** The device number of the sign-in that last opened these books. */
+  seat?: number;
   cursor: number;
   /** Whether a pull has ever reached the server's head. */
   isRestored: boolean;
@@ -115,6 +117,15 @@ export interface SyncPosition {
   queuedSeq: number;
   answeredSeq: number;
   settledSeq: number;
+
+  /** What damage has cost, until the books are fetched again: synced records, or unsent saves too. */
+  lost?: 'records' | 'unsent';
+  /** What to tell the user about damage, until they dismiss it. */
+  damageNotice?: 'repaired' | 'unsentLost';
+  /** Set while a repair rebuilds the indexes. */
+  isReindexing?: boolean;
+  /** Set from the end of an upgrade until the store of the old format is deleted. */
+  hasOldStore?: boolean;
 }
 
 export type RecordTables = { [Type in RecordType]: LocalRecord<Records[Type]> };

@@ -17,10 +17,16 @@ function valuesOf<Table extends TableName>(
 
 /** The writes of one transaction. Only its own reads see them until they are committed. */
 export class Transaction {
+  /** Work outside the books that follows a commit. Its failure does not undo the commit. */
+  readonly afterCommit: (() => Promise<void>)[] = [];
   private readonly written: ValuesByTable = {};
   private readonly read: ValuesByTable = {};
 
-  constructor(readonly committed: TableReader) {}
+  constructor(
+    readonly committed: TableReader,
+    /** Stamped on each write that this transaction queues. */
+    readonly runId?: string,
+  ) {}
 
   async get<Table extends TableName>(
     table: Table,

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { Books } from '@/database/books';
+import { DamagedStore } from '@/database/storage/damage';
 import type { Tables } from '@/database/tables';
 import { useShop } from '@/providers/contexts';
 import { useBooks } from './useBooks';
@@ -19,7 +20,8 @@ export function useHistory<Value>(read: (books: Books) => Promise<Value>): Value
     let isCurrent = true;
     read(books).then(
       (value) => isCurrent && setOutcome({ value }),
-      (error: Error) => isCurrent && setOutcome({ error }),
+      // Damage is repaired, and history is then read again.
+      (error: Error) => isCurrent && !(error instanceof DamagedStore) && setOutcome({ error }),
     );
     return () => {
       isCurrent = false;

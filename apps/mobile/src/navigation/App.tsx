@@ -19,7 +19,7 @@ import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 import { i18n } from '@/language/i18n';
 import { AccountContext, DeviceContext, useDevice } from '@/providers/contexts';
 import { ThemeProvider } from '@/providers/ThemeProvider';
-import { RebuildScreen } from '@/screens/account/RebuildScreen';
+import { NoRoomScreen, RebuildScreen } from '@/screens/account/RebuildScreen';
 import { type Account, accountOf } from '@/services/account/account';
 import { reportUnexpected } from '@/services/errors';
 import { FONT_FILES } from '@/theme/fonts';
@@ -69,10 +69,10 @@ function Opening(): ReactNode {
   const retry = (): void => setStage('opening');
   if (!(hasFonts || fontError) || (stage === 'opening' && !rebuild)) return <Splash />;
   if (stage === 'open') return <Opened account={account} />;
-  if (stage === 'failed' || !rebuild) return <ErrorFallback onRetry={retry} />;
+  if (stage === 'failed') return <ErrorFallback onRetry={retry} />;
   return (
     <AccountContext value={account}>
-      <RebuildScreen progress={rebuild} onRetry={stage === 'noRoom' ? retry : undefined} />
+      {rebuild ? <RebuildScreen progress={rebuild} /> : <NoRoomScreen onRetry={retry} />}
     </AccountContext>
   );
 }

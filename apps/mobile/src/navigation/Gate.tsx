@@ -38,7 +38,8 @@ function SignInGate(): ReactNode {
 function SignedIn(): ReactNode {
   const isRestored = useBooks((state) => state.position.isRestored);
   const hasProfile = useBooks((state) => state.profile.size > 0);
-  if (!isRestored) return <RestoreScreen />;
+  const isDamaged = useBooks((state) => state.isDamaged);
+  if (!isRestored || (isDamaged && !hasProfile)) return <RestoreScreen />;
   if (!hasProfile) return <NameScreen />;
   return (
     <DuplicatePrompts>

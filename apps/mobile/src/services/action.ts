@@ -15,6 +15,7 @@ import { type Change, changeOf, type Records } from '@jorakhata/domain/sync/reco
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { queueRequest, updateSyncPosition } from '@/database/outbox';
 import type { BooksState } from '@/database/state';
+import { skipDamaged } from '@/database/storage/damage';
 import type { LocalRecord, QueuedRequest } from '@/database/tables';
 import type { Transaction } from '@/database/transaction';
 import { withReceiptNo } from './counter/receipt-numbers';
@@ -36,6 +37,17 @@ export type DocumentInput<Document extends BookDocument = BookDocument> = Option
 
 /** Runs one thing that the user did. All that it saves and queues is stored together or not at all. */
 export function runAction<Result>(
+  shop: ShopSession,
+  work: (action: Action) => Result | Promise<Result>,
+): Promise<Result> {
+  return attempt(shop, work).catch((error: unknown) => {
+    // Finding damage starts a repair, and the second attempt waits for it.
+    skipDamaged(error);
+    return attempt(shop, work);
+  });
+}
+
+function attempt<Result>(
   shop: ShopSession,
   work: (action: Action) => Result | Promise<Result>,
 ): Promise<Result> {

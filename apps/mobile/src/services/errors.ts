@@ -2,6 +2,7 @@ import { problemIn } from '@jorakhata/domain/fields/problem';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { TFunction } from 'i18next';
 import { ZodError } from 'zod';
+import { DamagedStore } from '@/database/storage/damage';
 import { StorageFailure } from '@/database/storage/row-store';
 import type { CrashReporter } from '@/device/device';
 import { Unreachable } from './api';
@@ -24,5 +25,6 @@ export function explainError(t: TFunction, error: unknown): string {
   }
   if (error instanceof ZodError) return t(`problems.field.${problemIn(error.issues[0]?.message)}`);
   if (error instanceof Unreachable) return t('problems.unreachable');
+  if (error instanceof DamagedStore) return t('sync.damage.notNow');
   return t(error instanceof StorageFailure ? 'problems.storage' : 'problems.unknown');
 }

@@ -4,7 +4,10 @@ import { foreignKey, integer, pgTable, primaryKey, text, uuid } from 'drizzle-or
 import { ownedColumns } from '../books/owned-columns';
 import { wholeNumber } from '../database/columns';
 
-/** The last write processed from each phone's outbox, so that a repeated push changes nothing. */
+/**
+ * The last write processed from each run of the app, so that a repeated push changes nothing. Both
+ * tables take a run for a device: a copied phone shares the original's id, but none of its later runs.
+ */
 export const devices = pgTable(
   'devices',
   { ownerId: ownedColumns.ownerId, id: uuid().notNull(), lastSeq: wholeNumber().notNull() },

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { and, between, eq } from 'drizzle-orm';
 import { BooksWriter } from '../books/books-writer';
 import { bulkUpsert } from '../database/bulk-upsert';
+import { isAnyOf } from '../database/columns';
 import type { Queries } from '../database/database';
 import { type Param, prepared } from '../database/prepared';
 import { devices, untakenWrites } from './devices.table';
@@ -10,11 +11,11 @@ import { PushBatch } from './push-batch';
 
 const upsertDevices = bulkUpsert(devices, ['ownerId', 'id']);
 
-const findDevice = prepared((queries, param: Param<{ ownerId: string; deviceId: string }>) =>
+const findRuns = prepared((queries, param: Param<{ ownerId: string; runIds: string[] }>) =>
   queries
-    .select({ lastSeq: devices.lastSeq })
+    .select({ id: devices.id, lastSeq: devices.lastSeq })
     .from(devices)
-    .where(and(eq(devices.ownerId, param('ownerId')), eq(devices.id, param('deviceId')))),
+    .where(and(eq(devices.ownerId, param('ownerId')), isAnyOf(devices.id, param('runIds')))),
 );
 
 @Injectable()
@@ -31,27 +32,43 @@ export class Pushes {
   }
 }
 
-/** Applies only the writes that this phone has not sent before. Repeats get their first answer. */
+/** Applies only the writes that have not been sent before. Repeats get their first answer. */
 async function applyOnce(
   queries: Queries,
   ownerId: string,
   { deviceId, writes }: Push,
   take: (fresh: Write[]) => Promise<WriteResult[]>,
 ): Promise<WriteResult[]> {
-  const [device] = await findDevice(queries, { ownerId, deviceId });
-  const takenSeq = device?.lastSeq ?? 0;
-  const repeated = writes.filter(({ seq }) => seq <= takenSeq).map(({ seq }) => seq);
-  const earlier = await firstAnswers(queries, ownerId, deviceId, repeated);
+  const runIdBySeq = new Map(writes.map(({ seq, runId = deviceId }) => [seq, runId]));
+  const runOf = (seq: number): string => runIdBySeq.get(seq) ?? deviceId;
+  const runs = await findRuns(queries, { ownerId, runIds: [...new Set(runIdBySeq.values())] });
+  const takenSeqs = new Map(runs.map(({ id, lastSeq }) => [id, lastSeq]));
+  const isRepeat = (seq: number): boolean => seq <= (takenSeqs.get(runOf(seq)) ?? 0);
 
-  const fresh = writes.slice(repeated.length);
-  const lastSeq = fresh.at(-1)?.seq;
-  if (lastSeq === undefined) return earlier;
+  const earlier = await firstAnswers(
+    queries,
+    ownerId,
+    [...runIdBySeq.keys()].filter(isRepeat),
+    runOf,
+  );
+  const fresh = writes.filter(({ seq }) => !isRepeat(seq));
+  if (fresh.length === 0) return earlier;
 
   const results = await take(fresh);
-  await upsertDevices(queries, [{ ownerId, id: deviceId, lastSeq }]);
+  const lastSeqs = new Map(fresh.map(({ seq }) => [runOf(seq), seq]));
+  await upsertDevices(
+    queries,
+    [...lastSeqs].map(([id, lastSeq]) => ({ ownerId, id, lastSeq })),
+  );
   const untaken = results
     .filter(({ status }) => status !== 200)
-    .map(({ seq, status, refusal }) => ({ ...refusal, ownerId, deviceId, seq, status }));
+    .map(({ seq, status, refusal }) => ({
+      ...refusal,
+      ownerId,
+      deviceId: runOf(seq),
+      seq,
+      status,
+    }));
   if (untaken.length > 0) await queries.insert(untakenWrites).values(untaken);
   return [...earlier, ...results];
 }
@@ -59,8 +76,8 @@ async function applyOnce(
 async function firstAnswers(
   queries: Queries,
   ownerId: string,
-  deviceId: string,
   seqs: number[],
+  runOf: (seq: number) => string,
 ): Promise<WriteResult[]> {
   if (seqs.length === 0) return [];
   const untaken = await queries
@@ -69,12 +86,13 @@ async function firstAnswers(
     .where(
       and(
         eq(untakenWrites.ownerId, ownerId),
-        eq(untakenWrites.deviceId, deviceId),
+        isAnyOf(untakenWrites.deviceId, [...new Set(seqs.map(runOf))]),
         between(untakenWrites.seq, Math.min(...seqs), Math.max(...seqs)),
       ),
     );
   return seqs.map((seq) => {
-    const { status = 200, code, message } = untaken.find((write) => write.seq === seq) ?? {};
+    const first = untaken.find((write) => write.seq === seq && write.deviceId === runOf(seq));
+    const { status = 200, code, message } = first ?? {};
     return code ? { seq, status, refusal: { code, message: message ?? '' } } : { seq, status };
   });
 }

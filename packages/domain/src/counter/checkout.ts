@@ -29,11 +29,25 @@ export function billContentOf(cart: Cart, today: Day): BillContent {
 /** No I or O, which would be read as digits on paper. */
 const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
 
-/** "A-17". The letters encode the device number, which is unique among a shop's phones. */
-export function receiptNumber(deviceNumber: number, serial: number): string {
+/**
+ * "A-17". The letters encode the device number, which is unique among a shop's phones. A phone that
+ * cannot be sure of its serial adds a letter for each of some random bytes: "A-17-KXP".
+ */
+export function receiptNumber(deviceNumber: number, serial: number, random?: Uint8Array): string {
+  const tag = random && [...random].map((byte) => LETTERS.charAt(byte % LETTERS.length)).join('');
+  return `${receiptPrefix(deviceNumber)}${serial}${tag ? `-${tag}` : ''}`;
+}
+
+/** 0 if another device gave the number. */
+export function serialOfReceipt(deviceNumber: number, receiptNo: string): number {
+  const prefix = receiptPrefix(deviceNumber);
+  return (receiptNo.startsWith(prefix) && parseInt(receiptNo.slice(prefix.length), 10)) || 0;
+}
+
+function receiptPrefix(deviceNumber: number): string {
   let letters = '';
   for (let rest = deviceNumber; rest > 0; rest = Math.floor((rest - 1) / LETTERS.length)) {
     letters = LETTERS.charAt((rest - 1) % LETTERS.length) + letters;
   }
-  return `${letters}-${serial}`;
+  return `${letters}-`;
 }

@@ -23,6 +23,9 @@ const writeBasisSchema = z.object({
     .int()
     .min(0)
     .describe('The version that was edited, or 0 for a record that the phone has never pulled'),
+  runId: id
+    .optional()
+    .describe('The run of the app that queued the write, or else the push’s `deviceId`'),
   was: z
     .record(z.string(), z.unknown())
     .optional()
@@ -41,7 +44,7 @@ const writeBasisSchema = z.object({
 
 /** The record is checked on its own, so that a bad one is refused without the rest of its batch. */
 const writeSchema = writeBasisSchema.extend({
-  /** The write's position in its phone's outbox. The server applies each number once. */
+  /** The write's position in its phone's outbox. The server applies each number of a run once. */
   seq: z.int().min(1),
   type: z.string(),
   record: z.unknown().describe('A whole profile, contact, product, mapping or document'),

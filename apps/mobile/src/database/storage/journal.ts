@@ -1,4 +1,4 @@
-import { DamagedStore } from './damage';
+import type { CopiedValues } from './copied-values';
 import type { RowChanges } from './lines';
 import { MAX_VALUE_CHARS } from './pages';
 
@@ -15,8 +15,21 @@ export const emptyLayer = (): JournalLayer => new Map();
 
 const END = 'end';
 
+/** A little more than a journal usually holds. */
+const VALUES_PER_READ = 100;
+
 export function journalKey(prefix: string, seq: number): string {
   return `${prefix}journal/${seq}`;
+}
+
+export function journalKeys(prefix: string, afterSeq: number, count: number): string[] {
+  return Array.from({ length: count }, (_, index) => journalKey(prefix, afterSeq + 1 + index));
+}
+
+/** 0 for any other key. */
+export function journalSeqOf(prefix: string, key: string): number {
+  const start = `${prefix}journal/`;
+  return key.startsWith(start) ? Number(key.slice(start.length)) : 0;
 }
 
 /** Serialises a commit with one line per row. Undefined if it is too long for one stored value. */
@@ -31,15 +44,50 @@ export function journalText(rows: Rows): string | undefined {
   return text + END;
 }
 
-/** Adds the whole of a journal value to a layer, or none of it. */
-export function replayCommit(text: string, layer: JournalLayer): JournalLayer {
-  const lines = text.split('\n');
-  if (lines.pop() !== END) throw new DamagedStore('A journal value is cut short');
-  for (const line of lines) {
+/**
+ * The commits after a number, in order, if they are whole and nothing is stored beyond them.
+ * Otherwise undefined, and `searchJournal` is needed.
+ */
+export async function readJournal(
+  { storage, files }: CopiedValues,
+  prefix: string,
+  afterSeq: number,
+): Promise<string[] | undefined> {
+  const texts: (string | undefined)[] = [];
+  // One absent value could be a gap, so the end takes two.
+  do {
+    const keys = journalKeys(prefix, afterSeq + texts.length, VALUES_PER_READ);
+    texts.push(...(await storage.getMany(keys)));
+  } while ((texts.at(-1) ?? texts.at(-2)) !== undefined);
+
+  const commits = texts.filter((text) => text !== undefined);
+  const hasGap = texts.indexOf(undefined) < commits.length;
+  const [nextCopy] = await files.getMany([journalKey(prefix, afterSeq + commits.length + 1)]);
+  return hasGap || !commits.every(ifWhole) || ifWhole(nextCopy) ? undefined : commits;
+}
+
+/** The commits under these keys, by rising number. Undefined stands for one that is lost. */
+export async function searchJournal(
+  values: CopiedValues,
+  prefix: string,
+  keys: readonly string[],
+  afterSeq: number,
+): Promise<Map<number, string | undefined>> {
+  const commits = new Map<number, string | undefined>();
+  for (const seq of keys.map((key) => journalSeqOf(prefix, key)).sort((a, b) => a - b))
+    if (seq > afterSeq) commits.set(seq, await values.read([journalKey(prefix, seq)], ifWhole));
+  return commits;
+}
+
+function ifWhole(text: string | undefined): string | undefined {
+  return text?.endsWith(`\n${END}`) ? text : undefined;
+}
+
+export function replayCommit(text: string, layer: JournalLayer): void {
+  for (const line of text.split('\n').slice(0, -1)) {
     const [table = '', key = '', json = ''] = line.split('\t');
     layer.set(table, (layer.get(table) ?? new Map<string, string>()).set(key, json));
   }
-  return layer;
 }
 
 /** Reads one table through several layers. A later layer wins. */

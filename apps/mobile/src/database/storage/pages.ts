@@ -1,5 +1,5 @@
 import QuickLRU from 'quick-lru';
-import type { KeyValueStore } from '@/device/device';
+import { type CopiedValues, type Entry, parseJoined } from './copied-values';
 import { DamagedStore } from './damage';
 
 /** At three bytes for a Bangla letter, this keeps every stored value under 256 KB. */
@@ -8,15 +8,21 @@ const CACHED_PAGES = 96;
 const VALUES_PER_WRITE = 64;
 
 /** A page is one stored value, or several consecutive ones when a single row is very long. */
-export type PageRef = readonly [firstId: number, valueCount: number, length: number];
+export type PageRef = readonly [
+  firstId: number,
+  valueCount: number,
+  length: number,
+  isCopied?: true,
+];
 
 /** Lines of text that are written once and never changed, so a cached page is never out of date. */
 export class Pages {
   private readonly cache = new QuickLRU<number, readonly string[]>({ maxSize: CACHED_PAGES });
-  private unwritten: [string, string][] = [];
+  private unwritten: Entry[] = [];
+  private uncopied: Entry[] = [];
 
   constructor(
-    private readonly storage: KeyValueStore,
+    private readonly values: CopiedValues,
     private readonly prefix: string,
     public nextId: number,
   ) {}
@@ -27,59 +33,79 @@ export class Pages {
     return pages;
   }
 
-  /** Reads without caching, for pages that are about to be replaced. */
+  /** Reads without caching, for pages that are about to be replaced or are read only once. */
   async peek(refs: readonly PageRef[]): Promise<(readonly string[])[]> {
     const cached = refs.map(([id]) => this.cache.get(id));
-    const keys = refs
-      .flatMap((ref, index) => (cached[index] ? [] : valueIdsOf(ref)))
-      .map((id) => this.keyOf(id));
-    const values = keys.length > 0 ? await this.storage.getMany(keys) : [];
+    const keys = this.keysOf(refs.filter((_, index) => !cached[index]));
+    const values = keys.length > 0 ? await this.values.storage.getMany(keys) : [];
 
+    const pages: (readonly string[])[] = [];
     let taken = 0;
-    return refs.map(([id, valueCount, length], index) => {
-      const hit = cached[index];
-      if (hit) return hit;
-      const text = values.slice(taken, (taken += valueCount)).join('');
-      if (text.length !== length)
-        throw new DamagedStore(`Page ${id} is missing or splitIntoValues short`);
-      return text.split('\n');
-    });
+    for (const [index, ref] of refs.entries()) {
+      const [, valueCount] = ref;
+      const page =
+        cached[index] ?? linesOf(ref, values.slice(taken, (taken += valueCount)).join(''));
+      pages.push(page ?? (await this.readAgain(ref)));
+    }
+    return pages;
   }
 
   /** The page is safe only once `flush` has resolved. */
-  async add(lines: readonly string[]): Promise<PageRef> {
+  async add(lines: readonly string[], isCopied: boolean): Promise<PageRef> {
     const text = lines.join('\n');
     const firstId = this.nextId;
-    for (const part of splitIntoValues(text))
-      this.unwritten.push([this.keyOf(this.nextId++), part]);
-    const ref: PageRef = [firstId, this.nextId - firstId, text.length];
+    const entries = splitIntoValues(text).map((part): Entry => [this.keyOf(this.nextId++), part]);
+    this.unwritten.push(...entries);
+    if (isCopied) this.uncopied.push(...entries);
     if (this.unwritten.length >= VALUES_PER_WRITE) await this.flush();
-    return ref;
+    const ref = [firstId, entries.length, text.length] as const;
+    return isCopied ? [...ref, true] : ref;
   }
 
   async flush(): Promise<void> {
-    const values = this.unwritten.splice(0);
-    if (values.length > 0) await this.storage.setMany(values);
+    const entries = this.unwritten.splice(0);
+    if (entries.length > 0) await this.values.write(entries, this.uncopied.splice(0));
   }
 
   /** Gives back the space of pages that were added and then not committed. */
   abandonFrom(firstId: number): Promise<void> {
-    this.unwritten = [];
-    return this.remove(valueIdsOf([firstId, this.nextId - firstId, 0]));
+    [this.unwritten, this.uncopied] = [[], []];
+    return this.remove([[firstId, this.nextId - firstId, 0, true]]);
   }
 
-  async remove(ids: readonly number[]): Promise<void> {
-    for (const id of ids) this.cache.delete(id);
-    if (ids.length > 0) await this.storage.removeMany(ids.map((id) => this.keyOf(id)));
+  async remove(refs: readonly PageRef[]): Promise<void> {
+    for (const [id] of refs) this.cache.delete(id);
+    const copies = this.keysOf(refs.filter(([, , , isCopied]) => isCopied));
+    if (copies.length > 0) await this.values.files.removeMany(copies);
+    const keys = this.keysOf(refs);
+    if (keys.length > 0) await this.values.storage.removeMany(keys);
+  }
+
+  keysOf(refs: readonly PageRef[]): string[] {
+    return refs.flatMap(([firstId, valueCount]) =>
+      Array.from({ length: valueCount }, (_, index) => this.keyOf(firstId + index)),
+    );
   }
 
   private keyOf(id: number): string {
     return `${this.prefix}page/${id}`;
   }
+
+  /** A phone can read a value as empty once, so even a page with no copy gets a second try. */
+  private async readAgain(ref: PageRef): Promise<string[]> {
+    const [id, , , isCopied] = ref;
+    const keys = this.keysOf([ref]);
+    const parse = (text: string): string[] | undefined => linesOf(ref, text);
+    const lines = isCopied
+      ? await this.values.read(keys, parse)
+      : parseJoined(await this.values.storage.getMany(keys), parse);
+    if (!lines) throw new DamagedStore(`Page ${id} is missing or cut short`);
+    return lines;
+  }
 }
 
-export function valueIdsOf([firstId, valueCount]: PageRef): number[] {
-  return Array.from({ length: valueCount }, (_, index) => firstId + index);
+function linesOf([, , length]: PageRef, text: string): string[] | undefined {
+  return text.length === length ? text.split('\n') : undefined;
 }
 
 /** Never cuts between the halves of an emoji, which a phone would store as two wrong characters. */

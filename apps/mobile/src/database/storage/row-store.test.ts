@@ -1,11 +1,21 @@
+import { oncePerMap } from '@jorakhata/domain/collections';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MemoryStorage } from '../../../../../dev/stand-ins/memory-storage';
+import { CopiedValues } from './copied-values';
 import { DamagedStore } from './damage';
 import { RowStore, StorageFailure } from './row-store';
 
 const ALL = { from: '', before: '\uffff', reverse: false, limit: Infinity };
-const open = (storage) => RowStore.open(storage, 'test/', () => undefined);
+const filesOf = oncePerMap(() => new MemoryStorage());
+const ignore = () => undefined;
+const open = (storage, isCopied = true) =>
+  RowStore.open({
+    values: new CopiedValues({ storage, files: filesOf(storage) }, { onError: ignore }),
+    prefix: 'test/',
+    isCopied: () => isCopied,
+    onCompactionError: ignore,
+  });
 const rowsOf = (changes) => new Map([['table', new Map(changes)]]);
 const linesOf = (model) => [...model].map(([key, json]) => `${key}\t${json}`).sort();
 
@@ -101,7 +111,7 @@ test('a deep tree finds its rows, and gives its space back when they are removed
 test('a page that was cut short is reported, not read as fewer rows', async () => {
   const storage = new MemoryStorage();
   await (
-    await open(storage)
+    await open(storage, false)
   ).commit(rowsOf(Array.from({ length: 20_000 }, (_, index) => [String(index), '1'])));
   storage.values.set('test/page/1', storage.values.get('test/page/1').slice(0, 100));
   await expect((await open(storage)).scan('table', ALL)).rejects.toThrow(DamagedStore);
@@ -120,7 +130,7 @@ test('a store stopped at any write later frees all the space that it does not ne
         if (writesLeft-- <= 0) throw new Error('stopped');
       };
       for (let count = 0; count < 8; count++) await store.commit(rows(long)).catch(() => undefined);
-      await store.replaceAll(rows(long)).catch(() => undefined);
+      await store.rearrange({ nameOf: ignore }, rows(long)).catch(() => undefined);
       await store.idle();
       wasStopped = writesLeft < 0;
 
@@ -130,6 +140,7 @@ test('a store stopped at any write later frees all the space that it does not ne
       await store.commit(rowsOf(Array.from({ length: 9000 }, (_, index) => [String(index), ''])));
       await store.idle();
       expect(await storage.keys()).toEqual(['test/root']);
+      expect(await filesOf(storage).keys()).toEqual(['test/root']);
     }
   }
 });

@@ -1,47 +1,49 @@
-import type { KeyValueStore } from '@/device/device';
-import { DamagedStore, parseStored, unlessDamaged } from './damage';
+import type { CopiedValues } from './copied-values';
+import { DamagedStore } from './damage';
+import { type Damage, findDamage } from './find-damage';
+import { removeGarbage } from './garbage';
 import {
   changesIn,
   emptyLayer,
   journalKey,
   journalText,
   latestIn,
+  readJournal,
   replayCommit,
   type Rows,
+  searchJournal,
 } from './journal';
 import { mergeLines } from './lines';
-import { Pages, valueIdsOf } from './pages';
-import { type KeyRange, lookUpInTree, salvageTree, scanTree, type Tree, updateTree } from './tree';
+import { type PageRef, Pages } from './pages';
+import { EMPTY_ROOT, readRoot, type Root, writeRoot } from './root';
+import {
+  type KeyRange,
+  lookUpInTree,
+  outlineOf,
+  type PageWriter,
+  scanTree,
+  treeOfLeaves,
+  updateTree,
+} from './tree';
 
-/** Stored values that the books no longer need. */
-interface Garbage {
-  pageIds: number[];
-  /** Journal values after this number are garbage, up to the last one compacted. */
-  journalAfter: number;
-  /** Every value up to this number belonged to books that were replaced. */
-  allUpTo?: number;
-}
-
-/** The stored value that lists each table's tree. Writing it commits a compaction. */
-interface Root {
-  trees: Record<string, Tree | undefined>;
-  /** The last journal value that has been compacted into the trees. */
-  foldedSeq: number;
-  nextPageId: number;
-  /** Garbage is listed here in case the app stops before deleting it. */
-  litter: Garbage;
-}
-
-const EMPTY_ROOT: Root = {
-  trees: {},
-  foldedSeq: 0,
-  nextPageId: 1,
-  litter: { pageIds: [], journalAfter: 0 },
-};
 /** About fifteen sales at the till, which also keeps the cart after each change. */
 const COMPACT_AFTER_COMMITS = 96;
 const COMPACT_AFTER_CHARS = 200_000;
-const MAX_LISTED_GARBAGE_PAGES = 10_000;
+
+interface RowStoreOptions {
+  values: CopiedValues;
+  prefix: string;
+  /** Whether a table's pages get a second copy. The root and the journal always do. */
+  isCopied: (table: string) => boolean;
+  onCompactionError: (error: unknown) => void;
+}
+
+interface Rearrangement {
+  /** A table's new name, or undefined to drop it. */
+  nameOf: (table: string) => string | undefined;
+  /** Unreadable pages to leave out, from tables that keep their names. */
+  damage?: Damage;
+}
 
 export class StorageFailure extends Error {}
 
@@ -51,7 +53,7 @@ export class StorageFailure extends Error {}
  * for one value goes straight into them.
  */
 export class RowStore {
-  /** False when the root or a journal value could not be read, so that commits are missing. */
+  /** False when the root or a journal value is lost with its copy, so that commits are missing. */
   isWhole = true;
   private readonly pages: Pages;
   private lastLayer = emptyLayer();
@@ -63,25 +65,20 @@ export class RowStore {
   private readonly reads = new Set<Promise<unknown>>();
 
   private constructor(
-    private readonly storage: KeyValueStore,
-    private readonly prefix: string,
+    private readonly options: RowStoreOptions,
     private root: Root,
-    private readonly onCompactionError: (error: unknown) => void,
   ) {
-    this.pages = new Pages(storage, prefix, root.nextPageId);
-    this.seq = root.foldedSeq;
+    this.pages = new Pages(options.values, options.prefix, root.nextPageId);
+    this.seq = root.compactedSeq;
   }
 
-  static async open(
-    storage: KeyValueStore,
-    prefix: string,
-    onCompactionError: (error: unknown) => void,
-  ): Promise<RowStore> {
-    const [text] = await storage.getMany([`${prefix}root`]);
-    const root = text === undefined ? EMPTY_ROOT : unlessDamaged(() => parseStored<Root>(text));
-    const store = new RowStore(storage, prefix, root ?? EMPTY_ROOT, onCompactionError);
-    store.isWhole = root !== undefined;
-    await store.replayJournal();
+  static async open(options: RowStoreOptions): Promise<RowStore> {
+    const { values, prefix } = options;
+    const root = await readRoot(values, prefix);
+    const store = new RowStore(options, root ?? EMPTY_ROOT);
+    const commits = await readJournal(values, prefix, store.seq);
+    if (commits && (root ?? commits.length > 0)) commits.forEach(store.applyCommit);
+    else await store.searchForCommits();
     return store;
   }
 
@@ -108,43 +105,36 @@ export class RowStore {
     return merged.slice(0, range.limit);
   }
 
+  /** The key that each of a table's pages starts from, in order. */
+  async pageStarts(table: string): Promise<string[]> {
+    const { leaves } = await this.trackRead(outlineOf(this.pages, this.root.trees[table]));
+    return ['', ...leaves.slice(1).map(({ from }) => from)];
+  }
+
   /** All of the rows are stored once this resolves, and none if it rejects. One commit at a time. */
   async commit(rows: Rows): Promise<void> {
+    const { values, prefix, onCompactionError } = this.options;
+    if (rows.size === 0) return;
     const text = journalText(rows);
     if (text === undefined) return this.enqueueCompaction(rows);
 
-    await this.write(this.storage.setMany([[journalKey(this.prefix, this.seq + 1), text]]));
-    this.applyJournalValue(text);
-    if (
-      this.backlog.commits >= COMPACT_AFTER_COMMITS ||
-      this.backlog.chars >= COMPACT_AFTER_CHARS
-    ) {
-      this.enqueueCompaction(new Map()).catch(this.onCompactionError);
-    }
+    await asWrite(values.write([[journalKey(prefix, this.seq + 1), text]]));
+    this.applyCommit(text);
+    const { commits, chars } = this.backlog;
+    if (commits >= COMPACT_AFTER_COMMITS || chars >= COMPACT_AFTER_CHARS)
+      this.enqueueCompaction(new Map()).catch(onCompactionError);
   }
 
-  /** The wanted lines of a table, leaving out any that are on a damaged page. */
-  async salvage(table: string, isWanted: (line: string) => boolean): Promise<string[]> {
+  /** Reads every row, and finds the tables in which some are unreadable. */
+  async findDamage(onProgress: (fraction: number) => void): Promise<Damage> {
     await this.compaction;
-    const tree = this.root.trees[table];
-    const lines = tree ? await salvageTree(this.pages, tree, isWanted) : [];
-    return mergeLines(lines, changesIn(this.layers, table)).filter(isWanted);
+    return findDamage(this.pages, this.root.trees, this.layers, onProgress);
   }
 
-  /** Commits these rows in place of all that the store holds. */
-  async replaceAll(rows: Rows): Promise<void> {
-    await this.compaction;
-    // Number new values above every stored key, so the old books survive until the root is written.
-    const last = (await numberedKeys(this.storage, this.prefix)).reduce(
-      (most, { number }) => Math.max(most, number),
-      Math.max(this.seq, this.pages.nextId),
-    );
-    this.pages.nextId = last + 1;
-    const litter = { pageIds: [], journalAfter: last, allUpTo: last };
-    await this.writeRoot({ trees: {}, foldedSeq: last, nextPageId: last + 1, litter }, [rows]);
-    this.lastLayer = emptyLayer();
-    [this.layers, this.seq, this.isWhole] = [[this.lastLayer], last, true];
-    await this.collectGarbage().catch(this.onCompactionError);
+  /** Renames and drops tables, and then adds the rows, as one commit. */
+  async rearrange(rearrangement: Rearrangement, rows: Rows): Promise<void> {
+    await this.enqueueCompaction(rows, rearrangement);
+    this.isWhole = true;
   }
 
   /** Resolves when no compaction is running. */
@@ -152,74 +142,89 @@ export class RowStore {
     return this.compaction;
   }
 
-  private async replayJournal(): Promise<void> {
-    const keys = Array.from({ length: COMPACT_AFTER_COMMITS }, (_, index) =>
-      journalKey(this.prefix, this.seq + 1 + index),
-    );
-    for (const text of await this.storage.getMany(keys)) {
-      if (text === undefined) return;
-      this.applyJournalValue(text);
+  /** For a store that is new or damaged. It lists every key, which is too slow for each start. */
+  private async searchForCommits(): Promise<void> {
+    const { values, prefix } = this.options;
+    const keys = await values.keys(prefix);
+    for (const [seq, text] of await searchJournal(values, prefix, keys, this.seq)) {
+      if (text === undefined || seq > this.seq + 1) this.isWhole = false;
+      this.seq = seq - 1;
+      this.applyCommit(text ?? '');
     }
-    return this.replayJournal();
+    if (this.root === EMPTY_ROOT && this.seq === 0 && keys.length > 0) this.isWhole = false;
   }
 
-  private applyJournalValue(text: string): void {
-    if (!unlessDamaged(() => replayCommit(text, this.lastLayer))) this.isWhole = false;
+  private readonly applyCommit = (text: string): void => {
+    replayCommit(text, this.lastLayer);
     this.seq++;
     this.backlog = { commits: this.backlog.commits + 1, chars: this.backlog.chars + text.length };
-  }
+  };
 
-  private enqueueCompaction(extra: Rows): Promise<void> {
+  private enqueueCompaction(extra: Rows, rearrangement?: Rearrangement): Promise<void> {
     this.backlog = { commits: 0, chars: 0 };
-    const committed = this.compaction.then(() => this.compact(extra));
+    const committed = this.compaction.then(() => asWrite(this.compact(extra, rearrangement)));
     this.compaction = committed.then(
-      () => this.collectGarbage().catch(this.onCompactionError),
+      () => this.collectGarbage().catch(this.options.onCompactionError),
       () => undefined,
     );
     return committed;
   }
 
-  private async compact(extra: Rows): Promise<void> {
-    const compacted = this.layers;
+  private async compact(extra: Rows, rearrangement?: Rearrangement): Promise<void> {
+    const { values, prefix, onCompactionError } = this.options;
+    let base: Root = { ...this.root, compactedSeq: this.seq };
+    let compacted = this.layers;
     this.lastLayer = emptyLayer();
     this.layers = [...compacted, this.lastLayer];
-    await this.writeRoot({ ...this.root, foldedSeq: this.seq }, [...compacted, extra]);
-    this.layers = [this.lastLayer];
-  }
-
-  /** Writes the layers into the base's trees, and then the root. */
-  private async writeRoot(base: Root, layers: readonly Rows[]): Promise<void> {
-    const { pages } = this;
-    const firstNewPageId = pages.nextId;
-    const trees = { ...base.trees };
-    const abandonedPageIds = valueIdsOf([base.nextPageId, firstNewPageId - base.nextPageId, 0]);
-    const pageIds = [...base.litter.pageIds, ...abandonedPageIds];
-    try {
-      for (const table of new Set(layers.flatMap((rows) => [...rows.keys()]))) {
-        trees[table] = await this.write(
-          updateTree(pages, trees[table], changesIn(layers, table), pageIds),
-        );
-      }
-      await this.write(pages.flush());
-    } catch (error) {
-      await pages.abandonFrom(firstNewPageId).catch(this.onCompactionError);
-      throw error;
+    if (rearrangement) {
+      const trees = Object.fromEntries(renamed(Object.entries(base.trees), rearrangement));
+      base = { ...base, trees, garbage: 'unlisted' };
+      compacted = compacted.map((layer) => new Map(renamed([...layer], rearrangement)));
     }
 
-    const root = { ...base, trees, nextPageId: pages.nextId, litter: { ...base.litter, pageIds } };
-    const litter = { ...root.litter, pageIds: pageIds.slice(-MAX_LISTED_GARBAGE_PAGES) };
-    const text = JSON.stringify({ ...root, litter });
-    await this.write(this.storage.setMany([[`${this.prefix}root`, text]]));
-    this.root = root;
+    const firstNewPageId = this.pages.nextId;
+    const root = await this.writePages(base, [...compacted, extra], rearrangement?.damage).catch(
+      async (error: unknown) => {
+        await this.pages.abandonFrom(firstNewPageId).catch(onCompactionError);
+        throw error;
+      },
+    );
+    await writeRoot(values, prefix, root);
+    [this.root, this.layers] = [root, [this.lastLayer]];
+  }
+
+  /** Writes the layers into the base's trees, and gives the root that would commit them. */
+  private async writePages(base: Root, layers: readonly Rows[], damage?: Damage): Promise<Root> {
+    const { pages } = this;
+    const trees = { ...base.trees };
+    // Any pages numbered since the last root are those of compactions that failed.
+    const retired: PageRef[] = [[base.nextPageId, pages.nextId - base.nextPageId, 0, true]];
+    const writerFor = (table: string): PageWriter => ({
+      add: (lines) => pages.add(lines, this.options.isCopied(table)),
+      readAndRetire: (refs) => {
+        retired.push(...refs);
+        return pages.peek(refs);
+      },
+    });
+
+    for (const [table, readable] of damage ?? [])
+      if (trees[table]) trees[table] = await treeOfLeaves(writerFor(table), readable);
+    await pages.flush();
+    for (const table of new Set(layers.flatMap((rows) => [...rows.keys()])))
+      trees[table] = await updateTree(writerFor(table), trees[table], changesIn(layers, table));
+    await pages.flush();
+
+    const garbage =
+      base.garbage === 'unlisted'
+        ? base.garbage
+        : { ...base.garbage, pages: [...base.garbage.pages, ...retired] };
+    return { ...base, revision: base.revision + 1, trees, nextPageId: pages.nextId, garbage };
   }
 
   private async collectGarbage(): Promise<void> {
     await Promise.allSettled(this.reads);
-    const { foldedSeq, litter } = this.root;
-    const keys = await garbageKeys(this.storage, this.prefix, litter, foldedSeq);
-    if (keys.length > 0) await this.storage.removeMany(keys);
-    await this.pages.remove(litter.pageIds);
-    this.root = { ...this.root, litter: { pageIds: [], journalAfter: foldedSeq } };
+    await removeGarbage(this.options.values, this.options.prefix, this.pages, this.root);
+    this.root = { ...this.root, garbage: { pages: [], journalAfter: this.root.compactedSeq } };
   }
 
   /** Registers a running read, so that garbage collection waits before deleting its pages. */
@@ -231,39 +236,24 @@ export class RowStore {
       this.reads.delete(read);
     }
   }
+}
 
-  private async write<Result>(work: Promise<Result>): Promise<Result> {
-    try {
-      return await work;
-    } catch (cause) {
-      throw cause instanceof DamagedStore
-        ? cause
-        : new StorageFailure('The phone refused a write', { cause });
-    }
+async function asWrite(work: Promise<void>): Promise<void> {
+  try {
+    await work;
+  } catch (cause) {
+    throw cause instanceof DamagedStore
+      ? cause
+      : new StorageFailure('The phone refused a write', { cause });
   }
 }
 
-/** Every page and journal value in storage. */
-async function numberedKeys(
-  storage: KeyValueStore,
-  prefix: string,
-): Promise<{ key: string; number: number }[]> {
-  return (await storage.keys())
-    .filter((key) => key.startsWith(prefix) && /\/\d+$/.test(key))
-    .map((key) => ({ key, number: Number(key.split('/').at(-1)) }));
-}
-
-/** The storage keys of all garbage except `pageIds`. */
-async function garbageKeys(
-  storage: KeyValueStore,
-  prefix: string,
-  { journalAfter, allUpTo }: Garbage,
-  compactedSeq: number,
-): Promise<string[]> {
-  const journal = Array.from({ length: compactedSeq - journalAfter }, (_, index) =>
-    journalKey(prefix, compactedSeq - index),
-  );
-  if (allUpTo === undefined) return journal;
-  const replaced = (await numberedKeys(storage, prefix)).filter(({ number }) => number <= allUpTo);
-  return [...journal, ...replaced.map(({ key }) => key)];
+function renamed<Value>(
+  byTable: readonly [string, Value][],
+  { nameOf }: Rearrangement,
+): [string, Value][] {
+  return byTable.flatMap(([table, value]) => {
+    const name = nameOf(table);
+    return name === undefined ? [] : [[name, value]];
+  });
 }

@@ -1,6 +1,6 @@
-import { parseStored, skipDamaged, unlessDamaged } from './damage';
+import { parseStored } from './damage';
 import { hasKey, jsonOf, keyOf, lineOf, lowerBound, mergeLines, type RowChanges } from './lines';
-import { type PageRef, type Pages, valueIdsOf } from './pages';
+import type { PageRef, Pages } from './pages';
 
 /**
  * One table's rows in key order, as a B+tree. A leaf holds rows, and a branch holds each child's
@@ -67,19 +67,37 @@ export async function scanTree(pages: Pages, tree: Tree, range: KeyRange): Promi
   return found.slice(0, range.limit);
 }
 
-/** The wanted lines of every page that can still be read. */
-export async function salvageTree(
+export interface Leaf {
+  /** No key of the page sorts before this. */
+  from: string;
+  ref: PageRef;
+}
+
+interface Outline {
+  leaves: Leaf[];
+  branches: PageRef[];
+}
+
+/** Lists a tree's pages, reading only its branches. With `onFailure`, it skips unreadable ones. */
+export async function outlineOf(
   pages: Pages,
-  { root, height }: Tree,
-  isWanted: (line: string) => boolean,
-): Promise<string[]> {
-  const [page = []] = (await pages.read([root]).catch(skipDamaged)) ?? [];
-  if (height === 0) return page.filter(isWanted);
-  const found: string[][] = [];
-  for (const child of page.flatMap((line) => unlessDamaged(() => [refOf(line)]) ?? [])) {
-    found.push(await salvageTree(pages, { root: child, height: height - 1 }, isWanted));
+  tree: Tree | undefined,
+  onFailure?: (error: unknown) => undefined,
+): Promise<Outline> {
+  const branches: PageRef[] = [];
+  let level: Leaf[] = tree ? [{ from: '', ref: tree.root }] : [];
+  for (let height = tree?.height ?? 0; height > 0; height--) {
+    const below: Leaf[][] = [];
+    for (const { ref } of level) {
+      branches.push(ref);
+      const children = pages
+        .peek([ref])
+        .then(([lines = []]) => lines.map((line) => ({ from: keyOf(line), ref: refOf(line) })));
+      below.push((await children.catch(onFailure)) ?? []);
+    }
+    level = below.flat();
   }
-  return found.flat();
+  return { leaves: level, branches };
 }
 
 /** The JSON under each of these keys that the tree holds. */
@@ -113,32 +131,26 @@ export async function lookUpInTree(
   return found;
 }
 
-/** The tree with changes applied. The ids of the pages that it replaced go to `retired`. */
+export interface PageWriter {
+  add: (lines: readonly string[]) => Promise<PageRef>;
+  /** Reads pages that are being replaced, and so become garbage. */
+  readAndRetire: (refs: readonly PageRef[]) => Promise<(readonly string[])[]>;
+}
+
+/** The tree with changes applied. */
 export async function updateTree(
-  pages: Pages,
+  writer: PageWriter,
   tree: Tree | undefined,
   changes: RowChanges,
-  retired: number[],
 ): Promise<Tree | undefined> {
-  async function write(lines: readonly string[]): Promise<string[]> {
-    const branchLines: string[] = [];
-    for (const page of paginate(lines)) {
-      branchLines.push(lineOf(keyOf(page[0] ?? ''), JSON.stringify(await pages.add(page))));
-    }
-    return branchLines;
-  }
-
-  function readAndRetire(refs: readonly PageRef[]): Promise<(readonly string[])[]> {
-    retired.push(...refs.flatMap(valueIdsOf));
-    return pages.peek(refs);
-  }
+  const { readAndRetire } = writer;
 
   async function rewrite(
     page: readonly string[],
     height: number,
     keys: readonly string[],
   ): Promise<string[]> {
-    if (height === 0) return write(mergeLines(page, { ...changes, keys }));
+    if (height === 0) return writeLevel(writer, mergeLines(page, { ...changes, keys }));
 
     const keysByChild = [...groupKeysByChild(page, keys)];
     const childPages = await readAndRetire(keysByChild.map(([child]) => refOf(page[child] ?? '')));
@@ -146,14 +158,40 @@ export async function updateTree(
     for (const [index, [child, childKeys]] of keysByChild.entries()) {
       children[child] = await rewrite(childPages[index] ?? [], height - 1, childKeys);
     }
-    return write(children.flat());
+    return writeLevel(writer, children.flat());
   }
 
-  let height = tree?.height ?? 0;
+  const height = tree?.height ?? 0;
   const [root = []] = await readAndRetire(tree ? [tree.root] : []);
-  let top = await rewrite(root, height, changes.keys);
-  for (; top.length > 1; height++) top = await write(top);
-  return top[0] === undefined ? undefined : { root: refOf(top[0]), height };
+  return treeAbove(writer, await rewrite(root, height, changes.keys), height);
+}
+
+/** A tree of leaves that are already stored. */
+export function treeOfLeaves(
+  writer: PageWriter,
+  leaves: readonly Leaf[],
+): Promise<Tree | undefined> {
+  const lines = leaves.map(({ from, ref }) => lineOf(from, JSON.stringify(ref)));
+  return treeAbove(writer, lines, 0);
+}
+
+/** Adds branches over pages of one height, until a single page is on top. */
+async function treeAbove(
+  writer: PageWriter,
+  branchLines: readonly string[],
+  height: number,
+): Promise<Tree | undefined> {
+  if (branchLines.length > 1)
+    return treeAbove(writer, await writeLevel(writer, branchLines), height + 1);
+  return branchLines[0] === undefined ? undefined : { root: refOf(branchLines[0]), height };
+}
+
+/** Writes lines as pages, and gives the branch lines that point to them. */
+async function writeLevel({ add }: PageWriter, lines: readonly string[]): Promise<string[]> {
+  const branchLines: string[] = [];
+  for (const page of paginate(lines))
+    branchLines.push(lineOf(keyOf(page[0] ?? ''), JSON.stringify(await add(page))));
+  return branchLines;
 }
 
 /** Leaves room in each page, so that a page splits only now and then. */

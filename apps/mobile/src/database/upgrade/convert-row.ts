@@ -21,15 +21,18 @@ interface CallBody {
 }
 
 /** Applies the conversions to all that a row of format 1 holds. */
-export const ROW_CONVERSIONS: RowConversions = {
-  ...Object.fromEntries(RECORD_TYPES.map((type) => [type, localRecordConversion(type)])),
-  outbox: convertItem,
-  refused: (refused) => ({ ...refused, item: convertItem(refused.item) }),
-  local(draft, key) {
-    const convert = DRAFT_CONVERSIONS[key.split('/')[0] ?? ''];
-    return convert ? convert(draft) : draft;
-  },
-};
+export function rowConversions(deviceId: string): RowConversions {
+  return {
+    ...Object.fromEntries(RECORD_TYPES.map((type) => [type, localRecordConversion(type)])),
+    // The server has counted the writes of format 1 under the device's id.
+    outbox: (item) => convertItem('write' in item ? { ...item, runId: deviceId } : item),
+    refused: (refused) => ({ ...refused, item: convertItem(refused.item) }),
+    local(draft, key) {
+      const convert = DRAFT_CONVERSIONS[key.split('/')[0] ?? ''];
+      return convert ? convert(draft) : draft;
+    },
+  };
+}
 
 function localRecordConversion<Type extends RecordType>(
   type: Type,

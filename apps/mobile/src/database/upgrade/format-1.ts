@@ -1,7 +1,9 @@
 import { compareText } from '@jorakhata/domain/text/order';
 import type { KeyValueStore } from '@/device/device';
-import type { ReadPage, TableSource } from '../copy-tables';
-import { parseStored, unlessDamaged } from '../storage/damage';
+import type { TableSource } from '../copy-tables';
+import type { ReadPage } from '../reader';
+import { parseJoined, removeWhere } from '../storage/copied-values';
+import { parseStored } from '../storage/damage';
 import type { TableName, Tables } from '../tables';
 
 type PageRef = [firstId: number, valueCount: number, length: number];
@@ -18,8 +20,12 @@ interface Leaf {
   ref?: PageRef;
 }
 
-export function format1Prefix(userId: string): string {
+function format1Prefix(userId: string): string {
   return `books/1/${userId}/`;
+}
+
+export function removeFormat1(storage: KeyValueStore, userId: string): Promise<void> {
+  return removeWhere(storage, (key) => key.startsWith(format1Prefix(userId)));
 }
 
 /**
@@ -118,10 +124,9 @@ export class Format1Store implements TableSource {
     names: readonly string[],
     parse: (text: string) => Value | undefined,
   ): Promise<Value | undefined> {
-    const attempt = async (): Promise<Value | undefined> => {
-      const values = await this.storage.getMany(names.map((name) => this.prefix + name));
-      return unlessDamaged(() => parse(values.join('')));
-    };
+    const keys = names.map((name) => this.prefix + name);
+    const attempt = async (): Promise<Value | undefined> =>
+      parseJoined(await this.storage.getMany(keys), parse);
     return (await attempt()) ?? attempt();
   }
 }

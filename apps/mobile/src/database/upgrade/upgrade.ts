@@ -1,31 +1,61 @@
 import { RECORD_TYPES } from '@jorakhata/domain/sync/records';
+import type { KeyValueStore } from '@/device/device';
 import { copyTables, type TableSource } from '../copy-tables';
+import { positionRows } from '../outbox';
+import { TableReader } from '../reader';
+import { withUnsentLost } from '../repair';
+import { skipDamaged } from '../storage/damage';
 import type { RowStore } from '../storage/row-store';
-import { PHONE_ONLY_TABLES } from '../table-kinds';
+import { isPhoneOnly, PHONE_ONLY_TABLES } from '../table-kinds';
 import type { SyncPosition } from '../tables';
-import { ROW_CONVERSIONS } from './convert-row';
-import type { Format1Store } from './format-1';
+import { rowConversions } from './convert-row';
+import { type Format1Store, removeFormat1 } from './format-1';
 
 /**
- * Copies books of format 1 into today's store, all but the position, which it returns. The upgrade
- * is done once the caller stores that. Until then, a stopped upgrade carries on at the next start.
+ * Copies books of format 1 into today's store. It stores their position last, so a store that has
+ * none is still to be upgraded, and a stopped upgrade carries on at the next opening.
  */
 export async function upgrade(
   old: Format1Store,
   store: RowStore,
+  fresh: SyncPosition,
   onProgress: (fraction: number) => void,
-): Promise<SyncPosition | undefined> {
-  onProgress(0);
-  const tables = [...RECORD_TYPES, ...PHONE_ONLY_TABLES.filter((table) => table !== 'position')];
-  await copyTables(tables, converted(old), store, onProgress);
+): Promise<void> {
   const [readPosition] = await old.pagesOf('position');
-  return (await readPosition?.())?.[0]?.[1];
+  const stored = (await readPosition?.())?.[0]?.[1];
+  let position: SyncPosition = { ...(stored ?? fresh), hasOldStore: true };
+
+  const tables = [...RECORD_TYPES, ...PHONE_ONLY_TABLES.filter((table) => table !== 'position')];
+  const copy = (): Promise<void> =>
+    copyTables(tables, converted(old, position.deviceId), store, onProgress);
+  const startAgain = (): Promise<void> =>
+    store.rearrange({ nameOf: () => undefined }, new Map()).then(copy);
+  if (store.isWhole) await copy().catch((error: unknown) => skipDamaged(error) ?? startAgain());
+  else await startAgain();
+
+  if (!stored || !old.isWhole || [...old.damagedTables].some(isPhoneOnly))
+    position = await withUnsentLost(new TableReader(store), position);
+  else if (old.damagedTables.size > 0)
+    position = { ...position, isRestored: false, lost: 'records', damageNotice: 'repaired' };
+  await store.commit(positionRows(position));
 }
 
-function converted(old: TableSource): TableSource {
+/** The last step of an upgrade. */
+export async function removeOldStore(
+  storage: KeyValueStore,
+  userId: string,
+  store: RowStore,
+  position: SyncPosition,
+): Promise<void> {
+  await removeFormat1(storage, userId);
+  await store.commit(positionRows({ ...position, hasOldStore: undefined }));
+}
+
+function converted(old: TableSource, deviceId: string): TableSource {
+  const conversions = rowConversions(deviceId);
   return {
     async pagesOf(table) {
-      const convert = ROW_CONVERSIONS[table];
+      const convert = conversions[table];
       const pages = await old.pagesOf(table);
       if (!convert) return pages;
       return pages.map(

@@ -9,7 +9,9 @@ import type { KeyValueStore, TokenStore } from '../device';
 
 export const storage: KeyValueStore = {
   async getMany(keys) {
-    const found = new Map(await AsyncStorage.multiGet(keys));
+    // iOS rejects the whole call for one file that it cannot decode, and then forgets that key.
+    const pairs = await AsyncStorage.multiGet(keys).catch(() => AsyncStorage.multiGet(keys));
+    const found = new Map(pairs);
     return keys.map((key) => found.get(key) ?? undefined);
   },
   setMany: (entries) => AsyncStorage.multiSet(entries),

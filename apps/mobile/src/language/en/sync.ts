@@ -34,6 +34,16 @@ export const sync = {
     confirm: 'Use this date',
     advice: 'If the phone’s date is wrong, put it right in the phone’s settings too.',
   },
+  damage: {
+    repaired:
+      'This phone’s storage had a fault. Your books have been repaired, and nothing was lost.',
+    fetching:
+      'This phone’s storage lost part of your books. All that you wrote is safe, and the missing part comes back over the internet.',
+    unsentLost:
+      'This phone’s storage had a fault. Something that you wrote without internet may be missing, so check your latest entries.',
+    notNow: 'Part of your books could not be read. Connect to the internet and try again.',
+    dismiss: 'OK',
+  },
   profile: 'Your name',
   use: 'Use instead',
   openBill: 'Open the bill',

@@ -7,26 +7,26 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { RebuildProgress } from '@/database/books';
 
-interface RebuildScreenProps {
-  progress: RebuildProgress;
-  /** Given when the phone's storage refused a write, and the work has stopped. */
-  onRetry?: () => void;
-}
-
 /** Shown while the books are upgraded to a new format, or repaired. */
-export function RebuildScreen({ progress, onRetry }: RebuildScreenProps): ReactNode {
+export function RebuildScreen({ progress }: { progress: RebuildProgress }): ReactNode {
   const { t } = useTranslation();
   return (
-    <WelcomePage footer={onRetry && <Button label={t('kit.retry')} onPress={onRetry} />}>
+    <WelcomePage>
       <ProgressPanel
         label={t(`account.welcome.rebuilding.${progress.reason}`)}
         fraction={progress.fraction}
       />
-      {onRetry ? (
-        <Notice text={t('account.welcome.rebuilding.noRoom')} />
-      ) : (
-        <Text ink="quiet">{t('account.welcome.rebuilding.hint')}</Text>
-      )}
+      <Text ink="quiet">{t('account.welcome.rebuilding.hint')}</Text>
+    </WelcomePage>
+  );
+}
+
+/** Shown when that work has stopped, because the phone's storage refused a write. */
+export function NoRoomScreen({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <WelcomePage footer={<Button label={t('kit.retry')} onPress={onRetry} />}>
+      <Notice text={t('account.welcome.rebuilding.noRoom')} />
     </WelcomePage>
   );
 }

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { ProgressPanel } from '@/components/account/ProgressPanel';
 import { WelcomePage } from '@/components/account/WelcomePage';
+import { DamageNotice } from '@/components/sync/DamageNotice';
 import { Button } from '@/components/ui/Button';
-import { Panel } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Text } from '@/components/ui/Text';
 import { useAccount, useShop } from '@/providers/contexts';
 
 export function RestoreScreen(): ReactNode {
@@ -30,13 +29,8 @@ export function RestoreScreen(): ReactNode {
         )
       }
     >
-      <Panel>
-        <Text bold>{t('account.welcome.restoring')}</Text>
-        <ProgressBar label={t('account.welcome.restoring')} fraction={progress} />
-        <Text size="small" ink="quiet">
-          {t('account.welcome.restored', { percent: Math.floor(progress * 100) })}
-        </Text>
-      </Panel>
+      <DamageNotice />
+      <ProgressPanel label={t('account.welcome.restoring')} fraction={progress} />
       {isPaused && (
         <Notice
           icon="cloud-offline-outline"

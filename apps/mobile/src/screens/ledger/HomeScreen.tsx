@@ -13,6 +13,7 @@ import { MastheadFigures } from '@/components/layout/Masthead';
 import { Screen } from '@/components/layout/Screen';
 import { CollectionPill } from '@/components/ledger/CollectionPill';
 import { balanceColumn } from '@/components/ledger/wording';
+import { DamageNotice } from '@/components/sync/DamageNotice';
 import { ReviewNotice } from '@/components/sync/ReviewNotice';
 import { MatchBadge } from '@/components/trade/MatchBadge';
 import { Avatar } from '@/components/ui/Avatar';
@@ -116,6 +117,7 @@ export function HomeScreen(): ReactNode {
         )}
         header={
           <>
+            <DamageNotice />
             <ReviewNotice />
             {query === '' && <ProfitCard />}
             {hasContacts && query === '' && (

@@ -1,7 +1,9 @@
 import { deletionAnswerSchema } from '@jorakhata/domain/account/deletion';
 import { type Session, sessionSchema } from '@jorakhata/domain/account/sign-in';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { Books, type RebuildProgress } from '@/database/books';
+import type { RebuildProgress } from '@/database/books';
+import { parseStored, unlessDamaged } from '@/database/storage/damage';
+import { eraseBooks } from '@/database/stored-books';
 import type { CoreDevice } from '@/device/device';
 import { createApi, parseReply, sendCommand } from '../api';
 import { isExpectedError } from '../errors';
@@ -19,9 +21,9 @@ import {
 export interface AccountState {
   /** The signed-in user's books, if anyone is signed in. */
   shop?: ShopSession;
-  /** The number whose session the server ended. Its books stay on the phone for the next sign-in. */
+  /** The number whose session ended or was lost. Its books stay on the phone for the next sign-in. */
   expiredPhone?: string;
-  /** Set while the books are upgraded or repaired, and after that has stopped at a failure. */
+  /** Set while the books are upgraded or repaired. */
   rebuild?: RebuildProgress;
 }
 
@@ -72,7 +74,7 @@ export class Account {
     });
     const session = parseReply(sessionSchema, reply);
     await this.device.tokens.write(JSON.stringify(session));
-    await this.openSession(session).finally(() => this.state.setState({ rebuild: undefined }));
+    await this.openSession(session);
     this.startWork();
   }
 
@@ -103,6 +105,7 @@ export class Account {
     await this.close();
     if (shop && books === 'erase') await this.erase(shop.userId);
     await cancelCollectionAlerts(notifier);
+    await savePreferences(this, { signedIn: undefined });
     if (shop && books === 'keep') await this.noteKept(shop.userId, true);
     if (expiredPhone) await this.eraseDeleted();
   }
@@ -133,7 +136,13 @@ export class Account {
     this.preferences.setState(await loadPreferences(this.device));
     // A keychain that cannot be read leads to sign-in, with the books left as they are.
     const stored = await this.device.tokens.read().catch(this.report);
-    if (stored) await this.openSession(sessionSchema.parse(JSON.parse(stored)));
+    const session = sessionSchema.safeParse(unlessDamaged(() => parseStored(stored ?? ''))).data;
+    const { signedIn } = this.preferences.getState();
+    if (session) await this.openSession(session);
+    else if (signedIn) {
+      this.state.setState({ expiredPhone: signedIn.phone });
+      await this.noteKept(signedIn.userId, true).catch(this.report);
+    }
     this.eraseDeleted().catch(this.report);
   }
 
@@ -146,10 +155,12 @@ export class Account {
   }
 
   private async erase(userId: string): Promise<void> {
-    await Books.erase(this.device.storage, userId);
+    await eraseBooks(this.device, userId);
     await erasePhotos(this.device.photos, userId);
     this.device.sharer.forgetFile();
     await this.noteKept(userId, false);
+    if (this.preferences.getState().signedIn?.userId === userId)
+      await savePreferences(this, { signedIn: undefined });
     this.state.setState({ expiredPhone: undefined });
   }
 
@@ -161,7 +172,12 @@ export class Account {
   private async openSession({ token, userId, phone, seat }: Session): Promise<void> {
     const { device, preferences } = this;
     const api = createApi(device.apiUrl, token);
-    const shop = await openShopSession({ userId, phone, seat, device, preferences, api });
+    const shop = await openShopSession(
+      { userId, phone, seat, device, preferences, api },
+      (rebuild) => this.state.setState({ rebuild }),
+    );
+    if (preferences.getState().signedIn?.userId !== userId)
+      await savePreferences(this, { signedIn: { userId, phone } }).catch(this.report);
     this.state.setState({ shop, expiredPhone: undefined });
   }
 

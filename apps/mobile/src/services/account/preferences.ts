@@ -1,13 +1,19 @@
 import { LANGUAGES } from '@jorakhata/domain/text/language';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
+import { CopiedValues } from '@/database/storage/copied-values';
+import { parseStored } from '@/database/storage/damage';
 import type { CoreDevice } from '@/device/device';
 
 const KEY = 'preferences/1';
+const inTurn = pLimit(1);
 
 const preferencesSchema = z.object({
   language: z.enum(LANGUAGES),
   lockEnabled: z.boolean(),
+  /** Who is signed in. Without the keychain's session, it shows that the session was lost. */
+  signedIn: z.object({ userId: z.string(), phone: z.string() }).optional(),
   /** Signed-out users whose books are still on the phone. */
   keptUserIds: z.array(z.string()).optional(),
 });
@@ -15,9 +21,18 @@ const preferencesSchema = z.object({
 /** Choices that belong to the phone, whoever is signed in. */
 export type Preferences = z.infer<typeof preferencesSchema>;
 
+function valuesOn(device: CoreDevice): CopiedValues {
+  return new CopiedValues(device, { onError: (error) => device.crashes.report(error) });
+}
+
+/** It tries twice, because a phone can read a value as empty once, and 1.0.0 wrote no copy. */
 async function readChosen(device: CoreDevice): Promise<Partial<Preferences> | undefined> {
-  const [stored] = await device.storage.getMany([KEY]);
-  return stored === undefined ? undefined : preferencesSchema.partial().parse(JSON.parse(stored));
+  const read = (): Promise<Partial<Preferences> | undefined> =>
+    valuesOn(device).read(
+      [KEY],
+      (text) => preferencesSchema.partial().safeParse(parseStored(text)).data,
+    );
+  return (await read()) ?? read();
 }
 
 export function defaultPreferences(device: CoreDevice): Preferences {
@@ -29,7 +44,7 @@ export async function loadPreferences(device: CoreDevice): Promise<Preferences> 
   if (!chosen) {
     // On iOS the keychain outlives an uninstall and the lock setting does not.
     await device.tokens.clear();
-    await device.storage.setMany([[KEY, '{}']]);
+    await valuesOn(device).write([[KEY, '{}']]);
   }
   return { ...defaultPreferences(device), ...chosen };
 }
@@ -39,8 +54,9 @@ export async function savePreferences(
   { device, preferences }: { device: CoreDevice; preferences: StoreApi<Preferences> },
   choice: Partial<Preferences>,
 ): Promise<void> {
-  await device.storage.setMany([
-    [KEY, JSON.stringify({ ...(await readChosen(device)), ...choice })],
-  ]);
+  await inTurn(async () => {
+    const chosen = { ...(await readChosen(device)), ...choice };
+    await valuesOn(device).write([[KEY, JSON.stringify(chosen)]]);
+  });
   preferences.setState(choice);
 }

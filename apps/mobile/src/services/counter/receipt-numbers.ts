@@ -1,7 +1,7 @@
 import { receiptNumber } from '@jorakhata/domain/counter/checkout';
 import { type BookDocument, isBill } from '@jorakhata/domain/documents/document';
 import type { Action, DocumentInput } from '../action';
-import { nextSerial } from '../serials';
+import { lastReceiptSerial, setReceiptSerial } from './receipt-serial';
 
 /** A new bill's receipt number until it is saved. */
 export const UNNUMBERED = '';
@@ -14,6 +14,13 @@ export async function withReceiptNo(
 ): Promise<DocumentInput> {
   if (!('receiptNo' in input) || input.receiptNo !== UNNUMBERED) return input;
   if (saved && isBill(saved)) return { ...input, receiptNo: saved.receiptNo };
-  const serial = await nextSerial(action, 'receiptSerial');
-  return { ...input, receiptNo: receiptNumber(action.shop.seat, serial) };
+  return { ...input, receiptNo: await nextReceiptNo(action) };
+}
+
+async function nextReceiptNo({ shop, transaction }: Action): Promise<string> {
+  const last = await lastReceiptSerial(shop, transaction);
+  const serial = last.serial + 1;
+  const isConfirmed = last.isConfirmed || shop.sync.status.getState().progress === 1;
+  setReceiptSerial(shop, transaction, { serial, isConfirmed });
+  return receiptNumber(shop.seat, serial, isConfirmed ? undefined : shop.device.randomBytes(3));
 }

@@ -5,6 +5,7 @@ import { storePulled } from '@/database/local-records';
 import { keepLostWritesForReview, settleAnswered, updateSyncPosition } from '@/database/outbox';
 import type { SyncPosition } from '@/database/tables';
 import { parseReply, Unreachable } from '../api';
+import { skipPulledReceipts } from '../counter/receipt-serial';
 import { type BatchSize, startStopwatch } from './batch-size';
 import { learnTime } from './check-clock';
 import type { SyncContext } from './context';
@@ -101,10 +102,11 @@ function fetchPage(
 }
 
 async function store(
-  { books, clock }: SyncContext,
+  context: SyncContext,
   pages: readonly PullReply[],
   options: PullOptions,
 ): Promise<void> {
+  const { books, clock } = context;
   const last = pages.at(-1);
   if (!last) return;
   const isAtHead = last.cursor >= last.head;
@@ -112,6 +114,7 @@ async function store(
   const { position } = books.state.getState();
   await books.transact(async (transaction) => {
     await storePulled(transaction, changes);
+    await skipPulledReceipts(context, transaction, changes, isAtHead);
     const settled = isAtHead ? await settleAnswered(transaction, position) : [];
     await keepLostWritesForReview(transaction, settled, clock.now());
     await updateSyncPosition(transaction, () => ({

@@ -3,6 +3,7 @@ import type { BookDocument } from '@jorakhata/domain/documents/document';
 import type { TFunction } from 'i18next';
 import type { TableReader } from '@/database/reader';
 import type { BooksState } from '@/database/state';
+import { DamagedStore } from '@/database/storage/damage';
 import type { en } from '@/language/en';
 import { type Format, formatFor } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
@@ -57,6 +58,7 @@ export async function withSnapshot(
 
   await books.catchUp();
   return books.transact(async ({ committed: read }, state) => {
+    if (state.isDamaged) throw new DamagedStore('An export would lack the lost records');
     const storedDays = await findDays(read, () => onProgress(0));
     const dayCount = { asked: 0, read: 0 };
 

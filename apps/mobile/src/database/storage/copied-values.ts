@@ -1,0 +1,87 @@
+import type { CoreDevice, KeyValueStore } from '@/device/device';
+import { unlessDamaged } from './damage';
+
+export type Entry = readonly [key: string, value: string];
+
+/** Gives undefined, or throws `DamagedStore`, for text that is empty or cut short. */
+type Parse<Value> = (text: string) => Value | undefined;
+
+export interface CopyEvents {
+  /** A copy could not be written. Its value is stored all the same. */
+  onError: (error: unknown) => void;
+  /** A value was lost, and its copy was used. */
+  onRecovered?: () => void;
+}
+
+/** The key-value store, with a second copy of chosen values in files. */
+export class CopiedValues {
+  readonly storage: KeyValueStore;
+  readonly files: KeyValueStore;
+
+  constructor(
+    { storage, files }: Pick<CoreDevice, 'storage' | 'files'>,
+    private readonly events: CopyEvents,
+  ) {
+    this.storage = storage;
+    this.files = files;
+  }
+
+  /** Writes values and copies side by side. If it rejects, no copy is left to bring them back. */
+  async write(entries: readonly Entry[], copied = entries): Promise<void> {
+    const storing = this.storage.setMany(entries);
+    const [stored] = await Promise.allSettled([storing, this.writeCopies(copied)]);
+    if (stored.status === 'rejected') await this.removeCopies(copied);
+    return storing;
+  }
+
+  async writeCopies(entries: readonly Entry[]): Promise<void> {
+    if (entries.length === 0) return;
+    try {
+      await this.files.setMany(entries);
+    } catch (error) {
+      this.events.onError(error);
+      await this.removeCopies(entries);
+    }
+  }
+
+  /** Joins and parses values. If they are damaged, it puts their copies in their place. */
+  async read<Value>(keys: readonly string[], parse: Parse<Value>): Promise<Value | undefined> {
+    return parseJoined(await this.storage.getMany(keys), parse) ?? this.recover(keys, parse);
+  }
+
+  /** Puts the copies in place of the values, unless they are damaged too. */
+  async recover<Value>(keys: readonly string[], parse: Parse<Value>): Promise<Value | undefined> {
+    const copies = await this.files.getMany(keys);
+    const value = parseJoined(copies, parse);
+    if (value === undefined) return undefined;
+    const entries = keys.map((key, index): Entry => [key, copies[index] ?? '']);
+    await this.storage.setMany(entries).catch(this.events.onError);
+    this.events.onRecovered?.();
+    return value;
+  }
+
+  /** Every key with this prefix, of a value or of a copy. */
+  async keys(prefix: string): Promise<string[]> {
+    const keys = new Set([...(await this.storage.keys()), ...(await this.files.keys())]);
+    return [...keys].filter((key) => key.startsWith(prefix));
+  }
+
+  private removeCopies(entries: readonly Entry[]): Promise<void> {
+    return this.files.removeMany(entries.map(([key]) => key)).catch(this.events.onError);
+  }
+}
+
+export function parseJoined<Value>(
+  values: readonly (string | undefined)[],
+  parse: Parse<Value>,
+): Value | undefined {
+  return unlessDamaged(() => parse(values.join('')));
+}
+
+export async function removeWhere(
+  store: KeyValueStore,
+  isUnwanted: (key: string) => boolean,
+): Promise<void> {
+  const keys = (await store.keys()).filter(isUnwanted);
+  if (keys.length > 0) await store.removeMany(keys);
+}
