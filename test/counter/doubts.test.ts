@@ -5,7 +5,7 @@ import { saveDocument } from '@/services/documents';
 import { doubtsAbout } from '@/services/doubts';
 import { newIdAndDate } from '../../dev/acting/id-and-date';
 import { offlinePhone, taka, units } from '../support/phones';
-import { newProduct, openForm, packOf, sell } from './counter';
+import { buy, newProduct, openForm, packOf, sell } from './counter';
 
 const CARTON = packOf('carton', 12, 2160);
 const topics = (doubts) => doubts.map(({ about }) => about);
@@ -45,6 +45,14 @@ test('an edit is asked about what it changes, and not again about what was saved
   expect(await doubtsOn(form)).toEqual([]);
   form.till.set({ discountPaisa: taka(50) });
   expect(await doubtsOn(form)).toEqual(['underCost']);
+});
+
+test('putting a mistyped purchase right is not questioned', async () => {
+  const { phone, oil, doubtsOn } = await shopWithOil();
+  const { id, items } = await buy(phone, oil, { price: 2040 });
+  const form = await openForm(phone, { kind: 'purchase', documentId: id });
+  form.till.set({ items: [{ ...items[0], key: 0, unit: 'carton', factor: CARTON.factor }] });
+  expect(await doubtsOn(form)).toEqual([]);
 });
 
 test('more cash than there is cannot leave unasked, and an edit counts its own share', async () => {

@@ -7,7 +7,6 @@ import type { Bill } from '@jorakhata/domain/documents/bill';
 import { isReturn } from '@jorakhata/domain/documents/document';
 import type { ReturnItem } from '@jorakhata/domain/documents/goods-return';
 import type { Product } from '@jorakhata/domain/stock/product';
-import { levelOf } from '@/database/selectors';
 import type { DocumentInput } from '@/services/action';
 import { saveDocument } from '@/services/documents';
 import { correctDocument } from '@/services/trade/corrections';
@@ -37,7 +36,7 @@ export function billOf(
   );
   const cart = withTender({ ...emptyCart(kind), contactId, items }, { tenderedPaisa: taka(paid) });
   const { id, date } = newIdAndDate(phone);
-  return { ...billContentOf(cart, date, (id) => levelOf(stateOf(phone), id)), id, receiptNo: '1' };
+  return { ...billContentOf(cart, date), id, receiptNo: '1' };
 }
 
 export async function record(phone: Phone, input: DocumentInput) {

@@ -119,7 +119,7 @@ export function documentDoubts(
   usual: UsualFigures,
 ): Doubt[] {
   return [
-    ...newDoubts((each) => goodsDoubts(each, usual), document, saved),
+    ...newDoubts((each) => goodsDoubts(each, usual, saved !== undefined), document, saved),
     ...MONEY_MODES.flatMap((mode): Doubt[] => {
       const [amountPaisa, savedPaisa] = [paidOut(document, mode), saved ? paidOut(saved, mode) : 0];
       const { hasOpening } = usual.money[mode];
@@ -136,13 +136,13 @@ function paidOut(document: BookDocument, mode: MoneyMode): Paisa {
   return sumOf(cashMovesOf(document), (move) => (move.mode === mode ? -move.amountPaisa : 0));
 }
 
-function goodsDoubts(document: BookDocument, usual: UsualFigures): Doubt[] {
-  if (isBill(document)) return billDoubts(document, usual);
+function goodsDoubts(document: BookDocument, usual: UsualFigures, isEdit: boolean): Doubt[] {
+  if (isBill(document)) return billDoubts(document, usual, isEdit);
   if (!isReturn(document)) return [];
   return document.items.flatMap((item) => (item.productId ? quantityDoubts(item) : []));
 }
 
-function billDoubts(bill: Bill, usual: UsualFigures): Doubt[] {
+function billDoubts(bill: Bill, usual: UsualFigures, isEdit: boolean): Doubt[] {
   const nets = netTotals(bill);
   return bill.items.flatMap((item, index) => {
     const { productId = '', name, factor, unitPricePaisa, totalPaisa } = item;
@@ -150,13 +150,12 @@ function billDoubts(bill: Bill, usual: UsualFigures): Doubt[] {
     if (!product) return [];
     const level = usual.stock.get(productId) ?? NO_STOCK;
     const netPricePaisa = totalPaisa && scale(unitPricePaisa, nets[index] ?? 0, totalPaisa);
+    const salePricePaisa = lineTotal(factor, product.salePricePaisa);
+    // On an edit, the last cost may be the very slip that is being put right.
     const prices =
       bill.kind === 'sale'
-        ? {
-            usualPaisa: lineTotal(factor, product.salePricePaisa),
-            costPaisa: costOf(level, factor),
-          }
-        : { usualPaisa: lastCostOf(level, factor) };
+        ? { usualPaisa: salePricePaisa, costPaisa: costOf(level, factor) }
+        : { usualPaisa: isEdit ? salePricePaisa : lastCostOf(level, factor) };
     return [
       ...priceDoubts(item, netPricePaisa, prices),
       ...quantityDoubts({ name, unit: product.unit, qty: baseQtyOf(item) }),

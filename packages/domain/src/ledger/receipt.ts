@@ -1,6 +1,7 @@
 import type { Day } from '../calendar';
 import { awaitsPartner, isUndone } from '../documents/base';
 import { isPartyDocument, isReturn, type PartyDocument } from '../documents/document';
+import { type Payment, paymentOf } from '../documents/payment';
 import { balanceChangeOf } from '../effects/ledger-entry';
 import type { Paisa } from '../money/amount';
 import type { Quantity } from '../money/quantity';
@@ -12,6 +13,7 @@ export interface ReceiptLine {
   unit: string;
   qty: Quantity;
   freeQty?: Quantity;
+  freeUnit?: string;
   unitPricePaisa?: Paisa;
   totalPaisa: Paisa;
 }
@@ -24,7 +26,7 @@ export interface Receipt {
   reference?: string;
   note?: string;
   status?: 'waiting' | 'reversed';
-  goods?: { lines: ReceiptLine[]; discountPaisa: Paisa; totalPaisa: Paisa; paidPaisa: Paisa };
+  goods?: Payment & { lines: ReceiptLine[]; discountPaisa: Paisa; totalPaisa: Paisa };
   /** What the document adds to the contact's due. */
   changePaisa: Paisa;
   isCorrected: boolean;
@@ -64,9 +66,9 @@ function statusOf(document: PartyDocument): Receipt['status'] {
 
 function goodsOf(document: PartyDocument): Receipt['goods'] {
   if (!('items' in document)) return undefined;
-  const { items, totalPaisa, paidPaisa } = document;
+  const { items, totalPaisa } = document;
   const discountPaisa = 'discountPaisa' in document ? document.discountPaisa : 0;
-  return { lines: items.map(lineOf), discountPaisa, totalPaisa, paidPaisa };
+  return { lines: items.map(lineOf), discountPaisa, totalPaisa, ...paymentOf(document) };
 }
 
 function lineOf({
@@ -74,8 +76,9 @@ function lineOf({
   unit,
   qty,
   freeQty,
+  freeUnit,
   unitPricePaisa,
   totalPaisa,
 }: ReceiptLine): ReceiptLine {
-  return { name, unit, qty, freeQty, unitPricePaisa, totalPaisa };
+  return { name, unit, qty, freeQty, freeUnit, unitPricePaisa, totalPaisa };
 }

@@ -1,3 +1,4 @@
+import { paidByMode } from '../documents/payment';
 import type { Paisa } from '../money/amount';
 import type { Quantity } from '../money/quantity';
 import { type Proposal, type ProposalEvent, termsAt } from './proposal';
@@ -6,7 +7,7 @@ import { rightTermsOf, type Terms, termsTotal } from './terms';
 /** One difference between two versions of a proposal. A line that is not there has quantity 0. */
 export type TermsChange =
   | { part: 'qty' | 'free' | 'price'; name: string; unit: string; from: number; to: number }
-  | { part: 'discount' | 'paid' | 'total'; from: Paisa; to: Paisa }
+  | { part: 'discount' | 'paid' | 'byMobile' | 'total'; from: Paisa; to: Paisa }
   | { part: TermsDetail; from: Terms; to: Terms };
 
 const DETAILS = ['direction', 'mode', 'date', 'reference', 'note'] as const;
@@ -19,6 +20,7 @@ interface Line {
   itemKey?: string;
   reason?: string;
   freeQty?: Quantity;
+  freeUnit?: string;
   unitPricePaisa?: Paisa;
 }
 
@@ -48,9 +50,12 @@ export function changesBetween(before: Terms, after: Terms): TermsChange[] {
   const details = DETAILS.filter((part) => detailOf(before, part) !== detailOf(after, part)).map(
     (part) => ({ part, from: before, to: after }),
   );
-  return [...lineChanges(linesOf(before), linesOf(after)), ...details, ...figures].filter(
-    ({ from, to }) => from !== to,
-  );
+  return [
+    ...lineChanges(linesOf(before), linesOf(after)),
+    ...details,
+    ...figures,
+    ...splitChanges(before, after),
+  ].filter(({ from, to }) => from !== to);
 }
 
 function lineChanges(before: Map<string, Line>, after: Map<string, Line>): TermsChange[] {
@@ -60,10 +65,28 @@ function lineChanges(before: Map<string, Line>, after: Map<string, Line>): Terms
     if (!old?.qty || !next?.qty) return [qty];
     return [
       qty,
-      { part: 'free', name, unit, from: old.freeQty ?? 0, to: next.freeQty ?? 0 },
+      ...freeChanges(old, next),
       { part: 'price', name, unit, from: old.unitPricePaisa ?? 0, to: next.unitPricePaisa ?? 0 },
     ];
   });
+}
+
+/** One for each unit that the free goods were or are in. */
+function freeChanges(old: Line, next: Line): TermsChange[] {
+  const unitOf = (line: Line): string => line.freeUnit ?? line.unit;
+  return [...new Set([old, next].map(unitOf))].map((unit) => {
+    const [from = 0, to = 0] = [old, next].map((line) =>
+      unitOf(line) === unit ? line.freeQty : 0,
+    );
+    return { part: 'free', name: next.name, unit, from, to };
+  });
+}
+
+/** Only where a payment is split. Otherwise its mode and amount say it all. */
+function splitChanges(before: Terms, after: Terms): TermsChange[] {
+  if (!('paidPaisa' in before && 'paidPaisa' in after)) return [];
+  if (before.mobilePaisa === undefined && after.mobilePaisa === undefined) return [];
+  return [{ part: 'byMobile', from: paidByMode(before).mobile, to: paidByMode(after).mobile }];
 }
 
 /** Lines keyed by their goods, as a revision may reorder them. Repeated goods get a suffix. */

@@ -144,6 +144,9 @@ function describeDocument(record: BookDocument, context: DescriptionContext): De
       record.deleted ? t('sync.deleted') : undefined,
       format.day(record.date, today),
       'mode' in record && record.mode && t(`ledger.mode.${record.mode}`),
+      'mobilePaisa' in record &&
+        record.mobilePaisa !== undefined &&
+        format.money(record.mobilePaisa),
       record.note,
       ...firstLines(record, context),
     ),

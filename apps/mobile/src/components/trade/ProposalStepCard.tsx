@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { eventText, ownDirection } from '@/services/trade/wording';
+import { paidByText } from '../counter/wording';
 import { IconTile } from '../ui/Icon';
 import { LongCard } from '../ui/LongCard';
 import { FigureRow } from '../ui/Row';
@@ -77,6 +78,7 @@ export function ChangeRow({
       case 'direction':
         return 'direction' in terms ? t(`ledger.${ownDirection(terms.direction, role)}`) : none;
       case 'mode':
+        if ('paidPaisa' in terms && terms.paidPaisa > 0) return paidByText(t, terms);
         return 'mode' in terms ? t(`ledger.mode.${terms.mode}`) : none;
       case 'date':
         return format.day(terms.date, today);
@@ -102,6 +104,8 @@ export function ChangeRow({
     }
     case 'price':
       return row(t('trade.part.price', { name: change.name }), change, format.money);
+    case 'byMobile':
+      return row(t('counter.money.by.mobile'), change, format.money);
     case 'discount':
     case 'paid':
     case 'total':

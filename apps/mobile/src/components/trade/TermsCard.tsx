@@ -17,7 +17,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { joinWithDots } from '@/language/join-with-dots';
 import { ownDirection } from '@/services/trade/wording';
-import { qtyTimesPriceText } from '../counter/wording';
+import { paymentRows, qtyTimesPriceText } from '../counter/wording';
 import { balanceLabel } from '../ledger/wording';
 import { ProductTile } from '../stock/ProductTile';
 import { Icon } from '../ui/Icon';
@@ -112,10 +112,7 @@ function amountsOf(t: TFunction, proposal: Proposal): [label: string, amountPais
   const unpaidPaisa = terms.totalPaisa - terms.paidPaisa;
   const amounts: [string, number][] = [
     [t('trade.part.discount'), isBillTerms(terms) ? terms.discountPaisa : 0],
-    [
-      t(terms.mode === 'mobile' ? 'trade.terms.paid.mobile' : 'trade.terms.paid.cash'),
-      terms.paidPaisa,
-    ],
+    ...paymentRows(t, terms, (mode) => t(`trade.terms.paid.${mode}`)),
     [t(isBillTerms(terms) ? 'counter.due' : 'counter.offDues'), unpaidPaisa],
     [t('counter.againstDues'), -unpaidPaisa],
   ];
@@ -135,7 +132,7 @@ export function TradeLineRow({ kind, line, check, onMatch }: TradeLineRowProps):
   const format = useFormat();
   const isBuying = kind === 'sale';
   const free = line.freeQty
-    ? ` ${t('trade.terms.free', { qty: format.quantity(line.freeQty) })}`
+    ? ` ${t('trade.terms.free', { qty: format.quantity(line.freeQty, line.freeUnit) })}`
     : '';
 
   return (

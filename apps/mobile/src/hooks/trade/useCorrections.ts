@@ -7,8 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { correctionsOf } from '@/database/history';
 import { useShop } from '@/providers/contexts';
 import type { DocumentInput } from '@/services/action';
+import { doubtsAbout } from '@/services/doubts';
 import { correctDocument } from '@/services/trade/corrections';
 import { toast } from '../toast';
+import { useConfirmFigures } from '../useConfirmFigures';
 import { useHistory } from '../useHistory';
 
 /** A document's corrections in the user's books, including those the partner has yet to accept. */
@@ -36,7 +38,9 @@ export function useSaveCorrection(): (
 ) => Promise<string | undefined> {
   const { t } = useTranslation();
   const shop = useShop();
+  const confirmFigures = useConfirmFigures();
   return async (right) => {
+    if (!(await confirmFigures(await doubtsAbout(shop.books, right)))) return undefined;
     const id = await correctDocument(shop, right);
     if (!id) toast.problem(t('trade.matching.correct.unchanged'));
     return id;

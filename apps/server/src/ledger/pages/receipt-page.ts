@@ -1,3 +1,4 @@
+import { paidByMode, type Payment } from '@jorakhata/domain/documents/payment';
 import type { Receipt, ReceiptLine } from '@jorakhata/domain/ledger/receipt';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
@@ -63,9 +64,9 @@ function afterReturns({ texts, money }: Wording, { goods, returns }: Receipt): M
 }
 
 function row({ texts, money, quantity }: Wording, line: ReceiptLine): Markup {
-  const { name, qty, freeQty, unit, unitPricePaisa, totalPaisa } = line;
+  const { name, qty, freeQty, unit, freeUnit = unit, unitPricePaisa, totalPaisa } = line;
   const price = unitPricePaisa !== undefined && `× ${money(unitPricePaisa)}`;
-  const free = freeQty ? `+ ${quantity(freeQty, unit)} ${texts.free}` : undefined;
+  const free = freeQty ? `+ ${quantity(freeQty, freeUnit)} ${texts.free}` : undefined;
   return html`<li>
     <p><b>${name}</b> <small>${quantity(qty, unit)} ${price} ${free}</small></p>
     <b class="figure">${money(totalPaisa)}</b>
@@ -77,11 +78,25 @@ function sums({ texts, money }: Wording, receipt: Receipt): Markup[] {
   const figures: [label: string, amount: Paisa][] = [];
   if (goods?.discountPaisa) figures.push([texts.discount, -goods.discountPaisa]);
   if (goods)
-    figures.push([texts.total, goods.totalPaisa], [paidLabel(texts, receipt), goods.paidPaisa]);
+    figures.push(
+      [texts.total, goods.totalPaisa],
+      [paidLabel(texts, receipt), goods.paidPaisa],
+      ...splitOf(texts, goods),
+    );
   if (changePaisa !== 0 && !standing) {
     figures.push([changePaisa > 0 ? texts.addedToDue : texts.credited, Math.abs(changePaisa)]);
   }
   return figures.map(
     ([label, amount]) => html`<li>${label} <b class="figure">${money(amount)}</b></li>`,
   );
+}
+
+/** The two parts of a payment in which both cash and mobile money moved. */
+function splitOf(texts: Wording['texts'], payment: Payment): [label: string, amount: Paisa][] {
+  const { cash, mobile } = paidByMode(payment);
+  if (cash === 0 || mobile === 0) return [];
+  return [
+    [texts.byMobile, mobile],
+    [cash > 0 ? texts.inCash : texts.changeInCash, Math.abs(cash)],
+  ];
 }
