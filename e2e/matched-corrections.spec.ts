@@ -86,7 +86,7 @@ for (const look of LOOKS) {
     const app = await open(shop, { ...look, path: `/order/${id}` });
     const { t } = app;
     await app.tap(starting(`${t('trade.line.match')} Soybean oil`));
-    await app.tap(/Teer oil/);
+    await app.find('checkbox', /Teer oil/).click();
     await app.tap(t('kit.save'));
     await app.shot('correction-adds-goods');
     await accept(app);

@@ -143,10 +143,12 @@ export function ProposalPreview({
   );
 }
 
-/** An author's stock and cash move when they save, except for an order or a correction. */
+/** An author's stock and cash move when they save, except by an order, correction or reversal. */
 function unappliedDocuments({ own, corrected }: ProposalWithDocuments): PreviewDocument[] {
   if (own?.kind === 'correction')
     return previewRewrites(rewritesFor(own, corrected?.corrections ?? []));
+  if (own?.kind === 'reversal' && corrected?.original)
+    return [{ document: corrected.original, sign: -1 }];
   if (!own || !isBill(own) || own.linkState !== 'ordered') return [];
   return [{ document: { ...own, linkState: 'accepted' }, sign: 1 }];
 }

@@ -95,7 +95,7 @@ export function keptEntryOf(item: ReviewItem): Entry | undefined {
 /** The bill that the item would have changed, or returned goods from. */
 export function billIdOf({ change }: ReviewItem): string | undefined {
   if (change?.type !== 'document') return undefined;
-  const { record } = change;
+  const record = change.record.kind === 'correction' ? change.record.after : change.record;
   if (isReturn(record)) return record.correctsId;
   return isBill(record) ? record.id : undefined;
 }
