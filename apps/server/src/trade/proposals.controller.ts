@@ -1,3 +1,4 @@
+import { doneSchema } from '@jorakhata/domain/sync/wire';
 import {
   type Acceptance,
   acceptanceSchema,
@@ -28,14 +29,14 @@ export class ProposalsController {
 
   @Command(
     '',
-    'Propose a document. With no link it is kept privately, and the reply is empty.',
-    proposalSchema,
+    'Propose a document. With no link it is kept privately, and the reply is only `done`.',
+    proposalSchema.or(doneSchema),
   )
-  send(
+  async send(
     @Caller() userId: string,
     @Body({ schema: proposalRequestSchema }) body: ProposalRequest,
-  ): Promise<Proposal | undefined> {
-    return this.proposals.send(userId, body.document);
+  ): Promise<Proposal | { done: true }> {
+    return (await this.proposals.send(userId, body.document)) ?? { done: true };
   }
 
   @Command(':id/accept', 'Post a proposal into both books', proposalSchema)

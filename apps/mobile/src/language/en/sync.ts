@@ -6,6 +6,7 @@ export const sync = {
   emptyTitle: 'Nothing to review',
   emptyBody: 'All that you wrote is in your books.',
   conflict: 'Two phones changed this. The later change is in your books.',
+  overtaken: 'Two phones changed this. The change that arrived first is in your books.',
   alreadyCorrected:
     'Another phone recorded a return or a correction first, so this change is not counted. Open the original and check it.',
   overReturned:

@@ -112,7 +112,7 @@ function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
             look="tinted"
             shape="compact"
             className="grow"
-            label={t(cause === 'conflict' ? 'sync.use' : 'kit.retry')}
+            label={t(cause === 'conflict' || item.isOvertaken ? 'sync.use' : 'kit.retry')}
             onPress={() => restoreReviewItem(shop, item)}
           />
         )}
@@ -121,7 +121,8 @@ function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
   );
 }
 
-function causeText(t: TFunction, { cause, refusedCall }: ReviewItem): string {
+function causeText(t: TFunction, { cause, refusedCall, isOvertaken }: ReviewItem): string {
+  if (isOvertaken) return t('sync.overtaken');
   if (cause === 'notFound' && refusedCall?.request.action === 'group') return t('groups.refused');
   if (cause === 'notFound' && refusedCall?.request.photoKey) return t('sync.unreadablePhoto');
   // These changes were valid when saved here, so another phone's change must have arrived first.
