@@ -10,7 +10,7 @@ import { canReverse } from '../trade/corrections';
  * - `reverse`: a partner accepted it, and must accept its reversal.
  * - `offset`: it is agreed but cannot be reversed, being from before a link or from an ended one.
  */
-export type EntryRemoval = 'edit' | 'cancel' | 'reverse' | 'offset';
+type EntryRemoval = 'edit' | 'cancel' | 'reverse' | 'offset';
 
 /** Undefined if it cannot move: a partner wrote it, or it is a correction or has one in the way. */
 export function entryRemovalOf(

@@ -38,8 +38,10 @@ export function SpokenEntryPreview({ entry, onCorrect }: SpokenEntryPreviewProps
   const isNarrow = useIsNarrow();
   const { contact, direction, amountPaisa, mode, date } = entry;
   const isLinked = useBooks((state) => activeLinkOf(state, contact?.id) !== undefined);
+  // On a small phone the date field is out of view, so the title names any day but today.
+  const otherDay = date !== undefined && date !== today && format.day(date, today);
   return (
-    <Section title={t('ledger.voice.preview')}>
+    <Section title={joinWithDots(t('ledger.voice.preview'), otherDay)}>
       <SpokenContact entry={entry} onPick={(contactId) => onCorrect({ contactId })} />
       <Panel>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -74,17 +76,17 @@ export function SpokenEntryPreview({ entry, onCorrect }: SpokenEntryPreviewProps
             )}
           </View>
         )}
+        {contact && !date && (
+          <Notice
+            text={t('ledger.voice.noDate')}
+            action={{ label: format.day(today, today), onPress: () => onCorrect({ date: today }) }}
+          />
+        )}
         {contact && (
           <DayField
             label={t('kit.date')}
             value={date ?? today}
             onChange={(chosen) => onCorrect({ date: chosen })}
-          />
-        )}
-        {contact && !date && (
-          <Notice
-            text={t('ledger.voice.noDate')}
-            action={{ label: format.day(today, today), onPress: () => onCorrect({ date: today }) }}
           />
         )}
       </Panel>
