@@ -108,6 +108,10 @@ function describeChange({ type, record }: OwnChange, context: DescriptionContext
         title: record.name,
         subtitle: joinWithDots(
           record.category,
+          record.wholesalePricePaisa !== undefined &&
+            `${t('stock.form.wholesale')} ${format.money(record.wholesalePricePaisa)}`,
+          record.lowStockAt !== undefined &&
+            `${t('stock.form.lowStockAt')} ${format.quantity(record.lowStockAt, record.unit)}`,
           ...record.packs.map(
             (pack) => `${format.unit(pack.name)} ${format.money(pack.pricePaisa)}`,
           ),
