@@ -11,7 +11,7 @@ import { reviewItems } from '@/services/sync/review';
 import { openNodePhone, perfectNetwork } from '../../dev/stand-ins/node-phone';
 import { launch } from '../account/signed-in';
 import { buy, profit, sell, newProduct, stockOf } from '../counter/counter';
-import { copyOf, HARMS } from '../support/copies';
+import { copyOf, HARMS, stopAfter } from '../support/copies';
 import { backUp, restoreBackup } from '../support/database';
 import { openMarket } from '../support/market';
 import {
@@ -182,15 +182,9 @@ test('a repair that is stopped at any write is finished at the next start', asyn
   for (let writes = 0, wasStopped = true; wasStopped; writes += 3) {
     const device = await copyOf(original.device);
     device.storage.values.delete(keyWith('/page/', /lastEntryDate/));
-    let writesLeft = writes;
-    device.storage.beforeWrite = device.files.beforeWrite = () => {
-      if (writesLeft-- <= 0) throw new Error('stopped');
-    };
-    await openOffline(device).then(
-      ({ books }) => books.idle(),
-      () => undefined,
+    wasStopped = await stopAfter(writes, device, async () =>
+      (await openOffline(device)).books.idle(),
     );
-    wasStopped = writesLeft < 0;
 
     const phone = await openOffline(await copyOf(device));
     await phone.books.loadProducts();
