@@ -6,7 +6,7 @@ import { runAction } from '@/services/action';
 import { Unreachable } from '@/services/api';
 import { fetchPhoto, keepPhoto } from '@/services/sync/photos';
 import { sellThree } from '../../bench/store/selling';
-import { contactsAndProducts, entries, pushAll, sales } from '../../bench/workloads';
+import { contactId, contactsAndProducts, entries, pushAll, sales } from '../../bench/workloads';
 import { ringUp } from '../../dev/acting/counter';
 import { nodeDevice } from '../../dev/stand-ins/node-device';
 import { openNodePhone } from '../../dev/stand-ins/node-phone';
@@ -93,9 +93,12 @@ test('a month offline arrives with pulls along the way, and a new phone restores
   expect(figuresOf(other)).toEqual(saved);
 });
 
-test('pushes and pages shrink to fit a link that drops every call after four seconds', async () => {
+test('pushes, photos and pages shrink to fit a link that drops every call after four seconds', async () => {
   const shop = await stockedShop();
   await saveAll(shop, entries(400));
+  const jpeg = `/9j/${randomBytes(30_001).toString('base64')}`;
+  const photoId = await keepPhoto(shop, jpeg);
+  await enter(shop, contactId(0), 'gave', 100, { photoId });
   const other = await emptyPhoneOf(shop);
   for (const phone of [shop, other]) {
     const link = await syncSlowly(phone, { cutAfterMs: 4000 });
@@ -103,6 +106,7 @@ test('pushes and pages shrink to fit a link that drops every call after four sec
     expect(link.now).toBeLessThan(5 * MINUTE);
   }
   expect(figuresOf(other)).toEqual(figuresOf(shop));
+  expect((await market.call(shop, 'GET', `/photos/${photoId}`)).body).toEqual({ jpeg });
 });
 
 test('entries go ahead of a 100 KB photo, which then arrives too', async () => {
@@ -114,14 +118,24 @@ test('entries go ahead of a 100 KB photo, which then arrives too', async () => {
   for (let count = 0; count < 5; count++) await enter(shop, karim, 'gave', 10);
 
   const link = onSlowLink(shop);
-  const arrival = new Promise((resolve) => shop.sync.onArrival(resolve));
+  const arrival = () => new Promise((resolve) => shop.sync.onArrival(resolve));
   const syncing = shop.sync.once();
-  await link.run(arrival);
+  await link.run(arrival());
   expect(link.now).toBeLessThan(10_000);
   const other = await market.phoneOf(shop);
   expect([due(other, karim), unsentCount(stateOf(shop).position)]).toEqual([150, 1]);
 
-  await link.run(syncing);
+  // One more entry, while a piece of the photo is on its way.
+  const savedAt = link.now;
+  await enter(shop, karim, 'gave', 1);
+  const syncingAgain = shop.sync.once();
+  await link.run(arrival());
+  expect(link.now - savedAt).toBeLessThan(20_000);
+  await other.sync.once();
+  expect(due(other, karim)).toBe(151);
+  await expect(fetchPhoto(other, photoId)).rejects.toMatchObject({ code: 'notFound' });
+
+  await link.run(Promise.all([syncing, syncingAgain]));
   expect([link.timeouts, unsentCount(stateOf(shop).position)]).toEqual([0, 0]);
   expect(await onSlowLink(other).run(fetchPhoto(other, photoId))).toContain(jpeg);
 });

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
-import { onTestFinished, vi } from 'vitest';
+import { vi } from 'vitest';
 import { encodeCall, Unreachable } from '@/services/api';
 import type { Phone } from '../support/phones';
 
@@ -15,10 +15,8 @@ const HEADER_BYTES = 400;
  */
 export function onSlowLink(phone: Phone, { cutAfterMs = Infinity } = {}) {
   const link = { now: 0, timeouts: 0, calls: [] as string[], run };
-  const startedAt = performance.now();
-  const realNow = performance.now.bind(performance);
-  performance.now = () => startedAt + link.now;
-  onTestFinished(() => void (performance.now = realNow));
+  phone.device.now = () => Date.now() + Math.round(link.now);
+  phone.device.awakeMs = () => performance.now() + link.now;
 
   const sleepers = [];
   let freeAt = 0;

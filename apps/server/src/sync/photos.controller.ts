@@ -1,4 +1,11 @@
-import { type Photo, photoSchema } from '@jorakhata/domain/sync/protocol';
+import {
+  type Photo,
+  type PhotoPiece,
+  photoPieceSchema,
+  type PhotoProgress,
+  photoProgressSchema,
+  photoSchema,
+} from '@jorakhata/domain/sync/photo';
 import { Body, Controller, Header } from '@nestjs/common';
 import { Caller } from '../http/access';
 import { Command, IdParam, Read } from '../http/routing';
@@ -8,13 +15,13 @@ import { Photos } from './photos';
 export class PhotosController {
   constructor(private readonly photos: Photos) {}
 
-  @Command(':id', 'Store a photo')
+  @Command(':id', 'Store a photo, or its next piece', photoProgressSchema)
   upload(
     @Caller() userId: string,
     @IdParam() id: string,
-    @Body({ schema: photoSchema }) photo: Photo,
-  ): Promise<void> {
-    return this.photos.save(userId, id, Buffer.from(photo.jpeg, 'base64'));
+    @Body({ schema: photoPieceSchema }) piece: PhotoPiece,
+  ): Promise<PhotoProgress> {
+    return this.photos.save(userId, id, piece);
   }
 
   @Read(':id', 'Give one of the user’s photos', photoSchema)

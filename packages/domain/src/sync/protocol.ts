@@ -3,14 +3,6 @@ import { id, instant, label } from '../fields/stored';
 import { RECORD_TYPES, recordSchemas, type VersionedChange } from './records';
 import { refusalSchema } from './refusal';
 
-/** The bytes FF D8 FF, which every JPEG starts with, in base64. */
-const JPEG_START = '/9j/';
-
-/** A photo as it travels between a phone and the server. */
-export const photoSchema = z.object({ jpeg: z.base64().startsWith(JPEG_START, 'Not a JPEG') });
-
-export type Photo = z.infer<typeof photoSchema>;
-
 export const MAX_PUSH_WRITES = 500;
 export const MAX_BODY_BYTES = 4 * 1024 * 1024;
 export const MAX_PAGE_VERSIONS = 2000;

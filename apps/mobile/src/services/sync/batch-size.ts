@@ -1,3 +1,4 @@
+import type { CoreDevice } from '@/device/device';
 import { Unreachable } from '../api';
 
 /** Long enough that latency costs little, and short enough that a dropped call loses little. */
@@ -12,13 +13,16 @@ export class BatchSize {
   /** Recovers slowly after a failure, or every other call would be too large again. */
   private maxGrowth = FASTEST_GROWTH;
 
-  constructor(private readonly largest: number) {
+  constructor(
+    private readonly device: CoreDevice,
+    private readonly largest: number,
+  ) {
     this.current = largest;
   }
 
   /** Makes a call that carries this much. */
   async measure<Reply>(size: number, call: () => Promise<Reply>): Promise<Reply> {
-    const elapsedMs = startStopwatch();
+    const elapsedMs = startStopwatch(this.device);
     try {
       const reply = await call();
       const growth = Math.min(TARGET_MS / elapsedMs(), this.maxGrowth);
@@ -41,7 +45,7 @@ export class BatchSize {
 }
 
 /** Gives the milliseconds since it was started, whatever is done to the phone's clock. */
-export function startStopwatch(): () => number {
-  const start = performance.now();
-  return () => performance.now() - start;
+export function startStopwatch(device: CoreDevice): () => number {
+  const start = device.awakeMs();
+  return () => device.awakeMs() - start;
 }

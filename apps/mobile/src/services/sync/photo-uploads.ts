@@ -1,14 +1,19 @@
+import { photoProgressSchema, pieceOf } from '@jorakhata/domain/sync/photo';
 import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
 import { markAnswered, readOutbox, unsentCount } from '@/database/outbox';
 import type { BooksState } from '@/database/state';
 import { DamagedStore } from '@/database/storage/damage';
 import { fromSortableKey, type OutboxItem, type QueuedRequest } from '@/database/tables';
-import { sendCommand } from '../api';
+import { parseReply } from '../api';
 import { reportUnexpected } from '../errors';
 import { backOffMs } from './back-off';
+import { BatchSize } from './batch-size';
 import type { SyncContext } from './context';
 import { releaseIfSpare, UPLOAD_PHOTO } from './queue-photos';
 import { finalRefusalOf } from './refusals';
+
+/** A save may wait behind one piece, which takes about 6 seconds at 20 kbit/s. */
+const MAX_PIECE_BYTES = 16_000;
 
 export function uploadOf(item: OutboxItem): QueuedRequest | undefined {
   return 'request' in item && item.request.action === UPLOAD_PHOTO ? item.request : undefined;
@@ -31,6 +36,7 @@ export class PhotoUploads {
   private readonly outcomes = new Map<string, RefusalCode | undefined>();
   /** The latest upload. It rejects if it has to be tried again. */
   latest?: Promise<void>;
+  private readonly pieceSize: BatchSize;
   private running?: AbortController;
   private failures = 0;
   private retryAt = 0;
@@ -38,7 +44,9 @@ export class PhotoUploads {
   constructor(
     private readonly context: SyncContext,
     private readonly onOutcome: () => void,
-  ) {}
+  ) {
+    this.pieceSize = new BatchSize(context.device, MAX_PIECE_BYTES);
+  }
 
   /** Marks the photos at the front of the outbox as answered, as far as their uploads have ended. */
   async recordOutcomes(): Promise<void> {
@@ -61,7 +69,7 @@ export class PhotoUploads {
   async startNext(): Promise<void> {
     const { request } = (await this.first()) ?? {};
     if (!request || this.outcomes.has(request.subjectId)) return;
-    if (this.running || performance.now() < this.retryAt) return;
+    if (this.running || this.context.device.awakeMs() < this.retryAt) return;
     this.running = new AbortController();
     this.latest = this.upload(request, this.running.signal);
     this.latest.then(this.onOutcome, (error: unknown) =>
@@ -92,9 +100,8 @@ export class PhotoUploads {
   private async upload(request: QueuedRequest, signal: AbortSignal): Promise<void> {
     try {
       this.outcomes.set(request.subjectId, await this.send(request, signal));
-      this.failures = 0;
     } catch (error) {
-      this.retryAt = performance.now() + backOffMs(++this.failures);
+      this.retryAt = this.context.device.awakeMs() + backOffMs(++this.failures);
       throw error;
     } finally {
       this.running = undefined;
@@ -106,11 +113,33 @@ export class PhotoUploads {
     { path, photoKey = '' }: QueuedRequest,
     signal: AbortSignal,
   ): Promise<RefusalCode | undefined> {
-    const { api, device } = this.context;
+    const { device } = this.context;
     const jpeg = await device.photos
       .read(photoKey)
       .catch((error: unknown) => device.crashes.report(error));
     if (!jpeg) return 'notFound';
-    return sendCommand(api, { path, body: { jpeg }, signal }).then(() => undefined, finalRefusalOf);
+    return this.sendPieces(path, jpeg, signal).catch(finalRefusalOf);
+  }
+
+  /** Each reply says where to carry on, so a second try skips what the first delivered. */
+  private async sendPieces(
+    path: string,
+    jpeg: string,
+    signal: AbortSignal,
+  ): Promise<RefusalCode | undefined> {
+    for (let sent = 0; ;) {
+      const body = pieceOf(jpeg, sent, this.pieceSize.current);
+      const { offset } = await this.pieceSize.measure(this.pieceSize.current, async () =>
+        parseReply(
+          photoProgressSchema,
+          await this.context.api({ method: 'POST', path, body, signal }),
+        ),
+      );
+      if (offset >= body.size) return undefined;
+      // The server took nothing, so the file is no longer the one whose upload was begun.
+      if (offset === sent) return 'invalid';
+      sent = offset;
+      this.failures = 0;
+    }
   }
 }

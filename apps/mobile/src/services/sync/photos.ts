@@ -1,6 +1,6 @@
 import { shiftDay } from '@jorakhata/domain/calendar';
 import { day } from '@jorakhata/domain/fields/stored';
-import { photoSchema } from '@jorakhata/domain/sync/protocol';
+import { photoSchema } from '@jorakhata/domain/sync/photo';
 import pLimit from 'p-limit';
 import { unsentCount } from '@/database/outbox';
 import { type Action, runAction } from '../action';

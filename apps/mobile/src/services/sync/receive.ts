@@ -56,11 +56,11 @@ export async function pullChanges(context: SyncContext, options: PullOptions): P
   const { books, clock } = context;
   let { cursor } = books.state.getState().position;
   let { firstPage, waitSeconds = 0 } = options;
-  let sinceCommitMs = startStopwatch();
+  let sinceCommitMs = startStopwatch(context.device);
   const pages: PullReply[] = [];
   const storePages = async (): Promise<void> => {
     await store(context, pages.splice(0), options);
-    sinceCommitMs = startStopwatch();
+    sinceCommitMs = startStopwatch(context.device);
   };
   const keepProgress = async (error: unknown): Promise<never> => {
     // Store the pages so far, so that a network that keeps dropping still makes progress.

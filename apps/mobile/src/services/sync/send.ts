@@ -41,9 +41,11 @@ interface SendOptions {
 
 /** Sends the outbox in order, except that everything else goes ahead of photos. */
 export class Sender {
-  private readonly chars = new BatchSize(MAX_PUSH_CHARS);
+  private readonly chars: BatchSize;
 
-  constructor(private readonly context: SyncContext) {}
+  constructor(private readonly context: SyncContext) {
+    this.chars = new BatchSize(context.device, MAX_PUSH_CHARS);
+  }
 
   /** Sends the next call, or the next batch of writes. Gives the pulled page, if it got one. */
   async sendNext(options: SendOptions): Promise<PullReply | undefined> {

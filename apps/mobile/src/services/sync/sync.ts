@@ -44,7 +44,7 @@ export class Sync {
   /** Aborted to cancel the current attempt, or the pause after a failed one. */
   private attempt = new AbortController();
 
-  private readonly pageSize = new BatchSize(MAX_PAGE_VERSIONS);
+  private readonly pageSize: BatchSize;
   private readonly context: SyncContext;
   private readonly sender: Sender;
   private readonly photos: PhotoUploads;
@@ -53,6 +53,7 @@ export class Sync {
     const api: Api = (call) =>
       context.api({ ...call, checkpoint: context.books.state.getState().position.mark });
     this.context = { ...context, api };
+    this.pageSize = new BatchSize(context.device, MAX_PAGE_VERSIONS);
     this.sender = new Sender(this.context);
     this.photos = new PhotoUploads(this.context, () => this.waiting.abort());
   }
@@ -169,7 +170,7 @@ export class Sync {
   private async sendPart(isInStep: boolean, signal?: AbortSignal): Promise<PullReply | undefined> {
     const { state } = this.context.books;
     const { cursor, answeredSeq } = state.getState().position;
-    const elapsedMs = startStopwatch();
+    const elapsedMs = startStopwatch(this.context.device);
     const hasRoom = (): boolean =>
       state.getState().position.answeredSeq - answeredSeq < ITEMS_PER_SETTLEMENT &&
       elapsedMs() < MS_PER_SETTLEMENT;
