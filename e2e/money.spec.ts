@@ -1,6 +1,10 @@
+import { paymentFrom } from '@jorakhata/domain/documents/payment';
 import { costPrice, newProduct, packOf, sell, stockOf, buy } from '../test/counter/counter';
 import { sellAmount } from '../test/counter/day-book';
 import { addCustomer, cash, due, enter, taka, units } from '../test/support/phones';
+import { linkedPair } from '../test/trade/bazar';
+import { record } from '../test/trade/bills';
+import { partners } from '../test/trade/pair';
 import { starting } from './support/handset';
 import { expect, expectSynced, LOOKS, newShop, test } from './support/test';
 
@@ -222,5 +226,45 @@ for (const look of LOOKS) {
     await expect(app.find('radio', t('ledger.mode.cash'))).toBeChecked();
     await app.tap(t('counter.returnSave'));
     await books().toEqual([245, 0]);
+  });
+}
+
+test('half a bottle is questioned on an order and on a return', async ({ open }) => {
+  const { shop, supplier, supplierId } = await linkedPair(newShop);
+  const details = { unit: 'bottle', price: 90, stock: 9, published: true };
+  await newProduct(supplier, 'Vinegar', details);
+  const sale = await sell(shop, await newProduct(shop, 'Vinegar', details));
+  await Promise.all([shop.sync.once(), supplier.sync.once()]);
+  const app = await open(shop, { path: `/contact/${supplierId}/catalog` });
+  const takeHalf = async () => {
+    await app.tap(/^Vinegar/);
+    await app.fill(/Quantity|bottle/, '0.5');
+    await app.tap('Done');
+  };
+
+  await takeHalf();
+  await app.tap('Review order');
+  await app.tap('Send order');
+  await app.sees('Vinegar: 0.5 bottles is not a whole number.');
+  await app.page.goto(`/return/${sale.id}`);
+  await takeHalf();
+  await app.tap('Save return');
+  await app.sees('Vinegar: 0.5 bottles is not a whole number.');
+});
+
+for (const look of LOOKS) {
+  test(`a partner sees both parts of a payment, and the free goods’ unit (${look.language})`, async ({
+    open,
+  }) => {
+    const { shop, supplier, ...pair } = await partners({ shop: newShop });
+    const purchase = { ...pair.purchase(), ...paymentFrom(taka(3000), taka(2000)) };
+    Object.assign(purchase.items[0], { freeQty: units(5), freeUnit: 'kg', freePerUnit: units(50) });
+    await record(shop, purchase);
+    await pair.sync();
+    const app = await open(supplier, { ...look, path: `/order/${purchase.id}` });
+    await app.sees(app.t('trade.terms.paid.cash'));
+    await app.sees(app.t('trade.terms.paid.mobile'));
+    await app.sees(new RegExp(app.format.quantity(units(5), 'kg')));
+    await app.shot('proposal-split');
   });
 }
