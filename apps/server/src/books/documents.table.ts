@@ -30,6 +30,7 @@ export const documents = pgTable(
     contactId: uuid(),
     reference: text(),
     correctsId: uuid(),
+    paysForId: uuid(),
     /** The document's ledger entry, from its effects: positive for Gave, null when it has none. */
     ledgerPaisa: wholeNumber(),
 

@@ -1,3 +1,4 @@
+import { notesSeenBy } from '@jorakhata/domain/trade/duplicate-notes';
 import {
   OPEN_STATUSES,
   type ProposalSide,
@@ -79,6 +80,7 @@ export function newProposal(
     revision: 1,
     totalPaisa: termsTotal(terms),
     terms,
+    duplicates: null,
     authorId: me.userId,
     authorContactId: me.contactId,
     authorVersion: 0,
@@ -154,6 +156,7 @@ export function proposalSeenBy(proposal: StoredProposal, userId: string): Propos
     revision,
     terms,
     history,
+    duplicates: notesSeenBy(proposal, role),
     updatedAt,
   };
 }

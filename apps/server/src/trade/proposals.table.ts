@@ -1,3 +1,4 @@
+import type { DuplicateNote } from '@jorakhata/domain/trade/duplicate-notes';
 import { PROPOSAL_STATUSES, type ProposalSide } from '@jorakhata/domain/trade/lifecycle';
 import { PROPOSAL_ACTIONS } from '@jorakhata/domain/trade/proposal';
 import type { Terms } from '@jorakhata/domain/trade/terms';
@@ -21,6 +22,7 @@ export const proposals = pgTable(
     totalPaisa: wholeNumber().notNull(),
     /** What both sides were shown of this revision, frozen as it was sent. */
     terms: jsonb().$type<Terms>().notNull(),
+    duplicates: jsonb().$type<DuplicateNote[]>(),
 
     authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     authorContactId: uuid().notNull(),

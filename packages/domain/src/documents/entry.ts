@@ -10,10 +10,14 @@ export const entrySchema = partyDocumentBase.extend({
   direction: z.enum(DIRECTIONS),
   amountPaisa: positivePaisa,
   mode: z.enum(ENTRY_MODES),
+  /** As on a bill, for a split payment that was taken off one. */
+  mobilePaisa: positivePaisa.optional(),
   /** `link` is the adjustment that brings a balance to the agreed starting figure. */
   source: z.enum(['manual', 'voice', 'opening', 'link']),
   photoId: id.optional(),
   correctsId: id.optional(),
+  /** The bill or return that this pays for, when only one side's record of it showed the payment. */
+  paysForId: id.optional(),
 });
 
 /** Takes back the whole of an accepted document. Its amount is 0 when that was paid in full. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { problem } from '../fields/problem';
 import { paisa, positivePaisa } from '../fields/stored';
 import { MONEY_MODES, type MoneyMode, type Paisa } from '../money/amount';
+import type { Entry } from './entry';
 
 export const PAYMENT_MODES = [...MONEY_MODES, 'credit'] as const;
 export type PaymentMode = (typeof PAYMENT_MODES)[number];
@@ -32,6 +33,18 @@ export function paymentFrom(paidPaisa: Paisa, mobilePaisa: Paisa): Payment {
   if (mobilePaisa === 0) return { ...NOTHING_PAID, paidPaisa, mode: paidPaisa ? 'cash' : 'credit' };
   const isSplit = mobilePaisa !== paidPaisa;
   return { paidPaisa, mode: 'mobile', mobilePaisa: isSplit ? mobilePaisa : undefined };
+}
+
+/** The money part of a bill, a return or an entry. */
+export function paymentIn(document: Payment | Entry): Payment {
+  if ('paidPaisa' in document) return paymentOf(document);
+  const { amountPaisa, mode, mobilePaisa } = document;
+  return mode === 'none' ? NOTHING_PAID : { paidPaisa: amountPaisa, mode, mobilePaisa };
+}
+
+/** Another amount, paid in the same way. In a split payment it is the cash that changes. */
+export function paidLike(way: Payment, paidPaisa: Paisa): Payment {
+  return paymentFrom(paidPaisa, paidByMode({ ...way, paidPaisa }).mobile);
 }
 
 /** What was paid each way. */

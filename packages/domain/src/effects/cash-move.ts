@@ -1,12 +1,13 @@
 import type { Bill } from '../documents/bill';
 import type { Correction } from '../documents/correction';
 import type { BookDocument } from '../documents/document';
+import type { Entry } from '../documents/entry';
 import type { GoodsReturn } from '../documents/goods-return';
-import { paidByMode } from '../documents/payment';
+import { paidByMode, paymentIn } from '../documents/payment';
 import { signedAmount } from '../ledger/direction';
 import { MONEY_MODES, type MoneyMode, type Paisa } from '../money/amount';
 import { sumOf } from '../money/arithmetic';
-import { directionOf, paymentReceivedIn } from './ledger-entry';
+import { directionOf } from './ledger-entry';
 
 /** Money in (positive) or out. It has its document's id and date. Only cash moves the cashbox. */
 export interface CashMove {
@@ -24,7 +25,7 @@ export function cashMovesOf(document: BookDocument): CashMove[] {
     case 'purchaseReturn':
       return paymentMoves('purchase', document);
     case 'entry':
-      return move('due', document.mode, paymentReceivedIn(document));
+      return paymentMoves('due', document);
     case 'expense':
       return move('expense', document.mode, -document.amountPaisa);
     case 'cashAdjustment':
@@ -46,8 +47,8 @@ export function cashMovesOf(document: BookDocument): CashMove[] {
   }
 }
 
-function paymentMoves(kind: CashMove['kind'], document: Bill | GoodsReturn): CashMove[] {
-  const paid = paidByMode(document);
+function paymentMoves(kind: CashMove['kind'], document: Bill | GoodsReturn | Entry): CashMove[] {
+  const paid = paidByMode(paymentIn(document));
   const direction = directionOf(document);
   return MONEY_MODES.flatMap((mode) =>
     move(kind, mode, signedAmount({ direction, amountPaisa: paid[mode] })),

@@ -43,12 +43,16 @@ export const changeRequestSchema = answerSchema.extend({
   amountPaisa: positivePaisa.optional(),
 });
 
-/** Says that a waiting proposal duplicates another, the survivor, which is the one to keep. */
+/** Says that a record is of the same event as the survivor, whose amounts stand where they differ. */
 export const mergeSchema = answerSchema.extend({
   survivorId: id,
   survivorRevision: z.int32().min(1),
+  /** The survivor's amount as the user saw it, since a correction changes no revision. */
+  amountPaisa: paisa.optional(),
   matches: acceptanceSchema.shape.matches,
 });
+
+export const separationSchema = z.object({ otherId: id });
 
 export const startingBalanceSchema = z.object({
   id,
@@ -74,4 +78,5 @@ export type RevisionRequest = z.infer<typeof revisionSchema>;
 export type RematchRequest = z.infer<typeof rematchSchema>;
 export type ChangeRequest = z.infer<typeof changeRequestSchema>;
 export type MergeRequest = z.infer<typeof mergeSchema>;
+export type Separation = z.infer<typeof separationSchema>;
 export type StartingBalance = z.infer<typeof startingBalanceSchema>;

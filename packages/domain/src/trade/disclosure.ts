@@ -59,8 +59,9 @@ function versionTermsOf(
   mappings: Iterable<Mapping> = [],
 ): BillTerms | EntryTerms {
   if (document.kind !== 'entry') return billTermsOf(document, products, mappings);
-  const { kind, direction, amountPaisa, mode, correctsId } = document;
-  return { kind, ...commonFieldsOf(document), direction, amountPaisa, mode, correctsId };
+  const { kind, direction, amountPaisa, mode, mobilePaisa, correctsId, paysForId } = document;
+  const event = commonFieldsOf(document);
+  return { kind, ...event, direction, amountPaisa, mode, mobilePaisa, correctsId, paysForId };
 }
 
 /** The original's note is left out, as it may be from before the link. */

@@ -32,6 +32,11 @@ export function isOpen({ status }: Pick<ProposalState, 'status'>): boolean {
   return OPEN_STATUSES.includes(status);
 }
 
+/** Open or accepted. */
+export function isStanding(proposal: Pick<ProposalState, 'status'>): boolean {
+  return proposal.status === 'accepted' || isOpen(proposal);
+}
+
 /** Whose answer an open proposal waits for. */
 export function whoseTurn({ status }: Pick<ProposalState, 'status'>): ProposalSide | undefined {
   if (status === 'sent') return 'receiver';

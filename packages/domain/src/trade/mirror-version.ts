@@ -1,7 +1,7 @@
 import { baseQtyOf, type Bill, type BillItem, netTotals } from '../documents/bill';
 import type { EntryOrBill } from '../documents/correction';
 import type { Entry } from '../documents/entry';
-import { paymentOf } from '../documents/payment';
+import { paidLike, type Payment, paymentOf } from '../documents/payment';
 import { oppositeDirection } from '../ledger/direction';
 import type { Paisa } from '../money/amount';
 import { allocate, scale } from '../money/arithmetic';
@@ -35,8 +35,7 @@ export function mirrorVersion(
   };
   if (before.kind !== 'entry' && after.kind !== 'entry') {
     if (own.kind === 'entry') return entryForBill(own, after);
-    const isPaidAlike = JSON.stringify(paymentOf(before)) === JSON.stringify(paymentOf(after));
-    const payment = paymentOf(isPaidAlike ? own : after);
+    const payment = followPayment(own, before, after);
     return { ...withLinesOf(own, { ...terms, before, after }, matches), ...payment };
   }
 
@@ -48,6 +47,13 @@ export function mirrorVersion(
   }
   const isStillDelivery = after.mode === 'none' && after.direction === before.direction;
   return isStillDelivery ? scaledTo(own, amountPaisa) : undefined;
+}
+
+/** The receiver keeps their own way of paying, unless that is what the author changed. */
+function followPayment(own: Payment, before: Payment, after: Payment): Payment {
+  const isSameWay = before.mode === after.mode && before.mobilePaisa === after.mobilePaisa;
+  if (!isSameWay) return paymentOf(after);
+  return before.paidPaisa === after.paidPaisa ? paymentOf(own) : paidLike(own, after.paidPaisa);
 }
 
 /** The positions of the right version's lines that the receiver has yet to match to a product. */
@@ -121,7 +127,7 @@ function followLine(item: BillItem, before: TradeLine, after: TradeLine): BillIt
 }
 
 /** The receiver's own lines, sharing another total. */
-function scaledTo(own: Bill, totalPaisa: Paisa): Bill {
+export function scaledTo(own: Bill, totalPaisa: Paisa): Bill {
   if (totalPaisa === own.totalPaisa) return { ...own, hasOwnLines: true };
   const totals = allocate(totalPaisa, netTotals(own));
   const items = own.items.map((item, index) => pricedAt(item, totals[index] ?? 0));

@@ -36,7 +36,7 @@ export function receiverFieldsOf(
 
 /** The receiver's side of a Gave or a Got. */
 export function mirrorEntry(terms: EntryTerms, placement: ReceiverPlacement): Entry {
-  const { kind, amountPaisa, mode, correctsId } = terms;
+  const { kind, amountPaisa, mode, mobilePaisa, correctsId, paysForId } = terms;
   const direction = oppositeDirection(terms.direction);
   return {
     ...receiverFieldsOf(terms, placement),
@@ -44,8 +44,10 @@ export function mirrorEntry(terms: EntryTerms, placement: ReceiverPlacement): En
     direction,
     amountPaisa,
     mode,
+    mobilePaisa,
     source: 'manual',
     correctsId,
+    paysForId,
   };
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, instant, note, recordBase } from '../fields/stored';
+import { duplicateNoteSchema } from './duplicate-notes';
 import { PROPOSAL_STATUSES, whoseTurn } from './lifecycle';
 import { type Terms, termsSchema } from './terms';
 
@@ -42,6 +43,7 @@ export const proposalSchema = recordBase.extend({
   revision: z.int(),
   terms: termsSchema,
   history: z.array(proposalEventSchema),
+  duplicates: z.array(duplicateNoteSchema).optional(),
 });
 
 export type ProposalEvent = z.infer<typeof proposalEventSchema>;

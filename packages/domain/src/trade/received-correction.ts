@@ -80,7 +80,8 @@ export function withAuthorsTotals(
   });
 }
 
-function withTotalOf({ totalPaisa }: GoodsReturn, own: GoodsReturn): GoodsReturn {
+/** A return's own lines, sharing the total of the first. */
+export function withTotalOf({ totalPaisa }: GoodsReturn, own: GoodsReturn): GoodsReturn {
   const weights = own.items.map((item) => (own.totalPaisa === 0 ? 1 : item.totalPaisa));
   const totals = allocate(totalPaisa, weights);
   const items = own.items.map((item, index) => ({ ...item, totalPaisa: totals[index] ?? 0 }));

@@ -66,7 +66,7 @@ export function differenceOf(rewrites: readonly Rewrite[]): Paisa {
 }
 
 /** Earlier returns as they would have been from the right bill. What was refunded stays as paid. */
-function repriceReturns(
+export function repriceReturns(
   before: Bill,
   after: Bill,
   returns: readonly GoodsReturn[],

@@ -53,7 +53,9 @@ const entryTermsSchema = event.extend({
   direction: z.enum(DIRECTIONS),
   amountPaisa: paisa,
   mode: z.enum(ENTRY_MODES),
+  mobilePaisa: paymentFields.mobilePaisa,
   correctsId: id.optional(),
+  paysForId: id.optional(),
 });
 
 /** The author's side of the bill that a return corrects: each line's net total, and what is left. */
@@ -133,7 +135,7 @@ export function rightTermsOf(terms: Terms): Terms {
   return terms.kind === 'correction' ? terms.after : terms;
 }
 
-/** The amount that is shown for a proposal, and compared to find duplicates. */
+/** The amount that is shown for a proposal. */
 export function termsTotal(terms: Terms): Paisa {
   if (terms.kind === 'startingBalance') return Math.abs(terms.balancePaisa);
   if (terms.kind === 'correction') return termsTotal(terms.after);

@@ -1,0 +1,2 @@
+ALTER TABLE "documents" ADD COLUMN "pays_for_id" uuid;--> statement-breakpoint
+ALTER TABLE "proposals" ADD COLUMN "duplicates" jsonb;

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { id, paisa } from '../fields/stored';
+import type { ProposalSide } from './lifecycle';
+import { RECORD_PARTS } from './record-parts';
+import { termsSchema } from './terms';
+
+/**
+ * How a proposal stands to another record that may be of the same event.
+ * - `suspected`: it was accepted, and its receiver has yet to be asked.
+ * - `separate`: its receiver said so.
+ * - `claimed`: its receiver said "same", which takes effect once its author says so too.
+ * - `disputed`: its author answered that with "separate".
+ * - `merged`: the parts now count once.
+ */
+export const duplicateNoteSchema = z.object({
+  otherId: id,
+  state: z.enum(['suspected', 'separate', 'claimed', 'disputed', 'merged']),
+  parts: z.array(z.enum(RECORD_PARTS)),
+  /** On a claim: the amounts that were agreed to. */
+  figures: z.object({ amountPaisa: paisa, paidPaisa: paisa }).optional(),
+  /** On a claim: the other record, if it is from before the link and so has no proposal. */
+  terms: termsSchema.optional(),
+});
+
+export type DuplicateNote = z.infer<typeof duplicateNoteSchema>;
+
+export interface WithDuplicateNotes {
+  id: string;
+  duplicates?: DuplicateNote[] | null;
+}
+
+export function noteAbout(
+  proposal: WithDuplicateNotes | undefined,
+  otherId: string,
+): DuplicateNote | undefined {
+  return proposal?.duplicates?.find((note) => note.otherId === otherId);
+}
+
+/** The proposal with this note in place of any earlier one about the same record. */
+export function withNote<Some extends WithDuplicateNotes>(
+  proposal: Some,
+  note: DuplicateNote,
+): Some {
+  const others = proposal.duplicates?.filter(({ otherId }) => otherId !== note.otherId) ?? [];
+  return { ...proposal, duplicates: [...others, note] };
+}
+
+/** The notes that wait for either side's answer. */
+export function unansweredNotes({ duplicates }: WithDuplicateNotes): DuplicateNote[] {
+  return duplicates?.filter(({ state }) => state === 'suspected' || state === 'claimed') ?? [];
+}
+
+/** An author learns of the receiver's record, which may be private, only once it is called the same. */
+export function notesSeenBy(
+  { duplicates }: WithDuplicateNotes,
+  role: ProposalSide,
+): DuplicateNote[] | undefined {
+  const seen = duplicates?.filter(
+    ({ state }) => role === 'receiver' || (state !== 'suspected' && state !== 'separate'),
+  );
+  return seen?.length ? seen : undefined;
+}
