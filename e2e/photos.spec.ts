@@ -1,7 +1,7 @@
-import { addCustomer } from '../test/support/phones';
+import { addCustomer, due } from '../test/support/phones';
 import { test } from './support/camera';
 import type { Handset } from './support/handset';
-import { expect, LOOKS, newShop } from './support/test';
+import { expect, expectSynced, LOOKS, newShop, shopWithKarim } from './support/test';
 
 async function choose(app: Handset, buffer: Buffer) {
   const choosing = app.page.waitForEvent('filechooser');
@@ -63,6 +63,28 @@ for (const look of LOOKS) {
     await other.tap(t('kit.photos.remove'));
     await other.tap(t('kit.save'));
     await app.misses(t('kit.photos.title'));
+  });
+
+  test(`a photo that is lost before its upload goes to review, without its entry (${look.language})`, async ({
+    open,
+  }) => {
+    const { shop, karim } = await shopWithKarim();
+    const app = await open(shop, { ...look, path: `/contact/${karim}/entry/gave` });
+    const { page, t } = app;
+    await app.fill(t('kit.amount'), '500');
+    await chooseMemo(app);
+    await expect(app.find('button', t('kit.photos.view')).locator('img')).toBeVisible();
+    await page.evaluate(async () => {
+      const stores = await indexedDB.databases();
+      const opening = indexedDB.open(stores.find(({ name }) => name.endsWith('photos')).name);
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      opening.result.transaction('photos', 'readwrite').objectStore('photos').clear();
+    });
+    await app.tap(t('kit.save'));
+    await app.tap(new RegExp(`${t('sync.open')}$`));
+    await app.sees(t('sync.unreadablePhoto'));
+    await app.shot('photo-lost');
+    await expectSynced(shop, () => due(shop, karim)).toBe(500);
   });
 
   test(`a picture that will not open says so, and the camera takes one in the app (${look.language})`, async ({

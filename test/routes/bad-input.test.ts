@@ -1,5 +1,6 @@
 import { MAX_BODY_BYTES, MAX_PUSH_WRITES } from '@jorakhata/domain/sync/protocol';
 import { refusalSchema } from '@jorakhata/domain/sync/refusal';
+import { API_FORMAT, FORMAT_HEADER } from '@jorakhata/domain/sync/wire';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
@@ -93,7 +94,11 @@ test('a call with any text for its id or in its query gets a clear answer', asyn
 });
 
 test('a body past the limit is refused before it has been sent', async () => {
-  const headers = { 'content-type': 'application/json', 'content-length': MAX_BODY_BYTES + 1 };
+  const headers = {
+    [FORMAT_HEADER]: API_FORMAT,
+    'content-type': 'application/json',
+    'content-length': MAX_BODY_BYTES + 1,
+  };
   const sending = request(`${market.server.url}/sync/push`, { method: 'POST', headers });
   sending.flushHeaders();
   const [reply] = await once(sending, 'response');

@@ -71,6 +71,17 @@ test('a maintenance page is not taken for a pull, a deletion or a sign-out', asy
     await expect(act(shop)).rejects.toThrow(Unreachable);
 });
 
+test('an outdated app does not empty damaged books that it could not fetch again', async () => {
+  const shop = await market.shop();
+  const karim = await addCustomer(shop, 'Karim', 500);
+  await shop.sync.once();
+  shop.books.state.setState({ isDamaged: true });
+  shop.network = (call, deliver) =>
+    call.path === '/health' ? deliver(call) : refusing('updateNeeded')();
+  await expect(shop.sync.once()).rejects.toThrow(Refusal);
+  expect([due(shop, karim), shop.sync.status.getState().needsUpdate]).toEqual([500, true]);
+});
+
 test('partners’ news arrives while pushes keep failing', async () => {
   const { shop, supplier, shopId } = await market.linkedShops();
   await addCustomer(shop);

@@ -2,13 +2,14 @@ import {
   MAX_PAGE_VERSIONS,
   MAX_WAIT_SECONDS,
   type PullReply,
+  serverTimeSchema,
 } from '@jorakhata/domain/sync/protocol';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { unsentCount } from '@/database/outbox';
 import { DamagedStore } from '@/database/storage/damage';
 import type { Unsubscribe } from '@/device/device';
-import { type Api, checkHealth, Unreachable } from '../api';
+import { type Api, parseReply, Unreachable } from '../api';
 import { backOffMs, pause } from './back-off';
 import { BatchSize, startStopwatch } from './batch-size';
 import { checkClock } from './check-clock';
@@ -51,7 +52,7 @@ export class Sync {
 
   constructor(context: SyncContext) {
     const api: Api = (call) =>
-      context.api({ ...call, checkpoint: context.books.state.getState().position.mark });
+      context.api({ checkpoint: context.books.state.getState().position.mark, ...call });
     this.context = { ...context, api };
     this.pageSize = new BatchSize(context.device, MAX_PAGE_VERSIONS);
     this.sender = new Sender(this.context);
@@ -141,8 +142,9 @@ export class Sync {
   private async recover(error: unknown, signal?: AbortSignal): Promise<void> {
     const { context } = this;
     if (context.books.state.getState().isDamaged) {
-      // Rebuilding empties the books, so first check that the server is there to refill them.
-      await checkHealth(context.api, signal);
+      // Rebuilding empties the books, so first check that the server will refill them.
+      const call = { method: 'GET', path: '/sync/time', checkpoint: undefined, signal } as const;
+      parseReply(serverTimeSchema, await context.api(call));
       return rebuildDamagedBooks(context);
     }
     if (!isRefusal(error, 'cursorAhead')) throw error;
