@@ -28,14 +28,16 @@ export class CopiedValues {
 
   /** Writes values and copies side by side. If it rejects, no copy is left to bring them back. */
   async write(entries: readonly Entry[], copied = entries): Promise<void> {
-    const storing = this.storage.setMany(entries);
-    const [stored] = await Promise.allSettled([storing, this.writeCopies(copied)]);
-    if (stored.status === 'rejected') await this.removeCopies(copied);
-    return storing;
+    const [stored, copy] = await Promise.allSettled([
+      this.storage.setMany(entries),
+      copied.length > 0 ? this.files.setMany(copied) : Promise.resolve(),
+    ]);
+    if (stored.status === 'rejected' || copy.status === 'rejected') await this.removeCopies(copied);
+    if (stored.status === 'rejected') throw stored.reason;
+    if (copy.status === 'rejected') this.events.onError(copy.reason);
   }
 
   async writeCopies(entries: readonly Entry[]): Promise<void> {
-    if (entries.length === 0) return;
     try {
       await this.files.setMany(entries);
     } catch (error) {
