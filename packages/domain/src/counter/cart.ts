@@ -5,7 +5,7 @@ import { PAYMENT_MODES, paymentFields, paymentOf } from '../documents/payment';
 import { problem } from '../fields/problem';
 import { day, id, label, note, paisa } from '../fields/stored';
 import type { Paisa } from '../money/amount';
-import { lineTotal } from '../money/arithmetic';
+import { lineTotal, scale } from '../money/arithmetic';
 import { MAX_QUANTITY } from '../money/quantity';
 import { type Line, lineSchema, withQty } from './line';
 
@@ -16,6 +16,8 @@ export const cartSchema = z.object({
   kind: z.enum(['sale', 'purchase']),
   items: z.array(lineSchema.extend({ key: z.int() })),
   discountPaisa: paisa,
+  /** When present, the discount follows the lines. */
+  discountPercent: z.int().optional(),
   contactId: id.optional(),
   mode: z.enum(PAYMENT_MODES),
   /** What was handed over. When absent, exactly the total, or on credit nothing. */
@@ -68,6 +70,17 @@ export function subtotalOf({ items }: Pick<Bill, 'items'>): Paisa {
   return billTotal({ items, discountPaisa: 0 });
 }
 
+export function percentOff(cart: Pick<Cart, 'items'>, percent: number): Paisa {
+  return scale(subtotalOf(cart), percent, 100);
+}
+
+/** Every change to a cart's lines goes through here, so that a percentage discount follows it. */
+export function withItems(cart: Cart, items: CartLine[]): Cart {
+  const { discountPercent } = cart;
+  if (discountPercent === undefined) return { ...cart, items };
+  return { ...cart, items, discountPaisa: percentOff({ items }, discountPercent) };
+}
+
 /**
  * More of a product in the same unit joins its line, at the price bargained for that line. A line
  * whose total was typed, as in "৳20 worth", stays apart, as does one from before a change of price.
@@ -83,17 +96,17 @@ export function addLine(cart: Cart, added: Line): { cart: Cart; line: CartLine }
       !isWorth &&
       totalPaisa === lineTotal(qty, unitPricePaisa),
   );
-  if (existing) {
+  if (existing && !added.isWorth) {
     const line = withQty(existing, Math.min(existing.qty + added.qty, MAX_QUANTITY));
     return { cart: putLine(cart, line), line };
   }
   lineCount.parse(cart.items.length + 1);
   const line = { ...added, key: (cart.items.at(-1)?.key ?? 0) + 1 };
-  return { cart: { ...cart, items: [...cart.items, line] }, line };
+  return { cart: putLine(cart, line), line };
 }
 
-/** Replaces the line that has this one's key. A quantity of zero takes it out. */
+/** Puts a line in the place that its key gives it. A quantity of zero takes it out. */
 export function putLine(cart: Cart, line: CartLine): Cart {
-  const items = cart.items.map((item) => (item.key === line.key ? line : item));
-  return { ...cart, items: items.filter(({ qty }) => qty > 0) };
+  const others = cart.items.filter(({ key }) => key !== line.key);
+  return withItems(cart, line.qty > 0 ? [...others, line].sort((a, b) => a.key - b.key) : others);
 }

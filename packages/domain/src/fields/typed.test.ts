@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { amountAsTyped } from '../money/amount';
 import { name, note, positivePaisa, positiveQuantity } from './stored';
-import { orBlank, typedAmount, typedPhone, typedQuantity, typedText } from './typed';
+import { orBlank, singleAmount, typedAmount, typedPhone, typedQuantity, typedText } from './typed';
 
 const read = (field, text) => {
   const { data, error } = field.safeParse(text);
@@ -27,6 +27,8 @@ describe('a typed amount', () => {
     ['99999999', 9_999_999_900],
     ['10000000', 1_000_000_000],
     ['12104758.00', 1_210_475_800],
+    ['20+35+12', 6700],
+    ['২০ + ৳1,250.50 +', 127_050],
   ])('%s is %i paisa', (text, paisa) => expect(read(amount, text)).toBe(paisa));
 
   test.each([
@@ -37,6 +39,11 @@ describe('a typed amount', () => {
     ['1.005', 'tooManyDecimals'],
     ['12104758', 'likeBarcode'],
     ['1e3', 'notANumber'],
+    ['20++35', 'notANumber'],
+    ['20+-5', 'negative'],
+    ['20+12,50', 'commaAsPoint'],
+    ['20+12104758', 'likeBarcode'],
+    ['99999999+1', 'amountTooLarge'],
     ['1.2.3', 'notANumber'],
     ['99999999.01', 'amountTooLarge'],
     ['9'.repeat(60), 'amountTooLarge'],
@@ -46,6 +53,10 @@ describe('a typed amount', () => {
   test.each(['en', 'bn'])('what the app fills in is never taken for a barcode (%s)', (language) =>
     expect(read(amount, amountAsTyped(1_700_000_000, language))).toBe(1_700_000_000),
   );
+});
+
+test('a file’s cell is not added up', () => {
+  expect(read(singleAmount(positivePaisa), '10+1')).toBe('notANumber');
 });
 
 test('a quantity takes three decimals, and a barcode is not one', () => {

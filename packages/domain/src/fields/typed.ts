@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_PAISA, parseAmount } from '../money/amount';
+import { sumOf } from '../money/arithmetic';
 import { MAX_QUANTITY, parseQuantity } from '../money/quantity';
 import { hasBadCheckDigit } from '../stock/barcode/code';
 import { toLatinDigits } from '../text/language';
@@ -35,7 +36,21 @@ function typedNumber(parse: (text: string) => number | FieldProblem, max: number
   });
 }
 
+/** An amount, or a sum such as "20+35+12". A plus at the end adds nothing. */
+function parseSum(text: string): number | FieldProblem {
+  const terms = text.replace(/\+$/, '').split('+');
+  if (terms.length > 1 && terms.some((term) => isBarcode(term.trim()))) return 'likeBarcode';
+  const amounts = terms.map(parseAmount);
+  const fault = amounts.find((amount) => typeof amount === 'string' || amount < 0);
+  return fault ?? sumOf(amounts, Number);
+}
+
 export function typedAmount(range: z.ZodNumber): Typed<number> {
+  return typedNumber(parseSum, MAX_PAISA).pipe(range);
+}
+
+/** Takes no sums, for a file's cells, where "10+1" may be an offer. */
+export function singleAmount(range: z.ZodNumber): Typed<number> {
   return typedNumber(parseAmount, MAX_PAISA).pipe(range);
 }
 

@@ -35,6 +35,7 @@ export const counter: typeof english = {
   added: '{{name}} যোগ হলো',
   addedAgain: '{{name}}: এখন {{qty}}',
   offers: 'যোগ করতে চাপুন',
+  plus: 'যোগ',
   addAmount: '{{amount}} যোগ করুন',
   addAmountHint: 'শুধু টাকা। স্টক বদলাবে না।',
   otherGoods: 'অন্যান্য মাল',

@@ -33,6 +33,7 @@ export const counter = {
   added: '{{name}} added',
   addedAgain: '{{name}}: now {{qty}}',
   offers: 'Tap to add',
+  plus: 'Plus',
   addAmount: 'Add {{amount}}',
   addAmountHint: 'Only the amount. No stock moves.',
   otherGoods: 'Other goods',

@@ -8,7 +8,7 @@ import {
   quantity,
   signedQuantity,
 } from '../../fields/stored';
-import { typedAmount, typedQuantity, typedText } from '../../fields/typed';
+import { singleAmount, typedQuantity, typedText } from '../../fields/typed';
 import { toLatinDigits } from '../../text/language';
 import { matchKey } from '../../text/search';
 import { typedBarcode } from '../barcode/code';
@@ -56,7 +56,7 @@ function codeReader(read: CellReader<string>): CellReader<string> {
 
 export const readName = textReader(name);
 export const readLabel = textReader(label);
-export const readAmount = numberReader(typedAmount(paisa), 2);
+export const readAmount = numberReader(singleAmount(paisa), 2);
 export const readStock = numberReader(typedQuantity(signedQuantity), 3);
 export const readThreshold = numberReader(typedQuantity(quantity), 3);
 export const readPackSize = numberReader(typedQuantity(positiveQuantity), 3);
