@@ -102,7 +102,7 @@ export function addLine(cart: Cart, added: Line): { cart: Cart; line: CartLine }
   }
   lineCount.parse(cart.items.length + 1);
   const line = { ...added, key: (cart.items.at(-1)?.key ?? 0) + 1 };
-  return { cart: putLine(cart, line), line };
+  return { cart: withItems(cart, [...cart.items, line]), line };
 }
 
 /** Puts a line in the place that its key gives it. A quantity of zero takes it out. */
