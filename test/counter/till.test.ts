@@ -70,6 +70,23 @@ describe('the cart', () => {
     expect(firstMissingDetail(cart)).toMatchObject({ about: 'line', line: { name: 'Salt' } });
   });
 
+  test('that was touched still follows quantities changed in the Reorder list', async () => {
+    const { phone, rice } = await shopWithRice();
+    const salt = await newProduct(phone, 'Salt', { price: 42 });
+    const reorder = (kg: number, packets: number) =>
+      openForm(phone, {
+        kind: 'purchase',
+        wanted: [
+          { productId: rice.id, baseQty: units(kg) },
+          { productId: salt.id, baseQty: units(packets) },
+        ],
+      });
+    (await reorder(100, 12)).setQty(1, 24);
+    expect((await reorder(250, 0)).cart().items).toMatchObject([
+      { unit: 'sack', qty: units(5), totalPaisa: taka(16_500) },
+    ]);
+  });
+
   test('copied from a voided bill is a new bill, whose goods a later count still covers', async () => {
     const { phone, rice } = await shopWithRice();
     const first = await sell(phone, rice, { qty: 5 });

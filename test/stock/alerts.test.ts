@@ -75,7 +75,7 @@ test.each([
 });
 
 test.each([
-  ['has no threshold', { lowStockAt: undefined }],
+  ['has its alert turned off', { lowStockAt: undefined, lowStockOff: true }],
   ['was never counted or bought', { stock: undefined }],
   ['was low from the start', { stock: 2 }],
   ['is archived', { archived: true }],

@@ -26,6 +26,10 @@ export function shiftDay(day: Day, days: number): Day {
   return dayOf(addDays(dateOf(day), days));
 }
 
+export function daysBetween(from: Day, to: Day): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
 export function lastInstantOf(day: Day): Instant {
   return endOfDay(dateOf(day)).getTime();
 }

@@ -18,6 +18,8 @@ export const lineSchema = billItemSchema.extend({
   isWorth: z.literal(true).optional(),
   /** The sale price was already updated for this line's cost, so that is not offered again. */
   isRepriced: z.literal(true).optional(),
+  /** The base units that the Reorder list last asked for. */
+  wantedQty: z.int().optional(),
 });
 
 export type Line = z.infer<typeof lineSchema>;
@@ -61,6 +63,7 @@ export function productLine(
     qty: ONE,
     unitPricePaisa: pricePaisa ?? 0,
     totalPaisa: pricePaisa ?? 0,
+    ...(kind === 'purchase' && product.shelfLifeDays && { shelfLifeDays: product.shelfLifeDays }),
     ...(pricePaisa === undefined ? { needsPrice: true } : { usualPaisa: pricePaisa }),
   };
 }

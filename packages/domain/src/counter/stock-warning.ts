@@ -1,5 +1,8 @@
+import type { Day } from '../calendar';
 import { baseQtyOf, type BillItem } from '../documents/bill';
 import type { Quantity } from '../money/quantity';
+import { batchesSold, expiredIn, qtyIn } from '../stock/batches';
+import type { StockLevel } from '../stock/level';
 import { needsRestocking } from '../stock/status';
 import type { ProductWithStock } from './line';
 
@@ -29,7 +32,15 @@ export function stockWarning(
   soldQty: Quantity,
 ): StockWarning | undefined {
   const leftQty = level.stockQty - soldQty;
-  if (!needsRestocking(product, { ...level, stockQty: leftQty })) return undefined;
-  if (leftQty > 0) return { kind: 'low', leftQty };
+  if (!level.isTracked) return undefined;
+  if (leftQty > 0) {
+    const isLow = needsRestocking(product, { ...level, stockQty: leftQty });
+    return isLow ? { kind: 'low', leftQty } : undefined;
+  }
   return { kind: leftQty < 0 ? 'short' : 'last', leftQty };
+}
+
+/** How much of a sale the books can cover only with expired goods. */
+export function expiredQtySold(level: StockLevel, soldQty: Quantity, day: Day): Quantity {
+  return qtyIn(expiredIn(batchesSold(level, soldQty, day), day));
 }

@@ -13,6 +13,7 @@ import type { Paisa } from '../money/amount';
 import { allocate, scale, sumOf } from '../money/arithmetic';
 import { MAX_QUANTITY, ONE, type Quantity } from '../money/quantity';
 import { MAX_ITEMS, partyDocumentBase } from './base';
+import { lineExpirySchema } from './expiry';
 import { checkPayment, paymentFields } from './payment';
 
 /** The fields of a line that are printed on a memo, and so may be shown to the other party. */
@@ -37,6 +38,7 @@ export const billItemSchema = memoLineSchema.extend({
   factor: positiveQuantity,
   /** The item key of the linked partner's product on this line. */
   partnerItem: name.optional(),
+  ...lineExpirySchema.shape,
 });
 
 export type BillItem = z.infer<typeof billItemSchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Instant } from '../calendar';
-import { id, instant, paisa, positiveQuantity, signedQuantity } from '../fields/stored';
+import { day, id, instant, paisa, positiveQuantity, signedQuantity } from '../fields/stored';
 import { documentBase, MAX_ITEMS } from './base';
 
 /** Sets a product's stock, its cost, or both, whatever came before. Quantities are in base units. */
@@ -8,6 +8,8 @@ const countItemSchema = z.object({
   productId: id,
   qty: signedQuantity.optional(),
   unitCostPaisa: paisa.optional(),
+  /** The date of all that was counted. Without it, the goods keep the dates that they had. */
+  expiresOn: day.optional(),
   /** When this line was counted in a stock-take. Later sales still reduce the stock. */
   countedAt: instant.optional(),
 });

@@ -1,5 +1,6 @@
 import { baseQtyOf, type Bill, netTotals } from '../documents/bill';
 import type { BookDocument } from '../documents/document';
+import { expiryDateOf, expiryDatesOf } from '../documents/expiry';
 import type { GoodsReturn, ReturnItem } from '../documents/goods-return';
 import { type Count, countTimeOf } from '../documents/stock';
 import { moveId, shortMoveId, type StockChange, type StockMove } from '../stock/move';
@@ -31,7 +32,8 @@ export function stockMovesOf(document: BookDocument): StockMove[] {
 function countMoves(count: Count): StockMove[] {
   return count.items.map((item, index) => {
     const { productId, qty, unitCostPaisa } = item;
-    const move = moveOf(count, index, productId, { kind: 'count', qty, unitCostPaisa });
+    const change: StockChange = { kind: 'count', qty, unitCostPaisa, ...expiryDatesOf(item) };
+    const move = moveOf(count, index, productId, change);
     return { ...move, occurredAt: countTimeOf(count, item) };
   });
 }
@@ -45,7 +47,13 @@ function billMoves(bill: Bill): StockMove[] {
     const change: StockChange =
       bill.kind === 'sale'
         ? { kind: 'sale', qty: -qty, totalPaisa }
-        : { kind: 'purchase', qty, totalPaisa, supplierId: bill.contactId };
+        : {
+            kind: 'purchase',
+            qty,
+            totalPaisa,
+            supplierId: bill.contactId,
+            ...expiryDatesOf({ ...item, expiresOn: expiryDateOf(item, bill.date) }),
+          };
     return moveOf(bill, index, item.productId, change);
   });
 }

@@ -1,4 +1,4 @@
-import { applyChange } from './costing';
+import { applyMove } from './apply-move';
 import type { StockLevel } from './level';
 import { isShortOf, type MoveValue, type StockChange, type ValuedMove } from './move';
 
@@ -11,8 +11,8 @@ export interface FoldStep {
 interface OtherMoves {
   /** The product's first cost, which the moves before it take. It changes no level. */
   firstCostMilliPaisa?: number;
-  /** What a return's goods left at, when their sale came before these moves. */
-  costWhenSold?: (saleReturn: ValuedMove) => number | undefined;
+  /** The cost and date that a return's goods left with, when their sale came before these moves. */
+  whenSold?: (saleReturn: ValuedMove) => MoveValue | undefined;
 }
 
 /**
@@ -22,26 +22,27 @@ interface OtherMoves {
 export function foldMoves(
   start: StockLevel,
   moves: readonly ValuedMove[],
-  { firstCostMilliPaisa, costWhenSold }: OtherMoves = {},
+  { firstCostMilliPaisa, whenSold }: OtherMoves = {},
 ): FoldStep[] {
   const steps: FoldStep[] = [];
   const valued: ValuedMove[] = [];
   let level = start;
 
   for (const { move, shorts } of withShorts(moves)) {
-    const leftAt =
-      move.change.kind === 'saleReturn'
-        ? (saleOf(move, valued)?.costMilliPaisa ?? costWhenSold?.(move))
-        : undefined;
-    const cost = leftAt ?? level.costMilliPaisa ?? firstCostMilliPaisa;
+    const sold =
+      move.change.kind === 'saleReturn' ? (saleOf(move, valued) ?? whenSold?.(move)) : undefined;
+    const goods = {
+      costMilliPaisa: sold?.costMilliPaisa ?? level.costMilliPaisa ?? firstCostMilliPaisa,
+      expiresOn: sold?.expiresOn,
+    };
 
     // Each report of short goods takes the delivery again from the start, that much smaller.
     let { change } = move;
-    let outcome = applyChange(level, change, cost);
+    let outcome = applyMove(level, change, move.date, goods);
     const { after } = outcome;
     const shortSteps = shorts.map((short) => {
       change = lessShort(change, short.change);
-      outcome = applyChange(level, change, cost);
+      outcome = applyMove(level, change, move.date, goods);
       const { costMilliPaisa } = outcome;
       return { move: withValue(short, { costMilliPaisa }), after: outcome.after };
     });
@@ -56,7 +57,7 @@ export function foldMoves(
 
 /** The level after each of some moves that have their values already. */
 export function replayMoves(start: StockLevel, moves: readonly ValuedMove[]): FoldStep[] {
-  const steps = foldMoves(start, moves, { costWhenSold: (move) => move.costMilliPaisa });
+  const steps = foldMoves(start, moves, { whenSold: (move) => move });
   return steps.map(({ move, after }, index) => ({ move: moves[index] ?? move, after }));
 }
 
@@ -94,8 +95,11 @@ function lessShort(delivery: StockChange, short: StockChange): StockChange {
 }
 
 function withValue(move: ValuedMove, value: MoveValue): ValuedMove {
-  const { costMilliPaisa } = value;
+  const { costMilliPaisa, expiresOn } = value;
   const gainPaisa = value.gainPaisa === 0 ? undefined : value.gainPaisa;
-  const isSame = move.costMilliPaisa === costMilliPaisa && move.gainPaisa === gainPaisa;
-  return isSame ? move : { ...move, costMilliPaisa, gainPaisa };
+  const isSame =
+    move.costMilliPaisa === costMilliPaisa &&
+    move.gainPaisa === gainPaisa &&
+    move.expiresOn === expiresOn;
+  return isSame ? move : { ...move, costMilliPaisa, gainPaisa, expiresOn };
 }

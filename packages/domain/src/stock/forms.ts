@@ -113,6 +113,9 @@ export function packedQuantityFormSchema(
     .pipe(z.object({ qty: range }));
 }
 
+/** Blank or zero orders none. */
+export const reorderQtyFormSchema = z.object({ qty: orBlank(typedQuantity(quantity)) });
+
 /** Prefills a new product from a search that found nothing. */
 export function nameOrBarcode(query: string): { name?: string; barcode?: string } {
   const digits = toLatinDigits(query.trim());

@@ -1,7 +1,15 @@
+import type { Day } from '../calendar';
 import type { Paisa } from '../money/amount';
 import { scale } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
 import type { PurchaseMove } from './move';
+
+/** Goods that share an expiry date. They are good through that day. */
+export interface Batch {
+  expiresOn: Day;
+  qty: Quantity;
+  supplierId?: string;
+}
 
 /** What the stock fold carries from one move to the next. */
 export interface StockLevel {
@@ -20,6 +28,12 @@ export interface StockLevel {
   saleCount: number;
   /** All that was ever sold, less returns. Subtracting two levels gives the sales between them. */
   soldQty: Quantity;
+  /** The day of its last sale, or the later one on which it came back into stock. */
+  idleSince?: Day;
+  /** The last few contacts that it was bought from, the latest first. */
+  supplierIds?: string[];
+  /** What is left of each date, the earliest first. The rest of the stock is undated. */
+  batches?: Batch[];
 }
 
 export const NO_STOCK: StockLevel = { stockQty: 0, isTracked: false, saleCount: 0, soldQty: 0 };

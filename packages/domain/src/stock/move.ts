@@ -1,4 +1,5 @@
 import type { Day, Instant } from '../calendar';
+import type { LineExpiry } from '../documents/expiry';
 import type { Paisa } from '../money/amount';
 import type { Quantity } from '../money/quantity';
 import { compareText } from '../text/order';
@@ -9,7 +10,7 @@ interface Traded {
   totalPaisa: Paisa;
 }
 
-export interface PurchaseMove extends Traded {
+export interface PurchaseMove extends Traded, Pick<LineExpiry, 'expiresOn' | 'expiryShares'> {
   kind: 'purchase';
   supplierId?: string;
 }
@@ -26,6 +27,7 @@ export interface CountMove {
   kind: 'count';
   qty?: Quantity;
   unitCostPaisa?: Paisa;
+  expiresOn?: Day;
 }
 
 /** What a move does, in the product's base unit. Goods that leave have a `qty` below zero. */
@@ -52,6 +54,8 @@ export interface MoveValue {
   costMilliPaisa?: number;
   /** Below zero for a loss, and absent for neither. */
   gainPaisa?: Paisa;
+  /** The date of the first dated goods that a sale took, which a customer's return brings back. */
+  expiresOn?: Day;
 }
 
 export type ValuedMove = StockMove & MoveValue;

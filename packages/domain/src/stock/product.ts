@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { shelfLifeDays } from '../documents/expiry';
 import { id, label, name, paisa, positiveQuantity, quantity, recordBase } from '../fields/stored';
 import type { Paisa } from '../money/amount';
 import { scale } from '../money/arithmetic';
@@ -28,6 +29,11 @@ export const productSchema = recordBase.extend({
   salePricePaisa: paisa,
   wholesalePricePaisa: paisa.optional(),
   lowStockAt: quantity.optional(),
+  /** With no `lowStockAt`, it gets no automatic level either. */
+  lowStockOff: z.boolean().optional(),
+  /** Its purchases and counts ask for a date. */
+  hasExpiry: z.boolean().optional(),
+  shelfLifeDays: shelfLifeDays.optional(),
   category: label.optional(),
   /** The product's code in the file that it was imported from. */
   sku: label.optional(),

@@ -57,3 +57,15 @@ test('loose goods are reordered in whole units', () => {
     unit: 'kg',
   });
 });
+
+test('the first days of sales count as a week: 8 soaps on the first day ask for 16, not 112', () => {
+  const soap = { unit: 'piece', packs: [] };
+  const onHand = { stockQty: 0, orderedQty: 0 };
+  expect(suggestOrder(soap, onHand, { soldQty: 8000, days: 1 }).qty).toBe(16_000);
+});
+
+test('a reorder lasts no longer than the goods keep, on top of the automatic level', () => {
+  const bread = { unit: 'packet', packs: [], shelfLifeDays: 4 };
+  const onHand = { stockQty: 6000, orderedQty: 0, autoLowAt: 6000 };
+  expect(suggestOrder(bread, onHand, perDay(2)).qty).toBe(8000);
+});

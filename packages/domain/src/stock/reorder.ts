@@ -2,9 +2,12 @@ import { scale } from '../money/arithmetic';
 import { MAX_QUANTITY, ONE, type Quantity } from '../money/quantity';
 import { bulkPackOf } from './packs';
 import type { Product } from './product';
+import { type AlertSetting, lowStockLevelOf, type OnHand } from './status';
 
 /** How far back sales are averaged. */
 export const PACE_DAYS = 30;
+/** Fewer days of sales than this say little about the next ones. */
+export const LEAST_PACE_DAYS = 7;
 /** How long a reorder should last. */
 export const COVER_DAYS = 14;
 
@@ -28,16 +31,20 @@ export interface OrderSuggestion {
 
 /**
  * Enough to stay above the threshold for `COVER_DAYS`, and at least to reach twice the threshold,
- * less what is in stock or on order, rounded up to whole packs.
+ * less what is in stock or on order, rounded up to whole packs. Goods with a shorter shelf life are
+ * ordered for that long.
  */
 export function suggestOrder(
-  product: Pick<Product, 'unit' | 'packs' | 'lowStockAt'>,
-  { stockQty, orderedQty }: { stockQty: Quantity; orderedQty: Quantity },
+  product: Pick<Product, 'unit' | 'packs' | 'shelfLifeDays'> & AlertSetting,
+  onHand: Omit<OnHand, 'isTracked'> & { orderedQty: Quantity },
   pace: SalesPace,
 ): OrderSuggestion {
-  const { lowStockAt = 0 } = product;
+  const { stockQty, orderedQty } = onHand;
+  const lowStockAt = lowStockLevelOf(product, onHand) ?? 0;
   const { name: unit, factor } = bulkPackOf(product) ?? { name: product.unit, factor: ONE };
-  const coverQty = Math.max(scale(pace.soldQty, COVER_DAYS, pace.days), lowStockAt, ONE);
+  const coverDays = Math.min(COVER_DAYS, product.shelfLifeDays ?? COVER_DAYS);
+  const salesQty = scale(pace.soldQty, coverDays, Math.max(pace.days, LEAST_PACE_DAYS));
+  const coverQty = Math.max(salesQty, lowStockAt, ONE);
   const lackingQty = Math.max(0, lowStockAt + coverQty - Math.max(stockQty, 0) - orderedQty);
   const count = Math.min(Math.ceil(lackingQty / factor), Math.floor(MAX_QUANTITY / factor));
   return { qty: count * ONE, unit, factor };

@@ -7,7 +7,7 @@ export interface RunSummary {
   after: StockLevel;
   /** Unless this is set, none of them counts the stock. */
   mayCount?: true;
-  /** Set when all of them are sales: how many, of how much, and at what cost. */
+  /** Set when all of them are sales of undated goods: how many, of how much, and at what cost. */
   sales?: Pick<StockLevel, 'saleCount' | 'soldQty' | 'costMilliPaisa'>;
 }
 
@@ -18,7 +18,7 @@ export function countsStock(change: StockChange): boolean {
 export function summaryOf(before: StockLevel, steps: readonly FoldStep[]): RunSummary {
   const after = steps.at(-1)?.after ?? before;
   if (steps.some(({ move }) => countsStock(move.change))) return { after, mayCount: true };
-  if (steps.some(({ move }) => move.change.kind !== 'sale')) return { after };
+  if (before.batches ?? steps.some(({ move }) => move.change.kind !== 'sale')) return { after };
   const sales = {
     saleCount: steps.length,
     soldQty: after.soldQty - before.soldQty,
@@ -30,16 +30,17 @@ export function summaryOf(before: StockLevel, steps: readonly FoldStep[]): RunSu
 /** The run's summary when it starts from another level, if that leaves its moves' values alone. */
 export function summaryFrom(
   before: StockLevel,
-  { sales }: RunSummary,
+  { sales, after: { idleSince } }: RunSummary,
   firstCostMilliPaisa: number | undefined,
 ): RunSummary | undefined {
-  if (!sales || before.oversoldMilliPaisa !== undefined) return undefined;
+  if (!sales || before.batches || before.oversoldMilliPaisa !== undefined) return undefined;
   if (sales.costMilliPaisa !== (before.costMilliPaisa ?? firstCostMilliPaisa)) return undefined;
   const after = {
     ...before,
     stockQty: before.stockQty - sales.soldQty,
     saleCount: before.saleCount + sales.saleCount,
     soldQty: before.soldQty + sales.soldQty,
+    idleSince,
   };
   return { after, sales };
 }

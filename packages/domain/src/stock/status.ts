@@ -1,24 +1,38 @@
+import type { Quantity } from '../money/quantity';
 import type { StockLevel } from './level';
 import type { Product } from './product';
 
 export type StockStatus = 'uncounted' | 'enough' | 'low' | 'out' | 'negative';
 
-type Threshold = Pick<Product, 'lowStockAt'>;
-type OnHand = Pick<StockLevel, 'stockQty' | 'isTracked'>;
+export type AlertSetting = Pick<Product, 'lowStockAt' | 'lowStockOff'>;
 
-export function stockStatusOf({ lowStockAt = 0 }: Threshold, level: OnHand): StockStatus {
+export interface OnHand extends Pick<StockLevel, 'stockQty' | 'isTracked'> {
+  /** The automatic low-stock level, unless it is zero. */
+  autoLowAt?: Quantity;
+}
+
+/** The typed level, else the automatic one. Undefined when the alert is turned off. */
+export function lowStockLevelOf(
+  { lowStockAt, lowStockOff }: AlertSetting,
+  { autoLowAt = 0 }: Omit<OnHand, 'isTracked'>,
+): Quantity | undefined {
+  return lowStockAt ?? (lowStockOff ? undefined : autoLowAt);
+}
+
+export function stockStatusOf(product: AlertSetting, level: OnHand): StockStatus {
   if (!level.isTracked) return 'uncounted';
   if (level.stockQty < 0) return 'negative';
   if (level.stockQty === 0) return 'out';
-  return level.stockQty <= lowStockAt ? 'low' : 'enough';
+  return needsRestocking(product, level) ? 'low' : 'enough';
 }
 
-export function needsRestocking(product: Threshold, level: OnHand): boolean {
-  return level.isTracked && stockStatusOf(product, level) !== 'enough';
+export function needsRestocking(product: AlertSetting, level: OnHand): boolean {
+  return alertStateOf(product, level) === 'tripped';
 }
 
-/** An alert is due when `armed` turns to `tripped`. With no threshold or no known stock it is `off`. */
-export function alertStateOf(product: Threshold, level: OnHand): 'off' | 'armed' | 'tripped' {
-  if (product.lowStockAt === undefined || !level.isTracked) return 'off';
-  return needsRestocking(product, level) ? 'tripped' : 'armed';
+/** An alert is due when `armed` turns to `tripped`. With no known stock it is `off`. */
+export function alertStateOf(product: AlertSetting, level: OnHand): 'off' | 'armed' | 'tripped' {
+  const lowAt = lowStockLevelOf(product, level);
+  if (lowAt === undefined || !level.isTracked) return 'off';
+  return level.stockQty <= lowAt ? 'tripped' : 'armed';
 }

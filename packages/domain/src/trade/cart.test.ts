@@ -14,7 +14,7 @@ test.each([
 ])('a need of %i, having bought by the "%s", takes %o', (baseQty, bought, quantities) => {
   const wanted = ['rice', 'tea'].map((productId) => ({ productId, baseQty }));
   expect(coverNeeds(wanted, targets, (key) => key === bought)).toEqual({
-    quantities,
+    quantities: { kg: 0, sack: 0, ...quantities },
     missing: ['tea'],
   });
 });

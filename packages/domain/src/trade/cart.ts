@@ -86,7 +86,8 @@ export function orderItemOf(line: OrderCartLine, target: MatchTarget | undefined
 
 /**
  * Whole units that cover each need: in the unit bought before, else the largest that the need
- * fills, else the smallest. `missing` are the products that the supplier does not list.
+ * fills, else the smallest. The product's other units get zero, so that a cart drops what it held
+ * of them. `missing` are the products that the supplier does not list.
  */
 export function coverNeeds(
   wanted: readonly NeededStock[],
@@ -103,9 +104,10 @@ export function coverNeeds(
       ways.find(([, { factor }]) => factor <= baseQty) ??
       ways.at(-1) ??
       [];
+    for (const [key] of ways) quantities[key] = 0;
     if (itemKey && target) {
       quantities[itemKey] = Math.min(Math.ceil(baseQty / target.factor) * ONE, MAX_QUANTITY);
-    } else {
+    } else if (baseQty > 0) {
       missing.push(productId);
     }
   }

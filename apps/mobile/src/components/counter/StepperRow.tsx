@@ -27,7 +27,7 @@ export function StepperRow({ name, qty, onStep, onPress, children }: StepperRowP
         </Text>
         {children}
       </Pressable>
-      <Stepper name={name} qty={qty} onChange={onStep} />
+      <Stepper name={name} qty={qty} onChange={onStep} onPress={onPress} />
     </View>
   );
 }

@@ -72,7 +72,7 @@ export function CatalogPage(props: CatalogPageProps): ReactNode {
   const leave = useLeaveGuard(order !== undefined && cart !== initialCart);
   const [query, setQuery] = useState('');
   const [sheet, setSheet] = useState<'scan' | 'order' | undefined>(
-    needs.missing.length < wanted.length ? 'order' : undefined,
+    Object.values(needs.quantities).some(Boolean) ? 'order' : undefined,
   );
   const close = (): void => setSheet(undefined);
 

@@ -1,21 +1,21 @@
 import { MAX_QUANTITY, ONE, type Quantity } from '@jorakhata/domain/money/quantity';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-/** Minus, a quantity and plus. At zero only the plus shows. */
-export function Stepper({
-  name,
-  qty,
-  onChange,
-}: {
+interface StepperProps {
   name: string;
   qty: Quantity;
   onChange: (qty: Quantity) => void;
-}): ReactNode {
+  /** A tap on the figure. It repeats a button nearby, so a screen reader is not told of it. */
+  onPress?: () => void;
+}
+
+/** Minus, a quantity and plus. At zero only the plus shows. */
+export function Stepper({ name, qty, onChange, onPress }: StepperProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -28,9 +28,16 @@ export function Stepper({
             label={t('kit.less', { name })}
             onPress={() => onChange(Math.max(0, qty - ONE))}
           />
-          <Text bold className="min-w-9 px-1 text-center">
-            {format.quantity(qty)}
-          </Text>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onPress}
+            className="min-h-11 justify-center"
+          >
+            <Text bold className="min-w-9 px-1 text-center">
+              {format.quantity(qty)}
+            </Text>
+          </Pressable>
         </>
       )}
       <IconButton

@@ -127,7 +127,7 @@ async function valueRun(
 
   const steps = foldMoves(before, moves, {
     firstCostMilliPaisa,
-    costWhenSold: (move) => sales.get(move)?.costMilliPaisa,
+    whenSold: (move) => sales.get(move),
   });
   run.moves = steps.map(({ move }) => move);
   return summaryOf(before, steps);

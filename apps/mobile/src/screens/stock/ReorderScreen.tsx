@@ -7,15 +7,16 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { StepperRow } from '@/components/counter/StepperRow';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
+import { ReorderQtySheet } from '@/components/stock/ReorderQtySheet';
 import { StockPill } from '@/components/stock/StockPill';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
 import { Placeholder } from '@/components/ui/Placeholder';
-import { FigureRow, Row } from '@/components/ui/Row';
-import { Stepper } from '@/components/ui/Stepper';
+import { FigureRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { activeLinkOf, ownName } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
@@ -28,6 +29,7 @@ import { type ReorderGroup, reorderGroupsOf, type ReorderLine } from '@/services
 export function ReorderScreen(): ReactNode {
   const { t } = useTranslation();
   const { groups, setQty, share } = useReorderList();
+  const [typing, setTyping] = useState<ReorderLine>();
   const wanted = groups?.flatMap(({ lines }) => lines).filter(({ qty }) => qty > 0) ?? [];
 
   return (
@@ -53,7 +55,11 @@ export function ReorderScreen(): ReactNode {
         keyOf={(item) => ('product' in item ? item.product.id : (item.supplier?.id ?? 'none'))}
         renderItem={(item) =>
           'product' in item ? (
-            <ReorderRow line={item} onChange={(qty) => setQty(item, qty)} />
+            <ReorderRow
+              line={item}
+              onChange={(qty) => setQty(item, qty)}
+              onPress={() => setTyping(item)}
+            />
           ) : (
             <ReorderActions group={item} onShare={share} />
           )
@@ -66,6 +72,13 @@ export function ReorderScreen(): ReactNode {
           />
         }
       />
+      {typing && (
+        <ReorderQtySheet
+          line={typing}
+          onDone={(qty) => setQty(typing, qty)}
+          onClose={() => setTyping(undefined)}
+        />
+      )}
     </Screen>
   );
 }
@@ -120,42 +133,38 @@ function useReorderList(): ReorderList {
   };
 }
 
-function ReorderRow({
-  line,
-  onChange,
-}: {
+interface ReorderRowProps {
   line: ReorderLine;
   onChange: (qty: Quantity) => void;
-}): ReactNode {
+  onPress: () => void;
+}
+
+function ReorderRow({ line, onChange, onPress }: ReorderRowProps): ReactNode {
   const { product, orderedQty, qty, unit } = line;
   const { stockQty } = line.level;
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Row
-      title={product.name}
-      subtitle={
-        stockQty > 0
-          ? t('stock.reorder.left', { qty: format.quantity(stockQty, product.unit) })
-          : undefined
-      }
-      trailing={
-        <View className="items-center">
-          <Stepper name={product.name} qty={qty} onChange={onChange} />
-          <Text size="caption" ink="quiet" numberOfLines={1}>
-            {format.unit(unit, qty)}
+    <StepperRow name={product.name} qty={qty} onStep={onChange} onPress={onPress}>
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+        <Text size="small" bold ink="primary">
+          {format.quantity(qty, unit)}
+        </Text>
+        {stockQty > 0 ? (
+          <Text size="small" ink="quiet">
+            {t('stock.reorder.left', { qty: format.quantity(stockQty, product.unit) })}
           </Text>
-        </View>
-      }
-    >
-      {stockQty <= 0 && <StockPill status="out" />}
-      {orderedQty > 0 && (
-        <Pill
-          icon="time-outline"
-          label={t('stock.reorder.ordered', { qty: format.quantity(orderedQty, product.unit) })}
-        />
-      )}
-    </Row>
+        ) : (
+          <StockPill status="out" />
+        )}
+        {orderedQty > 0 && (
+          <Pill
+            icon="time-outline"
+            label={t('stock.reorder.ordered', { qty: format.quantity(orderedQty, product.unit) })}
+          />
+        )}
+      </View>
+    </StepperRow>
   );
 }
 
@@ -177,7 +186,10 @@ function ReorderActions({ group, onShare }: ReorderActionsProps): ReactNode {
   const estimatePaisa = sumOf(costs, (costPaisa) => costPaisa ?? 0);
 
   function buy(): void {
-    const wanted = lines.map((line) => ({ productId: line.product.id, baseQty: baseQtyOf(line) }));
+    const wanted = group.lines.map((line) => ({
+      productId: line.product.id,
+      baseQty: baseQtyOf(line),
+    }));
     if (contactId && hasCatalog) navigation.navigate('Catalog', { contactId, wanted });
     else navigation.navigate('BillForm', { kind: 'purchase', contactId, wanted });
   }

@@ -9,8 +9,8 @@ import {
 } from '@jorakhata/domain/counter/cart';
 import { billContentOf } from '@jorakhata/domain/counter/checkout';
 import { followProduct } from '@jorakhata/domain/counter/kept-line';
-import { type Line, lineForBaseQty, type ProductWithStock } from '@jorakhata/domain/counter/line';
-import { MAX_ITEMS } from '@jorakhata/domain/documents/base';
+import { type Line, type ProductWithStock } from '@jorakhata/domain/counter/line';
+import { withReordered } from '@jorakhata/domain/counter/reordered-lines';
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { isAgreed } from '@jorakhata/domain/documents/document';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
@@ -34,7 +34,7 @@ export type TillParams = {
   documentId?: string;
   /** A rejected or voided bill, or a correction, to start from. */
   copyOfId?: string;
-  /** What the Reorder list asks for. */
+  /** What the Reorder list asks for. Zero takes back what it asked for before. */
   wanted?: { productId: string; baseQty: Quantity }[];
 };
 
@@ -68,11 +68,9 @@ export async function openTill(
   const storageKey = `${DRAFT_PREFIXES.cart}${kind}/${copyOfId ?? contactId ?? ''}`;
   let cart = (await unsavedCart(shop, storageKey)) ?? (bill ? cartOf(bill) : emptyCart(kind));
   cart = followingProducts(cart, books.state.getState());
-  const inCart = new Set(cart.items.map(({ productId }) => productId));
-  const missing = wanted.filter(({ productId, baseQty }) => baseQty > 0 && !inCart.has(productId));
-  for (const { productId, baseQty } of missing.slice(0, MAX_ITEMS - cart.items.length)) {
+  for (const { productId, baseQty } of wanted) {
     const stocked = productWithStockOf(books.state.getState(), productId);
-    if (stocked) ({ cart } = addLine(cart, lineForBaseQty(kind, stocked, baseQty)));
+    if (stocked) cart = withReordered(cart, stocked, baseQty);
   }
 
   const start = { ...cart, contactId: contactId ?? cart.contactId };

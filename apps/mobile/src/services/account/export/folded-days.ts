@@ -30,7 +30,7 @@ export async function* foldedDays({ read, state }: Snapshot, days: Days): AsyncI
       const start = levels.get(productId) ?? NO_STOCK;
       const folded = foldMoves(start, own.sort(compareMoves), {
         firstCostMilliPaisa: levelOf(state, productId).firstCostMilliPaisa,
-        costWhenSold: (move) => move.costMilliPaisa,
+        whenSold: (move) => move,
       });
       levels.set(productId, folded.at(-1)?.after ?? start);
       return folded.map((step, index) => ({ ...step, before: folded[index - 1]?.after ?? start }));
