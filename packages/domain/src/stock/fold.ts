@@ -29,11 +29,13 @@ export function foldMoves(
   let level = start;
 
   for (const { move, shorts } of withShorts(moves)) {
-    const sold =
-      move.change.kind === 'saleReturn' ? (saleOf(move, valued) ?? whenSold?.(move)) : undefined;
+    const isReturn = move.change.kind === 'saleReturn';
+    const sale = isReturn ? saleOf(move, valued) : undefined;
+    const known = isReturn ? whenSold?.(move) : undefined;
+    const leftAt = sale?.costMilliPaisa ?? known?.costMilliPaisa;
     const goods = {
-      costMilliPaisa: sold?.costMilliPaisa ?? level.costMilliPaisa ?? firstCostMilliPaisa,
-      expiresOn: sold?.expiresOn,
+      costMilliPaisa: leftAt ?? level.costMilliPaisa ?? firstCostMilliPaisa,
+      expiresOn: (sale ?? known)?.expiresOn,
     };
 
     // Each report of short goods takes the delivery again from the start, that much smaller.

@@ -60,7 +60,7 @@ test.each([
   [fold(count(3.001)), 3000, 'enough', 'armed'],
   [fold(count(3)), 3000, 'low', 'tripped'],
   [fold(count(0)), 0, 'out', 'tripped'],
-  [fold(count(0)), undefined, 'out', 'off'],
+  [fold(count(0)), undefined, 'out', 'tripped'],
   [fold(count(1), sell(2)), 3000, 'negative', 'tripped'],
 ])('status and alert %#', (level, lowStockAt, status, alert) => {
   expect(stockStatusOf({ lowStockAt }, level)).toBe(status);
