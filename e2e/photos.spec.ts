@@ -74,14 +74,17 @@ for (const look of LOOKS) {
     await app.fill(t('kit.amount'), '500');
     await chooseMemo(app);
     await expect(app.find('button', t('kit.photos.view')).locator('img')).toBeVisible();
+    await app.setOffline(true);
+    await app.tap(t('kit.save'));
+    await app.seesFigure(`${t('ledger.youWillGet')} ${app.money(500)}`);
     await page.evaluate(async () => {
       const stores = await indexedDB.databases();
       const opening = indexedDB.open(stores.find(({ name }) => name.endsWith('photos')).name);
       await new Promise((resolve) => (opening.onsuccess = resolve));
       opening.result.transaction('photos', 'readwrite').objectStore('photos').clear();
     });
-    await app.tap(t('kit.save'));
-    await app.tap(new RegExp(`${t('sync.open')}$`));
+    await app.setOffline(false);
+    await app.tap(new RegExp(t('sync.notice', { count: 1 })));
     await app.sees(t('sync.unreadablePhoto'));
     await app.shot('photo-lost');
     await expectSynced(shop, () => due(shop, karim)).toBe(500);

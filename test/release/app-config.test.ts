@@ -76,6 +76,8 @@ test('Android is asked only for what the app uses', () => {
   expect([...asked].map((name) => name.replace('android.permission.', '')).sort()).toEqual([
     'ACCESS_NETWORK_STATE',
     'ACCESS_WIFI_STATE',
+    // Not asked for: it lets only the system start the background task's service.
+    'BIND_JOB_SERVICE',
     'CAMERA',
     // The library behind the app switcher's guard uses this at every launch on Android 14.
     'DETECT_SCREEN_CAPTURE',
