@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
+import { exportBooks } from '@/services/account/export/exports';
 import { reverseDocument } from '@/services/trade/corrections';
+import { bytesOf, sheetsIn } from '../stock/import/files';
 import { openMarket } from '../support/market';
 import { agree } from '../support/proposals';
 import { correctLines, record, sendBack } from '../trade/bills';
@@ -40,4 +42,17 @@ test('a paid bill’s reversal shows the bill’s total', async () => {
   expect(await wordsOf(supplier, { documentId, contactId: shopId })).toContain(
     'Taken back in full ৳6,800.00',
   );
+});
+
+test('the export lists the first line and the difference, and sells at the right price', async () => {
+  const { shop, supplier, sacks, purchase } = await partners(market);
+  const bill = await agree(shop, supplier, await record(shop, purchase()));
+  await agree(supplier, shop, await correctLines(supplier, bill, [[sacks, 2, 3300]]));
+
+  const sheets = sheetsIn(await bytesOf(exportBooks(supplier, () => {})));
+  expect(sheets.Ledger).toMatchObject([
+    { Type: 'Sale', Gave: '6,800.00' },
+    { Type: 'Correction', Got: '200.00', Balance: '6,600.00' },
+  ]);
+  expect(sheets['Sales and purchases']).toMatchObject([{ Total: '6,600.00' }]);
 });

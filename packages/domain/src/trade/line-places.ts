@@ -17,7 +17,7 @@ export function linePlaces<Some extends Line>(
   goodsOf: (line: Some) => string,
 ): (number | undefined)[] {
   const places = before.map((): number | undefined => undefined);
-  for (let count = DETAILS.length; count >= 0; count--) {
+  for (let count = DETAILS.length; count >= 0 && places.includes(undefined); count--) {
     const keyOf = (line: Some): string =>
       JSON.stringify([goodsOf(line), ...DETAILS.slice(0, count).map((detail) => line[detail])]);
     const taken = new Set(places);

@@ -33,13 +33,18 @@ export function rewritesFor(
   const repriced = isBill(before) && isBill(after) ? repriceReturns(before, after, returns) : [];
   if (!repriced) return undefined;
 
-  const { contactId, linkId, linkState, recordedBy, reversedById, deleted } = before;
-  const to: EntryOrBill = {
-    ...after,
-    ...{ id: before.id, linkId, linkState, recordedBy, reversedById, deleted },
-    ...(contactId && { contactId }),
-    correctedById: id,
+  // Whatever the right version says, it stays the same record, in the same ledger.
+  const { contactId = '', linkId, linkState, recordedBy, reversedById, deleted } = before;
+  const identity = {
+    id: before.id,
+    contactId,
+    linkId,
+    linkState,
+    recordedBy,
+    reversedById,
+    deleted,
   };
+  const to: EntryOrBill = { ...after, ...identity, correctedById: id };
   return [{ from: before, to }, ...repriced, ...replaceDifferences(id, followers)];
 }
 
@@ -71,6 +76,7 @@ export function repriceReturns(
   after: Bill,
   returns: readonly GoodsReturn[],
 ): Rewrite[] | undefined {
+  if (returns.length === 0) return [];
   const places = linePlaces(before.items, after.items, (item) => item.productId ?? item.name);
   const left = returnablePortions(after, []);
 

@@ -42,7 +42,8 @@ export function useSaveCorrection(): (
   return async (right) => {
     if (!(await confirmFigures(await doubtsAbout(shop.books, right)))) return undefined;
     const id = await correctDocument(shop, right);
-    if (!id) toast.problem(t('trade.matching.correct.unchanged'));
+    if (id) toast.done(t('kit.saved', { name: t('ledger.kind.correction') }));
+    else toast.problem(t('trade.matching.correct.unchanged'));
     return id;
   };
 }
