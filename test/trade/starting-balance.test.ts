@@ -68,10 +68,13 @@ test('the adjustment is worked out at accept, and leaves trade since the link al
 });
 
 test('the comparison gives a partner dates and amounts only, and a stranger nothing', async () => {
-  const { shop, supplier, linkId } = await linkedOwing(1200);
+  const { shop, supplier, linkId, old } = await linkedOwing(1200);
+  const missed = { id: old, totalPaisa: taka(1000), wasSent: false };
   const path = `/links/${linkId}/starting-balance`;
   const { theirs } = (await market.call(supplier, 'GET', path)).body;
-  expect(theirs.withoutTwin).toEqual([{ date: shop.clock.today(), changePaisa: taka(1000) }]);
+  expect(theirs.withoutTwin).toEqual([
+    { date: shop.clock.today(), changePaisa: taka(1000), missed },
+  ]);
   expect((await market.call(await market.shop(), 'GET', path)).status).toBe(404);
 });
 

@@ -128,7 +128,11 @@ describe('linking again', () => {
     await changeContact(shop, supplierId, { phone: heir.phone });
     const again = await linkThrough(shop, heir, { supplierId });
     expect((await compareEarlierEntries(heir, again.linkId)).theirs.withoutTwin).toEqual([
-      { date: shop.clock.today(), changePaisa: taka(6800) },
+      {
+        date: shop.clock.today(),
+        changePaisa: taka(6800),
+        missed: { id: bill, totalPaisa: taka(6800), wasSent: false },
+      },
     ]);
 
     await agree(shop, heir, await proposeStartingBalance(shop, again.linkId, taka(-6800)));

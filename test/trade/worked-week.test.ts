@@ -68,7 +68,13 @@ test('a week of trade leaves both books right after every step', async () => {
     mine: { balancePaisa: taka(-17_500), withoutTwin: [] },
     theirs: {
       balancePaisa: taka(-18_700),
-      withoutTwin: [{ date: '2025-12-09', changePaisa: taka(-1200) }],
+      withoutTwin: [
+        {
+          date: '2025-12-09',
+          changePaisa: taka(-1200),
+          missed: { id: expect.any(String), totalPaisa: taka(1200), wasSent: false },
+        },
+      ],
     },
   });
   expect(await compareEarlierEntries(supplier, linkId)).toEqual({

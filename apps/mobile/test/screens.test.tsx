@@ -69,6 +69,11 @@ const SCREENS = {
     documentId: 'agreedId',
     shows: [t('trade.matching.correct.formTitle'), 'Haji Traders'],
   },
+  MissedRecord: {
+    contactId: 'supplierId',
+    recordId: 'agreedId',
+    shows: [t('trade.missed.added'), 'Haji Traders'],
+  },
   StartingBalance: {
     contactId: 'supplierId',
     shows: [t('trade.matching.start.title'), 'Haji Traders'],

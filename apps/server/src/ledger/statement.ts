@@ -2,11 +2,15 @@ import type { Day } from '@jorakhata/domain/calendar';
 import type { PartyDocument } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import type { Paisa } from '@jorakhata/domain/money/amount';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { and, count, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { documents } from '../books/documents.table';
 import { isInLedgerOf, type UserContact } from '../books/party-documents';
 import type { Queries } from '../database/database';
+import { ledgerSums } from '../trade/ledger-sums';
+import { pairingsOf } from '../trade/link.store';
+import { openProposalsOf, proposalSeenBy } from '../trade/proposal.store';
 
 const LINES_PER_PAGE = 50;
 
@@ -26,8 +30,14 @@ export interface StatementLine {
   balanceAfterPaisa: Paisa;
 }
 
+/** What a linked contact's balance leaves out, and the part of it that a starting figure leaves alone. */
+interface Unsettled {
+  waiting: Proposal[];
+  agreedPaisa: Paisa;
+}
+
 /** One page of a contact's ledger, newest first. A positive balance is what the contact owes. */
-export interface Statement {
+export interface Statement extends Unsettled {
   balancePaisa: Paisa;
   lines: StatementLine[];
   page: number;
@@ -80,5 +90,15 @@ export async function statementOf(
     .orderBy(desc(date), desc(id))
     .limit(LINES_PER_PAGE)
     .offset((page - 1) * LINES_PER_PAGE);
-  return { balancePaisa, lines, page, pageCount };
+  return { balancePaisa, lines, page, pageCount, ...(await unsettledWith(queries, side)) };
+}
+
+async function unsettledWith(queries: Queries, side: UserContact): Promise<Unsettled> {
+  const { userId, contactId } = side;
+  const link = (await pairingsOf(queries, userId, [contactId])).get(contactId)?.link;
+  const open = link ? await openProposalsOf(queries, link.id) : [];
+  if (!link || open.length === 0) return { waiting: [], agreedPaisa: 0 };
+  const { agreedPaisa } = await ledgerSums(queries, side, link.id);
+  const newestFirst = open.sort((a, b) => b.updatedAt - a.updatedAt);
+  return { waiting: newestFirst.map((each) => proposalSeenBy(each, userId)), agreedPaisa };
 }

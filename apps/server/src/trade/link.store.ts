@@ -33,7 +33,9 @@ export const readLinkChanges: ChangeReader<'link'> = async (queries, userId, ran
   return rows.map(({ link, phone, profile }) => {
     const { id, status, isStartAgreed, updatedAt } = link;
     const role = link.inviterId === userId ? 'inviter' : 'invitee';
-    const isNamed = role === 'invitee' || link.inviteeContactId !== null;
+    // The name is read as it is now, so a link that is over must not carry it.
+    const isNamed =
+      status === 'active' || (role === 'invitee' && UNANSWERED_STATUSES.includes(status));
     const record: Link = {
       id,
       updatedAt,

@@ -85,7 +85,7 @@ function required(rewrites: Rewrite[] | undefined): Rewrite[] {
 }
 
 /** Lines that the bill had before keep their products, whatever has been mapped since. */
-async function matchAddedLines(
+export async function matchAddedLines(
   transaction: BooksTransaction,
   ownerId: string,
   { from, to }: Rewrite,

@@ -1,23 +1,20 @@
 import { isPartyDocument, type PartyDocument } from '@jorakhata/domain/documents/document';
+import { postedChangeOf } from '@jorakhata/domain/effects/ledger-entry';
 import { directedAmount } from '@jorakhata/domain/ledger/direction';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { StartingBalance } from '@jorakhata/domain/trade/answers';
 import { commonFieldsOf } from '@jorakhata/domain/trade/disclosure';
-import {
-  compareLedgers,
-  type LedgerComparison,
-  type OwnEarlierEntry,
-} from '@jorakhata/domain/trade/earlier-entries';
+import { compareLedgers, type LedgerComparison } from '@jorakhata/domain/trade/earlier-entries';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import type { StartingBalanceTerms } from '@jorakhata/domain/trade/terms';
 import { Injectable } from '@nestjs/common';
-import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
-import { documents } from '../books/documents.table';
-import { isInLedgerOf, savePartyDocument, type UserContact } from '../books/party-documents';
+import { savePartyDocument, type UserContact } from '../books/party-documents';
 import { stores } from '../books/stores';
 import { Database, type Queries } from '../database/database';
+import { earlierLedgers, isEarlier } from './earlier-ledgers';
 import { ledgerSums } from './ledger-sums';
 import { type Pairing, requirePairing, saveLinks } from './link.store';
 import {
@@ -29,6 +26,9 @@ import {
   saveProposal,
   type StoredProposal,
 } from './proposal.store';
+import { proposals } from './proposals.table';
+
+const ADJUSTMENT = { kind: 'entry', mode: 'none', source: 'link', linkState: 'accepted' } as const;
 
 @Injectable()
 export class StartingBalances {
@@ -39,11 +39,8 @@ export class StartingBalances {
 
   compare(userId: string, linkId: string): Promise<LedgerComparison> {
     return this.database.snapshot(async (queries) => {
-      const { me, partner } = await requirePairing(queries, userId, linkId);
-      return compareLedgers(
-        await earlierEntries(queries, me, linkId),
-        await earlierEntries(queries, partner, linkId),
-      );
+      const pairing = await requirePairing(queries, userId, linkId);
+      return compareLedgers(...(await earlierLedgers(queries, pairing)));
     });
   }
 
@@ -91,19 +88,55 @@ export async function postStartingBalance(
     await savePartyDocument(transaction, side.userId, {
       ...commonFieldsOf(terms),
       ...directedAmount(adjustmentPaisa),
-      kind: 'entry',
+      ...ADJUSTMENT,
       id,
       contactId: side.contactId,
-      mode: 'none',
-      source: 'link',
       deleted: false,
       updatedAt: transaction.now,
       linkId,
-      linkState: 'accepted',
       recordedBy,
     });
   }
   await freeze(transaction, pairing, id);
+}
+
+/**
+ * Changes the caller's adjustment, so that a record added after the agreement leaves the figure as
+ * it was. Books that needed no adjustment get one, dated `when`; one that comes to nothing goes.
+ */
+export async function shiftAdjustment(
+  transaction: BooksTransaction,
+  { link, me }: Pairing,
+  { byPaisa, when }: { byPaisa: number; when: Pick<PartyDocument, 'date' | 'occurredAt'> },
+): Promise<void> {
+  if (byPaisa === 0) return;
+  const [figure] = await transaction.queries
+    .select({ id: proposals.id, receiverId: proposals.receiverId })
+    .from(proposals)
+    .where(
+      and(
+        eq(proposals.linkId, link.id),
+        eq(proposals.status, 'accepted'),
+        eq(proposals.kind, 'startingBalance'),
+      ),
+    );
+  const id = figure?.id ?? link.id;
+  const held = await stores.document.find(transaction.queries, me.userId, id);
+  if (held && !(held.kind === 'entry' && held.source === 'link' && held.contactId === me.contactId))
+    throw new Refusal('inUse', 'The id is taken');
+
+  const adjustmentPaisa = (held && !held.deleted ? postedChangeOf(held) : 0) + byPaisa;
+  const { date, occurredAt } = when;
+  await savePartyDocument(transaction, me.userId, {
+    ...{ id, date, occurredAt, contactId: me.contactId, updatedAt: transaction.now },
+    recordedBy: figure?.receiverId === me.userId ? 'partner' : 'me',
+    ...held,
+    ...ADJUSTMENT,
+    ...directedAmount(adjustmentPaisa || byPaisa),
+    postedPaisa: undefined,
+    linkId: link.id,
+    deleted: adjustmentPaisa === 0,
+  });
 }
 
 /** Marks the start as agreed if both earlier ledgers already cancel out, with no proposal needed. */
@@ -151,27 +184,6 @@ async function supersede(
       await closeProposal(transaction, open, 'supersede', me.userId);
     }
   }
-}
-
-/** A contact's documents that this link has not covered, those of an earlier link among them. */
-function isEarlier(side: UserContact, linkId: string): SQL | undefined {
-  return and(
-    isInLedgerOf(side),
-    eq(documents.deleted, false),
-    sql`${documents.linkId} is distinct from ${linkId}`,
-  );
-}
-
-function earlierEntries(
-  queries: Queries,
-  side: UserContact,
-  linkId: string,
-): Promise<OwnEarlierEntry[]> {
-  const changePaisa = sql`${documents.ledgerPaisa}`.mapWith(Number);
-  return queries
-    .select({ date: documents.date, linkId: documents.linkId, changePaisa })
-    .from(documents)
-    .where(and(isEarlier(side, linkId), ne(documents.ledgerPaisa, 0)));
 }
 
 async function earlierBalance(

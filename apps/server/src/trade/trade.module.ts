@@ -5,6 +5,8 @@ import { LinksController } from './links.controller';
 import { MatchChecks } from './match-checks';
 import { MatchingController } from './matching.controller';
 import { Merges } from './merges';
+import { MissedRecords } from './missed-records';
+import { MissedRecordsController } from './missed-records.controller';
 import { Proposals } from './proposals';
 import { ProposalsController } from './proposals.controller';
 import { Rematching } from './rematching';
@@ -12,7 +14,7 @@ import { StartingBalances } from './starting-balances';
 import { Unlinking } from './unlinking';
 
 @Module({
-  controllers: [LinksController, ProposalsController, MatchingController],
+  controllers: [LinksController, ProposalsController, MatchingController, MissedRecordsController],
   providers: [
     Invitations,
     Unlinking,
@@ -21,6 +23,7 @@ import { Unlinking } from './unlinking';
     Rematching,
     Merges,
     StartingBalances,
+    MissedRecords,
     MatchChecks,
   ],
 })

@@ -1,12 +1,17 @@
 import { z } from 'zod';
 import { groupBy } from '../collections';
-import { day } from '../fields/stored';
+import { day, id, paisa } from '../fields/stored';
 import { sumOf } from '../money/arithmetic';
 import { compareText } from '../text/order';
 import { areDaysNear } from './duplicates';
 
-/** Date, direction and amount: all that a partner learns of an entry from before the link. */
-const earlierEntrySchema = z.object({ date: day, changePaisa: z.int() });
+/** All that the comparison tells a partner of an entry from before the link. */
+const earlierEntrySchema = z.object({
+  date: day,
+  changePaisa: z.int(),
+  /** Set on an entry of the partner's that the user can add to their own books. */
+  missed: z.object({ id, totalPaisa: paisa, wasSent: z.boolean() }).optional(),
+});
 
 const sideSchema = z.object({ balancePaisa: z.int(), withoutTwin: z.array(earlierEntrySchema) });
 
@@ -18,40 +23,69 @@ export type LedgerComparison = z.infer<typeof comparisonSchema>;
 
 /** An entry in its owner's books, with the earlier link that covered it, if one did. */
 export interface OwnEarlierEntry extends EarlierEntry {
+  id?: string;
   linkId?: string | null;
+  /** What a bill that was paid in full is paired by. */
+  totalPaisa?: number;
 }
 
-/** Pairs off entries of one amount made within days of each other, the same day first. */
 export function compareLedgers(
   own: readonly OwnEarlierEntry[],
   partners: readonly OwnEarlierEntry[],
 ): LedgerComparison {
+  const { mine, theirs } = unpairedEntries(own, partners);
+  const listed = (entries: OwnEarlierEntry[]): EarlierEntry[] =>
+    entries
+      .filter(({ changePaisa, missed }) => changePaisa !== 0 || missed)
+      .map(({ date, changePaisa, missed }) => ({ date, changePaisa, ...(missed && { missed }) }));
+  return {
+    mine: { balancePaisa: sumOf(own, (entry) => entry.changePaisa), withoutTwin: listed(mine) },
+    theirs: {
+      balancePaisa: 0 - sumOf(partners, (entry) => entry.changePaisa),
+      withoutTwin: listed(theirs),
+    },
+  };
+}
+
+/**
+ * What is left, in the caller's signs, once entries of one amount are paired off: copies of one
+ * record first, then those of the same day, then those within days of each other.
+ */
+export function unpairedEntries(
+  own: readonly OwnEarlierEntry[],
+  partners: readonly OwnEarlierEntry[],
+): Record<keyof LedgerComparison, OwnEarlierEntry[]> {
   const mine = inOrder(own, 1);
   const theirs = inOrder(partners, -1);
   const paired = agreedBefore(mine, theirs);
 
-  function pairOff(keyOf: (entry: EarlierEntry) => string): void {
+  const theirsById = new Map(theirs.map((entry) => [entry.id, entry]));
+  for (const entry of mine) {
+    const copy = entry.id === undefined ? undefined : theirsById.get(entry.id);
+    if (copy?.changePaisa === entry.changePaisa) paired.add(entry).add(copy);
+  }
+
+  function pairOff(keyOf: (entry: OwnEarlierEntry) => string): void {
     const latestFirst = groupBy(theirs.filter((each) => !paired.has(each)).reverse(), keyOf);
     for (const entry of mine.filter((each) => !paired.has(each))) {
       const counterpart = takeEarliestNear(latestFirst.get(keyOf(entry)) ?? [], entry);
       if (counterpart) paired.add(entry).add(counterpart);
     }
   }
-  pairOff(({ changePaisa, date }) => `${changePaisa} ${date}`);
-  pairOff(({ changePaisa }) => `${changePaisa}`);
+  pairOff((entry) => `${amountOf(entry)} ${entry.date}`);
+  pairOff(amountOf);
 
-  const side = (entries: EarlierEntry[]): LedgerComparison['mine'] => ({
-    balancePaisa: sumOf(entries, (entry) => entry.changePaisa),
-    withoutTwin: entries
-      .filter((entry) => !paired.has(entry))
-      .map(({ date, changePaisa }) => ({ date, changePaisa })),
-  });
-  return { mine: side(mine), theirs: side(theirs) };
+  const isUnpaired = (entry: OwnEarlierEntry): boolean => !paired.has(entry);
+  return { mine: mine.filter(isUnpaired), theirs: theirs.filter(isUnpaired) };
+}
+
+function amountOf({ changePaisa, totalPaisa }: OwnEarlierEntry): string {
+  return changePaisa === 0 ? `paid ${totalPaisa}` : `${changePaisa}`;
 }
 
 function inOrder(entries: readonly OwnEarlierEntry[], sign: 1 | -1): OwnEarlierEntry[] {
   return entries
-    .map((entry) => ({ ...entry, changePaisa: sign * entry.changePaisa }))
+    .map((entry) => ({ ...entry, changePaisa: sign * entry.changePaisa || 0 }))
     .sort((a, b) => compareText(a.date, b.date));
 }
 

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useLayoutEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { SectionTitle } from '../ui/Card';
 import { Spinner } from '../ui/Placeholder';
@@ -70,6 +70,7 @@ export function CardList<Item>({
       {...rows}
       keyExtractor={(cell, index) => ('item' in cell ? keyOf(cell.item) : `title ${index}`)}
       getItemType={(cell) => ('item' in cell ? 'row' : 'title')}
+      CellRendererComponent={CellFrame}
       drawDistance={DRAW_DISTANCE}
       overrideProps={FIRST_DRAW}
       ListHeaderComponent={<View className={header ? 'gap-2 pt-3' : 'pt-1'}>{header}</View>}
@@ -81,6 +82,21 @@ export function CardList<Item>({
       contentContainerStyle={PADDING}
     />
   );
+}
+
+/**
+ * A layout event can arrive after its row has moved up a list that got shorter. FlashList throws
+ * if the handler for the old position gets it, so it goes to the row's present handler.
+ */
+function CellFrame({ onLayout, ...frame }: ViewProps): ReactNode {
+  const handler = useRef(onLayout);
+  useLayoutEffect(() => {
+    handler.current = onLayout;
+    return () => {
+      handler.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...frame} onLayout={(event) => handler.current?.(event)} />;
 }
 
 function CardRow<Item>({

@@ -5,11 +5,17 @@ import { useStore } from 'zustand';
 import { balanceOf, ownName } from '@/database/selectors';
 import { useIsQueued } from '@/hooks/sync/useIsQueued';
 import { toast } from '@/hooks/toast';
+import { useWhatWaits } from '@/hooks/trade/useWhatWaits';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { joinWithDots } from '@/language/join-with-dots';
 import { useConfirm, useShop } from '@/providers/contexts';
-import { publishLink, revokeLinks, waitForLinkSync } from '@/services/ledger/statement-links';
+import {
+  isRevokedOnServer,
+  publishLink,
+  revokeLinks,
+  waitForLinkSync,
+} from '@/services/ledger/statement-links';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -40,6 +46,12 @@ export function StatementLinkSheet({
   const isNew = !('version' in link);
   const page = documentId ? 'receipt' : 'statement';
   const message = isReminder ? 'reminder' : page;
+  const waits = useWhatWaits(contactId);
+  const text = t(`ledger.sharing.${message}Text`, {
+    shop: shopName,
+    amount,
+    link: linkAddress(shop.device.apiUrl, token),
+  });
 
   async function revoke(): Promise<void> {
     onClose();
@@ -51,18 +63,16 @@ export function StatementLinkSheet({
     });
     if (!isSure) return;
     await revokeLinks(shop, link);
-    toast.done(t(isOffline ? 'ledger.sharing.revokedLater' : 'ledger.sharing.revokedNow'));
+    await waitForLinkSync(shop);
+    const isRevoked = await isRevokedOnServer(shop.books, link);
+    toast.done(t(isRevoked ? 'ledger.sharing.revokedNow' : 'ledger.sharing.revokedLater'));
   }
 
   return (
     <MessageSheet
       title={joinWithDots(t(`ledger.sharing.${message}`), contact?.name)}
       phone={contact?.phone}
-      text={t(`ledger.sharing.${message}Text`, {
-        shop: shopName,
-        amount,
-        link: linkAddress(shop.device.apiUrl, token),
-      })}
+      text={waits && isReminder ? `${text}\n${waits}` : text}
       beforeSending={() => publishLink(shop, link).then(() => waitForLinkSync(shop))}
       onClose={onClose}
     >

@@ -18,6 +18,8 @@ import { mappingText } from '../trade/wording';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 
+const TONES = { inBooks: 'toward', notInBooks: 'quiet', keptAside: 'waiting' } as const;
+
 /** One copy of a record: the one that counts, which opens, or the one that was kept aside. */
 export function CopyRow({
   change,
@@ -38,13 +40,16 @@ export function CopyRow({
   const { type, record } = change;
   const undoesPaidBill =
     type === 'document' && record.kind === 'reversal' && record.amountPaisa === 0;
+  const isDeleted = type === 'document' && record.deleted;
+  const current = isDeleted ? 'notInBooks' : 'inBooks';
+  const standing = isInBooks ? current : 'keptAside';
   return (
-    <Row {...describeChange(change, context)} onPress={isInBooks ? () => open(change) : undefined}>
+    <Row
+      {...describeChange(change, context)}
+      onPress={standing === 'inBooks' ? () => open(change) : undefined}
+    >
       {undoesPaidBill && <ReversedBillTotal billId={record.correctsId} />}
-      <Pill
-        tone={isInBooks ? 'toward' : 'waiting'}
-        label={t(isInBooks ? 'sync.inBooks' : 'sync.keptAside')}
-      />
+      <Pill tone={TONES[standing]} label={t(`sync.${standing}`)} />
     </Row>
   );
 }
@@ -151,6 +156,11 @@ function describeDocument(record: BookDocument, context: DescriptionContext): De
       'mobilePaisa' in record &&
         record.mobilePaisa !== undefined &&
         format.money(record.mobilePaisa),
+      'paidPaisa' in record &&
+        record.paidPaisa > 0 &&
+        record.paidPaisa !== totalPaisa &&
+        `${t('trade.part.paid')} ${format.money(record.paidPaisa)}`,
+      'reference' in record && record.reference,
       record.note,
       ...firstLines(record, context),
     ),

@@ -1,4 +1,5 @@
 import type { EarlierEntry } from '@jorakhata/domain/trade/earlier-entries';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,10 +11,11 @@ import { joinWithDots } from '@/language/join-with-dots';
 import { toneOfBalance } from '@/theme/colours';
 import { directionLabel } from '../ledger/wording';
 import { Section } from '../ui/Card';
+import { IconTile } from '../ui/Icon';
 import { LongCard } from '../ui/LongCard';
 import { Notice } from '../ui/Notice';
 import { Spinner } from '../ui/Placeholder';
-import { FigureRow } from '../ui/Row';
+import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { OwnAndPartnerBalances } from './AmountColumns';
 
@@ -29,18 +31,20 @@ export function EarlierEntries({ linkId }: { linkId: string }): ReactNode {
 }
 
 function FetchedComparison({ linkId }: { linkId: string }): ReactNode {
-  return <BooksComparison comparison={useBooksComparison(linkId)} />;
+  return <BooksComparison linkId={linkId} comparison={useBooksComparison(linkId)} />;
 }
 
 /** Both balances from before the link, and the entries that only one book has. */
 export function BooksComparison({
+  linkId,
   comparison,
 }: {
+  linkId: string;
   comparison: ReturnType<typeof useBooksComparison>;
 }): ReactNode {
   const { t } = useTranslation();
   if (comparison === 'loading') return <Spinner />;
-  if (comparison === 'unavailable') {
+  if (typeof comparison === 'string') {
     return <Notice icon="cloud-offline-outline" text={t('trade.matching.start.offline')} />;
   }
   const { mine, theirs } = comparison;
@@ -49,47 +53,64 @@ export function BooksComparison({
       <Section title={t('trade.matching.start.before')}>
         <OwnAndPartnerBalances ownPaisa={mine.balancePaisa} theirPaisa={theirs.balancePaisa} />
       </Section>
-      <UnmatchedEntries title={t('trade.matching.start.onlyMine')} entries={mine.withoutTwin} />
-      <UnmatchedEntries
-        title={t('trade.matching.start.onlyTheirs')}
-        hint={t('trade.matching.start.asYours')}
-        entries={theirs.withoutTwin}
-      />
+      <UnmatchedEntries linkId={linkId} side="onlyMine" entries={mine.withoutTwin} />
+      <UnmatchedEntries linkId={linkId} side="onlyTheirs" entries={theirs.withoutTwin} />
     </View>
   );
 }
 
-function UnmatchedEntries({
-  title,
-  hint,
-  entries,
-}: {
-  title: string;
-  hint?: string;
-  entries: readonly EarlierEntry[];
-}): ReactNode {
+/** Once a figure is agreed: the partner's earlier records whose money or goods the user still lacks. */
+export function MissedEntries({ linkId }: { linkId: string }): ReactNode {
   const { t } = useTranslation();
+  const comparison = useBooksComparison(linkId);
+  if (comparison === 'loading') return <Spinner />;
+  if (typeof comparison === 'string')
+    return <Notice icon="cloud-offline-outline" text={t('trade.missed.offline')} />;
+  const entries = comparison.theirs.withoutTwin.filter(({ missed }) => missed);
+  return <UnmatchedEntries linkId={linkId} side="onlyTheirs" entries={entries} />;
+}
+
+interface UnmatchedEntriesProps {
+  linkId: string;
+  side: 'onlyMine' | 'onlyTheirs';
+  entries: readonly EarlierEntry[];
+}
+
+function UnmatchedEntries({ linkId, side, entries }: UnmatchedEntriesProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
+  const contactId = useBooks((state) => state.link.get(linkId)?.contactId ?? '');
   if (entries.length === 0) return null;
 
   return (
-    <Section title={title}>
+    <Section title={t(`trade.matching.start.${side}`)}>
+      {entries.some(({ missed }) => missed) && (
+        <Text size="small" ink="quiet">
+          {t('trade.missed.tapToAdd')}
+        </Text>
+      )}
       <LongCard
         items={entries}
         atFirst={FIRST_ROWS}
-        renderItem={({ date, changePaisa }, index) => (
-          <FigureRow
+        renderItem={({ date, changePaisa, missed }, index) => (
+          <Row
             key={index}
-            label={joinWithDots(format.day(date, today), directionLabel(t, changePaisa))}
-            value={format.money(Math.abs(changePaisa))}
-            ink={toneOfBalance(-changePaisa)}
+            leading={missed && <IconTile name="add" />}
+            title={joinWithDots(format.day(date, today), directionLabel(t, changePaisa))}
+            value={format.money(Math.abs(changePaisa) || (missed?.totalPaisa ?? 0))}
+            valueInk={toneOfBalance(-changePaisa)}
+            onPress={
+              missed &&
+              (() => navigation.navigate('MissedRecord', { contactId, recordId: missed.id }))
+            }
           />
         )}
       />
-      {hint !== undefined && (
+      {side === 'onlyTheirs' && (
         <Text size="caption" ink="quiet">
-          {hint}
+          {t('trade.matching.start.asYours')}
         </Text>
       )}
     </Section>

@@ -1,4 +1,4 @@
-import { isBill } from '@jorakhata/domain/documents/document';
+import { isBill, isReturn } from '@jorakhata/domain/documents/document';
 import { cashOf } from '@jorakhata/domain/documents/totals';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { ONE, type Quantity } from '@jorakhata/domain/money/quantity';
@@ -15,16 +15,18 @@ import {
 } from '@jorakhata/domain/trade/preview';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { rewritesFor } from '@jorakhata/domain/trade/right-version';
-import { isBillTerms } from '@jorakhata/domain/trade/terms';
-import type { ComponentProps, ReactNode } from 'react';
+import { isBillTerms, isReturnTerms } from '@jorakhata/domain/trade/terms';
+import { type ComponentProps, type ReactNode, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { allTimeTotals } from '@/database/selectors';
 import { useInventory } from '@/hooks/trade/useInventory';
 import { useBooks, useSlices } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useHistory } from '@/hooks/useHistory';
 import type { Format } from '@/language/format';
 import type { ProposalWithDocuments } from '@/services/trade/inbox';
 import { localLinkFigures } from '@/services/trade/match-checks';
+import { gainOnReturn } from '@/services/trade/return-gains';
 import { toneOfBalance } from '@/theme/colours';
 import { balanceLabel } from '../ledger/wording';
 import { Section } from '../ui/Card';
@@ -36,12 +38,14 @@ const PRODUCTS_AT_FIRST = 12;
 
 interface PreviewCardProps {
   preview: AcceptancePreview;
+  /** Below zero for a loss. */
+  gainPaisa?: Paisa;
   /** The row for the balance. */
   children: ReactNode;
 }
 
 /** Cash and stock as they are, and as accepting would leave them. */
-export function PreviewCard({ preview, children }: PreviewCardProps): ReactNode {
+export function PreviewCard({ preview, gainPaisa = 0, children }: PreviewCardProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const inventory = useInventory();
@@ -64,6 +68,14 @@ export function PreviewCard({ preview, children }: PreviewCardProps): ReactNode 
       ink: isShort ? 'away' : 'ink',
     }),
   );
+  if (gainPaisa !== 0) {
+    const label = t(gainPaisa < 0 ? 'counter.shop.loss' : 'counter.shop.gain');
+    rows.unshift({
+      label,
+      value: format.money(Math.abs(gainPaisa)),
+      ink: toneOfBalance(gainPaisa),
+    });
+  }
   if (mobilePaisa !== 0) {
     rows.unshift({ label: t('counter.shop.mobileNet'), value: format.signedMoney(mobilePaisa) });
   }
@@ -98,14 +110,21 @@ function stockFigures(
   };
 }
 
+interface ProposalPreviewProps {
+  file: ProposalWithDocuments;
+  matches: readonly LineMatch[];
+  title?: string;
+  /** Set for a record that an agreed starting balance already covers. */
+  keepsBalance?: boolean;
+}
+
 /** What accepting one proposal will do to the user's own books. */
 export function ProposalPreview({
   file,
   matches,
-}: {
-  file: ProposalWithDocuments;
-  matches: readonly LineMatch[];
-}): ReactNode {
+  title,
+  keepsBalance,
+}: ProposalPreviewProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { proposal, corrected } = file;
@@ -113,28 +132,40 @@ export function ProposalPreview({
   const { balancePaisa, agreedPaisa } = useSlices((state) =>
     localLinkFigures(state, proposal.linkId),
   );
-  const afterPaisa = balanceIfAccepted({ balancePaisa, agreedPaisa }, [proposal]);
+  const afterPaisa = balanceIfAccepted(
+    { balancePaisa, agreedPaisa },
+    keepsBalance ? [] : [proposal],
+  );
   const changesSides = balancePaisa * afterPaisa < 0;
   const figure = (amountPaisa: Paisa): string => {
     const amount = format.money(Math.abs(amountPaisa));
     return changesSides ? `${balanceLabel(t, amountPaisa)} ${amount}` : amount;
   };
-  const previewed =
-    proposal.role === 'receiver'
-      ? previewDocuments(proposal.terms, {
-          matches,
-          products,
-          corrected,
-          contactId: proposal.contactId,
-        })
-      : unappliedDocuments(file);
+  const previewed = useMemo(
+    () =>
+      proposal.role === 'receiver'
+        ? previewDocuments(proposal.terms, {
+            matches,
+            products,
+            corrected,
+            contactId: proposal.contactId,
+          })
+        : unappliedDocuments(file),
+    [file, proposal, matches, products, corrected],
+  );
+  const returned = isReturnTerms(proposal.terms)
+    ? previewed.map(({ document }) => document).find(isReturn)
+    : undefined;
+  const gainPaisa = useHistory(
+    useCallback(async (books) => returned && gainOnReturn(books, returned), [returned]),
+  );
 
   return (
-    <Section title={t(`trade.ifAccepted.${headingOf(proposal)}`)}>
-      <PreviewCard preview={previewEffects(previewed)}>
+    <Section title={title ?? t(`trade.ifAccepted.${headingOf(proposal)}`)}>
+      <PreviewCard preview={previewEffects(previewed)} gainPaisa={gainPaisa}>
         <FigureRow
           label={changesSides ? t('trade.ifAccepted.balance') : balanceLabel(t, afterPaisa)}
-          from={figure(balancePaisa)}
+          from={keepsBalance ? undefined : figure(balancePaisa)}
           value={figure(afterPaisa)}
           ink={toneOfBalance(afterPaisa)}
         />

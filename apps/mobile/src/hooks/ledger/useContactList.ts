@@ -7,10 +7,14 @@ import { titleSynonyms } from '@jorakhata/domain/text/person-name';
 import { formatPhone } from '@jorakhata/domain/text/phone';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
 import { SoundIndex } from '@jorakhata/domain/text/sound-search';
-import { useMemo } from 'react';
-import { useBooks } from '../useBooks';
+import { booksCancelOut } from '@jorakhata/domain/trade/match-check';
+import { useCallback, useMemo } from 'react';
+import type { BooksState } from '@/database/state';
+import { allWaiting } from '@/services/trade/waiting';
+import { useBooks, useSlices } from '../useBooks';
+import { useHistory } from '../useHistory';
 
-export type ContactFilter = 'all' | ContactType | 'archived';
+export type ContactFilter = 'all' | 'unmatched' | ContactType | 'archived';
 export const CONTACT_ORDERS = ['recent', 'due', 'name'] as const;
 export type ContactOrder = (typeof CONTACT_ORDERS)[number];
 
@@ -53,6 +57,7 @@ export function useContactList(
 ): ListedContact[] {
   const contacts = useBooks((state) => state.contact);
   const balances = useBooks((state) => state.balances);
+  const unmatchedIds = useUnmatchedIds(filter === 'unmatched');
 
   const keyed = useMemo(
     () =>
@@ -72,8 +77,10 @@ export function useContactList(
 
   return useMemo(() => {
     const matches = wordMatcher(query);
-    const isInFilter = ({ archived, type }: Contact): boolean =>
-      archived ? filter === 'archived' : filter === 'all' || filter === type;
+    function isInFilter({ id, archived, type }: Contact): boolean {
+      if (filter === 'unmatched') return unmatchedIds.has(id);
+      return archived ? filter === 'archived' : filter === 'all' || filter === type;
+    }
     if (query === '') return sorted.filter(({ contact }) => isInFilter(contact));
 
     const alike = soundIndexOf(contacts)
@@ -82,5 +89,26 @@ export function useContactList(
       .flatMap((ids) => sorted.filter(({ contact }) => ids.has(contact.id)))
       .map((listed) => ({ ...listed, isBySound: true }));
     return [...sorted.filter(({ searchKey }) => matches(searchKey)), ...alike];
-  }, [contacts, sorted, query, filter]);
+  }, [contacts, sorted, query, filter, unmatchedIds]);
+}
+
+/** The linked contacts with whom something waits or is not agreed. It reads nothing unless wanted. */
+function useUnmatchedIds(isWanted: boolean): ReadonlySet<string | undefined> {
+  const notAgreedIds = useSlices((state) => (isWanted ? notAgreedContactIds(state) : []));
+  const waiting = useHistory(
+    useCallback(async (books) => (isWanted ? allWaiting(books) : undefined), [isWanted]),
+  );
+  return useMemo(
+    () => new Set([...notAgreedIds, ...(waiting ?? []).map(({ contactId }) => contactId)]),
+    [notAgreedIds, waiting],
+  );
+}
+
+function notAgreedContactIds({ link, matchChecks }: BooksState): (string | undefined)[] {
+  return [...link.values()]
+    .filter(({ id, status, isStartAgreed }) => {
+      const check = matchChecks.get(id);
+      return status === 'active' && (!isStartAgreed || (check && !booksCancelOut(check)));
+    })
+    .map(({ contactId }) => contactId);
 }

@@ -1,32 +1,9 @@
 import type { LedgerComparison } from '@jorakhata/domain/trade/earlier-entries';
-import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
-import { useShop } from '@/providers/contexts';
-import { reportUnexpected } from '@/services/errors';
+import { useCallback } from 'react';
 import { compareEarlierEntries } from '@/services/trade/starting-balance';
-import { useBooks } from '../useBooks';
+import { type Fetched, useFetched } from './useFetched';
 
-/** Both books from before the link, fetched again when the user's own changes or the network returns. */
-export function useBooksComparison(linkId: string): LedgerComparison | 'loading' | 'unavailable' {
-  const shop = useShop();
-  const connection = useStore(shop.sync.status, (status) => status.connection);
-  const cursor = useBooks((state) => state.position.cursor);
-  const [comparison, setComparison] = useState<LedgerComparison>();
-  const [hasFailed, setFailed] = useState(false);
-
-  useEffect(() => {
-    let isCurrent = true;
-    compareEarlierEntries(shop, linkId).then(
-      (fetched) => isCurrent && setComparison(fetched),
-      (error: unknown) => {
-        reportUnexpected(shop.device.crashes, error);
-        setFailed(true);
-      },
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [shop, linkId, connection, cursor]);
-
-  return comparison ?? (hasFailed ? 'unavailable' : 'loading');
+/** Both books from before the link. */
+export function useBooksComparison(linkId: string): Fetched<LedgerComparison> {
+  return useFetched(useCallback((shop) => compareEarlierEntries(shop, linkId), [linkId]));
 }

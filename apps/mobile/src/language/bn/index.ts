@@ -17,6 +17,7 @@ import { scanner } from './stock.scanner';
 import { sync } from './sync';
 import { trade } from './trade';
 import { matching } from './trade.matching';
+import { missed } from './trade.missed';
 
 /** Without plural rules, Hermes reads 0 as `_other` and a browser as `_one`. Both must suit it. */
 export const bn = {
@@ -28,5 +29,5 @@ export const bn = {
   problems,
   stock: { ...stock, import: importing, scanner },
   sync,
-  trade: { ...trade, matching },
+  trade: { ...trade, missed, matching },
 };

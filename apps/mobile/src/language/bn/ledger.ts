@@ -51,6 +51,7 @@ export const ledger: typeof english = {
   },
   filter: {
     all: 'সব',
+    unmatched: 'মেলানো বাকি',
     customer: 'কাস্টমার',
     supplier: 'মহাজন',
     personal: 'ব্যক্তিগত',

@@ -16,6 +16,7 @@ export const sync: typeof english = {
   unreadablePhoto: 'এই ফোনে ছবিটি খোলা যায়নি। আবার চেষ্টা করুন, নয়তো বাদ দিয়ে নতুন ছবি তুলুন।',
   updateNeeded: 'সিঙ্ক করতে অ্যাপটি আপডেট করুন। ততক্ষণ যা লিখবেন, এই ফোনেই জমা থাকবে।',
   inBooks: 'খাতায় আছে',
+  notInBooks: 'আর হিসাবে নেই',
   keptAside: 'খাতায় ওঠেনি',
   deleted: 'মুছে ফেলা',
   request: {

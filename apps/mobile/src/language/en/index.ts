@@ -17,6 +17,7 @@ import { scanner } from './stock.scanner';
 import { sync } from './sync';
 import { trade } from './trade';
 import { matching } from './trade.matching';
+import { missed } from './trade.missed';
 
 export const en = {
   account: { settings, welcome },
@@ -27,5 +28,5 @@ export const en = {
   problems,
   stock: { ...stock, import: importing, scanner },
   sync,
-  trade: { ...trade, matching },
+  trade: { ...trade, missed, matching },
 };

@@ -49,6 +49,7 @@ export const ledger = {
   },
   filter: {
     all: 'All',
+    unmatched: 'To match',
     customer: 'Customers',
     supplier: 'Suppliers',
     personal: 'Personal',

@@ -15,6 +15,7 @@ export const sync = {
     'This phone could not read the photo. Try again, or discard it and take another.',
   updateNeeded: 'Update the app to sync. Until then, all you write is kept on this phone.',
   inBooks: 'In your books',
+  notInBooks: 'No longer counted',
   keptAside: 'Left out',
   deleted: 'Deleted',
   request: {

@@ -116,7 +116,7 @@ export const trade = {
     merge: '{{name}} said it was recorded twice',
   },
   closedBy: {
-    supersede: 'Another starting balance was agreed',
+    supersede: 'Closed, as this figure is no longer needed',
     outdate: 'Closed, as the original was changed first',
     unlink: 'Closed when your accounts were unlinked',
   },
@@ -160,7 +160,8 @@ export const trade = {
   undone: 'It is in neither book. Any stock or cash that it moved has gone back.',
   stayed: {
     author: 'It stayed in your book, and did not go into theirs.',
-    receiver: 'It stayed in their book only. If it happened, record it in yours.',
+    receiver:
+      'It stayed in their book only. If it happened, write it in yours, or link again and add it from here.',
   },
   tell: 'Tell them',
   tellText:
@@ -256,7 +257,7 @@ export const trade = {
     active: 'Linked with {{name}}',
     shared: 'You both see',
     sharedBody:
-      'Names and phone numbers; the trades and payments between you, with their notes; the dates and amounts of your earlier entries with each other; and a published catalogue.',
+      'Names and phone numbers; the trades and payments between you, with their notes; the dates and amounts of your earlier entries with each other, and how they were paid; and a published catalogue.',
     private: 'Stays private',
     privateBody: 'Your other contacts, stock, costs, profit and cash.',
     summary:

@@ -5,6 +5,7 @@ import { CatalogScreen } from '@/screens/trade/CatalogScreen';
 import { CorrectEntryScreen } from '@/screens/trade/CorrectEntryScreen';
 import { LinkContactScreen } from '@/screens/trade/LinkContactScreen';
 import { MappingsScreen } from '@/screens/trade/MappingsScreen';
+import { MissedRecordScreen } from '@/screens/trade/MissedRecordScreen';
 import { ProposalScreen } from '@/screens/trade/ProposalScreen';
 import { PublishCatalogScreen } from '@/screens/trade/PublishCatalogScreen';
 import { RequestEditScreen } from '@/screens/trade/RequestEditScreen';
@@ -23,4 +24,5 @@ export const tradeRoutes = {
   AgreedRecord: route(() => AgreedRecordScreen, 'agreed/:documentId'),
   CorrectEntry: route(() => CorrectEntryScreen, 'agreed/:documentId/correct'),
   StartingBalance: route(() => StartingBalanceScreen, 'contact/:contactId/starting-balance'),
+  MissedRecord: route(() => MissedRecordScreen, 'contact/:contactId/missed/:recordId'),
 };

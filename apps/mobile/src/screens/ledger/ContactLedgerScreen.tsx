@@ -13,12 +13,11 @@ import { Screen } from '@/components/layout/Screen';
 import { ContactActions } from '@/components/ledger/ContactActions';
 import { EntryRow } from '@/components/ledger/EntryRow';
 import { balanceLabel } from '@/components/ledger/wording';
-import { BalanceColumns } from '@/components/trade/AmountColumns';
+import { EarlierNotices } from '@/components/trade/EarlierNotices';
 import { MatchDetailsButton } from '@/components/trade/MatchBadge';
 import { WaitingRow } from '@/components/trade/WaitingRow';
 import { Button } from '@/components/ui/Button';
 import { Menu } from '@/components/ui/Menu';
-import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { type LedgerLine, ledgerOf } from '@/database/history';
 import { activeLinkOf, balanceOf } from '@/database/selectors';
@@ -32,6 +31,7 @@ import { useShop } from '@/providers/contexts';
 import { groupConsecutive } from '@/services/group-consecutive';
 import { changeContact } from '@/services/ledger/contacts';
 import { localLinkFigures } from '@/services/trade/match-checks';
+import { linkIdsWithPartner } from '@/services/trade/starting-balance';
 
 export function ContactLedgerScreen({
   route,
@@ -97,9 +97,7 @@ export function ContactLedgerScreen({
         header={
           <>
             <ContactActions contact={contact} first={tradeAction()} />
-            {link && !link.isStartAgreed && (
-              <StartingBalanceNotice link={link} contactId={contactId} />
-            )}
+            {link && <EarlierNotices link={link} contactId={contactId} />}
           </>
         }
         empty={
@@ -136,6 +134,12 @@ function ContactMenu({ contact, isLinked }: { contact: Contact; isLinked: boolea
           hint: isLinked ? undefined : t('trade.matching.linkHint'),
           onPress: () => navigation.navigate('LinkContact', { contactId }),
         },
+        isLinked && {
+          icon: 'git-compare-outline',
+          label: t('trade.matching.start.title'),
+          hint: t('trade.missed.menuHint'),
+          onPress: () => navigation.navigate('StartingBalance', { contactId }),
+        },
         {
           icon: 'archive-outline',
           label: t(archived ? 'ledger.contact.restore' : 'ledger.contact.archive'),
@@ -144,34 +148,6 @@ function ContactMenu({ contact, isLinked }: { contact: Contact; isLinked: boolea
         },
       ]}
     />
-  );
-}
-
-/** Prompts the user to agree a starting balance, and shows how much of the balance is agreed. */
-function StartingBalanceNotice({ link, contactId }: { link: Link; contactId: string }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { balancePaisa, agreedPaisa } = useSlices((state) => localLinkFigures(state, link.id));
-
-  return (
-    <>
-      <Notice
-        icon="git-compare-outline"
-        text={t('trade.matching.start.banner')}
-        action={{
-          label: t('trade.matching.start.open'),
-          onPress: () => navigation.navigate('StartingBalance', { contactId }),
-        }}
-      />
-      {agreedPaisa !== 0 && (
-        <BalanceColumns
-          balances={[
-            [t('trade.matching.part.agreed'), agreedPaisa],
-            [t('trade.matching.notAgreed'), balancePaisa - agreedPaisa],
-          ]}
-        />
-      )}
-    </>
   );
 }
 
@@ -216,6 +192,7 @@ function useLedgerSections(contactId: string, link: Link | undefined): LedgerSec
   const previewPaisa = useBooks((state) =>
     link && waiting ? balanceIfAccepted(localLinkFigures(state, link.id), waiting) : 0,
   );
+  const linkIds = useSlices((state) => (link ? linkIdsWithPartner(state, link) : []));
 
   if (!items || !waiting) return { sections: undefined, loadMore };
   if (!link) return { sections: [{ items }], loadMore };
@@ -228,14 +205,17 @@ function useLedgerSections(contactId: string, link: Link | undefined): LedgerSec
           amount,
         });
   // Lines stay in date order, so that the running balance can be followed down the page.
-  const runs = groupConsecutive(items, (line) => agreementStateOf(line, link)).map((run) => ({
+  const runs = groupConsecutive(items, (line) => agreementStateOf(line, linkIds)).map((run) => ({
     ...run,
     title: t(`trade.matching.part.${run.key}`),
   }));
   return { sections: [{ title: preview, items: waiting }, ...runs], loadMore };
 }
 
-function agreementStateOf({ linkId, linkState }: LedgerLine, link: Link): AgreementState {
-  if (linkId !== link.id) return 'notAgreed';
+function agreementStateOf(
+  { linkId = '', linkState }: LedgerLine,
+  linkIds: readonly string[],
+): AgreementState {
+  if (!linkIds.includes(linkId)) return 'notAgreed';
   return linkState === 'frozen' ? 'frozen' : 'agreed';
 }

@@ -39,6 +39,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { joinWithDots } from '@/language/join-with-dots';
+import { activeLinkIds } from '@/services/trade/match-checks';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -55,7 +56,9 @@ export function HomeScreen(): ReactNode {
   const hasArchived = useBooks((state) =>
     [...state.contact.values()].some(({ archived }) => archived),
   );
+  const hasLinks = useBooks((state) => activeLinkIds(state).length > 0);
   const filters: ContactFilter[] = ['all', ...CONTACT_TYPES];
+  if (hasLinks || filter === 'unmatched') filters.splice(1, 0, 'unmatched');
   if (hasArchived || filter === 'archived') filters.push('archived');
 
   return (

@@ -53,6 +53,7 @@ function SharedLinkRow({ link, receipt, today, onPress }: SharedLinkRowProps): R
   const { t } = useTranslation();
   const format = useFormat();
   const name = useContactName(contactId);
+  const closing = unsent ? 'revoking' : 'revoked';
   const what = joinWithDots(
     t(documentId ? 'ledger.sharing.receipt' : 'ledger.sharing.statement'),
     receipt && 'totalPaisa' in receipt && format.money(receipt.totalPaisa),
@@ -70,7 +71,7 @@ function SharedLinkRow({ link, receipt, today, onPress }: SharedLinkRowProps): R
       trailing={
         <Pill
           tone={revoked ? 'quiet' : 'toward'}
-          label={t(revoked ? 'ledger.sharing.revoked' : 'ledger.sharing.active')}
+          label={t(`ledger.sharing.${revoked ? closing : 'active'}`)}
         />
       }
       onPress={revoked ? undefined : onPress}

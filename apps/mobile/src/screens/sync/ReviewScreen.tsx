@@ -1,7 +1,7 @@
 import { termsTotal } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import { type ReactNode, useCallback, useMemo } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
@@ -9,7 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { CopyRow } from '@/components/sync/CopyRow';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { Placeholder } from '@/components/ui/Placeholder';
+import { Placeholder, Spinner } from '@/components/ui/Placeholder';
 import { Row } from '@/components/ui/Row';
 import { useReviewItems } from '@/hooks/sync/useReviewItems';
 import { useBooks } from '@/hooks/useBooks';
@@ -24,21 +24,27 @@ import {
   copyInBooks,
   dropReviewItem,
   keptEntryOf,
+  lockOn,
+  partyOf,
   restoreReviewItem,
   type ReviewItem,
 } from '@/services/sync/review';
 import { kindText, partnerName, queuedActionText } from '@/services/trade/wording';
 
+/** Longer than the gap in a double tap. */
+const SHIFT_MS = 600;
+
 export function ReviewScreen(): ReactNode {
   const { t } = useTranslation();
   const items = useReviewItems();
+  const hasShifted = useHasJustChanged(items.length);
   const sections = useMemo(() => items.map((item) => ({ items: [item] })), [items]);
   return (
     <Screen title={t('sync.title')}>
       <CardList
         sections={sections}
         keyOf={({ key }) => key}
-        renderItem={(item) => <ReviewCard key={item.key} item={item} />}
+        renderItem={(item) => <ReviewCard key={item.key} item={item} disabled={hasShifted} />}
         empty={
           <Placeholder
             icon="checkmark-done-outline"
@@ -51,14 +57,28 @@ export function ReviewScreen(): ReactNode {
   );
 }
 
-function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
+/** When a card goes, the next takes its place under the finger, and must not take the same tap. */
+function useHasJustChanged(count: number): boolean {
+  const [settledCount, setSettledCount] = useState(count);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledCount(count), SHIFT_MS);
+    return () => clearTimeout(timer);
+  }, [count]);
+  return settledCount !== count;
+}
+
+function ReviewCard({ item, disabled }: { item: ReviewItem; disabled: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const shop = useShop();
   const confirm = useConfirm();
   const inBooks = useHistory(useCallback((books) => copyInBooks(books, item), [item]));
+  if (inBooks === undefined) return <Spinner />;
+
   const { cause } = item;
-  const billId = canRestore(item) ? undefined : billIdOf(item);
+  const lock = lockOn(inBooks);
+  const mayRestore = canRestore(item) && !lock;
+  const billId = mayRestore ? undefined : billIdOf(item);
 
   async function drop(): Promise<void> {
     const question = {
@@ -72,8 +92,15 @@ function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
 
   return (
     <View className="py-3">
-      <View className="px-3">
+      <View className="gap-2 px-3">
         <Notice text={causeText(t, item)} />
+        {lock === 'linkedRecord' && canRestore(item) && (
+          <Notice
+            tone="primary"
+            icon="lock-closed-outline"
+            text={t('problems.refusal.linkedRecord')}
+          />
+        )}
       </View>
       {inBooks && (
         <View className="border-b border-line">
@@ -87,14 +114,16 @@ function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
           shape="compact"
           className="grow"
           label={t('sync.drop')}
+          disabled={disabled}
           onPress={drop}
         />
-        {keptEntryOf(item) && (
+        {mayRestore && keptEntryOf(item) && (
           <Button
             look="outline"
             shape="compact"
             className="grow"
             label={t('sync.fix')}
+            disabled={disabled}
             onPress={() => navigation.navigate('FixEntry', { itemKey: item.key })}
           />
         )}
@@ -104,15 +133,17 @@ function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
             shape="compact"
             className="grow"
             label={t('sync.openBill')}
+            disabled={disabled}
             onPress={() => navigation.navigate('Receipt', { documentId: billId })}
           />
         )}
-        {canRestore(item) && (
+        {mayRestore && (
           <Button
             look="tinted"
             shape="compact"
             className="grow"
             label={t(cause === 'conflict' || item.isOvertaken ? 'sync.use' : 'kit.retry')}
+            disabled={disabled}
             onPress={() => restoreReviewItem(shop, item)}
           />
         )}
@@ -146,9 +177,13 @@ function RequestRow({ item }: { item: ReviewItem }): ReactNode {
   const format = useFormat();
   const today = useToday();
   const proposal = useStored('proposal', item.refusedCall?.request.subjectId);
-  const name = useBooks((state) => partnerName(state, proposal ?? {}));
+  const party = useHistory(
+    useCallback(async (books) => item.refusedCall && partyOf(books, item.refusedCall), [item]),
+  );
+  const name = useBooks((state) => partnerName(state, party ?? {}));
   const title = titleOf(t, item);
-  if (!proposal) return <Row title={title} subtitle={format.moment(item.at, today)} />;
+  if (!proposal)
+    return <Row title={title} subtitle={joinWithDots(name, format.moment(item.at, today))} />;
 
   const { id, terms } = proposal;
   return (

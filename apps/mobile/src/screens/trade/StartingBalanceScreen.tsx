@@ -9,8 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { MissingRecord } from '@/components/layout/MissingRecord';
+import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
-import { BooksComparison } from '@/components/trade/EarlierEntries';
+import { BooksComparison, MissedEntries } from '@/components/trade/EarlierEntries';
 import { Button } from '@/components/ui/Button';
 import { Panel, Section } from '@/components/ui/Card';
 import { FormChips, FormField } from '@/components/ui/FormField';
@@ -34,18 +35,28 @@ export function StartingBalanceScreen({
   const { t } = useTranslation();
   const contact = useBooks((state) => state.contact.get(contactId));
   const link = useBooks((state) => activeLinkOf(state, contactId));
+  const ownPaisa = useBooks((state) => {
+    const { balancePaisa, agreedPaisa } = localLinkFigures(state, link?.id ?? '');
+    return balancePaisa - agreedPaisa;
+  });
 
   if (!contact) return <MissingRecord title={t('trade.matching.start.title')} />;
+  // Adding a missed record changes the figure that the form starts from, so the key resets it.
   if (link && !link.isStartAgreed)
-    return <StartingBalanceForm contact={contact} linkId={link.id} />;
+    return (
+      <StartingBalanceForm key={ownPaisa} contact={contact} linkId={link.id} ownPaisa={ownPaisa} />
+    );
   return (
     <Screen title={t('trade.matching.start.title')} subtitle={contact.name}>
       {link ? (
-        <Placeholder
-          icon="checkmark-done"
-          title={t('trade.matching.start.agreed')}
-          body={t('trade.matching.start.agreedBody')}
-        />
+        <Body>
+          <Placeholder
+            icon="checkmark-done"
+            title={t('trade.matching.start.agreed')}
+            body={t('trade.matching.start.agreedBody')}
+          />
+          <MissedEntries linkId={link.id} />
+        </Body>
       ) : (
         <Placeholder icon="unlink-outline" title={t('problems.refusal.notLinked')} />
       )}
@@ -53,15 +64,17 @@ export function StartingBalanceScreen({
   );
 }
 
-function StartingBalanceForm({ contact, linkId }: { contact: Contact; linkId: string }): ReactNode {
+interface StartingBalanceFormProps {
+  contact: Contact;
+  linkId: string;
+  ownPaisa: Paisa;
+}
+
+function StartingBalanceForm({ contact, linkId, ownPaisa }: StartingBalanceFormProps): ReactNode {
   const { t } = useTranslation();
   const shop = useShop();
   const format = useFormat();
   const comparison = useBooksComparison(linkId);
-  const ownPaisa = useBooks((state) => {
-    const { balancePaisa, agreedPaisa } = localLinkFigures(state, linkId);
-    return balancePaisa - agreedPaisa;
-  });
   const usualDirection = contact.type === 'supplier' ? 'got' : 'gave';
   const form = useSchemaForm(startingBalanceFormSchema, {
     amountPaisa: format.moneyAsTyped(Math.abs(ownPaisa)),
@@ -93,7 +106,7 @@ function StartingBalanceForm({ contact, linkId }: { contact: Contact; linkId: st
       onSave={(figure) => proposeStartingBalance(shop, linkId, signedAmount(figure), figure.note)}
     >
       <ProposedBalances contactId={contact.id} name={contact.name} />
-      <BooksComparison comparison={comparison} />
+      <BooksComparison linkId={linkId} comparison={comparison} />
       <Section title={t('trade.matching.start.figure')}>
         <Text size="small" ink="quiet">
           {t('trade.matching.start.hint')}

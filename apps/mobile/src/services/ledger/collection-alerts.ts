@@ -6,8 +6,10 @@ import {
   type Reminder,
   reminderOf,
 } from '@jorakhata/domain/ledger/reminder';
+import { withoutOrders } from '@jorakhata/domain/ledger/what-waits';
 import { formatAmount, type Paisa } from '@jorakhata/domain/money/amount';
 import { compareText } from '@jorakhata/domain/text/order';
+import { balanceIfAccepted } from '@jorakhata/domain/trade/preview';
 import { balanceOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import type { Notifier } from '@/device/device';
@@ -15,6 +17,7 @@ import { translatorFor } from '@/language/i18n';
 import type { Preferences } from '../account/preferences';
 import { notificationText } from '../notification-text';
 import type { ShopSession } from '../shop-session';
+import { localLinkFigures } from '../trade/match-checks';
 
 const ID_PREFIX = 'collection/';
 
@@ -25,6 +28,8 @@ const MAX_SCHEDULED = 60;
 interface Alert extends Reminder, Preferences {
   name: string;
   balancePaisa: Paisa;
+  /** What would be left to collect if all that waits were accepted. */
+  leftPaisa?: Paisa;
 }
 
 interface AlertPlan {
@@ -55,17 +60,38 @@ export function planCollectionAlerts({ books, device, preferences }: ShopSession
     if (!reminder) continue;
     const id = ID_PREFIX + reminder.id;
     if (reminder.dueDate < plan.firstDay) plan.dueIds.push(id);
-    else plan.upcoming.push({ ...reminder, ...chosen, id, name: contact.name, balancePaisa });
+    else
+      plan.upcoming.push({
+        ...reminder,
+        ...chosen,
+        id,
+        name: contact.name,
+        balancePaisa,
+        leftPaisa: leftIfAccepted(state, contact.id),
+      });
   }
   return plan;
 }
 
+function leftIfAccepted(state: BooksState, contactId: string): Paisa | undefined {
+  const waiting = withoutOrders(
+    [...state.openProposals.values()].filter((open) => open.contactId === contactId),
+  );
+  const figures = waiting[0] && localLinkFigures(state, waiting[0].linkId);
+  return figures && Math.max(0, balanceIfAccepted(figures, waiting));
+}
+
 export function scheduleCollectionAlert(notifier: Notifier, alert: Alert): Promise<void> {
-  const { id, contactId, dueDate, name, balancePaisa, language } = alert;
+  const { id, contactId, dueDate, name, balancePaisa, leftPaisa, language } = alert;
   const t = translatorFor(language);
+  const body: string[] = [
+    t('ledger.sharing.alertBody', { amount: formatAmount(balancePaisa, language) }),
+  ];
+  if (leftPaisa !== undefined)
+    body.push(t('ledger.sharing.alertWaiting', { amount: formatAmount(leftPaisa, language) }));
   const text = notificationText(alert, {
     title: t('ledger.sharing.alertTitle', { name }),
-    body: t('ledger.sharing.alertBody', { amount: formatAmount(balancePaisa, language) }),
+    body: body.join(' '),
     lockedTitle: t('ledger.sharing.lockedAlertTitle'),
   });
   return notifier.schedule(id, notifyTimeOn(dueDate), ...text, `contact/${contactId}`);

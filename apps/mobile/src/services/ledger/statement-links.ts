@@ -61,6 +61,11 @@ export function revokeLinks(shop: ShopSession, subject: LinkSubject): Promise<vo
   });
 }
 
+/** Whether the server has confirmed that no link to the subject opens any more. */
+export async function isRevokedOnServer(books: Books, subject: LinkSubject): Promise<boolean> {
+  return (await linksOf(books, subject)).every(({ revoked, unsent }) => revoked && !unsent);
+}
+
 /** Links to the newest receipts and contacts come first. */
 export async function sharedLinks({ read }: Books, limit: number): Promise<SharedLink[]> {
   const rows = await read.range('statementLink', { reverse: true, limit });
@@ -76,8 +81,10 @@ async function activeLinksOf(
   books: Books,
   subject: LinkSubject,
 ): Promise<Tables['statementLink'][]> {
+  return (await linksOf(books, subject)).filter((link) => !link.revoked);
+}
+
+async function linksOf(books: Books, subject: LinkSubject): Promise<Tables['statementLink'][]> {
   const rows = await books.read.range('statementLink', { prefix: linkIdPrefix(subject) });
-  return rows
-    .map(([, link]) => link)
-    .filter((link) => !link.revoked && subjectIdOf(link) === subjectIdOf(subject));
+  return rows.map(([, link]) => link).filter((link) => subjectIdOf(link) === subjectIdOf(subject));
 }

@@ -81,6 +81,7 @@ function altersPlan(before: BooksState, after: BooksState, plannedIds: readonly 
     isCollectable(balanceOf(before, id)) !== isCollectable(balanceOf(after, id));
   return (
     before.position.isRestored !== after.position.isRestored ||
+    (before.openProposals !== after.openProposals && plannedIds.length > 0) ||
     TableMap.changedKeys(before.contact, after.contact).some(hasDate) ||
     TableMap.changedKeys(before.balances, after.balances).filter(hasDate).some(altersAlert)
   );

@@ -9,6 +9,7 @@ import { skipPulledReceipts } from '../counter/receipt-serial';
 import { type BatchSize, startStopwatch } from './batch-size';
 import { learnTime } from './check-clock';
 import type { SyncContext } from './context';
+import { dropOutdatedRefusals } from './outdated-refusals';
 
 /** A restore stores several pages at a time, since each commit rewrites a part of every index. */
 const VERSIONS_PER_COMMIT = 20_000;
@@ -112,10 +113,11 @@ async function store(
   const isAtHead = last.cursor >= last.head;
   const changes = pages.flatMap((page) => page.changes);
   const { position } = books.state.getState();
-  await books.transact(async (transaction) => {
+  await books.transact(async (transaction, { refused }) => {
     await storePulled(transaction, changes);
     await skipPulledReceipts(context, transaction, changes, isAtHead);
     const settled = isAtHead ? await settleAnswered(transaction, position) : [];
+    dropOutdatedRefusals(transaction, refused, { settled, changes });
     await keepLostWritesForReview(transaction, settled, clock.now());
     await updateSyncPosition(transaction, () => ({
       cursor: last.cursor,

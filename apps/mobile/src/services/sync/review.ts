@@ -1,11 +1,18 @@
 import type { Instant } from '@jorakhata/domain/calendar';
-import { isBill, isReturn } from '@jorakhata/domain/documents/document';
+import {
+  isAgreed,
+  isBill,
+  isLinked,
+  isPartyDocument,
+  isReturn,
+} from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import { pickFields } from '@jorakhata/domain/sync/field-edits';
 import type { OwnChange } from '@jorakhata/domain/sync/own-records';
 import { changeOf } from '@jorakhata/domain/sync/records';
 import { referencesOf } from '@jorakhata/domain/sync/references';
 import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
+import type { Link } from '@jorakhata/domain/trade/link';
 import type { Books } from '@/database/books';
 import { ownChangeOf } from '@/database/outbox';
 import type { BooksState } from '@/database/state';
@@ -59,13 +66,30 @@ export function reviewItems({
   return [...conflicts, ...refusals];
 }
 
-/** The current copy of the item's record, if the books have one. */
-export async function copyInBooks(
-  books: Books,
-  { change }: ReviewItem,
-): Promise<OwnChange | undefined> {
+/** The current copy of the item's record, or null if the books have none. */
+export async function copyInBooks(books: Books, { change }: ReviewItem): Promise<OwnChange | null> {
   const record = change && (await books.read.get(change.type, change.record.id));
-  return record && changeOf(change.type, record);
+  return record ? changeOf(change.type, record) : null;
+}
+
+/** Why no kept copy can replace this one: it has been agreed with a partner, or its proposal closed. */
+export function lockOn(inBooks: OwnChange | null): 'linkedRecord' | 'stale' | undefined {
+  if (inBooks?.type !== 'document' || !isPartyDocument(inBooks.record)) return undefined;
+  if (isAgreed(inBooks.record)) return 'linkedRecord';
+  return isLinked(inBooks.record) && inBooks.record.deleted ? 'stale' : undefined;
+}
+
+/** Whom a refused call concerns, as far as the call or the books can tell. */
+export async function partyOf(
+  books: Books,
+  { request, expected }: QueuedCall,
+): Promise<Pick<Link, 'contactId' | 'partnerName' | 'partnerPhone'>> {
+  const { link } = books.state.getState();
+  const [, , linkId = ''] = request.path.split('/');
+  const carried = expected.flatMap(({ record }) => ('contactId' in record ? record : []));
+  return (
+    carried[0] ?? link.get(linkId) ?? (await books.read.get('proposal', request.subjectId)) ?? {}
+  );
 }
 
 /** Causes that a retry cannot fix: the same change would be refused again. */

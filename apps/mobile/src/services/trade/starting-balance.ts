@@ -2,10 +2,19 @@ import type { Paisa } from '@jorakhata/domain/money/amount';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { startingBalanceSchema } from '@jorakhata/domain/trade/answers';
 import { comparisonSchema, type LedgerComparison } from '@jorakhata/domain/trade/earlier-entries';
+import type { Link } from '@jorakhata/domain/trade/link';
+import type { BooksState } from '@/database/state';
 import { runAction } from '../action';
 import { parseReply } from '../api';
 import type { ShopSession } from '../shop-session';
 import { expectedProposal } from './waiting';
+
+/** This link, and the contact's earlier ones with the same partner. */
+export function linkIdsWithPartner(state: BooksState, { contactId, partnerPhone }: Link): string[] {
+  return [...state.link.values()]
+    .filter((link) => link.contactId === contactId && link.partnerPhone === partnerPhone)
+    .flatMap(({ id, status }) => (status === 'active' || status === 'ended' ? id : []));
+}
 
 /** Both books from before the link. The partner's is only on the server, so this needs a connection. */
 export async function compareEarlierEntries(

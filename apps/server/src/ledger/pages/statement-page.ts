@@ -1,3 +1,4 @@
+import { whatWaits } from '@jorakhata/domain/ledger/what-waits';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { toDigitsOf } from '@jorakhata/domain/text/language';
 import type { Statement, StatementLine } from '../statement';
@@ -12,6 +13,7 @@ export function statementPage(
 ): string {
   const { texts, money } = wording;
   const { balancePaisa, lines, pageCount } = statement;
+  const waits = whatWaits(wording.language, statement, statement.waiting);
   const list =
     lines.length === 0
       ? html`<p class="card">${texts.noEntries}</p>`
@@ -24,7 +26,8 @@ export function statementPage(
       <p class="headline">
         ${balanceLabel(wording, balancePaisa)} <b>${money(Math.abs(balancePaisa))}</b>
       </p>`,
-    main: html`${list} ${pageCount > 1 && pager(wording, statement, address)}`,
+    main: html`${waits && html`<p class="card">${waits}</p>`} ${list}
+    ${pageCount > 1 && pager(wording, statement, address)}`,
   });
 }
 

@@ -1,0 +1,111 @@
+import type { Instant } from '@jorakhata/domain/calendar';
+import type { OwnEarlierEntry } from '@jorakhata/domain/trade/earlier-entries';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { documents } from '../books/documents.table';
+import { isInLedgerOf, type UserContact } from '../books/party-documents';
+import type { Queries } from '../database/database';
+import { linksOf, type Pairing } from './link.store';
+import { type LinkRow, links } from './links.table';
+import { proposals } from './proposals.table';
+
+type Columns = Pick<
+  typeof documents.$inferSelect,
+  'id' | 'kind' | 'date' | 'occurredAt' | 'linkId' | 'mode' | 'source' | 'reversedById'
+>;
+
+interface EarlierRow extends Columns {
+  changePaisa: number;
+  totalPaisa: number;
+  wasSent: boolean;
+  isInBothBooks: boolean;
+  /** For a correction: whether the other book holds the version that it corrects. */
+  correctsSharedVersion: boolean | null;
+}
+
+/** A contact's documents that this link has not covered, those of an earlier link among them. */
+export function isEarlier(side: UserContact, linkId: string): SQL | undefined {
+  return and(
+    isInLedgerOf(side),
+    eq(documents.deleted, false),
+    sql`${documents.linkId} is distinct from ${linkId}`,
+  );
+}
+
+/** The caller's and the partner's entries from before the link. The partner's that can be taken in are marked. */
+export async function earlierLedgers(
+  queries: Queries,
+  { link, me, partner }: Pairing,
+): Promise<[own: OwnEarlierEntry[], partners: OwnEarlierEntry[]]> {
+  const ended = await linksOf(queries, me.userId, eq(links.status, 'ended'));
+  const firstUnlinkedAt = Math.min(
+    ...ended
+      .filter(({ inviterId, inviteeId }) => [inviterId, inviteeId].includes(partner.userId))
+      .map(({ updatedAt }) => updatedAt),
+  );
+  const own = await earlierRows(queries, link, me, partner);
+  const partners = await earlierRows(queries, link, partner, me);
+  return [
+    own,
+    partners.map((row) => {
+      const { id, totalPaisa, wasSent } = row;
+      const isOffered = canBeTakenIn(row, link, firstUnlinkedAt);
+      return isOffered ? { ...row, missed: { id, totalPaisa, wasSent } } : row;
+    }),
+  ];
+}
+
+function canBeTakenIn(row: EarlierRow, link: LinkRow, firstUnlinkedAt: Instant): boolean {
+  if (row.isInBothBooks || row.reversedById || row.kind === 'reversal') return false;
+  if (row.kind === 'correction') return row.correctsSharedVersion === true;
+  // Once a figure is agreed, an entry with no money has nothing left to add.
+  if (row.kind === 'entry')
+    return row.mode !== 'none' || (!link.isStartAgreed && row.source !== 'link');
+  // A bill paid in full is in no ledger, so it is a partner's business only since they were linked.
+  return row.changePaisa !== 0 || row.wasSent || row.occurredAt >= firstUnlinkedAt;
+}
+
+function earlierRows(
+  queries: Queries,
+  link: LinkRow,
+  side: UserContact,
+  other: UserContact,
+): Promise<EarlierRow[]> {
+  const { id, kind, date, occurredAt, mode, source, reversedById } = documents;
+  const [copy, original] = [alias(documents, 'copy'), alias(documents, 'original')] as const;
+  const isSharedVersion = and(
+    eq(original.linkState, 'accepted'),
+    eq(original.contactId, other.contactId),
+    sql`${original.correctedById}::text is not distinct from ${documents.before} ->> 'correctedById'`,
+  );
+  return queries
+    .select({
+      ...{ id, kind, date, occurredAt, mode, source, reversedById },
+      // Agreeing a figure put every earlier entry under this link.
+      linkId: link.isStartAgreed ? sql<null>`null` : documents.linkId,
+      changePaisa: sql`coalesce(${documents.ledgerPaisa}, 0)`.mapWith(Number),
+      totalPaisa: sql`coalesce(${documents.totalPaisa}, ${documents.amountPaisa})`.mapWith(Number),
+      wasSent: sql<boolean>`${proposals.id} is not null`,
+      isInBothBooks: sql<boolean>`${copy.id} is not null`,
+      correctsSharedVersion: sql<boolean | null>`${isSharedVersion}`,
+    })
+    .from(documents)
+    .leftJoin(
+      proposals,
+      and(
+        eq(proposals.id, id),
+        eq(proposals.authorId, side.userId),
+        eq(proposals.receiverId, other.userId),
+      ),
+    )
+    .leftJoin(copy, and(eq(copy.ownerId, other.userId), eq(copy.id, id), eq(copy.deleted, false)))
+    .leftJoin(
+      original,
+      and(eq(original.ownerId, other.userId), eq(original.id, documents.correctsId)),
+    )
+    .where(
+      link.isStartAgreed
+        ? and(isInLedgerOf(side), eq(documents.deleted, false), eq(documents.linkState, 'frozen'))
+        : isEarlier(side, link.id),
+    );
+}

@@ -1,0 +1,75 @@
+import { shiftDay } from '@jorakhata/domain/calendar';
+import { enter } from '../test/support/phones';
+import { parted, TRUTH } from '../test/trade/relinked';
+import { type Handset, starting } from './support/handset';
+import { expectSynced, LOOKS, newShop, test } from './support/test';
+
+async function takeIn(app: Handset, amount: number, shot?: string) {
+  await app.tap(new RegExp(`${app.money(amount)}$`));
+  await app.sees(app.t('trade.missed.ifAdded'));
+  if (shot) await app.shot(shot);
+  await app.tap(app.t('trade.missed.add'));
+  await app.sees(app.t('trade.missed.added'));
+  await app.back();
+}
+
+for (const look of LOOKS) {
+  test(`after linking again, each side takes in what it missed (${look.language})`, async ({
+    open,
+  }) => {
+    const { shop, supplier, supplierId, shopId, link, agreeOn, figures } = await parted({
+      shop: newShop,
+    });
+    const linkId = await link();
+    const seller = await open(supplier, { ...look, path: `/contact/${shopId}` });
+    const { t, money } = seller;
+
+    await seller.seesFigure(starting(`${t('trade.matching.part.agreed')} ${money(6800)}`));
+    await seller.find('heading', t('trade.matching.part.agreed')).waitFor();
+    await seller.shot('relinked-ledger');
+    await seller.tap(starting(t('trade.matching.start.banner')));
+    await seller.sees(t('trade.missed.tapToAdd'));
+    await seller.shot('relinked-comparison');
+    await takeIn(seller, 1000, 'missed-payment');
+    await seller.seesFigure(starting(`${t('trade.matching.yourBook')} ${money(9200)}`));
+
+    await agreeOn(linkId, 7500);
+    await seller.sees(t('trade.matching.start.agreed'));
+    await takeIn(seller, 1700);
+    await seller.back();
+    await seller.seesFigure(`${t('ledger.youWillGet')} ${money(7500)}`);
+
+    const buyer = await open(shop, { ...look, path: `/contact/${supplierId}` });
+    await buyer.tap(starting(t('trade.missed.count', { count: 1 })));
+    await buyer.sees(t('trade.missed.tapToAdd'));
+    await buyer.shot('missed-after-agreeing');
+    await takeIn(buyer, 3400, 'missed-sale');
+    await buyer.back();
+    await buyer.seesFigure(`${t('ledger.youWillGive')} ${money(7500)}`);
+    await buyer.misses(t('trade.missed.count', { count: 1 }));
+
+    await shop.sync.once();
+    await expectSynced(supplier, figures).toEqual(TRUTH);
+  });
+
+  test(`a payment written on another day is pointed out, and left out (${look.language})`, async ({
+    open,
+  }) => {
+    const { supplier, shopId, link, agreeOn } = await parted({ shop: newShop });
+    const date = shiftDay(supplier.clock.today(), -10);
+    await enter(supplier, shopId, 'got', 1000, { mode: 'cash', date });
+    await agreeOn(await link(), 7500);
+    const app = await open(supplier, { ...look, path: `/contact/${shopId}` });
+    const { t, money } = app;
+
+    await app.tap(starting(t('trade.missed.count', { count: 2 })));
+    await app.sees(t('trade.missed.tapToAdd'));
+    await app.tap(new RegExp(`${money(1000)}$`));
+    await app.sees(t('trade.missed.lookalike'));
+    await app.shot('missed-lookalike');
+    await app.tap(t('trade.missed.same'));
+    await app.sees(t('trade.missed.tapToAdd'));
+    await app.back();
+    await app.sees(t('trade.missed.count', { count: 1 }));
+  });
+}

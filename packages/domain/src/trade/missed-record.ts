@@ -1,0 +1,140 @@
+import { z } from 'zod';
+import { amountLine } from '../counter/line';
+import { MAX_ITEMS } from '../documents/base';
+import { isBill, type PartyDocument } from '../documents/document';
+import { balanceChangeOf, paymentReceivedIn } from '../effects/ledger-entry';
+import { id, paisa, signedPaisa } from '../fields/stored';
+import type { Paisa } from '../money/amount';
+import { sumOf } from '../money/arithmetic';
+import type { Language } from '../text/language';
+import { acceptanceSchema } from './answers';
+import type { CorrectedDocument } from './corrections';
+import { termsOf } from './disclosure';
+import { itemKeyOf } from './mapping';
+import {
+  type BillTerms,
+  type CorrectionTerms,
+  isBillTerms,
+  isReturnTerms,
+  type ReturnTerms,
+  type Terms,
+  termsSchema,
+  termsTotal,
+  type TradeLine,
+} from './terms';
+
+/** A record from before the link that only the partner has. */
+export const missedRecordSchema = z.object({
+  id,
+  terms: termsSchema,
+  wasSent: z.boolean(),
+  /** The user's own records that may be the same event, on another day or in another form. */
+  lookalikeIds: z.array(id).max(MAX_ITEMS),
+});
+
+/** Adds a missed record to one's books. It repeats what the user saw, in case that has changed. */
+export const takeInSchema = missedRecordSchema.pick({ lookalikeIds: true }).extend({
+  totalPaisa: paisa,
+  changePaisa: signedPaisa,
+  matches: acceptanceSchema.shape.matches,
+});
+
+export type MissedRecord = z.infer<typeof missedRecordSchema>;
+export type TakeIn = z.infer<typeof takeInSchema>;
+
+export function isAsSeen({ terms, lookalikeIds }: MissedRecord, seen: TakeIn): boolean {
+  const { totalPaisa, changePaisa } = amountsOf(terms);
+  return (
+    totalPaisa === seen.totalPaisa &&
+    changePaisa === seen.changePaisa &&
+    lookalikeIds.every((each) => seen.lookalikeIds.includes(each))
+  );
+}
+
+/** Signed as in the partner's books. */
+export function amountsOf(terms: Terms): Pick<TakeIn, 'totalPaisa' | 'changePaisa'> {
+  const changePaisa = terms.kind === 'startingBalance' ? 0 : balanceChangeOf(terms);
+  return { totalPaisa: termsTotal(terms), changePaisa };
+}
+
+/** Whether a record of the user's shares its goods, its money or its net amount with the partner's. */
+export function looksAlike(own: PartyDocument, partners: PartyDocument): boolean {
+  const amounts = signedAmountsOf(own);
+  return signedAmountsOf(partners).some((amount) => amounts.includes(-amount));
+}
+
+/** What its goods, its money and both together add to the balance. Zeros are left out. */
+export function signedAmountsOf(document: PartyDocument): Paisa[] {
+  const [changePaisa, receivedPaisa] = [balanceChangeOf(document), paymentReceivedIn(document)];
+  return [changePaisa + receivedPaisa, -receivedPaisa, changePaisa].filter((each) => each !== 0);
+}
+
+const UNNAMED_GOODS: Record<Language, string> = { en: 'Goods', bn: 'মাল' };
+const NO_RECEIPT_NO = '–';
+
+/**
+ * What a partner is told of a record that they missed: its date and money as they now stand. Its
+ * note, its reference and its goods are only those of `sent`, the terms that once went to them.
+ */
+export function missedTermsOf(
+  document: PartyDocument,
+  corrected: CorrectedDocument,
+  sent: Terms | undefined,
+  language: Language,
+): Terms {
+  const terms = {
+    ...termsOf(document, new Map(), [], corrected),
+    note: sent?.note,
+    reference: sent?.reference,
+  };
+  const name = UNNAMED_GOODS[language];
+
+  if (terms.kind === 'correction') {
+    const [before, after] = [withoutGoods(terms.before, name), withoutGoods(terms.after, name)];
+    return sent ?? { ...terms, before, after, hasOwnLines: true };
+  }
+  if (isReturnTerms(terms)) return withReturnedGoodsOf(terms, sent, name);
+  if (!isBillTerms(terms) || !isBill(document)) return terms;
+  if (!sent || !isBillTerms(sent)) return withoutGoods(terms, name);
+
+  const sentLines = new Map(sent.items.map((line) => [line.itemKey ?? line.name, line]));
+  const items = terms.items.map((line, index): TradeLine => {
+    const item = document.items[index];
+    const key = item?.productId ? itemKeyOf(item.productId, item.unit, item.factor) : line.name;
+    const known = sentLines.get(key);
+    if (!known) return unnamedLine(name, line.totalPaisa);
+    return { ...known, ...line, name: known.name, receiverKey: known.receiverKey };
+  });
+  return { ...terms, receiptNo: sent.receiptNo, items };
+}
+
+function unnamedLine(name: string, totalPaisa: Paisa): TradeLine {
+  const { unit, qty, unitPricePaisa } = amountLine(name, totalPaisa);
+  return { name, unit, qty, unitPricePaisa, totalPaisa };
+}
+
+function withoutGoods(version: CorrectionTerms['after'], name: string): CorrectionTerms['after'] {
+  if (version.kind === 'entry') return { ...version, reference: undefined };
+  const bare: Partial<BillTerms> = {
+    reference: undefined,
+    receiptNo: NO_RECEIPT_NO,
+    items: [unnamedLine(name, version.totalPaisa)],
+    discountPaisa: 0,
+  };
+  return { ...version, ...bare };
+}
+
+function withReturnedGoodsOf(
+  terms: ReturnTerms,
+  sent: Terms | undefined,
+  name: string,
+): ReturnTerms {
+  const sentPlaces = sent && isReturnTerms(sent) ? sent.items.map((item) => item.itemIndex) : [];
+  const items = terms.items.filter(({ itemIndex }) => sentPlaces.includes(itemIndex));
+  if (items.length === terms.items.length) return terms;
+
+  const totalPaisa = terms.totalPaisa - sumOf(items, (item) => item.totalPaisa);
+  const { unit, qty } = amountLine(name, totalPaisa);
+  const rest = { itemIndex: MAX_ITEMS, name, unit, qty, totalPaisa, reason: 'returned' } as const;
+  return { ...terms, items: [...items, rest] };
+}

@@ -1,0 +1,67 @@
+import { whatWaits } from '@jorakhata/domain/ledger/what-waits';
+import { expect, test } from 'vitest';
+import { saveProfile } from '@/services/account/profile';
+import { planCollectionAlerts } from '@/services/ledger/collection-alerts';
+import { changeContact } from '@/services/ledger/contacts';
+import { acceptProposal, rejectProposal } from '@/services/trade/answers';
+import { unlink } from '@/services/trade/invitations';
+import { localLinkFigures } from '@/services/trade/match-checks';
+import { openMarket } from '../support/market';
+import { enter, refusalCodes, stateOf, syncAll, taka } from '../support/phones';
+import { agree, proposalOn, waiting } from '../support/proposals';
+import { record } from './bills';
+import { partners } from './pair';
+
+const market = openMarket();
+
+test('what waits is named from the contact’s side, with the balance that it would leave', async () => {
+  const { shop, supplier, shopId, linkId, purchase, sync } = await partners(market);
+  const said = (phone, language) =>
+    whatWaits(language, localLinkFigures(stateOf(phone), linkId), waiting(phone));
+  await agree(shop, supplier, await record(shop, purchase()));
+  expect(said(supplier, 'en')).toBeUndefined();
+
+  await enter(supplier, shopId, 'got', 5000, { mode: 'cash' });
+  await changeContact(supplier, shopId, { collectionDate: '2099-01-01' });
+  await sync();
+  expect(said(supplier, 'en')).toBe(
+    'Waiting to be accepted, and not counted yet: you paid ৳5,000.00. If accepted, your due is ৳1,800.00.',
+  );
+  expect(said(shop, 'bn')).toMatch(/আপনি পেয়েছেন ৳৫,০০০.০০। মেনে নিলে আপনি পাবেন ৳১,৮০০.০০।$/);
+  expect(planCollectionAlerts(supplier).upcoming).toMatchObject([{ leftPaisa: taka(1800) }]);
+
+  for (const amount of [300, 400, 500, 600]) await enter(supplier, shopId, 'got', amount);
+  await sync();
+  expect(said(supplier, 'en')).toMatch(/, and 2 more\. If accepted, nothing is due\.$/);
+});
+
+test('an ex-partner cannot read a name that was changed after the unlink', async () => {
+  const { shop, supplier, linkId, sync } = await partners(market);
+  await unlink(shop, linkId);
+  await sync();
+  await saveProfile(shop, { businessName: 'Notun Store' });
+  await saveProfile(supplier, { businessName: 'Notun Traders' });
+  await sync();
+  const restored = async (phone) => (await market.call(phone, 'GET', '/sync/pull?since=0')).text;
+  expect(await restored(shop)).not.toContain('Notun Traders');
+  expect(await restored(supplier)).not.toContain('Notun Store');
+});
+
+test.each([
+  ['accepts it', acceptProposal, false],
+  ['rejects it', rejectProposal, false],
+  ['accepts it on another phone', acceptProposal, true],
+])('a refused acceptance leaves review once the user %s', async (_, answer, isElsewhere) => {
+  const { shop, supplier, supplierId, sync } = await partners(market);
+  const id = await enter(shop, supplierId, 'gave', 500);
+  await sync();
+  await acceptProposal(supplier, await proposalOn(supplier, id));
+  await enter(shop, supplierId, 'gave', 600, { id });
+  await sync();
+  expect(refusalCodes(supplier)).toEqual(['stale']);
+
+  const phone = isElsewhere ? await market.phoneOf(supplier) : supplier;
+  await answer(phone, await proposalOn(phone, id));
+  await syncAll(phone, supplier);
+  expect(refusalCodes(supplier)).toEqual([]);
+});
