@@ -53,6 +53,7 @@ export function HomeScreen(): ReactNode {
   const contacts = useContactList(useDeferredValue(query), useDeferredValue(filter), order);
   const { getPaisa, givePaisa } = useDueTotals();
   const hasContacts = useBooks((state) => state.contact.size > 0);
+  const isDamaged = useBooks((state) => state.isDamaged);
   const hasArchived = useBooks((state) =>
     [...state.contact.values()].some(({ archived }) => archived),
   );
@@ -143,11 +144,13 @@ export function HomeScreen(): ReactNode {
               }}
             />
           ) : (
-            <Placeholder
-              icon="people-outline"
-              title={t('ledger.empty.title')}
-              body={t('ledger.empty.body')}
-            />
+            !isDamaged && (
+              <Placeholder
+                icon="people-outline"
+                title={t('ledger.empty.title')}
+                body={t('ledger.empty.body')}
+              />
+            )
           )
         }
       />
