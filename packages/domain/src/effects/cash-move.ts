@@ -4,7 +4,6 @@ import type { BookDocument } from '../documents/document';
 import type { Entry } from '../documents/entry';
 import type { GoodsReturn } from '../documents/goods-return';
 import { paidByMode, paymentIn } from '../documents/payment';
-import { signedAmount } from '../ledger/direction';
 import { MONEY_MODES, type MoneyMode, type Paisa } from '../money/amount';
 import { sumOf } from '../money/arithmetic';
 import { directionOf } from './ledger-entry';
@@ -49,10 +48,9 @@ export function cashMovesOf(document: BookDocument): CashMove[] {
 
 function paymentMoves(kind: CashMove['kind'], document: Bill | GoodsReturn | Entry): CashMove[] {
   const paid = paidByMode(paymentIn(document));
-  const direction = directionOf(document);
-  return MONEY_MODES.flatMap((mode) =>
-    move(kind, mode, signedAmount({ direction, amountPaisa: paid[mode] })),
-  );
+  // An entry's direction is its money's. Goods are paid for in the other direction.
+  const isComingIn = directionOf(document) === (document.kind === 'entry' ? 'got' : 'gave');
+  return MONEY_MODES.flatMap((mode) => move(kind, mode, isComingIn ? paid[mode] : -paid[mode]));
 }
 
 function differenceMoves({ before, after }: Correction): CashMove[] {
