@@ -20,6 +20,7 @@ import type { LocalRecord, QueuedRequest } from '@/database/tables';
 import type { Transaction } from '@/database/transaction';
 import { withReceiptNo } from './counter/receipt-numbers';
 import type { ShopSession } from './shop-session';
+import { withLineDates } from './stock/line-dates';
 import { type EditOrigin, type OpenedDocument, queueDocument, queueEdit } from './sync/queue-edits';
 import { queuePhotos } from './sync/queue-photos';
 import { linkForSave, proposalCallOf } from './trade/proposal-call';
@@ -97,11 +98,12 @@ export class Action {
       updatedAt: this.editTime(previous),
     };
     const numbered = await withReceiptNo(this, input, previous);
-    const document = documentSchema.parse({
+    const parsed = documentSchema.parse({
       ...numbered,
       deleted: input.deleted ?? false,
       ...times,
     });
+    const document = await withLineDates(this, parsed, previous);
     if (!isPartyDocument(document)) return queueDocument(this, document, opened);
     if (previous && isPartyDocument(previous) && isLinked(previous))
       return this.changeProposal(previous, document, opened);

@@ -73,9 +73,9 @@ function losersOf(
 }
 
 function isLiveReturn(document: BookDocument): document is GoodsReturn & { deleted: false } {
-  return isReturn(document) && !isUndone(document);
+  return isReturn(document) && document.correctsId !== undefined && !isUndone(document);
 }
 
 function billIdOf(document: BookDocument): string {
-  return isReturn(document) ? document.correctsId : document.id;
+  return (isReturn(document) && document.correctsId) || document.id;
 }

@@ -1,6 +1,7 @@
 import { isPartyDocument, type PartyDocument } from '@jorakhata/domain/documents/document';
 import { Refusal, type RefusalCode } from '@jorakhata/domain/sync/refusal';
 import { receiverProblem, sharedBill } from '@jorakhata/domain/trade/acceptance-problem';
+import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import {
   type CorrectedDocument,
   correctedId,
@@ -8,7 +9,11 @@ import {
   NO_ORIGINAL,
 } from '@jorakhata/domain/trade/corrections';
 import type { ReceiverPlacement } from '@jorakhata/domain/trade/mirror';
-import { mirrorReturn, mirrorReversal } from '@jorakhata/domain/trade/mirror-correction';
+import {
+  mirrorReturn,
+  mirrorReturnWithoutBill,
+  mirrorReversal,
+} from '@jorakhata/domain/trade/mirror-correction';
 import type { ReturnTerms, ReversalTerms } from '@jorakhata/domain/trade/terms';
 import { eq, or } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
@@ -62,11 +67,18 @@ export async function mirrorCorrection(
   transaction: BooksTransaction,
   sides: MirrorContext,
   terms: ReturnTerms | ReversalTerms,
+  matches: readonly LineMatch[],
 ): Promise<PartyDocument> {
   const { queries } = transaction;
   const { authorId, authors, receiver, placement } = sides;
+  const { correctsId = '' } = terms;
+  if (terms.kind !== 'reversal' && !correctsId) {
+    const products = await requireProducts(queries, receiver.userId, matches);
+    return mirrorReturnWithoutBill(terms, { matches, products }, placement);
+  }
+
   const author = await checkCorrection(queries, authorId, authors);
-  const receivers = await findWithCorrections(queries, receiver.userId, terms.correctsId);
+  const receivers = await findWithCorrections(queries, receiver.userId, correctsId);
   refuseFor(receiverProblem(terms, receiver.contactId, receivers));
 
   if (terms.kind === 'reversal') {

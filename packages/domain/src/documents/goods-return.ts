@@ -10,7 +10,7 @@ import { checkPayment, paymentFields } from './payment';
 export const RETURN_REASONS = ['returned', 'short', 'damaged'] as const;
 
 export const returnItemSchema = z.object({
-  /** The position of the line in the original bill. */
+  /** The position of the line in the original bill. Without a bill, its own position. */
   itemIndex: z.int().min(0).max(MAX_ITEMS),
   productId: id.optional(),
   name,
@@ -24,9 +24,10 @@ export const returnItemSchema = z.object({
 export const goodsReturnSchema = partyDocumentBase
   .extend({
     kind: z.enum(['saleReturn', 'purchaseReturn']),
-    correctsId: id,
+    /** Absent, with `deliveredAt`, when goods are returned without their bill. */
+    correctsId: id.optional(),
     /** The original's event time, which goods that never came are taken off at. */
-    deliveredAt: instant,
+    deliveredAt: instant.optional(),
     items: z.array(returnItemSchema).min(1).max(MAX_ITEMS),
     totalPaisa: paisa,
     ...paymentFields,

@@ -59,12 +59,14 @@ function billMoves(bill: Bill): StockMove[] {
 }
 
 function returnMoves(goodsReturn: GoodsReturn): StockMove[] {
-  const { kind, correctsId, deliveredAt } = goodsReturn;
+  const { kind, correctsId, deliveredAt = goodsReturn.occurredAt } = goodsReturn;
   return goodsReturn.items.flatMap((item, index) => {
     if (item.productId === undefined || item.qty === 0) return [];
-    const delivery = { id: moveId(correctsId, item.itemIndex), occurredAt: deliveredAt };
+    const delivery = correctsId
+      ? { id: moveId(correctsId, item.itemIndex), occurredAt: deliveredAt }
+      : undefined;
     const move = moveOf(goodsReturn, index, item.productId, returnChange(kind, item, delivery));
-    if (item.reason !== 'short') return move;
+    if (!delivery || item.reason !== 'short') return move;
     // Date short goods just after their bill, or they would come off a later count a second time.
     return { ...move, id: shortMoveId(delivery.id, move.id), occurredAt: deliveredAt };
   });
@@ -73,7 +75,7 @@ function returnMoves(goodsReturn: GoodsReturn): StockMove[] {
 function returnChange(
   kind: GoodsReturn['kind'],
   { qty, totalPaisa, reason }: ReturnItem,
-  delivery: Pick<StockMove, 'id' | 'occurredAt'>,
+  delivery: Pick<StockMove, 'id' | 'occurredAt'> | undefined,
 ): StockChange {
   if (kind === 'purchaseReturn') return { kind, qty: -qty, totalPaisa };
   const goods = reason === 'damaged' ? { qty: 0, damagedQty: qty } : { qty };

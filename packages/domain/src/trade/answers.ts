@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_ITEMS } from '../documents/base';
 import { partyDocumentSchema } from '../documents/document';
+import { lineExpirySchema } from '../documents/expiry';
 import {
   day,
   id,
@@ -12,11 +13,12 @@ import {
   signedPaisa,
 } from '../fields/stored';
 
-/** The receiver's own product for one line of a trade. It never reaches the author. */
+/** The receiver's own product for one line of a trade. Only a seller's dates reach the author. */
 const matchSchema = z.object({
   itemIndex: z.int().min(0).max(MAX_ITEMS),
   productId: id,
   factor: positiveQuantity,
+  ...lineExpirySchema.shape,
 });
 
 /** An answer names the revision that the user saw, so that it cannot apply to a newer one. */

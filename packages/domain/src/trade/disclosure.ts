@@ -1,7 +1,9 @@
 import { type Bill, type BillItem, netTotals } from '../documents/bill';
 import type { Correction, EntryOrBill } from '../documents/correction';
 import { isBill, type PartyDocument } from '../documents/document';
+import { expiryDatesOf } from '../documents/expiry';
 import { paymentOf } from '../documents/payment';
+import { ONE } from '../money/quantity';
 import type { Product } from '../stock/product';
 import { type CorrectedDocument, isCorrectable, leftToReturn, NO_ORIGINAL } from './corrections';
 import { itemKeyOf, type Mapping, parseItemKey } from './mapping';
@@ -15,6 +17,7 @@ import type {
 } from './terms';
 
 type Products = ReadonlyMap<string, Product>;
+type Goods = Pick<BillItem, 'productId' | 'unit' | 'factor'>;
 
 /**
  * What a partner is told of a document. Every field is picked by name, so that
@@ -43,9 +46,11 @@ export function termsOf(
     case 'saleReturn':
     case 'purchaseReturn': {
       const { kind, correctsId, totalPaisa } = document;
+      const theirs = mappingByProduct(mappings);
       const items = document.items.map((item) => {
         const { itemIndex, name, unit, qty, reason } = item;
-        return { itemIndex, name, unit, qty, reason, totalPaisa: item.totalPaisa };
+        const goods = !correctsId && goodsOf({ ...item, factor: ONE }, products, theirs);
+        return { itemIndex, name, unit, qty, reason, totalPaisa: item.totalPaisa, ...goods };
       });
       const billed = corrected && billedIn(corrected);
       return { kind, ...event, correctsId, items, billed, totalPaisa, ...paymentOf(document) };
@@ -114,8 +119,9 @@ export function billTermsOf(
   const { kind, receiptNo, discountPaisa, totalPaisa } = bill;
   const theirs = mappingByProduct(mappings);
   const items = bill.items.map((item) => ({
-    ...tradeLineOf(item, products.get(item.productId ?? '')),
-    receiverKey: receiverKeyOf(item, theirs.get(item.productId)),
+    ...memoLineOf(item),
+    ...goodsOf(item, products, theirs),
+    ...(kind === 'sale' && expiryDatesOf(item)),
   }));
   return {
     kind,
@@ -144,10 +150,7 @@ function mappingByProduct(
 }
 
 /** A mapping read backwards: the partner's product, and how much of it the line's unit holds. */
-function receiverKeyOf(
-  { unit, factor }: BillItem,
-  mapping: Mapping | undefined,
-): string | undefined {
+function receiverKeyOf({ unit, factor }: Goods, mapping: Mapping | undefined): string | undefined {
   const theirs = parseItemKey(mapping?.partnerItem ?? '');
   if (!mapping || !theirs.factor) return undefined;
   const theirFactor = (factor * theirs.factor) / mapping.factor;
@@ -156,13 +159,22 @@ function receiverKeyOf(
     : undefined;
 }
 
-function tradeLineOf(item: BillItem, product: Product | undefined): TradeLine {
+function memoLineOf(item: BillItem): TradeLine {
   const { name, unit, qty, freeQty, freeUnit, freePerUnit, unitPricePaisa, totalPaisa } = item;
-  const line = { name, unit, qty, freeQty, freeUnit, freePerUnit, unitPricePaisa, totalPaisa };
-  if (!product) return line;
+  return { name, unit, qty, freeQty, freeUnit, freePerUnit, unitPricePaisa, totalPaisa };
+}
+
+/** What a partner needs to find their own product for a line. */
+function goodsOf(
+  item: Goods,
+  products: Products,
+  theirs: ReturnType<typeof mappingByProduct>,
+): Partial<TradeLine> {
+  const product = products.get(item.productId ?? '');
+  if (!product) return {};
   return {
-    ...line,
-    itemKey: itemKeyOf(product.id, unit, item.factor),
+    itemKey: itemKeyOf(product.id, item.unit, item.factor),
+    receiverKey: receiverKeyOf(item, theirs.get(product.id)),
     baseUnit: product.unit,
     factor: item.factor,
     barcode: product.barcodes[0],

@@ -6,7 +6,7 @@ import type { LineMatch } from './answers';
 import { askingPrice } from './catalog';
 import { matchesFor, type ProductsAndMappings } from './matches';
 import type { Proposal } from './proposal';
-import { isBillTerms, type Terms } from './terms';
+import { isBillTerms, matchableLines, type Terms } from './terms';
 
 export interface Inventory extends ProductsAndMappings {
   stock: ReadonlyMap<string, StockLevel>;
@@ -36,9 +36,13 @@ export function checkLines(
   matches: readonly LineMatch[],
   reserved?: ReservedStock,
 ): LineCheck[] {
-  if (!isBillTerms(terms)) return [];
-  const isSelling = terms.kind !== 'sale';
   const byLine = new Map(matches.map((match) => [match.itemIndex, match]));
+  if (!isBillTerms(terms))
+    return matchableLines(terms).map((_, index) => ({
+      match: byLine.get(index),
+      isPriceOff: false,
+    }));
+  const isSelling = terms.kind !== 'sale';
   const taken = new Map<string, Quantity>();
 
   return terms.items.map((line, index) => {

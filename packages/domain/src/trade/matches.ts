@@ -7,8 +7,8 @@ import type { Product } from '../stock/product';
 import type { LineMatch } from './answers';
 import { type Mapping, mappingsByContact, type MatchTarget, parseItemKey } from './mapping';
 import type { Proposal } from './proposal';
-import { type OwnGoods, recogniseGoods } from './recognition';
-import { isBillTerms, rightTermsOf, type TradeLine } from './terms';
+import { type OwnGoods, type PartnerGoods, recogniseGoods } from './recognition';
+import { matchableLines, rightTermsOf, type TradeLine } from './terms';
 
 /** A user's products, and their mappings of every partner's goods. */
 export interface ProductsAndMappings {
@@ -31,10 +31,9 @@ export function matchesFor(
   chosen: readonly LineMatch[] = [],
 ): LineMatch[] {
   const terms = rightTermsOf(proposal.terms);
-  if (!isBillTerms(terms)) return [];
   const own = ownGoodsOf(goods, proposal.contactId);
   const targetOf = terms.kind === 'order' ? orderedTarget : recogniseGoods;
-  return terms.items.flatMap((line, itemIndex) => {
+  return matchableLines(terms).flatMap((line, itemIndex) => {
     const target = chosen.find((match) => match.itemIndex === itemIndex) ?? targetOf(line, own);
     return target ? { itemIndex, productId: target.productId, factor: target.factor } : [];
   });
@@ -42,7 +41,7 @@ export function matchesFor(
 
 /** An order names the supplier's own products. */
 function orderedTarget(
-  { itemKey = '', factor = ONE }: TradeLine,
+  { itemKey = '', factor = ONE }: PartnerGoods,
   own: OwnGoods,
 ): MatchTarget | undefined {
   const { productId } = parseItemKey(itemKey);

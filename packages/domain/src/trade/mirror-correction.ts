@@ -1,4 +1,5 @@
 import { MAX_ITEMS } from '../documents/base';
+import { baseQtyOf } from '../documents/bill';
 import { type BookDocument, isBill } from '../documents/document';
 import type { Reversal } from '../documents/entry';
 import { type GoodsReturn, type ReturnItem } from '../documents/goods-return';
@@ -6,6 +7,7 @@ import { paymentOf } from '../documents/payment';
 import { oppositeDirection } from '../ledger/direction';
 import { scale } from '../money/arithmetic';
 import type { Product } from '../stock/product';
+import type { LineMatch } from './answers';
 import { type CorrectedDocument, leftToReturn } from './corrections';
 import { pairByTotal } from './line-places';
 import { receiverFieldsOf, type ReceiverPlacement } from './mirror';
@@ -59,12 +61,43 @@ export function mirrorReturn(
     return { ...item, itemIndex, productId: line.productId, unit, qty };
   });
 
-  const { correctsId, totalPaisa } = terms;
+  const deliveredAt = original?.occurredAt ?? terms.occurredAt;
+  return { ...withItems(terms, items, placement), correctsId: terms.correctsId, deliveredAt };
+}
+
+/** The receiver's side of a return without a bill. A line that they did not match moves no stock. */
+export function mirrorReturnWithoutBill(
+  terms: ReturnTerms,
+  { matches, products }: { matches: readonly LineMatch[]; products: ReadonlyMap<string, Product> },
+  placement: ReceiverPlacement,
+): GoodsReturn {
+  const byLine = new Map(matches.map((match) => [match.itemIndex, match]));
+  const items = terms.items.map(
+    ({ name, unit, qty, totalPaisa, reason }, itemIndex): ReturnItem => {
+      const item = { itemIndex, name, unit, qty, totalPaisa, reason };
+      const match = byLine.get(itemIndex);
+      const product = match && products.get(match.productId);
+      if (!product) return item;
+      return {
+        ...item,
+        productId: product.id,
+        unit: product.unit,
+        qty: baseQtyOf({ ...match, qty }),
+      };
+    },
+  );
+  return withItems(terms, items, placement);
+}
+
+function withItems(
+  terms: ReturnTerms,
+  items: ReturnItem[],
+  placement: ReceiverPlacement,
+): GoodsReturn {
+  const { totalPaisa } = terms;
   return {
     ...receiverFieldsOf(terms, placement),
     kind: terms.kind === 'saleReturn' ? 'purchaseReturn' : 'saleReturn',
-    correctsId,
-    deliveredAt: original?.occurredAt ?? terms.occurredAt,
     items,
     totalPaisa,
     ...paymentOf(terms),

@@ -1,6 +1,8 @@
 import type { Instant } from '../calendar';
 import type { Bill, BillItem } from '../documents/bill';
+import type { PartyDocument } from '../documents/document';
 import type { Entry } from '../documents/entry';
+import { expiryDatesOf } from '../documents/expiry';
 import { paymentOf } from '../documents/payment';
 import { oppositeDirection } from '../ledger/direction';
 import { ONE } from '../money/quantity';
@@ -77,5 +79,20 @@ export function mirrorItem(line: TradeLine, match: LineMatch | undefined): BillI
     productId: match?.productId,
     factor: match?.factor ?? ONE,
     partnerItem: itemKey,
+    shelfLifeDays: match?.shelfLifeDays,
+    ...expiryDatesOf(match),
   };
+}
+
+/** A buyer's purchase or order takes the dates that its supplier accepts with, where it has none. */
+export function withSellersDates(
+  document: PartyDocument,
+  matches: readonly LineMatch[],
+): PartyDocument {
+  if (document.kind !== 'purchase') return document;
+  const byLine = new Map(matches.map((match) => [match.itemIndex, match]));
+  const items = document.items.map((item, index) =>
+    item.expiresOn ? item : { ...item, ...expiryDatesOf(byLine.get(index)) },
+  );
+  return { ...document, items };
 }

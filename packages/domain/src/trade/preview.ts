@@ -10,7 +10,7 @@ import { type CorrectedDocument, NO_ORIGINAL } from './corrections';
 import type { ProposalView } from './duplicates';
 import type { LinkFigures } from './match-check';
 import { mirrorBill, mirrorEntry, PREVIEW_PLACEMENT } from './mirror';
-import { mirrorReturn } from './mirror-correction';
+import { mirrorReturn, mirrorReturnWithoutBill } from './mirror-correction';
 import { receiveCorrection } from './received-correction';
 import type { Rewrite } from './right-version';
 import type { ReturnTerms, Terms } from './terms';
@@ -71,6 +71,8 @@ export function previewDocuments(terms: Terms, books: ReceiversBooks): PreviewDo
     }
     case 'saleReturn':
     case 'purchaseReturn': {
+      if (!terms.correctsId)
+        return [{ document: mirrorReturnWithoutBill(terms, books, PREVIEW_PLACEMENT), sign: 1 }];
       const receiver = corrected ?? NO_ORIGINAL;
       const sides = { author: authorsBill(terms, receiver), receiver, receiverProducts: products };
       return [{ document: mirrorReturn(terms, sides, PREVIEW_PLACEMENT), sign: 1 }];

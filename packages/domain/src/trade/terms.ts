@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_ITEMS } from '../documents/base';
 import { memoLineSchema } from '../documents/bill';
+import { lineExpirySchema } from '../documents/expiry';
 import { returnItemSchema } from '../documents/goods-return';
 import { paymentFields } from '../documents/payment';
 import { directionOf } from '../effects/ledger-entry';
@@ -26,9 +27,8 @@ const event = z.object({
   reference: label.optional(),
 });
 
-const tradeLineSchema = memoLineSchema.extend({
-  /** In an edit request, 0 asks for the line to be dropped. */
-  qty: quantity,
+/** What lets the receiver find their own product for a line. */
+const goodsFields = {
   /** Names the goods: the supplier's on an order, and otherwise the author's. */
   itemKey: name.optional(),
   /** The receiver's own item, where the author has mapped their goods to it. */
@@ -37,6 +37,13 @@ const tradeLineSchema = memoLineSchema.extend({
   baseUnit: label.optional(),
   factor: positiveQuantity.optional(),
   barcode: label.optional(),
+};
+
+const tradeLineSchema = memoLineSchema.extend({
+  /** In an edit request, 0 asks for the line to be dropped. */
+  qty: quantity,
+  ...goodsFields,
+  ...lineExpirySchema.omit({ shelfLifeDays: true }).shape,
 });
 
 const billTermsSchema = event.extend({
@@ -66,8 +73,9 @@ const billedSchema = z.object({
 
 const returnTermsSchema = event.extend({
   kind: z.enum(['saleReturn', 'purchaseReturn']),
-  correctsId: id,
-  items: z.array(returnItemSchema.omit({ productId: true })).max(MAX_ITEMS),
+  /** Absent on a return without a bill, whose lines name their goods instead. */
+  correctsId: id.optional(),
+  items: z.array(returnItemSchema.omit({ productId: true }).extend(goodsFields)).max(MAX_ITEMS),
   /** Filled in by the server. */
   billed: billedSchema.optional(),
   totalPaisa: paisa,
@@ -128,6 +136,13 @@ export function isBillTerms(terms: Terms): terms is BillTerms {
 
 export function isReturnTerms(terms: Terms): terms is ReturnTerms {
   return terms.kind === 'saleReturn' || terms.kind === 'purchaseReturn';
+}
+
+/** The lines that their receiver matches to products. A return with a bill follows that bill's matches. */
+export function matchableLines(
+  terms: Terms,
+): readonly (TradeLine | ReturnTerms['items'][number])[] {
+  return isBillTerms(terms) || (isReturnTerms(terms) && !terms.correctsId) ? terms.items : [];
 }
 
 /** What a proposal says happened: for a correction, the right version. */

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useOpenReturnForm } from '@/hooks/counter/useOpenReturnForm';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { toast } from '@/hooks/toast';
 import { useConfirm, useShop } from '@/providers/contexts';
@@ -24,6 +25,7 @@ export function ReceiptActions({
   const navigation = useNavigation();
   const shop = useShop();
   const confirm = useConfirm();
+  const openReturnForm = useOpenReturnForm();
   const name = useContactName(document.contactId);
   const { id, linkState } = document;
 
@@ -31,7 +33,7 @@ export function ReceiptActions({
     if (hasReturns) toast.problem(t('counter.editBlocked'));
     else if (isBill(document))
       navigation.navigate('BillForm', { kind: document.kind, documentId: id });
-    else navigation.navigate('ReturnForm', { billId: document.correctsId, documentId: id });
+    else openReturnForm(document);
   }
 
   async function makeVoid(): Promise<void> {

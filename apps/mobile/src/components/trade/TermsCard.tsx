@@ -56,14 +56,24 @@ export function TermsCard({ proposal, checks, onMatch }: TermsCardProps): ReactN
   function renderLine([itemIndex, line]: [number, Line]): ReactElement {
     if ('reason' in line) {
       const reason = t(`counter.reason.${line.reason}`);
+      const check = checks[itemIndex];
       return (
-        <Row
-          key={itemIndex}
-          leading={<ProductTile product={line} />}
-          title={line.name}
-          subtitle={joinWithDots(format.quantity(line.qty, line.unit), reason)}
-          value={format.money(line.totalPaisa)}
-        />
+        <View key={itemIndex}>
+          <Row
+            leading={<ProductTile product={line} />}
+            title={line.name}
+            subtitle={joinWithDots(format.quantity(line.qty, line.unit), reason)}
+            value={format.money(line.totalPaisa)}
+          />
+          {check && (
+            <MatchTargetButton
+              goods={line}
+              target={check.match}
+              makesProduct={false}
+              onMatch={(target) => onMatch({ ...target, itemIndex })}
+            />
+          )}
+        </View>
       );
     }
     return (

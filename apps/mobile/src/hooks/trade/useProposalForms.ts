@@ -1,5 +1,6 @@
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { useNavigation } from '@react-navigation/native';
+import { useOpenReturnForm } from '../counter/useOpenReturnForm';
 import { useStored } from '../useHistory';
 import { useOpenDocument } from '../useOpenDocument';
 import { useOpenCorrection } from './useCorrections';
@@ -14,6 +15,7 @@ export function useProposalForms({ id, contactId, terms }: Proposal): ProposalFo
   const navigation = useNavigation();
   const openDocument = useOpenDocument();
   const openCorrection = useOpenCorrection();
+  const openReturnForm = useOpenReturnForm();
   const original = useStored('document', 'correctsId' in terms ? terms.correctsId : undefined);
   const openOriginal = (): void => {
     if (original) openDocument(original);
@@ -35,8 +37,7 @@ export function useProposalForms({ id, contactId, terms }: Proposal): ProposalFo
     }
     case 'saleReturn':
     case 'purchaseReturn': {
-      const openForm = (): void =>
-        navigation.navigate('ReturnForm', { billId: terms.correctsId, documentId: id });
+      const openForm = (): void => openReturnForm({ ...terms, id });
       return { revise: openForm, copy: openForm };
     }
     case 'entry': {

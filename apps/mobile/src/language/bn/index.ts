@@ -12,6 +12,8 @@ import { sharing } from './ledger.sharing';
 import { voice } from './ledger.voice';
 import { problems } from './problems';
 import { stock } from './stock';
+import { attention } from './stock.attention';
+import { expiry } from './stock.expiry';
 import { importing } from './stock.import';
 import { scanner } from './stock.scanner';
 import { sync } from './sync';
@@ -27,7 +29,7 @@ export const bn = {
   kit: { ...kit, doubts, photos },
   ledger: { ...ledger, sharing, voice },
   problems,
-  stock: { ...stock, import: importing, scanner },
+  stock: { ...stock, attention, expiry, import: importing, scanner },
   sync,
   trade: { ...trade, missed, matching },
 };

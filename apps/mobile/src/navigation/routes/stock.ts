@@ -3,6 +3,7 @@ import { LabelsScreen } from '@/screens/stock/LabelsScreen';
 import { ProductFormScreen } from '@/screens/stock/ProductFormScreen';
 import { ProductScreen } from '@/screens/stock/ProductScreen';
 import { ReorderScreen } from '@/screens/stock/ReorderScreen';
+import { ReturnWithoutBillScreen } from '@/screens/stock/ReturnWithoutBillScreen';
 import { StarterProductsScreen } from '@/screens/stock/StarterProductsScreen';
 import { StockRecordScreen } from '@/screens/stock/StockRecordScreen';
 import { StockTakeReviewScreen } from '@/screens/stock/StockTakeReviewScreen';
@@ -17,6 +18,13 @@ export const stockRoutes = {
   StockTake: route(() => StockTakeScreen, 'stock-take'),
   StockTakeReview: route(() => StockTakeReviewScreen, 'stock-take/differences'),
   Reorder: route(() => ReorderScreen, 'reorder'),
+  ReturnWithoutBill: route(() => ReturnWithoutBillScreen, {
+    path: 'return-without-bill/:kind',
+    parse: {
+      kind: (text: string) => (text === 'purchaseReturn' ? text : 'saleReturn'),
+      goods: () => undefined,
+    },
+  }),
   ImportProducts: route(() => ImportProductsScreen, 'import'),
   StarterProducts: route(() => StarterProductsScreen, 'starter-products'),
 };

@@ -5,6 +5,7 @@ import { BillSummaryRow } from '@/components/counter/BillSummaryRow';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
+import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
@@ -33,6 +34,18 @@ export function BillsScreen({
     <Screen
       title={t(`counter.${kind}.list`)}
       subtitle={`${t(`counter.${kind}.today`)} ${format.money(todayPaisa)}`}
+      actions={
+        <Menu
+          title={t(`counter.${kind}.list`)}
+          choices={[
+            {
+              icon: 'arrow-undo-outline',
+              label: t('stock.noBill.title'),
+              onPress: () => navigation.navigate('ReturnWithoutBill', { kind: `${kind}Return` }),
+            },
+          ]}
+        />
+      }
       header={
         <SearchField label={t('counter.searchBills')} value={query} onChangeText={setQuery} />
       }

@@ -7,7 +7,6 @@ import {
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { isBill, isReturn } from '@jorakhata/domain/documents/document';
 import type { GoodsReturn, ReturnItem } from '@jorakhata/domain/documents/goods-return';
-import { PAYMENT_MODES } from '@jorakhata/domain/documents/payment';
 import { noteFormSchema } from '@jorakhata/domain/fields/typed';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
@@ -17,29 +16,23 @@ import { type ReactNode, useMemo, useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { RefundFooter } from '@/components/counter/RefundFooter';
 import { ReturnLineRow } from '@/components/counter/ReturnLineRow';
 import { ReturnSheet } from '@/components/counter/ReturnSheet';
 import { TextButton } from '@/components/counter/TextButton';
-import { paymentModeText } from '@/components/counter/wording';
-import { TotalLine } from '@/components/forms/TotalLine';
 import { CardList } from '@/components/layout/CardList';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
-import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Card';
-import { Chips } from '@/components/ui/Chips';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
-import { Text } from '@/components/ui/Text';
-import { Toggle } from '@/components/ui/Toggle';
 import { type RefundChoice, useRefund } from '@/hooks/counter/useRefund';
 import { useReturns } from '@/hooks/counter/useReturns';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useSavePartyDocument } from '@/hooks/trade/useSavePartyDocument';
 import { useBooks } from '@/hooks/useBooks';
-import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -78,7 +71,6 @@ const NOTE = { itemIndex: -1 };
 function ReturnForm(source: ReturnSource): ReactNode {
   const { kind, contactId, receiptNo } = source.bill;
   const { t } = useTranslation();
-  const format = useFormat();
   const { lines, chosen, setItem, refund, ...draft } = useReturnDraft(source);
   const [query, setQuery] = useState('');
   const [opened, setOpened] = useState<ReturnableLine>();
@@ -86,7 +78,6 @@ function ReturnForm(source: ReturnSource): ReactNode {
   const goesToPartner = useBooks(
     (state) => linkForSave(state, contactId, source.edited) !== undefined,
   );
-  const modes = PAYMENT_MODES.filter((mode) => mode !== 'credit' || contactId !== undefined);
 
   const sections = useMemo(() => {
     const matches = wordMatcher(query);
@@ -105,38 +96,13 @@ function ReturnForm(source: ReturnSource): ReactNode {
       }
       footer={
         chosen.size > 0 && (
-          <>
-            <TotalLine
-              label={t(`counter.${kind}.refund`)}
-              value={format.money(
-                sumOf(chosen.values(), (item) => item.totalPaisa) - refund.offDuesPaisa,
-              )}
-            >
-              {source.bill.discountPaisa > 0 && (
-                <Text size="small" ink="quiet">
-                  {t('counter.afterDiscount')}
-                </Text>
-              )}
-            </TotalLine>
-            <Chips
-              label={t('counter.mode')}
-              options={modes.map((value) => ({ value, label: paymentModeText(t, value) }))}
-              value={refund.mode}
-              onChange={refund.setMode}
-            />
-            {refund.duePaisa > 0 && (
-              <Toggle
-                role="checkbox"
-                label={t('counter.money.duesFirst', { amount: format.money(refund.duePaisa) })}
-                value={refund.offDuesPaisa > 0}
-                onChange={refund.setDueTaken}
-              />
-            )}
-            <Button
-              label={t(goesToPartner ? 'ledger.entry.send' : 'counter.returnSave')}
-              onPress={draft.save}
-            />
-          </>
+          <RefundFooter
+            bill={source.bill}
+            totalPaisa={sumOf(chosen.values(), (item) => item.totalPaisa)}
+            refund={refund}
+            goesToPartner={goesToPartner}
+            onSave={draft.save}
+          />
         )
       }
     >

@@ -9,11 +9,15 @@ import {
   type LineMatch,
 } from '@jorakhata/domain/trade/answers';
 import { requestedTerms, takeEdits } from '@jorakhata/domain/trade/edits';
+import { type ReservedStock, reserveStock } from '@jorakhata/domain/trade/inspection';
 import { matchesFor } from '@jorakhata/domain/trade/matches';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { isBillTerms } from '@jorakhata/domain/trade/terms';
 import { type Action, runAction } from '../action';
 import type { ShopSession } from '../shop-session';
+import { withMatchDates } from '../stock/line-dates';
 import { archiveReplacedProducts, unarchiveProducts } from './mappings';
+import { stockReservedInQueue } from './waiting';
 
 const ROUTES = {
   accept: 'accept',
@@ -40,13 +44,19 @@ export function acceptProposal(
   proposal: Proposal,
   matches: readonly LineMatch[] = [],
 ): Promise<void> {
-  return runAction(shop, (action) => accept(action, proposal, matches));
+  return runAction(shop, (action) =>
+    accept(action, proposal, matches, stockReservedInQueue(action.state, action.state)),
+  );
 }
 
 /** Queues one acceptance for each proposal, so that a stale one does not block the rest. */
 export function acceptSeveral(shop: ShopSession, proposals: readonly Proposal[]): Promise<void> {
   return runAction(shop, async (action) => {
-    for (const proposal of proposals) await accept(action, proposal, []);
+    const reserved = new Map(stockReservedInQueue(action.state, action.state));
+    for (const proposal of proposals) {
+      await accept(action, proposal, [], reserved);
+      reserveStock(reserved, action.state, proposal);
+    }
   });
 }
 
@@ -87,14 +97,16 @@ async function accept(
   action: Action,
   proposal: Proposal,
   chosen: readonly LineMatch[],
+  reserved: ReservedStock,
 ): Promise<void> {
-  const { id, revision } = proposal;
+  const { id, revision, terms } = proposal;
+  const matches = matchesFor(action.state, proposal, chosen);
   const body: Acceptance = {
     revision,
     date: action.shop.clock.today(),
-    matches: matchesFor(action.state, proposal, chosen),
+    matches: isBillTerms(terms) ? await withMatchDates(action, terms, matches, reserved) : matches,
   };
-  if (proposal.terms.kind === 'sale') await unarchiveProducts(action, body.matches);
+  if (terms.kind === 'sale') await unarchiveProducts(action, body.matches);
   return queueAnswer(action, 'accept', id, body);
 }
 

@@ -34,12 +34,12 @@ async function tradesAmong(
   { read }: Snapshot,
   documents: BookDocument[],
 ): Promise<NumberedTrade[]> {
-  const billIds = documents.filter(isReturn).map(({ correctsId }) => correctsId);
+  const billIds = documents.filter(isReturn).flatMap(({ correctsId }) => correctsId ?? []);
   const bills = await read.getMany('document', billIds);
   return documents
     .filter((document) => isBill(document) || isReturn(document))
     .map((trade) => {
-      const bill = isReturn(trade) ? bills[billIds.indexOf(trade.correctsId)] : trade;
+      const bill = isReturn(trade) ? bills[billIds.indexOf(trade.correctsId ?? '')] : trade;
       return { trade, receiptNo: bill && isBill(bill) ? bill.receiptNo : undefined };
     });
 }
