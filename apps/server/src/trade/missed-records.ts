@@ -83,9 +83,10 @@ async function requireMissed(queries: Queries, pairing: Pairing, id: string): Pr
   const { wasSent } = missed;
   const partners = await requirePartyDocument(queries, partner.userId, id);
   const sent = wasSent ? await findProposal(queries, id) : undefined;
-  const bill = isReturn(partners)
-    ? await findPartyDocument(queries, partner.userId, partners.correctsId)
-    : undefined;
+  const bill =
+    isReturn(partners) && partners.correctsId
+      ? await findPartyDocument(queries, partner.userId, partners.correctsId)
+      : undefined;
   // The two books may hold different returns, so quantities cross as shares of the whole bill.
   const partnersBill = { original: wasSent ? bill : undefined, corrections: [] };
   const language = (await stores.profile.find(queries, me.userId, me.userId))?.language ?? 'bn';

@@ -2,6 +2,7 @@ import type { Bill } from '@jorakhata/domain/documents/bill';
 import {
   asProposed,
   isBill,
+  isReturn,
   itemsOf,
   type PartyDocument,
 } from '@jorakhata/domain/documents/document';
@@ -88,9 +89,10 @@ async function termsToSend(
   const products = await requireProducts(queries, me.userId, itemsOf(document));
   const corrected = await checkCorrection(queries, me.userId, document);
   if (document.linkState !== 'ordered') {
-    const known = isBill(document)
-      ? await mappingsTo(queries, me, [...products.keys()])
-      : undefined;
+    const known =
+      isBill(document) || (isReturn(document) && !document.correctsId)
+        ? await mappingsTo(queries, me, [...products.keys()])
+        : undefined;
     return { terms: termsOf(document, products, known?.values(), corrected) };
   }
 

@@ -14,7 +14,11 @@ export async function gainOnReturn(books: Books, goodsReturn: GoodsReturn): Prom
   let gainPaisa = 0;
   for (const move of effectsOf({ ...goodsReturn, items }).stockMoves) {
     const level = levelOf(books.state.getState(), move.productId);
-    const delivered = await new StoredMoves(books.read, move.productId).at(goodsReturn.deliveredAt);
+    const { deliveredAt } = goodsReturn;
+    const delivered =
+      deliveredAt === undefined
+        ? []
+        : await new StoredMoves(books.read, move.productId).at(deliveredAt);
     const cost = saleOf(move, delivered)?.costMilliPaisa ?? level.costMilliPaisa;
     if (cost !== undefined) gainPaisa += applyChange(level, move.change, cost).gainPaisa ?? 0;
   }
