@@ -77,12 +77,10 @@ describe('a bare difference, as the first release sends it', () => {
     const { shop, supplier, payment, difference, figures } = await overpaid();
     await agree(shop, supplier, await correct(shop, payment, { amountPaisa: taka(550) }));
     await agree(supplier, shop, difference);
+    expect(refusalCodes(shop)).toEqual(['alreadyCorrected']);
     await rejectProposal(shop, await proposalOn(shop, difference));
     await syncAll(shop, supplier);
-    expect([figures(), refusalCodes(shop)]).toEqual([
-      [[-550, -550], -550, 550],
-      ['alreadyCorrected'],
-    ]);
+    expect(figures()).toEqual([[-550, -550], -550, 550]);
   });
 });
 

@@ -12,7 +12,7 @@ import { openMarket } from '../support/market';
 import { cash, enter, refusalCodes, stateOf, taka } from '../support/phones';
 import { agree, documentOn, proposalOn, waiting } from '../support/proposals';
 import { billOf, correct, correctLines, record, sendBack } from './bills';
-import { MATCHED, partners, saySame } from './pair';
+import { MATCHED, partners, saySame, strangers } from './pair';
 
 const market = openMarket();
 
@@ -24,7 +24,7 @@ const ledgerLines = async (phone, contactId) =>
 
 /** The shop wrote two sacks for ৳6,800, which cost the supplier ৳6,500. */
 async function delivered(paid = 0) {
-  const pair = await partners(market);
+  const pair = await strangers(market);
   const { shop, supplier, purchase } = pair;
   const oil = await newProduct(supplier, 'Oil', {
     unit: 'bottle',
@@ -32,6 +32,7 @@ async function delivered(paid = 0) {
     cost: 160,
     price: 170,
   });
+  await pair.link();
   return { ...pair, oil, bill: await agree(shop, supplier, await record(shop, purchase(paid))) };
 }
 
