@@ -51,7 +51,7 @@ test.each([3, 300])('%i lines take fixed queries to send and accept', async (cou
 
   await supplier.sync.once();
   await acceptProposal(supplier, stateOf(supplier).openProposals.get(id));
-  expect(await queriesToSync(supplier)).toEqual({ accept: 15, pull: 8 });
+  expect(await queriesToSync(supplier)).toEqual({ accept: 16, pull: 8 });
   expect(due(supplier, shopId)).toBe(count);
 });
 

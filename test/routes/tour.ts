@@ -16,7 +16,8 @@ import {
   takeRequestedEdits,
 } from '@/services/trade/answers';
 import { fetchCatalog } from '@/services/trade/catalogs';
-import { answerSame } from '@/services/trade/duplicates';
+import { duplicatesToAnswer } from '@/services/trade/duplicate-questions';
+import { answerDuplicate } from '@/services/trade/duplicates';
 import {
   declineInvitation,
   invite,
@@ -115,11 +116,11 @@ async function trade(shop: Phone, supplier: Phone, settle) {
   await acceptProposal(supplier, await seenBy(supplier, id));
   await rematch(supplier, { id }, [{ itemIndex: 0, productId: rice.id, factor: 2000 }]);
 
-  const [paid, got] = [
-    await enter(shop, supplierId, 'gave', 9),
-    await enter(supplier, shopId, 'got', 9),
-  ];
-  await answerSame(supplier, await seenBy(supplier, paid), await seenBy(supplier, got));
+  await enter(shop, supplierId, 'gave', 9);
+  await enter(supplier, shopId, 'got', 9);
+  await settle();
+  await answerDuplicate(shop, (await duplicatesToAnswer(shop.books))[0], 'separate');
+  await answerDuplicate(supplier, (await duplicatesToAnswer(supplier.books))[0], 'same');
   await settle();
   await checkMatches(shop);
   await repairLink(shop, linkId);

@@ -2,6 +2,7 @@ import { documentSchema } from '@jorakhata/domain/documents/document';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { RECORD_TYPES, recordSchemas } from '@jorakhata/domain/sync/records';
 import { compareText } from '@jorakhata/domain/text/order';
+import { notesSeenBy } from '@jorakhata/domain/trade/duplicate-notes';
 import { BooksTransaction } from '@jorakhata/server/books/books-transaction';
 import { stores } from '@jorakhata/server/books/stores';
 import { Database } from '@jorakhata/server/database/database';
@@ -54,6 +55,7 @@ const CONSISTENT = {
     ...proposal,
     revision: (Math.abs(proposal.revision) % 1000) + 1,
     history: proposal.history.map((event) => ({ ...event, at: proposal.updatedAt })),
+    duplicates: notesSeenBy(proposal, proposal.role),
   }),
   group: (group) => ({ ...group, memberIds: [group.createdBy, ...group.memberIds].sort() }),
   groupMembership: ({ inviterName, inviterPhone, ...membership }) => membership,

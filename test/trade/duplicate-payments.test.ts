@@ -1,17 +1,13 @@
 import { shiftDay } from '@jorakhata/domain/calendar';
 import { describe, expect, test } from 'vitest';
 import { acceptProposal, cancelProposal } from '@/services/trade/answers';
-import {
-  answerSeparate,
-  duplicateOfInput,
-  duplicatesToAnswer,
-  saveAsSame,
-} from '@/services/trade/duplicates';
+import { duplicatesToAnswer } from '@/services/trade/duplicate-questions';
+import { duplicatesOfInput, saveAskingIfDuplicate } from '@/services/trade/duplicates';
 import { newIdAndDate } from '../../dev/acting/id-and-date';
 import { openMarket } from '../support/market';
 import { cash, enter, loseReply, type Phone, refusalCodes, restart, taka } from '../support/phones';
 import { agree, documentOn, proposalOn, waiting } from '../support/proposals';
-import { MATCHED, partners, saySame } from './pair';
+import { MATCHED, partners, say, saySame } from './pair';
 
 const market = openMarket();
 
@@ -25,6 +21,9 @@ const gotInCash = (phone: Phone, contactId: string, amount: number) =>
     amountPaisa: taka(amount),
     mode: 'cash',
   }) as const;
+
+const saveAsSame = (phone: Phone, input) =>
+  saveAskingIfDuplicate(phone, input, () => Promise.resolve('same'));
 
 async function paidOnce() {
   const pair = await partners(market);
@@ -52,16 +51,26 @@ describe('at accept', () => {
   test('nothing merges unasked, and "separate" posts both', async () => {
     const { shop, supplier, gave, got, debts } = await recordedTwice();
     expect(waiting(shop)).toHaveLength(2);
-    expect((await duplicatesToAnswer(supplier.books)).get(gave)?.id).toBe(got);
+    expect(await duplicatesToAnswer(supplier.books)).toMatchObject([{ ids: [got, gave] }]);
     await agree(shop, supplier, gave);
     await agree(supplier, shop, got);
     expect(debts()).toEqual([-10_000, -10_000]);
   });
 
-  test('"separate" is not asked again, even after a restart', async () => {
-    const { supplier, gave, got } = await recordedTwice();
-    await answerSeparate(supplier, gave, got);
-    expect((await duplicatesToAnswer((await restart(supplier)).books)).size).toBe(0);
+  test('"separate" is not asked again: offline, on another phone, or once both are accepted', async () => {
+    const { shop, supplier, gave, got, debts } = await recordedTwice();
+    await say(supplier, gave, 'separate');
+    const restarted = await restart(supplier);
+    expect(await duplicatesToAnswer(restarted.books)).toEqual([]);
+    await restarted.sync.once();
+    expect(await duplicatesToAnswer((await market.phoneOf(supplier)).books)).toEqual([]);
+
+    await say(shop, got, 'separate');
+    await agree(shop, restarted, gave);
+    await agree(restarted, shop, got);
+    for (const { books } of [shop, restarted]) expect(await duplicatesToAnswer(books)).toEqual([]);
+    expect(debts()[0]).toBe(-10_000);
+    expect(await proposalOn(shop, gave)).not.toHaveProperty('duplicates');
   });
 
   test('both sides may say "same" at once', async () => {
@@ -94,15 +103,16 @@ describe('at accept', () => {
     expect((await proposalOn(shop, got)).status).toBe('accepted');
   });
 
-  test('one reference on two amounts posts one, and proposes the difference', async () => {
+  test('one reference on two amounts ends on the one that both call right', async () => {
     const { shop, supplier, shopId, gave, sync, debts } = await paidOnce();
-    await enter(supplier, shopId, 'got', 4500, { mode: 'cash', reference: 'm-17' });
+    const got = await enter(supplier, shopId, 'got', 4500, { mode: 'cash', reference: 'm-17' });
     await sync();
-    await saySame(supplier, gave);
+    await say(supplier, gave, 'sameAsMine');
     await sync();
-    expect([debts(), cash(supplier)]).toEqual([[-5000, -5000], 4500]);
+    expect([debts(), cash(shop), cash(supplier)]).toEqual([[0, 0], -5000, 4500]);
 
-    await agree(supplier, shop, waiting(shop)[0].id);
+    await saySame(shop, got);
+    await sync();
     expect([debts(), cash(shop), cash(supplier)]).toEqual([[-4500, -4500], -4500, 4500]);
   });
 
@@ -126,7 +136,7 @@ describe('at entry', () => {
   test('"same" accepts the waiting record, which keeps the photo that was taken', async () => {
     const { shop, supplier, shopId, gave, isPostedOnce } = await paidOnce();
     const input = { ...gotInCash(supplier, shopId, 5000), photoId: supplier.clock.newId() };
-    await saveAsSame(supplier, input, (await duplicateOfInput(supplier, input))!);
+    await saveAsSame(supplier, input);
     expect(cash(supplier)).toBe(5000);
     await isPostedOnce();
     expect(await documentOn(supplier, gave)).toHaveProperty('photoId', input.photoId);
@@ -137,7 +147,7 @@ describe('at entry', () => {
     const { shop, supplier, shopId, gave, isPostedOnce } = await paidOnce();
     await agree(shop, supplier, gave);
     const input = gotInCash(supplier, shopId, 5000);
-    await saveAsSame(supplier, input, (await duplicateOfInput(supplier, input))!);
+    await saveAsSame(supplier, input);
     expect(cash(supplier)).toBe(5000);
     await isPostedOnce();
   });
@@ -145,7 +155,7 @@ describe('at entry', () => {
   test('the entry is kept if the partner’s duplicate was withdrawn meanwhile', async () => {
     const { shop, supplier, shopId, gave, sync } = await paidOnce();
     const input = gotInCash(supplier, shopId, 5000);
-    await saveAsSame(supplier, input, (await duplicateOfInput(supplier, input))!);
+    await saveAsSame(supplier, input);
     await cancelProposal(shop, { id: gave });
     await sync();
     expect([waiting(shop).map(({ id }) => id), cash(supplier)]).toEqual([[input.id], 5000]);
@@ -157,8 +167,8 @@ describe('at entry', () => {
     const found = async (days: number, reference?: string) => {
       const date = shiftDay(supplier.clock.today(), days);
       return (
-        await duplicateOfInput(supplier, { ...gotInCash(supplier, shopId, 5000), date, reference })
-      )?.id;
+        await duplicatesOfInput(supplier, { ...gotInCash(supplier, shopId, 5000), date, reference })
+      )[0]?.theirs.id;
     };
     expect([await found(-3), await found(3), await found(-30, 'M-17')]).toEqual([gave, gave, gave]);
     expect([await found(-4), await found(4)]).toEqual([undefined, undefined]);

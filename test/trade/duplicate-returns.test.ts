@@ -48,19 +48,19 @@ test.for(['waiting', 'accepted'])(
 );
 
 test.for(['shop', 'supplier'])(
-  'a return and a bare Got are one, when the %s says so',
+  'a return and a bare Got are one, when the %s says so first',
   async (who) => {
     const { shop, supplier, shopId, kilos, purchase, sync, debts, badges } = await partners(market);
     const bill = await agree(shop, supplier, await record(shop, purchase()));
     const sentBack = await sendBack(shop, bill, 0, 50, 'damaged');
     const got = await enter(supplier, shopId, 'got', 3400);
     await sync();
-    const survivor = who === 'shop' ? got : sentBack;
-    await saySame(who === 'shop' ? shop : supplier, survivor);
+    if (who === 'shop') await saySame(shop, got).then(sync);
+    await saySame(supplier, sentBack);
     await sync();
     expect([debts(), stockOf(shop, kilos), await badges()]).toEqual([[3400, 3400], 70, MATCHED]);
 
-    await agree(supplier, shop, await reverseDocument(supplier, survivor));
+    await agree(supplier, shop, await reverseDocument(supplier, sentBack));
     expect([debts(), stockOf(shop, kilos), await badges()]).toEqual([[6800, 6800], 120, MATCHED]);
   },
 );
@@ -68,10 +68,10 @@ test.for(['shop', 'supplier'])(
 test('"same" cannot take back goods that another return has taken meanwhile', async () => {
   const { shop, supplier, shopId, purchase, sync, debts } = await partners(market);
   const bill = await agree(shop, supplier, await record(shop, purchase()));
-  await sendBack(shop, bill, 0, 50);
-  const got = await enter(supplier, shopId, 'got', 3400);
+  const sentBack = await sendBack(shop, bill, 0, 50);
+  await enter(supplier, shopId, 'got', 3400);
   await agree(supplier, shop, await sendBack(supplier, bill, 0, 2));
-  await saySame(shop, got);
+  await saySame(supplier, sentBack);
   await sync();
-  expect([refusalCodes(shop), debts()]).toEqual([['overReturned'], [0, 0]]);
+  expect([refusalCodes(supplier), debts()]).toEqual([['overReturned'], [0, 0]]);
 });

@@ -1,12 +1,14 @@
+import { mobileOf } from '@jorakhata/domain/documents/totals';
 import { matchStatus } from '@jorakhata/domain/trade/match-check';
 import { expect } from 'vitest';
+import { allTimeTotals } from '@/database/selectors';
 import { addContact } from '@/services/ledger/contacts';
-import { answerSame, duplicatesToAnswer } from '@/services/trade/duplicates';
+import { duplicatesToAnswer } from '@/services/trade/duplicate-questions';
+import { answerDuplicate, type DuplicateAnswer } from '@/services/trade/duplicates';
 import { activeLinkIds, checkMatches, localLinkFigures } from '@/services/trade/match-checks';
 import { newProduct } from '../counter/counter';
 import type { openMarket } from '../support/market';
 import { due, link, type Phone, stateOf, syncAll } from '../support/phones';
-import { proposalOn } from '../support/proposals';
 import { billOf } from './bills';
 
 /** What a phone's badge reads after a check, which must have found nothing to repair. */
@@ -24,14 +26,17 @@ export async function badgeOn(phone: Phone) {
   });
 }
 
-/** Answers "same" to a proposal, about the duplicate that the phone itself finds for it. */
-export async function saySame(phone: Phone, id: string) {
-  await answerSame(
+/** Answers the question that the phone itself raises about a partner's record. */
+export async function say(phone: Phone, theirId: string, answer: DuplicateAnswer) {
+  const questions = await duplicatesToAnswer(phone.books);
+  await answerDuplicate(
     phone,
-    await proposalOn(phone, id),
-    (await duplicatesToAnswer(phone.books)).get(id)!,
+    questions.find(({ theirs }) => theirs.id === theirId)!,
+    answer,
   );
 }
+
+export const saySame = (phone: Phone, theirId: string) => say(phone, theirId, 'same');
 
 /** A shop with 20 kg of rice and a supplier with 30 sacks, in each other's books but not linked. */
 export async function strangers(market: Pick<ReturnType<typeof openMarket>, 'shop'>) {
@@ -70,5 +75,7 @@ export async function partners(market: ReturnType<typeof openMarket>) {
   const pair = await strangers(market);
   return { ...pair, linkId: await pair.link() };
 }
+
+export const mobileMoney = (phone: Phone) => mobileOf(allTimeTotals(stateOf(phone))) / 100;
 
 export const MATCHED = ['matched', 'matched'];

@@ -6,12 +6,14 @@ import {
 } from '@jorakhata/domain/counter/returning';
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { isBill, type PartyDocument } from '@jorakhata/domain/documents/document';
+import { compareText } from '@jorakhata/domain/text/order';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { authorGives, isBillTerms, termsTotal } from '@jorakhata/domain/trade/terms';
 import type { DocumentInput } from '@/services/action';
 import { returnsOf } from '@/services/counter/corrections';
 import { saveDocument } from '@/services/documents';
-import { answerSame, duplicatesToAnswer } from '@/services/trade/duplicates';
+import { duplicatesToAnswer } from '@/services/trade/duplicate-questions';
+import { answerDuplicate } from '@/services/trade/duplicates';
 import { lineOf, ringUp } from '../../acting/counter';
 import { newIdAndDate } from '../../acting/id-and-date';
 import {
@@ -87,14 +89,14 @@ function recordDuplicate(turn: Turn): Promise<void> {
   );
 }
 
-async function saySame(turn: Turn): Promise<void> {
-  const proposal = openProposal(turn, 'receiver');
-  const duplicate = (await duplicatesToAnswer(turn.shop.books)).get(proposal.id);
-  if (!duplicate) throw new NothingToDo();
-  await answerSame(turn.shop, proposal, duplicate);
+async function answerQuestion(turn: Turn): Promise<void> {
+  const questions = await duplicatesToAnswer(turn.shop.books);
+  questions.sort((a, b) => compareText(a.ids.join(), b.ids.join()));
+  const answer = turn.dice.pick(['same', 'same', 'same', 'sameAsMine', 'separate']);
+  await answerDuplicate(turn.shop, anyOf(turn, questions), answer);
 }
 
 export const duplicating: Actions = {
   recordDuplicate: [32, recordDuplicate],
-  saySame: [250, saySame],
+  answerQuestion: [250, answerQuestion],
 };

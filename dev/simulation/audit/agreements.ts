@@ -19,7 +19,11 @@ const FAULTS = {
       )`,
   'The two copies of a record differ in day, payment or reversal': `
     select id from documents where link_state = 'accepted' group by id, corrected_by_id
-    having count(distinct (date, coalesce(paid_paisa, 0), replace(mode, 'credit', 'none'), reversed_by_id)) > 1`,
+    having count(distinct (date, coalesce(paid_paisa, 0), reversed_by_id)) > 1`,
+  'The two copies of a record that only one side wrote differ in the way of paying': `
+    select id from documents join proposals using (id)
+    where link_state = 'accepted' and not coalesce(duplicates @> '[{"state": "merged"}]', false)
+    group by id, corrected_by_id having count(distinct replace(mode, 'credit', 'none')) > 1`,
   'A document’s state differs from its proposal’s': `
     select id from documents left join proposals using (id)
     where not deleted and case link_state

@@ -3,7 +3,7 @@ export const CORRECTED_CASH = `(
   select coalesce(sum(
     sign * case when copy.kind = 'sale' or copy.direction = 'got' then 1 else -1 end * case copy.mode
       when 'cash' then coalesce("paidPaisa", "amountPaisa")
-      else "paidPaisa" - "mobilePaisa"
+      else coalesce("paidPaisa", "amountPaisa") - "mobilePaisa"
     end
   ), 0)
   from documents,

@@ -3,6 +3,7 @@ import type { Client } from 'pg';
 import type { BooksState } from '@/database/state';
 import { ALL_TIME } from '@/database/tables';
 import type { Trader } from '../town';
+import { CORRECTED_CASH } from './corrected-cash';
 import { OWED } from './owed';
 
 const HAPPENED = `not deleted and reversed_by_id is null and link_state is distinct from 'ordered'`;
@@ -38,13 +39,13 @@ const RECOUNT = `
     select 'balance ' || contact_id, sum(${OWED}) from documents
     where owner_id = $1 and contact_id is not null group by contact_id
     union all
-    select 'cash', sum(case
+    select 'cash', ${CORRECTED_CASH} + coalesce(sum(case
       when kind in ('sale', 'purchaseReturn') then ${PAID_IN_CASH}
       when kind in ('purchase', 'saleReturn') then -${PAID_IN_CASH}
       when kind = 'transfer' and mode = 'cash' then -amount_paisa - coalesce(fee_paisa, 0)
-      when kind = 'expense' or direction = 'gave' then -amount_paisa
-      else amount_paisa
-    end) from documents where owner_id = $1 and ${HAPPENED} and (
+      when kind = 'expense' or direction = 'gave' then coalesce(mobile_paisa, 0) - amount_paisa
+      else amount_paisa - coalesce(mobile_paisa, 0)
+    end), 0) from documents where owner_id = $1 and ${HAPPENED} and (
       mode = 'cash' or mobile_paisa is not null or kind = 'transfer' or kind = 'cashAdjustment' and mode is null)
   ) as figures where figure <> 0`;
 

@@ -91,8 +91,8 @@ export async function queueRequest(
   const seq = await nextSeq(transaction);
   for (const change of expected) await storeUnsent(transaction, change, seq);
   transaction.set('outbox', toSortableKey(seq), { request, expected });
-  const { action, subjectId, revision } = request;
-  transaction.set('requests', toSortableKey(seq), { action, subjectId, revision });
+  const { action, subjectId, revision, pair } = request;
+  transaction.set('requests', toSortableKey(seq), { action, subjectId, revision, pair });
 }
 
 /** Stores again the records that queued items show, after damage has taken them. */

@@ -14,6 +14,7 @@ import type { OwnChange } from '@jorakhata/domain/sync/own-records';
 import type { WriteBasis } from '@jorakhata/domain/sync/protocol';
 import type { Change, Records, RecordType } from '@jorakhata/domain/sync/records';
 import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
+import type { PairedParts } from '@jorakhata/domain/trade/duplicates';
 import type { LinkCheck } from '@jorakhata/domain/trade/match-check';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import type { MoveRow } from './stock/move-rows';
@@ -78,6 +79,8 @@ export interface QueuedRequest {
   subjectId: string;
   /** The proposal's revision after this request. The next queued request must name it. */
   revision?: number;
+  /** The records that a "same" or "separate" is about. "Separate" has no parts. */
+  pair?: PairedParts;
   path: string;
   body?: object;
   /** When the body's `date` was read from the clock, so that it moves if the clock was wrong. */
@@ -150,12 +153,12 @@ export interface Tables extends RecordTables {
   /** By original and correcting document. */
   corrections: true;
   openProposals: LocalRecord<Proposal>;
+  /** The proposals on which the server has noted an unanswered "same or separate?". */
+  questionedProposals: LocalRecord<Proposal>;
   /** By group, date and expense. */
   groupBook: true;
   /** By group. */
   groupTallies: GroupTally;
-  /** By open proposal: the records that the user said it is not a duplicate of. */
-  separateFrom: string[];
   /** By link: what the server last found in both books. */
   matchChecks: LinkCheck;
 
@@ -169,7 +172,7 @@ export interface Tables extends RecordTables {
   position: SyncPosition;
   /** `outbox`, `requests` and `refused` are keyed by the outbox item's sequence number. */
   outbox: OutboxItem;
-  requests: Pick<QueuedRequest, 'action' | 'subjectId' | 'revision'>;
+  requests: Pick<QueuedRequest, 'action' | 'subjectId' | 'revision' | 'pair'>;
   refused: RefusedItem;
 
   /** What stays on this phone, such as a cart in progress. */

@@ -7,6 +7,8 @@ import {
 import {
   type MergeRequest,
   mergeSchema,
+  type Separation,
+  separationSchema,
   type StartingBalance,
   startingBalanceSchema,
 } from '@jorakhata/domain/trade/answers';
@@ -79,5 +81,14 @@ export class MatchingController {
     @Body({ schema: mergeSchema }) body: MergeRequest,
   ): Promise<Proposal> {
     return this.merges.merge(userId, id, body);
+  }
+
+  @Command('orders/:id/separate', 'Say that two records are of separate events', proposalSchema)
+  separate(
+    @Caller() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: separationSchema }) body: Separation,
+  ): Promise<Proposal> {
+    return this.merges.separate(userId, id, body.otherId);
   }
 }

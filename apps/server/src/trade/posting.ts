@@ -10,6 +10,7 @@ import { requirePartyDocument, savePartyDocument } from '../books/party-document
 import { requireProducts } from '../books/references';
 import { stores } from '../books/stores';
 import { checkCorrection, type MirrorContext, mirrorCorrection } from './corrections';
+import { noteSuspectsOfCorrected, withSuspects } from './duplicate-suspects';
 import { matchBillLines } from './line-matching';
 import { saveProposal, type StoredProposal } from './proposal.store';
 import { correctBothBooks } from './right-versions';
@@ -32,6 +33,7 @@ export async function postProposal(
   }
 
   const terms = asOfAcceptance(proposal.terms, transaction, posting);
+  let noted = proposal;
   if (terms.kind === 'startingBalance') {
     await postStartingBalance(transaction, authorId, proposal, terms);
   } else {
@@ -52,22 +54,29 @@ export async function postProposal(
     const sides = { authorId, authors, receiver, placement };
     const receivers = await mirror(transaction, sides, terms, posting);
 
-    for (const [ownerId, document] of [
-      [authorId, authors],
-      [receiverId, receivers],
-    ] as const) {
-      const hasGoods = isBill(document) && isBillTerms(terms);
-      const prefer = terms.kind === 'order' ? 'remembered' : 'given';
-      await savePartyDocument(
-        transaction,
-        ownerId,
-        hasGoods ? await matchBillLines(transaction, ownerId, document, terms, prefer) : document,
-      );
-    }
+    await saveMatched(transaction, authorId, authors, terms);
+    const received = await saveMatched(transaction, receiverId, receivers, terms);
+    noted = await withSuspects(transaction.queries, receiver, proposal, received);
+    if (terms.kind === 'correction') await noteSuspectsOfCorrected(transaction, terms.correctsId);
   }
-  return saveProposal(transaction, proposal, { status: 'accepted', terms }, [
+  return saveProposal(transaction, noted, { status: 'accepted', terms }, [
     { action: 'accept', by: 'receiver', note: posting.note },
   ]);
+}
+
+async function saveMatched(
+  transaction: BooksTransaction,
+  ownerId: string,
+  document: PartyDocument,
+  terms: Terms,
+): Promise<PartyDocument> {
+  const prefer = terms.kind === 'order' ? 'remembered' : 'given';
+  const matched =
+    isBill(document) && isBillTerms(terms)
+      ? await matchBillLines(transaction, ownerId, document, terms, prefer)
+      : document;
+  await savePartyDocument(transaction, ownerId, matched);
+  return matched;
 }
 
 /** Dates an order at its acceptance. Other kinds record something that has already happened. */

@@ -1,8 +1,12 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { dateOf, type Day } from '../calendar';
+import { isBill } from '../documents/document';
 import { matchKey } from '../text/search';
+import type { WithDuplicateNotes } from './duplicate-notes';
 import type { ProposalSide } from './lifecycle';
-import { authorGives, isBillTerms, isReturnTerms, type Terms, termsTotal } from './terms';
+import { amountOf, commonParts, type MergeableDocument, type RecordPart } from './record-parts';
+import { haveSameGoods } from './same-goods';
+import type { Terms } from './terms';
 
 export const DUPLICATE_WINDOW_DAYS = 3;
 
@@ -10,6 +14,20 @@ export const DUPLICATE_WINDOW_DAYS = 3;
 export interface ProposalView {
   terms: Terms;
   role: ProposalSide;
+}
+
+/** A record by the user and one by the partner, each as the user's books hold it or would. */
+export interface RecordPair {
+  own: MergeableDocument;
+  theirs: MergeableDocument;
+}
+
+export type PairSide = keyof RecordPair;
+
+/** Two records that have been called the same, and in which parts. */
+export interface PairedParts {
+  ids: readonly string[];
+  parts: readonly RecordPart[];
 }
 
 function daysApart(a: Day, b: Day): number {
@@ -21,43 +39,51 @@ export function areDaysNear(a: Day, b: Day): boolean {
 }
 
 /** Whether the two partners may have recorded the same event. Only a person can confirm it. */
-export function looksLikeDuplicate(a: ProposalView, b: ProposalView): boolean {
-  if (a.role === b.role || authorGives(a.terms) === authorGives(b.terms)) return false;
-  if (!areComparableKinds(a.terms, b.terms)) return false;
-  if (shareReference(a.terms, b.terms)) return true;
-  return termsTotal(a.terms) === termsTotal(b.terms) && areDaysNear(a.terms.date, b.terms.date);
+export function looksLikeDuplicate(pair: RecordPair): boolean {
+  const { own, theirs } = pair;
+  if (commonParts(own, theirs).length === 0) return false;
+  if (shareReference(pair)) return true;
+  const isAlike =
+    own.kind !== theirs.kind ||
+    amountOf(own) === amountOf(theirs) ||
+    (isBill(own) && isBill(theirs) && haveSameGoods(own, theirs));
+  return isAlike && areDaysNear(own.date, theirs.date);
 }
 
-/** Of a record's possible duplicates, the one with its reference, or else the nearest in date. */
-export function likeliestDuplicate<Other extends ProposalView>(
-  record: ProposalView,
-  others: readonly Other[],
-): Other | undefined {
-  const distance = ({ terms }: ProposalView): number =>
-    shareReference(record.terms, terms) ? -1 : daysApart(record.terms.date, terms.date);
-  return others
-    .filter((other) => looksLikeDuplicate(record, other))
-    .sort((a, b) => distance(a) - distance(b))[0];
+/** The parts that "same" would count once. None if either record has met its double for them. */
+export function partsToMerge(
+  { own, theirs }: RecordPair,
+  paired: readonly PairedParts[],
+): RecordPart[] {
+  const common = commonParts(own, theirs);
+  const isTaken = ({ id, kind }: MergeableDocument): boolean =>
+    paired.some(
+      ({ ids, parts }) =>
+        ids.includes(id) && (kind === 'entry' || parts.some((part) => part === common[0])),
+    );
+  return isTaken(own) || isTaken(theirs) ? [] : common;
 }
 
-function areComparableKinds(a: Terms, b: Terms): boolean {
-  if (a.kind === 'entry' && b.kind === 'entry') return true;
-  if (mayBeDelivery(a) && mayBeDelivery(b)) return true;
-  return mayBeReturn(a) && mayBeReturn(b);
+export function mergedPartsOf(
+  proposals: readonly (WithDuplicateNotes | undefined)[],
+): PairedParts[] {
+  return proposals
+    .filter((proposal) => proposal !== undefined)
+    .flatMap(({ id, duplicates }) =>
+      (duplicates ?? [])
+        .filter(({ state }) => state === 'merged')
+        .map(({ otherId, parts }) => ({ ids: [id, otherId], parts })),
+    );
 }
 
-/** Someone who keeps no stock writes goods down as a Gave or a Got with no money moved. */
-function mayBeDelivery(terms: Terms): boolean {
-  if (terms.kind !== 'entry') return isBillTerms(terms);
-  return terms.mode === 'none' && terms.correctsId === undefined;
+/** Sorts the likeliest pair first: one with a shared reference, and then the nearest in date. */
+export function byLikelihood(a: RecordPair, b: RecordPair): number {
+  const distance = (pair: RecordPair): number =>
+    shareReference(pair) ? -1 : daysApart(pair.own.date, pair.theirs.date);
+  return distance(a) - distance(b);
 }
 
-/** The bill is not compared: of a delivery from before the link, each side has its own. */
-function mayBeReturn(terms: Terms): boolean {
-  return terms.kind === 'entry' ? terms.mode === 'none' : isReturnTerms(terms);
-}
-
-function shareReference(a: Terms, b: Terms): boolean {
-  const reference = matchKey(a.reference ?? '');
-  return reference !== '' && reference === matchKey(b.reference ?? '');
+export function shareReference({ own, theirs }: RecordPair): boolean {
+  const reference = matchKey(own.reference ?? '');
+  return reference !== '' && reference === matchKey(theirs.reference ?? '');
 }

@@ -1,67 +1,102 @@
-import { type Bill, netTotals } from '../documents/bill';
-import type { Entry } from '../documents/entry';
+import type { Bill } from '../documents/bill';
+import { isAgreed } from '../documents/document';
 import type { GoodsReturn } from '../documents/goods-return';
-import { NOTHING_PAID } from '../documents/payment';
-import { paymentReceivedIn } from '../effects/ledger-entry';
-import { directedAmount, type DirectedAmount, type EntryMode } from '../ledger/direction';
-import type { Paisa } from '../money/amount';
-import { allocate } from '../money/arithmetic';
-import { offBillItems } from './mirror-correction';
+import { paidLike, paymentIn } from '../documents/payment';
+import type { LineMatch } from './answers';
+import type { PairSide, RecordPair } from './duplicates';
+import { scaledTo } from './mirror-version';
+import { previewDocuments } from './preview';
+import { withTotalOf } from './received-correction';
+import {
+  commonParts,
+  haveRivalFigures,
+  isFromBeforeLink,
+  isMergeable,
+  type MergeableDocument,
+} from './record-parts';
+import { haveSameGoods } from './same-goods';
+import type { Terms } from './terms';
 
-/** The kinds of document that both partners may record for one event. */
-export type MergeableDocument = Bill | Entry | GoodsReturn;
+/** What "same" does with two records. */
+export interface MergePlan {
+  /** The record that stands in both books. The other gives up what the two have in common. */
+  kept: PairSide;
+  /** Whether the partner must say "same" too, as nobody changes an agreed balance alone. */
+  needsPartner: boolean;
+}
 
-/** The survivor of a merge with the lines of the user's duplicate, scaled to the agreed total. */
-export function withOwnLines(survivor: Bill | Entry, duplicate: Bill): Bill {
-  const namesGoods = duplicate.items.some((item) => item.productId ?? item.partnerItem);
-  if (survivor.kind !== 'entry' && !namesGoods) return survivor;
-  const agreed = survivor.kind === 'entry' ? onCredit(survivor, duplicate) : survivor;
-  const own = { ...agreed, occurredAt: duplicate.occurredAt, hasOwnLines: true };
-  if (duplicate.totalPaisa === agreed.totalPaisa) {
-    return { ...own, items: duplicate.items, discountPaisa: duplicate.discountPaisa };
+/** `right` is the record whose amounts the user vouches for, where the two differ. */
+export function planMerge(pair: RecordPair, right: PairSide): MergePlan {
+  const kept = keptSide(pair, right);
+  const dropped = pair[otherSide(kept)];
+  if (pair[kept].linkState === 'accepted') return { kept, needsPartner: isAgreed(dropped) };
+  const replacesAgreed = isAgreed(dropped) && haveRivalFigures(pair.own, pair.theirs);
+  return { kept, needsPartner: kept === 'own' || replacesAgreed };
+}
+
+export function otherSide(side: PairSide): PairSide {
+  return side === 'own' ? 'theirs' : 'own';
+}
+
+function keptSide(pair: RecordPair, right: PairSide): PairSide {
+  const { own, theirs } = pair;
+  if (own.kind !== theirs.kind) {
+    const withGoods = own.kind === 'entry' ? 'theirs' : 'own';
+    // Such a bill gives up its payment: it then stays private, or stops counting the cash twice.
+    const yieldsPayment =
+      isFromBeforeLink(pair[withGoods]) ||
+      (withGoods === 'own' && own.linkState === 'waiting' && theirs.linkState === 'accepted');
+    const isPayment = commonParts(own, theirs).includes('money');
+    return isPayment && yieldsPayment ? otherSide(withGoods) : withGoods;
   }
-  const items = withTotals(duplicate.items, allocate(agreed.totalPaisa, netTotals(duplicate)));
-  return { ...own, items, discountPaisa: 0 };
+  if (haveRivalFigures(own, theirs)) return right;
+  return standing(own) > standing(theirs) ? 'own' : 'theirs';
 }
 
-/** The survivor with the lines of the user's duplicate return, unless its own all match the bill. */
-export function withOwnGoods(survivor: GoodsReturn | Entry, duplicate: GoodsReturn): GoodsReturn {
-  if (survivor.kind !== 'entry' && offBillItems(survivor).length === 0) return survivor;
-  const agreed = survivor.kind === 'entry' ? onCredit(survivor, duplicate) : survivor;
-  const totals = allocate(
-    agreed.totalPaisa,
-    duplicate.items.map((item) => item.totalPaisa),
-  );
-  const { correctsId, occurredAt, deliveredAt } = duplicate;
-  return {
-    ...agreed,
-    correctsId,
-    occurredAt,
-    deliveredAt,
-    items: withTotals(duplicate.items, totals),
-  };
+/** Of two records that agree, the one to keep is the one whose going would change the books more. */
+function standing(document: MergeableDocument): number {
+  if (document.linkState === 'accepted') return paymentIn(document).paidPaisa > 0 ? 3 : 2;
+  return isFromBeforeLink(document) ? 0 : 1;
 }
 
-function withTotals<Item>(items: readonly Item[], totals: readonly Paisa[]): Item[] {
-  return items.map((item, index) => ({ ...item, totalPaisa: totals[index] ?? 0 }));
+/** A partner's record that the user has not accepted, as the user's books would hold it. */
+export function asReceived(
+  terms: Terms,
+  matches: readonly LineMatch[],
+  fields: Pick<MergeableDocument, 'id' | 'linkState'>,
+): MergeableDocument | undefined {
+  const [previewed] = previewDocuments(terms, { matches, products: new Map() });
+  return isMergeable(previewed?.document) ? { ...previewed.document, ...fields } : undefined;
 }
 
-function onCredit<Goods extends Bill | GoodsReturn>(entry: Entry, duplicate: Goods): Goods {
-  const { id, date, linkId, linkState, recordedBy, amountPaisa, correctedById, postedPaisa } =
-    entry;
-  const agreed = { id, date, linkId, linkState, recordedBy, totalPaisa: amountPaisa };
-  return { ...duplicate, ...agreed, correctedById, postedPaisa, ...NOTHING_PAID };
-}
-
-/** The payment that a duplicate records beyond the survivor. Both are from one side's books. */
-export function paymentDifference(
-  duplicate: MergeableDocument,
+/** The survivor of a merge, paid in the way that the user's own record says. */
+export function withOwnPayment(
   survivor: MergeableDocument,
-): (DirectedAmount & { mode: EntryMode }) | undefined {
-  // A delivery that was written down as a bare amount says nothing of what was paid for it.
-  if (duplicate.kind === 'entry' && survivor.kind !== 'entry') return undefined;
-  const extraPaidPaisa = paymentReceivedIn(survivor) - paymentReceivedIn(duplicate);
-  if (extraPaidPaisa === 0) return undefined;
-  const mode = paymentReceivedIn(duplicate) === 0 ? survivor.mode : duplicate.mode;
-  return { ...directedAmount(extraPaidPaisa), mode: mode === 'credit' ? 'none' : mode };
+  own: MergeableDocument,
+): MergeableDocument {
+  const [agreed, way] = [paymentIn(survivor), paymentIn(own)];
+  if (survivor.kind !== 'entry') {
+    if (agreed.paidPaisa === 0 || way.paidPaisa === 0) return survivor;
+    return { ...survivor, ...paidLike(way, agreed.paidPaisa) };
+  }
+  const { mode, mobilePaisa } = way.paidPaisa === 0 ? way : paidLike(way, survivor.amountPaisa);
+  return { ...survivor, mode: mode === 'credit' ? 'none' : mode, mobilePaisa };
+}
+
+/** The survivor of a merge with the lines of the user's own bill, scaled to the agreed total. */
+export function withOwnLines(survivor: Bill, own: Bill): Bill {
+  const movesStock = own.items.some((item) => item.productId ?? item.partnerItem);
+  const isMiscounted =
+    own.totalPaisa !== survivor.totalPaisa &&
+    survivor.items.every((item) => item.productId) &&
+    !haveSameGoods(own, survivor);
+  if (!movesStock || isMiscounted) return survivor;
+  const { items, discountPaisa, occurredAt } = scaledTo(own, survivor.totalPaisa);
+  return { ...survivor, items, discountPaisa, occurredAt, hasOwnLines: true };
+}
+
+/** The survivor of a merge with the bill, goods and reasons of the user's own return. */
+export function withOwnGoods(survivor: GoodsReturn, own: GoodsReturn): GoodsReturn {
+  const { items, correctsId, occurredAt, deliveredAt } = withTotalOf(survivor, own);
+  return { ...survivor, items, correctsId, occurredAt, deliveredAt };
 }

@@ -21,7 +21,8 @@ import { WaitingRow } from './WaitingRow';
 export function AgreementHistory({ document }: { document: PartyDocument }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const original = useStored('document', correctedId(document));
+  const paysForId = document.kind === 'entry' ? document.paysForId : undefined;
+  const original = useStored('document', paysForId ?? correctedId(document));
   const entered =
     useCorrections(document.id)?.filter(({ linkState }) => linkState !== 'waiting') ?? [];
   const waiting = (useWaitingProposals(document.contactId) ?? []).filter(
@@ -39,7 +40,9 @@ export function AgreementHistory({ document }: { document: PartyDocument }): Rea
   return (
     <>
       {original && isPartyDocument(original) && !original.deleted && (
-        <Section title={t('trade.matching.corrects')}>
+        <Section
+          title={t(paysForId ? 'trade.matching.duplicate.paysFor' : 'trade.matching.corrects')}
+        >
           <Card>{pointerTo(original)}</Card>
         </Section>
       )}
@@ -71,6 +74,16 @@ function Signatures({ document }: { document: PartyDocument }): ReactNode {
     const event = history?.find(({ action }) => action === wanted);
     return event && format.moment(event.at, today);
   }
+
+  // The reversal of a duplicate is neither sent nor accepted.
+  if (history?.[0]?.action === 'merge')
+    return (
+      <Notice
+        tone="primary"
+        icon="git-merge-outline"
+        text={t('trade.matching.duplicate.reversal')}
+      />
+    );
 
   return (
     <Section title={t('trade.matching.part.agreed')}>

@@ -17,6 +17,7 @@ import { useContactName } from '@/hooks/ledger/useContactName';
 import { toast } from '@/hooks/toast';
 import { useCorrections, useOpenCorrection } from '@/hooks/trade/useCorrections';
 import { useBooks } from '@/hooks/useBooks';
+import { useStored } from '@/hooks/useHistory';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
@@ -38,6 +39,7 @@ function Agreement({ document }: { document: PartyDocument }): ReactNode {
   const { t } = useTranslation();
   const isLinked = useBooks((state) => activeLinkOf(state, document.contactId) !== undefined);
   const corrections = useCorrections(document.id);
+  const isDuplicate = useStored('proposal', document.reversedById)?.history[0]?.action === 'merge';
   const unmoved = isReturn(document) && isInEffect(document) ? offBillItems(document) : [];
 
   return (
@@ -46,7 +48,11 @@ function Agreement({ document }: { document: PartyDocument }): ReactNode {
         <Notice tone="primary" icon="create-outline" text={t('trade.matching.corrected')} />
       )}
       {document.reversedById !== undefined && (
-        <Notice tone="away" icon="arrow-undo-outline" text={t('trade.matching.reversed')} />
+        <Notice
+          tone="away"
+          icon="arrow-undo-outline"
+          text={t(isDuplicate ? 'trade.matching.duplicate.reversed' : 'trade.matching.reversed')}
+        />
       )}
       {unmoved.length > 0 && (
         <Notice

@@ -1,58 +1,76 @@
-import type { ProposalView } from '@jorakhata/domain/trade/duplicates';
-import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import { type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
+import { termsOf } from '@jorakhata/domain/trade/disclosure';
+import { planMerge } from '@jorakhata/domain/trade/merge';
+import {
+  amountOf,
+  haveRivalFigures,
+  isFromBeforeLink,
+  type MergeableDocument,
+} from '@jorakhata/domain/trade/record-parts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import type { DuplicateQuestion } from '@/services/trade/duplicate-questions';
 import type { DuplicateAnswer } from '@/services/trade/duplicates';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 import { type AmountColumn, AmountColumns } from './AmountColumns';
+import { DuplicateDifferences } from './DuplicateDifferences';
 import { titleInLedger } from './wording';
 
-type ComparedRecord = ProposalView & Partial<Pick<Proposal, 'status'>>;
-
 interface DuplicateChoiceProps {
-  own: ComparedRecord;
-  theirs: Proposal;
+  question: DuplicateQuestion;
   onAnswer: (answer: DuplicateAnswer) => unknown;
 }
 
 /** Shows two records that may be duplicates side by side, and asks "same or separate?". */
-export function DuplicateChoice({ own, theirs, onAnswer }: DuplicateChoiceProps): ReactNode {
+export function DuplicateChoice({ question, onAnswer }: DuplicateChoiceProps): ReactNode {
+  const { own, theirs, proposal, saidSame } = question;
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const name = useContactName(theirs.contactId);
+  const name = useContactName(proposal.contactId);
 
-  const kept = own.status === 'accepted' ? own : theirs;
-  const columnOf = (heading: string, { terms, role, status }: ComparedRecord): AmountColumn => ({
-    heading,
-    amountPaisa: termsTotal(terms),
-    details: [
-      titleInLedger(t, { terms, role }),
-      paidOn(terms) > 0 && t('counter.paidOf', { amount: format.money(paidOn(terms)) }),
-      format.day(terms.date, today),
-      terms.reference,
-      status === 'accepted' && t('trade.matching.duplicate.accepted'),
-      role === kept.role && t('trade.matching.duplicate.kept'),
-    ],
-  });
-  const amount = format.money(termsTotal(kept.terms));
-  const differs = [termsTotal, paidOn].some((figure) => figure(own.terms) !== figure(theirs.terms));
+  function columnOf(heading: string, document: MergeableDocument): AmountColumn {
+    const paidPaisa = document.kind === 'entry' ? 0 : document.paidPaisa;
+    const view =
+      document.id === proposal.id && proposal.status !== 'accepted'
+        ? proposal
+        : ({ terms: termsOf(document, new Map()), role: 'author' } as const);
+    return {
+      heading,
+      amountPaisa: amountOf(document),
+      details: [
+        document.linkState === 'ordered' ? t('trade.kind.order') : titleInLedger(t, view),
+        paidPaisa > 0 && t('counter.paidOf', { amount: format.money(paidPaisa) }),
+        format.day(document.date, today),
+        own.reference === theirs.reference && document.reference,
+        document.linkState === 'accepted' && t('trade.matching.duplicate.accepted'),
+        isFromBeforeLink(document) && t('trade.matching.duplicate.beforeLink'),
+      ],
+    };
+  }
+
+  const entry = own.kind === 'entry' ? own : theirs;
+  const amount = format.money(amountOf(entry));
+  const isRival = haveRivalFigures(own, theirs);
+  const mayNeedPartner = planMerge(question, 'own').needsPartner && saidSame !== 'partner';
 
   return (
     <View className="gap-2.5">
+      {saidSame === 'partner' && (
+        <Notice
+          tone="primary"
+          icon="git-merge-outline"
+          text={t('trade.matching.duplicate.partnerSays', { name })}
+        />
+      )}
       <Notice
         icon="copy-outline"
-        text={
-          differs
-            ? t('trade.matching.duplicate.bodyDiffers', { amount })
-            : t('trade.matching.duplicate.body', { name })
-        }
+        text={t(`trade.matching.duplicate.why.${reasonToAsk(question)}`, { name, amount })}
       />
       <AmountColumns
         columns={[
@@ -60,20 +78,39 @@ export function DuplicateChoice({ own, theirs, onAnswer }: DuplicateChoiceProps)
           columnOf(t('trade.matching.duplicate.theirs'), theirs),
         ]}
       />
+      <DuplicateDifferences pair={question} />
       <Button
         icon="checkmark"
-        label={t('trade.matching.duplicate.same')}
+        label={t(`trade.matching.duplicate.${isRival ? 'sameAsTheirs' : 'same'}`)}
         onPress={() => onAnswer('same')}
       />
+      {isRival && (
+        <Button
+          icon="checkmark"
+          label={t('trade.matching.duplicate.sameAsMine')}
+          onPress={() => onAnswer('sameAsMine')}
+        />
+      )}
       <Button
         look="outline"
         label={t('trade.matching.duplicate.separate')}
         onPress={() => onAnswer('separate')}
       />
+      {mayNeedPartner && (
+        <Text size="small" ink="quiet">
+          {t('trade.matching.duplicate.partnerConfirms', { name })}
+        </Text>
+      )}
     </View>
   );
 }
 
-function paidOn(terms: Terms): number {
-  return 'paidPaisa' in terms ? terms.paidPaisa : 0;
+function reasonToAsk({
+  own,
+  theirs,
+  parts,
+}: DuplicateQuestion): 'alike' | 'rival' | 'money' | 'total' | 'unpaid' {
+  if (own.kind === theirs.kind) return haveRivalFigures(own, theirs) ? 'rival' : 'alike';
+  if (parts.includes('money')) return 'money';
+  return amountOf(own) === amountOf(theirs) ? 'total' : 'unpaid';
 }

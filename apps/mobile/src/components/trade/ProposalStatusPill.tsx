@@ -1,8 +1,10 @@
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
-import { needsMyAnswer, type Proposal, wasKeptPrivate } from '@jorakhata/domain/trade/proposal';
+import { type Proposal, wasKeptPrivate } from '@jorakhata/domain/trade/proposal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsQueued } from '@/hooks/sync/useIsQueued';
+import { useBooks } from '@/hooks/useBooks';
+import { isMyTurn } from '@/services/trade/inbox';
 import { Pill } from '../ui/Pill';
 
 const LOOKS = {
@@ -22,19 +24,20 @@ const LOOKS = {
 export function ProposalStatusPill({ proposal }: { proposal: Proposal }): ReactNode {
   const { t } = useTranslation();
   const isQueued = useIsQueued(proposal.id);
+  const isMine = useBooks((state) => isMyTurn(proposal, state.openProposals));
   const unsent = proposal.role === 'author' ? 'queued' : 'answerQueued';
-  const shownStatus = isQueued && isOpen(proposal) ? unsent : shownStatusOf(proposal);
+  const shownStatus = isQueued && isOpen(proposal) ? unsent : shownStatusOf(proposal, isMine);
   return <Pill {...LOOKS[shownStatus]} label={t(`trade.status.${shownStatus}`)} />;
 }
 
-function shownStatusOf(proposal: Proposal): keyof typeof LOOKS {
+function shownStatusOf(proposal: Proposal, isMine: boolean): keyof typeof LOOKS {
   const { status, history } = proposal;
   const last = history.at(-1)?.action;
   if (last === undefined) return 'queued';
   if (wasKeptPrivate(proposal)) return 'unlinked';
   if (status !== 'sent' && status !== 'changeRequested')
     return last === 'merge' ? 'merged' : status;
-  if (!needsMyAnswer(proposal)) return 'theirs';
+  if (!isMine) return 'theirs';
   if (status === 'sent') return 'yours';
   return last === 'reprice' ? 'repriced' : 'editAsked';
 }

@@ -1,5 +1,5 @@
 import { agreedChangeOf } from '@jorakhata/domain/trade/preview';
-import { needsMyAnswer, type Proposal } from '@jorakhata/domain/trade/proposal';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { isBillTerms, termsTotal } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
@@ -7,9 +7,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useIsQueued } from '@/hooks/sync/useIsQueued';
+import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Format } from '@/language/format';
+import { isMyTurn } from '@/services/trade/inbox';
 import { ReversedBillTotal } from '../ledger/ReversedBillTotal';
 import { balanceLabel, directionLabel } from '../ledger/wording';
 import { IconTile } from '../ui/Icon';
@@ -31,13 +33,13 @@ export function WaitingRow({
   const isNarrow = useIsNarrow();
   const name = useContactName(proposal.contactId);
   const isUnsent = useIsQueued(proposal.id);
-  const isMyTurn = needsMyAnswer(proposal) && !isUnsent;
+  const isMine = useBooks((state) => isMyTurn(proposal, state.openProposals)) && !isUnsent;
   const { terms } = proposal;
   const undoesPaidBill = terms.kind === 'reversal' && terms.amountPaisa === 0;
-  const turn = isMyTurn
+  const turn = isMine
     ? t('trade.matching.waitingForYou')
     : t('trade.matching.waitingFor', { name });
-  const tile = isMyTurn ? (
+  const tile = isMine ? (
     <IconTile name="hand-left-outline" />
   ) : (
     <IconTile tone="waiting" name={isUnsent ? 'cloud-upload-outline' : 'time-outline'} />

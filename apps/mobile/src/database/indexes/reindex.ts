@@ -1,5 +1,6 @@
 import { effectsOf } from '@jorakhata/domain/effects/effects';
-import { isOpen } from '@jorakhata/domain/trade/lifecycle';
+import { unansweredNotes } from '@jorakhata/domain/trade/duplicate-notes';
+import { isOpen, isStanding } from '@jorakhata/domain/trade/lifecycle';
 import type { BooksState } from '../state';
 import type { Transaction } from '../transaction';
 import { indexDays } from './days';
@@ -13,6 +14,11 @@ export async function reindex(transaction: Transaction, state: BooksState): Prom
   transaction.changes('proposal').forEach((proposal, id) => {
     if (proposal && isOpen(proposal)) transaction.set('openProposals', id, proposal);
     else if (state.openProposals.has(id)) transaction.set('openProposals', id, undefined);
+
+    if (proposal && isStanding(proposal) && unansweredNotes(proposal).length > 0)
+      transaction.set('questionedProposals', id, proposal);
+    else if (state.questionedProposals.has(id))
+      transaction.set('questionedProposals', id, undefined);
   });
 
   if (transaction.hasChanged('groupExpense')) await indexGroups(transaction, state);

@@ -1,10 +1,14 @@
 import { compareText } from '@jorakhata/domain/text/order';
 import type { KeyValueStore } from '@/device/device';
 import type { TableSource } from '../copy-tables';
-import type { ReadPage } from '../reader';
 import { parseJoined, removeWhere } from '../storage/copied-values';
 import { parseStored } from '../storage/damage';
-import type { TableName, Tables } from '../tables';
+import type { Tables } from '../tables';
+
+interface Format1Tables extends Tables {
+  /** By proposal: the user's records that they said it is no duplicate of. */
+  separateFrom: string[];
+}
 
 type PageRef = [firstId: number, valueCount: number, length: number];
 type Row = [key: string, json: string];
@@ -55,7 +59,9 @@ export class Format1Store implements TableSource {
     return store;
   }
 
-  async pagesOf<Table extends TableName>(table: Table): Promise<ReadPage<Table>[]> {
+  async pagesOf<Table extends keyof Format1Tables>(
+    table: Table,
+  ): Promise<(() => Promise<[string, Format1Tables[Table]][]>)[]> {
     const tree = this.root.trees[table];
     const [first, ...others] = tree ? await this.leaves(table, '', tree.root, tree.height) : [];
     const leaves = [{ ...first, from: '' }, ...others];
@@ -91,12 +97,12 @@ export class Format1Store implements TableSource {
   }
 
   /** A leaf's rows, with the journal's changes to them. */
-  private async rowsOf<Table extends TableName>(
+  private async rowsOf<Table extends keyof Format1Tables>(
     table: Table,
     { from, ref }: Leaf,
     before = '\uffff',
-  ): Promise<[string, Tables[Table]][]> {
-    const rows = new Map(ref && (await this.readPage<Tables[Table]>(table, ref)));
+  ): Promise<[string, Format1Tables[Table]][]> {
+    const rows = new Map(ref && (await this.readPage<Format1Tables[Table]>(table, ref)));
     for (const [key, json] of this.journal.get(table) ?? []) {
       if (key < from || key >= before) continue;
       if (json) rows.set(key, parseStored(json));

@@ -1,13 +1,15 @@
 import { RECORD_TYPES } from '@jorakhata/domain/sync/records';
 import type { KeyValueStore } from '@/device/device';
 import { copyTables, type TableSource } from '../copy-tables';
-import { positionRows } from '../outbox';
+import { positionRows, queueRequest } from '../outbox';
 import { TableReader } from '../reader';
 import { withUnsentLost } from '../repair';
+import { separateRequestOf } from '../separate-request';
 import { skipDamaged } from '../storage/damage';
 import type { RowStore } from '../storage/row-store';
 import { isPhoneOnly, PHONE_ONLY_TABLES } from '../table-kinds';
-import type { SyncPosition } from '../tables';
+import { POSITION_KEY, type SyncPosition } from '../tables';
+import { Transaction } from '../transaction';
 import { rowConversions } from './convert-row';
 import { type Format1Store, removeFormat1 } from './format-1';
 
@@ -37,7 +39,19 @@ export async function upgrade(
     position = await withUnsentLost(new TableReader(store), position);
   else if (old.damagedTables.size > 0)
     position = { ...position, isRestored: false, lost: 'records', damageNotice: 'repaired' };
-  await store.commit(positionRows(position));
+
+  const transaction = new Transaction(new TableReader(store));
+  transaction.set('position', POSITION_KEY, position);
+  await queueSeparateAnswers(old, transaction);
+  await store.commit(transaction.toRows());
+}
+
+/** Format 1 kept each "separate" on the phone that answered. The server now remembers them. */
+async function queueSeparateAnswers(old: Format1Store, transaction: Transaction): Promise<void> {
+  for (const readPage of await old.pagesOf('separateFrom'))
+    for (const [proposalId, ownIds] of await readPage())
+      for (const ownId of ownIds)
+        await queueRequest(transaction, separateRequestOf(proposalId, ownId), []);
 }
 
 /** The last step of an upgrade. */

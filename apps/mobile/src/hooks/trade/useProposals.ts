@@ -1,11 +1,12 @@
 import type { ReservedStock } from '@jorakhata/domain/trade/inspection';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { useCallback, useMemo } from 'react';
-import { duplicatesToAnswer } from '@/services/trade/duplicates';
+import { type DuplicateQuestion, openDuplicates } from '@/services/trade/duplicate-questions';
 import {
   awaitingMe,
   inboxCount,
   type ProposalWithDocuments,
+  questionedProposals,
   readProposalWithDocuments,
 } from '@/services/trade/inbox';
 import { allWaiting, type PendingProposals, stockReservedInQueue } from '@/services/trade/waiting';
@@ -44,18 +45,32 @@ export function useProposal(id: string | undefined): ProposalWithDocuments | nul
   );
 }
 
-/** Maps the id of each proposal awaiting the user's answer to the one that it may duplicate. */
-export function useDuplicates(): ReadonlyMap<string, Proposal> | undefined {
+/** By proposal: the first "same or separate?" that is not settled about it. */
+export function useDuplicates(): ReadonlyMap<string, DuplicateQuestion> | undefined {
   const requests = useBooks((state) => state.requests);
-  const separateFrom = useBooks((state) => state.separateFrom);
+  const mapping = useBooks((state) => state.mapping);
   return useHistory(
     useCallback(
-      (books) => duplicatesToAnswer(books, { ...books.state.getState(), requests, separateFrom }),
-      [requests, separateFrom],
+      async (books) => {
+        const open = await openDuplicates(books, { ...books.state.getState(), requests, mapping });
+        return new Map(open.reverse().map((question) => [question.proposal.id, question]));
+      },
+      [requests, mapping],
     ),
   );
 }
 
+export function useQuestionedProposals(): Proposal[] {
+  const requests = useBooks((state) => state.requests);
+  const questioned = useHistory(
+    useCallback(
+      (books) => questionedProposals(books, { ...books.state.getState(), requests }),
+      [requests],
+    ),
+  );
+  return questioned ?? [];
+}
+
 export function useInboxCount(): number {
-  return useBooks(inboxCount);
+  return useBooks(inboxCount) + useQuestionedProposals().length;
 }

@@ -62,16 +62,37 @@ export const matching = {
   },
   duplicate: {
     title: 'Same or separate?',
-    body: 'You and {{name}} may both have recorded this.',
-    bodyDiffers:
-      'If it is the same, it counts once, as {{amount}}. Any difference in what was paid is sent on to be accepted.',
+    why: {
+      alike: 'You and {{name}} may both have recorded this.',
+      rival:
+        'You and {{name}} may both have recorded this, but the amounts differ. Which is right?',
+      money: 'The {{amount}} paid on this bill may be the same money as this payment.',
+      total: 'The {{amount}} may be for the goods on this bill.',
+      unpaid: 'The {{amount}} may be the unpaid part of this bill.',
+    },
+    warning: 'Something here may be counted twice.',
+    partnerSays: '{{name}} says these two are the same.',
+    partnerConfirms: '{{name}} may be shown both records, to confirm it.',
+    differences: 'What differs',
     yours: 'You recorded',
     theirs: 'They recorded',
     accepted: 'Already accepted',
-    kept: 'Kept, if the same',
+    beforeLink: 'From before you linked',
     same: 'Same, count it once',
+    sameAsTheirs: 'Same, theirs is right',
+    sameAsMine: 'Same, mine is right',
     separate: 'Separate, keep both',
-    counted: 'Counted once',
+    outcome: {
+      claimed:
+        'You said this is the same as your record. It counts once when {{name}} says so too.',
+      disputed:
+        'One of you said this was recorded twice, and the other that it was not. Both records stay.',
+      merged: 'You both recorded this. It is counted once.',
+    },
+    reversed: 'You both recorded this, so only the other record counts.',
+    reversal: 'You both recorded the same thing. This takes one of the two records back.',
+    onBill: 'On a bill',
+    paysFor: 'This payment is for',
   },
   recordedBy: 'Recorded by {{name}}',
   acceptedByYou: 'Accepted by you',

@@ -31,6 +31,7 @@ import {
   useInboxCount,
   usePendingProposals,
   useProposalsToAnswer,
+  useQuestionedProposals,
   useReservedStock,
 } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
@@ -40,7 +41,7 @@ import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
 import { joinWithDots } from '@/language/join-with-dots';
 import { groupConsecutive } from '@/services/group-consecutive';
-import { awaitingOthers, closedProposals } from '@/services/trade/inbox';
+import { awaitingOthers, closedProposals, newestFirst } from '@/services/trade/inbox';
 import { linkedContactIds, openInvitations } from '@/services/trade/invitations';
 import { kindText, partnerName, proposalText } from '@/services/trade/wording';
 import { toneOfBalance } from '@/theme/colours';
@@ -80,14 +81,9 @@ export function InboxScreen(): ReactNode {
         <SentInvitationRow link={item} />
       );
     }
-    const isToAccept = shown === 'forYou' && item.role === 'receiver';
-    return (
-      <ProposalRow
-        proposal={item}
-        isToAccept={isToAccept}
-        hasDuplicate={duplicates?.has(item.id) ?? false}
-      />
-    );
+    const hasDuplicate = duplicates?.has(item.id) ?? false;
+    const isToAccept = shown === 'forYou' && (item.role === 'receiver' || hasDuplicate);
+    return <ProposalRow proposal={item} isToAccept={isToAccept} hasDuplicate={hasDuplicate} />;
   }
 
   return (
@@ -266,7 +262,7 @@ function useInboxTabs(shown: InboxTab): Record<InboxTab, TabContents> {
   );
   return {
     forYou: {
-      proposals: useProposalsToAnswer(),
+      proposals: newestFirst([...useProposalsToAnswer(), ...useQuestionedProposals()]),
       invitations: openInvitations({ link }, 'invitee'),
     },
     sent: { proposals: sent, invitations: openInvitations({ link }, 'inviter') },

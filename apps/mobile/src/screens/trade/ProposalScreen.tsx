@@ -14,11 +14,7 @@ import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import { matchesFor } from '@jorakhata/domain/trade/matches';
 import { offBillItems } from '@jorakhata/domain/trade/mirror-correction';
 import { previewDocuments } from '@jorakhata/domain/trade/preview';
-import {
-  isOwnRejectedOrCancelled,
-  type Proposal,
-  wasKeptPrivate,
-} from '@jorakhata/domain/trade/proposal';
+import { isOwnRejectedOrCancelled, wasKeptPrivate } from '@jorakhata/domain/trade/proposal';
 import { isBillTerms, rightTermsOf, termsTotal } from '@jorakhata/domain/trade/terms';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
@@ -28,7 +24,7 @@ import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { CorrectionCard } from '@/components/trade/CorrectionCard';
-import { DuplicateChoice } from '@/components/trade/DuplicateChoice';
+import { DuplicateStatus } from '@/components/trade/DuplicateNotices';
 import { EarlierEntries } from '@/components/trade/EarlierEntries';
 import { MatchedLines } from '@/components/trade/MatchedLines';
 import { AnswerButtons, AuthorButtons, FollowUpButtons } from '@/components/trade/ProposalButtons';
@@ -42,16 +38,15 @@ import { IconTile } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { queuedActionOn } from '@/database/selectors';
-import { toast } from '@/hooks/toast';
 import { useInventory } from '@/hooks/trade/useInventory';
 import { useDuplicates, useProposal, useReservedStock } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useStored } from '@/hooks/useHistory';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
 import { joinWithDots } from '@/language/join-with-dots';
-import { useShop } from '@/providers/contexts';
-import { answerSame, answerSeparate, type DuplicateAnswer } from '@/services/trade/duplicates';
+import type { DuplicateQuestion } from '@/services/trade/duplicate-questions';
 import type { ProposalWithDocuments } from '@/services/trade/inbox';
 import { partnerName, proposalText } from '@/services/trade/wording';
 
@@ -67,13 +62,13 @@ export function ProposalScreen({ route }: StaticScreenProps<{ proposalId: string
   return <ProposalPage key={`${id}/${revision}`} file={file} duplicate={duplicates.get(id)} />;
 }
 
-/** One revision of a proposal. `duplicate` is another proposal that may record the same event. */
+/** One revision of a proposal. It cannot be accepted while `duplicate` is unsettled. */
 function ProposalPage({
   file,
   duplicate,
 }: {
   file: ProposalWithDocuments;
-  duplicate?: Proposal;
+  duplicate?: DuplicateQuestion;
 }): ReactNode {
   const { proposal, own, corrected } = file;
   const { id, role, status, terms } = proposal;
@@ -84,6 +79,7 @@ function ProposalPage({
   const promised = useReservedStock();
   const name = useBooks((state) => partnerName(state, proposal));
   const queued = useBooks((state) => queuedActionOn(state, id));
+  const paidFor = useStored('document', terms.kind === 'entry' ? terms.paysForId : undefined);
   const [chosen, setChosen] = useState<LineMatch[]>([]);
   const choose = (match: LineMatch): void => setChosen([match, ...chosen]);
 
@@ -129,7 +125,7 @@ function ProposalPage({
       <Body>
         <RejectedRequestNotices subjectId={id} />
         <QueuedNotice subjectId={id} />
-        {duplicate && !isQueued && <DuplicateQuestion proposal={proposal} duplicate={duplicate} />}
+        {!isQueued && <DuplicateStatus proposal={proposal} question={duplicate} />}
         {!duplicate && !isQueued && <CorrectionNotice file={file} />}
         {cards.slice(0, leadCount)}
         {isOwnRejectedOrCancelled(proposal) &&
@@ -159,7 +155,13 @@ function ProposalPage({
           <EarlierEntries linkId={proposal.linkId} />
         )}
         {original && isPartyDocument(original) && (
-          <OriginalCard original={original} isReversed={terms.kind === 'reversal'} />
+          <OriginalCard
+            original={original}
+            title={t(terms.kind === 'reversal' ? 'trade.terms.reverses' : 'trade.terms.corrects')}
+          />
+        )}
+        {paidFor && isPartyDocument(paidFor) && (
+          <OriginalCard original={paidFor} title={t('trade.matching.duplicate.paysFor')} />
         )}
         {status === 'sent' && (isDeciding || isAuthoring) && mayAccept && (
           <ProposalPreview file={file} matches={matches} />
@@ -170,30 +172,6 @@ function ProposalPage({
         {cards.length > 0 && <Section title={t('trade.history')}>{cards.slice(leadCount)}</Section>}
       </Body>
     </Screen>
-  );
-}
-
-/** Asked before a possible duplicate can be accepted. Answering "separate" brings Accept back. */
-function DuplicateQuestion({
-  proposal,
-  duplicate,
-}: {
-  proposal: Proposal;
-  duplicate: Proposal;
-}): ReactNode {
-  const { t } = useTranslation();
-  const shop = useShop();
-
-  async function saveAnswer(answer: DuplicateAnswer): Promise<void> {
-    if (answer === 'separate') return answerSeparate(shop, proposal.id, duplicate.id);
-    await answerSame(shop, proposal, duplicate);
-    toast.done(t('trade.matching.duplicate.counted'));
-  }
-
-  return (
-    <Section title={t('trade.matching.duplicate.title')}>
-      <DuplicateChoice own={duplicate} theirs={proposal} onAnswer={saveAnswer} />
-    </Section>
   );
 }
 
@@ -231,23 +209,26 @@ function CorrectionNotice({ file }: { file: ProposalWithDocuments }): ReactNode 
 
 interface OriginalCardProps {
   original: PartyDocument;
-  isReversed: boolean;
+  title: string;
 }
 
-/** The user's own record that a counter-entry points to. */
-function OriginalCard({ original, isReversed }: OriginalCardProps): ReactNode {
+/** The user's own record that a counter-entry or a payment points to. */
+function OriginalCard({ original, title }: OriginalCardProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const openDocument = useOpenDocument();
   const terms = termsOf(original, new Map());
   return (
-    <Section title={t(isReversed ? 'trade.terms.reverses' : 'trade.terms.corrects')}>
+    <Section title={title}>
       <Card>
         <Row
           leading={<IconTile name="document-text-outline" />}
           title={proposalText(t, { terms, role: 'author' })}
-          subtitle={format.day(terms.date, today)}
+          subtitle={joinWithDots(
+            isBill(original) && original.items[0]?.name,
+            format.day(terms.date, today),
+          )}
           value={format.money(termsTotal(terms))}
           onPress={() => openDocument(original)}
         />

@@ -5,6 +5,7 @@ import { needsMyAnswer, type Proposal } from '@jorakhata/domain/trade/proposal';
 import { Books } from '@/database/books';
 import { correctionsOf } from '@/database/history';
 import type { BooksState } from '@/database/state';
+import { notedDuplicates } from './duplicate-questions';
 import { openInvitations } from './invitations';
 import { pendingIds, type PendingProposals, proposalsAsShown, queuedIds } from './waiting';
 
@@ -36,9 +37,25 @@ export async function readProposalWithDocuments(
 export function awaitingMe({ openProposals, requests }: PendingProposals): Proposal[] {
   return newestFirst(
     [...openProposals.values()].filter(
-      (proposal) => needsMyAnswer(proposal) && !queuedIds(requests).has(proposal.id),
+      (proposal) => isMyTurn(proposal, openProposals) && !queuedIds(requests).has(proposal.id),
     ),
   );
+}
+
+/** A proposal that the user has called the same as an open one of theirs waits for the partner. */
+export function isMyTurn(proposal: Proposal, open: PendingProposals['openProposals']): boolean {
+  const isClaimed = proposal.duplicates?.some(
+    ({ state, otherId }) => state === 'claimed' && open.has(otherId),
+  );
+  return needsMyAnswer(proposal) && !(isClaimed && proposal.role === 'receiver');
+}
+
+/** The proposals that ask "same or separate?", though they wait for no other answer of the user's. */
+export async function questionedProposals(books: Books, state: BooksState): Promise<Proposal[]> {
+  const asked = (await notedDuplicates(books, state)).filter(
+    ({ saidSame, proposal }) => saidSame !== 'me' && !needsMyAnswer(proposal),
+  );
+  return [...new Set(asked.map(({ proposal }) => proposal))];
 }
 
 export function inboxCount(state: BooksState): number {
@@ -61,6 +78,6 @@ export async function closedProposals(books: Books, limit: number): Promise<Prop
   return newestFirst(rows.flatMap(([, proposal]) => (isOpen(proposal) ? [] : proposal)));
 }
 
-function newestFirst(proposals: Proposal[]): Proposal[] {
+export function newestFirst(proposals: Proposal[]): Proposal[] {
   return proposals.sort((a, b) => b.updatedAt - a.updatedAt);
 }

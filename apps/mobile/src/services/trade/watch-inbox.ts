@@ -105,16 +105,25 @@ async function notify(
   return device.notifier.notifyNow(...text, shown.path);
 }
 
-function newsOf(t: TFunction, format: Format, proposal: Proposal, name: string): News | undefined {
-  const { id, role, terms, history } = proposal;
+function whatHappened(t: TFunction, proposal: Proposal, name: string): string | undefined {
+  const { role, terms, history, duplicates, updatedAt } = proposal;
   const event = history.at(-1);
-  if (!event || event.by === role || event.action === 'unlink' || event.action === 'supersede') {
-    return undefined;
+  // An answer to "same or separate?" can change a proposal and add nothing to its history.
+  if (event?.at !== updatedAt) {
+    const isAsked = role === 'author' && duplicates?.at(-1)?.state === 'claimed';
+    return isAsked ? t('trade.concern.duplicate') : undefined;
   }
-  const what =
-    event.action === 'send'
-      ? proposalText(t, proposal)
-      : joinWithDots(eventText(t, event, role, name), kindText(t, terms));
+  if (event.by === role || event.action === 'unlink' || event.action === 'supersede')
+    return undefined;
+  return event.action === 'send'
+    ? proposalText(t, proposal)
+    : joinWithDots(eventText(t, event, role, name), kindText(t, terms));
+}
+
+function newsOf(t: TFunction, format: Format, proposal: Proposal, name: string): News | undefined {
+  const { id, terms } = proposal;
+  const what = whatHappened(t, proposal, name);
+  if (!what) return undefined;
   return {
     title: name,
     body: joinWithDots(what, format.money(termsTotal(terms))),

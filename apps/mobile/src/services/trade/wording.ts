@@ -5,6 +5,7 @@ import type { Proposal, ProposalEvent } from '@jorakhata/domain/trade/proposal';
 import type { Terms } from '@jorakhata/domain/trade/terms';
 import type { TFunction } from 'i18next';
 import type { BooksState } from '@/database/state';
+import { joinWithDots } from '@/language/join-with-dots';
 
 const NAMED_ACTIONS = [
   'send',
@@ -41,7 +42,10 @@ export function proposalText(
     case 'entry': {
       const direction = ownDirection(terms.direction, role);
       if (terms.correctsId) return t(`trade.says.correction.${direction}`);
-      return t(`trade.says.${direction}.${terms.mode}`);
+      return joinWithDots(
+        t(`trade.says.${direction}.${terms.mode}`),
+        terms.paysForId && t('trade.matching.duplicate.onBill'),
+      );
     }
     case 'saleReturn':
     case 'purchaseReturn': {

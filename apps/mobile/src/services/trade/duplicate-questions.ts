@@ -1,0 +1,187 @@
+import { shiftDay } from '@jorakhata/domain/calendar';
+import type { BookDocument } from '@jorakhata/domain/documents/document';
+import type { LineMatch } from '@jorakhata/domain/trade/answers';
+import { noteAbout, unansweredNotes } from '@jorakhata/domain/trade/duplicate-notes';
+import {
+  byLikelihood,
+  DUPLICATE_WINDOW_DAYS,
+  looksLikeDuplicate,
+  mergedPartsOf,
+  type PairedParts,
+  partsToMerge,
+  type RecordPair,
+} from '@jorakhata/domain/trade/duplicates';
+import { isStanding } from '@jorakhata/domain/trade/lifecycle';
+import { matchesFor } from '@jorakhata/domain/trade/matches';
+import { asReceived } from '@jorakhata/domain/trade/merge';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { isMergeable, type MergeableDocument } from '@jorakhata/domain/trade/record-parts';
+import type { Terms } from '@jorakhata/domain/trade/terms';
+import type { Books } from '@/database/books';
+import { documentsById } from '@/database/history';
+import { activeLinkOf, queuedActionOn } from '@/database/selectors';
+import type { BooksState } from '@/database/state';
+import { idAfterDay } from '@/database/tables';
+import { queuedIds } from './waiting';
+
+/** "Same or separate?" about one record of the user's and one of the partner's. */
+export interface DuplicateQuestion extends RecordPair, PairedParts {
+  /** Where it is asked: the partner's proposal, or the user's if theirs is from before the link. */
+  proposal: Proposal;
+  /** The user's products for the partner's lines. */
+  matches: LineMatch[];
+  /** Who has said "same", and waits for the other to say it too. */
+  saidSame?: 'me' | 'partner';
+}
+
+type Candidate = [ownId: string, theirId: string];
+
+interface Records {
+  documents: Map<string, BookDocument>;
+  proposals: Map<string, Proposal>;
+}
+
+/** How many ledger rows to search for an equal reference, which marks a duplicate at any date. */
+const REFERENCE_REACH_ROWS = 200;
+
+/** Every question that waits for the user's answer, the likeliest first. */
+export async function duplicatesToAnswer(books: Books): Promise<DuplicateQuestion[]> {
+  return (await openDuplicates(books)).filter(({ saidSame }) => saidSame !== 'me');
+}
+
+/** Every question that is not settled, those that wait for the partner last. */
+export async function openDuplicates(
+  books: Books,
+  state = books.state.getState(),
+): Promise<DuplicateQuestion[]> {
+  const candidates = notedCandidates(state);
+  for (const { id, role, status, contactId, terms } of state.openProposals.values()) {
+    if (role === 'author' || status !== 'sent') continue;
+    const ownIds = await idsAround(books, state, { contactId, role: 'author' }, terms);
+    for (const ownId of [...ownIds, ...queuedIds(state.requests)]) candidates.push([ownId, id]);
+  }
+  return questionsAmong(state, await readRecords(books, candidates), candidates);
+}
+
+/** The questions that the server has noted, which are all that can concern accepted records. */
+export async function notedDuplicates(
+  books: Books,
+  state = books.state.getState(),
+): Promise<DuplicateQuestion[]> {
+  const candidates = notedCandidates(state);
+  return questionsAmong(state, await readRecords(books, candidates), candidates);
+}
+
+/** The questions that a new record would raise. */
+export async function duplicatesOfNew(
+  books: Books,
+  own: MergeableDocument,
+): Promise<DuplicateQuestion[]> {
+  const state = books.state.getState();
+  const { contactId = '' } = own;
+  const theirIds = await idsAround(books, state, { contactId, role: 'receiver' }, own);
+  const candidates = theirIds.map((theirId): Candidate => [own.id, theirId]);
+  const records = await readRecords(books, candidates);
+  records.documents.set(own.id, own);
+  return questionsAmong(state, records, candidates);
+}
+
+function notedCandidates({ questionedProposals }: BooksState): Candidate[] {
+  return [...questionedProposals.values()].flatMap((proposal) =>
+    unansweredNotes(proposal).map(({ otherId }): Candidate =>
+      proposal.role === 'author' ? [proposal.id, otherId] : [otherId, proposal.id],
+    ),
+  );
+}
+
+/** One side's open proposals, and its records near a date, without reading the whole ledger. */
+async function idsAround(
+  { read }: Books,
+  { openProposals }: BooksState,
+  { contactId, role }: Pick<Proposal, 'contactId' | 'role'>,
+  { date, reference }: Pick<Terms, 'date' | 'reference'>,
+): Promise<string[]> {
+  const prefix = `${contactId}/`;
+  const from = shiftDay(date, -DUPLICATE_WINDOW_DAYS);
+  const before = shiftDay(date, DUPLICATE_WINDOW_DAYS + 1);
+  const near = await read.range('ledger', { prefix, from, before });
+  const latest = reference
+    ? await read.range('ledger', { prefix, reverse: true, limit: REFERENCE_REACH_ROWS })
+    : [];
+
+  const listed = [...near, ...latest.filter(([, row]) => row.reference)]
+    .filter(([, row]) => (row.recordedBy === 'partner') === (role === 'receiver'))
+    .map(([key]) => idAfterDay(key));
+  const open = [...openProposals.values()].filter(
+    (each) => each.contactId === contactId && each.role === role,
+  );
+  return [...listed, ...open.map(({ id }) => id)];
+}
+
+async function readRecords(books: Books, candidates: readonly Candidate[]): Promise<Records> {
+  const ids = [...new Set(candidates.flat())];
+  const [documents, proposals] = await Promise.all([
+    documentsById(books, ids),
+    books.read.getMany('proposal', ids),
+  ]);
+  const standing = proposals.filter((each) => each !== undefined).filter(isStanding);
+  return {
+    documents: new Map(documents.map((each) => [each.id, each])),
+    proposals: new Map(standing.map((each) => [each.id, each])),
+  };
+}
+
+const TURN_ORDER = ['partner', undefined, 'me'];
+
+function questionsAmong(
+  state: BooksState,
+  records: Records,
+  candidates: readonly Candidate[],
+): DuplicateQuestion[] {
+  const queued = [...state.requests.values()].flatMap(({ pair }) => pair ?? []);
+  const distinct = new Map(candidates.map((ids) => [ids.join(), ids]));
+  const questions = [...distinct.values()]
+    .filter((ids) => !queued.some((answered) => ids.every((id) => answered.ids.includes(id))))
+    .flatMap((ids) => questionAbout(state, records, ids, queued) ?? []);
+
+  const claims = questions.filter(({ saidSame }) => saidSame);
+  const turnOf = ({ saidSame }: DuplicateQuestion): number => TURN_ORDER.indexOf(saidSame);
+  return questions
+    .filter((each) => each.saidSame ?? partsToMerge(each, claims).length > 0)
+    .sort((a, b) => turnOf(a) - turnOf(b) || byLikelihood(a, b));
+}
+
+function questionAbout(
+  state: BooksState,
+  { documents, proposals }: Records,
+  ids: Candidate,
+  queued: readonly PairedParts[],
+): DuplicateQuestion | undefined {
+  const [ownId, theirId] = ids;
+  const own = documents.get(ownId);
+  const [sent, received] = [proposals.get(ownId), proposals.get(theirId)];
+  const proposal = received ?? sent;
+  if (!isMergeable(own) || own.recordedBy === 'partner') return undefined;
+  if (!proposal || own.contactId !== proposal.contactId) return undefined;
+  if (!activeLinkOf(state, own.contactId) || queuedActionOn(state, theirId) === 'reject')
+    return undefined;
+
+  const partners = noteAbout(sent, theirId);
+  const mine = noteAbout(received, ownId)?.state ?? 'suspected';
+  let saidSame: DuplicateQuestion['saidSame'];
+  if (partners?.state === 'claimed') saidSame = 'partner';
+  else if (mine === 'claimed') saidSame = 'me';
+  else if (mine !== 'suspected') return undefined;
+
+  const terms = received?.terms ?? partners?.terms;
+  if (!terms) return undefined;
+  const isAccepted = received?.status === 'accepted';
+  const matches = isAccepted ? [] : matchesFor(state, { ...proposal, terms });
+  const theirs = isAccepted
+    ? documents.get(theirId)
+    : asReceived(terms, matches, { id: theirId, linkState: received ? 'waiting' : 'frozen' });
+  if (!isMergeable(theirs) || !(saidSame ?? looksLikeDuplicate({ own, theirs }))) return undefined;
+
+  const parts = partsToMerge({ own, theirs }, [...mergedPartsOf([sent, received]), ...queued]);
+  return parts.length > 0 ? { own, theirs, ids, parts, proposal, matches, saidSame } : undefined;
+}

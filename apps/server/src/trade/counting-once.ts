@@ -1,0 +1,117 @@
+import type { Bill } from '@jorakhata/domain/documents/bill';
+import { isBill, isReturn } from '@jorakhata/domain/documents/document';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import type { LineMatch } from '@jorakhata/domain/trade/answers';
+import { withNote } from '@jorakhata/domain/trade/duplicate-notes';
+import { withOwnGoods, withOwnLines, withOwnPayment } from '@jorakhata/domain/trade/merge';
+import {
+  isMergeable,
+  type MergeableDocument,
+  type RecordPart,
+  splitRecord,
+} from '@jorakhata/domain/trade/record-parts';
+import type { BooksTransaction } from '../books/books-transaction';
+import { findPartyDocument, savePartyDocument } from '../books/party-documents';
+import { checkCorrection, findWithCorrections } from './corrections';
+import { matchBillLines } from './line-matching';
+import { moveReturns } from './moving-returns';
+import { postProposal } from './posting';
+import { saveProposal, type StoredProposal } from './proposal.store';
+import { propose } from './proposing';
+import { agreeStartIfBalanced } from './starting-balances';
+import { withdrawDoubled } from './withdrawing';
+import type { WrittenRecord } from './written-pair';
+
+interface Merge {
+  /** Whose "same" completes it. */
+  userId: string;
+  kept: WrittenRecord;
+  dropped: WrittenRecord;
+  parts: RecordPart[];
+  /** For the kept record's lines, by its receiver. */
+  matches: LineMatch[];
+}
+
+/** Leaves one accepted record of what both partners wrote, and returns its proposal. */
+export async function countOnce(
+  transaction: BooksTransaction,
+  { userId, kept, dropped, parts, matches }: Merge,
+): Promise<StoredProposal> {
+  const survivorId = kept.proposal?.id ?? transaction.newId();
+  const noted = (proposal: StoredProposal, { document }: WrittenRecord): StoredProposal =>
+    withNote(proposal, { otherId: document.id, state: 'merged', parts });
+
+  const withdrawn = { ...dropped, proposal: dropped.proposal && noted(dropped.proposal, kept) };
+  await withdrawDoubled(transaction, withdrawn, { userId, survivorId, other: kept.document });
+
+  let proposal = kept.proposal;
+  if (!proposal) {
+    await withdrawDoubled(transaction, kept, { userId, survivorId, other: dropped.document });
+    const shared = { ...splitRecord(kept.document, dropped.document).doubled, id: survivorId };
+    proposal = await propose(transaction, kept.pairing, shared, { withNote: false });
+  }
+
+  // An order has no event time of its own: its goods came with the delivery.
+  const { occurredAt } = (dropped.document.linkState === 'ordered' ? kept : dropped).document;
+  const own = { ...dropped.document, occurredAt };
+  const posting = { matches, date: own.date, ownDuplicate: isBill(own) ? own : undefined };
+  const accepted =
+    proposal.status === 'accepted'
+      ? await saveProposal(transaction, noted(proposal, dropped), {}, [])
+      : await postProposal(transaction, noted(proposal, dropped), posting);
+  await keepOwnParts(transaction, { ...dropped, document: own }, survivorId);
+
+  for (const record of parts.includes('goods') ? [dropped, kept] : [])
+    if (record.document.id !== survivorId) await moveReturns(transaction, record, survivorId);
+  if (!kept.proposal || !dropped.proposal) await agreeStartIfBalanced(transaction, kept.pairing);
+  return accepted;
+}
+
+/** Gives the dropped record's author their own way of paying, lines and reasons on the survivor. */
+async function keepOwnParts(
+  transaction: BooksTransaction,
+  dropped: WrittenRecord,
+  survivorId: string,
+): Promise<void> {
+  const { document: own, proposal, pairing } = dropped;
+  const { userId, contactId } = pairing.me;
+  const copy = await findPartyDocument(transaction.queries, userId, survivorId);
+  if (!isMergeable(copy) || copy.contactId !== contactId)
+    throw new Refusal('notSameEvent', 'The two are not in one ledger');
+
+  let merged: MergeableDocument = {
+    ...withOwnPayment(copy, own),
+    reference: copy.reference ?? own.reference,
+    // A proposal keeps its note in the Inbox. A record from before the link has nowhere else.
+    note: proposal || !isWhollyIn(copy, own) ? copy.note : (own.note ?? copy.note),
+  };
+  if (merged.kind === 'entry' && own.kind === 'entry') merged.photoId ??= own.photoId;
+  if (isBill(merged) && isBill(own)) merged = await asOwnBill(transaction, merged, own, dropped);
+  if (isReturn(merged) && isReturn(own)) {
+    merged = withOwnGoods(merged, own);
+    await checkCorrection(transaction.queries, userId, merged);
+  }
+  await savePartyDocument(transaction, userId, merged);
+}
+
+/** A bill that only gave up its payment lives on beside the survivor. */
+function isWhollyIn(survivor: MergeableDocument, own: MergeableDocument): boolean {
+  return own.kind === 'entry' || survivor.kind !== 'entry';
+}
+
+async function asOwnBill(
+  transaction: BooksTransaction,
+  survivor: Bill,
+  own: Bill,
+  { pairing: { me }, proposal }: WrittenRecord,
+): Promise<Bill> {
+  const { corrections } = await findWithCorrections(transaction.queries, me.userId, survivor.id);
+  // Returns point at lines by position, so a bill that has any keeps the lines it has.
+  if (corrections.some((each) => isReturn(each) && !each.deleted)) return survivor;
+
+  const bill = survivor.hasOwnLines ? survivor : withOwnLines(survivor, own);
+  // An order's lines are matched to products on acceptance, which a merged order never reaches.
+  return proposal?.terms.kind === 'order'
+    ? matchBillLines(transaction, me.userId, bill, proposal.terms, 'remembered')
+    : bill;
+}
