@@ -55,7 +55,7 @@ for (const look of LOOKS) {
   test(`a payment written on another day is pointed out, and left out (${look.language})`, async ({
     open,
   }) => {
-    const { supplier, shopId, link, agreeOn } = await parted({ shop: newShop });
+    const { supplier, shopId, goodsReturn, link, agreeOn } = await parted({ shop: newShop });
     const date = shiftDay(supplier.clock.today(), -10);
     await enter(supplier, shopId, 'got', 1000, { mode: 'cash', date });
     await agreeOn(await link(), 7500);
@@ -71,5 +71,14 @@ for (const look of LOOKS) {
     await app.sees(t('trade.missed.tapToAdd'));
     await app.back();
     await app.sees(t('trade.missed.count', { count: 1 }));
+
+    await test.step('the return is taken in from its page in the Inbox', async () => {
+      await app.page.goto(`/order/${goodsReturn}`);
+      await app.tap(starting(t('trade.missed.stayed')));
+      await app.tap(t('trade.missed.add'));
+      await app.sees(t('trade.missed.added'));
+      await app.back();
+      await app.sees(t('trade.byMe.accept'));
+    });
   });
 }

@@ -162,14 +162,14 @@ for (const look of LOOKS) {
 
     const use = app.find('button', t('sync.use'));
     const { x, y } = await use.first().boundingBox();
-    // The second tap comes from within the page, in the frame after the next card has moved up.
+    // The second tap comes from within the page, so that a busy machine cannot make it late.
     await app.page.evaluate(
       async (spot) => {
-        const under = () => document.elementFromPoint(...spot).closest('[role=button]');
-        const first = under();
+        const first = document.elementFromPoint(...spot);
         first.click();
-        while (first.isConnected || !under()) await new Promise(requestAnimationFrame);
-        under().click();
+        while (first.isConnected) await new Promise(requestAnimationFrame);
+        await new Promise((resolve) => setTimeout(resolve, 100));
+        document.elementFromPoint(...spot).click();
       },
       [x + 20, y + 20],
     );

@@ -26,6 +26,7 @@ import {
   withdrawInvitation,
 } from '@/services/trade/invitations';
 import { checkMatches } from '@/services/trade/match-checks';
+import { fetchMissedRecord, takeInMissedRecord } from '@/services/trade/missed-records';
 import { repairLink } from '@/services/trade/repair';
 import { compareEarlierEntries, proposeStartingBalance } from '@/services/trade/starting-balance';
 import { lineOf, ringUp } from '../../dev/acting/counter';
@@ -47,7 +48,7 @@ export function routesOf({ app }) {
   );
   const of = ({ method, path }) =>
     all.find((route) =>
-      new RegExp(`^${route.replace(/{\w+}/, '[\\w-]{20,}')}(\\?|$)`).test(`${method} ${path}`),
+      new RegExp(`^${route.replace(/{\w+}/g, '[\\w-]{20,}')}(\\?|$)`).test(`${method} ${path}`),
     );
   return { all, of };
 }
@@ -89,6 +90,7 @@ async function trade(shop: Phone, supplier: Phone, settle) {
   const card = ({ phone }) => ({ name: SECRET, phone, type: 'supplier' as const });
   const supplierId = await addContact(shop, card(supplier));
   await enter(shop, supplierId, 'got', 40);
+  const missedId = await enter(shop, supplierId, 'got', 30);
   const { shopId, linkId } = await link(shop, supplier, { supplierId });
   const rice = await addProduct(
     supplier,
@@ -101,6 +103,7 @@ async function trade(shop: Phone, supplier: Phone, settle) {
   await fetchCatalog(shop, supplierId);
 
   await compareEarlierEntries(shop, linkId);
+  await takeInMissedRecord(supplier, linkId, await fetchMissedRecord(supplier, linkId, missedId));
   await rejectProposal(
     supplier,
     await seenBy(supplier, await proposeStartingBalance(shop, linkId, 100)),

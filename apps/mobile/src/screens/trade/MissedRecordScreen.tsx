@@ -17,6 +17,7 @@ import { ProposalPreview } from '@/components/trade/ProposalPreview';
 import { QueuedNotice, RejectedRequestNotices } from '@/components/trade/RequestNotices';
 import { TermsCard } from '@/components/trade/TermsCard';
 import { Button } from '@/components/ui/Button';
+import { Section, SectionTitle } from '@/components/ui/Card';
 import { LongCard } from '@/components/ui/LongCard';
 import { Notice } from '@/components/ui/Notice';
 import { Placeholder, Spinner } from '@/components/ui/Placeholder';
@@ -185,11 +186,14 @@ function Lookalikes({ ids }: { ids: string[] }): ReactNode {
   return (
     <>
       <Notice icon="git-merge-outline" text={t('trade.missed.lookalike')} />
-      <LongCard
-        items={lines}
-        atFirst={3}
-        renderItem={(line) => <EntryRow key={line.id} line={line} today={today} />}
-      />
+      <Section title={t('trade.matching.yourBook')}>
+        <LongCard
+          items={lines}
+          atFirst={3}
+          renderItem={(line) => <EntryRow key={line.id} line={line} today={today} />}
+        />
+      </Section>
+      <SectionTitle>{t('trade.matching.theirBook')}</SectionTitle>
     </>
   );
 }

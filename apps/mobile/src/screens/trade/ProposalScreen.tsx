@@ -26,6 +26,7 @@ import { Screen } from '@/components/layout/Screen';
 import { CorrectionCard } from '@/components/trade/CorrectionCard';
 import { DuplicateStatus } from '@/components/trade/DuplicateNotices';
 import { EarlierEntries } from '@/components/trade/EarlierEntries';
+import { KeptPrivateNotice } from '@/components/trade/KeptPrivateNotice';
 import { MatchedLines } from '@/components/trade/MatchedLines';
 import { AnswerButtons, AuthorButtons, FollowUpButtons } from '@/components/trade/ProposalButtons';
 import { ProposalPreview } from '@/components/trade/ProposalPreview';
@@ -134,9 +135,7 @@ function ProposalPage({
           terms.kind !== 'correction' && (
             <Notice tone="primary" icon="arrow-undo-outline" text={t('trade.undone')} />
           )}
-        {wasKeptPrivate(proposal) && (
-          <Notice tone="primary" icon="book-outline" text={t(`trade.stayed.${role}`)} />
-        )}
+        {wasKeptPrivate(proposal) && <KeptPrivateNotice proposal={proposal} />}
         {terms.kind === 'correction' ? (
           <CorrectionCard
             file={file}
