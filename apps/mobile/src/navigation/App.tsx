@@ -12,6 +12,7 @@ import {
 import { useStore } from 'zustand';
 import { LockGate } from '@/components/account/LockGate';
 import { ErrorBoundary, ErrorFallback } from '@/components/layout/ErrorBoundary';
+import { DoubleTapCover } from '@/components/ui/Tappable';
 import { Toasts } from '@/components/ui/Toasts';
 import { StorageFailure } from '@/database/storage/row-store';
 import type { Device } from '@/device/device';
@@ -35,6 +36,7 @@ export function App({ device }: { device: Device }): ReactNode {
             <ErrorBoundary crashes={device.crashes}>
               <Opening />
             </ErrorBoundary>
+            <DoubleTapCover />
           </ThemeProvider>
         </I18nextProvider>
       </DeviceContext>

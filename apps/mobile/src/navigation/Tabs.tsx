@@ -2,8 +2,9 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useGroupInvitations } from '@/hooks/groups/useGroups';
 import { useInboxCount } from '@/hooks/trade/useProposals';
@@ -89,7 +90,7 @@ function TabBar({
           const isActive = index === state.index;
           return (
             tab && (
-              <Pressable
+              <Tappable
                 key={name}
                 role="tab"
                 aria-selected={isActive}
@@ -120,7 +121,7 @@ function TabBar({
                     </Text>
                   </View>
                 ) : null}
-              </Pressable>
+              </Tappable>
             )
           );
         })}

@@ -1,7 +1,8 @@
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Stepper } from '../ui/Stepper';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
 interface StepperRowProps {
@@ -17,7 +18,7 @@ interface StepperRowProps {
 export function StepperRow({ name, qty, onStep, onPress, children }: StepperRowProps): ReactNode {
   return (
     <View className="flex-row items-center pr-2.5">
-      <Pressable
+      <Tappable
         role="button"
         onPress={onPress}
         className="min-h-16 flex-1 justify-center py-2 pl-3.5 pr-2 active:opacity-60"
@@ -26,7 +27,7 @@ export function StepperRow({ name, qty, onStep, onPress, children }: StepperRowP
           {name}
         </Text>
         {children}
-      </Pressable>
+      </Tappable>
       <Stepper name={name} qty={qty} onChange={onStep} onPress={onPress} />
     </View>
   );

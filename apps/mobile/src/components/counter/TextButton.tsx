@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { Icon, type IconName } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
 interface TextButtonProps {
@@ -12,7 +12,7 @@ interface TextButtonProps {
 /** A small action that takes no more room than its words, for the counter's crowded lines. */
 export function TextButton({ icon, label, onPress }: TextButtonProps): ReactNode {
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={onPress}
       className="min-h-11 min-w-11 shrink flex-row items-center gap-1 active:opacity-60"
@@ -21,6 +21,6 @@ export function TextButton({ icon, label, onPress }: TextButtonProps): ReactNode
       <Text size="small" bold ink="primary" className="shrink">
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

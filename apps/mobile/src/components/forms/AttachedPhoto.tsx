@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { usePhotoUri } from '@/hooks/sync/usePhotoUri';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Sheet } from '../ui/Sheet';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { Thumbnail } from './Thumbnail';
 
@@ -23,7 +24,7 @@ export function AttachedPhoto({ photoId, onRemove }: AttachedPhotoProps): ReactN
   const [isOpen, setOpen] = useState(false);
   return (
     <View className="flex-row items-center gap-3">
-      <Pressable
+      <Tappable
         role="button"
         aria-label={t('kit.photos.view')}
         disabled={!uri}
@@ -35,7 +36,7 @@ export function AttachedPhoto({ photoId, onRemove }: AttachedPhotoProps): ReactN
           size={80}
           fallback={<Icon name="image-outline" size={28} />}
         />
-      </Pressable>
+      </Tappable>
       <View className="flex-1 items-start gap-1">
         {isMissing && (
           <Text size="small" ink="quiet">

@@ -4,7 +4,7 @@ import { isCollectable, notifyTimeOn } from '@jorakhata/domain/ledger/reminder';
 import type { StatementLink } from '@jorakhata/domain/ledger/statement-link';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { balanceOf } from '@/database/selectors';
 import { toast } from '@/hooks/toast';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -20,6 +20,7 @@ import { DayField } from '../ui/DayField';
 import { Icon, type IconName } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { CollectionPill } from './CollectionPill';
 import { StatementLinkSheet } from './StatementLinkSheet';
@@ -104,7 +105,7 @@ interface ContactActionProps {
 function ContactAction({ icon, label, caption = label, onPress }: ContactActionProps): ReactNode {
   const [attempt] = useAttempt();
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       onPress={() => attempt(onPress)}
@@ -114,7 +115,7 @@ function ContactAction({ icon, label, caption = label, onPress }: ContactActionP
       <Text size="caption" ink="quiet" className="text-center">
         {caption}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

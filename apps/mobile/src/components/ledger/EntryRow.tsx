@@ -2,13 +2,14 @@ import type { Day } from '@jorakhata/domain/calendar';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { LedgerLine } from '@/database/history';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { joinWithDots } from '@/language/join-with-dots';
 import { toneOfBalance } from '@/theme/colours';
 import { PendingPill, Pill } from '../ui/Pill';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { ReversedBillTotal } from './ReversedBillTotal';
 import { directionLabel, entryTitle } from './wording';
@@ -44,7 +45,7 @@ export function EntryRow({ line, today }: EntryRowProps): ReactNode {
   );
 
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={() => open(line)}
       className="items-start gap-0.5 px-3.5 py-2.5 active:bg-line"
@@ -89,6 +90,6 @@ export function EntryRow({ line, today }: EntryRowProps): ReactNode {
         <Pill tone="quiet" icon="image-outline" label={t('kit.photos.title')} />
       )}
       {line.isUnsent && <PendingPill reason="notSynced" />}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -6,7 +6,7 @@ import type { Inventory } from '@jorakhata/domain/trade/inspection';
 import { ownProductId, type Storefront } from '@jorakhata/domain/trade/storefront';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { levelOf } from '@/database/selectors';
 import { useInventory } from '@/hooks/trade/useInventory';
 import type { OrderCartControl } from '@/hooks/trade/useOrderCart';
@@ -27,6 +27,7 @@ import { Icon } from '../ui/Icon';
 import { Placeholder } from '../ui/Placeholder';
 import { Sheet } from '../ui/Sheet';
 import { Stepper } from '../ui/Stepper';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { PriceChange } from './PriceChange';
 import { offerText } from './wording';
@@ -130,7 +131,7 @@ function CatalogRow({ item, storefront, cart, setQuantities, onOpen }: CatalogRo
 
   return shown.map((offer, index) => (
     <View key={index} className="flex-row items-center gap-1 px-3">
-      <Pressable
+      <Tappable
         role="button"
         onPress={onOpen}
         className="flex-1 flex-row items-center gap-2.5 py-2.5 active:opacity-60"
@@ -152,7 +153,7 @@ function CatalogRow({ item, storefront, cart, setQuantities, onOpen }: CatalogRo
           />
           {index === 0 && <OwnStock productId={ownProductId(storefront, item)} />}
         </View>
-      </Pressable>
+      </Tappable>
       <Stepper
         name={shown.length > 1 ? `${item.name} (${format.unit(offer.unit)})` : item.name}
         qty={cart.quantities[offer.itemKey] ?? 0}

@@ -3,7 +3,6 @@ import type { Link } from '@jorakhata/domain/trade/link';
 import { type LinkCheck, matchStatus, type MatchStatus } from '@jorakhata/domain/trade/match-check';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 import { queuedActionOn } from '@/database/selectors';
 import { useWaitingProposals } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
@@ -15,6 +14,7 @@ import { checkMatchesQuietly } from '@/services/trade/watch-matches';
 import { Section } from '../ui/Card';
 import { PendingPill, Pill } from '../ui/Pill';
 import { Sheet } from '../ui/Sheet';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { OwnAndPartnerBalances } from './AmountColumns';
 
@@ -58,13 +58,13 @@ export function MatchDetailsButton({ link }: { link: Link }): ReactNode {
 
   return (
     <>
-      <Pressable
+      <Tappable
         role="button"
         onPress={() => setOpen(true)}
         className="-my-2 min-h-11 justify-center active:opacity-70"
       >
         <MatchBadge link={link} />
-      </Pressable>
+      </Tappable>
       {isOpen && (
         <Sheet title={t('trade.matching.explainTitle')} onClose={() => setOpen(false)}>
           <Text ink="quiet">{t(`trade.matching.explain.${reason}`)}</Text>

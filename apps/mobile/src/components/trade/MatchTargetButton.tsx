@@ -4,10 +4,10 @@ import type { MatchTarget } from '@jorakhata/domain/trade/mapping';
 import type { PartnerGoods } from '@jorakhata/domain/trade/recognition';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { Icon } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { ProductMatchSheet } from './ProductMatchSheet';
 
@@ -39,7 +39,7 @@ export function MatchTargetButton({
 
   return (
     <>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={`${verb} ${goods.name}: ${text}`}
         onPress={() => setOpen(true)}
@@ -52,7 +52,7 @@ export function MatchTargetButton({
         <Text size="small" bold ink="primary">
           {verb}
         </Text>
-      </Pressable>
+      </Tappable>
       {isOpen && (
         <ProductMatchSheet
           goods={goods}

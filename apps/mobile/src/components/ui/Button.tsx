@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { tv } from 'tailwind-variants/lite';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useColours } from '@/providers/ThemeProvider';
 import type { Ink } from '@/theme/colours';
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const INKS = {
@@ -63,7 +64,7 @@ export function Button({
   const colours = useColours();
   const ink = INKS[look];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       aria-busy={isBusy}
@@ -80,6 +81,6 @@ export function Button({
       <Text bold ink={ink} className="shrink text-center">
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

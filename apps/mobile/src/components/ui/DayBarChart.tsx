@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { useColours } from '@/providers/ThemeProvider';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface DayBar {
@@ -61,7 +62,7 @@ export function DayBarChart({ label, bars, chosen, onChoose }: DayBarChartProps)
       </View>
       <View role="radiogroup" aria-label={label} className="flex-row">
         {bars.map((bar, index) => (
-          <Pressable
+          <Tappable
             key={bar.label}
             role="radio"
             aria-checked={index === chosen}
@@ -78,7 +79,7 @@ export function DayBarChart({ label, bars, chosen, onChoose }: DayBarChartProps)
             >
               {bar.label}
             </Text>
-          </Pressable>
+          </Tappable>
         ))}
       </View>
     </View>

@@ -1,11 +1,11 @@
 import type { Day } from '@jorakhata/domain/calendar';
 import { type ReactNode, useState } from 'react';
-import { Pressable } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { useDevice } from '@/providers/contexts';
 import { fieldFrame, Labelled } from './Field';
 import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 export interface DayFieldProps {
@@ -24,7 +24,7 @@ export function DayField({ label, value, onChange, range = 'past' }: DayFieldPro
   const shown = range === 'any' ? format.date(value, 'EEEE, d MMM y') : format.day(value, today);
   return (
     <Labelled label={label}>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={`${label}: ${shown}`}
         aria-expanded={isPicking}
@@ -33,7 +33,7 @@ export function DayField({ label, value, onChange, range = 'past' }: DayFieldPro
       >
         <Text className="flex-1">{shown}</Text>
         <Icon name="calendar-outline" ink="primary" />
-      </Pressable>
+      </Tappable>
       {isPicking && (
         <DayPicker
           label={label}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { tv } from 'tailwind-variants/lite';
 import { useAttempt } from '@/hooks/useAttempt';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 
 const SQUARE = 'h-11 w-11 rounded-xl';
 
@@ -25,6 +25,7 @@ export interface IconButtonProps {
   onPress: () => unknown;
   look?: 'plain' | 'tinted' | 'header' | 'floating';
   disabled?: boolean;
+  repeats?: boolean;
 }
 
 export function IconButton({
@@ -33,17 +34,19 @@ export function IconButton({
   onPress,
   look = 'plain',
   disabled,
+  repeats,
 }: IconButtonProps): ReactNode {
   const [attempt] = useAttempt();
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       disabled={disabled}
+      repeats={repeats}
       onPress={() => attempt(onPress)}
       className={iconButton({ look, disabled })}
     >
       <Icon name={icon} size={22} ink={look === 'header' ? 'bright' : 'primary'} />
-    </Pressable>
+    </Tappable>
   );
 }

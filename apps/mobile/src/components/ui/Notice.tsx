@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { TINT_CLASS, type Tone } from '@/theme/colours';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 export interface NoticeProps {
@@ -29,7 +30,7 @@ export function Notice({
   );
   if (!action) return <View className={frame}>{message}</View>;
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={action.onPress}
       className={`${frame} min-h-11 active:opacity-70`}
@@ -38,6 +39,6 @@ export function Notice({
       <Text size="small" bold ink={tone} className="shrink-0 underline">
         {action.label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Ink } from '@/theme/colours';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface RowProps {
@@ -62,9 +63,9 @@ export function Row({
   );
   if (!onPress) return <View className={ROW}>{content}</View>;
   return (
-    <Pressable role="button" onPress={onPress} className={`${ROW} active:bg-line`}>
+    <Tappable role="button" onPress={onPress} className={`${ROW} active:bg-line`}>
       {content}
-    </Pressable>
+    </Tappable>
   );
 }
 

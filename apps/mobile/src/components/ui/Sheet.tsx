@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useEntrance } from '@/hooks/useEntrance';
@@ -9,6 +9,7 @@ import { Deferred } from '../layout/Deferred';
 import { ErrorBoundary } from '../layout/ErrorBoundary';
 import { Overlay } from '../layout/Overlay';
 import { IconButton } from './IconButton';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -30,7 +31,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
   return (
     <Overlay>
       <Animated.View style={[StyleSheet.absoluteFill, { opacity, paddingTop: top + 24 }]}>
-        <Pressable
+        <Tappable
           aria-hidden
           tabIndex={-1}
           onPress={onClose}

@@ -1,9 +1,10 @@
 import { MAX_QUANTITY, ONE, type Quantity } from '@jorakhata/domain/money/quantity';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { IconButton } from './IconButton';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface StepperProps {
@@ -25,10 +26,11 @@ export function Stepper({ name, qty, onChange, onPress }: StepperProps): ReactNo
           <IconButton
             look="tinted"
             icon="remove"
+            repeats={qty > ONE}
             label={t('kit.less', { name })}
             onPress={() => onChange(Math.max(0, qty - ONE))}
           />
-          <Pressable
+          <Tappable
             accessible={false}
             tabIndex={-1}
             onPress={onPress}
@@ -37,12 +39,13 @@ export function Stepper({ name, qty, onChange, onPress }: StepperProps): ReactNo
             <Text bold className="min-w-9 px-1 text-center">
               {format.quantity(qty)}
             </Text>
-          </Pressable>
+          </Tappable>
         </>
       )}
       <IconButton
         look="tinted"
         icon="add"
+        repeats
         label={t('kit.more', { name })}
         onPress={() => onChange(Math.min(qty + ONE, MAX_QUANTITY))}
       />

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useAttempt } from '@/hooks/useAttempt';
 import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface ToggleProps {
@@ -28,7 +29,7 @@ export function Toggle({
 }: ToggleProps): ReactNode {
   const [attempt] = useAttempt();
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-checked={value}
       disabled={disabled}
@@ -60,6 +61,6 @@ export function Toggle({
           <View className="h-5 w-5 rounded-full bg-card" />
         </View>
       )}
-    </Pressable>
+    </Tappable>
   );
 }
