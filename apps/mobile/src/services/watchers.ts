@@ -1,6 +1,8 @@
 import type { Unsubscribe } from '@/device/device';
 import { watchCollections } from './ledger/watch-collections';
 import type { ShopSession } from './shop-session';
+import { watchAutomaticLevels } from './stock/automatic-levels';
+import { watchExpiry } from './stock/expiry-alerts';
 import { watchLowStock } from './stock/low-stock-alerts';
 import { watchInbox } from './trade/watch-inbox';
 import { watchMatches } from './trade/watch-matches';
@@ -10,11 +12,13 @@ type Watcher = (shop: ShopSession) => Unsubscribe;
 /** These start at once: they read no products, and must hear the result of the first sync. */
 const LEDGER_WATCHERS = [watchInbox, watchMatches, watchCollections];
 
+/** These compare stock before and after each change, and would take loading it for a change. */
+const STOCK_WATCHERS = [watchLowStock, watchAutomaticLevels, watchExpiry];
+
 /** Starts all that follows the books in the background while a user is signed in. */
 export function startWatchers(shop: ShopSession): Unsubscribe {
   const stops = [
-    // It compares stock before and after each change, and would take loading it for a change.
-    startOnceProductsLoad(shop, watchLowStock),
+    ...STOCK_WATCHERS.map((watch) => startOnceProductsLoad(shop, watch)),
     ...LEDGER_WATCHERS.map((watch) => watch(shop)),
   ];
   return () => stops.forEach((stop) => stop());

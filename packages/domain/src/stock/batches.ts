@@ -51,9 +51,9 @@ export function batchesAfter(
     case 'writeOff':
       return lessEarliest(batches, -qty);
     case 'count': {
-      const { expiresOn } = change;
-      if (change.qty === undefined) return batches;
-      return expiresOn && qty > 0 ? [{ expiresOn, qty }] : lessEarliest(batches, stockQty - qty);
+      const { expiresOn, qty: countedQty = stockQty } = change;
+      if (expiresOn && countedQty > 0) return [{ expiresOn, qty: countedQty }];
+      return lessEarliest(batches, stockQty - countedQty);
     }
   }
 }

@@ -16,6 +16,8 @@ const typed = {
   unit: 'kg',
   unitCostPaisa: '',
   qty: '',
+  shelfLifeDays: '',
+  expiresOn: '',
   lowStockAt: '',
   barcodes: [''],
   packs: [],

@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { shelfLifeDays } from '../documents/expiry';
 import { problem } from '../fields/problem';
 import {
+  day,
   id,
   label,
   name,
@@ -22,6 +24,10 @@ const typedBarcodes = z
   .array(orBlank(typedBarcode))
   .transform((typed) => distinctCodes(typed.filter((code) => code !== undefined)));
 
+const typedShelfLife = typedQuantity(positiveQuantity)
+  .transform((qty) => qty / ONE)
+  .pipe(shelfLifeDays);
+
 export const productFormSchema = z
   .object({
     name: typedText(name),
@@ -31,7 +37,10 @@ export const productFormSchema = z
     qty: orBlank(typedQuantity(signedQuantity)),
     lowStockAt: orBlank(typedQuantity(quantity)),
     barcodes: typedBarcodes,
-    packs: z.array(packSchema),
+    packs: z.array(packSchema.extend({ isAutoPriced: z.boolean().optional() })),
+    hasExpiry: z.boolean().optional(),
+    shelfLifeDays: orBlank(typedShelfLife),
+    expiresOn: orBlank(day),
     category: orBlank(typedText(label)),
     photoId: orBlank(id),
     wholesalePricePaisa: orBlank(typedAmount(paisa)),
@@ -112,6 +121,14 @@ export function packedQuantityFormSchema(
     .transform(({ packQty = 0, qty = 0 }) => ({ qty: scale(packQty, factor, ONE) + qty }))
     .pipe(z.object({ qty: range }));
 }
+
+export const lowStockFormSchema = z.object({ lowStockAt: typedQuantity(quantity) });
+
+/** One row of the list that changes many products. A blank level is not a typed one. */
+export const priceAndLevelFormSchema = z.object({
+  salePricePaisa: productFormSchema.shape.salePricePaisa,
+  lowStockAt: productFormSchema.shape.lowStockAt,
+});
 
 /** Blank or zero orders none. */
 export const reorderQtyFormSchema = z.object({ qty: orBlank(typedQuantity(quantity)) });

@@ -34,6 +34,8 @@ export interface StockLevel {
   supplierIds?: string[];
   /** What is left of each date, the earliest first. The rest of the stock is undated. */
   batches?: Batch[];
+  /** The automatic low-stock level, unless it is zero. No move changes it: it is set once a day. */
+  autoLowAt?: Quantity;
 }
 
 export const NO_STOCK: StockLevel = { stockQty: 0, isTracked: false, saleCount: 0, soldQty: 0 };

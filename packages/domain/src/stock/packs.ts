@@ -17,8 +17,25 @@ export function packsAtPrice(
   { packs, salePricePaisa }: Pick<Product, 'packs' | 'salePricePaisa'>,
   unitPricePaisa: Paisa = salePricePaisa,
 ): Pack[] {
-  return packs.map((pack) =>
-    followsUnitPrice(pack, salePricePaisa)
+  return pricedPacks(
+    packs.map((pack) => asFormPack(pack, salePricePaisa)),
+    unitPricePaisa,
+  );
+}
+
+/** A pack in the product form. Its price follows the unit's until one of its own is typed. */
+export type FormPack = Pack & { isAutoPriced?: boolean };
+
+export function asFormPack(pack: Pack, unitPricePaisa: Paisa | undefined): FormPack {
+  return {
+    ...pack,
+    isAutoPriced: unitPricePaisa !== undefined && followsUnitPrice(pack, unitPricePaisa),
+  };
+}
+
+export function pricedPacks(packs: readonly FormPack[], unitPricePaisa: Paisa | undefined): Pack[] {
+  return packs.map(({ isAutoPriced, ...pack }) =>
+    isAutoPriced && unitPricePaisa !== undefined
       ? { ...pack, pricePaisa: Math.min(lineTotal(pack.factor, unitPricePaisa), MAX_PAISA) }
       : pack,
   );

@@ -3,6 +3,7 @@ import { MAX_QUANTITY, ONE, type Quantity } from '../money/quantity';
 import { bulkPackOf } from './packs';
 import type { Product } from './product';
 import { type AlertSetting, lowStockLevelOf, type OnHand } from './status';
+import { isSoldLoose } from './units';
 
 /** How far back sales are averaged. */
 export const PACE_DAYS = 30;
@@ -20,6 +21,15 @@ export interface SalesPace {
 export function daysLeftOf(stockQty: Quantity, { soldQty, days }: SalesPace): number | undefined {
   if (stockQty <= 0 || soldQty <= 0) return undefined;
   return Math.max(1, scale(stockQty, days, soldQty));
+}
+
+const LOW_STOCK_DAYS = 3;
+
+/** Three days of sales, rounded down to a whole unit, or to a tenth for loose goods. */
+export function automaticLevelOf(unit: string, { soldQty, days }: SalesPace): Quantity {
+  if (days < LEAST_PACE_DAYS) return 0;
+  const qty = scale(soldQty, LOW_STOCK_DAYS, days);
+  return qty - (qty % (isSoldLoose(unit) ? ONE / 10 : ONE));
 }
 
 /** A quantity to order, in a unit or a pack that holds `factor` base units. */

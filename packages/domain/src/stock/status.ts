@@ -6,10 +6,7 @@ export type StockStatus = 'uncounted' | 'enough' | 'low' | 'out' | 'negative';
 
 export type AlertSetting = Pick<Product, 'lowStockAt' | 'lowStockOff'>;
 
-export interface OnHand extends Pick<StockLevel, 'stockQty' | 'isTracked'> {
-  /** The automatic low-stock level, unless it is zero. */
-  autoLowAt?: Quantity;
-}
+export type OnHand = Pick<StockLevel, 'stockQty' | 'isTracked' | 'autoLowAt'>;
 
 /** The typed level, else the automatic one. Undefined when the alert is turned off. */
 export function lowStockLevelOf(

@@ -1,27 +1,37 @@
+import type { Day } from '@jorakhata/domain/calendar';
 import { quantity } from '@jorakhata/domain/fields/stored';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { countDifferenceOf } from '@jorakhata/domain/stock/level';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { levelOf } from '@/database/selectors';
+import { useHasExpiryDates } from '@/hooks/stock/useExpiry';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { joinWithDots } from '@/language/join-with-dots';
 import { Notice } from '../ui/Notice';
+import { ExpiryField } from './ExpiryField';
 import { QuantitySheet, type QuantitySheetProps } from './QuantitySheet';
 import { differenceText } from './wording';
 
-interface CountSheetProps extends Omit<QuantitySheetProps, 'label' | 'range' | 'children'> {
+interface CountSheetProps extends Omit<
+  QuantitySheetProps,
+  'label' | 'range' | 'children' | 'onSubmit'
+> {
+  onSubmit: (qty: Quantity, expiresOn?: Day) => Promise<void>;
   /** The quantity already noted for this product in the current stock-take. */
   earlierQty?: Quantity;
 }
 
 /** Asks for the counted quantity, and shows how it differs from the books as it is typed. */
-export function CountSheet({ earlierQty, ...props }: CountSheetProps): ReactNode {
+export function CountSheet({ earlierQty, onSubmit, ...props }: CountSheetProps): ReactNode {
   const { id, unit } = props.product;
   const { t } = useTranslation();
   const format = useFormat();
   const level = useBooks((state) => levelOf(state, id));
+  const hasDates = useHasExpiryDates();
+  // By product, since a stock-take keeps the sheet open from one to the next.
+  const [dates, setDates] = useState<Record<string, Day | undefined>>({});
 
   function differenceNotice(countedQty: Quantity | undefined): ReactNode {
     const difference = countedQty !== undefined && countDifferenceOf(level, countedQty);
@@ -34,7 +44,13 @@ export function CountSheet({ earlierQty, ...props }: CountSheetProps): ReactNode
   }
 
   return (
-    <QuantitySheet {...props} startsWithPacks label={t('stock.count.inStock')} range={quantity}>
+    <QuantitySheet
+      {...props}
+      startsWithPacks
+      label={t('stock.count.inStock')}
+      range={quantity}
+      onSubmit={(qty) => onSubmit(qty, dates[id])}
+    >
       {(qty) => (
         <>
           {earlierQty !== undefined && (
@@ -44,6 +60,13 @@ export function CountSheet({ earlierQty, ...props }: CountSheetProps): ReactNode
             />
           )}
           {differenceNotice(qty)}
+          {hasDates && (
+            <ExpiryField
+              value={dates[id]}
+              hint={t('stock.expiry.countHint')}
+              onChange={(day) => setDates({ [id]: day })}
+            />
+          )}
         </>
       )}
     </QuantitySheet>

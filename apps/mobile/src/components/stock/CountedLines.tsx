@@ -8,7 +8,7 @@ import type { CountedLine } from '@/services/stock/counted-lines';
 import { toneOfBalance } from '@/theme/colours';
 import { MastheadFigures } from '../layout/Masthead';
 import { Row } from '../ui/Row';
-import { signedQuantityText } from './wording';
+import { goodUntilText, signedQuantityText } from './wording';
 
 export function CountedRow({ line }: { line: CountedLine }): ReactNode {
   const { productId, qty, unitCostPaisa, difference } = line;
@@ -25,6 +25,7 @@ export function CountedRow({ line }: { line: CountedLine }): ReactNode {
         qty !== undefined && from + format.quantity(qty, unit),
         unitCostPaisa !== undefined &&
           t('stock.move.costing', { rate: format.rate(unitCostPaisa, unit) }),
+        goodUntilText(t, format, line),
       )}
       value={change && signedQuantityText(format, change.qty, unit)}
       valueInk={change && toneOfBalance(change.qty)}

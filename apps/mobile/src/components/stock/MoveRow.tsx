@@ -10,7 +10,7 @@ import { joinWithDots } from '@/language/join-with-dots';
 import type { MoveWithDocument } from '@/services/stock/stock-history';
 import { PendingPill } from '../ui/Pill';
 import { Row } from '../ui/Row';
-import { differenceText, signedQuantityText } from './wording';
+import { differenceText, goodUntilText, signedQuantityText } from './wording';
 
 export function MoveRow({
   move,
@@ -36,8 +36,8 @@ export function MoveRow({
     if (qty === undefined) {
       return (
         <Row
-          title={t('stock.move.cost')}
-          subtitle={when}
+          title={t(rate ? 'stock.move.cost' : 'stock.expiry.date')}
+          subtitle={joinWithDots(when, goodUntilText(t, format, change))}
           value={rate}
           onPress={() => open(source)}
         />
@@ -47,7 +47,7 @@ export function MoveRow({
     return (
       <Row
         title={t('stock.move.count')}
-        subtitle={joinWithDots(when, rate)}
+        subtitle={joinWithDots(when, rate, goodUntilText(t, format, change))}
         value={format.quantity(qty, unit)}
         caption={differingQty ? differenceText(t, format, differingQty, unit) : undefined}
         onPress={() => open(source)}
@@ -78,10 +78,15 @@ export function MoveRow({
         when,
         party,
         change.kind === 'purchase' && format.rate(pricePaidFor(change), unit),
+        change.kind === 'purchase' && goodUntilText(t, format, change),
       )}
       value={signedQuantityText(format, change.qty, unit)}
       valueInk={change.qty > 0 ? 'toward' : 'away'}
-      caption={t('stock.move.after', { qty: format.quantity(after.stockQty, unit) })}
+      caption={
+        after.isTracked
+          ? t('stock.move.after', { qty: format.quantity(after.stockQty, unit) })
+          : undefined
+      }
       onPress={() => open(source)}
     >
       {bill?.linkState === 'waiting' && <PendingPill reason="waiting" />}

@@ -1,7 +1,7 @@
 import { packDoubts } from '@jorakhata/domain/doubts';
 import { lineTotal } from '@jorakhata/domain/money/arithmetic';
 import { packFormSchema } from '@jorakhata/domain/stock/forms';
-import { packsAtPrice } from '@jorakhata/domain/stock/packs';
+import { asFormPack, pricedPacks } from '@jorakhata/domain/stock/packs';
 import { MAX_PACKS, type Pack } from '@jorakhata/domain/stock/product';
 import { FIXED_FACTORS, PACK_UNITS } from '@jorakhata/domain/stock/units';
 import { type ReactNode, useState } from 'react';
@@ -12,7 +12,6 @@ import {
   type TypedPrices,
   useTypedPrices,
 } from '@/hooks/stock/useProductForm';
-import { useBooks } from '@/hooks/useBooks';
 import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
@@ -39,23 +38,15 @@ export function PacksField({
   productId: string | undefined;
 }): ReactNode {
   const { t } = useTranslation();
-  const {
-    field: { value, onChange, onBlur },
-    fieldState: { isTouched },
-  } = useController({ control, name: 'packs' });
+  const { value, onChange } = useController({ control, name: 'packs' }).field;
   const baseUnit = useTypedPrices(control);
-  const salePricePaisa = useBooks(
-    (state) => state.product.get(productId ?? '')?.salePricePaisa ?? 0,
-  );
-  const packs = isTouched
-    ? value
-    : packsAtPrice({ packs: value, salePricePaisa }, baseUnit.pricePaisa);
+  const packs = pricedPacks(value, baseUnit.pricePaisa);
   /** The index of the pack being edited. `packs.length` means a new pack. */
   const [place, setPlace] = useState<number>();
 
   function replace(index: number, pack: Pack | undefined): void {
-    onChange([...packs.slice(0, index), ...(pack ? [pack] : []), ...packs.slice(index + 1)]);
-    onBlur();
+    const kept = pack ? [asFormPack(pack, baseUnit.pricePaisa)] : [];
+    onChange([...value.slice(0, index), ...kept, ...value.slice(index + 1)]);
     setPlace(undefined);
   }
 
@@ -145,10 +136,12 @@ function PackSheet({
   const format = useFormat();
   const words = PACK_UNITS.filter((word) => !takenNames.includes(word));
   const schema = packFormSchema(takenNames, baseUnit.pricePaisa);
+  // An automatic price is left blank, so that it follows a change of size.
+  const isAutoPriced = pack && asFormPack(pack, baseUnit.pricePaisa).isAutoPriced;
   const { control, formState, handleSubmit, setValue } = useSchemaForm(schema, {
     name: pack?.name ?? words[0] ?? '',
     factor: pack ? format.quantity(pack.factor) : '',
-    pricePaisa: format.moneyAsTyped(pack?.pricePaisa),
+    pricePaisa: isAutoPriced ? '' : format.moneyAsTyped(pack?.pricePaisa),
     wholesalePricePaisa: format.moneyAsTyped(pack?.wholesalePricePaisa),
     barcodes: pack?.barcodes.length ? pack.barcodes : [''],
   });

@@ -1,4 +1,3 @@
-import { hasMoved } from '@jorakhata/domain/stock/level';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { stockStatusOf } from '@jorakhata/domain/stock/status';
 import { memo, type ReactNode } from 'react';
@@ -45,7 +44,7 @@ export const ProductRow = memo(function ProductRow({
       subtitle={format.rate(product.salePricePaisa, product.unit)}
       trailing={
         <View className="max-w-[124px] items-end gap-0.5">
-          {hasMoved(level) && (
+          {level.isTracked && (
             <Text bold className="text-right">
               {format.quantity(level.stockQty, product.unit)}
             </Text>

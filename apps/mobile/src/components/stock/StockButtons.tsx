@@ -45,7 +45,7 @@ export function StockButtons({ product }: { product: Product }): ReactNode {
         <CountSheet
           product={product}
           submitLabel={t('kit.save')}
-          onSubmit={(qty) => countProduct(shop, product.id, qty).then(close)}
+          onSubmit={(qty, expiresOn) => countProduct(shop, product.id, qty, expiresOn).then(close)}
           onClose={close}
         />
       )}
@@ -97,7 +97,7 @@ function WriteOffSheet({ product, onClose }: { product: Product; onClose: () => 
               }))}
             />
           </Labelled>
-          {qty !== undefined && outcomeOf(qty)}
+          {qty !== undefined && level.isTracked && outcomeOf(qty)}
         </>
       )}
     </QuantitySheet>

@@ -1,3 +1,4 @@
+import { type Day, daysBetween } from '@jorakhata/domain/calendar';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { inPacks } from '@jorakhata/domain/stock/packs';
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
@@ -32,4 +33,22 @@ export function differenceText(t: TFunction, format: Format, qty: Quantity, unit
   return t(qty < 0 ? 'stock.count.short' : 'stock.count.over', {
     qty: format.quantity(Math.abs(qty), unit),
   });
+}
+
+/** "Expired yesterday", "Last day" or "2 days left" */
+export function expiryText(t: TFunction, format: Format, expiresOn: Day, today: Day): string {
+  const count = daysBetween(today, expiresOn);
+  if (count > 0) return t('stock.expiry.daysLeft', { count });
+  if (count === 0) return t('stock.expiry.lastDay');
+  if (count === -1) return t('stock.expiry.expiredYesterday');
+  return t('stock.expiry.expiredOn', { day: format.day(expiresOn, today) });
+}
+
+/** "Good until 20 Jan 2027", or nothing for undated goods. */
+export function goodUntilText(
+  t: TFunction,
+  format: Format,
+  { expiresOn }: { expiresOn?: Day },
+): string | undefined {
+  return expiresOn && t('stock.expiry.until', { day: format.date(expiresOn, 'd MMM y') });
 }

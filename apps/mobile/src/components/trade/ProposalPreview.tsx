@@ -29,6 +29,7 @@ import { localLinkFigures } from '@/services/trade/match-checks';
 import { gainOnReturn } from '@/services/trade/return-gains';
 import { toneOfBalance } from '@/theme/colours';
 import { balanceLabel } from '../ledger/wording';
+import { signedQuantityText } from '../stock/wording';
 import { Section } from '../ui/Card';
 import { LongCard } from '../ui/LongCard';
 import { FigureRow } from '../ui/Row';
@@ -56,15 +57,17 @@ export function PreviewCard({ preview, gainPaisa = 0, children }: PreviewCardPro
       const product = inventory.product.get(productId);
       const { stockQty = 0, isTracked = false } = inventory.stock.get(productId) ?? {};
       const isShort = isTracked && qty < 0 && stockQty + qty < 0;
-      return product ? { product, stockQty, qty, isShort } : [];
+      return product ? { product, stockQty, qty, isShort, isTracked } : [];
     })
     .sort((a, b) => Number(b.isShort) - Number(a.isShort));
 
   const { cashPaisa: cashChange, mobilePaisa } = preview;
   const rows: ComponentProps<typeof FigureRow>[] = moved.map(
-    ({ product, stockQty, qty, isShort }) => ({
+    ({ product, stockQty, qty, isShort, isTracked }) => ({
       label: product.name,
-      ...stockFigures(format, product, stockQty, stockQty + qty),
+      ...(isTracked || Math.min(stockQty, qty) >= 0
+        ? stockFigures(format, product, stockQty, stockQty + qty)
+        : { value: signedQuantityText(format, qty, product.unit) }),
       ink: isShort ? 'away' : 'ink',
     }),
   );

@@ -20,6 +20,7 @@ import { ownDirection } from '@/services/trade/wording';
 import { paymentRows, qtyTimesPriceText } from '../counter/wording';
 import { balanceLabel } from '../ledger/wording';
 import { ProductTile } from '../stock/ProductTile';
+import { goodUntilText } from '../stock/wording';
 import { Icon } from '../ui/Icon';
 import { LongCard } from '../ui/LongCard';
 import { FigureRow, Row } from '../ui/Row';
@@ -150,7 +151,10 @@ export function TradeLineRow({ kind, line, check, onMatch }: TradeLineRowProps):
       <Row
         leading={<ProductTile product={line} />}
         title={line.name}
-        subtitle={qtyTimesPriceText(format, line) + free}
+        subtitle={joinWithDots(
+          qtyTimesPriceText(format, line) + free,
+          goodUntilText(t, format, line),
+        )}
         value={format.money(line.totalPaisa)}
         trailing={
           !isBuying &&

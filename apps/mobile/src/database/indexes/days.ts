@@ -6,7 +6,7 @@ import type { DocumentChanges, DocumentWithEffects } from './document-changes';
 
 /** `otherCash` holds what moved money and is in none of the other lists. */
 export const DAYBOOK_LISTS = ['sales', 'purchases', 'expenses', 'otherCash'] as const;
-export type DaybookList = (typeof DAYBOOK_LISTS)[number];
+export type DaybookList = (typeof DAYBOOK_LISTS)[number] | 'stockTakes';
 
 /** Keeps the lists of documents by day, which document corrects which, and each day's totals. */
 export async function indexDays(
@@ -33,6 +33,8 @@ export async function indexDays(
 /** A bill stays in its list once voided or reversed, so that every receipt number can be found. */
 function listOf({ document, effects }: DocumentWithEffects): DaybookList | undefined {
   if (isBill(document) && document.linkState !== 'ordered') return `${document.kind}s`;
+  if (document.kind === 'count' && !document.deleted && document.items[0]?.countedAt)
+    return 'stockTakes';
   const { totals, cashMoves } = effects;
   if ('salesPaisa' in totals) return 'sales';
   if ('purchasesPaisa' in totals) return 'purchases';

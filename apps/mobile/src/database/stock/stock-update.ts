@@ -80,7 +80,11 @@ export class StockUpdate {
     this.changes.push(edited.write());
 
     if ('level' in progress) {
-      transaction.set('stock', productId, end && { ...progress.level, ...end });
+      transaction.set(
+        'stock',
+        productId,
+        end && { ...progress.level, autoLowAt: stock.autoLowAt, ...end },
+      );
       if (state.staleStock.has(productId)) transaction.set('staleStock', productId, undefined);
     } else {
       const { staleFrom, firstCostMilliPaisa } = progress;

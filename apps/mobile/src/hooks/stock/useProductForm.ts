@@ -10,6 +10,7 @@ import {
   type TypedProduct,
 } from '@jorakhata/domain/stock/forms';
 import { costOf, NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
+import { asFormPack, pricedPacks } from '@jorakhata/domain/stock/packs';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { DEFAULT_UNIT } from '@jorakhata/domain/stock/units';
 import { useState } from 'react';
@@ -55,8 +56,10 @@ export function useProductForm(product: Partial<Product>): ProductForm {
   const original = useOpened(useBooks((state) => state.product.get(product.id ?? '')));
   const [opened] = useState(() => productFormValues(format, product, level));
   const [schema] = useState(() => productEditSchemaFor(opened));
-  const { control, handleSubmit, formState, getFieldState, getValues, reset, setFocus } =
-    useSchemaForm(schema, opened);
+  const { control, handleSubmit, formState, getValues, reset, setFocus } = useSchemaForm(
+    schema,
+    opened,
+  );
   const leave = useLeaveGuard(formState.isDirty);
   const [costQuestion, setCostQuestion] = useState<CostQuestion>();
 
@@ -66,8 +69,9 @@ export function useProductForm(product: Partial<Product>): ProductForm {
     return confirmFigures(productDoubts(filled, schema.safeParse(opened).data));
   }
 
-  function add({ qty, unitCostPaisa, ...details }: FilledProduct): Promise<Product> {
-    return addProduct(shop, details, { qty, unitCostPaisa });
+  function add({ qty, unitCostPaisa, expiresOn, ...details }: FilledProduct): Promise<Product> {
+    const packs = pricedPacks(details.packs, details.salePricePaisa);
+    return addProduct(shop, { ...details, packs }, { qty, unitCostPaisa, expiresOn });
   }
 
   function finish({ name }: FilledProduct): void {
@@ -76,13 +80,17 @@ export function useProductForm(product: Partial<Product>): ProductForm {
   }
 
   async function change(productId: string, filled: FilledProduct): Promise<void> {
-    const { qty, unitCostPaisa, ...details } = productEditsOf(opened, getValues(), filled);
-    // Save touched packs even if unchanged, or their prices would follow the new unit price.
-    if (getFieldState('packs').isTouched) details.packs = filled.packs;
+    const { qty, unitCostPaisa, expiresOn, ...details } = productEditsOf(
+      opened,
+      getValues(),
+      filled,
+    );
+    if (details.packs) details.packs = pricedPacks(details.packs, filled.salePricePaisa);
 
     const dismiss = (): void => setCostQuestion(undefined);
     async function answer(wasCostWrong: boolean): Promise<void> {
-      await changeProduct(shop, productId, details, { qty, unitCostPaisa, wasCostWrong }, original);
+      const counted = { qty, unitCostPaisa, expiresOn, wasCostWrong };
+      await changeProduct(shop, productId, details, counted, original);
       dismiss();
       finish(filled);
     }
@@ -133,7 +141,10 @@ export function productFormValues(
     qty: showsStock ? format.quantity(level.stockQty) : '',
     lowStockAt: product.lowStockAt === undefined ? '' : format.quantity(product.lowStockAt),
     barcodes: product.barcodes?.length ? product.barcodes : [''],
-    packs: product.packs ?? [],
+    packs: product.packs?.map((pack) => asFormPack(pack, product.salePricePaisa)) ?? [],
+    hasExpiry: product.hasExpiry,
+    shelfLifeDays: format.digits(product.shelfLifeDays ?? ''),
+    expiresOn: '',
     category: product.category ?? '',
     photoId: product.photoId ?? '',
     wholesalePricePaisa: format.moneyAsTyped(product.wholesalePricePaisa),

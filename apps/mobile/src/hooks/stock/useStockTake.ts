@@ -1,3 +1,4 @@
+import type { Day } from '@jorakhata/domain/calendar';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
@@ -7,7 +8,7 @@ import { forgetTally, noteTally, readTallies } from '@/services/stock/stock-take
 interface StockTake {
   /** What has been counted, by product. Undefined while it is read. */
   counted: ReadonlyMap<string, Quantity> | undefined;
-  note: (productId: string, qty: Quantity) => Promise<void>;
+  note: (productId: string, qty: Quantity, expiresOn?: Day) => Promise<void>;
   forget: (productId: string) => Promise<void>;
 }
 
@@ -29,8 +30,8 @@ export function useStockTake(): StockTake {
 
   return {
     counted,
-    async note(productId, qty) {
-      await noteTally(shop, productId, qty);
+    async note(productId, qty, expiresOn) {
+      await noteTally(shop, productId, qty, expiresOn);
       setCounted((current) => new Map(current).set(productId, qty));
     },
     async forget(productId) {

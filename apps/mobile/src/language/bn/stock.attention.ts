@@ -7,12 +7,9 @@ export const attention: typeof english = {
   filter: { low: 'কম', expiring: 'মেয়াদ', idle: 'চলছে না' },
   expiring_one: '{{count, grouped}}টি পণ্যের মেয়াদ শেষ বা শেষের পথে',
   expiring_other: '{{count, grouped}}টি পণ্যের মেয়াদ শেষ বা শেষের পথে',
-  idle_one: '{{count, grouped}}টি পণ্য চলছে না',
-  idle_other: '{{count, grouped}}টি পণ্য চলছে না',
   atCost: 'কেনা দামে {{amount}}',
   tiedUp: '{{days, digits}} দিনে বিক্রি নেই · {{amount}} আটকে আছে',
   idleSince: '{{day}} থেকে বিক্রি নেই',
-  alertAt: 'সীমা {{qty}}',
   noneExpiring: 'কোনো মালের মেয়াদ শেষের পথে নেই',
   noneIdle: 'কোনো মাল {{days, digits}} দিন ধরে পড়ে নেই',
 };

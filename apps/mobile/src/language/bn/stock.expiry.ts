@@ -9,7 +9,7 @@ export const expiry: typeof english = {
   shelfLife: 'সাধারণত কত দিন ভালো থাকে',
   shelfLifeHint: 'কেনার সময় তারিখ না দিলে এই হিসাবে মেয়াদ বসবে।',
   days: 'দিন',
-  countHint: 'যা গুনলেন, সবটার মেয়াদ এই তারিখ হবে।',
+  countHint: 'এই পণ্যের পুরো স্টকের মেয়াদ এই তারিখ হবে।',
   until: 'মেয়াদ {{day}} পর্যন্ত',
   undated: 'তারিখ নেই',
   dates: 'মেয়াদ',

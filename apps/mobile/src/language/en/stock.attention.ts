@@ -5,12 +5,9 @@ export const attention = {
   filter: { low: 'Low', expiring: 'Expiring', idle: 'Not selling' },
   expiring_one: '{{count, grouped}} product is near or past its date',
   expiring_other: '{{count, grouped}} products are near or past their date',
-  idle_one: '{{count, grouped}} product is not selling',
-  idle_other: '{{count, grouped}} products are not selling',
   atCost: '{{amount}} at cost',
   tiedUp: 'No sale in {{days, digits}} days · {{amount}} tied up',
   idleSince: 'No sale since {{day}}',
-  alertAt: 'Alert at {{qty}}',
   noneExpiring: 'Nothing is near its date',
   noneIdle: 'Nothing has sat unsold for {{days, digits}} days',
 };

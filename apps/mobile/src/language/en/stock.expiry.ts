@@ -7,7 +7,7 @@ export const expiry = {
   shelfLife: 'Usually keeps for',
   shelfLifeHint: 'A purchase with no date of its own gets one from this.',
   days: 'days',
-  countHint: 'All that you counted gets this date.',
+  countHint: 'All the stock of this product gets this date.',
   until: 'Good until {{day}}',
   undated: 'No date',
   dates: 'Expiry dates',

@@ -11,6 +11,7 @@ import { Pressable, View } from 'react-native';
 import { MastheadFigures } from '@/components/layout/Masthead';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
+import { ExpiryNotice } from '@/components/stock/ExpiryNotice';
 import { Button } from '@/components/ui/Button';
 import { Card, Panel } from '@/components/ui/Card';
 import { DayBarChart } from '@/components/ui/DayBarChart';
@@ -144,6 +145,7 @@ function ShopNotices({ today, totals }: { today: Day; totals: Totals }): ReactNo
           }}
         />
       )}
+      <ExpiryNotice />
     </>
   );
 }

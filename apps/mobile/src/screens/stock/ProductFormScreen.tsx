@@ -18,6 +18,7 @@ import { DoubleProductNotice } from '@/components/stock/DoubleProductNotice';
 import { MarginNotice } from '@/components/stock/MarginNotice';
 import { PacksField } from '@/components/stock/PacksField';
 import { PricingFields } from '@/components/stock/PricingFields';
+import { ShelfLifeFields } from '@/components/stock/ShelfLifeFields';
 import { Card, Panel } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
 import { Icon } from '@/components/ui/Icon';
@@ -87,6 +88,7 @@ function MainFields({ control, productId }: MainFieldsProps): ReactNode {
   const { t } = useTranslation();
   const baseUnit = useTypedPrices(control);
   const level = useBooks((state) => levelOf(state, productId ?? ''));
+  const isAlertOff = useBooks((state) => state.product.get(productId ?? '')?.lowStockOff);
   const { errors } = useFormState({ control, name: ['unitCostPaisa', 'qty'] });
   const whyRequired = (field: 'unitCostPaisa' | 'qty'): ReactNode =>
     errors[field]?.message === 'required' && <Notice text={t('stock.form.staysKnown')} />;
@@ -120,6 +122,7 @@ function MainFields({ control, productId }: MainFieldsProps): ReactNode {
             name="lowStockAt"
             kind="quantity"
             label={t('stock.form.lowStockAt')}
+            placeholder={t(isAlertOff ? 'stock.level.off' : 'stock.level.automatic')}
             trailing={<UnitSuffix unit={baseUnit.unit} />}
           />
         </SideBySide>
@@ -166,6 +169,7 @@ function FurtherFields({
           placeholder={t('stock.form.optional')}
         />
       </Panel>
+      <ShelfLifeFields control={control} productId={productId} />
       <Card>
         <Controller
           control={control}

@@ -18,14 +18,15 @@ import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures } from '@/components/layout/Masthead';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
+import { ExpiryDatesCard } from '@/components/stock/ExpiryDatesCard';
+import { LowStockRow } from '@/components/stock/LowStockRow';
 import { MoveRow } from '@/components/stock/MoveRow';
+import { ProductActions } from '@/components/stock/ProductActions';
 import { ProductTile } from '@/components/stock/ProductTile';
 import { StockButtons } from '@/components/stock/StockButtons';
 import { packedText, packText } from '@/components/stock/wording';
 import { Card } from '@/components/ui/Card';
 import { DayLineChart } from '@/components/ui/DayLineChart';
-import { IconButton } from '@/components/ui/IconButton';
-import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { FigureRow, Row } from '@/components/ui/Row';
@@ -76,7 +77,7 @@ export function ProductScreen({ route }: StaticScreenProps<{ productId: string }
     <Screen
       title={product.name}
       subtitle={packedText(format, product, level.stockQty) ?? product.category}
-      actions={<ProductActions product={product} />}
+      actions={<ProductActions product={product} level={level} />}
       header={<MastheadFigures figures={figures} />}
       footer={<StockButtons product={product} />}
     >
@@ -87,6 +88,7 @@ export function ProductScreen({ route }: StaticScreenProps<{ productId: string }
         header={
           <>
             <StockWarning product={product} level={level} />
+            <ExpiryDatesCard product={product} level={level} today={today} />
             <ProductPrices product={product} level={level} />
             {hasMoved(level) && <StockCourse product={product} today={today} />}
           </>
@@ -101,39 +103,6 @@ export function ProductScreen({ route }: StaticScreenProps<{ productId: string }
         onEndReached={loadMore}
       />
     </Screen>
-  );
-}
-
-function ProductActions({ product }: { product: Product }): ReactNode {
-  const { id: productId, name, archived } = product;
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const shop = useShop();
-  return (
-    <View className="flex-row gap-2">
-      <IconButton
-        look="header"
-        icon="create-outline"
-        label={t('stock.form.edit')}
-        onPress={() => navigation.navigate('ProductForm', { productId })}
-      />
-      <Menu
-        title={name}
-        choices={[
-          !archived && {
-            icon: 'barcode-outline',
-            label: t('stock.menu.labels'),
-            onPress: () => navigation.navigate('Labels', { productId }),
-          },
-          {
-            icon: 'archive-outline',
-            label: t(archived ? 'stock.page.restore' : 'stock.page.archive'),
-            hint: archived ? undefined : t('stock.page.archiveHint'),
-            onPress: () => changeProduct(shop, productId, { archived: !archived }),
-          },
-        ]}
-      />
-    </View>
   );
 }
 
@@ -155,14 +124,19 @@ function StockWarning({ product, level }: { product: Product; level: StockLevel 
       />
     );
   }
-  if (!needsRestocking(product, level)) return null;
+  if (!level.isTracked) return null;
   return (
     <>
-      <Notice
-        tone={level.stockQty > 0 ? 'waiting' : 'away'}
-        text={t(level.stockQty > 0 ? 'stock.status.low' : 'stock.status.out')}
-        action={{ label: t('stock.reorder.title'), onPress: () => navigation.navigate('Reorder') }}
-      />
+      {needsRestocking(product, level) && (
+        <Notice
+          tone={level.stockQty > 0 ? 'waiting' : 'away'}
+          text={t(level.stockQty > 0 ? 'stock.status.low' : 'stock.status.out')}
+          action={{
+            label: t('stock.reorder.title'),
+            onPress: () => navigation.navigate('Reorder'),
+          }}
+        />
+      )}
       {level.stockQty < 0 && <Notice icon="help-circle-outline" text={t('stock.page.negative')} />}
     </>
   );
@@ -199,6 +173,7 @@ function ProductPrices({ product, level }: { product: Product; level: StockLevel
         value={costPaisa === undefined ? t('stock.page.unknown') : format.rate(costPaisa, unit)}
         ink={costPaisa === undefined ? 'waiting' : 'ink'}
       />
+      {level.isTracked && <LowStockRow product={product} level={level} />}
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
+import { ExpiryNotice } from '@/components/stock/ExpiryNotice';
 import { ProductRow } from '@/components/stock/ProductRow';
 import { ProductSearchField } from '@/components/stock/ProductSearchField';
 import { ActionRow } from '@/components/ui/ActionRow';
@@ -141,7 +142,7 @@ interface ProductFiltersProps {
 
 /** The filter chips above the product list, and notices for what needs attention. */
 function ProductFilters({
-  summary: { counts, categories },
+  summary: { counts, categories, restockCount },
   filter,
   onChange,
 }: ProductFiltersProps): ReactNode {
@@ -149,7 +150,6 @@ function ProductFilters({
   const navigation = useNavigation();
   const format = useFormat();
   const isCounting = Boolean(useStockTake().counted?.size);
-  const restockCount = (counts.get('low') ?? 0) + (counts.get('out') ?? 0);
 
   const options = [
     ...[...counts].map(([value, count]) => ({ value, count, name: t(`stock.filter.${value}`) })),
@@ -185,6 +185,7 @@ function ProductFilters({
           }}
         />
       )}
+      {filter !== 'noCost' && <ExpiryNotice />}
     </>
   );
 }
@@ -197,6 +198,18 @@ function ProductsMenu({ hasProducts }: { hasProducts: boolean }): ReactNode {
     <Menu
       title={t('kit.tabs.products')}
       choices={[
+        hasProducts && {
+          icon: 'alert-circle-outline',
+          label: t('stock.attention.title'),
+          hint: t('stock.attention.hint'),
+          onPress: () => navigation.navigate('NeedsALook'),
+        },
+        hasProducts && {
+          icon: 'pricetags-outline',
+          label: t('stock.prices.title'),
+          hint: t('stock.prices.hint'),
+          onPress: () => navigation.navigate('Prices'),
+        },
         hasProducts && {
           icon: 'clipboard-outline',
           label: t('stock.take.title'),

@@ -91,9 +91,7 @@ function ReturnForm({
     () => source?.items ?? start.goods?.flatMap(priced) ?? [],
   );
   const [items, setItems] = useState(firstItems);
-  const [sheet, openSheet] = useState<'party' | 'product' | ReturnedGoods | undefined>(
-    items.length === 0 ? 'product' : undefined,
-  );
+  const [sheet, openSheet] = useState<'party' | 'product' | ReturnedGoods>();
   const close = (): void => openSheet(undefined);
   const { control, handleSubmit, formState } = useSchemaForm(noteFormSchema, {
     note: source?.note ?? '',

@@ -16,6 +16,7 @@ import { ProductTile } from '@/components/stock/ProductTile';
 import { Button } from '@/components/ui/Button';
 import { FilterChips } from '@/components/ui/Chips';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Placeholder } from '@/components/ui/Placeholder';
@@ -56,13 +57,21 @@ export function StockTakeScreen(): ReactNode {
       title={t('stock.take.title')}
       subtitle={t('stock.take.progress', { count, total })}
       actions={
-        count > 0 && (
-          <DeleteButton
-            label={t('stock.take.discard')}
-            question={t('stock.take.discardAsk')}
-            onDelete={() => discardStockTake(shop).then(() => navigation.goBack())}
+        <View className="flex-row gap-2">
+          <IconButton
+            look="header"
+            icon="time-outline"
+            label={t('stock.take.past')}
+            onPress={() => navigation.navigate('StockTakes')}
           />
-        )
+          {count > 0 && (
+            <DeleteButton
+              label={t('stock.take.discard')}
+              question={t('stock.take.discardAsk')}
+              onDelete={() => discardStockTake(shop).then(() => navigation.goBack())}
+            />
+          )}
+        </View>
       }
       header={
         <ProductSearchField
@@ -123,7 +132,7 @@ export function StockTakeScreen(): ReactNode {
               ? { label: t('stock.take.forget'), onPress: () => forget(current.id).then(moveOn) }
               : { label: t('stock.take.skip'), onPress: moveOn }
           }
-          onSubmit={(qty) => note(current.id, qty).then(moveOn)}
+          onSubmit={(qty, expiresOn) => note(current.id, qty, expiresOn).then(moveOn)}
           onClose={() => setQueue([])}
         />
       )}

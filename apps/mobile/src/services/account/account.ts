@@ -9,6 +9,7 @@ import { createApi, parseReply, sendCommand } from '../api';
 import { isExpectedError } from '../errors';
 import { cancelCollectionAlerts } from '../ledger/collection-alerts';
 import { openShopSession, type ShopSession } from '../shop-session';
+import { cancelExpiryAlerts } from '../stock/expiry-alerts';
 import { erasePhotos } from '../sync/photo-files';
 import { startWatchers } from '../watchers';
 import {
@@ -105,6 +106,7 @@ export class Account {
     await this.close();
     if (shop && books === 'erase') await this.erase(shop.userId);
     await cancelCollectionAlerts(notifier);
+    await cancelExpiryAlerts(notifier);
     await savePreferences(this, { signedIn: undefined });
     if (shop && books === 'keep') await this.noteKept(shop.userId, true);
     if (expiredPhone) await this.eraseDeleted();

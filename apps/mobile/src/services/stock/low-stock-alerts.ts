@@ -48,7 +48,9 @@ async function crossingsOf(
     if (!product || product.archived) continue;
     if (!stock || alertStateOf(product, stock) !== 'tripped') continue;
 
-    if (alertStateOf(before.product.get(id) ?? {}, levelOf(before, id)) === 'armed') {
+    // A new automatic level is announced by the code that sets it, which knows when to stay quiet.
+    const earlier = { ...levelOf(before, id), autoLowAt: stock.autoLowAt };
+    if (alertStateOf(before.product.get(id) ?? {}, earlier) === 'armed') {
       crossed.push(product);
     } else if (was !== stock && after.position.cursor !== before.position.cursor) {
       // One pull can bring both the restocking and the sales that used it up.
@@ -63,8 +65,13 @@ async function crossingsOf(
 
 const MOST_NAMED = 5;
 
+export function namesText(products: readonly Product[]): string {
+  const names = products.slice(0, MOST_NAMED).map(({ name }) => name);
+  return names.join(', ') + (products.length > MOST_NAMED ? '…' : '');
+}
+
 /** One notification for all that ran low together. */
-async function announceLowStock(
+export async function announceLowStock(
   shop: ShopSession,
   state: BooksState,
   crossed: readonly Product[],
@@ -80,13 +87,8 @@ async function announceLowStock(
   const notify = (title: string, body: string): Promise<void> =>
     notifier.notifyNow(...notificationText(chosen, { title, body, lockedTitle }), path);
 
-  if (crossed.length > 1) {
-    const names = crossed.slice(0, MOST_NAMED).map(({ name }) => name);
-    return notify(
-      t('stock.alert.many', { count: crossed.length }),
-      names.join(', ') + (crossed.length > MOST_NAMED ? '…' : ''),
-    );
-  }
+  if (crossed.length > 1)
+    return notify(t('stock.alert.many', { count: crossed.length }), namesText(crossed));
 
   const { stockQty } = levelOf(state, product.id);
   const qty = formatFor(chosen.language).quantity(stockQty, product.unit);

@@ -3,7 +3,7 @@ import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { categoriesOf, type Category } from '@jorakhata/domain/stock/categories';
 import { NO_STOCK, type StockLevel, stockValueOf } from '@jorakhata/domain/stock/level';
 import { isRemoved, type Product } from '@jorakhata/domain/stock/product';
-import { stockStatusOf } from '@jorakhata/domain/stock/status';
+import { needsRestocking, stockStatusOf } from '@jorakhata/domain/stock/status';
 import type { BooksState } from '@/database/state';
 import { type CategoryFilter, inCategory } from './category-filter';
 import { searchAllProducts } from './product-search';
@@ -38,6 +38,7 @@ export interface ProductSummary {
   counts: Map<StockFilter, number>;
   categories: Category[];
   valuePaisa: Paisa;
+  restockCount: number;
 }
 
 function withLevel<Value>(
@@ -58,6 +59,7 @@ export function productSummaryOf(tables: ProductTables): ProductSummary {
     counts: new Map(STOCK_FILTERS.map((name) => [name, countOf(TESTS[name])])),
     categories: categoriesOf(active.map(({ product }) => product)),
     valuePaisa: sumOf(active, ({ level }) => valueOf(level)),
+    restockCount: active.filter(({ product, level }) => needsRestocking(product, level)).length,
   };
 }
 

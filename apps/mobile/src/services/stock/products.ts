@@ -13,8 +13,8 @@ import { correctTypedCost } from './typed-costs';
 
 type Details = Partial<Omit<Product, 'id' | 'updatedAt'>>;
 
-/** The stock and the cost to set. One that is left out is unchanged. */
-type Counted = Pick<CountItem, 'qty' | 'unitCostPaisa'>;
+/** The stock, its cost and its date to set. One that is left out is unchanged. */
+type Counted = Pick<CountItem, 'qty' | 'unitCostPaisa' | 'expiresOn'>;
 
 export function addProduct(
   shop: ShopSession,
@@ -46,17 +46,29 @@ export function changeProduct(
   shop: ShopSession,
   productId: string,
   change: Details,
-  { qty, unitCostPaisa, wasCostWrong }: Counted & { wasCostWrong?: boolean } = {},
+  { unitCostPaisa, wasCostWrong, ...counted }: Counted & { wasCostWrong?: boolean } = {},
   opened?: Product,
 ): Promise<void> {
   return runAction(shop, async (action) => {
-    if (opened && opened.unit !== requireProduct(action, productId).unit)
-      throw new Refusal('otherUnit', 'The unit has changed since the form was opened');
+    if (opened) requireUnitOf(action, opened);
     if (Object.keys(change).length > 0) await saveChange(action, productId, change, opened);
     if (wasCostWrong && unitCostPaisa !== undefined) {
       await correctTypedCost(action, productId, unitCostPaisa);
-      await saveCounts(action, [{ productId, qty }]);
-    } else await saveCounts(action, [{ productId, qty, unitCostPaisa }]);
+      await saveCounts(action, [{ productId, ...counted }]);
+    } else await saveCounts(action, [{ productId, ...counted, unitCostPaisa }]);
+  });
+}
+
+/** Saves changes to several products together. `opened` is the copy that each was typed over. */
+export function changeProducts(
+  shop: ShopSession,
+  edits: readonly { opened: Product; change: Details }[],
+): Promise<void> {
+  return runAction(shop, async (action) => {
+    for (const { opened, change } of edits) {
+      requireUnitOf(action, opened);
+      await saveChange(action, opened.id, change, opened);
+    }
   });
 }
 
@@ -93,4 +105,9 @@ function requireProduct({ state }: Action, productId: string): Product {
   const stored = state.product.get(productId);
   if (!stored) throw new Refusal('missingProduct', 'No such product');
   return stored;
+}
+
+function requireUnitOf(action: Action, opened: Product): void {
+  if (opened.unit !== requireProduct(action, opened.id).unit)
+    throw new Refusal('otherUnit', 'The unit has changed since the form was opened');
 }

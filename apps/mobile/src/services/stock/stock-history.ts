@@ -1,6 +1,8 @@
 import {
   dateOf,
   type Day,
+  dayOf,
+  daysBetween,
   type Instant,
   lastInstantOf,
   shiftDay,
@@ -8,13 +10,11 @@ import {
 import type { BillItem } from '@jorakhata/domain/documents/bill';
 import type { BookDocument } from '@jorakhata/domain/documents/document';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
-import { NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
+import { hasMoved, NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
 import type { PurchaseMove } from '@jorakhata/domain/stock/move';
 import { PACE_DAYS, type SalesPace } from '@jorakhata/domain/stock/reorder';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { Books } from '@/database/books';
 import { documentsById, type MoveLine, movesOf } from '@/database/history';
-import { levelOf } from '@/database/selectors';
 import { StoredMoves } from '@/database/stock/stored-moves';
 import { fromSortableKey } from '@/database/tables';
 
@@ -42,16 +42,19 @@ export function closingStocksOf(
   );
 }
 
-export async function paceOf(books: Books, productId: string, today: Day): Promise<SalesPace> {
-  const { soldQty } = levelOf(books.state.getState(), productId);
-  if (soldQty === 0) return { soldQty, days: PACE_DAYS };
-
-  const start = dateOf(shiftDay(today, 1 - PACE_DAYS)).getTime();
-  const before = await levelBefore(books, productId, start);
-  const since = Math.max(start, (await new StoredMoves(books.read, productId).firstMovedAt()) ?? 0);
+/** A product's sales up to the end of a day. */
+export async function paceOf(books: Books, productId: string, lastDay: Day): Promise<SalesPace> {
+  const start = dateOf(shiftDay(lastDay, 1 - PACE_DAYS)).getTime();
+  const [before, after] = await Promise.all([
+    levelBefore(books, productId, start),
+    levelBefore(books, productId, lastInstantOf(lastDay) + 1),
+  ]);
+  const firstMovedAt = hasMoved(before)
+    ? start
+    : await new StoredMoves(books.read, productId).firstMovedAt();
   return {
-    soldQty: Math.max(0, soldQty - before.soldQty),
-    days: Math.max(1, differenceInCalendarDays(dateOf(today), since) + 1),
+    soldQty: Math.max(0, after.soldQty - before.soldQty),
+    days: Math.max(1, daysBetween(dayOf(Math.max(start, firstMovedAt ?? 0)), lastDay) + 1),
   };
 }
 

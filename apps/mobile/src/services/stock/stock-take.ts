@@ -1,5 +1,5 @@
-import type { Instant } from '@jorakhata/domain/calendar';
-import { instant, quantity } from '@jorakhata/domain/fields/stored';
+import type { Day, Instant } from '@jorakhata/domain/calendar';
+import { day, instant, quantity } from '@jorakhata/domain/fields/stored';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { z } from 'zod';
 import type { Books } from '@/database/books';
@@ -11,13 +11,14 @@ import { saveCounts } from './counts';
 
 /** Each product has its own local key, so that noting a count never rewrites the others. */
 const PREFIX = DRAFT_PREFIXES.stockTake;
-const notedSchema = z.object({ qty: quantity, countedAt: instant });
+const notedSchema = z.object({ qty: quantity, countedAt: instant, expiresOn: day.optional() });
 
 /** One product's count in a stock-take. It stays on this phone, out of the books, until saved. */
 interface Tally {
   productId: string;
   qty: Quantity;
   countedAt: Instant;
+  expiresOn?: Day;
 }
 
 export async function readTallies(books: Books): Promise<Tally[]> {
@@ -25,10 +26,15 @@ export async function readTallies(books: Books): Promise<Tally[]> {
   return rows.map(([productId, noted]) => ({ productId, ...notedSchema.parse(noted) }));
 }
 
-export function noteTally(shop: ShopSession, productId: string, qty: Quantity): Promise<void> {
+export function noteTally(
+  shop: ShopSession,
+  productId: string,
+  qty: Quantity,
+  expiresOn?: Day,
+): Promise<void> {
   return runAction(shop, (action) => {
     const lastMovedAt = action.state.stock.get(productId)?.lastMovedAt ?? 0;
-    const noted = { qty, countedAt: Math.max(shop.clock.now(), lastMovedAt + 1) };
+    const noted = { qty, expiresOn, countedAt: Math.max(shop.clock.now(), lastMovedAt + 1) };
     action.keepLocally(PREFIX + productId, noted);
   });
 }

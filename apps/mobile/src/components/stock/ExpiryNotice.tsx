@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useExpiringGoods } from '@/hooks/stock/useExpiry';
+import { Notice } from '../ui/Notice';
+
+/** Leads to the goods that have expired or will not sell in time, while there are any. */
+export function ExpiryNotice(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useExpiringGoods()?.length ?? 0;
+  return (
+    count > 0 && (
+      <Notice
+        tone="away"
+        icon="calendar-outline"
+        text={t('stock.attention.expiring', { count })}
+        action={{
+          label: t('stock.attention.open'),
+          onPress: () => navigation.navigate('NeedsALook', { show: 'expiring' }),
+        }}
+      />
+    )
+  );
+}
