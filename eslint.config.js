@@ -138,6 +138,13 @@ export default defineConfig(
     }),
   },
   {
+    files: ['dev/simulation/truth/model/**'],
+    rules: forbidImports({
+      regex: '^(?!\\./|(\\.\\./)+acting/dice$)',
+      message: 'The model shares no code with the product.',
+    }),
+  },
+  {
     files: [`${APP}/{navigation,screens,components}/**`],
     ignores: TESTS,
     plugins: { i18next },

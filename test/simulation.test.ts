@@ -1,16 +1,43 @@
 import { expect, test } from 'vitest';
 import { simulate } from '../dev/simulation/simulate';
 
-test('linked books stay matched and no save is lost through a troubled few days, and a seed repeats', async () => {
+async function passing(mode, seeds, length) {
   const outcomes = [];
-  for await (const { fault, ...outcome } of simulate([1, 2, 1], 300)) {
-    if (fault) throw new Error(`Seed ${outcome.seed} failed at 300 actions`, { cause: fault });
+  for await (const { fault, ...outcome } of simulate(mode, seeds, length)) {
+    if (fault)
+      throw new Error(`Failed: --mode ${mode} --seed ${outcome.seed} --actions ${length}`, {
+        cause: fault,
+      });
     outcomes.push(outcome);
   }
-  const [first, second, repeated] = outcomes;
+  return outcomes;
+}
+
+const eventsIn = (outcomes) => outcomes.flatMap(({ tally }) => Object.keys(tally));
+
+test('books that were written in a hurry and put right equal the truth, and a seed repeats', async () => {
+  const [first, ...others] = await passing('truth', [1, 2, 3, 4, 1], 120);
+  expect(others.at(-1)).toEqual(first);
+  expect(eventsIn(others)).toEqual(
+    expect.arrayContaining(['return', 'stockTake', 'written late', 'mistyped and edited']),
+  );
+});
+
+test('linked books stay matched and no save is lost through a troubled few days, and a seed repeats', async () => {
+  const [first, second, repeated] = await passing('faults', [1, 2, 1], 300);
   expect(repeated).toEqual(first);
   expect(second.digest).not.toBe(first.digest);
-  expect(Object.keys({ ...first.tally, ...second.tally })).toEqual(
-    expect.arrayContaining(['restart', 'deliverLate', 'sale accepted', 'entry accepted']),
+  expect(eventsIn([first, second])).toEqual(
+    expect.arrayContaining([
+      'restart',
+      'deliverLate',
+      'loseValue',
+      'sale accepted',
+      'entry accepted',
+    ]),
   );
+}, 400_000);
+
+test('the same holds while each phone runs its own sync loop and watchers', async () => {
+  expect(eventsIn(await passing('live', [1], 200))).toContain('sell');
 }, 400_000);

@@ -4,35 +4,49 @@ import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { checkPostgres } from '../server/postgres';
+import { type Mode, MODES, USUAL_LENGTHS } from './modes';
 import type { Tally } from './simulate';
 
 const whole = z.coerce.number().int().min(1);
 const text = { type: 'string' } as const;
-const { seed, runs, actions } = z
+const options = { mode: { ...text, multiple: true }, seed: text, runs: text, actions: text };
+const {
+  mode: modes,
+  seed,
+  runs,
+  actions,
+} = z
   .object({
+    mode: z.array(z.enum(MODES)).default(['truth', 'faults']),
     seed: z.coerce.number().int().default(1),
     runs: whole.default(10),
-    actions: whole.default(500),
+    actions: whole.optional(),
   })
-  .parse(parseArgs({ options: { seed: text, runs: text, actions: text } }).values);
+  .parse(parseArgs({ options }).values);
 
 await checkPostgres();
+for (const mode of modes) await runSeeds(mode, actions ?? USUAL_LENGTHS[mode]);
 
-const seeds = Array.from({ length: runs }, (_, index) => seed + index);
-const total: Tally = {};
-
-// Each core takes its share of the seeds, with a server and a database of its own.
-const workerCount = Math.min(runs, availableParallelism(), 4);
-const workers = Array.from({ length: workerCount }, (_, worker) => {
-  const own = seeds.filter((_, index) => index % workerCount === worker);
-  return fork(new URL('worker.ts', import.meta.url), [actions, ...own].map(String), {
-    env: { ...process.env, TZ: 'Asia/Dhaka' },
-  }).on('message', (tally: Tally) => {
-    for (const [event, count] of Object.entries(tally)) total[event] = (total[event] ?? 0) + count;
+/** Each core takes its share of the seeds, with a server and a database of its own. */
+async function runSeeds(mode: Mode, length: number): Promise<void> {
+  const seeds = Array.from({ length: runs }, (_, index) => seed + index);
+  const total: Tally = {};
+  const workerCount = Math.min(runs, availableParallelism(), 4);
+  const workers = Array.from({ length: workerCount }, (_, worker) => {
+    const own = seeds.filter((_, index) => index % workerCount === worker);
+    return fork(new URL('worker.ts', import.meta.url), [mode, length, ...own].map(String), {
+      env: { ...process.env, TZ: 'Asia/Dhaka' },
+    }).on('message', (tally: Tally) => {
+      for (const [event, count] of Object.entries(tally))
+        total[event] = (total[event] ?? 0) + count;
+    });
   });
-});
-await Promise.all(workers.map((worker) => once(worker, 'exit')));
+  await Promise.all(workers.map((worker) => once(worker, 'exit')));
 
-if (workers.some(({ exitCode }) => exitCode !== 0)) process.exit(1);
-console.table(Object.fromEntries(Object.entries(total).sort()));
-console.log(`${runs} runs of ${actions} actions passed, from seed ${seed}.`);
+  if (workers.some(({ exitCode }) => exitCode !== 0)) {
+    process.exitCode = 1;
+    return;
+  }
+  console.table(Object.fromEntries(Object.entries(total).sort()));
+  console.log(`${mode}: ${runs} runs of ${length} actions passed, from seed ${seed}.`);
+}

@@ -4,7 +4,9 @@ import { Client } from 'pg';
 import { Dice } from '../acting/dice';
 import { startDevServer } from '../server/dev-server';
 import { throwAwayDatabase } from '../server/postgres';
-import { run } from './run';
+import type { Mode } from './modes';
+import { runFaults } from './run';
+import { runTruth } from './truth/run';
 
 export type Tally = Record<string, number>;
 
@@ -21,11 +23,17 @@ const EMPTY_EVERY_TABLE = `do $$ begin
   execute (select 'truncate ' || string_agg(quote_ident(tablename), ',') from pg_tables where schemaname = 'public');
 end $$`;
 
+const DIGEST = `select
+  md5(string_agg((to_jsonb(documents) - 'version')::text, '' order by owner_id, id)) as digest from documents`;
+
 /** Runs each seed on the real server, from an empty throw-away database. */
 export async function* simulate(
+  mode: Mode,
   seeds: readonly number[],
-  actionCount: number,
+  length: number,
 ): AsyncGenerator<Outcome> {
+  const run = mode === 'truth' ? runTruth : runFaults;
+  const isLive = mode === 'live';
   const clock = { now: 0 };
   const throwAway = await throwAwayDatabase();
   const database = new Client(throwAway.url);
@@ -36,10 +44,14 @@ export async function* simulate(
     for (const seed of seeds) {
       const tally: Tally = {};
       const count = (event: string): void => void (tally[event] = (tally[event] ?? 0) + 1);
-      const around = { server, clock, count, dice: new Dice(seed), late: [] };
+      const around = { server, database, clock, count, isLive, dice: new Dice(seed), late: [] };
       await database.query(EMPTY_EVERY_TABLE);
-      yield await withSeededIds(seed, () => run(around, database, actionCount)).then(
-        (digest) => ({ seed, tally, digest }),
+      yield await withSeededIds(seed, () => run(around, length)).then(
+        async () => ({
+          seed,
+          tally,
+          ...(await database.query<{ digest: string }>(DIGEST)).rows[0],
+        }),
         (fault: unknown) => ({ seed, tally, fault }),
       );
     }

@@ -2,7 +2,8 @@ import { saveProfile } from '@/services/account/profile';
 import { addContact } from '@/services/ledger/contacts';
 import { addProduct } from '@/services/stock/products';
 import { SaveLog } from './save-log';
-import { type Surroundings, TroubledPhone } from './troubled-phone';
+import type { Surroundings } from './surroundings';
+import { syncOnGoodSignal, TroubledPhone } from './troubled-phone';
 
 interface Card {
   name: string;
@@ -12,7 +13,7 @@ interface Card {
 export interface Trader {
   card: Card;
   userId: string;
-  phones: [TroubledPhone, TroubledPhone];
+  phones: [TroubledPhone, ...TroubledPhone[]];
   saves: SaveLog;
 }
 
@@ -55,12 +56,4 @@ export async function signUp(around: Surroundings, town: Town, card: Card): Prom
   }
   await syncOnGoodSignal(phones);
   return { card, userId: shop.userId, phones, saves: new SaveLog(() => ++town.tagsIssued) };
-}
-
-export async function syncOnGoodSignal(phones: readonly TroubledPhone[]): Promise<void> {
-  for (const phone of phones) {
-    phone.hasGoodSignal = true;
-    await phone.shop.sync.once();
-    phone.hasGoodSignal = false;
-  }
 }

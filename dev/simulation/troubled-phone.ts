@@ -1,111 +1,119 @@
-import type { Instant } from '@jorakhata/domain/calendar';
-import { Refusal } from '@jorakhata/domain/sync/refusal';
+import type { Session } from '@jorakhata/domain/account/sign-in';
+import { HOUR_MS } from '@jorakhata/domain/calendar';
 import type { BooksState } from '@/database/state';
+import { DamagedStore } from '@/database/storage/damage';
 import { StorageFailure } from '@/database/storage/row-store';
-import { type Api, type ApiCall, Unreachable } from '@/services/api';
-import type { Dice } from '../acting/dice';
-import type { DevServer } from '../server/dev-server';
+import { Unreachable } from '@/services/api';
+import { tellTime } from '@/services/sync/check-clock';
+import { startWatchers } from '@/services/watchers';
 import { type NodeDevice, nodeDevice } from '../stand-ins/node-device';
-import { type Network, type NodePhone, openNodePhone } from '../stand-ins/node-phone';
-
-export interface Surroundings {
-  server: DevServer;
-  dice: Dice;
-  /** The true time, which the server keeps. */
-  clock: { now: Instant };
-  /** Requests that are still on their way, long after their senders gave up. */
-  late: (() => Promise<unknown>)[];
-  /** Adds one event to the tally. */
-  count: (event: string) => void;
-}
+import { type NodePhone, openNodePhone } from '../stand-ins/node-phone';
+import type { Surroundings } from './surroundings';
+import { TroubledNetwork } from './troubled-network';
 
 const STOPPED = new Error('The app was stopped');
 
 /** The app's real store and sync, on a phone with a bad network, a wrong clock and crashes. */
 export class TroubledPhone {
-  offlineUntil = 0;
+  shop!: NodePhone<NodeDevice>;
+  readonly network: TroubledNetwork;
   clockErrorMs = 0;
-  hasGoodSignal = false;
+  /** What a backup tool last copied from this phone. */
+  backup?: NodeDevice;
   private writesLeft = Infinity;
+  private stopWork: (() => unknown)[] = [];
 
-  private constructor(
-    public shop: NodePhone<NodeDevice>,
-    private readonly around: Surroundings,
-  ) {
-    shop.network = this.network;
-    shop.device.now = () => around.clock.now + this.clockErrorMs;
-    shop.device.storage.beforeWrite = () => {
-      if (this.writesLeft-- <= 0) throw STOPPED;
-    };
+  private constructor(private readonly around: Surroundings) {
+    this.network = new TroubledNetwork(around);
   }
 
-  static async signIn(around: Surroundings, number: string): Promise<TroubledPhone> {
-    const { server, dice } = around;
-    const device = {
-      ...nodeDevice(server.url),
-      now: () => around.clock.now,
-      // The town's time passes between turns, while its phones sleep.
-      awakeMs: () => 0,
-      randomUuid: () => dice.uuid(),
-    };
-    return new TroubledPhone(await openNodePhone(device, await server.sessionFor(number)), around);
+  static async signIn(
+    around: Surroundings,
+    number: string,
+    device = nodeDevice(around.server.url),
+  ): Promise<TroubledPhone> {
+    const phone = new TroubledPhone(around);
+    await phone.open(device, await around.server.sessionFor(number));
+    return phone;
   }
 
   get state(): BooksState {
     return this.shop.books.state.getState();
   }
 
-  /** From that write on nothing reaches storage, as if the app had been killed. */
-  stopAfter(writes: number): void {
-    this.writesLeft = writes;
+  get isStopped(): boolean {
+    return this.writesLeft < 0;
   }
 
-  async restartIfStopped(): Promise<boolean> {
-    await this.shop.books.idle();
-    if (this.writesLeft >= 0) return false;
-    await this.restart();
-    return true;
+  get isOffline(): boolean {
+    return this.shop.sync.status.getState().connection === 'offline';
+  }
+
+  /** Books that must be fetched again stay behind a progress screen. */
+  get isUsable(): boolean {
+    return this.state.position.isRestored && !this.isStopped;
+  }
+
+  /** The question covers the app, so it comes before anything else. People know the hour roughly. */
+  async answerDateQuestion(): Promise<void> {
+    if (!this.isOffline || !this.shop.clock.read().isDateUnknown) return;
+    const { clock, dice, count } = this.around;
+    count('asked for the date');
+    await tellTime(this.shop, clock.now + dice.int(-3, 3) * HOUR_MS);
+  }
+
+  /** From that write on nothing reaches storage, as if the app had been killed. */
+  stopAfter(writes: number): void {
+    if (!this.isStopped) this.writesLeft = writes;
   }
 
   async restart(): Promise<void> {
-    const { books, device, session } = this.shop;
-    await books.idle();
-    const fault = device.reported
-      .splice(0)
-      .find((error) => error !== STOPPED && !(error instanceof StorageFailure));
-    if (fault) throw new Error('The app reported a fault', { cause: fault });
-    this.writesLeft = Infinity;
-    this.shop = await openNodePhone(device, session);
-    this.shop.network = this.network;
-    await this.shop.books.loadProducts();
+    await this.close();
+    await this.open();
   }
 
-  private readonly network: Network = async (call, deliver) => {
-    const { dice, clock, late } = this.around;
-    const send = (): Promise<unknown> => withoutFaults(deliver, call, this.around);
-    const sendUnheard = (): Promise<unknown> => send().catch(ignoreRefusal);
-    if (this.hasGoodSignal) return send();
-    if (clock.now < this.offlineUntil || this.writesLeft < 0) throw new Unreachable();
-    // A copy that lands after later edits is what shows whether a repeat is really ignored.
-    if (call.method === 'POST' && dice.percent(25)) late.push(sendUnheard);
-    if (dice.percent(76)) return send();
+  /** Lets the app finish its work. Rejects if it reported a fault that no trouble explains. */
+  async close(): Promise<void> {
+    for (const stop of this.stopWork.splice(0)) await stop();
+    await this.shop.books.idle();
+    const fault = this.shop.device.reported.splice(0).find(isUnexplained);
+    if (fault) throw new Error('The app reported a fault', { cause: fault });
+  }
 
-    const fate = dice.pick(['lost', 'unanswered', 'repeated', 'late']);
-    if (fate === 'repeated') return sendUnheard().then(send);
-    if (fate === 'unanswered') await sendUnheard();
-    if (fate === 'late') late.push(sendUnheard);
-    throw new Unreachable();
-  };
+  async open(stores = this.shop.device, session: Session = this.shop.session): Promise<void> {
+    const { clock, dice, isLive } = this.around;
+    const device = {
+      ...stores,
+      now: () => clock.now + this.clockErrorMs,
+      // The town's time passes between turns, while all but live phones sleep.
+      awakeMs: () => (isLive ? clock.now : this.network.waitedMs),
+      randomUuid: () => dice.uuid(),
+      randomBytes: (length: number) => Uint8Array.from({ length }, () => dice.int(0, 255)),
+    };
+    this.writesLeft = Infinity;
+    device.storage.beforeWrite = () => {
+      if (this.writesLeft-- <= 0) throw STOPPED;
+    };
+    device.files.beforeWrite = () => {
+      if (this.isStopped) throw STOPPED;
+    };
+    const shop = await openNodePhone(device, session);
+    shop.network = (call, deliver) =>
+      this.isStopped ? Promise.reject(new Unreachable()) : this.network.carry(call, deliver);
+    this.shop = shop;
+    if (isLive) this.stopWork = [startWatchers(shop), shop.sync.start()];
+    await shop.books.loadProducts();
+  }
 }
 
-/** Loopback loses nothing, so a call that fails there met a fault in the server. */
-function withoutFaults(deliver: Api, call: ApiCall, { count }: Surroundings): Promise<unknown> {
-  return deliver(call).catch((cause: unknown) => {
-    if (cause instanceof Refusal) count(`refused as ${cause.code}`);
-    throw cause instanceof Unreachable ? new Error(`${call.path} failed`, { cause }) : cause;
-  });
+export async function syncOnGoodSignal(phones: readonly TroubledPhone[]): Promise<void> {
+  for (const { shop, network } of phones) {
+    const { hasGoodSignal } = network;
+    network.hasGoodSignal = true;
+    await shop.sync.once().finally(() => (network.hasGoodSignal = hasGoodSignal));
+  }
 }
 
-function ignoreRefusal(error: unknown): void {
-  if (!(error instanceof Refusal)) throw error;
+function isUnexplained(error: unknown): boolean {
+  return error !== STOPPED && !(error instanceof StorageFailure || error instanceof DamagedStore);
 }

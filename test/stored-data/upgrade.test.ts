@@ -15,11 +15,12 @@ import { startDevServer } from '../../dev/server/dev-server';
 import { throwAwayDatabase } from '../../dev/server/postgres';
 import { nodeDevice } from '../../dev/stand-ins/node-device';
 import { openNodePhone } from '../../dev/stand-ins/node-phone';
+import { copyOf, HARMS } from '../../dev/stand-ins/store-mishaps';
 import { openForm, stockOf } from '../counter/counter';
-import { copyOf, HARMS, stopAfter } from '../support/copies';
 import { backUp, query, restoreBackup } from '../support/database';
 import { cash, due, type Phone, stateOf, syncAll } from '../support/phones';
 import { waiting } from '../support/proposals';
+import { stopAfter } from '../support/stop-after';
 import { MID_DAY } from './mid-day';
 
 const UNSENT = {

@@ -3,8 +3,8 @@ import { saveDocument } from '@/services/documents';
 import { reviewItems } from '@/services/sync/review';
 import { sessionAt } from '../../dev/acting/new-shop';
 import { openNodePhone } from '../../dev/stand-ins/node-phone';
+import { copyOf } from '../../dev/stand-ins/store-mishaps';
 import { newProduct, sell } from '../counter/counter';
-import { copyOf } from '../support/copies';
 import { openMarket } from '../support/market';
 import {
   addCustomer,

@@ -9,9 +9,9 @@ import { noteTally } from '@/services/stock/stock-take';
 import { dismissDamageNotice } from '@/services/sync/damaged-books';
 import { reviewItems } from '@/services/sync/review';
 import { openNodePhone, perfectNetwork } from '../../dev/stand-ins/node-phone';
+import { copyOf, HARMS, stopAfter } from '../../dev/stand-ins/store-mishaps';
 import { launch } from '../account/signed-in';
 import { buy, profit, sell, newProduct, stockOf } from '../counter/counter';
-import { copyOf, HARMS, stopAfter } from '../support/copies';
 import { backUp, restoreBackup } from '../support/database';
 import { openMarket } from '../support/market';
 import {

@@ -30,7 +30,7 @@ import {
   type Turn,
 } from './turn';
 
-const isPrivate = (document: BookDocument): document is BookDocument =>
+export const isPrivate = (document: BookDocument): document is BookDocument =>
   !isLinked(document) && document.kind !== 'correction';
 const isOwnToChange = (document: BookDocument): document is BookDocument =>
   !isPartyDocument(document) || (document.linkState ?? 'waiting') === 'waiting';
@@ -48,15 +48,20 @@ async function edit(turn: Turn): Promise<void> {
     edited.items = edited.items.map((item) => withQty(item, dice.int(1, 5) * 1000));
     edited.totalPaisa = billTotal(edited);
   }
-  await saves.record((note) => saveDocument(shop, { ...edited, note }), { replaces });
+  await saves.record((note) => saveDocument(shop, { ...edited, note, opened: replaces }), {
+    replaces,
+  });
 }
 
 async function strikeOut(turn: Turn): Promise<void> {
   const replaces = await recentDocument(turn, isPrivate);
-  await turn.saves.record((note) => saveDocument(turn.shop, { ...replaces, deleted: true, note }), {
-    replaces,
-    isVoid: true,
-  });
+  await turn.saves.record(
+    (note) => saveDocument(turn.shop, { ...replaces, deleted: true, note, opened: replaces }),
+    {
+      replaces,
+      isVoid: true,
+    },
+  );
 }
 
 async function sendBack(turn: Turn): Promise<void> {

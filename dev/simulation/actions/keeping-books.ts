@@ -116,14 +116,14 @@ function reprice(turn: Turn): Promise<void> {
   const { shop, dice, saves } = turn;
   const product = anyIn(turn, turn.state.product);
   const change = { salePricePaisa: dice.int(1, 20_000), published: dice.percent(90) };
-  return saves.record((sku) => changeProduct(shop, product.id, { ...change, sku }), {
+  return saves.record((sku) => changeProduct(shop, product.id, { ...change, sku }, {}, product), {
     replaces: product,
   });
 }
 
 function renameContact(turn: Turn): Promise<void> {
   const contact = anyIn(turn, turn.state.contact);
-  return turn.saves.record((name) => changeContact(turn.shop, contact.id, { name }), {
+  return turn.saves.record((name) => changeContact(turn.shop, contact.id, { name }, contact), {
     replaces: contact,
   });
 }

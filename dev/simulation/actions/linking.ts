@@ -51,8 +51,9 @@ async function checkMatch(turn: Turn): Promise<void> {
 async function closeAccount(turn: Turn): Promise<void> {
   const { shop, dice, phone, town, trader } = turn;
   if (dice.percent(60)) throw new NothingToDo();
-  phone.hasGoodSignal = true;
+  phone.network.hasGoodSignal = true;
   await deleteAccount(shop);
+  for (const each of trader.phones) await each.close();
   Object.assign(trader, await signUp(turn, town, trader.card));
 }
 

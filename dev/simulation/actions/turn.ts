@@ -6,10 +6,12 @@ import { queuedActionOn } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import type { DocumentInput } from '@/services/action';
 import type { ShopSession } from '@/services/shop-session';
+import type { Versioned } from '@/services/sync/queue-edits';
 import { saveAskingIfDuplicate } from '@/services/trade/duplicates';
 import type { SaveLog } from '../save-log';
+import type { Surroundings } from '../surroundings';
 import type { Town, Trader } from '../town';
-import type { Surroundings, TroubledPhone } from '../troubled-phone';
+import type { TroubledPhone } from '../troubled-phone';
 
 /** One user's turn to act, on one of their phones. */
 export interface Turn extends Surroundings {
@@ -71,13 +73,13 @@ const LATEST = 6;
 export async function recentDocument<Wanted extends BookDocument>(
   turn: Turn,
   isWanted: (document: BookDocument) => document is Wanted,
-): Promise<Wanted> {
+): Promise<Versioned<Wanted>> {
   const rows = await turn.shop.books.read.range('document', {
     reverse: true,
     limit: LOOKED_THROUGH,
   });
-  const live: BookDocument[] = rows.map(([, local]) => local).filter(({ deleted }) => !deleted);
-  return anyOf(turn, live.filter(isWanted).slice(0, turn.dice.percent(80) ? LATEST : undefined));
+  const wanted = rows.flatMap(([, local]) => (!local.deleted && isWanted(local) ? [local] : []));
+  return anyOf(turn, wanted.slice(0, turn.dice.percent(80) ? LATEST : undefined));
 }
 
 /** Saves as every form does, and mostly answers "same" if asked. */

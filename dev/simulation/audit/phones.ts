@@ -8,17 +8,18 @@ import type { Trader } from '../town';
 export async function auditPhones({ phones }: Trader): Promise<void> {
   for (const type of RECORD_TYPES) {
     const first = new Map(await phones[0].shop.books.read.range(type));
-    const second = new Map(await phones[1].shop.books.read.range(type));
-    for (const [id, { unsent }] of new Map([...first, ...second])) {
-      assert.ok(!unsent, `A phone never settled ${type} ${id}`);
-      assert.ok(
-        isDeepStrictEqual(first.get(id), second.get(id)),
-        `A user’s phones differ on ${type} ${id}`,
-      );
+    for (const { shop } of phones.slice(1)) {
+      const other = new Map(await shop.books.read.range(type));
+      for (const [id, { unsent }] of new Map([...first, ...other])) {
+        assert.ok(!unsent, `A phone never settled ${type} ${id}`);
+        assert.ok(
+          isDeepStrictEqual(first.get(id), other.get(id)),
+          `A user’s phones differ on ${type} ${id}`,
+        );
+      }
     }
   }
   for (const phone of phones) {
-    phone.hasGoodSignal = true;
     const active = [...phone.state.link.values()].filter(({ status }) => status === 'active');
     assert.deepEqual(
       await checkMatches(phone.shop),

@@ -1,0 +1,6 @@
+export const MODES = ['truth', 'faults', 'live'] as const;
+
+export type Mode = (typeof MODES)[number];
+
+/** How many events or actions one run has. */
+export const USUAL_LENGTHS: Record<Mode, number> = { truth: 120, faults: 500, live: 500 };
