@@ -25,6 +25,7 @@ export const LEDGER_TABLES = [
   'groupMembership',
   'balances',
   'totals',
+  'openOrders',
   'openProposals',
   'questionedProposals',
   'groupTallies',

@@ -18,6 +18,8 @@ const KINDS: Partial<Record<string, TableKind>> = {
   staleStock: 'derived',
   daybook: 'derived',
   corrections: 'derived',
+  orderBills: 'derived',
+  openOrders: 'derived',
   openProposals: 'derived',
   questionedProposals: 'derived',
   groupBook: 'derived',

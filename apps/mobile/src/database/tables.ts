@@ -6,6 +6,7 @@ import type { Totals } from '@jorakhata/domain/documents/totals';
 import type { GroupTally } from '@jorakhata/domain/groups/tally';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
+import type { OrderProgress } from '@jorakhata/domain/orders/progress';
 import type { StockLevel } from '@jorakhata/domain/stock/level';
 import type { PurchaseMove } from '@jorakhata/domain/stock/move';
 import type { RunSummary } from '@jorakhata/domain/stock/run-summary';
@@ -152,6 +153,10 @@ export interface Tables extends RecordTables {
   daybook: true;
   /** By original and correcting document. */
   corrections: true;
+  /** By order and the bill that names it. */
+  orderBills: true;
+  /** The orders that have goods still to come. */
+  openOrders: OrderProgress;
   openProposals: LocalRecord<Proposal>;
   /** The proposals on which the server has noted an unanswered "same or separate?". */
   questionedProposals: LocalRecord<Proposal>;

@@ -16,7 +16,7 @@ import {
 import { isDeclaredValue, wholeNumber } from '../database/columns';
 import { ownedColumns, ownedKeys } from './owned-columns';
 
-/** Entries, sales, purchases, returns, expenses, counts and adjustments. A kind fills its own columns. */
+/** Entries, bills, returns, orders, expenses, counts and adjustments. A kind fills its own columns. */
 export const documents = pgTable(
   'documents',
   {
@@ -62,11 +62,18 @@ export const documents = pgTable(
     paidPaisa: wholeNumber(),
     mobilePaisa: wholeNumber(),
     deliveredAt: wholeNumber(),
+
+    orderId: uuid(),
+    knownDeliveryIds: uuid().array(),
+    dueOn: date(),
+    isClosed: boolean(),
+    promisedInLinkId: uuid(),
   },
   (table) => [
     ...ownedKeys(table),
     index().on(table.ownerId, table.contactId, table.date).where(isNotNull(table.contactId)),
     index().on(table.ownerId, table.correctsId).where(isNotNull(table.correctsId)),
+    index().on(table.ownerId, table.orderId).where(isNotNull(table.orderId)),
     check('link_state', isDeclaredValue(table.linkState, LINK_STATES)),
     check('linked_as_a_whole', sql`(${table.linkId} is null) = (${table.linkState} is null)`),
     check('entry_has_contact', sql`${table.ledgerPaisa} is null or ${table.contactId} is not null`),

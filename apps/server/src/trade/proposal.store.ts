@@ -81,6 +81,7 @@ export function newProposal(
     totalPaisa: termsTotal(terms),
     terms,
     duplicates: null,
+    acceptance: null,
     authorId: me.userId,
     authorContactId: me.contactId,
     authorVersion: 0,

@@ -1,9 +1,21 @@
+import type { CarriedAcceptance } from '@jorakhata/domain/trade/answers';
 import type { DuplicateNote } from '@jorakhata/domain/trade/duplicate-notes';
 import { PROPOSAL_STATUSES, type ProposalSide } from '@jorakhata/domain/trade/lifecycle';
 import { PROPOSAL_ACTIONS } from '@jorakhata/domain/trade/proposal';
 import type { Terms } from '@jorakhata/domain/trade/terms';
 import { sql } from 'drizzle-orm';
-import { check, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { users } from '../books/users.table';
 import { isDeclaredValue, wholeNumber } from '../database/columns';
 import { links } from './links.table';
@@ -23,6 +35,8 @@ export const proposals = pgTable(
     /** What both sides were shown of this revision, frozen as it was sent. */
     terms: jsonb().$type<Terms>().notNull(),
     duplicates: jsonb().$type<DuplicateNote[]>(),
+    /** What the latest edit request carried. It names the receiver's products, so it is never sent. */
+    acceptance: jsonb().$type<CarriedAcceptance>(),
 
     authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     authorContactId: uuid().notNull(),
@@ -54,6 +68,8 @@ export const proposalEvents = pgTable(
     at: wholeNumber().notNull(),
     note: text(),
     terms: jsonb().$type<Terms>(),
+    isAccepting: boolean(),
+    dueOn: date(),
   },
   (table) => [primaryKey({ columns: [table.proposalId, table.position] })],
 );

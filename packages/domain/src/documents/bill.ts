@@ -54,6 +54,10 @@ export const billSchema = partyDocumentBase
     ...paymentFields,
     /** Set when both partners recorded this trade, so that their lines may differ from these. */
     hasOwnLines: z.boolean().optional(),
+    /** The order that this delivers, in whole or in part. */
+    orderId: id.optional(),
+    /** That order's other deliveries, as the phone that wrote this one knew them. */
+    knownDeliveryIds: z.array(id).max(MAX_ITEMS).optional(),
   })
   .superRefine((bill, context) => {
     if (context.issues.length > 0) return;

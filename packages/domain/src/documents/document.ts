@@ -4,6 +4,7 @@ import { cashAdjustmentSchema, expenseSchema, transferSchema } from './cash';
 import { correctionSchema } from './correction';
 import { entrySchema, reversalSchema } from './entry';
 import { type GoodsReturn, goodsReturnSchema } from './goods-return';
+import { type Order, orderSchema } from './order';
 import { countSchema, writeOffSchema } from './stock';
 
 /** A document that can involve a contact, and so can be proposed to a linked one. */
@@ -23,6 +24,7 @@ export const documentSchema = z.discriminatedUnion('kind', [
   transferSchema,
   countSchema,
   writeOffSchema,
+  orderSchema,
 ]);
 
 export type BookDocument = z.infer<typeof documentSchema>;
@@ -35,6 +37,10 @@ export function isBill(document: BookDocument): document is Bill {
 
 export function isReturn(document: BookDocument): document is GoodsReturn {
   return document.kind === 'saleReturn' || document.kind === 'purchaseReturn';
+}
+
+export function isOrder(document: BookDocument): document is Order {
+  return document.kind === 'saleOrder' || document.kind === 'purchaseOrder';
 }
 
 const PARTY_KINDS: Record<PartyDocument['kind'], true> = {
@@ -66,6 +72,10 @@ export function asPrivate(document: PartyDocument): PartyDocument {
   const { linkId, linkState, recordedBy, reversedById, correctedById, postedPaisa, ...own } =
     document;
   return own;
+}
+
+export function contactIdOf(document: BookDocument): string | undefined {
+  return isPartyDocument(document) || isOrder(document) ? document.contactId : undefined;
 }
 
 export function itemsOf(document: BookDocument): readonly { productId?: string }[] {

@@ -42,6 +42,8 @@ export function cashMovesOf(document: BookDocument): CashMove[] {
     case 'reversal':
     case 'count':
     case 'writeOff':
+    case 'saleOrder':
+    case 'purchaseOrder':
       return [];
   }
 }

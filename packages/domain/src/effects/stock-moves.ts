@@ -25,6 +25,8 @@ export function stockMovesOf(document: BookDocument): StockMove[] {
     case 'expense':
     case 'cashAdjustment':
     case 'transfer':
+    case 'saleOrder':
+    case 'purchaseOrder':
       return [];
   }
 }

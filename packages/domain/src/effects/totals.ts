@@ -45,6 +45,8 @@ function tradeTotals(document: BookDocument, stockMoves: readonly StockMove[]): 
     case 'correction':
     case 'cashAdjustment':
     case 'count':
+    case 'saleOrder':
+    case 'purchaseOrder':
       return {};
   }
 }

@@ -1,4 +1,4 @@
-import { isPartyDocument, itemsOf } from '../documents/document';
+import { contactIdOf, itemsOf } from '../documents/document';
 import type { Change } from './records';
 
 export interface Reference {
@@ -17,8 +17,8 @@ export function referencesOf({ type, record }: Change): Reference[] {
   if (type !== 'document') return [];
 
   const references: Reference[] = [];
-  if (isPartyDocument(record) && record.contactId)
-    references.push({ type: 'contact', id: record.contactId });
+  const contactId = contactIdOf(record);
+  if (contactId) references.push({ type: 'contact', id: contactId });
   for (const { productId } of itemsOf(record)) {
     if (productId) references.push({ type: 'product', id: productId });
   }

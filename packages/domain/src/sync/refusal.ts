@@ -13,6 +13,7 @@ export const REFUSAL_STATUS = {
   alreadyCorrected: 409,
   notAccepted: 409,
   alreadyAgreed: 409,
+  alreadyDelivered: 409,
   overReturned: 409,
   belowReturns: 409,
   billChanged: 409,

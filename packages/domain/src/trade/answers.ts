@@ -12,6 +12,7 @@ import {
   quantity,
   signedPaisa,
 } from '../fields/stored';
+import { tradeLineSchema } from './terms';
 
 /** The receiver's own product for one line of a trade. Only a seller's dates reach the author. */
 const matchSchema = z.object({
@@ -28,7 +29,14 @@ export const acceptanceSchema = answerSchema.extend({
   /** The receiver's day, which an order is booked on. */
   date: day.optional(),
   matches: z.array(matchSchema).max(MAX_ITEMS).default([]),
+  /** A private order of the receiver's that the trade delivers. */
+  orderId: id.optional(),
 });
+
+export const promiseSchema = answerSchema.extend({ dueOn: day });
+
+/** It names the day that the user saw, so that a late repeat cannot undo a newer change. */
+export const reschedulingSchema = z.object({ from: day, dueOn: day });
 
 /** Corrects which of one's own products an accepted trade moved. No amount changes. */
 export const rematchSchema = acceptanceSchema.pick({ matches: true });
@@ -39,10 +47,27 @@ const lineEditSchema = z.object({
   unitPricePaisa: paisa.optional(),
 });
 
-/** Asks for other lines on a trade or a return, or another amount on an entry. A note alone also does. */
-export const changeRequestSchema = answerSchema.extend({
+/** Holds if the author takes exactly the figures asked for. With `dueOn` it promises an order. */
+const carriedAcceptanceSchema = acceptanceSchema
+  .omit({ revision: true, note: true, date: true })
+  .extend({ dueOn: day.optional() });
+
+/** A revision can have several edit requests, so each says how many were withdrawn before it. */
+export const requestNumberSchema = answerSchema.extend({
+  withdrawnCount: z.int32().min(0).default(0),
+});
+
+/** Asks for other lines or another payment, or for another amount on an entry. A note alone also does. */
+export const changeRequestSchema = requestNumberSchema.extend({
   items: z.array(lineEditSchema).max(MAX_ITEMS).default([]),
+  /** Further lines of a trade. Each one's `itemKey` names goods of the request's sender. */
+  added: z
+    .array(tradeLineSchema.extend({ qty: positiveQuantity }))
+    .max(MAX_ITEMS)
+    .default([]),
+  payment: z.object({ paidPaisa: paisa, mobilePaisa: paisa }).optional(),
   amountPaisa: positivePaisa.optional(),
+  acceptance: carriedAcceptanceSchema.optional(),
 });
 
 /** Says that a record is of the same event as the survivor, whose amounts stand where they differ. */
@@ -75,6 +100,10 @@ export const revisionSchema = answerSchema.extend({
 export type LineMatch = z.infer<typeof matchSchema>;
 export type ProposalAnswer = z.infer<typeof answerSchema>;
 export type Acceptance = z.infer<typeof acceptanceSchema>;
+export type CarriedAcceptance = z.infer<typeof carriedAcceptanceSchema>;
+export type OrderPromise = z.infer<typeof promiseSchema>;
+export type Rescheduling = z.infer<typeof reschedulingSchema>;
+export type RequestNumber = z.infer<typeof requestNumberSchema>;
 export type ProposalRequest = z.infer<typeof proposalRequestSchema>;
 export type RevisionRequest = z.infer<typeof revisionSchema>;
 export type RematchRequest = z.infer<typeof rematchSchema>;

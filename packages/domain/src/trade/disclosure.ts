@@ -131,6 +131,7 @@ export function billTermsOf(
     discountPaisa,
     totalPaisa,
     ...paymentOf(bill),
+    orderId: bill.orderId,
   };
 }
 

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { dateOf, type Day } from '../calendar';
+import type { Bill } from '../documents/bill';
 import { isBill } from '../documents/document';
 import { matchKey } from '../text/search';
 import type { WithDuplicateNotes } from './duplicate-notes';
@@ -46,8 +47,12 @@ export function looksLikeDuplicate(pair: RecordPair): boolean {
   const isAlike =
     own.kind !== theirs.kind ||
     amountOf(own) === amountOf(theirs) ||
-    (isBill(own) && isBill(theirs) && haveSameGoods(own, theirs));
+    (isBill(own) && isBill(theirs) && (areOfOneOrder(own, theirs) || haveSameGoods(own, theirs)));
   return isAlike && areDaysNear(own.date, theirs.date);
+}
+
+function areOfOneOrder(a: Bill, b: Bill): boolean {
+  return a.orderId !== undefined && a.orderId === b.orderId;
 }
 
 /** The parts that "same" would count once. None if either record has met its double for them. */

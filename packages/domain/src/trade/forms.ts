@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { paidByMode, type Payment } from '../documents/payment';
 import { paisa, positivePaisa, positiveQuantity, quantity } from '../fields/stored';
 import { noteFormSchema, orBlank, typedAmount, typedQuantity } from '../fields/typed';
 import { DIRECTIONS } from '../ledger/direction';
 import { MAX_PAISA, type Paisa } from '../money/amount';
-import type { ChangeRequest } from './answers';
-import { termsAskedFor } from './edits';
+import { type Edits, termsAskedFor } from './edits';
 import { isReturnTerms, type Terms, termsTotal, type TradeLine } from './terms';
 
 export const startingBalanceFormSchema = noteFormSchema.extend({
@@ -26,8 +26,11 @@ export const editFormSchema = noteFormSchema.extend({
   amountPaisa: orBlank(typedAmount(positivePaisa)),
 });
 
-type EditForm = z.infer<typeof editFormSchema>;
-type Edits = Omit<ChangeRequest, 'revision'>;
+/** Every line as it now stands, and whatever else the user could change. */
+interface EditForm extends Pick<Edits, 'added' | 'amountPaisa' | 'note'> {
+  lines: readonly Pick<EditableLine, 'qty' | 'unitPricePaisa'>[];
+  payment?: Payment;
+}
 
 /** A return's lines have no price to ask about. */
 export type EditableLine = Pick<TradeLine, 'name' | 'unit' | 'qty'> & { unitPricePaisa?: Paisa };
@@ -42,10 +45,17 @@ export function editsIn(terms: Terms, form: EditForm): Edits {
   const items = form.lines.flatMap((line, itemIndex) => {
     const { qty, unitPricePaisa } = sent[itemIndex] ?? line;
     const isSame = line.qty === qty && (line.unitPricePaisa ?? unitPricePaisa) === unitPricePaisa;
-    return isSame ? [] : { ...line, itemIndex };
+    return isSame ? [] : { itemIndex, qty: line.qty, unitPricePaisa: line.unitPricePaisa };
   });
   const amountPaisa = form.amountPaisa === termsTotal(terms) ? undefined : form.amountPaisa;
-  return { items, amountPaisa, note: form.note };
+  const payment = 'paidPaisa' in terms ? paymentEdit(terms, form.payment) : undefined;
+  return { items, added: form.added, payment, amountPaisa, note: form.note };
+}
+
+function paymentEdit(sent: Payment, right = sent): Edits['payment'] {
+  const [{ paidPaisa }, mobilePaisa] = [right, paidByMode(right).mobile];
+  const isSame = paidPaisa === sent.paidPaisa && mobilePaisa === paidByMode(sent).mobile;
+  return isSame ? undefined : { paidPaisa, mobilePaisa };
 }
 
 export function editsProblem(

@@ -1,7 +1,15 @@
 import { expect, test } from 'vitest';
 import { advanceProposal, PROPOSAL_STATUSES } from './lifecycle';
 
-const MOVES = ['accept', 'reject', 'requestChange', 'revise', 'cancel'] as const;
+const MOVES = [
+  'accept',
+  'promise',
+  'reject',
+  'requestChange',
+  'withdrawRequest',
+  'revise',
+  'cancel',
+] as const;
 
 test('a proposal allows only these moves, by status and side', () => {
   const allowed = PROPOSAL_STATUSES.flatMap((status) =>
@@ -18,10 +26,13 @@ test('a proposal allows only these moves, by status and side', () => {
     'sent: author revise → sent 2',
     'sent: author cancel → cancelled 1',
     'sent: receiver accept → accepted 1',
+    'sent: receiver promise → promised 1',
     'sent: receiver reject → rejected 1',
     'sent: receiver requestChange → changeRequested 1',
     'changeRequested: author revise → sent 2',
     'changeRequested: author cancel → cancelled 1',
+    'changeRequested: receiver reject → rejected 1',
+    'changeRequested: receiver withdrawRequest → sent 1',
   ]);
 });
 

@@ -2,13 +2,16 @@ export const PROPOSAL_STATUSES = [
   'sent',
   'changeRequested',
   'accepted',
+  /** An order that was taken for a later day. Its deliveries post it. */
+  'promised',
   'rejected',
   'cancelled',
 ] as const;
 
 type ProposalStatus = (typeof PROPOSAL_STATUSES)[number];
 export type ProposalSide = 'author' | 'receiver';
-export type ProposalMove = 'accept' | 'reject' | 'requestChange' | 'revise' | 'cancel';
+export type ProposalMove =
+  'accept' | 'promise' | 'reject' | 'requestChange' | 'withdrawRequest' | 'revise' | 'cancel';
 
 export interface ProposalState {
   status: ProposalStatus;
@@ -22,8 +25,10 @@ const MOVES: Record<
   { by: ProposalSide; from: readonly ProposalStatus[]; to: ProposalStatus }
 > = {
   accept: { by: 'receiver', from: ['sent'], to: 'accepted' },
-  reject: { by: 'receiver', from: ['sent'], to: 'rejected' },
+  promise: { by: 'receiver', from: ['sent'], to: 'promised' },
+  reject: { by: 'receiver', from: OPEN_STATUSES, to: 'rejected' },
   requestChange: { by: 'receiver', from: ['sent'], to: 'changeRequested' },
+  withdrawRequest: { by: 'receiver', from: ['changeRequested'], to: 'sent' },
   revise: { by: 'author', from: OPEN_STATUSES, to: 'sent' },
   cancel: { by: 'author', from: OPEN_STATUSES, to: 'cancelled' },
 };

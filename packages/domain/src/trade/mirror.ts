@@ -69,6 +69,7 @@ export function mirrorBill(
     discountPaisa,
     totalPaisa,
     ...paymentOf(terms),
+    orderId: terms.orderId,
   };
 }
 

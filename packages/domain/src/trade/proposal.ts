@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, note, recordBase } from '../fields/stored';
+import { day, id, instant, note, recordBase } from '../fields/stored';
 import { duplicateNoteSchema } from './duplicate-notes';
 import { PROPOSAL_STATUSES, whoseTurn } from './lifecycle';
 import { type Terms, termsSchema } from './terms';
@@ -10,7 +10,14 @@ export const PROPOSAL_ACTIONS = [
   'send',
   'revise',
   'requestChange',
+  'withdrawRequest',
   'accept',
+  /** The author took an edit request that carried its sender's acceptance. */
+  'agree',
+  /** An order was promised for a day, or moved to another. */
+  'promise',
+  /** What was left of a promised order was given up. */
+  'close',
   'reject',
   'cancel',
   /** An order went back to its buyer, because the supplier's prices had changed. */
@@ -31,6 +38,10 @@ const proposalEventSchema = z.object({
   note: note.optional(),
   /** The terms that were asked for, or on a `revise` the terms that it replaced. */
   terms: termsSchema.optional(),
+  /** On an edit request: its sender accepts exactly those terms. */
+  isAccepting: z.boolean().optional(),
+  /** The day that an order is promised for. */
+  dueOn: day.optional(),
 });
 
 /** A document sent to a partner to accept, as one of the two sees it. Only the server writes it. */

@@ -43,6 +43,7 @@ export function rewritesFor(
     recordedBy,
     reversedById,
     deleted,
+    ...(isBill(before) && before.orderId && { orderId: before.orderId }),
   };
   const to: EntryOrBill = { ...after, ...identity, correctedById: id };
   return [{ from: before, to }, ...repriced, ...replaceDifferences(id, followers)];

@@ -39,7 +39,7 @@ const goodsFields = {
   barcode: label.optional(),
 };
 
-const tradeLineSchema = memoLineSchema.extend({
+export const tradeLineSchema = memoLineSchema.extend({
   /** In an edit request, 0 asks for the line to be dropped. */
   qty: quantity,
   ...goodsFields,
@@ -53,6 +53,8 @@ const billTermsSchema = event.extend({
   discountPaisa: paisa,
   totalPaisa: paisa,
   ...paymentFields,
+  /** The order that this delivers. */
+  orderId: id.optional(),
 });
 
 const entryTermsSchema = event.extend({

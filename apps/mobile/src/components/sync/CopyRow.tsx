@@ -1,5 +1,5 @@
 import type { Day } from '@jorakhata/domain/calendar';
-import { type BookDocument, isPartyDocument } from '@jorakhata/domain/documents/document';
+import { type BookDocument, contactIdOf } from '@jorakhata/domain/documents/document';
 import type { OwnChange } from '@jorakhata/domain/sync/own-records';
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
@@ -141,7 +141,7 @@ function describeDocument(record: BookDocument, context: DescriptionContext): De
   }
   const what =
     record.kind === 'entry' ? t(`ledger.${record.direction}`) : t(`ledger.kind.${record.kind}`);
-  const party = isPartyDocument(record) ? context.contact.get(record.contactId ?? '') : undefined;
+  const party = context.contact.get(contactIdOf(record) ?? '');
   const { amountPaisa, totalPaisa = amountPaisa } = {
     amountPaisa: undefined,
     totalPaisa: undefined,
@@ -152,6 +152,10 @@ function describeDocument(record: BookDocument, context: DescriptionContext): De
     subtitle: joinWithDots(
       record.deleted ? t('sync.deleted') : undefined,
       format.day(record.date, today),
+      'dueOn' in record &&
+        (record.isClosed
+          ? t('orders.state.closed')
+          : t('orders.dueOn', { day: format.day(record.dueOn, today) })),
       'mode' in record && record.mode && t(`ledger.mode.${record.mode}`),
       'mobilePaisa' in record &&
         record.mobilePaisa !== undefined &&

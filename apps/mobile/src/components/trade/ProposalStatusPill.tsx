@@ -15,6 +15,7 @@ const LOOKS = {
   repriced: { tone: 'waiting', icon: 'pricetag-outline' },
   theirs: { tone: 'primary', icon: 'time-outline' },
   accepted: { tone: 'toward', icon: 'checkmark-done' },
+  promised: { tone: 'toward', icon: 'calendar-outline' },
   rejected: { tone: 'away', icon: 'close' },
   cancelled: { tone: 'quiet', icon: 'ban-outline' },
   unlinked: { tone: 'quiet', icon: 'unlink-outline' },

@@ -19,6 +19,10 @@ const TILES = {
   requestChange: { name: 'create-outline', tone: 'waiting' },
   reprice: { name: 'pricetag-outline', tone: 'waiting' },
   accept: { name: 'checkmark-done', tone: 'toward' },
+  agree: { name: 'checkmark-done', tone: 'toward' },
+  withdrawRequest: { name: 'arrow-undo-outline', tone: 'quiet' },
+  promise: { name: 'calendar-outline', tone: 'toward' },
+  close: { name: 'ban-outline', tone: 'quiet' },
   reject: { name: 'close', tone: 'away' },
   cancel: { name: 'ban-outline', tone: 'quiet' },
   merge: { name: 'git-merge-outline', tone: 'quiet' },
@@ -47,6 +51,7 @@ export function ProposalStepCard({
           <IconTile {...TILES[step.action]} />
           <View className="flex-1 gap-0.5">
             <Text bold>{eventText(t, step, role, name)}</Text>
+            {step.dueOn && <Text>{t('orders.dueOn', { day: format.day(step.dueOn, today) })}</Text>}
             {step.note ? <Text>{step.note}</Text> : null}
             <Text size="small" ink="quiet">
               {format.moment(step.at, today)}

@@ -7,6 +7,7 @@ import { indexDays } from './days';
 import type { DocumentChanges } from './document-changes';
 import { indexGroups } from './groups';
 import { indexLedger } from './ledger';
+import { indexOrders } from './orders';
 import { indexStock } from './stock';
 
 /** Brings every index and summary in line with the records that a transaction changed. */
@@ -36,4 +37,5 @@ export async function reindex(transaction: Transaction, state: BooksState): Prom
   await indexLedger(transaction, state, replacement);
   await indexStock(transaction, state, replacement);
   await indexDays(transaction, replacement);
+  await indexOrders(transaction, replacement);
 }

@@ -21,6 +21,8 @@ export const ledger: typeof english = {
     purchase: 'কেনা',
     saleReturn: 'বিক্রি ফেরত',
     purchaseReturn: 'কেনা ফেরত',
+    saleOrder: 'বিক্রির অর্ডার',
+    purchaseOrder: 'কেনার অর্ডার',
     reversal: 'পুরোটা বাতিল',
     correction: 'সংশোধন',
     expense: 'খরচ',

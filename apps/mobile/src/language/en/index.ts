@@ -10,6 +10,7 @@ import { photos } from './kit.photos';
 import { ledger } from './ledger';
 import { sharing } from './ledger.sharing';
 import { voice } from './ledger.voice';
+import { orders } from './orders';
 import { problems } from './problems';
 import { stock } from './stock';
 import { attention } from './stock.attention';
@@ -27,6 +28,7 @@ export const en = {
   groups,
   kit: { ...kit, doubts, photos },
   ledger: { ...ledger, sharing, voice },
+  orders,
   problems,
   stock: { ...stock, attention, expiry, import: importing, scanner },
   sync,

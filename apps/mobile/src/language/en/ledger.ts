@@ -19,6 +19,8 @@ export const ledger = {
     purchase: 'Purchase',
     saleReturn: 'Sale return',
     purchaseReturn: 'Purchase return',
+    saleOrder: 'Order to deliver',
+    purchaseOrder: 'Order to receive',
     reversal: 'Taken back in full',
     correction: 'Correction',
     expense: 'Expense',

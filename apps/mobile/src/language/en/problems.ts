@@ -35,6 +35,8 @@ export const problems = {
     alreadyCorrected: 'It has already been corrected. Look at its corrections first.',
     notAccepted: 'Its bill has not been accepted yet. Try again once it has.',
     alreadyAgreed: 'The starting balance is already agreed.',
+    alreadyDelivered:
+      'A delivery of these goods was already recorded for this order, so this one is not counted. Keep it only if the goods really went twice.',
     overReturned: 'That is more than is left to return.',
     belowReturns:
       'More has been returned from this bill than would be left on it. Take the return back first.',

@@ -14,6 +14,10 @@ const NAMED_ACTIONS = [
   'accept',
   'reject',
   'requestChange',
+  'withdrawRequest',
+  'promise',
+  'reschedule',
+  'close',
   'rematch',
   'invite',
 ] as const;
