@@ -19,6 +19,7 @@ import { skipDamaged } from '@/database/storage/damage';
 import type { LocalRecord, QueuedRequest } from '@/database/tables';
 import type { Transaction } from '@/database/transaction';
 import { withReceiptNo } from './counter/receipt-numbers';
+import { withKnownDeliveries } from './orders/known-deliveries';
 import type { ShopSession } from './shop-session';
 import { withLineDates } from './stock/line-dates';
 import { type EditOrigin, type OpenedDocument, queueDocument, queueEdit } from './sync/queue-edits';
@@ -103,7 +104,8 @@ export class Action {
       deleted: input.deleted ?? false,
       ...times,
     });
-    const document = await withLineDates(this, parsed, previous);
+    const dated = await withLineDates(this, parsed, previous);
+    const document = await withKnownDeliveries(this.transaction, dated, previous);
     if (!isPartyDocument(document)) return queueDocument(this, document, opened);
     if (previous && isPartyDocument(previous) && isLinked(previous))
       return this.changeProposal(previous, document, opened);

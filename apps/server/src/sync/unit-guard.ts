@@ -1,11 +1,17 @@
 import { groupBy } from '@jorakhata/domain/collections';
-import { type BookDocument, isPartyDocument, itemsOf } from '@jorakhata/domain/documents/document';
+import {
+  type BookDocument,
+  isOrder,
+  isPartyDocument,
+  itemsOf,
+} from '@jorakhata/domain/documents/document';
+import { orderSchema } from '@jorakhata/domain/documents/order';
 import { type Product, productSchema } from '@jorakhata/domain/stock/product';
 import { pickFields } from '@jorakhata/domain/sync/field-edits';
 import type { OwnChange } from '@jorakhata/domain/sync/own-records';
 import type { WriteBasis } from '@jorakhata/domain/sync/protocol';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import { and, eq, isNotNull, not, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, not, notInArray, sql } from 'drizzle-orm';
 import { documentItems, documents } from '../books/documents.table';
 import { products } from '../books/records.table';
 import { isAnyOf } from '../database/columns';
@@ -98,6 +104,7 @@ export class UnitGuard {
           isAnyOf(documentItems.productId, ids),
           isNotNull(documentItems.qty),
           not(documents.deleted),
+          notInArray(documents.kind, orderSchema.shape.kind.options),
           sql`${documents.linkState} is distinct from 'ordered'`,
         ),
       );
@@ -174,8 +181,8 @@ interface UnitLine {
 
 /** For each of the document's lines, the product whose stock it moves. */
 function movedProductIds(document: BookDocument): (string | undefined)[] {
-  if (document.deleted || (isPartyDocument(document) && document.linkState === 'ordered'))
-    return [];
+  const isUnanswered = isPartyDocument(document) && document.linkState === 'ordered';
+  if (document.deleted || isUnanswered || isOrder(document)) return [];
   const items: readonly { productId?: string; qty?: number }[] = itemsOf(document);
   return items.map(({ productId, qty }) => (qty === undefined ? undefined : productId));
 }

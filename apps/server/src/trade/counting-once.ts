@@ -60,6 +60,8 @@ export async function countOnce(
       ? await saveProposal(transaction, noted(proposal, dropped), {}, [])
       : await postProposal(transaction, noted(proposal, dropped), posting);
   await keepOwnParts(transaction, { ...dropped, document: own }, survivorId);
+  await keepOrder(transaction, kept, dropped, survivorId);
+  await keepOrder(transaction, dropped, kept, survivorId);
 
   for (const record of parts.includes('goods') ? [dropped, kept] : [])
     if (record.document.id !== survivorId) await moveReturns(transaction, record, survivorId);
@@ -92,6 +94,22 @@ async function keepOwnParts(
     await checkCorrection(transaction.queries, userId, merged);
   }
   await savePartyDocument(transaction, userId, merged);
+}
+
+/** In one side's books, the survivor delivers the order that their record named, or else the other's. */
+async function keepOrder(
+  transaction: BooksTransaction,
+  own: WrittenRecord,
+  other: WrittenRecord,
+  survivorId: string,
+): Promise<void> {
+  const { userId } = own.pairing.me;
+  const orderId = [own.document, other.document]
+    .filter(isBill)
+    .find((bill) => bill.orderId)?.orderId;
+  const survivor = orderId && (await findPartyDocument(transaction.queries, userId, survivorId));
+  if (survivor && isBill(survivor) && survivor.orderId !== orderId)
+    await savePartyDocument(transaction, userId, { ...survivor, orderId });
 }
 
 /** A bill that only gave up its payment lives on beside the survivor. */

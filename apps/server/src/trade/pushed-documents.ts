@@ -6,6 +6,7 @@ import {
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { BooksTransaction } from '../books/books-transaction';
 import { stores } from '../books/stores';
+import { deliveryClashes } from '../orders/delivery-clashes';
 import { pairingsOf } from './link.store';
 import { propose } from './proposing';
 import { agreeStartIfBalanced } from './starting-balances';
@@ -33,8 +34,10 @@ export async function savePushedDocuments(
   transaction.requireLocks([...pairings.values()].map(({ partner }) => partner.userId));
 
   const own: BookDocument[] = [];
-  const refusals = new Map<string, Refusal>();
+  const added = pushed.flatMap(({ document, stored }) => (stored ? [] : document));
+  const refusals = await deliveryClashes(transaction.queries, ownerId, added);
   for (const { document, stored, isMeantForPartner } of pushed) {
+    if (refusals.has(document.id)) continue;
     const contactId = contactOf(document);
     const pairing = contactId === contactOf(stored) ? undefined : pairings.get(contactId ?? '');
     if (isPartyDocument(document) && pairing) {

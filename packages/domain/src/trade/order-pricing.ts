@@ -1,5 +1,4 @@
 import type { Bill } from '../documents/bill';
-import type { Paisa } from '../money/amount';
 import { lineTotal } from '../money/arithmetic';
 import { type CatalogItem, listingsOf } from './catalog';
 import { billTermsOf } from './disclosure';
@@ -7,8 +6,8 @@ import { withLineEdits } from './edits';
 import type { Proposal } from './proposal';
 import type { BillTerms, TradeLine } from './terms';
 
-/** Prices by item. */
-type Quotes = ReadonlyMap<string | undefined, Paisa>;
+/** Goods with their prices, by item. */
+type Quotes = ReadonlyMap<string | undefined, Omit<TradeLine, 'qty' | 'totalPaisa'>>;
 
 /** A buyer chooses only goods and quantities: no discount, free units, payment or odd total. */
 export function isPlainOrder(order: Bill): boolean {
@@ -33,11 +32,18 @@ export function orderTermsOf(order: Bill): BillTerms {
   return { ...terms, kind: 'order', items };
 }
 
-/** The prices in the supplier's last edit request, which count as theirs for this order. */
-export function quotesIn({ history }: Pick<Proposal, 'history'>): Quotes {
-  const asked = history.findLast(({ action, terms }) => action === 'requestChange' && terms)?.terms;
-  const lines = asked?.kind === 'order' ? asked.items.filter(({ qty }) => qty > 0) : [];
-  return new Map(lines.map((line) => [line.itemKey, line.unitPricePaisa]));
+/** The lines of the supplier's last edit request that was not withdrawn. */
+function offeredIn({ history }: Pick<Proposal, 'history'>): TradeLine[] {
+  const asked = history.findLast(
+    ({ action, terms }, index) =>
+      action === 'requestChange' && terms && history[index + 1]?.action !== 'withdrawRequest',
+  )?.terms;
+  return asked?.kind === 'order' ? asked.items.filter(({ qty }) => qty > 0) : [];
+}
+
+/** The goods and prices that the supplier offered, which count as listed for this order. */
+export function quotesIn(order: Pick<Proposal, 'history'>): Quotes {
+  return new Map(offeredIn(order).map(({ qty, totalPaisa, ...quote }) => [quote.itemKey, quote]));
 }
 
 /** The catalogue with the supplier's quoted prices in place of the listed ones. */
@@ -46,7 +52,7 @@ export function withQuotes(catalog: readonly CatalogItem[], quotes: Quotes): Cat
     ...item,
     offers: item.offers.map((offer) => ({
       ...offer,
-      pricePaisa: quotes.get(offer.itemKey) ?? offer.pricePaisa,
+      pricePaisa: quotes.get(offer.itemKey)?.unitPricePaisa ?? offer.pricePaisa,
     })),
   }));
 }
@@ -60,18 +66,18 @@ export function priceOrder(
   catalog: readonly CatalogItem[],
   quotes: Quotes,
 ): { terms: BillTerms; repriced?: BillTerms } {
-  const listings = listingsOf(catalog);
+  const listings: Quotes = new Map([...quotes, ...listingsOf(catalog)]);
   const seen = orderTermsOf(order);
   const items = seen.items.map((line): TradeLine => ({
     ...line,
-    ...listings.get(line.itemKey ?? ''),
+    ...listings.get(line.itemKey),
     unitPricePaisa: line.unitPricePaisa,
   }));
 
   const edits = items.flatMap(({ itemKey, qty, unitPricePaisa }, itemIndex) => {
-    const listedPaisa = listings.get(itemKey ?? '')?.unitPricePaisa;
+    const listedPaisa = listings.get(itemKey)?.unitPricePaisa;
     if (listedPaisa === undefined) return { itemIndex, qty: 0, unitPricePaisa };
-    const isCurrent = unitPricePaisa === listedPaisa || unitPricePaisa === quotes.get(itemKey);
+    const isCurrent = [listedPaisa, quotes.get(itemKey)?.unitPricePaisa].includes(unitPricePaisa);
     return isCurrent ? [] : { itemIndex, qty, unitPricePaisa: listedPaisa };
   });
 
