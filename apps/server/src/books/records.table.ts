@@ -1,4 +1,4 @@
-import { CONTACT_TYPES } from '@jorakhata/domain/ledger/contact';
+import { CONTACT_TYPES, PRICE_LISTS } from '@jorakhata/domain/ledger/contact';
 import { LANGUAGES } from '@jorakhata/domain/text/language';
 import { isNotNull, type SQL, sql } from 'drizzle-orm';
 import {
@@ -27,6 +27,8 @@ export const profiles = pgTable(
     ...mergedColumns,
     name: text().notNull(),
     businessName: text(),
+    address: text(),
+    shopPhone: text(),
     language: text({ enum: LANGUAGES }).notNull(),
     catalogPublished: boolean().notNull(),
   },
@@ -41,6 +43,10 @@ export const contacts = pgTable(
     phone: text(),
     type: text({ enum: CONTACT_TYPES }).notNull(),
     collectionDate: date(),
+    priceList: text({ enum: PRICE_LISTS }),
+    /** Always read whole, with the contact. */
+    ownPrices: jsonb(),
+    creditLimitPaisa: wholeNumber(),
     archived: boolean().notNull(),
   },
   (table) => [

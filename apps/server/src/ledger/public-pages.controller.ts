@@ -1,3 +1,4 @@
+import { html } from '@jorakhata/domain/ledger/pages/markup';
 import { Controller, HttpStatus, Param, Query, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
@@ -5,7 +6,6 @@ import { Public } from '../http/access';
 import { NeedsNoFormat } from '../http/format-check';
 import { Read } from '../http/routing';
 import { pageFrame } from './pages/frame';
-import { html } from './pages/markup';
 import { TEXTS } from './pages/texts';
 import { WORDING } from './pages/wording';
 import { PublicPages } from './public-pages';

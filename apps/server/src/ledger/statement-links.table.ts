@@ -10,6 +10,7 @@ export const statementLinks = pgTable(
     token: text().notNull().unique(),
     contactId: uuid(),
     documentId: uuid(),
+    showsDue: boolean(),
     createdAt: wholeNumber().notNull(),
     revoked: boolean().notNull(),
   },

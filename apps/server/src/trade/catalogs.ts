@@ -1,3 +1,4 @@
+import { buyerOf } from '@jorakhata/domain/counter/pricing';
 import { compareText } from '@jorakhata/domain/text/order';
 import {
   type CatalogItem,
@@ -8,6 +9,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 import { hash } from 'node:crypto';
+import type { UserContact } from '../books/party-documents';
 import { products } from '../books/records.table';
 import { stores } from '../books/stores';
 import { isAnyOf } from '../database/columns';
@@ -25,7 +27,7 @@ export class Catalogs {
   ofPartner(userId: string, linkId: string, cached: CatalogQuery): Promise<CatalogReply> {
     return this.database.snapshot(async (queries) => {
       const { partner } = await requirePairing(queries, userId, linkId);
-      const items = await publishedItems(queries, partner.userId);
+      const items = await publishedItems(queries, partner);
       items.sort((a, b) => compareText(a.productId, b.productId));
       const edition = hash('sha256', JSON.stringify(items), 'base64url');
       return {
@@ -37,15 +39,19 @@ export class Catalogs {
   }
 }
 
-/** A supplier's catalogue, or just these products of it. It is empty while not published. */
+/** A supplier's catalogue for one contact, or just these products of it. Empty while not published. */
 export async function publishedItems(
   queries: Queries,
-  supplierId: string,
+  { userId: supplierId, contactId }: UserContact,
   productIds?: readonly string[],
 ): Promise<CatalogItem[]> {
   const profile = await stores.profile.find(queries, supplierId, supplierId);
   if (!profile?.catalogPublished) return [];
   const wanted = and(eq(products.published, true), productIds && isAnyOf(products.id, productIds));
   const stored = await stores.product.where(queries, supplierId, wanted);
-  return catalogOf(stored.map(({ record }) => record));
+  const contact = await stores.contact.find(queries, supplierId, contactId);
+  return catalogOf(
+    stored.map(({ record }) => record),
+    buyerOf(contact, { isLinked: true }),
+  );
 }

@@ -101,7 +101,7 @@ async function termsToSend(
   }
   return priceOrder(
     document,
-    await publishedItems(queries, partner.userId, orderedProductIds(document)),
+    await publishedItems(queries, partner, orderedProductIds(document)),
     quotesIn({ history }),
   );
 }

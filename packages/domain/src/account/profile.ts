@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { name, recordBase } from '../fields/stored';
+import { label, name, recordBase } from '../fields/stored';
 import { orBlank, typedText } from '../fields/typed';
 import { LANGUAGES } from '../text/language';
 
@@ -7,6 +7,9 @@ import { LANGUAGES } from '../text/language';
 export const profileSchema = recordBase.extend({
   name,
   businessName: name.optional(),
+  /** Both head memos and public pages. The phone is free text: a shop may give two, or a landline. */
+  address: name.optional(),
+  shopPhone: label.optional(),
   language: z.enum(LANGUAGES),
   catalogPublished: z.boolean(),
 });

@@ -1,13 +1,24 @@
 import { z } from 'zod';
-import { day, name, phone, recordBase } from '../fields/stored';
+import { day, name, paisa, phone, positivePaisa, recordBase } from '../fields/stored';
 
 export const CONTACT_TYPES = ['customer', 'supplier', 'personal'] as const;
+
+export const PRICE_LISTS = ['retail', 'wholesale'] as const;
+
+const MAX_OWN_PRICES = 500;
+
+/** A price agreed with one buyer, for one product in one unit. */
+const ownPriceSchema = z.object({ itemKey: name, pricePaisa: positivePaisa });
 
 export const contactSchema = recordBase.extend({
   name,
   phone: phone.optional(),
   type: z.enum(CONTACT_TYPES),
   collectionDate: day.optional(),
+  /** Until it is chosen, a linked contact is wholesale and any other is retail. */
+  priceList: z.enum(PRICE_LISTS).optional(),
+  ownPrices: z.array(ownPriceSchema).max(MAX_OWN_PRICES).optional(),
+  creditLimitPaisa: paisa.optional(),
   archived: z.boolean(),
 });
 

@@ -19,13 +19,15 @@ export const statementLinkSchema = recordBase.extend({
   token: linkToken,
   contactId: id.optional(),
   documentId: id.optional(),
+  /** A receipt shows the contact's due only if its link was made to. */
+  showsDue: z.boolean().optional(),
   createdAt: instant,
   revoked: z.boolean(),
 });
 
 /** The phone makes the token, so that a link can go out by SMS while there is no internet. */
 export const linkRequestSchema = statementLinkSchema
-  .pick({ id: true, token: true, contactId: true, documentId: true })
+  .pick({ id: true, token: true, contactId: true, documentId: true, showsDue: true })
   .refine((link) => subjectIdOf(link) !== '', 'Name a contact or a document');
 
 export type StatementLink = z.infer<typeof statementLinkSchema>;

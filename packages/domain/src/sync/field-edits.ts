@@ -94,10 +94,11 @@ function mergeParts(base: unknown, preferred: unknown, other: unknown): Map<stri
   );
 }
 
-/** An object's fields, or a list's items: packs by their names, and barcodes by themselves. */
+/** An object's fields, or a list's items: packs by name, prices by item, barcodes by themselves. */
 function partsOf(value: unknown): Map<string, unknown> {
   if (!Array.isArray(value)) return new Map(isObject(value) ? Object.entries(value) : []);
-  const keyOf = (item: unknown): string => JSON.stringify((isObject(item) && item.name) || item);
+  const keyOf = (item: unknown): string =>
+    JSON.stringify((isObject(item) && (item.name ?? item.itemKey)) || item);
   return new Map(value.map((item: unknown) => [keyOf(item), item]));
 }
 

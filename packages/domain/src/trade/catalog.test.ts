@@ -14,14 +14,22 @@ const rice = {
   published: true,
   archived: false,
 };
-const prices = (change: object) =>
-  catalogOf([{ ...rice, ...change }]).flatMap(({ offers }) =>
+const WHOLESALE = { priceList: 'wholesale' } as const;
+const prices = (change: object, buyer: object = WHOLESALE) =>
+  catalogOf([{ ...rice, ...change }], buyer).flatMap(({ offers }) =>
     offers.map((offer) => offer.pricePaisa),
   );
 
-test('buyers see the wholesale price where there is one', () => {
+test('wholesale buyers see the wholesale price where there is one', () => {
   expect(prices({})).toEqual([7200, 350_000]);
   expect(prices({ packs: [{ ...sack, wholesalePricePaisa: 340_000 }] })).toEqual([7200, 340_000]);
+});
+
+test('a buyer’s own price comes first, and a retail buyer pays the sale price', () => {
+  const ownPrices = [{ itemKey: 'rice/50000/sack', pricePaisa: 335_000 }];
+  expect(prices({}, { ...WHOLESALE, ownPrices })).toEqual([7200, 335_000]);
+  expect(prices({}, { priceList: 'retail', ownPrices })).toEqual([7500, 335_000]);
+  expect(prices({ packs: [{ ...sack, factor: 60_000 }] }, { ownPrices })).toEqual([7500, 350_000]);
 });
 
 test('nothing unpublished, archived or unpriced is offered', () => {
@@ -30,5 +38,7 @@ test('nothing unpublished, archived or unpriced is offered', () => {
 });
 
 test('a unit that is no pack is priced from the base unit', () => {
-  expect([50_000, 5000].map((factor) => askingPrice(rice, factor))).toEqual([350_000, 36_000]);
+  expect([50_000, 5000].map((factor) => askingPrice(rice, WHOLESALE, factor))).toEqual([
+    350_000, 36_000,
+  ]);
 });

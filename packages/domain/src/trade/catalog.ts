@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { measuresOf } from '../counter/line';
+import { type Buyer, priceFor } from '../counter/pricing';
 import { id, instant, label, name, paisa, positiveQuantity } from '../fields/stored';
 import type { Paisa } from '../money/amount';
 import { scale } from '../money/arithmetic';
@@ -53,8 +54,8 @@ export interface CatalogListing {
   unitPricePaisa: Paisa;
 }
 
-/** All that buyers see of a supplier's products. */
-export function catalogOf(products: readonly Product[]): CatalogItem[] {
+/** All that one buyer sees of a supplier's products. */
+export function catalogOf(products: readonly Product[], buyer: Buyer): CatalogItem[] {
   return products
     .filter((product) => product.published && !product.archived)
     .map((product) => ({
@@ -62,13 +63,13 @@ export function catalogOf(products: readonly Product[]): CatalogItem[] {
       name: product.name,
       category: product.category,
       baseUnit: product.unit,
-      offers: offersOf(product),
+      offers: offersOf(product, buyer),
     }))
     .filter(({ offers }) => offers.length > 0);
 }
 
-/** A product's units, at the wholesale price where there is one. Unpriced units are left out. */
-export function offersOf(product: Product): CatalogOffer[] {
+/** A product's units, at one buyer's prices. Unpriced units are left out. */
+export function offersOf(product: Product, buyer: Buyer): CatalogOffer[] {
   return measuresOf(product)
     .filter(
       (pack, index, all) =>
@@ -78,15 +79,15 @@ export function offersOf(product: Product): CatalogOffer[] {
       itemKey: itemKeyOf(product.id, pack.name, pack.factor),
       unit: pack.name,
       factor: pack.factor,
-      pricePaisa: pack.wholesalePricePaisa || pack.pricePaisa,
+      pricePaisa: priceFor(buyer, product.id, pack),
       barcodes: pack.barcodes,
     }))
     .filter(({ pricePaisa }) => pricePaisa > 0);
 }
 
 /** The supplier's price for a unit that holds `factor` base units. */
-export function askingPrice(product: Product, factor: Quantity): Paisa | undefined {
-  const offers = offersOf(product);
+export function askingPrice(product: Product, buyer: Buyer, factor: Quantity): Paisa | undefined {
+  const offers = offersOf(product, buyer);
   const offer = offers.find((each) => each.factor === factor) ?? offers[0];
   return offer && scale(offer.pricePaisa, factor, offer.factor);
 }

@@ -52,7 +52,9 @@ export function checkLines(
 
     const { factor } = match;
     const level = inventory.stock.get(product.id);
-    const ownPricePaisa = isSelling ? askingPrice(product, factor) : level && costOf(level, factor);
+    const ownPricePaisa = isSelling
+      ? askingPrice(product, { priceList: 'wholesale' }, factor)
+      : level && costOf(level, factor);
     const neededQty =
       (taken.get(product.id) ?? reserved?.get(product.id) ?? 0) + baseQtyOf({ ...line, factor });
     taken.set(product.id, neededQty);

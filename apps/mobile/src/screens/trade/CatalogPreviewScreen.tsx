@@ -14,13 +14,16 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { searchProducts } from '@/services/stock/product-search';
 
-/** The user's catalogue as buyers see it. The server builds it with the same `catalogOf`. */
+/** The user's catalogue as wholesale buyers see it. The server builds it with the same `catalogOf`. */
 export function CatalogPreviewScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const products = useBooks((state) => state.product);
   const isPublished = useBooks((state) => profileOf(state)?.catalogPublished);
-  const sections = useMemo(() => [{ items: catalogOf(searchProducts(products, '')) }], [products]);
+  const sections = useMemo(
+    () => [{ items: catalogOf(searchProducts(products, ''), { priceList: 'wholesale' }) }],
+    [products],
+  );
   return (
     <Screen title={useBooks(ownName)} subtitle={t('trade.publish.preview')}>
       <CardList

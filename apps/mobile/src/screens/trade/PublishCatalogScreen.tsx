@@ -97,8 +97,11 @@ export function PublishCatalogScreen(): ReactNode {
             role="checkbox"
             label={product.name}
             hint={
-              joinWithDots(...offersOf(product).map((offer) => offerText(t, format, offer))) ||
-              t('trade.publish.noPrice')
+              joinWithDots(
+                ...offersOf(product, { priceList: 'wholesale' }).map((offer) =>
+                  offerText(t, format, offer),
+                ),
+              ) || t('trade.publish.noPrice')
             }
             value={product.published}
             onChange={(isIn) => publishProducts(shop, [product.id], isIn)}

@@ -1,4 +1,4 @@
-import { css, html, type Markup } from './markup';
+import { css, html, type Markup } from '@jorakhata/domain/ledger/pages/markup';
 import type { Wording } from './wording';
 
 /** The app's colours, on the phone's own fonts. */

@@ -1,9 +1,9 @@
 import { paidByMode, type Payment } from '@jorakhata/domain/documents/payment';
+import { html, type Markup } from '@jorakhata/domain/ledger/pages/markup';
 import type { Receipt, ReceiptLine } from '@jorakhata/domain/ledger/receipt';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { type Letterhead, pageFrame } from './frame';
-import { html, type Markup } from './markup';
 import { joinWithDots, paidLabel, type Wording } from './wording';
 
 export function receiptPage(

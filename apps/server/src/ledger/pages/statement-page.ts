@@ -1,9 +1,9 @@
+import { html, type Markup } from '@jorakhata/domain/ledger/pages/markup';
 import { whatWaits } from '@jorakhata/domain/ledger/what-waits';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { toDigitsOf } from '@jorakhata/domain/text/language';
 import type { Statement, StatementLine } from '../statement';
 import { type Letterhead, pageFrame } from './frame';
-import { html, type Markup } from './markup';
 import { joinWithDots, paidLabel, type Wording } from './wording';
 
 export function statementPage(

@@ -1,0 +1,33 @@
+import type { Contact } from '../ledger/contact';
+import type { Paisa } from '../money/amount';
+import type { Pack } from '../stock/product';
+import { itemKeyOf } from '../trade/mapping';
+
+/** What decides someone's prices. A passer-by has neither field. */
+export type Buyer = Pick<Contact, 'priceList' | 'ownPrices'>;
+
+export function buyerOf(contact: Buyer | undefined, { isLinked }: { isLinked: boolean }): Buyer {
+  const { priceList = isLinked ? 'wholesale' : 'retail', ownPrices } = contact ?? {};
+  return { priceList, ownPrices };
+}
+
+/**
+ * The price of one of a product's units, for the till, the catalogue and the check of an order:
+ * the buyer's own, else the wholesale price for a wholesale buyer, else the sale price. 0 is none.
+ */
+export function priceFor(buyer: Buyer, productId: string, measure: Omit<Pack, 'barcodes'>): Paisa {
+  const itemKey = itemKeyOf(productId, measure.name, measure.factor);
+  const own = buyer.ownPrices?.find((price) => price.itemKey === itemKey);
+  if (own) return own.pricePaisa;
+  return (buyer.priceList === 'wholesale' && measure.wholesalePricePaisa) || measure.pricePaisa;
+}
+
+/** A buyer's own prices with one of them set, or with no price taken off. */
+export function withOwnPrice(
+  { ownPrices = [] }: Buyer,
+  itemKey: string,
+  pricePaisa: Paisa | undefined,
+): Buyer['ownPrices'] {
+  const others = ownPrices.filter((price) => price.itemKey !== itemKey);
+  return pricePaisa === undefined ? others : [...others, { itemKey, pricePaisa }];
+}
