@@ -11,6 +11,7 @@ import { acceptAllFrom, linkContacts } from '../acting/linking';
 import { startDevServer } from '../server/dev-server';
 import { nodeDevice } from '../stand-ins/node-device';
 import { openNodePhone } from '../stand-ins/node-phone';
+import { stockBakeryGoods } from './bakery';
 import { TEST_LOGINS } from './logins';
 import { type DemoShop, openShop, syncInTurn } from './shops';
 import { reorder, restock, sell, settleMost } from './trade';
@@ -85,6 +86,7 @@ export async function seedDemo(databaseUrl: string): Promise<void> {
       collectionDate: shiftDay(grocery.shop.clock.today(), days),
     });
   }
+  await stockBakeryGoods(grocery);
   await keepMess(grocery.shop);
   await syncInTurn(grocery, wholesaler);
   await server.app.close();

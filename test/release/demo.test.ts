@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { expiringGoodsOf } from '@/services/stock/expiring-goods';
 import { TEST_LOGINS } from '../../dev/demo/logins';
 import { seedDemo } from '../../dev/demo/seed';
 import { openMarket } from '../support/market';
@@ -18,6 +19,13 @@ test('the demo shops have a month of matched books, and something to answer', as
   expect(owed).toBeLessThan(0);
   expect(owing).toBe(-owed);
   expect(stateOf(shops[0]).group.size).toBe(1);
+  const [{ books, clock }] = shops;
+  expect(await expiringGoodsOf(books, books.state.getState().product, clock.today())).toMatchObject(
+    [
+      { qty: 4000, next: { qty: 8000 } },
+      { qty: 12_000, unsoldQty: 5000 },
+    ],
+  );
 
   for (const shop of shops) {
     const { totals, openProposals, stock } = stateOf(shop);

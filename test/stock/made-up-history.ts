@@ -1,4 +1,4 @@
-import { DAY_MS } from '@jorakhata/domain/calendar';
+import { DAY_MS, shiftDay } from '@jorakhata/domain/calendar';
 import { storePulled } from '@/database/local-records';
 import type { Dice } from '../../dev/acting/dice';
 import { offlinePhone, type Phone } from '../support/phones';
@@ -36,7 +36,8 @@ export function billOf(
 
 /**
  * A shop's documents in the order that they happened. Stock often goes below zero, goods are sold
- * before they have a cost, and some come free. Short goods are reported on the day of delivery.
+ * before they have a cost, some come free, and some expire.
+ * Short goods are reported on the day of delivery.
  */
 export function madeUpHistory(dice: Dice, length: number, products = ['rice', 'oil']) {
   const left = { saleReturn: [], purchaseReturn: [] };
@@ -52,7 +53,8 @@ export function madeUpHistory(dice: Dice, length: number, products = ['rice', 'o
       };
       const totalPaisa = dice.percent(8) ? 0 : Math.round((line.qty * dice.int(4000, 9000)) / 1000);
       left[`${kind}Return`].push({ ...line, totalPaisa, bill: stamp });
-      return paid({ ...line, totalPaisa });
+      const expiresOn = qty % 3 === 0 ? shiftDay(stamp.date, qty % 5) : undefined;
+      return paid({ ...line, totalPaisa, expiresOn });
     }
     if (kind === 'count') return { kind, items: [{ productId, qty: qty - 2000 }] };
     if (kind === 'cost')

@@ -67,7 +67,7 @@ export async function mirrorCorrection(
   transaction: BooksTransaction,
   sides: MirrorContext,
   terms: ReturnTerms | ReversalTerms,
-  matches: readonly LineMatch[] = [],
+  matches: readonly LineMatch[],
 ): Promise<PartyDocument> {
   const { queries } = transaction;
   const { authorId, authors, receiver, placement } = sides;

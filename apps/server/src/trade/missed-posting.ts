@@ -14,7 +14,7 @@ import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import { type CorrectedDocument, NO_ORIGINAL } from '@jorakhata/domain/trade/corrections';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
 import { mirrorBill, mirrorEntry, type ReceiverPlacement } from '@jorakhata/domain/trade/mirror';
-import { mirrorReturn } from '@jorakhata/domain/trade/mirror-correction';
+import { mirrorReturn, mirrorReturnWithoutBill } from '@jorakhata/domain/trade/mirror-correction';
 import type { MissedRecord } from '@jorakhata/domain/trade/missed-record';
 import { receiveCorrection } from '@jorakhata/domain/trade/received-correction';
 import { rewritten } from '@jorakhata/domain/trade/right-version';
@@ -106,6 +106,11 @@ async function mirror(
       await savePartyDocument(transaction, userId, rewritten(matched));
     }
     return correction;
+  }
+
+  if (!terms.correctsId) {
+    const products = await requireProducts(queries, userId, matches);
+    return mirrorReturnWithoutBill(terms, { matches, products }, placement);
   }
 
   const original = sharedBill(corrected, placement.contactId);

@@ -3,7 +3,7 @@ import { isBill, type PartyDocument } from '@jorakhata/domain/documents/document
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Acceptance } from '@jorakhata/domain/trade/answers';
 import { withOwnLines } from '@jorakhata/domain/trade/merge';
-import { mirrorBill, mirrorEntry } from '@jorakhata/domain/trade/mirror';
+import { mirrorBill, mirrorEntry, withSellersDates } from '@jorakhata/domain/trade/mirror';
 import { isBillTerms, type StartingBalanceTerms, type Terms } from '@jorakhata/domain/trade/terms';
 import type { BooksTransaction } from '../books/books-transaction';
 import { requirePartyDocument, savePartyDocument } from '../books/party-documents';
@@ -46,7 +46,7 @@ export async function postProposal(
     };
     const waiting = await requirePartyDocument(transaction.queries, authorId, id);
     const authors: PartyDocument = {
-      ...waiting,
+      ...withSellersDates(waiting, posting.matches),
       date: terms.date,
       occurredAt: terms.occurredAt,
       linkState: 'accepted',
@@ -95,7 +95,7 @@ async function mirror(
     return mirrorEntry(terms, sides.placement);
   }
   if (terms.kind === 'correction') return correctBothBooks(transaction, sides, terms, matches);
-  if (!isBillTerms(terms)) return mirrorCorrection(transaction, sides, terms);
+  if (!isBillTerms(terms)) return mirrorCorrection(transaction, sides, terms, matches);
 
   await requireProducts(transaction.queries, sides.receiver.userId, matches);
   const bill = mirrorBill(terms, matches, sides.placement);

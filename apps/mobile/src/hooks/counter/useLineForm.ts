@@ -1,3 +1,4 @@
+import type { Day } from '@jorakhata/domain/calendar';
 import type { Cart, CartLine } from '@jorakhata/domain/counter/cart';
 import { lineFormSchema } from '@jorakhata/domain/counter/forms';
 import { freeGoodsOf, freeMeasuresOf } from '@jorakhata/domain/counter/free-goods';
@@ -41,6 +42,8 @@ interface LineForm extends Pick<CartLine, 'unit' | 'factor'> {
   /** Empty until some goods are free. */
   freeUnits: string[];
   setFreeUnit: (unit: string) => void;
+  expiresOn: Day | undefined;
+  setExpiresOn: (day: Day | undefined) => void;
   /** Sets one figure's text, and recalculates the figure that depends on it. */
   enter: (name: Figure, text: string) => void;
   figureField: (name: Figure) => { control: LineControl; name: Figure } & TextInputProps;
@@ -58,6 +61,7 @@ export function useLineForm(
   const format = useFormat();
   const [line, setLine] = useState(start);
   const [isQtyChosen, setQtyChosen] = useState(start.qty !== ONE && !start.isWorth);
+  const [expiresOn, setExpiresOn] = useState(start.expiresOn);
   const [isTotalKept, setTotalKept] = useState(false);
   const [freeUnit, setFreeUnit] = useState(
     start.freeQty ? (start.freeUnit ?? start.unit) : undefined,
@@ -83,7 +87,8 @@ export function useLineForm(
 
   const submit = handleSubmit((typed) => {
     const free = freeMeasure && freeGoodsOf(line, typed.freeQty, freeMeasure);
-    onDone({ ...line, ...typed, ...free, needsPrice: undefined });
+    const date = expiresOn !== start.expiresOn && { expiresOn, expiryShares: undefined };
+    onDone({ ...line, ...typed, ...free, ...date, needsPrice: undefined });
   });
 
   function enter(name: Figure, text: string): void {
@@ -116,11 +121,13 @@ export function useLineForm(
     factor: line.factor,
     isAmountOnly: isAmountOnly(start),
     sellsByAmount: canSellByAmount(entry),
-    isDirty: formState.isDirty || line.unit !== start.unit,
+    isDirty: formState.isDirty || line.unit !== start.unit || expiresOn !== start.expiresOn,
     freeQty,
     freeUnit: freeMeasure?.name ?? freeUnit ?? line.unit,
     freeUnits: freeQty > 0 ? freeMeasures.map(({ name }) => name) : [],
     setFreeUnit,
+    expiresOn,
+    setExpiresOn,
     enter,
     submit,
     measureIn,

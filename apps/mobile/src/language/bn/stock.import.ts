@@ -84,6 +84,7 @@ export const importing: typeof english = {
     settled: 'শোধ',
     isOwed: 'পাবেন',
     owes: 'দেবেন',
+    expiry: 'মেয়াদের তারিখ',
     gainOrLoss: 'বাড়তি বা ক্ষতি',
     averageCost: 'গড় কেনা দাম',
   },

@@ -83,6 +83,7 @@ export const importing = {
     isOwed: 'Is owed',
     owes: 'Owes',
     averageCost: 'Average cost',
+    expiry: 'Expiry date',
     gainOrLoss: 'Gain or loss',
   },
   term: {

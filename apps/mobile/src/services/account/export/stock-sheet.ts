@@ -28,6 +28,11 @@ export function stockSheet(books: Snapshot): Worksheet {
     ['unit', ({ product }) => product && format.unit(product.unit)],
     ['averageCost', ({ after }) => amountCell(costOf(after))],
     ['gainOrLoss', ({ move }) => amountCell(move.gainPaisa)],
+    [
+      'expiry',
+      ({ move: { change } }) =>
+        'expiresOn' in change && change.expiresOn ? dayCell(change.expiresOn) : undefined,
+    ],
     ['note', ({ document }) => document.note],
   ]);
 }
