@@ -9,6 +9,7 @@ import { addProduct } from '@/services/stock/products';
 import { dropReviewItem, reviewItems } from '@/services/sync/review';
 import {
   acceptProposal,
+  acceptSeveral,
   cancelProposal,
   rejectProposal,
   rematch,
@@ -118,6 +119,9 @@ async function trade(shop: Phone, supplier: Phone, settle) {
   await takeRequestedEdits(shop, await seenBy(shop, id));
   await acceptProposal(supplier, await seenBy(supplier, id));
   await rematch(supplier, { id }, [{ itemIndex: 0, productId: rice.id, factor: 2000 }]);
+
+  const paid = [await enter(shop, supplierId, 'gave', 6), await enter(shop, supplierId, 'gave', 7)];
+  await acceptSeveral(supplier, [await seenBy(supplier, paid[0]), await seenBy(supplier, paid[1])]);
 
   await enter(shop, supplierId, 'gave', 9);
   await enter(supplier, shopId, 'got', 9);

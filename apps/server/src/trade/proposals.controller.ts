@@ -1,5 +1,11 @@
 import { doneSchema } from '@jorakhata/domain/sync/wire';
 import {
+  type AcceptMany,
+  type AcceptManyReply,
+  acceptManyReplySchema,
+  acceptManySchema,
+} from '@jorakhata/domain/trade/accept-many';
+import {
   type Acceptance,
   acceptanceSchema,
   answerSchema,
@@ -46,6 +52,14 @@ export class ProposalsController {
     @Body({ schema: acceptanceSchema }) body: Acceptance,
   ): Promise<Proposal> {
     return this.proposals.accept(userId, id, body);
+  }
+
+  @Command('accept', 'Accept several proposals, each with its own result', acceptManyReplySchema)
+  acceptMany(
+    @Caller() userId: string,
+    @Body({ schema: acceptManySchema }) body: AcceptMany,
+  ): Promise<AcceptManyReply> {
+    return this.proposals.acceptMany(userId, body);
   }
 
   @Command(':id/reject', 'Reject a proposal', proposalSchema)

@@ -5,6 +5,7 @@ import {
   type PartyDocument,
 } from '@jorakhata/domain/documents/document';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
+import type { AcceptMany, AcceptManyReply } from '@jorakhata/domain/trade/accept-many';
 import type {
   Acceptance,
   ChangeRequest,
@@ -75,6 +76,21 @@ export class Proposals {
     return this.move(userId, id, 'accept', acceptance, (transaction, proposal) =>
       postProposal(transaction, proposal, acceptance),
     );
+  }
+
+  /** Each has its own transaction, so one that is refused holds up no other. */
+  async acceptMany(userId: string, { acceptances }: AcceptMany): Promise<AcceptManyReply> {
+    const results: AcceptManyReply['results'] = [];
+    for (const { id, ...acceptance } of acceptances) {
+      try {
+        await this.accept(userId, id, acceptance);
+        results.push({ id });
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        results.push({ id, refusal: { code: error.code, message: error.message } });
+      }
+    }
+    return { results };
   }
 
   /** Rejecting and cancelling both take away what the document did while it waited. */

@@ -16,12 +16,16 @@ interface TappableProps extends PressableProps {
 /** What every control is built on, so that a double tap never lands on what its first half opened. */
 export function Tappable({ repeats, onPress, ...props }: TappableProps): ReactNode {
   function press(event: GestureResponderEvent): void {
-    const { pageX: x, pageY: y } = event.nativeEvent;
-    // A keyboard or a screen reader presses no spot.
-    if (!repeats && x > 0) useLastTap.setState({ spot: { x, y } });
+    if (!repeats) coverSpotOf(event);
     onPress?.(event);
   }
   return <Pressable {...props} onPress={press} />;
+}
+
+/** A keyboard or a screen reader presses no spot. */
+function coverSpotOf(event?: GestureResponderEvent): void {
+  const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+  if (x && y) useLastTap.setState({ spot: { x, y } });
 }
 
 /** An unseen patch that covers the last tap's spot for a moment. It stands above the whole app. */

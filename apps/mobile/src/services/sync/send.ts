@@ -7,6 +7,7 @@ import {
 } from '@jorakhata/domain/sync/protocol';
 import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
 import { doneSchema } from '@jorakhata/domain/sync/wire';
+import { acceptManyReplySchema, MAX_ACCEPTANCES } from '@jorakhata/domain/trade/accept-many';
 import { z } from 'zod';
 import { markAnswered, type QueuedItem, queueRequest, readOutbox } from '@/database/outbox';
 import { DamagedStore } from '@/database/storage/damage';
@@ -47,7 +48,7 @@ export class Sender {
     this.chars = new BatchSize(context.device, MAX_PUSH_CHARS);
   }
 
-  /** Sends the next call, or the next batch of writes. Gives the pulled page, if it got one. */
+  /** Sends the next call or batch. Gives the pulled page, if it got one. */
   async sendNext(options: SendOptions): Promise<PullReply | undefined> {
     await checkClock(this.context, options.signal);
     const { books, clock } = this.context;
@@ -55,11 +56,8 @@ export class Sender {
     const [first] = await readOutbox(books.read, answeredSeq, 1);
     if (!first) throw new DamagedStore('The outbox has lost its next item');
 
-    const call = callOf(first);
-    const batch = call ? [first] : await this.nextBatch(answeredSeq);
-    const { seq, refusals, page } = call
-      ? await this.sendCall(first.seq, call, options)
-      : await this.push(batch, options);
+    const batch = await this.batchFrom(first);
+    const { seq, refusals, page } = await this.send(batch, options);
 
     const answered = batch.filter((queued) => queued.seq <= seq);
     const refused = answered.flatMap((queued) => {
@@ -76,33 +74,68 @@ export class Sender {
     return page;
   }
 
-  /** The leading writes, with the photos among them, which then move to the back of the outbox. */
-  private async nextBatch(answeredSeq: number): Promise<QueuedItem[]> {
-    const queue = await readOutbox(this.context.books.read, answeredSeq, MAX_PUSH_WRITES);
+  /**
+   * What goes in one request: a call, a run of acceptances, or a run of writes. Photos among the
+   * writes then move to the back of the outbox.
+   */
+  private async batchFrom(first: QueuedItem): Promise<QueuedItem[]> {
+    const kind = kindOf(first);
+    if (kind === 'call') return [first];
+    const limit = kind === 'write' ? MAX_PUSH_WRITES : MAX_ACCEPTANCES;
+    const queue = await readOutbox(this.context.books.read, first.seq - 1, limit);
     let chars = 0;
     const end = queue.findIndex((queued, index) => {
       chars += JSON.stringify(queued.item).length;
-      return callOf(queued) !== undefined || (index > 0 && chars > this.chars.current);
+      return kindOf(queued) !== kind || (index > 0 && chars > this.chars.current);
     });
     return queue.slice(0, end < 0 ? undefined : end);
   }
 
-  private async push(batch: readonly QueuedItem[], options: SendOptions): Promise<Answer> {
-    const { deviceId, queuedSeq } = this.context.books.state.getState().position;
+  private async send(batch: readonly QueuedItem[], options: SendOptions): Promise<Answer> {
     const seq = Math.max(...batch.map((queued) => queued.seq));
+    const [call, ...more] = batch.flatMap((queued) => callOf(queued) ?? []);
+    if (call && more.length === 0) return this.sendCall(seq, call, options);
+    try {
+      return await (call ? this.acceptMany(seq, batch, options) : this.push(seq, batch, options));
+    } catch (error) {
+      // No other refusal of a whole batch is about what is in it.
+      if (!isRefusal(error, 'invalid', 'tooLarge')) throw error;
+      if (batch.length > 1) return this.send(batch.slice(0, batch.length / 2), options);
+      return { seq, refusals: new Map([[seq, error.code]]) };
+    }
+  }
+
+  private async push(
+    seq: number,
+    batch: readonly QueuedItem[],
+    options: SendOptions,
+  ): Promise<Answer> {
+    const { deviceId, queuedSeq } = this.context.books.state.getState().position;
     const writes = batch.flatMap(writeOf);
     if (writes.length === 0) return { seq, refusals: new Map() };
 
     const body: Push = { deviceId, writes, pull: seq === queuedSeq ? options.pull : undefined };
-    try {
-      const send = (): Promise<Answer> => this.sendPush(seq, body, options);
-      return await this.chars.measure(JSON.stringify(writes).length, send);
-    } catch (error) {
-      // No other refusal of a whole push is about what is in it.
-      if (!isRefusal(error, 'invalid', 'tooLarge')) throw error;
-      if (batch.length > 1) return this.push(batch.slice(0, batch.length / 2), options);
-      return { seq, refusals: new Map([[seq, error.code]]) };
-    }
+    return this.chars.measure(JSON.stringify(writes).length, () =>
+      this.sendPush(seq, body, options),
+    );
+  }
+
+  private async acceptMany(
+    seq: number,
+    batch: readonly QueuedItem[],
+    { signal }: SendOptions,
+  ): Promise<Answer> {
+    const acceptances = batch.map(callOf).map((call) => ({ ...call?.body, id: call?.subjectId }));
+    const body = { acceptances };
+    const reply = await this.chars.measure(JSON.stringify(body).length, () =>
+      this.context.api({ method: 'POST', path: '/links/orders/accept', body, signal }),
+    );
+    const { results } = parseReply(acceptManyReplySchema, reply);
+    if (results.length !== batch.length) throw new Unreachable('An acceptance was not answered');
+    const codes = batch.map(
+      (queued, index) => [queued.seq, results[index]?.refusal?.code] as const,
+    );
+    return { seq, refusals: new Map(codes) };
   }
 
   private async sendPush(seq: number, body: Push, { signal }: SendOptions): Promise<Answer> {
@@ -127,6 +160,12 @@ export class Sender {
       return { seq, refusals: new Map([[seq, finalRefusalOf(error)]]) };
     }
   }
+}
+
+function kindOf(queued: QueuedItem): 'write' | 'acceptance' | 'call' {
+  const call = callOf(queued);
+  if (!call) return 'write';
+  return call.path === `/links/orders/${call.subjectId}/accept` ? 'acceptance' : 'call';
 }
 
 /** The item's request, if it is a queued call other than a photo's upload. */
