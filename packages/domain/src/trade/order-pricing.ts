@@ -6,8 +6,9 @@ import { withLineEdits } from './edits';
 import type { Proposal } from './proposal';
 import type { BillTerms, TradeLine } from './terms';
 
+type Quote = Omit<TradeLine, 'qty' | 'totalPaisa'>;
 /** Goods with their prices, by item. */
-type Quotes = ReadonlyMap<string | undefined, Omit<TradeLine, 'qty' | 'totalPaisa'>>;
+type Quotes = ReadonlyMap<Quote['itemKey'], Quote>;
 
 /** A buyer chooses only goods and quantities: no discount, free units, payment or odd total. */
 export function isPlainOrder(order: Bill): boolean {
@@ -66,7 +67,7 @@ export function priceOrder(
   catalog: readonly CatalogItem[],
   quotes: Quotes,
 ): { terms: BillTerms; repriced?: BillTerms } {
-  const listings: Quotes = new Map([...quotes, ...listingsOf(catalog)]);
+  const listings = new Map<Quote['itemKey'], Quote>([...quotes, ...listingsOf(catalog)]);
   const seen = orderTermsOf(order);
   const items = seen.items.map((line): TradeLine => ({
     ...line,
