@@ -11,7 +11,8 @@ import {
 } from '../test/counter/counter';
 import { addCustomer, cash, due, enter, link, stateOf, taka, units } from '../test/support/phones';
 import { test } from './support/camera';
-import { type Handset, starting } from './support/handset';
+import { counterOf } from './support/counter';
+import { starting } from './support/handset';
 import { BANGLA, expect, expectSynced, LOOKS, newShop } from './support/test';
 
 const [OIL, CARTON, UNKNOWN] = ['8941100500392', '5030159003930', '9780201310054'];
@@ -48,21 +49,19 @@ async function grocery(names = NAMES.en) {
   return { shop, oil, lentils, egg };
 }
 
-/** A hardware scanner types into whatever has the focus. */
-const scanByHand = ({ page }: Handset, code: string) => page.keyboard.type(`${code}\n`);
-
 test('a scanned cash sale is three taps from Home, and an unknown code keeps the cart', async ({
   camera,
   open,
 }) => {
   const { shop, oil } = await grocery();
   const app = await open(shop, { browser: camera.browser });
+  const counter = counterOf(app);
   await app.tab('Shop');
   await app.tap('Scan to sell');
   await camera.show({ code: OIL });
-  await app.seesFigure('Total · 1 item ৳185.00');
+  await counter.seesTotal(185, 1);
   await camera.show({ code: CARTON });
-  await app.seesFigure('Total · 2 items ৳2,345.00');
+  await counter.seesTotal(2345, 2);
   await app.shot('sale-scanning');
 
   await camera.show({ code: UNKNOWN });
@@ -71,9 +70,9 @@ test('a scanned cash sale is three taps from Home, and an unknown code keeps the
   await app.fill('Sale price', '55');
   await app.shot('sale-new-product');
   await app.tap('Save');
-  await app.seesFigure('Total · 3 items ৳2,400.00');
-  await app.tap('Save sale');
-  await app.sees('Sale B-1');
+  await counter.seesTotal(2400, 3);
+  await counter.payCash();
+  await app.sees('Receipt B-1');
   await expectSynced(shop, () => [cash(shop), stockOf(shop, oil)]).toEqual([2400, -9]);
   expect(productsWithCode(stateOf(shop).product, UNKNOWN)).toHaveLength(1);
 });
@@ -82,38 +81,40 @@ test('codes are typed with the camera refused, or come from a hardware scanner',
   open,
 }) => {
   const app = await open((await grocery()).shop, { path: '/bill/sale?scan=true' });
+  const counter = counterOf(app);
   await app.fill('Barcode number', OIL);
   await app.tap('Use this code');
-  await app.seesFigure('Total · 1 item ৳185.00');
+  await counter.seesTotal(185, 1);
   await app.shot('sale-camera-refused');
 
   await app.tap('Close the camera');
   const search = app.find('textbox', 'Product or amount');
   await expect(search).toBeFocused();
-  await scanByHand(app, OIL);
-  await scanByHand(app, OIL);
-  await app.seesFigure('Total · 1 item ৳555.00');
+  await counter.scan(OIL);
+  await counter.scan(OIL);
+  await counter.seesTotal(555, 1);
   await expect(search).toHaveValue('');
 
-  await app.tap(/^Soybean oil/);
+  await counter.openLine('Soybean oil');
   await app.fill('Quantity', '');
-  await scanByHand(app, OIL);
+  await counter.scan(OIL);
   await app.sees(app.t('problems.field.quantityTooLarge'));
   await app.shot('line-refused');
   await app.tap('Close');
   await app.tap('Leave');
   await expect(search).toBeFocused();
-  await app.seesFigure('Total · 1 item ৳555.00');
+  await counter.seesTotal(555, 1);
 
-  await app.tap(/^Soybean oil/);
+  await counter.openLine('Soybean oil');
   await app.find('textbox', 'Total').focus();
   await app.page.waitForFunction(() => getSelection().toString() === '555');
   await app.page.keyboard.type('540\n');
   await app.sees('3 bottles × ৳180.00');
+  await counter.showLines();
   await app.sees('= ৳540.00');
 
   await app.page.reload();
-  await app.seesFigure('Total · 1 item ৳540.00');
+  await counter.seesTotal(540, 1);
 });
 
 for (const look of LOOKS) {
@@ -124,6 +125,7 @@ for (const look of LOOKS) {
     const { shop, oil, lentils, egg } = await grocery(names);
     const app = await open(shop, { ...look, path: '/bills/sale' });
     const { t, format, money } = app;
+    const counter = counterOf(app);
     const done = () => app.tap(t('kit.done'));
     const books = async () => {
       await shop.sync.once();
@@ -134,13 +136,13 @@ for (const look of LOOKS) {
     await app.sees(t('counter.sale.emptyTitle'));
     await app.shot('sales-empty');
     await app.tap(t('counter.sale.new'));
-    await app.sees(t('counter.offers'));
+    await app.sees(t('counter.startHint'));
     await app.shot('sale-empty');
 
-    await app.tap(starting(names.oil));
-    await app.tap(t('kit.more', { name: names.oil }));
-    await app.tap(starting(names.lentils));
-    await app.tap(starting(`${names.lentils}.*×`));
+    await counter.add(names.oil);
+    await counter.add(names.oil);
+    await counter.add(names.lentils);
+    await counter.openLine(names.lentils);
     await app.fill(t('counter.total'), '20');
     await expect(app.find('textbox', t('kit.quantity'))).toHaveValue(format.quantity(148));
     await app.shot('line');
@@ -153,21 +155,21 @@ for (const look of LOOKS) {
     await app.fill(t('counter.search'), format.digits('67.5'));
     await app.tap(starting(t('counter.addAmount', { amount: money(67.5) })));
 
+    await counter.showLines();
     await app.tap(t('counter.discount'));
     await app.choose(t('counter.roundTo', { amount: money(500) }));
     await app.shot('discount');
     await done();
     await app.shot('sale');
-    await app.tap(t('counter.paidOf', { amount: money(500) }));
+    await counter.payOtherwise();
     await app.fill(t('counter.sale.tendered'), '100');
-    await done();
     await app.setOffline(true);
     await app.tap(t('counter.sale.save'));
     await app.fill(t('ledger.search'), names.karim);
     await app.tap(t('counter.newParty', { name: names.karim }));
     await app.shot('party-new');
     await app.tap(t('kit.save'));
-    await app.tap(t('counter.sale.save'));
+    await counter.openReceipt();
     await app.seesFigure(`${t('counter.due')} ${money(400)}`);
     await app.shot('receipt');
     await app.setOffline(false);
@@ -195,6 +197,8 @@ for (const look of LOOKS) {
 
     await app.back();
     await app.back();
+    await counter.seesSaved();
+    await app.back();
     await app.sees(starting(`${t('kit.today')} · .*${money(367.49)}`));
     await app.shot('sales');
     await app.fill(t('counter.searchBills'), names.lentils);
@@ -216,13 +220,15 @@ for (const look of LOOKS) {
     await link(shop, supplier);
     const app = await open(shop, { ...look, path: '/bill/purchase' });
     const { t, format } = app;
+    const counter = counterOf(app);
     const unit = format.unit('carton');
 
     await app.tap(t('counter.purchase.party'));
     await app.shot('party');
     await app.tap(/^Haji Traders/);
-    await app.tap(format.rate(taka(2040), 'carton'));
-    await app.tap(starting(names.oil));
+    await counter.add(names.oil);
+    await app.choose(format.quantity(units(1), 'carton'));
+    await counter.openLine(names.oil);
     await app.fill(t('counter.price', { unit }), '2160');
     await app.shot('purchase-line');
     await app.tap(t('kit.done'));
@@ -231,6 +237,7 @@ for (const look of LOOKS) {
     await app.shot('sale-price');
     await app.tap(t('counter.savePrice'));
 
+    await counter.showLines();
     await app.tap(t('counter.details'));
     await app.pickDay(t('kit.date'), shiftDay(shop.clock.today(), -2));
     await app.shot('bill-details');
@@ -238,7 +245,7 @@ for (const look of LOOKS) {
     await app.sees(new RegExp(t('counter.counted', { count: 1, name: names.oil })));
     await app.sees(t('counter.linked', { name: 'Haji Traders' }));
     await app.shot('purchase-back-dated');
-    await app.tap(t('ledger.entry.send'));
+    await counter.payCash();
     await app.sees(t('counter.waitingFor', { name: 'Haji Traders' }));
     await app.shot('receipt-waiting');
 
@@ -263,19 +270,20 @@ test('a delivery that the supplier has recorded too is asked about, and counts o
 
   const app = await open(shop, { ...BANGLA, path: `/bill/purchase?contactId=${supplierId}` });
   const { t, format } = app;
-  await app.tap(format.rate(taka(2040), 'carton'));
-  await app.choose(t('ledger.mode.credit'));
-  await app.tap(t('ledger.entry.send'));
+  const counter = counterOf(app);
+  await counter.add('Soybean oil');
+  await app.choose(format.quantity(units(1), 'carton'));
+  await counter.payOnCredit();
   await app.sees(t('trade.matching.duplicate.title'));
   await app.shot('purchase-duplicate');
   await app.tap(t('kit.close'));
-  await app.tap(t('ledger.entry.send'));
+  await counter.payOnCredit();
   await app.tap(t('trade.matching.duplicate.same'));
   await expectSynced(shop, () => [due(shop, supplierId), stockOf(shop, oil)]).toEqual([-2040, 16]);
   await app.shot('purchase-duplicate-merged');
   await app.page.goto(`/bill/purchase?contactId=${supplierId}`);
-  await app.sees(t('counter.offers'));
-  await app.misses(t('ledger.entry.send'));
+  await app.sees(t('counter.startHint'));
+  await counter.seesTotal(0);
 });
 
 test('money over the total is change, or goes against old dues', async ({ open }) => {
@@ -284,8 +292,9 @@ test('money over the total is change, or goes against old dues', async ({ open }
   await enter(shop, karim, 'gave', 900);
   await shop.sync.once();
   const app = await open(shop, { path: `/bill/sale?contactId=${karim}`, width: 320 });
+  const counter = counterOf(app);
   const handOver500 = async () => {
-    await app.tap('Paid ৳180.00');
+    await counter.payOtherwise();
     await app.choose('৳500.00');
   };
   await app.sees('Type a product or an amount');
@@ -297,17 +306,15 @@ test('money over the total is change, or goes against old dues', async ({ open }
   await handOver500();
   await app.choose('Against old dues');
   await app.shot('payment');
-  await app.tap('Done');
   await app.tap('Save sale');
   await app.sees('You will get · ৳580.00');
 
   await app.tap('New sale');
-  await app.tap(/^Tea 400 g/);
+  await counter.add('Tea 400 g');
   await handOver500();
-  await app.tap('Done');
   await app.tap('Save sale');
   await app.seesFigure('Change to give ৳320.00');
-  await app.shot('receipt-change');
+  await app.shot('counter-change');
 });
 
 test('a 600-line invoice from another phone opens, takes one more scan and syncs back', async ({
@@ -323,9 +330,9 @@ test('a 600-line invoice from another phone opens, takes one more scan and syncs
   await app.tap(/^Item 1 and 599 more/);
   await app.tap('Edit');
   await app.seesFigure('Total · 600 items ৳1,82,103.00');
-  await scanByHand(app, 'ITEM-100');
+  await counterOf(app).scan('ITEM-100');
   await app.sees('2 pieces × ৳101.00');
-  await app.sees('= ৳202.00');
+  await app.sees('৳202.00');
   await app.shot('sale-long');
   await app.tap('Save sale');
   await app.tap(/^All of ৳1,82,204.00/);

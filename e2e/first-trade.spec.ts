@@ -1,4 +1,5 @@
 import { freshNumber } from '../test/support/phones';
+import { counterOf } from './support/counter';
 import { type Handset, starting } from './support/handset';
 import { giveNames, signIn } from './support/signing-in';
 import { expect, test } from './support/test';
@@ -55,9 +56,10 @@ test('two people sign in, link, and one’s purchase becomes the other’s sale'
     await stockSoap(shop, { 'Sale price': '60', Stock: '5' });
     await shop.tab('Shop');
     await shop.tap('New sale');
-    await shop.tap(/^Soap/);
-    await shop.tap('Save sale');
-    await expect(shop.page).toHaveURL(/\/receipt\//);
+    const counter = counterOf(shop);
+    await counter.add('Soap');
+    await counter.payCash();
+    await counter.seesSaved();
     await shop.back();
   });
 
@@ -79,8 +81,7 @@ test('two people sign in, link, and one’s purchase becomes the other’s sale'
     await shop.fill(/^Quantity/, '20');
     await shop.fill(shop.t('counter.price', { unit: 'piece' }), '50');
     await shop.tap('Done');
-    await shop.choose('Credit');
-    await shop.tap('Save and send');
+    await counterOf(shop).payOnCredit();
 
     await supplier.back();
     await supplier.tap(/^Rahim Store.*৳1,000\.00/);

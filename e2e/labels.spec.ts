@@ -4,6 +4,7 @@ import { packOf } from '../test/counter/counter';
 import { taka } from '../test/support/phones';
 import { lendBanglaFont } from './support/bangla-font';
 import { pictureOf, test } from './support/camera';
+import { counterOf } from './support/counter';
 import type { Handset } from './support/handset';
 import { BANGLA, expect, newShop } from './support/test';
 
@@ -72,8 +73,8 @@ test('each printed label scans back to its product, on another phone', async ({
   await app.tap('Scan to sell');
   for (const [index, scene] of scenes.entries()) {
     await camera.show(scene);
-    await app.sees(app.t('counter.totalOf', { count: index + 1 }));
+    await app.sees(app.t('counter.seeLines', { count: index + 1 }));
   }
-  await app.sees('৳2,215.00');
+  await counterOf(app).seesTotal(2215);
   await app.shot('labels-scanned');
 });

@@ -5,6 +5,7 @@ import { addCustomer, cash, due, enter, taka, units } from '../test/support/phon
 import { linkedPair } from '../test/trade/bazar';
 import { record } from '../test/trade/bills';
 import { partners } from '../test/trade/pair';
+import { counterOf } from './support/counter';
 import { starting } from './support/handset';
 import { expect, expectSynced, LOOKS, newShop, test } from './support/test';
 
@@ -34,6 +35,7 @@ for (const look of LOOKS) {
     await shop.sync.once();
     const app = await open(shop, { ...look, path: '/cashbox' });
     const { t, money } = app;
+    const counter = counterOf(app);
     const save = () => app.tap(t('kit.save'));
     const holds = async (inCash: number, byMobile: number) => {
       await app.seesFigure(`${t('counter.shop.cashInHand')} ${money(inCash)}`);
@@ -69,26 +71,26 @@ for (const look of LOOKS) {
 
     await test.step('৳500 by mobile gets change in cash, and a bill is split', async () => {
       await app.page.goto('/bill/sale');
-      await app.tap(/^Oil/);
+      await counter.add('Oil');
+      await counter.payOtherwise();
       await app.choose(t('ledger.mode.mobile'));
-      await app.tap(t('counter.paidOf', { amount: money(185) }));
       await app.choose(money(500));
       await app.shot('pay-mobile-change');
-      await app.tap(t('kit.done'));
       await app.tap(t('counter.sale.save'));
+      await app.seesFigure(`${t('counter.sale.change')} ${money(315)}`);
+      await counter.openReceipt();
       await app.sees(t('counter.money.changeInCash'));
       await app.shot('receipt-mobile-change');
 
       await app.tap(t('counter.sale.new'));
-      await app.tap(/^Oil/);
-      await app.tap(t('counter.paidOf', { amount: money(185) }));
+      await counter.add('Oil');
+      await counter.payOtherwise();
       await app.fill(t('counter.sale.tendered'), '100');
       await app.tap(t('counter.money.restBy.mobile'));
       await app.shot('pay-split');
-      await app.tap(t('kit.done'));
-      await app.sees(`${t('counter.money.by.mobile')} ${money(85)}`);
-      await app.shot('sale-split');
       await app.tap(t('counter.sale.save'));
+      await counter.openReceipt();
+      await app.sees(money(85));
       await app.sees(t('ledger.paidInFull'));
       await app.page.goto('/cashbox');
       await holds(2785, 6585);
@@ -126,12 +128,13 @@ for (const look of LOOKS) {
     await shop.sync.once();
     const app = await open(shop, { ...look, path: `/receipt/${mistyped.id}` });
     const { t, format, money } = app;
+    const counter = counterOf(app);
     const done = () => app.tap(t('kit.done'));
     const seesLine = (qty: number, unit: string, price: number) =>
       app.sees(`${format.quantity(units(qty), unit)} × ${money(price)}`);
 
     await app.tap(t('kit.edit'));
-    await app.tap(/^Rice.*×/);
+    await counter.openLine('Rice');
     await app.choose(starting(format.unit('sack')));
     await app.fill(t('counter.freeQty'), '4');
     await app.find('radiogroup', t('counter.money.freeUnit')).scrollIntoViewIfNeeded();
@@ -145,27 +148,28 @@ for (const look of LOOKS) {
     ]);
 
     await app.page.goto('/bill/sale');
-    await app.tap(/^Egg/);
-    await app.tap(/^Egg.*×/);
+    await counter.add('Egg');
+    await counter.openLine('Egg');
     await app.choose(format.quantity(units(12)));
     await app.fill(t('counter.total'), '120');
     await done();
     await seesLine(12, 'piece', 10);
-    await app.tap(/^Rice/);
-    await app.tap(/^Rice.*×/);
+    await counter.add('Rice');
+    await counter.openLine('Rice');
     await app.choose(starting(format.unit('sack')));
     await app.fill(t('counter.total'), '3500');
     await done();
     await seesLine(1, 'sack', 3500);
-    await app.tap(/^Oil/);
-    await app.tap(/^Oil.*×/);
+    await counter.add('Oil');
+    await counter.openLine('Oil');
     await app.fill(t('counter.total'), '18');
     await done();
-    await app.tap(t('counter.sale.save'));
+    await counter.payCash();
     const price = format.rate(taka(18), 'bottle');
     await app.sees(t('kit.doubts.underCost', { name: 'Oil', price, usual: money(170) }));
     await app.shot('doubt-price');
     await app.tap(t('kit.doubts.yes'));
+    await counter.openReceipt();
     await app.tap(t('counter.void'));
     await app.tap(t('counter.voidYes'));
     await app.sees(t('counter.voided'));
@@ -194,10 +198,12 @@ for (const look of LOOKS) {
     await shop.sync.once();
     const app = await open(shop, { ...look, path: `/receipt/${paid.id}` });
     const { t, money } = app;
+    const counter = counterOf(app);
     const books = () => expectSynced(shop, () => [cash(shop), due(shop, karim)]);
 
     await app.tap(t('kit.edit'));
-    await app.tap(/^Oil/);
+    await counter.showGoods();
+    await counter.add('Oil');
     await app.tap(t('counter.sale.save'));
     await app.sees(t('counter.money.edited.wholeHint'));
     await app.shot('edited-payment');
@@ -205,13 +211,17 @@ for (const look of LOOKS) {
     await books().toEqual([60, 185]);
 
     await app.page.goto('/bill/sale');
-    await app.tap(/^Oil/);
-    await app.tap(t('counter.paidOf', { amount: money(185) }));
+    await counter.add('Oil');
+    await counter.payOtherwise();
     await app.fill(t('counter.sale.tendered'), '100');
-    await app.tap(t('kit.done'));
-    await app.choose(t('ledger.mode.credit'));
-    await app.tap(/^Karim/);
     await app.tap(t('counter.sale.save'));
+    await app.sees(t('counter.partyNeeded'));
+    await app.tap(t('kit.close'));
+    await app.sees(t('counter.paidOf', { amount: money(100) }));
+    await app.shot('counter-part-paid');
+    await counter.payOnCredit();
+    await app.tap(/^Karim/);
+    await counter.openReceipt();
     await books().toEqual([160, 270]);
 
     await enter(shop, karim, 'got', 250, { mode: 'cash' });

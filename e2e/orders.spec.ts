@@ -12,6 +12,7 @@ import {
   stockShop,
   stockWarehouse,
 } from '../test/trade/bazar';
+import { counterOf } from './support/counter';
 import { type Handset, starting } from './support/handset';
 import { BANGLA, expect, LOOKS, newShop, test } from './support/test';
 
@@ -138,13 +139,13 @@ test('a recorded purchase is accepted in three taps, and a rejected sale is undo
   ]);
   const { t } = buyer;
   for (const [app, product] of [
-    [buyer, /^Teer oil/],
-    [seller, /^Toast biscuit/],
+    [buyer, 'Teer oil'],
+    [seller, 'Toast biscuit'],
   ] as const) {
-    await app.tap(product);
-    await app.choose(t('ledger.mode.credit'));
-    await app.tap(t('ledger.entry.send'));
-    await app.misses(t('ledger.entry.send'));
+    const counter = counterOf(app);
+    await counter.add(product);
+    await counter.payOnCredit();
+    await counter.seesSaved();
     await app.back();
   }
 

@@ -2,6 +2,7 @@ import { addProduct } from '@/services/stock/products';
 import { packOf } from '../test/counter/counter';
 import { taka } from '../test/support/phones';
 import { test } from './support/camera';
+import { counterOf } from './support/counter';
 import type { Handset } from './support/handset';
 import { enableLock, stayAway, unlock } from './support/lock';
 import { BANGLA, expect, LOOKS, newShop } from './support/test';
@@ -55,16 +56,17 @@ test('the camera reads every kind of barcode, and counts each showing once', asy
   }
   await camera.show(PACKS[0]);
   await app.sees('ean13: now 2 pieces');
-  await app.sees('৳90.00');
+  await counterOf(app).seesTotal(90);
 
   await app.tap('Turn the torch on');
   await expect(app.find('button', 'Turn the torch off')).toBeVisible();
   await app.tap('Type the code');
   await app.page.keyboard.type('salt-1\n');
-  await app.sees('৳100.00');
+  await counterOf(app).seesTotal(100);
   await app.shot('scanner-typing');
 
-  await app.tap('Save sale');
+  await counterOf(app).payCash();
+  await counterOf(app).openReceipt();
   await expect(app.page.locator('video')).toHaveCount(0);
 });
 
@@ -80,6 +82,7 @@ test('only the scanner in front has the camera, and none has it under the lock',
   });
   await shop.sync.once();
   const app = await open(shop, { browser: camera.browser });
+  const counter = counterOf(app);
   const lens = await watchLens(app);
   const hasOpen = (count: number) =>
     expect
@@ -90,7 +93,7 @@ test('only the scanner in front has the camera, and none has it under the lock',
   await app.tab('Shop');
   await app.tap('Scan to sell');
   await camera.show(PACKS[0]);
-  await app.seesFigure('Total · 1 item ৳10.00');
+  await counter.seesTotal(10, 1);
   await camera.show({});
   await hasOpen(1);
 
@@ -109,7 +112,7 @@ test('only the scanner in front has the camera, and none has it under the lock',
     await hasOpen(1);
     await app.page.goBack();
     await camera.show(PACKS[1]);
-    await app.seesFigure('Total · 1 item ৳20.00');
+    await counter.seesTotal(20, 1);
     await hasOpen(1);
   });
 });
@@ -147,7 +150,7 @@ for (const look of LOOKS) {
     await shop.sync.once();
 
     const app = await open(shop, { ...look, path: '/shop' });
-    const { t, format, money } = app;
+    const { t, format } = app;
     async function enter(code: string) {
       await app.fill(t('stock.scanner.code'), format.digits(code));
       await app.tap(t('stock.scanner.useCode'));
@@ -173,7 +176,7 @@ for (const look of LOOKS) {
     await app.tap(new RegExp(format.unit('carton')));
 
     await enter('18941100500399');
-    await app.sees(money(42 + 120 + 2 * 2040));
+    await counterOf(app).seesTotal(42 + 120 + 2 * 2040);
     await app.shot('scanner-refused');
   });
 }

@@ -83,6 +83,20 @@ export const browserDevice: Device = {
     );
   },
 
+  // In a browser, expo-camera scales corners by the wrong sides and ignores the preview's cropping.
+  placeInPreview(corner) {
+    const video = document.querySelector('video');
+    if (!video) return corner;
+    const { videoWidth, videoHeight, clientWidth, clientHeight } = video;
+    const x = (corner.x * videoWidth) / clientHeight;
+    const y = (corner.y * clientWidth) / videoHeight;
+    const zoom = Math.max(clientWidth / videoWidth, clientHeight / videoHeight);
+    return {
+      x: clientWidth / 2 + (x - videoWidth / 2) * zoom,
+      y: clientHeight / 2 + (y - videoHeight / 2) * zoom,
+    };
+  },
+
   DayPicker: ({ label, value, min, max, onDone }) => (
     <input
       type="date"

@@ -1,4 +1,5 @@
 import { newProduct } from '../../test/counter/counter';
+import { counterOf } from '../support/counter';
 import { expect, newShop, test } from '../support/test';
 
 test('check 6: two sold at ৳100 that cost ৳70, less a ৳20 expense, make ৳40', async ({ open }) => {
@@ -9,10 +10,11 @@ test('check 6: two sold at ৳100 that cost ৳70, less a ৳20 expense, make �
   const app = await open(shop);
   await app.tab('Shop');
   await app.tap('New sale');
-  await app.tap(/^Soap/);
-  await app.tap('More Soap');
-  await app.tap('Save sale');
-  await expect(app.page).toHaveURL(/\/receipt\//);
+  const counter = counterOf(app);
+  await counter.add('Soap');
+  await counter.add('Soap');
+  await counter.payCash();
+  await counter.seesSaved();
   await app.back();
   await app.seesFigure('Today’s profit ৳60.00');
 

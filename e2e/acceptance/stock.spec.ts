@@ -1,3 +1,4 @@
+import { counterOf } from '../support/counter';
 import { expect, newShop, test } from '../support/test';
 
 test('check 5: selling 3 of 5 with a threshold of 3 leaves 2, a badge and one notification', async ({
@@ -16,11 +17,10 @@ test('check 5: selling 3 of 5 with a threshold of 3 leaves 2, a badge and one no
 
   await app.tab('Shop');
   await app.tap('New sale');
-  await app.tap(/^Soap/);
-  await app.tap('More Soap');
-  await app.tap('More Soap');
-  await app.tap('Save sale');
-  await expect(app.page).toHaveURL(/\/receipt\//);
+  const counter = counterOf(app);
+  for (let count = 0; count < 3; count++) await counter.add('Soap');
+  await counter.payCash();
+  await counter.seesSaved();
   await app.back();
 
   await app.tab('Products');

@@ -14,6 +14,8 @@ interface Scene {
   code?: string;
   /** A bwip-js name. EAN-13 unless given. */
   format?: string;
+  /** Puts the barcode at the top of the frame, which the preview crops away. */
+  isOutOfSight?: boolean;
   /** From `pictureOf`. */
   picture?: Uint8Array;
 }
@@ -52,14 +54,15 @@ function videoOf(scene: Scene) {
   ]);
 }
 
-function draw({ code, format = 'ean13' }: Scene) {
+function draw({ code, format = 'ean13', isOutOfSight }: Scene) {
   const picture = Buffer.alloc(FRAME.width * FRAME.height, WHITE);
   if (code === undefined) return picture;
 
   const rows = modulesOf(format, code);
-  const [across, down] = rows.length === 1 ? [rows[0].length > 150 ? 2 : 3, 140] : [7, 7];
+  const barHeight = isOutOfSight ? 44 : 140;
+  const [across, down] = rows.length === 1 ? [rows[0].length > 150 ? 2 : 3, barHeight] : [7, 7];
   const left = Math.floor((FRAME.width - rows[0].length * across) / 2);
-  const top = Math.floor((FRAME.height - rows.length * down) / 2);
+  const top = isOutOfSight ? 0 : Math.floor((FRAME.height - rows.length * down) / 2);
   for (let y = 0; y < rows.length * down; y++) {
     rows[Math.floor(y / down)].forEach((isDark, column) => {
       const start = (top + y) * FRAME.width + left + column * across;

@@ -1,4 +1,5 @@
 import type { Day, Instant } from '@jorakhata/domain/calendar';
+import type { Point } from '@jorakhata/domain/stock/barcode/finder';
 import type { Language } from '@jorakhata/domain/text/language';
 import type { ComponentType } from 'react';
 
@@ -158,6 +159,8 @@ export interface Device extends CoreDevice {
   /** Has the system run the work now and then while the app is closed. Call it at every launch. */
   runInBackground(work: () => Promise<void>): Promise<void>;
   pickFile(): Promise<PickedFile | undefined>;
+  /** For a camera that does not give a barcode's corners in its preview's points, as phones do. */
+  placeInPreview?: (corner: Point) => Point;
   /** Shows the platform's calendar for as long as it is mounted. */
   DayPicker: ComponentType<DayPickerProps>;
   /** While mounted, blanks the app in the app switcher where the lock overlay would be too late. */

@@ -83,15 +83,27 @@ export function withItems(cart: Cart, items: CartLine[]): Cart {
 
 /**
  * More of a product in the same unit joins its line, at the price bargained for that line. A line
- * whose total was typed, as in "৳20 worth", stays apart, as does one from before a change of price.
+ * whose total was typed, as in "৳20 worth", stays apart, as does one with another date, or from
+ * before a change of price.
  */
 export function addLine(cart: Cart, added: Line): { cart: Cart; line: CartLine } {
   const existing = cart.items.findLast(
-    ({ productId, unit, factor, qty, unitPricePaisa, totalPaisa, usualPaisa, isWorth }) =>
+    ({
+      productId,
+      unit,
+      factor,
+      qty,
+      unitPricePaisa,
+      totalPaisa,
+      usualPaisa,
+      isWorth,
+      expiresOn,
+    }) =>
       productId !== undefined &&
       productId === added.productId &&
       unit === added.unit &&
       factor === added.factor &&
+      expiresOn === added.expiresOn &&
       (usualPaisa === added.usualPaisa || unitPricePaisa === added.unitPricePaisa) &&
       !isWorth &&
       totalPaisa === lineTotal(qty, unitPricePaisa),

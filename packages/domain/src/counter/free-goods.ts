@@ -1,3 +1,4 @@
+import { baseQtyOf } from '../documents/bill';
 import { scale } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
@@ -24,4 +25,13 @@ export function freeGoodsOf(
     return { freeQty, freeUnit: measure.name, freePerUnit: scale(factor, ONE, measure.factor) };
   }
   return { freeQty: freeQty || undefined, freeUnit: undefined, freePerUnit: undefined };
+}
+
+/** The same free goods, for a line that is about to be counted in another unit. */
+export function freeGoodsInBaseUnit(
+  line: Line,
+  measured: Measured,
+  baseUnit: string,
+): ReturnType<typeof freeGoodsOf> {
+  return freeGoodsOf(measured, baseQtyOf({ ...line, qty: 0 }), { name: baseUnit, factor: ONE });
 }

@@ -2,7 +2,7 @@ import { baseQtyOf } from '../documents/bill';
 import { quantityWorth, scale } from '../money/arithmetic';
 import { MAX_QUANTITY, ONE } from '../money/quantity';
 import type { Cart, CartLine } from './cart';
-import { freeGoodsOf, freeMeasuresOf } from './free-goods';
+import { freeGoodsInBaseUnit, freeGoodsOf, freeMeasuresOf } from './free-goods';
 import { measuresOf, type ProductWithStock, usualPrice, withQty } from './line';
 
 /** An unsaved line with its product's name, unit and sale price of now. A bargained price stays. */
@@ -38,7 +38,7 @@ export function followProduct(
 function inBaseUnits(line: CartLine, unit: string): CartLine {
   const base = { unit, factor: ONE };
   const qty = Math.min(Math.max(scale(line.qty, line.factor, ONE), 1), MAX_QUANTITY);
-  const free = freeGoodsOf(base, baseQtyOf({ ...line, qty: 0 }), { name: unit, factor: ONE });
+  const free = freeGoodsInBaseUnit(line, base, unit);
   const unitPricePaisa = scale(line.totalPaisa, ONE, qty);
   return { ...line, ...base, ...free, qty, unitPricePaisa, usualPaisa: undefined };
 }

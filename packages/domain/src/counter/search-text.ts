@@ -5,10 +5,10 @@ import { toLatinDigits } from '../text/language';
 
 /** Tells a scanned code from the names and amounts typed into the same search field. */
 
-const CODE = /^(0\d+|\d{6,}|(?=.*\d)(?=.*[a-z-])[^\s\u0980-\u09ff]{6,})$/i;
+const CODE = /^(0\d+|\d{5,}|(?=.*\d)(?=.*[a-z-])[^\s\u0980-\u09ff]{6,})$/i;
 const amount = typedAmount(positivePaisa);
 
-/** Six bare digits or more are a code, so that an unknown one never becomes a lakh-taka line. */
+/** Five bare digits or more are a code, so that an unknown one is never billed as an amount. */
 export function looksLikeCode(text: string): boolean {
   const plain = toLatinDigits(text.trim());
   return CODE.test(plain) && (/^\d+$/.test(plain) || !amount.safeParse(plain).success);

@@ -1,17 +1,14 @@
 import { type Instant, lastInstantOf } from '@jorakhata/domain/calendar';
-import { type Cart, type CartLine, emptyCart, putLine } from '@jorakhata/domain/counter/cart';
-import { costChangeOf } from '@jorakhata/domain/counter/cost-change';
+import type { Cart, CartLine } from '@jorakhata/domain/counter/cart';
 import { isAmountOnly, withQty } from '@jorakhata/domain/counter/line';
-import { netQtyByProduct, stockWarning } from '@jorakhata/domain/counter/stock-warning';
 import type { BillItem } from '@jorakhata/domain/documents/bill';
-import type { Quantity } from '@jorakhata/domain/money/quantity';
-import type { Product } from '@jorakhata/domain/stock/product';
-import { memo, type ReactNode, useCallback, useMemo } from 'react';
+import { isAgreed } from '@jorakhata/domain/documents/document';
+import { memo, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import type { OpenBillSheet } from '@/hooks/counter/bill-sheet';
-import { type ProductPicker, useProductSuggestions } from '@/hooks/counter/useProductPicker';
-import { useProductWithStock } from '@/hooks/counter/useProductWithStock';
+import { useBillParty } from '@/hooks/counter/useBillParty';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
@@ -22,116 +19,79 @@ import { countedSince } from '@/services/stock/stock-history';
 import { CardList } from '../layout/CardList';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
-import { Placeholder } from '../ui/Placeholder';
 import { Text } from '../ui/Text';
-import { ProductSuggestionRow } from './ProductSuggestionRow';
+import { LineNotes } from './LineNotes';
 import { StepperRow } from './StepperRow';
 import { TextButton } from './TextButton';
-import { costChangeText, freeUnitsText, qtyTimesPriceText } from './wording';
+import { freeUnitsText, qtyTimesPriceText } from './wording';
 
 interface CartListProps {
   till: Till;
-  cart: Cart;
-  notice: ReactNode;
-  picker: ProductPicker;
   openSheet: OpenBillSheet;
+  onCleared: () => void;
 }
 
-/** The bill's lines, last picked first so that it is in view, followed by the best sellers. */
-export function CartList({ till, cart, notice, picker, openSheet }: CartListProps): ReactNode {
+/** The bill's lines, newest first. One that is taken off keeps its row, so that no other slides up. */
+export function CartList({ till, openSheet, onCleared }: CartListProps): ReactNode {
   const { t } = useTranslation();
-  const { kind, items } = cart;
-  const { lastKey } = picker;
-  const suggestions = useProductSuggestions('');
-  const saved = till.source.edited;
-  const moved = useMemo(() => netQtyByProduct(items, saved?.items), [items, saved]);
+  const cart = useStore(till.cart);
+  const { name, goesToPartner } = useBillParty(till);
+  const [takenOff, setTakenOff] = useState<CartLine[]>([]);
+  const rows = new Map([...takenOff, ...cart.items].map((line) => [line.key, line]));
+  const { edited } = till.source;
+
   const put = useCallback(
-    (line: CartLine) => till.change((current) => putLine(current, line)),
+    (line: CartLine) => {
+      till.put(line);
+      if (line.qty === 0) setTakenOff((earlier) => [...earlier, line]);
+    },
     [till],
-  );
-  // A picked product leaves the suggestions as its line joins the bill, so the rows below stay in place.
-  const sections = useMemo(
-    () => [
-      {
-        items: [...items]
-          .reverse()
-          .sort((a, b) => Number(b.key === lastKey) - Number(a.key === lastKey)),
-      },
-      { title: t('counter.offers'), items: suggestions.filter(({ id }) => !moved.has(id)) },
-    ],
-    [items, lastKey, suggestions, moved, t],
   );
 
   return (
-    <CardList<CartLine | Product>
-      sections={sections}
-      keyOf={(item) => ('key' in item ? String(item.key) : item.id)}
-      renderItem={(item) =>
-        'key' in item ? (
-          <CartLineRow
-            kind={kind}
-            line={item}
-            movedQty={moved.get(item.productId ?? '') ?? 0}
-            isEdit={saved !== undefined}
-            onChange={put}
-            openSheet={openSheet}
-          />
-        ) : (
-          <ProductSuggestionRow
-            kind={kind}
-            product={item}
-            showsPacks={kind === 'purchase'}
-            onPick={picker.pick}
-          />
-        )
-      }
+    <CardList
+      sections={[{ items: [...rows.values()].sort((a, b) => b.key - a.key) }]}
+      keyOf={({ key }) => String(key)}
+      renderItem={(line) => (
+        <CartLineRow till={till} line={line} onChange={put} openSheet={openSheet} />
+      )}
       header={
-        items.length === 0 ? (
-          notice
-        ) : (
-          <>
-            {notice}
-            <CartTools till={till} cart={cart} openSheet={openSheet} />
-          </>
-        )
-      }
-      empty={
-        <Placeholder
-          icon="cart-outline"
-          title={t('counter.noProductsTitle')}
-          body={t('counter.noProductsBody')}
-        />
+        <>
+          {goesToPartner && (
+            <Notice
+              tone="primary"
+              icon="link-outline"
+              text={t(
+                edited && isAgreed(edited) ? 'trade.matching.correct.linked' : 'counter.linked',
+                { name },
+              )}
+            />
+          )}
+          <CartTools till={till} cart={cart} openSheet={openSheet} onCleared={onCleared} />
+        </>
       }
     />
   );
 }
 
 interface CartLineRowProps {
-  kind: Cart['kind'];
+  till: Till;
   line: CartLine;
-  /** The base units of this product that the whole bill will move. */
-  movedQty: Quantity;
-  /** An edit shows no cost change: the last cost may come from this bill or a later one. */
-  isEdit: boolean;
   onChange: (line: CartLine) => void;
   openSheet: OpenBillSheet;
 }
 
 const CartLineRow = memo(function CartLineRow({
-  kind,
+  till,
   line,
-  movedQty,
-  isEdit,
   onChange,
   openSheet,
 }: CartLineRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const stocked = useProductWithStock(line.productId);
-  const warning = kind === 'sale' && stocked && stockWarning(stocked, movedQty);
-  const change = kind === 'purchase' && !isEdit && stocked && costChangeOf(line, stocked.level);
   const total = format.money(line.totalPaisa);
   const free = freeUnitsText(t, format, line);
+  const isOnBill = line.qty > 0;
 
   return (
     <View>
@@ -139,11 +99,11 @@ const CartLineRow = memo(function CartLineRow({
         name={line.name}
         qty={line.qty}
         onStep={(qty) => onChange(withQty(line, qty))}
-        onPress={() => openSheet({ about: 'line', line })}
+        onPress={() => isOnBill && openSheet({ about: 'line', line })}
       >
-        {line.needsPrice ? (
+        {line.needsPrice || !isOnBill ? (
           <Text size="small" ink="waiting">
-            {t('counter.needsPrice')}
+            {t(isOnBill ? 'counter.needsPrice' : 'counter.takenOff')}
           </Text>
         ) : (
           <View className="flex-row flex-wrap gap-x-1">
@@ -157,41 +117,13 @@ const CartLineRow = memo(function CartLineRow({
             </Text>
           </View>
         )}
-        {free !== undefined && (
+        {isOnBill && free !== undefined && (
           <Text size="small" ink="quiet">
             {free}
           </Text>
         )}
       </StepperRow>
-      {warning && (
-        <Text
-          size="small"
-          ink={warning.kind === 'short' ? 'away' : 'waiting'}
-          className="-mt-2 px-3.5 pb-2"
-        >
-          {t(`counter.warning.${warning.kind}`, {
-            qty: format.quantity(Math.abs(warning.leftQty), stocked.product.unit),
-          })}
-        </Text>
-      )}
-      {change && (
-        <View className="px-2.5 pb-2.5">
-          <Notice
-            tone={change.toPaisa > change.fromPaisa ? 'waiting' : 'toward'}
-            icon={change.toPaisa > change.fromPaisa ? 'trending-up' : 'trending-down'}
-            text={costChangeText(t, format, change, stocked.product.unit)}
-            action={
-              line.isRepriced
-                ? undefined
-                : {
-                    label: t('counter.updatePrice'),
-                    onPress: () =>
-                      openSheet({ about: 'salePrice', line, product: stocked.product, change }),
-                  }
-            }
-          />
-        </View>
-      )}
+      <LineNotes till={till} line={line} openSheet={openSheet} className="-mt-1 px-3.5 pb-2" />
     </View>
   );
 });
@@ -201,11 +133,8 @@ function CartTools({
   till,
   cart,
   openSheet,
-}: {
-  till: Till;
-  cart: Cart;
-  openSheet: OpenBillSheet;
-}): ReactNode {
+  onCleared,
+}: CartListProps & { cart: Cart }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
@@ -225,7 +154,9 @@ function CartTools({
       yes: t('counter.clear'),
       isDestructive: true,
     };
-    if (await confirm(question)) till.change(({ kind }) => emptyCart(kind));
+    if (!(await confirm(question))) return;
+    till.clear();
+    onCleared();
   }
 
   return (

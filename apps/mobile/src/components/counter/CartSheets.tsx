@@ -1,18 +1,22 @@
-import { type Cart, type CartLine, putLine, subtotalOf } from '@jorakhata/domain/counter/cart';
+import { type Cart, type CartLine, percentOff, subtotalOf } from '@jorakhata/domain/counter/cart';
 import { billDetailsFormSchema, discountFormSchema } from '@jorakhata/domain/counter/forms';
+import { amountIn } from '@jorakhata/domain/counter/search-text';
 import { roundingDiscounts } from '@jorakhata/domain/counter/settlement';
-import { scale } from '@jorakhata/domain/money/arithmetic';
-import type { Pack, Product } from '@jorakhata/domain/stock/product';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import type { BillSheet } from '@/hooks/counter/bill-sheet';
+import { useBillParty } from '@/hooks/counter/useBillParty';
+import type { ProductPicker } from '@/hooks/counter/useProductPicker';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useToday } from '@/hooks/useToday';
+import type { Till } from '@/services/counter/till';
 import { AmountField } from '../forms/AmountField';
 import { PartySheet } from '../ledger/PartySheet';
+import { StatementLinkSheet } from '../ledger/StatementLinkSheet';
 import { CodeResolver } from '../stock/barcode/CodeResolver';
 import { QuickProductSheet } from '../stock/QuickProductSheet';
 import { Button } from '../ui/Button';
@@ -27,30 +31,34 @@ import { SalePriceSheet } from './SalePriceSheet';
 
 interface CartSheetsProps {
   sheet: BillSheet;
-  cart: Cart;
-  onChange: (change: Partial<Cart>) => void;
-  onPick: (product: Product, pack?: Pack) => void;
+  till: Till;
+  picker: ProductPicker;
   /** Goes on with the save that a question held up. */
   onSave: () => void;
   onClose: () => void;
 }
 
 /** Draws whichever sheet the bill form has open. */
-export function CartSheets({
-  sheet,
-  cart,
-  onChange,
-  onPick,
-  onSave,
-  onClose,
-}: CartSheetsProps): ReactNode {
+export function CartSheets({ sheet, till, picker, onSave, onClose }: CartSheetsProps): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
+  const cart = useStore(till.cart);
+  const { goesToPartner } = useBillParty(till);
 
   function onDone(change: Partial<Cart>): void {
     onClose();
-    onChange(change);
+    till.set(change);
   }
-  const put = (line: CartLine): void => onDone(putLine(cart, line));
+
+  function saveWith(change: Partial<Cart>): void {
+    onDone(change);
+    onSave();
+  }
+
+  function put(line: CartLine): void {
+    onClose();
+    till.put(line);
+  }
 
   switch (sheet.about) {
     case 'line':
@@ -67,18 +75,18 @@ export function CartSheets({
     case 'discount':
       return <DiscountSheet cart={cart} onDone={onDone} onClose={onClose} />;
     case 'tender':
-      return <TenderSheet cart={cart} onDone={onDone} onClose={onClose} />;
-    case 'editedPayment':
-      return (
-        <EditedPaymentSheet
+      return till.hasEarlierPayment ? (
+        <TenderSheet cart={cart} doneLabel={t('kit.done')} onDone={onDone} onClose={onClose} />
+      ) : (
+        <TenderSheet
           cart={cart}
-          onDone={(paid) => {
-            onDone(paid);
-            onSave();
-          }}
+          doneLabel={t(goesToPartner ? 'ledger.entry.send' : `counter.${cart.kind}.save`)}
+          onDone={saveWith}
           onClose={onClose}
         />
       );
+    case 'editedPayment':
+      return <EditedPaymentSheet cart={cart} onDone={saveWith} onClose={onClose} />;
     case 'details':
       return <DetailsSheet cart={cart} onDone={onDone} onClose={onClose} />;
     case 'party':
@@ -87,20 +95,45 @@ export function CartSheets({
         <PartySheet
           type={cart.kind === 'sale' ? 'customer' : 'supplier'}
           title={sheet.about === 'debtor' ? t('counter.partyNeeded') : undefined}
-          onPick={({ id }) => onChange({ contactId: id })}
-          onClear={cart.contactId ? () => onChange({ contactId: undefined }) : undefined}
+          onPick={({ id }) => (sheet.about === 'debtor' ? saveWith : onDone)({ contactId: id })}
+          onClear={cart.contactId ? () => onDone({ contactId: undefined }) : undefined}
           onClose={onClose}
         />
       );
-    case 'code':
-      return <CodeResolver code={sheet.code} onPick={onPick} onClose={onClose} />;
+    case 'code': {
+      const amountPaisa = amountIn(sheet.code);
+      const asAmount = amountPaisa !== undefined && (
+        <Button
+          look="outline"
+          icon="cash-outline"
+          label={t('counter.addAmount', { amount: format.money(amountPaisa) })}
+          onPress={() => {
+            onClose();
+            picker.addAmount(amountPaisa);
+          }}
+        />
+      );
+      return (
+        <CodeResolver
+          key={sheet.code}
+          code={sheet.code}
+          otherChoice={asAmount}
+          onPick={(product, pack, reading) =>
+            picker.pickScanned({ product, pack, reading }, sheet.raw)
+          }
+          onClose={onClose}
+        />
+      );
+    }
+    case 'receiptLink':
+      return <StatementLinkSheet link={sheet.link} onClose={onClose} />;
     case 'newProduct':
       return (
         <QuickProductSheet
           name={sheet.name}
           onSaved={(product) => {
             onClose();
-            onPick(product);
+            picker.pick(product);
           }}
           onClose={onClose}
         />
@@ -112,7 +145,7 @@ const PERCENTS = [2, 5, 10];
 
 interface DiscountSheetProps {
   cart: Cart;
-  onDone: (change: Pick<Cart, 'discountPaisa'>) => void;
+  onDone: (change: Pick<Cart, 'discountPaisa' | 'discountPercent'>) => void;
   onClose: () => void;
 }
 
@@ -126,14 +159,31 @@ function DiscountSheet({ cart, onDone, onClose }: DiscountSheetProps): ReactNode
   });
   const close = useCloseGuard(formState.isDirty, onClose);
   const typedPaisa = schema.safeParse(useWatch({ control })).data?.discountPaisa;
-  const done = handleSubmit(({ discountPaisa = 0 }) => onDone({ discountPaisa }));
+  const [chosenPercent, choosePercent] = useState(cart.discountPercent);
+  // An amount typed over a percentage is a fixed discount again.
+  const discountPercent =
+    chosenPercent && percentOff(cart, chosenPercent) === typedPaisa ? chosenPercent : undefined;
+  const done = handleSubmit(({ discountPaisa = 0 }) => onDone({ discountPaisa, discountPercent }));
 
-  const suggestions = new Map<number, string>();
-  for (const paisa of roundingDiscounts(subtotalPaisa)) {
-    suggestions.set(paisa, t('counter.roundTo', { amount: format.money(subtotalPaisa - paisa) }));
-  }
-  for (const count of PERCENTS) {
-    suggestions.set(scale(subtotalPaisa, count, 100), t('counter.percent', { count }));
+  const suggestions: { label: string; paisa: number; percent?: number }[] = [
+    ...roundingDiscounts(subtotalPaisa).map((paisa) => ({
+      label: t('counter.roundTo', { amount: format.money(subtotalPaisa - paisa) }),
+      paisa,
+    })),
+    ...PERCENTS.map((percent) => ({
+      label: t('counter.percent', { count: percent }),
+      paisa: percentOff(cart, percent),
+      percent,
+    })),
+  ];
+
+  function choose(place: number): void {
+    const { paisa, percent } = suggestions[place] ?? {};
+    choosePercent(percent);
+    setValue('discountPaisa', format.moneyAsTyped(paisa), {
+      shouldValidate: true,
+      shouldDirty: true,
+    });
   }
 
   return (
@@ -147,19 +197,15 @@ function DiscountSheet({ cart, onDone, onClose }: DiscountSheetProps): ReactNode
         name="discountPaisa"
         autoFocus
         selectTextOnFocus
-
         onSubmitEditing={() => void done()}
       />
       <Chips
         label={t('counter.quick')}
-        options={[...suggestions].map(([value, label]) => ({ value, label }))}
-        value={typedPaisa}
-        onChange={(paisa) =>
-          setValue('discountPaisa', format.moneyAsTyped(paisa), {
-            shouldValidate: true,
-            shouldDirty: true,
-          })
-        }
+        options={suggestions.map(({ label }, value) => ({ value, label }))}
+        value={suggestions.findIndex(
+          ({ paisa, percent }) => paisa === typedPaisa && percent === discountPercent,
+        )}
+        onChange={choose}
       />
       <Card>
         <FigureRow

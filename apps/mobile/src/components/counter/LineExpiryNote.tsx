@@ -19,6 +19,7 @@ interface LineExpiryNoteProps {
   movedQty: Quantity;
   /** The bill's date, unless that is today. */
   day?: Day;
+  className: string;
 }
 
 /** A purchase line's date, or a warning that a sale reaches expired goods. */
@@ -28,7 +29,14 @@ export function LineExpiryNote(props: LineExpiryNoteProps): ReactNode {
   return dates !== undefined && <DatedLineNote {...props} />;
 }
 
-function DatedLineNote({ kind, line, level, movedQty, day }: LineExpiryNoteProps): ReactNode {
+function DatedLineNote({
+  kind,
+  line,
+  level,
+  movedQty,
+  day,
+  className,
+}: LineExpiryNoteProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -39,7 +47,7 @@ function DatedLineNote({ kind, line, level, movedQty, day }: LineExpiryNoteProps
   if (expiresOn) {
     const isExpired = expiresOn < billDay;
     return (
-      <Text size="small" ink={isExpired ? 'away' : 'quiet'}>
+      <Text size="small" ink={isExpired ? 'away' : 'quiet'} className={className}>
         {t(isExpired ? 'stock.expiry.expiredOn' : 'stock.expiry.until', {
           day: format.date(expiresOn, 'd MMM y'),
         })}
@@ -49,7 +57,7 @@ function DatedLineNote({ kind, line, level, movedQty, day }: LineExpiryNoteProps
   const expiredQty = expiredQtySold(level, movedQty, billDay);
   return (
     expiredQty > 0 && (
-      <Text size="small" ink="away">
+      <Text size="small" ink="away" className={className}>
         {t('stock.expiry.selling', { qty: format.quantity(expiredQty, unit) })}
       </Text>
     )

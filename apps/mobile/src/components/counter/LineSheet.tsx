@@ -1,6 +1,7 @@
 import type { Cart, CartLine } from '@jorakhata/domain/counter/cart';
 import { measuresOf } from '@jorakhata/domain/counter/line';
 import { quickQuantities } from '@jorakhata/domain/counter/line-figures';
+import { toLatinDigits } from '@jorakhata/domain/text/language';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +12,7 @@ import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { UnitSuffix } from '../forms/UnitSuffix';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
+import { Field } from '../ui/Field';
 import { FormField } from '../ui/FormField';
 import { Sheet } from '../ui/Sheet';
 
@@ -82,6 +84,19 @@ export function LineSheet({ kind, line, onDone, onClose }: LineSheetProps): Reac
               />
             </View>
           </View>
+          {kind === 'sale' && unit === 'kg' && (
+            <Field
+              kind="digits"
+              selectTextOnFocus
+              label={t('counter.inGrams')}
+              // A quantity is in thousandths, which of a kg are grams.
+              value={format.digits(figures.qty ?? '')}
+              onChangeText={(grams) =>
+                enter('qty', format.quantity(parseInt(toLatinDigits(grams), 10) || 0))
+              }
+              onSubmitEditing={() => void form.submit()}
+            />
+          )}
           <Chips
             scrolls
             label={t('counter.quick')}

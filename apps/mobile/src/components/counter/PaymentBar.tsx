@@ -1,13 +1,15 @@
-import type { Cart } from '@jorakhata/domain/counter/cart';
 import { settlementOf, tenderedByMode, withMode } from '@jorakhata/domain/counter/settlement';
 import { PAYMENT_MODES, type PaymentMode } from '@jorakhata/domain/documents/payment';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import type { OpenBillSheet } from '@/hooks/counter/bill-sheet';
+import { useBillParty } from '@/hooks/counter/useBillParty';
 import { useFormat } from '@/hooks/useFormat';
 import type { Till } from '@/services/counter/till';
 import { TotalLine } from '../forms/TotalLine';
+import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
 import { Text } from '../ui/Text';
 import { TextButton } from './TextButton';
@@ -15,16 +17,16 @@ import { paymentRemainderOf } from './wording';
 
 interface PaymentBarProps {
   till: Till;
-  cart: Cart;
   openSheet: OpenBillSheet;
-  /** The Save button. On a narrow phone the paid amount moves down beside it. */
-  children: ReactNode;
+  onSave: () => void;
 }
 
-/** The total and how it is paid. By default a bill is paid in full in cash. */
-export function PaymentBar({ till, cart, openSheet, children }: PaymentBarProps): ReactNode {
+/** The total of an edited or copied bill, and its payment, which stays unless it is changed here. */
+export function PaymentBar({ till, openSheet, onSave }: PaymentBarProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const cart = useStore(till.cart);
+  const { goesToPartner } = useBillParty(till);
   const settlement = settlementOf(cart);
   const remainder = paymentRemainderOf(t, cart.kind, settlement);
   const { cash, mobile } = tenderedByMode(settlement);
@@ -33,11 +35,11 @@ export function PaymentBar({ till, cart, openSheet, children }: PaymentBarProps)
 
   function payBy(mode: PaymentMode): void {
     till.change((current) => withMode(current, mode));
-    if (mode === 'credit' && cart.contactId === undefined) openSheet({ about: 'debtor' });
+    if (mode === 'credit' && cart.contactId === undefined) openSheet({ about: 'party' });
   }
 
   return (
-    <View className="-mt-1.5">
+    <View>
       <TotalLine
         label={t('counter.totalOf', { count: cart.items.length })}
         value={format.money(settlement.totalPaisa)}
@@ -65,7 +67,12 @@ export function PaymentBar({ till, cart, openSheet, children }: PaymentBarProps)
           label={t('counter.paidOf', { amount: format.money(cash + mobile) })}
           onPress={() => openSheet({ about: 'tender' })}
         />
-        <View className="grow basis-36">{children}</View>
+        <Button
+          className="grow basis-36"
+          label={t(goesToPartner ? 'ledger.entry.send' : `counter.${cart.kind}.save`)}
+          disabled={cart.items.length === 0}
+          onPress={onSave}
+        />
       </View>
     </View>
   );

@@ -8,7 +8,7 @@ import {
   withFixedPayment,
   withTender,
 } from '@jorakhata/domain/counter/settlement';
-import type { MoneyMode, Paisa } from '@jorakhata/domain/money/amount';
+import { MONEY_MODES, type MoneyMode, type Paisa } from '@jorakhata/domain/money/amount';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -39,21 +39,31 @@ interface PaymentSheetProps {
 }
 
 /** What is handed over now, and what that leaves: change, a due, or a payment of old dues. */
-export function TenderSheet({ cart, onDone, onClose }: PaymentSheetProps): ReactNode {
+export function TenderSheet({
+  cart,
+  doneLabel,
+  onDone,
+  onClose,
+}: PaymentSheetProps & { doneLabel: string }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const balancePaisa = useBooks((state) => balanceOf(state, cart.contactId ?? ''));
   const settlement = settlementOf(cart);
   const { totalPaisa } = settlement;
   const tendered = tenderedByMode(settlement);
-  const way = tendered.mobile > 0 && tendered.cash === 0 ? 'mobile' : 'cash';
+  const [way, setWay] = useState<MoneyMode>(
+    tendered.mobile > 0 && tendered.cash === 0 ? 'mobile' : 'cash',
+  );
   const otherWay = way === 'cash' ? 'mobile' : 'cash';
   const [isSplit, setSplit] = useState(tendered[otherWay] > 0);
-  const { control, setValue, handleSubmit, formState } = useSchemaForm(tenderFormSchema, {
-    [way]: format.moneyAsTyped(tendered[way]),
-    [otherWay]: format.moneyAsTyped(tendered[otherWay] || undefined),
-    surplusUse: settlement.paidPaisa > totalPaisa ? 'dues' : cart.surplusUse,
-  });
+  const { control, getValues, setValue, handleSubmit, formState } = useSchemaForm(
+    tenderFormSchema,
+    {
+      [way]: format.moneyAsTyped(tendered[way]),
+      [otherWay]: format.moneyAsTyped(tendered[otherWay] || undefined),
+      surplusUse: settlement.paidPaisa > totalPaisa ? 'dues' : cart.surplusUse,
+    },
+  );
   const close = useCloseGuard(formState.isDirty, onClose);
   const typed = tenderFormSchema.safeParse(useWatch({ control })).data;
   const outcome = typed && settlementOf(withTender({ ...cart, fixedPayment: undefined }, typed));
@@ -67,13 +77,29 @@ export function TenderSheet({ cart, onDone, onClose }: PaymentSheetProps): React
     setValue(name, format.moneyAsTyped(paisa), { shouldValidate: true, shouldDirty: true });
   }
 
+  function payBy(mode: MoneyMode): void {
+    const text = getValues(way);
+    setValue(way, '');
+    setValue(mode, text);
+    setWay(mode);
+  }
+
   return (
     <Sheet
       title={t('counter.payment')}
       onClose={close}
-      footer={<Button label={t('kit.done')} onPress={done} />}
+      footer={<Button label={doneLabel} onPress={done} />}
     >
+      {!isSplit && (
+        <Chips
+          label={t('counter.mode')}
+          options={MONEY_MODES.map((value) => ({ value, label: t(`ledger.mode.${value}`) }))}
+          value={way}
+          onChange={payBy}
+        />
+      )}
       <AmountField
+        key={way}
         control={control}
         name={way}
         autoFocus

@@ -7,6 +7,8 @@ import { Text } from '../ui/Text';
 export interface MastheadProps {
   title: string;
   subtitle?: string;
+  /** A field in the title's place. The title is then for screen readers alone. */
+  titleField?: ReactNode;
   leading: ReactNode;
   /** Header buttons at the end of the title's line. */
   actions?: ReactNode;
@@ -20,6 +22,7 @@ const LONGEST_LARGE_TITLE = 24;
 export function Masthead({
   title,
   subtitle,
+  titleField,
   leading,
   actions,
   children,
@@ -40,9 +43,11 @@ export function Masthead({
             bold
             ink="bright"
             numberOfLines={2}
+            className={titleField ? 'absolute left-4 top-4 h-px w-px overflow-hidden' : ''}
           >
             {title}
           </Text>
+          {titleField}
           {subtitle !== undefined && (
             <Text size="small" ink="bright" numberOfLines={2}>
               {subtitle}

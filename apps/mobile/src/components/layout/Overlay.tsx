@@ -1,4 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { type ReactNode, use, useId, useLayoutEffect } from 'react';
 import { Keyboard, View } from 'react-native';
 import { create } from 'zustand';
@@ -25,6 +25,12 @@ export function Overlay({ children }: { children: ReactNode }): ReactNode {
   }, [id]);
 
   return null;
+}
+
+/** Whether the calling screen is on top, with no sheet or question over it. */
+export function useIsInFront(): boolean {
+  const isCovered = useLayers((layers) => Object.keys(layers).length > 0);
+  return useIsFocused() && !isCovered;
 }
 
 /** Where overlays appear, the newest on top. A screen reader reaches only what is on top. */

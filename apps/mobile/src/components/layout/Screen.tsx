@@ -11,20 +11,26 @@ import { Masthead, type MastheadProps } from './Masthead';
 import { Page, type PageProps } from './Page';
 
 interface ScreenProps
-  extends Omit<PageProps, 'masthead'>, Pick<MastheadProps, 'title' | 'subtitle' | 'actions'> {
+  extends
+    Omit<PageProps, 'masthead'>,
+    Pick<MastheadProps, 'title' | 'subtitle' | 'titleField' | 'actions'> {
   /** A tab shows its icon where other screens have Back, and Settings unless it has other actions. */
   tabIcon?: IconName;
   /** Figures or a search field in the masthead. */
   header?: ReactNode;
+  /** Puts the offline banner under the content, which then stays put as the signal comes and goes. */
+  staysStill?: boolean;
 }
 
 /** A screen of the signed-in app. */
 export function Screen({
   title,
   subtitle,
+  titleField,
   actions,
   tabIcon,
   header,
+  staysStill,
   children,
   ...page
 }: ScreenProps): ReactNode {
@@ -43,27 +49,40 @@ export function Screen({
       onPress={() => navigation.goBack()}
     />
   );
-  const settings = tabIcon && (
+  const settings = tabIcon && <SettingsButton />;
+
+  return (
+    <Page
+      {...page}
+      masthead={
+        <Masthead
+          title={title}
+          subtitle={subtitle}
+          titleField={titleField}
+          leading={leading}
+          actions={actions ?? settings}
+        >
+          {header}
+        </Masthead>
+      }
+    >
+      {!staysStill && <OfflineBanner />}
+      {children}
+      {staysStill && <OfflineBanner />}
+    </Page>
+  );
+}
+
+export function SettingsButton(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
     <IconButton
       look="header"
       icon="settings-outline"
       label={t('kit.settings')}
       onPress={() => navigation.navigate('Settings')}
     />
-  );
-
-  return (
-    <Page
-      {...page}
-      masthead={
-        <Masthead title={title} subtitle={subtitle} leading={leading} actions={actions ?? settings}>
-          {header}
-        </Masthead>
-      }
-    >
-      <OfflineBanner />
-      {children}
-    </Page>
   );
 }
 

@@ -1,9 +1,11 @@
+import type { KeyedEntry } from '@jorakhata/domain/stock/barcode/keyed-scans';
 import { nameOrBarcode } from '@jorakhata/domain/stock/forms';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyedScans } from '@/hooks/stock/useKeyedScans';
 import { useBooks } from '@/hooks/useBooks';
-import { productsWithCode } from '@/services/stock/barcode/product-codes';
+import { scannedGoods } from '@/services/stock/barcode/product-codes';
 import { searchAllProducts } from '@/services/stock/product-search';
 import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
@@ -33,25 +35,27 @@ export function ProductSearchField({
   const [unclearCode, setUnclearCode] = useState<string>();
 
   function lookUp(code: string): void {
-    const [match, ...others] = productsWithCode(products, code);
+    const [match, ...others] = scannedGoods(products, code);
     onChange('');
     if (match && others.every(({ product }) => product === match.product)) onScanned(match.product);
     else setUnclearCode(code);
   }
 
-  function submit(text: string): void {
+  function submit({ text, codes }: KeyedEntry): void {
     const { barcode } = nameOrBarcode(text);
-    if (productsWithCode(products, text).length > 0) lookUp(text);
+    const code = codes.at(-1);
+    if (code !== undefined) lookUp(code);
     else if (barcode && searchAllProducts(products, text).length === 0) lookUp(barcode);
   }
+
+  const keys = useKeyedScans(onChange, submit);
 
   return (
     <>
       <SearchField
         label={t('stock.search')}
         value={query}
-        onChangeText={onChange}
-        onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
+        {...keys}
         trailing={
           <>
             <IconButton

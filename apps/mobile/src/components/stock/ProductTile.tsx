@@ -2,6 +2,7 @@ import type { Product } from '@jorakhata/domain/stock/product';
 import { matchKey } from '@jorakhata/domain/text/search';
 import type { ReactNode } from 'react';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import type { Tone } from '@/theme/colours';
 import { Thumbnail } from '../forms/Thumbnail';
 import { type IconName, IconTile } from '../ui/Icon';
 
@@ -37,7 +38,19 @@ function wordsOf(text: string): string[] {
 }
 
 /** In both languages the last noun says what a thing is: "rice bran oil" is oil. */
-function productIcon({ name, category = '' }: Pick<Product, 'name' | 'category'>): IconName {
+export function productIcon({ name, category = '' }: Pick<Product, 'name' | 'category'>): IconName {
   const icons = wordsOf(`${category} ${name}`).map((word) => ICONS.get(word));
   return icons.findLast(Boolean) ?? 'cube-outline';
 }
+
+/** Colours that tell kinds of goods apart in a grid. */
+export const ICON_TONES: Partial<Record<IconName, Tone>> = {
+  'leaf-outline': 'toward',
+  'nutrition-outline': 'toward',
+  'cafe-outline': 'toward',
+  'water-outline': 'waiting',
+  'egg-outline': 'waiting',
+  'flame-outline': 'waiting',
+  'fast-food-outline': 'away',
+  'medkit-outline': 'away',
+};

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Text } from './Text';
@@ -11,6 +11,8 @@ export interface ChipsProps<Value> {
   onChange: (value: Value) => void;
   /** One line that scrolls to the screen's edges, for filters. Otherwise the chips wrap. */
   scrolls?: boolean;
+  /** A line that scrolls goes back to its start when this changes. */
+  rewindsOn?: string;
 }
 
 /** A choice of one. */
@@ -20,7 +22,13 @@ export function Chips<Value extends string | number>({
   value,
   onChange,
   scrolls,
+  rewindsOn,
 }: ChipsProps<Value>): ReactNode {
+  const line = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (rewindsOn !== undefined) line.current?.scrollTo({ x: 0, animated: false });
+  }, [rewindsOn]);
+
   const group = (
     <View
       role="radiogroup"
@@ -52,6 +60,7 @@ export function Chips<Value extends string | number>({
   if (!scrolls) return group;
   return (
     <ScrollView
+      ref={line}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,111 +1,83 @@
 import { amountLine, type Line, productLine } from '@jorakhata/domain/counter/line';
 import { amountIn, looksLikeCode } from '@jorakhata/domain/counter/search-text';
+import { weighedLine } from '@jorakhata/domain/counter/weighed-line';
 import type { Paisa } from '@jorakhata/domain/money/amount';
+import { expiryInCode } from '@jorakhata/domain/stock/barcode/expiry-in-code';
+import type { KeyedEntry } from '@jorakhata/domain/stock/barcode/keyed-scans';
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
-import { useEffect, useMemo, useState } from 'react';
+import { matchKey } from '@jorakhata/domain/text/search';
 import { useTranslation } from 'react-i18next';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 import { levelOf } from '@/database/selectors';
 import { useShop } from '@/providers/contexts';
 import type { Till } from '@/services/counter/till';
-import { explainError } from '@/services/errors';
-import { productsWithCode } from '@/services/stock/barcode/product-codes';
-import { onlyProductFor, searchProducts } from '@/services/stock/product-search';
-import { toast } from '../toast';
-import { useBooks } from '../useBooks';
-import { useFormat } from '../useFormat';
+import { type ScannedGoods, scannedGoods } from '@/services/stock/barcode/product-codes';
+import { onlyProductFor, productsCalled } from '@/services/stock/product-search';
 import type { OpenBillSheet } from './bill-sheet';
 
-export interface ProductPicker extends ReturnType<typeof useSearchText> {
-  /** What the last pick did, and to which line. */
-  status?: string;
-  lastKey?: number;
+export interface ProductPicker {
   pick: (product: Product, pack?: Pack) => void;
+  /** `raw` is all that the barcode holds. A date in it goes on a purchase's line. */
+  pickScanned: (goods: ScannedGoods, raw: string) => void;
   addAmount: (amountPaisa: Paisa) => void;
+  scan: (code: string, raw?: string) => void;
   /** Enter in the search field, from a person or from a hardware scanner. */
-  submit: (text: string) => void;
+  enter: (entry: KeyedEntry) => void;
 }
 
 /** Adds goods to the bill, whether tapped, searched for, scanned or typed as an amount. */
-export function useProductPicker(till: Till, openSheet: OpenBillSheet): ProductPicker {
+export function useProductPicker(
+  till: Till,
+  openSheet: OpenBillSheet,
+  endTyping: () => void,
+): ProductPicker {
   const { t } = useTranslation();
   const { books } = useShop();
-  const format = useFormat();
-  const { text, query } = useSearchText();
-  const [last, setLast] = useState<Pick<ProductPicker, 'status' | 'lastKey'>>();
-
-  function addAndReport(added: Line): void {
-    const line = till.add(added);
-    const wording = { name: line.name, qty: format.quantity(line.qty, line.unit) };
-    const status = t(line.qty > added.qty ? 'counter.addedAgain' : 'counter.added', wording);
-    setLast({ status, lastKey: line.key });
-    if (line.needsPrice) openSheet({ about: 'line', line });
-  }
 
   function add(added: Line): void {
-    text.setState('');
-    try {
-      addAndReport(added);
-    } catch (error) {
-      toast.problem(explainError(t, error));
-    }
+    endTyping();
+    till.whenReady(() => {
+      const line = till.add(added);
+      if (line.needsPrice) openSheet({ about: 'line', line });
+    });
   }
 
-  function pick(product: Product, pack?: Pack): void {
+  function lineOf(product: Product, pack?: Pack): Line {
     const level = levelOf(books.state.getState(), product.id);
-    add(productLine(till.cart.getState().kind, { product, level }, pack));
+    return productLine(till.kind, { product, level }, pack);
   }
 
+  function pickScanned({ product, pack, reading }: ScannedGoods, raw: string): void {
+    const expiresOn = till.kind === 'purchase' ? expiryInCode(raw) : undefined;
+    const line = { ...lineOf(product, pack), ...(expiresOn && { expiresOn }) };
+    add(reading ? weighedLine(line, reading) : line);
+  }
+
+  const pick = (product: Product, pack?: Pack): void => add(lineOf(product, pack));
   const addAmount = (paisa: Paisa): void => add(amountLine(t('counter.otherGoods'), paisa));
 
-  function submit(entered: string): void {
-    const typed = entered.trim();
-    if (typed === '') return;
-    const products = books.state.getState().product;
-    const [coded, duplicate] = productsWithCode(products, typed);
-    if (coded && !duplicate) return pick(coded.product, coded.pack);
-    if (duplicate || looksLikeCode(typed)) {
-      text.setState('');
-      return openSheet({ about: 'code', code: typed });
-    }
-    const amountPaisa = amountIn(typed);
-    if (amountPaisa !== undefined) return addAmount(amountPaisa);
-    const named = onlyProductFor(products, typed);
-    if (named) pick(named);
+  function scan(code: string, raw = code): void {
+    const [goods, another] = scannedGoods(books.state.getState().product, code);
+    if (goods && !another) return pickScanned(goods, raw);
+    endTyping();
+    openSheet({ about: 'code', code, raw });
   }
 
-  return { ...last, text, query, pick, addAmount, submit };
-}
+  /** Text that could mean several things stays in the field, with the choices listed under it. */
+  function enter({ text, codes }: KeyedEntry): void {
+    if (codes.length > 0) return codes.forEach((code) => scan(code));
+    if (text === '') return endTyping();
+    const products = books.state.getState().product;
+    const amountPaisa = amountIn(text);
+    if (amountPaisa === undefined && !looksLikeCode(text)) {
+      const named = onlyProductFor(products, text);
+      return named && pick(named);
+    }
+    const [called, another] = productsCalled(products, text);
+    if (called && !another && matchKey(called.name) === matchKey(text)) return pick(called);
+    if (called) return;
+    if (amountPaisa === undefined || looksLikeCode(text)) scan(text);
+    else addAmount(amountPaisa);
+  }
 
-/** Longer than a hardware scanner takes between keys, and too short for a person to notice. */
-const PAUSE_MS = 100;
-
-/** `text` is a store, so that typing redraws only the field. `query` follows it after a pause. */
-function useSearchText(): { text: StoreApi<string>; query: string } {
-  const [text] = useState(() => createStore(() => ''));
-  const [query, setQuery] = useState('');
-
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    return text.subscribe((typed) => {
-      clearTimeout(timer);
-      if (typed === '') setQuery('');
-      else timer = setTimeout(() => setQuery(typed.trim()), PAUSE_MS);
-    });
-  }, [text]);
-
-  return { text, query };
-}
-
-/** Past this many, typing another letter is quicker than scrolling. */
-const MAX_SUGGESTIONS = 100;
-
-/** The products to pick from, most sold first. */
-export function useProductSuggestions(query: string): Product[] {
-  const products = useBooks((state) => state.product);
-  const stock = useBooks((state) => state.stock);
-  return useMemo(() => {
-    const mostSold = ({ id }: Product): number => -(stock.get(id)?.saleCount ?? 0);
-    return searchProducts(products, query, mostSold).slice(0, MAX_SUGGESTIONS);
-  }, [products, stock, query]);
+  return { pick, pickScanned, addAmount, scan, enter };
 }

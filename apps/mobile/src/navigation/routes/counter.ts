@@ -20,12 +20,12 @@ const dropped = (): undefined => undefined;
 export const counterRoutes = {
   BillForm: route(() => BillFormScreen, {
     path: 'bill/:kind',
-    parse: { kind, scan, wanted: dropped },
+    parse: { kind, scan, wanted: dropped, scanned: dropped },
   }),
   Bills: route(() => BillsScreen, { path: 'bills/:kind', parse: { kind } }),
   Receipt: route(() => ReceiptScreen, {
     path: 'receipt/:documentId',
-    parse: { settled: dropped, scan },
+    parse: { settled: dropped },
   }),
   ReturnForm: route(() => ReturnFormScreen, 'return/:billId'),
   Expenses: route(() => ExpensesScreen, 'expenses'),

@@ -1,201 +1,234 @@
-import { firstMissingDetail } from '@jorakhata/domain/counter/checkout';
-import { settlementOf } from '@jorakhata/domain/counter/settlement';
 import { isAgreed } from '@jorakhata/domain/documents/document';
-import { StackActions, type StaticScreenProps } from '@react-navigation/native';
-import { notificationAsync } from 'expo-haptics';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { KeyedEntry } from '@jorakhata/domain/stock/barcode/keyed-scans';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactNode, useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 import { CartList } from '@/components/counter/CartList';
 import { CartSheets } from '@/components/counter/CartSheets';
-import { CounterSearch, SearchResults } from '@/components/counter/CounterSearch';
+import { CartSummary } from '@/components/counter/CartSummary';
+import { CounterSearch } from '@/components/counter/CounterSearch';
+import { GoodsBrowser, type GoodsFilter } from '@/components/counter/GoodsBrowser';
+import { HeldCarts } from '@/components/counter/HeldCarts';
+import { PartyButton } from '@/components/counter/PartyButton';
+import { PayButtons } from '@/components/counter/PayButtons';
 import { PaymentBar } from '@/components/counter/PaymentBar';
+import { SearchResults } from '@/components/counter/SearchResults';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
-import { ProductScanner } from '@/components/stock/barcode/ProductScanner';
-import { Button } from '@/components/ui/Button';
+import { Scanner } from '@/components/stock/barcode/Scanner';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
-import type { BillSheet, OpenBillSheet } from '@/hooks/counter/bill-sheet';
+import type { BillSheet } from '@/hooks/counter/bill-sheet';
+import { useCheckOut } from '@/hooks/counter/useCheckOut';
 import { useProductPicker } from '@/hooks/counter/useProductPicker';
-import { useContactName } from '@/hooks/ledger/useContactName';
+import { useSearchText } from '@/hooks/counter/useSearchText';
 import { toast } from '@/hooks/toast';
-import { useSaveCorrection } from '@/hooks/trade/useCorrections';
-import { useSavePartyDocument } from '@/hooks/trade/useSavePartyDocument';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useBooks } from '@/hooks/useBooks';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useFormat } from '@/hooks/useFormat';
 import { i18n } from '@/language/i18n';
 import { useShop } from '@/providers/contexts';
-import { openTill, type Till, type TillParams } from '@/services/counter/till';
+import { openTill, type TillParams } from '@/services/counter/open-till';
+import type { Till } from '@/services/counter/till';
 import { explainError } from '@/services/errors';
-import { linkForSave } from '@/services/trade/proposal-call';
 
-/** `scan` opens the form with the camera on. */
-export function BillFormScreen({
-  route: { params },
-}: StaticScreenProps<TillParams & { scan?: boolean }>): ReactNode {
+type Params = TillParams & {
+  /** Opens the form with the camera on. */
+  scan?: boolean;
+  /** What a hardware scanner read while the last receipt was open. */
+  scanned?: KeyedEntry;
+};
+
+export function BillFormScreen({ route: { params } }: StaticScreenProps<Params>): ReactNode {
   const { t } = useTranslation();
   const till = useTill(params);
-  if (till) return <BillForm till={till} scan={params.scan} />;
+  if (till) return <BillForm till={till} params={params} />;
   const title = t(`counter.${params.kind}.${params.documentId ? 'edit' : 'new'}`);
   return <MissingRecord title={title} isLoading={till === undefined} />;
 }
 
 /** Undefined while it opens, and null when the bill to start from is not in the books. */
-function useTill(opening: TillParams): Till | null | undefined {
+function useTill({
+  kind,
+  contactId,
+  documentId,
+  copyOfId,
+  wanted,
+}: TillParams): Till | null | undefined {
   const shop = useShop();
   const [outcome, setOutcome] = useState<{ till?: Till | null; error?: Error }>({});
 
   useEffect(() => {
+    const opening = { kind, contactId, documentId, copyOfId, wanted };
     openTill(shop, opening, (error) => toast.problem(explainError(i18n.t, error))).then(
       (till) => setOutcome({ till }),
       (error: Error) => setOutcome({ error }),
     );
-  }, [shop, opening]);
+  }, [shop, kind, contactId, documentId, copyOfId, wanted]);
 
   if (outcome.error) throw outcome.error;
   return outcome.till;
 }
 
-/** The one form for a sale or a purchase. */
-function BillForm({ till, scan = false }: { till: Till; scan?: boolean }): ReactNode {
+/**
+ * The one form for a sale or a purchase. It does not read the cart: each of its parts watches only
+ * what it shows, so a tap redraws one tile, the last line and the total.
+ */
+function BillForm({ till, params }: { till: Till; params: Params }): ReactNode {
   const { t } = useTranslation();
-  const cart = useStore(till.cart);
-  const [sheet, openSheet] = useState<BillSheet>();
-  const [isScanning, setScanning] = useState(scan);
-  const [isTyping, setTyping] = useState(false);
-  const picker = useProductPicker(till, openSheet);
-  const checkOut = useCheckOut(till, openSheet, isScanning);
-  const [attempt] = useAttempt();
-  useEffect(() => till.watchProducts(), [till]);
+  const { kind, hasEarlierPayment } = till;
+  const { edited, isCounter } = till.source;
+  const [sheet, setSheet] = useState<BillSheet>();
+  const [filter, setFilter] = useState<GoodsFilter>('all');
+  const [isScanning, setScanning] = useState(params.scan ?? false);
+  const [isListing, setListing] = useState(hasEarlierPayment || params.wanted !== undefined);
+  const [isTypingQty, setTypingQty] = useState(false);
+  const { text, query } = useSearchText();
 
-  const { kind, contactId } = cart;
-  const { edited } = till.source;
-  const name = useContactName(contactId);
-  const isSent = edited?.linkState !== undefined;
-  const isCorrection = edited !== undefined && isAgreed(edited);
-  const goesToPartner = useBooks((state) => linkForSave(state, contactId, edited) !== undefined);
-  const save = (
-    <Button
-      label={t(goesToPartner ? 'ledger.entry.send' : `counter.${kind}.save`)}
-      onPress={checkOut}
+  const openSheet = useCallback((opened: BillSheet) => {
+    setTypingQty(false);
+    setSheet(opened);
+  }, []);
+  const endTyping = useCallback(() => {
+    text.setState('');
+    setTypingQty(false);
+  }, [text]);
+  function showLines(isWanted: boolean): void {
+    endTyping();
+    setListing(isWanted);
+  }
+  const showGrid = (): void => showLines(false);
+
+  const picker = useProductPicker(till, openSheet, endTyping);
+  const checkOut = useCheckOut(till, openSheet, () => setListing(false));
+  const [attempt] = useAttempt();
+  function save(): void {
+    endTyping();
+    attempt(checkOut);
+  }
+  function hold(resumedKey?: string): void {
+    showGrid();
+    attempt(() => till.hold(resumedKey));
+  }
+
+  useEffect(() => till.watchProducts(), [till]);
+  const enter = useEffectEvent(picker.enter);
+  useEffect(() => {
+    if (params.scanned) enter(params.scanned);
+  }, [params.scanned]);
+
+  const search = (
+    <CounterSearch
+      till={till}
+      text={text}
+      onEnter={picker.enter}
+      focusCue={isScanning || isTypingQty ? undefined : `${filter} ${isListing}`}
+      trailing={
+        <IconButton
+          icon={isScanning ? 'videocam-off-outline' : 'barcode-outline'}
+          label={t(isScanning ? 'counter.stopScan' : 'counter.scan')}
+          onPress={() => {
+            Keyboard.dismiss();
+            setScanning(!isScanning);
+          }}
+        />
+      }
     />
   );
+  const Payment = hasEarlierPayment ? PaymentBar : PayButtons;
 
   return (
     <Screen
+      staysStill
       title={t(
-        isCorrection
+        edited && isAgreed(edited)
           ? 'trade.matching.correct.formTitle'
           : `counter.${kind}.${edited ? 'edit' : 'new'}`,
       )}
-      subtitle={name ?? t(`counter.${kind}.noParty`)}
-      actions={
-        !isSent && (
-          <IconButton
-            look="header"
-            icon={contactId ? 'person' : 'person-add-outline'}
-            label={t(`counter.${kind}.party`)}
-            onPress={() => openSheet({ about: 'party' })}
-          />
-        )
-      }
+      titleField={isCounter && search}
+      header={!isCounter && search}
+      actions={isCounter && <HoldButton till={till} onPress={() => hold()} />}
       footer={
-        cart.items.length > 0 &&
-        (isTyping ? (
-          save
-        ) : (
-          <PaymentBar till={till} cart={cart} openSheet={openSheet}>
-            {save}
-          </PaymentBar>
-        ))
+        <View className="-mt-2.5">
+          <HeldCarts till={till} onResume={hold} />
+          <CartSummary
+            till={till}
+            openSheet={openSheet}
+            isListing={isListing}
+            onListing={showLines}
+            isTypingQty={isTypingQty}
+            onTypingQty={setTypingQty}
+            onScan={picker.scan}
+          />
+          <Payment till={till} openSheet={openSheet} onSave={save} />
+        </View>
       }
     >
-      <View className="gap-3 px-4 pb-1 pt-3">
-        {isScanning && !isTyping && (
-          <ProductScanner
-            onPick={picker.pick}
-            status={picker.status}
-            isPaused={sheet !== undefined}
-          />
-        )}
-        <CounterSearch
-          picker={picker}
-          focusCue={sheet || isScanning ? undefined : cart}
-          isTyping={isTyping}
-          onTyping={setTyping}
-          trailing={
-            <IconButton
-              icon={isScanning ? 'videocam-off-outline' : 'barcode-outline'}
-              label={t(isScanning ? 'counter.stopScan' : 'counter.scan')}
-              onPress={() => setScanning(!isScanning)}
-            />
-          }
-        />
-      </View>
-      {picker.query === '' ? (
-        <CartList
-          till={till}
-          cart={cart}
-          notice={
-            goesToPartner && (
-              <Notice
-                tone="primary"
-                icon="link-outline"
-                text={t(isCorrection ? 'trade.matching.correct.linked' : 'counter.linked', {
-                  name,
-                })}
-              />
-            )
-          }
-          picker={picker}
-          openSheet={openSheet}
-        />
-      ) : (
-        <SearchResults kind={kind} picker={picker} openSheet={openSheet} />
+      {isScanning && query === '' && (
+        <BillScanner till={till} onCode={picker.scan} isPaused={sheet !== undefined} />
       )}
+      <GoodsBrowser
+        till={till}
+        filter={filter}
+        onFilter={(chosen) => {
+          setFilter(chosen);
+          showGrid();
+        }}
+        onPick={picker.pick}
+        leading={<PartyButton till={till} onPress={() => openSheet({ about: 'party' })} />}
+        cover={
+          query === '' ? (
+            isListing && <CartList till={till} openSheet={openSheet} onCleared={showGrid} />
+          ) : (
+            <SearchResults kind={kind} query={query} picker={picker} openSheet={openSheet} />
+          )
+        }
+      />
       {sheet && (
         <CartSheets
           sheet={sheet}
-          cart={cart}
-          onChange={(change) => till.set(change)}
-          onPick={picker.pick}
-          onSave={() => attempt(checkOut)}
+          till={till}
+          picker={picker}
+          onSave={save}
           // A sheet can open the next one before it closes itself, so close only this one.
-          onClose={() => openSheet((open) => (open === sheet ? undefined : open))}
+          onClose={() => setSheet((open) => (open === sheet ? undefined : open))}
         />
       )}
     </Screen>
   );
 }
 
-/** Saves the bill and shows its receipt, or opens the sheet for a missing detail. */
-function useCheckOut(till: Till, openSheet: OpenBillSheet, scan: boolean): () => Promise<void> {
-  const savePartyDocument = useSavePartyDocument();
-  const saveCorrection = useSaveCorrection();
-  const { edited } = till.source;
-  // A new bill's cart is stored on the phone, so only leaving an edit can lose work.
-  const leave = useLeaveGuard(
-    useStore(till.cart, (cart) => edited !== undefined && cart !== till.cart.getInitialState()),
+function HoldButton({ till, onPress }: { till: Till; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const isEmpty = useStore(till.cart, ({ items }) => items.length === 0);
+  return (
+    <IconButton
+      look="header"
+      icon="pause"
+      label={t('counter.hold')}
+      disabled={isEmpty}
+      onPress={onPress}
+    />
   );
+}
 
-  return async () => {
-    const missing = firstMissingDetail(till.cart.getState());
-    if (missing) return openSheet(missing);
-    const documentId = await till.checkOut(
-      edited && isAgreed(edited) ? saveCorrection : savePartyDocument,
-    );
-    if (documentId === undefined) return;
+interface BillScannerProps {
+  till: Till;
+  onCode: (code: string, raw: string) => void;
+  isPaused: boolean;
+}
 
-    void notificationAsync();
-    if (edited) return leave();
-    const cart = till.cart.getState();
-    leave(
-      documentId === cart.identity?.id
-        ? StackActions.replace('Receipt', { documentId, settled: settlementOf(cart), scan })
-        : StackActions.replace('Proposal', { proposalId: documentId }),
-    );
-  };
+function BillScanner({ till, onCode, isPaused }: BillScannerProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const status = useStore(till.latest, ({ line, added }) => {
+    if (!line || !added || line.qty === 0) return undefined;
+    const wording = { name: line.name, qty: format.quantity(line.qty, line.unit) };
+    return t(line.qty === added.qty ? 'counter.added' : 'counter.addedAgain', wording);
+  });
+  return (
+    <View className="px-4 pt-3">
+      <Scanner onCode={onCode} status={status} isPaused={isPaused} />
+    </View>
+  );
 }

@@ -11,6 +11,7 @@ import {
 } from '@jorakhata/domain/documents/document';
 import type { GoodsReturn, ReturnItem } from '@jorakhata/domain/documents/goods-return';
 import type { StatementLink } from '@jorakhata/domain/ledger/statement-link';
+import type { KeyedEntry } from '@jorakhata/domain/stock/barcode/keyed-scans';
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,6 +31,7 @@ import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
 import { StatementLinkSheet } from '@/components/ledger/StatementLinkSheet';
 import { balanceLabel } from '@/components/ledger/wording';
+import { ScanCatcher } from '@/components/stock/barcode/ScanCatcher';
 import { AgreementHistory } from '@/components/trade/AgreementHistory';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Avatar } from '@/components/ui/Avatar';
@@ -54,12 +56,10 @@ type Params = {
   documentId: string;
   /** Passed straight after saving, to show the change given, which the books do not store. */
   settled?: Settlement;
-  /** Whether the camera was on, and so should be for the next customer. */
-  scan?: boolean;
 };
 
 export function ReceiptScreen({ route }: StaticScreenProps<Params>): ReactNode {
-  const { documentId, settled, scan } = route.params;
+  const { documentId, settled } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -82,6 +82,13 @@ export function ReceiptScreen({ route }: StaticScreenProps<Params>): ReactNode {
   const isAsSettled =
     settled?.totalPaisa === document.totalPaisa && settled.paidPaisa === document.paidPaisa;
   const remainder = bill && paymentRemainderOf(t, bill.kind, isAsSettled ? settled : bill);
+
+  function startNext(scanned?: KeyedEntry): void {
+    const params = { kind: bill?.kind, scanned };
+    // The counter may be open underneath, with its held carts.
+    const go = bill?.kind === 'sale' ? 'popTo' : 'replace';
+    navigation.dispatch(StackActions[go]('BillForm', params));
+  }
 
   return (
     <Screen
@@ -111,9 +118,7 @@ export function ReceiptScreen({ route }: StaticScreenProps<Params>): ReactNode {
               <Button
                 icon="add"
                 label={t(`counter.${bill.kind}.new`)}
-                onPress={() =>
-                  navigation.dispatch(StackActions.replace('BillForm', { kind: bill.kind, scan }))
-                }
+                onPress={() => startNext()}
               />
             )}
           </>
@@ -121,6 +126,7 @@ export function ReceiptScreen({ route }: StaticScreenProps<Params>): ReactNode {
       }
     >
       <ReceiptList document={document} returns={returns} />
+      {settled && bill?.kind === 'sale' && <ScanCatcher onScan={startNext} />}
     </Screen>
   );
 }
@@ -228,7 +234,7 @@ function ReceiptFigures({ document }: { document: BillOrReturn }): ReactNode {
           onPress={() => navigation.navigate('ContactLedger', { contactId: contact.id })}
         />
       )}
-      {!isBill(document) && !document.linkState && (
+      {!isBill(document) && document.correctsId !== undefined && !document.linkState && (
         <ActionRow
           icon="receipt-outline"
           label={t('counter.original')}

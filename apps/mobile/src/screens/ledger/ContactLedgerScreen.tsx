@@ -82,7 +82,7 @@ export function ContactLedgerScreen({
           {link && <MatchDetailsButton link={link} />}
         </MastheadTotal>
       }
-      footer={<GaveGotButtons contactId={contactId} />}
+      footer={<RecordButtons contact={contact} />}
     >
       <CardList
         sections={sections}
@@ -118,11 +118,17 @@ function ContactMenu({ contact, isLinked }: { contact: Contact; isLinked: boolea
   const navigation = useNavigation();
   const shop = useShop();
   const { id: contactId, name, archived } = contact;
+  const [, kind] = billKindsFor(contact);
 
   return (
     <Menu
       title={name}
       choices={[
+        {
+          icon: 'cart-outline',
+          label: t(`counter.${kind}.new`),
+          onPress: () => navigation.navigate('BillForm', { kind, contactId }),
+        },
         {
           icon: 'create-outline',
           label: t('ledger.contact.edit'),
@@ -151,11 +157,24 @@ function ContactMenu({ contact, isLinked }: { contact: Contact; isLinked: boolea
   );
 }
 
-function GaveGotButtons({ contactId }: { contactId: string }): ReactNode {
+/** The kind of bill that is usual with a contact, and then the other. */
+function billKindsFor({ type }: Contact): ['sale', 'purchase'] | ['purchase', 'sale'] {
+  return type === 'supplier' ? ['purchase', 'sale'] : ['sale', 'purchase'];
+}
+
+function RecordButtons({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const contactId = contact.id;
+  const [kind] = billKindsFor(contact);
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row gap-2">
+      <Button
+        look="outline"
+        className="min-w-20"
+        label={t(`counter.${kind}.start`)}
+        onPress={() => navigation.navigate('BillForm', { kind, contactId })}
+      />
       <Button
         look="away"
         icon="arrow-up"

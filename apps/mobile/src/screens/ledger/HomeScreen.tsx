@@ -10,7 +10,7 @@ import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures } from '@/components/layout/Masthead';
-import { Screen } from '@/components/layout/Screen';
+import { Screen, SettingsButton } from '@/components/layout/Screen';
 import { CollectionPill } from '@/components/ledger/CollectionPill';
 import { balanceColumn } from '@/components/ledger/wording';
 import { DamageNotice } from '@/components/sync/DamageNotice';
@@ -67,6 +67,17 @@ export function HomeScreen(): ReactNode {
       tabIcon="book-outline"
       title={useBooks(ownName)}
       subtitle={format.date(today, 'EEEE, d MMMM')}
+      actions={
+        <>
+          <IconButton
+            look="header"
+            icon="bag-handle-outline"
+            label={t('counter.purchase.start')}
+            onPress={() => navigation.navigate('BillForm', { kind: 'purchase' })}
+          />
+          <SettingsButton />
+        </>
+      }
       header={
         <>
           <MastheadFigures
@@ -101,10 +112,16 @@ export function HomeScreen(): ReactNode {
             onPress={() => navigation.navigate('VoiceEntry')}
           />
           <Button
+            look="outline"
             shape="floating"
             icon="add"
             label={t('ledger.contact.add')}
             onPress={() => navigation.navigate('ContactForm')}
+          />
+          <Button
+            shape="floating"
+            label={t('counter.sale.start')}
+            onPress={() => navigation.navigate('BillForm', { kind: 'sale' })}
           />
         </>
       }

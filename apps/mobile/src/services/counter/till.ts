@@ -2,41 +2,27 @@ import {
   addLine,
   type Cart,
   type CartLine,
-  cartForEditing,
-  cartOf,
-  cartSchema,
   emptyCart,
+  putLine,
+  withItems,
 } from '@jorakhata/domain/counter/cart';
 import { billContentOf } from '@jorakhata/domain/counter/checkout';
 import { followProduct } from '@jorakhata/domain/counter/kept-line';
-import { type Line, type ProductWithStock } from '@jorakhata/domain/counter/line';
-import { withReordered } from '@jorakhata/domain/counter/reordered-lines';
+import type { Line, ProductWithStock } from '@jorakhata/domain/counter/line';
+import { type Settlement, settlementOf } from '@jorakhata/domain/counter/settlement';
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { isAgreed } from '@jorakhata/domain/documents/document';
-import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { levelOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import type { Unsubscribe } from '@/device/device';
-import type { DocumentInput } from '../action';
-import { DRAFT_PREFIXES } from '../drafts';
-import { readLocal, writeLocal } from '../local-values';
+import { type DocumentInput, runAction } from '../action';
+import { writeLocal } from '../local-values';
 import type { ShopSession } from '../shop-session';
 import type { Versioned } from '../sync/queue-edits';
-import { draftVersionOf } from '../trade/corrections';
-import { findBill, requireEditable } from './corrections';
+import { requireEditable } from './corrections';
+import { type HeldCart, newHeldCart } from './kept-carts';
 import { UNNUMBERED } from './receipt-numbers';
-
-export type TillParams = {
-  kind: Cart['kind'];
-  contactId?: string;
-  /** A bill to edit, a waiting one to revise, or an agreed one to correct. */
-  documentId?: string;
-  /** A rejected or voided bill, or a correction, to start from. */
-  copyOfId?: string;
-  /** What the Reorder list asks for. Zero takes back what it asked for before. */
-  wanted?: { productId: string; baseQty: Quantity }[];
-};
 
 export function productWithStockOf(
   state: BooksState,
@@ -46,81 +32,78 @@ export function productWithStockOf(
   return product && { product, level: levelOf(state, product.id) };
 }
 
-/**
- * Resumes the unsaved cart, if any. Each contact and each copied bill has a cart of its own. Null
- * if the bill to edit or copy is not in the books.
- */
-export async function openTill(
-  shop: ShopSession,
-  { kind, contactId, documentId, copyOfId, wanted = [] }: TillParams,
-  onError: (error: unknown) => void,
-): Promise<Till | null> {
-  const { books } = shop;
-  await books.loadProducts();
-  const billId = documentId ?? copyOfId;
-  const bill = billId === undefined ? undefined : await findBill(books, billId);
-  if (billId !== undefined && !bill) return null;
-  if (bill && documentId) {
-    const start = isAgreed(bill) ? await draftVersionOf(books, bill, copyOfId) : bill;
-    return new Till(shop, cartForEditing(start), { edited: bill, onError });
-  }
-
-  const storageKey = `${DRAFT_PREFIXES.cart}${kind}/${copyOfId ?? contactId ?? ''}`;
-  let cart = (await unsavedCart(shop, storageKey)) ?? (bill ? cartOf(bill) : emptyCart(kind));
-  cart = followingProducts(cart, books.state.getState());
-  for (const { productId, baseQty } of wanted) {
-    const stocked = productWithStockOf(books.state.getState(), productId);
-    if (stocked) cart = withReordered(cart, stocked, baseQty);
-  }
-
-  const start = { ...cart, contactId: contactId ?? cart.contactId };
-  return new Till(shop, start, { storageKey, copied: bill, onError });
-}
-
-function followingProducts(cart: Cart, state: BooksState): Cart {
+export function followingProducts(cart: Cart, state: BooksState): Cart {
   const items = cart.items.map((line) => {
     const stocked = productWithStockOf(state, line.productId);
     return stocked ? followProduct(cart.kind, line, stocked) : line;
   });
-  return { ...cart, items };
-}
-
-async function unsavedCart(shop: ShopSession, storageKey: string): Promise<Cart | undefined> {
-  const cart = await readLocal(shop, storageKey, cartSchema);
-  const isSaved = cart?.identity && (await findBill(shop.books, cart.identity.id));
-  return isSaved ? undefined : cart;
+  return withItems(cart, items);
 }
 
 interface TillSource {
   /** The local key under which the cart survives a restart. Absent for an edit. */
   storageKey?: string;
+  /** The contact that the till was opened for. */
+  contactId?: string;
   edited?: Versioned<Bill>;
   copied?: Bill;
-  /** Called when the cart could not be stored. The cart on screen is unaffected. */
+  /** The counter serves one customer after another. Any other till closes once it has saved. */
+  isCounter?: boolean;
+  /** Called when a line was refused, or the cart could not be stored. */
   onError: (error: unknown) => void;
 }
 
 /** Saves a bill and resolves to the id of the resulting document, or undefined if cancelled. */
 type SaveBill = (bill: DocumentInput<Bill>) => Promise<string | undefined>;
 
-/** Holds one cart from its first line until it is saved as a bill. */
+export type SavedBill = {
+  documentId: string;
+  /** Has the change that was given, which the books do not store. */
+  settled: Settlement;
+};
+
+/** The last thing that happened at a till. */
+interface Latest {
+  /** The line that was added or changed. One that was taken off has no quantity. */
+  line?: CartLine;
+  /** What the tap or scan that led to that line added. */
+  added?: Line;
+  /** Absent when the bill turned out to be the same as one that a partner sent. */
+  saved?: SavedBill;
+}
+
+/** Holds a cart from its first line until it is saved as a bill. */
 export class Till {
+  readonly kind: Cart['kind'];
+  /** An edited or copied bill already says how it was paid. */
+  readonly hasEarlierPayment: boolean;
   readonly cart: StoreApi<Cart>;
+  readonly held: StoreApi<HeldCart[]>;
+  readonly latest: StoreApi<Latest> = createStore<Latest>(() => ({}));
   private isClosed = false;
+  /** A save or a hold that is under way, after which the cart may be another. */
+  private work?: Promise<string | undefined>;
 
   constructor(
     private readonly shop: ShopSession,
     start: Cart,
     readonly source: TillSource,
+    held: HeldCart[] = [],
   ) {
+    this.kind = start.kind;
+    this.hasEarlierPayment = (source.edited ?? source.copied) !== undefined;
     this.cart = createStore(() => start);
+    this.held = createStore(() => this.followed(held));
   }
 
+  /** A new bill that loses its last line keeps nothing of its customer, payment or discount. */
   change(edit: (cart: Cart) => Cart): void {
     if (this.isClosed) return;
-    const cart = edit(this.cart.getState());
-    this.cart.setState(cart, true);
-    this.store(cart.items.length > 0 ? cart : undefined);
+    const before = this.cart.getState();
+    const after = edit(before);
+    const isEmptied = !this.source.edited && before.items.length > 0 && after.items.length === 0;
+    this.cart.setState(isEmptied ? this.freshCart() : after, true);
+    this.store(after.items.length > 0 ? after : undefined);
   }
 
   set(details: Partial<Cart>): void {
@@ -130,33 +113,106 @@ export class Till {
   add(added: Line): CartLine {
     const { cart, line } = addLine(this.cart.getState(), added);
     this.change(() => cart);
+    this.latest.setState({ line, added }, true);
     return line;
   }
 
-  /** Keeps a new bill's lines in step with products that change while it is open. */
+  /** Changes a line. A quantity of zero takes it off. */
+  put(line: CartLine): void {
+    const latest = this.latest.getState();
+    const before = this.cart.getState().items.find(({ key }) => key === line.key);
+    const added = latest.line?.key === line.key ? latest.added : before;
+    this.change((cart) => putLine(cart, line));
+    this.latest.setState({ line, added }, true);
+  }
+
+  clear(): void {
+    this.change(() => this.freshCart());
+    this.latest.setState({}, true);
+  }
+
+  /** Runs a step now, or after the save that is under way, so that the next customer's scan counts. */
+  whenReady(step: () => void): void {
+    const run = (): void => {
+      try {
+        step();
+      } catch (error) {
+        this.source.onError(error);
+      }
+    };
+    if (this.work) this.work.then(run, run);
+    else run();
+  }
+
+  /** Keeps a new bill's lines, and those on hold, in step with products that change meanwhile. */
   watchProducts(): Unsubscribe {
     return this.shop.books.state.subscribe((state, before) => {
       if (state.product === before.product || this.source.storageKey === undefined) return;
-      if (this.cart.getState().items.length > 0)
-        this.change((cart) => followingProducts(cart, state));
+      this.held.setState(this.followed(this.held.getState()), true);
+      this.whenReady(() => {
+        if (this.cart.getState().items.length > 0)
+          this.change((cart) => followingProducts(cart, state));
+      });
     });
   }
 
-  async checkOut(save: SaveBill): Promise<string | undefined> {
-    const { books, clock } = this.shop;
-    const { edited, copied } = this.source;
-    const stored = edited && (isAgreed(edited) ? edited : await requireEditable(books, edited.id));
-    const base = stored ?? { id: this.reserveId(), receiptNo: UNNUMBERED };
-    const content = billContentOf(this.cart.getState(), clock.today());
-    // A copy keeps the original's time, so that a count made since then still covers its goods.
-    const occurredAt = copied?.date === content.date ? copied.occurredAt : undefined;
+  /** Puts the cart aside, and takes up a held one or a fresh one. Both are stored in one commit. */
+  async hold(resumedKey?: string): Promise<void> {
+    const { storageKey } = this.source;
+    if (storageKey === undefined) return;
+    await this.alone(async () => {
+      const cart = this.cart.getState();
+      const resumed = this.held.getState().find(({ key }) => key === resumedKey);
+      const putAside = cart.items.length > 0 ? [newHeldCart(this.shop, cart)] : [];
+      await runAction(this.shop, (action) => {
+        for (const each of putAside) action.keepLocally(each.key, each.cart);
+        if (resumed) action.keepLocally(resumed.key, undefined);
+        action.keepLocally(storageKey, resumed?.cart);
+      });
+      const others = this.held.getState().filter(({ key }) => key !== resumedKey);
+      this.held.setState([...others, ...putAside], true);
+      this.cart.setState(resumed?.cart ?? this.freshCart(), true);
+      this.latest.setState({}, true);
+      return undefined;
+    });
+  }
 
-    const savedId = await save({ ...base, ...content, occurredAt, opened: edited });
-    if (savedId !== undefined) {
-      this.isClosed = true;
+  checkOut(save: SaveBill): Promise<string | undefined> {
+    return this.alone(async () => {
+      const { books, clock } = this.shop;
+      const { edited, copied, isCounter } = this.source;
+      const stored =
+        edited && (isAgreed(edited) ? edited : await requireEditable(books, edited.id));
+      const base = stored ?? { id: this.reserveId(), receiptNo: UNNUMBERED };
+      const cart = this.cart.getState();
+      const content = billContentOf(cart, clock.today());
+      // A copy keeps the original's time, so that a count made since then still covers its goods.
+      const occurredAt = copied?.date === content.date ? copied.occurredAt : undefined;
+
+      const documentId = await save({ ...base, ...content, occurredAt, opened: edited });
+      if (documentId === undefined) return undefined;
       this.store(undefined);
-    }
-    return savedId;
+      if (isCounter) this.cart.setState(this.freshCart(), true);
+      else this.isClosed = true;
+      const saved =
+        documentId === base.id ? { documentId, settled: settlementOf(cart) } : undefined;
+      this.latest.setState({ saved }, true);
+      return documentId;
+    });
+  }
+
+  /** A second call while one is under way starts nothing, and shares its outcome. */
+  private alone(work: () => Promise<string | undefined>): Promise<string | undefined> {
+    return (this.work ??= work().finally(() => (this.work = undefined)));
+  }
+
+  private freshCart(): Cart {
+    return { ...emptyCart(this.kind), contactId: this.source.contactId };
+  }
+
+  private followed(held: readonly HeldCart[]): HeldCart[] {
+    const state = this.shop.books.state.getState();
+    return held.map(({ key, cart }) => ({ key, cart: followingProducts(cart, state) }));
   }
 
   /** Stores the bill's id in the cart first, so that a restart can tell whether it was saved. */

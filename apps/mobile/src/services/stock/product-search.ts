@@ -55,6 +55,16 @@ export function onlyProductFor(products: Products, query: string): Product | und
   return another ? undefined : first?.product;
 }
 
+/** Products whose name is this text, or has it as its first word: "555" and "555 Gold". */
+export function productsCalled(products: Products, text: string): Product[] {
+  const start = `${matchKey(text)} `;
+  const called = entriesOf(products).filter(
+    ({ key, product }) => `${key} `.startsWith(start) && !product.archived,
+  );
+  const exactly = called.filter(({ key }) => `${key} ` === start);
+  return (exactly.length > 0 ? exactly : called).map(({ product }) => product);
+}
+
 /** Another product, archived or not, that a product of this name may be a double of. */
 export function doubleOf(products: Products, name: string, ownId?: string): Product | undefined {
   const key = matchKey(name);

@@ -1,5 +1,6 @@
 import { codeKey } from './code';
 import { checkDigitOf } from './gtin';
+import { isScalePattern } from './scale-label';
 
 const NUMBERS = 10 ** 11;
 const PER_DEVICE = 10 ** 6;
@@ -17,5 +18,5 @@ export function inStoreCode(issuer: { userId: string; seat: number }, serial: nu
 
 /** An in-store code means something else in another shop, so it never matches a partner's goods. */
 export function isInStoreCode(code: string): boolean {
-  return /^(02\d{12}|00[24]\d{11}|0{6}[02]\d{7})$/.test(codeKey(code));
+  return /^(02\d{12}|00[24]\d{11}|0{6}[02]\d{7})$/.test(codeKey(code)) || isScalePattern(code);
 }

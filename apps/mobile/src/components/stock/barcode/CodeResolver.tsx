@@ -1,4 +1,5 @@
 import { cleanCode, hasBadCheckDigit } from '@jorakhata/domain/stock/barcode/code';
+import { type LabelReading, mayBeScaleLabel } from '@jorakhata/domain/stock/barcode/scale-label';
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,8 @@ import { assignCode, unarchiveProduct } from '@/services/stock/barcode/assign-co
 import {
   archivedWithCode,
   type ProductMatch,
-  productsWithCode,
+  type ScannedGoods,
+  scannedGoods,
   sizeKey,
   sizesOf,
 } from '@/services/stock/barcode/product-codes';
@@ -23,30 +25,39 @@ import { Text } from '../../ui/Text';
 import { ProductPickerSheet } from '../ProductPickerSheet';
 import { ProductTile } from '../ProductTile';
 import { QuickProductSheet } from '../QuickProductSheet';
+import { ScaleLabelSheets } from './ScaleLabelSheets';
 
 interface CodeResolverProps {
   /** As it was scanned or typed. */
   code: string;
-  onPick: (product: Product, pack?: Pack) => void;
+  onPick: (product: Product, pack?: Pack, reading?: LabelReading) => void;
+  /** A button for something else that an unknown code could be. */
+  otherChoice?: ReactNode;
   /** Also called just before `onPick`. */
   onClose: () => void;
 }
 
 /** Asks which product a code means, when it is on several or on none. */
-export function CodeResolver({ code: given, onPick, onClose }: CodeResolverProps): ReactNode {
+export function CodeResolver({
+  code: given,
+  onPick,
+  otherChoice,
+  onClose,
+}: CodeResolverProps): ReactNode {
   const { t } = useTranslation();
   const { books } = useShop();
   // A snapshot, so that assigning an unknown code to a product does not switch the open sheet.
   const [products] = useState(() => books.state.getState().product);
   const code = cleanCode(given);
-  const matches = productsWithCode(products, code);
+  const matches = scannedGoods(products, code);
 
-  function pick({ product, pack }: ProductMatch): void {
+  function pick({ product, pack, reading }: ScannedGoods): void {
     onClose();
-    onPick(product, pack);
+    onPick(product, pack, reading);
   }
 
-  if (matches.length === 0) return <UnknownCode code={code} onPick={pick} onClose={onClose} />;
+  if (matches.length === 0)
+    return <UnknownCode code={code} onPick={pick} otherChoice={otherChoice} onClose={onClose} />;
   return (
     <Sheet title={t('stock.scanner.whichProduct')} onClose={onClose}>
       <Text ink="quiet">{t('stock.scanner.sharedCode', { code })}</Text>
@@ -57,16 +68,17 @@ export function CodeResolver({ code: given, onPick, onClose }: CodeResolverProps
 
 interface UnknownCodeProps {
   code: string;
-  onPick: (match: ProductMatch) => void;
+  onPick: (goods: ScannedGoods) => void;
+  otherChoice: ReactNode;
   onClose: () => void;
 }
 
 /** Finds a product for a code without leaving the screen, so that a cart or a count stays as it is. */
-function UnknownCode({ code, onPick, onClose }: UnknownCodeProps): ReactNode {
+function UnknownCode({ code, onPick, otherChoice, onClose }: UnknownCodeProps): ReactNode {
   const { t } = useTranslation();
   const shop = useShop();
   const [attempt] = useAttempt();
-  const [way, setWay] = useState<'create' | 'assign'>();
+  const [way, setWay] = useState<'create' | 'assign' | 'scale'>();
   const [packed, setPacked] = useState<Product>();
   const products = useBooks((state) => state.product);
   const archived = archivedWithCode(products, code);
@@ -87,6 +99,7 @@ function UnknownCode({ code, onPick, onClose }: UnknownCodeProps): ReactNode {
       <QuickProductSheet barcode={code} onSaved={(product) => onPick({ product })} onClose={back} />
     );
   }
+  if (way === 'scale') return <ScaleLabelSheets code={code} onPick={onPick} onClose={back} />;
   if (way === 'assign') {
     return (
       <ProductPickerSheet
@@ -117,13 +130,22 @@ function UnknownCode({ code, onPick, onClose }: UnknownCodeProps): ReactNode {
           onPress={() => setWay('assign')}
         />
       )}
+      {archived.length === 0 && mayBeScaleLabel(code) && (
+        <Button
+          look="outline"
+          icon="pricetag-outline"
+          label={t('stock.scanner.scale.title')}
+          onPress={() => setWay('scale')}
+        />
+      )}
+      {otherChoice}
     </Sheet>
   );
 }
 
 interface MatchListProps {
-  matches: readonly ProductMatch[];
-  onPick: (match: ProductMatch) => void;
+  matches: readonly ScannedGoods[];
+  onPick: (match: ScannedGoods) => void;
 }
 
 /** Products and packs to choose between, told apart by size and price. */
@@ -132,7 +154,7 @@ function MatchList({ matches, onPick }: MatchListProps): ReactNode {
   const format = useFormat();
   return (
     <Card>
-      {matches.map(({ product, pack }) => (
+      {matches.map(({ product, pack, reading }) => (
         <Row
           key={sizeKey({ product, pack })}
           leading={<ProductTile product={product} />}
@@ -146,7 +168,7 @@ function MatchList({ matches, onPick }: MatchListProps): ReactNode {
               : t('stock.scanner.single', { unit: format.unit(product.unit) })
           }
           value={format.money(pack?.pricePaisa ?? product.salePricePaisa)}
-          onPress={() => onPick({ product, pack })}
+          onPress={() => onPick({ product, pack, reading })}
         />
       ))}
     </Card>

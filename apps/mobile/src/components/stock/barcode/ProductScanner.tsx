@@ -1,7 +1,7 @@
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import { type ReactNode, useState } from 'react';
 import { useBooks } from '@/hooks/useBooks';
-import { productsWithCode } from '@/services/stock/barcode/product-codes';
+import { scannedGoods } from '@/services/stock/barcode/product-codes';
 import { CodeResolver } from './CodeResolver';
 import { Scanner } from './Scanner';
 
@@ -17,7 +17,7 @@ export function ProductScanner({ onPick, status, isPaused }: ProductScannerProps
   const [unclearCode, setUnclearCode] = useState<string>();
 
   function lookUp(code: string): void {
-    const [match, another] = productsWithCode(products, code);
+    const [match, another] = scannedGoods(products, code);
     if (match && !another) onPick(match.product, match.pack);
     else setUnclearCode(code);
   }

@@ -1,4 +1,5 @@
 import { scannedCode, typedBarcode } from '@jorakhata/domain/stock/barcode/code';
+import { type Finder, isInFinder } from '@jorakhata/domain/stock/barcode/finder';
 import { SCAN_TICK_MS, ScanDebouncer } from '@jorakhata/domain/stock/barcode/scan-debouncer';
 import { useIsFocused } from '@react-navigation/native';
 import { type BarcodeScanningResult, type BarcodeSettings, CameraView } from 'expo-camera';
@@ -8,7 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsLocked } from '@/hooks/account/useLock';
 import { useCameraAccess } from '@/hooks/stock/useCameraAccess';
+import { KEEPS_FOCUS, useKeyedScans } from '@/hooks/stock/useKeyedScans';
 import { toast } from '@/hooks/toast';
+import { useDevice } from '@/providers/contexts';
 import { useColours } from '@/providers/ThemeProvider';
 import { explainError } from '@/services/errors';
 import { Field } from '../../ui/Field';
@@ -16,9 +19,12 @@ import { IconButton, type IconButtonProps } from '../../ui/IconButton';
 import { Pill } from '../../ui/Pill';
 import { CameraUnavailableNotice } from './CameraUnavailableNotice';
 
+/** `raw` is all that the barcode holds, which for a GS1 code may include a date. */
+type OnCode<Code = string> = (code: Code, raw: string) => void;
+
 interface ScannerProps {
-  /** Called once each time a code comes into view, and for each code typed. */
-  onCode: (code: string) => void;
+  /** Called once each time a code comes into the aiming frame, and for each code typed. */
+  onCode: OnCode;
   /** What the last code did, such as "Soybean oil 1 L added". */
   status?: string;
   /** Ignores codes. A code that is still in view when the pause ends is ignored too. */
@@ -32,11 +38,11 @@ export function Scanner({ onCode, status, isPaused, isTall }: ScannerProps): Rea
   const camera = useCameraAccess();
   const [isTyping, setTyping] = useState(false);
 
-  function take(code: string | undefined): void {
+  function take(code: string | undefined, raw: string): void {
     if (isPaused) return;
     if (code === undefined) return toast.problem(t('stock.scanner.notAProductCode'));
     void impactAsync(ImpactFeedbackStyle.Medium);
-    onCode(code);
+    onCode(code, raw);
   }
 
   const outcome = status ? <Pill tone="toward" icon="checkmark" label={status} /> : undefined;
@@ -81,7 +87,7 @@ const SHORT_SCREEN = 700;
 interface ViewfinderProps {
   isAllowed: boolean;
   isTall?: boolean;
-  onShown: (code: string | undefined) => void;
+  onShown: OnCode<string | undefined>;
   onFailed: () => void;
   onType: () => void;
   /** Drawn under the aiming frame. */
@@ -101,7 +107,8 @@ function Viewfinder({
   // A phone runs one preview at a time, so a screen that is covered gives the camera up.
   const isInFront = useIsFocused();
   const isLocked = useIsLocked();
-  const onRead = useCountedReads(onShown);
+  const [finder, setFinder] = useState<Finder>({ x: 0, y: 0, width: 0, height: 0 });
+  const onRead = useCountedReads(finder, onShown);
   const usualHeight = useWindowDimensions().height < SHORT_SCREEN ? 128 : 160;
   const dimAround = { boxShadow: `0 0 0 100px ${useColours().scrim}` };
   return (
@@ -121,7 +128,11 @@ function Viewfinder({
       )}
       <View className="flex-1 flex-row gap-2 px-2 pt-2">
         <CornerButton icon="keypad-outline" label={t('stock.scanner.type')} onPress={onType} />
-        <View className="mt-3 flex-1 rounded-xl border-2 border-beam" style={dimAround} />
+        <View
+          className="mt-3 flex-1 rounded-xl border-2 border-beam"
+          style={dimAround}
+          onLayout={({ nativeEvent }) => setFinder(nativeEvent.layout)}
+        />
         <CornerButton
           icon={isLit ? 'flashlight' : 'flashlight-outline'}
           label={t(isLit ? 'stock.scanner.torchOff' : 'stock.scanner.torchOn')}
@@ -142,17 +153,19 @@ function CornerButton(button: IconButtonProps): ReactNode {
 }
 
 /**
- * A handler for the camera's reads, which calls `onShown` once each time a barcode comes into view.
+ * A handler for the camera's reads, which calls `onShown` once each time a barcode enters the finder.
  * The code is undefined when the barcode holds something other than a product's code.
  */
 function useCountedReads(
-  onShown: (code: string | undefined) => void,
+  finder: Finder,
+  onShown: OnCode<string | undefined>,
 ): (read: BarcodeScanningResult) => void {
+  const { placeInPreview } = useDevice();
   const [scans] = useState(() => new ScanDebouncer());
   // In a browser, expo-camera keeps calling the first handler that it was given.
-  const latest = useRef(onShown);
+  const latest = useRef({ finder, onShown });
   useEffect(() => {
-    latest.current = onShown;
+    latest.current = { finder, onShown };
   });
 
   useEffect(() => {
@@ -162,21 +175,19 @@ function useCountedReads(
 
   return useCallback(
     (read) => {
+      // On iOS a Code 39 has no `cornerPoints`, whatever the type says.
+      const { cornerPoints = [] }: Partial<BarcodeScanningResult> = read;
+      const corners = placeInPreview ? cornerPoints.map(placeInPreview) : cornerPoints;
+      if (!isInFinder(latest.current.finder, corners)) return;
       const code = scannedCode(read);
-      if (scans.read(code ?? read.data)) latest.current(code);
+      if (scans.read(code ?? read.data)) latest.current.onShown(code, read.data);
     },
-    [scans],
+    [scans, placeInPreview],
   );
 }
 
 /** Takes code after code from a keypad, or from a hardware scanner, which ends each with Enter. */
-function TypedCode({
-  onCode,
-  autoFocus,
-}: {
-  onCode: (code: string) => void;
-  autoFocus: boolean;
-}): ReactNode {
+function TypedCode({ onCode, autoFocus }: { onCode: OnCode; autoFocus: boolean }): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [problem, setProblem] = useState<string>();
@@ -186,8 +197,11 @@ function TypedCode({
     setProblem(error && explainError(t, error));
     if (code === undefined) return;
     setText('');
-    onCode(code);
+    onCode(code, typed);
   }
+  const keys = useKeyedScans(setText, (entry) =>
+    (entry.codes.length > 0 ? entry.codes : [entry.text]).forEach(submit),
+  );
 
   return (
     <Field
@@ -195,14 +209,12 @@ function TypedCode({
       placeholder={t('stock.scanner.codeHint')}
       error={problem}
       value={text}
-      onChangeText={setText}
+      {...keys}
+      {...KEEPS_FOCUS}
       autoFocus={autoFocus}
       autoCorrect={false}
       autoCapitalize="characters"
       enterKeyHint="go"
-      blurOnSubmit={false}
-      // A scanner types faster than the screen is drawn, so the state may be behind the event.
-      onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
       trailing={
         <IconButton
           icon="arrow-forward"

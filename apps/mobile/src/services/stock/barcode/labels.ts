@@ -1,4 +1,5 @@
 import { isInStoreCode } from '@jorakhata/domain/stock/barcode/in-store';
+import { isScalePattern } from '@jorakhata/domain/stock/barcode/scale-label';
 import type { Format } from '@/language/format';
 import { runAction } from '../../action';
 import type { ShopSession } from '../../shop-session';
@@ -10,7 +11,7 @@ import type { ProductMatch } from './product-codes';
 export const MAX_LABELS = 1000;
 
 export function labelCodeOf({ product, pack }: ProductMatch): string | undefined {
-  return (pack ?? product).barcodes.find(isPrintable);
+  return (pack ?? product).barcodes.find((code) => isPrintable(code) && !isScalePattern(code));
 }
 
 export function lacksMakersCode({ product, pack }: ProductMatch): boolean {

@@ -4,11 +4,19 @@ import {
   type CodeMatch,
   indexByCode,
 } from '@jorakhata/domain/stock/barcode/lookup';
+import {
+  isScalePattern,
+  type LabelReading,
+  mayBeScaleLabel,
+  readScaleLabel,
+} from '@jorakhata/domain/stock/barcode/scale-label';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { compareText } from '@jorakhata/domain/text/order';
 import { TableMap } from '@/database/table-map';
 
 export type ProductMatch = CodeMatch<Product>;
+/** With a `reading` when the code is a weighing scale's label. */
+export type ScannedGoods = ProductMatch & { reading?: LabelReading };
 type Products = ReadonlyMap<string, Product>;
 
 const MAX_EDITS_BEFORE_REBUILD = 200;
@@ -40,6 +48,22 @@ function allWithCode(products: Products, code: string): readonly ProductMatch[] 
 /** The products and packs that carry a code, leaving out archived ones. */
 export function productsWithCode(products: Products, code: string): ProductMatch[] {
   return allWithCode(products, code).filter(({ product }) => !product.archived);
+}
+
+export const scalePatternsOf = oncePerMap((products: Products) =>
+  [...products.values()].flatMap((product) =>
+    product.barcodes.filter(isScalePattern).map((pattern) => ({ product, pattern })),
+  ),
+);
+
+/** What a scan can mean. A saved barcode, even an archived product's, is never a scale's label. */
+export function scannedGoods(products: Products, code: string): ScannedGoods[] {
+  if (isCodeTaken(products, code) || !mayBeScaleLabel(code))
+    return productsWithCode(products, code);
+  return scalePatternsOf(products).flatMap(({ product, pattern }) => {
+    const reading = !product.archived && readScaleLabel(pattern, code, product.unit);
+    return reading ? { product, reading } : [];
+  });
 }
 
 export function archivedWithCode(products: Products, code: string): ProductMatch[] {

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import type { OpenBillSheet } from '@/hooks/counter/bill-sheet';
+import { useLastLine } from '@/hooks/counter/useLastLine';
+import { useProductWithStock } from '@/hooks/counter/useProductWithStock';
+import type { Till } from '@/services/counter/till';
+import { Text } from '../ui/Text';
+import { LastLine, LinesToggle } from './LastLine';
+import { LineNotes } from './LineNotes';
+import { PortionChips, TypedPortion } from './Portions';
+import { SavedSale } from './SavedSale';
+
+interface CartSummaryProps {
+  till: Till;
+  openSheet: OpenBillSheet;
+  isListing: boolean;
+  onListing: (isListing: boolean) => void;
+  isTypingQty: boolean;
+  onTypingQty: (isTyping: boolean) => void;
+  onScan: (code: string) => void;
+}
+
+/**
+ * Two rows over the pay buttons: the last line and its quantities, or the sale just made. They keep
+ * their room when empty, so that a first tap puts no button where a tile was.
+ */
+export function CartSummary({
+  till,
+  openSheet,
+  isListing,
+  onListing,
+  isTypingQty,
+  onTypingQty,
+  onScan,
+}: CartSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const line = useLastLine(till);
+  const stocked = useProductWithStock(line?.productId);
+  const saved = useStore(till.latest, (latest) => latest.saved);
+
+  if (!line && !isListing) {
+    return (
+      <View className="min-h-[88px] justify-center">
+        {saved ? (
+          <SavedSale saved={saved} openSheet={openSheet} />
+        ) : (
+          <Text ink="quiet" className="text-center">
+            {t('counter.startHint')}
+          </Text>
+        )}
+      </View>
+    );
+  }
+
+  // An earlier bill's payment bar is tall, and its lines need the room.
+  const isCompact = isListing && till.hasEarlierPayment;
+  const portion = !isCompact && line && stocked && { till, line, stocked };
+  return (
+    <View className={isCompact ? '' : 'min-h-[88px]'}>
+      {line && !isListing && (
+        <LineNotes till={till} line={line} openSheet={openSheet} className="pt-1.5" />
+      )}
+      <View className="flex-row">
+        {line && <LastLine till={till} line={line} openSheet={openSheet} />}
+        <LinesToggle till={till} isListing={isListing} onPress={() => onListing(!isListing)} />
+      </View>
+      {portion &&
+        (isTypingQty ? (
+          <TypedPortion
+            key={line.key}
+            {...portion}
+            onScan={onScan}
+            onDone={() => onTypingQty(false)}
+          />
+        ) : (
+          <PortionChips {...portion} onType={() => onTypingQty(true)} />
+        ))}
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import type { Product } from '@jorakhata/domain/stock/product';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import type { Till } from '@/services/counter/till';
+import { Placeholder } from '../ui/Placeholder';
+import { MAX_FONT_SCALE } from '../ui/Text';
+import { GoodsTile } from './GoodsTile';
+
+interface GoodsGridProps {
+  till: Till;
+  goods: readonly Product[];
+  /** The grid goes back to its top when this changes. */
+  filter: string;
+  onPick: (product: Product) => void;
+}
+
+const COLUMNS = [0, 1, 2];
+const PADDING = { paddingHorizontal: 16 };
+const FIRST_DRAW = { initialDrawBatchSize: 5 };
+/** A row's height is that of its pictures and gaps, and of three lines of text. */
+const [PICTURE_HEIGHT, TEXT_HEIGHT] = [64, 58];
+
+/** Goods as tiles of one size. No tap on the bill draws the grid again, or moves a tile. */
+export function GoodsGrid({ till, goods, filter, onPick }: GoodsGridProps): ReactNode {
+  const { t } = useTranslation();
+  const list = useRef<FlashListRef<readonly Product[]>>(null);
+  const { fontScale } = useWindowDimensions();
+  const height = PICTURE_HEIGHT + Math.ceil(TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE));
+  const rows = useMemo(() => inRows(goods), [goods]);
+
+  useEffect(() => {
+    const shown = list.current;
+    return () => shown?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
+
+  if (rows.length === 0) {
+    return (
+      <Placeholder
+        icon="cart-outline"
+        title={t('counter.noProductsTitle')}
+        body={t('counter.noProductsBody')}
+      />
+    );
+  }
+  return (
+    <FlashList
+      ref={list}
+      data={rows}
+      renderItem={({ item: row }) => (
+        <View className="flex-row gap-2 pb-2" style={{ height }}>
+          {COLUMNS.map((column) =>
+            row[column] ? (
+              <GoodsTile key={column} till={till} product={row[column]} onPick={onPick} />
+            ) : (
+              <View key={column} className="flex-1 px-2" />
+            ),
+          )}
+        </View>
+      )}
+      drawDistance={height / 2}
+      overrideProps={FIRST_DRAW}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={PADDING}
+    />
+  );
+}
+
+function inRows(goods: readonly Product[]): (readonly Product[])[] {
+  const { length: width } = COLUMNS;
+  return Array.from({ length: Math.ceil(goods.length / width) }, (_, row) =>
+    goods.slice(row * width, (row + 1) * width),
+  );
+}

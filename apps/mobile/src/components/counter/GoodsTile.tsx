@@ -1,0 +1,93 @@
+import type { CartLine } from '@jorakhata/domain/counter/cart';
+import { productLine } from '@jorakhata/domain/counter/line';
+import { baseQtyOf } from '@jorakhata/domain/documents/bill';
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
+import type { Product } from '@jorakhata/domain/stock/product';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
+import { levelOf } from '@/database/selectors';
+import { useBooks } from '@/hooks/useBooks';
+import { useFormat } from '@/hooks/useFormat';
+import type { Format } from '@/language/format';
+import { joinWithDots } from '@/language/join-with-dots';
+import type { Till } from '@/services/counter/till';
+import { TINT_CLASS } from '@/theme/colours';
+import { Thumbnail } from '../forms/Thumbnail';
+import { ICON_TONES, productIcon } from '../stock/ProductTile';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface GoodsTileProps {
+  till: Till;
+  product: Product;
+  onPick: (product: Product) => void;
+}
+
+/** A product that one tap puts on the bill, with how much of it is there already. */
+export const GoodsTile = memo(function GoodsTile({
+  till,
+  product,
+  onPick,
+}: GoodsTileProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const level = useBooks((state) => levelOf(state, product.id));
+  const onBill = useStore(till.cart, ({ items }) => quantityOnBill(format, items, product));
+  const { unitPricePaisa, needsPrice } = productLine(till.kind, { product, level });
+  const price = needsPrice ? format.unit(product.unit) : format.money(unitPricePaisa);
+  const mark = onBill ?? (level.isTracked && level.stockQty <= 0 && t('counter.soldOut'));
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={joinWithDots(product.name, price, mark)}
+      onPress={() => onPick(product)}
+      className={`flex-1 rounded-2xl border-2 bg-card px-1.5 pb-1 pt-1.5 active:opacity-60 ${onBill ? 'border-primary' : 'border-card'}`}
+    >
+      <Thumbnail photoId={product.photoId} size={40} fallback={<KindIcon product={product} />} />
+      <Text size="small" bold numberOfLines={2} className="mt-0.5">
+        {product.name}
+      </Text>
+      <Text size="caption" ink="quiet" numberOfLines={1} className="mt-auto">
+        {price}
+      </Text>
+      {mark && (
+        <Text
+          size="caption"
+          bold
+          ink={onBill ? 'bright' : 'away'}
+          numberOfLines={1}
+          className={`absolute right-1 top-1 max-w-[92%] overflow-hidden rounded-lg px-1.5 ${onBill ? 'bg-sky' : 'bg-away-tint'}`}
+        >
+          {mark}
+        </Text>
+      )}
+    </Pressable>
+  );
+});
+
+function KindIcon({ product }: { product: Product }): ReactNode {
+  const name = productIcon(product);
+  const tone = ICON_TONES[name] ?? 'primary';
+  return (
+    <View className={`h-10 w-10 items-center justify-center rounded-xl ${TINT_CLASS[tone]}`}>
+      <Icon name={name} ink={tone} />
+    </View>
+  );
+}
+
+/** In the unit that the product's lines share, or else in its base unit. */
+function quantityOnBill(
+  format: Format,
+  items: readonly CartLine[],
+  product: Product,
+): string | undefined {
+  const lines = items.filter(({ productId }) => productId === product.id);
+  const unit = lines[0]?.unit;
+  if (unit === undefined) return undefined;
+  const isOneUnit = lines.every((line) => line.unit === unit);
+  const qty = sumOf(lines, (line) => (isOneUnit ? line.qty : baseQtyOf(line)));
+  return format.quantity(qty, isOneUnit ? unit : product.unit);
+}

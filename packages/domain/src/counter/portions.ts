@@ -1,0 +1,46 @@
+import { ONE, type Quantity } from '../money/quantity';
+import type { Product } from '../stock/product';
+import type { Cart, CartLine } from './cart';
+import { freeGoodsInBaseUnit } from './free-goods';
+import { type Measure, measuresOf, productLine, type ProductWithStock, withQty } from './line';
+import { quickQuantities } from './line-figures';
+
+/** An amount of goods as a customer asks for it: half a kilo, or a hali. */
+export interface Portion {
+  measure: Measure;
+  qty: Quantity;
+}
+
+const SMALL_SALES = new Map([
+  ['kg', [100, 250, 500, ONE]],
+  ['litre', [250, 500, ONE]],
+]);
+
+/** What one tap can make of a line that was added in `unit`, the likeliest first. */
+export function usualPortions(kind: Cart['kind'], product: Product, unit: string): Portion[] {
+  const measures = measuresOf(product);
+  const measure = measures.find(({ name }) => name === unit);
+  const others = measures
+    .filter((other) => other !== measure)
+    .map((other) => ({ measure: other, qty: ONE }));
+  if (!measure) return others;
+
+  const small = kind === 'sale' ? (SMALL_SALES.get(unit) ?? []) : [];
+  const large = quickQuantities(unit).filter((qty) => qty >= ONE && !small.includes(qty));
+  const portion = (qty: Quantity): Portion => ({ measure, qty });
+  return [...small.map(portion), ...others, ...large.map(portion)];
+}
+
+/** In its own unit a line keeps its price. In another it takes that unit's usual one. */
+export function withPortion(
+  kind: Cart['kind'],
+  line: CartLine,
+  stocked: ProductWithStock,
+  { measure, qty }: Portion,
+): CartLine {
+  if (measure.name === line.unit) return withQty(line, qty);
+  const { needsPrice, usualPaisa, ...kept } = line;
+  const measured = productLine(kind, stocked, measure);
+  const free = freeGoodsInBaseUnit(line, measured, stocked.product.unit);
+  return withQty({ ...kept, ...measured, ...free }, qty);
+}

@@ -1,0 +1,59 @@
+import { expect, test } from 'vitest';
+import { saveDocument } from '@/services/documents';
+import { unfinishedDrafts } from '@/services/drafts';
+import { changeProduct } from '@/services/stock/products';
+import { addCustomer, cash, offlinePhone, restart, taka } from '../support/phones';
+import { newProduct, openForm } from './counter';
+
+async function counterWithSoap() {
+  const phone = await offlinePhone();
+  const soap = await newProduct(phone, 'Soap', { price: 60 });
+  const form = await openForm(phone, { kind: 'sale' });
+  form.add(soap);
+  return { phone, soap, form };
+}
+
+test('a held cart survives a restart, follows its products, and is asked about at sign-out', async () => {
+  const { phone, soap, form } = await counterWithSoap();
+  form.till.set({ discountPaisa: taka(6), discountPercent: 10 });
+  await form.till.hold();
+  expect(form.cart()).toMatchObject({ items: [], discountPaisa: 0 });
+  expect(await unfinishedDrafts(phone.books)).toEqual(['cart']);
+  await changeProduct(phone, soap.id, { salePricePaisa: taka(70) });
+
+  const restarted = await restart(phone);
+  const { till, save } = await openForm(restarted, { kind: 'sale' });
+  await till.hold(till.held.getState()[0].key);
+  await save();
+  expect(cash(restarted)).toBe(63);
+  expect(await unfinishedDrafts((await restart(restarted)).books)).toEqual([]);
+});
+
+test('taking up a held cart holds the present one, and a double tap holds once', async () => {
+  const { soap, form } = await counterWithSoap();
+  const { till } = form;
+  await Promise.all([till.hold(), till.hold()]);
+  form.add(soap, { qty: 3 });
+  await till.hold(till.held.getState()[0].key);
+  expect(form.cart().items).toMatchObject([{ totalPaisa: taka(60) }]);
+  expect(till.held.getState()).toMatchObject([{ cart: { items: [{ totalPaisa: taka(180) }] } }]);
+});
+
+test('a cart emptied with minus forgets its customer, payment and discount', async () => {
+  const { phone, soap, form } = await counterWithSoap();
+  const contactId = await addCustomer(phone);
+  form.till.set({ contactId, mode: 'credit', mobilePaisa: taka(10), discountPaisa: taka(24.5) });
+  form.setQty(0, 0);
+  form.add(soap);
+  const { contactId: party, ...sale } = await form.save();
+  expect([party, sale.totalPaisa, cash(phone)]).toEqual([undefined, taka(60), 60]);
+});
+
+test('goods scanned while a sale is being saved go on the next one', async () => {
+  const { phone, soap, form } = await counterWithSoap();
+  const saving = form.till.checkOut((bill) => saveDocument(phone, bill).then(() => bill.id));
+  form.till.whenReady(() => form.add(soap, { qty: 2 }));
+  await saving;
+  expect(cash(phone)).toBe(60);
+  expect(form.cart().items).toMatchObject([{ totalPaisa: taka(120) }]);
+});
