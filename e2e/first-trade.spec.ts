@@ -2,7 +2,7 @@ import { freshNumber } from '../test/support/phones';
 import { counterOf } from './support/counter';
 import { type Handset, starting } from './support/handset';
 import { giveNames, signIn } from './support/signing-in';
-import { expect, test } from './support/test';
+import { test } from './support/test';
 
 async function stockSoap(app: Handset, fields: Record<string, string>) {
   await app.tab('Products');

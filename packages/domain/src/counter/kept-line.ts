@@ -1,4 +1,3 @@
-import { baseQtyOf } from '../documents/bill';
 import { quantityWorth, scale } from '../money/arithmetic';
 import { MAX_QUANTITY, ONE } from '../money/quantity';
 import type { Cart, CartLine } from './cart';
