@@ -5,6 +5,7 @@ import { publishCatalog } from '@/services/trade/catalogs';
 import { buy, newProduct, openForm, packOf, sell, stockOf } from '../test/counter/counter';
 import { link, stateOf, taka, units } from '../test/support/phones';
 import { agree } from '../test/support/proposals';
+import { counterOf } from './support/counter';
 import { type Handset, starting } from './support/handset';
 import { expect, expectSynced, LOOKS, newShop, test } from './support/test';
 
@@ -198,7 +199,7 @@ for (const look of LOOKS) {
     ]);
     await app.tap(t('kit.more', { name: names.oil }));
     await app.tap(t('stock.reorder.buy'));
-    await app.seesFigure(new RegExp(`${money(6120)}$`));
+    await counterOf(app).seesTotal(6120);
   });
 
   test(`a new price reaches a pack, and a cost cannot be emptied (${look.language})`, async ({

@@ -5,7 +5,7 @@ import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { levelOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
@@ -17,6 +17,7 @@ import { TINT_CLASS } from '@/theme/colours';
 import { Thumbnail } from '../forms/Thumbnail';
 import { ICON_TONES, productIcon } from '../stock/ProductTile';
 import { Icon } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
 interface GoodsTileProps {
@@ -40,7 +41,8 @@ export const GoodsTile = memo(function GoodsTile({
   const mark = onBill ?? (level.isTracked && level.stockQty <= 0 && t('counter.soldOut'));
 
   return (
-    <Pressable
+    <Tappable
+      repeats
       role="button"
       aria-label={joinWithDots(product.name, price, mark)}
       onPress={() => onPick(product)}
@@ -64,7 +66,7 @@ export const GoodsTile = memo(function GoodsTile({
           {mark}
         </Text>
       )}
-    </Pressable>
+    </Tappable>
   );
 });
 

@@ -2,12 +2,13 @@ import type { Cart } from '@jorakhata/domain/counter/cart';
 import { billTotal } from '@jorakhata/domain/documents/bill';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import type { Till } from '@/services/counter/till';
 import { Pill } from '../ui/Pill';
+import { Tappable } from '../ui/Tappable';
 
 /** The bills that wait while other customers are served. */
 export function HeldCarts({
@@ -39,16 +40,12 @@ function HeldCart({ cart, onPress }: { cart: Cart; onPress: () => void }): React
   const format = useFormat();
   const name = useContactName(cart.contactId) ?? cart.items[0]?.name;
   return (
-    <Pressable
-      role="button"
-      onPress={onPress}
-      className="min-h-11 justify-center active:opacity-60"
-    >
+    <Tappable role="button" onPress={onPress} className="min-h-11 justify-center active:opacity-60">
       <Pill
         tone="waiting"
         icon="pause"
         label={t('counter.held', { name, amount: format.money(billTotal(cart)) })}
       />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -3,7 +3,7 @@ import { isAmountOnly, withQty } from '@jorakhata/domain/counter/line';
 import { ONE } from '@jorakhata/domain/money/quantity';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { OpenBillSheet } from '@/hooks/counter/bill-sheet';
 import { useFormat } from '@/hooks/useFormat';
@@ -11,6 +11,7 @@ import { joinWithDots } from '@/language/join-with-dots';
 import type { Till } from '@/services/counter/till';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { qtyTimesPriceText } from './wording';
 
@@ -37,12 +38,13 @@ export function LastLine({ till, line, openSheet }: LastLineProps): ReactNode {
   return (
     <View className="-ml-2.5 flex-1 flex-row items-center">
       <IconButton
+        repeats
         icon="remove-circle-outline"
         label={t('kit.less', { name: line.name })}
         disabled={isTakenOff}
         onPress={() => till.put(withQty(line, Math.max(line.qty - ONE, 0)))}
       />
-      <Pressable
+      <Tappable
         role="button"
         aria-label={joinWithDots(line.name, total, description)}
         disabled={isTakenOff}
@@ -60,7 +62,7 @@ export function LastLine({ till, line, openSheet }: LastLineProps): ReactNode {
         <Text size="caption" ink="quiet" numberOfLines={1}>
           {description}
         </Text>
-      </Pressable>
+      </Tappable>
     </View>
   );
 }
@@ -84,7 +86,7 @@ export function LinesToggle({ till, isListing, onPress }: LinesToggleProps): Rea
   );
   if (count === 0 && !isListing) return null;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-expanded={isListing}
       onPress={onPress}
@@ -101,6 +103,6 @@ export function LinesToggle({ till, isListing, onPress }: LinesToggleProps): Rea
         )}
       </View>
       <Icon name={isListing ? 'chevron-down' : 'chevron-up'} ink="primary" size={16} />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useBillParty } from '@/hooks/counter/useBillParty';
 import { joinWithDots } from '@/language/join-with-dots';
 import type { Till } from '@/services/counter/till';
 import { Icon } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
 /** Whose bill it is. The party of a bill that was sent to a partner cannot change. */
@@ -13,7 +14,7 @@ export function PartyButton({ till, onPress }: { till: Till; onPress: () => void
   const { name, goesToPartner } = useBillParty(till);
   const chosenIcon = goesToPartner ? 'link-outline' : 'person';
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={joinWithDots(t(`counter.${till.kind}.party`), name)}
       disabled={till.source.edited?.linkState !== undefined}
@@ -34,6 +35,6 @@ export function PartyButton({ till, onPress }: { till: Till; onPress: () => void
           </Text>
         )}
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 export interface ChipsProps<Value> {
@@ -38,7 +39,7 @@ export function Chips<Value extends string | number>({
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
-          <Pressable
+          <Tappable
             key={option.value}
             role="radio"
             aria-checked={isChosen}
@@ -52,7 +53,7 @@ export function Chips<Value extends string | number>({
                 {option.label}
               </Text>
             </View>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>
