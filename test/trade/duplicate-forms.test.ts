@@ -89,7 +89,15 @@ async function answerTruthfully(phone: Phone) {
   return true;
 }
 
-const TRUTH = { debts: [4800, 4800], shop: [0, -2000, 120], supplier: [2000, 0, 28, 300] };
+/** A side that never wrote the payment takes it as the other did. */
+function truthFor(shops: string, suppliers: string) {
+  const lacksPayment = (form) => ['the unpaid bill', 'the total', 'the unpaid part'].includes(form);
+  return {
+    debts: [4800, 4800],
+    shop: lacksPayment(shops) ? [-2000, 0, 120] : [0, -2000, 120],
+    supplier: lacksPayment(suppliers) ? [0, 2000, 28, 300] : [2000, 0, 28, 300],
+  };
+}
 
 describe.for([
   ...Object.keys(FORMS).map((form) => ['the bill', form]),
@@ -119,7 +127,7 @@ describe.for([
     for (const phone of phones[hasty]) await acceptAll(phone);
 
     await pair.settle([phones[first], first === 'shop' ? [supplier] : [shop]]);
-    expect(pair.figures()).toEqual(TRUTH);
+    expect(pair.figures()).toEqual(truthFor(shops, suppliers));
     expect(await pair.badges()).toEqual(MATCHED);
     if (first !== 'both') expect([shop, supplier].flatMap(refusalCodes)).toEqual([]);
   });
@@ -155,7 +163,7 @@ describe.for([
     if (later === 'accepted') await acceptAll(shop);
 
     await pair.settle([[shop], [supplier]]);
-    expect(pair.figures()).toEqual(TRUTH);
+    expect(pair.figures()).toEqual(truthFor(shops, suppliers));
     expect(await pair.badges()).toEqual(MATCHED);
     expect([shop, supplier].flatMap(refusalCodes)).toEqual([]);
   });

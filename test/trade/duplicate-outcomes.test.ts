@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { voidDocument } from '@/services/documents';
 import { acceptProposal, rejectProposal } from '@/services/trade/answers';
 import { reverseDocument } from '@/services/trade/corrections';
 import { duplicatesToAnswer, openDuplicates } from '@/services/trade/duplicate-questions';
@@ -165,4 +166,17 @@ test.for([
   expect([debts(), cash(shop), cash(supplier)]).toEqual([[-1000, -1000], -1000, 1000]);
   expect(await badges()).toEqual(MATCHED);
   expect((await market.call(supplier, 'GET', '/sync/pull')).text).not.toContain('Gopon');
+});
+
+test('a private bill that is deleted after "same" is no longer asked about', async () => {
+  const { shop, supplier, shopId, purchase, link, sync, debts } = await strangers(market);
+  const bill = await record(shop, purchase());
+  await link();
+  const gave = await enter(supplier, shopId, 'gave', 6800);
+  await sync();
+  await saySame(shop, gave).then(sync);
+  await voidDocument(shop, bill).then(sync);
+  await saySame(supplier, bill).then(sync);
+  expect([await asked(shop), await asked(supplier), debts()]).toEqual([0, 0, [0, 0]]);
+  expect(awaitingMe(stateOf(shop))).toMatchObject([{ id: gave }]);
 });

@@ -1,5 +1,6 @@
 import { itemsOf } from '@jorakhata/domain/documents/document';
 import { paymentIn } from '@jorakhata/domain/documents/payment';
+import type { Paisa } from '@jorakhata/domain/money/amount';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { MergeRequest } from '@jorakhata/domain/trade/answers';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
@@ -12,7 +13,13 @@ import {
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import { otherSide, planMerge } from '@jorakhata/domain/trade/merge';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import { amountOf, splitRecord } from '@jorakhata/domain/trade/record-parts';
+import {
+  amountOf,
+  isMergeable,
+  type MergeableDocument,
+  splitRecord,
+} from '@jorakhata/domain/trade/record-parts';
+import { termsTotal } from '@jorakhata/domain/trade/terms';
 import { Injectable } from '@nestjs/common';
 import { isDeepStrictEqual } from 'node:util';
 import type { BooksTransaction } from '../books/books-transaction';
@@ -37,7 +44,10 @@ export class Merges {
       const first = survivor ?? duplicate;
       if (!first) throw new Refusal('notFound', 'No such order');
       const other = survivor ? { id: duplicateId, proposal: duplicate } : { id: answer.survivorId };
-      if (noteAbout(first, other.id)?.state === 'merged') return proposalSeenBy(first, userId);
+      const note = noteAbout(first, other.id);
+      if (note?.state === 'merged') return proposalSeenBy(first, userId);
+      if (note && first.authorId === userId && (await isOutdated(transaction.queries, first, note)))
+        return proposalSeenBy(await askAfresh(transaction, first, note), userId);
 
       const written = await requireWrittenPair(transaction, userId, first, other);
       if (hasChangedSince(written, answer)) throw staleRefusal(first, userId);
@@ -66,6 +76,37 @@ async function findProposalOf(
   return proposal?.authorId === userId || proposal?.receiverId === userId ? proposal : undefined;
 }
 
+/** Whether a claim shows a private record that its owner has since changed or deleted. */
+async function isOutdated(
+  queries: Queries,
+  { receiverId, receiverContactId }: StoredProposal,
+  { otherId, terms }: DuplicateNote,
+): Promise<boolean> {
+  if (!terms || !receiverId) return false;
+  const document = await findPartyDocument(queries, receiverId, otherId);
+  if (!isMergeable(document) || document.contactId !== receiverContactId) return true;
+  return !hasAmount(document, termsTotal(terms));
+}
+
+/** Of a bill from before the link, the partner may have been shown only the payment. */
+function hasAmount(document: MergeableDocument, amountPaisa: Paisa): boolean {
+  return amountPaisa === amountOf(document) || amountPaisa === paymentIn(document).paidPaisa;
+}
+
+/** Turns a claim back into a question for the one who made it. */
+function askAfresh(
+  transaction: BooksTransaction,
+  proposal: StoredProposal,
+  { otherId, parts }: Pick<DuplicateNote, 'otherId' | 'parts'>,
+): Promise<StoredProposal> {
+  return saveProposal(
+    transaction,
+    withNote(proposal, { otherId, state: 'suspected', parts }),
+    {},
+    [],
+  );
+}
+
 function hasChangedSince({ own, theirs }: WrittenPair, answer: MergeRequest): boolean {
   return [own, theirs].some(({ document, proposal }) => {
     const { revision, amountPaisa = amountOf(document) } =
@@ -73,7 +114,7 @@ function hasChangedSince({ own, theirs }: WrittenPair, answer: MergeRequest): bo
         ? { revision: answer.survivorRevision, amountPaisa: answer.amountPaisa }
         : { revision: answer.revision };
     const isRevised = proposal !== undefined && isOpen(proposal) && proposal.revision !== revision;
-    return isRevised || amountPaisa !== amountOf(document);
+    return isRevised || !hasAmount(document, amountPaisa);
   });
 }
 
@@ -113,14 +154,12 @@ async function claim(
   { parts, figures }: Pick<DuplicateNote, 'parts' | 'figures'>,
 ): Promise<StoredProposal> {
   const { userId } = own.pairing.me;
-  const answered =
-    own.proposal && (await noteSeparate(transaction, userId, own.proposal, theirs.document.id));
   if (!theirs.proposal) {
-    if (!answered) throw new Refusal('notSameEvent', 'Both are from before the link');
-    // The partner's record has no proposal to hold a claim, so they are asked afresh.
-    const asked = withNote(answered, { otherId: theirs.document.id, state: 'suspected', parts });
-    return saveProposal(transaction, asked, {}, []);
+    if (!own.proposal) throw new Refusal('notSameEvent', 'Both are from before the link');
+    // The partner's record has no proposal to hold a claim.
+    return askAfresh(transaction, own.proposal, { otherId: theirs.document.id, parts });
   }
+  if (own.proposal) await noteSeparate(transaction, userId, own.proposal, theirs.document.id);
 
   const note: DuplicateNote = { otherId: own.document.id, state: 'claimed', parts, figures };
   if (!own.proposal) {

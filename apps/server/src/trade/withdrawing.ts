@@ -64,7 +64,7 @@ async function closeOutdated(
     if (!isOutdated || !authorId) continue;
     const waiting = await findPartyDocument(transaction.queries, authorId, id);
     if (waiting) await savePartyDocument(transaction, authorId, { ...waiting, deleted: true });
-    await closeProposal(transaction, open, 'outdate', userId);
+    await closeProposal(transaction, open, waiting ? 'outdate' : 'supersede', userId);
   }
 }
 
