@@ -281,6 +281,7 @@ test('an edit keeps what another phone sold meanwhile, and an archived product c
 
   await app.tap('More actions');
   await app.tap(/^Archive/);
+  await app.tap('Archive');
   await app.sees('This product is archived.');
   await app.back();
   await app.tap('Clear');

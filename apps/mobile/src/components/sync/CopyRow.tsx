@@ -117,6 +117,8 @@ function describeChange({ type, record }: OwnChange, context: DescriptionContext
             `${t('stock.form.wholesale')} ${format.money(record.wholesalePricePaisa)}`,
           record.lowStockAt !== undefined &&
             `${t('stock.form.lowStockAt')} ${format.quantity(record.lowStockAt, record.unit)}`,
+          record.shelfLifeDays !== undefined &&
+            `${t('stock.expiry.shelfLife')} ${format.count(record.shelfLifeDays)} ${t('stock.expiry.days')}`,
           ...record.packs.map(
             (pack) => `${format.unit(pack.name)} ${format.money(pack.pricePaisa)}`,
           ),
