@@ -94,6 +94,7 @@ export const documentItems = pgTable(
     name: text(),
     unit: text(),
     factor: wholeNumber(),
+    factorPer: wholeNumber(),
     qty: wholeNumber(),
     freeQty: wholeNumber(),
     freeUnit: text(),

@@ -116,6 +116,8 @@ export const mappings = pgTable(
     partnerUnit: text().notNull(),
     productId: uuid().notNull(),
     factor: wholeNumber().notNull(),
+    factorPer: wholeNumber(),
+    cleared: boolean(),
   },
   (table) => [
     ...ownedKeys(table),

@@ -34,8 +34,9 @@ export const memoLineSchema = z.object({
 export const billItemSchema = memoLineSchema.extend({
   /** Absent on an amount-only line, which moves no stock. */
   productId: id.optional(),
-  /** Base units in one `unit`. */
+  /** Base units in one `unit`, or in `factorPer` of them: see `UnitRatio`. */
   factor: positiveQuantity,
+  factorPer: positiveQuantity.optional(),
   /** The item key of the linked partner's product on this line. */
   partnerItem: name.optional(),
   ...lineExpirySchema.shape,
@@ -95,9 +96,9 @@ export function netTotals({ items, discountPaisa }: Priced): Paisa[] {
 
 /** The base units that a line moves, free ones included. */
 export function baseQtyOf(
-  item: Pick<BillItem, 'qty' | 'freeQty' | 'freePerUnit' | 'factor'>,
+  item: Pick<BillItem, 'qty' | 'freeQty' | 'freePerUnit' | 'factor' | 'factorPer'>,
 ): Quantity {
-  const { qty, freeQty = 0, freePerUnit, factor } = item;
-  if (freePerUnit === undefined) return scale(qty + freeQty, factor, ONE);
-  return scale(qty, factor, ONE) + scale(freeQty, factor, freePerUnit);
+  const { qty, freeQty = 0, freePerUnit, factor, factorPer = ONE } = item;
+  if (freePerUnit === undefined) return scale(qty + freeQty, factor, factorPer);
+  return scale(qty, factor, factorPer) + scale(freeQty * ONE, factor, freePerUnit * factorPer);
 }

@@ -5,6 +5,7 @@ import { lineExpirySchema } from '../documents/expiry';
 import {
   day,
   id,
+  label,
   note,
   paisa,
   positivePaisa,
@@ -19,6 +20,7 @@ const matchSchema = z.object({
   itemIndex: z.int().min(0).max(MAX_ITEMS),
   productId: id,
   factor: positiveQuantity,
+  factorPer: positiveQuantity.optional(),
   ...lineExpirySchema.shape,
 });
 
@@ -29,6 +31,8 @@ export const acceptanceSchema = answerSchema.extend({
   /** The receiver's day, which an order is booked on. */
   date: day.optional(),
   matches: z.array(matchSchema).max(MAX_ITEMS).default([]),
+  /** A seller's own number for the sale that this makes. */
+  receiptNo: label.optional(),
   /** A private order of the receiver's that the trade delivers. */
   orderId: id.optional(),
 });
@@ -39,7 +43,10 @@ export const promiseSchema = answerSchema.extend({ dueOn: day });
 export const reschedulingSchema = z.object({ from: day, dueOn: day });
 
 /** Corrects which of one's own products an accepted trade moved. No amount changes. */
-export const rematchSchema = acceptanceSchema.pick({ matches: true });
+export const rematchSchema = acceptanceSchema.pick({ matches: true }).extend({
+  /** The positions of lines that are none of one's products. */
+  cleared: z.array(matchSchema.shape.itemIndex).max(MAX_ITEMS).default([]),
+});
 
 const lineEditSchema = z.object({
   itemIndex: z.int().min(0).max(MAX_ITEMS),
@@ -77,6 +84,7 @@ export const mergeSchema = answerSchema.extend({
   /** The survivor's amount as the user saw it, since a correction changes no revision. */
   amountPaisa: paisa.optional(),
   matches: acceptanceSchema.shape.matches,
+  receiptNo: acceptanceSchema.shape.receiptNo,
 });
 
 export const separationSchema = z.object({ otherId: id });

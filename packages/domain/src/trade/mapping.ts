@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { id, label, name, positiveQuantity, recordBase } from '../fields/stored';
 import type { Quantity } from '../money/quantity';
 
@@ -9,8 +9,11 @@ export const mappingSchema = recordBase.extend({
   partnerName: name,
   partnerUnit: label,
   productId: id,
-  /** The owner's base units in one of the partner's units. */
+  /** The owner's base units in one of the partner's units, or in `factorPer` of them. */
   factor: positiveQuantity,
+  factorPer: positiveQuantity.optional(),
+  /** The owner has said that this match is wrong, so the item is not recognised in any other way. */
+  cleared: z.boolean().optional(),
 });
 
 export type Mapping = z.infer<typeof mappingSchema>;

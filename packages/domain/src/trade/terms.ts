@@ -36,6 +36,7 @@ const goodsFields = {
   /** What one `unit` holds, and the base unit's barcode, for matching the receiver's own product. */
   baseUnit: label.optional(),
   factor: positiveQuantity.optional(),
+  factorPer: positiveQuantity.optional(),
   barcode: label.optional(),
 };
 
