@@ -2,7 +2,12 @@ import { needsMyAnswer } from '@jorakhata/domain/trade/proposal';
 import assert from 'node:assert/strict';
 import type { ShopSession } from '@/services/shop-session';
 import { acceptSeveral } from '@/services/trade/answers';
-import { acceptInvitation, invite, openInvitations } from '@/services/trade/invitations';
+import {
+  acceptInvitation,
+  confirmInvitation,
+  invite,
+  openInvitations,
+} from '@/services/trade/invitations';
 
 /** One user invites their contact, and the other accepts with theirs. Gives the link's id. */
 export async function linkContacts(
@@ -18,6 +23,10 @@ export async function linkContacts(
   assert.ok(invitation, 'The invitation did not arrive');
   await acceptInvitation(invitee, invitation.id, inviterContactId);
   for (const { sync } of [invitee, inviter]) await sync.once();
+  if (inviter.books.state.getState().link.get(invitation.id)?.isAnswered) {
+    await confirmInvitation(inviter, invitation.id);
+    for (const { sync } of [inviter, invitee]) await sync.once();
+  }
   return invitation.id;
 }
 

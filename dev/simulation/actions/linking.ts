@@ -4,6 +4,7 @@ import { activeLinkOf, queuedActionOn } from '@/database/selectors';
 import { deleteAccount } from '@/services/account/account';
 import {
   acceptInvitation,
+  confirmInvitation,
   declineInvitation,
   invite,
   unlink,
@@ -27,11 +28,17 @@ function sendInvitation(turn: Turn): Promise<void> {
 /** Sometimes accepts with the wrong contact, whose ledger may hold another partner's records. */
 function answerInvitation(turn: Turn): Promise<void> {
   const { shop, state, dice } = turn;
-  const { id, partnerPhone } = invitation(turn, 'invitee');
-  if (queuedActionOn(state, id)) throw new NothingToDo();
+  const { id, partnerPhone, isAnswered } = invitation(turn, 'invitee');
+  if (isAnswered || queuedActionOn(state, id)) throw new NothingToDo();
   const isCareless = dice.percent(10);
   const contact = anyIn(turn, state.contact, ({ phone }) => isCareless || phone === partnerPhone);
   return dice.percent(95) ? acceptInvitation(shop, id, contact.id) : declineInvitation(shop, id);
+}
+
+function confirmAnswer(turn: Turn): Promise<void> {
+  const { id } = anyIn(turn, turn.state.link, (link) => link.isAnswered && link.role === 'inviter');
+  if (queuedActionOn(turn.state, id)) throw new NothingToDo();
+  return confirmInvitation(turn.shop, id);
 }
 
 function offerStartingBalance(turn: Turn): Promise<string> {
@@ -60,6 +67,7 @@ async function closeAccount(turn: Turn): Promise<void> {
 export const linking: Actions = {
   sendInvitation: [24, sendInvitation],
   answerInvitation: [300, answerInvitation],
+  confirmAnswer: [300, confirmAnswer],
   withdraw: [1, (turn) => withdrawInvitation(turn.shop, invitation(turn, 'inviter').id)],
   offerStartingBalance: [12, offerStartingBalance],
   checkMatch: [6, checkMatch],

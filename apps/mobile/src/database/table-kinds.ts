@@ -21,6 +21,7 @@ const KINDS: Partial<Record<string, TableKind>> = {
   orderBills: 'derived',
   openOrders: 'derived',
   openProposals: 'derived',
+  closedProposals: 'derived',
   questionedProposals: 'derived',
   groupBook: 'derived',
   groupTallies: 'derived',

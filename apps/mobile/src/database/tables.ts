@@ -158,6 +158,8 @@ export interface Tables extends RecordTables {
   /** The orders that have goods still to come. */
   openOrders: OrderProgress;
   openProposals: LocalRecord<Proposal>;
+  /** By the time of its last change, and proposal. */
+  closedProposals: true;
   /** The proposals on which the server has noted an unanswered "same or separate?". */
   questionedProposals: LocalRecord<Proposal>;
   /** By group, date and expense. */

@@ -25,7 +25,10 @@ import { readProposalChanges } from '../trade/proposal.store';
 import { proposals } from '../trade/proposals.table';
 
 // Both users share one row of these tables. The fields named here are added when it is read.
-const link = links satisfies TableFor<Records['link'], 'role' | 'contactId' | PartnerField>;
+const link = links satisfies TableFor<
+  Records['link'],
+  'role' | 'contactId' | 'isAnswered' | PartnerField
+>;
 const proposal = proposals satisfies TableFor<
   Records['proposal'],
   'role' | 'contactId' | 'history'

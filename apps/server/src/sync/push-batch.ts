@@ -1,4 +1,5 @@
 import { asPrivate, isLinked, isPartyDocument } from '@jorakhata/domain/documents/document';
+import type { Contact } from '@jorakhata/domain/ledger/contact';
 import type { Conflict } from '@jorakhata/domain/sync/conflict';
 import {
   isMergedByField,
@@ -16,7 +17,7 @@ import type { BooksTransaction } from '../books/books-transaction';
 import { clampEventTime } from '../books/clamp-event-time';
 import { stores } from '../books/stores';
 import { invalidInput } from '../http/invalid';
-import { announceProfile } from '../trade/link.store';
+import { announceProfile, withdrawMisaddressed } from '../trade/link.store';
 import { savePushedDocuments } from '../trade/pushed-documents';
 import { PushedRecords } from './pushed-records';
 import { returnClashes } from './return-clashes';
@@ -153,6 +154,13 @@ export class PushBatch {
     return clashes;
   }
 
+  private renumberedContacts(): Contact[] {
+    const { before, taken } = this.records.contact;
+    return [...taken.values()].filter(
+      ({ id, phone }) => (before.get(id)?.record.phone ?? phone) !== phone,
+    );
+  }
+
   /** Stores the batch. Returns refusals for the documents that could not become proposals. */
   private async save(): Promise<Map<string, Refusal>> {
     const { transaction, ownerId, deviceId, meantForPartner } = this;
@@ -160,6 +168,7 @@ export class PushBatch {
       await this.records[type].save(transaction, ownerId, deviceId);
     await stores.conflict.save(transaction, ownerId, this.conflicts);
     if (this.records.profile.taken.size > 0) await announceProfile(transaction, ownerId);
+    await withdrawMisaddressed(transaction, ownerId, this.renumberedContacts());
 
     const { before, taken } = this.records.document;
     const pushed = [...taken.values()].map((document) => ({

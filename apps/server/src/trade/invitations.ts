@@ -2,14 +2,25 @@ import { DAY_MS } from '@jorakhata/domain/calendar';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Invitation, Link } from '@jorakhata/domain/trade/link';
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, not } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
+import { documents } from '../books/documents.table';
+import { isInLedgerOf } from '../books/party-documents';
 import { userWithPhone } from '../books/phone-owner';
 import { requireContact } from '../books/references';
 import { users } from '../books/users.table';
 import { type RateLimit, RateLimits } from '../http/rate-limits';
-import { linksOf, pairingOf, requireLink, saveLinks, UNANSWERED_STATUSES } from './link.store';
+import {
+  isAnswered,
+  linksOf,
+  type Pairing,
+  pairingOf,
+  requireLink,
+  saveLinks,
+  UNANSWERED_STATUSES,
+  withdrawn,
+} from './link.store';
 import { type LinkRow, links } from './links.table';
 import { agreeStartIfBalanced } from './starting-balances';
 
@@ -84,16 +95,33 @@ export class Invitations {
     });
   }
 
+  /** The inviter has seen who answered, and it is who they meant. */
+  confirm(userId: string, id: string): Promise<void> {
+    return this.answer(userId, id, 'inviter', async (transaction, link) => {
+      const { status, inviteeId, inviteeContactId } = link;
+      if (status === 'active') return;
+      if (status !== 'invited' || !inviteeId || !inviteeContactId)
+        throw new Refusal('stale', 'No answer waits');
+      await activate(transaction, link, inviteeId, inviteeContactId, { isConfirmed: true });
+    });
+  }
+
   decline(userId: string, id: string): Promise<void> {
     return this.answer(userId, id, 'invitee', async (transaction, link) => {
       if (link.status === 'active') throw new Refusal('stale', 'The invitation was accepted');
       if (link.status !== 'invited') return;
-      // Keep the inviter's version: even an empty pull would reveal the decline to them.
+      // Even an empty pull would reveal the decline to an inviter who has not seen an answer.
+      const inviterVersion =
+        isAnswered(link) && link.inviterId
+          ? transaction.nextVersion(link.inviterId)
+          : link.inviterVersion;
       await transaction.queries
         .update(links)
         .set({
           status: 'declined',
           declinedAt: transaction.now,
+          inviterVersion,
+          inviteeContactId: null,
           inviteeVersion: transaction.nextVersion(userId),
         })
         .where(eq(links.id, id));
@@ -121,10 +149,6 @@ export class Invitations {
       await work(transaction, link);
     });
   }
-}
-
-function withdrawn(link: LinkRow, now: number): LinkRow {
-  return { ...link, status: 'withdrawn', updatedAt: now };
 }
 
 /** True when this contact is linked to this partner. One contact or partner in two links is refused. */
@@ -166,6 +190,7 @@ async function activate(
   invitation: LinkRow,
   inviteeId: string,
   inviteeContactId: string,
+  { isConfirmed } = { isConfirmed: false },
 ): Promise<void> {
   const link: LinkRow = {
     ...invitation,
@@ -188,6 +213,23 @@ async function activate(
       return saveLinks(transaction, [withdrawn(invitation, transaction.now)]);
     }
   }
+  if (!isConfirmed && (await wouldShowEarlierEntries(transaction, pairing)))
+    return saveLinks(transaction, [{ ...link, status: 'invited' }]);
   await saveLinks(transaction, [link]);
   await agreeStartIfBalanced(transaction, pairing);
+}
+
+/** Whether the inviter has records under this contact, and has never linked it to this invitee. */
+async function wouldShowEarlierEntries(
+  { queries }: BooksTransaction,
+  { me: invitee, partner: inviter }: Pairing,
+): Promise<boolean> {
+  const ended = await linksOf(queries, inviter.userId, eq(links.status, 'ended'));
+  const wereLinked = ended
+    .map((link) => pairingOf({ ...link, status: 'active' }, inviter.userId))
+    .some(
+      (old) => old?.me.contactId === inviter.contactId && old.partner.userId === invitee.userId,
+    );
+  if (wereLinked) return false;
+  return (await queries.$count(documents, and(isInLedgerOf(inviter), not(documents.deleted)))) > 0;
 }

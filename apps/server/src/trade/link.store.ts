@@ -1,4 +1,5 @@
 import { tradingName } from '@jorakhata/domain/account/profile';
+import type { Contact } from '@jorakhata/domain/ledger/contact';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Link } from '@jorakhata/domain/trade/link';
 import { and, eq, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
@@ -35,13 +36,16 @@ export const readLinkChanges: ChangeReader<'link'> = async (queries, userId, ran
     const role = link.inviterId === userId ? 'inviter' : 'invitee';
     // The name is read as it is now, so a link that is over must not carry it.
     const isNamed =
-      status === 'active' || (role === 'invitee' && UNANSWERED_STATUSES.includes(status));
+      status === 'active' ||
+      isAnswered(link) ||
+      (role === 'invitee' && UNANSWERED_STATUSES.includes(status));
     const record: Link = {
       id,
       updatedAt,
       role,
       status: role === 'inviter' && status === 'declined' ? 'invited' : status,
       isStartAgreed,
+      isAnswered: isAnswered(link) || undefined,
       contactId: link[`${role}ContactId`] ?? undefined,
       partnerName: isNamed && profile ? tradingName(profile) : undefined,
       partnerPhone: (role === 'inviter' ? link.inviteePhone : phone) ?? undefined,
@@ -60,6 +64,15 @@ export interface Pairing {
 
 /** To its sender, a declined invitation is still unanswered. */
 export const UNANSWERED_STATUSES: LinkRow['status'][] = ['invited', 'declined'];
+
+/** Whether the invitee has accepted, and the inviter has yet to confirm. */
+export function isAnswered({ status, inviteeContactId }: LinkRow): boolean {
+  return status === 'invited' && inviteeContactId !== null;
+}
+
+export function withdrawn(link: LinkRow, now: number): LinkRow {
+  return { ...link, status: 'withdrawn', updatedAt: now };
+}
 
 const upsertLinks = bulkUpsert(links, ['id']);
 
@@ -146,6 +159,23 @@ export async function announceProfile(
     and(inArray(links.status, UNANSWERED_STATUSES), eq(links.inviterId, userId)),
   );
   await saveLinks(transaction, await linksOf(transaction.queries, userId, isShown));
+}
+
+/** Withdraws the invitations that went to a number which their contact no longer has. */
+export async function withdrawMisaddressed(
+  transaction: BooksTransaction,
+  userId: string,
+  renumbered: readonly Contact[],
+): Promise<void> {
+  if (renumbered.length === 0) return;
+  const isOpen = and(eq(links.inviterId, userId), inArray(links.status, UNANSWERED_STATUSES));
+  const misaddressed = (await linksOf(transaction.queries, userId, isOpen)).filter((link) =>
+    renumbered.some(({ id, phone }) => id === link.inviterContactId && phone !== link.inviteePhone),
+  );
+  await saveLinks(
+    transaction,
+    misaddressed.map((link) => withdrawn(link, transaction.now)),
+  );
 }
 
 /** Attaches to a new user the invitations sent to their number, without telling the inviters. */

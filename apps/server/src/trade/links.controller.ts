@@ -42,6 +42,11 @@ export class LinksController {
     return this.invitations.accept(userId, id, body.contactId);
   }
 
+  @Command(':id/confirm', 'Link with whoever answered, which shows them the earlier entries')
+  confirm(@Caller() userId: string, @IdParam() id: string): Promise<void> {
+    return this.invitations.confirm(userId, id);
+  }
+
   @Command(':id/decline', 'Decline an invitation, without its sender being told')
   decline(@Caller() userId: string, @IdParam() id: string): Promise<void> {
     return this.invitations.decline(userId, id);

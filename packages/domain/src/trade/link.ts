@@ -13,6 +13,8 @@ export const linkSchema = recordBase.extend({
   partnerPhone: phone.optional(),
   /** Hidden from the inviter until the invitation is accepted. */
   partnerName: name.optional(),
+  /** The invitee has accepted, and the inviter has yet to say that it is who they meant. */
+  isAnswered: z.boolean().optional(),
   partnerHasCatalog: z.boolean(),
   /** Whether the entries from before the link have been agreed, and so are frozen. */
   isStartAgreed: z.boolean(),

@@ -1,3 +1,5 @@
+import { requestedTerms } from '@jorakhata/domain/trade/edits';
+import { editableLines } from '@jorakhata/domain/trade/forms';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import { type Proposal, wasKeptPrivate } from '@jorakhata/domain/trade/proposal';
 import type { ReactNode } from 'react';
@@ -13,6 +15,8 @@ const LOOKS = {
   yours: { tone: 'waiting', icon: 'time-outline' },
   editAsked: { tone: 'waiting', icon: 'create-outline' },
   repriced: { tone: 'waiting', icon: 'pricetag-outline' },
+  withdrawn: { tone: 'waiting', icon: 'ban-outline' },
+  catalogChanged: { tone: 'waiting', icon: 'list-outline' },
   theirs: { tone: 'primary', icon: 'time-outline' },
   accepted: { tone: 'toward', icon: 'checkmark-done' },
   promised: { tone: 'toward', icon: 'calendar-outline' },
@@ -40,5 +44,16 @@ function shownStatusOf(proposal: Proposal, isMine: boolean): keyof typeof LOOKS 
     return last === 'merge' ? 'merged' : status;
   if (!isMine) return 'theirs';
   if (status === 'sent') return 'yours';
-  return last === 'reprice' ? 'repriced' : 'editAsked';
+  return last === 'reprice' ? catalogChangeIn(proposal) : 'editAsked';
+}
+
+/** Why an order came back: other prices, goods that are no longer listed, or both. */
+function catalogChangeIn(order: Proposal): 'repriced' | 'withdrawn' | 'catalogChanged' {
+  const sent = editableLines(order.terms);
+  const listed = editableLines(requestedTerms(order) ?? order.terms);
+  if (listed.every(({ qty }) => qty > 0)) return 'repriced';
+  const isRepriced = listed.some(
+    (line, index) => line.unitPricePaisa !== sent[index]?.unitPricePaisa,
+  );
+  return isRepriced ? 'catalogChanged' : 'withdrawn';
 }

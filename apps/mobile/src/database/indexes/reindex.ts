@@ -3,6 +3,7 @@ import { unansweredNotes } from '@jorakhata/domain/trade/duplicate-notes';
 import { isOpen, isStanding } from '@jorakhata/domain/trade/lifecycle';
 import type { BooksState } from '../state';
 import type { Transaction } from '../transaction';
+import { indexClosedProposals } from './closed-proposals';
 import { indexDays } from './days';
 import type { DocumentChanges } from './document-changes';
 import { indexGroups } from './groups';
@@ -22,6 +23,7 @@ export async function reindex(transaction: Transaction, state: BooksState): Prom
       transaction.set('questionedProposals', id, undefined);
   });
 
+  if (transaction.hasChanged('proposal')) await indexClosedProposals(transaction);
   if (transaction.hasChanged('groupExpense')) await indexGroups(transaction, state);
 
   const changed = transaction.changes('document');

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { NewPartySheet } from '@/components/ledger/NewPartySheet';
+import { AnsweredInvitationCard } from '@/components/trade/AnsweredInvitationCard';
 import { LinkInvitationCard } from '@/components/trade/LinkInvitationCard';
 import { ProposalStatusPill } from '@/components/trade/ProposalStatusPill';
 import { RejectedRequestNotices } from '@/components/trade/RequestNotices';
@@ -34,7 +35,7 @@ import {
   useQuestionedProposals,
   useReservedStock,
 } from '@/hooks/trade/useProposals';
-import { useBooks } from '@/hooks/useBooks';
+import { useBooks, useSlices } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory, usePagedHistory } from '@/hooks/useHistory';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
@@ -42,7 +43,11 @@ import { useToday } from '@/hooks/useToday';
 import { joinWithDots } from '@/language/join-with-dots';
 import { groupConsecutive } from '@/services/group-consecutive';
 import { awaitingOthers, closedProposals, newestFirst } from '@/services/trade/inbox';
-import { linkedContactIds, openInvitations } from '@/services/trade/invitations';
+import {
+  isMineToAnswer,
+  linkedContactIds,
+  standingInvitations,
+} from '@/services/trade/invitations';
 import { kindText, partnerName, proposalText } from '@/services/trade/wording';
 import { toneOfBalance } from '@/theme/colours';
 
@@ -67,19 +72,17 @@ export function InboxScreen(): ReactNode {
   }));
   const days = proposals && groupConsecutive(proposals, ({ updatedAt }) => dayOf(updatedAt));
   const sections = days && [
-    ...days.map(({ key, items }) => ({ title: format.day(key, today), items })),
     { title: t('trade.inbox.invitations'), items: invitations },
+    ...days.map(({ key, items }) => ({ title: format.day(key, today), items })),
   ];
   const hasSeveral =
     shown === 'forYou' && duplicates && batchableProposals(proposals ?? [], duplicates).length > 1;
 
   function renderItem(item: Proposal | Link): ReactNode {
     if (!('terms' in item)) {
-      return item.role === 'invitee' ? (
-        <LinkInvitationCard key={item.id} link={item} />
-      ) : (
-        <SentInvitationRow link={item} />
-      );
+      if (!isMineToAnswer(item)) return <SentInvitationRow link={item} />;
+      if (item.isAnswered) return <AnsweredInvitationCard link={item} />;
+      return <LinkInvitationCard key={item.id} link={item} />;
     }
     const hasDuplicate = duplicates?.has(item.id) ?? false;
     const isToAccept = shown === 'forYou' && (item.role === 'receiver' || hasDuplicate);
@@ -186,7 +189,7 @@ function SentInvitationRow({ link }: { link: Link }): ReactNode {
     <Row
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={t('trade.link.invited')}
+      subtitle={t(link.isAnswered ? 'trade.link.confirming' : 'trade.link.invited')}
       trailing={isQueued && <Pill tone="waiting" label={t('trade.status.queued')} />}
       onPress={() => navigation.navigate('LinkContact', { contactId })}
     />
@@ -251,7 +254,7 @@ interface TabContents {
 /** The contents of the inbox's tabs. Closed proposals are read only while the Done tab shows. */
 function useInboxTabs(shown: InboxTab): Record<InboxTab, TabContents> {
   const pending = usePendingProposals();
-  const link = useBooks((state) => state.link);
+  const invitations = standingInvitations(useSlices(({ link, contact }) => ({ link, contact })));
   const sent = useHistory(useCallback((books) => awaitingOthers(books, pending), [pending]));
   const isDoneShown = shown === 'done';
   const { items, loadMore } = usePagedHistory(
@@ -263,9 +266,9 @@ function useInboxTabs(shown: InboxTab): Record<InboxTab, TabContents> {
   return {
     forYou: {
       proposals: newestFirst([...useProposalsToAnswer(), ...useQuestionedProposals()]),
-      invitations: openInvitations({ link }, 'invitee'),
+      invitations: invitations.filter(isMineToAnswer),
     },
-    sent: { proposals: sent, invitations: openInvitations({ link }, 'inviter') },
+    sent: { proposals: sent, invitations: invitations.filter((link) => !isMineToAnswer(link)) },
     done: { proposals: items, invitations: [], loadMore },
   };
 }

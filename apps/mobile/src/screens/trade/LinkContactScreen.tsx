@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
+import { AnsweredInvitationCard } from '@/components/trade/AnsweredInvitationCard';
 import { MessagePartnerButton } from '@/components/trade/MessagePartnerButton';
 import { QueuedNotice, RejectedRequestNotices } from '@/components/trade/RequestNotices';
 import { ActionRow } from '@/components/ui/ActionRow';
@@ -24,7 +25,9 @@ import { joinWithDots } from '@/language/join-with-dots';
 import { useConfirm, useShop } from '@/providers/contexts';
 import {
   acceptInvitation,
+  declineInvitation,
   invite,
+  isMineToAnswer,
   linkOrInvitation,
   unlink,
   withdrawInvitation,
@@ -39,9 +42,8 @@ export function LinkContactScreen({ route }: StaticScreenProps<{ contactId: stri
   if (!contact) return <MissingRecord title={t('trade.link.title')} />;
 
   const { name } = contact;
-  const phone = format.phone(link?.partnerPhone ?? contact.phone ?? '');
+  const phone = format.phone(contact.phone ?? '');
   const isActive = link?.status === 'active';
-  const isWaiting = !isActive && link?.role === 'inviter';
   return (
     <Screen
       title={t(isActive ? 'trade.link.linked' : 'trade.link.title')}
@@ -52,23 +54,40 @@ export function LinkContactScreen({ route }: StaticScreenProps<{ contactId: stri
         {!isActive && <RejectedRequestNotices />}
         {link && <QueuedNotice subjectId={link.id} />}
         {isActive && <LinkedMenu contactId={contactId} link={link} />}
-        {isWaiting && (
-          <Placeholder
-            icon="time-outline"
-            title={t('trade.link.waiting', { name })}
-            body={t('trade.link.waitingBody', { phone })}
-          />
-        )}
-        {!isActive && !isWaiting && (
-          <Placeholder
-            icon="link-outline"
-            title={t(link ? 'trade.news.invited' : 'trade.link.pitch')}
-            body={t('trade.link.pitchBody')}
-          />
-        )}
+        {!isActive && <InvitationState name={name} link={link} />}
         <WhatIsShared />
       </Body>
     </Screen>
+  );
+}
+
+/** How far linking with a contact has got. */
+function InvitationState({ name, link }: { name: string; link?: Link }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (link && !isMineToAnswer(link)) {
+    const phone = format.phone(link.partnerPhone ?? '');
+    return (
+      <Placeholder
+        icon="time-outline"
+        title={t('trade.link.waiting', { name })}
+        body={link.isAnswered ? t('trade.link.confirming') : t('trade.link.waitingBody', { phone })}
+      />
+    );
+  }
+  if (link?.isAnswered) {
+    return (
+      <Card>
+        <AnsweredInvitationCard link={link} />
+      </Card>
+    );
+  }
+  return (
+    <Placeholder
+      icon="link-outline"
+      title={t(link ? 'trade.news.invited' : 'trade.link.pitch')}
+      body={t('trade.link.pitchBody')}
+    />
   );
 }
 
@@ -113,6 +132,14 @@ function LinkButtons({ contact, link }: { contact: Contact; link?: Link }): Reac
         label={t('trade.link.unlink')}
         onPress={() => end(link.id)}
       />
+    );
+  }
+  if (link.isAnswered) {
+    const decline = (): Promise<void> => declineInvitation(shop, link.id);
+    return (
+      link.role === 'invitee' && (
+        <Button look="danger" label={t('trade.link.decline')} onPress={decline} />
+      )
     );
   }
   if (link.role === 'invitee') {

@@ -5,8 +5,9 @@ import { needsMyAnswer, type Proposal } from '@jorakhata/domain/trade/proposal';
 import { Books } from '@/database/books';
 import { correctionsOf } from '@/database/history';
 import type { BooksState } from '@/database/state';
+import { idAfterDay } from '@/database/tables';
 import { notedDuplicates } from './duplicate-questions';
-import { openInvitations } from './invitations';
+import { isMineToAnswer, standingInvitations } from './invitations';
 import { pendingIds, type PendingProposals, proposalsAsShown, queuedIds } from './waiting';
 
 export interface ProposalWithDocuments {
@@ -59,8 +60,8 @@ export async function questionedProposals(books: Books, state: BooksState): Prom
 }
 
 export function inboxCount(state: BooksState): number {
-  const invitations = openInvitations(state, 'invitee').filter(
-    ({ id }) => !queuedIds(state.requests).has(id),
+  const invitations = standingInvitations(state).filter(
+    (link) => isMineToAnswer(link) && !queuedIds(state.requests).has(link.id),
   );
   return awaitingMe(state).length + invitations.length;
 }
@@ -73,9 +74,12 @@ export async function awaitingOthers(books: Books, pending: PendingProposals): P
 }
 
 export async function closedProposals(books: Books, limit: number): Promise<Proposal[]> {
-  const openCount = books.state.getState().openProposals.size;
-  const rows = await books.read.range('proposal', { reverse: true, limit: limit + openCount });
-  return newestFirst(rows.flatMap(([, proposal]) => (isOpen(proposal) ? [] : proposal)));
+  const rows = await books.read.range('closedProposals', { reverse: true, limit });
+  const closed = await books.read.getMany(
+    'proposal',
+    rows.map(([key]) => idAfterDay(key)),
+  );
+  return closed.filter((proposal) => proposal !== undefined);
 }
 
 export function newestFirst(proposals: Proposal[]): Proposal[] {

@@ -56,6 +56,12 @@ export function acceptAsNewContact(
   });
 }
 
+/** Says that whoever answered the user's invitation is the contact that they meant. */
+export function confirmInvitation(shop: ShopSession, linkId: string): Promise<void> {
+  const path = `/links/${linkId}/confirm`;
+  return runAction(shop, (action) => action.request({ action: 'link', subjectId: linkId, path }));
+}
+
 /** The sender is not told, and cannot invite again for a while. */
 export function declineInvitation(shop: ShopSession, linkId: string): Promise<void> {
   return close(shop, linkId, 'decline');
@@ -69,11 +75,23 @@ export function unlink(shop: ShopSession, linkId: string): Promise<void> {
   return close(shop, linkId, 'unlink');
 }
 
-/** Unanswered invitations, to the user or from them, newest first. */
+/** Open invitations, to the user or from them, newest first. */
 export function openInvitations({ link }: Pick<BooksState, 'link'>, role: Link['role']): Link[] {
   return [...link.values()]
     .filter((each) => each.status === 'invited' && each.role === role)
     .sort((a, b) => b.updatedAt - a.updatedAt);
+}
+
+/** Leaves out any to a number that its contact no longer has, which the server is about to withdraw. */
+export function standingInvitations(state: Pick<BooksState, 'link' | 'contact'>): Link[] {
+  const sent = openInvitations(state, 'inviter').filter(
+    ({ contactId = '', partnerPhone }) => state.contact.get(contactId)?.phone === partnerPhone,
+  );
+  return [...sent, ...openInvitations(state, 'invitee')];
+}
+
+export function isMineToAnswer({ role, isAnswered }: Link): boolean {
+  return role === (isAnswered ? 'inviter' : 'invitee');
 }
 
 export function linkedContactIds(links: BooksState['link']): Set<string | undefined> {
@@ -109,7 +127,8 @@ export function linkOrInvitation(state: BooksState, contactId: string): Link | u
   const phone = state.contact.get(contactId)?.phone;
   return (
     activeLinkOf(state, contactId) ??
-    openInvitations(state, 'inviter').find((link) => link.contactId === contactId) ??
-    openInvitations(state, 'invitee').find((link) => phone && link.partnerPhone === phone)
+    standingInvitations(state).find((link) =>
+      link.contactId ? link.contactId === contactId : phone && link.partnerPhone === phone,
+    )
   );
 }

@@ -65,9 +65,11 @@ export function watchInbox(shop: ShopSession): Unsubscribe {
   };
 }
 
-function isNews({ status, role }: Link, before: Link | undefined): boolean {
+function isNews({ status, role, isAnswered }: Link, before: Link | undefined): boolean {
+  if (isAnswered) return role === 'inviter' && !before?.isAnswered;
   if (status === before?.status) return false;
-  return status === 'ended' || status === (role === 'invitee' ? 'invited' : 'active');
+  if (status === 'active') return role === (before?.isAnswered ? 'invitee' : 'inviter');
+  return status === 'ended' || (status === 'invited' && role === 'invitee');
 }
 
 async function notify(
@@ -88,8 +90,8 @@ async function notify(
       path: INBOX,
     })),
     ...arrivals.links.filter(isNotRejected).map((link) => ({
-      title: partnerName(state, link),
-      body: t(`trade.news.${link.status}`),
+      title: partnerName(state, link.isAnswered ? { ...link, contactId: undefined } : link),
+      body: t(`trade.news.${link.isAnswered ? 'answered' : link.status}`),
       path: INBOX,
     })),
     ...arrivals.proposals
