@@ -13,6 +13,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ContactActions } from '@/components/ledger/ContactActions';
 import { EntryRow } from '@/components/ledger/EntryRow';
 import { balanceLabel } from '@/components/ledger/wording';
+import { DuplicateWarning } from '@/components/trade/DuplicateNotices';
 import { EarlierNotices } from '@/components/trade/EarlierNotices';
 import { MatchDetailsButton } from '@/components/trade/MatchBadge';
 import { WaitingRow } from '@/components/trade/WaitingRow';
@@ -97,6 +98,7 @@ export function ContactLedgerScreen({
         header={
           <>
             <ContactActions contact={contact} first={tradeAction()} />
+            {link && <DuplicateWarning contactId={contactId} />}
             {link && <EarlierNotices link={link} contactId={contactId} />}
           </>
         }
