@@ -64,7 +64,7 @@ export function Drawer(): ReactNode {
             key={index}
             onClick={() => open(URL.createObjectURL(new Blob([text], { type: 'text/html' })))}
           >
-            Open the printed page
+            Open {to || 'the printed page'}
           </button>
         ) : (
           <p key={index}>{`${via} ${to}: ${text}`}</p>

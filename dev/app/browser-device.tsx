@@ -63,6 +63,7 @@ export const browserDevice: Device = {
   sharer: {
     shareText: (text) => handOver({ via: 'share', text }),
     print: (html) => handOver({ via: 'print', text: html }),
+    sharePdf: (name, html) => handOver({ via: 'print', to: name, text: html }),
     forgetFile: () => undefined,
     async shareFile({ name, mimeType, write }) {
       const parts: BlobPart[] = [];

@@ -38,13 +38,13 @@ test('the lock hides links, forms, sheets and toasts, and gives them back as the
   await unlock(app);
 
   await app.tap('Remind (SMS/WhatsApp)');
-  await app.sees(/^Your due is/);
+  await app.sees(/: Your due is/);
   await stayAway(app, 120);
   await showsOnlyTheLock(app);
   await app.shot('lock-over-sheet');
   await app.page.keyboard.press('Escape');
   await unlock(app);
-  await app.sees(/^Your due is/);
+  await app.sees(/: Your due is/);
   await app.tap('Close');
 
   await app.tap('Got');

@@ -58,6 +58,7 @@ for (const look of LOOKS) {
     await app.shot('share-receipt');
     await app.tap(t('ledger.sharing.bySms'));
     const receipt = await followLink(app);
+    expect((await app.handovers()).at(-1).text).toContain(format.money(sale.totalPaisa));
     await expect(receipt.body).toContainText('Miniket rice');
     await expect(receipt.body).toContainText(format.money(sale.totalPaisa));
     await receipt.shot('page-receipt');
@@ -120,7 +121,7 @@ test('a reminder goes by SMS while offline, and never to someone the user owes',
   expect(sms).toEqual({
     via: 'sms',
     to: KARIM.phone,
-    text: expect.stringMatching(/^Your due is ৳300\.00\. Statement: http/),
+    text: expect.stringMatching(/^Rahim Store: Your due is ৳300\.00\. Statement: http/),
   });
   expect(whatsApp).toEqual({ ...sms, via: 'whatsapp' });
   await expect((await followLink(app)).body).toContainText('Your due ৳300.00');

@@ -42,21 +42,21 @@ test('a page follows its owner’s language, and never says "Your due" to a cred
 
 test('a receipt and a return show prices, and neither cost nor profit', async () => {
   const { shop, contactId } = await shopWith();
-  await enter(shop, contactId, 'gave', 777);
+  await enter(shop, contactId, 'gave', 777, { date: '2027-01-01' });
   const date = '2027-01-02';
   const sale = await sell(shop, { contactId, date });
   const receipt = await visit(await publish(shop, { contactId, documentId: sale.id }));
   expect(receipt.words).toBe(
     'Rahim Store Receipt · A-17 · 2 Jan 2027 Karim You bought ৳190.00 ' +
-      'Miniket rice 2.5 kg × ৳80.00 ৳200.00 Discount −৳10.00 Total ৳190.00 Paid ৳150.00 ' +
-      'Added to your due ৳40.00 Kept with Jorakhata',
+      'Miniket rice 2.5 kg × ৳80.00 ৳200.00 Discount −৳10.00 This bill ৳190.00 ' +
+      'Previous due ৳777.00 Paid −৳150.00 Total due ৳817.00 Kept with Jorakhata',
   );
 
   const { id } = await returnGoods(shop, sale.id, { mode: 'credit' });
   expect(profit(shop)).toBe(21.94);
   const returned = await visit(await publish(shop, { contactId, documentId: id }));
   expect(returned.words).toContain(
-    'Miniket rice 1 kg ৳76.00 Total ৳76.00 Refunded ৳0.00 Credited to you ৳76.00',
+    'Miniket rice 1 kg ৳76.00 Goods returned −৳76.00 Previous due ৳817.00 Refunded ৳0.00 Total due ৳741.00',
   );
   expect(receipt.source + returned.source).not.toMatch(/61\.?37/);
 });
@@ -68,7 +68,8 @@ test('a sale that waits for a partner says so, and is not in the statement', asy
   expect(receipt.words).toContain('Not yet accepted by both sides.');
   expect(receipt.words).not.toContain('Added to your due');
   expect((await visit(await publish(supplier, { contactId }))).words).toContain(
-    'Nothing due ৳0.00 No entries yet.',
+    'Nothing due ৳0.00 Waiting to be accepted, and not counted yet: you bought ৳190.00. ' +
+      'If accepted, your due is ৳40.00. No entries yet.',
   );
 });
 
@@ -96,14 +97,14 @@ test('users’ text stays text', async () => {
   const line = { ...amountLine(typed, taka(200)), unit: typed };
   const sale = await sell(shop, {
     contactId,
-    note: typed,
     reference: typed,
     receiptNo: typed,
     items: [line],
   });
+  await enter(shop, contactId, 'gave', 1, { note: typed });
   for (const [subject, times] of [
     [{ contactId }, 5],
-    [{ contactId, documentId: sale.id }, 8],
+    [{ contactId, documentId: sale.id }, 7],
   ] as const) {
     const { source } = await visit(await publish(shop, subject));
     expect(source).not.toContain('<b>x');
@@ -140,5 +141,14 @@ test('a long history is paged, with the running balance carried across pages', a
   expect(pages.flat()).toEqual(Array.from({ length: 120 }, (_, index) => 120 - index));
   expect((await visit(`${address}?page=99`)).words).toContain('Page 3 / 3');
   for (const page of ['0', 'two', '1.5', '1e99'])
-    expect((await visit(`${address}?page=${page}`)).status).toBe(422);
+    expect((await visit(`${address}?page=${page}`)).words).toContain('Page 1 / 3');
+});
+
+test('a link opens with anything after its token, and a broken one gets a page', async () => {
+  const { shop, contactId } = await shopWith();
+  const address = await publish(shop, { contactId });
+  for (const ending of ['/', '/?page=0', '.', '।', '/more/', '%', '?page=1&page=2'])
+    expect((await visit(address + ending)).words).toContain('Statement · Karim');
+  for (const broken of [address.slice(0, -22), address.slice(0, -23), address + 'a'.repeat(200)])
+    expect((await visit(broken)).words).toContain('This link is no longer active');
 });

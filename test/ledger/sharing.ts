@@ -45,9 +45,12 @@ export async function sell(phone: Phone, more: Partial<Bill> = {}) {
 export async function visit(address: string) {
   const reply = await fetch(address);
   const source = await reply.text();
-  const words = source
+  return { status: reply.status, headers: reply.headers, source, words: wordsIn(source) };
+}
+
+export function wordsIn(source: string) {
+  return source
     .replace(/<head>.*<\/head>|<[^>]*>/gs, ' ')
     .replace(/\s+/g, ' ')
     .trim();
-  return { status: reply.status, headers: reply.headers, source, words };
 }

@@ -19,6 +19,7 @@ import { checkFormat } from './http/format-check';
 import { acceptGzippedJson } from './http/gzipped-json';
 import { invalidInput } from './http/invalid';
 import { RefusalFilter } from './http/refusal.filter';
+import { tidyPublicUrl } from './ledger/public-pages.controller';
 
 const GRACE_MS = 5000;
 
@@ -34,6 +35,7 @@ export async function createServer(
   const adapter = new FastifyAdapter({
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: environment.trustProxy ?? false,
+    rewriteUrl: ({ url = '/' }) => tidyPublicUrl(url),
     forceCloseConnections: true,
   });
   const server = await NestFactory.create<NestFastifyApplication>(

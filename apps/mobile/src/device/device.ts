@@ -1,4 +1,5 @@
 import type { Day, Instant } from '@jorakhata/domain/calendar';
+import type { PageSize } from '@jorakhata/domain/ledger/pages/paper';
 import type { Point } from '@jorakhata/domain/stock/barcode/finder';
 import type { Language } from '@jorakhata/domain/text/language';
 import type { ComponentType } from 'react';
@@ -104,7 +105,9 @@ export interface Sharer {
   shareFile(file: FileToWrite): Promise<void>;
   /** Deletes the last shared file, which is kept for the other app to read. */
   forgetFile(): void;
-  print(html: string): Promise<void>;
+  sharePdf(name: string, html: string, size: PageSize): Promise<void>;
+  /** On A4 by default. Android's dialog ignores the size, and has the user choose one. */
+  print(html: string, size?: PageSize): Promise<void>;
 }
 
 export interface PickedFile {

@@ -1,24 +1,30 @@
+import { pageOf } from '@jorakhata/domain/ledger/pages/frame';
 import { html } from '@jorakhata/domain/ledger/pages/markup';
+import { TEXTS } from '@jorakhata/domain/ledger/pages/texts';
+import { WORDING } from '@jorakhata/domain/ledger/pages/wording';
 import { Controller, HttpStatus, Param, Query, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { Public } from '../http/access';
 import { NeedsNoFormat } from '../http/format-check';
 import { Read } from '../http/routing';
-import { pageFrame } from './pages/frame';
-import { TEXTS } from './pages/texts';
-import { WORDING } from './pages/wording';
 import { PublicPages } from './public-pages';
 
 /** In both languages, so that it tells nothing of whose link it was, or whether there was one. */
-const INACTIVE_PAGE = pageFrame(WORDING.en, {
-  title: TEXTS.en.inactive,
-  header: html`<p lang="bn"><b>${TEXTS.bn.inactive}</b></p>`,
-  main: html`<p class="card">${TEXTS.en.inactiveAdvice}</p>
-    <p class="card" lang="bn">${TEXTS.bn.inactiveAdvice}</p>`,
-});
+const INACTIVE_PAGE = pageOf(WORDING.en, { name: TEXTS.en.inactive }, [
+  {
+    header: html`<p lang="bn"><b>${TEXTS.bn.inactive}</b></p>`,
+    main: html`<p class="card">${TEXTS.en.inactiveAdvice}</p>
+      <p class="card" lang="bn">${TEXTS.bn.inactiveAdvice}</p>`,
+  },
+]);
 
-const querySchema = z.object({ page: z.coerce.number().int().min(1).default(1) });
+const querySchema = z.object({ page: z.coerce.number().int().min(1).default(1).catch(1) });
+
+/** Drops what messaging apps and people add after a token, such as a slash or a full stop. */
+export function tidyPublicUrl(url: string): string {
+  return url.replace(/^\/s(?:\/+|$)([\w-]{0,64})[^?]*/, (_, token: string) => `/s/${token || '-'}`);
+}
 
 /** A revoked link must not live on in a cache or an index, and a page may load nothing. */
 const HEADERS = {

@@ -1,4 +1,7 @@
-import { tradingName } from '@jorakhata/domain/account/profile';
+import { type Content, pageOf } from '@jorakhata/domain/ledger/pages/frame';
+import { receiptContent } from '@jorakhata/domain/ledger/pages/receipt-page';
+import { statementContent } from '@jorakhata/domain/ledger/pages/statement-page';
+import { WORDING, type Wording } from '@jorakhata/domain/ledger/pages/wording';
 import { receiptOf } from '@jorakhata/domain/ledger/receipt';
 import { linkAddress, linkToken } from '@jorakhata/domain/ledger/statement-link';
 import { Injectable } from '@nestjs/common';
@@ -7,11 +10,7 @@ import { stores } from '../books/stores';
 import { Database, type Queries } from '../database/database';
 import { ServerEnvironment } from '../environment';
 import { findWithCorrections } from '../trade/corrections';
-import type { Letterhead } from './pages/frame';
-import { receiptPage } from './pages/receipt-page';
-import { statementPage } from './pages/statement-page';
-import { WORDING } from './pages/wording';
-import { statementOf } from './statement';
+import { dueAt, statementOf } from './statement';
 import { linkWithToken } from './statement-link.store';
 import type { StatementLinkRow } from './statement-links.table';
 
@@ -28,40 +27,36 @@ export class PublicPages {
     return this.database.snapshot(async (queries) => {
       const link = await linkWithToken(queries, token);
       if (!link || link.revoked) return undefined;
-      if (link.documentId) return receiptFor(queries, link, link.documentId);
-      if (!link.contactId) return undefined;
-      return statementPage(
-        await letterheadOf(queries, link),
-        await statementOf(queries, { userId: link.ownerId, contactId: link.contactId }, page),
-        linkAddress(this.environment.publicUrl, token),
-      );
+      const profile = await stores.profile.find(queries, link.ownerId, link.ownerId);
+      const wording = WORDING[profile?.language ?? 'bn'];
+      const content = await this.contentOf(queries, link, wording, page);
+      return content && pageOf(wording, profile ?? { name: '' }, [content]);
     });
   }
-}
 
-async function receiptFor(
-  queries: Queries,
-  link: StatementLinkRow,
-  documentId: string,
-): Promise<string | undefined> {
-  const document = await findPartyDocument(queries, link.ownerId, documentId);
-  if (!document || document.deleted) return undefined;
-  // Hide a sale that has been moved to another contact since the link was shared.
-  if (link.contactId && link.contactId !== document.contactId) return undefined;
-  const originalId = document.kind === 'reversal' ? document.correctsId : documentId;
-  const related = await findWithCorrections(queries, link.ownerId, originalId);
-  return receiptPage(await letterheadOf(queries, link), receiptOf(document, related));
-}
+  private async contentOf(
+    queries: Queries,
+    { ownerId: userId, contactId, documentId, token, showsDue }: StatementLinkRow,
+    wording: Wording,
+    page: number,
+  ): Promise<Content | undefined> {
+    const side = contactId ? { userId, contactId } : undefined;
+    const contact = side && (await stores.contact.find(queries, userId, side.contactId));
+    if (!documentId) {
+      const statement = side && (await statementOf(queries, side, page));
+      const address = linkAddress(this.environment.publicUrl, token);
+      return statement && statementContent(wording, contact?.name, statement, address);
+    }
 
-async function letterheadOf(
-  queries: Queries,
-  { ownerId, contactId }: StatementLinkRow,
-): Promise<Letterhead> {
-  const profile = await stores.profile.find(queries, ownerId, ownerId);
-  const contact = contactId ? await stores.contact.find(queries, ownerId, contactId) : undefined;
-  return {
-    shopName: profile ? tradingName(profile) : '',
-    contactName: contact?.name,
-    wording: WORDING[profile?.language ?? 'bn'],
-  };
+    const document = await findPartyDocument(queries, userId, documentId);
+    if (!document || document.deleted) return undefined;
+    // Hide a sale that has been moved to another contact since the link was shared.
+    if (contactId && contactId !== document.contactId) return undefined;
+    const originalId = document.kind === 'reversal' ? document.correctsId : documentId;
+    const related = await findWithCorrections(queries, userId, originalId);
+    return receiptContent(wording, receiptOf(document, related), {
+      contactName: contact?.name,
+      due: side && showsDue ? await dueAt(queries, side, document) : undefined,
+    });
+  }
 }

@@ -1,8 +1,6 @@
-import type { Day } from '@jorakhata/domain/calendar';
 import type { PartyDocument } from '@jorakhata/domain/documents/document';
-import type { Entry } from '@jorakhata/domain/documents/entry';
-import type { Paisa } from '@jorakhata/domain/money/amount';
-import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { type ReceiptDue, receiptDueOf } from '@jorakhata/domain/ledger/receipt';
+import type { Standing, Statement, StatementLine } from '@jorakhata/domain/ledger/statement';
 import { and, count, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { documents } from '../books/documents.table';
@@ -13,36 +11,6 @@ import { pairingsOf } from '../trade/link.store';
 import { openProposalsOf, proposalSeenBy } from '../trade/proposal.store';
 
 const LINES_PER_PAGE = 50;
-
-/** All that a contact is shown of one entry. */
-export interface StatementLine {
-  kind: PartyDocument['kind'];
-  source: Entry['source'] | null;
-  date: Day;
-  note: string | null;
-  receiptNo: string | null;
-  /** On a reversal, these are of the bill that it takes back. */
-  totalPaisa: Paisa | null;
-  paidPaisa: Paisa | null;
-  /** The right amount, where a later line corrects this one. */
-  correctedPaisa: Paisa | null;
-  changePaisa: Paisa;
-  balanceAfterPaisa: Paisa;
-}
-
-/** What a linked contact's balance leaves out, and the part of it that a starting figure leaves alone. */
-interface Unsettled {
-  waiting: Proposal[];
-  agreedPaisa: Paisa;
-}
-
-/** One page of a contact's ledger, newest first. A positive balance is what the contact owes. */
-export interface Statement extends Unsettled {
-  balancePaisa: Paisa;
-  lines: StatementLine[];
-  page: number;
-  pageCount: number;
-}
 
 /** A page past the end gives the last one, since entries can be deleted between two visits. */
 export async function statementOf(
@@ -93,7 +61,30 @@ export async function statementOf(
   return { balancePaisa, lines, page, pageCount, ...(await unsettledWith(queries, side)) };
 }
 
-async function unsettledWith(queries: Queries, side: UserContact): Promise<Unsettled> {
+export async function dueAt(
+  queries: Queries,
+  side: UserContact,
+  document: PartyDocument,
+): Promise<ReceiptDue | undefined> {
+  const { date, occurredAt, id, ledgerPaisa } = documents;
+  const isBefore = sql`(${date}, ${occurredAt}, ${id}) < (${document.date}, ${document.occurredAt}, ${document.id})`;
+  const [{ previousPaisa, balancePaisa } = { previousPaisa: 0, balancePaisa: 0 }] = await queries
+    .select({
+      previousPaisa: sql`coalesce(sum(${ledgerPaisa}) filter (where ${isBefore}), 0)`.mapWith(
+        Number,
+      ),
+      balancePaisa: sql`coalesce(sum(${ledgerPaisa}), 0)`.mapWith(Number),
+    })
+    .from(documents)
+    .where(isInLedgerOf(side));
+  const now = { balancePaisa, ...(await unsettledWith(queries, side)) };
+  return receiptDueOf(document, previousPaisa, now);
+}
+
+async function unsettledWith(
+  queries: Queries,
+  side: UserContact,
+): Promise<Omit<Standing, 'balancePaisa'>> {
   const { userId, contactId } = side;
   const link = (await pairingsOf(queries, userId, [contactId])).get(contactId)?.link;
   const open = link ? await openProposalsOf(queries, link.id) : [];

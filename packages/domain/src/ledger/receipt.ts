@@ -1,12 +1,13 @@
 import type { Day } from '../calendar';
 import { awaitsPartner, isUndone } from '../documents/base';
-import { isPartyDocument, isReturn, type PartyDocument } from '../documents/document';
+import { isBill, isPartyDocument, isReturn, type PartyDocument } from '../documents/document';
 import { type Payment, paymentOf } from '../documents/payment';
 import { balanceChangeOf } from '../effects/ledger-entry';
 import type { Paisa } from '../money/amount';
 import type { Quantity } from '../money/quantity';
 import { compareText } from '../text/order';
 import { type CorrectedDocument, NO_ORIGINAL } from '../trade/corrections';
+import { type Standing, standingThen } from './statement';
 
 export interface ReceiptLine {
   name: string;
@@ -18,13 +19,12 @@ export interface ReceiptLine {
   totalPaisa: Paisa;
 }
 
-/** What a public receipt page shows of a party document. It leaves out costs and product ids. */
+/** What a memo or a public page shows of a party document. It leaves out costs and the note. */
 export interface Receipt {
   kind: PartyDocument['kind'];
   date: Day;
   receiptNo?: string;
   reference?: string;
-  note?: string;
   status?: 'waiting' | 'reversed';
   goods?: Payment & { lines: ReceiptLine[]; discountPaisa: Paisa; totalPaisa: Paisa };
   /** What the document adds to the contact's due. */
@@ -39,7 +39,7 @@ export function receiptOf(
   document: PartyDocument,
   { original, corrections }: CorrectedDocument = NO_ORIGINAL,
 ): Receipt {
-  const { id, kind, date, reference, note } = document;
+  const { id, kind, date, reference } = document;
   const undone =
     kind === 'reversal' && original && isPartyDocument(original) ? original : undefined;
   const returns = corrections
@@ -49,7 +49,6 @@ export function receiptOf(
     kind,
     date,
     reference,
-    note,
     receiptNo: 'receiptNo' in document ? document.receiptNo : undefined,
     status: statusOf(document),
     goods: goodsOf(undone ?? document),
@@ -57,6 +56,40 @@ export function receiptOf(
     isCorrected: document.correctedById !== undefined,
     returns: returns.sort((a, b) => compareText(a.id, b.id)).map((each) => receiptOf(each)),
   };
+}
+
+/** A contact's account just before a bill or a return, and with it counted. */
+export interface ReceiptDue extends Standing {
+  previousPaisa: Paisa;
+}
+
+type Moment = Pick<PartyDocument, 'date' | 'occurredAt' | 'id'>;
+
+/** Within a day it goes by event time, because an order takes its id before it is accepted. */
+export function isBefore(a: Moment, b: Moment): boolean {
+  return (
+    (compareText(a.date, b.date) || a.occurredAt - b.occurredAt || compareText(a.id, b.id)) < 0
+  );
+}
+
+/**
+ * The due as of a document's own time, so that a reprint says what the first print did.
+ * `previousPaisa` is the sum of the ledger lines that are before it.
+ */
+export function receiptDueOf(
+  document: PartyDocument,
+  previousPaisa: Paisa,
+  now: Standing,
+): ReceiptDue | undefined {
+  const hasGoods = isBill(document) || isReturn(document);
+  if (!hasGoods || isUndone(document) || document.linkState === 'ordered') return undefined;
+  const balancePaisa = previousPaisa + balanceChangeOf(document);
+  const then = standingThen(
+    now,
+    balancePaisa,
+    ({ id, terms }) => id !== document.id && isBefore({ ...terms, id }, document),
+  );
+  return { ...then, previousPaisa };
 }
 
 function statusOf(document: PartyDocument): Receipt['status'] {

@@ -8,7 +8,7 @@ import { chooseLanguage } from '@/services/account/profile';
 import { Chips } from '../ui/Chips';
 
 /** Each language by its own name, so that it can be found by someone who reads only that one. */
-const OPTIONS: readonly { value: Language; label: string }[] = [
+export const LANGUAGE_OPTIONS: readonly { value: Language; label: string }[] = [
   { value: 'bn', label: 'বাংলা' },
   { value: 'en', label: 'English' },
 ];
@@ -20,7 +20,7 @@ export function LanguageChips(): ReactNode {
   return (
     <Chips
       label={t('account.welcome.language')}
-      options={OPTIONS}
+      options={LANGUAGE_OPTIONS}
       value={useFormat().language}
       onChange={(language) => attempt(() => chooseLanguage(account, language))}
     />

@@ -23,6 +23,7 @@ import { Sheet } from '../ui/Sheet';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { CollectionPill } from './CollectionPill';
+import { PrintStatementSheet } from './PrintStatementSheet';
 import { StatementLinkSheet } from './StatementLinkSheet';
 
 interface ContactActionsProps {
@@ -38,10 +39,16 @@ export function ContactActions({ contact, first }: ContactActionsProps): ReactNo
   const balancePaisa = useBooks((state) => balanceOf(state, contact.id));
   const mayCollect = balancePaisa >= 0;
   const [isChoosingDate, setChoosingDate] = useState(false);
+  const [isPrinting, setPrinting] = useState(false);
   const [shared, setShared] = useState<{ link: StatementLink; isReminder: boolean }>();
 
   async function share({ isReminder }: { isReminder: boolean }): Promise<void> {
     setShared({ link: await statementLinkFor(shop, { contactId: contact.id }), isReminder });
+  }
+
+  function print(): void {
+    setShared(undefined);
+    setPrinting(true);
   }
 
   function ifOwed(collect: () => unknown): unknown {
@@ -88,7 +95,10 @@ export function ContactActions({ contact, first }: ContactActionsProps): ReactNo
       {isChoosingDate && (
         <CollectionSheet contact={contact} onClose={() => setChoosingDate(false)} />
       )}
-      {shared && <StatementLinkSheet {...shared} onClose={() => setShared(undefined)} />}
+      {shared && (
+        <StatementLinkSheet {...shared} onPrint={print} onClose={() => setShared(undefined)} />
+      )}
+      {isPrinting && <PrintStatementSheet contact={contact} onClose={() => setPrinting(false)} />}
     </View>
   );
 }

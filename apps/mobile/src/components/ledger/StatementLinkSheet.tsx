@@ -8,6 +8,7 @@ import { toast } from '@/hooks/toast';
 import { useWhatWaits } from '@/hooks/trade/useWhatWaits';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useStored } from '@/hooks/useHistory';
 import { joinWithDots } from '@/language/join-with-dots';
 import { useConfirm, useShop } from '@/providers/contexts';
 import {
@@ -25,6 +26,8 @@ interface StatementLinkSheetProps {
   link: StatementLink;
   /** Whether the message is a payment reminder instead of a plain statement link. */
   isReminder?: boolean;
+  /** Offers the page on paper instead. */
+  onPrint?: () => void;
   onClose: () => void;
 }
 
@@ -32,6 +35,7 @@ interface StatementLinkSheetProps {
 export function StatementLinkSheet({
   link,
   isReminder,
+  onPrint,
   onClose,
 }: StatementLinkSheetProps): ReactNode {
   const { contactId = '', documentId, token } = link;
@@ -40,7 +44,11 @@ export function StatementLinkSheet({
   const confirm = useConfirm();
   const shopName = useBooks(ownName);
   const contact = useBooks((state) => state.contact.get(contactId));
-  const amount = useFormat().money(useBooks((state) => balanceOf(state, contactId)));
+  const document = useStored('document', documentId);
+  const balancePaisa = useBooks((state) => balanceOf(state, contactId));
+  const amount = useFormat().money(
+    document && 'totalPaisa' in document ? document.totalPaisa : balancePaisa,
+  );
   const isOffline = useStore(shop.sync.status, ({ connection }) => connection === 'offline');
   const isQueued = useIsQueued(link.id);
   const isNew = !('version' in link);
@@ -68,6 +76,7 @@ export function StatementLinkSheet({
     toast.done(t(isRevoked ? 'ledger.sharing.revokedNow' : 'ledger.sharing.revokedLater'));
   }
 
+  if (documentId && document === undefined) return null;
   return (
     <MessageSheet
       title={joinWithDots(t(`ledger.sharing.${message}`), contact?.name)}
@@ -80,8 +89,16 @@ export function StatementLinkSheet({
         <Notice icon="cloud-offline-outline" text={t('ledger.sharing.opensLater')} />
       )}
       <Text size="small" ink="quiet">
-        {t(`ledger.sharing.${page}Scope`)}
+        {t(`ledger.sharing.${link.showsDue ? 'receiptDue' : page}Scope`)}
       </Text>
+      {!isReminder && onPrint && (
+        <Button
+          look="tinted"
+          icon="print-outline"
+          label={t('ledger.sharing.print.statement')}
+          onPress={onPrint}
+        />
+      )}
       {!isReminder && !isNew && (
         <Button
           look="danger"

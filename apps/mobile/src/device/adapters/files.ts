@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { printAsync } from 'expo-print';
+import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { PickedFile, Sharer } from '../device';
@@ -9,6 +9,14 @@ const A4_POINTS = { width: 595, height: 842 };
 
 const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
 
+/** An export can be large, so only the latest shared file is kept. */
+function newSharedFile(name: string): File {
+  sharer.forgetFile();
+  const folder = sharedFolder();
+  folder.create();
+  return new File(folder, name);
+}
+
 export const sharer: Sharer = {
   // expo-sharing takes only files on Android.
   async shareText(message) {
@@ -16,11 +24,7 @@ export const sharer: Sharer = {
   },
 
   async shareFile({ name, mimeType, write }) {
-    // An export can be large, so only the latest is kept.
-    sharer.forgetFile();
-    const folder = sharedFolder();
-    folder.create();
-    const file = new File(folder, name);
+    const file = newSharedFile(name);
     file.create();
     const handle = file.open();
     try {
@@ -33,14 +37,22 @@ export const sharer: Sharer = {
     await shareAsync(file.uri, { mimeType });
   },
 
+  async sharePdf(name, html, size) {
+    const { uri } = await printToFileAsync({ html, ...size });
+    // It is made under a random name, in a folder that nothing empties.
+    const file = newSharedFile(name);
+    await new File(uri).move(file);
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
   forgetFile() {
     const folder = sharedFolder();
     if (folder.exists) folder.delete();
   },
 
-  async print(html) {
+  async print(html, size = A4_POINTS) {
     try {
-      await printAsync({ html, ...A4_POINTS });
+      await printAsync({ html, ...size });
     } catch (error) {
       // iOS rejects when the user closes the print dialog.
       const isClosed =

@@ -16,6 +16,7 @@ import { StackActions, type StaticScreenProps, useNavigation } from '@react-navi
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BillSummaryRow } from '@/components/counter/BillSummaryRow';
+import { MemoButton } from '@/components/counter/MemoButton';
 import { ReceiptActions } from '@/components/counter/ReceiptActions';
 import { ReceiptEarnings } from '@/components/counter/ReceiptEarnings';
 import {
@@ -99,6 +100,7 @@ export function ReceiptScreen({ route }: StaticScreenProps<Params>): ReactNode {
         name,
         document.unsent && t('kit.notSynced'),
       )}
+      actions={!document.deleted && <MemoButton document={document} />}
       header={
         remainder ? (
           <MastheadFigures

@@ -1,3 +1,4 @@
+import { PAPERS } from '@jorakhata/domain/ledger/pages/paper';
 import { LANGUAGES } from '@jorakhata/domain/text/language';
 import pLimit from 'p-limit';
 import { z } from 'zod';
@@ -12,6 +13,8 @@ const inTurn = pLimit(1);
 const preferencesSchema = z.object({
   language: z.enum(LANGUAGES),
   lockEnabled: z.boolean(),
+  /** What was last printed on, and in which language. */
+  printing: z.object({ paper: z.enum(PAPERS), language: z.enum(LANGUAGES) }).optional(),
   /** Who is signed in. Without the keychain's session, it shows that the session was lost. */
   signedIn: z.object({ userId: z.string(), phone: z.string() }).optional(),
   /** Signed-out users whose books are still on the phone. */

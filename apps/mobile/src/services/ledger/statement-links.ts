@@ -31,6 +31,7 @@ export async function statementLinkFor(
       ...subject,
       id: newLinkId(subject, device.randomUuid()),
       token: newLinkToken((count) => device.randomBytes(count)),
+      ...(subject.documentId && subject.contactId && { showsDue: true }),
       createdAt: clock.now(),
       updatedAt: clock.now(),
       revoked: false,

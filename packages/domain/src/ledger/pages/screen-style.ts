@@ -1,8 +1,7 @@
-import { css, html, type Markup } from '@jorakhata/domain/ledger/pages/markup';
-import type { Wording } from './wording';
+import { css } from './markup';
 
 /** The app's colours, on the phone's own fonts. */
-const STYLE = css`
+export const SCREEN_STYLE = css`
   :root {
     color-scheme: light dark;
     --page: #f1f5f9;
@@ -56,6 +55,14 @@ const STYLE = css`
   }
   h1 {
     font-size: 1.25rem;
+  }
+  address {
+    margin-bottom: 0.5rem;
+    font-size: 0.875rem;
+    font-style: normal;
+  }
+  .sum {
+    font-weight: 700;
   }
   .headline {
     margin-top: 1rem;
@@ -145,41 +152,3 @@ const STYLE = css`
     }
   }
 `;
-
-/** Whose page it is, for whom, and in which language. */
-export interface Letterhead {
-  shopName: string;
-  contactName?: string;
-  wording: Wording;
-}
-
-interface Content {
-  title: string;
-  header: Markup;
-  main: Markup;
-}
-
-/** The empty icon keeps browsers from asking for one. */
-export function pageFrame({ language, texts }: Wording, { title, header, main }: Content): string {
-  return html`<!doctype html>
-    <html lang="${language}">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <meta name="robots" content="noindex, nofollow" />
-        <link rel="icon" href="data:," />
-        <title>${title}</title>
-        <style>
-          ${STYLE}
-        </style>
-      </head>
-      <body>
-        <header>
-          <h1>${title}</h1>
-          ${header}
-        </header>
-        <main>${main}</main>
-        <footer>${texts.credit}</footer>
-      </body>
-    </html>`.source;
-}

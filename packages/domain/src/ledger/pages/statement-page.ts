@@ -1,34 +1,62 @@
-import { html, type Markup } from '@jorakhata/domain/ledger/pages/markup';
-import { whatWaits } from '@jorakhata/domain/ledger/what-waits';
-import type { Paisa } from '@jorakhata/domain/money/amount';
-import { toDigitsOf } from '@jorakhata/domain/text/language';
-import type { Statement, StatementLine } from '../statement';
-import { type Letterhead, pageFrame } from './frame';
+import { sharedNoteOf } from '../../documents/note';
+import type { Paisa } from '../../money/amount';
+import { toDigitsOf } from '../../text/language';
+import type { RangeStatement, Standing, Statement, StatementLine } from '../statement';
+import { whatWaits } from '../what-waits';
+import type { Content } from './frame';
+import { html, type Markup } from './markup';
 import { joinWithDots, paidLabel, type Wording } from './wording';
 
-export function statementPage(
-  { shopName, contactName, wording }: Letterhead,
+export function statementContent(
+  wording: Wording,
+  contactName: string | undefined,
   statement: Statement,
   address: string,
-): string {
+): Content {
   const { texts, money } = wording;
   const { balancePaisa, lines, pageCount } = statement;
-  const waits = whatWaits(wording.language, statement, statement.waiting);
-  const list =
-    lines.length === 0
-      ? html`<p class="card">${texts.noEntries}</p>`
-      : html`<ul class="card">
-          ${lines.map((line) => row(wording, line))}
-        </ul>`;
-  return pageFrame(wording, {
-    title: shopName,
+  return {
     header: html`<p>${joinWithDots(texts.statement, contactName)}</p>
       <p class="headline">
         ${balanceLabel(wording, balancePaisa)} <b>${money(Math.abs(balancePaisa))}</b>
       </p>`,
-    main: html`${waits && html`<p class="card">${waits}</p>`} ${list}
+    main: html`${waitingCard(wording, statement)}
+    ${list(wording, lines) ?? html`<p class="card">${texts.noEntries}</p>`}
     ${pageCount > 1 && pager(wording, statement, address)}`,
-  });
+  };
+}
+
+export function rangeStatementContent(
+  wording: Wording,
+  contactName: string,
+  statement: RangeStatement,
+): Content {
+  const { texts, money, day } = wording;
+  const balance = (label: string, balancePaisa: Paisa): Markup =>
+    html`<ul class="card">
+      <li class="sum">
+        <p>${label} <small>${balanceLabel(wording, balancePaisa)}</small></p>
+        <b class="figure">${money(Math.abs(balancePaisa))}</b>
+      </li>
+    </ul>`;
+  return {
+    header: html`<p>${joinWithDots(texts.statement, contactName)}</p>
+      <p>${day(statement.from)} – ${day(statement.to)}</p>`,
+    main: html`${balance(texts.atStart, statement.openingPaisa)} ${list(wording, statement.lines)}
+    ${balance(texts.atEnd, statement.balancePaisa)} ${waitingCard(wording, statement)}`,
+  };
+}
+
+export function waitingCard({ language }: Wording, standing: Standing): Markup | undefined {
+  const waits = whatWaits(language, standing, standing.waiting);
+  return waits ? html`<p class="card">${waits}</p>` : undefined;
+}
+
+function list(wording: Wording, lines: readonly StatementLine[]): Markup | undefined {
+  if (lines.length === 0) return undefined;
+  return html`<ul class="card">
+    ${lines.map((line) => row(wording, line))}
+  </ul>`;
 }
 
 function balanceLabel({ texts }: Wording, balancePaisa: Paisa): string {
@@ -49,7 +77,12 @@ function row(wording: Wording, line: StatementLine): Markup {
     : [];
   const corrected = correctedPaisa !== null && `${texts.correctedTo} ${money(correctedPaisa)}`;
   const change = changePaisa !== 0 && money(Math.abs(changePaisa));
-  const details = [joinWithDots(day(line.date), line.receiptNo), corrected, ...partPaid, line.note];
+  const details = [
+    joinWithDots(day(line.date), line.receiptNo),
+    corrected,
+    ...partPaid,
+    sharedNoteOf(line),
+  ];
   const balance = balanceAfterPaisa !== 0 && money(Math.abs(balanceAfterPaisa));
   return html`<li>
     <p>

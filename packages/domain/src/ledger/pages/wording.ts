@@ -1,9 +1,12 @@
-import type { Day } from '@jorakhata/domain/calendar';
-import type { PartyDocument } from '@jorakhata/domain/documents/document';
-import { formatAmount, type Paisa } from '@jorakhata/domain/money/amount';
-import { formatQuantity, type Quantity } from '@jorakhata/domain/money/quantity';
-import { unitName } from '@jorakhata/domain/stock/units';
-import type { Language } from '@jorakhata/domain/text/language';
+import { format } from 'date-fns/format';
+import { bn } from 'date-fns/locale/bn';
+import { enUS } from 'date-fns/locale/en-US';
+import { dateOf, type Day } from '../../calendar';
+import type { PartyDocument } from '../../documents/document';
+import { formatAmount, type Paisa } from '../../money/amount';
+import { formatQuantity, type Quantity } from '../../money/quantity';
+import { unitName } from '../../stock/units';
+import { type Language, toDigitsOf } from '../../text/language';
 import { TEXTS, type Texts } from './texts';
 
 /** Words, figures and dates as one language writes them. */
@@ -17,16 +20,15 @@ export interface Wording {
   event: (document: { kind: PartyDocument['kind']; changePaisa: Paisa }) => string;
 }
 
-function create(language: Language, locale: string): Wording {
+function create(language: Language): Wording {
   const texts = TEXTS[language];
-  // A bare day parses as midnight UTC, whatever the server's zone.
-  const days = new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' });
+  const locale = language === 'bn' ? bn : enUS;
   return {
     language,
     texts,
     money: (amountPaisa) => formatAmount(amountPaisa, language),
     quantity: (qty, unit) => `${formatQuantity(qty, language)} ${unitName(unit, qty, language)}`,
-    day: (day) => days.format(new Date(day)),
+    day: (day) => toDigitsOf(language, format(dateOf(day), 'd MMM y', { locale })),
     event({ kind, changePaisa }) {
       if (kind !== 'entry') return texts[kind];
       return changePaisa > 0 ? texts.youGot : texts.youGave;
@@ -35,8 +37,8 @@ function create(language: Language, locale: string): Wording {
 }
 
 export const WORDING: Record<Language, Wording> = {
-  bn: create('bn', 'bn-BD'),
-  en: create('en', 'en-GB'),
+  bn: create('bn'),
+  en: create('en'),
 };
 
 export function joinWithDots(...parts: (string | null | undefined)[]): string {
