@@ -1,6 +1,7 @@
 import { addContact } from '@/services/ledger/contacts';
-import { cancelProposal, rejectProposal, takeRequestedEdits } from '@/services/trade/answers';
+import { cancelProposal, rejectProposal } from '@/services/trade/answers';
 import { reverseDocument } from '@/services/trade/corrections';
+import { takeRequestedEdits } from '@/services/trade/edit-requests';
 import { invite, openInvitations, unlink } from '@/services/trade/invitations';
 import { stockOf } from '../test/counter/counter';
 import { cash, due, enter, stateOf, syncAll, taka, units } from '../test/support/phones';

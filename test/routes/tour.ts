@@ -1,10 +1,14 @@
+import { shiftDay } from '@jorakhata/domain/calendar';
 import { amountLine } from '@jorakhata/domain/counter/line';
+import { orderCartLines } from '@jorakhata/domain/trade/cart';
+import { listingsOf } from '@jorakhata/domain/trade/catalog';
 import { saveProfile } from '@/services/account/profile';
 import { saveGroupExpense } from '@/services/groups/expenses';
 import { answerMembership, createGroup, renameGroup } from '@/services/groups/groups';
 import { removeMember, saveMember } from '@/services/groups/members';
 import { addContact } from '@/services/ledger/contacts';
 import { revokeLinks } from '@/services/ledger/statement-links';
+import { closeOrder, promiseOrder, rescheduleOrder } from '@/services/orders/orders';
 import { addProduct } from '@/services/stock/products';
 import { dropReviewItem, reviewItems } from '@/services/sync/review';
 import {
@@ -13,12 +17,11 @@ import {
   cancelProposal,
   rejectProposal,
   rematch,
-  requestChange,
-  takeRequestedEdits,
 } from '@/services/trade/answers';
 import { fetchCatalog } from '@/services/trade/catalogs';
 import { duplicatesToAnswer } from '@/services/trade/duplicate-questions';
 import { answerDuplicate } from '@/services/trade/duplicates';
+import { requestChange, takeRequestedEdits, withdrawRequest } from '@/services/trade/edit-requests';
 import {
   declineInvitation,
   invite,
@@ -28,6 +31,7 @@ import {
 } from '@/services/trade/invitations';
 import { checkMatches } from '@/services/trade/match-checks';
 import { fetchMissedRecord, takeInMissedRecord } from '@/services/trade/missed-records';
+import { sendOrder } from '@/services/trade/orders';
 import { repairLink } from '@/services/trade/repair';
 import { compareEarlierEntries, proposeStartingBalance } from '@/services/trade/starting-balance';
 import { lineOf, ringUp } from '../../dev/acting/counter';
@@ -101,7 +105,7 @@ async function trade(shop: Phone, supplier: Phone, settle) {
   await saveProfile(supplier, { catalogPublished: true });
   await ringUp(supplier, 'sale', [lineOf(supplier, rice, { qty: 1000 })]);
   await settle();
-  await fetchCatalog(shop, supplierId);
+  const listings = listingsOf((await fetchCatalog(shop, supplierId)).items);
 
   await compareEarlierEntries(shop, linkId);
   await takeInMissedRecord(supplier, linkId, await fetchMissedRecord(supplier, linkId, missedId));
@@ -113,12 +117,23 @@ async function trade(shop: Phone, supplier: Phone, settle) {
   await cancelProposal(shop, await seenBy(shop, await enter(shop, supplierId, 'gave', 5)));
 
   const id = await ringUp(shop, 'purchase', [amountLine(SECRET, 7000)], { contactId: supplierId });
+  await requestChange(supplier, await seenBy(supplier, id), { note: SECRET });
+  await withdrawRequest(supplier, await seenBy(supplier, id));
   await requestChange(supplier, await seenBy(supplier, id), {
     items: [{ itemIndex: 0, qty: 2000, unitPricePaisa: 7000 }],
+    isAccepting: false,
   });
   await takeRequestedEdits(shop, await seenBy(shop, id));
   await acceptProposal(supplier, await seenBy(supplier, id));
   await rematch(supplier, { id }, [{ itemIndex: 0, productId: rice.id, factor: 2000 }]);
+
+  const quantities = { [[...listings.keys()][0]]: 3000 };
+  const lines = orderCartLines({ quantities }, listings);
+  const orderId = await sendOrder(shop, { contactId: supplierId, lines });
+  await promiseOrder(supplier, await seenBy(supplier, orderId), supplier.clock.today());
+  await rescheduleOrder(supplier, orderId, shiftDay(supplier.clock.today(), 1));
+  await settle();
+  await closeOrder(shop, orderId);
 
   const paid = [await enter(shop, supplierId, 'gave', 6), await enter(shop, supplierId, 'gave', 7)];
   await acceptSeveral(supplier, [await seenBy(supplier, paid[0]), await seenBy(supplier, paid[1])]);

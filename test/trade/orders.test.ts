@@ -2,14 +2,9 @@ import { historyStepsOf } from '@jorakhata/domain/trade/changes';
 import { expect, test } from 'vitest';
 import { saveDocument } from '@/services/documents';
 import { changeProduct } from '@/services/stock/products';
-import {
-  acceptProposal,
-  cancelProposal,
-  rejectProposal,
-  requestChange,
-  takeRequestedEdits,
-} from '@/services/trade/answers';
+import { acceptProposal, cancelProposal, rejectProposal } from '@/services/trade/answers';
 import { cachedCatalog, fetchCatalog, publishProducts } from '@/services/trade/catalogs';
+import { requestChange, takeRequestedEdits } from '@/services/trade/edit-requests';
 import { awaitingMe, awaitingOthers } from '@/services/trade/inbox';
 import { unlink } from '@/services/trade/invitations';
 import { profit, stockOf } from '../counter/counter';
@@ -74,6 +69,7 @@ test('requested edits are taken whole, and the supplier’s own quote counts as 
   await move(supplier, requestChange, {
     items: [edit(0, 3, 3350), edit(1, 0, 2040)],
     note: 'No oil',
+    isAccepting: false,
   });
   await move(shop, takeRequestedEdits);
   await move(supplier, requestChange, { note: 'Is Friday fine?' });
@@ -150,7 +146,6 @@ test('a repeated edit request or revision is taken once, and a rival one is refu
   await takeRequestedEdits(shop, await proposalOn(shop, id));
   await loseReply(shop);
   await supplier.sync.once();
-  await acceptProposal(supplier, await proposalOn(supplier, id));
   await syncAll(supplier, shop);
   expect([shop, supplier, second].map(refusalCodes)).toEqual([[], [], ['stale']]);
   expect(due(supplier, shopId)).toBe(15_280);

@@ -1,13 +1,9 @@
 import { expect, test } from 'vitest';
 import { addContact, changeContact } from '@/services/ledger/contacts';
 import { addProduct, changeProduct } from '@/services/stock/products';
-import {
-  acceptProposal,
-  rejectProposal,
-  requestChange,
-  takeRequestedEdits,
-} from '@/services/trade/answers';
+import { acceptProposal, rejectProposal } from '@/services/trade/answers';
 import { publishCatalog } from '@/services/trade/catalogs';
+import { requestChange, takeRequestedEdits } from '@/services/trade/edit-requests';
 import { openMarket } from '../support/market';
 import {
   enter,
@@ -26,7 +22,7 @@ import { sendBack } from './bills';
 const market = openMarket();
 
 /** Every field that may cross between partners. A new one fails this test until it is listed. */
-const CROSSING = `id linkId contactId role status revision updatedAt terms history action by at note
+const CROSSING = `id linkId contactId role status revision updatedAt terms history isAccepting dueOn orderId action by at note
   kind date occurredAt reference receiptNo items discountPaisa totalPaisa paidPaisa mode direction
   amountPaisa correctsId name unit qty freeQty unitPricePaisa itemKey receiverKey baseUnit factor
   barcode itemIndex reason billed hasOwnLines partnerName partnerPhone partnerHasCatalog isStartAgreed

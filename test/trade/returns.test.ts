@@ -1,7 +1,7 @@
 import type { Product } from '@jorakhata/domain/stock/product';
 import { previewDocuments, previewEffects } from '@jorakhata/domain/trade/preview';
 import { expect, test } from 'vitest';
-import { requestChange, takeRequestedEdits } from '@/services/trade/answers';
+import { requestChange, takeRequestedEdits } from '@/services/trade/edit-requests';
 import { newProduct, profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { type Phone, stateOf, syncAll, units } from '../support/phones';

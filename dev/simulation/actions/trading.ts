@@ -5,15 +5,9 @@ import { listingsOf } from '@jorakhata/domain/trade/catalog';
 import { requestedTerms } from '@jorakhata/domain/trade/edits';
 import type { MatchTarget } from '@jorakhata/domain/trade/mapping';
 import { termsTotal } from '@jorakhata/domain/trade/terms';
-import {
-  acceptProposal,
-  cancelProposal,
-  rejectProposal,
-  rematch,
-  requestChange,
-  takeRequestedEdits,
-} from '@/services/trade/answers';
+import { acceptProposal, cancelProposal, rejectProposal, rematch } from '@/services/trade/answers';
 import { cachedCatalog, fetchCatalog } from '@/services/trade/catalogs';
+import { requestChange, takeRequestedEdits } from '@/services/trade/edit-requests';
 import { saveMapping } from '@/services/trade/mappings';
 import { sendOrder } from '@/services/trade/orders';
 import {

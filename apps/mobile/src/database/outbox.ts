@@ -1,4 +1,5 @@
 import type { Instant } from '@jorakhata/domain/calendar';
+import { isOrder } from '@jorakhata/domain/documents/document';
 import type { OwnChange } from '@jorakhata/domain/sync/own-records';
 import type { WriteBasis } from '@jorakhata/domain/sync/protocol';
 import type { Change } from '@jorakhata/domain/sync/records';
@@ -46,9 +47,11 @@ export function changesOf(item: OutboxItem): Change[] {
   return 'write' in item ? [item.write] : item.expected;
 }
 
-/** The user's own record that an item carries, if it has one. */
+/** The user's own record that an item carries. A call only shows an order, which the server writes. */
 export function ownChangeOf(item: OutboxItem): OwnChange | undefined {
-  return 'write' in item ? item.write : item.expected.find((each) => each.type === 'document');
+  if ('write' in item) return item.write;
+  const carried = item.expected.find((each) => each.type === 'document');
+  return carried && isOrder(carried.record) ? undefined : carried;
 }
 
 export async function updateSyncPosition(

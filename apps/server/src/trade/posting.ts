@@ -12,12 +12,16 @@ import { stores } from '../books/stores';
 import { checkCorrection, type MirrorContext, mirrorCorrection } from './corrections';
 import { noteSuspectsOfCorrected, withSuspects } from './duplicate-suspects';
 import { matchBillLines } from './line-matching';
-import { saveProposal, type StoredProposal } from './proposal.store';
+import { type NewProposalEvent, saveProposal, type StoredProposal } from './proposal.store';
 import { correctBothBooks } from './right-versions';
 import { postStartingBalance } from './starting-balances';
 
-/** An acceptance, with the receiver's own record of the same delivery if they had made one. */
-type Posting = Omit<Acceptance, 'revision'> & { ownDuplicate?: Bill };
+interface Posting extends Omit<Acceptance, 'revision'> {
+  /** The receiver's own record of the same delivery, if they had made one. */
+  ownDuplicate?: Bill;
+  /** What settled it, where that was not the receiver's own tap. */
+  event?: NewProposalEvent;
+}
 
 /** Writes an accepted proposal into both books. It runs inside one transaction, under both locks. */
 export async function postProposal(
@@ -60,7 +64,7 @@ export async function postProposal(
     if (terms.kind === 'correction') await noteSuspectsOfCorrected(transaction, terms.correctsId);
   }
   return saveProposal(transaction, noted, { status: 'accepted', terms }, [
-    { action: 'accept', by: 'receiver', note: posting.note },
+    posting.event ?? { action: 'accept', by: 'receiver', note: posting.note },
   ]);
 }
 
@@ -88,7 +92,7 @@ async function mirror(
   transaction: BooksTransaction,
   sides: MirrorContext,
   terms: Exclude<Terms, StartingBalanceTerms>,
-  { matches, ownDuplicate }: Posting,
+  { matches, ownDuplicate, orderId }: Posting,
 ): Promise<PartyDocument> {
   if (terms.kind === 'entry') {
     await checkCorrection(transaction.queries, sides.authorId, sides.authors);
@@ -98,6 +102,10 @@ async function mirror(
   if (!isBillTerms(terms)) return mirrorCorrection(transaction, sides, terms, matches);
 
   await requireProducts(transaction.queries, sides.receiver.userId, matches);
-  const bill = mirrorBill(terms, matches, sides.placement);
+  const bill = mirrorBill(
+    { ...terms, orderId: orderId ?? terms.orderId },
+    matches,
+    sides.placement,
+  );
   return ownDuplicate ? withOwnLines(bill, ownDuplicate) : bill;
 }

@@ -11,11 +11,17 @@ import {
   answerSchema,
   type ChangeRequest,
   changeRequestSchema,
+  type OrderPromise,
+  promiseSchema,
   type ProposalAnswer,
   type ProposalRequest,
   proposalRequestSchema,
   type RematchRequest,
   rematchSchema,
+  type RequestNumber,
+  requestNumberSchema,
+  type Rescheduling,
+  reschedulingSchema,
   type RevisionRequest,
   revisionSchema,
 } from '@jorakhata/domain/trade/answers';
@@ -62,6 +68,29 @@ export class ProposalsController {
     return this.proposals.acceptMany(userId, body);
   }
 
+  @Command(':id/promise', 'Take an order for a later day, and post nothing', proposalSchema)
+  promise(
+    @Caller() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: promiseSchema }) body: OrderPromise,
+  ): Promise<Proposal> {
+    return this.proposals.promise(userId, id, body);
+  }
+
+  @Command(':id/reschedule', 'Move a promised order to another day', proposalSchema)
+  reschedule(
+    @Caller() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: reschedulingSchema }) body: Rescheduling,
+  ): Promise<Proposal> {
+    return this.proposals.reschedule(userId, id, body);
+  }
+
+  @Command(':id/close', 'Give up what is left of a promised order', proposalSchema)
+  closePromised(@Caller() userId: string, @IdParam() id: string): Promise<Proposal> {
+    return this.proposals.closePromised(userId, id);
+  }
+
   @Command(':id/reject', 'Reject a proposal', proposalSchema)
   reject(
     @Caller() userId: string,
@@ -78,6 +107,15 @@ export class ProposalsController {
     @Body({ schema: changeRequestSchema }) body: ChangeRequest,
   ): Promise<Proposal> {
     return this.proposals.requestChange(userId, id, body);
+  }
+
+  @Command(':id/withdraw-request', 'Take back an edit request', proposalSchema)
+  withdrawRequest(
+    @Caller() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: requestNumberSchema }) body: RequestNumber,
+  ): Promise<Proposal> {
+    return this.proposals.withdrawRequest(userId, id, body);
   }
 
   @Command(':id/revise', 'Replace an open proposal’s document', proposalSchema)

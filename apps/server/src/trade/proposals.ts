@@ -9,15 +9,15 @@ import type { AcceptMany, AcceptManyReply } from '@jorakhata/domain/trade/accept
 import type {
   Acceptance,
   ChangeRequest,
+  OrderPromise,
   ProposalAnswer,
+  RequestNumber,
+  Rescheduling,
   RevisionRequest,
 } from '@jorakhata/domain/trade/answers';
-import { termsAskedFor } from '@jorakhata/domain/trade/edits';
 import type { ProposalMove } from '@jorakhata/domain/trade/lifecycle';
-import { eventsAt, type Proposal, termsAt } from '@jorakhata/domain/trade/proposal';
-import { termsSchema, termsTotal } from '@jorakhata/domain/trade/terms';
+import { type Proposal } from '@jorakhata/domain/trade/proposal';
 import { Injectable } from '@nestjs/common';
-import { isDeepStrictEqual } from 'node:util';
 import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
 import { clampEventTime } from '../books/clamp-event-time';
@@ -25,7 +25,10 @@ import { findPartyDocument, savePartyDocument } from '../books/party-documents';
 import { requireContact, requireProducts } from '../books/references';
 import { stores } from '../books/stores';
 import { Database, type Queries } from '../database/database';
-import { invalidInput } from '../http/invalid';
+import { isSameJson } from '../database/same-json';
+import { deliveryClashes } from '../orders/delivery-clashes';
+import { closeOrder, promiseOrder, rescheduleOrder } from '../orders/promised-orders';
+import { requestEdit, settleIfAsAsked, withdrawEditRequest } from './edit-requests';
 import { type Pairing, pairingsOf, requirePairing } from './link.store';
 import { postProposal } from './posting';
 import { requireProposal, staleRefusal, stateAfterMove, usersOfProposal } from './proposal-moves';
@@ -66,6 +69,8 @@ export class Proposals {
         if (first && first.authorId !== userId) throw new Refusal('inUse', 'The id is taken');
         return first && proposalSeenBy(first, userId);
       }
+      const clash = (await deliveryClashes(transaction.queries, userId, [document])).get(id);
+      if (clash) throw clash;
       if (pairing) return proposalSeenBy(await propose(transaction, pairing, document), userId);
       await keepPrivately(transaction, userId, contactId, document);
       return undefined;
@@ -93,6 +98,25 @@ export class Proposals {
     return { results };
   }
 
+  promise(userId: string, id: string, promise: OrderPromise): Promise<Proposal> {
+    const { dueOn, note } = promise;
+    return this.move(userId, id, 'promise', promise, (transaction, proposal) =>
+      promiseOrder(transaction, proposal, { action: 'promise', by: 'receiver', dueOn, note }),
+    );
+  }
+
+  reschedule(userId: string, id: string, change: Rescheduling): Promise<Proposal> {
+    return this.withProposal(userId, id, (transaction, proposal) =>
+      rescheduleOrder(transaction, userId, proposal, change),
+    );
+  }
+
+  closePromised(userId: string, id: string): Promise<Proposal> {
+    return this.withProposal(userId, id, (transaction, proposal) =>
+      closeOrder(transaction, userId, proposal),
+    );
+  }
+
   /** Rejecting and cancelling both take away what the document did while it waited. */
   close(
     userId: string,
@@ -111,22 +135,15 @@ export class Proposals {
   }
 
   requestChange(userId: string, id: string, request: ChangeRequest): Promise<Proposal> {
-    return this.withProposal(userId, id, async (transaction, proposal) => {
-      if (isRepeatedRequest(userId, proposal, request)) return proposal;
-      const next = stateAfterMove(proposal, userId, 'requestChange', request.revision);
-      if (next === 'repeat') throw staleRefusal(proposal, userId);
+    return this.withProposal(userId, id, (transaction, proposal) =>
+      requestEdit(transaction, userId, proposal, request),
+    );
+  }
 
-      const { data: terms, error } = termsSchema
-        .optional()
-        .safeParse(termsAskedFor(proposal.terms, request));
-      if (error) throw invalidInput(error.issues);
-      if (terms && termsTotal(terms) === 0) {
-        throw new Refusal('invalid', 'Nothing would be left of it: reject it instead');
-      }
-      return saveProposal(transaction, proposal, next, [
-        { action: 'requestChange', by: 'receiver', note: request.note, terms },
-      ]);
-    });
+  withdrawRequest(userId: string, id: string, request: RequestNumber): Promise<Proposal> {
+    return this.withProposal(userId, id, (transaction, proposal) =>
+      withdrawEditRequest(transaction, userId, proposal, request),
+    );
   }
 
   revise(userId: string, id: string, revision: RevisionRequest): Promise<Proposal> {
@@ -138,7 +155,8 @@ export class Proposals {
       if (base && !(await equalsStored(transaction, userId, proposal, base)))
         throw staleRefusal(proposal, userId);
       const pairing = await requirePairing(transaction.queries, userId, proposal.linkId);
-      return repropose(transaction, pairing, { ...proposal, ...next }, revision);
+      const revised = await repropose(transaction, pairing, { ...proposal, ...next }, revision);
+      return settleIfAsAsked(transaction, proposal, revised);
     });
   }
 
@@ -208,20 +226,6 @@ async function equalsStored(
   return stored !== undefined && isSameJson(fields(stored), fields(document));
 }
 
-/** Detects a retried edit request in the history, even after the author has answered it. */
-function isRepeatedRequest(
-  userId: string,
-  proposal: StoredProposal,
-  request: ChangeRequest,
-): boolean {
-  const first = eventsAt(proposal, request.revision).find(
-    ({ action }) => action === 'requestChange',
-  );
-  if (proposal.receiverId !== userId || !first) return false;
-  const seen = termsAt(proposal, request.revision);
-  return isSameJson([first.note, first.terms], [request.note, termsAskedFor(seen, request)]);
-}
-
 /** The fields that an author sets, without those that the server fills in or clamps. */
 function authorFields(document: PartyDocument): object {
   const { updatedAt, occurredAt, deleted, ...fields } = asPrivate(document);
@@ -235,9 +239,4 @@ function buyerFields(order: PartyDocument): object {
     order.note,
     lines.map(({ partnerItem, qty, totalPaisa }) => [partnerItem, qty, totalPaisa]),
   ];
-}
-
-/** Storage drops a field that is undefined, so both values are compared as they would be stored. */
-function isSameJson(a: object, b: object): boolean {
-  return isDeepStrictEqual(JSON.parse(JSON.stringify(a)), JSON.parse(JSON.stringify(b)));
 }

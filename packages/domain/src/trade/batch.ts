@@ -1,3 +1,5 @@
+import { compareText } from '../text/order';
+import { queuedAt } from './edit-requests';
 import {
   checkLines,
   concernIn,
@@ -31,11 +33,14 @@ export function batchableProposals(
 /** Checks proposals oldest first, reserving stock, so that all without a concern can be filled. */
 export function inspectBatch(
   inventory: Inventory,
-  newestFirst: readonly Proposal[],
+  proposals: readonly Proposal[],
   queued: ReservedStock,
 ): InspectedProposal[] {
   const reserved = new Map(queued);
-  return [...newestFirst].reverse().map((proposal): InspectedProposal => {
+  const inTurn = [...proposals].sort(
+    (a, b) => queuedAt(a) - queuedAt(b) || compareText(a.id, b.id),
+  );
+  return inTurn.map((proposal): InspectedProposal => {
     const { terms } = proposal;
     const matches = matchesFor(inventory, proposal);
     const previewed = previewDocuments(terms, { matches, products: inventory.product });

@@ -31,9 +31,11 @@ export interface HistoryStep extends ProposalEvent {
 /** A proposal's history, oldest first, with what each step changed or asked to change. */
 export function historyStepsOf(proposal: Pick<Proposal, 'history' | 'terms'>): HistoryStep[] {
   let revision = 1;
-  return proposal.history.map((event) => {
+  return proposal.history.flatMap((event, index) => {
     const isRevision = event.action === 'revise';
     const current = termsAt(proposal, isRevision ? ++revision : revision);
+    // A revision that only took what was asked for is told by the agreement that follows it.
+    if (proposal.history[index + 1]?.action === 'agree') return [];
     if (!event.terms) return { ...event, changes: [] };
     const [before, after] = isRevision ? [event.terms, current] : [current, event.terms];
     return { ...event, changes: changesBetween(rightTermsOf(before), rightTermsOf(after)) };

@@ -117,11 +117,9 @@ export function billTermsOf(
   mappings: Iterable<Mapping> = [],
 ): BillTerms {
   const { kind, receiptNo, discountPaisa, totalPaisa } = bill;
-  const theirs = mappingByProduct(mappings);
-  const items = bill.items.map((item) => ({
-    ...memoLineOf(item),
-    ...goodsOf(item, products, theirs),
-    ...(kind === 'sale' && expiryDatesOf(item)),
+  const items = tradeLinesOf(bill.items, products, mappings).map((line, index) => ({
+    ...line,
+    ...(kind === 'sale' && expiryDatesOf(bill.items[index])),
   }));
   return {
     kind,
@@ -133,6 +131,16 @@ export function billTermsOf(
     ...paymentOf(bill),
     orderId: bill.orderId,
   };
+}
+
+/** What a partner is told of some of the user's lines. */
+export function tradeLinesOf(
+  items: readonly BillItem[],
+  products: Products,
+  mappings: Iterable<Mapping>,
+): TradeLine[] {
+  const theirs = mappingByProduct(mappings);
+  return items.map((item) => ({ ...memoLineOf(item), ...goodsOf(item, products, theirs) }));
 }
 
 /** Mappings by own product. One mapped from several partner products is ambiguous, and gets none. */

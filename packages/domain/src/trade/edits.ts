@@ -50,8 +50,13 @@ export function termsAskedFor(terms: Terms, edits: Edits): Terms | undefined {
   // Nothing is paid on an order, as nothing has happened yet.
   const paid =
     payment && terms.kind !== 'order' && paymentFrom(payment.paidPaisa, payment.mobilePaisa);
-  if (isBillTerms(terms) && (paid || items.length + added.length > 0))
-    return withLineEdits({ ...terms, ...paid, items: [...terms.items, ...added] }, items);
+  if (isBillTerms(terms) && (paid || items.length + added.length > 0)) {
+    const more = added.map((line) => ({
+      ...line,
+      totalPaisa: lineTotal(line.qty, line.unitPricePaisa),
+    }));
+    return withLineEdits({ ...terms, ...paid, items: [...terms.items, ...more] }, items);
+  }
   if (isReturnTerms(terms) && (paid || items.length > 0))
     return withFewerGoods({ ...terms, ...paid }, items);
   return undefined;

@@ -107,7 +107,7 @@ function Signatures({ document }: { document: PartyDocument }): ReactNode {
           title={
             isOwn ? t('trade.matching.acceptedBy', { name }) : t('trade.matching.acceptedByYou')
           }
-          subtitle={when('accept')}
+          subtitle={when('accept') ?? when('agree')}
         />
       </Card>
     </Section>

@@ -17,12 +17,8 @@ import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useConfirm, useShop } from '@/providers/contexts';
-import {
-  acceptProposal,
-  cancelProposal,
-  rejectProposal,
-  takeRequestedEdits,
-} from '@/services/trade/answers';
+import { acceptProposal, cancelProposal, rejectProposal } from '@/services/trade/answers';
+import { takeRequestedEdits } from '@/services/trade/edit-requests';
 import type { ProposalWithDocuments } from '@/services/trade/inbox';
 import { kindText } from '@/services/trade/wording';
 import { Button } from '../ui/Button';

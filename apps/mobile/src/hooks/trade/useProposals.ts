@@ -9,7 +9,7 @@ import {
   questionedProposals,
   readProposalWithDocuments,
 } from '@/services/trade/inbox';
-import { allWaiting, type PendingProposals, stockReservedInQueue } from '@/services/trade/waiting';
+import { allWaiting, type PendingProposals, stockSpokenFor } from '@/services/trade/waiting';
 import { useBooks, useSlices } from '../useBooks';
 import { useHistory } from '../useHistory';
 import { useInventory } from './useInventory';
@@ -26,7 +26,8 @@ export function useProposalsToAnswer(): Proposal[] {
 export function useReservedStock(): ReservedStock {
   const inventory = useInventory();
   const pending = usePendingProposals();
-  return useMemo(() => stockReservedInQueue(inventory, pending), [inventory, pending]);
+  const orders = useBooks((state) => state.openOrders);
+  return useMemo(() => stockSpokenFor(inventory, pending, orders), [inventory, pending, orders]);
 }
 
 /** The open proposals between the user and one contact, newest first. */

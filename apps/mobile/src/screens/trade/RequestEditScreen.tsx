@@ -41,7 +41,7 @@ import { useStored } from '@/hooks/useHistory';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
-import { requestChange } from '@/services/trade/answers';
+import { requestChange } from '@/services/trade/edit-requests';
 import { partnerName } from '@/services/trade/wording';
 
 export function RequestEditScreen({ route }: StaticScreenProps<{ proposalId: string }>): ReactNode {
@@ -95,7 +95,7 @@ function EditRequestForm(props: { proposal: Proposal }): ReactNode {
     const edits = editsIn(terms, form);
     if (editsProblem(terms, edits)) return;
     if (!(await confirmFigures(editDoubts(editableLines(terms), edits.items)))) return;
-    await requestChange(shop, proposal, edits);
+    await requestChange(shop, proposal, { ...edits, added: [] });
     leave();
   });
 

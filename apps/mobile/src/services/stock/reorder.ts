@@ -1,13 +1,15 @@
 import type { Day } from '@jorakhata/domain/calendar';
 import { netQtyByProduct } from '@jorakhata/domain/counter/stock-warning';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
-import type { StockLevel } from '@jorakhata/domain/stock/level';
+import { linesLeft, promisedStock } from '@jorakhata/domain/orders/left';
+import { NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { type OrderSuggestion, suggestOrder } from '@jorakhata/domain/stock/reorder';
 import { needsRestocking } from '@jorakhata/domain/stock/status';
 import type { Books } from '@/database/books';
 import { documentsById } from '@/database/history';
 import { levelOf } from '@/database/selectors';
+import type { BooksState } from '@/database/state';
 import { pendingIds } from '../trade/waiting';
 import { bySupplier, type SupplierGroup } from './by-supplier';
 import { searchProducts } from './product-search';
@@ -17,11 +19,12 @@ export interface ReorderLine extends OrderSuggestion {
   product: Product;
   level: StockLevel;
   orderedQty: Quantity;
+  promisedQty: Quantity;
 }
 
 export type ReorderGroup = SupplierGroup<ReorderLine>;
 
-/** Low and sold-out products by last supplier. */
+/** Products that are low, or will be once what was promised has gone, by last supplier. */
 export async function reorderGroupsOf(
   books: Books,
   products: ReadonlyMap<string, Product>,
@@ -31,7 +34,7 @@ export async function reorderGroupsOf(
   const ordered = await orderedQuantities(books);
   const lines = await Promise.all(
     searchProducts(products, '')
-      .filter((product) => needsRestocking(product, levelOf(state, product.id)))
+      .filter((product) => needsRestocking(product, freeStockOf(state, product.id)))
       .map((product) => lineFor(books, product, ordered.get(product.id) ?? 0, today)),
   );
   return bySupplier(state.contact, lines, ({ level }) => level.supplierIds);
@@ -43,21 +46,36 @@ async function lineFor(
   orderedQty: Quantity,
   today: Day,
 ): Promise<ReorderLine> {
-  const level = levelOf(books.state.getState(), product.id);
-  const onHand = { ...level, orderedQty };
+  const state = books.state.getState();
+  const level = levelOf(state, product.id);
+  const onHand = { ...freeStockOf(state, product.id), orderedQty };
   const suggestion = suggestOrder(product, onHand, await paceOf(books, product.id, today));
-  return { ...suggestion, product, level, orderedQty };
+  return {
+    ...suggestion,
+    product,
+    level,
+    orderedQty,
+    promisedQty: level.stockQty - onHand.stockQty,
+  };
 }
 
-/** The quantity of each product in orders that are unsent or unanswered. */
-async function orderedQuantities(books: Books): Promise<Map<string, Quantity>> {
-  const open = await documentsById(books, [...pendingIds(books.state.getState())]);
+export function freeStockOf(
+  { stock, openOrders }: Pick<BooksState, 'stock' | 'openOrders'>,
+  productId: string,
+): StockLevel {
+  const level = stock.get(productId) ?? NO_STOCK;
+  const promisedQty = promisedStock(openOrders).get(productId);
+  return promisedQty ? { ...level, stockQty: level.stockQty - promisedQty } : level;
+}
 
-  return netQtyByProduct(
-    open.flatMap((order) =>
-      order.kind === 'purchase' && order.linkState === 'ordered' && !order.deleted
-        ? order.items
-        : [],
-    ),
+/** The quantity of each product in orders that are unsent, unanswered or still to come. */
+async function orderedQuantities(books: Books): Promise<Map<string, Quantity>> {
+  const state = books.state.getState();
+  const unanswered = (await documentsById(books, [...pendingIds(state)])).flatMap((order) =>
+    order.kind === 'purchase' && order.linkState === 'ordered' && !order.deleted ? order.items : [],
   );
+  const toCome = [...state.openOrders.values()].flatMap((open) =>
+    open.order.kind === 'purchaseOrder' ? linesLeft(open, state.product) : [],
+  );
+  return netQtyByProduct([...unanswered, ...toCome]);
 }

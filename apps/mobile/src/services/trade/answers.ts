@@ -1,17 +1,15 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
-import { isPartyDocument } from '@jorakhata/domain/documents/document';
-import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { orderDeliveredBy } from '@jorakhata/domain/orders/finding';
+import { type Change, changeOf } from '@jorakhata/domain/sync/records';
 import {
   type Acceptance,
   answerSchema,
-  type ChangeRequest,
-  changeRequestSchema,
+  type CarriedAcceptance,
   type LineMatch,
 } from '@jorakhata/domain/trade/answers';
-import { requestedTerms, takeEdits } from '@jorakhata/domain/trade/edits';
 import { type ReservedStock, reserveStock } from '@jorakhata/domain/trade/inspection';
 import { matchesFor } from '@jorakhata/domain/trade/matches';
-import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import type { Proposal, ProposalEvent } from '@jorakhata/domain/trade/proposal';
 import { isBillTerms } from '@jorakhata/domain/trade/terms';
 import { type Action, runAction } from '../action';
 import type { ShopSession } from '../shop-session';
@@ -23,6 +21,10 @@ const ROUTES = {
   accept: 'accept',
   reject: 'reject',
   requestChange: 'request-change',
+  withdrawRequest: 'withdraw-request',
+  promise: 'promise',
+  reschedule: 'reschedule',
+  close: 'close',
   cancel: 'cancel',
   rematch: 'rematch',
 };
@@ -31,11 +33,24 @@ export function queueAnswer(
   action: Action,
   answer: keyof typeof ROUTES,
   id: string,
-  body: object,
+  body?: object,
+  expected?: Change[],
 ): Promise<void> {
   const path = `/links/orders/${id}/${ROUTES[answer]}`;
   const datedAt = answer === 'accept' ? action.shop.clock.now() : undefined;
-  return action.request({ action: answer, subjectId: id, path, body, datedAt });
+  return action.request({ action: answer, subjectId: id, path, body, datedAt }, expected);
+}
+
+/** The proposal as the user's move will leave it, to show until the server has answered. */
+export function shownAfter(
+  { shop }: Action,
+  proposal: Proposal,
+  status: Proposal['status'],
+  event: Omit<ProposalEvent, 'by' | 'at'>,
+): Change {
+  const at = shop.clock.now();
+  const history = [...proposal.history, { ...event, by: proposal.role, at }];
+  return changeOf('proposal', { ...proposal, status, history, updatedAt: at });
 }
 
 /** Accepts the revision that was shown. */
@@ -70,17 +85,6 @@ export function rejectProposal(
   );
 }
 
-/** Sends a proposal back to its author, asking for other lines or another amount. */
-export function requestChange(
-  shop: ShopSession,
-  { id, revision }: Proposal,
-  request: Partial<Omit<ChangeRequest, 'revision'>>,
-): Promise<void> {
-  return runAction(shop, (action) =>
-    queueAnswer(action, 'requestChange', id, changeRequestSchema.parse({ ...request, revision })),
-  );
-}
-
 /** Moves lines of an accepted trade to other products of the user's. No amount changes. */
 export function rematch(
   shop: ShopSession,
@@ -99,28 +103,29 @@ async function accept(
   chosen: readonly LineMatch[],
   reserved: ReservedStock,
 ): Promise<void> {
-  const { id, revision, terms } = proposal;
-  const matches = matchesFor(action.state, proposal, chosen);
   const body: Acceptance = {
-    revision,
+    revision: proposal.revision,
     date: action.shop.clock.today(),
-    matches: isBillTerms(terms) ? await withMatchDates(action, terms, matches, reserved) : matches,
+    ...(await prepareAcceptance(action, proposal, chosen, reserved)),
   };
-  if (terms.kind === 'sale') await unarchiveProducts(action, body.matches);
-  return queueAnswer(action, 'accept', id, body);
+  return queueAnswer(action, 'accept', proposal.id, body);
 }
 
-/** Resends the user's proposal with all that was asked of it, or as it is if only a note came. */
-export function takeRequestedEdits(shop: ShopSession, proposal: Proposal): Promise<void> {
-  return runAction(shop, async (action) => {
-    const own = await action.transaction.get('document', proposal.id);
-    if (!own || !isPartyDocument(own)) throw new Refusal('notFound', 'No such document');
-    // The edits name lines by position, so they fit only the revision that they were asked of.
-    if (action.revisionOf(proposal.id) !== proposal.revision) {
-      throw new Refusal('stale', 'It has been revised since');
-    }
-    await action.saveDocument(takeEdits(own, requestedTerms(proposal) ?? proposal.terms));
-  });
+/** The user's own side of accepting a proposal's terms. Goods that they buy again are unarchived. */
+export async function prepareAcceptance(
+  action: Action,
+  proposal: Proposal,
+  chosen: readonly LineMatch[],
+  reserved: ReservedStock,
+): Promise<CarriedAcceptance> {
+  const { terms } = proposal;
+  const matches = matchesFor(action.state, proposal, chosen);
+  if (!isBillTerms(terms)) return { matches };
+  if (terms.kind === 'sale') await unarchiveProducts(action, matches);
+  return {
+    matches: await withMatchDates(action, terms, matches, reserved),
+    orderId: orderDeliveredBy(action.state.openOrders, proposal, matches)?.order.id,
+  };
 }
 
 /** Takes back the user's own open proposal, and whatever it did while it waited. */

@@ -1,8 +1,10 @@
 import { oncePerMap } from '@jorakhata/domain/collections';
 import { type BookDocument, isBill, isPartyDocument } from '@jorakhata/domain/documents/document';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
+import { type OpenOrders, promisedStock } from '@jorakhata/domain/orders/left';
 import { compareText } from '@jorakhata/domain/text/order';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
+import { termsAcceptedAhead } from '@jorakhata/domain/trade/edit-requests';
 import {
   type Inventory,
   type ReservedStock,
@@ -89,6 +91,22 @@ export function stockReservedInQueue(
   for (const { action, subjectId } of requests.values()) {
     const proposal = openProposals.get(subjectId);
     if (proposal && action === 'accept') reserveStock(reserved, inventory, proposal);
+  }
+  return reserved;
+}
+
+/** The stock that is not free: what is queued, what orders were promised, and what the user's edit requests have accepted ahead. */
+export function stockSpokenFor(
+  inventory: Inventory,
+  pending: PendingProposals,
+  openOrders: OpenOrders,
+): ReservedStock {
+  const reserved = new Map(stockReservedInQueue(inventory, pending));
+  for (const [productId, qty] of promisedStock(openOrders))
+    reserved.set(productId, (reserved.get(productId) ?? 0) + qty);
+  for (const proposal of pending.openProposals.values()) {
+    const terms = proposal.role === 'receiver' && termsAcceptedAhead(proposal);
+    if (terms) reserveStock(reserved, inventory, { ...proposal, terms });
   }
   return reserved;
 }
