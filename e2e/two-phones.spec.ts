@@ -40,7 +40,7 @@ for (const look of LOOKS) {
 
     const app = await open(shop, { ...look, path: `/entry/${id}` });
     const { t, format } = app;
-    await app.fill(t('kit.note'), 'Tea');
+    await app.fill(t('kit.description'), 'Tea');
     await changeElsewhere(app, shop, () => enter(shop, karim, 'gave', 900, { id }));
     await app.tap(t('kit.save'));
     await app.tap(new RegExp(t('sync.notice', { count: 2 })));

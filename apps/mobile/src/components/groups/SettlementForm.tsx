@@ -66,7 +66,7 @@ export function SettlementForm({
         <AmountField control={control} name="amountPaisa" />
       </Panel>
       <Panel>
-        <FormField control={control} name="note" label={t('kit.note')} />
+        <FormField control={control} name="note" label={t('kit.groupNote')} />
         <FormDay control={control} name="date" label={t('kit.date')} followsToday={!saved} />
       </Panel>
     </GroupPaymentForm>

@@ -114,7 +114,7 @@ export function EntryForm({
         <FormField
           control={control}
           name="note"
-          label={t(isCorrection ? 'trade.matching.correct.why' : 'kit.note')}
+          label={t(isCorrection ? 'trade.matching.correct.why' : 'kit.description')}
         />
         <FormDay control={control} name="date" label={t('kit.date')} followsToday={isNew} />
         {!isCorrection && <PhotoField control={control} name="photoId" />}

@@ -2,6 +2,10 @@ import type { settings as english } from '../en/account.settings';
 
 export const settings: typeof english = {
   names: 'আপনার ও দোকানের নাম',
+  address: 'দোকানের ঠিকানা (না দিলেও চলবে)',
+  addressHint: 'মেমো, রসিদ আর হিসাবে এই ঠিকানা থাকবে।',
+  shopPhone: 'দোকানের ফোন (না দিলেও চলবে)',
+  shopPhoneHint: 'এটিও সেখানে থাকবে। খালি রাখলে শুধু প্রিন্টে আপনার নিজের নম্বর যাবে।',
   thisPhone: 'এই ফোন',
   books: 'আপনার খাতা',
   account: 'অ্যাকাউন্ট',

@@ -31,6 +31,7 @@ export const importing: typeof english = {
   yes: 'হ্যাঁ',
   no: 'না',
   sheet: {
+    ownPrices: 'আলাদা দাম',
     groups: 'গ্রুপ',
     groupExpenses: 'গ্রুপের খরচ',
     products: 'পণ্য',
@@ -49,6 +50,8 @@ export const importing: typeof english = {
     type: 'ধরন',
     willGet: 'পাবো',
     willGive: 'দেবো',
+    priceList: 'কোন দাম',
+    creditLimit: 'বাকির সীমা',
     collectionDate: 'আদায়ের তারিখ',
     archived: 'তুলে রাখা',
     contact: 'কার সাথে',

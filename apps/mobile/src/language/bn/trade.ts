@@ -45,6 +45,7 @@ export const trade: typeof english = {
     short: 'এত মাল নেই',
     archived: 'তুলে রাখা পণ্য',
     price: 'দাম আলাদা',
+    credit: 'বাকির সীমা পার',
     money: 'অঙ্কটি মিলিয়ে নিন',
     unmatched: 'কোন পণ্য?',
   },

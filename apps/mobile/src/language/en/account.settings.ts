@@ -1,5 +1,9 @@
 export const settings = {
   names: 'Name and business',
+  address: 'Shop address (optional)',
+  addressHint: 'It appears on your memos, receipts and statements.',
+  shopPhone: 'Shop phone (optional)',
+  shopPhoneHint: 'It appears there too. Left empty, only what you print shows your own number.',
   thisPhone: 'This phone',
   books: 'Your books',
   account: 'Account',

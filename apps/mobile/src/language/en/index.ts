@@ -8,6 +8,7 @@ import { kit } from './kit';
 import { doubts } from './kit.doubts';
 import { photos } from './kit.photos';
 import { ledger } from './ledger';
+import { buyer } from './ledger.buyer';
 import { sharing } from './ledger.sharing';
 import { voice } from './ledger.voice';
 import { orders } from './orders';
@@ -27,7 +28,7 @@ export const en = {
   counter: { ...counter, money, shop },
   groups,
   kit: { ...kit, doubts, photos },
-  ledger: { ...ledger, sharing, voice },
+  ledger: { ...ledger, buyer, sharing, voice },
   orders,
   problems,
   stock: { ...stock, attention, expiry, import: importing, scanner },

@@ -107,8 +107,8 @@ export const ledger = {
       none: 'Only the balance changes, not your cashbox.',
     },
     reference: 'Reference (optional)',
-    referenceHint: 'A transaction id or a memo number.',
-    linked: '{{name}} will see this and its note. The balance changes when they accept.',
+    referenceHint: 'A transaction id or a memo number. They can see it too.',
+    linked: '{{name}} will see this and its description. The balance changes when they accept.',
     move: {
       title: 'Move to another contact',
       question: 'Move {{amount}} to {{to}}?',

@@ -29,6 +29,7 @@ export const importing = {
   yes: 'Yes',
   no: 'No',
   sheet: {
+    ownPrices: 'Buyers’ prices',
     groups: 'Groups',
     groupExpenses: 'Group expenses',
     products: 'Products',
@@ -47,6 +48,8 @@ export const importing = {
     type: 'Type',
     willGet: 'You will get',
     willGive: 'You will give',
+    priceList: 'Prices',
+    creditLimit: 'Credit limit',
     collectionDate: 'Collection date',
     archived: 'Archived',
     contact: 'Contact',

@@ -126,7 +126,7 @@ export const matching = {
     earlier: 'The balance also allows for its earlier returns and corrections.',
     lacksOriginal:
       'Your book does not hold this record as they have it. Only your balance and any money change, not your stock.',
-    why: 'Why? (optional)',
+    why: 'Tell them why (optional)',
     send: 'Send for them to accept',
     now: 'Now',
     after: 'After this',

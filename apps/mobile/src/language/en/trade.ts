@@ -43,6 +43,7 @@ export const trade = {
     short: 'Stock is short',
     archived: 'Archived product',
     price: 'Price differs',
+    credit: 'Over credit limit',
     unmatched: 'Which product?',
     money: 'Check the amount',
   },

@@ -120,7 +120,7 @@ function ReturnForm(source: ReturnSource): ReactNode {
             />
           ) : (
             <Panel>
-              <FormField control={draft.control} name="note" label={t('kit.note')} />
+              <FormField control={draft.control} name="note" label={t('kit.privateNote')} />
             </Panel>
           )
         }

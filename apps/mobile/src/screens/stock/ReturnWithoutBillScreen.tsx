@@ -181,7 +181,7 @@ function ReturnForm({
           />
         </Card>
         <Panel>
-          <FormField control={control} name="note" label={t('kit.note')} />
+          <FormField control={control} name="note" label={t('kit.privateNote')} />
         </Panel>
       </Body>
       {sheet === 'party' && (

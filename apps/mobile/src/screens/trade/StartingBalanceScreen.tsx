@@ -128,7 +128,7 @@ function StartingBalanceForm({ contact, linkId, ownPaisa }: StartingBalanceFormP
               { value: 'got', label: t('ledger.youWillGive') },
             ]}
           />
-          <FormField control={control} name="note" label={t('kit.note')} />
+          <FormField control={control} name="note" label={t('kit.message')} />
         </Panel>
       </Section>
     </FormScreen>
