@@ -110,7 +110,7 @@ export function TypedPortion({
 
   return (
     <View className="-mr-4 flex-row items-center">
-      <View className={fieldFrame({ isFocused: true, isWrong, className: '-my-0.5 w-28' })}>
+      <View className={fieldFrame({ isFocused: true, isWrong, className: 'my-1 w-28' })}>
         <Input
           autoFocus
           inputMode="decimal"

@@ -74,7 +74,7 @@ function SaleFigures({ sale, settled }: { sale: Bill; settled: Settlement }): Re
     figures.push({ ...remainder, label: joinWithDots(remainder.label, isInLedger && name) });
   } else if (sale.mode === 'cash') {
     // Nobody was asked which note they gave, so the change for each likely one is shown.
-    for (const note of likelyTenders(totalPaisa).slice(1)) {
+    for (const note of likelyTenders(totalPaisa).slice(1).filter(isRoundSum)) {
       const label = t('counter.changeFrom', { amount: TAKA + format.moneyAsTyped(note) });
       figures.push({ label, paisa: note - totalPaisa, tone: 'primary' });
     }
@@ -101,4 +101,11 @@ function SaleFigures({ sale, settled }: { sale: Bill; settled: Settlement }): Re
       ))}
     </ScrollView>
   );
+}
+
+const HUNDRED_TAKA: Paisa = 10_000;
+
+/** Leaves out sums such as ৳150, which would push the ৳500 note out of view. */
+function isRoundSum(paisa: Paisa): boolean {
+  return paisa < HUNDRED_TAKA || paisa % HUNDRED_TAKA === 0;
 }
