@@ -1,3 +1,4 @@
+import { Pushes } from '@jorakhata/server/sync/pushes';
 import { expect, test } from 'vitest';
 import { ledgerOf } from '@/database/history';
 import { deleteAccount } from '@/services/account/account';
@@ -133,4 +134,16 @@ test('the phone is emptied only once the server has answered, and the number can
   expect(await shop.device.cache.keys()).toEqual([]);
   expect(await shop.device.photos.ids()).toEqual([]);
   expect(stateOf(await market.phoneOf(shop)).contact.size).toBe(0);
+});
+
+test('a push that was let in just before the deletion is refused as signed out', async () => {
+  const shop = await market.shop();
+  const other = await market.phoneOf(shop);
+  await enter(shop, await addCustomer(other), 'gave', 100);
+  shop.network = async (call, deliver) => {
+    if (call.path !== '/sync/push') return deliver(call);
+    await deleteAccount(other);
+    return market.server.app.get(Pushes).take(shop.userId, call.body);
+  };
+  await expect(shop.sync.once()).rejects.toMatchObject({ code: 'signedOut' });
 });

@@ -66,6 +66,8 @@ export class BooksTransaction {
     now: Instant,
   ): Promise<BooksTransaction> {
     const locked = await lockUsers(queries, { userIds });
+    // An account can be deleted after a request's session was checked.
+    if (locked.length === 0) throw new Refusal('signedOut', 'The account no longer exists');
     return new BooksTransaction(
       queries,
       now,
