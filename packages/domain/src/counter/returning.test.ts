@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { amountLine } from './line';
+import { amountLine, withQty } from './line';
 import { returnableLines, returnOfAmount } from './returning';
 
 const SALE = { kind: 'sale', items: [amountLine('Other', 7000)], discountPaisa: 0, mode: 'mobile' };
@@ -21,3 +21,11 @@ test.each([{ deleted: true }, { linkState: 'waiting' }, { reversedById: 'reversa
     expect(returnableLines({ ...SALE, ...state }, [], new Map())).toEqual([]);
   },
 );
+
+test('a return that still waits at ৳600 a kg leaves the rest of a bill at its corrected ৳60', () => {
+  const rice = withQty({ ...amountLine('Rice', 6000), productId: 'rice', unit: 'kg' }, 4000);
+  const corrected = { ...SALE, items: [rice], correctedById: 'correction' };
+  const items = [{ itemIndex: 0, productId: 'rice', qty: 1000, totalPaisa: 60_000 }];
+  const [{ left }] = returnableLines(corrected, [{ items, linkState: 'waiting' }], new Map());
+  expect(left).toEqual({ qty: 3000, totalPaisa: 18_000 });
+});

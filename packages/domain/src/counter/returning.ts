@@ -1,4 +1,4 @@
-import { isInEffect } from '../documents/base';
+import { awaitsPartner, isInEffect } from '../documents/base';
 import type { Bill, BillItem } from '../documents/bill';
 import {
   type GoodsReturn,
@@ -12,6 +12,7 @@ import { scale, sumOf } from '../money/arithmetic';
 import type { Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
 import { Refusal } from '../sync/refusal';
+import { isAsBilled } from '../trade/corrections';
 import { refundOf } from './refund';
 
 /** A line of a bill of which something can still go back. */
@@ -29,11 +30,24 @@ export function returnableLines(
   products: ReadonlyMap<string, Product>,
 ): ReturnableLine[] {
   if (!isInEffect(bill)) return [];
-  return returnablePortions(bill, returns).flatMap((left, itemIndex) => {
+  const taken = returns.map((each) => atPresentPrices(each, bill));
+  return returnablePortions(bill, taken).flatMap((left, itemIndex) => {
     const item = bill.items[itemIndex];
     if (!item || left.qty <= 0) return [];
     return { itemIndex, item, unit: products.get(item.productId ?? '')?.unit ?? item.unit, left };
   });
+}
+
+/** A return that has waited since before its bill was corrected still has the old prices. */
+function atPresentPrices(goodsReturn: GoodsReturn, bill: Bill): GoodsReturn {
+  if (!bill.correctedById || !awaitsPartner(goodsReturn) || isAsBilled(goodsReturn, bill))
+    return goodsReturn;
+  const wholeLines = returnablePortions(bill, []);
+  const items = goodsReturn.items.flatMap((item) => {
+    const whole = wholeLines[item.itemIndex];
+    return whole?.qty ? { ...item, ...portionOf(whole, item.qty) } : [];
+  });
+  return { ...goodsReturn, items };
 }
 
 export function returnOfQty(
