@@ -1,6 +1,8 @@
+import assert from 'node:assert/strict';
 import crypto from 'node:crypto';
 import { syncBuiltinESMExports } from 'node:module';
 import { Client } from 'pg';
+import { pino } from 'pino';
 import { Dice } from '../acting/dice';
 import { startDevServer } from '../server/dev-server';
 import { throwAwayDatabase } from '../server/postgres';
@@ -39,21 +41,26 @@ export async function* simulate(
   const database = new Client(throwAway.url);
   await database.connect();
   await database.query(`alter database ${throwAway.name} set synchronous_commit = off`);
-  const server = await startDevServer({ databaseUrl: throwAway.url, now: () => clock.now });
+  const serverErrors: string[] = [];
+  const log = pino({ level: 'error' }, { write: (line) => serverErrors.push(line) });
+  const server = await startDevServer({ databaseUrl: throwAway.url, log, now: () => clock.now });
   try {
     for (const seed of seeds) {
       const tally: Tally = {};
       const count = (event: string): void => void (tally[event] = (tally[event] ?? 0) + 1);
       const around = { server, database, clock, count, isLive, dice: new Dice(seed), late: [] };
       await database.query(EMPTY_EVERY_TABLE);
-      yield await withSeededIds(seed, () => run(around, length)).then(
-        async () => ({
-          seed,
-          tally,
-          ...(await database.query<{ digest: string }>(DIGEST)).rows[0],
-        }),
-        (fault: unknown) => ({ seed, tally, fault }),
-      );
+      serverErrors.length = 0;
+      yield await withSeededIds(seed, () => run(around, length))
+        .then(() => assert.deepEqual(serverErrors, [], 'The server failed a request'))
+        .then(
+          async () => ({
+            seed,
+            tally,
+            ...(await database.query<{ digest: string }>(DIGEST)).rows[0],
+          }),
+          (fault: unknown) => ({ seed, tally, fault }),
+        );
     }
   } finally {
     await database.end();
