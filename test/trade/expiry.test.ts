@@ -69,15 +69,18 @@ test('an accepted purchase takes the supplier’s date, unless the buyer typed o
   ]);
 });
 
-test('a delivery that both sides wrote has the supplier’s dates once', async () => {
-  const { shop, supplier, supplierId: contactId, ownOil, deliver } = await datedPair();
-  await buyDated(shop, ownOil, { qty: 12, price: 170, contactId });
-  const saleId = await deliver(1);
-  await syncAll(shop, supplier);
-  await saySame(shop, saleId);
-  await syncAll(shop, supplier);
-  expect(datesLeft(shop, ownOil)).toEqual([[10, 12]]);
-});
+test.each(['buyer', 'supplier'])(
+  'a delivery that both wrote has its dates once the %s says "same"',
+  async (who) => {
+    const { shop, supplier, supplierId: contactId, ownOil, deliver } = await datedPair();
+    const purchaseId = await buyDated(shop, ownOil, { qty: 12, price: 170, contactId });
+    const saleId = await deliver(1);
+    await syncAll(shop, supplier);
+    await (who === 'buyer' ? saySame(shop, saleId) : saySame(supplier, purchaseId));
+    await syncAll(shop, supplier);
+    expect(datesLeft(shop, ownOil)).toEqual([[10, 12]]);
+  },
+);
 
 test('a return without its bill is a proposal, which moves both books when accepted', async () => {
   const { shop, supplier, supplierId, shopId, oil, ownOil, deliver } = await datedPair();

@@ -117,14 +117,16 @@ function ExpiringRow({ goods, today }: { goods: ExpiringGoods; today: Day }): Re
   const later =
     next &&
     t('stock.expiry.laterDate', {
-      qty: format.quantity(next.qty),
+      qty: format.quantity(next.qty, product.unit),
       day: format.day(next.expiresOn, today),
     });
   return (
     <Row
       title={product.name}
       subtitle={
-        expiresOn < today ? later : t('stock.expiry.unsold', { qty: format.quantity(unsoldQty) })
+        expiresOn < today
+          ? later
+          : t('stock.expiry.unsold', { qty: format.quantity(unsoldQty, product.unit) })
       }
       value={format.quantity(qty, product.unit)}
       trailing={<ExpiryPill expiresOn={expiresOn} today={today} isNear />}

@@ -17,7 +17,7 @@ export const expiry = {
   daysLeft_one: '{{count, grouped}} day left',
   daysLeft_other: '{{count, grouped}} days left',
   selling: 'Check the date: {{qty}} may have expired',
-  laterDate: '{{qty}} more keep until {{day}}',
+  laterDate: '{{qty}} more, good until {{day}}',
   unsold: 'About {{qty}} will be left unsold',
   writeOff: 'Write off',
   sendBack: 'Send back',
