@@ -1,10 +1,13 @@
+import { inspectBatch, recheckBatch } from '@jorakhata/domain/trade/batch';
 import { expect, test } from 'vitest';
 import { Unreachable } from '@/services/api';
+import { changeProduct } from '@/services/stock/products';
 import { acceptSeveral, cancelProposal } from '@/services/trade/answers';
 import { awaitingMe } from '@/services/trade/inbox';
 import { openMarket } from '../support/market';
-import { due, enter, refusalCodes, stateOf, syncAll } from '../support/phones';
-import { linkedPair } from './bazar';
+import { due, enter, link, refusalCodes, stateOf, syncAll } from '../support/phones';
+import { documentOn } from '../support/proposals';
+import { linkedPair, order, recordBill } from './bazar';
 
 const market = openMarket();
 
@@ -31,4 +34,80 @@ test('acceptances go a hundred to a request, each with its own result, and a los
   expect(sizes.slice(0, 2)).toEqual([100, 10]);
   expect(refusalCodes(supplier)).toEqual(['stale']);
   expect([due(supplier, shopId), due(shop, supplierId)]).toEqual([6055, -6055]);
+});
+
+test('17 orders from five buyers, accepted offline on two phones, get 17 of the supplier’s own numbers', async () => {
+  const { shop, supplier, supplierId, rice } = await linkedPair(market.shop);
+  const buyers = [{ shop, supplierId }];
+  while (buyers.length < 5) {
+    const buyer = await market.shop();
+    buyers.push({ shop: buyer, ...(await link(buyer, supplier)) });
+  }
+  const ids = [await recordBill(supplier, 'sale', undefined, [rice, 'kg', 1], 72, 72)];
+  for (let count = 0; count < 17; count++) {
+    const buyer = buyers[count % 5];
+    ids.push(await order(buyer.shop, buyer.supplierId, [[rice, 'kg', count + 1]]));
+  }
+  await syncAll(...buyers.map((buyer) => buyer.shop), supplier);
+  const second = await market.phoneOf(supplier);
+  const accept = (phone, some) =>
+    acceptSeveral(
+      phone,
+      some.map((id) => stateOf(phone).openProposals.get(id)),
+    );
+
+  // Both phones accept the twelfth order.
+  await accept(supplier, ids.slice(1, 13));
+  await accept(second, ids.slice(12));
+  ids.push(await recordBill(supplier, 'sale', undefined, [rice, 'kg', 1], 72, 72));
+  await syncAll(supplier, second, supplier);
+
+  const numbers = await Promise.all(
+    ids.map(async (id) => (await documentOn(supplier, id)).receiptNo),
+  );
+  expect(numbers.join(' ')).toBe(
+    'A-1 A-2 A-3 A-4 A-5 A-6 A-7 A-8 A-9 A-10 A-11 A-12 A-13 B-2 B-3 B-4 B-5 B-6 A-14',
+  );
+});
+
+async function inbox(shop, supplier) {
+  await syncAll(shop, supplier);
+  const state = stateOf(supplier);
+  const inspected = inspectBatch(state, awaitingMe(state), new Map());
+  const whenChosen = (...ids) => [
+    ...recheckBatch(state, inspected, new Map(), ({ id }) => ids.includes(id)).values(),
+  ];
+  return { concerns: inspected.map(({ concern }) => concern ?? 'ready'), whenChosen };
+}
+
+test.for(['before', 'after'])(
+  'a part-paid purchase sent %s the orders has taken its goods',
+  async (when) => {
+    const { shop, supplier, supplierId, oil, ownOil } = await linkedPair(market.shop);
+    const buy = () => recordBill(shop, 'purchase', supplierId, [ownOil, 'bottle', 230], 172, 5000);
+    if (when === 'before') await buy();
+    for (const qty of [12, 13]) await order(shop, supplierId, [[oil, 'bottle', qty]]);
+    if (when === 'after') await buy();
+    expect((await inbox(shop, supplier)).concerns.sort()).toEqual(['money', 'short', 'short']);
+  },
+);
+
+test('a shortage names its goods, and clears when another order is unticked', async () => {
+  const { shop, supplier, supplierId, rice, oil } = await linkedPair(market.shop);
+  const first = await order(shop, supplierId, [[rice, 'sack', 20]]);
+  const second = await order(shop, supplierId, [
+    [oil, 'carton', 1],
+    [rice, 'sack', 15],
+  ]);
+  const { whenChosen } = await inbox(shop, supplier);
+  expect(whenChosen(first, second)).toEqual([{ concern: 'short', shortOf: ['Miniket rice'] }]);
+  expect(whenChosen(second)).toEqual([{ shortOf: [] }]);
+});
+
+test('an order for a product that has since been archived is flagged', async () => {
+  const { shop, supplier, supplierId, rice } = await linkedPair(market.shop);
+  await order(shop, supplierId, [[rice, 'sack', 1]]);
+  await shop.sync.once();
+  await changeProduct(supplier, rice.id, { archived: true });
+  expect((await inbox(shop, supplier)).concerns).toEqual(['archived']);
 });

@@ -8,9 +8,10 @@ import { OWED } from './owed';
 
 const HAPPENED = `not deleted and reversed_by_id is null and link_state is distinct from 'ordered'`;
 
+const PER = 'coalesce(factor_per, 1000)';
 const BILLED_QTY = `coalesce(
-  round(qty * factor / 1000.0) + round(free_qty::numeric * factor / free_per_unit),
-  round((qty + coalesce(free_qty, 0)) * factor / 1000.0))`;
+  round(qty::numeric * factor / ${PER}) + round(free_qty * 1000.0 * factor / (free_per_unit * ${PER})),
+  round((qty + coalesce(free_qty, 0))::numeric * factor / ${PER}))`;
 const PAID_IN_CASH = `(paid_paisa - coalesce(mobile_paisa, 0))`;
 
 /** Every figure that is not zero, worked out by PostgreSQL from the rules alone. */

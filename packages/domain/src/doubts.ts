@@ -6,6 +6,7 @@ import { lineTotal, scale, sumOf } from './money/arithmetic';
 import { ONE, type Quantity } from './money/quantity';
 import { costOf, lastCostOf, NO_STOCK, type StockLevel } from './stock/level';
 import type { Pack, Product } from './stock/product';
+import { priceOfUnit } from './stock/unit-ratio';
 import { isSoldLoose, isUsualUnit } from './stock/units';
 
 interface Goods {
@@ -13,7 +14,12 @@ interface Goods {
   unit: string;
 }
 
-type MeasuredGoods = Goods & { qty: Quantity; baseUnit?: string; factor?: Quantity };
+type MeasuredGoods = Goods & {
+  qty: Quantity;
+  baseUnit?: string;
+  factor?: Quantity;
+  factorPer?: Quantity;
+};
 
 /** A figure that may be right, but is more likely a slip. It is questioned, and never refused. */
 export type Doubt =
@@ -27,8 +33,8 @@ const FAR_TIMES = 10;
 
 /** Part of a thing that is counted. Half a carton of 12 is whole bottles, and so is no doubt. */
 export function quantityDoubts(line: MeasuredGoods): Doubt[] {
-  const { name, baseUnit: unit = line.unit, factor = ONE } = line;
-  const qty = scale(line.qty, factor, ONE);
+  const { name, baseUnit: unit = line.unit, factor = ONE, factorPer = ONE } = line;
+  const qty = scale(line.qty, factor, factorPer);
   const isCounted = isUsualUnit(unit) && !isSoldLoose(unit);
   return isCounted && qty % ONE !== 0 ? [{ about: 'fraction', name, unit, qty }] : [];
 }
@@ -150,12 +156,12 @@ function billDoubts(bill: Bill, usual: UsualFigures, isEdit: boolean): Doubt[] {
     if (!product) return [];
     const level = usual.stock.get(productId) ?? NO_STOCK;
     const netPricePaisa = totalPaisa && scale(unitPricePaisa, nets[index] ?? 0, totalPaisa);
-    const salePricePaisa = lineTotal(factor, product.salePricePaisa);
+    const salePricePaisa = priceOfUnit(item, lineTotal(factor, product.salePricePaisa));
     // On an edit, the last cost may be the very slip that is being put right.
     const prices =
       bill.kind === 'sale'
-        ? { usualPaisa: salePricePaisa, costPaisa: costOf(level, factor) }
-        : { usualPaisa: isEdit ? salePricePaisa : lastCostOf(level, factor) };
+        ? { usualPaisa: salePricePaisa, costPaisa: priceOfUnit(item, costOf(level, factor)) }
+        : { usualPaisa: isEdit ? salePricePaisa : priceOfUnit(item, lastCostOf(level, factor)) };
     return [
       ...priceDoubts(item, netPricePaisa, prices),
       ...quantityDoubts({ name, unit: product.unit, qty: baseQtyOf(item) }),

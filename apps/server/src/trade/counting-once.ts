@@ -1,9 +1,10 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { isBill, isReturn } from '@jorakhata/domain/documents/document';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import type { LineMatch } from '@jorakhata/domain/trade/answers';
+import type { Acceptance } from '@jorakhata/domain/trade/answers';
 import { withNote } from '@jorakhata/domain/trade/duplicate-notes';
 import { withOwnGoods, withOwnLines, withOwnPayment } from '@jorakhata/domain/trade/merge';
+import { withOwnNumber } from '@jorakhata/domain/trade/mirror';
 import {
   isMergeable,
   type MergeableDocument,
@@ -28,14 +29,14 @@ interface Merge {
   kept: WrittenRecord;
   dropped: WrittenRecord;
   parts: RecordPart[];
-  /** For the kept record's lines, by its receiver. */
-  matches: LineMatch[];
+  /** Of the kept record, by its receiver. */
+  acceptance: Pick<Acceptance, 'matches' | 'receiptNo'>;
 }
 
 /** Leaves one accepted record of what both partners wrote, and returns its proposal. */
 export async function countOnce(
   transaction: BooksTransaction,
-  { userId, kept, dropped, parts, matches }: Merge,
+  { userId, kept, dropped, parts, acceptance }: Merge,
 ): Promise<StoredProposal> {
   const survivorId = kept.proposal?.id ?? transaction.newId();
   const noted = (proposal: StoredProposal, { document }: WrittenRecord): StoredProposal =>
@@ -54,7 +55,7 @@ export async function countOnce(
   // An order has no event time of its own: its goods came with the delivery.
   const { occurredAt } = (dropped.document.linkState === 'ordered' ? kept : dropped).document;
   const own = { ...dropped.document, occurredAt };
-  const posting = { matches, date: own.date, ownDuplicate: isBill(own) ? own : undefined };
+  const posting = { ...acceptance, date: own.date, ownDuplicate: isBill(own) ? own : undefined };
   const accepted =
     proposal.status === 'accepted'
       ? await saveProposal(transaction, noted(proposal, dropped), {}, [])
@@ -88,7 +89,8 @@ async function keepOwnParts(
     note: proposal || !isWhollyIn(copy, own) ? copy.note : (own.note ?? copy.note),
   };
   if (merged.kind === 'entry' && own.kind === 'entry') merged.photoId ??= own.photoId;
-  if (isBill(merged) && isBill(own)) merged = await asOwnBill(transaction, merged, own, dropped);
+  if (isBill(merged) && isBill(own))
+    merged = withOwnNumber(await asOwnBill(transaction, merged, own, dropped), own.receiptNo);
   if (isReturn(merged) && isReturn(own)) {
     merged = withOwnGoods(merged, own);
     await checkCorrection(transaction.queries, userId, merged);

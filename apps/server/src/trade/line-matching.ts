@@ -1,11 +1,20 @@
 import type { Bill, BillItem } from '@jorakhata/domain/documents/bill';
-import { ONE } from '@jorakhata/domain/money/quantity';
+import { codeKey } from '@jorakhata/domain/stock/barcode/code';
 import type { Product } from '@jorakhata/domain/stock/product';
-import { type Mapping, type MatchTarget, parseItemKey } from '@jorakhata/domain/trade/mapping';
-import { productFromLine } from '@jorakhata/domain/trade/matches';
+import { ratioIn } from '@jorakhata/domain/stock/unit-ratio';
+import {
+  type Mapping,
+  mapsTo,
+  type MatchTarget,
+  parseItemKey,
+  targetIn,
+} from '@jorakhata/domain/trade/mapping';
+import { landingOf, productFromLine } from '@jorakhata/domain/trade/matches';
 import { recogniseGoods } from '@jorakhata/domain/trade/recognition';
 import type { BillTerms, TradeLine } from '@jorakhata/domain/trade/terms';
+import { eq, sql } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
+import { productPacks, products as productTable } from '../books/records.table';
 import { requireProducts } from '../books/references';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
@@ -35,7 +44,7 @@ export async function matchBillLines(
   }
 
   const known = await mappingsOf(transaction.queries, { userId: ownerId, contactId }, partnerItems);
-  const unmapped = partnerItems.filter((item) => !known.has(item));
+  const unmapped = partnerItems.filter((item) => !known.has(item) || known.get(item)?.cleared);
   const products = await mappedProducts(transaction.queries, ownerId, known, unmapped);
   const learned = new Map<string, Mapping>();
   const made = new Map<string, Product>();
@@ -45,7 +54,7 @@ export async function matchBillLines(
     const product =
       made.get(theirId) ?? productFromLine(line, transaction.newId(), transaction.now);
     made.set(theirId, product);
-    return { productId: product.id, factor: line.factor ?? ONE };
+    return { productId: product.id, ...ratioIn(line) };
   };
 
   const items = bill.items.map((item): BillItem => {
@@ -54,35 +63,61 @@ export async function matchBillLines(
     if (!partnerItem || !line) return item;
 
     const mapping = known.get(partnerItem);
-    const given = item.productId ? { productId: item.productId, factor: item.factor } : undefined;
-    const remembered = recogniseGoods(line, { products, mappings: known });
-    const matched = prefer === 'given' ? (given ?? remembered) : (remembered ?? given);
+    const own = { products, mappings: known };
+    const matched =
+      prefer === 'given'
+        ? (targetIn(item) ?? recogniseGoods(line, own))
+        : landingOf(item, line, own);
     const target = matched ?? (bill.kind === 'purchase' ? newTarget(line, partnerItem) : undefined);
     if (!target) return item;
 
-    const { productId, factor } = target;
-    if (mapping?.productId !== productId || mapping.factor !== factor) {
+    if (!mapsTo(mapping, target)) {
       const theirs = { contactId, partnerItem, partnerName: line.name, partnerUnit: line.unit };
       learned.set(partnerItem, {
         id: mapping?.id ?? transaction.newId(),
         updatedAt: transaction.now,
         ...theirs,
-        productId,
-        factor,
+        ...target,
       });
     }
-    return { ...item, productId, factor };
+    return { ...item, ...target };
   });
 
-  await stores.product.save(transaction, ownerId, [...made.values()]);
+  await stores.product.save(
+    transaction,
+    ownerId,
+    await withFreeCodes(transaction.queries, ownerId, [...made.values()]),
+  );
   await stores.mapping.save(transaction, ownerId, [...learned.values()]);
   return { ...bill, items };
+}
+
+/** The new products, without any barcode that another product or pack of the owner's has. */
+async function withFreeCodes(
+  queries: Queries,
+  ownerId: string,
+  made: Product[],
+): Promise<Product[]> {
+  if (made.every(({ barcodes }) => barcodes.length === 0)) return made;
+  const used = new Set<string>();
+  for (const table of [productTable, productPacks]) {
+    const rows = await queries
+      .select({ code: sql<string>`unnest(${table.barcodes})` })
+      .from(table)
+      .where(eq(table.ownerId, ownerId));
+    for (const { code } of rows) used.add(codeKey(code));
+  }
+  return made.map((product) => {
+    const barcodes = product.barcodes.filter((code) => !used.has(codeKey(code)));
+    for (const code of barcodes) used.add(codeKey(code));
+    return { ...product, barcodes };
+  });
 }
 
 /** A line ordered from a supplier's catalogue names the supplier's own product. */
 function fromOwnCatalog({ partnerItem, ...item }: BillItem, line: TradeLine | undefined): BillItem {
   if (item.productId || !partnerItem) return item;
-  return { ...item, productId: parseItemKey(partnerItem).productId, factor: line?.factor ?? ONE };
+  return { ...item, productId: parseItemKey(partnerItem).productId, ...ratioIn(line) };
 }
 
 /** The owner's products that any unit of these goods of the partner's is mapped to. */

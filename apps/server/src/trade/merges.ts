@@ -122,7 +122,7 @@ function hasChangedSince({ own, theirs }: WrittenPair, answer: MergeRequest): bo
 async function takeSame(
   transaction: BooksTransaction,
   written: WrittenPair,
-  { survivorId, matches }: MergeRequest,
+  { survivorId, matches, receiptNo }: MergeRequest,
 ): Promise<StoredProposal> {
   const { own, theirs } = written;
   const pair = await pairAsSeen(transaction.queries, written, matches);
@@ -143,7 +143,7 @@ async function takeSame(
     kept: written[kept],
     dropped: written[otherSide(kept)],
     parts,
-    matches: kept === 'theirs' ? matches : [],
+    acceptance: kept === 'theirs' ? { matches, receiptNo } : { matches: [] },
   });
 }
 

@@ -13,9 +13,14 @@ import { receiverProblem, sharedBill } from '@jorakhata/domain/trade/acceptance-
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import { type CorrectedDocument, NO_ORIGINAL } from '@jorakhata/domain/trade/corrections';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
-import { mirrorBill, mirrorEntry, type ReceiverPlacement } from '@jorakhata/domain/trade/mirror';
+import {
+  mirrorBill,
+  mirrorEntry,
+  withOwnNumber,
+  type ReceiverPlacement,
+} from '@jorakhata/domain/trade/mirror';
 import { mirrorReturn, mirrorReturnWithoutBill } from '@jorakhata/domain/trade/mirror-correction';
-import type { MissedRecord } from '@jorakhata/domain/trade/missed-record';
+import type { MissedRecord, TakeIn } from '@jorakhata/domain/trade/missed-record';
 import { receiveCorrection } from '@jorakhata/domain/trade/received-correction';
 import { rewritten } from '@jorakhata/domain/trade/right-version';
 import { isBillTerms, isReturnTerms } from '@jorakhata/domain/trade/terms';
@@ -46,7 +51,7 @@ export async function postMissedRecord(
   transaction: BooksTransaction,
   pairing: Pairing,
   found: FoundRecord,
-  matches: readonly LineMatch[],
+  { matches, receiptNo }: TakeIn,
 ): Promise<void> {
   const { link, me, partner } = pairing;
   const { partners, sent } = found;
@@ -60,7 +65,10 @@ export async function postMissedRecord(
   };
 
   await requireProducts(transaction.queries, me.userId, matches);
-  let own = await mirror(transaction, me.userId, found, { matches, placement });
+  let own = withOwnNumber(
+    await mirror(transaction, me.userId, found, { matches, placement }),
+    receiptNo,
+  );
   if (!sent) own = asPrivate(own);
   if (!sent && link.isStartAgreed) own = { ...own, linkId, linkState: 'frozen' };
   await savePartyDocument(

@@ -63,7 +63,7 @@ export class MissedRecords {
         throw new Refusal('stale', 'It has changed since it was shown');
 
       const before = await ledgerSums(queries, pairing.me, linkId);
-      await postMissedRecord(transaction, pairing, found, seen.matches);
+      await postMissedRecord(transaction, pairing, found, seen);
       if (!pairing.link.isStartAgreed) return agreeStartIfBalanced(transaction, pairing);
       const after = await ledgerSums(queries, pairing.me, linkId);
       await shiftAdjustment(transaction, pairing, {

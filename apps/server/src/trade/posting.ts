@@ -3,7 +3,12 @@ import { isBill, type PartyDocument } from '@jorakhata/domain/documents/document
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Acceptance } from '@jorakhata/domain/trade/answers';
 import { withOwnLines } from '@jorakhata/domain/trade/merge';
-import { mirrorBill, mirrorEntry, withSellersDates } from '@jorakhata/domain/trade/mirror';
+import {
+  mirrorBill,
+  mirrorEntry,
+  withOwnNumber,
+  withSellersDates,
+} from '@jorakhata/domain/trade/mirror';
 import { isBillTerms, type StartingBalanceTerms, type Terms } from '@jorakhata/domain/trade/terms';
 import type { BooksTransaction } from '../books/books-transaction';
 import { requirePartyDocument, savePartyDocument } from '../books/party-documents';
@@ -56,7 +61,10 @@ export async function postProposal(
       linkState: 'accepted',
     };
     const sides = { authorId, authors, receiver, placement };
-    const receivers = await mirror(transaction, sides, terms, posting);
+    const receivers = withOwnNumber(
+      await mirror(transaction, sides, terms, posting),
+      posting.receiptNo,
+    );
 
     await saveMatched(transaction, authorId, authors, terms);
     const received = await saveMatched(transaction, receiverId, receivers, terms);

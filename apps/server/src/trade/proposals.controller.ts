@@ -142,6 +142,6 @@ export class ProposalsController {
     @IdParam() id: string,
     @Body({ schema: rematchSchema }) body: RematchRequest,
   ): Promise<void> {
-    return this.rematching.rematch(userId, id, body.matches);
+    return this.rematching.rematch(userId, id, body);
   }
 }

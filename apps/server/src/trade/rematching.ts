@@ -1,7 +1,8 @@
 import { isUndone } from '@jorakhata/domain/documents/base';
 import { isBill, isReturn } from '@jorakhata/domain/documents/document';
+import { ratioIn } from '@jorakhata/domain/stock/unit-ratio';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import type { LineMatch } from '@jorakhata/domain/trade/answers';
+import type { RematchRequest } from '@jorakhata/domain/trade/answers';
 import { isBillTerms } from '@jorakhata/domain/trade/terms';
 import { Injectable } from '@nestjs/common';
 import { BooksWriter } from '../books/books-writer';
@@ -16,7 +17,7 @@ export class Rematching {
   constructor(private readonly writer: BooksWriter) {}
 
   /** Moves an accepted trade's lines to other products of the caller's. The partner is not affected. */
-  rematch(userId: string, id: string, matches: readonly LineMatch[]): Promise<void> {
+  rematch(userId: string, id: string, { matches, cleared }: RematchRequest): Promise<void> {
     return this.writer.write([userId], async (transaction) => {
       const proposal = await requireProposal(transaction.queries, userId, id);
       const { original: bill, corrections } = await findWithCorrections(
@@ -33,8 +34,10 @@ export class Rematching {
 
       await requireProducts(transaction.queries, userId, matches);
       const items = bill.items.map((item, index) => {
-        const { productId, factor } = matches.find(({ itemIndex }) => itemIndex === index) ?? item;
-        return { ...item, productId, factor };
+        const match = cleared.includes(index)
+          ? undefined
+          : (matches.find(({ itemIndex }) => itemIndex === index) ?? item);
+        return { ...item, productId: match?.productId, ...ratioIn(match) };
       });
       const matched = await matchBillLines(transaction, userId, { ...bill, items }, proposal.terms);
       await savePartyDocument(transaction, userId, matched);

@@ -4,6 +4,7 @@ import { scale } from '../money/arithmetic';
 import { ONE } from '../money/quantity';
 import { lastCostOf, type StockLevel } from '../stock/level';
 import type { Product } from '../stock/product';
+import { priceOfUnit } from '../stock/unit-ratio';
 import { type Line, measuresOf } from './line';
 
 /** For one base unit: what it cost last time, and what a purchase pays. */
@@ -15,7 +16,8 @@ export interface CostChange {
 export function costChangeOf(line: Line, level: StockLevel): CostChange | undefined {
   const fromPaisa = lastCostOf(level);
   const baseQty = baseQtyOf(line);
-  const isUsual = !line.freeQty && line.unitPricePaisa === lastCostOf(level, line.factor);
+  const isUsual =
+    !line.freeQty && line.unitPricePaisa === priceOfUnit(line, lastCostOf(level, line.factor));
   if (!fromPaisa || line.needsPrice || isUsual || baseQty === 0) return undefined;
   const toPaisa = scale(line.totalPaisa, ONE, baseQty);
   return toPaisa === fromPaisa || toPaisa === 0 ? undefined : { fromPaisa, toPaisa };

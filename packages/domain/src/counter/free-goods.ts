@@ -4,15 +4,19 @@ import { ONE, type Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
 import { type Line, type Measure, measuresOf } from './line';
 
-type Measured = Pick<Line, 'unit' | 'factor'>;
+type Measured = Pick<Line, 'unit' | 'factor' | 'factorPer'>;
 export type FreeMeasure = Pick<Measure, 'name' | 'factor'>;
 
 /** What a line's free goods can be counted in: any unit that fills the line's exactly, base first. */
-export function freeMeasuresOf({ unit, factor }: Measured, product: Product): FreeMeasure[] {
+export function freeMeasuresOf(
+  { unit, factor, factorPer }: Measured,
+  product: Product,
+): FreeMeasure[] {
   const others = measuresOf(product).filter(
     (measure) => measure.name !== unit && (measure.factor === ONE || factor % measure.factor === 0),
   );
   const own = { name: unit, factor };
+  if (factorPer) return [own];
   return factor === ONE ? [own, ...others] : [...others, own];
 }
 

@@ -1,5 +1,7 @@
+import { baseQtyOf } from '../documents/bill';
 import { quantityWorth, scale } from '../money/arithmetic';
 import { MAX_QUANTITY, ONE } from '../money/quantity';
+import { isSameRatio, ratioIn } from '../stock/unit-ratio';
 import type { Cart, CartLine } from './cart';
 import { freeGoodsInBaseUnit, freeGoodsOf, freeMeasuresOf } from './free-goods';
 import { measuresOf, type ProductWithStock, usualPrice, withQty } from './line';
@@ -13,10 +15,10 @@ export function followProduct(
   const measures = measuresOf(product);
   const measure =
     measures.find(({ name }) => name === kept.unit) ??
-    measures.find(({ factor }) => factor === kept.factor);
+    measures.find((each) => isSameRatio(each, kept));
   if (!measure) return { ...inBaseUnits(kept, product.unit), name: product.name };
 
-  const line = { ...kept, name: product.name, unit: measure.name, factor: measure.factor };
+  const line = { ...kept, name: product.name, unit: measure.name, ...ratioIn(measure) };
   if (kept.freeUnit !== undefined) {
     const free = freeMeasuresOf(line, product).find(({ name }) => name === kept.freeUnit);
     Object.assign(
@@ -35,8 +37,8 @@ export function followProduct(
 
 /** The same goods for the same total, once the line's pack is gone. */
 function inBaseUnits(line: CartLine, unit: string): CartLine {
-  const base = { unit, factor: ONE };
-  const qty = Math.min(Math.max(scale(line.qty, line.factor, ONE), 1), MAX_QUANTITY);
+  const base = { unit, factor: ONE, factorPer: undefined };
+  const qty = Math.min(Math.max(baseQtyOf({ ...line, freeQty: 0 }), 1), MAX_QUANTITY);
   const free = freeGoodsInBaseUnit(line, base, unit);
   const unitPricePaisa = scale(line.totalPaisa, ONE, qty);
   return { ...line, ...base, ...free, qty, unitPricePaisa, usualPaisa: undefined };

@@ -46,6 +46,13 @@ export function isSoldLoose(unit: string): boolean {
   return ['kg', 'gram', 'litre', 'metre'].includes(unit);
 }
 
+/** A first guess from the names alone: a sack is larger than a kg, and a kg than a gram. */
+export function isLikelyLarger(unit: string, than: string): boolean {
+  const rankOf = (name: string): number =>
+    Number(name !== 'gram') + Number(!BASE_UNITS.some((base) => base === name));
+  return rankOf(unit) > rankOf(than);
+}
+
 const NAMES: Record<UsualUnit, [englishPlural: string, bangla: string]> = {
   piece: ['pieces', 'পিস'],
   kg: ['kg', 'কেজি'],

@@ -13,9 +13,14 @@ import { type PreviewDocument, previewDocuments } from './preview';
 import type { Proposal } from './proposal';
 import { isBillTerms, type Terms } from './terms';
 
-export interface InspectedProposal {
-  proposal: Proposal;
+export interface BatchConcern {
   concern?: TradeConcern | 'money';
+  /** The names of the products that would run short. */
+  shortOf: string[];
+}
+
+export interface InspectedProposal extends BatchConcern {
+  proposal: Proposal;
   previewed: PreviewDocument[];
 }
 
@@ -30,6 +35,11 @@ export function batchableProposals(
   });
 }
 
+/** A buyer's recorded purchase is of goods that have left already, so no order can have them. */
+export function hasTakenGoods({ terms }: Proposal): boolean {
+  return terms.kind === 'purchase';
+}
+
 /** Checks proposals oldest first, reserving stock, so that all without a concern can be filled. */
 export function inspectBatch(
   inventory: Inventory,
@@ -37,19 +47,59 @@ export function inspectBatch(
   queued: ReservedStock,
 ): InspectedProposal[] {
   const reserved = new Map(queued);
-  const inTurn = [...proposals].sort(
-    (a, b) => queuedAt(a) - queuedAt(b) || compareText(a.id, b.id),
-  );
-  return inTurn.map((proposal): InspectedProposal => {
-    const { terms } = proposal;
+  const inTurn = [...proposals].sort((a, b) => takenFirst(a, b) || oldestFirst(a, b));
+  const inspected = inTurn.map((proposal): InspectedProposal => {
     const matches = matchesFor(inventory, proposal);
-    const previewed = previewDocuments(terms, { matches, products: inventory.product });
-    const concern = concernIn(checkLines(inventory, terms, matches, reserved));
-    if (concern || claimsMoney(terms)) return { proposal, previewed, concern: concern ?? 'money' };
-
-    reserveStock(reserved, inventory, proposal);
-    return { proposal, previewed };
+    const previewed = previewDocuments(proposal.terms, { matches, products: inventory.product });
+    const found = concernAbout(inventory, proposal, reserved);
+    if (!found.concern || hasTakenGoods(proposal)) reserveStock(reserved, inventory, proposal);
+    return { proposal, previewed, ...found };
   });
+  return inspected.sort((a, b) => oldestFirst(a.proposal, b.proposal));
+}
+
+/** By id: what is still wrong with each flagged proposal, once only the chosen orders take stock. */
+export function recheckBatch(
+  inventory: Inventory,
+  inspected: readonly InspectedProposal[],
+  queued: ReservedStock,
+  isChosen: (proposal: Proposal) => boolean,
+): Map<string, BatchConcern> {
+  const reserved = new Map(queued);
+  const rechecked = new Map<string, BatchConcern>();
+  const inTurn = [...inspected].sort(
+    (a, b) =>
+      takenFirst(a.proposal, b.proposal) ||
+      Number(!b.concern) - Number(!a.concern) ||
+      oldestFirst(a.proposal, b.proposal),
+  );
+  for (const { proposal, concern } of inTurn) {
+    if (concern) rechecked.set(proposal.id, concernAbout(inventory, proposal, reserved));
+    if (isChosen(proposal) || hasTakenGoods(proposal)) reserveStock(reserved, inventory, proposal);
+  }
+  return rechecked;
+}
+
+const takenFirst = (a: Proposal, b: Proposal): number =>
+  Number(hasTakenGoods(b)) - Number(hasTakenGoods(a));
+const oldestFirst = (a: Proposal, b: Proposal): number =>
+  queuedAt(a) - queuedAt(b) || compareText(a.id, b.id);
+
+function concernAbout(
+  inventory: Inventory,
+  proposal: Proposal,
+  reserved: ReservedStock,
+): BatchConcern {
+  const { terms } = proposal;
+  const checks = checkLines(inventory, terms, matchesFor(inventory, proposal), reserved);
+  const short = checks.filter(({ onlyQty }) => onlyQty !== undefined);
+  const names = short.flatMap(
+    ({ match }) => inventory.product.get(match?.productId ?? '')?.name ?? [],
+  );
+  return {
+    concern: concernIn(checks) ?? (claimsMoney(terms) ? 'money' : undefined),
+    shortOf: [...new Set(names)],
+  };
 }
 
 /** The books can vouch for a price and for stock, but only a person knows that money changed hands. */

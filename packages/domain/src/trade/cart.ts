@@ -4,6 +4,7 @@ import { name, positiveQuantity } from '../fields/stored';
 import type { Paisa } from '../money/amount';
 import { lineTotal } from '../money/arithmetic';
 import { MAX_QUANTITY, ONE, type Quantity } from '../money/quantity';
+import { ratioIn } from '../stock/unit-ratio';
 import type { CatalogListing } from './catalog';
 import { requestedTerms } from './edits';
 import type { MatchTarget } from './mapping';
@@ -80,7 +81,7 @@ export function orderItemOf(line: OrderCartLine, target: MatchTarget | undefined
     totalPaisa,
     partnerItem: itemKey,
     productId: target?.productId,
-    factor: target?.factor ?? line.factor,
+    ...ratioIn(target ?? line),
   };
 }
 
@@ -94,19 +95,22 @@ export function coverNeeds(
   targets: ReadonlyMap<string, MatchTarget>,
   wasBought: (itemKey: string) => boolean,
 ): { quantities: OrderCart['quantities']; missing: string[] } {
-  const largestFirst = [...targets].sort(([, a], [, b]) => b.factor - a.factor);
+  const sizeOf = ({ factor, factorPer = ONE }: MatchTarget): number => (factor * ONE) / factorPer;
+  const largestFirst = [...targets].sort(([, a], [, b]) => sizeOf(b) - sizeOf(a));
   const quantities: OrderCart['quantities'] = {};
   const missing: string[] = [];
   for (const { productId, baseQty } of wanted) {
     const ways = largestFirst.filter(([, target]) => target.productId === productId);
     const [itemKey, target] =
       ways.find(([key]) => wasBought(key)) ??
-      ways.find(([, { factor }]) => factor <= baseQty) ??
+      ways.find(([, way]) => sizeOf(way) <= baseQty) ??
       ways.at(-1) ??
       [];
     for (const [key] of ways) quantities[key] = 0;
     if (itemKey && target) {
-      quantities[itemKey] = Math.min(Math.ceil(baseQty / target.factor) * ONE, MAX_QUANTITY);
+      const { factor, factorPer = ONE } = target;
+      const count = Math.ceil((baseQty * factorPer) / (factor * ONE));
+      quantities[itemKey] = Math.min(count * ONE, MAX_QUANTITY);
     } else if (baseQty > 0) {
       missing.push(productId);
     }

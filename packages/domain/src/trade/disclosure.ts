@@ -5,6 +5,7 @@ import { expiryDatesOf } from '../documents/expiry';
 import { paymentOf } from '../documents/payment';
 import { ONE } from '../money/quantity';
 import type { Product } from '../stock/product';
+import { ratioIn, scaleRatio } from '../stock/unit-ratio';
 import { type CorrectedDocument, isCorrectable, leftToReturn, NO_ORIGINAL } from './corrections';
 import { itemKeyOf, type Mapping, parseItemKey } from './mapping';
 import type {
@@ -17,7 +18,7 @@ import type {
 } from './terms';
 
 type Products = ReadonlyMap<string, Product>;
-type Goods = Pick<BillItem, 'productId' | 'unit' | 'factor'>;
+type Goods = Pick<BillItem, 'productId' | 'unit' | 'factor' | 'factorPer'>;
 
 /**
  * What a partner is told of a document. Every field is picked by name, so that
@@ -96,10 +97,11 @@ function billedIn(corrected: CorrectedDocument): ReturnTerms['billed'] {
   const { original } = corrected;
   if (!original || !isBill(original) || original.linkState !== 'accepted') return undefined;
   const left = leftToReturn(corrected);
-  const items = netTotals(original).map((totalPaisa, index) => ({
-    qty: left[index]?.qty ?? 0,
-    totalPaisa,
-  }));
+  const items = netTotals(original).map((totalPaisa, index) => {
+    const { factor, factorPer } = ratioIn(original.items[index]);
+    const ratio = factorPer && !original.hasOwnLines ? { factor, factorPer } : undefined;
+    return { qty: left[index]?.qty ?? 0, totalPaisa, ratio };
+  });
   return { items, hasOwnLines: original.hasOwnLines };
 }
 
@@ -150,7 +152,8 @@ function mappingByProduct(
   const theirId = (mapping?: Mapping): string => parseItemKey(mapping?.partnerItem ?? '').productId;
   const byProduct = new Map<string, Mapping | undefined>();
   for (const mapping of mappings) {
-    const { productId } = mapping;
+    const { productId, cleared } = mapping;
+    if (cleared) continue;
     const isAmbiguous =
       byProduct.has(productId) && theirId(byProduct.get(productId)) !== theirId(mapping);
     byProduct.set(productId, isAmbiguous ? undefined : mapping);
@@ -159,13 +162,11 @@ function mappingByProduct(
 }
 
 /** A mapping read backwards: the partner's product, and how much of it the line's unit holds. */
-function receiverKeyOf({ unit, factor }: Goods, mapping: Mapping | undefined): string | undefined {
+function receiverKeyOf(item: Goods, mapping: Mapping | undefined): string | undefined {
   const theirs = parseItemKey(mapping?.partnerItem ?? '');
   if (!mapping || !theirs.factor) return undefined;
-  const theirFactor = (factor * theirs.factor) / mapping.factor;
-  return Number.isSafeInteger(theirFactor)
-    ? itemKeyOf(theirs.productId, unit, theirFactor)
-    : undefined;
+  const { factor, factorPer } = scaleRatio(item, ratioIn(theirs), mapping);
+  return itemKeyOf(theirs.productId, item.unit, factor, factorPer);
 }
 
 function memoLineOf(item: BillItem): TradeLine {
@@ -182,10 +183,10 @@ function goodsOf(
   const product = products.get(item.productId ?? '');
   if (!product) return {};
   return {
-    itemKey: itemKeyOf(product.id, item.unit, item.factor),
+    itemKey: itemKeyOf(product.id, item.unit, item.factor, item.factorPer),
     receiverKey: receiverKeyOf(item, theirs.get(product.id)),
     baseUnit: product.unit,
-    factor: item.factor,
+    ...ratioIn(item),
     barcode: product.barcodes[0],
   };
 }

@@ -2,6 +2,7 @@ import { baseQtyOf } from '../documents/bill';
 import type { Paisa } from '../money/amount';
 import type { Quantity } from '../money/quantity';
 import { costOf, type StockLevel } from '../stock/level';
+import { priceOfUnit, ratioIn } from '../stock/unit-ratio';
 import type { LineMatch } from './answers';
 import { askingPrice } from './catalog';
 import { matchesFor, type ProductsAndMappings } from './matches';
@@ -21,6 +22,8 @@ export interface LineCheck {
   /** A supplier's own price for the line's unit, or what it has cost a buyer so far. */
   ownPricePaisa?: Paisa;
   isPriceOff: boolean;
+  /** The seller has archived the product since it was ordered or matched. */
+  isArchived?: boolean;
   /** What is in stock, when that does not cover this line and the ones before it. */
   onlyQty?: Quantity;
 }
@@ -28,7 +31,7 @@ export interface LineCheck {
 /** Base units of each product that other trades will have taken first. */
 export type ReservedStock = ReadonlyMap<string, Quantity>;
 
-export type TradeConcern = 'short' | 'price' | 'unmatched';
+export type TradeConcern = 'short' | 'archived' | 'price' | 'unmatched';
 
 export function checkLines(
   inventory: Inventory,
@@ -52,17 +55,22 @@ export function checkLines(
 
     const { factor } = match;
     const level = inventory.stock.get(product.id);
-    const ownPricePaisa = isSelling
-      ? askingPrice(product, { priceList: 'wholesale' }, factor)
-      : level && costOf(level, factor);
+    const ownPricePaisa = priceOfUnit(
+      match,
+      isSelling
+        ? askingPrice(product, { priceList: 'wholesale' }, factor)
+        : level && costOf(level, factor),
+    );
     const neededQty =
-      (taken.get(product.id) ?? reserved?.get(product.id) ?? 0) + baseQtyOf({ ...line, factor });
+      (taken.get(product.id) ?? reserved?.get(product.id) ?? 0) +
+      baseQtyOf({ ...line, ...ratioIn(match) });
     taken.set(product.id, neededQty);
     const isShort = isSelling && level?.isTracked && neededQty > level.stockQty;
     return {
       match,
       unit: product.unit,
       isSelling,
+      isArchived: isSelling && product.archived,
       ownPricePaisa,
       isPriceOff: ownPricePaisa !== undefined && ownPricePaisa !== line.unitPricePaisa,
       onlyQty: isShort ? Math.max(0, level.stockQty) : undefined,
@@ -73,6 +81,7 @@ export function checkLines(
 /** The most serious reason to look at a trade before accepting it. */
 export function concernIn(checks: readonly LineCheck[]): TradeConcern | undefined {
   if (checks.some(({ onlyQty }) => onlyQty !== undefined)) return 'short';
+  if (checks.some(({ isArchived }) => isArchived)) return 'archived';
   if (checks.some(({ isPriceOff }) => isPriceOff)) return 'price';
   return checks.some(({ match }) => !match) ? 'unmatched' : undefined;
 }
@@ -85,8 +94,8 @@ export function reserveStock(
 ): void {
   const { terms } = proposal;
   if (!isBillTerms(terms) || terms.kind === 'sale') return;
-  for (const { itemIndex, productId, factor } of matchesFor(inventory, proposal)) {
-    const qty = baseQtyOf({ qty: 0, ...terms.items[itemIndex], factor });
+  for (const { itemIndex, productId, ...ratio } of matchesFor(inventory, proposal)) {
+    const qty = baseQtyOf({ qty: 0, ...terms.items[itemIndex], ...ratioIn(ratio) });
     reserved.set(productId, (reserved.get(productId) ?? 0) + qty);
   }
 }

@@ -1,13 +1,21 @@
 import type { Instant } from '../calendar';
 import { oncePerMap } from '../collections';
+import { baseQtyOf, type Bill, type BillItem } from '../documents/bill';
 import { MAX_PAISA } from '../money/amount';
 import { scale } from '../money/arithmetic';
-import { ONE } from '../money/quantity';
+import { ONE, type Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
+import { ratioIn } from '../stock/unit-ratio';
 import type { LineMatch } from './answers';
-import { type Mapping, mappingsByContact, type MatchTarget, parseItemKey } from './mapping';
+import {
+  type Mapping,
+  mappingsByContact,
+  type MatchTarget,
+  parseItemKey,
+  targetIn,
+} from './mapping';
 import type { Proposal } from './proposal';
-import { type OwnGoods, type PartnerGoods, recogniseGoods } from './recognition';
+import { decidingMapping, type OwnGoods, type PartnerGoods, recogniseGoods } from './recognition';
 import { matchableLines, rightTermsOf, type TradeLine } from './terms';
 
 /** A user's products, and their mappings of every partner's goods. */
@@ -35,7 +43,7 @@ export function matchesFor(
   const targetOf = terms.kind === 'order' ? orderedTarget : recogniseGoods;
   return matchableLines(terms).flatMap((line, itemIndex) => {
     const target = chosen.find((match) => match.itemIndex === itemIndex) ?? targetOf(line, own);
-    return target ? { itemIndex, productId: target.productId, factor: target.factor } : [];
+    return target ? { itemIndex, productId: target.productId, ...ratioIn(target) } : [];
   });
 }
 
@@ -48,16 +56,40 @@ function orderedTarget(
   return own.products.has(productId) ? { productId, factor } : undefined;
 }
 
+/** Where a line of a buyer's order will land. They may have changed its match while it waited. */
+export function landingOf(
+  item: BillItem,
+  line: PartnerGoods,
+  own: OwnGoods,
+): MatchTarget | undefined {
+  if (decidingMapping(line, own)?.cleared) return undefined;
+  return recogniseGoods(line, own) ?? targetIn(item);
+}
+
+/** What moving a posted line from one match to another adds to each product's stock. */
+export function stockChangesOfRematch(
+  kind: Bill['kind'],
+  line: Pick<BillItem, 'qty' | 'freeQty' | 'freePerUnit'>,
+  from: MatchTarget | undefined,
+  to: MatchTarget,
+): [productId: string, qty: Quantity][] {
+  const moved = (target: MatchTarget): Quantity =>
+    (kind === 'sale' ? -1 : 1) * baseQtyOf({ ...line, ...ratioIn(target) });
+  const changes = new Map([[to.productId, moved(to)]]);
+  if (from) changes.set(from.productId, (changes.get(from.productId) ?? 0) - moved(from));
+  return [...changes].filter(([, qty]) => qty !== 0);
+}
+
 /** The product that an unmatched line makes for its buyer, priced at cost until they price it. */
 export function productFromLine(line: TradeLine, id: string, updatedAt: Instant): Product {
-  const { name, unit, baseUnit = unit, factor = ONE, unitPricePaisa, barcode } = line;
-  const isPack = unit !== baseUnit;
+  const { name, unit, baseUnit = unit, factor = ONE, factorPer, unitPricePaisa, barcode } = line;
+  const isPack = unit !== baseUnit && !factorPer;
   return {
     id,
     updatedAt,
     name,
     unit: baseUnit,
-    salePricePaisa: Math.min(scale(unitPricePaisa, ONE, factor), MAX_PAISA),
+    salePricePaisa: Math.min(scale(unitPricePaisa, factorPer ?? ONE, factor), MAX_PAISA),
     barcodes: barcode === undefined ? [] : [barcode],
     packs: isPack ? [{ name: unit, factor, pricePaisa: unitPricePaisa, barcodes: [] }] : [],
     published: false,

@@ -6,7 +6,9 @@ import { type GoodsReturn, type ReturnItem } from '../documents/goods-return';
 import { paymentOf } from '../documents/payment';
 import { oppositeDirection } from '../ledger/direction';
 import { scale } from '../money/arithmetic';
+import { ONE } from '../money/quantity';
 import type { Product } from '../stock/product';
+import { scaleRatio } from '../stock/unit-ratio';
 import type { LineMatch } from './answers';
 import { type CorrectedDocument, leftToReturn } from './corrections';
 import { pairByTotal } from './line-places';
@@ -46,15 +48,24 @@ export function mirrorReturn(
   const authorLeft = leftToReturn(sides.author);
   const receiverLeft = leftToReturn(sides.receiver);
   const places = pairLines(sides.author.original, original);
+  const bill = original && isBill(original) ? original : undefined;
 
   const items = terms.items.map((item): ReturnItem => {
     const itemIndex = places[item.itemIndex] ?? NO_LINE;
     const theirs = authorLeft[item.itemIndex];
     const mine = receiverLeft[itemIndex];
-    const line = original && isBill(original) ? original.items[itemIndex] : undefined;
+    const line = bill?.items[itemIndex];
     if (!theirs?.qty || !mine?.qty || !line) return { ...item, itemIndex: NO_LINE };
 
-    const qty = scale(mine.qty, item.qty, theirs.qty);
+    // A share of the author's rounded quantity would be a little off, so their ratio is used instead.
+    const ratio =
+      item.qty < theirs.qty && !bill?.hasOwnLines && terms.billed?.items[item.itemIndex]?.ratio;
+    const qty = ratio
+      ? Math.min(
+          mine.qty,
+          baseQtyOf({ qty: item.qty, ...scaleRatio({ factor: ONE }, line, ratio) }),
+        )
+      : scale(mine.qty, item.qty, theirs.qty);
     theirs.qty -= item.qty;
     mine.qty -= qty;
     const unit = sides.receiverProducts.get(line.productId ?? '')?.unit ?? line.unit;

@@ -6,6 +6,7 @@ import { oppositeDirection } from '../ledger/direction';
 import type { Paisa } from '../money/amount';
 import { allocate, scale } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
+import { ratioIn, scaleRatio } from '../stock/unit-ratio';
 import type { LineMatch } from './answers';
 import { linePlaces, pairByTotal } from './line-places';
 import { parseItemKey } from './mapping';
@@ -84,8 +85,7 @@ function withLinesOf(own: Bill, change: BillChange, matches: readonly LineMatch[
 const goodsOf = ({ itemKey, name }: TradeLine): string =>
   itemKey ? parseItemKey(itemKey).productId : name;
 
-const amountOfGoods = (line: TradeLine): Quantity =>
-  baseQtyOf({ ...line, factor: line.factor ?? ONE });
+const amountOfGoods = (line: TradeLine): Quantity => baseQtyOf({ ...line, ...ratioIn(line) });
 
 /**
  * For each line of the right version, the receiver's own line brought up to date, if they had one.
@@ -116,9 +116,9 @@ function followedLines(
 function followLine(item: BillItem, before: TradeLine, after: TradeLine): BillItem {
   const { unit, qty, freeQty, freeUnit, freePerUnit, unitPricePaisa, totalPaisa } = after;
   if (item.unit === before.unit && item.qty === before.qty && item.freeQty === before.freeQty) {
-    const factor = scale(item.factor, after.factor ?? ONE, before.factor ?? ONE);
+    const ratio = ratioIn(scaleRatio(item, ratioIn(after), ratioIn(before)));
     const free = { freeQty, freeUnit, freePerUnit };
-    return { ...item, unit, factor, qty, ...free, unitPricePaisa, totalPaisa };
+    return { ...item, unit, ...ratio, qty, ...free, unitPricePaisa, totalPaisa };
   }
   const resized = (own: Quantity): Quantity =>
     Math.max(1, scale(own, amountOfGoods(after), amountOfGoods(before) || 1));

@@ -5,7 +5,7 @@ import type { Entry } from '../documents/entry';
 import { expiryDatesOf } from '../documents/expiry';
 import { paymentOf } from '../documents/payment';
 import { oppositeDirection } from '../ledger/direction';
-import { ONE } from '../money/quantity';
+import { ratioIn } from '../stock/unit-ratio';
 import type { LineMatch } from './answers';
 import { commonFieldsOf } from './disclosure';
 import type { BillTerms, EntryTerms, Terms, TradeLine } from './terms';
@@ -73,12 +73,20 @@ export function mirrorBill(
   };
 }
 
+/** A sale takes its seller's own number, where they gave one. A purchase keeps the number on its memo. */
+export function withOwnNumber<Document extends PartyDocument>(
+  document: Document,
+  receiptNo: string | undefined,
+): Document {
+  return document.kind === 'sale' && receiptNo ? { ...document, receiptNo } : document;
+}
+
 export function mirrorItem(line: TradeLine, match: LineMatch | undefined): BillItem {
-  const { itemKey, receiverKey, baseUnit, factor, barcode, ...memo } = line;
+  const { itemKey, receiverKey, baseUnit, factor, factorPer, barcode, ...memo } = line;
   return {
     ...memo,
     productId: match?.productId,
-    factor: match?.factor ?? ONE,
+    ...ratioIn(match),
     partnerItem: itemKey,
     shelfLifeDays: match?.shelfLifeDays,
     ...expiryDatesOf(match),

@@ -37,6 +37,7 @@ export const takeInSchema = missedRecordSchema.pick({ lookalikeIds: true }).exte
   totalPaisa: paisa,
   changePaisa: signedPaisa,
   matches: acceptanceSchema.shape.matches,
+  receiptNo: acceptanceSchema.shape.receiptNo,
 });
 
 export type MissedRecord = z.infer<typeof missedRecordSchema>;
@@ -100,7 +101,9 @@ export function missedTermsOf(
   const sentLines = new Map(sent.items.map((line) => [line.itemKey ?? line.name, line]));
   const items = terms.items.map((line, index): TradeLine => {
     const item = document.items[index];
-    const key = item?.productId ? itemKeyOf(item.productId, item.unit, item.factor) : line.name;
+    const key = item?.productId
+      ? itemKeyOf(item.productId, item.unit, item.factor, item.factorPer)
+      : line.name;
     const known = sentLines.get(key);
     if (!known) return unnamedLine(name, line.totalPaisa);
     return { ...known, ...line, name: known.name, receiverKey: known.receiverKey };

@@ -1,19 +1,20 @@
 import { groupBy, oncePerMap } from '../collections';
-import { ONE, type Quantity } from '../money/quantity';
+import { ONE } from '../money/quantity';
 import { codeKey } from '../stock/barcode/code';
 import { isInStoreCode } from '../stock/barcode/in-store';
 import { indexByCode } from '../stock/barcode/lookup';
 import type { Product } from '../stock/product';
 import { goodsLike } from '../stock/similar-goods';
+import { ratioIn, scaleRatio, type UnitRatio } from '../stock/unit-ratio';
 import { isSoldLoose } from '../stock/units';
 import { matchKey } from '../text/search';
-import { type Mapping, type MatchTarget, parseItemKey } from './mapping';
+import { type Mapping, type MatchTarget, parseItemKey, targetIn } from './mapping';
 import type { TradeLine } from './terms';
 
 /** What a partner tells of one of their items, on a line or in a catalogue. */
 export type PartnerGoods = Pick<
   TradeLine,
-  'name' | 'unit' | 'itemKey' | 'receiverKey' | 'baseUnit' | 'factor' | 'barcode'
+  'name' | 'unit' | 'itemKey' | 'receiverKey' | 'baseUnit' | 'factor' | 'factorPer' | 'barcode'
 >;
 
 export interface OwnGoods {
@@ -29,24 +30,67 @@ const MAX_SUGGESTIONS = 3;
  * only one with their barcode or name. Nothing is guessed where the units cannot be related.
  */
 export function recogniseGoods(goods: PartnerGoods, own: OwnGoods): MatchTarget | undefined {
-  const mapping = own.mappings.get(goods.itemKey ?? '');
-  if (mapping) return { productId: mapping.productId, factor: mapping.factor };
+  const mapping = decidingMapping(goods, own);
+  if (mapping?.cleared) return undefined;
+  if (mapping && mapping.partnerItem === goods.itemKey) return targetIn(mapping);
 
-  const { productId, factor } = parseItemKey(goods.receiverKey ?? '');
-  if (factor && own.products.has(productId)) return { productId, factor };
+  const targetOf = (product: Product, ratio: UnitRatio | undefined): MatchTarget | undefined =>
+    ratio && { productId: product.id, ...ratioIn(ratio) };
+  const inOtherUnit = own.products.get(mapping?.productId ?? '');
+  if (mapping && inOtherUnit) {
+    const following = hasSameBase(inOtherUnit, goods)
+      ? undefined
+      : ratioFollowing(mapping, goods, inOtherUnit);
+    return targetOf(inOtherUnit, following ?? ratioFor(inOtherUnit, goods));
+  }
 
-  const theirId = parseItemKey(goods.itemKey ?? '').productId;
-  const inOtherUnit = own.products.get(mappedProducts(own.mappings).get(theirId) ?? '');
-  const [product, ...rivals] = inOtherUnit ? [inOtherUnit] : exactMatches(goods, own.products);
-  const unitFactor = product && rivals.length === 0 ? factorFor(product, goods) : undefined;
-  return product && unitFactor ? { productId: product.id, factor: unitFactor } : undefined;
+  const told = parseItemKey(goods.receiverKey ?? '');
+  const named = own.products.get(told.productId);
+  if (told.factor && named) return targetOf(named, sameMeasure(named, goods) ?? ratioIn(told));
+
+  const [product, ...rivals] = exactMatches(goods, own.products);
+  return product && rivals.length === 0 ? targetOf(product, ratioFor(product, goods)) : undefined;
+}
+
+/** The item's own mapping, or failing that the latest word on any unit of the same goods. */
+export function decidingMapping(
+  { itemKey = '' }: PartnerGoods,
+  { mappings }: OwnGoods,
+): Mapping | undefined {
+  const mapping = mappings.get(itemKey);
+  if (mapping && !mapping.cleared) return mapping;
+  return latestByProduct(mappings).get(parseItemKey(itemKey).productId);
+}
+
+/** The ratio for one unit of a partner's goods, from the match of another unit of them. */
+export function ratioFollowing(
+  matched: UnitRatio & Pick<Mapping, 'partnerItem'>,
+  goods: PartnerGoods,
+  product: Product,
+): UnitRatio | undefined {
+  const [size, matchedSize] = [
+    parseItemKey(goods.itemKey ?? ''),
+    parseItemKey(matched.partnerItem),
+  ];
+  if (!size.factor || !matchedSize.factor) return undefined;
+  return sameMeasure(product, goods) ?? scaleRatio(matched, ratioIn(size), ratioIn(matchedSize));
 }
 
 /** How many of a product's base units one of the partner's units holds, where that can be told. */
-export function factorFor(product: Product, goods: PartnerGoods): Quantity | undefined {
-  if (product.unit === goods.baseUnit || sharesBarcode(product, goods)) return goods.factor;
-  if (product.unit === goods.unit) return ONE;
-  return product.packs.find((pack) => pack.name === goods.unit)?.factor;
+export function ratioFor(product: Product, goods: PartnerGoods): UnitRatio | undefined {
+  if (hasSameBase(product, goods)) return ratioIn(goods);
+  if (product.unit === goods.unit) return { factor: ONE };
+  const pack = product.packs.find(({ name }) => name === goods.unit);
+  return pack && ratioIn(pack);
+}
+
+/** A kg is a kg, even between shops that disagree on what a sack holds. */
+function sameMeasure(product: Product, { unit }: PartnerGoods): UnitRatio | undefined {
+  return product.unit === unit && isSoldLoose(unit) ? { factor: ONE } : undefined;
+}
+
+function hasSameBase(product: Product, goods: PartnerGoods): boolean {
+  return product.unit === goods.baseUnit || sharesBarcode(product, goods);
 }
 
 /** A shared barcode means the same unit, even if one shop calls it a bottle and another a piece. */
@@ -80,9 +124,7 @@ const indexOf = oncePerMap((products: OwnGoods['products']) => {
 });
 
 /** Having mapped a partner's sack of rice says which product their loose rice is, too. */
-const mappedProducts = oncePerMap(
-  (mappings: OwnGoods['mappings']) =>
-    new Map(
-      [...mappings].map(([item, { productId }]) => [parseItemKey(item).productId, productId]),
-    ),
-);
+const latestByProduct = oncePerMap((mappings: OwnGoods['mappings']) => {
+  const oldestFirst = [...mappings.values()].sort((a, b) => a.updatedAt - b.updatedAt);
+  return new Map(oldestFirst.map((each) => [parseItemKey(each.partnerItem).productId, each]));
+});

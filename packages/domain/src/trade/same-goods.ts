@@ -2,6 +2,7 @@ import { isAmountOnly } from '../counter/line';
 import { baseQtyOf, type Bill, type BillItem } from '../documents/bill';
 import type { Paisa } from '../money/amount';
 import type { Quantity } from '../money/quantity';
+import { ratioIn } from '../stock/unit-ratio';
 import { matchKey } from '../text/search';
 
 /** One kind of goods, with the lines that each of two bills has for it. */
@@ -50,7 +51,7 @@ export function goodsOnBoth(own: Bill, theirs: Bill): GoodsOnBoth[] {
 
 /** A line's quantity in the base units of the user's own line of that name. */
 function qtyAs(own: BillItem, item: BillItem): Quantity {
-  if (item.unit === own.unit) return baseQtyOf({ ...item, factor: own.factor });
+  if (item.unit === own.unit) return baseQtyOf({ ...item, ...ratioIn(own) });
   const isNear = Math.abs(item.totalPaisa - own.totalPaisa) <= own.totalPaisa * PRICE_TOLERANCE;
   return baseQtyOf(isNear ? own : item);
 }

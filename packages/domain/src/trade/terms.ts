@@ -70,7 +70,16 @@ const entryTermsSchema = event.extend({
 
 /** The author's side of the bill that a return corrects: each line's net total, and what is left. */
 const billedSchema = z.object({
-  items: z.array(z.object({ qty: z.int(), totalPaisa: paisa })).max(MAX_ITEMS),
+  items: z
+    .array(
+      z.object({
+        qty: z.int(),
+        totalPaisa: paisa,
+        /** Given where the line's quantity may have been rounded. */
+        ratio: z.object({ factor: positiveQuantity, factorPer: positiveQuantity }).optional(),
+      }),
+    )
+    .max(MAX_ITEMS),
   hasOwnLines: z.boolean().optional(),
 });
 

@@ -55,7 +55,7 @@ export function ReturnSheet({ line, chosen, onDone, onClose }: ReturnSheetProps)
       value: count * item.factor,
       label: format.quantity(count * ONE, item.unit),
     }))
-    .filter(({ value }) => value < left.qty);
+    .filter(({ value }) => !item.factorPer && value < left.qty);
 
   return (
     <Sheet

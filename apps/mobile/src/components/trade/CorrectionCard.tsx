@@ -44,6 +44,7 @@ export function CorrectionCard({
       )}
       {matches && own && isBill(own) && after.kind !== 'entry' && (
         <AddedLines
+          contactId={proposal.contactId}
           bill={after}
           places={linesToMatch(terms, own)}
           matches={matches}
@@ -92,11 +93,12 @@ function Changes({
 }
 
 interface AddedLinesProps extends Required<Pick<CorrectionCardProps, 'matches' | 'onMatch'>> {
+  contactId: string;
   bill: BillTerms;
   places: readonly number[];
 }
 
-function AddedLines({ bill, places, matches, onMatch }: AddedLinesProps): ReactNode {
+function AddedLines({ contactId, bill, places, matches, onMatch }: AddedLinesProps): ReactNode {
   const { t } = useTranslation();
   if (places.length === 0) return null;
   return (
@@ -106,6 +108,7 @@ function AddedLines({ bill, places, matches, onMatch }: AddedLinesProps): ReactN
         renderItem={([itemIndex, line]) => (
           <TradeLineRow
             key={itemIndex}
+            contactId={contactId}
             kind={bill.kind}
             line={line}
             check={{

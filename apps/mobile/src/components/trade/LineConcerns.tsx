@@ -10,14 +10,14 @@ import { Pill } from '../ui/Pill';
 export function LineConcerns({ check, unit }: { check: LineCheck; unit: string }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { onlyQty, isPriceOff, isSelling, ownPricePaisa = 0 } = check;
-  if (!isPriceOff && onlyQty === undefined) return null;
+  const { onlyQty, isPriceOff, isArchived, isSelling, ownPricePaisa = 0 } = check;
+  if (!isPriceOff && !isArchived && onlyQty === undefined) return null;
 
   function shortage(baseQty: number): string {
     if (baseQty === 0) return t('trade.catalog.haveNone');
     const factor = check.match?.factor ?? ONE;
     const qty =
-      baseQty % factor === 0
+      !check.match?.factorPer && baseQty % factor === 0
         ? format.quantity((baseQty / factor) * ONE, unit)
         : format.quantity(baseQty, check.unit);
     return t('trade.line.short', { qty });
@@ -28,6 +28,9 @@ export function LineConcerns({ check, unit }: { check: LineCheck; unit: string }
     <View className="flex-row flex-wrap gap-1.5 px-3.5 pb-2.5">
       {onlyQty !== undefined && (
         <Pill tone="away" icon="alert-circle-outline" label={shortage(onlyQty)} />
+      )}
+      {isArchived && (
+        <Pill tone="waiting" icon="archive-outline" label={t('trade.line.archived')} />
       )}
       {isPriceOff && (
         <Pill

@@ -1,5 +1,5 @@
 import { baseQtyOf } from '@jorakhata/domain/documents/bill';
-import type { Quantity } from '@jorakhata/domain/money/quantity';
+import { ratioIn } from '@jorakhata/domain/stock/unit-ratio';
 import type { MatchTarget } from '@jorakhata/domain/trade/mapping';
 import type { PartnerGoods } from '@jorakhata/domain/trade/recognition';
 import { type ReactNode, useState } from 'react';
@@ -9,18 +9,21 @@ import { useFormat } from '@/hooks/useFormat';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
+import type { MatchedLine } from './MatchPreview';
 import { ProductMatchSheet } from './ProductMatchSheet';
 
 interface MatchTargetButtonProps {
-  goods: PartnerGoods & { qty: Quantity; freeQty?: Quantity; freePerUnit?: Quantity };
+  contactId: string;
+  goods: PartnerGoods & MatchedLine;
   target: MatchTarget | undefined;
   /** Whether the goods become a new product if they stay unmatched. */
   makesProduct: boolean;
-  onMatch: (target: MatchTarget) => unknown;
+  onMatch?: (target: MatchTarget | undefined) => unknown;
 }
 
 /** Shows a partner's line as the user's own product and quantity. A tap changes the match. */
 export function MatchTargetButton({
+  contactId,
   goods,
   target,
   makesProduct,
@@ -30,8 +33,7 @@ export function MatchTargetButton({
   const format = useFormat();
   const [isOpen, setOpen] = useState(false);
   const product = useBooks((state) => target && state.product.get(target.productId));
-  const qty =
-    target && format.quantity(baseQtyOf({ ...goods, factor: target.factor }), product?.unit);
+  const qty = target && format.quantity(baseQtyOf({ ...goods, ...ratioIn(target) }), product?.unit);
   const unmatched = t(makesProduct ? 'trade.line.newProduct' : 'trade.line.noStock');
   const text = product ? t('trade.line.yours', { qty, name: product.name }) : unmatched;
   const verb = t(product ? 'kit.change' : 'trade.line.match');
@@ -55,7 +57,9 @@ export function MatchTargetButton({
       </Tappable>
       {isOpen && (
         <ProductMatchSheet
+          contactId={contactId}
           goods={goods}
+          line={goods}
           current={target}
           onMatch={onMatch}
           onClose={() => setOpen(false)}

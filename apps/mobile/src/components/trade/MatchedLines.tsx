@@ -1,4 +1,5 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
+import { targetIn } from '@jorakhata/domain/trade/mapping';
 import { isUneditedProductOf } from '@jorakhata/domain/trade/matches';
 import type { BillTerms, TradeLine } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
@@ -24,7 +25,8 @@ export function MatchedLines({ bill, terms }: { bill: Bill; terms: BillTerms }):
   const lines = bill.items.flatMap((item, itemIndex) => {
     const goods = item.partnerItem && partnerLines.get(item.partnerItem);
     const { qty, freeQty, freePerUnit } = item;
-    return goods ? { ...item, itemIndex, goods: { ...goods, qty, freeQty, freePerUnit } } : [];
+    const posted = { qty, freeQty, freePerUnit, postedAs: bill.kind };
+    return goods ? { itemIndex, target: targetIn(item), goods: { ...goods, ...posted } } : [];
   });
   if (lines.length === 0 || bill.reversedById) return null;
 
@@ -32,16 +34,23 @@ export function MatchedLines({ bill, terms }: { bill: Bill; terms: BillTerms }):
     <Section title={t('trade.inStock')}>
       <LongCard
         items={lines}
-        renderItem={({ goods, itemIndex, productId, factor }) => (
+        renderItem={({ goods, itemIndex, target }) => (
           <View key={itemIndex}>
             <FigureRow label={goods.name} value={format.quantity(goods.qty, goods.unit)} />
             <MatchTargetButton
               goods={goods}
-              target={productId ? { productId, factor } : undefined}
+              contactId={bill.contactId ?? ''}
+              target={target}
               makesProduct={false}
-              onMatch={(target) => rematch(shop, bill, [{ ...target, itemIndex }])}
+              onMatch={(chosen) =>
+                chosen
+                  ? rematch(shop, bill, [{ ...chosen, itemIndex }])
+                  : rematch(shop, bill, [], [itemIndex])
+              }
             />
-            {bill.kind === 'purchase' && <PriceReminder productId={productId} line={goods} />}
+            {bill.kind === 'purchase' && (
+              <PriceReminder productId={target?.productId} line={goods} />
+            )}
           </View>
         )}
       />

@@ -10,9 +10,7 @@ import { useContactName } from '@/hooks/ledger/useContactName';
 import type { OrderCartControl } from '@/hooks/trade/useOrderCart';
 import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
-import { useShop } from '@/providers/contexts';
 import { explainError } from '@/services/errors';
-import { saveMapping } from '@/services/trade/mappings';
 import { qtyTimesPriceText } from '../counter/wording';
 import { TotalLine } from '../forms/TotalLine';
 import { Button } from '../ui/Button';
@@ -39,7 +37,6 @@ export function OrderSheet(props: OrderSheetProps): ReactNode {
   const { contactId, lines, storefront, cart, setNote, children, onSend, onClose } = props;
   const { t } = useTranslation();
   const format = useFormat();
-  const shop = useShop();
   const name = useContactName(contactId);
   const { data: form, error } = noteFormSchema.safeParse(cart);
   const confirmFigures = useConfirmFigures();
@@ -86,7 +83,7 @@ export function OrderSheet(props: OrderSheetProps): ReactNode {
               goods={line}
               target={storefront.targets.get(line.itemKey)}
               makesProduct
-              onMatch={(target) => saveMapping(shop, contactId, line, target)}
+              contactId={contactId}
             />
           </View>
         )}

@@ -1,64 +1,81 @@
+import { baseQtyOf } from '@jorakhata/domain/documents/bill';
+import { type Doubt, writeOffDoubts } from '@jorakhata/domain/doubts';
 import type { Product } from '@jorakhata/domain/stock/product';
-import { factorFormSchema } from '@jorakhata/domain/trade/forms';
+import { isLikelyLarger } from '@jorakhata/domain/stock/units';
+import type { Inventory } from '@jorakhata/domain/trade/inspection';
 import type { MatchTarget } from '@jorakhata/domain/trade/mapping';
-import { factorFor, type PartnerGoods, similarProducts } from '@jorakhata/domain/trade/recognition';
+import { ownGoodsOf, stockChangesOfRematch } from '@jorakhata/domain/trade/matches';
+import { otherUnitsFollowing } from '@jorakhata/domain/trade/other-units';
+import { type PartnerGoods, ratioFor, similarProducts } from '@jorakhata/domain/trade/recognition';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBooks } from '@/hooks/useBooks';
+import { useInventory } from '@/hooks/trade/useInventory';
+import { type RatioForm, useRatioForm } from '@/hooks/trade/useRatioForm';
+import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useShop } from '@/providers/contexts';
+import { saveMapping } from '@/services/trade/mappings';
 import { UnitSuffix } from '../forms/UnitSuffix';
 import { ProductPickerSheet } from '../stock/ProductPickerSheet';
 import { ProductTile } from '../stock/ProductTile';
 import { Button } from '../ui/Button';
 import { Card, Panel } from '../ui/Card';
+import { Chips } from '../ui/Chips';
 import { FormField } from '../ui/FormField';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { Toggle } from '../ui/Toggle';
+import { type MatchedLine, MatchPreview } from './MatchPreview';
 import { unitText } from './wording';
 
 interface ProductMatchSheetProps {
+  contactId: string;
   goods: PartnerGoods;
+  line?: MatchedLine;
   current: MatchTarget | undefined;
-  onMatch: (target: MatchTarget) => unknown;
+  /** Called once the match is remembered, with nothing if it was cleared. */
+  onMatch?: (target: MatchTarget | undefined) => unknown;
   onClose: () => void;
 }
 
-/** Asks which of the user's products a partner's goods are, and how much one of their units holds. */
-export function ProductMatchSheet({
-  goods,
-  current,
-  onMatch,
-  onClose,
-}: ProductMatchSheetProps): ReactNode {
+/** Asks which of the user's products a partner's goods are and how their units relate, and remembers it. */
+export function ProductMatchSheet(props: ProductMatchSheetProps): ReactNode {
+  const { contactId, goods, line, current, onMatch, onClose } = props;
   const { t } = useTranslation();
   const format = useFormat();
-  const products = useBooks((state) => state.product);
-  const [product, setProduct] = useState<Product | undefined>(
-    products.get(current?.productId ?? ''),
-  );
-  const [alike] = useState(() => similarProducts(goods, products));
+  const shop = useShop();
+  const confirmFigures = useConfirmFigures();
+  const inventory = useInventory();
+  const own = ownGoodsOf(inventory, contactId);
+  const [product, setProduct] = useState(own.products.get(current?.productId ?? ''));
+  const [alike] = useState(() => similarProducts(goods, own.products));
   const [isSearching, setSearching] = useState(!product && alike.length === 0);
-  const { control, handleSubmit, reset, formState } = useSchemaForm(factorFormSchema, {
-    factor: current ? format.quantity(current.factor) : '',
-  });
-  const close = useCloseGuard(formState.isDirty, onClose);
+  const [withOtherUnits, setWithOtherUnits] = useState(true);
+  const form = useRatioForm(
+    current,
+    product && isLikelyLarger(product.unit, goods.unit) ? 'own' : 'theirs',
+  );
+  const close = useCloseGuard(form.isDirty, onClose);
   const offered =
     !product || alike.some(({ id }) => id === product.id) ? alike : [product, ...alike];
+  const typed = product && form.ratio && { productId: product.id, ...form.ratio };
+  const otherUnits = (typed ? otherUnitsFollowing(goods, typed, own) : []).map(({ partnerUnit }) =>
+    format.unit(partnerUnit),
+  );
 
   function pick(picked: Product): void {
-    const factor = factorFor(picked, goods);
-    if (picked.id !== product?.id) reset({ factor: factor ? format.quantity(factor) : '' });
+    if (picked.id !== product?.id) form.restart(ratioFor(picked, goods));
     setProduct(picked);
     setSearching(false);
   }
 
-  const save = handleSubmit(async ({ factor }) => {
-    if (product) await onMatch({ productId: product.id, factor });
+  async function save(target: MatchTarget | undefined): Promise<void> {
+    if (target && !(await confirmFigures(stockDoubts(inventory, props, target)))) return;
+    await saveMapping(shop, contactId, goods, target, withOtherUnits);
+    await onMatch?.(target);
     onClose();
-  });
+  }
 
   if (isSearching) {
     const back = offered.length > 0 ? () => setSearching(false) : onClose;
@@ -74,7 +91,18 @@ export function ProductMatchSheet({
     <Sheet
       title={t('trade.match.title')}
       onClose={close}
-      footer={<Button label={t('kit.save')} disabled={!product} onPress={save} />}
+      footer={
+        <>
+          {line && typed && <MatchPreview line={line} from={current} to={typed} />}
+          <Button
+            label={t('kit.save')}
+            disabled={!product}
+            onPress={() =>
+              form.submit((ratio) => product && save({ productId: product.id, ...ratio }))
+            }
+          />
+        </>
+      }
     >
       <Card>
         <Row
@@ -101,18 +129,71 @@ export function ProductMatchSheet({
           onPress={() => setSearching(true)}
         />
       </Card>
-      {product && (
-        <Panel>
-          <FormField
-            control={control}
-            name="factor"
-            kind="quantity"
-            label={t('trade.match.factor', { unit: format.unit(goods.unit) })}
-            hint={t('trade.match.remembered')}
-            trailing={<UnitSuffix unit={product.unit} />}
+      {product && <RatioField form={form} theirUnit={goods.unit} ownUnit={product.unit} />}
+      {otherUnits.length > 0 && (
+        <Card>
+          <Toggle
+            label={t('trade.match.otherUnits', { units: otherUnits.join(', ') })}
+            value={withOtherUnits}
+            onChange={setWithOtherUnits}
           />
-        </Panel>
+        </Card>
+      )}
+      {current && goods.itemKey !== undefined && (
+        <Button look="danger" label={t('trade.match.clear')} onPress={() => save(undefined)} />
       )}
     </Sheet>
   );
+}
+
+function RatioField({
+  form,
+  theirUnit,
+  ownUnit,
+}: {
+  form: RatioForm;
+  theirUnit: string;
+  ownUnit: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [theirs, own] = [{ unit: format.unit(theirUnit) }, { unit: format.unit(ownUnit) }];
+  const isTheirs = form.larger === 'theirs';
+  return (
+    <Panel>
+      <Chips
+        label={t('trade.match.larger')}
+        options={[
+          { value: 'theirs', label: t('trade.match.theirUnit', theirs) },
+          { value: 'own', label: t('trade.match.ownUnit', own) },
+        ]}
+        value={form.larger}
+        onChange={form.setLarger}
+      />
+      <FormField
+        control={form.control}
+        name="factor"
+        kind="quantity"
+        label={isTheirs ? t('trade.match.factor', theirs) : t('trade.match.ownFactor', own)}
+        hint={t('trade.match.remembered')}
+        trailing={<UnitSuffix unit={isTheirs ? ownUnit : theirUnit} />}
+      />
+    </Panel>
+  );
+}
+
+/** A changed match that makes a posted sale take more than there was. */
+function stockDoubts(
+  { product, stock }: Inventory,
+  { line, current }: ProductMatchSheetProps,
+  target: MatchTarget,
+): Doubt[] {
+  const [goods, level] = [product.get(target.productId), stock.get(target.productId)];
+  if (line?.postedAs !== 'sale' || !goods || !level) return [];
+  const changeQty =
+    new Map(stockChangesOfRematch('sale', line, current, target)).get(goods.id) ?? 0;
+  const qty = baseQtyOf({ ...line, ...target });
+  return changeQty < 0
+    ? writeOffDoubts(goods, qty, { ...level, stockQty: level.stockQty + changeQty + qty })
+    : [];
 }

@@ -4,7 +4,9 @@ import type { Paisa } from '@jorakhata/domain/money/amount';
 import { ONE, type Quantity } from '@jorakhata/domain/money/quantity';
 import { bulkPackOf } from '@jorakhata/domain/stock/packs';
 import type { Product } from '@jorakhata/domain/stock/product';
+import { ratioIn } from '@jorakhata/domain/stock/unit-ratio';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
+import { landingOf, ownGoodsOf, type ProductsAndMappings } from '@jorakhata/domain/trade/matches';
 import {
   type AcceptancePreview,
   balanceIfAccepted,
@@ -15,7 +17,7 @@ import {
 } from '@jorakhata/domain/trade/preview';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { rewritesFor } from '@jorakhata/domain/trade/right-version';
-import { isBillTerms, isReturnTerms } from '@jorakhata/domain/trade/terms';
+import { isBillTerms, isReturnTerms, matchableLines } from '@jorakhata/domain/trade/terms';
 import { type ComponentProps, type ReactNode, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { allTimeTotals } from '@/database/selectors';
@@ -132,6 +134,7 @@ export function ProposalPreview({
   const format = useFormat();
   const { proposal, corrected } = file;
   const products = useBooks((state) => state.product);
+  const mapping = useBooks((state) => state.mapping);
   const { balancePaisa, agreedPaisa } = useSlices((state) =>
     localLinkFigures(state, proposal.linkId),
   );
@@ -153,8 +156,8 @@ export function ProposalPreview({
             corrected,
             contactId: proposal.contactId,
           })
-        : unappliedDocuments(file),
-    [file, proposal, matches, products, corrected],
+        : unappliedDocuments(file, { product: products, mapping }),
+    [file, proposal, matches, products, mapping, corrected],
   );
   const returned = isReturnTerms(proposal.terms)
     ? previewed.map(({ document }) => document).find(isReturn)
@@ -178,13 +181,21 @@ export function ProposalPreview({
 }
 
 /** An author's stock and cash move when they save, except by an order, correction or reversal. */
-function unappliedDocuments({ own, corrected }: ProposalWithDocuments): PreviewDocument[] {
+function unappliedDocuments(
+  { proposal, own, corrected }: ProposalWithDocuments,
+  goods: ProductsAndMappings,
+): PreviewDocument[] {
   if (own?.kind === 'correction')
     return previewRewrites(rewritesFor(own, corrected?.corrections ?? []));
   if (own?.kind === 'reversal' && corrected?.original)
     return [{ document: corrected.original, sign: -1 }];
   if (!own || !isBill(own) || own.linkState !== 'ordered') return [];
-  return [{ document: { ...own, linkState: 'accepted' }, sign: 1 }];
+  const lines = matchableLines(proposal.terms);
+  const items = own.items.map((item, index) => {
+    const target = landingOf(item, lines[index] ?? item, ownGoodsOf(goods, proposal.contactId));
+    return { ...item, productId: target?.productId, ...ratioIn(target) };
+  });
+  return [{ document: { ...own, items, linkState: 'accepted' }, sign: 1 }];
 }
 
 function headingOf({ role, terms }: Proposal): 'theirs' | 'mine' | 'sale' | 'purchase' {

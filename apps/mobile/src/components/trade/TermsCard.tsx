@@ -35,6 +35,7 @@ type Line = TradeLine | ReturnTerms['items'][number];
 interface TermsCardProps {
   proposal: Proposal;
   checks: readonly LineCheck[];
+  /** Called for a line that names no product of the partner's. Other matches are saved as mappings. */
   onMatch: (match: LineMatch) => void;
 }
 
@@ -43,7 +44,7 @@ export function TermsCard({ proposal, checks, onMatch }: TermsCardProps): ReactN
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { terms } = proposal;
+  const { terms, contactId } = proposal;
   const lines: readonly Line[] = 'items' in terms ? terms.items : [];
   // In a long trade, lines with a concern go first, so that they show without expanding the card.
   // They are picked once, so that rows stay put as the user matches products.
@@ -68,10 +69,11 @@ export function TermsCard({ proposal, checks, onMatch }: TermsCardProps): ReactN
           />
           {check && (
             <MatchTargetButton
+              contactId={contactId}
               goods={line}
               target={check.match}
               makesProduct={false}
-              onMatch={(target) => onMatch({ ...target, itemIndex })}
+              onMatch={(target) => target && !line.itemKey && onMatch({ ...target, itemIndex })}
             />
           )}
         </View>
@@ -80,6 +82,7 @@ export function TermsCard({ proposal, checks, onMatch }: TermsCardProps): ReactN
     return (
       <TradeLineRow
         key={itemIndex}
+        contactId={contactId}
         kind={terms.kind}
         line={line}
         check={checks[itemIndex]}
@@ -131,6 +134,7 @@ function amountsOf(t: TFunction, proposal: Proposal): [label: string, amountPais
 }
 
 interface TradeLineRowProps {
+  contactId: string;
   kind: Terms['kind'];
   line: TradeLine;
   /** Given while the user is deciding whether to accept. */
@@ -138,7 +142,13 @@ interface TradeLineRowProps {
   onMatch: (target: MatchTarget) => void;
 }
 
-export function TradeLineRow({ kind, line, check, onMatch }: TradeLineRowProps): ReactNode {
+export function TradeLineRow({
+  contactId,
+  kind,
+  line,
+  check,
+  onMatch,
+}: TradeLineRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const isBuying = kind === 'sale';
@@ -171,7 +181,8 @@ export function TradeLineRow({ kind, line, check, onMatch }: TradeLineRowProps):
           goods={line}
           target={check.match}
           makesProduct={isBuying && line.itemKey !== undefined}
-          onMatch={onMatch}
+          contactId={contactId}
+          onMatch={(target) => target && !line.itemKey && onMatch(target)}
         />
       )}
     </>

@@ -8,6 +8,7 @@ import { agreedChangeOf } from '@jorakhata/domain/trade/preview';
 import type { PartnerGoods } from '@jorakhata/domain/trade/recognition';
 import type { TFunction } from 'i18next';
 import { goodsSummaryOf } from '@/database/indexes/ledger';
+import { asTyped } from '@/hooks/trade/useRatioForm';
 import type { Format } from '@/language/format';
 import { joinWithDots } from '@/language/join-with-dots';
 import { entryTitle } from '../ledger/wording';
@@ -34,15 +35,19 @@ export function offerText(
   return `${format.money(offer.pricePaisa)} / ${unitText(t, format, offer)}`;
 }
 
-/** "1 sack = 50 kg of your Miniket rice". */
+/** "1 sack = 50 kg of your Miniket rice", or "50 kg = 1 sack of your Miniket rice". */
 export function mappingText(
   t: TFunction,
   format: Format,
-  { factor, partnerUnit }: Mapping,
+  mapping: Mapping,
   own: Product | undefined,
 ): string {
-  const yours = t('trade.line.yours', { qty: format.quantity(factor, own?.unit), name: own?.name });
-  return `${format.quantity(ONE, partnerUnit)} = ${yours}`;
+  if (mapping.cleared)
+    return joinWithDots(format.unit(mapping.partnerUnit), t('trade.concern.unmatched'));
+  const { larger, size } = asTyped(mapping);
+  const [theirQty, ownQty] = larger === 'theirs' ? [ONE, size] : [size, ONE];
+  const yours = t('trade.line.yours', { qty: format.quantity(ownQty, own?.unit), name: own?.name });
+  return `${format.quantity(theirQty, mapping.partnerUnit)} = ${yours}`;
 }
 
 const AS_RECEIVED = {

@@ -15,6 +15,7 @@ import {
   parseLineFigures,
 } from '@jorakhata/domain/counter/line-figures';
 import { ONE, type Quantity } from '@jorakhata/domain/money/quantity';
+import { ratioIn } from '@jorakhata/domain/stock/unit-ratio';
 import { useRef, useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
@@ -107,7 +108,7 @@ export function useLineForm(
 
   function measureIn(measure: Measure): void {
     const usualPaisa = stocked && usualPrice(kind, stocked.level, measure);
-    setLine({ ...start, unit: measure.name, factor: measure.factor, usualPaisa });
+    setLine({ ...start, unit: measure.name, ...ratioIn(measure), usualPaisa });
     // A purchase that has a price of its own was copied from a memo, and only its unit was wrong.
     if (kind === 'purchase' && (isTotalKept || figures.unitPricePaisa !== line.usualPaisa))
       setTotalKept(true);

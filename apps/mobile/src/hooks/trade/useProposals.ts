@@ -1,4 +1,6 @@
-import type { ReservedStock } from '@jorakhata/domain/trade/inspection';
+import { hasTakenGoods } from '@jorakhata/domain/trade/batch';
+import { unansweredNotes } from '@jorakhata/domain/trade/duplicate-notes';
+import { type ReservedStock, reserveStock } from '@jorakhata/domain/trade/inspection';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { useCallback, useMemo } from 'react';
 import { type DuplicateQuestion, openDuplicates } from '@/services/trade/duplicate-questions';
@@ -28,6 +30,23 @@ export function useReservedStock(): ReservedStock {
   const pending = usePendingProposals();
   const orders = useBooks((state) => state.openOrders);
   return useMemo(() => stockSpokenFor(inventory, pending, orders), [inventory, pending, orders]);
+}
+
+/** The stock that one proposal cannot have. An order also comes after the purchases that wait. */
+export function useStockAheadOf({ terms: { kind } }: Proposal): ReservedStock {
+  const inventory = useInventory();
+  const reserved = useReservedStock();
+  const awaiting = useProposalsToAnswer();
+  return useMemo(() => {
+    if (kind !== 'order') return reserved;
+    const ahead = new Map(reserved);
+    for (const other of awaiting.filter(hasTakenGoods)) {
+      // A possible double of the user's own sale has come off the stock already.
+      if (other.role === 'receiver' && unansweredNotes(other).length === 0)
+        reserveStock(ahead, inventory, other);
+    }
+    return ahead;
+  }, [kind, reserved, awaiting, inventory]);
 }
 
 /** The open proposals between the user and one contact, newest first. */

@@ -2,8 +2,10 @@ import type { Paisa } from '@jorakhata/domain/money/amount';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import {
   batchableProposals,
+  type BatchConcern,
   inspectBatch,
   type InspectedProposal,
+  recheckBatch,
 } from '@jorakhata/domain/trade/batch';
 import {
   type AcceptancePreview,
@@ -38,6 +40,8 @@ import { useShop } from '@/providers/contexts';
 import { acceptSeveral } from '@/services/trade/answers';
 import { partnerName, proposalText } from '@/services/trade/wording';
 import { toneOfBalance } from '@/theme/colours';
+
+const GOODS_NAMED = 3;
 
 export function AcceptSeveralScreen(): ReactNode {
   const { t } = useTranslation();
@@ -124,7 +128,7 @@ function BatchPage({ proposals }: { proposals: Proposal[] }): ReactNode {
 
 function CandidateRow({
   proposal,
-  concern,
+  rechecked,
   isChosen,
   onChange,
 }: Candidate & { onChange: (isChosen: boolean) => void }): ReactNode {
@@ -142,12 +146,7 @@ function CandidateRow({
           value={isChosen}
           onChange={onChange}
         >
-          {concern && (
-            <Pill
-              tone="waiting"
-              label={t(concern === 'short' ? 'trade.several.short' : `trade.concern.${concern}`)}
-            />
-          )}
+          {rechecked && <ConcernPill {...rechecked} />}
         </Toggle>
       </View>
       <IconButton
@@ -159,8 +158,25 @@ function CandidateRow({
   );
 }
 
+function ConcernPill({ concern, shortOf }: BatchConcern): ReactNode {
+  const { t } = useTranslation();
+  if (!concern) return <Pill tone="toward" label={t('trade.several.enough')} />;
+  const goods =
+    shortOf.slice(0, GOODS_NAMED).join(', ') + (shortOf.length > GOODS_NAMED ? '…' : '');
+  return (
+    <Pill
+      tone="waiting"
+      label={
+        concern === 'short' ? t('trade.several.short', { goods }) : t(`trade.concern.${concern}`)
+      }
+    />
+  );
+}
+
 interface Candidate extends InspectedProposal {
   isChosen: boolean;
+  /** Follows the ticks. The row's section does not, so that nothing moves under a finger. */
+  rechecked?: BatchConcern;
 }
 
 interface Batch {
@@ -187,7 +203,12 @@ function useBatch(proposals: readonly Proposal[]): Batch {
     inspected.flatMap(({ proposal, concern }) => (concern ? [] : keyOf(proposal))),
   );
 
-  const candidates = inspected.map((each) => ({ ...each, isChosen: isChosen(each.proposal) }));
+  const rechecked = recheckBatch(inventory, inspected, queued, isChosen);
+  const candidates = inspected.map((each) => ({
+    ...each,
+    isChosen: isChosen(each.proposal),
+    rechecked: rechecked.get(each.proposal.id),
+  }));
   const picked = candidates.filter((each) => each.isChosen);
   const chosen = picked.map(({ proposal }) => proposal);
   return {

@@ -33,7 +33,7 @@ import {
   usePendingProposals,
   useProposalsToAnswer,
   useQuestionedProposals,
-  useReservedStock,
+  useStockAheadOf,
 } from '@/hooks/trade/useProposals';
 import { useBooks, useSlices } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
@@ -170,7 +170,7 @@ function ProposalRow({ proposal, isToAccept, hasDuplicate }: ProposalRowProps): 
 function ConcernPill({ proposal, hasDuplicate }: Omit<ProposalRowProps, 'isToAccept'>): ReactNode {
   const { t } = useTranslation();
   const inventory = useInventory();
-  const promised = useReservedStock();
+  const promised = useStockAheadOf(proposal);
   const checks = checkLines(inventory, proposal.terms, matchesFor(inventory, proposal), promised);
   const concern = hasDuplicate ? 'duplicate' : concernIn(checks);
   if (!concern) return <Pill label={kindText(t, proposal.terms)} />;

@@ -16,14 +16,11 @@ import { Text } from '@/components/ui/Text';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useInventory } from '@/hooks/trade/useInventory';
 import { useFormat } from '@/hooks/useFormat';
-import { useShop } from '@/providers/contexts';
-import { saveMapping } from '@/services/trade/mappings';
 
 export function MappingsScreen({ route }: StaticScreenProps<{ contactId: string }>): ReactNode {
   const { contactId } = route.params;
   const { t } = useTranslation();
   const format = useFormat();
-  const shop = useShop();
   const name = useContactName(contactId);
   const { products, mappings } = ownGoodsOf(useInventory(), contactId);
   const [open, setOpen] = useState<Mapping>();
@@ -66,8 +63,8 @@ export function MappingsScreen({ route }: StaticScreenProps<{ contactId: string 
       {goods && (
         <ProductMatchSheet
           goods={goods}
-          current={open}
-          onMatch={(target) => saveMapping(shop, contactId, goods, target)}
+          current={open.cleared ? undefined : open}
+          contactId={contactId}
           onClose={() => setOpen(undefined)}
         />
       )}

@@ -40,7 +40,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { queuedActionOn } from '@/database/selectors';
 import { useInventory } from '@/hooks/trade/useInventory';
-import { useDuplicates, useProposal, useReservedStock } from '@/hooks/trade/useProposals';
+import { useDuplicates, useProposal, useStockAheadOf } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
@@ -77,7 +77,7 @@ function ProposalPage({
   const format = useFormat();
   const today = useToday();
   const inventory = useInventory();
-  const promised = useReservedStock();
+  const promised = useStockAheadOf(proposal);
   const name = useBooks((state) => partnerName(state, proposal));
   const queued = useBooks((state) => queuedActionOn(state, id));
   const paidFor = useStored('document', terms.kind === 'entry' ? terms.paysForId : undefined);

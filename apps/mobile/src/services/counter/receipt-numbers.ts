@@ -1,5 +1,6 @@
 import { receiptNumber } from '@jorakhata/domain/counter/checkout';
 import { type BookDocument, isBill } from '@jorakhata/domain/documents/document';
+import type { Terms } from '@jorakhata/domain/trade/terms';
 import type { Action, DocumentInput } from '../action';
 import { lastReceiptSerial, setReceiptSerial } from './receipt-serial';
 
@@ -15,6 +16,14 @@ export async function withReceiptNo(
   if (!('receiptNo' in input) || input.receiptNo !== UNNUMBERED) return input;
   if (saved && isBill(saved)) return { ...input, receiptNo: saved.receiptNo };
   return { ...input, receiptNo: await nextReceiptNo(action) };
+}
+
+/** The number for the sale that accepting these terms makes, if it makes one. */
+export async function receiptNoForAccepting(
+  action: Action,
+  { kind }: Terms,
+): Promise<string | undefined> {
+  return kind === 'order' || kind === 'purchase' ? await nextReceiptNo(action) : undefined;
 }
 
 async function nextReceiptNo({ shop, transaction }: Action): Promise<string> {

@@ -13,11 +13,16 @@ const KEY = 'receiptSerial';
 
 const cacheKey = ({ userId }: SyncContext): string => booksPrefix(userId) + KEY;
 
+/** What each transaction will put in the cache, so that numbering many receipts writes it once. */
+const toCache = new WeakMap<Transaction, number>();
+
 /** `isConfirmed` is false if the cache was emptied, which is also what a restore looks like. */
 export async function lastReceiptSerial(
   context: SyncContext,
   transaction: Transaction,
 ): Promise<{ serial: number; isConfirmed: boolean }> {
+  const pending = toCache.get(transaction);
+  if (pending !== undefined) return { serial: pending, isConfirmed: true };
   const [cached] = await context.device.cache.getMany([cacheKey(context)]);
   const serial = Math.max(await lastSerial(transaction, KEY), Number(cached) || 0);
   return { serial, isConfirmed: Boolean(cached) };
@@ -29,10 +34,12 @@ export function setReceiptSerial(
   { serial, isConfirmed }: { serial: number; isConfirmed: boolean },
 ): void {
   transaction.set('local', KEY, serial);
-  if (isConfirmed)
+  if (!isConfirmed) return;
+  if (!toCache.has(transaction))
     transaction.afterCommit.push(() =>
-      context.device.cache.setMany([[cacheKey(context), String(serial)]]),
+      context.device.cache.setMany([[cacheKey(context), String(toCache.get(transaction))]]),
     );
+  toCache.set(transaction, serial);
 }
 
 /** For a new sign-in, whose letter no receipt has yet. */
@@ -53,7 +60,11 @@ export async function skipPulledReceipts(
   const last = await lastReceiptSerial(context, transaction);
   let { serial } = last;
   for (const { type, record } of changes) {
-    if (type === 'document' && isBill(record) && record.recordedBy !== 'partner')
+    if (
+      type === 'document' &&
+      isBill(record) &&
+      (record.kind === 'sale' || record.recordedBy !== 'partner')
+    )
       serial = Math.max(serial, serialOfReceipt(context.seat, record.receiptNo));
   }
   const isConfirmed = last.isConfirmed || isAtHead;

@@ -9,6 +9,7 @@ import {
   qtyIn,
   stockAfterSale,
 } from '@jorakhata/domain/stock/batches';
+import { ratioIn } from '@jorakhata/domain/stock/unit-ratio';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import type { ReservedStock } from '@jorakhata/domain/trade/inspection';
 import type { BillTerms } from '@jorakhata/domain/trade/terms';
@@ -45,8 +46,8 @@ export async function withMatchDates(
   if (terms.kind === 'sale') return withShelfLives(state, matches);
   const { date, occurredAt } =
     terms.kind === 'order' ? { date: clock.today(), occurredAt: Infinity } : terms;
-  const qtyOf = ({ itemIndex, factor }: LineMatch): Quantity =>
-    baseQtyOf({ qty: 0, ...terms.items[itemIndex], factor });
+  const qtyOf = (match: LineMatch): Quantity =>
+    baseQtyOf({ qty: 0, ...terms.items[match.itemIndex], ...ratioIn(match) });
   return withDatesLeaving(books, matches, qtyOf, { date, occurredAt, reserved });
 }
 

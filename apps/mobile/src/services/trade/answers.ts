@@ -12,9 +12,10 @@ import { matchesFor } from '@jorakhata/domain/trade/matches';
 import type { Proposal, ProposalEvent } from '@jorakhata/domain/trade/proposal';
 import { isBillTerms } from '@jorakhata/domain/trade/terms';
 import { type Action, runAction } from '../action';
+import { receiptNoForAccepting } from '../counter/receipt-numbers';
 import type { ShopSession } from '../shop-session';
 import { withMatchDates } from '../stock/line-dates';
-import { archiveReplacedProducts, unarchiveProducts } from './mappings';
+import { followRematch, unarchiveProducts } from './mappings';
 import { stockReservedInQueue } from './waiting';
 
 const ROUTES = {
@@ -85,15 +86,16 @@ export function rejectProposal(
   );
 }
 
-/** Moves lines of an accepted trade to other products of the user's. No amount changes. */
+/** Moves lines of an accepted trade to other products of the user's, or to none. No amount changes. */
 export function rematch(
   shop: ShopSession,
   { id }: Pick<Bill, 'id'>,
   matches: readonly LineMatch[],
+  cleared: readonly number[] = [],
 ): Promise<void> {
   return runAction(shop, async (action) => {
-    await archiveReplacedProducts(action, id, matches);
-    await queueAnswer(action, 'rematch', id, { matches });
+    await followRematch(action, id, matches);
+    await queueAnswer(action, 'rematch', id, { matches, cleared });
   });
 }
 
@@ -124,6 +126,7 @@ export async function prepareAcceptance(
   if (terms.kind === 'sale') await unarchiveProducts(action, matches);
   return {
     matches: await withMatchDates(action, terms, matches, reserved),
+    receiptNo: await receiptNoForAccepting(action, terms),
     orderId: orderDeliveredBy(action.state.openOrders, proposal, matches)?.order.id,
   };
 }

@@ -2,11 +2,13 @@ import type { PartyDocument } from '@jorakhata/domain/documents/document';
 import { type Change, changeOf } from '@jorakhata/domain/sync/records';
 import type { MergeRequest } from '@jorakhata/domain/trade/answers';
 import type { PairSide } from '@jorakhata/domain/trade/duplicates';
+import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import { otherSide, planMerge } from '@jorakhata/domain/trade/merge';
 import { amountOf, isMergeable, splitRecord } from '@jorakhata/domain/trade/record-parts';
 import { activeLinkOf } from '@/database/selectors';
 import { separateRequestOf } from '@/database/separate-request';
 import { type Action, type DocumentInput, runAction } from '../action';
+import { receiptNoForAccepting } from '../counter/receipt-numbers';
 import type { ShopSession } from '../shop-session';
 import { type DuplicateQuestion, duplicatesOfNew } from './duplicate-questions';
 
@@ -90,12 +92,15 @@ async function queueDuplicateAnswer(
 
   const right = rightSideIn(answer);
   const revisions = { own: action.revisionOf(own.id), theirs: proposal.revision };
+  // A sale that the user wrote keeps its number, and one that they accepted has its own already.
+  const makesBill = own.kind === 'entry' && theirs.id === proposal.id && isOpen(proposal);
   const body: MergeRequest = {
     revision: revisions[otherSide(right)],
     survivorId: question[right].id,
     survivorRevision: revisions[right],
     amountPaisa: amountOf(question[right]),
     matches,
+    receiptNo: makesBill ? await receiptNoForAccepting(action, proposal.terms) : undefined,
   };
   const path = `/links/orders/${question[otherSide(right)].id}/same`;
   const request = { action: 'same', subjectId: proposal.id, pair: { ids, parts }, path, body };

@@ -11,6 +11,7 @@ import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import type { Books } from '@/database/books';
 import { runAction } from '../action';
 import { parseReply } from '../api';
+import { receiptNoForAccepting } from '../counter/receipt-numbers';
 import type { ShopSession } from '../shop-session';
 import { unarchiveProducts } from './mappings';
 import { expectedProposal } from './waiting';
@@ -47,7 +48,8 @@ export function takeInMissedRecord(
     const received = asReceived(record, linkId, action.state.link.get(linkId)?.contactId);
     const matches = matchesFor(action.state, received, chosen);
     if (terms.kind === 'sale') await unarchiveProducts(action, matches);
-    const body: TakeIn = { ...amountsOf(terms), lookalikeIds, matches };
+    const receiptNo = await receiptNoForAccepting(action, terms);
+    const body: TakeIn = { ...amountsOf(terms), lookalikeIds, matches, receiptNo };
     await action.request({ action: 'takeIn', subjectId: id, path: pathOf(linkId, id), body });
   });
 }
