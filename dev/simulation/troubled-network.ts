@@ -23,12 +23,16 @@ export class TroubledNetwork {
   hasGoodSignal = false;
   /** The time that the phone has spent waiting on a slow link. */
   waitedMs = 0;
+  /** The paths that the outbox has tried to send, and that have not reached the server since. */
+  readonly undelivered = new Set<string>();
   spell?: { kind: Spell; until: number };
 
   constructor(private readonly around: Surroundings) {}
 
   readonly carry: Network = async (call, deliver) => {
     const { dice, clock, count } = this.around;
+    const isFromOutbox = call.method === 'POST' && 'checkpoint' in call;
+    if (isFromOutbox) this.undelivered.add(call.path);
     if (this.hasGoodSignal) return this.send(call, deliver);
     if (!this.spell || clock.now >= this.spell.until) return this.carryUnreliably(call, deliver);
     const { kind } = this.spell;
@@ -70,6 +74,7 @@ export class TroubledNetwork {
   /** Loopback loses nothing, so a call that fails there uncancelled met a fault in the server. */
   private async send(call: ApiCall, deliver: Api): Promise<unknown> {
     await this.travel();
+    this.undelivered.delete(call.path);
     try {
       return await deliver(call);
     } catch (cause) {

@@ -30,6 +30,8 @@ export async function auditTroubles(
   await expectNone('A document has a wrong clock’s date', MISDATED, days);
   await expectNone('A quantity is read in another unit than it was sold in', IN_ANOTHER_UNIT);
 
+  const givenUp = phones.flatMap(({ network }) => [...network.undelivered]);
+  assert.deepEqual(givenUp, [], 'A queued call never reached the server');
   for (const { cause, key } of phones.flatMap(({ state }) => reviewItems(state))) {
     const wouldPass = cause === 'tooManyRequests' || cause === 'updateNeeded';
     assert.ok(!wouldPass, `Item ${key} went to review as ${cause}, and not back to the outbox`);

@@ -31,8 +31,10 @@ export async function fillTill(
   assert.ok(till, 'The bill is not on this phone');
   const state = phone.books.state.getState();
   const contactId = contact && named(state.contact, contact).id;
-  till.set({ items: [], contactId, discountPaisa: discount, date: day });
+  till.set({ items: [] });
+  till.set({ contactId, date: day });
   for (const line of lines) till.add(typedLine(state, kind, line));
+  till.set({ discountPaisa: discount });
   till.change((cart) => (keepsPayment && !isPaymentInDoubt(cart) ? cart : paid(cart, payment)));
   assert.equal(firstMissingDetail(till.cart.getState()), undefined);
   return till;
