@@ -2,7 +2,9 @@ import { shiftDay } from '@jorakhata/domain/calendar';
 import { notifyTimeOn } from '@jorakhata/domain/ledger/reminder';
 import { expect, onTestFinished, test } from 'vitest';
 import { savePreferences } from '@/services/account/preferences';
+import { voidDocument } from '@/services/documents';
 import { changeContact } from '@/services/ledger/contacts';
+import { reviewPaidUpDates } from '@/services/ledger/paid-up-dates';
 import { watchCollections } from '@/services/ledger/watch-collections';
 import { openMarket } from '../support/market';
 import {
@@ -63,7 +65,29 @@ test.for([500, 600])(
     await enter(phone, id, 'got', paid);
     await scheduled(phone).toEqual([]);
     await enter(phone, id, 'gave', 900);
+    await reviewPaidUpDates(phone);
     await dateOn(phone, id).toBeUndefined();
+  },
+);
+
+test.for(['edited', 'deleted'])(
+  'a mistyped full payment gives the date back once it is %s, also after a restart and a new due',
+  async (how) => {
+    const before = await market.shop();
+    const { id, day } = await debtor(before);
+    const paymentId = await enter(before, id, 'got', 500);
+    await reviewPaidUpDates(before);
+    await enter(before, id, 'gave', 80);
+    await before.sync.once();
+
+    const phone = watched(await restart(before));
+    await reviewPaidUpDates(phone);
+    await dateOn(phone, id).toBeUndefined();
+    if (how === 'edited') await enter(phone, id, 'got', 50, { id: paymentId });
+    else await voidDocument(phone, paymentId);
+    await scheduled(phone).toMatchObject([{ at: notifyTimeOn(day) }]);
+    await phone.sync.once();
+    await dateOn(await market.phoneOf(phone), id).toBe(day);
   },
 );
 

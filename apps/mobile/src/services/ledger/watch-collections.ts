@@ -1,21 +1,19 @@
 import type { Day } from '@jorakhata/domain/calendar';
-import type { Contact } from '@jorakhata/domain/ledger/contact';
 import { isCollectable, nextNotifyDay } from '@jorakhata/domain/ledger/reminder';
 import pLimit from 'p-limit';
 import { balanceOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import { TableMap } from '@/database/table-map';
 import type { Unsubscribe } from '@/device/device';
-import { runAction } from '../action';
 import { reportUnexpected } from '../errors';
 import { trackAlert } from '../pending-alerts';
 import type { ShopSession } from '../shop-session';
 import {
   cancelCollectionAlerts,
-  contactsByCollectionDate,
   planCollectionAlerts,
   scheduleCollectionAlert,
 } from './collection-alerts';
+import { reviewPaidUpDates } from './paid-up-dates';
 
 /** Keeps the phone's scheduled notifications in step with the books' collection dates. */
 export function watchCollections(shop: ShopSession): Unsubscribe {
@@ -24,11 +22,12 @@ export function watchCollections(shop: ShopSession): Unsubscribe {
   /** The alerts last scheduled, as JSON by id. Undefined after a launch or a failure. */
   let scheduled: Map<string, string> | undefined;
   let planned: { firstDay?: Day; contactIds: readonly string[] } = { contactIds: [] };
+  let paidUpIds: readonly string[] = [];
   let isStopped = false;
 
   async function reconcile(): Promise<void> {
     if (isStopped) return;
-    await clearSettledDates(shop);
+    paidUpIds = await reviewPaidUpDates(shop);
 
     const { firstDay, upcoming, dueIds } = planCollectionAlerts(shop);
     planned = { firstDay, contactIds: upcoming.map(({ contactId }) => contactId) };
@@ -56,7 +55,8 @@ export function watchCollections(shop: ShopSession): Unsubscribe {
 
   const stops = [
     shop.books.state.subscribe((state, before) => {
-      if (altersPlan(before, state, planned.contactIds)) check();
+      const mayRestore = paidUpIds.some((id) => state.balances.get(id) !== before.balances.get(id));
+      if (mayRestore || altersPlan(before, state, planned.contactIds)) check();
     }),
     shop.preferences.subscribe(check),
     // Sync status changes on every attempt, including after a resume. Use that to notice a new day,
@@ -84,27 +84,5 @@ function altersPlan(before: BooksState, after: BooksState, plannedIds: readonly 
     (before.openProposals !== after.openProposals && plannedIds.length > 0) ||
     TableMap.changedKeys(before.contact, after.contact).some(hasDate) ||
     TableMap.changedKeys(before.balances, after.balances).filter(hasDate).some(altersAlert)
-  );
-}
-
-/** Clears the collection date of contacts who have paid, so that a later due does not revive it. */
-async function clearSettledDates(shop: ShopSession): Promise<void> {
-  if (paidUpContacts(shop.books.state.getState()).length === 0) return;
-  await runAction(shop, async (action) => {
-    for (const contact of paidUpContacts(action.state)) {
-      await action.save(
-        'contact',
-        { ...contact, collectionDate: undefined },
-        { isHousekeeping: true },
-      );
-    }
-  });
-}
-
-function paidUpContacts(state: BooksState): Contact[] {
-  // Part-way through a restore, a contact can be here before their entries are.
-  if (!state.position.isRestored) return [];
-  return contactsByCollectionDate(state.contact).filter(
-    ({ id }) => !isCollectable(balanceOf(state, id)),
   );
 }
