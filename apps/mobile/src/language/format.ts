@@ -31,8 +31,24 @@ export interface Format {
   day: (day: Day, today: Day) => string;
   /** By a date-fns pattern. */
   date: (day: Day, pattern: string) => string;
+  /** "1:35 pm", or "দুপুর ১:৩৫". */
   time: (instant: Instant) => string;
   moment: (instant: Instant, today: Day) => string;
+}
+
+/** Each with the hour at which it starts. date-fns has no দুপুর, and calls 1 pm বিকাল. */
+const BANGLA_PARTS_OF_DAY = [
+  [4, 'ভোর'],
+  [6, 'সকাল'],
+  [12, 'দুপুর'],
+  [15, 'বিকাল'],
+  [18, 'সন্ধ্যা'],
+  [20, 'রাত'],
+] as const;
+
+function banglaPartOfDay(instant: Instant): string {
+  const hour = new Date(instant).getHours();
+  return BANGLA_PARTS_OF_DAY.findLast(([from]) => hour >= from)?.[1] ?? 'রাত';
 }
 
 function create(language: Language): Format {
@@ -42,7 +58,10 @@ function create(language: Language): Format {
   // date-fns ends its Bangla word for Thursday with a space.
   const date: Format['date'] = (day, pattern) =>
     digits(format(dateOf(day), pattern, { locale }).replace(' ,', ','));
-  const time: Format['time'] = (instant) => digits(format(instant, 'HH:mm'));
+  const time: Format['time'] = (instant) =>
+    language === 'bn'
+      ? `${banglaPartOfDay(instant)}\u00a0${digits(format(instant, 'h:mm'))}`
+      : format(instant, 'h:mm\u00a0aaa');
 
   const money: Format['money'] = (amountPaisa) => formatAmount(amountPaisa, language);
   const unit: Format['unit'] = (name, qty = ONE) => unitName(name, qty, language);
