@@ -161,7 +161,7 @@ for (const look of LOOKS) {
     await shop.tap(t('ledger.entry.send'));
     await supplierAccepts();
 
-    await shop.tap(new RegExp(`${shop.money(4500)}.*${t('trade.matching.signed.me')}`));
+    await shop.tap(starting(`${t('ledger.kind.correction')}.*${shop.money(4500)}`));
     await shop.sees(t('trade.matching.corrects'));
     await shop.shot('entry-correction');
     await shop.back();

@@ -28,6 +28,6 @@ test('check 6: two sold at ৳100 that cost ৳70, less a ৳20 expense, make �
   await app.seesFigure('Cash in hand ৳180.00');
 
   await app.tab('Home');
-  await expect(app.find('button', 'Today’s profit 1 sale ৳40.00')).toBeVisible();
+  await expect(app.find('button', 'Today’s profit ৳40.00')).toBeVisible();
   await app.shot('home-profit');
 });

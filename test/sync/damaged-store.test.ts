@@ -181,7 +181,7 @@ test.each([
 test('a repair that is stopped at any write is finished at the next start', async () => {
   for (let writes = 0, wasStopped = true; wasStopped; writes += 3) {
     const device = await copyOf(original.device);
-    device.storage.values.delete(keyWith('/page/', /lastEntryDate/));
+    device.storage.values.delete(keyWith('/page/', /lastEntryKey/));
     wasStopped = await stopAfter(writes, device, async () =>
       (await openOffline(device)).books.idle(),
     );

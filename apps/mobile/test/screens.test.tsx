@@ -32,6 +32,7 @@ const SCREENS = {
   Expenses: { shows: [t('counter.shop.thisMonth'), 'Transport'] },
   ExpenseForm: { shows: [t('kit.amount'), 'Transport'] },
   Gains: { shows: [t('counter.shop.lostThisMonth'), t('ledger.kind.count')] },
+  Month: { shows: [t('counter.shop.month.profit'), 'Transport'] },
   Cashbox: { shows: [t('counter.shop.in', { amount: '৳1,890' })] },
   CashDay: { shows: [t('counter.shop.dayStart'), '৳80'] },
   CashCount: { shows: [t('counter.money.count.cash'), '৳1,510'] },

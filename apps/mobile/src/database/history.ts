@@ -62,6 +62,7 @@ export function valuedMovesOf(books: Books, document: BookDocument): Promise<Val
   );
 }
 
+/** `day` may also be a month. */
 export async function daybookOf(
   books: Books,
   list: DaybookList,

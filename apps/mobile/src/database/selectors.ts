@@ -1,5 +1,5 @@
 import { tradingName } from '@jorakhata/domain/account/profile';
-import type { Day } from '@jorakhata/domain/calendar';
+import { type Day, monthOf } from '@jorakhata/domain/calendar';
 import { oncePerMap } from '@jorakhata/domain/collections';
 import { NO_TOTALS, type Totals } from '@jorakhata/domain/documents/totals';
 import type { Paisa } from '@jorakhata/domain/money/amount';
@@ -34,7 +34,7 @@ export function totalsOn(state: BooksState, day: Day): Totals {
 
 /** The days in memory always cover more than the present month. */
 export function sumInMonthOf(state: BooksState, today: Day, figure: keyof Totals): number {
-  const month = today.slice(0, 'YYYY-MM'.length);
+  const month = monthOf(today);
   return sumOf(state.totals, ([day, totals]) => (day.startsWith(month) ? totals[figure] : 0));
 }
 

@@ -9,6 +9,7 @@ type TableKind = 'record' | 'derived' | 'phoneOnly';
 
 const KINDS: Partial<Record<string, TableKind>> = {
   ledger: 'derived',
+  credit: 'derived',
   moves: 'derived',
   moveRuns: 'derived',
   deliveries: 'derived',

@@ -1,4 +1,4 @@
-import type { Day, Instant } from '@jorakhata/domain/calendar';
+import type { Instant } from '@jorakhata/domain/calendar';
 import type { PartyDocument } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import type { ReturnItem } from '@jorakhata/domain/documents/goods-return';
@@ -47,7 +47,8 @@ export interface LedgerRow
   /** Left out when no money moved. */
   mode?: 'cash' | 'mobile';
   goods?: {
-    firstName: string;
+    /** Of the first few lines. */
+    names: string[];
     firstQty: Quantity;
     firstUnit: string;
     itemCount: number;
@@ -63,7 +64,8 @@ export interface Balance {
   agreedPaisa?: Record<string, Paisa>;
   /** The sum of the linked entries' versions. The match check compares it with the server's. */
   versionSum?: number;
-  lastEntryDate: Day;
+  /** The `date/id` of the ledger's last row. */
+  lastEntryKey: string;
 }
 
 export interface Stock extends StockLevel {
@@ -138,6 +140,8 @@ export type RecordTables = { [Type in RecordType]: LocalRecord<Records[Type]> };
 export interface Tables extends RecordTables {
   /** By contact, date and document. */
   ledger: LedgerRow;
+  /** By kind of credit, date and contact. */
+  credit: Paisa;
   /** By product and the event time of the row's first move. */
   moves: MoveRow;
   /** By product and the event time of the run's last move. */

@@ -1,3 +1,7 @@
+import { isInEffect } from '../documents/base';
+import type { PartyDocument } from '../documents/document';
+import type { Entry } from '../documents/entry';
+import { balanceChangeOf } from '../effects/ledger-entry';
 import type { Paisa } from '../money/amount';
 import type { Contact } from './contact';
 
@@ -8,4 +12,35 @@ export function isOverCreditLimit(
   addedPaisa: Paisa,
 ): boolean {
   return addedPaisa > 0 && duePaisa + addedPaisa > (contact?.creditLimitPaisa ?? Infinity);
+}
+
+/** `unbilled` is goods given on credit by a bare Gave, and `given` is all other credit. */
+export type CreditKind = 'given' | 'unbilled' | 'collected';
+
+interface CreditChange {
+  kind: CreditKind;
+  amountPaisa: Paisa;
+}
+
+/** What a document adds to the credit given to its contact, or to what was collected from them. */
+export function creditChangeOf(document: PartyDocument): CreditChange | undefined {
+  const amountPaisa = balanceChangeOf(document);
+  if (amountPaisa === 0 || !isInEffect(document)) return undefined;
+  if (document.kind === 'entry') return entryCreditOf(document, amountPaisa);
+  if (document.kind === 'saleReturn') return { kind: 'given', amountPaisa };
+  return document.kind === 'sale' ? givenOrCollected(amountPaisa) : undefined;
+}
+
+function entryCreditOf(
+  { source, mode, correctsId }: Entry,
+  amountPaisa: Paisa,
+): CreditChange | undefined {
+  if (source === 'opening' || source === 'link') return undefined;
+  if (mode !== 'none') return givenOrCollected(amountPaisa);
+  if (correctsId) return { kind: 'given', amountPaisa };
+  return amountPaisa > 0 ? { kind: 'unbilled', amountPaisa } : undefined;
+}
+
+function givenOrCollected(changePaisa: Paisa): CreditChange {
+  return { kind: changePaisa > 0 ? 'given' : 'collected', amountPaisa: Math.abs(changePaisa) };
 }

@@ -14,6 +14,8 @@ export interface MastheadProps {
   actions?: ReactNode;
   /** Figures or a search field under the title. */
   children?: ReactNode;
+  /** Takes as little height as it can, which leaves more for a list. */
+  isDense?: boolean;
 }
 
 const LONGEST_LARGE_TITLE = 24;
@@ -26,12 +28,13 @@ export function Masthead({
   leading,
   actions,
   children,
+  isDense = false,
 }: MastheadProps): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     <View
-      className="gap-3 overflow-hidden rounded-b-3xl bg-sky px-4 pb-4"
-      style={{ paddingTop: top + 16 }}
+      className={`overflow-hidden rounded-b-3xl bg-sky px-4 ${isDense ? 'gap-2 pb-3' : 'gap-3 pb-4'}`}
+      style={{ paddingTop: top + (isDense ? 8 : 16) }}
     >
       <Gradient />
       <View className="flex-row items-center gap-3">
@@ -39,7 +42,7 @@ export function Masthead({
         <View className="flex-1">
           <Text
             role="heading"
-            size={title.length > LONGEST_LARGE_TITLE ? 'lead' : 'title'}
+            size={isDense || title.length > LONGEST_LARGE_TITLE ? 'lead' : 'title'}
             bold
             ink="bright"
             numberOfLines={2}

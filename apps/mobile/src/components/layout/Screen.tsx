@@ -13,7 +13,7 @@ import { Page, type PageProps } from './Page';
 interface ScreenProps
   extends
     Omit<PageProps, 'masthead'>,
-    Pick<MastheadProps, 'title' | 'subtitle' | 'titleField' | 'actions'> {
+    Pick<MastheadProps, 'title' | 'subtitle' | 'titleField' | 'actions' | 'isDense'> {
   /** A tab shows its icon where other screens have Back, and Settings unless it has other actions. */
   tabIcon?: IconName;
   /** Figures or a search field in the masthead. */
@@ -28,6 +28,7 @@ export function Screen({
   subtitle,
   titleField,
   actions,
+  isDense,
   tabIcon,
   header,
   staysStill,
@@ -60,6 +61,7 @@ export function Screen({
           subtitle={subtitle}
           titleField={titleField}
           leading={leading}
+          isDense={isDense}
           actions={actions ?? settings}
         >
           {header}

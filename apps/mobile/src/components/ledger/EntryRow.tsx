@@ -41,7 +41,7 @@ export function EntryRow({ line, today }: EntryRowProps): ReactNode {
   const details = joinWithDots(
     goods?.itemCount === 1 && format.quantity(goods.firstQty, goods.firstUnit),
     line.reference,
-    recordedBy && t(`trade.matching.signed.${recordedBy}`),
+    recordedBy === 'partner' && t('trade.matching.signed.partner'),
   );
 
   return (

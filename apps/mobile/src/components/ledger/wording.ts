@@ -20,17 +20,20 @@ export function directionLabel(t: TFunction, changePaisa: Paisa): string {
 export function entryTitle(t: TFunction, row: LedgerRow): string {
   const { kind, goods, source, mode, note } = row;
   if (kind !== 'entry' && kind !== 'correction') {
-    const what =
-      goods &&
-      (goods.itemCount === 1 ? goods.firstName : t('ledger.items', { count: goods.itemCount }));
     const event = goods?.reason ? t(`ledger.returnOf.${goods.reason}`) : t(`ledger.kind.${kind}`);
-    return joinWithDots(event, what);
+    return joinWithDots(event, goods && goodsNames(t, goods));
   }
   if (source === 'link') return t('ledger.startAgreed');
   if (row.correctsId) return joinWithDots(t('ledger.kind.correction'), note);
   if (note) return note;
   if (source === 'opening') return t('ledger.opening');
   return mode ? t(`ledger.payment.${mode}`) : directionLabel(t, row.changePaisa);
+}
+
+function goodsNames(t: TFunction, { names, itemCount }: NonNullable<LedgerRow['goods']>): string {
+  const goods = names.join(', ');
+  const count = itemCount - names.length;
+  return count > 0 ? t('ledger.andMore', { goods, count }) : goods;
 }
 
 /** The `Row` props that show a balance at the end of the row. */

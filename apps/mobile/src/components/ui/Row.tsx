@@ -16,10 +16,10 @@ interface RowProps {
   caption?: string;
   /** A pill or a control under the value, or in its place. */
   trailing?: ReactNode;
+  /** Less padding, for a list that must show many rows at once. */
+  isDense?: boolean;
   onPress?: () => void;
 }
-
-const ROW = 'min-h-14 flex-row items-center gap-3 px-3.5 py-2.5';
 
 export function Row({
   title,
@@ -30,8 +30,10 @@ export function Row({
   valueInk,
   caption,
   trailing,
+  isDense,
   onPress,
 }: RowProps): ReactNode {
+  const frame = `min-h-14 flex-row items-center gap-3 px-3.5 ${isDense ? 'py-1.5' : 'py-2.5'}`;
   const content = (
     <>
       {leading}
@@ -61,9 +63,9 @@ export function Row({
       </View>
     </>
   );
-  if (!onPress) return <View className={ROW}>{content}</View>;
+  if (!onPress) return <View className={frame}>{content}</View>;
   return (
-    <Tappable role="button" onPress={onPress} className={`${ROW} active:bg-line`}>
+    <Tappable role="button" onPress={onPress} className={`${frame} active:bg-line`}>
       {content}
     </Tappable>
   );

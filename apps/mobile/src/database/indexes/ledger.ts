@@ -1,4 +1,3 @@
-import type { Day } from '@jorakhata/domain/calendar';
 import { isPartyDocument, type PartyDocument } from '@jorakhata/domain/documents/document';
 import { effectsOf } from '@jorakhata/domain/effects/effects';
 import { postedChangeOf } from '@jorakhata/domain/effects/ledger-entry';
@@ -8,6 +7,9 @@ import type { BooksState } from '../state';
 import { type Balance, idAfterDay, type LedgerRow } from '../tables';
 import type { Transaction } from '../transaction';
 import type { DocumentChanges, DocumentWithEffects } from './document-changes';
+
+/** How many of a bill's goods its ledger row names. */
+const NAMED_GOODS = 3;
 
 /** Keeps each contact's ledger rows and balance. */
 export async function indexLedger(
@@ -25,16 +27,13 @@ export async function indexLedger(
     if (!entry || !isPartyDocument(document)) return;
     const { contactId, changePaisa } = entry;
     const { id, date, linkId } = document;
-    transaction.set(
-      'ledger',
-      `${contactId}/${date}/${id}`,
-      sign > 0 ? ledgerRowOf(document) : undefined,
-    );
+    const key = `${date}/${id}`;
+    transaction.set('ledger', `${contactId}/${key}`, sign > 0 ? ledgerRowOf(document) : undefined);
 
     const balance = balances.get(contactId) ?? {
       balancePaisa: 0,
       ...state.balances.get(contactId),
-      lastEntryDate: '',
+      lastEntryKey: '',
     };
     balances.set(contactId, balance);
     balance.balancePaisa += sign * changePaisa;
@@ -46,19 +45,19 @@ export async function indexLedger(
       balance.versionSum = (balance.versionSum ?? 0) + sign * document.version || undefined;
     }
     if (sign < 0) removals.set(contactId, (removals.get(contactId) ?? 0) + 1);
-    else if (date > balance.lastEntryDate) balance.lastEntryDate = date;
+    else if (key > balance.lastEntryKey) balance.lastEntryKey = key;
   }
 
   for (const copy of leaving) applyDocument(copy, -1);
   for (const copy of entering) applyDocument(copy, 1);
 
   for (const [contactId, balance] of balances) {
-    const storedDate = state.balances.get(contactId)?.lastEntryDate ?? '';
+    const storedKey = state.balances.get(contactId)?.lastEntryKey ?? '';
     const removed = removals.get(contactId);
-    const mayHaveGone = removed !== undefined && storedDate > balance.lastEntryDate;
-    const keptDate = mayHaveGone ? await lastKeptDate(transaction, contactId, removed) : storedDate;
-    if (keptDate > balance.lastEntryDate) balance.lastEntryDate = keptDate;
-    transaction.set('balances', contactId, balance.lastEntryDate === '' ? undefined : balance);
+    const mayHaveGone = removed !== undefined && storedKey > balance.lastEntryKey;
+    const keptKey = mayHaveGone ? await lastKeptKey(transaction, contactId, removed) : storedKey;
+    if (keptKey > balance.lastEntryKey) balance.lastEntryKey = keptKey;
+    transaction.set('balances', contactId, balance.lastEntryKey === '' ? undefined : balance);
   }
 }
 
@@ -89,11 +88,11 @@ export async function rebuildLedger(
   await indexLedger(transaction, { balances: new Map() }, { leaving: [], entering });
 }
 
-async function lastKeptDate(
+async function lastKeptKey(
   transaction: Transaction,
   contactId: string,
   removed: number,
-): Promise<Day> {
+): Promise<string> {
   const prefix = `${contactId}/`;
   const newest = await transaction.committed.range('ledger', {
     prefix,
@@ -102,7 +101,7 @@ async function lastKeptDate(
   });
   const [key = ''] =
     newest.find(([each]) => !transaction.changes('ledger').has(prefix + each)) ?? [];
-  return key.slice(0, key.indexOf('/'));
+  return key;
 }
 
 export function ledgerRowOf(document: PartyDocument & { unsent?: object }): LedgerRow {
@@ -139,7 +138,7 @@ export function goodsSummaryOf({
   const reason = 'reason' in first ? first.reason : undefined;
   const isShared = items.every((item) => 'reason' in item && item.reason === reason);
   return {
-    firstName: first.name,
+    names: items.slice(0, NAMED_GOODS).map(({ name }) => name),
     firstQty: first.qty,
     firstUnit: first.unit,
     itemCount: items.length,

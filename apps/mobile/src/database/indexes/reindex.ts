@@ -4,6 +4,7 @@ import { isOpen, isStanding } from '@jorakhata/domain/trade/lifecycle';
 import type { BooksState } from '../state';
 import type { Transaction } from '../transaction';
 import { indexClosedProposals } from './closed-proposals';
+import { indexCredit } from './credit';
 import { indexDays } from './days';
 import type { DocumentChanges } from './document-changes';
 import { indexGroups } from './groups';
@@ -37,6 +38,7 @@ export async function reindex(transaction: Transaction, state: BooksState): Prom
   });
 
   await indexLedger(transaction, state, replacement);
+  await indexCredit(transaction, replacement);
   await indexStock(transaction, state, replacement);
   await indexDays(transaction, replacement);
   await indexOrders(transaction, replacement);

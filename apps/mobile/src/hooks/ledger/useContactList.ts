@@ -10,32 +10,41 @@ import { SoundIndex } from '@jorakhata/domain/text/sound-search';
 import { booksCancelOut } from '@jorakhata/domain/trade/match-check';
 import { useCallback, useMemo } from 'react';
 import type { BooksState } from '@/database/state';
+import { oldestDueDates } from '@/services/ledger/oldest-dues';
 import { allWaiting } from '@/services/trade/waiting';
 import { useBooks, useSlices } from '../useBooks';
 import { useHistory } from '../useHistory';
 
 export type ContactFilter = 'all' | 'unmatched' | ContactType | 'archived';
-export const CONTACT_ORDERS = ['recent', 'due', 'name'] as const;
+export const CONTACT_ORDERS = ['recent', 'oldest', 'due', 'name'] as const;
 export type ContactOrder = (typeof CONTACT_ORDERS)[number];
 
 export interface ListedContact {
   contact: Contact;
   searchKey: string;
   balancePaisa: Paisa;
-  lastEntryDate?: Day;
+  lastEntryKey?: string;
+  /** The date of the oldest unpaid due. It is read only for the order that needs it. */
+  dueSince?: Day;
   /** Set when a search found the name only by its sound. */
   isBySound?: boolean;
 }
 
 const COMPARE: Record<ContactOrder, (a: ListedContact, b: ListedContact) => number> = {
-  recent: (a, b) =>
-    compareText(activeOn(b), activeOn(a)) || compareText(b.contact.id, a.contact.id),
+  recent: (a, b) => compareText(lastActivityOf(b), lastActivityOf(a)),
+  oldest: (a, b) => sideOf(a) - sideOf(b) || compareText(a.dueSince ?? '', b.dueSince ?? ''),
   due: (a, b) => Math.abs(b.balancePaisa) - Math.abs(a.balancePaisa),
   name: (a, b) => compareText(a.searchKey, b.searchKey),
 };
 
-function activeOn({ lastEntryDate, contact }: ListedContact): Day {
-  return lastEntryDate ?? dayOf(contact.updatedAt);
+/** A `date/id`. Ids sort by when they were made, which orders one day's entries. */
+function lastActivityOf({ lastEntryKey, contact }: ListedContact): string {
+  return lastEntryKey ?? `${dayOf(contact.updatedAt)}/${contact.id}`;
+}
+
+/** Those who owe the user come first, then those whom the user owes, then the settled. */
+function sideOf({ balancePaisa }: ListedContact): number {
+  return [1, -1, 0].indexOf(Math.sign(balancePaisa));
 }
 
 const soundIndexOf = oncePerMap(
@@ -59,6 +68,11 @@ export function useContactList(
   const balances = useBooks((state) => state.balances);
   const unmatchedIds = useUnmatchedIds(filter === 'unmatched');
 
+  const isByAge = order === 'oldest';
+  const dueDates = useHistory(
+    useCallback(async (books) => (isByAge ? oldestDueDates(books) : undefined), [isByAge]),
+  );
+
   const keyed = useMemo(
     () =>
       [...contacts.values()].map((contact) => {
@@ -70,9 +84,14 @@ export function useContactList(
   const sorted = useMemo(
     () =>
       keyed
-        .map((each) => ({ ...each, balancePaisa: 0, ...balances.get(each.contact.id) }))
+        .map((each) => ({
+          ...each,
+          balancePaisa: 0,
+          ...balances.get(each.contact.id),
+          dueSince: dueDates?.get(each.contact.id),
+        }))
         .sort(COMPARE[order]),
-    [keyed, balances, order],
+    [keyed, balances, dueDates, order],
   );
 
   return useMemo(() => {

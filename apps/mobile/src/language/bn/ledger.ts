@@ -15,6 +15,7 @@ export const ledger: typeof english = {
   startAgreed: 'শুরুর হিসাব মেলানো হলো',
   items_one: '{{count, grouped}}টি পণ্য',
   items_other: '{{count, grouped}}টি পণ্য',
+  andMore: '{{goods}} ও আরও {{count, grouped}}টি',
   kind: {
     entry: 'লেনদেন',
     sale: 'বিক্রি',
@@ -61,15 +62,16 @@ export const ledger: typeof english = {
   },
   order: {
     recent: 'নতুন লেনদেন আগে',
+    oldest: 'পুরোনো বাকি আগে',
     due: 'বেশি বাকি আগে',
     name: 'নাম অনুসারে',
   },
+  dueFor_zero: 'আজকের বাকি',
+  dueFor_one: '{{count, grouped}} দিনের বাকি',
+  dueFor_other: '{{count, grouped}} দিনের বাকি',
   search: 'নাম বা নম্বর খুঁজুন',
   byVoice: 'মুখে বলে লিখুন',
   todaysProfit: 'আজকের লাভ',
-  saleCount_zero: 'এখনও বিক্রি হয়নি',
-  saleCount_one: '{{count, grouped}}টি বিক্রি',
-  saleCount_other: '{{count, grouped}}টি বিক্রি',
   soldWithoutCost: 'কেনা দাম ছাড়া {{amount}} বিক্রি',
   noMatch: 'কাউকে পাওয়া যায়নি',
   empty: {

@@ -13,6 +13,7 @@ export const ledger = {
   startAgreed: 'Starting balance agreed',
   items_one: '{{count, grouped}} product',
   items_other: '{{count, grouped}} products',
+  andMore: '{{goods}} and {{count, grouped}} more',
   kind: {
     entry: 'Entry',
     sale: 'Sale',
@@ -59,15 +60,16 @@ export const ledger = {
   },
   order: {
     recent: 'Latest first',
+    oldest: 'Oldest due first',
     due: 'Largest due first',
     name: 'By name',
   },
+  dueFor_zero: 'Due since today',
+  dueFor_one: 'Due for {{count, grouped}} day',
+  dueFor_other: 'Due for {{count, grouped}} days',
   search: 'Search name or phone',
   byVoice: 'Entry by voice',
   todaysProfit: 'Today’s profit',
-  saleCount_zero: 'No sales yet',
-  saleCount_one: '{{count, grouped}} sale',
-  saleCount_other: '{{count, grouped}} sales',
   soldWithoutCost: '{{amount}} sold without a cost',
   noMatch: 'Nobody found',
   empty: {

@@ -7,6 +7,7 @@ import { CashDayScreen } from '@/screens/counter/CashDayScreen';
 import { ExpenseFormScreen } from '@/screens/counter/ExpenseFormScreen';
 import { ExpensesScreen } from '@/screens/counter/ExpensesScreen';
 import { GainsScreen } from '@/screens/counter/GainsScreen';
+import { MonthScreen } from '@/screens/counter/MonthScreen';
 import { ReceiptScreen } from '@/screens/counter/ReceiptScreen';
 import { ReturnFormScreen } from '@/screens/counter/ReturnFormScreen';
 import { TransferScreen } from '@/screens/counter/TransferScreen';
@@ -31,6 +32,7 @@ export const counterRoutes = {
   Expenses: route(() => ExpensesScreen, 'expenses'),
   ExpenseForm: route(() => ExpenseFormScreen, 'expense'),
   Gains: route(() => GainsScreen, 'gains'),
+  Month: route(() => MonthScreen, 'month'),
   Cashbox: route(() => CashboxScreen, 'cashbox'),
   CashDay: route(() => CashDayScreen, 'cashbox/:day'),
   CashAdjustment: route(() => CashAdjustmentScreen, 'cash-adjustment'),

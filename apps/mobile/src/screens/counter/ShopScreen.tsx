@@ -5,7 +5,7 @@ import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { isSoldWithoutCost, NO_STOCK } from '@jorakhata/domain/stock/level';
 import { needsRestocking } from '@jorakhata/domain/stock/status';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { MastheadFigures } from '@/components/layout/Masthead';
@@ -24,9 +24,11 @@ import { allTimeTotals, totalsOn } from '@/database/selectors';
 import { useOpeningCash } from '@/hooks/counter/useOpeningCash';
 import { useBooks, useSlices } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useHistory } from '@/hooks/useHistory';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
 import { joinWithDots } from '@/language/join-with-dots';
+import { customerCreditIn } from '@/services/counter/month';
 import { toneOfBalance } from '@/theme/colours';
 
 export function ShopScreen(): ReactNode {
@@ -71,7 +73,7 @@ export function ShopScreen(): ReactNode {
       <Body underFloating>
         {inHandPaisa <= 0 && <OpeningCashNotice />}
         <ShopNotices today={today} totals={totals} />
-        <TodayCard totals={totals} />
+        <TodayCard today={today} totals={totals} />
         <View className="flex-row flex-wrap gap-2.5">
           <Tile
             icon="wallet-outline"
@@ -82,6 +84,11 @@ export function ShopScreen(): ReactNode {
             icon="cube-outline"
             label={t('kit.tabs.products')}
             onPress={() => navigation.navigate('Tabs', { screen: 'Products' })}
+          />
+          <Tile
+            icon="calendar-outline"
+            label={t('counter.shop.month.title')}
+            onPress={() => navigation.navigate('Month')}
           />
           {allTime.gainPaisa + allTime.lossPaisa > 0 && (
             <Tile
@@ -173,10 +180,13 @@ function useHasCostsToAdd(today: Day): boolean {
   }, [stock, today]);
 }
 
-function TodayCard({ totals }: { totals: Totals }): ReactNode {
+function TodayCard({ today, totals }: { today: Day; totals: Totals }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const unbilledPaisa = useHistory(
+    useCallback((books) => customerCreditIn(books, today, 'unbilled'), [today]),
+  );
   const howMany = (count: number): string =>
     count === 0 ? t('counter.shop.noneToday') : t('counter.shop.countToday', { count });
   return (
@@ -202,6 +212,15 @@ function TodayCard({ totals }: { totals: Totals }): ReactNode {
         value={format.money(totals.expensesPaisa)}
         onPress={() => navigation.navigate('Expenses')}
       />
+      {unbilledPaisa !== undefined && unbilledPaisa > 0 && (
+        <Row
+          leading={<IconTile name="book-outline" tone="waiting" />}
+          title={t('counter.shop.unbilled')}
+          subtitle={t('counter.shop.notInSales')}
+          value={format.money(unbilledPaisa)}
+          onPress={() => navigation.navigate('Month')}
+        />
+      )}
       {totals.lossPaisa > 0 && (
         <Row
           leading={<IconTile name="trending-down" tone="away" />}

@@ -1,33 +1,28 @@
-import type { Day } from '@jorakhata/domain/calendar';
-import { profitOf } from '@jorakhata/domain/documents/totals';
+import { type Day, daysBetween } from '@jorakhata/domain/calendar';
 import { CONTACT_TYPES } from '@jorakhata/domain/ledger/contact';
 import { nameOrPhone } from '@jorakhata/domain/ledger/forms';
 import { isCollectable } from '@jorakhata/domain/ledger/reminder';
-import type { Paisa } from '@jorakhata/domain/money/amount';
-import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
-import { MastheadFigures } from '@/components/layout/Masthead';
 import { Screen, SettingsButton } from '@/components/layout/Screen';
 import { CollectionPill } from '@/components/ledger/CollectionPill';
+import { HomeFigures } from '@/components/ledger/HomeFigures';
 import { balanceColumn } from '@/components/ledger/wording';
 import { DamageNotice } from '@/components/sync/DamageNotice';
 import { ReviewNotice } from '@/components/sync/ReviewNotice';
 import { MatchBadge } from '@/components/trade/MatchBadge';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { FilterChips } from '@/components/ui/Chips';
-import { IconTile } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { SortMenu } from '@/components/ui/Menu';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
-import { Text } from '@/components/ui/Text';
-import { activeLinkOf, ownName, totalsOn } from '@/database/selectors';
+import { activeLinkOf, ownName } from '@/database/selectors';
 import {
   CONTACT_ORDERS,
   type ContactFilter,
@@ -44,14 +39,12 @@ import { activeLinkIds } from '@/services/trade/match-checks';
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat();
   const today = useToday();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<ContactFilter>('all');
   const [order, setOrder] = useState<ContactOrder>('recent');
 
   const contacts = useContactList(useDeferredValue(query), useDeferredValue(filter), order);
-  const { getPaisa, givePaisa } = useDueTotals();
   const hasContacts = useBooks((state) => state.contact.size > 0);
   const isDamaged = useBooks((state) => state.isDamaged);
   const hasArchived = useBooks((state) =>
@@ -66,7 +59,7 @@ export function HomeScreen(): ReactNode {
     <Screen
       tabIcon="book-outline"
       title={useBooks(ownName)}
-      subtitle={format.date(today, 'EEEE, d MMMM')}
+      isDense
       actions={
         <>
           <IconButton
@@ -80,12 +73,7 @@ export function HomeScreen(): ReactNode {
       }
       header={
         <>
-          <MastheadFigures
-            figures={[
-              { label: t('ledger.youWillGet'), value: format.money(getPaisa) },
-              { label: t('ledger.youWillGive'), value: format.money(givePaisa) },
-            ]}
-          />
+          <HomeFigures />
           <SearchField
             label={t('ledger.search')}
             value={query}
@@ -140,13 +128,14 @@ export function HomeScreen(): ReactNode {
           <>
             <DamageNotice />
             <ReviewNotice />
-            {query === '' && <ProfitCard />}
             {hasContacts && query === '' && (
-              <FilterChips
-                value={filter}
-                onChange={setFilter}
-                options={filters.map((value) => ({ value, label: t(`ledger.filter.${value}`) }))}
-              />
+              <View className="-my-2">
+                <FilterChips
+                  value={filter}
+                  onChange={setFilter}
+                  options={filters.map((value) => ({ value, label: t(`ledger.filter.${value}`) }))}
+                />
+              </View>
             )}
           </>
         }
@@ -182,7 +171,7 @@ interface ContactRowProps {
 }
 
 function ContactRow({
-  listed: { contact, balancePaisa, lastEntryDate },
+  listed: { contact, balancePaisa, lastEntryKey, dueSince },
   today,
   onPress,
 }: ContactRowProps): ReactNode {
@@ -191,63 +180,23 @@ function ContactRow({
   const link = useBooks((state) => activeLinkOf(state, contact.id));
   const isToCollect = contact.collectionDate !== undefined && isCollectable(balancePaisa);
   const hasPill = link !== undefined || isToCollect;
+  const lastEntryDate = lastEntryKey?.split('/')[0];
+  const age = dueSince && t('ledger.dueFor', { count: Math.max(0, daysBetween(dueSince, today)) });
   const about = joinWithDots(
     contact.archived ? t('ledger.filter.archived') : t(`ledger.type.${contact.type}`),
     lastEntryDate && format.day(lastEntryDate, today),
   );
   return (
     <Row
+      isDense
       leading={<Avatar name={contact.name} />}
       title={contact.name}
-      subtitle={hasPill && !contact.archived ? undefined : about}
+      subtitle={age ?? (hasPill && !contact.archived ? undefined : about)}
       {...balanceColumn(t, format, balancePaisa)}
       onPress={onPress}
     >
       {link && <MatchBadge link={link} />}
       {isToCollect && <CollectionPill contact={contact} today={today} />}
     </Row>
-  );
-}
-
-function ProfitCard(): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const format = useFormat();
-  const today = useToday();
-  const totals = useBooks((state) => totalsOn(state, today));
-  const profitPaisa = profitOf(totals);
-  const tone = profitPaisa < 0 ? 'away' : 'toward';
-  return (
-    <Card>
-      <Row
-        leading={<IconTile name={profitPaisa < 0 ? 'trending-down' : 'trending-up'} tone={tone} />}
-        title={t('ledger.todaysProfit')}
-        subtitle={t('ledger.saleCount', { count: totals.saleCount })}
-        trailing={
-          <Text size="lead" bold ink={tone}>
-            {format.money(profitPaisa)}
-          </Text>
-        }
-        onPress={() => navigation.navigate('Tabs', { screen: 'Shop' })}
-      >
-        {totals.uncostedPaisa > 0 && (
-          <Text size="small" ink="waiting">
-            {t('ledger.soldWithoutCost', { amount: format.money(totals.uncostedPaisa) })}
-          </Text>
-        )}
-      </Row>
-    </Card>
-  );
-}
-
-/** Archived contacts count too: archiving someone does not settle what they owe. */
-function useDueTotals(): { getPaisa: Paisa; givePaisa: Paisa } {
-  const balances = useBooks((state) => state.balances);
-  return useMemo(
-    () => ({
-      getPaisa: sumOf(balances.values(), ({ balancePaisa }) => Math.max(balancePaisa, 0)),
-      givePaisa: sumOf(balances.values(), ({ balancePaisa }) => Math.max(-balancePaisa, 0)),
-    }),
-    [balances],
   );
 }
