@@ -1,6 +1,8 @@
 import { type Bill, baseQtyOf, netTotals } from './documents/bill';
 import { type BookDocument, isBill, isPartyDocument, isReturn } from './documents/document';
 import { cashMovesOf } from './effects/cash-move';
+import type { Contact } from './ledger/contact';
+import { isOverCreditLimit } from './ledger/credit';
 import { MONEY_MODES, type MoneyMode, type Paisa } from './money/amount';
 import { lineTotal, scale, sumOf } from './money/arithmetic';
 import { ONE, type Quantity } from './money/quantity';
@@ -21,11 +23,19 @@ type MeasuredGoods = Goods & {
   factorPer?: Quantity;
 };
 
+interface Credit {
+  duePaisa: Paisa;
+  /** Given already, but not in the ledger yet. */
+  waitingPaisa: Paisa;
+  addedPaisa: Paisa;
+}
+
 /** A figure that may be right, but is more likely a slip. It is questioned, and never refused. */
 export type Doubt =
   | (Goods & { about: 'fraction'; qty: Quantity })
   | (Goods & { about: 'overStock'; qty: Quantity; heldQty: Quantity })
   | (Goods & { about: 'underCost' | 'farPrice'; pricePaisa: Paisa; usualPaisa: Paisa })
+  | (Credit & { about: 'overLimit'; name: string; limitPaisa: Paisa })
   | { about: 'overdrawn'; mode: MoneyMode; amountPaisa: Paisa; heldPaisa: Paisa };
 
 /** A price this many times the usual one, or as far below it, has a digit too many or too few. */
@@ -43,6 +53,16 @@ export function quantityDoubts(line: MeasuredGoods): Doubt[] {
 export function writeOffDoubts({ name, unit }: Goods, qty: Quantity, level: StockLevel): Doubt[] {
   const { isTracked, stockQty: heldQty } = level;
   return isTracked && qty > heldQty ? [{ about: 'overStock', name, unit, qty, heldQty }] : [];
+}
+
+export function creditDoubts(contact: Contact, credit: Credit): Doubt[] {
+  const { name, creditLimitPaisa: limitPaisa = 0 } = contact;
+  const isOver = isOverCreditLimit(
+    contact,
+    credit.duePaisa + credit.waitingPaisa,
+    credit.addedPaisa,
+  );
+  return isOver ? [{ about: 'overLimit', name, limitPaisa, ...credit }] : [];
 }
 
 /** A price under the cost, or far from the usual one. */

@@ -27,7 +27,7 @@ export function useConfirmFigures(): (doubts: readonly Doubt[]) => Promise<boole
   };
 }
 
-function doubtText(t: TFunction, format: Format, doubt: Doubt): string {
+export function doubtText(t: TFunction, format: Format, doubt: Doubt): string {
   switch (doubt.about) {
     case 'fraction':
       return t('kit.doubts.fraction', {
@@ -46,6 +46,13 @@ function doubtText(t: TFunction, format: Format, doubt: Doubt): string {
         name: doubt.name,
         price: format.rate(doubt.pricePaisa, doubt.unit),
         usual: format.money(doubt.usualPaisa),
+      });
+    case 'overLimit':
+      return t(doubt.waitingPaisa ? 'ledger.buyer.overLimitWaiting' : 'ledger.buyer.overLimit', {
+        name: doubt.name,
+        due: format.money(doubt.duePaisa),
+        after: format.money(doubt.duePaisa + doubt.waitingPaisa + doubt.addedPaisa),
+        limit: format.money(doubt.limitPaisa),
       });
     case 'overdrawn':
       return t(`kit.doubts.overdrawn.${doubt.mode}`, {

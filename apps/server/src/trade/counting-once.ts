@@ -1,5 +1,6 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { isBill, isReturn } from '@jorakhata/domain/documents/document';
+import { sharedNoteOf } from '@jorakhata/domain/documents/note';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Acceptance } from '@jorakhata/domain/trade/answers';
 import { withNote } from '@jorakhata/domain/trade/duplicate-notes';
@@ -85,8 +86,11 @@ async function keepOwnParts(
   let merged: MergeableDocument = {
     ...withOwnPayment(copy, own),
     reference: copy.reference ?? own.reference,
-    // A proposal keeps its note in the Inbox. A record from before the link has nowhere else.
-    note: proposal || !isWhollyIn(copy, own) ? copy.note : (own.note ?? copy.note),
+    // A note that was sent stays in the Inbox. Any other has nowhere else.
+    note:
+      (proposal && sharedNoteOf(own) !== undefined) || !isWhollyIn(copy, own)
+        ? copy.note
+        : (own.note ?? copy.note),
   };
   if (merged.kind === 'entry' && own.kind === 'entry') merged.photoId ??= own.photoId;
   if (isBill(merged) && isBill(own))

@@ -17,6 +17,8 @@ export const profileSchema = recordBase.extend({
 export const namesFormSchema = z.object({
   name: typedText(name),
   businessName: orBlank(typedText(name)),
+  address: orBlank(typedText(name)),
+  shopPhone: orBlank(typedText(label)),
 });
 
 export type Profile = z.infer<typeof profileSchema>;

@@ -6,12 +6,13 @@ import type { Cart, CartLine } from './cart';
 import { freeGoodsInBaseUnit, freeGoodsOf, freeMeasuresOf } from './free-goods';
 import { measuresOf, type ProductWithStock, usualPrice, withQty } from './line';
 
-/** An unsaved line with its product's name, unit and sale price of now. A bargained price stays. */
+/** An unsaved line with its product's name, unit and buyer's price of now. A bargained price stays. */
 export function followProduct(
   kind: Cart['kind'],
   kept: CartLine,
-  { product, level }: ProductWithStock,
+  stocked: ProductWithStock,
 ): CartLine {
+  const { product } = stocked;
   const measures = measuresOf(product);
   const measure =
     measures.find(({ name }) => name === kept.unit) ??
@@ -27,7 +28,7 @@ export function followProduct(
     );
   }
 
-  const usualPaisa = usualPrice(kind, level, measure);
+  const usualPaisa = usualPrice(kind, stocked, measure);
   const isUntouched = kept.needsPrice ?? kept.unitPricePaisa === kept.usualPaisa;
   if (kind !== 'sale' || !isUntouched || !usualPaisa || usualPaisa === kept.usualPaisa) return line;
   const repriced = { ...line, usualPaisa, unitPricePaisa: usualPaisa, needsPrice: undefined };

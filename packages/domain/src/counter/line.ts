@@ -6,6 +6,7 @@ import { ONE, type Quantity } from '../money/quantity';
 import { lastCostOf, type StockLevel } from '../stock/level';
 import { bulkPackOf } from '../stock/packs';
 import type { Pack, Product } from '../stock/product';
+import { type Buyer, priceFor } from './pricing';
 
 export const lineSchema = billItemSchema.extend({
   /** A total may exceed the limit in the cart. Saving the bill refuses it. */
@@ -30,6 +31,8 @@ export type Measure = Omit<Pack, 'barcodes'>;
 export interface ProductWithStock {
   product: Product;
   level: StockLevel;
+  /** Whose prices a sale takes. Absent for a passer-by. */
+  buyer?: Buyer;
 }
 
 function baseMeasureOf({ unit, salePricePaisa, wholesalePricePaisa, barcodes }: Product): Pack {
@@ -40,21 +43,24 @@ export function measuresOf(product: Product): Pack[] {
   return [baseMeasureOf(product), ...product.packs];
 }
 
-/** What a line starts at: the sale price, or on a purchase the last cost. */
+/** What a line starts at: the buyer's price, or on a purchase the last cost. */
 export function usualPrice(
   kind: 'sale' | 'purchase',
-  level: StockLevel,
+  { product, level, buyer = {} }: ProductWithStock,
   measure: Measure,
 ): Paisa | undefined {
-  return kind === 'sale' ? measure.pricePaisa || undefined : lastCostOf(level, measure.factor);
+  return kind === 'sale'
+    ? priceFor(buyer, product.id, measure) || undefined
+    : lastCostOf(level, measure.factor);
 }
 
 export function productLine(
   kind: 'sale' | 'purchase',
-  { product, level }: ProductWithStock,
-  measure: Measure = baseMeasureOf(product),
+  stocked: ProductWithStock,
+  measure: Measure = baseMeasureOf(stocked.product),
 ): Line {
-  const pricePaisa = usualPrice(kind, level, measure);
+  const { product } = stocked;
+  const pricePaisa = usualPrice(kind, stocked, measure);
   return {
     productId: product.id,
     name: product.name,

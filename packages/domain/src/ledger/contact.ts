@@ -5,7 +5,7 @@ export const CONTACT_TYPES = ['customer', 'supplier', 'personal'] as const;
 
 export const PRICE_LISTS = ['retail', 'wholesale'] as const;
 
-const MAX_OWN_PRICES = 500;
+export const MAX_OWN_PRICES = 500;
 
 /** A price agreed with one buyer, for one product in one unit. */
 const ownPriceSchema = z.object({ itemKey: name, pricePaisa: positivePaisa });

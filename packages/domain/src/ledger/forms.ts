@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { day, id, label, name, paisa, positivePaisa } from '../fields/stored';
 import { orBlank, typedAmount, typedNote, typedPhone, typedText } from '../fields/typed';
 import { parsePhone } from '../text/phone';
-import { CONTACT_TYPES } from './contact';
+import { CONTACT_TYPES, PRICE_LISTS } from './contact';
 import { DIRECTIONS, ENTRY_MODES } from './direction';
 
 export const contactFormSchema = z.object({
@@ -17,6 +17,13 @@ export const partyFormSchema = contactFormSchema.pick({ name: true, phone: true 
 
 /** The phone is required here, because a link invitation is sent to it. */
 export const inviteeFormSchema = partyFormSchema.extend({ phone: typedPhone });
+
+export const buyerFormSchema = z.object({
+  priceList: z.enum(PRICE_LISTS),
+  creditLimitPaisa: orBlank(typedAmount(paisa)),
+});
+
+export const ownPriceFormSchema = z.object({ pricePaisa: typedAmount(positivePaisa) });
 
 export const entryFormSchema = z.object({
   amountPaisa: typedAmount(positivePaisa),

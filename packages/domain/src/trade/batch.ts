@@ -1,4 +1,5 @@
 import { compareText } from '../text/order';
+import { creditDoubtsOnAccepting } from './credit-check';
 import { queuedAt } from './edit-requests';
 import {
   checkLines,
@@ -14,7 +15,7 @@ import type { Proposal } from './proposal';
 import { isBillTerms, type Terms } from './terms';
 
 export interface BatchConcern {
-  concern?: TradeConcern | 'money';
+  concern?: TradeConcern | 'credit' | 'money';
   /** The names of the products that would run short. */
   shortOf: string[];
 }
@@ -47,12 +48,16 @@ export function inspectBatch(
   queued: ReservedStock,
 ): InspectedProposal[] {
   const reserved = new Map(queued);
+  const ahead: Proposal[] = [];
   const inTurn = [...proposals].sort((a, b) => takenFirst(a, b) || oldestFirst(a, b));
   const inspected = inTurn.map((proposal): InspectedProposal => {
     const matches = matchesFor(inventory, proposal);
     const previewed = previewDocuments(proposal.terms, { matches, products: inventory.product });
-    const found = concernAbout(inventory, proposal, reserved);
-    if (!found.concern || hasTakenGoods(proposal)) reserveStock(reserved, inventory, proposal);
+    const found = concernAbout(inventory, proposal, reserved, ahead);
+    if (!found.concern || hasTakenGoods(proposal)) {
+      reserveStock(reserved, inventory, proposal);
+      ahead.push(proposal);
+    }
     return { proposal, previewed, ...found };
   });
   return inspected.sort((a, b) => oldestFirst(a.proposal, b.proposal));
@@ -67,6 +72,7 @@ export function recheckBatch(
 ): Map<string, BatchConcern> {
   const reserved = new Map(queued);
   const rechecked = new Map<string, BatchConcern>();
+  const ahead: Proposal[] = [];
   const inTurn = [...inspected].sort(
     (a, b) =>
       takenFirst(a.proposal, b.proposal) ||
@@ -74,8 +80,11 @@ export function recheckBatch(
       oldestFirst(a.proposal, b.proposal),
   );
   for (const { proposal, concern } of inTurn) {
-    if (concern) rechecked.set(proposal.id, concernAbout(inventory, proposal, reserved));
-    if (isChosen(proposal) || hasTakenGoods(proposal)) reserveStock(reserved, inventory, proposal);
+    if (concern) rechecked.set(proposal.id, concernAbout(inventory, proposal, reserved, ahead));
+    if (isChosen(proposal) || hasTakenGoods(proposal)) {
+      reserveStock(reserved, inventory, proposal);
+      ahead.push(proposal);
+    }
   }
   return rechecked;
 }
@@ -89,15 +98,18 @@ function concernAbout(
   inventory: Inventory,
   proposal: Proposal,
   reserved: ReservedStock,
+  ahead: readonly Proposal[],
 ): BatchConcern {
-  const { terms } = proposal;
-  const checks = checkLines(inventory, terms, matchesFor(inventory, proposal), reserved);
+  const { terms, contactId } = proposal;
+  const checks = checkLines(inventory, terms, matchesFor(inventory, proposal), reserved, contactId);
+  const credit =
+    creditDoubtsOnAccepting(inventory, proposal, ahead).length > 0 ? 'credit' : undefined;
   const short = checks.filter(({ onlyQty }) => onlyQty !== undefined);
   const names = short.flatMap(
     ({ match }) => inventory.product.get(match?.productId ?? '')?.name ?? [],
   );
   return {
-    concern: concernIn(checks) ?? (claimsMoney(terms) ? 'money' : undefined),
+    concern: concernIn(checks) ?? credit ?? (claimsMoney(terms) ? 'money' : undefined),
     shortOf: [...new Set(names)],
   };
 }

@@ -2,6 +2,7 @@ import { type Bill, type BillItem, netTotals } from '../documents/bill';
 import type { Correction, EntryOrBill } from '../documents/correction';
 import { isBill, type PartyDocument } from '../documents/document';
 import { expiryDatesOf } from '../documents/expiry';
+import { sharedNoteOf } from '../documents/note';
 import { paymentOf } from '../documents/payment';
 import { ONE } from '../money/quantity';
 import type { Product } from '../stock/product';
@@ -30,7 +31,7 @@ export function termsOf(
   mappings: Iterable<Mapping> = [],
   corrected?: CorrectedDocument,
 ): Terms {
-  const event = commonFieldsOf(document);
+  const event = disclosedEventOf(document);
   switch (document.kind) {
     case 'sale':
     case 'purchase':
@@ -113,6 +114,10 @@ export function commonFieldsOf(
   return { date, occurredAt, note, reference };
 }
 
+function disclosedEventOf(document: PartyDocument): ReturnType<typeof commonFieldsOf> {
+  return { ...commonFieldsOf(document), note: sharedNoteOf(document) };
+}
+
 export function billTermsOf(
   bill: Bill,
   products: Products,
@@ -125,7 +130,7 @@ export function billTermsOf(
   }));
   return {
     kind,
-    ...commonFieldsOf(bill),
+    ...disclosedEventOf(bill),
     receiptNo,
     items,
     discountPaisa,

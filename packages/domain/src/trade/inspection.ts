@@ -1,3 +1,4 @@
+import { buyerOf } from '../counter/pricing';
 import { baseQtyOf } from '../documents/bill';
 import type { Paisa } from '../money/amount';
 import type { Quantity } from '../money/quantity';
@@ -5,11 +6,12 @@ import { costOf, type StockLevel } from '../stock/level';
 import { priceOfUnit, ratioIn } from '../stock/unit-ratio';
 import type { LineMatch } from './answers';
 import { askingPrice } from './catalog';
+import type { Accounts } from './credit-check';
 import { matchesFor, type ProductsAndMappings } from './matches';
 import type { Proposal } from './proposal';
 import { isBillTerms, matchableLines, type Terms } from './terms';
 
-export interface Inventory extends ProductsAndMappings {
+export interface Inventory extends ProductsAndMappings, Accounts {
   stock: ReadonlyMap<string, StockLevel>;
 }
 
@@ -38,6 +40,7 @@ export function checkLines(
   terms: Terms,
   matches: readonly LineMatch[],
   reserved?: ReservedStock,
+  contactId = '',
 ): LineCheck[] {
   const byLine = new Map(matches.map((match) => [match.itemIndex, match]));
   if (!isBillTerms(terms))
@@ -46,6 +49,7 @@ export function checkLines(
       isPriceOff: false,
     }));
   const isSelling = terms.kind !== 'sale';
+  const buyer = buyerOf(inventory.contact.get(contactId), { isLinked: true });
   const taken = new Map<string, Quantity>();
 
   return terms.items.map((line, index) => {
@@ -57,9 +61,7 @@ export function checkLines(
     const level = inventory.stock.get(product.id);
     const ownPricePaisa = priceOfUnit(
       match,
-      isSelling
-        ? askingPrice(product, { priceList: 'wholesale' }, factor)
-        : level && costOf(level, factor),
+      isSelling ? askingPrice(product, buyer, factor) : level && costOf(level, factor),
     );
     const neededQty =
       (taken.get(product.id) ?? reserved?.get(product.id) ?? 0) +

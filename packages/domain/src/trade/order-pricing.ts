@@ -23,14 +23,14 @@ export function isPlainOrder(order: Bill): boolean {
   );
 }
 
-/** An order as its buyer wrote it, before its prices are checked against the catalogue. */
+/** An order as its buyer wrote it, before its prices are checked. Its note is a message to the supplier. */
 export function orderTermsOf(order: Bill): BillTerms {
   const terms = billTermsOf(order, new Map());
   const items = terms.items.map((line, index) => ({
     ...line,
     itemKey: order.items[index]?.partnerItem,
   }));
-  return { ...terms, kind: 'order', items };
+  return { ...terms, kind: 'order', items, note: order.note };
 }
 
 /** The lines of the supplier's last edit request that was not withdrawn. */

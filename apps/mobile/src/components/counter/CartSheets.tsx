@@ -2,6 +2,9 @@ import { type Cart, type CartLine, percentOff, subtotalOf } from '@jorakhata/dom
 import { billDetailsFormSchema, discountFormSchema } from '@jorakhata/domain/counter/forms';
 import { amountIn } from '@jorakhata/domain/counter/search-text';
 import { roundingDiscounts } from '@jorakhata/domain/counter/settlement';
+import { billTotal } from '@jorakhata/domain/documents/bill';
+import { isAgreed } from '@jorakhata/domain/documents/document';
+import type { Contact } from '@jorakhata/domain/ledger/contact';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +12,7 @@ import { useStore } from 'zustand';
 import type { BillSheet } from '@/hooks/counter/bill-sheet';
 import { useBillParty } from '@/hooks/counter/useBillParty';
 import type { ProductPicker } from '@/hooks/counter/useProductPicker';
+import { toast } from '@/hooks/toast';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -55,6 +59,15 @@ export function CartSheets({ sheet, till, picker, onSave, onClose }: CartSheetsP
     onSave();
   }
 
+  /** A save that waited for the party goes on, unless their prices have changed the total. */
+  function chooseParty({ id, name }: Pick<Contact, 'id' | 'name'>): void {
+    onDone({ contactId: id });
+    const totalPaisa = billTotal(till.cart.getState());
+    if (totalPaisa !== billTotal(cart))
+      toast.done(t('ledger.buyer.repriced', { name, total: format.money(totalPaisa) }));
+    else if (sheet.about === 'debtor') onSave();
+  }
+
   function put(line: CartLine): void {
     onClose();
     till.put(line);
@@ -62,7 +75,15 @@ export function CartSheets({ sheet, till, picker, onSave, onClose }: CartSheetsP
 
   switch (sheet.about) {
     case 'line':
-      return <LineSheet kind={cart.kind} line={sheet.line} onDone={put} onClose={onClose} />;
+      return (
+        <LineSheet
+          kind={cart.kind}
+          contactId={cart.contactId}
+          line={sheet.line}
+          onDone={put}
+          onClose={onClose}
+        />
+      );
     case 'salePrice':
       return (
         <SalePriceSheet
@@ -87,15 +108,19 @@ export function CartSheets({ sheet, till, picker, onSave, onClose }: CartSheetsP
       );
     case 'editedPayment':
       return <EditedPaymentSheet cart={cart} onDone={saveWith} onClose={onClose} />;
-    case 'details':
-      return <DetailsSheet cart={cart} onDone={onDone} onClose={onClose} />;
+    case 'details': {
+      const isCorrection = till.source.edited && isAgreed(till.source.edited);
+      return (
+        <DetailsSheet cart={cart} isCorrection={isCorrection} onDone={onDone} onClose={onClose} />
+      );
+    }
     case 'party':
     case 'debtor':
       return (
         <PartySheet
           type={cart.kind === 'sale' ? 'customer' : 'supplier'}
           title={sheet.about === 'debtor' ? t('counter.partyNeeded') : undefined}
-          onPick={({ id }) => (sheet.about === 'debtor' ? saveWith : onDone)({ contactId: id })}
+          onPick={chooseParty}
           onClear={cart.contactId ? () => onDone({ contactId: undefined }) : undefined}
           onClose={onClose}
         />
@@ -222,11 +247,13 @@ type Details = Pick<Cart, 'date' | 'note' | 'reference'>;
 
 interface DetailsSheetProps {
   cart: Details;
+  /** The note is then the reason, which goes to the partner. */
+  isCorrection?: boolean;
   onDone: (details: Details) => void;
   onClose: () => void;
 }
 
-function DetailsSheet({ cart, onDone, onClose }: DetailsSheetProps): ReactNode {
+function DetailsSheet({ cart, isCorrection, onDone, onClose }: DetailsSheetProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const { date = today, note = '', reference = '' } = cart;
@@ -253,7 +280,11 @@ function DetailsSheet({ cart, onDone, onClose }: DetailsSheetProps): ReactNode {
         label={t('ledger.entry.reference')}
         hint={t('ledger.entry.referenceHint')}
       />
-      <FormField control={control} name="note" label={t('kit.note')} />
+      <FormField
+        control={control}
+        name="note"
+        label={t(isCorrection ? 'trade.matching.correct.why' : 'kit.privateNote')}
+      />
     </Sheet>
   );
 }

@@ -37,7 +37,8 @@ export function CartSummary({
 }: CartSummaryProps): ReactNode {
   const { t } = useTranslation();
   const line = useLastLine(till);
-  const stocked = useProductWithStock(line?.productId);
+  const contactId = useStore(till.cart, (cart) => cart.contactId);
+  const stocked = useProductWithStock(line?.productId, contactId);
   const saved = useStore(till.latest, (latest) => latest.saved);
 
   if (!line && !isListing) {

@@ -45,9 +45,10 @@ export function GoodsBrowser({
   const supplierId = useStore(till.cart, ({ kind, contactId }) =>
     kind === 'purchase' ? contactId : undefined,
   );
+  const usualGoods = useStore(till.usualGoods);
   const all = useMemo(
-    () => goodsInOrder(products, opened, supplierId),
-    [products, opened, supplierId],
+    () => goodsInOrder(products, opened, { supplierId, usualGoods }),
+    [products, opened, supplierId, usualGoods],
   );
   const categories = useMemo(() => categoriesOf(all).slice(0, MOST_CATEGORIES), [all]);
   const goods = useMemo(

@@ -1,5 +1,5 @@
 import type { CartLine } from '@jorakhata/domain/counter/cart';
-import { productLine } from '@jorakhata/domain/counter/line';
+import { type Line, productLine } from '@jorakhata/domain/counter/line';
 import { baseQtyOf } from '@jorakhata/domain/documents/bill';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import type { Product } from '@jorakhata/domain/stock/product';
@@ -12,13 +12,14 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import type { Format } from '@/language/format';
 import { joinWithDots } from '@/language/join-with-dots';
+import { buyerIn, usualPackOf } from '@/services/counter/buyers';
 import type { Till } from '@/services/counter/till';
 import { TINT_CLASS } from '@/theme/colours';
 import { Thumbnail } from '../forms/Thumbnail';
 import { ICON_TONES, productIcon } from '../stock/ProductTile';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
-import { Text } from '../ui/Text';
+import { TAKA, Text } from '../ui/Text';
 
 interface GoodsTileProps {
   till: Till;
@@ -36,8 +37,10 @@ export const GoodsTile = memo(function GoodsTile({
   const format = useFormat();
   const level = useBooks((state) => levelOf(state, product.id));
   const onBill = useStore(till.cart, ({ items }) => quantityOnBill(format, items, product));
-  const { unitPricePaisa, needsPrice } = productLine(till.kind, { product, level });
-  const price = needsPrice ? format.unit(product.unit) : format.money(unitPricePaisa);
+  const contactId = useStore(till.cart, (cart) => cart.contactId);
+  const buyer = useBooks((state) => buyerIn(state, contactId));
+  const pack = useStore(till.usualGoods, (usual) => usualPackOf(usual, product));
+  const price = priceText(format, productLine(till.kind, { product, level, buyer }, pack), product);
   const mark = onBill ?? (level.isTracked && level.stockQty <= 0 && t('counter.soldOut'));
 
   return (
@@ -69,6 +72,16 @@ export const GoodsTile = memo(function GoodsTile({
     </Tappable>
   );
 });
+
+function priceText(
+  format: Format,
+  { unit, unitPricePaisa, needsPrice }: Line,
+  product: Product,
+): string {
+  if (needsPrice) return format.unit(unit);
+  if (unit === product.unit) return format.money(unitPricePaisa);
+  return `${TAKA}${format.moneyAsTyped(unitPricePaisa)}/${format.unit(unit)}`;
+}
 
 function KindIcon({ product }: { product: Product }): ReactNode {
   const name = productIcon(product);

@@ -11,6 +11,7 @@ import { useFormat } from '@/hooks/useFormat';
 import type { Till } from '@/services/counter/till';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { KeepPriceOffer } from './KeepPriceOffer';
 import { LineExpiryNote } from './LineExpiryNote';
 import { costChangeText } from './wording';
 
@@ -21,7 +22,7 @@ interface LineNotesProps {
   className: string;
 }
 
-/** What is worth knowing about a line: little stock is left, the goods' date, or a new cost. */
+/** What is worth knowing about a line: little stock is left, the goods' date, a new cost or price. */
 export function LineNotes({ till, line, openSheet, className }: LineNotesProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -59,6 +60,9 @@ export function LineNotes({ till, line, openSheet, className }: LineNotesProps):
         day={day}
         className={className}
       />
+      {till.kind === 'sale' && (
+        <KeepPriceOffer till={till} line={line} product={product} className={className} />
+      )}
       {change && (
         <View className={className}>
           <Notice

@@ -18,16 +18,17 @@ import { Sheet } from '../ui/Sheet';
 
 interface LineSheetProps {
   kind: Cart['kind'];
+  contactId?: string;
   line: CartLine;
   /** A quantity of zero removes the line. */
   onDone: (line: CartLine) => void;
   onClose: () => void;
 }
 
-export function LineSheet({ kind, line, onDone, onClose }: LineSheetProps): ReactNode {
+export function LineSheet({ kind, contactId, line, onDone, onClose }: LineSheetProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const stocked = useProductWithStock(line.productId);
+  const stocked = useProductWithStock(line.productId, contactId);
   const form = useLineForm(kind, line, stocked, onDone);
   const { control, unit, figures, enter } = form;
   const close = useCloseGuard(form.isDirty, onClose);

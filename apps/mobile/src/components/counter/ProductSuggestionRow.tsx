@@ -1,4 +1,5 @@
 import { type Measure, measuresOf, usualPrice } from '@jorakhata/domain/counter/line';
+import type { Buyer } from '@jorakhata/domain/counter/pricing';
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,7 @@ import { Row } from '../ui/Row';
 interface ProductSuggestionRowProps {
   kind: 'sale' | 'purchase';
   product: Product;
+  buyer?: Buyer;
   /** Gives each pack a button of its own. */
   showsPacks: boolean;
   onPick: (product: Product, pack?: Pack) => void;
@@ -25,6 +27,7 @@ interface ProductSuggestionRowProps {
 export const ProductSuggestionRow = memo(function OfferRow({
   kind,
   product,
+  buyer,
   showsPacks,
   onPick,
 }: ProductSuggestionRowProps): ReactNode {
@@ -34,7 +37,7 @@ export const ProductSuggestionRow = memo(function OfferRow({
   const level = useBooks((state) => levelOf(state, product.id));
 
   function priced(measure: Measure): string {
-    const pricePaisa = usualPrice(kind, level, measure);
+    const pricePaisa = usualPrice(kind, { product, level, buyer }, measure);
     return pricePaisa === undefined
       ? format.unit(measure.name)
       : format.rate(pricePaisa, measure.name);

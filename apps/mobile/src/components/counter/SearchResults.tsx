@@ -3,10 +3,13 @@ import type { Product } from '@jorakhata/domain/stock/product';
 import { matchKey } from '@jorakhata/domain/text/search';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import type { OpenBillSheet } from '@/hooks/counter/bill-sheet';
 import type { ProductPicker } from '@/hooks/counter/useProductPicker';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { buyerIn } from '@/services/counter/buyers';
+import type { Till } from '@/services/counter/till';
 import { searchProducts } from '@/services/stock/product-search';
 import { CardList } from '../layout/CardList';
 import { IconTile } from '../ui/Icon';
@@ -15,17 +18,19 @@ import { Row } from '../ui/Row';
 import { ProductSuggestionRow } from './ProductSuggestionRow';
 
 interface SearchResultsProps {
-  kind: 'sale' | 'purchase';
+  till: Till;
   query: string;
   picker: ProductPicker;
   openSheet: OpenBillSheet;
 }
 
 /** All that the typed text could mean: an amount, a product in the list, or a new one. */
-export function SearchResults({ kind, query, picker, openSheet }: SearchResultsProps): ReactNode {
+export function SearchResults({ till, query, picker, openSheet }: SearchResultsProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const products = useProductSuggestions(query);
+  const contactId = useStore(till.cart, (cart) => cart.contactId);
+  const buyer = useBooks((state) => buyerIn(state, contactId));
   const amountPaisa = amountIn(query);
 
   const first: MenuChoice[] = [];
@@ -60,7 +65,13 @@ export function SearchResults({ kind, query, picker, openSheet }: SearchResultsP
       keyOf={(item) => ('id' in item ? item.id : item.icon)}
       renderItem={(item) =>
         'id' in item ? (
-          <ProductSuggestionRow kind={kind} product={item} showsPacks onPick={picker.pick} />
+          <ProductSuggestionRow
+            kind={till.kind}
+            buyer={buyer}
+            product={item}
+            showsPacks
+            onPick={picker.pick}
+          />
         ) : (
           <Row
             leading={<IconTile name={item.icon} />}

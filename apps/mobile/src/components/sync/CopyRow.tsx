@@ -97,12 +97,22 @@ function describeChange({ type, record }: OwnChange, context: DescriptionContext
     case 'document':
       return describeDocument(record, context);
     case 'profile':
-      return { title: t('sync.profile'), subtitle: joinWithDots(record.name, record.businessName) };
+      return {
+        title: t('sync.profile'),
+        subtitle: joinWithDots(record.name, record.businessName, record.address, record.shopPhone),
+      };
     case 'contact':
       return {
         title: record.name,
         subtitle: joinWithDots(
           typeAndPhone(t, format, record),
+          record.priceList && t(`ledger.buyer.${record.priceList}`),
+          record.creditLimitPaisa !== undefined &&
+            t('ledger.buyer.limitOf', { limit: format.money(record.creditLimitPaisa) }),
+          // The price that was last changed is the last in the list.
+          ...(record.ownPrices ?? [])
+            .slice(-LINES_SHOWN)
+            .map(({ pricePaisa }) => format.money(pricePaisa)),
           record.collectionDate &&
             t('ledger.sharing.collectOn', { day: format.day(record.collectionDate, today) }),
           archived,

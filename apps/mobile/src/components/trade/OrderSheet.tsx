@@ -90,7 +90,7 @@ export function OrderSheet(props: OrderSheetProps): ReactNode {
       />
       <Panel>
         <Field
-          label={t('kit.note')}
+          label={t('kit.message')}
           hint={t('trade.cart.hint', { name })}
           error={error && explainError(t, error)}
           value={cart.note}

@@ -6,7 +6,8 @@ import type { DocumentChanges, DocumentWithEffects } from './document-changes';
 
 /** `otherCash` holds what moved money and is in none of the other lists. */
 export const DAYBOOK_LISTS = ['sales', 'purchases', 'expenses', 'otherCash'] as const;
-export type DaybookList = (typeof DAYBOOK_LISTS)[number] | 'stockTakes';
+/** `to` and a contact's id holds the sales to them, of which their ledger lists only the unpaid. */
+export type DaybookList = (typeof DAYBOOK_LISTS)[number] | 'stockTakes' | `to ${string}`;
 
 /** Keeps the lists of documents by day, which document corrects which, and each day's totals. */
 export async function indexDays(
@@ -20,6 +21,12 @@ export async function indexDays(
     const listed = sign > 0 || undefined;
     const list = listOf(copy);
     if (list) transaction.set('daybook', `${list}/${document.date}/${document.id}`, listed);
+    if (document.kind === 'sale' && document.contactId)
+      transaction.set(
+        'daybook',
+        `to ${document.contactId}/${document.date}/${document.id}`,
+        listed,
+      );
     const originalId = isPartyDocument(document) && !document.deleted && correctedId(document);
     if (originalId) transaction.set('corrections', `${originalId}/${document.id}`, listed);
     days.add(document.date, effects.totals, sign);

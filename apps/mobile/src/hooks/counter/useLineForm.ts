@@ -107,7 +107,7 @@ export function useLineForm(
   }
 
   function measureIn(measure: Measure): void {
-    const usualPaisa = stocked && usualPrice(kind, stocked.level, measure);
+    const usualPaisa = stocked && usualPrice(kind, stocked, measure);
     setLine({ ...start, unit: measure.name, ...ratioIn(measure), usualPaisa });
     // A purchase that has a price of its own was copied from a memo, and only its unit was wrong.
     if (kind === 'purchase' && (isTotalKept || figures.unitPricePaisa !== line.usualPaisa))

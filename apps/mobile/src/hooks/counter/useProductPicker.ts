@@ -9,6 +9,7 @@ import { matchKey } from '@jorakhata/domain/text/search';
 import { useTranslation } from 'react-i18next';
 import { levelOf } from '@/database/selectors';
 import { useShop } from '@/providers/contexts';
+import { buyerIn, usualPackOf } from '@/services/counter/buyers';
 import type { Till } from '@/services/counter/till';
 import { type ScannedGoods, scannedGoods } from '@/services/stock/barcode/product-codes';
 import { onlyProductFor, productsCalled } from '@/services/stock/product-search';
@@ -16,6 +17,8 @@ import type { OpenBillSheet } from './bill-sheet';
 
 export interface ProductPicker {
   pick: (product: Product, pack?: Pack) => void;
+  /** Adds a product in the unit that this buyer last took it in. */
+  pickAsUsual: (product: Product) => void;
   /** `raw` is all that the barcode holds. A date in it goes on a purchase's line. */
   pickScanned: (goods: ScannedGoods, raw: string) => void;
   addAmount: (amountPaisa: Paisa) => void;
@@ -33,27 +36,33 @@ export function useProductPicker(
   const { t } = useTranslation();
   const { books } = useShop();
 
-  function add(added: Line): void {
+  /** The line is made only once the till is ready, as by then it may be the next buyer's. */
+  function add(newLine: () => Line): void {
     endTyping();
     till.whenReady(() => {
-      const line = till.add(added);
+      const line = till.add(newLine());
       if (line.needsPrice) openSheet({ about: 'line', line });
     });
   }
 
   function lineOf(product: Product, pack?: Pack): Line {
-    const level = levelOf(books.state.getState(), product.id);
-    return productLine(till.kind, { product, level }, pack);
+    const state = books.state.getState();
+    const buyer = buyerIn(state, till.cart.getState().contactId);
+    return productLine(till.kind, { product, level: levelOf(state, product.id), buyer }, pack);
   }
 
   function pickScanned({ product, pack, reading }: ScannedGoods, raw: string): void {
     const expiresOn = till.kind === 'purchase' ? expiryInCode(raw) : undefined;
-    const line = { ...lineOf(product, pack), ...(expiresOn && { expiresOn }) };
-    add(reading ? weighedLine(line, reading) : line);
+    add(() => {
+      const line = { ...lineOf(product, pack), ...(expiresOn && { expiresOn }) };
+      return reading ? weighedLine(line, reading) : line;
+    });
   }
 
-  const pick = (product: Product, pack?: Pack): void => add(lineOf(product, pack));
-  const addAmount = (paisa: Paisa): void => add(amountLine(t('counter.otherGoods'), paisa));
+  const pick = (product: Product, pack?: Pack): void => add(() => lineOf(product, pack));
+  const pickAsUsual = (product: Product): void =>
+    pick(product, usualPackOf(till.usualGoods.getState(), product));
+  const addAmount = (paisa: Paisa): void => add(() => amountLine(t('counter.otherGoods'), paisa));
 
   function scan(code: string, raw = code): void {
     const [goods, another] = scannedGoods(books.state.getState().product, code);
@@ -70,14 +79,14 @@ export function useProductPicker(
     const amountPaisa = amountIn(text);
     if (amountPaisa === undefined && !looksLikeCode(text)) {
       const named = onlyProductFor(products, text);
-      return named && pick(named);
+      return named && pickAsUsual(named);
     }
     const [called, another] = productsCalled(products, text);
-    if (called && !another && matchKey(called.name) === matchKey(text)) return pick(called);
+    if (called && !another && matchKey(called.name) === matchKey(text)) return pickAsUsual(called);
     if (called) return;
     if (amountPaisa === undefined || looksLikeCode(text)) scan(text);
     else addAmount(amountPaisa);
   }
 
-  return { pick, pickScanned, addAmount, scan, enter };
+  return { pick, pickAsUsual, pickScanned, addAmount, scan, enter };
 }

@@ -1,7 +1,15 @@
 import type { Inventory } from '@jorakhata/domain/trade/inspection';
 import { useSlices } from '../useBooks';
 
-/** The user's products, their stock, and how partners' goods map to them. */
+/** What a partner's trade is checked against: the user's goods, their matches and their accounts. */
 export function useInventory(): Inventory {
-  return useSlices(({ product, stock, mapping }) => ({ product, stock, mapping }));
+  return useSlices(({ product, stock, mapping, contact, balances, openProposals, requests }) => ({
+    product,
+    stock,
+    mapping,
+    contact,
+    balances,
+    openProposals,
+    requests,
+  }));
 }

@@ -1,5 +1,6 @@
 import { AcceptSeveralScreen } from '@/screens/trade/AcceptSeveralScreen';
 import { AgreedRecordScreen } from '@/screens/trade/AgreedRecordScreen';
+import { BuyerScreen } from '@/screens/trade/BuyerScreen';
 import { CatalogPreviewScreen } from '@/screens/trade/CatalogPreviewScreen';
 import { CatalogScreen } from '@/screens/trade/CatalogScreen';
 import { CorrectEntryScreen } from '@/screens/trade/CorrectEntryScreen';
@@ -15,6 +16,7 @@ import { route } from '../route';
 export const tradeRoutes = {
   LinkContact: route(() => LinkContactScreen, 'contact/:contactId/link'),
   Mappings: route(() => MappingsScreen, 'contact/:contactId/products'),
+  Buyer: route(() => BuyerScreen, 'contact/:contactId/prices'),
   Catalog: route(() => CatalogScreen, 'contact/:contactId/catalog'),
   PublishCatalog: route(() => PublishCatalogScreen, 'publish'),
   CatalogPreview: route(() => CatalogPreviewScreen, 'publish/preview'),

@@ -12,7 +12,12 @@ export function NameScreen(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const shop = useShop();
-  const { control, handleSubmit } = useSchemaForm(namesFormSchema, { name: '', businessName: '' });
+  const { control, handleSubmit } = useSchemaForm(namesFormSchema, {
+    name: '',
+    businessName: '',
+    address: '',
+    shopPhone: '',
+  });
   return (
     <WelcomePage
       footer={

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NameFields } from '@/components/account/NameFields';
 import { FormScreen } from '@/components/forms/FormScreen';
+import { Panel } from '@/components/ui/Card';
+import { FormField } from '@/components/ui/FormField';
 import { profileOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useOpened } from '@/hooks/useOpened';
@@ -14,8 +16,8 @@ export function NamesScreen(): ReactNode {
   const { t } = useTranslation();
   const shop = useShop();
   const opened = useOpened(useBooks(profileOf));
-  const { name = '', businessName = '' } = opened ?? {};
-  const form = useSchemaForm(namesFormSchema, { name, businessName });
+  const { name = '', businessName = '', address = '', shopPhone = '' } = opened ?? {};
+  const form = useSchemaForm(namesFormSchema, { name, businessName, address, shopPhone });
 
   return (
     <FormScreen
@@ -24,6 +26,21 @@ export function NamesScreen(): ReactNode {
       onSave={(names) => saveProfile(shop, names, opened)}
     >
       <NameFields control={form.control} />
+      <Panel>
+        <FormField
+          control={form.control}
+          name="address"
+          label={t('account.settings.address')}
+          hint={t('account.settings.addressHint')}
+        />
+        <FormField
+          control={form.control}
+          name="shopPhone"
+          inputMode="tel"
+          label={t('account.settings.shopPhone')}
+          hint={t('account.settings.shopPhoneHint')}
+        />
+      </Panel>
     </FormScreen>
   );
 }

@@ -112,6 +112,7 @@ function BillForm({ till, params }: { till: Till; params: Params }): ReactNode {
   }
 
   useEffect(() => till.watchProducts(), [till]);
+  useEffect(() => till.watchBuyer(), [till]);
   const enter = useEffectEvent(picker.enter);
   useEffect(() => {
     if (params.scanned) enter(params.scanned);
@@ -174,13 +175,13 @@ function BillForm({ till, params }: { till: Till; params: Params }): ReactNode {
           setFilter(chosen);
           showGrid();
         }}
-        onPick={picker.pick}
+        onPick={picker.pickAsUsual}
         leading={<PartyButton till={till} onPress={() => openSheet({ about: 'party' })} />}
         cover={
           query === '' ? (
             isListing && <CartList till={till} openSheet={openSheet} onCleared={showGrid} />
           ) : (
-            <SearchResults kind={kind} query={query} picker={picker} openSheet={openSheet} />
+            <SearchResults till={till} query={query} picker={picker} openSheet={openSheet} />
           )
         }
       />

@@ -137,6 +137,11 @@ function ContactMenu({ contact, isLinked }: { contact: Contact; isLinked: boolea
           onPress: () => navigation.navigate('ContactForm', { contactId }),
         },
         {
+          icon: 'pricetag-outline',
+          label: t('ledger.buyer.title'),
+          onPress: () => navigation.navigate('Buyer', { contactId }),
+        },
+        {
           icon: 'link-outline',
           label: t(isLinked ? 'trade.matching.manageLink' : 'trade.link.title'),
           hint: isLinked ? undefined : t('trade.matching.linkHint'),

@@ -1,6 +1,7 @@
 import { dayOf } from '@jorakhata/domain/calendar';
 import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
 import { batchableProposals } from '@jorakhata/domain/trade/batch';
+import { creditDoubtsOnAccepting } from '@jorakhata/domain/trade/credit-check';
 import { checkLines, concernIn } from '@jorakhata/domain/trade/inspection';
 import type { Link } from '@jorakhata/domain/trade/link';
 import { matchesFor } from '@jorakhata/domain/trade/matches';
@@ -171,8 +172,15 @@ function ConcernPill({ proposal, hasDuplicate }: Omit<ProposalRowProps, 'isToAcc
   const { t } = useTranslation();
   const inventory = useInventory();
   const promised = useStockAheadOf(proposal);
-  const checks = checkLines(inventory, proposal.terms, matchesFor(inventory, proposal), promised);
-  const concern = hasDuplicate ? 'duplicate' : concernIn(checks);
+  const checks = checkLines(
+    inventory,
+    proposal.terms,
+    matchesFor(inventory, proposal),
+    promised,
+    proposal.contactId,
+  );
+  const credit = creditDoubtsOnAccepting(inventory, proposal).length > 0 ? 'credit' : undefined;
+  const concern = hasDuplicate ? 'duplicate' : (concernIn(checks) ?? credit);
   if (!concern) return <Pill label={kindText(t, proposal.terms)} />;
   return (
     <Pill tone={concern === 'short' ? 'away' : 'waiting'} label={t(`trade.concern.${concern}`)} />

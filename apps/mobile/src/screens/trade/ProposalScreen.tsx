@@ -24,6 +24,7 @@ import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { CorrectionCard } from '@/components/trade/CorrectionCard';
+import { CreditNotice } from '@/components/trade/CreditNotice';
 import { DuplicateStatus } from '@/components/trade/DuplicateNotices';
 import { EarlierEntries } from '@/components/trade/EarlierEntries';
 import { KeptPrivateNotice } from '@/components/trade/KeptPrivateNotice';
@@ -128,6 +129,7 @@ function ProposalPage({
         <QueuedNotice subjectId={id} />
         {!isQueued && <DuplicateStatus proposal={proposal} question={duplicate} />}
         {!duplicate && !isQueued && <CorrectionNotice file={file} />}
+        {isDeciding && <CreditNotice proposal={proposal} />}
         {cards.slice(0, leadCount)}
         {isOwnRejectedOrCancelled(proposal) &&
           own &&
@@ -146,7 +148,9 @@ function ProposalPage({
         ) : (
           <TermsCard
             proposal={proposal}
-            checks={isDeciding ? checkLines(inventory, terms, matches, promised) : []}
+            checks={
+              isDeciding ? checkLines(inventory, terms, matches, promised, proposal.contactId) : []
+            }
             onMatch={choose}
           />
         )}

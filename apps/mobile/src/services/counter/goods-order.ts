@@ -1,25 +1,28 @@
 import type { Product } from '@jorakhata/domain/stock/product';
 import { compareText } from '@jorakhata/domain/text/order';
 import type { BooksState } from '@/database/state';
+import type { UsualGoods } from './buyers';
 
 /**
- * The goods on sale: a supplier's own first, then the most sold. The order is that of the books as
- * they were `opened`, so that no sale moves a tile, and products made since then come last.
+ * The goods on sale: a supplier's own or a buyer's usual ones first, then the most sold. The order
+ * is that of the books as they were `opened`, so that no sale moves a tile, and newer products come last.
  */
 export function goodsInOrder(
   products: BooksState['product'],
   opened: Pick<BooksState, 'product' | 'stock'>,
-  supplierId?: string,
+  { supplierId, usualGoods }: { supplierId?: string; usualGoods?: UsualGoods } = {},
 ): Product[] {
   const salesOf = ({ id }: Product): number =>
     opened.stock.get(id)?.saleCount ?? (opened.product.has(id) ? 0 : -1);
-  const isSupplied = ({ id }: Product): boolean =>
-    supplierId !== undefined && opened.stock.get(id)?.supplierIds?.includes(supplierId) === true;
+  const isFirst = ({ id }: Product): boolean =>
+    supplierId === undefined
+      ? usualGoods?.has(id) === true
+      : opened.stock.get(id)?.supplierIds?.includes(supplierId) === true;
 
   const goods = [...products.values()]
     .filter(({ archived }) => !archived)
     .map((product) => ({ product, sales: salesOf(product), name: product.name.toLowerCase() }))
     .sort((a, b) => b.sales - a.sales || compareText(a.name, b.name))
     .map(({ product }) => product);
-  return goods.filter(isSupplied).concat(goods.filter((product) => !isSupplied(product)));
+  return goods.filter(isFirst).concat(goods.filter((product) => !isFirst(product)));
 }

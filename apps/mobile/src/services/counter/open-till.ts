@@ -41,14 +41,16 @@ export async function openTill(
 
   const storageKey = `${DRAFT_PREFIXES.cart}${kind}/${copyOfId ?? contactId ?? ''}`;
   let cart = (await keptCart(shop, storageKey)) ?? (bill ? cartOf(bill) : emptyCart(kind));
-  cart = followingProducts(cart, books.state.getState());
+  cart = followingProducts(
+    { ...cart, contactId: contactId ?? cart.contactId },
+    books.state.getState(),
+  );
   for (const { productId, baseQty } of wanted) {
     const stocked = productWithStockOf(books.state.getState(), productId);
     if (stocked) cart = withReordered(cart, stocked, baseQty);
   }
 
-  const start = { ...cart, contactId: contactId ?? cart.contactId };
   const isCounter = kind === 'sale' && !bill && contactId === undefined;
   const held = isCounter ? await heldCarts(shop) : [];
-  return new Till(shop, start, { storageKey, contactId, copied: bill, isCounter, onError }, held);
+  return new Till(shop, cart, { storageKey, contactId, copied: bill, isCounter, onError }, held);
 }

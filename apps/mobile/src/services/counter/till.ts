@@ -20,6 +20,7 @@ import { type DocumentInput, runAction } from '../action';
 import { writeLocal } from '../local-values';
 import type { ShopSession } from '../shop-session';
 import type { Versioned } from '../sync/queue-edits';
+import { buyerIn, type UsualGoods, usualGoodsOf } from './buyers';
 import { requireEditable } from './corrections';
 import { type HeldCart, newHeldCart } from './kept-carts';
 import { UNNUMBERED } from './receipt-numbers';
@@ -27,18 +28,21 @@ import { UNNUMBERED } from './receipt-numbers';
 export function productWithStockOf(
   state: BooksState,
   productId: string | undefined,
+  buyerId?: string,
 ): ProductWithStock | undefined {
   const product = state.product.get(productId ?? '');
-  return product && { product, level: levelOf(state, product.id) };
+  return product && { product, level: levelOf(state, product.id), buyer: buyerIn(state, buyerId) };
 }
 
 export function followingProducts(cart: Cart, state: BooksState): Cart {
   const items = cart.items.map((line) => {
-    const stocked = productWithStockOf(state, line.productId);
+    const stocked = productWithStockOf(state, line.productId, cart.contactId);
     return stocked ? followProduct(cart.kind, line, stocked) : line;
   });
   return withItems(cart, items);
 }
+
+const NO_GOODS: UsualGoods = new Map();
 
 interface TillSource {
   /** The local key under which the cart survives a restart. Absent for an edit. */
@@ -80,6 +84,7 @@ export class Till {
   readonly cart: StoreApi<Cart>;
   readonly held: StoreApi<HeldCart[]>;
   readonly latest: StoreApi<Latest> = createStore<Latest>(() => ({}));
+  readonly usualGoods: StoreApi<UsualGoods> = createStore(() => NO_GOODS);
   private isClosed = false;
   /** A save or a hold that is under way, after which the cart may be another. */
   private work?: Promise<string | undefined>;
@@ -96,11 +101,16 @@ export class Till {
     this.held = createStore(() => this.followed(held));
   }
 
-  /** A new bill that loses its last line keeps nothing of its customer, payment or discount. */
+  /**
+   * A new bill takes its buyer's prices. If it loses its last line, it keeps nothing of its
+   * customer, payment or discount.
+   */
   change(edit: (cart: Cart) => Cart): void {
     if (this.isClosed) return;
     const before = this.cart.getState();
-    const after = edit(before);
+    let after = edit(before);
+    if (!this.source.edited && after.contactId !== before.contactId)
+      after = followingProducts(after, this.shop.books.state.getState());
     const isEmptied = !this.source.edited && before.items.length > 0 && after.items.length === 0;
     this.cart.setState(isEmptied ? this.freshCart() : after, true);
     this.store(after.items.length > 0 ? after : undefined);
@@ -144,16 +154,31 @@ export class Till {
     else run();
   }
 
-  /** Keeps a new bill's lines, and those on hold, in step with products that change meanwhile. */
+  /** Keeps a new bill's lines, and those on hold, in step with products and prices that change meanwhile. */
   watchProducts(): Unsubscribe {
     return this.shop.books.state.subscribe((state, before) => {
-      if (state.product === before.product || this.source.storageKey === undefined) return;
+      const isSame = state.product === before.product && state.contact === before.contact;
+      if (isSame || this.source.storageKey === undefined) return;
       this.held.setState(this.followed(this.held.getState()), true);
       this.whenReady(() => {
         if (this.cart.getState().items.length > 0)
           this.change((cart) => followingProducts(cart, state));
       });
     });
+  }
+
+  /** Keeps `usualGoods` those of whoever is being sold to. */
+  watchBuyer(): Unsubscribe {
+    const recall = ({ contactId }: Cart, before?: Cart): void => {
+      if (this.kind !== 'sale' || contactId === before?.contactId) return;
+      this.usualGoods.setState(NO_GOODS, true);
+      if (contactId === undefined) return;
+      usualGoodsOf(this.shop.books, contactId).then((goods) => {
+        if (this.cart.getState().contactId === contactId) this.usualGoods.setState(goods, true);
+      }, this.source.onError);
+    };
+    recall(this.cart.getState());
+    return this.cart.subscribe(recall);
   }
 
   /** Puts the cart aside, and takes up a held one or a fresh one. Both are stored in one commit. */

@@ -4,7 +4,7 @@ import { translatorFor } from '@/language/i18n';
 import type { ShopSession } from '../../shop-session';
 import { cashSheet, expenseSheet } from './cash-sheets';
 import { groupExpenseSheet, groupSheet } from './group-sheets';
-import { contactSheet, ledgerSheet } from './ledger-sheets';
+import { contactSheet, ledgerSheet, ownPriceSheets } from './ledger-sheets';
 import { productSheet } from './product-sheet';
 import { type OnProgress, type Snapshot, withSnapshot } from './snapshot';
 import { stockSheet } from './stock-sheet';
@@ -49,6 +49,7 @@ function sheetsOf(books: Snapshot): Worksheet[] {
     expenseSheet(books),
     cashSheet(books),
     productSheet(books.state, books.t, books.format),
+    ...ownPriceSheets(books),
     stockSheet(books),
     groupSheet(books),
     groupExpenseSheet(books),

@@ -3,6 +3,7 @@ import { effectsOf } from '@jorakhata/domain/effects/effects';
 import { ledgerEntryOf } from '@jorakhata/domain/effects/ledger-entry';
 import { formatPhone } from '@jorakhata/domain/text/phone';
 import { balanceOf } from '@/database/selectors';
+import { buyerIn, ownPricesOf } from '../../counter/buyers';
 import { contactCell, positiveCell, statusCell } from './document-cells';
 import { byDate, sheetOf, type Snapshot } from './snapshot';
 import { amountCell, dayCell, type Worksheet } from './worksheet';
@@ -22,8 +23,30 @@ export function contactSheet(books: Snapshot): Worksheet {
       ['willGive', ({ id }) => positiveCell(-balanceOf(state, id))],
       ['collectionDate', ({ collectionDate }) => dayCell(collectionDate)],
       ['archived', ({ archived }) => (archived ? t('stock.import.yes') : undefined)],
+      ['priceList', ({ id }) => t(`ledger.buyer.${buyerIn(state, id)?.priceList ?? 'retail'}`)],
+      ['creditLimit', ({ creditLimitPaisa }) => amountCell(creditLimitPaisa)],
     ],
   );
+}
+
+/** There is no sheet until some buyer has a price of their own. */
+export function ownPriceSheets(books: Snapshot): Worksheet[] {
+  const { state, format } = books;
+  const prices = [...state.contact.values()].flatMap((contact) =>
+    ownPricesOf(contact, state.product).map((price) => ({ ...price, contact })),
+  );
+  const sheet = sheetOf(
+    books,
+    'ownPrices',
+    [prices],
+    [
+      ['contact', ({ contact }) => contact.name],
+      ['product', ({ product }) => product.name],
+      ['unit', ({ measure }) => format.unit(measure.name)],
+      ['rate', ({ pricePaisa }) => amountCell(pricePaisa)],
+    ],
+  );
+  return prices.length > 0 ? [sheet] : [];
 }
 
 /** Entries that await a partner's answer are listed too, but do not change the balance. */
