@@ -30,6 +30,9 @@ export function useOpenDocument(): (document: Openable) => void {
       case 'saleReturn':
       case 'purchaseReturn':
         return stack('Receipt', documentId);
+      case 'saleOrder':
+      case 'purchaseOrder':
+        return navigation.navigate('Order', { orderId: documentId });
       case 'expense':
         return navigation.navigate('ExpenseForm', { documentId });
       case 'transfer':

@@ -7,6 +7,7 @@ import { accountRoutes } from './routes/account';
 import { counterRoutes } from './routes/counter';
 import { groupRoutes } from './routes/groups';
 import { ledgerRoutes } from './routes/ledger';
+import { orderRoutes } from './routes/orders';
 import { stockRoutes } from './routes/stock';
 import { syncRoutes } from './routes/sync';
 import { tradeRoutes } from './routes/trade';
@@ -19,7 +20,7 @@ const RootStack = createStack({
   groups: {
     UseProducts: {
       screenLayout: ({ children }) => <ProductsGate>{children}</ProductsGate>,
-      screens: { ...counterRoutes, ...stockRoutes, ...tradeRoutes },
+      screens: { ...counterRoutes, ...orderRoutes, ...stockRoutes, ...tradeRoutes },
     },
   },
 });

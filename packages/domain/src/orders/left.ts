@@ -1,10 +1,12 @@
 import { oncePerMap } from '../collections';
 import { withQty } from '../counter/line';
 import { baseQtyOf, type BillItem } from '../documents/bill';
-import { scale } from '../money/arithmetic';
+import { DELIVERY_KINDS } from '../documents/order';
+import type { Paisa } from '../money/amount';
+import { scale, sumOf } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
-import type { OrderProgress } from './progress';
+import { type OrderProgress, progressOf } from './progress';
 
 export type OpenOrders = ReadonlyMap<string, OrderProgress>;
 type Products = ReadonlyMap<string, Product>;
@@ -14,6 +16,18 @@ export function linesLeft({ order, leftQtys }: OrderProgress, products: Products
   return order.items
     .map((item, index) => partOfLine(item, leftQtys[index] ?? 0, products))
     .filter(({ qty }) => qty > 0);
+}
+
+/** What would still be to come if these goods were delivered. */
+export function linesLeftAfter(
+  progress: OrderProgress,
+  items: BillItem[],
+  products: Products,
+): BillItem[] {
+  const rest = { ...progress.order, items: linesLeft(progress, products) };
+  const { id: orderId, contactId, kind } = rest;
+  const bill = { kind: DELIVERY_KINDS[kind], orderId, contactId, items, deleted: false };
+  return linesLeft(progressOf(rest, [{ bill, returns: [] }]), products);
 }
 
 /** Some base units of a line. Eight bottles are no exact part of a carton, so they go as bottles. */
@@ -31,6 +45,16 @@ export function partOfLine(item: BillItem, baseQty: Quantity, products: Products
     unitPricePaisa: scale(item.totalPaisa, ONE, wholeQty),
     totalPaisa: scale(item.totalPaisa, baseQty, wholeQty),
   };
+}
+
+/** What is still to come of some orders, at their prices. */
+export function valueLeft(orders: readonly OrderProgress[]): Paisa {
+  const values = orders.flatMap(({ order, leftQtys }) =>
+    order.items.map((item, index) =>
+      scale(item.totalPaisa, leftQtys[index] ?? 0, baseQtyOf(item) || 1),
+    ),
+  );
+  return sumOf(values, (valuePaisa) => valuePaisa);
 }
 
 /** The base units of each product that some orders still wait for. */

@@ -7,9 +7,14 @@ import { sumOf } from '../money/arithmetic';
 import type { Quantity } from '../money/quantity';
 import { parseItemKey } from '../trade/mapping';
 
+type DeliveredGoods = Pick<
+  Bill,
+  'kind' | 'contactId' | 'orderId' | 'items' | 'deleted' | 'reversedById'
+>;
+
 /** A bill that names an order, with the returns of that bill. */
-export interface Delivery {
-  bill: Bill;
+export interface Delivery<Delivered = Bill> {
+  bill: Delivered;
   returns: readonly GoodsReturn[];
 }
 
@@ -19,7 +24,7 @@ export interface OrderProgress {
   leftQtys: Quantity[];
 }
 
-export function delivers(bill: Bill, order: Order): boolean {
+export function delivers(bill: DeliveredGoods, order: Order): boolean {
   const isWithContact = bill.contactId === order.contactId;
   return bill.orderId === order.id && bill.kind === DELIVERY_KINDS[order.kind] && isWithContact;
 }
@@ -32,7 +37,10 @@ export function isOutstanding({ order, leftQtys }: OrderProgress): boolean {
  * What an order's deliveries have left of it. Lines are paired by their goods, so this holds however
  * a bill is rewritten. Free goods and those reported short do not count as delivered.
  */
-export function progressOf(order: Order, deliveries: readonly Delivery[]): OrderProgress {
+export function progressOf(
+  order: Order,
+  deliveries: readonly Delivery<DeliveredGoods>[],
+): OrderProgress {
   const lines = order.items.map((item) => ({ item, leftShare: 1 }));
   const linesFilledBy = lineFinder(order, lines);
 

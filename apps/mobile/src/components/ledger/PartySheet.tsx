@@ -6,7 +6,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { IconTile } from '../ui/Icon';
+import { type IconName, IconTile } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
@@ -22,12 +22,21 @@ interface PartySheetProps {
   onPick: (contact: Contact) => void;
   /** When given, the sheet offers to continue without a contact. */
   onClear?: () => void;
+  /** How that choice reads, where it is not a cash bill. */
+  nobody?: { title: string; subtitle: string; icon: IconName };
   /** Also called just before `onPick` and `onClear`. */
   onClose: () => void;
 }
 
 /** Picks a contact, or makes one. */
-export function PartySheet({ type, title, onPick, onClear, onClose }: PartySheetProps): ReactNode {
+export function PartySheet({
+  type,
+  title,
+  nobody,
+  onPick,
+  onClear,
+  onClose,
+}: PartySheetProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [query, setQuery] = useState('');
@@ -62,9 +71,9 @@ export function PartySheet({ type, title, onPick, onClear, onClose }: PartySheet
       <Card>
         {onClear && !typed && (
           <Row
-            leading={<IconTile name="cash-outline" />}
-            title={t('counter.nobody')}
-            subtitle={t('counter.nobodyHint')}
+            leading={<IconTile name={nobody?.icon ?? 'cash-outline'} />}
+            title={nobody?.title ?? t('counter.nobody')}
+            subtitle={nobody?.subtitle ?? t('counter.nobodyHint')}
             onPress={() => pick(undefined)}
           />
         )}

@@ -13,6 +13,11 @@ export function packedText(format: Format, product: Product, qty: Quantity): str
   return packed.looseQty ? `${packs} + ${format.quantity(packed.looseQty, product.unit)}` : packs;
 }
 
+/** In packs where it fills one, and otherwise in the product's own unit. */
+export function stockText(format: Format, product: Product, qty: Quantity): string {
+  return packedText(format, product, qty) ?? format.quantity(qty, product.unit);
+}
+
 /** "1 sack = 50 kg" */
 export function packText(
   t: TFunction,

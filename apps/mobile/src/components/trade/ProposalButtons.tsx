@@ -1,5 +1,6 @@
-import { noteFormSchema } from '@jorakhata/domain/fields/typed';
+import { isOrder } from '@jorakhata/domain/documents/document';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
+import { openRequestOf } from '@jorakhata/domain/trade/edit-requests';
 import { requestedTerms } from '@jorakhata/domain/trade/edits';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import { isOwnRejectedOrCancelled, type Proposal } from '@jorakhata/domain/trade/proposal';
@@ -13,19 +14,17 @@ import { useProposalForms } from '@/hooks/trade/useProposalForms';
 import { useProposalsToAnswer } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useConfirm, useShop } from '@/providers/contexts';
-import { acceptProposal, cancelProposal, rejectProposal } from '@/services/trade/answers';
+import { promiseOrder } from '@/services/orders/orders';
+import { acceptProposal, cancelProposal } from '@/services/trade/answers';
 import { takeRequestedEdits } from '@/services/trade/edit-requests';
 import type { ProposalWithDocuments } from '@/services/trade/inbox';
 import { kindText } from '@/services/trade/wording';
+import { DueDaySheet } from '../orders/DueDayField';
 import { Button } from '../ui/Button';
-import { Panel } from '../ui/Card';
-import { FormChips, FormField } from '../ui/FormField';
-import { Sheet } from '../ui/Sheet';
 import { MessagePartnerButton } from './MessagePartnerButton';
+import { RejectSheet } from './RejectSheet';
 
 interface AnswerButtonsProps {
   proposal: Proposal;
@@ -60,11 +59,15 @@ export function AnswerButtons({
   return (
     <>
       {mayAccept && (
-        <Button
-          icon="checkmark"
-          label={t('trade.accept')}
-          onPress={() => acceptProposal(shop, proposal, matches)}
-        />
+        <View className="flex-row gap-3">
+          {terms.kind === 'order' && <DeliverLaterButton order={proposal} />}
+          <Button
+            icon="checkmark"
+            className="flex-1"
+            label={t('trade.accept')}
+            onPress={() => acceptProposal(shop, proposal, matches)}
+          />
+        </View>
       )}
       <View className="flex-row gap-3">
         <Button
@@ -84,49 +87,28 @@ export function AnswerButtons({
   );
 }
 
-const FOR_ORDERS = ['noStock', 'duesFirst'] as const;
-const FOR_RECORDS = ['wrongAmount', 'neverHappened'] as const;
-
-interface RejectSheetProps {
-  proposal: Proposal;
-  name: string;
-  onClose: () => void;
-}
-
-function RejectSheet({ proposal, name, onClose }: RejectSheetProps): ReactNode {
+function DeliverLaterButton({ order }: { order: Proposal }): ReactNode {
   const { t } = useTranslation();
   const shop = useShop();
-  const { control, handleSubmit, formState } = useSchemaForm(noteFormSchema, { note: '' });
-  const close = useCloseGuard(formState.isDirty, onClose);
-  const usual = (proposal.terms.kind === 'order' ? FOR_ORDERS : FOR_RECORDS)
-    .map((reason) => t(`trade.rejecting.${reason}`))
-    .map((label) => ({ label, value: label }));
-  const reject = handleSubmit(async ({ note }) => {
-    await rejectProposal(shop, proposal, note);
-    onClose();
-  });
-
+  const [isOpen, setOpen] = useState(false);
   return (
-    <Sheet
-      title={t('trade.rejecting.title')}
-      onClose={close}
-      footer={<Button look="away" label={t('trade.reject')} onPress={reject} />}
-    >
-      <Panel>
-        <FormChips
-          control={control}
-          name="note"
-          label={t('trade.rejecting.usual')}
-          options={usual}
+    <>
+      <Button
+        look="tinted"
+        className="flex-1"
+        label={t('orders.deliverLater')}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <DueDaySheet
+          title={t('orders.deliverLater')}
+          saveLabel={t('orders.promise')}
+          hint={t('orders.promiseHint')}
+          onSave={(day) => promiseOrder(shop, order, day)}
+          onClose={() => setOpen(false)}
         />
-        <FormField
-          control={control}
-          name="note"
-          label={t('trade.rejecting.reason')}
-          hint={t('trade.rejecting.hint', { name })}
-        />
-      </Panel>
-    </Sheet>
+      )}
+    </>
   );
 }
 
@@ -144,9 +126,9 @@ export function AuthorButtons({ proposal, name, mayNudge }: AuthorButtonsProps):
   const { revise } = useProposalForms(proposal);
   const asked = requestedTerms(proposal);
   const isAnythingLeft = !asked || termsTotal(asked) > 0;
-  const take = t(
-    proposal.history.at(-1)?.action === 'reprice' ? 'trade.takePrices' : 'trade.takeEdits',
-  );
+  const request = openRequestOf(proposal);
+  const takeEdits = request?.isAccepting ? 'trade.agree' : 'trade.takeEdits';
+  const take = t(request ? takeEdits : 'trade.takePrices');
 
   async function cancel(): Promise<void> {
     const isSure = await confirm({
@@ -196,7 +178,7 @@ export function FollowUpButtons({
   const [next] = others;
 
   function openBooks(): void {
-    if (own && proposal.status === 'accepted') openDocument(own);
+    if (own && (proposal.status === 'accepted' || isOrder(own))) openDocument(own);
     else navigation.navigate('ContactLedger', { contactId: proposal.contactId });
   }
 

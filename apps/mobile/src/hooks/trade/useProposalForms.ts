@@ -1,6 +1,7 @@
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { useNavigation } from '@react-navigation/native';
 import { useOpenReturnForm } from '../counter/useOpenReturnForm';
+import { useBooks } from '../useBooks';
 import { useStored } from '../useHistory';
 import { useOpenDocument } from '../useOpenDocument';
 import { useOpenCorrection } from './useCorrections';
@@ -16,6 +17,7 @@ export function useProposalForms({ id, contactId, terms }: Proposal): ProposalFo
   const openDocument = useOpenDocument();
   const openCorrection = useOpenCorrection();
   const openReturnForm = useOpenReturnForm();
+  const openOrders = useBooks((state) => state.openOrders);
   const original = useStored('document', 'correctsId' in terms ? terms.correctsId : undefined);
   const openOriginal = (): void => {
     if (original) openDocument(original);
@@ -29,10 +31,13 @@ export function useProposalForms({ id, contactId, terms }: Proposal): ProposalFo
       };
     case 'sale':
     case 'purchase': {
-      const { kind } = terms;
+      const { kind, orderId = '' } = terms;
       return {
         revise: () => navigation.navigate('BillForm', { kind, documentId: id }),
-        copy: () => navigation.navigate('BillForm', { kind, copyOfId: id }),
+        copy: () =>
+          openOrders.has(orderId)
+            ? navigation.navigate('Delivery', { orderId })
+            : navigation.navigate('BillForm', { kind, copyOfId: id }),
       };
     }
     case 'saleReturn':

@@ -37,13 +37,16 @@ export const orders: typeof english = {
   linked: 'যুক্ত',
   byPhone: 'ফোনে নেওয়া',
   more: 'আরও {{count, grouped}}টি',
+  sent: {
+    author: 'আপনি মাল পাঠিয়েছেন',
+    receiver: 'মাল পাঠিয়েছেন',
+  },
   state: {
     late: 'দেরি হয়েছে',
     done: 'ডেলিভারি হয়েছে',
     closed: 'বন্ধ',
   },
   line: {
-    ordered: 'অর্ডার {{qty}}',
     due: 'কথা ছিল {{qty}}',
     left: '{{qty}} বাকি',
     sent: '{{qty}} পাঠিয়েছেন',
@@ -94,6 +97,11 @@ export const orders: typeof english = {
     body: 'ওই অর্ডারে বাকি আছে: {{goods}}।',
     yes: 'হ্যাঁ, অর্ডারের',
     no: 'না, আলাদা',
+  },
+  meanwhile: {
+    title: 'এই অর্ডারে নতুন চালান উঠেছে',
+    body: 'এই পাতা খোলা থাকতেই সেটি লেখা হয়েছে। ফিরে গিয়ে দেখে নিন একই চালান কি না।',
+    yes: 'এটি আলাদা চালান',
   },
   share: {
     who: 'অর্ডারটি কাকে দিচ্ছেন?',

@@ -35,13 +35,16 @@ export const orders = {
   linked: 'Linked',
   byPhone: 'Taken by phone',
   more: '{{count, grouped}} more',
+  sent: {
+    author: 'You sent goods',
+    receiver: 'Sent you goods',
+  },
   state: {
     late: 'Late',
     done: 'Delivered',
     closed: 'Closed',
   },
   line: {
-    ordered: '{{qty}} ordered',
     due: '{{qty}} due',
     left: '{{qty}} left',
     sent: '{{qty}} sent',
@@ -69,7 +72,7 @@ export const orders = {
     withMemos_other: 'Send {{count, grouped}} with memos',
     which: 'Which are going now?',
     printMemos: 'Print the memos',
-    notEnough: 'Not enough stock: {{goods}}. Open an order to send only part of it.',
+    notEnough: 'You are short of {{goods}}. Open an order to send only part of it.',
     sent_one: '{{count, grouped}} delivery recorded',
     sent_other: '{{count, grouped}} deliveries recorded',
   },
@@ -92,6 +95,11 @@ export const orders = {
     body: 'Left of that order: {{goods}}.',
     yes: 'Yes, from the order',
     no: 'No, separate',
+  },
+  meanwhile: {
+    title: 'This order has a new delivery',
+    body: 'It was recorded while this screen was open. Go back and check that it is not the same one.',
+    yes: 'It is another delivery',
   },
   share: {
     who: 'Who is this order for?',

@@ -32,6 +32,7 @@ import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
 import { StatementLinkSheet } from '@/components/ledger/StatementLinkSheet';
 import { balanceLabel } from '@/components/ledger/wording';
+import { OrderCard } from '@/components/orders/OrderRows';
 import { ScanCatcher } from '@/components/stock/barcode/ScanCatcher';
 import { AgreementHistory } from '@/components/trade/AgreementHistory';
 import { ActionRow } from '@/components/ui/ActionRow';
@@ -183,6 +184,7 @@ function ReceiptList({
       header={<ReceiptActions document={document} hasReturns={returns.length > 0} />}
       footer={
         <>
+          {isBill(document) && document.orderId && <OrderCard orderId={document.orderId} />}
           <ReceiptEarnings document={document} />
           {isAgreed(document) && <AgreementHistory document={document} />}
         </>

@@ -18,6 +18,7 @@ import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures } from '@/components/layout/Masthead';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
+import { PromisedNotice } from '@/components/orders/PromisedNotice';
 import { ExpiryDatesCard } from '@/components/stock/ExpiryDatesCard';
 import { LowStockRow } from '@/components/stock/LowStockRow';
 import { MoveRow } from '@/components/stock/MoveRow';
@@ -88,6 +89,7 @@ export function ProductScreen({ route }: StaticScreenProps<{ productId: string }
         header={
           <>
             <StockWarning product={product} level={level} />
+            <PromisedNotice product={product} level={level} />
             <ExpiryDatesCard product={product} level={level} today={today} />
             <ProductPrices product={product} level={level} />
             {hasMoved(level) && <StockCourse product={product} today={today} />}

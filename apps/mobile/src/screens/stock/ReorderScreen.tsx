@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { StepperRow } from '@/components/counter/StepperRow';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
+import { PartySheet } from '@/components/ledger/PartySheet';
 import { ReorderQtySheet } from '@/components/stock/ReorderQtySheet';
 import { StockPill } from '@/components/stock/StockPill';
 import { Button } from '@/components/ui/Button';
@@ -18,19 +19,31 @@ import { Pill } from '@/components/ui/Pill';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { FigureRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { activeLinkOf, ownName } from '@/database/selectors';
+import { activeLinkOf } from '@/database/selectors';
+import { useShareOrder } from '@/hooks/orders/useShareOrder';
+import { useAttempt } from '@/hooks/useAttempt';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { useDevice } from '@/providers/contexts';
 import { type ReorderGroup, reorderGroupsOf, type ReorderLine } from '@/services/stock/reorder';
 
 export function ReorderScreen(): ReactNode {
   const { t } = useTranslation();
-  const { groups, setQty, share } = useReorderList();
+  const { groups, setQty } = useReorderList();
+  const shareWith = useShareOrder();
+  const [unaddressed, setUnaddressed] = useState<readonly ReorderLine[]>();
+  const [attempt] = useAttempt();
   const [typing, setTyping] = useState<ReorderLine>();
   const wanted = groups?.flatMap(({ lines }) => lines).filter(({ qty }) => qty > 0) ?? [];
+
+  /** A list that is all from one supplier is an order with them. For any other, it asks. */
+  async function share(lines: readonly ReorderLine[]): Promise<void> {
+    const { supplier } =
+      groups?.find((group) => lines.every((line) => group.lines.includes(line))) ?? {};
+    if (supplier) await shareWith(lines, supplier);
+    else setUnaddressed(lines);
+  }
 
   return (
     <Screen
@@ -79,6 +92,20 @@ export function ReorderScreen(): ReactNode {
           onClose={() => setTyping(undefined)}
         />
       )}
+      {unaddressed && (
+        <PartySheet
+          type="supplier"
+          title={t('orders.share.who')}
+          nobody={{
+            title: t('orders.share.listOnly'),
+            subtitle: t('orders.share.listOnlyHint'),
+            icon: 'share-social-outline',
+          }}
+          onPick={(supplier) => attempt(() => shareWith(unaddressed, supplier))}
+          onClear={() => attempt(() => shareWith(unaddressed))}
+          onClose={() => setUnaddressed(undefined)}
+        />
+      )}
     </Screen>
   );
 }
@@ -86,8 +113,6 @@ export function ReorderScreen(): ReactNode {
 interface ReorderList {
   groups: ReorderGroup[] | undefined;
   setQty: (line: ReorderLine, qty: Quantity) => void;
-  /** Sends names and quantities only, since it goes to a supplier. */
-  share: (lines: readonly ReorderLine[]) => Promise<void>;
 }
 
 /**
@@ -98,11 +123,7 @@ function keyOf({ product, orderedQty }: ReorderLine): string {
 }
 
 function useReorderList(): ReorderList {
-  const { t } = useTranslation();
-  const { sharer } = useDevice();
-  const format = useFormat();
   const today = useToday();
-  const shopName = useBooks(ownName);
   const products = useBooks((state) => state.product);
   const [chosen, setChosen] = useState<Record<string, Quantity>>({});
 
@@ -121,15 +142,6 @@ function useReorderList(): ReorderList {
   return {
     groups,
     setQty: (line, qty) => setChosen({ ...chosen, [keyOf(line)]: qty }),
-    share(lines) {
-      const items = lines.map(
-        ({ product, qty, unit }, index) =>
-          `${format.digits(index + 1)}. ${product.name} — ${format.quantity(qty, unit)}`,
-      );
-      return sharer.shareText(
-        [t('stock.reorder.heading', { shop: shopName }), ...items].join('\n'),
-      );
-    },
   };
 }
 
@@ -140,7 +152,7 @@ interface ReorderRowProps {
 }
 
 function ReorderRow({ line, onChange, onPress }: ReorderRowProps): ReactNode {
-  const { product, orderedQty, qty, unit } = line;
+  const { product, orderedQty, promisedQty, qty, unit } = line;
   const { stockQty } = line.level;
   const { t } = useTranslation();
   const format = useFormat();
@@ -156,6 +168,12 @@ function ReorderRow({ line, onChange, onPress }: ReorderRowProps): ReactNode {
           </Text>
         ) : (
           <StockPill status="out" />
+        )}
+        {promisedQty > 0 && (
+          <Pill
+            tone="waiting"
+            label={t('orders.promised', { qty: format.quantity(promisedQty, product.unit) })}
+          />
         )}
         {orderedQty > 0 && (
           <Pill

@@ -75,7 +75,6 @@ function ReviewCard({ item, disabled }: { item: ReviewItem; disabled: boolean })
   const inBooks = useHistory(useCallback((books) => copyInBooks(books, item), [item]));
   if (inBooks === undefined) return <Spinner />;
 
-  const { cause } = item;
   const lock = lockOn(inBooks);
   const mayRestore = canRestore(item) && !lock;
   const billId = mayRestore ? undefined : billIdOf(item);
@@ -142,7 +141,7 @@ function ReviewCard({ item, disabled }: { item: ReviewItem; disabled: boolean })
             look="tinted"
             shape="compact"
             className="grow"
-            label={t(cause === 'conflict' || item.isOvertaken ? 'sync.use' : 'kit.retry')}
+            label={restoreLabel(t, item)}
             disabled={disabled}
             onPress={() => restoreReviewItem(shop, item)}
           />
@@ -150,6 +149,11 @@ function ReviewCard({ item, disabled }: { item: ReviewItem; disabled: boolean })
       </View>
     </View>
   );
+}
+
+function restoreLabel(t: TFunction, { cause, isOvertaken }: ReviewItem): string {
+  if (cause === 'alreadyDelivered') return t('orders.meanwhile.yes');
+  return t(cause === 'conflict' || isOvertaken ? 'sync.use' : 'kit.retry');
 }
 
 function causeText(t: TFunction, { cause, refusedCall, isOvertaken }: ReviewItem): string {

@@ -1,6 +1,9 @@
-import { editDoubts } from '@jorakhata/domain/doubts';
+import type { Line } from '@jorakhata/domain/counter/line';
+import type { Payment } from '@jorakhata/domain/documents/payment';
+import { editDoubts, quantityDoubts } from '@jorakhata/domain/doubts';
+import type { Paisa } from '@jorakhata/domain/money/amount';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
-import { termsAskedFor } from '@jorakhata/domain/trade/edits';
+import { type Edits, termsAskedFor } from '@jorakhata/domain/trade/edits';
 import {
   type EditableLine,
   editableLines,
@@ -11,7 +14,7 @@ import {
 import { checkLines, type LineCheck } from '@jorakhata/domain/trade/inspection';
 import { matchesFor } from '@jorakhata/domain/trade/matches';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import { type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
+import { isBillTerms, type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
@@ -25,13 +28,18 @@ import { UnitSuffix } from '@/components/forms/UnitSuffix';
 import { CardList } from '@/components/layout/CardList';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
+import { AddGoodsButton, GoodsRow } from '@/components/orders/GoodsRows';
+import { PaidRow } from '@/components/orders/PaidRow';
+import { type EditOutcome, EditOutcomeField } from '@/components/trade/EditOutcomeField';
 import { LineConcerns } from '@/components/trade/LineConcerns';
 import { Button } from '@/components/ui/Button';
-import { Panel } from '@/components/ui/Card';
+import { Card, Panel } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
+import { useGoodsList } from '@/hooks/orders/useGoodsList';
+import { toast } from '@/hooks/toast';
 import { useInventory } from '@/hooks/trade/useInventory';
 import { useReservedStock } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
@@ -89,13 +97,24 @@ function EditRequestForm(props: { proposal: Proposal }): ReactNode {
     note: '',
   });
   const confirmFigures = useConfirmFigures();
-  const leave = useLeaveGuard(formState.isDirty);
+  const additions = useGoodsList(() => []);
+  const [payment, setPayment] = useState<Payment>();
+  const [outcome, setOutcome] = useState<EditOutcome>({ isAccepting: true });
+  const extras = { added: additions.lines.filter(({ qty }) => qty > 0), payment };
+  const leave = useLeaveGuard(formState.isDirty || additions.isChanged || payment !== undefined);
 
   const send = handleSubmit(async (form) => {
-    const edits = editsIn(terms, form);
+    const { added } = extras;
+    const edits = editsIn(terms, { ...form, ...extras });
     if (editsProblem(terms, edits)) return;
-    if (!(await confirmFigures(editDoubts(editableLines(terms), edits.items)))) return;
-    await requestChange(shop, proposal, { ...edits, added: [] });
+    const unpriced = added.find(({ needsPrice }) => needsPrice);
+    if (unpriced) return toast.problem(t('orders.line.needsPrice', { name: unpriced.name }));
+    const doubts = [
+      ...editDoubts(editableLines(terms), edits.items),
+      ...added.flatMap(quantityDoubts),
+    ];
+    if (!(await confirmFigures(doubts))) return;
+    await requestChange(shop, proposal, { ...edits, added, ...outcome });
     leave();
   });
 
@@ -114,7 +133,7 @@ function EditRequestForm(props: { proposal: Proposal }): ReactNode {
       }
       footer={
         <>
-          <RequestedTotal control={control} terms={terms} isSubmitted={formState.isSubmitted} />
+          <RequestedTotal {...{ control, terms, extras }} isSubmitted={formState.isSubmitted} />
           <Button label={t('trade.edit.send')} onPress={send} />
         </>
       }
@@ -133,10 +152,41 @@ function EditRequestForm(props: { proposal: Proposal }): ReactNode {
           'name' in line ? (
             <LineFields key={line.index} control={control} line={line} check={checks[line.index]} />
           ) : (
-            <Panel>
-              {terms.kind === 'entry' && <AmountField control={control} name="amountPaisa" />}
-              <FormField control={control} name="note" label={t('trade.edit.note')} />
-            </Panel>
+            <>
+              <Card>
+                {additions.lines.map((added, index) => (
+                  <GoodsRow
+                    key={index}
+                    line={added}
+                    onChange={(changed) => additions.set(index, changed)}
+                  />
+                ))}
+                {isBillTerms(terms) && (
+                  <AddGoodsButton
+                    kind={terms.kind === 'sale' ? 'purchase' : 'sale'}
+                    contactId={proposal.contactId}
+                    onAdd={additions.add}
+                  />
+                )}
+                {'paidPaisa' in terms && terms.kind !== 'order' && (
+                  <RequestedPayment
+                    {...{ control, terms, extras }}
+                    payment={payment ?? terms}
+                    onChange={setPayment}
+                  />
+                )}
+              </Card>
+              <Panel>
+                {terms.kind === 'entry' && <AmountField control={control} name="amountPaisa" />}
+                <FormField control={control} name="note" label={t('trade.edit.note')} />
+                <EditOutcomeField
+                  name={name}
+                  isOrder={terms.kind === 'order'}
+                  value={outcome}
+                  onChange={setOutcome}
+                />
+              </Panel>
+            </>
           )
         }
       />
@@ -190,21 +240,44 @@ function LineFields({ control, line, check }: LineFieldsProps): ReactNode {
   );
 }
 
-interface RequestedTotalProps {
+interface RequestAsTyped {
   control: EditControl;
   terms: Terms;
-  isSubmitted: boolean;
+  /** The parts of the request that are not fields of the form. */
+  extras: { added: Line[]; payment?: Payment };
+}
+
+function useRequest({ control, terms, extras }: RequestAsTyped): {
+  edits?: Edits;
+  totalPaisa: Paisa;
+  invalidLine?: EditableLine;
+} {
+  const { data: form, error } = editFormSchema.safeParse(useWatch({ control }));
+  const edits = form && editsIn(terms, { ...form, ...extras });
+  return {
+    edits,
+    totalPaisa: termsTotal((edits && termsAskedFor(terms, edits)) ?? terms),
+    invalidLine: editableLines(terms)[Number(error?.issues[0]?.path[1])],
+  };
+}
+
+function RequestedPayment(
+  props: RequestAsTyped & { payment: Payment; onChange: (payment: Payment) => void },
+): ReactNode {
+  const { payment, onChange } = props;
+  const { t } = useTranslation();
+  const { totalPaisa } = useRequest(props);
+  return <PaidRow label={t('trade.part.paid')} {...{ payment, totalPaisa, onChange }} />;
 }
 
 /** The requested total, updated as the user types, and any reason that it cannot be sent. */
-function RequestedTotal({ control, terms, isSubmitted }: RequestedTotalProps): ReactNode {
+function RequestedTotal(props: RequestAsTyped & { isSubmitted: boolean }): ReactNode {
+  const { terms, isSubmitted } = props;
   const { t } = useTranslation();
   const format = useFormat();
-  const { data: form, error } = editFormSchema.safeParse(useWatch({ control }));
-  const edits = form && editsIn(terms, form);
+  // The invalid line is named here too, since its own error may have scrolled out of view.
+  const { edits, totalPaisa, invalidLine } = useRequest(props);
   const problem = edits && editsProblem(terms, edits);
-  // Name the invalid line here too, since its own error may have scrolled out of view.
-  const invalidLine = editableLines(terms)[Number(error?.issues[0]?.path[1])];
   return (
     <>
       {isSubmitted && invalidLine && (
@@ -212,10 +285,7 @@ function RequestedTotal({ control, terms, isSubmitted }: RequestedTotalProps): R
       )}
       {isSubmitted && problem && <Notice tone="away" text={t(`trade.edit.${problem}`)} />}
       {'items' in terms && (
-        <TotalLine
-          label={t('trade.part.total')}
-          value={edits ? format.money(termsTotal(termsAskedFor(terms, edits) ?? terms)) : '—'}
-        />
+        <TotalLine label={t('trade.part.total')} value={edits ? format.money(totalPaisa) : '—'} />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import { isUndone } from '@jorakhata/domain/documents/base';
 import { type Bill, type BillItem, billTotal } from '@jorakhata/domain/documents/bill';
 import { DELIVERY_KINDS, type Order } from '@jorakhata/domain/documents/order';
 import { NOTHING_PAID, type Payment } from '@jorakhata/domain/documents/payment';
@@ -13,7 +14,7 @@ import { acceptProposal } from '../trade/answers';
 import { requestChange } from '../trade/edit-requests';
 import { ownItemsFor } from '../trade/own-items';
 import { allWaiting } from '../trade/waiting';
-import type { OrderWithDeliveries } from './orders';
+import { type OrderWithDeliveries, readOrder } from './orders';
 
 /** Goods as someone counted them: the lines that were expected, at 0 if missing, then any others. */
 export interface CountedGoods {
@@ -21,9 +22,10 @@ export interface CountedGoods {
   payment: Payment;
 }
 
-function billFor(
+/** A new bill for some of an order's goods, on credit. */
+export function billFor(
   { clock }: ShopSession,
-  { id: orderId, kind, contactId }: Order,
+  { id: orderId, kind, contactId }: Pick<Order, 'id' | 'kind' | 'contactId'>,
   items: BillItem[],
 ): DocumentInput<Bill> {
   return {
@@ -56,6 +58,13 @@ export async function prepareDelivery(
   );
   const others = counted.filter(({ partnerItem }) => !partnerGoods.has(partnerItem));
   return { ...billFor(shop, order, [...matched, ...others]), ...payment };
+}
+
+/** Whether a delivery has come in from another phone since the order was read. */
+export async function hasDeliverySince(books: Books, read: OrderWithDeliveries): Promise<boolean> {
+  const seenIds = new Set(read.deliveries.map(({ bill }) => bill.id));
+  const { deliveries = [] } = (await readOrder(books, read.order.id)) ?? {};
+  return deliveries.some(({ bill }) => !seenIds.has(bill.id) && !isUndone(bill));
 }
 
 /** Sells all that is left of each order, on credit, and gives the bills' ids. */

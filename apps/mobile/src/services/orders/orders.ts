@@ -1,4 +1,5 @@
-import type { Day } from '@jorakhata/domain/calendar';
+import { type Day, shiftDay } from '@jorakhata/domain/calendar';
+import { measuresOf, productLine, withQty } from '@jorakhata/domain/counter/line';
 import { isOrder } from '@jorakhata/domain/documents/document';
 import type { Order } from '@jorakhata/domain/documents/order';
 import {
@@ -19,6 +20,7 @@ import { Transaction } from '@/database/transaction';
 import { type Action, runAction } from '../action';
 import { saveDocument } from '../documents';
 import type { ShopSession } from '../shop-session';
+import type { ReorderLine } from '../stock/reorder';
 import type { Versioned } from '../sync/queue-edits';
 import { queueAnswer, shownAfter } from '../trade/answers';
 
@@ -45,13 +47,27 @@ export function isShared({ link }: Pick<BooksState, 'link'>, order: Order): bool
   return link.get(order.promisedInLinkId ?? '')?.status === 'active';
 }
 
-export type OrderContent = Pick<Order, 'kind' | 'contactId' | 'dueOn' | 'items' | 'note'>;
+type OrderContent = Pick<Order, 'kind' | 'contactId' | 'dueOn' | 'items' | 'note'>;
 
 /** Writes down a private order, and gives its id. */
 export async function addOrder(shop: ShopSession, content: OrderContent): Promise<string> {
   const id = shop.clock.newId();
   await saveDocument(shop, { ...content, id, date: shop.clock.today() });
   return id;
+}
+
+/** An order for tomorrow, at what the goods last cost. */
+export function orderFromReorder(
+  shop: ShopSession,
+  contactId: string,
+  lines: readonly ReorderLine[],
+): Promise<string> {
+  const items = lines.map((line) => {
+    const measure = measuresOf(line.product).find(({ name }) => name === line.unit);
+    return withQty(productLine('purchase', line, measure), line.qty);
+  });
+  const dueOn = shiftDay(shop.clock.today(), 1);
+  return addOrder(shop, { kind: 'purchaseOrder', contactId, dueOn, items });
 }
 
 /** Takes a linked buyer's order for a later day. */

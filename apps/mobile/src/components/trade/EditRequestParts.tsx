@@ -1,0 +1,101 @@
+import { openRequestOf } from '@jorakhata/domain/trade/edit-requests';
+import { addedLines } from '@jorakhata/domain/trade/edits';
+import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { recogniseGoods } from '@jorakhata/domain/trade/recognition';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useInventory } from '@/hooks/trade/useInventory';
+import { useFormat } from '@/hooks/useFormat';
+import { useConfirm, useShop } from '@/providers/contexts';
+import { withdrawRequest } from '@/services/trade/edit-requests';
+import { saveMapping } from '@/services/trade/mappings';
+import { qtyTimesPriceText } from '../counter/wording';
+import { Button } from '../ui/Button';
+import { Section } from '../ui/Card';
+import { LongCard } from '../ui/LongCard';
+import { Row } from '../ui/Row';
+import { MatchTargetButton } from './MatchTargetButton';
+import { RejectSheet } from './RejectSheet';
+
+/** The goods that an edit request adds, for the author to match before agreeing. */
+export function AddedLinesCard({ proposal }: { proposal: Proposal }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const shop = useShop();
+  const { contactId, terms } = proposal;
+  const own = ownGoodsOf(useInventory(), contactId);
+  const lines = addedLines(proposal);
+  if (lines.length === 0) return null;
+  return (
+    <Section title={t('trade.edit.added')}>
+      <LongCard
+        items={lines}
+        renderItem={(line, index) => (
+          <View key={index}>
+            <Row
+              title={line.name}
+              subtitle={qtyTimesPriceText(format, line)}
+              value={format.money(line.totalPaisa)}
+            />
+            <MatchTargetButton
+              goods={line}
+              target={recogniseGoods(line, own)}
+              makesProduct={terms.kind !== 'sale'}
+              onMatch={(target) => saveMapping(shop, contactId, { itemKey: '', ...line }, target)}
+            />
+          </View>
+        )}
+      />
+    </Section>
+  );
+}
+
+/** What a receiver can still do with a proposal that has gone back to its author. */
+export function SentBackButtons({
+  proposal,
+  name,
+}: {
+  proposal: Proposal;
+  name: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const confirm = useConfirm();
+  const [isRejecting, setRejecting] = useState(false);
+
+  async function withdraw(): Promise<void> {
+    const isSure = await confirm({
+      title: t('trade.withdrawTitle'),
+      body: t('trade.withdrawBody', { name }),
+      yes: t('trade.withdrawRequest'),
+      no: t('kit.keep'),
+    });
+    if (isSure) await withdrawRequest(shop, proposal);
+  }
+
+  return (
+    <View className="flex-row gap-3">
+      <Button
+        look="danger"
+        shape="compact"
+        className="grow"
+        label={t('trade.reject')}
+        onPress={() => setRejecting(true)}
+      />
+      {openRequestOf(proposal) && (
+        <Button
+          look="outline"
+          shape="compact"
+          className="shrink grow"
+          label={t('trade.withdrawRequest')}
+          onPress={withdraw}
+        />
+      )}
+      {isRejecting && (
+        <RejectSheet proposal={proposal} name={name} onClose={() => setRejecting(false)} />
+      )}
+    </View>
+  );
+}
