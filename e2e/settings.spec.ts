@@ -38,7 +38,7 @@ for (const look of LOOKS) {
     await app.find('checkbox', t('account.settings.deleteSure')).click();
     await app.shot('delete-account');
     await app.tap(t('account.settings.deleteYes'));
-    await app.sees(t('problems.unreachable'));
+    await app.sees(t('account.settings.deleteUnanswered'));
     await app.setOffline(false);
     await app.tap(t('account.settings.deleteYes'));
     await app.sees(t('account.settings.deleted'));

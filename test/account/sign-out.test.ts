@@ -56,3 +56,17 @@ test('signing out other phones leaves this one signed in', async () => {
   await expect(lost.sync.once()).rejects.toMatchObject({ code: 'signedOut' });
   expect((await market.call(shop, 'GET', '/sync/pull')).status).toBe(200);
 });
+
+test('deleting the account ends as usual when only its reply is lost', async () => {
+  const { account, shop } = await launch(await market.shop());
+  await account.close();
+  const { api } = shop;
+  shop.api = () => Promise.reject(new Unreachable());
+  await expect(account.delete()).rejects.toThrow(Unreachable);
+  expect(account.state.getState().shop).toBe(shop);
+
+  shop.api = (call) => api(call).then(() => Promise.reject(new Unreachable()));
+  await account.delete();
+  expect(account.state.getState()).toEqual({});
+  expect([...shop.device.storage.values.keys()]).toEqual(['preferences/1']);
+});

@@ -55,5 +55,7 @@ export const settings = {
   exportFirst: 'Export data first',
   deleteSure: 'I understand that this cannot be undone',
   deleteYes: 'Delete for good',
+  deleteUnanswered:
+    'No answer came. Connect to the internet: if the account was deleted, this phone signs out. If not, try again.',
   deleted: 'Your account is deleted',
 };

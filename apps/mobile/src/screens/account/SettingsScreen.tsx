@@ -25,6 +25,7 @@ import { useHistory } from '@/hooks/useHistory';
 import { joinWithDots } from '@/language/join-with-dots';
 import { useAccount, useConfirm, useDevice, useShop } from '@/providers/contexts';
 import { onlyOnPhoneCount, signOut, signOutOthers } from '@/services/account/sign-out';
+import { Unreachable } from '@/services/api';
 import { unfinishedDrafts } from '@/services/drafts';
 import { publishCatalog } from '@/services/trade/catalogs';
 
@@ -245,9 +246,14 @@ function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
   const exporting = useExportBooks();
   const [isSure, setSure] = useState(false);
 
-  async function remove(): Promise<void> {
-    await account.delete();
-    toast.done(t('account.settings.deleted'));
+  function remove(): Promise<void> {
+    return account.delete().then(
+      () => toast.done(t('account.settings.deleted')),
+      (error: unknown) => {
+        if (!(error instanceof Unreachable)) throw error;
+        toast.problem(t('account.settings.deleteUnanswered'));
+      },
+    );
   }
 
   return (

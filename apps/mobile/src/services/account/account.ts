@@ -187,8 +187,13 @@ export class Account {
 }
 
 /** Removes the user from the server. It is never queued: the user has to see that it was done. */
-export async function deleteAccount({ api }: ShopSession): Promise<void> {
-  await sendCommand(api, { path: '/account/delete' });
+export async function deleteAccount({ api, device, userId }: ShopSession): Promise<void> {
+  try {
+    await sendCommand(api, { path: '/account/delete' });
+  } catch (error) {
+    // Only the reply may have been lost, to this call or to an earlier one.
+    if (!(await wasDeleted(device.apiUrl, userId))) throw error;
+  }
 }
 
 /** True only if the server confirms the deletion. An unknown account may just have been lost. */
