@@ -27,6 +27,9 @@ for (const look of LOOKS) {
     await app.tap(t('groups.new'));
     await app.fill(t('groups.name'), 'Green Road mess');
     await app.fill(t('groups.memberNumber', { number: 2 }), b);
+    await app.fill(t('groups.memberNumber', { number: 3 }), a);
+    await app.tap(t('kit.save'));
+    await app.sees(t('groups.nameTaken'));
     await app.fill(t('groups.memberNumber', { number: 3 }), c);
     await app.shot('group-new');
     await app.tap(t('kit.save'));
@@ -51,6 +54,8 @@ for (const look of LOOKS) {
     await app.tap(t('groups.addMember'));
     await app.fill(t('groups.invitePhone'), user.phone);
     await app.sees(t('groups.phoneTaken', { name: a }));
+    await app.fill(t('ledger.contact.name'), b);
+    await app.sees(t('groups.nameTaken'));
     await app.shot('group-member');
   });
 }
@@ -71,6 +76,13 @@ test('an invited member joins, splits a bill by amount offline, and the founder 
   const { t } = b;
   await b.sees('Family');
   await b.shot('group-invitation');
+  const declined = b.page.waitForResponse(/\/decline$/);
+  await b.tap(t('groups.decline'));
+  await declined;
+  await a.tap(/^Babul/);
+  await a.tap('Invite again');
+  await a.shot('group-invite-again');
+  await a.back();
   await b.tap(t('groups.join'));
   await b.tap(/^Family/);
   await b.setOffline(true);

@@ -136,3 +136,13 @@ test('the workbook of the books is made offline, and agrees with them', async ()
     'Group expenses': [{ Payer: 'Rahim', Amount: '300.00', Share: '150.00' }, { Share: '150.00' }],
   });
 });
+
+test('namesakes have a name each, the same on every sheet', async () => {
+  const phone = await offlinePhone();
+  for (const name of ['Karim', 'karim', 'Karim (2)'])
+    await enter(phone, await addContact(phone, { name, type: 'customer' }), 'gave', 100);
+  const { Contacts, Ledger } = read(await booksOf(phone)).Sheets;
+  const names = ['Karim', 'karim (3)', 'Karim (2)'];
+  expect([2, 3, 4].map((row) => Contacts[`A${row}`].v)).toEqual(names);
+  expect([2, 3, 4].map((row) => Ledger[`B${row}`].v)).toEqual(names);
+});

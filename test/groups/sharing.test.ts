@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { restoreLostCopy, saveGroupExpense } from '@/services/groups/expenses';
 import { answerMembership, createGroup, renameGroup } from '@/services/groups/groups';
-import { removeMember, saveMember } from '@/services/groups/members';
+import { inviteAgain, removeMember, saveMember } from '@/services/groups/members';
 import { readGroupExpenses } from '@/services/groups/read-groups';
 import { perfectNetwork } from '../../dev/stand-ins/node-phone';
 import { openMarket } from '../support/market';
@@ -129,4 +129,46 @@ test('someone who leaves becomes a plain name, and the group ends when its last 
   expect(refusalCodes(b)).toEqual([]);
   expect(invitationOn(c)).toBeUndefined();
   expect(groupOn(await market.phoneOf(b), groupId)).toBeUndefined();
+});
+
+test('the same edit on two phones leaves no copy to review', async () => {
+  const { a, b, groupId } = await messOf(market);
+  const expense = await spend(a, groupId, 300);
+  await syncAll(a, b);
+  await saveGroupExpense(a, { ...expense, note: 'Fish' });
+  await saveGroupExpense(b, { ...expense, note: 'Fish', shares: expense.shares.toReversed() });
+  await syncAll(a, b);
+  expect(await amounts(a, groupId)).toEqual([300]);
+});
+
+test('a declined invitation can be sent again, and one that waits is not replaced', async () => {
+  const { a, groupId } = await messOf(market);
+  const c = await market.shop();
+  await inviteAs(a, groupId, 'Chandan', c.phone);
+  await c.sync.once();
+  await answerMembership(c, invitationOn(c).id, 'decline');
+  await c.sync.once();
+
+  const chandan = groupOn(a, groupId).members[2];
+  await inviteAgain(a, chandan);
+  await syncAll(a, c);
+  expect(groupOn(a, groupId).members[2]).toEqual(chandan);
+  await answerMembership(c, invitationOn(c).id, 'accept');
+  await inviteAgain(a, chandan);
+  await syncAll(a, c);
+  expect([...refusalCodes(a), ...refusalCodes(c)]).toEqual([]);
+  expect(groupOn(a, groupId).members[2].status).toBe('joined');
+});
+
+test('one name added on two offline phones is told apart alike on both', async () => {
+  const { a, b, groupId } = await messOf(market);
+  for (const phone of [a, b])
+    await saveMember(phone, { id: phone.clock.newId(), groupId, name: 'Dulal' });
+  await syncAll(a, b);
+  const added = (phone) =>
+    groupOn(phone, groupId)
+      .members.slice(3)
+      .map(({ id, name }) => ({ id, name }));
+  expect(added(a)).toMatchObject([{ name: 'Dulal' }, { name: 'Dulal (2)' }]);
+  expect(added(b)).toEqual(added(a));
 });

@@ -9,7 +9,7 @@ import { noteTally } from '@/services/stock/stock-take';
 import { dismissDamageNotice } from '@/services/sync/damaged-books';
 import { reviewItems } from '@/services/sync/review';
 import { openNodePhone, perfectNetwork } from '../../dev/stand-ins/node-phone';
-import { copyOf, HARMS, stopAfter } from '../../dev/stand-ins/store-mishaps';
+import { copyOf, HARMS } from '../../dev/stand-ins/store-mishaps';
 import { launch } from '../account/signed-in';
 import { buy, profit, sell, newProduct, stockOf } from '../counter/counter';
 import { backUp, restoreBackup } from '../support/database';
@@ -24,6 +24,7 @@ import {
   restart,
   stateOf,
 } from '../support/phones';
+import { stopAfter } from '../support/stop-after';
 
 const market = openMarket();
 

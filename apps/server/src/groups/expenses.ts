@@ -1,7 +1,9 @@
 import type { ExpenseEdit } from '@jorakhata/domain/groups/commands';
 import type { GroupExpense } from '@jorakhata/domain/groups/records';
 import { resolveConflict } from '@jorakhata/domain/sync/conflict';
+import { hasSameContent } from '@jorakhata/domain/sync/field-edits';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { compareText } from '@jorakhata/domain/text/order';
 import { Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
@@ -37,10 +39,18 @@ export class Expenses {
         { version: baseVersion, deviceId, updatedAt },
       );
       if (outcome !== 'loses') await store(group, incoming);
-      if (outcome === 'follows' || (expense.deleted && stored.expense.deleted)) return;
+      if (outcome === 'follows' || isSameEdit(incoming.expense, stored.expense)) return;
       await keepLostCopy(group, outcome === 'wins' ? stored : incoming);
     });
   }
+}
+
+function isSameEdit(a: GroupExpense, b: GroupExpense): boolean {
+  const inOrder = (expense: GroupExpense): GroupExpense => ({
+    ...expense,
+    shares: [...expense.shares].sort((one, other) => compareText(one.memberId, other.memberId)),
+  });
+  return (a.deleted && b.deleted) || hasSameContent(inOrder(a), inOrder(b));
 }
 
 async function store(group: LockedGroup, stored: StoredExpense): Promise<void> {

@@ -2,7 +2,7 @@ import { DAY_MS } from '@jorakhata/domain/calendar';
 import type { MemberInvitation } from '@jorakhata/domain/groups/commands';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';
-import { count, eq } from 'drizzle-orm';
+import { and, count, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
@@ -36,11 +36,19 @@ export class Memberships {
     return this.groups.edit(userId, groupId, editId, async (group) => {
       const { transaction } = group;
       const member = await group.member(memberId);
-      if (member.phone === phone) return;
+      const isRepeat = member.phone === phone;
+      if (isRepeat && member.status === 'joined') return;
       if (member.status === 'joined') throw new Refusal('stale', 'The member has joined');
-      if ((await group.members()).some((other) => other.phone === phone))
+      if (!isRepeat && (await group.members()).some((other) => other.phone === phone))
         throw new Refusal('alreadyLinked', 'Another member has that number');
       await this.limits.consume(INVITATIONS, userId, transaction.queries);
+
+      // An invitation that still waits is left as it is: its phone may have accepted it offline.
+      const waits = and(
+        eq(groupMemberships.memberId, memberId),
+        eq(groupMemberships.status, 'invited'),
+      );
+      if (isRepeat && (await transaction.queries.$count(groupMemberships, waits)) > 0) return;
 
       const inviteeId = await userWithPhone(transaction.queries, phone);
       await endMemberships(transaction, eq(groupMemberships.memberId, memberId));
@@ -55,7 +63,7 @@ export class Memberships {
         version: inviteeId ? transaction.nextVersion(inviteeId) : 0,
         updatedAt: transaction.now,
       });
-      await group.changeMember(memberId, { status: 'invited', phone });
+      if (!isRepeat) await group.changeMember(memberId, { status: 'invited', phone });
     });
   }
 

@@ -1,5 +1,5 @@
 import { resolveConflict } from '@jorakhata/domain/sync/conflict';
-import { isSameValue, mergeEdit } from '@jorakhata/domain/sync/field-edits';
+import { hasSameContent, mergeEdit } from '@jorakhata/domain/sync/field-edits';
 import type { OwnType } from '@jorakhata/domain/sync/own-records';
 import type { WriteBasis } from '@jorakhata/domain/sync/protocol';
 import { type Records, recordSchemas } from '@jorakhata/domain/sync/records';
@@ -101,9 +101,4 @@ export class PushedRecords<Type extends OwnType> {
     const rows = [...this.taken].map(([id, each]) => ({ ...each, editLog: this.editLogs.get(id) }));
     return this.store.save(transaction, ownerId, rows, deviceId);
   }
-}
-
-/** Two phones that made the same change leave nothing to review. */
-function hasSameContent(a: object, b: object): boolean {
-  return isSameValue({ ...a, updatedAt: 0 }, { ...b, updatedAt: 0 });
 }

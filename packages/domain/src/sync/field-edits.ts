@@ -16,6 +16,11 @@ export function isSameValue(a: unknown, b: unknown): boolean {
   return JSON.stringify(a) === JSON.stringify(b);
 }
 
+/** Two phones that made the same change leave nothing to review. */
+export function hasSameContent(a: object, b: object): boolean {
+  return isSameValue({ ...a, updatedAt: 0 }, { ...b, updatedAt: 0 });
+}
+
 export function earlierValuesOf(before: Fields, after: Fields): EarlierValues {
   const changed = Object.keys({ ...before, ...after }).filter(
     (field) => field !== 'updatedAt' && !isSameValue(before[field], after[field]),

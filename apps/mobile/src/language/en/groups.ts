@@ -76,6 +76,9 @@ export const groups = {
   inviteHint:
     'They find the invitation under Groups when they use Jorakhata with this number. No SMS is sent. Members can see the number.',
   invitedHint: 'Invited, and not joined yet. Clear the number to take the invitation back.',
+  inviteAgain: 'Invite again',
+  invitedAgain: 'The invitation will go again',
+  nameTaken: 'This name is in the group. Add a word to tell them apart.',
   joinedWith: 'Uses {{phone}} to see and add to this group.',
   phoneTaken: '{{name}} is in the group with this number.',
   remove: 'Remove from group',

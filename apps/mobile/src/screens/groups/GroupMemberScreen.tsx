@@ -1,5 +1,6 @@
 import { mayRevokeAccess } from '@jorakhata/domain/groups/commands';
 import { memberFormSchema } from '@jorakhata/domain/groups/forms';
+import { isNameAmong } from '@jorakhata/domain/text/namesakes';
 import { parsePhone } from '@jorakhata/domain/text/phone';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
@@ -15,11 +16,17 @@ import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useGroup } from '@/hooks/groups/useGroups';
+import { toast } from '@/hooks/toast';
 import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useConfirm, useShop } from '@/providers/contexts';
-import { removeMember, revokeMemberAccess, saveMember } from '@/services/groups/members';
+import {
+  inviteAgain,
+  removeMember,
+  revokeMemberAccess,
+  saveMember,
+} from '@/services/groups/members';
 import type { JoinedGroup, ListedMember } from '@/services/groups/read-groups';
 
 export function GroupMemberScreen({
@@ -47,9 +54,13 @@ export function GroupMemberScreen({
   const phoneOwner = joined?.members.find(
     (other) => phone && other.phone === phone && other.id !== id,
   );
+  const typedName = useWatch({ control, name: 'name' });
+  const otherNames = joined?.members.flatMap((other) => (other.id === id ? [] : other.name));
+  const isNameTaken = isNameAmong(typedName, otherNames ?? []);
+  const invited = phone && phone === member?.phone ? member : undefined;
 
   const save = handleSubmit(async (details) => {
-    if (phoneOwner) return;
+    if (phoneOwner || isNameTaken) return;
     // An untouched field must not take back another member's renaming or invitation.
     await saveMember(shop, {
       id,
@@ -75,6 +86,7 @@ export function GroupMemberScreen({
             label={t('ledger.contact.name')}
             autoCapitalize="words"
             autoFocus={!member}
+            {...(isNameTaken && { error: t('groups.nameTaken') })}
           />
           {member?.status === 'joined' ? (
             <Notice
@@ -89,11 +101,21 @@ export function GroupMemberScreen({
                 name="phone"
                 kind="phone"
                 label={t('groups.invitePhone')}
-                hint={t(
-                  phone && phone === member?.phone ? 'groups.invitedHint' : 'groups.inviteHint',
-                )}
+                hint={t(invited ? 'groups.invitedHint' : 'groups.inviteHint')}
                 {...(phoneOwner && { error: t('groups.phoneTaken', { name: phoneOwner.name }) })}
               />
+              {invited && (
+                <Button
+                  look="tinted"
+                  shape="compact"
+                  icon="paper-plane-outline"
+                  label={t('groups.inviteAgain')}
+                  onPress={async () => {
+                    await inviteAgain(shop, invited);
+                    toast.done(t('groups.invitedAgain'));
+                  }}
+                />
+              )}
               <AddressBookButton
                 onPick={(picked) => {
                   setValue('name', getValues('name') || picked.name);

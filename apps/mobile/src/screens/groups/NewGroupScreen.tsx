@@ -1,8 +1,9 @@
 import { groupFormSchema } from '@jorakhata/domain/groups/forms';
 import { MAX_MEMBERS } from '@jorakhata/domain/groups/records';
+import { isNameAmong } from '@jorakhata/domain/text/namesakes';
 import { StackActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -10,6 +11,8 @@ import { Button } from '@/components/ui/Button';
 import { Panel, Section } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
 import { Text } from '@/components/ui/Text';
+import { profileOf } from '@/database/selectors';
+import { useBooks } from '@/hooks/useBooks';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
@@ -24,8 +27,14 @@ export function NewGroupScreen(): ReactNode {
   });
   const { fields, append } = useFieldArray({ control, name: 'others' });
   const leave = useLeaveGuard(formState.isDirty);
+  const ownName = useBooks((state) => profileOf(state)?.name ?? '');
+  const names = useWatch({ control, name: 'others' }).map(({ name }) => name);
+  const isTaken = names.map((name, index) =>
+    isNameAmong(name, [ownName, ...names.slice(0, index)]),
+  );
 
   const save = handleSubmit(async ({ name, others }) => {
+    if (isTaken.includes(true)) return;
     const groupId = await createGroup(shop, name, others);
     leave(StackActions.replace('Group', { groupId }));
   });
@@ -48,6 +57,7 @@ export function NewGroupScreen(): ReactNode {
                 name={`others.${index}.name`}
                 autoCapitalize="words"
                 label={t('groups.memberNumber', { number: index + 2 })}
+                {...(isTaken[index] && { error: t('groups.nameTaken') })}
               />
             ))}
             {fields.length + 1 < MAX_MEMBERS && (

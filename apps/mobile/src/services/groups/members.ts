@@ -37,6 +37,11 @@ export function saveMember(
   });
 }
 
+/** A group never learns of a decline, so any invitation that was not accepted can be sent again. */
+export function inviteAgain(shop: ShopSession, { id, groupId, phone }: GroupMember): Promise<void> {
+  return editGroup(shop, groupId, ({ queue }) => queue('invite-member', { memberId: id, phone }));
+}
+
 export function revokeMemberAccess(shop: ShopSession, member: GroupMember): Promise<void> {
   return editGroup(shop, member.groupId, (editing) => revokeAccess(editing, member));
 }

@@ -6,6 +6,7 @@ import {
   NO_MEMBER_TOTALS,
 } from '@jorakhata/domain/groups/tally';
 import type { Paisa } from '@jorakhata/domain/money/amount';
+import { withDistinctNames } from '@jorakhata/domain/text/namesakes';
 import { compareText } from '@jorakhata/domain/text/order';
 import type { Books } from '@/database/books';
 import type { BooksState } from '@/database/state';
@@ -37,14 +38,18 @@ export function joinedGroups(tables: GroupTables): JoinedGroup[] {
     const group = tables.group.get(membership.groupId);
     if (!group || membership.status !== 'joined') return [];
     const tally = tables.groupTallies.get(group.id) ?? {};
-    const everyone = allMembers
+    const stored = allMembers
       .filter(({ groupId }) => groupId === group.id)
       .map((member) => {
         const totals = tally[member.id] ?? NO_MEMBER_TOTALS;
         const isRemoved = !group.memberIds.includes(member.id);
         return { ...member, totals, isRemoved, netPaisa: memberNetOf(totals) };
       });
-    const members = everyone.filter(({ isRemoved, netPaisa }) => !isRemoved || netPaisa !== 0);
+    // The forms refuse a name that is taken, but two offline phones can each add it.
+    const members = withDistinctNames(
+      stored.filter(({ isRemoved, netPaisa }) => !isRemoved || netPaisa !== 0),
+    );
+    const everyone = stored.map((member) => members.find(({ id }) => id === member.id) ?? member);
     const ownNetPaisa = memberNetOf(tally[membership.memberId] ?? NO_MEMBER_TOTALS);
     return { group, membership, everyone, members, tally, ownNetPaisa };
   });

@@ -1,5 +1,6 @@
 import type { Day } from '@jorakhata/domain/calendar';
 import type { BookDocument } from '@jorakhata/domain/documents/document';
+import { withDistinctNames } from '@jorakhata/domain/text/namesakes';
 import type { TFunction } from 'i18next';
 import type { TableReader } from '@/database/reader';
 import type { BooksState } from '@/database/state';
@@ -74,7 +75,11 @@ export async function withSnapshot(
       return readDays();
     }
 
-    await work({ state, read, days, t, format, terms });
+    // A spreadsheet filters and sums by name, so no two contacts may share one.
+    const contact = new Map(
+      withDistinctNames(state.contact.values()).map((each) => [each.id, each]),
+    );
+    await work({ state: { ...state, contact }, read, days, t, format, terms });
   });
 }
 
