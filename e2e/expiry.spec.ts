@@ -5,6 +5,7 @@ import { buyDated, datesLeft, inDays } from '../test/stock/dated-goods';
 import { cash, due, stateOf, units } from '../test/support/phones';
 import { agree, waiting } from '../test/support/proposals';
 import { linkedPair, recordBill } from '../test/trade/bazar';
+import { counterOf } from './support/counter';
 import { type Handset, starting } from './support/handset';
 import { expect, expectSynced, LOOKS, newShop, test } from './support/test';
 
@@ -69,7 +70,7 @@ for (const look of LOOKS) {
 
     await app.sees(new RegExp(`^${names.madina}.*${money(440)}`));
     await app.sees(t('stock.expiry.expiredYesterday'));
-    await app.sees(t('stock.expiry.unsold', { qty: format.digits(5) }));
+    await app.sees(t('stock.expiry.unsold', { qty: format.quantity(units(5), 'piece') }));
     await app.shot('needs-a-look');
     await app.choose(chip('idle', 1));
     await app.sees(t('stock.attention.tiedUp', { days: 30, amount: money(2412) }));
@@ -132,6 +133,62 @@ for (const look of LOOKS) {
     expect(stateOf(shop).product.get(bread.id).shelfLifeDays).toBe(5);
   });
 
+  test(`a purchase is dated by shelf life, typing or a GS1 code, and a sale warns (${look.language})`, async ({
+    open,
+  }) => {
+    const shop = await newShop();
+    const contactId = await addContact(shop, { name: names.madina, type: 'supplier' });
+    await sell(shop, await newProduct(shop, names.bun, { price: 25 }));
+    const bread = await newProduct(shop, names.bread, {
+      price: 60,
+      hasExpiry: true,
+      shelfLifeDays: 5,
+    });
+    const milk = await newProduct(shop, names.milk, {
+      price: 440,
+      cost: 402,
+      barcodes: ['8941100500392'],
+    });
+    await buyDated(shop, bread, { qty: 2, on: -6, contactId });
+    await shop.sync.once();
+
+    const app = await open(shop, { ...look, path: '/products' });
+    const { t, format } = app;
+    const counter = counterOf(app);
+    const until = (days: number) =>
+      t('stock.expiry.until', { day: format.date(inDays(shop, days), 'd MMM y') });
+    await app.sees(names.bread);
+    await app.page.goto('/bill/sale');
+    await counter.add(names.bread);
+    await app.sees(t('stock.expiry.selling', { qty: format.quantity(units(1), 'piece') }));
+    await app.shot('sale-of-expired');
+
+    await app.page.goto(`/bill/purchase?contactId=${contactId}`);
+    // The bun sells most, but the bread is this supplier's.
+    await expect(
+      app.find('button', new RegExp(`^(${names.bread}|${names.bun})`)).first(),
+    ).toContainText(names.bread);
+    await counter.add(names.bread);
+    await app.sees(until(5));
+    await counter.openLine(names.bread);
+    await app.pickDay(t('stock.expiry.date'), inDays(shop, 3));
+    await app.shot('purchase-line-date');
+    await app.tap(t('kit.done'));
+    await app.sees(until(3));
+    await counter.add(names.bread);
+    await counter.scan(`010894110050039217${inDays(shop, 60).replaceAll('-', '').slice(2)}10B7`);
+    await app.sees(until(60));
+    await counter.payOnCredit();
+    await expectSynced(shop, () => [datesLeft(shop, bread), datesLeft(shop, milk)]).toEqual([
+      [
+        [-1, 2],
+        [3, 1],
+        [5, 1],
+      ],
+      [[60, 1]],
+    ]);
+  });
+
   test(`a linked supplier accepts expired goods back without a bill (${look.language})`, async ({
     open,
   }) => {
@@ -153,7 +210,7 @@ for (const look of LOOKS) {
     await app.tap(t('ledger.entry.send'));
     await expectSynced(supplier, () => waiting(supplier)).toHaveLength(1);
 
-    const theirs = await open(supplier, { ...look, path: `/proposal/${waiting(supplier)[0].id}` });
+    const theirs = await open(supplier, { ...look, path: `/order/${waiting(supplier)[0].id}` });
     await theirs.sees(
       t('trade.line.yours', { qty: format.quantity(units(10), 'bottle'), name: oil.name }),
     );

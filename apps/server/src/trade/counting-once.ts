@@ -1,8 +1,9 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { isBill, isReturn } from '@jorakhata/domain/documents/document';
+import { expiryDatesOf } from '@jorakhata/domain/documents/expiry';
 import { sharedNoteOf } from '@jorakhata/domain/documents/note';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import type { Acceptance } from '@jorakhata/domain/trade/answers';
+import type { Acceptance, LineMatch } from '@jorakhata/domain/trade/answers';
 import { withNote } from '@jorakhata/domain/trade/duplicate-notes';
 import { withOwnGoods, withOwnLines, withOwnPayment } from '@jorakhata/domain/trade/merge';
 import { withOwnNumber } from '@jorakhata/domain/trade/mirror';
@@ -56,7 +57,9 @@ export async function countOnce(
   // An order has no event time of its own: its goods came with the delivery.
   const { occurredAt } = (dropped.document.linkState === 'ordered' ? kept : dropped).document;
   const own = { ...dropped.document, occurredAt };
-  const posting = { ...acceptance, date: own.date, ownDuplicate: isBill(own) ? own : undefined };
+  const ownDuplicate = isBill(own) ? own : undefined;
+  const matches = withDatesSold(acceptance.matches, ownDuplicate);
+  const posting = { ...acceptance, matches, date: own.date, ownDuplicate };
   const accepted =
     proposal.status === 'accepted'
       ? await saveProposal(transaction, noted(proposal, dropped), {}, [])
@@ -69,6 +72,13 @@ export async function countOnce(
     if (record.document.id !== survivorId) await moveReturns(transaction, record, survivorId);
   if (!kept.proposal || !dropped.proposal) await agreeStartIfBalanced(transaction, kept.pairing);
   return accepted;
+}
+
+/** A supplier's own sale knows the dates of the goods that left, which the buyer's purchase then takes. */
+function withDatesSold(matches: LineMatch[], own: Bill | undefined): LineMatch[] {
+  if (own?.kind !== 'sale') return matches;
+  const sold = new Map(own.items.map((item) => [item.productId, item]));
+  return matches.map((match) => ({ ...match, ...expiryDatesOf(sold.get(match.productId)) }));
 }
 
 /** Gives the dropped record's author their own way of paying, lines and reasons on the survivor. */

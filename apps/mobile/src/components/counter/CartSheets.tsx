@@ -80,6 +80,7 @@ export function CartSheets({ sheet, till, picker, onSave, onClose }: CartSheetsP
           kind={cart.kind}
           contactId={cart.contactId}
           line={sheet.line}
+          day={cart.date}
           onDone={put}
           onClose={onClose}
         />

@@ -15,17 +15,27 @@ import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import { FormField } from '../ui/FormField';
 import { Sheet } from '../ui/Sheet';
+import { LineExpiryField } from './LineExpiryField';
 
 interface LineSheetProps {
   kind: Cart['kind'];
   contactId?: string;
   line: CartLine;
+  /** The bill's date, unless that is today. */
+  day?: Cart['date'];
   /** A quantity of zero removes the line. */
   onDone: (line: CartLine) => void;
   onClose: () => void;
 }
 
-export function LineSheet({ kind, contactId, line, onDone, onClose }: LineSheetProps): ReactNode {
+export function LineSheet({
+  kind,
+  contactId,
+  line,
+  day,
+  onDone,
+  onClose,
+}: LineSheetProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const stocked = useProductWithStock(line.productId, contactId);
@@ -134,6 +144,7 @@ export function LineSheet({ kind, contactId, line, onDone, onClose }: LineSheetP
             label={t('counter.total')}
             hint={t(form.sellsByAmount ? 'counter.lineTotal.sale' : 'counter.lineTotal.purchase')}
           />
+          {kind === 'purchase' && <LineExpiryField line={line} day={day} form={form} />}
           <FormField
             control={control}
             name="freeQty"
