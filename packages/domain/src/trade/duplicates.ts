@@ -88,7 +88,7 @@ export function byLikelihood(a: RecordPair, b: RecordPair): number {
   return distance(a) - distance(b);
 }
 
-export function shareReference({ own, theirs }: RecordPair): boolean {
+function shareReference({ own, theirs }: RecordPair): boolean {
   const reference = matchKey(own.reference ?? '');
   return reference !== '' && reference === matchKey(theirs.reference ?? '');
 }
