@@ -26,8 +26,7 @@ test('a held cart survives a restart, follows its products, and is asked about a
   await till.hold(till.held.getState()[0].key);
   await save();
   expect(cash(restarted)).toBe(63);
-  await restarted.books.idle();
-  expect(await unfinishedDrafts(restarted.books)).toEqual([]);
+  await expect.poll(() => unfinishedDrafts(restarted.books)).toEqual([]);
 });
 
 test('taking up a held cart holds the present one, and a double tap holds once', async () => {
