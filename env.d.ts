@@ -2,6 +2,7 @@
 declare namespace NodeJS {
   interface ProcessEnv {
     API_URL?: string;
+    DOWNLOAD_URL?: string;
     SENTRY_DSN?: string;
     DATABASE_URL?: string;
     CHROMIUM_PATH?: string;

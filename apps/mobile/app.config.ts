@@ -7,6 +7,9 @@ const MARK = './assets/mark.png';
 const ADAPTIVE_ICON = './assets/adaptive-icon.png';
 
 const apiUrl = process.env.API_URL;
+const downloadUrl = new URL(
+  process.env.DOWNLOAD_URL || `https://play.google.com/store/apps/details?id=${IDENTIFIER}`,
+).href;
 const sentryDsn = process.env.SENTRY_DSN;
 if (apiUrl && !apiUrl.startsWith('https://')) throw new Error('API_URL is not an https address');
 
@@ -70,7 +73,7 @@ const config: ExpoConfig = {
     ...(sentryDsn ? ['@sentry/react-native/expo'] : []),
   ],
   experiments: { reactCompiler: true },
-  extra: { apiUrl, sentryDsn },
+  extra: { apiUrl, downloadUrl, sentryDsn },
 };
 
 export default config;

@@ -11,6 +11,7 @@ let listening: SpeechListener | undefined;
 /** Stand-ins for what a browser lacks. The camera, the photo picker and connectivity are real. */
 export const browserDevice: Device = {
   apiUrl,
+  downloadUrl: location.origin,
   now: () => Date.now(),
   awakeMs: () => performance.now(),
   randomUuid: () => crypto.randomUUID(),

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { Unreachable } from '@/services/api';
 import { changeProduct } from '@/services/stock/products';
 import { acceptSeveral, cancelProposal } from '@/services/trade/answers';
-import { awaitingMe } from '@/services/trade/inbox';
+import { awaitingMe, closedProposals } from '@/services/trade/inbox';
 import { openMarket } from '../support/market';
 import { due, enter, link, refusalCodes, stateOf, syncAll } from '../support/phones';
 import { documentOn } from '../support/proposals';
@@ -110,4 +110,20 @@ test('an order for a product that has since been archived is flagged', async () 
   await shop.sync.once();
   await changeProduct(supplier, rice.id, { archived: true });
   expect((await inbox(shop, supplier)).concerns).toEqual(['archived']);
+});
+
+test('an old proposal that is answered after 70 newer ones is at the top of Done', async () => {
+  const { shop, supplier, supplierId } = await linkedPair(market.shop);
+  const oldId = await enter(shop, supplierId, 'got', 500);
+  for (let amount = 1; amount <= 70; amount++) await enter(shop, supplierId, 'got', amount);
+  await syncAll(shop, supplier);
+  for (const isOld of [false, true]) {
+    await acceptSeveral(
+      supplier,
+      awaitingMe(stateOf(supplier)).filter(({ id }) => (id === oldId) === isOld),
+    );
+    await supplier.sync.once();
+  }
+  const done = await closedProposals(supplier.books, 60);
+  expect([done.length, done[0].id]).toEqual([60, oldId]);
 });

@@ -153,6 +153,8 @@ export interface CoreDevice {
 
 /** All that the app takes from outside. An entry point hands it in. */
 export interface Device extends CoreDevice {
+  /** Where someone who is invited can get the app. */
+  downloadUrl: string;
   photoPicker: PhotoPicker;
   speech: SpeechRecognizer;
   biometrics: Biometrics;

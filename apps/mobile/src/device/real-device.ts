@@ -26,6 +26,7 @@ const buildSchema = z.object({
     protocol: /^https$/,
     error: 'Build the app with API_URL set to an https address',
   }),
+  downloadUrl: z.url(),
   sentryDsn: z.string().optional(),
 });
 
@@ -34,9 +35,10 @@ function randomBytes(count: number): Uint8Array {
 }
 
 export function realDevice(): Device {
-  const { apiUrl, sentryDsn } = buildSchema.parse(Constants.expoConfig?.extra);
+  const { apiUrl, downloadUrl, sentryDsn } = buildSchema.parse(Constants.expoConfig?.extra);
   return {
     apiUrl,
+    downloadUrl,
     now: Date.now,
     awakeMs: () => performance.now(),
     randomBytes,

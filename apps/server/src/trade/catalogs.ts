@@ -1,11 +1,11 @@
 import { buyerOf } from '@jorakhata/domain/counter/pricing';
-import { compareText } from '@jorakhata/domain/text/order';
 import {
   type CatalogItem,
   catalogOf,
   type CatalogQuery,
   type CatalogReply,
 } from '@jorakhata/domain/trade/catalog';
+import { editionOf, inIdOrder, isChanged } from '@jorakhata/domain/trade/catalog-edition';
 import { Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 import { hash } from 'node:crypto';
@@ -27,13 +27,15 @@ export class Catalogs {
   ofPartner(userId: string, linkId: string, cached: CatalogQuery): Promise<CatalogReply> {
     return this.database.snapshot(async (queries) => {
       const { partner } = await requirePairing(queries, userId, linkId);
-      const items = await publishedItems(queries, partner);
-      items.sort((a, b) => compareText(a.productId, b.productId));
-      const edition = hash('sha256', JSON.stringify(items), 'base64url');
+      const items = inIdOrder(await publishedItems(queries, partner));
+      const edition = editionOf(items, (text) => hash('sha256', text, 'base64url'));
       return {
         edition,
         fetchedAt: this.environment.now(),
-        items: edition === cached.edition ? undefined : items,
+        items:
+          edition === cached.edition
+            ? undefined
+            : items.filter((item) => isChanged(item, edition, cached.edition)),
       };
     });
   }

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { measuresOf } from '../counter/line';
 import { type Buyer, priceFor } from '../counter/pricing';
-import { id, instant, label, name, paisa, positiveQuantity } from '../fields/stored';
+import { id, instant, label, name, paisa, positiveQuantity, text } from '../fields/stored';
 import type { Paisa } from '../money/amount';
 import { scale } from '../money/arithmetic';
 import type { Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
+import { MAX_EDITION_LENGTH } from './catalog-edition';
 import { itemKeyOf } from './mapping';
 
 /** One way to buy a product: by its base unit, or by one of its packs. */
@@ -28,11 +29,11 @@ const catalogItemSchema = z.object({
 export const catalogSchema = z.object({
   items: z.array(catalogItemSchema),
   /** Differs whenever the items do. */
-  edition: label,
+  edition: text(MAX_EDITION_LENGTH),
   fetchedAt: instant,
 });
 
-/** A phone sends the edition that it has cached, and gets no items if that is still current. */
+/** A phone sends the edition that it has cached, and gets only the items of the buckets that differ. */
 export const catalogQuerySchema = catalogSchema.pick({ edition: true }).partial();
 export const catalogReplySchema = catalogSchema.partial({ items: true });
 

@@ -302,7 +302,7 @@ export const trade = {
     withdraw: 'Withdraw invitation',
     invited: 'You invited them to link',
     tellText:
-      '{{name}} wants to keep a matched account with you on Jorakhata. Sign in to the app with {{phone}} and open the Inbox.',
+      '{{name}} wants to keep a matched account with you on Jorakhata. Sign in to the app with {{phone}} and open the Inbox. Get the app: {{url}}',
     accept: 'Link',
     decline: 'Decline',
     declineTitle: 'Decline this invitation?',

@@ -22,7 +22,7 @@ import { useIsQueued } from '@/hooks/sync/useIsQueued';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { joinWithDots } from '@/language/join-with-dots';
-import { useConfirm, useShop } from '@/providers/contexts';
+import { useConfirm, useDevice, useShop } from '@/providers/contexts';
 import {
   acceptInvitation,
   declineInvitation,
@@ -96,6 +96,7 @@ function LinkButtons({ contact, link }: { contact: Contact; link?: Link }): Reac
   const { t } = useTranslation();
   const format = useFormat();
   const shop = useShop();
+  const { downloadUrl } = useDevice();
   const confirm = useConfirm();
   const navigation = useNavigation();
   const name = useBooks(ownName);
@@ -153,7 +154,11 @@ function LinkButtons({ contact, link }: { contact: Contact; link?: Link }): Reac
       />
     );
   }
-  const text = t('trade.link.tellText', { name, phone: format.phone(link.partnerPhone ?? '') });
+  const text = t('trade.link.tellText', {
+    name,
+    url: downloadUrl,
+    phone: format.phone(link.partnerPhone ?? ''),
+  });
   return (
     <>
       <Button

@@ -5,6 +5,7 @@ import {
   catalogReplySchema,
   catalogSchema,
 } from '@jorakhata/domain/trade/catalog';
+import { updatedCatalog } from '@jorakhata/domain/trade/catalog-edition';
 import { activeLinkOf } from '@/database/selectors';
 import { saveProfile } from '../account/profile';
 import { type Action, runAction } from '../action';
@@ -29,7 +30,7 @@ export async function cachedCatalog(
   return catalogSchema.parse({ ...header, items: parts.flatMap(([, items]) => items) });
 }
 
-/** Fetches and stores a linked supplier's catalogue. No items are sent if `cached` is current. */
+/** Fetches and stores a linked supplier's catalogue. Only what differs from `cached` is sent. */
 export async function fetchCatalog(
   shop: ShopSession,
   contactId: string,
@@ -38,15 +39,16 @@ export async function fetchCatalog(
   const link = activeLinkOf(shop.books.state.getState(), contactId);
   if (!link) throw new Refusal('notLinked', 'The contact is not linked');
   const query = cached ? `?edition=${encodeURIComponent(cached.edition)}` : '';
-  const { items, ...header } = parseReply(
+  const reply = parseReply(
     catalogReplySchema,
     await shop.api({ method: 'GET', path: `/links/${link.id}/catalog${query}` }),
   );
-  const catalog = { ...header, items: items ?? cached?.items ?? [] };
+  const catalog = updatedCatalog(cached, reply);
+  const { items, ...header } = catalog;
 
   await runAction(shop, async (action) => {
     const kept = await readLocal(shop, headerKey(contactId), catalogReplySchema);
-    if (kept?.edition !== header.edition) await keepItems(action, contactId, catalog.items);
+    if (kept?.edition !== header.edition) await keepItems(action, contactId, items);
     action.keepLocally(headerKey(contactId), header);
   });
   return catalog;
