@@ -27,7 +27,7 @@ test('what waits is named from the contact’s side, with the balance that it wo
   expect(said(supplier, 'en')).toBe(
     'Waiting to be accepted, and not counted yet: you paid ৳5,000.00. If accepted, your due is ৳1,800.00.',
   );
-  expect(said(shop, 'bn')).toMatch(/আপনি পেয়েছেন ৳৫,০০০.০০। মেনে নিলে আপনি পাবেন ৳১,৮০০.০০।$/);
+  expect(said(shop, 'bn')).toMatch(/আপনি পেয়েছেন ৳৫,০০০.০০। রাজি হলে আপনি পাবেন ৳১,৮০০.০০।$/);
   expect(planCollectionAlerts(supplier).upcoming).toMatchObject([{ leftPaisa: taka(1800) }]);
 
   for (const amount of [300, 400, 500, 600]) await enter(supplier, shopId, 'got', amount);

@@ -27,7 +27,7 @@ const en = {
 };
 
 const bn: typeof en = {
-  lead: 'এখনও মেনে নেওয়া বাকি, তাই হিসাবে ধরা হয়নি:',
+  lead: 'এখনও জবাব বাকি, তাই হিসাবে ধরা হয়নি:',
   youPaid: 'আপনি জমা দিয়েছেন',
   youWerePaid: 'আপনি পেয়েছেন',
   youGave: 'আপনি দিয়েছেন',
@@ -39,9 +39,9 @@ const bn: typeof en = {
   correction: 'সংশোধন করে',
   startingBalance: 'শুরুর হিসাব',
   more: (count) => `আরও ${count}টি`,
-  due: (amount) => `মেনে নিলে আপনার বাকি ${amount}`,
-  owed: (amount) => `মেনে নিলে আপনি পাবেন ${amount}`,
-  settled: 'মেনে নিলে আর বাকি থাকবে না',
+  due: (amount) => `রাজি হলে আপনার বাকি ${amount}`,
+  owed: (amount) => `রাজি হলে আপনি পাবেন ${amount}`,
+  settled: 'রাজি হলে আর বাকি থাকবে না',
   stop: '।',
 };
 

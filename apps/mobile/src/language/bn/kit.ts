@@ -40,9 +40,9 @@ export const kit: typeof english = {
   today: 'আজ',
   yesterday: 'গতকাল',
   tomorrow: 'আগামীকাল',
-  offline: 'অফলাইন — পরে সিঙ্ক হবে',
+  offline: 'নেট নেই — পেলেই হিসাব চলে যাবে',
   waiting: 'অপেক্ষায়',
-  notSynced: 'সিঙ্ক হয়নি',
+  notSynced: 'নেটে যায়নি',
   leave: {
     title: 'সেভ না করেই চলে যাবেন?',
     yes: 'চলে যান',

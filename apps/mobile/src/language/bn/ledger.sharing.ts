@@ -48,7 +48,7 @@ export const sharing: typeof english = {
   overdue: 'তারিখ পেরিয়েছে',
   alertTitle: 'আজ আদায়ের দিন: {{name}}',
   alertBody: 'পাবেন {{amount}}।',
-  alertWaiting: 'অপেক্ষায় থাকা লেনদেন মেনে নিলে: {{amount}}।',
+  alertWaiting: 'অপেক্ষায় থাকা লেনদেন খাতায় উঠলে: {{amount}}।',
   lockedAlertTitle: 'আজ একটি আদায় আছে',
   lockedAlertBody: 'দেখতে জোড়াখাতা খুলুন।',
   pickContact: 'ফোনের কন্টাক্ট থেকে নিন',
