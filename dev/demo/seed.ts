@@ -13,6 +13,7 @@ import { nodeDevice } from '../stand-ins/node-device';
 import { openNodePhone } from '../stand-ins/node-phone';
 import { stockBakeryGoods } from './bakery';
 import { TEST_LOGINS } from './logins';
+import { takeOrders } from './orders';
 import { type DemoShop, openShop, syncInTurn } from './shops';
 import { reorder, restock, sell, settleMost } from './trade';
 
@@ -77,6 +78,7 @@ export async function seedDemo(databaseUrl: string): Promise<void> {
   }
 
   await restock(wholesaler);
+  await takeOrders(grocery, wholesaler);
 
   // Each shop starts with something in its inbox, and the grocer with a collection to make.
   await reorder(grocery);

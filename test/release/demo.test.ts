@@ -19,6 +19,7 @@ test('the demo shops have a month of matched books, and something to answer', as
   expect(owed).toBeLessThan(0);
   expect(owing).toBe(-owed);
   expect(stateOf(shops[0]).group.size).toBe(1);
+  expect(shops.map((shop) => stateOf(shop).openOrders.size)).toEqual([1, 2]);
   const [{ books, clock }] = shops;
   expect(await expiringGoodsOf(books, books.state.getState().product, clock.today())).toMatchObject(
     [

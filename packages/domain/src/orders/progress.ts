@@ -4,7 +4,7 @@ import { baseQtyOf, type Bill, type BillItem } from '../documents/bill';
 import type { GoodsReturn } from '../documents/goods-return';
 import { DELIVERY_KINDS, type Order } from '../documents/order';
 import { sumOf } from '../money/arithmetic';
-import type { Quantity } from '../money/quantity';
+import { ONE, type Quantity } from '../money/quantity';
 import { parseItemKey } from '../trade/mapping';
 
 type DeliveredGoods = Pick<
@@ -78,10 +78,10 @@ interface Filling {
 type Reckoning = (item: BillItem) => { goods: string; amount: number } | undefined;
 
 const byPartnersGoods: Reckoning = ({ partnerItem = '', unit, qty }) => {
-  const { productId, factor } = parseItemKey(partnerItem);
+  const { productId, factor, factorPer = ONE } = parseItemKey(partnerItem);
   // A line whose unit was changed keeps the key of the old one.
   if (!factor || !partnerItem.endsWith(`/${unit}`)) return undefined;
-  return { goods: productId, amount: qty * factor };
+  return { goods: productId, amount: (qty * factor) / factorPer };
 };
 
 const byOwnProduct: Reckoning = (item) =>

@@ -4,6 +4,8 @@ import { NOTHING_PAID, type Payment } from '@jorakhata/domain/documents/payment'
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { OrderProgress } from '@jorakhata/domain/orders/progress';
 import { lineScanned } from '@jorakhata/domain/orders/scanning';
+import { ratioIn } from '@jorakhata/domain/stock/unit-ratio';
+import { targetIn } from '@jorakhata/domain/trade/mapping';
 import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
 import { recogniseGoods } from '@jorakhata/domain/trade/recognition';
 import type { TradeLine } from '@jorakhata/domain/trade/terms';
@@ -18,10 +20,8 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { joinWithDots } from '@/language/join-with-dots';
-import { useShop } from '@/providers/contexts';
 import type { CountedGoods } from '@/services/orders/deliveries';
 import { productsWithCode } from '@/services/stock/barcode/product-codes';
-import { saveMapping } from '@/services/trade/mappings';
 import { freeUnitsText } from '../counter/wording';
 import { Body } from '../layout/Page';
 import { Screen } from '../layout/Screen';
@@ -82,7 +82,14 @@ export function GoodsCheck(props: GoodsCheckProps): ReactNode {
   const own = ownGoodsOf(inventory, contactId);
   const lines = list.lines.map((line, index) => {
     const goods = expected[index]?.goods;
-    return goods ? { ...line, ...recogniseGoods(goods, own), barcode: goods.barcode } : line;
+    if (!goods) return line;
+    const target = recogniseGoods(goods, own);
+    return {
+      ...line,
+      ...ratioIn(target ?? goods),
+      productId: target?.productId,
+      barcode: goods.barcode,
+    };
   });
   const totalPaisa = Math.max(0, billTotal({ discountPaisa: 0, ...sent, items: lines }));
   const scanning = useScanning(lines, list.set);
@@ -201,14 +208,12 @@ function CheckedRow(props: CheckedRowProps): ReactNode {
   const { kind, contactId, line, expected, isUnscanned, onChange } = props;
   const { t } = useTranslation();
   const format = useFormat();
-  const shop = useShop();
   const product = useBooks((state) => state.product.get(line.productId ?? ''));
   const level = useBooks((state) => state.stock.get(line.productId ?? ''));
   const { goods, orderedPaisa, hint } = expected ?? {};
   const isExpected = expected?.line.qty === line.qty;
   const isShort =
     kind === 'sale' && level?.isTracked && baseQtyOf(line) > Math.max(0, level.stockQty);
-  const itemKey = goods?.itemKey;
   const remarks = [
     !isExpected && (expected?.expectedText ?? t('orders.line.added')),
     orderedPaisa && orderedPaisa !== line.unitPricePaisa
@@ -238,12 +243,12 @@ function CheckedRow(props: CheckedRowProps): ReactNode {
           />
         )}
       </GoodsRow>
-      {itemKey !== undefined && product?.name !== line.name && (
+      {goods?.itemKey !== undefined && product?.name !== line.name && (
         <MatchTargetButton
-          goods={{ ...line, ...goods, qty: line.qty }}
-          target={product && { ...line, productId: product.id }}
+          contactId={contactId}
+          goods={{ ...goods, qty: line.qty }}
+          target={targetIn(line)}
           makesProduct
-          onMatch={(target) => saveMapping(shop, contactId, { ...line, ...goods, itemKey }, target)}
         />
       )}
     </View>

@@ -58,14 +58,14 @@ interface AddGoodsButtonProps {
   onAdd: (line: Line) => void;
 }
 
-export function AddGoodsButton({ kind, onAdd }: AddGoodsButtonProps): ReactNode {
+export function AddGoodsButton({ kind, contactId, onAdd }: AddGoodsButtonProps): ReactNode {
   const { t } = useTranslation();
   const { books } = useShop();
   const [step, setStep] = useState<'picking' | { line: Line; units: Line[] }>();
   const close = (): void => setStep(undefined);
 
   function pick(product: Product): void {
-    const stocked = productWithStockOf(books.state.getState(), product.id);
+    const stocked = productWithStockOf(books.state.getState(), product.id, contactId);
     const units = stocked
       ? measuresOf(product).map((each) => productLine(kind, stocked, each))
       : [];

@@ -10,7 +10,6 @@ import { useInventory } from '@/hooks/trade/useInventory';
 import { useFormat } from '@/hooks/useFormat';
 import { useConfirm, useShop } from '@/providers/contexts';
 import { withdrawRequest } from '@/services/trade/edit-requests';
-import { saveMapping } from '@/services/trade/mappings';
 import { qtyTimesPriceText } from '../counter/wording';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
@@ -23,7 +22,6 @@ import { RejectSheet } from './RejectSheet';
 export function AddedLinesCard({ proposal }: { proposal: Proposal }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const shop = useShop();
   const { contactId, terms } = proposal;
   const own = ownGoodsOf(useInventory(), contactId);
   const lines = addedLines(proposal);
@@ -43,7 +41,7 @@ export function AddedLinesCard({ proposal }: { proposal: Proposal }): ReactNode 
               goods={line}
               target={recogniseGoods(line, own)}
               makesProduct={terms.kind !== 'sale'}
-              onMatch={(target) => saveMapping(shop, contactId, { itemKey: '', ...line }, target)}
+              contactId={contactId}
             />
           </View>
         )}

@@ -31,6 +31,7 @@ export const importing: typeof english = {
   yes: 'হ্যাঁ',
   no: 'না',
   sheet: {
+    orders: 'অর্ডার',
     ownPrices: 'আলাদা দাম',
     groups: 'গ্রুপ',
     groupExpenses: 'গ্রুপের খরচ',
@@ -88,6 +89,8 @@ export const importing: typeof english = {
     isOwed: 'পাবেন',
     owes: 'দেবেন',
     expiry: 'মেয়াদের তারিখ',
+    dueOn: 'ডেলিভারির দিন',
+    undelivered: 'ডেলিভারি হয়নি',
     gainOrLoss: 'বাড়তি বা ক্ষতি',
     averageCost: 'গড় কেনা দাম',
   },

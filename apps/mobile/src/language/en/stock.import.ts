@@ -29,6 +29,7 @@ export const importing = {
   yes: 'Yes',
   no: 'No',
   sheet: {
+    orders: 'Orders',
     ownPrices: 'Buyers’ prices',
     groups: 'Groups',
     groupExpenses: 'Group expenses',
@@ -87,6 +88,8 @@ export const importing = {
     owes: 'Owes',
     averageCost: 'Average cost',
     expiry: 'Expiry date',
+    dueOn: 'Delivery day',
+    undelivered: 'Not delivered',
     gainOrLoss: 'Gain or loss',
   },
   term: {

@@ -11,6 +11,7 @@ import { Pressable, View } from 'react-native';
 import { MastheadFigures } from '@/components/layout/Masthead';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
+import { OpenOrdersCard } from '@/components/orders/OpenOrdersCard';
 import { ExpiryNotice } from '@/components/stock/ExpiryNotice';
 import { Button } from '@/components/ui/Button';
 import { Card, Panel } from '@/components/ui/Card';
@@ -74,6 +75,7 @@ export function ShopScreen(): ReactNode {
         {inHandPaisa <= 0 && <OpeningCashNotice />}
         <ShopNotices today={today} totals={totals} />
         <TodayCard today={today} totals={totals} />
+        <OpenOrdersCard />
         <View className="flex-row flex-wrap gap-2.5">
           <Tile
             icon="wallet-outline"

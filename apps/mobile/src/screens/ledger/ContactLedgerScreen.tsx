@@ -13,6 +13,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ContactActions } from '@/components/ledger/ContactActions';
 import { EntryRow } from '@/components/ledger/EntryRow';
 import { balanceLabel } from '@/components/ledger/wording';
+import { ContactOrders } from '@/components/orders/OrderRows';
 import { DuplicateWarning } from '@/components/trade/DuplicateNotices';
 import { EarlierNotices } from '@/components/trade/EarlierNotices';
 import { MatchDetailsButton } from '@/components/trade/MatchBadge';
@@ -100,6 +101,7 @@ export function ContactLedgerScreen({
             <ContactActions contact={contact} first={tradeAction()} />
             {link && <DuplicateWarning contactId={contactId} />}
             {link && <EarlierNotices link={link} contactId={contactId} />}
+            <ContactOrders contactId={contactId} />
           </>
         }
         empty={
@@ -120,6 +122,7 @@ function ContactMenu({ contact, isLinked }: { contact: Contact; isLinked: boolea
   const navigation = useNavigation();
   const shop = useShop();
   const { id: contactId, name, archived } = contact;
+  const orderKind = contact.type === 'supplier' ? 'purchaseOrder' : 'saleOrder';
   const [, kind] = billKindsFor(contact);
 
   return (
@@ -140,6 +143,11 @@ function ContactMenu({ contact, isLinked }: { contact: Contact; isLinked: boolea
           icon: 'pricetag-outline',
           label: t('ledger.buyer.title'),
           onPress: () => navigation.navigate('Buyer', { contactId }),
+        },
+        contact.type !== 'personal' && {
+          icon: 'bus-outline',
+          label: t(`orders.${orderKind}.new`),
+          onPress: () => navigation.navigate('OrderForm', { kind: orderKind, contactId }),
         },
         {
           icon: 'link-outline',

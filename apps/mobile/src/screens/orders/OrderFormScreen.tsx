@@ -119,7 +119,7 @@ function OrderForm({
         </Card>
         <Panel>
           <DueDayField value={dueOn} onChange={setDueOn} />
-          <FormField control={control} name="note" label={t('kit.note')} />
+          <FormField control={control} name="note" label={t('kit.privateNote')} />
         </Panel>
       </Body>
       {isChoosing && (

@@ -5,6 +5,7 @@ import { inDueOrder } from '@jorakhata/domain/orders/finding';
 import { linesLeft, valueLeft } from '@jorakhata/domain/orders/left';
 import { loadFor, type LoadLine } from '@jorakhata/domain/orders/load';
 import type { OrderProgress } from '@jorakhata/domain/orders/progress';
+import { waitingCredit } from '@jorakhata/domain/trade/credit-check';
 import { editableLines } from '@jorakhata/domain/trade/forms';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { termsTotal } from '@jorakhata/domain/trade/terms';
@@ -143,7 +144,10 @@ function DueRow({ progress, isLate }: { progress: OrderProgress; isLate: boolean
   const format = useFormat();
   const products = useBooks((state) => state.product);
   const contact = useBooks((state) => state.contact.get(contactId));
-  const duePaisa = useBooks((state) => balanceOf(state, contactId));
+  const duePaisa = useBooks(
+    (state) =>
+      balanceOf(state, contactId) + waitingCredit(state, state.openProposals.values(), contactId),
+  );
   const isLinked = useBooks((state) => activeLinkOf(state, contactId) !== undefined);
   const valuePaisa = valueLeft([progress]);
   return (

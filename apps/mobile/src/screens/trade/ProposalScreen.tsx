@@ -4,6 +4,7 @@ import {
   isReturn,
   type PartyDocument,
 } from '@jorakhata/domain/documents/document';
+import { orderDeliveredBy } from '@jorakhata/domain/orders/finding';
 import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
 import { acceptanceProblem } from '@jorakhata/domain/trade/acceptance-problem';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
@@ -23,10 +24,13 @@ import { MastheadTotal } from '@/components/layout/Masthead';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
+import { ArrivalPage } from '@/components/orders/ArrivalPage';
+import { OrderCard } from '@/components/orders/OrderRows';
 import { CorrectionCard } from '@/components/trade/CorrectionCard';
 import { CreditNotice } from '@/components/trade/CreditNotice';
 import { DuplicateStatus } from '@/components/trade/DuplicateNotices';
 import { EarlierEntries } from '@/components/trade/EarlierEntries';
+import { AddedLinesCard, SentBackButtons } from '@/components/trade/EditRequestParts';
 import { KeptPrivateNotice } from '@/components/trade/KeptPrivateNotice';
 import { MatchedLines } from '@/components/trade/MatchedLines';
 import { AnswerButtons, AuthorButtons, FollowUpButtons } from '@/components/trade/ProposalButtons';
@@ -82,11 +86,14 @@ function ProposalPage({
   const name = useBooks((state) => partnerName(state, proposal));
   const queued = useBooks((state) => queuedActionOn(state, id));
   const paidFor = useStored('document', terms.kind === 'entry' ? terms.paysForId : undefined);
+  const openOrders = useBooks((state) => state.openOrders);
   const [chosen, setChosen] = useState<LineMatch[]>([]);
   const choose = (match: LineMatch): void => setChosen([match, ...chosen]);
 
   const isQueued = queued !== undefined;
-  const isDeciding = role === 'receiver' && status === 'sent' && !isQueued;
+  const isDeciding =
+    role === 'receiver' && status === 'sent' && (!isQueued || queued === 'withdrawRequest');
+  const hasSentBack = role === 'receiver' && status === 'changeRequested' && queued !== 'reject';
   const isAuthoring =
     role === 'author' && isOpen(proposal) && queued !== 'cancel' && queued !== 'same';
   const matches = isDeciding ? matchesFor(inventory, proposal, chosen) : [];
@@ -101,6 +108,11 @@ function ProposalPage({
   const rightTerms = rightTermsOf(terms);
   const isBlocked = acceptanceProblem(file) !== undefined;
   const mayAccept = !duplicate && !isBlocked;
+
+  const progress = isDeciding ? orderDeliveredBy(openOrders, proposal, matches) : undefined;
+  const orderId = progress?.order.id ?? (isBillTerms(terms) ? terms.orderId : undefined);
+  if (isDeciding && mayAccept && terms.kind === 'sale' && orderId)
+    return <ArrivalPage delivery={{ ...proposal, terms }} progress={progress} />;
 
   let footer = <FollowUpButtons file={file} isQueued={isQueued} />;
   if (isAuthoring)
@@ -131,6 +143,8 @@ function ProposalPage({
         {!duplicate && !isQueued && <CorrectionNotice file={file} />}
         {isDeciding && <CreditNotice proposal={proposal} />}
         {cards.slice(0, leadCount)}
+        {hasSentBack && <SentBackButtons proposal={proposal} name={name} />}
+        {isAuthoring && <AddedLinesCard proposal={proposal} />}
         {isOwnRejectedOrCancelled(proposal) &&
           own &&
           terms.kind !== 'order' &&
@@ -154,6 +168,7 @@ function ProposalPage({
             onMatch={choose}
           />
         )}
+        <OrderCard orderId={status === 'promised' ? id : orderId} />
         {terms.kind === 'startingBalance' && isOpen(proposal) && (
           <EarlierEntries linkId={proposal.linkId} />
         )}

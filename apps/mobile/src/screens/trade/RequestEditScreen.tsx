@@ -75,7 +75,14 @@ function EditRequestForm(props: { proposal: Proposal }): ReactNode {
   const inventory = useInventory();
   const promised = useReservedStock();
   const checks = useMemo(
-    () => checkLines(inventory, proposal.terms, matchesFor(inventory, proposal), promised),
+    () =>
+      checkLines(
+        inventory,
+        proposal.terms,
+        matchesFor(inventory, proposal),
+        promised,
+        proposal.contactId,
+      ),
     [inventory, proposal, promised],
   );
   const [lines] = useState(() => editableLines(terms).map((line, index) => ({ ...line, index })));

@@ -1,5 +1,5 @@
 import { shiftDay } from '@jorakhata/domain/calendar';
-import { isPartyDocument, type PartyDocument } from '@jorakhata/domain/documents/document';
+import { isBill, isPartyDocument, type PartyDocument } from '@jorakhata/domain/documents/document';
 import { postedChangeOf } from '@jorakhata/domain/effects/ledger-entry';
 import { type Content, pageOf } from '@jorakhata/domain/ledger/pages/frame';
 import type { Paper } from '@jorakhata/domain/ledger/pages/paper';
@@ -24,6 +24,7 @@ import type { Books } from '@/database/books';
 import { correctionsOf, documentsById } from '@/database/history';
 import { activeLinkOf, balanceOf, profileOf } from '@/database/selectors';
 import { idAfterDay } from '@/database/tables';
+import { linesLeftAfterBill } from '../orders/orders';
 import type { ShopSession } from '../shop-session';
 import { localLinkFigures } from '../trade/match-checks';
 import { allWaiting } from '../trade/waiting';
@@ -56,6 +57,7 @@ export async function memoOf(
   return receiptContent(wording, receipt, {
     contactName: books.state.getState().contact.get(contactId ?? '')?.name,
     due: contactId ? await dueAt(books, contactId, document) : undefined,
+    toCome: isBill(document) ? await linesLeftAfterBill(books, document) : [],
     isMemo: true,
   });
 }

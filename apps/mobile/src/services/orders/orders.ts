@@ -1,7 +1,9 @@
 import { type Day, shiftDay } from '@jorakhata/domain/calendar';
 import { measuresOf, productLine, withQty } from '@jorakhata/domain/counter/line';
+import type { Bill, BillItem } from '@jorakhata/domain/documents/bill';
 import { isOrder } from '@jorakhata/domain/documents/document';
 import type { Order } from '@jorakhata/domain/documents/order';
+import { linesLeft } from '@jorakhata/domain/orders/left';
 import {
   type Delivery,
   delivers,
@@ -31,7 +33,10 @@ export interface OrderWithDeliveries extends OrderProgress {
   partnerGoods: ReadonlyMap<string | undefined, TradeLine>;
 }
 
-export async function readOrder({ read }: Books, id: string): Promise<OrderWithDeliveries | null> {
+export async function readOrder(
+  { read }: Pick<Books, 'read'>,
+  id: string,
+): Promise<OrderWithDeliveries | null> {
   const order = await read.get('document', id);
   if (!order || !isOrder(order) || order.deleted) return null;
   const named = await deliveriesOf(new Transaction(read), id);
@@ -40,6 +45,17 @@ export async function readOrder({ read }: Books, id: string): Promise<OrderWithD
   const lines = order.kind === 'purchaseOrder' && terms?.kind === 'order' ? terms.items : [];
   const partnerGoods = new Map(lines.map((line) => [line.itemKey, line]));
   return { ...progressOf(order, deliveries), order, deliveries, partnerGoods };
+}
+
+/** What was left of a bill's order once that bill had gone, unless the order has been closed. */
+export async function linesLeftAfterBill(
+  books: Books,
+  { orderId, occurredAt }: Bill,
+): Promise<BillItem[]> {
+  const file = orderId && (await readOrder(books, orderId));
+  if (!file || file.order.isClosed) return [];
+  const untilThen = file.deliveries.filter(({ bill }) => bill.occurredAt <= occurredAt);
+  return linesLeft(progressOf(file.order, untilThen), books.state.getState().product);
 }
 
 /** Whether a linked partner holds the order too, so that it changes only through the server. */

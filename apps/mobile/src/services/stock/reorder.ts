@@ -48,18 +48,19 @@ async function lineFor(
 ): Promise<ReorderLine> {
   const state = books.state.getState();
   const level = levelOf(state, product.id);
-  const onHand = { ...freeStockOf(state, product.id), orderedQty };
+  const promisedQty = promisedStock(state.openOrders).get(product.id) ?? 0;
+  const onHand = { ...level, orderedQty: orderedQty - promisedQty };
   const suggestion = suggestOrder(product, onHand, await paceOf(books, product.id, today));
   return {
     ...suggestion,
     product,
     level,
     orderedQty,
-    promisedQty: level.stockQty - onHand.stockQty,
+    promisedQty,
   };
 }
 
-export function freeStockOf(
+function freeStockOf(
   { stock, openOrders }: Pick<BooksState, 'stock' | 'openOrders'>,
   productId: string,
 ): StockLevel {

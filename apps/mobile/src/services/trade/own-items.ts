@@ -1,11 +1,12 @@
 import type { BillItem } from '@jorakhata/domain/documents/bill';
-import { ONE } from '@jorakhata/domain/money/quantity';
+import { ratioIn } from '@jorakhata/domain/stock/unit-ratio';
 import { type MatchTarget, parseItemKey } from '@jorakhata/domain/trade/mapping';
 import { ownGoodsOf, productFromLine } from '@jorakhata/domain/trade/matches';
 import { mirrorItem } from '@jorakhata/domain/trade/mirror';
 import { recogniseGoods } from '@jorakhata/domain/trade/recognition';
 import type { TradeLine } from '@jorakhata/domain/trade/terms';
 import type { Action } from '../action';
+import { isCodeTaken } from '../stock/barcode/product-codes';
 import { mapGoods } from './mappings';
 
 /** The user's own lines for a partner's. Goods that are bought now, and match nothing, make a product. */
@@ -20,15 +21,17 @@ export async function ownItemsFor(
   const madeIds = new Map<string, string>();
 
   async function newTarget(line: TradeLine): Promise<MatchTarget | undefined> {
-    const { itemKey, factor = ONE } = line;
+    const { itemKey, barcode = '' } = line;
     if (!makesProducts || !itemKey) return undefined;
     const theirId = parseItemKey(itemKey).productId;
-    const productId = madeIds.get(theirId) ?? clock.newId();
-    if (!madeIds.has(theirId))
-      await action.save('product', productFromLine(line, productId, clock.now()));
-    madeIds.set(theirId, productId);
-    await mapGoods(action, contactId, { ...line, itemKey }, { productId, factor });
-    return { productId, factor };
+    const target = { productId: madeIds.get(theirId) ?? clock.newId(), ...ratioIn(line) };
+    if (!madeIds.has(theirId)) {
+      const goods = isCodeTaken(own.products, barcode) ? { ...line, barcode: undefined } : line;
+      await action.save('product', productFromLine(goods, target.productId, clock.now()));
+    }
+    madeIds.set(theirId, target.productId);
+    await mapGoods(action, contactId, line, target, false);
+    return target;
   }
 
   const items: BillItem[] = [];

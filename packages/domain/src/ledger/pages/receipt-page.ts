@@ -15,17 +15,22 @@ interface ReceiptOptions {
   due?: ReceiptDue;
   /** A memo is the receipt on paper, with lines to sign. */
   isMemo?: boolean;
+  /** What a delivery leaves of its order. */
+  toCome?: readonly Pick<ReceiptLine, 'name' | 'qty' | 'unit'>[];
 }
 
 export function receiptContent(
   wording: Wording,
   receipt: Receipt,
-  { contactName, due, isMemo }: ReceiptOptions,
+  { contactName, due, isMemo, toCome = [] }: ReceiptOptions,
 ): Content {
   const { texts, money, day, event } = wording;
   const { kind, goods, changePaisa, status, reference } = receipt;
   const title = isMemo ? texts.memo : texts.receipt;
   const lines = goods?.lines.map((line) => row(wording, line));
+  const later = toCome
+    .map(({ name, qty, unit }) => `${name} ${wording.quantity(qty, unit)}`)
+    .join(', ');
   const headline = isMemo
     ? kind !== 'sale' && html`<p>${event(receipt)}</p>`
     : html`<p class="headline">
@@ -49,6 +54,7 @@ export function receiptContent(
       </ul>
       ${due && waitingCard(wording, due)}
       ${receipt.returns.map((each) => returnCard(wording, each))} ${afterReturns(wording, receipt)}
+      ${later && html`<p class="card"><small>${texts.toCome}</small> ${later}</p>`}
       ${reference && html`<p class="card"><small>${texts.reference}</small> ${reference}</p>`}
       ${
         isMemo &&

@@ -5,6 +5,7 @@ import type { ShopSession } from '../../shop-session';
 import { cashSheet, expenseSheet } from './cash-sheets';
 import { groupExpenseSheet, groupSheet } from './group-sheets';
 import { contactSheet, ledgerSheet, ownPriceSheets } from './ledger-sheets';
+import { orderSheet } from './order-sheet';
 import { productSheet } from './product-sheet';
 import { type OnProgress, type Snapshot, withSnapshot } from './snapshot';
 import { stockSheet } from './stock-sheet';
@@ -53,5 +54,6 @@ function sheetsOf(books: Snapshot): Worksheet[] {
     stockSheet(books),
     groupSheet(books),
     groupExpenseSheet(books),
+    orderSheet(books),
   ];
 }
