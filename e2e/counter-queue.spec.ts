@@ -106,7 +106,8 @@ for (const look of LOOKS) {
     await app.sees(t('ledger.sharing.receiptScope'));
 
     await app.page.reload();
-    await app.tap(t('counter.held', { name: rice.name, amount: money(2775) }));
+    const held = t('counter.held', { name: rice.name, amount: money(2775) });
+    await app.tap(held);
     await counter.payOtherwise();
     await app.fill(t('counter.sale.tendered'), '2000');
     await app.tap(t('counter.plus'));
@@ -116,6 +117,9 @@ for (const look of LOOKS) {
     await app.tap(t('counter.sale.save'));
     await app.seesFigure(`${t('counter.sale.change')} ${money(225)}`);
     await expectSynced(shop, () => [cash(shop), stockOf(shop, sugar)]).toEqual([2887.5, 99.65]);
+    await app.page.reload();
+    await app.sees(t('counter.startHint'));
+    await app.misses(held);
   });
 }
 

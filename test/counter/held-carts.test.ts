@@ -1,9 +1,10 @@
+import { shiftDay } from '@jorakhata/domain/calendar';
 import { expect, test } from 'vitest';
 import { saveDocument } from '@/services/documents';
 import { unfinishedDrafts } from '@/services/drafts';
 import { changeProduct } from '@/services/stock/products';
 import { addCustomer, cash, offlinePhone, restart, taka } from '../support/phones';
-import { newProduct, openForm } from './counter';
+import { newProduct, openForm, sell } from './counter';
 
 async function counterWithSoap() {
   const phone = await offlinePhone();
@@ -47,6 +48,17 @@ test('a cart emptied with minus forgets its customer, payment and discount', asy
   form.add(soap);
   const { contactId: party, ...sale } = await form.save();
   expect([party, sale.totalPaisa, cash(phone)]).toEqual([undefined, taka(60), 60]);
+});
+
+test('a copied bill keeps its day, party and payment when its only line is swapped', async () => {
+  const phone = await offlinePhone();
+  const date = shiftDay(phone.clock.today(), -1);
+  const details = { date, contactId: await addCustomer(phone), mode: 'credit' };
+  const wrong = await sell(phone, await newProduct(phone, 'Soap', { price: 60 }), {}, details);
+  const form = await openForm(phone, { kind: 'sale', copyOfId: wrong.id });
+  form.setQty(0, 0);
+  form.add(await newProduct(phone, 'Salt', { price: 42 }));
+  expect(await form.save()).toMatchObject(details);
 });
 
 test('goods scanned while a sale is being saved go on the next one', async () => {

@@ -7,7 +7,6 @@ import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 import { CartList } from '@/components/counter/CartList';
 import { CartSheets } from '@/components/counter/CartSheets';
-import { CartSummary } from '@/components/counter/CartSummary';
 import { CounterSearch } from '@/components/counter/CounterSearch';
 import { GoodsBrowser, type GoodsFilter } from '@/components/counter/GoodsBrowser';
 import { HeldCarts } from '@/components/counter/HeldCarts';
@@ -15,6 +14,7 @@ import { PartyButton } from '@/components/counter/PartyButton';
 import { PayButtons } from '@/components/counter/PayButtons';
 import { PaymentBar } from '@/components/counter/PaymentBar';
 import { SearchResults } from '@/components/counter/SearchResults';
+import { TillDisplay } from '@/components/counter/TillDisplay';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
 import { Scanner } from '@/components/stock/barcode/Scanner';
@@ -152,7 +152,7 @@ function BillForm({ till, params }: { till: Till; params: Params }): ReactNode {
       footer={
         <View className="-mt-2.5">
           <HeldCarts till={till} onResume={hold} />
-          <CartSummary
+          <TillDisplay
             till={till}
             openSheet={openSheet}
             isListing={isListing}

@@ -19,7 +19,7 @@ export function newHeldCart({ clock }: ShopSession, cart: Cart): HeldCart {
 /** Oldest first. */
 export async function heldCarts({ books }: ShopSession): Promise<HeldCart[]> {
   const rows = await books.read.range('local', { prefix: HELD_PREFIX });
-  return rows.map(([key, cart]) => ({ key, cart: cartSchema.parse(cart) }));
+  return rows.map(([id, cart]) => ({ key: HELD_PREFIX + id, cart: cartSchema.parse(cart) }));
 }
 
 /** Undefined if the app stopped between saving the cart's bill and forgetting the cart. */

@@ -103,7 +103,7 @@ export class Till {
 
   /**
    * A new bill takes its buyer's prices. If it loses its last line, it keeps nothing of its
-   * customer, payment or discount.
+   * customer, payment or discount, unless it is a copy that is being put right.
    */
   change(edit: (cart: Cart) => Cart): void {
     if (this.isClosed) return;
@@ -111,7 +111,8 @@ export class Till {
     let after = edit(before);
     if (!this.source.edited && after.contactId !== before.contactId)
       after = followingProducts(after, this.shop.books.state.getState());
-    const isEmptied = !this.source.edited && before.items.length > 0 && after.items.length === 0;
+    const isEmptied =
+      !this.hasEarlierPayment && before.items.length > 0 && after.items.length === 0;
     this.cart.setState(isEmptied ? this.freshCart() : after, true);
     this.store(after.items.length > 0 ? after : undefined);
   }

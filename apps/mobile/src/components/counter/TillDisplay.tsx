@@ -12,7 +12,7 @@ import { LineNotes } from './LineNotes';
 import { PortionChips, TypedPortion } from './Portions';
 import { SavedSale } from './SavedSale';
 
-interface CartSummaryProps {
+interface TillDisplayProps {
   till: Till;
   openSheet: OpenBillSheet;
   isListing: boolean;
@@ -26,7 +26,7 @@ interface CartSummaryProps {
  * Two rows over the pay buttons: the last line and its quantities, or the sale just made. They keep
  * their room when empty, so that a first tap puts no button where a tile was.
  */
-export function CartSummary({
+export function TillDisplay({
   till,
   openSheet,
   isListing,
@@ -34,7 +34,7 @@ export function CartSummary({
   isTypingQty,
   onTypingQty,
   onScan,
-}: CartSummaryProps): ReactNode {
+}: TillDisplayProps): ReactNode {
   const { t } = useTranslation();
   const line = useLastLine(till);
   const contactId = useStore(till.cart, (cart) => cart.contactId);
