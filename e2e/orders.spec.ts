@@ -151,7 +151,8 @@ test('a recorded purchase is accepted in three taps, and a rejected sale is undo
 
   await seller.tab(t('kit.tabs.inbox'));
   await seller.tap(starting(`Rahim Store ${t('trade.says.purchase.receiver')}`));
-  await seller.sees(t('trade.line.yourPrice'));
+  await seller.sees(t('trade.accept'));
+  await seller.misses(starting(t('trade.line.ownPrice', { price: '' }).trim()));
   await seller.tap(t('trade.accept'));
   await seller.sees(t('trade.status.accepted'));
 

@@ -1,5 +1,5 @@
 import type { Entry } from '@jorakhata/domain/documents/entry';
-import { DIRECTIONS, ENTRY_MODES } from '@jorakhata/domain/ledger/direction';
+import { DIRECTIONS } from '@jorakhata/domain/ledger/direction';
 import { entryFormSchema } from '@jorakhata/domain/ledger/forms';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -20,6 +20,7 @@ import { Panel } from '../ui/Card';
 import { FormChips, FormDay, FormField } from '../ui/FormField';
 import { Notice } from '../ui/Notice';
 import { MoveEntryButton } from './MoveEntryButton';
+import { entryModeOptions } from './wording';
 
 export type EntryDraft = Omit<DocumentInput<Entry>, 'amountPaisa'> &
   Partial<Pick<Entry, 'amountPaisa'>>;
@@ -51,6 +52,7 @@ export function EntryForm({
   const save = isCorrection ? saveCorrection : savePartyDocument;
   const title = isNew ? 'ledger.entry.new' : 'ledger.entry.edit';
   const name = useContactName(entry.contactId);
+  const contactType = useBooks((state) => state.contact.get(entry.contactId)?.type);
   const edited = isNew ? undefined : entry;
   const goesToPartner = useBooks(
     (state) => linkForSave(state, entry.contactId, edited) !== undefined,
@@ -98,7 +100,7 @@ export function EntryForm({
           name="mode"
           label={t('ledger.entry.mode')}
           hint={t(`ledger.entry.modeHint.${chosenMode}`)}
-          options={ENTRY_MODES.map((value) => ({ value, label: t(`ledger.mode.${value}`) }))}
+          options={entryModeOptions(t, contactType)}
         />
         {(chosenMode === 'mobile' || goesToPartner || reference !== '') && (
           <FormField

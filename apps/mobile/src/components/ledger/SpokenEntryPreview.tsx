@@ -1,5 +1,5 @@
 import { CONTACT_TYPES } from '@jorakhata/domain/ledger/contact';
-import { DIRECTIONS, ENTRY_MODES } from '@jorakhata/domain/ledger/direction';
+import { DIRECTIONS } from '@jorakhata/domain/ledger/direction';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,7 +22,7 @@ import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { PartySheet } from './PartySheet';
-import { typeAndPhone } from './wording';
+import { entryModeOptions, typeAndPhone } from './wording';
 
 const INKS = { gave: 'away', got: 'toward' } as const;
 
@@ -65,7 +65,7 @@ export function SpokenEntryPreview({ entry, onCorrect }: SpokenEntryPreviewProps
               label={t('ledger.entry.mode')}
               value={mode}
               onChange={(chosen) => onCorrect({ mode: chosen })}
-              options={ENTRY_MODES.map((value) => ({ value, label: t(`ledger.mode.${value}`) }))}
+              options={entryModeOptions(t, contact.type)}
             />
             {mode ? (
               <Text size="small" ink="quiet">

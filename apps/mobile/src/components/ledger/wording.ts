@@ -1,4 +1,5 @@
-import type { Contact } from '@jorakhata/domain/ledger/contact';
+import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
+import { ENTRY_MODES, type EntryMode } from '@jorakhata/domain/ledger/direction';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { TFunction } from 'i18next';
 import type { LedgerRow } from '@/database/tables';
@@ -14,6 +15,21 @@ export function balanceLabel(t: TFunction, balancePaisa: Paisa): string {
 export function directionLabel(t: TFunction, changePaisa: Paisa): string {
   if (changePaisa === 0) return t('ledger.paidInFull');
   return t(changePaisa > 0 ? 'ledger.gave' : 'ledger.got');
+}
+
+/** With a customer or a supplier, an entry that moves no money is for goods. */
+export function entryModeOptions(
+  t: TFunction,
+  type: ContactType | undefined,
+): { value: EntryMode; label: string }[] {
+  return ENTRY_MODES.map((value) => ({
+    value,
+    label: t(
+      value === 'none' && type !== 'personal'
+        ? 'ledger.entry.goodsOnCredit'
+        : `ledger.mode.${value}`,
+    ),
+  }));
 }
 
 /** What a ledger line is called: the user's own note, or else what happened. */

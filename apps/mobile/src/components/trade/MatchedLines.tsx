@@ -1,15 +1,17 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { targetIn } from '@jorakhata/domain/trade/mapping';
 import { isUneditedProductOf } from '@jorakhata/domain/trade/matches';
+import { isPlainMatch } from '@jorakhata/domain/trade/plain-match';
 import type { BillTerms, TradeLine } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useShop } from '@/providers/contexts';
 import { rematch } from '@/services/trade/answers';
+import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { LongCard } from '../ui/LongCard';
 import { Notice } from '../ui/Notice';
@@ -21,6 +23,8 @@ export function MatchedLines({ bill, terms }: { bill: Bill; terms: BillTerms }):
   const { t } = useTranslation();
   const format = useFormat();
   const shop = useShop();
+  const products = useBooks((state) => state.product);
+  const [isAsked, setAsked] = useState(false);
   const partnerLines = new Map(terms.items.map((line) => [line.itemKey, line]));
   const lines = bill.items.flatMap((item, itemIndex) => {
     const goods = item.partnerItem && partnerLines.get(item.partnerItem);
@@ -29,6 +33,14 @@ export function MatchedLines({ bill, terms }: { bill: Bill; terms: BillTerms }):
     return goods ? { itemIndex, target: targetIn(item), goods: { ...goods, ...posted } } : [];
   });
   if (lines.length === 0 || bill.reversedById) return null;
+
+  const isAllPlain = lines.every(({ goods, target }) => {
+    const product = products.get(target?.productId ?? '');
+    const needsPrice = bill.kind === 'purchase' && product && isUneditedProductOf(product, goods);
+    return isPlainMatch(goods, product, target) && !needsPrice;
+  });
+  if (isAllPlain && !isAsked)
+    return <Button look="plain" label={t('trade.showMatches')} onPress={() => setAsked(true)} />;
 
   return (
     <Section title={t('trade.inStock')}>

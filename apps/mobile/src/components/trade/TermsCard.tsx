@@ -1,6 +1,7 @@
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import { concernIn, type LineCheck } from '@jorakhata/domain/trade/inspection';
 import type { MatchTarget } from '@jorakhata/domain/trade/mapping';
+import { isPlainMatch } from '@jorakhata/domain/trade/plain-match';
 import { agreedChangeOf } from '@jorakhata/domain/trade/preview';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import {
@@ -13,6 +14,7 @@ import type { TFunction } from 'i18next';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { joinWithDots } from '@/language/join-with-dots';
@@ -152,6 +154,11 @@ export function TradeLineRow({
   const { t } = useTranslation();
   const format = useFormat();
   const isBuying = kind === 'sale';
+  const canMatch = check !== undefined && kind !== 'order';
+  const isPlain = useBooks(({ product }) =>
+    isPlainMatch(line, product.get(check?.match?.productId ?? ''), check?.match),
+  );
+  const [isMatchAsked, setMatchAsked] = useState(false);
   const free = line.freeQty
     ? ` ${t('trade.terms.free', { qty: format.quantity(line.freeQty, line.freeUnit) })}`
     : '';
@@ -166,17 +173,10 @@ export function TradeLineRow({
           goodUntilText(t, format, line),
         )}
         value={format.money(line.totalPaisa)}
-        trailing={
-          !isBuying &&
-          check?.ownPricePaisa === line.unitPricePaisa && (
-            <Text size="small" ink="toward">
-              {t('trade.line.yourPrice')}
-            </Text>
-          )
-        }
+        onPress={canMatch && isPlain ? () => setMatchAsked(true) : undefined}
       />
       {check && <LineConcerns check={check} unit={line.unit} />}
-      {check && kind !== 'order' && (
+      {canMatch && (isMatchAsked || !isPlain) && (
         <MatchTargetButton
           goods={line}
           target={check.match}

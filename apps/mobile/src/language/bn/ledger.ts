@@ -44,7 +44,7 @@ export const ledger: typeof english = {
   mode: {
     cash: 'নগদ',
     mobile: 'মোবাইল',
-    none: 'টাকা লেনদেন হয়নি',
+    none: 'বাকির খাতায়',
     credit: 'বাকি',
   },
   type: {
@@ -105,6 +105,7 @@ export const ledger: typeof english = {
     send: 'সেভ করে পাঠান',
     direction: 'দিলেন, না পেলেন?',
     mode: 'কীভাবে?',
+    goodsOnCredit: 'বাকিতে মাল',
     modeHint: {
       cash: 'ক্যাশবাক্সের হিসাবও বদলাবে।',
       mobile: 'ক্যাশবাক্সে নয়, আলাদা গোনা হবে।',

@@ -226,7 +226,6 @@ export const trade: typeof english = {
     none: 'নেই',
   },
   line: {
-    yourPrice: 'আপনার দাম',
     ownPrice: 'আপনার দাম {{price}}',
     ownCost: 'আপনার কেনা দাম ছিল {{price}}',
     short: 'আপনার কাছে আছে মাত্র {{qty}}',
@@ -246,6 +245,7 @@ export const trade: typeof english = {
     balance: 'হিসাব',
   },
   history: 'যা যা হয়েছে',
+  showMatches: 'কোন পণ্যের স্টক বদলাল, দেখুন',
   inStock: 'আপনার স্টকে',
   edit: {
     price: 'দাম',

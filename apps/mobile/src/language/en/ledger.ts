@@ -103,6 +103,7 @@ export const ledger = {
     send: 'Save and send',
     direction: 'Gave or got?',
     mode: 'How?',
+    goodsOnCredit: 'Goods on credit',
     modeHint: {
       cash: 'It also changes your cashbox.',
       mobile: 'Counted beside the cashbox, not in it.',

@@ -224,7 +224,6 @@ export const trade = {
     none: 'None',
   },
   line: {
-    yourPrice: 'Your price',
     ownPrice: 'Your price is {{price}}',
     ownCost: 'Your cost so far is {{price}}',
     short: 'You have only {{qty}}',
@@ -244,6 +243,7 @@ export const trade = {
     balance: 'Balance',
   },
   history: 'History',
+  showMatches: 'See which products moved',
   inStock: 'In your stock',
   edit: {
     price: 'Price',
