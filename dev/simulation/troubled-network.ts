@@ -1,5 +1,6 @@
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { setTimeout } from 'node:timers/promises';
+import { z } from 'zod';
 import { type Api, type ApiCall, encodeCall, Unreachable } from '@/services/api';
 import type { Network } from '../stand-ins/node-phone';
 import type { Surroundings } from './surroundings';
@@ -32,7 +33,7 @@ export class TroubledNetwork {
   readonly carry: Network = async (call, deliver) => {
     const { dice, clock, count } = this.around;
     const isFromOutbox = call.method === 'POST' && 'checkpoint' in call;
-    if (isFromOutbox) this.undelivered.add(call.path);
+    if (isFromOutbox) for (const path of pathsIn(call)) this.undelivered.add(path);
     if (this.hasGoodSignal) return this.send(call, deliver);
     if (!this.spell || clock.now >= this.spell.until) return this.carryUnreliably(call, deliver);
     const { kind } = this.spell;
@@ -74,7 +75,7 @@ export class TroubledNetwork {
   /** Loopback loses nothing, so a call that fails there uncancelled met a fault in the server. */
   private async send(call: ApiCall, deliver: Api): Promise<unknown> {
     await this.travel();
-    this.undelivered.delete(call.path);
+    for (const path of pathsIn(call)) this.undelivered.delete(path);
     try {
       return await deliver(call);
     } catch (cause) {
@@ -89,6 +90,14 @@ export class TroubledNetwork {
   private async travel(): Promise<void> {
     if (this.around.isLive) await setTimeout(this.around.dice.int(0, LONGEST_LIVE_DELAY_MS));
   }
+}
+
+const acceptancesSchema = z.object({ acceptances: z.array(z.object({ id: z.string() })) });
+
+/** An acceptance that failed alone may next go together with others. */
+function pathsIn({ path, body }: ApiCall): string[] {
+  const { acceptances } = acceptancesSchema.safeParse(body).data ?? {};
+  return acceptances?.map(({ id }) => `/links/orders/${id}/accept`) ?? [path];
 }
 
 function ignoreRefusal(error: unknown): void {
