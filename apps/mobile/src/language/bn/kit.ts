@@ -40,7 +40,7 @@ export const kit: typeof english = {
   today: 'আজ',
   yesterday: 'গতকাল',
   tomorrow: 'আগামীকাল',
-  offline: 'নেট নেই — পেলেই হিসাব চলে যাবে',
+  offline: 'নেট নেই — নেট পেলেই পাঠানো হবে',
   waiting: 'অপেক্ষায়',
   notSynced: 'নেটে যায়নি',
   leave: {
