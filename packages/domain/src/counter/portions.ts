@@ -28,6 +28,7 @@ export function usualPortions(kind: Cart['kind'], product: Product, unit: string
   const small = kind === 'sale' ? (SMALL_SALES.get(unit) ?? []) : [];
   const large = quickQuantities(unit).filter((qty) => qty >= ONE && !small.includes(qty));
   const portion = (qty: Quantity): Portion => ({ measure, qty });
+  if (unit !== product.unit) return [...small, ...large].map(portion).concat(others);
   return [...small.map(portion), ...others, ...large.map(portion)];
 }
 

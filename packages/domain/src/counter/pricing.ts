@@ -1,3 +1,4 @@
+import { oncePerMap } from '../collections';
 import type { Contact } from '../ledger/contact';
 import type { Paisa } from '../money/amount';
 import type { Pack } from '../stock/product';
@@ -5,11 +6,16 @@ import { itemKeyOf } from '../trade/mapping';
 
 /** What decides someone's prices. A passer-by has neither field. */
 export type Buyer = Pick<Contact, 'priceList' | 'ownPrices'>;
+type OwnPrices = NonNullable<Buyer['ownPrices']>;
 
 export function buyerOf(contact: Buyer | undefined, { isLinked }: { isLinked: boolean }): Buyer {
   const { priceList = isLinked ? 'wholesale' : 'retail', ownPrices } = contact ?? {};
   return { priceList, ownPrices };
 }
+
+const byItem = oncePerMap(
+  (prices: OwnPrices) => new Map(prices.map(({ itemKey, pricePaisa }) => [itemKey, pricePaisa])),
+);
 
 /**
  * The price of one of a product's units, for the till, the catalogue and the check of an order:
@@ -17,8 +23,8 @@ export function buyerOf(contact: Buyer | undefined, { isLinked }: { isLinked: bo
  */
 export function priceFor(buyer: Buyer, productId: string, measure: Omit<Pack, 'barcodes'>): Paisa {
   const itemKey = itemKeyOf(productId, measure.name, measure.factor);
-  const own = buyer.ownPrices?.find((price) => price.itemKey === itemKey);
-  if (own) return own.pricePaisa;
+  const ownPaisa = buyer.ownPrices && byItem(buyer.ownPrices).get(itemKey);
+  if (ownPaisa) return ownPaisa;
   return (buyer.priceList === 'wholesale' && measure.wholesalePricePaisa) || measure.pricePaisa;
 }
 
@@ -27,7 +33,7 @@ export function withOwnPrice(
   { ownPrices = [] }: Buyer,
   itemKey: string,
   pricePaisa: Paisa | undefined,
-): Buyer['ownPrices'] {
+): OwnPrices {
   const others = ownPrices.filter((price) => price.itemKey !== itemKey);
   return pricePaisa === undefined ? others : [...others, { itemKey, pricePaisa }];
 }

@@ -156,7 +156,9 @@ function RecordPage({
         ) : (
           <TermsCard
             proposal={proposal}
-            checks={wasSent ? checkLines(inventory, terms, matches, new Map()) : []}
+            checks={
+              wasSent ? checkLines(inventory, terms, matches, new Map(), proposal.contactId) : []
+            }
             onMatch={choose}
           />
         )}

@@ -25,7 +25,7 @@ export function buyerIn(state: BooksState, contactId: string | undefined): Buyer
 }
 
 /** One product in one of its units. */
-export interface PricedGoods {
+interface PricedGoods {
   product: Product;
   measure: Measure;
 }
@@ -64,8 +64,7 @@ export function setOwnPrice(
     if (!contact) throw new Refusal('missingContact', 'No such contact');
     const itemKey = itemKeyOf(product.id, measure.name, measure.factor);
     const ownPrices = withOwnPrice(contact, itemKey, pricePaisa);
-    if (ownPrices && ownPrices.length > MAX_OWN_PRICES)
-      throw new Refusal('limitReached', 'Too many prices');
+    if (ownPrices.length > MAX_OWN_PRICES) throw new Refusal('limitReached', 'Too many prices');
     return action.save('contact', { ...contact, ownPrices });
   });
 }
