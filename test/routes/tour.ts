@@ -8,7 +8,6 @@ import { answerMembership, createGroup, renameGroup } from '@/services/groups/gr
 import { removeMember, saveMember } from '@/services/groups/members';
 import { addContact } from '@/services/ledger/contacts';
 import { revokeLinks } from '@/services/ledger/statement-links';
-import { closeOrder, promiseOrder, rescheduleOrder } from '@/services/orders/orders';
 import { addProduct } from '@/services/stock/products';
 import { dropReviewItem, reviewItems } from '@/services/sync/review';
 import {
@@ -19,6 +18,7 @@ import {
   rematch,
 } from '@/services/trade/answers';
 import { fetchCatalog } from '@/services/trade/catalogs';
+import { closeOrder, promiseOrder, rescheduleOrder } from '@/services/trade/deliveries/orders';
 import { duplicatesToAnswer } from '@/services/trade/duplicate-questions';
 import { answerDuplicate } from '@/services/trade/duplicates';
 import { requestChange, takeRequestedEdits, withdrawRequest } from '@/services/trade/edit-requests';

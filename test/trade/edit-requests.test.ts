@@ -5,7 +5,6 @@ import { acceptProposal, rejectProposal } from '@/services/trade/answers';
 import { requestChange, takeRequestedEdits, withdrawRequest } from '@/services/trade/edit-requests';
 import { stockSpokenFor } from '@/services/trade/waiting';
 import { newProduct, stockOf } from '../counter/counter';
-import { onBoth, packLine, sentOrder, tomorrow } from '../orders/round';
 import { openMarket } from '../support/market';
 import {
   cash,
@@ -20,6 +19,7 @@ import {
 } from '../support/phones';
 import { documentOn, proposalOn, waiting } from '../support/proposals';
 import { order, productsNamed, recordBill } from './bazar';
+import { onBoth, packLine, sentOrder, tomorrow } from './deliveries/round';
 import { mobileMoney } from './pair';
 
 const market = openMarket();

@@ -7,7 +7,6 @@ import { accountRoutes } from './routes/account';
 import { counterRoutes } from './routes/counter';
 import { groupRoutes } from './routes/groups';
 import { ledgerRoutes } from './routes/ledger';
-import { orderRoutes } from './routes/orders';
 import { stockRoutes } from './routes/stock';
 import { syncRoutes } from './routes/sync';
 import { tradeRoutes } from './routes/trade';
@@ -20,7 +19,7 @@ const RootStack = createStack({
   groups: {
     UseProducts: {
       screenLayout: ({ children }) => <ProductsGate>{children}</ProductsGate>,
-      screens: { ...counterRoutes, ...orderRoutes, ...stockRoutes, ...tradeRoutes },
+      screens: { ...counterRoutes, ...stockRoutes, ...tradeRoutes },
     },
   },
 });

@@ -19,11 +19,11 @@ import { skipDamaged } from '@/database/storage/damage';
 import type { LocalRecord, QueuedRequest } from '@/database/tables';
 import type { Transaction } from '@/database/transaction';
 import { withReceiptNo } from './counter/receipt-numbers';
-import { withKnownDeliveries } from './orders/known-deliveries';
 import type { ShopSession } from './shop-session';
 import { withLineDates } from './stock/line-dates';
 import { type EditOrigin, type OpenedDocument, queueDocument, queueEdit } from './sync/queue-edits';
 import { queuePhotos } from './sync/queue-photos';
+import { withKnownDeliveries } from './trade/deliveries/known-deliveries';
 import { linkForSave, proposalCallOf } from './trade/proposal-call';
 
 type Optional<Value, Key extends keyof Value> = Value extends unknown

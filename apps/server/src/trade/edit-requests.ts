@@ -16,8 +16,8 @@ import type { BooksTransaction } from '../books/books-transaction';
 import { requireProducts } from '../books/references';
 import { isSameJson } from '../database/same-json';
 import { invalidInput } from '../http/invalid';
-import { promiseOrder } from '../orders/promised-orders';
 import { postProposal } from './posting';
+import { promiseOrder } from './promised-orders';
 import { staleRefusal, stateAfterMove } from './proposal-moves';
 import { saveProposal, type StoredProposal } from './proposal.store';
 

@@ -26,11 +26,11 @@ import { requireContact, requireProducts } from '../books/references';
 import { stores } from '../books/stores';
 import { Database, type Queries } from '../database/database';
 import { isSameJson } from '../database/same-json';
-import { deliveryClashes } from '../orders/delivery-clashes';
-import { closeOrder, promiseOrder, rescheduleOrder } from '../orders/promised-orders';
+import { deliveryClashes } from './delivery-clashes';
 import { requestEdit, settleIfAsAsked, withdrawEditRequest } from './edit-requests';
 import { type Pairing, pairingsOf, requirePairing } from './link.store';
 import { postProposal } from './posting';
+import { closeOrder, promiseOrder, rescheduleOrder } from './promised-orders';
 import { requireProposal, staleRefusal, stateAfterMove, usersOfProposal } from './proposal-moves';
 import {
   findProposal,

@@ -6,7 +6,7 @@ import {
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { BooksTransaction } from '../books/books-transaction';
 import { stores } from '../books/stores';
-import { deliveryClashes } from '../orders/delivery-clashes';
+import { deliveryClashes } from './delivery-clashes';
 import { pairingsOf } from './link.store';
 import { propose } from './proposing';
 import { agreeStartIfBalanced } from './starting-balances';

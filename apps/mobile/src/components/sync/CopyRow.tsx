@@ -166,8 +166,8 @@ function describeDocument(record: BookDocument, context: DescriptionContext): De
       format.day(record.date, today),
       'dueOn' in record &&
         (record.isClosed
-          ? t('orders.state.closed')
-          : t('orders.dueOn', { day: format.day(record.dueOn, today) })),
+          ? t('trade.orders.state.closed')
+          : t('trade.orders.dueOn', { day: format.day(record.dueOn, today) })),
       'mode' in record && record.mode && t(`ledger.mode.${record.mode}`),
       'mobilePaisa' in record &&
         record.mobilePaisa !== undefined &&

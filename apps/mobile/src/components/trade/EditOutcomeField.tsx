@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/hooks/useToday';
 import type { EditRequest } from '@/services/trade/edit-requests';
-import { DueDayField } from '../orders/DueDayField';
 import { Chips } from '../ui/Chips';
 import { Labelled } from '../ui/Field';
+import { DueDayField } from './deliveries/DueDayField';
 
 export type EditOutcome = Pick<EditRequest, 'isAccepting' | 'dueOn'>;
 
@@ -28,7 +28,7 @@ export function EditOutcomeField({
   const label = t('trade.edit.then', { name });
   const options = [
     { value: 'accept', label: t('trade.edit.accept') },
-    ...(isOrder ? [{ value: 'promise', label: t('orders.deliverLater') }] : []),
+    ...(isOrder ? [{ value: 'promise', label: t('trade.orders.deliverLater') }] : []),
     { value: 'ask', label: t('trade.edit.ask') },
   ];
   const settling = value.dueOn ? 'promise' : 'accept';

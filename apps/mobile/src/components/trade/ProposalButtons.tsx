@@ -16,13 +16,13 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useConfirm, useShop } from '@/providers/contexts';
-import { promiseOrder } from '@/services/orders/orders';
 import { acceptProposal, cancelProposal } from '@/services/trade/answers';
+import { promiseOrder } from '@/services/trade/deliveries/orders';
 import { takeRequestedEdits } from '@/services/trade/edit-requests';
 import type { ProposalWithDocuments } from '@/services/trade/inbox';
 import { kindText } from '@/services/trade/wording';
-import { DueDaySheet } from '../orders/DueDayField';
 import { Button } from '../ui/Button';
+import { DueDaySheet } from './deliveries/DueDayField';
 import { MessagePartnerButton } from './MessagePartnerButton';
 import { RejectSheet } from './RejectSheet';
 
@@ -96,14 +96,14 @@ function DeliverLaterButton({ order }: { order: Proposal }): ReactNode {
       <Button
         look="tinted"
         className="flex-1"
-        label={t('orders.deliverLater')}
+        label={t('trade.orders.deliverLater')}
         onPress={() => setOpen(true)}
       />
       {isOpen && (
         <DueDaySheet
-          title={t('orders.deliverLater')}
-          saveLabel={t('orders.promise')}
-          hint={t('orders.promiseHint')}
+          title={t('trade.orders.deliverLater')}
+          saveLabel={t('trade.orders.promise')}
+          hint={t('trade.orders.promiseHint')}
           onSave={(day) => promiseOrder(shop, order, day)}
           onClose={() => setOpen(false)}
         />

@@ -51,7 +51,9 @@ export function ProposalStepCard({
           <IconTile {...TILES[step.action]} />
           <View className="flex-1 gap-0.5">
             <Text bold>{eventText(t, step, role, name)}</Text>
-            {step.dueOn && <Text>{t('orders.dueOn', { day: format.day(step.dueOn, today) })}</Text>}
+            {step.dueOn && (
+              <Text>{t('trade.orders.dueOn', { day: format.day(step.dueOn, today) })}</Text>
+            )}
             {step.note ? <Text>{step.note}</Text> : null}
             <Text size="small" ink="quiet">
               {format.moment(step.at, today)}

@@ -1,5 +1,9 @@
 import { type BookDocument, isBill, isOrder, isReturn } from '@jorakhata/domain/documents/document';
-import { type Delivery, isOutstanding, progressOf } from '@jorakhata/domain/orders/progress';
+import {
+  type Delivery,
+  isOutstanding,
+  progressOf,
+} from '@jorakhata/domain/trade/deliveries/progress';
 import type { Transaction } from '../transaction';
 import type { DocumentChanges, DocumentWithEffects } from './document-changes';
 

@@ -4,8 +4,8 @@ import { useShop } from '@/providers/contexts';
 import type { DocumentInput } from '@/services/action';
 import { doubtsAbout } from '@/services/doubts';
 import { type AskAboutDuplicate, saveAskingIfDuplicate } from '@/services/trade/duplicates';
-import { useAskAboutOrder } from '../orders/useAskAboutOrder';
 import { useConfirmFigures } from '../useConfirmFigures';
+import { useAskAboutOrder } from './deliveries/useAskAboutOrder';
 
 export const AskAboutDuplicateContext = createContext<AskAboutDuplicate>(() =>
   Promise.reject(new Error('Used outside its provider')),

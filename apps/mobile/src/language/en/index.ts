@@ -11,7 +11,6 @@ import { ledger } from './ledger';
 import { buyer } from './ledger.buyer';
 import { sharing } from './ledger.sharing';
 import { voice } from './ledger.voice';
-import { orders } from './orders';
 import { problems } from './problems';
 import { stock } from './stock';
 import { attention } from './stock.attention';
@@ -22,6 +21,7 @@ import { sync } from './sync';
 import { trade } from './trade';
 import { matching } from './trade.matching';
 import { missed } from './trade.missed';
+import { orders } from './trade.orders';
 
 export const en = {
   account: { settings, welcome },
@@ -29,9 +29,8 @@ export const en = {
   groups,
   kit: { ...kit, doubts, photos },
   ledger: { ...ledger, buyer, sharing, voice },
-  orders,
   problems,
   stock: { ...stock, attention, expiry, import: importing, scanner },
   sync,
-  trade: { ...trade, missed, matching },
+  trade: { ...trade, orders, missed, matching },
 };

@@ -4,6 +4,10 @@ import { BuyerScreen } from '@/screens/trade/BuyerScreen';
 import { CatalogPreviewScreen } from '@/screens/trade/CatalogPreviewScreen';
 import { CatalogScreen } from '@/screens/trade/CatalogScreen';
 import { CorrectEntryScreen } from '@/screens/trade/CorrectEntryScreen';
+import { DeliveryScreen } from '@/screens/trade/deliveries/DeliveryScreen';
+import { OrderFormScreen } from '@/screens/trade/deliveries/OrderFormScreen';
+import { OrderScreen } from '@/screens/trade/deliveries/OrderScreen';
+import { OrdersScreen } from '@/screens/trade/deliveries/OrdersScreen';
 import { LinkContactScreen } from '@/screens/trade/LinkContactScreen';
 import { MappingsScreen } from '@/screens/trade/MappingsScreen';
 import { MissedRecordScreen } from '@/screens/trade/MissedRecordScreen';
@@ -27,4 +31,8 @@ export const tradeRoutes = {
   CorrectEntry: route(() => CorrectEntryScreen, 'agreed/:documentId/correct'),
   StartingBalance: route(() => StartingBalanceScreen, 'contact/:contactId/starting-balance'),
   MissedRecord: route(() => MissedRecordScreen, 'contact/:contactId/missed/:recordId'),
+  Orders: route(() => OrdersScreen, 'orders/:kind'),
+  OrderForm: route(() => OrderFormScreen, 'orders/:kind/write'),
+  Order: route(() => OrderScreen, 'ordered/:orderId'),
+  Delivery: route(() => DeliveryScreen, 'ordered/:orderId/deliver'),
 };

@@ -13,7 +13,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ContactActions } from '@/components/ledger/ContactActions';
 import { EntryRow } from '@/components/ledger/EntryRow';
 import { balanceLabel } from '@/components/ledger/wording';
-import { ContactOrders } from '@/components/orders/OrderRows';
+import { ContactOrders } from '@/components/trade/deliveries/OrderRows';
 import { DuplicateWarning } from '@/components/trade/DuplicateNotices';
 import { EarlierNotices } from '@/components/trade/EarlierNotices';
 import { MatchDetailsButton } from '@/components/trade/MatchBadge';
@@ -146,7 +146,7 @@ function ContactMenu({ contact, isLinked }: { contact: Contact; isLinked: boolea
         },
         contact.type !== 'personal' && {
           icon: 'bus-outline',
-          label: t(`orders.${orderKind}.new`),
+          label: t(`trade.orders.${orderKind}.new`),
           onPress: () => navigation.navigate('OrderForm', { kind: orderKind, contactId }),
         },
         {

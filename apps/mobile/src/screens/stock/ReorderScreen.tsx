@@ -20,7 +20,7 @@ import { Placeholder } from '@/components/ui/Placeholder';
 import { FigureRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { activeLinkOf } from '@/database/selectors';
-import { useShareOrder } from '@/hooks/orders/useShareOrder';
+import { useShareOrder } from '@/hooks/trade/deliveries/useShareOrder';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
@@ -95,10 +95,10 @@ export function ReorderScreen(): ReactNode {
       {unaddressed && (
         <PartySheet
           type="supplier"
-          title={t('orders.share.who')}
+          title={t('trade.orders.share.who')}
           nobody={{
-            title: t('orders.share.listOnly'),
-            subtitle: t('orders.share.listOnlyHint'),
+            title: t('trade.orders.share.listOnly'),
+            subtitle: t('trade.orders.share.listOnlyHint'),
             icon: 'share-social-outline',
           }}
           onPick={(supplier) => attempt(() => shareWith(unaddressed, supplier))}
@@ -172,7 +172,7 @@ function ReorderRow({ line, onChange, onPress }: ReorderRowProps): ReactNode {
         {promisedQty > 0 && (
           <Pill
             tone="waiting"
-            label={t('orders.promised', { qty: format.quantity(promisedQty, product.unit) })}
+            label={t('trade.orders.promised', { qty: format.quantity(promisedQty, product.unit) })}
           />
         )}
         {orderedQty > 0 && (

@@ -152,7 +152,7 @@ function ReviewCard({ item, disabled }: { item: ReviewItem; disabled: boolean })
 }
 
 function restoreLabel(t: TFunction, { cause, isOvertaken }: ReviewItem): string {
-  if (cause === 'alreadyDelivered') return t('orders.meanwhile.yes');
+  if (cause === 'alreadyDelivered') return t('trade.orders.meanwhile.yes');
   return t(cause === 'conflict' || isOvertaken ? 'sync.use' : 'kit.retry');
 }
 

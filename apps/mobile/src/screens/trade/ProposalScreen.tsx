@@ -4,11 +4,11 @@ import {
   isReturn,
   type PartyDocument,
 } from '@jorakhata/domain/documents/document';
-import { orderDeliveredBy } from '@jorakhata/domain/orders/finding';
 import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
 import { acceptanceProblem } from '@jorakhata/domain/trade/acceptance-problem';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import { historyStepsOf } from '@jorakhata/domain/trade/changes';
+import { orderDeliveredBy } from '@jorakhata/domain/trade/deliveries/finding';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
 import { checkLines } from '@jorakhata/domain/trade/inspection';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
@@ -24,10 +24,10 @@ import { MastheadTotal } from '@/components/layout/Masthead';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
-import { ArrivalPage } from '@/components/orders/ArrivalPage';
-import { OrderCard } from '@/components/orders/OrderRows';
 import { CorrectionCard } from '@/components/trade/CorrectionCard';
 import { CreditNotice } from '@/components/trade/CreditNotice';
+import { ArrivalPage } from '@/components/trade/deliveries/ArrivalPage';
+import { OrderCard } from '@/components/trade/deliveries/OrderRows';
 import { DuplicateStatus } from '@/components/trade/DuplicateNotices';
 import { EarlierEntries } from '@/components/trade/EarlierEntries';
 import { AddedLinesCard, SentBackButtons } from '@/components/trade/EditRequestParts';

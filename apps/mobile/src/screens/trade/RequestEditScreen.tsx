@@ -28,8 +28,8 @@ import { UnitSuffix } from '@/components/forms/UnitSuffix';
 import { CardList } from '@/components/layout/CardList';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
-import { AddGoodsButton, GoodsRow } from '@/components/orders/GoodsRows';
-import { PaidRow } from '@/components/orders/PaidRow';
+import { AddGoodsButton, GoodsRow } from '@/components/trade/deliveries/GoodsRows';
+import { PaidRow } from '@/components/trade/deliveries/PaidRow';
 import { type EditOutcome, EditOutcomeField } from '@/components/trade/EditOutcomeField';
 import { LineConcerns } from '@/components/trade/LineConcerns';
 import { Button } from '@/components/ui/Button';
@@ -38,8 +38,8 @@ import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
-import { useGoodsList } from '@/hooks/orders/useGoodsList';
 import { toast } from '@/hooks/toast';
+import { useGoodsList } from '@/hooks/trade/deliveries/useGoodsList';
 import { useInventory } from '@/hooks/trade/useInventory';
 import { useReservedStock } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
@@ -115,7 +115,7 @@ function EditRequestForm(props: { proposal: Proposal }): ReactNode {
     const edits = editsIn(terms, { ...form, ...extras });
     if (editsProblem(terms, edits)) return;
     const unpriced = added.find(({ needsPrice }) => needsPrice);
-    if (unpriced) return toast.problem(t('orders.line.needsPrice', { name: unpriced.name }));
+    if (unpriced) return toast.problem(t('trade.orders.line.needsPrice', { name: unpriced.name }));
     const doubts = [
       ...editDoubts(editableLines(terms), edits.items),
       ...added.flatMap(quantityDoubts),

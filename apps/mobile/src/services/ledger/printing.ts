@@ -24,8 +24,8 @@ import type { Books } from '@/database/books';
 import { correctionsOf, documentsById } from '@/database/history';
 import { activeLinkOf, balanceOf, profileOf } from '@/database/selectors';
 import { idAfterDay } from '@/database/tables';
-import { linesLeftAfterBill } from '../orders/orders';
 import type { ShopSession } from '../shop-session';
+import { linesLeftAfterBill } from '../trade/deliveries/orders';
 import { localLinkFigures } from '../trade/match-checks';
 import { allWaiting } from '../trade/waiting';
 

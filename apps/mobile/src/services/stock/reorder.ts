@@ -1,11 +1,11 @@
 import type { Day } from '@jorakhata/domain/calendar';
 import { netQtyByProduct } from '@jorakhata/domain/counter/stock-warning';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
-import { linesLeft, promisedStock } from '@jorakhata/domain/orders/left';
 import { NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { type OrderSuggestion, suggestOrder } from '@jorakhata/domain/stock/reorder';
 import { needsRestocking } from '@jorakhata/domain/stock/status';
+import { linesLeft, promisedStock } from '@jorakhata/domain/trade/deliveries/left';
 import type { Books } from '@/database/books';
 import { documentsById } from '@/database/history';
 import { levelOf } from '@/database/selectors';

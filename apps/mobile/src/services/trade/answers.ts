@@ -1,5 +1,4 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
-import { orderDeliveredBy } from '@jorakhata/domain/orders/finding';
 import { type Change, changeOf } from '@jorakhata/domain/sync/records';
 import {
   type Acceptance,
@@ -7,6 +6,7 @@ import {
   type CarriedAcceptance,
   type LineMatch,
 } from '@jorakhata/domain/trade/answers';
+import { orderDeliveredBy } from '@jorakhata/domain/trade/deliveries/finding';
 import { type ReservedStock, reserveStock } from '@jorakhata/domain/trade/inspection';
 import { matchesFor } from '@jorakhata/domain/trade/matches';
 import type { Proposal, ProposalEvent } from '@jorakhata/domain/trade/proposal';

@@ -1,8 +1,8 @@
 import { oncePerMap } from '@jorakhata/domain/collections';
 import { type BookDocument, isBill, isPartyDocument } from '@jorakhata/domain/documents/document';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
-import { type OpenOrders, promisedStock } from '@jorakhata/domain/orders/left';
 import { compareText } from '@jorakhata/domain/text/order';
+import { type OpenOrders, promisedStock } from '@jorakhata/domain/trade/deliveries/left';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
 import { termsAcceptedAhead } from '@jorakhata/domain/trade/edit-requests';
 import {

@@ -64,7 +64,7 @@ export function proposalText(
     case 'order':
     case 'purchase':
     case 'sale':
-      if (terms.kind === 'sale' && terms.orderId) return t(`orders.sent.${role}`);
+      if (terms.kind === 'sale' && terms.orderId) return t(`trade.orders.sent.${role}`);
       return t(`trade.says.${terms.kind}.${role}`);
   }
 }

@@ -2,9 +2,9 @@ import { isUndone } from '@jorakhata/domain/documents/base';
 import type { BillItem } from '@jorakhata/domain/documents/bill';
 import { type BookDocument, isOrder } from '@jorakhata/domain/documents/document';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
-import { partOfLine } from '@jorakhata/domain/orders/left';
-import { isOutstanding } from '@jorakhata/domain/orders/progress';
-import { type OrderWithDeliveries, readOrder } from '../../orders/orders';
+import { partOfLine } from '@jorakhata/domain/trade/deliveries/left';
+import { isOutstanding } from '@jorakhata/domain/trade/deliveries/progress';
+import { type OrderWithDeliveries, readOrder } from '../../trade/deliveries/orders';
 import { positiveCell } from './document-cells';
 import { byDate, sheetOf, type Snapshot } from './snapshot';
 import { type Cell, dayCell, quantityCell, type Worksheet } from './worksheet';
@@ -28,8 +28,8 @@ async function linesAmong(books: Snapshot, documents: BookDocument[]): Promise<O
 }
 
 function stateCell({ t }: Snapshot, line: OrderLine): Cell {
-  if (line.order.isClosed) return t('orders.state.closed');
-  return isOutstanding(line) ? undefined : t('orders.state.done');
+  if (line.order.isClosed) return t('trade.orders.state.closed');
+  return isOutstanding(line) ? undefined : t('trade.orders.state.done');
 }
 
 function receiptsCell({ deliveries }: OrderLine): Cell {

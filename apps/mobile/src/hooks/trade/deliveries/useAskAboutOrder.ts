@@ -1,0 +1,32 @@
+import type { PartyDocument } from '@jorakhata/domain/documents/document';
+import { ordersAwaiting } from '@jorakhata/domain/trade/deliveries/finding';
+import { linesLeft } from '@jorakhata/domain/trade/deliveries/left';
+import { useTranslation } from 'react-i18next';
+import { useConfirm, useShop } from '@/providers/contexts';
+import type { DocumentInput } from '@/services/action';
+import { goodsText, orderDayText } from '@/services/trade/deliveries/wording';
+import { useFormat } from '../../useFormat';
+
+type Input = DocumentInput<PartyDocument>;
+
+/** Asks whether a new bill delivers an open order of the same goods, and names the order if it does. */
+export function useAskAboutOrder(): (input: Input) => Promise<Input> {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { books } = useShop();
+  const confirm = useConfirm();
+
+  return async (input) => {
+    if ((input.kind !== 'sale' && input.kind !== 'purchase') || input.orderId) return input;
+    const { openOrders, product } = books.state.getState();
+    const [open] = ordersAwaiting(openOrders, input);
+    if (!open || (await books.read.get('document', input.id))) return input;
+    const isDelivery = await confirm({
+      title: t('trade.orders.ask.title', { day: orderDayText(format, open.order) }),
+      body: t('trade.orders.ask.body', { goods: goodsText(t, format, linesLeft(open, product)) }),
+      yes: t('trade.orders.ask.yes'),
+      no: t('trade.orders.ask.no'),
+    });
+    return isDelivery ? { ...input, orderId: open.order.id } : input;
+  };
+}

@@ -1,0 +1,44 @@
+import type { Bill } from '../../documents/bill';
+import { DELIVERY_KINDS } from '../../documents/order';
+import { compareText } from '../../text/order';
+import type { LineMatch } from '../answers';
+import type { Proposal } from '../proposal';
+import { leftByProduct, type OpenOrders } from './left';
+import type { OrderProgress } from './progress';
+
+type Goods = Pick<Bill, 'kind' | 'contactId' | 'date'> & {
+  items: readonly { productId?: string }[];
+};
+
+/** Open orders, the one that is due first at the top. */
+export function inDueOrder(open: OpenOrders): OrderProgress[] {
+  return [...open.values()].sort(
+    ({ order: a }, { order: b }) => compareText(a.dueOn, b.dueOn) || compareText(a.id, b.id),
+  );
+}
+
+/** The contact's open orders that wait for some of a bill's goods. */
+export function ordersAwaiting(open: OpenOrders, bill: Goods): OrderProgress[] {
+  return inDueOrder(open).filter((progress) => {
+    const { kind, contactId, date } = progress.order;
+    if (contactId !== bill.contactId || DELIVERY_KINDS[kind] !== bill.kind) return false;
+    const left = leftByProduct([progress]);
+    return date <= bill.date && bill.items.some(({ productId = '' }) => left.has(productId));
+  });
+}
+
+/** The order that a partner's bill names, or else a private one of its goods, which they cannot name. */
+export function orderDeliveredBy(
+  open: OpenOrders,
+  { terms, contactId, linkId }: Proposal,
+  matches: readonly LineMatch[],
+): OrderProgress | undefined {
+  if (terms.kind !== 'sale' && terms.kind !== 'purchase') return undefined;
+  const kind = terms.kind === 'sale' ? 'purchase' : 'sale';
+  return (
+    open.get(terms.orderId ?? '') ??
+    ordersAwaiting(open, { kind, contactId, date: terms.date, items: matches }).find(
+      ({ order }) => order.promisedInLinkId !== linkId,
+    )
+  );
+}
