@@ -45,6 +45,8 @@ const CONSISTENT = {
   link: ({ partnerName, partnerPhone, ...link }) => ({
     ...link,
     partnerHasCatalog: false,
+    isAnswered:
+      (link.role === 'invitee' && link.status === 'invited' && !!link.contactId) || undefined,
     ...(link.role === 'inviter' && {
       partnerPhone,
       contactId: link.contactId ?? link.id,

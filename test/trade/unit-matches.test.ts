@@ -5,11 +5,12 @@ import { matchesFor, ownGoodsOf } from '@jorakhata/domain/trade/matches';
 import { expect, test } from 'vitest';
 import { rematch } from '@/services/trade/answers';
 import { publishCatalog } from '@/services/trade/catalogs';
+import { requestChange, takeRequestedEdits } from '@/services/trade/edit-requests';
 import { saveMapping } from '@/services/trade/mappings';
 import { newProduct, packOf, profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { refusalCodes, stateOf, syncAll, taka, units } from '../support/phones';
-import { agree, proposalOn } from '../support/proposals';
+import { agree, documentOn, proposalOn } from '../support/proposals';
 import { linkedPair, OIL_CODE, order, productsNamed, recordBill } from './bazar';
 import { correct, sendBack } from './bills';
 import { partners } from './pair';
@@ -60,6 +61,25 @@ test('600 kg is 10 sacks of 60, and the match is remembered and read backwards e
   await agree(shop, supplier, await buy(180));
   await agree(supplier, shop, await recordBill(supplier, 'sale', shopId, [sacks, 'sack', 2], 3400));
   expect(stocks()).toEqual([920, 15]);
+});
+
+test('a match outlasts an edit request, and the sale that it settles has the supplier’s number', async () => {
+  const { shop, supplier, buy, stocks, supplierMatches, sync } = await kilosAndSacks();
+  await buy(1);
+  const id = await buy(600);
+  await sync();
+  await supplierMatches(SACK_OF_60);
+  await requestChange(supplier, await proposalOn(supplier, id), {
+    items: [{ itemIndex: 0, qty: units(540) }],
+  });
+  await syncAll(supplier, shop);
+  await takeRequestedEdits(shop, await proposalOn(shop, id));
+  await sync();
+  expect(stocks()).toEqual([560, 21]);
+  expect([await documentOn(shop, id), await documentOn(supplier, id)]).toMatchObject([
+    { receiptNo: 'A-2' },
+    { receiptNo: 'A-1' },
+  ]);
 });
 
 test('a match of 0.017 from the first release counts as it did', async () => {

@@ -1,5 +1,6 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { type BookDocument, isBill } from '@jorakhata/domain/documents/document';
+import { ratioOf } from '@jorakhata/domain/stock/unit-ratio';
 import { orderCartLines } from '@jorakhata/domain/trade/cart';
 import { listingsOf } from '@jorakhata/domain/trade/catalog';
 import { requestedTerms } from '@jorakhata/domain/trade/edits';
@@ -64,7 +65,8 @@ function takeEdits(turn: Turn): Promise<void> {
 }
 
 function anyTarget(turn: Turn): MatchTarget {
-  return { productId: anyIn(turn, turn.state.product).id, factor: turn.dice.int(1, 100) * 500 };
+  const ratio = ratioOf(turn.dice.int(1, 100), turn.dice.percent(70) ? 2 : 60);
+  return { productId: anyIn(turn, turn.state.product).id, ...ratio };
 }
 
 async function rematchLine(turn: Turn): Promise<void> {

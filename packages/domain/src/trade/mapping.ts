@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id, label, name, positiveQuantity, recordBase } from '../fields/stored';
-import type { Quantity } from '../money/quantity';
+import { scale } from '../money/arithmetic';
+import { ONE, type Quantity } from '../money/quantity';
 import { isSameRatio, type UnitRatio } from '../stock/unit-ratio';
 
 /** "Their sack is 50 of my kg": one of a partner's items as one of the owner's products. */
@@ -36,6 +37,19 @@ export function mapsTo(mapping: Mapping | undefined, target: MatchTarget | undef
   if (!mapping) return false;
   if (!target) return mapping.cleared === true;
   return !mapping.cleared && mapping.productId === target.productId && isSameRatio(mapping, target);
+}
+
+/** Whose unit is the larger one. */
+export type Larger = 'theirs' | 'own';
+
+/** Which unit is larger, and how many of the smaller it holds. */
+export function asTyped({ factor, factorPer = ONE }: UnitRatio): {
+  larger: Larger;
+  size: Quantity;
+} {
+  return factor < factorPer
+    ? { larger: 'own', size: scale(ONE, factorPer, factor) }
+    : { larger: 'theirs', size: scale(ONE, factor, factorPer) };
 }
 
 /** Mappings by contact, then by item. If two offline phones mapped one item, the later wins. */

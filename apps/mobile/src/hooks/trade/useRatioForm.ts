@@ -1,14 +1,11 @@
-import { scale } from '@jorakhata/domain/money/arithmetic';
 import { ONE, type Quantity } from '@jorakhata/domain/money/quantity';
 import { ratioIn, ratioOf, type UnitRatio } from '@jorakhata/domain/stock/unit-ratio';
 import { factorFormSchema } from '@jorakhata/domain/trade/forms';
+import { asTyped, type Larger } from '@jorakhata/domain/trade/mapping';
 import { useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useFormat } from '../useFormat';
 import { useSchemaForm } from '../useSchemaForm';
-
-/** Whose unit is the larger one. */
-type Larger = 'theirs' | 'own';
 
 export interface RatioForm {
   control: Control<{ factor: string }, unknown, { factor: Quantity }>;
@@ -56,14 +53,4 @@ export function useRatioForm(first: UnitRatio | undefined, likely: Larger): Rati
     },
     submit: (onDone) => handleSubmit(({ factor }) => onDone(ratioFor(factor)))(),
   };
-}
-
-/** Which unit is larger, and how many of the smaller it holds. */
-export function asTyped({ factor, factorPer = ONE }: UnitRatio): {
-  larger: Larger;
-  size: Quantity;
-} {
-  return factor < factorPer
-    ? { larger: 'own', size: scale(ONE, factorPer, factor) }
-    : { larger: 'theirs', size: scale(ONE, factor, factorPer) };
 }
