@@ -31,6 +31,8 @@ export function receiptContent(
   const later = toCome
     .map(({ name, qty, unit }) => `${name} ${wording.quantity(qty, unit)}`)
     .join(', ');
+  if (goods?.discountPaisa)
+    lines?.push(...figureRows(wording, [[texts.discount, -goods.discountPaisa]]));
   const headline = isMemo
     ? kind !== 'sale' && html`<p>${event(receipt)}</p>`
     : html`<p class="headline">
@@ -105,7 +107,6 @@ function sums(wording: Wording, receipt: Receipt): Markup[] {
   const { texts } = wording;
   const { goods, changePaisa, status } = receipt;
   const figures: Figure[] = [];
-  if (goods?.discountPaisa) figures.push([texts.discount, -goods.discountPaisa]);
   if (goods)
     figures.push(
       [texts.total, goods.totalPaisa],
@@ -130,7 +131,6 @@ function sumsWithDue(wording: Wording, receipt: Receipt, due: ReceiptDue): Marku
     [sign > 0 ? texts.thisBill : texts.returned, sign * goods.totalPaisa],
     [previousPaisa < 0 ? texts.previousCredit : texts.previousDue, side * previousPaisa],
   ];
-  if (goods.discountPaisa) figures.unshift([texts.discount, -goods.discountPaisa]);
   const parts = splitOf(texts, goods).map(
     ([label, amount]) => html`<small>${label} ${money(amount)}</small>`,
   );
