@@ -23,7 +23,7 @@ async function twoMonths() {
   await sell(shop, soap, { qty: 5 }, { date: lastMonth, ...onCredit });
   await spend(shop, 3000, 'rent', { daysAgo: Number(today.slice(-2)) });
 
-  await sell(shop, rice, { qty: 40 }, { date: first, contactId: karim, paidPaisa: taka(1000) });
+  await sell(shop, rice, { qty: 40 }, { date: first, contactId: karim, tenderedPaisa: taka(1000) });
   const soaps = await sell(shop, soap, { qty: 100 }, onCredit);
   await returnGoods(shop, soaps.id, { qty: 10, mode: 'credit' });
   await enter(shop, karim, 'gave', 250);
