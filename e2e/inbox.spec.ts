@@ -143,7 +143,6 @@ for (const look of LOOKS) {
     await shop.sync.once();
     await takeRequestedEdits(shop, await proposalOn(shop, returned));
     await shop.sync.once();
-    await seller.tap(t('trade.accept'));
     await seller.sees(t('trade.status.accepted'));
 
     await seller.back();
@@ -174,6 +173,7 @@ test('a wrong match is put right later, a payment is edited, and the link is end
     t('trade.line.yours', { qty: format.quantity(units(kg), 'kg'), name });
   await buyer.tap(t('trade.requestEdit'));
   await buyer.fill(t('kit.amount'), '৪৫০');
+  await buyer.choose(t('trade.edit.ask'));
   await buyer.tap(t('trade.edit.send'));
   await buyer.sees(t('trade.byMe.requestChange'));
   await buyer.shot('entry-edit-asked');

@@ -107,11 +107,10 @@ for (const look of LOOKS) {
 
     await buyer.sees(t('trade.byThem.requestChange', { name: 'Haji Traders' }));
     await buyer.shot('edit-asked');
-    await buyer.tap(t('trade.takeEdits'));
-    await seller.sees(t('trade.byThem.revise', { name: 'Rahim Store' }));
-    await seller.tap(t('trade.accept'));
+    await buyer.tap(t('trade.agree'));
+    await seller.sees(t('trade.byThem.agree', { name: 'Rahim Store' }));
     await buyer.sees(t('trade.status.accepted'));
-    await buyer.text(t('trade.byMe.revise')).scrollIntoViewIfNeeded();
+    await buyer.text(t('trade.byMe.agree')).scrollIntoViewIfNeeded();
     await buyer.shot('order-accepted');
 
     await syncAll(shop, supplier);

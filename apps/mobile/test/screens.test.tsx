@@ -83,6 +83,10 @@ const SCREENS = {
     contactId: 'supplierId',
     shows: [t('trade.matching.start.title'), 'Haji Traders'],
   },
+  Orders: { kind: 'orderKind', shows: [t('trade.orders.load.title'), 'Karim'] },
+  OrderForm: { kind: 'orderKind', shows: ['Karim'] },
+  Order: { shows: [t('trade.orders.saleOrder.deliver'), OIL] },
+  Delivery: { shows: [t('trade.orders.saleOrder.check'), OIL] },
 
   NewGroup: { shows: [t('groups.othersHint')] },
   Group: { shows: ['Babul', '৳600'] },
@@ -103,7 +107,7 @@ function looseText(node) {
 
 let books;
 beforeAll(async () => {
-  books = { ...(await fullBooks()), kind: 'sale', direction: 'got' };
+  books = { ...(await fullBooks()), kind: 'sale', orderKind: 'saleOrder', direction: 'got' };
 });
 
 test('every route has its case', () => {

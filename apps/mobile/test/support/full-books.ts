@@ -8,6 +8,7 @@ import { addProduct } from '@/services/stock/products';
 import { noteTally } from '@/services/stock/stock-take';
 import { acceptSeveral } from '@/services/trade/answers';
 import { fetchCatalog, publishCatalog } from '@/services/trade/catalogs';
+import { addOrder } from '@/services/trade/deliveries/orders';
 import { sendOrder } from '@/services/trade/orders';
 import { lineOf, ringUp } from '../../../../dev/acting/counter';
 import { newIdAndDate } from '../../../../dev/acting/id-and-date';
@@ -39,6 +40,12 @@ export async function fullBooks() {
   const lines = [lineOf(shop, oil, { qty: units(10) })];
   const billId = await ringUp(shop, 'sale', lines, { contactId: karimId, mode: 'cash' });
   await shareLink(shop, { contactId: karimId });
+  const orderId = await addOrder(shop, {
+    kind: 'saleOrder',
+    contactId: karimId,
+    dueOn: shop.clock.today(),
+    items: [lineOf(shop, oil, { qty: units(1) })],
+  });
 
   const expense = { kind: 'expense', category: 'transport', amountPaisa: taka(80), mode: 'cash' };
   await saveDocument(shop, { ...newIdAndDate(shop), ...expense });
@@ -54,7 +61,7 @@ export async function fullBooks() {
   await spend(shop, groupId, 600);
   await shop.sync.once();
 
-  const ids = { supplierId, agreedId, proposalId, karimId, entryId, billId, groupId };
+  const ids = { supplierId, agreedId, proposalId, karimId, entryId, billId, orderId, groupId };
   const itemKey = await refusedEntry(shop, karimId);
   return { shop, ...ids, itemKey, productId: oil.id, countId: count.id, day: shop.clock.today() };
 }

@@ -13,6 +13,7 @@ import { Screen } from '@/components/layout/Screen';
 import { PartySheet } from '@/components/ledger/PartySheet';
 import { ReorderQtySheet } from '@/components/stock/ReorderQtySheet';
 import { StockPill } from '@/components/stock/StockPill';
+import { OpenOrdersCard } from '@/components/trade/deliveries/OpenOrdersCard';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
@@ -77,6 +78,7 @@ export function ReorderScreen(): ReactNode {
             <ReorderActions group={item} onShare={share} />
           )
         }
+        header={<OpenOrdersCard kinds={['purchaseOrder']} />}
         empty={
           <Placeholder
             icon="checkmark-done-outline"

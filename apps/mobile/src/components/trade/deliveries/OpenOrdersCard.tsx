@@ -1,4 +1,5 @@
 import { groupBy } from '@jorakhata/domain/collections';
+import type { Order } from '@jorakhata/domain/documents/order';
 import { valueLeft } from '@jorakhata/domain/trade/deliveries/left';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -11,20 +12,22 @@ import { IconTile } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 
 /** Leads to the orders that are open. A supplier with a catalogue always has To deliver. */
-export function OpenOrdersCard(): ReactNode {
+export function OpenOrdersCard({
+  kinds = ['saleOrder', 'purchaseOrder'],
+}: {
+  kinds?: Order['kind'][];
+}): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const open = useBooks((state) => state.openOrders);
   const isSupplier = useBooks((state) => profileOf(state)?.catalogPublished ?? false);
   const byKind = groupBy(open.values(), ({ order }) => order.kind);
-  const kinds = (['saleOrder', 'purchaseOrder'] as const).filter(
-    (kind) => byKind.has(kind) || (kind === 'saleOrder' && isSupplier),
-  );
-  if (kinds.length === 0) return null;
+  const shown = kinds.filter((kind) => byKind.has(kind) || (kind === 'saleOrder' && isSupplier));
+  if (shown.length === 0) return null;
   return (
     <Card>
-      {kinds.map((kind) => {
+      {shown.map((kind) => {
         const orders = byKind.get(kind);
         return (
           <Row
