@@ -23,6 +23,7 @@ const SCREENS = {
 
   ContactForm: { shows: [t('ledger.contact.opening')] },
   ContactLedger: { contactId: 'supplierId', shows: ['Haji Traders', '৳510', '৳340'] },
+  Buyer: { contactId: 'karimId', shows: ['Karim', t('ledger.buyer.limit')] },
   NewEntry: { contactId: 'karimId', shows: ['Karim', t('kit.amount')] },
   EditEntry: { documentId: 'entryId', shows: ['Karim', t('kit.amount')] },
   VoiceEntry: { shows: [t('ledger.voice.hold')] },
