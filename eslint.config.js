@@ -175,6 +175,11 @@ export default defineConfig(
           selector: `Literal[value=${RAW_COLOUR}], TemplateElement[value.raw=${RAW_COLOUR}]`,
           message: 'Use a role from the palette.',
         },
+        {
+          selector:
+            'JSXOpeningElement[name.name=Pressable]:not(:has(JSXAttribute[name.name=onPressIn]))',
+          message: 'Use Tappable, which guards against a double tap.',
+        },
       ],
     },
   },

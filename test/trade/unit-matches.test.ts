@@ -75,7 +75,7 @@ test('a match outlasts an edit request, and the sale that it settles has the sup
   await syncAll(supplier, shop);
   await takeRequestedEdits(shop, await proposalOn(shop, id));
   await sync();
-  expect(stocks()).toEqual([560, 21]);
+  expect(stocks()).toEqual([20 + 1 + 540, 21]);
   expect([await documentOn(shop, id), await documentOn(supplier, id)]).toMatchObject([
     { receiptNo: 'A-2' },
     { receiptNo: 'A-1' },

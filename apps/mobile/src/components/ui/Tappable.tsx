@@ -19,6 +19,7 @@ export function Tappable({ repeats, onPress, ...props }: TappableProps): ReactNo
     if (!repeats) coverSpotOf(event);
     onPress?.(event);
   }
+  // eslint-disable-next-line no-restricted-syntax
   return <Pressable {...props} onPress={press} />;
 }
 

@@ -7,7 +7,7 @@ import { needsRestocking } from '@jorakhata/domain/stock/status';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { MastheadFigures } from '@/components/layout/Masthead';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -20,6 +20,7 @@ import { Icon, type IconName, IconTile } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { allTimeTotals, totalsOn } from '@/database/selectors';
 import { useOpeningCash } from '@/hooks/counter/useOpeningCash';
@@ -255,14 +256,14 @@ interface TileProps {
 function Tile({ icon, label, onPress }: TileProps): ReactNode {
   const isNarrow = useIsNarrow();
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={onPress}
       className="min-h-14 min-w-[47%] grow flex-row items-center gap-2.5 rounded-2xl bg-card px-3.5 py-2.5 active:bg-line"
     >
       {isNarrow ? <Icon name={icon} ink="primary" /> : <IconTile name={icon} />}
       <Text bold>{label}</Text>
-    </Pressable>
+    </Tappable>
   );
 }
 
