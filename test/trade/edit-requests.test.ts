@@ -2,7 +2,12 @@ import { inspectBatch } from '@jorakhata/domain/trade/batch';
 import { expect, test } from 'vitest';
 import { saveDocument } from '@/services/documents';
 import { acceptProposal, rejectProposal } from '@/services/trade/answers';
-import { requestChange, takeRequestedEdits, withdrawRequest } from '@/services/trade/edit-requests';
+import {
+  paymentAskedAgain,
+  requestChange,
+  takeRequestedEdits,
+  withdrawRequest,
+} from '@/services/trade/edit-requests';
 import { stockSpokenFor } from '@/services/trade/waiting';
 import { newProduct, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
@@ -163,4 +168,15 @@ test('a buyer who takes an edit keeps their place for stock', async () => {
     [id, undefined],
     [later, 'short'],
   ]);
+});
+
+test('an author is shown their own payment that a request would put on the bill too', async () => {
+  const { shop, supplier, shopId, rice, move } = await trading();
+  const id = await recordBill(supplier, 'sale', shopId, [rice, 'sack', 1], 3400);
+  await move(shop, id, requestChange, { payment: { paidPaisa: taka(500), mobilePaisa: 0 } });
+  const found = async () => paymentAskedAgain(supplier.books, await proposalOn(supplier, id));
+  await enter(supplier, shopId, 'got', 400, { mode: 'cash' });
+  expect(await found()).toBeUndefined();
+  const paid = await enter(supplier, shopId, 'got', 500, { mode: 'cash' });
+  expect(await found()).toMatchObject({ id: paid });
 });

@@ -22,15 +22,14 @@ import { sendBack } from './bills';
 const market = openMarket();
 
 /** Every field that may cross between partners. A new one fails this test until it is listed. */
-const CROSSING =
-  `id linkId contactId role status revision updatedAt terms history isAccepting dueOn orderId action by at note
+const CROSSING = `id linkId contactId role status revision updatedAt terms history action by at note
   kind date occurredAt reference receiptNo items discountPaisa totalPaisa paidPaisa mode direction
   amountPaisa correctsId name unit qty freeQty unitPricePaisa itemKey receiverKey baseUnit factor
   barcode itemIndex reason billed hasOwnLines partnerName partnerPhone partnerHasCatalog isStartAgreed
-  mobilePaisa freeUnit freePerUnit factorPer ratio isAnswered
+  mobilePaisa freeUnit freePerUnit factorPer ratio isAnswered isAccepting dueOn orderId
   fetchedAt edition productId category offers pricePaisa barcodes code message current`.split(
-    /\s+/,
-  );
+  /\s+/,
+);
 
 function fieldsIn(value: unknown): string[] {
   if (typeof value !== 'object' || value === null) return [];

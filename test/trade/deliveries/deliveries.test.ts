@@ -1,4 +1,5 @@
 import { shiftDay } from '@jorakhata/domain/calendar';
+import { ordersAwaiting } from '@jorakhata/domain/trade/deliveries/finding';
 import { itemKeyOf } from '@jorakhata/domain/trade/mapping';
 import { describe, expect, test } from 'vitest';
 import { saveDocument } from '@/services/documents';
@@ -20,13 +21,14 @@ import {
   noNetwork,
   refusalCodes,
   restart,
+  stateOf,
   syncAll,
   taka,
   units,
 } from '../../support/phones';
 import { agree, documentOn, proposalOn } from '../../support/proposals';
 import { linkedPair, order, productsNamed, recordBill, repriceSack } from '../bazar';
-import { correctLines, sendBack } from '../bills';
+import { billOf, correctLines, record, sendBack } from '../bills';
 import { badgeOn, MATCHED, saySame } from '../pair';
 import {
   deliver,
@@ -118,6 +120,26 @@ test('a promise that meets a cancelled order leaves nothing to deliver', async (
   await cancelProposal(shop, { id });
   await sync();
   expect([left(), refusalCodes(supplier)]).toEqual([onBoth([]), ['stale']]);
+});
+
+test('an order that has just been promised is not edited or cancelled from a screen left open', async () => {
+  const { shop, supplierId, id, rice, sync, left } = await promisedOrder(market.shop);
+  await expect(order(shop, supplierId, [[rice, 'sack', 1]], id)).rejects.toMatchObject({
+    code: 'stale',
+  });
+  await cancelProposal(shop, { id });
+  await sync();
+  expect([left(), refusalCodes(shop)]).toEqual([onBoth(WHOLE), ['stale']]);
+});
+
+test('goods that were matched on their first delivery can be bought loose against the order', async () => {
+  const { shop, supplier, supplierId, id, left } = await promisedOrder(market.shop);
+  await agree(supplier, shop, await deliver(supplier, id, [3, 2]));
+  const [made] = productsNamed(shop, 'Miniket rice');
+  const loose = billOf(shop, 'purchase', supplierId, [[made, 20, 70]]);
+  expect(ordersAwaiting(stateOf(shop), loose)).toMatchObject([{ order: { id } }]);
+  await agree(shop, supplier, await record(shop, { ...loose, orderId: id }));
+  expect(left()).toEqual(onBoth(['0.6 sack']));
 });
 
 test('only the supplier names the day, and a late repeat does not undo a newer one', async () => {

@@ -9,6 +9,8 @@ export interface ConfirmOptions {
   yes: string;
   no?: string;
   isDestructive?: boolean;
+  /** Called when the question is closed with neither button, which otherwise reads as a no. */
+  onDismiss?: () => void;
 }
 
 export type Confirm = (question: ConfirmOptions) => Promise<boolean>;

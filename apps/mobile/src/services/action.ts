@@ -7,6 +7,7 @@ import {
   documentSchema,
   isAgreed,
   isLinked,
+  isOrder,
   isPartyDocument,
   type PartyDocument,
 } from '@jorakhata/domain/documents/document';
@@ -94,6 +95,8 @@ export class Action {
   async saveDocument(input: DocumentInput): Promise<void> {
     const { opened } = input;
     const previous = await this.transaction.get('document', input.id);
+    if (previous && isOrder(previous) && previous.kind !== input.kind)
+      throw new Refusal('stale', 'The order has been promised since');
     const times = {
       occurredAt: this.eventTime(input, previous),
       updatedAt: this.editTime(previous),

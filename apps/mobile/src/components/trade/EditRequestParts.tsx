@@ -3,17 +3,20 @@ import { addedLines } from '@jorakhata/domain/trade/edits';
 import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { recogniseGoods } from '@jorakhata/domain/trade/recognition';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useInventory } from '@/hooks/trade/useInventory';
 import { useFormat } from '@/hooks/useFormat';
+import { useHistory } from '@/hooks/useHistory';
+import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useConfirm, useShop } from '@/providers/contexts';
-import { withdrawRequest } from '@/services/trade/edit-requests';
+import { paymentAskedAgain, withdrawRequest } from '@/services/trade/edit-requests';
 import { qtyTimesPriceText } from '../counter/wording';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { LongCard } from '../ui/LongCard';
+import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { MatchTargetButton } from './MatchTargetButton';
 import { RejectSheet } from './RejectSheet';
@@ -47,6 +50,23 @@ export function AddedLinesCard({ proposal }: { proposal: Proposal }): ReactNode 
         )}
       />
     </Section>
+  );
+}
+
+/** Warns the author that agreeing may count a payment twice. */
+export function PaidAlreadyNotice({ proposal }: { proposal: Proposal }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const openDocument = useOpenDocument();
+  const payment = useHistory(
+    useCallback((books) => paymentAskedAgain(books, proposal), [proposal]),
+  );
+  if (!payment) return null;
+  return (
+    <Notice
+      text={t('trade.edit.paidAlready', { amount: format.money(payment.amountPaisa) })}
+      action={{ label: t('sync.open'), onPress: () => openDocument(payment) }}
+    />
   );
 }
 

@@ -20,11 +20,16 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
     asked?.resolve(isYes);
   }
 
+  function dismiss(): void {
+    asked?.onDismiss?.();
+    answer(false);
+  }
+
   return (
     <ConfirmContext value={confirm}>
       {children}
       {asked && (
-        <Sheet title={asked.title} onClose={() => answer(false)}>
+        <Sheet title={asked.title} onClose={dismiss}>
           {asked.body !== undefined && <Text ink="quiet">{asked.body}</Text>}
           <View className="flex-row flex-wrap gap-3">
             <Button

@@ -21,6 +21,7 @@ export function useSavePartyDocument(): (
   const askAboutOrder = useAskAboutOrder();
   return async (input) => {
     if (!(await confirmFigures(await doubtsAbout(shop.books, input)))) return undefined;
-    return saveAskingIfDuplicate(shop, await askAboutOrder(input), ask);
+    const answered = await askAboutOrder(input);
+    return answered && saveAskingIfDuplicate(shop, answered, ask);
   };
 }

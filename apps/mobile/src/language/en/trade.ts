@@ -251,6 +251,8 @@ export const trade = {
     hint: 'Change what is wrong. A quantity of 0 takes the line out.',
     note: 'Note to them (optional)',
     added: 'They added',
+    paidAlready:
+      'You also wrote a payment of {{amount}} by itself. If it is the same money, take that one back, or it counts twice.',
     then: 'If {{name}} agrees',
     accept: 'Accept it',
     ask: 'Ask me again',

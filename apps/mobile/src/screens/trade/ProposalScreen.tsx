@@ -30,7 +30,11 @@ import { ArrivalPage } from '@/components/trade/deliveries/ArrivalPage';
 import { OrderCard } from '@/components/trade/deliveries/OrderRows';
 import { DuplicateStatus } from '@/components/trade/DuplicateNotices';
 import { EarlierEntries } from '@/components/trade/EarlierEntries';
-import { AddedLinesCard, SentBackButtons } from '@/components/trade/EditRequestParts';
+import {
+  AddedLinesCard,
+  PaidAlreadyNotice,
+  SentBackButtons,
+} from '@/components/trade/EditRequestParts';
 import { KeptPrivateNotice } from '@/components/trade/KeptPrivateNotice';
 import { MatchedLines } from '@/components/trade/MatchedLines';
 import { AnswerButtons, AuthorButtons, FollowUpButtons } from '@/components/trade/ProposalButtons';
@@ -109,7 +113,9 @@ function ProposalPage({
   const isBlocked = acceptanceProblem(file) !== undefined;
   const mayAccept = !duplicate && !isBlocked;
 
-  const progress = isDeciding ? orderDeliveredBy(openOrders, proposal, matches) : undefined;
+  const progress = isDeciding
+    ? orderDeliveredBy({ ...inventory, openOrders }, proposal, matches)
+    : undefined;
   const orderId = progress?.order.id ?? (isBillTerms(terms) ? terms.orderId : undefined);
   if (isDeciding && mayAccept && terms.kind === 'sale' && orderId)
     return <ArrivalPage delivery={{ ...proposal, terms }} progress={progress} />;
@@ -142,6 +148,7 @@ function ProposalPage({
         {!isQueued && <DuplicateStatus proposal={proposal} question={duplicate} />}
         {!duplicate && !isQueued && <CorrectionNotice file={file} />}
         {isDeciding && <CreditNotice proposal={proposal} />}
+        {isAuthoring && <PaidAlreadyNotice proposal={proposal} />}
         {cards.slice(0, leadCount)}
         {hasSentBack && <SentBackButtons proposal={proposal} name={name} />}
         {isAuthoring && <AddedLinesCard proposal={proposal} />}

@@ -5,7 +5,7 @@ import { NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { type OrderSuggestion, suggestOrder } from '@jorakhata/domain/stock/reorder';
 import { needsRestocking } from '@jorakhata/domain/stock/status';
-import { linesLeft, promisedStock } from '@jorakhata/domain/trade/deliveries/left';
+import { matchedLinesLeft, promisedStock } from '@jorakhata/domain/trade/deliveries/left';
 import type { Books } from '@/database/books';
 import { documentsById } from '@/database/history';
 import { levelOf } from '@/database/selectors';
@@ -76,7 +76,7 @@ async function orderedQuantities(books: Books): Promise<Map<string, Quantity>> {
     order.kind === 'purchase' && order.linkState === 'ordered' && !order.deleted ? order.items : [],
   );
   const toCome = [...state.openOrders.values()].flatMap((open) =>
-    open.order.kind === 'purchaseOrder' ? linesLeft(open, state.product) : [],
+    open.order.kind === 'purchaseOrder' ? matchedLinesLeft(open, state) : [],
   );
   return netQtyByProduct([...unanswered, ...toCome]);
 }

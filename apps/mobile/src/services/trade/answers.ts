@@ -1,4 +1,5 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
+import { isOrder } from '@jorakhata/domain/documents/document';
 import { type Change, changeOf } from '@jorakhata/domain/sync/records';
 import {
   type Acceptance,
@@ -127,7 +128,7 @@ export async function prepareAcceptance(
   return {
     matches: await withMatchDates(action, terms, matches, reserved),
     receiptNo: await receiptNoForAccepting(action, terms),
-    orderId: orderDeliveredBy(action.state.openOrders, proposal, matches)?.order.id,
+    orderId: orderDeliveredBy(action.state, proposal, matches)?.order.id,
   };
 }
 
@@ -135,8 +136,9 @@ export async function prepareAcceptance(
 export function cancelProposal(shop: ShopSession, { id }: Pick<Proposal, 'id'>): Promise<void> {
   return runAction(shop, async (action) => {
     const own = await action.transaction.get('document', id);
-    // A starting balance has no document until it is accepted.
-    if (!own) return queueAnswer(action, 'cancel', id, { revision: action.revisionOf(id) });
+    // A starting balance has no document yet, and an order may just have been promised.
+    if (!own || isOrder(own))
+      return queueAnswer(action, 'cancel', id, { revision: action.revisionOf(id) });
     return action.saveDocument({ ...own, deleted: true });
   });
 }

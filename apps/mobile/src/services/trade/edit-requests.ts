@@ -1,9 +1,13 @@
-import type { Day } from '@jorakhata/domain/calendar';
+import { type Day, shiftDay } from '@jorakhata/domain/calendar';
+import { isUndone } from '@jorakhata/domain/documents/base';
 import type { BillItem } from '@jorakhata/domain/documents/bill';
 import { isPartyDocument } from '@jorakhata/domain/documents/document';
+import type { Entry } from '@jorakhata/domain/documents/entry';
+import { directionOf } from '@jorakhata/domain/effects/ledger-entry';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { changeRequestSchema, type RequestNumber } from '@jorakhata/domain/trade/answers';
 import { tradeLinesOf } from '@jorakhata/domain/trade/disclosure';
+import { DUPLICATE_WINDOW_DAYS } from '@jorakhata/domain/trade/duplicates';
 import { withdrawnCountAt } from '@jorakhata/domain/trade/edit-requests';
 import {
   addedLines,
@@ -15,11 +19,15 @@ import {
 import { editableLines } from '@jorakhata/domain/trade/forms';
 import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { isBillTerms } from '@jorakhata/domain/trade/terms';
+import type { Books } from '@/database/books';
+import { documentsById } from '@/database/history';
+import { idAfterDay } from '@/database/tables';
 import { runAction } from '../action';
 import type { ShopSession } from '../shop-session';
 import { prepareAcceptance, queueAnswer, shownAfter } from './answers';
 import { ownItemsFor } from './own-items';
-import { stockReservedInQueue } from './waiting';
+import { pendingIds, stockReservedInQueue } from './waiting';
 
 export interface EditRequest extends Partial<Omit<Edits, 'added'>> {
   /** Further lines, of the user's own products. */
@@ -94,4 +102,29 @@ export function takeRequestedEdits(shop: ShopSession, proposal: Proposal): Promi
     const date = terms.kind === 'order' ? shop.clock.today() : own.date;
     await action.saveDocument({ ...revised, date });
   });
+}
+
+/**
+ * A payment of the user's own writing that an edit request would put on their bill too. "Same or
+ * separate?" compares only the two sides' records, so it would not ask about these.
+ */
+export async function paymentAskedAgain(
+  books: Books,
+  proposal: Proposal,
+): Promise<Entry | undefined> {
+  const [{ terms, contactId }, asked] = [proposal, requestedTerms(proposal)];
+  if (!asked || !isBillTerms(asked) || !isBillTerms(terms) || asked.paidPaisa <= terms.paidPaisa)
+    return undefined;
+
+  const from = shiftDay(terms.date, -DUPLICATE_WINDOW_DAYS);
+  const posted = await books.read.range('ledger', { prefix: `${contactId}/`, from });
+  const ids = [...posted.map(([key]) => idAfterDay(key)), ...pendingIds(books.state.getState())];
+  const amounts = [asked.paidPaisa, asked.paidPaisa - terms.paidPaisa];
+  return (await documentsById(books, ids))
+    .filter((each) => each.kind === 'entry')
+    .filter((each) => each.contactId === contactId && each.recordedBy === 'me' && !isUndone(each))
+    .find(
+      ({ direction, amountPaisa }) =>
+        direction !== directionOf(asked) && amounts.includes(amountPaisa),
+    );
 }

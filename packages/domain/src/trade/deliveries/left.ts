@@ -6,6 +6,8 @@ import type { Paisa } from '../../money/amount';
 import { scale, sumOf } from '../../money/arithmetic';
 import { ONE, type Quantity } from '../../money/quantity';
 import type { Product } from '../../stock/product';
+import { targetIn } from '../mapping';
+import { ownGoodsOf, type ProductsAndMappings } from '../matches';
 import { type OrderProgress, progressOf } from './progress';
 
 export type OpenOrders = ReadonlyMap<string, OrderProgress>;
@@ -16,6 +18,15 @@ export function linesLeft({ order, leftQtys }: OrderProgress, products: Products
   return order.items
     .map((item, index) => partOfLine(item, leftQtys[index] ?? 0, products))
     .filter(({ qty }) => qty > 0);
+}
+
+/** The same, with a partner's goods as they are matched now, which may not be as they were ordered. */
+export function matchedLinesLeft(progress: OrderProgress, goods: ProductsAndMappings): BillItem[] {
+  const own = ownGoodsOf(goods, progress.order.contactId);
+  return linesLeft(progress, goods.product).map((line) => {
+    const mapping = own.mappings.get(line.partnerItem ?? '');
+    return mapping && !mapping.cleared ? { ...line, ...targetIn(mapping) } : line;
+  });
 }
 
 /** What would still be to come if these goods were delivered. */

@@ -5,7 +5,7 @@ import type { GoodsReturn } from '../../documents/goods-return';
 import { DELIVERY_KINDS, type Order } from '../../documents/order';
 import { sumOf } from '../../money/arithmetic';
 import { ONE, type Quantity } from '../../money/quantity';
-import { parseItemKey } from '../mapping';
+import { parseItemKey, targetIn } from '../mapping';
 
 type DeliveredGoods = Pick<
   Bill,
@@ -41,7 +41,7 @@ export function progressOf(
   order: Order,
   deliveries: readonly Delivery<DeliveredGoods>[],
 ): OrderProgress {
-  const lines = order.items.map((item) => ({ item, leftShare: 1 }));
+  const lines = asDelivered(order.items, deliveries).map((item) => ({ item, leftShare: 1 }));
   const linesFilledBy = lineFinder(order, lines);
 
   for (const { bill, returns } of deliveries) {
@@ -59,8 +59,22 @@ export function progressOf(
       }
     }
   }
-  const leftQtys = lines.map(({ item, leftShare }) => Math.round(leftShare * paidQtyOf(item)));
+  const leftQtys = order.items.map((item, index) =>
+    Math.round((lines[index]?.leftShare ?? 0) * paidQtyOf(item)),
+  );
   return { order, leftQtys };
+}
+
+/** A partner's goods may be matched to a product only when the first of them arrive. */
+function asDelivered(
+  items: readonly BillItem[],
+  deliveries: readonly Delivery<DeliveredGoods>[],
+): BillItem[] {
+  const delivered = deliveries.flatMap(({ bill }) => bill.items).filter(byPartnersGoods);
+  const targets = new Map(delivered.map((item) => [item.partnerItem, targetIn(item)]));
+  return items.map((item) =>
+    item.partnerItem ? { ...item, ...targets.get(item.partnerItem) } : item,
+  );
 }
 
 interface OrderLine {

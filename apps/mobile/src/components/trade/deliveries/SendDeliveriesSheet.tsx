@@ -15,7 +15,7 @@ import { sendDeliveries } from '@/services/trade/deliveries/delivering';
 import { PrintSheet } from '../../ledger/PrintSheet';
 import { stockText } from '../../stock/wording';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
+import { LongCard } from '../../ui/LongCard';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Toggle } from '../../ui/Toggle';
@@ -59,8 +59,9 @@ export function SendDeliveriesSheet({ orders, onClose }: SendDeliveriesSheetProp
       {short.length > 0 && (
         <Notice tone="away" text={t('trade.orders.load.notEnough', { goods: short.join(', ') })} />
       )}
-      <Card>
-        {orders.map((each) => (
+      <LongCard
+        items={orders}
+        renderItem={(each) => (
           <Toggle
             key={idOf(each)}
             role="checkbox"
@@ -69,8 +70,8 @@ export function SendDeliveriesSheet({ orders, onClose }: SendDeliveriesSheetProp
             value={isChosen(each)}
             onChange={(value) => choose([each], value)}
           />
-        ))}
-      </Card>
+        )}
+      />
     </Sheet>
   );
 }

@@ -9,8 +9,11 @@ import { useFormat } from '../../useFormat';
 
 type Input = DocumentInput<PartyDocument>;
 
-/** Asks whether a new bill delivers an open order of the same goods, and names the order if it does. */
-export function useAskAboutOrder(): (input: Input) => Promise<Input> {
+/**
+ * Asks whether a new bill delivers an open order of the same goods, and names the order if it does.
+ * Gives nothing if the user backs out.
+ */
+export function useAskAboutOrder(): (input: Input) => Promise<Input | undefined> {
   const { t } = useTranslation();
   const format = useFormat();
   const { books } = useShop();
@@ -18,15 +21,19 @@ export function useAskAboutOrder(): (input: Input) => Promise<Input> {
 
   return async (input) => {
     if ((input.kind !== 'sale' && input.kind !== 'purchase') || input.orderId) return input;
-    const { openOrders, product } = books.state.getState();
-    const [open] = ordersAwaiting(openOrders, input);
+    const state = books.state.getState();
+    const [open] = ordersAwaiting(state, input);
     if (!open || (await books.read.get('document', input.id))) return input;
+
+    const goods = goodsText(t, format, linesLeft(open, state.product));
+    let otherwise: Input | undefined = input;
     const isDelivery = await confirm({
       title: t('trade.orders.ask.title', { day: orderDayText(format, open.order) }),
-      body: t('trade.orders.ask.body', { goods: goodsText(t, format, linesLeft(open, product)) }),
+      body: t('trade.orders.ask.body', { goods }),
       yes: t('trade.orders.ask.yes'),
       no: t('trade.orders.ask.no'),
+      onDismiss: () => (otherwise = undefined),
     });
-    return isDelivery ? { ...input, orderId: open.order.id } : input;
+    return isDelivery ? { ...input, orderId: open.order.id } : otherwise;
   };
 }

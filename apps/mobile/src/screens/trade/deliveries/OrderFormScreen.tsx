@@ -1,4 +1,4 @@
-import { shiftDay } from '@jorakhata/domain/calendar';
+import { type Day, shiftDay } from '@jorakhata/domain/calendar';
 import { billTotal } from '@jorakhata/domain/documents/bill';
 import { DELIVERY_KINDS, type Order } from '@jorakhata/domain/documents/order';
 import { noteFormSchema } from '@jorakhata/domain/fields/typed';
@@ -33,18 +33,25 @@ import { doubtsAbout } from '@/services/doubts';
 import { billFor } from '@/services/trade/deliveries/delivering';
 import type { OrderWithDeliveries } from '@/services/trade/deliveries/orders';
 
-type Params = { kind: Order['kind']; contactId?: string; orderId?: string };
+type Params = { kind: Order['kind']; contactId?: string; dueOn?: Day; orderId?: string };
 
 /** Writes down or edits an order that only the user's own books hold. */
 export function OrderFormScreen({ route }: StaticScreenProps<Params>): ReactNode {
   const { t } = useTranslation();
-  const { contactId, orderId } = route.params;
+  const { contactId, dueOn, orderId } = route.params;
   const kind = route.params.kind === 'purchaseOrder' ? 'purchaseOrder' : 'saleOrder';
   const edited = useOpened(useOrder(orderId));
   if (orderId && !edited)
     return <MissingRecord title={t('trade.orders.edit')} isLoading={edited === undefined} />;
-  const start = edited?.order ?? { kind, contactId };
-  return <OrderForm kind={start.kind} contactId={start.contactId} edited={edited ?? undefined} />;
+  const start = edited?.order ?? { kind, contactId, dueOn };
+  return (
+    <OrderForm
+      kind={start.kind}
+      contactId={start.contactId}
+      dueOn={start.dueOn}
+      edited={edited ?? undefined}
+    />
+  );
 }
 
 function OrderForm({
@@ -61,7 +68,7 @@ function OrderForm({
   const [id] = useState(() => opened?.id ?? shop.clock.newId());
   const [contactId, setContactId] = useState(given.contactId);
   const [isChoosing, setChoosing] = useState(contactId === undefined);
-  const [firstDay] = useState(opened?.dueOn ?? shiftDay(today, 1));
+  const [firstDay] = useState(given.dueOn ?? shiftDay(today, 1));
   const [dueOn, setDueOn] = useState(firstDay);
   const name = useContactName(contactId);
   const list = useGoodsList(() => opened?.items ?? []);

@@ -88,7 +88,12 @@ export function OrdersScreen({ route }: StaticScreenProps<{ kind: Order['kind'] 
             icon="add"
             className={maySend ? undefined : 'flex-1'}
             label={t(maySend ? 'trade.orders.add' : `trade.orders.${kind}.new`)}
-            onPress={() => navigation.navigate('OrderForm', { kind })}
+            onPress={() =>
+              navigation.navigate('OrderForm', {
+                kind,
+                dueOn: byDay.has(shown) ? shown : undefined,
+              })
+            }
           />
           {maySend && (
             <Button
@@ -123,6 +128,15 @@ export function OrdersScreen({ route }: StaticScreenProps<{ kind: Order['kind'] 
             )}
             <ReviewNotice />
           </>
+        }
+        footer={
+          load.some(({ shortQty }) => shortQty > 0) && (
+            <Button
+              look="tinted"
+              label={t('stock.reorder.title')}
+              onPress={() => navigation.navigate('Reorder')}
+            />
+          )
         }
         empty={
           <Placeholder

@@ -12,6 +12,7 @@ import { UNNUMBERED } from '../../counter/receipt-numbers';
 import type { ShopSession } from '../../shop-session';
 import { acceptProposal } from '../answers';
 import { requestChange } from '../edit-requests';
+import { unarchiveProducts } from '../mappings';
 import { ownItemsFor } from '../own-items';
 import { allWaiting } from '../waiting';
 import { type OrderWithDeliveries, readOrder } from './orders';
@@ -43,7 +44,7 @@ export function billFor(
 }
 
 /** The bill for a delivery, ready to save. A partner's goods first become the user's own products. */
-export async function prepareDelivery(
+export function prepareDelivery(
   shop: ShopSession,
   { order, partnerGoods }: OrderWithDeliveries,
   { items, payment }: CountedGoods,
@@ -53,11 +54,13 @@ export async function prepareDelivery(
     const goods = partnerGoods.get(partnerItem);
     return goods ? { ...goods, qty, unitPricePaisa, totalPaisa } : [];
   });
-  const matched = await runAction(shop, (action) =>
-    ownItemsFor(action, order.contactId, theirs, { makesProducts: true }),
-  );
   const others = counted.filter(({ partnerItem }) => !partnerGoods.has(partnerItem));
-  return { ...billFor(shop, order, [...matched, ...others]), ...payment };
+  return runAction(shop, async (action) => {
+    const matched = await ownItemsFor(action, order.contactId, theirs, { makesProducts: true });
+    const bill = billFor(shop, order, [...matched, ...others]);
+    if (bill.kind === 'purchase') await unarchiveProducts(action, bill.items);
+    return { ...bill, ...payment };
+  });
 }
 
 /** Whether a delivery has come in from another phone since the order was read. */
