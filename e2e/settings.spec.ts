@@ -71,6 +71,7 @@ test('language and catalogue reach the account, and other phones can be signed o
   });
 
   await app.choose('English');
+  await app.tap(/^Signed-in phones/);
   await app.tap(/^Sign out other phones/);
   await app.sees('Sign out your other phones?');
   await app.tap('Sign out');

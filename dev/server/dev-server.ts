@@ -4,6 +4,7 @@ import { Database } from '@jorakhata/server/database/database';
 import type { ServerEnvironment } from '@jorakhata/server/environment';
 import { createServer } from '@jorakhata/server/server';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { Pool } from 'pg';
 import { pino } from 'pino';
 
 export interface SentSms {
@@ -20,7 +21,7 @@ export interface DevServer {
   sessionFor(phone: string): Promise<Session>;
 }
 
-/** The real server on loopback, with a stand-in for the SMS gateway and two routes under `/dev`. */
+/** The real server on loopback, with a stand-in for the SMS gateway and a few routes under `/dev`. */
 export async function startDevServer(
   given: Partial<ServerEnvironment> & Pick<ServerEnvironment, 'databaseUrl'>,
   port = 0,
@@ -29,6 +30,8 @@ export async function startDevServer(
   let url = '';
   const environment: ServerEnvironment = {
     authSecret: 'only-for-development',
+    callingCodes: 'any',
+    dailySmsLimit: Infinity,
     sms: { send: (to, text) => Promise.resolve(void sentSms.push({ to, text })) },
     log: pino({ level: 'error' }),
     now: Date.now,
@@ -42,12 +45,21 @@ export async function startDevServer(
   const sessionFor = (phone: string): Promise<Session> =>
     app.get(Database).transaction((queries) => app.get(Sessions).begin(queries, phone));
 
+  /** Makes a number count as not proven for 180 days. */
+  async function forgetProof(phone: string): Promise<object> {
+    const pool = new Pool({ connectionString: given.databaseUrl });
+    await pool.query('update users set proven_at = 0 where phone = $1', [phone]);
+    await pool.end();
+    return {};
+  }
+
   app.enableCors({ origin: /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/, maxAge: 600 });
   const open = { config: { needsNoFormat: true } };
   app
     .getHttpAdapter()
     .getInstance()
     .get('/dev/sms', open, () => sentSms)
+    .post('/dev/forget-proof', open, ({ body }) => forgetProof(codeRequestSchema.parse(body).phone))
     .post('/dev/session', open, ({ body }) => sessionFor(codeRequestSchema.parse(body).phone));
 
   await app.listen(port, '127.0.0.1');

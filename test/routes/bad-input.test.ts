@@ -8,6 +8,7 @@ import { request } from 'node:http';
 import { beforeAll, expect, test } from 'vitest';
 import { openMarket } from '../support/market';
 import { freshNumber } from '../support/phones';
+import { accountCalls } from './account-calls';
 import { routesOf, tour } from './tour';
 
 const market = openMarket();
@@ -27,6 +28,9 @@ beforeAll(async () => {
   keep({ method: 'POST', path: '/account/was-deleted', body: { userId: randomUUID() } });
   keep({ method: 'GET', path: `/s/${'a'.repeat(22)}?page=2` });
   shop = users[0];
+  for (const call of accountCalls(randomUUID(), freshNumber())) keep({ ...call, user: shop });
+  for (const step of ['answer', 'check', 'start-empty'])
+    keep({ method: 'POST', path: `/auth/claim/${step}`, body: { claimToken: 'a', name: 'Rahim' } });
 });
 
 const text = fc.oneof(

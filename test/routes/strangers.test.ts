@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { openMarket } from '../support/market';
 import { refusalCodes } from '../support/phones';
+import { accountCalls } from './account-calls';
 import { routesOf, SECRET, tour } from './tour';
 
 const market = openMarket();
@@ -8,6 +9,9 @@ const market = openMarket();
 const OPEN_TO_ALL = [
   'POST /auth/request-code',
   'POST /auth/verify',
+  'POST /auth/claim/answer',
+  'POST /auth/claim/check',
+  'POST /auth/claim/start-empty',
   'POST /account/was-deleted',
   'GET /health',
   'GET /s/{token}',
@@ -63,6 +67,8 @@ test('no route lets a stranger, signed in or not, read or change a user’s reco
   }
   await tour(...owners);
   for (const path of ABOUT_THE_CALLER) await intrude({ method: 'POST', path });
+  const [{ id }] = (await market.call(owners[0], 'GET', '/auth/sessions')).body.phones;
+  for (const call of accountCalls(id, owners[0].phone)) await intrude(call);
 
   expect(owners.flatMap(refusalCodes)).toEqual([]);
   expect([...tried].sort()).toEqual(routes.all.sort());

@@ -140,7 +140,13 @@ const SAVE_SHARED = {
 function saveLink(transaction, { role, contactId, partnerPhone, ...link }) {
   const ownEnd = { [`${role}Id`]: userId, [`${role}ContactId`]: contactId };
   return saveLinks(transaction, [
-    { ...link, inviterContactId: link.id, inviteePhone: partnerPhone, ...ownEnd },
+    {
+      ...link,
+      inviterContactId: link.id,
+      inviterPhone: partnerPhone,
+      inviteePhone: partnerPhone,
+      ...ownEnd,
+    },
   ]);
 }
 

@@ -14,6 +14,9 @@ export abstract class ServerEnvironment {
   abstract readonly authSecret: string;
   /** The sign-in message, with `{code}` for the code. */
   abstract readonly codeText?: string;
+  /** The calling codes of the countries that sign-in codes go to, such as `880`. */
+  abstract readonly callingCodes: readonly string[] | 'any';
+  abstract readonly dailySmsLimit: number;
   /** The proxies whose forwarded client address is trusted. */
   abstract readonly trustProxy?: string;
   abstract readonly sms: SmsGateway;

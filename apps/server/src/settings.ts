@@ -11,7 +11,7 @@ export interface Settings extends Omit<ServerEnvironment, 'sms' | 'log' | 'now'>
 const required = z.string({ error: 'is not set' });
 const address = required.pipe(z.url({ protocol: /^https?$/, error: 'is not an http(s) address' }));
 
-const pattern = z.string().transform((source, context) => {
+const pattern = required.transform((source, context) => {
   try {
     return new RegExp(source);
   } catch {
@@ -28,9 +28,14 @@ const environmentSchema = z
     SMS_GATEWAY_URL: required.regex(/^https?:\/\/./, 'is not an http(s) address'),
     SMS_GATEWAY_BODY: z.string().optional(),
     SMS_GATEWAY_FORMAT: z.enum(['form', 'json']).default('form'),
-    SMS_GATEWAY_SUCCESS: pattern.optional(),
+    SMS_GATEWAY_SUCCESS: pattern,
     SMS_GATEWAY_TIMEOUT_MS: z.coerce.number().int().positive().default(10_000),
     SMS_CODE_TEXT: z.string().includes('{code}', 'needs {code}').optional(),
+    SMS_COUNTRY_CODES: z
+      .string()
+      .regex(/^ *\+?[1-9]\d{0,2}( *, *\+?[1-9]\d{0,2})* *$/, 'needs calling codes, such as 880,91')
+      .default('880'),
+    SMS_DAILY_LIMIT: z.coerce.number().int().positive().default(2000),
     TRUST_PROXY: z.string().optional(),
     HOST: z.string().default('0.0.0.0'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
@@ -52,6 +57,8 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings | { probl
     publicUrl: env.PUBLIC_URL,
     authSecret: env.AUTH_SECRET,
     codeText: env.SMS_CODE_TEXT,
+    callingCodes: env.SMS_COUNTRY_CODES.match(/\d+/g) ?? [],
+    dailySmsLimit: env.SMS_DAILY_LIMIT,
     trustProxy: env.TRUST_PROXY,
     host: env.HOST,
     port: env.PORT,

@@ -1,3 +1,4 @@
+import type { AccountNews } from '@jorakhata/domain/account/access';
 import type { Instant } from '@jorakhata/domain/calendar';
 import type { PartyDocument } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
@@ -117,6 +118,8 @@ export interface SyncPosition {
   isRefetching?: boolean;
   /** The server's checkpoint from the last pull. */
   mark?: string;
+  /** The last news of the account's number, and of a new phone that waits for approval. */
+  account?: AccountNews;
   clockOffsetMs: number;
   clockLog?: Omit<ClockLog, 'offsetMs'>;
   /** Outbox items are queued, then answered, and settled once a pull has shown their result. */

@@ -138,6 +138,8 @@ export interface CoreDevice {
   randomUuid(): string;
   randomBytes(count: number): Uint8Array;
   preferredLanguage: Language;
+  /** What the list of signed-in phones calls this one. */
+  name?: string;
   storage: KeyValueStore;
   /** Second copies of some of `storage`, which outlive its loss. A stopped write can cut one short. */
   files: KeyValueStore;

@@ -45,6 +45,7 @@ export function realDevice(): Device {
     // Left to itself, this library draws on Math.random.
     randomUuid: () => uuid.v4({ random: [...randomBytes(16)] }),
     preferredLanguage: getLocales()[0].languageCode === 'bn' ? 'bn' : 'en',
+    name: Constants.deviceName,
     storage,
     files: fileStore(Paths.document),
     cache: fileStore(Paths.cache),

@@ -25,7 +25,12 @@ export function Gate(): ReactNode {
 
 function SignInGate(): ReactNode {
   const shop = useStore(useAccount().state, (state) => state.shop);
-  if (!shop) return <SignInScreen />;
+  if (!shop)
+    return (
+      <ConfirmProvider>
+        <SignInScreen />
+      </ConfirmProvider>
+    );
   return (
     <ShopContext key={shop.userId} value={shop}>
       <ConfirmProvider>

@@ -20,11 +20,18 @@ export function reportUnexpected(crashes: CrashReporter, error: unknown): undefi
 export function explainError(t: TFunction, error: unknown): string {
   if (error instanceof Refusal) {
     const minutes = Math.ceil((error.details.retryAfterSeconds ?? 0) / 60);
-    const wait = minutes > 0 ? ` ${t('problems.retryIn', { count: minutes })}` : '';
+    const wait = minutes > 0 ? ` ${explainWait(t, minutes)}` : '';
     return t(`problems.refusal.${error.code}`) + wait;
   }
   if (error instanceof ZodError) return t(`problems.field.${problemIn(error.issues[0]?.message)}`);
   if (error instanceof Unreachable) return t('problems.unreachable');
   if (error instanceof DamagedStore) return t('sync.damage.notNow');
   return t(error instanceof StorageFailure ? 'problems.storage' : 'problems.unknown');
+}
+
+function explainWait(t: TFunction, minutes: number): string {
+  const hours = Math.ceil(minutes / 60);
+  if (hours <= 2) return t('problems.retryIn', { count: minutes });
+  if (hours <= 48) return t('problems.retryInHours', { count: hours });
+  return t('problems.retryInDays', { count: Math.ceil(hours / 24) });
 }

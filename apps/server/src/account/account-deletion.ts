@@ -45,7 +45,12 @@ export class AccountDeletion {
 
   async confirm(userId: string): Promise<DeletionAnswer> {
     const ofUser = eq(deletedAccounts.userIdHash, hashOf(userId));
-    return { isDeleted: (await this.database.queries.$count(deletedAccounts, ofUser)) > 0 };
+    const { queries } = this.database;
+    const withNoNumber = and(eq(users.id, userId), isNull(users.phone));
+    return {
+      isDeleted: (await queries.$count(deletedAccounts, ofUser)) > 0,
+      needsNumber: (await queries.$count(users, withNoNumber)) > 0 || undefined,
+    };
   }
 }
 
@@ -73,6 +78,7 @@ async function leavePartners(transaction: BooksTransaction, userId: string): Pro
     known.map((link): LinkRow => ({
       ...link,
       status: link.status === 'invited' ? 'withdrawn' : link.status,
+      inviterPhone: link.inviterId === userId ? null : link.inviterPhone,
       inviteePhone: link.inviteeId === userId ? null : link.inviteePhone,
       updatedAt: now,
     })),

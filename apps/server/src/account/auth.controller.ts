@@ -1,20 +1,23 @@
+import { type SignedInPhones, signedInPhonesSchema } from '@jorakhata/domain/account/access';
+import { type Claim, verificationReplySchema } from '@jorakhata/domain/account/claim';
 import {
   type CodeRequest,
   codeRequestSchema,
   type Session,
-  sessionSchema,
   type Verification,
   verificationSchema,
 } from '@jorakhata/domain/account/sign-in';
-import { Body, Controller, Ip } from '@nestjs/common';
-import { type CallerSession, CurrentSession, Public } from '../http/access';
-import { Command } from '../http/routing';
+import { Body, Controller, Header, Ip } from '@nestjs/common';
+import { Caller, type CallerSession, CurrentSession, Public } from '../http/access';
+import { Command, IdParam, Read } from '../http/routing';
 import { Sessions } from './sessions';
 import { SignIn } from './sign-in';
+import { SignInCodes } from './sign-in-codes';
 
 @Controller('auth')
 export class AuthController {
   constructor(
+    private readonly codes: SignInCodes,
     private readonly signIn: SignIn,
     private readonly sessions: Sessions,
   ) {}
@@ -25,13 +28,28 @@ export class AuthController {
     @Body({ schema: codeRequestSchema }) body: CodeRequest,
     @Ip() address: string,
   ): Promise<void> {
-    return this.signIn.sendCode(body.phone, address);
+    return this.codes.send(body.phone, address);
   }
 
   @Public()
-  @Command('verify', 'Spend a code on a session, making the account if it is new', sessionSchema)
-  verify(@Body({ schema: verificationSchema }) body: Verification): Promise<Session> {
+  @Command(
+    'verify',
+    'Spend a code on a session, or on a claim if the number may have been resold',
+    verificationReplySchema,
+  )
+  verify(@Body({ schema: verificationSchema }) body: Verification): Promise<Session | Claim> {
     return this.signIn.verify(body);
+  }
+
+  @Read('sessions', 'List the phones that are signed in', signedInPhonesSchema)
+  @Header('cache-control', 'no-store')
+  async list(@CurrentSession() session: CallerSession): Promise<SignedInPhones> {
+    return { phones: await this.sessions.list(session) };
+  }
+
+  @Command('sessions/:id/end', 'Sign out one of the user’s phones')
+  endOne(@Caller() userId: string, @IdParam() id: string): Promise<void> {
+    return this.sessions.endOne(userId, id);
   }
 
   @Command('sign-out', 'End this session')

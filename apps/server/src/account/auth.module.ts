@@ -5,8 +5,14 @@ import { APP_GUARD, Reflector } from '@nestjs/core';
 import type { FastifyRequest } from 'fastify';
 import { IS_PUBLIC } from '../http/access';
 import { AuthController } from './auth.controller';
+import { Claims } from './claims';
+import { ClaimsController } from './claims.controller';
+import { NameCheck } from './name-check';
+import { OwnNumber } from './own-number';
+import { OwnNumberController } from './own-number.controller';
 import { Sessions } from './sessions';
 import { SignIn } from './sign-in';
+import { SignInCodes } from './sign-in-codes';
 
 @Injectable()
 class SessionGuard implements CanActivate {
@@ -31,7 +37,15 @@ class SessionGuard implements CanActivate {
 }
 
 @Module({
-  controllers: [AuthController],
-  providers: [SignIn, Sessions, { provide: APP_GUARD, useClass: SessionGuard }],
+  controllers: [AuthController, ClaimsController, OwnNumberController],
+  providers: [
+    SignIn,
+    SignInCodes,
+    Claims,
+    NameCheck,
+    OwnNumber,
+    Sessions,
+    { provide: APP_GUARD, useClass: SessionGuard },
+  ],
 })
 export class AuthModule {}

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../books/users.table';
 import { wholeNumber } from '../database/columns';
 
@@ -18,10 +18,34 @@ export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
+    id: uuid().notNull().defaultRandom(),
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    deviceName: text(),
     createdAt: wholeNumber().notNull(),
+    lastUsedAt: wholeNumber().notNull().default(0),
   },
   (table) => [index().on(table.userId)],
+);
+
+/** A sign-in that waits for a name or an approval. It has a row for each user whom it may become. */
+export const claims = pgTable(
+  'claims',
+  {
+    tokenHash: text().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    phone: text().notNull(),
+    deviceName: text(),
+    pin: text().notNull(),
+    isApproved: boolean().notNull().default(false),
+    expiresAt: wholeNumber().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.tokenHash, table.userId] }),
+    index().on(table.userId),
+    index().on(table.phone),
+  ],
 );

@@ -18,7 +18,13 @@ async function gatewayThat(answer, { path = '/send?to={to}&text={text}', ...sett
   onTestFinished(() => server.close().closeAllConnections());
 
   const url = `http://127.0.0.1:${server.address().port}${path}`;
-  const gateway = httpSmsGateway({ url, format: 'form', timeoutMs: 20_000, ...settings });
+  const gateway = httpSmsGateway({
+    url,
+    format: 'form',
+    success: /^0:/,
+    timeoutMs: 20_000,
+    ...settings,
+  });
   return { received, send: () => gateway.send(PHONE, MESSAGE) };
 }
 
@@ -47,11 +53,25 @@ test('an error status fails the send', async () => {
   await expect(send()).rejects.toThrow('status 503');
 });
 
-test('success can be judged by the body of a 200', async () => {
-  const success = /^0:/;
-  await (await gatewayThat(accepts, { success })).send();
-  const broke = await gatewayThat((reply) => reply.end('1007: Balance insufficient'), { success });
-  await expect(broke.send()).rejects.toThrow('no success in the reply');
+test.each([
+  ['1007: Balance insufficient', '1007'],
+  ['{"response_code":1007,"error_message":"Balance Insufficient"}', '1007'],
+  ['{"status":"FAILED","status_code":4023,"msisdn":"8801700000001"}', '4023'],
+  ['{"error":"no_balance"}', 'no_balance'],
+  ['8801700000001 refused, code: 123456', 'none'],
+])('a 200 that says %s fails the send, with the error code %s', async (verdict, code) => {
+  const { send } = await gatewayThat((reply) => reply.end(verdict));
+  await expect(send()).rejects.toMatchObject({ code: `status 200, error code ${code}` });
+});
+
+test('each message has its own id of 20 characters, the same wherever it stands', async () => {
+  const { send, received } = await gatewayThat(accepts, { path: '/{id}', body: '{id}' });
+  await send();
+  await send();
+  const [first, second] = received;
+  expect(first.body).toMatch(/^[0-9a-f]{20}$/);
+  expect(first.url).toBe(`/${first.body}`);
+  expect(second.body).not.toBe(first.body);
 });
 
 test('a gateway that never answers times out', async () => {

@@ -1,12 +1,13 @@
+import { randomBytes } from 'node:crypto';
 import type { SmsGateway } from '../environment';
 
 export interface HttpSmsSettings {
-  /** Templates with `{to}` and `{text}`. With a body the request is a POST, and otherwise a GET. */
+  /** Templates with `{to}`, `{text}` and `{id}`. With a body the request is a POST, else a GET. */
   url: string;
   body?: string;
   format: 'form' | 'json';
   /** Many gateways answer 200 whatever happened, and give their verdict in the body. */
-  success?: RegExp;
+  success: RegExp;
   timeoutMs: number;
 }
 
@@ -17,6 +18,20 @@ const FORMATS = {
     escape: (value: string): string => JSON.stringify(value).slice(1, -1),
   },
 };
+
+/** Gives 20 characters, the most that some gateways take. */
+const ID_BYTES = 10;
+
+/** Where gateways put their error code. None of these can take in a number or a sign-in code. */
+const ERROR_CODES = [
+  /^\s*(-?\d{1,5})\b/,
+  /(?:code|error|status)"?\s*[:=>]\s*"?(-?\d{1,5})\b/i,
+  /(?:code|error|status)"?\s*[:=>]\s*"?([a-z_]{3,40})\b/i,
+];
+
+function errorCodeIn(reply: string): string {
+  return ERROR_CODES.map((pattern) => pattern.exec(reply)?.[1]).find(Boolean) ?? 'none';
+}
 
 class GatewayRefusal extends Error {
   /** Logged in place of the reply, which may repeat the number or the text. */
@@ -37,10 +52,9 @@ export function httpSmsGateway({
 }: HttpSmsSettings): SmsGateway {
   return {
     async send(phone, text) {
+      const slots = { to: phone.slice(1), text, id: randomBytes(ID_BYTES).toString('hex') };
       const fill = (template: string, escape: (value: string) => string): string =>
-        template.replace(/\{(to|text)\}/g, (_, slot) =>
-          escape(slot === 'to' ? phone.slice(1) : text),
-        );
+        template.replace(/\{(to|text|id)\}/g, (_, slot: keyof typeof slots) => escape(slots[slot]));
       const { contentType, escape } = FORMATS[format];
 
       const reply = await fetch(fill(url, encodeURIComponent), {
@@ -52,8 +66,8 @@ export function httpSmsGateway({
         }),
       });
       const verdict = await reply.text();
-      if (!reply.ok) throw new GatewayRefusal(`status ${reply.status}`);
-      if (success && !success.test(verdict)) throw new GatewayRefusal('no success in the reply');
+      if (!reply.ok || !success.test(verdict))
+        throw new GatewayRefusal(`status ${reply.status}, error code ${errorCodeIn(verdict)}`);
     },
   };
 }

@@ -1,56 +1,45 @@
-import type { Session } from '@jorakhata/domain/account/sign-in';
-import type { Instant } from '@jorakhata/domain/calendar';
+import type { SignedInPhone } from '@jorakhata/domain/account/access';
+import { DORMANT_AFTER_MS, type Session } from '@jorakhata/domain/account/sign-in';
+import { HOUR_MS, type Instant } from '@jorakhata/domain/calendar';
 import type { Checkpoint } from '@jorakhata/domain/sync/checkpoint';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, lt, lte, ne, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, ne, type SQL, sql } from 'drizzle-orm';
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { BooksTransaction } from '../books/books-transaction';
-import { checkpoints } from '../books/checkpoints.table';
 import { lockPhoneNumber } from '../books/phone-owner';
+import { pruneCheckpoints, type Seen, sharedVersionOf } from '../books/shared-version';
 import { users } from '../books/users.table';
 import { Wakeups } from '../books/wakeups';
 import { Database, type Queries } from '../database/database';
 import { type Param, prepared } from '../database/prepared';
 import { ServerEnvironment } from '../environment';
-import { claimGroupInvitations } from '../groups/membership.store';
 import type { CallerSession } from '../http/access';
-import { deliverWaitingInvitations } from '../trade/link.store';
 import { sessions } from './auth.table';
+import { deliverInvitations } from './number-moves';
 
 const TOKEN_BYTES = 32;
+const MAX_SESSIONS = 50;
+const LATEST_FIRST = [desc(sessions.lastUsedAt), desc(sessions.createdAt)];
+
+export function newToken(): string {
+  return randomBytes(TOKEN_BYTES).toString('base64url');
+}
 
 /** An unsalted hash, so use it only for values too random to guess. */
 export function hashOf(value: string): string {
   return hash('sha256', value, 'base64url');
 }
 
-const findSession = prepared(
-  (queries, param: Param<{ tokenHash: string; version: number; at: number }>) => {
-    const lastShared = (isCandidate: SQL): SQLWrapper =>
-      queries
-        .select({ version: checkpoints.version })
-        .from(checkpoints)
-        .where(
-          and(
-            eq(checkpoints.ownerId, sessions.userId),
-            isCandidate,
-            lte(checkpoints.at, param('at')),
-          ),
-        )
-        .orderBy(desc(checkpoints.version))
-        .limit(1);
-    // Earlier checkpoints are searched only if the phone's own is missing, as after a restore.
-    const exact = lastShared(eq(checkpoints.version, param('version')));
-    const earlier = lastShared(lt(checkpoints.version, param('version')));
-    return queries
-      .select({
-        userId: sessions.userId,
-        tokenHash: sessions.tokenHash,
-        sharedVersion: sql`coalesce(${exact}, ${earlier}, 0)`.mapWith(Number),
-      })
-      .from(sessions)
-      .where(eq(sessions.tokenHash, param('tokenHash')));
-  },
+const findSession = prepared((queries, param: Param<Seen & { tokenHash: string }>) =>
+  queries
+    .select({
+      userId: sessions.userId,
+      tokenHash: sessions.tokenHash,
+      lastUsedAt: sessions.lastUsedAt,
+      sharedVersion: sharedVersionOf(queries, sessions.userId, param),
+    })
+    .from(sessions)
+    .where(eq(sessions.tokenHash, param('tokenHash'))),
 );
 
 @Injectable()
@@ -62,11 +51,21 @@ export class Sessions {
   ) {}
 
   /** Signs in the owner of a phone number. The caller must have verified the number. */
-  async begin(queries: Queries, phone: string): Promise<Session> {
+  async begin(queries: Queries, phone: string, deviceName?: string | null): Promise<Session> {
     const now = this.environment.now();
     const { userId, seat } = await findOrCreateUser(queries, phone, now);
-    const token = randomBytes(TOKEN_BYTES).toString('base64url');
-    await queries.insert(sessions).values({ tokenHash: hashOf(token), userId, createdAt: now });
+    const longestUnused = queries
+      .select({ tokenHash: sessions.tokenHash })
+      .from(sessions)
+      .where(eq(sessions.userId, userId))
+      .orderBy(...LATEST_FIRST)
+      .offset(MAX_SESSIONS - 1);
+    await queries.delete(sessions).where(inArray(sessions.tokenHash, longestUnused));
+
+    const token = newToken();
+    await queries
+      .insert(sessions)
+      .values({ tokenHash: hashOf(token), userId, deviceName, createdAt: now, lastUsedAt: now });
     return { token, userId, phone, seat, serverTime: now };
   }
 
@@ -75,21 +74,50 @@ export class Sessions {
     token: string,
     seen: Checkpoint,
   ): Promise<(CallerSession & { sharedVersion: number }) | undefined> {
-    const [session] = await findSession(this.database.queries, {
-      ...seen,
-      tokenHash: hashOf(token),
-    });
+    const { queries } = this.database;
+    const now = this.environment.now();
+    const [tokenHash, prunedUntil] = [hashOf(token), now - DORMANT_AFTER_MS];
+    const [session] = await findSession(queries, { ...seen, tokenHash, prunedUntil });
+    if (!session || now - session.lastUsedAt >= DORMANT_AFTER_MS) return undefined;
+
+    // Once an hour is exact enough, and spares the other calls a write.
+    if (now - session.lastUsedAt >= HOUR_MS) {
+      const ofToken = eq(sessions.tokenHash, tokenHash);
+      await queries.update(sessions).set({ lastUsedAt: now }).where(ofToken);
+      await pruneCheckpoints(queries, session.userId, prunedUntil);
+    }
     return session;
+  }
+
+  list({ userId, tokenHash }: CallerSession): Promise<SignedInPhone[]> {
+    const isLive = gt(sessions.lastUsedAt, this.environment.now() - DORMANT_AFTER_MS);
+    return this.database.queries
+      .select({
+        id: sessions.id,
+        deviceName: sessions.deviceName,
+        signedInAt: sessions.createdAt,
+        lastUsedAt: sessions.lastUsedAt,
+        isThisPhone: eq(sessions.tokenHash, tokenHash).mapWith(Boolean),
+      })
+      .from(sessions)
+      .where(and(eq(sessions.userId, userId), isLive))
+      .orderBy(...LATEST_FIRST);
   }
 
   async end({ tokenHash }: CallerSession): Promise<void> {
     await this.database.queries.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
   }
 
-  async endOthers({ userId, tokenHash }: CallerSession): Promise<void> {
-    await this.database.queries
-      .delete(sessions)
-      .where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, tokenHash)));
+  endOthers({ userId, tokenHash }: CallerSession): Promise<void> {
+    return this.endWhere(userId, ne(sessions.tokenHash, tokenHash));
+  }
+
+  endOne(userId: string, id: string): Promise<void> {
+    return this.endWhere(userId, eq(sessions.id, id));
+  }
+
+  private async endWhere(userId: string, filter: SQL): Promise<void> {
+    await this.database.queries.delete(sessions).where(and(eq(sessions.userId, userId), filter));
     // A lost phone's waiting pull must end now, or it would still bring the next change.
     this.wakeups.announce([userId]);
   }
@@ -103,16 +131,18 @@ async function findOrCreateUser(
 ): Promise<Pick<Session, 'userId' | 'seat'>> {
   const [user] = await queries
     .insert(users)
-    .values({ id: randomUUID(), phone, lastSeat: 1, createdAt: now })
-    .onConflictDoUpdate({ target: users.phone, set: { lastSeat: sql`${users.lastSeat} + 1` } })
+    .values({ id: randomUUID(), phone, provenAt: now, lastSeat: 1, createdAt: now })
+    .onConflictDoUpdate({
+      target: users.phone,
+      set: { provenAt: now, lastSeat: sql`${users.lastSeat} + 1` },
+    })
     .returning({ userId: users.id, seat: users.lastSeat });
   if (!user) throw new Error('An upsert returned no row');
 
   if (user.seat === 1) {
     await lockPhoneNumber(queries, phone);
     const transaction = await BooksTransaction.begin(queries, [user.userId], now);
-    await deliverWaitingInvitations(transaction, user.userId, phone);
-    await claimGroupInvitations(transaction, user.userId, phone);
+    await deliverInvitations(transaction, user.userId, phone);
     await transaction.finish();
   }
   return user;

@@ -1,113 +1,68 @@
-import { CODE_LENGTH, type Session, type Verification } from '@jorakhata/domain/account/sign-in';
-import { DAY_MS, HOUR_MS, type Instant, MINUTE_MS } from '@jorakhata/domain/calendar';
+import type { Claim } from '@jorakhata/domain/account/claim';
+import {
+  DORMANT_AFTER_MS,
+  type Session,
+  type Verification,
+} from '@jorakhata/domain/account/sign-in';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';
-import { eq, lte } from 'drizzle-orm';
-import { createHmac, randomInt } from 'node:crypto';
+import { and, eq, gt, isNull, notExists, or } from 'drizzle-orm';
+import { users } from '../books/users.table';
+import { isAnyOf } from '../database/columns';
 import { Database, type Queries } from '../database/database';
 import { ServerEnvironment } from '../environment';
-import { type RateLimit, RateLimits } from '../http/rate-limits';
-import { loggable } from '../loggable';
-import { signInCodes } from './auth.table';
+import { sessions } from './auth.table';
+import { Claims } from './claims';
 import { Sessions } from './sessions';
-
-const CODE_LIFE_MS = 5 * MINUTE_MS;
-const LOCKOUT_MS = 10 * MINUTE_MS;
-const MAX_WRONG_CODES = 5;
-const CODE_TEXT = 'জোড়াখাতা কোড (Jorakhata code): {code}';
-
-const PER_PHONE: RateLimit = { name: 'codes for one phone', limit: 5, windowMs: 15 * MINUTE_MS };
-/** Generous, because a mobile operator puts many phones behind one address. */
-const PER_ADDRESS: RateLimit = { name: 'codes for one address', limit: 100, windowMs: HOUR_MS };
+import { SignInCodes } from './sign-in-codes';
 
 @Injectable()
 export class SignIn {
   constructor(
     private readonly database: Database,
-    private readonly limits: RateLimits,
+    private readonly codes: SignInCodes,
+    private readonly claims: Claims,
     private readonly sessions: Sessions,
     private readonly environment: ServerEnvironment,
   ) {}
 
-  async sendCode(phone: string, address: string): Promise<void> {
-    const { queries } = this.database;
-    const now = this.environment.now();
-    const [earlier] = await queries.select().from(signInCodes).where(eq(signInCodes.phone, phone));
-    if (earlier && earlier.lockedUntil > now) throw lockedOut(earlier.lockedUntil, now);
-    await this.limits.consume(PER_ADDRESS, this.keyedHash(address));
-    await this.limits.consume(PER_PHONE, this.keyedHash(phone));
-    // Delete old codes, so that numbers which never finished signing in are not kept.
-    await queries.delete(signInCodes).where(lte(signInCodes.expiresAt, now - DAY_MS));
-
-    const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-    const fresh = { codeHash: this.keyedHash(phone + code), expiresAt: now + CODE_LIFE_MS };
-    await queries
-      .insert(signInCodes)
-      .values({ ...fresh, phone })
-      .onConflictDoUpdate({
-        target: signInCodes.phone,
-        set: fresh,
-        setWhere: lte(signInCodes.lockedUntil, now),
-      });
-
-    try {
-      await this.environment.sms.send(
-        phone,
-        (this.environment.codeText ?? CODE_TEXT).replace('{code}', code),
-      );
-    } catch (error) {
-      this.environment.log.error(loggable(error), 'the SMS gateway did not take a message');
-      throw new Refusal('smsFailed', 'The code could not be sent');
-    }
-  }
-
-  async verify({ phone, code }: Verification): Promise<Session> {
-    // A refusal is returned rather than thrown, so that the wrong attempt's count is committed.
+  /** Gives a session, or a claim where the code alone does not show whose books to open. */
+  async verify(verification: Verification): Promise<Session | Claim> {
+    const { phone, deviceName } = verification;
     const outcome = await this.database.transaction(async (queries) => {
-      const refusal = await this.spendCode(queries, phone, code);
-      return refusal ?? this.sessions.begin(queries, phone);
+      const refusal = await this.codes.spend(queries, verification);
+      if (refusal) return refusal;
+      const userIds = await this.usersToClaim(queries, verification);
+      return userIds.length > 0 ? userIds : this.sessions.begin(queries, phone, deviceName);
     });
     if (outcome instanceof Refusal) throw outcome;
-    return outcome;
+    return Array.isArray(outcome) ? this.claims.open(outcome, verification) : outcome;
   }
 
-  /** The row's lock makes parallel guesses take turns, so that each one is counted. */
-  private async spendCode(
+  /** The users whom this sign-in may or may not be. There are none if the code is proof enough. */
+  private async usersToClaim(
     queries: Queries,
-    phone: string,
-    code: string,
-  ): Promise<Refusal | undefined> {
-    const now = this.environment.now();
-    const ofPhone = eq(signInCodes.phone, phone);
-    const wrongCode = new Refusal('wrongCode', 'The code is wrong or has expired');
+    { phone, keptUserIds, wantsEarlierBooks }: Verification,
+  ): Promise<string[]> {
+    const dormantBefore = this.environment.now() - DORMANT_AFTER_MS;
+    const [holder] = await queries.select().from(users).where(eq(users.phone, phone));
+    const isOwner = holder && (holder.provenAt > dormantBefore || keptUserIds.includes(holder.id));
+    if (isOwner && !wantsEarlierBooks) return [];
 
-    const [sent] = await queries.select().from(signInCodes).where(ofPhone).for('update');
-    if (!sent) return wrongCode;
-    if (sent.lockedUntil > now) return lockedOut(sent.lockedUntil, now);
-
-    if (sent.expiresAt > now && sent.codeHash === this.keyedHash(phone + code)) {
-      await queries.delete(signInCodes).where(ofPhone);
-      return undefined;
-    }
-    const wrongCount = sent.wrongCount + 1;
-    if (wrongCount < MAX_WRONG_CODES) {
-      await queries.update(signInCodes).set({ wrongCount }).where(ofPhone);
-      return wrongCode;
-    }
-    const lockedUntil = now + LOCKOUT_MS;
-    await queries
-      .update(signInCodes)
-      .set({ wrongCount: 0, codeHash: null, lockedUntil })
-      .where(ofPhone);
-    return lockedOut(lockedUntil, now);
+    // Books with no number, and no signed-in phone to ask for one, may take it from a kept copy.
+    const liveSessions = queries
+      .select()
+      .from(sessions)
+      .where(and(eq(sessions.userId, users.id), gt(sessions.lastUsedAt, dormantBefore)));
+    const isStranded = and(
+      isAnyOf(users.id, keptUserIds),
+      isNull(users.phone),
+      notExists(liveSessions),
+    );
+    const earlier = await queries
+      .select({ id: users.id })
+      .from(users)
+      .where(or(eq(users.formerPhone, phone), isStranded));
+    return [...(holder && !isOwner ? [holder] : []), ...earlier].map(({ id }) => id);
   }
-
-  private keyedHash(text: string): string {
-    return createHmac('sha256', this.environment.authSecret).update(text).digest('base64url');
-  }
-}
-
-function lockedOut(until: Instant, now: Instant): Refusal {
-  const retryAfterSeconds = Math.ceil((until - now) / 1000);
-  return new Refusal('lockedOut', 'Too many wrong codes', { retryAfterSeconds });
 }

@@ -12,12 +12,19 @@ const checkpointOfUser = prepared((queries, param: Param<{ userId: string }>) =>
     .from(checkpoints)
     .where(and(eq(checkpoints.ownerId, users.id), eq(checkpoints.version, users.version)));
   return queries
-    .select({ version: users.version, at: sql`coalesce(${reachedAt}, 0)`.mapWith(Number) })
+    .select({
+      version: users.version,
+      accountVersion: users.accountVersion,
+      at: sql`coalesce(${reachedAt}, 0)`.mapWith(Number),
+    })
     .from(users)
     .where(eq(users.id, param('userId')));
 });
 
-export async function latestCheckpoint(queries: Queries, userId: string): Promise<Checkpoint> {
+export async function latestCheckpoint(
+  queries: Queries,
+  userId: string,
+): Promise<Checkpoint & { accountVersion: number }> {
   const [checkpoint] = await checkpointOfUser(queries, { userId });
   if (!checkpoint) throw new Refusal('signedOut', 'The account no longer exists');
   return checkpoint;

@@ -1,3 +1,4 @@
+import type { Instant } from '@jorakhata/domain/calendar';
 import { eq, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { users } from './users.table';
@@ -12,4 +13,16 @@ export async function userWithPhone(queries: Queries, phone: string): Promise<st
   await lockPhoneNumber(queries, phone);
   const [user] = await queries.select({ id: users.id }).from(users).where(eq(users.phone, phone));
   return user?.id;
+}
+
+export async function phoneOfUser(queries: Queries, userId: string): Promise<string | null> {
+  const [user] = await queries.select().from(users).where(eq(users.id, userId));
+  return user?.phone ?? null;
+}
+
+/** Picks the invitations that reached a user through a number, from a time on. */
+export interface Addressed {
+  userId: string;
+  phone: string;
+  since: Instant;
 }

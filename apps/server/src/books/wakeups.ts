@@ -38,6 +38,10 @@ export class Wakeups implements OnModuleInit, OnModuleDestroy {
     return () => this.waiting.off(userId, onChange);
   }
 
+  subscriberCount(userId: string): number {
+    return this.waiting.listenerCount(userId);
+  }
+
   /**
    * Call it after the commit, because a NOTIFY inside a transaction makes all such commits queue
    * for one lock. If a wake-up is lost, the pull still finds the change when its wait ends.

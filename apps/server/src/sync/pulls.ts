@@ -1,11 +1,16 @@
 import { cursorAhead, formatCheckpoint } from '@jorakhata/domain/sync/checkpoint';
 import type { PullQuery, PullReply } from '@jorakhata/domain/sync/protocol';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';
+import { readAccountNews } from '../account/account-news';
 import { latestCheckpoint, latestVersion } from '../books/latest-checkpoint';
 import { Wakeups } from '../books/wakeups';
 import { Database } from '../database/database';
 import { ServerEnvironment } from '../environment';
 import { changesIn } from './change-sources';
+
+/** For one user, on one copy of the server. An open app holds one. */
+const MAX_WAITING_PULLS = 50;
 
 @Injectable()
 export class Pulls {
@@ -31,8 +36,10 @@ export class Pulls {
 
       const until = Math.min(head, since + limit);
       const changes = await changesIn(queries, userId, { since, until });
+      const isAccountNews = checkpoint.accountVersion > since && checkpoint.accountVersion <= until;
       return {
         changes,
+        account: isAccountNews ? await readAccountNews(queries, userId) : undefined,
         cursor: until,
         head,
         mark: formatCheckpoint(checkpoint),
@@ -48,6 +55,9 @@ export class Pulls {
     seconds: number,
     hangUp?: Promise<void>,
   ): Promise<boolean> {
+    if (this.wakeups.subscriberCount(userId) >= MAX_WAITING_PULLS)
+      throw new Refusal('tooManyRequests', 'Too many waiting pulls', { retryAfterSeconds: 5 });
+
     let stopWaiting = (): void => undefined;
     // Subscribe before reading the version, so that a change between the two is not missed.
     const woken = new Promise<boolean>((resolve) => {

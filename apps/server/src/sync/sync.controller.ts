@@ -17,12 +17,14 @@ import { Caller } from '../http/access';
 import { Command, IdParam, Read } from '../http/routing';
 import { Conflicts } from './conflicts';
 import { Pulls } from './pulls';
+import { PushTurns } from './push-turns';
 import { Pushes } from './pushes';
 
 @Controller('sync')
 export class SyncController {
   constructor(
     private readonly pushes: Pushes,
+    private readonly turns: PushTurns,
     private readonly pulls: Pulls,
     private readonly conflicts: Conflicts,
     private readonly environment: ServerEnvironment,
@@ -39,7 +41,7 @@ export class SyncController {
     @Caller() userId: string,
     @Body({ schema: pushSchema }) push: Push,
   ): Promise<PushReply> {
-    const reply = await this.pushes.take(userId, push);
+    const reply = await this.turns.run(userId, () => this.pushes.take(userId, push));
     return {
       ...reply,
       page: push.pull && (await this.pulls.page(userId, { ...push.pull, wait: 0 })),

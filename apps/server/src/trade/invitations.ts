@@ -2,15 +2,16 @@ import { DAY_MS } from '@jorakhata/domain/calendar';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Invitation, Link } from '@jorakhata/domain/trade/link';
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, not } from 'drizzle-orm';
+import { and, eq, inArray, isNull, not, or } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
 import { documents } from '../books/documents.table';
 import { isInLedgerOf } from '../books/party-documents';
-import { userWithPhone } from '../books/phone-owner';
+import { phoneOfUser, userWithPhone } from '../books/phone-owner';
 import { requireContact } from '../books/references';
 import { users } from '../books/users.table';
 import { type RateLimit, RateLimits } from '../http/rate-limits';
+import { showNumberToPartners } from './link-numbers';
 import {
   isAnswered,
   linksOf,
@@ -72,6 +73,7 @@ export class Invitations {
         id,
         status: isUnwelcome ? 'declined' : 'invited',
         isStartAgreed: false,
+        inviterPhone: await phoneOfUser(queries, userId),
         inviterId: userId,
         inviterContactId: contactId,
         inviterVersion: null,
@@ -178,7 +180,10 @@ async function invitationTo(
     .where(
       and(
         eq(links.inviterId, fromId),
-        inArray(links.inviteePhone, ownPhone),
+        or(
+          eq(links.inviteeId, userId),
+          and(isNull(links.inviteeId), inArray(links.inviteePhone, ownPhone)),
+        ),
         inArray(links.status, UNANSWERED_STATUSES),
       ),
     );
@@ -217,6 +222,7 @@ async function activate(
     return saveLinks(transaction, [{ ...link, status: 'invited' }]);
   await saveLinks(transaction, [link]);
   await agreeStartIfBalanced(transaction, pairing);
+  for (const { userId } of [me, partner]) await showNumberToPartners(transaction, userId);
 }
 
 /** Whether the inviter has records under this contact, and has never linked it to this invitee. */

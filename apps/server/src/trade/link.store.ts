@@ -7,7 +7,6 @@ import type { BooksTransaction } from '../books/books-transaction';
 import { type ChangeReader, isInRange } from '../books/change-reader';
 import type { UserContact } from '../books/party-documents';
 import { profiles } from '../books/records.table';
-import { users } from '../books/users.table';
 import { bulkUpsert } from '../database/bulk-upsert';
 import { isAnyOf } from '../database/columns';
 import type { Queries } from '../database/database';
@@ -16,14 +15,11 @@ import { type LinkRow, links } from './links.table';
 
 export const readLinkChanges: ChangeReader<'link'> = async (queries, userId, range) => {
   const isInviter = eq(links.inviterId, userId);
+  const partnerId = sql`case when ${isInviter} then ${links.inviteeId} else ${links.inviterId} end`;
   const rows = await queries
-    .select({ link: links, phone: users.phone, profile: profiles })
+    .select({ link: links, profile: profiles })
     .from(links)
-    .leftJoin(
-      users,
-      eq(users.id, sql`case when ${isInviter} then ${links.inviteeId} else ${links.inviterId} end`),
-    )
-    .leftJoin(profiles, eq(profiles.ownerId, users.id))
+    .leftJoin(profiles, eq(profiles.ownerId, partnerId))
     .where(
       or(
         and(isInviter, isInRange(links.inviterVersion, range)),
@@ -31,7 +27,7 @@ export const readLinkChanges: ChangeReader<'link'> = async (queries, userId, ran
       ),
     );
 
-  return rows.map(({ link, phone, profile }) => {
+  return rows.map(({ link, profile }) => {
     const { id, status, isStartAgreed, updatedAt } = link;
     const role = link.inviterId === userId ? 'inviter' : 'invitee';
     // The name is read as it is now, so a link that is over must not carry it.
@@ -48,7 +44,7 @@ export const readLinkChanges: ChangeReader<'link'> = async (queries, userId, ran
       isAnswered: isAnswered(link) || undefined,
       contactId: link[`${role}ContactId`] ?? undefined,
       partnerName: isNamed && profile ? tradingName(profile) : undefined,
-      partnerPhone: (role === 'inviter' ? link.inviteePhone : phone) ?? undefined,
+      partnerPhone: (role === 'inviter' ? link.inviteePhone : link.inviterPhone) ?? undefined,
       partnerHasCatalog: status === 'active' && profile?.catalogPublished === true,
     };
     return { type: 'link', record, version: link[`${role}Version`] ?? 0 };
@@ -178,7 +174,7 @@ export async function withdrawMisaddressed(
   );
 }
 
-/** Attaches to a new user the invitations sent to their number, without telling the inviters. */
+/** Attaches to a number's new holder the invitations sent to it, without telling the inviters. */
 export async function deliverWaitingInvitations(
   transaction: BooksTransaction,
   userId: string,

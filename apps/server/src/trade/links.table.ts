@@ -12,6 +12,8 @@ export const links = pgTable(
     status: text({ enum: LINK_STATUSES }).notNull(),
     isStartAgreed: boolean().notNull(),
 
+    /** Both numbers follow their owners only while the two are linked. */
+    inviterPhone: text(),
     inviterId: uuid().references(() => users.id, { onDelete: 'set null' }),
     inviterContactId: uuid().notNull(),
     inviterVersion: wholeNumber(),

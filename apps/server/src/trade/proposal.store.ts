@@ -1,3 +1,4 @@
+import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { notesSeenBy } from '@jorakhata/domain/trade/duplicate-notes';
 import {
   OPEN_STATUSES,
@@ -23,6 +24,10 @@ import { proposalEvents, proposals } from './proposals.table';
 
 export type StoredProposal = typeof proposals.$inferSelect & { history: ProposalEvent[] };
 export type NewProposalEvent = Omit<ProposalEvent, 'at'>;
+
+/** Every change sends the whole history to both sides again, so it must stay small. */
+const MAX_REPEATS = 30;
+const MAX_HISTORY_CHARS = 1_000_000;
 
 const { proposalId, position, ...eventFields } = getTableColumns(proposalEvents);
 const withHistory = {
@@ -101,6 +106,8 @@ export async function saveProposal(
   happened: readonly NewProposalEvent[],
 ): Promise<StoredProposal> {
   const { id, authorId, receiverId, history } = proposal;
+  if (!happened.every((event) => hasRoomFor(history, event)))
+    throw new Refusal('tooManyEdits', 'It has been changed too often: settle it, or cancel it');
   const terms = next.terms ?? proposal.terms;
   const right = rightTermsOf(terms);
   const lineCount = 'items' in right ? right.items.length : 0;
@@ -126,6 +133,12 @@ export async function saveProposal(
     ),
   });
   return saved;
+}
+
+/** Accepting, rejecting and cancelling happen once and keep no terms, so they always have room. */
+function hasRoomFor(history: ProposalEvent[], { action, terms }: NewProposalEvent): boolean {
+  if (history.filter((event) => event.action === action).length >= MAX_REPEATS) return false;
+  return !terms || JSON.stringify(history).length < MAX_HISTORY_CHARS;
 }
 
 /** Cancels a proposal as a consequence of something else that a user did. */

@@ -4,6 +4,7 @@ const FIELD_PROBLEMS = [
   'tooLong',
   'badCharacter',
   'badPhone',
+  'badPin',
   'notANumber',
   'commaAsPoint',
   'tooManyDecimals',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { accountNewsSchema } from '../account/access';
 import { id, instant, label } from '../fields/stored';
 import { RECORD_TYPES, recordSchemas, type VersionedChange } from './records';
 import { refusalSchema } from './refusal';
@@ -83,6 +84,7 @@ export const pullReplySchema = z.object({
     .describe('The `since` of the next pull. More pages follow until it reaches `head`.'),
   head: z.int(),
   mark: z.string().optional().describe('For the phone to send back with its later calls'),
+  account: accountNewsSchema.optional(),
   serverTime: instant,
 });
 

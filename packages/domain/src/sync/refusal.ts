@@ -4,6 +4,8 @@ import { z } from 'zod';
 export const REFUSAL_STATUS = {
   malformed: 400,
   wrongCode: 400,
+  wrongName: 400,
+  wrongPin: 400,
   signedOut: 401,
   forbidden: 403,
   notFound: 404,
@@ -22,6 +24,8 @@ export const REFUSAL_STATUS = {
   unitInUse: 409,
   otherUnit: 409,
   cursorAhead: 409,
+  claimEnded: 409,
+  numberInUse: 409,
   tooLarge: 413,
   invalid: 422,
   missingContact: 422,
@@ -30,9 +34,12 @@ export const REFUSAL_STATUS = {
   ownPhone: 422,
   linkedRecord: 422,
   limitReached: 422,
+  tooManyEdits: 422,
+  otherCountry: 422,
   updateNeeded: 426,
   lockedOut: 429,
   tooManyRequests: 429,
+  smsPaused: 429,
   smsFailed: 502,
 } as const;
 

@@ -45,7 +45,6 @@ export const settings: typeof english = {
   keepAndSignOut: 'রেখে দিয়ে সাইন আউট',
   discardAndSignOut: 'মুছে ফেলে সাইন আউট',
   signOutOthers: 'অন্য সব ফোন থেকে সাইন আউট',
-  signOutOthersHint: 'ফোন হারালে বা কাউকে দিয়ে দিলে',
   signOutOthersTitle: 'অন্য সব ফোন থেকে সাইন আউট করবেন?',
   signOutOthersBody: 'ইন্টারনেট পেলেই সেগুলো সাইন আউট হবে। এই ফোন চালু থাকবে।',
   signedOutOthers: 'অন্য ফোনগুলো সাইন আউট হয়েছে',

@@ -1,3 +1,4 @@
+import { access } from './account.access';
 import { settings } from './account.settings';
 import { welcome } from './account.welcome';
 import { counter } from './counter';
@@ -25,7 +26,7 @@ import { orders } from './trade.orders';
 
 /** Without plural rules, Hermes reads 0 as `_other` and a browser as `_one`. Both must suit it. */
 export const bn = {
-  account: { settings, welcome },
+  account: { access, settings, welcome },
   counter: { ...counter, money, shop },
   groups,
   kit: { ...kit, doubts, photos },

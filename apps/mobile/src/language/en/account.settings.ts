@@ -44,7 +44,6 @@ export const settings = {
   keepAndSignOut: 'Keep changes and sign out',
   discardAndSignOut: 'Discard changes and sign out',
   signOutOthers: 'Sign out other phones',
-  signOutOthersHint: 'For a phone that was lost or given away',
   signOutOthersTitle: 'Sign out your other phones?',
   signOutOthersBody: 'Each is signed out when it is next online. This phone stays signed in.',
   signedOutOthers: 'Other phones are signed out',

@@ -1,3 +1,4 @@
+import { access } from './account.access';
 import { settings } from './account.settings';
 import { welcome } from './account.welcome';
 import { counter } from './counter';
@@ -24,7 +25,7 @@ import { missed } from './trade.missed';
 import { orders } from './trade.orders';
 
 export const en = {
-  account: { settings, welcome },
+  account: { access, settings, welcome },
   counter: { ...counter, money, shop },
   groups,
   kit: { ...kit, doubts, photos },

@@ -4,7 +4,10 @@ export const problems = {
   unknown: 'That did not work. Try again.',
   retryIn_one: 'Try again in {{count, grouped}} minute.',
   retryIn_other: 'Try again in {{count, grouped}} minutes.',
+  retryInHours: 'Try again in {{count, grouped}} hours.',
+  retryInDays: 'Try again in {{count, grouped}} days.',
   field: {
+    badPin: 'Type the four digits.',
     required: 'Fill this in.',
     tooLong: 'Too long. Shorten it.',
     badCharacter: 'It has a character that cannot be saved. Type it again.',
@@ -61,6 +64,14 @@ export const problems = {
     updateNeeded: 'Update the app first. This version is too old.',
     lockedOut: 'Too many wrong codes.',
     tooManyRequests: 'That was asked too often.',
+    wrongName: 'That does not match these books. Write the whole name, or try the other one.',
+    wrongPin: 'No phone is waiting with those digits. Check them on the new phone.',
+    claimEnded: 'This sign-in has run out. Ask for a new code.',
+    numberInUse: 'Other books have that number.',
+    tooManyEdits:
+      'This has been changed too often. Settle it as it is, or cancel it and write it anew.',
+    otherCountry: 'We cannot send a code to that country. Use a Bangladeshi number.',
+    smsPaused: 'We cannot send any more codes for now.',
     smsFailed: 'We could not send the SMS. Try again in a moment.',
   },
 };

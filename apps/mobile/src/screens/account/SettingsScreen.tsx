@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
+import { AccountNotices } from '@/components/account/AccountNotices';
 import { ExportProgress, useExportBooks } from '@/components/account/ExportProgress';
 import { LanguageChips } from '@/components/account/LanguageChips';
 import { Body } from '@/components/layout/Page';
@@ -18,13 +19,16 @@ import { Toggle } from '@/components/ui/Toggle';
 import { profileOf } from '@/database/selectors';
 import type { Biometrics } from '@/device/device';
 import { useLock } from '@/hooks/account/useLock';
+import { useOwnNumber } from '@/hooks/account/useOwnNumber';
 import { toast } from '@/hooks/toast';
+import { useFetched } from '@/hooks/trade/useFetched';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { joinWithDots } from '@/language/join-with-dots';
-import { useAccount, useConfirm, useDevice, useShop } from '@/providers/contexts';
-import { onlyOnPhoneCount, signOut, signOutOthers } from '@/services/account/sign-out';
+import { useAccount, useDevice, useShop } from '@/providers/contexts';
+import { fetchEarlierBooks } from '@/services/account/own-number';
+import { onlyOnPhoneCount, signOut } from '@/services/account/sign-out';
 import { Unreachable } from '@/services/api';
 import { unfinishedDrafts } from '@/services/drafts';
 import { publishCatalog } from '@/services/trade/catalogs';
@@ -32,12 +36,13 @@ import { publishCatalog } from '@/services/trade/catalogs';
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { phone } = useShop();
+  const phone = useOwnNumber();
   const format = useFormat();
   const profile = useBooks(profileOf);
   return (
-    <Screen title={t('kit.settings')} subtitle={format.phone(phone)}>
+    <Screen title={t('kit.settings')} subtitle={format.phone(phone ?? '')}>
       <Body>
+        <AccountNotices />
         <Card>
           <ActionRow
             icon="storefront-outline"
@@ -157,34 +162,32 @@ function BooksSection(): ReactNode {
 
 function AccountSection(): ReactNode {
   const { t } = useTranslation();
-  const shop = useShop();
-  const confirm = useConfirm();
+  const navigation = useNavigation();
+  const hasNumber = useOwnNumber() !== null;
+  const earlier = useFetched(fetchEarlierBooks);
   const [sheet, setSheet] = useState<'signOut' | 'delete'>();
-
-  async function endOtherSessions(): Promise<void> {
-    const isSure = await confirm({
-      title: t('account.settings.signOutOthersTitle'),
-      body: t('account.settings.signOutOthersBody'),
-      yes: t('account.settings.signOut'),
-    });
-    if (!isSure) return;
-    await signOutOthers(shop);
-    toast.done(t('account.settings.signedOutOthers'));
-  }
 
   return (
     <Section title={t('account.settings.account')}>
       <Card>
         <ActionRow
-          icon="log-out-outline"
-          label={t('account.settings.signOut')}
-          onPress={() => setSheet('signOut')}
+          icon="call-outline"
+          label={t('account.access.change.title')}
+          hint={t('account.access.change.hint')}
+          onPress={() => navigation.navigate('ChangeNumber')}
         />
         <ActionRow
           icon="phone-portrait-outline"
-          label={t('account.settings.signOutOthers')}
-          hint={t('account.settings.signOutOthersHint')}
-          onPress={endOtherSessions}
+          label={t('account.access.phones.title')}
+          hint={t('account.access.phones.hint')}
+          onPress={() => navigation.navigate('SignedInPhones')}
+        />
+        <ActionRow
+          icon="log-out-outline"
+          label={t('account.settings.signOut')}
+          onPress={() =>
+            hasNumber ? setSheet('signOut') : toast.problem(t('account.access.numberFirst'))
+          }
         />
         <ActionRow
           icon="trash-outline"
@@ -193,6 +196,16 @@ function AccountSection(): ReactNode {
           onPress={() => setSheet('delete')}
         />
       </Card>
+      {typeof earlier === 'object' && earlier.hasEarlierBooks && (
+        <Card>
+          <ActionRow
+            icon="book-outline"
+            label={t('account.access.earlier.title')}
+            hint={t('account.access.earlier.hint')}
+            onPress={() => navigation.navigate('EarlierBooks')}
+          />
+        </Card>
+      )}
       {sheet === 'signOut' && <SignOutSheet onClose={() => setSheet(undefined)} />}
       {sheet === 'delete' && <DeleteAccountSheet onClose={() => setSheet(undefined)} />}
     </Section>

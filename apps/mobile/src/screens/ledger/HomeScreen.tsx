@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AccountNotices } from '@/components/account/AccountNotices';
 import { CardList } from '@/components/layout/CardList';
 import { Screen, SettingsButton } from '@/components/layout/Screen';
 import { CollectionPill } from '@/components/ledger/CollectionPill';
@@ -126,6 +127,7 @@ export function HomeScreen(): ReactNode {
         )}
         header={
           <>
+            <AccountNotices />
             <DamageNotice />
             <ReviewNotice />
             {hasContacts && query === '' && (

@@ -1,5 +1,6 @@
-import { deletionAnswerSchema } from '@jorakhata/domain/account/deletion';
-import { type Session, sessionSchema } from '@jorakhata/domain/account/sign-in';
+import { type Claim, verificationReplySchema } from '@jorakhata/domain/account/claim';
+import { type DeletionAnswer, deletionAnswerSchema } from '@jorakhata/domain/account/deletion';
+import { MAX_KEPT_USERS, type Session, sessionSchema } from '@jorakhata/domain/account/sign-in';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RebuildProgress } from '@/database/books';
 import { parseStored, unlessDamaged } from '@/database/storage/damage';
@@ -12,6 +13,7 @@ import { openShopSession, type ShopSession } from '../shop-session';
 import { cancelExpiryAlerts } from '../stock/expiry-alerts';
 import { erasePhotos } from '../sync/photo-files';
 import { startWatchers } from '../watchers';
+import { ownNumber } from './own-number';
 import {
   defaultPreferences,
   loadPreferences,
@@ -24,6 +26,8 @@ export interface AccountState {
   shop?: ShopSession;
   /** The number whose session ended or was lost. Its books stay on the phone for the next sign-in. */
   expiredPhone?: string;
+  /** Set when the number of books kept on this phone has gone to other books. */
+  needsNumber?: boolean;
   /** Set while the books are upgraded or repaired. */
   rebuild?: RebuildProgress;
 }
@@ -67,13 +71,23 @@ export class Account {
     });
   }
 
-  async verify(phone: string, code: string): Promise<void> {
+  /** Signs in, unless the server first wants a name or an approval. It then gives the claim. */
+  async verify(phone: string, code: string, wantsEarlierBooks?: true): Promise<Claim | undefined> {
+    const keptUserIds = this.preferences.getState().keptUserIds?.slice(-MAX_KEPT_USERS);
     const reply = await createApi(this.device.apiUrl)({
       method: 'POST',
       path: '/auth/verify',
-      body: { phone, code },
+      body: { phone, code, deviceName: this.device.name, keptUserIds, wantsEarlierBooks },
     });
-    const session = parseReply(sessionSchema, reply);
+    const outcome = parseReply(verificationReplySchema, reply);
+    if ('claimToken' in outcome) return outcome;
+    await this.signIn(outcome);
+    return undefined;
+  }
+
+  /** Opens the session's books. Any others that are open stay on the phone. */
+  async signIn(session: Session): Promise<void> {
+    if (this.state.getState().shop) await this.leave('keep');
     await this.device.tokens.write(JSON.stringify(session));
     await this.openSession(session);
     this.startWork();
@@ -84,7 +98,8 @@ export class Account {
     const { shop } = this.state.getState();
     if (!shop || this.stopWork) return;
     const unsubscribe = shop.sync.status.subscribe(({ connection }) => {
-      if (connection === 'signedOut') this.leave('keep', shop.phone).catch(this.report);
+      if (connection === 'signedOut')
+        this.leave('keep', ownNumber(shop) ?? shop.phone).catch(this.report);
     });
     const stopWatchers = startWatchers(shop);
     const stopSync = shop.sync.start();
@@ -109,7 +124,7 @@ export class Account {
     await cancelExpiryAlerts(notifier);
     await savePreferences(this, { signedIn: undefined });
     if (shop && books === 'keep') await this.noteKept(shop.userId, true);
-    if (expiredPhone) await this.eraseDeleted();
+    if (expiredPhone) await this.checkKeptBooks();
   }
 
   /** Deletes the user on the server, and only then on this phone. */
@@ -145,14 +160,19 @@ export class Account {
       this.state.setState({ expiredPhone: signedIn.phone });
       await this.noteKept(signedIn.userId, true).catch(this.report);
     }
-    this.eraseDeleted().catch(this.report);
+    this.checkKeptBooks().catch(this.report);
   }
 
   /** Erases kept books whose account was deleted on another phone, since nobody can open them. */
-  private async eraseDeleted(): Promise<void> {
+  private async checkKeptBooks(): Promise<void> {
     for (const userId of this.preferences.getState().keptUserIds ?? []) {
-      if (userId === this.state.getState().shop?.userId) await this.noteKept(userId, false);
-      else if (await wasDeleted(this.device.apiUrl, userId)) await this.erase(userId);
+      if (userId === this.state.getState().shop?.userId) {
+        await this.noteKept(userId, false);
+        continue;
+      }
+      const { isDeleted, needsNumber } = await askAbout(this.device.apiUrl, userId);
+      if (isDeleted) await this.erase(userId);
+      if (needsNumber && !this.state.getState().shop) this.state.setState({ needsNumber });
     }
   }
 
@@ -180,7 +200,7 @@ export class Account {
     );
     if (preferences.getState().signedIn?.userId !== userId)
       await savePreferences(this, { signedIn: { userId, phone } }).catch(this.report);
-    this.state.setState({ shop, expiredPhone: undefined });
+    this.state.setState({ shop, expiredPhone: undefined, needsNumber: undefined });
   }
 
   private readonly report = (error: unknown): void => this.device.crashes.report(error);
@@ -198,15 +218,19 @@ export async function deleteAccount({ api, device, userId }: ShopSession): Promi
 
 /** True only if the server confirms the deletion. An unknown account may just have been lost. */
 export async function wasDeleted(apiUrl: string, userId: string): Promise<boolean> {
+  return (await askAbout(apiUrl, userId)).isDeleted;
+}
+
+async function askAbout(apiUrl: string, userId: string): Promise<DeletionAnswer> {
   try {
     const reply = await createApi(apiUrl)({
       method: 'POST',
       path: '/account/was-deleted',
       body: { userId },
     });
-    return parseReply(deletionAnswerSchema, reply).isDeleted;
+    return parseReply(deletionAnswerSchema, reply);
   } catch (error) {
     if (!isExpectedError(error)) throw error;
-    return false;
+    return { isDeleted: false };
   }
 }

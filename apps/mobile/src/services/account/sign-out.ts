@@ -1,6 +1,7 @@
+import { type SignedInPhones, signedInPhonesSchema } from '@jorakhata/domain/account/access';
 import { unsentCount } from '@/database/outbox';
 import type { BooksState } from '@/database/state';
-import { sendCommand } from '../api';
+import { parseReply, sendCommand } from '../api';
 import { isExpectedError } from '../errors';
 import type { ShopSession } from '../shop-session';
 import type { Account } from './account';
@@ -21,4 +22,12 @@ export async function signOut(account: Account, books: 'keep' | 'erase'): Promis
 
 export async function signOutOthers({ api }: ShopSession): Promise<void> {
   await sendCommand(api, { path: '/auth/sign-out-others' });
+}
+
+export async function fetchSignedInPhones({ api }: ShopSession): Promise<SignedInPhones> {
+  return parseReply(signedInPhonesSchema, await api({ method: 'GET', path: '/auth/sessions' }));
+}
+
+export function signOutPhone({ api }: ShopSession, id: string): Promise<void> {
+  return sendCommand(api, { path: `/auth/sessions/${id}/end` });
 }

@@ -25,6 +25,7 @@ export function resendLostHistory(context: SyncContext, sharedVersion: number): 
       answeredSeq: position.queuedSeq,
       cursor: 0,
       mark: undefined,
+      account: undefined,
       isRefetching: true,
     }));
 

@@ -1,3 +1,4 @@
+import { accountNewsSchema } from '@jorakhata/domain/account/access';
 import type { PullReply } from '@jorakhata/domain/sync/protocol';
 import { RECORD_TYPES, type VersionedChange } from '@jorakhata/domain/sync/records';
 import { z } from 'zod';
@@ -30,6 +31,7 @@ export const pullEnvelopeSchema: z.ZodType<PullReply> = z.object({
   cursor: z.int(),
   head: z.int(),
   mark: z.string().optional(),
+  account: accountNewsSchema.optional(),
   serverTime: z.int(),
 });
 
@@ -122,6 +124,7 @@ async function store(
     await updateSyncPosition(transaction, () => ({
       cursor: last.cursor,
       mark: last.mark,
+      account: pages.findLast((page) => page.account)?.account ?? position.account,
       isRefetching: isAtHead ? undefined : position.isRefetching,
     }));
   });

@@ -4,6 +4,7 @@ import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Link } from '@jorakhata/domain/trade/link';
 import { activeLinkOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
+import { ownNumber } from '../account/own-number';
 import { type Action, runAction } from '../action';
 import type { ContactDetails } from '../ledger/contacts';
 import type { ShopSession } from '../shop-session';
@@ -14,7 +15,7 @@ export function invite(shop: ShopSession, contactId: string): Promise<void> {
   return runAction(shop, (action) => {
     const partnerPhone = action.state.contact.get(contactId)?.phone;
     if (!partnerPhone) throw new Refusal('missingPhone', 'The contact has no phone number');
-    if (partnerPhone === shop.phone) throw new Refusal('ownPhone', 'That is your own number');
+    if (partnerPhone === ownNumber(shop)) throw new Refusal('ownPhone', 'That is your own number');
 
     const id = shop.clock.newId();
     const record: Link = {

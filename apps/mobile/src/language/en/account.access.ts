@@ -1,0 +1,61 @@
+export const access = {
+  lost: 'Your number now opens other books. Add a number, so that you can sign in to these again.',
+  lostAtSignIn:
+    'Your old number now opens other books. Yours are safe: type the number that you use now.',
+  addNumber: 'Add',
+  numberFirst: 'Add a number first, or you could not sign in again.',
+  claim: {
+    why: 'This number already has books. Numbers change hands, so please show that they are yours.',
+    name: 'Owner’s or shop’s name',
+    nameHint: 'The whole name on the books, in Bangla or English.',
+    contactName: 'Many have that name. Also name one customer or supplier in the books.',
+    open: 'Open my khata',
+    otherPhone: 'Still signed in on another phone?',
+    otherPhoneHint: 'Open Jorakhata there, tap the notice on Home, and type:',
+    startEmpty: 'Start empty books',
+    startEmptyTitle: 'Start empty books?',
+    startEmptyBody:
+      'This number will open the new books. The old ones stay whole. If they are yours, you can open them later from Settings.',
+    startEmptyYes: 'Start',
+  },
+  approve: {
+    notice: 'A new phone is asking to open your books.',
+    title: 'Let in a new phone',
+    body: 'A phone with your number is asking to open your books. It will see and can change everything.',
+    pin: 'The four digits on the new phone',
+    pinHint: 'Read them from that phone yourself. Never take them from a caller.',
+    yes: 'Let it in',
+    done: 'The new phone can open your books',
+    notMe: 'Not you?',
+    notMeBody: 'Then someone else has your number. Move your books to the number that you use now.',
+  },
+  change: {
+    title: 'Change number',
+    hint: 'Your books and links stay',
+    body: 'Your books, links and groups stay as they are. Linked partners and your groups will see the new number.',
+    phone: 'New mobile number',
+    inUseBody:
+      'If you use it here, those books stay whole, but will need a new number. The two are not joined.',
+    inUseYes: 'Use it here',
+    done: 'Your number is now {{phone}}',
+  },
+  earlier: {
+    title: 'Earlier books',
+    hint: 'This number had other books before',
+    body: 'If this number’s earlier books are yours, open them with a code and the owner’s or the shop’s name.',
+    present: 'Your present books stay whole. You can come back to them in the same way.',
+  },
+  phones: {
+    title: 'Signed-in phones',
+    hint: 'Sign out one that was lost or given away',
+    unnamed: 'Another phone',
+    dates: 'Last used: {{used}}\nSigned in: {{signedIn}}',
+    unused:
+      'A phone that is not used for 180 days is signed out. What it has not sent stays on it.',
+    signOut: 'Sign out: {{name}}',
+    signOutTitle: 'Sign out that phone?',
+    signOutBody: 'It is signed out when it is next online. What it has not sent stays on it.',
+    offline: 'This list needs internet',
+    offlineBody: 'It will show as soon as you are online.',
+  },
+};

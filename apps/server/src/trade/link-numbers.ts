@@ -1,0 +1,50 @@
+import type { BooksTransaction } from '../books/books-transaction';
+import { type Addressed, phoneOfUser } from '../books/phone-owner';
+import { isAnswered, linksOf, saveLinks, UNANSWERED_STATUSES, withdrawn } from './link.store';
+import type { LinkRow } from './links.table';
+
+/**
+ * Puts a user's present number on their invitations, and on all their links with those to whom
+ * they are linked now. A former partner is not told it.
+ */
+export async function showNumberToPartners(
+  transaction: BooksTransaction,
+  userId: string,
+): Promise<void> {
+  const { queries, now } = transaction;
+  const phone = await phoneOfUser(queries, userId);
+  const own = await linksOf(queries, userId);
+  const partnerOf = ({ inviterId, inviteeId }: LinkRow): string | null =>
+    inviterId === userId ? inviteeId : inviterId;
+  const partnerIds = new Set(own.filter(({ status }) => status === 'active').map(partnerOf));
+
+  const changed = own.flatMap((link): LinkRow[] => {
+    const field = link.inviterId === userId ? 'inviterPhone' : 'inviteePhone';
+    const isOwnInvitation = link.inviterId === userId && UNANSWERED_STATUSES.includes(link.status);
+    if (isOwnInvitation && phone && link.inviteePhone === phone) return [withdrawn(link, now)];
+    const isShown = isOwnInvitation || partnerIds.has(partnerOf(link));
+    return isShown && link[field] !== phone ? [{ ...link, [field]: phone }] : [];
+  });
+  if (changed.length > 0) await saveLinks(transaction, changed);
+}
+
+/** Replaces a user's unanswered invitations with ones that wait for the number's next holder. */
+export async function reissueInvitations(
+  transaction: BooksTransaction,
+  { userId, phone, since }: Addressed,
+): Promise<void> {
+  const unanswered = (await linksOf(transaction.queries, userId)).filter(
+    (link) =>
+      link.inviteePhone === phone &&
+      link.status === 'invited' &&
+      !isAnswered(link) &&
+      link.updatedAt >= since,
+  );
+  await saveLinks(
+    transaction,
+    unanswered.flatMap((link) => [
+      withdrawn(link, transaction.now),
+      { ...link, id: transaction.newId(), inviteeId: null, updatedAt: transaction.now },
+    ]),
+  );
+}
