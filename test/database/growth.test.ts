@@ -1,10 +1,11 @@
-import { lastInstantOf, shiftDay } from '@jorakhata/domain/calendar';
+import { lastInstantOf, monthOf, shiftDay } from '@jorakhata/domain/calendar';
 import { beforeAll, expect, test } from 'vitest';
 import { ledgerOf } from '@/database/history';
 import { levelOf } from '@/database/selectors';
 import { Unreachable } from '@/services/api';
 import { listBillsByDay } from '@/services/counter/bill-days';
 import { cashDaysOf, cashLinesOn } from '@/services/counter/cashbox';
+import { readMonth } from '@/services/counter/month';
 import { saveDocument, voidDocument } from '@/services/documents';
 import { countedSince, movesWithDocumentsOf, paceOf } from '@/services/stock/stock-history';
 import { sellThree } from '../../bench/store/selling';
@@ -80,6 +81,7 @@ test.each(
       listBillsByDay(books, { kind: 'sale', query: 'saffron', limit: 60, depth: 1000 }),
     'a product’s history': ({ books }) => movesWithDocumentsOf(books, product(0).id, 60),
     'a product’s pace': ({ books, clock }) => paceOf(books, product(0).id, clock.today()),
+    'a month': ({ books, clock }) => readMonth(books, monthOf(clock.today())),
     'the cashbox': ({ books }) => cashDaysOf(books, { limit: 10 }),
     'a day’s cash': ({ books, clock }) => cashLinesOn(books, shiftDay(clock.today(), -2)),
   }),

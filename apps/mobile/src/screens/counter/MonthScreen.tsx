@@ -52,6 +52,9 @@ export function MonthScreen(): ReactNode {
       title={t('counter.shop.month.title')}
       header={
         <View className="flex-row items-center gap-3">
+          <Text size="lead" bold ink="bright" className="flex-1">
+            {format.date(firstDayOf(month), 'MMMM y')}
+          </Text>
           <IconButton
             look="header"
             icon="chevron-back"
@@ -59,9 +62,6 @@ export function MonthScreen(): ReactNode {
             repeats
             onPress={() => setMonth(shiftMonth(month, -1))}
           />
-          <Text size="lead" bold ink="bright" className="flex-1 text-center">
-            {format.date(firstDayOf(month), 'MMMM y')}
-          </Text>
           <IconButton
             look="header"
             icon="chevron-forward"
