@@ -7,7 +7,7 @@ import { openWeek } from '../test/trade/week';
 import { type Handset, starting } from './support/handset';
 import { expect, LOOKS, newShop, test } from './support/test';
 
-const matched = ({ t }: Handset) => starting(t('trade.matching.matched', { when: '..:..' }));
+const matched = ({ t }: Handset) => starting(t('trade.matching.matched', { when: '.+:..' }));
 
 const seesBalance = (app: Handset, label: 'youWillGet' | 'youWillGive', amount: number) =>
   app.seesFigure(`${app.t(`ledger.${label}`)} ${app.money(amount)}`);

@@ -53,7 +53,7 @@ export const stock: typeof english = {
     cost: 'কেনা দাম',
     wholesale: 'পাইকারি দাম',
     wholesaleHint: 'যুক্ত দোকানগুলো এই দামে অর্ডার দেবে।',
-    optional: 'না দিলেও চলবে',
+    optional: 'চাইলে',
     unit: 'মাপ',
     ownUnit: 'মাপের নাম',
     other: 'অন্য',
@@ -122,7 +122,7 @@ export const stock: typeof english = {
   },
   level: {
     title: 'কম স্টকের খবর',
-    automatic: 'নিজে থেকে',
+    automatic: 'অটো',
     typed: 'আমি ঠিক করব',
     off: 'বন্ধ',
     automaticHint:

@@ -184,8 +184,9 @@ function ContactRow({
   const hasPill = link !== undefined || isToCollect;
   const lastEntryDate = lastEntryKey?.split('/')[0];
   const age = dueSince && t('ledger.dueFor', { count: Math.max(0, daysBetween(dueSince, today)) });
+  const showsType = contact.type !== 'customer' || !lastEntryDate;
   const about = joinWithDots(
-    contact.archived ? t('ledger.filter.archived') : t(`ledger.type.${contact.type}`),
+    contact.archived ? t('ledger.filter.archived') : showsType && t(`ledger.type.${contact.type}`),
     lastEntryDate && format.day(lastEntryDate, today),
   );
   return (
