@@ -85,6 +85,7 @@ for (const look of LOOKS) {
     await seller.seesFigure(`${t('trade.part.total')} ${money(48_960)}`);
     await seller.shot('order-form');
     await seller.tap(t('kit.save'));
+    await seller.tap(t('kit.doubts.yes'));
     await seller.sees(t('trade.orders.load.short', { qty: some(seller, 1, 'carton') }));
     await seller.sees(t('trade.concern.credit'));
     await seller.shot('to-deliver');
@@ -97,6 +98,7 @@ for (const look of LOOKS) {
     await seller.tap(t('trade.orders.edit'));
     await seller.tap(t('kit.less', { name: OIL }));
     await seller.tap(t('kit.save'));
+    await seller.tap(t('kit.doubts.yes'));
     await seller.seesFigure(money(46_920));
     await seller.back();
 
