@@ -1,5 +1,10 @@
 import { OPENING_IDS } from '@jorakhata/domain/counter/cashbox';
-import { productDoubts, quantityDoubts } from '@jorakhata/domain/doubts';
+import {
+  moneyCountDoubts,
+  packDoubts,
+  productDoubts,
+  quantityDoubts,
+} from '@jorakhata/domain/doubts';
 import { expect, test } from 'vitest';
 import { saveDocument } from '@/services/documents';
 import { doubtsAbout } from '@/services/doubts';
@@ -29,6 +34,7 @@ test.each([
   ['sale', { qty: 0.5 }, ['fraction']],
   ['sale', { pack: CARTON, qty: 0.5 }, []],
   ['purchase', { price: 175 }, []],
+  ['purchase', { price: 1650 }, ['farPrice']],
   ['purchase', { price: 2040 }, ['farPrice']],
   ['purchase', { pack: CARTON, price: 170 }, ['farPrice']],
 ] as const)('a %s of ৳185 oil that cost ৳170, with %j, raises %j', async (kind, line, expected) => {
@@ -83,4 +89,22 @@ test('a product’s form is asked about a price under its cost, once', () => {
   const oil = { name: 'Oil', unit: 'bottle', salePricePaisa: taka(18), unitCostPaisa: taka(170) };
   expect(topics(productDoubts(oil))).toEqual(['underCost']);
   expect(productDoubts({ ...oil, name: 'Soybean oil' }, oil)).toEqual([]);
+});
+
+test('a first purchase is held against the sale price', async () => {
+  const { phone, doubtsOn } = await shopWithOil();
+  const form = await openForm(phone, { kind: 'purchase' });
+  form.add(await newProduct(phone, 'Rice', { unit: 'kg', price: 75 }), { qty: 2, total: 7200 });
+  expect(await doubtsOn(form)).toEqual(['farPrice']);
+});
+
+test('wholesale prices and a count of the drawer are questioned too', () => {
+  const oil = { name: 'Oil', unit: 'bottle', salePricePaisa: taka(185), unitCostPaisa: taka(170) };
+  expect(topics(productDoubts({ ...oil, wholesalePricePaisa: taka(18) }))).toEqual(['underCost']);
+  const carton = { ...CARTON, wholesalePricePaisa: taka(21_000) };
+  expect(topics(packDoubts(carton, CARTON, { ...oil, pricePaisa: taka(185) }))).toEqual([
+    'farPrice',
+  ]);
+  expect(topics(moneyCountDoubts(taka(77_000), taka(7785)))).toEqual(['farCount']);
+  expect(moneyCountDoubts(taka(7700), taka(7785))).toEqual([]);
 });

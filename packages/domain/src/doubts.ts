@@ -36,10 +36,20 @@ export type Doubt =
   | (Goods & { about: 'overStock'; qty: Quantity; heldQty: Quantity })
   | (Goods & { about: 'underCost' | 'farPrice'; pricePaisa: Paisa; usualPaisa: Paisa })
   | (Credit & { about: 'overLimit'; name: string; limitPaisa: Paisa })
+  | { about: 'farCount'; countedPaisa: Paisa; heldPaisa: Paisa }
   | { about: 'overdrawn'; mode: MoneyMode; amountPaisa: Paisa; heldPaisa: Paisa };
 
-/** A price this many times the usual one, or as far below it, has a digit too many or too few. */
-const FAR_TIMES = 10;
+/** A digit too many is not always ten times the usual figure: ৳650 for ৳65, after ৳68 last time. */
+const FAR_TIMES = 5;
+
+function isFarFrom(usual: number, typed: number): boolean {
+  const [low, high] = [Math.min(typed, usual), Math.max(typed, usual)];
+  return low > 0 && high >= low * FAR_TIMES;
+}
+
+export function moneyCountDoubts(countedPaisa: Paisa, heldPaisa: Paisa): Doubt[] {
+  return isFarFrom(heldPaisa, countedPaisa) ? [{ about: 'farCount', countedPaisa, heldPaisa }] : [];
+}
 
 /** Part of a thing that is counted. Half a carton of 12 is whole bottles, and so is no doubt. */
 export function quantityDoubts(line: MeasuredGoods): Doubt[] {
@@ -74,8 +84,7 @@ export function priceDoubts(
   if (pricePaisa === undefined) return [];
   const priced = { name, unit, pricePaisa };
   if (pricePaisa < costPaisa) return [{ about: 'underCost', ...priced, usualPaisa: costPaisa }];
-  const [low, high] = [Math.min(pricePaisa, usualPaisa), Math.max(pricePaisa, usualPaisa)];
-  return low > 0 && high >= low * FAR_TIMES ? [{ about: 'farPrice', ...priced, usualPaisa }] : [];
+  return isFarFrom(usualPaisa, pricePaisa) ? [{ about: 'farPrice', ...priced, usualPaisa }] : [];
 }
 
 /** The changes that are asked of a partner's lines. */
@@ -93,7 +102,12 @@ export function editDoubts(
   });
 }
 
-type ProductFigures = Goods & { salePricePaisa: Paisa; unitCostPaisa?: Paisa; qty?: Quantity };
+interface ProductFigures extends Goods {
+  salePricePaisa: Paisa;
+  wholesalePricePaisa?: Paisa;
+  unitCostPaisa?: Paisa;
+  qty?: Quantity;
+}
 
 /** What a product's form holds, beside what it held when it was opened. */
 export function productDoubts(typed: ProductFigures, before?: ProductFigures): Doubt[] {
@@ -102,12 +116,17 @@ export function productDoubts(typed: ProductFigures, before?: ProductFigures): D
     name,
     unit,
     salePricePaisa,
+    wholesalePricePaisa = 0,
     unitCostPaisa,
     qty = 0,
   }: ProductFigures): Doubt[] => [
     // A sale price of zero means that it is given at the counter.
     ...priceDoubts({ name, unit }, salePricePaisa || undefined, {
       usualPaisa: usual?.salePricePaisa,
+      costPaisa: unitCostPaisa,
+    }),
+    ...priceDoubts({ name, unit }, wholesalePricePaisa || undefined, {
+      usualPaisa: salePricePaisa,
       costPaisa: unitCostPaisa,
     }),
     ...quantityDoubts({ name, unit, qty }),
@@ -122,10 +141,12 @@ export function packDoubts(
   { name, unit, pricePaisa = 0, costPaisa = 0 }: Goods & { pricePaisa?: Paisa; costPaisa?: Paisa },
 ): Doubt[] {
   const doubtsOf = (pack: Pack): Doubt[] => [
-    ...priceDoubts({ name, unit: pack.name }, pack.pricePaisa || undefined, {
-      usualPaisa: lineTotal(pack.factor, pricePaisa),
-      costPaisa: lineTotal(pack.factor, costPaisa),
-    }),
+    ...[pack.pricePaisa, pack.wholesalePricePaisa ?? 0].flatMap((typedPaisa) =>
+      priceDoubts({ name, unit: pack.name }, typedPaisa || undefined, {
+        usualPaisa: lineTotal(pack.factor, pricePaisa),
+        costPaisa: lineTotal(pack.factor, costPaisa),
+      }),
+    ),
     ...quantityDoubts({ name, unit, qty: pack.factor }),
   ];
   return newDoubts(doubtsOf, typed, before);
@@ -165,7 +186,16 @@ function paidOut(document: BookDocument, mode: MoneyMode): Paisa {
 function goodsDoubts(document: BookDocument, usual: UsualFigures, isEdit: boolean): Doubt[] {
   if (isBill(document)) return billDoubts(document, usual, isEdit);
   if (!isReturn(document)) return [];
-  return document.items.flatMap((item) => (item.productId ? quantityDoubts(item) : []));
+  return document.items.flatMap((item) => {
+    const product = usual.product.get(item.productId ?? '');
+    if (!product || item.qty === 0) return [];
+    // With a bill, the price is that bill's. Without one it was typed.
+    const typedPaisa = document.correctsId ? undefined : scale(item.totalPaisa, ONE, item.qty);
+    return [
+      ...priceDoubts(item, typedPaisa, { usualPaisa: product.salePricePaisa }),
+      ...quantityDoubts(item),
+    ];
+  });
 }
 
 function billDoubts(bill: Bill, usual: UsualFigures, isEdit: boolean): Doubt[] {
@@ -178,10 +208,11 @@ function billDoubts(bill: Bill, usual: UsualFigures, isEdit: boolean): Doubt[] {
     const netPricePaisa = totalPaisa && scale(unitPricePaisa, nets[index] ?? 0, totalPaisa);
     const salePricePaisa = priceOfUnit(item, lineTotal(factor, product.salePricePaisa));
     // On an edit, the last cost may be the very slip that is being put right.
+    const lastCostPaisa = isEdit ? undefined : priceOfUnit(item, lastCostOf(level, factor));
     const prices =
       bill.kind === 'sale'
         ? { usualPaisa: salePricePaisa, costPaisa: priceOfUnit(item, costOf(level, factor)) }
-        : { usualPaisa: isEdit ? salePricePaisa : priceOfUnit(item, lastCostOf(level, factor)) };
+        : { usualPaisa: lastCostPaisa ?? salePricePaisa };
     return [
       ...priceDoubts(item, netPricePaisa, prices),
       ...quantityDoubts({ name, unit: product.unit, qty: baseQtyOf(item) }),

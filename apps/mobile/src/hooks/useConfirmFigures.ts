@@ -54,6 +54,11 @@ export function doubtText(t: TFunction, format: Format, doubt: Doubt): string {
         after: format.money(doubt.duePaisa + doubt.waitingPaisa + doubt.addedPaisa),
         limit: format.money(doubt.limitPaisa),
       });
+    case 'farCount':
+      return t('kit.doubts.farCount', {
+        amount: format.money(doubt.countedPaisa),
+        held: format.money(doubt.heldPaisa),
+      });
     case 'overdrawn':
       return t(`kit.doubts.overdrawn.${doubt.mode}`, {
         amount: format.money(doubt.amountPaisa),

@@ -36,7 +36,11 @@ export type RecordInput<Type extends OwnType> = Optional<Records[Type], 'updated
 export type DocumentInput<Document extends BookDocument = BookDocument> = Optional<
   Document,
   'updatedAt' | 'occurredAt' | 'deleted'
-> & { opened?: OpenedDocument };
+> & {
+  opened?: OpenedDocument;
+  /** When the user says that it happened. */
+  timedAt?: Instant;
+};
 
 /** Runs one thing that the user did. All that it saves and queues is stored together or not at all. */
 export function runAction<Result>(
@@ -170,11 +174,12 @@ export class Action {
   }
 
   /**
-   * When a document happened: kept on edit, else the end of a past day, else after all its goods'
-   * moves.
+   * When a document happened: as the user says, else kept on edit, else the end of a past day, else
+   * after all its goods' moves.
    */
   eventTime(input: DocumentInput, previous: BookDocument | undefined): Instant {
     const { clock } = this.shop;
+    if (input.timedAt !== undefined) return input.timedAt;
     if (previous?.date === input.date) return previous.occurredAt;
     if (!previous && input.occurredAt !== undefined) return input.occurredAt;
     if (input.date < clock.today()) return Math.max(0, lastInstantOf(input.date));

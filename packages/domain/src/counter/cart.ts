@@ -3,7 +3,7 @@ import { MAX_ITEMS } from '../documents/base';
 import { type Bill, billTotal } from '../documents/bill';
 import { PAYMENT_MODES, paymentFields, paymentOf } from '../documents/payment';
 import { problem } from '../fields/problem';
-import { day, id, label, note, paisa } from '../fields/stored';
+import { day, id, instant, label, note, paisa } from '../fields/stored';
 import type { Paisa } from '../money/amount';
 import { lineTotal, scale } from '../money/arithmetic';
 import { MAX_QUANTITY } from '../money/quantity';
@@ -29,6 +29,8 @@ export const cartSchema = z.object({
   surplusUse: z.enum(SURPLUS_USES),
   /** When absent, the bill takes the day on which it is saved. */
   date: day.optional(),
+  /** The hour of `date` that was chosen for a bill written late. */
+  timedAt: instant.optional(),
   note: note.optional(),
   reference: label.optional(),
   /** Set on the first attempt to save, so that a retry cannot make a second bill. */

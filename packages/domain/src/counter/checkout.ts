@@ -22,7 +22,9 @@ type BillContent = Omit<Bill, 'id' | 'receiptNo' | 'updatedAt' | 'occurredAt' | 
 export function billContentOf(cart: Cart, today: Day): BillContent {
   const { kind, discountPaisa, contactId, date = today, note, reference } = cart;
   const { changePaisa, ...payment } = settlementOf(cart);
-  const items = cart.items.map(({ key, needsPrice, usualPaisa, isWorth, ...item }) => item);
+  const items = cart.items.map(
+    ({ key, needsPrice, usualPaisa, isWorth, isQtyChosen, ...item }) => item,
+  );
   return { kind, items, discountPaisa, contactId, date, note, reference, ...payment };
 }
 

@@ -49,6 +49,8 @@ export const billDetailsFormSchema = z.object({
   note: typedNote,
 });
 
+export const returnDetailsFormSchema = billDetailsFormSchema.omit({ reference: true });
+
 /** How much of a line goes back. Blank or zero is none of it. */
 export function returnFormSchema(
   figure: 'qty' | 'totalPaisa',

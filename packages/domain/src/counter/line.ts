@@ -17,6 +17,8 @@ export const lineSchema = billItemSchema.extend({
   usualPaisa: z.number().optional(),
   /** The quantity came from a typed total, as in "৳20 worth". */
   isWorth: z.literal(true).optional(),
+  /** The quantity was tapped or typed, so that even one unit stays when a total is typed. */
+  isQtyChosen: z.literal(true).optional(),
   /** The sale price was already updated for this line's cost, so that is not offered again. */
   isRepriced: z.literal(true).optional(),
   /** The base units that the Reorder list last asked for. */

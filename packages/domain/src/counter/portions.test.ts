@@ -24,3 +24,14 @@ test('a weight keeps a bargained price, and a pack takes its own and keeps the f
   const packed = withPortion('sale', line, rice, sack);
   expect([packed.totalPaisa, baseQtyOf(packed)]).toEqual([360_000, 51_000]);
 });
+
+test('a purchase of “2 kg” for ৳7,200 keeps its total as 2 sacks', () => {
+  const { needsPrice, ...line } = productLine('purchase', rice);
+  const memo = { ...line, key: 1, qty: 2000, unitPricePaisa: 360_000, totalPaisa: 720_000 };
+  const mistaken = { product, level: { ...NO_STOCK, lastCostMilliPaisa: 360_000_000 } };
+  expect(withPortion('purchase', memo, mistaken, { measure: SACK, qty: 2000 })).toMatchObject({
+    unit: 'sack',
+    unitPricePaisa: 360_000,
+    totalPaisa: 720_000,
+  });
+});

@@ -1,3 +1,4 @@
+import { scale } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
 import type { Product } from '../stock/product';
 import type { Cart, CartLine } from './cart';
@@ -32,16 +33,23 @@ export function usualPortions(kind: Cart['kind'], product: Product, unit: string
   return [...small.map(portion), ...others, ...large.map(portion)];
 }
 
-/** In its own unit a line keeps its price. In another it takes that unit's usual one. */
+/**
+ * In its own unit a line keeps its price. In another it takes that unit's usual one, except that a
+ * purchase with a price of its own keeps its memo's total.
+ */
 export function withPortion(
   kind: Cart['kind'],
   line: CartLine,
   stocked: ProductWithStock,
   { measure, qty }: Portion,
 ): CartLine {
-  if (measure.name === line.unit) return withQty(line, qty);
-  const { needsPrice, usualPaisa, ...kept } = line;
+  const chosen: CartLine = { ...line, isQtyChosen: true };
+  if (measure.name === line.unit) return qty === line.qty ? chosen : withQty(chosen, qty);
+  const { needsPrice, usualPaisa, factorPer, ...kept } = chosen;
   const measured = productLine(kind, stocked, measure);
   const free = freeGoodsInBaseUnit(line, measured, stocked.product.unit);
-  return withQty({ ...kept, ...measured, ...free }, qty);
+  const usual = withQty({ ...kept, ...measured, ...free }, qty);
+  if (kind === 'sale' || needsPrice || line.unitPricePaisa === usualPaisa) return usual;
+  const { totalPaisa } = line;
+  return { ...usual, needsPrice, totalPaisa, unitPricePaisa: scale(totalPaisa, ONE, qty) };
 }

@@ -139,12 +139,13 @@ function CartTools({
   const format = useFormat();
   const confirm = useConfirm();
   const today = useToday();
-  const { edited } = till.source;
-  const { date = today, discountPaisa } = cart;
+  const { edited, copied } = till.source;
+  const original = edited ?? copied;
+  const { date = today, timedAt, discountPaisa } = cart;
   const backDatedTo = date < today ? lastInstantOf(date) : undefined;
   const counted = useCountedSince(
     cart.items,
-    edited?.date === date ? edited.occurredAt : backDatedTo,
+    timedAt ?? (original?.date === date ? original.occurredAt : backDatedTo),
   );
   const remarks = joinWithDots(cart.reference, cart.note);
 
@@ -161,11 +162,16 @@ function CartTools({
 
   return (
     <>
-      {date < today && (
+      {(date < today || timedAt !== undefined) && (
         <Notice
           tone="primary"
           icon="calendar-outline"
-          text={t('counter.backDated', { day: format.date(date, 'd MMM y') })}
+          text={t('counter.backDated', {
+            day: joinWithDots(
+              format.date(date, 'd MMM y'),
+              timedAt !== undefined && format.time(timedAt),
+            ),
+          })}
         />
       )}
       {counted.length > 0 && (

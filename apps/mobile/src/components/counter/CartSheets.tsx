@@ -1,5 +1,5 @@
 import { type Cart, type CartLine, percentOff, subtotalOf } from '@jorakhata/domain/counter/cart';
-import { billDetailsFormSchema, discountFormSchema } from '@jorakhata/domain/counter/forms';
+import { discountFormSchema } from '@jorakhata/domain/counter/forms';
 import { amountIn } from '@jorakhata/domain/counter/search-text';
 import { roundingDiscounts } from '@jorakhata/domain/counter/settlement';
 import { billTotal } from '@jorakhata/domain/documents/bill';
@@ -16,7 +16,6 @@ import { toast } from '@/hooks/toast';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useToday } from '@/hooks/useToday';
 import type { Till } from '@/services/counter/till';
 import { AmountField } from '../forms/AmountField';
 import { PartySheet } from '../ledger/PartySheet';
@@ -26,9 +25,9 @@ import { QuickProductSheet } from '../stock/QuickProductSheet';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chips } from '../ui/Chips';
-import { FormDay, FormField } from '../ui/FormField';
 import { FigureRow } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
+import { BillDetailsSheet } from './BillDetailsSheet';
 import { LineSheet } from './LineSheet';
 import { EditedPaymentSheet, TenderSheet } from './PaymentSheets';
 import { SalePriceSheet } from './SalePriceSheet';
@@ -110,9 +109,15 @@ export function CartSheets({ sheet, till, picker, onSave, onClose }: CartSheetsP
     case 'editedPayment':
       return <EditedPaymentSheet cart={cart} onDone={saveWith} onClose={onClose} />;
     case 'details': {
-      const isCorrection = till.source.edited && isAgreed(till.source.edited);
+      const { edited, copied } = till.source;
       return (
-        <DetailsSheet cart={cart} isCorrection={isCorrection} onDone={onDone} onClose={onClose} />
+        <BillDetailsSheet
+          cart={cart}
+          original={edited ?? copied}
+          isCorrection={edited && isAgreed(edited)}
+          onDone={onDone}
+          onClose={onClose}
+        />
       );
     }
     case 'party':
@@ -240,52 +245,6 @@ function DiscountSheet({ cart, onDone, onClose }: DiscountSheetProps): ReactNode
           value={format.money(subtotalPaisa - (typedPaisa ?? 0))}
         />
       </Card>
-    </Sheet>
-  );
-}
-
-type Details = Pick<Cart, 'date' | 'note' | 'reference'>;
-
-interface DetailsSheetProps {
-  cart: Details;
-  /** The note is then the reason, which goes to the partner. */
-  isCorrection?: boolean;
-  onDone: (details: Details) => void;
-  onClose: () => void;
-}
-
-function DetailsSheet({ cart, isCorrection, onDone, onClose }: DetailsSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const today = useToday();
-  const { date = today, note = '', reference = '' } = cart;
-  const { control, handleSubmit, formState } = useSchemaForm(billDetailsFormSchema, {
-    date,
-    note,
-    reference,
-  });
-  const close = useCloseGuard(formState.isDirty, onClose);
-  const done = handleSubmit((details) =>
-    onDone({ ...details, date: details.date === today ? undefined : details.date }),
-  );
-  return (
-    <Sheet
-      title={t('counter.details')}
-      onClose={close}
-      footer={<Button label={t('kit.done')} onPress={done} />}
-    >
-      <FormDay control={control} name="date" label={t('kit.date')} />
-      <FormField
-        control={control}
-        name="reference"
-        autoCapitalize="characters"
-        label={t('ledger.entry.reference')}
-        hint={t('ledger.entry.referenceHint')}
-      />
-      <FormField
-        control={control}
-        name="note"
-        label={t(isCorrection ? 'trade.matching.correct.why' : 'kit.privateNote')}
-      />
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useConfirmFigures } from '@/hooks/useConfirmFigures';
+import { useCountQuestions } from '@/hooks/useCountQuestions';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpened } from '@/hooks/useOpened';
 import { useShop } from '@/providers/contexts';
@@ -33,18 +34,19 @@ export function CashFormFrame<Typed extends FieldValues, Saved>({
   const shop = useShop();
   const format = useFormat();
   const confirmFigures = useConfirmFigures();
+  const { askingAboutMoney } = useCountQuestions();
   const opened = useOpened(stored ?? null);
   const deletion = stored && {
     label: deleteLabel,
     question: t('counter.shop.deleteTitle', { amount: format.money(Math.abs(stored.amountPaisa)) }),
     consequence: t('counter.shop.deleteBody'),
-    onDelete: () => voidDocument(shop, stored.id, opened),
+    onDelete: () => askingAboutMoney(stored.id, () => voidDocument(shop, stored.id, opened)),
   };
 
   async function save(saved: Saved): Promise<boolean> {
     const input = toDocument(saved);
     const isMeant = await confirmFigures(await doubtsAbout(shop.books, input));
-    if (isMeant) await saveDocument(shop, { ...input, opened });
+    if (isMeant) await askingAboutMoney(input.id, () => saveDocument(shop, { ...input, opened }));
     return isMeant;
   }
 

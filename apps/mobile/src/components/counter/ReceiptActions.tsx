@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useOpenReturnForm } from '@/hooks/counter/useOpenReturnForm';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { toast } from '@/hooks/toast';
+import { useCountQuestions } from '@/hooks/useCountQuestions';
 import { useConfirm, useShop } from '@/providers/contexts';
 import type { BillOrReturn } from '@/services/counter/bill-days';
 import { voidDocument } from '@/services/documents';
@@ -25,6 +26,7 @@ export function ReceiptActions({
   const navigation = useNavigation();
   const shop = useShop();
   const confirm = useConfirm();
+  const { askingAboutMoney } = useCountQuestions();
   const openReturnForm = useOpenReturnForm();
   const name = useContactName(document.contactId);
   const { id, linkState } = document;
@@ -44,7 +46,7 @@ export function ReceiptActions({
       no: t('kit.keep'),
       isDestructive: true,
     };
-    if (await confirm(question)) await voidDocument(shop, id);
+    if (await confirm(question)) await askingAboutMoney(id, () => voidDocument(shop, id));
   }
 
   if (document.deleted) {

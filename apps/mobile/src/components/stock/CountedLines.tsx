@@ -10,7 +10,13 @@ import { MastheadFigures } from '../layout/Masthead';
 import { Row } from '../ui/Row';
 import { goodUntilText, signedQuantityText } from './wording';
 
-export function CountedRow({ line }: { line: CountedLine }): ReactNode {
+export function CountedRow({
+  line,
+  onPress,
+}: {
+  line: CountedLine;
+  onPress?: () => void;
+}): ReactNode {
   const { productId, qty, unitCostPaisa, difference } = line;
   const { t } = useTranslation();
   const format = useFormat();
@@ -32,6 +38,7 @@ export function CountedRow({ line }: { line: CountedLine }): ReactNode {
       caption={
         change?.valuePaisa === undefined ? undefined : format.money(Math.abs(change.valuePaisa))
       }
+      onPress={onPress}
     />
   );
 }

@@ -31,6 +31,8 @@ export interface QuantitySheetProps {
   range: z.ZodNumber;
   /** Focuses the packs input first. A count starts with full packs; a write-off is mostly loose. */
   startsWithPacks?: boolean;
+  /** Leaves out the present stock, for a quantity of some earlier time. */
+  isEarlier?: boolean;
   /** Drawn under the inputs, given the quantity typed so far. */
   children: (qty: Quantity | undefined) => ReactNode;
   /** What to question besides a fraction of counted goods. */
@@ -47,6 +49,7 @@ export function QuantitySheet({
   label,
   range,
   startsWithPacks = false,
+  isEarlier = false,
   children,
   doubtsOf,
   submitLabel,
@@ -86,7 +89,7 @@ export function QuantitySheet({
       }
     >
       <Panel>
-        {isTracked && (
+        {isTracked && !isEarlier && (
           <Text ink="quiet">
             {t('stock.count.inBooks', { qty: format.quantity(stockQty, product.unit) })}
           </Text>

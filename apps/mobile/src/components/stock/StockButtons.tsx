@@ -1,3 +1,4 @@
+import type { Day } from '@jorakhata/domain/calendar';
 import { WRITE_OFF_REASONS, type WriteOff } from '@jorakhata/domain/documents/stock';
 import { writeOffDoubts } from '@jorakhata/domain/doubts';
 import { positiveQuantity } from '@jorakhata/domain/fields/stored';
@@ -8,13 +9,16 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { levelOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
+import { useCountQuestions } from '@/hooks/useCountQuestions';
 import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
 import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import { countProduct, writeOff } from '@/services/stock/counts';
 import { SideBySide } from '../forms/SideBySide';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
+import { DayField } from '../ui/DayField';
 import { Labelled } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { CountSheet } from './CountSheet';
@@ -59,6 +63,17 @@ function WriteOffSheet({ product, onClose }: { product: Product; onClose: () => 
   const format = useFormat();
   const level = useBooks((state) => levelOf(state, product.id));
   const [reason, setReason] = useState<WriteOff['reason']>('damaged');
+  const today = useToday();
+  const [date = today, setDate] = useState<Day>();
+  const isToday = date === today;
+  const { askAboutStock } = useCountQuestions();
+
+  async function save(qty: Quantity): Promise<void> {
+    const items = [{ productId: product.id, qty }];
+    const id = shop.clock.newId();
+    const timed = await askAboutStock({ kind: 'writeOff', id, date, reason, items });
+    if (timed) await writeOff(shop, product.id, qty, reason, timed).then(onClose);
+  }
 
   function outcomeOf(qty: Quantity): ReactNode {
     const leftQty = level.stockQty - qty;
@@ -81,7 +96,7 @@ function WriteOffSheet({ product, onClose }: { product: Product; onClose: () => 
       range={positiveQuantity}
       doubtsOf={(qty) => writeOffDoubts(product, qty, level)}
       submitLabel={t('stock.adjust.save')}
-      onSubmit={(qty) => writeOff(shop, product.id, qty, reason).then(onClose)}
+      onSubmit={save}
       onClose={onClose}
     >
       {(qty) => (
@@ -97,7 +112,8 @@ function WriteOffSheet({ product, onClose }: { product: Product; onClose: () => 
               }))}
             />
           </Labelled>
-          {qty !== undefined && level.isTracked && outcomeOf(qty)}
+          {qty !== undefined && level.isTracked && isToday && outcomeOf(qty)}
+          <DayField label={t('kit.date')} value={date} onChange={setDate} />
         </>
       )}
     </QuantitySheet>

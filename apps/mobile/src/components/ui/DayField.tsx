@@ -14,9 +14,16 @@ export interface DayFieldProps {
   onChange: (day: Day) => void;
   /** Today is in each. With `any`, the day is spelt out, as today may not be known. */
   range?: 'past' | 'future' | 'any';
+  earliest?: Day;
 }
 
-export function DayField({ label, value, onChange, range = 'past' }: DayFieldProps): ReactNode {
+export function DayField({
+  label,
+  value,
+  onChange,
+  range = 'past',
+  earliest,
+}: DayFieldProps): ReactNode {
   const { DayPicker } = useDevice();
   const [isPicking, setPicking] = useState(false);
   const today = useToday();
@@ -38,7 +45,7 @@ export function DayField({ label, value, onChange, range = 'past' }: DayFieldPro
         <DayPicker
           label={label}
           value={value}
-          min={range === 'future' ? today : undefined}
+          min={range === 'future' ? today : earliest}
           max={range === 'past' ? today : undefined}
           onDone={(day) => {
             setPicking(false);

@@ -7,7 +7,8 @@ import type { DocumentChanges, DocumentWithEffects } from './document-changes';
 /** `otherCash` holds what moved money and is in none of the other lists. */
 export const DAYBOOK_LISTS = ['sales', 'purchases', 'expenses', 'otherCash'] as const;
 /** `to` and a contact's id holds the sales to them, of which their ledger lists only the unpaid. */
-export type DaybookList = (typeof DAYBOOK_LISTS)[number] | 'stockTakes' | `to ${string}`;
+export type DaybookList =
+  (typeof DAYBOOK_LISTS)[number] | 'stockTakes' | 'moneyCounts' | `to ${string}`;
 
 /** Keeps the lists of documents by day, which document corrects which, and each day's totals. */
 export async function indexDays(
@@ -19,14 +20,9 @@ export async function indexDays(
   function applyDocument(copy: DocumentWithEffects, sign: 1 | -1): void {
     const { document, effects } = copy;
     const listed = sign > 0 || undefined;
-    const list = listOf(copy);
-    if (list) transaction.set('daybook', `${list}/${document.date}/${document.id}`, listed);
-    if (document.kind === 'sale' && document.contactId)
-      transaction.set(
-        'daybook',
-        `to ${document.contactId}/${document.date}/${document.id}`,
-        listed,
-      );
+    for (const list of [listOf(copy), secondListOf(copy)]) {
+      if (list) transaction.set('daybook', `${list}/${document.date}/${document.id}`, listed);
+    }
     const originalId = isPartyDocument(document) && !document.deleted && correctedId(document);
     if (originalId) transaction.set('corrections', `${originalId}/${document.id}`, listed);
     days.add(document.date, effects.totals, sign);
@@ -47,4 +43,10 @@ function listOf({ document, effects }: DocumentWithEffects): DaybookList | undef
   if ('purchasesPaisa' in totals) return 'purchases';
   if ('expensesPaisa' in totals) return 'expenses';
   return cashMoves.length > 0 ? 'otherCash' : undefined;
+}
+
+function secondListOf({ document }: DocumentWithEffects): DaybookList | undefined {
+  if (document.kind === 'sale' && document.contactId) return `to ${document.contactId}`;
+  const isCount = document.kind === 'cashAdjustment' && document.source === 'count';
+  return isCount && !document.deleted ? 'moneyCounts' : undefined;
 }

@@ -1,8 +1,9 @@
 import type { Instant } from '@jorakhata/domain/calendar';
+import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { type FoldStep, replayMoves } from '@jorakhata/domain/stock/fold';
 import { NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
 import type { StockMove, ValuedMove } from '@jorakhata/domain/stock/move';
-import { countsStock, type RunSummary } from '@jorakhata/domain/stock/run-summary';
+import type { RunSummary } from '@jorakhata/domain/stock/run-summary';
 import type { RangeQuery, TableReader } from '../reader';
 import { fromSortableKey, toSortableKey } from '../tables';
 import { unpackMoves } from './move-rows';
@@ -18,6 +19,11 @@ export interface Run {
   startsAt: Instant;
   endsAt: Instant;
   summary?: RunSummary;
+}
+
+interface StockCount {
+  countedAt: Instant;
+  countedQty: Quantity;
 }
 
 /** Reads one product's moves. */
@@ -79,14 +85,18 @@ export class StoredMoves {
     return steps.filter(({ move }) => move.occurredAt >= since).slice(0, limit);
   }
 
-  async isCountedAfter(time: Instant): Promise<boolean> {
+  /** What the stock was counted as, oldest first. */
+  async countsAfter(time: Instant, until = END_OF_TIME): Promise<StockCount[]> {
+    const counts: StockCount[] = [];
     for (const run of (await this.runsFrom(time + 1)).runs) {
-      if (run.summary && !run.summary.mayCount) continue;
-      const moves = (await this.rowsIn(run)).flat();
-      if (moves.some(({ occurredAt, change }) => occurredAt > time && countsStock(change)))
-        return true;
+      if (run.startsAt > until || (run.summary && !run.summary.mayCount)) continue;
+      for (const { occurredAt, change } of (await this.rowsIn(run)).flat()) {
+        if (change.kind !== 'count' || change.qty === undefined) continue;
+        if (occurredAt > time && occurredAt <= until)
+          counts.push({ countedAt: occurredAt, countedQty: change.qty });
+      }
     }
-    return false;
+    return counts;
   }
 
   private async startOfRun(time: Instant): Promise<{ startsAt: Instant; before: StockLevel }> {

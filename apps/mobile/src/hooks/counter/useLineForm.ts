@@ -61,7 +61,9 @@ export function useLineForm(
 ): LineForm {
   const format = useFormat();
   const [line, setLine] = useState(start);
-  const [isQtyChosen, setQtyChosen] = useState(start.qty !== ONE && !start.isWorth);
+  const [isQtyChosen, setQtyChosen] = useState(
+    (start.isQtyChosen ?? start.qty !== ONE) && !start.isWorth,
+  );
   const [expiresOn, setExpiresOn] = useState(start.expiresOn);
   const [isTotalKept, setTotalKept] = useState(false);
   const [freeUnit, setFreeUnit] = useState(

@@ -5,13 +5,14 @@ import type { DocumentInput } from '@/services/action';
 import { doubtsAbout } from '@/services/doubts';
 import { type AskAboutDuplicate, saveAskingIfDuplicate } from '@/services/trade/duplicates';
 import { useConfirmFigures } from '../useConfirmFigures';
+import { useCountQuestions } from '../useCountQuestions';
 import { useAskAboutOrder } from './deliveries/useAskAboutOrder';
 
 export const AskAboutDuplicateContext = createContext<AskAboutDuplicate>(() =>
   Promise.reject(new Error('Used outside its provider')),
 );
 
-/** Saves a party document, first asking about unusual figures, its order, and whether it is a duplicate. */
+/** Saves a party document, asking about unusual figures, its order, a count that saw it, and a duplicate. */
 export function useSavePartyDocument(): (
   input: DocumentInput<PartyDocument>,
 ) => Promise<string | undefined> {
@@ -19,9 +20,11 @@ export function useSavePartyDocument(): (
   const ask = use(AskAboutDuplicateContext);
   const confirmFigures = useConfirmFigures();
   const askAboutOrder = useAskAboutOrder();
+  const { askAboutStock, askingAboutMoney } = useCountQuestions();
   return async (input) => {
     if (!(await confirmFigures(await doubtsAbout(shop.books, input)))) return undefined;
-    const answered = await askAboutOrder(input);
-    return answered && saveAskingIfDuplicate(shop, answered, ask);
+    const withOrder = await askAboutOrder(input);
+    const timed = withOrder && (await askAboutStock(withOrder));
+    return timed && askingAboutMoney(timed.id, () => saveAskingIfDuplicate(shop, timed, ask));
   };
 }

@@ -8,6 +8,7 @@ export const doubts: typeof english = {
   overStock: '{{name}}: বাদ যাচ্ছে {{qty}}, কিন্তু স্টকে আছে {{held}}।',
   underCost: '{{name}} বেচছেন {{price}}, কিন্তু কেনা পড়েছে {{usual}}।',
   farPrice: '{{name}}: দাম লিখেছেন {{price}}, সাধারণত থাকে {{usual}}।',
+  farCount: 'গুনে লিখেছেন {{amount}}, কিন্তু খাতায় আছে {{held}}।',
   overdrawn: {
     cash: 'যাচ্ছে {{amount}}, কিন্তু হাতে নগদ আছে {{held}}।',
     mobile: 'যাচ্ছে {{amount}}, কিন্তু মোবাইলে আছে {{held}}।',

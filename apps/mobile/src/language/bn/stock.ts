@@ -226,6 +226,9 @@ export const stock: typeof english = {
     atCost: 'গরমিলের হিসাব কেনা দামে',
   },
   record: {
+    tapToCorrect: 'কোনোটা ভুল লিখে থাকলে তাতে চাপ দিন।',
+    rightQty: 'গোনার সময় আসলে কত ছিল?',
+    written: 'লেখা আছে {{qty}}। এর পরের বেচাকেনা হিসাবে থাকবে।',
     delete: 'এই হিসাব মুছুন',
     deleteAsk: 'এই হিসাব মুছে ফেলবেন?',
     deleteBody_one: 'এটি বাদ দিয়ে {{count, grouped}}টি পণ্যের স্টক আর কেনা দাম আবার হিসাব হবে।',

@@ -98,6 +98,19 @@ export const counter = {
   soFar: 'Khata so far',
   details: 'Date, note',
   backDated: 'It goes in the books for {{day}}.',
+  late: {
+    time: 'Time',
+    now: 'Now',
+    endOfDay: 'End of the day',
+    title: 'Did this happen before the count?',
+    stock:
+      '{{name}} was counted: {{found}} ({{when}}). If this came first, the stock stays as counted.',
+    short:
+      '{{name}} was counted: {{amount}} short ({{when}}). If this came first, the money stays as counted.',
+    over: '{{name}} was counted: {{amount}} over ({{when}}). If this came first, the money stays as counted.',
+    before: 'Before it',
+    after: 'After it',
+  },
   counted_one: '{{name}} was counted after this, so its stock will not change.',
   counted_other:
     '{{count, grouped}} of these products were counted after this, so their stock will not change.',

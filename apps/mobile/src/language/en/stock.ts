@@ -225,6 +225,9 @@ export const stock = {
     atCost: 'Differences are valued at cost',
   },
   record: {
+    tapToCorrect: 'Tap a line that was written wrongly.',
+    rightQty: 'How much was there at that count?',
+    written: 'Written as {{qty}}. What has moved since then still counts.',
     delete: 'Delete this record',
     deleteAsk: 'Delete this record?',
     deleteBody_one: 'Stock and cost are worked out again without it.',

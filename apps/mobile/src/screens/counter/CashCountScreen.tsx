@@ -1,4 +1,5 @@
 import { cashCountFormSchema, moneyHeld } from '@jorakhata/domain/counter/cashbox';
+import { moneyCountDoubts } from '@jorakhata/domain/doubts';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import { FigureRow } from '@/components/ui/Row';
 import { allTimeTotals } from '@/database/selectors';
 import { toast } from '@/hooks/toast';
 import { useBooks } from '@/hooks/useBooks';
+import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
@@ -22,6 +24,7 @@ export function CashCountScreen(): ReactNode {
   const { t } = useTranslation();
   const shop = useShop();
   const format = useFormat();
+  const confirmFigures = useConfirmFigures();
   const form = useSchemaForm(cashCountFormSchema, { mode: 'cash', countedPaisa: '', note: '' });
   const { control } = form;
   const [mode, typed] = useWatch({ control, name: ['mode', 'countedPaisa'] });
@@ -33,7 +36,9 @@ export function CashCountScreen(): ReactNode {
       title={t('counter.money.count.title')}
       form={form}
       onSave={async (count) => {
+        if (!(await confirmFigures(moneyCountDoubts(count.countedPaisa, heldPaisa)))) return false;
         if ((await countMoney(shop, count)) === 0) toast.done(t('counter.money.count.same'));
+        return true;
       }}
       warning={countedPaisa !== undefined && <Difference paisa={countedPaisa - heldPaisa} />}
     >

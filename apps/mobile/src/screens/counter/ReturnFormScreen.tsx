@@ -1,3 +1,4 @@
+import { returnDetailsFormSchema } from '@jorakhata/domain/counter/forms';
 import {
   type ReturnableLine,
   returnableLines,
@@ -7,7 +8,6 @@ import {
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { isBill, isReturn } from '@jorakhata/domain/documents/document';
 import type { GoodsReturn, ReturnItem } from '@jorakhata/domain/documents/goods-return';
-import { noteFormSchema } from '@jorakhata/domain/fields/typed';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
 import { isAsBilled } from '@jorakhata/domain/trade/corrections';
@@ -24,7 +24,7 @@ import { CardList } from '@/components/layout/CardList';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
 import { Panel } from '@/components/ui/Card';
-import { FormField } from '@/components/ui/FormField';
+import { FormDay, FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
@@ -65,7 +65,7 @@ export function ReturnFormScreen({
 }
 
 const SEARCHED_FROM_LINES = 8;
-const NOTE = { itemIndex: -1 };
+const DETAILS = { itemIndex: -1 };
 
 /** Goods that go back, came short or were damaged, at the prices of their bill. */
 function ReturnForm(source: ReturnSource): ReactNode {
@@ -82,7 +82,7 @@ function ReturnForm(source: ReturnSource): ReactNode {
   const sections = useMemo(() => {
     const matches = wordMatcher(query);
     const shown = lines.filter(({ item }) => matches(matchKey(item.name)));
-    return shown.length > 0 ? [{ items: shown }, { items: [NOTE] }] : [];
+    return shown.length > 0 ? [{ items: shown }, { items: [DETAILS] }] : [];
   }, [lines, query]);
 
   return (
@@ -106,7 +106,7 @@ function ReturnForm(source: ReturnSource): ReactNode {
         )
       }
     >
-      <CardList<ReturnableLine | typeof NOTE>
+      <CardList<ReturnableLine | typeof DETAILS>
         sections={sections}
         keyOf={({ itemIndex }) => String(itemIndex)}
         renderItem={(line) =>
@@ -120,6 +120,13 @@ function ReturnForm(source: ReturnSource): ReactNode {
             />
           ) : (
             <Panel>
+              <FormDay
+                control={draft.control}
+                name="date"
+                label={t('kit.date')}
+                earliest={source.bill.date}
+                followsToday={!source.edited}
+              />
               <FormField control={draft.control} name="note" label={t('kit.privateNote')} />
             </Panel>
           )
@@ -180,7 +187,11 @@ interface ReturnDraft {
   setItem: (line: ReturnableLine, item: ReturnItem | undefined) => void;
   chooseAll: () => void;
   refund: RefundChoice;
-  control: Control<{ note: string }, unknown, z.output<typeof noteFormSchema>>;
+  control: Control<
+    z.input<typeof returnDetailsFormSchema>,
+    unknown,
+    z.output<typeof returnDetailsFormSchema>
+  >;
   save: () => Promise<void>;
 }
 
@@ -199,7 +210,8 @@ function useReturnDraft({ bill, returns, edited }: ReturnSource): ReturnDraft {
     edited,
     sumOf(items, (item) => item.totalPaisa),
   );
-  const { control, handleSubmit, formState } = useSchemaForm(noteFormSchema, {
+  const { control, handleSubmit, formState } = useSchemaForm(returnDetailsFormSchema, {
+    date: edited?.date ?? clock.today(),
     note: edited?.note ?? '',
   });
   const leave = useLeaveGuard(items !== start || formState.isDirty);
@@ -210,14 +222,13 @@ function useReturnDraft({ bill, returns, edited }: ReturnSource): ReturnDraft {
   }, [bill, returns, id, products]);
   const chosen = new Map(items.map((item) => [item.itemIndex, item]));
 
-  const save = handleSubmit(async ({ note }) => {
+  const save = handleSubmit(async (details) => {
     const content = returnContentOf(bill, lines, { items, ...refund });
     const documentId = await savePartyDocument({
-      date: clock.today(),
       ...revised,
       ...content,
+      ...details,
       id,
-      note,
       opened: revised,
     });
     if (documentId === undefined) return;

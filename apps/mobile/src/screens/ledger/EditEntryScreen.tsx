@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { EntryForm } from '@/components/ledger/EntryForm';
+import { useCountQuestions } from '@/hooks/useCountQuestions';
 import { useStored } from '@/hooks/useHistory';
 import { useOpened } from '@/hooks/useOpened';
 import { useShop } from '@/providers/contexts';
@@ -12,6 +13,7 @@ export function EditEntryScreen({ route }: StaticScreenProps<{ documentId: strin
   const { documentId } = route.params;
   const { t } = useTranslation();
   const shop = useShop();
+  const { askingAboutMoney } = useCountQuestions();
   const entry = useStored('document', documentId);
   const opened = useOpened(entry);
 
@@ -19,7 +21,7 @@ export function EditEntryScreen({ route }: StaticScreenProps<{ documentId: strin
     label: t('ledger.entry.delete'),
     question: t('ledger.entry.deleteTitle'),
     consequence: t('ledger.entry.deleteBody'),
-    onDelete: () => voidDocument(shop, documentId, opened),
+    onDelete: () => askingAboutMoney(documentId, () => voidDocument(shop, documentId, opened)),
   };
 
   if (entry?.kind !== 'entry')

@@ -1,3 +1,4 @@
+import { returnDetailsFormSchema } from '@jorakhata/domain/counter/forms';
 import {
   REASONS_WITHOUT_BILL,
   type ReturnedGoods,
@@ -7,7 +8,6 @@ import {
 import { isReturn } from '@jorakhata/domain/documents/document';
 import { type GoodsReturn, portionOf } from '@jorakhata/domain/documents/goods-return';
 import { NOTHING_PAID } from '@jorakhata/domain/documents/payment';
-import { noteFormSchema } from '@jorakhata/domain/fields/typed';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { ONE } from '@jorakhata/domain/money/quantity';
 import type { Product } from '@jorakhata/domain/stock/product';
@@ -26,7 +26,7 @@ import { ProductPickerSheet } from '@/components/stock/ProductPickerSheet';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Card, Panel } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
-import { FormField } from '@/components/ui/FormField';
+import { FormDay, FormField } from '@/components/ui/FormField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -93,7 +93,8 @@ function ReturnForm({
   const [items, setItems] = useState(firstItems);
   const [sheet, openSheet] = useState<'party' | 'product' | ReturnedGoods>();
   const close = (): void => openSheet(undefined);
-  const { control, handleSubmit, formState } = useSchemaForm(noteFormSchema, {
+  const { control, handleSubmit, formState } = useSchemaForm(returnDetailsFormSchema, {
+    date: source?.date ?? clock.today(),
     note: source?.note ?? '',
   });
   const leave = useLeaveGuard(items !== firstItems || formState.isDirty);
@@ -117,15 +118,14 @@ function ReturnForm({
     openSheet(added.find((item) => item.totalPaisa === 0));
   }
 
-  const save = handleSubmit(async ({ note }) => {
+  const save = handleSubmit(async (details) => {
     if (totalPaisa === 0) return openSheet(items[0]);
     const content = returnWithoutBill({ kind, contactId }, items, refund);
     const documentId = await savePartyDocument({
-      date: clock.today(),
       ...revised,
       ...content,
+      ...details,
       id,
-      note,
       opened: revised,
     });
     if (documentId === undefined) return;
@@ -181,6 +181,7 @@ function ReturnForm({
           />
         </Card>
         <Panel>
+          <FormDay control={control} name="date" label={t('kit.date')} followsToday={!source} />
           <FormField control={control} name="note" label={t('kit.privateNote')} />
         </Panel>
       </Body>

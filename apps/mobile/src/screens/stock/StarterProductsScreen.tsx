@@ -1,3 +1,4 @@
+import { productDoubts } from '@jorakhata/domain/doubts';
 import { type FieldProblem, problemIn } from '@jorakhata/domain/fields/problem';
 import {
   allStarters,
@@ -25,6 +26,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Toggle } from '@/components/ui/Toggle';
 import { toast } from '@/hooks/toast';
 import { useBooks } from '@/hooks/useBooks';
+import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { joinWithDots } from '@/language/join-with-dots';
@@ -51,11 +53,13 @@ export function StarterProductsScreen(): ReactNode {
     setFilter(ALL);
   }
 
+  function showFaulty(): void {
+    setQuery('');
+    setFilter(FAULTY);
+  }
+
   async function add(): Promise<void> {
-    if (!(await save())) {
-      setQuery('');
-      return setFilter(FAULTY);
-    }
+    if (!(await save(showFaulty))) return;
     toast.done(t('stock.import.startersAdded', { count }));
     leave();
   }
@@ -245,13 +249,14 @@ interface StarterTicks {
   /** The starters that stopped the last save. They stay listed while they are being corrected. */
   faulty: readonly Starter[];
   problemsOf: (starter: Starter) => FigureProblems;
-  /** Resolves to true if every figure was valid and the products were added. */
-  save: () => Promise<boolean>;
+  /** Resolves to true if every figure was valid and meant, and the products were added. */
+  save: (onFaulty: () => void) => Promise<boolean>;
 }
 
 function useStarterTicks(): StarterTicks {
   const shop = useShop();
   const { language } = useFormat();
+  const confirmFigures = useConfirmFigures();
   const [ticks, setTicks] = useState<StarterTicks['ticks']>(new Map());
   const [faulty, setFaulty] = useState<readonly Starter[]>([]);
 
@@ -275,7 +280,7 @@ function useStarterTicks(): StarterTicks {
       );
     },
 
-    async save() {
+    async save(onFaulty) {
       const read = [...ticks].map(([starter, typed]) => ({
         starter,
         figures: starterFiguresSchema.safeParse(typed).data,
@@ -284,7 +289,15 @@ function useStarterTicks(): StarterTicks {
       const listings = read.flatMap(({ starter, figures }) =>
         figures ? starterListing(starter, figures, language) : [],
       );
-      if (listings.length < ticks.size) return false;
+      if (listings.length < ticks.size) {
+        onFaulty();
+        return false;
+      }
+      const doubts = read.flatMap(({ starter: { name, unit }, figures }) => {
+        const { salePricePaisa = 0, costPaisa: unitCostPaisa, stockQty: qty } = figures ?? {};
+        return productDoubts({ name: name[language], unit, salePricePaisa, unitCostPaisa, qty });
+      });
+      if (!(await confirmFigures(doubts))) return false;
       await importProducts(shop, { listings, problems: [] });
       return true;
     },

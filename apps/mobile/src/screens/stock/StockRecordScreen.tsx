@@ -1,18 +1,25 @@
+import { lastInstantOf } from '@jorakhata/domain/calendar';
+import { quantity } from '@jorakhata/domain/fields/stored';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '@/components/forms/DeleteButton';
 import { CardList } from '@/components/layout/CardList';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
 import { CountedRow, DifferenceTotals } from '@/components/stock/CountedLines';
+import { QuantitySheet } from '@/components/stock/QuantitySheet';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
 import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import { voidDocument } from '@/services/documents';
-import { stockRecordOf } from '@/services/stock/counted-lines';
+import { type CountedLine, stockRecordOf } from '@/services/stock/counted-lines';
+import { correctCountedQty } from '@/services/stock/counts';
 
 export function StockRecordScreen({ route }: StaticScreenProps<{ documentId: string }>): ReactNode {
   const { documentId } = route.params;
@@ -22,6 +29,7 @@ export function StockRecordScreen({ route }: StaticScreenProps<{ documentId: str
   const format = useFormat();
   const today = useToday();
   const found = useHistory(useCallback((books) => stockRecordOf(books, documentId), [documentId]));
+  const [opened, open] = useState<CountedLine>();
 
   if (!found)
     return <MissingRecord title={t('ledger.kind.count')} isLoading={found === undefined} />;
@@ -32,7 +40,9 @@ export function StockRecordScreen({ route }: StaticScreenProps<{ documentId: str
       title={t(`ledger.kind.${record.kind}`)}
       subtitle={joinWithDots(
         !isCount && t(`stock.reason.${record.reason}`),
-        format.moment(record.occurredAt, today),
+        record.occurredAt === lastInstantOf(record.date)
+          ? format.day(record.date, today)
+          : format.moment(record.occurredAt, today),
         record.note,
       )}
       actions={
@@ -51,8 +61,50 @@ export function StockRecordScreen({ route }: StaticScreenProps<{ documentId: str
       <CardList
         sections={[{ items: lines }]}
         keyOf={(line) => line.productId}
-        renderItem={(line) => <CountedRow line={line} />}
+        renderItem={(line) => (
+          <CountedRow line={line} onPress={line.qty === undefined ? undefined : () => open(line)} />
+        )}
+        header={
+          lines.some(({ qty }) => qty !== undefined) && (
+            <Text size="small" ink="quiet">
+              {t('stock.record.tapToCorrect')}
+            </Text>
+          )
+        }
       />
+      {opened && (
+        <MiscountSheet documentId={documentId} line={opened} onClose={() => open(undefined)} />
+      )}
     </Screen>
+  );
+}
+
+interface MiscountSheetProps {
+  documentId: string;
+  line: CountedLine;
+  onClose: () => void;
+}
+
+function MiscountSheet({ documentId, line, onClose }: MiscountSheetProps): ReactNode {
+  const { productId, qty: writtenQty = 0 } = line;
+  const { t } = useTranslation();
+  const shop = useShop();
+  const format = useFormat();
+  const product = useBooks((state) => state.product.get(productId));
+  if (!product) return null;
+  const written = t('stock.record.written', { qty: format.quantity(writtenQty, product.unit) });
+  return (
+    <QuantitySheet
+      product={product}
+      startsWithPacks
+      isEarlier
+      label={t('stock.record.rightQty')}
+      range={quantity}
+      submitLabel={t('kit.save')}
+      onSubmit={(qty) => correctCountedQty(shop, { documentId, productId }, qty).then(onClose)}
+      onClose={onClose}
+    >
+      {() => <Notice tone="primary" text={written} />}
+    </QuantitySheet>
   );
 }

@@ -215,7 +215,8 @@ export class Till {
       // A copy keeps the original's time, so that a count made since then still covers its goods.
       const occurredAt = copied?.date === content.date ? copied.occurredAt : undefined;
 
-      const documentId = await save({ ...base, ...content, occurredAt, opened: edited });
+      const times = { occurredAt, timedAt: cart.timedAt };
+      const documentId = await save({ ...base, ...content, ...times, opened: edited });
       if (documentId === undefined) return undefined;
       this.store(undefined);
       if (isCounter) this.cart.setState(this.freshCart(), true);

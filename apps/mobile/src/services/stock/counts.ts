@@ -2,7 +2,8 @@ import type { Day } from '@jorakhata/domain/calendar';
 import { MAX_ITEMS } from '@jorakhata/domain/documents/base';
 import type { CountItem, WriteOff } from '@jorakhata/domain/documents/stock';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
-import { type Action, runAction } from '../action';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { type Action, type DocumentInput, runAction } from '../action';
 import type { ShopSession } from '../shop-session';
 
 /** Saves the items that set a quantity, a cost or a date, in as few documents as possible. */
@@ -26,29 +27,53 @@ export function countProduct(
   return runAction(shop, (action) => saveCounts(action, [{ productId, qty, expiresOn }]));
 }
 
+export interface CountLine {
+  documentId: string;
+  productId: string;
+}
+
+/** Puts right a figure that was mistyped in a saved count. */
+export async function correctCount(
+  action: Action,
+  { documentId, productId }: CountLine,
+  right: Pick<CountItem, 'qty' | 'unitCostPaisa'>,
+): Promise<void> {
+  const count = await action.transaction.get('document', documentId);
+  if (count?.kind !== 'count') throw new Refusal('notFound', 'No such count');
+  const items = count.items.map((item) =>
+    item.productId === productId ? { ...item, ...right } : item,
+  );
+  await action.saveDocument({ ...count, items });
+}
+
+export function correctCountedQty(
+  shop: ShopSession,
+  line: CountLine,
+  qty: Quantity,
+): Promise<void> {
+  return runAction(shop, (action) => correctCount(action, line, { qty }));
+}
+
+type When = Pick<DocumentInput, 'date' | 'timedAt'>;
+
 /** Takes unsold goods out of stock, as a loss at their cost. */
 export function writeOff(
   shop: ShopSession,
   productId: string,
   qty: Quantity,
   reason: WriteOff['reason'],
+  when?: When,
 ): Promise<void> {
-  return writeOffSeveral(shop, [{ productId, qty }], reason);
+  return writeOffSeveral(shop, [{ productId, qty }], reason, when);
 }
 
 export function writeOffSeveral(
   shop: ShopSession,
   items: WriteOff['items'],
   reason: WriteOff['reason'],
+  { date, timedAt }: When = { date: shop.clock.today() },
 ): Promise<void> {
-  const { clock } = shop;
   return runAction(shop, (action) =>
-    action.saveDocument({
-      kind: 'writeOff',
-      id: clock.newId(),
-      date: clock.today(),
-      reason,
-      items,
-    }),
+    action.saveDocument({ kind: 'writeOff', id: shop.clock.newId(), date, timedAt, reason, items }),
   );
 }

@@ -3,12 +3,14 @@ import type { CountItem } from '@jorakhata/domain/documents/stock';
 import { hasMoved } from '@jorakhata/domain/stock/level';
 import { packsAtPrice } from '@jorakhata/domain/stock/packs';
 import { formerNamesAfter, type Product } from '@jorakhata/domain/stock/product';
+import { countsStock } from '@jorakhata/domain/stock/run-summary';
 import { DEFAULT_UNIT } from '@jorakhata/domain/stock/units';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { movesOf } from '@/database/history';
 import { levelOf } from '@/database/selectors';
 import { type Action, runAction } from '../action';
 import type { ShopSession } from '../shop-session';
-import { saveCounts } from './counts';
+import { correctCount, type CountLine, saveCounts } from './counts';
 import { correctTypedCost } from './typed-costs';
 
 type Details = Partial<Omit<Product, 'id' | 'updatedAt'>>;
@@ -46,17 +48,33 @@ export function changeProduct(
   shop: ShopSession,
   productId: string,
   change: Details,
-  { unitCostPaisa, wasCostWrong, ...counted }: Counted & { wasCostWrong?: boolean } = {},
+  { wasCostWrong, ...counted }: Counted & { wasCostWrong?: boolean } = {},
   opened?: Product,
 ): Promise<void> {
   return runAction(shop, async (action) => {
     if (opened) requireUnitOf(action, opened);
     if (Object.keys(change).length > 0) await saveChange(action, productId, change, opened);
-    if (wasCostWrong && unitCostPaisa !== undefined) {
-      await correctTypedCost(action, productId, unitCostPaisa);
-      await saveCounts(action, [{ productId, ...counted }]);
-    } else await saveCounts(action, [{ productId, ...counted, unitCostPaisa }]);
+    const item: CountItem = { productId, ...counted };
+    if (wasCostWrong && item.unitCostPaisa !== undefined) {
+      await correctTypedCost(action, productId, item.unitCostPaisa);
+      delete item.unitCostPaisa;
+    }
+    const slip = opened && item.qty !== undefined && (await freshCountOf(shop, productId));
+    if (slip) {
+      await correctCount(action, slip, { qty: item.qty });
+      delete item.qty;
+    }
+    await saveCounts(action, [item]);
   });
+}
+
+/** Today's count, if nothing has moved since. A figure typed over it mends a slip, and is no loss. */
+async function freshCountOf(
+  { books, clock }: ShopSession,
+  productId: string,
+): Promise<CountLine | undefined> {
+  const [last] = await movesOf(books, productId, { limit: 1 });
+  return last?.date === clock.today() && countsStock(last.change) ? last : undefined;
 }
 
 /** Saves changes to several products together. `opened` is the copy that each was typed over. */

@@ -107,7 +107,8 @@ export async function countedSince(
   const counted: string[] = [];
   for (const [productId, name] of new Map(items.map((item) => [item.productId, item.name]))) {
     if (productId === undefined || (stock.get(productId)?.lastMovedAt ?? 0) <= since) continue;
-    if (await new StoredMoves(books.read, productId).isCountedAfter(since)) counted.push(name);
+    const counts = await new StoredMoves(books.read, productId).countsAfter(since);
+    if (counts.length > 0) counted.push(name);
   }
   return counted;
 }

@@ -6,12 +6,12 @@ import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Books } from '@/database/books';
 import { fromSortableKey } from '@/database/tables';
 import type { Action } from '../action';
+import { correctCount } from './counts';
 import { levelBefore } from './stock-history';
 
 /** A cost that a count set. */
 export interface TypedCost {
   documentId: string;
-  lineIndex: number;
   occurredAt: Instant;
   unitCostPaisa: Paisa;
   /** Whether any goods have moved at this cost. */
@@ -33,7 +33,7 @@ export async function lastTypedCostOf(
   const { lastMovedAt = 0 } = books.state.getState().stock.get(productId) ?? {};
   const isUsed =
     lastMovedAt > occurredAt || (before.costMilliPaisa === undefined && hasMoved(before));
-  return { ...sourceOf({ id }), occurredAt, unitCostPaisa, isUsed };
+  return { documentId: sourceOf({ id }).documentId, occurredAt, unitCostPaisa, isUsed };
 }
 
 /** Puts the right figure into the count that last set a product's cost. */
@@ -43,10 +43,6 @@ export async function correctTypedCost(
   unitCostPaisa: Paisa,
 ): Promise<void> {
   const typed = await lastTypedCostOf(action.shop.books, productId);
-  const count = typed && (await action.transaction.get('document', typed.documentId));
-  if (!typed || count?.kind !== 'count') throw new Refusal('notFound', 'No cost was typed');
-  const items = count.items.map((item, index) =>
-    index === typed.lineIndex ? { ...item, unitCostPaisa } : item,
-  );
-  await action.saveDocument({ ...count, items });
+  if (!typed) throw new Refusal('notFound', 'No cost was typed');
+  await correctCount(action, { documentId: typed.documentId, productId }, { unitCostPaisa });
 }

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { useConfirm, useShop } from '@/providers/contexts';
+import type { DocumentInput } from '@/services/action';
+import {
+  lessenMoneyCount,
+  moneyCountExplainedBy,
+  noteCaughtUp,
+  stockCountExplainedBy,
+} from '@/services/late-records';
+import { useAttempt } from './useAttempt';
+import { useFormat } from './useFormat';
+
+interface CountQuestions {
+  /** Times an unsaved document before a stock count that saw it. Nothing if the user backs out. */
+  askAboutStock: <Input extends DocumentInput>(input: Input) => Promise<Input | undefined>;
+  /** Saves or voids a document, and then offers to take its money out of a count's difference. */
+  askingAboutMoney: <Result>(documentId: string, save: () => Promise<Result>) => Promise<Result>;
+}
+
+/** Asks "before the count?" of a record that would explain what a count found. */
+export function useCountQuestions(): CountQuestions {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const [attempt] = useAttempt();
+  const { books, clock } = shop;
+
+  async function cameBefore(record: DocumentInput, body: string): Promise<boolean | undefined> {
+    const answer = await new Promise<boolean | undefined>((resolve) => {
+      void confirm({
+        title: t('counter.late.title'),
+        body,
+        yes: t('counter.late.before'),
+        no: t('counter.late.after'),
+        onDismiss: () => resolve(undefined),
+      }).then(resolve);
+    });
+    if (answer === false) await noteCaughtUp(shop, record);
+    return answer;
+  }
+
+  return {
+    async askAboutStock(input) {
+      const count = await stockCountExplainedBy(shop, input);
+      if (!count) return input;
+      const { productId, countedAt, countedQty, differenceQty } = count;
+      const { name, unit } = books.state.getState().product.get(productId) ?? {};
+      const qty = format.quantity(Math.abs(differenceQty ?? countedQty), unit);
+      const found = differenceQty
+        ? t(`stock.count.${differenceQty < 0 ? 'short' : 'over'}`, { qty })
+        : qty;
+      const when = format.moment(countedAt, clock.today());
+      const isBefore = await cameBefore(input, t('counter.late.stock', { name, found, when }));
+      if (isBefore === undefined) return undefined;
+      return isBefore ? { ...input, timedAt: countedAt - 1 } : input;
+    },
+
+    async askingAboutMoney(documentId, save) {
+      const previous = await books.read.get('document', documentId);
+      const result = await save();
+      // The save stands whatever is answered, so its form does not wait.
+      attempt(async () => {
+        const saved = await books.read.get('document', documentId);
+        const count = saved && (await moneyCountExplainedBy(shop, saved, previous));
+        if (!count) return;
+        const { mode, countedAt, differencePaisa } = count;
+        const body = t(`counter.late.${differencePaisa < 0 ? 'short' : 'over'}`, {
+          name: t(`ledger.mode.${mode}`),
+          amount: format.money(Math.abs(differencePaisa)),
+          when: format.moment(countedAt, clock.today()),
+        });
+        if (await cameBefore(saved, body)) await lessenMoneyCount(shop, count);
+      });
+      return result;
+    },
+  };
+}
