@@ -1,21 +1,20 @@
-import { dateOf, type Day, shiftDay } from '@jorakhata/domain/calendar';
+import { dateOf, type Day } from '@jorakhata/domain/calendar';
 import { OPENING_CASH_ID } from '@jorakhata/domain/counter/cashbox';
 import { cashOf, profitOf, type Totals } from '@jorakhata/domain/documents/totals';
-import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { isSoldWithoutCost, NO_STOCK } from '@jorakhata/domain/stock/level';
 import { needsRestocking } from '@jorakhata/domain/stock/status';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { WeekCard } from '@/components/counter/WeekCard';
 import { MastheadFigures } from '@/components/layout/Masthead';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { ExpiryNotice } from '@/components/stock/ExpiryNotice';
 import { OpenOrdersCard } from '@/components/trade/deliveries/OpenOrdersCard';
 import { Button } from '@/components/ui/Button';
-import { Card, Panel } from '@/components/ui/Card';
-import { DayBarChart } from '@/components/ui/DayBarChart';
+import { Card } from '@/components/ui/Card';
 import { Icon, type IconName, IconTile } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -24,14 +23,12 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { allTimeTotals, totalsOn } from '@/database/selectors';
 import { useOpeningCash } from '@/hooks/counter/useOpeningCash';
-import { useBooks, useSlices } from '@/hooks/useBooks';
+import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { customerCreditIn } from '@/services/counter/month';
-import { toneOfBalance } from '@/theme/colours';
 
 export function ShopScreen(): ReactNode {
   const { t } = useTranslation();
@@ -264,55 +261,5 @@ function Tile({ icon, label, onPress }: TileProps): ReactNode {
       {isNarrow ? <Icon name={icon} ink="primary" /> : <IconTile name={icon} />}
       <Text bold>{label}</Text>
     </Tappable>
-  );
-}
-
-/** The chart shows today and this many earlier days. */
-const RECENT_DAYS = 6;
-
-function WeekCard({ today }: { today: Day }): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const [chosen, setChosen] = useState(RECENT_DAYS);
-  const dayAt = (index: number): Day => shiftDay(today, index - RECENT_DAYS);
-  const days = Array.from({ length: RECENT_DAYS + 1 }, (_, index) => dayAt(index));
-  const chosenDay = dayAt(chosen);
-  const week = useSlices((state) => days.map((day) => totalsOn(state, day)));
-  const totals = useBooks((state) => totalsOn(state, chosenDay));
-  return (
-    <Panel>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text role="heading" bold>
-          {t('counter.shop.week')}
-        </Text>
-        <Text bold>{format.money(sumOf(week, ({ salesPaisa }) => salesPaisa))}</Text>
-      </View>
-      <View className="-mx-1">
-        <DayBarChart
-          label={t('counter.shop.week')}
-          chosen={chosen}
-          onChoose={setChosen}
-          bars={week.map(({ salesPaisa }, index) => {
-            const label = index === RECENT_DAYS ? t('kit.today') : format.date(dayAt(index), 'EEE');
-            return {
-              value: salesPaisa,
-              label,
-              description: `${label} ${format.money(salesPaisa)}`,
-            };
-          })}
-        />
-      </View>
-      <View className="flex-row flex-wrap justify-between gap-x-3 border-t border-line pt-2.5">
-        <Text size="small" ink="quiet">
-          {joinWithDots(
-            format.day(chosenDay, today),
-            t('counter.shop.daySales', { amount: format.money(totals.salesPaisa) }),
-          )}
-        </Text>
-        <Text size="small" bold ink={toneOfBalance(profitOf(totals))}>
-          {t('counter.shop.dayProfit', { amount: format.money(profitOf(totals)) })}
-        </Text>
-      </View>
-    </Panel>
   );
 }
