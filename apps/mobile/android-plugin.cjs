@@ -1,20 +1,50 @@
 const {
   AndroidConfig,
   withAndroidManifest,
+  withAndroidStyles,
+  withAppBuildGradle,
   withGradleProperties,
   withPlugins,
 } = require('expo/config-plugins');
 
-const STORAGE = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '2048' };
+const GRADLE_PROPERTIES = {
+  // AsyncStorage otherwise stops at 6 MB, which a busy shop fills in a month.
+  AsyncStorage_db_size_in_MB: '2048',
+  reactNativeArchitectures: 'armeabi-v7a,arm64-v8a',
+  'android.enableMinifyInReleaseBuilds': 'true',
+};
+const SIGNING = "apply from: rootProject.file('../android-signing.gradle')";
 const WHATSAPP = {
   action: [{ $: { 'android:name': 'android.intent.action.VIEW' } }],
   data: [{ $: { 'android:scheme': 'whatsapp' } }],
 };
 
-/** AsyncStorage otherwise stops at 6 MB, which a busy shop fills in a month. */
-const withRoomForBooks = (config) =>
+const withProperties = (config) =>
   withGradleProperties(config, (mod) => {
-    mod.modResults = [...mod.modResults.filter(({ key }) => key !== STORAGE.key), STORAGE];
+    for (const [key, value] of Object.entries(GRADLE_PROPERTIES))
+      AndroidConfig.BuildProperties.updateAndroidBuildProperty(mod.modResults, key, value);
+    return mod;
+  });
+
+const withReleaseKey = (config) =>
+  withAppBuildGradle(config, (mod) => {
+    if (!mod.modResults.contents.includes(SIGNING)) mod.modResults.contents += `\n${SIGNING}\n`;
+    return mod;
+  });
+
+/**
+ * Android 15 wraps text by its ink, while React Native measures it by its advance. Bangla is wider
+ * in ink, so a label's last word would wrap out of sight.
+ */
+const withWholeLabels = (config) =>
+  withAndroidStyles(config, (mod) => {
+    mod.modResults = AndroidConfig.Styles.assignStylesValue(mod.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: 'android:useBoundsForWidth',
+      value: 'false',
+      targetApi: '35',
+    });
     return mod;
   });
 
@@ -36,4 +66,10 @@ const withScannerConnections = (config) =>
   });
 
 module.exports = (config) =>
-  withPlugins(config, [withRoomForBooks, withWhatsAppQuery, withScannerConnections]);
+  withPlugins(config, [
+    withProperties,
+    withReleaseKey,
+    withWholeLabels,
+    withWhatsAppQuery,
+    withScannerConnections,
+  ]);

@@ -97,6 +97,10 @@ const SCREENS = {
 
   SharedLinks: { shows: [t('ledger.sharing.links'), 'Karim'] },
   Settings: { shows: [t('account.settings.thisPhone'), 'Rahim Store'] },
+  ChangeNumber: { shows: [t('account.access.change.body')] },
+  SignedInPhones: { shows: [t('account.access.phones.unused')] },
+  ApprovePhone: { shows: [t('account.access.approve.body')] },
+  EarlierBooks: { shows: [t('account.access.earlier.body')] },
   Names: { shows: [t('account.welcome.businessHint')] },
 };
 

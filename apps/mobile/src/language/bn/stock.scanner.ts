@@ -36,6 +36,7 @@ export const scanner: typeof english = {
     notWeighed: 'স্টিকারে ওজন আছে, কিন্তু {{name}} কেজি বা গ্রামে রাখা হয় না।',
   },
   labels: 'বারকোড লেবেল',
+  paperHint: 'প্রিন্টের সময় কাগজের মাপ A4 বেছে নিন।',
   labelsAbout: 'A4 কাগজে নাম, দাম ও বারকোড',
   all: 'সব',
   unmarked: 'কোম্পানির বারকোড নেই',

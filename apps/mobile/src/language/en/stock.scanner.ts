@@ -34,6 +34,7 @@ export const scanner = {
     notWeighed: 'This label gives a weight, but {{name}} is not kept in kg or grams.',
   },
   labels: 'Barcode labels',
+  paperHint: 'In the print window, set the paper size to A4.',
   labelsAbout: 'With name and price, on A4 paper',
   all: 'All',
   unmarked: 'No maker’s barcode',

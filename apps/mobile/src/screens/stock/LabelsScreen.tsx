@@ -145,6 +145,7 @@ function PrintBar({ goods }: { goods: readonly ProductMatch[] }): ReactNode {
     <>
       <Labelled
         label={t('stock.scanner.copies')}
+        hint={t('stock.scanner.paperHint')}
         error={isTooMany ? t('stock.scanner.tooManyLabels', { count: MAX_LABELS }) : undefined}
       >
         <Chips
