@@ -3,6 +3,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { unsentCount } from '@/database/outbox';
 import { StorageFailure } from '@/database/storage/row-store';
 import { Account } from '@/services/account/account';
+import { unfinishedDrafts } from '@/services/drafts';
 import { joinedGroups } from '@/services/groups/read-groups';
 import { readLocal } from '@/services/local-values';
 import { saveStockTake } from '@/services/stock/stock-take';
@@ -205,6 +206,23 @@ describe('with today’s server', () => {
       expect(figuresOf(shop)).toEqual(SENT);
     }
   });
+
+  test.each(['missing', 'cut short'])(
+    'with the old root %s, unsent work and drafts are found, and the user is told',
+    async (harm) => {
+      const device = await onlineDevice();
+      HARMS[harm](device.storage, `books/1/${MID_DAY.userId}/root`);
+      const shop = await open(device);
+      expect(stateOf(shop).position).toMatchObject({
+        isRestored: false,
+        damageNotice: 'unsentLost',
+      });
+      await shop.sync.once();
+      expect(figuresOf(shop)).toEqual(SENT);
+      expect(causes(shop)).toEqual(REVIEW);
+      expect(await unfinishedDrafts(shop.books)).toEqual(['cart', 'order', 'stockTake']);
+    },
+  );
 
   test('books kept at a sign-out are upgraded at the next sign-in, with progress', async () => {
     const account = new Account(await onlineDevice());

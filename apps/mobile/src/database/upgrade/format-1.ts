@@ -24,6 +24,16 @@ interface Leaf {
   ref?: PageRef;
 }
 
+/** A page that fills a value goes on in the next. */
+const FULL_VALUE_CHARS = 79_999;
+
+/** A page does not name its table, but these tables' rows can be told by how they begin. */
+const PHONE_ONLY_ROWS: [table: keyof Tables, shape: RegExp][] = [
+  ['outbox', /^\w+\t\{"(write|request)":/],
+  ['refused', /^[\w-]+\t\{"item":/],
+  ['local', /^(cart|order-cart|stockTake)\/[^\t]*\t\{/],
+];
+
 function format1Prefix(userId: string): string {
   return `books/1/${userId}/`;
 }
@@ -69,23 +79,38 @@ export class Format1Store implements TableSource {
   }
 
   private async load(names: readonly string[]): Promise<void> {
-    if (names.includes('root')) {
-      const root = await this.read(['root'], (text) => parseStored<Root>(text));
-      if (root) this.root = root;
-      else this.isWhole = false;
-    }
-    const lastSeq = names
-      .filter((name) => name.startsWith('journal/'))
-      .reduce((last, name) => Math.max(last, Number(name.slice('journal/'.length))), 0);
+    const root = await this.read(['root'], (text) => parseStored<Root>(text));
+    if (root) this.root = root;
+    // Young books have no root, but then their journal is complete.
+    else if (names.includes('root') || !names.includes('journal/1')) await this.salvage(names);
+
+    const lastSeq = numbersUnder('journal/', names).at(-1) ?? 0;
     for (let seq = this.root.foldedSeq + 1; seq <= lastSeq; seq++) {
       const name = `journal/${seq}`;
       const lines = names.includes(name) ? await this.read([name], commitLines) : undefined;
       if (!lines) this.isWhole = false;
-      for (const [table = '', key = '', json = ''] of lines ?? []) {
-        const rows = this.journal.get(table) ?? new Map<string, string>();
-        this.journal.set(table, rows.set(key, json));
-      }
+      for (const [table = '', key = '', json = ''] of lines ?? []) this.setRow(table, [key, json]);
     }
+  }
+
+  /** With the root lost, looks through every page for what the server does not have. */
+  private async salvage(names: readonly string[]): Promise<void> {
+    this.isWhole = false;
+    let text = '';
+    for (const id of numbersUnder('page/', names)) {
+      const value = (await this.read([`page/${id}`], (read) => read)) ?? '';
+      text += value;
+      if (value.length >= FULL_VALUE_CHARS) continue;
+      for (const row of pageRows(text)) {
+        const [table] = PHONE_ONLY_ROWS.find(([, shape]) => shape.test(row.join('\t'))) ?? [];
+        if (table && parseJoined([row[1]], parseStored)) this.setRow(table, row);
+      }
+      text = '';
+    }
+  }
+
+  private setRow(table: string, [key, json]: Row): void {
+    this.journal.set(table, (this.journal.get(table) ?? new Map<string, string>()).set(key, json));
   }
 
   private async leaves(table: string, from: string, ref: PageRef, height: number): Promise<Leaf[]> {
@@ -135,6 +160,14 @@ export class Format1Store implements TableSource {
       parseJoined(await this.storage.getMany(keys), parse);
     return (await attempt()) ?? attempt();
   }
+}
+
+/** In rising order, which is the order that they were written in. */
+function numbersUnder(folder: string, names: readonly string[]): number[] {
+  return names
+    .filter((name) => name.startsWith(folder))
+    .map((name) => Number(name.slice(folder.length)))
+    .sort((a, b) => a - b);
 }
 
 function commitLines(text: string): string[][] | undefined {
