@@ -11,6 +11,7 @@ import {
 import { addProduct, changeProduct } from '@/services/stock/products';
 import { nodeDevice } from '../../dev/stand-ins/node-device';
 import { openNodePhone } from '../../dev/stand-ins/node-phone';
+import { copyOf } from '../../dev/stand-ins/store-mishaps';
 import { openMarket } from '../support/market';
 import { offlinePhone, type Phone, restart, stateOf, syncAll } from '../support/phones';
 
@@ -45,12 +46,26 @@ test('in-store codes differ between offline phones, and after a restart', async 
 
 test('a phone that lost its storage does not give a saved code again', async () => {
   const phone = await market.shop();
+  const randomBytes = (count) => new Uint8Array(count);
+  phone.device.randomBytes = randomBytes;
   const code = await newInStoreCode(phone);
   await add(phone, 'Muri', { barcodes: [code] });
   await phone.sync.once();
-  const emptied = await openNodePhone(nodeDevice(market.server.url), phone.session);
+  const emptied = await openNodePhone(
+    { ...nodeDevice(market.server.url), randomBytes },
+    phone.session,
+  );
   await emptied.sync.once();
   expect(await newInStoreCode(emptied)).not.toBe(code);
+});
+
+test('a phone restored from a backup, still offline, gives none of the codes printed since', async () => {
+  const phone = await offlinePhone();
+  phone.device.randomBytes = () => Uint8Array.of(200, 1, 2);
+  await newInStoreCode(phone);
+  const backup = { ...(await copyOf(phone.device)), randomBytes: () => Uint8Array.of(3, 4, 5) };
+  const printed = [await newInStoreCode(phone), await newInStoreCode(phone)];
+  expect(printed).not.toContain(await newInStoreCode(await openNodePhone(backup, phone.session)));
 });
 
 test('a code added to a pack scans as that pack, and keeps an edit made meanwhile', async () => {

@@ -2,7 +2,7 @@ import { receiptNumber } from '@jorakhata/domain/counter/checkout';
 import { type BookDocument, isBill } from '@jorakhata/domain/documents/document';
 import type { Terms } from '@jorakhata/domain/trade/terms';
 import type { Action, DocumentInput } from '../action';
-import { lastReceiptSerial, setReceiptSerial } from './receipt-serial';
+import { lastSerial, setLastSerial } from '../serials';
 
 /** A new bill's receipt number until it is saved. */
 export const UNNUMBERED = '';
@@ -27,9 +27,9 @@ export async function receiptNoForAccepting(
 }
 
 async function nextReceiptNo({ shop, transaction }: Action): Promise<string> {
-  const last = await lastReceiptSerial(shop, transaction);
+  const last = await lastSerial(shop, transaction, 'receiptSerial');
   const serial = last.serial + 1;
   const isConfirmed = last.isConfirmed || shop.sync.status.getState().progress === 1;
-  setReceiptSerial(shop, transaction, { serial, isConfirmed });
+  setLastSerial(shop, transaction, 'receiptSerial', { serial, isConfirmed });
   return receiptNumber(shop.seat, serial, isConfirmed ? undefined : shop.device.randomBytes(3));
 }

@@ -12,7 +12,7 @@ const PER_DEVICE = 10 ** 6;
  */
 export function inStoreCode(issuer: { userId: string; seat: number }, serial: number): string {
   const start = parseInt(issuer.userId.slice(-12), 16) + issuer.seat * PER_DEVICE;
-  const digits = String(2 * NUMBERS + ((start + serial) % NUMBERS));
+  const digits = String(2 * NUMBERS + ((start + (serial % PER_DEVICE)) % NUMBERS));
   return digits + checkDigitOf(digits);
 }
 

@@ -2,7 +2,7 @@ import { inStoreCode } from '@jorakhata/domain/stock/barcode/in-store';
 import { MAX_BARCODES, type Product } from '@jorakhata/domain/stock/product';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { type Action, runAction } from '../../action';
-import { nextSerial } from '../../serials';
+import { lastSerial, setLastSerial } from '../../serials';
 import type { ShopSession } from '../../shop-session';
 import { isCodeTaken, type ProductMatch } from './product-codes';
 
@@ -49,9 +49,14 @@ async function reloadMatch(action: Action, picked: ProductMatch): Promise<Produc
 }
 
 export async function takeInStoreCode(action: Action): Promise<string> {
-  const code = inStoreCode(action.shop, await nextSerial(action, 'inStoreSerial'));
-  // Skip codes in use: the serial restarts if the phone loses its storage, but its products come
-  // back from the server.
+  const { shop, transaction } = action;
+  const last = await lastSerial(shop, transaction, 'inStoreSerial');
+  // Restored books lack the codes given since their backup, so they go on from somewhere else.
+  const serial = last.isConfirmed
+    ? last.serial + 1
+    : shop.device.randomBytes(3).reduce((sum, byte) => sum * 256 + byte, 0);
+  setLastSerial(shop, transaction, 'inStoreSerial', { serial, isConfirmed: true });
+  const code = inStoreCode(shop, serial);
   return isCodeTaken(action.state.product, code) ? takeInStoreCode(action) : code;
 }
 
