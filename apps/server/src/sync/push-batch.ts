@@ -37,11 +37,8 @@ export class PushBatch {
     mapping: new PushedRecords('mapping', stores.mapping),
     document: new PushedRecords('document', stores.document),
   };
-  private readonly units = new UnitGuard(
-    this.records.product,
-    this.records.document,
-    (record, lostFields) =>
-      this.keepForReview({ lost: { type: 'product', record }, lostFields, cause: 'unitInUse' }),
+  private readonly units = new UnitGuard(this.records.product, this.records.document, (copy) =>
+    this.keepForReview(copy),
   );
 
   constructor(

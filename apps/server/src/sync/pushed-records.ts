@@ -97,7 +97,7 @@ export class PushedRecords<Type extends OwnType> {
     return { verdict: 'taken', loser: { record: { ...data, ...lost }, fields } };
   }
 
-  save(transaction: BooksTransaction, ownerId: string, deviceId: string): Promise<void> {
+  save(transaction: BooksTransaction, ownerId: string, deviceId?: string): Promise<void> {
     const rows = [...this.taken].map(([id, each]) => ({ ...each, editLog: this.editLogs.get(id) }));
     return this.store.save(transaction, ownerId, rows, deviceId);
   }

@@ -7,6 +7,7 @@ import {
 } from '@jorakhata/domain/documents/document';
 import { orderSchema } from '@jorakhata/domain/documents/order';
 import { type Product, productSchema } from '@jorakhata/domain/stock/product';
+import type { Conflict } from '@jorakhata/domain/sync/conflict';
 import { pickFields } from '@jorakhata/domain/sync/field-edits';
 import type { OwnChange } from '@jorakhata/domain/sync/own-records';
 import type { WriteBasis } from '@jorakhata/domain/sync/protocol';
@@ -55,7 +56,7 @@ export class UnitGuard {
     private readonly products: PushedRecords<'product'>,
     private readonly documents: PushedRecords<'document'>,
     /** Called with the copy of a product whose change of unit had to be taken back. */
-    private readonly onUndo: (record: Product, fields: string[]) => void,
+    private readonly onUndo: (copy: Pick<Conflict, 'lost' | 'lostFields' | 'cause'>) => void,
   ) {}
 
   /** Of the products that are referred to, those that are missing or are kept in another unit. */
@@ -80,9 +81,11 @@ export class UnitGuard {
     const written = writes.flatMap(({ change: { type, record } }) =>
       type === 'product' ? { productId: record.id, unit: record.unit } : [],
     );
-    const ids = [...written, ...writes.flatMap(movingLines)]
-      .filter((each) => this.isOtherUnit(each))
-      .map(({ productId }) => productId);
+    await this.loadMoves(queries, ownerId, [...written, ...writes.flatMap(movingLines)]);
+  }
+
+  async loadMoves(queries: Queries, ownerId: string, lines: readonly UnitLine[]): Promise<void> {
+    const ids = lines.filter((each) => this.isOtherUnit(each)).map(({ productId }) => productId);
     if (ids.length === 0) return;
 
     const moves = await queries
@@ -117,10 +120,13 @@ export class UnitGuard {
 
   /** Refuses a write that would mix two units. It may first put a product back in its old unit. */
   admit(write: PushedWrite, deviceId: string): Refusal | undefined {
-    if (write.change.type === 'product')
-      return this.admitProduct(write.change.record, write.basis, deviceId);
+    return write.change.type === 'product'
+      ? this.admitProduct(write.change.record, write.basis, deviceId)
+      : this.admitMoves(movingLines(write));
+  }
 
-    const lines = movingLines(write).filter((line) => this.isOtherUnit(line));
+  admitMoves(moving: readonly UnitLine[]): Refusal | undefined {
+    const lines = moving.filter((line) => this.isOtherUnit(line));
     const canGoBack = ({ productId, unit }: UnitLine): boolean =>
       this.products.editLogs.get(productId)?.inFormerUnit?.unit === unit &&
       this.movesOf(productId).length === 0;
@@ -155,7 +161,8 @@ export class UnitGuard {
     const restored = { ...changed, ...pickFields(former, PER_UNIT_FIELDS) };
     this.products.taken.set(productId, productSchema.parse(restored));
     this.products.log(productId, { inFormerUnit: undefined });
-    this.onUndo(changed, PER_UNIT_FIELDS);
+    const lost = { type: 'product', record: changed } as const;
+    this.onUndo({ lost, lostFields: PER_UNIT_FIELDS, cause: 'unitInUse' });
   }
 
   /** The stored moves that this push has not taken away. */
@@ -174,7 +181,7 @@ interface StoredMove {
   deviceId: string | null;
 }
 
-interface UnitLine {
+export interface UnitLine {
   productId: string;
   unit: string;
 }
@@ -187,9 +194,12 @@ function movedProductIds(document: BookDocument): (string | undefined)[] {
   return items.map(({ productId, qty }) => (qty === undefined ? undefined : productId));
 }
 
-function movingLines({ change, basis: { units } }: PushedWrite): UnitLine[] {
-  if (change.type !== 'document' || !units) return [];
-  return movedProductIds(change.record).flatMap((productId, index) => {
+function movingLines({ change, basis }: PushedWrite): UnitLine[] {
+  return change.type === 'document' ? movesInUnits(change.record, basis.units) : [];
+}
+
+export function movesInUnits(document: BookDocument, units: WriteBasis['units'] = []): UnitLine[] {
+  return movedProductIds(document).flatMap((productId, index) => {
     const unit = units[index];
     return productId && unit ? { productId, unit } : [];
   });

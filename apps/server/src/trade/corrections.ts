@@ -26,6 +26,7 @@ import {
 import { requireProducts } from '../books/references';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
+import { requireMatchedProducts } from './traded-products';
 
 /** The author's document as it is being accepted, and where the receiver's will go. */
 export interface MirrorContext {
@@ -73,7 +74,7 @@ export async function mirrorCorrection(
   const { authorId, authors, receiver, placement } = sides;
   const { correctsId = '' } = terms;
   if (terms.kind !== 'reversal' && !correctsId) {
-    const products = await requireProducts(queries, receiver.userId, matches);
+    const products = await requireMatchedProducts(transaction, receiver.userId, matches);
     return mirrorReturnWithoutBill(terms, { matches, products }, placement);
   }
 

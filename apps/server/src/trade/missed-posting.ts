@@ -33,6 +33,7 @@ import { matchBillLines } from './line-matching';
 import type { Pairing } from './link.store';
 import { saveProposal, type StoredProposal } from './proposal.store';
 import { matchAddedLines } from './right-versions';
+import { requireMatchedProducts } from './traded-products';
 
 export interface FoundRecord {
   record: MissedRecord;
@@ -64,7 +65,7 @@ export async function postMissedRecord(
     updatedAt: transaction.now,
   };
 
-  await requireProducts(transaction.queries, me.userId, matches);
+  await requireMatchedProducts(transaction, me.userId, matches);
   let own = withOwnNumber(
     await mirror(transaction, me.userId, found, { matches, placement }),
     receiptNo,

@@ -12,7 +12,6 @@ import {
 import { isBillTerms, type StartingBalanceTerms, type Terms } from '@jorakhata/domain/trade/terms';
 import type { BooksTransaction } from '../books/books-transaction';
 import { requirePartyDocument, savePartyDocument } from '../books/party-documents';
-import { requireProducts } from '../books/references';
 import { stores } from '../books/stores';
 import { checkCorrection, type MirrorContext, mirrorCorrection } from './corrections';
 import { noteSuspectsOfCorrected, withSuspects } from './duplicate-suspects';
@@ -20,6 +19,7 @@ import { matchBillLines } from './line-matching';
 import { type NewProposalEvent, saveProposal, type StoredProposal } from './proposal.store';
 import { correctBothBooks } from './right-versions';
 import { postStartingBalance } from './starting-balances';
+import { requireMatchedProducts } from './traded-products';
 
 interface Posting extends Omit<Acceptance, 'revision'> {
   /** The receiver's own record of the same delivery, if they had made one. */
@@ -109,7 +109,7 @@ async function mirror(
   if (terms.kind === 'correction') return correctBothBooks(transaction, sides, terms, matches);
   if (!isBillTerms(terms)) return mirrorCorrection(transaction, sides, terms, matches);
 
-  await requireProducts(transaction.queries, sides.receiver.userId, matches);
+  await requireMatchedProducts(transaction, sides.receiver.userId, matches);
   const bill = mirrorBill(
     { ...terms, orderId: orderId ?? terms.orderId },
     matches,

@@ -48,7 +48,7 @@ export class ProposalsController {
     @Caller() userId: string,
     @Body({ schema: proposalRequestSchema }) body: ProposalRequest,
   ): Promise<Proposal | { done: true }> {
-    return (await this.proposals.send(userId, body.document)) ?? { done: true };
+    return (await this.proposals.send(userId, body)) ?? { done: true };
   }
 
   @Command(':id/accept', 'Post a proposal into both books', proposalSchema)

@@ -1,9 +1,4 @@
-import {
-  asPrivate,
-  canBePrivate,
-  itemsOf,
-  type PartyDocument,
-} from '@jorakhata/domain/documents/document';
+import { asPrivate, canBePrivate, type PartyDocument } from '@jorakhata/domain/documents/document';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { AcceptMany, AcceptManyReply } from '@jorakhata/domain/trade/accept-many';
 import type {
@@ -11,6 +6,7 @@ import type {
   ChangeRequest,
   OrderPromise,
   ProposalAnswer,
+  ProposalRequest,
   RequestNumber,
   Rescheduling,
   RevisionRequest,
@@ -22,7 +18,7 @@ import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
 import { clampEventTime } from '../books/clamp-event-time';
 import { findPartyDocument, savePartyDocument } from '../books/party-documents';
-import { requireContact, requireProducts } from '../books/references';
+import { requireContact } from '../books/references';
 import { stores } from '../books/stores';
 import { Database, type Queries } from '../database/database';
 import { isSameJson } from '../database/same-json';
@@ -41,6 +37,7 @@ import {
 } from './proposal.store';
 import { propose, repropose } from './proposing';
 import { correctOwnBook } from './right-versions';
+import { requireSentProducts } from './traded-products';
 
 type Update = (transaction: BooksTransaction, proposal: StoredProposal) => Promise<StoredProposal>;
 
@@ -52,7 +49,7 @@ export class Proposals {
   ) {}
 
   /** Gives no proposal when the link has ended meanwhile and the document was kept as a private one. */
-  async send(userId: string, document: PartyDocument): Promise<Proposal | undefined> {
+  async send(userId: string, { document, units }: ProposalRequest): Promise<Proposal | undefined> {
     const { id, contactId } = document;
     if (!contactId) throw new Refusal('missingContact', 'A proposal needs a contact');
 
@@ -71,8 +68,9 @@ export class Proposals {
       }
       const clash = (await deliveryClashes(transaction.queries, userId, [document])).get(id);
       if (clash) throw clash;
-      if (pairing) return proposalSeenBy(await propose(transaction, pairing, document), userId);
-      await keepPrivately(transaction, userId, contactId, document);
+      if (pairing)
+        return proposalSeenBy(await propose(transaction, pairing, document, { units }), userId);
+      await keepPrivately(transaction, userId, contactId, { document, units });
       return undefined;
     });
   }
@@ -193,10 +191,10 @@ async function keepPrivately(
   transaction: BooksTransaction,
   userId: string,
   contactId: string,
-  document: PartyDocument,
+  { document, units }: ProposalRequest,
 ): Promise<void> {
   await requireContact(transaction.queries, userId, contactId);
-  await requireProducts(transaction.queries, userId, itemsOf(document));
+  await requireSentProducts(transaction, userId, { document, units });
   const kept = clampEventTime(document, transaction.now);
   if (kept.kind === 'correction') return correctOwnBook(transaction, userId, kept);
   if (!canBePrivate(kept)) throw new Refusal('notLinked', 'The contact is not linked');

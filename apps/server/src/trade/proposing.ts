@@ -3,11 +3,11 @@ import {
   asProposed,
   isBill,
   isReturn,
-  itemsOf,
   type PartyDocument,
 } from '@jorakhata/domain/documents/document';
 import { id } from '@jorakhata/domain/fields/stored';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
+import type { ProposalRequest } from '@jorakhata/domain/trade/answers';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
 import { parseItemKey } from '@jorakhata/domain/trade/mapping';
 import { isPlainOrder, priceOrder, quotesIn } from '@jorakhata/domain/trade/order-pricing';
@@ -16,8 +16,6 @@ import type { Terms } from '@jorakhata/domain/trade/terms';
 import type { BooksTransaction } from '../books/books-transaction';
 import { clampEventTime } from '../books/clamp-event-time';
 import { findPartyDocument, savePartyDocument } from '../books/party-documents';
-import { requireProducts } from '../books/references';
-import type { Queries } from '../database/database';
 import { publishedItems } from './catalogs';
 import { checkCorrection } from './corrections';
 import type { Pairing } from './link.store';
@@ -29,6 +27,7 @@ import {
   saveProposal,
   type StoredProposal,
 } from './proposal.store';
+import { requireSentProducts } from './traded-products';
 
 interface PricedTerms {
   terms: Terms;
@@ -40,13 +39,13 @@ export async function propose(
   transaction: BooksTransaction,
   pairing: Pairing,
   sent: PartyDocument,
-  { withNote } = { withNote: true },
+  { withNote = true, units }: { withNote?: boolean } & Pick<ProposalRequest, 'units'> = {},
 ): Promise<StoredProposal> {
   if (await findProposal(transaction.queries, sent.id))
     throw new Refusal('inUse', 'The id is taken');
   const document = asProposed(clampEventTime(sent, transaction.now), pairing.link.id);
   const shown = withNote ? document : { ...document, note: undefined };
-  const priced = await termsToSend(transaction.queries, pairing, shown, []);
+  const priced = await termsToSend(transaction, pairing, { document: shown, units }, []);
 
   await savePartyDocument(transaction, pairing.me.userId, document);
   const proposal = newProposal(pairing, document.id, priced.terms);
@@ -58,7 +57,7 @@ export async function repropose(
   transaction: BooksTransaction,
   pairing: Pairing,
   proposal: StoredProposal,
-  { document: sent, note }: { document: PartyDocument; note?: string },
+  { document: sent, units, note }: ProposalRequest & { note?: string },
 ): Promise<StoredProposal> {
   const stored = await findPartyDocument(transaction.queries, pairing.me.userId, proposal.id);
   if (sent.id !== stored?.id || sent.kind !== stored.kind || sent.contactId !== stored.contactId) {
@@ -69,7 +68,12 @@ export async function repropose(
   // A note that was held back as private stays so until its author rewrites it.
   const shown =
     document.note === stored.note ? { ...document, note: proposal.terms.note } : document;
-  const priced = await termsToSend(transaction.queries, pairing, shown, proposal.history);
+  const priced = await termsToSend(
+    transaction,
+    pairing,
+    { document: shown, units },
+    proposal.history,
+  );
 
   await savePartyDocument(transaction, pairing.me.userId, document);
   return saveTerms(transaction, proposal, priced, {
@@ -81,12 +85,13 @@ export async function repropose(
 }
 
 async function termsToSend(
-  queries: Queries,
+  transaction: BooksTransaction,
   { me, partner }: Pairing,
-  document: PartyDocument,
+  { document, units }: ProposalRequest,
   history: ProposalEvent[],
 ): Promise<PricedTerms> {
-  const products = await requireProducts(queries, me.userId, itemsOf(document));
+  const { queries } = transaction;
+  const products = await requireSentProducts(transaction, me.userId, { document, units });
   const corrected = await checkCorrection(queries, me.userId, document);
   if (document.linkState !== 'ordered') {
     const known =

@@ -7,10 +7,10 @@ import { isBillTerms } from '@jorakhata/domain/trade/terms';
 import { Injectable } from '@nestjs/common';
 import { BooksWriter } from '../books/books-writer';
 import { savePartyDocument } from '../books/party-documents';
-import { requireProducts } from '../books/references';
 import { findWithCorrections } from './corrections';
 import { matchBillLines } from './line-matching';
 import { requireProposal, staleRefusal } from './proposal-moves';
+import { requireMatchedProducts } from './traded-products';
 
 @Injectable()
 export class Rematching {
@@ -32,7 +32,7 @@ export class Rematching {
         throw new Refusal('alreadyCorrected', 'Goods were returned under the present matches');
       }
 
-      await requireProducts(transaction.queries, userId, matches);
+      await requireMatchedProducts(transaction, userId, matches);
       const items = bill.items.map((item, index) => {
         const match = cleared.includes(index)
           ? undefined

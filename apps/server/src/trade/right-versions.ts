@@ -10,10 +10,10 @@ import type { CorrectionTerms } from '@jorakhata/domain/trade/terms';
 import type { BooksTransaction } from '../books/books-transaction';
 import { clampEventTime } from '../books/clamp-event-time';
 import { requirePartyDocument, savePartyDocument } from '../books/party-documents';
-import { requireProducts } from '../books/references';
 import { checkCorrection, findWithCorrections, type MirrorContext } from './corrections';
 import { matchBillLines } from './line-matching';
 import { closeProposal, openProposalsOf } from './proposal.store';
+import { requireMatchedProducts } from './traded-products';
 
 /** Gives the original its right version in both books, and returns the receiver's correction. */
 export async function correctBothBooks(
@@ -26,7 +26,7 @@ export async function correctBothBooks(
   const { queries } = transaction;
   const ofAuthor = await checkCorrection(queries, authorId, authors);
   const ofReceiver = await findWithCorrections(queries, receiver.userId, terms.correctsId);
-  await requireProducts(queries, receiver.userId, matches);
+  await requireMatchedProducts(transaction, receiver.userId, matches);
 
   const timed = { ...terms, after: clampEventTime(terms.after, transaction.now, terms.before) };
   const { correction, rewrites } = receiveCorrection(timed, ofReceiver, matches, placement);

@@ -19,6 +19,8 @@ import { tradeLineSchema } from './terms';
 const matchSchema = z.object({
   itemIndex: z.int().min(0).max(MAX_ITEMS),
   productId: id,
+  /** The product's unit as the phone knew it, which another phone may have changed. */
+  productUnit: label.optional(),
   factor: positiveQuantity,
   factorPer: positiveQuantity.optional(),
   ...lineExpirySchema.shape,
@@ -98,7 +100,11 @@ export const startingBalanceSchema = z.object({
 });
 
 /** The author's own document. The server works out from it what the partner may see. */
-export const proposalRequestSchema = z.object({ document: partyDocumentSchema });
+export const proposalRequestSchema = z.object({
+  document: partyDocumentSchema,
+  /** The unit of the product on each line, as the phone knew it. */
+  units: z.array(label.nullable()).optional(),
+});
 export const revisionSchema = answerSchema.extend({
   ...proposalRequestSchema.shape,
   /** The unsent revision that this was edited from. Another phone may have taken its number. */

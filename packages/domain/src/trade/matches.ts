@@ -41,10 +41,18 @@ export function matchesFor(
   const terms = rightTermsOf(proposal.terms);
   const own = ownGoodsOf(goods, proposal.contactId);
   const targetOf = terms.kind === 'order' ? orderedTarget : recogniseGoods;
-  return matchableLines(terms).flatMap((line, itemIndex) => {
+  const matches = matchableLines(terms).flatMap((line, itemIndex) => {
     const target = chosen.find((match) => match.itemIndex === itemIndex) ?? targetOf(line, own);
     return target ? { itemIndex, productId: target.productId, ...ratioIn(target) } : [];
   });
+  return withProductUnits(goods, matches);
+}
+
+export function withProductUnits(
+  { product }: ProductsAndMappings,
+  matches: readonly LineMatch[],
+): LineMatch[] {
+  return matches.map((match) => ({ ...match, productUnit: product.get(match.productId)?.unit }));
 }
 
 /** An order names the supplier's own products. */

@@ -1,5 +1,6 @@
 import { duplicateSettlements } from '@jorakhata/domain/groups/duplicate-settlements';
 import { type GroupExpense, groupExpenseSchema } from '@jorakhata/domain/groups/records';
+import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Books } from '@/database/books';
 import type { LocalRecord } from '@/database/tables';
 import { writeLocal } from '../local-values';
@@ -35,6 +36,8 @@ export function restoreLostCopy(shop: ShopSession, copy: GroupExpense): Promise<
 
 async function save({ action }: GroupEditing, input: GroupExpenseInput): Promise<void> {
   const stored = await action.transaction.get('groupExpense', input.id);
+  if (input.version !== undefined && stored?.deleted && !input.deleted)
+    throw new Refusal('notFound', 'It was deleted while the form was open');
   const expense = groupExpenseSchema.parse({ ...input, updatedAt: action.editTime(stored) });
   const { deviceId } = action.state.position;
   const baseVersion = input.version ?? stored?.version ?? 0;

@@ -5,6 +5,7 @@ import {
   type OwnChange,
   ownChangeSchema,
 } from '@jorakhata/domain/sync/own-records';
+import type { WriteBasis } from '@jorakhata/domain/sync/protocol';
 import { changeOf } from '@jorakhata/domain/sync/records';
 import { queueWrite } from '@/database/outbox';
 import type { BooksState } from '@/database/state';
@@ -45,22 +46,26 @@ export function queueEdit(
   return queueWrite(transaction, write, { baseVersion, was, isHousekeeping });
 }
 
-/** Queues a document with the units that its quantities are in, which another phone may change. */
 export function queueDocument(
-  { transaction, state }: OpenAction,
+  action: OpenAction,
   record: BookDocument,
   opened: OpenedDocument | undefined,
 ): Promise<void> {
+  return queueWrite(
+    action.transaction,
+    { type: 'document', record },
+    { baseVersion: opened === null ? 0 : opened?.version, units: unitsOf(action, record) },
+  );
+}
+
+/** The units that a document's quantities are in. They go with it, as another phone may change them. */
+export function unitsOf(
+  { transaction, state }: OpenAction,
+  document: BookDocument,
+): WriteBasis['units'] {
   const saved = transaction.changes('product');
-  const units = itemsOf(record).map(
+  const units = itemsOf(document).map(
     ({ productId = '' }) => (saved.get(productId) ?? state.product.get(productId))?.unit ?? null,
   );
-  return queueWrite(
-    transaction,
-    { type: 'document', record },
-    {
-      baseVersion: opened === null ? 0 : opened?.version,
-      units: units.length > 0 ? units : undefined,
-    },
-  );
+  return units.length > 0 ? units : undefined;
 }

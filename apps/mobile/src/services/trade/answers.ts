@@ -9,7 +9,7 @@ import {
 } from '@jorakhata/domain/trade/answers';
 import { orderDeliveredBy } from '@jorakhata/domain/trade/deliveries/finding';
 import { type ReservedStock, reserveStock } from '@jorakhata/domain/trade/inspection';
-import { matchesFor } from '@jorakhata/domain/trade/matches';
+import { matchesFor, withProductUnits } from '@jorakhata/domain/trade/matches';
 import type { Proposal, ProposalEvent } from '@jorakhata/domain/trade/proposal';
 import { isBillTerms } from '@jorakhata/domain/trade/terms';
 import { type Action, runAction } from '../action';
@@ -96,7 +96,10 @@ export function rematch(
 ): Promise<void> {
   return runAction(shop, async (action) => {
     await followRematch(action, id, matches);
-    await queueAnswer(action, 'rematch', id, { matches, cleared });
+    await queueAnswer(action, 'rematch', id, {
+      matches: withProductUnits(action.state, matches),
+      cleared,
+    });
   });
 }
 
