@@ -14,6 +14,8 @@ import { prepareLabels } from '@/services/stock/barcode/labels';
 import { countProduct } from '@/services/stock/counts';
 import { changeProduct } from '@/services/stock/products';
 import { canRestore, restoreReviewItem, reviewItems } from '@/services/sync/review';
+import { acceptSeveral } from '@/services/trade/answers';
+import { lineOf, ringUp } from '../../dev/acting/counter';
 import { newProduct, openForm, packOf, sell, stockOf } from '../counter/counter';
 import { messOf, spend } from '../groups/mess';
 import { openMarket } from '../support/market';
@@ -27,6 +29,7 @@ import {
   taka,
   units,
 } from '../support/phones';
+import { waiting } from '../support/proposals';
 
 const market = openMarket();
 const aMomentLater = () => setTimeout(20);
@@ -147,6 +150,41 @@ describe.each(['first', 'second'])('two offline phones, of which the %s syncs fi
     expect(review(a)).toMatchObject([{ cause: 'unitInUse' }]);
   });
 
+  describe.each(['sends', 'accepts'])('while one %s a linked purchase of 2 kg', (way) => {
+    async function raceWith(change) {
+      const { shop: a, supplier, supplierId, shopId } = await market.linkedShops();
+      const [rice, theirs] = await Promise.all(
+        [a, supplier].map((phone) => newProduct(phone, 'Rice', { price: 70, unit: 'kg' })),
+      );
+      const onCredit = (phone, kind, product, contactId) =>
+        ringUp(phone, kind, [lineOf(phone, product, { qty: units(2) })], {
+          contactId,
+          mode: 'credit',
+        });
+      if (way === 'accepts') await onCredit(supplier, 'sale', theirs, shopId);
+      await syncAll(supplier, a);
+      const b = await market.phoneOf(a);
+
+      await change(a, rice);
+      if (way === 'accepts') await acceptSeveral(b, waiting(b));
+      else await onCredit(b, 'purchase', rice, supplierId);
+      await sync(a, b);
+      const causes = review(b).map(({ cause }) => cause);
+      return [stockOf(b, rice), stateOf(b).product.get(rice.id).unit, causes];
+    }
+
+    test('kg is not changed to gram', async () => {
+      const [stock, unit] = await raceWith((a, { id }) => changeProduct(a, id, { unit: 'gram' }));
+      expect([stock, unit]).toEqual([2, 'kg']);
+    });
+
+    test('it is not added to a count in grams', async () => {
+      expect(
+        await raceWith((a, { id }) => changeProduct(a, id, { unit: 'gram' }, { qty: units(500) })),
+      ).toEqual(order === 'first' ? [500, 'gram', ['otherUnit']] : [2, 'kg', []]);
+    });
+  });
+
   test('when both count in their own unit, neither count is read in the other’s', async () => {
     const { a, b, rice, riceOn } = await twoPhones();
     await changeProduct(a, rice.id, { unit: 'gram' });
@@ -166,7 +204,6 @@ describe('a form that was open while another phone’s change arrived', () => {
 
   test.each([
     ['a note over ৳900', raise, addNote, 100, { amountPaisa: taka(900) }],
-    ['a note over a deletion', remove, addNote, 100, { deleted: true }],
     ['a deletion over ৳900', raise, remove, 0, { amountPaisa: taka(900) }],
   ])('%s puts the other change up for review', async (_, first, second, owed, lost) => {
     const { a, b, karim } = await twoPhones();
@@ -179,6 +216,22 @@ describe('a form that was open while another phone’s change arrived', () => {
     await syncAll(b, a);
     expect(due(a, karim)).toBe(owed);
     expect(review(a)).toMatchObject([{ cause: 'conflict', change: { record: lost } }]);
+  });
+
+  test('a deleted entry stays deleted. If its phone had not heard, the deletion is up for review', async () => {
+    const { a, b, karim } = await twoPhones();
+    const ids = [await enter(a, karim, 'gave', 100), await enter(a, karim, 'gave', 30)];
+    await syncAll(a, b);
+    const [heard, unheard] = await b.books.read.getMany('document', ids);
+    await remove(a, heard);
+    await syncAll(a, b);
+    await remove(a, unheard);
+    await aMomentLater();
+    await expect(addNote(b, heard)).rejects.toMatchObject({ code: 'notFound' });
+    await addNote(b, unheard);
+    await syncAll(a, b);
+    expect(due(a, karim)).toBe(30);
+    expect(review(a)).toMatchObject([{ change: { record: { id: unheard.id, deleted: true } } }]);
   });
 
   test('its own phone’s sync is no conflict', async () => {
@@ -234,15 +287,17 @@ describe('a form that was open while another phone’s change arrived', () => {
     ]);
   });
 
-  test('a group expense that was deleted meanwhile keeps the deletion for review', async () => {
+  test('a deleted group expense stays deleted, or else the deletion is up for review', async () => {
     const { a, b, groupId } = await messOf(market);
     const listOn = (phone: Phone) => readGroupExpenses(phone.books, groupId);
     const spent = await spend(a, groupId, 300);
     await syncAll(a, b);
     const [opened] = await listOn(b);
     await saveGroupExpense(a, { ...spent, deleted: true });
-    await syncAll(a, b);
-    await saveGroupExpense(b, { ...opened, note: 'Tea' });
+    await a.sync.once();
+    const edit = (phone: Phone) => saveGroupExpense(phone, { ...opened, note: 'Tea' });
+    await expect(edit(a)).rejects.toMatchObject({ code: 'notFound' });
+    await edit(b);
     await syncAll(b, a);
     expect(await listOn(a)).toMatchObject([{ isLostDeletion: true }, { note: 'Tea' }]);
 

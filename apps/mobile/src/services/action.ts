@@ -22,7 +22,13 @@ import type { Transaction } from '@/database/transaction';
 import { withReceiptNo } from './counter/receipt-numbers';
 import type { ShopSession } from './shop-session';
 import { withLineDates } from './stock/line-dates';
-import { type EditOrigin, type OpenedDocument, queueDocument, queueEdit } from './sync/queue-edits';
+import {
+  type EditOrigin,
+  type OpenedDocument,
+  queueDocument,
+  queueEdit,
+  unitsOf,
+} from './sync/queue-edits';
 import { queuePhotos } from './sync/queue-photos';
 import { withKnownDeliveries } from './trade/deliveries/known-deliveries';
 import { linkForSave, proposalCallOf } from './trade/proposal-call';
@@ -101,6 +107,8 @@ export class Action {
     const previous = await this.transaction.get('document', input.id);
     if (previous && isOrder(previous) && previous.kind !== input.kind)
       throw new Refusal('stale', 'The order has been promised since');
+    if (opened?.deleted === false && previous?.deleted && !input.deleted)
+      throw new Refusal('notFound', 'It was deleted while the form was open');
     const times = {
       occurredAt: this.eventTime(input, previous),
       updatedAt: this.editTime(previous),
@@ -124,7 +132,7 @@ export class Action {
     }
 
     if (previous) return queueDocument(this, asProposed(document, link.id), opened);
-    const { request, expected } = proposalCallOf(document, link.id);
+    const { request, expected } = proposalCallOf(document, link.id, unitsOf(this, document));
     return this.request(request, expected);
   }
 
@@ -163,7 +171,11 @@ export class Action {
     const base = edited && changeOf('document', edited).record;
     const request = document.deleted
       ? { action: 'cancel', body: { revision } }
-      : { action: 'revise', body: { revision, document: record, base }, revision: revision + 1 };
+      : {
+          action: 'revise',
+          body: { revision, document: record, base, units: unitsOf(this, record) },
+          revision: revision + 1,
+        };
     const path = `/links/orders/${id}/${request.action}`;
     return this.request({ ...request, subjectId: id, path }, [{ type: 'document', record }]);
   }
