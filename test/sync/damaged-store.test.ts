@@ -210,6 +210,16 @@ describe('a value that is lost together with its copy', () => {
     const phone = await withoutBoth(keyWith('/page/', /offline.*baseVersion/));
     await expectAfterSync(phone, TRUTH);
   });
+
+  test('costs nothing if it is a page of templates, which only synced documents need', async () => {
+    const phone = await withoutBoth(keyWith('/page/', /"date":null/));
+    await lookEverywhere(phone);
+    expect(stateOf(phone)).toMatchObject({ isDamaged: true, position: { isRestored: false } });
+    await expectAfterSync(phone, TRUTH);
+    expect(await (await restart(phone)).books.read.range('document')).toHaveLength(
+      rows.get('document').length,
+    );
+  });
 });
 
 describe('the app starts', () => {

@@ -24,3 +24,13 @@ export function oncePerMap<Source extends object, Index>(
     return index;
   };
 }
+
+/** Remembers every answer, so the keys must be few. */
+export function memoized<Key, Value>(work: (key: Key) => Value): (key: Key) => Value {
+  const answers = new Map<Key, Value>();
+  return (key) => {
+    let answer = answers.get(key);
+    if (answer === undefined) answers.set(key, (answer = work(key)));
+    return answer;
+  };
+}

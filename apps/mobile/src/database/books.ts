@@ -93,7 +93,7 @@ export class Books {
       const result = await work(transaction, state);
       await reindex(transaction, state);
 
-      const rows = transaction.toRows();
+      const rows = await transaction.toRows();
       if (rows.size > 0) {
         await this.store.commit(rows).catch(this.fail);
         this.state.setState(stateAfter(state, transaction));
@@ -118,7 +118,7 @@ export class Books {
       const transaction = new Transaction(kept, this.runId);
       await work(transaction, position);
       await reindex(transaction, emptyState(position));
-      await this.store.rearrange({ nameOf }, transaction.toRows()).catch(this.fail);
+      await this.store.rearrange({ nameOf }, await transaction.toRows()).catch(this.fail);
       await this.load(true);
     });
   }

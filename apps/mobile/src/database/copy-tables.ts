@@ -33,7 +33,7 @@ export async function copyTables(
 
   async function commit(transaction: Transaction, index: typeof reindex): Promise<void> {
     await index(transaction, state);
-    await store.commit(transaction.toRows());
+    await store.commit(await transaction.toRows());
     state = stateAfter(state, transaction);
   }
 

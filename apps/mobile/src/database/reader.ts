@@ -1,6 +1,8 @@
+import { type StoredDocument, unpackDocuments } from './packing/documents';
+import { type Template, Unpacker } from './packing/templates';
 import { parseStored } from './storage/damage';
 import { jsonOf, keyOf } from './storage/lines';
-import type { RowStore } from './storage/row-store';
+import type { RowSource } from './storage/row-view';
 import type { TableName, Tables } from './tables';
 
 export interface RangeQuery {
@@ -29,9 +31,12 @@ const AFTER_EVERY_KEY = '\uffff';
 /** Typed reads of what is committed. */
 export class TableReader {
   private readonly options: ReaderOptions;
+  private readonly unpacker = new Unpacker((keys) =>
+    this.store.getMany('templates', keys).then(parseEach<Template>),
+  );
 
   constructor(
-    private readonly store: RowStore,
+    private readonly store: RowSource,
     options: Partial<ReaderOptions> = {},
   ) {
     this.options = { nameOf: (table) => table, ...options };
@@ -49,9 +54,7 @@ export class TableReader {
     keys: readonly string[],
   ): Promise<(Tables[Table] | undefined)[]> {
     return this.reading(table, async (name) =>
-      (await this.store.getMany(name, keys)).map((json) =>
-        json === undefined ? undefined : parseStored<Tables[Table]>(json),
-      ),
+      this.rowsFrom(table, keys, await this.store.getMany(name, keys)),
     );
   }
 
@@ -68,9 +71,14 @@ export class TableReader {
       limit = Infinity,
     } = range;
     return this.reading(table, async (name) => {
-      const keys = { from: prefix + from, before: prefix + before, reverse, limit };
-      const lines = await this.store.scan(name, keys);
-      return lines.map((line) => parseLine<Table>(line.slice(prefix.length)));
+      const span = { from: prefix + from, before: prefix + before, reverse, limit };
+      const lines = await this.store.scan(name, span);
+      const keys = lines.map(keyOf);
+      const found: [string, Tables[Table]][] = [];
+      (await this.rowsFrom(table, keys, lines.map(jsonOf))).forEach((row, index) => {
+        if (row !== undefined) found.push([keys[index]?.slice(prefix.length) ?? '', row]);
+      });
+      return found;
     });
   }
 
@@ -80,6 +88,16 @@ export class TableReader {
     return starts.map(
       (from, index) => () => this.range(table, { from, before: starts[index + 1] }),
     );
+  }
+
+  private async rowsFrom<Table extends TableName>(
+    table: Table,
+    keys: readonly string[],
+    texts: readonly (string | undefined)[],
+  ): Promise<(Tables[Table] | undefined)[]> {
+    if (table !== 'document') return parseEach(texts);
+    const documents = await unpackDocuments(this.unpacker, keys, parseEach<StoredDocument>(texts));
+    return documents as (Tables[Table] | undefined)[];
   }
 
   private reading<Result>(
@@ -92,6 +110,6 @@ export class TableReader {
   }
 }
 
-function parseLine<Table extends TableName>(line: string): [string, Tables[Table]] {
-  return [keyOf(line), parseStored(jsonOf(line))];
+function parseEach<Value>(texts: readonly (string | undefined)[]): (Value | undefined)[] {
+  return texts.map((json) => (json === undefined ? undefined : parseStored<Value>(json)));
 }

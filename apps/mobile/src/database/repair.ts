@@ -71,7 +71,7 @@ async function leaveOutRecords(
   await store.rearrange({ damage, nameOf: (table) => table }, positionRows(position));
   const transaction = new Transaction(new TableReader(store));
   await showQueued(transaction, await readOutbox(transaction.committed, 0, Infinity));
-  await store.commit(transaction.toRows());
+  await store.commit(await transaction.toRows());
 }
 
 /** Drops every index, and empties the record tables so that they can be filled and indexed again. */

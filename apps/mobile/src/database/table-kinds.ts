@@ -35,6 +35,7 @@ const KINDS: Partial<Record<string, TableKind>> = {
   outbox: 'phoneOnly',
   requests: 'phoneOnly',
   refused: 'phoneOnly',
+  templates: 'phoneOnly',
   local: 'phoneOnly',
 } satisfies Record<Exclude<TableName, RecordType>, TableKind>;
 

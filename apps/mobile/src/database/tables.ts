@@ -19,6 +19,7 @@ import type { OrderProgress } from '@jorakhata/domain/trade/deliveries/progress'
 import type { PairedParts } from '@jorakhata/domain/trade/duplicates';
 import type { LinkCheck } from '@jorakhata/domain/trade/match-check';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import type { Template } from './packing/templates';
 import type { MoveRow } from './stock/move-rows';
 
 /** A record as the phone stores it, with its sync state. */
@@ -189,6 +190,8 @@ export interface Tables extends RecordTables {
   requests: Pick<QueuedRequest, 'action' | 'subjectId' | 'revision' | 'pair'>;
   refused: RefusedItem;
 
+  /** What packed documents share. A row is never changed or removed. */
+  templates: Template;
   /** What stays on this phone, such as a cart in progress. */
   local: unknown;
 }

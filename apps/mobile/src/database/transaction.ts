@@ -1,3 +1,4 @@
+import { packDocuments } from './packing/documents';
 import type { TableReader } from './reader';
 import type { Rows, TableRows } from './storage/journal';
 import type { TableName, Tables } from './tables';
@@ -71,10 +72,12 @@ export class Transaction {
     return (this.written[table]?.size ?? 0) > 0;
   }
 
-  /** A row becomes JSON only as it is written, so a large commit is never in memory twice. */
-  toRows(): Rows {
+  /** A row becomes JSON only as it is written, so a large commit's text is never all in memory. */
+  async toRows(): Promise<Rows> {
+    const documents = await packDocuments(this);
     const rows = new Map<string, TableRows>();
-    for (const [table, values] of Object.entries<Map<string, unknown>>(this.written)) {
+    for (const [table, written] of Object.entries<Map<string, unknown>>(this.written)) {
+      const values = table === 'document' ? documents : written;
       if (values.size === 0) continue;
       rows.set(table, {
         keys: () => values.keys(),

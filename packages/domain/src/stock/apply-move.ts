@@ -14,21 +14,20 @@ export function applyMove(
   goods: Pick<MoveValue, 'costMilliPaisa' | 'expiresOn'>,
 ): Outcome {
   const outcome = applyChange(level, change, goods.costMilliPaisa);
-  const note = (more: Partial<StockLevel>): void => {
-    outcome.after = { ...outcome.after, ...more };
-  };
+  if (outcome.after === level) outcome.after = { ...level };
+  const { after } = outcome;
 
-  const isRestocked = level.stockQty <= 0 && outcome.after.stockQty > 0;
-  if ((change.kind === 'sale' || isRestocked) && level.idleSince !== day) note({ idleSince: day });
+  const isRestocked = level.stockQty <= 0 && after.stockQty > 0;
+  if ((change.kind === 'sale' || isRestocked) && level.idleSince !== day) after.idleSince = day;
 
   if (change.kind === 'purchase' && change.supplierId) {
     const supplierIds = new Set([change.supplierId, ...(level.supplierIds ?? [])]);
-    note({ supplierIds: [...supplierIds].slice(0, SUPPLIERS_KEPT) });
+    after.supplierIds = [...supplierIds].slice(0, SUPPLIERS_KEPT);
   }
 
   if (level.batches ?? goods.expiresOn ?? 'expiresOn' in change) {
     const batches = batchesAfter(level, change, { day, returnedDate: goods.expiresOn });
-    note({ batches: batches.length > 0 ? batches : undefined });
+    after.batches = batches.length > 0 ? batches : undefined;
     const [sold] = change.kind === 'sale' ? batchesSold(level, -change.qty, day) : [];
     outcome.expiresOn = (sold ?? goods).expiresOn;
   }

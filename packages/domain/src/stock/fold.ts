@@ -103,5 +103,8 @@ function withValue(move: ValuedMove, value: MoveValue): ValuedMove {
     move.costMilliPaisa === costMilliPaisa &&
     move.gainPaisa === gainPaisa &&
     move.expiresOn === expiresOn;
-  return isSame ? move : { ...move, costMilliPaisa, gainPaisa, expiresOn };
+  if (isSame) return move;
+  // A spread that adds fields is many times slower, and a restore values every move.
+  const { id, productId, occurredAt, date, change } = move;
+  return { id, productId, occurredAt, date, change, costMilliPaisa, gainPaisa, expiresOn };
 }

@@ -39,10 +39,12 @@ function changedMoves({ leaving, entering }: DocumentChanges): MoveChanges {
     leaving.flatMap(({ effects }) => effects.stockMoves).map((move) => [move.id, move]),
   );
   const changed: StockMove[] = [];
-  for (const move of entering.flatMap(({ effects }) => effects.stockMoves)) {
-    const previous = old.get(move.id);
-    if (previous && JSON.stringify(previous) === JSON.stringify(move)) old.delete(move.id);
-    else changed.push(move);
+  for (const { effects } of entering) {
+    for (const move of effects.stockMoves) {
+      const previous = old.size > 0 && old.get(move.id);
+      if (previous && JSON.stringify(previous) === JSON.stringify(move)) old.delete(move.id);
+      else changed.push(move);
+    }
   }
   return { leaving: [...old.values()], entering: changed };
 }

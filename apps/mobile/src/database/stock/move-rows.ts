@@ -1,52 +1,58 @@
-import { type Day, DAY_MS, type Instant } from '@jorakhata/domain/calendar';
+import { type Day, DAY_MS } from '@jorakhata/domain/calendar';
+import { memoized } from '@jorakhata/domain/collections';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import type { StockChange, ValuedMove } from '@jorakhata/domain/stock/move';
+import { timeOfId } from '@jorakhata/domain/sync/ids';
 
 /** Moves outnumber everything else in the books, and nearly all are sales, so they are kept short. */
 type PackedMove = [
-  msAfterPrevious: number,
   id: string,
-  daysAfterEvent: number,
-  change: StockChange | [soldQty: Quantity, totalPaisa: Paisa],
+  msAfterId: number,
+  /** A sale is its quantity and total. Any other change is whole, with 0 for a total. */
+  change: Quantity | StockChange,
+  totalPaisa: Paisa,
   /** Left out when it is the previous move's. Null is none. */
   costMilliPaisa?: number | null,
+  daysAfterEvent?: number,
   gainPaisa?: Paisa | null,
   expiresOn?: Day,
 ];
 
-/** Consecutive moves of one product. The row's key holds the event time of the first. */
+/** Consecutive moves of one product. */
 export type MoveRow = PackedMove[];
 
-const utcDayOf = (instant: Instant): number => Math.floor(instant / DAY_MS);
+// Days are counted from 1970 in UTC, so that a row reads the same in every time zone.
+const numberOfDay = memoized((day: Day) => Date.parse(day) / DAY_MS);
+const dayOfNumber = memoized((days: number) => new Date(days * DAY_MS).toISOString().slice(0, 10));
 
 export function packMoves(moves: readonly ValuedMove[]): MoveRow {
-  return moves.map((move, index) => {
-    const { id, occurredAt, date, change, costMilliPaisa, gainPaisa, expiresOn } = move;
-    const previous = moves[index - 1];
-    const packed: PackedMove = [
-      occurredAt - (previous?.occurredAt ?? occurredAt),
-      id,
-      utcDayOf(Date.parse(date)) - utcDayOf(occurredAt),
-      change.kind === 'sale' ? [-change.qty, change.totalPaisa] : change,
-    ];
-    if (expiresOn) packed.push(costMilliPaisa ?? null, gainPaisa ?? null, expiresOn);
-    else if (gainPaisa !== undefined) packed.push(costMilliPaisa ?? null, gainPaisa);
-    else if (costMilliPaisa !== previous?.costMilliPaisa) packed.push(costMilliPaisa ?? null);
+  let previousCost: number | undefined;
+  return moves.map(({ id, occurredAt, date, change, costMilliPaisa, gainPaisa, expiresOn }) => {
+    const msAfterId = occurredAt - timeOfId(id);
+    const packed: PackedMove =
+      change.kind === 'sale'
+        ? [id, msAfterId, -change.qty, change.totalPaisa]
+        : [id, msAfterId, change, 0];
+    const cost = costMilliPaisa ?? null;
+    const days = numberOfDay(date) - Math.floor(occurredAt / DAY_MS);
+    if (expiresOn) packed.push(cost, days, gainPaisa ?? null, expiresOn);
+    else if (gainPaisa !== undefined) packed.push(cost, days, gainPaisa);
+    else if (days !== 0) packed.push(cost, days);
+    else if (costMilliPaisa !== previousCost) packed.push(cost);
+    previousCost = costMilliPaisa;
     return packed;
   });
 }
 
-export function unpackMoves(productId: string, startsAt: Instant, row: MoveRow): ValuedMove[] {
-  let occurredAt = startsAt;
+export function unpackMoves(productId: string, row: MoveRow): ValuedMove[] {
   let costMilliPaisa: number | undefined;
-  return row.map(([msAfterPrevious, id, daysAfterEvent, packed, cost, gain, expiresOn]) => {
-    occurredAt += msAfterPrevious;
+  return row.map(([id, msAfterId, packed, totalPaisa, cost, days = 0, gain, expiresOn]) => {
     if (cost !== undefined) costMilliPaisa = cost ?? undefined;
-    const date = new Date(occurredAt + daysAfterEvent * DAY_MS).toISOString().slice(0, 10);
-    const change: StockChange = Array.isArray(packed)
-      ? { kind: 'sale', qty: -packed[0], totalPaisa: packed[1] }
-      : packed;
+    const occurredAt = timeOfId(id) + msAfterId;
+    const date = dayOfNumber(Math.floor(occurredAt / DAY_MS) + days);
+    const change: StockChange =
+      typeof packed === 'number' ? { kind: 'sale', qty: -packed, totalPaisa } : packed;
     const gainPaisa = gain ?? undefined;
     return { id, productId, occurredAt, date, change, costMilliPaisa, gainPaisa, expiresOn };
   });

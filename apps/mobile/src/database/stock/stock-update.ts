@@ -4,6 +4,7 @@ import { NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
 import { compareMoves, type ValuedMove } from '@jorakhata/domain/stock/move';
 import { type RunSummary, summaryFrom, summaryOf } from '@jorakhata/domain/stock/run-summary';
 import type { BooksState } from '../state';
+import type { Stock } from '../tables';
 import type { Transaction } from '../transaction';
 import { type EditedRun, EditedRuns, type MoveChanges, moveKey, RUN_LENGTH } from './edited-runs';
 import { packMoves } from './move-rows';
@@ -44,10 +45,10 @@ export class StockUpdate {
   /** Adds a product's newest moves without a read, unless they have to do with earlier ones. */
   private append(productId: string, moves: ValuedMove[]): boolean {
     const stock = this.state.stock.get(productId);
-    const { lastMovedAt, looseMoveCount: looseBefore, ...level } = stock ?? NEVER_MOVED;
-    const looseMoveCount = looseBefore + moves.length;
+    const level: Stock = stock ?? NEVER_MOVED;
+    const looseMoveCount = level.looseMoveCount + moves.length;
     const reachesBack = ({ occurredAt, change }: ValuedMove): boolean =>
-      occurredAt <= lastMovedAt || change.kind === 'saleReturn';
+      occurredAt <= level.lastMovedAt || change.kind === 'saleReturn';
     if (looseMoveCount >= RUN_LENGTH || moves.some(reachesBack)) return false;
 
     const steps = foldMoves(level, moves.sort(compareMoves), level);
@@ -57,9 +58,9 @@ export class StockUpdate {
     if (givesFirstCost && (stock || steps.length > 1)) return false;
 
     const entering = steps.map(({ move }) => move);
-    const end = { lastMovedAt: last.move.occurredAt, looseMoveCount };
+    const lastMovedAt = last.move.occurredAt;
     this.transaction.set('moves', moveKey(first.move), packMoves(entering));
-    this.transaction.set('stock', productId, { ...last.after, ...end });
+    this.transaction.set('stock', productId, { ...last.after, lastMovedAt, looseMoveCount });
     this.changes.push({ leaving: [], entering });
     return true;
   }

@@ -116,7 +116,7 @@ export class StoredMoves {
 
   private async rows(range: RangeQuery): Promise<ValuedMove[][]> {
     const rows = await this.reader.range('moves', { ...range, prefix: this.prefix });
-    return rows.map(([key, row]) => unpackMoves(this.productId, fromSortableKey(key), row));
+    return rows.map(([, row]) => unpackMoves(this.productId, row));
   }
 }
 

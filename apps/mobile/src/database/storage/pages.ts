@@ -1,6 +1,7 @@
 import QuickLRU from 'quick-lru';
 import { type CopiedValues, type Entry, parseJoined } from './copied-values';
 import { DamagedStore } from './damage';
+import { pageLines, pageText } from './page-text';
 
 /** At three bytes for a Bangla letter, this keeps every stored value under 256 KB. */
 export const MAX_VALUE_CHARS = 80_000;
@@ -52,7 +53,7 @@ export class Pages {
 
   /** The page is safe only once `flush` has resolved. */
   async add(lines: readonly string[], isCopied: boolean): Promise<PageRef> {
-    const text = lines.join('\n');
+    const text = pageText(lines);
     const firstId = this.nextId;
     const entries = splitIntoValues(text).map((part): Entry => [this.keyOf(this.nextId++), part]);
     this.unwritten.push(...entries);
@@ -105,7 +106,7 @@ export class Pages {
 }
 
 function linesOf([, , length]: PageRef, text: string): string[] | undefined {
-  return text.length === length ? text.split('\n') : undefined;
+  return text.length === length ? pageLines(text) : undefined;
 }
 
 /** Never cuts between the halves of an emoji, which a phone would store as two wrong characters. */

@@ -108,6 +108,26 @@ test('a deep tree finds its rows, and gives its space back when they are removed
   expect(await storage.keys()).toEqual(['test/root']);
 });
 
+test('a snapshot keeps its rows through later commits, whose garbage is deleted afterwards', async () => {
+  const storage = new MemoryStorage();
+  const store = await open(storage);
+  const all = (json) => rowsOf(Array.from({ length: 20_000 }, (_, index) => [String(index), json]));
+  await store.commit(all('1'));
+  await store.commit(rowsOf([['7', '2']]));
+  const before = await store.scan('table', ALL);
+
+  await store.withSnapshot(async (snapshot) => {
+    await store.commit(rowsOf([['7', '3']]));
+    await store.commit(all('4'));
+    await store.idle();
+    expect(await snapshot.scan('table', ALL)).toEqual(before);
+    expect(await store.getMany('table', ['7'])).toEqual(['4']);
+  });
+  await store.commit(all(''));
+  await store.idle();
+  expect(await storage.keys()).toEqual(['test/root']);
+});
+
 test('a page that was cut short is reported, not read as fewer rows', async () => {
   const storage = new MemoryStorage();
   await (

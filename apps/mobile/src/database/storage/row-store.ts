@@ -7,24 +7,15 @@ import {
   emptyLayer,
   journalKey,
   journalText,
-  latestIn,
   readJournal,
   replayCommit,
   type Rows,
   searchJournal,
 } from './journal';
-import { mergeLines } from './lines';
 import { type PageRef, Pages } from './pages';
 import { EMPTY_ROOT, readRoot, type Root, writeRoot } from './root';
-import {
-  type KeyRange,
-  lookUpInTree,
-  outlineOf,
-  type PageWriter,
-  scanTree,
-  treeOfLeaves,
-  updateTree,
-} from './tree';
+import { type RowSource, RowView } from './row-view';
+import { type KeyRange, type PageWriter, treeOfLeaves, updateTree } from './tree';
 
 /** About fifteen sales at the till, which also keeps the cart after each change. */
 const COMPACT_AFTER_COMMITS = 96;
@@ -52,7 +43,7 @@ export class StorageFailure extends Error {}
  * journal value. The journal is compacted into the trees in the background, and a commit too large
  * for one value goes straight into them.
  */
-export class RowStore {
+export class RowStore implements RowSource {
   /** False when the root or a journal value is lost with its copy, so that commits are missing. */
   isWhole = true;
   private readonly pages: Pages;
@@ -63,6 +54,7 @@ export class RowStore {
   private backlog = { commits: 0, chars: 0 };
   private compaction = Promise.resolve();
   private readonly reads = new Set<Promise<unknown>>();
+  private snapshotCount = 0;
 
   private constructor(
     private readonly options: RowStoreOptions,
@@ -82,33 +74,29 @@ export class RowStore {
     return store;
   }
 
-  async getMany(table: string, keys: readonly string[]): Promise<(string | undefined)[]> {
-    const known = keys.map(latestIn(this.layers, table));
-    const unknown = keys.filter((_, index) => known[index] === undefined);
-    const tree = this.root.trees[table];
-    const found =
-      tree && unknown.length > 0
-        ? await this.trackRead(lookUpInTree(this.pages, tree, unknown))
-        : undefined;
-    return keys.map((key, index) => (known[index] ?? found?.get(key)) || undefined);
+  getMany(table: string, keys: readonly string[]): Promise<(string | undefined)[]> {
+    return this.view().getMany(table, keys);
   }
 
-  async scan(table: string, range: KeyRange): Promise<string[]> {
-    const changes = changesIn(this.layers, table, (key) => key >= range.from && key < range.before);
-    const tree = this.root.trees[table];
-    const wider = { ...range, limit: range.limit + changes.keys.length };
-    const lines = tree ? await this.trackRead(scanTree(this.pages, tree, wider)) : [];
-    if (changes.keys.length === 0) return lines;
-    const merged = range.reverse
-      ? mergeLines(lines.reverse(), changes).reverse()
-      : mergeLines(lines, changes);
-    return merged.slice(0, range.limit);
+  scan(table: string, range: KeyRange): Promise<string[]> {
+    return this.view().scan(table, range);
   }
 
-  /** The key that each of a table's pages starts from, in order. */
-  async pageStarts(table: string): Promise<string[]> {
-    const { leaves } = await this.trackRead(outlineOf(this.pages, this.root.trees[table]));
-    return ['', ...leaves.slice(1).map(({ from }) => from)];
+  pageStarts(table: string): Promise<string[]> {
+    return this.view().pageStarts(table);
+  }
+
+  /** Lets `work` read the rows as they are now, while commits go on. No page is deleted meanwhile. */
+  async withSnapshot<Result>(work: (rows: RowSource) => Promise<Result>): Promise<Result> {
+    const layers = this.layers.map(
+      (layer) => new Map([...layer].map(([table, rows]) => [table, new Map(rows)])),
+    );
+    this.snapshotCount++;
+    try {
+      return await work(new RowView(this.pages, this.root.trees, layers));
+    } finally {
+      this.snapshotCount--;
+    }
   }
 
   /** All of the rows are stored once this resolves, and none if it rejects. One commit at a time. */
@@ -222,20 +210,24 @@ export class RowStore {
   }
 
   private async collectGarbage(): Promise<void> {
+    // The root goes on listing its garbage, so a later compaction deletes it.
+    if (this.snapshotCount > 0) return;
     await Promise.allSettled(this.reads);
     await removeGarbage(this.options.values, this.options.prefix, this.pages, this.root);
     this.root = { ...this.root, garbage: { pages: [], journalAfter: this.root.compactedSeq } };
   }
 
-  /** Registers a running read, so that garbage collection waits before deleting its pages. */
-  private async trackRead<Result>(read: Promise<Result>): Promise<Result> {
-    this.reads.add(read);
-    try {
-      return await read;
-    } finally {
-      this.reads.delete(read);
-    }
+  private view(): RowView {
+    return new RowView(this.pages, this.root.trees, this.layers, this.trackRead);
   }
+
+  /** Registers a running read, so that garbage collection waits before deleting its pages. */
+  private readonly trackRead = <Result>(read: Promise<Result>): Promise<Result> => {
+    this.reads.add(read);
+    const forget = (): boolean => this.reads.delete(read);
+    read.then(forget, forget);
+    return read;
+  };
 }
 
 async function asWrite(work: Promise<void>): Promise<void> {

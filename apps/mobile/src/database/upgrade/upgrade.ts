@@ -43,7 +43,7 @@ export async function upgrade(
   const transaction = new Transaction(new TableReader(store));
   transaction.set('position', POSITION_KEY, position);
   await queueSeparateAnswers(old, transaction);
-  await store.commit(transaction.toRows());
+  await store.commit(await transaction.toRows());
 }
 
 /** Format 1 kept each "separate" on the phone that answered. The server now remembers them. */

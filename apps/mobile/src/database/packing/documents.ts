@@ -1,0 +1,81 @@
+import type { BillItem } from '@jorakhata/domain/documents/bill';
+import { type BookDocument, isBill } from '@jorakhata/domain/documents/document';
+import { timeOfId } from '@jorakhata/domain/sync/ids';
+import type { LocalRecord } from '../tables';
+import type { Transaction } from '../transaction';
+import { type Packed, Packer, type Unpacker } from './templates';
+
+type LocalDocument = LocalRecord<BookDocument>;
+
+/**
+ * Documents are most of the books, and most of each is the names of its fields and its goods, so
+ * those go into templates. An unsent one stays whole: it must be readable whatever else is lost.
+ */
+export type StoredDocument = LocalDocument | PackedDocument;
+
+type PackedDocument = [document: Packed, ...billLines: Packed[]];
+
+// Fields that take few values. Any choice reads back the same, so these lists may change freely.
+const SHARED_BY_DOCUMENTS = new Set([
+  'kind',
+  'mode',
+  'deleted',
+  'direction',
+  'source',
+  'linkState',
+  'recordedBy',
+]);
+const SHARED_BY_LINES = new Set(['unit', 'factor']);
+const SHARED_BY_PRODUCT_LINES = new Set([...SHARED_BY_LINES, 'productId', 'name', 'partnerItem']);
+
+/** The transaction's documents as they are stored. Adds the templates that they need to it. */
+export async function packDocuments(
+  transaction: Transaction,
+): Promise<Map<string, StoredDocument | undefined>> {
+  const packer = new Packer();
+  const stored = new Map<string, StoredDocument | undefined>();
+  transaction.changes('document').forEach((document, id) => {
+    stored.set(id, !document || document.unsent ? document : pack(packer, document));
+  });
+  await packer.storeTemplates(transaction);
+  return stored;
+}
+
+/** A document whose template is lost reads as absent. By then the books are known to be damaged. */
+export async function unpackDocuments(
+  unpacker: Unpacker,
+  ids: readonly string[],
+  stored: readonly (StoredDocument | undefined)[],
+): Promise<(LocalDocument | undefined)[]> {
+  await unpacker.loadTemplates(stored.filter((row) => Array.isArray(row)).flat());
+  return stored.map((row, index) =>
+    Array.isArray(row) ? unpack(unpacker, ids[index] ?? '', row) : row,
+  );
+}
+
+/** The id is the row's key, and the times are kept as differences from the time in it. */
+function pack(packer: Packer, document: LocalDocument): PackedDocument {
+  const { id, occurredAt, updatedAt } = document;
+  const head: Record<string, unknown> = { ...document };
+  head.id = undefined;
+  head.occurredAt = occurredAt - timeOfId(id);
+  head.updatedAt = updatedAt - occurredAt;
+  if (!isBill(document)) return [packer.pack(head, SHARED_BY_DOCUMENTS)];
+
+  head.items = undefined;
+  const lines = document.items.map((item) =>
+    packer.pack(item, item.productId ? SHARED_BY_PRODUCT_LINES : SHARED_BY_LINES),
+  );
+  return [packer.pack(head, SHARED_BY_DOCUMENTS), ...lines];
+}
+
+function unpack(unpacker: Unpacker, id: string, row: PackedDocument): LocalDocument | undefined {
+  const parts = row.map((packed) => unpacker.unpack(packed));
+  if (parts.includes(undefined)) return undefined;
+  const document = parts.shift() as LocalDocument;
+  document.id = id;
+  document.occurredAt += timeOfId(id);
+  document.updatedAt += document.occurredAt;
+  if (isBill(document)) document.items = parts as BillItem[];
+  return document;
+}

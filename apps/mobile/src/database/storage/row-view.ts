@@ -1,0 +1,50 @@
+import { changesIn, latestIn, type Rows } from './journal';
+import { mergeLines } from './lines';
+import type { Pages } from './pages';
+import type { Root } from './root';
+import { type KeyRange, lookUpInTree, outlineOf, scanTree } from './tree';
+
+export interface RowSource {
+  /** The JSON under each key. */
+  getMany(table: string, keys: readonly string[]): Promise<(string | undefined)[]>;
+  scan(table: string, range: KeyRange): Promise<string[]>;
+  /** The key that each of a table's pages starts from, in order. */
+  pageStarts(table: string): Promise<string[]>;
+}
+
+/** Reads one root's trees, with journal layers over them. */
+export class RowView implements RowSource {
+  constructor(
+    private readonly pages: Pages,
+    private readonly trees: Root['trees'],
+    private readonly layers: readonly Rows[],
+    /** Is given each read that needs pages. */
+    private readonly track = <Result>(read: Promise<Result>): Promise<Result> => read,
+  ) {}
+
+  async getMany(table: string, keys: readonly string[]): Promise<(string | undefined)[]> {
+    const known = keys.map(latestIn(this.layers, table));
+    const tree = this.trees[table];
+    if (!tree || !known.includes(undefined)) return known.map((json) => json || undefined);
+    const unknown = keys.filter((_, index) => known[index] === undefined);
+    const found = await this.track(lookUpInTree(this.pages, tree, unknown));
+    return keys.map((key, index) => (known[index] ?? found.get(key)) || undefined);
+  }
+
+  async scan(table: string, range: KeyRange): Promise<string[]> {
+    const changes = changesIn(this.layers, table, (key) => key >= range.from && key < range.before);
+    const tree = this.trees[table];
+    const wider = { ...range, limit: range.limit + changes.keys.length };
+    const lines = tree ? await this.track(scanTree(this.pages, tree, wider)) : [];
+    if (changes.keys.length === 0) return lines;
+    const merged = range.reverse
+      ? mergeLines(lines.reverse(), changes).reverse()
+      : mergeLines(lines, changes);
+    return merged.slice(0, range.limit);
+  }
+
+  async pageStarts(table: string): Promise<string[]> {
+    const { leaves } = await this.track(outlineOf(this.pages, this.trees[table]));
+    return ['', ...leaves.slice(1).map(({ from }) => from)];
+  }
+}
