@@ -1,9 +1,11 @@
 import { read, utils } from '@e965/xlsx';
+import { WORDING } from '@jorakhata/domain/ledger/pages/wording';
 import { inspectBatch } from '@jorakhata/domain/trade/batch';
 import { describe, expect, test } from 'vitest';
 import { exportBooks } from '@/services/account/export/exports';
 import { saveDocument, voidDocument } from '@/services/documents';
 import { addContact } from '@/services/ledger/contacts';
+import { memoOf } from '@/services/ledger/printing';
 import { reorderGroupsOf } from '@/services/stock/reorder';
 import { restoreReviewItem, reviewItems } from '@/services/sync/review';
 import { acceptProposal } from '@/services/trade/answers';
@@ -160,4 +162,18 @@ test('the export lists each ordered line with what was not delivered', async () 
     { ...shared, Product: 'Miniket rice', Quantity: 4, 'Not delivered': 1, Total: 13_600 },
     { ...shared, Product: 'Soybean oil 1 L', Quantity: 2, 'Not delivered': 0, Total: 4080 },
   ]);
+});
+
+test('a delivery’s memo names what was still to come after it', async () => {
+  const supplier = await market.shop();
+  const { rice } = await stockWarehouse(supplier, false);
+  const id = await writeOrder(supplier, 'saleOrder', await addCustomer(supplier), [[rice, 7]]);
+  const ids = [await deliver(supplier, id, [3]), await deliver(supplier, id, [4])];
+  const memos = [];
+  for (const bill of ids)
+    memos.push(
+      (await memoOf(supplier.books, await documentOn(supplier, bill), WORDING.en)).main.source,
+    );
+  expect(memos[0]).toMatch(/Still to come.*Miniket rice 4 sacks/);
+  expect(memos[1]).not.toContain('Still to come');
 });
