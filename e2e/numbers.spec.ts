@@ -86,6 +86,11 @@ for (const look of LOOKS) {
 
     const phone = freshNumber();
     await app.tap(new RegExp(t('account.access.lost')));
+    await app.fill(t('account.access.change.phone'), shop.phone);
+    await proveNumber(app, shop.phone);
+    await app.sees(t('account.access.change.inUseBody'));
+    await app.shot('number-in-use');
+    await app.tap(t('kit.cancel'));
     await app.fill(t('account.access.change.phone'), phone);
     await app.shot('change-number');
     await proveNumber(app, phone);
@@ -93,5 +98,7 @@ for (const look of LOOKS) {
     await app.misses(t('account.access.lost'));
     await app.tap(t('kit.settings'));
     await app.sees(app.format.phone(phone));
+    await app.find('button', t('account.settings.delete')).scrollIntoViewIfNeeded();
+    await app.shot('number-changed');
   });
 }

@@ -28,7 +28,9 @@ function SignInGate(): ReactNode {
   if (!shop)
     return (
       <ConfirmProvider>
-        <SignInScreen />
+        <Overlays>
+          <SignInScreen />
+        </Overlays>
       </ConfirmProvider>
     );
   return (

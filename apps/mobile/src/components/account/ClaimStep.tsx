@@ -58,7 +58,20 @@ export function ClaimStep({
   }
 
   return (
-    <Frame footer={<Button label={t('account.access.claim.open')} onPress={answer} />}>
+    <Frame
+      footer={
+        <>
+          <Button label={t('account.access.claim.open')} onPress={answer} />
+          {confirmStartEmpty && (
+            <Button
+              look="outline"
+              label={t('account.access.claim.startEmpty')}
+              onPress={startEmpty}
+            />
+          )}
+        </>
+      }
+    >
       {isOffline && (
         <Notice icon="cloud-offline-outline" text={t('account.welcome.needsInternet')} />
       )}
@@ -89,9 +102,6 @@ export function ClaimStep({
           {format.digits(pin)}
         </Text>
       </Panel>
-      {confirmStartEmpty && (
-        <Button look="outline" label={t('account.access.claim.startEmpty')} onPress={startEmpty} />
-      )}
       <Button look="plain" label={t('kit.cancel')} onPress={onBack} />
     </Frame>
   );

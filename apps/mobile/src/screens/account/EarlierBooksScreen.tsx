@@ -12,6 +12,7 @@ import { Panel } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useOwnNumber } from '@/hooks/account/useOwnNumber';
 import { useAccount, useShop } from '@/providers/contexts';
+import { signOut } from '@/services/account/sign-out';
 
 /** For an owner who started empty books, and now remembers the name on the old ones. */
 export function EarlierBooksScreen(): ReactNode {
@@ -31,6 +32,7 @@ export function EarlierBooksScreen(): ReactNode {
 
   async function open(session: Session): Promise<void> {
     navigation.dispatch(StackActions.popToTop());
+    await signOut(account, 'keep');
     await account.signIn(session);
   }
 
