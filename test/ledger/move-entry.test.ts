@@ -42,6 +42,16 @@ test('an entry moved to a linked contact waits for them', async () => {
   expect([books(), cash(supplier), await badges()]).toEqual([[500, 0, -500], 500, MATCHED]);
 });
 
+test('an entry moved to a partner who wrote it too is asked about, and counts once', async () => {
+  const { shop, supplier, supplierId, shopId, karim, pay, books, sync } = await shopWithKarim();
+  const id = await pay(karim);
+  await agree(supplier, shop, await enter(supplier, shopId, 'got', 500, { mode: 'cash' }));
+  expect(await moveEntry(shop, id, supplierId, () => Promise.resolve(undefined))).toBe(false);
+  expect(books()).toEqual([500, 500, -1000]);
+  await moveEntry(shop, id, supplierId, () => Promise.resolve('same')).then(sync);
+  expect([books(), cash(supplier), refusalCodes(shop)]).toEqual([[500, 0, -500], 500, []]);
+});
+
 test('moving a waiting entry cancels its proposal', async () => {
   const { shop, supplier, supplierId, karim, pay, books, sync } = await shopWithKarim();
   const id = await pay(supplierId);

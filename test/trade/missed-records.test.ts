@@ -1,11 +1,13 @@
 import { shiftDay } from '@jorakhata/domain/calendar';
+import { previewDocuments, previewEffects } from '@jorakhata/domain/trade/preview';
 import { describe, expect, test } from 'vitest';
 import { voidDocument } from '@/services/documents';
+import { withEarlyFollowers } from '@/services/trade/early-followers';
 import { unlink } from '@/services/trade/invitations';
 import { fetchMissedRecord, takeInMissedRecord } from '@/services/trade/missed-records';
 import { newProduct, profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
-import { cash, enter, loseReply, refusalCodes, syncAll, taka } from '../support/phones';
+import { cash, enter, loseReply, refusalCodes, syncAll, taka, units } from '../support/phones';
 import { agree, documentOn, proposalOn } from '../support/proposals';
 import { billOf, correct, correctLines, record, sendBack } from './bills';
 import { MATCHED, partners } from './pair';
@@ -90,7 +92,8 @@ describe('what waited at an unlink is taken in', () => {
   });
 
   test('after its own return and correction were accepted, each of which counts once', async () => {
-    const { shop, supplier, sale, link, agreeOn, takeIn, figures, badges } = await parted(market);
+    const { shop, supplier, kilos, sale, link, agreeOn, takeIn, figures, badges } =
+      await parted(market);
     const linkId = await link();
     await agreeOn(linkId, 7500);
     await agree(supplier, shop, await sendBack(supplier, sale, 0, 0.5));
@@ -99,6 +102,14 @@ describe('what waited at an unlink is taken in', () => {
       shop,
       await correct(supplier, sale, { paidPaisa: taka(400), mode: 'cash' }),
     );
+    const missed = await fetchMissedRecord(shop, linkId, sale);
+    const matches = [{ itemIndex: 0, productId: kilos.id, factor: units(50) }];
+    const added = previewDocuments(missed.terms, { matches, products: new Map() });
+    const { cashPaisa, stock } = previewEffects(
+      await withEarlyFollowers(shop.books, missed, added),
+    );
+    expect([cashPaisa, stock.get(kilos.id)]).toEqual([0, units(25)]);
+
     await takeIn(shop, linkId, sale);
     expect(figures()).toMatchObject({
       debts: [5400, 5400],

@@ -3,7 +3,7 @@ import { matchStatus } from '@jorakhata/domain/trade/match-check';
 import { expect } from 'vitest';
 import { allTimeTotals } from '@/database/selectors';
 import { addContact } from '@/services/ledger/contacts';
-import { duplicatesToAnswer } from '@/services/trade/duplicate-questions';
+import { duplicatesToAnswer, possibleDoubles } from '@/services/trade/duplicate-questions';
 import { answerDuplicate, type DuplicateAnswer } from '@/services/trade/duplicates';
 import { activeLinkIds, checkMatches, localLinkFigures } from '@/services/trade/match-checks';
 import { newProduct } from '../counter/counter';
@@ -22,6 +22,7 @@ export async function badgeOn(phone: Phone) {
     isStartAgreed,
     check,
     hasUnsent: false,
+    hasQuestion: (await possibleDoubles(phone.books)).length > 0,
     own: localLinkFigures(state, linkId),
   });
 }

@@ -204,15 +204,14 @@ describe('a delivery that both wrote down', () => {
   });
 
   test('as a bill and a bare amount is corrected from either', async () => {
-    const { shop, supplier, shopId, kilos, purchase, sync, debts, badges } = await partners(market);
-    await record(shop, purchase());
-    const id = await enter(supplier, shopId, 'gave', 6800);
+    const { shop, supplier, shopId, kilos, sacks, purchase, sync, debts, badges } =
+      await partners(market);
+    const id = await record(shop, purchase());
+    await enter(supplier, shopId, 'gave', 6800);
     await sync();
-    await sync();
-    await saySame(shop, id);
-    await sync();
+    await saySame(supplier, id).then(sync);
 
-    await agree(supplier, shop, await correct(supplier, id, { amountPaisa: taka(6600) }));
+    await agree(supplier, shop, await correctLines(supplier, id, [[sacks, 2, 3300]]));
     expect([debts(), stockOf(shop, kilos), costPrice(shop, kilos)]).toEqual([
       [6600, 6600],
       120,

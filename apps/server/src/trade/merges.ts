@@ -1,5 +1,5 @@
 import { itemsOf } from '@jorakhata/domain/documents/document';
-import { paymentIn } from '@jorakhata/domain/documents/payment';
+import { paidByMode, paymentIn } from '@jorakhata/domain/documents/payment';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { MergeRequest } from '@jorakhata/domain/trade/answers';
@@ -28,8 +28,10 @@ import { findPartyDocument } from '../books/party-documents';
 import { requireProducts } from '../books/references';
 import type { Queries } from '../database/database';
 import { countOnce } from './counting-once';
+import { findEarlierCounterpart } from './earlier-counterpart';
 import { requireProposal, staleRefusal } from './proposal-moves';
 import { findProposal, proposalSeenBy, saveProposal, type StoredProposal } from './proposal.store';
+import { withdrawDoubled } from './withdrawing';
 import { pairAsSeen, requireWrittenPair, type WrittenPair } from './written-pair';
 
 /** Takes the answers to "same or separate?". */
@@ -88,9 +90,10 @@ async function isOutdated(
   return !hasAmount(document, termsTotal(terms));
 }
 
-/** Of a bill from before the link, the partner may have been shown only the payment. */
+/** Of a bill from before the link, the partner may have been shown only a payment. */
 function hasAmount(document: MergeableDocument, amountPaisa: Paisa): boolean {
-  return amountPaisa === amountOf(document) || amountPaisa === paymentIn(document).paidPaisa;
+  const { cash, mobile } = paidByMode(paymentIn(document));
+  return [amountOf(document), cash + mobile, cash, mobile].includes(amountPaisa);
 }
 
 /** Turns a claim back into a question for the one who made it. */
@@ -125,7 +128,8 @@ async function takeSame(
   { survivorId, matches, receiptNo }: MergeRequest,
 ): Promise<StoredProposal> {
   const { own, theirs } = written;
-  const pair = await pairAsSeen(transaction.queries, written, matches);
+  const { queries } = transaction;
+  const pair = await pairAsSeen(queries, written, matches);
   const parts = partsToMerge(pair, mergedPartsOf([own.proposal, theirs.proposal]));
   const partners = noteAbout(own.proposal, pair.theirs.id);
   const isClaimed = partners?.state === 'claimed';
@@ -138,8 +142,20 @@ async function takeSame(
   if (needsPartner && !(isClaimed && isDeepStrictEqual(partners.figures, figures)))
     return claim(transaction, written, { parts, figures });
 
+  const { userId } = own.pairing.me;
+  const [earlier, later] = own.proposal ? [theirs, own] : [own, theirs];
+  const first = !earlier.proposal && (await findEarlierCounterpart(queries, earlier, later));
+  if (first && later.proposal) {
+    // Both books have the event already, so only the repeat goes.
+    const note: DuplicateNote = { otherId: earlier.document.id, state: 'merged', parts };
+    const repeat = { ...later, proposal: withNote(later.proposal, note) };
+    const survivorId = first.document.id;
+    await withdrawDoubled(transaction, repeat, { userId, survivorId, other: first.document });
+    return requireProposal(queries, userId, later.document.id);
+  }
+
   return countOnce(transaction, {
-    userId: own.pairing.me.userId,
+    userId,
     kept: written[kept],
     dropped: written[otherSide(kept)],
     parts,

@@ -35,16 +35,31 @@ export function paymentFrom(paidPaisa: Paisa, mobilePaisa: Paisa): Payment {
   return { paidPaisa, mode: 'mobile', mobilePaisa: isSplit ? mobilePaisa : undefined };
 }
 
+export type EntryMoney = Pick<Entry, 'amountPaisa' | 'mode' | 'mobilePaisa'>;
+
 /** The money part of a bill, a return or an entry. */
-export function paymentIn(document: Payment | Entry): Payment {
+export function paymentIn(document: Payment | EntryMoney): Payment {
   if ('paidPaisa' in document) return paymentOf(document);
   const { amountPaisa, mode, mobilePaisa } = document;
   return mode === 'none' ? NOTHING_PAID : { paidPaisa: amountPaisa, mode, mobilePaisa };
 }
 
-/** Another amount, paid in the same way. In a split payment it is the cash that changes. */
+/** Another amount, paid in the same way. In a split payment the cash changes first. */
 export function paidLike(way: Payment, paidPaisa: Paisa): Payment {
-  return paymentFrom(paidPaisa, paidByMode({ ...way, paidPaisa }).mobile);
+  const { mobile } = paidByMode({ ...way, paidPaisa });
+  return paymentFrom(paidPaisa, isPaidBothWays(way) ? Math.min(mobile, paidPaisa) : mobile);
+}
+
+/** The entry with its own amount, paid in another way. */
+export function entryPaidAs(entry: Entry, way: Payment): Entry {
+  const { mode, mobilePaisa } = way.paidPaisa === 0 ? way : paidLike(way, entry.amountPaisa);
+  return { ...entry, mode: mode === 'credit' ? 'none' : mode, mobilePaisa };
+}
+
+/** False for a mobile payment whose change was given in cash. */
+export function isPaidBothWays(payment: Payment): boolean {
+  const { cash, mobile } = paidByMode(payment);
+  return cash > 0 && mobile > 0;
 }
 
 /** What was paid each way. */

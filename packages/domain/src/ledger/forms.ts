@@ -25,15 +25,23 @@ export const buyerFormSchema = z.object({
 
 export const ownPriceFormSchema = z.object({ pricePaisa: typedAmount(positivePaisa) });
 
-export const entryFormSchema = z.object({
-  amountPaisa: typedAmount(positivePaisa),
-  direction: z.enum(DIRECTIONS),
-  mode: z.enum(ENTRY_MODES),
-  date: day,
-  note: typedNote,
-  reference: orBlank(typedText(label)),
-  photoId: orBlank(id),
-});
+export const entryFormSchema = z
+  .object({
+    amountPaisa: typedAmount(positivePaisa),
+    direction: z.enum(DIRECTIONS),
+    mode: z.enum(ENTRY_MODES),
+    /** Asked only of a split payment. */
+    mobilePaisa: orBlank(typedAmount(positivePaisa)),
+    date: day,
+    note: typedNote,
+    reference: orBlank(typedText(label)),
+    photoId: orBlank(id),
+  })
+  .transform((filled) => {
+    const { mode, amountPaisa, mobilePaisa = amountPaisa } = filled;
+    const isSplit = mode === 'mobile' && mobilePaisa !== amountPaisa;
+    return { ...filled, mobilePaisa: isSplit ? mobilePaisa : undefined };
+  });
 
 /** Prefills a new contact from a search that found nobody: the query is its phone or its name. */
 export function nameOrPhone(query: string): { name: string; phone: string } {

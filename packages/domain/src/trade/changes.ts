@@ -1,4 +1,4 @@
-import { paidByMode } from '../documents/payment';
+import { paidByMode, paymentIn } from '../documents/payment';
 import type { Paisa } from '../money/amount';
 import type { Quantity } from '../money/quantity';
 import { type Proposal, type ProposalEvent, termsAt } from './proposal';
@@ -86,9 +86,10 @@ function freeChanges(old: Line, next: Line): TermsChange[] {
 
 /** Only where a payment is split. Otherwise its mode and amount say it all. */
 function splitChanges(before: Terms, after: Terms): TermsChange[] {
-  if (!('paidPaisa' in before && 'paidPaisa' in after)) return [];
+  if (!('mode' in before && 'mode' in after)) return [];
   if (before.mobilePaisa === undefined && after.mobilePaisa === undefined) return [];
-  return [{ part: 'byMobile', from: paidByMode(before).mobile, to: paidByMode(after).mobile }];
+  const [from = 0, to = 0] = [before, after].map((terms) => paidByMode(paymentIn(terms)).mobile);
+  return [{ part: 'byMobile', from, to }];
 }
 
 /** Lines keyed by their goods, as a revision may reorder them. Repeated goods get a suffix. */

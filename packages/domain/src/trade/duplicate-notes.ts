@@ -16,6 +16,8 @@ export const duplicateNoteSchema = z.object({
   otherId: id,
   state: z.enum(['suspected', 'separate', 'claimed', 'disputed', 'merged']),
   parts: z.array(z.enum(RECORD_PARTS)),
+  /** On a suspicion: the other record is in both books, so the author is asked too. */
+  isShared: z.boolean().optional(),
   /** On a claim: the amounts that were agreed to. */
   figures: z.object({ amountPaisa: paisa, paidPaisa: paisa }).optional(),
   /** On a claim: the other record, if it is from before the link and so has no proposal. */
@@ -45,18 +47,19 @@ export function withNote<Some extends WithDuplicateNotes>(
   return { ...proposal, duplicates: [...others, note] };
 }
 
-/** The notes that wait for either side's answer. */
+/** The notes that wait for either side's answer, or for one of two answers to give way. */
 export function unansweredNotes({ duplicates }: WithDuplicateNotes): DuplicateNote[] {
-  return duplicates?.filter(({ state }) => state === 'suspected' || state === 'claimed') ?? [];
+  return duplicates?.filter(({ state }) => state !== 'separate' && state !== 'merged') ?? [];
 }
 
-/** An author learns of the receiver's record, which may be private, only once it is called the same. */
+/** An author learns of a private record of the receiver's only once it is called the same. */
 export function notesSeenBy(
   { duplicates }: WithDuplicateNotes,
   role: ProposalSide,
 ): DuplicateNote[] | undefined {
   const seen = duplicates?.filter(
-    ({ state }) => role === 'receiver' || (state !== 'suspected' && state !== 'separate'),
+    ({ state, isShared = false }) =>
+      role === 'receiver' || isShared || (state !== 'suspected' && state !== 'separate'),
   );
   return seen?.length ? seen : undefined;
 }

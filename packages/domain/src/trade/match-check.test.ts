@@ -11,6 +11,7 @@ test.for([
   ['notSynced', 'a record has changed and the money has not', { own: { ...own, versionSum: 12 } }],
   ['notSynced', 'a write has not left the phone', { hasUnsent: true }],
   ['waiting', 'a proposal is open', { own: { ...own, waitingCount: 1 } }],
+  ['maybeDoubled', '"same or separate?" is not settled', { hasQuestion: true }],
   ['notAgreed', 'the start is not agreed', { isStartAgreed: false }],
   ['notAgreed', 'the books are a paisa apart', { check: { ...check, partnerAgreedPaisa: -701 } }],
 ] as const)('the badge is %s when %s', ([status, , evidence]) => {

@@ -34,7 +34,7 @@ export type LinkCheck = z.infer<typeof linkCheckSchema>;
 export type CheckRequest = z.infer<typeof checkRequestSchema>;
 export type CheckReply = z.infer<typeof checkReplySchema>;
 
-export type MatchStatus = 'matched' | 'waiting' | 'notAgreed' | 'notSynced';
+export type MatchStatus = 'matched' | 'waiting' | 'maybeDoubled' | 'notAgreed' | 'notSynced';
 
 export function figuresAgree(a: LinkFigures, b: LinkFigures): boolean {
   return FIGURES.every((figure) => a[figure] === b[figure]);
@@ -47,14 +47,18 @@ export function booksCancelOut({ agreedPaisa, partnerAgreedPaisa }: LinkCheck): 
 interface Evidence {
   isStartAgreed: boolean;
   hasUnsent: boolean;
+  /** Whether a "same or separate?" is unanswered, or the two sides' answers differ. */
+  hasQuestion: boolean;
   own: LinkFigures;
   check: LinkCheck | undefined;
 }
 
 /** A link is `matched` only if the server checked both books and the phone's copy equals that check. */
-export function matchStatus({ isStartAgreed, hasUnsent, own, check }: Evidence): MatchStatus {
+export function matchStatus(evidence: Evidence): MatchStatus {
+  const { isStartAgreed, hasUnsent, hasQuestion, own, check } = evidence;
   if (hasUnsent) return 'notSynced';
   if (!isStartAgreed || (check && !booksCancelOut(check))) return 'notAgreed';
   if (own.waitingCount > 0) return 'waiting';
+  if (hasQuestion) return 'maybeDoubled';
   return check && figuresAgree(own, check) ? 'matched' : 'notSynced';
 }

@@ -2,7 +2,7 @@ import type { Bill } from '../documents/bill';
 import { isAgreed } from '../documents/document';
 import { expiryDatesOf } from '../documents/expiry';
 import type { GoodsReturn } from '../documents/goods-return';
-import { paidLike, paymentIn } from '../documents/payment';
+import { entryPaidAs, paidLike, paymentIn } from '../documents/payment';
 import type { LineMatch } from './answers';
 import type { PairSide, RecordPair } from './duplicates';
 import { scaledTo } from './mirror-version';
@@ -14,6 +14,7 @@ import {
   isFromBeforeLink,
   isMergeable,
   type MergeableDocument,
+  splitPartIn,
 } from './record-parts';
 import { haveSameGoods } from './same-goods';
 import type { Terms } from './terms';
@@ -47,7 +48,7 @@ function keptSide(pair: RecordPair, right: PairSide): PairSide {
     const yieldsPayment =
       isFromBeforeLink(pair[withGoods]) ||
       (withGoods === 'own' && own.linkState === 'waiting' && theirs.linkState === 'accepted');
-    const isPayment = commonParts(own, theirs).includes('money');
+    const isPayment = !commonParts(own, theirs).includes('goods');
     return isPayment && yieldsPayment ? otherSide(withGoods) : withGoods;
   }
   if (haveRivalFigures(own, theirs)) return right;
@@ -75,13 +76,11 @@ export function withOwnPayment(
   survivor: MergeableDocument,
   own: MergeableDocument,
 ): MergeableDocument {
+  if (splitPartIn(own, survivor) ?? splitPartIn(survivor, own)) return survivor;
   const [agreed, way] = [paymentIn(survivor), paymentIn(own)];
-  if (survivor.kind !== 'entry') {
-    if (agreed.paidPaisa === 0 || way.paidPaisa === 0) return survivor;
-    return { ...survivor, ...paidLike(way, agreed.paidPaisa) };
-  }
-  const { mode, mobilePaisa } = way.paidPaisa === 0 ? way : paidLike(way, survivor.amountPaisa);
-  return { ...survivor, mode: mode === 'credit' ? 'none' : mode, mobilePaisa };
+  if (survivor.kind === 'entry') return entryPaidAs(survivor, way);
+  if (agreed.paidPaisa === 0 || way.paidPaisa === 0) return survivor;
+  return { ...survivor, ...paidLike(way, agreed.paidPaisa) };
 }
 
 /** The survivor of a merge with the lines of the user's own bill, scaled to the agreed total. */

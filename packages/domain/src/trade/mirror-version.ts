@@ -1,7 +1,7 @@
 import { baseQtyOf, type Bill, type BillItem, netTotals } from '../documents/bill';
 import type { EntryOrBill } from '../documents/correction';
 import type { Entry } from '../documents/entry';
-import { paidLike, type Payment, paymentOf } from '../documents/payment';
+import { entryPaidAs, paidLike, type Payment, paymentIn, paymentOf } from '../documents/payment';
 import { oppositeDirection } from '../ledger/direction';
 import type { Paisa } from '../money/amount';
 import { allocate, scale } from '../money/arithmetic';
@@ -43,17 +43,20 @@ export function mirrorVersion(
   if (before.kind !== 'entry' || after.kind !== 'entry') return undefined;
   const { amountPaisa } = after;
   if (own.kind === 'entry') {
-    const mode = after.mode === before.mode ? own.mode : after.mode;
-    return { ...own, amountPaisa, mode, direction: oppositeDirection(after.direction) };
+    const payment = followPayment(paymentIn(own), paymentIn(before), paymentIn(after));
+    const entry = { ...own, amountPaisa, direction: oppositeDirection(after.direction) };
+    return own.mode === 'none' && before.mode === after.mode ? entry : entryPaidAs(entry, payment);
   }
   const isStillDelivery = after.mode === 'none' && after.direction === before.direction;
   return isStillDelivery ? scaledTo(own, amountPaisa) : undefined;
 }
 
+const isSameWay = (a: Payment, b: Payment): boolean =>
+  a.mode === b.mode && a.mobilePaisa === b.mobilePaisa;
+
 /** The receiver keeps their own way of paying, unless that is what the author changed. */
 function followPayment(own: Payment, before: Payment, after: Payment): Payment {
-  const isSameWay = before.mode === after.mode && before.mobilePaisa === after.mobilePaisa;
-  if (!isSameWay) return paymentOf(after);
+  if (isSameWay(own, before) || !isSameWay(before, after)) return paymentOf(after);
   return before.paidPaisa === after.paidPaisa ? paymentOf(own) : paidLike(own, after.paidPaisa);
 }
 
@@ -85,7 +88,9 @@ function withLinesOf(own: Bill, change: BillChange, matches: readonly LineMatch[
 const goodsOf = ({ itemKey, name }: TradeLine): string =>
   itemKey ? parseItemKey(itemKey).productId : name;
 
-const amountOfGoods = (line: TradeLine): Quantity => baseQtyOf({ ...line, ...ratioIn(line) });
+/** In its author's base unit. */
+export const amountOfGoods = (line: TradeLine): Quantity =>
+  baseQtyOf({ ...line, ...ratioIn(line) });
 
 /**
  * For each line of the right version, the receiver's own line brought up to date, if they had one.

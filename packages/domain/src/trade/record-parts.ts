@@ -3,13 +3,22 @@ import type { Bill } from '../documents/bill';
 import { type BookDocument, isBill, isReturn } from '../documents/document';
 import type { Entry } from '../documents/entry';
 import type { GoodsReturn } from '../documents/goods-return';
-import { NOTHING_PAID, paymentIn } from '../documents/payment';
+import {
+  isPaidBothWays,
+  NOTHING_PAID,
+  paidByMode,
+  paymentFrom,
+  paymentIn,
+} from '../documents/payment';
 import { directionOf } from '../effects/ledger-entry';
 import { oppositeDirection } from '../ledger/direction';
-import type { Paisa } from '../money/amount';
+import { MONEY_MODES, type MoneyMode, type Paisa } from '../money/amount';
 
-/** A record says that goods moved, that money moved, or both. Either part may be written twice. */
-export const RECORD_PARTS = ['goods', 'money'] as const;
+/**
+ * A record says that goods moved, that money moved, or both. Either part may be written twice, and
+ * so may the cash or the mobile part of a split payment.
+ */
+export const RECORD_PARTS = ['goods', 'money', ...MONEY_MODES] as const;
 export type RecordPart = (typeof RECORD_PARTS)[number];
 
 /** The kinds of document that both partners may record for one event. */
@@ -51,9 +60,24 @@ function partsInEntry(entry: Entry, goods: Bill | GoodsReturn): RecordPart[] {
   if (entry.correctsId !== undefined) return [];
   const { totalPaisa, paidPaisa } = goods;
   const goesWithGoods = entry.direction === directionOf(goods);
-  if (hasMoney(entry)) return !goesWithGoods && entry.amountPaisa === paidPaisa ? ['money'] : [];
-  const isForGoods = [totalPaisa, totalPaisa - paidPaisa].includes(entry.amountPaisa);
-  return goesWithGoods && isForGoods ? ['goods'] : [];
+  if (!hasMoney(entry)) {
+    const isForGoods = [totalPaisa, totalPaisa - paidPaisa].includes(entry.amountPaisa);
+    return goesWithGoods && isForGoods ? ['goods'] : [];
+  }
+  if (goesWithGoods) return [];
+  if (entry.amountPaisa === paidPaisa) return ['money'];
+  const mode = splitPartIn(entry, goods);
+  return mode ? [mode] : [];
+}
+
+/** Which part of a bill's or return's split payment an entry is, if it is one. */
+export function splitPartIn(
+  entry: MergeableDocument,
+  goods: MergeableDocument,
+): MoneyMode | undefined {
+  if (entry.kind !== 'entry' || goods.kind === 'entry' || !isPaidBothWays(goods)) return undefined;
+  const { mode, amountPaisa } = entry;
+  return mode !== 'none' && paidByMode(goods)[mode] === amountPaisa ? mode : undefined;
 }
 
 /** Whether two records give different amounts for a part that both hold, so that one is wrong. */
@@ -66,12 +90,20 @@ export function haveRivalFigures(a: MergeableDocument, b: MergeableDocument): bo
 export interface SplitRecord {
   /** What the other record says too. */
   doubled: MergeableDocument;
-  /** What only this one says: its goods with nothing paid, or its payment as an entry. */
+  /** What only this one says: its goods without the doubled payment, or its payment as an entry. */
   rest?: MergeableDocument;
 }
 
 export function splitRecord(document: MergeableDocument, other: MergeableDocument): SplitRecord {
   if (document.kind === 'entry' || !hasMoney(document)) return { doubled: document };
+  const doubledMode = splitPartIn(other, document);
+  if (doubledMode) {
+    const { cash, mobile } = paidByMode(document);
+    const [inCash, byMobile] = [paymentFrom(cash, 0), paymentFrom(mobile, mobile)];
+    const [doubled, rest] = doubledMode === 'cash' ? [inCash, byMobile] : [byMobile, inCash];
+    return { doubled: paymentAsEntry({ ...document, ...doubled }), rest: { ...document, ...rest } };
+  }
+
   const goods = { ...document, ...NOTHING_PAID };
   const money = paymentAsEntry(document);
   if (other.kind === 'entry' && hasMoney(other)) return { doubled: money, rest: goods };

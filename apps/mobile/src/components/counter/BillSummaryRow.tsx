@@ -4,6 +4,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContactName } from '@/hooks/ledger/useContactName';
+import { useWhyUndone } from '@/hooks/trade/useWhyUndone';
 import { useFormat } from '@/hooks/useFormat';
 import { joinWithDots } from '@/language/join-with-dots';
 import type { BillOrReturn } from '@/services/counter/bill-days';
@@ -31,15 +32,7 @@ export function BillSummaryRow({
     paidPaisa > 0 ? `${t('counter.due')} ${format.money(duePaisa)}` : t('counter.due');
 
   const figures = isUndone(document)
-    ? ({
-        valueInk: 'quiet',
-        trailing: (
-          <Pill
-            tone="away"
-            label={t(document.deleted ? 'counter.money.voided' : 'ledger.kind.reversal')}
-          />
-        ),
-      } as const)
+    ? ({ valueInk: 'quiet', trailing: <UndonePill document={document} /> } as const)
     : ({
         valueInk: isBill(document) ? 'ink' : 'away',
         caption: duePaisa > 0 ? undefined : paidByText(t, document),
@@ -63,4 +56,17 @@ export function BillSummaryRow({
       {document.unsent && <PendingPill reason="notSynced" />}
     </Row>
   );
+}
+
+const UNDONE_LABELS = {
+  voided: 'counter.money.voided',
+  rejected: 'trade.status.rejected',
+  merged: 'trade.matching.duplicate.dropped',
+  reversed: 'ledger.kind.reversal',
+} as const;
+
+function UndonePill({ document }: { document: BillOrReturn }): ReactNode {
+  const { t } = useTranslation();
+  const why = useWhyUndone(document);
+  return <Pill tone={why === 'merged' ? 'quiet' : 'away'} label={t(UNDONE_LABELS[why])} />;
 }

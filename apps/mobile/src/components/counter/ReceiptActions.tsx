@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useOpenReturnForm } from '@/hooks/counter/useOpenReturnForm';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { toast } from '@/hooks/toast';
+import { useWhyUndone } from '@/hooks/trade/useWhyUndone';
 import { useCountQuestions } from '@/hooks/useCountQuestions';
 import { useConfirm, useShop } from '@/providers/contexts';
 import type { BillOrReturn } from '@/services/counter/bill-days';
@@ -29,6 +30,7 @@ export function ReceiptActions({
   const { askingAboutMoney } = useCountQuestions();
   const openReturnForm = useOpenReturnForm();
   const name = useContactName(document.contactId);
+  const whyUndone = useWhyUndone(document);
   const { id, linkState } = document;
 
   function edit(): void {
@@ -49,12 +51,18 @@ export function ReceiptActions({
     if (await confirm(question)) await askingAboutMoney(id, () => voidDocument(shop, id));
   }
 
+  if (document.deleted && whyUndone === 'merged') {
+    const text = t('trade.matching.duplicate.reversed');
+    return <Notice tone="primary" icon="git-merge-outline" text={text} />;
+  }
   if (document.deleted) {
+    const text =
+      whyUndone === 'rejected' ? t('trade.matching.rejected', { name }) : t('counter.voided');
     const copy = isBill(document) && {
       label: t('counter.copy'),
       onPress: () => navigation.navigate('BillForm', { kind: document.kind, copyOfId: id }),
     };
-    return <Notice tone="away" text={t('counter.voided')} action={copy || undefined} />;
+    return <Notice tone="away" text={text} action={copy || undefined} />;
   }
   if (isAgreed(document)) return <AgreementPanel document={document} />;
 

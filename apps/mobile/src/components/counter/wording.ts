@@ -4,7 +4,12 @@ import { isAmountOnly } from '@jorakhata/domain/counter/line';
 import type { ReturnableLine } from '@jorakhata/domain/counter/returning';
 import type { Settlement } from '@jorakhata/domain/counter/settlement';
 import type { BillItem } from '@jorakhata/domain/documents/bill';
-import { paidByMode, type Payment, type PaymentMode } from '@jorakhata/domain/documents/payment';
+import {
+  isPaidBothWays,
+  paidByMode,
+  type Payment,
+  type PaymentMode,
+} from '@jorakhata/domain/documents/payment';
 import type { MoneyMode, Paisa } from '@jorakhata/domain/money/amount';
 import type { TFunction } from 'i18next';
 import type { Format } from '@/language/format';
@@ -60,8 +65,7 @@ export function paymentModeText(t: TFunction, mode: PaymentMode): string {
 
 /** Names the way that a bill or a refund was paid, which may be both. */
 export function paidByText(t: TFunction, payment: Payment): string {
-  const { cash, mobile } = paidByMode(payment);
-  return cash > 0 && mobile > 0 ? t('counter.money.both') : paymentModeText(t, payment.mode);
+  return isPaidBothWays(payment) ? t('counter.money.both') : paymentModeText(t, payment.mode);
 }
 
 /** A row for each way that money went. `labelOf` names what was paid. */

@@ -63,6 +63,7 @@ export function EntryForm({
     amountPaisa: format.moneyAsTyped(entry.amountPaisa),
     direction,
     mode,
+    mobilePaisa: format.moneyAsTyped(entry.mobilePaisa),
     date,
     note,
     reference,
@@ -102,6 +103,15 @@ export function EntryForm({
           hint={t(`ledger.entry.modeHint.${chosenMode}`)}
           options={entryModeOptions(t, contactType)}
         />
+        {chosenMode === 'mobile' && entry.mobilePaisa !== undefined && (
+          <FormField
+            control={control}
+            name="mobilePaisa"
+            kind="amount"
+            label={t('trade.matching.mobilePart')}
+            hint={t('trade.matching.mobilePartHint')}
+          />
+        )}
         {(chosenMode === 'mobile' || goesToPartner || reference !== '') && (
           <FormField
             control={control}

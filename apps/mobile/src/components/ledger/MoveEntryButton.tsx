@@ -1,11 +1,12 @@
 import type { Contact } from '@jorakhata/domain/ledger/contact';
 import { entryRemovalOf } from '@jorakhata/domain/ledger/entry-move';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { activeLinkOf } from '@/database/selectors';
 import { toast } from '@/hooks/toast';
 import { useCorrections } from '@/hooks/trade/useCorrections';
+import { AskAboutDuplicateContext } from '@/hooks/trade/useSavePartyDocument';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
@@ -28,6 +29,7 @@ export function MoveEntryButton({ entryId, hasUnsavedEdits }: MoveEntryButtonPro
   const shop = useShop();
   const format = useFormat();
   const navigation = useNavigation();
+  const askAboutDuplicate = use(AskAboutDuplicateContext);
   const [isChoosing, setChoosing] = useState(false);
   const [to, setTo] = useState<Contact>();
   const stored = useStored('document', entryId);
@@ -40,8 +42,8 @@ export function MoveEntryButton({ entryId, hasUnsavedEdits }: MoveEntryButtonPro
   if (!removal || !from) return null;
 
   async function move({ id, name }: Contact): Promise<void> {
-    await moveEntry(shop, entryId, id);
     setTo(undefined);
+    if (!(await moveEntry(shop, entryId, id, askAboutDuplicate))) return;
     navigation.goBack();
     toast.done(t('ledger.entry.move.done', { to: name }));
   }

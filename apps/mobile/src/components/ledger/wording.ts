@@ -1,3 +1,4 @@
+import { type EntryMoney, isPaidBothWays, paymentIn } from '@jorakhata/domain/documents/payment';
 import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
 import { ENTRY_MODES, type EntryMode } from '@jorakhata/domain/ledger/direction';
 import type { Paisa } from '@jorakhata/domain/money/amount';
@@ -30,6 +31,10 @@ export function entryModeOptions(
         : `ledger.mode.${value}`,
     ),
   }));
+}
+
+export function entryModeText(t: TFunction, entry: EntryMoney): string {
+  return t(isPaidBothWays(paymentIn(entry)) ? 'counter.money.both' : `ledger.mode.${entry.mode}`);
 }
 
 /** What a ledger line is called: the user's own note, or else what happened. */

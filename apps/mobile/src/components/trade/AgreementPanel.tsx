@@ -16,8 +16,9 @@ import { activeLinkOf } from '@/database/selectors';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { toast } from '@/hooks/toast';
 import { useCorrections, useOpenCorrection } from '@/hooks/trade/useCorrections';
+import { useDuplicatesOf } from '@/hooks/trade/useProposals';
+import { useWhyUndone } from '@/hooks/trade/useWhyUndone';
 import { useBooks } from '@/hooks/useBooks';
-import { useStored } from '@/hooks/useHistory';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
@@ -29,6 +30,7 @@ import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { BalanceChange } from './AmountColumns';
+import { AnswerAgainSheet } from './DuplicateNotices';
 
 /** The status of a document agreed with a partner, and its Correct button. Hidden for others. */
 export function AgreementPanel({ document }: { document: PartyDocument }): ReactNode {
@@ -39,7 +41,7 @@ function Agreement({ document }: { document: PartyDocument }): ReactNode {
   const { t } = useTranslation();
   const isLinked = useBooks((state) => activeLinkOf(state, document.contactId) !== undefined);
   const corrections = useCorrections(document.id);
-  const isDuplicate = useStored('proposal', document.reversedById)?.history[0]?.action === 'merge';
+  const isDuplicate = useWhyUndone(document) === 'merged';
   const unmoved = isReturn(document) && isInEffect(document) ? offBillItems(document) : [];
 
   return (
@@ -87,6 +89,8 @@ function CorrectButton({ original, corrections, isLinked }: CorrectButtonProps):
   const navigation = useNavigation();
   const openCorrection = useOpenCorrection();
   const [isReversing, setReversing] = useState(false);
+  const [isMerging, setMerging] = useState(false);
+  const duplicates = useDuplicatesOf(original.id).filter(({ saidSame }) => saidSame !== 'me');
   const title = t('trade.matching.correct.title');
   const obstacle = canReverse(original, corrections)
     ? undefined
@@ -104,6 +108,12 @@ function CorrectButton({ original, corrections, isLinked }: CorrectButtonProps):
       label: t('trade.matching.correct.rewrite'),
       hint: t('trade.matching.correct.rewriteHint'),
       onPress: () => openCorrection(original),
+    },
+    duplicates.length > 0 && {
+      icon: 'copy-outline',
+      label: t('trade.matching.correct.twice'),
+      hint: t('trade.matching.correct.twiceHint'),
+      onPress: () => setMerging(true),
     },
     isLinked &&
       isReversible(original) && {
@@ -131,6 +141,7 @@ function CorrectButton({ original, corrections, isLinked }: CorrectButtonProps):
           />
         )}
       />
+      {isMerging && <AnswerAgainSheet questions={duplicates} onClose={() => setMerging(false)} />}
       {isReversing && <ReversalSheet original={original} onClose={() => setReversing(false)} />}
     </>
   );

@@ -111,6 +111,6 @@ function reasonToAsk({
   parts,
 }: DuplicateQuestion): 'alike' | 'rival' | 'money' | 'total' | 'unpaid' {
   if (own.kind === theirs.kind) return haveRivalFigures(own, theirs) ? 'rival' : 'alike';
-  if (parts.includes('money')) return 'money';
+  if (!parts.includes('goods')) return 'money';
   return amountOf(own) === amountOf(theirs) ? 'total' : 'unpaid';
 }

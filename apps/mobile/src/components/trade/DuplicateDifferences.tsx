@@ -12,6 +12,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { joinWithDots } from '@/language/join-with-dots';
 import { paidByText } from '../counter/wording';
+import { entryModeText } from '../ledger/wording';
 import { LongCard } from '../ui/LongCard';
 import { Text } from '../ui/Text';
 
@@ -92,7 +93,7 @@ function useDifferences({ own, theirs }: RecordPair): Difference[] {
   }
   if (commonParts(own, theirs).includes('money')) {
     compare(t('trade.part.mode'), (each) =>
-      each.mode === 'none' ? t('ledger.mode.none') : paidByText(t, paymentIn(each)),
+      each.kind === 'entry' ? entryModeText(t, each) : paidByText(t, each),
     );
   }
   compare(t('trade.part.date'), ({ date }) => format.day(date, today));

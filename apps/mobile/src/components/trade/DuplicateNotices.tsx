@@ -1,14 +1,16 @@
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContactName } from '@/hooks/ledger/useContactName';
-import { useQuestionedProposals } from '@/hooks/trade/useProposals';
+import { toast } from '@/hooks/toast';
+import { useDuplicatesOf, usePossibleDoubles } from '@/hooks/trade/useProposals';
 import { useShop } from '@/providers/contexts';
 import type { DuplicateQuestion } from '@/services/trade/duplicate-questions';
 import { answerDuplicate } from '@/services/trade/duplicates';
 import { Section } from '../ui/Card';
 import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
 import { DuplicateChoice } from './DuplicateChoice';
 
 /** On a proposal's page: "same or separate?", or what has come of the answer. */
@@ -22,6 +24,8 @@ export function DuplicateStatus({
   const { t } = useTranslation();
   const shop = useShop();
   const name = useContactName(proposal.contactId);
+  const answered = useDuplicatesOf(proposal.id).filter(({ keptApart }) => keptApart);
+  const [isChanging, setChanging] = useState(false);
 
   if (question && question.saidSame !== 'me') {
     return (
@@ -33,18 +37,55 @@ export function DuplicateStatus({
       </Section>
     );
   }
-  const states = proposal.duplicates?.map(({ state }) => state);
-  const outcome = question
-    ? 'claimed'
-    : states?.findLast((state) => state === 'merged' || state === 'disputed');
-  if (!outcome) return null;
-  const text = t(`trade.matching.duplicate.outcome.${outcome}`, { name });
+  const isMerged = proposal.duplicates?.some(({ state }) => state === 'merged');
+  const keptApart = question ? undefined : answered[0]?.keptApart;
+  const outcome = question ? 'claimed' : isMerged && 'merged';
   return (
-    <Notice
-      tone={outcome === 'merged' ? 'toward' : 'waiting'}
-      icon="git-merge-outline"
-      text={text}
-    />
+    <>
+      {outcome && (
+        <Notice
+          tone={outcome === 'merged' ? 'toward' : 'waiting'}
+          icon="git-merge-outline"
+          text={t(`trade.matching.duplicate.outcome.${outcome}`, { name })}
+        />
+      )}
+      {keptApart && (
+        <Notice
+          tone={keptApart === 'separate' ? 'primary' : 'waiting'}
+          icon="copy-outline"
+          text={t(`trade.matching.duplicate.outcome.${keptApart}`)}
+          action={{ label: t('trade.matching.duplicate.change'), onPress: () => setChanging(true) }}
+        />
+      )}
+      {isChanging && <AnswerAgainSheet questions={answered} onClose={() => setChanging(false)} />}
+    </>
+  );
+}
+
+/** Asks "same or separate?" because the user wants it asked. */
+export function AnswerAgainSheet({
+  questions,
+  onClose,
+}: {
+  questions: readonly DuplicateQuestion[];
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  return (
+    <Sheet title={t('trade.matching.duplicate.title')} onClose={onClose}>
+      {questions.map((question) => (
+        <DuplicateChoice
+          key={question.ids.join()}
+          question={question}
+          onAnswer={async (answer) => {
+            await answerDuplicate(shop, question, answer);
+            onClose();
+            toast.done(t('trade.matching.duplicate.answered'));
+          }}
+        />
+      ))}
+    </Sheet>
   );
 }
 
@@ -52,7 +93,8 @@ export function DuplicateStatus({
 export function DuplicateWarning({ contactId }: { contactId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const proposalId = useQuestionedProposals().find((each) => each.contactId === contactId)?.id;
+  const proposals = usePossibleDoubles(contactId).map(({ proposal }) => proposal);
+  const proposalId = proposals.find(({ status }) => status === 'accepted')?.id;
   if (!proposalId) return null;
   return (
     <Notice

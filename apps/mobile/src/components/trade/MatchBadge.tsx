@@ -4,7 +4,7 @@ import { type LinkCheck, matchStatus, type MatchStatus } from '@jorakhata/domain
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queuedActionOn } from '@/database/selectors';
-import { useWaitingProposals } from '@/hooks/trade/useProposals';
+import { usePossibleDoubles, useWaitingProposals } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
@@ -33,6 +33,9 @@ export function MatchBadge({ link }: { link: Link }): ReactNode {
   }
   if (status === 'waiting') {
     return <PendingPill reason="waiting" />;
+  }
+  if (status === 'maybeDoubled') {
+    return <Pill tone="waiting" icon="copy-outline" label={t('trade.matching.maybeDoubled')} />;
   }
   if (status === 'notAgreed') {
     return <Pill tone="away" icon="alert-circle-outline" label={t('trade.matching.notAgreed')} />;
@@ -89,10 +92,12 @@ function useMatch({ id, contactId, isStartAgreed }: Link): {
   check: LinkCheck | undefined;
 } {
   const waiting = useWaitingProposals(contactId) ?? [];
+  const hasQuestion = usePossibleDoubles(contactId).length > 0;
   const check = useBooks((state) => state.matchChecks.get(id));
   const status = useBooks((state) =>
     matchStatus({
       isStartAgreed,
+      hasQuestion,
       check,
       own: localLinkFigures(state, id),
       hasUnsent: waiting.some((each) => queuedActionOn(state, each.id) !== undefined),

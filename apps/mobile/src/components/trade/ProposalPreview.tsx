@@ -26,6 +26,7 @@ import { useBooks, useSlices } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import type { Format } from '@/language/format';
+import { withEarlyFollowers } from '@/services/trade/early-followers';
 import type { ProposalWithDocuments } from '@/services/trade/inbox';
 import { localLinkFigures } from '@/services/trade/match-checks';
 import { gainOnReturn } from '@/services/trade/return-gains';
@@ -159,6 +160,9 @@ export function ProposalPreview({
         : unappliedDocuments(file, { product: products, mapping }),
     [file, proposal, matches, products, mapping, corrected],
   );
+  const followed = useHistory(
+    useCallback((books) => withEarlyFollowers(books, proposal, previewed), [proposal, previewed]),
+  );
   const returned = isReturnTerms(proposal.terms)
     ? previewed.map(({ document }) => document).find(isReturn)
     : undefined;
@@ -168,7 +172,7 @@ export function ProposalPreview({
 
   return (
     <Section title={title ?? t(`trade.ifAccepted.${headingOf(proposal)}`)}>
-      <PreviewCard preview={previewEffects(previewed)} gainPaisa={gainPaisa}>
+      <PreviewCard preview={previewEffects(followed ?? previewed)} gainPaisa={gainPaisa}>
         <FigureRow
           label={changesSides ? t('trade.ifAccepted.balance') : balanceLabel(t, afterPaisa)}
           from={keepsBalance ? undefined : figure(balancePaisa)}

@@ -20,7 +20,7 @@ import { useToday } from '@/hooks/useToday';
 import { joinWithDots } from '@/language/join-with-dots';
 import { ownDirection } from '@/services/trade/wording';
 import { paymentRows, qtyTimesPriceText } from '../counter/wording';
-import { balanceLabel } from '../ledger/wording';
+import { balanceLabel, entryModeText } from '../ledger/wording';
 import { ProductTile } from '../stock/ProductTile';
 import { goodUntilText } from '../stock/wording';
 import { Icon } from '../ui/Icon';
@@ -120,7 +120,7 @@ function amountsOf(t: TFunction, proposal: Proposal): [label: string, amountPais
   }
   if (terms.kind === 'reversal' || terms.kind === 'correction') return [];
   if (terms.kind === 'entry') {
-    const mode = t(`ledger.mode.${terms.mode}`);
+    const mode = entryModeText(t, terms);
     return [
       [joinWithDots(t(`ledger.${ownDirection(terms.direction, role)}`), mode), terms.amountPaisa],
     ];

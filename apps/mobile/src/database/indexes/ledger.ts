@@ -107,7 +107,7 @@ async function lastKeptKey(
 export function ledgerRowOf(document: PartyDocument & { unsent?: object }): LedgerRow {
   const { kind, note, reference, linkId, linkState, recordedBy, reversedById } = document;
   const entry = kind === 'entry' ? document : undefined;
-  const mode = 'mode' in document ? document.mode : undefined;
+  const mode = 'mode' in document && !entry?.mobilePaisa ? document.mode : undefined;
   const wholePaisa = 'totalPaisa' in document ? document.totalPaisa : document.amountPaisa;
   return {
     kind,

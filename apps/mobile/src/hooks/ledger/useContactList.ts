@@ -11,6 +11,7 @@ import { booksCancelOut } from '@jorakhata/domain/trade/match-check';
 import { useCallback, useMemo } from 'react';
 import type { BooksState } from '@/database/state';
 import { oldestDueDates } from '@/services/ledger/oldest-dues';
+import { possibleDoubles } from '@/services/trade/duplicate-questions';
 import { allWaiting } from '@/services/trade/waiting';
 import { useBooks, useSlices } from '../useBooks';
 import { useHistory } from '../useHistory';
@@ -115,7 +116,14 @@ export function useContactList(
 function useUnmatchedIds(isWanted: boolean): ReadonlySet<string | undefined> {
   const notAgreedIds = useSlices((state) => (isWanted ? notAgreedContactIds(state) : []));
   const waiting = useHistory(
-    useCallback(async (books) => (isWanted ? allWaiting(books) : undefined), [isWanted]),
+    useCallback(
+      async (books) => {
+        if (!isWanted) return undefined;
+        const questioned = (await possibleDoubles(books)).map(({ proposal }) => proposal);
+        return [...(await allWaiting(books)), ...questioned];
+      },
+      [isWanted],
+    ),
   );
   return useMemo(
     () => new Set([...notAgreedIds, ...(waiting ?? []).map(({ contactId }) => contactId)]),

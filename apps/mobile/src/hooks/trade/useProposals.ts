@@ -3,7 +3,12 @@ import { unansweredNotes } from '@jorakhata/domain/trade/duplicate-notes';
 import { type ReservedStock, reserveStock } from '@jorakhata/domain/trade/inspection';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { useCallback, useMemo } from 'react';
-import { type DuplicateQuestion, openDuplicates } from '@/services/trade/duplicate-questions';
+import {
+  type DuplicateQuestion,
+  duplicatesOf,
+  openDuplicates,
+  possibleDoubles,
+} from '@/services/trade/duplicate-questions';
 import {
   awaitingMe,
   inboxCount,
@@ -78,6 +83,22 @@ export function useDuplicates(): ReadonlyMap<string, DuplicateQuestion> | undefi
       [requests, mapping],
     ),
   );
+}
+
+/** Every "same or separate?" about one record, those that were answered "separate" too. */
+export function useDuplicatesOf(id: string): DuplicateQuestion[] {
+  const requests = useBooks((state) => state.requests);
+  const questions = useHistory(
+    useCallback(
+      (books) => duplicatesOf(books, id, { ...books.state.getState(), requests }),
+      [id, requests],
+    ),
+  );
+  return questions ?? [];
+}
+
+export function usePossibleDoubles(contactId: string | undefined): DuplicateQuestion[] {
+  return useHistory(possibleDoubles)?.filter(({ own }) => own.contactId === contactId) ?? [];
 }
 
 export function useQuestionedProposals(): Proposal[] {

@@ -1,6 +1,7 @@
 export const matching = {
   matched: 'Matched {{when}}',
   notAgreed: 'Not agreed',
+  maybeDoubled: 'Counted twice?',
   linkedAs: {
     customer: 'Linked customer',
     supplier: 'Linked supplier',
@@ -12,6 +13,8 @@ export const matching = {
   explain: {
     matched: 'Both books were added up afresh, and they agree to the paisa.',
     waiting: 'Something still waits for an answer. It is in neither balance until it is accepted.',
+    maybeDoubled:
+      'The totals agree, but something that you both recorded may be counted twice. Settle whether it is the same or separate.',
     start:
       'Not yet. Your balances from before the link differ, so compare them and agree on one figure. The figures below leave them out.',
     notAgreed:
@@ -82,7 +85,11 @@ export const matching = {
     sameAsTheirs: 'Same, theirs is right',
     sameAsMine: 'Same, mine is right',
     separate: 'Separate, keep both',
+    change: 'Change',
+    answered: 'Your answer is saved',
+    dropped: 'Written twice',
     outcome: {
+      separate: 'You said that a record like this one is separate, so both stay.',
       claimed:
         'You said this is the same as your record. It counts once when {{name}} says so too.',
       disputed:
@@ -101,18 +108,23 @@ export const matching = {
     'This is part of the starting balance that you both agreed, so it is corrected and not edited.',
   corrected: 'This was corrected. These are the right figures.',
   reversed: 'You both took this back in full. It no longer counts.',
+  rejected: '{{name}} rejected this. It does not count in your books.',
   unlinked:
     'You are no longer linked. This stays as it was agreed, and a correction goes only into your own book.',
   adjustment: 'This brought your earlier entries to the agreed {{amount}}.',
   corrects: 'What it corrects',
   corrections: 'Its corrections',
   money: 'How',
+  mobilePart: 'How much by mobile',
+  mobilePartHint: 'The difference is cash. Leave it empty if there was none.',
   correct: {
     title: 'Correct this',
     goods: 'Short, returned or damaged',
     goodsHint: 'Choose the goods. Stock is corrected too.',
     rewrite: 'It was written wrongly',
     rewriteHint: 'Write it as it really happened.',
+    twice: 'We both recorded it',
+    twiceHint: 'See the record that looks the same, and count it once.',
     reverse: 'Take it all back',
     reverseHint: 'Undoes its balance, cash and stock in both books.',
     reverseBody:

@@ -8,7 +8,7 @@ import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { MoveEntryButton } from '@/components/ledger/MoveEntryButton';
-import { entryTitle } from '@/components/ledger/wording';
+import { entryModeText, entryTitle } from '@/components/ledger/wording';
 import { AgreementHistory } from '@/components/trade/AgreementHistory';
 import { AgreementPanel } from '@/components/trade/AgreementPanel';
 import { OwnCorrectionCard } from '@/components/trade/CorrectionCard';
@@ -48,7 +48,7 @@ export function AgreedRecordScreen({
         <Card>
           <FigureRow label={t('kit.date')} value={format.date(record.date, 'd MMMM y')} />
           {record.kind === 'entry' && (
-            <FigureRow label={t('trade.matching.money')} value={t(`ledger.mode.${record.mode}`)} />
+            <FigureRow label={t('trade.matching.money')} value={entryModeText(t, record)} />
           )}
           {reference !== undefined && (
             <FigureRow label={t('counter.reference')} value={reference} />

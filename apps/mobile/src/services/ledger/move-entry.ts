@@ -1,41 +1,70 @@
-import { asPrivate } from '@jorakhata/domain/documents/document';
+import { asPrivate, type PartyDocument } from '@jorakhata/domain/documents/document';
 import { oppositeDirection } from '@jorakhata/domain/ledger/direction';
 import { entryRemovalOf } from '@jorakhata/domain/ledger/entry-move';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { correctionsOf } from '@/database/history';
 import { activeLinkOf } from '@/database/selectors';
-import { runAction } from '../action';
+import type { DocumentInput } from '../action';
 import type { ShopSession } from '../shop-session';
+import { type AskAboutDuplicate, saveAskingIfDuplicate } from '../trade/duplicates';
 
-/** Moves an entry to the right contact. One who is linked gets it as a proposal. */
-export function moveEntry(shop: ShopSession, entryId: string, contactId: string): Promise<void> {
-  const { books, clock } = shop;
-  return runAction(shop, async (action) => {
-    const entry = await action.transaction.get('document', entryId);
-    if (entry?.kind !== 'entry') throw new Refusal('notFound', 'No such entry');
-    if (entry.contactId === contactId) return;
-    const isLinked = activeLinkOf(action.state, entry.contactId) !== undefined;
-    const removal = entryRemovalOf(entry, await correctionsOf(books, entryId), isLinked);
-    if (!removal) throw new Refusal('alreadyCorrected', 'The entry cannot be moved as it stands');
-    if (removal === 'edit') return action.saveDocument({ ...entry, contactId });
+interface EntryMove {
+  moved: PartyDocument;
+  /** What takes it out of the first ledger, where it cannot simply be edited. */
+  removal?: DocumentInput<PartyDocument>;
+}
 
-    const counter = {
-      id: clock.newId(),
-      date: clock.today(),
-      contactId: entry.contactId,
-      correctsId: entryId,
-      direction: oppositeDirection(entry.direction),
-      amountPaisa: entry.amountPaisa,
-    };
-    const removals = {
-      cancel: { ...entry, deleted: true },
-      reverse: { ...counter, kind: 'reversal' },
-      offset: { ...counter, kind: 'entry', mode: 'none', source: 'manual' },
-    } as const;
-    await action.saveDocument(removals[removal]);
-
-    // An entry that is only offset keeps its place in the cashbox, so its copy moves no money.
-    const copy = asPrivate(removal === 'offset' ? { ...entry, mode: 'none' } : entry);
-    await action.saveDocument({ ...copy, id: clock.newId(), contactId });
+/**
+ * Moves an entry to the right contact. One who is linked gets it as a proposal, after "same or
+ * separate?" if they seem to have recorded it too. False if the user backed out of that.
+ */
+export async function moveEntry(
+  shop: ShopSession,
+  entryId: string,
+  contactId: string,
+  ask: AskAboutDuplicate,
+): Promise<boolean> {
+  const { moved: shown } = await planMove(shop, entryId, contactId);
+  const standingId = await saveAskingIfDuplicate(shop, shown, ask, async (action) => {
+    // A sync may have changed the entry while the question was open.
+    const { moved, removal } = await planMove(shop, entryId, contactId);
+    if ((moved.id === entryId) !== (shown.id === entryId)) throw cannotMove();
+    if (removal) await action.saveDocument(removal);
+    await action.saveDocument({ ...moved, id: shown.id });
   });
+  return standingId !== undefined;
+}
+
+const cannotMove = (): Refusal =>
+  new Refusal('alreadyCorrected', 'The entry cannot be moved as it stands');
+
+async function planMove(
+  { books, clock }: ShopSession,
+  entryId: string,
+  contactId: string,
+): Promise<EntryMove> {
+  const entry = await books.read.get('document', entryId);
+  if (entry?.kind !== 'entry') throw new Refusal('notFound', 'No such entry');
+  const isLinked = activeLinkOf(books.state.getState(), entry.contactId) !== undefined;
+  const removal = entryRemovalOf(entry, await correctionsOf(books, entryId), isLinked);
+  if (!removal) throw cannotMove();
+  if (removal === 'edit') return { moved: { ...entry, contactId } };
+
+  const counter = {
+    id: clock.newId(),
+    date: clock.today(),
+    contactId: entry.contactId,
+    correctsId: entryId,
+    direction: oppositeDirection(entry.direction),
+    amountPaisa: entry.amountPaisa,
+  };
+  const removals = {
+    cancel: { ...entry, deleted: true },
+    reverse: { ...counter, kind: 'reversal' },
+    offset: { ...counter, kind: 'entry', mode: 'none', source: 'manual' },
+  } as const;
+  // An entry that is only offset keeps its place in the cashbox, so its copy moves no money.
+  const mode = removal === 'offset' ? 'none' : entry.mode;
+  const moved = asPrivate({ ...entry, id: clock.newId(), contactId, mode, paysForId: undefined });
+  return { moved, removal: removals[removal] };
 }

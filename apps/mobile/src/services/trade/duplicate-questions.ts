@@ -1,7 +1,11 @@
 import { shiftDay } from '@jorakhata/domain/calendar';
 import type { BookDocument } from '@jorakhata/domain/documents/document';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
-import { noteAbout, unansweredNotes } from '@jorakhata/domain/trade/duplicate-notes';
+import {
+  type DuplicateNote,
+  noteAbout,
+  unansweredNotes,
+} from '@jorakhata/domain/trade/duplicate-notes';
 import {
   byLikelihood,
   DUPLICATE_WINDOW_DAYS,
@@ -32,8 +36,11 @@ export interface DuplicateQuestion extends RecordPair, PairedParts {
   matches: LineMatch[];
   /** Who has said "same", and waits for the other to say it too. */
   saidSame?: 'me' | 'partner';
+  /** Set once both records stay: the user said "separate", or the two sides' answers differ. */
+  keptApart?: 'separate' | 'disputed';
 }
 
+type Answers = Pick<DuplicateQuestion, 'saidSame' | 'keptApart'>;
 type Candidate = [ownId: string, theirId: string];
 
 interface Records {
@@ -49,7 +56,7 @@ export async function duplicatesToAnswer(books: Books): Promise<DuplicateQuestio
   return (await openDuplicates(books)).filter(({ saidSame }) => saidSame !== 'me');
 }
 
-/** Every question that is not settled, those that wait for the partner last. */
+/** Every question that waits for either side, those that wait for the partner last. */
 export async function openDuplicates(
   books: Books,
   state = books.state.getState(),
@@ -60,15 +67,40 @@ export async function openDuplicates(
     const ownIds = await idsAround(books, state, { contactId, role: 'author' }, terms);
     for (const ownId of [...ownIds, ...queuedIds(state.requests)]) candidates.push([ownId, id]);
   }
-  return questionsAmong(state, await readRecords(books, candidates), candidates);
+  return questionsAmong(state, await readRecords(books, candidates), candidates).filter(isAsked);
 }
 
-/** The questions that the server has noted, which are all that can concern accepted records. */
+/** The unsettled questions that the server has noted, which are all that can concern accepted records. */
 export async function notedDuplicates(
   books: Books,
   state = books.state.getState(),
 ): Promise<DuplicateQuestion[]> {
   const candidates = notedCandidates(state);
+  return questionsAmong(state, await readRecords(books, candidates), candidates);
+}
+
+/** What may be counted twice as the books stand. An answer that is still queued settles nothing. */
+export function possibleDoubles(books: Books): Promise<DuplicateQuestion[]> {
+  return notedDuplicates(books, { ...books.state.getState(), requests: new Map() });
+}
+
+/** The questions about one record, whatever was answered, so that a user can change their mind. */
+export async function duplicatesOf(
+  books: Books,
+  id: string,
+  state = books.state.getState(),
+): Promise<DuplicateQuestion[]> {
+  const { documents, proposals } = await readRecords(books, [[id, id]]);
+  const [document, proposal] = [documents.get(id), proposals.get(id)];
+  const record = isMergeable(document) ? document : proposal && { ...proposal, ...proposal.terms };
+  if (!record?.contactId) return [];
+
+  const isOwn = proposal?.role !== 'receiver';
+  const otherSide = { contactId: record.contactId, role: isOwn ? 'receiver' : 'author' } as const;
+  const noted = proposal?.duplicates?.map(({ otherId }) => otherId) ?? [];
+  const candidates = [...noted, ...(await idsAround(books, state, otherSide, record))].map(
+    (otherId): Candidate => (isOwn ? [id, otherId] : [otherId, id]),
+  );
   return questionsAmong(state, await readRecords(books, candidates), candidates);
 }
 
@@ -83,7 +115,11 @@ export async function duplicatesOfNew(
   const candidates = theirIds.map((theirId): Candidate => [own.id, theirId]);
   const records = await readRecords(books, candidates);
   records.documents.set(own.id, own);
-  return questionsAmong(state, records, candidates);
+  return questionsAmong(state, records, candidates).filter(isAsked);
+}
+
+export function isAsked({ keptApart }: DuplicateQuestion): boolean {
+  return keptApart === undefined;
 }
 
 function notedCandidates({ questionedProposals }: BooksState): Candidate[] {
@@ -140,9 +176,9 @@ function questionsAmong(
 ): DuplicateQuestion[] {
   const queued = [...state.requests.values()].flatMap(({ pair }) => pair ?? []);
   const distinct = new Map(candidates.map((ids) => [ids.join(), ids]));
-  const questions = [...distinct.values()]
-    .filter((ids) => !queued.some((answered) => ids.every((id) => answered.ids.includes(id))))
-    .flatMap((ids) => questionAbout(state, records, ids, queued) ?? []);
+  const questions = [...distinct.values()].flatMap(
+    (ids) => questionAbout(state, records, ids, queued) ?? [],
+  );
 
   const claims = questions.filter(({ saidSame }) => saidSame);
   const turnOf = ({ saidSame }: DuplicateQuestion): number => TURN_ORDER.indexOf(saidSame);
@@ -167,11 +203,11 @@ function questionAbout(
     return undefined;
 
   const partners = noteAbout(sent, theirId);
-  const mine = noteAbout(received, ownId)?.state ?? 'suspected';
-  let saidSame: DuplicateQuestion['saidSame'];
-  if (partners?.state === 'claimed') saidSame = 'partner';
-  else if (mine === 'claimed') saidSame = 'me';
-  else if (mine !== 'suspected') return undefined;
+  const unsent = queued.findLast((answered) => ids.every((id) => answered.ids.includes(id)));
+  if (unsent?.parts.length) return undefined;
+  const answers: Answers = unsent
+    ? { keptApart: 'separate' }
+    : answersIn(noteAbout(received, ownId), partners);
 
   const terms = received?.terms ?? partners?.terms;
   if (!terms) return undefined;
@@ -180,8 +216,18 @@ function questionAbout(
   const theirs = isAccepted
     ? documents.get(theirId)
     : asReceived(terms, matches, { id: theirId, linkState: received ? 'waiting' : 'frozen' });
-  if (!isMergeable(theirs) || !(saidSame ?? looksLikeDuplicate({ own, theirs }))) return undefined;
+  if (!isMergeable(theirs) || !(answers.saidSame ?? looksLikeDuplicate({ own, theirs })))
+    return undefined;
 
   const parts = partsToMerge({ own, theirs }, [...mergedPartsOf([sent, received]), ...queued]);
-  return parts.length > 0 ? { own, theirs, ids, parts, proposal, matches, saidSame } : undefined;
+  return parts.length > 0 ? { own, theirs, ids, parts, proposal, matches, ...answers } : undefined;
+}
+
+/** Each side's answer is noted on the proposal that it received. */
+function answersIn(mine?: DuplicateNote, partners?: DuplicateNote): Answers {
+  if (partners?.state === 'claimed') return { saidSame: 'partner' };
+  if (mine?.state === 'claimed') return { saidSame: 'me' };
+  if (mine?.state === 'disputed' || partners?.state === 'disputed')
+    return { keptApart: 'disputed' };
+  return mine?.state === 'separate' ? { keptApart: 'separate' } : {};
 }

@@ -1,4 +1,4 @@
-import type { PartyDocument } from '@jorakhata/domain/documents/document';
+import { isPartyDocument, type PartyDocument } from '@jorakhata/domain/documents/document';
 import { type Change, changeOf } from '@jorakhata/domain/sync/records';
 import type { MergeRequest } from '@jorakhata/domain/trade/answers';
 import type { PairSide } from '@jorakhata/domain/trade/duplicates';
@@ -31,12 +31,13 @@ export function answerDuplicate(
 /**
  * Saves a document, first asking "same or separate?" if a linked partner seems to have recorded it
  * too. It is sent whatever the answer, in case the partner withdraws theirs. Returns the id of the
- * record that will stand for it, or nothing if the user backed out.
+ * record that will stand for it, or nothing if the user backed out. `save` may write more with it.
  */
 export async function saveAskingIfDuplicate(
   shop: ShopSession,
   input: DocumentInput<PartyDocument>,
   ask: AskAboutDuplicate,
+  save = (action: Action): Promise<void> => action.saveDocument(input),
 ): Promise<string | undefined> {
   const answers = new Map<DuplicateQuestion, DuplicateAnswer>();
   let standingId = input.id;
@@ -50,20 +51,21 @@ export async function saveAskingIfDuplicate(
     break;
   }
   await runAction(shop, async (action) => {
-    await action.saveDocument(input);
+    await save(action);
     for (const [question, answer] of answers) await queueDuplicateAnswer(action, question, answer);
   });
   return standingId;
 }
 
-/** The questions about what the user is about to write down as new. */
+/** The questions about what the user is about to write down as new to a contact's ledger. */
 export async function duplicatesOfInput(
   { books }: ShopSession,
   input: DocumentInput<PartyDocument>,
 ): Promise<DuplicateQuestion[]> {
   const { id, contactId, linkState } = input;
   if (!activeLinkOf(books.state.getState(), contactId) || linkState === 'ordered') return [];
-  if (await books.read.get('document', id)) return [];
+  const stored = await books.read.get('document', id);
+  if (stored && isPartyDocument(stored) && stored.contactId === contactId) return [];
   const unsaved = { occurredAt: 0, updatedAt: 0, deleted: false, linkState: 'waiting' } as const;
   const own = { ...input, ...unsaved, recordedBy: 'me' as const };
   return isMergeable(own) ? duplicatesOfNew(books, own) : [];

@@ -6,7 +6,7 @@ import { Books } from '@/database/books';
 import { correctionsOf } from '@/database/history';
 import type { BooksState } from '@/database/state';
 import { idAfterDay } from '@/database/tables';
-import { notedDuplicates } from './duplicate-questions';
+import { isAsked, notedDuplicates } from './duplicate-questions';
 import { isMineToAnswer, standingInvitations } from './invitations';
 import { pendingIds, type PendingProposals, proposalsAsShown, queuedIds } from './waiting';
 
@@ -53,9 +53,9 @@ export function isMyTurn(proposal: Proposal, open: PendingProposals['openProposa
 
 /** The proposals that ask "same or separate?", though they wait for no other answer of the user's. */
 export async function questionedProposals(books: Books, state: BooksState): Promise<Proposal[]> {
-  const asked = (await notedDuplicates(books, state)).filter(
-    ({ saidSame, proposal }) => saidSame !== 'me' && !needsMyAnswer(proposal),
-  );
+  const asked = (await notedDuplicates(books, state))
+    .filter(isAsked)
+    .filter(({ saidSame, proposal }) => saidSame !== 'me' && !needsMyAnswer(proposal));
   return [...new Set(asked.map(({ proposal }) => proposal))];
 }
 

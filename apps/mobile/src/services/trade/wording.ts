@@ -47,7 +47,7 @@ export function proposalText(
       const direction = ownDirection(terms.direction, role);
       if (terms.correctsId) return t(`trade.says.correction.${direction}`);
       return joinWithDots(
-        t(`trade.says.${direction}.${terms.mode}`),
+        t(terms.mobilePaisa ? `ledger.${direction}` : `trade.says.${direction}.${terms.mode}`),
         terms.paysForId && t('trade.matching.duplicate.onBill'),
       );
     }

@@ -1,0 +1,17 @@
+import type { PartyDocument } from '@jorakhata/domain/documents/document';
+import { useStored } from '../useHistory';
+
+/** Why a deleted or reversed document no longer counts. */
+export function useWhyUndone({
+  id,
+  deleted,
+  linkState,
+  reversedById,
+}: PartyDocument): 'voided' | 'rejected' | 'merged' | 'reversed' {
+  const proposal = useStored('proposal', deleted ? id : reversedById);
+  if (proposal?.history.at(-1)?.action === 'merge') return 'merged';
+  if (!deleted) return 'reversed';
+  // Only a merge deletes a frozen record.
+  if (linkState === 'frozen') return 'merged';
+  return proposal?.status === 'rejected' ? 'rejected' : 'voided';
+}

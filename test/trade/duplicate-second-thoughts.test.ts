@@ -1,0 +1,69 @@
+import { expect, test } from 'vitest';
+import { duplicatesOf } from '@/services/trade/duplicate-questions';
+import { answerDuplicate, type DuplicateAnswer } from '@/services/trade/duplicates';
+import { openMarket } from '../support/market';
+import { cash, enter, type Phone } from '../support/phones';
+import { agree } from '../support/proposals';
+import { MATCHED, partners, say, saySame, strangers } from './pair';
+
+const market = openMarket();
+const CASH = { mode: 'cash' } as const;
+const IN_DOUBT = ['maybeDoubled', 'maybeDoubled'];
+
+/** Each side wrote one ৳900 payment, and accepted the other's. */
+async function acceptedTwice() {
+  const pair = await partners(market);
+  const { shop, supplier, supplierId, shopId, sync } = pair;
+  return {
+    ...pair,
+    gave: await agree(shop, supplier, await enter(shop, supplierId, 'gave', 900, CASH)),
+    got: await agree(supplier, shop, await enter(supplier, shopId, 'got', 900, CASH)),
+    async answerFrom(phone: Phone, recordId: string, answer: DuplicateAnswer) {
+      const [question] = await duplicatesOf(phone.books, recordId);
+      await answerDuplicate(phone, question, answer).then(sync);
+    },
+  };
+}
+
+test.for(['gave', 'got'])('a mistaken "separate" is taken back from the %s', async (which) => {
+  const pair = await acceptedTwice();
+  const { shop, supplier, gave, got, answerFrom, sync, debts, badges } = pair;
+  expect((await badges())[0]).toBe('maybeDoubled');
+  await say(shop, got, 'separate').then(sync);
+  expect(await badges()).toEqual(MATCHED);
+
+  await answerFrom(shop, pair[which], 'same');
+  expect(await badges()).toEqual(IN_DOUBT);
+  await saySame(supplier, gave).then(sync);
+  expect([debts(), cash(shop), cash(supplier)]).toEqual([[-900, -900], -900, 900]);
+  expect(await badges()).toEqual(MATCHED);
+});
+
+test('books are not called matched while one side says "same" and the other "separate"', async () => {
+  const { shop, supplier, gave, got, answerFrom, sync, debts, badges } = await acceptedTwice();
+  await saySame(shop, got).then(sync);
+  await say(supplier, gave, 'separate').then(sync);
+  expect(await badges()).toEqual(IN_DOUBT);
+  await answerFrom(shop, got, 'separate');
+  expect([debts(), await badges()]).toEqual([[-1800, -1800], MATCHED]);
+});
+
+test.for([
+  ['waits', 1, 1000],
+  ['was accepted', 1, 1000],
+  ['is the second of two, which they had missed', 2, 2000],
+] as const)(
+  'a payment that both wrote before linking counts once, when the partner’s later record %s',
+  async ([state, payments, paid]) => {
+    const { shop, supplier, supplierId, shopId, link, sync, debts } = await strangers(market);
+    const gave = await enter(shop, supplierId, 'gave', 1000, CASH);
+    if (payments === 2) await enter(shop, supplierId, 'gave', 1000, CASH);
+    await enter(supplier, shopId, 'got', 1000, CASH);
+    await link();
+    const again = await enter(supplier, shopId, 'got', 1000, CASH);
+    await (state === 'was accepted' ? agree(supplier, shop, again) : sync());
+    await saySame(shop, again).then(sync);
+    if (state === 'was accepted') await saySame(supplier, gave).then(sync);
+    expect([debts(), cash(shop), cash(supplier)]).toEqual([[-paid, -paid], -paid, paid]);
+  },
+);
