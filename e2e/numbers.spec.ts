@@ -67,6 +67,9 @@ for (const look of LOOKS) {
     await app.fill(t('account.access.claim.contactName'), 'করিম');
     await app.shot('claim-common-name');
     await app.tap(t('account.access.claim.open'));
+    // A browser opens the other books at the same address.
+    await app.sees(t('account.access.earlier.body'));
+    await app.back();
     await app.sees('Karim');
   });
 

@@ -227,6 +227,7 @@ describe('with today’s server', () => {
   test('books kept at a sign-out are upgraded at the next sign-in, with progress', async () => {
     const account = new Account(await onlineDevice());
     await account.open();
+    account.preferences.setState({ keptUserIds: [MID_DAY.userId] });
     const fractions = [];
     account.state.subscribe(({ rebuild }) => rebuild && fractions.push(rebuild.fraction));
     await account.requestCode(MID_DAY.shopNumber);

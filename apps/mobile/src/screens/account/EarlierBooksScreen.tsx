@@ -1,6 +1,5 @@
 import type { Claim } from '@jorakhata/domain/account/claim';
 import type { Session } from '@jorakhata/domain/account/sign-in';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClaimStep } from '@/components/account/ClaimStep';
@@ -17,7 +16,6 @@ import { signOut } from '@/services/account/sign-out';
 /** For an owner who started empty books, and now remembers the name on the old ones. */
 export function EarlierBooksScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const account = useAccount();
   const shop = useShop();
   const phone = useOwnNumber() ?? shop.phone;
@@ -31,7 +29,6 @@ export function EarlierBooksScreen(): ReactNode {
   }
 
   async function open(session: Session): Promise<void> {
-    navigation.dispatch(StackActions.popToTop());
     await signOut(account, 'keep');
     await account.signIn(session);
   }
