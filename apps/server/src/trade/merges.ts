@@ -47,7 +47,8 @@ export class Merges {
       if (!first) throw new Refusal('notFound', 'No such order');
       const other = survivor ? { id: duplicateId, proposal: duplicate } : { id: answer.survivorId };
       const note = noteAbout(first, other.id);
-      if (note?.state === 'merged') return proposalSeenBy(first, userId);
+      if (note?.state === 'merged' || wereMergedInFormat1([duplicate, survivor]))
+        return proposalSeenBy(first, userId);
       if (note && first.authorId === userId && (await isOutdated(transaction.queries, first, note)))
         return proposalSeenBy(await askAfresh(transaction, first, note), userId);
 
@@ -76,6 +77,15 @@ async function findProposalOf(
 ): Promise<StoredProposal | undefined> {
   const proposal = await findProposal(queries, id);
   return proposal?.authorId === userId || proposal?.receiverId === userId ? proposal : undefined;
+}
+
+/** A merge of format 1 left no note, so only the two endings show that "same" is a repeat. */
+function wereMergedInFormat1(pair: readonly (StoredProposal | undefined)[]): boolean {
+  return (
+    mergedPartsOf(pair).length === 0 &&
+    pair.some((proposal) => proposal?.history.at(-1)?.action === 'merge') &&
+    pair.some((proposal) => proposal?.status === 'accepted')
+  );
 }
 
 /** Whether a claim shows a private record that its owner has since changed or deleted. */
@@ -116,7 +126,9 @@ function hasChangedSince({ own, theirs }: WrittenPair, answer: MergeRequest): bo
       document.id === answer.survivorId
         ? { revision: answer.survivorRevision, amountPaisa: answer.amountPaisa }
         : { revision: answer.revision };
-    const isRevised = proposal !== undefined && isOpen(proposal) && proposal.revision !== revision;
+    // An answer that names no amount, as in format 1, has only the revision to go by.
+    const goesByRevision = proposal && (isOpen(proposal) || answer.amountPaisa === undefined);
+    const isRevised = goesByRevision === true && proposal.revision !== revision;
     return isRevised || !hasAmount(document, amountPaisa);
   });
 }
