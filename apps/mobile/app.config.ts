@@ -35,7 +35,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: IDENTIFIER,
-    // A restored backup would bring back an old outbox under this phone's identity.
+    // The server is the books' backup, so they need not go to a Google account too.
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: ADAPTIVE_ICON,

@@ -8,6 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ExpiryNotice } from '@/components/stock/ExpiryNotice';
 import { ProductRow } from '@/components/stock/ProductRow';
 import { ProductSearchField } from '@/components/stock/ProductSearchField';
+import { DamageNotice } from '@/components/sync/DamageNotice';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -255,6 +256,8 @@ function ProductsMenu({ hasProducts }: { hasProducts: boolean }): ReactNode {
 function WaysToStart(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Products that damage has hidden come back, so setting them up again would double them.
+  if (useBooks((state) => state.isDamaged)) return <DamageNotice />;
   return (
     <>
       <Placeholder
