@@ -227,7 +227,7 @@ describe('a form that was open while another phone’s change arrived', () => {
     await syncAll(a, b);
     await remove(a, unheard);
     await aMomentLater();
-    await expect(addNote(b, heard)).rejects.toMatchObject({ code: 'notFound' });
+    await expect(addNote(b, heard)).rejects.toMatchObject({ code: 'deleted' });
     await addNote(b, unheard);
     await syncAll(a, b);
     expect(due(a, karim)).toBe(30);
@@ -296,7 +296,7 @@ describe('a form that was open while another phone’s change arrived', () => {
     await saveGroupExpense(a, { ...spent, deleted: true });
     await a.sync.once();
     const edit = (phone: Phone) => saveGroupExpense(phone, { ...opened, note: 'Tea' });
-    await expect(edit(a)).rejects.toMatchObject({ code: 'notFound' });
+    await expect(edit(a)).rejects.toMatchObject({ code: 'deleted' });
     await edit(b);
     await syncAll(b, a);
     expect(await listOn(a)).toMatchObject([{ isLostDeletion: true }, { note: 'Tea' }]);

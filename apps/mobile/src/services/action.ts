@@ -108,7 +108,7 @@ export class Action {
     if (previous && isOrder(previous) && previous.kind !== input.kind)
       throw new Refusal('stale', 'The order has been promised since');
     if (opened?.deleted === false && previous?.deleted && !input.deleted)
-      throw new Refusal('notFound', 'It was deleted while the form was open');
+      throw new Refusal('deleted', 'It was deleted while the form was open');
     const times = {
       occurredAt: this.eventTime(input, previous),
       updatedAt: this.editTime(previous),

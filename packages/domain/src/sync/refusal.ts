@@ -10,6 +10,7 @@ export const REFUSAL_STATUS = {
   forbidden: 403,
   notFound: 404,
   stale: 409,
+  deleted: 409,
   notLinked: 409,
   alreadyLinked: 409,
   alreadyCorrected: 409,

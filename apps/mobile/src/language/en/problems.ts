@@ -32,6 +32,7 @@ export const problems = {
     signedOut: 'Sign in again.',
     forbidden: 'Only the other side can do that.',
     notFound: 'It no longer exists.',
+    deleted: 'This has just been deleted on another phone. If it is needed, write it again.',
     stale: 'It had changed before your answer arrived.',
     notLinked: 'Your accounts are not linked any more.',
     alreadyLinked: 'That contact or that person is already linked.',

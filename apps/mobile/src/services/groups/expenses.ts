@@ -37,7 +37,7 @@ export function restoreLostCopy(shop: ShopSession, copy: GroupExpense): Promise<
 async function save({ action }: GroupEditing, input: GroupExpenseInput): Promise<void> {
   const stored = await action.transaction.get('groupExpense', input.id);
   if (input.version !== undefined && stored?.deleted && !input.deleted)
-    throw new Refusal('notFound', 'It was deleted while the form was open');
+    throw new Refusal('deleted', 'It was deleted while the form was open');
   const expense = groupExpenseSchema.parse({ ...input, updatedAt: action.editTime(stored) });
   const { deviceId } = action.state.position;
   const baseVersion = input.version ?? stored?.version ?? 0;
