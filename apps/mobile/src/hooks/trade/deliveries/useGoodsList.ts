@@ -1,7 +1,7 @@
 import { type Line, withQty } from '@jorakhata/domain/counter/line';
 import { useState } from 'react';
 
-export interface GoodsList {
+interface GoodsList {
   /** The lines that it started with, each in its place even at zero, and then the added ones. */
   lines: Line[];
   isChanged: boolean;
