@@ -96,7 +96,12 @@ for (const look of LOOKS) {
     await page.goto('/');
     await app.sees(t('sync.damage.fetching'));
     await seesBooks();
+    await app.misses(t('ledger.empty.title'));
     await app.shot('damage-records');
+    await app.tab(t('kit.tabs.products'));
+    await app.sees(t('sync.damage.fetching'));
+    await app.misses(t('stock.empty.title'));
+    await app.shot('damage-products');
 
     await changeStore(app, { lose: '\t' });
     await page.goto('/');
