@@ -151,6 +151,7 @@ for (const look of LOOKS) {
     await app.choose(t('stock.reason.ownUse'));
     await app.shot('product-adjust');
     await app.tap(t('stock.adjust.save'));
+    await app.tap(t('counter.late.stock.after'));
     await seesStock(166.5);
     await app.text(t('stock.page.averageCost')).hover();
     await app.page.mouse.wheel(0, 480);

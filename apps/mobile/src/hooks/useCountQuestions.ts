@@ -26,18 +26,23 @@ export function useCountQuestions(): CountQuestions {
   const [attempt] = useAttempt();
   const { books, clock } = shop;
 
-  async function cameBefore(record: DocumentInput, body: string): Promise<boolean | undefined> {
-    const answer = await new Promise<boolean | undefined>((resolve) => {
-      void confirm({
-        title: t('counter.late.title'),
-        body,
-        yes: t('counter.late.before'),
-        no: t('counter.late.after'),
-        onDismiss: () => resolve(undefined),
-      }).then(resolve);
+  /** "It did not" is the main button, which is where a second tap on Save would land. */
+  async function countSaw(
+    record: DocumentInput,
+    counted: 'stock' | 'money',
+    body: string,
+  ): Promise<boolean | undefined> {
+    let otherwise: boolean | undefined = true;
+    const cameAfter = await confirm({
+      title: t(`counter.late.${counted}.title`),
+      body,
+      yes: t(`counter.late.${counted}.after`),
+      no: t(`counter.late.${counted}.before`),
+      onDismiss: () => (otherwise = undefined),
     });
-    if (answer === false) await noteCaughtUp(shop, record);
-    return answer;
+    if (!cameAfter) return otherwise;
+    await noteCaughtUp(shop, record);
+    return false;
   }
 
   return {
@@ -51,7 +56,8 @@ export function useCountQuestions(): CountQuestions {
         ? t(`stock.count.${differenceQty < 0 ? 'short' : 'over'}`, { qty })
         : qty;
       const when = format.moment(countedAt, clock.today());
-      const isBefore = await cameBefore(input, t('counter.late.stock', { name, found, when }));
+      const body = t('counter.late.stock.body', { name, found, when });
+      const isBefore = await countSaw(input, 'stock', body);
       if (isBefore === undefined) return undefined;
       return isBefore ? { ...input, timedAt: countedAt - 1 } : input;
     },
@@ -65,12 +71,12 @@ export function useCountQuestions(): CountQuestions {
         const count = saved && (await moneyCountExplainedBy(shop, saved, previous));
         if (!count) return;
         const { mode, countedAt, differencePaisa } = count;
-        const body = t(`counter.late.${differencePaisa < 0 ? 'short' : 'over'}`, {
+        const body = t(`counter.late.money.${differencePaisa < 0 ? 'short' : 'over'}`, {
           name: t(`ledger.mode.${mode}`),
           amount: format.money(Math.abs(differencePaisa)),
           when: format.moment(countedAt, clock.today()),
         });
-        if (await cameBefore(saved, body)) await lessenMoneyCount(shop, count);
+        if (await countSaw(saved, 'money', body)) await lessenMoneyCount(shop, count);
       });
       return result;
     },

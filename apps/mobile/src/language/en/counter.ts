@@ -102,14 +102,20 @@ export const counter = {
     time: 'Time',
     now: 'Now',
     endOfDay: 'End of the day',
-    title: 'Did this happen before the count?',
-    stock:
-      '{{name}} was counted: {{found}} ({{when}}). If this came first, the stock stays as counted.',
-    short:
-      '{{name}} was counted: {{amount}} short ({{when}}). If this came first, the money stays as counted.',
-    over: '{{name}} was counted: {{amount}} over ({{when}}). If this came first, the money stays as counted.',
-    before: 'Before it',
-    after: 'After it',
+    stock: {
+      title: 'Before the count, or after it?',
+      body: '{{name}} was counted: {{found}} ({{when}}). If this happened before, the stock stays as counted.',
+      before: 'Before it',
+      after: 'After it',
+    },
+    money: {
+      title: 'Is this why the money did not match?',
+      short:
+        '{{name}} was counted: {{amount}} short ({{when}}). If this is part of the reason, the money stays as counted.',
+      over: '{{name}} was counted: {{amount}} over ({{when}}). If this is part of the reason, the money stays as counted.',
+      before: 'Yes, it is',
+      after: 'No, it came later',
+    },
   },
   counted_one: '{{name}} was counted after this, so its stock will not change.',
   counted_other:
