@@ -85,7 +85,7 @@ const SCREENS = {
     shows: [t('trade.matching.start.title'), 'Haji Traders'],
   },
   Orders: { kind: 'orderKind', shows: [t('trade.orders.load.title'), 'Karim'] },
-  OrderForm: { kind: 'orderKind', shows: ['Karim'] },
+  OrderForm: { kind: 'orderKind', opensSheet: true, shows: ['Karim'] },
   Order: { shows: [t('trade.orders.saleOrder.deliver'), OIL] },
   Delivery: { shows: [t('trade.orders.saleOrder.check'), OIL] },
 
@@ -138,6 +138,7 @@ test.each(Object.entries(SCREENS))('%s opens by its link', async (name, { shows,
 
   if (Platform.OS !== 'android') return;
   const exitApp = jest.spyOn(BackHandler, 'exitApp').mockClear();
+  if (chosen.opensSheet) await pressBack();
   await pressBack();
   await screen.findByRole('tab', { name: t('kit.tabs.home'), selected: true });
   expect(exitApp).toHaveBeenCalledTimes(name === 'Home' ? 1 : 0);
