@@ -107,9 +107,9 @@ test('an old bill finds a later count without reading the 9,000 moves since', as
   for (const days of [10, 1]) expect(await counted(shop, days)).toEqual([]);
 });
 
-test('a three-line sale takes under 500 bytes, with its indexes', () => {
+test('a three-line sale takes under 450 bytes, with its indexes', () => {
   const [small, large] = shops.map(({ device }) => device.storage.bytesStored);
-  expect((large - small) / 27_000).toBeLessThan(500);
+  expect((large - small) / 27_000).toBeLessThan(450);
 });
 
 test('a first sync that is cut off after every page fetches none twice', async () => {

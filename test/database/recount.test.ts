@@ -32,7 +32,7 @@ function documentsOf({ first, count, shift, deleted, salt }) {
     const totalPaisa = 100 + roll;
     const qty = 1 + (roll % 50) * 250;
     return {
-      id: String(number).padStart(4, '0'),
+      id: `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`,
       kind: roll % 211 === 0 ? 'count' : KINDS[roll % KINDS.length],
       date: `2027-01-0${1 + (roll % 9)}`,
       occurredAt: Math.floor(number / 2) + shift,

@@ -21,7 +21,8 @@ const KINDS = Object.entries({
 export function stampOf(number: number) {
   const occurredAt = OPENED_AT + Math.floor(number / 2) * ((2 * DAY_MS) / PER_DAY);
   const date = new Date(occurredAt).toISOString().slice(0, 10);
-  return { id: String(number).padStart(6, '0'), date, occurredAt, deleted: false };
+  const id = `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
+  return { id, date, occurredAt, deleted: false };
 }
 
 export function billOf(

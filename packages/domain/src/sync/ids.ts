@@ -11,5 +11,5 @@ export function timeOrderedId(now: Instant, randomUuid: string): string {
 
 /** When a time-ordered id was made. Any other id gives some whole number, always the same. */
 export function timeOfId(id: string): Instant {
-  return parseInt(id.slice(0, 8) + id.slice(9, 13), 16) || 0;
+  return parseInt(id.slice(0, 8), 16) * 0x10000 + parseInt(id.slice(9, 13), 16) || 0;
 }

@@ -10,6 +10,8 @@ import type { DocumentChanges, DocumentWithEffects } from './document-changes';
 
 /** How many of a bill's goods its ledger row names. */
 const NAMED_GOODS = 3;
+/** Long names are fewer, so that the row's two lines still have room to count the rest. */
+const NAMES_LENGTH = 48;
 
 /** Keeps each contact's ledger rows and balance. */
 export async function indexLedger(
@@ -137,8 +139,10 @@ export function goodsSummaryOf({
   if (!first) return undefined;
   const reason = 'reason' in first ? first.reason : undefined;
   const isShared = items.every((item) => 'reason' in item && item.reason === reason);
+  const names = items.slice(0, NAMED_GOODS).map(({ name }) => name);
+  while (names.length > 1 && names.join('').length > NAMES_LENGTH) names.pop();
   return {
-    names: items.slice(0, NAMED_GOODS).map(({ name }) => name),
+    names,
     firstQty: first.qty,
     firstUnit: first.unit,
     itemCount: items.length,

@@ -60,13 +60,15 @@ function pack(packer: Packer, document: LocalDocument): PackedDocument {
   head.id = undefined;
   head.occurredAt = occurredAt - timeOfId(id);
   head.updatedAt = updatedAt - occurredAt;
-  if (!isBill(document)) return [packer.pack(head, SHARED_BY_DOCUMENTS)];
+  if (!isBill(document)) return [packer.pack(head, document.kind, SHARED_BY_DOCUMENTS)];
 
   head.items = undefined;
   const lines = document.items.map((item) =>
-    packer.pack(item, item.productId ? SHARED_BY_PRODUCT_LINES : SHARED_BY_LINES),
+    item.productId
+      ? packer.pack(item, item.name, SHARED_BY_PRODUCT_LINES)
+      : packer.pack(item, item.unit, SHARED_BY_LINES),
   );
-  return [packer.pack(head, SHARED_BY_DOCUMENTS), ...lines];
+  return [packer.pack(head, document.kind, SHARED_BY_DOCUMENTS), ...lines];
 }
 
 function unpack(unpacker: Unpacker, id: string, row: PackedDocument): LocalDocument | undefined {

@@ -11,50 +11,46 @@ const KEY_COUNT = 1_679_609;
 
 interface UsedTemplate {
   template: Template;
-  /** Its key as a number: a hash at first, and then the next one while others have that key. */
-  slot: number;
+  fields: string[];
+  values: Template[string][];
   users: Packed[];
 }
 
 /** Packs the objects of one transaction. They are complete once `storeTemplates` has resolved. */
 export class Packer {
-  private readonly used = new Map<string, UsedTemplate>();
+  private readonly families = new Map<string, UsedTemplate[]>();
 
-  pack(object: object, sharedFields: ReadonlySet<string>): Packed {
-    const fields: Partial<Record<string, unknown>> = object;
-    const packed: Packed = [''];
-    let signature = '';
-    for (const field in fields) {
-      const value = fields[field];
-      if (value === undefined) continue;
-      if (sharedFields.has(field) && isPlain(value)) {
-        signature += `${field}=${typeof value === 'string' ? value.length : ''}:${value},`;
-      } else {
-        signature += `${field},`;
-        packed.push(value);
-      }
+  /** Templates are looked for among objects of the same `family`, so each family must have few. */
+  pack(object: object, family: string, sharedFields: ReadonlySet<string>): Packed {
+    const candidates = this.families.get(family) ?? [];
+    for (const used of candidates) {
+      const packed = packIfItFits(object, used);
+      if (!packed) continue;
+      used.users.push(packed);
+      return packed;
     }
-
-    const known = this.used.get(signature);
-    if (known) known.users.push(packed);
-    else {
-      const template = templateOf(object, sharedFields);
-      this.used.set(signature, { template, slot: hashOf(signature), users: [packed] });
-    }
-    return packed;
+    const template = templateOf(object, sharedFields);
+    const [fields, values] = [Object.keys(template), Object.values(template)];
+    this.families.set(family, [...candidates, { template, fields, values, users: [] }]);
+    return this.pack(object, family, sharedFields);
   }
 
   /** Finds each template in the store or adds it, and gives its key to the objects that use it. */
   async storeTemplates(transaction: Transaction): Promise<void> {
     const added = transaction.changes('templates');
-    for (let unplaced = [...this.used.values()]; unplaced.length > 0;) {
-      const keys = unplaced.map((each) => (each.slot++).toString(36));
+    let unplaced = [...this.families.values()].flat().map(({ template, users }) => {
+      const json = JSON.stringify(template);
+      return { template, users, json, hash: hashOf(json) };
+    });
+    // A template whose key another one holds tries the next key.
+    for (let step = 0; unplaced.length > 0; step++) {
+      const keys = unplaced.map(({ hash }) => (hash + step).toString(36));
       const stored = await transaction.before('templates', keys);
-      unplaced = unplaced.filter(({ template, users }, index) => {
+      unplaced = unplaced.filter(({ template, users, json }, index) => {
         const key = keys[index] ?? '';
         const holder = added.get(key) ?? stored.get(key);
         if (!holder) added.set(key, template);
-        else if (JSON.stringify(holder) !== JSON.stringify(template)) return true;
+        else if (JSON.stringify(holder) !== json) return true;
         for (const packed of users) packed[0] = key;
         return false;
       });
@@ -89,8 +85,25 @@ export class Unpacker {
   }
 }
 
+function packIfItFits(
+  object: Partial<Record<string, unknown>>,
+  { fields, values }: UsedTemplate,
+): Packed | undefined {
+  const packed: Packed = [''];
+  let count = 0;
+  for (const field in object) {
+    const value = object[field];
+    if (value === undefined) continue;
+    if (field !== fields[count]) return undefined;
+    const shared = values[count++];
+    if (shared === null) packed.push(value);
+    else if (shared !== value) return undefined;
+  }
+  return count === fields.length ? packed : undefined;
+}
+
 function isPlain(value: unknown): value is string | number | boolean {
-  return typeof value !== 'object';
+  return typeof value === 'string' || typeof value === 'boolean' || Number.isFinite(value);
 }
 
 function templateOf(object: object, sharedFields: ReadonlySet<string>): Template {

@@ -1,3 +1,5 @@
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { fromHex, toHex } from '@exodus/bytes/hex.js';
 import { type Day, DAY_MS } from '@jorakhata/domain/calendar';
 import { memoized } from '@jorakhata/domain/collections';
 import type { Paisa } from '@jorakhata/domain/money/amount';
@@ -7,7 +9,8 @@ import { timeOfId } from '@jorakhata/domain/sync/ids';
 
 /** Moves outnumber everything else in the books, and nearly all are sales, so they are kept short. */
 type PackedMove = [
-  id: string,
+  /** What its id has after the UUID. */
+  idEnd: string,
   msAfterId: number,
   /** A sale is its quantity and total. Any other change is whole, with 0 for a total. */
   change: Quantity | StockChange,
@@ -19,8 +22,11 @@ type PackedMove = [
   expiresOn?: Day,
 ];
 
-/** Consecutive moves of one product. */
-export type MoveRow = PackedMove[];
+/** Consecutive moves of one product, with the bytes of the UUIDs that start their ids. */
+export type MoveRow = [uuidsInBase64: string, moves: PackedMove[]];
+
+const UUID_LENGTH = 36;
+const UUID_DIGITS = 32;
 
 // Days are counted from 1970 in UTC, so that a row reads the same in every time zone.
 const numberOfDay = memoized((day: Day) => Date.parse(day) / DAY_MS);
@@ -28,26 +34,34 @@ const dayOfNumber = memoized((days: number) => new Date(days * DAY_MS).toISOStri
 
 export function packMoves(moves: readonly ValuedMove[]): MoveRow {
   let previousCost: number | undefined;
-  return moves.map(({ id, occurredAt, date, change, costMilliPaisa, gainPaisa, expiresOn }) => {
-    const msAfterId = occurredAt - timeOfId(id);
-    const packed: PackedMove =
-      change.kind === 'sale'
-        ? [id, msAfterId, -change.qty, change.totalPaisa]
-        : [id, msAfterId, change, 0];
-    const cost = costMilliPaisa ?? null;
-    const days = numberOfDay(date) - Math.floor(occurredAt / DAY_MS);
-    if (expiresOn) packed.push(cost, days, gainPaisa ?? null, expiresOn);
-    else if (gainPaisa !== undefined) packed.push(cost, days, gainPaisa);
-    else if (days !== 0) packed.push(cost, days);
-    else if (costMilliPaisa !== previousCost) packed.push(cost);
-    previousCost = costMilliPaisa;
-    return packed;
-  });
+  const uuids = moves.map(({ id }) => id.slice(0, UUID_LENGTH)).join('');
+  const packedMoves = moves.map(
+    ({ id, occurredAt, date, change, costMilliPaisa, gainPaisa, expiresOn }) => {
+      const idEnd = id.slice(UUID_LENGTH);
+      const msAfterId = occurredAt - timeOfId(id);
+      const packed: PackedMove =
+        change.kind === 'sale'
+          ? [idEnd, msAfterId, -change.qty, change.totalPaisa]
+          : [idEnd, msAfterId, change, 0];
+      const cost = costMilliPaisa ?? null;
+      const days = numberOfDay(date) - Math.floor(occurredAt / DAY_MS);
+      if (expiresOn) packed.push(cost, days, gainPaisa ?? null, expiresOn);
+      else if (gainPaisa !== undefined) packed.push(cost, days, gainPaisa);
+      else if (days !== 0) packed.push(cost, days);
+      else if (costMilliPaisa !== previousCost) packed.push(cost);
+      previousCost = costMilliPaisa;
+      return packed;
+    },
+  );
+  return [toBase64(fromHex(uuids.replaceAll('-', ''))), packedMoves];
 }
 
-export function unpackMoves(productId: string, row: MoveRow): ValuedMove[] {
+export function unpackMoves(productId: string, [uuids, moves]: MoveRow): ValuedMove[] {
+  const digits = toHex(fromBase64(uuids));
   let costMilliPaisa: number | undefined;
-  return row.map(([id, msAfterId, packed, totalPaisa, cost, days = 0, gain, expiresOn]) => {
+  return moves.map((move, index) => {
+    const [idEnd, msAfterId, packed, totalPaisa, cost, days = 0, gain, expiresOn] = move;
+    const id = uuidAt(digits, index * UUID_DIGITS) + idEnd;
     if (cost !== undefined) costMilliPaisa = cost ?? undefined;
     const occurredAt = timeOfId(id) + msAfterId;
     const date = dayOfNumber(Math.floor(occurredAt / DAY_MS) + days);
@@ -56,4 +70,9 @@ export function unpackMoves(productId: string, row: MoveRow): ValuedMove[] {
     const gainPaisa = gain ?? undefined;
     return { id, productId, occurredAt, date, change, costMilliPaisa, gainPaisa, expiresOn };
   });
+}
+
+function uuidAt(digits: string, start: number): string {
+  const part = (from: number, to: number): string => digits.slice(start + from, start + to);
+  return `${part(0, 8)}-${part(8, 12)}-${part(12, 16)}-${part(16, 20)}-${part(20, UUID_DIGITS)}`;
 }

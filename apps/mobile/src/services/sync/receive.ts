@@ -1,5 +1,5 @@
 import { accountNewsSchema } from '@jorakhata/domain/account/access';
-import type { PullReply } from '@jorakhata/domain/sync/protocol';
+import { MAX_PAGE_VERSIONS, type PullQuery, type PullReply } from '@jorakhata/domain/sync/protocol';
 import { RECORD_TYPES, type VersionedChange } from '@jorakhata/domain/sync/records';
 import { z } from 'zod';
 import { storePulled } from '@/database/local-records';
@@ -11,6 +11,7 @@ import { type BatchSize, startStopwatch } from './batch-size';
 import { learnTime } from './check-clock';
 import type { SyncContext } from './context';
 import { dropOutdatedRefusals } from './outdated-refusals';
+import { ReadAhead } from './read-ahead';
 
 /** A restore stores several pages at a time, since each commit rewrites a part of every index. */
 const VERSIONS_PER_COMMIT = 20_000;
@@ -18,6 +19,8 @@ const VERSIONS_PER_COMMIT = 20_000;
 const MS_PER_COMMIT = 30_000;
 /** A slower reply does not tell the server's time closely enough to set the clock by. */
 const TIMELY_REPLY_MS = 5000;
+/** A link that brings a full page this soon has room for several at once. */
+const QUICK_PAGE_MS = 2000;
 
 const changeSchema = z.object({
   type: z.enum(RECORD_TYPES),
@@ -71,12 +74,19 @@ export async function pullChanges(context: SyncContext, options: PullOptions): P
     throw error;
   };
 
+  const ahead = new ReadAhead((since) =>
+    getPage(context, { since, limit: MAX_PAGE_VERSIONS, wait: 0 }, options.signal),
+  );
+
   for (let isAtHead = false; !isAtHead; firstPage = undefined, waitSeconds = 0) {
     const asked = clock.read();
-    const reply =
-      firstPage ??
-      (await fetchPage(context, cursor, { ...options, waitSeconds }).catch(keepProgress));
-    if (asked.gaps.length > 0 && !firstPage && clock.now() - asked.time <= TIMELY_REPLY_MS)
+    const waitedMs = startStopwatch(context.device);
+    const early = firstPage ? Promise.resolve(firstPage) : ahead.take(cursor);
+    const coming = early ?? fetchPage(context, cursor, { ...options, waitSeconds });
+    const reply = await coming.catch(keepProgress);
+    if (reply.cursor - cursor === MAX_PAGE_VERSIONS && waitedMs() <= QUICK_PAGE_MS)
+      ahead.askBeyond(reply);
+    if (asked.gaps.length > 0 && !early && clock.now() - asked.time <= TIMELY_REPLY_MS)
       await learnTime(context, asked, reply.serverTime);
     pages.push(reply);
     cursor = reply.cursor;
@@ -93,15 +103,26 @@ export async function pullChanges(context: SyncContext, options: PullOptions): P
 }
 
 function fetchPage(
-  { api }: SyncContext,
+  context: SyncContext,
   since: number,
-  { pageSize, waitSeconds = 0, interrupt, signal }: PullOptions,
+  { pageSize, waitSeconds: wait = 0, interrupt, signal }: PullOptions,
 ): Promise<PullReply> {
-  const path = `/sync/pull?since=${since}&limit=${pageSize.current}&wait=${waitSeconds}`;
-  const get = async (until?: AbortSignal): Promise<PullReply> =>
-    parseReply(pullEnvelopeSchema, await api({ method: 'GET', path, waitSeconds, signal: until }));
+  const query = { since, limit: pageSize.current, wait };
   // The time that a long poll takes says nothing about the link.
-  return waitSeconds > 0 ? get(interrupt) : pageSize.measure(pageSize.current, () => get(signal));
+  if (wait > 0) return getPage(context, query, interrupt);
+  return pageSize.measure(query.limit, () => getPage(context, query, signal));
+}
+
+async function getPage(
+  { api }: SyncContext,
+  { since, limit, wait }: PullQuery,
+  signal: AbortSignal | undefined,
+): Promise<PullReply> {
+  const path = `/sync/pull?since=${since}&limit=${limit}&wait=${wait}`;
+  return parseReply(
+    pullEnvelopeSchema,
+    await api({ method: 'GET', path, waitSeconds: wait, signal }),
+  );
 }
 
 async function store(

@@ -1,0 +1,66 @@
+import { expect, test } from 'vitest';
+import { Unreachable } from '@/services/api';
+import { contactsAndProducts, entries, pushAll } from '../../bench/workloads';
+import { sessionAt } from '../../dev/acting/new-shop';
+import { nodeDevice } from '../../dev/stand-ins/node-device';
+import { openNodePhone } from '../../dev/stand-ins/node-phone';
+import { serving } from '../database/filled-phone';
+import { openMarket } from '../support/market';
+import { offlinePhone, stateOf } from '../support/phones';
+
+const market = openMarket();
+const sinceOf = ({ path }) => Number(/since=(\d+)/.exec(path)?.[1]);
+
+test.each([
+  ['a quick', 100, 4],
+  ['a slow', 5000, 1],
+])('on %s link, pages of %i ms are fetched %i at a time', async (_, pageMs, atOnce) => {
+  const server = serving(contactsAndProducts(0), entries(12_000));
+  const phone = await offlinePhone();
+  const [asked, counts] = [[], { now: 0, most: 0, ms: 0 }];
+  phone.device.awakeMs = () => counts.ms;
+  phone.network = async (call) => {
+    asked.push(sinceOf(call));
+    counts.most = Math.max(counts.most, ++counts.now);
+    await new Promise((resolve) => setTimeout(resolve));
+    counts.now--;
+    counts.ms += pageMs;
+    return server(call);
+  };
+  await phone.sync.once();
+  expect(counts.most).toBe(atOnce);
+  expect(asked).toEqual([0, 2000, 4000, 6000, 8000, 10_000, 12_000]);
+});
+
+test('a page that fails keeps those before it, and none after it is stored in its place', async () => {
+  const server = serving(contactsAndProducts(0), entries(10_000));
+  const phone = await offlinePhone();
+  phone.network = (call) =>
+    [4000, 8000].includes(sinceOf(call)) ? Promise.reject(new Unreachable()) : server(call);
+  await expect(phone.sync.once()).rejects.toThrow(Unreachable);
+  expect(stateOf(phone).position.cursor).toBe(4000);
+
+  phone.network = server;
+  await phone.sync.once();
+  expect(await phone.books.read.range('document')).toHaveLength(10_000);
+});
+
+test('an entry that is edited just before its page is read still arrives', async () => {
+  const shop = await market.shop();
+  const written = [...entries(6000)];
+  await pushAll(shop, contactsAndProducts(0), written);
+  const record = { ...written[2500].record, amountPaisa: 7, updatedAt: Date.now() };
+
+  const { apiUrl } = shop.device;
+  const phone = await openNodePhone(nodeDevice(apiUrl), await sessionAt(apiUrl, shop.phone));
+  const others = [];
+  phone.network = async (call, deliver) => {
+    if (sinceOf(call) !== 2000) return others[others.push(deliver(call)) - 1];
+    await new Promise((resolve) => setTimeout(resolve));
+    await Promise.all(others);
+    await pushAll(shop, [{ type: 'document', record }]);
+    return deliver(call);
+  };
+  await phone.sync.once();
+  expect(await phone.books.read.get('document', record.id)).toMatchObject({ amountPaisa: 7 });
+});
