@@ -45,7 +45,13 @@ export async function countOnce(
     withNote(proposal, { otherId: document.id, state: 'merged', parts });
 
   const withdrawn = { ...dropped, proposal: dropped.proposal && noted(dropped.proposal, kept) };
-  await withdrawDoubled(transaction, withdrawn, { userId, survivorId, other: kept.document });
+  const isSurvivorEarlier = kept.proposal && kept.proposal.linkId !== kept.pairing.link.id;
+  await withdrawDoubled(transaction, withdrawn, {
+    userId,
+    survivorId,
+    other: kept.document,
+    isSurvivorEarlier,
+  });
 
   let proposal = kept.proposal;
   if (!proposal) {

@@ -7,13 +7,19 @@ import {
   mergedPartsOf,
   partsToMerge,
 } from '@jorakhata/domain/trade/duplicates';
-import { isMergeable } from '@jorakhata/domain/trade/record-parts';
+import { termsAt } from '@jorakhata/domain/trade/proposal';
+import {
+  commonParts,
+  isMergeable,
+  type MergeableDocument,
+} from '@jorakhata/domain/trade/record-parts';
 import { and, between, eq, sql } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import { documents } from '../books/documents.table';
-import { findPartyDocument, type UserContact } from '../books/party-documents';
+import { findPartyDocument, isInLedgerOf, type UserContact } from '../books/party-documents';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
+import type { Pairing } from './link.store';
 import { findProposal, saveProposal, type StoredProposal } from './proposal.store';
 
 const REFERENCE_REACH_DAYS = 31;
@@ -41,31 +47,93 @@ export async function withSuspects(
   theirs: PartyDocument | undefined,
 ): Promise<StoredProposal> {
   if (!isMergeable(theirs)) return proposal;
-  const days = theirs.reference ? REFERENCE_REACH_DAYS : DUPLICATE_WINDOW_DAYS;
-  const span = [receiver.contactId, shiftDay(theirs.date, -days), shiftDay(theirs.date, days)];
-  const near = await withContactBetween(queries, receiver.userId, [span.join('/')]);
-
   let noted = proposal;
-  for (const { record: own } of near) {
-    if (!isMergeable(own) || own.recordedBy === 'partner' || noteAbout(proposal, own.id)) continue;
-    if (!looksLikeDuplicate({ own, theirs })) continue;
-    const merged = mergedPartsOf([proposal, await findProposal(queries, own.id)]);
-    const parts = partsToMerge({ own, theirs }, merged);
-    if (parts.length > 0) noted = withNote(noted, { otherId: own.id, state: 'suspected', parts });
+  for (const own of await recordsNear(queries, receiver, theirs)) {
+    if (noteAbout(proposal, own.id) || !looksLikeDuplicate({ own, theirs })) continue;
+    const ofOwn = await findProposal(queries, own.id);
+    const isPartners = own.recordedBy === 'partner';
+    if (isPartners && !(isPaymentOn(own, theirs) && ofOwn && hasLaterPayment(own, ofOwn))) continue;
+    const parts = partsToMerge({ own, theirs }, mergedPartsOf([proposal, ofOwn]));
+    const isShared = (own.linkState === 'accepted' && !isPartners) || undefined;
+    if (parts.length > 0)
+      noted = withNote(noted, { otherId: own.id, state: 'suspected', parts, isShared });
   }
   return noted;
 }
 
-/** A record that was written wrongly may resemble its double only once it is corrected. */
-export async function noteSuspectsOfCorrected(
+/**
+ * A payment that came onto a bill by an edit request or a correction counts as its receiver's
+ * writing, so it is held against the payments that the bill's author wrote.
+ */
+export async function noteAuthorsPayments(
+  transaction: BooksTransaction,
+  receiver: UserContact,
+  proposal: StoredProposal,
+  received: PartyDocument | undefined,
+): Promise<void> {
+  if (!isMergeable(received) || !hasLaterPayment(received, proposal)) return;
+  for (const near of await recordsNear(transaction.queries, receiver, received))
+    if (near.recordedBy === 'partner' && isPaymentOn(received, near))
+      await noteSuspectsOf(transaction, near.id, [proposal.authorId]);
+}
+
+function hasLaterPayment(document: MergeableDocument, proposal: StoredProposal): boolean {
+  const first = termsAt(proposal, 1);
+  return (
+    'paidPaisa' in first && document.kind !== 'entry' && document.paidPaisa !== first.paidPaisa
+  );
+}
+
+function isPaymentOn(goods: MergeableDocument, entry: MergeableDocument): boolean {
+  return entry.kind === 'entry' && commonParts(goods, entry).some((part) => part !== 'goods');
+}
+
+async function recordsNear(
+  queries: Queries,
+  { userId, contactId }: UserContact,
+  { id, date, reference }: MergeableDocument,
+): Promise<MergeableDocument[]> {
+  const days = reference ? REFERENCE_REACH_DAYS : DUPLICATE_WINDOW_DAYS;
+  const span = [contactId, shiftDay(date, -days), shiftDay(date, days)];
+  const near = await withContactBetween(queries, userId, [span.join('/')]);
+  return near.flatMap(({ record }) => (isMergeable(record) && record.id !== id ? record : []));
+}
+
+/** Nobody is asked while the two are unlinked, so what they wrote or corrected alone is looked at now. */
+export async function noteSuspectsOnLinking(
+  transaction: BooksTransaction,
+  { me, partner }: Pairing,
+): Promise<void> {
+  for (const [side, other] of [
+    [me, partner],
+    [partner, me],
+  ] as const) {
+    const rows = await stores.document.where(transaction.queries, side.userId, isInLedgerOf(side));
+    const records = rows.map(({ record }) => record).filter(isMergeable);
+    const received = records.filter(({ recordedBy }) => recordedBy === 'partner');
+    const written = records.filter(({ recordedBy }) => recordedBy !== 'partner');
+    const changed = written.filter(({ linkState, correctedById }) => correctedById ?? !linkState);
+    for (const theirs of received) {
+      if (theirs.correctedById ?? changed.some((own) => looksLikeDuplicate({ own, theirs })))
+        await noteSuspectsOf(transaction, theirs.id, [other.userId]);
+    }
+  }
+}
+
+/** Looks again for an accepted record's doubles, if one of these users wrote it. */
+export async function noteSuspectsOf(
   transaction: BooksTransaction,
   id: string,
+  authorIds: readonly (string | null)[],
 ): Promise<void> {
   const { queries } = transaction;
   const proposal = await findProposal(queries, id);
   if (proposal?.status !== 'accepted' || !proposal.receiverId) return;
+  // Its contact may have been linked to someone else at the time.
+  if (!authorIds.includes(proposal.authorId)) return;
   const receiver = { userId: proposal.receiverId, contactId: proposal.receiverContactId };
-  const corrected = await findPartyDocument(queries, receiver.userId, id);
-  const noted = await withSuspects(queries, receiver, proposal, corrected);
+  const received = await findPartyDocument(queries, receiver.userId, id);
+  const noted = await withSuspects(queries, receiver, proposal, received);
   if (noted !== proposal) await saveProposal(transaction, noted, {}, []);
+  await noteAuthorsPayments(transaction, receiver, proposal, received);
 }

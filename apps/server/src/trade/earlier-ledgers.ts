@@ -1,4 +1,3 @@
-import type { Instant } from '@jorakhata/domain/calendar';
 import type { OwnEarlierEntry } from '@jorakhata/domain/trade/earlier-entries';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -18,6 +17,7 @@ interface EarlierRow extends Columns {
   changePaisa: number;
   totalPaisa: number;
   wasSent: boolean;
+  isSinceLinked?: boolean;
   isInBothBooks: boolean;
   /** For a correction: whether the other book holds the version that it corrects. */
   correctsSharedVersion: boolean | null;
@@ -45,24 +45,27 @@ export async function earlierLedgers(
   );
   const own = await earlierRows(queries, link, me, partner);
   const partners = await earlierRows(queries, link, partner, me);
+  const placed = (row: EarlierRow): EarlierRow => ({
+    ...row,
+    isSinceLinked: row.wasSent || row.occurredAt >= firstUnlinkedAt,
+  });
   return [
-    own,
-    partners.map((row) => {
+    own.map(placed),
+    partners.map(placed).map((row) => {
       const { id, totalPaisa, wasSent } = row;
-      const isOffered = canBeTakenIn(row, link, firstUnlinkedAt);
-      return isOffered ? { ...row, missed: { id, totalPaisa, wasSent } } : row;
+      return canBeTakenIn(row, link) ? { ...row, missed: { id, totalPaisa, wasSent } } : row;
     }),
   ];
 }
 
-function canBeTakenIn(row: EarlierRow, link: LinkRow, firstUnlinkedAt: Instant): boolean {
+function canBeTakenIn(row: EarlierRow, link: LinkRow): boolean {
   if (row.isInBothBooks || row.reversedById || row.kind === 'reversal') return false;
   if (row.kind === 'correction') return row.correctsSharedVersion === true;
   // Once a figure is agreed, an entry with no money has nothing left to add.
   if (row.kind === 'entry')
     return row.mode !== 'none' || (!link.isStartAgreed && row.source !== 'link');
   // A bill paid in full is in no ledger, so it is a partner's business only since they were linked.
-  return row.changePaisa !== 0 || row.wasSent || row.occurredAt >= firstUnlinkedAt;
+  return row.changePaisa !== 0 || row.isSinceLinked === true;
 }
 
 function earlierRows(

@@ -11,6 +11,7 @@ import { phoneOfUser, userWithPhone } from '../books/phone-owner';
 import { requireContact } from '../books/references';
 import { users } from '../books/users.table';
 import { type RateLimit, RateLimits } from '../http/rate-limits';
+import { noteSuspectsOnLinking } from './duplicate-suspects';
 import { showNumberToPartners } from './link-numbers';
 import {
   isAnswered,
@@ -221,6 +222,7 @@ async function activate(
   if (!isConfirmed && (await wouldShowEarlierEntries(transaction, pairing)))
     return saveLinks(transaction, [{ ...link, status: 'invited' }]);
   await saveLinks(transaction, [link]);
+  await noteSuspectsOnLinking(transaction, pairing);
   await agreeStartIfBalanced(transaction, pairing);
   for (const { userId } of [me, partner]) await showNumberToPartners(transaction, userId);
 }

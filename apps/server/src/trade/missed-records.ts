@@ -30,7 +30,8 @@ import { Database, type Queries } from '../database/database';
 import { earlierLedgers } from './earlier-ledgers';
 import { ledgerSums } from './ledger-sums';
 import { type Pairing, requirePairing } from './link.store';
-import { type FoundRecord, postMissedRecord } from './missed-posting';
+import { postMissedParts } from './missed-parts';
+import type { FoundRecord } from './missed-posting';
 import { findProposal } from './proposal.store';
 import { agreeStartIfBalanced, shiftAdjustment } from './starting-balances';
 
@@ -63,7 +64,7 @@ export class MissedRecords {
         throw new Refusal('stale', 'It has changed since it was shown');
 
       const before = await ledgerSums(queries, pairing.me, linkId);
-      await postMissedRecord(transaction, pairing, found, seen);
+      await postMissedParts(transaction, pairing, found, seen);
       if (!pairing.link.isStartAgreed) return agreeStartIfBalanced(transaction, pairing);
       const after = await ledgerSums(queries, pairing.me, linkId);
       await shiftAdjustment(transaction, pairing, {

@@ -14,7 +14,7 @@ import type { BooksTransaction } from '../books/books-transaction';
 import { requirePartyDocument, savePartyDocument } from '../books/party-documents';
 import { stores } from '../books/stores';
 import { checkCorrection, type MirrorContext, mirrorCorrection } from './corrections';
-import { noteSuspectsOfCorrected, withSuspects } from './duplicate-suspects';
+import { noteAuthorsPayments, noteSuspectsOf, withSuspects } from './duplicate-suspects';
 import { matchBillLines } from './line-matching';
 import { type NewProposalEvent, saveProposal, type StoredProposal } from './proposal.store';
 import { correctBothBooks } from './right-versions';
@@ -69,7 +69,9 @@ export async function postProposal(
     await saveMatched(transaction, authorId, authors, terms);
     const received = await saveMatched(transaction, receiverId, receivers, terms);
     noted = await withSuspects(transaction.queries, receiver, proposal, received);
-    if (terms.kind === 'correction') await noteSuspectsOfCorrected(transaction, terms.correctsId);
+    await noteAuthorsPayments(transaction, receiver, proposal, received);
+    if (terms.kind === 'correction')
+      await noteSuspectsOf(transaction, terms.correctsId, [authorId, receiverId]);
   }
   return saveProposal(transaction, noted, { status: 'accepted', terms }, [
     posting.event ?? { action: 'accept', by: 'receiver', note: posting.note },

@@ -8,10 +8,11 @@ import { compareLedgers, type LedgerComparison } from '@jorakhata/domain/trade/e
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import type { StartingBalanceTerms } from '@jorakhata/domain/trade/terms';
 import { Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull, ne, or, type SQL } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
-import { savePartyDocument, type UserContact } from '../books/party-documents';
+import { documents } from '../books/documents.table';
+import { isInLedgerOf, savePartyDocument, type UserContact } from '../books/party-documents';
 import { stores } from '../books/stores';
 import { Database, type Queries } from '../database/database';
 import { earlierLedgers, isEarlier } from './earlier-ledgers';
@@ -147,8 +148,29 @@ export async function agreeStartIfBalanced(
   const { link, me, partner } = pairing;
   if (link.isStartAgreed) return;
   const mine = await earlierBalance(transaction.queries, me, link.id);
-  if (mine + (await earlierBalance(transaction.queries, partner, link.id)) === 0)
+  if (mine + (await earlierBalance(transaction.queries, partner, link.id)) !== 0) return;
+  if (!(await hasRecordsLeftWaiting(transaction.queries, pairing)))
     await freeze(transaction, pairing);
+}
+
+/** An unlink left such a record in one book alone, so the two may cancel out only by chance. */
+async function hasRecordsLeftWaiting(queries: Queries, { me, partner }: Pairing): Promise<boolean> {
+  const sent = (from: UserContact, to: UserContact): SQL | undefined =>
+    and(isInLedgerOf(from), eq(proposals.receiverId, to.userId));
+  const found = await queries
+    .select({ id: documents.id })
+    .from(documents)
+    .innerJoin(proposals, eq(proposals.id, documents.id))
+    .where(
+      and(
+        or(sent(me, partner), sent(partner, me)),
+        isNull(documents.linkId),
+        eq(documents.deleted, false),
+        ne(documents.ledgerPaisa, 0),
+      ),
+    )
+    .limit(1);
+  return found.length > 0;
 }
 
 async function freeze(

@@ -2,11 +2,22 @@ import { isPartyDocument } from '@jorakhata/domain/documents/document';
 import { balanceChangeOf, postedChangeOf } from '@jorakhata/domain/effects/ledger-entry';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { noteAbout, withNote } from '@jorakhata/domain/trade/duplicate-notes';
-import type { SplitRecord } from '@jorakhata/domain/trade/record-parts';
+import {
+  isFromBeforeLink,
+  isMergeable,
+  type MergeableDocument,
+  splitRecord,
+  type SplitRecord,
+} from '@jorakhata/domain/trade/record-parts';
 import { and, eq, sql } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import { documents } from '../books/documents.table';
-import { isInLedgerOf, savePartyDocument, type UserContact } from '../books/party-documents';
+import {
+  findPartyDocument,
+  isInLedgerOf,
+  savePartyDocument,
+  type UserContact,
+} from '../books/party-documents';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
 import { requireProposal } from './proposal-moves';
@@ -15,25 +26,51 @@ import { proposals } from './proposals.table';
 import { shiftAdjustment } from './starting-balances';
 import { fromOtherEnd, type WrittenRecord } from './written-pair';
 
-/** Takes the doubled part off a record from before the link. */
+type EarlierRecord = Pick<WrittenRecord, 'pairing' | 'document'> & SplitRecord;
+
+/** Takes the doubled part off a record from before the link, and off the partner's copy of it. */
 export async function withdrawEarlier(
   transaction: BooksTransaction,
-  { pairing, document, doubled, rest }: WrittenRecord & SplitRecord,
+  record: EarlierRecord,
+  { other, isSurvivorEarlier }: { other: MergeableDocument; isSurvivorEarlier: boolean },
 ): Promise<void> {
-  const { userId } = pairing.me;
-  await savePartyDocument(transaction, userId, { ...document, deleted: true });
-  if (rest) await savePartyDocument(transaction, userId, { ...rest, postedPaisa: undefined });
-  if (rest?.kind === 'entry') await passQuestionsOn(transaction, userId, document.id, rest.id);
-  if (document.linkState !== 'frozen') return;
+  const copy = await takenInCopy(transaction.queries, record, other);
+  const copies = copy ? [record, copy] : [record];
+  for (const { pairing, document, rest } of copies) {
+    const { userId } = pairing.me;
+    await savePartyDocument(transaction, userId, { ...document, deleted: true });
+    if (rest) await savePartyDocument(transaction, userId, { ...rest, postedPaisa: undefined });
+    if (rest?.kind === 'entry') await passQuestionsOn(transaction, userId, document.id, rest.id);
+  }
+  if (!record.pairing.link.isStartAgreed) return;
 
   // The survivor posts the doubled part, so an agreed figure that held it must give it up.
-  const byPaisa = balanceChangeOf(doubled);
-  const isLeftOut = await hasAdjustmentOf(transaction.queries, pairing.me, -byPaisa);
-  const adjusted = isLeftOut ? pairing : fromOtherEnd(pairing);
-  await shiftAdjustment(transaction, adjusted, { byPaisa, when: document });
-  // The lines that corrected the record stay in the ledger, though its own has gone.
-  const correctedPaisa = balanceChangeOf(document) - postedChangeOf(document);
-  await shiftAdjustment(transaction, pairing, { byPaisa: -correctedPaisa, when: document });
+  const isLeftOut = isSurvivorEarlier || (await areLeftOut(transaction.queries, copies));
+  for (const { pairing, document, doubled } of copies) {
+    const shift = { byPaisa: balanceChangeOf(doubled), when: document };
+    if (isLeftOut) await shiftAdjustment(transaction, pairing, shift);
+    else if (!copy) await shiftAdjustment(transaction, fromOtherEnd(pairing), shift);
+    // The lines that corrected the record stay in the ledger, though its own has gone.
+    const correctedPaisa = balanceChangeOf(document) - postedChangeOf(document);
+    await shiftAdjustment(transaction, pairing, { byPaisa: -correctedPaisa, when: document });
+  }
+}
+
+/** What the partner added of the record as one that they had missed, if it holds the doubled part. */
+async function takenInCopy(
+  queries: Queries,
+  { pairing, document, doubled, rest }: EarlierRecord,
+  other: MergeableDocument,
+): Promise<EarlierRecord | undefined> {
+  const { userId, contactId } = pairing.partner;
+  const copy = await findPartyDocument(queries, userId, document.id);
+  if (!isMergeable(copy) || !isFromBeforeLink(copy) || copy.contactId !== contactId)
+    return undefined;
+  const split = splitRecord(copy, other);
+  if (balanceChangeOf(split.doubled) + balanceChangeOf(doubled) !== 0) return undefined;
+  if (split.rest?.kind === 'entry' && rest?.kind === 'entry')
+    split.rest = { ...split.rest, id: rest.id, paysForId: rest.paysForId };
+  return { pairing: fromOtherEnd(pairing), document: copy, ...split };
 }
 
 /** What was still being asked about a bill's payment now concerns the entry that holds it. */
@@ -60,7 +97,13 @@ async function passQuestionsOn(
   }
 }
 
-/** An agreed figure is taken to hold a frozen record, unless its owner's adjustment cancels just that. */
+/** An agreed figure is taken to hold a frozen record, unless each holder's adjustment cancels just that. */
+async function areLeftOut(queries: Queries, copies: readonly EarlierRecord[]): Promise<boolean> {
+  for (const { pairing, doubled } of copies)
+    if (!(await hasAdjustmentOf(queries, pairing.me, -balanceChangeOf(doubled)))) return false;
+  return true;
+}
+
 async function hasAdjustmentOf(
   queries: Queries,
   owner: UserContact,

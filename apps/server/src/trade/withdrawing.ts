@@ -32,11 +32,19 @@ import type { WrittenRecord } from './written-pair';
 
 type Withdrawal = WrittenRecord & SplitRecord & { userId: string };
 
+interface Merging {
+  userId: string;
+  survivorId: string;
+  other: MergeableDocument;
+  /** Whether the survivor was accepted under an earlier link. */
+  isSurvivorEarlier?: boolean;
+}
+
 /** Takes out of the books what a record has in common with `other`. Its other part stays as it was. */
 export async function withdrawDoubled(
   transaction: BooksTransaction,
   record: WrittenRecord,
-  { userId, survivorId, other }: { userId: string; survivorId: string; other: MergeableDocument },
+  { userId, survivorId, other, isSurvivorEarlier = false }: Merging,
 ): Promise<void> {
   const { document, proposal } = record;
   const withdrawal = { ...record, ...splitRecord(document, other), userId };
@@ -44,7 +52,7 @@ export async function withdrawDoubled(
     withdrawal.rest = { ...withdrawal.rest, id: transaction.newId(), paysForId: survivorId };
 
   await closeOutdated(transaction, withdrawal);
-  if (!proposal) await withdrawEarlier(transaction, withdrawal);
+  if (!proposal) await withdrawEarlier(transaction, withdrawal, { other, isSurvivorEarlier });
   else if (proposal.status === 'accepted')
     await withdrawAccepted(transaction, withdrawal, proposal);
   else await withdrawWaiting(transaction, withdrawal, proposal);

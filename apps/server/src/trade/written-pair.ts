@@ -40,21 +40,33 @@ export async function requireWrittenPair(
   if (!mine) throw new Refusal('notLinked', 'The link is not active');
   transaction.requireLocks([mine.partner.userId]);
 
+  const paidBillId = paidBillIdIn(first, other.proposal);
+
   async function read(pairing: Pairing, { id, proposal }: typeof other): Promise<WrittenRecord> {
     const document = await findPartyDocument(queries, pairing.me.userId, id);
     if (!isMergeable(document)) throw staleRefusal(proposal ?? first, userId);
-    if (document.contactId !== pairing.me.contactId || document.recordedBy === 'partner')
+    const isPartners = document.recordedBy === 'partner' && id !== paidBillId;
+    if (document.contactId !== pairing.me.contactId || isPartners)
       throw new Refusal('notSameEvent', 'Each partner must have written one of the two');
     return { pairing, document, proposal: proposal && isStanding(proposal) ? proposal : undefined };
   }
 
   const named = { id: first.id, proposal: first };
-  const [own, theirs] = role === 'author' ? [named, other] : [other, named];
+  const ownRole = first.id === paidBillId ? 'receiver' : 'author';
+  const [own, theirs] = role === ownRole ? [named, other] : [other, named];
   const isShown =
     (theirs.proposal !== undefined && isStanding(theirs.proposal)) ||
     noteAbout(own.proposal, theirs.id)?.state === 'claimed';
   if (!isShown) throw staleRefusal(theirs.proposal ?? first, userId);
   return { own: await read(mine, own), theirs: await read(fromOtherEnd(mine), theirs) };
+}
+
+/** Where one side sent both a bill and a payment that it may show too, the bill counts as the other's. */
+function paidBillIdIn(a: StoredProposal, b: StoredProposal | undefined): string | undefined {
+  if (a.authorId !== b?.authorId) return undefined;
+  const [payment, bill] = a.kind === 'entry' ? [a, b] : [b, a];
+  const isPair = payment.kind === 'entry' && bill.kind !== 'entry';
+  return isPair && noteAbout(payment, bill.id) ? bill.id : undefined;
 }
 
 /** Both records as the user's own books hold them, or would. */

@@ -27,6 +27,11 @@ export interface OwnEarlierEntry extends EarlierEntry {
   linkId?: string | null;
   /** What a bill that was paid in full is paired by. */
   totalPaisa?: number;
+  kind?: string;
+  mode?: string | null;
+  /** Whether it was written during or after an earlier link between the two. */
+  isSinceLinked?: boolean;
+  wasSent?: boolean;
 }
 
 export function compareLedgers(
@@ -49,7 +54,8 @@ export function compareLedgers(
 
 /**
  * What is left, in the caller's signs, once entries of one amount are paired off: copies of one
- * record first, then those of the same day, then those within days of each other.
+ * record first, then those of the same day, then those within days of each other. Once the two
+ * have been linked, a pair must also be written alike, or it could hide missed goods or money.
  */
 export function unpairedEntries(
   own: readonly OwnEarlierEntry[],
@@ -65,18 +71,28 @@ export function unpairedEntries(
     if (copy?.changePaisa === entry.changePaisa) paired.add(entry).add(copy);
   }
 
-  function pairOff(keyOf: (entry: OwnEarlierEntry) => string): void {
-    const latestFirst = groupBy(theirs.filter((each) => !paired.has(each)).reverse(), keyOf);
-    for (const entry of mine.filter((each) => !paired.has(each))) {
-      const counterpart = takeEarliestNear(latestFirst.get(keyOf(entry)) ?? [], entry);
-      if (counterpart) paired.add(entry).add(counterpart);
+  function pairOff(likenessOf: KeyOf, isFree: (entry: OwnEarlierEntry) => boolean): void {
+    const withDay: KeyOf = (entry) => `${likenessOf(entry)} ${entry.date}`;
+    for (const keyOf of [withDay, likenessOf]) {
+      const latestFirst = groupBy(theirs.filter(isFree).reverse(), keyOf);
+      for (const entry of mine.filter(isFree)) {
+        const counterpart = takeEarliestNear(latestFirst.get(keyOf(entry)) ?? [], entry);
+        if (counterpart) paired.add(entry).add(counterpart);
+      }
     }
   }
-  pairOff((entry) => `${amountOf(entry)} ${entry.date}`);
-  pairOff(amountOf);
-
   const isUnpaired = (entry: OwnEarlierEntry): boolean => !paired.has(entry);
+  // What waited at an unlink is little enough to ask about, and equal payments may be separate.
+  pairOff(formOf, (entry) => isUnpaired(entry) && !entry.wasSent);
+  pairOff(amountOf, (entry) => isUnpaired(entry) && !entry.isSinceLinked);
+
   return { mine: mine.filter(isUnpaired), theirs: theirs.filter(isUnpaired) };
+}
+
+type KeyOf = (entry: OwnEarlierEntry) => string;
+
+function formOf({ changePaisa, totalPaisa, kind, mode }: OwnEarlierEntry): string {
+  return [changePaisa, totalPaisa, kind === 'entry', mode].join();
 }
 
 function amountOf({ changePaisa, totalPaisa }: OwnEarlierEntry): string {

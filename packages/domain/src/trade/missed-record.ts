@@ -2,8 +2,10 @@ import { z } from 'zod';
 import { amountLine } from '../counter/line';
 import { MAX_ITEMS } from '../documents/base';
 import { isBill, type PartyDocument } from '../documents/document';
-import { balanceChangeOf, paymentReceivedIn } from '../effects/ledger-entry';
+import { NOTHING_PAID } from '../documents/payment';
+import { balanceChangeOf, directionOf, paymentReceivedIn } from '../effects/ledger-entry';
 import { id, paisa, signedPaisa } from '../fields/stored';
+import { oppositeDirection } from '../ledger/direction';
 import type { Paisa } from '../money/amount';
 import { sumOf } from '../money/arithmetic';
 import type { Language } from '../text/language';
@@ -11,6 +13,7 @@ import { acceptanceSchema } from './answers';
 import type { CorrectedDocument } from './corrections';
 import { termsOf } from './disclosure';
 import { itemKeyOf } from './mapping';
+import { isFromBeforeLink, type MergeableDocument } from './record-parts';
 import {
   type BillTerms,
   type CorrectionTerms,
@@ -36,6 +39,8 @@ export const missedRecordSchema = z.object({
 export const takeInSchema = missedRecordSchema.pick({ lookalikeIds: true }).extend({
   totalPaisa: paisa,
   changePaisa: signedPaisa,
+  /** The lookalikes that the user called the same event. What they hold is not added again. */
+  sameIds: missedRecordSchema.shape.lookalikeIds.optional(),
   matches: acceptanceSchema.shape.matches,
   receiptNo: acceptanceSchema.shape.receiptNo,
 });
@@ -56,6 +61,38 @@ export function isAsSeen({ terms, lookalikeIds }: MissedRecord, seen: TakeIn): b
 export function amountsOf(terms: Terms): Pick<TakeIn, 'totalPaisa' | 'changePaisa'> {
   const changePaisa = terms.kind === 'startingBalance' ? 0 : balanceChangeOf(terms);
   return { totalPaisa: termsTotal(terms), changePaisa };
+}
+
+/** The user's earlier bare entries whose place a sent bill or return takes, since it has the goods. */
+export function entriesReplacedBy(
+  { terms, wasSent }: MissedRecord,
+  same: readonly MergeableDocument[],
+): MergeableDocument[] {
+  if (!wasSent || !('items' in terms) || same.some(({ kind }) => kind !== 'entry')) return [];
+  return same.filter((entry) => isFromBeforeLink(entry) && !entry.correctedById);
+}
+
+/** What a missed record adds to records of the same event: its goods, its money, both or neither. */
+export function termsToAdd(
+  record: MissedRecord,
+  same: readonly MergeableDocument[],
+): Terms | undefined {
+  const { terms } = record;
+  const replaced = entriesReplacedBy(record, same);
+  const kept = same.filter((own) => !replaced.includes(own));
+  if (kept.length === 0) return terms;
+  if (!('items' in terms)) return undefined;
+
+  const { date, occurredAt, totalPaisa, paidPaisa: amountPaisa, mode, mobilePaisa } = terms;
+  // The payment goes this way in the partner's books, and the goods in the user's.
+  const direction = oppositeDirection(directionOf(terms));
+  const goods = kept.find((own) => own.kind !== 'entry' || own.direction === direction);
+  if (!goods) return { ...terms, ...NOTHING_PAID };
+  const hasMoney = kept.some((own) =>
+    own.kind === 'entry' ? own !== goods || own.amountPaisa !== totalPaisa : own.paidPaisa > 0,
+  );
+  if (hasMoney || mode === 'credit' || amountPaisa === 0) return undefined;
+  return { kind: 'entry', date, occurredAt, direction, amountPaisa, mode, mobilePaisa };
 }
 
 /** Whether a record of the user's shares its goods, its money or its net amount with the partner's. */

@@ -8,6 +8,9 @@ export const missed = {
   leaveOut: 'Leave it out',
   lookalike:
     'You may have written this already. If it is the same, adding it would count it twice.',
+  lookalikePart:
+    'You may have written this already, or a part of it. If it is the same, only what your book lacks is added.',
+  tickSame: 'In your book: tick what is the same',
   same: 'Same, I have it',
   separate: 'Separate, add it',
   ifAdded: 'If you add it',

@@ -12,6 +12,7 @@ import { MastheadTotal } from '@/components/layout/Masthead';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { EntryRow } from '@/components/ledger/EntryRow';
+import { entryTitle } from '@/components/ledger/wording';
 import { CorrectionCard } from '@/components/trade/CorrectionCard';
 import { ProposalPreview } from '@/components/trade/ProposalPreview';
 import { QueuedNotice, RejectedRequestNotices } from '@/components/trade/RequestNotices';
@@ -22,6 +23,7 @@ import { LongCard } from '@/components/ui/LongCard';
 import { Notice } from '@/components/ui/Notice';
 import { Placeholder, Spinner } from '@/components/ui/Placeholder';
 import { Text } from '@/components/ui/Text';
+import { Toggle } from '@/components/ui/Toggle';
 import { documentsById } from '@/database/history';
 import { ledgerRowOf } from '@/database/indexes/ledger';
 import { activeLinkOf } from '@/database/selectors';
@@ -32,13 +34,16 @@ import { useInventory } from '@/hooks/trade/useInventory';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory, useStored } from '@/hooks/useHistory';
+import { type ItemSelection, useSelection } from '@/hooks/useSelection';
 import { useToday } from '@/hooks/useToday';
+import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import {
   asReceived,
   fetchMissedRecord,
   leaveOutMissedRecord,
   takeInMissedRecord,
+  takeInRestOf,
 } from '@/services/trade/missed-records';
 import { proposalText } from '@/services/trade/wording';
 
@@ -107,12 +112,16 @@ function RecordPage({
   const isQueued = useIsQueued(id);
   const original = useStored('document', 'correctsId' in terms ? terms.correctsId : undefined);
   const [chosen, setChosen] = useState<LineMatch[]>([]);
+  const same = useSelection((ownId: string) => ownId, []);
   const choose = (match: LineMatch): void => setChosen([match, ...chosen]);
 
   const proposal = asReceived(record, link.id, link.contactId);
   const file = { proposal, corrected: { original: original ?? undefined, corrections: [] } };
   const matches = matchesFor(inventory, proposal, chosen);
   const mayBeDouble = lookalikeIds.length > 0;
+  // What is left to add of a bill depends on which of the user's records are of the same event.
+  const mustChoose = 'items' in terms && lookalikeIds.length > 1;
+  const sameIds = mustChoose ? lookalikeIds.filter(same.isChosen) : lookalikeIds;
 
   return (
     <Screen
@@ -128,9 +137,13 @@ function RecordPage({
         <>
           <Button
             look="outline"
-            disabled={isQueued}
+            disabled={isQueued || (mustChoose && sameIds.length === 0)}
             label={t(mayBeDouble ? 'trade.missed.same' : 'trade.missed.leaveOut')}
-            onPress={() => leaveOutMissedRecord(shop, id).then(() => navigation.goBack())}
+            onPress={async () => {
+              if (mayBeDouble) await takeInRestOf(shop, link.id, record, { sameIds, chosen });
+              else await leaveOutMissedRecord(shop, id);
+              navigation.goBack();
+            }}
           />
           <Button
             look={mayBeDouble ? 'outline' : 'primary'}
@@ -144,7 +157,7 @@ function RecordPage({
       <Body>
         <RejectedRequestNotices subjectId={id} />
         <QueuedNotice subjectId={id} />
-        {mayBeDouble && <Lookalikes ids={lookalikeIds} />}
+        {mayBeDouble && <Lookalikes record={record} selection={mustChoose ? same : undefined} />}
         {!wasSent && terms.kind !== 'entry' && (
           <Notice icon="cube-outline" text={t('trade.missed.noGoods')} />
         )}
@@ -178,7 +191,14 @@ function RecordPage({
   );
 }
 
-function Lookalikes({ ids }: { ids: string[] }): ReactNode {
+function Lookalikes({
+  record: { terms, lookalikeIds: ids },
+  selection,
+}: {
+  record: MissedRecord;
+  selection?: ItemSelection<string>;
+}): ReactNode {
+  const format = useFormat();
   const { t } = useTranslation();
   const today = useToday();
   const documents = useHistory(useCallback((books) => documentsById(books, ids), [ids]));
@@ -187,12 +207,31 @@ function Lookalikes({ ids }: { ids: string[] }): ReactNode {
   );
   return (
     <>
-      <Notice icon="git-merge-outline" text={t('trade.missed.lookalike')} />
-      <Section title={t('trade.matching.yourBook')}>
+      <Notice
+        icon="git-merge-outline"
+        text={t('items' in terms ? 'trade.missed.lookalikePart' : 'trade.missed.lookalike')}
+      />
+      <Section title={t(selection ? 'trade.missed.tickSame' : 'trade.matching.yourBook')}>
         <LongCard
           items={lines}
           atFirst={3}
-          renderItem={(line) => <EntryRow key={line.id} line={line} today={today} />}
+          renderItem={(line) =>
+            selection ? (
+              <Toggle
+                key={line.id}
+                role="checkbox"
+                label={joinWithDots(
+                  entryTitle(t, line),
+                  format.money(line.goods?.totalPaisa ?? Math.abs(line.changePaisa)),
+                )}
+                hint={format.day(line.date, today)}
+                value={selection.isChosen(line.id)}
+                onChange={(isSame) => selection.choose([line.id], isSame)}
+              />
+            ) : (
+              <EntryRow key={line.id} line={line} today={today} />
+            )
+          }
         />
       </Section>
       <SectionTitle>{t('trade.matching.theirBook')}</SectionTitle>

@@ -197,7 +197,10 @@ function questionAbout(
   const own = documents.get(ownId);
   const [sent, received] = [proposals.get(ownId), proposals.get(theirId)];
   const proposal = received ?? sent;
-  if (!isMergeable(own) || own.recordedBy === 'partner') return undefined;
+  if (!isMergeable(own)) return undefined;
+  // The server notes a partner's bill as the user's own when its payment was added later.
+  if (own.recordedBy === 'partner' && (own.kind === 'entry' || !noteAbout(received, ownId)))
+    return undefined;
   if (!proposal || own.contactId !== proposal.contactId) return undefined;
   if (!activeLinkOf(state, own.contactId) || queuedActionOn(state, theirId) === 'reject')
     return undefined;

@@ -106,7 +106,7 @@ export function takeRequestedEdits(shop: ShopSession, proposal: Proposal): Promi
 
 /**
  * A payment of the user's own writing that an edit request would put on their bill too. "Same or
- * separate?" compares only the two sides' records, so it would not ask about these.
+ * separate?" comes only once both have been accepted.
  */
 export async function paymentAskedAgain(
   books: Books,

@@ -1,3 +1,4 @@
+import type { BookDocument } from '@jorakhata/domain/documents/document';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import type { EarlierEntry } from '@jorakhata/domain/trade/earlier-entries';
 import { matchesFor } from '@jorakhata/domain/trade/matches';
@@ -6,9 +7,12 @@ import {
   type MissedRecord,
   missedRecordSchema,
   type TakeIn,
+  termsToAdd,
 } from '@jorakhata/domain/trade/missed-record';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { isMergeable } from '@jorakhata/domain/trade/record-parts';
 import type { Books } from '@/database/books';
+import { documentsById } from '@/database/history';
 import { runAction } from '../action';
 import { parseReply } from '../api';
 import { receiptNoForAccepting } from '../counter/receipt-numbers';
@@ -36,12 +40,13 @@ export function asReceived({ id, terms }: MissedRecord, linkId: string, contactI
   return { ...expectedProposal({ id, linkId, contactId, updatedAt: 0 }, terms), role: 'receiver' };
 }
 
-/** Adds the record to the user's books, as separate from any lookalikes that it came with. */
+/** Adds the record to the user's books, as separate from all its lookalikes but `sameIds`. */
 export function takeInMissedRecord(
   shop: ShopSession,
   linkId: string,
   record: MissedRecord,
   chosen: readonly LineMatch[] = [],
+  sameIds?: string[],
 ): Promise<void> {
   const { id, terms, lookalikeIds } = record;
   return runAction(shop, async (action) => {
@@ -49,9 +54,23 @@ export function takeInMissedRecord(
     const matches = matchesFor(action.state, received, chosen);
     if (terms.kind === 'sale') await unarchiveProducts(action, matches);
     const receiptNo = await receiptNoForAccepting(action, terms);
-    const body: TakeIn = { ...amountsOf(terms), lookalikeIds, matches, receiptNo };
+    const body: TakeIn = { ...amountsOf(terms), lookalikeIds, sameIds, matches, receiptNo };
     await action.request({ action: 'takeIn', subjectId: id, path: pathOf(linkId, id), body });
   });
+}
+
+/** Answers "same": adds only what the record has that these of the user's own lack. */
+export async function takeInRestOf(
+  shop: ShopSession,
+  linkId: string,
+  record: MissedRecord,
+  { sameIds, chosen }: { sameIds: string[]; chosen?: readonly LineMatch[] },
+): Promise<void> {
+  const own: BookDocument[] = await documentsById(shop.books, sameIds);
+  const same = own.filter(isMergeable);
+  return same.length > 0 && termsToAdd(record, same)
+    ? takeInMissedRecord(shop, linkId, record, chosen, sameIds)
+    : leaveOutMissedRecord(shop, record.id);
 }
 
 /** Stops this phone from pointing the record out. The comparison still lists it. */

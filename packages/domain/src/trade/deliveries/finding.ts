@@ -33,7 +33,7 @@ export function ordersAwaiting(books: Books, bill: Goods): OrderProgress[] {
 /** The order that a partner's bill names, or else a private one of its goods, which they cannot name. */
 export function orderDeliveredBy(
   books: Books,
-  { terms, contactId, linkId }: Proposal,
+  { terms, contactId }: Proposal,
   matches: readonly LineMatch[],
 ): OrderProgress | undefined {
   if (terms.kind !== 'sale' && terms.kind !== 'purchase') return undefined;
@@ -41,7 +41,7 @@ export function orderDeliveredBy(
   return (
     books.openOrders.get(terms.orderId ?? '') ??
     ordersAwaiting(books, { kind, contactId, date: terms.date, items: matches }).find(
-      ({ order }) => order.promisedInLinkId !== linkId,
+      ({ order }) => order.promisedInLinkId === undefined,
     )
   );
 }

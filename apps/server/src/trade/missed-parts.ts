@@ -1,0 +1,52 @@
+import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { withOwnPayment } from '@jorakhata/domain/trade/merge';
+import { entriesReplacedBy, type TakeIn, termsToAdd } from '@jorakhata/domain/trade/missed-record';
+import { isMergeable, type MergeableDocument } from '@jorakhata/domain/trade/record-parts';
+import type { BooksTransaction } from '../books/books-transaction';
+import { findPartyDocument, savePartyDocument } from '../books/party-documents';
+import type { Pairing } from './link.store';
+import { type FoundRecord, postMissedRecord } from './missed-posting';
+
+/** Writes a missed record into the caller's books, without what they say that they have already. */
+export async function postMissedParts(
+  transaction: BooksTransaction,
+  pairing: Pairing,
+  found: FoundRecord,
+  seen: TakeIn,
+): Promise<void> {
+  const { record } = found;
+  const { userId } = pairing.me;
+  const same: MergeableDocument[] = [];
+  for (const id of new Set(seen.sameIds)) {
+    const own = await findPartyDocument(transaction.queries, userId, id);
+    if (!record.lookalikeIds.includes(id) || !isMergeable(own))
+      throw new Refusal('stale', 'Your own record has changed since it was shown');
+    same.push(own);
+  }
+
+  const terms = termsToAdd(record, same);
+  if (!terms) return;
+  // A part differs from the partner's record, so the two cannot be one shared record.
+  const sent = terms === record.terms ? found.sent : undefined;
+  await postMissedRecord(
+    transaction,
+    pairing,
+    { ...found, record: { ...record, terms }, sent },
+    seen,
+  );
+  for (const entry of entriesReplacedBy(record, same))
+    await replaceEntry(transaction, userId, entry, record.id);
+}
+
+async function replaceEntry(
+  transaction: BooksTransaction,
+  userId: string,
+  entry: MergeableDocument,
+  addedId: string,
+): Promise<void> {
+  await savePartyDocument(transaction, userId, { ...entry, deleted: true });
+  const added = await findPartyDocument(transaction.queries, userId, addedId);
+  if (!isMergeable(added)) return;
+  const note = entry.note ?? added.note;
+  await savePartyDocument(transaction, userId, { ...withOwnPayment(added, entry), note });
+}

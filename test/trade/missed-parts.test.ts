@@ -1,0 +1,137 @@
+import { describe, expect, test } from 'vitest';
+import { unlink } from '@/services/trade/invitations';
+import {
+  fetchMissedRecord,
+  takeInMissedRecord,
+  takeInRestOf,
+} from '@/services/trade/missed-records';
+import { proposeStartingBalance } from '@/services/trade/starting-balance';
+import { profit, stockOf } from '../counter/counter';
+import { openMarket } from '../support/market';
+import { cash, enter, taka } from '../support/phones';
+import { agree } from '../support/proposals';
+import { correct, record } from './bills';
+import { MATCHED, mobileMoney, partners, saySame } from './pair';
+
+const market = openMarket();
+
+async function linked() {
+  const pair = await partners(market);
+  const { shop, supplier, supplierId, shopId, sync } = pair;
+  let { linkId } = pair;
+  return {
+    ...pair,
+    pay: (amount) => enter(shop, supplierId, 'gave', amount, { mode: 'cash' }),
+    collect: (amount, mode = 'cash') => enter(supplier, shopId, 'got', amount, { mode }),
+    part: () =>
+      sync()
+        .then(() => unlink(shop, linkId))
+        .then(sync),
+    relink: async () => (linkId = await pair.link()),
+    agreeOn: async (debt) =>
+      agree(supplier, shop, await proposeStartingBalance(supplier, linkId, taka(debt))),
+    async takeIn(phone, id, sameIds) {
+      const missed = await fetchMissedRecord(phone, linkId, id);
+      await (sameIds
+        ? takeInRestOf(phone, linkId, missed, { sameIds })
+        : takeInMissedRecord(phone, linkId, missed));
+      await sync();
+    },
+    money: () => [pair.debts(), cash(shop), cash(supplier)],
+  };
+}
+
+describe('a ৳6,800 purchase with ৳2,000 paid waited at an unlink, and the supplier wrote', () => {
+  const gave = (amount) => (pair) =>
+    enter(pair.supplier, pair.shopId, 'gave', amount, { mode: 'none' });
+  const got = (pair) => pair.collect(2000);
+  const unpaidSale = (pair) => record(pair.supplier, pair.sale());
+
+  test.for([
+    ['the payment', [got]],
+    ['the unpaid part', [gave(4800)]],
+    ['the total, and the payment', [gave(6800), got]],
+    ['the goods', [unpaidSale]],
+    ['the goods, and the payment', [unpaidSale, got]],
+  ])('%s: "same" adds what is lacking', async ([, writings]) => {
+    const pair = await linked();
+    const { shop, supplier, sacks } = pair;
+    const id = await record(shop, pair.purchase(2000));
+    await pair.part();
+    const sameIds = [];
+    for (const write of writings) sameIds.push(await write(pair));
+    await pair.relink();
+    await pair.agreeOn(4800);
+    await pair.takeIn(supplier, id, sameIds);
+    expect(pair.money()).toEqual([[4800, 4800], -2000, 2000]);
+    expect([stockOf(supplier, sacks), profit(supplier), await pair.badges()]).toEqual([
+      28,
+      300,
+      MATCHED,
+    ]);
+  });
+
+  test('the payment, by mobile: it stays mobile', async () => {
+    const { shop, supplier, purchase, part, collect, relink, takeIn, money } = await linked();
+    const id = await record(shop, purchase(2000));
+    await part();
+    const own = await collect(2000, 'mobile');
+    await relink();
+    await takeIn(supplier, id, [own]);
+    expect([money(), mobileMoney(supplier)]).toEqual([[[4800, 4800], -2000, 0], 2000]);
+  });
+});
+
+test('two separate payments of one amount that waited at an unlink do not cancel out', async () => {
+  const { shop, supplier, pay, collect, part, relink, takeIn, money, badges } = await linked();
+  const [paid, collected] = [await pay(5000), await collect(5000)];
+  await part();
+  await relink();
+  await takeIn(supplier, paid);
+  await takeIn(shop, collected);
+  expect([money(), await badges()]).toEqual([[[-10_000, -10_000], -10_000, 10_000], MATCHED]);
+});
+
+test('a payment that was taken in and then written again counts once', async () => {
+  const { shop, supplier, pay, collect, part, relink, takeIn, sync, money } = await linked();
+  await part();
+  const paid = await pay(1000);
+  await relink();
+  await takeIn(supplier, paid);
+  const again = await collect(1000);
+  await sync();
+  await saySame(shop, again);
+  await sync();
+  expect(money()).toEqual([[-1000, -1000], -1000, 1000]);
+});
+
+test.for([false, true])(
+  'an accepted payment that is written again while unlinked is asked about (figure agreed: %s)',
+  async (isAgreed) => {
+    const { shop, supplier, pay, collect, part, relink, agreeOn, sync, money, badges } =
+      await linked();
+    const paid = await agree(shop, supplier, await pay(1000));
+    await part();
+    const again = await collect(1000);
+    await relink();
+    if (isAgreed) await agreeOn(-1000);
+    await saySame(supplier, paid);
+    await sync();
+    if (isAgreed) await saySame(shop, again).then(sync);
+    expect([money(), await badges()]).toEqual([[[-1000, -1000], -1000, 1000], MATCHED]);
+  },
+);
+
+test('a double that shows only after corrections made while unlinked is asked about', async () => {
+  const { shop, supplier, pay, collect, part, relink, sync, money } = await linked();
+  const paid = await agree(shop, supplier, await pay(10_000));
+  const collected = await agree(supplier, shop, await collect(1000));
+  await part();
+  for (const phone of [shop, supplier]) await correct(phone, paid, { amountPaisa: taka(1000) });
+  await relink();
+  await saySame(supplier, paid);
+  await sync();
+  await saySame(shop, collected);
+  await sync();
+  expect(money()).toEqual([[-1000, -1000], -1000, 1000]);
+});
