@@ -1,26 +1,68 @@
-import type { Records, RecordType } from '@jorakhata/domain/sync/records';
-import type { QueuedRequest } from '../tables';
+import type { BookDocument } from '@jorakhata/domain/documents/document';
+import {
+  type Change,
+  RECORD_TYPES,
+  type Records,
+  type RecordType,
+} from '@jorakhata/domain/sync/records';
+import type { LocalRecord, OutboxItem, QueuedRequest, TableName, Tables } from '../tables';
 
-// What changed shape between format 1 and format 2. Anything not listed is copied as it is. Each
-// conversion is pure; to read a field that today's type lacks, widen its parameter's type.
+// What changed shape between format 1 and format 2. Everything else is copied as it is.
 
-/**
- * By type. Each is applied wherever such a record is stored: in its table, as the server's copy
- * beside an unsent write, in a conflict, in the outbox, in a call's body and on the review list.
- */
-export const RECORD_CONVERSIONS: {
+/** Each is applied wherever such a record is stored. */
+const RECORD_CONVERSIONS: {
   [Type in RecordType]?: (old: Records[Type]) => Records[Type];
 } = { document: withoutLineCosts };
 
 /** Only a count sets a cost. Format 1 also copied one onto each line that left the stock. */
-function withoutLineCosts<Document extends Records['document']>(old: Document): Document {
+function withoutLineCosts<Document extends BookDocument>(old: Document): Document {
   if (!('items' in old) || old.kind === 'count') return old;
   const lines: readonly { qty: number; unitCostPaisa?: number; costPaisa?: number }[] = old.items;
   return { ...old, items: lines.map(({ unitCostPaisa, costPaisa, ...line }) => line) };
 }
 
-/** Queued and refused calls, by action. */
-export const CALL_CONVERSIONS: Partial<Record<string, (old: QueuedRequest) => QueuedRequest>> = {};
+type RowConversions = { [Table in TableName]?: (old: Tables[Table]) => Tables[Table] };
 
-/** Carts and other values of the `local` table, by their key up to its first slash. `undefined` drops one. */
-export const DRAFT_CONVERSIONS: Partial<Record<string, (old: unknown) => unknown>> = {};
+export function rowConversions(deviceId: string): RowConversions {
+  return {
+    ...Object.fromEntries(RECORD_TYPES.map((type) => [type, localRecordConversion(type)])),
+    // The server has counted the writes of format 1 under the device's id.
+    outbox: (item) => convertItem('write' in item ? { ...item, runId: deviceId } : item),
+    refused: (refused) => ({ ...refused, item: convertItem(refused.item) }),
+  };
+}
+
+function localRecordConversion<Type extends RecordType>(
+  type: Type,
+): (old: LocalRecord<Records[Type]>) => LocalRecord<Records[Type]> {
+  return (old) => {
+    const { version, unsent } = old;
+    const server = unsent?.server && {
+      ...convertRecord(type, unsent.server),
+      version: unsent.server.version,
+    };
+    return { ...convertRecord(type, old), version, unsent: unsent && { ...unsent, server } };
+  };
+}
+
+function convertItem(item: OutboxItem): OutboxItem {
+  return 'write' in item
+    ? { ...item, write: convertChange(item.write) }
+    : { request: convertCall(item.request), expected: item.expected.map(convertChange) };
+}
+
+function convertCall(old: QueuedRequest): QueuedRequest {
+  const { document, base }: { document?: BookDocument; base?: BookDocument } = old.body ?? {};
+  if (!document) return old;
+  const documents = { document: withoutLineCosts(document), base: base && withoutLineCosts(base) };
+  return { ...old, body: { ...old.body, ...documents } };
+}
+
+function convertChange<Type extends RecordType>({ type, record }: Change<Type>): Change<Type> {
+  return { type, record: convertRecord(type, record) };
+}
+
+function convertRecord<Type extends RecordType>(type: Type, old: Records[Type]): Records[Type] {
+  const record = RECORD_CONVERSIONS[type]?.(old) ?? old;
+  return 'lost' in record ? { ...record, lost: convertChange(record.lost) } : record;
+}

@@ -10,7 +10,7 @@ import type { RowStore } from '../storage/row-store';
 import { isPhoneOnly, PHONE_ONLY_TABLES } from '../table-kinds';
 import { POSITION_KEY, type SyncPosition } from '../tables';
 import { Transaction } from '../transaction';
-import { rowConversions } from './convert-row';
+import { rowConversions } from './conversions';
 import { type Format1Store, removeFormat1 } from './format-1';
 
 /**
@@ -73,7 +73,7 @@ function converted(old: TableSource, deviceId: string): TableSource {
       const pages = await old.pagesOf(table);
       if (!convert) return pages;
       return pages.map(
-        (read) => async () => (await read()).map(([key, row]) => [key, convert(row, key)]),
+        (read) => async () => (await read()).map(([key, row]) => [key, convert(row)]),
       );
     },
   };
