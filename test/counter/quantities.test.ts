@@ -10,7 +10,10 @@ test('0.3, 0.3 and 0.4 of 1 kg leave exactly none, and never warn of too little'
   const sugar = await newProduct(phone, 'Sugar', { unit: 'kg', price: 130, stock: 1 });
   const warnings = [];
   for (const qty of [0.3, 0.3, 0.4]) {
-    warnings.push(stockWarning(productWithStockOf(stateOf(phone), sugar.id)!, units(qty))?.kind);
+    warnings.push(
+      stockWarning(productWithStockOf(stateOf(phone), sugar.id)!, units(qty), phone.clock.today())
+        ?.kind,
+    );
     await sell(phone, sugar, { qty });
   }
   expect(warnings).toEqual([undefined, undefined, 'last']);

@@ -28,7 +28,7 @@ async function shopWithEggs({ daysAgo, sold }) {
   await launch(shop);
   const standing = () => {
     const now = [stateOf(shop).product.get(eggs.id), levelOf(stateOf(shop), eggs.id)];
-    return [lowStockLevelOf(...now), stockStatusOf(...now)];
+    return [lowStockLevelOf(...now), stockStatusOf(...now, shop.clock.today())];
   };
   const alerts = async () => {
     await alertsRaised();
@@ -71,4 +71,16 @@ test('a later day’s higher level alerts for what it makes low', async () => {
   await launch(shop);
   expect(standing()).toEqual([units(45), 'low']);
   expect(await alerts()).toEqual(['Only 15 pieces left.']);
+});
+
+test('goods that expire overnight and leave too few good ones alert once', async () => {
+  const { shop, eggs, standing, alerts } = await shopWithEggs({ daysAgo: 2, sold: 115 });
+  await buyDated(shop, eggs, { qty: 30, expires: 0 });
+  await changeProduct(shop, eggs.id, { lowStockAt: units(12) });
+  expect(await alerts()).toEqual([]);
+  shop.device.now = () => Date.now() + DAY_MS;
+  await launch(shop);
+  await sell(shop, eggs, { qty: 5 });
+  expect(standing()).toEqual([units(12), 'expired']);
+  expect(await alerts()).toEqual(['Only 5 pieces left.']);
 });

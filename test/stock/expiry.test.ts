@@ -1,15 +1,17 @@
 import { dayOf, daysBetween } from '@jorakhata/domain/calendar';
 import { expiredQtySold } from '@jorakhata/domain/counter/stock-warning';
+import { UNDATED } from '@jorakhata/domain/documents/expiry';
 import { nextNotifyDay } from '@jorakhata/domain/ledger/reminder';
 import { isIdle } from '@jorakhata/domain/stock/attention';
 import { expect, test } from 'vitest';
 import { levelOf } from '@/database/selectors';
 import { saveDocument, voidDocument } from '@/services/documents';
 import { alertsRaised } from '@/services/pending-alerts';
-import { countProduct, writeOff } from '@/services/stock/counts';
+import { changeExpiryDate, countProduct, writeOff } from '@/services/stock/counts';
 import { expiringGoodsOf } from '@/services/stock/expiring-goods';
 import { watchExpiry } from '@/services/stock/expiry-alerts';
 import { changeProduct } from '@/services/stock/products';
+import { reorderGroupsOf } from '@/services/stock/reorder';
 import { loss, newProduct, profit, returnGoods, sell, stockOf } from '../counter/counter';
 import { cash, offlinePhone, restart, stateOf, units } from '../support/phones';
 import { documentOn } from '../support/proposals';
@@ -122,6 +124,31 @@ test('a corrected date reaches later sales and their returns, through a long his
   ]);
   await voidDocument(phone, id);
   expect(left()).toEqual([]);
+});
+
+test('one date is put right, or given to undated goods, and the others stay', async () => {
+  const { phone, bread, buy, sellOn, left } = await bakery({ stock: 7 });
+  await buy({ qty: 10, expires: -30 });
+  await buy({ qty: 20, expires: 9 });
+  const change = (replacesDate: string, days: number) =>
+    changeExpiryDate(phone, { productId: bread.id, replacesDate, expiresOn: inDays(phone, days) });
+  await change(inDays(phone, -30), 1);
+  await change(UNDATED, 9);
+  await sellOn(0, 4);
+  expect(left()).toEqual([
+    [1, 6],
+    [9, 27],
+  ]);
+  expect([stockOf(phone, bread), loss(phone)]).toEqual([33, 0]);
+});
+
+test('Reorder does not count expired goods as stock', async () => {
+  const { phone, buy } = await bakery({ lowStockAt: units(5) });
+  await buy({ qty: 20, expires: -1 });
+  await buy({ qty: 3, expires: 0 });
+  expect(
+    await reorderGroupsOf(phone.books, stateOf(phone).product, phone.clock.today()),
+  ).toMatchObject([{ lines: [{ goodQty: units(3), qty: units(7) }] }]);
 });
 
 test('goods sold before their purchase was written are not left to expire', async () => {

@@ -107,6 +107,7 @@ export const documentItems = pgTable(
     countedAt: wholeNumber(),
     expiresOn: date(),
     expiryShares: jsonb(),
+    replacesDate: text(),
     shelfLifeDays: integer(),
     itemIndex: integer(),
     reason: text(),

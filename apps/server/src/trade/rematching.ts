@@ -37,7 +37,8 @@ export class Rematching {
         const match = cleared.includes(index)
           ? undefined
           : (matches.find(({ itemIndex }) => itemIndex === index) ?? item);
-        return { ...item, productId: match?.productId, ...ratioIn(match) };
+        const { productId, shelfLifeDays } = match ?? {};
+        return { ...item, productId, shelfLifeDays, ...ratioIn(match) };
       });
       const matched = await matchBillLines(transaction, userId, { ...bill, items }, proposal.terms);
       await savePartyDocument(transaction, userId, matched);

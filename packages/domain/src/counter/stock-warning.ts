@@ -1,7 +1,7 @@
 import type { Day } from '../calendar';
 import { baseQtyOf, type BillItem } from '../documents/bill';
 import type { Quantity } from '../money/quantity';
-import { batchesSold, expiredIn, qtyIn } from '../stock/batches';
+import { batchesSold, expiredIn, goodQtyOf, qtyIn, stockAfterSale } from '../stock/batches';
 import type { StockLevel } from '../stock/level';
 import { needsRestocking } from '../stock/status';
 import type { ProductWithStock } from './line';
@@ -30,14 +30,16 @@ export interface StockWarning {
 export function stockWarning(
   { product, level }: ProductWithStock,
   soldQty: Quantity,
+  day: Day,
 ): StockWarning | undefined {
-  const leftQty = level.stockQty - soldQty;
   if (!level.isTracked) return undefined;
-  if (leftQty > 0) {
-    const isLow = needsRestocking(product, { ...level, stockQty: leftQty });
-    return isLow ? { kind: 'low', leftQty } : undefined;
-  }
-  return { kind: leftQty < 0 ? 'short' : 'last', leftQty };
+  const after = { ...level, ...stockAfterSale(level, soldQty, day) };
+  const leftQty = goodQtyOf(after, day);
+  if (leftQty < 0) return { kind: 'short', leftQty };
+  if (leftQty > 0)
+    return needsRestocking(product, after, day) ? { kind: 'low', leftQty } : undefined;
+  // Reaching expired goods has a warning of its own.
+  return expiredQtySold(level, soldQty, day) > 0 ? undefined : { kind: 'last', leftQty };
 }
 
 /** How much of a sale the books can cover only with expired goods. */

@@ -7,6 +7,9 @@ import { day, positiveQuantity } from '../fields/stored';
 export const MAX_EXPIRY_DATES = 50;
 const MAX_SHELF_LIFE_DAYS = 3660;
 
+/** Stands where a date would, for the goods that have none. */
+export const UNDATED = 'none';
+
 export const shelfLifeDays = z
   .int()
   .min(1, problem('notPositive'))
@@ -35,6 +38,16 @@ export type LineExpiry = z.infer<typeof lineExpirySchema>;
 /** The dates alone, for copying from one line to another. */
 export function expiryDatesOf({ expiresOn, expiryShares }: LineExpiry = {}): LineExpiry {
   return expiresOn === undefined ? {} : { expiresOn, expiryShares };
+}
+
+/** A buyer's line takes the seller's dates, unless it has one that the seller never told. */
+export function withSellersDate<Line extends LineExpiry>(
+  line: Line,
+  sold: LineExpiry | undefined,
+  toldBefore = sold,
+): Line {
+  const isTyped = line.expiresOn !== undefined && line.expiresOn !== toldBefore?.expiresOn;
+  return isTyped ? line : { ...line, ...expiryDatesOf(sold) };
 }
 
 export function expiryDateOf(line: LineExpiry, boughtOn: Day): Day | undefined {

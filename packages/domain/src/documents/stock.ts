@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Instant } from '../calendar';
 import { day, id, instant, paisa, positiveQuantity, signedQuantity } from '../fields/stored';
 import { documentBase, MAX_ITEMS } from './base';
+import { UNDATED } from './expiry';
 
 /** Sets a product's stock, its cost, or both, whatever came before. Quantities are in base units. */
 const countItemSchema = z.object({
@@ -10,6 +11,8 @@ const countItemSchema = z.object({
   unitCostPaisa: paisa.optional(),
   /** The date of all that was counted. Without it, the goods keep the dates that they had. */
   expiresOn: day.optional(),
+  /** Gives the date only to the goods that had this one. */
+  replacesDate: day.or(z.literal(UNDATED)).optional(),
   /** When this line was counted in a stock-take. Later sales still reduce the stock. */
   countedAt: instant.optional(),
 });

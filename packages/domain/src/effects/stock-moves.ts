@@ -33,8 +33,9 @@ export function stockMovesOf(document: BookDocument): StockMove[] {
 
 function countMoves(count: Count): StockMove[] {
   return count.items.map((item, index) => {
-    const { productId, qty, unitCostPaisa } = item;
-    const change: StockChange = { kind: 'count', qty, unitCostPaisa, ...expiryDatesOf(item) };
+    const { productId, qty, unitCostPaisa, expiresOn, replacesDate } = item;
+    const dates = expiresOn && { expiresOn, replacesDate };
+    const change: StockChange = { kind: 'count', qty, unitCostPaisa, ...dates };
     const move = moveOf(count, index, productId, change);
     return { ...move, occurredAt: countTimeOf(count, item) };
   });

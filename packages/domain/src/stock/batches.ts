@@ -1,5 +1,5 @@
 import type { Day } from '../calendar';
-import { type ExpiryShare, MAX_EXPIRY_DATES } from '../documents/expiry';
+import { type ExpiryShare, MAX_EXPIRY_DATES, UNDATED } from '../documents/expiry';
 import { allocate, sumOf } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
 import { compareText } from '../text/order';
@@ -14,6 +14,11 @@ export function qtyIn(batches: readonly { qty: Quantity }[]): Quantity {
 
 export function expiredIn(batches: readonly Batch[], today: Day): Batch[] {
   return batches.filter(({ expiresOn }) => expiresOn < today);
+}
+
+/** The stock that can still be sold. */
+export function goodQtyOf({ stockQty, batches }: DatedStock, today: Day): Quantity {
+  return batches ? stockQty - qtyIn(expiredIn(batches, today)) : stockQty;
 }
 
 /** The dated goods that a sale takes. Undated goods go first, then good ones, and expired ones last. */
@@ -51,11 +56,21 @@ export function batchesAfter(
     case 'writeOff':
       return lessEarliest(batches, -qty);
     case 'count': {
-      const { expiresOn, qty: countedQty = stockQty } = change;
+      const { expiresOn, replacesDate, qty: countedQty = stockQty } = change;
+      if (expiresOn && replacesDate) return redated(stock, replacesDate, expiresOn);
       if (expiresOn && countedQty > 0) return [{ expiresOn, qty: countedQty }];
       return lessEarliest(batches, stockQty - countedQty);
     }
   }
+}
+
+function redated({ stockQty, batches = [] }: DatedStock, from: string, expiresOn: Day): Batch[] {
+  const goods =
+    from === UNDATED
+      ? { qty: stockQty - qtyIn(batches) }
+      : batches.find((batch) => batch.expiresOn === from);
+  const others = { stockQty, batches: batches.filter((batch) => batch !== goods) };
+  return received(others, 0, goods ? [{ ...goods, expiresOn }] : []);
 }
 
 function batchesBought({ qty, supplierId, expiresOn, expiryShares }: PurchaseMove): Batch[] {

@@ -63,8 +63,8 @@ test.each([
   [fold(count(0)), undefined, 'out', 'tripped'],
   [fold(count(1), sell(2)), 3000, 'negative', 'tripped'],
 ])('status and alert %#', (level, lowStockAt, status, alert) => {
-  expect(stockStatusOf({ lowStockAt }, level)).toBe(status);
-  expect(alertStateOf({ lowStockAt }, level)).toBe(alert);
+  expect(stockStatusOf({ lowStockAt }, level, '2027-01-13')).toBe(status);
+  expect(alertStateOf({ lowStockAt }, level, '2027-01-13')).toBe(alert);
 });
 
 test('a count’s difference is valued at cost, and a first count has none', () => {

@@ -28,6 +28,7 @@ export interface CountMove {
   qty?: Quantity;
   unitCostPaisa?: Paisa;
   expiresOn?: Day;
+  replacesDate?: string;
 }
 
 /** What a move does, in the product's base unit. Goods that leave have a `qty` below zero. */

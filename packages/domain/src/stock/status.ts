@@ -1,12 +1,14 @@
+import type { Day } from '../calendar';
 import type { Quantity } from '../money/quantity';
+import { goodQtyOf } from './batches';
 import type { StockLevel } from './level';
 import type { Product } from './product';
 
-export type StockStatus = 'uncounted' | 'enough' | 'low' | 'out' | 'negative';
+export type StockStatus = 'uncounted' | 'enough' | 'low' | 'expired' | 'out' | 'negative';
 
 export type AlertSetting = Pick<Product, 'lowStockAt' | 'lowStockOff'>;
 
-export type OnHand = Pick<StockLevel, 'stockQty' | 'isTracked' | 'autoLowAt'>;
+export type OnHand = Pick<StockLevel, 'stockQty' | 'batches' | 'isTracked' | 'autoLowAt'>;
 
 /** The typed level, else the automatic one. Undefined when the alert is turned off. */
 export function lowStockLevelOf(
@@ -16,20 +18,28 @@ export function lowStockLevelOf(
   return lowStockAt ?? (lowStockOff ? undefined : autoLowAt);
 }
 
-export function stockStatusOf(product: AlertSetting, level: OnHand): StockStatus {
+export function stockStatusOf(product: AlertSetting, level: OnHand, today: Day): StockStatus {
   if (!level.isTracked) return 'uncounted';
   if (level.stockQty < 0) return 'negative';
   if (level.stockQty === 0) return 'out';
-  return needsRestocking(product, level) ? 'low' : 'enough';
+  if (goodQtyOf(level, today) === 0) return 'expired';
+  return needsRestocking(product, level, today) ? 'low' : 'enough';
 }
 
-export function needsRestocking(product: AlertSetting, level: OnHand): boolean {
-  return alertStateOf(product, level) === 'tripped';
+export function needsRestocking(product: AlertSetting, level: OnHand, today: Day): boolean {
+  return alertStateOf(product, level, today) === 'tripped';
 }
 
-/** An alert is due when `armed` turns to `tripped`. With no known stock it is `off`. */
-export function alertStateOf(product: AlertSetting, level: OnHand): 'off' | 'armed' | 'tripped' {
+/**
+ * An alert is due when `armed` turns to `tripped`. With no known stock it is `off`. Expired goods
+ * do not count, since they cannot be sold.
+ */
+export function alertStateOf(
+  product: AlertSetting,
+  level: OnHand,
+  today: Day,
+): 'off' | 'armed' | 'tripped' {
   const lowAt = lowStockLevelOf(product, level);
   if (lowAt === undefined || !level.isTracked) return 'off';
-  return level.stockQty <= lowAt ? 'tripped' : 'armed';
+  return goodQtyOf(level, today) <= lowAt ? 'tripped' : 'armed';
 }

@@ -1,4 +1,6 @@
+import type { Day } from '../calendar';
 import { buyerOf } from '../counter/pricing';
+import { expiredQtySold } from '../counter/stock-warning';
 import { baseQtyOf } from '../documents/bill';
 import type { Paisa } from '../money/amount';
 import type { Quantity } from '../money/quantity';
@@ -13,6 +15,8 @@ import { isBillTerms, matchableLines, type Terms } from './terms';
 
 export interface Inventory extends ProductsAndMappings, Accounts {
   stock: ReadonlyMap<string, StockLevel>;
+  /** When an order's goods would leave. Without it, the order's own date is taken. */
+  today?: Day;
 }
 
 /** One line of a trade, checked against its receiver's own prices and stock. */
@@ -28,12 +32,14 @@ export interface LineCheck {
   isArchived?: boolean;
   /** What is in stock, when that does not cover this line and the ones before it. */
   onlyQty?: Quantity;
+  /** Some of the goods are past their date, by the seller's books. */
+  hasExpired?: boolean;
 }
 
 /** Base units of each product that other trades will have taken first. */
 export type ReservedStock = ReadonlyMap<string, Quantity>;
 
-export type TradeConcern = 'short' | 'archived' | 'price' | 'unmatched';
+export type TradeConcern = 'short' | 'expired' | 'archived' | 'price' | 'unmatched';
 
 export function checkLines(
   inventory: Inventory,
@@ -50,12 +56,14 @@ export function checkLines(
     }));
   const isSelling = terms.kind !== 'sale';
   const buyer = buyerOf(inventory.contact.get(contactId), { isLinked: true });
+  const day = terms.kind === 'order' ? (inventory.today ?? terms.date) : terms.date;
   const taken = new Map<string, Quantity>();
 
   return terms.items.map((line, index) => {
     const match = byLine.get(index);
     const product = match && inventory.product.get(match.productId);
-    if (!match || !product) return { isPriceOff: false };
+    const cameExpired = (line.expiresOn ?? day) < day;
+    if (!match || !product) return { isPriceOff: false, hasExpired: cameExpired };
 
     const { factor } = match;
     const level = inventory.stock.get(product.id);
@@ -76,6 +84,7 @@ export function checkLines(
       ownPricePaisa,
       isPriceOff: ownPricePaisa !== undefined && ownPricePaisa !== line.unitPricePaisa,
       onlyQty: isShort ? Math.max(0, level.stockQty) : undefined,
+      hasExpired: isSelling && level ? expiredQtySold(level, neededQty, day) > 0 : cameExpired,
     };
   });
 }
@@ -83,6 +92,7 @@ export function checkLines(
 /** The most serious reason to look at a trade before accepting it. */
 export function concernIn(checks: readonly LineCheck[]): TradeConcern | undefined {
   if (checks.some(({ onlyQty }) => onlyQty !== undefined)) return 'short';
+  if (checks.some(({ hasExpired }) => hasExpired)) return 'expired';
   if (checks.some(({ isArchived }) => isArchived)) return 'archived';
   if (checks.some(({ isPriceOff }) => isPriceOff)) return 'price';
   return checks.some(({ match }) => !match) ? 'unmatched' : undefined;

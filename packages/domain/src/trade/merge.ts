@@ -1,6 +1,6 @@
 import type { Bill } from '../documents/bill';
 import { isAgreed } from '../documents/document';
-import { expiryDatesOf } from '../documents/expiry';
+import { withSellersDate } from '../documents/expiry';
 import type { GoodsReturn } from '../documents/goods-return';
 import { entryPaidAs, paidLike, paymentIn } from '../documents/payment';
 import type { LineMatch } from './answers';
@@ -92,11 +92,8 @@ export function withOwnLines(survivor: Bill, own: Bill): Bill {
     !haveSameGoods(own, survivor);
   if (!movesStock || isMiscounted) return survivor;
   const { items, discountPaisa, occurredAt } = scaledTo(own, survivor.totalPaisa);
-  // A buyer's undated lines still take the supplier's dates.
   const agreed = new Map(survivor.items.map((item) => [item.productId, item]));
-  const dated = items.map((item) =>
-    item.expiresOn ? item : { ...item, ...expiryDatesOf(agreed.get(item.productId)) },
-  );
+  const dated = items.map((item) => withSellersDate(item, agreed.get(item.productId)));
   return { ...survivor, items: dated, discountPaisa, occurredAt, hasOwnLines: true };
 }
 

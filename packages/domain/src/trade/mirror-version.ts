@@ -1,6 +1,7 @@
 import { baseQtyOf, type Bill, type BillItem, netTotals } from '../documents/bill';
 import type { EntryOrBill } from '../documents/correction';
 import type { Entry } from '../documents/entry';
+import { withSellersDate } from '../documents/expiry';
 import { entryPaidAs, paidLike, type Payment, paymentIn, paymentOf } from '../documents/payment';
 import { oppositeDirection } from '../ledger/direction';
 import type { Paisa } from '../money/amount';
@@ -111,7 +112,8 @@ function followedLines(
     const [item, right] = [own.items[ownPlaces[index] ?? -1], after.items[place]];
     isPaired &&= item !== undefined;
     hasSameGoods &&= right !== undefined && amountOfGoods(right) === amountOfGoods(line);
-    if (item && right) followed[place] = followLine(item, line, right);
+    if (item && right)
+      followed[place] = withSellersDate(followLine(item, line, right), right, line);
   }
   const namesGoods = after.items.some((line) => line.itemKey);
   return hasOwnLines && (!namesGoods || (hasSameGoods && !isPaired)) ? undefined : followed;

@@ -2,7 +2,7 @@ import type { Instant } from '../calendar';
 import type { Bill, BillItem } from '../documents/bill';
 import type { PartyDocument } from '../documents/document';
 import type { Entry } from '../documents/entry';
-import { expiryDatesOf } from '../documents/expiry';
+import { expiryDatesOf, withSellersDate } from '../documents/expiry';
 import { paymentOf } from '../documents/payment';
 import { oppositeDirection } from '../ledger/direction';
 import { ratioIn } from '../stock/unit-ratio';
@@ -93,15 +93,15 @@ export function mirrorItem(line: TradeLine, match: LineMatch | undefined): BillI
   };
 }
 
-/** A buyer's purchase or order takes the dates that its supplier accepts with, where it has none. */
-export function withSellersDates(
-  document: PartyDocument,
+/** A buyer's purchase, order or correction takes the dates that its supplier accepts with. */
+export function withSellersDates<Document extends PartyDocument>(
+  document: Document,
   matches: readonly LineMatch[],
-): PartyDocument {
+): Document {
+  if (document.kind === 'correction')
+    return { ...document, after: withSellersDates(document.after, matches) };
   if (document.kind !== 'purchase') return document;
   const byLine = new Map(matches.map((match) => [match.itemIndex, match]));
-  const items = document.items.map((item, index) =>
-    item.expiresOn ? item : { ...item, ...expiryDatesOf(byLine.get(index)) },
-  );
+  const items = document.items.map((item, index) => withSellersDate(item, byLine.get(index)));
   return { ...document, items };
 }

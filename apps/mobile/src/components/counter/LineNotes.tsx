@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import type { OpenBillSheet } from '@/hooks/counter/bill-sheet';
 import { useProductWithStock } from '@/hooks/counter/useProductWithStock';
 import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
 import type { Till } from '@/services/counter/till';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -32,11 +33,12 @@ export function LineNotes({ till, line, openSheet, className }: LineNotesProps):
     till.cart,
     ({ items }) => netQtyByProduct(items, edited?.items).get(line.productId ?? '') ?? 0,
   );
-  const day = useStore(till.cart, ({ date }) => date);
+  const today = useToday();
+  const day = useStore(till.cart, ({ date }) => date ?? today);
   if (!stocked || line.qty === 0) return null;
 
   const { product, level } = stocked;
-  const warning = till.kind === 'sale' && stockWarning(stocked, movedQty);
+  const warning = till.kind === 'sale' && stockWarning(stocked, movedQty, day);
   // An edit shows no cost change: the last cost may come from this bill or a later one.
   const change = till.kind === 'purchase' && !edited && costChangeOf(line, level);
   return (
@@ -55,7 +57,7 @@ export function LineNotes({ till, line, openSheet, className }: LineNotesProps):
       <LineExpiryNote
         kind={till.kind}
         line={line}
-        level={level}
+        stocked={stocked}
         movedQty={movedQty}
         day={day}
         className={className}

@@ -1,17 +1,24 @@
 import { type Day, daysBetween } from '@jorakhata/domain/calendar';
 import type { ProductWithStock } from '@jorakhata/domain/counter/line';
+import { type ExpiryShare, UNDATED } from '@jorakhata/domain/documents/expiry';
 import { qtyIn } from '@jorakhata/domain/stock/batches';
-import type { ReactNode } from 'react';
+import type { Product } from '@jorakhata/domain/stock/product';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
+import { useShop } from '@/providers/contexts';
+import { changeExpiryDate } from '@/services/stock/counts';
+import { Button } from '../ui/Button';
 import { Card, Section } from '../ui/Card';
+import { DayField } from '../ui/DayField';
 import { Row } from '../ui/Row';
+import { Sheet } from '../ui/Sheet';
 import { ExpiryPill } from './ExpiryPill';
 import { goodUntilText } from './wording';
 
 const NEAR_DAYS = 7;
 
-/** What a product holds of each date. It draws nothing when all of it is undated. */
+/** What a product holds of each date. A tap changes one. With no dates it draws nothing. */
 export function ExpiryDatesCard({
   product,
   level,
@@ -19,11 +26,12 @@ export function ExpiryDatesCard({
 }: ProductWithStock & { today: Day }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const [opened, open] = useState<ExpiryShare>();
   const { batches, stockQty } = level;
   if (!batches) return null;
   const undatedQty = stockQty - qtyIn(batches);
   return (
-    <Section title={t('stock.expiry.dates')}>
+    <Section title={t('stock.expiry.tapToChange')}>
       <Card>
         {batches.map(({ expiresOn, qty }) => (
           <Row
@@ -37,15 +45,55 @@ export function ExpiryDatesCard({
                 isNear={daysBetween(today, expiresOn) <= NEAR_DAYS}
               />
             }
+            onPress={() => open({ expiresOn, qty })}
           />
         ))}
         {undatedQty > 0 && (
           <Row
             title={format.quantity(undatedQty, product.unit)}
             subtitle={t('stock.expiry.undated')}
+            onPress={() => open({ qty: undatedQty })}
           />
         )}
       </Card>
+      {opened && (
+        <DateSheet product={product} goods={opened} today={today} onClose={() => open(undefined)} />
+      )}
     </Section>
+  );
+}
+
+interface DateSheetProps {
+  product: Product;
+  goods: ExpiryShare;
+  today: Day;
+  onClose: () => void;
+}
+
+function DateSheet({ product, goods, today, onClose }: DateSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const format = useFormat();
+  const [expiresOn, setExpiresOn] = useState(goods.expiresOn ?? today);
+  const change = { productId: product.id, replacesDate: goods.expiresOn ?? UNDATED, expiresOn };
+  return (
+    <Sheet
+      title={product.name}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('kit.save')}
+          disabled={expiresOn === goods.expiresOn}
+          onPress={() => changeExpiryDate(shop, change).then(onClose)}
+        />
+      }
+    >
+      <DayField
+        label={t('stock.expiry.dateOf', { qty: format.quantity(goods.qty, product.unit) })}
+        range="any"
+        value={expiresOn}
+        onChange={setExpiresOn}
+      />
+    </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import type { Day } from '@jorakhata/domain/calendar';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { stockStatusOf } from '@jorakhata/domain/stock/status';
 import { memo, type ReactNode } from 'react';
@@ -27,14 +28,15 @@ export const ProductRow = memo(function ProductRow({
   const { t } = useTranslation();
   const format = useFormat();
   const level = useBooks((state) => levelOf(state, product.id));
-  const status = stockStatusOf(product, level);
+  const today = useToday();
+  const status = stockStatusOf(product, level, today);
 
   function remark(): ReactNode {
     if (product.archived) return <Pill tone="quiet" label={t('stock.filter.archived')} />;
     if (status !== 'enough') return <StockPill status={status} />;
     const packed = packedText(format, product, level.stockQty);
     if (packed) return <Caption text={packed} />;
-    return level.soldQty > 0 && <DaysLeft productId={product.id} />;
+    return level.soldQty > 0 && <DaysLeft productId={product.id} today={today} />;
   }
 
   return (
@@ -58,8 +60,8 @@ export const ProductRow = memo(function ProductRow({
 });
 
 /** Reads from storage, so it is mounted only for visible rows whose product has sales. */
-function DaysLeft({ productId }: { productId: string }): ReactNode {
-  const { daysLeftText } = useSalesPace(productId, useToday());
+function DaysLeft({ productId, today }: { productId: string; today: Day }): ReactNode {
+  const { daysLeftText } = useSalesPace(productId, today);
   return daysLeftText !== undefined && <Caption text={daysLeftText} />;
 }
 

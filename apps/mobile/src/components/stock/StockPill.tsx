@@ -3,7 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../ui/Pill';
 
-const TONES = { uncounted: 'quiet', low: 'waiting', out: 'away', negative: 'away' } as const;
+const TONES = {
+  uncounted: 'quiet',
+  low: 'waiting',
+  expired: 'away',
+  out: 'away',
+  negative: 'away',
+} as const;
 
 export function StockPill({ status }: { status: StockStatus }): ReactNode {
   const { t } = useTranslation();

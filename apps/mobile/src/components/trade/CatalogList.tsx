@@ -1,3 +1,5 @@
+import type { Day } from '@jorakhata/domain/calendar';
+import { goodQtyOf } from '@jorakhata/domain/stock/batches';
 import { NO_STOCK } from '@jorakhata/domain/stock/level';
 import { needsRestocking, stockStatusOf } from '@jorakhata/domain/stock/status';
 import type { CatalogItem } from '@jorakhata/domain/trade/catalog';
@@ -15,6 +17,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useToday } from '@/hooks/useToday';
 import { categoryChipOf, type CategoryFilter, inCategory } from '@/services/stock/category-filter';
 import { UnitSuffix } from '../forms/UnitSuffix';
 import { CardList } from '../layout/CardList';
@@ -49,6 +52,7 @@ export function CatalogList({
 }: CatalogListProps): ReactNode {
   const { t } = useTranslation();
   const inventory = useInventory();
+  const today = useToday();
   const [chosen, setChosen] = useState<Filter>('all');
   const [opened, setOpened] = useState<CatalogItem>();
   const searched = useDeferredValue(query);
@@ -56,9 +60,13 @@ export function CatalogList({
   const filter = searched === '' ? chosen : 'all';
   const sections = useMemo(
     () => [
-      { items: storefront.search(searched).filter(filterPredicate(filter, storefront, inventory)) },
+      {
+        items: storefront
+          .search(searched)
+          .filter(filterPredicate(filter, storefront, inventory, today)),
+      },
     ],
-    [storefront, searched, filter, inventory],
+    [storefront, searched, filter, inventory, today],
   );
   const options: { value: Filter; label: string }[] = [
     { value: 'all', label: t('kit.all') },
@@ -99,6 +107,7 @@ function filterPredicate(
   filter: Filter,
   storefront: Storefront,
   inventory: Inventory,
+  today: Day,
 ): (item: CatalogItem) => boolean {
   const { categories, lastPrices } = storefront;
   if (filter === 'all') return () => true;
@@ -108,7 +117,8 @@ function filterPredicate(
   return (item) => {
     const product = inventory.product.get(ownProductId(storefront, item) ?? '');
     return (
-      product !== undefined && needsRestocking(product, inventory.stock.get(product.id) ?? NO_STOCK)
+      product !== undefined &&
+      needsRestocking(product, inventory.stock.get(product.id) ?? NO_STOCK, today)
     );
   };
 }
@@ -167,6 +177,7 @@ const STOCK_INKS = {
   uncounted: 'quiet',
   enough: 'quiet',
   low: 'waiting',
+  expired: 'away',
   out: 'away',
   negative: 'away',
 } as const;
@@ -176,12 +187,14 @@ function OwnStock({ productId = '' }: { productId: string | undefined }): ReactN
   const format = useFormat();
   const product = useBooks((state) => state.product.get(productId));
   const level = useBooks((state) => levelOf(state, productId));
-  const status = stockStatusOf(product ?? {}, level);
+  const today = useToday();
+  const status = stockStatusOf(product ?? {}, level, today);
+  const goodQty = goodQtyOf(level, today);
 
   let text: string = t('trade.catalog.have', {
-    qty: format.quantity(level.stockQty, product?.unit),
+    qty: format.quantity(goodQty, product?.unit),
   });
-  if (level.stockQty <= 0) text = t('trade.catalog.haveNone');
+  if (goodQty <= 0) text = t('trade.catalog.haveNone');
   if (status === 'uncounted') text = t(product ? 'trade.catalog.uncounted' : 'trade.catalog.new');
   return (
     <Text size="small" ink={STOCK_INKS[status]}>

@@ -6,12 +6,12 @@ import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { Pill } from '../ui/Pill';
 
-/** Warns that stock does not cover a trade line, or that its price differs from the user's own. */
+/** Warns that a trade line's goods are short or expired, or that its price is not the user's own. */
 export function LineConcerns({ check, unit }: { check: LineCheck; unit: string }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { onlyQty, isPriceOff, isArchived, isSelling, ownPricePaisa = 0 } = check;
-  if (!isPriceOff && !isArchived && onlyQty === undefined) return null;
+  const { onlyQty, hasExpired, isPriceOff, isArchived, isSelling, ownPricePaisa = 0 } = check;
+  if (!isPriceOff && !isArchived && !hasExpired && onlyQty === undefined) return null;
 
   function shortage(baseQty: number): string {
     if (baseQty === 0) return t('trade.catalog.haveNone');
@@ -28,6 +28,9 @@ export function LineConcerns({ check, unit }: { check: LineCheck; unit: string }
     <View className="flex-row flex-wrap gap-1.5 px-3.5 pb-2.5">
       {onlyQty !== undefined && (
         <Pill tone="away" icon="alert-circle-outline" label={shortage(onlyQty)} />
+      )}
+      {hasExpired && (
+        <Pill tone="away" icon="calendar-outline" label={t('trade.concern.expired')} />
       )}
       {isArchived && (
         <Pill tone="waiting" icon="archive-outline" label={t('trade.line.archived')} />

@@ -1,4 +1,5 @@
 import type { Day } from '@jorakhata/domain/calendar';
+import { goodQtyOf } from '@jorakhata/domain/stock/batches';
 import { daysLeftOf, type SalesPace } from '@jorakhata/domain/stock/reorder';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ export function useSalesPace(
   today: Day,
 ): { pace?: SalesPace; daysLeftText?: string } {
   const { t } = useTranslation();
-  const stockQty = useBooks((state) => levelOf(state, productId).stockQty);
+  const goodQty = useBooks((state) => goodQtyOf(levelOf(state, productId), today));
   const pace = useHistory(
     useCallback(
       async (books) => ({ productId, ...(await paceOf(books, productId, today)) }),
@@ -25,7 +26,7 @@ export function useSalesPace(
   // A recycled row still holds the pace of the product that it showed before.
   if (pace?.productId !== productId) return {};
 
-  const count = daysLeftOf(stockQty, pace);
+  const count = daysLeftOf(goodQty, pace);
   if (count === undefined) return { pace };
   return {
     pace,

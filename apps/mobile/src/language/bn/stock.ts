@@ -29,6 +29,7 @@ export const stock: typeof english = {
     uncounted: 'গোনা হয়নি',
     low: 'স্টক কম',
     out: 'স্টক শেষ',
+    expired: 'মেয়াদ শেষ',
     negative: 'শূন্যের নিচে',
   },
   filter: {

@@ -43,6 +43,7 @@ export const trade: typeof english = {
   concern: {
     duplicate: 'দুবার লেখা?',
     short: 'এত মাল নেই',
+    expired: 'মেয়াদ পেরোনো মাল আছে',
     archived: 'তুলে রাখা পণ্য',
     price: 'দাম আলাদা',
     credit: 'বাকির সীমা পার',

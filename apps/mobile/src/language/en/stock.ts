@@ -27,6 +27,7 @@ export const stock = {
     uncounted: 'Not counted',
     low: 'Low stock',
     out: 'Out of stock',
+    expired: 'Expired',
     negative: 'Below zero',
   },
   filter: {

@@ -41,6 +41,7 @@ export const trade = {
   concern: {
     duplicate: 'Recorded twice?',
     short: 'Stock is short',
+    expired: 'Has expired goods',
     archived: 'Archived product',
     price: 'Price differs',
     credit: 'Over credit limit',

@@ -127,7 +127,7 @@ function ShopNotices({ today, totals }: { today: Day; totals: Totals }): ReactNo
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const lowCount = useRestockCount();
+  const lowCount = useRestockCount(today);
   const hasCostsToAdd = useHasCostsToAdd(today);
   const addCosts = {
     label: t('counter.shop.addCosts'),
@@ -157,16 +157,16 @@ function ShopNotices({ today, totals }: { today: Day; totals: Totals }): ReactNo
   );
 }
 
-function useRestockCount(): number {
+function useRestockCount(today: Day): number {
   const products = useBooks((state) => state.product);
   const stock = useBooks((state) => state.stock);
   return useMemo(
     () =>
       [...products.values()].filter(
         (product) =>
-          !product.archived && needsRestocking(product, stock.get(product.id) ?? NO_STOCK),
+          !product.archived && needsRestocking(product, stock.get(product.id) ?? NO_STOCK, today),
       ).length,
-    [products, stock],
+    [products, stock, today],
   );
 }
 

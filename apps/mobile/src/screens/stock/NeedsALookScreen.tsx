@@ -124,7 +124,7 @@ function useLowAndIdle(today: Day): { low: ProductWithStock[]; idle: IdleGoods[]
       level: stock.get(product.id) ?? NO_STOCK,
     }));
     return {
-      low: all.filter(({ product, level }) => needsRestocking(product, level)),
+      low: all.filter(({ product, level }) => needsRestocking(product, level, today)),
       idle: all
         .filter(({ level }) => isIdle(level, today))
         .map((each) => ({ ...each, valuePaisa: stockValueOf(each.level) }))

@@ -1,4 +1,5 @@
 import { type Day, dayOf } from '@jorakhata/domain/calendar';
+import { goodQtyOf } from '@jorakhata/domain/stock/batches';
 import {
   costOf,
   hasMoved,
@@ -114,6 +115,7 @@ function StockWarning({ product, level }: { product: Product; level: StockLevel 
   const navigation = useNavigation();
   const shop = useShop();
   const [attempt] = useAttempt();
+  const today = useToday();
 
   if (product.archived) {
     const restore = (): void => attempt(() => changeProduct(shop, product.id, { archived: false }));
@@ -127,12 +129,15 @@ function StockWarning({ product, level }: { product: Product; level: StockLevel 
     );
   }
   if (!level.isTracked) return null;
+  const hasAny = goodQtyOf(level, today) > 0;
   return (
     <>
-      {needsRestocking(product, level) && (
+      {needsRestocking(product, level, today) && (
         <Notice
-          tone={level.stockQty > 0 ? 'waiting' : 'away'}
-          text={t(level.stockQty > 0 ? 'stock.status.low' : 'stock.status.out')}
+          tone={hasAny ? 'waiting' : 'away'}
+          text={t(
+            hasAny ? 'stock.status.low' : `stock.status.${level.stockQty > 0 ? 'expired' : 'out'}`,
+          )}
           action={{
             label: t('stock.reorder.title'),
             onPress: () => navigation.navigate('Reorder'),

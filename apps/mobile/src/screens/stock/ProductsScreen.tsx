@@ -20,6 +20,7 @@ import { useExportProducts } from '@/hooks/stock/useExportProducts';
 import { useStockTake } from '@/hooks/stock/useStockTake';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
 import { categoryFilterOf } from '@/services/stock/category-filter';
 import {
   listProducts,
@@ -127,10 +128,14 @@ function useProductList(
 ): { products: Product[]; summary: ProductSummary } {
   const product = useBooks((state) => state.product);
   const stock = useBooks((state) => state.stock);
-  const summary = useMemo(() => productSummaryOf({ product, stock }), [product, stock]);
+  const today = useToday();
+  const summary = useMemo(
+    () => productSummaryOf({ product, stock, today }),
+    [product, stock, today],
+  );
   const products = useMemo(
-    () => listProducts({ product, stock }, query, filter, order),
-    [product, stock, query, filter, order],
+    () => listProducts({ product, stock, today }, query, filter, order),
+    [product, stock, today, query, filter, order],
   );
   return { products, summary };
 }

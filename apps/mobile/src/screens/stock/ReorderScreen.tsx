@@ -154,8 +154,8 @@ interface ReorderRowProps {
 }
 
 function ReorderRow({ line, onChange, onPress }: ReorderRowProps): ReactNode {
-  const { product, orderedQty, promisedQty, qty, unit } = line;
-  const { stockQty } = line.level;
+  const { product, goodQty, orderedQty, promisedQty, qty, unit } = line;
+  const expiredQty = line.level.stockQty - goodQty;
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -164,12 +164,18 @@ function ReorderRow({ line, onChange, onPress }: ReorderRowProps): ReactNode {
         <Text size="small" bold ink="primary">
           {format.quantity(qty, unit)}
         </Text>
-        {stockQty > 0 ? (
+        {goodQty > 0 ? (
           <Text size="small" ink="quiet">
-            {t('stock.reorder.left', { qty: format.quantity(stockQty, product.unit) })}
+            {t('stock.reorder.left', { qty: format.quantity(goodQty, product.unit) })}
           </Text>
         ) : (
           <StockPill status="out" />
+        )}
+        {expiredQty > 0 && (
+          <Pill
+            tone="away"
+            label={t('stock.expiry.expiredQty', { qty: format.quantity(expiredQty, product.unit) })}
+          />
         )}
         {promisedQty > 0 && (
           <Pill

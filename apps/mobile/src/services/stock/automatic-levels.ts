@@ -21,7 +21,7 @@ const lastRunSchema = z.object({ day, gaveLevels: z.boolean() });
 /** The screen has its turn after this many products. */
 const PRODUCTS_AT_A_TIME = 20;
 
-/** Works out the automatic low-stock levels once a day. */
+/** Works out the automatic levels once a day, and announces what they or a passed date make low. */
 export function watchAutomaticLevels(shop: ShopSession): Unsubscribe {
   const stopping = new AbortController();
   let checkedOn: Day | undefined;
@@ -58,10 +58,11 @@ async function setAutomaticLevels(shop: ShopSession, signal: AbortSignal): Promi
     const nowLow: Product[] = [];
     action.state.stock.forEach((stock, id) => {
       const [product, autoLowAt] = [action.state.product.get(id), levels.get(id)];
-      if (!product || autoLowAt === stock.autoLowAt) return;
-      const updated = { ...stock, autoLowAt };
-      action.transaction.set('stock', id, updated);
-      if (needsRestocking(product, updated) && !needsRestocking(product, stock))
+      if (!product) return;
+      const updated = autoLowAt === stock.autoLowAt ? stock : { ...stock, autoLowAt };
+      if (updated !== stock) action.transaction.set('stock', id, updated);
+      const wasLow = needsRestocking(product, stock, last?.day ?? today);
+      if (!wasLow && !product.archived && needsRestocking(product, updated, today))
         nowLow.push(product);
     });
     action.keepLocally(LAST_RUN_KEY, { day: today, gaveLevels: levels.size > 0 });

@@ -27,6 +27,14 @@ export function countProduct(
   return runAction(shop, (action) => saveCounts(action, [{ productId, qty, expiresOn }]));
 }
 
+/** Changes the date of part of a product's stock, and counts nothing. */
+export function changeExpiryDate(
+  shop: ShopSession,
+  change: Required<Pick<CountItem, 'productId' | 'replacesDate' | 'expiresOn'>>,
+): Promise<void> {
+  return runAction(shop, (action) => saveCounts(action, [change]));
+}
+
 export interface CountLine {
   documentId: string;
   productId: string;

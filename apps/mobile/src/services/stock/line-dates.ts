@@ -1,5 +1,5 @@
-import type { Day, Instant } from '@jorakhata/domain/calendar';
-import { baseQtyOf, type BillItem } from '@jorakhata/domain/documents/bill';
+import type { Day } from '@jorakhata/domain/calendar';
+import { baseQtyOf, type Bill, type BillItem } from '@jorakhata/domain/documents/bill';
 import type { BookDocument } from '@jorakhata/domain/documents/document';
 import type { LineExpiry } from '@jorakhata/domain/documents/expiry';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
@@ -12,46 +12,59 @@ import {
 import { ratioIn } from '@jorakhata/domain/stock/unit-ratio';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import type { ReservedStock } from '@jorakhata/domain/trade/inspection';
-import type { BillTerms } from '@jorakhata/domain/trade/terms';
+import { isBillTerms, rightTermsOf, type Terms } from '@jorakhata/domain/trade/terms';
 import type { Books } from '@/database/books';
 import type { Action } from '../action';
 import { linkForSave } from '../trade/proposal-call';
 import { levelBefore } from './stock-history';
 
 type Goods = Pick<BillItem, 'productId'> & LineExpiry;
+type Timed = Pick<Bill, 'date' | 'occurredAt'>;
 
 /** A new purchase takes its products' shelf lives. A sale to a partner tells the dates of what leaves. */
 export async function withLineDates(
-  { shop, state }: Action,
+  { shop: { books }, state }: Action,
   document: BookDocument,
   previous: BookDocument | undefined,
 ): Promise<BookDocument> {
   if (document.kind === 'purchase' && !previous)
     return { ...document, items: withShelfLives(state, document.items) };
-  if (document.kind !== 'sale' || !linkForSave(state, document.contactId, previous))
-    return document;
-  return {
-    ...document,
-    items: await withDatesLeaving(shop.books, document.items, baseQtyOf, document),
-  };
+  if (document.kind === 'correction' && document.after.kind === 'sale')
+    return { ...document, after: await datedSale(books, document.after, document.before) };
+  if (document.kind === 'sale' && linkForSave(state, document.contactId, previous))
+    return datedSale(books, document, previous);
+  return document;
 }
 
 /** The same for the side that accepts a trade. An order's goods leave now, after those reserved. */
 export async function withMatchDates(
   { shop: { books, clock }, state }: Action,
-  terms: BillTerms,
-  matches: readonly LineMatch[],
+  terms: Terms,
+  matches: LineMatch[],
   reserved: ReservedStock,
 ): Promise<LineMatch[]> {
-  if (terms.kind === 'sale') return withShelfLives(state, matches);
-  const { date, occurredAt } =
-    terms.kind === 'order' ? { date: clock.today(), occurredAt: Infinity } : terms;
+  const bill = rightTermsOf(terms);
+  if (!isBillTerms(bill)) return matches;
+  if (bill.kind === 'sale') return withShelfLives(state, matches);
   const qtyOf = (match: LineMatch): Quantity =>
-    baseQtyOf({ qty: 0, ...terms.items[match.itemIndex], ...ratioIn(match) });
-  return withDatesLeaving(books, matches, qtyOf, { date, occurredAt, reserved });
+    baseQtyOf({ qty: 0, ...bill.items[match.itemIndex], ...ratioIn(match) });
+  if (terms.kind === 'correction')
+    return withDatesLeaving(books, matches, qtyOf, timeOf(bill, terms.before));
+  const time = bill.kind === 'order' ? { date: clock.today(), occurredAt: Infinity } : timeOf(bill);
+  return withDatesLeaving(books, matches, qtyOf, { ...time, reserved });
 }
 
-function withShelfLives<Line extends Goods>(
+async function datedSale(books: Books, sale: Bill, replaced: Timed | undefined): Promise<Bill> {
+  const items = await withDatesLeaving(books, sale.items, baseQtyOf, timeOf(sale, replaced));
+  return { ...sale, items };
+}
+
+/** The stock is read from before a version that is being replaced, which took the same goods. */
+function timeOf({ date, occurredAt }: Timed, replaced?: Timed): Timed {
+  return { date, occurredAt: Math.min(occurredAt, replaced?.occurredAt ?? occurredAt) };
+}
+
+export function withShelfLives<Line extends Goods>(
   { product }: Action['state'],
   lines: readonly Line[],
 ): Line[] {
@@ -65,7 +78,7 @@ async function withDatesLeaving<Line extends Goods>(
   books: Books,
   lines: readonly Line[],
   qtyOf: (line: Line) => Quantity,
-  { date, occurredAt, reserved }: { date: Day; occurredAt: Instant; reserved?: ReservedStock },
+  { date, occurredAt, reserved }: Timed & { reserved?: ReservedStock },
 ): Promise<Line[]> {
   const left = new Map<string, DatedStock>();
   const dated: Line[] = [];

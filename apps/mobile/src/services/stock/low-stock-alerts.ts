@@ -1,7 +1,7 @@
+import { goodQtyOf } from '@jorakhata/domain/stock/batches';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { alertStateOf } from '@jorakhata/domain/stock/status';
 import pLimit from 'p-limit';
-import type { Books } from '@/database/books';
 import { movesOf } from '@/database/history';
 import { levelOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
@@ -22,7 +22,7 @@ export function watchLowStock(shop: ShopSession): Unsubscribe {
   return shop.books.state.subscribe((after, before) => {
     if (!before.position.isRestored) return;
     if (after.stock === before.stock && after.product === before.product) return;
-    const raising = crossingsOf(shop.books, before, after).then((crossed) =>
+    const raising = crossingsOf(shop, before, after).then((crossed) =>
       inTurn(() => announceLowStock(shop, after, crossed)),
     );
     trackAlert(raising.catch((error: unknown) => shop.device.crashes.report(error)));
@@ -30,10 +30,11 @@ export function watchLowStock(shop: ShopSession): Unsubscribe {
 }
 
 async function crossingsOf(
-  books: Books,
+  { books, clock }: ShopSession,
   before: BooksState,
   after: BooksState,
 ): Promise<Product[]> {
+  const today = clock.today();
   const crossed: Product[] = [];
   const changedIds = new Set([
     ...TableMap.changedKeys(before.stock, after.stock),
@@ -46,17 +47,17 @@ async function crossingsOf(
       after.stock.get(id),
     ];
     if (!product || product.archived) continue;
-    if (!stock || alertStateOf(product, stock) !== 'tripped') continue;
+    if (!stock || alertStateOf(product, stock, today) !== 'tripped') continue;
 
     // A new automatic level is announced by the code that sets it, which knows when to stay quiet.
     const earlier = { ...levelOf(before, id), autoLowAt: stock.autoLowAt };
-    if (alertStateOf(before.product.get(id) ?? {}, earlier) === 'armed') {
+    if (alertStateOf(before.product.get(id) ?? {}, earlier, today) === 'armed') {
       crossed.push(product);
     } else if (was !== stock && after.position.cursor !== before.position.cursor) {
       // One pull can bring both the restocking and the sales that used it up.
       const moves = await movesOf(books, id, { since: (was?.lastMovedAt ?? -1) + 1 });
       const arrived = moves.filter(({ occurredAt }) => occurredAt <= stock.lastMovedAt);
-      if (arrived.some((move) => alertStateOf(product, move.after) === 'armed'))
+      if (arrived.some((move) => alertStateOf(product, move.after, today) === 'armed'))
         crossed.push(product);
     }
   }
@@ -90,10 +91,10 @@ export async function announceLowStock(
   if (crossed.length > 1)
     return notify(t('stock.alert.many', { count: crossed.length }), namesText(crossed));
 
-  const { stockQty } = levelOf(state, product.id);
-  const qty = formatFor(chosen.language).quantity(stockQty, product.unit);
+  const goodQty = goodQtyOf(levelOf(state, product.id), shop.clock.today());
+  const qty = formatFor(chosen.language).quantity(goodQty, product.unit);
   return notify(
     t('stock.alert.one', { name: product.name }),
-    stockQty > 0 ? t('stock.alert.left', { qty }) : t('stock.alert.none'),
+    goodQty > 0 ? t('stock.alert.left', { qty }) : t('stock.alert.none'),
   );
 }

@@ -1,5 +1,7 @@
+import type { Day } from '@jorakhata/domain/calendar';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
+import { goodQtyOf } from '@jorakhata/domain/stock/batches';
 import { categoriesOf, type Category } from '@jorakhata/domain/stock/categories';
 import { NO_STOCK, type StockLevel, stockValueOf } from '@jorakhata/domain/stock/level';
 import { isRemoved, type Product } from '@jorakhata/domain/stock/product';
@@ -15,13 +17,14 @@ type StockFilter = (typeof STOCK_FILTERS)[number];
 export type ProductFilter = StockFilter | CategoryFilter;
 export type ProductOrder = (typeof PRODUCT_ORDERS)[number];
 
-type ProductTables = Pick<BooksState, 'product' | 'stock'>;
-type Metric<Value> = (product: Product, level: StockLevel) => Value;
+type ProductTables = Pick<BooksState, 'product' | 'stock'> & { today: Day };
+type Metric<Value> = (product: Product, level: StockLevel, today: Day) => Value;
 
 const TESTS: Record<StockFilter, Metric<boolean>> = {
   all: ({ archived }) => !archived,
-  low: (product, level) => !product.archived && stockStatusOf(product, level) === 'low',
-  out: ({ archived }, level) => !archived && level.isTracked && level.stockQty <= 0,
+  low: (product, level, today) =>
+    !product.archived && stockStatusOf(product, level, today) === 'low',
+  out: ({ archived }, level, today) => !archived && level.isTracked && goodQtyOf(level, today) <= 0,
   noCost: ({ archived }, level) => !archived && level.costMilliPaisa === undefined,
   archived: ({ archived }) => archived,
 };
@@ -42,10 +45,10 @@ export interface ProductSummary {
 }
 
 function withLevel<Value>(
-  { stock }: ProductTables,
+  { stock, today }: ProductTables,
   measure: Metric<Value>,
 ): (product: Product) => Value {
-  return (product) => measure(product, stock.get(product.id) ?? NO_STOCK);
+  return (product) => measure(product, stock.get(product.id) ?? NO_STOCK, today);
 }
 
 export function productSummaryOf(tables: ProductTables): ProductSummary {
@@ -54,12 +57,14 @@ export function productSummaryOf(tables: ProductTables): ProductSummary {
     .map(withLevel(tables, (product, level) => ({ product, level })));
   const active = all.filter(({ product }) => !product.archived);
   const countOf = (test: Metric<boolean>): number =>
-    all.filter(({ product, level }) => test(product, level)).length;
+    all.filter(({ product, level }) => test(product, level, tables.today)).length;
   return {
     counts: new Map(STOCK_FILTERS.map((name) => [name, countOf(TESTS[name])])),
     categories: categoriesOf(active.map(({ product }) => product)),
     valuePaisa: sumOf(active, ({ level }) => valueOf(level)),
-    restockCount: active.filter(({ product, level }) => needsRestocking(product, level)).length,
+    restockCount: active.filter(({ product, level }) =>
+      needsRestocking(product, level, tables.today),
+    ).length,
   };
 }
 

@@ -1,6 +1,7 @@
 import type { Day } from '@jorakhata/domain/calendar';
 import { netQtyByProduct } from '@jorakhata/domain/counter/stock-warning';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
+import { goodQtyOf } from '@jorakhata/domain/stock/batches';
 import { NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { type OrderSuggestion, suggestOrder } from '@jorakhata/domain/stock/reorder';
@@ -18,6 +19,7 @@ import { paceOf } from './stock-history';
 export interface ReorderLine extends OrderSuggestion {
   product: Product;
   level: StockLevel;
+  goodQty: Quantity;
   orderedQty: Quantity;
   promisedQty: Quantity;
 }
@@ -34,7 +36,7 @@ export async function reorderGroupsOf(
   const ordered = await orderedQuantities(books);
   const lines = await Promise.all(
     searchProducts(products, '')
-      .filter((product) => needsRestocking(product, freeStockOf(state, product.id)))
+      .filter((product) => needsRestocking(product, freeStockOf(state, product.id), today))
       .map((product) => lineFor(books, product, ordered.get(product.id) ?? 0, today)),
   );
   return bySupplier(state.contact, lines, ({ level }) => level.supplierIds);
@@ -49,12 +51,14 @@ async function lineFor(
   const state = books.state.getState();
   const level = levelOf(state, product.id);
   const promisedQty = promisedStock(state.openOrders).get(product.id) ?? 0;
-  const onHand = { ...level, orderedQty: orderedQty - promisedQty };
+  const goodQty = goodQtyOf(level, today);
+  const onHand = { ...level, stockQty: goodQty, orderedQty: orderedQty - promisedQty };
   const suggestion = suggestOrder(product, onHand, await paceOf(books, product.id, today));
   return {
     ...suggestion,
     product,
     level,
+    goodQty,
     orderedQty,
     promisedQty,
   };

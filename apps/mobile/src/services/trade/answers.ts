@@ -15,7 +15,7 @@ import { isBillTerms } from '@jorakhata/domain/trade/terms';
 import { type Action, runAction } from '../action';
 import { receiptNoForAccepting } from '../counter/receipt-numbers';
 import type { ShopSession } from '../shop-session';
-import { withMatchDates } from '../stock/line-dates';
+import { withMatchDates, withShelfLives } from '../stock/line-dates';
 import { followRematch, unarchiveProducts } from './mappings';
 import { stockReservedInQueue } from './waiting';
 
@@ -97,7 +97,7 @@ export function rematch(
   return runAction(shop, async (action) => {
     await followRematch(action, id, matches);
     await queueAnswer(action, 'rematch', id, {
-      matches: withProductUnits(action.state, matches),
+      matches: withShelfLives(action.state, withProductUnits(action.state, matches)),
       cleared,
     });
   });
@@ -125,11 +125,12 @@ export async function prepareAcceptance(
   reserved: ReservedStock,
 ): Promise<CarriedAcceptance> {
   const { terms } = proposal;
-  const matches = matchesFor(action.state, proposal, chosen);
+  const matched = matchesFor(action.state, proposal, chosen);
+  const matches = await withMatchDates(action, terms, matched, reserved);
   if (!isBillTerms(terms)) return { matches };
   if (terms.kind === 'sale') await unarchiveProducts(action, matches);
   return {
-    matches: await withMatchDates(action, terms, matches, reserved),
+    matches,
     receiptNo: await receiptNoForAccepting(action, terms),
     orderId: orderDeliveredBy(action.state, proposal, matches)?.order.id,
   };

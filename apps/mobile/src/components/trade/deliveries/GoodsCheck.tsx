@@ -19,9 +19,11 @@ import { useInventory } from '@/hooks/trade/useInventory';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useToday } from '@/hooks/useToday';
 import { joinWithDots } from '@/language/join-with-dots';
 import { productsWithCode } from '@/services/stock/barcode/product-codes';
 import type { CountedGoods } from '@/services/trade/deliveries/delivering';
+import { LineExpiryNote } from '../../counter/LineExpiryNote';
 import { freeUnitsText } from '../../counter/wording';
 import { Body } from '../../layout/Page';
 import { Screen } from '../../layout/Screen';
@@ -210,6 +212,7 @@ function CheckedRow(props: CheckedRowProps): ReactNode {
   const format = useFormat();
   const product = useBooks((state) => state.product.get(line.productId ?? ''));
   const level = useBooks((state) => state.stock.get(line.productId ?? ''));
+  const today = useToday();
   const { goods, orderedPaisa, hint } = expected ?? {};
   const isExpected = expected?.line.qty === line.qty;
   const isShort =
@@ -231,6 +234,13 @@ function CheckedRow(props: CheckedRowProps): ReactNode {
             {small}
           </Text>
         )}
+        <LineExpiryNote
+          kind={kind}
+          line={line}
+          stocked={{ product, level }}
+          movedQty={baseQtyOf(line)}
+          day={today}
+        />
         {remarks.map((label) => (
           <Pill key={label} tone="waiting" label={label} />
         ))}
