@@ -3,7 +3,7 @@ import { connectivityTo } from '@/device/adapters/connectivity';
 import { photoPicker } from '@/device/adapters/photo-picker';
 import type { Device, SpeechListener } from '@/device/device';
 import { cache, files, photos, storage, tokens } from './browser-stores';
-import { handOver, notifier, switches } from './panel';
+import { handOver, keepAwake, notifier, switches } from './panel';
 import { apiUrl } from './tab';
 
 let listening: SpeechListener | undefined;
@@ -28,6 +28,7 @@ export const browserDevice: Device = {
   crashes: { report: (error) => reportError(error) },
   SwitcherGuard: () => null,
   runInBackground: () => Promise.resolve(),
+  keepAwake,
 
   speech: {
     start(_, listener) {

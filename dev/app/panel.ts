@@ -1,6 +1,6 @@
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
-import type { Biometrics } from '@/device/device';
+import type { Biometrics, Unsubscribe } from '@/device/device';
 import { RecordingNotifier } from '../stand-ins/recording-notifier';
 
 export const PERMISSIONS = ['notifications', 'microphone', 'contacts'] as const;
@@ -42,10 +42,19 @@ export function handOver(handover: Handover): Promise<void> {
   return Promise.resolve();
 }
 
+/** How many jobs have asked for the screen to stay on, and how many still do. */
+const awake = { asked: 0, held: 0 };
+
+export function keepAwake(): Unsubscribe {
+  awake.asked++;
+  awake.held++;
+  return () => void awake.held--;
+}
+
 function followSwitches({ denied }: Switches): void {
   notifier.isAllowed = !denied.includes('notifications');
 }
 followSwitches(switches.getState());
 switches.subscribe(followSwitches);
 
-Object.assign(window, { standIns: { switches, activity, notifier } });
+Object.assign(window, { standIns: { switches, activity, notifier, awake } });

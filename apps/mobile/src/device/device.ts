@@ -165,6 +165,8 @@ export interface Device extends CoreDevice {
   sharer: Sharer;
   /** Has the system run the work now and then while the app is closed. Call it at every launch. */
   runInBackground(work: () => Promise<void>): Promise<void>;
+  /** Keeps the screen on until the result is called. A phone that sleeps pauses the app. */
+  keepAwake(): Unsubscribe;
   pickFile(): Promise<PickedFile | undefined>;
   /** For a camera that does not give a barcode's corners in its preview's points, as phones do. */
   placeInPreview?: (corner: Point) => Point;

@@ -12,6 +12,7 @@ import { crashReporter } from './adapters/crash-reporter';
 import { DayPicker } from './adapters/DayPicker';
 import { fileStore } from './adapters/file-store';
 import { pickFile, sharer } from './adapters/files';
+import { keepAwake } from './adapters/keep-awake';
 import { messenger } from './adapters/messenger';
 import { localNotifier } from './adapters/notifier';
 import { photoPicker } from './adapters/photo-picker';
@@ -61,6 +62,7 @@ export function realDevice(): Device {
     addressBook,
     sharer,
     runInBackground,
+    keepAwake,
     pickFile,
     DayPicker,
     SwitcherGuard,

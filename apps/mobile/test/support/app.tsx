@@ -49,6 +49,7 @@ export function launch(core: NodeDevice, path = '') {
       async print() {},
     },
     async runInBackground() {},
+    keepAwake: () => () => {},
     pickFile: async () => undefined,
     DayPicker: () => null,
     SwitcherGuard,

@@ -6,10 +6,12 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { RebuildProgress } from '@/database/books';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 
 /** Shown while the books are upgraded to a new format, or repaired. */
 export function RebuildScreen({ progress }: { progress: RebuildProgress }): ReactNode {
   const { t } = useTranslation();
+  useKeepAwake();
   return (
     <WelcomePage>
       <ProgressPanel

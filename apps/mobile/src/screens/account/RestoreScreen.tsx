@@ -6,6 +6,7 @@ import { WelcomePage } from '@/components/account/WelcomePage';
 import { DamageNotice } from '@/components/sync/DamageNotice';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useAccount, useShop } from '@/providers/contexts';
 
 export function RestoreScreen(): ReactNode {
@@ -14,6 +15,7 @@ export function RestoreScreen(): ReactNode {
   const { sync } = useShop();
   const { connection, needsUpdate, progress } = useStore(sync.status);
   const isPaused = connection === 'offline';
+  useKeepAwake(!isPaused);
   return (
     <WelcomePage
       footer={

@@ -20,6 +20,7 @@ import { useImportFile } from '@/hooks/stock/useImportFile';
 import { useImportPlan } from '@/hooks/stock/useImportPlan';
 import { toast } from '@/hooks/toast';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 
 export function ImportProductsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -140,6 +141,7 @@ function ImportIntro({ refusal, onUndone }: { refusal?: string; onUndone: () => 
 
 /** The spinner is native, so it keeps turning while parsing or a commit blocks the bar. */
 function ImportProgress({ label, fraction }: { label: string; fraction: number }): ReactNode {
+  useKeepAwake();
   return (
     <Body>
       <Panel>
