@@ -99,9 +99,13 @@ for (const look of LOOKS) {
       await seller.sees(t('trade.byMe.accept'));
       await sync();
       expect([debts(), stockOf(shop, kilos), profit(supplier)]).toEqual([[4800, 4800], 120, 300]);
+
+      await buyer.page.goto('/bills/purchase');
+      await buyer.tap(new RegExp(text(buyer, 'dropped')));
+      await buyer.sees(text(buyer, 'reversed'));
     });
 
-    test('a payment that was accepted twice is asked about, and each keeps their way of paying', async ({
+    test('a payment accepted twice is merged after a mistaken "separate", and each keeps their way of paying', async ({
       open,
     }) => {
       const { shop, supplier, supplierId, shopId, sync, debts } = await linkedShops();
@@ -113,14 +117,25 @@ for (const look of LOOKS) {
       ]);
       const { t, money } = buyer;
 
-      await buyer.sees(text(buyer, 'warning'));
+      await buyer.sees(t('trade.matching.maybeDoubled'));
       await buyer.shot('twice-ledger');
       await buyer.tap(starting(text(buyer, 'warning')));
       await buyer.seesFigure(
         `${t('trade.part.mode')} ${t('ledger.mode.mobile')} ${t('ledger.mode.cash')}`,
       );
       await buyer.shot('twice-question');
+      await buyer.tap(text(buyer, 'separate'));
+      await buyer.sees(text(buyer, 'outcome.separate'));
+      await buyer.shot('twice-separate');
+      await buyer.back();
+
+      await buyer.tap(starting(t('ledger.payment.mobile')));
+      await buyer.tap(t('trade.matching.correct.title'));
+      await buyer.sees(t('trade.matching.correct.twiceHint'));
+      await buyer.shot('twice-second-thought');
+      await buyer.tap(starting(t('trade.matching.correct.twice')));
       await buyer.tap(text(buyer, 'same'));
+      await buyer.sees(text(buyer, 'answered'));
       await buyer.back();
 
       await seller.sees(t('trade.inbox.needAnswer', { count: 1 }));

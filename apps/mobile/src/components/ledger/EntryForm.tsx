@@ -71,6 +71,7 @@ export function EntryForm({
   });
   const { control } = form;
   const chosenMode = useWatch({ control, name: 'mode' });
+  const isSplit = chosenMode === 'mobile' && entry.mobilePaisa !== undefined;
 
   return (
     <FormScreen
@@ -100,10 +101,10 @@ export function EntryForm({
           control={control}
           name="mode"
           label={t('ledger.entry.mode')}
-          hint={t(`ledger.entry.modeHint.${chosenMode}`)}
+          hint={isSplit ? undefined : t(`ledger.entry.modeHint.${chosenMode}`)}
           options={entryModeOptions(t, contactType)}
         />
-        {chosenMode === 'mobile' && entry.mobilePaisa !== undefined && (
+        {isSplit && (
           <FormField
             control={control}
             name="mobilePaisa"

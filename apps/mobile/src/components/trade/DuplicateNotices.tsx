@@ -24,7 +24,7 @@ export function DuplicateStatus({
   const { t } = useTranslation();
   const shop = useShop();
   const name = useContactName(proposal.contactId);
-  const answered = useDuplicatesOf(proposal.id).filter(({ keptApart }) => keptApart);
+  const keptApart = useDuplicatesOf(proposal.id).filter((each) => each.keptApart);
   const [isChanging, setChanging] = useState(false);
 
   if (question && question.saidSame !== 'me') {
@@ -37,23 +37,22 @@ export function DuplicateStatus({
       </Section>
     );
   }
-  const isMerged = proposal.duplicates?.some(({ state }) => state === 'merged');
-  const keptApart = question ? undefined : answered[0]?.keptApart;
-  const outcome = question ? 'claimed' : isMerged && 'merged';
+  const answered = question ? [question] : keptApart;
+  const outcome = answered[0]?.keptApart ?? 'claimed';
   return (
     <>
-      {outcome && (
+      {!question && proposal.duplicates?.some(({ state }) => state === 'merged') && (
         <Notice
-          tone={outcome === 'merged' ? 'toward' : 'waiting'}
+          tone="toward"
           icon="git-merge-outline"
-          text={t(`trade.matching.duplicate.outcome.${outcome}`, { name })}
+          text={t('trade.matching.duplicate.outcome.merged')}
         />
       )}
-      {keptApart && (
+      {answered.length > 0 && (
         <Notice
-          tone={keptApart === 'separate' ? 'primary' : 'waiting'}
+          tone={outcome === 'separate' ? 'primary' : 'waiting'}
           icon="copy-outline"
-          text={t(`trade.matching.duplicate.outcome.${keptApart}`)}
+          text={t(`trade.matching.duplicate.outcome.${outcome}`, { name })}
           action={{ label: t('trade.matching.duplicate.change'), onPress: () => setChanging(true) }}
         />
       )}
@@ -62,7 +61,7 @@ export function DuplicateStatus({
   );
 }
 
-/** Asks "same or separate?" because the user wants it asked. */
+/** Asks "same or separate?" again, so that the user can change their answer. */
 export function AnswerAgainSheet({
   questions,
   onClose,
