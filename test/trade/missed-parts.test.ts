@@ -9,8 +9,8 @@ import { proposeStartingBalance } from '@/services/trade/starting-balance';
 import { profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { cash, enter, taka } from '../support/phones';
-import { agree } from '../support/proposals';
-import { correct, record } from './bills';
+import { agree, documentOn } from '../support/proposals';
+import { correct, record, sendBack } from './bills';
 import { MATCHED, mobileMoney, partners, saySame } from './pair';
 
 const market = openMarket();
@@ -134,4 +134,33 @@ test('a double that shows only after corrections made while unlinked is asked ab
   await saySame(shop, collected);
   await sync();
   expect(money()).toEqual([[-1000, -1000], -1000, 1000]);
+});
+
+test('a bill that was taken in without its goods, and then written with them, moves the stock', async () => {
+  const { shop, supplier, sacks, purchase, sale, part, relink, takeIn, sync, debts } =
+    await linked();
+  await part();
+  const bought = await record(shop, purchase());
+  await relink();
+  await takeIn(supplier, bought);
+  const sold = await record(supplier, sale());
+  await sync();
+  await saySame(shop, sold).then(sync);
+  expect([debts(), stockOf(supplier, sacks)]).toEqual([[6800, 6800], 28]);
+});
+
+test('a return that was refunded while unlinked is asked about before the partner’s is accepted', async () => {
+  const { shop, supplier, sacks, purchase, part, relink, sync, money } = await linked();
+  const bill = await agree(shop, supplier, await record(shop, purchase(6800)));
+  async function refund(phone, qty) {
+    const id = await sendBack(phone, bill, 0, qty);
+    return record(phone, { ...(await documentOn(phone, id)), mode: 'cash', paidPaisa: taka(6800) });
+  }
+  await part();
+  await refund(shop, 100);
+  await relink();
+  const refunded = await refund(supplier, 2);
+  await sync();
+  await saySame(shop, refunded).then(sync);
+  expect([money(), stockOf(supplier, sacks)]).toEqual([[[0, 0], 0, 0], 30]);
 });

@@ -10,7 +10,7 @@ import { openMarket } from '../support/market';
 import { cash, enter, loseReply, refusalCodes, syncAll, taka, units } from '../support/phones';
 import { agree, documentOn, proposalOn } from '../support/proposals';
 import { billOf, correct, correctLines, record, sendBack } from './bills';
-import { MATCHED, partners } from './pair';
+import { MATCHED, partners, say } from './pair';
 import { missedIds, parted, TRUTH } from './relinked';
 
 const market = openMarket();
@@ -96,7 +96,8 @@ describe('what waited at an unlink is taken in', () => {
       await parted(market);
     const linkId = await link();
     await agreeOn(linkId, 7500);
-    await agree(supplier, shop, await sendBack(supplier, sale, 0, 0.5));
+    const sentBack = await agree(supplier, shop, await sendBack(supplier, sale, 0, 0.5));
+    await say(shop, sentBack, 'separate');
     await agree(
       supplier,
       shop,

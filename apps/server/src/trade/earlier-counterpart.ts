@@ -30,6 +30,8 @@ export async function findEarlierCounterpart(
 
   const { pairing } = later;
   for (const { id = '' } of partners.filter((each) => isAlike(each, -1))) {
+    // A copy that was taken in has no goods, so it gives way together with its original.
+    if (id === earlier.document.id) continue;
     const document = await findPartyDocument(queries, pairing.me.userId, id);
     if (isMergeable(document) && holdsAllOf(document, later.document)) return { pairing, document };
   }

@@ -119,6 +119,7 @@ async function lookalikesOf(
     .map(({ record }) => record)
     .filter(isPartyDocument)
     .filter((own) => !isUndone(own) && !(own.kind === 'entry' && own.source === 'link'))
+    .filter((own) => (own.kind === 'correction') === (partners.kind === 'correction'))
     .filter((own) => mayBeSame(own) && looksAlike(own, partners))
     .map(({ id }) => id)
     .slice(0, MAX_ITEMS);

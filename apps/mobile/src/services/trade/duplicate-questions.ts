@@ -20,9 +20,9 @@ import { matchesFor } from '@jorakhata/domain/trade/matches';
 import { asReceived } from '@jorakhata/domain/trade/merge';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { isMergeable, type MergeableDocument } from '@jorakhata/domain/trade/record-parts';
-import type { Terms } from '@jorakhata/domain/trade/terms';
+import { isReturnTerms, type Terms } from '@jorakhata/domain/trade/terms';
 import type { Books } from '@/database/books';
-import { documentsById } from '@/database/history';
+import { correctionsOf, documentsById } from '@/database/history';
 import { activeLinkOf, queuedActionOn } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import { idAfterDay } from '@/database/tables';
@@ -65,6 +65,9 @@ export async function openDuplicates(
   for (const { id, role, status, contactId, terms } of state.openProposals.values()) {
     if (role === 'author' || status !== 'sent') continue;
     const ownIds = await idsAround(books, state, { contactId, role: 'author' }, terms);
+    // A private return that was refunded in full has no ledger row to be found by.
+    if (isReturnTerms(terms) && terms.correctsId)
+      ownIds.push(...(await correctionsOf(books, terms.correctsId)).map((own) => own.id));
     for (const ownId of [...ownIds, ...queuedIds(state.requests)]) candidates.push([ownId, id]);
   }
   return questionsAmong(state, await readRecords(books, candidates), candidates).filter(isAsked);
@@ -222,7 +225,8 @@ function questionAbout(
   if (!isMergeable(theirs) || !(answers.saidSame ?? looksLikeDuplicate({ own, theirs })))
     return undefined;
 
-  const parts = partsToMerge({ own, theirs }, [...mergedPartsOf([sent, received]), ...queued]);
+  const saidSame = queued.filter((answered) => answered.parts.length > 0);
+  const parts = partsToMerge({ own, theirs }, [...mergedPartsOf([sent, received]), ...saidSame]);
   return parts.length > 0 ? { own, theirs, ids, parts, proposal, matches, ...answers } : undefined;
 }
 
