@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { duplicatesOf } from '@/services/trade/duplicate-questions';
+import { duplicatesOf, duplicatesToAnswer } from '@/services/trade/duplicate-questions';
 import { answerDuplicate, type DuplicateAnswer } from '@/services/trade/duplicates';
 import { openMarket } from '../support/market';
 import { cash, enter, type Phone } from '../support/phones';
@@ -28,7 +28,7 @@ async function acceptedTwice() {
 test.for(['gave', 'got'])('a mistaken "separate" is taken back from the %s', async (which) => {
   const pair = await acceptedTwice();
   const { shop, supplier, gave, got, answerFrom, sync, debts, badges } = pair;
-  expect((await badges())[0]).toBe('maybeDoubled');
+  expect(await badges()).toEqual(IN_DOUBT);
   await say(shop, got, 'separate').then(sync);
   expect(await badges()).toEqual(MATCHED);
 
@@ -37,6 +37,20 @@ test.for(['gave', 'got'])('a mistaken "separate" is taken back from the %s', asy
   await saySame(supplier, gave).then(sync);
   expect([debts(), cash(shop), cash(supplier)]).toEqual([[-900, -900], -900, 900]);
   expect(await badges()).toEqual(MATCHED);
+});
+
+test('an unsent "separate" hides no other question, and can be taken back offline', async () => {
+  const { shop, supplier, supplierId, shopId, sync, debts } = await partners(market);
+  for (const note of ['Morning', 'Evening'])
+    await enter(shop, supplierId, 'gave', 330, { ...CASH, note });
+  const got = await enter(supplier, shopId, 'got', 330, CASH);
+  await sync();
+  await say(shop, got, 'separate');
+  expect(await duplicatesToAnswer(shop.books)).toHaveLength(1);
+
+  const answered = (await duplicatesOf(shop.books, got)).find(({ keptApart }) => keptApart);
+  await answerDuplicate(shop, answered, 'same').then(sync);
+  expect([debts(), cash(shop), cash(supplier)]).toEqual([[-330, -330], -660, 330]);
 });
 
 test('books are not called matched while one side says "same" and the other "separate"', async () => {
