@@ -28,6 +28,7 @@ for (const look of LOOKS) {
 
     const download = app.page.waitForEvent('download');
     await app.tap(starting(t('account.settings.export')));
+    await app.tap(t('account.settings.startExport'));
     expect((await download).suggestedFilename()).toMatch(/\.xlsx$/);
     await app.find('button', t('account.settings.delete')).scrollIntoViewIfNeeded();
     await app.shot('settings-account');

@@ -2,9 +2,13 @@ import { read, utils } from '@e965/xlsx';
 import { shiftDay } from '@jorakhata/domain/calendar';
 import { expect, test } from 'vitest';
 import { movesOf } from '@/database/history';
+import { allTimeTotals } from '@/database/selectors';
 import { exportBooks } from '@/services/account/export/exports';
 import { writeWorkbook } from '@/services/account/export/workbook';
-import { saveDocument } from '@/services/documents';
+import { saveProfile } from '@/services/account/profile';
+import { saveDocument, voidDocument } from '@/services/documents';
+import { saveGroupExpense } from '@/services/groups/expenses';
+import { createGroup } from '@/services/groups/groups';
 import {
   contactId,
   contactsAndProducts,
@@ -12,9 +16,10 @@ import {
   product,
   sales,
 } from '../../bench/workloads';
+import { sharedExpense } from '../../dev/acting/groups';
 import { phoneWith } from '../database/filled-phone';
 import { bytesOf, sheetsIn } from '../stock/import/files';
-import { enter } from '../support/phones';
+import { enter, stateOf } from '../support/phones';
 
 const shopAfter = (saleCount) =>
   phoneWith(contactsAndProducts(1), openingStock(1), sales(saleCount, 1));
@@ -34,7 +39,7 @@ test('history is read a little at a time, and the file is streamed as it is made
     [storage.bytesRead, bytesOut] = [0, 0];
   }).write((bytes) => (bytesOut += bytes.length));
 
-  // The sales take 4 MB, and their file 2 MB.
+  // The sales take 1 MB, and so does their file.
   expect(Math.max(...steps.map((step) => step.bytesRead))).toBeLessThan(500_000);
   expect(Math.max(bytesOut, ...steps.map((step) => step.bytesOut))).toBeLessThan(200_000);
   const fractions = steps.map(({ fraction }) => fraction);
@@ -66,11 +71,50 @@ test('a back-dated document is listed at its date, and a stock move at its event
   );
 });
 
-test('a stopped export lets saves go on', async () => {
+test('saves go on during an export, which shows the books as they were at its start', async () => {
+  const shop = await shopAfter(600);
+  await enter(shop, contactId(0), 'got', 100);
+  const before = sheetsIn(await bytesOf(exportBooks(shop, () => {})));
+  const ids = (await shop.books.read.range('document')).map(([id]) => id).slice(1);
+
+  // Enough at each step to compact the journal, which replaces pages that the export has yet to read.
+  const voidSome = async () => {
+    for (const id of ids.splice(-100)) await voidDocument(shop, id);
+  };
+  expect(sheetsIn(await bytesOf(exportBooks(shop, voidSome)))).toEqual(before);
+  expect(allTimeTotals(stateOf(shop)).saleCount).toBe(0);
+  expect(shop.device.reported).toEqual([]);
+});
+
+test('a range has the whole export’s rows for its days, with the same running balances', async () => {
+  const shop = await shopAfter(900);
+  const ago = (days) => shiftDay(shop.clock.today(), -days);
+  await saveProfile(shop, { name: 'Rahim' });
+  const groupId = await createGroup(shop, 'Mess', ['Babul']);
+  for (const days of [5, 4, 3, 2, 1]) {
+    const date = ago(days);
+    await enter(shop, contactId(0), 'got', days, { date, mode: 'mobile' });
+    await saveGroupExpense(shop, { ...sharedExpense(shop, groupId, 1000), date });
+  }
+  const range = { from: ago(4), to: ago(2) };
+  const whole = sheetsIn(await bytesOf(exportBooks(shop, () => {})));
+  const part = sheetsIn(await bytesOf(exportBooks(shop, () => {}, range)));
+
+  const isWanted = ({ Date: day = range.from }) => day >= range.from && day <= range.to;
+  for (const [name, rows] of Object.entries(whole))
+    expect(part[name], name).toEqual(rows.filter(isWanted));
+  expect(part['Sales and purchases']).toHaveLength(450);
+  expect(
+    part.Ledger.filter(({ Contact }) => Contact === 'Contact 0').map(({ Balance }) => Balance),
+  ).toEqual(['291.00', '288.00', '286.00']);
+});
+
+test('a stopped export lets the books close', async () => {
   const shop = await shopAfter(600);
   const stopHalfWay = (fraction) => expect(fraction).toBeLessThan(0.5);
   await expect(bytesOf(exportBooks(shop, stopHalfWay))).rejects.toThrow();
   await expect(enter(shop, contactId(0), 'got', 100)).resolves.toBeDefined();
+  await expect(shop.books.idle()).resolves.toBeUndefined();
 });
 
 test('a list too long for one sheet goes on in a second', async () => {

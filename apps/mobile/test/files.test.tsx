@@ -24,6 +24,16 @@ test('a file is shared once all its pieces are written, and replaces the last on
   expect(kept()).toEqual(['new']);
 });
 
+test('a file that is shared in the middle of an export leaves the export alone', async () => {
+  await share('books', async (append) => {
+    append(Uint8Array.of(1));
+    await share('memo', async () => {});
+    append(Uint8Array.of(2));
+  });
+
+  expect([...new File(shareAsync.mock.lastCall[0]).bytesSync()]).toEqual([1, 2]);
+});
+
 test('a file that fails halfway is not shared, and gives its space back', async () => {
   const sharing = share('half', async (append) => {
     append(Uint8Array.of(1));

@@ -43,6 +43,7 @@ export class Books {
   readonly state: StoreApi<BooksState>;
   private readonly inTurn = pLimit(1);
   private readonly inBackground = pLimit(1);
+  private readonly inSnapshot = pLimit(1);
   /** New at each opening, so that a copy of these books never numbers a write as they do. */
   private runId: string;
   private needsRepair = false;
@@ -136,8 +137,29 @@ export class Books {
     });
   }
 
-  /** Resolves when every pending transaction and compaction has been written. */
+  /** Lets `work` read the books as they stand now, with no stale stock, while saves and pulls go on. */
+  withSnapshot(work: (read: TableReader, state: BooksState) => Promise<void>): Promise<void> {
+    const begin = async (): Promise<{ reading: Promise<void> } | undefined> => {
+      await this.getReady();
+      const state = this.state.getState();
+      if (state.staleStock.size > 0) return undefined;
+      const onFailure = this.fail;
+      return {
+        reading: this.store.withSnapshot((rows) =>
+          work(new TableReader(rows, { onFailure }), state),
+        ),
+      };
+    };
+    return this.inSnapshot(async () => {
+      let begun;
+      while (!(begun = await this.inTurn(begin))) await this.catchUp();
+      return begun.reading;
+    });
+  }
+
+  /** Resolves when no snapshot is being read, and every transaction and compaction is written. */
   async idle(): Promise<void> {
+    await this.inSnapshot(() => undefined);
     await this.inTurn(() => undefined);
     await this.catchUp().catch(this.options.onError);
     await this.inTurn(() => this.store.idle());

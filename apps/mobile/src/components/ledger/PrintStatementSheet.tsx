@@ -12,7 +12,7 @@ import { useToday } from '@/hooks/useToday';
 import { useShop } from '@/providers/contexts';
 import { ledgerBetween, MAX_STATEMENT_LINES, statementBetween } from '@/services/ledger/printing';
 import { Card, Panel } from '../ui/Card';
-import { DayField } from '../ui/DayField';
+import { DayRangeFields } from '../ui/DayField';
 import { Notice } from '../ui/Notice';
 import { FigureRow } from '../ui/Row';
 import { PrintSheet } from './PrintSheet';
@@ -55,16 +55,7 @@ export function PrintStatementSheet({
       onClose={onClose}
     >
       <Panel>
-        <DayField
-          label={t('ledger.sharing.print.from')}
-          value={from}
-          onChange={(day) => setRange({ from: day, to: day > to ? day : to })}
-        />
-        <DayField
-          label={t('ledger.sharing.print.to')}
-          value={to}
-          onChange={(day) => setRange({ from: day < from ? day : from, to: day })}
-        />
+        <DayRangeFields value={range} onChange={setRange} />
       </Panel>
       {isTooLong && (
         <Notice

@@ -1,5 +1,7 @@
 import type { Day } from '@jorakhata/domain/calendar';
+import type { DayRange } from '@jorakhata/domain/ledger/statement';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { useDevice } from '@/providers/contexts';
@@ -54,5 +56,29 @@ export function DayField({
         />
       )}
     </Labelled>
+  );
+}
+
+interface DayRangeFieldsProps {
+  value: DayRange;
+  onChange: (range: DayRange) => void;
+}
+
+/** A day that is picked beyond the range's other end takes that end with it. */
+export function DayRangeFields({ value: { from, to }, onChange }: DayRangeFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <DayField
+        label={t('ledger.sharing.print.from')}
+        value={from}
+        onChange={(day) => onChange({ from: day, to: day > to ? day : to })}
+      />
+      <DayField
+        label={t('ledger.sharing.print.to')}
+        value={to}
+        onChange={(day) => onChange({ from: day < from ? day : from, to: day })}
+      />
+    </>
   );
 }

@@ -9,11 +9,14 @@ const A4_POINTS = { width: 595, height: 842 };
 
 const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
 
+/** The names of the files being written. A receipt may be shared in the middle of a long export. */
+const unfinished = new Set<string>();
+
 /** An export can be large, so only the latest shared file is kept. */
 function newSharedFile(name: string): File {
-  sharer.forgetFile();
   const folder = sharedFolder();
-  folder.create();
+  if (!folder.exists) folder.create();
+  for (const old of folder.list()) if (!unfinished.has(old.name)) old.delete();
   return new File(folder, name);
 }
 
@@ -27,12 +30,15 @@ export const sharer: Sharer = {
     const file = newSharedFile(name);
     file.create();
     const handle = file.open();
+    unfinished.add(name);
     try {
       await write((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
     } catch (error) {
       // Delete the partial file: if it filled the phone, no sale could be saved.
       file.delete();
       throw error;
+    } finally {
+      unfinished.delete(name);
     }
     await shareAsync(file.uri, { mimeType });
   },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { AccountNotices } from '@/components/account/AccountNotices';
-import { ExportProgress, useExportBooks } from '@/components/account/ExportProgress';
+import { ExportSheet } from '@/components/account/ExportSheet';
 import { LanguageChips } from '@/components/account/LanguageChips';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -18,6 +18,7 @@ import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { profileOf } from '@/database/selectors';
 import type { Biometrics } from '@/device/device';
+import { useExportBooks } from '@/hooks/account/useExportBooks';
 import { useLock } from '@/hooks/account/useLock';
 import { useOwnNumber } from '@/hooks/account/useOwnNumber';
 import { toast } from '@/hooks/toast';
@@ -118,7 +119,8 @@ function BooksSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const shop = useShop();
-  const exporting = useExportBooks();
+  const isExporting = useExportBooks().percent !== undefined;
+  const [isExportOpen, setExportOpen] = useState(false);
   const isPublished = useBooks((state) => profileOf(state)?.catalogPublished === true);
 
   async function publish(isOn: boolean): Promise<void> {
@@ -151,11 +153,11 @@ function BooksSection(): ReactNode {
         <ActionRow
           icon="download-outline"
           label={t('account.settings.export')}
-          hint={t('account.settings.exportHint')}
-          onPress={exporting.start}
+          hint={t(isExporting ? 'account.settings.exporting' : 'account.settings.exportHint')}
+          onPress={() => setExportOpen(true)}
         />
       </Card>
-      <ExportProgress {...exporting} />
+      {isExportOpen && <ExportSheet onClose={() => setExportOpen(false)} />}
     </Section>
   );
 }
@@ -256,7 +258,8 @@ function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
 function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const exporting = useExportBooks();
+  const isExporting = useExportBooks().percent !== undefined;
+  const [isExportOpen, setExportOpen] = useState(false);
   const [isSure, setSure] = useState(false);
 
   function remove(): Promise<void> {
@@ -277,7 +280,7 @@ function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
         <Button
           look="away"
           label={t('account.settings.deleteYes')}
-          disabled={!isSure}
+          disabled={!isSure || isExporting}
           onPress={remove}
         />
       }
@@ -287,7 +290,7 @@ function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
         look="outline"
         icon="download-outline"
         label={t('account.settings.exportFirst')}
-        onPress={exporting.start}
+        onPress={() => setExportOpen(true)}
       />
       <Card>
         <Toggle
@@ -297,7 +300,7 @@ function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
           onChange={setSure}
         />
       </Card>
-      <ExportProgress {...exporting} />
+      {isExportOpen && <ExportSheet onClose={() => setExportOpen(false)} />}
     </Sheet>
   );
 }

@@ -1,5 +1,7 @@
 import { spendingIn } from '@jorakhata/domain/counter/expense';
+import { addToTotals, cashOf, mobileOf, NO_TOTALS } from '@jorakhata/domain/documents/totals';
 import { effectsOf } from '@jorakhata/domain/effects/effects';
+import type { MoneyMode, Paisa } from '@jorakhata/domain/money/amount';
 import { categoryName } from '@/language/expense-category';
 import { contactCell, positiveCell } from './document-cells';
 import { byDate, sheetOf, type Snapshot } from './snapshot';
@@ -18,15 +20,16 @@ export function expenseSheet(books: Snapshot): Worksheet {
 
 /** Mobile money is listed beside cash, with a balance of its own. */
 export function cashSheet(books: Snapshot): Worksheet {
-  const balances = { cash: 0, mobile: 0 };
-  const moves = byDate(books, (day) =>
-    day.flatMap((document) =>
-      effectsOf(document).cashMoves.map((move) => {
-        balances[move.mode] += move.amountPaisa;
-        return { ...move, document, after: { ...balances } };
+  let opened: Promise<Record<MoneyMode, Paisa>> | undefined;
+  const moves = byDate(books, async (day) => {
+    const balances = await (opened ??= openingMoney(books));
+    return day.flatMap((document) =>
+      effectsOf(document).cashMoves.map(({ kind, mode, amountPaisa }) => {
+        balances[mode] += amountPaisa;
+        return { kind, mode, amountPaisa, document, after: { ...balances } };
       }),
-    ),
-  );
+    );
+  });
 
   return sheetOf(books, 'cash', moves, [
     ['date', ({ document }) => dayCell(document.date)],
@@ -42,4 +45,11 @@ export function cashSheet(books: Snapshot): Worksheet {
       ({ mode, after }) => (mode === 'mobile' ? amountCell(after.mobile) : undefined),
     ],
   ]);
+}
+
+async function openingMoney({ read, range }: Snapshot): Promise<Record<MoneyMode, Paisa>> {
+  const totals = { ...NO_TOTALS };
+  const earlier = range ? await read.range('totals', { before: range.from }) : [];
+  for (const [, day] of earlier) addToTotals(totals, day);
+  return { cash: cashOf(totals), mobile: mobileOf(totals) };
 }

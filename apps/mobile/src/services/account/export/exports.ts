@@ -1,3 +1,4 @@
+import type { DayRange } from '@jorakhata/domain/ledger/statement';
 import type { FileToWrite } from '@/device/device';
 import { formatFor } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
@@ -32,13 +33,18 @@ export function exportProducts({ books, clock, preferences }: ShopSession): File
   };
 }
 
-/** One workbook of all the books, from what this phone holds. */
-export function exportBooks(shop: ShopSession, onProgress: OnProgress): FileToWrite {
+/** One workbook of the books. With a range, its running balances start from how things stood then. */
+export function exportBooks(
+  shop: ShopSession,
+  onProgress: OnProgress,
+  range?: DayRange,
+): FileToWrite {
+  const days = range ? `${range.from}-to-${range.to}` : shop.clock.today();
   return {
-    name: `jorakhata-books-${shop.clock.today()}.xlsx`,
+    name: `jorakhata-books-${days}.xlsx`,
     mimeType: WORKBOOK_TYPE,
     write: (append) =>
-      withSnapshot(shop, onProgress, (books) => writeWorkbook(sheetsOf(books), append)),
+      withSnapshot(shop, onProgress, (books) => writeWorkbook(sheetsOf(books), append), range),
   };
 }
 

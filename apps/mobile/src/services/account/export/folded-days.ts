@@ -1,4 +1,4 @@
-import { type Day, dayOf } from '@jorakhata/domain/calendar';
+import { dateOf, type Day } from '@jorakhata/domain/calendar';
 import { groupBy } from '@jorakhata/domain/collections';
 import type { BookDocument } from '@jorakhata/domain/documents/document';
 import { effectsOf } from '@jorakhata/domain/effects/effects';
@@ -6,7 +6,8 @@ import { foldMoves, type FoldStep } from '@jorakhata/domain/stock/fold';
 import { NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
 import { compareMoves, type ValuedMove } from '@jorakhata/domain/stock/move';
 import { levelOf } from '@/database/selectors';
-import { withStoredValue } from '@/database/stock/stored-moves';
+import { StoredMoves, withStoredValue } from '@/database/stock/stored-moves';
+import { happensOn } from './history-by-day';
 import type { Days, Snapshot } from './snapshot';
 
 export interface FoldedDay {
@@ -17,12 +18,20 @@ export interface FoldedDay {
 }
 
 /** Stored moves are in order of product, so for a whole export it is quicker to fold them again. */
-export async function* foldedDays({ read, state }: Snapshot, days: Days): AsyncIterable<FoldedDay> {
+export async function* foldedDays(
+  { read, state, range }: Snapshot,
+  days: Days,
+): AsyncIterable<FoldedDay> {
   const levels = new Map<string, StockLevel>();
   for await (const { day, documents } of days) {
     const moves: ValuedMove[] = [];
+    const isOnDay = happensOn(day);
     for (const move of documents.flatMap((document) => effectsOf(document).stockMoves)) {
-      if (dayOf(move.occurredAt) !== day) continue;
+      if (!isOnDay(move)) continue;
+      if (range && !levels.has(move.productId)) {
+        const stored = new StoredMoves(read, move.productId);
+        levels.set(move.productId, await stored.levelBefore(dateOf(day).getTime()));
+      }
       moves.push(move.change.kind === 'saleReturn' ? await withStoredValue(read, move) : move);
     }
 

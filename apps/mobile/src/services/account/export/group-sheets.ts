@@ -3,7 +3,7 @@ import { idAfterDay } from '@/database/tables';
 import { type JoinedGroup, joinedGroups, memberName } from '../../groups/read-groups';
 import { positiveCell } from './document-cells';
 import { rowsInBatches } from './history-by-day';
-import { sheetOf, type Snapshot } from './snapshot';
+import { isWithin, sheetOf, type Snapshot } from './snapshot';
 import { amountCell, dayCell, type Worksheet } from './worksheet';
 
 export function groupSheet(books: Snapshot): Worksheet {
@@ -33,12 +33,12 @@ interface ShareRow {
   nth: number;
 }
 
-async function* sharesIn({ state, read }: Snapshot): AsyncIterable<ShareRow[]> {
+async function* sharesIn({ state, read, range }: Snapshot): AsyncIterable<ShareRow[]> {
   for (const joined of joinedGroups(state)) {
     for await (const rows of rowsInBatches(read, 'groupBook', `${joined.group.id}/`)) {
       const ids = rows.map(([key]) => idAfterDay(key));
       yield (await read.getMany('groupExpense', ids)).flatMap((expense) =>
-        !expense || expense.lostCopyOf
+        !expense || expense.lostCopyOf || !isWithin(range, expense.date)
           ? []
           : expense.shares.map((share, nth) => ({ joined, expense, share, nth })),
       );

@@ -1,6 +1,8 @@
-import { type Day, dayOf } from '@jorakhata/domain/calendar';
+import { dateOf, type Day, dayOf, lastInstantOf } from '@jorakhata/domain/calendar';
+import { memoized } from '@jorakhata/domain/collections';
 import type { BookDocument } from '@jorakhata/domain/documents/document';
 import { stockMovesOf } from '@jorakhata/domain/effects/stock-moves';
+import type { StockMove } from '@jorakhata/domain/stock/move';
 import { compareText } from '@jorakhata/domain/text/order';
 import type { TableReader } from '@/database/reader';
 import type { TableName, Tables } from '@/database/tables';
@@ -36,15 +38,25 @@ export async function* rowsInBatches<Table extends TableName>(
   }
 }
 
+/** Compares times, because working out a time's local day is slow on a phone. */
+export function happensOn(day: Day): (move: StockMove) => boolean {
+  const [first, last] = [dateOf(day).getTime(), lastInstantOf(day)];
+  return ({ occurredAt }) => occurredAt >= first && occurredAt <= last;
+}
+
 /** No index lists every document by date, so this reads through them once and keeps none. */
 export async function findDays(read: TableReader, onBatch: () => unknown): Promise<StoredDay[]> {
   const days = new Map<Day, StoredDay>();
+  const checkFor = memoized(happensOn);
   let index = 0;
   for await (const rows of rowsInBatches(read, 'document')) {
     await onBatch();
     for (const [, document] of rows) {
-      const times = new Set(stockMovesOf(document).map(({ occurredAt }) => occurredAt));
-      for (const day of new Set([document.date, ...Array.from(times, dayOf)])) {
+      const isOnItsDate = checkFor(document.date);
+      const otherDays = stockMovesOf(document)
+        .filter((move) => !isOnItsDate(move))
+        .map(({ occurredAt }) => dayOf(occurredAt));
+      for (const day of new Set([document.date, ...otherDays])) {
         const stored = days.get(day) ?? { day, ranges: [] };
         const last = stored.ranges.at(-1);
         if (last && last.firstIndex + last.length === index) last.length++;

@@ -1,6 +1,8 @@
 import { isPartyDocument } from '@jorakhata/domain/documents/document';
 import { effectsOf } from '@jorakhata/domain/effects/effects';
 import { ledgerEntryOf } from '@jorakhata/domain/effects/ledger-entry';
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { formatPhone } from '@jorakhata/domain/text/phone';
 import { balanceOf } from '@/database/selectors';
 import { buyerIn, ownPricesOf } from '../../counter/buyers';
@@ -53,16 +55,19 @@ export function ownPriceSheets(books: Snapshot): Worksheet[] {
 export function ledgerSheet(books: Snapshot): Worksheet {
   const { terms } = books;
   const balances = new Map<string, number>();
-  const lines = byDate(books, (day) =>
-    day.filter(isPartyDocument).flatMap((document) => {
+  const lines = byDate(books, async (day) => {
+    const found = [];
+    for (const document of day.filter(isPartyDocument)) {
       const entry = ledgerEntryOf(document);
-      if (!entry) return [];
-      const countedPaisa = effectsOf(document).entry?.changePaisa ?? 0;
-      const balancePaisa = (balances.get(entry.contactId) ?? 0) + countedPaisa;
-      balances.set(entry.contactId, balancePaisa);
-      return { document, changePaisa: entry.changePaisa, balancePaisa };
-    }),
-  );
+      if (!entry) continue;
+      const { contactId, changePaisa } = entry;
+      const beforePaisa = balances.get(contactId) ?? (await openingBalance(books, contactId));
+      const balancePaisa = beforePaisa + (effectsOf(document).entry?.changePaisa ?? 0);
+      balances.set(contactId, balancePaisa);
+      found.push({ document, changePaisa, balancePaisa });
+    }
+    return found;
+  });
 
   return sheetOf(books, 'ledger', lines, [
     ['date', ({ document }) => dayCell(document.date)],
@@ -75,4 +80,10 @@ export function ledgerSheet(books: Snapshot): Worksheet {
     ['reference', ({ document }) => document.reference],
     ['note', ({ document }) => document.note],
   ]);
+}
+
+async function openingBalance({ read, state, range }: Snapshot, contactId: string): Promise<Paisa> {
+  if (!range) return 0;
+  const since = await read.range('ledger', { prefix: `${contactId}/`, from: range.from });
+  return balanceOf(state, contactId) - sumOf(since, ([, row]) => row.changePaisa);
 }

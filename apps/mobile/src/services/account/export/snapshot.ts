@@ -1,5 +1,6 @@
 import type { Day } from '@jorakhata/domain/calendar';
 import type { BookDocument } from '@jorakhata/domain/documents/document';
+import type { DayRange } from '@jorakhata/domain/ledger/statement';
 import { withDistinctNames } from '@jorakhata/domain/text/namesakes';
 import type { TFunction } from 'i18next';
 import type { TableReader } from '@/database/reader';
@@ -26,7 +27,9 @@ export type Days = AsyncIterable<{ day: Day; documents: BookDocument[] }>;
 export interface Snapshot {
   state: BooksState;
   read: TableReader;
-  /** Reads all documents by day, oldest first. A day includes those that moved stock on it. */
+  /** The days to export, if not all. */
+  range?: DayRange;
+  /** Reads their documents by day, oldest first. A day includes those that moved stock on it. */
   days: () => Days;
   t: TFunction;
   format: Format;
@@ -40,11 +43,11 @@ export type Column<Item> = [heading: keyof Texts['heading'], cellOf: (item: Item
 
 const WHOLE = { returnObjects: true } as const;
 
-/** Runs `work` in a transaction, so that no save or pull changes the books while it reads. */
-export async function withSnapshot(
+export function withSnapshot(
   { books, preferences }: ShopSession,
   onProgress: OnProgress,
   work: (snapshot: Snapshot) => Promise<void>,
+  range?: DayRange,
 ): Promise<void> {
   const { language } = preferences.getState();
   const t = translatorFor(language);
@@ -57,10 +60,10 @@ export async function withSnapshot(
     ...t('stock.import.term', WHOLE),
   };
 
-  await books.catchUp();
-  return books.transact(async ({ committed: read }, state) => {
+  return books.withSnapshot(async (read, state) => {
     if (state.isDamaged) throw new DamagedStore('An export would lack the lost records');
-    const storedDays = await findDays(read, () => onProgress(0));
+    const allDays = await findDays(read, () => onProgress(0));
+    const storedDays = allDays.filter(({ day }) => isWithin(range, day));
     const dayCount = { asked: 0, read: 0 };
 
     async function* readDays(): Days {
@@ -79,8 +82,14 @@ export async function withSnapshot(
     const contact = new Map(
       withDistinctNames(state.contact.values()).map((each) => [each.id, each]),
     );
-    await work({ state: { ...state, contact }, read, days, t, format, terms });
+    await work({ state: { ...state, contact }, read, range, days, t, format, terms });
+    // A stop that came after the last day must not hand the file over either.
+    await onProgress(1);
   });
+}
+
+export function isWithin(range: DayRange | undefined, day: Day): boolean {
+  return !range || (day >= range.from && day <= range.to);
 }
 
 /** Maps the documents dated each day to items, in the ledger's order. */

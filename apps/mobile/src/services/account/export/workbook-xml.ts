@@ -39,10 +39,18 @@ export function sheetStart(firstRows: readonly Row[]): string {
   return `${PROLOGUE}<worksheet xmlns="${MAIN}"><cols>${columns}</cols><sheetData>`;
 }
 
+/**
+ * Only a cell that follows a gap has its address, as the format allows. Addresses would be a
+ * third of the text, and the part that deflates worst.
+ */
 export function rowsXml(rows: readonly Row[], firstNumber: number, texts: SharedTexts): string {
   return each(rows, (row, index) => {
     const number = firstNumber + index;
-    const cells = each(row, (cell, column) => cellXml(cell, lettersOf(column) + number, texts));
+    const cells = each(row, (cell, column) => {
+      if (!cell) return '';
+      const followsGap = column > 0 && !row[column - 1];
+      return cellXml(cell, followsGap ? ` r="${lettersOf(column)}${number}"` : '', texts);
+    });
     return `<row r="${number}">${cells}</row>`;
   });
 }
@@ -75,15 +83,14 @@ export function frameOf(sheetNames: readonly string[], texts: SharedTexts): [str
 }
 
 /** Apple's viewers may show only shared texts, so a text stays in its cell only once the table is full. */
-function cellXml(cell: Cell, place: string, texts: SharedTexts): string {
-  if (!cell) return '';
+function cellXml(cell: NonNullable<Cell>, address: string, texts: SharedTexts): string {
   if (typeof cell !== 'string')
-    return `<c r="${place}" s="${STYLE[cell.style]}"><v>${cell.value}</v></c>`;
+    return `<c${address} s="${STYLE[cell.style]}"><v>${cell.value}</v></c>`;
   if (texts.size < MAX_SHARED_TEXTS && !texts.has(cell)) texts.set(cell, texts.size);
   const shared = texts.get(cell);
   return shared === undefined
-    ? `<c r="${place}" s="${STYLE.text}" t="inlineStr"><is>${textXml(cell)}</is></c>`
-    : `<c r="${place}" s="${STYLE.text}" t="s"><v>${shared}</v></c>`;
+    ? `<c${address} s="${STYLE.text}" t="inlineStr"><is>${textXml(cell)}</is></c>`
+    : `<c${address} s="${STYLE.text}" t="s"><v>${shared}</v></c>`;
 }
 
 function textXml(text: string): string {
