@@ -13,15 +13,16 @@ import {
 } from '@/services/trade/invitations';
 import { compareEarlierEntries } from '@/services/trade/starting-balance';
 import { openMarket } from '../support/market';
-import { enter, freshNumber, refusalCodes, stateOf, syncAll } from '../support/phones';
+import { due, enter, freshNumber, refusalCodes, stateOf, syncAll } from '../support/phones';
+import { agree, waiting } from '../support/proposals';
 
 const market = openMarket();
 
 /** A shop invites Karim, who owes ৳12,500, at the number of Mina Telecom. */
-async function invited() {
+async function invited({ owes } = { owes: 12_500 }) {
   const [shop, other] = await Promise.all([market.shop(), market.shop('Mina Telecom')]);
   const karim = await addContact(shop, { name: 'Karim', phone: other.phone, type: 'customer' });
-  await enter(shop, karim, 'gave', 12_500);
+  if (owes) await enter(shop, karim, 'gave', owes);
   await invite(shop, karim);
   await syncAll(shop, other);
   const [{ id }] = openInvitations(stateOf(other), 'invitee');
@@ -60,6 +61,25 @@ test('it is withdrawn even after an answer, and from a second phone', async () =
   await changeContact(second, karim, { phone: freshNumber() });
   await syncAll(second, other);
   expect(stateOf(other).link.get(id).status).toBe('withdrawn');
+});
+
+test('a link that a stranger made with a new contact ends when the number is corrected', async () => {
+  const { shop, other, karim, answer, readBalance } = await invited({ owes: 0 });
+  await answer();
+  await changeContact(shop, karim, { phone: freshNumber() });
+  await enter(shop, karim, 'gave', 12_500);
+  await syncAll(shop, other);
+  expect([due(shop, karim), refusalCodes(shop), waiting(other)]).toEqual([12_500, [], []]);
+  await expect(readBalance()).rejects.toMatchObject(NOT_LINKED);
+});
+
+test('partners who have agreed on something stay linked under another number', async () => {
+  const { shop, other, karim, id, answer } = await invited({ owes: 0 });
+  await answer();
+  await agree(shop, other, await enter(shop, karim, 'gave', 500));
+  await changeContact(shop, karim, { phone: freshNumber() });
+  await shop.sync.once();
+  expect(activeLinkOf(stateOf(shop), karim).id).toBe(id);
 });
 
 test('the inviter sees who answered, and the old balance crosses only after their yes', async () => {

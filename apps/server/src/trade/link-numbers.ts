@@ -1,7 +1,18 @@
+import type { Contact } from '@jorakhata/domain/ledger/contact';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import { type Addressed, phoneOfUser } from '../books/phone-owner';
-import { isAnswered, linksOf, saveLinks, UNANSWERED_STATUSES, withdrawn } from './link.store';
-import type { LinkRow } from './links.table';
+import {
+  isAnswered,
+  linksOf,
+  pairingOf,
+  saveLinks,
+  UNANSWERED_STATUSES,
+  withdrawn,
+} from './link.store';
+import { type LinkRow, links } from './links.table';
+import { proposals } from './proposals.table';
+import { endLink } from './unlinking';
 
 /**
  * Puts a user's present number on their invitations, and on all their links with those to whom
@@ -47,4 +58,34 @@ export async function reissueInvitations(
       { ...link, id: transaction.newId(), inviteeId: null, updatedAt: transaction.now },
     ]),
   );
+}
+
+/**
+ * Withdraws the invitations that went to a number which their contact no longer has. If a stranger
+ * was quick to accept one, its link ends, unless the two have agreed on something since.
+ */
+export async function withdrawMisaddressed(
+  transaction: BooksTransaction,
+  userId: string,
+  renumbered: readonly Contact[],
+): Promise<void> {
+  if (renumbered.length === 0) return;
+  const { queries, now } = transaction;
+  const misaddressed = (await linksOf(queries, userId, eq(links.inviterId, userId))).filter(
+    (link) =>
+      renumbered.some(
+        ({ id, phone }) => id === link.inviterContactId && phone !== link.inviteePhone,
+      ),
+  );
+  for (const link of misaddressed) {
+    const pairing = pairingOf(link, userId);
+    const isAgreed = and(
+      eq(proposals.linkId, link.id),
+      inArray(proposals.status, ['accepted', 'promised']),
+    );
+    if (UNANSWERED_STATUSES.includes(link.status))
+      await saveLinks(transaction, [withdrawn(link, now)]);
+    else if (pairing && (await queries.$count(proposals, isAgreed)) === 0)
+      await endLink(transaction, pairing);
+  }
 }

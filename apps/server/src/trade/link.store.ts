@@ -1,5 +1,4 @@
 import { tradingName } from '@jorakhata/domain/account/profile';
-import type { Contact } from '@jorakhata/domain/ledger/contact';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Link } from '@jorakhata/domain/trade/link';
 import { and, eq, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
@@ -155,23 +154,6 @@ export async function announceProfile(
     and(inArray(links.status, UNANSWERED_STATUSES), eq(links.inviterId, userId)),
   );
   await saveLinks(transaction, await linksOf(transaction.queries, userId, isShown));
-}
-
-/** Withdraws the invitations that went to a number which their contact no longer has. */
-export async function withdrawMisaddressed(
-  transaction: BooksTransaction,
-  userId: string,
-  renumbered: readonly Contact[],
-): Promise<void> {
-  if (renumbered.length === 0) return;
-  const isOpen = and(eq(links.inviterId, userId), inArray(links.status, UNANSWERED_STATUSES));
-  const misaddressed = (await linksOf(transaction.queries, userId, isOpen)).filter((link) =>
-    renumbered.some(({ id, phone }) => id === link.inviterContactId && phone !== link.inviteePhone),
-  );
-  await saveLinks(
-    transaction,
-    misaddressed.map((link) => withdrawn(link, transaction.now)),
-  );
 }
 
 /** Attaches to a number's new holder the invitations sent to it, without telling the inviters. */
