@@ -1,12 +1,14 @@
 import { productLine } from '@jorakhata/domain/counter/line';
+import { priceFor } from '@jorakhata/domain/counter/pricing';
 import { inspectBatch } from '@jorakhata/domain/trade/batch';
 import { expect, test } from 'vitest';
 import { exportBooks } from '@/services/account/export/exports';
-import { setOwnPrice, usualGoodsOf } from '@/services/counter/buyers';
+import { ownPriceDoubts, setOwnPrice, usualGoodsOf } from '@/services/counter/buyers';
 import { productWithStockOf } from '@/services/counter/till';
 import { voidDocument } from '@/services/documents';
 import { doubtsAbout } from '@/services/doubts';
 import { changeContact } from '@/services/ledger/contacts';
+import { changeProduct } from '@/services/stock/products';
 import { cachedCatalog, fetchCatalog } from '@/services/trade/catalogs';
 import { awaitingMe } from '@/services/trade/inbox';
 import { bytesOf, sheetsIn } from '../stock/import/files';
@@ -55,6 +57,22 @@ test('a cart follows its buyer’s prices, but for one that was bargained', asyn
   const sale = await form.save();
   const edit = await openForm(shop, { kind: 'sale', documentId: sale.id });
   expect((await edit.save({ contactId: karim })).totalPaisa).toBe(sale.totalPaisa);
+});
+
+test('an own price outlives its pack’s name, and a new size that would end it is questioned', async () => {
+  const { shop, rice, karim } = await riceShop();
+  await setOwnPrice(shop, karim, sackOf(rice), taka(3350));
+  const [bag, larger] = [packOf('bag', 50, 3600), packOf('sack', 60, 4300)];
+  const { contact } = stateOf(shop);
+  expect(
+    [bag, larger].map((pack) => ownPriceDoubts(contact, rice, { ...rice, packs: [pack] })),
+  ).toEqual([[], [{ about: 'endsOwnPrice', name: 'Karim', unit: 'sack', pricePaisa: taka(3350) }]]);
+
+  await changeProduct(shop, rice.id, { packs: [bag] });
+  const price = () => priceFor(stateOf(shop).contact.get(karim), rice.id, bag);
+  expect(price()).toBe(taka(3350));
+  await setOwnPrice(shop, karim, { product: rice, measure: bag }, undefined);
+  expect(price()).toBe(taka(3600));
 });
 
 test('a buyer’s last unit is remembered, also from a cash sale, but not from a voided one', async () => {

@@ -36,6 +36,7 @@ export type Doubt =
   | (Goods & { about: 'overStock'; qty: Quantity; heldQty: Quantity })
   | (Goods & { about: 'underCost' | 'farPrice'; pricePaisa: Paisa; usualPaisa: Paisa })
   | (Credit & { about: 'overLimit'; name: string; limitPaisa: Paisa })
+  | { about: 'endsOwnPrice'; name: string; unit: string; pricePaisa: Paisa }
   | { about: 'farCount'; countedPaisa: Paisa; heldPaisa: Paisa }
   | { about: 'overdrawn'; mode: MoneyMode; amountPaisa: Paisa; heldPaisa: Paisa };
 

@@ -54,6 +54,11 @@ export function doubtText(t: TFunction, format: Format, doubt: Doubt): string {
         after: format.money(doubt.duePaisa + doubt.waitingPaisa + doubt.addedPaisa),
         limit: format.money(doubt.limitPaisa),
       });
+    case 'endsOwnPrice':
+      return t('ledger.buyer.priceEnds', {
+        name: doubt.name,
+        price: format.rate(doubt.pricePaisa, doubt.unit),
+      });
     case 'farCount':
       return t('kit.doubts.farCount', {
         amount: format.money(doubt.countedPaisa),

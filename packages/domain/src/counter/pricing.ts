@@ -1,8 +1,9 @@
 import { oncePerMap } from '../collections';
 import type { Contact } from '../ledger/contact';
 import type { Paisa } from '../money/amount';
+import { ONE } from '../money/quantity';
 import type { Pack } from '../stock/product';
-import { itemKeyOf } from '../trade/mapping';
+import { itemKeyOf, parseItemKey } from '../trade/mapping';
 
 /** What decides someone's prices. A passer-by has neither field. */
 export type Buyer = Pick<Contact, 'priceList' | 'ownPrices'>;
@@ -13,8 +14,15 @@ export function buyerOf(contact: Buyer | undefined, { isLinked }: { isLinked: bo
   return { priceList, ownPrices };
 }
 
-const byItem = oncePerMap(
-  (prices: OwnPrices) => new Map(prices.map(({ itemKey, pricePaisa }) => [itemKey, pricePaisa])),
+/** The goods that an own price is for. A pack is known by its size, so its name may change. */
+export function pricedGoodsOf(itemKey: string): string {
+  const { productId, factor = ONE } = parseItemKey(itemKey);
+  return factor === ONE ? itemKey : itemKeyOf(productId, '', factor);
+}
+
+const byGoods = oncePerMap(
+  (prices: OwnPrices) =>
+    new Map(prices.map(({ itemKey, pricePaisa }) => [pricedGoodsOf(itemKey), pricePaisa])),
 );
 
 /**
@@ -23,7 +31,7 @@ const byItem = oncePerMap(
  */
 export function priceFor(buyer: Buyer, productId: string, measure: Omit<Pack, 'barcodes'>): Paisa {
   const itemKey = itemKeyOf(productId, measure.name, measure.factor);
-  const ownPaisa = buyer.ownPrices && byItem(buyer.ownPrices).get(itemKey);
+  const ownPaisa = buyer.ownPrices && byGoods(buyer.ownPrices).get(pricedGoodsOf(itemKey));
   if (ownPaisa) return ownPaisa;
   return (buyer.priceList === 'wholesale' && measure.wholesalePricePaisa) || measure.pricePaisa;
 }
@@ -34,6 +42,8 @@ export function withOwnPrice(
   itemKey: string,
   pricePaisa: Paisa | undefined,
 ): OwnPrices {
-  const others = ownPrices.filter((price) => price.itemKey !== itemKey);
+  const others = ownPrices.filter(
+    (price) => pricedGoodsOf(price.itemKey) !== pricedGoodsOf(itemKey),
+  );
   return pricePaisa === undefined ? others : [...others, { itemKey, pricePaisa }];
 }

@@ -19,6 +19,7 @@ import { useTranslation } from 'react-i18next';
 import { levelOf } from '@/database/selectors';
 import type { Format } from '@/language/format';
 import { useShop } from '@/providers/contexts';
+import { ownPriceDoubts } from '@/services/counter/buyers';
 import { addProduct, changeProduct } from '@/services/stock/products';
 import { lastTypedCostOf, type TypedCost } from '@/services/stock/typed-costs';
 import { toast } from '../toast';
@@ -66,7 +67,12 @@ export function useProductForm(product: Partial<Product>): ProductForm {
   const confirmFigures = useConfirmFigures();
 
   function isMeant(filled: FilledProduct): Promise<boolean> {
-    return confirmFigures(productDoubts(filled, schema.safeParse(opened).data));
+    const units = { unit: filled.unit, packs: pricedPacks(filled.packs, filled.salePricePaisa) };
+    const { contact } = shop.books.state.getState();
+    return confirmFigures([
+      ...productDoubts(filled, schema.safeParse(opened).data),
+      ...(original ? ownPriceDoubts(contact, original, { ...original, ...units }) : []),
+    ]);
   }
 
   function add({ qty, unitCostPaisa, expiresOn, ...details }: FilledProduct): Promise<Product> {

@@ -17,5 +17,6 @@ export const buyer: typeof english = {
   keepOffer: '{{name}}-কে সবসময় {{price}}?',
   keep: 'রাখুন',
   kept: '{{name}}-এর দাম এখন {{price}}।',
+  priceEnds: '{{name}}-এর জন্য আলাদা দাম আছে {{price}}। মাপ বদলালে সেই দাম আর থাকবে না।',
   repriced: '{{name}}-এর দামে মোট হলো {{total}}।',
 };

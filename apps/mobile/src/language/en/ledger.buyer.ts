@@ -15,5 +15,6 @@ export const buyer = {
   keepOffer: 'Always {{price}} for {{name}}?',
   keep: 'Keep',
   kept: '{{name}} now pays {{price}}.',
+  priceEnds: '{{name}} has their own price of {{price}}. It ends with this change of size.',
   repriced: 'At the prices of {{name}}, it comes to {{total}}.',
 };

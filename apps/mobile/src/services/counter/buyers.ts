@@ -1,8 +1,14 @@
 import { oncePerMap } from '@jorakhata/domain/collections';
 import { type Measure, measuresOf } from '@jorakhata/domain/counter/line';
-import { type Buyer, buyerOf, withOwnPrice } from '@jorakhata/domain/counter/pricing';
+import {
+  type Buyer,
+  buyerOf,
+  pricedGoodsOf,
+  withOwnPrice,
+} from '@jorakhata/domain/counter/pricing';
 import { isUndone } from '@jorakhata/domain/documents/base';
 import { type BookDocument, isBill } from '@jorakhata/domain/documents/document';
+import type { Doubt } from '@jorakhata/domain/doubts';
 import { type Contact, MAX_OWN_PRICES } from '@jorakhata/domain/ledger/contact';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
@@ -35,21 +41,43 @@ export interface OwnPrice extends PricedGoods {
   pricePaisa: Paisa;
 }
 
-/** A buyer's own prices, by product name. One for a unit that has since changed no longer applies. */
+/** A buyer's own prices, by product name. One for a size that is no longer sold does not apply. */
 export function ownPricesOf(
   { ownPrices = [] }: Buyer,
-  products: BooksState['product'],
+  products: ReadonlyMap<string, Product>,
 ): OwnPrice[] {
   return ownPrices
     .flatMap((price) => {
       const product = products.get(parseItemKey(price.itemKey).productId);
       if (!product) return [];
       const measure = measuresOf(product).find(
-        ({ name, factor }) => itemKeyOf(product.id, name, factor) === price.itemKey,
+        ({ name, factor }) =>
+          pricedGoodsOf(itemKeyOf(product.id, name, factor)) === pricedGoodsOf(price.itemKey),
       );
       return measure ? { ...price, product, measure } : [];
     })
     .sort((a, b) => compareText(a.product.name, b.product.name));
+}
+
+/** The buyers' own prices that a change of a product's units would end. */
+export function ownPriceDoubts(
+  contacts: BooksState['contact'],
+  before: Product,
+  after: Product,
+): Doubt[] {
+  return [...contacts.values()].flatMap((contact) => {
+    const pricesOf = (product: Product): OwnPrice[] =>
+      ownPricesOf(contact, new Map([[product.id, product]]));
+    const keptKeys = pricesOf(after).map(({ itemKey }) => itemKey);
+    return pricesOf(before)
+      .filter(({ itemKey }) => !keptKeys.includes(itemKey))
+      .map(({ measure, pricePaisa }): Doubt => ({
+        about: 'endsOwnPrice',
+        name: contact.name,
+        unit: measure.name,
+        pricePaisa,
+      }));
+  });
 }
 
 /** With no price, the buyer goes back to the usual one. */
