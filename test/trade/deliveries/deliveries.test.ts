@@ -1,14 +1,21 @@
 import { shiftDay } from '@jorakhata/domain/calendar';
+import { NOTHING_PAID } from '@jorakhata/domain/documents/payment';
 import { ordersAwaiting } from '@jorakhata/domain/trade/deliveries/finding';
 import { itemKeyOf } from '@jorakhata/domain/trade/mapping';
 import { describe, expect, test } from 'vitest';
+import { updateSyncPosition } from '@/database/outbox';
 import { saveDocument } from '@/services/documents';
 import { changeContact } from '@/services/ledger/contacts';
 import { cancelProposal, rejectProposal } from '@/services/trade/answers';
 import { fetchCatalog } from '@/services/trade/catalogs';
 import { reverseDocument } from '@/services/trade/corrections';
-import { sendDeliveries } from '@/services/trade/deliveries/delivering';
-import { closeOrder, promiseOrder, rescheduleOrder } from '@/services/trade/deliveries/orders';
+import { prepareDelivery, sendDeliveries } from '@/services/trade/deliveries/delivering';
+import {
+  closeOrder,
+  promiseOrder,
+  readOrder,
+  rescheduleOrder,
+} from '@/services/trade/deliveries/orders';
 import { takeRequestedEdits } from '@/services/trade/edit-requests';
 import { unlink } from '@/services/trade/invitations';
 import { stockOf } from '../../counter/counter';
@@ -114,6 +121,16 @@ test('an order is promised, moved and sent with no signal, across a restart and 
   expect(leftOf(await market.phoneOf(supplier), id)).toEqual(['1 sack']);
 });
 
+test('what is left is the same after the indexes are rebuilt', async () => {
+  const { shop, supplier, id } = await promisedOrder(market.shop);
+  const bill = await agree(supplier, shop, await deliver(supplier, id, [3, 2]));
+  await agree(shop, supplier, await sendBack(shop, bill, 1, 12, 'short'));
+  await shop.books.transact((transaction) =>
+    updateSyncPosition(transaction, () => ({ isReindexing: true })),
+  );
+  expect(leftOf(await restart(shop), id)).toEqual(['1 sack', '1 carton']);
+});
+
 test('a promise that meets a cancelled order leaves nothing to deliver', async () => {
   const { shop, supplier, id, sync, left } = await sentOrder(market.shop);
   await promiseOrder(supplier, await proposalOn(supplier, id), tomorrow(supplier));
@@ -213,6 +230,43 @@ describe('what is left follows a delivery', () => {
       expect([left(), debts()]).toEqual([onBoth(['1 sack', '2 carton']), onBoth(10_200)]);
     },
   );
+
+  test('that the shop also wrote as a bare amount, whose goods then reach its stock', async () => {
+    const { shop, supplier, supplierId, id, ownOil, sync, left, debts } = await promisedOrder(
+      market.shop,
+    );
+    const bought = await record(
+      shop,
+      billOf(shop, 'purchase', supplierId, [[{ name: 'Goods', unit: 'piece' }, 1, 14_280]]),
+    );
+    await deliver(supplier, id, [3, 2]);
+    await sync();
+    await saySame(supplier, bought);
+    await sync();
+    expect([left(), debts(), stockOf(shop, ownOil)]).toEqual([
+      onBoth(['1 sack']),
+      onBoth(14_280),
+      24,
+    ]);
+
+    await agree(shop, supplier, await sendBack(shop, bought, 1, 12, 'short'));
+    expect([left(), debts()]).toEqual([onBoth(['1 sack', '1 carton']), onBoth(12_240)]);
+  });
+
+  test('and not other goods that came with it at the price of a sack', async () => {
+    const { shop, supplier, supplierId, id, left } = await promisedOrder(market.shop);
+    const file = await readOrder(shop.books, id);
+    const sugar = billOf(shop, 'purchase', supplierId, [
+      [{ name: 'Sugar', unit: 'sack' }, 1, 3400],
+    ]);
+    const items = [file.order.items[1], ...sugar.items];
+    await agree(
+      shop,
+      supplier,
+      await record(shop, await prepareDelivery(shop, file, { items, payment: NOTHING_PAID })),
+    );
+    expect(left()).toEqual(onBoth(['4 sack']));
+  });
 
   test('that both sides wrote from the order, with different counts', async () => {
     const { shop, supplier, id, oil, sync, left, debts } = await promisedOrder(market.shop);

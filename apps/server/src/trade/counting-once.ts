@@ -1,20 +1,24 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
-import { isBill, isReturn } from '@jorakhata/domain/documents/document';
+import { isBill, isOrder, isReturn } from '@jorakhata/domain/documents/document';
 import { expiryDatesOf } from '@jorakhata/domain/documents/expiry';
 import { sharedNoteOf } from '@jorakhata/domain/documents/note';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { Acceptance, LineMatch } from '@jorakhata/domain/trade/answers';
 import { withNote } from '@jorakhata/domain/trade/duplicate-notes';
+import { targetIn } from '@jorakhata/domain/trade/mapping';
 import { withOwnGoods, withOwnLines, withOwnPayment } from '@jorakhata/domain/trade/merge';
-import { withOwnNumber } from '@jorakhata/domain/trade/mirror';
+import { mirrorItem, withOwnNumber } from '@jorakhata/domain/trade/mirror';
 import {
   isMergeable,
   type MergeableDocument,
   type RecordPart,
   splitRecord,
 } from '@jorakhata/domain/trade/record-parts';
+import type { Terms } from '@jorakhata/domain/trade/terms';
 import type { BooksTransaction } from '../books/books-transaction';
 import { findPartyDocument, savePartyDocument } from '../books/party-documents';
+import { stores } from '../books/stores';
+import type { Queries } from '../database/database';
 import { checkCorrection, findWithCorrections } from './corrections';
 import { matchBillLines } from './line-matching';
 import { moveReturns } from './moving-returns';
@@ -130,8 +134,49 @@ async function keepOrder(
     .filter(isBill)
     .find((bill) => bill.orderId)?.orderId;
   const survivor = orderId && (await findPartyDocument(transaction.queries, userId, survivorId));
-  if (survivor && isBill(survivor) && survivor.orderId !== orderId)
-    await savePartyDocument(transaction, userId, { ...survivor, orderId });
+  if (!survivor || !isBill(survivor) || survivor.orderId === orderId) return;
+  const delivery = await withGoodsSent(
+    transaction,
+    userId,
+    { ...survivor, orderId },
+    other.proposal?.terms,
+  );
+  await savePartyDocument(transaction, userId, delivery);
+}
+
+/** A purchase that was only an amount takes the lines of the supplier's delivery, and so fills the order. */
+async function withGoodsSent(
+  transaction: BooksTransaction,
+  userId: string,
+  bill: Bill,
+  sent: Terms | undefined,
+): Promise<Bill> {
+  const { queries } = transaction;
+  if (sent?.kind !== 'sale' || !sent.orderId || sent.totalPaisa !== bill.totalPaisa) return bill;
+  if (bill.items.some((item) => item.productId) || (await hasReturns(queries, userId, bill)))
+    return bill;
+
+  const order = await stores.document.find(queries, userId, sent.orderId);
+  const ordered = order && isOrder(order) ? order.items : [];
+  const targets = new Map(ordered.map((item) => [item.partnerItem, targetIn(item)]));
+  const items = sent.items.map((line) => ({
+    ...mirrorItem(line, undefined),
+    ...targets.get(line.itemKey),
+  }));
+  const { discountPaisa } = sent;
+  return matchBillLines(
+    transaction,
+    userId,
+    { ...bill, items, discountPaisa, hasOwnLines: true },
+    sent,
+    'remembered',
+  );
+}
+
+/** Returns point at lines by position, so a bill that has any keeps the lines it has. */
+async function hasReturns(queries: Queries, userId: string, { id }: Bill): Promise<boolean> {
+  const { corrections } = await findWithCorrections(queries, userId, id);
+  return corrections.some((each) => isReturn(each) && !each.deleted);
 }
 
 /** A bill that only gave up its payment lives on beside the survivor. */
@@ -145,9 +190,7 @@ async function asOwnBill(
   own: Bill,
   { pairing: { me }, proposal }: WrittenRecord,
 ): Promise<Bill> {
-  const { corrections } = await findWithCorrections(transaction.queries, me.userId, survivor.id);
-  // Returns point at lines by position, so a bill that has any keeps the lines it has.
-  if (corrections.some((each) => isReturn(each) && !each.deleted)) return survivor;
+  if (await hasReturns(transaction.queries, me.userId, survivor)) return survivor;
 
   const bill = survivor.hasOwnLines ? survivor : withOwnLines(survivor, own);
   // An order's lines are matched to products on acceptance, which a merged order never reaches.

@@ -42,17 +42,22 @@ export function progressOf(
   deliveries: readonly Delivery<DeliveredGoods>[],
 ): OrderProgress {
   const lines = asDelivered(order.items, deliveries).map((item) => ({ item, leftShare: 1 }));
-  const linesFilledBy = lineFinder(order, lines);
+  const linesFilledBy = lineFinder(lines);
 
   for (const { bill, returns } of deliveries) {
     if (isUndone(bill) || !delivers(bill, order)) continue;
     const reports = returns.filter((each) => !isUndone(each)).flatMap(({ items }) => items);
     const short = groupBy(reports, ({ reason, itemIndex }) => reason === 'short' && itemIndex);
+    const isBuyersOwn =
+      order.kind === 'purchaseOrder' &&
+      order.promisedInLinkId !== undefined &&
+      !bill.items.some(({ partnerItem }) => partnerItem);
 
     for (const [index, item] of bill.items.entries()) {
       const arrivedQty = baseQtyOf(item) - sumOf(short.get(index) ?? [], ({ qty }) => qty);
       let unplacedShare = Math.min(1, arrivedQty / (paidQtyOf(item) || 1));
-      for (const { line, fills } of linesFilledBy(item)) {
+      const fillings = linesFilledBy(item) ?? (isBuyersOwn ? filledByPrice(lines, item) : []);
+      for (const { line, fills } of fillings) {
         const filled = Math.min(line.leftShare, unplacedShare * fills);
         line.leftShare -= filled;
         unplacedShare -= filled / fills;
@@ -108,7 +113,7 @@ function paidQtyOf(item: BillItem): Quantity {
 }
 
 /** Finds the ordered lines that hold a delivered line's goods, the one in its own unit first. */
-function lineFinder(order: Order, lines: readonly OrderLine[]): (item: BillItem) => Filling[] {
+function lineFinder(lines: readonly OrderLine[]): (item: BillItem) => Filling[] | undefined {
   const indexes = [byPartnersGoods, byOwnProduct, byName].map((reckon) => ({
     reckon,
     byGoods: groupBy(lines, ({ item }) => reckon(item)?.goods),
@@ -123,8 +128,7 @@ function lineFinder(order: Order, lines: readonly OrderLine[]): (item: BillItem)
         .map((line) => ({ line, fills: amount / (reckon(line.item)?.amount || 1) }))
         .sort((a, b) => rank(a) - rank(b));
     }
-    const isBuyersOwn = order.kind === 'purchaseOrder' && item.partnerItem === undefined;
-    return isBuyersOwn && order.promisedInLinkId ? filledByPrice(lines, item) : [];
+    return undefined;
   };
 }
 
