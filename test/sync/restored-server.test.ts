@@ -4,13 +4,16 @@ import { createGroup } from '@/services/groups/groups';
 import { joinedGroups } from '@/services/groups/read-groups';
 import { revokeLinks } from '@/services/ledger/statement-links';
 import { restoreReviewItem, reviewItems } from '@/services/sync/review';
+import { closeOrder, promiseOrder } from '@/services/trade/deliveries/orders';
 import { shareLink } from '../../dev/acting/sharing';
 import { perfectNetwork } from '../../dev/stand-ins/node-phone';
 import { spend } from '../groups/mess';
 import { backUp, restoreBackup } from '../support/database';
 import { openMarket } from '../support/market';
 import { addCustomer, due, enter, noNetwork, stateOf, syncAll } from '../support/phones';
-import { agree } from '../support/proposals';
+import { agree, proposalOn } from '../support/proposals';
+import { linkedPair, order } from '../trade/bazar';
+import { deliver, leftOf, onBoth } from '../trade/deliveries/round';
 
 const market = openMarket();
 
@@ -96,6 +99,32 @@ test('a lost linked payment is offered again, and the partner keeps a copy meanw
   await agree(shop, supplier, id);
   expect([due(shop, supplierId), due(supplier, shopId)]).toEqual([5000, -5000]);
 });
+
+test.for(['promise', 'order and promise'])(
+  'after a lost %s, what is left is known and can be closed',
+  async (what) => {
+    const { shop, supplier, supplierId, shopId, rice } = await linkedPair(market.shop);
+    const sync = () => syncAll(shop, supplier);
+    const send = () => order(shop, supplierId, [[rice, 'sack', 4]]).finally(sync);
+    const promise = async (id) =>
+      promiseOrder(supplier, await proposalOn(supplier, id), supplier.clock.today());
+    const keptId = what === 'promise' && (await send());
+    const [id, bill] = await lose(async () => {
+      const sentId = keptId || (await send());
+      await promise(sentId);
+      return [sentId, await agree(supplier, shop, await deliver(supplier, sentId, [3]))];
+    });
+
+    await sync();
+    if (keptId) await promise(id);
+    await agree(supplier, shop, bill);
+    const left = () => [leftOf(shop, id), leftOf(supplier, id)];
+    expect([left(), due(supplier, shopId)]).toEqual([onBoth(['1 sack']), 10_200]);
+    for (const phone of [shop, supplier]) await closeOrder(phone, id);
+    await sync();
+    expect(left()).toEqual(onBoth([]));
+  },
+);
 
 test('a lost revocation is made again', async () => {
   const { shop, karim } = await shopWithKarim();

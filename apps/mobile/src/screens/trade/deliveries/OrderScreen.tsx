@@ -32,7 +32,12 @@ import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
 import { joinWithDots } from '@/language/join-with-dots';
 import { useConfirm, useDevice, useShop } from '@/providers/contexts';
-import { closeOrder, isShared, rescheduleOrder } from '@/services/trade/deliveries/orders';
+import {
+  closeOrder,
+  isShared,
+  type OrderWithDeliveries,
+  rescheduleOrder,
+} from '@/services/trade/deliveries/orders';
 import { goodsText, orderDayText, orderMessage } from '@/services/trade/deliveries/wording';
 
 export function OrderScreen({ route }: StaticScreenProps<{ orderId: string }>): ReactNode {
@@ -143,7 +148,7 @@ function OrderedLines({ progress: { order, leftQtys } }: { progress: OrderProgre
   );
 }
 
-function OrderMenu({ progress, name }: { progress: OrderProgress; name: string }): ReactNode {
+function OrderMenu({ progress, name }: { progress: OrderWithDeliveries; name: string }): ReactNode {
   const { order } = progress;
   const { id: orderId, kind } = order;
   const { t } = useTranslation();
@@ -152,7 +157,7 @@ function OrderMenu({ progress, name }: { progress: OrderProgress; name: string }
   const shop = useShop();
   const { sharer } = useDevice();
   const confirm = useConfirm();
-  const isPrivate = useBooks((state) => !isShared(state, order));
+  const isPrivate = useBooks((state) => !isShared(state, progress));
   const [isMoving, setMoving] = useState(false);
 
   function share(): Promise<void> {

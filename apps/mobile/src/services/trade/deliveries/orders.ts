@@ -29,6 +29,8 @@ import { queueAnswer, shownAfter } from '../answers';
 export interface OrderWithDeliveries extends OrderProgress {
   order: Versioned<Order>;
   deliveries: Delivery[];
+  /** Whether the server has its promise, which a restore from a backup may have lost. */
+  isPromised: boolean;
   /** For the buyer of a promised order: the supplier's goods, by item key. */
   partnerGoods: ReadonlyMap<string | undefined, TradeLine>;
 }
@@ -41,10 +43,16 @@ export async function readOrder(
   if (!order || !isOrder(order) || order.deleted) return null;
   const named = await deliveriesOf(new Transaction(read), id);
   const deliveries = named.filter(({ bill }) => delivers(bill, order));
-  const { terms } = (await read.get('proposal', id)) ?? {};
+  const { terms, status } = (await read.get('proposal', id)) ?? {};
   const lines = order.kind === 'purchaseOrder' && terms?.kind === 'order' ? terms.items : [];
   const partnerGoods = new Map(lines.map((line) => [line.itemKey, line]));
-  return { ...progressOf(order, deliveries), order, deliveries, partnerGoods };
+  return {
+    ...progressOf(order, deliveries),
+    order,
+    deliveries,
+    isPromised: status === 'promised',
+    partnerGoods,
+  };
 }
 
 /** What was left of a bill's order once that bill had gone, unless the order has been closed. */
@@ -59,8 +67,11 @@ export async function linesLeftAfterBill(
 }
 
 /** Whether a linked partner holds the order too, so that it changes only through the server. */
-export function isShared({ link }: Pick<BooksState, 'link'>, order: Order): boolean {
-  return link.get(order.promisedInLinkId ?? '')?.status === 'active';
+export function isShared(
+  { link }: Pick<BooksState, 'link'>,
+  { order, isPromised }: OrderWithDeliveries,
+): boolean {
+  return isPromised && link.get(order.promisedInLinkId ?? '')?.status === 'active';
 }
 
 type OrderContent = Pick<Order, 'kind' | 'contactId' | 'dueOn' | 'items' | 'note'>;
@@ -100,10 +111,10 @@ export function promiseOrder(shop: ShopSession, proposal: Proposal, dueOn: Day):
 
 export function rescheduleOrder(shop: ShopSession, id: string, dueOn: Day): Promise<void> {
   return runAction(shop, async (action) => {
-    const order = await requireOrder(action, id);
-    const moved = { ...order, dueOn };
-    if (!isShared(action.state, order)) return action.saveDocument(moved);
-    const body = { from: order.dueOn, dueOn };
+    const file = await requireOrder(action, id);
+    const moved = { ...file.order, dueOn };
+    if (!isShared(action.state, file)) return action.saveDocument(moved);
+    const body = { from: file.order.dueOn, dueOn };
     return queueAnswer(action, 'reschedule', id, body, [changeOf('document', moved)]);
   });
 }
@@ -111,14 +122,15 @@ export function rescheduleOrder(shop: ShopSession, id: string, dueOn: Day): Prom
 /** Gives up what is left of an order. Its deliveries stand. */
 export function closeOrder(shop: ShopSession, id: string): Promise<void> {
   return runAction(shop, async (action) => {
-    const closed = { ...(await requireOrder(action, id)), isClosed: true };
-    if (!isShared(action.state, closed)) return action.saveDocument(closed);
+    const file = await requireOrder(action, id);
+    const closed = { ...file.order, isClosed: true };
+    if (!isShared(action.state, file)) return action.saveDocument(closed);
     return queueAnswer(action, 'close', id, undefined, [changeOf('document', closed)]);
   });
 }
 
-async function requireOrder({ transaction }: Action, id: string): Promise<Order> {
-  const order = await transaction.get('document', id);
-  if (!order || !isOrder(order)) throw new Refusal('notFound', 'No such order');
-  return order;
+async function requireOrder({ transaction }: Action, id: string): Promise<OrderWithDeliveries> {
+  const file = await readOrder({ read: transaction.committed }, id);
+  if (!file) throw new Refusal('notFound', 'No such order');
+  return file;
 }
