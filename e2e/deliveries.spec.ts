@@ -118,6 +118,8 @@ for (const look of LOOKS) {
     await seller.find('checkbox', /^Rahim Store/).click();
     await seller.shot('send-several');
     await seller.tap(t('trade.orders.load.send', { count: 1 }));
+    await seller.sees(new RegExp(money(40_000)));
+    await seller.tap(t('kit.doubts.yes'));
     await seller.sees(t('trade.orders.load.sent', { count: 1 }));
     await seller.tap(t('ledger.sharing.print.print'));
     expect((await seller.handovers(2))[1].text).toContain(money(46_920));
@@ -289,4 +291,20 @@ test('a delivery that a second phone sends again goes to review, and one that ne
   await buyer.sees(t('trade.orders.door.nothingTitle'));
   await buyer.tap(t('trade.orders.door.nothingCame'));
   await expectSynced(supplier, () => leftOf(supplier, id)).toEqual(['4 sack', '2 carton']);
+});
+
+test('a count at the door is kept over a restart', async ({ open }) => {
+  const { shop, supplier, id } = await promisedOrder(newShop);
+  const sent = await deliver(supplier, id, [4, 2]);
+  await supplier.sync.once();
+  const app = await open(shop, { ...BANGLA, path: `/order/${sent}` });
+  const { t, money } = app;
+  await app.tap(t('kit.less', { name: RICE }));
+  await pay(app, t('trade.orders.door.paid'), 6000);
+  await app.sees(money(8280));
+  await app.tap(t('stock.scanner.title'));
+
+  await app.page.reload();
+  await app.sees(money(14_280));
+  await app.sees(money(8280));
 });

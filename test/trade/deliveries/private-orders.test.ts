@@ -4,12 +4,12 @@ import { inspectBatch } from '@jorakhata/domain/trade/batch';
 import { describe, expect, test } from 'vitest';
 import { exportBooks } from '@/services/account/export/exports';
 import { saveDocument, voidDocument } from '@/services/documents';
-import { addContact } from '@/services/ledger/contacts';
+import { addContact, changeContact } from '@/services/ledger/contacts';
 import { memoOf } from '@/services/ledger/printing';
 import { reorderGroupsOf } from '@/services/stock/reorder';
 import { restoreReviewItem, reviewItems } from '@/services/sync/review';
 import { acceptProposal } from '@/services/trade/answers';
-import { sendDeliveries } from '@/services/trade/deliveries/delivering';
+import { doubtsAboutSending, sendDeliveries } from '@/services/trade/deliveries/delivering';
 import { closeOrder, orderFromReorder, promiseOrder } from '@/services/trade/deliveries/orders';
 import { stockSpokenFor } from '@/services/trade/waiting';
 import { stockOf } from '../../counter/counter';
@@ -23,6 +23,7 @@ import {
   refusalCodes,
   stateOf,
   syncAll,
+  taka,
 } from '../../support/phones';
 import { agree, documentOn, proposalOn, waiting } from '../../support/proposals';
 import { linkedPair, order, recordBill, stockShop, stockWarehouse } from '../bazar';
@@ -92,6 +93,29 @@ test('promised stock counts in Accept several and in Reorder', async () => {
   expect(await reorderLines(supplier)).toMatchObject([
     { unit: 'sack', qty: 6000, promisedQty: 1_750_000 },
   ]);
+});
+
+test('sending several holds a buyer’s orders and unsent deliveries together against their limit', async () => {
+  const { supplier, shopId, id, rice } = await promisedOrder(market.shop);
+  await changeContact(supplier, shopId, { creditLimitPaisa: taka(20_000) });
+  await deliver(supplier, id, [3, 2]);
+  const doubts = () =>
+    doubtsAboutSending(supplier.books, [...stateOf(supplier).openOrders.values()]);
+  expect(await doubts()).toEqual([]);
+  await writeOrder(supplier, 'saleOrder', shopId, [[rice, 1]]);
+  expect(await doubts()).toMatchObject([{ waitingPaisa: taka(14_280), addedPaisa: taka(6800) }]);
+});
+
+test('an order with only free goods left does not stop the others from going', async () => {
+  const supplier = await market.shop();
+  const { rice, oil } = await stockWarehouse(supplier, false);
+  const karim = await addCustomer(supplier);
+  const free = await writeOrder(supplier, 'saleOrder', karim, [[oil, 1, 0]]);
+  await sendDeliveries(supplier, [
+    free,
+    await writeOrder(supplier, 'saleOrder', karim, [[rice, 2]]),
+  ]);
+  expect([due(supplier, karim), leftOf(supplier, free)]).toEqual([6800, ['1 carton']]);
 });
 
 describe.for(['linked', 'private'])('two offline phones, with a %s order', (which) => {

@@ -1,6 +1,7 @@
 import { openRequestOf } from '@jorakhata/domain/trade/edit-requests';
 import { addedLines } from '@jorakhata/domain/trade/edits';
 import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
+import { isPlainMatch } from '@jorakhata/domain/trade/plain-match';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { recogniseGoods } from '@jorakhata/domain/trade/recognition';
 import { type ReactNode, useCallback, useState } from 'react';
@@ -21,19 +22,23 @@ import { Row } from '../ui/Row';
 import { MatchTargetButton } from './MatchTargetButton';
 import { RejectSheet } from './RejectSheet';
 
-/** The goods that an edit request adds, for the author to match before agreeing. */
+/** The goods that an edit request adds, where the author should check their match before agreeing. */
 export function AddedLinesCard({ proposal }: { proposal: Proposal }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { contactId, terms } = proposal;
   const own = ownGoodsOf(useInventory(), contactId);
-  const lines = addedLines(proposal);
+  const lines = addedLines(proposal)
+    .map((line) => ({ line, target: recogniseGoods(line, own) }))
+    .filter(
+      ({ line, target }) => !isPlainMatch(line, own.products.get(target?.productId ?? ''), target),
+    );
   if (lines.length === 0) return null;
   return (
     <Section title={t('trade.edit.added')}>
       <LongCard
         items={lines}
-        renderItem={(line, index) => (
+        renderItem={({ line, target }, index) => (
           <View key={index}>
             <Row
               title={line.name}
@@ -42,7 +47,7 @@ export function AddedLinesCard({ proposal }: { proposal: Proposal }): ReactNode 
             />
             <MatchTargetButton
               goods={line}
-              target={recogniseGoods(line, own)}
+              target={target}
               makesProduct={terms.kind !== 'sale'}
               contactId={contactId}
             />

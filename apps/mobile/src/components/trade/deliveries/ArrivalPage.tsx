@@ -82,6 +82,7 @@ export function ArrivalPage({ delivery, progress }: ArrivalPageProps): ReactNode
           ? t('trade.orders.door.from', { day: orderDayText(format, progress.order) })
           : t('trade.orders.sent.receiver')
       }
+      subject={`${id}/${delivery.revision}`}
       sent={terms}
       onSave={receive}
       otherAnswer={

@@ -3,10 +3,12 @@ import { baseQtyOf, type Bill, billTotal } from '@jorakhata/domain/documents/bil
 import { NOTHING_PAID, type Payment } from '@jorakhata/domain/documents/payment';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { ratioIn } from '@jorakhata/domain/stock/unit-ratio';
+import { unsavedCountSchema } from '@jorakhata/domain/trade/deliveries/forms';
 import type { OrderProgress } from '@jorakhata/domain/trade/deliveries/progress';
 import { lineScanned } from '@jorakhata/domain/trade/deliveries/scanning';
 import { targetIn } from '@jorakhata/domain/trade/mapping';
 import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
+import { isPlainMatch } from '@jorakhata/domain/trade/plain-match';
 import { recogniseGoods } from '@jorakhata/domain/trade/recognition';
 import type { TradeLine } from '@jorakhata/domain/trade/terms';
 import type { NavigationAction } from '@react-navigation/native';
@@ -18,6 +20,7 @@ import { useGoodsList } from '@/hooks/trade/deliveries/useGoodsList';
 import { useInventory } from '@/hooks/trade/useInventory';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useKeptInput } from '@/hooks/useKeptInput';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useToday } from '@/hooks/useToday';
 import { joinWithDots } from '@/language/join-with-dots';
@@ -58,6 +61,8 @@ interface GoodsCheckProps {
   subtitle: string;
   heading: string;
   expected: readonly ExpectedLine[];
+  /** Names exactly what is expected, so that a count from before a restart fits it. */
+  subject: string;
   /** The figures of a partner's bill. Any change to it waits for them to agree. */
   sent?: Payment & Pick<Bill, 'discountPaisa'>;
   progress?: OrderProgress;
@@ -75,11 +80,23 @@ export function GoodsCheck(props: GoodsCheckProps): ReactNode {
   const { t } = useTranslation();
   const inventory = useInventory();
   const [expected] = useState(props.expected);
-  const [firstPayment] = useState<Payment>(sent ?? NOTHING_PAID);
-  const [payment, setPayment] = useState(firstPayment);
+  const [paid, setPaid] = useState<Payment>();
+  const [scanned, setScanned] = useState<number[]>([]);
+  const payment = paid ?? sent ?? NOTHING_PAID;
   const list = useGoodsList(() => expected.map(({ line }) => line));
-  const isChanged = list.isChanged || payment !== firstPayment;
+  const isChanged = list.isChanged || paid !== undefined;
   const leave = useLeaveGuard(isChanged);
+  useKeptInput({
+    key: 'goods-count',
+    subject: props.subject,
+    schema: unsavedCountSchema,
+    input: isChanged ? { edits: list.edits, paid, scanned } : undefined,
+    onRestore(kept) {
+      list.restore(kept.edits);
+      setPaid(kept.paid);
+      setScanned(kept.scanned);
+    },
+  });
 
   const own = ownGoodsOf(inventory, contactId);
   const lines = list.lines.map((line, index) => {
@@ -94,7 +111,10 @@ export function GoodsCheck(props: GoodsCheckProps): ReactNode {
     };
   });
   const totalPaisa = Math.max(0, billTotal({ discountPaisa: 0, ...sent, items: lines }));
-  const scanning = useScanning(lines, list.set);
+  const scanning = useScanning(lines, scanned, (index, line) => {
+    list.set(index, line);
+    setScanned([...new Set([...scanned, index])]);
+  });
 
   async function save(): Promise<void> {
     const unpriced = lines.find(({ qty, needsPrice }) => qty > 0 && needsPrice);
@@ -107,7 +127,7 @@ export function GoodsCheck(props: GoodsCheckProps): ReactNode {
       key={index}
       {...{ kind, contactId, line }}
       expected={expected[index]}
-      isUnscanned={scanning.counted.size > 0 && !scanning.counted.has(index) && line.qty > 0}
+      isUnscanned={scanned.length > 0 && !scanned.includes(index) && line.qty > 0}
       onChange={(changed) => list.set(index, changed)}
     />
   );
@@ -153,7 +173,7 @@ export function GoodsCheck(props: GoodsCheckProps): ReactNode {
             <PaidRow
               label={t('trade.orders.door.paid')}
               {...{ payment, totalPaisa }}
-              onChange={setPayment}
+              onChange={setPaid}
             />
           </LongCard>
         </Section>
@@ -171,18 +191,20 @@ export function GoodsCheck(props: GoodsCheckProps): ReactNode {
 interface Scanning {
   isOn: boolean;
   toggle: () => void;
-  /** The lines that have been scanned. A line's first scan starts its count afresh. */
-  counted: ReadonlySet<number>;
   count: (code: string) => void;
   status?: string;
 }
 
-function useScanning(lines: readonly Line[], set: (index: number, line: Line) => void): Scanning {
+/** A line's first scan starts its count afresh. */
+function useScanning(
+  lines: readonly Line[],
+  scanned: readonly number[],
+  onCount: (index: number, line: Line) => void,
+): Scanning {
   const { t } = useTranslation();
   const format = useFormat();
   const products = useBooks((state) => state.product);
   const [isOn, setOn] = useState(false);
-  const [counted, setCounted] = useState<ReadonlySet<number>>(new Set());
   const [status, setStatus] = useState<string>();
 
   function count(code: string): void {
@@ -190,13 +212,12 @@ function useScanning(lines: readonly Line[], set: (index: number, line: Line) =>
       lineScanned(lines, code, productsWithCode(products, code)) ?? {};
     const line = lines[index];
     if (!line) return toast.problem(t('trade.orders.door.notListed'));
-    const changed = withQty(line, qty + (counted.has(index) ? line.qty : 0));
-    set(index, changed);
-    setCounted(new Set([...counted, index]));
+    const changed = withQty(line, qty + (scanned.includes(index) ? line.qty : 0));
+    onCount(index, changed);
     setStatus(`${line.name}: ${format.quantity(changed.qty, line.unit)}`);
   }
 
-  return { isOn, toggle: () => setOn(!isOn), counted, count, status };
+  return { isOn, toggle: () => setOn(!isOn), count, status };
 }
 
 interface CheckedRowProps extends Pick<GoodsCheckProps, 'kind' | 'contactId'> {
@@ -253,7 +274,7 @@ function CheckedRow(props: CheckedRowProps): ReactNode {
           />
         )}
       </GoodsRow>
-      {goods?.itemKey !== undefined && product?.name !== line.name && (
+      {goods?.itemKey !== undefined && !isPlainMatch(line, product, line) && (
         <MatchTargetButton
           contactId={contactId}
           goods={{ ...goods, qty: line.qty }}

@@ -7,11 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { documentsById } from '@/database/history';
 import { useInventory } from '@/hooks/trade/useInventory';
 import { useBooks } from '@/hooks/useBooks';
+import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
 import { useSelection } from '@/hooks/useSelection';
 import { useShop } from '@/providers/contexts';
 import { memoOf } from '@/services/ledger/printing';
-import { sendDeliveries } from '@/services/trade/deliveries/delivering';
+import { doubtsAboutSending, sendDeliveries } from '@/services/trade/deliveries/delivering';
 import { PrintSheet } from '../../ledger/PrintSheet';
 import { stockText } from '../../stock/wording';
 import { Button } from '../../ui/Button';
@@ -32,6 +33,7 @@ export function SendDeliveriesSheet({ orders, onClose }: SendDeliveriesSheetProp
   const { t } = useTranslation();
   const format = useFormat();
   const shop = useShop();
+  const confirmFigures = useConfirmFigures();
   const inventory = useInventory();
   const contacts = useBooks((state) => state.contact);
   const { isChosen, choose } = useSelection(idOf, orders.map(idOf));
@@ -43,6 +45,11 @@ export function SendDeliveriesSheet({ orders, onClose }: SendDeliveriesSheetProp
     .filter(({ shortQty }) => shortQty > 0)
     .map(({ product, shortQty }) => `${stockText(format, product, shortQty)} ${product.name}`);
 
+  async function send(): Promise<void> {
+    if (await confirmFigures(await doubtsAboutSending(shop.books, chosen)))
+      setSentIds(await sendDeliveries(shop, chosen.map(idOf)));
+  }
+
   return (
     <Sheet
       title={t('trade.orders.load.which')}
@@ -52,7 +59,7 @@ export function SendDeliveriesSheet({ orders, onClose }: SendDeliveriesSheetProp
           icon="bus-outline"
           label={t('trade.orders.load.send', { count: chosen.length })}
           disabled={chosen.length === 0}
-          onPress={() => sendDeliveries(shop, chosen.map(idOf)).then(setSentIds)}
+          onPress={send}
         />
       }
     >

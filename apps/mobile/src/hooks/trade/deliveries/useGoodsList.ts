@@ -1,17 +1,21 @@
 import { type Line, withQty } from '@jorakhata/domain/counter/line';
+import type { LineEdits } from '@jorakhata/domain/trade/deliveries/forms';
 import { useState } from 'react';
 
 interface GoodsList {
   /** The lines that it started with, each in its place even at zero, and then the added ones. */
   lines: Line[];
   isChanged: boolean;
+  edits: LineEdits;
+  restore: (edits: LineEdits) => void;
   set: (index: number, line: Line) => void;
   add: (line: Line) => void;
 }
 
 export function useGoodsList(startingLines: () => Line[]): GoodsList {
   const [start] = useState(startingLines);
-  const [lines, setLines] = useState(start);
+  const [edits, setEdits] = useState<LineEdits>({});
+  const lines: Line[] = Object.assign([...start], edits);
 
   function set(index: number, line: Line): void {
     const first = start[index];
@@ -20,8 +24,9 @@ export function useGoodsList(startingLines: () => Line[]): GoodsList {
       first?.qty === line.qty &&
       first.unitPricePaisa === line.unitPricePaisa &&
       first.needsPrice === line.needsPrice;
-    const next = isBack ? first : line;
-    setLines((now) => now.map((each, place) => (place === index ? next : each)));
+    setEdits(({ [index]: replaced, ...others }) =>
+      isBack ? others : { ...others, [index]: line },
+    );
   }
 
   function add(line: Line): void {
@@ -30,8 +35,8 @@ export function useGoodsList(startingLines: () => Line[]): GoodsList {
     );
     const held = lines[index];
     if (held) set(index, withQty(held, held.qty + line.qty));
-    else setLines([...lines, line]);
+    else set(lines.length, line);
   }
 
-  return { lines, set, add, isChanged: lines.some((line, index) => line !== start[index]) };
+  return { lines, set, add, edits, restore: setEdits, isChanged: Object.keys(edits).length > 0 };
 }

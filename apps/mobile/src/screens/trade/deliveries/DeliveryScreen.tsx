@@ -47,6 +47,7 @@ export function DeliveryScreen({ route }: StaticScreenProps<{ orderId: string }>
       subtitle={name}
       heading={t('trade.orders.of', { day: orderDayText(format, order) })}
       expected={expected}
+      subject={[order.id, order.updatedAt, ...file.leftQtys].join()}
       progress={file}
       onSave={async (counted, leave) => {
         if ((await hasDeliverySince(shop.books, file)) && !(await confirm(meanwhile))) return;

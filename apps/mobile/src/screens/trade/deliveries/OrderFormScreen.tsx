@@ -2,8 +2,10 @@ import { type Day, shiftDay } from '@jorakhata/domain/calendar';
 import { billTotal } from '@jorakhata/domain/documents/bill';
 import { DELIVERY_KINDS, type Order } from '@jorakhata/domain/documents/order';
 import { noteFormSchema } from '@jorakhata/domain/fields/typed';
+import { unsavedOrderSchema } from '@jorakhata/domain/trade/deliveries/forms';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TotalLine } from '@/components/forms/TotalLine';
 import { MissingRecord } from '@/components/layout/MissingRecord';
@@ -23,6 +25,7 @@ import { useGoodsList } from '@/hooks/trade/deliveries/useGoodsList';
 import { useOrder } from '@/hooks/trade/deliveries/useOrder';
 import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
+import { useKeptInput } from '@/hooks/useKeptInput';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOpened } from '@/hooks/useOpened';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -72,10 +75,25 @@ function OrderForm({
   const [dueOn, setDueOn] = useState(firstDay);
   const name = useContactName(contactId);
   const list = useGoodsList(() => opened?.items ?? []);
-  const { control, handleSubmit, formState } = useSchemaForm(noteFormSchema, {
+  const { control, handleSubmit, formState, setValue } = useSchemaForm(noteFormSchema, {
     note: opened?.note ?? '',
   });
-  const leave = useLeaveGuard(list.isChanged || formState.isDirty || dueOn !== firstDay);
+  const isChanged = list.isChanged || formState.isDirty || dueOn !== firstDay;
+  const leave = useLeaveGuard(isChanged);
+  const typedNote = useWatch({ control, name: 'note' });
+  useKeptInput({
+    key: 'order-form',
+    subject: [kind, given.contactId, opened?.id, opened?.updatedAt].join(),
+    schema: unsavedOrderSchema,
+    input: isChanged ? { edits: list.edits, contactId, dueOn, note: typedNote } : undefined,
+    onRestore(kept) {
+      list.restore(kept.edits);
+      setContactId(kept.contactId);
+      setChoosing(kept.contactId === undefined);
+      setDueOn(kept.dueOn);
+      setValue('note', kept.note, { shouldDirty: true });
+    },
+  });
   const items = list.lines.filter(({ qty }) => qty > 0);
   const billKind = DELIVERY_KINDS[kind];
 

@@ -1,12 +1,17 @@
+import { groupBy } from '@jorakhata/domain/collections';
 import { isUndone } from '@jorakhata/domain/documents/base';
 import { type Bill, type BillItem, billTotal } from '@jorakhata/domain/documents/bill';
 import { DELIVERY_KINDS, type Order } from '@jorakhata/domain/documents/order';
 import { NOTHING_PAID, type Payment } from '@jorakhata/domain/documents/payment';
-import { linesLeft } from '@jorakhata/domain/trade/deliveries/left';
+import { creditDoubts, type Doubt } from '@jorakhata/domain/doubts';
+import { waitingCredit } from '@jorakhata/domain/trade/credit-check';
+import { linesLeft, valueLeft } from '@jorakhata/domain/trade/deliveries/left';
+import type { OrderProgress } from '@jorakhata/domain/trade/deliveries/progress';
 import { termsAskedFor } from '@jorakhata/domain/trade/edits';
 import { editableLines, editsIn } from '@jorakhata/domain/trade/forms';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import type { Books } from '@/database/books';
+import { balanceOf } from '@/database/selectors';
 import { type DocumentInput, runAction } from '../../action';
 import { UNNUMBERED } from '../../counter/receipt-numbers';
 import type { ShopSession } from '../../shop-session';
@@ -70,13 +75,31 @@ export async function hasDeliverySince(books: Books, read: OrderWithDeliveries):
   return deliveries.some(({ bill }) => !seenIds.has(bill.id) && !isUndone(bill));
 }
 
-/** Sells all that is left of each order, on credit, and gives the bills' ids. */
+/** The buyers whom these orders together would take past their credit limits. */
+export async function doubtsAboutSending(
+  books: Books,
+  orders: readonly OrderProgress[],
+): Promise<Doubt[]> {
+  const waiting = await allWaiting(books);
+  const state = books.state.getState();
+  return [...groupBy(orders, ({ order }) => order.contactId)].flatMap(([contactId, theirs]) => {
+    const contact = state.contact.get(contactId);
+    if (!contact) return [];
+    return creditDoubts(contact, {
+      duePaisa: balanceOf(state, contactId),
+      waitingPaisa: waitingCredit(state, waiting, contactId),
+      addedPaisa: valueLeft(theirs),
+    });
+  });
+}
+
+/** Sells all that is left of each order, on credit, and gives the bills' ids. No bill is for ৳0. */
 export function sendDeliveries(shop: ShopSession, orderIds: readonly string[]): Promise<string[]> {
   return runAction(shop, async (action) => {
     const { openOrders, product } = action.state;
     const bills = [...new Set(orderIds)].flatMap((id) => {
       const open = openOrders.get(id);
-      return open?.order.kind === 'saleOrder'
+      return open?.order.kind === 'saleOrder' && valueLeft([open]) > 0
         ? billFor(shop, open.order, linesLeft(open, product))
         : [];
     });
