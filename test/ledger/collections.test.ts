@@ -6,6 +6,7 @@ import { voidDocument } from '@/services/documents';
 import { changeContact } from '@/services/ledger/contacts';
 import { reviewPaidUpDates } from '@/services/ledger/paid-up-dates';
 import { watchCollections } from '@/services/ledger/watch-collections';
+import { reverseDocument } from '@/services/trade/corrections';
 import { openMarket } from '../support/market';
 import {
   addCustomer,
@@ -16,6 +17,9 @@ import {
   stateOf,
   syncAll,
 } from '../support/phones';
+import { agree } from '../support/proposals';
+import { correct } from '../trade/bills';
+import { partners } from '../trade/pair';
 
 const market = openMarket();
 const scheduled = (phone: Phone) => expect.poll(() => phone.device.notifier.scheduled);
@@ -88,6 +92,44 @@ test.for(['edited', 'deleted'])(
     await scheduled(phone).toMatchObject([{ at: notifyTimeOn(day) }]);
     await phone.sync.once();
     await dateOn(await market.phoneOf(phone), id).toBe(day);
+  },
+);
+
+test('the date comes back on a phone that never saw it, and stays away once the user removes it', async () => {
+  const first = await market.shop();
+  const { id, day } = await debtor(first);
+  const paymentId = await enter(first, id, 'got', 500);
+  await reviewPaidUpDates(first);
+  await first.sync.once();
+
+  const second = watched(await market.phoneOf(first));
+  await enter(second, id, 'got', 50, { id: paymentId });
+  await dateOn(second, id).toBe(day);
+  await changeContact(second, id, { collectionDate: undefined });
+  await syncAll(second, first);
+  await reviewPaidUpDates(first);
+  await dateOn(first, id).toBeUndefined();
+  expect(stateOf(first).conflict.size).toBe(0);
+});
+
+test.for(['corrected', 'reversed'])(
+  'a partner’s mistaken full payment gives the date back once it is %s',
+  async (how) => {
+    const { shop, supplier, supplierId, shopId } = await partners(market);
+    await agree(supplier, shop, await enter(supplier, shopId, 'gave', 900));
+    const day = shiftDay(supplier.clock.today(), 3);
+    await changeContact(watched(supplier), shopId, { collectionDate: day });
+    const id = await agree(
+      shop,
+      supplier,
+      await enter(shop, supplierId, 'gave', 900, { mode: 'cash' }),
+    );
+    await dateOn(supplier, shopId).toBeUndefined();
+
+    const putRight =
+      how === 'corrected' ? correct(shop, id, { amountPaisa: 9000 }) : reverseDocument(shop, id);
+    await agree(shop, supplier, await putRight);
+    await dateOn(supplier, shopId).toBe(day);
   },
 );
 

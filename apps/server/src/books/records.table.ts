@@ -43,6 +43,7 @@ export const contacts = pgTable(
     phone: text(),
     type: text({ enum: CONTACT_TYPES }).notNull(),
     collectionDate: date(),
+    clearedDate: jsonb(),
     priceList: text({ enum: PRICE_LISTS }),
     /** Always read whole, with the contact. */
     ownPrices: jsonb(),

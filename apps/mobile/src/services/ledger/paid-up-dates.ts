@@ -1,89 +1,56 @@
 import { daysBetween } from '@jorakhata/domain/calendar';
-import { day, id } from '@jorakhata/domain/fields/stored';
+import type { ClearedDate, Contact } from '@jorakhata/domain/ledger/contact';
 import { isCollectable } from '@jorakhata/domain/ledger/reminder';
 import type { Paisa } from '@jorakhata/domain/money/amount';
-import { z } from 'zod';
 import { balanceOf } from '@/database/selectors';
 import { idAfterDay } from '@/database/tables';
 import { type Action, runAction } from '../action';
 import type { ShopSession } from '../shop-session';
-import { contactsByCollectionDate } from './collection-alerts';
 
-const KEY = 'clearedCollectionDates';
 const REMEMBERED_DAYS = 90;
 
-const clearedSchema = z.object({
-  contactId: id,
-  collectionDate: day,
-  clearedOn: day,
-  /** An id made at that moment. It sorts before every entry that was written afterwards. */
-  markId: id,
-});
-type Cleared = z.infer<typeof clearedSchema>;
-
 /**
- * Clears the collection date of each contact who has paid, so that a later due does not revive it.
- * The phone remembers the date, and puts it back if a correction shows that they had not paid up.
- * Gives the ids of the contacts whose date may still come back.
+ * Clears the collection date of each contact who has paid, so that a later due does not revive it,
+ * and puts it back if a correction shows that they had not paid up.
  */
-export function reviewPaidUpDates(shop: ShopSession): Promise<string[]> {
+export function reviewPaidUpDates(shop: ShopSession): Promise<void> {
   return runAction(shop, async (action) => {
     // Part-way through a restore, a contact can be here before their entries are.
-    if (!action.state.position.isRestored) return [];
-    const stored = clearedSchema.array().parse((await action.transaction.get('local', KEY)) ?? []);
-    const kept = await restoreUnpaid(action, stored);
-    const added = await clearPaidUp(action);
-    const cleared = [...kept, ...added];
-    if (added.length > 0 || kept.length < stored.length)
-      action.keepLocally(KEY, cleared.length > 0 ? cleared : undefined);
-    return cleared.map(({ contactId }) => contactId);
+    if (!action.state.position.isRestored) return;
+    const dated = [...action.state.contact.values()].filter(hasDateToWatch);
+    for (const contact of dated) {
+      const change = await dateChangeFor(action, contact);
+      if (change) await action.save('contact', { ...contact, ...change }, { isHousekeeping: true });
+    }
   });
 }
 
-async function clearPaidUp(action: Action): Promise<Cleared[]> {
-  const { state, shop } = action;
-  const cleared: Cleared[] = [];
-  for (const contact of contactsByCollectionDate(state.contact)) {
-    const { id: contactId, collectionDate } = contact;
-    if (!collectionDate || isCollectable(balanceOf(state, contactId))) continue;
-    await action.save(
-      'contact',
-      { ...contact, collectionDate: undefined },
-      { isHousekeeping: true },
-    );
-    cleared.push({
-      contactId,
-      collectionDate,
-      clearedOn: shop.clock.today(),
-      markId: shop.clock.newId(),
-    });
-  }
-  return cleared;
+export function hasDateToWatch(contact: Contact | undefined): boolean {
+  return (contact?.collectionDate ?? contact?.clearedDate) !== undefined;
 }
 
-/** Gives the dates that are still worth remembering. */
-async function restoreUnpaid(action: Action, stored: readonly Cleared[]): Promise<Cleared[]> {
-  const kept: Cleared[] = [];
-  for (const cleared of stored) {
-    const { contactId, collectionDate, clearedOn } = cleared;
-    const contact = action.state.contact.get(contactId);
-    const isOld = daysBetween(clearedOn, action.shop.clock.today()) > REMEMBERED_DAYS;
-    if (!contact || contact.collectionDate || isOld) continue;
-
-    const isUnpaid =
-      isCollectable(balanceOf(action.state, contactId)) &&
-      isCollectable(await balanceWhenCleared(action, cleared));
-    if (isUnpaid)
-      await action.save('contact', { ...contact, collectionDate }, { isHousekeeping: true });
-    else kept.push(cleared);
+async function dateChangeFor(
+  action: Action,
+  { id, collectionDate, clearedDate }: Contact,
+): Promise<Pick<Contact, 'collectionDate' | 'clearedDate'> | undefined> {
+  const { clock } = action.shop;
+  const owes = isCollectable(balanceOf(action.state, id));
+  if (collectionDate && !owes) {
+    const cleared = { collectionDate, clearedOn: clock.today(), markId: clock.newId() };
+    return { collectionDate: undefined, clearedDate: cleared };
   }
-  return kept;
+  if (!clearedDate) return undefined;
+  if (collectionDate || daysBetween(clearedDate.clearedOn, clock.today()) > REMEMBERED_DAYS)
+    return { clearedDate: undefined };
+  if (!owes || !isCollectable(await balanceWhenCleared(action, id, clearedDate))) return undefined;
+  return { collectionDate: clearedDate.collectionDate, clearedDate: undefined };
 }
 
 /** The balance at that moment, by the ledger as it now stands. Corrections of earlier lines count. */
 async function balanceWhenCleared(
   { state, transaction }: Action,
-  { contactId, clearedOn, markId }: Cleared,
+  contactId: string,
+  { clearedOn, markId }: ClearedDate,
 ): Promise<Paisa> {
   const since = await transaction.committed.range('ledger', {
     prefix: `${contactId}/`,

@@ -13,7 +13,7 @@ import {
   planCollectionAlerts,
   scheduleCollectionAlert,
 } from './collection-alerts';
-import { reviewPaidUpDates } from './paid-up-dates';
+import { hasDateToWatch, reviewPaidUpDates } from './paid-up-dates';
 
 /** Keeps the phone's scheduled notifications in step with the books' collection dates. */
 export function watchCollections(shop: ShopSession): Unsubscribe {
@@ -22,12 +22,11 @@ export function watchCollections(shop: ShopSession): Unsubscribe {
   /** The alerts last scheduled, as JSON by id. Undefined after a launch or a failure. */
   let scheduled: Map<string, string> | undefined;
   let planned: { firstDay?: Day; contactIds: readonly string[] } = { contactIds: [] };
-  let paidUpIds: readonly string[] = [];
   let isStopped = false;
 
   async function reconcile(): Promise<void> {
     if (isStopped) return;
-    paidUpIds = await reviewPaidUpDates(shop);
+    await reviewPaidUpDates(shop);
 
     const { firstDay, upcoming, dueIds } = planCollectionAlerts(shop);
     planned = { firstDay, contactIds: upcoming.map(({ contactId }) => contactId) };
@@ -55,8 +54,7 @@ export function watchCollections(shop: ShopSession): Unsubscribe {
 
   const stops = [
     shop.books.state.subscribe((state, before) => {
-      const mayRestore = paidUpIds.some((id) => state.balances.get(id) !== before.balances.get(id));
-      if (mayRestore || altersPlan(before, state, planned.contactIds)) check();
+      if (altersPlan(before, state, planned.contactIds)) check();
     }),
     shop.preferences.subscribe(check),
     // Sync status changes on every attempt, including after a resume. Use that to notice a new day,
@@ -75,9 +73,10 @@ export function watchCollections(shop: ShopSession): Unsubscribe {
 /** Whether a change can affect the alerts. Planning reads every contact, so other changes skip it. */
 function altersPlan(before: BooksState, after: BooksState, plannedIds: readonly string[]): boolean {
   const hasDate = (id: string): boolean =>
-    [before, after].some(({ contact }) => contact.get(id)?.collectionDate);
+    [before, after].some(({ contact }) => hasDateToWatch(contact.get(id)));
   const altersAlert = (id: string): boolean =>
     plannedIds.includes(id) ||
+    after.contact.get(id)?.clearedDate !== undefined ||
     isCollectable(balanceOf(before, id)) !== isCollectable(balanceOf(after, id));
   return (
     before.position.isRestored !== after.position.isRestored ||

@@ -1,0 +1,1 @@
+ALTER TABLE "contacts" ADD COLUMN "cleared_date" jsonb;
