@@ -1,12 +1,24 @@
 import { expect, test } from 'vitest';
+import { ledgerOf } from '@/database/history';
+import { readMonth } from '@/services/counter/month';
 import { moveEntry } from '@/services/ledger/move-entry';
 import { unlink } from '@/services/trade/invitations';
+import { proposeStartingBalance } from '@/services/trade/starting-balance';
 import { openMarket } from '../support/market';
-import { addCustomer, cash, due, enter, refusalCodes } from '../support/phones';
+import {
+  addCustomer,
+  cash,
+  due,
+  enter,
+  type Phone,
+  refusalCodes,
+  syncAll,
+} from '../support/phones';
 import { agree, waiting } from '../support/proposals';
-import { MATCHED, partners } from '../trade/pair';
+import { MATCHED, partners, strangers } from '../trade/pair';
 
 const market = openMarket();
+const thisMonth = (phone: Phone) => readMonth(phone.books, phone.clock.today().slice(0, 7));
 
 /** `books` are the shop's dues with its linked supplier and with Karim, and then its cash. */
 async function shopWithKarim() {
@@ -84,4 +96,35 @@ test('after unlinking, an accepted entry moves in one’s own book alone', async
   await expect(moveEntry(shop, id, karim)).rejects.toMatchObject({ code: 'alreadyCorrected' });
   await sync();
   expect([books(), cash(supplier), refusalCodes(shop)]).toEqual([[0, 500, -500], 500, []]);
+});
+
+test('an opening due moves to a linked contact, and is no credit given', async () => {
+  const { shop, supplier, shopId, debts, sync, badges } = await partners(market);
+  const salma = await addCustomer(supplier, 'Salma', 750);
+  const [{ id }] = await ledgerOf(supplier.books, salma, 1);
+  await sync();
+  await moveEntry(supplier, id, shopId);
+  await agree(supplier, shop, id);
+  expect([due(supplier, salma), debts(), await badges()]).toEqual([0, [750, 750], MATCHED]);
+  expect(await thisMonth(supplier)).toMatchObject({ givenPaisa: 0 });
+});
+
+test('entries from before a link move without changing the cash or the month’s credit', async () => {
+  const pair = await strangers(market);
+  const { shop, supplier, shopId, debts, sync, badges } = pair;
+  const karim = await addCustomer(supplier);
+  const gave = await enter(supplier, shopId, 'gave', 800);
+  const got = await enter(supplier, shopId, 'got', 300, { mode: 'cash' });
+  await sync();
+  const linkId = await pair.link();
+  await agree(supplier, shop, await proposeStartingBalance(supplier, linkId, 50_000));
+  for (const id of [gave, got]) {
+    await moveEntry(supplier, id, karim);
+    await syncAll(supplier, shop);
+    await agree(supplier, shop, waiting(shop)[0].id);
+  }
+  expect([debts(), due(supplier, karim), await badges()]).toEqual([[0, 0], 500, MATCHED]);
+  expect([cash(supplier), cash(shop)]).toEqual([300, 0]);
+  const credit = { givenPaisa: 80_000, unbilledPaisa: 80_000, collectedPaisa: 30_000 };
+  expect(await thisMonth(supplier)).toMatchObject(credit);
 });

@@ -12,8 +12,11 @@ export const entrySchema = partyDocumentBase.extend({
   mode: z.enum(ENTRY_MODES),
   /** As on a bill, for a split payment that was taken off one. */
   mobilePaisa: positivePaisa.optional(),
-  /** `link` is the adjustment that brings a balance to the agreed starting figure. */
-  source: z.enum(['manual', 'voice', 'opening', 'link']),
+  /**
+   * `link` is the adjustment that brings a balance to the agreed starting figure. A `moved` pair
+   * carries the due of an entry that cannot be undone from one ledger to another.
+   */
+  source: z.enum(['manual', 'voice', 'opening', 'link', 'moved']),
   photoId: id.optional(),
   correctsId: id.optional(),
   /** The bill or return that this pays for, when only one side's record of it showed the payment. */

@@ -37,6 +37,7 @@ function entryCreditOf(
 ): CreditChange | undefined {
   if (source === 'opening' || source === 'link') return undefined;
   if (mode !== 'none') return givenOrCollected(amountPaisa);
+  if (source === 'moved') return undefined;
   if (correctsId) return { kind: 'given', amountPaisa };
   return amountPaisa > 0 ? { kind: 'unbilled', amountPaisa } : undefined;
 }

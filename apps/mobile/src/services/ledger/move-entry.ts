@@ -35,6 +35,9 @@ export async function moveEntry(
   return standingId !== undefined;
 }
 
+/** An entry that is only offset stays in the cashbox and the month's credit, so only its due moves. */
+const DUE_ONLY = { mode: 'none', mobilePaisa: undefined, source: 'moved' } as const;
+
 const cannotMove = (): Refusal =>
   new Refusal('alreadyCorrected', 'The entry cannot be moved as it stands');
 
@@ -61,10 +64,9 @@ async function planMove(
   const removals = {
     cancel: { ...entry, deleted: true },
     reverse: { ...counter, kind: 'reversal' },
-    offset: { ...counter, kind: 'entry', mode: 'none', source: 'manual' },
+    offset: { ...counter, kind: 'entry', ...DUE_ONLY },
   } as const;
-  // An entry that is only offset keeps its place in the cashbox, so its copy moves no money.
-  const mode = removal === 'offset' ? 'none' : entry.mode;
-  const moved = asPrivate({ ...entry, id: clock.newId(), contactId, mode, paysForId: undefined });
+  const copy = removal === 'offset' ? { ...entry, ...DUE_ONLY } : entry;
+  const moved = asPrivate({ ...copy, id: clock.newId(), contactId, paysForId: undefined });
   return { moved, removal: removals[removal] };
 }
