@@ -5,7 +5,6 @@ import type { OrderCartLine } from '@jorakhata/domain/trade/cart';
 import type { Storefront } from '@jorakhata/domain/trade/storefront';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import type { OrderCartControl } from '@/hooks/trade/useOrderCart';
 import { useConfirmFigures } from '@/hooks/useConfirmFigures';
@@ -17,9 +16,8 @@ import { Button } from '../ui/Button';
 import { Panel } from '../ui/Card';
 import { Field } from '../ui/Field';
 import { LongCard } from '../ui/LongCard';
-import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
-import { MatchTargetButton } from './MatchTargetButton';
+import { MatchableRow } from './MatchableRow';
 import { PriceChange } from './PriceChange';
 
 interface OrderSheetProps extends Pick<OrderCartControl, 'cart' | 'setNote'> {
@@ -68,24 +66,23 @@ export function OrderSheet(props: OrderSheetProps): ReactNode {
       <LongCard
         items={lines}
         renderItem={(line) => (
-          <View key={line.itemKey}>
-            <Row
-              title={line.name}
-              subtitle={qtyTimesPriceText(format, line)}
-              value={format.money(line.totalPaisa)}
-            >
-              <PriceChange
-                pricePaisa={line.unitPricePaisa}
-                lastPaisa={storefront.lastPrices.get(line.itemKey)}
-              />
-            </Row>
-            <MatchTargetButton
-              goods={line}
-              target={storefront.targets.get(line.itemKey)}
-              makesProduct
-              contactId={contactId}
+          <MatchableRow
+            key={line.itemKey}
+            title={line.name}
+            subtitle={qtyTimesPriceText(format, line)}
+            value={format.money(line.totalPaisa)}
+            match={{
+              contactId,
+              goods: line,
+              target: storefront.targets.get(line.itemKey),
+              makesProduct: true,
+            }}
+          >
+            <PriceChange
+              pricePaisa={line.unitPricePaisa}
+              lastPaisa={storefront.lastPrices.get(line.itemKey)}
             />
-          </View>
+          </MatchableRow>
         )}
       />
       <Panel>

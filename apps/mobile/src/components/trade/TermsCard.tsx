@@ -1,7 +1,6 @@
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import { concernIn, type LineCheck } from '@jorakhata/domain/trade/inspection';
 import type { MatchTarget } from '@jorakhata/domain/trade/mapping';
-import { isPlainMatch } from '@jorakhata/domain/trade/plain-match';
 import { agreedChangeOf } from '@jorakhata/domain/trade/preview';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import {
@@ -14,7 +13,6 @@ import type { TFunction } from 'i18next';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { joinWithDots } from '@/language/join-with-dots';
@@ -25,10 +23,10 @@ import { ProductTile } from '../stock/ProductTile';
 import { goodUntilText } from '../stock/wording';
 import { Icon } from '../ui/Icon';
 import { LongCard } from '../ui/LongCard';
-import { FigureRow, Row } from '../ui/Row';
+import { FigureRow } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { LineConcerns } from './LineConcerns';
-import { MatchTargetButton } from './MatchTargetButton';
+import { MatchableRow } from './MatchableRow';
 
 const LINES_AT_FIRST = 12;
 
@@ -62,23 +60,22 @@ export function TermsCard({ proposal, checks, onMatch }: TermsCardProps): ReactN
       const reason = t(`counter.reason.${line.reason}`);
       const check = checks[itemIndex];
       return (
-        <View key={itemIndex}>
-          <Row
-            leading={<ProductTile product={line} />}
-            title={line.name}
-            subtitle={joinWithDots(format.quantity(line.qty, line.unit), reason)}
-            value={format.money(line.totalPaisa)}
-          />
-          {check && (
-            <MatchTargetButton
-              contactId={contactId}
-              goods={line}
-              target={check.match}
-              makesProduct={false}
-              onMatch={(target) => target && !line.itemKey && onMatch({ ...target, itemIndex })}
-            />
-          )}
-        </View>
+        <MatchableRow
+          key={itemIndex}
+          leading={<ProductTile product={line} />}
+          title={line.name}
+          subtitle={joinWithDots(format.quantity(line.qty, line.unit), reason)}
+          value={format.money(line.totalPaisa)}
+          match={
+            check && {
+              contactId,
+              goods: line,
+              target: check.match,
+              makesProduct: false,
+              onMatch: (target) => target && !line.itemKey && onMatch({ ...target, itemIndex }),
+            }
+          }
+        />
       );
     }
     return (
@@ -155,37 +152,32 @@ export function TradeLineRow({
   const format = useFormat();
   const isBuying = kind === 'sale';
   const canMatch = check !== undefined && kind !== 'order';
-  const isPlain = useBooks(({ product }) =>
-    isPlainMatch(line, product.get(check?.match?.productId ?? ''), check?.match),
-  );
-  const [isMatchAsked, setMatchAsked] = useState(false);
   const free = line.freeQty
     ? ` ${t('trade.terms.free', { qty: format.quantity(line.freeQty, line.freeUnit) })}`
     : '';
 
   return (
-    <>
-      <Row
-        leading={<ProductTile product={line} />}
-        title={line.name}
-        subtitle={joinWithDots(
-          qtyTimesPriceText(format, line) + free,
-          goodUntilText(t, format, line),
-        )}
-        value={format.money(line.totalPaisa)}
-        onPress={canMatch && isPlain ? () => setMatchAsked(true) : undefined}
-      />
-      {check && <LineConcerns check={check} unit={line.unit} />}
-      {canMatch && (isMatchAsked || !isPlain) && (
-        <MatchTargetButton
-          goods={line}
-          target={check.match}
-          makesProduct={isBuying && line.itemKey !== undefined}
-          contactId={contactId}
-          onMatch={(target) => target && !line.itemKey && onMatch(target)}
-        />
+    <MatchableRow
+      leading={<ProductTile product={line} />}
+      title={line.name}
+      subtitle={joinWithDots(
+        qtyTimesPriceText(format, line) + free,
+        goodUntilText(t, format, line),
       )}
-    </>
+      value={format.money(line.totalPaisa)}
+      concerns={check && <LineConcerns check={check} unit={line.unit} />}
+      match={
+        canMatch
+          ? {
+              contactId,
+              goods: line,
+              target: check.match,
+              makesProduct: isBuying && line.itemKey !== undefined,
+              onMatch: (target) => target && !line.itemKey && onMatch(target),
+            }
+          : undefined
+      }
+    />
   );
 }
 
