@@ -2,6 +2,7 @@ import { shiftDay } from '@jorakhata/domain/calendar';
 import { expect, test } from 'vitest';
 import { saveDocument } from '@/services/documents';
 import { unfinishedDrafts } from '@/services/drafts';
+import { changeContact } from '@/services/ledger/contacts';
 import { changeProduct } from '@/services/stock/products';
 import { addCustomer, cash, offlinePhone, restart, taka } from '../support/phones';
 import { newProduct, openForm, sell } from './counter';
@@ -50,16 +51,32 @@ test('a cart emptied with minus forgets its customer, payment and discount', asy
   expect([party, sale.totalPaisa, cash(phone)]).toEqual([undefined, taka(60), 60]);
 });
 
-test('a copied bill keeps its day, party and payment when its only line is swapped', async () => {
-  const phone = await offlinePhone();
-  const date = shiftDay(phone.clock.today(), -1);
-  const details = { date, contactId: await addCustomer(phone), mode: 'credit' };
-  const wrong = await sell(phone, await newProduct(phone, 'Soap', { price: 60 }), {}, details);
-  const form = await openForm(phone, { kind: 'sale', copyOfId: wrong.id });
+test('a line put back on an emptied cart drops the forgotten buyer’s price', async () => {
+  const { phone, soap, form } = await counterWithSoap();
+  const contactId = await addCustomer(phone);
+  await changeContact(phone, contactId, { priceList: 'wholesale' });
+  await changeProduct(phone, soap.id, { wholesalePricePaisa: taka(52) });
+  form.till.set({ contactId });
+  const [line] = form.cart().items;
   form.setQty(0, 0);
-  form.add(await newProduct(phone, 'Salt', { price: 42 }));
-  expect(await form.save()).toMatchObject(details);
+  form.till.put(line);
+  await form.save();
+  expect([line.totalPaisa, cash(phone)]).toEqual([taka(52), 60]);
 });
+
+test.for(['copyOfId', 'documentId'])(
+  'a bill opened by %s keeps its day, party and payment when its only line is swapped',
+  async (how) => {
+    const phone = await offlinePhone();
+    const date = shiftDay(phone.clock.today(), -1);
+    const details = { date, contactId: await addCustomer(phone), mode: 'credit' };
+    const wrong = await sell(phone, await newProduct(phone, 'Soap', { price: 60 }), {}, details);
+    const form = await openForm(phone, { kind: 'sale', [how]: wrong.id });
+    form.setQty(0, 0);
+    form.add(await newProduct(phone, 'Salt', { price: 42 }));
+    expect(await form.save()).toMatchObject(details);
+  },
+);
 
 test('goods scanned while a sale is being saved go on the next one', async () => {
   const { phone, soap, form } = await counterWithSoap();

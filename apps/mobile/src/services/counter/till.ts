@@ -109,7 +109,9 @@ export class Till {
     if (this.isClosed) return;
     const before = this.cart.getState();
     let after = edit(before);
-    if (!this.source.edited && after.contactId !== before.contactId)
+    // A line that is put back on an emptied cart may still have the forgotten buyer's price.
+    const mayHaveOtherPrices = after.contactId !== before.contactId || before.items.length === 0;
+    if (!this.source.edited && mayHaveOtherPrices)
       after = followingProducts(after, this.shop.books.state.getState());
     const isEmptied =
       !this.hasEarlierPayment && before.items.length > 0 && after.items.length === 0;
