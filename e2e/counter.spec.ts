@@ -88,7 +88,7 @@ test('codes are typed with the camera refused, or come from a hardware scanner',
   await app.shot('sale-camera-refused');
 
   await app.tap('Close the camera');
-  const search = app.find('textbox', 'Product or amount');
+  const search = app.find('textbox', 'Item or amount');
   await expect(search).toBeFocused();
   await counter.scan(OIL);
   await counter.scan(OIL);
@@ -299,7 +299,7 @@ test('money over the total is change, or goes against old dues', async ({ open }
   };
   await app.sees('Type a product or an amount');
   await app.shot('sale-no-products');
-  await app.fill('Product or amount', 'Tea 400 g');
+  await app.fill('Item or amount', 'Tea 400 g');
   await app.tap('New product “Tea 400 g”');
   await app.fill('Sale price', '180');
   await app.tap('Save');

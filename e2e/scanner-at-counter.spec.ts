@@ -34,7 +34,7 @@ test('a code outside the finder is not billed', async ({ camera, open }) => {
 test('a hardware scan counts once, whatever is in the field or on the screen', async ({ open }) => {
   const app = await open((await grocery()).shop, { path: '/bill/sale' });
   const counter = counterOf(app);
-  await app.fill('Product or amount', 'sab');
+  await app.fill('Item or amount', 'sab');
   await counter.scan(SOAP);
   await counter.seesTotal(60);
   await counter.scan(SOAP + OIL);

@@ -9,6 +9,7 @@ import { useLineForm } from '@/hooks/counter/useLineForm';
 import { useProductWithStock } from '@/hooks/counter/useProductWithStock';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
+import { AmountField } from '../forms/AmountField';
 import { UnitSuffix } from '../forms/UnitSuffix';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
@@ -64,7 +65,7 @@ export function LineSheet({
     >
       {form.isAmountOnly ? (
         <>
-          <FormField {...form.figureField('totalPaisa')} kind="amount" label={t('kit.amount')} />
+          <AmountField {...form.figureField('totalPaisa')} large={false} label={t('kit.amount')} />
           <FormField control={control} name="name" selectTextOnFocus label={t('counter.what')} />
         </>
       ) : (
@@ -138,9 +139,9 @@ export function LineSheet({
               onChange={(price) => enter('unitPricePaisa', format.moneyAsTyped(price))}
             />
           ) : null}
-          <FormField
+          <AmountField
             {...form.figureField('totalPaisa')}
-            kind="amount"
+            large={false}
             label={t('counter.total')}
             hint={t(form.sellsByAmount ? 'counter.lineTotal.sale' : 'counter.lineTotal.purchase')}
           />

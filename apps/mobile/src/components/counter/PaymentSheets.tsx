@@ -25,7 +25,7 @@ import { ActionRow } from '../ui/ActionRow';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chips } from '../ui/Chips';
-import { FormChips, FormField } from '../ui/FormField';
+import { FormChips } from '../ui/FormField';
 import { FigureRow } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -119,10 +119,10 @@ export function TenderSheet({
         onChange={(paisa) => fill(way, paisa)}
       />
       {isSplit && (
-        <FormField
+        <AmountField
           control={control}
           name={otherWay}
-          kind="amount"
+          large={false}
           selectTextOnFocus
           label={t(`counter.money.by.${otherWay}`)}
         />

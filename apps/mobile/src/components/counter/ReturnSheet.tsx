@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { AmountField } from '../forms/AmountField';
 import { UnitSuffix } from '../forms/UnitSuffix';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
@@ -35,6 +36,7 @@ export function ReturnSheet({ line, chosen, onDone, onClose }: ReturnSheetProps)
   const most = maxReturnableText(format, line);
   const isMoney = isAmountOnly(item);
   const figure = isMoney ? 'totalPaisa' : 'qty';
+  const PartField = isMoney ? AmountField : FormField;
   const show = isMoney ? format.moneyAsTyped : format.quantity;
   const schema = returnFormSchema(figure);
   const { control, setValue, handleSubmit, formState } = useSchemaForm(schema, {
@@ -63,7 +65,7 @@ export function ReturnSheet({ line, chosen, onDone, onClose }: ReturnSheetProps)
       onClose={close}
       footer={<Button label={t('kit.done')} onPress={done} />}
     >
-      <FormField
+      <PartField
         control={control}
         name="part"
         kind={isMoney ? 'amount' : 'quantity'}

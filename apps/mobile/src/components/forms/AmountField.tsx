@@ -11,7 +11,7 @@ import { IconButton } from '../ui/IconButton';
 
 const amount = typedAmount(paisa);
 
-/** The amount that a form is about, in large type. It has a plus key, which number pads lack. */
+/** A sum of money, in large type unless told otherwise. It has a plus key, which number pads lack. */
 export function AmountField<Values extends FieldValues, Saved>(
   props: FieldBinding<Values, Saved> & Partial<FieldProps>,
 ): ReactNode {
@@ -46,7 +46,7 @@ export function AmountField<Values extends FieldValues, Saved>(
           icon="add"
           label={t('counter.plus')}
           disabled={text === ''}
-          onPress={() => awaitsTerm || onChange(`${text}+`)}
+          onPress={() => awaitsTerm || (props.onChangeText ?? onChange)(`${text}+`)}
         />
       }
     />

@@ -105,10 +105,10 @@ export function EntryForm({
           options={entryModeOptions(t, contactType)}
         />
         {isSplit && (
-          <FormField
+          <AmountField
             control={control}
             name="mobilePaisa"
-            kind="amount"
+            large={false}
             label={t('trade.matching.mobilePart')}
             hint={t('trade.matching.mobilePartHint')}
           />

@@ -9,13 +9,15 @@ interface SearchFieldProps extends InputProps {
   value: string;
   onChangeText: (text: string) => void;
   trailing?: ReactNode;
+  /** Gives the magnifier's room to the text. */
+  isNarrow?: boolean;
 }
 
-export function SearchField({ trailing, ...input }: SearchFieldProps): ReactNode {
+export function SearchField({ trailing, isNarrow, ...input }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-2 rounded-xl bg-card pl-3">
-      <Icon name="search-outline" />
+      {!isNarrow && <Icon name="search-outline" />}
       <Input
         placeholder={input.label}
         autoCorrect={false}

@@ -29,7 +29,7 @@ export const counter = {
     change: 'Change to take',
     refund: 'To get back',
   },
-  search: 'Product or amount',
+  search: 'Item or amount',
   scan: 'Scan barcodes',
   stopScan: 'Close the camera',
   added: '{{name}} added',

@@ -66,10 +66,10 @@ function TransferForm({ stored }: { stored?: Versioned<Transfer> }): ReactNode {
           }))}
         />
         <AmountField control={control} name="amountPaisa" autoFocus={!stored} />
-        <FormField
+        <AmountField
           control={control}
           name="feePaisa"
-          kind="amount"
+          large={false}
           label={t('counter.money.transfer.fee')}
           hint={t(`counter.money.transfer.feeHint.${mode}`)}
         />

@@ -142,11 +142,11 @@ function CustomSplit({ control, members }: SplitProps): ReactNode {
   return (
     <Panel>
       {members.map(({ id, name }, index) => (
-        <FormField
+        <AmountField
           key={id}
           control={control}
           name={`shares.${index}.amountPaisa`}
-          kind="amount"
+          large={false}
           label={name}
         />
       ))}

@@ -6,6 +6,7 @@ import { type ReactNode, useEffect } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { AmountField } from '@/components/forms/AmountField';
 import { SaveButtons } from '@/components/forms/SaveButtons';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -76,10 +77,10 @@ export function ContactFormScreen({
         </Panel>
         {!contact && (
           <Panel>
-            <FormField
+            <AmountField
               control={control}
               name="openingPaisa"
-              kind="amount"
+              large={false}
               label={t('ledger.contact.opening')}
               hint={t('ledger.contact.openingHint')}
             />

@@ -7,6 +7,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AmountField } from '@/components/forms/AmountField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
@@ -112,7 +113,7 @@ function StartingBalanceForm({ contact, linkId, ownPaisa }: StartingBalanceFormP
           {t('trade.matching.start.hint')}
         </Text>
         <Panel>
-          <FormField control={control} name="amountPaisa" kind="amount" label={t('kit.amount')} />
+          <AmountField control={control} name="amountPaisa" large={false} label={t('kit.amount')} />
           {typeof comparison === 'object' && (
             <View className="flex-row gap-2">
               {shortcut(t('trade.matching.start.useMine'), ownPaisa)}
