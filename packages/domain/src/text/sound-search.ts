@@ -1,3 +1,4 @@
+import { memoized } from '../collections';
 import { compareText } from './order';
 import { matchKey, wordMatcher } from './search';
 import { isSameScript, type Sound, soundOf, soundsAlike } from './sound';
@@ -110,7 +111,9 @@ export class SoundIndex<Item extends { key: string }> {
   }
 }
 
+const firstSoundOf = memoized((letters: string) => soundOf(letters).skeleton.charAt(0));
+
 /** Two letters decide it, as in ch, ce and ph. */
 function initialOf(word: string): string {
-  return soundOf(word.slice(0, 2)).skeleton.charAt(0);
+  return firstSoundOf(word.slice(0, 2));
 }
