@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Deferred } from '@/components/layout/Deferred';
 
-const BARE_MASTHEAD_HEIGHT = 76;
-
-/** Holds one screen of a navigator. An empty masthead shows while the screen is being made. */
+/**
+ * Holds one screen of a navigator, which a browser neither lays out nor draws while it is covered.
+ * On a phone, `StackCard` hides a covered screen, and the tab navigator detaches a covered tab.
+ */
 export function Scene({
   isCovered,
   className = '',
@@ -15,14 +14,11 @@ export function Scene({
   className?: string;
   children: ReactNode;
 }): ReactNode {
-  const height = useSafeAreaInsets().top + BARE_MASTHEAD_HEIGHT;
   return (
     <View
       className={`flex-1 bg-page ${isCovered ? 'web:[content-visibility:hidden]' : ''} ${className}`}
     >
-      <Deferred meanwhile={<View aria-busy className="rounded-b-3xl bg-sky" style={{ height }} />}>
-        {children}
-      </Deferred>
+      {children}
     </View>
   );
 }

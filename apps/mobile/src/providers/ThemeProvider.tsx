@@ -1,19 +1,25 @@
 import { vars } from 'nativewind';
-import { type ReactNode, useMemo } from 'react';
+import { createContext, type ReactNode, use, useMemo } from 'react';
 import { useColorScheme, View } from 'react-native';
-import { type Colours, coloursFor } from '@/theme/colours';
+import { type Colours, coloursFor, type Scheme } from '@/theme/colours';
+
+const SchemeContext = createContext<Scheme>('light');
+
+export function useScheme(): Scheme {
+  return use(SchemeContext);
+}
 
 export function useColours(): Colours {
-  return coloursFor(useColorScheme());
+  return coloursFor(useScheme());
 }
 
 /** Gives the colour classes their light or dark values. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
-  const colours = useColours();
-  const variables = useMemo(() => vars(colours), [colours]);
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const variables = useMemo(() => vars(coloursFor(scheme)), [scheme]);
   return (
     <View className="flex-1" style={variables}>
-      {children}
+      <SchemeContext value={scheme}>{children}</SchemeContext>
     </View>
   );
 }

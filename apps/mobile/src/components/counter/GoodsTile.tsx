@@ -5,7 +5,7 @@ import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { levelOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
@@ -14,10 +14,9 @@ import type { Format } from '@/language/format';
 import { joinWithDots } from '@/language/join-with-dots';
 import { buyerIn, usualPackOf } from '@/services/counter/buyers';
 import type { Till } from '@/services/counter/till';
-import { TINT_CLASS } from '@/theme/colours';
 import { Thumbnail } from '../forms/Thumbnail';
 import { ICON_TONES, productIcon } from '../stock/ProductTile';
-import { Icon } from '../ui/Icon';
+import { IconTile } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { TAKA, Text } from '../ui/Text';
 
@@ -26,6 +25,8 @@ interface GoodsTileProps {
   product: Product;
   onPick: (product: Product) => void;
 }
+
+const styles = StyleSheet.create({ name: { marginTop: 2 }, price: { marginTop: 'auto' } });
 
 /** A product that one tap puts on the bill, with how much of it is there already. */
 export const GoodsTile = memo(function GoodsTile({
@@ -52,10 +53,10 @@ export const GoodsTile = memo(function GoodsTile({
       className={`flex-1 rounded-2xl border-2 bg-card px-1.5 pb-1 pt-1.5 active:opacity-60 ${onBill ? 'border-primary' : 'border-card'}`}
     >
       <Thumbnail photoId={product.photoId} size={40} fallback={<KindIcon product={product} />} />
-      <Text size="small" bold numberOfLines={2} className="mt-0.5">
+      <Text size="small" bold numberOfLines={2} style={styles.name}>
         {product.name}
       </Text>
-      <Text size="caption" ink="quiet" numberOfLines={1} className="mt-auto">
+      <Text size="caption" ink="quiet" numberOfLines={1} style={styles.price}>
         {price}
       </Text>
       {mark && (
@@ -85,12 +86,7 @@ function priceText(
 
 function KindIcon({ product }: { product: Product }): ReactNode {
   const name = productIcon(product);
-  const tone = ICON_TONES[name] ?? 'primary';
-  return (
-    <View className={`h-10 w-10 items-center justify-center rounded-xl ${TINT_CLASS[tone]}`}>
-      <Icon name={name} ink={tone} />
-    </View>
-  );
+  return <IconTile isSmall name={name} tone={ICON_TONES[name]} />;
 }
 
 /** In the unit that the product's lines share, or else in its base unit. */

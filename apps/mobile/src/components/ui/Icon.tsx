@@ -1,27 +1,55 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useColours } from '@/providers/ThemeProvider';
-import { type Ink, TINT_CLASS, type Tone } from '@/theme/colours';
+import { StyleSheet, Text, View } from 'react-native';
+import { useScheme } from '@/providers/ThemeProvider';
+import type { Ink, Tone } from '@/theme/colours';
 import { Ionicons } from '@/theme/fonts';
+import { INK_STYLES, TINT_STYLES } from '@/theme/styles';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), fontSize: 20 },
+  tile: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center', borderRadius: 12 },
+  smallTile: { width: 40, height: 40 },
+});
+
+/** The bare glyph. The font loads before the first screen, so no icon needs to watch for it. */
 export function Icon({
   name,
   ink = 'quiet',
-  size = 20,
+  size,
 }: {
   name: IconName;
   ink?: Ink;
   size?: number;
 }): ReactNode {
-  return <Ionicons aria-hidden name={name} size={size} color={useColours()[ink]} />;
+  const inks = INK_STYLES[useScheme()];
+  return (
+    <Text
+      aria-hidden
+      cssInterop={false}
+      selectable={false}
+      allowFontScaling={false}
+      style={[styles.glyph, inks[ink], size !== undefined && { fontSize: size }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
 
 /** An icon on a tinted square, as it leads a row. */
-export function IconTile({ name, tone = 'primary' }: { name: IconName; tone?: Tone }): ReactNode {
+export function IconTile({
+  name,
+  tone = 'primary',
+  isSmall,
+}: {
+  name: IconName;
+  tone?: Tone;
+  isSmall?: boolean;
+}): ReactNode {
+  const tints = TINT_STYLES[useScheme()];
   return (
-    <View className={`h-11 w-11 items-center justify-center rounded-xl ${TINT_CLASS[tone]}`}>
+    <View cssInterop={false} style={[styles.tile, isSmall && styles.smallTile, tints[tone]]}>
       <Icon name={name} ink={tone} />
     </View>
   );

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { TINT_CLASS, type Tone } from '@/theme/colours';
+import { useScheme } from '@/providers/ThemeProvider';
+import type { Tone } from '@/theme/colours';
+import { TINT_STYLES } from '@/theme/styles';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -19,7 +21,8 @@ export function Notice({
   icon = 'alert-circle-outline',
   action,
 }: NoticeProps): ReactNode {
-  const frame = `flex-row items-center gap-2.5 rounded-xl px-3 py-2 ${TINT_CLASS[tone]}`;
+  const frame = 'flex-row items-center gap-2.5 rounded-xl px-3 py-2';
+  const tint = TINT_STYLES[useScheme()][tone];
   const message = (
     <>
       <Icon name={icon} ink={tone} />
@@ -28,12 +31,18 @@ export function Notice({
       </Text>
     </>
   );
-  if (!action) return <View className={frame}>{message}</View>;
+  if (!action)
+    return (
+      <View className={frame} style={tint}>
+        {message}
+      </View>
+    );
   return (
     <Tappable
       role="button"
       onPress={action.onPress}
       className={`${frame} min-h-11 active:opacity-70`}
+      style={tint}
     >
       {message}
       <Text size="small" bold ink={tone} className="shrink-0 underline">

@@ -1,9 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { TINT_CLASS, type Tone } from '@/theme/colours';
+import { StyleSheet, View } from 'react-native';
+import { useScheme } from '@/providers/ThemeProvider';
+import type { Tone } from '@/theme/colours';
+import { TINT_STYLES } from '@/theme/styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    borderRadius: 9999,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+  },
+  label: { flexShrink: 1 },
+});
 
 export function Pill({
   label,
@@ -14,12 +29,11 @@ export function Pill({
   tone?: Tone;
   icon?: IconName;
 }): ReactNode {
+  const tints = TINT_STYLES[useScheme()];
   return (
-    <View
-      className={`max-w-full flex-row items-center gap-1 rounded-full px-2 py-0.5 ${TINT_CLASS[tone]}`}
-    >
+    <View cssInterop={false} style={[styles.pill, tints[tone]]}>
       {icon && <Icon name={icon} ink={tone} size={13} />}
-      <Text size="caption" bold ink={tone} className="shrink">
+      <Text size="caption" bold ink={tone} style={styles.label}>
         {label}
       </Text>
     </View>

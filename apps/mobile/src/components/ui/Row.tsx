@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Ink } from '@/theme/colours';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -21,6 +21,12 @@ interface RowProps {
   onPress?: () => void;
 }
 
+const styles = StyleSheet.create({
+  middle: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  end: { maxWidth: '60%', alignItems: 'flex-end', gap: 2 },
+  endText: { textAlign: 'right' },
+});
+
 export function Row({
   title,
   subtitle,
@@ -37,7 +43,7 @@ export function Row({
   const content = (
     <>
       {leading}
-      <View className="flex-1 items-start gap-0.5">
+      <View cssInterop={false} style={styles.middle}>
         <Text bold numberOfLines={2}>
           {title}
         </Text>
@@ -48,14 +54,14 @@ export function Row({
         ) : null}
         {children}
       </View>
-      <View className="max-w-[60%] items-end gap-0.5">
+      <View cssInterop={false} style={styles.end}>
         {value !== undefined && (
-          <Text bold ink={valueInk} className="text-right">
+          <Text bold ink={valueInk} style={styles.endText}>
             {value}
           </Text>
         )}
         {caption !== undefined && (
-          <Text size="small" ink="quiet" className="text-right">
+          <Text size="small" ink="quiet" style={styles.endText}>
             {caption}
           </Text>
         )}

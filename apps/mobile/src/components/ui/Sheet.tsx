@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useEntrance } from '@/hooks/useEntrance';
 import { useDevice } from '@/providers/contexts';
-import { Deferred } from '../layout/Deferred';
 import { ErrorBoundary } from '../layout/ErrorBoundary';
 import { Overlay } from '../layout/Overlay';
 import { IconButton } from './IconButton';
@@ -37,30 +36,28 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
           onPress={onClose}
           className="absolute inset-0 bg-scrim web:motion-safe:animate-fade-in"
         />
-        <Deferred meanwhile={<View aria-busy />}>
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            onAccessibilityEscape={onClose}
-            className="mt-auto w-full max-w-[430px] shrink self-center rounded-t-3xl bg-page"
-            style={{ paddingBottom: bottom }}
-          >
-            <View className="flex-row items-center py-2 pl-4 pr-2">
-              <Text role="heading" size="lead" bold className="flex-1 py-1.5">
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('kit.close')} onPress={onClose} />
-            </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName={`gap-3 px-4 ${footer ? 'pb-1' : 'pb-4'}`}
-            >
-              <ErrorBoundary crashes={crashes}>{children}</ErrorBoundary>
-            </ScrollView>
-            {footer && <View className="gap-2 px-4 pb-4 pt-3">{footer}</View>}
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          className="mt-auto w-full max-w-[430px] shrink self-center rounded-t-3xl bg-page"
+          style={{ paddingBottom: bottom }}
+        >
+          <View className="flex-row items-center py-2 pl-4 pr-2">
+            <Text role="heading" size="lead" bold className="flex-1 py-1.5">
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('kit.close')} onPress={onClose} />
           </View>
-        </Deferred>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName={`gap-3 px-4 ${footer ? 'pb-1' : 'pb-4'}`}
+          >
+            <ErrorBoundary crashes={crashes}>{children}</ErrorBoundary>
+          </ScrollView>
+          {footer && <View className="gap-2 px-4 pb-4 pt-3">{footer}</View>}
+        </View>
       </Animated.View>
     </Overlay>
   );

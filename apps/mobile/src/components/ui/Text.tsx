@@ -5,8 +5,10 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
+import { useScheme } from '@/providers/ThemeProvider';
 import type { Ink } from '@/theme/colours';
 import { fontFamily, hasBangla, type Script } from '@/theme/fonts';
+import { INK_STYLES } from '@/theme/styles';
 
 type Faces = Record<'regular' | 'bold', TextStyle>;
 
@@ -33,21 +35,11 @@ const SIZES = {
   figure: sized(28),
 };
 
-const INK_CLASS: Record<Ink, string> = {
-  ink: 'text-ink',
-  quiet: 'text-quiet',
-  bright: 'text-bright',
-  primary: 'text-primary',
-  toward: 'text-toward',
-  away: 'text-away',
-  waiting: 'text-waiting',
-};
-
 export const MAX_FONT_SCALE = 1.5;
 export const TAKA = '৳';
 const TAKA_FACES = faces('bangla');
 
-export interface TextProps extends Omit<NativeTextProps, 'children' | 'style'> {
+export interface TextProps extends Omit<NativeTextProps, 'children'> {
   /** One string, so that its script can choose the font and the line height. */
   children: string;
   size?: keyof typeof SIZES;
@@ -60,16 +52,19 @@ export function Text({
   size = 'body',
   ink = 'ink',
   bold,
-  className = '',
+  className,
+  style,
   ...rest
 }: TextProps): ReactNode {
+  const inks = INK_STYLES[useScheme()];
   const script = hasBangla(children) ? 'bangla' : 'latin';
   const weight = bold ? 'bold' : 'regular';
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={`${INK_CLASS[ink]} ${className}`}
-      style={SIZES[size][script][weight]}
+      cssInterop={Boolean(className)}
+      className={className}
+      style={[SIZES[size][script][weight], inks[ink], style]}
       {...rest}
     >
       {script === 'latin' && children.includes(TAKA)
@@ -82,7 +77,11 @@ export function Text({
 function withTakaSigns(text: string, face: TextStyle): ReactNode {
   return text.split(TAKA).map((part, index) => (
     <Fragment key={index}>
-      {index > 0 && <NativeText style={face}>{TAKA}</NativeText>}
+      {index > 0 && (
+        <NativeText cssInterop={false} style={face}>
+          {TAKA}
+        </NativeText>
+      )}
       {part}
     </Fragment>
   ));

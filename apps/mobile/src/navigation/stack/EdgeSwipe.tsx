@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type Animated, StyleSheet, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { finishEntrance } from '@/hooks/useEntrance';
+import { dragTo, slideIn } from './sliding';
 
 const EDGE_WIDTH = 24;
 const FLICK_SPEED = 800;
@@ -21,10 +21,10 @@ export function EdgeSwipe({ entrance, onBack, children }: EdgeSwipeProps): React
     .runOnJS(true)
     .hitSlop({ left: 0, width: EDGE_WIDTH })
     .activeOffsetX(10)
-    .onChange(({ translationX }) => entrance.setValue(1 - Math.max(0, translationX) / width))
+    .onChange(({ translationX }) => dragTo(entrance, 1 - Math.max(0, translationX) / width))
     .onEnd(({ translationX, velocityX }) => {
       // A form may still refuse to be left, and then the card has to be back in place.
-      void finishEntrance(entrance);
+      void slideIn(entrance);
       if (translationX > width / 3 || velocityX > FLICK_SPEED) onBack?.();
     });
   return (

@@ -5,18 +5,25 @@ import { useEntrance } from '@/hooks/useEntrance';
 import { useDevice } from '@/providers/contexts';
 import { Scene } from '../Scene';
 import { EdgeSwipe } from './EdgeSwipe';
+import { slideIn, useSliding } from './sliding';
+
+/** A phone draws nothing that is transparent. `display: none` would lose a list's place. */
+const UNSEEN = Platform.select({ native: { opacity: 0 } });
 
 interface StackCardProps {
-  isTop: boolean;
+  /** How many screens lie over this one. */
+  depth: number;
   /** Absent on the first screen, which neither slides in nor swipes away. */
   onBack?: () => void;
   children: ReactNode;
 }
 
-export function StackCard({ isTop, onBack, children }: StackCardProps): ReactNode {
+export function StackCard({ depth, onBack, children }: StackCardProps): ReactNode {
   const { crashes } = useDevice();
   const { width } = useWindowDimensions();
-  const entrance = useEntrance(!onBack);
+  const isTop = depth === 0;
+  const isSeen = useSliding((sliding) => isTop || (depth === 1 && sliding.entrance !== undefined));
+  const entrance = useEntrance(!onBack, slideIn);
   const translateX = entrance.interpolate({ inputRange: [0, 1], outputRange: [width, 0] });
 
   // A covered field would keep the keyboard, and take what is typed.
@@ -26,7 +33,11 @@ export function StackCard({ isTop, onBack, children }: StackCardProps): ReactNod
 
   // The outer view stays in place, so no tap reaches the screen below while this one slides.
   const card = (
-    <View collapsable={false} aria-hidden={!isTop} style={StyleSheet.absoluteFill}>
+    <View
+      collapsable={false}
+      aria-hidden={!isTop}
+      style={[StyleSheet.absoluteFill, !isSeen && UNSEEN]}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, { transform: [{ translateX }] }]}>
         <Scene isCovered={!isTop} className={onBack && 'web:motion-safe:animate-slide-in'}>
           <ErrorBoundary crashes={crashes} onBack={onBack}>

@@ -32,7 +32,7 @@ function Stack(props: StackProps): ReactNode {
   return render(
     <View className="flex-1 overflow-hidden">
       {state.routes.map(({ key }, index) => (
-        <StackCard key={key} isTop={index === state.index} onBack={index > 0 ? goBack : undefined}>
+        <StackCard key={key} depth={state.index - index} onBack={index > 0 ? goBack : undefined}>
           {descriptors[key]?.render()}
         </StackCard>
       ))}

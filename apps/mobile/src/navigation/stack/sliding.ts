@@ -1,0 +1,18 @@
+import type { Animated } from 'react-native';
+import { create } from 'zustand';
+import { finishEntrance } from '@/hooks/useEntrance';
+
+/** The entrance of the card that is out of place, and so lets the one under it be seen. */
+export const useSliding = create<{ entrance?: Animated.Value }>(() => ({}));
+
+export function dragTo(entrance: Animated.Value, progress: number): void {
+  useSliding.setState({ entrance });
+  entrance.setValue(progress);
+}
+
+export async function slideIn(entrance: Animated.Value): Promise<void> {
+  useSliding.setState({ entrance });
+  const isInPlace = await finishEntrance(entrance);
+  if (isInPlace && useSliding.getState().entrance === entrance)
+    useSliding.setState({ entrance: undefined });
+}
