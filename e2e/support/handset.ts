@@ -74,7 +74,7 @@ export class Handset {
 
   /** Has axe check the screen, and saves a picture into the folder named by `SHOTS`, if that is set. */
   async shot(name: string) {
-    // A screen or a sheet is an empty frame for a moment.
+    // A screen is an empty frame while its record is read.
     await expect(this.page.locator('div[aria-busy=true]')).toHaveCount(0);
     await expectAccessible(this.page, name, '#root');
     if (!process.env.SHOTS) return;

@@ -1,5 +1,6 @@
 import { createStaticNavigation, DefaultTheme, useLinkTo } from '@react-navigation/native';
 import { type ReactNode, useEffect, useMemo } from 'react';
+import { useEarlyIndexes } from '@/hooks/stock/useEarlyIndexes';
 import { useDevice } from '@/providers/contexts';
 import { useColours } from '@/providers/ThemeProvider';
 import { ProductsGate } from './ProductsGate';
@@ -37,6 +38,7 @@ const LINKING = { enabled: true, prefixes: ['jorakhata://'], config: { initialRo
 const Navigation = createStaticNavigation(RootStack);
 
 export function Navigator(): ReactNode {
+  useEarlyIndexes();
   const { page } = useColours();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),

@@ -5,7 +5,7 @@ import { type Colours, coloursFor, type Scheme } from './colours';
  * Styles that are worked out once, for the parts that every row repeats. NativeWind works a class
  * out again for each view that has it, so these parts turn it off with `cssInterop={false}`.
  */
-function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   stylesIn: (colours: Colours) => Styles,
 ): Record<Scheme, Styles> {
   return {

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { accountNewsSchema } from '../account/access';
 import { id, instant, label } from '../fields/stored';
+import { MAX_PAGE_VERSIONS } from './page-size';
 import { RECORD_TYPES, recordSchemas, type VersionedChange } from './records';
 import { refusalSchema } from './refusal';
 
 export const MAX_PUSH_WRITES = 500;
 export const MAX_BODY_BYTES = 4 * 1024 * 1024;
-export const MAX_PAGE_VERSIONS = 2000;
 /** Within the 60 seconds that most proxies give a request. */
 export const MAX_WAIT_SECONDS = 50;
 

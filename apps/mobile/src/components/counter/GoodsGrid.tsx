@@ -1,9 +1,9 @@
 import type { Product } from '@jorakhata/domain/stock/product';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Till } from '@/services/counter/till';
+import { RecycledList } from '../layout/RecycledList';
 import { Placeholder } from '../ui/Placeholder';
 import { MAX_FONT_SCALE } from '../ui/Text';
 import { GoodsTile } from './GoodsTile';
@@ -18,24 +18,17 @@ interface GoodsGridProps {
 
 const COLUMNS = [0, 1, 2];
 const PADDING = { paddingHorizontal: 16 };
-const FIRST_DRAW = { initialDrawBatchSize: 5 };
 /** A row's height is that of its pictures and gaps, and of three lines of text. */
 const [PICTURE_HEIGHT, TEXT_HEIGHT] = [64, 58];
 
 /** Goods as tiles of one size. No tap on the bill draws the grid again, or moves a tile. */
 export function GoodsGrid({ till, goods, filter, onPick }: GoodsGridProps): ReactNode {
   const { t } = useTranslation();
-  const list = useRef<FlashListRef<readonly Product[]>>(null);
   const { fontScale } = useWindowDimensions();
   const height = PICTURE_HEIGHT + Math.ceil(TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE));
-  const rows = useMemo(() => inRows(goods), [goods]);
+  const firstRows = useCallback((limit: number) => inRows(goods, limit), [goods]);
 
-  useEffect(() => {
-    const shown = list.current;
-    return () => shown?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter]);
-
-  if (rows.length === 0) {
+  if (goods.length === 0) {
     return (
       <Placeholder
         icon="cart-outline"
@@ -45,9 +38,9 @@ export function GoodsGrid({ till, goods, filter, onPick }: GoodsGridProps): Reac
     );
   }
   return (
-    <FlashList
-      ref={list}
-      data={rows}
+    <RecycledList
+      firstItems={firstRows}
+      rewindsOn={filter}
       renderItem={({ item: row }) => (
         <View className="flex-row gap-2 pb-2" style={{ height }}>
           {COLUMNS.map((column) =>
@@ -59,18 +52,14 @@ export function GoodsGrid({ till, goods, filter, onPick }: GoodsGridProps): Reac
           )}
         </View>
       )}
-      drawDistance={height / 2}
-      overrideProps={FIRST_DRAW}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={PADDING}
     />
   );
 }
 
-function inRows(goods: readonly Product[]): (readonly Product[])[] {
+function inRows(goods: readonly Product[], limit: number): (readonly Product[])[] {
   const { length: width } = COLUMNS;
-  return Array.from({ length: Math.ceil(goods.length / width) }, (_, row) =>
+  return Array.from({ length: Math.min(Math.ceil(goods.length / width), limit) }, (_, row) =>
     goods.slice(row * width, (row + 1) * width),
   );
 }

@@ -1,9 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { View, type ViewProps } from 'react-native';
-import { createStore, useStore } from 'zustand';
+import { type ReactNode, useCallback } from 'react';
+import { View } from 'react-native';
+import { useScheme } from '@/providers/ThemeProvider';
+import { themedStyles } from '@/theme/styles';
 import { SectionTitle } from '../ui/Card';
 import { Spinner } from '../ui/Placeholder';
+import { RecycledList } from './RecycledList';
 
 export interface ListSection<Item> {
   title?: string;
@@ -22,6 +23,8 @@ interface CardListProps<Item> {
   footer?: ReactNode;
   empty?: ReactNode;
   onEndReached?: () => void;
+  /** The list goes back to its top when this changes. */
+  rewindsOn?: string;
 }
 
 interface RowCell<Item> {
@@ -33,10 +36,12 @@ interface RowCell<Item> {
 type Cell<Item> = { title: string } | RowCell<Item>;
 
 const PADDING = { paddingHorizontal: 16, paddingBottom: 80 };
-/** FlashList keeps twice this drawn beyond the edges, which is about four rows. */
-const DRAW_DISTANCE = 125;
-/** A screenful, where FlashList would draw and measure two rows at a time. */
-const FIRST_DRAW = { initialDrawBatchSize: 10 };
+const STYLES = themedStyles(({ card, line }) => ({
+  row: { overflow: 'hidden', backgroundColor: card },
+  first: { marginTop: 8, borderTopLeftRadius: 16, borderTopRightRadius: 16 },
+  later: { borderTopWidth: 1, borderColor: line },
+  last: { borderBottomLeftRadius: 16, borderBottomRightRadius: 16 },
+}));
 
 /** A list of any length, drawn as one card per section. */
 export function CardList<Item>({
@@ -47,56 +52,31 @@ export function CardList<Item>({
   footer,
   empty,
   onEndReached,
+  rewindsOn,
 }: CardListProps<Item>): ReactNode {
-  const cells = useMemo(() => sections?.flatMap(cellsOf), [sections]);
-  const rows = useCommitted(
-    useMemo(
-      () => ({
-        data: cells,
-        renderItem: ({ item: cell }: { item: Cell<Item> }) =>
-          'item' in cell ? (
-            <CardRow {...cell} renderItem={renderItem} />
-          ) : (
-            <View className="pt-3">
-              <SectionTitle>{cell.title}</SectionTitle>
-            </View>
-          ),
-      }),
-      [cells, renderItem],
-    ),
-  );
+  const firstItems = useCallback((limit: number) => firstCells(sections ?? [], limit), [sections]);
   return (
-    <FlashList
-      {...rows}
+    <RecycledList
+      firstItems={firstItems}
+      renderItem={({ item: cell }) =>
+        'item' in cell ? (
+          <CardRow {...cell} renderItem={renderItem} />
+        ) : (
+          <View className="pt-3">
+            <SectionTitle>{cell.title}</SectionTitle>
+          </View>
+        )
+      }
       keyExtractor={(cell, index) => ('item' in cell ? keyOf(cell.item) : `title ${index}`)}
       getItemType={(cell) => ('item' in cell ? 'row' : 'title')}
-      CellRendererComponent={CellFrame}
-      drawDistance={DRAW_DISTANCE}
-      overrideProps={FIRST_DRAW}
       ListHeaderComponent={<View className={header ? 'gap-2 pt-3' : 'pt-1'}>{header}</View>}
-      ListEmptyComponent={<View>{rows.data ? empty : <Spinner />}</View>}
+      ListEmptyComponent={<View>{sections ? empty : <Spinner />}</View>}
       ListFooterComponent={footer ? <View className="gap-3 pt-3">{footer}</View> : null}
       onEndReached={onEndReached}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
+      rewindsOn={rewindsOn}
       contentContainerStyle={PADDING}
     />
   );
-}
-
-/**
- * A layout event can arrive after its row has moved up a list that got shorter. FlashList throws
- * if the handler for the old position gets it, so it goes to the row's present handler.
- */
-function CellFrame({ onLayout, ...frame }: ViewProps): ReactNode {
-  const handler = useRef(onLayout);
-  useLayoutEffect(() => {
-    handler.current = onLayout;
-    return () => {
-      handler.current = undefined;
-    };
-  }, [onLayout]);
-  return <View {...frame} onLayout={(event) => handler.current?.(event)} />;
 }
 
 function CardRow<Item>({
@@ -105,27 +85,21 @@ function CardRow<Item>({
   isLast,
   renderItem,
 }: RowCell<Item> & Pick<CardListProps<Item>, 'renderItem'>): ReactNode {
+  const { row, first, later, last } = STYLES[useScheme()];
   return (
-    <View
-      className={`overflow-hidden bg-card ${isFirst ? 'mt-2 rounded-t-2xl' : 'border-t border-line'} ${isLast ? 'rounded-b-2xl' : ''}`}
-    >
+    <View cssInterop={false} style={[row, isFirst ? first : later, isLast && last]}>
       {renderItem(item)}
     </View>
   );
 }
 
-/** FlashList lays out while rendering, so it must not see data from a render that React abandons. */
-function useCommitted<Value>(value: Value): Value {
-  const [committed] = useState(() => createStore(() => ({ value })));
-  useLayoutEffect(() => void committed.setState({ value }), [committed, value]);
-  return useStore(committed, (state) => state.value);
-}
-
-function cellsOf<Item>({ title, items }: ListSection<Item>): Cell<Item>[] {
-  const rows = items.map((item, index) => ({
-    item,
-    isFirst: index === 0,
-    isLast: index === items.length - 1,
-  }));
-  return title !== undefined && rows.length > 0 ? [{ title }, ...rows] : rows;
+function firstCells<Item>(sections: readonly ListSection<Item>[], limit: number): Cell<Item>[] {
+  const cells: Cell<Item>[] = [];
+  for (const { title, items } of sections) {
+    if (cells.length >= limit) break;
+    if (title !== undefined && items.length > 0) cells.push({ title });
+    for (const [index, item] of items.slice(0, limit - cells.length).entries())
+      cells.push({ item, isFirst: index === 0, isLast: index === items.length - 1 });
+  }
+  return cells;
 }

@@ -1,7 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Placeholder, Spinner } from '../ui/Placeholder';
 import { Screen } from './Screen';
+
+const BARE_MASTHEAD_HEIGHT = 76;
+const SLOW_READ_MS = 300;
 
 /** A screen whose record is still being read, or is not in the books. */
 export function MissingRecord({
@@ -12,17 +17,31 @@ export function MissingRecord({
   isLoading?: boolean;
 }): ReactNode {
   const { t } = useTranslation();
+  if (isLoading) return <Reading title={title} />;
   return (
     <Screen title={title}>
-      {isLoading ? (
-        <Spinner />
-      ) : (
-        <Placeholder
-          icon="help-circle-outline"
-          title={t('kit.missing.title')}
-          body={t('kit.missing.body')}
-        />
-      )}
+      <Placeholder
+        icon="help-circle-outline"
+        title={t('kit.missing.title')}
+        body={t('kit.missing.body')}
+      />
+    </Screen>
+  );
+}
+
+/** Most reads take less time than a screen takes to draw, so one is drawn only for a slow read. */
+function Reading({ title }: { title: string }): ReactNode {
+  const height = useSafeAreaInsets().top + BARE_MASTHEAD_HEIGHT;
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SLOW_READ_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!isSlow) return <View aria-busy className="rounded-b-3xl bg-sky" style={{ height }} />;
+  return (
+    <Screen title={title}>
+      <Spinner />
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useScheme } from '@/providers/ThemeProvider';
+import { themedStyles } from '@/theme/styles';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -16,6 +18,18 @@ export interface ChipsProps<Value> {
   rewindsOn?: string;
 }
 
+const STYLES = themedStyles((colours) => ({
+  chip: {
+    alignItems: 'center',
+    borderRadius: 9999,
+    borderWidth: 1,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+  },
+  chosen: { borderColor: colours.primary, backgroundColor: colours['primary-tint'] },
+  other: { borderColor: colours.line, backgroundColor: colours.card },
+}));
+
 /** A choice of one. */
 export function Chips<Value extends string | number>({
   label,
@@ -25,6 +39,7 @@ export function Chips<Value extends string | number>({
   scrolls,
   rewindsOn,
 }: ChipsProps<Value>): ReactNode {
+  const { chip, chosen, other } = STYLES[useScheme()];
   const line = useRef<ScrollView>(null);
   useEffect(() => {
     if (rewindsOn !== undefined) line.current?.scrollTo({ x: 0, animated: false });
@@ -46,9 +61,7 @@ export function Chips<Value extends string | number>({
             onPress={() => onChange(option.value)}
             className="min-h-11 min-w-11 justify-center active:opacity-60"
           >
-            <View
-              className={`items-center rounded-full border px-3.5 py-1.5 ${isChosen ? 'border-primary bg-primary-tint' : 'border-line bg-card'}`}
-            >
+            <View cssInterop={false} style={[chip, isChosen ? chosen : other]}>
               <Text size="small" bold ink={isChosen ? 'primary' : 'quiet'}>
                 {option.label}
               </Text>

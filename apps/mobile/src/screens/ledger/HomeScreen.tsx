@@ -45,7 +45,7 @@ export function HomeScreen(): ReactNode {
   const [filter, setFilter] = useState<ContactFilter>('all');
   const [order, setOrder] = useState<ContactOrder>('recent');
 
-  const contacts = useContactList(useDeferredValue(query), useDeferredValue(filter), order);
+  const contacts = useContactList(useDeferredValue(query), filter, order);
   const hasContacts = useBooks((state) => state.contact.size > 0);
   const isDamaged = useBooks((state) => state.isDamaged);
   const hasArchived = useBooks((state) =>

@@ -88,8 +88,7 @@ export function ProductsScreen({
       }
     >
       <CardList
-        // A new search or order starts from the top.
-        key={`${order} ${query === ''}`}
+        rewindsOn={`${order} ${query}`}
         sections={sections}
         keyOf={(product) => product.id}
         renderItem={(product) => <ProductRow product={product} onPress={open} />}

@@ -1,6 +1,6 @@
 import type { Product } from '@jorakhata/domain/stock/product';
-import { compareText } from '@jorakhata/domain/text/order';
 import type { BooksState } from '@/database/state';
+import { searchProducts } from '../stock/product-search';
 import type { UsualGoods } from './buyers';
 
 /**
@@ -19,10 +19,7 @@ export function goodsInOrder(
       ? usualGoods?.has(id) === true
       : opened.stock.get(id)?.supplierIds?.includes(supplierId) === true;
 
-  const goods = [...products.values()]
-    .filter(({ archived }) => !archived)
-    .map((product) => ({ product, sales: salesOf(product), name: product.name.toLowerCase() }))
-    .sort((a, b) => b.sales - a.sales || compareText(a.name, b.name))
-    .map(({ product }) => product);
+  const goods = searchProducts(products, '', (product) => -salesOf(product));
+  if (supplierId === undefined && !usualGoods?.size) return goods;
   return goods.filter(isFirst).concat(goods.filter((product) => !isFirst(product)));
 }

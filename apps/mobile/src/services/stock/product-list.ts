@@ -1,6 +1,5 @@
 import type { Day } from '@jorakhata/domain/calendar';
 import type { Paisa } from '@jorakhata/domain/money/amount';
-import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { goodQtyOf } from '@jorakhata/domain/stock/batches';
 import { categoriesOf, type Category } from '@jorakhata/domain/stock/categories';
 import { NO_STOCK, type StockLevel, stockValueOf } from '@jorakhata/domain/stock/level';
@@ -51,21 +50,26 @@ function withLevel<Value>(
   return (product) => measure(product, stock.get(product.id) ?? NO_STOCK, today);
 }
 
-export function productSummaryOf(tables: ProductTables): ProductSummary {
-  const all = [...tables.product.values()]
-    .filter((product) => !isRemoved(product, tables.stock))
-    .map(withLevel(tables, (product, level) => ({ product, level })));
-  const active = all.filter(({ product }) => !product.archived);
-  const countOf = (test: Metric<boolean>): number =>
-    all.filter(({ product, level }) => test(product, level, tables.today)).length;
-  return {
-    counts: new Map(STOCK_FILTERS.map((name) => [name, countOf(TESTS[name])])),
-    categories: categoriesOf(active.map(({ product }) => product)),
-    valuePaisa: sumOf(active, ({ level }) => valueOf(level)),
-    restockCount: active.filter(({ product, level }) =>
-      needsRestocking(product, level, tables.today),
-    ).length,
-  };
+/** Made in one pass, since any sale changes it. */
+export function productSummaryOf({
+  product: products,
+  stock,
+  today,
+}: ProductTables): ProductSummary {
+  const tallies = STOCK_FILTERS.map((name) => ({ name, test: TESTS[name], count: 0 }));
+  const active: Product[] = [];
+  let [valuePaisa, restockCount] = [0, 0];
+  products.forEach((product) => {
+    if (isRemoved(product, stock)) return;
+    const level = stock.get(product.id) ?? NO_STOCK;
+    for (const tally of tallies) if (tally.test(product, level, today)) tally.count++;
+    if (product.archived) return;
+    active.push(product);
+    valuePaisa += valueOf(level);
+    if (needsRestocking(product, level, today)) restockCount++;
+  });
+  const counts = new Map(tallies.map(({ name, count }) => [name, count]));
+  return { counts, categories: categoriesOf(active), valuePaisa, restockCount };
 }
 
 /** Caches stock values: exact arithmetic is slow, and a sale changes only a few levels. */

@@ -83,7 +83,8 @@ function ranked(entries: readonly Entry[], rankOf: Rank): { product: Product }[]
     .sort((a, b) => a.rank - b.rank);
 }
 
-function exactEntries(products: Products, query: string): Entry[] {
+function exactEntries(products: Products, query: string): readonly Entry[] {
+  if (query === '') return entriesOf(products);
   const [matchesName, matchesCode] = [wordMatcher(query), codeMatcher(query)];
   return entriesOf(products).filter((entry) => matchesName(entry.key) || matchesCode(entry));
 }

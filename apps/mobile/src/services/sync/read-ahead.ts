@@ -1,4 +1,5 @@
-import { MAX_PAGE_VERSIONS, type PullReply } from '@jorakhata/domain/sync/protocol';
+import { MAX_PAGE_VERSIONS } from '@jorakhata/domain/sync/page-size';
+import type { PullReply } from '@jorakhata/domain/sync/protocol';
 
 /** Android makes five calls to a host at once, and one is left for the rest of the app. */
 const PAGES_AHEAD = 4;

@@ -1,5 +1,6 @@
 import { accountNewsSchema } from '@jorakhata/domain/account/access';
-import { MAX_PAGE_VERSIONS, type PullQuery, type PullReply } from '@jorakhata/domain/sync/protocol';
+import { MAX_PAGE_VERSIONS } from '@jorakhata/domain/sync/page-size';
+import type { PullQuery, PullReply } from '@jorakhata/domain/sync/protocol';
 import { RECORD_TYPES, type VersionedChange } from '@jorakhata/domain/sync/records';
 import { z } from 'zod';
 import { storePulled } from '@/database/local-records';

@@ -1,5 +1,5 @@
+import { MAX_PAGE_VERSIONS } from '@jorakhata/domain/sync/page-size';
 import {
-  MAX_PAGE_VERSIONS,
   MAX_WAIT_SECONDS,
   type PullReply,
   serverTimeSchema,
