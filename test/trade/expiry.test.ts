@@ -221,7 +221,7 @@ test('a return without its bill is a proposal, which moves both books when accep
   expect([await badgeOn(shop), await badgeOn(supplier)]).toEqual(['matched', 'matched']);
 });
 
-test('its goods cross in the receiver’s own units, and move no stock if unmatched', async () => {
+test('its goods cross in the receiver’s own units, move no stock if unmatched, and can be matched later', async () => {
   const { shop, supplier, supplierId: contactId, shopId, rice } = await datedPair();
   const sacks = await newProduct(shop, 'Chal', {
     unit: 'bundle',
@@ -230,7 +230,7 @@ test('its goods cross in the receiver’s own units, and move no stock if unmatc
     stock: 5,
   });
   const returnOne = () => returnUnbilled(shop, 'purchaseReturn', sacks, { qty: 1, contactId });
-  await agree(shop, supplier, await returnOne());
+  const id = await agree(shop, supplier, await returnOne());
   expect([due(supplier, shopId), stockOf(supplier, rice)]).toEqual([-3400, 1500]);
   await agree(shop, supplier, await returnOne(), [
     { itemIndex: 0, productId: rice.id, factor: units(50) },
@@ -240,4 +240,11 @@ test('its goods cross in the receiver’s own units, and move no stock if unmatc
     1550,
     [],
   ]);
+
+  await rematch(supplier, { id }, [{ itemIndex: 0, productId: rice.id, factor: units(25) }]);
+  await supplier.sync.once();
+  expect(stockOf(supplier, rice)).toBe(1575);
+  await rematch(supplier, { id }, [], [0]);
+  await supplier.sync.once();
+  expect([stockOf(supplier, rice), await badgeOn(supplier)]).toEqual([1550, 'matched']);
 });

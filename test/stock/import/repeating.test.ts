@@ -191,7 +191,31 @@ test('the hali follows an egg that is repriced in an export, however often that 
     'Name,Price,Pack,Units in pack,Pack price\nEgg,16,hali,4,60',
   );
   expect(causesOf(typed)).toEqual(['oldPackPrice kept']);
+  const emptied = { ...egg, 'Sale price': 16, 'Pack price 1': '' };
+  await importFile(phone, workbook({ Products: [Object.keys(emptied), Object.values(emptied)] }));
+  expect(productsOn(phone)[0].packs[0].pricePaisa).toBe(6400);
 });
+
+test.each(['en', 'bn'])(
+  'an export in %s carries shelf lives and alerts that are off',
+  async (language) => {
+    const [phone, fresh] = [await offlinePhone(), await offlinePhone()];
+    phone.preferences.setState({ language });
+    await newProduct(phone, 'Bread', { price: 60, hasExpiry: true, shelfLifeDays: 5 });
+    await newProduct(phone, 'Milk', { price: 90, hasExpiry: true, lowStockAt: 2000 });
+    await newProduct(phone, 'Umbrella', { price: 300, hasExpiry: false, lowStockOff: true });
+    const file = await bytesOf(exportProducts(phone));
+    expect(await importFile(phone, file)).toEqual(Array(3).fill('unchanged'));
+    expect(causesOf(await importWith(fresh, file))).toEqual([]);
+    expect(
+      productsOn(fresh).map((each) => [each.hasExpiry, each.shelfLifeDays, each.lowStockOff]),
+    ).toEqual([
+      [true, 5, undefined],
+      [true, undefined, undefined],
+      [undefined, undefined, true],
+    ]);
+  },
+);
 
 test('stock and cost are replaced apart', async () => {
   const phone = await offlinePhone();

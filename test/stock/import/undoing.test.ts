@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { countProduct } from '@/services/stock/counts';
-import { readLastImport, undoLastImport } from '@/services/stock/import/undo-import';
+import { readLastImport } from '@/services/stock/import/last-import';
+import { undoLastImport, watchRemovedProducts } from '@/services/stock/import/undo-import';
 import { listProducts } from '@/services/stock/product-list';
 import { changeProduct } from '@/services/stock/products';
 import { newProduct, packOf, profit, sell } from '../../counter/counter';
@@ -31,7 +32,7 @@ test('an undo puts back what was there, also after a restart, and only once', as
   expect(await undo(phone)).toEqual(['restored', 'restored', ...Array(120).fill('removed')]);
   expect(productsOn(phone).slice(0, 2)).toEqual(before);
   expect([listed(phone), listed(phone, 'archived')]).toEqual([['Dal', 'Egg'], []]);
-  expect(await readLastImport(phone.books)).toBeUndefined();
+  expect(await readLastImport(phone.books)).toMatchObject({ isUndone: true });
   expect(await undo(phone)).toEqual([]);
   expect(await importFile(phone, 'Name,Price\nRice 1,80')).toEqual(['added']);
 });
@@ -73,14 +74,26 @@ test("later sales, counts and edits stand, the other phone's too", async () => {
   expect([cash(other), profit(other)]).toEqual([180, 36]);
 });
 
-test('a removed product that an offline phone had sold is archived, and the sale stands', async () => {
+test('a removed product that an offline phone had sold comes back whole', async () => {
   const phone = await market.shop();
-  await importFile(phone, 'Name,Price,Stock\nTea,120,6\nOil,185,4');
+  watchRemovedProducts(phone);
+  await importFile(phone, 'Name,Price,Cost,Stock,Barcode\nTea,120,100,6,12104758\nOil,185,170,4,');
   await phone.sync.once();
   const other = await market.phoneOf(phone);
   await sell(other, productsOn(other)[0]);
   await undo(phone);
   await syncAll(phone, other, phone);
-  expect(refusalCodes(other)).toEqual([]);
-  expect([listed(phone), listed(phone, 'archived'), cash(phone)]).toEqual([[], ['Tea'], 120]);
+  await expect.poll(() => listed(phone)).toEqual(['Tea']);
+  await syncAll(phone, other);
+  expect([refusalCodes(phone), refusalCodes(other), listed(other, 'archived')]).toEqual([
+    [],
+    [],
+    [],
+  ]);
+  expect(productsOn(other)[0]).toMatchObject({
+    qty: 5000,
+    barcodes: ['12104758'],
+    archived: false,
+  });
+  expect([cash(other), profit(other)]).toEqual([120, 20]);
 });

@@ -3,6 +3,7 @@ import { watchCollections } from './ledger/watch-collections';
 import type { ShopSession } from './shop-session';
 import { watchAutomaticLevels } from './stock/automatic-levels';
 import { watchExpiry } from './stock/expiry-alerts';
+import { watchRemovedProducts } from './stock/import/undo-import';
 import { watchLowStock } from './stock/low-stock-alerts';
 import { watchInbox } from './trade/watch-inbox';
 import { watchMatches } from './trade/watch-matches';
@@ -13,7 +14,7 @@ type Watcher = (shop: ShopSession) => Unsubscribe;
 const LEDGER_WATCHERS = [watchInbox, watchMatches, watchCollections];
 
 /** These compare stock before and after each change, and would take loading it for a change. */
-const STOCK_WATCHERS = [watchLowStock, watchAutomaticLevels, watchExpiry];
+const STOCK_WATCHERS = [watchLowStock, watchAutomaticLevels, watchExpiry, watchRemovedProducts];
 
 /** Starts all that follows the books in the background while a user is signed in. */
 export function startWatchers(shop: ShopSession): Unsubscribe {

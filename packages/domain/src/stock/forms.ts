@@ -24,7 +24,7 @@ const typedBarcodes = z
   .array(orBlank(typedBarcode))
   .transform((typed) => distinctCodes(typed.filter((code) => code !== undefined)));
 
-const typedShelfLife = typedQuantity(positiveQuantity)
+export const typedShelfLife = typedQuantity(positiveQuantity)
   .transform((qty) => qty / ONE)
   .pipe(shelfLifeDays);
 

@@ -10,12 +10,16 @@ export type AlertSetting = Pick<Product, 'lowStockAt' | 'lowStockOff'>;
 
 export type OnHand = Pick<StockLevel, 'stockQty' | 'batches' | 'isTracked' | 'autoLowAt'>;
 
+export function isAlertOff({ lowStockAt, lowStockOff = false }: AlertSetting): boolean {
+  return lowStockOff && lowStockAt === undefined;
+}
+
 /** The typed level, else the automatic one. Undefined when the alert is turned off. */
 export function lowStockLevelOf(
-  { lowStockAt, lowStockOff }: AlertSetting,
+  product: AlertSetting,
   { autoLowAt = 0 }: Omit<OnHand, 'isTracked'>,
 ): Quantity | undefined {
-  return lowStockAt ?? (lowStockOff ? undefined : autoLowAt);
+  return isAlertOff(product) ? undefined : (product.lowStockAt ?? autoLowAt);
 }
 
 export function stockStatusOf(product: AlertSetting, level: OnHand, today: Day): StockStatus {

@@ -76,28 +76,34 @@ export function mirrorReturn(
   return { ...withItems(terms, items, placement), correctsId: terms.correctsId, deliveredAt };
 }
 
-/** The receiver's side of a return without a bill. A line that they did not match moves no stock. */
+interface Matching {
+  matches: readonly LineMatch[];
+  products: ReadonlyMap<string, Product>;
+}
+
+/** The receiver's side of a return without a bill. */
 export function mirrorReturnWithoutBill(
   terms: ReturnTerms,
-  { matches, products }: { matches: readonly LineMatch[]; products: ReadonlyMap<string, Product> },
+  matching: Matching,
   placement: ReceiverPlacement,
 ): GoodsReturn {
-  const byLine = new Map(matches.map((match) => [match.itemIndex, match]));
-  const items = terms.items.map(
-    ({ name, unit, qty, totalPaisa, reason }, itemIndex): ReturnItem => {
-      const item = { itemIndex, name, unit, qty, totalPaisa, reason };
-      const match = byLine.get(itemIndex);
-      const product = match && products.get(match.productId);
-      if (!product) return item;
-      return {
-        ...item,
-        productId: product.id,
-        unit: product.unit,
-        qty: baseQtyOf({ ...match, qty }),
-      };
-    },
-  );
+  const items = terms.items.map((line, itemIndex): ReturnItem => {
+    const { name, totalPaisa, reason } = line;
+    return { itemIndex, name, totalPaisa, reason, ...matchedGoods(line, itemIndex, matching) };
+  });
   return withItems(terms, items, placement);
+}
+
+/** A partner's returned line in the user's own product and unit. Unmatched, it moves no stock. */
+export function matchedGoods(
+  { unit, qty }: ReturnTerms['items'][number],
+  itemIndex: number,
+  { matches, products }: Matching,
+): Pick<ReturnItem, 'productId' | 'unit' | 'qty'> {
+  const match = matches.find((each) => each.itemIndex === itemIndex);
+  const product = match && products.get(match.productId);
+  if (!product) return { productId: undefined, unit, qty };
+  return { productId: product.id, unit: product.unit, qty: baseQtyOf({ ...match, qty }) };
 }
 
 function withItems(

@@ -1,6 +1,7 @@
 import type { Details } from '@jorakhata/domain/stock/import/details';
 import type { ColumnRole } from '@jorakhata/domain/stock/import/headings';
 import type { ImportStep } from '@jorakhata/domain/stock/import/plan';
+import { isAlertOff } from '@jorakhata/domain/stock/status';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -67,13 +68,16 @@ function changesOf(
     const money = (paisa?: number): string => (paisa === undefined ? '' : format.money(paisa));
     const quantity = (value?: number): string =>
       value === undefined ? '' : format.quantity(value, product.unit);
-    const yesOrNo = (isYes: boolean): string => t(isYes ? 'stock.import.yes' : 'stock.import.no');
+    const yesOrNo = (isYes?: boolean): string => t(isYes ? 'stock.import.yes' : 'stock.import.no');
     return new Map([
       ['unit', format.unit(product.unit)],
       ['stock', quantity(qty)],
       ['cost', money(costPaisa)],
       ['wholesalePrice', money(product.wholesalePricePaisa)],
       ['lowStock', quantity(product.lowStockAt)],
+      ['lowStockOff', yesOrNo(isAlertOff(product))],
+      ['hasExpiry', yesOrNo(product.hasExpiry)],
+      ['shelfLife', format.digits(product.shelfLifeDays ?? '')],
       ['packName', packsText(product, format)],
       [
         'packWholesalePrice',

@@ -5,7 +5,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { joinWithDots } from '@/language/join-with-dots';
 import { useConfirm, useShop } from '@/providers/contexts';
-import { planUndo, readLastImport, undoLastImport } from '@/services/stock/import/undo-import';
+import { readLastImport } from '@/services/stock/import/last-import';
+import { planUndo, undoLastImport } from '@/services/stock/import/undo-import';
 import { ActionRow } from '../ui/ActionRow';
 import { Card } from '../ui/Card';
 
@@ -18,7 +19,7 @@ export function UndoImportCard({ onUndone }: { onUndone: () => void }): ReactNod
   const shop = useShop();
   const confirm = useConfirm();
   const last = useHistory(readLastImport);
-  if (!last) return null;
+  if (!last || last.isUndone) return null;
 
   async function undo(): Promise<void> {
     const steps = await planUndo(shop.books);

@@ -1,8 +1,18 @@
 import type { Bill } from '@jorakhata/domain/documents/bill';
-import { targetIn } from '@jorakhata/domain/trade/mapping';
+import { isBill } from '@jorakhata/domain/documents/document';
+import type { GoodsReturn } from '@jorakhata/domain/documents/goods-return';
+import { scale } from '@jorakhata/domain/money/arithmetic';
+import { ONE } from '@jorakhata/domain/money/quantity';
+import { scaleRatio } from '@jorakhata/domain/stock/unit-ratio';
+import { type MatchTarget, targetIn } from '@jorakhata/domain/trade/mapping';
 import { isUneditedProductOf } from '@jorakhata/domain/trade/matches';
 import { isPlainMatch } from '@jorakhata/domain/trade/plain-match';
-import type { BillTerms, TradeLine } from '@jorakhata/domain/trade/terms';
+import {
+  isBillTerms,
+  isReturnTerms,
+  type Terms,
+  type TradeLine,
+} from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,27 +26,22 @@ import { Section } from '../ui/Card';
 import { LongCard } from '../ui/LongCard';
 import { Notice } from '../ui/Notice';
 import { FigureRow } from '../ui/Row';
+import type { MatchedLine } from './MatchPreview';
 import { MatchTargetButton } from './MatchTargetButton';
 
 /** Shows which own product each line of an accepted trade was matched to, and lets it be changed. */
-export function MatchedLines({ bill, terms }: { bill: Bill; terms: BillTerms }): ReactNode {
+export function MatchedLines({ own, terms }: { own: Bill | GoodsReturn; terms: Terms }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const shop = useShop();
   const products = useBooks((state) => state.product);
   const [isAsked, setAsked] = useState(false);
-  const partnerLines = new Map(terms.items.map((line) => [line.itemKey, line]));
-  const lines = bill.items.flatMap((item, itemIndex) => {
-    const goods = item.partnerItem && partnerLines.get(item.partnerItem);
-    const { qty, freeQty, freePerUnit } = item;
-    const posted = { qty, freeQty, freePerUnit, postedAs: bill.kind };
-    return goods ? { itemIndex, target: targetIn(item), goods: { ...goods, ...posted } } : [];
-  });
-  if (lines.length === 0 || bill.reversedById) return null;
+  const lines = isBill(own) ? billLines(own, terms) : returnLines(own, terms);
+  if (lines.length === 0 || own.reversedById) return null;
 
   const isAllPlain = lines.every(({ goods, target }) => {
     const product = products.get(target?.productId ?? '');
-    const needsPrice = bill.kind === 'purchase' && product && isUneditedProductOf(product, goods);
+    const needsPrice = own.kind === 'purchase' && product && isUneditedProductOf(product, goods);
     return isPlainMatch(goods, product, target) && !needsPrice;
   });
   if (isAllPlain && !isAsked)
@@ -51,16 +56,16 @@ export function MatchedLines({ bill, terms }: { bill: Bill; terms: BillTerms }):
             <FigureRow label={goods.name} value={format.quantity(goods.qty, goods.unit)} />
             <MatchTargetButton
               goods={goods}
-              contactId={bill.contactId ?? ''}
+              contactId={own.contactId ?? ''}
               target={target}
               makesProduct={false}
               onMatch={(chosen) =>
                 chosen
-                  ? rematch(shop, bill, [{ ...chosen, itemIndex }])
-                  : rematch(shop, bill, [], [itemIndex])
+                  ? rematch(shop, own, [{ ...chosen, itemIndex }])
+                  : rematch(shop, own, [], [itemIndex])
               }
             />
-            {bill.kind === 'purchase' && (
+            {own.kind === 'purchase' && (
               <PriceReminder productId={target?.productId} line={goods} />
             )}
           </View>
@@ -68,6 +73,38 @@ export function MatchedLines({ bill, terms }: { bill: Bill; terms: BillTerms }):
       />
     </Section>
   );
+}
+
+interface PostedLine {
+  itemIndex: number;
+  target: MatchTarget | undefined;
+  goods: TradeLine & MatchedLine;
+}
+
+function billLines(bill: Bill, terms: Terms): PostedLine[] {
+  if (!isBillTerms(terms)) return [];
+  const partnerLines = new Map(terms.items.map((line) => [line.itemKey, line]));
+  return bill.items.flatMap((item, itemIndex) => {
+    const goods = item.partnerItem && partnerLines.get(item.partnerItem);
+    const { qty, freeQty, freePerUnit } = item;
+    const posted = { qty, freeQty, freePerUnit, postedAs: bill.kind };
+    return goods ? { itemIndex, target: targetIn(item), goods: { ...goods, ...posted } } : [];
+  });
+}
+
+/** Only a partner's return without a bill has matches. It keeps no ratio, so its quantities give one. */
+function returnLines(own: GoodsReturn, terms: Terms): PostedLine[] {
+  if (!isReturnTerms(terms) || own.correctsId || own.recordedBy !== 'partner') return [];
+  return own.items.flatMap(({ name, productId, qty, reason }, itemIndex): PostedLine[] => {
+    const line = terms.items[itemIndex];
+    if (line?.name !== name) return [];
+    const ratio = scaleRatio({ factor: ONE }, { factor: qty }, { factor: line.qty });
+    const comesInAs = reason === 'damaged' ? undefined : 'purchase';
+    const postedAs = own.kind === 'purchaseReturn' ? 'sale' : comesInAs;
+    const unitPricePaisa = scale(line.totalPaisa, ONE, line.qty);
+    const target = targetIn({ productId, ...ratio });
+    return [{ itemIndex, target, goods: { ...line, unitPricePaisa, postedAs } }];
+  });
 }
 
 /** A product created by a trade sells at cost, so remind its owner to set a price. */

@@ -108,8 +108,7 @@ function ProposalPage({
     <ProposalStepCard key={index} step={step} role={role} name={name} />
   ));
   const original = corrected?.original;
-  const bill = terms.kind === 'correction' ? original : own;
-  const rightTerms = rightTermsOf(terms);
+  const posted = terms.kind === 'correction' ? original : own;
   const isBlocked = acceptanceProblem(file) !== undefined;
   const mayAccept = !duplicate && !isBlocked;
 
@@ -191,8 +190,8 @@ function ProposalPage({
         {status === 'sent' && (isDeciding || isAuthoring) && mayAccept && (
           <ProposalPreview file={file} matches={matches} />
         )}
-        {status === 'accepted' && bill && isBill(bill) && isBillTerms(rightTerms) && (
-          <MatchedLines bill={bill} terms={rightTerms} />
+        {status === 'accepted' && posted && (isBill(posted) || isReturn(posted)) && (
+          <MatchedLines own={posted} terms={rightTermsOf(terms)} />
         )}
         {cards.length > 0 && <Section title={t('trade.history')}>{cards.slice(leadCount)}</Section>}
       </Body>

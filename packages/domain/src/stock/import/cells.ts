@@ -12,6 +12,7 @@ import { singleAmount, typedQuantity, typedText } from '../../fields/typed';
 import { toLatinDigits } from '../../text/language';
 import { matchKey } from '../../text/search';
 import { typedBarcode } from '../barcode/code';
+import { typedShelfLife } from '../forms';
 import type { CellProblem } from './problems';
 
 /** Reads a filled cell by the same rules as the product form. */
@@ -60,6 +61,7 @@ export const readAmount = numberReader(singleAmount(paisa), 2);
 export const readStock = numberReader(typedQuantity(signedQuantity), 3);
 export const readThreshold = numberReader(typedQuantity(quantity), 3);
 export const readPackSize = numberReader(typedQuantity(positiveQuantity), 3);
+export const readShelfLife = schemaReader(typedShelfLife);
 export const readSku = codeReader(readLabel);
 export const readBarcode = codeReader(schemaReader(typedBarcode));
 

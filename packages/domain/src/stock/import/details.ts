@@ -12,6 +12,7 @@ import {
   type Product,
   productSchema,
 } from '../product';
+import type { AlertSetting } from '../status';
 import { DEFAULT_UNIT } from '../units';
 import type { ListedPack, Listing } from './listing';
 import { unitNamed } from './unit-words';
@@ -44,14 +45,15 @@ function joinCodes(listed: string[], stored: string[] = [], isWholeList = false)
 function packsOf(listing: Listing, stored: Product | undefined, unitPricePaisa: Paisa): Pack[] {
   const current = stored ? packsAtPrice(stored, unitPricePaisa) : [];
 
-  function complete({ name, factor, pricePaisa, wholesalePricePaisa, barcodes }: ListedPack): Pack {
+  function complete(listed: ListedPack): Pack {
+    const { name, factor, isAutoPriced, wholesalePricePaisa, barcodes } = listed;
     const named = current.find((pack) => unitNamed(pack.name) === name);
     const same = named?.factor === factor ? named : undefined;
+    const ownPricePaisa = isAutoPriced ? undefined : (listed.pricePaisa ?? same?.pricePaisa);
     return {
       name: named?.name ?? name,
       factor,
-      pricePaisa:
-        pricePaisa ?? same?.pricePaisa ?? Math.min(lineTotal(factor, unitPricePaisa), MAX_PAISA),
+      pricePaisa: ownPricePaisa ?? Math.min(lineTotal(factor, unitPricePaisa), MAX_PAISA),
       wholesalePricePaisa: wholesalePricePaisa ?? same?.wholesalePricePaisa,
       barcodes: joinCodes(barcodes, named?.barcodes, listing.id === stored?.id),
     };
@@ -72,6 +74,20 @@ function namesOf({ id, name }: Listing, stored?: Product): Pick<Details, 'name' 
     : { name, formerNames: others.length > 0 ? others : undefined };
 }
 
+/** A listed level turns the alert on. */
+function alertOf({ lowStockAt, lowStockOff }: Listing, stored?: Product): AlertSetting {
+  if (lowStockAt !== undefined) return { lowStockAt };
+  if (lowStockOff) return { lowStockAt, lowStockOff };
+  return lowStockOff === false && stored?.lowStockOff ? { lowStockOff: undefined } : {};
+}
+
+/** A listed shelf life says that the goods expire. */
+function shelfLifeOf({ hasExpiry, shelfLifeDays }: Listing, stored?: Product): Partial<Details> {
+  if (shelfLifeDays) return { hasExpiry: true, shelfLifeDays };
+  if (hasExpiry) return { hasExpiry };
+  return hasExpiry === false && stored?.hasExpiry ? { hasExpiry, shelfLifeDays } : {};
+}
+
 /** The product as a row leaves it. */
 export function detailsOf(listing: Listing, stored: Product | undefined): Details {
   const unit = listing.unit ?? stored?.unit ?? (listing.isByWeight ? 'kg' : DEFAULT_UNIT);
@@ -82,7 +98,8 @@ export function detailsOf(listing: Listing, stored: Product | undefined): Detail
     unit: keepWord(unit, stored?.unit),
     salePricePaisa,
     wholesalePricePaisa: listing.wholesalePricePaisa ?? stored?.wholesalePricePaisa,
-    lowStockAt: listing.lowStockAt ?? stored?.lowStockAt,
+    ...alertOf(listing, stored),
+    ...shelfLifeOf(listing, stored),
     category: listing.category ?? stored?.category,
     sku: listing.sku ?? stored?.sku,
     barcodes: joinCodes(listing.barcodes, stored?.barcodes, listing.id === stored?.id),

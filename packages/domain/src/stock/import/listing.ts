@@ -3,7 +3,8 @@ import type { Paisa } from '../../money/amount';
 import type { Quantity } from '../../money/quantity';
 import { matchKey } from '../../text/search';
 import { hasBadCheckDigit } from '../barcode/code';
-import { distinctCodes, MAX_BARCODES, MAX_PACKS, type Pack, type Product } from '../product';
+import type { FormPack } from '../packs';
+import { distinctCodes, MAX_BARCODES, MAX_PACKS, type Product } from '../product';
 import { DEFAULT_UNIT, isSoldLoose, PACK_UNITS } from '../units';
 import {
   type CellReader,
@@ -11,6 +12,7 @@ import {
   readBarcode,
   readLabel,
   readPackSize,
+  readShelfLife,
   readSku,
   readStock,
   readThreshold,
@@ -73,12 +75,26 @@ function rowFiguresIn(reader: RowReader): RowFigures {
   return { ...figures, unit };
 }
 
-/** A pack with no price costs what its units do. */
-export type ListedPack = Omit<Pack, 'pricePaisa'> & { pricePaisa?: Paisa };
+/** A new pack with no price costs what its units do. */
+export type ListedPack = Omit<FormPack, 'pricePaisa'> & { pricePaisa?: Paisa };
 
 /** What one row says about a product. What it leaves out stays as it is. */
 export interface Listing
-  extends RowFigures, Partial<Pick<Product, 'id' | 'sku' | 'category' | 'published' | 'archived'>> {
+  extends
+    RowFigures,
+    Partial<
+      Pick<
+        Product,
+        | 'id'
+        | 'sku'
+        | 'category'
+        | 'published'
+        | 'archived'
+        | 'lowStockOff'
+        | 'hasExpiry'
+        | 'shelfLifeDays'
+      >
+    > {
   row: number;
   name: string;
   barcodes: string[];
@@ -124,7 +140,11 @@ function packsIn(reader: RowReader, unit = ''): ListedPack[] | undefined {
     const wholesalePricePaisa = reader.value('packWholesalePrice', readAmount, wholesale);
     const barcodes = barcodesIn(reader, 'packBarcodes', reader.text('packBarcodes', nth));
     if (factor === undefined || (price && pricePaisa === undefined)) return [];
-    return [{ name: unitNamed(name), factor, pricePaisa, wholesalePricePaisa, barcodes }];
+    // Our own export leaves the price empty only for a pack that follows the unit's.
+    const isAutoPriced = !price && reader.hasColumn('packPrice', nth) && reader.text('id') !== '';
+    return [
+      { name: unitNamed(name), factor, pricePaisa, isAutoPriced, wholesalePricePaisa, barcodes },
+    ];
   });
   return packs.length > 0 && packs.length === names.filter(Boolean).length ? packs : undefined;
 }
@@ -158,5 +178,8 @@ export function listingIn(reader: RowReader, name: string): Listing {
     packs: packsIn(reader, figures.unit),
     published: reader.value('published', readYesOrNo),
     archived: reader.value('archived', readYesOrNo),
+    lowStockOff: reader.value('lowStockOff', readYesOrNo),
+    hasExpiry: reader.value('hasExpiry', readYesOrNo),
+    shelfLifeDays: reader.value('shelfLife', readShelfLife),
   };
 }

@@ -71,6 +71,10 @@ export class RowReader {
     return (this.columns.places[role] ?? []).map((_, nth) => this.text(role, nth));
   }
 
+  hasColumn(role: ColumnRole, nth = 0): boolean {
+    return (this.columns.places[role]?.[nth] ?? -1) >= 0;
+  }
+
   text(role: ColumnRole, nth = 0): string {
     const column = this.columns.places[role]?.[nth];
     const text = column === undefined ? undefined : this.cells[column];

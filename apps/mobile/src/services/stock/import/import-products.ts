@@ -12,8 +12,8 @@ import type { BooksState } from '@/database/state';
 import { runAction } from '../../action';
 import type { ShopSession } from '../../shop-session';
 import { saveCounts } from '../counts';
+import { rememberImport } from './last-import';
 import { letScreenDraw } from './let-screen-draw';
-import { rememberImport } from './undo-import';
 
 interface Options {
   /** Only an import from a file can be undone. */

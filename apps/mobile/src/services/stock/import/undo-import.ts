@@ -1,61 +1,20 @@
-import { id, instant } from '@jorakhata/domain/fields/stored';
 import { isSame } from '@jorakhata/domain/stock/import/details';
 import {
   type Imported,
-  importedSchema,
   withCountUndone,
   withImportUndone,
 } from '@jorakhata/domain/stock/import/undo';
 import type { Product } from '@jorakhata/domain/stock/product';
-import { z } from 'zod';
 import type { Books } from '@/database/books';
 import { movesOf } from '@/database/history';
-import { type Action, runAction } from '../../action';
+import type { BooksState } from '@/database/state';
+import { TableMap } from '@/database/table-map';
+import type { Unsubscribe } from '@/device/device';
+import { runAction } from '../../action';
+import { reportUnexpected } from '../../errors';
 import type { ShopSession } from '../../shop-session';
-
-const LAST_IMPORT_KEY = 'lastImport';
-const PRODUCTS_PREFIX = 'lastImport/';
-/** Keeps each stored value small, however long the file was. */
-const PRODUCTS_PER_KEY = 50;
-
-const lastImportSchema = z.object({
-  fileName: z.string(),
-  at: instant,
-  countIds: z.array(id),
-  productCount: z.int(),
-});
-
-export type LastImport = z.infer<typeof lastImportSchema>;
-
-/** The latest import on this phone, unless it has been undone. */
-export async function readLastImport(books: Books): Promise<LastImport | undefined> {
-  return lastImportSchema.optional().parse(await books.read.get('local', LAST_IMPORT_KEY));
-}
-
-function productKeysOf(productCount = 0): string[] {
-  const length = Math.ceil(productCount / PRODUCTS_PER_KEY);
-  return Array.from({ length }, (_, index) => `${PRODUCTS_PREFIX}${index}`);
-}
-
-async function forgetLastImport(action: Action): Promise<void> {
-  const last = await readLastImport(action.shop.books);
-  for (const key of [LAST_IMPORT_KEY, ...productKeysOf(last?.productCount)]) {
-    action.keepLocally(key, undefined);
-  }
-}
-
-export async function rememberImport(
-  action: Action,
-  summary: Omit<LastImport, 'productCount'>,
-  products: readonly Imported[],
-): Promise<void> {
-  await forgetLastImport(action);
-  action.keepLocally(LAST_IMPORT_KEY, { ...summary, productCount: products.length });
-  for (const [index, key] of productKeysOf(products.length).entries()) {
-    const start = index * PRODUCTS_PER_KEY;
-    action.keepLocally(key, products.slice(start, start + PRODUCTS_PER_KEY));
-  }
-}
+import { saveCounts } from '../counts';
+import { type LastImport, markUndone, readImported, readLastImport } from './last-import';
 
 interface UndoStep {
   imported: Imported;
@@ -67,13 +26,12 @@ interface UndoStep {
 /** What undoing the last import would do to each of its products. */
 export async function planUndo(books: Books): Promise<UndoStep[]> {
   const last = await readLastImport(books);
-  if (!last) return [];
-  const stored = await books.read.getMany('local', productKeysOf(last.productCount));
+  if (!last || last.isUndone) return [];
   const state = books.state.getState();
   const matchedIds = new Set([...state.mapping.values()].map(({ productId }) => productId));
 
   const steps: UndoStep[] = [];
-  for (const imported of z.array(importedSchema).parse(stored.flat())) {
+  for (const imported of await readImported(books, last)) {
     const product = state.product.get(imported.id);
     if (!product) continue;
     const isUsedSince =
@@ -98,6 +56,8 @@ async function hasMovedSince(books: Books, imported: Imported, last: LastImport)
 /** Takes back the last import, as ordinary edits that sync like any others. */
 export function undoLastImport(shop: ShopSession): Promise<UndoStep[]> {
   return runAction(shop, async (action) => {
+    const last = await readLastImport(shop.books);
+    if (!last || last.isUndone) return [];
     const steps = await planUndo(shop.books);
     const undoneById = new Map<string, Imported>();
     for (const { imported, undone } of steps) {
@@ -107,8 +67,7 @@ export function undoLastImport(shop: ShopSession): Promise<UndoStep[]> {
         await action.save('product', undone);
     }
 
-    const countIds = (await readLastImport(shop.books))?.countIds ?? [];
-    for (const count of await action.transaction.getMany('document', countIds)) {
+    for (const count of await action.transaction.getMany('document', last.countIds)) {
       if (count?.kind !== 'count' || count.deleted) continue;
       const items = count.items.flatMap((item) => {
         const imported = undoneById.get(item.productId);
@@ -118,7 +77,41 @@ export function undoLastImport(shop: ShopSession): Promise<UndoStep[]> {
         items.length > 0 ? { ...count, items } : { ...count, deleted: true },
       );
     }
-    await forgetLastImport(action);
+    markUndone(action, last);
     return steps;
+  });
+}
+
+/** Puts back a removed product that another phone turns out to have used, as the undo would have kept it. */
+export function watchRemovedProducts(shop: ShopSession): Unsubscribe {
+  const { state } = shop.books;
+  function check(ids: Iterable<string>): void {
+    if (![...ids].some((id) => isRemovedButUsed(state.getState(), id))) return;
+    restoreUsed(shop).catch((error: unknown) => reportUnexpected(shop.device.crashes, error));
+  }
+  check(state.getState().stock.keys());
+  return state.subscribe((after, before) => check(TableMap.changedKeys(before.stock, after.stock)));
+}
+
+function isRemovedButUsed({ product, stock }: BooksState, id: string): boolean {
+  const { removed = false, archived = false } = product.get(id) ?? {};
+  return removed && archived && stock.has(id);
+}
+
+function restoreUsed(shop: ShopSession): Promise<void> {
+  return runAction(shop, async (action) => {
+    const last = await readLastImport(shop.books);
+    if (!last?.isUndone) return;
+    const used = (await readImported(shop.books, last)).filter(({ id }) =>
+      isRemovedButUsed(action.state, id),
+    );
+    for (const { id, after } of used)
+      await action.save('product', { ...after, id }, { isHousekeeping: true });
+    const [first] = await action.transaction.getMany('document', last.countIds);
+    const countedAt = first?.occurredAt ?? last.at;
+    await saveCounts(
+      action,
+      used.map(({ id, count }) => ({ productId: id, ...count, countedAt })),
+    );
   });
 }
