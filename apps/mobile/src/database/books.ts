@@ -33,7 +33,7 @@ interface OpenOptions {
   newId: () => string;
   /** For a failure in background work, which no caller is waiting on. */
   onError: (error: unknown) => void;
-  /** Follows an upgrade or a repair. Called with nothing when it ends. */
+  /** Reports the progress of an upgrade or a repair. Called with nothing when it ends. */
   onRebuild?: (progress?: RebuildProgress) => void;
 }
 
@@ -211,7 +211,7 @@ export class Books {
   /** Reads wait meanwhile. After a repair that stopped halfway they fail, until the next one. */
   private async repair(): Promise<void> {
     const { newId } = this.options;
-    // The position may go back, and number some writes a second time.
+    // A repair may rewind the outbox's counter. A new run keeps reused numbers from clashing.
     this.runId = newId();
     this.repairing = this.withProgress('repair', (report) =>
       repairStore(this.store, startingPosition(newId()), report),

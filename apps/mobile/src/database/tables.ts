@@ -49,7 +49,7 @@ export interface LedgerRow
   /** Left out when no money moved. */
   mode?: 'cash' | 'mobile';
   goods?: {
-    /** Of the first few lines. */
+    /** The names of the goods on the first few lines. */
     names: string[];
     firstQty: Quantity;
     firstUnit: string;

@@ -11,7 +11,10 @@ import { useAttempt } from './useAttempt';
 import { useFormat } from './useFormat';
 
 interface CountQuestions {
-  /** Times an unsaved document before a stock count that saw it. Nothing if the user backs out. */
+  /**
+   * Asks whether a stock count already included the document's goods, and if so puts its event
+   * time before that count. Undefined if the user backs out.
+   */
   askAboutStock: <Input extends DocumentInput>(input: Input) => Promise<Input | undefined>;
   /** Saves or voids a document, and then offers to take its money out of a count's difference. */
   askingAboutMoney: <Result>(documentId: string, save: () => Promise<Result>) => Promise<Result>;

@@ -22,7 +22,7 @@ const FORMATS = {
 /** Gives 20 characters, the most that some gateways take. */
 const ID_BYTES = 10;
 
-/** Where gateways put their error code. None of these can take in a number or a sign-in code. */
+/** Where gateways put their error code. None of these can capture a phone number or a sign-in code. */
 const ERROR_CODES = [
   /^\s*(-?\d{1,5})\b/,
   /(?:code|error|status)"?\s*[:=>]\s*"?(-?\d{1,5})\b/i,

@@ -49,7 +49,8 @@ export class SignIn {
     const isOwner = holder && (holder.provenAt > dormantBefore || keptUserIds.includes(holder.id));
     if (isOwner && !wantsEarlierBooks) return [];
 
-    // Books with no number, and no signed-in phone to ask for one, may take it from a kept copy.
+    // Books that have lost their number and all their sessions can be claimed by a phone that
+    // kept a copy.
     const liveSessions = queries
       .select()
       .from(sessions)

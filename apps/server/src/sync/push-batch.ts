@@ -130,7 +130,7 @@ export class PushBatch {
       : records.replace(record, basis.baseVersion, this.deviceId);
     if (!loser) return verdict;
 
-    // A list's losing merge may pass a limit that the winning one does not.
+    // The losing copy's merged lists may exceed the schema's limits. The pushed record is kept then.
     const kept = changeSchema.safeParse({ type, record: loser.record }).data;
     const lost = kept ?? changeSchema.parse({ type, record });
     this.keepForReview({ lost, lostFields: loser.fields });

@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { ServerEnvironment } from '../environment';
 
 const MAX_PUSHES_A_MINUTE = 1200;
-/** A phone sends one at a time. */
+/** Generous, since each phone sends one push at a time. */
 const MAX_PUSHES_AT_ONCE = 50;
 
 interface Queue {

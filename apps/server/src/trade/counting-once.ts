@@ -30,12 +30,12 @@ import { withdrawDoubled } from './withdrawing';
 import type { WrittenRecord } from './written-pair';
 
 interface Merge {
-  /** Whose "same" completes it. */
+  /** The user whose answer of "same" completes the merge. */
   userId: string;
   kept: WrittenRecord;
   dropped: WrittenRecord;
   parts: RecordPart[];
-  /** Of the kept record, by its receiver. */
+  /** What the kept record's receiver accepts it with. */
   acceptance: Pick<Acceptance, 'matches' | 'receiptNo'>;
 }
 
@@ -106,7 +106,7 @@ async function keepOwnParts(
   let merged: MergeableDocument = {
     ...withOwnPayment(copy, own),
     reference: copy.reference ?? own.reference,
-    // A note that was sent stays in the Inbox. Any other has nowhere else.
+    // A sent note can still be read in the Inbox. A private one would be lost, so it is carried over.
     note:
       (proposal && sharedNoteOf(own) !== undefined) || !isWhollyIn(copy, own)
         ? copy.note

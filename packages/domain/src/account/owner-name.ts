@@ -39,7 +39,10 @@ export function isEasyToGuess(name: string): boolean {
   return isOneCommonWord(name) && countedWords(name).length <= 1;
 }
 
-/** Whether an answer is a name by sound. Beside a very common word, "Store" must be right too. */
+/**
+ * Whether an answer sounds like the name. With a very common name, words like "Store" must match
+ * too.
+ */
 export function soundsLikeName(answer: string, name: string): boolean {
   if (personNameKey(answer) !== personNameKey(name)) return false;
   if (isEasyToGuess(answer) || !isOneCommonWord(answer)) return true;

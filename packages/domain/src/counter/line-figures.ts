@@ -63,7 +63,7 @@ export function figureFollowing(
   return derivedFigure(leading, figures, setsQty ? 'qty' : 'unitPricePaisa');
 }
 
-/** Whether a typed total means "৳20 worth". Of a chosen quantity or a pack, it is a bargain. */
+/** Whether a typed total means "৳20 worth". With a chosen quantity or a pack, it sets the price. */
 export function canSellByAmount({ kind, looseUnit, isQtyChosen }: LineEntry): boolean {
   return kind === 'sale' && looseUnit !== undefined && !isQtyChosen;
 }

@@ -89,7 +89,10 @@ export function asProposed(document: PartyDocument, linkId: string): PartyDocume
   return { ...asPrivate(document), deleted: false, linkId, linkState, recordedBy: 'me' };
 }
 
-/** Whether a phone alone can write it. An order needs a partner, and an agreed record the server. */
+/**
+ * Whether it can be saved privately. An order needs a partner, and a reversal or correction the
+ * server.
+ */
 export function canBePrivate({ linkState, kind }: PartyDocument): boolean {
   return linkState !== 'ordered' && kind !== 'reversal' && kind !== 'correction';
 }

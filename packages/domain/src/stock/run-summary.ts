@@ -5,7 +5,7 @@ import type { StockChange } from './move';
 /** What is kept of some consecutive moves of one product, so that they seldom have to be read. */
 export interface RunSummary {
   after: StockLevel;
-  /** Unless this is set, none of them counts the stock. */
+  /** Set if any of the moves may be a stock count. */
   mayCount?: true;
   /** Set when all of them are sales of undated goods: how many, of how much, and at what cost. */
   sales?: Pick<StockLevel, 'saleCount' | 'soldQty' | 'costMilliPaisa'>;

@@ -16,7 +16,7 @@ export interface ClockLog {
   checkedAt: Instant;
   /** The gaps since then. One that is shorter than a later one would never be blamed, and is dropped. */
   gaps: Gap[];
-  /** Since this gap, `time` has run on from a guess. */
+  /** A gap whose length was only guessed, so that `time` is uncertain from there on. */
   guess?: Gap;
   isDateUnknown?: boolean;
 }

@@ -34,7 +34,7 @@ export function historyStepsOf(proposal: Pick<Proposal, 'history' | 'terms'>): H
   return proposal.history.flatMap((event, index) => {
     const isRevision = event.action === 'revise';
     const current = termsAt(proposal, isRevision ? ++revision : revision);
-    // A revision that only took what was asked for is told by the agreement that follows it.
+    // Skip a revision that only applied an edit request: the agreement after it shows the same.
     if (proposal.history[index + 1]?.action === 'agree') return [];
     if (!event.terms) return { ...event, changes: [] };
     const [before, after] = isRevision ? [event.terms, current] : [current, event.terms];

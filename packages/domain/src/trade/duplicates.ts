@@ -55,7 +55,7 @@ function areOfOneOrder(a: Bill, b: Bill): boolean {
   return a.orderId !== undefined && a.orderId === b.orderId;
 }
 
-/** The parts that "same" would count once. None if either record has met its double for them. */
+/** The parts that "same" would count once. None if either record is already paired for them. */
 export function partsToMerge(
   { own, theirs }: RecordPair,
   paired: readonly PairedParts[],

@@ -82,7 +82,8 @@ export function unpairedEntries(
     }
   }
   const isUnpaired = (entry: OwnEarlierEntry): boolean => !paired.has(entry);
-  // What waited at an unlink is little enough to ask about, and equal payments may be separate.
+  // Entries still waiting at an unlink stay unpaired here: they are few, and equal payments may
+  // be separate.
   pairOff(formOf, (entry) => isUnpaired(entry) && !entry.wasSent);
   pairOff(amountOf, (entry) => isUnpaired(entry) && !entry.isSinceLinked);
 

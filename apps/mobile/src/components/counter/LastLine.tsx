@@ -73,7 +73,7 @@ interface LinesToggleProps {
   onPress: () => void;
 }
 
-/** Turns between the grid and the bill's lines, and names what the lines' page would tell. */
+/** Switches between the grid and the bill's lines, and shows the bill's date or discount, if any. */
 export function LinesToggle({ till, isListing, onPress }: LinesToggleProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();

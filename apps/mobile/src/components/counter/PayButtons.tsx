@@ -22,7 +22,7 @@ export function PayButtons({ till, openSheet, onSave }: PayButtonsProps): ReactN
   const format = useFormat();
   const totalPaisa = useStore(till.cart, billTotal);
   const isEmpty = useStore(till.cart, ({ items }) => items.length === 0);
-  // Left from a save that was not finished. Credit would keep it as a part payment, so it is shown.
+  // An amount left from an unfinished save. It is shown, as Credit would keep it as a part payment.
   const tenderedPaisa = useStore(till.cart, (cart) => cart.tenderedPaisa);
 
   function pay(settle: (cart: Cart) => Cart): void {

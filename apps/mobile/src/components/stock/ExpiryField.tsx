@@ -13,7 +13,7 @@ import { expiryText } from './wording';
 
 interface ExpiryFieldProps {
   value: Day | undefined;
-  /** What a shelf life gives, until a date is picked. */
+  /** The date from the product's shelf life, shown until one is picked. */
   usual?: Day;
   hint?: string;
   onChange: (day: Day | undefined) => void;

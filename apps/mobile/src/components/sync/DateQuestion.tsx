@@ -20,7 +20,7 @@ import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
 const PARTS_OF_DAY = ['morning', 'afternoon', 'evening'] as const;
-/** Near enough that the books' day turns while the shop is shut. */
+/** A rough hour is enough: the books' date then changes at night, while the shop is shut. */
 const HOURS = { morning: 8, afternoon: 13, evening: 18 };
 const LONGEST_OFFERED_DAYS = 365;
 

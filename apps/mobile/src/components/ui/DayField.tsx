@@ -14,7 +14,7 @@ export interface DayFieldProps {
   label: string;
   value: Day;
   onChange: (day: Day) => void;
-  /** Today is in each. With `any`, the day is spelt out, as today may not be known. */
+  /** Every range includes today. `any` shows the full date, since today's may be unknown. */
   range?: 'past' | 'future' | 'any';
   earliest?: Day;
 }

@@ -10,7 +10,7 @@ import type { DocumentChanges, DocumentWithEffects } from './document-changes';
 
 /** How many of a bill's goods its ledger row names. */
 const NAMED_GOODS = 3;
-/** Long names are fewer, so that the row's two lines still have room to count the rest. */
+/** The most characters of those names, so that the row has room to say how many more there are. */
 const NAMES_LENGTH = 48;
 
 /** Keeps each contact's ledger rows and balance. */

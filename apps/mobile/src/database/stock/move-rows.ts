@@ -9,7 +9,7 @@ import { timeOfId } from '@jorakhata/domain/sync/ids';
 
 /** Moves outnumber everything else in the books, and nearly all are sales, so they are kept short. */
 type PackedMove = [
-  /** What its id has after the UUID. */
+  /** The part of the move's id that follows the UUID. */
   idEnd: string,
   msAfterId: number,
   /** A sale is its quantity and total. Any other change is whole, with 0 for a total. */

@@ -94,7 +94,7 @@ export class StockUpdate {
     }
   }
 
-  /** Takes the first cost to be as it was. If it proves otherwise, starts from the first move. */
+  /** Assumes that the product's first cost is unchanged. If it has changed, folds every move again. */
   private async fold(
     edited: EditedRuns,
     before: StockLevel,

@@ -54,7 +54,7 @@ export async function readJournal(
   afterSeq: number,
 ): Promise<string[] | undefined> {
   const texts: (string | undefined)[] = [];
-  // One absent value could be a gap, so the end takes two.
+  // One missing value could be a lost commit, so only two in a row mark the journal's end.
   do {
     const keys = journalKeys(prefix, afterSeq + texts.length, VALUES_PER_READ);
     texts.push(...(await storage.getMany(keys)));

@@ -18,7 +18,7 @@ export class RowView implements RowSource {
     private readonly pages: Pages,
     private readonly trees: Root['trees'],
     private readonly layers: readonly Rows[],
-    /** Is given each read that needs pages. */
+    /** Wraps each read that needs pages, so that the store can keep them until it ends. */
     private readonly track = <Result>(read: Promise<Result>): Promise<Result> => read,
   ) {}
 

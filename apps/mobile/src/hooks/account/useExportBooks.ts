@@ -10,7 +10,7 @@ import { letScreenDraw } from '@/services/stock/import/let-screen-draw';
 const DRAW_EVERY_MS = 50;
 
 interface RunningExport {
-  /** Stands for the export that the user wants. Any other stops at its next step. */
+  /** A token for the current export. An export with any other token stops at its next step. */
   wanted?: object;
   percent: number;
 }

@@ -12,7 +12,10 @@ export const AskAboutDuplicateContext = createContext<AskAboutDuplicate>(() =>
   Promise.reject(new Error('Used outside its provider')),
 );
 
-/** Saves a party document, asking about unusual figures, its order, a count that saw it, and a duplicate. */
+/**
+ * Saves a party document. It first asks about unusual figures, an open order that it may
+ * deliver, a count that may include it already, and a partner's record of the same event.
+ */
 export function useSavePartyDocument(): (
   input: DocumentInput<PartyDocument>,
 ) => Promise<string | undefined> {

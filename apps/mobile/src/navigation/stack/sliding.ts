@@ -2,7 +2,7 @@ import type { Animated } from 'react-native';
 import { create } from 'zustand';
 import { finishEntrance } from '@/hooks/useEntrance';
 
-/** The entrance of the card that is out of place, and so lets the one under it be seen. */
+/** The animation of the card that is sliding, if any. The card under it is visible meanwhile. */
 export const useSliding = create<{ entrance?: Animated.Value }>(() => ({}));
 
 export function dragTo(entrance: Animated.Value, progress: number): void {

@@ -175,7 +175,10 @@ function ConcernPill({ concern, shortOf }: BatchConcern): ReactNode {
 
 interface Candidate extends InspectedProposal {
   isChosen: boolean;
-  /** Follows the ticks. The row's section does not, so that nothing moves under a finger. */
+  /**
+   * The concern that remains with the present ticks. The row stays in its section, so that
+   * nothing moves under a finger.
+   */
   rechecked?: BatchConcern;
 }
 

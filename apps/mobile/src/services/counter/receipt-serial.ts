@@ -5,7 +5,7 @@ import type { Transaction } from '@/database/transaction';
 import { lastSerial, setLastSerial } from '../serials';
 import type { SyncContext } from '../sync/context';
 
-/** For a new sign-in, whose letter no receipt has yet. */
+/** Marks the serial as safe to use. A new sign-in has a new letter, so no receipt can clash. */
 export async function confirmReceiptSerial(
   context: SyncContext,
   transaction: Transaction,

@@ -62,7 +62,7 @@ type SaveBill = (bill: DocumentInput<Bill>) => Promise<string | undefined>;
 
 export type SavedBill = {
   documentId: string;
-  /** Has the change that was given, which the books do not store. */
+  /** Includes the change handed back to the customer, which the books do not store. */
   settled: Settlement;
 };
 

@@ -68,7 +68,7 @@ async function setAutomaticLevels(shop: ShopSession, signal: AbortSignal): Promi
     action.keepLocally(LAST_RUN_KEY, { day: today, gaveLevels: levels.size > 0 });
     return nowLow;
   });
-  // What a phone's first levels find was low before, so it gets a badge and no notification.
+  // On the first run these products were low already, so they get a badge and no notification.
   if (!isFirstRun) await announceLowStock(shop, books.state.getState(), crossed);
 }
 

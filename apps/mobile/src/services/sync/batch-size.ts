@@ -20,7 +20,7 @@ export class BatchSize {
     this.current = largest;
   }
 
-  /** Makes a call that carries this much. */
+  /** Makes a call of this size, and adjusts the next size by how it went. */
   async measure<Reply>(size: number, call: () => Promise<Reply>): Promise<Reply> {
     const elapsedMs = startStopwatch(this.device);
     try {

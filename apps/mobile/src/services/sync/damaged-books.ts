@@ -53,7 +53,7 @@ async function requeue(
     transaction.set('refused', key, undefined);
     transaction.set('refused', clock.newId(), refused);
   }
-  // As another device's, a write that the server has already had cannot undo a later one.
+  // With a new device id, a resent write is judged as another phone's, and cannot undo a later one.
   const deviceId = device.randomUuid();
   await updateSyncPosition(transaction, () => ({
     deviceId,

@@ -51,7 +51,7 @@ function queueRelease(
   return queueRequest(transaction, { action: 'releasePhoto', subjectId: photoId, path }, []);
 }
 
-/** For a photo that has just been uploaded. Its release may have gone ahead, and found nothing. */
+/** Releases an unused photo again after its upload, as the first release may have come too early. */
 export async function releaseIfSpare(
   context: SyncContext,
   transaction: Transaction,

@@ -26,7 +26,8 @@ export class ReadAhead {
     for (let since = cursor; since < end; since += MAX_PAGE_VERSIONS) {
       if (this.asked.has(since)) continue;
       const page = this.fetchFullPage(since);
-      // Whoever takes the page meets its failure. After an earlier failure, nobody does.
+      // Avoids an unhandled rejection if the pull ends early. A caller that awaits it still
+      // gets the error.
       page.catch(() => undefined);
       this.asked.set(since, page);
     }

@@ -98,7 +98,7 @@ export class Sender {
     try {
       return await (call ? this.acceptMany(seq, batch, options) : this.push(seq, batch, options));
     } catch (error) {
-      // No other refusal of a whole batch is about what is in it.
+      // Only these two refusals are caused by the batch's contents, so only they call for splitting it.
       if (!isRefusal(error, 'invalid', 'tooLarge')) throw error;
       if (batch.length > 1) return this.send(batch.slice(0, batch.length / 2), options);
       return { seq, refusals: new Map([[seq, error.code]]) };

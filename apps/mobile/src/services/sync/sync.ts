@@ -168,7 +168,7 @@ export class Sync {
     await this.photos.startNext();
   }
 
-  /** Sends as much as is settled together. A phone in step saves a call by pulling as it pushes. */
+  /** Sends one part of the outbox. A phone that is in step pulls within the push, saving a call. */
   private async sendPart(isInStep: boolean, signal?: AbortSignal): Promise<PullReply | undefined> {
     const { state } = this.context.books;
     const { cursor, answeredSeq } = state.getState().position;

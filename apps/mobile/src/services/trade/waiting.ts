@@ -95,7 +95,10 @@ export function stockReservedInQueue(
   return reserved;
 }
 
-/** The stock that is not free: what is queued, what orders were promised, and what the user's edit requests have accepted ahead. */
+/**
+ * The stock that is not free: held by queued acceptances, promised to orders, or accepted in
+ * advance in the user's edit requests.
+ */
 export function stockSpokenFor(
   inventory: Inventory,
   pending: PendingProposals,

@@ -93,7 +93,10 @@ interface Filling {
   fills: number;
 }
 
-/** A name for a line's goods, and how much of them it holds by the same reckoning. */
+/**
+ * One way to compare lines: a key for a line's goods, and their amount in a unit that the key
+ * fixes.
+ */
 type Reckoning = (item: BillItem) => { goods: string; amount: number } | undefined;
 
 const byPartnersGoods: Reckoning = ({ partnerItem = '', unit, qty }) => {

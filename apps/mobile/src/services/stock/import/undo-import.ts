@@ -44,7 +44,10 @@ export async function planUndo(books: Books): Promise<UndoStep[]> {
   return steps;
 }
 
-/** For a product that the import added or gave a unit. Before it, that had no moves but counts. */
+/**
+ * Whether stock has moved since the import added the product or changed its unit. Such a product
+ * had no earlier moves except counts.
+ */
 async function hasMovedSince(books: Books, imported: Imported, last: LastImport): Promise<boolean> {
   const moves = await movesOf(books, imported.id);
   return moves.some(({ change, documentId, occurredAt }) => {
