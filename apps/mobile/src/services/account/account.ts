@@ -217,7 +217,7 @@ export async function deleteAccount({ api, device, userId }: ShopSession): Promi
 }
 
 /** True only if the server confirms the deletion. An unknown account may just have been lost. */
-export async function wasDeleted(apiUrl: string, userId: string): Promise<boolean> {
+async function wasDeleted(apiUrl: string, userId: string): Promise<boolean> {
   return (await askAbout(apiUrl, userId)).isDeleted;
 }
 

@@ -41,7 +41,7 @@ interface AlertPlan {
 }
 
 /** The contacts that have a collection date, earliest first. */
-export const contactsByCollectionDate = oncePerMap((contacts: BooksState['contact']) =>
+const contactsByCollectionDate = oncePerMap((contacts: BooksState['contact']) =>
   [...contacts.values()]
     .filter(({ collectionDate }) => collectionDate)
     .sort((a, b) => compareText(a.collectionDate ?? '', b.collectionDate ?? '')),

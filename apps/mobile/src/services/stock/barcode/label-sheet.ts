@@ -49,7 +49,7 @@ export function isPrintable(code: string): boolean {
   return /^([ -~]{1,15}|\d{1,26})$/.test(code);
 }
 
-export function barcodeSvg(code: string): string {
+function barcodeSvg(code: string): string {
   const format = (isGtin(code) && RETAIL_FORMATS[code.length]) || 'CODE128';
   const drawn: { encodings: { data: string }[] } = { encodings: [] };
   JsBarcode(drawn, code, { format, flat: true });
