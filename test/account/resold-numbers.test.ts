@@ -8,10 +8,12 @@ import {
   startEmptyBooks,
 } from '@/services/account/claims';
 import { changeNumber, fetchEarlierBooks, ownNumber } from '@/services/account/own-number';
+import { fetchSignedInPhones, signOutPhone } from '@/services/account/sign-out';
 import { createGroup } from '@/services/groups/groups';
 import { saveMember } from '@/services/groups/members';
+import { changeContact } from '@/services/ledger/contacts';
 import { acceptProposal } from '@/services/trade/answers';
-import { openInvitations, unlink } from '@/services/trade/invitations';
+import { acceptInvitation, invite, openInvitations, unlink } from '@/services/trade/invitations';
 import { codeSentTo } from '../../dev/acting/new-shop';
 import { nodeDevice } from '../../dev/stand-ins/node-device';
 import { openNodePhone } from '../../dev/stand-ins/node-phone';
@@ -27,6 +29,8 @@ import {
   stateOf,
   syncAll,
 } from '../support/phones';
+import { agree } from '../support/proposals';
+import { badgeOn, MATCHED } from '../trade/pair';
 import { launch } from './signed-in';
 
 let aheadMs = 0;
@@ -79,6 +83,12 @@ async function unprovenShop() {
   return { shop, karim };
 }
 
+async function takeNewNumber(shop) {
+  const phone = freshNumber();
+  await changeNumber(shop, { phone, code: await codeFor(phone) });
+  return phone;
+}
+
 async function inviteToGroup(founder, phone: string) {
   const groupId = await createGroup(founder, 'Mess', ['Friend']);
   const [, id] = stateOf(founder).group.get(groupId).memberIds;
@@ -108,9 +118,33 @@ test('the shop’s name, in the other script, opens the books once', async () =>
   const { shop, karim } = await unprovenShop();
   const claim = await verify(shop.phone);
   expect(due(await phoneWith(answer(claim, 'রহিম স্টোর')), karim)).toBe(500);
+  expect((await startEmptyBooks(url(), claim.claimToken)).userId).toBe(shop.userId);
+  expect((await fetchSignedInPhones(shop)).phones).toHaveLength(2);
+  aheadMs += 30 * MINUTE_MS;
   expect(await codeOf(startEmptyBooks(url(), claim.claimToken))).toBe('claimEnded');
   expect((await verify(shop.phone)).userId).toBe(shop.userId);
 });
+
+test.each(['a name', 'an approval', 'empty books'])(
+  'if the reply to %s is lost, the next check gives that session, until it is signed out',
+  async (way) => {
+    const { shop } = await unprovenShop();
+    const claim = await verify(shop.phone);
+    const check = () => sessionIfApproved(url(), claim.claimToken);
+    const { token, userId } = await {
+      'a name': () => answer(claim, 'Rahim Store'),
+      'an approval': () => approveNewPhone(shop, claim.pin).then(check),
+      'empty books': () => startEmptyBooks(url(), claim.claimToken),
+    }[way]();
+    expect(userId === shop.userId).toBe(way !== 'empty books');
+
+    const phone = await phoneWith(check());
+    expect(phone.session).toMatchObject({ token, userId, phone: shop.phone });
+    const { phones } = await fetchSignedInPhones(phone);
+    await signOutPhone(phone, phones.find(({ isThisPhone }) => isThisPhone).id);
+    expect(await codeOf(check())).toBe('claimEnded');
+  },
+);
 
 test('one very common word passes only with the name of a contact', async () => {
   const { shop } = await unprovenShop();
@@ -157,8 +191,7 @@ test('the new holder starts empty, and the old phone works on and takes a new nu
   await enter(shop, karim, 'gave', 20);
   await shop.sync.once();
   expect(ownNumber(shop)).toBeNull();
-  const phone = freshNumber();
-  await changeNumber(shop, { phone, code: await codeFor(phone) });
+  const phone = await takeNewNumber(shop);
   expect(due(await phoneWith(verify(phone)), karim)).toBe(520);
   expect(await fetchEarlierBooks(holder)).toEqual({ hasEarlierBooks: false });
   expect((await verify(shop.phone, { wantsEarlierBooks: true })).userId).toBe(holder.userId);
@@ -177,8 +210,7 @@ test('an owner who started empty can claim the old books later', async () => {
 test('changing the number ends a stranger’s claim', async () => {
   const { shop } = await unprovenShop();
   const claim = await verify(shop.phone);
-  const phone = freshNumber();
-  await changeNumber(shop, { phone, code: await codeFor(phone) });
+  await takeNewNumber(shop);
   expect(await codeOf(answer(claim, 'Rahim Store'))).toBe('claimEnded');
   expect((await verify(shop.phone)).seat).toBe(1);
 });
@@ -281,4 +313,63 @@ test('a number that other books have is taken only when asked for, with the same
   await changeNumber(shop, { ...proof, takesOver: true });
   await syncAll(shop, other);
   expect([ownNumber(shop), ownNumber(other)]).toEqual([other.phone, null]);
+});
+
+test('a partner’s contact loses a resold number and gains the new one, beside their offline edit', async () => {
+  const { shop, supplier, shopId } = await market.linkedShops();
+  const contact = () => stateOf(supplier).contact.get(shopId);
+  await pass(180, shop, supplier);
+  await changeContact(supplier, shopId, { name: 'Rahim bhai' });
+  const holder = await newHolderOf(shop.phone);
+  await supplier.sync.once();
+  expect([contact().phone, stateOf(holder).link.size]).toEqual([undefined, 0]);
+
+  const phone = await takeNewNumber(shop);
+  await supplier.sync.once();
+  expect(contact()).toMatchObject({ name: 'Rahim bhai', phone });
+
+  const managers = freshNumber();
+  await changeContact(supplier, shopId, { phone: managers });
+  for (let changes = 0; changes < 2; changes++) {
+    await takeNewNumber(shop);
+    await supplier.sync.once();
+    expect([contact().phone, stateOf(supplier).conflict.size]).toEqual([managers, 0]);
+  }
+});
+
+test('linking again after a change of number keeps the balance, and gives the contact that number', async () => {
+  const { shop, supplier, supplierId, shopId, linkId } = await market.linkedShops();
+  await agree(shop, supplier, await enter(shop, supplierId, 'got', 700));
+  await unlink(shop, linkId);
+  await shop.sync.once();
+  const phone = await takeNewNumber(shop);
+  await syncAll(shop, supplier);
+  expect(stateOf(supplier).contact.get(shopId).phone).toBe(shop.phone);
+
+  await link({ ...shop, phone }, supplier, { supplierId, shopId });
+  await agree(shop, supplier, await enter(shop, supplierId, 'gave', 200));
+  expect([due(shop, supplierId), due(supplier, shopId)]).toEqual([-500, 500]);
+  expect([await badgeOn(shop), await badgeOn(supplier)]).toEqual(MATCHED);
+  expect(stateOf(supplier).contact.get(shopId).phone).toBe(phone);
+});
+
+test('a former partner who invites the old number shows its new holder nothing', async () => {
+  const { shop, supplier, supplierId, shopId, linkId } = await market.linkedShops();
+  await agree(shop, supplier, await enter(shop, supplierId, 'got', 700));
+  await unlink(shop, linkId);
+  await syncAll(shop, supplier);
+  await takeNewNumber(shop);
+  const holder = await market.shop('Stranger', shop.phone);
+  await invite(supplier, shopId);
+  await syncAll(supplier, holder);
+
+  const [{ id }] = openInvitations(stateOf(holder), 'invitee');
+  const contactId = await addCustomer(holder, 'Haji');
+  await acceptInvitation(holder, id, contactId);
+  await syncAll(holder, supplier);
+  expect(stateOf(supplier).link.get(id)).toMatchObject({
+    status: 'invited',
+    partnerName: 'Stranger',
+  });
+  expect([due(holder, contactId), stateOf(holder).openProposals.size]).toEqual([0, 0]);
 });

@@ -20,6 +20,7 @@ const CLAIM_LIFE_MS = 30 * MINUTE_MS;
 const APPROVALS: RateLimit = { name: 'approvals', limit: 20, windowMs: HOUR_MS };
 
 type ClaimRow = typeof claims.$inferSelect;
+type ClaimRows = [ClaimRow, ...ClaimRow[]];
 
 /** A claim opens nothing and shows nothing. A name, an approval or empty books end it in a session. */
 @Injectable()
@@ -48,9 +49,10 @@ export class Claims {
     return { claimToken, pin };
   }
 
-  async answer({ claimToken, ...answer }: NameAnswer): Promise<Session> {
-    const rows = await this.rowsOf(this.database.queries, hashOf(claimToken));
-    return this.admit(await this.names.findNamed(rows, answer));
+  answer({ claimToken, ...answer }: NameAnswer): Promise<Session> {
+    return this.settle(claimToken, async (rows, token) =>
+      this.admit(await this.names.findNamed(rows, answer), token),
+    );
   }
 
   /** The pin is typed rather than tapped, so that nobody lets a stranger in by a slip. */
@@ -67,28 +69,42 @@ export class Claims {
     });
   }
 
-  async sessionIfApproved(claimToken: string): Promise<Session | null> {
-    const rows = await this.rowsOf(this.database.queries, hashOf(claimToken));
-    const approved = rows.find(({ isApproved }) => isApproved);
-    return approved ? this.admit(approved) : null;
-  }
-
-  async startEmpty(claimToken: string): Promise<Session> {
-    const [claim] = await this.rowsOf(this.database.queries, hashOf(claimToken));
-    const { userId, phone, deviceName } = claim;
-    await this.writer.write([userId], async (transaction) => {
-      await this.close(transaction, claim);
-      await releaseNumber(transaction, phone);
+  sessionIfApproved(claimToken: string): Promise<Session | null> {
+    return this.settle(claimToken, (rows, token) => {
+      const approved = rows.find(({ isApproved }) => isApproved);
+      return approved ? this.admit(approved, token) : Promise.resolve(null);
     });
-    return this.database.transaction((queries) => this.sessions.begin(queries, phone, deviceName));
   }
 
-  private admit(claim: ClaimRow): Promise<Session> {
+  startEmpty(claimToken: string): Promise<Session> {
+    return this.settle(claimToken, async ([claim], token) => {
+      const { userId, phone, deviceName } = claim;
+      await this.writer.write([userId], async (transaction) => {
+        await this.close(transaction, claim);
+        await releaseNumber(transaction, phone);
+      });
+      return this.database.transaction((queries) =>
+        this.sessions.begin(queries, phone, deviceName, token),
+      );
+    });
+  }
+
+  /** The session's token follows from the claim's, so a phone that lost the reply gets the same one. */
+  private async settle<Outcome>(
+    claimToken: string,
+    end: (rows: ClaimRows, token: string) => Promise<Outcome>,
+  ): Promise<Outcome | Session> {
+    const token = hashOf(`session of ${claimToken}`);
+    const begun = await this.sessions.repeat(token, this.environment.now() - CLAIM_LIFE_MS);
+    return begun ?? end(await this.rowsOf(this.database.queries, hashOf(claimToken)), token);
+  }
+
+  private admit(claim: ClaimRow, token: string): Promise<Session> {
     const { userId, phone, deviceName } = claim;
     return this.writer.write([userId], async (transaction) => {
       await this.close(transaction, claim);
       await giveNumber(transaction, userId, phone);
-      return this.sessions.begin(transaction.queries, phone, deviceName);
+      return this.sessions.begin(transaction.queries, phone, deviceName, token);
     });
   }
 
@@ -99,7 +115,7 @@ export class Claims {
     await transaction.queries.delete(claims).where(eq(claims.tokenHash, tokenHash));
   }
 
-  private async rowsOf(queries: Queries, tokenHash: string): Promise<[ClaimRow, ...ClaimRow[]]> {
+  private async rowsOf(queries: Queries, tokenHash: string): Promise<ClaimRows> {
     const [first, ...others] = await queries
       .select()
       .from(claims)

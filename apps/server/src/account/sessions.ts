@@ -19,6 +19,7 @@ import { deliverInvitations } from './number-moves';
 
 const TOKEN_BYTES = 32;
 const MAX_SESSIONS = 50;
+const NEXT_SEAT = sql`${users.lastSeat} + 1`;
 const LATEST_FIRST = [desc(sessions.lastUsedAt), desc(sessions.createdAt)];
 
 export function newToken(): string {
@@ -51,7 +52,12 @@ export class Sessions {
   ) {}
 
   /** Signs in the owner of a phone number. The caller must have verified the number. */
-  async begin(queries: Queries, phone: string, deviceName?: string | null): Promise<Session> {
+  async begin(
+    queries: Queries,
+    phone: string,
+    deviceName?: string | null,
+    token = newToken(),
+  ): Promise<Session> {
     const now = this.environment.now();
     const { userId, seat } = await findOrCreateUser(queries, phone, now);
     const longestUnused = queries
@@ -62,11 +68,26 @@ export class Sessions {
       .offset(MAX_SESSIONS - 1);
     await queries.delete(sessions).where(inArray(sessions.tokenHash, longestUnused));
 
-    const token = newToken();
     await queries
       .insert(sessions)
       .values({ tokenHash: hashOf(token), userId, deviceName, createdAt: now, lastUsedAt: now });
     return { token, userId, phone, seat, serverTime: now };
+  }
+
+  /** A session begun since that time, once more, for a phone that never got the reply. */
+  async repeat(token: string, since: Instant): Promise<Session | undefined> {
+    const { queries } = this.database;
+    const owner = queries
+      .select({ id: sessions.userId })
+      .from(sessions)
+      .where(and(eq(sessions.tokenHash, hashOf(token)), gt(sessions.createdAt, since)));
+    const [user] = await queries
+      .update(users)
+      .set({ lastSeat: NEXT_SEAT })
+      .where(inArray(users.id, owner))
+      .returning({ userId: users.id, phone: users.phone, seat: users.lastSeat });
+    if (!user?.phone) return undefined;
+    return { ...user, phone: user.phone, token, serverTime: this.environment.now() };
   }
 
   /** The token's session, with the newest version that both the phone and the server have. */
@@ -134,7 +155,7 @@ async function findOrCreateUser(
     .values({ id: randomUUID(), phone, provenAt: now, lastSeat: 1, createdAt: now })
     .onConflictDoUpdate({
       target: users.phone,
-      set: { provenAt: now, lastSeat: sql`${users.lastSeat} + 1` },
+      set: { provenAt: now, lastSeat: NEXT_SEAT },
     })
     .returning({ userId: users.id, seat: users.lastSeat });
   if (!user) throw new Error('An upsert returned no row');

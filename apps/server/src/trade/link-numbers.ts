@@ -1,7 +1,10 @@
 import type { Contact } from '@jorakhata/domain/ledger/contact';
+import { mergeEdit } from '@jorakhata/domain/sync/field-edits';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
+import type { UserContact } from '../books/party-documents';
 import { type Addressed, phoneOfUser } from '../books/phone-owner';
+import { stores } from '../books/stores';
 import {
   isAnswered,
   linksOf,
@@ -27,16 +30,46 @@ export async function showNumberToPartners(
   const own = await linksOf(queries, userId);
   const partnerOf = ({ inviterId, inviteeId }: LinkRow): string | null =>
     inviterId === userId ? inviteeId : inviterId;
+  const ownField = ({ inviterId }: LinkRow): 'inviterPhone' | 'inviteePhone' =>
+    inviterId === userId ? 'inviterPhone' : 'inviteePhone';
   const partnerIds = new Set(own.filter(({ status }) => status === 'active').map(partnerOf));
 
   const changed = own.flatMap((link): LinkRow[] => {
-    const field = link.inviterId === userId ? 'inviterPhone' : 'inviteePhone';
+    const field = ownField(link);
     const isOwnInvitation = link.inviterId === userId && UNANSWERED_STATUSES.includes(link.status);
     if (isOwnInvitation && phone && link.inviteePhone === phone) return [withdrawn(link, now)];
     const isShown = isOwnInvitation || partnerIds.has(partnerOf(link));
     return isShown && link[field] !== phone ? [{ ...link, [field]: phone }] : [];
   });
-  if (changed.length > 0) await saveLinks(transaction, changed);
+  if (changed.length === 0) return;
+  await saveLinks(transaction, changed);
+
+  for (const { partner } of own.flatMap((link) => pairingOf(link, userId) ?? [])) {
+    const shown = own
+      .filter((link) => partnerOf(link) === partner.userId)
+      .map((link) => link[ownField(link)]);
+    await renumberContact(transaction, partner, shown, phone);
+  }
+}
+
+/** Keeps reminders from the old number's next holder. A contact with some other number keeps it. */
+async function renumberContact(
+  transaction: BooksTransaction,
+  { userId, contactId }: UserContact,
+  oldPhones: readonly (string | null)[],
+  phone: string | null,
+): Promise<void> {
+  const [stored] = await stores.contact.byIds(transaction.queries, userId, [contactId]);
+  const was = { phone: stored?.record.phone ?? null };
+  if (!stored || was.phone === phone || !oldPhones.includes(was.phone)) return;
+
+  const record = { ...stored.record, phone: phone ?? undefined };
+  const { fieldTimes } = mergeEdit(
+    { ...stored, ...stored.editLog },
+    { record, was, isHousekeeping: true },
+  );
+  const logged = { ...record, editLog: { fieldTimes } };
+  await stores.contact.save(transaction, userId, [logged]);
 }
 
 /** Replaces a user's unanswered invitations with ones that wait for the number's next holder. */
