@@ -1,4 +1,5 @@
 import { shiftDay } from '@jorakhata/domain/calendar';
+import { stockOf } from '../test/counter/counter';
 import { enter } from '../test/support/phones';
 import { parted, TRUTH } from '../test/trade/relinked';
 import { type Handset, starting } from './support/handset';
@@ -50,6 +51,27 @@ for (const look of LOOKS) {
 
     await shop.sync.once();
     await expectSynced(supplier, figures).toEqual(TRUTH);
+  });
+
+  test(`a delivery that was written as a bare amount gets its goods on "same" (${look.language})`, async ({
+    open,
+  }) => {
+    const { shop, supplierId, kilos, sale, link, agreeOn, debts } = await parted({ shop: newShop });
+    const date = shiftDay(shop.clock.today(), -10);
+    await enter(shop, supplierId, 'got', 3400, { mode: 'none', date });
+    await enter(shop, supplierId, 'got', 3400, { mode: 'none' });
+    await agreeOn(await link(), 10_900);
+    const app = await open(shop, { ...look, path: `/order/${sale}` });
+
+    await app.tap(starting(app.t('trade.missed.stayed')));
+    await app.sees(app.t('trade.missed.lookalikePart'));
+    await app.page.getByRole('checkbox').last().click();
+    await app.shot('missed-part');
+    await app.tap(app.t('trade.missed.same'));
+    await expectSynced(shop, () => [stockOf(shop, kilos), debts()]).toEqual([
+      145,
+      [10_900, 10_900],
+    ]);
   });
 
   test(`a payment written on another day is pointed out, and left out (${look.language})`, async ({

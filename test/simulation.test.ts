@@ -23,6 +23,20 @@ test('books that were written in a hurry and put right equal the truth, and a se
   );
 });
 
+test('two linked books equal the truth, whoever wrote what, and a seed repeats', async () => {
+  const [first, ...others] = await passing('pairs', [1, 2, 3, 4, 1], 40);
+  expect(others.at(-1)).toEqual(first);
+  expect(eventsIn(others)).toEqual(
+    expect.arrayContaining([
+      'dealings written by both',
+      'questions about separate things',
+      'deliveries caught as sent by two phones',
+      'edit requests taken',
+      'missed records',
+    ]),
+  );
+}, 400_000);
+
 test('linked books stay matched and no save is lost through a troubled few days, and a seed repeats', async () => {
   const [first, second, repeated] = await passing('faults', [1, 2, 1], 300);
   expect(repeated).toEqual(first);
@@ -32,6 +46,7 @@ test('linked books stay matched and no save is lost through a troubled few days,
       'restart',
       'deliverLate',
       'loseValue',
+      'deliverPart',
       'sale accepted',
       'entry accepted',
     ]),

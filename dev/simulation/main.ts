@@ -17,7 +17,7 @@ const {
   actions,
 } = z
   .object({
-    mode: z.array(z.enum(MODES)).default(['truth', 'faults']),
+    mode: z.array(z.enum(MODES)).default(['truth', 'pairs', 'faults']),
     seed: z.coerce.number().int().default(1),
     runs: whole.default(10),
     actions: whole.optional(),

@@ -2,6 +2,7 @@ import { RECORD_TYPES } from '@jorakhata/domain/sync/records';
 import { setTimeout } from 'node:timers/promises';
 import { skipDamaged } from '@/database/storage/damage';
 import { correcting } from './actions/correcting';
+import { delivering } from './actions/delivering';
 import { duplicating } from './actions/duplicating';
 import { keepingBooks } from './actions/keeping-books';
 import { linking } from './actions/linking';
@@ -26,7 +27,17 @@ const LONGEST_PAUSE_MS = 20 * 60_000;
 /** Real time between live turns, in which a sync gets about halfway. */
 const LONGEST_LIVE_PAUSE_MS = 80;
 
-const DECK = [keepingBooks, correcting, linking, trading, duplicating, sharing, twoPhones, troubles]
+const DECK = [
+  keepingBooks,
+  correcting,
+  linking,
+  trading,
+  delivering,
+  duplicating,
+  sharing,
+  twoPhones,
+  troubles,
+]
   .flatMap((actions) => Object.entries(actions))
   .flatMap(([name, [weight, perform]]) =>
     Array.from({ length: weight }, () => ({ name, perform })),

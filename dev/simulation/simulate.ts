@@ -7,6 +7,7 @@ import { Dice } from '../acting/dice';
 import { startDevServer } from '../server/dev-server';
 import { throwAwayDatabase } from '../server/postgres';
 import type { Mode } from './modes';
+import { runPairs } from './pairs/run';
 import { runFaults } from './run';
 import { runTruth } from './truth/run';
 
@@ -34,7 +35,7 @@ export async function* simulate(
   seeds: readonly number[],
   length: number,
 ): AsyncGenerator<Outcome> {
-  const run = mode === 'truth' ? runTruth : runFaults;
+  const run = { truth: runTruth, pairs: runPairs, faults: runFaults, live: runFaults }[mode];
   const isLive = mode === 'live';
   const clock = { now: 0 };
   const throwAway = await throwAwayDatabase();

@@ -107,11 +107,16 @@ export class TroubledPhone {
 }
 
 export async function syncOnGoodSignal(phones: readonly TroubledPhone[]): Promise<void> {
-  for (const { shop, network } of phones) {
-    const { hasGoodSignal } = network;
-    network.hasGoodSignal = true;
-    await shop.sync.once().finally(() => (network.hasGoodSignal = hasGoodSignal));
-  }
+  for (const phone of phones) await onGoodSignal(phone, ({ sync }) => sync.once());
+}
+
+export function onGoodSignal<Result>(
+  { shop, network }: TroubledPhone,
+  work: (shop: TroubledPhone['shop']) => Promise<Result>,
+): Promise<Result> {
+  const { hasGoodSignal } = network;
+  network.hasGoodSignal = true;
+  return work(shop).finally(() => (network.hasGoodSignal = hasGoodSignal));
 }
 
 function isUnexplained(error: unknown): boolean {

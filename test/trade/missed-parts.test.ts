@@ -164,3 +164,19 @@ test('a return that was refunded while unlinked is asked about before the partne
   await saySame(shop, refunded).then(sync);
   expect([money(), stockOf(supplier, sacks)]).toEqual([[[0, 0], 0, 0], 30]);
 });
+
+test('a bill that replaces an entry accepted under an earlier link leaves the agreed debt alone', async () => {
+  const { shop, supplier, shopId, purchase, part, relink, agreeOn, sync, money } = await linked();
+  const gave = await agree(
+    supplier,
+    shop,
+    await enter(supplier, shopId, 'gave', 4800, { mode: 'none' }),
+  );
+  await part();
+  const bought = await record(shop, purchase(2000));
+  await relink();
+  await agreeOn(4800);
+  await saySame(shop, gave).then(sync);
+  await saySame(supplier, bought).then(sync);
+  expect(money()).toEqual([[4800, 4800], -2000, 2000]);
+});

@@ -8,7 +8,7 @@ import type { MatchTarget } from '@jorakhata/domain/trade/mapping';
 import { termsTotal } from '@jorakhata/domain/trade/terms';
 import { acceptProposal, cancelProposal, rejectProposal, rematch } from '@/services/trade/answers';
 import { cachedCatalog, fetchCatalog } from '@/services/trade/catalogs';
-import { requestChange, takeRequestedEdits } from '@/services/trade/edit-requests';
+import { requestChange, takeRequestedEdits, withdrawRequest } from '@/services/trade/edit-requests';
 import { saveMapping } from '@/services/trade/mappings';
 import { sendOrder } from '@/services/trade/orders';
 import {
@@ -54,7 +54,8 @@ function askForEdit(turn: Turn): Promise<void> {
     qty: dice.int(0, 4) * 1000,
     unitPricePaisa: dice.int(1000, 90_000),
   }));
-  return requestChange(shop, proposal, { items });
+  const dueOn = terms.kind === 'order' && dice.percent(50) ? shop.clock.today() : undefined;
+  return requestChange(shop, proposal, { items, dueOn, isAccepting: dice.percent(75) });
 }
 
 /** The app does not offer this for an order whose goods have all left the catalogue. */
@@ -82,11 +83,15 @@ function remap(turn: Turn): Promise<void> {
 }
 
 export const trading: Actions = {
-  order: [14, (turn) => order(turn)],
+  order: [24, (turn) => order(turn)],
   reviseOrder: [14, async (turn) => order(turn, await recentDocument(turn, isOrder))],
   accept: [160, (turn) => acceptProposal(turn.shop, openProposal(turn, 'receiver'))],
   reject: [8, (turn) => rejectProposal(turn.shop, openProposal(turn, 'receiver'))],
   askForEdit: [12, askForEdit],
+  withdrawRequest: [
+    8,
+    (turn) => withdrawRequest(turn.shop, openProposal(turn, 'receiver', 'changeRequested')),
+  ],
   takeEdits: [50, takeEdits],
   cancel: [4, (turn) => cancelProposal(turn.shop, openProposal(turn, 'author'))],
   rematchLine: [8, rematchLine],

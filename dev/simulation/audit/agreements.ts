@@ -33,6 +33,15 @@ const FAULTS = {
   'A partner’s goods were bought and matched to no product': `
     select id from documents join document_items as item on (item.owner_id, parent_id) = (documents.owner_id, id)
     where kind = 'purchase' and link_state = 'accepted' and partner_item is not null and product_id is null`,
+  'Two phones sent the same goods of an order, each unaware of the other': `
+    with sent as (
+      select documents.*, item.name from documents
+      join document_items as item on (item.owner_id, parent_id) = (documents.owner_id, id)
+      where known_delivery_ids is not null and not deleted and reversed_by_id is null
+    )
+    select first.id from sent as first join sent as second using (owner_id, order_id, name)
+    where first.id < second.id
+      and first.id <> all(second.known_delivery_ids) and second.id <> all(first.known_delivery_ids)`,
   'Agreed returns come to more than their bill': `
     select bill.id from documents as bill join documents as back
       on (back.owner_id, back.contact_id, back.corrects_id) = (bill.owner_id, bill.contact_id, bill.id)

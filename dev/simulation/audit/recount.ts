@@ -28,7 +28,8 @@ const RECOUNT = `
         else -qty
       end as qty
     from documents join document_items as item on (item.owner_id, parent_id) = (documents.owner_id, id)
-    where documents.owner_id = $1 and product_id is not null and qty is not null and ${HAPPENED}
+    where documents.owner_id = $1 and product_id is not null and qty is not null
+      and kind not like '%Order' and ${HAPPENED}
   )
   select name, figure::float8 from (
     select 'stock ' || product_id as name, sum(qty) as figure from moves

@@ -40,7 +40,7 @@ export async function fillTill(
   return till;
 }
 
-function typedLine(state: BooksState, kind: Trade['kind'], line: TradeLine): Line {
+export function typedLine(state: BooksState, kind: Trade['kind'], line: TradeLine): Line {
   const priced = withQty(
     { ...pickedLine(state, kind, line), unitPricePaisa: line.price },
     line.qty,

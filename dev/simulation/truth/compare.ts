@@ -16,11 +16,14 @@ export async function compareWithTruth(books: Books, truth: TrueShop): Promise<v
     const period = truth.days.get(day) ?? new TruePeriod();
     findings.push(...findingsIn(day, await figuresOn(books, day), period));
   }
-  findings.push(...findingsIn('At the end', figuresNow(books), truth.allTime));
+  expectNoFindings([...findings, ...findingsIn('At the end', figuresNow(books), truth.allTime)]);
+}
+
+export function expectNoFindings(findings: readonly string[]): void {
   assert.ok(findings.length === 0, ['The books differ from the truth', ...findings].join('\n'));
 }
 
-function findingsIn(when: string, shown: Figures, truth: TruePeriod): string[] {
+export function findingsIn(when: string, shown: Figures, truth: TruePeriod): string[] {
   const findings = [...new Set([...truth.keys(), ...shown.keys()])].flatMap((figure) => {
     const [inBooks, inTruth] = [shown.of(figure), Math.round(truth.of(figure))];
     const isRight = Math.abs(inBooks - inTruth) <= (AT_COST.test(figure) ? truth.moves : 0);

@@ -27,14 +27,20 @@ import { named, type Shop } from './shop';
 /** A document that was written wrongly, and what was typed into it. */
 interface Edited {
   id: string;
-  typed: ShopEvent;
+  typed?: ShopEvent;
 }
+
+export type SaveWithContact = (input: DocumentInput<PartyDocument>) => Promise<string | undefined>;
 
 /** Writes events on one phone, through the services that the app's forms call. */
 export class Forms {
   constructor(
     private readonly shop: Shop,
     readonly phone: ShopSession,
+    private readonly saveWithContact: SaveWithContact = (input) =>
+      saveAskingIfDuplicate(phone, input, () =>
+        assert.fail('A record with no linked partner was asked about as a duplicate'),
+      ),
   ) {}
 
   /** Gives the id of the new document. A count of money that finds no difference makes none. */
@@ -83,7 +89,8 @@ export class Forms {
   }
 
   private async bill(trade: Trade, edited?: Edited): Promise<unknown> {
-    const keepsPayment = edited && isTrade(edited.typed) && edited.typed.payment === trade.payment;
+    const keepsPayment =
+      edited?.typed && isTrade(edited.typed) && edited.typed.payment === trade.payment;
     const till = await fillTill(this.phone, trade, { documentId: edited?.id, keepsPayment });
     return till.checkOut(this.saveWithContact);
   }
@@ -95,7 +102,9 @@ export class Forms {
     const others = (await returnsOf(books, bill.id)).filter(({ id }) => id !== edited?.id);
     const offered = returnableLines(bill, others, books.state.getState().product);
     const items = event.lines.map(({ of, baseQty, reason }) => {
-      const line = offered.find(({ itemIndex }) => event.trade.lines[itemIndex] === of);
+      const line = offered.find(
+        ({ item }) => item.productId === (of.product && this.productId(of.product)),
+      );
       return returnOfQty(line ?? assert.fail('The line cannot be returned'), baseQty, reason);
     });
     const content = returnContentOf(bill, offered, { items, mode: event.purse ?? 'credit' });
@@ -149,11 +158,4 @@ export class Forms {
   private productId(name: string): string {
     return named(this.phone.books.state.getState().product, name).id;
   }
-
-  private readonly saveWithContact = (
-    input: DocumentInput<PartyDocument>,
-  ): Promise<string | undefined> =>
-    saveAskingIfDuplicate(this.phone, input, () =>
-      assert.fail('A shop with no linked partner was asked about a duplicate'),
-    );
 }

@@ -14,6 +14,15 @@ export interface Chore {
   perform: () => Promise<unknown>;
 }
 
+/** Keeps chores that fall due together in their order. */
+export const CHORE_MS = 20;
+
+/** A moment between two others. Short delays are the likelier. */
+export function momentBetween(dice: Dice, from: number, deadline: number): number {
+  const share = (dice.int(100, 999) / 1000) ** 3;
+  return from + Math.round((deadline - from) * share);
+}
+
 /** The chores that can be done about one event. Each takes either phone. */
 class Chores {
   readonly dice: Dice;
@@ -26,10 +35,8 @@ class Chores {
     this.dice = shop.around.dice;
   }
 
-  /** A moment between the event and a deadline. Short delays are the likelier. */
   before(deadline: number): number {
-    const share = (this.dice.int(100, 999) / 1000) ** 3;
-    return this.event.at + Math.round((deadline - this.event.at) * share);
+    return momentBetween(this.dice, this.event.at, deadline);
   }
 
   write(at: number, typed = this.event): Chore {

@@ -4,19 +4,16 @@ import { attempt } from '../attempt';
 import type { Surroundings } from '../surroundings';
 import { syncOnGoodSignal, TroubledPhone } from '../troubled-phone';
 import { compareWithTruth } from './compare';
-import { type Chore, choresFor } from './habits';
-import { FIRST_DAY, MINUTE_MS, openingTimeOf } from './model/days';
+import { type Chore, CHORE_MS, choresFor } from './habits';
+import { FIRST_MOMENT, MINUTE_MS } from './model/days';
 import { makeUpStory } from './model/story';
 import { TrueShop } from './model/true-shop';
 import { Shop } from './shop';
 
-/** Keeps chores that fall due together in their order. */
-const CHORE_MS = 20;
-
 /** Makes up a shop's story, has its people record it, and holds their books against the truth. */
 export async function runTruth(around: Surroundings, eventCount: number): Promise<void> {
   const story = makeUpStory(around.dice, eventCount);
-  around.clock.now = openingTimeOf(FIRST_DAY) - MINUTE_MS;
+  around.clock.now = FIRST_MOMENT.at - MINUTE_MS;
   const shop = await Shop.open(around, 'Rahim Store', '+8801900000000');
   await doChores(around, choresFor(shop, story), shop.phones);
   await audit(shop, TrueShop.after(story));

@@ -25,13 +25,19 @@ export class Shop {
     const signIn = (): Promise<TroubledPhone> => TroubledPhone.signIn(around, number);
     const phones: Shop['phones'] = [await signIn(), await signIn()];
     const { shop } = phones[0];
-    await saveProfile(shop, { name });
+    await saveProfile(shop, { name, catalogPublished: true });
     for (const name of CUSTOMERS) await addContact(shop, { name, type: 'customer' });
     for (const name of SUPPLIERS) await addContact(shop, { name, type: 'supplier' });
     for (const { name, unit, pack, cost } of GOODS) {
       const [factor, pricePaisa] = [pack.baseUnits * ONE, pack.baseUnits * cost];
       const packs = [{ name: pack.name, factor, pricePaisa, barcodes: [] }];
-      await addProduct(shop, { name, unit: unit.name, salePricePaisa: cost, packs });
+      await addProduct(shop, {
+        name,
+        unit: unit.name,
+        salePricePaisa: cost,
+        packs,
+        published: true,
+      });
     }
     await syncOnGoodSignal(phones);
     return new Shop(around, phones);

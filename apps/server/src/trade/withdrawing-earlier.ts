@@ -21,7 +21,7 @@ import {
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
 import { requireProposal } from './proposal-moves';
-import { saveProposal } from './proposal.store';
+import { findProposal, saveProposal } from './proposal.store';
 import { proposals } from './proposals.table';
 import { shiftAdjustment } from './starting-balances';
 import { fromOtherEnd, type WrittenRecord } from './written-pair';
@@ -32,7 +32,7 @@ type EarlierRecord = Pick<WrittenRecord, 'pairing' | 'document'> & SplitRecord;
 export async function withdrawEarlier(
   transaction: BooksTransaction,
   record: EarlierRecord,
-  { other, isSurvivorEarlier }: { other: MergeableDocument; isSurvivorEarlier: boolean },
+  other: MergeableDocument,
 ): Promise<void> {
   const copy = await takenInCopy(transaction.queries, record, other);
   const copies = copy ? [record, copy] : [record];
@@ -42,10 +42,13 @@ export async function withdrawEarlier(
     if (rest) await savePartyDocument(transaction, userId, { ...rest, postedPaisa: undefined });
     if (rest?.kind === 'entry') await passQuestionsOn(transaction, userId, document.id, rest.id);
   }
-  if (!record.pairing.link.isStartAgreed) return;
+  const { link } = record.pairing;
+  if (!link.isStartAgreed) return;
 
   // The survivor posts the doubled part, so an agreed figure that held it must give it up.
-  const isLeftOut = isSurvivorEarlier || (await areLeftOut(transaction.queries, copies));
+  // It does not if the other record was accepted under an earlier link, and is held instead.
+  const { linkId = link.id } = (await findProposal(transaction.queries, other.id)) ?? {};
+  const isLeftOut = linkId !== link.id || (await areLeftOut(transaction.queries, copies));
   for (const { pairing, document, doubled } of copies) {
     const shift = { byPaisa: balanceChangeOf(doubled), when: document };
     if (isLeftOut) await shiftAdjustment(transaction, pairing, shift);

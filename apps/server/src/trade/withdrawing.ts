@@ -44,7 +44,7 @@ interface Merging {
 export async function withdrawDoubled(
   transaction: BooksTransaction,
   record: WrittenRecord,
-  { userId, survivorId, other, isSurvivorEarlier = false }: Merging,
+  { userId, survivorId, other }: Merging,
 ): Promise<void> {
   const { document, proposal } = record;
   const withdrawal = { ...record, ...splitRecord(document, other), userId };
@@ -52,7 +52,7 @@ export async function withdrawDoubled(
     withdrawal.rest = { ...withdrawal.rest, id: transaction.newId(), paysForId: survivorId };
 
   await closeOutdated(transaction, withdrawal);
-  if (!proposal) await withdrawEarlier(transaction, withdrawal, { other, isSurvivorEarlier });
+  if (!proposal) await withdrawEarlier(transaction, withdrawal, other);
   else if (proposal.status === 'accepted')
     await withdrawAccepted(transaction, withdrawal, proposal);
   else await withdrawWaiting(transaction, withdrawal, proposal);

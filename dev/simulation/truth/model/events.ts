@@ -10,7 +10,7 @@ export interface Measure {
   baseUnits: number;
 }
 
-interface Moment {
+export interface Moment {
   at: number;
   day: string;
 }

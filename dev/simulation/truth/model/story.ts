@@ -1,5 +1,5 @@
 import type { Dice } from '../../../acting/dice';
-import { addDays, closingTimeOf, FIRST_DAY, MINUTE_MS, openingTimeOf } from './days';
+import { FIRST_MOMENT, momentAfter } from './days';
 import { type Purse, type ShopEvent, UNIT, type Untimed } from './events';
 import { CUSTOMERS, type Goods, GOODS, SUPPLIERS } from './goods';
 import { makeUpReturn, makeUpTrade, someCost, someQty } from './trades';
@@ -93,14 +93,11 @@ export function makeUpStory(dice: Dice, length: number): ShopEvent[] {
   );
   const first = openings(dice);
   const story: ShopEvent[] = [];
-  let [day, at] = [FIRST_DAY, openingTimeOf(FIRST_DAY)];
+  let now = FIRST_MOMENT;
   while (story.length < length) {
     const event = first.shift() ?? dice.pick(deck)?.(dice, story);
-    if (event) story.push({ ...event, day, at });
-    at += dice.int(5, 120) * MINUTE_MS;
-    if (at < closingTimeOf(day)) continue;
-    day = addDays(day, 1);
-    at = openingTimeOf(day);
+    if (event) story.push({ ...event, ...now });
+    now = momentAfter(now, dice.int(5, 120));
   }
   return story;
 }

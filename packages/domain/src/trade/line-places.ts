@@ -1,8 +1,13 @@
 import { groupBy } from '../collections';
 import { type BillItem, netTotals } from '../documents/bill';
+import { matchKey } from '../text/search';
 
 type Line = Pick<BillItem, 'name' | 'unit' | 'unitPricePaisa' | 'qty'>;
-type Priced = Parameters<typeof netTotals>[0];
+
+interface Priced {
+  items: readonly Pick<BillItem, 'name' | 'totalPaisa'>[];
+  discountPaisa: number;
+}
 
 /** What tells apart two lines of the same goods, the most lasting detail first. */
 const DETAILS = ['name', 'unit', 'unitPricePaisa', 'qty'] as const;
@@ -30,13 +35,23 @@ export function linePlaces<Some extends Line>(
   return places;
 }
 
-/** Pairs two bills that were written apart, by any net total that appears exactly once on each. */
+/**
+ * Pairs two bills that were written apart, by any net total that appears exactly once on each.
+ * Lines with equal totals are told apart by name.
+ */
 export function pairByTotal(author: Priced, receiver: Priced): (number | undefined)[] {
-  const theirs = netTotals(author);
-  const mine = netTotals(receiver);
-  const appearsOnce = (totals: number[], total: number): boolean =>
-    totals.includes(total) && totals.indexOf(total) === totals.lastIndexOf(total);
-  return theirs.map((total) =>
-    appearsOnce(theirs, total) && appearsOnce(mine, total) ? mine.indexOf(total) : undefined,
+  const withNames = (bill: Priced): string[] =>
+    netTotals(bill).map((total, index) => `${total} ${matchKey(bill.items[index]?.name ?? '')}`);
+  const byName = pairUnique(withNames(author), withNames(receiver));
+  return pairUnique(netTotals(author), netTotals(receiver)).map(
+    (place, index) => place ?? byName[index],
+  );
+}
+
+function pairUnique<Key>(theirs: Key[], mine: Key[]): (number | undefined)[] {
+  const appearsOnce = (keys: Key[], key: Key): boolean =>
+    keys.includes(key) && keys.indexOf(key) === keys.lastIndexOf(key);
+  return theirs.map((key) =>
+    appearsOnce(theirs, key) && appearsOnce(mine, key) ? mine.indexOf(key) : undefined,
   );
 }

@@ -1,11 +1,11 @@
-import type { Bill } from '../documents/bill';
+import type { Bill, BillItem } from '../documents/bill';
 import { isAgreed } from '../documents/document';
 import { withSellersDate } from '../documents/expiry';
 import type { GoodsReturn } from '../documents/goods-return';
 import { entryPaidAs, paidLike, paymentIn } from '../documents/payment';
 import type { LineMatch } from './answers';
 import type { PairSide, RecordPair } from './duplicates';
-import { scaledTo } from './mirror-version';
+import { pricedAt, scaledTo } from './mirror-version';
 import { previewDocuments } from './preview';
 import { withTotalOf } from './received-correction';
 import {
@@ -16,7 +16,7 @@ import {
   type MergeableDocument,
   splitPartIn,
 } from './record-parts';
-import { haveSameGoods } from './same-goods';
+import { goodsOnBoth, haveSameGoods } from './same-goods';
 import type { Terms } from './terms';
 
 /** What "same" does with two records. */
@@ -83,7 +83,7 @@ export function withOwnPayment(
   return { ...survivor, ...paidLike(way, agreed.paidPaisa) };
 }
 
-/** The survivor of a merge with the lines of the user's own bill, scaled to the agreed total. */
+/** The survivor of a merge with the lines of the user's own bill, at the agreed prices. */
 export function withOwnLines(survivor: Bill, own: Bill): Bill {
   const movesStock = own.items.some((item) => item.productId ?? item.partnerItem);
   const isMiscounted =
@@ -91,10 +91,23 @@ export function withOwnLines(survivor: Bill, own: Bill): Bill {
     survivor.items.every((item) => item.productId) &&
     !haveSameGoods(own, survivor);
   if (!movesStock || isMiscounted) return survivor;
-  const { items, discountPaisa, occurredAt } = scaledTo(own, survivor.totalPaisa);
+  const { items, discountPaisa, occurredAt } = atPricesOf(survivor, own);
   const agreed = new Map(survivor.items.map((item) => [item.productId, item]));
   const dated = items.map((item) => withSellersDate(item, agreed.get(item.productId)));
   return { ...survivor, items: dated, discountPaisa, occurredAt, hasOwnLines: true };
+}
+
+/** Each line takes the right price of its goods. Lines that do not pair share the right total. */
+function atPricesOf(right: Bill, own: Bill): Bill {
+  if (right.totalPaisa === own.totalPaisa) return own;
+  const items: BillItem[] = [];
+  for (const goods of goodsOnBoth(own, right)) {
+    const [[item], [line]] = [goods.own, goods.theirs];
+    if (!item || !line || goods.own.length + goods.theirs.length > 2)
+      return scaledTo(own, right.totalPaisa);
+    items.push(item.totalPaisa === line.totalPaisa ? item : pricedAt(item, line.totalPaisa));
+  }
+  return { ...own, items, discountPaisa: right.discountPaisa };
 }
 
 /** The survivor of a merge with the bill, goods and reasons of the user's own return. */

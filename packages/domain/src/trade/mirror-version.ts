@@ -141,6 +141,6 @@ export function scaledTo(own: Bill, totalPaisa: Paisa): Bill {
   return { ...own, items, discountPaisa: 0, totalPaisa, hasOwnLines: true };
 }
 
-function pricedAt(item: BillItem, totalPaisa: Paisa): BillItem {
+export function pricedAt(item: BillItem, totalPaisa: Paisa): BillItem {
   return { ...item, totalPaisa, unitPricePaisa: scale(totalPaisa, ONE, item.qty) };
 }

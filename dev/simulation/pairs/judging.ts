@@ -1,0 +1,91 @@
+// People know what really happened, so they can tell whether a record that they look at is true.
+
+import { paidByMode } from '@jorakhata/domain/documents/payment';
+import { haveRivalFigures, type MergeableDocument } from '@jorakhata/domain/trade/record-parts';
+import type { BillTerms, EntryTerms, ReturnTerms } from '@jorakhata/domain/trade/terms';
+import { isDeepStrictEqual } from 'node:util';
+import type { DuplicateQuestion } from '@/services/trade/duplicate-questions';
+import type { DuplicateAnswer } from '@/services/trade/duplicates';
+import { amountsIn, type SharedEvent } from '../truth/model/dealings';
+import { UNIT } from '../truth/model/events';
+import { partOf } from '../truth/model/parts';
+import { baseQtyOf } from '../truth/model/prices';
+import { meaningOf, type Pair, type Sitting } from './pair';
+
+export type Written = MergeableDocument | BillTerms | EntryTerms | ReturnTerms;
+
+/**
+ * What a record should say, from the side of `role`. A bill may leave its payment to another
+ * record. Gives nothing for a payment that was never made, which a merge took off a wrong bill.
+ */
+export async function rightVersionOf(
+  sitting: Sitting,
+  id: string,
+  record: Written,
+  role = sitting.role,
+): Promise<SharedEvent | undefined> {
+  const { dealing, part } = await meaningOf(sitting, id);
+  const { paid } = amountsIn(dealing.buyer);
+  if (record.kind === 'entry') {
+    if (part === 'goods' && record.amountPaisa !== paid) return undefined;
+    return partOf(dealing[role], record.mode === 'none' ? part : 'money');
+  }
+  const isOrder =
+    record.kind === 'order' || ('linkState' in record && record.linkState === 'ordered');
+  const holdsMoney =
+    record.paidPaisa > 0
+      ? part === 'whole' || record.paidPaisa === paid
+      : sitting.pair.withMoneyForgotten.has(dealing);
+  return partOf(dealing[role], holdsMoney && !isOrder ? 'whole' : 'goods');
+}
+
+export function says(record: Written, right: SharedEvent | undefined): boolean {
+  return right !== undefined && isDeepStrictEqual(gistOfRecord(record), gistOfEvent(right));
+}
+
+export async function isTrue(sitting: Sitting, record: MergeableDocument): Promise<boolean> {
+  return says(record, await rightVersionOf(sitting, record.id, record));
+}
+
+// A return's amount is not typed, so people take the app's word for it.
+function gistOfRecord(record: Written): unknown[] {
+  if (record.kind === 'entry')
+    return [record.amountPaisa * (record.direction === 'gave' ? 1 : -1), record.mode];
+  if (!('receiptNo' in record))
+    return [record.mode, new Set(record.items.map(({ name, qty, reason }) => [name, qty, reason]))];
+  const lines = record.items.map(({ name, qty, factor = UNIT, freeQty = 0 }) => [
+    name,
+    (qty * factor) / UNIT + freeQty,
+  ]);
+  return [record.totalPaisa, record.paidPaisa, paidByMode(record).mobile, new Set(lines)];
+}
+
+function gistOfEvent(event: SharedEvent): unknown[] {
+  if (event.kind === 'entry') return [event.amount, event.purse ?? 'none'];
+  if (event.kind === 'return') {
+    const lines = event.lines.map(({ of, baseQty, reason }) => [of.product, baseQty, reason]);
+    return [event.purse ?? 'credit', new Set(lines)];
+  }
+  const { goods, paid, mobile } = amountsIn(event);
+  return [goods, paid, mobile, new Set(event.lines.map((line) => [line.product, baseQtyOf(line)]))];
+}
+
+export async function areOfOneDealing(sitting: Sitting, a: string, b: string): Promise<boolean> {
+  return (await meaningOf(sitting, a)).dealing === (await meaningOf(sitting, b)).dealing;
+}
+
+export function countQuestion({ around: { count } }: Pair, isSame: boolean): void {
+  count('questions');
+  if (!isSame) count('questions about separate things');
+}
+
+export async function trueAnswer(
+  sitting: Sitting,
+  { own, theirs }: DuplicateQuestion,
+): Promise<DuplicateAnswer> {
+  const isSame = await areOfOneDealing(sitting, own.id, theirs.id);
+  countQuestion(sitting.pair, isSame);
+  if (!isSame) return 'separate';
+  const isOnlyMineTrue = (await isTrue(sitting, own)) && !(await isTrue(sitting, theirs));
+  return isOnlyMineTrue && haveRivalFigures(own, theirs) ? 'sameAsMine' : 'same';
+}
