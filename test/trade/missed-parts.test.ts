@@ -180,3 +180,14 @@ test('a bill that replaces an entry accepted under an earlier link leaves the ag
   await saySame(supplier, bought).then(sync);
   expect(money()).toEqual([[4800, 4800], -2000, 2000]);
 });
+
+test('a record that froze under an earlier link is shown beside the partner’s', async () => {
+  const { shop, pay, collect, part, relink, agreeOn } = await linked();
+  await part();
+  const paid = await pay(1000);
+  await relink();
+  await agreeOn(-1000);
+  const collected = await collect(1000);
+  await part();
+  expect((await fetchMissedRecord(shop, await relink(), collected)).lookalikeIds).toEqual([paid]);
+});

@@ -27,8 +27,10 @@ export async function rightVersionOf(
   const { dealing, part } = await meaningOf(sitting, id);
   const { paid } = amountsIn(dealing.buyer);
   if (record.kind === 'entry') {
-    if (part === 'goods' && record.amountPaisa !== paid) return undefined;
-    return partOf(dealing[role], record.mode === 'none' ? part : 'money');
+    const isPayment = record.mode !== 'none';
+    if (isPayment && sitting.pair.withFalsePayment.has(dealing) && record.amountPaisa !== paid)
+      return undefined;
+    return partOf(dealing[role], isPayment ? 'money' : part);
   }
   const isOrder =
     record.kind === 'order' || ('linkState' in record && record.linkState === 'ordered');

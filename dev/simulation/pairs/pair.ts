@@ -43,6 +43,8 @@ export class Pair {
   readonly orderIds = new Map<PromisedOrder, string>();
   /** The dealings whose money nobody thought to write down, so that an unpaid bill is wrong. */
   readonly withMoneyForgotten = new Set<Dealing>();
+  /** The dealings with a bill that should show nothing paid, and shows a payment by a slip. */
+  readonly withFalsePayment = new Set<Dealing>();
   /** The deliveries of which one side writes only what was paid, onto the bill that it is sent. */
   readonly paidAtTheDoor = new Set<Dealing>();
   /** The rejected, reversed and missed records that need nothing more. */

@@ -73,6 +73,7 @@ export async function choresFor(
       typed = withSlip(dice, typed, {
         inPayment: !isSplit(dealing) && !plan[role].includes('money'),
       });
+    if (part === 'goods' && amountsIn(typed).paid > 0) pair.withFalsePayment.add(dealing);
     if (isTrade(typed) && !dealing.order && dice.percent(25)) typed = inBaseUnits(typed);
     const writeOn: Work = async (sitting) => {
       if (dealing.order && isTrade(typed) && !openOrderIdOf(sitting, dealing))

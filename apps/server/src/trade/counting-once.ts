@@ -49,12 +49,10 @@ export async function countOnce(
     withNote(proposal, { otherId: document.id, state: 'merged', parts });
 
   const withdrawn = { ...dropped, proposal: dropped.proposal && noted(dropped.proposal, kept) };
-  const isSurvivorEarlier = kept.proposal && kept.proposal.linkId !== kept.pairing.link.id;
   await withdrawDoubled(transaction, withdrawn, {
     userId,
     survivorId,
     other: kept.document,
-    isSurvivorEarlier,
   });
 
   let proposal = kept.proposal;

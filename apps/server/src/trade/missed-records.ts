@@ -114,7 +114,7 @@ async function lookalikesOf(
   const mayBeSame = ({ id, linkState, date }: PartyDocument): boolean =>
     unpairedIds.has(id) ||
     linkState === 'waiting' ||
-    (linkState === 'accepted' && areDaysNear(date, partners.date));
+    (linkState !== undefined && areDaysNear(date, partners.date));
   return found
     .map(({ record }) => record)
     .filter(isPartyDocument)

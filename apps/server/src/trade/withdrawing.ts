@@ -36,8 +36,6 @@ interface Merging {
   userId: string;
   survivorId: string;
   other: MergeableDocument;
-  /** Whether the survivor was accepted under an earlier link. */
-  isSurvivorEarlier?: boolean;
 }
 
 /** Takes out of the books what a record has in common with `other`. Its other part stays as it was. */
