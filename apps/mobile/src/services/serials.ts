@@ -40,6 +40,12 @@ export function setLastSerial(
   transaction.set('local', key, serial);
   if (!isConfirmed) return;
   const values = toCache.get(transaction) ?? new Map<string, string>();
-  if (values.size === 0) transaction.afterCommit.push(() => device.cache.setMany([...values]));
+  if (values.size === 0) {
+    transaction.afterCommit.push(async () => {
+      // Writing over a file can make the file system wait for the disk, and a new file does not.
+      await device.cache.removeMany([...values.keys()]);
+      await device.cache.setMany([...values]);
+    });
+  }
   toCache.set(transaction, values.set(booksPrefix(userId) + key, String(serial)));
 }

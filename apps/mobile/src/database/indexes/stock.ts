@@ -14,6 +14,7 @@ export async function indexStock(
   documents: DocumentChanges,
 ): Promise<void> {
   const { leaving, entering } = changedMoves(documents);
+  if (leaving.length + entering.length === 0) return;
   for (const move of leaving) listMove(transaction, move, false);
   for (const move of entering) listMove(transaction, move, true);
 
