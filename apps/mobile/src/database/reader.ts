@@ -1,5 +1,5 @@
-import { type StoredDocument, unpackDocuments } from './packing/documents';
-import { type Template, Unpacker } from './packing/templates';
+import { type StoredDocument, unpackDocuments } from './packing';
+import { type Template, Unpacker } from './packing-templates';
 import { parseStored } from './storage/damage';
 import { jsonOf, keyOf } from './storage/lines';
 import type { RowSource } from './storage/row-view';

@@ -19,8 +19,8 @@ import type { OrderProgress } from '@jorakhata/domain/trade/deliveries/progress'
 import type { PairedParts } from '@jorakhata/domain/trade/duplicates';
 import type { LinkCheck } from '@jorakhata/domain/trade/match-check';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
-import type { Template } from './packing/templates';
-import type { MoveRow } from './stock/move-rows';
+import type { Template } from './packing-templates';
+import type { PackedMoves } from './stock/move-rows';
 
 /** A record as the phone stores it, with its sync state. */
 export type LocalRecord<Value> = Value & {
@@ -147,7 +147,7 @@ export interface Tables extends RecordTables {
   /** By kind of credit, date and contact. */
   credit: Paisa;
   /** By product and the event time of the row's first move. */
-  moves: MoveRow;
+  moves: PackedMoves;
   /** By product and the event time of the run's last move. */
   moveRuns: RunSummary;
   /** The purchases and the typed costs among the moves, by product, event time and move. */

@@ -1,4 +1,4 @@
-import { packDocuments } from './packing/documents';
+import { packDocuments } from './packing';
 import type { TableReader } from './reader';
 import type { Rows, TableRows } from './storage/journal';
 import type { TableName, Tables } from './tables';

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { ColumnForEachField, TableFor } from '../database/columns';
 
 /** Which tables store one type of record. */
-export interface Layout<Value, Derived = object> {
+export interface RecordLayout<Value, Derived = object> {
   schema: z.ZodType<Value>;
   table: PgTable & ColumnForEachField<'ownerId' | 'id' | 'version' | 'deviceId'>;
   list?: ListLayout<Value>;
@@ -19,7 +19,10 @@ export interface ListLayout<Value> {
 }
 
 /** A layout that type-checks only if every field of the record, and of its lines, has a column. */
-export type CompleteLayout<Value, ListField extends string, Derived> = Layout<Value, Derived> & {
+export type CompleteLayout<Value, ListField extends string, Derived> = RecordLayout<
+  Value,
+  Derived
+> & {
   table: NoInfer<TableFor<Value | Derived, ListField>>;
   list?: { field: ListField; table: NoInfer<TableFor<LineOf<Value, ListField>>> };
 };

@@ -5,7 +5,7 @@ import type { Queries } from '../database/database';
 import { jsonList, jsonObject } from '../database/json-rows';
 import { type Param, prepared, unnested } from '../database/prepared';
 import { isInRange, rangeParams, type VersionRange } from './change-reader';
-import type { Layout } from './layout';
+import type { RecordLayout } from './layout';
 
 /** What the server remembers of a record's edits, to judge those that arrive late. */
 export interface EditLog {
@@ -42,7 +42,7 @@ interface Row {
   deviceId: string | null;
 }
 
-export function recordReader<Value>(layout: Layout<Value>): RecordReader<Value> {
+export function recordReader<Value>(layout: RecordLayout<Value>): RecordReader<Value> {
   const { table, list } = layout;
   const schema = z.compile(layout.schema);
   const selection = selectionOf(layout);
@@ -94,7 +94,7 @@ export function recordReader<Value>(layout: Layout<Value>): RecordReader<Value> 
   };
 }
 
-function selectionOf<Value>(layout: Layout<Value>): {
+function selectionOf<Value>(layout: RecordLayout<Value>): {
   [Field in keyof Row]: SQL.Aliased<Row[Field]>;
 } {
   const { ownerId, version, deviceId, ...fields } = getTableColumns(layout.table);
@@ -106,7 +106,7 @@ function selectionOf<Value>(layout: Layout<Value>): {
   };
 }
 
-function linesOf<Value>({ table, list }: Layout<Value>): SQL {
+function linesOf<Value>({ table, list }: RecordLayout<Value>): SQL {
   if (!list) return sql`null`;
   const { ownerId, parentId, position, ...fields } = getTableColumns(list.table);
   const isChild = and(eq(list.table.ownerId, table.ownerId), eq(list.table.parentId, table.id));

@@ -3,7 +3,7 @@ import { bulkUpsert, upsertFromJson, withWrites } from '../database/bulk-upsert'
 import type { Queries } from '../database/database';
 import { type Param, prepared, unnested } from '../database/prepared';
 import type { BooksTransaction } from './books-transaction';
-import type { Layout, ListLayout } from './layout';
+import type { RecordLayout, ListLayout } from './layout';
 
 /** Writes whole records under new versions. Their ids must be distinct. */
 export type RecordWriter<Value> = (
@@ -19,7 +19,7 @@ const RECORD_KEY = ['ownerId', 'id'];
 const LINE_KEY = ['ownerId', 'parentId', 'position'];
 
 export function recordWriter<Value extends { id: string }>(
-  layout: Layout<Value>,
+  layout: RecordLayout<Value>,
 ): RecordWriter<Value> {
   const { table, list } = layout;
   const upsert = bulkUpsert(table, RECORD_KEY);
@@ -43,7 +43,7 @@ export function recordWriter<Value extends { id: string }>(
 
 /** Lines are written over the earlier ones, so only a list that has shrunk takes a second query. */
 function lineWriter<Value>(
-  parents: Layout<Value>['table'],
+  parents: RecordLayout<Value>['table'],
   { table }: ListLayout<Value>,
 ): (queries: Queries, ownerId: string, rows: object[], linesById: LinesById) => Promise<void> {
   const overwrite = prepared(

@@ -2,7 +2,7 @@ import { getTableColumns, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Queries } from './database';
-import { type AnyValues, type Param, prepared, type Statement } from './prepared';
+import { type AnyValues, type Param, prepared, type PreparedStatement } from './prepared';
 
 /** A row with a field that the table lacks is a type error, as the write would drop that field. */
 type Upsert<Table> = <Row extends Record<Exclude<keyof Row, keyof Table>, 'a field with a column'>>(
@@ -41,7 +41,7 @@ export function withWrites(queries: Queries, ...writes: SQL[]): ReturnType<Queri
 /** Several writes as one statement, and so one round trip. */
 export function preparedWrites<Values extends AnyValues>(
   writes: (param: Param<Values>) => SQL[],
-): Statement<Values, unknown> {
+): PreparedStatement<Values, unknown> {
   return prepared((queries, param: Param<Values>) =>
     withWrites(queries, ...writes(param))
       .select({})

@@ -6,7 +6,10 @@ export type AnyValues = Record<string, unknown>;
 /** Gives the placeholder for one of the values that a prepared statement is run with. */
 export type Param<Values> = (name: keyof Values & string) => Placeholder;
 
-export type Statement<Values, Result> = (queries: Queries, values: Values) => Promise<Result>;
+export type PreparedStatement<Values, Result> = (
+  queries: Queries,
+  values: Values,
+) => Promise<Result>;
 
 interface Runnable<Result> {
   execute(values: AnyValues): Promise<Result>;
@@ -20,7 +23,7 @@ let statementCount = 0;
  */
 export function prepared<Values extends AnyValues, Result>(
   build: (queries: Queries, param: Param<Values>) => { prepare(name: string): Runnable<Result> },
-): Statement<Values, Result> {
+): PreparedStatement<Values, Result> {
   const name = `statement ${++statementCount}`;
   const built = new WeakMap<Queries, Runnable<Result>>();
   return (queries, values) => {

@@ -1,5 +1,5 @@
 import { settlementFormSchema } from '@jorakhata/domain/groups/forms';
-import type { Transfer } from '@jorakhata/domain/groups/settle-up';
+import type { SuggestedPayment } from '@jorakhata/domain/groups/settle-up';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ export function SettlementForm({
   joined,
   saved,
   suggested,
-}: GroupPaymentProps & { suggested?: Partial<Transfer> }): ReactNode {
+}: GroupPaymentProps & { suggested?: Partial<SuggestedPayment> }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();

@@ -23,7 +23,7 @@ type PackedMove = [
 ];
 
 /** Consecutive moves of one product, with the bytes of the UUIDs that start their ids. */
-export type MoveRow = [uuidsInBase64: string, moves: PackedMove[]];
+export type PackedMoves = [uuidsInBase64: string, moves: PackedMove[]];
 
 const UUID_LENGTH = 36;
 const UUID_DIGITS = 32;
@@ -32,7 +32,7 @@ const UUID_DIGITS = 32;
 const numberOfDay = memoized((day: Day) => Date.parse(day) / DAY_MS);
 const dayOfNumber = memoized((days: number) => new Date(days * DAY_MS).toISOString().slice(0, 10));
 
-export function packMoves(moves: readonly ValuedMove[]): MoveRow {
+export function packMoves(moves: readonly ValuedMove[]): PackedMoves {
   let previousCost: number | undefined;
   const uuids = moves.map(({ id }) => id.slice(0, UUID_LENGTH)).join('');
   const packedMoves = moves.map(
@@ -56,7 +56,7 @@ export function packMoves(moves: readonly ValuedMove[]): MoveRow {
   return [toBase64(fromHex(uuids.replaceAll('-', ''))), packedMoves];
 }
 
-export function unpackMoves(productId: string, [uuids, moves]: MoveRow): ValuedMove[] {
+export function unpackMoves(productId: string, [uuids, moves]: PackedMoves): ValuedMove[] {
   const digits = toHex(fromBase64(uuids));
   let costMilliPaisa: number | undefined;
   return moves.map((move, index) => {

@@ -1,7 +1,7 @@
 import type { CoreDevice, KeyValueStore } from '@/device/device';
 import { unlessDamaged } from './damage';
 
-export type Entry = readonly [key: string, value: string];
+export type KeyValue = readonly [key: string, value: string];
 
 /** Gives undefined, or throws `DamagedStore`, for text that is empty or cut short. */
 type Parse<Value> = (text: string) => Value | undefined;
@@ -27,7 +27,7 @@ export class CopiedValues {
   }
 
   /** Writes values and copies side by side. If it rejects, no copy is left to bring them back. */
-  async write(entries: readonly Entry[], copied = entries): Promise<void> {
+  async write(entries: readonly KeyValue[], copied = entries): Promise<void> {
     const [stored, copy] = await Promise.allSettled([
       this.storage.setMany(entries),
       copied.length > 0 ? this.files.setMany(copied) : Promise.resolve(),
@@ -37,7 +37,7 @@ export class CopiedValues {
     if (copy.status === 'rejected') this.events.onError(copy.reason);
   }
 
-  async writeCopies(entries: readonly Entry[]): Promise<void> {
+  async writeCopies(entries: readonly KeyValue[]): Promise<void> {
     try {
       await this.files.setMany(entries);
     } catch (error) {
@@ -56,7 +56,7 @@ export class CopiedValues {
     const copies = await this.files.getMany(keys);
     const value = parseJoined(copies, parse);
     if (value === undefined) return undefined;
-    const entries = keys.map((key, index): Entry => [key, copies[index] ?? '']);
+    const entries = keys.map((key, index): KeyValue => [key, copies[index] ?? '']);
     await this.storage.setMany(entries).catch(this.events.onError);
     this.events.onRecovered?.();
     return value;
@@ -68,7 +68,7 @@ export class CopiedValues {
     return [...keys].filter((key) => key.startsWith(prefix));
   }
 
-  private removeCopies(entries: readonly Entry[]): Promise<void> {
+  private removeCopies(entries: readonly KeyValue[]): Promise<void> {
     return this.files.removeMany(entries.map(([key]) => key)).catch(this.events.onError);
   }
 }

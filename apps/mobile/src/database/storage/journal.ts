@@ -100,7 +100,7 @@ export function latestIn(
     ofTable.reduceRight<string | undefined>((json, rows) => json ?? rows.get(key), undefined);
 }
 
-export function changesIn(
+export function journalChanges(
   layers: readonly Rows[],
   table: string,
   isWanted: (key: string) => boolean = () => true,

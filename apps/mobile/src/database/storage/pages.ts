@@ -1,5 +1,5 @@
 import QuickLRU from 'quick-lru';
-import { type CopiedValues, type Entry, parseJoined } from './copied-values';
+import { type CopiedValues, type KeyValue, parseJoined } from './copied-values';
 import { DamagedStore } from './damage';
 import { pageLines, pageText } from './page-text';
 
@@ -19,8 +19,8 @@ export type PageRef = readonly [
 /** Lines of text that are written once and never changed, so a cached page is never out of date. */
 export class Pages {
   private readonly cache = new QuickLRU<number, readonly string[]>({ maxSize: CACHED_PAGES });
-  private unwritten: Entry[] = [];
-  private uncopied: Entry[] = [];
+  private unwritten: KeyValue[] = [];
+  private uncopied: KeyValue[] = [];
 
   constructor(
     private readonly values: CopiedValues,
@@ -55,7 +55,10 @@ export class Pages {
   async add(lines: readonly string[], isCopied: boolean): Promise<PageRef> {
     const text = pageText(lines);
     const firstId = this.nextId;
-    const entries = splitIntoValues(text).map((part): Entry => [this.keyOf(this.nextId++), part]);
+    const entries = splitIntoValues(text).map((part): KeyValue => [
+      this.keyOf(this.nextId++),
+      part,
+    ]);
     this.unwritten.push(...entries);
     if (isCopied) this.uncopied.push(...entries);
     if (this.unwritten.length >= VALUES_PER_WRITE) await this.flush();

@@ -3,7 +3,7 @@ import { DamagedStore } from './damage';
 import { type Damage, findDamage } from './find-damage';
 import { removeGarbage } from './garbage';
 import {
-  changesIn,
+  journalChanges,
   emptyLayer,
   journalKey,
   journalText,
@@ -199,7 +199,11 @@ export class RowStore implements RowSource {
       if (trees[table]) trees[table] = await treeOfLeaves(writerFor(table), readable);
     await pages.flush();
     for (const table of new Set(layers.flatMap((rows) => [...rows.keys()])))
-      trees[table] = await updateTree(writerFor(table), trees[table], changesIn(layers, table));
+      trees[table] = await updateTree(
+        writerFor(table),
+        trees[table],
+        journalChanges(layers, table),
+      );
     await pages.flush();
 
     const garbage =

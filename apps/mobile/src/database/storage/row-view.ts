@@ -1,4 +1,4 @@
-import { changesIn, latestIn, type Rows } from './journal';
+import { journalChanges, latestIn, type Rows } from './journal';
 import { mergeLines } from './lines';
 import type { Pages } from './pages';
 import type { Root } from './root';
@@ -32,7 +32,11 @@ export class RowView implements RowSource {
   }
 
   async scan(table: string, range: KeyRange): Promise<string[]> {
-    const changes = changesIn(this.layers, table, (key) => key >= range.from && key < range.before);
+    const changes = journalChanges(
+      this.layers,
+      table,
+      (key) => key >= range.from && key < range.before,
+    );
     const tree = this.trees[table];
     const wider = { ...range, limit: range.limit + changes.keys.length };
     const lines = tree ? await this.track(scanTree(this.pages, tree, wider)) : [];

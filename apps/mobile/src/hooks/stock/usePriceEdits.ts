@@ -14,24 +14,27 @@ import { toast } from '../toast';
 import { useConfirmFigures } from '../useConfirmFigures';
 import { useFormat } from '../useFormat';
 
-export type TypedFigures = z.input<typeof priceAndLevelFormSchema>;
+export type TypedPriceAndLevel = z.input<typeof priceAndLevelFormSchema>;
 
 interface PriceEdit {
   /** The product as it was when the typing began. */
   opened: Product;
   /** Only the figures that differ from it. */
-  typed: Partial<TypedFigures>;
+  typed: Partial<TypedPriceAndLevel>;
 }
 
 export interface PriceEdits {
   /** By product. It is a store, so that a key redraws only its own row. */
   edits: StoreApi<ReadonlyMap<string, PriceEdit>>;
-  type: (product: Product, figure: keyof TypedFigures, text: string) => void;
+  type: (product: Product, figure: keyof TypedPriceAndLevel, text: string) => void;
   /** Saves all of them or none. `onWrong` is called if a figure cannot be read. */
   save: (onWrong: () => void) => Promise<void>;
 }
 
-export function figuresOf(format: Format, { salePricePaisa, lowStockAt }: Product): TypedFigures {
+export function figuresOf(
+  format: Format,
+  { salePricePaisa, lowStockAt }: Product,
+): TypedPriceAndLevel {
   return {
     salePricePaisa: format.moneyAsTyped(salePricePaisa),
     lowStockAt: lowStockAt === undefined ? '' : format.quantity(lowStockAt),

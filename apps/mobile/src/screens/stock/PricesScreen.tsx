@@ -20,7 +20,7 @@ import { levelOf } from '@/database/selectors';
 import {
   figuresOf,
   type PriceEdits,
-  type TypedFigures,
+  type TypedPriceAndLevel,
   usePriceEdits,
 } from '@/hooks/stock/usePriceEdits';
 import { useBooks } from '@/hooks/useBooks';
@@ -113,7 +113,7 @@ function PriceRow({ product, form }: { product: Product; form: PriceEdits }): Re
   const typed = useStore(form.edits, (edits) => edits.get(id)?.typed);
   const costPaisa = costOf(level);
 
-  function field(figure: keyof TypedFigures): Partial<FieldProps> {
+  function field(figure: keyof TypedPriceAndLevel): Partial<FieldProps> {
     const value = typed?.[figure] ?? figuresOf(format, product)[figure];
     const error = typed && priceAndLevelFormSchema.shape[figure].safeParse(value).error;
     return {

@@ -39,7 +39,7 @@ import { useToday } from '@/hooks/useToday';
 import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import {
-  asReceived,
+  missedAsProposal,
   fetchMissedRecord,
   leaveOutMissedRecord,
   takeInMissedRecord,
@@ -115,7 +115,7 @@ function RecordPage({
   const same = useSelection((ownId: string) => ownId, []);
   const choose = (match: LineMatch): void => setChosen([match, ...chosen]);
 
-  const proposal = asReceived(record, link.id, link.contactId);
+  const proposal = missedAsProposal(record, link.id, link.contactId);
   const file = { proposal, corrected: { original: original ?? undefined, corrections: [] } };
   const matches = matchesFor(inventory, proposal, chosen);
   const mayBeDouble = lookalikeIds.length > 0;

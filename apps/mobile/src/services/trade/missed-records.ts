@@ -36,7 +36,11 @@ export async function fetchMissedRecord(
 }
 
 /** A missed record is shown, and its goods are matched, as those of a proposal are. */
-export function asReceived({ id, terms }: MissedRecord, linkId: string, contactId = ''): Proposal {
+export function missedAsProposal(
+  { id, terms }: MissedRecord,
+  linkId: string,
+  contactId = '',
+): Proposal {
   return { ...expectedProposal({ id, linkId, contactId, updatedAt: 0 }, terms), role: 'receiver' };
 }
 
@@ -50,7 +54,7 @@ export function takeInMissedRecord(
 ): Promise<void> {
   const { id, terms, lookalikeIds } = record;
   return runAction(shop, async (action) => {
-    const received = asReceived(record, linkId, action.state.link.get(linkId)?.contactId);
+    const received = missedAsProposal(record, linkId, action.state.link.get(linkId)?.contactId);
     const matches = matchesFor(action.state, received, chosen);
     if (terms.kind === 'sale') await unarchiveProducts(action, matches);
     const receiptNo = await receiptNoForAccepting(action, terms);

@@ -36,7 +36,7 @@ function variantIn(reader: RowReader): string {
 }
 
 /** Reads a table's rows in order, as many at a time as it is asked for. */
-export class TableReader {
+export class ListingReader {
   readonly reading: ParsedTable = { listings: [], problems: [] };
   /** Loyverse and Shopify name an item on its first row only, and tie its variants to it by handle. */
   private readonly items = new Map<string, Listing>();
@@ -107,7 +107,7 @@ export class TableReader {
 }
 
 export function readTable(layout: Layout): ParsedTable {
-  const reader = new TableReader(layout);
+  const reader = new ListingReader(layout);
   reader.advance(Infinity);
   return reader.reading;
 }

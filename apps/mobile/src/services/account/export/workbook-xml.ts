@@ -1,4 +1,4 @@
-import type { Cell, Row } from './worksheet';
+import type { Cell, SheetRow } from './worksheet';
 
 const PROLOGUE = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 const SCHEMAS = 'http://schemas.openxmlformats.org';
@@ -28,7 +28,7 @@ const STYLES = `<styleSheet xmlns="${MAIN}">
 export type SharedTexts = Map<string, number>;
 type Part = readonly [type: string, path: string];
 
-export function sheetStart(firstRows: readonly Row[]): string {
+export function sheetStart(firstRows: readonly SheetRow[]): string {
   const columns = each(firstRows[0] ?? [], (_, column) => {
     const lengths = firstRows.map(({ [column]: cell }) =>
       typeof cell === 'string' ? cell.length : 0,
@@ -43,7 +43,11 @@ export function sheetStart(firstRows: readonly Row[]): string {
  * Only a cell that follows a gap has its address, as the format allows. Addresses would be a
  * third of the text, and the part that deflates worst.
  */
-export function rowsXml(rows: readonly Row[], firstNumber: number, texts: SharedTexts): string {
+export function rowsXml(
+  rows: readonly SheetRow[],
+  firstNumber: number,
+  texts: SharedTexts,
+): string {
   return each(rows, (row, index) => {
     const number = firstNumber + index;
     const cells = each(row, (cell, column) => {

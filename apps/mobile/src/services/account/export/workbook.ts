@@ -1,7 +1,7 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 import type { AppendBytes } from '@/device/device';
 import { frameOf, rowsXml, type SharedTexts, SHEET_END, sheetStart } from './workbook-xml';
-import type { Batches, Row, Worksheet } from './worksheet';
+import type { Batches, SheetRow, Worksheet } from './worksheet';
 
 const ROWS_PER_WRITE = 500;
 /** A spreadsheet ends at row 1,048,576, so a longer list goes on in another sheet. */
@@ -47,8 +47,8 @@ export async function writeWorkbook(
 }
 
 /** Regroups rows into chunks of `ROWS_PER_WRITE`. Always yields at least one, even if empty. */
-async function* inChunks(batches: Batches<Row>): AsyncIterable<Row[]> {
-  const rows: Row[] = [];
+async function* inChunks(batches: Batches<SheetRow>): AsyncIterable<SheetRow[]> {
+  const rows: SheetRow[] = [];
   for await (const batch of batches) {
     for (const row of batch) {
       if (rows.length === ROWS_PER_WRITE) yield rows.splice(0);

@@ -4,7 +4,7 @@ import { ONE, type Quantity } from '@jorakhata/domain/money/quantity';
 
 /** A string is always written as text, whatever it looks like. */
 export type Cell = string | { style: 'plain' | 'amount' | 'day'; value: number } | undefined;
-export type Row = readonly Cell[];
+export type SheetRow = readonly Cell[];
 
 /** A list that may be too long to hold, so it is read a part at a time, and once. */
 export type Batches<Item> = Iterable<readonly Item[]> | AsyncIterable<readonly Item[]>;
@@ -12,7 +12,7 @@ export type Batches<Item> = Iterable<readonly Item[]> | AsyncIterable<readonly I
 export interface Worksheet {
   name: string;
   headings: readonly string[];
-  rows: Batches<Row>;
+  rows: Batches<SheetRow>;
 }
 
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);

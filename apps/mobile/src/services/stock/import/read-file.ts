@@ -1,6 +1,6 @@
 import type { Layout, Table } from '@jorakhata/domain/stock/import/layout';
 import { MAX_FILE_BYTES, MAX_ROWS, UnusableFile } from '@jorakhata/domain/stock/import/problems';
-import { type ParsedTable, TableReader } from '@jorakhata/domain/stock/import/read-table';
+import { type ParsedTable, ListingReader } from '@jorakhata/domain/stock/import/read-table';
 import type { PickedFile } from '@/device/device';
 import { letScreenDraw } from './let-screen-draw';
 
@@ -31,7 +31,7 @@ export async function readTableInBatches(
   layout: Layout,
   onProgress: (fraction: number) => void,
 ): Promise<ParsedTable> {
-  const reader = new TableReader(layout);
+  const reader = new ListingReader(layout);
   for (;;) {
     const fraction = reader.advance(ROWS_PER_FRAME);
     if (fraction >= 1) return reader.reading;

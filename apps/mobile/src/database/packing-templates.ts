@@ -1,4 +1,4 @@
-import type { Transaction } from '../transaction';
+import type { Transaction } from './transaction';
 
 /** What many objects have in common: their fields' names, and some values. The others are null. */
 export type Template = Record<string, string | number | boolean | null>;
