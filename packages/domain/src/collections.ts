@@ -34,3 +34,8 @@ export function memoized<Key, Value>(work: (key: Key) => Value): (key: Key) => V
     return answer;
   };
 }
+
+/** True for arrays too. */
+export function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}

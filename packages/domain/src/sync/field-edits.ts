@@ -1,4 +1,5 @@
 import type { Instant } from '../calendar';
+import { isObject } from '../collections';
 
 /** A profile, a contact or a product: the records whose fields are edited one by one. */
 type Fields = Record<string, unknown>;
@@ -114,8 +115,4 @@ function hasSameParts(a: unknown, b: unknown): boolean {
   return [...first.keys(), ...second.keys()].every((key) =>
     hasSameParts(first.get(key), second.get(key)),
   );
-}
-
-function isObject(value: unknown): value is Fields {
-  return typeof value === 'object' && value !== null;
 }

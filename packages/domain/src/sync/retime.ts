@@ -1,4 +1,5 @@
 import { dayOf, type Instant, lastInstantOf } from '../calendar';
+import { isObject } from '../collections';
 import { type Shift, shifted } from './clock-log';
 
 /** The fields that a phone fills from its clock, in any record or call. */
@@ -24,8 +25,4 @@ export function retime(value: unknown, shifts: readonly Shift[], datedAt?: Insta
     // An event on a chosen day is put at its end, which by the right clock may not have come yet.
     value.occurredAt = Math.min(occurredAt, updatedAt);
   }
-}
-
-function isObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null;
 }

@@ -1,15 +1,13 @@
 import type { KeyedEntry } from '@jorakhata/domain/stock/barcode/keyed-scans';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type TextInput, useWindowDimensions } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 import { type StoreApi, useStore } from 'zustand';
 import { KEEPS_FOCUS, useKeyedScans } from '@/hooks/stock/useKeyedScans';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Till } from '@/services/counter/till';
 import { useIsInFront } from '../layout/Overlay';
 import { SearchField } from '../ui/SearchField';
-
-/** On a narrower phone, the field is tight between the counter's Back and Hold buttons. */
-const ROOMY_WIDTH = 360;
 
 interface CounterSearchProps {
   till: Till;
@@ -36,7 +34,7 @@ export function CounterSearch({
   const keys = useKeyedScans((typed) => text.setState(typed), onEnter);
   const [isTyping, setTyping] = useState(false);
   const isInFront = useIsInFront();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
 
   useEffect(() => {
     if (!isInFront || focusCue === undefined) return undefined;
@@ -60,7 +58,7 @@ export function CounterSearch({
       showSoftInputOnFocus={isTyping}
       onPressIn={() => setTyping(true)}
       onBlur={() => setTyping(false)}
-      isNarrow={width < ROOMY_WIDTH}
+      isNarrow={isNarrow}
       trailing={trailing}
     />
   );
