@@ -16,7 +16,11 @@ import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import { FormField } from '../ui/FormField';
 import { Sheet } from '../ui/Sheet';
-import { LineExpiryField } from './LineExpiryField';
+import type { Day } from '@jorakhata/domain/calendar';
+import { expiryDateOf } from '@jorakhata/domain/documents/expiry';
+import { useHasExpiryDates } from '@/hooks/stock/useExpiry';
+import { useToday } from '@/hooks/useToday';
+import { ExpiryField } from '../stock/ExpiryField';
 
 interface LineSheetProps {
   kind: Cart['kind'];
@@ -167,5 +171,30 @@ export function LineSheet({
         </>
       )}
     </Sheet>
+  );
+}
+
+interface LineExpiryFieldProps {
+  line: CartLine;
+  /** The purchase's date, unless that is today. */
+  day?: Day;
+  form: { expiresOn: Day | undefined; setExpiresOn: (day: Day | undefined) => void };
+}
+
+/** The date of a purchase line's goods, in a shop that keeps dates. */
+function LineExpiryField({
+  line: { productId, shelfLifeDays },
+  day,
+  form,
+}: LineExpiryFieldProps): ReactNode {
+  const today = useToday();
+  const hasDates = useHasExpiryDates();
+  if (!productId || !(hasDates || form.expiresOn)) return null;
+  return (
+    <ExpiryField
+      value={form.expiresOn}
+      usual={expiryDateOf({ shelfLifeDays }, day ?? today)}
+      onChange={form.setExpiresOn}
+    />
   );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { OpenBillSheet } from '@/hooks/counter/bill-sheet';
-import { useLastLine } from '@/hooks/counter/useLastLine';
 import { useProductWithStock } from '@/hooks/counter/useProductWithStock';
 import type { Till } from '@/services/counter/till';
 import { Text } from '../ui/Text';
@@ -11,6 +10,7 @@ import { LastLine, LinesToggle } from './LastLine';
 import { LineNotes } from './LineNotes';
 import { PortionChips, TypedPortion } from './Portions';
 import { SavedSale } from './SavedSale';
+import type { CartLine } from '@jorakhata/domain/counter/cart';
 
 interface TillDisplayProps {
   till: Till;
@@ -79,5 +79,13 @@ export function TillDisplay({
           <PortionChips {...portion} onType={() => onTypingQty(true)} />
         ))}
     </View>
+  );
+}
+
+/** The line last added or changed. Once taken off it stays, with no quantity, until the next. */
+function useLastLine(till: Till): CartLine | undefined {
+  const latest = useStore(till.latest, ({ line }) => line);
+  return useStore(till.cart, ({ items }) =>
+    latest ? (items.find(({ key }) => key === latest.key) ?? latest) : items.at(-1),
   );
 }

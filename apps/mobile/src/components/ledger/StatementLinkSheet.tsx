@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { balanceOf, ownName } from '@/database/selectors';
 import { useIsQueued } from '@/hooks/sync/useIsQueued';
 import { toast } from '@/hooks/toast';
-import { useWhatWaits } from '@/hooks/trade/useWhatWaits';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
@@ -21,6 +20,9 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { MessageSheet } from './MessageSheet';
+import { whatWaits } from '@jorakhata/domain/ledger/what-waits';
+import { localLinkFigures } from '@/services/trade/match-checks';
+import { useWaitingProposals } from '@/hooks/trade/useProposals';
 
 interface StatementLinkSheetProps {
   link: StatementLink;
@@ -110,5 +112,15 @@ export function StatementLinkSheet({
         />
       )}
     </MessageSheet>
+  );
+}
+
+/** The sentence that tells a contact what their balance leaves out, if anything waits. */
+function useWhatWaits(contactId: string): string | undefined {
+  const { language } = useFormat();
+  const waiting = useWaitingProposals(contactId) ?? [];
+  return useBooks(
+    (state) =>
+      waiting[0] && whatWaits(language, localLinkFigures(state, waiting[0].linkId), waiting),
   );
 }

@@ -6,15 +6,12 @@ import { useStore } from 'zustand';
 import { AccountNotices } from '@/components/account/AccountNotices';
 import { ExportSheet } from '@/components/account/ExportSheet';
 import { LanguageChips } from '@/components/account/LanguageChips';
+import { DeleteAccountSheet, SignOutSheet } from '@/components/account/LeavingSheets';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { ActionRow } from '@/components/ui/ActionRow';
-import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { profileOf } from '@/database/selectors';
 import type { Biometrics } from '@/device/device';
@@ -25,13 +22,9 @@ import { toast } from '@/hooks/toast';
 import { useFetched } from '@/hooks/trade/useFetched';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { useHistory } from '@/hooks/useHistory';
 import { joinWithDots } from '@/language/join-with-dots';
 import { useAccount, useDevice, useShop } from '@/providers/contexts';
 import { fetchEarlierBooks } from '@/services/account/own-number';
-import { onlyOnPhoneCount, signOut } from '@/services/account/sign-out';
-import { Unreachable } from '@/services/api';
-import { unfinishedDrafts } from '@/services/drafts';
 import { publishCatalog } from '@/services/trade/catalogs';
 
 export function SettingsScreen(): ReactNode {
@@ -211,96 +204,5 @@ function AccountSection(): ReactNode {
       {sheet === 'signOut' && <SignOutSheet onClose={() => setSheet(undefined)} />}
       {sheet === 'delete' && <DeleteAccountSheet onClose={() => setSheet(undefined)} />}
     </Section>
-  );
-}
-
-function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const account = useAccount();
-  const count = useBooks(onlyOnPhoneCount);
-  const drafts = useHistory(unfinishedDrafts);
-  if (!drafts) return null;
-
-  const hasUnsent = count + drafts.length > 0;
-  return (
-    <Sheet
-      title={t('account.settings.signOutTitle')}
-      onClose={onClose}
-      footer={
-        <>
-          {hasUnsent && (
-            <Button
-              label={t('account.settings.keepAndSignOut')}
-              onPress={() => signOut(account, 'keep')}
-            />
-          )}
-          <Button
-            look={hasUnsent ? 'danger' : 'primary'}
-            label={t(hasUnsent ? 'account.settings.discardAndSignOut' : 'account.settings.signOut')}
-            onPress={() => signOut(account, 'erase')}
-          />
-        </>
-      }
-    >
-      {drafts.map((kind) => (
-        <Notice key={kind} text={t(`account.settings.drafts.${kind}`)} />
-      ))}
-      {count > 0 && (
-        <Notice icon="cloud-offline-outline" text={t('account.settings.unsent', { count })} />
-      )}
-      <Text ink="quiet">
-        {t(hasUnsent ? 'account.settings.unsentBody' : 'account.settings.signOutBody')}
-      </Text>
-    </Sheet>
-  );
-}
-
-function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const account = useAccount();
-  const isExporting = useExportBooks().percent !== undefined;
-  const [isExportOpen, setExportOpen] = useState(false);
-  const [isSure, setSure] = useState(false);
-
-  function remove(): Promise<void> {
-    return account.delete().then(
-      () => toast.done(t('account.settings.deleted')),
-      (error: unknown) => {
-        if (!(error instanceof Unreachable)) throw error;
-        toast.problem(t('account.settings.deleteUnanswered'));
-      },
-    );
-  }
-
-  return (
-    <Sheet
-      title={t('account.settings.deleteTitle')}
-      onClose={onClose}
-      footer={
-        <Button
-          look="away"
-          label={t('account.settings.deleteYes')}
-          disabled={!isSure || isExporting}
-          onPress={remove}
-        />
-      }
-    >
-      <Text ink="quiet">{t('account.settings.deleteBody')}</Text>
-      <Button
-        look="outline"
-        icon="download-outline"
-        label={t('account.settings.exportFirst')}
-        onPress={() => setExportOpen(true)}
-      />
-      <Card>
-        <Toggle
-          role="checkbox"
-          label={t('account.settings.deleteSure')}
-          value={isSure}
-          onChange={setSure}
-        />
-      </Card>
-      {isExportOpen && <ExportSheet onClose={() => setExportOpen(false)} />}
-    </Sheet>
   );
 }

@@ -10,7 +10,6 @@ import { CartSheets } from '@/components/counter/CartSheets';
 import { CounterSearch } from '@/components/counter/CounterSearch';
 import { GoodsBrowser, type GoodsFilter } from '@/components/counter/GoodsBrowser';
 import { HeldCarts } from '@/components/counter/HeldCarts';
-import { PartyButton } from '@/components/counter/PartyButton';
 import { PayButtons } from '@/components/counter/PayButtons';
 import { PaymentBar } from '@/components/counter/PaymentBar';
 import { SearchResults } from '@/components/counter/SearchResults';
@@ -31,6 +30,11 @@ import { useShop } from '@/providers/contexts';
 import { openTill, type TillParams } from '@/services/counter/open-till';
 import type { Till } from '@/services/counter/till';
 import { explainError } from '@/services/errors';
+import { useBillParty } from '@/hooks/counter/useBillParty';
+import { joinWithDots } from '@/language/join-with-dots';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
 
 type Params = TillParams & {
   /** Opens the form with the camera on. */
@@ -231,5 +235,36 @@ function BillScanner({ till, onCode, isPaused }: BillScannerProps): ReactNode {
     <View className="px-4 pt-3">
       <Scanner onCode={onCode} status={status} isPaused={isPaused} />
     </View>
+  );
+}
+
+/** Whose bill it is. The party of a bill that was sent to a partner cannot change. */
+function PartyButton({ till, onPress }: { till: Till; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { name, goesToPartner } = useBillParty(till);
+  const chosenIcon = goesToPartner ? 'link-outline' : 'person';
+  return (
+    <Tappable
+      role="button"
+      aria-label={joinWithDots(t(`counter.${till.kind}.party`), name)}
+      disabled={till.source.edited?.linkState !== undefined}
+      onPress={onPress}
+      className="z-10 min-h-11 min-w-11 max-w-[50%] justify-center bg-page active:opacity-60"
+    >
+      <View
+        className={`min-h-8 flex-row items-center gap-1 rounded-full px-3.5 ${name ? 'bg-sky' : 'border border-line bg-card'}`}
+      >
+        <Icon
+          name={name ? chosenIcon : 'person-add-outline'}
+          ink={name ? 'bright' : 'primary'}
+          size={16}
+        />
+        {name !== undefined && (
+          <Text size="small" bold ink="bright" numberOfLines={1} className="shrink">
+            {name}
+          </Text>
+        )}
+      </View>
+    </Tappable>
   );
 }

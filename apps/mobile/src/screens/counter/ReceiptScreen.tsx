@@ -16,7 +16,6 @@ import { StackActions, type StaticScreenProps, useNavigation } from '@react-navi
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BillSummaryRow } from '@/components/counter/BillSummaryRow';
-import { MemoButton } from '@/components/counter/MemoButton';
 import { ReceiptActions } from '@/components/counter/ReceiptActions';
 import { ReceiptEarnings } from '@/components/counter/ReceiptEarnings';
 import {
@@ -53,6 +52,9 @@ import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import type { BillOrReturn } from '@/services/counter/bill-days';
 import { statementLinkFor } from '@/services/ledger/statement-links';
+import { memoOf } from '@/services/ledger/printing';
+import { PrintSheet } from '@/components/ledger/PrintSheet';
+import { IconButton } from '@/components/ui/IconButton';
 
 type Params = {
   documentId: string;
@@ -267,6 +269,26 @@ function ReceiptLinkButton({ document }: { document: PartyDocument }): ReactNode
         onPress={async () => setLink(await statementLinkFor(shop, subject))}
       />
       {link && <StatementLinkSheet link={link} onClose={() => setLink(undefined)} />}
+    </>
+  );
+}
+
+function MemoButton({ document }: { document: BillOrReturn }): ReactNode {
+  const { t } = useTranslation();
+  const { books } = useShop();
+  const [isOpen, setOpen] = useState(false);
+  const title = t('ledger.sharing.print.memo');
+  return (
+    <>
+      <IconButton look="header" icon="print-outline" label={title} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <PrintSheet
+          title={title}
+          fileName={`memo-${isBill(document) ? document.receiptNo : document.date}`}
+          contents={async (wording) => [await memoOf(books, document, wording)]}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -13,7 +13,6 @@ import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { BarcodesField } from '@/components/stock/BarcodesField';
-import { CostChangeSheet } from '@/components/stock/CostChangeSheet';
 import { DoubleProductNotice } from '@/components/stock/DoubleProductNotice';
 import { MarginNotice } from '@/components/stock/MarginNotice';
 import { PacksField } from '@/components/stock/PacksField';
@@ -26,9 +25,20 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Toggle } from '@/components/ui/Toggle';
 import { levelOf } from '@/database/selectors';
-import { type ProductControl, useProductForm, useTypedPrices } from '@/hooks/stock/useProductForm';
+import {
+  type CostQuestion,
+  type ProductControl,
+  useProductForm,
+  useTypedPrices,
+} from '@/hooks/stock/useProductForm';
 import { useBooks } from '@/hooks/useBooks';
 import { searchProducts } from '@/services/stock/product-search';
+import { dayOf } from '@jorakhata/domain/calendar';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+import { ActionRow } from '@/components/ui/ActionRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 
 export function ProductFormScreen({
   route,
@@ -185,5 +195,37 @@ function FurtherFields({
         />
       </Card>
     </>
+  );
+}
+
+/** Asks whether the cost that was typed before was wrong, or has changed since. */
+function CostChangeSheet({ typed, unitCostPaisa, answer, dismiss }: CostQuestion): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const figures = {
+    old: format.money(typed.unitCostPaisa),
+    cost: format.money(unitCostPaisa),
+    day: format.day(dayOf(typed.occurredAt), today),
+  };
+  return (
+    <Sheet title={t('stock.costChange.title')} onClose={dismiss}>
+      <Text ink="quiet">{t('stock.costChange.body', figures)}</Text>
+      <Card>
+        <ActionRow
+          icon="swap-vertical"
+          label={t('stock.costChange.changed')}
+          hint={t('stock.costChange.changedHint', figures)}
+          onPress={() => answer(false)}
+        />
+        <ActionRow
+          icon="create-outline"
+          tone="waiting"
+          label={t('stock.costChange.wrong', figures)}
+          hint={t('stock.costChange.wrongHint', figures)}
+          onPress={() => answer(true)}
+        />
+      </Card>
+    </Sheet>
   );
 }

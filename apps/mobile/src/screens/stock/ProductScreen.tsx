@@ -25,8 +25,7 @@ import { MoveRow } from '@/components/stock/MoveRow';
 import { ProductActions } from '@/components/stock/ProductActions';
 import { ProductTile } from '@/components/stock/ProductTile';
 import { StockButtons } from '@/components/stock/StockButtons';
-import { packedText, packText } from '@/components/stock/wording';
-import { PromisedNotice } from '@/components/trade/deliveries/PromisedNotice';
+import { packedText, packText, stockText } from '@/components/stock/wording';
 import { Card } from '@/components/ui/Card';
 import { DayLineChart } from '@/components/ui/DayLineChart';
 import { Notice } from '@/components/ui/Notice';
@@ -48,6 +47,7 @@ import {
   movesWithDocumentsOf,
   purchaseMovesOf,
 } from '@/services/stock/stock-history';
+import { promisedStock } from '@jorakhata/domain/trade/deliveries/left';
 
 export function ProductScreen({ route }: StaticScreenProps<{ productId: string }>): ReactNode {
   const { productId } = route.params;
@@ -227,5 +227,25 @@ function StockCourse({ product, today }: { product: Product; today: Day }): Reac
         />
       )}
     </Card>
+  );
+}
+
+/** How much of a product buyers have been promised. */
+function PromisedNotice({ product, level }: { product: Product; level: StockLevel }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const qty = useBooks((state) => promisedStock(state.openOrders).get(product.id));
+  if (!qty) return null;
+  return (
+    <Notice
+      tone={level.isTracked && qty > level.stockQty ? 'away' : 'primary'}
+      icon="bus-outline"
+      text={t('trade.orders.promised', { qty: stockText(format, product, qty) })}
+      action={{
+        label: t('trade.orders.saleOrder.list'),
+        onPress: () => navigation.navigate('Orders', { kind: 'saleOrder' }),
+      }}
+    />
   );
 }

@@ -20,14 +20,18 @@ import { Pill } from '@/components/ui/Pill';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { FigureRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { activeLinkOf } from '@/database/selectors';
-import { useShareOrder } from '@/hooks/trade/deliveries/useShareOrder';
+import { activeLinkOf, ownName } from '@/database/selectors';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
 import { type ReorderGroup, reorderGroupsOf, type ReorderLine } from '@/services/stock/reorder';
+import type { Contact } from '@jorakhata/domain/ledger/contact';
+import { useDevice, useShop } from '@/providers/contexts';
+import { orderFromReorder } from '@/services/trade/deliveries/orders';
+import { orderMessage } from '@/services/trade/deliveries/wording';
+import { toast } from '@/hooks/toast';
 
 export function ReorderScreen(): ReactNode {
   const { t } = useTranslation();
@@ -245,4 +249,21 @@ function ReorderActions({ group, onShare }: ReorderActionsProps): ReactNode {
       </View>
     </View>
   );
+}
+
+/** Shares a list from Reorder. With a supplier, it is first saved as an order with them. */
+function useShareOrder(): (lines: readonly ReorderLine[], supplier?: Contact) => Promise<void> {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const shop = useShop();
+  const { sharer } = useDevice();
+  return async (lines, supplier) => {
+    if (supplier) {
+      await orderFromReorder(shop, supplier.id, lines);
+      toast.done(t('trade.orders.share.saved', { name: supplier.name }));
+    }
+    const goods = lines.map((line) => ({ ...line, name: line.product.name }));
+    const text = orderMessage(t, format, ownName(shop.books.state.getState()), goods);
+    await sharer.shareText(text);
+  };
 }

@@ -15,7 +15,11 @@ import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import { matchesFor } from '@jorakhata/domain/trade/matches';
 import { offBillItems } from '@jorakhata/domain/trade/mirror-correction';
 import { previewDocuments } from '@jorakhata/domain/trade/preview';
-import { isOwnRejectedOrCancelled, wasKeptPrivate } from '@jorakhata/domain/trade/proposal';
+import {
+  isOwnRejectedOrCancelled,
+  type Proposal,
+  wasKeptPrivate,
+} from '@jorakhata/domain/trade/proposal';
 import { isBillTerms, rightTermsOf, termsTotal } from '@jorakhata/domain/trade/terms';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
@@ -25,7 +29,6 @@ import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { CorrectionCard } from '@/components/trade/CorrectionCard';
-import { CreditNotice } from '@/components/trade/CreditNotice';
 import { ArrivalPage } from '@/components/trade/deliveries/ArrivalPage';
 import { OrderCard } from '@/components/trade/deliveries/OrderRows';
 import { DuplicateStatus } from '@/components/trade/DuplicateNotices';
@@ -50,7 +53,7 @@ import { Row } from '@/components/ui/Row';
 import { queuedActionOn } from '@/database/selectors';
 import { useInventory } from '@/hooks/trade/useInventory';
 import { useDuplicates, useProposal, useStockAheadOf } from '@/hooks/trade/useProposals';
-import { useBooks } from '@/hooks/useBooks';
+import { useBooks, useSlices } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
@@ -59,6 +62,8 @@ import { joinWithDots } from '@/language/join-with-dots';
 import type { DuplicateQuestion } from '@/services/trade/duplicate-questions';
 import type { ProposalWithDocuments } from '@/services/trade/inbox';
 import { partnerName, proposalText } from '@/services/trade/wording';
+import { creditDoubtsOnAccepting } from '@jorakhata/domain/trade/credit-check';
+import { doubtText } from '@/hooks/useConfirmFigures';
 
 export function ProposalScreen({ route }: StaticScreenProps<{ proposalId: string }>): ReactNode {
   const { t } = useTranslation();
@@ -259,4 +264,12 @@ function OriginalCard({ original, title }: OriginalCardProps): ReactNode {
       </Card>
     </Section>
   );
+}
+
+/** Warns that accepting would take the buyer past their credit limit. */
+function CreditNotice({ proposal }: { proposal: Proposal }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const doubt = useSlices((state) => creditDoubtsOnAccepting(state, proposal)[0]);
+  return doubt && <Notice text={doubtText(t, format, doubt)} />;
 }
