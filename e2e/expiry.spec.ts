@@ -131,6 +131,12 @@ for (const look of LOOKS) {
     await app.tap(t('kit.save'));
     await expectSynced(shop, () => datesLeft(shop, bread)).toEqual([[3, 8]]);
     expect(stateOf(shop).product.get(bread.id).shelfLifeDays).toBe(5);
+
+    const qty = format.quantity(units(8), 'piece');
+    await app.tap(starting(qty));
+    await app.pickDay(t('stock.expiry.dateOf', { qty }), inDays(shop, 13));
+    await app.tap(t('kit.save'));
+    await app.sees(t('stock.expiry.daysLeft', { count: 13 }));
   });
 
   test(`a purchase is dated by shelf life, typing or a GS1 code, and a sale warns (${look.language})`, async ({

@@ -66,8 +66,12 @@ test('a back-dated document is listed at its date, and a stock move at its event
   const dates = sheets['Sales and purchases'].map((row) => row.Date);
   expect(dates).toHaveLength(600);
   expect(dates).toEqual(dates.toSorted());
-  expect(sheets['Stock moves'].map((row) => row['Stock after'] * 1000).reverse()).toEqual(
-    (await movesOf(shop.books, product(0).id)).map(({ after }) => after.stockQty),
+  expect(
+    sheets['Stock moves'].map(({ 'Stock after': qty }) => qty && qty * 1000).reverse(),
+  ).toEqual(
+    (await movesOf(shop.books, product(0).id)).map(({ after }) =>
+      after.isTracked ? after.stockQty : undefined,
+    ),
   );
 });
 

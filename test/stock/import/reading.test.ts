@@ -299,3 +299,11 @@ describe('a file is refused', () => {
     });
   });
 });
+
+test('a shelf life is read only in days', async () => {
+  const shelfLives = async (file: string) =>
+    (await preview(file)).products.map(({ shelfLifeDays }) => shelfLifeDays);
+  const rows = 'Bun,25,4\nCake,30,৭ দিন\nTea,90,6 months';
+  expect(await shelfLives(`Name,Price,Shelf life (days)\n${rows}`)).toEqual([4, 7, undefined]);
+  expect(await shelfLives('Name,Price,Shelf life (months)\nTea,90,6')).toEqual([undefined]);
+});

@@ -61,9 +61,11 @@ export const readAmount = numberReader(singleAmount(paisa), 2);
 export const readStock = numberReader(typedQuantity(signedQuantity), 3);
 export const readThreshold = numberReader(typedQuantity(quantity), 3);
 export const readPackSize = numberReader(typedQuantity(positiveQuantity), 3);
-export const readShelfLife = schemaReader(typedShelfLife);
 export const readSku = codeReader(readLabel);
 export const readBarcode = codeReader(schemaReader(typedBarcode));
+
+export const readShelfLife: CellReader<number> = (text) =>
+  schemaReader(typedShelfLife)(text.replace(/ ?(days?|দিন)$/i, ''));
 
 export const readYesOrNo: CellReader<boolean> = (text) => {
   const word = matchKey(text);

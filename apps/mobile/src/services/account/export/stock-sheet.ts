@@ -24,7 +24,7 @@ export function stockSheet(books: Snapshot): Worksheet {
     ['type', ({ cause }) => terms[cause]],
     ['contact', ({ document }) => contactCell(books, document)],
     ['change', ({ before, after }) => quantityCell(after.stockQty - before.stockQty)],
-    ['stockAfter', ({ after }) => quantityCell(after.stockQty)],
+    ['stockAfter', ({ after }) => (after.isTracked ? quantityCell(after.stockQty) : undefined)],
     ['unit', ({ product }) => product && format.unit(product.unit)],
     ['averageCost', ({ after }) => amountCell(costOf(after))],
     ['gainOrLoss', ({ move }) => amountCell(move.gainPaisa)],
