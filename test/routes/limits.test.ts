@@ -1,11 +1,14 @@
-import { DAY_MS, MINUTE_MS } from '@jorakhata/domain/calendar';
+import { DAY_MS, MINUTE_MS, shiftDay } from '@jorakhata/domain/calendar';
 import { Wakeups } from '@jorakhata/server/books/wakeups';
 import { PushTurns } from '@jorakhata/server/sync/push-turns';
 import { expect, test } from 'vitest';
 import { fetchSignedInPhones, signOutPhone } from '@/services/account/sign-out';
 import { saveDocument } from '@/services/documents';
 import { acceptProposal } from '@/services/trade/answers';
+import { closeOrder, rescheduleOrder } from '@/services/trade/deliveries/orders';
+import { requestChange, withdrawRequest } from '@/services/trade/edit-requests';
 import { openNodePhone } from '../../dev/stand-ins/node-phone';
+import { newProduct } from '../counter/counter';
 import { query } from '../support/database';
 import { openMarket } from '../support/market';
 import {
@@ -17,6 +20,9 @@ import {
   stateOf,
   syncAll,
 } from '../support/phones';
+import { agree, documentOn, proposalOn } from '../support/proposals';
+import { billOf } from '../trade/bills';
+import { promisedOrder } from '../trade/deliveries/round';
 
 let now = Date.now();
 const market = openMarket({ now: () => now, callingCodes: ['880'], dailySmsLimit: 3 });
@@ -96,6 +102,50 @@ test('a 31st revision is kept for review, and the 30th can still be accepted', a
   await acceptProposal(supplier, stateOf(supplier).openProposals.get(id));
   await syncAll(supplier, shop);
   expect([due(shop, supplierId), due(supplier, shopId)]).toEqual([-30, 30]);
+});
+
+test('a 31st edit request is refused, and the proposal can still be accepted', async () => {
+  const { shop, supplier, supplierId, shopId } = await market.linkedShops();
+  const id = await enter(shop, supplierId, 'got', 100);
+  await syncAll(shop, supplier);
+  for (let count = 1; count <= 31; count++) {
+    await requestChange(supplier, await proposalOn(supplier, id), { amountPaisa: count * 100 });
+    if (count <= 30) await withdrawRequest(supplier, await proposalOn(supplier, id));
+    await supplier.sync.once();
+  }
+  expect(refusalCodes(supplier)).toEqual(['tooManyEdits']);
+  await agree(shop, supplier, id);
+  expect([due(shop, supplierId), due(supplier, shopId)]).toEqual([-100, 100]);
+});
+
+test('a 31st day for an order is refused, and the order can still be closed', async () => {
+  const { shop, supplier, id, sync, left } = await promisedOrder(market.shop);
+  const inDays = (days) => shiftDay('2030-03-01', days);
+  for (let days = 1; days <= 30; days++) await rescheduleOrder(supplier, id, inDays(days));
+  await syncAll(supplier, shop);
+  expect(refusalCodes(supplier)).toEqual(['tooManyEdits']);
+  for (const phone of [shop, supplier])
+    expect((await documentOn(phone, id)).dueOn).toBe('2030-03-30');
+  await closeOrder(shop, id);
+  await sync();
+  expect(left()).toEqual([[], []]);
+});
+
+test('a long bill stops taking revisions once its history has a million characters', async () => {
+  const { shop, supplier, supplierId, shopId } = await market.linkedShops();
+  const goods = await newProduct(shop, 'Rice '.repeat(15).trim(), { price: 2 });
+  const bill = billOf(shop, 'purchase', supplierId, Array(1000).fill([goods, 1, 1]));
+  let takaOff = 0;
+  for (; refusalCodes(shop).length === 0 && takaOff < 12; takaOff++) {
+    const discounted = { discountPaisa: takaOff * 100, totalPaisa: (1000 - takaOff) * 100 };
+    await saveDocument(shop, { ...((await documentOn(shop, bill.id)) ?? bill), ...discounted });
+    await shop.sync.once();
+  }
+  expect(refusalCodes(shop)).toEqual(['tooManyEdits']);
+  await agree(shop, supplier, bill.id);
+  const { history, revision } = await proposalOn(supplier, bill.id);
+  expect(JSON.stringify(history).length).toBeLessThan(1_400_000);
+  expect([revision, due(supplier, shopId)]).toEqual([takaOff - 1, 1000 - (revision - 1)]);
 });
 
 test('old checkpoints are pruned, and a phone that holds one just carries on', async () => {
