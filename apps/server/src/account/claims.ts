@@ -22,7 +22,11 @@ const APPROVALS: RateLimit = { name: 'approvals', limit: 20, windowMs: HOUR_MS }
 type ClaimRow = typeof claims.$inferSelect;
 type ClaimRows = [ClaimRow, ...ClaimRow[]];
 
-/** A claim opens nothing and shows nothing. A name, an approval or empty books end it in a session. */
+/**
+ * A claim is a sign-in that has proven its number, but not that the books are its own. It
+ * reveals nothing, and becomes a session by the right name, a phone's approval, or starting
+ * empty books.
+ */
 @Injectable()
 export class Claims {
   constructor(

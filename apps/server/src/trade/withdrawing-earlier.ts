@@ -100,7 +100,10 @@ async function passQuestionsOn(
   }
 }
 
-/** An agreed figure is taken to hold a frozen record, unless each holder's adjustment cancels just that. */
+/**
+ * Whether the agreed starting balance left these copies out. It counts as including them, unless
+ * each owner's adjustment cancels exactly that amount.
+ */
 async function areLeftOut(queries: Queries, copies: readonly EarlierRecord[]): Promise<boolean> {
   for (const { pairing, doubled } of copies)
     if (!(await hasAdjustmentOf(queries, pairing.me, -balanceChangeOf(doubled)))) return false;

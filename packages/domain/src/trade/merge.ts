@@ -55,7 +55,7 @@ function keptSide(pair: RecordPair, right: PairSide): PairSide {
   return standing(own) > standing(theirs) ? 'own' : 'theirs';
 }
 
-/** Of two records that agree, the one to keep is the one whose going would change the books more. */
+/** Ranks a record by how much its removal would change the books. The higher one survives a merge. */
 function standing(document: MergeableDocument): number {
   if (document.linkState === 'accepted') return paymentIn(document).paidPaisa > 0 ? 3 : 2;
   return isFromBeforeLink(document) ? 0 : 1;
