@@ -1,12 +1,12 @@
 import { isUndone } from '@jorakhata/domain/documents/base';
 import { isBill } from '@jorakhata/domain/documents/document';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useWhyUndone } from '@/hooks/trade/useWhyUndone';
 import { useFormat } from '@/hooks/useFormat';
-import { joinWithDots } from '@/language/join-with-dots';
 import type { BillOrReturn } from '@/services/counter/bill-days';
 import { PendingPill, Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';

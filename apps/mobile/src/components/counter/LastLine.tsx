@@ -1,13 +1,13 @@
 import type { CartLine } from '@jorakhata/domain/counter/cart';
 import { isAmountOnly, withQty } from '@jorakhata/domain/counter/line';
 import { ONE } from '@jorakhata/domain/money/quantity';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { OpenBillSheet } from '@/hooks/counter/bill-sheet';
 import { useFormat } from '@/hooks/useFormat';
-import { joinWithDots } from '@/language/join-with-dots';
 import type { Till } from '@/services/counter/till';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';

@@ -9,6 +9,7 @@ import {
   withTender,
 } from '@jorakhata/domain/counter/settlement';
 import { MONEY_MODES, type MoneyMode, type Paisa } from '@jorakhata/domain/money/amount';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { AmountField } from '../forms/AmountField';
 import { balanceLabel } from '../ledger/wording';
 import { ActionRow } from '../ui/ActionRow';

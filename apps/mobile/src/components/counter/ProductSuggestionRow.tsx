@@ -1,6 +1,7 @@
 import { type Measure, measuresOf, usualPrice } from '@jorakhata/domain/counter/line';
 import type { Buyer } from '@jorakhata/domain/counter/pricing';
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +9,6 @@ import { levelOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
-import { joinWithDots } from '@/language/join-with-dots';
 import { ProductTile } from '../stock/ProductTile';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';

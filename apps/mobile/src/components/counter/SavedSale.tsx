@@ -2,6 +2,7 @@ import { likelyTenders, type Settlement } from '@jorakhata/domain/counter/settle
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { isAgreed, isBill } from '@jorakhata/domain/documents/document';
 import type { Paisa } from '@jorakhata/domain/money/amount';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,6 @@ import { useContactName } from '@/hooks/ledger/useContactName';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
-import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import type { SavedBill } from '@/services/counter/till';
 import { statementLinkFor } from '@/services/ledger/statement-links';

@@ -1,13 +1,13 @@
 import { type Day, shiftDay } from '@jorakhata/domain/calendar';
 import { profitOf } from '@jorakhata/domain/documents/totals';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { totalsOn } from '@/database/selectors';
 import { useBooks, useSlices } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { joinWithDots } from '@/language/join-with-dots';
 import { toneOfBalance } from '@/theme/colours';
 import { Panel } from '../ui/Card';
 import { DayBarChart } from '../ui/DayBarChart';

@@ -1,12 +1,12 @@
 import type { Day } from '@jorakhata/domain/calendar';
 import type { Paisa } from '@jorakhata/domain/money/amount';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LedgerLine } from '@/database/history';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
-import { joinWithDots } from '@/language/join-with-dots';
 import { toneOfBalance } from '@/theme/colours';
 import { PendingPill, Pill } from '../ui/Pill';
 import { Tappable } from '../ui/Tappable';

@@ -1,5 +1,6 @@
 import { CONTACT_TYPES } from '@jorakhata/domain/ledger/contact';
 import { DIRECTIONS } from '@jorakhata/domain/ledger/direction';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +10,6 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import { addContact } from '@/services/ledger/contacts';
 import { Avatar } from '../ui/Avatar';

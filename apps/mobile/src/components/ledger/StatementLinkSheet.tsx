@@ -1,4 +1,5 @@
 import { linkAddress, type StatementLink } from '@jorakhata/domain/ledger/statement-link';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -8,7 +9,6 @@ import { toast } from '@/hooks/toast';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
-import { joinWithDots } from '@/language/join-with-dots';
 import { useConfirm, useShop } from '@/providers/contexts';
 import {
   isRevokedOnServer,

@@ -2,10 +2,10 @@ import { type EntryMoney, isPaidBothWays, paymentIn } from '@jorakhata/domain/do
 import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
 import { ENTRY_MODES, type EntryMode } from '@jorakhata/domain/ledger/direction';
 import type { Paisa } from '@jorakhata/domain/money/amount';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { TFunction } from 'i18next';
 import type { LedgerRow } from '@/database/tables';
 import type { Format } from '@/language/format';
-import { joinWithDots } from '@/language/join-with-dots';
 import { type Tone, toneOfBalance } from '@/theme/colours';
 
 export function balanceLabel(t: TFunction, balancePaisa: Paisa): string {

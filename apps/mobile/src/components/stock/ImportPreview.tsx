@@ -1,9 +1,9 @@
 import type { ImportPlan, ImportStep, Replacing } from '@jorakhata/domain/stock/import/plan';
 import type { RowProblem } from '@jorakhata/domain/stock/import/problems';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
-import { joinWithDots } from '@/language/join-with-dots';
 import { problemText } from '@/services/stock/import/problem-text';
 import { CardList } from '../layout/CardList';
 import { Card } from '../ui/Card';

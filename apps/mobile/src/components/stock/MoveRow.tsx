@@ -1,12 +1,12 @@
 import { type Day, lastInstantOf } from '@jorakhata/domain/calendar';
 import { isPartyDocument } from '@jorakhata/domain/documents/document';
 import { countDifferenceOf, pricePaidFor } from '@jorakhata/domain/stock/level';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
-import { joinWithDots } from '@/language/join-with-dots';
 import type { MoveWithDocument } from '@/services/stock/stock-history';
 import { PendingPill } from '../ui/Pill';
 import { Row } from '../ui/Row';

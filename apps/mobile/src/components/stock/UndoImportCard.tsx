@@ -1,9 +1,9 @@
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/hooks/toast';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
-import { joinWithDots } from '@/language/join-with-dots';
 import { useConfirm, useShop } from '@/providers/contexts';
 import { readLastImport } from '@/services/stock/import/last-import';
 import { planUndo, undoLastImport } from '@/services/stock/import/undo-import';

@@ -1,6 +1,7 @@
 import type { Day } from '@jorakhata/domain/calendar';
 import { type BookDocument, contactIdOf } from '@jorakhata/domain/documents/document';
 import type { OwnChange } from '@jorakhata/domain/sync/own-records';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
@@ -11,7 +12,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
 import type { Format } from '@/language/format';
-import { joinWithDots } from '@/language/join-with-dots';
 import { ReversedBillTotal } from '../ledger/ReversedBillTotal';
 import { typeAndPhone } from '../ledger/wording';
 import { mappingText } from '../trade/wording';

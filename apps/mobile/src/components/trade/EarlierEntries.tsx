@@ -1,3 +1,4 @@
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { EarlierEntry } from '@jorakhata/domain/trade/earlier-entries';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -7,7 +8,6 @@ import { useBooksComparison } from '@/hooks/trade/useBooksComparison';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { toneOfBalance } from '@/theme/colours';
 import { directionLabel } from '../ledger/wording';
 import { Section } from '../ui/Card';

@@ -1,3 +1,4 @@
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import { concernIn, type LineCheck } from '@jorakhata/domain/trade/inspection';
 import type { MatchTarget } from '@jorakhata/domain/trade/mapping';
@@ -15,7 +16,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { ownDirection } from '@/services/trade/wording';
 import { paymentRows, qtyTimesPriceText } from '../counter/wording';
 import { balanceLabel, entryModeText } from '../ledger/wording';

@@ -1,6 +1,7 @@
 import { ONE } from '@jorakhata/domain/money/quantity';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { FIXED_FACTORS } from '@jorakhata/domain/stock/units';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { CatalogOffer } from '@jorakhata/domain/trade/catalog';
 import type { ProposalView } from '@jorakhata/domain/trade/duplicates';
 import { asTyped, type Mapping } from '@jorakhata/domain/trade/mapping';
@@ -9,7 +10,6 @@ import type { PartnerGoods } from '@jorakhata/domain/trade/recognition';
 import type { TFunction } from 'i18next';
 import { goodsSummaryOf } from '@/database/indexes/ledger';
 import type { Format } from '@/language/format';
-import { joinWithDots } from '@/language/join-with-dots';
 import { entryTitle } from '../ledger/wording';
 
 /** "sack of 50 kg", or without the base unit "carton of 12". A base unit or a dozen is just its name. */

@@ -1,3 +1,4 @@
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +23,6 @@ import { toast } from '@/hooks/toast';
 import { useFetched } from '@/hooks/trade/useFetched';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { joinWithDots } from '@/language/join-with-dots';
 import { useAccount, useDevice, useShop } from '@/providers/contexts';
 import { fetchEarlierBooks } from '@/services/account/own-number';
 import { publishCatalog } from '@/services/trade/catalogs';

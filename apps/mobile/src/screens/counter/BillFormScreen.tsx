@@ -1,5 +1,6 @@
 import { isAgreed } from '@jorakhata/domain/documents/document';
 import type { KeyedEntry } from '@jorakhata/domain/stock/barcode/keyed-scans';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +32,6 @@ import { openTill, type TillParams } from '@/services/counter/open-till';
 import type { Till } from '@/services/counter/till';
 import { explainError } from '@/services/errors';
 import { useBillParty } from '@/hooks/counter/useBillParty';
-import { joinWithDots } from '@/language/join-with-dots';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';

@@ -1,6 +1,7 @@
 import type { Day } from '@jorakhata/domain/calendar';
 import { isBill, isPartyDocument } from '@jorakhata/domain/documents/document';
 import { day as daySchema } from '@jorakhata/domain/fields/stored';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { cashDaysOf, type CashLine, cashLinesOn } from '@/services/counter/cashbox';
 import { toneOfBalance } from '@/theme/colours';
 

@@ -12,6 +12,7 @@ import {
 import type { GoodsReturn, ReturnItem } from '@jorakhata/domain/documents/goods-return';
 import type { StatementLink } from '@jorakhata/domain/ledger/statement-link';
 import type { KeyedEntry } from '@jorakhata/domain/stock/barcode/keyed-scans';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -48,7 +49,6 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import type { BillOrReturn } from '@/services/counter/bill-days';
 import { statementLinkFor } from '@/services/ledger/statement-links';

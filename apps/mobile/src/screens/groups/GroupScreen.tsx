@@ -2,6 +2,7 @@ import type { Day } from '@jorakhata/domain/calendar';
 import type { GroupExpense } from '@jorakhata/domain/groups/records';
 import { sharersOf } from '@jorakhata/domain/groups/shares';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +26,6 @@ import { useGroup } from '@/hooks/groups/useGroups';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory, usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import {
   keepSettlementSeparate,

@@ -1,4 +1,5 @@
 import type { Contact } from '@jorakhata/domain/ledger/contact';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { Link } from '@jorakhata/domain/trade/link';
 import { balanceIfAccepted } from '@jorakhata/domain/trade/preview';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
@@ -28,7 +29,6 @@ import { useBooks, useSlices } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import { groupConsecutive } from '@/services/group-consecutive';
 import { changeContact } from '@/services/ledger/contacts';

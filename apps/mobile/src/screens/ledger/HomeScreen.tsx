@@ -2,6 +2,7 @@ import { type Day, daysBetween } from '@jorakhata/domain/calendar';
 import { CONTACT_TYPES } from '@jorakhata/domain/ledger/contact';
 import { nameOrPhone } from '@jorakhata/domain/ledger/forms';
 import { isCollectable } from '@jorakhata/domain/ledger/reminder';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +35,6 @@ import {
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { activeLinkIds } from '@/services/trade/match-checks';
 
 export function HomeScreen(): ReactNode {

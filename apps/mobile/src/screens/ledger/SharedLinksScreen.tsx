@@ -1,5 +1,6 @@
 import { type Day, dayOf } from '@jorakhata/domain/calendar';
 import type { StatementLink } from '@jorakhata/domain/ledger/statement-link';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
@@ -13,7 +14,6 @@ import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { type SharedLink, sharedLinks } from '@/services/ledger/statement-links';
 
 export function SharedLinksScreen(): ReactNode {

@@ -1,3 +1,4 @@
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,6 @@ import { Toggle } from '@/components/ui/Toggle';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { type ItemSelection, useSelection } from '@/hooks/useSelection';
-import { joinWithDots } from '@/language/join-with-dots';
 import { useDevice, useShop } from '@/providers/contexts';
 import { LABELS_PER_PAGE } from '@/services/stock/barcode/label-sheet';
 import {

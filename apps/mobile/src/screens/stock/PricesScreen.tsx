@@ -2,6 +2,7 @@ import { categoriesOf } from '@jorakhata/domain/stock/categories';
 import { priceAndLevelFormSchema } from '@jorakhata/domain/stock/forms';
 import { costOf } from '@jorakhata/domain/stock/level';
 import type { Product } from '@jorakhata/domain/stock/product';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,7 +27,6 @@ import {
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { joinWithDots } from '@/language/join-with-dots';
 import { explainError } from '@/services/errors';
 import { categoryChipOf, inCategory } from '@/services/stock/category-filter';
 import { searchProducts } from '@/services/stock/product-search';

@@ -11,6 +11,7 @@ import { inPacks } from '@jorakhata/domain/stock/packs';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { PACE_DAYS } from '@jorakhata/domain/stock/reorder';
 import { needsRestocking } from '@jorakhata/domain/stock/status';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +40,6 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory, usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import { changeProduct } from '@/services/stock/products';
 import {

@@ -1,5 +1,6 @@
 import type { Starter, TypedFigures } from '@jorakhata/domain/stock/import/starters';
 import { FIXED_FACTORS } from '@jorakhata/domain/stock/units';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,7 +18,6 @@ import { type FigureProblems, useStarterList, useStarterTicks } from '@/hooks/st
 import { toast } from '@/hooks/toast';
 import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { joinWithDots } from '@/language/join-with-dots';
 
 /** What the list shows, besides one category. */
 const ALL = 'all';

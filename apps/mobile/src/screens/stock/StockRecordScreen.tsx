@@ -1,5 +1,6 @@
 import { lastInstantOf } from '@jorakhata/domain/calendar';
 import { quantity } from '@jorakhata/domain/fields/stored';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,6 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import { voidDocument } from '@/services/documents';
 import { type CountedLine, stockRecordOf } from '@/services/stock/counted-lines';

@@ -1,5 +1,6 @@
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import {
   batchableProposals,
   type BatchConcern,
@@ -35,7 +36,6 @@ import { useDuplicates, useProposalsToAnswer, useReservedStock } from '@/hooks/t
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useSelection } from '@/hooks/useSelection';
-import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import { acceptSeveral } from '@/services/trade/answers';
 import { partnerName, proposalText } from '@/services/trade/wording';

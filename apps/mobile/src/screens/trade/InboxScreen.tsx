@@ -1,5 +1,6 @@
 import { dayOf } from '@jorakhata/domain/calendar';
 import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { batchableProposals } from '@jorakhata/domain/trade/batch';
 import { creditDoubtsOnAccepting } from '@jorakhata/domain/trade/credit-check';
 import { checkLines, concernIn } from '@jorakhata/domain/trade/inspection';
@@ -41,7 +42,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useHistory, usePagedHistory } from '@/hooks/useHistory';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { groupConsecutive } from '@/services/group-consecutive';
 import { awaitingOthers, closedProposals, newestFirst } from '@/services/trade/inbox';
 import {

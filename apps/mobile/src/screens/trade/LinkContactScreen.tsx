@@ -1,4 +1,5 @@
 import type { Contact } from '@jorakhata/domain/ledger/contact';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { Link } from '@jorakhata/domain/trade/link';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -21,7 +22,6 @@ import { ownName } from '@/database/selectors';
 import { useIsQueued } from '@/hooks/sync/useIsQueued';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { joinWithDots } from '@/language/join-with-dots';
 import { useConfirm, useDevice, useShop } from '@/providers/contexts';
 import {
   acceptInvitation,

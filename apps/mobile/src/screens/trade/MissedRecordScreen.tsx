@@ -1,4 +1,5 @@
 import { isPartyDocument } from '@jorakhata/domain/documents/document';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import { checkLines } from '@jorakhata/domain/trade/inspection';
 import type { Link } from '@jorakhata/domain/trade/link';
@@ -36,7 +37,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useHistory, useStored } from '@/hooks/useHistory';
 import { type ItemSelection, useSelection } from '@/hooks/useSelection';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import {
   missedAsProposal,

@@ -5,6 +5,7 @@ import {
   type PartyDocument,
 } from '@jorakhata/domain/documents/document';
 import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { acceptanceProblem } from '@jorakhata/domain/trade/acceptance-problem';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import { historyStepsOf } from '@jorakhata/domain/trade/changes';
@@ -58,7 +59,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import type { DuplicateQuestion } from '@/services/trade/duplicate-questions';
 import type { ProposalWithDocuments } from '@/services/trade/inbox';
 import { partnerName, proposalText } from '@/services/trade/wording';

@@ -1,5 +1,6 @@
 import { categoriesOf } from '@jorakhata/domain/stock/categories';
 import type { Product } from '@jorakhata/domain/stock/product';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { offersOf } from '@jorakhata/domain/trade/catalog';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useState } from 'react';
@@ -18,7 +19,6 @@ import { Toggle } from '@/components/ui/Toggle';
 import { profileOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { joinWithDots } from '@/language/join-with-dots';
 import { useShop } from '@/providers/contexts';
 import { categoryChipOf, type CategoryFilter, inCategory } from '@/services/stock/category-filter';
 import { searchProducts } from '@/services/stock/product-search';

@@ -1,9 +1,9 @@
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { termsTotal } from '@jorakhata/domain/trade/terms';
 import type { Books } from '@/database/books';
 import type { BooksState } from '@/database/state';
 import type { Format } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
-import { joinWithDots } from '@/language/join-with-dots';
 import { type ReviewItem, reviewItems } from '../sync/review';
 import { eventText, kindText, partnerName, queuedActionText } from './wording';
 

@@ -1,3 +1,4 @@
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { Link } from '@jorakhata/domain/trade/link';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { termsTotal } from '@jorakhata/domain/trade/terms';
@@ -6,7 +7,6 @@ import type { BooksState } from '@/database/state';
 import type { Unsubscribe } from '@/device/device';
 import { type Format, formatFor } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
-import { joinWithDots } from '@/language/join-with-dots';
 import { notificationText } from '../notification-text';
 import { trackAlert } from '../pending-alerts';
 import type { ShopSession } from '../shop-session';

@@ -1,11 +1,11 @@
 import { type Direction, oppositeDirection } from '@jorakhata/domain/ledger/direction';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { ProposalSide } from '@jorakhata/domain/trade/lifecycle';
 import type { Link } from '@jorakhata/domain/trade/link';
 import type { Proposal, ProposalEvent } from '@jorakhata/domain/trade/proposal';
 import type { Terms } from '@jorakhata/domain/trade/terms';
 import type { TFunction } from 'i18next';
 import type { BooksState } from '@/database/state';
-import { joinWithDots } from '@/language/join-with-dots';
 
 const NAMED_ACTIONS = [
   'send',

@@ -1,11 +1,12 @@
 import { paidByMode, type Payment } from '../../documents/payment';
 import type { Paisa } from '../../money/amount';
 import { sumOf } from '../../money/arithmetic';
+import { joinWithDots } from '../../text/join-with-dots';
 import type { Receipt, ReceiptDue, ReceiptLine } from '../receipt';
 import type { Content } from './frame';
 import { html, type Markup } from './markup';
 import { waitingCard } from './statement-page';
-import { joinWithDots, paidLabel, type Wording } from './wording';
+import { paidLabel, type Wording } from './wording';
 
 type Figure = [label: string, amount: Paisa];
 

@@ -1,11 +1,12 @@
 import { sharedNoteOf } from '../../documents/note';
 import type { Paisa } from '../../money/amount';
+import { joinWithDots } from '../../text/join-with-dots';
 import { toDigitsOf } from '../../text/language';
 import type { RangeStatement, Standing, Statement, StatementLine } from '../statement';
 import { whatWaits } from '../what-waits';
 import type { Content } from './frame';
 import { html, type Markup } from './markup';
-import { joinWithDots, paidLabel, type Wording } from './wording';
+import { paidLabel, type Wording } from './wording';
 
 export function statementContent(
   wording: Wording,

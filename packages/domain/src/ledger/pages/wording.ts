@@ -41,10 +41,6 @@ export const WORDING: Record<Language, Wording> = {
   en: create('en'),
 };
 
-export function joinWithDots(...parts: (string | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 export function paidLabel(texts: Texts, { kind }: Pick<PartyDocument, 'kind'>): string {
   return kind === 'saleReturn' || kind === 'purchaseReturn' ? texts.refunded : texts.paid;
 }

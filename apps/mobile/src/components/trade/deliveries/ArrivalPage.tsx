@@ -1,4 +1,5 @@
 import { editDoubts, quantityDoubts } from '@jorakhata/domain/doubts';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { OrderProgress } from '@jorakhata/domain/trade/deliveries/progress';
 import { matchesFor } from '@jorakhata/domain/trade/matches';
 import { mirrorBill, PREVIEW_PLACEMENT } from '@jorakhata/domain/trade/mirror';
@@ -10,7 +11,6 @@ import { useContactName } from '@/hooks/ledger/useContactName';
 import { useInventory } from '@/hooks/trade/useInventory';
 import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
-import { joinWithDots } from '@/language/join-with-dots';
 import { useConfirm, useShop } from '@/providers/contexts';
 import { rejectProposal } from '@/services/trade/answers';
 import { type CountedGoods, receiveDelivery } from '@/services/trade/deliveries/delivering';

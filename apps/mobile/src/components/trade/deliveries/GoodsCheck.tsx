@@ -3,6 +3,7 @@ import { baseQtyOf, type Bill, billTotal } from '@jorakhata/domain/documents/bil
 import { NOTHING_PAID, type Payment } from '@jorakhata/domain/documents/payment';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { ratioIn } from '@jorakhata/domain/stock/unit-ratio';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { unsavedCountSchema } from '@jorakhata/domain/trade/deliveries/forms';
 import type { OrderProgress } from '@jorakhata/domain/trade/deliveries/progress';
 import { lineScanned } from '@jorakhata/domain/trade/deliveries/scanning';
@@ -23,7 +24,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useKeptInput } from '@/hooks/useKeptInput';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { productsWithCode } from '@/services/stock/barcode/product-codes';
 import type { CountedGoods } from '@/services/trade/deliveries/delivering';
 import { LineExpiryNote } from '../../counter/LineExpiryNote';

@@ -1,12 +1,12 @@
 import { paidLike, type Payment } from '@jorakhata/domain/documents/payment';
 import { MONEY_MODES, type Paisa } from '@jorakhata/domain/money/amount';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { paidFormSchema } from '@jorakhata/domain/trade/deliveries/forms';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { joinWithDots } from '@/language/join-with-dots';
 import { paidByText } from '../../counter/wording';
 import { AmountField } from '../../forms/AmountField';
 import { Button } from '../../ui/Button';

@@ -1,7 +1,8 @@
 import type { Day } from '@jorakhata/domain/calendar';
 import type { Content } from '@jorakhata/domain/ledger/pages/frame';
 import { html } from '@jorakhata/domain/ledger/pages/markup';
-import { joinWithDots, type Wording } from '@jorakhata/domain/ledger/pages/wording';
+import type { Wording } from '@jorakhata/domain/ledger/pages/wording';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { LoadLine } from '@jorakhata/domain/trade/deliveries/load';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,6 @@
 import { isInEffect } from '@jorakhata/domain/documents/base';
 import { billTotal } from '@jorakhata/domain/documents/bill';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { linesLeft, partOfLine } from '@jorakhata/domain/trade/deliveries/left';
 import { isOutstanding, type OrderProgress } from '@jorakhata/domain/trade/deliveries/progress';
 import { isBillTerms } from '@jorakhata/domain/trade/terms';
@@ -30,7 +31,6 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { useConfirm, useDevice, useShop } from '@/providers/contexts';
 import {
   closeOrder,

@@ -1,6 +1,7 @@
 import { groupBy } from '@jorakhata/domain/collections';
 import type { Order } from '@jorakhata/domain/documents/order';
 import { isOverCreditLimit } from '@jorakhata/domain/ledger/credit';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { waitingCredit } from '@jorakhata/domain/trade/credit-check';
 import { inDueOrder } from '@jorakhata/domain/trade/deliveries/finding';
 import { linesLeft, valueLeft } from '@jorakhata/domain/trade/deliveries/left';
@@ -32,7 +33,6 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { joinWithDots } from '@/language/join-with-dots';
 import { deliveriesOnTheWay } from '@/services/trade/deliveries/delivering';
 import { goodsText } from '@/services/trade/deliveries/wording';
 
