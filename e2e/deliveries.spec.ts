@@ -302,7 +302,7 @@ test('a count at the door is kept over a restart', async ({ open }) => {
   await app.tap(t('kit.less', { name: RICE }));
   await pay(app, t('trade.orders.door.paid'), 6000);
   await app.sees(money(8280));
-  await app.tap(t('stock.scanner.title'));
+  await app.shot('counted-at-door');
 
   await app.page.reload();
   await app.sees(money(14_280));

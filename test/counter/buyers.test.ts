@@ -3,7 +3,7 @@ import { priceFor } from '@jorakhata/domain/counter/pricing';
 import { inspectBatch } from '@jorakhata/domain/trade/batch';
 import { expect, test } from 'vitest';
 import { exportBooks } from '@/services/account/export/exports';
-import { ownPriceDoubts, setOwnPrice, usualGoodsOf } from '@/services/counter/buyers';
+import { ownPriceDoubts, repricedFor, setOwnPrice, usualGoodsOf } from '@/services/counter/buyers';
 import { productWithStockOf } from '@/services/counter/till';
 import { voidDocument } from '@/services/documents';
 import { doubtsAbout } from '@/services/doubts';
@@ -57,6 +57,17 @@ test('a cart follows its buyer’s prices, but for one that was bargained', asyn
   const sale = await form.save();
   const edit = await openForm(shop, { kind: 'sale', documentId: sale.id });
   expect((await edit.save({ contactId: karim })).totalPaisa).toBe(sale.totalPaisa);
+});
+
+test('an order that was begun for the wrong buyer does not keep their own price', async () => {
+  const { shop, rice, karim } = await riceShop();
+  await setOwnPrice(shop, karim, sackOf(rice), taka(3350));
+  const buyers = { fromId: karim, toId: await addCustomer(shop, 'Salma') };
+  const state = stateOf(shop);
+  const usual = productLine('sale', productWithStockOf(state, rice.id, karim), rice.packs[0]);
+  const bargained = { ...usual, unitPricePaisa: taka(3300) };
+  const prices = [usual, bargained].map((line) => repricedFor(state, line, buyers).unitPricePaisa);
+  expect(prices).toEqual([taka(3600), taka(3300)]);
 });
 
 test('an own price outlives its pack’s name, and a new size that would end it is questioned', async () => {

@@ -1,9 +1,10 @@
 import { oncePerMap } from '@jorakhata/domain/collections';
-import { type Measure, measuresOf } from '@jorakhata/domain/counter/line';
+import { type Line, type Measure, measuresOf, withQty } from '@jorakhata/domain/counter/line';
 import {
   type Buyer,
   buyerOf,
   pricedGoodsOf,
+  priceFor,
   withOwnPrice,
 } from '@jorakhata/domain/counter/pricing';
 import { isUndone } from '@jorakhata/domain/documents/base';
@@ -28,6 +29,25 @@ const linkedBuyerOf = oncePerMap((contact: Contact) => buyerOf(contact, { isLink
 export function buyerIn(state: BooksState, contactId: string | undefined): Buyer | undefined {
   const contact = state.contact.get(contactId ?? '');
   return contact && activeLinkOf(state, contactId) ? linkedBuyerOf(contact) : contact;
+}
+
+/** A line of an order that moves to another buyer. It takes their price, unless it was bargained. */
+export function repricedFor(
+  state: BooksState,
+  line: Line,
+  buyers: { fromId?: string; toId: string },
+): Line {
+  const product = state.product.get(line.productId ?? '');
+  const measure =
+    product &&
+    measuresOf(product).find(({ name, factor }) => name === line.unit && factor === line.factor);
+  if (!measure) return line;
+  const [fromPaisa, toPaisa] = [buyers.fromId, buyers.toId].map((id) =>
+    priceFor(buyerIn(state, id) ?? {}, product.id, measure),
+  );
+  return toPaisa && line.unitPricePaisa === fromPaisa
+    ? withQty({ ...line, unitPricePaisa: toPaisa, needsPrice: undefined }, line.qty)
+    : line;
 }
 
 /** One product in one of its units. */

@@ -31,6 +31,7 @@ import { useOpened } from '@/hooks/useOpened';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useToday } from '@/hooks/useToday';
 import { useShop } from '@/providers/contexts';
+import { repricedFor } from '@/services/counter/buyers';
 import { saveDocument } from '@/services/documents';
 import { doubtsAbout } from '@/services/doubts';
 import { billFor } from '@/services/trade/deliveries/delivering';
@@ -97,6 +98,15 @@ function OrderForm({
   const items = list.lines.filter(({ qty }) => qty > 0);
   const billKind = DELIVERY_KINDS[kind];
 
+  function chooseContact(toId: string): void {
+    const state = shop.books.state.getState();
+    if (kind === 'saleOrder') {
+      for (const [index, line] of list.lines.entries())
+        list.set(index, repricedFor(state, line, { fromId: contactId, toId }));
+    }
+    setContactId(toId);
+  }
+
   const save = handleSubmit(async ({ note }) => {
     if (!contactId) return setChoosing(true);
     // A buyer learns the price at the door, but a seller's order goes out at these prices.
@@ -150,7 +160,7 @@ function OrderForm({
       {isChoosing && (
         <PartySheet
           type={kind === 'saleOrder' ? 'customer' : 'supplier'}
-          onPick={(contact) => setContactId(contact.id)}
+          onPick={(contact) => chooseContact(contact.id)}
           onClose={() => setChoosing(false)}
         />
       )}
