@@ -60,7 +60,7 @@ export async function close(pair: Pair, promised: PromisedOrder): Promise<void> 
     const { shop, state } = (await pair.sitSynced(role)).phone;
     const file = (await readOrder(shop.books, id)) ?? assert.fail('No such order');
     await closeOrder(shop, id);
-    if (isShared(state, file.order)) return;
+    if (isShared(state, file)) return;
   }
 }
 
