@@ -16,7 +16,7 @@ interface SearchFieldProps extends InputProps {
 export function SearchField({ trailing, isNarrow, ...input }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-2 rounded-xl bg-card pl-3">
+    <View className={`flex-row items-center rounded-xl bg-card pl-3 ${isNarrow ? '' : 'gap-2'}`}>
       {!isNarrow && <Icon name="search-outline" />}
       <Input
         placeholder={input.label}
