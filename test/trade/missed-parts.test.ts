@@ -1,4 +1,6 @@
 import { describe, expect, test } from 'vitest';
+import { duplicatesOf } from '@/services/trade/duplicate-questions';
+import { answerDuplicate } from '@/services/trade/duplicates';
 import { unlink } from '@/services/trade/invitations';
 import {
   fetchMissedRecord,
@@ -190,4 +192,22 @@ test('a record that froze under an earlier link is shown beside the partner’s'
   const collected = await collect(1000);
   await part();
   expect((await fetchMissedRecord(shop, await relink(), collected)).lookalikeIds).toEqual([paid]);
+});
+
+test('a "same" that an unlink cut short is asked again', async () => {
+  const { shop, supplier, supplierId, sale, part, relink, sync, debts } = await linked();
+  const got = await agree(
+    shop,
+    supplier,
+    await enter(shop, supplierId, 'got', 6800, { mode: 'none' }),
+  );
+  const sold = await record(supplier, sale());
+  await sync();
+  const [question] = await duplicatesOf(supplier.books, sold);
+  await answerDuplicate(supplier, question, 'same');
+  await part();
+  await relink();
+  await saySame(supplier, got).then(sync);
+  await saySame(shop, sold).then(sync);
+  expect(debts()).toEqual([6800, 6800]);
 });

@@ -111,6 +111,9 @@ async function lookAtMissed(sitting: Sitting, linkId: string, id: string): Promi
     return;
   }
   pair.dealtWithIds.add(id);
+  const hasMoney = 'mode' in record.terms && ['cash', 'mobile'].includes(record.terms.mode);
+  if (hasMoney && (!record.wasSent || same.length > 0))
+    pair.moneyTakenInBy.set((await meaningOf(sitting, id)).dealing, sitting.role);
   pair.around.count('missed records');
   if (record.lookalikeIds.length > 0) countQuestion(pair, same.length > 0);
   if (same.length > 0)

@@ -47,6 +47,8 @@ export class Pair {
   readonly withFalsePayment = new Set<Dealing>();
   /** The deliveries of which one side writes only what was paid, onto the bill that it is sent. */
   readonly paidAtTheDoor = new Set<Dealing>();
+  /** Who has added a dealing's money to their own book alone, as a missed record. */
+  readonly moneyTakenInBy = new Map<Dealing, Role>();
   /** The rejected, reversed and missed records that need nothing more. */
   readonly dealtWithIds = new Set<string>();
 

@@ -10,6 +10,7 @@ import {
 import { termsAt } from '@jorakhata/domain/trade/proposal';
 import {
   commonParts,
+  isFromBeforeLink,
   isMergeable,
   type MergeableDocument,
 } from '@jorakhata/domain/trade/record-parts';
@@ -49,7 +50,7 @@ export async function withSuspects(
   if (!isMergeable(theirs)) return proposal;
   let noted = proposal;
   for (const own of await recordsNear(queries, receiver, theirs)) {
-    if (noteAbout(proposal, own.id) || !looksLikeDuplicate({ own, theirs })) continue;
+    if (isNoted(proposal, own) || !looksLikeDuplicate({ own, theirs })) continue;
     const ofOwn = await findProposal(queries, own.id);
     const isPartners = own.recordedBy === 'partner';
     if (isPartners && !(isPaymentOn(own, theirs) && ofOwn && hasLaterPayment(own, ofOwn))) continue;
@@ -75,6 +76,12 @@ export async function noteAuthorsPayments(
   for (const near of await recordsNear(transaction.queries, receiver, received))
     if (near.recordedBy === 'partner' && isPaymentOn(received, near))
       await noteSuspectsOf(transaction, near.id, [proposal.authorId]);
+}
+
+/** A "same" about a record that an unlink then made private shows the partner nothing to confirm. */
+function isNoted(proposal: StoredProposal, own: MergeableDocument): boolean {
+  const note = noteAbout(proposal, own.id);
+  return note !== undefined && !(note.state === 'claimed' && !note.terms && isFromBeforeLink(own));
 }
 
 function hasLaterPayment(document: MergeableDocument, proposal: StoredProposal): boolean {
