@@ -17,7 +17,7 @@ const config: ExpoConfig = {
   name: 'Jorakhata',
   slug: 'jorakhata',
   scheme: 'jorakhata',
-  version: '1.0.0',
+  version: '2.0.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

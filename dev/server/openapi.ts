@@ -53,7 +53,7 @@ const toOpenApi: StandardSchemaConverter = (schema) => {
 export function describeApi(app: INestApplication): OpenAPIObject {
   const about = new DocumentBuilder()
     .setTitle('Jorakhata')
-    .setVersion('1.0.0')
+    .setVersion('2.0.0')
     .setDescription(
       [
         'Money is in paisa, quantities in thousandths and times in milliseconds since 1970.',

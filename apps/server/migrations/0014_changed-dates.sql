@@ -1,1 +1,0 @@
-ALTER TABLE "document_items" ADD COLUMN "replaces_date" text;
