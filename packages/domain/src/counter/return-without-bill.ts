@@ -8,6 +8,7 @@ import type { Quantity } from '../money/quantity';
 import { lastCostOf } from '../stock/level';
 import type { ProductWithStock } from './line';
 import { refundOf } from './refund';
+import type { ReturnContent } from './returning';
 
 export type ReturnedGoods = Omit<ReturnItem, 'itemIndex'>;
 
@@ -36,7 +37,7 @@ export function returnWithoutBill(
   { kind, contactId }: Pick<GoodsReturn, 'kind' | 'contactId'>,
   goods: readonly ReturnedGoods[],
   { mode, offDuesPaisa }: Pick<GoodsReturn, 'mode'> & { offDuesPaisa?: Paisa },
-): Omit<GoodsReturn, 'id' | 'date' | 'updatedAt' | 'occurredAt' | 'deleted'> {
+): ReturnContent {
   const items = goods.map((item, itemIndex) => ({ ...item, itemIndex }));
   const totalPaisa = sumOf(items, (item) => item.totalPaisa);
   return { kind, contactId, items, totalPaisa, ...refundOf(totalPaisa, mode, offDuesPaisa) };

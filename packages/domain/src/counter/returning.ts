@@ -71,7 +71,10 @@ export function returnOfAmount(
   return { ...returnOfQty(line, Math.max(share, 1), reason), totalPaisa };
 }
 
-type ReturnContent = Omit<GoodsReturn, 'id' | 'date' | 'updatedAt' | 'occurredAt' | 'deleted'>;
+export type ReturnContent = Omit<
+  GoodsReturn,
+  'id' | 'date' | 'updatedAt' | 'occurredAt' | 'deleted'
+>;
 
 /** On credit, the refund comes off the balance and no money moves. */
 export function returnContentOf(

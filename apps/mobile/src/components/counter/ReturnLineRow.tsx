@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
-import { Chips } from '../ui/Chips';
 import { Text } from '../ui/Text';
+import { ReturnReasonChips } from './ReturnReasonChips';
 import { StepperRow } from './StepperRow';
 import { maxReturnableText } from './wording';
 
@@ -45,22 +45,12 @@ export function ReturnLineRow({
         )}
       </StepperRow>
       {chosen && (
-        <View className="px-3.5 pb-1.5">
-          <Chips
-            label={t('counter.why')}
-            options={RETURN_REASONS.map((value) => ({
-              value,
-              label: t(`counter.reason.${value}`),
-            }))}
-            value={chosen.reason}
-            onChange={(reason) => onChange({ ...chosen, reason })}
-          />
-          {kind === 'sale' && chosen.reason === 'damaged' && (
-            <Text size="small" ink="quiet" className="pb-1">
-              {t('counter.damagedHint')}
-            </Text>
-          )}
-        </View>
+        <ReturnReasonChips
+          reasons={RETURN_REASONS}
+          value={chosen.reason}
+          isFromCustomer={kind === 'sale'}
+          onChange={(reason) => onChange({ ...chosen, reason })}
+        />
       )}
     </View>
   );

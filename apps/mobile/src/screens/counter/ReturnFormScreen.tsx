@@ -1,4 +1,3 @@
-import { returnDetailsFormSchema } from '@jorakhata/domain/counter/forms';
 import {
   type ReturnableLine,
   returnableLines,
@@ -12,11 +11,9 @@ import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
 import { isAsBilled } from '@jorakhata/domain/trade/corrections';
-import { StackActions, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
-import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
 import { RefundFooter } from '@/components/counter/RefundFooter';
 import { ReturnLineRow } from '@/components/counter/ReturnLineRow';
 import { ReturnSheet } from '@/components/counter/ReturnSheet';
@@ -30,14 +27,11 @@ import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
 import { type RefundChoice, useRefund } from '@/hooks/counter/useRefund';
+import { type ReturnFormState, useReturnForm } from '@/hooks/counter/useReturnForm';
 import { useReturns } from '@/hooks/counter/useReturns';
 import { useContactName } from '@/hooks/ledger/useContactName';
-import { useSavePartyDocument } from '@/hooks/trade/useSavePartyDocument';
 import { useBooks } from '@/hooks/useBooks';
 import { useStored } from '@/hooks/useHistory';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useShop } from '@/providers/contexts';
 import type { Versioned } from '@/services/sync/queue-edits';
 import { linkForSave } from '@/services/trade/proposal-call';
 
@@ -187,21 +181,12 @@ interface ReturnDraft {
   setItem: (line: ReturnableLine, item: ReturnItem | undefined) => void;
   chooseAll: () => void;
   refund: RefundChoice;
-  control: Control<
-    z.input<typeof returnDetailsFormSchema>,
-    unknown,
-    z.output<typeof returnDetailsFormSchema>
-  >;
+  control: ReturnFormState['control'];
   save: () => Promise<void>;
 }
 
 function useReturnDraft({ bill, returns, edited }: ReturnSource): ReturnDraft {
-  const { clock } = useShop();
-  const savePartyDocument = useSavePartyDocument();
   const products = useBooks((state) => state.product);
-  // A rejected or voided return cannot be edited, so saving makes a new one.
-  const [revised] = useState(edited?.deleted ? undefined : edited);
-  const [id] = useState(() => revised?.id ?? clock.newId());
   // Goods that were chosen before the bill was corrected are chosen again, at its right prices.
   const [start] = useState(edited && isAsBilled(edited, bill) ? edited.items : []);
   const [items, setItems] = useState(start);
@@ -210,11 +195,7 @@ function useReturnDraft({ bill, returns, edited }: ReturnSource): ReturnDraft {
     edited,
     sumOf(items, (item) => item.totalPaisa),
   );
-  const { control, handleSubmit, formState } = useSchemaForm(returnDetailsFormSchema, {
-    date: edited?.date ?? clock.today(),
-    note: edited?.note ?? '',
-  });
-  const leave = useLeaveGuard(items !== start || formState.isDirty);
+  const { id, control, handleSubmit, saveAndLeave } = useReturnForm(edited, items !== start);
 
   const lines = useMemo(() => {
     const others = returns.filter((other) => other.id !== id);
@@ -222,19 +203,9 @@ function useReturnDraft({ bill, returns, edited }: ReturnSource): ReturnDraft {
   }, [bill, returns, id, products]);
   const chosen = new Map(items.map((item) => [item.itemIndex, item]));
 
-  const save = handleSubmit(async (details) => {
-    const content = returnContentOf(bill, lines, { items, ...refund });
-    const documentId = await savePartyDocument({
-      ...revised,
-      ...content,
-      ...details,
-      id,
-      opened: revised,
-    });
-    if (documentId === undefined) return;
-    if (revised || documentId !== id) leave();
-    else leave(StackActions.replace('Receipt', { documentId }));
-  });
+  const save = handleSubmit((details) =>
+    saveAndLeave(returnContentOf(bill, lines, { items, ...refund }), details),
+  );
 
   return {
     lines,

@@ -1,4 +1,3 @@
-import { returnDetailsFormSchema } from '@jorakhata/domain/counter/forms';
 import {
   REASONS_WITHOUT_BILL,
   type ReturnedGoods,
@@ -11,12 +10,13 @@ import { NOTHING_PAID } from '@jorakhata/domain/documents/payment';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { ONE } from '@jorakhata/domain/money/quantity';
 import type { Product } from '@jorakhata/domain/stock/product';
-import { StackActions, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RefundFooter } from '@/components/counter/RefundFooter';
 import { ReturnedGoodsSheet } from '@/components/counter/ReturnedGoodsSheet';
+import { ReturnReasonChips } from '@/components/counter/ReturnReasonChips';
 import { StepperRow } from '@/components/counter/StepperRow';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
@@ -25,20 +25,17 @@ import { PartySheet } from '@/components/ledger/PartySheet';
 import { ProductPickerSheet } from '@/components/stock/ProductPickerSheet';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Card, Panel } from '@/components/ui/Card';
-import { Chips } from '@/components/ui/Chips';
 import { FormDay, FormField } from '@/components/ui/FormField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { levelOf } from '@/database/selectors';
 import { useRefund } from '@/hooks/counter/useRefund';
+import { useReturnForm } from '@/hooks/counter/useReturnForm';
 import { useContactName } from '@/hooks/ledger/useContactName';
-import { useSavePartyDocument } from '@/hooks/trade/useSavePartyDocument';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
 import type { Versioned } from '@/services/sync/queue-edits';
 import { linkForSave } from '@/services/trade/proposal-call';
@@ -72,11 +69,7 @@ function ReturnForm({
   ...start
 }: ReturnParams & { source?: Versioned<GoodsReturn> }): ReactNode {
   const { t } = useTranslation();
-  const { books, clock } = useShop();
-  const savePartyDocument = useSavePartyDocument();
-  // A rejected or voided return cannot be edited, so saving makes a new one.
-  const [revised] = useState(source?.deleted ? undefined : source);
-  const [id] = useState(() => revised?.id ?? clock.newId());
+  const { books } = useShop();
   const [contactId, setContactId] = useState(start.contactId);
 
   function priced({ productId, qty, reason }: ChosenGoods): ReturnedGoods[] {
@@ -93,11 +86,10 @@ function ReturnForm({
   const [items, setItems] = useState(firstItems);
   const [sheet, openSheet] = useState<'party' | 'product' | ReturnedGoods>();
   const close = (): void => openSheet(undefined);
-  const { control, handleSubmit, formState } = useSchemaForm(returnDetailsFormSchema, {
-    date: source?.date ?? clock.today(),
-    note: source?.note ?? '',
-  });
-  const leave = useLeaveGuard(items !== firstItems || formState.isDirty);
+  const { revised, control, handleSubmit, saveAndLeave } = useReturnForm(
+    source,
+    items !== firstItems,
+  );
 
   const trade = { kind: kind === 'saleReturn' ? 'sale' : 'purchase', contactId } as const;
   const totalPaisa = sumOf(items, (item) => item.totalPaisa);
@@ -120,18 +112,7 @@ function ReturnForm({
 
   const save = handleSubmit(async (details) => {
     if (totalPaisa === 0) return openSheet(items[0]);
-    const content = returnWithoutBill({ kind, contactId }, items, refund);
-    const documentId = await savePartyDocument({
-      ...revised,
-      ...content,
-      ...details,
-      id,
-      opened: revised,
-    });
-    if (documentId === undefined) return;
-    leave(
-      revised || documentId !== id ? undefined : StackActions.replace('Receipt', { documentId }),
-    );
+    await saveAndLeave(returnWithoutBill({ kind, contactId }, items, refund), details);
   });
 
   return (
@@ -229,22 +210,12 @@ function ReturnedGoodsRow({ kind, item, onChange, onPress }: ReturnedGoodsRowPro
           {`${format.quantity(item.qty, item.unit)} · ${format.money(item.totalPaisa)}`}
         </Text>
       </StepperRow>
-      <View className="px-3.5 pb-1.5">
-        <Chips<ReturnedGoods['reason']>
-          label={t('counter.why')}
-          options={REASONS_WITHOUT_BILL.map((value) => ({
-            value,
-            label: t(`counter.reason.${value}`),
-          }))}
-          value={item.reason}
-          onChange={(reason) => onChange({ ...item, reason })}
-        />
-        {kind === 'saleReturn' && item.reason === 'damaged' && (
-          <Text size="small" ink="quiet" className="pb-1">
-            {t('counter.damagedHint')}
-          </Text>
-        )}
-      </View>
+      <ReturnReasonChips<ReturnedGoods['reason']>
+        reasons={REASONS_WITHOUT_BILL}
+        value={item.reason}
+        isFromCustomer={kind === 'saleReturn'}
+        onChange={(reason) => onChange({ ...item, reason })}
+      />
     </View>
   );
 }
