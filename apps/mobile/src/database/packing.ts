@@ -1,9 +1,9 @@
 import type { BillItem } from '@jorakhata/domain/documents/bill';
 import { type BookDocument, isBill } from '@jorakhata/domain/documents/document';
 import { timeOfId } from '@jorakhata/domain/sync/ids';
+import { type Packed, Packer, type Unpacker } from './packing-templates';
 import type { LocalRecord } from './tables';
 import type { Transaction } from './transaction';
-import { type Packed, Packer, type Unpacker } from './packing-templates';
 
 type LocalDocument = LocalRecord<BookDocument>;
 

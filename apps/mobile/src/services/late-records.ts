@@ -12,8 +12,8 @@ import { type DocumentInput, runAction } from './action';
 import { readLocal, writeLocal } from './local-values';
 import type { ShopSession } from './shop-session';
 
-// A count sees what happened before it, written or not. What is written afterwards would be in
-// the books twice, so these find the count whose difference a late record explains.
+// A count includes all that happened before it, even if not written down yet. Writing that later
+// would book it twice, so these functions find the count whose difference a late record explains.
 
 interface ExplainedStockCount {
   productId: string;

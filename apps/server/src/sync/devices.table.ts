@@ -5,8 +5,8 @@ import { ownedColumns } from '../books/owned-columns';
 import { wholeNumber } from '../database/columns';
 
 /**
- * The last write processed from each run of the app, so that a repeated push changes nothing. Both
- * tables take a run for a device: a copied phone shares the original's id, but none of its later runs.
+ * The last write processed from each run of the app, so that a repeated push changes nothing.
+ * Both tables are keyed by run, since a copied phone shares its device id but none of its later runs.
  */
 export const devices = pgTable(
   'devices',

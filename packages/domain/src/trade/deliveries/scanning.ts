@@ -6,7 +6,7 @@ import type { Pack, Product } from '../../stock/product';
 
 /**
  * The line that a code is on, by the user's own barcodes or the partner's, and how much one scan
- * counts. Cartons often bear the code of what is in them, so any but a pack's own counts one unit.
+ * counts. Cartons often bear their contents' code, so only a pack's own code counts as that pack.
  */
 export function lineScanned(
   lines: readonly (BillItem & { barcode?: string })[],
