@@ -194,6 +194,17 @@ test('a repair that is stopped at any write is finished at the next start', asyn
   }
 });
 
+test('an app that is closed in the middle of a save reports no damage', async () => {
+  const phone = await harmedPhone(() => undefined);
+  await new Promise((resolve) => {
+    phone.device.storage.setMany = () => new Promise(() => setTimeout(resolve));
+    void enter(phone, karim, 'gave', 1);
+  });
+  const reopened = await openOffline(await copyOf(phone.device));
+  expect(stateOf(reopened).position.damageNotice).toBeUndefined();
+  expect(due(reopened, karim)).toBe(TRUTH.due);
+});
+
 describe('a value that is lost together with its copy', () => {
   const withoutBoth = (key) =>
     harmedPhone(({ storage, files }) =>

@@ -26,15 +26,10 @@ export class CopiedValues {
     this.files = files;
   }
 
-  /** Writes values and copies side by side. If it rejects, no copy is left to bring them back. */
-  async write(entries: readonly KeyValue[], copied = entries): Promise<void> {
-    const [stored, copy] = await Promise.allSettled([
-      this.storage.setMany(entries),
-      copied.length > 0 ? this.files.setMany(copied) : Promise.resolve(),
-    ]);
-    if (stored.status === 'rejected' || copy.status === 'rejected') await this.removeCopies(copied);
-    if (stored.status === 'rejected') throw stored.reason;
-    if (copy.status === 'rejected') this.events.onError(copy.reason);
+  /** The copies come second, so a copy with no value means a loss, and never only a stop. */
+  async write(entries: readonly Entry[], copied = entries): Promise<void> {
+    await this.storage.setMany(entries);
+    if (copied.length > 0) await this.writeCopies(copied);
   }
 
   async writeCopies(entries: readonly KeyValue[]): Promise<void> {
