@@ -1,26 +1,26 @@
+import type { Day } from '@jorakhata/domain/calendar';
 import type { Cart, CartLine } from '@jorakhata/domain/counter/cart';
 import { measuresOf } from '@jorakhata/domain/counter/line';
 import { quickQuantities } from '@jorakhata/domain/counter/line-figures';
+import { expiryDateOf } from '@jorakhata/domain/documents/expiry';
 import { toLatinDigits } from '@jorakhata/domain/text/language';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLineForm } from '@/hooks/counter/useLineForm';
 import { useProductWithStock } from '@/hooks/counter/useProductWithStock';
+import { useHasExpiryDates } from '@/hooks/stock/useExpiry';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
+import { useToday } from '@/hooks/useToday';
 import { AmountField } from '../forms/AmountField';
 import { UnitSuffix } from '../forms/UnitSuffix';
+import { ExpiryField } from '../stock/ExpiryField';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import { FormField } from '../ui/FormField';
 import { Sheet } from '../ui/Sheet';
-import type { Day } from '@jorakhata/domain/calendar';
-import { expiryDateOf } from '@jorakhata/domain/documents/expiry';
-import { useHasExpiryDates } from '@/hooks/stock/useExpiry';
-import { useToday } from '@/hooks/useToday';
-import { ExpiryField } from '../stock/ExpiryField';
 
 interface LineSheetProps {
   kind: Cart['kind'];

@@ -1,3 +1,4 @@
+import type { CartLine } from '@jorakhata/domain/counter/cart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +11,6 @@ import { LastLine, LinesToggle } from './LastLine';
 import { LineNotes } from './LineNotes';
 import { PortionChips, TypedPortion } from './Portions';
 import { SavedSale } from './SavedSale';
-import type { CartLine } from '@jorakhata/domain/counter/cart';
 
 interface TillDisplayProps {
   till: Till;

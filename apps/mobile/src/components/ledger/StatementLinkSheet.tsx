@@ -1,4 +1,5 @@
 import { linkAddress, type StatementLink } from '@jorakhata/domain/ledger/statement-link';
+import { whatWaits } from '@jorakhata/domain/ledger/what-waits';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { useStore } from 'zustand';
 import { balanceOf, ownName } from '@/database/selectors';
 import { useIsQueued } from '@/hooks/sync/useIsQueued';
 import { toast } from '@/hooks/toast';
+import { useWaitingProposals } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
@@ -16,13 +18,11 @@ import {
   revokeLinks,
   waitForLinkSync,
 } from '@/services/ledger/statement-links';
+import { localLinkFigures } from '@/services/trade/match-checks';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { MessageSheet } from './MessageSheet';
-import { whatWaits } from '@jorakhata/domain/ledger/what-waits';
-import { localLinkFigures } from '@/services/trade/match-checks';
-import { useWaitingProposals } from '@/hooks/trade/useProposals';
 
 interface StatementLinkSheetProps {
   link: StatementLink;

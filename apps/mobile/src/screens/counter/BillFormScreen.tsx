@@ -18,8 +18,12 @@ import { TillDisplay } from '@/components/counter/TillDisplay';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
 import { Scanner } from '@/components/stock/barcode/Scanner';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
 import type { BillSheet } from '@/hooks/counter/bill-sheet';
+import { useBillParty } from '@/hooks/counter/useBillParty';
 import { useCheckOut } from '@/hooks/counter/useCheckOut';
 import { useProductPicker } from '@/hooks/counter/useProductPicker';
 import { useSearchText } from '@/hooks/counter/useSearchText';
@@ -31,10 +35,6 @@ import { useShop } from '@/providers/contexts';
 import { openTill, type TillParams } from '@/services/counter/open-till';
 import type { Till } from '@/services/counter/till';
 import { explainError } from '@/services/errors';
-import { useBillParty } from '@/hooks/counter/useBillParty';
-import { Icon } from '@/components/ui/Icon';
-import { Tappable } from '@/components/ui/Tappable';
-import { Text } from '@/components/ui/Text';
 
 type Params = TillParams & {
   /** Opens the form with the camera on. */

@@ -30,6 +30,7 @@ import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures, MastheadTotal } from '@/components/layout/Masthead';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
+import { PrintSheet } from '@/components/ledger/PrintSheet';
 import { StatementLinkSheet } from '@/components/ledger/StatementLinkSheet';
 import { balanceLabel } from '@/components/ledger/wording';
 import { ScanCatcher } from '@/components/stock/barcode/ScanCatcher';
@@ -40,6 +41,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
 import { FigureRow, Row } from '@/components/ui/Row';
 import { balanceOf } from '@/database/selectors';
@@ -51,10 +53,8 @@ import { useStored } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
 import { useShop } from '@/providers/contexts';
 import type { BillOrReturn } from '@/services/counter/bill-days';
-import { statementLinkFor } from '@/services/ledger/statement-links';
 import { memoOf } from '@/services/ledger/printing';
-import { PrintSheet } from '@/components/ledger/PrintSheet';
-import { IconButton } from '@/components/ui/IconButton';
+import { statementLinkFor } from '@/services/ledger/statement-links';
 
 type Params = {
   documentId: string;

@@ -1,3 +1,4 @@
+import { dayOf } from '@jorakhata/domain/calendar';
 import { categoriesOf } from '@jorakhata/domain/stock/categories';
 import type { Product } from '@jorakhata/domain/stock/product';
 import type { StaticScreenProps } from '@react-navigation/native';
@@ -18,11 +19,14 @@ import { MarginNotice } from '@/components/stock/MarginNotice';
 import { PacksField } from '@/components/stock/PacksField';
 import { PricingFields } from '@/components/stock/PricingFields';
 import { ShelfLifeFields } from '@/components/stock/ShelfLifeFields';
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Card, Panel } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { levelOf } from '@/database/selectors';
 import {
@@ -32,13 +36,9 @@ import {
   useTypedPrices,
 } from '@/hooks/stock/useProductForm';
 import { useBooks } from '@/hooks/useBooks';
-import { searchProducts } from '@/services/stock/product-search';
-import { dayOf } from '@jorakhata/domain/calendar';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { ActionRow } from '@/components/ui/ActionRow';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { searchProducts } from '@/services/stock/product-search';
 
 export function ProductFormScreen({
   route,

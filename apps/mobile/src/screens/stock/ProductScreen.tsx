@@ -12,6 +12,7 @@ import type { Product } from '@jorakhata/domain/stock/product';
 import { PACE_DAYS } from '@jorakhata/domain/stock/reorder';
 import { needsRestocking } from '@jorakhata/domain/stock/status';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
+import { promisedStock } from '@jorakhata/domain/trade/deliveries/left';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +48,6 @@ import {
   movesWithDocumentsOf,
   purchaseMovesOf,
 } from '@/services/stock/stock-history';
-import { promisedStock } from '@jorakhata/domain/trade/deliveries/left';
 
 export function ProductScreen({ route }: StaticScreenProps<{ productId: string }>): ReactNode {
   const { productId } = route.params;

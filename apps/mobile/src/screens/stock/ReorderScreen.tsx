@@ -1,4 +1,5 @@
 import { baseQtyOf } from '@jorakhata/domain/documents/bill';
+import type { Contact } from '@jorakhata/domain/ledger/contact';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { lastCostOf } from '@jorakhata/domain/stock/level';
@@ -21,17 +22,16 @@ import { Placeholder } from '@/components/ui/Placeholder';
 import { FigureRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { activeLinkOf, ownName } from '@/database/selectors';
+import { toast } from '@/hooks/toast';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
-import { type ReorderGroup, reorderGroupsOf, type ReorderLine } from '@/services/stock/reorder';
-import type { Contact } from '@jorakhata/domain/ledger/contact';
 import { useDevice, useShop } from '@/providers/contexts';
+import { type ReorderGroup, reorderGroupsOf, type ReorderLine } from '@/services/stock/reorder';
 import { orderFromReorder } from '@/services/trade/deliveries/orders';
 import { orderMessage } from '@/services/trade/deliveries/wording';
-import { toast } from '@/hooks/toast';
 
 export function ReorderScreen(): ReactNode {
   const { t } = useTranslation();

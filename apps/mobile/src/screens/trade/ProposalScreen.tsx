@@ -9,6 +9,7 @@ import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { acceptanceProblem } from '@jorakhata/domain/trade/acceptance-problem';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import { historyStepsOf } from '@jorakhata/domain/trade/changes';
+import { creditDoubtsOnAccepting } from '@jorakhata/domain/trade/credit-check';
 import { orderDeliveredBy } from '@jorakhata/domain/trade/deliveries/finding';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
 import { checkLines } from '@jorakhata/domain/trade/inspection';
@@ -55,6 +56,7 @@ import { queuedActionOn } from '@/database/selectors';
 import { useInventory } from '@/hooks/trade/useInventory';
 import { useDuplicates, useProposal, useStockAheadOf } from '@/hooks/trade/useProposals';
 import { useBooks, useSlices } from '@/hooks/useBooks';
+import { doubtText } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
@@ -62,8 +64,6 @@ import { useToday } from '@/hooks/useToday';
 import type { DuplicateQuestion } from '@/services/trade/duplicate-questions';
 import type { ProposalWithDocuments } from '@/services/trade/inbox';
 import { partnerName, proposalText } from '@/services/trade/wording';
-import { creditDoubtsOnAccepting } from '@jorakhata/domain/trade/credit-check';
-import { doubtText } from '@/hooks/useConfirmFigures';
 
 export function ProposalScreen({ route }: StaticScreenProps<{ proposalId: string }>): ReactNode {
   const { t } = useTranslation();
