@@ -100,6 +100,8 @@ function samplesOf({ table, firstRow }: Layout, column: number): string {
   return joinWithDots(...[...new Set(cells)].filter(Boolean).slice(0, SAMPLES));
 }
 
+const UNCLEAR_COLUMN_ROLES = ['option', 'stock'] as const;
+
 function StockOrSizeQuestion({
   layout,
   onLayout,
@@ -116,7 +118,7 @@ function StockOrSizeQuestion({
         <Text ink="quiet">{samplesOf(layout, column)}</Text>
       </View>
       <Card>
-        {(['option', 'stock'] as const).map((role) => (
+        {UNCLEAR_COLUMN_ROLES.map((role) => (
           <ActionRow
             key={role}
             icon={role === 'stock' ? 'cube-outline' : 'pricetag-outline'}
