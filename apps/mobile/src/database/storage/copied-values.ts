@@ -27,7 +27,7 @@ export class CopiedValues {
   }
 
   /** The copies come second, so a copy with no value means a loss, and never only a stop. */
-  async write(entries: readonly Entry[], copied = entries): Promise<void> {
+  async write(entries: readonly KeyValue[], copied = entries): Promise<void> {
     await this.storage.setMany(entries);
     if (copied.length > 0) await this.writeCopies(copied);
   }
