@@ -196,7 +196,6 @@ interface ReturnedGoodsRowProps {
 }
 
 function ReturnedGoodsRow({ kind, item, onChange, onPress }: ReturnedGoodsRowProps): ReactNode {
-  const { t } = useTranslation();
   const format = useFormat();
   return (
     <View>
