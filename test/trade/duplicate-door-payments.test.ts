@@ -3,9 +3,9 @@ import { duplicatesToAnswer } from '@/services/trade/duplicate-questions';
 import { takeRequestedEdits } from '@/services/trade/edit-requests';
 import { openMarket } from '../support/market';
 import { cash, enter, taka } from '../support/phones';
-import { agree, proposalOn } from '../support/proposals';
+import { agree, proposalOn, waiting } from '../support/proposals';
 import { correct, record } from './bills';
-import { receive } from './deliveries/round';
+import { deliver, promisedOrder, receive } from './deliveries/round';
 import { MATCHED, partners, saySame } from './pair';
 
 const market = openMarket();
@@ -50,4 +50,15 @@ test('a bill that was sent as paid is not held against its own author’s paymen
   await agree(supplier, shop, await record(supplier, sale(2000)));
   await agree(supplier, shop, await enter(supplier, shopId, 'got', 2000, { mode: 'cash' }));
   expect(await duplicatesToAnswer(shop.books)).toEqual([]);
+});
+
+test('a paid delivery from an offline phone keeps its payment beside the buyer’s unpaid one', async () => {
+  const { shop, supplier, id, sync, debts } = await promisedOrder(market.shop);
+  const van = await market.phoneOf(supplier);
+  const sold = await deliver(van, id, [3, 0], 1000);
+  await agree(shop, supplier, await deliver(shop, id, [3, 0]));
+  await van.sync.once().then(sync);
+  await saySame(shop, sold).then(sync);
+  await agree(supplier, shop, waiting(shop)[0].id);
+  expect([debts(), cash(supplier)]).toEqual([[9200, 9200], 1000]);
 });

@@ -79,9 +79,14 @@ async function* refusals(sitting: Sitting): AsyncGenerator<Task> {
 
 async function review(sitting: Sitting, item: ReviewItem, id: string): Promise<void> {
   const { pair, phone } = sitting;
+  // The question is whether the other phone sent it too. That bill may have been merged since.
   let isSame = false;
-  for (const bill of (await recordsOn(sitting)).filter(isMergeable).filter(isBill))
-    isSame ||= bill.id !== id && (await areOfOneDealing(sitting, bill.id, id));
+  for (const bill of (await recordsOn(sitting)).filter(isBill))
+    isSame ||=
+      bill.id !== id &&
+      !pair.dealtWithIds.has(bill.id) &&
+      bill.recordedBy !== 'partner' &&
+      (await areOfOneDealing(sitting, bill.id, id));
   countQuestion(pair, isSame);
   if (isSame) pair.around.count('deliveries caught as sent by two phones');
   return (isSame ? dropReviewItem : restoreReviewItem)(phone.shop, item);
