@@ -6,6 +6,9 @@ import { z } from 'zod';
 import { checkPostgres } from '../server/postgres';
 import { type Mode, MODES, USUAL_LENGTHS } from './modes';
 import type { Tally } from './simulate';
+import type { Report } from './worker';
+
+const PROGRESS_EVERY = 20;
 
 const whole = z.coerce.number().int().min(1);
 const text = { type: 'string' } as const;
@@ -31,22 +34,28 @@ for (const mode of modes) await runSeeds(mode, actions ?? USUAL_LENGTHS[mode]);
 async function runSeeds(mode: Mode, length: number): Promise<void> {
   const seeds = Array.from({ length: runs }, (_, index) => seed + index);
   const total: Tally = {};
+  const passed = new Set<number>();
   const workerCount = Math.min(runs, availableParallelism(), 4);
   const workers = Array.from({ length: workerCount }, (_, worker) => {
     const own = seeds.filter((_, index) => index % workerCount === worker);
     return fork(new URL('worker.ts', import.meta.url), [mode, length, ...own].map(String), {
       env: { ...process.env, TZ: 'Asia/Dhaka' },
-    }).on('message', (tally: Tally) => {
-      for (const [event, count] of Object.entries(tally))
+    }).on('message', (report: Report) => {
+      for (const [event, count] of Object.entries(report.tally))
         total[event] = (total[event] ?? 0) + count;
+      if (!report.hasPassed) return;
+      passed.add(report.seed);
+      if (passed.size % PROGRESS_EVERY === 0) console.log(`${mode}: ${passed.size} passed so far.`);
     });
   });
   await Promise.all(workers.map((worker) => once(worker, 'exit')));
 
-  if (workers.some(({ exitCode }) => exitCode !== 0)) {
-    process.exitCode = 1;
-    return;
-  }
+  // A seed that its worker did not live to finish has failed too.
+  const failed = seeds.filter((each) => !passed.has(each));
   console.table(Object.fromEntries(Object.entries(total).sort()));
-  console.log(`${mode}: ${runs} runs of ${length} actions passed, from seed ${seed}.`);
+  console.log(
+    `${mode}: ${passed.size} of ${runs} runs of ${length} actions passed, from seed ${seed}.`,
+  );
+  if (failed.length > 0) console.log(`Failed seeds: ${failed.join(', ')}.`);
+  if (failed.length > 0 || workers.some(({ exitCode }) => exitCode !== 0)) process.exitCode = 1;
 }

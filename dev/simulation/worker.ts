@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { MODES } from './modes';
-import { simulate } from './simulate';
+import { simulate, type Tally } from './simulate';
+
+/** What a worker sends back after each seed. */
+export interface Report {
+  seed: number;
+  tally: Tally;
+  hasPassed: boolean;
+}
 
 const number = z.coerce.number();
 const [mode, length, ...seeds] = z
@@ -8,9 +15,9 @@ const [mode, length, ...seeds] = z
   .parse(process.argv.slice(2));
 
 for await (const { seed, tally, fault } of simulate(mode, seeds, length)) {
-  process.send?.(tally);
-  if (fault === undefined) continue;
+  const hasPassed = fault === undefined;
+  process.send?.({ seed, tally, hasPassed } satisfies Report);
+  if (hasPassed) continue;
   const again = `--mode ${mode} --seed ${seed} --runs 1 --actions ${length}`;
   console.error(`Seed ${seed} failed. Repeat it with ${again}\n`, fault);
-  process.exitCode = 1;
 }
