@@ -1,4 +1,5 @@
 import { publishCatalog } from '@/services/trade/catalogs';
+import { enter } from '../test/support/phones';
 import { agree } from '../test/support/proposals';
 import { record, sendBack } from '../test/trade/bills';
 import { strangers } from '../test/trade/pair';
@@ -9,9 +10,9 @@ for (const look of LOOKS) {
     open,
   }) => {
     const pair = await strangers({ shop: newShop });
-    const { shop, supplier, shopId, purchase, sale, sync } = pair;
+    const { shop, supplier, shopId, purchase, sync } = pair;
     const earlier = await record(shop, purchase());
-    await record(supplier, sale());
+    await enter(supplier, shopId, 'gave', 6800, { mode: 'none' });
     await publishCatalog(shop, true);
     await pair.link();
     const shared = await agree(shop, supplier, await record(shop, purchase()));
@@ -39,5 +40,25 @@ for (const look of LOOKS) {
     await app.tap(t('trade.openRecord'));
     await app.sees(t('trade.matching.offBill.accepted', { goods: 'Rice' }));
     await app.shot('return-off-bill-accepted');
+  });
+
+  test(`a return from a bill that both wrote before linking shows the stock that it moves (${look.language})`, async ({
+    open,
+  }) => {
+    const pair = await strangers({ shop: newShop });
+    const { shop, supplier, shopId, purchase, sale, sync } = pair;
+    const earlier = await record(shop, purchase());
+    await record(supplier, sale());
+    await pair.link();
+    await sendBack(shop, earlier, 0, 50);
+    await sync();
+
+    const app = await open(supplier, { ...look, path: `/contact/${shopId}` });
+    const { t } = app;
+    await app.tap(new RegExp(t('trade.matching.waitingForYou')));
+    await app.sees(look.language === 'bn' ? /২৯\sবস্তা/ : /29\ssacks/);
+    await app.shot('return-on-own-bill');
+    await app.tap(t('trade.accept'));
+    await app.sees(t('trade.byMe.accept'));
   });
 }

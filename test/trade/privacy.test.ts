@@ -26,7 +26,7 @@ const CROSSING = `id linkId contactId role status revision updatedAt terms histo
   kind date occurredAt reference receiptNo items discountPaisa totalPaisa paidPaisa mode direction
   amountPaisa correctsId name unit qty freeQty unitPricePaisa itemKey receiverKey baseUnit factor
   barcode itemIndex reason billed hasOwnLines partnerName partnerPhone partnerHasCatalog isStartAgreed
-  mobilePaisa freeUnit freePerUnit factorPer ratio isAnswered isAccepting dueOn orderId
+  mobilePaisa freeUnit freePerUnit factorPer ratio isAnswered isAccepting dueOn orderId privateBill
   fetchedAt edition productId category offers pricePaisa barcodes code message current`.split(
   /\s+/,
 );

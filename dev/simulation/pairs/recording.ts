@@ -39,7 +39,7 @@ export async function choresFor(
     count('dealings that both had to write, as an equal payment follows while unlinked');
   // Reversing a wrong one would undo it in both books, and writing it again would move one's stock.
   const isLoneReturn = dealing.delivery !== undefined && !canCross;
-  if (isLoneReturn) count('returns that both had to write, with no link or no shared bill');
+  if (isLoneReturn) count('returns that both had to write, with no link');
   const plan: Plan =
     needsCare || isLoneReturn
       ? { supplier: ['whole'], buyer: ['whole'] }
@@ -137,14 +137,17 @@ async function mendOrder(pair: Pair, latest: Dealing): Promise<void> {
   await syncOnGoodSignal(pair.phones);
 }
 
-/** Lines reach the partner's stock only through a link, and a return's only through a shared bill. */
+/** Lines reach the partner's stock only through a link. */
 async function canGoodsCross(pair: Pair, { delivery }: Dealing): Promise<boolean> {
-  if (!delivery) return pair.linkId !== undefined;
+  const isLinked = pair.linkId !== undefined;
+  if (!delivery) return isLinked;
   // No return can be written until its bill is accepted.
   await settle(pair, delivery);
   await syncOnGoodSignal(pair.phones);
   const [bill] = await billsOf(pair.sit('buyer'), delivery);
-  return pair.linkId !== undefined && bill?.linkState === 'accepted';
+  if (isLinked && bill?.linkState !== 'accepted')
+    pair.around.count('returns from a bill that is not shared');
+  return isLinked;
 }
 
 /** Two equal payments, one in each unlinked book, leave the same books as one that both wrote. */

@@ -1,4 +1,5 @@
-import { isPartyDocument, type PartyDocument } from '@jorakhata/domain/documents/document';
+import { isPartyDocument, itemsOf, type PartyDocument } from '@jorakhata/domain/documents/document';
+import type { GoodsReturn } from '@jorakhata/domain/documents/goods-return';
 import { Refusal, type RefusalCode } from '@jorakhata/domain/sync/refusal';
 import { receiverProblem, sharedBill } from '@jorakhata/domain/trade/acceptance-problem';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
@@ -15,6 +16,7 @@ import {
   mirrorReversal,
 } from '@jorakhata/domain/trade/mirror-correction';
 import type { ReturnTerms, ReversalTerms } from '@jorakhata/domain/trade/terms';
+import { findTwinBill } from '@jorakhata/domain/trade/twin-bill';
 import { eq, or } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import { documents } from '../books/documents.table';
@@ -26,6 +28,7 @@ import {
 import { requireProducts } from '../books/references';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
+import { recordsNear } from './duplicate-suspects';
 import { requireMatchedProducts } from './traded-products';
 
 /** The author's document as it is being accepted, and where the receiver's will go. */
@@ -90,11 +93,32 @@ export async function mirrorCorrection(
     return mirrorReversal(terms, placement);
   }
 
-  const bill = sharedBill(receivers, receiver.contactId);
-  const receiverProducts = await requireProducts(queries, receiver.userId, bill?.items ?? []);
+  return receiveReturn(queries, receiver.userId, terms, { author, receivers, placement });
+}
+
+/** The receiver's side of a return, on their copy of its bill or else on that bill's twin. */
+export async function receiveReturn(
+  queries: Queries,
+  userId: string,
+  terms: ReturnTerms,
+  {
+    author,
+    receivers,
+    placement,
+  }: Record<'author' | 'receivers', CorrectedDocument> & { placement: ReceiverPlacement },
+): Promise<GoodsReturn> {
+  const { contactId } = placement;
+  const found = sharedBill(receivers, contactId)
+    ? receivers
+    : await findTwinBill(terms, contactId, {
+        billsNear: (date) => recordsNear(queries, { userId, contactId }, { date }),
+        withCorrections: ({ id }) => findWithCorrections(queries, userId, id),
+      });
+  const lines = found?.original ? itemsOf(found.original) : [];
+  const receiverProducts = await requireProducts(queries, userId, lines);
   return mirrorReturn(
     terms,
-    { author, receiver: bill ? receivers : NO_ORIGINAL, receiverProducts },
+    { author, receiver: found ?? NO_ORIGINAL, receiverProducts },
     placement,
   );
 }

@@ -1,4 +1,4 @@
-import { shiftDay } from '@jorakhata/domain/calendar';
+import { type Day, shiftDay } from '@jorakhata/domain/calendar';
 import type { PartyDocument } from '@jorakhata/domain/documents/document';
 import { noteAbout, withNote } from '@jorakhata/domain/trade/duplicate-notes';
 import {
@@ -95,10 +95,10 @@ function isPaymentOn(goods: MergeableDocument, entry: MergeableDocument): boolea
   return entry.kind === 'entry' && commonParts(goods, entry).some((part) => part !== 'goods');
 }
 
-async function recordsNear(
+export async function recordsNear(
   queries: Queries,
   { userId, contactId }: UserContact,
-  { id, date, reference }: MergeableDocument,
+  { id, date, reference }: { id?: string; date: Day; reference?: string },
 ): Promise<MergeableDocument[]> {
   const days = reference ? REFERENCE_REACH_DAYS : DUPLICATE_WINDOW_DAYS;
   const span = [contactId, shiftDay(date, -days), shiftDay(date, days)];

@@ -9,7 +9,7 @@ import type { GoodsReturn } from '@jorakhata/domain/documents/goods-return';
 import { balanceChangeOf } from '@jorakhata/domain/effects/ledger-entry';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import { receiverProblem, sharedBill } from '@jorakhata/domain/trade/acceptance-problem';
+import { receiverProblem } from '@jorakhata/domain/trade/acceptance-problem';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import { type CorrectedDocument, NO_ORIGINAL } from '@jorakhata/domain/trade/corrections';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
@@ -28,7 +28,7 @@ import type { BooksTransaction } from '../books/books-transaction';
 import { findPartyDocument, savePartyDocument } from '../books/party-documents';
 import { requireProducts } from '../books/references';
 import type { Queries } from '../database/database';
-import { findWithCorrections } from './corrections';
+import { findWithCorrections, receiveReturn } from './corrections';
 import { matchBillLines } from './line-matching';
 import type { Pairing } from './link.store';
 import { saveProposal, type StoredProposal } from './proposal.store';
@@ -122,10 +122,8 @@ async function mirror(
     return mirrorReturnWithoutBill(terms, { matches, products }, placement);
   }
 
-  const original = sharedBill(corrected, placement.contactId);
-  const receiverProducts = await requireProducts(queries, userId, original?.items ?? []);
-  const receiver = { original, corrections: [] };
-  return mirrorReturn(terms, { author: partnersBill, receiver, receiverProducts }, placement);
+  const receivers = { ...corrected, corrections: [] };
+  return receiveReturn(queries, userId, terms, { author: partnersBill, receivers, placement });
 }
 
 /**

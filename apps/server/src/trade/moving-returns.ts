@@ -7,7 +7,7 @@ import { valueLeftToReturn } from '@jorakhata/domain/trade/corrections';
 import { withAuthorsTotals } from '@jorakhata/domain/trade/received-correction';
 import { repriceReturns, type Rewrite } from '@jorakhata/domain/trade/right-version';
 import type { BooksTransaction } from '../books/books-transaction';
-import { savePartyDocument, type UserContact } from '../books/party-documents';
+import { findPartyDocument, savePartyDocument, type UserContact } from '../books/party-documents';
 import type { Queries } from '../database/database';
 import { findWithCorrections } from './corrections';
 import type { Pairing } from './link.store';
@@ -26,6 +26,12 @@ export async function moveReturns(
   const { me, partner } = pairing;
   const authors = await movedReturns(transaction.queries, me, document.id, survivorId);
   const partners = await movedReturns(transaction.queries, partner, document.id, survivorId);
+  for (const { from } of authors) {
+    if (from.linkState !== 'accepted' || partners.some(({ to }) => to.id === from.id)) continue;
+    // The partner's copy stays on a bill of their own, but must take the same new total.
+    const copy = await findPartyDocument(transaction.queries, partner.userId, from.id);
+    if (copy) partners.push({ from: copy, to: copy });
+  }
   for (const rewrite of authors) await saveMoved(transaction, pairing, rewrite);
   for (const rewrite of withAuthorsTotals(partners, authors))
     await saveMoved(transaction, fromOtherEnd(pairing), rewrite);

@@ -54,8 +54,8 @@ export function termsOf(
         const goods = !correctsId && goodsOf({ ...item, factor: ONE }, products, theirs);
         return { itemIndex, name, unit, qty, reason, totalPaisa: item.totalPaisa, ...goods };
       });
-      const billed = corrected && billedIn(corrected);
-      return { kind, ...event, correctsId, items, billed, totalPaisa, ...paymentOf(document) };
+      const bill = corrected && billIn(corrected);
+      return { kind, ...event, correctsId, items, ...bill, totalPaisa, ...paymentOf(document) };
     }
   }
 }
@@ -93,17 +93,21 @@ function correctionTermsOf(
   };
 }
 
-/** What a return discloses of its bill: nothing if the bill is from before the link, so private. */
-function billedIn(corrected: CorrectedDocument): ReturnTerms['billed'] {
+/** What a return discloses of its bill: of one from before the link, only its date and total. */
+function billIn(corrected: CorrectedDocument): Pick<ReturnTerms, 'billed' | 'privateBill'> {
   const { original } = corrected;
-  if (!original || !isBill(original) || original.linkState !== 'accepted') return undefined;
+  if (!original || !isBill(original)) return {};
+  if (original.linkState !== 'accepted') {
+    const { date, occurredAt, totalPaisa } = original;
+    return { privateBill: { date, occurredAt, totalPaisa } };
+  }
   const left = leftToReturn(corrected);
   const items = netTotals(original).map((totalPaisa, index) => {
     const { factor, factorPer } = ratioIn(original.items[index]);
     const ratio = factorPer && !original.hasOwnLines ? { factor, factorPer } : undefined;
     return { qty: left[index]?.qty ?? 0, totalPaisa, ratio };
   });
-  return { items, hasOwnLines: original.hasOwnLines };
+  return { billed: { items, hasOwnLines: original.hasOwnLines } };
 }
 
 /** The fields that are the same in a proposal's terms and in both partners' documents. */

@@ -42,6 +42,7 @@ function figuresOf(terms: Terms, lines: readonly Line[]): Record<string, unknown
     note: undefined,
     occurredAt: undefined,
     billed: undefined,
+    privateBill: undefined,
     // An order takes the day on which it is agreed.
     date: terms.kind === 'order' ? undefined : terms.date,
     items: lines.map((line) => {

@@ -1,5 +1,5 @@
 import { MAX_ITEMS } from '../documents/base';
-import { baseQtyOf } from '../documents/bill';
+import { baseQtyOf, type BillItem } from '../documents/bill';
 import { type BookDocument, isBill } from '../documents/document';
 import type { Reversal } from '../documents/entry';
 import { type GoodsReturn, type ReturnItem } from '../documents/goods-return';
@@ -14,6 +14,7 @@ import { type CorrectedDocument, leftToReturn } from './corrections';
 import { pairByTotal } from './line-places';
 import { receiverFieldsOf, type ReceiverPlacement } from './mirror';
 import type { ReturnTerms, ReversalTerms } from './terms';
+import { placeOnTwin, qtyOnTwin } from './twin-bill';
 
 export function mirrorReversal(terms: ReversalTerms, placement: ReceiverPlacement): Reversal {
   const { kind, amountPaisa, correctsId } = terms;
@@ -37,7 +38,8 @@ interface BothSides {
 
 /**
  * The receiver's side of a return. Each side counts in its own units, so a quantity crosses as a
- * share of what is left of the line. A receiver who has no such bill takes the amounts alone.
+ * share of what is left of the line. A receiver with neither that bill nor its twin takes
+ * the amounts alone.
  */
 export function mirrorReturn(
   terms: ReturnTerms,
@@ -49,8 +51,20 @@ export function mirrorReturn(
   const receiverLeft = leftToReturn(sides.receiver);
   const places = pairLines(sides.author.original, original);
   const bill = original && isBill(original) ? original : undefined;
+  const unitOf = (line: BillItem): string =>
+    sides.receiverProducts.get(line.productId ?? '')?.unit ?? line.unit;
 
-  const items = terms.items.map((item): ReturnItem => {
+  function onTwinBill(item: ReturnTerms['items'][number]): ReturnItem {
+    const itemIndex = (bill && placeOnTwin(item, bill, receiverLeft)) ?? NO_LINE;
+    const [mine, line] = [receiverLeft[itemIndex], bill?.items[itemIndex]];
+    if (!mine?.qty || !line) return { ...item, itemIndex: NO_LINE };
+    const qty = qtyOnTwin(item, mine, unitOf(line));
+    mine.qty -= qty;
+    mine.totalPaisa -= item.totalPaisa;
+    return { ...item, itemIndex, productId: line.productId, unit: unitOf(line), qty };
+  }
+
+  function onSharedBill(item: ReturnTerms['items'][number]): ReturnItem {
     const itemIndex = places[item.itemIndex] ?? NO_LINE;
     const theirs = authorLeft[item.itemIndex];
     const mine = receiverLeft[itemIndex];
@@ -68,12 +82,14 @@ export function mirrorReturn(
       : scale(mine.qty, item.qty, theirs.qty);
     theirs.qty -= item.qty;
     mine.qty -= qty;
-    const unit = sides.receiverProducts.get(line.productId ?? '')?.unit ?? line.unit;
-    return { ...item, itemIndex, productId: line.productId, unit, qty };
-  });
+    return { ...item, itemIndex, productId: line.productId, unit: unitOf(line), qty };
+  }
 
+  const isTwin = terms.privateBill && bill?.linkState !== 'accepted';
+  const items = terms.items.map(isTwin ? onTwinBill : onSharedBill);
   const deliveredAt = original?.occurredAt ?? terms.occurredAt;
-  return { ...withItems(terms, items, placement), correctsId: terms.correctsId, deliveredAt };
+  const correctsId = isTwin && bill ? bill.id : terms.correctsId;
+  return { ...withItems(terms, items, placement), correctsId, deliveredAt };
 }
 
 interface Matching {

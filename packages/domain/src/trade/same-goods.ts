@@ -16,7 +16,7 @@ interface GoodsOnBoth {
 }
 
 /** Where units cannot be related, lines this near in price are taken to hold the same quantity. */
-const PRICE_TOLERANCE = 0.1;
+export const PRICE_TOLERANCE = 0.1;
 
 /** Pairs the lines of two bills in one side's books, by product or else by name. */
 export function goodsOnBoth(own: Bill, theirs: Bill): GoodsOnBoth[] {

@@ -90,6 +90,8 @@ const returnTermsSchema = event.extend({
   items: z.array(returnItemSchema.omit({ productId: true }).extend(goodsFields)).max(MAX_ITEMS),
   /** Filled in by the server. */
   billed: billedSchema.optional(),
+  /** In place of `billed` for a bill from before the link, so that the receiver can find their own. */
+  privateBill: z.object({ date: day, occurredAt: instant, totalPaisa: paisa }).optional(),
   totalPaisa: paisa,
   ...paymentFields,
 });

@@ -45,6 +45,7 @@ import {
   takeInMissedRecord,
   takeInRestOf,
 } from '@/services/trade/missed-records';
+import { readTwinBill } from '@/services/trade/twin-bills';
 import { proposalText } from '@/services/trade/wording';
 
 /** An earlier record that only the partner has, which the user can add to their own books. */
@@ -116,7 +117,14 @@ function RecordPage({
   const choose = (match: LineMatch): void => setChosen([match, ...chosen]);
 
   const proposal = missedAsProposal(record, link.id, link.contactId);
-  const file = { proposal, corrected: { original: original ?? undefined, corrections: [] } };
+  const { contactId = '' } = link;
+  const twin = useHistory(
+    useCallback((books) => readTwinBill(books, terms, contactId), [terms, contactId]),
+  );
+  const file = {
+    proposal,
+    corrected: twin ?? { original: original ?? undefined, corrections: [] },
+  };
   const matches = matchesFor(inventory, proposal, chosen);
   const mayBeDouble = lookalikeIds.length > 0;
   // What is left to add of a bill depends on which of the user's records are of the same event.

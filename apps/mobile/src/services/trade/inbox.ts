@@ -1,4 +1,5 @@
 import type { BookDocument } from '@jorakhata/domain/documents/document';
+import { sharedBill } from '@jorakhata/domain/trade/acceptance-problem';
 import type { CorrectedDocument } from '@jorakhata/domain/trade/corrections';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import { needsMyAnswer, type Proposal } from '@jorakhata/domain/trade/proposal';
@@ -8,6 +9,7 @@ import type { BooksState } from '@/database/state';
 import { idAfterDay } from '@/database/tables';
 import { isAsked, notedDuplicates } from './duplicate-questions';
 import { isMineToAnswer, standingInvitations } from './invitations';
+import { readTwinBill } from './twin-bills';
 import { pendingIds, type PendingProposals, proposalsAsShown, queuedIds } from './waiting';
 
 export interface ProposalWithDocuments {
@@ -26,12 +28,12 @@ export async function readProposalWithDocuments(
   const own = await books.read.get('document', id);
   const originalId = 'correctsId' in proposal.terms ? proposal.terms.correctsId : undefined;
   if (!originalId) return { proposal, own };
+  const { role, terms, contactId } = proposal;
   const original = await books.read.get('document', originalId);
-  return {
-    proposal,
-    own,
-    corrected: { original, corrections: await correctionsOf(books, originalId) },
-  };
+  const corrected = { original, corrections: await correctionsOf(books, originalId) };
+  const mayHaveTwin = role === 'receiver' && !own && !sharedBill(corrected, contactId);
+  const twin = mayHaveTwin ? await readTwinBill(books, terms, contactId) : undefined;
+  return { proposal, own, corrected: twin ?? corrected };
 }
 
 /** What waits for the user's answer, newest first. An answer that is only queued counts as given. */
