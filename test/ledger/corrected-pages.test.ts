@@ -27,7 +27,7 @@ test('a receipt shows the right version and its returns, and a statement the dif
   expect(receipt).toContain('Total after returns ৳4,950.00');
   expect(await wordsOf(supplier, { contactId: shopId })).toContain(
     'Correction DAY ৳200.00 Your due ৳6,600.00 ' +
-      'You bought DAY · 1 Corrected later to ৳6,600.00 ৳6,800.00 Your due ৳6,800.00',
+      'You bought DAY · A-1 Corrected later to ৳6,600.00 ৳6,800.00 Your due ৳6,800.00',
   );
 });
 
@@ -37,7 +37,7 @@ test('a paid bill’s reversal shows the bill’s total', async () => {
   const documentId = await agree(shop, supplier, await reverseDocument(shop, bill));
 
   const statement = await wordsOf(supplier, { contactId: shopId });
-  expect(statement).toContain('Taken back in full DAY · 1 Total ৳6,800.00 Paid ৳6,800.00');
+  expect(statement).toContain('Taken back in full DAY · A-1 Total ৳6,800.00 Paid ৳6,800.00');
   expect(statement).not.toMatch(/Taken back.*৳0\.00/);
   expect(await wordsOf(supplier, { documentId, contactId: shopId })).toContain(
     'Taken back in full ৳6,800.00',
