@@ -1,7 +1,11 @@
 // People know what really happened, so they can tell whether a record that they look at is true.
 
 import { paidByMode } from '@jorakhata/domain/documents/payment';
-import { haveRivalFigures, type MergeableDocument } from '@jorakhata/domain/trade/record-parts';
+import {
+  haveRivalFigures,
+  isMergeable,
+  type MergeableDocument,
+} from '@jorakhata/domain/trade/record-parts';
 import type { BillTerms, EntryTerms, ReturnTerms } from '@jorakhata/domain/trade/terms';
 import { isDeepStrictEqual } from 'node:util';
 import type { DuplicateQuestion } from '@/services/trade/duplicate-questions';
@@ -10,7 +14,7 @@ import { amountsIn, type SharedEvent } from '../truth/model/dealings';
 import { UNIT } from '../truth/model/events';
 import { partOf } from '../truth/model/parts';
 import { baseQtyOf } from '../truth/model/prices';
-import { meaningOf, type Pair, type Sitting } from './pair';
+import { meaningOf, type Pair, recordsOn, type Sitting } from './pair';
 
 export type Written = MergeableDocument | BillTerms | EntryTerms | ReturnTerms;
 
@@ -37,8 +41,16 @@ export async function rightVersionOf(
   const holdsMoney =
     record.paidPaisa > 0
       ? part === 'whole' || record.paidPaisa === paid
-      : sitting.pair.withMoneyForgotten.has(dealing);
+      : sitting.pair.withMoneyForgotten.has(dealing) && !(await isPaidApart(sitting, id));
   return partOf(dealing[role], holdsMoney && !isOrder ? 'whole' : 'goods');
+}
+
+/** Whether an entry holds the record's payment, as after a merge. The record is then true without it. */
+async function isPaidApart(sitting: Sitting, id: string): Promise<boolean> {
+  const waiting = [...sitting.phone.state.openProposals.values()].map(({ terms }) => terms);
+  return [...waiting, ...(await recordsOn(sitting)).filter(isMergeable)].some(
+    (each) => each.kind === 'entry' && each.paysForId === id,
+  );
 }
 
 export function says(record: Written, right: SharedEvent | undefined): boolean {

@@ -28,7 +28,7 @@ import {
 import { requireProducts } from '../books/references';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
-import { recordsNear } from './duplicate-suspects';
+import { freeMergedPayments, recordsNear } from './duplicate-suspects';
 import { requireMatchedProducts } from './traded-products';
 
 /** The author's document as it is being accepted, and where the receiver's will go. */
@@ -90,6 +90,7 @@ export async function mirrorCorrection(
       const original = await requirePartyDocument(queries, ownerId, terms.correctsId);
       await savePartyDocument(transaction, ownerId, { ...original, reversedById: placement.id });
     }
+    await freeMergedPayments(transaction, authorId, terms.correctsId);
     return mirrorReversal(terms, placement);
   }
 

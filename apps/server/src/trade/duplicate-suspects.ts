@@ -106,6 +106,23 @@ export async function recordsNear(
   return near.flatMap(({ record }) => (isMergeable(record) && record.id !== id ? record : []));
 }
 
+/** A payment that outlives the bill or return it was merged with can be the double of another. */
+export async function freeMergedPayments(
+  transaction: BooksTransaction,
+  userId: string,
+  reversedId: string,
+): Promise<void> {
+  const { queries } = transaction;
+  const notes = (await findProposal(queries, reversedId))?.duplicates ?? [];
+  for (const { otherId } of notes.filter(({ state }) => state === 'merged')) {
+    const payment = await findProposal(queries, otherId);
+    if (payment?.kind !== 'entry') continue;
+    if (!isMergeable(await findPartyDocument(queries, userId, otherId))) continue;
+    const duplicates = payment.duplicates?.filter((note) => note.otherId !== reversedId) ?? [];
+    await saveProposal(transaction, { ...payment, duplicates }, {}, []);
+  }
+}
+
 /** Nobody is asked while the two are unlinked, so what they wrote or corrected alone is looked at now. */
 export async function noteSuspectsOnLinking(
   transaction: BooksTransaction,
