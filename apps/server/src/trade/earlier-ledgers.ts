@@ -1,3 +1,4 @@
+import { areDaysNear } from '@jorakhata/domain/trade/duplicates';
 import type { OwnEarlierEntry } from '@jorakhata/domain/trade/earlier-entries';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -53,19 +54,22 @@ export async function earlierLedgers(
     own.map(placed),
     partners.map(placed).map((row) => {
       const { id, totalPaisa, wasSent } = row;
-      return canBeTakenIn(row, link) ? { ...row, missed: { id, totalPaisa, wasSent } } : row;
+      return canBeTakenIn(row, link, own) ? { ...row, missed: { id, totalPaisa, wasSent } } : row;
     }),
   ];
 }
 
-function canBeTakenIn(row: EarlierRow, link: LinkRow): boolean {
+function canBeTakenIn(row: EarlierRow, link: LinkRow, own: readonly EarlierRow[]): boolean {
   if (row.isInBothBooks || row.reversedById || row.kind === 'reversal') return false;
   if (row.kind === 'correction') return row.correctsSharedVersion === true;
   // Once a figure is agreed, an entry with no money has nothing left to add.
   if (row.kind === 'entry')
     return row.mode !== 'none' || (!link.isStartAgreed && row.source !== 'link');
-  // A bill paid in full is in no ledger, so it is a partner's business only since they were linked.
-  return row.changePaisa !== 0 || row.isSinceLinked === true;
+  // A bill paid in full is in no ledger, so it is a partner's business only since they were linked,
+  // or if their own book shows it as owing.
+  const showsItOwing = ({ changePaisa, totalPaisa, date }: EarlierRow): boolean =>
+    changePaisa !== 0 && totalPaisa === row.totalPaisa && areDaysNear(date, row.date);
+  return row.changePaisa !== 0 || row.isSinceLinked === true || own.some(showsItOwing);
 }
 
 function earlierRows(
