@@ -28,6 +28,7 @@ import { sum } from '../truth/model/prices';
 import { settle, tidyOwnBook } from './inbox';
 import { areOfOneDealing, countQuestion } from './judging';
 import { meaningOf, type Pair, recordsOn, type Sitting } from './pair';
+import { write } from './writing';
 
 /** Either side unlinks, with whatever is waiting. The other's phones learn of it when they next sync. */
 export async function part(pair: Pair, later: readonly PairEvent[]): Promise<void> {
@@ -58,6 +59,17 @@ export async function link(pair: Pair): Promise<void> {
   );
   pair.hasComparedBooks = false;
   await syncOnGoodSignal(pair.phones);
+  await writeReturnsPutOff(pair);
+}
+
+/** A return that is in a book twice leaves too little of its bill, and only a link asks about it. */
+async function writeReturnsPutOff(pair: Pair): Promise<void> {
+  for (const { role, meaning, typed } of pair.returnsPutOff.splice(0)) {
+    for (const each of pair.writtenDealings)
+      if (each.delivery === meaning.dealing.delivery) await settle(pair, each);
+    pair.around.count('returns put off until a link');
+    await write(await pair.sitSynced(role), meaning, typed);
+  }
 }
 
 export async function tidyAllPhones(pair: Pair): Promise<void> {

@@ -10,6 +10,7 @@ import {
   type Role,
   SHOP_NAMES,
 } from '../truth/model/dealings';
+import type { Return } from '../truth/model/events';
 import type { Part } from '../truth/model/parts';
 import { Shop } from '../truth/shop';
 
@@ -51,6 +52,8 @@ export class Pair {
   readonly moneyTakenInBy = new Map<Dealing, Role>();
   /** The rejected, reversed and missed records that need nothing more. */
   readonly dealtWithIds = new Set<string>();
+  /** The returns that a form would not take while the two were unlinked. */
+  readonly returnsPutOff: { role: Role; meaning: Meaning; typed: Return }[] = [];
 
   private constructor(
     readonly around: Surroundings,
@@ -64,6 +67,10 @@ export class Pair {
 
   get phones(): TroubledPhone[] {
     return [...this.supplier.shop.phones, ...this.buyer.shop.phones];
+  }
+
+  get writtenDealings(): Set<Dealing> {
+    return new Set([...this.meanings.values()].map(({ dealing }) => dealing));
   }
 
   /** A shop's first phone is the one that is mostly used. */

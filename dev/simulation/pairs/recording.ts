@@ -16,6 +16,7 @@ import {
 import { isTrade } from '../truth/model/events';
 import { inBaseUnits, type Part, partOf, withSlip } from '../truth/model/parts';
 import { settle } from './inbox';
+import { tidyAllPhones } from './linking';
 import { orderOnTheSpot } from './ordering';
 import { hasUnsent, type Pair, type Sitting } from './pair';
 import { billsOf, openOrderIdOf, write } from './writing';
@@ -131,8 +132,7 @@ async function onBothPhones(pair: Pair, role: Role, work: Work): Promise<void> {
 
 /** An order that looks delivered too soon makes people see to its earlier deliveries. */
 async function mendOrder(pair: Pair, latest: Dealing): Promise<void> {
-  const written = new Set([...pair.meanings.values()].map(({ dealing }) => dealing));
-  for (const earlier of written)
+  for (const earlier of pair.writtenDealings)
     if (earlier.order === latest.order && earlier !== latest) await settle(pair, earlier);
   await syncOnGoodSignal(pair.phones);
 }
@@ -145,7 +145,12 @@ async function canGoodsCross(pair: Pair, { delivery }: Dealing): Promise<boolean
   await settle(pair, delivery);
   await syncOnGoodSignal(pair.phones);
   const [bill] = await billsOf(pair.sit('buyer'), delivery);
-  if (isLinked && bill?.linkState !== 'accepted')
+  if (!bill) {
+    // It waits in review, on a phone that nobody has picked up since.
+    await tidyAllPhones(pair);
+    await settle(pair, delivery);
+    await syncOnGoodSignal(pair.phones);
+  } else if (isLinked && bill.linkState !== 'accepted')
     pair.around.count('returns from a bill that is not shared');
   return isLinked;
 }

@@ -33,8 +33,10 @@ export async function write(
     if (copyOfId) return forms.copy(copyOfId, typed);
     if (orderId) return deliver(sitting, orderId, typed, save);
   }
-  if (typed.kind === 'return' && !(await canReturn(sitting, meaning.dealing, typed)))
+  if (typed.kind === 'return' && !(await canReturn(sitting, meaning.dealing, typed))) {
+    if (!pair.linkId) pair.returnsPutOff.push({ role, meaning, typed });
     return pair.around.count('returns that the form showed as made already');
+  }
   return forms.write(typed);
 }
 
