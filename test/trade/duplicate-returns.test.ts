@@ -1,9 +1,11 @@
 import { expect, test } from 'vitest';
 import { correctionsOf } from '@/database/history';
 import { reverseDocument } from '@/services/trade/corrections';
+import { unlink } from '@/services/trade/invitations';
+import { proposeStartingBalance } from '@/services/trade/starting-balance';
 import { profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
-import { enter, refusalCodes } from '../support/phones';
+import { enter, refusalCodes, taka } from '../support/phones';
 import { agree } from '../support/proposals';
 import { record, sendBack } from './bills';
 import { MATCHED, partners, saySame, strangers } from './pair';
@@ -74,4 +76,21 @@ test('"same" cannot take back goods that another return has taken meanwhile', as
   await saySame(supplier, sentBack);
   await sync();
   expect([refusalCodes(supplier), debts()]).toEqual([['overReturned'], [0, 0]]);
+});
+
+test('an accepted return stands when its frozen double is called the same two links later', async () => {
+  const pair = await partners(market);
+  const { shop, supplier, kilos, sacks, link, sync } = pair;
+  const bill = await agree(shop, supplier, await record(shop, pair.purchase()));
+  const accepted = await agree(supplier, shop, await sendBack(supplier, bill, 0, 1));
+  await unlink(shop, pair.linkId).then(sync);
+  const double = await sendBack(shop, bill, 0, 50);
+  const linkId = await sync().then(link);
+  await agree(supplier, shop, await proposeStartingBalance(supplier, linkId, taka(3400)));
+  await unlink(shop, linkId).then(sync).then(link).then(sync);
+
+  await saySame(shop, accepted).then(sync);
+  await saySame(supplier, double).then(sync);
+  expect([stockOf(shop, kilos), stockOf(supplier, sacks)]).toEqual([70, 29]);
+  expect(await correctionsOf(shop.books, bill)).toMatchObject([{ id: accepted }]);
 });

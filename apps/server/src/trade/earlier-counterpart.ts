@@ -32,6 +32,8 @@ export async function findEarlierCounterpart(
   for (const { id = '' } of partners.filter((each) => isAlike(each, -1))) {
     // A copy that was taken in has no goods, so it gives way together with its original.
     if (id === earlier.document.id) continue;
+    // A record that was accepted under an earlier link is listed too, and does not repeat itself.
+    if (id === later.document.id) continue;
     const document = await findPartyDocument(queries, pairing.me.userId, id);
     if (isMergeable(document) && holdsAllOf(document, later.document)) return { pairing, document };
   }
