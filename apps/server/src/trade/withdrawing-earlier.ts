@@ -1,4 +1,6 @@
 import { isPartyDocument } from '@jorakhata/domain/documents/document';
+import type { Entry } from '@jorakhata/domain/documents/entry';
+import { paymentIn } from '@jorakhata/domain/documents/payment';
 import { balanceChangeOf, postedChangeOf } from '@jorakhata/domain/effects/ledger-entry';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { noteAbout, withNote } from '@jorakhata/domain/trade/duplicate-notes';
@@ -20,9 +22,11 @@ import {
 } from '../books/party-documents';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
+import { recordsNear } from './duplicate-suspects';
 import { requireProposal } from './proposal-moves';
 import { findProposal, saveProposal } from './proposal.store';
 import { proposals } from './proposals.table';
+import { propose } from './proposing';
 import { shiftAdjustment } from './starting-balances';
 import { fromOtherEnd, type WrittenRecord } from './written-pair';
 
@@ -35,6 +39,16 @@ export async function withdrawEarlier(
   other: MergeableDocument,
 ): Promise<void> {
   const copy = await takenInCopy(transaction.queries, record, other);
+  const { link } = record.pairing;
+  const { linkId = link.id } = (await findProposal(transaction.queries, other.id)) ?? {};
+  const payment = !copy && linkId === link.id && (await unseenPayment(transaction.queries, record));
+  if (payment) {
+    const { pairing, document } = record;
+    await withdrawEarlier(transaction, { pairing, document, doubled: document }, other);
+    await propose(transaction, pairing, payment);
+    return;
+  }
+
   const copies = copy ? [record, copy] : [record];
   for (const { pairing, document, rest } of copies) {
     const { userId } = pairing.me;
@@ -42,12 +56,10 @@ export async function withdrawEarlier(
     if (rest) await savePartyDocument(transaction, userId, { ...rest, postedPaisa: undefined });
     if (rest?.kind === 'entry') await passQuestionsOn(transaction, userId, document.id, rest.id);
   }
-  const { link } = record.pairing;
   if (!link.isStartAgreed) return;
 
   // The survivor posts the doubled part, so an agreed figure that held it must give it up.
   // It does not if the other record was accepted under an earlier link, and is held instead.
-  const { linkId = link.id } = (await findProposal(transaction.queries, other.id)) ?? {};
   const isLeftOut = linkId !== link.id || (await areLeftOut(transaction.queries, copies));
   for (const { pairing, document, doubled } of copies) {
     const shift = { byPaisa: balanceChangeOf(doubled), when: document };
@@ -57,6 +69,17 @@ export async function withdrawEarlier(
     const correctedPaisa = balanceChangeOf(document) - postedChangeOf(document);
     await shiftAdjustment(transaction, pairing, { byPaisa: -correctedPaisa, when: document });
   }
+}
+
+/** A bill paid in full was in no ledger when the books froze, so the partner may lack its payment. */
+async function unseenPayment(
+  queries: Queries,
+  { pairing: { link, partner }, document, rest }: EarlierRecord,
+): Promise<Entry | undefined> {
+  if (!link.isStartAgreed || rest?.kind !== 'entry' || balanceChangeOf(document) !== 0)
+    return undefined;
+  const partners = await recordsNear(queries, partner, rest);
+  return partners.some((each) => paymentIn(each).paidPaisa === rest.amountPaisa) ? undefined : rest;
 }
 
 /** What the partner added of the record as one that they had missed, if it holds the doubled part. */
