@@ -1,12 +1,16 @@
 import { expect, test } from 'vitest';
-import { duplicatesToAnswer } from '@/services/trade/duplicate-questions';
-import { takeRequestedEdits } from '@/services/trade/edit-requests';
+import { duplicatesOf, duplicatesToAnswer } from '@/services/trade/duplicate-questions';
+import { answerDuplicate } from '@/services/trade/duplicates';
+import { requestChange, takeRequestedEdits } from '@/services/trade/edit-requests';
+import { unlink } from '@/services/trade/invitations';
+import { activeLinkIds } from '@/services/trade/match-checks';
+import { proposeStartingBalance } from '@/services/trade/starting-balance';
 import { openMarket } from '../support/market';
-import { cash, enter, taka } from '../support/phones';
+import { cash, enter, stateOf, taka } from '../support/phones';
 import { agree, proposalOn, waiting } from '../support/proposals';
 import { correct, record } from './bills';
 import { deliver, promisedOrder, receive } from './deliveries/round';
-import { MATCHED, partners, saySame } from './pair';
+import { MATCHED, partners, say, saySame } from './pair';
 
 const market = openMarket();
 
@@ -61,4 +65,45 @@ test('a paid delivery from an offline phone keeps its payment beside the buyer�
   await saySame(shop, sold).then(sync);
   await agree(supplier, shop, waiting(shop)[0].id);
   expect([debts(), cash(supplier)]).toEqual([[9200, 9200], 1000]);
+});
+
+/** The supplier put ৳2,000 on the shop's bill, and the shop wrote Gave ৳2,000 while unlinked. */
+async function paidAndWrittenApart() {
+  const pair = await partners(market);
+  const { shop, supplier, sync } = pair;
+  const bill = await record(shop, pair.purchase());
+  await sync();
+  const payment = { paidPaisa: taka(2000), mobilePaisa: 0 };
+  await requestChange(supplier, await proposalOn(supplier, bill), { items: [], payment }).then(
+    sync,
+  );
+  await takeRequestedEdits(shop, await proposalOn(shop, bill)).then(sync);
+  await unlink(shop, pair.linkId).then(sync);
+  const gave = await enter(shop, pair.supplierId, 'gave', 2000, { mode: 'cash' });
+  await sync().then(pair.link).then(sync);
+  return { ...pair, bill, gave };
+}
+
+test('a payment that the partner put on a bill counts once with its author’s private Gave', async () => {
+  const { shop, supplier, bill, gave, sync, debts, badges } = await paidAndWrittenApart();
+  expect((await proposalOn(supplier, bill)).duplicates).toBeUndefined();
+  expect(await duplicatesToAnswer(shop.books)).toMatchObject([{ ids: [gave, bill] }]);
+  await saySame(shop, bill).then(sync);
+  expect([debts(), cash(shop), cash(supplier)]).toEqual([[4800, 4800], -2000, 2000]);
+  expect(await badges()).toEqual(MATCHED);
+});
+
+test('once that Gave is frozen, "separate" stays private and "same" needs the partner', async () => {
+  const { shop, supplier, bill, gave, sync, debts, badges } = await paidAndWrittenApart();
+  const [linkId] = activeLinkIds(stateOf(supplier));
+  await agree(supplier, shop, await proposeStartingBalance(supplier, linkId, taka(4800)));
+  await say(shop, bill, 'separate').then(sync);
+  expect(await duplicatesToAnswer(shop.books)).toEqual([]);
+  expect((await proposalOn(supplier, bill)).duplicates).toBeUndefined();
+
+  await answerDuplicate(shop, (await duplicatesOf(shop.books, bill))[0], 'same').then(sync);
+  expect(cash(shop)).toBe(-4000);
+  await saySame(supplier, gave).then(sync);
+  expect([debts(), cash(shop), cash(supplier)]).toEqual([[4800, 4800], -2000, 2000]);
+  expect(await badges()).toEqual(MATCHED);
 });

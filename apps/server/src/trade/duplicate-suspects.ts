@@ -64,18 +64,39 @@ export async function withSuspects(
 
 /**
  * A payment that came onto a bill by an edit request or a correction counts as its receiver's
- * writing, so it is held against the payments that the bill's author wrote.
+ * writing, so it is held against the payments that the bill's author wrote. A private one has
+ * no proposal, so its note goes on the bill's, which is returned unsaved.
  */
 export async function noteAuthorsPayments(
   transaction: BooksTransaction,
   receiver: UserContact,
   proposal: StoredProposal,
   received: PartyDocument | undefined,
-): Promise<void> {
-  if (!isMergeable(received) || !hasLaterPayment(received, proposal)) return;
+): Promise<StoredProposal> {
+  if (!isMergeable(received) || !hasLaterPayment(received, proposal)) return proposal;
   for (const near of await recordsNear(transaction.queries, receiver, received))
     if (near.recordedBy === 'partner' && isPaymentOn(received, near))
       await noteSuspectsOf(transaction, near.id, [proposal.authorId]);
+  return withPrivatePayments(transaction.queries, proposal);
+}
+
+async function withPrivatePayments(
+  queries: Queries,
+  proposal: StoredProposal,
+): Promise<StoredProposal> {
+  const { id, authorId: userId, authorContactId: contactId } = proposal;
+  if (!userId) return proposal;
+  const bill = await findPartyDocument(queries, userId, id);
+  if (!isMergeable(bill)) return proposal;
+  let noted = proposal;
+  for (const own of await recordsNear(queries, { userId, contactId }, bill)) {
+    if (!isFromBeforeLink(own) || noteAbout(proposal, own.id)) continue;
+    const pair = { own, theirs: bill };
+    const parts = partsToMerge(pair, mergedPartsOf([proposal]));
+    if (parts.length > 0 && isPaymentOn(bill, own) && looksLikeDuplicate(pair))
+      noted = withNote(noted, { otherId: own.id, state: 'suspected', parts, isAuthors: true });
+  }
+  return noted;
 }
 
 /** A "same" about a record that an unlink then made private shows the partner nothing to confirm. */
@@ -141,6 +162,16 @@ export async function noteSuspectsOnLinking(
       if (theirs.correctedById ?? changed.some((own) => looksLikeDuplicate({ own, theirs })))
         await noteSuspectsOf(transaction, theirs.id, [other.userId]);
     }
+    const unsent = changed.filter(isFromBeforeLink);
+    for (const bill of written.filter(
+      ({ kind, linkState }) => kind !== 'entry' && linkState === 'accepted',
+    )) {
+      if (
+        unsent.some((own) => isPaymentOn(bill, own) && looksLikeDuplicate({ own, theirs: bill })) &&
+        (await findProposal(transaction.queries, bill.id))?.receiverId === other.userId
+      )
+        await noteSuspectsOf(transaction, bill.id, [side.userId]);
+    }
   }
 }
 
@@ -157,7 +188,7 @@ export async function noteSuspectsOf(
   if (!authorIds.includes(proposal.authorId)) return;
   const receiver = { userId: proposal.receiverId, contactId: proposal.receiverContactId };
   const received = await findPartyDocument(queries, receiver.userId, id);
-  const noted = await withSuspects(queries, receiver, proposal, received);
+  const suspected = await withSuspects(queries, receiver, proposal, received);
+  const noted = await noteAuthorsPayments(transaction, receiver, suspected, received);
   if (noted !== proposal) await saveProposal(transaction, noted, {}, []);
-  await noteAuthorsPayments(transaction, receiver, proposal, received);
 }

@@ -4,7 +4,12 @@ import type { Paisa } from '@jorakhata/domain/money/amount';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { MergeRequest } from '@jorakhata/domain/trade/answers';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
-import { type DuplicateNote, noteAbout, withNote } from '@jorakhata/domain/trade/duplicate-notes';
+import {
+  type DuplicateNote,
+  noteAbout,
+  sideAskedBy,
+  withNote,
+} from '@jorakhata/domain/trade/duplicate-notes';
 import {
   looksLikeDuplicate,
   mergedPartsOf,
@@ -30,7 +35,13 @@ import type { Queries } from '../database/database';
 import { countOnce } from './counting-once';
 import { findEarlierCounterpart } from './earlier-counterpart';
 import { requireProposal, staleRefusal } from './proposal-moves';
-import { findProposal, proposalSeenBy, saveProposal, type StoredProposal } from './proposal.store';
+import {
+  findProposal,
+  proposalSeenBy,
+  proposalSideOf,
+  saveProposal,
+  type StoredProposal,
+} from './proposal.store';
 import { withdrawDoubled } from './withdrawing';
 import { pairAsSeen, requireWrittenPair, type WrittenPair } from './written-pair';
 
@@ -49,7 +60,8 @@ export class Merges {
       const note = noteAbout(first, other.id);
       if (note?.state === 'merged' || wereMergedInFormat1([duplicate, survivor]))
         return proposalSeenBy(first, userId);
-      if (note && first.authorId === userId && (await isOutdated(transaction.queries, first, note)))
+      const isPartners = note && proposalSideOf(first, userId) !== sideAskedBy(note);
+      if (isPartners && (await isOutdated(transaction.queries, first, note)))
         return proposalSeenBy(await askAfresh(transaction, first, note), userId);
 
       const written = await requireWrittenPair(transaction, userId, first, other);
@@ -91,13 +103,15 @@ function wereMergedInFormat1(pair: readonly (StoredProposal | undefined)[]): boo
 /** Whether a claim shows a private record that its owner has since changed or deleted. */
 async function isOutdated(
   queries: Queries,
-  { receiverId, receiverContactId }: StoredProposal,
-  { otherId, terms }: DuplicateNote,
+  proposal: StoredProposal,
+  note: DuplicateNote,
 ): Promise<boolean> {
-  if (!terms || !receiverId) return false;
-  const document = await findPartyDocument(queries, receiverId, otherId);
-  if (!isMergeable(document) || document.contactId !== receiverContactId) return true;
-  return !hasAmount(document, termsTotal(terms));
+  const side = sideAskedBy(note);
+  const ownerId = proposal[`${side}Id`];
+  if (!note.terms || !ownerId) return false;
+  const document = await findPartyDocument(queries, ownerId, note.otherId);
+  if (!isMergeable(document) || document.contactId !== proposal[`${side}ContactId`]) return true;
+  return !hasAmount(document, termsTotal(note.terms));
 }
 
 /** Of a bill from before the link, the partner may have been shown only a payment. */
@@ -203,12 +217,13 @@ async function noteSeparate(
   proposal: StoredProposal,
   otherId: string,
 ): Promise<StoredProposal> {
-  const earlier = noteAbout(proposal, otherId)?.state;
-  const isAuthor = proposal.authorId === userId;
-  const applies = isAuthor
-    ? earlier === 'claimed'
-    : earlier !== 'merged' && (await findPartyDocument(transaction.queries, userId, otherId));
+  const earlier = noteAbout(proposal, otherId);
+  const isPartners = proposalSideOf(proposal, userId) !== sideAskedBy(earlier);
+  const applies = isPartners
+    ? earlier?.state === 'claimed'
+    : earlier?.state !== 'merged' &&
+      (await findPartyDocument(transaction.queries, userId, otherId));
   if (!applies) return proposal;
-  const state = isAuthor ? 'disputed' : 'separate';
+  const state = isPartners ? 'disputed' : 'separate';
   return saveProposal(transaction, withNote(proposal, { otherId, state, parts: [] }), {}, []);
 }

@@ -69,7 +69,7 @@ export async function postProposal(
     await saveMatched(transaction, authorId, authors, terms);
     const received = await saveMatched(transaction, receiverId, receivers, terms);
     noted = await withSuspects(transaction.queries, receiver, proposal, received);
-    await noteAuthorsPayments(transaction, receiver, proposal, received);
+    noted = await noteAuthorsPayments(transaction, receiver, noted, received);
     if (terms.kind === 'correction')
       await noteSuspectsOf(transaction, terms.correctsId, [authorId, receiverId]);
   }

@@ -23,6 +23,11 @@ export interface WrittenRecord {
 
 export type WrittenPair = Record<PairSide, WrittenRecord>;
 
+interface NamedRecord {
+  id: string;
+  proposal?: StoredProposal;
+}
+
 export function fromOtherEnd({ link, me, partner }: Pairing): Pairing {
   return { link, me: partner, partner: me };
 }
@@ -32,7 +37,7 @@ export async function requireWrittenPair(
   transaction: BooksTransaction,
   userId: string,
   first: StoredProposal,
-  other: { id: string; proposal?: StoredProposal },
+  other: NamedRecord,
 ): Promise<WrittenPair> {
   const { queries } = transaction;
   const { contactId, role } = proposalSeenBy(first, userId);
@@ -40,9 +45,9 @@ export async function requireWrittenPair(
   if (!mine) throw new Refusal('notLinked', 'The link is not active');
   transaction.requireLocks([mine.partner.userId]);
 
-  const paidBillId = paidBillIdIn(first, other.proposal);
+  const paidBillId = paidBillIdIn(first, other);
 
-  async function read(pairing: Pairing, { id, proposal }: typeof other): Promise<WrittenRecord> {
+  async function read(pairing: Pairing, { id, proposal }: NamedRecord): Promise<WrittenRecord> {
     const document = await findPartyDocument(queries, pairing.me.userId, id);
     if (!isMergeable(document)) throw staleRefusal(proposal ?? first, userId);
     const isPartners = document.recordedBy === 'partner' && id !== paidBillId;
@@ -61,8 +66,10 @@ export async function requireWrittenPair(
   return { own: await read(mine, own), theirs: await read(fromOtherEnd(mine), theirs) };
 }
 
-/** Where one side sent both a bill and a payment that it may show too, the bill counts as the other's. */
-function paidBillIdIn(a: StoredProposal, b: StoredProposal | undefined): string | undefined {
+/** Where one side wrote both a bill and a payment that it may show too, the bill counts as the other's. */
+function paidBillIdIn(a: StoredProposal, { id, proposal: b }: NamedRecord): string | undefined {
+  if (noteAbout(a, id)?.isAuthors) return a.id;
+  if (noteAbout(b, a.id)?.isAuthors) return id;
   if (a.authorId !== b?.authorId) return undefined;
   const [payment, bill] = a.kind === 'entry' ? [a, b] : [b, a];
   const isPair = payment.kind === 'entry' && bill.kind !== 'entry';

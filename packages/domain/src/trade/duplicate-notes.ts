@@ -18,6 +18,11 @@ export const duplicateNoteSchema = z.object({
   parts: z.array(z.enum(RECORD_PARTS)),
   /** On a suspicion: the other record is in both books, so the author is asked too. */
   isShared: z.boolean().optional(),
+  /**
+   * The other record is the author's private payment, held against one that the receiver put on
+   * this bill. The two sides then answer in each other's place.
+   */
+  isAuthors: z.boolean().optional(),
   /** On a claim: the amounts that were agreed to. */
   figures: z.object({ amountPaisa: paisa, paidPaisa: paisa }).optional(),
   /** On a claim: the other record, if it is from before the link and so has no proposal. */
@@ -44,7 +49,13 @@ export function withNote<Some extends WithDuplicateNotes>(
   note: DuplicateNote,
 ): Some {
   const others = proposal.duplicates?.filter(({ otherId }) => otherId !== note.otherId) ?? [];
-  return { ...proposal, duplicates: [...others, note] };
+  const isAuthors = noteAbout(proposal, note.otherId)?.isAuthors;
+  return { ...proposal, duplicates: [...others, isAuthors ? { ...note, isAuthors } : note] };
+}
+
+/** The side that wrote the other record, and so is asked first. */
+export function sideAskedBy(note: DuplicateNote | undefined): ProposalSide {
+  return note?.isAuthors ? 'author' : 'receiver';
 }
 
 /** The notes that wait for either side's answer, or for one of two answers to give way. */
@@ -52,14 +63,16 @@ export function unansweredNotes({ duplicates }: WithDuplicateNotes): DuplicateNo
   return duplicates?.filter(({ state }) => state !== 'separate' && state !== 'merged') ?? [];
 }
 
-/** An author learns of a private record of the receiver's only once it is called the same. */
+/** One side learns of a private record of the other's only once it is called the same. */
 export function notesSeenBy(
   { duplicates }: WithDuplicateNotes,
   role: ProposalSide,
 ): DuplicateNote[] | undefined {
   const seen = duplicates?.filter(
-    ({ state, isShared = false }) =>
-      role === 'receiver' || isShared || (state !== 'suspected' && state !== 'separate'),
+    (note) =>
+      role === sideAskedBy(note) ||
+      note.isShared === true ||
+      (note.state !== 'suspected' && note.state !== 'separate'),
   );
   return seen?.length ? seen : undefined;
 }

@@ -4,6 +4,7 @@ import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import {
   type DuplicateNote,
   noteAbout,
+  sideAskedBy,
   unansweredNotes,
 } from '@jorakhata/domain/trade/duplicate-notes';
 import {
@@ -100,10 +101,11 @@ export async function duplicatesOf(
 
   const isOwn = proposal?.role !== 'receiver';
   const otherSide = { contactId: record.contactId, role: isOwn ? 'receiver' : 'author' } as const;
-  const noted = proposal?.duplicates?.map(({ otherId }) => otherId) ?? [];
-  const candidates = [...noted, ...(await idsAround(books, state, otherSide, record))].map(
-    (otherId): Candidate => (isOwn ? [id, otherId] : [otherId, id]),
+  const noted = proposal?.duplicates?.map((note) => candidateIn(proposal, note)) ?? [];
+  const around = (await idsAround(books, state, otherSide, record)).map((otherId): Candidate =>
+    isOwn ? [id, otherId] : [otherId, id],
   );
+  const candidates = [...noted, ...around];
   return questionsAmong(state, await readRecords(books, candidates), candidates);
 }
 
@@ -127,10 +129,12 @@ export function isAsked({ keptApart }: DuplicateQuestion): boolean {
 
 function notedCandidates({ questionedProposals }: BooksState): Candidate[] {
   return [...questionedProposals.values()].flatMap((proposal) =>
-    unansweredNotes(proposal).map(({ otherId }): Candidate =>
-      proposal.role === 'author' ? [proposal.id, otherId] : [otherId, proposal.id],
-    ),
+    unansweredNotes(proposal).map((note) => candidateIn(proposal, note)),
   );
+}
+
+function candidateIn({ id, role }: Proposal, note: DuplicateNote): Candidate {
+  return role === sideAskedBy(note) ? [note.otherId, id] : [id, note.otherId];
 }
 
 /** One side's open proposals, and its records near a date, without reading the whole ledger. */
@@ -202,8 +206,8 @@ function questionAbout(
   const proposal = received ?? sent;
   if (!isMergeable(own)) return undefined;
   // The server notes a partner's bill as the user's own when its payment was added later.
-  if (own.recordedBy === 'partner' && (own.kind === 'entry' || !noteAbout(received, ownId)))
-    return undefined;
+  const isNotedAsOwn = noteAbout(received, ownId) ?? noteAbout(sent, theirId)?.isAuthors;
+  if (own.recordedBy === 'partner' && (own.kind === 'entry' || !isNotedAsOwn)) return undefined;
   if (!proposal || own.contactId !== proposal.contactId) return undefined;
   if (!activeLinkOf(state, own.contactId) || queuedActionOn(state, theirId) === 'reject')
     return undefined;
