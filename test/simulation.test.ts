@@ -37,6 +37,12 @@ test('two linked books equal the truth, whoever wrote what, and a seed repeats',
   );
 }, 400_000);
 
+test('they do when a return must wait for a link, or its bill waits in review on the other phone', async () => {
+  expect(eventsIn(await passing('pairs', [175, 177], 40))).toContain(
+    'returns put off until a link',
+  );
+}, 400_000);
+
 test('linked books stay matched and no save is lost through a troubled few days, and a seed repeats', async () => {
   const [first, second, repeated] = await passing('faults', [1, 2, 1], 300);
   expect(repeated).toEqual(first);
