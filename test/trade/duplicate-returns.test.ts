@@ -87,7 +87,9 @@ test('an accepted return stands when its frozen double is called the same two li
   const double = await sendBack(shop, bill, 0, 50);
   const linkId = await sync().then(link);
   await agree(supplier, shop, await proposeStartingBalance(supplier, linkId, taka(3400)));
-  await unlink(shop, linkId).then(sync).then(link).then(sync);
+  await unlink(shop, linkId).then(sync);
+  await enter(supplier, pair.shopId, 'got', 500, { mode: 'cash' });
+  await sync().then(link).then(sync);
 
   await saySame(shop, accepted).then(sync);
   await saySame(supplier, double).then(sync);
