@@ -14,7 +14,7 @@ import {
   isMergeable,
   type MergeableDocument,
 } from '@jorakhata/domain/trade/record-parts';
-import { and, between, eq, sql } from 'drizzle-orm';
+import { and, between, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import { documents } from '../books/documents.table';
 import { findPartyDocument, isInLedgerOf, type UserContact } from '../books/party-documents';
@@ -26,16 +26,23 @@ import { findProposal, saveProposal, type StoredProposal } from './proposal.stor
 const REFERENCE_REACH_DAYS = 31;
 
 /** A key is a contact, a first day and a last day, joined by slashes. */
-const withContactBetween = stores.document.byKeys((key) =>
-  and(
+function isInSpan(key: SQLWrapper): SQL | undefined {
+  return and(
     eq(documents.contactId, sql`split_part(${key}, '/', 1)::uuid`),
     between(
       documents.date,
       sql`split_part(${key}, '/', 2)::date`,
       sql`split_part(${key}, '/', 3)::date`,
     ),
+  );
+}
+
+const recordsInSpanBy = {
+  anyone: stores.document.byKeys(isInSpan),
+  owner: stores.document.byKeys((key) =>
+    and(isInSpan(key), sql`${documents.recordedBy} is distinct from 'partner'`),
   ),
-);
+};
 
 /**
  * The proposal with a note for each of its receiver's own records that it resembles, and that they
@@ -49,7 +56,9 @@ export async function withSuspects(
 ): Promise<StoredProposal> {
   if (!isMergeable(theirs)) return proposal;
   let noted = proposal;
-  for (const own of await recordsNear(queries, receiver, theirs)) {
+  // The partner's own records matter only to a payment, which one of their bills may also show.
+  const author = theirs.kind === 'entry' ? 'anyone' : 'owner';
+  for (const own of await recordsNear(queries, receiver, theirs, author)) {
     if (isNoted(proposal, own) || !looksLikeDuplicate({ own, theirs })) continue;
     const ofOwn = await findProposal(queries, own.id);
     const isPartners = own.recordedBy === 'partner';
@@ -120,10 +129,11 @@ export async function recordsNear(
   queries: Queries,
   { userId, contactId }: UserContact,
   { id, date, reference }: { id?: string; date: Day; reference?: string },
+  author: keyof typeof recordsInSpanBy = 'anyone',
 ): Promise<MergeableDocument[]> {
   const days = reference ? REFERENCE_REACH_DAYS : DUPLICATE_WINDOW_DAYS;
   const span = [contactId, shiftDay(date, -days), shiftDay(date, days)];
-  const near = await withContactBetween(queries, userId, [span.join('/')]);
+  const near = await recordsInSpanBy[author](queries, userId, [span.join('/')]);
   return near.flatMap(({ record }) => (isMergeable(record) && record.id !== id ? record : []));
 }
 
