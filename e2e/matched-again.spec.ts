@@ -1,6 +1,7 @@
 import { shiftDay } from '@jorakhata/domain/calendar';
 import { stockOf } from '../test/counter/counter';
-import { enter } from '../test/support/phones';
+import { cash, enter } from '../test/support/phones';
+import { strangers } from '../test/trade/pair';
 import { parted, TRUTH } from '../test/trade/relinked';
 import { type Handset, starting } from './support/handset';
 import { expectSynced, LOOKS, newShop, test } from './support/test';
@@ -71,6 +72,40 @@ for (const look of LOOKS) {
     await expectSynced(shop, () => [stockOf(shop, kilos), debts()]).toEqual([
       145,
       [10_900, 10_900],
+    ]);
+  });
+
+  test(`two equal payments, one in each book, are taken in as separate (${look.language})`, async ({
+    open,
+  }) => {
+    const { shop, supplier, supplierId, shopId, link, sync, debts } = await strangers({
+      shop: newShop,
+    });
+    await enter(shop, supplierId, 'gave', 1000, { mode: 'cash' });
+    await enter(supplier, shopId, 'got', 1000, { mode: 'cash' });
+    await sync();
+    await link();
+
+    for (const [phone, contactId, hint] of [
+      [supplier, shopId, 'tapIfSeparate'],
+      [shop, supplierId, 'tapToAdd'],
+    ] as const) {
+      const app = await open(phone, { ...look, path: `/contact/${contactId}` });
+      const { t, money } = app;
+      await app.tap(starting(t('trade.matching.start.banner')));
+      await app.sees(t(`trade.missed.${hint}`));
+      await app.shot(`equal-payments-${hint}`);
+      await app.tap(new RegExp(`${money(1000)}$`));
+      await app.sees(t('trade.missed.lookalike'));
+      await app.shot('equal-payment');
+      await app.tap(t('trade.missed.separate'));
+      await app.sees(t('trade.missed.added'));
+    }
+    await shop.sync.once();
+    await expectSynced(supplier, () => [debts(), cash(shop), cash(supplier)]).toEqual([
+      [-2000, -2000],
+      -2000,
+      2000,
     ]);
   });
 

@@ -144,17 +144,16 @@ describe('a payment that the receiver wrote too', () => {
     return { ...pair, own, linkId: await pair.link() };
   }
 
-  test('within three days is asked about if it was sent, and otherwise is not missed', async () => {
+  test('within three days is asked about, and is listed as missed only if it was sent', async () => {
     const { shop, supplier, supplierId, shopId, payment, link } = await parted(market);
     const date = shiftDay(supplier.clock.today(), -2);
     const own = await enter(supplier, shopId, 'got', 1000, { mode: 'cash', date });
     const unsent = await enter(shop, supplierId, 'gave', 700, { mode: 'cash' });
-    await enter(supplier, shopId, 'got', 700, { mode: 'cash', date });
+    const equal = await enter(supplier, shopId, 'got', 700, { mode: 'cash', date });
     const linkId = await link();
     expect((await fetchMissedRecord(supplier, linkId, payment)).lookalikeIds).toEqual([own]);
-    await expect(fetchMissedRecord(supplier, linkId, unsent)).rejects.toMatchObject({
-      code: 'notFound',
-    });
+    expect((await fetchMissedRecord(supplier, linkId, unsent)).lookalikeIds).toEqual([equal]);
+    expect(await missedIds(supplier, linkId)).not.toContain(unsent);
   });
 
   test('on a far day is added only by someone who has seen their own', async () => {

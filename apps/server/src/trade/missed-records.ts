@@ -6,7 +6,7 @@ import {
 } from '@jorakhata/domain/documents/document';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { areDaysNear } from '@jorakhata/domain/trade/duplicates';
-import { unpairedEntries } from '@jorakhata/domain/trade/earlier-entries';
+import { isPayment, unpairedEntries } from '@jorakhata/domain/trade/earlier-entries';
 import {
   isAsSeen,
   looksAlike,
@@ -77,8 +77,10 @@ export class MissedRecords {
 
 async function requireMissed(queries: Queries, pairing: Pairing, id: string): Promise<FoundRecord> {
   const { me, partner } = pairing;
-  const { mine, theirs } = unpairedEntries(...(await earlierLedgers(queries, pairing)));
-  const missed = theirs.find((entry) => entry.id === id)?.missed;
+  const { mine, theirs, equalPayments } = unpairedEntries(
+    ...(await earlierLedgers(queries, pairing)),
+  );
+  const missed = [...theirs, ...equalPayments].find((entry) => entry.id === id)?.missed;
   if (!missed) throw new Refusal('notFound', 'No such record is missing from your books');
 
   const { wasSent } = missed;
@@ -111,10 +113,10 @@ async function lookalikesOf(
     inArray(sql`abs(${totalPaisa} - ${paidPaisa})`, amounts),
   );
   const found = await stores.document.where(queries, me.userId, and(isInLedgerOf(me), hasAmount));
-  const mayBeSame = ({ id, linkState, date }: PartyDocument): boolean =>
-    unpairedIds.has(id) ||
-    linkState === 'waiting' ||
-    (linkState !== undefined && areDaysNear(date, partners.date));
+  const mayBeSame = (own: PartyDocument): boolean =>
+    unpairedIds.has(own.id) ||
+    own.linkState === 'waiting' ||
+    ((own.linkState !== undefined || isPayment(own)) && areDaysNear(own.date, partners.date));
   return found
     .map(({ record }) => record)
     .filter(isPartyDocument)

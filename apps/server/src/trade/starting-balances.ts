@@ -4,7 +4,11 @@ import { directedAmount } from '@jorakhata/domain/ledger/direction';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { StartingBalance } from '@jorakhata/domain/trade/answers';
 import { commonFieldsOf } from '@jorakhata/domain/trade/disclosure';
-import { compareLedgers, type LedgerComparison } from '@jorakhata/domain/trade/earlier-entries';
+import {
+  compareLedgers,
+  type LedgerComparison,
+  unpairedEntries,
+} from '@jorakhata/domain/trade/earlier-entries';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import type { StartingBalanceTerms } from '@jorakhata/domain/trade/terms';
 import { Injectable } from '@nestjs/common';
@@ -149,8 +153,12 @@ export async function agreeStartIfBalanced(
   if (link.isStartAgreed) return;
   const mine = await earlierBalance(transaction.queries, me, link.id);
   if (mine + (await earlierBalance(transaction.queries, partner, link.id)) !== 0) return;
-  if (!(await hasRecordsLeftWaiting(transaction.queries, pairing)))
-    await freeze(transaction, pairing);
+  if (await hasRecordsLeftWaiting(transaction.queries, pairing)) return;
+  // Two separate payments of one amount, one in each book, cancel out as well.
+  const { equalPayments } = unpairedEntries(
+    ...(await earlierLedgers(transaction.queries, pairing)),
+  );
+  if (equalPayments.length === 0) await freeze(transaction, pairing);
 }
 
 /** An unlink left such a record in one book alone, so the two may cancel out only by chance. */

@@ -16,7 +16,12 @@ const earlierEntrySchema = z.object({
 const sideSchema = z.object({ balancePaisa: z.int(), withoutTwin: z.array(earlierEntrySchema) });
 
 /** Both books from before the link. Every sign is as the caller's own ledger would show it. */
-export const comparisonSchema = z.object({ mine: sideSchema, theirs: sideSchema });
+export const comparisonSchema = z.object({
+  mine: sideSchema,
+  theirs: sideSchema,
+  /** The partner's payments that only look like one of the caller's, latest first. */
+  equalPayments: z.array(earlierEntrySchema).optional(),
+});
 
 export type EarlierEntry = z.infer<typeof earlierEntrySchema>;
 export type LedgerComparison = z.infer<typeof comparisonSchema>;
@@ -38,7 +43,7 @@ export function compareLedgers(
   own: readonly OwnEarlierEntry[],
   partners: readonly OwnEarlierEntry[],
 ): LedgerComparison {
-  const { mine, theirs } = unpairedEntries(own, partners);
+  const { mine, theirs, equalPayments } = unpairedEntries(own, partners);
   const listed = (entries: OwnEarlierEntry[]): EarlierEntry[] =>
     entries
       .filter(({ changePaisa, missed }) => changePaisa !== 0 || missed)
@@ -49,6 +54,7 @@ export function compareLedgers(
       balancePaisa: 0 - sumOf(partners, (entry) => entry.changePaisa),
       withoutTwin: listed(theirs),
     },
+    ...(equalPayments.length > 0 && { equalPayments: listed(equalPayments).reverse() }),
   };
 }
 
@@ -56,6 +62,7 @@ export function compareLedgers(
  * What is left, in the caller's signs, once entries of one amount are paired off: copies of one
  * record first, then those of the same day, then those within days of each other. Once the two
  * have been linked, a pair must also be written alike, or it could hide missed goods or money.
+ * Two separate payments can still look like one, so the partner's are given as `equalPayments`.
  */
 export function unpairedEntries(
   own: readonly OwnEarlierEntry[],
@@ -71,6 +78,9 @@ export function unpairedEntries(
     if (copy?.changePaisa === entry.changePaisa) paired.add(entry).add(copy);
   }
 
+  const isUnpaired = (entry: OwnEarlierEntry): boolean => !paired.has(entry);
+  const payments = theirs.filter((entry) => isUnpaired(entry) && entry.missed && isPayment(entry));
+
   function pairOff(likenessOf: KeyOf, isFree: (entry: OwnEarlierEntry) => boolean): void {
     const withDay: KeyOf = (entry) => `${likenessOf(entry)} ${entry.date}`;
     for (const keyOf of [withDay, likenessOf]) {
@@ -81,13 +91,21 @@ export function unpairedEntries(
       }
     }
   }
-  const isUnpaired = (entry: OwnEarlierEntry): boolean => !paired.has(entry);
   // Entries still waiting at an unlink stay unpaired here: they are few, and equal payments may
   // be separate.
   pairOff(formOf, (entry) => isUnpaired(entry) && !entry.wasSent);
   pairOff(amountOf, (entry) => isUnpaired(entry) && !entry.isSinceLinked);
 
-  return { mine: mine.filter(isUnpaired), theirs: theirs.filter(isUnpaired) };
+  return {
+    mine: mine.filter(isUnpaired),
+    theirs: theirs.filter(isUnpaired),
+    equalPayments: payments.filter((entry) => paired.has(entry)),
+  };
+}
+
+/** A Gave or Got that moved money. */
+export function isPayment({ kind, mode }: Pick<OwnEarlierEntry, 'kind' | 'mode'>): boolean {
+  return kind === 'entry' && mode !== 'none';
 }
 
 type KeyOf = (entry: OwnEarlierEntry) => string;

@@ -47,7 +47,7 @@ export function BooksComparison({
   if (typeof comparison === 'string') {
     return <Notice icon="cloud-offline-outline" text={t('trade.matching.start.offline')} />;
   }
-  const { mine, theirs } = comparison;
+  const { mine, theirs, equalPayments } = comparison;
   return (
     <View className="gap-3">
       <Section title={t('trade.matching.start.before')}>
@@ -55,6 +55,7 @@ export function BooksComparison({
       </Section>
       <UnmatchedEntries linkId={linkId} side="onlyMine" entries={mine.withoutTwin} />
       <UnmatchedEntries linkId={linkId} side="onlyTheirs" entries={theirs.withoutTwin} />
+      <UnmatchedEntries linkId={linkId} side="both" entries={equalPayments} />
     </View>
   );
 }
@@ -67,16 +68,21 @@ export function MissedEntries({ linkId }: { linkId: string }): ReactNode {
   if (typeof comparison === 'string')
     return <Notice icon="cloud-offline-outline" text={t('trade.missed.offline')} />;
   const entries = comparison.theirs.withoutTwin.filter(({ missed }) => missed);
-  return <UnmatchedEntries linkId={linkId} side="onlyTheirs" entries={entries} />;
+  return (
+    <>
+      <UnmatchedEntries linkId={linkId} side="onlyTheirs" entries={entries} />
+      <UnmatchedEntries linkId={linkId} side="both" entries={comparison.equalPayments} />
+    </>
+  );
 }
 
 interface UnmatchedEntriesProps {
   linkId: string;
-  side: 'onlyMine' | 'onlyTheirs';
-  entries: readonly EarlierEntry[];
+  side: 'onlyMine' | 'onlyTheirs' | 'both';
+  entries?: readonly EarlierEntry[];
 }
 
-function UnmatchedEntries({ linkId, side, entries }: UnmatchedEntriesProps): ReactNode {
+function UnmatchedEntries({ linkId, side, entries = [] }: UnmatchedEntriesProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -85,10 +91,10 @@ function UnmatchedEntries({ linkId, side, entries }: UnmatchedEntriesProps): Rea
   if (entries.length === 0) return null;
 
   return (
-    <Section title={t(`trade.matching.start.${side}`)}>
+    <Section title={t(side === 'both' ? 'trade.missed.equal' : `trade.matching.start.${side}`)}>
       {entries.some(({ missed }) => missed) && (
         <Text size="small" ink="quiet">
-          {t('trade.missed.tapToAdd')}
+          {t(side === 'both' ? 'trade.missed.tapIfSeparate' : 'trade.missed.tapToAdd')}
         </Text>
       )}
       <LongCard

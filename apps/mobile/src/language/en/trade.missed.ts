@@ -4,6 +4,8 @@ export const missed = {
   stayed: 'It stayed in their book only. If it happened, add it to yours.',
   menuHint: 'See what only their book has from before the link.',
   tapToAdd: 'Tap one that you missed to add it to your book.',
+  equal: 'Equal payments in both books',
+  tapIfSeparate: 'Each is counted once. If theirs was a separate payment, tap it to add it.',
   add: 'Add to my book',
   leaveOut: 'Leave it out',
   lookalike:

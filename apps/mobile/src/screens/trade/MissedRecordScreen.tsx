@@ -137,7 +137,7 @@ function RecordPage({
       subtitle={proposalText(t, proposal)}
       header={
         <MastheadTotal
-          label={t('trade.matching.start.onlyTheirs')}
+          label={t(mayBeDouble ? 'trade.matching.theirBook' : 'trade.matching.start.onlyTheirs')}
           value={format.money(termsTotal(terms))}
         />
       }
