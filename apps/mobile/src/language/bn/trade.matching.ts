@@ -46,7 +46,7 @@ export const matching: typeof english = {
   takenBack: 'বাতিল হয়েছে',
   start: {
     title: 'শুরুর হিসাব',
-    banner: 'আগের হিসাব দুই খাতায় দুই রকম।',
+    banner: 'আগের হিসাব এখনো মেলানো হয়নি।',
     open: 'মিলিয়ে দেখুন',
     before: 'যুক্ত হওয়ার আগের হিসাব',
     onlyMine: 'শুধু আপনার খাতায় আছে',

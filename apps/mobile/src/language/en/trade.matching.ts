@@ -45,7 +45,7 @@ export const matching = {
   takenBack: 'Taken back',
   start: {
     title: 'Starting balance',
-    banner: 'Your old balances differ.',
+    banner: 'Your old balance is not agreed yet.',
     open: 'Compare',
     before: 'From before the link',
     onlyMine: 'Only in your book',
