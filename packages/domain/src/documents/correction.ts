@@ -20,6 +20,8 @@ export const correctionSchema = partyDocumentBase.extend({
   /** The original as it stood. Its `correctedById` names the version that is being corrected. */
   before: versionSchema,
   after: versionSchema,
+  /** Set when the agreed starting balance already counts a frozen original as it should be. */
+  reason: z.literal('authorsBookOnly').optional(),
   /** Set when these books lack the original, so that the correction moves the money itself. */
   lacksOriginal: z.boolean().optional(),
 });

@@ -55,7 +55,10 @@ function paymentMoves(kind: CashMove['kind'], document: Bill | GoodsReturn | Ent
   return MONEY_MODES.flatMap((mode) => move(kind, mode, isComingIn ? paid[mode] : -paid[mode]));
 }
 
-function differenceMoves({ before, after }: Correction): CashMove[] {
+export function differenceMoves({
+  before,
+  after,
+}: Pick<Correction, 'before' | 'after'>): CashMove[] {
   const received = (version: BookDocument, mode: MoneyMode): Paisa =>
     sumOf(cashMovesOf(version), (each) => (each.mode === mode ? each.amountPaisa : 0));
   return MONEY_MODES.flatMap((mode) =>

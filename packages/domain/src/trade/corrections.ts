@@ -16,6 +16,7 @@ import {
   portionOf,
   returnablePortions,
 } from '../documents/goods-return';
+import { differenceMoves } from '../effects/cash-move';
 import { balanceChangeOf } from '../effects/ledger-entry';
 import type { Paisa } from '../money/amount';
 import { sumOf } from '../money/arithmetic';
@@ -37,6 +38,13 @@ export function correctedId(document: PartyDocument): string | undefined {
 /** Whether it can take a right version. A Gave or Got that itself corrects a record cannot. */
 export function isCorrectable(document: BookDocument): document is EntryOrBill {
   return isBill(document) || (document.kind === 'entry' && document.correctsId === undefined);
+}
+
+/** Nothing stores which version a starting balance counted, so where that matters the author says. */
+export function mayBeCountedRight(before: EntryOrBill, after: EntryOrBill): boolean {
+  if (before.linkState !== 'frozen') return false;
+  const movesDebt = balanceChangeOf(after) !== balanceChangeOf(before);
+  return movesDebt || differenceMoves({ before, after }).length > 0;
 }
 
 /** What is left to return of each line. Empty unless the original is a bill that is in effect. */
@@ -81,14 +89,17 @@ function versionProblem(
   original: PartyDocument,
   followers: readonly PartyDocument[],
 ): RefusalCode | undefined {
-  const { before, after } = correction;
+  const { before, after, reason } = correction;
   if (!isAgreed(original) || !isCorrectable(original) || !isCorrectable(after)) return 'invalid';
   if (before.correctedById !== original.correctedById) return 'alreadyCorrected';
   if (after.kind !== original.kind) return 'invalid';
+  if (reason && original.linkState !== 'frozen') return 'invalid';
   const rewrites = rewritesFor({ ...correction, before: original }, followers);
   if (!rewrites) return 'belowReturns';
   // A return accepted since then can change the difference that both sides were shown.
-  return differenceOf(rewrites) === balanceChangeOf(correction) ? undefined : 'alreadyCorrected';
+  return differenceOf(rewrites, reason) === balanceChangeOf(correction)
+    ? undefined
+    : 'alreadyCorrected';
 }
 
 /** A right version is part of its original, so reversing that undoes both. */

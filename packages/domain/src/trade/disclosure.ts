@@ -78,7 +78,7 @@ function correctionTermsOf(
   mappings: Iterable<Mapping>,
   { original }: CorrectedDocument = NO_ORIGINAL,
 ): CorrectionTerms {
-  const { kind, direction, amountPaisa, correctsId, after } = correction;
+  const { kind, direction, amountPaisa, correctsId, reason, after } = correction;
   const before = original && isCorrectable(original) ? original : correction.before;
   return {
     kind,
@@ -86,6 +86,7 @@ function correctionTermsOf(
     direction,
     amountPaisa,
     correctsId,
+    reason,
     followsId: before.correctedById,
     before: versionTermsOf({ ...before, note: undefined }, products),
     after: versionTermsOf({ ...after, note: undefined }, products, mappings),

@@ -8,7 +8,7 @@ import type { LineMatch } from './answers';
 import { type CorrectedDocument, isCorrectable, isReversible } from './corrections';
 import { mirrorBill, mirrorEntry, receiverFieldsOf, type ReceiverPlacement } from './mirror';
 import { mirrorVersion } from './mirror-version';
-import { replaceDifferences, type Rewrite, rewritesFor } from './right-version';
+import { isCountedRight, replaceDifferences, type Rewrite, rewritesFor } from './right-version';
 import type { CorrectionTerms } from './terms';
 
 /** The receiver's side of a correction. It has no rewrites if their returns do not allow it. */
@@ -26,6 +26,7 @@ export function sharedVersion(
   { original }: CorrectedDocument,
   contactId: string,
 ): EntryOrBill | undefined {
+  if (terms.reason === 'authorsBookOnly') return undefined;
   if (!original || !isCorrectable(original) || !isReversible(original)) return undefined;
   const isSame = original.contactId === contactId && original.correctedById === terms.followsId;
   return isSame ? original : undefined;
@@ -37,7 +38,7 @@ export function receiveCorrection(
   matches: readonly LineMatch[],
   placement: ReceiverPlacement,
 ): ReceivedCorrection {
-  const { kind, amountPaisa, correctsId } = terms;
+  const { kind, amountPaisa, correctsId, reason } = terms;
   const direction = oppositeDirection(terms.direction);
   const fields = {
     ...receiverFieldsOf(terms, placement),
@@ -46,7 +47,9 @@ export function receiveCorrection(
     amountPaisa,
     correctsId,
   };
-  const followers = corrected.corrections.filter((each) => each.contactId === placement.contactId);
+  const followers = corrected.corrections.filter(
+    (each) => each.contactId === placement.contactId && !isCountedRight(each, reason),
+  );
 
   const before = sharedVersion(terms, corrected, placement.contactId);
   const after = before && mirrorVersion(terms, before, matches);
@@ -60,7 +63,7 @@ export function receiveCorrection(
   const versions = { before: copyOf(terms.before), after: copyOf(terms.after) };
   const returns = followers.filter(isInEffect).filter(isReturn);
   return {
-    correction: { ...fields, ...versions, lacksOriginal: true },
+    correction: { ...fields, ...versions, ...(reason ? { reason } : { lacksOriginal: true }) },
     rewrites: [
       ...returns.map((from) => ({ from, to: from })),
       ...replaceDifferences(placement.id, followers),

@@ -65,10 +65,19 @@ export function rewritten({ from, to }: Rewrite): PartyDocument {
   return isLinked(from) && isAltered ? { ...to, postedPaisa: postedChangeOf(from) } : to;
 }
 
+/** Whether the starting balance already counts the document as the correction will leave it. */
+export function isCountedRight(
+  { linkState }: PartyDocument,
+  reason: Correction['reason'],
+): boolean {
+  return reason === 'authorsBookOnly' && linkState === 'frozen';
+}
+
 /** What the correction posts to the ledger. */
-export function differenceOf(rewrites: readonly Rewrite[]): Paisa {
+export function differenceOf(rewrites: readonly Rewrite[], reason?: Correction['reason']): Paisa {
   const counted = (each: PartyDocument): Paisa => (isInEffect(each) ? balanceChangeOf(each) : 0);
-  return sumOf(rewrites, ({ from, to }) => (isLinked(from) ? counted(to) - counted(from) : 0));
+  const posted = rewrites.filter(({ from }) => isLinked(from) && !isCountedRight(from, reason));
+  return sumOf(posted, ({ from, to }) => counted(to) - counted(from));
 }
 
 /** Earlier returns as they would have been from the right bill. What was refunded stays as paid. */

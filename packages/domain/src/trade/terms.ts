@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_ITEMS } from '../documents/base';
 import { memoLineSchema } from '../documents/bill';
+import { correctionSchema } from '../documents/correction';
 import { lineExpirySchema } from '../documents/expiry';
 import { returnItemSchema } from '../documents/goods-return';
 import { paymentFields } from '../documents/payment';
@@ -117,6 +118,7 @@ const correctionTermsSchema = event.extend({
   amountPaisa: paisa,
   before: versionTermsSchema,
   after: versionTermsSchema,
+  reason: correctionSchema.shape.reason,
   hasOwnLines: z.boolean().optional(),
 });
 

@@ -39,7 +39,8 @@ export function CorrectionCard({
   return (
     <>
       <Changes terms={terms} role={proposal.role} note={terms.note} />
-      {matches && !own && (
+      <OneBookNotice terms={terms} role={proposal.role} />
+      {matches && !own && !terms.reason && (
         <Notice icon="book-outline" text={t('trade.matching.correct.lacksOriginal')} />
       )}
       {matches && own && isBill(own) && after.kind !== 'entry' && (
@@ -58,7 +59,23 @@ export function CorrectionCard({
 /** A correction that is in the books, in the user's own products and units. */
 export function OwnCorrectionCard({ correction }: { correction: Correction }): ReactNode {
   const terms = termsOf(correction, new Map());
-  return terms.kind === 'correction' && <Changes terms={terms} role="author" />;
+  if (terms.kind !== 'correction') return null;
+  return (
+    <>
+      <Changes terms={terms} role="author" />
+      <OneBookNotice
+        terms={terms}
+        role={correction.recordedBy === 'partner' ? 'receiver' : 'author'}
+      />
+    </>
+  );
+}
+
+function OneBookNotice({ terms, role }: { terms: CorrectionTerms; role: ProposalSide }): ReactNode {
+  const { t } = useTranslation();
+  if (terms.reason !== 'authorsBookOnly') return null;
+  const text = t(`trade.matching.correct.ownBook.${terms.amountPaisa === 0 ? role : 'since'}`);
+  return <Notice tone="primary" icon="book-outline" text={text} />;
 }
 
 function Changes({
@@ -81,7 +98,7 @@ function Changes({
       >
         {note ? <Quote text={note} /> : null}
       </LongCard>
-      {balanceChangeOf(terms) !== ownDifferencePaisa && (
+      {!terms.reason && balanceChangeOf(terms) !== ownDifferencePaisa && (
         <Notice
           tone="primary"
           icon="calculator-outline"

@@ -1,14 +1,14 @@
-import type { EntryOrBill } from '@jorakhata/domain/documents/correction';
+import type { Correction, EntryOrBill } from '@jorakhata/domain/documents/correction';
 import type { PartyDocument } from '@jorakhata/domain/documents/document';
 import type { CorrectionTerms } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { correctionsOf } from '@/database/history';
-import { useShop } from '@/providers/contexts';
+import { useConfirm, useShop } from '@/providers/contexts';
 import type { DocumentInput } from '@/services/action';
 import { doubtsAbout } from '@/services/doubts';
-import { correctDocument } from '@/services/trade/corrections';
+import { correctDocument, mayBeOwnMistake } from '@/services/trade/corrections';
 import { toast } from '../toast';
 import { useConfirmFigures } from '../useConfirmFigures';
 import { useHistory } from '../useHistory';
@@ -39,9 +39,26 @@ export function useSaveCorrection(): (
   const { t } = useTranslation();
   const shop = useShop();
   const confirmFigures = useConfirmFigures();
+  const confirm = useConfirm();
+
+  /** Gives nothing if the user backs out. */
+  async function askWhoseMistake(): Promise<Pick<Correction, 'reason'> | undefined> {
+    let otherwise: Pick<Correction, 'reason'> | undefined = {};
+    const isOwn = await confirm({
+      title: t('trade.matching.correct.ownBook.title'),
+      body: t('trade.matching.correct.ownBook.body'),
+      yes: t('trade.matching.correct.ownBook.yes'),
+      no: t('trade.matching.correct.ownBook.no'),
+      onDismiss: () => (otherwise = undefined),
+    });
+    return isOwn ? { reason: 'authorsBookOnly' } : otherwise;
+  }
+
   return async (right) => {
     if (!(await confirmFigures(await doubtsAbout(shop.books, right)))) return undefined;
-    const id = await correctDocument(shop, right);
+    const answer = (await mayBeOwnMistake(shop.books, right)) ? await askWhoseMistake() : {};
+    if (!answer) return undefined;
+    const id = await correctDocument(shop, right, answer.reason);
     if (id) toast.done(t('kit.saved', { name: t('ledger.kind.correction') }));
     else toast.problem(t('trade.matching.correct.unchanged'));
     return id;

@@ -131,13 +131,25 @@ export const matching = {
       'Once {{name}} accepts, its balance, cash and stock are undone in both books. It stays in view, marked as taken back.',
     reverseBlocked: 'It has returns or other changes. Cancel or take those back first.',
     formTitle: 'Write it right',
-    linked: '{{name}} will see the old beside the new. Both books change once they accept.',
+    linked: '{{name}} will see the old beside the new. It is put right once they accept.',
     unchanged: 'Nothing has changed yet. Change what was wrong.',
     correctedTo: 'Corrected to {{amount}}',
     changes: 'What changes',
     earlier: 'The balance also allows for its earlier returns and corrections.',
     lacksOriginal:
       'Your book does not hold this record as they have it. Only your balance and any money change, not your stock.',
+    ownBook: {
+      title: 'Was the mistake only in your book?',
+      body: 'This is from before you linked. If the starting balance you both agreed is already right, only your own money, stock and profit change. If not, the difference goes into their book too, while you are linked.',
+      yes: 'Only in my book',
+      no: 'In both books',
+      author:
+        'The mistake was only in your book. The balance and their money and stock stay as they are.',
+      receiver:
+        'The mistake was only in their book. Your balance, money and stock stay as they are.',
+      since:
+        'The starting balance was already right. The balance changes only for this record’s returns and corrections since then.',
+    },
     why: 'Tell them why (optional)',
     send: 'Send for them to accept',
     now: 'Now',

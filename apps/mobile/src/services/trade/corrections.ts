@@ -15,7 +15,7 @@ import { directedAmount } from '@jorakhata/domain/ledger/direction';
 import { changeOf } from '@jorakhata/domain/sync/records';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { changesBetween } from '@jorakhata/domain/trade/changes';
-import { canReverse, isCorrectable } from '@jorakhata/domain/trade/corrections';
+import { canReverse, isCorrectable, mayBeCountedRight } from '@jorakhata/domain/trade/corrections';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
 import {
   differenceOf,
@@ -52,13 +52,24 @@ export async function draftVersionOf<Version extends EntryOrBill>(
   };
 }
 
+/** Whether its author must say if the mistake was only in their own book. */
+export async function mayBeOwnMistake(
+  books: Books,
+  right: DocumentInput<EntryOrBill>,
+): Promise<boolean> {
+  const before = await books.read.get('document', right.id);
+  const after = { ...right, occurredAt: 0, updatedAt: 0, deleted: false };
+  return before !== undefined && isCorrectable(before) && mayBeCountedRight(before, after);
+}
+
 /**
- * Proposes the right version of an agreed record, whose note is taken as the reason. It replaces
+ * Proposes the right version of an agreed record, whose note becomes the correction's. It replaces
  * one's own correction that still waits. Gives the correction's id, or none if nothing would change.
  */
 export function correctDocument(
   shop: ShopSession,
   right: DocumentInput<EntryOrBill>,
+  reason?: Correction['reason'],
 ): Promise<string | undefined> {
   return runAction(shop, async (action) => {
     const { original: before, counter } = await counterTo(action, right.id);
@@ -79,7 +90,7 @@ export function correctDocument(
     const rewrites = rewritesFor({ id, before, after }, followers);
     if (!rewrites) throw new Refusal('belowReturns', 'More was returned than the bill would hold');
 
-    const difference = directedAmount(differenceOf(rewrites));
+    const difference = directedAmount(differenceOf(rewrites, reason));
     const correction: DocumentInput<Correction> = {
       ...counter,
       ...difference,
@@ -87,6 +98,7 @@ export function correctDocument(
       id,
       before,
       after,
+      reason,
       note: right.note,
     };
     if (activeLinkOf(action.state, counter.contactId)) await action.saveDocument(correction);
