@@ -4,9 +4,14 @@ import { reviewItems } from '@/services/sync/review';
 import { tagOf } from '../save-log';
 import type { Trader } from '../town';
 
-/** A proposal that was turned down or merged rightly ends as a void. An unlink voids no payment or delivery. */
+/**
+ * A proposal that was turned down or merged rightly ends as a void. An unlink voids no payment or delivery.
+ * A merge voids an accepted record by reversing it, and gives its note to the one that stays.
+ */
 const TAGGED = `
-  select note as tag, deleted as is_void, exists (
+  select note as tag, deleted or reversed_by_id is not null and exists (
+    select from proposal_events where proposal_id = documents.id and action = 'merge'
+  ) as is_void, exists (
     select from proposal_events join proposals on proposals.id = proposal_id
     where proposal_id = documents.id and (
       action in ('reject', 'cancel', 'merge', 'outdate') or action = 'unlink' and proposals.kind in ('order', 'reversal')
