@@ -102,8 +102,10 @@ async function nextMissedId(
   linkId: string,
   afterId: string,
 ): Promise<string | undefined> {
-  const { theirs } = await onGoodSignal(phone, (shop) => compareEarlierEntries(shop, linkId));
-  return theirs.withoutTwin
+  const { theirs, equalPayments = [] } = await onGoodSignal(phone, (shop) =>
+    compareEarlierEntries(shop, linkId),
+  );
+  return [...theirs.withoutTwin, ...equalPayments]
     .flatMap(({ missed }) => missed?.id ?? [])
     .sort()
     .find((id) => id > afterId && !pair.dealtWithIds.has(id));

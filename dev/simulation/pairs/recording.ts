@@ -7,7 +7,6 @@ import { addDays, closingTimeOf } from '../truth/model/days';
 import {
   amountsIn,
   type Dealing,
-  isDealing,
   type PairEvent,
   type Role,
   ROLES,
@@ -35,16 +34,12 @@ export async function choresFor(
 ): Promise<Chore[]> {
   const { dice, count } = pair.around;
   const canCross = await canGoodsCross(pair, dealing);
-  const needsCare = mayHideAnEqualPayment(pair, dealing, later);
-  if (needsCare)
-    count('dealings that both had to write, as an equal payment follows while unlinked');
   // Reversing a wrong one would undo it in both books, and writing it again would move one's stock.
   const isLoneReturn = dealing.delivery !== undefined && !canCross;
   if (isLoneReturn) count('returns that both had to write, with no link');
-  const plan: Plan =
-    needsCare || isLoneReturn
-      ? { supplier: ['whole'], buyer: ['whole'] }
-      : makePlan(dice, dealing, canCross);
+  const plan: Plan = isLoneReturn
+    ? { supplier: ['whole'], buyer: ['whole'] }
+    : makePlan(dice, dealing, canCross);
   const records = ROLES.flatMap((role) => plan[role].map((part) => ({ role, part })));
   const isMoneyForgotten =
     amountsIn(dealing.buyer).paid > 0 && !hasMoney([...plan.buyer, ...plan.supplier]);
@@ -88,10 +83,7 @@ export async function choresFor(
     if (dealing.order && isTrade(typed) && dice.percent(20))
       return { at: dealing.at, perform: () => onBothPhones(pair, role, writeOn) };
 
-    const at =
-      needsCare || dice.percent(50)
-        ? dealing.at
-        : before(typed.kind === 'entry' ? moneyBy : goodsBy);
+    const at = dice.percent(50) ? dealing.at : before(typed.kind === 'entry' ? moneyBy : goodsBy);
     return { at, perform: () => onEitherPhone(pair, role, writeOn) };
   });
   // A return that must be written again takes no date.
@@ -153,14 +145,6 @@ async function canGoodsCross(pair: Pair, { delivery }: Dealing): Promise<boolean
   } else if (isLinked && bill.linkState !== 'accepted')
     pair.around.count('returns from a bill that is not shared');
   return isLinked;
-}
-
-/** Two equal payments, one in each unlinked book, leave the same books as one that both wrote. */
-function mayHideAnEqualPayment(pair: Pair, dealing: Dealing, later: readonly PairEvent[]): boolean {
-  const { paid } = amountsIn(dealing.buyer);
-  const soon = later.filter(({ day }) => day <= addDays(dealing.day, 3));
-  const hasEqual = soon.some((each) => isDealing(each) && amountsIn(each.buyer).paid === paid);
-  return paid > 0 && hasEqual && (!pair.linkId || soon.some(({ kind }) => kind === 'unlink'));
 }
 
 /** Draws until the goods are written somewhere that each book can get them from. */
