@@ -69,7 +69,11 @@ for (const look of LOOKS) {
     await app.tap(t('ledger.voice.confirm'));
     await expectSynced(shop, () => ledgerOf(shop.books, ids[0])).toMatchObject(saved);
 
-    await app.find('button', /./).filter({ hasText: app.money(1000) }).first().click();
+    await app
+      .find('button', /./)
+      .filter({ hasText: app.money(1000) })
+      .first()
+      .click();
     await app.tap(t('ledger.entry.move.title'));
     await app.tap(/^Salma/);
     await app.sees(t('ledger.entry.move.edit', { from: 'Jalil' }));
