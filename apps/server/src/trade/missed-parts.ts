@@ -6,6 +6,8 @@ import type { BooksTransaction } from '../books/books-transaction';
 import { findPartyDocument, savePartyDocument } from '../books/party-documents';
 import type { Pairing } from './link.store';
 import { type FoundRecord, postMissedRecord } from './missed-posting';
+import { requireProposal } from './proposal-moves';
+import { closeProposal } from './proposal.store';
 
 /** Writes a missed record into the caller's books, without what they say that they have already. */
 export async function postMissedParts(
@@ -45,6 +47,10 @@ async function replaceEntry(
   addedId: string,
 ): Promise<void> {
   await savePartyDocument(transaction, userId, { ...entry, deleted: true });
+  if (entry.linkState === 'waiting') {
+    const proposal = await requireProposal(transaction.queries, userId, entry.id);
+    await closeProposal(transaction, proposal, 'merge', userId);
+  }
   const added = await findPartyDocument(transaction.queries, userId, addedId);
   if (!isMergeable(added)) return;
   const note = entry.note ?? added.note;

@@ -8,6 +8,7 @@ import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { areDaysNear } from '@jorakhata/domain/trade/duplicates';
 import { isPayment, unpairedEntries } from '@jorakhata/domain/trade/earlier-entries';
 import {
+  amountsOf,
   isAsSeen,
   looksAlike,
   type MissedRecord,
@@ -32,7 +33,7 @@ import { ledgerSums } from './ledger-sums';
 import { type Pairing, requirePairing } from './link.store';
 import { postMissedParts } from './missed-parts';
 import type { FoundRecord } from './missed-posting';
-import { findProposal } from './proposal.store';
+import { findProposal, openProposalsOf } from './proposal.store';
 import { agreeStartIfBalanced, shiftAdjustment } from './starting-balances';
 
 /** Records from before a link that only the partner has, and that a user adds to their own books. */
@@ -95,7 +96,11 @@ async function requireMissed(queries: Queries, pairing: Pairing, id: string): Pr
   const language = (await stores.profile.find(queries, me.userId, me.userId))?.language ?? 'bn';
   const terms = missedTermsOf(partners, partnersBill, sent?.terms, language);
   const unpairedIds = new Set(mine.map((entry) => entry.id));
-  const lookalikeIds = await lookalikesOf(queries, me, partners, unpairedIds);
+  const alike = new Set([
+    ...(await lookalikesOf(queries, me, partners, unpairedIds)),
+    ...(await alikeOnceEdited(queries, pairing, partners)),
+  ]);
+  const lookalikeIds = [...alike].slice(0, MAX_ITEMS);
   return { record: { id, terms, wasSent, lookalikeIds }, partners, partnersBill, sent };
 }
 
@@ -123,6 +128,22 @@ async function lookalikesOf(
     .filter((own) => !isUndone(own) && !(own.kind === 'entry' && own.source === 'link'))
     .filter((own) => (own.kind === 'correction') === (partners.kind === 'correction'))
     .filter((own) => mayBeSame(own) && looksAlike(own, partners))
-    .map(({ id }) => id)
-    .slice(0, MAX_ITEMS);
+    .map(({ id }) => id);
+}
+
+/** Own waiting entries of a near day that the partner has asked to have changed to their entry's amount. */
+async function alikeOnceEdited(
+  queries: Queries,
+  { link, me }: Pairing,
+  partners: PartyDocument,
+): Promise<string[]> {
+  if (partners.kind !== 'entry') return [];
+  return (await openProposalsOf(queries, link.id))
+    .filter(({ authorId, status }) => authorId === me.userId && status === 'changeRequested')
+    .filter(({ history }) => {
+      const asked = history.at(-1)?.terms;
+      if (asked?.kind !== 'entry' || !areDaysNear(asked.date, partners.date)) return false;
+      return signedAmountsOf(partners).includes(-amountsOf(asked).changePaisa);
+    })
+    .map(({ id }) => id);
 }

@@ -7,7 +7,7 @@ import { commonFieldsOf } from '@jorakhata/domain/trade/disclosure';
 import {
   compareLedgers,
   type LedgerComparison,
-  unpairedEntries,
+  mayCancelByChance,
 } from '@jorakhata/domain/trade/earlier-entries';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import type { StartingBalanceTerms } from '@jorakhata/domain/trade/terms';
@@ -154,11 +154,8 @@ export async function agreeStartIfBalanced(
   const mine = await earlierBalance(transaction.queries, me, link.id);
   if (mine + (await earlierBalance(transaction.queries, partner, link.id)) !== 0) return;
   if (await hasRecordsLeftWaiting(transaction.queries, pairing)) return;
-  // Two separate payments of one amount, one in each book, cancel out as well.
-  const { equalPayments } = unpairedEntries(
-    ...(await earlierLedgers(transaction.queries, pairing)),
-  );
-  if (equalPayments.length === 0) await freeze(transaction, pairing);
+  if (mayCancelByChance(...(await earlierLedgers(transaction.queries, pairing)))) return;
+  await freeze(transaction, pairing);
 }
 
 /** An unlink left such a record in one book alone, so the two may cancel out only by chance. */

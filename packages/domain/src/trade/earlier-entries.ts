@@ -103,6 +103,17 @@ export function unpairedEntries(
   };
 }
 
+/** Whether each book may lack a payment of the other's, so that equal balances prove nothing. */
+export function mayCancelByChance(
+  own: readonly OwnEarlierEntry[],
+  partners: readonly OwnEarlierEntry[],
+): boolean {
+  const { mine, theirs, equalPayments } = unpairedEntries(own, partners);
+  const hasLonePayment = (entries: OwnEarlierEntry[]): boolean =>
+    entries.some((entry) => entry.isSinceLinked && isPayment(entry));
+  return equalPayments.length > 0 || [mine, theirs].every(hasLonePayment);
+}
+
 /** A Gave or Got that moved money. */
 export function isPayment({ kind, mode }: Pick<OwnEarlierEntry, 'kind' | 'mode'>): boolean {
   return kind === 'entry' && mode !== 'none';

@@ -63,13 +63,17 @@ export function amountsOf(terms: Terms): Pick<TakeIn, 'totalPaisa' | 'changePais
   return { totalPaisa: termsTotal(terms), changePaisa };
 }
 
-/** The user's earlier bare entries whose place a sent bill or return takes, since it has the goods. */
+/** The user's bare entries whose place a sent bill or return takes, since it has the goods. */
 export function entriesReplacedBy(
   { terms, wasSent }: MissedRecord,
   same: readonly MergeableDocument[],
 ): MergeableDocument[] {
   if (!wasSent || !('items' in terms) || same.some(({ kind }) => kind !== 'entry')) return [];
-  return same.filter((entry) => isFromBeforeLink(entry) && !entry.correctedById);
+  const earlier = same.filter((entry) => isFromBeforeLink(entry) && !entry.correctedById);
+  const waiting = same.filter(({ linkState }) => linkState === 'waiting');
+  // A waiting entry that stands for the goods would keep them out, and may never be answered.
+  const hidesGoods = waiting.some(({ mode }) => mode === 'none');
+  return hidesGoods && earlier.length + waiting.length === same.length ? [...same] : earlier;
 }
 
 /** What a missed record adds to records of the same event: its goods, its money, both or neither. */
