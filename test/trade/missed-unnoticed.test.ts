@@ -6,13 +6,13 @@ import {
   takeInMissedRecord,
   takeInRestOf,
 } from '@/services/trade/missed-records';
-import { proposeStartingBalance } from '@/services/trade/starting-balance';
+import { compareEarlierEntries, proposeStartingBalance } from '@/services/trade/starting-balance';
 import { stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { cash, enter, taka } from '../support/phones';
 import { agree, proposalOn, waiting } from '../support/proposals';
 import { record } from './bills';
-import { MATCHED, partners } from './pair';
+import { MATCHED, partners, saySame } from './pair';
 
 const market = openMarket();
 
@@ -72,4 +72,26 @@ test('a missed ৳3,000 is shown beside a waiting ৳6,000 that the partner says
   await requestChange(shop, await proposalOn(shop, slip), { items: [], amountPaisa: taka(3000) });
   await sync();
   expect(await shown()).toEqual([slip]);
+});
+
+test('a payment taken in from a bill is still one with the partner’s after that bill is merged', async () => {
+  const { shop, supplier, shopId, sync, ...pair } = await partners(market);
+  const gave = await enter(supplier, shopId, 'gave', 6800, { mode: 'none' });
+  await agree(supplier, shop, gave);
+  const id = await record(shop, pair.purchase(2000));
+  await sync();
+  await unlink(shop, pair.linkId).then(sync);
+  const linkId = await pair.link();
+  const missed = await fetchMissedRecord(supplier, linkId, id);
+  await takeInRestOf(supplier, linkId, missed, { sameIds: [gave] }).then(sync);
+  await agree(supplier, shop, await proposeStartingBalance(supplier, linkId, taka(4800)));
+  await saySame(shop, gave).then(sync);
+  await saySame(supplier, id).then(sync);
+  expect([pair.debts(), cash(shop), cash(supplier)]).toEqual([[4800, 4800], -2000, 2000]);
+  const { theirs, equalPayments } = await compareEarlierEntries(supplier, linkId);
+  expect([theirs.withoutTwin, equalPayments, await pair.badges()]).toEqual([
+    [],
+    undefined,
+    MATCHED,
+  ]);
 });

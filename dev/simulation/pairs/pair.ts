@@ -110,8 +110,12 @@ export async function recordsOn({ pair, role, phone }: Sitting): Promise<PartyDo
   );
 }
 
-/** A record that a merge made is traced to the one that it came from. */
-export async function meaningOf(sitting: Sitting, id: string): Promise<Meaning> {
+/** A record that a merge made is traced to the one that it came from, in whichever book holds it. */
+export async function meaningOf(
+  sitting: Sitting,
+  id: string,
+  canAskPartner = true,
+): Promise<Meaning> {
   const { meanings } = sitting.pair;
   const known = meanings.get(id);
   if (known) return known;
@@ -119,6 +123,8 @@ export async function meaningOf(sitting: Sitting, id: string): Promise<Meaning> 
   const { read } = sitting.phone.shop.books;
   const proposal = await read.get('proposal', id);
   const record = proposal?.terms ?? (await read.get('document', id));
+  if (!record && canAskPartner)
+    return meaningOf(await sitting.pair.sitSynced(otherRole(sitting.role)), id, false);
   const sourceId =
     (record && 'correctsId' in record ? record.correctsId : undefined) ??
     (record?.kind === 'entry' ? record.paysForId : undefined) ??

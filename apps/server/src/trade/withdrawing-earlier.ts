@@ -56,6 +56,7 @@ export async function withdrawEarlier(
     if (rest) await savePartyDocument(transaction, userId, { ...rest, postedPaisa: undefined });
     if (rest?.kind === 'entry') await passQuestionsOn(transaction, userId, document.id, rest.id);
   }
+  if (!copy) await movePaymentTakenIn(transaction, record);
   if (!link.isStartAgreed) return;
 
   // The survivor posts the doubled part, so an agreed figure that held it must give it up.
@@ -97,6 +98,22 @@ async function takenInCopy(
   if (split.rest?.kind === 'entry' && rest?.kind === 'entry')
     split.rest = { ...split.rest, id: rest.id, paysForId: rest.paysForId };
   return { pairing: fromOtherEnd(pairing), document: copy, ...split };
+}
+
+/** A partner who took in only a bill's payment holds it under the bill's id, and now under the payment's. */
+async function movePaymentTakenIn(
+  transaction: BooksTransaction,
+  { pairing, document, rest }: EarlierRecord,
+): Promise<void> {
+  if (rest?.kind !== 'entry') return;
+  const { userId, contactId } = pairing.partner;
+  const copy = await findPartyDocument(transaction.queries, userId, document.id);
+  if (!isMergeable(copy) || copy.kind !== 'entry' || copy.contactId !== contactId) return;
+  if (copy.correctedById !== undefined || balanceChangeOf(copy) + balanceChangeOf(rest) !== 0)
+    return;
+  await savePartyDocument(transaction, userId, { ...copy, deleted: true });
+  await savePartyDocument(transaction, userId, { ...copy, id: rest.id, paysForId: rest.paysForId });
+  await passQuestionsOn(transaction, userId, document.id, rest.id);
 }
 
 /** What was still being asked about a bill's payment now concerns the entry that holds it. */
