@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { duplicatesOf, duplicatesToAnswer } from '@/services/trade/duplicate-questions';
 import { answerDuplicate, type DuplicateAnswer } from '@/services/trade/duplicates';
+import { proposeStartingBalance } from '@/services/trade/starting-balance';
 import { openMarket } from '../support/market';
-import { cash, enter, type Phone } from '../support/phones';
+import { cash, enter, type Phone, taka } from '../support/phones';
 import { agree } from '../support/proposals';
 import { MATCHED, partners, say, saySame, strangers } from './pair';
 
@@ -65,6 +66,7 @@ test('books are not called matched while one side says "same" and the other "sep
 test.for([
   ['waits', 1, 1000],
   ['was accepted', 1, 1000],
+  ['was accepted before any starting balance', 1, 1000],
   ['is the second of two, which they had missed', 2, 2000],
 ] as const)(
   'a payment that both wrote before linking counts once, when the partner’s later record %s',
@@ -73,9 +75,11 @@ test.for([
     const gave = await enter(shop, supplierId, 'gave', 1000, CASH);
     if (payments === 2) await enter(shop, supplierId, 'gave', 1000, CASH);
     await enter(supplier, shopId, 'got', 1000, CASH);
-    await link();
+    const linkId = await link();
+    if (state === 'was accepted')
+      await agree(shop, supplier, await proposeStartingBalance(shop, linkId, taka(1000)));
     const again = await enter(supplier, shopId, 'got', 1000, CASH);
-    await (state === 'was accepted' ? agree(supplier, shop, again) : sync());
+    await (state.startsWith('was accepted') ? agree(supplier, shop, again) : sync());
     await saySame(shop, again).then(sync);
     if (state === 'was accepted') await saySame(supplier, gave).then(sync);
     expect([debts(), cash(shop), cash(supplier)]).toEqual([[-paid, -paid], -paid, paid]);

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { canRestore, restoreReviewItem, reviewItems } from '@/services/sync/review';
 import { rejectProposal } from '@/services/trade/answers';
 import { unlink } from '@/services/trade/invitations';
+import { proposeStartingBalance } from '@/services/trade/starting-balance';
 import { stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { cash, enter, refusalCodes, stateOf, syncAll, taka } from '../support/phones';
@@ -15,7 +16,7 @@ test('a payment from before the link moves the difference in both cashboxes, and
   const { shop, supplier, supplierId, shopId, link, debts, badges } = await strangers(market);
   const payment = await enter(shop, supplierId, 'gave', 5000, { mode: 'cash', note: 'Grudgingly' });
   await enter(supplier, shopId, 'got', 5000, { mode: 'cash' });
-  await link();
+  await agree(shop, supplier, await proposeStartingBalance(shop, await link(), taka(5000)));
 
   const id = await agree(shop, supplier, await correct(shop, payment, { amountPaisa: taka(500) }));
   expect([debts(), cash(shop), cash(supplier)]).toEqual([[-500, -500], -500, 500]);
