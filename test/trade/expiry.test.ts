@@ -1,5 +1,6 @@
 import { checkLines, concernIn } from '@jorakhata/domain/trade/inspection';
 import { matchesFor } from '@jorakhata/domain/trade/matches';
+import { setTimeout } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { changeExpiryDate, countProduct } from '@/services/stock/counts';
 import { changeProduct } from '@/services/stock/products';
@@ -113,6 +114,8 @@ test('an order’s deliveries each bring their dates, also when less is received
 test.each(['shop', 'supplier'])('goods that the %s’s correction adds are dated', async (who) => {
   const { shop, supplier, oil, ownOil, rice, ownRice, deliver } = await datedPair();
   await countProduct(supplier, rice.id, units(1500), inDays(supplier, 200));
+  // A sale of other goods in the same millisecond would not come after the count.
+  await setTimeout(5);
   const bill = await agree(supplier, shop, await deliver(1));
   const [author, receiver, authorsOil, authorsRice, { id: productId }] =
     who === 'shop' ? [shop, supplier, ownOil, ownRice, rice] : [supplier, shop, oil, rice, ownRice];
