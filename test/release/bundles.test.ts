@@ -48,5 +48,5 @@ describe('the iOS and Android bundles', () => {
 test('the built server holds the real SMS gateway and nothing from dev/', async () => {
   const maps = await sourceMapsAfter('npm run build', 'apps/server/dist');
   expect(maps).toHaveLength(1);
-  expectOnlyWhatShips(maps[0], 'auth/http-sms-gateway.ts');
+  expectOnlyWhatShips(maps[0], 'account/http-sms-gateway.ts');
 });
