@@ -26,6 +26,10 @@ const NO_REACT = {
   regex: '^(react|expo|@react-|@expo/|@/device/adapters)',
   message: 'This layer also runs in Node.',
 };
+const ONE_TRANSLATION = {
+  regex: '^react-i18next$',
+  message: 'Take useTranslation from providers/LanguageProvider, which costs far less.',
+};
 
 const forbidImports = (...patterns) => ({
   'no-restricted-imports': ['error', { patterns: [NO_DEV, ...patterns] }],
@@ -40,6 +44,7 @@ const layerRules = LAYERS.map((layer, depth) => {
       message: 'Imports only point down the layers.',
     });
   if (WITHOUT_REACT.includes(layer)) patterns.push(NO_REACT);
+  if (layer !== 'providers') patterns.push(ONE_TRANSLATION);
   return { files: [`${APP}/${layer}/**`], ignores: TESTS, rules: forbidImports(...patterns) };
 });
 

@@ -1,8 +1,8 @@
 import type { Doubt } from '@jorakhata/domain/doubts';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import type { Format } from '@/language/format';
 import { useConfirm } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { useFormat } from './useFormat';
 
 const DOUBTS_SHOWN = 4;

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useConfirm, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { DocumentInput } from '@/services/action';
 import {
   lessenMoneyCount,

@@ -1,7 +1,6 @@
-import { useStore } from 'zustand';
 import { type Format, formatFor } from '@/language/format';
-import { useAccount } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 
 export function useFormat(): Format {
-  return formatFor(useStore(useAccount().preferences, (preferences) => preferences.language));
+  return formatFor(useTranslation().language);
 }

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { explainError } from '@/services/errors';
 import { readLocal, writeLocal } from '@/services/local-values';
 import { toast } from './toast';

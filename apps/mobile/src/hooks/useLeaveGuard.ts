@@ -5,8 +5,8 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 
 function useAskToLeave(): (leave: () => void) => void {
   const { t } = useTranslation();

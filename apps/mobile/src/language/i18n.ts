@@ -21,14 +21,18 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+export function languageOf(code: string | undefined): Language {
+  return code === 'bn' ? 'bn' : 'en';
+}
+
 /** `{{row, digits}}` writes a number in the language's own digits. */
 i18n.services.formatter?.add('digits', (value, language) =>
-  toDigitsOf(language === 'bn' ? 'bn' : 'en', String(value)),
+  toDigitsOf(languageOf(language), String(value)),
 );
 
 /** `{{count, grouped}}` adds the commas too. */
 i18n.services.formatter?.add('grouped', (value, language) =>
-  formatCount(Number(value), language === 'bn' ? 'bn' : 'en'),
+  formatCount(Number(value), languageOf(language)),
 );
 
 /** For text that is made outside a screen, such as a notification. */

@@ -2,7 +2,6 @@ import { useFonts } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import {
   SafeAreaInsetsContext,
@@ -19,6 +18,7 @@ import type { Device } from '@/device/device';
 import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 import { i18n } from '@/language/i18n';
 import { AccountContext, DeviceContext, useDevice } from '@/providers/contexts';
+import { LanguageProvider } from '@/providers/LanguageProvider';
 import { ThemeProvider } from '@/providers/ThemeProvider';
 import { NoRoomScreen, RebuildScreen } from '@/screens/account/RebuildScreen';
 import { type Account, accountOf } from '@/services/account/account';
@@ -30,7 +30,7 @@ export function App({ device }: { device: Device }): ReactNode {
   return (
     <SafeAreaProvider>
       <DeviceContext value={device}>
-        <I18nextProvider i18n={i18n}>
+        <LanguageProvider>
           <ThemeProvider>
             <StatusBar style="light" />
             <ErrorBoundary crashes={device.crashes}>
@@ -38,7 +38,7 @@ export function App({ device }: { device: Device }): ReactNode {
             </ErrorBoundary>
             <DoubleTapCover />
           </ThemeProvider>
-        </I18nextProvider>
+        </LanguageProvider>
       </DeviceContext>
     </SafeAreaProvider>
   );

@@ -1,7 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
@@ -10,6 +9,7 @@ import { useGroupInvitations } from '@/hooks/groups/useGroups';
 import { useInboxCount } from '@/hooks/trade/useProposals';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { ShopScreen } from '@/screens/counter/ShopScreen';
 import { GroupsScreen } from '@/screens/groups/GroupsScreen';
 import { HomeScreen } from '@/screens/ledger/HomeScreen';

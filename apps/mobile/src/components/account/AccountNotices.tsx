@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useOwnNumber } from '@/hooks/account/useOwnNumber';
 import { useBooks } from '@/hooks/useBooks';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Notice } from '../ui/Notice';
 
 /** Tells of a new phone that waits for approval, and of a number that has gone to other books. */

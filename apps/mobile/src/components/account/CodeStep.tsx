@@ -1,7 +1,6 @@
 import { CODE_LENGTH } from '@jorakhata/domain/account/sign-in';
 import { toLatinDigits } from '@jorakhata/domain/text/language';
 import { type ComponentType, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 import { useSignInCall } from '@/hooks/account/useSignInCall';
@@ -10,6 +9,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useFormat } from '@/hooks/useFormat';
 import { useAccount } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Card';
 import { Notice } from '../ui/Notice';

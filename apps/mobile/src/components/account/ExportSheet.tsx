@@ -1,9 +1,9 @@
 import { type Day, firstDayOf, monthOf, shiftDay } from '@jorakhata/domain/calendar';
 import type { DayRange } from '@jorakhata/domain/ledger/statement';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useExportBooks } from '@/hooks/account/useExportBooks';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Card';
 import { Chips } from '../ui/Chips';

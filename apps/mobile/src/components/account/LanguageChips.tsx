@@ -1,9 +1,9 @@
 import type { Language } from '@jorakhata/domain/text/language';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useFormat } from '@/hooks/useFormat';
 import { useAccount } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { chooseLanguage } from '@/services/account/profile';
 import { Chips } from '../ui/Chips';
 

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useExportBooks } from '@/hooks/account/useExportBooks';
 import { toast } from '@/hooks/toast';
 import { useBooks } from '@/hooks/useBooks';
 import { useHistory } from '@/hooks/useHistory';
 import { useAccount } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { onlyOnPhoneCount, signOut } from '@/services/account/sign-out';
 import { Unreachable } from '@/services/api';
 import { unfinishedDrafts } from '@/services/drafts';

@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState, BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { LockContext, useLock } from '@/hooks/account/useLock';
 import { useAccount, useDevice } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Lock } from '@/services/account/lock';
 import { Covered } from '../layout/Covered';
 import { Logo } from '../layout/Logo';

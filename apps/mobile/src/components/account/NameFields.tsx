@@ -1,8 +1,8 @@
 import type { namesFormSchema } from '@jorakhata/domain/account/profile';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Panel } from '../ui/Card';
 import { FormField } from '../ui/FormField';
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Panel } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Logo } from '../layout/Logo';
 import { Masthead } from '../layout/Masthead';
 import { Body, Page } from '../layout/Page';

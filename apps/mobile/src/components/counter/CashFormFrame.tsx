@@ -1,12 +1,12 @@
 import type { CashAdjustment, Expense, Transfer } from '@jorakhata/domain/documents/cash';
 import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useCountQuestions } from '@/hooks/useCountQuestions';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpened } from '@/hooks/useOpened';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { DocumentInput } from '@/services/action';
 import { saveDocument, voidDocument } from '@/services/documents';
 import { doubtsAbout } from '@/services/doubts';

@@ -1,10 +1,10 @@
 import type { KeyedEntry } from '@jorakhata/domain/stock/barcode/keyed-scans';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
 import { type StoreApi, useStore } from 'zustand';
 import { KEEPS_FOCUS, useKeyedScans } from '@/hooks/stock/useKeyedScans';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { Till } from '@/services/counter/till';
 import { useIsInFront } from '../layout/Overlay';
 import { SearchField } from '../ui/SearchField';

@@ -1,11 +1,11 @@
 import { categoriesOf } from '@jorakhata/domain/stock/categories';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useBooks } from '@/hooks/useBooks';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { goodsInOrder } from '@/services/counter/goods-order';
 import type { Till } from '@/services/counter/till';
 import { categoryChipOf, type CategoryFilter, inCategory } from '@/services/stock/category-filter';

@@ -1,7 +1,7 @@
 import type { Product } from '@jorakhata/domain/stock/product';
 import { type ReactNode, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { Till } from '@/services/counter/till';
 import { RecycledList } from '../layout/RecycledList';
 import { Placeholder } from '../ui/Placeholder';

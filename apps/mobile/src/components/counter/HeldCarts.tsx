@@ -1,11 +1,11 @@
 import type { Cart } from '@jorakhata/domain/counter/cart';
 import { billTotal } from '@jorakhata/domain/documents/bill';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { Till } from '@/services/counter/till';
 import { Pill } from '../ui/Pill';
 import { Tappable } from '../ui/Tappable';

@@ -6,8 +6,8 @@ import { expiryDateOf, type LineExpiry } from '@jorakhata/domain/documents/expir
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { NO_STOCK } from '@jorakhata/domain/stock/level';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Text } from '../ui/Text';
 
 interface LineExpiryNoteProps {

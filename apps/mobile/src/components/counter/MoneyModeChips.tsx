@@ -1,8 +1,8 @@
 import { MONEY_MODES } from '@jorakhata/domain/money/amount';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useHasMobileMoney } from '@/hooks/counter/useHasMobileMoney';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { type FieldBinding, FormChips } from '../ui/FormField';
 
 /** Chooses between cash and mobile money, in a shop that has both. */

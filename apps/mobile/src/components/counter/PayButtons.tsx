@@ -2,11 +2,11 @@ import type { Cart } from '@jorakhata/domain/counter/cart';
 import { withMode, withTender } from '@jorakhata/domain/counter/settlement';
 import { billTotal } from '@jorakhata/domain/documents/bill';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { OpenBillSheet } from '@/hooks/counter/bill-sheet';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { Till } from '@/services/counter/till';
 import { Button } from '../ui/Button';
 

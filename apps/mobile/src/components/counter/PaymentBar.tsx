@@ -1,12 +1,12 @@
 import { settlementOf, tenderedByMode, withMode } from '@jorakhata/domain/counter/settlement';
 import { PAYMENT_MODES, type PaymentMode } from '@jorakhata/domain/documents/payment';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { OpenBillSheet } from '@/hooks/counter/bill-sheet';
 import { useBillParty } from '@/hooks/counter/useBillParty';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { Till } from '@/services/counter/till';
 import { TotalLine } from '../forms/TotalLine';
 import { Button } from '../ui/Button';

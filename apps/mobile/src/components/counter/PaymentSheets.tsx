@@ -12,13 +12,13 @@ import { MONEY_MODES, type MoneyMode, type Paisa } from '@jorakhata/domain/money
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { balanceOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { AmountField } from '../forms/AmountField';
 import { balanceLabel } from '../ledger/wording';
 import { ActionRow } from '../ui/ActionRow';

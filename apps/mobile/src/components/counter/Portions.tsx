@@ -5,12 +5,12 @@ import { type Portion, usualPortions, withPortion } from '@jorakhata/domain/coun
 import { scale } from '@jorakhata/domain/money/arithmetic';
 import { ONE } from '@jorakhata/domain/money/quantity';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { KEEPS_FOCUS, useKeyedScans } from '@/hooks/stock/useKeyedScans';
 import { toast } from '@/hooks/toast';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { Till } from '@/services/counter/till';
 import { explainError } from '@/services/errors';
 import { Chips } from '../ui/Chips';

@@ -1,7 +1,6 @@
 import { isAgreed, isBill } from '@jorakhata/domain/documents/document';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOpenReturnForm } from '@/hooks/counter/useOpenReturnForm';
 import { useContactName } from '@/hooks/ledger/useContactName';
@@ -9,6 +8,7 @@ import { toast } from '@/hooks/toast';
 import { useWhyUndone } from '@/hooks/trade/useWhyUndone';
 import { useCountQuestions } from '@/hooks/useCountQuestions';
 import { useConfirm, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { BillOrReturn } from '@/services/counter/bill-days';
 import { voidDocument } from '@/services/documents';
 import { AgreementPanel } from '../trade/AgreementPanel';

@@ -1,9 +1,9 @@
 import type { BookDocument } from '@jorakhata/domain/documents/document';
 import type { TFunction } from 'i18next';
 import { type ReactNode, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { totalsOfDocument } from '@/services/counter/earnings';
 import { toneOfBalance } from '@/theme/colours';
 import { Card } from '../ui/Card';

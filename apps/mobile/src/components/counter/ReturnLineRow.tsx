@@ -2,9 +2,9 @@ import { type ReturnableLine, returnOfQty } from '@jorakhata/domain/counter/retu
 import { RETURN_REASONS, type ReturnItem } from '@jorakhata/domain/documents/goods-return';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Text } from '../ui/Text';
 import { ReturnReasonChips } from './ReturnReasonChips';
 import { StepperRow } from './StepperRow';

@@ -1,7 +1,7 @@
 import type { ReturnItem } from '@jorakhata/domain/documents/goods-return';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Chips } from '../ui/Chips';
 import { Text } from '../ui/Text';
 

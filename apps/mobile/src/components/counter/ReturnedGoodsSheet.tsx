@@ -4,10 +4,10 @@ import {
 } from '@jorakhata/domain/counter/return-without-bill';
 import { portionOf } from '@jorakhata/domain/documents/goods-return';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { SideBySide } from '../forms/SideBySide';
 import { UnitSuffix } from '../forms/UnitSuffix';
 import { Button } from '../ui/Button';

@@ -1,10 +1,10 @@
 import type { CartLine } from '@jorakhata/domain/counter/cart';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { OpenBillSheet } from '@/hooks/counter/bill-sheet';
 import { useProductWithStock } from '@/hooks/counter/useProductWithStock';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { Till } from '@/services/counter/till';
 import { Text } from '../ui/Text';
 import { LastLine, LinesToggle } from './LastLine';

@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { usePhotoUri } from '@/hooks/sync/usePhotoUri';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Sheet } from '../ui/Sheet';

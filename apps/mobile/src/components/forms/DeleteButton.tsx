@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { IconButton } from '../ui/IconButton';
 
 export interface Deletion {

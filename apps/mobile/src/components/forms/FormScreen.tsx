@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Body } from '../layout/Page';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';

@@ -1,12 +1,12 @@
 import { CameraView } from 'expo-camera';
 import { type ReactNode, useRef, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Picture } from '@/device/device';
 import { useIsLocked } from '@/hooks/account/useLock';
 import { type CameraAccess, useCameraAccess } from '@/hooks/stock/useCameraAccess';
 import { useDevice, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { keepPhoto } from '@/services/sync/photos';
 import { CameraUnavailableNotice } from '../stock/barcode/CameraUnavailableNotice';
 import { Button } from '../ui/Button';

@@ -1,8 +1,8 @@
 import { problemIn } from '@jorakhata/domain/fields/problem';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Chips } from '../ui/Chips';
 import { Field, Labelled } from '../ui/Field';
 import type { FieldBinding } from '../ui/FormField';

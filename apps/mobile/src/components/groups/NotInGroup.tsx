@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Screen } from '../layout/Screen';
 import { Placeholder } from '../ui/Placeholder';
 

@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CrashReporter } from '@/device/device';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Button } from '../ui/Button';
 import { Placeholder } from '../ui/Placeholder';
 

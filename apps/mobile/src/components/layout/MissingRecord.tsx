@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Placeholder, Spinner } from '../ui/Placeholder';
 import { Screen } from './Screen';
 

@@ -2,10 +2,10 @@ import type { Day } from '@jorakhata/domain/calendar';
 import type { Contact } from '@jorakhata/domain/ledger/contact';
 import { isCollectable } from '@jorakhata/domain/ledger/reminder';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { balanceOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Pill } from '../ui/Pill';
 
 export function CollectionPill({ contact, today }: { contact: Contact; today: Day }): ReactNode {

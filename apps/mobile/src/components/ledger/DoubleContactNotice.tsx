@@ -2,8 +2,8 @@ import { groupBy, oncePerMap } from '@jorakhata/domain/collections';
 import type { Contact } from '@jorakhata/domain/ledger/contact';
 import { personNameKey } from '@jorakhata/domain/text/person-name';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useBooks } from '@/hooks/useBooks';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Notice } from '../ui/Notice';
 
 const byName = oncePerMap((contacts: ReadonlyMap<string, Contact>) =>

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { toast } from '@/hooks/toast';
 import { useFormat } from '@/hooks/useFormat';
 import { useDevice } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';

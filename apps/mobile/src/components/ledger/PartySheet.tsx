@@ -1,8 +1,8 @@
 import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type ListedContact, useContactList } from '@/hooks/ledger/useContactList';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

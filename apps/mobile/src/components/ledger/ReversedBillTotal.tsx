@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Text } from '../ui/Text';
 
 /** Shows a reversed paid bill's total. It is read from the bill: a reversal has only the unpaid part. */

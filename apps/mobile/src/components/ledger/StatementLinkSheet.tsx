@@ -2,7 +2,6 @@ import { linkAddress, type StatementLink } from '@jorakhata/domain/ledger/statem
 import { whatWaits } from '@jorakhata/domain/ledger/what-waits';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { balanceOf, ownName } from '@/database/selectors';
 import { useIsQueued } from '@/hooks/sync/useIsQueued';
@@ -12,6 +11,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useConfirm, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import {
   isRevokedOnServer,
   publishLink,

@@ -3,10 +3,10 @@ import { hasBadCheckDigit, typedBarcode } from '@jorakhata/domain/stock/barcode/
 import { MAX_BARCODES } from '@jorakhata/domain/stock/product';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBooks } from '@/hooks/useBooks';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { explainError } from '@/services/errors';
 import { newInStoreCode } from '@/services/stock/barcode/assign-code';
 import { productsWithCode } from '@/services/stock/barcode/product-codes';

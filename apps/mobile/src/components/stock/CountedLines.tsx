@@ -1,9 +1,9 @@
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { CountedLine } from '@/services/stock/counted-lines';
 import { toneOfBalance } from '@/theme/colours';
 import { MastheadFigures } from '../layout/Masthead';

@@ -1,8 +1,8 @@
 import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { ProductControl } from '@/hooks/stock/useProductForm';
 import { useBooks } from '@/hooks/useBooks';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { doubleOf } from '@/services/stock/product-search';
 import { Notice } from '../ui/Notice';
 

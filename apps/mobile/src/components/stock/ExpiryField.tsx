@@ -1,10 +1,10 @@
 import type { Day } from '@jorakhata/domain/calendar';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { useDevice } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { TextButton } from '../counter/TextButton';
 import { DayField } from '../ui/DayField';
 import { IconButton } from '../ui/IconButton';

@@ -1,7 +1,7 @@
 import type { Day } from '@jorakhata/domain/calendar';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Pill } from '../ui/Pill';
 import { expiryText } from './wording';
 

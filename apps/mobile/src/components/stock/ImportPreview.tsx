@@ -2,8 +2,8 @@ import type { ImportPlan, ImportStep, Replacing } from '@jorakhata/domain/stock/
 import type { RowProblem } from '@jorakhata/domain/stock/import/problems';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { problemText } from '@/services/stock/import/problem-text';
 import { CardList } from '../layout/CardList';
 import { Card } from '../ui/Card';

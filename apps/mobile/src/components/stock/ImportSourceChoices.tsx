@@ -7,8 +7,8 @@ import {
 } from '@jorakhata/domain/stock/import/layout';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { columnTitle, unusedColumnsText } from '@/services/stock/import/problem-text';
 import { ActionRow } from '../ui/ActionRow';
 import { Button } from '../ui/Button';

@@ -1,8 +1,8 @@
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { marginOf } from '@jorakhata/domain/stock/product';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Notice } from '../ui/Notice';
 
 interface MarginNoticeProps {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Placeholder } from '../ui/Placeholder';
 
 /** The empty state of a screen that needs at least one product. */

@@ -7,7 +7,6 @@ import { FIXED_FACTORS, PACK_UNITS } from '@jorakhata/domain/stock/units';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   type ProductControl,
   type TypedPrices,
@@ -17,6 +16,7 @@ import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { SideBySide } from '../forms/SideBySide';
 import { UnitSuffix } from '../forms/UnitSuffix';
 import { WordField } from '../forms/WordField';

@@ -1,8 +1,8 @@
 import { nameOrBarcode } from '@jorakhata/domain/stock/forms';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { type ReactNode, useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useBooks } from '@/hooks/useBooks';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { searchProducts } from '@/services/stock/product-search';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

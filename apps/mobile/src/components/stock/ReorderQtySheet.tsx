@@ -1,10 +1,10 @@
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { reorderQtyFormSchema } from '@jorakhata/domain/stock/forms';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { ReorderLine } from '@/services/stock/reorder';
 import { UnitSuffix } from '../forms/UnitSuffix';
 import { Button } from '../ui/Button';

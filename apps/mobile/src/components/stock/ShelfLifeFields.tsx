@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { ProductControl } from '@/hooks/stock/useProductForm';
 import { useBooks } from '@/hooks/useBooks';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Card, Panel } from '../ui/Card';
 import { FormField } from '../ui/FormField';
 import { Text } from '../ui/Text';

@@ -1,6 +1,6 @@
 import type { StockStatus } from '@jorakhata/domain/stock/status';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Pill } from '../ui/Pill';
 
 const TONES = {

@@ -1,10 +1,10 @@
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { toast } from '@/hooks/toast';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useConfirm, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { readLastImport } from '@/services/stock/import/last-import';
 import { planUndo, undoLastImport } from '@/services/stock/import/undo-import';
 import { ActionRow } from '../ui/ActionRow';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { toast } from '@/hooks/toast';
 import { useBooks } from '@/hooks/useBooks';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { explainError } from '@/services/errors';
 import { dismissDamageNotice } from '@/services/sync/damaged-books';
 import { Notice } from '../ui/Notice';

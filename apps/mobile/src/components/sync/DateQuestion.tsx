@@ -1,11 +1,11 @@
 import { dateOf, type Day, dayOf, HOUR_MS, shiftDay } from '@jorakhata/domain/calendar';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import { useStore } from 'zustand';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useIsDateUnknown } from '@/hooks/useToday';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { tellTime } from '@/services/sync/check-clock';
 import { Logo } from '../layout/Logo';
 import { Masthead } from '../layout/Masthead';

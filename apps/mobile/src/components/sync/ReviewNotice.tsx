@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useReviewItems } from '@/hooks/sync/useReviewItems';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Notice } from '../ui/Notice';
 
 export function ReviewNotice(): ReactNode {

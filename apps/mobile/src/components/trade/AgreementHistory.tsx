@@ -2,7 +2,6 @@ import { isPartyDocument, type PartyDocument } from '@jorakhata/domain/documents
 import { correctedId } from '@jorakhata/domain/trade/corrections';
 import type { ProposalEvent } from '@jorakhata/domain/trade/proposal';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ledgerRowOf } from '@/database/indexes/ledger';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useCorrections } from '@/hooks/trade/useCorrections';
@@ -10,6 +9,7 @@ import { useWaitingProposals } from '@/hooks/trade/useProposals';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { EntryRow } from '../ledger/EntryRow';
 import { Card, Section } from '../ui/Card';
 import { IconTile } from '../ui/Icon';

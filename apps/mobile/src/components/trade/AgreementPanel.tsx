@@ -11,7 +11,6 @@ import { canReverse, isCorrectable, isReversible } from '@jorakhata/domain/trade
 import { offBillItems } from '@jorakhata/domain/trade/mirror-correction';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { activeLinkOf } from '@/database/selectors';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { toast } from '@/hooks/toast';
@@ -22,6 +21,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { reverseDocument } from '@/services/trade/corrections';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/FormField';

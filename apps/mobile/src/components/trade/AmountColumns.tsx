@@ -1,11 +1,11 @@
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { balanceOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { type Ink, toneOfBalance } from '@/theme/colours';
 import { balanceLabel } from '../ledger/wording';
 import { Text } from '../ui/Text';

@@ -1,11 +1,11 @@
 import type { Link } from '@jorakhata/domain/trade/link';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsQueued } from '@/hooks/sync/useIsQueued';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { confirmInvitation, withdrawInvitation } from '@/services/trade/invitations';
 import { partnerName } from '@/services/trade/wording';
 import { Avatar } from '../ui/Avatar';

@@ -1,11 +1,11 @@
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { toast } from '@/hooks/toast';
 import { useDuplicatesOf, usePossibleDoubles } from '@/hooks/trade/useProposals';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { DuplicateQuestion } from '@/services/trade/duplicate-questions';
 import { answerDuplicate } from '@/services/trade/duplicates';
 import { Section } from '../ui/Card';

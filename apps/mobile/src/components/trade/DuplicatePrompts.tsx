@@ -1,6 +1,6 @@
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AskAboutDuplicateContext } from '@/hooks/trade/useSavePartyDocument';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { DuplicateQuestion } from '@/services/trade/duplicate-questions';
 import type { AskAboutDuplicate, DuplicateAnswer } from '@/services/trade/duplicates';
 import { Sheet } from '../ui/Sheet';

@@ -1,7 +1,7 @@
 import { shiftDay } from '@jorakhata/domain/calendar';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { EditRequest } from '@/services/trade/edit-requests';
 import { Chips } from '../ui/Chips';
 import { Labelled } from '../ui/Field';

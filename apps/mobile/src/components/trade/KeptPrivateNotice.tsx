@@ -1,9 +1,9 @@
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { activeLinkOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Notice } from '../ui/Notice';
 
 /** Says whose book a proposal stayed in at an unlink, and how its receiver can still take it in. */

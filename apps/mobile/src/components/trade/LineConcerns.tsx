@@ -1,9 +1,9 @@
 import { ONE } from '@jorakhata/domain/money/quantity';
 import type { LineCheck } from '@jorakhata/domain/trade/inspection';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Pill } from '../ui/Pill';
 
 /** Warns that a trade line's goods are short or expired, or that its price is not the user's own. */

@@ -2,13 +2,13 @@ import type { ContactType } from '@jorakhata/domain/ledger/contact';
 import type { Link } from '@jorakhata/domain/trade/link';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsQueued } from '@/hooks/sync/useIsQueued';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useConfirm, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import {
   acceptAsNewContact,
   acceptInvitation,

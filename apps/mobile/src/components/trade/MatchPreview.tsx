@@ -2,9 +2,9 @@ import { baseQtyOf, type BillItem } from '@jorakhata/domain/documents/bill';
 import type { MatchTarget } from '@jorakhata/domain/trade/mapping';
 import { stockChangesOfRematch } from '@jorakhata/domain/trade/matches';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useInventory } from '@/hooks/trade/useInventory';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Card } from '../ui/Card';
 import { FigureRow } from '../ui/Row';
 

@@ -15,11 +15,11 @@ import {
 } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { rematch } from '@/services/trade/answers';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { MessageSheet } from '../ledger/MessageSheet';
 import { Button } from '../ui/Button';
 

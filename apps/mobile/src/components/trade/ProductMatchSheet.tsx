@@ -8,13 +8,13 @@ import { ownGoodsOf, stockChangesOfRematch } from '@jorakhata/domain/trade/match
 import { otherUnitsFollowing } from '@jorakhata/domain/trade/other-units';
 import { type PartnerGoods, ratioFor, similarProducts } from '@jorakhata/domain/trade/recognition';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useInventory } from '@/hooks/trade/useInventory';
 import { type RatioForm, useRatioForm } from '@/hooks/trade/useRatioForm';
 import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { saveMapping } from '@/services/trade/mappings';
 import { UnitSuffix } from '../forms/UnitSuffix';
 import { ProductPickerSheet } from '../stock/ProductPickerSheet';

@@ -7,7 +7,6 @@ import { isOwnRejectedOrCancelled, type Proposal } from '@jorakhata/domain/trade
 import { termsTotal } from '@jorakhata/domain/trade/terms';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ownName } from '@/database/selectors';
 import { useProposalForms } from '@/hooks/trade/useProposalForms';
@@ -16,6 +15,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useConfirm, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { acceptProposal, cancelProposal } from '@/services/trade/answers';
 import { promiseOrder } from '@/services/trade/deliveries/orders';
 import { takeRequestedEdits } from '@/services/trade/edit-requests';

@@ -3,9 +3,9 @@ import { editableLines } from '@jorakhata/domain/trade/forms';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import { type Proposal, wasKeptPrivate } from '@jorakhata/domain/trade/proposal';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsQueued } from '@/hooks/sync/useIsQueued';
 import { useBooks } from '@/hooks/useBooks';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { isMyTurn } from '@/services/trade/inbox';
 import { Pill } from '../ui/Pill';
 

@@ -2,10 +2,10 @@ import type { HistoryStep, TermsChange, TermsDetail } from '@jorakhata/domain/tr
 import type { ProposalSide } from '@jorakhata/domain/trade/lifecycle';
 import type { Terms } from '@jorakhata/domain/trade/terms';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { eventText, ownDirection } from '@/services/trade/wording';
 import { paidByText } from '../counter/wording';
 import { IconTile } from '../ui/Icon';

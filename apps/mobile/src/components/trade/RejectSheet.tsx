@@ -1,10 +1,10 @@
 import { noteFormSchema } from '@jorakhata/domain/fields/typed';
 import { type Proposal } from '@jorakhata/domain/trade/proposal';
 import { type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { rejectProposal } from '@/services/trade/answers';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Card';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { queuedActionOn } from '@/database/selectors';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -8,6 +7,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { dropReviewItem } from '@/services/sync/review';
 import { readRejectedRequests } from '@/services/trade/rejected-requests';
 import { queuedActionText } from '@/services/trade/wording';

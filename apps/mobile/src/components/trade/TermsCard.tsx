@@ -12,10 +12,10 @@ import {
 } from '@jorakhata/domain/trade/terms';
 import type { TFunction } from 'i18next';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { ownDirection } from '@/services/trade/wording';
 import { paymentRows, qtyTimesPriceText } from '../counter/wording';
 import { balanceLabel, entryModeText } from '../ledger/wording';

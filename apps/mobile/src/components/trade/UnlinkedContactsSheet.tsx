@@ -1,9 +1,9 @@
 import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useContactList } from '@/hooks/ledger/useContactList';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { linkedContactIds } from '@/services/trade/invitations';
 import { typeAndPhone } from '../ledger/wording';
 import { Avatar } from '../ui/Avatar';

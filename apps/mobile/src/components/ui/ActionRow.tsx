@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { useColours } from '@/providers/ThemeProvider';
 import type { Tone } from '@/theme/colours';
 import { Icon, type IconName, IconTile } from './Icon';

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { useScheme } from '@/providers/ThemeProvider';
 import { themedStyles } from '@/theme/styles';
 import { Tappable } from './Tappable';

@@ -1,7 +1,7 @@
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type Confirm, ConfirmContext, type ConfirmOptions } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';

@@ -1,10 +1,10 @@
 import type { Day } from '@jorakhata/domain/calendar';
 import type { DayRange } from '@jorakhata/domain/ledger/statement';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { useDevice } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { fieldFrame, Labelled } from './Field';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';

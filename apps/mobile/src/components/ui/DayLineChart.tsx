@@ -1,9 +1,9 @@
 import type { Day } from '@jorakhata/domain/calendar';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { useColours } from '@/providers/ThemeProvider';
 import { Text } from './Text';
 

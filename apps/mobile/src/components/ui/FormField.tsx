@@ -7,8 +7,8 @@ import {
   type FieldValues,
   useController,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Chips, type ChipsProps } from './Chips';
 import { DayField, type DayFieldProps } from './DayField';
 import { Field, type FieldProps, Labelled } from './Field';

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Card } from './Card';
 import type { ChipsProps } from './Chips';
 import { type IconName, IconTile } from './Icon';

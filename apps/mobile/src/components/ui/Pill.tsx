@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { useScheme } from '@/providers/ThemeProvider';
 import type { Tone } from '@/theme/colours';
 import { TINT_STYLES } from '@/theme/styles';

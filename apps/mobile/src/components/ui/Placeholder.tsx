@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { useColours } from '@/providers/ThemeProvider';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useEntrance } from '@/hooks/useEntrance';
 import { useDevice } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { ErrorBoundary } from '../layout/ErrorBoundary';
 import { Overlay } from '../layout/Overlay';
 import { IconButton } from './IconButton';

@@ -1,8 +1,8 @@
 import { MAX_QUANTITY, ONE, type Quantity } from '@jorakhata/domain/money/quantity';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { IconButton } from './IconButton';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

@@ -1,8 +1,8 @@
 import type { Session } from '@jorakhata/domain/account/sign-in';
 import pLimit from 'p-limit';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { sessionIfApproved } from '@/services/account/claims';
 import { reportUnexpected } from '@/services/errors';
 import { isRefusal } from '@/services/sync/refusals';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { checkHealth, createApi, Unreachable } from '@/services/api';
 import { explainError, reportUnexpected } from '@/services/errors';
 

@@ -7,8 +7,8 @@ import {
 import { UnusableFile } from '@jorakhata/domain/stock/import/problems';
 import type { ParsedTable } from '@jorakhata/domain/stock/import/read-table';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { refusalText } from '@/services/stock/import/problem-text';
 import { readTableInBatches, readTables } from '@/services/stock/import/read-file';
 import { toast } from '../toast';

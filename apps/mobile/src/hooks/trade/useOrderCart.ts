@@ -1,7 +1,7 @@
 import { type OrderCart, withQuantities } from '@jorakhata/domain/trade/cart';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { explainError } from '@/services/errors';
 import { writeLocal } from '@/services/local-values';
 import { toast } from '../toast';

@@ -1,7 +1,6 @@
 import { approvalSchema } from '@jorakhata/domain/account/claim';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { toast } from '@/hooks/toast';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { approveNewPhone } from '@/services/account/claims';
 
 export function ApprovePhoneScreen(): ReactNode {

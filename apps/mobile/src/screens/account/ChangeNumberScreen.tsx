@@ -2,7 +2,6 @@ import { codeRequestSchema, type NumberProof } from '@jorakhata/domain/account/s
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CodeStep, type FrameProps } from '@/components/account/CodeStep';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -15,6 +14,7 @@ import { toast } from '@/hooks/toast';
 import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useAccount, useConfirm, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { changeNumber } from '@/services/account/own-number';
 import { isRefusal } from '@/services/sync/refusals';
 

@@ -1,7 +1,6 @@
 import type { Claim } from '@jorakhata/domain/account/claim';
 import type { Session } from '@jorakhata/domain/account/sign-in';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ClaimStep } from '@/components/account/ClaimStep';
 import { CodeStep, type FrameProps } from '@/components/account/CodeStep';
 import { Body } from '@/components/layout/Page';
@@ -11,6 +10,7 @@ import { Panel } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useOwnNumber } from '@/hooks/account/useOwnNumber';
 import { useAccount, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { signOut } from '@/services/account/sign-out';
 
 /** For an owner who started empty books, and now remembers the name on the old ones. */

@@ -1,11 +1,11 @@
 import { namesFormSchema } from '@jorakhata/domain/account/profile';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NameFields } from '@/components/account/NameFields';
 import { WelcomePage } from '@/components/account/WelcomePage';
 import { Button } from '@/components/ui/Button';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useAccount, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { saveProfile } from '@/services/account/profile';
 
 export function NameScreen(): ReactNode {

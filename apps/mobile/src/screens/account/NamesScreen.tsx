@@ -1,6 +1,5 @@
 import { namesFormSchema } from '@jorakhata/domain/account/profile';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NameFields } from '@/components/account/NameFields';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { Panel } from '@/components/ui/Card';
@@ -10,6 +9,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useOpened } from '@/hooks/useOpened';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { saveProfile } from '@/services/account/profile';
 
 export function NamesScreen(): ReactNode {

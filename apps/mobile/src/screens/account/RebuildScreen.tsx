@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ProgressPanel } from '@/components/account/ProgressPanel';
 import { WelcomePage } from '@/components/account/WelcomePage';
 import { Button } from '@/components/ui/Button';
@@ -7,6 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { RebuildProgress } from '@/database/books';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
+import { useTranslation } from '@/providers/LanguageProvider';
 
 /** Shown while the books are upgraded to a new format, or repaired. */
 export function RebuildScreen({ progress }: { progress: RebuildProgress }): ReactNode {

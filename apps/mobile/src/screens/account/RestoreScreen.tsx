@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ProgressPanel } from '@/components/account/ProgressPanel';
 import { WelcomePage } from '@/components/account/WelcomePage';
@@ -8,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useAccount, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 
 export function RestoreScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { AccountNotices } from '@/components/account/AccountNotices';
@@ -24,6 +23,7 @@ import { useFetched } from '@/hooks/trade/useFetched';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useAccount, useDevice, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { fetchEarlierBooks } from '@/services/account/own-number';
 import { publishCatalog } from '@/services/trade/catalogs';
 

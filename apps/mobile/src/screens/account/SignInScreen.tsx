@@ -1,7 +1,6 @@
 import type { Claim } from '@jorakhata/domain/account/claim';
 import { codeRequestSchema } from '@jorakhata/domain/account/sign-in';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ClaimStep } from '@/components/account/ClaimStep';
 import { CodeStep } from '@/components/account/CodeStep';
@@ -16,6 +15,7 @@ import { useSignInCall } from '@/hooks/account/useSignInCall';
 import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useAccount, useConfirm } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 
 interface Step {
   phone?: string;

@@ -1,7 +1,6 @@
 import type { SignedInPhone } from '@jorakhata/domain/account/access';
 import { dayOf } from '@jorakhata/domain/calendar';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -17,6 +16,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { useConfirm, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { fetchSignedInPhones, signOutOthers, signOutPhone } from '@/services/account/sign-out';
 
 export function SignedInPhonesScreen(): ReactNode {

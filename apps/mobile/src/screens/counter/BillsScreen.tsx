@@ -1,7 +1,6 @@
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BillSummaryRow } from '@/components/counter/BillSummaryRow';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
@@ -15,6 +14,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { type BillDays, listBillsByDay } from '@/services/counter/bill-days';
 
 export function BillsScreen({

@@ -9,7 +9,6 @@ import type { CashAdjustment } from '@jorakhata/domain/documents/cash';
 import { MONEY_MODES, type MoneyMode } from '@jorakhata/domain/money/amount';
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { openingTexts } from '@/components/counter/cash-wording';
 import { CashFormFrame } from '@/components/counter/CashFormFrame';
 import { MoneyModeChips } from '@/components/counter/MoneyModeChips';
@@ -23,6 +22,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useHistory, useStored } from '@/hooks/useHistory';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { firstTradingDayOf } from '@/services/counter/cashbox';
 import type { Versioned } from '@/services/sync/queue-edits';
 

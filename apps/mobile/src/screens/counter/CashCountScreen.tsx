@@ -2,7 +2,6 @@ import { cashCountFormSchema, moneyHeld } from '@jorakhata/domain/counter/cashbo
 import { moneyCountDoubts } from '@jorakhata/domain/doubts';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { MoneyModeChips } from '@/components/counter/MoneyModeChips';
 import { AmountField } from '@/components/forms/AmountField';
 import { FormScreen } from '@/components/forms/FormScreen';
@@ -17,6 +16,7 @@ import { useConfirmFigures } from '@/hooks/useConfirmFigures';
 import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { countMoney } from '@/services/counter/cashbox';
 
 /** Counts the drawer, and shows how it differs from the books as the count is typed. */

@@ -4,7 +4,6 @@ import { day as daySchema } from '@jorakhata/domain/fields/stored';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { cashPurpose } from '@/components/counter/cash-wording';
 import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures } from '@/components/layout/Masthead';
@@ -18,6 +17,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { cashDaysOf, type CashLine, cashLinesOn } from '@/services/counter/cashbox';
 import { toneOfBalance } from '@/theme/colours';
 

@@ -4,7 +4,6 @@ import { cashOf, mobileOf } from '@jorakhata/domain/documents/totals';
 import type { MoneyMode } from '@jorakhata/domain/money/amount';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { openingTexts } from '@/components/counter/cash-wording';
 import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures, MastheadTotal } from '@/components/layout/Masthead';
@@ -23,6 +22,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { cashDaysOf } from '@/services/counter/cashbox';
 
 function readDays(books: Books, limit: number): Promise<CashDay[]> {

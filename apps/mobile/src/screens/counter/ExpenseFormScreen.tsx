@@ -7,7 +7,6 @@ import { type Expense, expenseSchema } from '@jorakhata/domain/documents/cash';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { CashFormFrame } from '@/components/counter/CashFormFrame';
 import { AmountField } from '@/components/forms/AmountField';
 import { MissingRecord } from '@/components/layout/MissingRecord';
@@ -18,6 +17,7 @@ import { useStored } from '@/hooks/useHistory';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { categoryName } from '@/language/expense-category';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { Versioned } from '@/services/sync/queue-edits';
 
 export function ExpenseFormScreen({

@@ -3,7 +3,6 @@ import { type Spending, spendingIn, usualCategory } from '@jorakhata/domain/coun
 import type { BookDocument } from '@jorakhata/domain/documents/document';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures } from '@/components/layout/Masthead';
 import { Screen } from '@/components/layout/Screen';
@@ -20,6 +19,7 @@ import { usePagedHistory } from '@/hooks/useHistory';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
 import { categoryName } from '@/language/expense-category';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { type ConsecutiveGroup, groupConsecutive } from '@/services/group-consecutive';
 
 const ICONS = {

@@ -1,6 +1,5 @@
 import { itemsOf } from '@jorakhata/domain/documents/document';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures } from '@/components/layout/Masthead';
 import { Screen } from '@/components/layout/Screen';
@@ -13,6 +12,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { usePagedHistory } from '@/hooks/useHistory';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { type GainLine, gainsAndLossesOf } from '@/services/counter/earnings';
 import { groupConsecutive } from '@/services/group-consecutive';
 import { toneOfBalance } from '@/theme/colours';

@@ -2,7 +2,6 @@ import { firstDayOf, monthOf, shiftMonth } from '@jorakhata/domain/calendar';
 import { profitOf } from '@jorakhata/domain/documents/totals';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -16,6 +15,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
 import { categoryName } from '@/language/expense-category';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { type MonthFigures, readMonth } from '@/services/counter/month';
 
 const BEST_GOODS = 10;

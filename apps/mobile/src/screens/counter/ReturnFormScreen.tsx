@@ -13,7 +13,6 @@ import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
 import { isAsBilled } from '@jorakhata/domain/trade/corrections';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RefundFooter } from '@/components/counter/RefundFooter';
 import { ReturnLineRow } from '@/components/counter/ReturnLineRow';
 import { ReturnSheet } from '@/components/counter/ReturnSheet';
@@ -32,6 +31,7 @@ import { useReturns } from '@/hooks/counter/useReturns';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useBooks } from '@/hooks/useBooks';
 import { useStored } from '@/hooks/useHistory';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { Versioned } from '@/services/sync/queue-edits';
 import { linkForSave } from '@/services/trade/proposal-call';
 

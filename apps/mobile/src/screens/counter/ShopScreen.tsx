@@ -5,7 +5,6 @@ import { isSoldWithoutCost, NO_STOCK } from '@jorakhata/domain/stock/level';
 import { needsRestocking } from '@jorakhata/domain/stock/status';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { WeekCard } from '@/components/counter/WeekCard';
 import { MastheadFigures } from '@/components/layout/Masthead';
@@ -28,6 +27,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { customerCreditIn } from '@/services/counter/month';
 
 export function ShopScreen(): ReactNode {

@@ -3,7 +3,6 @@ import type { Transfer } from '@jorakhata/domain/documents/cash';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { CashFormFrame } from '@/components/counter/CashFormFrame';
 import { AmountField } from '@/components/forms/AmountField';
 import { MissingRecord } from '@/components/layout/MissingRecord';
@@ -13,6 +12,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { Versioned } from '@/services/sync/queue-edits';
 
 /** A move between mobile money and cash, with its fee. */

@@ -11,7 +11,6 @@ import { parseAmount } from '@jorakhata/domain/money/amount';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { type Control, useController, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AmountField } from '@/components/forms/AmountField';
 import { GroupPaymentForm, type GroupPaymentProps } from '@/components/groups/GroupPaymentForm';
@@ -27,6 +26,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { selectableMembers } from '@/services/groups/read-groups';
 
 /** Adds a group expense, or edits a saved expense or settlement. */

@@ -5,7 +5,6 @@ import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GroupBalances } from '@/components/groups/GroupBalances';
 import { GroupMenu } from '@/components/groups/GroupMenu';
 import { NotInGroup } from '@/components/groups/NotInGroup';
@@ -27,6 +26,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useHistory, usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import {
   keepSettlementSeparate,
   readDuplicateSettlements,

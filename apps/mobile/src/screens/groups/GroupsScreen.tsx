@@ -1,7 +1,6 @@
 import type { GroupMembership } from '@jorakhata/domain/groups/records';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
@@ -18,6 +17,7 @@ import { useGroupInvitations, useGroups } from '@/hooks/groups/useGroups';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { answerMembership } from '@/services/groups/groups';
 
 export function GroupsScreen(): ReactNode {

@@ -4,7 +4,6 @@ import { isNameAmong } from '@jorakhata/domain/text/namesakes';
 import { StackActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -16,6 +15,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { createGroup } from '@/services/groups/groups';
 
 export function NewGroupScreen(): ReactNode {

@@ -4,7 +4,6 @@ import { parsePhone } from '@jorakhata/domain/text/phone';
 import { StackActions, type StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { AmountField } from '@/components/forms/AmountField';
 import { SaveButtons } from '@/components/forms/SaveButtons';
@@ -22,6 +21,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOpened } from '@/hooks/useOpened';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { addContact, changeContact } from '@/services/ledger/contacts';
 
 export function ContactFormScreen({

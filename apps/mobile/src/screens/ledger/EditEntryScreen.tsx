@@ -1,12 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { EntryForm } from '@/components/ledger/EntryForm';
 import { useCountQuestions } from '@/hooks/useCountQuestions';
 import { useStored } from '@/hooks/useHistory';
 import { useOpened } from '@/hooks/useOpened';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { voidDocument } from '@/services/documents';
 
 export function EditEntryScreen({ route }: StaticScreenProps<{ documentId: string }>): ReactNode {

@@ -5,7 +5,6 @@ import { isCollectable } from '@jorakhata/domain/ledger/reminder';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AccountNotices } from '@/components/account/AccountNotices';
 import { CardList } from '@/components/layout/CardList';
@@ -35,6 +34,7 @@ import {
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { activeLinkIds } from '@/services/trade/match-checks';
 
 export function HomeScreen(): ReactNode {

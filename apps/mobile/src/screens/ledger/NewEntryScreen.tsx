@@ -2,12 +2,12 @@ import type { Day } from '@jorakhata/domain/calendar';
 import { type Direction, type EntryMode, usualEntryMode } from '@jorakhata/domain/ledger/direction';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { EntryForm } from '@/components/ledger/EntryForm';
 import { useBooks } from '@/hooks/useBooks';
 import { useStored } from '@/hooks/useHistory';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 
 type Props = StaticScreenProps<{
   contactId: string;

@@ -2,7 +2,6 @@ import { type Day, dayOf } from '@jorakhata/domain/calendar';
 import type { StatementLink } from '@jorakhata/domain/ledger/statement-link';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { StatementLinkSheet } from '@/components/ledger/StatementLinkSheet';
@@ -14,6 +13,7 @@ import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { type SharedLink, sharedLinks } from '@/services/ledger/statement-links';
 
 export function SharedLinksScreen(): ReactNode {

@@ -2,7 +2,6 @@ import { MAX_SENTENCE_LENGTH } from '@jorakhata/domain/ledger/voice/spoken-entry
 import { type Language, LANGUAGES } from '@jorakhata/domain/text/language';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -22,6 +21,7 @@ import { useSavePartyDocument } from '@/hooks/trade/useSavePartyDocument';
 import { useFormat } from '@/hooks/useFormat';
 import { translatorFor } from '@/language/i18n';
 import { useDevice, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 
 export function VoiceEntryScreen(): ReactNode {
   const { t } = useTranslation();

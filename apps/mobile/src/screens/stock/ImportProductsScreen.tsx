@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { ImportPreview } from '@/components/stock/ImportPreview';
@@ -21,6 +20,7 @@ import { useImportPlan } from '@/hooks/stock/useImportPlan';
 import { toast } from '@/hooks/toast';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
+import { useTranslation } from '@/providers/LanguageProvider';
 
 export function ImportProductsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -8,7 +8,6 @@ import type { Product } from '@jorakhata/domain/stock/product';
 import { needsRestocking } from '@jorakhata/domain/stock/status';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { ExpiringList } from '@/components/stock/ExpiringList';
@@ -21,6 +20,7 @@ import { useExpiringGoods, useHasExpiryDates } from '@/hooks/stock/useExpiry';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { searchProducts } from '@/services/stock/product-search';
 
 const CONCERNS = ['low', 'expiring', 'idle'] as const;

@@ -4,7 +4,6 @@ import { costOf } from '@jorakhata/domain/stock/level';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { SideBySide } from '@/components/forms/SideBySide';
@@ -27,6 +26,7 @@ import {
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { explainError } from '@/services/errors';
 import { categoryChipOf, inCategory } from '@/services/stock/category-filter';
 import { searchProducts } from '@/services/stock/product-search';

@@ -4,7 +4,6 @@ import type { Product } from '@jorakhata/domain/stock/product';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Controller, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { PhotoField } from '@/components/forms/PhotoField';
 import { SaveButtons } from '@/components/forms/SaveButtons';
 import { SideBySide } from '@/components/forms/SideBySide';
@@ -38,6 +37,7 @@ import {
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { searchProducts } from '@/services/stock/product-search';
 
 export function ProductFormScreen({

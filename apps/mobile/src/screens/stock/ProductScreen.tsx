@@ -15,7 +15,6 @@ import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { promisedStock } from '@jorakhata/domain/trade/deliveries/left';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { MastheadFigures } from '@/components/layout/Masthead';
@@ -42,6 +41,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useHistory, usePagedHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { changeProduct } from '@/services/stock/products';
 import {
   closingStocksOf,

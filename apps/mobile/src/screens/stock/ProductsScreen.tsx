@@ -2,7 +2,6 @@ import { nameOrBarcode } from '@jorakhata/domain/stock/forms';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { ExpiryNotice } from '@/components/stock/ExpiryNotice';
@@ -21,6 +20,7 @@ import { useStockTake } from '@/hooks/stock/useStockTake';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { categoryFilterOf } from '@/services/stock/category-filter';
 import {
   listProducts,

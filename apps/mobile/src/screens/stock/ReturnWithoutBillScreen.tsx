@@ -12,7 +12,6 @@ import { ONE } from '@jorakhata/domain/money/quantity';
 import type { Product } from '@jorakhata/domain/stock/product';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RefundFooter } from '@/components/counter/RefundFooter';
 import { ReturnedGoodsSheet } from '@/components/counter/ReturnedGoodsSheet';
@@ -37,6 +36,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { Versioned } from '@/services/sync/queue-edits';
 import { linkForSave } from '@/services/trade/proposal-call';
 

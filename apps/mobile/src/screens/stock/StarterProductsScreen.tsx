@@ -2,7 +2,6 @@ import type { Starter, TypedFigures } from '@jorakhata/domain/stock/import/start
 import { FIXED_FACTORS } from '@jorakhata/domain/stock/units';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
@@ -18,6 +17,7 @@ import { type FigureProblems, useStarterList, useStarterTicks } from '@/hooks/st
 import { toast } from '@/hooks/toast';
 import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useTranslation } from '@/providers/LanguageProvider';
 
 /** What the list shows, besides one category. */
 const ALL = 'all';

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { CountedRow, DifferenceTotals } from '@/components/stock/CountedLines';
@@ -10,6 +9,7 @@ import { Placeholder } from '@/components/ui/Placeholder';
 import { toast } from '@/hooks/toast';
 import { useHistory } from '@/hooks/useHistory';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { stockTakeLines } from '@/services/stock/counted-lines';
 import { saveStockTake } from '@/services/stock/stock-take';
 

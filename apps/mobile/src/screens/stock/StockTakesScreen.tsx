@@ -2,7 +2,6 @@ import { type BookDocument, itemsOf } from '@jorakhata/domain/documents/document
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { Placeholder } from '@/components/ui/Placeholder';
@@ -13,6 +12,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { usePagedHistory } from '@/hooks/useHistory';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { toneOfBalance } from '@/theme/colours';
 
 interface PastStockTake {

@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { EntryForm } from '@/components/ledger/EntryForm';
 import { useReviewItems } from '@/hooks/sync/useReviewItems';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { keptEntryOf, markFixed } from '@/services/sync/review';
 
 export function FixEntryScreen({ route }: StaticScreenProps<{ itemKey: string }>): ReactNode {

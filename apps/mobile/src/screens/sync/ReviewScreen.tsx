@@ -3,7 +3,6 @@ import { termsTotal } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
@@ -18,6 +17,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useHistory, useStored } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
 import { useConfirm, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import {
   billIdOf,
   canRestore,

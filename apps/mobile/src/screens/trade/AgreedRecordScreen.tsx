@@ -1,7 +1,6 @@
 import { signedAmount } from '@jorakhata/domain/ledger/direction';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AttachedPhoto } from '@/components/forms/AttachedPhoto';
 import { MastheadTotal } from '@/components/layout/Masthead';
 import { MissingRecord } from '@/components/layout/MissingRecord';
@@ -18,6 +17,7 @@ import { ledgerRowOf } from '@/database/indexes/ledger';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
+import { useTranslation } from '@/providers/LanguageProvider';
 
 /** Shows an entry, a reversal or a correction read-only, because it is shared with a partner. */
 export function AgreedRecordScreen({

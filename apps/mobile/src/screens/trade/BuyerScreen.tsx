@@ -5,7 +5,6 @@ import type { Product } from '@jorakhata/domain/stock/product';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { ProductPickerSheet } from '@/components/stock/ProductPickerSheet';
@@ -21,6 +20,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useOpened } from '@/hooks/useOpened';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { buyerIn, type OwnPrice, ownPricesOf } from '@/services/counter/buyers';
 import { changeContact } from '@/services/ledger/contacts';
 

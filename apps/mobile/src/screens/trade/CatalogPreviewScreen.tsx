@@ -1,6 +1,5 @@
 import { catalogOf } from '@jorakhata/domain/trade/catalog';
 import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { ProductTile } from '@/components/stock/ProductTile';
@@ -12,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { ownName, profileOf } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { searchProducts } from '@/services/stock/product-search';
 
 /** The user's catalogue as wholesale buyers see it. The server builds it with the same `catalogOf`. */

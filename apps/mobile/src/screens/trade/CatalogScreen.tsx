@@ -8,7 +8,6 @@ import {
 import type { Catalog } from '@jorakhata/domain/trade/catalog';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Screen } from '@/components/layout/Screen';
 import { CatalogPage } from '@/components/trade/CatalogPage';
@@ -19,6 +18,7 @@ import { useProposal } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
 import { useHistory } from '@/hooks/useHistory';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { explainError, reportUnexpected } from '@/services/errors';
 import { readLocal } from '@/services/local-values';
 import { cachedCatalog, fetchCatalog } from '@/services/trade/catalogs';

@@ -1,9 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { EntryForm } from '@/components/ledger/EntryForm';
 import { useHistory } from '@/hooks/useHistory';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { draftVersionOf } from '@/services/trade/corrections';
 
 /** An agreed Gave or Got in its usual form. `copyOfId` names a correction to start from. */

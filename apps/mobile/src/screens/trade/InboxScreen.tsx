@@ -11,7 +11,6 @@ import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { NewPartySheet } from '@/components/ledger/NewPartySheet';
@@ -42,6 +41,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useHistory, usePagedHistory } from '@/hooks/useHistory';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { groupConsecutive } from '@/services/group-consecutive';
 import { awaitingOthers, closedProposals, newestFirst } from '@/services/trade/inbox';
 import {

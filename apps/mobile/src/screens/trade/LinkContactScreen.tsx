@@ -3,7 +3,6 @@ import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { Link } from '@jorakhata/domain/trade/link';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
@@ -23,6 +22,7 @@ import { useIsQueued } from '@/hooks/sync/useIsQueued';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useConfirm, useDevice, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import {
   acceptInvitation,
   declineInvitation,

@@ -3,7 +3,6 @@ import type { Mapping } from '@jorakhata/domain/trade/mapping';
 import { ownGoodsOf } from '@jorakhata/domain/trade/matches';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { ProductTile } from '@/components/stock/ProductTile';
@@ -16,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useInventory } from '@/hooks/trade/useInventory';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/providers/LanguageProvider';
 
 export function MappingsScreen({ route }: StaticScreenProps<{ contactId: string }>): ReactNode {
   const { contactId } = route.params;

@@ -25,7 +25,6 @@ import {
 import { isBillTerms, rightTermsOf, termsTotal } from '@jorakhata/domain/trade/terms';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MastheadTotal } from '@/components/layout/Masthead';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Body } from '@/components/layout/Page';
@@ -61,6 +60,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStored } from '@/hooks/useHistory';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { DuplicateQuestion } from '@/services/trade/duplicate-questions';
 import type { ProposalWithDocuments } from '@/services/trade/inbox';
 import { partnerName, proposalText } from '@/services/trade/wording';

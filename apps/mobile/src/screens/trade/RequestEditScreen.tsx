@@ -18,7 +18,6 @@ import { isBillTerms, type Terms, termsTotal } from '@jorakhata/domain/trade/ter
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { z } from 'zod';
 import { AmountField } from '@/components/forms/AmountField';
@@ -49,6 +48,7 @@ import { useStored } from '@/hooks/useHistory';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { requestChange } from '@/services/trade/edit-requests';
 import { partnerName } from '@/services/trade/wording';
 

@@ -5,7 +5,6 @@ import { startingBalanceFormSchema } from '@jorakhata/domain/trade/forms';
 import { termsTotal } from '@jorakhata/domain/trade/terms';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AmountField } from '@/components/forms/AmountField';
 import { FormScreen } from '@/components/forms/FormScreen';
@@ -26,6 +25,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { localLinkFigures } from '@/services/trade/match-checks';
 import { proposeStartingBalance } from '@/services/trade/starting-balance';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CameraAccess } from '@/hooks/stock/useCameraAccess';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Notice } from '../../ui/Notice';
 
 /** Shown when the camera was refused or failed to start, with a button to try again. */

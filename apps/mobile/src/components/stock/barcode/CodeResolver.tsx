@@ -2,11 +2,11 @@ import { cleanCode, hasBadCheckDigit } from '@jorakhata/domain/stock/barcode/cod
 import { type LabelReading, mayBeScaleLabel } from '@jorakhata/domain/stock/barcode/scale-label';
 import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { assignCode, unarchiveProduct } from '@/services/stock/barcode/assign-code';
 import {
   archivedWithCode,

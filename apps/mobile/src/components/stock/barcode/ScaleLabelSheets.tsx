@@ -6,12 +6,12 @@ import {
 } from '@jorakhata/domain/stock/barcode/scale-label';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { toast } from '@/hooks/toast';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { assignCode } from '@/services/stock/barcode/assign-code';
 import { scalePatternsOf, type ScannedGoods } from '@/services/stock/barcode/product-codes';
 import { UnitSuffix } from '../../forms/UnitSuffix';

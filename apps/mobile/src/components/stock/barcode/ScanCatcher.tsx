@@ -1,8 +1,8 @@
 import type { KeyedEntry } from '@jorakhata/domain/stock/barcode/keyed-scans';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 import { KEEPS_FOCUS, useKeyedScans } from '@/hooks/stock/useKeyedScans';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { useIsInFront } from '../../layout/Overlay';
 import { Input } from '../../ui/Input';
 

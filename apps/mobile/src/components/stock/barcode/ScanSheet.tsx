@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Sheet } from '../../ui/Sheet';
 import { Scanner } from './Scanner';
 

@@ -1,7 +1,7 @@
 import { type Day, shiftDay } from '@jorakhata/domain/calendar';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Card';
 import { Chips } from '../../ui/Chips';

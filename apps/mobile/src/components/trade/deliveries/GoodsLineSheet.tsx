@@ -1,10 +1,10 @@
 import { type Line, withQty } from '@jorakhata/domain/counter/line';
 import { goodsLineFormSchema } from '@jorakhata/domain/trade/deliveries/forms';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { SideBySide } from '../../forms/SideBySide';
 import { UnitSuffix } from '../../forms/UnitSuffix';
 import { Button } from '../../ui/Button';

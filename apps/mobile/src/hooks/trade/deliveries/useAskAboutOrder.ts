@@ -1,8 +1,8 @@
 import type { PartyDocument } from '@jorakhata/domain/documents/document';
 import { ordersAwaiting } from '@jorakhata/domain/trade/deliveries/finding';
 import { linesLeft } from '@jorakhata/domain/trade/deliveries/left';
-import { useTranslation } from 'react-i18next';
 import { useConfirm, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { DocumentInput } from '@/services/action';
 import { goodsText, orderDayText } from '@/services/trade/deliveries/wording';
 import { useFormat } from '../../useFormat';

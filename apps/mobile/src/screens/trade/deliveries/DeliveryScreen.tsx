@@ -2,7 +2,6 @@ import { DELIVERY_KINDS } from '@jorakhata/domain/documents/order';
 import { linesLeft } from '@jorakhata/domain/trade/deliveries/left';
 import { StackActions, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { type ExpectedLine, GoodsCheck } from '@/components/trade/deliveries/GoodsCheck';
 import { useContactName } from '@/hooks/ledger/useContactName';
@@ -12,6 +11,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpened } from '@/hooks/useOpened';
 import { useConfirm, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { hasDeliverySince, prepareDelivery } from '@/services/trade/deliveries/delivering';
 import { orderDayText } from '@/services/trade/deliveries/wording';
 

@@ -6,7 +6,6 @@ import { isOutstanding, type OrderProgress } from '@jorakhata/domain/trade/deliv
 import { isBillTerms } from '@jorakhata/domain/trade/terms';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { qtyTimesPriceText } from '@/components/counter/wording';
 import { MastheadTotal } from '@/components/layout/Masthead';
 import { MissingRecord } from '@/components/layout/MissingRecord';
@@ -32,6 +31,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useToday } from '@/hooks/useToday';
 import { useConfirm, useDevice, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import {
   closeOrder,
   isShared,

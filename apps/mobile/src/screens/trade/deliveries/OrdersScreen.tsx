@@ -12,7 +12,6 @@ import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { termsTotal } from '@jorakhata/domain/trade/terms';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
@@ -33,6 +32,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import { deliveriesOnTheWay } from '@/services/trade/deliveries/delivering';
 import { goodsText } from '@/services/trade/deliveries/wording';
 
