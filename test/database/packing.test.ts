@@ -2,7 +2,7 @@ import { documentSchema } from '@jorakhata/domain/documents/document';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { TableReader } from '@/database/reader';
-import { pageLines, pageText } from '@/database/storage/page-text';
+import { pageRows, pageText } from '@/database/storage/page-text';
 import { openRowStore } from '@/database/stored-books';
 import { Transaction } from '@/database/transaction';
 import { sales } from '../../bench/workloads';
@@ -72,7 +72,8 @@ test('prices, notes and typed lines add no templates', async () => {
   expect(await templatesOn(device)).toHaveLength(4);
 });
 
-test('lines that start alike survive a phone, which stores half an emoji wrongly', () => {
-  const lines = ['a😀\t1', 'a😁\t2', `${'b'.repeat(200)}\t3`, `${'b'.repeat(200)}ক\t4`];
-  expect(pageLines(pageText(lines).toWellFormed())).toEqual(lines);
+test('keys that start alike survive a phone, which stores half an emoji wrongly', () => {
+  const keys = ['a😀', 'a😁', 'b'.repeat(200), `${'b'.repeat(200)}ক`];
+  const rows = { keys, jsons: ['1', '2', '3', '4'] };
+  expect(pageRows(pageText(rows).toWellFormed())).toEqual(rows);
 });

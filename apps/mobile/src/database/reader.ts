@@ -1,7 +1,6 @@
 import { type StoredDocument, unpackDocuments } from './packing';
 import { type Template, Unpacker } from './packing-templates';
 import { parseStored } from './storage/damage';
-import { jsonOf, keyOf } from './storage/lines';
 import type { RowSource } from './storage/row-view';
 import type { TableName, Tables } from './tables';
 
@@ -21,7 +20,7 @@ interface ReaderOptions {
   /** The name that a table is stored under. */
   nameOf: (table: TableName) => string;
   /** Called with the error of each failed read, and rethrows it. */
-  onFailure?: (error: unknown) => never;
+  onFailure: (error: unknown) => never;
   /** What each read has to wait for, if anything. */
   waitFor?: () => Promise<void> | undefined;
 }
@@ -39,7 +38,7 @@ export class TableReader {
     private readonly store: RowSource,
     options: Partial<ReaderOptions> = {},
   ) {
-    this.options = { nameOf: (table) => table, ...options };
+    this.options = { nameOf: (table) => table, onFailure: rethrow, ...options };
   }
 
   async get<Table extends TableName>(
@@ -49,17 +48,21 @@ export class TableReader {
     return (await this.getMany(table, [key]))[0];
   }
 
-  getMany<Table extends TableName>(
+  async getMany<Table extends TableName>(
     table: Table,
     keys: readonly string[],
   ): Promise<(Tables[Table] | undefined)[]> {
-    return this.reading(table, async (name) =>
-      this.rowsFrom(table, keys, await this.store.getMany(name, keys)),
-    );
+    try {
+      const texts = await this.whenReady(table, (name) => this.store.getMany(name, keys));
+      const rows = parseEach<Tables[Table]>(texts);
+      return table === 'document' ? await this.unpacked(keys, rows) : rows;
+    } catch (error) {
+      return this.options.onFailure(error);
+    }
   }
 
   /** Rows in key order. Keys come back without the prefix. */
-  range<Table extends TableName>(
+  async range<Table extends TableName>(
     table: Table,
     range: RangeQuery = {},
   ): Promise<[string, Tables[Table]][]> {
@@ -70,44 +73,46 @@ export class TableReader {
       reverse = false,
       limit = Infinity,
     } = range;
-    return this.reading(table, async (name) => {
+    try {
       const span = { from: prefix + from, before: prefix + before, reverse, limit };
-      const lines = await this.store.scan(name, span);
-      const keys = lines.map(keyOf);
+      const { keys, jsons } = await this.whenReady(table, (name) => this.store.scan(name, span));
+      const stored = parseStored<Tables[Table][]>(`[${jsons.join()}]`);
       const found: [string, Tables[Table]][] = [];
-      (await this.rowsFrom(table, keys, lines.map(jsonOf))).forEach((row, index) => {
+      (table === 'document' ? await this.unpacked(keys, stored) : stored).forEach((row, index) => {
         if (row !== undefined) found.push([keys[index]?.slice(prefix.length) ?? '', row]);
       });
-      return found;
-    });
+      return reverse ? found.reverse() : found;
+    } catch (error) {
+      return this.options.onFailure(error);
+    }
   }
 
   /** A whole table in key order, to be read a page at a time. */
   async pagesOf<Table extends TableName>(table: Table): Promise<ReadPage<Table>[]> {
-    const starts = await this.reading(table, (name) => this.store.pageStarts(name));
+    const starts = await this.whenReady(table, (name) => this.store.pageStarts(name)).catch(
+      this.options.onFailure,
+    );
     return starts.map(
       (from, index) => () => this.range(table, { from, before: starts[index + 1] }),
     );
   }
 
-  private async rowsFrom<Table extends TableName>(
-    table: Table,
-    keys: readonly string[],
-    texts: readonly (string | undefined)[],
-  ): Promise<(Tables[Table] | undefined)[]> {
-    if (table !== 'document') return parseEach(texts);
-    const documents = await unpackDocuments(this.unpacker, keys, parseEach<StoredDocument>(texts));
-    return documents as (Tables[Table] | undefined)[];
+  private unpacked<Row>(keys: readonly string[], rows: Row[]): Promise<(Row | undefined)[]> {
+    const documents = unpackDocuments(this.unpacker, keys, rows as StoredDocument[]);
+    return documents as Promise<(Row | undefined)[]>;
   }
 
-  private reading<Result>(
+  private whenReady<Result>(
     table: TableName,
     read: (name: string) => Promise<Result>,
   ): Promise<Result> {
-    const { nameOf, onFailure, waitFor } = this.options;
-    const start = (): Promise<Result> => read(nameOf(table));
-    return (waitFor?.()?.then(start) ?? start()).catch(onFailure);
+    const name = this.options.nameOf(table);
+    return this.options.waitFor?.()?.then(() => read(name)) ?? read(name);
   }
+}
+
+function rethrow(error: unknown): never {
+  throw error;
 }
 
 function parseEach<Value>(texts: readonly (string | undefined)[]): (Value | undefined)[] {

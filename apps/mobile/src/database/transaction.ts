@@ -11,8 +11,8 @@ function valuesOf<Table extends TableName>(
   all: ValuesByTable<Table>,
   table: Table,
 ): TableValues<Table> {
-  const values: TableValues<Table> = all[table] ?? new Map<string, Tables[Table]>();
-  all[table] = values;
+  let values: TableValues<Table> | undefined = all[table];
+  if (!values) all[table] = values = new Map<string, Tables[Table]>();
   return values;
 }
 
@@ -33,8 +33,11 @@ export class Transaction {
     table: Table,
     key: string,
   ): Promise<Tables[Table] | undefined> {
-    const written = this.changes(table);
-    return (written.has(key) ? written : await this.before(table, [key])).get(key);
+    const written: TableValues<Table> | undefined = this.written[table];
+    if (written?.has(key)) return written.get(key);
+    const read = valuesOf(this.read, table);
+    if (!read.has(key)) read.set(key, (await this.committed.getMany(table, [key]))[0]);
+    return read.get(key);
   }
 
   async getMany<Table extends TableName>(

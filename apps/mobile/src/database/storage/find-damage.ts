@@ -1,6 +1,5 @@
 import { parseStored, skipDamaged, unlessDamaged } from './damage';
 import type { JournalLayer } from './journal';
-import { jsonOf } from './lines';
 import type { Pages } from './pages';
 import type { Root } from './root';
 import { type Leaf, outlineOf } from './tree';
@@ -33,8 +32,8 @@ export async function findDamage(
     for (const leaf of outline.leaves) leaves.push({ ...leaf, table });
   }
   for (const [index, leaf] of leaves.entries()) {
-    const [lines] = (await pages.peek([leaf.ref]).catch(skipDamaged)) ?? [];
-    leaf.isLost = !lines?.map(jsonOf).every(isJson);
+    const [page] = (await pages.peek([leaf.ref]).catch(skipDamaged)) ?? [];
+    leaf.isLost = !page?.jsons.every(isJson);
     if (leaf.isLost) damaged.add(leaf.table);
     onProgress(index / leaves.length);
   }

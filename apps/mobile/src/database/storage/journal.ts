@@ -1,6 +1,6 @@
 import type { CopiedValues } from './copied-values';
-import type { RowChanges } from './lines';
 import { MAX_VALUE_CHARS } from './pages';
+import type { RowChanges } from './sorted-rows';
 
 /** JSON by key. Empty text stands for a removal. */
 export type TableRows = Pick<ReadonlyMap<string, string>, 'keys' | 'get'>;
@@ -13,7 +13,11 @@ export type JournalLayer = Map<string, Map<string, string>>;
 
 export const emptyLayer = (): JournalLayer => new Map();
 
-const END = 'end';
+/** A commit as it is stored: a table, a key and JSON for each row. */
+export type Commit = readonly string[];
+
+const FIELDS_PER_ROW = 3;
+const END = '\nend';
 
 /** A little more than a journal usually holds. */
 const VALUES_PER_READ = 100;
@@ -32,16 +36,27 @@ export function journalSeqOf(prefix: string, key: string): number {
   return key.startsWith(start) ? Number(key.slice(start.length)) : 0;
 }
 
-/** Serialises a commit with one line per row. Undefined if it is too long for one stored value. */
-export function journalText(rows: Rows): string | undefined {
-  let text = '';
+/** Undefined if the rows are too long for one stored value. */
+export function commitOf(rows: Rows): Commit | undefined {
+  const commit: string[] = [];
+  let length = END.length;
   for (const [table, changed] of rows) {
     for (const key of changed.keys()) {
-      text += `${table}\t${key}\t${changed.get(key)}\n`;
-      if (text.length + END.length > MAX_VALUE_CHARS) return undefined;
+      const json = changed.get(key) ?? '';
+      commit.push(table, key, json);
+      length += table.length + key.length + json.length + FIELDS_PER_ROW;
+      if (length > MAX_VALUE_CHARS) return undefined;
     }
   }
-  return text + END;
+  return commit;
+}
+
+export function journalText(commit: Commit): string {
+  return commit.join('\t') + END;
+}
+
+export function parseCommit(text: string): Commit {
+  return text.slice(0, -END.length).split('\t');
 }
 
 /**
@@ -80,24 +95,24 @@ export async function searchJournal(
 }
 
 function ifWhole(text: string | undefined): string | undefined {
-  return text?.endsWith(`\n${END}`) ? text : undefined;
+  return text?.endsWith(END) ? text : undefined;
 }
 
-export function replayCommit(text: string, layer: JournalLayer): void {
-  for (const line of text.split('\n').slice(0, -1)) {
-    const [table = '', key = '', json = ''] = line.split('\t');
-    layer.set(table, (layer.get(table) ?? new Map<string, string>()).set(key, json));
+export function addCommit(layer: JournalLayer, commit: Commit): void {
+  for (let at = 0; at < commit.length; at += FIELDS_PER_ROW) {
+    const table = commit[at] ?? '';
+    let rows = layer.get(table);
+    if (!rows) layer.set(table, (rows = new Map<string, string>()));
+    rows.set(commit[at + 1] ?? '', commit[at + 2] ?? '');
   }
 }
 
-/** Reads one table through several layers. A later layer wins. */
-export function latestIn(
-  layers: readonly Rows[],
-  table: string,
-): (key: string) => string | undefined {
-  const ofTable = layers.flatMap((layer) => layer.get(table) ?? []);
-  return (key) =>
-    ofTable.reduceRight<string | undefined>((json, rows) => json ?? rows.get(key), undefined);
+/** Reads a row through several layers. A later layer wins. */
+export function latestIn(layers: readonly Rows[], table: string, key: string): string | undefined {
+  let json: string | undefined;
+  for (let at = layers.length - 1; at >= 0 && json === undefined; at--)
+    json = layers[at]?.get(table)?.get(key);
+  return json;
 }
 
 export function journalChanges(
@@ -109,6 +124,8 @@ export function journalChanges(
   for (const rows of layers.flatMap((layer) => layer.get(table) ?? [])) {
     keys = keys.filter((key) => rows.get(key) === undefined).concat([...rows.keys()]);
   }
-  const latest = latestIn(layers, table);
-  return { keys: keys.filter(isWanted).sort(), jsonAt: (key) => latest(key) ?? '' };
+  return {
+    keys: keys.filter(isWanted).sort(),
+    jsonAt: (key) => latestIn(layers, table, key) ?? '',
+  };
 }

@@ -1,28 +1,34 @@
-// Sorted lines mostly start as the one above them does, so a stored line leaves that part out. Its
-// first character says how long the part is: a space for none, `!` for one, and so on up ASCII.
+import type { SortedRows } from './sorted-rows';
+
+// A page is a line of JSON for each row, and then one line of keys, with tabs between them. Sorted
+// keys mostly start as the one before them does, so a stored key leaves that part out. Its first
+// character says how long the part is: a space for none, `!` for one, and so on up ASCII.
 
 const NONE_SHARED = ' '.charCodeAt(0);
 const MAX_SHARED = '~'.charCodeAt(0) - NONE_SHARED;
 /** A cut between the halves of an emoji would be stored as a wrong character. */
 const FIRST_SURROGATE = 0xd800;
 
-export function pageText(lines: readonly string[]): string {
-  let above = '';
-  const shortened = lines.map((line) => {
+export function pageText({ keys, jsons }: SortedRows): string {
+  let before = '';
+  const shortened = keys.map((key) => {
+    const most = Math.min(key.length, before.length, MAX_SHARED);
     let shared = 0;
-    for (; shared < MAX_SHARED; shared++) {
-      const code = line.charCodeAt(shared);
-      if (code !== above.charCodeAt(shared) || code >= FIRST_SURROGATE) break;
+    for (; shared < most; shared++) {
+      const code = key.charCodeAt(shared);
+      if (code !== before.charCodeAt(shared) || code >= FIRST_SURROGATE) break;
     }
-    above = line;
-    return String.fromCharCode(NONE_SHARED + shared) + line.slice(shared);
+    before = key;
+    return String.fromCharCode(NONE_SHARED + shared) + key.slice(shared);
   });
-  return shortened.join('\n');
+  return jsons.concat(shortened.join('\t')).join('\n');
 }
 
-export function pageLines(text: string): string[] {
-  let above = '';
-  return text
-    .split('\n')
-    .map((line) => (above = above.slice(0, line.charCodeAt(0) - NONE_SHARED) + line.slice(1)));
+export function pageRows(text: string): SortedRows {
+  const jsons = text.split('\n');
+  let before = '';
+  const keys = (jsons.pop() ?? '')
+    .split('\t')
+    .map((key) => (before = before.slice(0, key.charCodeAt(0) - NONE_SHARED) + key.slice(1)));
+  return { keys, jsons };
 }

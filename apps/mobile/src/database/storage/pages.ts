@@ -1,7 +1,8 @@
 import QuickLRU from 'quick-lru';
 import { type CopiedValues, type KeyValue, parseJoined } from './copied-values';
 import { DamagedStore } from './damage';
-import { pageLines, pageText } from './page-text';
+import { pageRows, pageText } from './page-text';
+import type { SortedRows } from './sorted-rows';
 
 /** At three bytes for a Bangla letter, this keeps every stored value under 256 KB. */
 export const MAX_VALUE_CHARS = 80_000;
@@ -16,9 +17,9 @@ export type PageRef = readonly [
   isCopied?: true,
 ];
 
-/** Lines of text that are written once and never changed, so a cached page is never out of date. */
+/** Rows that are written once and never changed, so a cached page is never out of date. */
 export class Pages {
-  private readonly cache = new QuickLRU<number, readonly string[]>({ maxSize: CACHED_PAGES });
+  private readonly cache = new QuickLRU<number, SortedRows>({ maxSize: CACHED_PAGES });
   private unwritten: KeyValue[] = [];
   private uncopied: KeyValue[] = [];
 
@@ -28,32 +29,38 @@ export class Pages {
     public nextId: number,
   ) {}
 
-  async read(refs: readonly PageRef[]): Promise<(readonly string[])[]> {
-    const pages = await this.peek(refs);
-    refs.forEach(([id], index) => this.cache.set(id, pages[index] ?? []));
-    return pages;
+  cached(ref: PageRef): SortedRows | undefined {
+    return this.cache.get(ref[0]);
+  }
+
+  read(refs: readonly PageRef[]): Promise<SortedRows[]> {
+    return this.peek(refs, this.cache);
   }
 
   /** Reads without caching, for pages that are about to be replaced or are read only once. */
-  async peek(refs: readonly PageRef[]): Promise<(readonly string[])[]> {
-    const cached = refs.map(([id]) => this.cache.get(id));
-    const keys = this.keysOf(refs.filter((_, index) => !cached[index]));
-    const values = keys.length > 0 ? await this.values.storage.getMany(keys) : [];
+  async peek(refs: readonly PageRef[], kept?: Map<number, SortedRows>): Promise<SortedRows[]> {
+    const cached = refs.map((ref) => this.cached(ref));
+    const unread = refs.filter((_, index) => !cached[index]);
+    const values = unread.length > 0 ? await this.values.storage.getMany(this.keysOf(unread)) : [];
 
-    const pages: (readonly string[])[] = [];
+    const pages: SortedRows[] = [];
     let taken = 0;
-    for (const [index, ref] of refs.entries()) {
-      const [, valueCount] = ref;
-      const page =
-        cached[index] ?? linesOf(ref, values.slice(taken, (taken += valueCount)).join(''));
-      pages.push(page ?? (await this.readAgain(ref)));
+    for (const ref of refs) {
+      let page = cached[pages.length];
+      if (!page) {
+        const [id, valueCount] = ref;
+        const text = values.slice(taken, (taken += valueCount)).join('');
+        page = rowsOf(ref, text) ?? (await this.readAgain(ref));
+        kept?.set(id, page);
+      }
+      pages.push(page);
     }
     return pages;
   }
 
   /** The page is safe only once `flush` has resolved. */
-  async add(lines: readonly string[], isCopied: boolean): Promise<PageRef> {
-    const text = pageText(lines);
+  async add(rows: SortedRows, isCopied: boolean): Promise<PageRef> {
+    const text = pageText(rows);
     const firstId = this.nextId;
     const entries = splitIntoValues(text).map((part): KeyValue => [
       this.keyOf(this.nextId++),
@@ -86,9 +93,10 @@ export class Pages {
   }
 
   keysOf(refs: readonly PageRef[]): string[] {
-    return refs.flatMap(([firstId, valueCount]) =>
-      Array.from({ length: valueCount }, (_, index) => this.keyOf(firstId + index)),
-    );
+    const keys: string[] = [];
+    for (const [firstId, valueCount] of refs)
+      for (let id = firstId; id < firstId + valueCount; id++) keys.push(this.keyOf(id));
+    return keys;
   }
 
   private keyOf(id: number): string {
@@ -96,20 +104,20 @@ export class Pages {
   }
 
   /** A phone can read a value as empty once, so even a page with no copy gets a second try. */
-  private async readAgain(ref: PageRef): Promise<string[]> {
+  private async readAgain(ref: PageRef): Promise<SortedRows> {
     const [id, , , isCopied] = ref;
     const keys = this.keysOf([ref]);
-    const parse = (text: string): string[] | undefined => linesOf(ref, text);
-    const lines = isCopied
+    const parse = (text: string): SortedRows | undefined => rowsOf(ref, text);
+    const rows = isCopied
       ? await this.values.read(keys, parse)
       : parseJoined(await this.values.storage.getMany(keys), parse);
-    if (!lines) throw new DamagedStore(`Page ${id} is missing or cut short`);
-    return lines;
+    if (!rows) throw new DamagedStore(`Page ${id} is missing or cut short`);
+    return rows;
   }
 }
 
-function linesOf([, , length]: PageRef, text: string): string[] | undefined {
-  return text.length === length ? pageLines(text) : undefined;
+function rowsOf([, , length]: PageRef, text: string): SortedRows | undefined {
+  return text.length === length ? pageRows(text) : undefined;
 }
 
 /** Never cuts between the halves of an emoji, which a phone would store as two wrong characters. */

@@ -17,7 +17,11 @@ const open = (storage, isCopied = true) =>
     onCompactionError: ignore,
   });
 const rowsOf = (changes) => new Map([['table', new Map(changes)]]);
-const linesOf = (model) => [...model].map(([key, json]) => `${key}\t${json}`).sort();
+const sorted = (model) => [...model].sort(([a], [b]) => (a < b ? -1 : 1));
+const columnsOf = (rows) => ({
+  keys: rows.map(([key]) => key),
+  jsons: rows.map(([, json]) => json),
+});
 
 function apply(model, changes) {
   for (const [key, json] of changes) {
@@ -47,15 +51,15 @@ test('the store reads as a sorted map would, before and after a restart', () =>
       }
       await first.idle();
 
-      const within = linesOf([...model].filter(([each]) => each >= from && each < before));
+      const within = sorted([...model].filter(([each]) => each >= from && each < before));
       const keys = all.flat().map(([each]) => each);
       for (const store of [first, await open(storage)]) {
-        expect(await store.scan('table', ALL)).toEqual(linesOf(model));
+        expect(await store.scan('table', ALL)).toEqual(columnsOf(sorted(model)));
         expect(await store.scan('table', { from, before, limit, reverse: false })).toEqual(
-          within.slice(0, limit),
+          columnsOf(within.slice(0, limit)),
         );
         expect(await store.scan('table', { from, before, limit, reverse: true })).toEqual(
-          within.toReversed().slice(0, limit),
+          columnsOf(within.toReversed().slice(0, limit).reverse()),
         );
         expect(await store.getMany('table', keys)).toEqual(keys.map((each) => model.get(each)));
       }
@@ -82,13 +86,13 @@ test('a store stopped at any write reopens with exactly the commits that it had 
 
       storage.beforeWrite = undefined;
       const reopened = await open(storage);
-      expect(await reopened.scan('table', ALL)).toEqual(linesOf(model));
+      expect(await reopened.scan('table', ALL)).toEqual(columnsOf(sorted(model)));
       for (const changes of all.slice(0, 20)) {
         await reopened.commit(rowsOf(changes));
         apply(model, changes);
       }
       await reopened.idle();
-      expect(await (await open(storage)).scan('table', ALL)).toEqual(linesOf(model));
+      expect(await (await open(storage)).scan('table', ALL)).toEqual(columnsOf(sorted(model)));
     }),
     { seed: 2, numRuns: 25 },
   ));
@@ -98,9 +102,10 @@ test('a deep tree finds its rows, and gives its space back when they are removed
   const store = await open(storage);
   const keys = Array.from({ length: 30_000 }, (_, index) => String(index).padStart(200, '0'));
   await store.commit(rowsOf(keys.map((each) => [each, '1'])));
-  expect(await store.scan('table', { ...ALL, reverse: true, limit: 1 })).toEqual([
-    `${keys.at(-1)}\t1`,
-  ]);
+  expect(await store.scan('table', { ...ALL, reverse: true, limit: 1 })).toEqual({
+    keys: [keys.at(-1)],
+    jsons: ['1'],
+  });
   expect(await store.getMany('table', [keys[12_345], 'absent'])).toEqual(['1', undefined]);
 
   await store.commit(rowsOf(keys.map((each) => [each, ''])));

@@ -3,18 +3,21 @@ import { DamagedStore } from './damage';
 import { type Damage, findDamage } from './find-damage';
 import { removeGarbage } from './garbage';
 import {
-  journalChanges,
+  addCommit,
+  commitOf,
   emptyLayer,
+  journalChanges,
   journalKey,
   journalText,
+  parseCommit,
   readJournal,
-  replayCommit,
   type Rows,
   searchJournal,
 } from './journal';
 import { type PageRef, Pages } from './pages';
 import { EMPTY_ROOT, readRoot, type Root, writeRoot } from './root';
 import { type RowSource, RowView } from './row-view';
+import type { SortedRows } from './sorted-rows';
 import { type KeyRange, type PageWriter, treeOfLeaves, updateTree } from './tree';
 
 /** About fifteen sales at the till, which also keeps the cart after each change. */
@@ -69,7 +72,7 @@ export class RowStore implements RowSource {
     const root = await readRoot(values, prefix);
     const store = new RowStore(options, root ?? EMPTY_ROOT);
     const commits = await readJournal(values, prefix, store.seq);
-    if (commits && (root ?? commits.length > 0)) commits.forEach(store.applyCommit);
+    if (commits && (root ?? commits.length > 0)) commits.forEach((text) => store.applyCommit(text));
     else await store.searchForCommits();
     return store;
   }
@@ -78,7 +81,7 @@ export class RowStore implements RowSource {
     return this.view().getMany(table, keys);
   }
 
-  scan(table: string, range: KeyRange): Promise<string[]> {
+  scan(table: string, range: KeyRange): Promise<SortedRows> {
     return this.view().scan(table, range);
   }
 
@@ -103,11 +106,12 @@ export class RowStore implements RowSource {
   async commit(rows: Rows): Promise<void> {
     const { values, prefix, onCompactionError } = this.options;
     if (rows.size === 0) return;
-    const text = journalText(rows);
-    if (text === undefined) return this.enqueueCompaction(rows);
+    const commit = commitOf(rows);
+    if (!commit) return this.enqueueCompaction(rows);
 
+    const text = journalText(commit);
     await asWrite(values.write([[journalKey(prefix, this.seq + 1), text]]));
-    this.applyCommit(text);
+    this.applyCommit(text, commit);
     const { commits, chars } = this.backlog;
     if (commits >= COMPACT_AFTER_COMMITS || chars >= COMPACT_AFTER_CHARS)
       this.enqueueCompaction(new Map()).catch(onCompactionError);
@@ -137,16 +141,18 @@ export class RowStore implements RowSource {
     for (const [seq, text] of await searchJournal(values, prefix, keys, this.seq)) {
       if (text === undefined || seq > this.seq + 1) this.isWhole = false;
       this.seq = seq - 1;
-      this.applyCommit(text ?? '');
+      if (text === undefined) this.applyCommit('', []);
+      else this.applyCommit(text);
     }
     if (this.root === EMPTY_ROOT && this.seq === 0 && keys.length > 0) this.isWhole = false;
   }
 
-  private readonly applyCommit = (text: string): void => {
-    replayCommit(text, this.lastLayer);
+  private applyCommit(text: string, commit = parseCommit(text)): void {
+    addCommit(this.lastLayer, commit);
     this.seq++;
-    this.backlog = { commits: this.backlog.commits + 1, chars: this.backlog.chars + text.length };
-  };
+    this.backlog.commits++;
+    this.backlog.chars += text.length;
+  }
 
   private enqueueCompaction(extra: Rows, rearrangement?: Rearrangement): Promise<void> {
     this.backlog = { commits: 0, chars: 0 };

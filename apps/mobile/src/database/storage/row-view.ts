@@ -1,13 +1,13 @@
 import { journalChanges, latestIn, type Rows } from './journal';
-import { mergeLines } from './lines';
 import type { Pages } from './pages';
 import type { Root } from './root';
+import { mergeRows, noRows, sliceRows, type SortedRows } from './sorted-rows';
 import { type KeyRange, lookUpInTree, outlineOf, scanTree } from './tree';
 
 export interface RowSource {
   /** The JSON under each key. */
   getMany(table: string, keys: readonly string[]): Promise<(string | undefined)[]>;
-  scan(table: string, range: KeyRange): Promise<string[]>;
+  scan(table: string, range: KeyRange): Promise<SortedRows>;
   /** The key that each of a table's pages starts from, in order. */
   pageStarts(table: string): Promise<string[]>;
 }
@@ -23,15 +23,17 @@ export class RowView implements RowSource {
   ) {}
 
   async getMany(table: string, keys: readonly string[]): Promise<(string | undefined)[]> {
-    const known = keys.map(latestIn(this.layers, table));
+    const known = keys.map((key) => latestIn(this.layers, table, key));
     const tree = this.trees[table];
     if (!tree || !known.includes(undefined)) return known.map((json) => json || undefined);
     const unknown = keys.filter((_, index) => known[index] === undefined);
-    const found = await this.track(lookUpInTree(this.pages, tree, unknown));
+    const found = new Map<string, string>();
+    const reading = lookUpInTree(this.pages, tree, unknown.sort(), found);
+    if (reading) await this.track(reading);
     return keys.map((key, index) => (known[index] ?? found.get(key)) || undefined);
   }
 
-  async scan(table: string, range: KeyRange): Promise<string[]> {
+  async scan(table: string, range: KeyRange): Promise<SortedRows> {
     const changes = journalChanges(
       this.layers,
       table,
@@ -39,12 +41,11 @@ export class RowView implements RowSource {
     );
     const tree = this.trees[table];
     const wider = { ...range, limit: range.limit + changes.keys.length };
-    const lines = tree ? await this.track(scanTree(this.pages, tree, wider)) : [];
-    if (changes.keys.length === 0) return lines;
-    const merged = range.reverse
-      ? mergeLines(lines.reverse(), changes).reverse()
-      : mergeLines(lines, changes);
-    return merged.slice(0, range.limit);
+    const stored = tree ? await this.track(scanTree(this.pages, tree, wider)) : noRows();
+    const rows = changes.keys.length > 0 ? mergeRows(stored, changes) : stored;
+    const excess = rows.keys.length - range.limit;
+    if (excess <= 0) return rows;
+    return range.reverse ? sliceRows(rows, excess) : sliceRows(rows, 0, range.limit);
   }
 
   async pageStarts(table: string): Promise<string[]> {

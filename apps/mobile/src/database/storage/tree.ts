@@ -1,6 +1,14 @@
 import { parseStored } from './damage';
-import { hasKey, jsonOf, keyOf, lineOf, lowerBound, mergeLines, type RowChanges } from './lines';
 import type { PageRef, Pages } from './pages';
+import {
+  joinRows,
+  lowerBound,
+  mergeRows,
+  noRows,
+  type RowChanges,
+  sliceRows,
+  type SortedRows,
+} from './sorted-rows';
 
 /**
  * One table's rows in key order, as a B+tree. A leaf holds rows, and a branch holds each child's
@@ -14,6 +22,7 @@ export interface Tree {
 export interface KeyRange {
   from: string;
   before: string;
+  /** Whether the limit keeps the last rows, and not the first. */
   reverse: boolean;
   limit: number;
 }
@@ -21,50 +30,57 @@ export interface KeyRange {
 const FILL_CHARS = 16_000;
 const SPLIT_CHARS = 24_000;
 
-function refOf(branchLine: string): PageRef {
-  return parseStored(jsonOf(branchLine));
-}
+const parseRef = (json = ''): PageRef => parseStored(json);
 
 /** Which child of a branch a key belongs to. */
-function childFor(branch: readonly string[], key: string): number {
-  return Math.max(0, lowerBound(branch, `${key}\n`) - 1);
+function childFor({ keys }: SortedRows, key: string): number {
+  const index = lowerBound(keys, key);
+  return index === 0 || keys[index] === key ? index : index - 1;
+}
+
+interface ChildKeys {
+  child: number;
+  ref: PageRef;
+  keys: readonly string[];
 }
 
 /** Groups sorted keys by the child of the branch that each belongs to. */
-function groupKeysByChild(
-  branch: readonly string[],
-  keys: readonly string[],
-): Map<number, readonly string[]> {
-  const keysByChild = new Map<number, readonly string[]>();
+function groupKeysByChild(branch: SortedRows, keys: readonly string[]): ChildKeys[] {
+  const groups: ChildKeys[] = [];
   for (let start = 0; start < keys.length;) {
     const child = childFor(branch, keys[start] ?? '');
-    const following = branch[child + 1];
-    const end = following === undefined ? keys.length : lowerBound(keys, keyOf(following), start);
-    keysByChild.set(child, keys.slice(start, end));
+    const following = branch.keys[child + 1];
+    const end = following === undefined ? keys.length : lowerBound(keys, following, start);
+    groups.push({ child, ref: parseRef(branch.jsons[child]), keys: keys.slice(start, end) });
     start = end;
   }
-  return keysByChild;
+  return groups;
 }
 
-export async function scanTree(pages: Pages, tree: Tree, range: KeyRange): Promise<string[]> {
-  const found: string[] = [];
+/** The rows in a range. It reads whole pages, and so may give more than the limit. */
+export async function scanTree(pages: Pages, tree: Tree, range: KeyRange): Promise<SortedRows> {
+  const found: SortedRows[] = [];
+  let count = 0;
 
-  async function visit(refs: readonly PageRef[], height: number): Promise<void> {
+  async function visit(refJsons: string[], height: number): Promise<void> {
+    if (range.reverse) refJsons.reverse();
     // With no limit every page is wanted, and one call to storage fetches them all.
-    const step = range.limit === Infinity ? refs.length : 1;
-    for (let start = 0; start < refs.length && found.length < range.limit; start += step) {
-      for (const page of await pages.read(refs.slice(start, start + step))) {
-        const first = height === 0 ? lowerBound(page, range.from) : childFor(page, range.from);
-        const lines = page.slice(first, lowerBound(page, range.before));
-        if (range.reverse) lines.reverse();
-        if (height === 0) found.push(...lines);
-        else await visit(lines.map(refOf), height - 1);
+    const step = range.limit === Infinity ? refJsons.length : 1;
+    for (let start = 0; start < refJsons.length && count < range.limit; start += step) {
+      for (const page of await pages.read(refJsons.slice(start, start + step).map(parseRef))) {
+        const first = height === 0 ? lowerBound(page.keys, range.from) : childFor(page, range.from);
+        const rows = sliceRows(page, first, lowerBound(page.keys, range.before));
+        if (height > 0) await visit(rows.jsons, height - 1);
+        else {
+          found.push(rows);
+          count += rows.keys.length;
+        }
       }
     }
   }
 
-  await visit([tree.root], tree.height);
-  return found.slice(0, range.limit);
+  await visit([JSON.stringify(tree.root)], tree.height);
+  return joinRows(range.reverse ? found.reverse() : found);
 }
 
 export interface Leaf {
@@ -92,7 +108,8 @@ export async function outlineOf(
       branches.push(ref);
       const children = pages
         .peek([ref])
-        .then(([lines = []]) => lines.map((line) => ({ from: keyOf(line), ref: refOf(line) })));
+        .then(joinRows)
+        .then(({ keys, jsons }) => keys.map((from, at) => ({ from, ref: parseRef(jsons[at]) })));
       below.push((await children.catch(onFailure)) ?? []);
     }
     level = below.flat();
@@ -100,41 +117,55 @@ export async function outlineOf(
   return { leaves: level, branches };
 }
 
-/** The JSON under each of these keys that the tree holds. */
-export async function lookUpInTree(
-  pages: Pages,
-  tree: Tree,
-  keys: readonly string[],
-): Promise<Map<string, string>> {
-  const found = new Map<string, string>();
-  const wanted: readonly string[] = [...keys].sort();
-  let level = [{ ref: tree.root, pageKeys: wanted }];
+interface Search extends Tree {
+  keys: readonly string[];
+}
 
-  for (let height = tree.height; height >= 0; height--) {
-    const read = await pages.read(level.map(({ ref }) => ref));
-    level = level.flatMap(({ pageKeys }, index) => {
-      const page = read[index] ?? [];
-      if (height > 0) {
-        return [...groupKeysByChild(page, pageKeys)].map(([child, childKeys]) => ({
-          ref: refOf(page[child] ?? ''),
-          pageKeys: childKeys,
-        }));
-      }
-      // New records sort after the last line, and need no search.
-      for (const key of pageKeys.slice(0, lowerBound(pageKeys, page.at(-1) ?? ''))) {
-        const line = page[lowerBound(page, key)];
-        if (hasKey(line, key)) found.set(key, jsonOf(line));
-      }
-      return [];
-    });
+/**
+ * Puts the JSON under each of these sorted keys into `found`. Most look-ups need only cached pages,
+ * and end at once. Any other gives a promise.
+ */
+export function lookUpInTree(
+  pages: Pages,
+  { root, height }: Tree,
+  keys: readonly string[],
+  found: Map<string, string>,
+): Promise<void> | undefined {
+  const waiting: Search[] = [];
+
+  function descend(search: Search, page = pages.cached(search.root)): void {
+    if (!page) waiting.push(search);
+    else if (search.height === 0) lookUpInLeaf(page, search.keys, found);
+    else {
+      for (const group of groupKeysByChild(page, search.keys))
+        descend({ root: group.ref, height: search.height - 1, keys: group.keys });
+    }
   }
-  return found;
+
+  async function readOn(): Promise<void> {
+    while (waiting.length > 0) {
+      const searches = waiting.splice(0);
+      const read = await pages.read(searches.map((search) => search.root));
+      searches.forEach((search, index) => descend(search, read[index]));
+    }
+  }
+
+  descend({ root, height, keys });
+  return waiting.length > 0 ? readOn() : undefined;
+}
+
+function lookUpInLeaf(leaf: SortedRows, keys: readonly string[], found: Map<string, string>): void {
+  let at = 0;
+  for (const key of keys) {
+    at = lowerBound(leaf.keys, key, at);
+    if (leaf.keys[at] === key) found.set(key, leaf.jsons[at] ?? '');
+  }
 }
 
 export interface PageWriter {
-  add: (lines: readonly string[]) => Promise<PageRef>;
+  add: (rows: SortedRows) => Promise<PageRef>;
   /** Reads pages that are being replaced, and so become garbage. */
-  readAndRetire: (refs: readonly PageRef[]) => Promise<(readonly string[])[]>;
+  readAndRetire: (refs: readonly PageRef[]) => Promise<SortedRows[]>;
 }
 
 /** The tree with changes applied. */
@@ -146,23 +177,26 @@ export async function updateTree(
   const { readAndRetire } = writer;
 
   async function rewrite(
-    page: readonly string[],
+    page: SortedRows,
     height: number,
     keys: readonly string[],
-  ): Promise<string[]> {
-    if (height === 0) return writeLevel(writer, mergeLines(page, { ...changes, keys }));
+  ): Promise<SortedRows> {
+    if (height === 0) return writeLevel(writer, mergeRows(page, { ...changes, keys }));
 
-    const keysByChild = [...groupKeysByChild(page, keys)];
-    const childPages = await readAndRetire(keysByChild.map(([child]) => refOf(page[child] ?? '')));
-    const children = page.map((line) => [line]);
-    for (const [index, [child, childKeys]] of keysByChild.entries()) {
-      children[child] = await rewrite(childPages[index] ?? [], height - 1, childKeys);
+    const groups = groupKeysByChild(page, keys);
+    const childPages = await readAndRetire(groups.map(({ ref }) => ref));
+    const parts: SortedRows[] = [];
+    let kept = 0;
+    for (const [index, group] of groups.entries()) {
+      parts.push(sliceRows(page, kept, group.child));
+      parts.push(await rewrite(childPages[index] ?? noRows(), height - 1, group.keys));
+      kept = group.child + 1;
     }
-    return writeLevel(writer, children.flat());
+    return writeLevel(writer, joinRows([...parts, sliceRows(page, kept)]));
   }
 
   const height = tree?.height ?? 0;
-  const [root = []] = await readAndRetire(tree ? [tree.root] : []);
+  const [root = noRows()] = await readAndRetire(tree ? [tree.root] : []);
   return treeAbove(writer, await rewrite(root, height, changes.keys), height);
 }
 
@@ -171,41 +205,44 @@ export function treeOfLeaves(
   writer: PageWriter,
   leaves: readonly Leaf[],
 ): Promise<Tree | undefined> {
-  const lines = leaves.map(({ from, ref }) => lineOf(from, JSON.stringify(ref)));
-  return treeAbove(writer, lines, 0);
+  const keys = leaves.map(({ from }) => from);
+  return treeAbove(writer, { keys, jsons: leaves.map(({ ref }) => JSON.stringify(ref)) }, 0);
 }
 
 /** Adds branches over pages of one height, until a single page is on top. */
 async function treeAbove(
   writer: PageWriter,
-  branchLines: readonly string[],
+  branch: SortedRows,
   height: number,
 ): Promise<Tree | undefined> {
-  if (branchLines.length > 1)
-    return treeAbove(writer, await writeLevel(writer, branchLines), height + 1);
-  return branchLines[0] === undefined ? undefined : { root: refOf(branchLines[0]), height };
+  const { length } = branch.keys;
+  if (length > 1) return treeAbove(writer, await writeLevel(writer, branch), height + 1);
+  return length === 0 ? undefined : { root: parseRef(branch.jsons[0]), height };
 }
 
-/** Writes lines as pages, and gives the branch lines that point to them. */
-async function writeLevel({ add }: PageWriter, lines: readonly string[]): Promise<string[]> {
-  const branchLines: string[] = [];
-  for (const page of paginate(lines))
-    branchLines.push(lineOf(keyOf(page[0] ?? ''), JSON.stringify(await add(page))));
-  return branchLines;
+/** Writes rows as pages, and gives the branch rows that point to them. */
+async function writeLevel({ add }: PageWriter, rows: SortedRows): Promise<SortedRows> {
+  const branch = noRows();
+  for (const page of paginate(rows)) {
+    branch.keys.push(page.keys[0] ?? '');
+    branch.jsons.push(JSON.stringify(await add(page)));
+  }
+  return branch;
 }
 
 /** Leaves room in each page, so that a page splits only now and then. */
-function paginate(lines: readonly string[]): (readonly string[])[] {
-  let remaining = lines.reduce((chars, line) => chars + line.length, 0);
-  const split: (readonly string[])[] = [];
+function paginate(rows: SortedRows): SortedRows[] {
+  const lengths = rows.keys.map((key, index) => key.length + (rows.jsons[index]?.length ?? 0));
+  let remaining = lengths.reduce((chars, length) => chars + length, 0);
+  const split: SortedRows[] = [];
   let start = 0;
   while (remaining > SPLIT_CHARS) {
     let end = start;
     let chars = 0;
-    while (chars < FILL_CHARS) chars += lines[end++]?.length ?? 0;
-    split.push(lines.slice(start, end));
+    while (chars < FILL_CHARS) chars += lengths[end++] ?? 0;
+    split.push(sliceRows(rows, start, end));
     remaining -= chars;
     start = end;
   }
-  return start < lines.length ? [...split, lines.slice(start)] : split;
+  return start < lengths.length ? [...split, sliceRows(rows, start)] : split;
 }
