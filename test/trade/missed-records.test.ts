@@ -109,7 +109,7 @@ describe('what waited at an unlink is taken in', () => {
     const { cashPaisa, stock } = previewEffects(
       await withEarlyFollowers(shop.books, missed, added),
     );
-    expect([cashPaisa, stock.get(kilos.id)]).toEqual([0, units(25)]);
+    expect([cash(shop), cashPaisa, stock.get(kilos.id)]).toEqual([-1000, taka(-400), units(25)]);
 
     await takeIn(shop, linkId, sale);
     expect(figures()).toMatchObject({

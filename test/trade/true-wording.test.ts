@@ -6,11 +6,12 @@ import { changeContact } from '@/services/ledger/contacts';
 import { acceptProposal, rejectProposal } from '@/services/trade/answers';
 import { unlink } from '@/services/trade/invitations';
 import { localLinkFigures } from '@/services/trade/match-checks';
+import { publish, visit } from '../ledger/sharing';
 import { openMarket } from '../support/market';
-import { enter, refusalCodes, stateOf, syncAll, taka } from '../support/phones';
-import { agree, proposalOn, waiting } from '../support/proposals';
+import { addCustomer, enter, refusalCodes, stateOf, syncAll, taka } from '../support/phones';
+import { agree, documentOn, proposalOn, waiting } from '../support/proposals';
 import { record } from './bills';
-import { partners } from './pair';
+import { partners, saySame, strangers } from './pair';
 
 const market = openMarket();
 
@@ -45,6 +46,39 @@ test('an ex-partner cannot read a name that was changed after the unlink', async
   const restored = async (phone) => (await market.call(phone, 'GET', '/sync/pull?since=0')).text;
   expect(await restored(shop)).not.toContain('Notun Traders');
   expect(await restored(supplier)).not.toContain('Notun Store');
+});
+
+test('a page that an ex-partner already has keeps the old name, and one sent later has the new', async () => {
+  const { shop, supplier, shopId, linkId, sale, sync } = await partners(market);
+  const documentId = await agree(supplier, shop, await record(supplier, sale()));
+  const subjects = [{ contactId: shopId }, { contactId: shopId, documentId }];
+  const karims = await publish(supplier, { contactId: await addCustomer(supplier) });
+  const earlier = [await publish(supplier, subjects[0]), await publish(supplier, subjects[1])];
+  await unlink(shop, linkId).then(sync);
+  await saveProfile(supplier, { businessName: 'Notun Traders', address: 'Notun Bazar' });
+  const later = await publish(supplier, subjects[0]);
+
+  for (const address of earlier) {
+    const { source, words } = await visit(address);
+    expect(words).toMatch(/^Haji Traders .*৳6,800.00/);
+    expect(source).not.toContain('Notun');
+  }
+  for (const address of [karims, later])
+    expect((await visit(address)).words).toMatch(/^Notun Traders/);
+});
+
+test('a private bill that was written twice says so, and another phone’s edit cannot bring it back', async () => {
+  const { shop, supplier, purchase, sale, link, sync, debts } = await strangers(market);
+  const bought = await record(shop, purchase());
+  await link();
+  const second = await market.phoneOf(shop);
+  const sold = await record(supplier, sale());
+  await sync();
+  await saySame(shop, sold).then(sync);
+  await record(second, { ...(await documentOn(second, bought)), note: 'By van' });
+  await syncAll(second, shop);
+  expect(await documentOn(shop, bought)).toMatchObject({ deleted: true, mergedIntoId: sold });
+  expect([debts(), refusalCodes(second)]).toEqual([[6800, 6800], ['linkedRecord']]);
 });
 
 test.each([

@@ -14,7 +14,8 @@ ALTER TABLE "documents" ADD COLUMN "corrected_by_id" uuid;--> statement-breakpoi
 ALTER TABLE "documents" ADD COLUMN "posted_paisa" bigint;--> statement-breakpoint
 ALTER TABLE "documents" ADD COLUMN "before" jsonb;--> statement-breakpoint
 ALTER TABLE "documents" ADD COLUMN "after" jsonb;--> statement-breakpoint
-ALTER TABLE "documents" ADD COLUMN "lacks_original" boolean;--> statement-breakpoint
+ALTER TABLE "documents" ADD COLUMN "counted_ids" uuid[];--> statement-breakpoint
+ALTER TABLE "documents" ADD COLUMN "merged_into_id" uuid;--> statement-breakpoint
 ALTER TABLE "document_items" DROP COLUMN "cost_paisa";--> statement-breakpoint
 UPDATE "document_items" SET "unit_cost_paisa" = NULL FROM "documents"
 WHERE ("documents"."owner_id", "documents"."id") = ("document_items"."owner_id", "document_items"."parent_id")
@@ -45,6 +46,7 @@ ALTER TABLE "contacts" ADD COLUMN "credit_limit_paisa" bigint;--> statement-brea
 ALTER TABLE "profiles" ADD COLUMN "address" text;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "shop_phone" text;--> statement-breakpoint
 ALTER TABLE "statement_links" ADD COLUMN "shows_due" boolean;--> statement-breakpoint
+ALTER TABLE "statement_links" ADD COLUMN "letterhead" jsonb;--> statement-breakpoint
 ALTER TABLE "document_items" ADD COLUMN "factor_per" bigint;--> statement-breakpoint
 ALTER TABLE "mappings" ADD COLUMN "factor_per" bigint;--> statement-breakpoint
 ALTER TABLE "mappings" ADD COLUMN "cleared" boolean;--> statement-breakpoint

@@ -39,13 +39,14 @@ export const documents = pgTable(
     recordedBy: text(),
     reversedById: uuid(),
     hasOwnLines: boolean(),
+    mergedIntoId: uuid(),
     correctedById: uuid(),
     postedPaisa: wholeNumber(),
 
     /** A correction's two versions of its original, kept as they were sent. */
     before: jsonb(),
     after: jsonb(),
-    lacksOriginal: boolean(),
+    countedIds: uuid().array(),
 
     direction: text(),
     amountPaisa: wholeNumber(),

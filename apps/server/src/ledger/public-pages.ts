@@ -30,7 +30,7 @@ export class PublicPages {
       const profile = await stores.profile.find(queries, link.ownerId, link.ownerId);
       const wording = WORDING[profile?.language ?? 'bn'];
       const content = await this.contentOf(queries, link, wording, page);
-      return content && pageOf(wording, profile ?? { name: '' }, [content]);
+      return content && pageOf(wording, link.letterhead ?? profile ?? { name: '' }, [content]);
     });
   }
 

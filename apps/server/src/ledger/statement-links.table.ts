@@ -1,5 +1,6 @@
+import type { Letterhead } from '@jorakhata/domain/account/profile';
 import { sql } from 'drizzle-orm';
-import { boolean, check, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { ownedColumns, ownedKeys } from '../books/owned-columns';
 import { wholeNumber } from '../database/columns';
 
@@ -11,6 +12,7 @@ export const statementLinks = pgTable(
     contactId: uuid(),
     documentId: uuid(),
     showsDue: boolean(),
+    letterhead: jsonb().$type<Letterhead>(),
     createdAt: wholeNumber().notNull(),
     revoked: boolean().notNull(),
   },

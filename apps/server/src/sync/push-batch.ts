@@ -1,4 +1,9 @@
-import { asPrivate, isLinked, isPartyDocument } from '@jorakhata/domain/documents/document';
+import {
+  asPrivate,
+  isLinked,
+  isPartyDocument,
+  wasMerged,
+} from '@jorakhata/domain/documents/document';
 import type { Contact } from '@jorakhata/domain/ledger/contact';
 import type { Conflict } from '@jorakhata/domain/sync/conflict';
 import {
@@ -102,7 +107,7 @@ export class PushBatch {
       return new Refusal('invalid', "A profile has its user's id");
     }
     const stored = change.type === 'document' && this.records.document.before.get(change.record.id);
-    if (stored && isLinked(stored.record)) {
+    if (stored && (isLinked(stored.record) || wasMerged(stored.record))) {
       return new Refusal('linkedRecord', 'A linked record changes only through a proposal');
     }
     return undefined;

@@ -7,6 +7,7 @@ import {
   type CorrectedDocument,
   correctedId,
   correctionProblem,
+  isInStartingBalance,
   NO_ORIGINAL,
 } from '@jorakhata/domain/trade/corrections';
 import type { ReceiverPlacement } from '@jorakhata/domain/trade/mirror';
@@ -15,8 +16,8 @@ import {
   mirrorReturnWithoutBill,
   mirrorReversal,
 } from '@jorakhata/domain/trade/mirror-correction';
-import type { ReturnTerms, ReversalTerms } from '@jorakhata/domain/trade/terms';
-import { findTwinBill } from '@jorakhata/domain/trade/twin-bill';
+import type { ReturnTerms, ReversalTerms, Terms } from '@jorakhata/domain/trade/terms';
+import { findTwin } from '@jorakhata/domain/trade/twins';
 import { eq, or } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import { documents } from '../books/documents.table';
@@ -29,6 +30,7 @@ import { requireProducts } from '../books/references';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
 import { freeMergedPayments, recordsNear } from './duplicate-suspects';
+import { findProposal } from './proposal.store';
 import { requireMatchedProducts } from './traded-products';
 
 /** The author's document as it is being accepted, and where the receiver's will go. */
@@ -63,6 +65,11 @@ export async function checkCorrection(
   const { original, corrections } = await findWithCorrections(queries, ownerId, originalId);
   const corrected = { original, corrections: corrections.filter(({ id }) => id !== document.id) };
   refuseFor(correctionProblem(document, corrected));
+  const countedIds = document.kind === 'correction' ? document.countedIds : undefined;
+  for (const id of new Set(countedIds)) {
+    const counted = await requirePartyDocument(queries, ownerId, id);
+    if (!isInStartingBalance(counted, await findProposal(queries, id))) refuseFor('invalid');
+  }
   return corrected;
 }
 
@@ -111,10 +118,7 @@ export async function receiveReturn(
   const { contactId } = placement;
   const found = sharedBill(receivers, contactId)
     ? receivers
-    : await findTwinBill(terms, contactId, {
-        billsNear: (date) => recordsNear(queries, { userId, contactId }, { date }),
-        withCorrections: ({ id }) => findWithCorrections(queries, userId, id),
-      });
+    : await twinOf(queries, { userId, contactId }, terms);
   const lines = found?.original ? itemsOf(found.original) : [];
   const receiverProducts = await requireProducts(queries, userId, lines);
   return mirrorReturn(
@@ -122,6 +126,17 @@ export async function receiveReturn(
     { author, receiver: found ?? NO_ORIGINAL, receiverProducts },
     placement,
   );
+}
+
+export function twinOf(
+  queries: Queries,
+  receiver: UserContact,
+  terms: Terms,
+): Promise<CorrectedDocument | undefined> {
+  return findTwin(terms, receiver.contactId, {
+    recordsNear: (date) => recordsNear(queries, receiver, { date }),
+    withCorrections: (id) => findWithCorrections(queries, receiver.userId, id),
+  });
 }
 
 function refuseFor(problem: RefusalCode | undefined): void {

@@ -46,7 +46,7 @@ async function replaceEntry(
   entry: MergeableDocument,
   addedId: string,
 ): Promise<void> {
-  await savePartyDocument(transaction, userId, { ...entry, deleted: true });
+  await savePartyDocument(transaction, userId, { ...entry, deleted: true, mergedIntoId: addedId });
   if (entry.linkState === 'waiting') {
     const proposal = await requireProposal(transaction.queries, userId, entry.id);
     await closeProposal(transaction, proposal, 'merge', userId);

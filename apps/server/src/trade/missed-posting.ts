@@ -127,8 +127,8 @@ async function mirror(
 }
 
 /**
- * Returns and corrections that came before their original moved no stock, and a correction moved
- * its own money. Puts those right, and gives the original less what its corrections have posted.
+ * Returns that came before their original moved no stock. Puts those right, and gives the original
+ * less what its corrections have posted.
  */
 async function adoptFollowers(
   transaction: BooksTransaction,
@@ -148,8 +148,6 @@ async function adoptFollowers(
   }
 
   const corrections = followers.filter((each) => each.kind === 'correction');
-  for (const correction of corrections)
-    await savePartyDocument(transaction, userId, { ...correction, lacksOriginal: undefined });
   const postedPaisa = balanceChangeOf(own) - sumOf(corrections, balanceChangeOf);
   return {
     ...own,

@@ -3,6 +3,7 @@ import { asPrivate, isBill } from '@jorakhata/domain/documents/document';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import { type CorrectedDocument, isCorrectable } from '@jorakhata/domain/trade/corrections';
+import type { ReceiverPlacement } from '@jorakhata/domain/trade/mirror';
 import { linesToMatch } from '@jorakhata/domain/trade/mirror-version';
 import { receiveCorrection, withAuthorsTotals } from '@jorakhata/domain/trade/received-correction';
 import { type Rewrite, rewritesFor, rewritten } from '@jorakhata/domain/trade/right-version';
@@ -10,7 +11,7 @@ import type { CorrectionTerms } from '@jorakhata/domain/trade/terms';
 import type { BooksTransaction } from '../books/books-transaction';
 import { clampEventTime } from '../books/clamp-event-time';
 import { requirePartyDocument, savePartyDocument } from '../books/party-documents';
-import { checkCorrection, findWithCorrections, type MirrorContext } from './corrections';
+import { checkCorrection, findWithCorrections, type MirrorContext, twinOf } from './corrections';
 import { matchBillLines } from './line-matching';
 import { closeProposal, openProposalsOf } from './proposal.store';
 import { requireMatchedProducts } from './traded-products';
@@ -25,13 +26,14 @@ export async function correctBothBooks(
   if (authors.kind !== 'correction') throw new Refusal('invalid', 'It is not a correction');
   const { queries } = transaction;
   const ofAuthor = await checkCorrection(queries, authorId, authors);
-  const ofReceiver = await findWithCorrections(queries, receiver.userId, terms.correctsId);
+  const ofReceiver =
+    (await twinOf(queries, receiver, terms)) ??
+    (await findWithCorrections(queries, receiver.userId, terms.correctsId));
   await requireMatchedProducts(transaction, receiver.userId, matches);
 
   const timed = { ...terms, after: clampEventTime(terms.after, transaction.now, terms.before) };
   const { correction, rewrites } = receiveCorrection(timed, ofReceiver, matches, placement);
-  const { after, lacksOriginal } = correction;
-  const isLineForLine = !lacksOriginal && isBill(after) && !after.hasOwnLines;
+  const isLineForLine = required(rewrites).some(({ to }) => isBill(to) && !to.hasOwnLines);
   const authorsRewrites = await correctAuthorsBook(transaction, authorId, {
     correction: authors,
     corrected: ofAuthor,
@@ -41,7 +43,10 @@ export async function correctBothBooks(
     const matched = await matchAddedLines(transaction, receiver.userId, rewrite, terms);
     await savePartyDocument(transaction, receiver.userId, rewritten(matched));
   }
-  await closeRivals(transaction, receiver.userId, authors, placement.linkId);
+  await closeRivals(transaction, receiver.userId, placement, [
+    authors.correctsId,
+    correction.correctsId,
+  ]);
   return correction;
 }
 
@@ -97,16 +102,16 @@ export async function matchAddedLines(
   return { from, to: await matchBillLines(transaction, ownerId, to, { ...after, items }) };
 }
 
-/** Other open corrections of the record name a version that is now gone. */
+/** Other open corrections of the record, or of its twin, name a version that is now gone. */
 async function closeRivals(
   transaction: BooksTransaction,
   userId: string,
-  { id, correctsId }: Correction,
-  linkId: string,
+  { id, linkId }: ReceiverPlacement,
+  correctedIds: readonly string[],
 ): Promise<void> {
   for (const rival of await openProposalsOf(transaction.queries, linkId)) {
     const { terms, authorId } = rival;
-    const isRival = terms.kind === 'correction' && terms.correctsId === correctsId;
+    const isRival = terms.kind === 'correction' && correctedIds.includes(terms.correctsId);
     if (!isRival || rival.id === id || !authorId) continue;
     const document = await requirePartyDocument(transaction.queries, authorId, rival.id);
     await savePartyDocument(transaction, authorId, { ...document, deleted: true });

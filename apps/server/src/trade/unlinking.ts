@@ -5,6 +5,7 @@ import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
 import { findPartyDocument } from '../books/party-documents';
 import { stores } from '../books/stores';
+import { fixLetterheads } from '../ledger/statement-link.store';
 import { findWithCorrections } from './corrections';
 import { type Pairing, pairingOf, requireLink, saveLinks } from './link.store';
 import { closeProposal, openProposalsOf } from './proposal.store';
@@ -47,5 +48,6 @@ export async function endLink(
     const kept = canBePrivate(document) ? asPrivate(document) : { ...document, deleted: true };
     await stores.document.save(transaction, authorId, [{ ...kept, updatedAt: transaction.now }]);
   }
+  for (const side of [me, partner]) await fixLetterheads(transaction, side);
   await saveLinks(transaction, [{ ...link, status: 'ended', updatedAt: transaction.now }]);
 }

@@ -52,7 +52,8 @@ export async function withdrawEarlier(
   const copies = copy ? [record, copy] : [record];
   for (const { pairing, document, rest } of copies) {
     const { userId } = pairing.me;
-    await savePartyDocument(transaction, userId, { ...document, deleted: true });
+    const withdrawn = { ...document, deleted: true, mergedIntoId: other.id };
+    await savePartyDocument(transaction, userId, withdrawn);
     if (rest) await savePartyDocument(transaction, userId, { ...rest, postedPaisa: undefined });
     if (rest?.kind === 'entry') await passQuestionsOn(transaction, userId, document.id, rest.id);
   }

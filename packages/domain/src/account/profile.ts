@@ -14,6 +14,14 @@ export const profileSchema = recordBase.extend({
   catalogPublished: z.boolean(),
 });
 
+/** What heads a memo or a public page. */
+export const letterheadSchema = profileSchema.pick({
+  name: true,
+  businessName: true,
+  address: true,
+  shopPhone: true,
+});
+
 export const namesFormSchema = z.object({
   name: typedText(name),
   businessName: orBlank(typedText(name)),
@@ -22,6 +30,7 @@ export const namesFormSchema = z.object({
 });
 
 export type Profile = z.infer<typeof profileSchema>;
+export type Letterhead = z.infer<typeof letterheadSchema>;
 
 /** The name that partners and customers see. */
 export function tradingName(profile: { name: string; businessName?: string | null }): string {

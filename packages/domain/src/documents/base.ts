@@ -27,6 +27,8 @@ const linkFields = {
   linkState: z.enum(LINK_STATES).optional(),
   recordedBy: z.enum(['me', 'partner']).optional(),
   reversedById: id.optional(),
+  /** On one from before the link that was deleted as written twice: the record that it doubled. */
+  mergedIntoId: id.optional(),
   /** The latest correction, which gave the document its present version. */
   correctedById: id.optional(),
   /** What it posted to the ledger before any correction. Each of those posts its own difference. */

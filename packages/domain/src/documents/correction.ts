@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, paisa } from '../fields/stored';
 import { DIRECTIONS } from '../ledger/direction';
-import { partyDocumentBase } from './base';
+import { MAX_ITEMS, partyDocumentBase } from './base';
 import { billSchema } from './bill';
 import { entrySchema } from './entry';
 
@@ -20,10 +20,8 @@ export const correctionSchema = partyDocumentBase.extend({
   /** The original as it stood. Its `correctedById` names the version that is being corrected. */
   before: versionSchema,
   after: versionSchema,
-  /** Set when the agreed starting balance already counts a frozen original as it should be. */
-  reason: z.literal('authorsBookOnly').optional(),
-  /** Set when these books lack the original, so that the correction moves the money itself. */
-  lacksOriginal: z.boolean().optional(),
+  /** The original and its returns, where the starting balance already counts them as they should be. */
+  countedIds: z.array(id).max(MAX_ITEMS).optional(),
 });
 
 export type Correction = z.infer<typeof correctionSchema>;

@@ -62,6 +62,11 @@ export function isLinked(document: BookDocument): boolean {
   return isPartyDocument(document) && document.linkState !== undefined;
 }
 
+/** Whether it was private, and a record that is shared with a partner has taken its place. */
+export function wasMerged(document: BookDocument): boolean {
+  return isPartyDocument(document) && document.mergedIntoId !== undefined;
+}
+
 /** Whether both partners have agreed to it, so that only a counter-entry can correct it. */
 export function isAgreed({ linkState }: PartyDocument): boolean {
   return linkState === 'accepted' || linkState === 'frozen';
@@ -69,8 +74,8 @@ export function isAgreed({ linkState }: PartyDocument): boolean {
 
 /** The document without its link fields, as a private record of its owner's. */
 export function asPrivate(document: PartyDocument): PartyDocument {
-  const { linkId, linkState, recordedBy, reversedById, correctedById, postedPaisa, ...own } =
-    document;
+  const { linkId, linkState, recordedBy, ...unlinked } = document;
+  const { reversedById, mergedIntoId, correctedById, postedPaisa, ...own } = unlinked;
   return own;
 }
 

@@ -30,6 +30,8 @@ export const reversalSchema = partyDocumentBase.extend({
   direction: z.enum(DIRECTIONS),
   amountPaisa: paisa,
   correctsId: id,
+  /** How a moved entry was paid. Its copy holds that money now, so this takes it back while it waits. */
+  ...entrySchema.pick({ mode: true, mobilePaisa: true }).partial().shape,
 });
 
 export type Entry = z.infer<typeof entrySchema>;

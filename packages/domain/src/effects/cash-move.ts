@@ -1,11 +1,9 @@
 import type { Bill } from '../documents/bill';
-import type { Correction } from '../documents/correction';
 import type { BookDocument } from '../documents/document';
 import type { Entry } from '../documents/entry';
 import type { GoodsReturn } from '../documents/goods-return';
 import { paidByMode, paymentIn } from '../documents/payment';
 import { MONEY_MODES, type MoneyMode, type Paisa } from '../money/amount';
-import { sumOf } from '../money/arithmetic';
 import { directionOf } from './ledger-entry';
 
 /** Money in (positive) or out. It has its document's id and date. Only cash moves the cashbox. */
@@ -37,9 +35,12 @@ export function cashMovesOf(document: BookDocument): CashMove[] {
         ...move('expense', mode, -feePaisa),
       ];
     }
+    case 'reversal': {
+      const { linkState, mode = 'none' } = document;
+      if (linkState !== 'waiting') return [];
+      return paymentMoves('due', { ...document, kind: 'entry', source: 'moved', mode });
+    }
     case 'correction':
-      return document.lacksOriginal ? differenceMoves(document) : [];
-    case 'reversal':
     case 'count':
     case 'writeOff':
     case 'saleOrder':
@@ -53,17 +54,6 @@ function paymentMoves(kind: CashMove['kind'], document: Bill | GoodsReturn | Ent
   // An entry's direction is its money's. Goods are paid for in the other direction.
   const isComingIn = directionOf(document) === (document.kind === 'entry' ? 'got' : 'gave');
   return MONEY_MODES.flatMap((mode) => move(kind, mode, isComingIn ? paid[mode] : -paid[mode]));
-}
-
-export function differenceMoves({
-  before,
-  after,
-}: Pick<Correction, 'before' | 'after'>): CashMove[] {
-  const received = (version: BookDocument, mode: MoneyMode): Paisa =>
-    sumOf(cashMovesOf(version), (each) => (each.mode === mode ? each.amountPaisa : 0));
-  return MONEY_MODES.flatMap((mode) =>
-    move('due', mode, received(after, mode) - received(before, mode)),
-  );
 }
 
 /** Empty if no money moved. */

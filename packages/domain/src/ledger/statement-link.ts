@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { letterheadSchema } from '../account/profile';
 import { id, instant, recordBase } from '../fields/stored';
 
 const TOKEN_LENGTH = 22;
@@ -21,6 +22,8 @@ export const statementLinkSchema = recordBase.extend({
   documentId: id.optional(),
   /** A receipt shows the contact's due only if its link was made to. */
   showsDue: z.boolean().optional(),
+  /** Fixed at an unlink from the contact. Until then the page follows its owner's profile. */
+  letterhead: letterheadSchema.optional(),
   createdAt: instant,
   revoked: z.boolean(),
 });

@@ -16,7 +16,6 @@ import {
   portionOf,
   returnablePortions,
 } from '../documents/goods-return';
-import { differenceMoves } from '../effects/cash-move';
 import { balanceChangeOf } from '../effects/ledger-entry';
 import type { Paisa } from '../money/amount';
 import { sumOf } from '../money/arithmetic';
@@ -40,11 +39,12 @@ export function isCorrectable(document: BookDocument): document is EntryOrBill {
   return isBill(document) || (document.kind === 'entry' && document.correctsId === undefined);
 }
 
-/** Nothing stores which version a starting balance counted, so where that matters the author says. */
-export function mayBeCountedRight(before: EntryOrBill, after: EntryOrBill): boolean {
-  if (before.linkState !== 'frozen') return false;
-  const movesDebt = balanceChangeOf(after) !== balanceChangeOf(before);
-  return movesDebt || differenceMoves({ before, after }).length > 0;
+/** Whether a starting balance covers a record. Agreeing one moves all earlier records to its link. */
+export function isInStartingBalance(
+  document: PartyDocument,
+  sent: { linkId: string } | undefined,
+): boolean {
+  return isAgreed(document) && document.linkId !== sent?.linkId;
 }
 
 /** What is left to return of each line. Empty unless the original is a bill that is in effect. */
@@ -89,15 +89,14 @@ function versionProblem(
   original: PartyDocument,
   followers: readonly PartyDocument[],
 ): RefusalCode | undefined {
-  const { before, after, reason } = correction;
+  const { before, after, countedIds } = correction;
   if (!isAgreed(original) || !isCorrectable(original) || !isCorrectable(after)) return 'invalid';
   if (before.correctedById !== original.correctedById) return 'alreadyCorrected';
   if (after.kind !== original.kind) return 'invalid';
-  if (reason && original.linkState !== 'frozen') return 'invalid';
   const rewrites = rewritesFor({ ...correction, before: original }, followers);
   if (!rewrites) return 'belowReturns';
   // A return accepted since then can change the difference that both sides were shown.
-  return differenceOf(rewrites, reason) === balanceChangeOf(correction)
+  return differenceOf(rewrites, countedIds) === balanceChangeOf(correction)
     ? undefined
     : 'alreadyCorrected';
 }

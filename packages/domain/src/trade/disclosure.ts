@@ -78,7 +78,7 @@ function correctionTermsOf(
   mappings: Iterable<Mapping>,
   { original }: CorrectedDocument = NO_ORIGINAL,
 ): CorrectionTerms {
-  const { kind, direction, amountPaisa, correctsId, reason, after } = correction;
+  const { kind, direction, amountPaisa, correctsId, countedIds, after } = correction;
   const before = original && isCorrectable(original) ? original : correction.before;
   return {
     kind,
@@ -86,7 +86,7 @@ function correctionTermsOf(
     direction,
     amountPaisa,
     correctsId,
-    reason,
+    countedIds,
     followsId: before.correctedById,
     before: versionTermsOf({ ...before, note: undefined }, products),
     after: versionTermsOf({ ...after, note: undefined }, products, mappings),

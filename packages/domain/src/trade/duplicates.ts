@@ -31,7 +31,7 @@ export interface PairedParts {
   parts: readonly RecordPart[];
 }
 
-function daysApart(a: Day, b: Day): number {
+export function daysApart(a: Day, b: Day): number {
   return a === b ? 0 : Math.abs(differenceInCalendarDays(dateOf(a), dateOf(b)));
 }
 

@@ -14,7 +14,7 @@ import { type CorrectedDocument, leftToReturn } from './corrections';
 import { pairByTotal } from './line-places';
 import { receiverFieldsOf, type ReceiverPlacement } from './mirror';
 import type { ReturnTerms, ReversalTerms } from './terms';
-import { placeOnTwin, qtyOnTwin } from './twin-bill';
+import { placeOnTwin, qtyOnTwin } from './twins';
 
 export function mirrorReversal(terms: ReversalTerms, placement: ReceiverPlacement): Reversal {
   const { kind, amountPaisa, correctsId } = terms;

@@ -1,14 +1,15 @@
-import { isInEffect } from '../documents/base';
+import { isInEffect, isUndone } from '../documents/base';
 import type { Correction, EntryOrBill } from '../documents/correction';
-import { isReturn, type PartyDocument } from '../documents/document';
+import { isAgreed, isBill, isReturn, type PartyDocument } from '../documents/document';
 import type { GoodsReturn } from '../documents/goods-return';
+import { balanceChangeOf, paymentReceivedIn } from '../effects/ledger-entry';
 import { oppositeDirection } from '../ledger/direction';
 import { allocate } from '../money/arithmetic';
 import type { LineMatch } from './answers';
-import { type CorrectedDocument, isCorrectable, isReversible } from './corrections';
+import { type CorrectedDocument, isCorrectable } from './corrections';
 import { mirrorBill, mirrorEntry, receiverFieldsOf, type ReceiverPlacement } from './mirror';
 import { mirrorVersion } from './mirror-version';
-import { isCountedRight, replaceDifferences, type Rewrite, rewritesFor } from './right-version';
+import { replaceDifferences, type Rewrite, rewritesFor } from './right-version';
 import type { CorrectionTerms } from './terms';
 
 /** The receiver's side of a correction. It has no rewrites if their returns do not allow it. */
@@ -18,18 +19,20 @@ export interface ReceivedCorrection {
 }
 
 /**
- * The receiver's copy of the version that is corrected. They have none of a record from before the
- * link, or of one that either side corrected alone while they were unlinked.
+ * The receiver's record, if it holds the mistake: it is the version that both accepted, or one of
+ * their own with the wrong figures. Otherwise only their balance moves.
  */
-export function sharedVersion(
+export function mistakenVersion(
   terms: CorrectionTerms,
   { original }: CorrectedDocument,
   contactId: string,
 ): EntryOrBill | undefined {
-  if (terms.reason === 'authorsBookOnly') return undefined;
-  if (!original || !isCorrectable(original) || !isReversible(original)) return undefined;
-  const isSame = original.contactId === contactId && original.correctedById === terms.followsId;
-  return isSame ? original : undefined;
+  if (!original || !isCorrectable(original) || original.contactId !== contactId) return undefined;
+  if (original.linkState === 'accepted' && original.correctedById === terms.followsId)
+    return original;
+  if (!isAgreed(original) || isUndone(original) || !hasFiguresOf(terms.before, original))
+    return undefined;
+  return isBill(original) ? { ...original, hasOwnLines: true } : original;
 }
 
 export function receiveCorrection(
@@ -38,37 +41,43 @@ export function receiveCorrection(
   matches: readonly LineMatch[],
   placement: ReceiverPlacement,
 ): ReceivedCorrection {
-  const { kind, amountPaisa, correctsId, reason } = terms;
+  const { kind, amountPaisa, correctsId, countedIds } = terms;
   const direction = oppositeDirection(terms.direction);
   const fields = {
     ...receiverFieldsOf(terms, placement),
     kind,
     direction,
     amountPaisa,
-    correctsId,
+    countedIds,
   };
-  const followers = corrected.corrections.filter(
-    (each) => each.contactId === placement.contactId && !isCountedRight(each, reason),
-  );
+  const followers = corrected.corrections.filter((each) => each.contactId === placement.contactId);
 
-  const before = sharedVersion(terms, corrected, placement.contactId);
+  const before = mistakenVersion(terms, corrected, placement.contactId);
   const after = before && mirrorVersion(terms, before, matches);
   if (before && after) {
-    const correction = { ...fields, before, after };
+    const correction = { ...fields, correctsId: before.id, before, after };
     return { correction, rewrites: rewritesFor(correction, followers) };
   }
 
   const copyOf = (version: CorrectionTerms['after']): EntryOrBill =>
     version.kind === 'entry' ? mirrorEntry(version, placement) : mirrorBill(version, [], placement);
-  const versions = { before: copyOf(terms.before), after: copyOf(terms.after) };
   const returns = followers.filter(isInEffect).filter(isReturn);
   return {
-    correction: { ...fields, ...versions, ...(reason ? { reason } : { lacksOriginal: true }) },
+    correction: { ...fields, correctsId, before: copyOf(terms.before), after: copyOf(terms.after) },
     rewrites: [
       ...returns.map((from) => ({ from, to: from })),
       ...replaceDifferences(placement.id, followers),
     ],
   };
+}
+
+/** Whether a record of the receiver's shows a version's amount and payment, from the other side. */
+export function hasFiguresOf(version: CorrectionTerms['after'], own: EntryOrBill): boolean {
+  return (
+    (own.kind === 'entry') === (version.kind === 'entry') &&
+    balanceChangeOf(own) + balanceChangeOf(version) === 0 &&
+    paymentReceivedIn(own) + paymentReceivedIn(version) === 0
+  );
 }
 
 /** Gives the receiver's returns the author's totals, so that the two sides cannot round apart. */

@@ -65,18 +65,13 @@ export function rewritten({ from, to }: Rewrite): PartyDocument {
   return isLinked(from) && isAltered ? { ...to, postedPaisa: postedChangeOf(from) } : to;
 }
 
-/** Whether the starting balance already counts the document as the correction will leave it. */
-export function isCountedRight(
-  { linkState }: PartyDocument,
-  reason: Correction['reason'],
-): boolean {
-  return reason === 'authorsBookOnly' && linkState === 'frozen';
-}
-
 /** What the correction posts to the ledger. */
-export function differenceOf(rewrites: readonly Rewrite[], reason?: Correction['reason']): Paisa {
+export function differenceOf(
+  rewrites: readonly Rewrite[],
+  countedIds: readonly string[] = [],
+): Paisa {
   const counted = (each: PartyDocument): Paisa => (isInEffect(each) ? balanceChangeOf(each) : 0);
-  const posted = rewrites.filter(({ from }) => isLinked(from) && !isCountedRight(from, reason));
+  const posted = rewrites.filter(({ from }) => isLinked(from) && !countedIds.includes(from.id));
   return sumOf(posted, ({ from, to }) => counted(to) - counted(from));
 }
 

@@ -118,7 +118,7 @@ const correctionTermsSchema = event.extend({
   amountPaisa: paisa,
   before: versionTermsSchema,
   after: versionTermsSchema,
-  reason: correctionSchema.shape.reason,
+  countedIds: correctionSchema.shape.countedIds,
   hasOwnLines: z.boolean().optional(),
 });
 

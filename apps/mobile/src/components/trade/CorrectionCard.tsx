@@ -7,7 +7,7 @@ import { NO_ORIGINAL } from '@jorakhata/domain/trade/corrections';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
 import type { ProposalSide } from '@jorakhata/domain/trade/lifecycle';
 import { linesToMatch } from '@jorakhata/domain/trade/mirror-version';
-import { sharedVersion } from '@jorakhata/domain/trade/received-correction';
+import { mistakenVersion } from '@jorakhata/domain/trade/received-correction';
 import type { BillTerms, CorrectionTerms } from '@jorakhata/domain/trade/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,14 +34,14 @@ export function CorrectionCard({
   onMatch,
 }: CorrectionCardProps): ReactNode {
   const { t } = useTranslation();
-  const own = sharedVersion(terms, corrected, proposal.contactId);
+  const own = mistakenVersion(terms, corrected, proposal.contactId);
   const { after } = terms;
   return (
     <>
       <Changes terms={terms} role={proposal.role} note={terms.note} />
-      <OneBookNotice terms={terms} role={proposal.role} />
-      {matches && !own && !terms.reason && (
-        <Notice icon="book-outline" text={t('trade.matching.correct.lacksOriginal')} />
+      <StartRightNotice terms={terms} />
+      {matches && !own && (
+        <Notice icon="book-outline" text={t('trade.matching.correct.lacksMistake')} />
       )}
       {matches && own && isBill(own) && after.kind !== 'entry' && (
         <AddedLines
@@ -63,18 +63,15 @@ export function OwnCorrectionCard({ correction }: { correction: Correction }): R
   return (
     <>
       <Changes terms={terms} role="author" />
-      <OneBookNotice
-        terms={terms}
-        role={correction.recordedBy === 'partner' ? 'receiver' : 'author'}
-      />
+      <StartRightNotice terms={terms} />
     </>
   );
 }
 
-function OneBookNotice({ terms, role }: { terms: CorrectionTerms; role: ProposalSide }): ReactNode {
+function StartRightNotice({ terms }: { terms: CorrectionTerms }): ReactNode {
   const { t } = useTranslation();
-  if (terms.reason !== 'authorsBookOnly') return null;
-  const text = t(`trade.matching.correct.ownBook.${terms.amountPaisa === 0 ? role : 'since'}`);
+  if (!terms.countedIds) return null;
+  const text = t(`trade.matching.correct.start.${terms.amountPaisa === 0 ? 'stays' : 'since'}`);
   return <Notice tone="primary" icon="book-outline" text={text} />;
 }
 
@@ -98,7 +95,7 @@ function Changes({
       >
         {note ? <Quote text={note} /> : null}
       </LongCard>
-      {!terms.reason && balanceChangeOf(terms) !== ownDifferencePaisa && (
+      {!terms.countedIds && balanceChangeOf(terms) !== ownDifferencePaisa && (
         <Notice
           tone="primary"
           icon="calculator-outline"

@@ -26,6 +26,9 @@ interface DuplicateChoiceProps {
   onAnswer: (answer: DuplicateAnswer) => unknown;
 }
 
+/** A bill counts as the record of whoever put the payment on it, who need not be its author. */
+type Heading = 'yours' | 'theirs' | 'yourPayment' | 'theirPayment';
+
 /** Shows two records that may be duplicates side by side, and asks "same or separate?". */
 export function DuplicateChoice({ question, onAnswer }: DuplicateChoiceProps): ReactNode {
   const { own, theirs, proposal, saidSame } = question;
@@ -34,14 +37,14 @@ export function DuplicateChoice({ question, onAnswer }: DuplicateChoiceProps): R
   const today = useToday();
   const name = useContactName(proposal.contactId);
 
-  function columnOf(heading: string, document: MergeableDocument): AmountColumn {
+  function columnOf(heading: Heading, document: MergeableDocument): AmountColumn {
     const paidPaisa = document.kind === 'entry' ? 0 : document.paidPaisa;
     const view =
       document.id === proposal.id && proposal.status !== 'accepted'
         ? proposal
         : ({ terms: termsOf(document, new Map()), role: 'author' } as const);
     return {
-      heading,
+      heading: t(`trade.matching.duplicate.${heading}`),
       amountPaisa: amountOf(document),
       details: [
         document.linkState === 'ordered' ? t('trade.kind.order') : titleInLedger(t, view),
@@ -54,6 +57,8 @@ export function DuplicateChoice({ question, onAnswer }: DuplicateChoiceProps): R
     };
   }
 
+  const ownColumn = columnOf(own.recordedBy === 'partner' ? 'yourPayment' : 'yours', own);
+  const theirColumn = columnOf(theirs.recordedBy === 'me' ? 'theirPayment' : 'theirs', theirs);
   const entry = own.kind === 'entry' ? own : theirs;
   const amount = format.money(amountOf(entry));
   const isRival = haveRivalFigures(own, theirs);
@@ -72,12 +77,7 @@ export function DuplicateChoice({ question, onAnswer }: DuplicateChoiceProps): R
         icon="copy-outline"
         text={t(`trade.matching.duplicate.why.${reasonToAsk(question)}`, { name, amount })}
       />
-      <AmountColumns
-        columns={[
-          columnOf(t('trade.matching.duplicate.yours'), own),
-          columnOf(t('trade.matching.duplicate.theirs'), theirs),
-        ]}
-      />
+      <AmountColumns columns={[ownColumn, theirColumn]} />
       <DuplicateDifferences pair={question} />
       <Button
         icon="checkmark"

@@ -192,7 +192,7 @@ function unappliedDocuments(
   if (own?.kind === 'correction')
     return previewRewrites(rewritesFor(own, corrected?.corrections ?? []));
   if (own?.kind === 'reversal' && corrected?.original)
-    return [{ document: corrected.original, sign: -1 }];
+    return [corrected.original, own].map((document) => ({ document, sign: -1 }));
   if (!own || !isBill(own) || own.linkState !== 'ordered') return [];
   const lines = matchableLines(proposal.terms);
   const items = own.items.map((item, index) => {

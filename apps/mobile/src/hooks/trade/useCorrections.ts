@@ -1,16 +1,23 @@
-import type { Correction, EntryOrBill } from '@jorakhata/domain/documents/correction';
+import type { EntryOrBill } from '@jorakhata/domain/documents/correction';
 import type { PartyDocument } from '@jorakhata/domain/documents/document';
+import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { CorrectionTerms } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { correctionsOf } from '@/database/history';
+import { balanceOf } from '@/database/selectors';
 import { useConfirm, useShop } from '@/providers/contexts';
 import type { DocumentInput } from '@/services/action';
 import { doubtsAbout } from '@/services/doubts';
-import { correctDocument, mayBeOwnMistake } from '@/services/trade/corrections';
+import {
+  type BalanceQuestion,
+  balanceQuestionFor,
+  correctDocument,
+} from '@/services/trade/corrections';
 import { toast } from '../toast';
 import { useConfirmFigures } from '../useConfirmFigures';
+import { useFormat } from '../useFormat';
 import { useHistory } from '../useHistory';
 
 /** A document's corrections in the user's books, including those the partner has yet to accept. */
@@ -39,28 +46,44 @@ export function useSaveCorrection(): (
   const { t } = useTranslation();
   const shop = useShop();
   const confirmFigures = useConfirmFigures();
-  const confirm = useConfirm();
-
-  /** Gives nothing if the user backs out. */
-  async function askWhoseMistake(): Promise<Pick<Correction, 'reason'> | undefined> {
-    let otherwise: Pick<Correction, 'reason'> | undefined = {};
-    const isOwn = await confirm({
-      title: t('trade.matching.correct.ownBook.title'),
-      body: t('trade.matching.correct.ownBook.body'),
-      yes: t('trade.matching.correct.ownBook.yes'),
-      no: t('trade.matching.correct.ownBook.no'),
-      onDismiss: () => (otherwise = undefined),
-    });
-    return isOwn ? { reason: 'authorsBookOnly' } : otherwise;
-  }
+  const askIfStartIsRight = useAskIfStartIsRight();
 
   return async (right) => {
     if (!(await confirmFigures(await doubtsAbout(shop.books, right)))) return undefined;
-    const answer = (await mayBeOwnMistake(shop.books, right)) ? await askWhoseMistake() : {};
-    if (!answer) return undefined;
-    const id = await correctDocument(shop, right, answer.reason);
+    const question = await balanceQuestionFor(shop.books, right);
+    const isStartRight = question ? await askIfStartIsRight(question) : false;
+    if (isStartRight === undefined) return undefined;
+    const id = await correctDocument(shop, right, { isStartRight });
     if (id) toast.done(t('kit.saved', { name: t('ledger.kind.correction') }));
     else toast.problem(t('trade.matching.correct.unchanged'));
     return id;
+  };
+}
+
+/** Shows the balance that each answer would leave. Gives nothing if the user backs out. */
+function useAskIfStartIsRight(): (question: BalanceQuestion) => Promise<boolean | undefined> {
+  const { t } = useTranslation();
+  const { books } = useShop();
+  const { money } = useFormat();
+  const confirm = useConfirm();
+
+  return async ({ contactId, ifRightPaisa, ifWrongPaisa }) => {
+    const balanceAfter = (changePaisa: Paisa): string => {
+      const afterPaisa = balanceOf(books.state.getState(), contactId) + changePaisa;
+      const label = t(afterPaisa < 0 ? 'ledger.youWillGive' : 'ledger.youWillGet');
+      return afterPaisa === 0 ? t('ledger.settled') : `${label} ${money(Math.abs(afterPaisa))}`;
+    };
+    let otherwise: false | undefined = false;
+    const isRight = await confirm({
+      title: t('trade.matching.correct.start.title'),
+      body: t('trade.matching.correct.start.body', {
+        ifRight: balanceAfter(ifRightPaisa),
+        ifWrong: balanceAfter(ifWrongPaisa),
+      }),
+      yes: t('trade.matching.correct.start.right'),
+      no: t('trade.matching.correct.start.wrong'),
+      onDismiss: () => (otherwise = undefined),
+    });
+    return isRight || otherwise;
   };
 }

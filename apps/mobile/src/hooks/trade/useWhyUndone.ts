@@ -5,13 +5,11 @@ import { useStored } from '../useHistory';
 export function useWhyUndone({
   id,
   deleted,
-  linkState,
+  mergedIntoId,
   reversedById,
 }: PartyDocument): 'voided' | 'rejected' | 'merged' | 'reversed' {
   const proposal = useStored('proposal', deleted ? id : reversedById);
-  if (proposal?.history.at(-1)?.action === 'merge') return 'merged';
+  if (mergedIntoId || proposal?.history.at(-1)?.action === 'merge') return 'merged';
   if (!deleted) return 'reversed';
-  // Only a merge deletes a frozen record.
-  if (linkState === 'frozen') return 'merged';
   return proposal?.status === 'rejected' ? 'rejected' : 'voided';
 }

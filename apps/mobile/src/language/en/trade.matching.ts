@@ -79,6 +79,8 @@ export const matching = {
     differences: 'What differs',
     yours: 'You recorded',
     theirs: 'They recorded',
+    yourPayment: 'You added a payment to their bill',
+    theirPayment: 'They added a payment to your bill',
     accepted: 'Already accepted',
     beforeLink: 'From before you linked',
     same: 'Same, count it once',
@@ -89,7 +91,7 @@ export const matching = {
     answered: 'Your answer is saved',
     dropped: 'Written twice',
     outcome: {
-      separate: 'You said that a record like this one is separate, so both stay.',
+      separate: 'A record like this one was called separate, so both stay.',
       claimed:
         'You said this is the same as your record. It counts once when {{name}} says so too.',
       disputed:
@@ -136,17 +138,14 @@ export const matching = {
     correctedTo: 'Corrected to {{amount}}',
     changes: 'What changes',
     earlier: 'The balance also allows for its earlier returns and corrections.',
-    lacksOriginal:
-      'Your book does not hold this record as they have it. Only your balance and any money change, not your stock.',
-    ownBook: {
-      title: 'Was the mistake only in your book?',
-      body: 'This is from before you linked. If the starting balance you both agreed is already right, only your own money, stock and profit change. If not, the difference goes into their book too, while you are linked.',
-      yes: 'Only in my book',
-      no: 'In both books',
-      author:
-        'The mistake was only in your book. The balance and their money and stock stay as they are.',
-      receiver:
-        'The mistake was only in their book. Your balance, money and stock stay as they are.',
+    lacksMistake:
+      'Your book has no record with these wrong figures, so your money and stock stay as they are. If you wrote it wrongly in another way, correct your own record too.',
+    start: {
+      title: 'Was the starting balance right?',
+      body: 'This is from before you linked. If the figure that you both agreed was right despite this mistake, the balance will be: {{ifRight}}.\n\nIf that figure had the mistake too, it will be: {{ifWrong}}.',
+      right: 'It was right',
+      wrong: 'It was wrong too',
+      stays: 'The starting balance was already right, so the balance stays as it is.',
       since:
         'The starting balance was already right. The balance changes only for this record’s returns and corrections since then.',
     },

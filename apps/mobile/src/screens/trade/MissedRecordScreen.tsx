@@ -45,7 +45,7 @@ import {
   takeInMissedRecord,
   takeInRestOf,
 } from '@/services/trade/missed-records';
-import { readTwinBill } from '@/services/trade/twin-bills';
+import { readTwin } from '@/services/trade/twins';
 import { proposalText } from '@/services/trade/wording';
 
 /** An earlier record that only the partner has, which the user can add to their own books. */
@@ -119,7 +119,7 @@ function RecordPage({
   const proposal = missedAsProposal(record, link.id, link.contactId);
   const { contactId = '' } = link;
   const twin = useHistory(
-    useCallback((books) => readTwinBill(books, terms, contactId), [terms, contactId]),
+    useCallback((books) => readTwin(books, terms, contactId), [terms, contactId]),
   );
   const file = {
     proposal,

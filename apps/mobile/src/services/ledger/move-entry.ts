@@ -61,9 +61,10 @@ async function planMove(
     direction: oppositeDirection(entry.direction),
     amountPaisa: entry.amountPaisa,
   };
+  const { date, mode, mobilePaisa } = entry;
   const removals = {
     cancel: { ...entry, deleted: true },
-    reverse: { ...counter, kind: 'reversal' },
+    reverse: { ...counter, kind: 'reversal', date, mode, mobilePaisa },
     offset: { ...counter, kind: 'entry', ...DUE_ONLY },
   } as const;
   const copy = removal === 'offset' ? { ...entry, ...DUE_ONLY } : entry;

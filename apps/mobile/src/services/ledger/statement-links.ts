@@ -20,14 +20,17 @@ export interface SharedLink {
 
 const SYNC_WAIT_MS = 2000;
 
-/** The subject's active link, or a new one. A new link works only after `publishLink`. */
+/**
+ * The subject's active link, or a new one if that has none or bears the letterhead of an unlink.
+ * A new link works only after `publishLink`.
+ */
 export async function statementLinkFor(
   { books, clock, device }: ShopSession,
   subject: LinkSubject,
 ): Promise<StatementLink> {
   const active = await activeLinksOf(books, subject);
   return (
-    active.find(({ contactId }) => contactId === subject.contactId) ?? {
+    active.find(({ contactId, letterhead }) => contactId === subject.contactId && !letterhead) ?? {
       ...subject,
       id: newLinkId(subject, device.randomUuid()),
       token: newLinkToken((count) => device.randomBytes(count)),

@@ -12,10 +12,15 @@ import {
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import { balanceChangeOf } from '@jorakhata/domain/effects/ledger-entry';
 import { directedAmount } from '@jorakhata/domain/ledger/direction';
+import type { Paisa } from '@jorakhata/domain/money/amount';
 import { changeOf } from '@jorakhata/domain/sync/records';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { changesBetween } from '@jorakhata/domain/trade/changes';
-import { canReverse, isCorrectable, mayBeCountedRight } from '@jorakhata/domain/trade/corrections';
+import {
+  canReverse,
+  isCorrectable,
+  isInStartingBalance,
+} from '@jorakhata/domain/trade/corrections';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
 import {
   differenceOf,
@@ -52,14 +57,36 @@ export async function draftVersionOf<Version extends EntryOrBill>(
   };
 }
 
-/** Whether its author must say if the mistake was only in their own book. */
-export async function mayBeOwnMistake(
+/** What a correction would add to the balance, if the starting balance held the mistake or did not. */
+export interface BalanceQuestion {
+  contactId: string;
+  ifWrongPaisa: Paisa;
+  ifRightPaisa: Paisa;
+}
+
+/** Nothing stores which version a starting balance counted, so where that matters the author says. */
+export async function balanceQuestionFor(
   books: Books,
   right: DocumentInput<EntryOrBill>,
-): Promise<boolean> {
+): Promise<BalanceQuestion | undefined> {
   const before = await books.read.get('document', right.id);
+  if (!before || !isCorrectable(before) || !before.contactId) return undefined;
   const after = { ...right, occurredAt: 0, updatedAt: 0, deleted: false };
-  return before !== undefined && isCorrectable(before) && mayBeCountedRight(before, after);
+  const rewrites =
+    rewritesFor({ id: '', before, after }, await correctionsOf(books, before.id)) ?? [];
+  const ifWrongPaisa = differenceOf(rewrites);
+  const ifRightPaisa = differenceOf(rewrites, await idsInStartingBalance(books, rewrites));
+  if (ifWrongPaisa === ifRightPaisa) return undefined;
+  return { contactId: before.contactId, ifWrongPaisa, ifRightPaisa };
+}
+
+async function idsInStartingBalance(books: Books, rewrites: readonly Rewrite[]): Promise<string[]> {
+  const records = rewrites.map(({ from }) => from);
+  const sent = await books.read.getMany(
+    'proposal',
+    records.map(({ id }) => id),
+  );
+  return records.flatMap((each, index) => (isInStartingBalance(each, sent[index]) ? each.id : []));
 }
 
 /**
@@ -69,7 +96,7 @@ export async function mayBeOwnMistake(
 export function correctDocument(
   shop: ShopSession,
   right: DocumentInput<EntryOrBill>,
-  reason?: Correction['reason'],
+  { isStartRight = false } = {},
 ): Promise<string | undefined> {
   return runAction(shop, async (action) => {
     const { original: before, counter } = await counterTo(action, right.id);
@@ -90,7 +117,8 @@ export function correctDocument(
     const rewrites = rewritesFor({ id, before, after }, followers);
     if (!rewrites) throw new Refusal('belowReturns', 'More was returned than the bill would hold');
 
-    const difference = directedAmount(differenceOf(rewrites, reason));
+    const countedIds = isStartRight ? await idsInStartingBalance(shop.books, rewrites) : undefined;
+    const difference = directedAmount(differenceOf(rewrites, countedIds));
     const correction: DocumentInput<Correction> = {
       ...counter,
       ...difference,
@@ -98,7 +126,7 @@ export function correctDocument(
       id,
       before,
       after,
-      reason,
+      countedIds,
       note: right.note,
     };
     if (activeLinkOf(action.state, counter.contactId)) await action.saveDocument(correction);

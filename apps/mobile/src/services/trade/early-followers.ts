@@ -6,10 +6,7 @@ import { isBillTerms, isReturnTerms } from '@jorakhata/domain/trade/terms';
 import type { Books } from '@/database/books';
 import { correctionsOf } from '@/database/history';
 
-/**
- * Adds what becomes of a missed record's corrections and returns that were accepted before it. A
- * correction stops moving its own money, and a return's goods move at last.
- */
+/** Adds a missed record's returns that were accepted before it, whose goods move at last. */
 export async function withEarlyFollowers(
   books: Books,
   { id, terms }: Pick<Proposal, 'id' | 'terms'>,
@@ -20,7 +17,6 @@ export async function withEarlyFollowers(
   const lines = isBillTerms(terms) ? terms.items : [];
   const all = [...previewed];
   for (const document of (await correctionsOf(books, id)).filter(isInEffect)) {
-    if (document.kind === 'correction') all.push({ document, sign: -1 });
     const sent = (await books.read.get('proposal', document.id))?.terms;
     if (!sent || !isReturnTerms(sent)) continue;
     const billed = { items: lines.map((line) => ({ ...line, qty: amountOfGoods(line) })) };

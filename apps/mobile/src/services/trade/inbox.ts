@@ -9,7 +9,7 @@ import type { BooksState } from '@/database/state';
 import { idAfterDay } from '@/database/tables';
 import { isAsked, notedDuplicates } from './duplicate-questions';
 import { isMineToAnswer, standingInvitations } from './invitations';
-import { readTwinBill } from './twin-bills';
+import { readTwin } from './twins';
 import { pendingIds, type PendingProposals, proposalsAsShown, queuedIds } from './waiting';
 
 export interface ProposalWithDocuments {
@@ -32,7 +32,7 @@ export async function readProposalWithDocuments(
   const original = await books.read.get('document', originalId);
   const corrected = { original, corrections: await correctionsOf(books, originalId) };
   const mayHaveTwin = role === 'receiver' && !own && !sharedBill(corrected, contactId);
-  const twin = mayHaveTwin ? await readTwinBill(books, terms, contactId) : undefined;
+  const twin = mayHaveTwin ? await readTwin(books, terms, contactId) : undefined;
   return { proposal, own, corrected: twin ?? corrected };
 }
 

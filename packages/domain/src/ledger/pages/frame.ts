@@ -1,12 +1,9 @@
-import { type Profile, tradingName } from '../../account/profile';
+import { type Letterhead, tradingName } from '../../account/profile';
 import { toDigitsOf, toLatinDigits } from '../../text/language';
 import { html, type Markup } from './markup';
 import { type Paper, PAPER_STYLES } from './paper';
 import { SCREEN_STYLE } from './screen-style';
 import type { Wording } from './wording';
-
-/** Whose page it is. */
-type Letterhead = Pick<Profile, 'name' | 'businessName' | 'address' | 'shopPhone'>;
 
 /** What stands under one letterhead: a receipt, a statement or a list. */
 export interface Content {
