@@ -1,5 +1,5 @@
-import { createStore, del, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
-import type { KeyValueStore, PhotoStore, TokenStore } from '@/device/device';
+import { createStore, del, delMany, get, getMany, keys, set, setMany, update } from 'idb-keyval';
+import type { FileStore, PhotoStore, TokenStore } from '@/device/device';
 import { switches } from './panel';
 import { phoneName } from './tab';
 
@@ -7,17 +7,22 @@ const pictures = createStore(`jorakhata ${phoneName} photos`, 'photos');
 const TOKEN_KEY = `session ${phoneName}`;
 
 /** On IndexedDB, because AsyncStorage holds only about 5 MB in a browser. */
-function keyValueStore(name: string): KeyValueStore {
+function keyValueStore(name: string): FileStore {
   const values = createStore(name, 'values');
+  const write = (work: () => Promise<void>): Promise<void> =>
+    switches.getState().isStorageFull
+      ? Promise.reject(new Error('database or disk is full'))
+      : work();
   return {
     getMany: (wanted) => getMany<string>([...wanted], values),
     setMany: (entries) =>
-      switches.getState().isStorageFull
-        ? Promise.reject(new Error('database or disk is full'))
-        : setMany(
-            entries.map(([key, value]) => [key, value]),
-            values,
-          ),
+      write(() =>
+        setMany(
+          entries.map(([key, value]) => [key, value]),
+          values,
+        ),
+      ),
+    append: (key, text) => write(() => update<string>(key, (old = '') => old + text, values)),
     removeMany: (unwanted) => delMany([...unwanted], values),
     keys: () => keys<string>(values),
   };

@@ -1,9 +1,9 @@
-import type { KeyValueStore } from '@/device/device';
+import type { FileStore } from '@/device/device';
 
 const MAX_VALUE_BYTES = 256 * 1024;
 
 /** A phone's key-value store at its worst: Android's limits, and iOS's writes, which land one by one. */
-export class MemoryStorage implements KeyValueStore {
+export class MemoryStorage implements FileStore {
   readonly values = new Map<string, string>();
   capacityBytes = Infinity;
   bytesStored = 0;
@@ -25,6 +25,12 @@ export class MemoryStorage implements KeyValueStore {
         throw new Error(`${key} is over ${MAX_VALUE_BYTES} bytes`);
       this.write(key, value.toWellFormed());
     }
+  }
+
+  /** Only files are added to, and they have no limit. */
+  async append(key: string, text: string): Promise<void> {
+    await Promise.resolve();
+    this.write(key, (this.values.get(key) ?? '') + text.toWellFormed());
   }
 
   async removeMany(keys: readonly string[]): Promise<void> {

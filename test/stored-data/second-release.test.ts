@@ -115,7 +115,9 @@ test('a phone of 2.0.0 opens whole with no signal', async () => {
 });
 
 test('its files stand in for every value that they copy', async () => {
-  const copiedKeys = Object.keys(stored.files).filter((key) => key in stored.storage);
+  const copiedKeys = Object.keys(stored.storage).filter(
+    (key) => key in stored.files || key.includes('/journal/'),
+  );
   const shop = await startApp('', ({ storage }) => storage.removeMany(copiedKeys));
   expect([figuresOf(shop), stateOf(shop).position.damageNotice]).toEqual([UNSENT, 'repaired']);
 });

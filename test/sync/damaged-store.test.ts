@@ -212,7 +212,12 @@ describe('a value that is lost together with its copy', () => {
     );
 
   test('costs the one save in it, and the user is told, if it is in the journal', async () => {
-    const phone = await withoutBoth(keyWith('/journal/', /offline/));
+    const phone = await harmedPhone(({ storage, files: { values } }) => {
+      const key = keyWith('/journal/', /offline/);
+      for (const [file, text] of values)
+        values.set(file, text.replace(storage.values.get(key), ''));
+      storage.values.delete(key);
+    });
     expect(stateOf(phone).position.damageNotice).toBe('unsentLost');
     await expectAfterSync(phone, { ...TRUTH, due: 1629, entries: 279 });
   });

@@ -27,7 +27,7 @@ test('a second mount of the app, as for a new font size, uses the books that are
   expect(await sees('Karim')).toHaveLength(1);
 });
 
-test('a store of files keeps, replaces, lists and removes values', async () => {
+test('a store of files keeps, replaces, adds to, lists and removes values', async () => {
   const files = fileStore(Paths.document);
   const [root, page] = ['books/2/a-b/root', 'books/2/a-b/page/1'];
   expect([await files.keys(), await files.getMany([root])]).toEqual([[], [undefined]]);
@@ -37,8 +37,13 @@ test('a store of files keeps, replaces, lists and removes values', async () => {
     [page, 'করিম\t😀\nend'],
   ]);
   await files.setMany([[root, 'short']]);
-  expect(await files.getMany([root, page])).toEqual(['short', 'করিম\t😀\nend']);
-  expect(await fileStore(Paths.cache).keys()).toEqual([]);
+  await files.append(root, 'er');
+  expect(await files.getMany([root, page])).toEqual(['shorter', 'করিম\t😀\nend']);
+
+  const cache = fileStore(Paths.cache);
+  expect(await cache.keys()).toEqual([]);
+  await cache.append('serial', '1');
+  expect(await cache.getMany(['serial'])).toEqual(['1']);
 
   await files.removeMany([root, 'books/2/a-b/journal/9']);
   expect(await files.keys()).toEqual([page]);

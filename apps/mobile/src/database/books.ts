@@ -11,7 +11,7 @@ import {
   LEDGER_TABLES,
   loadTables,
   PRODUCT_TABLES,
-  stateAfter,
+  stateChanges,
 } from './state';
 import { DamagedStore, skipDamaged } from './storage/damage';
 import type { RowStore } from './storage/row-store';
@@ -97,7 +97,7 @@ export class Books {
       const rows = await transaction.toRows();
       if (rows.size > 0) {
         await this.store.commit(rows).catch(this.fail);
-        this.state.setState(stateAfter(state, transaction));
+        this.state.setState(stateChanges(state, transaction));
         this.startCatchingUp();
       }
       for (const followUp of transaction.afterCommit) await followUp().catch(this.options.onError);

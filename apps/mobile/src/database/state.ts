@@ -87,21 +87,26 @@ async function recentTotals(reader: TableReader): Promise<[string, Tables['total
   return [...past, ...laterAndAllTime];
 }
 
-export function stateAfter(state: BooksState, transaction: Transaction): BooksState {
-  const next = {
-    ...state,
-    position: transaction.changes('position').get(POSITION_KEY) ?? state.position,
-  };
+/** The parts of the state that a committed transaction replaces. */
+export function stateChanges(state: BooksState, transaction: Transaction): Partial<BooksState> {
+  const position = transaction.changes('position').get(POSITION_KEY) ?? state.position;
+  const changes: Partial<BooksState> = { position };
   for (const table of IN_MEMORY)
-    if (transaction.hasChanged(table)) applyChanges(next, table, transaction);
-  if (PAGED.some((table) => transaction.hasChanged(table))) next.historyRevision++;
-  return next;
+    if (transaction.hasChanged(table)) applyChanges(state, changes, table, transaction);
+  if (PAGED.some((table) => transaction.hasChanged(table)))
+    changes.historyRevision = state.historyRevision + 1;
+  return changes;
 }
 
 function applyChanges<Table extends InMemoryName>(
-  tables: InMemoryTables<Table>,
+  before: InMemoryTables<Table>,
+  after: Partial<InMemoryTables<Table>>,
   table: Table,
   transaction: Transaction,
 ): void {
-  tables[table] = TableMap.after<Tables[Table]>(tables[table], transaction.changes(table));
+  after[table] = TableMap.after<Tables[Table]>(before[table], transaction.changes(table));
+}
+
+export function stateAfter(state: BooksState, transaction: Transaction): BooksState {
+  return { ...state, ...stateChanges(state, transaction) };
 }

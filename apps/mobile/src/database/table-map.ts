@@ -9,6 +9,10 @@ const MAX_RECENT_CHANGES = 64;
  * trie would do its look-ups in interpreted code.
  */
 export class TableMap<Value> implements ReadonlyMap<string, Value> {
+  /** Stands for this copy in the next, which must not keep it in memory. */
+  private readonly tag = Symbol();
+  private origin?: { tag: symbol; changedKeys: readonly string[] };
+
   constructor(
     private shared: ReadonlyMap<string, Value>,
     private recent: Changes<Value> = new Map(),
@@ -19,21 +23,30 @@ export class TableMap<Value> implements ReadonlyMap<string, Value> {
     const before = TableMap.of(table);
     if (before.recent.size > MAX_RECENT_CHANGES) before.flatten();
     const recent = new Map(before.recent);
+    const changedKeys: string[] = [];
     let { size } = before;
     changes.forEach((value, key) => {
-      size += Number(value !== undefined) - Number(before.has(key));
+      const old = before.get(key);
+      if (value === old) return;
+      size += Number(value !== undefined) - Number(old !== undefined);
       recent.set(key, value);
+      changedKeys.push(key);
     });
-    return new TableMap(before.shared, recent, size);
+    const after = new TableMap(before.shared, recent, size);
+    after.origin = { tag: before.tag, changedKeys };
+    return after;
   }
 
   /** The keys whose rows differ. Copies that share their rows compare only their recent changes. */
   static changedKeys<Value>(
     before: ReadonlyMap<string, Value>,
     after: ReadonlyMap<string, Value>,
-  ): string[] {
+  ): readonly string[] {
     if (before === after) return [];
-    const [old, next] = [TableMap.of(before), TableMap.of(after)];
+    if (before.size === 0) return [...after.keys()];
+    const old = TableMap.of(before);
+    const next = TableMap.of(after);
+    if (next.origin?.tag === old.tag) return next.origin.changedKeys;
     const [some, others] = old.shared === next.shared ? [next.recent, old.recent] : [next, old];
     const keys = [...some.keys(), ...[...others.keys()].filter((key) => !some.has(key))];
     return keys.filter((key) => old.get(key) !== next.get(key));

@@ -14,6 +14,12 @@ export interface KeyValueStore {
   keys(): Promise<readonly string[]>;
 }
 
+/** A file for each value. A stopped write can cut one short. */
+export interface FileStore extends KeyValueStore {
+  /** Adds to a value, or starts it. That costs much less than a new file. */
+  append(key: string, text: string): Promise<void>;
+}
+
 export interface TokenStore {
   read(): Promise<string | undefined>;
   write(secret: string): Promise<void>;
@@ -141,10 +147,10 @@ export interface CoreDevice {
   /** What the list of signed-in phones calls this one. */
   name?: string;
   storage: KeyValueStore;
-  /** Second copies of some of `storage`, which outlive its loss. A stopped write can cut one short. */
-  files: KeyValueStore;
+  /** Second copies of some of `storage`, which outlive its loss. */
+  files: FileStore;
   /** No backup or transfer to another phone includes this, and the phone may empty it at any time. */
-  cache: KeyValueStore;
+  cache: FileStore;
   tokens: TokenStore;
   connectivity: Connectivity;
   notifier: Notifier;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { oncePerMap } from '@jorakhata/domain/collections';
 import { booksPrefix } from '@/database/stored-books';
 import type { Transaction } from '@/database/transaction';
 import type { SyncContext } from './sync/context';
@@ -14,38 +14,54 @@ interface LastSerial {
   isConfirmed: boolean;
 }
 
-const serialSchema = z.int().default(0);
-
 /** What each transaction will put in the cache, so that giving many serials writes it once. */
-const toCache = new WeakMap<Transaction, Map<string, string>>();
+const toCacheAfter = oncePerMap(() => new Map<SerialKey, number>());
+/** What each opening of the books has put there, and so need not read again. */
+const cachedBy = oncePerMap(() => new Map<SerialKey, number>());
 
 export async function lastSerial(
-  { userId, device }: SyncContext,
+  context: SyncContext,
   transaction: Transaction,
   key: SerialKey,
 ): Promise<LastSerial> {
-  const cacheKey = booksPrefix(userId) + key;
   const cached =
-    toCache.get(transaction)?.get(cacheKey) ?? (await device.cache.getMany([cacheKey]))[0];
-  const stored = serialSchema.parse(await transaction.get('local', key));
-  return { serial: Math.max(stored, Number(cached) || 0), isConfirmed: Boolean(cached) };
+    toCacheAfter(transaction).get(key) ??
+    cachedBy(context.books).get(key) ??
+    (await readCache(context, key));
+  const stored = Number((await transaction.get('local', key)) ?? 0);
+  return { serial: Math.max(stored, cached ?? 0), isConfirmed: cached !== undefined };
 }
 
 export function setLastSerial(
-  { userId, device }: SyncContext,
+  context: SyncContext,
   transaction: Transaction,
   key: SerialKey,
   { serial, isConfirmed }: LastSerial,
 ): void {
   transaction.set('local', key, serial);
   if (!isConfirmed) return;
-  const values = toCache.get(transaction) ?? new Map<string, string>();
-  if (values.size === 0) {
-    transaction.afterCommit.push(async () => {
-      // Writing over a file can make the file system wait for the disk, and a new file does not.
-      await device.cache.removeMany([...values.keys()]);
-      await device.cache.setMany([...values]);
-    });
-  }
-  toCache.set(transaction, values.set(booksPrefix(userId) + key, String(serial)));
+  const serials = toCacheAfter(transaction);
+  if (!serials.has(key))
+    transaction.afterCommit.push(() => writeCache(context, key, serials.get(key) ?? serial));
+  serials.set(key, serial);
+}
+
+async function readCache(
+  { userId, device }: SyncContext,
+  key: SerialKey,
+): Promise<number | undefined> {
+  const [text] = await device.cache.getMany([booksPrefix(userId) + key]);
+  return text ? Number(text.slice(text.lastIndexOf(' ') + 1)) || 0 : undefined;
+}
+
+/** Each opening starts the file afresh and then adds to it, since writing over one waits for the disk. */
+async function writeCache(
+  { userId, device, books }: SyncContext,
+  key: SerialKey,
+  serial: number,
+): Promise<void> {
+  const file = booksPrefix(userId) + key;
+  if (!cachedBy(books).has(key)) await device.cache.removeMany([file]);
+  await device.cache.append(file, ` ${serial}`);
+  cachedBy(books).set(key, serial);
 }

@@ -1,4 +1,4 @@
-import type { CoreDevice, KeyValueStore } from '@/device/device';
+import type { CoreDevice, FileStore, KeyValueStore } from '@/device/device';
 import { unlessDamaged } from './damage';
 
 export type KeyValue = readonly [key: string, value: string];
@@ -16,7 +16,7 @@ export interface CopyEvents {
 /** The key-value store, with a second copy of chosen values in files. */
 export class CopiedValues {
   readonly storage: KeyValueStore;
-  readonly files: KeyValueStore;
+  readonly files: FileStore;
 
   constructor(
     { storage, files }: Pick<CoreDevice, 'storage' | 'files'>,
@@ -30,6 +30,12 @@ export class CopiedValues {
   async write(entries: readonly KeyValue[], copied = entries): Promise<void> {
     await this.storage.setMany(entries);
     if (copied.length > 0) await this.writeCopies(copied);
+  }
+
+  /** Writes a value whose copy shares a file with others. */
+  async writeAndAppend(entry: KeyValue, file: string, copy: string): Promise<void> {
+    await this.storage.setMany([entry]);
+    await this.files.append(file, copy).catch(this.events.onError);
   }
 
   async writeCopies(entries: readonly KeyValue[]): Promise<void> {
@@ -51,10 +57,13 @@ export class CopiedValues {
     const copies = await this.files.getMany(keys);
     const value = parseJoined(copies, parse);
     if (value === undefined) return undefined;
-    const entries = keys.map((key, index): KeyValue => [key, copies[index] ?? '']);
-    await this.storage.setMany(entries).catch(this.events.onError);
-    this.events.onRecovered?.();
+    await this.putBack(keys.map((key, index) => [key, copies[index] ?? '']));
     return value;
+  }
+
+  async putBack(copies: readonly KeyValue[]): Promise<void> {
+    await this.storage.setMany(copies).catch(this.events.onError);
+    this.events.onRecovered?.();
   }
 
   /** Every key with this prefix, of a value or of a copy. */

@@ -1,5 +1,5 @@
 import { type CopiedValues, removeWhere } from './copied-values';
-import { journalKeys, journalSeqOf } from './journal';
+import { journalSeqOf, removeCommits } from './journal-values';
 import type { Pages } from './pages';
 import type { Root } from './root';
 import { outlineOf } from './tree';
@@ -11,10 +11,8 @@ export async function removeGarbage(
   pages: Pages,
   { trees, compactedSeq, garbage }: Root,
 ): Promise<void> {
-  const stores = [values.files, values.storage];
   if (garbage !== 'unlisted') {
-    const journal = journalKeys(prefix, garbage.journalAfter, compactedSeq - garbage.journalAfter);
-    if (journal.length > 0) for (const store of stores) await store.removeMany(journal);
+    await removeCommits(values, prefix, garbage.journalAfter, compactedSeq);
     return pages.remove(garbage.pages);
   }
 
@@ -26,5 +24,5 @@ export async function removeGarbage(
   }
   const isGarbage = (key: string): boolean =>
     key.startsWith(prefix) && !needed.has(key) && journalSeqOf(prefix, key) <= compactedSeq;
-  for (const store of stores) await removeWhere(store, isGarbage);
+  for (const store of [values.files, values.storage]) await removeWhere(store, isGarbage);
 }

@@ -1,4 +1,3 @@
-import type { CopiedValues } from './copied-values';
 import { MAX_VALUE_CHARS } from './pages';
 import type { RowChanges } from './sorted-rows';
 
@@ -18,23 +17,6 @@ export type Commit = readonly string[];
 
 const FIELDS_PER_ROW = 3;
 const END = '\nend';
-
-/** A little more than a journal usually holds. */
-const VALUES_PER_READ = 100;
-
-export function journalKey(prefix: string, seq: number): string {
-  return `${prefix}journal/${seq}`;
-}
-
-export function journalKeys(prefix: string, afterSeq: number, count: number): string[] {
-  return Array.from({ length: count }, (_, index) => journalKey(prefix, afterSeq + 1 + index));
-}
-
-/** 0 for any other key. */
-export function journalSeqOf(prefix: string, key: string): number {
-  const start = `${prefix}journal/`;
-  return key.startsWith(start) ? Number(key.slice(start.length)) : 0;
-}
 
 /** Undefined if the rows are too long for one stored value. */
 export function commitOf(rows: Rows): Commit | undefined {
@@ -59,43 +41,8 @@ export function parseCommit(text: string): Commit {
   return text.slice(0, -END.length).split('\t');
 }
 
-/**
- * The commits after a number, in order, if they are whole and nothing is stored beyond them.
- * Otherwise undefined, and `searchJournal` is needed.
- */
-export async function readJournal(
-  { storage, files }: CopiedValues,
-  prefix: string,
-  afterSeq: number,
-): Promise<string[] | undefined> {
-  const texts: (string | undefined)[] = [];
-  // One missing value could be a lost commit, so only two in a row mark the journal's end.
-  do {
-    const keys = journalKeys(prefix, afterSeq + texts.length, VALUES_PER_READ);
-    texts.push(...(await storage.getMany(keys)));
-  } while ((texts.at(-1) ?? texts.at(-2)) !== undefined);
-
-  const commits = texts.filter((text) => text !== undefined);
-  const hasGap = texts.indexOf(undefined) < commits.length;
-  const [nextCopy] = await files.getMany([journalKey(prefix, afterSeq + commits.length + 1)]);
-  return hasGap || !commits.every(ifWhole) || ifWhole(nextCopy) ? undefined : commits;
-}
-
-/** The commits under these keys, by rising number. Undefined stands for one that is lost. */
-export async function searchJournal(
-  values: CopiedValues,
-  prefix: string,
-  keys: readonly string[],
-  afterSeq: number,
-): Promise<Map<number, string | undefined>> {
-  const commits = new Map<number, string | undefined>();
-  for (const seq of keys.map((key) => journalSeqOf(prefix, key)).sort((a, b) => a - b))
-    if (seq > afterSeq) commits.set(seq, await values.read([journalKey(prefix, seq)], ifWhole));
-  return commits;
-}
-
-function ifWhole(text: string | undefined): string | undefined {
-  return text?.endsWith(END) ? text : undefined;
+export function isWholeCommit(text: string): boolean {
+  return text.endsWith(END);
 }
 
 export function addCommit(layer: JournalLayer, commit: Commit): void {

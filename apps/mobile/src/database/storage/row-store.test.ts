@@ -2,6 +2,7 @@ import { oncePerMap } from '@jorakhata/domain/collections';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MemoryStorage } from '../../../../../dev/stand-ins/memory-storage';
+import { HARMS } from '../../../../../dev/stand-ins/store-mishaps';
 import { CopiedValues } from './copied-values';
 import { DamagedStore } from './damage';
 import { RowStore, StorageFailure } from './row-store';
@@ -142,6 +143,16 @@ test('a page that was cut short is reported, not read as fewer rows', async () =
   await expect((await open(storage)).scan('table', ALL)).rejects.toThrow(DamagedStore);
 });
 
+test('a copy that was cut short spoils none of those added after it', async () => {
+  const storage = new MemoryStorage();
+  const store = await open(storage);
+  await store.commit(rowsOf([['a', '1']]));
+  HARMS['cut short'](filesOf(storage), 'test/journal/16');
+  await store.commit(rowsOf([['b', '2']]));
+  storage.values.delete('test/journal/2');
+  expect(await (await open(storage)).getMany('table', ['a', 'b'])).toEqual(['1', '2']);
+});
+
 test('a store stopped at any write later frees all the space that it does not need', async () => {
   const rows = (json) => rowsOf(Array.from({ length: 6 }, (_, index) => [String(index), json]));
   const long = JSON.stringify('x'.repeat(10_000));
@@ -165,7 +176,10 @@ test('a store stopped at any write later frees all the space that it does not ne
       await store.commit(rowsOf(Array.from({ length: 9000 }, (_, index) => [String(index), ''])));
       await store.idle();
       expect(await storage.keys()).toEqual(['test/root']);
-      expect(await filesOf(storage).keys()).toEqual(['test/root']);
+      // The file of the journal's copies that is still being filled stays.
+      await store.commit(rowsOf([['0', '1']]));
+      const [file] = [...filesOf(storage).values].find(([, text]) => text.endsWith('\t0\t1\nend'));
+      expect((await filesOf(storage).keys()).sort()).toEqual([file, 'test/root']);
     }
   }
 });

@@ -7,13 +7,11 @@ import {
   commitOf,
   emptyLayer,
   journalChanges,
-  journalKey,
   journalText,
   parseCommit,
-  readJournal,
   type Rows,
-  searchJournal,
 } from './journal';
+import { readJournal, searchJournal, writeCommit } from './journal-values';
 import { type PageRef, Pages } from './pages';
 import { EMPTY_ROOT, readRoot, type Root, writeRoot } from './root';
 import { type RowSource, RowView } from './row-view';
@@ -110,7 +108,7 @@ export class RowStore implements RowSource {
     if (!commit) return this.enqueueCompaction(rows);
 
     const text = journalText(commit);
-    await asWrite(values.write([[journalKey(prefix, this.seq + 1), text]]));
+    await asWrite(writeCommit(values, prefix, this.seq + 1, text));
     this.applyCommit(text, commit);
     const { commits, chars } = this.backlog;
     if (commits >= COMPACT_AFTER_COMMITS || chars >= COMPACT_AFTER_CHARS)
@@ -137,14 +135,14 @@ export class RowStore implements RowSource {
   /** For a store that is new or damaged. It lists every key, which is too slow for each start. */
   private async searchForCommits(): Promise<void> {
     const { values, prefix } = this.options;
-    const keys = await values.keys(prefix);
-    for (const [seq, text] of await searchJournal(values, prefix, keys, this.seq)) {
+    for (const [seq, text] of await searchJournal(values, prefix, this.seq)) {
       if (text === undefined || seq > this.seq + 1) this.isWhole = false;
       this.seq = seq - 1;
       if (text === undefined) this.applyCommit('', []);
       else this.applyCommit(text);
     }
-    if (this.root === EMPTY_ROOT && this.seq === 0 && keys.length > 0) this.isWhole = false;
+    const seemsNew = this.root === EMPTY_ROOT && this.seq === 0;
+    if (seemsNew && (await values.keys(prefix)).length > 0) this.isWhole = false;
   }
 
   private applyCommit(text: string, commit = parseCommit(text)): void {

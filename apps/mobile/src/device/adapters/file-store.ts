@@ -1,20 +1,26 @@
 import { Directory, File } from 'expo-file-system';
-import type { KeyValueStore } from '../device';
+import type { FileStore } from '../device';
 
 /** Keeps each value in a file of its own. Keys hold no dot, which stands for a slash in a name. */
-export function fileStore(parent: Directory): KeyValueStore {
+export function fileStore(parent: Directory): FileStore {
   const folder = new Directory(parent, 'values');
   const fileOf = (key: string): File => new File(folder, key.replaceAll('/', '.'));
   // `text()` rejects on iOS when a file ends inside a letter, as one that was cut short can.
   const read = async (file: File): Promise<string | undefined> =>
     file.exists ? new TextDecoder().decode(await file.bytes()) : undefined;
+  const makeFolder = (): void => folder.create({ idempotent: true, intermediates: true });
 
   return {
     getMany: (keys) => Promise.all(keys.map(fileOf).map(read)),
     setMany: (entries) =>
       deferred(() => {
-        folder.create({ idempotent: true, intermediates: true });
+        makeFolder();
         for (const [key, value] of entries) fileOf(key).write(value);
+      }),
+    append: (key, text) =>
+      deferred(() => {
+        makeFolder();
+        fileOf(key).write(text, { append: true });
       }),
     removeMany: (keys) =>
       deferred(() => {

@@ -1,3 +1,4 @@
+import type { Day } from '@jorakhata/domain/calendar';
 import { goodQtyOf } from '@jorakhata/domain/stock/batches';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { alertStateOf } from '@jorakhata/domain/stock/status';
@@ -6,6 +7,7 @@ import { movesOf } from '@/database/history';
 import { levelOf } from '@/database/selectors';
 import type { BooksState } from '@/database/state';
 import { TableMap } from '@/database/table-map';
+import type { Stock } from '@/database/tables';
 import type { Unsubscribe } from '@/device/device';
 import { formatFor } from '@/language/format';
 import { translatorFor } from '@/language/i18n';
@@ -22,33 +24,46 @@ export function watchLowStock(shop: ShopSession): Unsubscribe {
   return shop.books.state.subscribe((after, before) => {
     if (!before.position.isRestored) return;
     if (after.stock === before.stock && after.product === before.product) return;
-    const raising = crossingsOf(shop, before, after).then((crossed) =>
+    const low = lowAmongChanged(before, after, shop.clock.today());
+    if (low.length === 0) return;
+    const raising = crossingsOf(shop, low, before, after).then((crossed) =>
       inTurn(() => announceLowStock(shop, after, crossed)),
     );
     trackAlert(raising.catch((error: unknown) => shop.device.crashes.report(error)));
   });
 }
 
+interface LowGoods {
+  product: Product;
+  stock: Stock;
+}
+
+function lowAmongChanged(before: BooksState, after: BooksState, today: Day): LowGoods[] {
+  const changedIds = TableMap.changedKeys(before.stock, after.stock).concat(
+    TableMap.changedKeys(before.product, after.product),
+  );
+  const low: LowGoods[] = [];
+  for (const id of new Set(changedIds.sort())) {
+    const product = after.product.get(id);
+    const stock = after.stock.get(id);
+    if (!product || product.archived || !stock) continue;
+    if (alertStateOf(product, stock, today) === 'tripped') low.push({ product, stock });
+  }
+  return low;
+}
+
+/** Those of the low goods that have only now fallen to their level. */
 async function crossingsOf(
   { books, clock }: ShopSession,
+  low: readonly LowGoods[],
   before: BooksState,
   after: BooksState,
 ): Promise<Product[]> {
   const today = clock.today();
   const crossed: Product[] = [];
-  const changedIds = new Set([
-    ...TableMap.changedKeys(before.stock, after.stock),
-    ...TableMap.changedKeys(before.product, after.product),
-  ]);
-  for (const id of [...changedIds].sort()) {
-    const [product, was, stock] = [
-      after.product.get(id),
-      before.stock.get(id),
-      after.stock.get(id),
-    ];
-    if (!product || product.archived) continue;
-    if (!stock || alertStateOf(product, stock, today) !== 'tripped') continue;
-
+  for (const { product, stock } of low) {
+    const { id } = product;
+    const was = before.stock.get(id);
     // A new automatic level is announced by the code that sets it, which knows when to stay quiet.
     const earlier = { ...levelOf(before, id), autoLowAt: stock.autoLowAt };
     if (alertStateOf(before.product.get(id) ?? {}, earlier, today) === 'armed') {
