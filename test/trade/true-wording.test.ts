@@ -6,12 +6,13 @@ import { changeContact } from '@/services/ledger/contacts';
 import { acceptProposal, rejectProposal } from '@/services/trade/answers';
 import { unlink } from '@/services/trade/invitations';
 import { localLinkFigures } from '@/services/trade/match-checks';
+import { proposeStartingBalance } from '@/services/trade/starting-balance';
 import { publish, visit } from '../ledger/sharing';
 import { openMarket } from '../support/market';
 import { addCustomer, enter, refusalCodes, stateOf, syncAll, taka } from '../support/phones';
 import { agree, documentOn, proposalOn, waiting } from '../support/proposals';
-import { record } from './bills';
-import { partners, saySame, strangers } from './pair';
+import { correct, record } from './bills';
+import { MATCHED, partners, say, saySame, strangers } from './pair';
 
 const market = openMarket();
 
@@ -80,6 +81,26 @@ test('a private bill that was written twice says so, and another phone’s edit 
   expect(await documentOn(shop, bought)).toMatchObject({ deleted: true, mergedIntoId: sold });
   expect([debts(), refusalCodes(second)]).toEqual([[6800, 6800], ['linkedRecord']]);
 });
+
+test.for(['answers', 'corrects it'])(
+  'neither badge says Matched until the owner of a private lookalike %s',
+  async (ending) => {
+    const { shop, supplier, supplierId, shopId, link, sync, badges } = await strangers(market);
+    const gave = await enter(shop, supplierId, 'gave', 1000, { mode: 'cash' });
+    await agree(shop, supplier, await proposeStartingBalance(shop, await link(), taka(1000)));
+    const got = await agree(
+      supplier,
+      shop,
+      await enter(supplier, shopId, 'got', 1000, { mode: 'cash' }),
+    );
+    expect(await badges()).toEqual(['maybeDoubled', 'maybeDoubled']);
+    expect((await proposalOn(supplier, got)).duplicates).toBeUndefined();
+
+    if (ending === 'answers') await say(shop, got, 'separate').then(sync);
+    else await agree(shop, supplier, await correct(shop, gave, { amountPaisa: taka(100) }));
+    expect(await badges()).toEqual(MATCHED);
+  },
+);
 
 test.each([
   ['accepts it', acceptProposal, false],

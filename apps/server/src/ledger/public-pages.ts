@@ -56,7 +56,7 @@ export class PublicPages {
     const related = await findWithCorrections(queries, userId, originalId);
     return receiptContent(wording, receiptOf(document, related), {
       contactName: contact?.name,
-      due: side && showsDue ? await dueAt(queries, side, document) : undefined,
+      due: side && showsDue ? await dueAt(queries, side, document, related.corrections) : undefined,
     });
   }
 }

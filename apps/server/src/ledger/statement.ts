@@ -65,9 +65,11 @@ export async function dueAt(
   queries: Queries,
   side: UserContact,
   document: PartyDocument,
+  corrections: readonly PartyDocument[],
 ): Promise<ReceiptDue | undefined> {
-  const { date, occurredAt, id, ledgerPaisa } = documents;
-  const isBefore = sql`(${date}, ${occurredAt}, ${id}) < (${document.date}, ${document.occurredAt}, ${document.id})`;
+  const { date, occurredAt, id, correctsId, ledgerPaisa } = documents;
+  const isBefore = sql`(${date}, ${occurredAt}, ${id}) < (${document.date}, ${document.occurredAt}, ${document.id})
+    and ${correctsId} is distinct from ${document.id}`;
   const [{ previousPaisa, balancePaisa } = { previousPaisa: 0, balancePaisa: 0 }] = await queries
     .select({
       previousPaisa: sql`coalesce(sum(${ledgerPaisa}) filter (where ${isBefore}), 0)`.mapWith(
@@ -78,7 +80,7 @@ export async function dueAt(
     .from(documents)
     .where(isInLedgerOf(side));
   const now = { balancePaisa, ...(await unsettledWith(queries, side)) };
-  return receiptDueOf(document, previousPaisa, now);
+  return receiptDueOf(document, corrections, previousPaisa, now);
 }
 
 async function unsettledWith(

@@ -21,6 +21,7 @@ import { ServerEnvironment } from '../environment';
 import { ledgerSums } from './ledger-sums';
 import { linksOf, type Pairing, pairingOf, readLinkChanges, requireLink } from './link.store';
 import { links } from './links.table';
+import { hasPrivateQuestion } from './private-questions';
 import { openProposalsOf, proposalSideOf, readProposalChanges } from './proposal.store';
 
 const PAGE_DOCUMENTS = 500;
@@ -52,7 +53,8 @@ export class MatchChecks {
     });
   }
 
-  private async check(queries: Queries, { link, me, partner }: Pairing): Promise<LinkCheck> {
+  private async check(queries: Queries, pairing: Pairing): Promise<LinkCheck> {
+    const { link, me, partner } = pairing;
     const own = await ledgerSums(queries, me, link.id);
     const waiting = await openProposalsOf(queries, link.id);
     const check = {
@@ -63,6 +65,7 @@ export class MatchChecks {
       versionSum:
         own.versionSum +
         sumOf(waiting, (open) => open[`${proposalSideOf(open, me.userId)}Version`]),
+      partnerHasQuestion: (await hasPrivateQuestion(queries, pairing)) || undefined,
       checkedAt: this.environment.now(),
     };
     if (!booksCancelOut(check)) {

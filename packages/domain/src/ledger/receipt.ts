@@ -1,9 +1,11 @@
 import type { Day } from '../calendar';
-import { awaitsPartner, isUndone } from '../documents/base';
+import { awaitsPartner, isInEffect, isUndone } from '../documents/base';
 import { isBill, isPartyDocument, isReturn, type PartyDocument } from '../documents/document';
+import type { GoodsReturn } from '../documents/goods-return';
 import { type Payment, paymentOf } from '../documents/payment';
 import { balanceChangeOf } from '../effects/ledger-entry';
 import type { Paisa } from '../money/amount';
+import { sumOf } from '../money/arithmetic';
 import type { Quantity } from '../money/quantity';
 import { compareText } from '../text/order';
 import { type CorrectedDocument, NO_ORIGINAL } from '../trade/corrections';
@@ -32,6 +34,29 @@ export interface Receipt {
   isCorrected: boolean;
   /** The goods that went back from a bill, oldest first. */
   returns: Receipt[];
+  returned?: Returned;
+}
+
+/** What a bill's returns come to, and how much of that was refunded. */
+export type Returned = Pick<GoodsReturn, 'totalPaisa' | 'paidPaisa'>;
+
+/** Undefined if nothing has gone back. A return that still waits for a partner does not count. */
+export function returnedIn(returns: readonly GoodsReturn[]): Returned | undefined {
+  const counted = returns.filter(isInEffect);
+  if (counted.length === 0) return undefined;
+  return {
+    totalPaisa: sumOf(counted, (each) => each.totalPaisa),
+    paidPaisa: sumOf(counted, (each) => each.paidPaisa),
+  };
+}
+
+/** A bill's total and payment, less its returns and refunds. */
+export function lessReturned(bill: Returned, returned: Returned | undefined): Returned {
+  if (!returned) return bill;
+  return {
+    totalPaisa: bill.totalPaisa - returned.totalPaisa,
+    paidPaisa: bill.paidPaisa - returned.paidPaisa,
+  };
 }
 
 /** A bill is shown with its returns, and a reversal with the goods that it takes back. */
@@ -55,10 +80,11 @@ export function receiptOf(
     changePaisa: balanceChangeOf(document),
     isCorrected: document.correctedById !== undefined,
     returns: returns.sort((a, b) => compareText(a.id, b.id)).map((each) => receiptOf(each)),
+    returned: returnedIn(returns),
   };
 }
 
-/** A contact's account just before a bill or a return, and with it counted. */
+/** A contact's account just before a bill or a return, and with it and its returns counted. */
 export interface ReceiptDue extends Standing {
   previousPaisa: Paisa;
 }
@@ -73,21 +99,25 @@ export function isBefore(a: Moment, b: Moment): boolean {
 }
 
 /**
- * The due as of a document's own time, so that a reprint says what the first print did.
- * `previousPaisa` is the sum of the ledger lines that are before it.
+ * The due as of a document's own time, so that only what corrects it changes a reprint.
+ * `previousPaisa` is the sum of the other ledger lines that are before it.
  */
 export function receiptDueOf(
   document: PartyDocument,
+  corrections: readonly PartyDocument[],
   previousPaisa: Paisa,
   now: Standing,
 ): ReceiptDue | undefined {
   const hasGoods = isBill(document) || isReturn(document);
   if (!hasGoods || isUndone(document) || document.linkState === 'ordered') return undefined;
-  const balancePaisa = previousPaisa + balanceChangeOf(document);
+  const counted = [document, ...corrections.filter(isReturn).filter(isInEffect)];
   const then = standingThen(
     now,
-    balancePaisa,
-    ({ id, terms }) => id !== document.id && isBefore({ ...terms, id }, document),
+    previousPaisa + sumOf(counted, balanceChangeOf),
+    ({ id, terms }) => {
+      const correctsIt = 'correctsId' in terms && terms.correctsId === document.id;
+      return correctsIt || (id !== document.id && isBefore({ ...terms, id }, document));
+    },
   );
   return { ...then, previousPaisa };
 }

@@ -18,6 +18,8 @@ const FIGURES = figuresSchema.keyof().options;
 const linkCheckSchema = figuresSchema.extend({
   linkId: id,
   partnerAgreedPaisa: z.int(),
+  /** A "same or separate?" about a private record of theirs, which the user cannot see. */
+  partnerHasQuestion: z.boolean().optional(),
   checkedAt: instant,
 });
 
@@ -59,6 +61,6 @@ export function matchStatus(evidence: Evidence): MatchStatus {
   if (hasUnsent) return 'notSynced';
   if (!isStartAgreed || (check && !booksCancelOut(check))) return 'notAgreed';
   if (own.waitingCount > 0) return 'waiting';
-  if (hasQuestion) return 'maybeDoubled';
+  if (hasQuestion || check?.partnerHasQuestion) return 'maybeDoubled';
   return check && figuresAgree(own, check) ? 'matched' : 'notSynced';
 }

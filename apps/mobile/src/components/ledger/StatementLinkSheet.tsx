@@ -1,9 +1,11 @@
+import { lessReturned, returnedIn } from '@jorakhata/domain/ledger/receipt';
 import { linkAddress, type StatementLink } from '@jorakhata/domain/ledger/statement-link';
 import { whatWaits } from '@jorakhata/domain/ledger/what-waits';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { balanceOf, ownName } from '@/database/selectors';
+import { useReturns } from '@/hooks/counter/useReturns';
 import { useIsQueued } from '@/hooks/sync/useIsQueued';
 import { toast } from '@/hooks/toast';
 import { useWaitingProposals } from '@/hooks/trade/useProposals';
@@ -48,8 +50,11 @@ export function StatementLinkSheet({
   const contact = useBooks((state) => state.contact.get(contactId));
   const document = useStored('document', documentId);
   const balancePaisa = useBooks((state) => balanceOf(state, contactId));
+  const returned = returnedIn(useReturns(documentId ?? '') ?? []);
   const amount = useFormat().money(
-    document && 'totalPaisa' in document ? document.totalPaisa : balancePaisa,
+    document && 'totalPaisa' in document
+      ? lessReturned(document, returned).totalPaisa
+      : balancePaisa,
   );
   const isOffline = useStore(shop.sync.status, ({ connection }) => connection === 'offline');
   const isQueued = useIsQueued(link.id);

@@ -50,7 +50,7 @@ export function MatchDetailsButton({ link }: { link: Link }): ReactNode {
   const format = useFormat();
   const today = useToday();
   const { status, check } = useMatch(link);
-  const reason = status === 'notAgreed' && !link.isStartAgreed ? 'start' : status;
+  const reason = reasonFor(status, link, check);
   const [isOpen, setOpen] = useState(false);
 
   useEffect(() => {
@@ -85,6 +85,15 @@ export function MatchDetailsButton({ link }: { link: Link }): ReactNode {
       )}
     </>
   );
+}
+
+function reasonFor(
+  status: MatchStatus,
+  link: Link,
+  check: LinkCheck | undefined,
+): MatchStatus | 'start' | 'partnerAsked' {
+  if (status === 'notAgreed' && !link.isStartAgreed) return 'start';
+  return status === 'maybeDoubled' && check?.partnerHasQuestion ? 'partnerAsked' : status;
 }
 
 function useMatch({ id, contactId, isStartAgreed }: Link): {

@@ -144,6 +144,7 @@ export const counter: typeof english = {
   refunded: 'টাকা ফেরত',
   offDues: 'বাকি থেকে বাদ',
   returns: 'ফেরত',
+  afterReturns: 'ফেরত বাদে মোট',
   return: 'মাল ফেরত',
   void: 'বাতিল',
   voidTitle: 'এটি বাতিল করবেন?',

@@ -143,6 +143,7 @@ export const counter = {
   refunded: 'Refunded',
   offDues: 'Off the dues',
   returns: 'Returns',
+  afterReturns: 'After returns',
   return: 'Return',
   void: 'Void',
   voidTitle: 'Void this?',

@@ -15,6 +15,8 @@ export const matching = {
     waiting: 'Something still waits for an answer. It is in neither balance until it is accepted.',
     maybeDoubled:
       'The totals agree, but something that you both recorded may be counted twice. Settle whether it is the same or separate.',
+    partnerAsked:
+      'The totals agree, but something may be counted twice. They have yet to say if a record of theirs from before the link is the same or separate.',
     start:
       'Not yet. Your balances from before the link differ, so compare them and agree on one figure. The figures below leave them out.',
     notAgreed:

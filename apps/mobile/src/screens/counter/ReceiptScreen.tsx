@@ -10,6 +10,7 @@ import {
   type PartyDocument,
 } from '@jorakhata/domain/documents/document';
 import type { GoodsReturn, ReturnItem } from '@jorakhata/domain/documents/goods-return';
+import { lessReturned, type Returned, returnedIn } from '@jorakhata/domain/ledger/receipt';
 import type { StatementLink } from '@jorakhata/domain/ledger/statement-link';
 import type { KeyedEntry } from '@jorakhata/domain/stock/barcode/keyed-scans';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
@@ -82,10 +83,14 @@ export function ReceiptScreen({ route }: StaticScreenProps<Params>): ReactNode {
 
   const kind = t(`ledger.kind.${document.kind}`);
   const bill = isBill(document) && !document.deleted ? document : undefined;
-  const total = { label: t('counter.total'), value: format.money(document.totalPaisa) };
-  const isAsSettled =
-    settled?.totalPaisa === document.totalPaisa && settled.paidPaisa === document.paidPaisa;
-  const remainder = bill && paymentRemainderOf(t, bill.kind, isAsSettled ? settled : bill);
+  const returned = bill && returnedIn(returns);
+  const net = lessReturned(document, returned);
+  const total = {
+    label: t(returned ? 'counter.afterReturns' : 'counter.total'),
+    value: format.money(net.totalPaisa),
+  };
+  const isAsSettled = settled?.totalPaisa === net.totalPaisa && settled.paidPaisa === net.paidPaisa;
+  const remainder = bill && paymentRemainderOf(t, bill.kind, isAsSettled ? settled : net);
 
   function startNext(scanned?: KeyedEntry): void {
     const params = { kind: bill?.kind, scanned };
@@ -162,7 +167,7 @@ function ReceiptList({
   function renderRow({ item, goodsReturn }: ReceiptRow): ReactNode {
     if (goodsReturn)
       return <BillSummaryRow document={goodsReturn} day={format.day(goodsReturn.date, today)} />;
-    if (!item) return <ReceiptFigures document={document} />;
+    if (!item) return <ReceiptFigures document={document} returned={returnedIn(returns)} />;
     return (
       <Row title={item.name} subtitle={describe(item)} value={format.money(item.totalPaisa)} />
     );
@@ -196,7 +201,13 @@ function ReceiptList({
 }
 
 /** The foot of a receipt: the sums, who it was with, and what was noted. */
-function ReceiptFigures({ document }: { document: BillOrReturn }): ReactNode {
+function ReceiptFigures({
+  document,
+  returned,
+}: {
+  document: BillOrReturn;
+  returned?: Returned;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { money } = useFormat();
@@ -205,7 +216,7 @@ function ReceiptFigures({ document }: { document: BillOrReturn }): ReactNode {
   const { totalPaisa, paidPaisa, note, reference } = document;
   const bill = isBill(document) ? document : undefined;
   const hasDiscount = bill !== undefined && bill.discountPaisa > 0;
-  const remainder = bill && paymentRemainderOf(t, bill.kind, bill);
+  const remainder = bill && paymentRemainderOf(t, bill.kind, lessReturned(bill, returned));
   const paid = paymentRows(t, document, (mode) =>
     joinWithDots(t(bill ? 'counter.paid' : 'counter.refunded'), t(`ledger.mode.${mode}`)),
   );
@@ -220,6 +231,10 @@ function ReceiptFigures({ document }: { document: BillOrReturn }): ReactNode {
       {paid.map(([label, amountPaisa]) => (
         <FigureRow key={label} label={label} value={money(amountPaisa)} />
       ))}
+      {returned && <FigureRow label={t('counter.returns')} value={money(-returned.totalPaisa)} />}
+      {returned && returned.paidPaisa > 0 && (
+        <FigureRow label={t('counter.refunded')} value={money(returned.paidPaisa)} />
+      )}
       {remainder && (
         <FigureRow label={remainder.label} value={money(remainder.paisa)} ink={remainder.tone} />
       )}

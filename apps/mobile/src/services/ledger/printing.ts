@@ -20,6 +20,7 @@ import {
 } from '@jorakhata/domain/ledger/statement';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { formatPhone } from '@jorakhata/domain/text/phone';
+import { correctedId } from '@jorakhata/domain/trade/corrections';
 import type { Books } from '@/database/books';
 import { correctionsOf, documentsById } from '@/database/history';
 import { activeLinkOf, balanceOf, profileOf } from '@/database/selectors';
@@ -50,13 +51,11 @@ export async function memoOf(
   wording: Wording,
 ): Promise<Content> {
   const { id, contactId } = document;
-  const receipt = receiptOf(document, {
-    original: document,
-    corrections: await correctionsOf(books, id),
-  });
+  const corrections = await correctionsOf(books, id);
+  const receipt = receiptOf(document, { original: document, corrections });
   return receiptContent(wording, receipt, {
     contactName: books.state.getState().contact.get(contactId ?? '')?.name,
-    due: contactId ? await dueAt(books, contactId, document) : undefined,
+    due: contactId ? await dueAt(books, contactId, document, corrections) : undefined,
     toCome: isBill(document) ? await linesLeftAfterBill(books, document) : [],
     isMemo: true,
   });
@@ -66,14 +65,17 @@ async function dueAt(
   books: Books,
   contactId: string,
   document: PartyDocument,
+  corrections: readonly PartyDocument[],
 ): Promise<ReceiptDue | undefined> {
   const { date } = document;
   const { openingPaisa, ids } = await ledgerBetween(books, contactId, { from: date, to: date });
   const earlier = (await documentsById(books, ids)).flatMap((other) =>
-    isPartyDocument(other) && isBefore(other, document) ? other : [],
+    isPartyDocument(other) && isBefore(other, document) && correctedId(other) !== document.id
+      ? other
+      : [],
   );
   const previousPaisa = openingPaisa + sumOf(earlier, postedChangeOf);
-  return receiptDueOf(document, previousPaisa, await standingOf(books, contactId));
+  return receiptDueOf(document, corrections, previousPaisa, await standingOf(books, contactId));
 }
 
 /** A contact's balance before and after some days, and the documents between, oldest first. */

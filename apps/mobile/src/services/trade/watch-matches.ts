@@ -10,12 +10,15 @@ export function watchMatches(shop: ShopSession): Unsubscribe {
   const stopped = new AbortController();
   let hasNews = false;
   let isRunning = false;
+  let checkedCursor = 0;
 
   async function run(): Promise<void> {
     isRunning = true;
     while (hasNews && !stopped.signal.aborted) {
       hasNews = false;
-      await checkMatchesQuietly(shop, linksDue(shop), stopped.signal);
+      const { cursor } = shop.books.state.getState().position;
+      await checkMatchesQuietly(shop, linksDue(shop, cursor !== checkedCursor), stopped.signal);
+      checkedCursor = cursor;
     }
     isRunning = false;
   }
@@ -51,12 +54,14 @@ export async function checkMatchesQuietly(
   }
 }
 
-function linksDue({ books, clock }: ShopSession): string[] {
+function linksDue({ books, clock }: ShopSession, hasPulled: boolean): string[] {
   const state = books.state.getState();
   const today = clock.today();
   return activeLinkIds(state).filter((linkId) => {
     const check = state.matchChecks.get(linkId);
     if (!check || dayOf(check.checkedAt) !== today) return true;
+    // The partner's "separate" changes no figure.
+    if (check.partnerHasQuestion && hasPulled) return true;
     return !figuresAgree(localLinkFigures(state, linkId), check);
   });
 }

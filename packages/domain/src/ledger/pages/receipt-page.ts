@@ -1,6 +1,5 @@
 import { paidByMode, type Payment } from '../../documents/payment';
 import type { Paisa } from '../../money/amount';
-import { sumOf } from '../../money/arithmetic';
 import { joinWithDots } from '../../text/join-with-dots';
 import type { Receipt, ReceiptDue, ReceiptLine } from '../receipt';
 import type { Content } from './frame';
@@ -26,7 +25,7 @@ export function receiptContent(
   { contactName, due, isMemo, toCome = [] }: ReceiptOptions,
 ): Content {
   const { texts, money, day, event } = wording;
-  const { kind, goods, changePaisa, status, reference } = receipt;
+  const { kind, goods, changePaisa, status, reference, returns, returned } = receipt;
   const title = isMemo ? texts.memo : texts.receipt;
   const lines = goods?.lines.map((line) => row(wording, line));
   const later = toCome
@@ -34,10 +33,11 @@ export function receiptContent(
     .join(', ');
   if (goods?.discountPaisa)
     lines?.push(...figureRows(wording, [[texts.discount, -goods.discountPaisa]]));
+  const totalPaisa = (goods?.totalPaisa ?? Math.abs(changePaisa)) - (returned?.totalPaisa ?? 0);
   const headline = isMemo
     ? kind !== 'sale' && html`<p>${event(receipt)}</p>`
     : html`<p class="headline">
-        ${event(receipt)} <b>${money(goods?.totalPaisa ?? Math.abs(changePaisa))}</b>
+        ${returned ? texts.afterReturns : event(receipt)} <b>${money(totalPaisa)}</b>
       </p>`;
   return {
     header: html`<p>${joinWithDots(title, receipt.receiptNo, day(receipt.date))}</p>
@@ -52,11 +52,12 @@ export function receiptContent(
           ${lines}
         </ul>`
       }
+      ${returns.filter((each) => !each.status).map((each) => returnCard(wording, each))}
       <ul class="card">
         ${due ? sumsWithDue(wording, receipt, due) : sums(wording, receipt)}
       </ul>
+      ${returns.filter((each) => each.status).map((each) => returnCard(wording, each))}
       ${due && waitingCard(wording, due)}
-      ${receipt.returns.map((each) => returnCard(wording, each))} ${afterReturns(wording, receipt)}
       ${later && html`<p class="card"><small>${texts.toCome}</small> ${later}</p>`}
       ${reference && html`<p class="card"><small>${texts.reference}</small> ${reference}</p>`}
       ${
@@ -74,23 +75,11 @@ function returnCard(wording: Wording, goodsReturn: Receipt): Markup {
   const { texts, day, event } = wording;
   const { date, status, goods } = goodsReturn;
   return html`<ul class="card">
+    ${status && html`<li class="warning">${texts.returnWaits}</li>`}
     <li>
-      <p>
-        <b>${event(goodsReturn)}</b>
-        <small>${joinWithDots(day(date), status && texts[status])}</small>
-      </p>
+      <p><b>${event(goodsReturn)}</b> <small>${day(date)}</small></p>
     </li>
-    ${goods?.lines.map((line) => row(wording, line))} ${sums(wording, goodsReturn)}
-  </ul>`;
-}
-
-/** A return that still waits is listed, and not counted. */
-function afterReturns({ texts, money }: Wording, { goods, returns }: Receipt): Markup | undefined {
-  const counted = returns.flatMap((each) => (each.status ? [] : (each.goods ?? [])));
-  if (!goods || counted.length === 0) return undefined;
-  const leftPaisa = goods.totalPaisa - sumOf(counted, (each) => each.totalPaisa);
-  return html`<ul class="card">
-    <li>${texts.afterReturns} <b class="figure">${money(leftPaisa)}</b></li>
+    ${goods?.lines.map((line) => row(wording, line))}
   </ul>`;
 }
 
@@ -106,21 +95,33 @@ function row({ texts, money, quantity }: Wording, line: ReceiptLine): Markup {
 
 function sums(wording: Wording, receipt: Receipt): Markup[] {
   const { texts } = wording;
-  const { goods, changePaisa, status } = receipt;
+  const { kind, goods, returned, status } = receipt;
   const figures: Figure[] = [];
   if (goods)
     figures.push(
       [texts.total, goods.totalPaisa],
       [paidLabel(texts, receipt), goods.paidPaisa],
       ...splitOf(texts, goods),
+      ...returnedFigures(texts, receipt),
     );
+  const offDuesPaisa = returned ? returned.totalPaisa - returned.paidPaisa : 0;
+  const changePaisa = receipt.changePaisa + (kind === 'sale' ? -offDuesPaisa : offDuesPaisa);
   if (changePaisa !== 0 && !status) {
     figures.push([changePaisa > 0 ? texts.addedToDue : texts.credited, Math.abs(changePaisa)]);
   }
   return figureRows(wording, figures);
 }
 
-/** This bill + previous due − paid = total due. Between the shop and a supplier, it counts what the shop owes. */
+function returnedFigures(texts: Wording['texts'], { returned }: Receipt): Figure[] {
+  if (!returned) return [];
+  const goods: Figure = [texts.returned, -returned.totalPaisa];
+  return returned.paidPaisa > 0 ? [goods, [texts.refunded, returned.paidPaisa]] : [goods];
+}
+
+/**
+ * This bill − returns + refunds + previous due − paid = total due. Between the shop and a supplier,
+ * it counts what the shop owes.
+ */
 function sumsWithDue(wording: Wording, receipt: Receipt, due: ReceiptDue): Markup | undefined {
   const { texts, money } = wording;
   const { kind, goods } = receipt;
@@ -130,6 +131,7 @@ function sumsWithDue(wording: Wording, receipt: Receipt, due: ReceiptDue): Marku
   const sign = kind === 'sale' || kind === 'purchase' ? 1 : -1;
   const figures: Figure[] = [
     [sign > 0 ? texts.thisBill : texts.returned, sign * goods.totalPaisa],
+    ...returnedFigures(texts, receipt),
     [previousPaisa < 0 ? texts.previousCredit : texts.previousDue, side * previousPaisa],
   ];
   const parts = splitOf(texts, goods).map(

@@ -76,6 +76,7 @@ export const SCREEN_STYLE = css`
     margin: 0.75rem 1rem;
   }
   .card {
+    overflow: hidden;
     border-radius: 1rem;
     background: var(--card);
   }
