@@ -1,9 +1,10 @@
 import { toLatinDigits } from './language';
 
+const NOT_PLAIN = /[^ -~]| {2}/;
+
 /** One spelling for all the ways that keyboards encode the same word. For comparing, never showing. */
 export function matchKey(text: string): string {
-  const spelt = /[^ -~]/.test(text) ? normalised(text) : text;
-  return spelt.replace(/\s+/g, ' ').trim().toLowerCase();
+  return (NOT_PLAIN.test(text) ? normalised(text) : text).trim().toLowerCase();
 }
 
 function normalised(text: string): string {
@@ -12,7 +13,7 @@ function normalised(text: string): string {
     .replaceAll('ত্\u200d', 'ৎ')
     .replace(/\p{Cf}/gu, '')
     .replaceAll('অ\u09be', 'আ');
-  return toLatinDigits(visible.normalize('NFC'));
+  return toLatinDigits(visible.normalize('NFC')).replace(/\s+/g, ' ');
 }
 
 /** A test for match keys that hold every word of the query, in any order. */
@@ -21,5 +22,31 @@ export function wordMatcher(query: string): (key: string) => boolean {
   return (key) => {
     for (const word of words) if (!key.includes(word)) return false;
     return true;
+  };
+}
+
+/**
+ * Finds the items whose match keys hold some text, in their order. The keys are joined, so that the
+ * engine searches them all in one call.
+ */
+export function keyFinder<Item>(
+  items: readonly Item[],
+  keyOf: (item: Item) => string,
+): (part: string) => Item[] {
+  const keys = items.map(keyOf);
+  const text = keys.join('\n');
+  let length = 0;
+  const nextStarts = keys.map((key) => (length += key.length + 1));
+
+  return (part) => {
+    const found: Item[] = [];
+    let index = 0;
+    for (let from = 0; from < length; from = nextStarts[index] ?? length) {
+      const at = text.indexOf(part, from);
+      if (at < 0) break;
+      while ((nextStarts[index] ?? length) <= at) index++;
+      found.push(items[index] as Item);
+    }
+    return found;
   };
 }

@@ -63,7 +63,10 @@ export class SoundIndex<Item extends { key: string }> {
   soundingLike(query: string): Item[][] {
     const words = matchKey(query)
       .split(' ')
-      .map((word) => ({ word, distances: this.distancesFrom(word) }));
+      .map((word) => ({
+        word,
+        distances: this.distancesFrom(word, LIKENESSES, (text) => !text.includes(word)),
+      }));
     const isExact = wordMatcher(query);
     const groups = LIKENESSES.map((): Item[] => []);
     for (const item of new Set(words.flatMap(({ distances }) => [...distances.keys()]))) {
@@ -78,11 +81,15 @@ export class SoundIndex<Item extends { key: string }> {
 
   /** The items with a whole word that is, means or sounds like this one. */
   withWordLike(word: string): Item[] {
-    return [...this.distancesFrom(word, [soundsAlike]).keys()];
+    return [...this.distancesFrom(word, [soundsAlike], () => true).keys()];
   }
 
   /** The items with a word like this one, each with the place of the first likeness that holds. */
-  private distancesFrom(word: string, likenesses = LIKENESSES): Map<Item, number> {
+  private distancesFrom(
+    word: string,
+    likenesses: typeof LIKENESSES,
+    isWanted: (text: string) => boolean,
+  ): Map<Item, number> {
     const distances = new Map<Item, number>();
     const count = (items: readonly Item[], distance: number): void => {
       for (const item of items)
@@ -91,6 +98,7 @@ export class SoundIndex<Item extends { key: string }> {
 
     const typed = soundOf(word);
     for (const written of this.byInitial.get(initialOf(word)) ?? []) {
+      if (!isWanted(written.text)) continue;
       const sound = (written.sound ??= soundOf(written.text));
       if (!sound.skeleton.startsWith(typed.skeleton)) continue;
       const distance = likenesses.findIndex((isLike) => isLike(typed, sound));

@@ -5,9 +5,11 @@ import type { FileStore } from '../device';
 export function fileStore(parent: Directory): FileStore {
   const folder = new Directory(parent, 'values');
   const fileOf = (key: string): File => new File(folder, key.replaceAll('/', '.'));
-  // `text()` rejects on iOS when a file ends inside a letter, as one that was cut short can.
+  // `text()` rejects on iOS when a file was cut short inside a letter. TextDecoder is much slower.
   const read = async (file: File): Promise<string | undefined> =>
-    file.exists ? new TextDecoder().decode(await file.bytes()) : undefined;
+    file.exists
+      ? file.text().catch(async () => new TextDecoder().decode(await file.bytes()))
+      : undefined;
   const makeFolder = (): void => folder.create({ idempotent: true, intermediates: true });
 
   return {

@@ -33,7 +33,7 @@ async function readChosen(device: CoreDevice): Promise<Partial<Preferences> | un
   const read = (): Promise<Partial<Preferences> | undefined> =>
     valuesOn(device).read(
       [KEY],
-      (text) => preferencesSchema.partial().safeParse(parseStored(text)).data,
+      (text) => preferencesSchema.partial().safeParse(parseStored(text), { jitless: true }).data,
     );
   return (await read()) ?? read();
 }

@@ -1,9 +1,10 @@
+import { oncePerMap } from '@jorakhata/domain/collections';
 import { codeKey } from '@jorakhata/domain/stock/barcode/code';
 import { goodsSynonyms, readGoodsName } from '@jorakhata/domain/stock/goods-name';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { doubleMatcher } from '@jorakhata/domain/stock/similar-goods';
 import { compareText } from '@jorakhata/domain/text/order';
-import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
+import { keyFinder, matchKey, wordMatcher } from '@jorakhata/domain/text/search';
 import { SoundIndex } from '@jorakhata/domain/text/sound-search';
 import { TableMap } from '@/database/table-map';
 
@@ -13,10 +14,6 @@ interface Entry {
   product: Product;
   /** The name's match key. */
   key: string;
-  /** Whether it has a SKU or a barcode that words could be part of. */
-  hasLettersInCode: boolean;
-  /** Worked out when a search first needs them. */
-  codes?: string;
 }
 
 /** The lowest comes first. */
@@ -29,6 +26,11 @@ const NOT_A_FIGURE = /\D/;
 let index: { products: Products; entries: Entry[] } = { products: new Map(), entries: [] };
 const sounds = new SoundIndex<Entry>([], goodsSynonyms);
 
+const byName = oncePerMap((entries: Entry[]) => keyFinder(entries, ({ key }) => key));
+const byCode = oncePerMap((entries: Entry[]) => keyFinder(entries, codesOf));
+/** Few codes have letters, so a search for a word need not work out the others. */
+const byLetteredCode = oncePerMap((entries: Entry[]) => byCode(entries.filter(hasLetteredCode)));
+
 /**
  * Unarchived products that match by name, barcode or SKU, and then those that match by sound.
  * Equally good matches are in order of rank, and then of name.
@@ -40,8 +42,8 @@ export function searchProducts(products: Products, query: string, rankOf?: Rank)
 /** The same search, with archived products too. */
 export function searchAllProducts(products: Products, query: string, rankOf?: Rank): Product[] {
   const exact = exactEntries(products, query);
-  const matchesCode = codeMatcher(query);
-  const alike = sounds.soundingLike(query).map((all) => all.filter((each) => !matchesCode(each)));
+  const coded = new Set(withCode(entriesOf(products), query));
+  const alike = sounds.soundingLike(query).map((all) => all.filter((each) => !coded.has(each)));
   const groups = [exact, ...alike].map((entries) =>
     (rankOf ? ranked(entries, rankOf) : entries).map(({ product }) => product),
   );
@@ -84,22 +86,22 @@ function ranked(entries: readonly Entry[], rankOf: Rank): { product: Product }[]
 }
 
 function exactEntries(products: Products, query: string): readonly Entry[] {
-  if (query === '') return entriesOf(products);
-  const [matchesName, matchesCode] = [wordMatcher(query), codeMatcher(query)];
-  return entriesOf(products).filter((entry) => matchesName(entry.key) || matchesCode(entry));
+  const entries = entriesOf(products);
+  const [longest] = matchKey(query)
+    .split(' ')
+    .sort((a, b) => b.length - a.length);
+  if (!longest) return entries;
+  const matchesName = wordMatcher(query);
+  const named = byName(entries)(longest).filter(({ key }) => matchesName(key));
+  const coded = withCode(entries, query);
+  return coded.length > 0 ? [...new Set(named.concat(coded))].sort(compareEntries) : named;
 }
 
 /** Part of a code is found as it was typed, and a whole one in any of its spellings. */
-function codeMatcher(query: string): (entry: Entry) => boolean {
-  const [part, whole] = [matchKey(query), matchKey(codeKey(query))];
-  const mayBePart = PART_OF_A_CODE.test(part);
-  const mayBeWhole = whole !== part && PART_OF_A_CODE.test(whole);
-  const isFigures = !NOT_A_FIGURE.test(part) || !NOT_A_FIGURE.test(whole);
-  return (entry) => {
-    if (!(mayBePart || mayBeWhole) || !(isFigures || entry.hasLettersInCode)) return false;
-    const codes = (entry.codes ??= codesOf(entry.product));
-    return (mayBePart && codes.includes(part)) || (mayBeWhole && codes.includes(whole));
-  };
+function withCode(entries: Entry[], query: string): Entry[] {
+  return [...new Set([matchKey(query), matchKey(codeKey(query))])]
+    .filter((code) => PART_OF_A_CODE.test(code))
+    .flatMap((code) => (hasLetters(code) ? byLetteredCode : byCode)(entries)(code));
 }
 
 /** A product that did not change keeps its entry and its place, so one edit costs little. */
@@ -111,27 +113,34 @@ function entriesOf(products: Products): Entry[] {
   for (const id of editedIds) {
     const product = products.get(id);
     if (!product) continue;
-    const entry = entryOf(product);
+    const entry = { product, key: matchKey(product.name) };
     entries.push(entry);
     sounds.add(entry);
   }
-  entries.sort((a, b) => compareText(a.key, b.key) || compareText(a.product.id, b.product.id));
-  index = { products, entries };
+  index = { products, entries: entries.sort(compareEntries) };
   return entries;
 }
 
-function entryOf(product: Product): Entry {
-  const hasLettersInCode = barcodesOf(product)
-    .concat(product.sku ?? [])
-    .some((code) => NOT_A_FIGURE.test(code));
-  return { product, key: matchKey(product.name), hasLettersInCode, codes: undefined };
+function compareEntries(a: Entry, b: Entry): number {
+  if (a.key === b.key) return compareText(a.product.id, b.product.id);
+  return a.key < b.key ? -1 : 1;
 }
 
-function codesOf(product: Product): string {
+function hasLetters(code: string): boolean {
+  return NOT_A_FIGURE.test(code);
+}
+
+function hasLetteredCode({ product }: Entry): boolean {
+  return (
+    (product.sku !== undefined && hasLetters(product.sku)) || barcodesOf(product).some(hasLetters)
+  );
+}
+
+function codesOf({ product }: Entry): string {
   const barcodes = barcodesOf(product);
   return matchKey([product.sku, ...barcodes, ...barcodes.map(codeKey)].join(' '));
 }
 
 function barcodesOf({ barcodes, packs }: Product): string[] {
-  return barcodes.concat(...packs.map((pack) => pack.barcodes));
+  return packs.length > 0 ? barcodes.concat(...packs.map((pack) => pack.barcodes)) : barcodes;
 }

@@ -88,11 +88,13 @@ export function undoLastImport(shop: ShopSession): Promise<UndoStep[]> {
 /** Puts back a removed product that another phone turns out to have used, as the undo would have kept it. */
 export function watchRemovedProducts(shop: ShopSession): Unsubscribe {
   const { state } = shop.books;
-  function check(ids: Iterable<string>): void {
-    if (![...ids].some((id) => isRemovedButUsed(state.getState(), id))) return;
+  function check(ids: readonly string[]): void {
+    if (!ids.some((id) => isRemovedButUsed(state.getState(), id))) return;
     restoreUsed(shop).catch((error: unknown) => reportUnexpected(shop.device.crashes, error));
   }
-  check(state.getState().stock.keys());
+  check(
+    [...state.getState().product.values()].filter(({ removed }) => removed).map(({ id }) => id),
+  );
   return state.subscribe((after, before) => check(TableMap.changedKeys(before.stock, after.stock)));
 }
 
