@@ -10,7 +10,7 @@ import {
 import { proposeStartingBalance } from '@/services/trade/starting-balance';
 import { profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
-import { cash, enter, taka } from '../support/phones';
+import { cash, enter, loseReply, refusalCodes, taka } from '../support/phones';
 import { agree, documentOn } from '../support/proposals';
 import { correct, record, sendBack } from './bills';
 import { MATCHED, mobileMoney, partners, saySame } from './pair';
@@ -210,4 +210,17 @@ test('a "same" that an unlink cut short is asked again', async () => {
   await saySame(supplier, got).then(sync);
   await saySame(shop, sold).then(sync);
   expect(debts()).toEqual([6800, 6800]);
+});
+
+test('a "same" about a record that waited at an unlink can be sent twice', async () => {
+  const { shop, supplier, pay, collect, part, relink, agreeOn, sync, money } = await linked();
+  const paid = await agree(shop, supplier, await pay(1000));
+  const again = await collect(1000);
+  await part();
+  await relink();
+  await agreeOn(-1000);
+  await saySame(supplier, paid).then(sync);
+  await saySame(shop, again);
+  await loseReply(shop).then(sync);
+  expect([money(), refusalCodes(shop)]).toEqual([[[-1000, -1000], -1000, 1000], []]);
 });

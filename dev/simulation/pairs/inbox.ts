@@ -1,5 +1,5 @@
 import { awaitsPartner } from '@jorakhata/domain/documents/base';
-import { isBill, isReturn } from '@jorakhata/domain/documents/document';
+import { type BookDocument, isBill, isReturn } from '@jorakhata/domain/documents/document';
 import { isOwnRejectedOrCancelled, needsMyAnswer } from '@jorakhata/domain/trade/proposal';
 import { isMergeable } from '@jorakhata/domain/trade/record-parts';
 import assert from 'node:assert/strict';
@@ -16,7 +16,7 @@ import { answerDuplicate } from '@/services/trade/duplicates';
 import { inOrder } from '../actions/turn';
 import { type Dealing, otherRole, ROLES } from '../truth/model/dealings';
 import { answer } from './answering';
-import { areOfOneDealing, countQuestion, isTrue, rightVersionOf, trueAnswer } from './judging';
+import { areTheSame, countQuestion, isTrue, rightVersionOf, trueAnswer } from './judging';
 import { meaningOf, type Pair, recordsOn, type Sitting } from './pair';
 import { putRight, write } from './writing';
 
@@ -71,22 +71,23 @@ export async function tidyOwnBook(sitting: Sitting): Promise<void> {
 /** A delivery that may have been written twice is a question. Any other refusal lost a race. */
 async function* refusals(sitting: Sitting): AsyncGenerator<Task> {
   for (const item of reviewItems(sitting.phone.state)) {
-    const id = item.change?.record.id;
-    if (id && item.cause === 'alreadyDelivered') yield [id, () => review(sitting, item, id)];
+    const { change, cause } = item;
+    if (change?.type === 'document' && cause === 'alreadyDelivered')
+      yield [change.record.id, () => review(sitting, item, change.record)];
     else await dropReviewItem(sitting.phone.shop, item);
   }
 }
 
-async function review(sitting: Sitting, item: ReviewItem, id: string): Promise<void> {
+async function review(sitting: Sitting, item: ReviewItem, refused: BookDocument): Promise<void> {
   const { pair, phone } = sitting;
   // The question is whether the other phone sent it too. That bill may have been merged since.
   let isSame = false;
   for (const bill of (await recordsOn(sitting)).filter(isBill))
     isSame ||=
-      bill.id !== id &&
+      bill.id !== refused.id &&
       !pair.dealtWithIds.has(bill.id) &&
       bill.recordedBy !== 'partner' &&
-      (await areOfOneDealing(sitting, bill.id, id));
+      (await areTheSame(sitting, bill, refused));
   countQuestion(pair, isSame);
   if (isSame) pair.around.count('deliveries caught as sent by two phones');
   return (isSame ? dropReviewItem : restoreReviewItem)(phone.shop, item);

@@ -1,12 +1,13 @@
 // People know what really happened, so they can tell whether a record that they look at is true.
 
+import type { BookDocument } from '@jorakhata/domain/documents/document';
 import { paidByMode } from '@jorakhata/domain/documents/payment';
 import {
   haveRivalFigures,
   isMergeable,
   type MergeableDocument,
 } from '@jorakhata/domain/trade/record-parts';
-import type { BillTerms, EntryTerms, ReturnTerms } from '@jorakhata/domain/trade/terms';
+import type { BillTerms, EntryTerms, ReturnTerms, Terms } from '@jorakhata/domain/trade/terms';
 import { isDeepStrictEqual } from 'node:util';
 import type { DuplicateQuestion } from '@/services/trade/duplicate-questions';
 import type { DuplicateAnswer } from '@/services/trade/duplicates';
@@ -17,6 +18,7 @@ import { baseQtyOf } from '../truth/model/prices';
 import { meaningOf, type Pair, recordsOn, type Sitting } from './pair';
 
 export type Written = MergeableDocument | BillTerms | EntryTerms | ReturnTerms;
+type Identified = BookDocument | (Terms & { id: string });
 
 /**
  * What a record should say, from the side of `role`. A bill may leave its payment to another
@@ -84,8 +86,14 @@ function gistOfEvent(event: SharedEvent): unknown[] {
   return [goods, paid, mobile, new Set(event.lines.map((line) => [line.product, baseQtyOf(line)]))];
 }
 
-export async function areOfOneDealing(sitting: Sitting, a: string, b: string): Promise<boolean> {
-  return (await meaningOf(sitting, a)).dealing === (await meaningOf(sitting, b)).dealing;
+/** A Gave for a dealing's goods is not its payment, though a slip can make the two look alike. */
+export async function areTheSame(sitting: Sitting, a: Identified, b: Identified): Promise<boolean> {
+  const areOtherParts =
+    a.kind === 'entry' && b.kind === 'entry' && (a.mode === 'none') !== (b.mode === 'none');
+  return (
+    !areOtherParts &&
+    (await meaningOf(sitting, a.id)).dealing === (await meaningOf(sitting, b.id)).dealing
+  );
 }
 
 export function countQuestion({ around: { count } }: Pair, isSame: boolean): void {
@@ -97,7 +105,7 @@ export async function trueAnswer(
   sitting: Sitting,
   { own, theirs }: DuplicateQuestion,
 ): Promise<DuplicateAnswer> {
-  const isSame = await areOfOneDealing(sitting, own.id, theirs.id);
+  const isSame = await areTheSame(sitting, own, theirs);
   countQuestion(sitting.pair, isSame);
   if (!isSame) return 'separate';
   const isOnlyMineTrue = (await isTrue(sitting, own)) && !(await isTrue(sitting, theirs));

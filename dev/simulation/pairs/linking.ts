@@ -26,7 +26,7 @@ import {
 } from '../truth/model/dealings';
 import { sum } from '../truth/model/prices';
 import { settle, tidyOwnBook } from './inbox';
-import { areOfOneDealing, countQuestion } from './judging';
+import { areTheSame, countQuestion } from './judging';
 import { meaningOf, type Pair, recordsOn, type Sitting } from './pair';
 import { write } from './writing';
 
@@ -117,7 +117,7 @@ async function lookAtMissed(sitting: Sitting, linkId: string, id: string): Promi
   if (!pair.meanings.has(id)) await meaningOf(await pair.sitSynced(otherRole(sitting.role)), id);
   const same: BookDocument[] = [];
   for (const own of await documentsById(phone.shop.books, record.lookalikeIds))
-    if (await areOfOneDealing(sitting, own.id, id)) same.push(own);
+    if (await areTheSame(sitting, own, { ...record.terms, id })) same.push(own);
 
   // The app says that goods which were never sent move no stock, so people write those first.
   if (!record.wasSent && 'items' in record.terms && !same.some((own) => 'items' in own)) {
@@ -125,9 +125,6 @@ async function lookAtMissed(sitting: Sitting, linkId: string, id: string): Promi
     return;
   }
   pair.dealtWithIds.add(id);
-  const hasMoney = 'mode' in record.terms && ['cash', 'mobile'].includes(record.terms.mode);
-  if (hasMoney && (!record.wasSent || same.length > 0))
-    pair.moneyTakenInBy.set((await meaningOf(sitting, id)).dealing, sitting.role);
   pair.around.count('missed records');
   if (record.lookalikeIds.length > 0) countQuestion(pair, same.length > 0);
   if (same.length > 0)

@@ -48,8 +48,6 @@ export class Pair {
   readonly withFalsePayment = new Set<Dealing>();
   /** The deliveries of which one side writes only what was paid, onto the bill that it is sent. */
   readonly paidAtTheDoor = new Set<Dealing>();
-  /** Who has added a dealing's money to their own book alone, as a missed record. */
-  readonly moneyTakenInBy = new Map<Dealing, Role>();
   /** The rejected, reversed and missed records that need nothing more. */
   readonly dealtWithIds = new Set<string>();
   /** The returns that a form would not take while the two were unlinked. */
@@ -126,7 +124,9 @@ export async function meaningOf(
   if (!record && canAskPartner)
     return meaningOf(await sitting.pair.sitSynced(otherRole(sitting.role)), id, false);
   const sourceId =
-    (record && 'correctsId' in record ? record.correctsId : undefined) ??
+    (record?.kind === 'correction' || record?.kind === 'reversal'
+      ? record.correctsId
+      : undefined) ??
     (record?.kind === 'entry' ? record.paysForId : undefined) ??
     proposal?.duplicates?.find(({ state }) => state === 'merged')?.otherId;
   const source = await meaningOf(sitting, sourceId ?? assert.fail(`Nobody wrote ${id}`));

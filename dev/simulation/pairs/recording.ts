@@ -72,10 +72,6 @@ export async function choresFor(
     if (part === 'goods' && amountsIn(typed).paid > 0) pair.withFalsePayment.add(dealing);
     if (isTrade(typed) && !dealing.order && dice.percent(25)) typed = inBaseUnits(typed);
     const writeOn: Work = async (sitting) => {
-      // Only the partner is asked about such a repeat, and an unlink may come before they answer.
-      const isRepeat =
-        typed.kind === 'entry' && typed.purse && pair.moneyTakenInBy.get(dealing) === role;
-      if (isRepeat && later.some(({ kind }) => kind === 'unlink')) return undefined;
       if (dealing.order && isTrade(typed) && !openOrderIdOf(sitting, dealing))
         await mendOrder(pair, dealing);
       return write(sitting, meaning, typed);

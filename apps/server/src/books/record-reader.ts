@@ -3,7 +3,7 @@ import { and, eq, getTableColumns, type Placeholder, type SQL, sql } from 'drizz
 import { z } from 'zod';
 import type { Queries } from '../database/database';
 import { jsonList, jsonObject } from '../database/json-rows';
-import { type Param, prepared, unnested } from '../database/prepared';
+import { type AnyValues, type Param, prepared, unnested } from '../database/prepared';
 import { isInRange, rangeParams, type VersionRange } from './change-reader';
 import type { RecordLayout } from './layout';
 
@@ -31,6 +31,8 @@ type Read<Wanted, Value> = (
 export interface RecordReader<Value> {
   where: Read<SQL | undefined, Value>;
   inRange: Read<VersionRange, Value>;
+  /** Builds a reader with one prepared filter, whose values are given at each read. */
+  matching<Values>(filterOf: (param: Param<Values>) => SQL | undefined): Read<Values, Value>;
   /** Builds a reader that looks records up by keys. It needs an index on the owner and the key. */
   byKeys(hasKey: (key: SQL) => SQL | undefined): Read<readonly string[], Value>;
 }
@@ -69,6 +71,17 @@ export function recordReader<Value>(layout: RecordLayout<Value>): RecordReader<V
 
     inRange: async (queries, ownerId, range) =>
       (await inRange(queries, { ...range, ownerId })).map(storedOf),
+
+    matching(filterOf) {
+      const filtered = prepared((queries, param: Param<AnyValues>) =>
+        queries
+          .select(selection)
+          .from(table)
+          .where(isOwned(param('ownerId'), filterOf(sql.placeholder))),
+      );
+      return async (queries, ownerId, values) =>
+        (await filtered(queries, { ...values, ownerId })).map(storedOf);
+    },
 
     byKeys(hasKey) {
       const withKeys = prepared((queries, param: Param<{ ownerId: string; keys: string[] }>) => {

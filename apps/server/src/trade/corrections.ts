@@ -16,12 +16,14 @@ import {
   mirrorReturnWithoutBill,
   mirrorReversal,
 } from '@jorakhata/domain/trade/mirror-correction';
+import { isMergeable } from '@jorakhata/domain/trade/record-parts';
 import type { ReturnTerms, ReversalTerms, Terms } from '@jorakhata/domain/trade/terms';
 import { findTwin } from '@jorakhata/domain/trade/twins';
 import { eq, or } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import { documents } from '../books/documents.table';
 import {
+  findPartyDocument,
   requirePartyDocument,
   savePartyDocument,
   type UserContact,
@@ -29,8 +31,8 @@ import {
 import { requireProducts } from '../books/references';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
-import { freeMergedPayments, recordsNear } from './duplicate-suspects';
-import { findProposal } from './proposal.store';
+import { recordsNear } from './nearby-records';
+import { findProposal, saveProposal } from './proposal.store';
 import { requireMatchedProducts } from './traded-products';
 
 /** The author's document as it is being accepted, and where the receiver's will go. */
@@ -104,6 +106,23 @@ export async function mirrorCorrection(
   return receiveReturn(queries, receiver.userId, terms, { author, receivers, placement });
 }
 
+/** A payment that outlives the bill or return it was merged with can be the double of another. */
+async function freeMergedPayments(
+  transaction: BooksTransaction,
+  userId: string,
+  reversedId: string,
+): Promise<void> {
+  const { queries } = transaction;
+  const notes = (await findProposal(queries, reversedId))?.duplicates ?? [];
+  for (const { otherId } of notes.filter(({ state }) => state === 'merged')) {
+    const payment = await findProposal(queries, otherId);
+    if (payment?.kind !== 'entry') continue;
+    if (!isMergeable(await findPartyDocument(queries, userId, otherId))) continue;
+    const duplicates = payment.duplicates?.filter((note) => note.otherId !== reversedId) ?? [];
+    await saveProposal(transaction, { ...payment, duplicates }, {}, []);
+  }
+}
+
 /** The receiver's side of a return, on their copy of its bill or else on that bill's twin. */
 export async function receiveReturn(
   queries: Queries,
@@ -134,7 +153,7 @@ export function twinOf(
   terms: Terms,
 ): Promise<CorrectedDocument | undefined> {
   return findTwin(terms, receiver.contactId, {
-    recordsNear: (date) => recordsNear(queries, receiver, { date }),
+    recordsNear: (date) => recordsNear(queries, receiver, date),
     withCorrections: (id) => findWithCorrections(queries, receiver.userId, id),
   });
 }

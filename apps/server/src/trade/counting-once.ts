@@ -20,6 +20,7 @@ import { findPartyDocument, savePartyDocument } from '../books/party-documents';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
 import { checkCorrection, findWithCorrections } from './corrections';
+import { noteSuspects } from './duplicate-suspects';
 import { matchBillLines } from './line-matching';
 import { moveReturns } from './moving-returns';
 import { postProposal } from './posting';
@@ -45,8 +46,9 @@ export async function countOnce(
   { userId, kept, dropped, parts, acceptance }: Merge,
 ): Promise<StoredProposal> {
   const survivorId = kept.proposal?.id ?? transaction.newId();
+  const isEarlier = !kept.proposal || !dropped.proposal;
   const noted = (proposal: StoredProposal, { document }: WrittenRecord): StoredProposal =>
-    withNote(proposal, { otherId: document.id, state: 'merged', parts });
+    withNote(proposal, { otherId: document.id, state: 'merged', parts, isEarlier });
 
   const withdrawn = { ...dropped, proposal: dropped.proposal && noted(dropped.proposal, kept) };
   await withdrawDoubled(transaction, withdrawn, {
@@ -78,8 +80,21 @@ export async function countOnce(
 
   for (const record of parts.includes('goods') ? [dropped, kept] : [])
     if (record.document.id !== survivorId) await moveReturns(transaction, record, survivorId);
-  if (!kept.proposal || !dropped.proposal) await agreeStartIfBalanced(transaction, kept.pairing);
+  if (isEarlier) {
+    await askOtherSide(transaction, dropped.proposal ? dropped : kept, survivorId);
+    await agreeStartIfBalanced(transaction, kept.pairing);
+  }
   return accepted;
+}
+
+/** One side had written the event before the link, so the other may have too. */
+async function askOtherSide(
+  transaction: BooksTransaction,
+  { pairing: { me, partner } }: WrittenRecord,
+  survivorId: string,
+): Promise<void> {
+  const survivor = await findPartyDocument(transaction.queries, me.userId, survivorId);
+  await noteSuspects(transaction, [me.userId, partner.userId], survivor);
 }
 
 /** A supplier's own sale knows the dates of the goods that left, which the buyer's purchase then takes. */

@@ -222,7 +222,8 @@ async function activate(
   if (!isConfirmed && (await wouldShowEarlierEntries(transaction, pairing)))
     return saveLinks(transaction, [{ ...link, status: 'invited' }]);
   await saveLinks(transaction, [link]);
-  await noteSuspectsOnLinking(transaction, pairing);
+  await noteSuspectsOnLinking(transaction, me, partner.userId);
+  await noteSuspectsOnLinking(transaction, partner, me.userId);
   await agreeStartIfBalanced(transaction, pairing);
   for (const { userId } of [me, partner]) await showNumberToPartners(transaction, userId);
 }

@@ -17,9 +17,10 @@ import {
 } from '@jorakhata/domain/trade/duplicates';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
 import { otherSide, planMerge } from '@jorakhata/domain/trade/merge';
-import type { Proposal } from '@jorakhata/domain/trade/proposal';
+import { type Proposal, wasKeptPrivate } from '@jorakhata/domain/trade/proposal';
 import {
   amountOf,
+  isFromBeforeLink,
   isMergeable,
   type MergeableDocument,
   splitRecord,
@@ -33,7 +34,6 @@ import { findPartyDocument } from '../books/party-documents';
 import { requireProducts } from '../books/references';
 import type { Queries } from '../database/database';
 import { countOnce } from './counting-once';
-import { findEarlierCounterpart } from './earlier-counterpart';
 import { requireProposal, staleRefusal } from './proposal-moves';
 import {
   findProposal,
@@ -42,7 +42,6 @@ import {
   saveProposal,
   type StoredProposal,
 } from './proposal.store';
-import { withdrawDoubled } from './withdrawing';
 import { pairAsSeen, requireWrittenPair, type WrittenPair } from './written-pair';
 
 /** Takes the answers to "same or separate?". */
@@ -54,9 +53,14 @@ export class Merges {
     return this.writer.write([userId], async (transaction) => {
       const duplicate = await findProposalOf(transaction.queries, userId, duplicateId);
       const survivor = await findProposalOf(transaction.queries, userId, answer.survivorId);
-      const first = survivor ?? duplicate;
+      // A record that an unlink made private still has its closed proposal, which holds no answers.
+      const found = [survivor, duplicate].filter((each) => each !== undefined);
+      const first = found.find((each) => !wasKeptPrivate(each)) ?? found[0];
       if (!first) throw new Refusal('notFound', 'No such order');
-      const other = survivor ? { id: duplicateId, proposal: duplicate } : { id: answer.survivorId };
+      const other =
+        first === survivor
+          ? { id: duplicateId, proposal: duplicate }
+          : { id: answer.survivorId, proposal: survivor };
       const note = noteAbout(first, other.id);
       if (note?.state === 'merged' || wereMergedInFormat1([duplicate, survivor]))
         return proposalSeenBy(first, userId);
@@ -153,10 +157,9 @@ async function takeSame(
   written: WrittenPair,
   { survivorId, matches, receiptNo }: MergeRequest,
 ): Promise<StoredProposal> {
-  const { own, theirs } = written;
-  const { queries } = transaction;
-  const pair = await pairAsSeen(queries, written, matches);
-  const parts = partsToMerge(pair, mergedPartsOf([own.proposal, theirs.proposal]));
+  const { own, theirs, isAuthors } = written;
+  const pair = await pairAsSeen(transaction.queries, written, matches);
+  const parts = partsToMerge(pair, mergedPartsOf([own.proposal, theirs.proposal], isAuthors));
   const partners = noteAbout(own.proposal, pair.theirs.id);
   const isClaimed = partners?.state === 'claimed';
   if (parts.length === 0 || !(isClaimed || looksLikeDuplicate(pair)))
@@ -168,20 +171,8 @@ async function takeSame(
   if (needsPartner && !(isClaimed && isDeepStrictEqual(partners.figures, figures)))
     return claim(transaction, written, { parts, figures });
 
-  const { userId } = own.pairing.me;
-  const [earlier, later] = own.proposal ? [theirs, own] : [own, theirs];
-  const first = !earlier.proposal && (await findEarlierCounterpart(queries, earlier, later));
-  if (first && later.proposal) {
-    // Both books have the event already, so only the repeat goes.
-    const note: DuplicateNote = { otherId: earlier.document.id, state: 'merged', parts };
-    const repeat = { ...later, proposal: withNote(later.proposal, note) };
-    const survivorId = first.document.id;
-    await withdrawDoubled(transaction, repeat, { userId, survivorId, other: first.document });
-    return requireProposal(queries, userId, later.document.id);
-  }
-
   return countOnce(transaction, {
-    userId,
+    userId: own.pairing.me.userId,
     kept: written[kept],
     dropped: written[otherSide(kept)],
     parts,
@@ -219,11 +210,17 @@ async function noteSeparate(
 ): Promise<StoredProposal> {
   const earlier = noteAbout(proposal, otherId);
   const isPartners = proposalSideOf(proposal, userId) !== sideAskedBy(earlier);
-  const applies = isPartners
-    ? earlier?.state === 'claimed'
-    : earlier?.state !== 'merged' &&
-      (await findPartyDocument(transaction.queries, userId, otherId));
+  const own = isPartners
+    ? undefined
+    : await findPartyDocument(transaction.queries, userId, otherId);
+  const applies = isPartners ? earlier?.state === 'claimed' : own && earlier?.state !== 'merged';
   if (!applies) return proposal;
   const state = isPartners ? 'disputed' : 'separate';
-  return saveProposal(transaction, withNote(proposal, { otherId, state, parts: [] }), {}, []);
+  const isShared = isMergeable(own) && !isFromBeforeLink(own);
+  return saveProposal(
+    transaction,
+    withNote(proposal, { otherId, state, parts: [], isShared }),
+    {},
+    [],
+  );
 }

@@ -1,13 +1,22 @@
+import type { PartyDocument } from '@jorakhata/domain/documents/document';
+import { balanceChangeOf } from '@jorakhata/domain/effects/ledger-entry';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { withOwnPayment } from '@jorakhata/domain/trade/merge';
 import { entriesReplacedBy, type TakeIn, termsToAdd } from '@jorakhata/domain/trade/missed-record';
-import { isMergeable, type MergeableDocument } from '@jorakhata/domain/trade/record-parts';
+import {
+  commonParts,
+  isFromBeforeLink,
+  isMergeable,
+  type MergeableDocument,
+} from '@jorakhata/domain/trade/record-parts';
 import type { BooksTransaction } from '../books/books-transaction';
 import { findPartyDocument, savePartyDocument } from '../books/party-documents';
 import type { Pairing } from './link.store';
 import { type FoundRecord, postMissedRecord } from './missed-posting';
 import { requireProposal } from './proposal-moves';
 import { closeProposal } from './proposal.store';
+import { shiftAdjustment } from './starting-balances';
+import { fromOtherEnd } from './written-pair';
 
 /** Writes a missed record into the caller's books, without what they say that they have already. */
 export async function postMissedParts(
@@ -24,6 +33,7 @@ export async function postMissedParts(
     if (!record.lookalikeIds.includes(id) || !isMergeable(own))
       throw new Refusal('stale', 'Your own record has changed since it was shown');
     same.push(own);
+    await withdrawTakenInCopy(transaction, fromOtherEnd(pairing), id, found.partners);
   }
 
   const terms = termsToAdd(record, same);
@@ -38,6 +48,28 @@ export async function postMissedParts(
   );
   for (const entry of entriesReplacedBy(record, same))
     await replaceEntry(transaction, userId, entry, record.id);
+}
+
+/** A partner who took in the user's payment, and then wrote it too, holds it twice. */
+async function withdrawTakenInCopy(
+  transaction: BooksTransaction,
+  pairing: Pairing,
+  id: string,
+  written: PartyDocument,
+): Promise<void> {
+  const { link, me } = pairing;
+  const copy = await findPartyDocument(transaction.queries, me.userId, id);
+  if (!isMergeable(copy) || copy.kind !== 'entry' || copy.contactId !== me.contactId) return;
+  if (!isFromBeforeLink(copy) || copy.correctedById) return;
+  if (!isMergeable(written) || commonParts(copy, written).length === 0) return;
+
+  await savePartyDocument(transaction, me.userId, {
+    ...copy,
+    deleted: true,
+    mergedIntoId: written.id,
+  });
+  if (link.isStartAgreed)
+    await shiftAdjustment(transaction, pairing, { byPaisa: balanceChangeOf(copy), when: copy });
 }
 
 async function replaceEntry(

@@ -5,10 +5,10 @@ import {
   type PartyDocument,
 } from '@jorakhata/domain/documents/document';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
+import { withNote } from '@jorakhata/domain/trade/duplicate-notes';
 import { areDaysNear } from '@jorakhata/domain/trade/duplicates';
 import { isPayment, unpairedEntries } from '@jorakhata/domain/trade/earlier-entries';
 import {
-  amountsOf,
   isAsSeen,
   looksAlike,
   type MissedRecord,
@@ -28,12 +28,13 @@ import {
 } from '../books/party-documents';
 import { stores } from '../books/stores';
 import { Database, type Queries } from '../database/database';
+import { noteSuspects } from './duplicate-suspects';
 import { earlierLedgers } from './earlier-ledgers';
 import { ledgerSums } from './ledger-sums';
 import { type Pairing, requirePairing } from './link.store';
 import { postMissedParts } from './missed-parts';
 import type { FoundRecord } from './missed-posting';
-import { findProposal, openProposalsOf } from './proposal.store';
+import { findProposal } from './proposal.store';
 import { agreeStartIfBalanced, shiftAdjustment } from './starting-balances';
 
 /** Records from before a link that only the partner has, and that a user adds to their own books. */
@@ -65,7 +66,11 @@ export class MissedRecords {
         throw new Refusal('stale', 'It has changed since it was shown');
 
       const before = await ledgerSums(queries, pairing.me, linkId);
-      await postMissedParts(transaction, pairing, found, seen);
+      await postMissedParts(transaction, pairing, withAnswers(found), seen);
+      // Lookalikes go by its own amounts, and not by a bill's goods or a correction's right version.
+      const added = await findPartyDocument(queries, userId, id);
+      if (added?.linkState === 'accepted' || added?.kind === 'correction')
+        await noteSuspects(transaction, [userId, pairing.partner.userId], added);
       if (!pairing.link.isStartAgreed) return agreeStartIfBalanced(transaction, pairing);
       const after = await ledgerSums(queries, pairing.me, linkId);
       await shiftAdjustment(transaction, pairing, {
@@ -74,6 +79,14 @@ export class MissedRecords {
       });
     });
   }
+}
+
+/** Notes that the lookalikes which stay are separate, so that nobody is asked about them again. */
+function withAnswers(found: FoundRecord): FoundRecord {
+  let { sent } = found;
+  for (const otherId of found.record.lookalikeIds)
+    sent &&= withNote(sent, { otherId, state: 'separate', parts: [] });
+  return { ...found, sent };
 }
 
 async function requireMissed(queries: Queries, pairing: Pairing, id: string): Promise<FoundRecord> {
@@ -96,11 +109,7 @@ async function requireMissed(queries: Queries, pairing: Pairing, id: string): Pr
   const language = (await stores.profile.find(queries, me.userId, me.userId))?.language ?? 'bn';
   const terms = missedTermsOf(partners, partnersBill, sent?.terms, language);
   const unpairedIds = new Set(mine.map((entry) => entry.id));
-  const alike = new Set([
-    ...(await lookalikesOf(queries, me, partners, unpairedIds)),
-    ...(await alikeOnceEdited(queries, pairing, partners)),
-  ]);
-  const lookalikeIds = [...alike].slice(0, MAX_ITEMS);
+  const lookalikeIds = (await lookalikesOf(queries, me, partners, unpairedIds)).slice(0, MAX_ITEMS);
   return { record: { id, terms, wasSent, lookalikeIds }, partners, partnersBill, sent };
 }
 
@@ -112,7 +121,7 @@ async function lookalikesOf(
   unpairedIds: ReadonlySet<string | undefined>,
 ): Promise<string[]> {
   const { amountPaisa, totalPaisa, paidPaisa } = documents;
-  const amounts = signedAmountsOf(partners).map(Math.abs);
+  const amounts = signedAmountsOf(partners).map(({ changePaisa }) => Math.abs(changePaisa));
   const hasAmount = or(
     ...[amountPaisa, totalPaisa, paidPaisa].map((column) => inArray(column, amounts)),
     inArray(sql`abs(${totalPaisa} - ${paidPaisa})`, amounts),
@@ -128,22 +137,5 @@ async function lookalikesOf(
     .filter((own) => !isUndone(own) && !(own.kind === 'entry' && own.source === 'link'))
     .filter((own) => (own.kind === 'correction') === (partners.kind === 'correction'))
     .filter((own) => mayBeSame(own) && looksAlike(own, partners))
-    .map(({ id }) => id);
-}
-
-/** Own waiting entries of a near day that the partner has asked to have changed to their entry's amount. */
-async function alikeOnceEdited(
-  queries: Queries,
-  { link, me }: Pairing,
-  partners: PartyDocument,
-): Promise<string[]> {
-  if (partners.kind !== 'entry') return [];
-  return (await openProposalsOf(queries, link.id))
-    .filter(({ authorId, status }) => authorId === me.userId && status === 'changeRequested')
-    .filter(({ history }) => {
-      const asked = history.at(-1)?.terms;
-      if (asked?.kind !== 'entry' || !areDaysNear(asked.date, partners.date)) return false;
-      return signedAmountsOf(partners).includes(-amountsOf(asked).changePaisa);
-    })
     .map(({ id }) => id);
 }

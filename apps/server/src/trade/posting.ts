@@ -14,7 +14,7 @@ import type { BooksTransaction } from '../books/books-transaction';
 import { requirePartyDocument, savePartyDocument } from '../books/party-documents';
 import { stores } from '../books/stores';
 import { checkCorrection, type MirrorContext, mirrorCorrection } from './corrections';
-import { noteAuthorsPayments, noteSuspectsOf, withSuspects } from './duplicate-suspects';
+import { noteSuspects } from './duplicate-suspects';
 import { matchBillLines } from './line-matching';
 import { type NewProposalEvent, saveProposal, type StoredProposal } from './proposal.store';
 import { correctBothBooks } from './right-versions';
@@ -42,40 +42,41 @@ export async function postProposal(
   }
 
   const terms = asOfAcceptance(proposal.terms, transaction, posting);
-  let noted = proposal;
+  const event = posting.event ?? { action: 'accept', by: 'receiver', note: posting.note };
+  const accept = (): Promise<StoredProposal> =>
+    saveProposal(transaction, proposal, { status: 'accepted', terms }, [event]);
   if (terms.kind === 'startingBalance') {
     await postStartingBalance(transaction, authorId, proposal, terms);
-  } else {
-    const receiver = { userId: receiverId, contactId: proposal.receiverContactId };
-    const placement = {
-      id,
-      contactId: receiver.contactId,
-      linkId: proposal.linkId,
-      updatedAt: transaction.now,
-    };
-    const waiting = await requirePartyDocument(transaction.queries, authorId, id);
-    const authors: PartyDocument = {
-      ...withSellersDates(waiting, posting.matches),
-      date: terms.date,
-      occurredAt: terms.occurredAt,
-      linkState: 'accepted',
-    };
-    const sides = { authorId, authors, receiver, placement };
-    const receivers = withOwnNumber(
-      await mirror(transaction, sides, terms, posting),
-      posting.receiptNo,
-    );
-
-    await saveMatched(transaction, authorId, authors, terms);
-    const received = await saveMatched(transaction, receiverId, receivers, terms);
-    noted = await withSuspects(transaction.queries, receiver, proposal, received);
-    noted = await noteAuthorsPayments(transaction, receiver, noted, received);
-    if (terms.kind === 'correction')
-      await noteSuspectsOf(transaction, terms.correctsId, [authorId, receiverId]);
+    return accept();
   }
-  return saveProposal(transaction, noted, { status: 'accepted', terms }, [
-    posting.event ?? { action: 'accept', by: 'receiver', note: posting.note },
-  ]);
+
+  const receiver = { userId: receiverId, contactId: proposal.receiverContactId };
+  const placement = {
+    id,
+    contactId: receiver.contactId,
+    linkId: proposal.linkId,
+    updatedAt: transaction.now,
+  };
+  const waiting = await requirePartyDocument(transaction.queries, authorId, id);
+  const authors: PartyDocument = {
+    ...withSellersDates(waiting, posting.matches),
+    date: terms.date,
+    occurredAt: terms.occurredAt,
+    linkState: 'accepted',
+  };
+  const sides = { authorId, authors, receiver, placement };
+  const receivers = withOwnNumber(
+    await mirror(transaction, sides, terms, posting),
+    posting.receiptNo,
+  );
+
+  const written = await saveMatched(transaction, authorId, authors, terms);
+  const received = await saveMatched(transaction, receiverId, receivers, terms);
+  const accepted = await accept();
+  await noteSuspects(transaction, [receiverId, authorId], received);
+  // Only a revision can hold anything that its author did not write.
+  if (proposal.revision > 1) await noteSuspects(transaction, [authorId, receiverId], written);
+  return accepted;
 }
 
 async function saveMatched(

@@ -42,7 +42,7 @@ export async function hasPrivateQuestion(
       const theirs = await findPartyDocument(queries, partner.userId, proposal.id);
       if (!isMergeable(own) || !isMergeable(theirs)) continue;
       if (!isFromBeforeLink(own) || own.contactId !== partner.contactId) continue;
-      const parts = partsToMerge({ own, theirs }, mergedPartsOf([proposal]));
+      const parts = partsToMerge({ own, theirs }, mergedPartsOf([proposal], note.isAuthors));
       if (parts.length > 0 && looksLikeDuplicate({ own, theirs })) return true;
     }
   }

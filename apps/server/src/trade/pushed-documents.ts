@@ -7,6 +7,7 @@ import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { BooksTransaction } from '../books/books-transaction';
 import { stores } from '../books/stores';
 import { deliveryClashes } from './delivery-clashes';
+import { noteSuspects } from './duplicate-suspects';
 import { pairingsOf } from './link.store';
 import { propose } from './proposing';
 import { agreeStartIfBalanced } from './starting-balances';
@@ -56,7 +57,14 @@ export async function savePushedDocuments(
   }
 
   await stores.document.save(transaction, ownerId, own, deviceId);
-  for (const pairing of pairings.values()) await agreeStartIfBalanced(transaction, pairing);
+  for (const pairing of pairings.values()) {
+    const { me, partner } = pairing;
+    // These are edits of records from before the link.
+    for (const edited of own.filter(isPartyDocument))
+      if (edited.contactId === me.contactId)
+        await noteSuspects(transaction, [me.userId, partner.userId], edited);
+    await agreeStartIfBalanced(transaction, pairing);
+  }
   return refusals;
 }
 

@@ -7,16 +7,15 @@ import { commonFieldsOf } from '@jorakhata/domain/trade/disclosure';
 import {
   compareLedgers,
   type LedgerComparison,
-  mayCancelByChance,
+  mayLackRecords,
 } from '@jorakhata/domain/trade/earlier-entries';
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import type { StartingBalanceTerms } from '@jorakhata/domain/trade/terms';
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull, ne, or, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
-import { documents } from '../books/documents.table';
-import { isInLedgerOf, savePartyDocument, type UserContact } from '../books/party-documents';
+import { savePartyDocument, type UserContact } from '../books/party-documents';
 import { stores } from '../books/stores';
 import { Database, type Queries } from '../database/database';
 import { earlierLedgers, isEarlier } from './earlier-ledgers';
@@ -32,6 +31,7 @@ import {
   type StoredProposal,
 } from './proposal.store';
 import { proposals } from './proposals.table';
+import { fromOtherEnd } from './written-pair';
 
 const ADJUSTMENT = { kind: 'entry', mode: 'none', source: 'link', linkState: 'accepted' } as const;
 
@@ -144,7 +144,7 @@ export async function shiftAdjustment(
   });
 }
 
-/** Marks the start as agreed if both earlier ledgers already cancel out, with no proposal needed. */
+/** Agrees the start with no proposal, if the earlier ledgers cancel out and neither lacks a record. */
 export async function agreeStartIfBalanced(
   transaction: BooksTransaction,
   pairing: Pairing,
@@ -153,29 +153,9 @@ export async function agreeStartIfBalanced(
   if (link.isStartAgreed) return;
   const mine = await earlierBalance(transaction.queries, me, link.id);
   if (mine + (await earlierBalance(transaction.queries, partner, link.id)) !== 0) return;
-  if (await hasRecordsLeftWaiting(transaction.queries, pairing)) return;
-  if (mayCancelByChance(...(await earlierLedgers(transaction.queries, pairing)))) return;
+  for (const end of [pairing, fromOtherEnd(pairing)])
+    if (mayLackRecords(...(await earlierLedgers(transaction.queries, end)))) return;
   await freeze(transaction, pairing);
-}
-
-/** An unlink left such a record in one book alone, so the two may cancel out only by chance. */
-async function hasRecordsLeftWaiting(queries: Queries, { me, partner }: Pairing): Promise<boolean> {
-  const sent = (from: UserContact, to: UserContact): SQL | undefined =>
-    and(isInLedgerOf(from), eq(proposals.receiverId, to.userId));
-  const found = await queries
-    .select({ id: documents.id })
-    .from(documents)
-    .innerJoin(proposals, eq(proposals.id, documents.id))
-    .where(
-      and(
-        or(sent(me, partner), sent(partner, me)),
-        isNull(documents.linkId),
-        eq(documents.deleted, false),
-        ne(documents.ledgerPaisa, 0),
-      ),
-    )
-    .limit(1);
-  return found.length > 0;
 }
 
 async function freeze(

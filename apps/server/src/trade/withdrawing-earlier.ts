@@ -3,7 +3,7 @@ import type { Entry } from '@jorakhata/domain/documents/entry';
 import { paymentIn } from '@jorakhata/domain/documents/payment';
 import { balanceChangeOf, postedChangeOf } from '@jorakhata/domain/effects/ledger-entry';
 import type { Paisa } from '@jorakhata/domain/money/amount';
-import { noteAbout, withNote } from '@jorakhata/domain/trade/duplicate-notes';
+import { noteAbout } from '@jorakhata/domain/trade/duplicate-notes';
 import {
   isFromBeforeLink,
   isMergeable,
@@ -11,7 +11,7 @@ import {
   splitRecord,
   type SplitRecord,
 } from '@jorakhata/domain/trade/record-parts';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import { documents } from '../books/documents.table';
 import {
@@ -22,10 +22,10 @@ import {
 } from '../books/party-documents';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
-import { recordsNear } from './duplicate-suspects';
-import { requireProposal } from './proposal-moves';
-import { findProposal, saveProposal } from './proposal.store';
-import { proposals } from './proposals.table';
+import { noteSuspects } from './duplicate-suspects';
+import type { Pairing } from './link.store';
+import { recordsNear } from './nearby-records';
+import { findProposal } from './proposal.store';
 import { propose } from './proposing';
 import { shiftAdjustment } from './starting-balances';
 import { fromOtherEnd, type WrittenRecord } from './written-pair';
@@ -40,8 +40,8 @@ export async function withdrawEarlier(
 ): Promise<void> {
   const copy = await takenInCopy(transaction.queries, record, other);
   const { link } = record.pairing;
-  const { linkId = link.id } = (await findProposal(transaction.queries, other.id)) ?? {};
-  const payment = !copy && linkId === link.id && (await unseenPayment(transaction.queries, record));
+  const mayBeTwice = await postsOnTopOfStart(transaction.queries, record, other);
+  const payment = !copy && mayBeTwice && (await unseenPayment(transaction.queries, record));
   if (payment) {
     const { pairing, document } = record;
     await withdrawEarlier(transaction, { pairing, document, doubled: document }, other);
@@ -54,15 +54,13 @@ export async function withdrawEarlier(
     const { userId } = pairing.me;
     const withdrawn = { ...document, deleted: true, mergedIntoId: other.id };
     await savePartyDocument(transaction, userId, withdrawn);
-    if (rest) await savePartyDocument(transaction, userId, { ...rest, postedPaisa: undefined });
-    if (rest?.kind === 'entry') await passQuestionsOn(transaction, userId, document.id, rest.id);
+    if (rest) await saveRest(transaction, pairing, { ...rest, postedPaisa: undefined });
   }
   if (!copy) await movePaymentTakenIn(transaction, record);
   if (!link.isStartAgreed) return;
 
   // The survivor posts the doubled part, so an agreed figure that held it must give it up.
-  // It does not if the other record was accepted under an earlier link, and is held instead.
-  const isLeftOut = linkId !== link.id || (await areLeftOut(transaction.queries, copies));
+  const isLeftOut = !mayBeTwice || (await areLeftOut(transaction.queries, copies));
   for (const { pairing, document, doubled } of copies) {
     const shift = { byPaisa: balanceChangeOf(doubled), when: document };
     if (isLeftOut) await shiftAdjustment(transaction, pairing, shift);
@@ -73,15 +71,46 @@ export async function withdrawEarlier(
   }
 }
 
+/** What is left of a record may be the double of yet another. */
+async function saveRest(
+  transaction: BooksTransaction,
+  { me, partner }: Pairing,
+  rest: MergeableDocument,
+): Promise<void> {
+  await savePartyDocument(transaction, me.userId, rest);
+  await noteSuspects(transaction, [me.userId, partner.userId], rest);
+}
+
+/**
+ * Whether the starting balance may hold what the other record posts as well. It does not if that was
+ * accepted under an earlier link, or if the other side's earlier record has given way to it already.
+ */
+async function postsOnTopOfStart(
+  queries: Queries,
+  { pairing, document }: EarlierRecord,
+  other: MergeableDocument,
+): Promise<boolean> {
+  const proposal = await findProposal(queries, other.id);
+  const common = noteAbout(proposal, document.id)?.parts ?? [];
+  const hasGivenWay = proposal?.duplicates?.some(
+    ({ isEarlier, otherId, parts }) =>
+      isEarlier && otherId !== document.id && parts.some((part) => common.includes(part)),
+  );
+  return proposal?.linkId === pairing.link.id && !hasGivenWay;
+}
+
 /** A bill paid in full was in no ledger when the books froze, so the partner may lack its payment. */
 async function unseenPayment(
   queries: Queries,
-  { pairing: { link, partner }, document, rest }: EarlierRecord,
+  { pairing: { link, me, partner }, document, rest }: EarlierRecord,
 ): Promise<Entry | undefined> {
   if (!link.isStartAgreed || rest?.kind !== 'entry' || balanceChangeOf(document) !== 0)
     return undefined;
-  const partners = await recordsNear(queries, partner, rest);
-  return partners.some((each) => paymentIn(each).paidPaisa === rest.amountPaisa) ? undefined : rest;
+  const countIn = async (side: UserContact): Promise<number> =>
+    (await recordsNear(queries, side, rest.date))
+      .filter(isFromBeforeLink)
+      .filter((each) => paymentIn(each).paidPaisa === rest.amountPaisa).length;
+  return (await countIn(partner)) < (await countIn(me)) ? rest : undefined;
 }
 
 /** What the partner added of the record as one that they had missed, if it holds the doubled part. */
@@ -113,32 +142,11 @@ async function movePaymentTakenIn(
   if (copy.correctedById !== undefined || balanceChangeOf(copy) + balanceChangeOf(rest) !== 0)
     return;
   await savePartyDocument(transaction, userId, { ...copy, deleted: true });
-  await savePartyDocument(transaction, userId, { ...copy, id: rest.id, paysForId: rest.paysForId });
-  await passQuestionsOn(transaction, userId, document.id, rest.id);
-}
-
-/** What was still being asked about a bill's payment now concerns the entry that holds it. */
-async function passQuestionsOn(
-  transaction: BooksTransaction,
-  ownerId: string,
-  billId: string,
-  paymentId: string,
-): Promise<void> {
-  const hasNote = sql`${proposals.duplicates} @> ${JSON.stringify([{ otherId: billId }])}::jsonb`;
-  const noting = await transaction.queries
-    .select({ id: proposals.id })
-    .from(proposals)
-    .where(and(eq(proposals.receiverId, ownerId), hasNote));
-  for (const { id } of noting) {
-    const proposal = await requireProposal(transaction.queries, ownerId, id);
-    const note = noteAbout(proposal, billId);
-    if (!note || note.parts.includes('goods')) continue;
-    const others = {
-      ...proposal,
-      duplicates: proposal.duplicates?.filter((each) => each !== note) ?? [],
-    };
-    await saveProposal(transaction, withNote(others, { ...note, otherId: paymentId }), {}, []);
-  }
+  await saveRest(transaction, fromOtherEnd(pairing), {
+    ...copy,
+    id: rest.id,
+    paysForId: rest.paysForId,
+  });
 }
 
 /**

@@ -1,7 +1,7 @@
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
-import { noteAbout } from '@jorakhata/domain/trade/duplicate-notes';
+import { jointRecordId, noteAbout } from '@jorakhata/domain/trade/duplicate-notes';
 import type { PairSide, RecordPair } from '@jorakhata/domain/trade/duplicates';
 import { isStanding } from '@jorakhata/domain/trade/lifecycle';
 import { asReceived } from '@jorakhata/domain/trade/merge';
@@ -21,7 +21,10 @@ export interface WrittenRecord {
   proposal?: StoredProposal;
 }
 
-export type WrittenPair = Record<PairSide, WrittenRecord>;
+export interface WrittenPair extends Record<PairSide, WrittenRecord> {
+  /** One side sent both, and the one in which the other had a hand counts as the other's. */
+  isAuthors: boolean;
+}
 
 interface NamedRecord {
   id: string;
@@ -45,35 +48,29 @@ export async function requireWrittenPair(
   if (!mine) throw new Refusal('notLinked', 'The link is not active');
   transaction.requireLocks([mine.partner.userId]);
 
-  const paidBillId = paidBillIdIn(first, other);
+  const jointId = jointRecordId([first.id, first], [other.id, other.proposal]);
 
   async function read(pairing: Pairing, { id, proposal }: NamedRecord): Promise<WrittenRecord> {
     const document = await findPartyDocument(queries, pairing.me.userId, id);
     if (!isMergeable(document)) throw staleRefusal(proposal ?? first, userId);
-    const isPartners = document.recordedBy === 'partner' && id !== paidBillId;
+    const isPartners = document.recordedBy === 'partner' && id !== jointId;
     if (document.contactId !== pairing.me.contactId || isPartners)
       throw new Refusal('notSameEvent', 'Each partner must have written one of the two');
     return { pairing, document, proposal: proposal && isStanding(proposal) ? proposal : undefined };
   }
 
   const named = { id: first.id, proposal: first };
-  const ownRole = first.id === paidBillId ? 'receiver' : 'author';
+  const ownRole = first.id === jointId ? 'receiver' : 'author';
   const [own, theirs] = role === ownRole ? [named, other] : [other, named];
   const isShown =
     (theirs.proposal !== undefined && isStanding(theirs.proposal)) ||
     noteAbout(own.proposal, theirs.id)?.state === 'claimed';
   if (!isShown) throw staleRefusal(theirs.proposal ?? first, userId);
-  return { own: await read(mine, own), theirs: await read(fromOtherEnd(mine), theirs) };
-}
-
-/** Where one side wrote both a bill and a payment that it may show too, the bill counts as the other's. */
-function paidBillIdIn(a: StoredProposal, { id, proposal: b }: NamedRecord): string | undefined {
-  if (noteAbout(a, id)?.isAuthors) return a.id;
-  if (noteAbout(b, a.id)?.isAuthors) return id;
-  if (a.authorId !== b?.authorId) return undefined;
-  const [payment, bill] = a.kind === 'entry' ? [a, b] : [b, a];
-  const isPair = payment.kind === 'entry' && bill.kind !== 'entry';
-  return isPair && noteAbout(payment, bill.id) ? bill.id : undefined;
+  return {
+    own: await read(mine, own),
+    theirs: await read(fromOtherEnd(mine), theirs),
+    isAuthors: jointId !== undefined,
+  };
 }
 
 /** Both records as the user's own books hold them, or would. */

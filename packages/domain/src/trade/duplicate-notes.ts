@@ -16,13 +16,15 @@ export const duplicateNoteSchema = z.object({
   otherId: id,
   state: z.enum(['suspected', 'separate', 'claimed', 'disputed', 'merged']),
   parts: z.array(z.enum(RECORD_PARTS)),
-  /** On a suspicion: the other record is in both books, so the author is asked too. */
+  /** Both sides can see the other record, so either of them can answer. */
   isShared: z.boolean().optional(),
   /**
-   * The other record is the author's private payment, held against one that the receiver put on
-   * this bill. The two sides then answer in each other's place.
+   * The author wrote the other record too, and this one counts as its receiver's, who had a hand in
+   * it. The two sides then answer in each other's place.
    */
   isAuthors: z.boolean().optional(),
+  /** On a merge: one of the two was from before the link. */
+  isEarlier: z.boolean().optional(),
   /** On a claim: the amounts that were agreed to. */
   figures: z.object({ amountPaisa: paisa, paidPaisa: paisa }).optional(),
   /** On a claim: the other record, if it is from before the link and so has no proposal. */
@@ -56,6 +58,14 @@ export function withNote<Some extends WithDuplicateNotes>(
 /** The side that wrote the other record, and so is asked first. */
 export function sideAskedBy(note: DuplicateNote | undefined): ProposalSide {
   return note?.isAuthors ? 'author' : 'receiver';
+}
+
+type NotedRecord = [id: string, proposal: WithDuplicateNotes | undefined];
+
+/** Of two records that one side sent, the one that counts as its receiver's. */
+export function jointRecordId([aId, a]: NotedRecord, [bId, b]: NotedRecord): string | undefined {
+  if (noteAbout(a, bId)?.isAuthors) return aId;
+  return noteAbout(b, aId)?.isAuthors ? bId : undefined;
 }
 
 /** The notes that wait for either side's answer, or for one of two answers to give way. */

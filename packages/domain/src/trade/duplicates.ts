@@ -69,14 +69,16 @@ export function partsToMerge(
   return isTaken(own) || isTaken(theirs) ? [] : common;
 }
 
+/** What these were merged with, of their receivers' records or else of their own authors'. */
 export function mergedPartsOf(
   proposals: readonly (WithDuplicateNotes | undefined)[],
+  ofAuthors = false,
 ): PairedParts[] {
   return proposals
     .filter((proposal) => proposal !== undefined)
     .flatMap(({ id, duplicates }) =>
       (duplicates ?? [])
-        .filter(({ state }) => state === 'merged')
+        .filter(({ state, isAuthors = false }) => state === 'merged' && isAuthors === ofAuthors)
         .map(({ otherId, parts }) => ({ ids: [id, otherId], parts })),
     );
 }
@@ -88,7 +90,18 @@ export function byLikelihood(a: RecordPair, b: RecordPair): number {
   return distance(a) - distance(b);
 }
 
+/** A buyer's reference is often the number on the seller's memo. */
 function shareReference({ own, theirs }: RecordPair): boolean {
-  const reference = matchKey(own.reference ?? '');
-  return reference !== '' && reference === matchKey(theirs.reference ?? '');
+  return names(own, theirs) || names(theirs, own);
+}
+
+function names({ reference }: MergeableDocument, other: MergeableDocument): boolean {
+  const key = reference && referenceKey(reference);
+  const numbers = [other.reference, isBill(other) ? other.receiptNo : undefined];
+  return Boolean(key) && numbers.some((number) => number && referenceKey(number) === key);
+}
+
+/** Spaces, dashes and signs such as # do not count. */
+function referenceKey(reference: string): string {
+  return matchKey(reference).replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 }

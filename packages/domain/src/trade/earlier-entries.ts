@@ -103,15 +103,18 @@ export function unpairedEntries(
   };
 }
 
-/** Whether each book may lack a payment of the other's, so that equal balances prove nothing. */
-export function mayCancelByChance(
+/**
+ * Whether the user may lack goods or money that the partner wrote, so that equal balances prove
+ * nothing. A bare Gave or Got that was never sent is no sign of that: it is how a khata is opened.
+ */
+export function mayLackRecords(
   own: readonly OwnEarlierEntry[],
   partners: readonly OwnEarlierEntry[],
 ): boolean {
-  const { mine, theirs, equalPayments } = unpairedEntries(own, partners);
-  const hasLonePayment = (entries: OwnEarlierEntry[]): boolean =>
-    entries.some((entry) => entry.isSinceLinked && isPayment(entry));
-  return equalPayments.length > 0 || [mine, theirs].every(hasLonePayment);
+  const { theirs, equalPayments } = unpairedEntries(own, partners);
+  return [...theirs, ...equalPayments].some(
+    ({ missed, mode }) => missed && (missed.wasSent || mode !== 'none'),
+  );
 }
 
 /** A Gave or Got that moved money. */

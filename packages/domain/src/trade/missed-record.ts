@@ -12,8 +12,9 @@ import type { Language } from '../text/language';
 import { acceptanceSchema } from './answers';
 import type { CorrectedDocument } from './corrections';
 import { termsOf } from './disclosure';
+import { isPayment } from './earlier-entries';
 import { itemKeyOf } from './mapping';
-import { isFromBeforeLink, type MergeableDocument } from './record-parts';
+import { isFromBeforeLink, type MergeableDocument, type RecordPart } from './record-parts';
 import {
   type BillTerms,
   type CorrectionTerms,
@@ -99,16 +100,33 @@ export function termsToAdd(
   return { kind: 'entry', date, occurredAt, direction, amountPaisa, mode, mobilePaisa };
 }
 
-/** Whether a record of the user's shares its goods, its money or its net amount with the partner's. */
+/** Whether a record of the user's has the partner's goods or its money, by their amounts. */
 export function looksAlike(own: PartyDocument, partners: PartyDocument): boolean {
-  const amounts = signedAmountsOf(own);
-  return signedAmountsOf(partners).some((amount) => amounts.includes(-amount));
+  const [mine, theirs] = [signedAmountsOf(own), signedAmountsOf(partners)];
+  // One side may have written a payment without saying that money moved.
+  const areEntries = own.kind === 'entry' && partners.kind === 'entry';
+  return mine.some((a) =>
+    theirs.some((b) => a.changePaisa === -b.changePaisa && (areEntries || a.part === b.part)),
+  );
 }
 
-/** What its goods, its money and both together add to the balance. Zeros are left out. */
-export function signedAmountsOf(document: PartyDocument): Paisa[] {
+interface SignedAmount {
+  part: RecordPart;
+  changePaisa: Paisa;
+}
+
+/** What its money adds to the balance, and its goods, whole or as far as unpaid. Zeros are left out. */
+export function signedAmountsOf(document: PartyDocument): SignedAmount[] {
   const [changePaisa, receivedPaisa] = [balanceChangeOf(document), paymentReceivedIn(document)];
-  return [changePaisa + receivedPaisa, -receivedPaisa, changePaisa].filter((each) => each !== 0);
+  const amounts: SignedAmount[] =
+    'items' in document
+      ? [
+          { part: 'goods', changePaisa: changePaisa + receivedPaisa },
+          { part: 'goods', changePaisa },
+          { part: 'money', changePaisa: -receivedPaisa },
+        ]
+      : [{ part: isPayment(document) ? 'money' : 'goods', changePaisa }];
+  return amounts.filter((each) => each.changePaisa !== 0);
 }
 
 const UNNAMED_GOODS: Record<Language, string> = { en: 'Goods', bn: 'মাল' };

@@ -84,7 +84,7 @@ export function isOwnRejectedOrCancelled({ role, history }: Proposal): boolean {
 }
 
 /** Whether an unlink closed it and left it as its author's private record. */
-export function wasKeptPrivate({ terms, history }: Proposal): boolean {
+export function wasKeptPrivate({ terms, history }: Pick<Proposal, 'history' | 'terms'>): boolean {
   const needsBoth = ['order', 'reversal', 'startingBalance'].includes(terms.kind);
   return history.at(-1)?.action === 'unlink' && !needsBoth;
 }

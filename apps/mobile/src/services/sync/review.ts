@@ -5,6 +5,7 @@ import {
   isLinked,
   isPartyDocument,
   isReturn,
+  wasMerged,
 } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import { pickFields } from '@jorakhata/domain/sync/field-edits';
@@ -39,7 +40,8 @@ export function reviewItems({
   conflict,
   refused,
   openProposals,
-}: Pick<BooksState, 'conflict' | 'refused' | 'openProposals'>): ReviewItem[] {
+  requests,
+}: Pick<BooksState, 'conflict' | 'refused' | 'openProposals' | 'requests'>): ReviewItem[] {
   const conflicts = [...conflict.values()]
     .filter(({ resolved }) => !resolved)
     .map(({ id, lost, lostFields, cause }): ReviewItem => ({
@@ -49,7 +51,9 @@ export function reviewItems({
       change: lost,
       fields: lostFields,
     }));
-  const refusals = [...refused].map(([key, { item, code, at }]): ReviewItem => ({
+  // Until a pull has settled a refused call, its record is still in the books and cannot be restored.
+  const settled = [...refused].filter(([key]) => !requests.has(key));
+  const refusals = settled.map(([key, { item, code, at }]): ReviewItem => ({
     key,
     cause: code,
     at,
@@ -75,7 +79,7 @@ export async function copyInBooks(books: Books, { change }: ReviewItem): Promise
 /** Why no kept copy can replace this one: it has been agreed with a partner, or its proposal closed. */
 export function lockOn(inBooks: OwnChange | null): 'linkedRecord' | 'stale' | undefined {
   if (inBooks?.type !== 'document' || !isPartyDocument(inBooks.record)) return undefined;
-  if (isAgreed(inBooks.record)) return 'linkedRecord';
+  if (isAgreed(inBooks.record) || wasMerged(inBooks.record)) return 'linkedRecord';
   return isLinked(inBooks.record) && inBooks.record.deleted ? 'stale' : undefined;
 }
 

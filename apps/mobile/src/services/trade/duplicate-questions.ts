@@ -3,6 +3,7 @@ import type { BookDocument } from '@jorakhata/domain/documents/document';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import {
   type DuplicateNote,
+  jointRecordId,
   noteAbout,
   sideAskedBy,
   unansweredNotes,
@@ -152,7 +153,7 @@ async function idsAround(
     ? await read.range('ledger', { prefix, reverse: true, limit: REFERENCE_REACH_ROWS })
     : [];
 
-  const listed = [...near, ...latest.filter(([, row]) => row.reference)]
+  const listed = [...near, ...latest]
     .filter(([, row]) => (row.recordedBy === 'partner') === (role === 'receiver'))
     .map(([key]) => idAfterDay(key));
   const open = [...openProposals.values()].filter(
@@ -205,9 +206,8 @@ function questionAbout(
   const [sent, received] = [proposals.get(ownId), proposals.get(theirId)];
   const proposal = received ?? sent;
   if (!isMergeable(own)) return undefined;
-  // The server notes a partner's bill as the user's own when its payment was added later.
-  const isNotedAsOwn = noteAbout(received, ownId) ?? noteAbout(sent, theirId)?.isAuthors;
-  if (own.recordedBy === 'partner' && (own.kind === 'entry' || !isNotedAsOwn)) return undefined;
+  const jointId = jointRecordId([ownId, sent], [theirId, received]);
+  if (own.recordedBy === 'partner' && ownId !== jointId) return undefined;
   if (!proposal || own.contactId !== proposal.contactId) return undefined;
   if (!activeLinkOf(state, own.contactId) || queuedActionOn(state, theirId) === 'reject')
     return undefined;
@@ -230,15 +230,16 @@ function questionAbout(
     return undefined;
 
   const saidSame = queued.filter((answered) => answered.parts.length > 0);
-  const parts = partsToMerge({ own, theirs }, [...mergedPartsOf([sent, received]), ...saidSame]);
+  const merged = mergedPartsOf([sent, received], jointId !== undefined);
+  const parts = partsToMerge({ own, theirs }, [...merged, ...saidSame]);
   return parts.length > 0 ? { own, theirs, ids, parts, proposal, matches, ...answers } : undefined;
 }
 
-/** Each side's answer is noted on the proposal that it received. */
+/** Each side's answer is noted on the proposal that it received. One "separate" serves both. */
 function answersIn(mine?: DuplicateNote, partners?: DuplicateNote): Answers {
   if (partners?.state === 'claimed') return { saidSame: 'partner' };
   if (mine?.state === 'claimed') return { saidSame: 'me' };
-  if (mine?.state === 'disputed' || partners?.state === 'disputed')
-    return { keptApart: 'disputed' };
-  return mine?.state === 'separate' ? { keptApart: 'separate' } : {};
+  const states = [mine?.state, partners?.state];
+  if (states.includes('disputed')) return { keptApart: 'disputed' };
+  return states.includes('separate') ? { keptApart: 'separate' } : {};
 }

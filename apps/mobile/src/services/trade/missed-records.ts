@@ -13,7 +13,7 @@ import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { isMergeable } from '@jorakhata/domain/trade/record-parts';
 import type { Books } from '@/database/books';
 import { documentsById } from '@/database/history';
-import { runAction } from '../action';
+import { type Action, runAction } from '../action';
 import { parseReply } from '../api';
 import { receiptNoForAccepting } from '../counter/receipt-numbers';
 import type { ShopSession } from '../shop-session';
@@ -52,15 +52,24 @@ export function takeInMissedRecord(
   chosen: readonly LineMatch[] = [],
   sameIds?: string[],
 ): Promise<void> {
-  const { id, terms, lookalikeIds } = record;
+  const { terms } = record;
   return runAction(shop, async (action) => {
     const received = missedAsProposal(record, linkId, action.state.link.get(linkId)?.contactId);
     const matches = matchesFor(action.state, received, chosen);
     if (terms.kind === 'sale') await unarchiveProducts(action, matches);
     const receiptNo = await receiptNoForAccepting(action, terms);
-    const body: TakeIn = { ...amountsOf(terms), lookalikeIds, sameIds, matches, receiptNo };
-    await action.request({ action: 'takeIn', subjectId: id, path: pathOf(linkId, id), body });
+    await queueTakeIn(action, linkId, record, { sameIds, matches, receiptNo });
   });
+}
+
+function queueTakeIn(
+  action: Action,
+  linkId: string,
+  { id, terms, lookalikeIds }: MissedRecord,
+  answer: Pick<TakeIn, 'sameIds' | 'matches' | 'receiptNo'>,
+): Promise<void> {
+  const body: TakeIn = { ...amountsOf(terms), lookalikeIds, ...answer };
+  return action.request({ action: 'takeIn', subjectId: id, path: pathOf(linkId, id), body });
 }
 
 /** Answers "same": adds only what the record has that these of the user's own lack. */
@@ -72,9 +81,13 @@ export async function takeInRestOf(
 ): Promise<void> {
   const own: BookDocument[] = await documentsById(shop.books, sameIds);
   const same = own.filter(isMergeable);
-  return same.length > 0 && termsToAdd(record, same)
-    ? takeInMissedRecord(shop, linkId, record, chosen, sameIds)
-    : leaveOutMissedRecord(shop, record.id);
+  if (same.length === 0) return leaveOutMissedRecord(shop, record.id);
+  if (termsToAdd(record, same)) return takeInMissedRecord(shop, linkId, record, chosen, sameIds);
+  // Nothing is added, but the partner may hold it twice, having taken in the user's record too.
+  return runAction(shop, (action) => {
+    action.keepLocally(leftOutKey(record.id), true);
+    return queueTakeIn(action, linkId, record, { sameIds, matches: [] });
+  });
 }
 
 /** Stops this phone from pointing the record out. The comparison still lists it. */

@@ -22,7 +22,8 @@ export function readRejectedRequests(
   refused: BooksState['refused'],
   format: Format,
 ): Promise<RejectedRequest[]> {
-  const items = reviewItems({ refused, conflict: new Map(), openProposals: new Map() });
+  const none = new Map<string, never>();
+  const items = reviewItems({ refused, conflict: none, openProposals: none, requests: none });
   return Promise.all(
     items.flatMap((item) => {
       const request = item.refusedCall?.request;
