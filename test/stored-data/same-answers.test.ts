@@ -1,8 +1,11 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { query } from '../support/database';
 import { openMarket } from '../support/market';
 import { cash, enter, syncAll } from '../support/phones';
 import { agree } from '../support/proposals';
+import { record } from '../trade/bills';
+import { partners, saySame } from '../trade/pair';
 
 const market = openMarket();
 
@@ -37,4 +40,25 @@ test('a "same" that release 1.0.0 had already carried out is a repeat', async ()
   expect((await saySame()).body.status).toBe('accepted');
   await shop.sync.once();
   expect(cash(shop)).toBe(-500);
+});
+
+test('the upgrade asks about a payment that release 1.0.0 let stand beside a paid bill', async () => {
+  const { shop, supplier, shopId, purchase, sync, debts } = await partners(market);
+  const bill = await agree(shop, supplier, await record(shop, purchase(2000)));
+  const got = await agree(
+    supplier,
+    shop,
+    await enter(supplier, shopId, 'got', 2000, { mode: 'cash' }),
+  );
+  await query(market.database.url, 'update proposals set duplicates = null');
+  const phone = await market.phoneOf(supplier);
+
+  const migration = new URL('../../apps/server/migrations/0002_format-2.sql', import.meta.url);
+  const [noting] = /WITH "suspects"[^;]+/.exec(readFileSync(migration, 'utf8'));
+  await query(market.database.url, noting);
+  await phone.sync.once();
+  await saySame(phone, bill);
+  await syncAll(phone, shop);
+  await saySame(shop, got).then(sync);
+  expect([debts(), cash(shop), cash(supplier)]).toEqual([[4800, 4800], -2000, 2000]);
 });

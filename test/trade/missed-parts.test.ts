@@ -224,3 +224,15 @@ test('a "same" about a record that waited at an unlink can be sent twice', async
   await loseReply(shop).then(sync);
   expect([money(), refusalCodes(shop)]).toEqual([[[-1000, -1000], -1000, 1000], []]);
 });
+
+test('a missed correction that puts a payment on a bill is asked about beside that payment', async () => {
+  const { shop, supplier, sale, pay, part, relink, takeIn, sync, money } = await linked();
+  const bill = await agree(supplier, shop, await record(supplier, sale()));
+  await part();
+  await pay(2000);
+  const correction = await correct(supplier, bill, { paidPaisa: taka(2000), mode: 'cash' });
+  await relink();
+  await takeIn(shop, correction);
+  await saySame(shop, bill).then(sync);
+  expect(money()).toEqual([[4800, 4800], -2000, 2000]);
+});

@@ -79,4 +79,24 @@ UPDATE "users" SET "proven_at" = greatest("created_at", (SELECT max("created_at"
 UPDATE "sessions" SET "last_used_at" = extract(epoch FROM now()) * 1000;--> statement-breakpoint
 UPDATE "links" SET "inviter_phone" = (SELECT "phone" FROM "users" WHERE "id" = "links"."inviter_id");--> statement-breakpoint
 ALTER TABLE "document_items" ADD COLUMN "replaces_date" text;--> statement-breakpoint
-ALTER TABLE "contacts" ADD COLUMN "cleared_date" jsonb;
+ALTER TABLE "contacts" ADD COLUMN "cleared_date" jsonb;--> statement-breakpoint
+-- Format 1 never asked whether an entry doubles the paid or the unpaid part of the partner's bill.
+-- Each such question is noted under a new version of its receiver's books, so that their phones pull it.
+WITH "suspects" AS (
+	SELECT "bill"."id", "owner_id", jsonb_agg(jsonb_build_object(
+		'otherId', "entry"."id", 'state', 'suspected',
+		'parts', ARRAY[CASE "entry"."mode" WHEN 'none' THEN 'goods' ELSE 'money' END]
+	)) AS "notes"
+	FROM "documents" "bill" JOIN "documents" "entry" USING ("owner_id", "contact_id", "link_id", "link_state")
+	WHERE "link_state" = 'accepted' AND "bill"."recorded_by" = 'partner' AND "bill"."paid_paisa" > 0
+		AND "entry"."recorded_by" = 'me' AND "entry"."kind" = 'entry'
+		AND "entry"."date" BETWEEN "bill"."date" - 3 AND "bill"."date" + 3
+		AND "entry"."amount_paisa" = CASE "entry"."mode" WHEN 'none' THEN "bill"."total_paisa" - "bill"."paid_paisa" ELSE "bill"."paid_paisa" END
+	GROUP BY "bill"."id", "owner_id"
+), "raised" AS (
+	UPDATE "users" SET "version" = "version" + 1 WHERE "id" IN (SELECT "owner_id" FROM "suspects") RETURNING "id", "version"
+), "marked" AS (
+	INSERT INTO "marks" ("owner_id", "version", "at") SELECT "id", "version", extract(epoch FROM now()) * 1000 FROM "raised"
+)
+UPDATE "proposals" SET "duplicates" = "notes", "receiver_version" = "raised"."version"
+FROM "suspects" JOIN "raised" ON "raised"."id" = "suspects"."owner_id" WHERE "proposals"."id" = "suspects"."id";

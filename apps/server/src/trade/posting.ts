@@ -74,8 +74,9 @@ export async function postProposal(
   const received = await saveMatched(transaction, receiverId, receivers, terms);
   const accepted = await accept();
   await noteSuspects(transaction, [receiverId, authorId], received);
-  // Only a revision can hold anything that its author did not write.
-  if (proposal.revision > 1) await noteSuspects(transaction, [authorId, receiverId], written);
+  // Only then can the author's book hold something new that the receiver had a hand in.
+  if (proposal.revision > 1 || terms.kind === 'correction')
+    await noteSuspects(transaction, [authorId, receiverId], written);
   return accepted;
 }
 
