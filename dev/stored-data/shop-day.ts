@@ -140,7 +140,6 @@ async function buyAndCorrect({ shop, supplier, supplierId, shopId, rice }: Shops
   const got = await arrival(supplier, shop, await writeCash(supplier, shopId, 'got', 500_00));
   await say(shop, 'separate');
   await agree(supplier, shop, got.id);
-  await say(supplier, 'separate');
   await agree(shop, supplier, gaveId);
 }
 
@@ -161,8 +160,6 @@ async function orderAndReceive(shops: Shops): Promise<string> {
   });
   await takeRequestedEdits(supplier, await arrival(shop, supplier, delivery.id));
   await arrival(supplier, shop, delivery.id);
-  // They look like the morning's two sacks.
-  await say(supplier, 'separate');
   return id;
 }
 
@@ -231,6 +228,7 @@ async function workOffline(shops: Shops, orderId: string): Promise<void> {
   await changeProduct(shop, rice.id, { salePricePaisa: 78_00, photoId });
   await acceptProposal(shop, delivery);
   await closeOrder(shop, unwantedId);
+  // The two sacks that arrived look like the morning's.
   await say(shop, 'separate');
   await writeCash(shop, supplierId, 'gave', 1500_00);
 }
