@@ -42,7 +42,11 @@ export async function* foldedDays(
         whenSold: (move) => move,
       });
       levels.set(productId, folded.at(-1)?.after ?? start);
-      return folded.map((step, index) => ({ ...step, before: folded[index - 1]?.after ?? start }));
+      return folded.map(({ move, after }, index) => ({
+        move,
+        after,
+        before: folded[index - 1]?.after ?? start,
+      }));
     });
     yield { day, documents, steps: steps.sort((a, b) => compareMoves(a.move, b.move)) };
   }

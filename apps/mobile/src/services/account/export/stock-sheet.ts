@@ -9,12 +9,12 @@ export function stockSheet(books: Snapshot): Worksheet {
   const { state, terms, format } = books;
   const moves = mapBatches(foldedDays(books, books.days()), ({ documents, steps }) => {
     const byId = new Map(documents.map((document) => [document.id, document]));
-    return steps.flatMap((step) => {
-      const { productId, change } = step.move;
-      const document = byId.get(sourceOf(step.move).documentId);
+    return steps.flatMap(({ move, before, after }) => {
+      const { productId, change } = move;
+      const document = byId.get(sourceOf(move).documentId);
       if (!document) return [];
       const cause = document.kind === 'writeOff' ? document.reason : change.kind;
-      return { ...step, product: state.product.get(productId), document, cause };
+      return { move, before, after, product: state.product.get(productId), document, cause };
     });
   });
 

@@ -1,10 +1,9 @@
-import type { Bill } from '@jorakhata/domain/documents/bill';
+import type { Bill, BillItem } from '@jorakhata/domain/documents/bill';
 import { type BookDocument, isBill, isReturn } from '@jorakhata/domain/documents/document';
 import type { GoodsReturn } from '@jorakhata/domain/documents/goods-return';
 import { paidByMode } from '@jorakhata/domain/documents/payment';
 import { effectsOf } from '@jorakhata/domain/effects/effects';
 import type { Paisa } from '@jorakhata/domain/money/amount';
-import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { costOfMove } from '@jorakhata/domain/stock/earnings';
 import { sourceOf } from '@jorakhata/domain/stock/move';
 import { withStoredValue } from '@/database/stock/stored-moves';
@@ -19,13 +18,7 @@ interface NumberedTrade {
 }
 
 interface TradeLine extends NumberedTrade {
-  name: string;
-  unit: string;
-  qty: Quantity;
-  freeQty?: Quantity;
-  freeUnit?: string;
-  unitPricePaisa?: Paisa;
-  totalPaisa: Paisa;
+  item: Pick<BillItem, 'name' | 'unit' | 'qty' | 'totalPaisa'> & Partial<BillItem>;
   costPaisa?: Paisa;
 }
 
@@ -50,18 +43,18 @@ async function linesOn(
 ): Promise<TradeLine[]> {
   const folded = new Map(steps.map(({ move }) => [move.id, move]));
   const lines: TradeLine[] = [];
-  for (const numbered of await tradesAmong(
+  for (const { trade, receiptNo } of await tradesAmong(
     books,
     documents.filter(({ date }) => date === day),
   )) {
     const costs = new Map<number, Paisa | undefined>();
-    for (const move of effectsOf(numbered.trade).stockMoves) {
+    for (const move of effectsOf(trade).stockMoves) {
       // A move's event time can be on another day than its document's date.
       const valued = folded.get(move.id) ?? (await withStoredValue(books.read, move));
       costs.set(sourceOf(move).lineIndex, costOfMove(valued));
     }
-    numbered.trade.items.forEach((item, index) => {
-      lines.push({ ...numbered, ...item, costPaisa: costs.get(index) });
+    trade.items.forEach((item, index) => {
+      lines.push({ trade, receiptNo, item, costPaisa: costs.get(index) });
     });
   }
   return lines;
@@ -96,16 +89,16 @@ export function tradeSheets(books: Snapshot): Worksheet[] {
     ]),
     sheetOf(books, 'lines', lines, [
       ...sharedColumns,
-      ['product', ({ name }) => name],
-      ['quantity', ({ qty }) => quantityCell(qty)],
-      ['free', ({ freeQty }) => quantityCell(freeQty)],
-      ['unit', ({ unit }) => format.unit(unit)],
-      ['rate', ({ unitPricePaisa }) => amountCell(unitPricePaisa)],
-      ['total', ({ totalPaisa }) => amountCell(totalPaisa)],
+      ['product', ({ item }) => item.name],
+      ['quantity', ({ item }) => quantityCell(item.qty)],
+      ['free', ({ item }) => quantityCell(item.freeQty)],
+      ['unit', ({ item }) => format.unit(item.unit)],
+      ['rate', ({ item }) => amountCell(item.unitPricePaisa)],
+      ['total', ({ item }) => amountCell(item.totalPaisa)],
       ['cost', ({ costPaisa }) => amountCell(costPaisa)],
       [
         'freeUnit',
-        ({ freeQty, unit, freeUnit = unit }) => (freeQty ? format.unit(freeUnit) : undefined),
+        ({ item }) => (item.freeQty ? format.unit(item.freeUnit ?? item.unit) : undefined),
       ],
     ]),
   ];

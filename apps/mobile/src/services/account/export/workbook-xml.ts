@@ -13,7 +13,7 @@ const COLUMN_WIDTH = { least: 12, most: 40 };
 const MAX_SHARED_TEXTS = 50_000;
 
 /** The text style keeps a barcode's digits, and a name that starts with "=", through editing too. */
-const STYLE = { plain: 0, text: 1, amount: 2, day: 3 };
+const STYLE = { plain: '', text: ' s="1"', amount: ' s="2"', day: ' s="3"' };
 const STYLES = `<styleSheet xmlns="${MAIN}">
 <numFmts count="1"><numFmt numFmtId="164" formatCode="yyyy-mm-dd"/></numFmts>
 <fonts count="1"><font><sz val="12"/><name val="Calibri"/></font></fonts>
@@ -88,13 +88,12 @@ export function frameOf(sheetNames: readonly string[], texts: SharedTexts): [str
 
 /** Apple's viewers may show only shared texts, so a text stays in its cell only once the table is full. */
 function cellXml(cell: NonNullable<Cell>, address: string, texts: SharedTexts): string {
-  if (typeof cell !== 'string')
-    return `<c${address} s="${STYLE[cell.style]}"><v>${cell.value}</v></c>`;
-  if (texts.size < MAX_SHARED_TEXTS && !texts.has(cell)) texts.set(cell, texts.size);
-  const shared = texts.get(cell);
+  if (typeof cell !== 'string') return `<c${address}${STYLE[cell.style]}><v>${cell.value}</v></c>`;
+  let shared = texts.get(cell);
+  if (shared === undefined && texts.size < MAX_SHARED_TEXTS) texts.set(cell, (shared = texts.size));
   return shared === undefined
-    ? `<c${address} s="${STYLE.text}" t="inlineStr"><is>${textXml(cell)}</is></c>`
-    : `<c${address} s="${STYLE.text}" t="s"><v>${shared}</v></c>`;
+    ? `<c${address}${STYLE.text} t="inlineStr"><is>${textXml(cell)}</is></c>`
+    : `<c${address}${STYLE.text} t="s"><v>${shared}</v></c>`;
 }
 
 function textXml(text: string): string {

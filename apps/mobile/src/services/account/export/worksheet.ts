@@ -1,4 +1,5 @@
 import { type Day, DAY_MS } from '@jorakhata/domain/calendar';
+import { memoized } from '@jorakhata/domain/collections';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { ONE, type Quantity } from '@jorakhata/domain/money/quantity';
 
@@ -16,6 +17,7 @@ export interface Worksheet {
 }
 
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
+const numberOfDay = memoized((day: Day) => (Date.parse(day) - SPREADSHEET_EPOCH) / DAY_MS);
 
 export function amountCell(amountPaisa: Paisa | undefined): Cell {
   return amountPaisa === undefined ? undefined : { style: 'amount', value: amountPaisa / 100 };
@@ -26,7 +28,7 @@ export function quantityCell(qty: Quantity | undefined): Cell {
 }
 
 export function dayCell(day: Day | undefined): Cell {
-  return day && { style: 'day', value: (Date.parse(day) - SPREADSHEET_EPOCH) / DAY_MS };
+  return day && { style: 'day', value: numberOfDay(day) };
 }
 
 export async function* mapBatches<Batch, Item>(
