@@ -6,6 +6,7 @@ import { DateQuestion } from '@/components/sync/DateQuestion';
 import { DuplicatePrompts } from '@/components/trade/DuplicatePrompts';
 import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
 import { useBooks } from '@/hooks/useBooks';
+import { useClockTicks } from '@/hooks/useToday';
 import { ShopContext, useAccount } from '@/providers/contexts';
 import { NameScreen } from '@/screens/account/NameScreen';
 import { RebuildScreen } from '@/screens/account/RebuildScreen';
@@ -43,6 +44,7 @@ function SignInGate(): ReactNode {
 }
 
 function SignedIn(): ReactNode {
+  useClockTicks();
   const isRestored = useBooks((state) => state.position.isRestored);
   const hasProfile = useBooks((state) => state.profile.size > 0);
   const isDamaged = useBooks((state) => state.isDamaged);

@@ -38,7 +38,9 @@ export function CounterSearch({
 
   useEffect(() => {
     if (!isInFront || focusCue === undefined) return undefined;
-    const focus = (): void => field.current?.focus();
+    const focus = (): void => {
+      if (!field.current?.isFocused()) field.current?.focus();
+    };
     focus();
     return till.cart.subscribe(focus);
   }, [till, isInFront, focusCue]);

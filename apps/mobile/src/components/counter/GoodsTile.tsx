@@ -50,6 +50,8 @@ export const GoodsTile = memo(function GoodsTile({
       role="button"
       aria-label={joinWithDots(product.name, price, mark)}
       onPress={() => onPick(product)}
+      // The search field keeps the focus, which a browser would move here and back.
+      onPointerDown={(event) => event.preventDefault()}
       className={`flex-1 rounded-2xl border-2 bg-card px-1.5 pb-1 pt-1.5 active:opacity-60 ${onBill ? 'border-primary' : 'border-card'}`}
     >
       <Thumbnail photoId={product.photoId} size={40} fallback={<KindIcon product={product} />} />

@@ -22,7 +22,6 @@ export type ContactOrder = (typeof CONTACT_ORDERS)[number];
 
 export interface ListedContact {
   contact: Contact;
-  searchKey: string;
   balancePaisa: Paisa;
   lastEntryKey?: string;
   /** The date of the oldest unpaid due. It is read only for the order that needs it. */
@@ -31,16 +30,21 @@ export interface ListedContact {
   isBySound?: boolean;
 }
 
+const searchKeyOf = oncePerMap(({ name, phone = '' }: Contact) =>
+  matchKey(`${name} ${phone} ${formatPhone(phone)}`),
+);
+const lastEditOf = oncePerMap(({ updatedAt, id }: Contact) => `${dayOf(updatedAt)}/${id}`);
+
 const COMPARE: Record<ContactOrder, (a: ListedContact, b: ListedContact) => number> = {
   recent: (a, b) => compareText(lastActivityOf(b), lastActivityOf(a)),
   oldest: (a, b) => sideOf(a) - sideOf(b) || compareText(a.dueSince ?? '', b.dueSince ?? ''),
   due: (a, b) => Math.abs(b.balancePaisa) - Math.abs(a.balancePaisa),
-  name: (a, b) => compareText(a.searchKey, b.searchKey),
+  name: (a, b) => compareText(searchKeyOf(a.contact), searchKeyOf(b.contact)),
 };
 
 /** A `date/id`. Ids sort by when they were made, which orders one day's entries. */
 function lastActivityOf({ lastEntryKey, contact }: ListedContact): string {
-  return lastEntryKey ?? `${dayOf(contact.updatedAt)}/${contact.id}`;
+  return lastEntryKey ?? lastEditOf(contact);
 }
 
 /** Those who owe the user come first, then those whom the user owes, then the settled. */
@@ -74,25 +78,13 @@ export function useContactList(
     useCallback(async (books) => (isByAge ? oldestDueDates(books) : undefined), [isByAge]),
   );
 
-  const keyed = useMemo(
-    () =>
-      [...contacts.values()].map((contact) => {
-        const { name, phone = '' } = contact;
-        return { contact, searchKey: matchKey(`${name} ${phone} ${formatPhone(phone)}`) };
-      }),
-    [contacts],
-  );
   const sorted = useMemo(
     () =>
-      keyed
-        .map((each) => ({
-          ...each,
-          balancePaisa: 0,
-          ...balances.get(each.contact.id),
-          dueSince: dueDates?.get(each.contact.id),
-        }))
-        .sort(COMPARE[order]),
-    [keyed, balances, dueDates, order],
+      Array.from(contacts.values(), (contact) => {
+        const { balancePaisa = 0, lastEntryKey } = balances.get(contact.id) ?? {};
+        return { contact, balancePaisa, lastEntryKey, dueSince: dueDates?.get(contact.id) };
+      }).sort(COMPARE[order]),
+    [contacts, balances, dueDates, order],
   );
 
   return useMemo(() => {
@@ -108,7 +100,7 @@ export function useContactList(
       .map((group) => new Set(group.map(({ id }) => id)))
       .flatMap((ids) => sorted.filter(({ contact }) => ids.has(contact.id)))
       .map((listed) => ({ ...listed, isBySound: true }));
-    return [...sorted.filter(({ searchKey }) => matches(searchKey)), ...alike];
+    return [...sorted.filter(({ contact }) => matches(searchKeyOf(contact))), ...alike];
   }, [contacts, sorted, query, filter, unmatchedIds]);
 }
 

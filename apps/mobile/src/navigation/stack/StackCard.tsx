@@ -4,11 +4,15 @@ import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { useEntrance } from '@/hooks/useEntrance';
 import { useDevice } from '@/providers/contexts';
 import { Scene } from '../Scene';
-import { EdgeSwipe } from './EdgeSwipe';
+import type * as Swiping from './EdgeSwipe';
 import { slideIn, useSliding } from './sliding';
 
 /** A phone draws nothing that is transparent. `display: none` would lose a list's place. */
 const UNSEEN = Platform.select({ native: { opacity: 0 } });
+
+/** An import would put the gesture library, which only iOS uses, in every bundle. */
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const swiping = Platform.OS === 'ios' ? (require('./EdgeSwipe') as typeof Swiping) : undefined;
 
 interface StackCardProps {
   /** How many screens lie over this one. */
@@ -47,10 +51,10 @@ export function StackCard({ depth, onBack, children }: StackCardProps): ReactNod
       </Animated.View>
     </View>
   );
-  return Platform.OS === 'ios' ? (
-    <EdgeSwipe entrance={entrance} onBack={isTop ? onBack : undefined}>
+  return swiping ? (
+    <swiping.EdgeSwipe entrance={entrance} onBack={isTop ? onBack : undefined}>
       {card}
-    </EdgeSwipe>
+    </swiping.EdgeSwipe>
   ) : (
     card
   );

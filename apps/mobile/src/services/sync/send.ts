@@ -23,7 +23,10 @@ import { finalRefusalOf, isRefusal } from './refusals';
 /** Before compression. One longer write still goes alone. */
 const MAX_PUSH_CHARS = 200_000;
 
-const pushEnvelopeSchema = pushReplySchema.extend({ page: pullEnvelopeSchema.optional() });
+/** Lazy, so that opening the books builds none of the protocol's schemas. */
+const pushEnvelopeSchema = z.lazy(() =>
+  pushReplySchema.extend({ page: pullEnvelopeSchema.optional() }),
+);
 /** A queued call is answered with "done", or with the record that it changed. */
 const callReplySchema = z.union([doneSchema, z.object({ id: z.string(), updatedAt: z.int() })]);
 
