@@ -2,8 +2,7 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatform
 const path = require('node:path');
 
 /** Packages that ship only as ES modules, besides those that the preset knows of. */
-const ES_MODULES =
-  'p-limit|yocto-queue|quick-lru|gifted-charts-core|@shopify/flash-list|@exodus/bytes';
+const ES_MODULES = 'p-limit|yocto-queue|quick-lru|@exodus/bytes';
 
 const SCRIPTS = '\\.[jt]sx?$';
 /** Expo turns the compiler on only in Metro, and screens are to be tested as they ship. */

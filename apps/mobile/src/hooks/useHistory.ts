@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal/es6';
 import { useCallback, useEffect, useState } from 'react';
 import type { Books } from '@/database/books';
 import { DamagedStore } from '@/database/storage/damage';
@@ -5,7 +6,8 @@ import type { Tables } from '@/database/tables';
 import { useShop } from '@/providers/contexts';
 import { useBooks } from './useBooks';
 
-const PAGE_SIZE = 60;
+/** About two screens of rows. */
+export const PAGE_SIZE = 20;
 
 /**
  * Reads from storage, and again whenever history changes. It is undefined until the first read
@@ -18,8 +20,8 @@ export function useHistory<Value>(read: (books: Books) => Promise<Value>): Value
 
   useEffect(() => {
     let isCurrent = true;
-    read(books).then(
-      (value) => isCurrent && setOutcome({ value }),
+    withOtherReads(read(books)).then(
+      (value) => isCurrent && setOutcome((last) => (isEqual(last.value, value) ? last : { value })),
       // Damage is repaired, and history is then read again.
       (error: Error) => isCurrent && !(error instanceof DamagedStore) && setOutcome({ error }),
     );
@@ -30,6 +32,22 @@ export function useHistory<Value>(read: (books: Books) => Promise<Value>): Value
 
   if (outcome.error) throw outcome.error;
   return outcome.value;
+}
+
+let gathering: { reads: Promise<unknown>[]; ended: Promise<unknown> } | undefined;
+
+/** Reads that start together end together, so that a screen is drawn once for all of them. */
+function withOtherReads<Value>(read: Promise<Value>): Promise<Value> {
+  gathering ??= {
+    reads: [],
+    ended: Promise.resolve().then(() => {
+      const reads = gathering?.reads ?? [];
+      gathering = undefined;
+      return Promise.allSettled(reads);
+    }),
+  };
+  gathering.reads.push(read);
+  return gathering.ended.then(() => read);
 }
 
 /** A long list, of which more is read as the user nears its end. */

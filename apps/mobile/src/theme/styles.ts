@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { type Colours, coloursFor, type Scheme } from './colours';
 
 /**
@@ -12,6 +12,11 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     light: StyleSheet.create(stylesIn(coloursFor('light'))),
     dark: StyleSheet.create(stylesIn(coloursFor('dark'))),
   };
+}
+
+/** Centres one line of text in a square, with no view around it. */
+export function textSquare(side: number): TextStyle {
+  return { flexShrink: 0, width: side, height: side, lineHeight: side, textAlign: 'center' };
 }
 
 export const INK_STYLES = themedStyles((colours) => ({

@@ -1,5 +1,5 @@
 import type { Product } from '@jorakhata/domain/stock/product';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useTranslation } from '@/providers/LanguageProvider';
 import type { Till } from '@/services/counter/till';
@@ -26,7 +26,6 @@ export function GoodsGrid({ till, goods, filter, onPick }: GoodsGridProps): Reac
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const height = PICTURE_HEIGHT + Math.ceil(TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE));
-  const firstRows = useCallback((limit: number) => inRows(goods, limit), [goods]);
 
   if (goods.length === 0) {
     return (
@@ -39,27 +38,21 @@ export function GoodsGrid({ till, goods, filter, onPick }: GoodsGridProps): Reac
   }
   return (
     <RecycledList
-      firstItems={firstRows}
+      count={Math.ceil(goods.length / COLUMNS.length)}
       rewindsOn={filter}
-      renderItem={({ item: row }) => (
-        <View className="flex-row gap-2 pb-2" style={{ height }}>
-          {COLUMNS.map((column) =>
-            row[column] ? (
-              <GoodsTile key={column} till={till} product={row[column]} onPick={onPick} />
+      renderRow={(row) => (
+        <View key={row} className="flex-row gap-2 pb-2" style={{ height }}>
+          {COLUMNS.map((column) => {
+            const product = goods[row * COLUMNS.length + column];
+            return product ? (
+              <GoodsTile key={column} till={till} product={product} onPick={onPick} />
             ) : (
               <View key={column} className="flex-1 px-2" />
-            ),
-          )}
+            );
+          })}
         </View>
       )}
       contentContainerStyle={PADDING}
     />
-  );
-}
-
-function inRows(goods: readonly Product[], limit: number): (readonly Product[])[] {
-  const { length: width } = COLUMNS;
-  return Array.from({ length: Math.min(Math.ceil(goods.length / width), limit) }, (_, row) =>
-    goods.slice(row * width, (row + 1) * width),
   );
 }

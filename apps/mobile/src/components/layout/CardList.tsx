@@ -1,4 +1,5 @@
-import { type ReactNode, useCallback } from 'react';
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useScheme } from '@/providers/ThemeProvider';
 import { themedStyles } from '@/theme/styles';
@@ -27,20 +28,12 @@ interface CardListProps<Item> {
   rewindsOn?: string;
 }
 
-interface RowCell<Item> {
-  item: Item;
-  isFirst: boolean;
-  isLast: boolean;
-}
-
-type Cell<Item> = { title: string } | RowCell<Item>;
-
 const PADDING = { paddingHorizontal: 16, paddingBottom: 80 };
 const STYLES = themedStyles(({ card, line }) => ({
-  row: { overflow: 'hidden', backgroundColor: card },
-  first: { marginTop: 8, borderTopLeftRadius: 16, borderTopRightRadius: 16 },
+  row: { backgroundColor: card },
+  first: { overflow: 'hidden', marginTop: 8, borderTopLeftRadius: 16, borderTopRightRadius: 16 },
   later: { borderTopWidth: 1, borderColor: line },
-  last: { borderBottomLeftRadius: 16, borderBottomRightRadius: 16 },
+  last: { overflow: 'hidden', borderBottomLeftRadius: 16, borderBottomRightRadius: 16 },
 }));
 
 /** A list of any length, drawn as one card per section. */
@@ -54,24 +47,35 @@ export function CardList<Item>({
   onEndReached,
   rewindsOn,
 }: CardListProps<Item>): ReactNode {
-  const firstItems = useCallback((limit: number) => firstCells(sections ?? [], limit), [sections]);
+  const shown = sections?.filter(({ items }) => items.length > 0) ?? [];
+
+  function renderRow(index: number): ReactElement {
+    let start = 0;
+    for (const [place, section] of shown.entries()) {
+      const { title, items } = section;
+      if (index === start && title !== undefined)
+        return <ListTitle key={`title ${place}`} title={title} />;
+      start += rowCountOf(section);
+      const at = index - (start - items.length);
+      const item = items[at];
+      if (item === undefined) continue;
+      const edges = { isFirst: at === 0, isLast: at === items.length - 1 };
+      return <CardRow key={keyOf(item)} item={item} renderItem={renderItem} {...edges} />;
+    }
+    throw new RangeError(`The list has no row ${index}`);
+  }
+
   return (
     <RecycledList
-      firstItems={firstItems}
-      renderItem={({ item: cell }) =>
-        'item' in cell ? (
-          <CardRow {...cell} renderItem={renderItem} />
-        ) : (
-          <View className="pt-3">
-            <SectionTitle>{cell.title}</SectionTitle>
-          </View>
-        )
+      count={sumOf(shown, rowCountOf)}
+      renderRow={renderRow}
+      header={<View className={header ? 'gap-2 pt-3' : 'pt-1'}>{header}</View>}
+      footer={
+        <>
+          {shown.length === 0 && (sections ? empty : <Spinner />)}
+          {footer ? <View className="gap-3 pt-3">{footer}</View> : null}
+        </>
       }
-      keyExtractor={(cell, index) => ('item' in cell ? keyOf(cell.item) : `title ${index}`)}
-      getItemType={(cell) => ('item' in cell ? 'row' : 'title')}
-      ListHeaderComponent={<View className={header ? 'gap-2 pt-3' : 'pt-1'}>{header}</View>}
-      ListEmptyComponent={<View>{sections ? empty : <Spinner />}</View>}
-      ListFooterComponent={footer ? <View className="gap-3 pt-3">{footer}</View> : null}
       onEndReached={onEndReached}
       rewindsOn={rewindsOn}
       contentContainerStyle={PADDING}
@@ -79,27 +83,29 @@ export function CardList<Item>({
   );
 }
 
-function CardRow<Item>({
-  item,
-  isFirst,
-  isLast,
-  renderItem,
-}: RowCell<Item> & Pick<CardListProps<Item>, 'renderItem'>): ReactNode {
+function rowCountOf({ title, items }: ListSection<unknown>): number {
+  return items.length + (title === undefined ? 0 : 1);
+}
+
+function ListTitle({ title }: { title: string }): ReactNode {
+  return (
+    <View className="pt-3">
+      <SectionTitle>{title}</SectionTitle>
+    </View>
+  );
+}
+
+interface CardRowProps<Item> extends Pick<CardListProps<Item>, 'renderItem'> {
+  item: Item;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function CardRow<Item>({ item, isFirst, isLast, renderItem }: CardRowProps<Item>): ReactNode {
   const { row, first, later, last } = STYLES[useScheme()];
   return (
     <View cssInterop={false} style={[row, isFirst ? first : later, isLast && last]}>
       {renderItem(item)}
     </View>
   );
-}
-
-function firstCells<Item>(sections: readonly ListSection<Item>[], limit: number): Cell<Item>[] {
-  const cells: Cell<Item>[] = [];
-  for (const { title, items } of sections) {
-    if (cells.length >= limit) break;
-    if (title !== undefined && items.length > 0) cells.push({ title });
-    for (const [index, item] of items.slice(0, limit - cells.length).entries())
-      cells.push({ item, isFirst: index === 0, isLast: index === items.length - 1 });
-  }
-  return cells;
 }

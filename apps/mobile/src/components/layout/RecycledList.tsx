@@ -1,96 +1,119 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { ScrollView, type ScrollViewProps, View, type ViewProps } from 'react-native';
-import { createStore, useStore } from 'zustand';
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
+import {
+  cloneElement,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { type DrawnRows, rowsToFill, slotsFor } from './drawn-rows';
 
-interface RecycledListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
-  /** Gives no more items than this, so that a long list costs no more to open than a short one. */
-  firstItems: (limit: number) => readonly Item[];
+interface RecycledListProps {
+  count: number;
+  /** One view, with a key that follows its item. It keeps no state, as its view is reused. */
+  renderRow: (index: number) => ReactElement;
+  header?: ReactNode;
+  footer?: ReactNode;
+  onEndReached?: () => void;
   /** The list goes back to its top when this changes. */
   rewindsOn?: string;
+  contentContainerStyle?: StyleProp<ViewStyle>;
 }
 
-const FIRST_LIMIT = 100;
-/** The limit doubles when its last item is this many screens away. */
-const SCREENS_AHEAD = 4;
-/** FlashList keeps twice this drawn beyond the edges, which is about four rows. */
-const DRAW_DISTANCE = 125;
-/** About one row, for a long list that has not been scrolled yet. */
-const FIRST_DRAW_DISTANCE = 30;
-const LONG_LIST = 30;
-/** A screenful, where FlashList would draw and measure two rows at a time. */
-const FIRST_DRAW = { initialDrawBatchSize: 10 };
-const NO_ANCHOR = { disabled: true };
-
-/** A list that mounts only the rows in view, and reuses them as it scrolls. */
-export function RecycledList<Item>({
-  firstItems,
-  renderItem,
-  ListEmptyComponent,
-  rewindsOn,
-  onEndReached,
-  ...rest
-}: RecycledListProps<Item>): ReactNode {
-  const list = useRef<FlashListRef<Item>>(null);
-  const [limit, setLimit] = useState(FIRST_LIMIT);
-  const [hasScrolled, setScrolled] = useState(false);
-  const data = useMemo(() => firstItems(limit), [firstItems, limit]);
-  const rows = useCommitted(
-    useMemo(
-      () => ({ data, renderItem, ListEmptyComponent }),
-      [data, renderItem, ListEmptyComponent],
-    ),
-  );
-  const isCut = data.length >= limit;
-
-  useEffect(() => {
-    const shown = list.current;
-    return () => {
-      if (rewindsOn !== undefined) shown?.scrollToOffset({ offset: 0, animated: false });
-    };
-  }, [rewindsOn]);
-
-  return (
-    <FlashList
-      ref={list}
-      {...rest}
-      {...rows}
-      onEndReached={isCut ? () => setLimit(2 * limit) : onEndReached}
-      onEndReachedThreshold={isCut ? SCREENS_AHEAD : undefined}
-      onScroll={() => setScrolled(true)}
-      drawDistance={hasScrolled || data.length < LONG_LIST ? DRAW_DISTANCE : FIRST_DRAW_DISTANCE}
-      overrideProps={FIRST_DRAW}
-      CellRendererComponent={CellFrame}
-      renderScrollComponent={renderScrollView}
-      maintainVisibleContentPosition={NO_ANCHOR}
-      keyboardShouldPersistTaps="handled"
-    />
-  );
-}
-
-/** FlashList's own is an animated view inside another. */
-function renderScrollView(props: ScrollViewProps): ReactNode {
-  return <ScrollView {...props} cssInterop={false} />;
-}
+/** A list of no more rows than these is drawn whole, and never measured. */
+const SHORT_LIST: DrawnRows = { first: 0, end: 12, heights: [], usualHeight: 60 };
+/** A longer one starts with enough rows to tell how many fill the screen. */
+const SAMPLE: DrawnRows = { ...SHORT_LIST, end: 3 };
+/** How far beyond its edges a list is drawn once it has been scrolled, in points. */
+const DRAW_DISTANCE = 200;
+const ROWS_READ_AHEAD = 30;
 
 /**
- * A layout event can arrive after its row has moved up a list that got shorter. FlashList throws
- * if the handler for the old position gets it, so it goes to the row's present handler.
+ * A list that mounts only the rows in view, and reuses them as it scrolls. They are laid out as an
+ * ordinary column, so they can be of any height and are in place in the first frame.
  */
-function CellFrame({ onLayout, ...frame }: ViewProps): ReactNode {
-  const handler = useRef(onLayout);
+export function RecycledList({
+  count,
+  renderRow,
+  header,
+  footer,
+  onEndReached,
+  rewindsOn,
+  contentContainerStyle,
+}: RecycledListProps): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const column = useRef<View>(null);
+  const offset = useRef(0);
+  const [measured, setMeasured] = useState(SAMPLE);
+  const drawn = count <= SHORT_LIST.end ? SHORT_LIST : measured;
+  const [first, end] = [Math.min(drawn.first, count), Math.min(drawn.end, count)];
+  const rows = Array.from({ length: end - first }, (_, index) => renderRow(first + index));
+
+  function fill(): void {
+    if (drawn === SHORT_LIST || !column.current) return;
+    // A tab that is not shown has no height.
+    const height = scroller.current?.getNativeScrollRef()?.offsetHeight;
+    if (!height) return;
+    const { offsetTop, children } = column.current;
+    const beyond = offset.current > 0 ? DRAW_DISTANCE : 0;
+    const top = offset.current - offsetTop - beyond;
+    const drawnHeights = Array.from(children, (row) => row.getBoundingClientRect().height);
+    const next = rowsToFill(drawn, { count, drawnHeights, top, bottom: top + height + 2 * beyond });
+    if (next !== drawn) setMeasured(next);
+  }
+
   useLayoutEffect(() => {
-    handler.current = onLayout;
-    return () => {
-      handler.current = undefined;
-    };
-  }, [onLayout]);
-  return <View {...frame} cssInterop={false} onLayout={(event) => handler.current?.(event)} />;
+    if (offset.current > 0) scroller.current?.scrollTo({ y: 0, animated: false });
+    offset.current = 0;
+  }, [rewindsOn]);
+
+  const refill = useEffectEvent(fill);
+  useLayoutEffect(() => refill(), [count, drawn, rewindsOn]);
+
+  const isNearEnd = count > 0 && count - end <= Math.min(2 * first, ROWS_READ_AHEAD);
+  const readMore = useEffectEvent(() => onEndReached?.());
+  useEffect(() => {
+    if (isNearEnd) readMore();
+  }, [isNearEnd, count]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      cssInterop={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentContainerStyle}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => {
+        offset.current = nativeEvent.contentOffset.y;
+        fill();
+      }}
+      onLayout={fill}
+      onContentSizeChange={fill}
+    >
+      {header}
+      <View
+        ref={column}
+        cssInterop={false}
+        style={{
+          paddingTop: sumOf(drawn.heights.slice(0, first), (height) => height),
+          paddingBottom: (count - end) * drawn.usualHeight,
+        }}
+      >
+        <Recycled rows={rows} />
+      </View>
+      {footer}
+    </ScrollView>
+  );
 }
 
-/** FlashList lays out while rendering, so it must not see data from a render that React abandons. */
-function useCommitted<Value>(value: Value): Value {
-  const [committed] = useState(() => createStore(() => ({ value })));
-  useLayoutEffect(() => void committed.setState({ value }), [committed, value]);
-  return useStore(committed, (state) => state.value);
+function Recycled({ rows }: { rows: readonly ReactElement[] }): ReactNode {
+  const keys = rows.map(({ key }) => String(key));
+  const [before, setBefore] = useState(() => slotsFor(keys, new Map()));
+  const slots = slotsFor(keys, before);
+  if (slots !== before) setBefore(slots);
+  return rows.map((row) => cloneElement(row, { key: slots.get(String(row.key)) }));
 }

@@ -5,15 +5,14 @@ import { useBooks } from '@/hooks/useBooks';
 import { useTranslation } from '@/providers/LanguageProvider';
 import { searchProducts } from '@/services/stock/product-search';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
+import { LongCard } from '../ui/LongCard';
 import { Placeholder } from '../ui/Placeholder';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 import { ProductRow } from './ProductRow';
 import { QuickProductSheet } from './QuickProductSheet';
 
-const MOST_SHOWN = 20;
+const ROWS_IN_VIEW = 7;
 
 interface ProductPickerSheetProps {
   title: string;
@@ -52,16 +51,11 @@ export function ProductPickerSheet({ title, onPick, onClose }: ProductPickerShee
       }
     >
       <SearchField label={t('stock.searchProducts')} value={query} onChangeText={setQuery} />
-      <Card>
-        {found.slice(0, MOST_SHOWN).map((product) => (
-          <ProductRow key={product.id} product={product} onPress={onPick} />
-        ))}
-      </Card>
-      {found.length > MOST_SHOWN && (
-        <Text size="small" ink="quiet" className="text-center">
-          {t('stock.moreFound', { count: found.length - MOST_SHOWN })}
-        </Text>
-      )}
+      <LongCard
+        items={found}
+        atFirst={ROWS_IN_VIEW}
+        renderItem={(product) => <ProductRow key={product.id} product={product} onPress={onPick} />}
+      />
       {found.length === 0 && <Placeholder icon="search-outline" title={t('stock.noMatch')} />}
     </Sheet>
   );

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useScheme } from '@/providers/ThemeProvider';
 import { hasBangla } from '@/theme/fonts';
-import { TINT_STYLES } from '@/theme/styles';
+import { textSquare, TINT_STYLES } from '@/theme/styles';
 import { Text } from './Text';
 
 const styles = StyleSheet.create({
-  disc: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center', borderRadius: 22 },
+  disc: { ...textSquare(44), borderRadius: 22 },
 });
 
 export function Avatar({ name }: { name: string }): ReactNode {
@@ -19,10 +19,14 @@ export function Avatar({ name }: { name: string }): ReactNode {
     .map((word) => /[\p{L}\p{N}](\u09cd\p{L})*\p{M}*/u.exec(word)?.[0] ?? '')
     .join('');
   return (
-    <View aria-hidden cssInterop={false} style={[styles.disc, tints.primary]}>
-      <Text bold ink="primary" maxFontSizeMultiplier={1}>
-        {initials.toUpperCase()}
-      </Text>
-    </View>
+    <Text
+      aria-hidden
+      bold
+      ink="primary"
+      allowFontScaling={false}
+      style={[styles.disc, tints.primary]}
+    >
+      {initials.toUpperCase()}
+    </Text>
   );
 }

@@ -20,7 +20,7 @@ export interface ChipsProps<Value> {
 
 const STYLES = themedStyles((colours) => ({
   chip: {
-    alignItems: 'center',
+    textAlign: 'center',
     borderRadius: 9999,
     borderWidth: 1,
     paddingHorizontal: 14,
@@ -61,11 +61,14 @@ export function Chips<Value extends string | number>({
             onPress={() => onChange(option.value)}
             className="min-h-11 min-w-11 justify-center active:opacity-60"
           >
-            <View cssInterop={false} style={[chip, isChosen ? chosen : other]}>
-              <Text size="small" bold ink={isChosen ? 'primary' : 'quiet'}>
-                {option.label}
-              </Text>
-            </View>
+            <Text
+              size="small"
+              bold
+              ink={isChosen ? 'primary' : 'quiet'}
+              style={[chip, isChosen ? chosen : other]}
+            >
+              {option.label}
+            </Text>
           </Tappable>
         );
       })}

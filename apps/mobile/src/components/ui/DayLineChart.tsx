@@ -1,13 +1,15 @@
 import type { Day } from '@jorakhata/domain/calendar';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useId } from 'react';
 import { View } from 'react-native';
-import { LineChart } from 'react-native-gifted-charts';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/providers/LanguageProvider';
 import { useColours } from '@/providers/ThemeProvider';
 import { Text } from './Text';
 
 const HEIGHT = 96;
+const MARGIN = 10;
+const RULES = [0, HEIGHT / 2, HEIGHT];
 
 interface DayLineChartProps {
   label: string;
@@ -20,8 +22,6 @@ interface DayLineChartProps {
 export function DayLineChart({ label, points, formatValue }: DayLineChartProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { primary, line } = useColours();
-  const [width, setWidth] = useState(0);
   const values = points.map(({ value }) => value);
   const highest = Math.max(...values);
   const axisDays = [0, points.length >> 1, -1].flatMap((index) => points.at(index)?.day ?? []);
@@ -37,37 +37,7 @@ export function DayLineChart({ label, points, formatValue }: DayLineChartProps):
           highest: formatValue(highest),
         })}
       </Text>
-      <View
-        aria-hidden
-        pointerEvents="none"
-        className="h-[116px] overflow-hidden pt-2"
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
-        {width > 0 && (
-          <LineChart
-            areaChart
-            adjustToWidth
-            disableScroll
-            hideDataPoints
-            hideYAxisText
-            data={values.map((value) => ({ value: Math.max(value, 0) }))}
-            width={width}
-            height={HEIGHT}
-            maxValue={Math.max(highest, 1)}
-            noOfSections={2}
-            initialSpacing={0}
-            yAxisLabelWidth={0}
-            yAxisThickness={0}
-            xAxisColor={line}
-            rulesColor={line}
-            color={primary}
-            startFillColor={primary}
-            endFillColor={primary}
-            startOpacity={0.3}
-            endOpacity={0.02}
-          />
-        )}
-      </View>
+      <Area shares={values.map((value) => Math.max(value, 0) / Math.max(highest, 1))} />
       <View aria-hidden className="flex-row justify-between">
         {axisDays.map((day, index) => (
           <Text key={index} size="caption" ink="quiet">
@@ -76,5 +46,33 @@ export function DayLineChart({ label, points, formatValue }: DayLineChartProps):
         ))}
       </View>
     </View>
+  );
+}
+
+/** Drawn one unit to a day and stretched to fit, so that it need not wait to be measured. */
+function Area({ shares }: { shares: readonly number[] }): ReactNode {
+  const { primary, line } = useColours();
+  const fade = useId();
+  const width = shares.length - 1;
+  const course = `M${shares.map((share, day) => `${day} ${(1 - share) * HEIGHT}`).join('L')}`;
+  const stroke = { fill: 'none', vectorEffect: 'non-scaling-stroke' } as const;
+  return (
+    <Svg
+      aria-hidden
+      width="100%"
+      height={HEIGHT + 2 * MARGIN}
+      viewBox={`0 ${-MARGIN} ${width} ${HEIGHT + 2 * MARGIN}`}
+      preserveAspectRatio="none"
+    >
+      <Defs>
+        <LinearGradient id={fade} x2={0} y2={1}>
+          <Stop offset={0} stopColor={primary} stopOpacity={0.3} />
+          <Stop offset={1} stopColor={primary} stopOpacity={0.02} />
+        </LinearGradient>
+      </Defs>
+      <Path {...stroke} d={RULES.map((y) => `M0 ${y}H${width}`).join('')} stroke={line} />
+      <Path d={`${course}V${HEIGHT}H0Z`} fill={`url(#${fade})`} />
+      <Path {...stroke} d={course} stroke={primary} strokeWidth={2} strokeLinejoin="round" />
+    </Svg>
   );
 }

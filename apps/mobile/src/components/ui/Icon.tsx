@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { type StyleProp, StyleSheet, Text, type TextStyle } from 'react-native';
 import { useScheme } from '@/providers/ThemeProvider';
 import type { Ink, Tone } from '@/theme/colours';
 import { Ionicons } from '@/theme/fonts';
-import { INK_STYLES, TINT_STYLES } from '@/theme/styles';
+import { INK_STYLES, textSquare, TINT_STYLES } from '@/theme/styles';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 const styles = StyleSheet.create({
   glyph: { fontFamily: Ionicons.getFontFamily(), fontSize: 20 },
-  tile: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center', borderRadius: 12 },
-  smallTile: { width: 40, height: 40 },
+  tile: { ...textSquare(44), borderRadius: 12 },
+  smallTile: textSquare(40),
 });
 
 /** The bare glyph. The font loads before the first screen, so no icon needs to watch for it. */
@@ -18,10 +18,12 @@ export function Icon({
   name,
   ink = 'quiet',
   size,
+  style,
 }: {
   name: IconName;
   ink?: Ink;
   size?: number;
+  style?: StyleProp<TextStyle>;
 }): ReactNode {
   const inks = INK_STYLES[useScheme()];
   return (
@@ -30,7 +32,7 @@ export function Icon({
       cssInterop={false}
       selectable={false}
       allowFontScaling={false}
-      style={[styles.glyph, inks[ink], size !== undefined && { fontSize: size }]}
+      style={[styles.glyph, inks[ink], size !== undefined && { fontSize: size }, style]}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
@@ -49,8 +51,6 @@ export function IconTile({
 }): ReactNode {
   const tints = TINT_STYLES[useScheme()];
   return (
-    <View cssInterop={false} style={[styles.tile, isSmall && styles.smallTile, tints[tone]]}>
-      <Icon name={name} ink={tone} />
-    </View>
+    <Icon name={name} ink={tone} style={[styles.tile, isSmall && styles.smallTile, tints[tone]]} />
   );
 }

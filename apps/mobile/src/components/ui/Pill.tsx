@@ -10,13 +10,12 @@ import { Text } from './Text';
 const styles = StyleSheet.create({
   pill: {
     maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
+    flexShrink: 0,
     borderRadius: 9999,
     paddingHorizontal: 8,
     paddingVertical: 2,
   },
+  withIcon: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   label: { flexShrink: 1 },
 });
 
@@ -30,12 +29,17 @@ export function Pill({
   icon?: IconName;
 }): ReactNode {
   const tints = TINT_STYLES[useScheme()];
+  const pill = [styles.pill, tints[tone]];
+  const text = (
+    <Text size="caption" bold ink={tone} style={icon ? styles.label : pill}>
+      {label}
+    </Text>
+  );
+  if (!icon) return text;
   return (
-    <View cssInterop={false} style={[styles.pill, tints[tone]]}>
-      {icon && <Icon name={icon} ink={tone} size={13} />}
-      <Text size="caption" bold ink={tone} style={styles.label}>
-        {label}
-      </Text>
+    <View cssInterop={false} style={[pill, styles.withIcon]}>
+      <Icon name={icon} ink={tone} size={13} />
+      {text}
     </View>
   );
 }

@@ -40,6 +40,7 @@ export function Row({
   onPress,
 }: RowProps): ReactNode {
   const frame = `min-h-14 flex-row items-center gap-3 px-3.5 ${isDense ? 'py-1.5' : 'py-2.5'}`;
+  const hasEnd = Boolean(value || caption || trailing);
   const content = (
     <>
       {leading}
@@ -54,19 +55,21 @@ export function Row({
         ) : null}
         {children}
       </View>
-      <View cssInterop={false} style={styles.end}>
-        {value !== undefined && (
-          <Text bold ink={valueInk} style={styles.endText}>
-            {value}
-          </Text>
-        )}
-        {caption !== undefined && (
-          <Text size="small" ink="quiet" style={styles.endText}>
-            {caption}
-          </Text>
-        )}
-        {trailing}
-      </View>
+      {hasEnd && (
+        <View cssInterop={false} style={styles.end}>
+          {value !== undefined && (
+            <Text bold ink={valueInk} style={styles.endText}>
+              {value}
+            </Text>
+          )}
+          {caption !== undefined && (
+            <Text size="small" ink="quiet" style={styles.endText}>
+              {caption}
+            </Text>
+          )}
+          {trailing}
+        </View>
+      )}
     </>
   );
   if (!onPress) return <View className={frame}>{content}</View>;
@@ -92,12 +95,18 @@ export function FigureRow({
   return (
     <View className="min-h-11 flex-row flex-wrap items-center gap-x-2 px-3.5 py-2.5">
       <Text className="shrink">{label}</Text>
-      <View className="ml-auto shrink flex-row flex-wrap items-center justify-end gap-x-2">
-        {from !== undefined && <Text size="small" ink="quiet">{`${from} →`}</Text>}
-        <Text bold ink={ink}>
+      {from === undefined ? (
+        <Text bold ink={ink} className="ml-auto shrink">
           {value}
         </Text>
-      </View>
+      ) : (
+        <View className="ml-auto shrink flex-row flex-wrap items-center justify-end gap-x-2">
+          <Text size="small" ink="quiet">{`${from} →`}</Text>
+          <Text bold ink={ink}>
+            {value}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

@@ -23,13 +23,16 @@ const LOOKS: ToastConfig = {
   problem: look({ tone: 'away', icon: 'alert-circle' }),
 };
 
+/** Android draws each frame of it from JavaScript, and the usual spring swings for a second. */
+const MOTION = { type: 'timing', duration: 120 } as const;
+
 /** Where toasts appear. They take no taps, so they never stand between a thumb and the next sale. */
 export function Toasts(): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     // In a browser, axe cannot judge the contrast of any text that a layer lies over.
     <View pointerEvents="none" className="absolute inset-0 web:bottom-auto">
-      <Toast config={LOOKS} type="done" topOffset={top + 12} />
+      <Toast config={LOOKS} type="done" topOffset={top + 12} animationConfig={MOTION} />
     </View>
   );
 }

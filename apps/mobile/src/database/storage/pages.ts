@@ -20,6 +20,7 @@ export type PageRef = readonly [
 /** Rows that are written once and never changed, so a cached page is never out of date. */
 export class Pages {
   private readonly cache = new QuickLRU<number, SortedRows>({ maxSize: CACHED_PAGES });
+  private readonly fetching = new Map<number, Promise<unknown>>();
   private unwritten: KeyValue[] = [];
   private uncopied: KeyValue[] = [];
 
@@ -33,8 +34,13 @@ export class Pages {
     return this.cache.get(ref[0]);
   }
 
-  read(refs: readonly PageRef[]): Promise<SortedRows[]> {
-    return this.peek(refs, this.cache);
+  /** The rows of a list ask for the same pages at once, and the first one fetches them for all. */
+  async read(refs: readonly PageRef[]): Promise<SortedRows[]> {
+    const earlier = refs.flatMap(([id]) => this.fetching.get(id) ?? []);
+    if (earlier.length > 0) await Promise.allSettled(earlier);
+    const pages = this.peek(refs, this.cache);
+    for (const [id] of refs) this.fetching.set(id, pages);
+    return pages.finally(() => refs.forEach(([id]) => this.fetching.delete(id)));
   }
 
   /** Reads without caching, for pages that are about to be replaced or are read only once. */

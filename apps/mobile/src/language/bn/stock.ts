@@ -7,8 +7,6 @@ export const stock: typeof english = {
   searchProducts: 'পণ্য খুঁজুন',
   add: 'পণ্য',
   noMatch: 'কোনো পণ্য মেলেনি',
-  moreFound_one: 'আরও {{count, grouped}}টি আছে। নাম লিখে খুঁজুন।',
-  moreFound_other: 'আরও {{count, grouped}}টি আছে। নাম লিখে খুঁজুন।',
   needRestocking_one: '{{count, grouped}}টি পণ্য আনতে হবে',
   needRestocking_other: '{{count, grouped}}টি পণ্য আনতে হবে',
   noCostHint: 'কেনা দাম না থাকলে এগুলোর লাভ হিসাবে আসে না। চাপ দিয়ে কেনা দাম লিখুন।',

@@ -5,8 +5,6 @@ export const stock = {
   searchProducts: 'Search products',
   add: 'Product',
   noMatch: 'No product matches',
-  moreFound_one: '{{count, grouped}} more. Type to narrow the list.',
-  moreFound_other: '{{count, grouped}} more. Type to narrow the list.',
   needRestocking_one: '{{count, grouped}} product needs restocking',
   needRestocking_other: '{{count, grouped}} products need restocking',
   noCostHint: 'Profit leaves these out until they have a cost. Tap one to fill it in.',

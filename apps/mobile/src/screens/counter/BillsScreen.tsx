@@ -12,7 +12,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { totalsOn } from '@/database/selectors';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
-import { useHistory } from '@/hooks/useHistory';
+import { PAGE_SIZE, useHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/providers/LanguageProvider';
 import { type BillDays, listBillsByDay } from '@/services/counter/bill-days';
@@ -98,7 +98,6 @@ export function BillsScreen({
   );
 }
 
-const PAGE_SIZE = 60;
 const SEARCH_DEPTH = 1000;
 
 interface PagedBills {

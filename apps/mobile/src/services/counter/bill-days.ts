@@ -37,12 +37,13 @@ export async function listBillsByDay(
   { kind, query, limit, depth }: BillSearch,
 ): Promise<BillDays> {
   const matches = billMatcher(books, query);
-  const batch = query === '' ? limit : SEARCH_BATCH;
   const found: BillOrReturn[] = [];
   let before: string | undefined;
   let read = 0;
 
   do {
+    // A common word fills the list from the first few, so a search starts small.
+    const batch = query === '' ? limit : Math.min(2 * (limit + read), SEARCH_BATCH, depth - read);
     const range = { prefix: `${kind}s/`, before, reverse: true, limit: batch };
     const keys = (await books.read.range('daybook', range)).map(([key]) => key);
     const ids = keys.map(idAfterDay);

@@ -29,22 +29,31 @@ export async function levelBefore(
 }
 
 /** The stock at the close of each recent day, oldest first. */
-export function closingStocksOf(
+export async function closingStocksOf(
   books: Books,
   productId: string,
   today: Day,
 ): Promise<{ day: Day; value: Quantity }[]> {
-  return Promise.all(
-    Array.from({ length: PACE_DAYS }, async (_, index) => {
-      const day = shiftDay(today, index + 1 - PACE_DAYS);
-      return { day, value: (await levelBefore(books, productId, lastInstantOf(day) + 1)).stockQty };
-    }),
-  );
+  const since = startOfPace(today);
+  const [before, moves] = await Promise.all([
+    levelBefore(books, productId, since),
+    movesOf(books, productId, { since }),
+  ]);
+  return Array.from({ length: PACE_DAYS }, (_, index) => {
+    const day = shiftDay(today, index + 1 - PACE_DAYS);
+    const closedAt = lastInstantOf(day);
+    const last = moves.find(({ occurredAt }) => occurredAt <= closedAt);
+    return { day, value: (last?.after ?? before).stockQty };
+  });
+}
+
+function startOfPace(lastDay: Day): Instant {
+  return dateOf(shiftDay(lastDay, 1 - PACE_DAYS)).getTime();
 }
 
 /** A product's sales up to the end of a day. */
 export async function paceOf(books: Books, productId: string, lastDay: Day): Promise<SalesPace> {
-  const start = dateOf(shiftDay(lastDay, 1 - PACE_DAYS)).getTime();
+  const start = startOfPace(lastDay);
   const [before, after] = await Promise.all([
     levelBefore(books, productId, start),
     levelBefore(books, productId, lastInstantOf(lastDay) + 1),
