@@ -14,7 +14,6 @@ import { StoredMoves, withStoredValue } from './stock/stored-moves';
 import { idAfterDay, type LedgerRow, type LocalRecord } from './tables';
 
 /** A ledger row with its running balance. Like every list in this file, it is read newest first. */
-
 export interface LedgerLine extends LedgerRow {
   /** The document's id. */
   id: string;
@@ -35,8 +34,8 @@ export async function ledgerOf(
   let balancePaisa = books.state.getState().balances.get(contactId)?.balancePaisa ?? 0;
   const rows = await books.read.range('ledger', { prefix: `${contactId}/`, reverse: true, limit });
   return rows.map(([key, row]) => {
-    const [date = '', id = ''] = key.split('/');
-    const line = Object.assign(row, { id, date, balanceAfterPaisa: balancePaisa });
+    const date = key.slice(0, key.indexOf('/'));
+    const line = Object.assign(row, { id: idAfterDay(key), date, balanceAfterPaisa: balancePaisa });
     balancePaisa -= row.changePaisa;
     return line;
   });

@@ -1,4 +1,4 @@
-import { type Day, dayOf, type Instant } from '@jorakhata/domain/calendar';
+import { type Day, dayOf, type Instant, MINUTE_MS } from '@jorakhata/domain/calendar';
 import { type ClockLog, readClock, startClockLog } from '@jorakhata/domain/sync/clock-log';
 import { timeOrderedId } from '@jorakhata/domain/sync/ids';
 import type { SyncPosition } from '@/database/tables';
@@ -11,6 +11,7 @@ export class Clock {
   private log: ClockLog;
   private readAtAwakeMs: number;
   private lastIdAt = 0;
+  private lastDay?: { minute: number; day: Day };
 
   constructor(
     private readonly device: CoreDevice,
@@ -24,8 +25,12 @@ export class Clock {
     return this.read().time;
   }
 
+  /** Working out a local day is slow on a phone, and it changes only on the minute. */
   today(): Day {
-    return dayOf(this.now());
+    const now = this.now();
+    const minute = Math.floor(now / MINUTE_MS);
+    if (minute !== this.lastDay?.minute) this.lastDay = { minute, day: dayOf(now) };
+    return this.lastDay.day;
   }
 
   /** Ids from one phone sort in the order that they were made. */

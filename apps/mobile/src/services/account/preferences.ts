@@ -1,5 +1,5 @@
 import { PAPERS } from '@jorakhata/domain/ledger/pages/paper';
-import { LANGUAGES } from '@jorakhata/domain/text/language';
+import { type Language, LANGUAGES } from '@jorakhata/domain/text/language';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
@@ -10,9 +10,9 @@ import type { CoreDevice } from '@/device/device';
 const KEY = 'preferences/1';
 const inTurn = pLimit(1);
 
-const preferencesSchema = z.object({
-  language: z.enum(LANGUAGES),
-  lockEnabled: z.boolean(),
+const chosenSchema = z.object({
+  language: z.enum(LANGUAGES).optional(),
+  lockEnabled: z.boolean().optional(),
   /** What was last printed on, and in which language. */
   printing: z.object({ paper: z.enum(PAPERS), language: z.enum(LANGUAGES) }).optional(),
   /** Who is signed in. Without the keychain's session, it shows that the session was lost. */
@@ -22,7 +22,7 @@ const preferencesSchema = z.object({
 });
 
 /** Choices that belong to the phone, whoever is signed in. */
-export type Preferences = z.infer<typeof preferencesSchema>;
+export type Preferences = z.infer<typeof chosenSchema> & { language: Language; lockEnabled: boolean };
 
 function valuesOn(device: CoreDevice): CopiedValues {
   return new CopiedValues(device, { onError: (error) => device.crashes.report(error) });
@@ -33,7 +33,7 @@ async function readChosen(device: CoreDevice): Promise<Partial<Preferences> | un
   const read = (): Promise<Partial<Preferences> | undefined> =>
     valuesOn(device).read(
       [KEY],
-      (text) => preferencesSchema.partial().safeParse(parseStored(text), { jitless: true }).data,
+      (text) => chosenSchema.safeParse(parseStored(text), { jitless: true }).data,
     );
   return (await read()) ?? read();
 }
