@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { reindex } from './indexes/reindex';
+import { Indexer } from './indexes/indexer';
 import { foldStaleStock } from './indexes/stock';
 import { positionRows, startingPosition, updateSyncPosition } from './outbox';
 import { TableReader } from './reader';
@@ -85,14 +85,15 @@ export class Books {
 
   /** Runs after earlier transactions. Memory changes only once storage has taken the whole of it. */
   transact<Result>(
-    work: (transaction: Transaction, state: BooksState) => Result | Promise<Result>,
+    work: (transaction: Transaction, state: BooksState, indexer: Indexer) => Result | Promise<Result>,
   ): Promise<Result> {
     return this.inTurn(async () => {
       await this.getReady();
       const state = this.state.getState();
       const transaction = new Transaction(this.read, this.runId);
-      const result = await work(transaction, state);
-      await reindex(transaction, state);
+      const indexer = new Indexer(transaction, state);
+      const result = await work(transaction, state, indexer);
+      await indexer.finish();
 
       const rows = await transaction.toRows();
       if (rows.size > 0) {
@@ -118,7 +119,7 @@ export class Books {
       });
       const transaction = new Transaction(kept, this.runId);
       await work(transaction, position);
-      await reindex(transaction, emptyState(position));
+      await new Indexer(transaction, emptyState(position)).finish();
       await this.store.rearrange({ nameOf }, await transaction.toRows()).catch(this.fail);
       await this.load(true);
     });

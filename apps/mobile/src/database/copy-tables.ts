@@ -1,4 +1,4 @@
-import { reindex } from './indexes/reindex';
+import { Indexer } from './indexes/indexer';
 import { foldStaleStock } from './indexes/stock';
 import { startingPosition } from './outbox';
 import { TableReader } from './reader';
@@ -31,8 +31,7 @@ export async function copyTables(
   const pageCount = pagesByTable.reduce((count, { pages }) => count + pages.length, 0);
   let copiedCount = 0;
 
-  async function commit(transaction: Transaction, index: typeof reindex): Promise<void> {
-    await index(transaction, state);
+  async function commit(transaction: Transaction): Promise<void> {
     await store.commit(await transaction.toRows());
     state = stateAfter(state, transaction);
   }
@@ -41,14 +40,20 @@ export async function copyTables(
     const [[lastKey] = ['']] = await reader.range(table, { reverse: true, limit: 1 });
     while (pages.length > 0) {
       const transaction = new Transaction(reader);
+      const indexer = new Indexer(transaction, state);
       for (const readPage of pages.splice(0, PAGES_PER_COMMIT)) {
         for (const [key, row] of await readPage())
           if (key > lastKey) transaction.set(table, key, row);
-        copiedCount++;
+        await indexer.takeDocuments();
+        onProgress(++copiedCount / pageCount);
       }
-      await commit(transaction, reindex);
-      onProgress(copiedCount / pageCount);
+      await indexer.finish();
+      await commit(transaction);
     }
   }
-  while (state.staleStock.size > 0) await commit(new Transaction(reader), foldStaleStock);
+  while (state.staleStock.size > 0) {
+    const transaction = new Transaction(reader);
+    await foldStaleStock(transaction, state);
+    await commit(transaction);
+  }
 }

@@ -1,5 +1,3 @@
-import type { Transaction } from './transaction';
-
 /** What many objects have in common: their fields' names, and some values. The others are null. */
 export type Template = Record<string, string | number | boolean | null>;
 
@@ -10,15 +8,22 @@ export type Packed = [templateKey: string, ...values: unknown[]];
 const KEY_COUNT = 1_679_609;
 
 interface UsedTemplate {
-  template: Template;
   fields: string[];
   values: Template[string][];
+  /** Empty until the template is placed. */
+  key: string;
+  /** The objects that wait for that key. */
   users: Packed[];
 }
 
-/** Packs the objects of one transaction. They are complete once `storeTemplates` has resolved. */
+/** Packs the objects of one transaction. They are complete while it has no unplaced templates. */
 export class Packer {
   private readonly families = new Map<string, UsedTemplate[]>();
+  private unplaced: { used: UsedTemplate; json: string; hash: number }[] = [];
+
+  get hasUnplaced(): boolean {
+    return this.unplaced.length > 0;
+  }
 
   /** Templates are looked for among objects of the same `family`, so each family must have few. */
   pack(object: object, family: string, sharedFields: ReadonlySet<string>): Packed {
@@ -26,35 +31,37 @@ export class Packer {
     for (const used of candidates) {
       const packed = packIfItFits(object, used);
       if (!packed) continue;
-      used.users.push(packed);
+      if (!used.key) used.users.push(packed);
       return packed;
     }
     const template = templateOf(object, sharedFields);
-    const [fields, values] = [Object.keys(template), Object.values(template)];
-    this.families.set(family, [...candidates, { template, fields, values, users: [] }]);
+    const json = JSON.stringify(template);
+    const used = { fields: Object.keys(template), values: Object.values(template), key: '', users: [] };
+    this.unplaced.push({ used, json, hash: hashOf(json) });
+    this.families.set(family, [...candidates, used]);
     return this.pack(object, family, sharedFields);
   }
 
-  /** Finds each template in the store or adds it, and gives its key to the objects that use it. */
-  async storeTemplates(transaction: Transaction): Promise<void> {
-    const added = transaction.changes('templates');
-    let unplaced = [...this.families.values()].flat().map(({ template, users }) => {
-      const json = JSON.stringify(template);
-      return { template, users, json, hash: hashOf(json) };
-    });
+  /** Finds each new template a key, which may hold it already. Gives those to store, as JSON by key. */
+  async placeTemplates(
+    readStored: (keys: string[]) => Promise<(string | undefined)[]>,
+  ): Promise<Map<string, string>> {
+    const added = new Map<string, string>();
     // A template whose key another one holds tries the next key.
-    for (let step = 0; unplaced.length > 0; step++) {
-      const keys = unplaced.map(({ hash }) => (hash + step).toString(36));
-      const stored = await transaction.before('templates', keys);
-      unplaced = unplaced.filter(({ template, users, json }, index) => {
+    for (let step = 0; this.hasUnplaced; step++) {
+      const keys = this.unplaced.map(({ hash }) => (hash + step).toString(36));
+      const stored = await readStored(keys);
+      this.unplaced = this.unplaced.filter(({ used, json }, index) => {
         const key = keys[index] ?? '';
-        const holder = added.get(key) ?? stored.get(key);
-        if (!holder) added.set(key, template);
-        else if (JSON.stringify(holder) !== json) return true;
-        for (const packed of users) packed[0] = key;
+        const holder = added.get(key) ?? stored[index];
+        if (!holder) added.set(key, json);
+        else if (holder !== json) return true;
+        used.key = key;
+        for (const packed of used.users.splice(0)) packed[0] = key;
         return false;
       });
     }
+    return added;
   }
 }
 
@@ -87,9 +94,9 @@ export class Unpacker {
 
 function packIfItFits(
   object: Partial<Record<string, unknown>>,
-  { fields, values }: UsedTemplate,
+  { key, fields, values }: UsedTemplate,
 ): Packed | undefined {
-  const packed: Packed = [''];
+  const packed: Packed = [key];
   let count = 0;
   for (const field in object) {
     const value = object[field];

@@ -1,9 +1,8 @@
 import type { BillItem } from '@jorakhata/domain/documents/bill';
 import { type BookDocument, isBill } from '@jorakhata/domain/documents/document';
 import { timeOfId } from '@jorakhata/domain/sync/ids';
-import { type Packed, Packer, type Unpacker } from './packing-templates';
+import type { Packed, Packer, Unpacker } from './packing-templates';
 import type { LocalRecord } from './tables';
-import type { Transaction } from './transaction';
 
 type LocalDocument = LocalRecord<BookDocument>;
 
@@ -28,19 +27,6 @@ const SHARED_BY_DOCUMENTS = new Set([
 const SHARED_BY_LINES = new Set(['unit', 'factor']);
 const SHARED_BY_PRODUCT_LINES = new Set([...SHARED_BY_LINES, 'productId', 'name', 'partnerItem']);
 
-/** The transaction's documents as they are stored. Adds the templates that they need to it. */
-export async function packDocuments(
-  transaction: Transaction,
-): Promise<Map<string, StoredDocument | undefined>> {
-  const packer = new Packer();
-  const stored = new Map<string, StoredDocument | undefined>();
-  transaction.changes('document').forEach((document, id) => {
-    stored.set(id, !document || document.unsent ? document : pack(packer, document));
-  });
-  await packer.storeTemplates(transaction);
-  return stored;
-}
-
 /** A document whose template is lost reads as absent. By then the books are known to be damaged. */
 export async function unpackDocuments(
   unpacker: Unpacker,
@@ -54,7 +40,8 @@ export async function unpackDocuments(
 }
 
 /** The id is the row's key, and the times are kept as differences from the time in it. */
-function pack(packer: Packer, document: LocalDocument): PackedDocument {
+export function packDocument(packer: Packer, document: LocalDocument): StoredDocument {
+  if (document.unsent) return document;
   const { id, occurredAt, updatedAt } = document;
   const head: Record<string, unknown> = { ...document };
   head.id = undefined;

@@ -1,6 +1,7 @@
 import { type StoredDocument, unpackDocuments } from './packing';
 import { type Template, Unpacker } from './packing-templates';
 import { parseStored } from './storage/damage';
+import type { Rows } from './storage/journal';
 import type { RowSource } from './storage/row-view';
 import type { TableName, Tables } from './tables';
 
@@ -23,6 +24,8 @@ interface ReaderOptions {
   onFailure: (error: unknown) => never;
   /** What each read has to wait for, if anything. */
   waitFor?: () => Promise<void> | undefined;
+  /** A transaction's own rows, which reads by key then see. */
+  uncommitted?: Rows;
 }
 
 const AFTER_EVERY_KEY = '\uffff';
@@ -31,7 +34,7 @@ const AFTER_EVERY_KEY = '\uffff';
 export class TableReader {
   private readonly options: ReaderOptions;
   private readonly unpacker = new Unpacker((keys) =>
-    this.store.getMany('templates', keys).then(parseEach<Template>),
+    this.lookUp('templates', 'templates', keys).then(parseEach<Template>),
   );
 
   constructor(
@@ -39,6 +42,16 @@ export class TableReader {
     options: Partial<ReaderOptions> = {},
   ) {
     this.options = { nameOf: (table) => table, onFailure: rethrow, ...options };
+  }
+
+  withUncommitted(uncommitted: Rows): TableReader {
+    return new TableReader(this.store, { ...this.options, uncommitted });
+  }
+
+  /** Rows as the JSON that is stored. */
+  jsonsOf(table: TableName, keys: readonly string[]): Promise<(string | undefined)[]> {
+    const reading = this.whenReady(table, (name) => this.lookUp(table, name, keys));
+    return reading.catch(this.options.onFailure);
   }
 
   async get<Table extends TableName>(
@@ -53,7 +66,7 @@ export class TableReader {
     keys: readonly string[],
   ): Promise<(Tables[Table] | undefined)[]> {
     try {
-      const texts = await this.whenReady(table, (name) => this.store.getMany(name, keys));
+      const texts = await this.whenReady(table, (name) => this.lookUp(table, name, keys));
       const rows = parseEach<Tables[Table]>(texts);
       return table === 'document' ? await this.unpacked(keys, rows) : rows;
     } catch (error) {
@@ -95,6 +108,17 @@ export class TableReader {
     return starts.map(
       (from, index) => () => this.range(table, { from, before: starts[index + 1] }),
     );
+  }
+
+  private lookUp(
+    table: TableName,
+    name: string,
+    keys: readonly string[],
+  ): Promise<(string | undefined)[]> {
+    const committed = this.store.getMany(name, keys);
+    const own = this.options.uncommitted?.get(table);
+    if (!own) return committed;
+    return committed.then((jsons) => keys.map((key, at) => (own.get(key) ?? jsons[at]) || undefined));
   }
 
   private unpacked<Row>(keys: readonly string[], rows: Row[]): Promise<(Row | undefined)[]> {

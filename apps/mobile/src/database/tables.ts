@@ -144,8 +144,8 @@ export type RecordTables = { [Type in RecordType]: LocalRecord<Records[Type]> };
 export interface Tables extends RecordTables {
   /** By contact, date and document. */
   ledger: LedgerRow;
-  /** By kind of credit, date and contact. */
-  credit: Paisa;
+  /** By kind of credit, month and contact: a sum for each day. */
+  credit: Paisa[];
   /** By product and the event time of the row's first move. */
   moves: PackedMoves;
   /** By product and the event time of the run's last move. */
@@ -153,10 +153,10 @@ export interface Tables extends RecordTables {
   /** The purchases and the typed costs among the moves, by product, event time and move. */
   deliveries: PurchaseMove;
   typedCosts: Paisa;
-  /** By date, document and `gain` or `loss`. A loss is below zero. */
-  gains: Paisa;
-  /** By month and product: what its sales brought in over their cost. */
-  productMargins: Paisa;
+  /** By date and document: its loss, which is below zero, and then its gain. */
+  gains: Paisa[];
+  /** By year and product: what its sales brought in over their cost, in each month. */
+  productMargins: Paisa[];
   /** By list, date and document. */
   daybook: true;
   /** By original and correcting document. */

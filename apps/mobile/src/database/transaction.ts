@@ -1,11 +1,24 @@
-import { packDocuments } from './packing';
+import { packDocument } from './packing';
+import { Packer } from './packing-templates';
 import type { TableReader } from './reader';
-import type { Rows, TableRows } from './storage/journal';
+import { emptyLayer, type Rows } from './storage/journal';
 import type { TableName, Tables } from './tables';
 
 /** Values by key. `undefined` is a row that is not there. */
 export type TableValues<Table extends TableName> = Map<string, Tables[Table] | undefined>;
 type ValuesByTable<Some extends TableName = TableName> = { [Table in Some]?: TableValues<Table> };
+
+/** Derived tables with many rows, which a transaction writes and does not read back. */
+type IndexName =
+  | 'ledger'
+  | 'credit'
+  | 'daybook'
+  | 'moves'
+  | 'moveRuns'
+  | 'deliveries'
+  | 'typedCosts'
+  | 'gains'
+  | 'productMargins';
 
 function valuesOf<Table extends TableName>(
   all: ValuesByTable<Table>,
@@ -22,12 +35,19 @@ export class Transaction {
   readonly afterCommit: (() => Promise<void>)[] = [];
   private readonly written: ValuesByTable = {};
   private readonly read: ValuesByTable = {};
+  /** The writes that are already JSON, which takes far less memory. */
+  private readonly rows = emptyLayer();
+  private readonly packer = new Packer();
+  /** Reads those rows, and under them what is committed. */
+  private stored: TableReader;
 
   constructor(
     readonly committed: TableReader,
     /** Stamped on each write that this transaction queues. */
     readonly runId?: string,
-  ) {}
+  ) {
+    this.stored = committed;
+  }
 
   async get<Table extends TableName>(
     table: Table,
@@ -36,7 +56,7 @@ export class Transaction {
     const written: TableValues<Table> | undefined = this.written[table];
     if (written?.has(key)) return written.get(key);
     const read = valuesOf(this.read, table);
-    if (!read.has(key)) read.set(key, (await this.committed.getMany(table, [key]))[0]);
+    if (!read.has(key)) read.set(key, (await this.stored.getMany(table, [key]))[0]);
     return read.get(key);
   }
 
@@ -49,7 +69,7 @@ export class Transaction {
     return keys.map((key) => (written.has(key) ? written : before).get(key));
   }
 
-  /** Reads rows as they were before this transaction, and caches them for later reads. */
+  /** Reads rows as they were before `changes`, and caches them for later reads. */
   async before<Table extends TableName>(
     table: Table,
     keys: readonly string[],
@@ -57,7 +77,7 @@ export class Transaction {
     const read = valuesOf(this.read, table);
     const unread = keys.filter((key) => !read.has(key));
     if (unread.length > 0) {
-      const found = await this.committed.getMany(table, unread);
+      const found = await this.stored.getMany(table, unread);
       unread.forEach((key, index) => read.set(key, found[index]));
     }
     return read;
@@ -67,26 +87,49 @@ export class Transaction {
     this.changes(table).set(key, value);
   }
 
+  setIndexRow<Table extends IndexName>(table: Table, key: string, value?: Tables[Table]): void {
+    this.rowsOf(table).set(key, jsonOf(value));
+  }
+
+  /** The rows written with `set`, less the documents that have been packed since. */
   changes<Table extends TableName>(table: Table): TableValues<Table> {
     return valuesOf(this.written, table);
   }
 
   hasChanged(table: TableName): boolean {
-    return (this.written[table]?.size ?? 0) > 0;
+    return (this.written[table]?.size ?? 0) > 0 || this.rows.has(table);
   }
 
-  /** A row becomes JSON only as it is written, so a large commit's text is never all in memory. */
-  async toRows(): Promise<Rows> {
-    const documents = await packDocuments(this);
-    const rows = new Map<string, TableRows>();
-    for (const [table, written] of Object.entries<Map<string, unknown>>(this.written)) {
-      const values = table === 'document' ? documents : written;
-      if (values.size === 0) continue;
-      rows.set(table, {
-        keys: () => values.keys(),
-        get: (key) => JSON.stringify(values.get(key)) ?? (values.has(key) ? '' : undefined),
-      });
+  /** Turns the documents written so far into their stored text, from which reads then take them. */
+  async packDocuments(): Promise<void> {
+    const documents = this.written.document;
+    if (!documents?.size) return;
+    [this.written.document, this.read.document] = [undefined, undefined];
+    if (this.stored === this.committed) this.stored = this.committed.withUncommitted(this.rows);
+
+    const packed = Array.from(documents.values(), (each) => each && packDocument(this.packer, each));
+    if (this.packer.hasUnplaced) {
+      const added = await this.packer.placeTemplates((keys) => this.stored.jsonsOf('templates', keys));
+      added.forEach((json, key) => this.rowsOf('templates').set(key, json));
     }
+    const rows = this.rowsOf('document');
+    [...documents.keys()].forEach((id, index) => rows.set(id, jsonOf(packed[index])));
+  }
+
+  async toRows(): Promise<Rows> {
+    await this.packDocuments();
+    for (const [table, written] of Object.entries<Map<string, unknown> | undefined>(this.written))
+      written?.forEach((value, key) => this.rowsOf(table).set(key, jsonOf(value)));
+    return this.rows;
+  }
+
+  private rowsOf(table: string): Map<string, string> {
+    let rows = this.rows.get(table);
+    if (!rows) this.rows.set(table, (rows = new Map<string, string>()));
     return rows;
   }
+}
+
+function jsonOf(value: unknown): string {
+  return value === undefined ? '' : JSON.stringify(value);
 }

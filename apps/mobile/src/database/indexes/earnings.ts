@@ -1,35 +1,43 @@
-import { monthOf } from '@jorakhata/domain/calendar';
+import { type Month, monthOf } from '@jorakhata/domain/calendar';
+import { memoized } from '@jorakhata/domain/collections';
 import { earningsOf } from '@jorakhata/domain/stock/earnings';
 import { sourceOf, type ValuedMove } from '@jorakhata/domain/stock/move';
 import type { MoveChanges } from '../stock/edited-runs';
 import type { Transaction } from '../transaction';
-import { DayTotals } from './day-totals';
-import { addTo, addToTable } from './sums';
+import type { DayTotals } from './day-totals';
+import type { Sign } from './document-index';
+import { Sums } from './sums';
 
-/** Keeps the sums of moves' values: by day, by month and product, and by document. */
-export async function indexEarnings(
-  transaction: Transaction,
-  changes: readonly MoveChanges[],
-): Promise<void> {
-  const days = new DayTotals();
-  const margins = new Map<string, number>();
-  const gains = new Map<string, number>();
+/** How the keys of a month's `productMargins` rows start, and where those rows have its sum. */
+export const placeOfMonth = memoized((month: Month) => {
+  const [year, number] = month.split('-');
+  return { prefix: `${year}/`, place: Number(number) - 1 };
+});
 
-  function applyMove(move: ValuedMove, sign: 1 | -1): void {
+/** Gathers the sums of moves' values: by day, by month and product, and by document. */
+export class EarningsSums {
+  private readonly margins = new Sums('productMargins');
+  private readonly gains = new Sums('gains');
+
+  constructor(private readonly days: DayTotals) {}
+
+  add({ leaving, entering }: MoveChanges): void {
+    for (const move of leaving) this.apply(move, -1);
+    for (const move of entering) this.apply(move, 1);
+  }
+
+  async write(transaction: Transaction): Promise<void> {
+    await this.margins.write(transaction);
+    await this.gains.write(transaction);
+  }
+
+  private apply(move: ValuedMove, sign: Sign): void {
     const { date, productId, gainPaisa } = move;
     const earnings = earningsOf(move);
-    days.add(date, earnings, sign);
-    addTo(margins, `${monthOf(date)}/${productId}`, sign * earnings.marginPaisa);
+    this.days.add(date, earnings, sign);
+    const { prefix, place } = placeOfMonth(monthOf(date));
+    this.margins.add(prefix + productId, place, sign * earnings.marginPaisa);
     if (gainPaisa === undefined) return;
-    const side = gainPaisa > 0 ? 'gain' : 'loss';
-    addTo(gains, `${date}/${sourceOf(move).documentId}/${side}`, sign * gainPaisa);
+    this.gains.add(`${date}/${sourceOf(move).documentId}`, gainPaisa > 0 ? 1 : 0, sign * gainPaisa);
   }
-
-  for (const { leaving, entering } of changes) {
-    for (const move of leaving) applyMove(move, -1);
-    for (const move of entering) applyMove(move, 1);
-  }
-  await days.write(transaction);
-  await addToTable(transaction, 'productMargins', margins);
-  await addToTable(transaction, 'gains', gains);
 }

@@ -6,61 +6,72 @@ import type { BillTerms, ReturnTerms } from '@jorakhata/domain/trade/terms';
 import type { BooksState } from '../state';
 import { type Balance, idAfterDay, type LedgerRow } from '../tables';
 import type { Transaction } from '../transaction';
-import type { DocumentChanges, DocumentWithEffects } from './document-changes';
+import type { DocumentIndex } from './document-index';
 
 /** How many of a bill's goods its ledger row names. */
 const NAMED_GOODS = 3;
 /** The most characters of those names, so that the row has room to say how many more there are. */
 const NAMES_LENGTH = 48;
 
+/** One contact's balance so far, and the keys of the rows that have come and gone. */
+interface ChangedLedger {
+  balance: Balance;
+  added: string[];
+  removed: Set<string>;
+}
+
 /** Keeps each contact's ledger rows and balance. */
-export async function indexLedger(
+export function ledgerIndex(
   transaction: Transaction,
   state: Pick<BooksState, 'balances'>,
-  { leaving, entering }: DocumentChanges,
-): Promise<void> {
-  const balances = new Map<string, Balance>();
-  const removals = new Map<string, number>();
+): DocumentIndex {
+  const ledgers = new Map<string, ChangedLedger>();
 
-  function applyDocument(
-    { document, effects: { entry } }: DocumentWithEffects,
-    sign: 1 | -1,
-  ): void {
-    if (!entry || !isPartyDocument(document)) return;
-    const { contactId, changePaisa } = entry;
-    const { id, date, linkId } = document;
-    const key = `${date}/${id}`;
-    transaction.set('ledger', `${contactId}/${key}`, sign > 0 ? ledgerRowOf(document) : undefined);
+  function ledgerOf(contactId: string): ChangedLedger {
+    let ledger = ledgers.get(contactId);
+    if (!ledger) {
+      const balance = { balancePaisa: 0, lastEntryKey: '', ...state.balances.get(contactId) };
+      ledgers.set(contactId, (ledger = { balance, added: [], removed: new Set() }));
+    }
+    return ledger;
+  }
 
-    const balance = balances.get(contactId) ?? {
-      balancePaisa: 0,
-      ...state.balances.get(contactId),
-      lastEntryKey: '',
-    };
-    balances.set(contactId, balance);
-    balance.balancePaisa += sign * changePaisa;
-    if (linkId) {
+  return {
+    apply(document, { entry }, sign) {
+      if (!entry || !isPartyDocument(document)) return;
+      const { contactId, changePaisa } = entry;
+      const { id, date, linkId } = document;
+      const { balance, added, removed } = ledgerOf(contactId);
+      const key = `${contactId}/${date}/${id}`;
+      transaction.setIndexRow('ledger', key, sign > 0 ? ledgerRowOf(document) : undefined);
+      if (sign < 0) removed.add(key);
+      else if (!removed.delete(key)) added.push(key);
+
+      balance.balancePaisa += sign * changePaisa;
+      if (!linkId) return;
       const { [linkId]: agreedPaisa = 0, ...others } = balance.agreedPaisa ?? {};
       const sum = agreedPaisa + sign * changePaisa;
       const agreed = sum === 0 ? others : { ...others, [linkId]: sum };
       balance.agreedPaisa = Object.keys(agreed).length > 0 ? agreed : undefined;
       balance.versionSum = (balance.versionSum ?? 0) + sign * document.version || undefined;
-    }
-    if (sign < 0) removals.set(contactId, (removals.get(contactId) ?? 0) + 1);
-    else if (key > balance.lastEntryKey) balance.lastEntryKey = key;
-  }
+    },
 
-  for (const copy of leaving) applyDocument(copy, -1);
-  for (const copy of entering) applyDocument(copy, 1);
-
-  for (const [contactId, balance] of balances) {
-    const storedKey = state.balances.get(contactId)?.lastEntryKey ?? '';
-    const removed = removals.get(contactId);
-    const mayHaveGone = removed !== undefined && storedKey > balance.lastEntryKey;
-    const keptKey = mayHaveGone ? await lastKeptKey(transaction, contactId, removed) : storedKey;
-    if (keptKey > balance.lastEntryKey) balance.lastEntryKey = keptKey;
-    transaction.set('balances', contactId, balance.lastEntryKey === '' ? undefined : balance);
-  }
+    async finish() {
+      for (const [contactId, { balance, added, removed }] of ledgers) {
+        const prefix = `${contactId}/`;
+        let newest = [balance.lastEntryKey];
+        if (removed.has(prefix + balance.lastEntryKey)) {
+          const range = { prefix, reverse: true, limit: removed.size + 1 };
+          newest = (await transaction.committed.range('ledger', range)).map(([key]) => key);
+        }
+        balance.lastEntryKey = added
+          .concat(newest.map((key) => prefix + key))
+          .reduce((last, key) => (key > last && !removed.has(key) ? key : last), prefix)
+          .slice(prefix.length);
+        transaction.set('balances', contactId, balance.lastEntryKey ? balance : undefined);
+      }
+    },
+  };
 }
 
 /** The documents that a contact's ledger lists. */
@@ -80,30 +91,16 @@ export async function rebuildLedger(
 ): Promise<void> {
   const prefix = `${contactId}/`;
   for (const [key] of await transaction.committed.range('ledger', { prefix })) {
-    transaction.set('ledger', prefix + key, undefined);
+    transaction.setIndexRow('ledger', prefix + key, undefined);
   }
   transaction.set('balances', contactId, undefined);
 
-  const entering = (await transaction.getMany('document', [...new Set(documentIds)]))
-    .flatMap((document) => (document ? { document, effects: effectsOf(document) } : []))
-    .filter(({ effects }) => effects.entry?.contactId === contactId);
-  await indexLedger(transaction, { balances: new Map() }, { leaving: [], entering });
-}
-
-async function lastKeptKey(
-  transaction: Transaction,
-  contactId: string,
-  removed: number,
-): Promise<string> {
-  const prefix = `${contactId}/`;
-  const newest = await transaction.committed.range('ledger', {
-    prefix,
-    reverse: true,
-    limit: removed + 1,
-  });
-  const [key = ''] =
-    newest.find(([each]) => !transaction.changes('ledger').has(prefix + each)) ?? [];
-  return key;
+  const index = ledgerIndex(transaction, { balances: new Map() });
+  for (const document of await transaction.getMany('document', [...new Set(documentIds)])) {
+    const effects = document && effectsOf(document);
+    if (document && effects?.entry?.contactId === contactId) index.apply(document, effects, 1);
+  }
+  await index.finish();
 }
 
 export function ledgerRowOf(document: PartyDocument & { unsent?: object }): LedgerRow {

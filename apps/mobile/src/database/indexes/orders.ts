@@ -5,35 +5,34 @@ import {
   progressOf,
 } from '@jorakhata/domain/trade/deliveries/progress';
 import type { Transaction } from '../transaction';
-import type { DocumentChanges, DocumentWithEffects } from './document-changes';
+import type { DocumentIndex } from './document-index';
 
-/** Keeps each order's deliveries, and what is left of the open ones. It follows `indexDays`. */
-export async function indexOrders(
-  transaction: Transaction,
-  { leaving, entering }: DocumentChanges,
-): Promise<void> {
+/** Keeps each order's deliveries, and what is left of the open ones. */
+export function ordersIndex(transaction: Transaction): DocumentIndex {
   const orderIds = new Set<string>();
   const returnedIds: string[] = [];
+  return {
+    apply(document, _, sign) {
+      if (isOrder(document)) orderIds.add(document.id);
+      if (isReturn(document) && document.correctsId) returnedIds.push(document.correctsId);
+      if (!isBill(document) || !document.orderId) return;
+      orderIds.add(document.orderId);
+      transaction.set('orderBills', `${document.orderId}/${document.id}`, sign > 0 || undefined);
+    },
 
-  function applyDocument({ document }: DocumentWithEffects, listed: true | undefined): void {
-    if (isOrder(document)) orderIds.add(document.id);
-    if (isReturn(document) && document.correctsId) returnedIds.push(document.correctsId);
-    if (!isBill(document) || !document.orderId) return;
-    orderIds.add(document.orderId);
-    transaction.set('orderBills', `${document.orderId}/${document.id}`, listed);
-  }
-
-  for (const copy of leaving) applyDocument(copy, undefined);
-  for (const copy of entering) applyDocument(copy, true);
-  for (const bill of await transaction.getMany('document', returnedIds))
-    if (bill && isBill(bill) && bill.orderId) orderIds.add(bill.orderId);
-
-  for (const id of orderIds) {
-    const order = await transaction.get('document', id);
-    const progress =
-      order && isOrder(order) && progressOf(order, await deliveriesOf(transaction, id));
-    transaction.set('openOrders', id, progress && isOutstanding(progress) ? progress : undefined);
-  }
+    async finish() {
+      if (returnedIds.length > 0) {
+        for (const bill of await transaction.getMany('document', returnedIds))
+          if (bill && isBill(bill) && bill.orderId) orderIds.add(bill.orderId);
+      }
+      for (const id of orderIds) {
+        const order = await transaction.get('document', id);
+        const progress =
+          order && isOrder(order) && progressOf(order, await deliveriesOf(transaction, id));
+        transaction.set('openOrders', id, progress && isOutstanding(progress) ? progress : undefined);
+      }
+    },
+  };
 }
 
 /** The bills that name an order, oldest first, with the voided ones. */

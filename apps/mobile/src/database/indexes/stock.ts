@@ -4,58 +4,68 @@ import type { BooksState } from '../state';
 import { type MoveChanges, moveKey } from '../stock/edited-runs';
 import { StockUpdate } from '../stock/stock-update';
 import type { Transaction } from '../transaction';
-import type { DocumentChanges } from './document-changes';
-import { indexEarnings } from './earnings';
+import { DayTotals } from './day-totals';
+import type { DocumentIndex } from './document-index';
+import { EarningsSums } from './earnings';
 
-/** Updates each product's moves, its stock and cost, and what its moves earned. */
-export async function indexStock(
+/** Keeps each product's moves, its stock and cost, and what its moves earned. */
+export function stockIndex(
   transaction: Transaction,
   state: BooksState,
-  documents: DocumentChanges,
-): Promise<void> {
-  const { leaving, entering } = changedMoves(documents);
-  if (leaving.length + entering.length === 0) return;
-  for (const move of leaving) listMove(transaction, move, false);
-  for (const move of entering) listMove(transaction, move, true);
+  days: DayTotals,
+): DocumentIndex {
+  const byProduct = new Map<string, MoveChanges>();
+  return {
+    apply(_, { stockMoves }, sign) {
+      for (const move of stockMoves) {
+        let moves = byProduct.get(move.productId);
+        if (!moves) byProduct.set(move.productId, (moves = { leaving: [], entering: [] }));
+        (sign > 0 ? moves.entering : moves.leaving).push(move);
+      }
+    },
 
-  const update = new StockUpdate(transaction, state);
-  const before = groupBy(leaving, (move) => move.productId);
-  const after = groupBy(entering, (move) => move.productId);
-  for (const id of new Set([...before.keys(), ...after.keys()])) {
-    await update.edit(id, { leaving: before.get(id) ?? [], entering: after.get(id) ?? [] });
-  }
-  await indexEarnings(transaction, update.changes);
+    async finish() {
+      if (byProduct.size === 0) return;
+      const earnings = new EarningsSums(days);
+      const update = new StockUpdate(transaction, state, earnings);
+      for (const [productId, moves] of byProduct) {
+        byProduct.delete(productId);
+        const changed = withoutUnchanged(moves);
+        for (const move of changed.leaving) listMove(transaction, move, false);
+        for (const move of changed.entering) listMove(transaction, move, true);
+        if (!update.append(productId, changed)) await update.refold(productId, changed);
+      }
+      await earnings.write(transaction);
+    },
+  };
 }
 
 /** One step towards an empty `staleStock`. The transaction must not change any document. */
 export async function foldStaleStock(transaction: Transaction, state: BooksState): Promise<void> {
-  const update = new StockUpdate(transaction, state);
-  await update.catchUp();
-  await indexEarnings(transaction, update.changes);
+  const days = new DayTotals();
+  const earnings = new EarningsSums(days);
+  await new StockUpdate(transaction, state, earnings).catchUp();
+  await earnings.write(transaction);
+  await days.write(transaction);
 }
 
 /** Leaves out the moves that a document's old and new copies share. */
-function changedMoves({ leaving, entering }: DocumentChanges): MoveChanges {
-  const old = new Map(
-    leaving.flatMap(({ effects }) => effects.stockMoves).map((move) => [move.id, move]),
-  );
-  const changed: StockMove[] = [];
-  for (const { effects } of entering) {
-    for (const move of effects.stockMoves) {
-      const previous = old.size > 0 && old.get(move.id);
-      if (previous && JSON.stringify(previous) === JSON.stringify(move)) old.delete(move.id);
-      else changed.push(move);
-    }
-  }
-  return { leaving: [...old.values()], entering: changed };
+function withoutUnchanged(moves: MoveChanges): MoveChanges {
+  if (moves.leaving.length === 0) return moves;
+  const old = groupBy(moves.leaving, (move) => JSON.stringify(move));
+  const entering = moves.entering.filter((move) => !old.get(JSON.stringify(move))?.pop());
+  return { leaving: [...old.values()].flat(), entering };
 }
 
 function listMove(transaction: Transaction, move: StockMove, isListed: boolean): void {
-  const { id, change } = move;
-  const key = (): string => `${moveKey(move)}/${id}`;
+  const { change } = move;
   if (change.kind === 'purchase') {
-    transaction.set('deliveries', key(), isListed ? change : undefined);
+    transaction.setIndexRow('deliveries', listKey(move), isListed ? change : undefined);
   } else if (change.kind === 'count' && change.unitCostPaisa !== undefined) {
-    transaction.set('typedCosts', key(), isListed ? change.unitCostPaisa : undefined);
+    transaction.setIndexRow('typedCosts', listKey(move), isListed ? change.unitCostPaisa : undefined);
   }
+}
+
+function listKey(move: StockMove): string {
+  return `${moveKey(move)}/${move.id}`;
 }

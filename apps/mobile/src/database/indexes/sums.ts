@@ -1,21 +1,34 @@
+import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { Transaction } from '../transaction';
 
-export function addTo(sums: Map<string, number>, key: string, amount: number): void {
-  sums.set(key, (sums.get(key) ?? 0) + amount);
+/** Gathers differences to a table whose rows are lists of sums, and then adds them to it. */
+export class Sums {
+  private readonly differences = new Map<string, Paisa[]>();
+
+  constructor(private readonly table: 'productMargins' | 'gains' | 'credit') {}
+
+  add(key: string, place: number, amountPaisa: Paisa): void {
+    if (amountPaisa === 0) return;
+    let row = this.differences.get(key);
+    if (!row) this.differences.set(key, (row = []));
+    addAt(row, place, amountPaisa);
+  }
+
+  /** A row ends at its last sum that is not zero, and one with no such sum is removed. */
+  async write(transaction: Transaction): Promise<void> {
+    const { table, differences } = this;
+    if (differences.size === 0) return;
+    const stored = await transaction.committed.getMany(table, [...differences.keys()]);
+    let index = 0;
+    differences.forEach((row, key) => {
+      stored[index++]?.forEach((sumPaisa, place) => addAt(row, place, sumPaisa));
+      while (row.at(-1) === 0) row.pop();
+      transaction.setIndexRow(table, key, row.length > 0 ? row : undefined);
+    });
+  }
 }
 
-/** Adds differences to a table of sums. A sum that comes to zero has no row. */
-export async function addToTable(
-  transaction: Transaction,
-  table: 'productMargins' | 'gains' | 'credit',
-  differences: ReadonlyMap<string, number>,
-): Promise<void> {
-  const changed = [...differences].filter(([, difference]) => difference !== 0);
-  const before = await transaction.getMany(
-    table,
-    changed.map(([key]) => key),
-  );
-  changed.forEach(([key, difference], index) => {
-    transaction.set(table, key, (before[index] ?? 0) + difference || undefined);
-  });
+function addAt(row: Paisa[], place: number, amountPaisa: Paisa): void {
+  while (row.length < place) row.push(0);
+  row[place] = (row[place] ?? 0) + amountPaisa;
 }

@@ -92,7 +92,7 @@ export class EditedRuns {
       return;
     run.summary = summary;
     const key = moveKey({ productId: this.productId, occurredAt: run.endsAt });
-    this.transaction.set('moveRuns', key, summary);
+    this.transaction.setIndexRow('moveRuns', key, summary);
   }
 
   /** Where the product's moves end. Undefined when it has none. */
@@ -109,11 +109,11 @@ export class EditedRuns {
     const rows = new Map<string, ValuedMove[]>();
     for (const { moves } of this.runs) if (moves?.[0]) rows.set(moveKey(moves[0]), moves);
 
-    for (const key of oldRows.keys()) if (!rows.has(key)) transaction.set('moves', key, undefined);
+    for (const key of oldRows.keys()) if (!rows.has(key)) transaction.setIndexRow('moves', key, undefined);
     rows.forEach((moves, key) => {
       const old = oldRows.get(key);
       const isSame = old?.length === moves.length && moves.every((move, at) => move === old[at]);
-      if (!isSame) transaction.set('moves', key, packMoves(moves));
+      if (!isSame) transaction.setIndexRow('moves', key, packMoves(moves));
     });
 
     const leaving = new Set([...oldRows.values()].flat());

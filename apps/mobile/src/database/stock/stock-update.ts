@@ -17,22 +17,16 @@ const NEVER_MOVED = { ...NO_STOCK, lastMovedAt: -1, looseMoveCount: 0 };
 /** How far a fold came: to the product's present level, or to a run that it had no time for. */
 type Progress = { level: StockLevel } | { staleFrom: Instant; firstCostMilliPaisa?: number };
 
-/** One transaction's work on moves, their values, and the stock that follows from them. */
+/** One transaction's work on moves, their values and the stock. It takes each product once. */
 export class StockUpdate {
-  /** Every move that came, went or changed its value. */
-  readonly changes: MoveChanges[] = [];
   private runsLeft = RUNS_PER_TRANSACTION;
 
   constructor(
     private readonly transaction: Transaction,
     private readonly state: Pick<BooksState, 'stock' | 'staleStock'>,
+    /** Takes every move that came, went or changed its value. */
+    private readonly changes: { add(changes: MoveChanges): void },
   ) {}
-
-  /** Call it once for a product. */
-  async edit(productId: string, edits: MoveChanges): Promise<void> {
-    const isAppended = edits.leaving.length === 0 && this.append(productId, edits.entering);
-    if (!isAppended) await this.refold(productId, edits);
-  }
 
   /** Goes on with the folds that earlier transactions left unfinished. */
   async catchUp(): Promise<void> {
@@ -42,8 +36,9 @@ export class StockUpdate {
     }
   }
 
-  /** Adds a product's newest moves without a read, unless they have to do with earlier ones. */
-  private append(productId: string, moves: ValuedMove[]): boolean {
+  /** Adds a product's newest moves without a read. False if they need a `refold` instead. */
+  append(productId: string, { leaving, entering: moves }: MoveChanges): boolean {
+    if (leaving.length > 0) return false;
     const stock = this.state.stock.get(productId);
     const level: Stock = stock ?? NEVER_MOVED;
     const looseMoveCount = level.looseMoveCount + moves.length;
@@ -51,21 +46,24 @@ export class StockUpdate {
       occurredAt <= level.lastMovedAt || change.kind === 'saleReturn';
     if (looseMoveCount >= RUN_LENGTH || moves.some(reachesBack)) return false;
 
-    const steps = foldMoves(level, moves.sort(compareMoves), level);
+    let steps = foldMoves(level, moves.sort(compareMoves), level);
     const [first, last] = [steps[0], steps.at(-1)];
     if (!first || !last) return true;
-    const givesFirstCost = last.after.firstCostMilliPaisa !== level.firstCostMilliPaisa;
-    if (givesFirstCost && (stock || steps.length > 1)) return false;
+    const { firstCostMilliPaisa } = last.after;
+    if (stock && firstCostMilliPaisa !== stock.firstCostMilliPaisa) return false;
+    // The moves before a new product's first cost take it too.
+    if (steps.some(({ after }) => after.firstCostMilliPaisa !== firstCostMilliPaisa))
+      steps = foldMoves(level, moves, { firstCostMilliPaisa });
 
     const entering = steps.map(({ move }) => move);
     const lastMovedAt = last.move.occurredAt;
-    this.transaction.set('moves', moveKey(first.move), packMoves(entering));
+    this.transaction.setIndexRow('moves', moveKey(first.move), packMoves(entering));
     this.transaction.set('stock', productId, { ...last.after, lastMovedAt, looseMoveCount });
-    this.changes.push({ leaving: [], entering });
+    this.changes.add({ leaving: [], entering });
     return true;
   }
 
-  private async refold(productId: string, edits: MoveChanges): Promise<void> {
+  async refold(productId: string, edits: MoveChanges): Promise<void> {
     const { transaction, state } = this;
     const stock = state.stock.get(productId) ?? NO_STOCK;
     const since = [...edits.leaving, ...edits.entering].reduce(
@@ -78,7 +76,7 @@ export class StockUpdate {
     await edited.edit(edits, before);
     const end = await edited.end();
     const progress = await this.fold(edited, before, stock.firstCostMilliPaisa);
-    this.changes.push(edited.write());
+    this.changes.add(edited.write());
 
     if ('level' in progress) {
       transaction.set(

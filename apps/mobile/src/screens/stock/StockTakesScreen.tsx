@@ -25,8 +25,8 @@ async function stockTakesOf(books: Books, limit: number): Promise<PastStockTake[
   const documents = await daybookOf(books, 'stockTakes', { limit });
   return Promise.all(
     documents.map(async (document) => {
-      const gains = await books.read.range('gains', { prefix: `${document.date}/${document.id}/` });
-      return { document, gainPaisa: sumOf(gains, ([, paisa]) => paisa) };
+      const gains = await books.read.get('gains', `${document.date}/${document.id}`);
+      return { document, gainPaisa: sumOf(gains ?? [], Number) };
     }),
   );
 }

@@ -6,6 +6,7 @@ import type { Paisa } from '@jorakhata/domain/money/amount';
 import { earningsOf } from '@jorakhata/domain/stock/earnings';
 import type { Books } from '@/database/books';
 import { valuedMovesOf } from '@/database/history';
+import { idAfterDay } from '@/database/tables';
 
 /** All that one document adds to its day, with what its moves earned. */
 export async function totalsOfDocument(books: Books, document: BookDocument): Promise<Totals> {
@@ -28,10 +29,12 @@ export async function gainsAndLossesOf(books: Books, limit: number): Promise<Gai
   const rows = await books.read.range('gains', { reverse: true, limit });
   const documents = await books.read.getMany(
     'document',
-    rows.map(([key]) => key.split('/')[1] ?? ''),
+    rows.map(([key]) => idAfterDay(key)),
   );
-  return rows.flatMap(([key, gainPaisa], index) => {
+  return rows.flatMap(([key, sides], index) => {
     const document = documents[index];
-    return document ? { key, date: document.date, document, gainPaisa } : [];
+    return sides.flatMap((gainPaisa, side) =>
+      document && gainPaisa ? { key: `${key}/${side}`, date: document.date, document, gainPaisa } : [],
+    );
   });
 }

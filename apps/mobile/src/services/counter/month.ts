@@ -1,4 +1,4 @@
-import type { Day, Month } from '@jorakhata/domain/calendar';
+import { type Day, type Month, monthOf } from '@jorakhata/domain/calendar';
 import { spendingIn } from '@jorakhata/domain/counter/expense';
 import { addToTotals, NO_TOTALS, type Totals } from '@jorakhata/domain/documents/totals';
 import type { CreditKind } from '@jorakhata/domain/ledger/credit';
@@ -7,7 +7,8 @@ import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { matchKey } from '@jorakhata/domain/text/search';
 import type { Books } from '@/database/books';
 import { daybookOf } from '@/database/history';
-import { idAfterDay } from '@/database/tables';
+import { placeOfDay } from '@/database/indexes/credit';
+import { placeOfMonth } from '@/database/indexes/earnings';
 
 export interface MonthFigures {
   month: Month;
@@ -27,7 +28,7 @@ export async function readMonth(books: Books, month: Month): Promise<MonthFigure
   const [days, margins, expenses, otherCreditPaisa, unbilledPaisa, collectedPaisa] =
     await Promise.all([
       books.read.range('totals', { prefix: month }),
-      books.read.range('productMargins', { prefix: `${month}/` }),
+      marginsByProduct(books, month),
       expensesByCategory(books, month),
       customerCreditIn(books, month, 'given'),
       customerCreditIn(books, month, 'unbilled'),
@@ -39,7 +40,7 @@ export async function readMonth(books: Books, month: Month): Promise<MonthFigure
     month,
     totals,
     expenses,
-    margins: new Map(margins),
+    margins,
     givenPaisa: otherCreditPaisa + unbilledPaisa,
     unbilledPaisa,
     collectedPaisa,
@@ -51,11 +52,21 @@ export async function customerCreditIn(
   dayOrMonth: Day,
   kind: CreditKind,
 ): Promise<Paisa> {
-  const rows = await books.read.range('credit', { prefix: `${kind}/${dayOrMonth}` });
+  const month = monthOf(dayOrMonth);
+  const rows = await books.read.range('credit', { prefix: `${kind}/${month}/` });
   const contacts = books.state.getState().contact;
-  return sumOf(rows, ([key, amountPaisa]) =>
-    contacts.get(idAfterDay(key))?.type === 'customer' ? amountPaisa : 0,
-  );
+  return sumOf(rows, ([contactId, days]) => {
+    if (contacts.get(contactId)?.type !== 'customer') return 0;
+    return month === dayOrMonth ? sumOf(days, Number) : (days[placeOfDay(dayOrMonth)] ?? 0);
+  });
+}
+
+async function marginsByProduct(books: Books, month: Month): Promise<MonthFigures['margins']> {
+  const { prefix, place } = placeOfMonth(month);
+  const margins: MonthFigures['margins'] = new Map();
+  for (const [productId, months] of await books.read.range('productMargins', { prefix }))
+    if (months[place]) margins.set(productId, months[place]);
+  return margins;
 }
 
 async function expensesByCategory(books: Books, month: Month): Promise<MonthFigures['expenses']> {

@@ -1,11 +1,14 @@
 import { accountNewsSchema } from '@jorakhata/domain/account/access';
+import { isObject } from '@jorakhata/domain/collections';
 import { MAX_PAGE_VERSIONS } from '@jorakhata/domain/sync/page-size';
 import type { PullQuery, PullReply } from '@jorakhata/domain/sync/protocol';
 import { RECORD_TYPES, type VersionedChange } from '@jorakhata/domain/sync/records';
 import { z } from 'zod';
 import { storePulled } from '@/database/local-records';
 import { keepLostWritesForReview, settleAnswered, updateSyncPosition } from '@/database/outbox';
+import type { BooksState } from '@/database/state';
 import type { SyncPosition } from '@/database/tables';
+import type { Transaction } from '@/database/transaction';
 import { parseReply, Unreachable } from '../api';
 import { skipPulledReceipts } from '../counter/receipt-serial';
 import { type BatchSize, startStopwatch } from './batch-size';
@@ -14,8 +17,8 @@ import type { SyncContext } from './context';
 import { dropOutdatedRefusals } from './outdated-refusals';
 import { ReadAhead } from './read-ahead';
 
-/** A restore stores several pages at a time, since each commit rewrites a part of every index. */
-const VERSIONS_PER_COMMIT = 20_000;
+/** A restore stores many pages at a time, since each commit rewrites a part of every index. */
+const VERSIONS_PER_COMMIT = 200_000;
 /** On a slow link it stores sooner, so that closing the app wastes little of the download. */
 const MS_PER_COMMIT = 30_000;
 /** A slower reply does not tell the server's time closely enough to set the clock by. */
@@ -23,15 +26,17 @@ const TIMELY_REPLY_MS = 5000;
 /** A link that brings a full page this soon has room for several at once. */
 const QUICK_PAGE_MS = 2000;
 
-const changeSchema = z.object({
-  type: z.enum(RECORD_TYPES),
-  version: z.int(),
-  record: z.object({ id: z.string() }),
-});
+const TYPES = new Set<unknown>(RECORD_TYPES);
+
+function isChange(change: unknown): boolean {
+  if (!isObject(change) || !isObject(change.record)) return false;
+  const { type, version, record } = change;
+  return TYPES.has(type) && Number.isInteger(version) && typeof record.id === 'string';
+}
 
 /** The server checked each record on the way in and on the way out, so only the envelope is checked here. */
 export const pullEnvelopeSchema: z.ZodType<PullReply> = z.object({
-  changes: z.array(z.custom<VersionedChange>((change) => changeSchema.safeParse(change).success)),
+  changes: z.custom<VersionedChange[]>((list) => Array.isArray(list) && list.every(isChange)),
   cursor: z.int(),
   head: z.int(),
   mark: z.string().optional(),
@@ -40,6 +45,7 @@ export const pullEnvelopeSchema: z.ZodType<PullReply> = z.object({
 });
 
 export interface PulledBatch {
+  /** The last page that was stored. */
   changes: readonly VersionedChange[];
   /** True while a phone is fetching its books for the first time, when nothing in them is news. */
   isRestore: boolean;
@@ -60,47 +66,31 @@ export interface PullOptions {
 
 /** Pulls until the phone has all that the server has, and then settles what was answered. */
 export async function pullChanges(context: SyncContext, options: PullOptions): Promise<void> {
-  const { books, clock } = context;
-  let { cursor } = books.state.getState().position;
-  let { firstPage, waitSeconds = 0 } = options;
-  let sinceCommitMs = startStopwatch(context.device);
-  const pages: PullReply[] = [];
-  const storePages = async (): Promise<void> => {
-    await store(context, pages.splice(0), options);
-    sinceCommitMs = startStopwatch(context.device);
-  };
-  const keepProgress = async (error: unknown): Promise<never> => {
-    // Store the pages so far, so that a network that keeps dropping still makes progress.
-    if (error instanceof Unreachable) await storePages();
-    throw error;
-  };
-
+  const { books, clock, device } = context;
   const ahead = new ReadAhead((since) =>
     getPage(context, { since, limit: MAX_PAGE_VERSIONS, wait: 0 }, options.signal),
   );
-
-  for (let isAtHead = false; !isAtHead; firstPage = undefined, waitSeconds = 0) {
-    const asked = clock.read();
-    const waitedMs = startStopwatch(context.device);
-    const early = firstPage ? Promise.resolve(firstPage) : ahead.take(cursor);
-    const coming = early ?? fetchPage(context, cursor, { ...options, waitSeconds });
-    const reply = await coming.catch(keepProgress);
-    if (reply.cursor - cursor === MAX_PAGE_VERSIONS && waitedMs() <= QUICK_PAGE_MS)
-      ahead.askBeyond(reply);
-    if (asked.gaps.length > 0 && !early && clock.now() - asked.time <= TIMELY_REPLY_MS)
-      await learnTime(context, asked, reply.serverTime);
-    pages.push(reply);
-    cursor = reply.cursor;
-    isAtHead = cursor >= reply.head;
-
-    const { position } = books.state.getState();
-    const hasMoved = cursor !== position.cursor || isRestoring(position);
-    const isDue = isAtHead
-      ? hasMoved || position.answeredSeq > position.settledSeq
-      : cursor - position.cursor >= VERSIONS_PER_COMMIT || sinceCommitMs() >= MS_PER_COMMIT;
-    if (isDue) await storePages();
-    options.onProgress?.(isAtHead ? 1 : cursor / reply.head);
+  async function pageAfter(since: number, waitSeconds = 0): Promise<PullReply> {
+    const waitedMs = startStopwatch(device);
+    const page = await (ahead.take(since) ?? fetchPage(context, since, { ...options, waitSeconds }));
+    if (page.cursor - since === MAX_PAGE_VERSIONS && waitedMs() <= QUICK_PAGE_MS)
+      ahead.askBeyond(page);
+    return page;
   }
+
+  const { firstPage, waitSeconds } = options;
+  const asked = clock.read();
+  let page = firstPage ?? (await pageAfter(books.state.getState().position.cursor, waitSeconds));
+  if (asked.gaps.length > 0 && !firstPage && clock.now() - asked.time <= TIMELY_REPLY_MS)
+    await learnTime(context, asked, page.serverTime);
+
+  const { position } = books.state.getState();
+  const hasMoved = page.cursor !== position.cursor || isRestoring(position);
+  if (hasMoved || position.answeredSeq > position.settledSeq) {
+    while (!isAtHead((page = await storeFrom(context, page, pageAfter, options))))
+      page = await pageAfter(page.cursor);
+  }
+  options.onProgress?.(1);
 }
 
 function fetchPage(
@@ -126,38 +116,71 @@ async function getPage(
   );
 }
 
-async function store(
+/**
+ * Stores a page in one commit, and gives the last that it stored. Closed books hold up no save, so
+ * their transaction stays open for the pages that follow.
+ */
+async function storeFrom(
   context: SyncContext,
-  pages: readonly PullReply[],
+  first: PullReply,
+  pageAfter: (since: number) => Promise<PullReply>,
   options: PullOptions,
-): Promise<void> {
-  const { books, clock } = context;
-  const last = pages.at(-1);
-  if (!last) return;
-  const isAtHead = last.cursor >= last.head;
-  const changes = pages.flatMap((page) => page.changes);
+): Promise<PullReply> {
+  const { books } = context;
   const { position } = books.state.getState();
-  await books.transact(async (transaction, { refused }) => {
-    await storePulled(transaction, changes);
-    await skipPulledReceipts(context, transaction, changes, isAtHead);
-    const settled = isAtHead ? await settleAnswered(transaction, position) : [];
-    dropOutdatedRefusals(transaction, refused, { settled, changes });
-    await keepLostWritesForReview(transaction, settled, clock.now());
-    await updateSyncPosition(transaction, () => ({
-      cursor: last.cursor,
-      mark: last.mark,
-      account: pages.findLast((page) => page.account)?.account ?? position.account,
-      isRefetching: isAtHead ? undefined : position.isRefetching,
-    }));
+  const elapsedMs = startStopwatch(context.device);
+  const hasRoomAfter = ({ cursor }: PullReply): boolean =>
+    !position.isRestored &&
+    cursor - position.cursor < VERSIONS_PER_COMMIT &&
+    elapsedMs() < MS_PER_COMMIT;
+
+  const { last, failed } = await books.transact(async (transaction, state, indexer) => {
+    for (let last = first; ; ) {
+      await storePage(context, transaction, state, last);
+      if (isAtHead(last)) return { last };
+      options.onProgress?.(last.cursor / last.head);
+      if (!hasRoomAfter(last)) return { last };
+      await indexer.takeDocuments();
+      const coming = pageAfter(last.cursor);
+      // The pages so far are committed, so that a network that keeps dropping still makes progress.
+      const next = await coming.catch(() => undefined);
+      if (!next) return { last, failed: coming };
+      last = next;
+    }
   });
-  if (isAtHead && !position.isRestored) {
+  if (isAtHead(last) && !position.isRestored) {
     // Documents do not arrive in the order that they happened, so some stock may still be stale.
     await books.catchUp();
     await books.transact((transaction) =>
       updateSyncPosition(transaction, () => ({ isRestored: true })),
     );
   }
-  options.onArrival({ changes, isRestore: isRestoring(position) });
+  options.onArrival({ changes: last.changes, isRestore: isRestoring(position) });
+  return failed ?? last;
+}
+
+async function storePage(
+  context: SyncContext,
+  transaction: Transaction,
+  { position, refused }: BooksState,
+  page: PullReply,
+): Promise<void> {
+  const { changes, cursor, mark } = page;
+  await storePulled(transaction, changes);
+  await skipPulledReceipts(context, transaction, changes, isAtHead(page));
+  const settled = isAtHead(page) ? await settleAnswered(transaction, position) : [];
+  dropOutdatedRefusals(transaction, refused, { settled, changes });
+  await keepLostWritesForReview(transaction, settled, context.clock.now());
+  await updateSyncPosition(transaction, ({ account, isRefetching }) => ({
+    cursor,
+    mark,
+    account: page.account ?? account,
+    isRefetching: isAtHead(page) ? undefined : isRefetching,
+  }));
+}
+
+function isAtHead({ cursor, head }: PullReply): boolean {
+  return cursor >= head;
 }
 
 function isRestoring({ isRestored, isRefetching }: SyncPosition): boolean {
