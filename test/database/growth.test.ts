@@ -2,6 +2,7 @@ import { lastInstantOf, monthOf, shiftDay } from '@jorakhata/domain/calendar';
 import { beforeAll, expect, test } from 'vitest';
 import { ledgerOf } from '@/database/history';
 import { levelOf } from '@/database/selectors';
+import { booksPrefix } from '@/database/stored-books';
 import { Unreachable } from '@/services/api';
 import { listBillsByDay } from '@/services/counter/bill-days';
 import { cashDaysOf, cashLinesOn } from '@/services/counter/cashbox';
@@ -48,9 +49,15 @@ test('an entry is one small value', async () => {
 });
 
 test('a day of sales reads and writes no more, compactions included', async () => {
+  const saleCounts = [0, 0];
+  // Each day ends with its third compaction, or one shop's might fall just after closing time.
   const [small, large] = await inBoth(async (shop) => {
-    for (let index = 0; index < 150; index++) await sellThree(shop, index);
+    const revision = () =>
+      JSON.parse(shop.device.storage.values.get(`${booksPrefix(shop.userId)}root`)).revision;
+    for (const last = revision() + 3; revision() < last; await shop.books.idle())
+      await sellThree(shop, saleCounts[shops.indexOf(shop)]++);
   });
+  expect(saleCounts[1]).toBeGreaterThan(saleCounts[0] * 0.95);
   expect(large.valuesWritten).toBeLessThan(small.valuesWritten * 1.25);
   // The larger trees are one level taller.
   expect(large.bytesWritten).toBeLessThan(small.bytesWritten * 1.5);

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 import { Unreachable } from '@/services/api';
-import { contactsAndProducts, entries, pushAll } from '../../bench/workloads';
+import { contactsAndProducts, entries, openingStock, pushAll, sales } from '../../bench/workloads';
 import { sessionAt } from '../../dev/acting/new-shop';
 import { nodeDevice } from '../../dev/stand-ins/node-device';
 import { openNodePhone } from '../../dev/stand-ins/node-phone';
-import { serving } from '../database/filled-phone';
+import { phoneWith, serving } from '../database/filled-phone';
 import { openMarket } from '../support/market';
 import { offlinePhone, stateOf } from '../support/phones';
 
@@ -63,4 +63,35 @@ test('an entry that is edited just before its page is read still arrives', async
   };
   await phone.sync.once();
   expect(await phone.books.read.get('document', record.id)).toMatchObject({ amountPaisa: 7 });
+});
+
+test('documents that come again within one restore count once, as they came last', async () => {
+  const [stock, first, others] = [openingStock(20), sales(2500, 20), sales(2500, 20)].map(
+    (list) => [...list],
+  );
+  const last = first.map(({ type, record }, index) => {
+    const edits = [{}, { deleted: true }, { items: others[index].record.items }];
+    return { type, record: { ...record, ...edits[index % 3] } };
+  });
+  const booksOf = async (...lists) => {
+    const { books } = await phoneWith(contactsAndProducts(20), ...structuredClone(lists));
+    const tables = ['ledger', 'balances', 'credit', 'daybook', 'totals', 'stock', 'moves'];
+    return Promise.all(tables.map((table) => books.read.range(table)));
+  };
+  expect(await booksOf(stock, first, last)).toEqual(await booksOf(stock, last));
+});
+
+test.each(
+  [
+    null,
+    {},
+    [null],
+    [{ type: 'advert', version: 1, record: { id: '' } }],
+    [{ type: 'contact', version: 1, record: {} }],
+  ].map((changes) => [changes]),
+)('a reply whose changes are %j is no page', async (changes) => {
+  const phone = await offlinePhone();
+  phone.network = async () => ({ changes, cursor: 1, head: 1, serverTime: Date.now() });
+  await expect(phone.sync.once()).rejects.toThrow(Unreachable);
+  expect(stateOf(phone).position.cursor).toBe(0);
 });

@@ -85,7 +85,11 @@ export class Books {
 
   /** Runs after earlier transactions. Memory changes only once storage has taken the whole of it. */
   transact<Result>(
-    work: (transaction: Transaction, state: BooksState, indexer: Indexer) => Result | Promise<Result>,
+    work: (
+      transaction: Transaction,
+      state: BooksState,
+      indexer: Indexer,
+    ) => Result | Promise<Result>,
   ): Promise<Result> {
     return this.inTurn(async () => {
       await this.getReady();

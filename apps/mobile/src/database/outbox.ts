@@ -36,7 +36,7 @@ export function startingPosition(deviceId: string): SyncPosition {
 }
 
 export function positionRows(position: SyncPosition): Rows {
-  return new Map([['position', new Map([[POSITION_KEY, JSON.stringify(position)]])]]);
+  return new Map([['position', { keys: [POSITION_KEY], jsons: [JSON.stringify(position)] }]]);
 }
 
 export function unsentCount({ queuedSeq, answeredSeq }: SyncPosition): number {

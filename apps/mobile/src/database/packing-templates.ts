@@ -36,7 +36,12 @@ export class Packer {
     }
     const template = templateOf(object, sharedFields);
     const json = JSON.stringify(template);
-    const used = { fields: Object.keys(template), values: Object.values(template), key: '', users: [] };
+    const used = {
+      fields: Object.keys(template),
+      values: Object.values(template),
+      key: '',
+      users: [],
+    };
     this.unplaced.push({ used, json, hash: hashOf(json) });
     this.families.set(family, [...candidates, used]);
     return this.pack(object, family, sharedFields);

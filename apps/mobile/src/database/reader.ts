@@ -1,7 +1,7 @@
 import { type StoredDocument, unpackDocuments } from './packing';
 import { type Template, Unpacker } from './packing-templates';
 import { parseStored } from './storage/damage';
-import type { Rows } from './storage/journal';
+import type { JournalLayer } from './storage/journal';
 import type { RowSource } from './storage/row-view';
 import type { TableName, Tables } from './tables';
 
@@ -25,7 +25,7 @@ interface ReaderOptions {
   /** What each read has to wait for, if anything. */
   waitFor?: () => Promise<void> | undefined;
   /** A transaction's own rows, which reads by key then see. */
-  uncommitted?: Rows;
+  uncommitted?: JournalLayer;
 }
 
 const AFTER_EVERY_KEY = '\uffff';
@@ -44,7 +44,7 @@ export class TableReader {
     this.options = { nameOf: (table) => table, onFailure: rethrow, ...options };
   }
 
-  withUncommitted(uncommitted: Rows): TableReader {
+  withUncommitted(uncommitted: JournalLayer): TableReader {
     return new TableReader(this.store, { ...this.options, uncommitted });
   }
 
@@ -118,7 +118,9 @@ export class TableReader {
     const committed = this.store.getMany(name, keys);
     const own = this.options.uncommitted?.get(table);
     if (!own) return committed;
-    return committed.then((jsons) => keys.map((key, at) => (own.get(key) ?? jsons[at]) || undefined));
+    return committed.then((jsons) =>
+      keys.map((key, at) => (own.get(key) ?? jsons[at]) || undefined),
+    );
   }
 
   private unpacked<Row>(keys: readonly string[], rows: Row[]): Promise<(Row | undefined)[]> {

@@ -3,7 +3,7 @@ import type { TableName } from './tables';
 
 /**
  * Where a table's rows can be had again: a `record` from the server, a `derived` row from the
- * records by `reindex`, and a `phoneOnly` row from nowhere.
+ * records by the `Indexer`, and a `phoneOnly` row from nowhere.
  */
 type TableKind = 'record' | 'derived' | 'phoneOnly';
 

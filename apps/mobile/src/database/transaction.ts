@@ -1,7 +1,9 @@
 import { packDocument } from './packing';
 import { Packer } from './packing-templates';
 import type { TableReader } from './reader';
+import { GroupedRows } from './storage/grouped-rows';
 import { emptyLayer, type Rows } from './storage/journal';
+import type { RowList } from './storage/sorted-rows';
 import type { TableName, Tables } from './tables';
 
 /** Values by key. `undefined` is a row that is not there. */
@@ -35,10 +37,11 @@ export class Transaction {
   readonly afterCommit: (() => Promise<void>)[] = [];
   private readonly written: ValuesByTable = {};
   private readonly read: ValuesByTable = {};
-  /** The writes that are already JSON, which takes far less memory. */
-  private readonly rows = emptyLayer();
+  private readonly indexRows = new Map<TableName, GroupedRows>();
+  /** Packed documents and their templates. */
+  private readonly packed = emptyLayer();
   private readonly packer = new Packer();
-  /** Reads those rows, and under them what is committed. */
+  /** Reads what is packed, and under it what is committed. */
   private stored: TableReader;
 
   constructor(
@@ -87,8 +90,15 @@ export class Transaction {
     this.changes(table).set(key, value);
   }
 
+  /** The row becomes JSON at once, which takes far less memory. */
   setIndexRow<Table extends IndexName>(table: Table, key: string, value?: Tables[Table]): void {
-    this.rowsOf(table).set(key, jsonOf(value));
+    this.indexRowsOf(table).set(key, jsonOf(value));
+  }
+
+  indexRowsOf(table: IndexName): GroupedRows {
+    let rows = this.indexRows.get(table);
+    if (!rows) this.indexRows.set(table, (rows = new GroupedRows()));
+    return rows;
   }
 
   /** The rows written with `set`, less the documents that have been packed since. */
@@ -97,7 +107,9 @@ export class Transaction {
   }
 
   hasChanged(table: TableName): boolean {
-    return (this.written[table]?.size ?? 0) > 0 || this.rows.has(table);
+    return (
+      (this.written[table]?.size ?? 0) > 0 || this.packed.has(table) || this.indexRows.has(table)
+    );
   }
 
   /** Turns the documents written so far into their stored text, from which reads then take them. */
@@ -105,27 +117,38 @@ export class Transaction {
     const documents = this.written.document;
     if (!documents?.size) return;
     [this.written.document, this.read.document] = [undefined, undefined];
-    if (this.stored === this.committed) this.stored = this.committed.withUncommitted(this.rows);
+    if (this.stored === this.committed) this.stored = this.committed.withUncommitted(this.packed);
 
-    const packed = Array.from(documents.values(), (each) => each && packDocument(this.packer, each));
+    const packed = Array.from(
+      documents.values(),
+      (each) => each && packDocument(this.packer, each),
+    );
     if (this.packer.hasUnplaced) {
-      const added = await this.packer.placeTemplates((keys) => this.stored.jsonsOf('templates', keys));
-      added.forEach((json, key) => this.rowsOf('templates').set(key, json));
+      const added = await this.packer.placeTemplates((keys) =>
+        this.stored.jsonsOf('templates', keys),
+      );
+      added.forEach((json, key) => this.packedIn('templates').set(key, json));
     }
-    const rows = this.rowsOf('document');
+    const rows = this.packedIn('document');
     [...documents.keys()].forEach((id, index) => rows.set(id, jsonOf(packed[index])));
   }
 
   async toRows(): Promise<Rows> {
     await this.packDocuments();
-    for (const [table, written] of Object.entries<Map<string, unknown> | undefined>(this.written))
-      written?.forEach((value, key) => this.rowsOf(table).set(key, jsonOf(value)));
-    return this.rows;
+    const rows = new Map<string, RowList>();
+    for (const [table, values] of Object.entries<Map<string, unknown> | undefined>(this.written))
+      if (values?.size)
+        rows.set(table, { keys: [...values.keys()], jsons: [...values.values()].map(jsonOf) });
+    this.packed.forEach((jsons, table) =>
+      rows.set(table, { keys: [...jsons.keys()], jsons: [...jsons.values()] }),
+    );
+    this.indexRows.forEach((grouped, table) => rows.set(table, grouped.all()));
+    return rows;
   }
 
-  private rowsOf(table: string): Map<string, string> {
-    let rows = this.rows.get(table);
-    if (!rows) this.rows.set(table, (rows = new Map<string, string>()));
+  private packedIn(table: 'document' | 'templates'): Map<string, string> {
+    let rows = this.packed.get(table);
+    if (!rows) this.packed.set(table, (rows = new Map<string, string>()));
     return rows;
   }
 }

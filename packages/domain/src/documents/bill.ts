@@ -90,6 +90,7 @@ export function billTotal({ items, discountPaisa }: Priced): Paisa {
 /** Each line's total less its share of the discount. Profit, cost and returns work from these. */
 export function netTotals({ items, discountPaisa }: Priced): Paisa[] {
   const totals = items.map((item) => item.totalPaisa);
+  if (discountPaisa === 0) return totals;
   const shares = allocate(discountPaisa, totals);
   return totals.map((total, index) => total - (shares[index] ?? 0));
 }

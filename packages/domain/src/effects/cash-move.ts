@@ -53,7 +53,8 @@ function paymentMoves(kind: CashMove['kind'], document: Bill | GoodsReturn | Ent
   const paid = paidByMode(paymentIn(document));
   // An entry's direction is its money's. Goods are paid for in the other direction.
   const isComingIn = directionOf(document) === (document.kind === 'entry' ? 'got' : 'gave');
-  return MONEY_MODES.flatMap((mode) => move(kind, mode, isComingIn ? paid[mode] : -paid[mode]));
+  const modes = MONEY_MODES.filter((mode) => paid[mode] !== 0);
+  return modes.map((mode) => ({ kind, mode, amountPaisa: isComingIn ? paid[mode] : -paid[mode] }));
 }
 
 /** Empty if no money moved. */

@@ -43,9 +43,9 @@ function countMoves(count: Count): StockMove[] {
 
 function billMoves(bill: Bill): StockMove[] {
   const nets = netTotals(bill);
-  return bill.items.flatMap((item, index) => {
+  const moves = bill.items.map((item, index) => {
     const qty = baseQtyOf(item);
-    if (item.productId === undefined || qty === 0) return [];
+    if (item.productId === undefined || qty === 0) return undefined;
     const totalPaisa = nets[index] ?? 0;
     const change: StockChange =
       bill.kind === 'sale'
@@ -59,6 +59,7 @@ function billMoves(bill: Bill): StockMove[] {
           };
     return moveOf(bill, index, item.productId, change);
   });
+  return moves.filter((move) => move !== undefined);
 }
 
 function returnMoves(goodsReturn: GoodsReturn): StockMove[] {

@@ -15,6 +15,9 @@ export function divideRounded(dividend: bigint, divisor: bigint): number {
 
 /** `value × times ÷ over`, rounded once, and exact where the product passes 2^53. */
 export function scale(value: number, times: number, over: number): number {
+  const product = value * times;
+  // BigInt is many times slower, and most products are small and divide evenly.
+  if (Number.isSafeInteger(product) && product % over === 0) return product / over || 0;
   return divideRounded(BigInt(value) * BigInt(times), BigInt(over));
 }
 

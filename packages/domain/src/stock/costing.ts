@@ -1,6 +1,6 @@
 import { divideRounded } from '../money/arithmetic';
 import { ONE, type Quantity } from '../money/quantity';
-import { costAt, countDifferenceOf, MILLI, oversoldPart, type StockLevel } from './level';
+import { copyOf, costAt, countDifferenceOf, MILLI, oversoldPart, type StockLevel } from './level';
 import type { CountMove, MoveValue, PurchaseMove, SaleReturnMove, StockChange } from './move';
 
 export interface Outcome extends MoveValue {
@@ -99,7 +99,8 @@ function averagedIn(level: StockLevel, qty: Quantity, worth: bigint): Outcome {
 
 function movedBy(level: StockLevel, qty: Quantity): StockLevel {
   const { stockQty, costMilliPaisa, oversoldMilliPaisa } = level;
-  const after = { ...level, stockQty: stockQty + qty };
+  const after = copyOf(level);
+  after.stockQty += qty;
   if (oversoldMilliPaisa === undefined) return after;
   if (after.stockQty >= 0) after.oversoldMilliPaisa = undefined;
   else if (qty < 0) {

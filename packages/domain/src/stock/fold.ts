@@ -25,12 +25,16 @@ export function foldMoves(
   { firstCostMilliPaisa, whenSold }: OtherMoves = {},
 ): FoldStep[] {
   const steps: FoldStep[] = [];
-  const valued: ValuedMove[] = [];
   let level = start;
 
-  for (const { move, shorts } of withShorts(moves)) {
+  for (let move = moves[0]; move; move = moves[steps.length]) {
     const isReturn = move.change.kind === 'saleReturn';
-    const sale = isReturn ? saleOf(move, valued) : undefined;
+    const sale = isReturn
+      ? saleOf(
+          move,
+          steps.map((step) => step.move),
+        )
+      : undefined;
     const known = isReturn ? whenSold?.(move) : undefined;
     const leftAt = sale?.costMilliPaisa ?? known?.costMilliPaisa;
     const goods = {
@@ -38,20 +42,22 @@ export function foldMoves(
       expiresOn: (sale ?? known)?.expiresOn,
     };
 
-    // Each report of short goods takes the delivery again from the start, that much smaller.
     let { change } = move;
     let outcome = applyMove(level, change, move.date, goods);
-    const { after } = outcome;
-    const shortSteps = shorts.map((short) => {
-      change = lessShort(change, short.change);
+    const step = { move, after: outcome.after };
+    steps.push(step);
+    // Each report of short goods takes the delivery again from the start, that much smaller.
+    for (
+      let next = moves[steps.length];
+      next && isShortOf(next, move);
+      next = moves[steps.length]
+    ) {
+      change = lessShort(change, next.change);
       outcome = applyMove(level, change, move.date, goods);
-      const { costMilliPaisa } = outcome;
-      return { move: withValue(short, { costMilliPaisa }), after: outcome.after };
-    });
-
-    const step = { move: withValue(move, outcome), after };
-    valued.push(step.move);
-    steps.push(step, ...shortSteps);
+      const { costMilliPaisa, after } = outcome;
+      steps.push({ move: withValue(next, { costMilliPaisa }), after });
+    }
+    step.move = withValue(move, outcome);
     level = outcome.after;
   }
   return steps;
@@ -73,21 +79,6 @@ export function saleOf(
     (move) => move.occurredAt === sale?.occurredAt && move.change.kind === 'sale',
   );
   return sales.find(({ id }) => id === sale?.id) ?? sales[0];
-}
-
-interface Delivery {
-  move: ValuedMove;
-  shorts: ValuedMove[];
-}
-
-function withShorts(moves: readonly ValuedMove[]): Delivery[] {
-  const deliveries: Delivery[] = [];
-  for (const move of moves) {
-    const last = deliveries.at(-1);
-    if (last && isShortOf(move, last.move)) last.shorts.push(move);
-    else deliveries.push({ move, shorts: [] });
-  }
-  return deliveries;
 }
 
 function lessShort(delivery: StockChange, short: StockChange): StockChange {

@@ -40,6 +40,25 @@ export interface StockLevel {
 
 export const NO_STOCK: StockLevel = { stockQty: 0, isTracked: false, saleCount: 0, soldQty: 0 };
 
+/** The fold copies a level for each move, and a spread of objects of many shapes is far slower. */
+export function copyOf(level: StockLevel): StockLevel {
+  return {
+    stockQty: level.stockQty,
+    costMilliPaisa: level.costMilliPaisa,
+    lastCostMilliPaisa: level.lastCostMilliPaisa,
+    firstCostMilliPaisa: level.firstCostMilliPaisa,
+    oversoldMilliPaisa: level.oversoldMilliPaisa,
+    isTracked: level.isTracked,
+    isCounted: level.isCounted,
+    saleCount: level.saleCount,
+    soldQty: level.soldQty,
+    idleSince: level.idleSince,
+    supplierIds: level.supplierIds,
+    batches: level.batches,
+    autoLowAt: level.autoLowAt,
+  } satisfies Record<keyof StockLevel, unknown>;
+}
+
 export const MILLI = 1000;
 
 export function costAt(costMilliPaisa: number, baseQty: Quantity): Paisa {

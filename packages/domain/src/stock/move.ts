@@ -1,4 +1,5 @@
 import type { Day, Instant } from '../calendar';
+import { memoized } from '../collections';
 import type { LineExpiry } from '../documents/expiry';
 import type { Paisa } from '../money/amount';
 import type { Quantity } from '../money/quantity';
@@ -66,8 +67,10 @@ export function compareMoves(a: StockMove, b: StockMove): number {
   return a.occurredAt - b.occurredAt || compareText(a.id, b.id);
 }
 
+const lineSuffix = memoized((lineIndex: number) => `.${lineIndex.toString(36).padStart(2, '0')}`);
+
 export function moveId(documentId: string, lineIndex: number): string {
-  return `${documentId}.${lineIndex.toString(36).padStart(2, '0')}`;
+  return documentId + lineSuffix(lineIndex);
 }
 
 /** Short goods sort straight after the move that delivered them. */

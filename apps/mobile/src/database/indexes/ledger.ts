@@ -13,40 +13,25 @@ const NAMED_GOODS = 3;
 /** The most characters of those names, so that the row has room to say how many more there are. */
 const NAMES_LENGTH = 48;
 
-/** One contact's balance so far, and the keys of the rows that have come and gone. */
-interface ChangedLedger {
-  balance: Balance;
-  added: string[];
-  removed: Set<string>;
-}
-
 /** Keeps each contact's ledger rows and balance. */
 export function ledgerIndex(
   transaction: Transaction,
   state: Pick<BooksState, 'balances'>,
 ): DocumentIndex {
-  const ledgers = new Map<string, ChangedLedger>();
-
-  function ledgerOf(contactId: string): ChangedLedger {
-    let ledger = ledgers.get(contactId);
-    if (!ledger) {
-      const balance = { balancePaisa: 0, lastEntryKey: '', ...state.balances.get(contactId) };
-      ledgers.set(contactId, (ledger = { balance, added: [], removed: new Set() }));
-    }
-    return ledger;
-  }
-
+  const balances = new Map<string, Balance>();
   return {
     apply(document, { entry }, sign) {
       if (!entry || !isPartyDocument(document)) return;
       const { contactId, changePaisa } = entry;
       const { id, date, linkId } = document;
-      const { balance, added, removed } = ledgerOf(contactId);
-      const key = `${contactId}/${date}/${id}`;
-      transaction.setIndexRow('ledger', key, sign > 0 ? ledgerRowOf(document) : undefined);
-      if (sign < 0) removed.add(key);
-      else if (!removed.delete(key)) added.push(key);
+      const row = sign > 0 ? ledgerRowOf(document) : undefined;
+      transaction.setIndexRow('ledger', `${contactId}/${date}/${id}`, row);
 
+      let balance = balances.get(contactId);
+      if (!balance) {
+        balance = { balancePaisa: 0, lastEntryKey: '', ...state.balances.get(contactId) };
+        balances.set(contactId, balance);
+      }
       balance.balancePaisa += sign * changePaisa;
       if (!linkId) return;
       const { [linkId]: agreedPaisa = 0, ...others } = balance.agreedPaisa ?? {};
@@ -57,17 +42,8 @@ export function ledgerIndex(
     },
 
     async finish() {
-      for (const [contactId, { balance, added, removed }] of ledgers) {
-        const prefix = `${contactId}/`;
-        let newest = [balance.lastEntryKey];
-        if (removed.has(prefix + balance.lastEntryKey)) {
-          const range = { prefix, reverse: true, limit: removed.size + 1 };
-          newest = (await transaction.committed.range('ledger', range)).map(([key]) => key);
-        }
-        balance.lastEntryKey = added
-          .concat(newest.map((key) => prefix + key))
-          .reduce((last, key) => (key > last && !removed.has(key) ? key : last), prefix)
-          .slice(prefix.length);
+      for (const [contactId, balance] of balances) {
+        balance.lastEntryKey = await lastEntryKeyOf(transaction, contactId, balance.lastEntryKey);
         transaction.set('balances', contactId, balance.lastEntryKey ? balance : undefined);
       }
     },
@@ -101,6 +77,25 @@ export async function rebuildLedger(
     if (document && effects?.entry?.contactId === contactId) index.apply(document, effects, 1);
   }
   await index.finish();
+}
+
+/** The last key of a ledger that the transaction has changed. */
+async function lastEntryKeyOf(
+  transaction: Transaction,
+  contactId: string,
+  formerKey: string,
+): Promise<string> {
+  const prefix = `${contactId}/`;
+  const { keys, jsons } = transaction.indexRowsOf('ledger').group(prefix);
+  const removed = new Set(keys.filter((_, index) => !jsons[index]));
+  const added = keys.findLast((key) => !removed.has(key))?.slice(prefix.length) ?? '';
+  let kept = formerKey;
+  if (removed.has(prefix + kept)) {
+    const range = { prefix, reverse: true, limit: removed.size + 1 };
+    const newest = await transaction.committed.range('ledger', range);
+    kept = newest.find(([key]) => !removed.has(prefix + key))?.[0] ?? '';
+  }
+  return added > kept ? added : kept;
 }
 
 export function ledgerRowOf(document: PartyDocument & { unsent?: object }): LedgerRow {

@@ -29,7 +29,11 @@ export function ordersIndex(transaction: Transaction): DocumentIndex {
         const order = await transaction.get('document', id);
         const progress =
           order && isOrder(order) && progressOf(order, await deliveriesOf(transaction, id));
-        transaction.set('openOrders', id, progress && isOutstanding(progress) ? progress : undefined);
+        transaction.set(
+          'openOrders',
+          id,
+          progress && isOutstanding(progress) ? progress : undefined,
+        );
       }
     },
   };

@@ -14,23 +14,20 @@ export function stockIndex(
   state: BooksState,
   days: DayTotals,
 ): DocumentIndex {
-  const byProduct = new Map<string, MoveChanges>();
+  const [leaving, entering]: [StockMove[], StockMove[]] = [[], []];
   return {
     apply(_, { stockMoves }, sign) {
-      for (const move of stockMoves) {
-        let moves = byProduct.get(move.productId);
-        if (!moves) byProduct.set(move.productId, (moves = { leaving: [], entering: [] }));
-        (sign > 0 ? moves.entering : moves.leaving).push(move);
-      }
+      for (const move of stockMoves) (sign > 0 ? entering : leaving).push(move);
     },
 
     async finish() {
-      if (byProduct.size === 0) return;
+      if (leaving.length + entering.length === 0) return;
       const earnings = new EarningsSums(days);
       const update = new StockUpdate(transaction, state, earnings);
-      for (const [productId, moves] of byProduct) {
-        byProduct.delete(productId);
-        const changed = withoutUnchanged(moves);
+      const before = groupBy(leaving.splice(0), (move) => move.productId);
+      const after = groupBy(entering.splice(0), (move) => move.productId);
+      for (const productId of new Set([...before.keys(), ...after.keys()])) {
+        const changed = withoutUnchanged(before.get(productId), after.get(productId));
         for (const move of changed.leaving) listMove(transaction, move, false);
         for (const move of changed.entering) listMove(transaction, move, true);
         if (!update.append(productId, changed)) await update.refold(productId, changed);
@@ -50,11 +47,11 @@ export async function foldStaleStock(transaction: Transaction, state: BooksState
 }
 
 /** Leaves out the moves that a document's old and new copies share. */
-function withoutUnchanged(moves: MoveChanges): MoveChanges {
-  if (moves.leaving.length === 0) return moves;
-  const old = groupBy(moves.leaving, (move) => JSON.stringify(move));
-  const entering = moves.entering.filter((move) => !old.get(JSON.stringify(move))?.pop());
-  return { leaving: [...old.values()].flat(), entering };
+function withoutUnchanged(leaving: StockMove[] = [], entering: StockMove[] = []): MoveChanges {
+  if (leaving.length === 0) return { leaving, entering };
+  const old = groupBy(leaving, (move) => JSON.stringify(move));
+  const changed = entering.filter((move) => !old.get(JSON.stringify(move))?.pop());
+  return { leaving: [...old.values()].flat(), entering: changed };
 }
 
 function listMove(transaction: Transaction, move: StockMove, isListed: boolean): void {
@@ -62,7 +59,11 @@ function listMove(transaction: Transaction, move: StockMove, isListed: boolean):
   if (change.kind === 'purchase') {
     transaction.setIndexRow('deliveries', listKey(move), isListed ? change : undefined);
   } else if (change.kind === 'count' && change.unitCostPaisa !== undefined) {
-    transaction.setIndexRow('typedCosts', listKey(move), isListed ? change.unitCostPaisa : undefined);
+    transaction.setIndexRow(
+      'typedCosts',
+      listKey(move),
+      isListed ? change.unitCostPaisa : undefined,
+    );
   }
 }
 

@@ -109,7 +109,8 @@ export class EditedRuns {
     const rows = new Map<string, ValuedMove[]>();
     for (const { moves } of this.runs) if (moves?.[0]) rows.set(moveKey(moves[0]), moves);
 
-    for (const key of oldRows.keys()) if (!rows.has(key)) transaction.setIndexRow('moves', key, undefined);
+    for (const key of oldRows.keys())
+      if (!rows.has(key)) transaction.setIndexRow('moves', key, undefined);
     rows.forEach((moves, key) => {
       const old = oldRows.get(key);
       const isSame = old?.length === moves.length && moves.every((move, at) => move === old[at]);

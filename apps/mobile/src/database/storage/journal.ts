@@ -1,11 +1,8 @@
 import { MAX_VALUE_CHARS } from './pages';
-import type { RowChanges } from './sorted-rows';
+import { addRow, noRows, type RowList } from './sorted-rows';
 
-/** JSON by key. Empty text stands for a removal. */
-export type TableRows = Pick<ReadonlyMap<string, string>, 'keys' | 'get'>;
-
-/** By table. */
-export type Rows = ReadonlyMap<string, TableRows>;
+/** What one commit writes, by table. */
+export type Rows = ReadonlyMap<string, RowList>;
 
 /** The rows of consecutive commits, by table and key. */
 export type JournalLayer = Map<string, Map<string, string>>;
@@ -22,9 +19,10 @@ const END = '\nend';
 export function commitOf(rows: Rows): Commit | undefined {
   const commit: string[] = [];
   let length = END.length;
-  for (const [table, changed] of rows) {
-    for (const key of changed.keys()) {
-      const json = changed.get(key) ?? '';
+  for (const [table, { keys, jsons }] of rows) {
+    for (let at = 0; at < keys.length; at++) {
+      const key = keys[at] ?? '';
+      const json = jsons[at] ?? '';
       commit.push(table, key, json);
       length += table.length + key.length + json.length + FIELDS_PER_ROW;
       if (length > MAX_VALUE_CHARS) return undefined;
@@ -55,7 +53,11 @@ export function addCommit(layer: JournalLayer, commit: Commit): void {
 }
 
 /** Reads a row through several layers. A later layer wins. */
-export function latestIn(layers: readonly Rows[], table: string, key: string): string | undefined {
+export function latestIn(
+  layers: readonly JournalLayer[],
+  table: string,
+  key: string,
+): string | undefined {
   let json: string | undefined;
   for (let at = layers.length - 1; at >= 0 && json === undefined; at--)
     json = layers[at]?.get(table)?.get(key);
@@ -63,16 +65,12 @@ export function latestIn(layers: readonly Rows[], table: string, key: string): s
 }
 
 export function journalChanges(
-  layers: readonly Rows[],
+  layers: readonly JournalLayer[],
   table: string,
   isWanted: (key: string) => boolean = () => true,
-): RowChanges {
-  let keys: string[] = [];
-  for (const rows of layers.flatMap((layer) => layer.get(table) ?? [])) {
-    keys = keys.filter((key) => rows.get(key) === undefined).concat([...rows.keys()]);
-  }
-  return {
-    keys: keys.filter(isWanted).sort(),
-    jsonAt: (key) => latestIn(layers, table, key) ?? '',
-  };
+): RowList {
+  const rows = noRows();
+  for (const layer of layers)
+    layer.get(table)?.forEach((json, key) => isWanted(key) && addRow(rows, key, json));
+  return rows;
 }

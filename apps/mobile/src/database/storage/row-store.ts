@@ -7,6 +7,7 @@ import {
   commitOf,
   emptyLayer,
   journalChanges,
+  type JournalLayer,
   journalText,
   parseCommit,
   type Rows,
@@ -15,7 +16,7 @@ import { readJournal, searchJournal, writeCommit } from './journal-values';
 import { type PageRef, Pages } from './pages';
 import { EMPTY_ROOT, readRoot, type Root, writeRoot } from './root';
 import { type RowSource, RowView } from './row-view';
-import type { SortedRows } from './sorted-rows';
+import { joinRows, noRows, type SortedRows, sortRows } from './sorted-rows';
 import { type KeyRange, type PageWriter, treeOfLeaves, updateTree } from './tree';
 
 /** About fifteen sales at the till, which also keeps the cart after each change. */
@@ -175,7 +176,7 @@ export class RowStore implements RowSource {
     }
 
     const firstNewPageId = this.pages.nextId;
-    const root = await this.writePages(base, [...compacted, extra], rearrangement?.damage).catch(
+    const root = await this.writePages(base, compacted, extra, rearrangement?.damage).catch(
       async (error: unknown) => {
         await this.pages.abandonFrom(firstNewPageId).catch(onCompactionError);
         throw error;
@@ -185,8 +186,13 @@ export class RowStore implements RowSource {
     [this.root, this.layers] = [root, [this.lastLayer]];
   }
 
-  /** Writes the layers into the base's trees, and gives the root that would commit them. */
-  private async writePages(base: Root, layers: readonly Rows[], damage?: Damage): Promise<Root> {
+  /** Writes layers and extra rows into the base's trees, and gives the root that would commit them. */
+  private async writePages(
+    base: Root,
+    layers: readonly JournalLayer[],
+    extra: Rows,
+    damage?: Damage,
+  ): Promise<Root> {
     const { pages } = this;
     const trees = { ...base.trees };
     // Any pages numbered since the last root are those of compactions that failed.
@@ -202,12 +208,10 @@ export class RowStore implements RowSource {
     for (const [table, readable] of damage ?? [])
       if (trees[table]) trees[table] = await treeOfLeaves(writerFor(table), readable);
     await pages.flush();
-    for (const table of new Set(layers.flatMap((rows) => [...rows.keys()])))
-      trees[table] = await updateTree(
-        writerFor(table),
-        trees[table],
-        journalChanges(layers, table),
-      );
+    for (const table of new Set([...layers, extra].flatMap((rows) => [...rows.keys()]))) {
+      const changes = joinRows([journalChanges(layers, table), extra.get(table) ?? noRows()]);
+      trees[table] = await updateTree(writerFor(table), trees[table], sortRows(changes));
+    }
     await pages.flush();
 
     const garbage =

@@ -1,7 +1,7 @@
-import { journalChanges, latestIn, type Rows } from './journal';
+import { journalChanges, type JournalLayer, latestIn } from './journal';
 import type { Pages } from './pages';
 import type { Root } from './root';
-import { mergeRows, noRows, sliceRows, type SortedRows } from './sorted-rows';
+import { mergeRows, noRows, sliceRows, type SortedRows, sortRows } from './sorted-rows';
 import { type KeyRange, lookUpInTree, outlineOf, scanTree } from './tree';
 
 export interface RowSource {
@@ -17,7 +17,7 @@ export class RowView implements RowSource {
   constructor(
     private readonly pages: Pages,
     private readonly trees: Root['trees'],
-    private readonly layers: readonly Rows[],
+    private readonly layers: readonly JournalLayer[],
     /** Wraps each read that needs pages, so that the store can keep them until it ends. */
     private readonly track = <Result>(read: Promise<Result>): Promise<Result> => read,
   ) {}
@@ -34,11 +34,8 @@ export class RowView implements RowSource {
   }
 
   async scan(table: string, range: KeyRange): Promise<SortedRows> {
-    const changes = journalChanges(
-      this.layers,
-      table,
-      (key) => key >= range.from && key < range.before,
-    );
+    const isWanted = (key: string): boolean => key >= range.from && key < range.before;
+    const changes = sortRows(journalChanges(this.layers, table, isWanted));
     const tree = this.trees[table];
     const wider = { ...range, limit: range.limit + changes.keys.length };
     const stored = tree ? await this.track(scanTree(this.pages, tree, wider)) : noRows();

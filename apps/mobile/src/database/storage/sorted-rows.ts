@@ -1,16 +1,39 @@
-/** Rows in key order. Each value stays JSON, so pages are searched and merged without parsing it. */
-export interface SortedRows {
+import { compareText } from '@jorakhata/domain/text/order';
+
+/** Each value stays JSON, so rows are searched and merged without parsing. Empty text is a removal. */
+export interface RowList {
   keys: string[];
   jsons: string[];
 }
 
+/** In key order, with each key once. */
+export type SortedRows = RowList;
+
 export const noRows = (): SortedRows => ({ keys: [], jsons: [] });
+
+export function addRow(rows: RowList, key = '', json = ''): void {
+  rows.keys.push(key);
+  rows.jsons.push(json);
+}
+
+/** Of rows that share a key, the last stands. */
+export function sortRows(rows: RowList): SortedRows {
+  const { keys, jsons } = rows;
+  if (keys.every((key, index) => index === 0 || (keys[index - 1] ?? '') < key)) return rows;
+  const order = keys.map((_, index) => index);
+  order.sort((a, b) => compareText(keys[a] ?? '', keys[b] ?? '') || a - b);
+  const sorted = noRows();
+  order.forEach((index, at) => {
+    if (keys[index] !== keys[order[at + 1] ?? -1]) addRow(sorted, keys[index], jsons[index]);
+  });
+  return sorted;
+}
 
 export function sliceRows({ keys, jsons }: SortedRows, start: number, end?: number): SortedRows {
   return { keys: keys.slice(start, end), jsons: jsons.slice(start, end) };
 }
 
-export function joinRows(parts: readonly SortedRows[]): SortedRows {
+export function joinRows(parts: readonly RowList[]): RowList {
   const { keys, jsons } = noRows();
   return {
     keys: keys.concat(...parts.map((part) => part.keys)),
@@ -29,28 +52,19 @@ export function lowerBound(keys: readonly string[], key: string, low = 0): numbe
   return low;
 }
 
-export interface RowChanges {
-  /** Sorted. */
-  keys: readonly string[];
-  /** Empty text stands for a removal. */
-  jsonAt: (key: string) => string;
-}
+export function mergeRows(rows: SortedRows, changes: SortedRows): SortedRows {
+  const [first = ''] = changes.keys;
+  const onlyAppends = (rows.keys.at(-1) ?? '') < first && !changes.jsons.includes('');
+  if (onlyAppends) return joinRows([rows, changes]);
 
-export function mergeRows(rows: SortedRows, changes: RowChanges): SortedRows {
-  const { keys, jsons } = noRows();
+  const merged = noRows();
   let next = 0;
-  for (const key of changes.keys) {
+  changes.keys.forEach((key, index) => {
     // Neighbouring changes mostly fall between the same two rows, and then need no search.
     const end = (rows.keys[next] ?? key) < key ? lowerBound(rows.keys, key, next) : next;
-    for (; next < end; next++) {
-      keys.push(rows.keys[next] ?? '');
-      jsons.push(rows.jsons[next] ?? '');
-    }
+    for (; next < end; next++) addRow(merged, rows.keys[next], rows.jsons[next]);
     if (rows.keys[next] === key) next++;
-    const json = changes.jsonAt(key);
-    if (!json) continue;
-    keys.push(key);
-    jsons.push(json);
-  }
-  return joinRows([{ keys, jsons }, sliceRows(rows, next)]);
+    if (changes.jsons[index]) addRow(merged, key, changes.jsons[index]);
+  });
+  return joinRows([merged, sliceRows(rows, next)]);
 }

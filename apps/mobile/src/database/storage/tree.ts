@@ -1,14 +1,6 @@
 import { parseStored } from './damage';
 import type { PageRef, Pages } from './pages';
-import {
-  joinRows,
-  lowerBound,
-  mergeRows,
-  noRows,
-  type RowChanges,
-  sliceRows,
-  type SortedRows,
-} from './sorted-rows';
+import { joinRows, lowerBound, mergeRows, noRows, sliceRows, type SortedRows } from './sorted-rows';
 
 /**
  * One table's rows in key order, as a B+tree. A leaf holds rows, and a branch holds each child's
@@ -172,24 +164,21 @@ export interface PageWriter {
 export async function updateTree(
   writer: PageWriter,
   tree: Tree | undefined,
-  changes: RowChanges,
+  changes: SortedRows,
 ): Promise<Tree | undefined> {
   const { readAndRetire } = writer;
 
-  async function rewrite(
-    page: SortedRows,
-    height: number,
-    keys: readonly string[],
-  ): Promise<SortedRows> {
-    if (height === 0) return writeLevel(writer, mergeRows(page, { ...changes, keys }));
+  async function rewrite(page: SortedRows, height: number, rows: SortedRows): Promise<SortedRows> {
+    if (height === 0) return writeLevel(writer, mergeRows(page, rows));
 
-    const groups = groupKeysByChild(page, keys);
+    const groups = groupKeysByChild(page, rows.keys);
     const childPages = await readAndRetire(groups.map(({ ref }) => ref));
     const parts: SortedRows[] = [];
-    let kept = 0;
+    let [kept, taken] = [0, 0];
     for (const [index, group] of groups.entries()) {
       parts.push(sliceRows(page, kept, group.child));
-      parts.push(await rewrite(childPages[index] ?? noRows(), height - 1, group.keys));
+      const share = sliceRows(rows, taken, (taken += group.keys.length));
+      parts.push(await rewrite(childPages[index] ?? noRows(), height - 1, share));
       kept = group.child + 1;
     }
     return writeLevel(writer, joinRows([...parts, sliceRows(page, kept)]));
@@ -197,7 +186,7 @@ export async function updateTree(
 
   const height = tree?.height ?? 0;
   const [root = noRows()] = await readAndRetire(tree ? [tree.root] : []);
-  return treeAbove(writer, await rewrite(root, height, changes.keys), height);
+  return treeAbove(writer, await rewrite(root, height, changes), height);
 }
 
 /** A tree of leaves that are already stored. */

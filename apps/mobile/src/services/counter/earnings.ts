@@ -34,7 +34,9 @@ export async function gainsAndLossesOf(books: Books, limit: number): Promise<Gai
   return rows.flatMap(([key, sides], index) => {
     const document = documents[index];
     return sides.flatMap((gainPaisa, side) =>
-      document && gainPaisa ? { key: `${key}/${side}`, date: document.date, document, gainPaisa } : [],
+      document && gainPaisa
+        ? { key: `${key}/${side}`, date: document.date, document, gainPaisa }
+        : [],
     );
   });
 }

@@ -9,7 +9,7 @@ import { keepLostWritesForReview, settleAnswered, updateSyncPosition } from '@/d
 import type { BooksState } from '@/database/state';
 import type { SyncPosition } from '@/database/tables';
 import type { Transaction } from '@/database/transaction';
-import { parseReply, Unreachable } from '../api';
+import { parseReply } from '../api';
 import { skipPulledReceipts } from '../counter/receipt-serial';
 import { type BatchSize, startStopwatch } from './batch-size';
 import { learnTime } from './check-clock';
@@ -18,7 +18,7 @@ import { dropOutdatedRefusals } from './outdated-refusals';
 import { ReadAhead } from './read-ahead';
 
 /** A restore stores many pages at a time, since each commit rewrites a part of every index. */
-const VERSIONS_PER_COMMIT = 200_000;
+const VERSIONS_PER_COMMIT = 128_000;
 /** On a slow link it stores sooner, so that closing the app wastes little of the download. */
 const MS_PER_COMMIT = 30_000;
 /** A slower reply does not tell the server's time closely enough to set the clock by. */
@@ -72,7 +72,8 @@ export async function pullChanges(context: SyncContext, options: PullOptions): P
   );
   async function pageAfter(since: number, waitSeconds = 0): Promise<PullReply> {
     const waitedMs = startStopwatch(device);
-    const page = await (ahead.take(since) ?? fetchPage(context, since, { ...options, waitSeconds }));
+    const page = await (ahead.take(since) ??
+      fetchPage(context, since, { ...options, waitSeconds }));
     if (page.cursor - since === MAX_PAGE_VERSIONS && waitedMs() <= QUICK_PAGE_MS)
       ahead.askBeyond(page);
     return page;
@@ -135,7 +136,7 @@ async function storeFrom(
     elapsedMs() < MS_PER_COMMIT;
 
   const { last, failed } = await books.transact(async (transaction, state, indexer) => {
-    for (let last = first; ; ) {
+    for (let last = first; ;) {
       await storePage(context, transaction, state, last);
       if (isAtHead(last)) return { last };
       options.onProgress?.(last.cursor / last.head);
