@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
+import { unlink } from '@/services/trade/invitations';
 import { fetchMissedRecord, takeInRestOf } from '@/services/trade/missed-records';
+import { proposeStartingBalance } from '@/services/trade/starting-balance';
 import { stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
-import { cash, enter } from '../support/phones';
+import { cash, enter, taka } from '../support/phones';
 import { agree, waiting } from '../support/proposals';
 import { billOf, record } from './bills';
 import { MATCHED, saySame, strangers } from './pair';
@@ -48,3 +50,26 @@ test.for([0, 6800])(
     expect(await badges()).toEqual(MATCHED);
   },
 );
+
+test('a paid bill that froze unseen is listed on the next link, to the partner who has it as owing', async () => {
+  const { shop, supplier, purchase, sale, link, sync } = await strangers(market);
+  const sold = await record(supplier, sale(6800));
+  const linkId = await link();
+  await record(shop, purchase());
+  await unlink(shop, linkId).then(sync);
+  expect(await missedIds(shop, await link())).toEqual([sold]);
+});
+
+test('a payment that was taken in from a bill goes, when the taker’s own bill comes to show it', async () => {
+  const { shop, supplier, purchase, sale, link, sync, debts, badges } = await strangers(market);
+  const sold = await record(supplier, sale(2000));
+  const linkId = await link();
+  await agree(supplier, shop, await proposeStartingBalance(supplier, linkId, taka(4800)));
+  const id = await record(shop, purchase());
+  await sync();
+  await takeInRestOf(shop, linkId, await fetchMissedRecord(shop, linkId, sold), { sameIds: [id] });
+  await record(shop, { ...purchase(2000), id }).then(sync);
+  await saySame(supplier, id).then(sync);
+  expect([debts(), cash(shop), cash(supplier)]).toEqual([[4800, 4800], -2000, 2000]);
+  expect(await badges()).toEqual(MATCHED);
+});

@@ -1,11 +1,9 @@
 import type { PartyDocument } from '@jorakhata/domain/documents/document';
-import { balanceChangeOf } from '@jorakhata/domain/effects/ledger-entry';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { withOwnPayment } from '@jorakhata/domain/trade/merge';
 import { entriesReplacedBy, type TakeIn, termsToAdd } from '@jorakhata/domain/trade/missed-record';
 import {
   commonParts,
-  isFromBeforeLink,
   isMergeable,
   type MergeableDocument,
 } from '@jorakhata/domain/trade/record-parts';
@@ -15,7 +13,7 @@ import type { Pairing } from './link.store';
 import { type FoundRecord, postMissedRecord } from './missed-posting';
 import { requireProposal } from './proposal-moves';
 import { closeProposal } from './proposal.store';
-import { shiftAdjustment } from './starting-balances';
+import { findEarlier, replaceEarlier } from './withdrawing-earlier';
 import { fromOtherEnd } from './written-pair';
 
 /** Writes a missed record into the caller's books, without what they say that they have already. */
@@ -57,19 +55,9 @@ async function withdrawTakenInCopy(
   id: string,
   written: PartyDocument,
 ): Promise<void> {
-  const { link, me } = pairing;
-  const copy = await findPartyDocument(transaction.queries, me.userId, id);
-  if (!isMergeable(copy) || copy.kind !== 'entry' || copy.contactId !== me.contactId) return;
-  if (!isFromBeforeLink(copy) || copy.correctedById) return;
-  if (!isMergeable(written) || commonParts(copy, written).length === 0) return;
-
-  await savePartyDocument(transaction, me.userId, {
-    ...copy,
-    deleted: true,
-    mergedIntoId: written.id,
-  });
-  if (link.isStartAgreed)
-    await shiftAdjustment(transaction, pairing, { byPaisa: balanceChangeOf(copy), when: copy });
+  const copy = await findEarlier(transaction.queries, pairing.me, id);
+  if (copy?.kind === 'entry' && isMergeable(written) && commonParts(copy, written).length > 0)
+    await replaceEarlier(transaction, pairing, copy, { survivorId: written.id });
 }
 
 async function replaceEntry(

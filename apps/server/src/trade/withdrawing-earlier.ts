@@ -1,6 +1,6 @@
 import { isPartyDocument } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
-import { paymentIn } from '@jorakhata/domain/documents/payment';
+import { entryPaidAs, paymentIn } from '@jorakhata/domain/documents/payment';
 import { balanceChangeOf, postedChangeOf } from '@jorakhata/domain/effects/ledger-entry';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { noteAbout } from '@jorakhata/domain/trade/duplicate-notes';
@@ -32,53 +32,91 @@ import { fromOtherEnd, type WrittenRecord } from './written-pair';
 
 type EarlierRecord = Pick<WrittenRecord, 'pairing' | 'document'> & SplitRecord;
 
+interface Replacement {
+  survivorId: string;
+  rest?: MergeableDocument;
+  /** What the agreed balance does lose. */
+  givenUpPaisa?: Paisa;
+}
+
 /** Takes the doubled part off a record from before the link, and off the partner's copy of it. */
 export async function withdrawEarlier(
   transaction: BooksTransaction,
   record: EarlierRecord,
   other: MergeableDocument,
 ): Promise<void> {
-  const copy = await takenInCopy(transaction.queries, record, other);
-  const { link } = record.pairing;
-  const mayBeTwice = await postsOnTopOfStart(transaction.queries, record, other);
-  const payment = !copy && mayBeTwice && (await unseenPayment(transaction.queries, record));
+  const { queries } = transaction;
+  const { pairing, document, doubled, rest } = record;
+  const mayCountTwice = await postsOnTopOfStart(queries, record, other);
+  const payment = mayCountTwice && (await unseenPayment(queries, record));
   if (payment) {
-    const { pairing, document } = record;
     await withdrawEarlier(transaction, { pairing, document, doubled: document }, other);
     await propose(transaction, pairing, payment);
     return;
   }
 
-  const copies = copy ? [record, copy] : [record];
-  for (const { pairing, document, rest } of copies) {
-    const { userId } = pairing.me;
-    const withdrawn = { ...document, deleted: true, mergedIntoId: other.id };
-    await savePartyDocument(transaction, userId, withdrawn);
-    if (rest) await saveRest(transaction, pairing, { ...rest, postedPaisa: undefined });
-  }
-  if (!copy) await movePaymentTakenIn(transaction, record);
-  if (!link.isStartAgreed) return;
+  // The survivor posts the doubled part, so a starting balance that held it gives it up.
+  const countsTwice = mayCountTwice && !(await isLeftOut(queries, record));
+  const givenUpPaisa = countsTwice ? balanceChangeOf(doubled) : 0;
+  const [survivorId, partners] = [other.id, fromOtherEnd(pairing)];
+  await replaceEarlier(transaction, pairing, document, { survivorId, rest, givenUpPaisa });
+  await shiftAdjustment(transaction, partners, { byPaisa: givenUpPaisa, when: document });
 
-  // The survivor posts the doubled part, so an agreed figure that held it must give it up.
-  const isLeftOut = !mayBeTwice || (await areLeftOut(transaction.queries, copies));
-  for (const { pairing, document, doubled } of copies) {
-    const shift = { byPaisa: balanceChangeOf(doubled), when: document };
-    if (isLeftOut) await shiftAdjustment(transaction, pairing, shift);
-    else if (!copy) await shiftAdjustment(transaction, fromOtherEnd(pairing), shift);
-    // The lines that corrected the record stay in the ledger, though its own has gone.
-    const correctedPaisa = balanceChangeOf(document) - postedChangeOf(document);
-    await shiftAdjustment(transaction, pairing, { byPaisa: -correctedPaisa, when: document });
-  }
+  const copy = await findEarlier(queries, pairing.partner, document.id);
+  if (!copy) return;
+  const left = rest && leftOfCopy(copy, rest, other);
+  await replaceEarlier(transaction, partners, copy, { survivorId, rest: left });
 }
 
-/** What is left of a record may be the double of yet another. */
-async function saveRest(
+/** A user's record from before the link. A copy that they took in has its original's id. */
+export async function findEarlier(
+  queries: Queries,
+  { userId, contactId }: UserContact,
+  id: string,
+): Promise<MergeableDocument | undefined> {
+  const found = await findPartyDocument(queries, userId, id);
+  return isMergeable(found) && isFromBeforeLink(found) && found.contactId === contactId
+    ? found
+    : undefined;
+}
+
+/** Leaves only `rest` of a record. Its owner's adjustment keeps an agreed balance as it is. */
+export async function replaceEarlier(
   transaction: BooksTransaction,
-  { me, partner }: Pairing,
-  rest: MergeableDocument,
+  pairing: Pairing,
+  document: MergeableDocument,
+  { survivorId, rest, givenUpPaisa = 0 }: Replacement,
 ): Promise<void> {
-  await savePartyDocument(transaction, me.userId, rest);
-  await noteSuspects(transaction, [me.userId, partner.userId], rest);
+  const { link, me, partner } = pairing;
+  await savePartyDocument(transaction, me.userId, {
+    ...document,
+    deleted: true,
+    mergedIntoId: survivorId,
+  });
+  if (rest) {
+    await savePartyDocument(transaction, me.userId, { ...rest, postedPaisa: undefined });
+    await noteSuspects(transaction, [me.userId, partner.userId], rest);
+  }
+  // The lines that corrected the record stay in the ledger, so only its own line is made up for.
+  const byPaisa = postedChangeOf(document) - (rest ? balanceChangeOf(rest) : 0) - givenUpPaisa;
+  if (link.isStartAgreed) await shiftAdjustment(transaction, pairing, { byPaisa, when: document });
+}
+
+/** A copy may hold only the goods or only the payment. It keeps what it has of its original's rest. */
+function leftOfCopy(
+  copy: MergeableDocument,
+  rest: MergeableDocument,
+  other: MergeableDocument,
+): MergeableDocument | undefined {
+  const payment = paymentIn(rest);
+  const names = rest.kind === 'entry' && { id: rest.id, paysForId: rest.paysForId };
+  if (copy.kind === 'entry')
+    return payment.paidPaisa > 0
+      ? entryPaidAs({ ...copy, ...names, amountPaisa: payment.paidPaisa }, payment)
+      : undefined;
+  const left = splitRecord(copy, other).rest;
+  if (left) return { ...left, ...names };
+  return names ? undefined : copy;
 }
 
 /**
@@ -90,6 +128,7 @@ async function postsOnTopOfStart(
   { pairing, document }: EarlierRecord,
   other: MergeableDocument,
 ): Promise<boolean> {
+  if (!pairing.link.isStartAgreed) return false;
   const proposal = await findProposal(queries, other.id);
   const common = noteAbout(proposal, document.id)?.parts ?? [];
   const hasGivenWay = proposal?.duplicates?.some(
@@ -102,10 +141,9 @@ async function postsOnTopOfStart(
 /** A bill paid in full was in no ledger when the books froze, so the partner may lack its payment. */
 async function unseenPayment(
   queries: Queries,
-  { pairing: { link, me, partner }, document, rest }: EarlierRecord,
+  { pairing: { me, partner }, document, rest }: EarlierRecord,
 ): Promise<Entry | undefined> {
-  if (!link.isStartAgreed || rest?.kind !== 'entry' || balanceChangeOf(document) !== 0)
-    return undefined;
+  if (rest?.kind !== 'entry' || balanceChangeOf(document) !== 0) return undefined;
   const countIn = async (side: UserContact): Promise<number> =>
     (await recordsNear(queries, side, rest.date))
       .filter(isFromBeforeLink)
@@ -113,63 +151,14 @@ async function unseenPayment(
   return (await countIn(partner)) < (await countIn(me)) ? rest : undefined;
 }
 
-/** What the partner added of the record as one that they had missed, if it holds the doubled part. */
-async function takenInCopy(
+/** The starting balance counts as holding a record, unless its owner's adjustment cancels exactly that. */
+async function isLeftOut(
   queries: Queries,
-  { pairing, document, doubled, rest }: EarlierRecord,
-  other: MergeableDocument,
-): Promise<EarlierRecord | undefined> {
-  const { userId, contactId } = pairing.partner;
-  const copy = await findPartyDocument(queries, userId, document.id);
-  if (!isMergeable(copy) || !isFromBeforeLink(copy) || copy.contactId !== contactId)
-    return undefined;
-  const split = splitRecord(copy, other);
-  if (balanceChangeOf(split.doubled) + balanceChangeOf(doubled) !== 0) return undefined;
-  if (split.rest?.kind === 'entry' && rest?.kind === 'entry')
-    split.rest = { ...split.rest, id: rest.id, paysForId: rest.paysForId };
-  return { pairing: fromOtherEnd(pairing), document: copy, ...split };
-}
-
-/** A partner who took in only a bill's payment holds it under the bill's id, and now under the payment's. */
-async function movePaymentTakenIn(
-  transaction: BooksTransaction,
-  { pairing, document, rest }: EarlierRecord,
-): Promise<void> {
-  if (rest?.kind !== 'entry') return;
-  const { userId, contactId } = pairing.partner;
-  const copy = await findPartyDocument(transaction.queries, userId, document.id);
-  if (!isMergeable(copy) || copy.kind !== 'entry' || copy.contactId !== contactId) return;
-  if (copy.correctedById !== undefined || balanceChangeOf(copy) + balanceChangeOf(rest) !== 0)
-    return;
-  await savePartyDocument(transaction, userId, { ...copy, deleted: true });
-  await saveRest(transaction, fromOtherEnd(pairing), {
-    ...copy,
-    id: rest.id,
-    paysForId: rest.paysForId,
-  });
-}
-
-/**
- * Whether the agreed starting balance left these copies out. It counts as including them, unless
- * each owner's adjustment cancels exactly that amount.
- */
-async function areLeftOut(queries: Queries, copies: readonly EarlierRecord[]): Promise<boolean> {
-  for (const { pairing, doubled } of copies)
-    if (!(await hasAdjustmentOf(queries, pairing.me, -balanceChangeOf(doubled)))) return false;
-  return true;
-}
-
-async function hasAdjustmentOf(
-  queries: Queries,
-  owner: UserContact,
-  changePaisa: Paisa,
+  { pairing: { me }, doubled }: EarlierRecord,
 ): Promise<boolean> {
-  const filter = and(
-    isInLedgerOf(owner),
-    eq(documents.source, 'link'),
-    eq(documents.deleted, false),
-  );
-  return (await stores.document.where(queries, owner.userId, filter)).some(
-    ({ record }) => isPartyDocument(record) && balanceChangeOf(record) === changePaisa,
+  const filter = and(isInLedgerOf(me), eq(documents.source, 'link'), eq(documents.deleted, false));
+  return (await stores.document.where(queries, me.userId, filter)).some(
+    ({ record }) =>
+      isPartyDocument(record) && balanceChangeOf(record) === -balanceChangeOf(doubled),
   );
 }

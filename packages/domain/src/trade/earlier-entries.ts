@@ -138,7 +138,10 @@ function inOrder(entries: readonly OwnEarlierEntry[], sign: 1 | -1): OwnEarlierE
     .sort((a, b) => compareText(a.date, b.date));
 }
 
-/** Entries under an earlier link between the two. They are equal in sum, so need no pairing. */
+/**
+ * Entries under an earlier link between the two. They are equal in sum, so need no pairing. That
+ * says nothing of a bill that was paid in full.
+ */
 function agreedBefore(mine: OwnEarlierEntry[], theirs: OwnEarlierEntry[]): Set<EarlierEntry> {
   const all = [...mine, ...theirs];
   const sumUnder = (entries: OwnEarlierEntry[], linkId: string): number =>
@@ -146,7 +149,7 @@ function agreedBefore(mine: OwnEarlierEntry[], theirs: OwnEarlierEntry[]): Set<E
   const settled = [...new Set(all.map((entry) => entry.linkId))].filter(
     (linkId) => linkId && sumUnder(mine, linkId) === sumUnder(theirs, linkId),
   );
-  return new Set(all.filter((entry) => settled.includes(entry.linkId)));
+  return new Set(all.filter((entry) => settled.includes(entry.linkId) && entry.changePaisa !== 0));
 }
 
 /** Pops the earliest entry near the date. Calls come in date order, so older entries are dropped. */
