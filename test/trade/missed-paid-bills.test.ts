@@ -73,3 +73,16 @@ test('a payment that was taken in from a bill goes, when the taker’s own bill 
   expect([debts(), cash(shop), cash(supplier)]).toEqual([[4800, 4800], -2000, 2000]);
   expect(await badges()).toEqual(MATCHED);
 });
+
+test('a bill keeps its goods, when its author writes again the payment that was taken in from it', async () => {
+  const { shop, supplier, shopId, sacks, purchase, sale, link, sync, debts } =
+    await strangers(market);
+  const sameIds = [await record(shop, purchase())];
+  const sold = await record(supplier, sale(2000));
+  const linkId = await link();
+  await takeInRestOf(shop, linkId, await fetchMissedRecord(shop, linkId, sold), { sameIds });
+  const got = await enter(supplier, shopId, 'got', 2000, { mode: 'cash' });
+  await sync();
+  await saySame(shop, got).then(sync);
+  expect([debts(), cash(supplier), stockOf(supplier, sacks)]).toEqual([[4800, 4800], 2000, 28]);
+});

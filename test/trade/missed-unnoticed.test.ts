@@ -97,6 +97,17 @@ test.for([false, true])(
   },
 );
 
+test('a mistaken "same" about a missed payment takes nothing that the partner wrote', async () => {
+  const { shop, supplier, shopId, link, sync } = await strangers(market);
+  const collect = () => enter(supplier, shopId, 'got', 1000, { mode: 'cash' });
+  const [first, second] = [await collect(), await collect()];
+  const linkId = await link();
+  const fetched = (id) => fetchMissedRecord(shop, linkId, id);
+  await takeInMissedRecord(shop, linkId, await fetched(first)).then(sync);
+  await takeInRestOf(shop, linkId, await fetched(second), { sameIds: [first] }).then(sync);
+  expect([cash(shop), cash(supplier)]).toEqual([-1000, 2000]);
+});
+
 test('a payment is not shown as the goods of a missed bill with that total', async () => {
   const { shop, supplier, supplierId, sync, ...pair } = await partners(market);
   const sold = await record(supplier, pair.sale());

@@ -56,7 +56,8 @@ async function withdrawTakenInCopy(
   written: PartyDocument,
 ): Promise<void> {
   const copy = await findEarlier(transaction.queries, pairing.me, id);
-  if (copy?.kind === 'entry' && isMergeable(written) && commonParts(copy, written).length > 0)
+  if (copy?.kind !== 'entry' || copy.source !== 'missed') return;
+  if (isMergeable(written) && commonParts(copy, written).length > 0)
     await replaceEarlier(transaction, pairing, copy, { survivorId: written.id });
 }
 

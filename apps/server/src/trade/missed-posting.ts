@@ -70,7 +70,7 @@ export async function postMissedRecord(
     await mirror(transaction, me.userId, found, { matches, placement }),
     receiptNo,
   );
-  if (!sent) own = asPrivate(own);
+  if (!sent) own = asPrivate(own.kind === 'entry' ? { ...own, source: 'missed' } : own);
   if (!sent && link.isStartAgreed) own = { ...own, linkId, linkState: 'frozen' };
   await savePartyDocument(
     transaction,

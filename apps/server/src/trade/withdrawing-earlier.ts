@@ -1,9 +1,10 @@
 import { isPartyDocument } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
-import { entryPaidAs, paymentIn } from '@jorakhata/domain/documents/payment';
+import { entryPaidAs, NOTHING_PAID, paymentIn } from '@jorakhata/domain/documents/payment';
 import { balanceChangeOf, postedChangeOf } from '@jorakhata/domain/effects/ledger-entry';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { noteAbout } from '@jorakhata/domain/trade/duplicate-notes';
+import { isPayment } from '@jorakhata/domain/trade/earlier-entries';
 import {
   isFromBeforeLink,
   isMergeable,
@@ -64,7 +65,7 @@ export async function withdrawEarlier(
 
   const copy = await findEarlier(queries, pairing.partner, document.id);
   if (!copy) return;
-  const left = rest && leftOfCopy(copy, rest, other);
+  const left = leftOfCopy(copy, rest, other);
   await replaceEarlier(transaction, partners, copy, { survivorId, rest: left });
 }
 
@@ -102,21 +103,21 @@ export async function replaceEarlier(
   if (link.isStartAgreed) await shiftAdjustment(transaction, pairing, { byPaisa, when: document });
 }
 
-/** A copy may hold only the goods or only the payment. It keeps what it has of its original's rest. */
+/** Of a record and its copy, one may hold only the goods or only the payment. */
 function leftOfCopy(
   copy: MergeableDocument,
-  rest: MergeableDocument,
+  rest: MergeableDocument | undefined,
   other: MergeableDocument,
 ): MergeableDocument | undefined {
-  const payment = paymentIn(rest);
-  const names = rest.kind === 'entry' && { id: rest.id, paysForId: rest.paysForId };
-  if (copy.kind === 'entry')
-    return payment.paidPaisa > 0
-      ? entryPaidAs({ ...copy, ...names, amountPaisa: payment.paidPaisa }, payment)
-      : undefined;
+  const ids = rest?.kind === 'entry' && { id: rest.id, paysForId: rest.paysForId };
+  if (copy.kind === 'entry') {
+    const payment = paymentIn(rest ?? NOTHING_PAID);
+    if (payment.paidPaisa === 0) return undefined;
+    return entryPaidAs({ ...copy, ...ids, amountPaisa: payment.paidPaisa }, payment);
+  }
   const left = splitRecord(copy, other).rest;
-  if (left) return { ...left, ...names };
-  return names ? undefined : copy;
+  if (left) return { ...left, ...ids };
+  return isPayment(other) ? copy : undefined;
 }
 
 /**

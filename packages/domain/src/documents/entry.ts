@@ -14,9 +14,10 @@ export const entrySchema = partyDocumentBase.extend({
   mobilePaisa: positivePaisa.optional(),
   /**
    * `link` is the adjustment that brings a balance to the agreed starting figure. A `moved` pair
-   * carries the due of an entry that cannot be undone from one ledger to another.
+   * carries the due of an entry that cannot be undone from one ledger to another. A `missed` one was
+   * taken in from a partner's book.
    */
-  source: z.enum(['manual', 'voice', 'opening', 'link', 'moved']),
+  source: z.enum(['manual', 'voice', 'opening', 'link', 'moved', 'missed']),
   photoId: id.optional(),
   correctsId: id.optional(),
   /** The bill or return that this pays for, when only one side's record of it showed the payment. */
