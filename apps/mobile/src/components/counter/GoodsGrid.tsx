@@ -1,7 +1,10 @@
 import type { Product } from '@jorakhata/domain/stock/product';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useBooks } from '@/hooks/useBooks';
 import { useTranslation } from '@/providers/LanguageProvider';
+import { buyerIn, usualPackOf } from '@/services/counter/buyers';
 import type { Till } from '@/services/counter/till';
 import { RecycledList } from '../layout/RecycledList';
 import { Placeholder } from '../ui/Placeholder';
@@ -26,6 +29,9 @@ export function GoodsGrid({ till, goods, filter, onPick }: GoodsGridProps): Reac
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const height = PICTURE_HEIGHT + Math.ceil(TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE));
+  const contactId = useStore(till.cart, (cart) => cart.contactId);
+  const buyer = useBooks((state) => buyerIn(state, contactId));
+  const usualGoods = useStore(till.usualGoods);
 
   if (goods.length === 0) {
     return (
@@ -45,7 +51,7 @@ export function GoodsGrid({ till, goods, filter, onPick }: GoodsGridProps): Reac
           {COLUMNS.map((column) => {
             const product = goods[row * COLUMNS.length + column];
             return product ? (
-              <GoodsTile key={column} till={till} product={product} onPick={onPick} />
+              <GoodsTile key={column} till={till} product={product} buyer={buyer} pack={usualPackOf(usualGoods, product)} onPick={onPick} />
             ) : (
               <View key={column} className="flex-1 px-2" />
             );

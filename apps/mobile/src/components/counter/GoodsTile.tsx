@@ -1,8 +1,9 @@
 import type { CartLine } from '@jorakhata/domain/counter/cart';
 import { type Line, productLine } from '@jorakhata/domain/counter/line';
+import type { Buyer } from '@jorakhata/domain/counter/pricing';
 import { baseQtyOf } from '@jorakhata/domain/documents/bill';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
-import type { Product } from '@jorakhata/domain/stock/product';
+import type { Pack, Product } from '@jorakhata/domain/stock/product';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,7 +13,6 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import type { Format } from '@/language/format';
 import { useTranslation } from '@/providers/LanguageProvider';
-import { buyerIn, usualPackOf } from '@/services/counter/buyers';
 import type { Till } from '@/services/counter/till';
 import { Thumbnail } from '../forms/Thumbnail';
 import { ICON_TONES, productIcon } from '../stock/ProductTile';
@@ -23,6 +23,9 @@ import { TAKA, Text } from '../ui/Text';
 interface GoodsTileProps {
   till: Till;
   product: Product;
+  buyer: Buyer | undefined;
+  /** The pack that this buyer last took it in. */
+  pack: Pack | undefined;
   onPick: (product: Product) => void;
 }
 
@@ -32,15 +35,14 @@ const styles = StyleSheet.create({ name: { marginTop: 2 }, price: { marginTop: '
 export const GoodsTile = memo(function GoodsTile({
   till,
   product,
+  buyer,
+  pack,
   onPick,
 }: GoodsTileProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const level = useBooks((state) => levelOf(state, product.id));
   const onBill = useStore(till.cart, ({ items }) => quantityOnBill(format, items, product));
-  const contactId = useStore(till.cart, (cart) => cart.contactId);
-  const buyer = useBooks((state) => buyerIn(state, contactId));
-  const pack = useStore(till.usualGoods, (usual) => usualPackOf(usual, product));
   const price = priceText(format, productLine(till.kind, { product, level, buyer }, pack), product);
   const mark = onBill ?? (level.isTracked && level.stockQty <= 0 && t('counter.soldOut'));
 

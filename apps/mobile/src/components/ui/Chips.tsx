@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTranslation } from '@/providers/LanguageProvider';
 import { useScheme } from '@/providers/ThemeProvider';
@@ -39,11 +39,10 @@ export function Chips<Value extends string | number>({
   scrolls,
   rewindsOn,
 }: ChipsProps<Value>): ReactNode {
-  const { chip, chosen, other } = STYLES[useScheme()];
-  const line = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (rewindsOn !== undefined) line.current?.scrollTo({ x: 0, animated: false });
-  }, [rewindsOn]);
+  // A new handler redraws no chip.
+  const handler = useRef(onChange);
+  useLayoutEffect(() => void (handler.current = onChange), [onChange]);
+  const choose = (chosen: Value): void => handler.current(chosen);
 
   const group = (
     <View
@@ -51,39 +50,66 @@ export function Chips<Value extends string | number>({
       aria-label={label}
       className={`flex-row gap-x-2 ${scrolls ? 'px-4' : 'flex-wrap'}`}
     >
-      {options.map((option) => {
-        const isChosen = option.value === value;
-        return (
-          <Tappable
-            key={option.value}
-            role="radio"
-            aria-checked={isChosen}
-            onPress={() => onChange(option.value)}
-            className="min-h-11 min-w-11 justify-center active:opacity-60"
-          >
-            <Text
-              size="small"
-              bold
-              ink={isChosen ? 'primary' : 'quiet'}
-              style={[chip, isChosen ? chosen : other]}
-            >
-              {option.label}
-            </Text>
-          </Tappable>
-        );
-      })}
+      {options.map((option) => (
+        <Chip key={option.value} {...option} isChosen={option.value === value} onChoose={choose} />
+      ))}
     </View>
   );
-  if (!scrolls) return group;
+  return scrolls ? <ScrollingLine rewindsOn={rewindsOn}>{group}</ScrollingLine> : group;
+}
+
+interface ChipProps<Value> {
+  value: Value;
+  label: string;
+  isChosen: boolean;
+  onChoose: (value: Value) => void;
+}
+
+function Chip<Value>({ value, label, isChosen, onChoose }: ChipProps<Value>): ReactNode {
+  const { chip, chosen, other } = STYLES[useScheme()];
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={isChosen}
+      onPress={() => onChoose(value)}
+      className="min-h-11 min-w-11 justify-center active:opacity-60"
+    >
+      <Text
+        size="small"
+        bold
+        ink={isChosen ? 'primary' : 'quiet'}
+        style={[chip, isChosen ? chosen : other]}
+      >
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+function ScrollingLine({
+  rewindsOn,
+  children,
+}: {
+  rewindsOn?: string;
+  children: ReactNode;
+}): ReactNode {
+  const line = useRef<ScrollView>(null);
+  const offset = useRef(0);
+  useLayoutEffect(() => {
+    if (offset.current > 0) line.current?.scrollTo({ x: 0, animated: false });
+  }, [rewindsOn]);
+
   return (
     <ScrollView
       ref={line}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.x)}
       className="-mx-4 shrink-0 grow-0"
     >
-      {group}
+      {children}
     </ScrollView>
   );
 }

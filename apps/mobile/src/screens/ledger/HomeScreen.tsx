@@ -4,7 +4,7 @@ import { nameOrPhone } from '@jorakhata/domain/ledger/forms';
 import { isCollectable } from '@jorakhata/domain/ledger/reminder';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { AccountNotices } from '@/components/account/AccountNotices';
 import { CardList } from '@/components/layout/CardList';
@@ -45,7 +45,7 @@ export function HomeScreen(): ReactNode {
   const [filter, setFilter] = useState<ContactFilter>('all');
   const [order, setOrder] = useState<ContactOrder>('recent');
 
-  const contacts = useContactList(useDeferredValue(query), filter, order);
+  const contacts = useContactList(query, filter, order);
   const hasContacts = useBooks((state) => state.contact.size > 0);
   const isDamaged = useBooks((state) => state.isDamaged);
   const hasArchived = useBooks((state) =>
