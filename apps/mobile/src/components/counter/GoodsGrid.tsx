@@ -51,7 +51,14 @@ export function GoodsGrid({ till, goods, filter, onPick }: GoodsGridProps): Reac
           {COLUMNS.map((column) => {
             const product = goods[row * COLUMNS.length + column];
             return product ? (
-              <GoodsTile key={column} till={till} product={product} buyer={buyer} pack={usualPackOf(usualGoods, product)} onPick={onPick} />
+              <GoodsTile
+                key={column}
+                till={till}
+                product={product}
+                buyer={buyer}
+                pack={usualPackOf(usualGoods, product)}
+                onPick={onPick}
+              />
             ) : (
               <View key={column} className="flex-1 px-2" />
             );
