@@ -30,7 +30,7 @@ test.each([1, 500])('%i entries take a fixed number of queries to push and pull'
   await shop.sync.once();
   for (let index = 0; index < count; index++) await enter(shop, karim, 'gave', 1);
 
-  expect(await queriesToSync(shop)).toEqual({ push: 11, pull: 6 });
+  expect(await queriesToSync(shop)).toEqual({ push: 9, pull: 6 });
   expect(await queriesToSync(shop)).toEqual({ pull: 4 });
   expect(due(await market.phoneOf(shop), karim)).toBe(count);
 });
@@ -51,11 +51,11 @@ test.each([3, 300])('%i lines take fixed queries to send and accept', async (cou
 
   await supplier.sync.once();
   await acceptProposal(supplier, stateOf(supplier).openProposals.get(id));
-  expect(await queriesToSync(supplier)).toEqual({ accept: 16, pull: 8 });
+  expect(await queriesToSync(supplier)).toEqual({ accept: 9, pull: 8 });
   expect(due(supplier, shopId)).toBe(count);
 });
 
-test('a list that shrinks takes one query more, and leaves no line behind', async () => {
+test('a list that shrinks takes no query more, and leaves no line behind', async () => {
   const shop = await market.shop();
   const packs = [6, 12].map((size) => packOf(`${size}s`, size));
   const { id } = await addProduct(shop, { name: 'Soap', salePricePaisa: 100, packs });
@@ -64,6 +64,6 @@ test('a list that shrinks takes one query more, and leaves no line behind', asyn
   const { push } = await queriesToSync(shop);
 
   await changeProduct(shop, id, { packs: packs.slice(1) });
-  expect(await queriesToSync(shop)).toMatchObject({ push: push + 1 });
+  expect(await queriesToSync(shop)).toMatchObject({ push });
   expect(stateOf(await market.phoneOf(shop)).product.get(id).packs).toEqual(packs.slice(1));
 });

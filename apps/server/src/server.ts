@@ -22,6 +22,8 @@ import { RefusalFilter } from './http/refusal.filter';
 import { tidyPublicUrl } from './ledger/public-pages.controller';
 
 const GRACE_MS = 5000;
+/** A shorter reply, such as a full push's, is compressed faster than a stream is set up. */
+const STREAM_FROM_BYTES = 32 * 1024;
 
 /** One folder up from both `src/server.ts` and the built `dist/main.js`. */
 const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
@@ -56,6 +58,7 @@ export async function createServer(
   await server.register(compress, {
     encodings: ['gzip'],
     threshold: COMPRESS_FROM_BYTES,
+    syncThreshold: STREAM_FROM_BYTES,
     globalDecompression: false,
   });
   return server;

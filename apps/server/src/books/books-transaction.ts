@@ -1,10 +1,11 @@
 import type { Instant } from '@jorakhata/domain/calendar';
 import { timeOrderedId } from '@jorakhata/domain/sync/ids';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { isAnyOf } from '../database/columns';
 import type { Queries } from '../database/database';
+import { inOneStatement, writePart } from '../database/one-statement';
 import { type Param, prepared } from '../database/prepared';
 import { checkpoints } from './checkpoints.table';
 import { users } from './users.table';
@@ -18,22 +19,30 @@ const lockUsers = prepared((queries, param: Param<{ userIds: readonly string[] }
     .for('no key update'),
 );
 
-/** Saves each user's new version and its checkpoint. Deleted users have no row, and are skipped. */
-const raiseVersions = prepared(
-  (queries, param: Param<{ ids: string[]; versions: number[]; at: Instant }>) => {
-    const place = sql`array_position(${param('ids')}::uuid[], ${users.id})`;
-    const raised = queries.$with('raised').as(
-      queries
-        .update(users)
-        .set({ version: sql`(${param('versions')}::bigint[])[${place}]` })
-        .where(isAnyOf(users.id, param('ids')))
-        .returning({ id: users.id, version: users.version }),
-    );
-    return queries
-      .with(raised)
-      .insert(checkpoints)
-      .select(sql`select id, version, ${param('at')} from ${raised}`);
-  },
+interface Raised {
+  ids: string[];
+  versions: number[];
+  at: Instant;
+}
+
+const isRaised = (param: Param<Raised>): SQL => isAnyOf(users.id, param('ids'));
+const raisedVersion = (param: Param<Raised>): SQL =>
+  sql`(${param('versions')}::bigint[])[array_position(${param('ids')}::uuid[], ${users.id})]`;
+
+const raiseVersions = writePart((queries, param: Param<Raised>) =>
+  queries
+    .update(users)
+    .set({ version: raisedVersion(param) })
+    .where(isRaised(param)),
+);
+
+/** A deleted user has no row, and is skipped. */
+const addCheckpoints = writePart((queries, param: Param<Raised>) =>
+  queries
+    .insert(checkpoints)
+    .select(
+      sql`select id, ${raisedVersion(param)}, ${param('at')} from ${users} where ${isRaised(param)}`,
+    ),
 );
 
 /** Ends a transaction that turned out to touch more users, so that it can begin again with them. */
@@ -52,6 +61,7 @@ export class MoreUsersNeeded extends Error {
  */
 export class BooksTransaction {
   private readonly raised = new Map<string, number>();
+  private readonly unsaved = new Map<string, number>();
 
   private constructor(
     readonly queries: Queries,
@@ -90,10 +100,11 @@ export class BooksTransaction {
    */
   nextVersion(userId: string, lineCount = 0): number {
     this.requireLocks([userId]);
-    const last = this.raised.get(userId) ?? this.locked.get(userId);
+    const last = this.versionOf(userId);
     if (last === undefined) throw new Refusal('notFound', 'The account no longer exists');
     const version = last + 1 + Math.floor(lineCount / 2);
     this.raised.set(userId, version);
+    this.unsaved.set(userId, version);
     return version;
   }
 
@@ -101,12 +112,30 @@ export class BooksTransaction {
     return timeOrderedId(this.now, randomUUID());
   }
 
+  /** Whether the user's books are still at this version, so that what was read of them holds. */
+  isAt(userId: string, version: number | undefined): boolean {
+    return this.versionOf(userId) === version;
+  }
+
+  /** Saves the versions given out so far. The last write can take this into its own statement. */
+  async saveVersions(): Promise<void> {
+    const { queries, unsaved } = this;
+    if (unsaved.size === 0) return;
+    const raised = { ids: [...unsaved.keys()], versions: [...unsaved.values()], at: this.now };
+    unsaved.clear();
+    await inOneStatement(queries, () => [
+      raiseVersions(queries, raised),
+      addCheckpoints(queries, raised),
+    ]);
+  }
+
   /** Saves the new versions, and returns the ids of the users whose books changed. */
   async finish(): Promise<string[]> {
-    const ids = [...this.raised.keys()];
-    if (ids.length === 0) return ids;
-    const versions = [...this.raised.values()];
-    await raiseVersions(this.queries, { ids, versions, at: this.now });
-    return ids;
+    await this.saveVersions();
+    return [...this.raised.keys()];
+  }
+
+  private versionOf(userId: string): number | undefined {
+    return this.raised.get(userId) ?? this.locked.get(userId);
   }
 }

@@ -1,7 +1,8 @@
 import type { Records, RecordType, VersionedChange } from '@jorakhata/domain/sync/records';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
-import { type Param, prepared, unnested } from '../database/prepared';
+import { readPart } from '../database/one-statement';
+import { unnested } from '../database/prepared';
 import type { ChangeSource } from './change-reader';
 import type { CompleteLayout } from './layout';
 import { type RecordReader, recordReader, type Stored } from './record-reader';
@@ -29,10 +30,10 @@ export function ownedStore<
   const { type, table } = layout;
   const reader = recordReader(layout);
   const byIds = reader.byKeys((key) => eq(table.id, sql`${key}::uuid`));
-  const absent = prepared((queries, param: Param<{ ownerId: string; ids: string[] }>) => {
+  const absent = readPart<{ ownerId: string; ids: string[] }, { id: string }>((queries, param) => {
     const isWanted = and(eq(table.ownerId, param('ownerId')), eq(table.id, sql`wanted`));
     return queries
-      .select({ id: sql<string>`wanted` })
+      .select({ id: sql`wanted`.as('id') })
       .from(sql`${unnested(param('ids'), 'uuid')} as wanted`)
       .where(eq(queries.$count(table, isWanted), 0));
   });

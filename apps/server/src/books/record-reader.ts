@@ -3,6 +3,7 @@ import { and, eq, getTableColumns, type Placeholder, type SQL, sql } from 'drizz
 import { z } from 'zod';
 import type { Queries } from '../database/database';
 import { jsonList, jsonObject } from '../database/json-rows';
+import { readPart } from '../database/one-statement';
 import { type AnyValues, type Param, prepared, unnested } from '../database/prepared';
 import { isInRange, rangeParams, type VersionRange } from './change-reader';
 import type { RecordLayout } from './layout';
@@ -73,31 +74,31 @@ export function recordReader<Value>(layout: RecordLayout<Value>): RecordReader<V
       (await inRange(queries, { ...range, ownerId })).map(storedOf),
 
     matching(filterOf) {
-      const filtered = prepared((queries, param: Param<AnyValues>) =>
+      const filtered = readPart<AnyValues, Row>((queries, param) =>
         queries
           .select(selection)
           .from(table)
-          .where(isOwned(param('ownerId'), filterOf(sql.placeholder))),
+          .where(
+            isOwned(
+              param('ownerId'),
+              filterOf((name) => param(name)),
+            ),
+          ),
       );
       return async (queries, ownerId, values) =>
         (await filtered(queries, { ...values, ownerId })).map(storedOf);
     },
 
     byKeys(hasKey) {
-      const withKeys = prepared((queries, param: Param<{ ownerId: string; keys: string[] }>) => {
+      const withKeys = readPart<{ ownerId: string; keys: string[] }, Row>((queries, param) => {
         // Given `= any(…)` or a plain join, PostgreSQL may walk all of the owner's rows instead.
         // It never merges a subquery that has a limit, and so has to look up each key.
         const found = queries
           .select(selection)
           .from(table)
           .where(isOwned(param('ownerId'), hasKey(sql`key`)))
-          .limit(Number.MAX_SAFE_INTEGER)
-          .as('found');
-        const { fields, lines, version, deviceId } = found;
-        return queries
-          .select({ fields, lines, version, deviceId })
-          .from(sql`${unnested(param('keys'), 'text')} as key`)
-          .crossJoinLateral(found);
+          .limit(Number.MAX_SAFE_INTEGER);
+        return sql`select found.* from ${unnested(param('keys'), 'text')} as key, lateral ${found} as found`;
       });
       return async (queries, ownerId, keys) => {
         if (keys.length === 0) return [];
@@ -115,7 +116,7 @@ function selectionOf<Value>(layout: RecordLayout<Value>): {
     fields: jsonObject<Row['fields']>(fields).as('fields'),
     lines: linesOf(layout).as('lines'),
     version: sql`${version}`.mapWith(Number).as('version'),
-    deviceId: sql<string | null>`${deviceId}`.as('device_id'),
+    deviceId: sql<string | null>`${deviceId}`.as('deviceId'),
   };
 }
 

@@ -1,9 +1,10 @@
-import { and, eq, gte, or, sql } from 'drizzle-orm';
-import { bulkUpsert, upsertFromJson, withWrites } from '../database/bulk-upsert';
+import { and, eq, gte, sql } from 'drizzle-orm';
+import { bulkUpsert } from '../database/bulk-upsert';
 import type { Queries } from '../database/database';
-import { type Param, prepared, unnested } from '../database/prepared';
+import { inOneStatement, writePart } from '../database/one-statement';
+import type { Param } from '../database/prepared';
 import type { BooksTransaction } from './books-transaction';
-import type { RecordLayout, ListLayout } from './layout';
+import type { ListLayout, RecordLayout } from './layout';
 
 /** Writes whole records under new versions. Their ids must be distinct. */
 export type RecordWriter<Value> = (
@@ -13,68 +14,61 @@ export type RecordWriter<Value> = (
   deviceId?: string,
 ) => Promise<void>;
 
-type LinesById = Map<string, readonly object[]>;
-
-const RECORD_KEY = ['ownerId', 'id'];
-const LINE_KEY = ['ownerId', 'parentId', 'position'];
-
 export function recordWriter<Value extends { id: string }>(
   layout: RecordLayout<Value>,
 ): RecordWriter<Value> {
   const { table, list } = layout;
-  const upsert = bulkUpsert(table, RECORD_KEY);
-  const upsertWithLines = list && lineWriter(table, list);
+  const upsert = bulkUpsert(table, ['ownerId', 'id']);
+  const writeLines = list && lineWriter(list);
   const withoutList = list && { [list.field]: undefined };
 
-  return (transaction, ownerId, records, deviceId) => {
-    const linesById: LinesById = new Map();
+  return async (transaction, ownerId, records, deviceId) => {
+    if (records.length === 0) return;
+    const { queries } = transaction;
     const rows: object[] = records.map((record) => {
-      const lines = list?.of(record);
-      if (lines) linesById.set(record.id, lines);
-      const version = transaction.nextVersion(ownerId, lines?.length);
+      const version = transaction.nextVersion(ownerId, list?.of(record)?.length);
       // The server's columns come last, so that no field of a record can replace its owner.
-      return { ...record, ...layout.derive?.(record), ...withoutList, ownerId, version, deviceId };
+      const servers = { ownerId, version, deviceId, ...layout.derive?.(record) };
+      return Object.assign({}, record, withoutList, servers);
     });
-    return upsertWithLines && linesById.size > 0
-      ? upsertWithLines(transaction.queries, ownerId, rows, linesById)
-      : upsert(transaction.queries, rows);
+    await inOneStatement(queries, () => [
+      upsert(queries, rows),
+      writeLines?.(queries, ownerId, records),
+    ]);
   };
 }
 
-/** Lines are written over the earlier ones, so only a list that has shrunk takes a second query. */
-function lineWriter<Value>(
-  parents: RecordLayout<Value>['table'],
-  { table }: ListLayout<Value>,
-): (queries: Queries, ownerId: string, rows: object[], linesById: LinesById) => Promise<void> {
-  const overwrite = prepared(
-    (queries, param: Param<{ ownerId: string; ids: string[]; rows: string; lines: string }>) => {
-      const isChild = and(eq(table.ownerId, param('ownerId')), eq(table.parentId, sql`written`));
-      return withWrites(
-        queries,
-        upsertFromJson(parents, RECORD_KEY, param('rows')),
-        upsertFromJson(table, LINE_KEY, param('lines')),
-      )
-        .select({ id: sql<string>`written`, earlierCount: queries.$count(table, isChild) })
-        .from(sql`${unnested(param('ids'), 'uuid')} as written`);
-    },
-  );
-
-  return async (queries, ownerId, rows, linesById) => {
-    const lines = [...linesById].flatMap(([parentId, list]) =>
-      list.map((line, position) => ({ ...line, ownerId, parentId, position })),
+/** Writes lines over the earlier ones, and deletes those left at the end of a list that has shrunk. */
+function lineWriter<Value extends { id: string }>(
+  list: ListLayout<Value>,
+): (queries: Queries, ownerId: string, records: readonly Value[]) => Promise<unknown> {
+  const { table } = list;
+  const upsert = bulkUpsert(table, ['ownerId', 'parentId', 'position']);
+  const trim = writePart((queries, param: Param<{ ends: string }>) => {
+    const ends = sql`json_to_recordset(${param('ends')}) as list("ownerId" uuid, id uuid, length integer)`;
+    const isLeftOver = and(
+      eq(table.ownerId, sql`list."ownerId"`),
+      eq(table.parentId, sql`list.id`),
+      gte(table.position, sql`list.length`),
     );
-    const written = await overwrite(queries, {
-      ownerId,
-      ids: [...linesById.keys()],
-      rows: JSON.stringify(rows),
-      lines: JSON.stringify(lines),
-    });
+    // In a small table the join reads every row. This looks each list up, and mostly spares it.
+    const hasShrunk = sql`exists (select from ${ends} where ${queries.$count(table, isLeftOver)} > 0)`;
+    return sql`delete from ${table} using ${ends} where ${hasShrunk} and ${isLeftOver}`;
+  });
 
-    const leftovers = written.flatMap(({ id, earlierCount }) => {
-      const count = linesById.get(id)?.length ?? 0;
-      return earlierCount > count ? [and(eq(table.parentId, id), gte(table.position, count))] : [];
-    });
-    if (leftovers.length === 0) return;
-    await queries.delete(table).where(and(eq(table.ownerId, ownerId), or(...leftovers)));
+  return (queries, ownerId, records) => {
+    const rows: object[] = [];
+    const ends: object[] = [];
+    for (const record of records) {
+      const lines = list.of(record);
+      if (!lines) continue;
+      ends.push({ ownerId, id: record.id, length: lines.length });
+      for (const [position, line] of lines.entries())
+        rows.push(Object.assign({}, line, { ownerId, parentId: record.id, position }));
+    }
+    return inOneStatement(queries, () => [
+      upsert(queries, rows),
+      ends.length > 0 && trim(queries, { ends: JSON.stringify(ends) }),
+    ]);
   };
 }

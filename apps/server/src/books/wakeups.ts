@@ -1,6 +1,7 @@
 import { Injectable, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
 import { EventEmitter } from 'node:events';
+import { setTimeout as pause } from 'node:timers/promises';
 import { Client } from 'pg';
 import { Database } from '../database/database';
 import { type Param, prepared } from '../database/prepared';
@@ -9,6 +10,7 @@ import { loggable } from '../loggable';
 
 const CHANNEL = 'news';
 const RECONNECT_MS = 500;
+const GATHER_MS = 10;
 
 const notify = prepared((queries, param: Param<{ userIds: string[] }>) =>
   queries
@@ -63,13 +65,14 @@ export class Wakeups implements OnModuleInit, OnModuleDestroy {
     await this.listener?.end();
   }
 
-  /** Sends one query at a time. Users announced meanwhile are batched into the next. */
+  /** Sends at once, and then pauses. Users announced meanwhile are gathered into the next query. */
   private async sendPending(): Promise<void> {
     this.isSending = true;
-    while (this.pending.size > 0) {
+    while (this.pending.size > 0 && !this.isClosed) {
       const userIds = [...this.pending];
       this.pending.clear();
       await notify(this.database.queries, { userIds }).catch((error: unknown) => this.warn(error));
+      await pause(GATHER_MS);
     }
     this.isSending = false;
   }

@@ -19,7 +19,8 @@ export function jsonList<Value>(
   return sql`(select coalesce(json_strip_nulls(json_agg(child)), '[]') from (${children}) as child)`;
 }
 
-function named(fields: Fields): SQL {
+/** A select list that gives each field its own name. */
+export function named(fields: Fields): SQL {
   const each = Object.entries(fields).map(
     ([name, value]) => sql`${value} as ${sql.identifier(name)}`,
   );

@@ -21,6 +21,7 @@ import { z } from 'zod';
 import type { BooksTransaction } from '../books/books-transaction';
 import { clampEventTime } from '../books/clamp-event-time';
 import { stores } from '../books/stores';
+import { inOneStatement } from '../database/one-statement';
 import { invalidInput } from '../http/invalid';
 import { withdrawMisaddressed } from '../trade/link-numbers';
 import { announceProfile } from '../trade/link.store';
@@ -86,14 +87,17 @@ export class PushBatch {
     const references = changes.flatMap(referencesOf);
     const named = (name: OwnType): string[] =>
       references.filter(({ type }) => type === name).map(({ id }) => id);
-    const doubtful: Partial<Record<string, Set<string>>> = {
-      contact: await stores.contact.missing(queries, ownerId, named('contact')),
-      product: await UnitGuard.doubtfulProducts(queries, ownerId, named('product'), writes),
-    };
-    for (const [name, records] of Object.entries(this.records)) {
-      const written = changes.filter(({ type }) => type === name).map(({ record }) => record.id);
-      await records.load(queries, ownerId, written, doubtful[name]);
-    }
+    const written = (name: string): string[] =>
+      changes.filter(({ type }) => type === name).map(({ record }) => record.id);
+    const [contactIds, productIds] = await inOneStatement(queries, () => [
+      stores.contact.missing(queries, ownerId, named('contact')),
+      UnitGuard.doubtfulProducts(queries, ownerId, named('product'), writes),
+      ...Object.entries(this.records).map(([name, records]) =>
+        records.load(queries, ownerId, written(name)),
+      ),
+    ]);
+    await this.records.contact.loadDoubtful(queries, ownerId, contactIds);
+    await this.records.product.loadDoubtful(queries, ownerId, productIds);
     await this.units.load(queries, ownerId, writes);
   }
 

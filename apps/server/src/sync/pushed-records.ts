@@ -30,19 +30,17 @@ export class PushedRecords<Type extends OwnType> {
     private readonly store: OwnedStore<Type>,
   ) {}
 
-  /** Loads the records being written, and those referred to that may not be as the phone thinks. */
-  async load(
-    queries: Queries,
-    ownerId: string,
-    writtenIds: string[],
-    doubtfulIds = new Set<string>(),
-  ): Promise<void> {
-    this.doubtfulIds = doubtfulIds;
-    const ids = [...writtenIds, ...doubtfulIds];
+  async load(queries: Queries, ownerId: string, ids: readonly string[]): Promise<void> {
     for (const stored of await this.store.byIds(queries, ownerId, ids)) {
       this.before.set(stored.record.id, stored);
       this.editLogs.set(stored.record.id, stored.editLog);
     }
+  }
+
+  /** Loads records that are referred to, but may not be as the phone thinks. */
+  loadDoubtful(queries: Queries, ownerId: string, ids: Set<string>): Promise<void> {
+    this.doubtfulIds = ids;
+    return this.load(queries, ownerId, [...ids]);
   }
 
   /** The record as the push's writes so far have left it. */

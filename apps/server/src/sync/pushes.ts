@@ -1,10 +1,12 @@
 import type { Push, PushReply, Write, WriteResult } from '@jorakhata/domain/sync/protocol';
 import { Injectable } from '@nestjs/common';
 import { and, between, eq } from 'drizzle-orm';
+import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
 import { bulkUpsert } from '../database/bulk-upsert';
 import { isAnyOf } from '../database/columns';
 import type { Queries } from '../database/database';
+import { inOneStatement } from '../database/one-statement';
 import { type Param, prepared } from '../database/prepared';
 import { devices, untakenWrites } from './devices.table';
 import { PushBatch } from './push-batch';
@@ -24,7 +26,7 @@ export class Pushes {
 
   async take(userId: string, push: Push): Promise<PushReply> {
     const results = await this.writer.write([userId], (transaction) =>
-      applyOnce(transaction.queries, userId, push, (fresh) =>
+      applyOnce(transaction, userId, push, (fresh) =>
         new PushBatch(transaction, userId, push.deviceId).take(fresh),
       ),
     );
@@ -34,11 +36,12 @@ export class Pushes {
 
 /** Applies only the writes that have not been sent before. Repeats get their first answer. */
 async function applyOnce(
-  queries: Queries,
+  transaction: BooksTransaction,
   ownerId: string,
   { deviceId, writes }: Push,
   take: (fresh: Write[]) => Promise<WriteResult[]>,
 ): Promise<WriteResult[]> {
+  const { queries } = transaction;
   const runIdBySeq = new Map(writes.map(({ seq, runId = deviceId }) => [seq, runId]));
   const runOf = (seq: number): string => runIdBySeq.get(seq) ?? deviceId;
   const runs = await findRuns(queries, { ownerId, runIds: [...new Set(runIdBySeq.values())] });
@@ -56,10 +59,8 @@ async function applyOnce(
 
   const results = await take(fresh);
   const lastSeqs = new Map(fresh.map(({ seq }) => [runOf(seq), seq]));
-  await upsertDevices(
-    queries,
-    [...lastSeqs].map(([id, lastSeq]) => ({ ownerId, id, lastSeq })),
-  );
+  const ends = [...lastSeqs].map(([id, lastSeq]) => ({ ownerId, id, lastSeq }));
+  await inOneStatement(queries, () => [upsertDevices(queries, ends), transaction.saveVersions()]);
   const untaken = results
     .filter(({ status }) => status !== 200)
     .map(({ seq, status, refusal }) => ({

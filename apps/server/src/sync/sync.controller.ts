@@ -12,6 +12,7 @@ import {
 } from '@jorakhata/domain/sync/protocol';
 import { Body, Controller, Header, Query, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
 import { ServerEnvironment } from '../environment';
 import { Caller } from '../http/access';
 import { Command, IdParam, Read } from '../http/routing';
@@ -39,7 +40,7 @@ export class SyncController {
   @Command('push', 'Store a phone’s queued writes, each of them once', pushReplySchema)
   async push(
     @Caller() userId: string,
-    @Body({ schema: pushSchema }) push: Push,
+    @Body({ schema: z.compile(pushSchema) }) push: Push,
   ): Promise<PushReply> {
     const reply = await this.turns.run(userId, () => this.pushes.take(userId, push));
     return {

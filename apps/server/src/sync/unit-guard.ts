@@ -17,7 +17,8 @@ import { documentItems, documents } from '../books/documents.table';
 import { products } from '../books/records.table';
 import { isAnyOf } from '../database/columns';
 import type { Queries } from '../database/database';
-import { type Param, prepared, unnested } from '../database/prepared';
+import { readPart } from '../database/one-statement';
+import { unnested } from '../database/prepared';
 import type { PushedRecords } from './pushed-records';
 
 export interface PushedWrite {
@@ -31,19 +32,21 @@ const PER_UNIT_FIELDS = ['unit', 'salePricePaisa', 'wholesalePricePaisa', 'lowSt
 const ID_LENGTH = 36;
 
 /** Each key is a product's id, followed by a unit if one is expected. */
-const unmatched = prepared((queries, param: Param<{ ownerId: string; keys: string[] }>) => {
-  const length = sql.raw(String(ID_LENGTH));
-  const id = sql<string>`left(wanted, ${length})`;
-  const isMatch = and(
-    eq(products.ownerId, param('ownerId')),
-    eq(products.id, sql`${id}::uuid`),
-    sql`substr(wanted, ${length} + 1) in ('', ${products.unit})`,
-  );
-  return queries
-    .select({ id })
-    .from(sql`${unnested(param('keys'), 'text')} as wanted`)
-    .where(eq(queries.$count(products, isMatch), 0));
-});
+const unmatched = readPart<{ ownerId: string; keys: string[] }, { id: string }>(
+  (queries, param) => {
+    const length = sql.raw(String(ID_LENGTH));
+    const id = sql<string>`left(wanted, ${length})`;
+    const isMatch = and(
+      eq(products.ownerId, param('ownerId')),
+      eq(products.id, sql`${id}::uuid`),
+      sql`substr(wanted, ${length} + 1) in ('', ${products.unit})`,
+    );
+    return queries
+      .select({ id: id.as('id') })
+      .from(sql`${unnested(param('keys'), 'text')} as wanted`)
+      .where(eq(queries.$count(products, isMatch), 0));
+  },
+);
 
 /**
  * A product's unit is fixed once its stock has moved, but an offline phone may not know that it

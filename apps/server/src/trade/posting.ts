@@ -13,6 +13,8 @@ import { isBillTerms, type StartingBalanceTerms, type Terms } from '@jorakhata/d
 import type { BooksTransaction } from '../books/books-transaction';
 import { requirePartyDocument, savePartyDocument } from '../books/party-documents';
 import { stores } from '../books/stores';
+import type { Queries } from '../database/database';
+import { inOneStatement } from '../database/one-statement';
 import { checkCorrection, type MirrorContext, mirrorCorrection } from './corrections';
 import { noteSuspects } from './duplicate-suspects';
 import { matchBillLines } from './line-matching';
@@ -37,15 +39,14 @@ export async function postProposal(
   const { id, authorId, receiverId } = proposal;
   if (!authorId || !receiverId)
     throw new Refusal('notLinked', 'The partner has no account any more');
-  if (await stores.document.find(transaction.queries, receiverId, id)) {
-    throw new Refusal('inUse', 'Your books hold another record with this id');
-  }
 
+  const { queries } = transaction;
   const terms = asOfAcceptance(proposal.terms, transaction, posting);
   const event = posting.event ?? { action: 'accept', by: 'receiver', note: posting.note };
   const accept = (): Promise<StoredProposal> =>
     saveProposal(transaction, proposal, { status: 'accepted', terms }, [event]);
   if (terms.kind === 'startingBalance') {
+    await requireFreeId(queries, receiverId, id);
     await postStartingBalance(transaction, authorId, proposal, terms);
     return accept();
   }
@@ -57,7 +58,11 @@ export async function postProposal(
     linkId: proposal.linkId,
     updatedAt: transaction.now,
   };
-  const waiting = await requirePartyDocument(transaction.queries, authorId, id);
+  const [, waiting] = await inOneStatement(queries, () => [
+    requireFreeId(queries, receiverId, id),
+    requirePartyDocument(queries, authorId, id),
+    isBillTerms(terms) && requireMatchedProducts(transaction, receiverId, posting.matches),
+  ]);
   const authors: PartyDocument = {
     ...withSellersDates(waiting, posting.matches),
     date: terms.date,
@@ -70,29 +75,36 @@ export async function postProposal(
     posting.receiptNo,
   );
 
-  const written = await saveMatched(transaction, authorId, authors, terms);
-  const received = await saveMatched(transaction, receiverId, receivers, terms);
-  const accepted = await accept();
-  await noteSuspects(transaction, [receiverId, authorId], received);
+  const written = await matched(transaction, authorId, authors, terms);
+  const received = await matched(transaction, receiverId, receivers, terms);
+  const [, , accepted] = await inOneStatement(queries, () => [
+    savePartyDocument(transaction, authorId, written),
+    savePartyDocument(transaction, receiverId, received),
+    accept(),
+    transaction.saveVersions(),
+    noteSuspects(transaction, [receiverId, authorId], received),
+  ]);
   // Only then can the author's book hold something new that the receiver had a hand in.
   if (proposal.revision > 1 || terms.kind === 'correction')
     await noteSuspects(transaction, [authorId, receiverId], written);
   return accepted;
 }
 
-async function saveMatched(
+async function requireFreeId(queries: Queries, ownerId: string, id: string): Promise<void> {
+  const free = await stores.document.missing(queries, ownerId, [id]);
+  if (!free.has(id)) throw new Refusal('inUse', 'Your books hold another record with this id');
+}
+
+async function matched(
   transaction: BooksTransaction,
   ownerId: string,
   document: PartyDocument,
   terms: Terms,
 ): Promise<PartyDocument> {
   const prefer = terms.kind === 'order' ? 'remembered' : 'given';
-  const matched =
-    isBill(document) && isBillTerms(terms)
-      ? await matchBillLines(transaction, ownerId, document, terms, prefer)
-      : document;
-  await savePartyDocument(transaction, ownerId, matched);
-  return matched;
+  return isBill(document) && isBillTerms(terms)
+    ? matchBillLines(transaction, ownerId, document, terms, prefer)
+    : document;
 }
 
 /** Dates an order at its acceptance. Other kinds record something that has already happened. */
@@ -113,7 +125,6 @@ async function mirror(
   if (terms.kind === 'correction') return correctBothBooks(transaction, sides, terms, matches);
   if (!isBillTerms(terms)) return mirrorCorrection(transaction, sides, terms, matches);
 
-  await requireMatchedProducts(transaction, sides.receiver.userId, matches);
   const bill = mirrorBill(
     { ...terms, orderId: orderId ?? terms.orderId },
     matches,

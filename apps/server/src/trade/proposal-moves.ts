@@ -4,37 +4,13 @@ import {
   type ProposalMove,
   type ProposalState,
 } from '@jorakhata/domain/trade/lifecycle';
-import { eq } from 'drizzle-orm';
 import type { Queries } from '../database/database';
-import { type Param, prepared } from '../database/prepared';
 import {
   findProposal,
   proposalSeenBy,
   proposalSideOf,
   type StoredProposal,
 } from './proposal.store';
-import { proposals } from './proposals.table';
-
-const NO_SUCH_PROPOSAL = 'No such order';
-
-const partiesOf = prepared((queries, param: Param<{ id: string }>) =>
-  queries
-    .select({ authorId: proposals.authorId, receiverId: proposals.receiverId })
-    .from(proposals)
-    .where(eq(proposals.id, param('id'))),
-);
-
-/** The users to lock before changing a proposal. Anyone but those two gets `notFound`. */
-export async function usersOfProposal(
-  queries: Queries,
-  userId: string,
-  id: string,
-): Promise<string[]> {
-  const [found] = await partiesOf(queries, { id });
-  const parties = [found?.authorId, found?.receiverId].filter((party) => typeof party === 'string');
-  if (!parties.includes(userId)) throw new Refusal('notFound', NO_SUCH_PROPOSAL);
-  return parties;
-}
 
 export async function requireProposal(
   queries: Queries,
@@ -43,7 +19,7 @@ export async function requireProposal(
 ): Promise<StoredProposal> {
   const proposal = await findProposal(queries, id);
   if (proposal?.authorId !== userId && proposal?.receiverId !== userId) {
-    throw new Refusal('notFound', NO_SUCH_PROPOSAL);
+    throw new Refusal('notFound', 'No such order');
   }
   return proposal;
 }

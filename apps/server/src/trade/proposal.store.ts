@@ -7,7 +7,7 @@ import {
 } from '@jorakhata/domain/trade/lifecycle';
 import type { Proposal, ProposalEvent } from '@jorakhata/domain/trade/proposal';
 import { rightTermsOf, type Terms, termsTotal } from '@jorakhata/domain/trade/terms';
-import { and, eq, getTableColumns, inArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, or, type SQL, sql } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import {
   type ChangeReader,
@@ -15,9 +15,10 @@ import {
   rangeParams,
   type VersionRange,
 } from '../books/change-reader';
-import { preparedWrites, upsertFromJson } from '../database/bulk-upsert';
+import { bulkUpsert } from '../database/bulk-upsert';
 import type { Queries } from '../database/database';
-import { jsonList } from '../database/json-rows';
+import { jsonList, named } from '../database/json-rows';
+import { inOneStatement, readPart } from '../database/one-statement';
 import { type Param, prepared } from '../database/prepared';
 import type { Pairing } from './link.store';
 import { proposalEvents, proposals } from './proposals.table';
@@ -35,11 +36,9 @@ const withHistory = {
   history: jsonList<ProposalEvent>(proposalEvents, eventFields, eq(proposalId, proposals.id)),
 };
 
-const withId = prepared((queries, param: Param<{ id: string }>) =>
-  queries
-    .select(withHistory)
-    .from(proposals)
-    .where(eq(proposals.id, param('id'))),
+const withId = readPart<{ id: string }, StoredProposal>(
+  (_, param) =>
+    sql`select ${named(withHistory)} from ${proposals} where ${eq(proposals.id, param('id'))}`,
 );
 
 const changedInRange = prepared((queries, param: Param<VersionRange & { userId: string }>) => {
@@ -52,10 +51,8 @@ const changedInRange = prepared((queries, param: Param<VersionRange & { userId: 
     .where(or(isNewTo('author'), isNewTo('receiver')));
 });
 
-const upsert = preparedWrites((param: Param<{ proposals: string; events: string }>) => [
-  upsertFromJson(proposals, ['id'], param('proposals')),
-  upsertFromJson(proposalEvents, ['proposalId', 'position'], param('events')),
-]);
+const upsertProposals = bulkUpsert(proposals, ['id']);
+const upsertEvents = bulkUpsert(proposalEvents, ['proposalId', 'position']);
 
 export async function findProposal(
   queries: Queries,
@@ -105,34 +102,34 @@ export async function saveProposal(
   next: Partial<ProposalState> & { terms?: Terms },
   happened: readonly NewProposalEvent[],
 ): Promise<StoredProposal> {
-  const { id, authorId, receiverId, history } = proposal;
+  const { history, ...before } = proposal;
+  const { id, authorId, receiverId } = before;
+  const { queries } = transaction;
   if (!happened.every((event) => hasRoomFor(history, event)))
     throw new Refusal('tooManyEdits', 'It has been changed too often: settle it, or cancel it');
   const terms = next.terms ?? proposal.terms;
   const right = rightTermsOf(terms);
   const lineCount = 'items' in right ? right.items.length : 0;
   const events = happened.map((event) => ({ ...event, at: transaction.now }));
-  const saved: StoredProposal = {
-    ...proposal,
+  const row = {
+    ...before,
     ...next,
     terms,
     totalPaisa: termsTotal(terms),
     authorVersion: authorId ? transaction.nextVersion(authorId, lineCount) : 0,
     receiverVersion: receiverId ? transaction.nextVersion(receiverId, lineCount) : 0,
     updatedAt: transaction.now,
-    history: [...history, ...events],
   };
-  await upsert(transaction.queries, {
-    proposals: JSON.stringify([{ ...saved, history: undefined }]),
-    events: JSON.stringify(
-      events.map((event, index) => ({
-        ...event,
-        proposalId: id,
-        position: history.length + index,
-      })),
-    ),
-  });
-  return saved;
+  const eventRows = events.map((event, index) => ({
+    proposalId: id,
+    position: history.length + index,
+    ...event,
+  }));
+  await inOneStatement(queries, () => [
+    upsertProposals(queries, [row]),
+    upsertEvents(queries, eventRows),
+  ]);
+  return { ...row, history: [...history, ...events] };
 }
 
 /** Accepting, rejecting and cancelling happen once and keep no terms, so they always have room. */

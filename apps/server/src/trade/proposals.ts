@@ -17,17 +17,19 @@ import { Injectable } from '@nestjs/common';
 import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
 import { clampEventTime } from '../books/clamp-event-time';
+import { latestVersion } from '../books/latest-checkpoint';
 import { findPartyDocument, savePartyDocument } from '../books/party-documents';
 import { requireContact } from '../books/references';
 import { stores } from '../books/stores';
 import { Database, type Queries } from '../database/database';
+import { inOneStatement } from '../database/one-statement';
 import { isSameJson } from '../database/same-json';
 import { deliveryClashes } from './delivery-clashes';
 import { requestEdit, settleIfAsAsked, withdrawEditRequest } from './edit-requests';
 import { type Pairing, pairingsOf, requirePairing } from './link.store';
 import { postProposal } from './posting';
 import { closeOrder, promiseOrder, rescheduleOrder } from './promised-orders';
-import { requireProposal, staleRefusal, stateAfterMove, usersOfProposal } from './proposal-moves';
+import { requireProposal, staleRefusal, stateAfterMove } from './proposal-moves';
 import {
   findProposal,
   proposalSeenBy,
@@ -178,9 +180,17 @@ export class Proposals {
   }
 
   private async withProposal(userId: string, id: string, update: Update): Promise<Proposal> {
-    const parties = await usersOfProposal(this.database.queries, userId, id);
+    const { queries } = this.database;
+    const [seen, version] = await inOneStatement(queries, () => [
+      requireProposal(queries, userId, id),
+      latestVersion(queries, userId),
+    ]);
+    const parties = [seen.authorId, seen.receiverId].filter((party) => party !== null);
     return this.writer.write(parties, async (transaction) => {
-      const proposal = await requireProposal(transaction.queries, userId, id);
+      // Any change to a proposal raises both sides' versions.
+      const proposal = transaction.isAt(userId, version)
+        ? seen
+        : await requireProposal(transaction.queries, userId, id);
       return proposalSeenBy(await update(transaction, proposal), userId);
     });
   }
