@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { connectivityTo } from '@/device/adapters/connectivity';
 import { photoPicker } from '@/device/adapters/photo-picker';
+import { whenIdle } from '@/device/adapters/when-idle';
 import type { Device, SpeechListener } from '@/device/device';
 import { cache, files, photos, storage, tokens } from './browser-stores';
 import { handOver, keepAwake, notifier, switches } from './panel';
@@ -14,6 +15,7 @@ export const browserDevice: Device = {
   downloadUrl: location.origin,
   now: () => Date.now(),
   awakeMs: () => performance.now(),
+  whenIdle,
   randomUuid: () => crypto.randomUUID(),
   randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
   preferredLanguage: navigator.language.startsWith('bn') ? 'bn' : 'en',

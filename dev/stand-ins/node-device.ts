@@ -18,6 +18,7 @@ export function nodeDevice(apiUrl: string): NodeDevice {
     apiUrl,
     now: () => Date.now(),
     awakeMs: () => performance.now(),
+    whenIdle: () => Promise.resolve(),
     randomUuid: randomUUID,
     randomBytes,
     preferredLanguage: 'en',

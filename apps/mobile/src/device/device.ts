@@ -140,6 +140,8 @@ export interface CoreDevice {
   now(): Instant;
   /** A steady count of milliseconds. It may stand still in deep sleep, and begins anew at a restart. */
   awakeMs(): number;
+  /** Resolves once the screen has nothing left to draw. */
+  whenIdle(): Promise<void>;
   /** `randomUuid` and `randomBytes` must be cryptographically secure. */
   randomUuid(): string;
   randomBytes(count: number): Uint8Array;

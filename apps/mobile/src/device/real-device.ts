@@ -20,6 +20,7 @@ import { photoStore } from './adapters/photos';
 import { speechRecognizer } from './adapters/speech';
 import { storage, tokenStore } from './adapters/storage';
 import { SwitcherGuard } from './adapters/SwitcherGuard';
+import { whenIdle } from './adapters/when-idle';
 import type { Device } from './device';
 
 const buildSchema = z.object({
@@ -42,6 +43,7 @@ export function realDevice(): Device {
     downloadUrl,
     now: Date.now,
     awakeMs: () => performance.now(),
+    whenIdle,
     randomBytes,
     // Left to itself, this library draws on Math.random.
     randomUuid: () => uuid.v4({ random: [...randomBytes(16)] }),

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal/es6';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { Books } from '@/database/books';
 import { DamagedStore } from '@/database/storage/damage';
 import type { Tables } from '@/database/tables';
@@ -9,19 +9,29 @@ import { useBooks } from './useBooks';
 /** About two screens of rows. */
 export const PAGE_SIZE = 20;
 
+type Read<Value> = (books: Books) => Promise<Value>;
+
 /**
- * Reads from storage, and again whenever history changes. It is undefined until the first read
- * ends, and a failed read goes to the screen's error boundary. Wrap `read` in `useCallback`.
+ * Reads from storage, and again whenever history changes. It gives `meanwhile` until the first read
+ * ends, and a failed read goes to the screen's error boundary. A read that finds what is shown
+ * already draws nothing. Wrap `read` in `useCallback`.
  */
-export function useHistory<Value>(read: (books: Books) => Promise<Value>): Value | undefined {
+export function useHistory<Value>(read: Read<Value>): Value | undefined;
+export function useHistory<Value>(read: Read<Value>, meanwhile: NoInfer<Value>): Value;
+export function useHistory<Value>(read: Read<Value>, meanwhile?: Value): Value | undefined {
   const { books } = useShop();
   const revision = useBooks((state) => state.historyRevision);
-  const [outcome, setOutcome] = useState<{ value?: Value; error?: Error }>({});
+  const [outcome, setOutcome] = useState<{ value?: Value; error?: Error }>({ value: meanwhile });
+  const latest = useRef(meanwhile);
 
   useEffect(() => {
     let isCurrent = true;
     withOtherReads(read(books)).then(
-      (value) => isCurrent && setOutcome((last) => (isEqual(last.value, value) ? last : { value })),
+      (value) => {
+        if (!isCurrent || isEqual(latest.current, value)) return;
+        latest.current = value;
+        setOutcome({ value });
+      },
       // Damage is repaired, and history is then read again.
       (error: Error) => isCurrent && !(error instanceof DamagedStore) && setOutcome({ error }),
     );
@@ -65,10 +75,11 @@ export function useStored<Table extends 'document' | 'proposal' | 'groupExpense'
   table: Table,
   id: string | undefined,
 ): Tables[Table] | null | undefined {
-  return useHistory(
+  return useHistory<Tables[Table] | null | undefined>(
     useCallback(
       async (books) => (id ? await books.read.get(table, id) : null) ?? null,
       [table, id],
     ),
+    id ? undefined : null,
   );
 }

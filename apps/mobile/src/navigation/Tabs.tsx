@@ -77,7 +77,6 @@ function TabBar({
   insets,
   tabs,
 }: BottomTabBarProps & { tabs: Record<string, TabLook> }): ReactNode {
-  const format = useFormat();
   if (useIsKeyboardUp()) return null;
   return (
     <View className="bg-page px-2.5" style={{ paddingBottom: Math.max(insets.bottom, 10) }}>
@@ -88,44 +87,48 @@ function TabBar({
         {state.routes.map(({ name }, index) => {
           const tab = tabs[name];
           const isActive = index === state.index;
-          return (
-            tab && (
-              <Tappable
-                key={name}
-                role="tab"
-                aria-selected={isActive}
-                onPress={() => navigation.navigate(name)}
-                className="flex-1 items-center py-1.5 active:opacity-60"
-              >
-                <View
-                  className={`h-8 w-12 items-center justify-center rounded-xl ${isActive ? 'bg-primary-tint' : 'bg-card'}`}
-                >
-                  <Icon
-                    name={isActive ? tab.activeIcon : tab.icon}
-                    ink={isActive ? 'primary' : 'quiet'}
-                  />
-                </View>
-                <Text
-                  size="caption"
-                  bold={isActive}
-                  ink={isActive ? 'primary' : 'quiet'}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.1}
-                >
-                  {tab.label}
-                </Text>
-                {tab.badge ? (
-                  <View className="absolute left-1/2 top-0.5 ml-1.5 min-w-[18px] items-center rounded-full bg-alarm px-1">
-                    <Text size="caption" bold ink="bright" maxFontSizeMultiplier={1}>
-                      {format.digits(tab.badge)}
-                    </Text>
-                  </View>
-                ) : null}
-              </Tappable>
-            )
-          );
+          return tab && <Tab key={name} {...tab} {...{ name, isActive, navigation }} />;
         })}
       </View>
     </View>
+  );
+}
+
+interface TabProps extends TabLook, Pick<BottomTabBarProps, 'navigation'> {
+  name: string;
+  isActive: boolean;
+}
+
+function Tab({ name, label, icon, activeIcon, badge, isActive, navigation }: TabProps): ReactNode {
+  const format = useFormat();
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={isActive}
+      onPress={() => navigation.navigate(name)}
+      className="flex-1 items-center py-1.5 active:opacity-60"
+    >
+      <View
+        className={`h-8 w-12 items-center justify-center rounded-xl ${isActive ? 'bg-primary-tint' : 'bg-card'}`}
+      >
+        <Icon name={isActive ? activeIcon : icon} ink={isActive ? 'primary' : 'quiet'} />
+      </View>
+      <Text
+        size="caption"
+        bold={isActive}
+        ink={isActive ? 'primary' : 'quiet'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+      >
+        {label}
+      </Text>
+      {badge ? (
+        <View className="absolute left-1/2 top-0.5 ml-1.5 min-w-[18px] items-center rounded-full bg-alarm px-1">
+          <Text size="caption" bold ink="bright" maxFontSizeMultiplier={1}>
+            {format.digits(badge)}
+          </Text>
+        </View>
+      ) : null}
+    </Tappable>
   );
 }

@@ -3,6 +3,7 @@ import { ONE } from '../money/quantity';
 import { codeKey } from '../stock/barcode/code';
 import { isInStoreCode } from '../stock/barcode/in-store';
 import { indexByCode } from '../stock/barcode/lookup';
+import { nameKeyOf } from '../stock/name-key';
 import type { Product } from '../stock/product';
 import { goodsLike } from '../stock/similar-goods';
 import { ratioIn, scaleRatio, type UnitRatio } from '../stock/unit-ratio';
@@ -105,23 +106,22 @@ function sharesBarcode(
 
 /** The few products worth offering when a person is asked to match the goods. */
 export function similarProducts(goods: PartnerGoods, products: OwnGoods['products']): Product[] {
-  const alike = goodsLike(goods.name, indexOf(products).onSale);
+  const alike = goodsLike(goods.name, onSale(products));
   return [...new Set([...exactMatches(goods, products), ...alike])].slice(0, MAX_SUGGESTIONS);
 }
 
 function exactMatches({ name, barcode }: PartnerGoods, products: OwnGoods['products']): Product[] {
-  const { withCode, byName } = indexOf(products);
   // A code that a shop made up for itself means other goods in another shop.
-  const coded = barcode === undefined || isInStoreCode(barcode) ? [] : withCode(barcode);
+  const coded = barcode === undefined || isInStoreCode(barcode) ? [] : byCode(products)(barcode);
   if (coded.length > 0) return [...new Set(coded.map(({ product }) => product))];
-  return byName.get(matchKey(name)) ?? [];
+  return byName(products).get(matchKey(name)) ?? [];
 }
 
-const indexOf = oncePerMap((products: OwnGoods['products']) => {
-  const onSale = [...products.values()].filter(({ archived }) => !archived);
-  const byName = groupBy(onSale, ({ name }) => matchKey(name));
-  return { onSale, withCode: indexByCode(onSale), byName };
-});
+const onSale = oncePerMap((products: OwnGoods['products']) =>
+  [...products.values()].filter(({ archived }) => !archived),
+);
+const byCode = oncePerMap((products: OwnGoods['products']) => indexByCode(onSale(products)));
+const byName = oncePerMap((products: OwnGoods['products']) => groupBy(onSale(products), nameKeyOf));
 
 /** Having mapped a partner's sack of rice says which product their loose rice is, too. */
 const latestByProduct = oncePerMap((mappings: OwnGoods['mappings']) => {

@@ -8,7 +8,8 @@ import { useWhyUndone } from '@/hooks/trade/useWhyUndone';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/providers/LanguageProvider';
 import type { BillOrReturn } from '@/services/counter/bill-days';
-import { PendingPill, Pill } from '../ui/Pill';
+import { NotSyncedPill } from '../sync/NotSyncedPill';
+import { Pill, WaitingPill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { paidByText, receiptTimeText } from './wording';
 
@@ -52,8 +53,8 @@ export function BillSummaryRow({
       {...figures}
       onPress={() => navigation.dispatch(StackActions.push('Receipt', { documentId: document.id }))}
     >
-      {document.linkState === 'waiting' && !document.deleted && <PendingPill reason="waiting" />}
-      {document.unsent && <PendingPill reason="notSynced" />}
+      {document.linkState === 'waiting' && !document.deleted && <WaitingPill />}
+      {document.unsent && <NotSyncedPill />}
     </Row>
   );
 }

@@ -1,6 +1,7 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasLasted } from '@/hooks/useHasLasted';
 import { useTranslation } from '@/providers/LanguageProvider';
 import { Placeholder, Spinner } from '../ui/Placeholder';
 import { Screen } from './Screen';
@@ -32,12 +33,7 @@ export function MissingRecord({
 /** Most reads take less time than a screen takes to draw, so one is drawn only for a slow read. */
 function Reading({ title }: { title: string }): ReactNode {
   const height = useSafeAreaInsets().top + BARE_MASTHEAD_HEIGHT;
-  const [isSlow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), SLOW_READ_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const isSlow = useHasLasted(SLOW_READ_MS);
   if (!isSlow) return <View aria-busy className="rounded-b-3xl bg-sky" style={{ height }} />;
   return (
     <Screen title={title}>

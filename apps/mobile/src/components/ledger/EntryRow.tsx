@@ -8,7 +8,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useTranslation } from '@/providers/LanguageProvider';
 import { toneOfBalance } from '@/theme/colours';
-import { PendingPill, Pill } from '../ui/Pill';
+import { NotSyncedPill } from '../sync/NotSyncedPill';
+import { Pill } from '../ui/Pill';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { ReversedBillTotal } from './ReversedBillTotal';
@@ -89,7 +90,7 @@ export function EntryRow({ line, today }: EntryRowProps): ReactNode {
       {line.photoId !== undefined && (
         <Pill tone="quiet" icon="image-outline" label={t('kit.photos.title')} />
       )}
-      {line.isUnsent && <PendingPill reason="notSynced" />}
+      {line.isUnsent && <NotSyncedPill />}
     </Tappable>
   );
 }

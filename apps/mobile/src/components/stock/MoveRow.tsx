@@ -8,7 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { useTranslation } from '@/providers/LanguageProvider';
 import type { MoveWithDocument } from '@/services/stock/stock-history';
-import { PendingPill } from '../ui/Pill';
+import { WaitingPill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { differenceText, goodUntilText, signedQuantityText } from './wording';
 
@@ -89,7 +89,7 @@ export function MoveRow({
       }
       onPress={() => open(source)}
     >
-      {bill?.linkState === 'waiting' && <PendingPill reason="waiting" />}
+      {bill?.linkState === 'waiting' && <WaitingPill />}
     </Row>
   );
 }

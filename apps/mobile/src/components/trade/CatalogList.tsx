@@ -48,8 +48,10 @@ export function CatalogList({
   storefront,
   query,
   children,
-  ...cartProps
+  cart,
+  setQuantities,
 }: CatalogListProps): ReactNode {
+  const cartProps = { cart, setQuantities };
   const { t } = useTranslation();
   const inventory = useInventory();
   const today = useToday();

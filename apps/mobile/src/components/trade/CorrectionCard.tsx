@@ -10,7 +10,7 @@ import { linesToMatch } from '@jorakhata/domain/trade/mirror-version';
 import { mistakenVersion } from '@jorakhata/domain/trade/received-correction';
 import type { BillTerms, CorrectionTerms } from '@jorakhata/domain/trade/terms';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { ProposalWithDocuments } from '@/services/trade/inbox';
 import { Section } from '../ui/Card';
 import { LongCard } from '../ui/LongCard';

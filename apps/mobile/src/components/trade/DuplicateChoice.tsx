@@ -7,11 +7,11 @@ import {
   type MergeableDocument,
 } from '@jorakhata/domain/trade/record-parts';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useContactName } from '@/hooks/ledger/useContactName';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { DuplicateQuestion } from '@/services/trade/duplicate-questions';
 import type { DuplicateAnswer } from '@/services/trade/duplicates';
 import { Button } from '../ui/Button';

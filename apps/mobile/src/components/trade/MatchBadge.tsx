@@ -12,7 +12,7 @@ import { useTranslation } from '@/providers/LanguageProvider';
 import { localLinkFigures } from '@/services/trade/match-checks';
 import { checkMatchesQuietly } from '@/services/trade/watch-matches';
 import { Section } from '../ui/Card';
-import { PendingPill, Pill } from '../ui/Pill';
+import { Pill, WaitingPill } from '../ui/Pill';
 import { Sheet } from '../ui/Sheet';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
@@ -32,7 +32,7 @@ export function MatchBadge({ link }: { link: Link }): ReactNode {
     );
   }
   if (status === 'waiting') {
-    return <PendingPill reason="waiting" />;
+    return <WaitingPill />;
   }
   if (status === 'maybeDoubled') {
     return <Pill tone="waiting" icon="copy-outline" label={t('trade.matching.maybeDoubled')} />;

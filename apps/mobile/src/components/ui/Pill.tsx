@@ -44,10 +44,8 @@ export function Pill({
   );
 }
 
-const ICONS = { notSynced: 'cloud-upload-outline', waiting: 'time-outline' } as const;
-
-/** Marks a record that waits for a connection, or for a partner's answer. */
-export function PendingPill({ reason }: { reason: keyof typeof ICONS }): ReactNode {
+/** Marks a record that waits for a partner's answer. */
+export function WaitingPill(): ReactNode {
   const { t } = useTranslation();
-  return <Pill tone="waiting" icon={ICONS[reason]} label={t(`kit.${reason}`)} />;
+  return <Pill tone="waiting" icon="time-outline" label={t('kit.waiting')} />;
 }

@@ -7,8 +7,9 @@ import {
   starterListing,
   type TypedFigures,
 } from '@jorakhata/domain/stock/import/starters';
+import { nameKeyOf } from '@jorakhata/domain/stock/name-key';
 import { isRemoved } from '@jorakhata/domain/stock/product';
-import { matchKey, wordMatcher } from '@jorakhata/domain/text/search';
+import { wordMatcher } from '@jorakhata/domain/text/search';
 import { SoundIndex } from '@jorakhata/domain/text/sound-search';
 import { useMemo, useState } from 'react';
 import { useShop } from '@/providers/contexts';
@@ -29,12 +30,7 @@ export function useStarterList(query: string): StarterList {
   const products = useBooks((state) => state.product);
   const stock = useBooks((state) => state.stock);
   const ownedNames = useMemo(
-    () =>
-      new Set(
-        [...products.values()].flatMap((each) =>
-          isRemoved(each, stock) ? [] : matchKey(each.name),
-        ),
-      ),
+    () => new Set([...products.values()].filter((each) => !isRemoved(each, stock)).map(nameKeyOf)),
     [products, stock],
   );
   const sounds = useMemo(

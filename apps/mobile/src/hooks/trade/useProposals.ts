@@ -88,28 +88,28 @@ export function useDuplicates(): ReadonlyMap<string, DuplicateQuestion> | undefi
 /** Every "same or separate?" about one record, those that were answered "separate" too. */
 export function useDuplicatesOf(id: string): DuplicateQuestion[] {
   const requests = useBooks((state) => state.requests);
-  const questions = useHistory(
+  return useHistory(
     useCallback(
       (books) => duplicatesOf(books, id, { ...books.state.getState(), requests }),
       [id, requests],
     ),
+    [],
   );
-  return questions ?? [];
 }
 
 export function usePossibleDoubles(contactId: string | undefined): DuplicateQuestion[] {
-  return useHistory(possibleDoubles)?.filter(({ own }) => own.contactId === contactId) ?? [];
+  return useHistory(possibleDoubles, []).filter(({ own }) => own.contactId === contactId);
 }
 
 export function useQuestionedProposals(): Proposal[] {
   const requests = useBooks((state) => state.requests);
-  const questioned = useHistory(
+  return useHistory(
     useCallback(
       (books) => questionedProposals(books, { ...books.state.getState(), requests }),
       [requests],
     ),
+    [],
   );
-  return questioned ?? [];
 }
 
 export function useInboxCount(): number {

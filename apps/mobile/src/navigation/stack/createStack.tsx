@@ -30,7 +30,7 @@ function Stack(props: StackProps): ReactNode {
   const { state, descriptors, navigation, render } = useNavigationBuilder(StackRouter, props);
   const goBack = (): void => navigation.goBack();
   return render(
-    <View className="flex-1 overflow-hidden">
+    <View className="flex-1 overflow-hidden web:overflow-clip">
       {state.routes.map(({ key }, index) => (
         <StackCard key={key} depth={state.index - index} onBack={index > 0 ? goBack : undefined}>
           {descriptors[key]?.render()}

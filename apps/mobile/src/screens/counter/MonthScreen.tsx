@@ -39,10 +39,13 @@ export function MonthScreen(): ReactNode {
   const [month, setMonth] = useState(thisMonth);
   const months = useHistory(
     useCallback(
-      async (books): Promise<Months> => ({
-        shown: await readMonth(books, month),
-        before: await readMonth(books, shiftMonth(month, -1)),
-      }),
+      async (books): Promise<Months> => {
+        const [shown, before] = await Promise.all([
+          readMonth(books, month),
+          readMonth(books, shiftMonth(month, -1)),
+        ]);
+        return { shown, before };
+      },
       [month],
     ),
   );
@@ -157,6 +160,7 @@ function MonthTable({
       isAlwaysShown || amountIn(shown) !== 0 || amountIn(before) !== 0,
   );
   if (listed.length === 0) return null;
+  const monthBefore = nameOf(before);
 
   return (
     <View className="gap-2">
@@ -179,7 +183,7 @@ function MonthTable({
               key={index}
               accessible
               role="group"
-              aria-label={`${label} ${amount}, ${nameOf(before)} ${amountBefore}`}
+              aria-label={`${label} ${amount}, ${monthBefore} ${amountBefore}`}
               className="min-h-11 flex-row items-center gap-2 px-3.5 py-2"
             >
               <Text size="small" className="flex-1">

@@ -13,11 +13,12 @@ import { MastheadFigures } from '@/components/layout/Masthead';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { balanceLabel } from '@/components/ledger/wording';
+import { NotSyncedPill } from '@/components/sync/NotSyncedPill';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
-import { PendingPill, Pill } from '@/components/ui/Pill';
+import { Pill } from '@/components/ui/Pill';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Row } from '@/components/ui/Row';
 import type { LocalRecord } from '@/database/tables';
@@ -202,7 +203,7 @@ function ExpenseRow({ joined, expense, today }: ExpenseRowProps): ReactNode {
       {lostCopyOf !== undefined && (
         <Pill tone="waiting" icon="git-compare-outline" label={t('groups.lostCopy')} />
       )}
-      {expense.unsent && <PendingPill reason="notSynced" />}
+      {expense.unsent && <NotSyncedPill />}
     </Row>
   );
 

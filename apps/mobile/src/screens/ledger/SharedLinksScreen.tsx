@@ -5,8 +5,9 @@ import { type ReactNode, useState } from 'react';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { StatementLinkSheet } from '@/components/ledger/StatementLinkSheet';
+import { NotSyncedPill } from '@/components/sync/NotSyncedPill';
 import { IconTile } from '@/components/ui/Icon';
-import { PendingPill, Pill } from '@/components/ui/Pill';
+import { Pill } from '@/components/ui/Pill';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Row } from '@/components/ui/Row';
 import { useContactName } from '@/hooks/ledger/useContactName';
@@ -76,7 +77,7 @@ function SharedLinkRow({ link, receipt, today, onPress }: SharedLinkRowProps): R
       }
       onPress={revoked ? undefined : onPress}
     >
-      {unsent && <PendingPill reason="notSynced" />}
+      {unsent && <NotSyncedPill />}
     </Row>
   );
 }

@@ -8,7 +8,6 @@ import type { MissedRecord } from '@jorakhata/domain/trade/missed-record';
 import { isReturnTerms, termsTotal } from '@jorakhata/domain/trade/terms';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MastheadTotal } from '@/components/layout/Masthead';
 import { Body } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -38,6 +37,7 @@ import { useHistory, useStored } from '@/hooks/useHistory';
 import { type ItemSelection, useSelection } from '@/hooks/useSelection';
 import { useToday } from '@/hooks/useToday';
 import { useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import {
   missedAsProposal,
   fetchMissedRecord,

@@ -1,6 +1,7 @@
 import { oncePerMap } from '@jorakhata/domain/collections';
 import { codeKey } from '@jorakhata/domain/stock/barcode/code';
 import { goodsSynonyms, readGoodsName } from '@jorakhata/domain/stock/goods-name';
+import { nameKeyOf } from '@jorakhata/domain/stock/name-key';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { doubleMatcher } from '@jorakhata/domain/stock/similar-goods';
 import { compareText } from '@jorakhata/domain/text/order';
@@ -113,7 +114,7 @@ function entriesOf(products: Products): Entry[] {
   for (const id of editedIds) {
     const product = products.get(id);
     if (!product) continue;
-    const entry = { product, key: matchKey(product.name) };
+    const entry = { product, key: nameKeyOf(product) };
     entries.push(entry);
     sounds.add(entry);
   }

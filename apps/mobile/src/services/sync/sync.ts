@@ -198,6 +198,8 @@ export class Sync {
       await this.receive({ signal, interrupt, waitSeconds: MAX_WAIT_SECONDS });
     } catch (error) {
       if (!interrupt.aborted || !(error instanceof Unreachable)) throw error;
+      // The save that ended the wait is shown before it is sent.
+      await this.context.device.whenIdle();
     }
   }
 

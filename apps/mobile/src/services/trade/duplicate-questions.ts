@@ -64,9 +64,15 @@ export async function openDuplicates(
   state = books.state.getState(),
 ): Promise<DuplicateQuestion[]> {
   const candidates = notedCandidates(state);
+  const idsByDay = new Map<string, string[]>();
   for (const { id, role, status, contactId, terms } of state.openProposals.values()) {
     if (role === 'author' || status !== 'sent') continue;
-    const ownIds = await idsAround(books, state, { contactId, role: 'author' }, terms);
+    // A partner's proposals of one day all have the same records around them.
+    const day = `${contactId}/${terms.date}/${Boolean(terms.reference)}`;
+    const around =
+      idsByDay.get(day) ?? (await idsAround(books, state, { contactId, role: 'author' }, terms));
+    idsByDay.set(day, around);
+    const ownIds = [...around];
     // A private return that was refunded in full has no ledger row to be found by.
     if (isReturnTerms(terms) && terms.correctsId)
       ownIds.push(...(await correctionsOf(books, terms.correctsId)).map((own) => own.id));

@@ -1,0 +1,11 @@
+import { useEffect, useState } from 'react';
+
+/** Whether the caller has been mounted for this long. */
+export function useHasLasted(ms: number): boolean {
+  const [hasLasted, setLasted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setLasted(true), ms);
+    return () => clearTimeout(timer);
+  }, [ms]);
+  return hasLasted;
+}
