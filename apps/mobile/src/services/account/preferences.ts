@@ -22,7 +22,10 @@ const chosenSchema = z.object({
 });
 
 /** Choices that belong to the phone, whoever is signed in. */
-export type Preferences = z.infer<typeof chosenSchema> & { language: Language; lockEnabled: boolean };
+export type Preferences = z.infer<typeof chosenSchema> & {
+  language: Language;
+  lockEnabled: boolean;
+};
 
 function valuesOn(device: CoreDevice): CopiedValues {
   return new CopiedValues(device, { onError: (error) => device.crashes.report(error) });
