@@ -92,7 +92,7 @@ export class Books {
     ) => Result | Promise<Result>,
   ): Promise<Result> {
     return this.inTurn(async () => {
-      await this.getReady();
+      if (!this.isReady()) await this.getReady();
       const state = this.state.getState();
       const transaction = new Transaction(this.read, this.runId);
       const indexer = new Indexer(transaction, state);
@@ -192,6 +192,10 @@ export class Books {
     if (!store.isWhole || position?.isReindexing) this.needsRepair = true;
     if (!this.needsRepair) await this.load(false).catch(skipDamaged);
     if (this.needsRepair) await this.repair();
+  }
+
+  private isReady(): boolean {
+    return !this.needsRepair && this.state.getState().areProductsLoaded;
   }
 
   private async getReady(): Promise<void> {

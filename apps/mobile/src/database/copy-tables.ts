@@ -2,7 +2,7 @@ import { Indexer } from './indexes/indexer';
 import { foldStaleStock } from './indexes/stock';
 import { startingPosition } from './outbox';
 import { TableReader } from './reader';
-import { emptyState, LEDGER_TABLES, loadTables, PRODUCT_TABLES, stateAfter } from './state';
+import { emptyState, LEDGER_TABLES, loadTables, PRODUCT_TABLES, stateChanges } from './state';
 import type { RowStore } from './storage/row-store';
 import type { TableName } from './tables';
 import { Transaction } from './transaction';
@@ -33,7 +33,7 @@ export async function copyTables(
 
   async function commit(transaction: Transaction): Promise<void> {
     await store.commit(await transaction.toRows());
-    state = stateAfter(state, transaction);
+    state = { ...state, ...stateChanges(state, transaction) };
   }
 
   for (const { table, pages } of pagesByTable) {

@@ -54,6 +54,29 @@ export class TableReader {
     return reading.catch(this.options.onFailure);
   }
 
+  /**
+   * The rows at once, if none has to be fetched or unpacked. That is so for nearly all that a save
+   * reads, and each promise that it saves is slow on a phone.
+   */
+  atHand<Table extends TableName>(
+    table: Table,
+    keys: readonly string[],
+  ): (Tables[Table] | undefined)[] | undefined {
+    const { nameOf, onFailure, waitFor, uncommitted } = this.options;
+    if (uncommitted ?? waitFor?.()) return undefined;
+    const rows: (Tables[Table] | undefined)[] = [];
+    try {
+      for (const key of keys) {
+        const json = this.store.peek(nameOf(table), key);
+        if (json === undefined || (json && table === 'document')) return undefined;
+        rows.push(json ? parseStored(json) : undefined);
+      }
+    } catch (error) {
+      onFailure(error);
+    }
+    return rows;
+  }
+
   async get<Table extends TableName>(
     table: Table,
     key: string,

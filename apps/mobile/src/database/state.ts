@@ -106,7 +106,3 @@ function applyChanges<Table extends InMemoryName>(
 ): void {
   after[table] = TableMap.after<Tables[Table]>(before[table], transaction.changes(table));
 }
-
-export function stateAfter(state: BooksState, transaction: Transaction): BooksState {
-  return { ...state, ...stateChanges(state, transaction) };
-}

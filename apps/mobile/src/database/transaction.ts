@@ -1,9 +1,9 @@
-import { packDocument } from './packing';
+import { packDocument, type StoredDocument } from './packing';
 import { Packer } from './packing-templates';
 import type { TableReader } from './reader';
 import { GroupedRows } from './storage/grouped-rows';
 import { emptyLayer, type Rows } from './storage/journal';
-import type { RowList } from './storage/sorted-rows';
+import { addRow, noRows, type RowList } from './storage/sorted-rows';
 import type { TableName, Tables } from './tables';
 
 /** Values by key. `undefined` is a row that is not there. */
@@ -41,16 +41,13 @@ export class Transaction {
   /** Packed documents and their templates. */
   private readonly packed = emptyLayer();
   private readonly packer = new Packer();
-  /** Reads what is packed, and under it what is committed. */
-  private stored: TableReader;
+  private packedReader?: TableReader;
 
   constructor(
     readonly committed: TableReader,
     /** Stamped on each write that this transaction queues. */
     readonly runId?: string,
-  ) {
-    this.stored = committed;
-  }
+  ) {}
 
   async get<Table extends TableName>(
     table: Table,
@@ -59,7 +56,10 @@ export class Transaction {
     const written: TableValues<Table> | undefined = this.written[table];
     if (written?.has(key)) return written.get(key);
     const read = valuesOf(this.read, table);
-    if (!read.has(key)) read.set(key, (await this.stored.getMany(table, [key]))[0]);
+    if (!read.has(key)) {
+      const reader = this.reader();
+      read.set(key, (reader.atHand(table, [key]) ?? (await reader.getMany(table, [key])))[0]);
+    }
     return read.get(key);
   }
 
@@ -80,7 +80,7 @@ export class Transaction {
     const read = valuesOf(this.read, table);
     const unread = keys.filter((key) => !read.has(key));
     if (unread.length > 0) {
-      const found = await this.stored.getMany(table, unread);
+      const found = await this.reader().getMany(table, unread);
       unread.forEach((key, index) => read.set(key, found[index]));
     }
     return read;
@@ -116,34 +116,38 @@ export class Transaction {
   async packDocuments(): Promise<void> {
     const documents = this.written.document;
     if (!documents?.size) return;
-    [this.written.document, this.read.document] = [undefined, undefined];
-    if (this.stored === this.committed) this.stored = this.committed.withUncommitted(this.packed);
+    this.written.document = this.read.document = undefined;
 
-    const packed = Array.from(
-      documents.values(),
-      (each) => each && packDocument(this.packer, each),
-    );
+    const packed: (StoredDocument | undefined)[] = [];
+    documents.forEach((document) => packed.push(document && packDocument(this.packer, document)));
     if (this.packer.hasUnplaced) {
       const added = await this.packer.placeTemplates((keys) =>
-        this.stored.jsonsOf('templates', keys),
+        this.reader().jsonsOf('templates', keys),
       );
       added.forEach((json, key) => this.packedIn('templates').set(key, json));
     }
     const rows = this.packedIn('document');
-    [...documents.keys()].forEach((id, index) => rows.set(id, jsonOf(packed[index])));
+    let index = 0;
+    documents.forEach((_, id) => rows.set(id, jsonOf(packed[index++])));
   }
 
   async toRows(): Promise<Rows> {
     await this.packDocuments();
     const rows = new Map<string, RowList>();
-    for (const [table, values] of Object.entries<Map<string, unknown> | undefined>(this.written))
-      if (values?.size)
-        rows.set(table, { keys: [...values.keys()], jsons: [...values.values()].map(jsonOf) });
-    this.packed.forEach((jsons, table) =>
-      rows.set(table, { keys: [...jsons.keys()], jsons: [...jsons.values()] }),
-    );
-    this.indexRows.forEach((grouped, table) => rows.set(table, grouped.all()));
+    let table: TableName;
+    for (table in this.written) {
+      const values = this.written[table];
+      if (values?.size) rows.set(table, listOf<unknown>(values, jsonOf));
+    }
+    this.packed.forEach((jsons, name) => rows.set(name, listOf(jsons, String)));
+    this.indexRows.forEach((grouped, name) => rows.set(name, grouped.all()));
     return rows;
+  }
+
+  /** Reads what is packed, and under it what is committed. */
+  private reader(): TableReader {
+    if (this.packed.size === 0) return this.committed;
+    return (this.packedReader ??= this.committed.withUncommitted(this.packed));
   }
 
   private packedIn(table: 'document' | 'templates'): Map<string, string> {
@@ -151,6 +155,15 @@ export class Transaction {
     if (!rows) this.packed.set(table, (rows = new Map<string, string>()));
     return rows;
   }
+}
+
+function listOf<Value>(
+  values: ReadonlyMap<string, Value>,
+  toJson: (value: Value) => string,
+): RowList {
+  const rows = noRows();
+  values.forEach((value, key) => addRow(rows, key, toJson(value)));
+  return rows;
 }
 
 function jsonOf(value: unknown): string {

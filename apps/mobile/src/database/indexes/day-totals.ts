@@ -10,28 +10,23 @@ export class DayTotals {
 
   add(day: Day, part: Partial<Totals>, sign: Sign): void {
     let difference = this.differences.get(day);
+    if (!difference && isAllZero(part)) return;
     if (!difference) this.differences.set(day, (difference = { ...NO_TOTALS }));
     addToTotals(difference, part, sign);
   }
 
   async write(transaction: Transaction): Promise<void> {
-    const allTime = { ...NO_TOTALS };
-    this.differences.forEach((difference) => addToTotals(allTime, difference));
-    const changed = [...this.differences.set(ALL_TIME, allTime)].filter(
-      ([, each]) => !isAllZero(each),
-    );
-    if (changed.length === 0) return;
-    const before = await transaction.getMany(
-      'totals',
-      changed.map(([key]) => key),
-    );
-    changed.forEach(([key, totals], index) => {
-      addToTotals(totals, before[index] ?? {});
-      transaction.set('totals', key, isAllZero(totals) ? undefined : totals);
-    });
+    for (const [day, difference] of this.differences) {
+      if (isAllZero(difference)) continue;
+      for (const key of [day, ALL_TIME]) {
+        const totals = { ...NO_TOTALS, ...(await transaction.get('totals', key)) };
+        addToTotals(totals, difference);
+        transaction.set('totals', key, isAllZero(totals) ? undefined : totals);
+      }
+    }
   }
 }
 
-function isAllZero(totals: Totals): boolean {
+function isAllZero(totals: Partial<Totals>): boolean {
   return Object.values(totals).every((figure) => figure === 0);
 }

@@ -18,7 +18,9 @@ export class Sums {
   async write(transaction: Transaction): Promise<void> {
     const { table, differences } = this;
     if (differences.size === 0) return;
-    const stored = await transaction.committed.getMany(table, [...differences.keys()]);
+    const { committed } = transaction;
+    const keys = [...differences.keys()];
+    const stored = committed.atHand(table, keys) ?? (await committed.getMany(table, keys));
     let index = 0;
     differences.forEach((row, key) => {
       stored[index++]?.forEach((sumPaisa, place) => addAt(row, place, sumPaisa));

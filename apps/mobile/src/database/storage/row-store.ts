@@ -76,6 +76,10 @@ export class RowStore implements RowSource {
     return store;
   }
 
+  peek(table: string, key: string): string | undefined {
+    return this.view().peek(table, key);
+  }
+
   getMany(table: string, keys: readonly string[]): Promise<(string | undefined)[]> {
     return this.view().getMany(table, keys);
   }

@@ -2,9 +2,11 @@ import { journalChanges, type JournalLayer, latestIn } from './journal';
 import type { Pages } from './pages';
 import type { Root } from './root';
 import { mergeRows, noRows, sliceRows, type SortedRows, sortRows } from './sorted-rows';
-import { type KeyRange, lookUpInTree, outlineOf, scanTree } from './tree';
+import { type KeyRange, lookUpInTree, outlineOf, peekInTree, scanTree } from './tree';
 
 export interface RowSource {
+  /** The JSON under a key, or empty text. Undefined if only a read of storage can tell. */
+  peek(table: string, key: string): string | undefined;
   /** The JSON under each key. */
   getMany(table: string, keys: readonly string[]): Promise<(string | undefined)[]>;
   scan(table: string, range: KeyRange): Promise<SortedRows>;
@@ -22,14 +24,17 @@ export class RowView implements RowSource {
     private readonly track = <Result>(read: Promise<Result>): Promise<Result> => read,
   ) {}
 
+  peek(table: string, key: string): string | undefined {
+    const tree = this.trees[table];
+    return latestIn(this.layers, table, key) ?? (tree ? peekInTree(this.pages, tree, key) : '');
+  }
+
   async getMany(table: string, keys: readonly string[]): Promise<(string | undefined)[]> {
     const known = keys.map((key) => latestIn(this.layers, table, key));
     const tree = this.trees[table];
     if (!tree || !known.includes(undefined)) return known.map((json) => json || undefined);
     const unknown = keys.filter((_, index) => known[index] === undefined);
-    const found = new Map<string, string>();
-    const reading = lookUpInTree(this.pages, tree, unknown.sort(), found);
-    if (reading) await this.track(reading);
+    const found = await this.track(lookUpInTree(this.pages, tree, unknown.sort()));
     return keys.map((key, index) => (known[index] ?? found.get(key)) || undefined);
   }
 

@@ -109,49 +109,42 @@ export async function outlineOf(
   return { leaves: level, branches };
 }
 
-interface Search extends Tree {
-  keys: readonly string[];
+/** The JSON under a key, or empty text. Undefined if that takes a page which is not cached. */
+export function peekInTree(pages: Pages, tree: Tree, key: string): string | undefined {
+  let page = pages.cached(tree.root);
+  for (let { height } = tree; page && height > 0; height--)
+    page = pages.cached(parseRef(page.jsons[childFor(page, key)]));
+  return page && jsonIn(page, key);
 }
 
-/**
- * Puts the JSON under each of these sorted keys into `found`. Most look-ups need only cached pages,
- * and end at once. Any other gives a promise.
- */
-export function lookUpInTree(
+/** The JSON under each of these sorted keys that the tree holds. */
+export async function lookUpInTree(
   pages: Pages,
-  { root, height }: Tree,
+  tree: Tree,
   keys: readonly string[],
-  found: Map<string, string>,
-): Promise<void> | undefined {
-  const waiting: Search[] = [];
-
-  function descend(search: Search, page = pages.cached(search.root)): void {
-    if (!page) waiting.push(search);
-    else if (search.height === 0) lookUpInLeaf(page, search.keys, found);
-    else {
-      for (const group of groupKeysByChild(page, search.keys))
-        descend({ root: group.ref, height: search.height - 1, keys: group.keys });
-    }
+): Promise<Map<string, string>> {
+  const found = new Map<string, string>();
+  let level = [{ ref: tree.root, keys }];
+  for (let { height } = tree; height >= 0; height--) {
+    const read = await pages.read(level.map(({ ref }) => ref));
+    level = level.flatMap((wanted, index) => {
+      const page = read[index] ?? noRows();
+      if (height > 0) return groupKeysByChild(page, wanted.keys);
+      for (const key of wanted.keys) {
+        const json = jsonIn(page, key);
+        if (json) found.set(key, json);
+      }
+      return [];
+    });
   }
-
-  async function readOn(): Promise<void> {
-    while (waiting.length > 0) {
-      const searches = waiting.splice(0);
-      const read = await pages.read(searches.map((search) => search.root));
-      searches.forEach((search, index) => descend(search, read[index]));
-    }
-  }
-
-  descend({ root, height, keys });
-  return waiting.length > 0 ? readOn() : undefined;
+  return found;
 }
 
-function lookUpInLeaf(leaf: SortedRows, keys: readonly string[], found: Map<string, string>): void {
-  let at = 0;
-  for (const key of keys) {
-    at = lowerBound(leaf.keys, key, at);
-    if (leaf.keys[at] === key) found.set(key, leaf.jsons[at] ?? '');
-  }
+function jsonIn({ keys, jsons }: SortedRows, key: string): string {
+  // New records sort after the last row, and need no search.
+  if (key > (keys.at(-1) ?? '')) return '';
+  const index = lowerBound(keys, key);
+  return keys[index] === key ? (jsons[index] ?? '') : '';
 }
 
 export interface PageWriter {
