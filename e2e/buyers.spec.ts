@@ -3,9 +3,9 @@ import { changeContact } from '@/services/ledger/contacts';
 import { newProduct, newProducts, openForm, packOf, sell } from '../test/counter/counter';
 import { addCustomer, due, enter, stateOf, syncAll, taka } from '../test/support/phones';
 import { linkedPair, order } from '../test/trade/bazar';
-import { lendBanglaFont } from './support/bangla-font';
 import { counterOf } from './support/counter';
-import { type Handset, starting } from './support/handset';
+import { starting } from './support/handset';
+import { printed } from './support/pages';
 import { expect, expectSynced, LOOKS, newShop, test } from './support/test';
 
 const NAMES = {
@@ -37,25 +37,6 @@ async function wholesaler(names) {
   const contactId = await addCustomer(shop, names.buyer);
   await enter(shop, contactId, 'gave', 10_000, { date: '2026-11-01' });
   return { shop, rice, oil, contactId };
-}
-
-/** Lays out what was last printed on paper of a width, and checks that nothing runs off it. */
-async function printed(app: Handset, name: string, widthMm: number) {
-  await app.misses(app.t('ledger.sharing.print.pdf'));
-  const page = await app.page.context().newPage();
-  await lendBanglaFont(page);
-  const { text } = (await app.handovers()).at(-1);
-  await page.setViewportSize({ width: Math.round((widthMm * 96) / 25.4), height: 300 });
-  await page.goto(`data:text/html;charset=utf-8,${encodeURIComponent(text)}`);
-  await page.evaluate(() => document.fonts.ready);
-  expect(await page.evaluate(() => document.body.scrollWidth - document.body.clientWidth)).toBe(0);
-  if (process.env.SHOTS) {
-    const path = `${process.env.SHOTS}/${name}-${app.language}.pdf`;
-    await page.pdf({ path, width: `${widthMm}mm`, height: '210mm' });
-  }
-  const words = (await page.locator('body').innerText()).replace(/\s+/g, ' ');
-  await page.close();
-  return words;
 }
 
 for (const look of LOOKS) {

@@ -3,7 +3,7 @@ import { rejectProposal } from '@/services/trade/answers';
 import { newProduct, profit, stockOf } from '../test/counter/counter';
 import { cash, enter, taka } from '../test/support/phones';
 import { agree, documentOn, proposalOn, waiting } from '../test/support/proposals';
-import { correct, correctLines, record } from '../test/trade/bills';
+import { correct, correctLines, record, sendBack } from '../test/trade/bills';
 import { partners } from '../test/trade/pair';
 import { type Handset, starting } from './support/handset';
 import { expect, expectSynced, LOOKS, newShop, test } from './support/test';
@@ -123,6 +123,26 @@ for (const look of LOOKS) {
     await app.back();
     await app.seesFigure(`${t('ledger.gave')} ${money(500)}`);
     expect([debts(), cash(shop), cash(supplier)]).toEqual([[-500, -500], -500, 500]);
+  });
+
+  test(`a sack that is reported short and also corrected off comes off once (${look.language})`, async ({
+    open,
+  }) => {
+    const { shop, supplier, sacks, purchase, sync, debts } = await linkedShops();
+    const bill = await agree(shop, supplier, await record(shop, purchase()));
+    const short = await sendBack(shop, bill, 0, 50, 'short');
+    await correctLines(supplier, bill, [[sacks, 1, 3400]]);
+    await sync();
+
+    const app = await open(supplier, { ...look, path: `/order/${short}` });
+    const { t } = app;
+    await app.sees(t('trade.matching.duplicate.why.change', { name: 'Rahim' }));
+    await app.misses(t('trade.accept'));
+    await app.shot('same-change');
+    await app.tap(t('trade.matching.duplicate.same'));
+    await app.sees(t('trade.byMe.accept'));
+    await sync();
+    expect([debts(), stockOf(supplier, sacks), waiting(shop)]).toEqual([[3400, 3400], 29, []]);
   });
 
   test(`a rejected payment is sent again with its details (${look.language})`, async ({ open }) => {

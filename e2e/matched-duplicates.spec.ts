@@ -1,7 +1,9 @@
+import { takeRequestedEdits } from '@/services/trade/edit-requests';
 import { loss, profit, stockOf } from '../test/counter/counter';
 import { cash, enter, taka } from '../test/support/phones';
-import { agree } from '../test/support/proposals';
+import { agree, proposalOn } from '../test/support/proposals';
 import { billOf, correct, record, sendBack } from '../test/trade/bills';
+import { receive } from '../test/trade/deliveries/round';
 import { mobileMoney, partners, strangers } from '../test/trade/pair';
 import { type Handset, starting } from './support/handset';
 import { expect, LOOKS, newShop, test } from './support/test';
@@ -149,6 +151,47 @@ for (const look of LOOKS) {
       await buyer.shot('twice-reversal');
       await sync();
       expect([debts(), mobileMoney(shop), cash(supplier)]).toEqual([[-700, -700], -700, 700]);
+    });
+
+    test('a payment at the door is shown as the buyer’s, on the supplier’s bill', async ({
+      open,
+    }) => {
+      const { shop, supplier, shopId, sale, sync, debts } = await linkedShops();
+      const bill = await record(supplier, sale());
+      await agree(supplier, shop, await enter(supplier, shopId, 'got', 2000, CASH));
+      await receive(shop, bill, [2], 2000).then(sync);
+      await takeRequestedEdits(supplier, await proposalOn(supplier, bill)).then(sync);
+
+      for (const [user, heading] of [
+        [shop, 'yourPayment'],
+        [supplier, 'theirPayment'],
+      ] as const) {
+        const app = await open(user, at('/inbox'));
+        await openQuestion(app);
+        await app.seesFigure(starting(`${text(app, heading)} ${app.money(6800)}`));
+        await app.shot(`same-door-${heading}`);
+        await app.tap(text(app, 'same'));
+        await app.sees(
+          text(app, user === shop ? 'outcome.claimed' : 'outcome.merged', { name: 'Haji' }),
+        );
+      }
+      await sync();
+      expect([debts(), cash(shop), cash(supplier)]).toEqual([[4800, 4800], -2000, 2000]);
+    });
+
+    test('a private bill that a merge removes is listed as written twice', async ({ open }) => {
+      const { shop, supplier, purchase, sale, link, sync } = await strangers({ shop: newShop });
+      await record(shop, purchase());
+      await link();
+      const sold = await record(supplier, sale());
+      await sync();
+      const buyer = await open(shop, at(`/order/${sold}`));
+      await countOnce(buyer);
+      await buyer.page.goto('/bills/purchase');
+      await buyer.sees(text(buyer, 'dropped'));
+      await buyer.shot('private-written-twice');
+      await buyer.tap(new RegExp(text(buyer, 'dropped')));
+      await buyer.sees(text(buyer, 'reversed'));
     });
 
     test('a payment beside a correction of the same amount is not asked about', async ({

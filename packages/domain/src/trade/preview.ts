@@ -106,13 +106,18 @@ export function agreedChangeOf({ terms, role }: ProposalView): Paisa {
   return role === 'author' ? authors : 0 - authors;
 }
 
-/** The balance if every waiting proposal is accepted. Only the first starting balance counts. */
+/** The balance if every waiting proposal is accepted. Of rivals, only the first counts. */
 export function balanceIfAccepted(
   { balancePaisa, agreedPaisa }: Pick<LinkFigures, 'balancePaisa' | 'agreedPaisa'>,
   waiting: readonly ProposalView[],
 ): Paisa {
-  const isStart = ({ terms }: ProposalView): boolean => terms.kind === 'startingBalance';
-  const start = waiting.find(isStart);
-  const basePaisa = start ? agreedPaisa + agreedChangeOf(start) : balancePaisa;
-  return basePaisa + sumOf(waiting, (each) => (isStart(each) ? 0 : agreedChangeOf(each)));
+  const standing = new Map([...waiting].reverse().map((each) => [contestedBy(each) ?? each, each]));
+  const basePaisa = standing.has('startingBalance') ? agreedPaisa : balancePaisa;
+  return basePaisa + sumOf(standing.values(), agreedChangeOf);
+}
+
+/** What only one proposal can settle: the starting balance, or the right version of a record. */
+function contestedBy({ terms }: ProposalView): string | undefined {
+  if (terms.kind === 'startingBalance') return terms.kind;
+  return terms.kind === 'correction' || terms.kind === 'reversal' ? terms.correctsId : undefined;
 }

@@ -4,10 +4,10 @@ import type { Paisa } from '@jorakhata/domain/money/amount';
 import type { CorrectionTerms } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { correctionsOf } from '@/database/history';
 import { balanceOf } from '@/database/selectors';
 import { useConfirm, useShop } from '@/providers/contexts';
+import { useTranslation } from '@/providers/LanguageProvider';
 import type { DocumentInput } from '@/services/action';
 import { doubtsAbout } from '@/services/doubts';
 import {
@@ -54,8 +54,10 @@ export function useSaveCorrection(): (
     const isStartRight = question ? await askIfStartIsRight(question) : false;
     if (isStartRight === undefined) return undefined;
     const id = await correctDocument(shop, right, { isStartRight });
-    if (id) toast.done(t('kit.saved', { name: t('ledger.kind.correction') }));
-    else toast.problem(t('trade.matching.correct.unchanged'));
+    const correction = id && (await shop.books.read.get('document', id));
+    if (!correction) toast.problem(t('trade.matching.correct.unchanged'));
+    else if (correction.deleted) toast.done(t('trade.matching.correct.cancelled'));
+    else toast.done(t('kit.saved', { name: t('ledger.kind.correction') }));
     return id;
   };
 }

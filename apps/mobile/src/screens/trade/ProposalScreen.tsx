@@ -45,6 +45,7 @@ import { AnswerButtons, AuthorButtons, FollowUpButtons } from '@/components/trad
 import { ProposalPreview } from '@/components/trade/ProposalPreview';
 import { ProposalStatusPill } from '@/components/trade/ProposalStatusPill';
 import { ProposalStepCard } from '@/components/trade/ProposalStepCard';
+import { RepeatedChangeChoice } from '@/components/trade/RepeatedChangeChoice';
 import { QueuedNotice, RejectedRequestNotices } from '@/components/trade/RequestNotices';
 import { TermsCard } from '@/components/trade/TermsCard';
 import { Card, Section } from '@/components/ui/Card';
@@ -97,6 +98,7 @@ function ProposalPage({
   const paidFor = useStored('document', terms.kind === 'entry' ? terms.paysForId : undefined);
   const openOrders = useBooks((state) => state.openOrders);
   const [chosen, setChosen] = useState<LineMatch[]>([]);
+  const [isSeparate, setSeparate] = useState(false);
   const choose = (match: LineMatch): void => setChosen([match, ...chosen]);
 
   const isQueued = queued !== undefined;
@@ -115,7 +117,9 @@ function ProposalPage({
   const original = corrected?.original;
   const posted = terms.kind === 'correction' ? original : own;
   const isBlocked = acceptanceProblem(file) !== undefined;
-  const mayAccept = !duplicate && !isBlocked;
+  const isClear = !duplicate && !isBlocked;
+  const repeats = isDeciding && isClear && !isSeparate ? file.repeats : undefined;
+  const mayAccept = isClear && !repeats;
 
   const progress = isDeciding
     ? orderDeliveredBy({ ...inventory, openOrders }, proposal, matches)
@@ -150,6 +154,14 @@ function ProposalPage({
         <RejectedRequestNotices subjectId={id} />
         <QueuedNotice subjectId={id} />
         {!isQueued && <DuplicateStatus proposal={proposal} question={duplicate} />}
+        {repeats && (
+          <RepeatedChangeChoice
+            proposal={proposal}
+            own={repeats}
+            matches={matches}
+            onSeparate={() => setSeparate(true)}
+          />
+        )}
         {!duplicate && !isQueued && <CorrectionNotice file={file} />}
         {isDeciding && <CreditNotice proposal={proposal} />}
         {isAuthoring && <PaidAlreadyNotice proposal={proposal} />}

@@ -91,7 +91,8 @@ async function idsInStartingBalance(books: Books, rewrites: readonly Rewrite[]):
 
 /**
  * Proposes the right version of an agreed record, whose note becomes the correction's. It replaces
- * one's own correction that still waits. Gives the correction's id, or none if nothing would change.
+ * one's own correction that still waits, or cancels that if the record was right after all. Gives the
+ * correction's id, or none if nothing would change.
  */
 export function correctDocument(
   shop: ShopSession,
@@ -109,11 +110,14 @@ export function correctDocument(
     const kept = { note, updatedAt, occurredAt: action.eventTime(right, before), deleted: false };
     const after = correctionSchema.shape.after.parse({ ...right, ...kept });
     const { product } = action.state;
-    if (changesBetween(termsOf(before, product), termsOf(after, product)).length === 0)
-      return undefined;
-
     const followers = await correctionsOf(shop.books, before.id);
-    const { id } = followers.find(isWaitingCorrection) ?? counter;
+    const waiting = followers.find(isWaitingCorrection);
+    if (changesBetween(termsOf(before, product), termsOf(after, product)).length === 0) {
+      if (waiting) await action.saveDocument({ ...waiting, deleted: true });
+      return waiting?.id;
+    }
+
+    const { id } = waiting ?? counter;
     const rewrites = rewritesFor({ id, before, after }, followers);
     if (!rewrites) throw new Refusal('belowReturns', 'More was returned than the bill would hold');
 

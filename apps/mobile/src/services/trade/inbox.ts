@@ -1,4 +1,4 @@
-import type { BookDocument } from '@jorakhata/domain/documents/document';
+import type { BookDocument, PartyDocument } from '@jorakhata/domain/documents/document';
 import { sharedBill } from '@jorakhata/domain/trade/acceptance-problem';
 import type { CorrectedDocument } from '@jorakhata/domain/trade/corrections';
 import { isOpen } from '@jorakhata/domain/trade/lifecycle';
@@ -9,6 +9,7 @@ import type { BooksState } from '@/database/state';
 import { idAfterDay } from '@/database/tables';
 import { isAsked, notedDuplicates } from './duplicate-questions';
 import { isMineToAnswer, standingInvitations } from './invitations';
+import { findRepeatedChange } from './repeated-changes';
 import { readTwin } from './twins';
 import { pendingIds, type PendingProposals, proposalsAsShown, queuedIds } from './waiting';
 
@@ -17,6 +18,8 @@ export interface ProposalWithDocuments {
   /** The user's own document for it, which a receiver has only after accepting. */
   own?: BookDocument;
   corrected?: CorrectedDocument;
+  /** The user's own record that may make the same change in another way. */
+  repeats?: PartyDocument;
 }
 
 export async function readProposalWithDocuments(
@@ -26,14 +29,22 @@ export async function readProposalWithDocuments(
   const [proposal] = await proposalsAsShown(books, [id]);
   if (!proposal) return null;
   const own = await books.read.get('document', id);
-  const originalId = 'correctsId' in proposal.terms ? proposal.terms.correctsId : undefined;
-  if (!originalId) return { proposal, own };
-  const { role, terms, contactId } = proposal;
+  const corrected = await readCorrected(books, proposal, own !== undefined);
+  const repeats = await findRepeatedChange(books, proposal, corrected?.corrections);
+  return { proposal, own, corrected, repeats };
+}
+
+async function readCorrected(
+  books: Books,
+  { role, terms, contactId }: Proposal,
+  isPosted: boolean,
+): Promise<CorrectedDocument | undefined> {
+  const originalId = 'correctsId' in terms ? terms.correctsId : undefined;
+  if (!originalId) return undefined;
   const original = await books.read.get('document', originalId);
   const corrected = { original, corrections: await correctionsOf(books, originalId) };
-  const mayHaveTwin = role === 'receiver' && !own && !sharedBill(corrected, contactId);
-  const twin = mayHaveTwin ? await readTwin(books, terms, contactId) : undefined;
-  return { proposal, own, corrected: twin ?? corrected };
+  const mayHaveTwin = role === 'receiver' && !isPosted && !sharedBill(corrected, contactId);
+  return (mayHaveTwin ? await readTwin(books, terms, contactId) : undefined) ?? corrected;
 }
 
 /** What waits for the user's answer, newest first. An answer that is only queued counts as given. */
