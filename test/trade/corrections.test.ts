@@ -7,7 +7,7 @@ import { reverseDocument } from '@/services/trade/corrections';
 import { costPrice, profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { cash, enter, type Phone, refusalCodes, taka } from '../support/phones';
-import { agree, correctedOn, documentOn, proposalOn } from '../support/proposals';
+import { agree, correctedOn, documentOn, proposalOn, waiting } from '../support/proposals';
 import { correct, record, sendBack } from './bills';
 import { MATCHED, partners } from './pair';
 
@@ -118,7 +118,7 @@ describe('a reversal', () => {
     ];
     await agree(shop, supplier, shops);
     await agree(supplier, shop, suppliers);
-    expect([refusalCodes(shop), debts()]).toEqual([['alreadyCorrected'], [0, 0]]);
+    expect([waiting(shop), debts()]).toEqual([[], [0, 0]]);
   });
 
   test('is refused once goods have gone back, at accept and at entry', async () => {
@@ -132,13 +132,13 @@ describe('a reversal', () => {
     await expect(reverseDocument(shop, bill)).rejects.toMatchObject({ code: 'alreadyCorrected' });
   });
 
-  test('leaves nothing for a correction that was waiting', async () => {
+  test('closes a correction that was waiting', async () => {
     const { shop, supplier, purchase, debts } = await partners(market);
     const bill = await agree(shop, supplier, await record(shop, purchase()));
     const discount = await correct(shop, bill, { discountPaisa: 100, totalPaisa: taka(6799) });
     await agree(supplier, shop, await reverseDocument(supplier, bill));
-    expect(await obstaclesOn([shop, supplier], discount, bill)).toEqual(twice('alreadyCorrected'));
+    expect((await proposalOn(shop, discount)).history.at(-1).action).toBe('outdate');
     await agree(shop, supplier, discount);
-    expect([refusalCodes(supplier), debts()]).toEqual([['alreadyCorrected'], [0, 0]]);
+    expect([waiting(shop), debts()]).toEqual([[], [0, 0]]);
   });
 });

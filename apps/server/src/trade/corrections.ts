@@ -32,6 +32,7 @@ import { requireProducts } from '../books/references';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
 import { recordsNear } from './nearby-records';
+import { closeOutdatedCorrections } from './outdated-corrections';
 import { findProposal, saveProposal } from './proposal.store';
 import { requireMatchedProducts } from './traded-products';
 
@@ -100,6 +101,7 @@ export async function mirrorCorrection(
       await savePartyDocument(transaction, ownerId, { ...original, reversedById: placement.id });
     }
     await freeMergedPayments(transaction, authorId, terms.correctsId);
+    await closeOutdatedCorrections(transaction, receiver.userId, placement, [correctsId]);
     return mirrorReversal(terms, placement);
   }
 

@@ -3,17 +3,16 @@ import { asPrivate, isBill } from '@jorakhata/domain/documents/document';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import { type CorrectedDocument, isCorrectable } from '@jorakhata/domain/trade/corrections';
-import type { ReceiverPlacement } from '@jorakhata/domain/trade/mirror';
 import { linesToMatch } from '@jorakhata/domain/trade/mirror-version';
 import { receiveCorrection, withAuthorsTotals } from '@jorakhata/domain/trade/received-correction';
 import { type Rewrite, rewritesFor, rewritten } from '@jorakhata/domain/trade/right-version';
 import type { CorrectionTerms } from '@jorakhata/domain/trade/terms';
 import type { BooksTransaction } from '../books/books-transaction';
 import { clampEventTime } from '../books/clamp-event-time';
-import { requirePartyDocument, savePartyDocument } from '../books/party-documents';
+import { savePartyDocument } from '../books/party-documents';
 import { checkCorrection, findWithCorrections, type MirrorContext, twinOf } from './corrections';
 import { matchBillLines } from './line-matching';
-import { closeProposal, openProposalsOf } from './proposal.store';
+import { closeOutdatedCorrections } from './outdated-corrections';
 import { requireMatchedProducts } from './traded-products';
 
 /** Gives the original its right version in both books, and returns the receiver's correction. */
@@ -43,7 +42,7 @@ export async function correctBothBooks(
     const matched = await matchAddedLines(transaction, receiver.userId, rewrite, terms);
     await savePartyDocument(transaction, receiver.userId, rewritten(matched));
   }
-  await closeRivals(transaction, receiver.userId, placement, [
+  await closeOutdatedCorrections(transaction, receiver.userId, placement, [
     authors.correctsId,
     correction.correctsId,
   ]);
@@ -100,21 +99,4 @@ export async function matchAddedLines(
   if (!isBill(from) || !isBill(to) || after.kind === 'entry') return { from, to };
   const items = linesToMatch(terms, from).flatMap((index) => after.items[index] ?? []);
   return { from, to: await matchBillLines(transaction, ownerId, to, { ...after, items }) };
-}
-
-/** Other open corrections of the record, or of its twin, name a version that is now gone. */
-async function closeRivals(
-  transaction: BooksTransaction,
-  userId: string,
-  { id, linkId }: ReceiverPlacement,
-  correctedIds: readonly string[],
-): Promise<void> {
-  for (const rival of await openProposalsOf(transaction.queries, linkId)) {
-    const { terms, authorId } = rival;
-    const isRival = terms.kind === 'correction' && correctedIds.includes(terms.correctsId);
-    if (!isRival || rival.id === id || !authorId) continue;
-    const document = await requirePartyDocument(transaction.queries, authorId, rival.id);
-    await savePartyDocument(transaction, authorId, { ...document, deleted: true });
-    await closeProposal(transaction, rival, 'outdate', userId);
-  }
 }

@@ -14,9 +14,10 @@ import {
 } from '@jorakhata/domain/trade/record-parts';
 import type { ReversalTerms } from '@jorakhata/domain/trade/terms';
 import type { BooksTransaction } from '../books/books-transaction';
-import { findPartyDocument, savePartyDocument, type UserContact } from '../books/party-documents';
+import { savePartyDocument, type UserContact } from '../books/party-documents';
 import type { Queries } from '../database/database';
 import { findWithCorrections } from './corrections';
+import { closeOutdatedCorrections } from './outdated-corrections';
 import { postProposal } from './posting';
 import {
   closeProposal,
@@ -61,17 +62,12 @@ async function closeOutdated(
   transaction: BooksTransaction,
   { pairing, document, proposal, userId }: Withdrawal,
 ): Promise<void> {
-  for (const open of await openProposalsOf(transaction.queries, pairing.link.id)) {
-    const { id, terms, authorId } = open;
-    const isOutdated =
-      terms.kind === 'correction' || terms.kind === 'reversal'
-        ? terms.correctsId === document.id
-        : terms.kind === 'startingBalance' && !proposal;
-    if (!isOutdated || !authorId) continue;
-    const waiting = await findPartyDocument(transaction.queries, authorId, id);
-    if (waiting) await savePartyDocument(transaction, authorId, { ...waiting, deleted: true });
-    await closeProposal(transaction, open, waiting ? 'outdate' : 'supersede', userId);
-  }
+  const linkId = pairing.link.id;
+  await closeOutdatedCorrections(transaction, userId, { linkId }, [document.id]);
+  if (proposal) return;
+  for (const open of await openProposalsOf(transaction.queries, linkId))
+    if (open.kind === 'startingBalance')
+      await closeProposal(transaction, open, 'supersede', userId);
 }
 
 async function withdrawWaiting(
