@@ -14,7 +14,7 @@ import {
 } from '@jorakhata/domain/trade/record-parts';
 import type { ReversalTerms } from '@jorakhata/domain/trade/terms';
 import type { BooksTransaction } from '../books/books-transaction';
-import { savePartyDocument, type UserContact } from '../books/party-documents';
+import { findPartyDocument, savePartyDocument, type UserContact } from '../books/party-documents';
 import type { Queries } from '../database/database';
 import { findWithCorrections } from './corrections';
 import { closeOutdatedCorrections } from './outdated-corrections';
