@@ -100,7 +100,7 @@ describe('outsiders', () => {
       deviceId: randomUUID(),
       writes: [write],
     });
-    expect(pushed.body.results).toMatchObject([{ status: 422 }]);
+    expect(pushed.body.untaken).toMatchObject([{ status: 422 }]);
 
     expect((await pull(a)).head).toBe(head);
     expect(await groupTypesPulledBy(stranger)).toEqual([]);

@@ -55,7 +55,7 @@ test('a phone that hangs up on a long reply is not logged as a failure', async (
     const [, reply] = await arrival;
     leaving.abort();
     await once(reply, 'close');
-    return { results: Array(50_000).fill({}) };
+    return { untaken: Array(50_000).fill({}) };
   });
   const body = { deviceId: randomUUID(), writes: [] };
   await expect(

@@ -32,7 +32,7 @@ test.each([
   ['a maintenance page', () => Promise.resolve('<h1>Back soon</h1>')],
   ['an empty 200', () => Promise.resolve('')],
   ['a gateway’s own JSON', () => Promise.resolve({ status: 'maintenance' })],
-  ['no results', () => Promise.resolve({ results: [], serverTime: Date.now() })],
+  ['no results', () => Promise.resolve({ answered: 0, untaken: [] })],
   ['our own 429', refusing('tooManyRequests', { retryAfterSeconds: 30 })],
   ['a demand for an update', refusing('updateNeeded')],
 ])('every write and queued call that is answered with %s is sent again', async (_, oddly) => {

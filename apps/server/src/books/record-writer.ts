@@ -18,7 +18,7 @@ export function recordWriter<Value extends { id: string }>(
   layout: RecordLayout<Value>,
 ): RecordWriter<Value> {
   const { table, list } = layout;
-  const upsert = bulkUpsert(table, ['ownerId', 'id']);
+  const upsert = bulkUpsert(table, ['ownerId', 'id'], ['ownerId', 'deviceId']);
   const writeLines = list && lineWriter(list);
   const withoutList = list && { [list.field]: undefined };
 
@@ -27,12 +27,11 @@ export function recordWriter<Value extends { id: string }>(
     const { queries } = transaction;
     const rows: object[] = records.map((record) => {
       const version = transaction.nextVersion(ownerId, list?.of(record)?.length);
-      // The server's columns come last, so that no field of a record can replace its owner.
-      const servers = { ownerId, version, deviceId, ...layout.derive?.(record) };
-      return Object.assign({}, record, withoutList, servers);
+      // A literal that begins with a spread is many times slower to add fields to.
+      return Object.assign({}, record, withoutList, layout.derive?.(record), { version });
     });
     await inOneStatement(queries, () => [
-      upsert(queries, rows),
+      upsert(queries, rows, { ownerId, deviceId }),
       writeLines?.(queries, ownerId, records),
     ]);
   };
@@ -43,7 +42,7 @@ function lineWriter<Value extends { id: string }>(
   list: ListLayout<Value>,
 ): (queries: Queries, ownerId: string, records: readonly Value[]) => Promise<unknown> {
   const { table } = list;
-  const upsert = bulkUpsert(table, ['ownerId', 'parentId', 'position']);
+  const upsert = bulkUpsert(table, ['ownerId', 'parentId', 'position'], ['ownerId']);
   const trim = writePart((queries, param: Param<{ ends: string }>) => {
     const ends = sql`json_to_recordset(${param('ends')}) as list("ownerId" uuid, id uuid, length integer)`;
     const isLeftOver = and(
@@ -64,10 +63,10 @@ function lineWriter<Value extends { id: string }>(
       if (!lines) continue;
       ends.push({ ownerId, id: record.id, length: lines.length });
       for (const [position, line] of lines.entries())
-        rows.push(Object.assign({}, line, { ownerId, parentId: record.id, position }));
+        rows.push(Object.assign({}, line, { parentId: record.id, position }));
     }
     return inOneStatement(queries, () => [
-      upsert(queries, rows),
+      upsert(queries, rows, { ownerId }),
       ends.length > 0 && trim(queries, { ends: JSON.stringify(ends) }),
     ]);
   };

@@ -1,4 +1,4 @@
-import type { WriteResult } from '@jorakhata/domain/sync/protocol';
+import type { UntakenWrite } from '@jorakhata/domain/sync/protocol';
 import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
 import { foreignKey, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { ownedColumns } from '../books/owned-columns';
@@ -21,7 +21,7 @@ export const untakenWrites = pgTable(
     ownerId: uuid().notNull(),
     deviceId: uuid().notNull(),
     seq: wholeNumber().notNull(),
-    status: integer().$type<WriteResult['status']>().notNull(),
+    status: integer().$type<UntakenWrite['status']>().notNull(),
     code: text().$type<RefusalCode>(),
     message: text(),
   },

@@ -12,7 +12,7 @@ import {
   ownChangeSchema,
   type OwnType,
 } from '@jorakhata/domain/sync/own-records';
-import type { Write, WriteBasis, WriteResult } from '@jorakhata/domain/sync/protocol';
+import type { Write, WriteBasis, UntakenWrite } from '@jorakhata/domain/sync/protocol';
 import type { Change } from '@jorakhata/domain/sync/records';
 import { referencesOf } from '@jorakhata/domain/sync/references';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
@@ -54,7 +54,7 @@ export class PushBatch {
     private readonly deviceId: string,
   ) {}
 
-  async take(writes: readonly Write[]): Promise<WriteResult[]> {
+  async take(writes: readonly Write[]): Promise<UntakenWrite[]> {
     const parsed = writes.map((write) => ({ write, ...changeSchema.safeParse(write) }));
     await this.load(
       parsed.flatMap(({ write, data }) => (data ? { change: data, basis: write } : [])),
@@ -72,10 +72,10 @@ export class PushBatch {
     });
     const refused = new Map([...(await this.dropClashes()), ...(await this.save())]);
 
-    return parsed.map(({ write: { seq }, data }, index) => {
+    return parsed.flatMap(({ write: { seq }, data }, index): UntakenWrite | [] => {
       const late = data?.type === 'document' ? refused.get(data.record.id) : undefined;
       const verdict = late ?? verdicts[index];
-      if (!(verdict instanceof Refusal)) return { seq, status: verdict === 'lost' ? 409 : 200 };
+      if (!(verdict instanceof Refusal)) return verdict === 'lost' ? { seq, status: 409 } : [];
       return { seq, status: 422, refusal: { code: verdict.code, message: verdict.message } };
     });
   }

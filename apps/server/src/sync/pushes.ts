@@ -1,4 +1,4 @@
-import type { Push, PushReply, Write, WriteResult } from '@jorakhata/domain/sync/protocol';
+import type { Push, PushReply, Write, UntakenWrite } from '@jorakhata/domain/sync/protocol';
 import { Injectable } from '@nestjs/common';
 import { and, between, eq } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
@@ -25,12 +25,12 @@ export class Pushes {
   constructor(private readonly writer: BooksWriter) {}
 
   async take(userId: string, push: Push): Promise<PushReply> {
-    const results = await this.writer.write([userId], (transaction) =>
+    const untaken = await this.writer.write([userId], (transaction) =>
       applyOnce(transaction, userId, push, (fresh) =>
         new PushBatch(transaction, userId, push.deviceId).take(fresh),
       ),
     );
-    return { results };
+    return { answered: push.writes.length, untaken };
   }
 }
 
@@ -39,8 +39,8 @@ async function applyOnce(
   transaction: BooksTransaction,
   ownerId: string,
   { deviceId, writes }: Push,
-  take: (fresh: Write[]) => Promise<WriteResult[]>,
-): Promise<WriteResult[]> {
+  take: (fresh: Write[]) => Promise<UntakenWrite[]>,
+): Promise<UntakenWrite[]> {
   const { queries } = transaction;
   const runIdBySeq = new Map(writes.map(({ seq, runId = deviceId }) => [seq, runId]));
   const runOf = (seq: number): string => runIdBySeq.get(seq) ?? deviceId;
@@ -57,21 +57,18 @@ async function applyOnce(
   const fresh = writes.filter(({ seq }) => !isRepeat(seq));
   if (fresh.length === 0) return earlier;
 
-  const results = await take(fresh);
+  const untaken = await take(fresh);
   const lastSeqs = new Map(fresh.map(({ seq }) => [runOf(seq), seq]));
   const ends = [...lastSeqs].map(([id, lastSeq]) => ({ ownerId, id, lastSeq }));
   await inOneStatement(queries, () => [upsertDevices(queries, ends), transaction.saveVersions()]);
-  const untaken = results
-    .filter(({ status }) => status !== 200)
-    .map(({ seq, status, refusal }) => ({
-      ...refusal,
-      ownerId,
-      deviceId: runOf(seq),
-      seq,
-      status,
-    }));
-  if (untaken.length > 0) await queries.insert(untakenWrites).values(untaken);
-  return [...earlier, ...results];
+  const rows = untaken.map(({ refusal, ...write }) => ({
+    ownerId,
+    deviceId: runOf(write.seq),
+    ...write,
+    ...refusal,
+  }));
+  if (rows.length > 0) await queries.insert(untakenWrites).values(rows);
+  return [...earlier, ...untaken];
 }
 
 async function firstAnswers(
@@ -79,7 +76,7 @@ async function firstAnswers(
   ownerId: string,
   seqs: number[],
   runOf: (seq: number) => string,
-): Promise<WriteResult[]> {
+): Promise<UntakenWrite[]> {
   if (seqs.length === 0) return [];
   const untaken = await queries
     .select()
@@ -91,9 +88,9 @@ async function firstAnswers(
         between(untakenWrites.seq, Math.min(...seqs), Math.max(...seqs)),
       ),
     );
-  return seqs.map((seq) => {
-    const first = untaken.find((write) => write.seq === seq && write.deviceId === runOf(seq));
-    const { status = 200, code, message } = first ?? {};
-    return code ? { seq, status, refusal: { code, message: message ?? '' } } : { seq, status };
-  });
+  return untaken
+    .filter(({ seq, deviceId }) => seqs.includes(seq) && deviceId === runOf(seq))
+    .map(({ seq, status, code, message }) =>
+      code ? { seq, status, refusal: { code, message: message ?? '' } } : { seq, status },
+    );
 }

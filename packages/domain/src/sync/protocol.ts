@@ -66,10 +66,10 @@ export const pushSchema = z.object({
     .describe('A pull to make after the writes. Its reply comes as `page`.'),
 });
 
-const writeResultSchema = z.object({
+const untakenWriteSchema = z.object({
   seq: z.int(),
-  /** 200 when applied, 409 when kept only as a conflict's losing copy, and 422 when refused. */
-  status: z.literal([200, 409, 422]),
+  /** 409 when kept only as a conflict's losing copy, and 422 when refused. */
+  status: z.literal([409, 422]),
   refusal: refusalSchema.optional(),
 });
 
@@ -91,7 +91,8 @@ export const pullReplySchema = z.object({
 export const serverTimeSchema = z.object({ serverTime: instant });
 
 export const pushReplySchema = z.object({
-  results: z.array(writeResultSchema),
+  answered: z.int().describe('How many writes came. Each is stored, unless it is in `untaken`.'),
+  untaken: z.array(untakenWriteSchema),
   page: pullReplySchema.optional(),
 });
 
@@ -99,7 +100,7 @@ export type WriteBasis = z.infer<typeof writeBasisSchema>;
 export type ServerTime = z.infer<typeof serverTimeSchema>;
 export type Write = z.infer<typeof writeSchema>;
 export type Push = z.infer<typeof pushSchema>;
-export type WriteResult = z.infer<typeof writeResultSchema>;
+export type UntakenWrite = z.infer<typeof untakenWriteSchema>;
 export type PushReply = z.infer<typeof pushReplySchema>;
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 export type PullReply = Omit<z.infer<typeof pullReplySchema>, 'changes'> & {

@@ -144,10 +144,9 @@ export class Sender {
   private async sendPush(seq: number, body: Push, { signal }: SendOptions): Promise<Answer> {
     const { api } = this.context;
     const reply = await api({ method: 'POST', path: '/sync/push', body, signal });
-    const { results, page } = parseReply(pushEnvelopeSchema, reply);
-    const refusals = new Map(results.map((result) => [result.seq, result.refusal?.code]));
-    if (body.writes.some((write) => !refusals.has(write.seq)))
-      throw new Unreachable('A write was not answered');
+    const { answered, untaken, page } = parseReply(pushEnvelopeSchema, reply);
+    if (answered !== body.writes.length) throw new Unreachable('A write was not answered');
+    const refusals = new Map(untaken.map((write) => [write.seq, write.refusal?.code]));
     return { seq, refusals, page };
   }
 
