@@ -31,6 +31,8 @@ test.each([
   [{ PUBLIC_URL: 'books.example' }, 'PUBLIC_URL is not an http(s) address'],
   [{ SMS_GATEWAY_URL: 'https://sms.example/send' }, 'SMS_GATEWAY_URL needs {to} and {text}'],
   [{ SMS_GATEWAY_SUCCESS: '(' }, 'SMS_GATEWAY_SUCCESS is not a regular expression'],
+  [{ SMS_GATEWAY_BODY: '{"to":{to},"text":"{text}"}' }, 'SMS_GATEWAY_FORMAT=json'],
+  [{ SMS_GATEWAY_BODY: '{to:{to},text:{text}}', SMS_GATEWAY_FORMAT: 'json' }, 'BODY must be JSON'],
   [{ SMS_COUNTRY_CODES: 'BD' }, 'SMS_COUNTRY_CODES needs calling codes'],
 ])('%o is refused with its cause', (wrong, cause) => {
   expect(readSettings({ ...COMPLETE, ...wrong })).toEqual({

@@ -20,6 +20,16 @@ const pattern = required.transform((source, context) => {
   }
 });
 
+function isJson(text: string): boolean {
+  try {
+    // A number's slot may stand without quotes.
+    JSON.parse(text.replaceAll('{to}', '1'));
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 const environmentSchema = z
   .object({
     DATABASE_URL: required,
@@ -44,6 +54,14 @@ const environmentSchema = z
     ({ SMS_GATEWAY_URL, SMS_GATEWAY_BODY = '' }) =>
       ['{to}', '{text}'].every((slot) => (SMS_GATEWAY_URL + SMS_GATEWAY_BODY).includes(slot)),
     { path: ['SMS_GATEWAY_URL'], error: 'needs {to} and {text}, here or in SMS_GATEWAY_BODY' },
+  )
+  .refine(
+    ({ SMS_GATEWAY_BODY: body, SMS_GATEWAY_FORMAT: format }) =>
+      !body || isJson(body) === (format === 'json'),
+    {
+      path: ['SMS_GATEWAY_BODY'],
+      error: 'must be JSON with SMS_GATEWAY_FORMAT=json, and else a form',
+    },
   );
 
 export function readSettings(environment: NodeJS.ProcessEnv): Settings | { problems: string[] } {

@@ -57,7 +57,7 @@ export class SignInCodes {
     try {
       await this.environment.sms.send(
         phone,
-        (this.environment.codeText ?? CODE_TEXT).replace('{code}', code),
+        (this.environment.codeText ?? CODE_TEXT).replaceAll('{code}', code),
       );
     } catch (error) {
       this.environment.log.error(loggable(error), 'the SMS gateway did not take a message');
