@@ -1,6 +1,6 @@
 import type { Instant } from '@jorakhata/domain/calendar';
 import type { Checkpoint } from '@jorakhata/domain/sync/checkpoint';
-import { and, desc, eq, gt, lt, lte, max, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, lte, max, min, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import type { Param } from '../database/prepared';
 import { checkpoints } from './checkpoints.table';
@@ -47,9 +47,19 @@ export async function pruneCheckpoints(
   until: Instant,
 ): Promise<void> {
   const ofOwner = eq(checkpoints.ownerId, userId);
+  // Found from the old end, as the newer checkpoints are many.
+  const firstKept = queries
+    .select({ version: min(checkpoints.version) })
+    .from(checkpoints)
+    .where(and(ofOwner, gt(checkpoints.at, until)));
   const lastOld = queries
     .select({ version: max(checkpoints.version) })
     .from(checkpoints)
-    .where(and(ofOwner, lte(checkpoints.at, until)));
+    .where(
+      and(
+        ofOwner,
+        lt(checkpoints.version, sql`coalesce(${firstKept}, ${Number.MAX_SAFE_INTEGER})`),
+      ),
+    );
   await queries.delete(checkpoints).where(and(ofOwner, lt(checkpoints.version, lastOld)));
 }
