@@ -215,6 +215,40 @@ test('changing the number ends a stranger’s claim', async () => {
   expect((await verify(shop.phone)).seat).toBe(1);
 });
 
+test('books that a lost phone moved twice come back to the old number, and shut the finder out', async () => {
+  const { shop: lost, karim } = await unprovenShop();
+  const findersNumbers = [await takeNewNumber(lost), await takeNewNumber(lost)];
+  await pass(6.9);
+  const claim = await verify(lost.phone);
+  expect(await codeOf(answer(claim, 'Ma Store'))).toBe('wrongName');
+  const owner = await phoneWith(answer(claim, 'Rahim Store'));
+
+  expect([due(owner, karim), ownNumber(owner)]).toEqual([500, lost.phone]);
+  expect((await market.call(lost, 'GET', '/sync/pull')).status).toBe(401);
+  for (const phone of findersNumbers) expect((await verify(phone)).seat).toBe(1);
+});
+
+test('the old number can start other books at once, and has no way back after a week', async () => {
+  const shop = await market.shop();
+  const phone = await takeNewNumber(shop);
+  const holder = await newHolderOf(shop.phone);
+  expect(await fetchEarlierBooks(holder)).toEqual({ hasEarlierBooks: true });
+  await pass(7, shop);
+  expect(await fetchEarlierBooks(holder)).toEqual({ hasEarlierBooks: false });
+  expect((await verify(shop.phone, { wantsEarlierBooks: true })).userId).toBe(holder.userId);
+  expect(ownNumber(shop)).toBe(phone);
+});
+
+test('an owner who changes back in Settings stays signed in, and leaves no way back', async () => {
+  const shop = await market.shop();
+  const between = await takeNewNumber(shop);
+  await changeNumber(shop, { phone: shop.phone, code: await codeFor(shop.phone) });
+  expect(await fetchEarlierBooks(shop)).toEqual({ hasEarlierBooks: false });
+  expect((await verify(shop.phone, { wantsEarlierBooks: true })).userId).toBe(shop.userId);
+  expect((await fetchSignedInPhones(shop)).phones).toHaveLength(2);
+  expect((await verify(between)).seat).toBe(1);
+});
+
 test('invitations stay with the old books if sent in their time, and else go with the number', async () => {
   const shop = await market.shop();
   const inviteAs = async (name) => {

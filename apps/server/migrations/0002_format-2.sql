@@ -70,6 +70,15 @@ ALTER TABLE "users" ADD COLUMN "proven_at" bigint DEFAULT 0 NOT NULL;--> stateme
 ALTER TABLE "users" ADD COLUMN "account_version" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "links" ADD COLUMN "inviter_phone" text;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE TABLE "left_numbers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"phone" text NOT NULL,
+	"left_at" bigint NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "left_numbers" ADD CONSTRAINT "left_numbers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "left_numbers_phone_index" ON "left_numbers" USING btree ("phone");--> statement-breakpoint
 CREATE INDEX "claims_user_id_index" ON "claims" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "claims_phone_index" ON "claims" USING btree ("phone");--> statement-breakpoint
 CREATE INDEX "users_former_phone_index" ON "users" USING btree ("former_phone");--> statement-breakpoint

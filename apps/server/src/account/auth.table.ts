@@ -29,6 +29,20 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId)],
 );
 
+/** The numbers that users have moved their books from, in about the last week. */
+export const leftNumbers = pgTable(
+  'left_numbers',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    phone: text().notNull(),
+    leftAt: wholeNumber().notNull(),
+  },
+  (table) => [index().on(table.phone)],
+);
+
 /** A sign-in that waits for a name or an approval. It has a row for each user whom it may become. */
 export const claims = pgTable(
   'claims',

@@ -11,7 +11,8 @@ import { Database, type Queries } from '../database/database';
 import { ServerEnvironment } from '../environment';
 import { type RateLimit, RateLimits } from '../http/rate-limits';
 import { announceAccount } from './account-news';
-import { claims } from './auth.table';
+import { claims, sessions } from './auth.table';
+import { undoLeaving } from './former-numbers';
 import { NameCheck } from './name-check';
 import { giveNumber, releaseNumber } from './number-moves';
 import { hashOf, newToken, Sessions } from './sessions';
@@ -107,6 +108,9 @@ export class Claims {
     const { userId, phone, deviceName } = claim;
     return this.writer.write([userId], async (transaction) => {
       await this.close(transaction, claim);
+      // The phone that moved the books away may be a lost one, and may have let others in.
+      if (await undoLeaving(transaction, userId, phone))
+        await transaction.queries.delete(sessions).where(eq(sessions.userId, userId));
       await giveNumber(transaction, userId, phone);
       return this.sessions.begin(transaction.queries, phone, deviceName, token);
     });

@@ -1,11 +1,11 @@
 import type { NumberChange } from '@jorakhata/domain/account/sign-in';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
 import { BooksWriter } from '../books/books-writer';
 import { phoneOfUser, userWithPhone } from '../books/phone-owner';
-import { users } from '../books/users.table';
 import { Database } from '../database/database';
+import { ServerEnvironment } from '../environment';
+import { formerHolders, leaveNumber, undoLeaving } from './former-numbers';
 import { giveNumber } from './number-moves';
 import { SignInCodes } from './sign-in-codes';
 
@@ -15,6 +15,7 @@ export class OwnNumber {
     private readonly database: Database,
     private readonly writer: BooksWriter,
     private readonly codes: SignInCodes,
+    private readonly environment: ServerEnvironment,
   ) {}
 
   async change(userId: string, change: NumberChange): Promise<void> {
@@ -26,6 +27,10 @@ export class OwnNumber {
       // Throwing rolls back, which leaves the code good for the user's answer.
       if (holderId && holderId !== userId && !change.takesOver)
         throw new Refusal('numberInUse', 'Other books have that number');
+      const oldPhone = await phoneOfUser(transaction.queries, userId);
+      const isReturn =
+        holderId === userId || (await undoLeaving(transaction, userId, change.phone));
+      if (oldPhone && !isReturn) await leaveNumber(transaction, userId, oldPhone);
       await giveNumber(transaction, userId, change.phone);
       return undefined;
     });
@@ -36,6 +41,7 @@ export class OwnNumber {
   async hasEarlierBooks(userId: string): Promise<boolean> {
     const { queries } = this.database;
     const phone = await phoneOfUser(queries, userId);
-    return phone !== null && (await queries.$count(users, eq(users.formerPhone, phone))) > 0;
+    const earlier = phone ? await formerHolders(queries, phone, this.environment.now()) : [];
+    return earlier.some(({ id }) => id !== userId);
   }
 }

@@ -6,13 +6,14 @@ import {
 } from '@jorakhata/domain/account/sign-in';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, isNull, notExists, or } from 'drizzle-orm';
+import { and, eq, gt, isNull, notExists } from 'drizzle-orm';
 import { users } from '../books/users.table';
 import { isAnyOf } from '../database/columns';
 import { Database, type Queries } from '../database/database';
 import { ServerEnvironment } from '../environment';
 import { sessions } from './auth.table';
 import { Claims } from './claims';
+import { formerHolders } from './former-numbers';
 import { Sessions } from './sessions';
 import { SignInCodes } from './sign-in-codes';
 
@@ -44,7 +45,8 @@ export class SignIn {
     queries: Queries,
     { phone, keptUserIds, wantsEarlierBooks }: Verification,
   ): Promise<string[]> {
-    const dormantBefore = this.environment.now() - DORMANT_AFTER_MS;
+    const now = this.environment.now();
+    const dormantBefore = now - DORMANT_AFTER_MS;
     const [holder] = await queries.select().from(users).where(eq(users.phone, phone));
     const isOwner = holder && (holder.provenAt > dormantBefore || keptUserIds.includes(holder.id));
     if (isOwner && !wantsEarlierBooks) return [];
@@ -60,10 +62,11 @@ export class SignIn {
       isNull(users.phone),
       notExists(liveSessions),
     );
-    const earlier = await queries
-      .select({ id: users.id })
-      .from(users)
-      .where(or(eq(users.formerPhone, phone), isStranded));
-    return [...(holder && !isOwner ? [holder] : []), ...earlier].map(({ id }) => id);
+    const candidates = [
+      ...(holder && !isOwner ? [holder] : []),
+      ...(await formerHolders(queries, phone, now)).filter(({ id }) => id !== holder?.id),
+      ...(await queries.select({ id: users.id }).from(users).where(isStranded)),
+    ];
+    return [...new Set(candidates.map(({ id }) => id))];
   }
 }
