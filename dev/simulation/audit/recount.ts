@@ -3,7 +3,6 @@ import type { Client } from 'pg';
 import type { BooksState } from '@/database/state';
 import { ALL_TIME } from '@/database/tables';
 import type { Trader } from '../town';
-import { CORRECTED_CASH } from './corrected-cash';
 import { OWED } from './owed';
 
 const HAPPENED = `not deleted and reversed_by_id is null and link_state is distinct from 'ordered'`;
@@ -41,7 +40,7 @@ const RECOUNT = `
     select 'balance ' || contact_id, sum(${OWED}) from documents
     where owner_id = $1 and contact_id is not null group by contact_id
     union all
-    select 'cash', ${CORRECTED_CASH} + coalesce(sum(case
+    select 'cash', coalesce(sum(case
       when kind in ('sale', 'purchaseReturn') then ${PAID_IN_CASH}
       when kind in ('purchase', 'saleReturn') then -${PAID_IN_CASH}
       when kind = 'transfer' and mode = 'cash' then -amount_paisa - coalesce(fee_paisa, 0)
