@@ -28,7 +28,7 @@ export const duplicateNoteSchema = z.object({
   /** On a claim: the amounts that were agreed to. */
   figures: z.object({ amountPaisa: paisa, paidPaisa: paisa }).optional(),
   /** On a claim: the other record, if it is from before the link and so has no proposal. */
-  terms: termsSchema.optional(),
+  terms: z.lazy(() => termsSchema).optional(),
 });
 
 export type DuplicateNote = z.infer<typeof duplicateNoteSchema>;

@@ -35,7 +35,17 @@ export function PortionChips({
   const format = useFormat();
   // The chips follow the unit that the line was added in, so that choosing a pack moves none.
   const addedUnit = useStore(till.latest, ({ added }) => added?.unit) ?? line.unit;
-  const portions = usualPortions(till.kind, stocked.product, addedUnit);
+  const portions = new Map(
+    usualPortions(till.kind, stocked.product, addedUnit).map((portion) => [
+      `${portion.qty} ${portion.measure.name}`,
+      portion,
+    ]),
+  );
+
+  function choose(key: string): void {
+    const portion = portions.get(key);
+    if (portion) till.put(withPortion(till.kind, line, stocked, portion));
+  }
 
   function nameOf({ measure: { name }, qty }: Portion): string {
     if (qty === ONE / 2) return t('counter.portion.half', { unit: format.unit(name) });
@@ -50,13 +60,9 @@ export function PortionChips({
           scrolls
           rewindsOn={line.productId}
           label={t('counter.quick')}
-          options={portions.map((portion, value) => ({ value, label: nameOf(portion) }))}
-          value={portions.findIndex(
-            ({ measure, qty }) => measure.name === line.unit && qty === line.qty,
-          )}
-          onChange={(place) =>
-            portions[place] && till.put(withPortion(till.kind, line, stocked, portions[place]))
-          }
+          options={Array.from(portions, ([value, portion]) => ({ value, label: nameOf(portion) }))}
+          value={`${line.qty} ${line.unit}`}
+          onChange={choose}
         />
       </View>
       <IconButton icon="ellipsis-horizontal" label={t('counter.typeQuantity')} onPress={onType} />

@@ -1,4 +1,5 @@
 import type { BookDocument } from '@jorakhata/domain/documents/document';
+import type { Totals } from '@jorakhata/domain/documents/totals';
 import type { TFunction } from 'i18next';
 import { type ReactNode, useCallback } from 'react';
 import { useFormat } from '@/hooks/useFormat';
@@ -9,13 +10,28 @@ import { toneOfBalance } from '@/theme/colours';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 
+/** Read beside the document itself, so that its receipt is drawn once. */
+export function useDocumentTotals(documentId: string): Totals | undefined {
+  return useHistory(
+    useCallback(
+      async (books) => {
+        const document = await books.read.get('document', documentId);
+        return document && totalsOfDocument(books, document);
+      },
+      [documentId],
+    ),
+  );
+}
+
+interface ReceiptEarningsProps {
+  kind: BookDocument['kind'];
+  totals: Totals;
+}
+
 /** What a bill or a return earned. Only its owner sees this: a shared receipt has none of it. */
-export function ReceiptEarnings({ document }: { document: BookDocument }): ReactNode {
+export function ReceiptEarnings({ kind, totals }: ReceiptEarningsProps): ReactNode {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const totals = useHistory(useCallback((books) => totalsOfDocument(books, document), [document]));
-  if (!totals) return null;
-
   const { salesPaisa, marginPaisa, uncostedPaisa, gainPaisa, lossPaisa } = totals;
   const hasProfit = marginPaisa !== 0 || uncostedPaisa !== salesPaisa;
   const beside = [
@@ -39,12 +55,7 @@ export function ReceiptEarnings({ document }: { document: BookDocument }): React
         />
       )}
       {beside.map(({ title, paisa }) => (
-        <Row
-          key={title}
-          title={title}
-          subtitle={gainCauseText(t, document.kind)}
-          value={money(paisa)}
-        />
+        <Row key={title} title={title} subtitle={gainCauseText(t, kind)} value={money(paisa)} />
       ))}
     </Card>
   );

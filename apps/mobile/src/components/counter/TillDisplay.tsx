@@ -40,6 +40,8 @@ export function TillDisplay({
   const contactId = useStore(till.cart, (cart) => cart.contactId);
   const stocked = useProductWithStock(line?.productId, contactId);
   const saved = useStore(till.latest, (latest) => latest.saved);
+  const startTyping = (): void => onTypingQty(true);
+  const toggleListing = (): void => onListing(!isListing);
 
   if (!line && !isListing) {
     return (
@@ -65,7 +67,7 @@ export function TillDisplay({
       )}
       <View className="flex-row">
         {line && <LastLine till={till} line={line} openSheet={openSheet} />}
-        <LinesToggle till={till} isListing={isListing} onPress={() => onListing(!isListing)} />
+        <LinesToggle till={till} isListing={isListing} onPress={toggleListing} />
       </View>
       {portion &&
         (isTypingQty ? (
@@ -76,7 +78,7 @@ export function TillDisplay({
             onDone={() => onTypingQty(false)}
           />
         ) : (
-          <PortionChips {...portion} onType={() => onTypingQty(true)} />
+          <PortionChips {...portion} onType={startTyping} />
         ))}
     </View>
   );

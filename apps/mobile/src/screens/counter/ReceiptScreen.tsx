@@ -10,6 +10,7 @@ import {
   type PartyDocument,
 } from '@jorakhata/domain/documents/document';
 import type { GoodsReturn, ReturnItem } from '@jorakhata/domain/documents/goods-return';
+import type { Totals } from '@jorakhata/domain/documents/totals';
 import { lessReturned, type Returned, returnedIn } from '@jorakhata/domain/ledger/receipt';
 import type { StatementLink } from '@jorakhata/domain/ledger/statement-link';
 import type { KeyedEntry } from '@jorakhata/domain/stock/barcode/keyed-scans';
@@ -18,7 +19,7 @@ import { StackActions, type StaticScreenProps, useNavigation } from '@react-navi
 import { type ReactNode, useState } from 'react';
 import { BillSummaryRow } from '@/components/counter/BillSummaryRow';
 import { ReceiptActions } from '@/components/counter/ReceiptActions';
-import { ReceiptEarnings } from '@/components/counter/ReceiptEarnings';
+import { ReceiptEarnings, useDocumentTotals } from '@/components/counter/ReceiptEarnings';
 import {
   freeUnitsText,
   paymentRemainderOf,
@@ -71,6 +72,7 @@ export function ReceiptScreen({ route }: StaticScreenProps<Params>): ReactNode {
   const today = useToday();
   const document = useStored('document', documentId);
   const returns = useReturns(documentId);
+  const totals = useDocumentTotals(documentId);
   const name = useContactName(
     document && isPartyDocument(document) ? document.contactId : undefined,
   );
@@ -135,7 +137,7 @@ export function ReceiptScreen({ route }: StaticScreenProps<Params>): ReactNode {
         )
       }
     >
-      <ReceiptList document={document} returns={returns} />
+      <ReceiptList document={document} returns={returns} totals={totals} />
       {settled && bill?.kind === 'sale' && <ScanCatcher onScan={startNext} />}
     </Screen>
   );
@@ -146,9 +148,11 @@ type ReceiptRow = { key: string; item?: BillItem | ReturnItem; goodsReturn?: Goo
 function ReceiptList({
   document,
   returns,
+  totals,
 }: {
   document: BillOrReturn;
   returns: GoodsReturn[];
+  totals: Totals | undefined;
 }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -192,7 +196,7 @@ function ReceiptList({
       footer={
         <>
           {isBill(document) && document.orderId && <OrderCard orderId={document.orderId} />}
-          <ReceiptEarnings document={document} />
+          {totals && <ReceiptEarnings kind={document.kind} totals={totals} />}
           {isAgreed(document) && <AgreementHistory document={document} />}
         </>
       }
