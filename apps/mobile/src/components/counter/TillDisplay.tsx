@@ -1,5 +1,5 @@
 import type { CartLine } from '@jorakhata/domain/counter/cart';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { OpenBillSheet } from '@/hooks/counter/bill-sheet';
@@ -35,33 +35,23 @@ export function TillDisplay({
   onTypingQty,
   onScan,
 }: TillDisplayProps): ReactNode {
-  const { t } = useTranslation();
-  const line = useLastLine(till);
+  const last = useLastLine(till);
+  const isIdle = !last && !isListing;
+  // Between customers the last line's views wait out of sight, so that a first tap mounts none.
+  const [line, setLine] = useState(last);
+  if (!isIdle && line !== last) setLine(last);
   const contactId = useStore(till.cart, (cart) => cart.contactId);
   const stocked = useProductWithStock(line?.productId, contactId);
-  const saved = useStore(till.latest, (latest) => latest.saved);
   const startTyping = (): void => onTypingQty(true);
   const toggleListing = (): void => onListing(!isListing);
-
-  if (!line && !isListing) {
-    return (
-      <View className="min-h-[88px] justify-center">
-        {saved ? (
-          <SavedSale saved={saved} openSheet={openSheet} />
-        ) : (
-          <Text ink="quiet" className="text-center">
-            {t('counter.startHint')}
-          </Text>
-        )}
-      </View>
-    );
-  }
 
   // An earlier bill's payment bar is tall, and its lines need the room.
   const isCompact = isListing && till.hasEarlierPayment;
   const portion = !isCompact && line && stocked && { till, line, stocked };
   return (
     <View className={isCompact ? '' : 'min-h-[88px]'}>
+      {isIdle && <IdleDisplay till={till} openSheet={openSheet} />}
+      <View className={isIdle ? 'hidden' : ''}>
       {line && !isListing && (
         <LineNotes till={till} line={line} openSheet={openSheet} className="pt-1.5" />
       )}
@@ -80,6 +70,23 @@ export function TillDisplay({
         ) : (
           <PortionChips {...portion} onType={startTyping} />
         ))}
+      </View>
+    </View>
+  );
+}
+
+function IdleDisplay({ till, openSheet }: Pick<TillDisplayProps, 'till' | 'openSheet'>): ReactNode {
+  const { t } = useTranslation();
+  const saved = useStore(till.latest, (latest) => latest.saved);
+  return (
+    <View className="grow justify-center">
+      {saved ? (
+        <SavedSale saved={saved} openSheet={openSheet} />
+      ) : (
+        <Text ink="quiet" className="text-center">
+          {t('counter.startHint')}
+        </Text>
+      )}
     </View>
   );
 }
