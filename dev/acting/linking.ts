@@ -1,4 +1,4 @@
-import { needsMyAnswer } from '@jorakhata/domain/trade/proposal';
+import { needsMyAnswer } from '@jorakhata/domain/trade/lifecycle';
 import assert from 'node:assert/strict';
 import type { ShopSession } from '@/services/shop-session';
 import { acceptSeveral } from '@/services/trade/answers';

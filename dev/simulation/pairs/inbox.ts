@@ -1,6 +1,7 @@
 import { awaitsPartner } from '@jorakhata/domain/documents/base';
 import { type BookDocument, isBill, isReturn } from '@jorakhata/domain/documents/document';
-import { isOwnRejectedOrCancelled, needsMyAnswer } from '@jorakhata/domain/trade/proposal';
+import { needsMyAnswer } from '@jorakhata/domain/trade/lifecycle';
+import { isOwnRejectedOrCancelled } from '@jorakhata/domain/trade/proposal';
 import { isMergeable } from '@jorakhata/domain/trade/record-parts';
 import assert from 'node:assert/strict';
 import { correctionsOf } from '@/database/history';

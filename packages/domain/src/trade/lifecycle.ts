@@ -42,10 +42,8 @@ export function isStanding(proposal: Pick<ProposalState, 'status'>): boolean {
   return proposal.status === 'accepted' || isOpen(proposal);
 }
 
-/** Whose answer an open proposal waits for. */
-export function whoseTurn({ status }: Pick<ProposalState, 'status'>): ProposalSide | undefined {
-  if (status === 'sent') return 'receiver';
-  return status === 'changeRequested' ? 'author' : undefined;
+export function needsMyAnswer(proposal: { status: ProposalStatus; role: ProposalSide }): boolean {
+  return proposal.status === (proposal.role === 'receiver' ? 'sent' : 'changeRequested');
 }
 
 /**

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { day, id, instant, note, recordBase } from '../fields/stored';
 import { duplicateNoteSchema } from './duplicate-notes';
-import { PROPOSAL_STATUSES, whoseTurn } from './lifecycle';
+import { PROPOSAL_STATUSES } from './lifecycle';
 import { type Terms, termsSchema } from './terms';
 
 const role = z.enum(['author', 'receiver']);
@@ -71,10 +71,6 @@ export function eventsAt(
 
 export function termsAt(proposal: Pick<Proposal, 'history' | 'terms'>, revision: number): Terms {
   return eventsAt(proposal, revision + 1)[0]?.terms ?? proposal.terms;
-}
-
-export function needsMyAnswer(proposal: Proposal): boolean {
-  return whoseTurn(proposal) === proposal.role;
 }
 
 /** Whether the proposal is the user's own, and was rejected or cancelled. */

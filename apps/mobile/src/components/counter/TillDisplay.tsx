@@ -52,24 +52,24 @@ export function TillDisplay({
     <View className={isCompact ? '' : 'min-h-[88px]'}>
       {isIdle && <IdleDisplay till={till} openSheet={openSheet} />}
       <View className={isIdle ? 'hidden' : ''}>
-      {line && !isListing && (
-        <LineNotes till={till} line={line} openSheet={openSheet} className="pt-1.5" />
-      )}
-      <View className="flex-row">
-        {line && <LastLine till={till} line={line} openSheet={openSheet} />}
-        <LinesToggle till={till} isListing={isListing} onPress={toggleListing} />
-      </View>
-      {portion &&
-        (isTypingQty ? (
-          <TypedPortion
-            key={line.key}
-            {...portion}
-            onScan={onScan}
-            onDone={() => onTypingQty(false)}
-          />
-        ) : (
-          <PortionChips {...portion} onType={startTyping} />
-        ))}
+        {line && !isListing && (
+          <LineNotes till={till} line={line} openSheet={openSheet} className="pt-1.5" />
+        )}
+        <View className="flex-row">
+          {line && <LastLine till={till} line={line} openSheet={openSheet} />}
+          <LinesToggle till={till} isListing={isListing} onPress={toggleListing} />
+        </View>
+        {portion &&
+          (isTypingQty ? (
+            <TypedPortion
+              key={line.key}
+              {...portion}
+              onScan={onScan}
+              onDone={() => onTypingQty(false)}
+            />
+          ) : (
+            <PortionChips {...portion} onType={startTyping} />
+          ))}
       </View>
     </View>
   );

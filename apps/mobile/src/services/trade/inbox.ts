@@ -1,8 +1,8 @@
 import type { BookDocument, PartyDocument } from '@jorakhata/domain/documents/document';
 import { sharedBill } from '@jorakhata/domain/trade/acceptance-problem';
 import type { CorrectedDocument } from '@jorakhata/domain/trade/corrections';
-import { isOpen } from '@jorakhata/domain/trade/lifecycle';
-import { needsMyAnswer, type Proposal } from '@jorakhata/domain/trade/proposal';
+import { isOpen, needsMyAnswer } from '@jorakhata/domain/trade/lifecycle';
+import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { Books } from '@/database/books';
 import { correctionsOf } from '@/database/history';
 import type { BooksState } from '@/database/state';
