@@ -1,11 +1,9 @@
 import { type Instant, lastInstantOf } from '@jorakhata/domain/calendar';
-import { memoized } from '@jorakhata/domain/collections';
 import {
   asPrivate,
   asProposed,
   type BookDocument,
   canBePrivate,
-  type DocumentKind,
   documentSchema,
   isAgreed,
   isLinked,
@@ -16,7 +14,6 @@ import {
 import { ownChangeSchema, type OwnType } from '@jorakhata/domain/sync/own-records';
 import { type Change, changeOf, type Records } from '@jorakhata/domain/sync/records';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
-import { z } from 'zod';
 import { queueRequest, updateSyncPosition } from '@/database/outbox';
 import type { BooksState } from '@/database/state';
 import { skipDamaged } from '@/database/storage/damage';
@@ -50,11 +47,6 @@ export type DocumentInput<Document extends BookDocument = BookDocument> = Option
   /** When the user says that it happened. */
   timedAt?: Instant;
 };
-
-/** Each kind is compiled when it is first saved. */
-const schemaOf = memoized((kind: DocumentKind) =>
-  z.compile(z.getDiscriminatedOption(documentSchema, kind)),
-);
 
 /** Runs one thing that the user did. All that it saves and queues is stored together or not at all. */
 export function runAction<Result>(
@@ -122,7 +114,7 @@ export class Action {
       updatedAt: this.editTime(previous),
     };
     const numbered = await withReceiptNo(this, input, previous);
-    const parsed = schemaOf(input.kind).parse({
+    const parsed = documentSchema.parse({
       ...numbered,
       deleted: input.deleted ?? false,
       ...times,

@@ -13,3 +13,9 @@ test('the finder gives each key that holds a part once, and none that only two k
     }),
     { seed: 1, numRuns: 300 },
   ));
+
+test('any two Bangla signs get the key that they would after an invisible mark', () => {
+  const signs = Array.from({ length: 128 }, (_, index) => String.fromCharCode(0x980 + index));
+  const pairs = signs.flatMap((first) => signs.map((second) => first + second));
+  expect(pairs.filter((pair) => matchKey(pair) !== matchKey(`\u200b${pair}`))).toEqual([]);
+});

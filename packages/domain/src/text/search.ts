@@ -1,19 +1,24 @@
 import { toLatinDigits } from './language';
 
 const NOT_PLAIN = /[^ -~]| {2}/;
+/** Any other script, or Bangla that has a second encoding. Normalising is slow on a phone. */
+const MAY_NEED_NORMALISING =
+  /[^ -~\u0980-\u09db\u09e0-\u09fd]|(?:অ|\u09c7)(?:\u09be|\u09d7)|\u09cd\u09bc/;
 
 /** One spelling for all the ways that keyboards encode the same word. For comparing, never showing. */
 export function matchKey(text: string): string {
-  return (NOT_PLAIN.test(text) ? normalised(text) : text).trim().toLowerCase();
+  const spelt = NOT_PLAIN.test(text) ? toLatinDigits(normalised(text)) : text;
+  return spelt.trim().toLowerCase();
 }
 
 function normalised(text: string): string {
+  if (!MAY_NEED_NORMALISING.test(text) && !text.includes('  ')) return text;
   // Unicode's normal forms leave these two look-alikes apart, and keep invisible marks.
   const visible = text
     .replaceAll('ত্\u200d', 'ৎ')
     .replace(/\p{Cf}/gu, '')
     .replaceAll('অ\u09be', 'আ');
-  return toLatinDigits(visible.normalize('NFC')).replace(/\s+/g, ' ');
+  return visible.normalize('NFC').replace(/\s+/g, ' ');
 }
 
 /** A test for match keys that hold every word of the query, in any order. */
