@@ -1,4 +1,4 @@
-import { type Session, sessionSchema } from '@jorakhata/domain/account/sign-in';
+import { type Session, sessionSchema } from '@jorakhata/domain/account/session';
 import assert from 'node:assert/strict';
 import { randomInt } from 'node:crypto';
 import { z } from 'zod';

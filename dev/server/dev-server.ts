@@ -1,4 +1,5 @@
-import { codeRequestSchema, type Session } from '@jorakhata/domain/account/sign-in';
+import type { Session } from '@jorakhata/domain/account/session';
+import { codeRequestSchema } from '@jorakhata/domain/account/sign-in';
 import { Sessions } from '@jorakhata/server/account/sessions';
 import { Database } from '@jorakhata/server/database/database';
 import type { ServerEnvironment } from '@jorakhata/server/environment';

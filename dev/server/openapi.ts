@@ -1,4 +1,4 @@
-import { sessionSchema } from '@jorakhata/domain/account/sign-in';
+import { sessionSchema } from '@jorakhata/domain/account/session';
 import { billSchema } from '@jorakhata/domain/documents/bill';
 import { partyDocumentSchema } from '@jorakhata/domain/documents/document';
 import { entrySchema, reversalSchema } from '@jorakhata/domain/documents/entry';

@@ -1,4 +1,4 @@
-import type { Session } from '@jorakhata/domain/account/sign-in';
+import type { Session } from '@jorakhata/domain/account/session';
 import { HOUR_MS } from '@jorakhata/domain/calendar';
 import type { BooksState } from '@/database/state';
 import { DamagedStore } from '@/database/storage/damage';

@@ -1,4 +1,4 @@
-import type { Session } from '@jorakhata/domain/account/sign-in';
+import type { Session } from '@jorakhata/domain/account/session';
 import { createStore } from 'zustand/vanilla';
 import type { CoreDevice } from '@/device/device';
 import { loadPreferences } from '@/services/account/preferences';

@@ -1,4 +1,4 @@
-import type { Session } from '@jorakhata/domain/account/sign-in';
+import type { Session } from '@jorakhata/domain/account/session';
 import { onTestFinished } from 'vitest';
 import { Account } from '@/services/account/account';
 import type { NodeDevice } from '../../dev/stand-ins/node-device';

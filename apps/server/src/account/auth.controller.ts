@@ -1,9 +1,9 @@
 import { type SignedInPhones, signedInPhonesSchema } from '@jorakhata/domain/account/access';
 import { type Claim, verificationReplySchema } from '@jorakhata/domain/account/claim';
+import type { Session } from '@jorakhata/domain/account/session';
 import {
   type CodeRequest,
   codeRequestSchema,
-  type Session,
   type Verification,
   verificationSchema,
 } from '@jorakhata/domain/account/sign-in';

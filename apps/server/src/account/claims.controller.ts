@@ -8,7 +8,7 @@ import {
   type NameAnswer,
   nameAnswerSchema,
 } from '@jorakhata/domain/account/claim';
-import { type Session, sessionSchema } from '@jorakhata/domain/account/sign-in';
+import { type Session, sessionSchema } from '@jorakhata/domain/account/session';
 import { Body, Controller } from '@nestjs/common';
 import { Caller, Public } from '../http/access';
 import { Command } from '../http/routing';

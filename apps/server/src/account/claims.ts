@@ -1,5 +1,6 @@
 import { type Claim, type NameAnswer, PIN_LENGTH } from '@jorakhata/domain/account/claim';
-import type { Session, Verification } from '@jorakhata/domain/account/sign-in';
+import type { Session } from '@jorakhata/domain/account/session';
+import type { Verification } from '@jorakhata/domain/account/sign-in';
 import { HOUR_MS, MINUTE_MS } from '@jorakhata/domain/calendar';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';

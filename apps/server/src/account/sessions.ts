@@ -1,5 +1,6 @@
 import type { SignedInPhone } from '@jorakhata/domain/account/access';
-import { DORMANT_AFTER_MS, type Session } from '@jorakhata/domain/account/sign-in';
+import type { Session } from '@jorakhata/domain/account/session';
+import { DORMANT_AFTER_MS } from '@jorakhata/domain/account/sign-in';
 import { HOUR_MS, type Instant } from '@jorakhata/domain/calendar';
 import type { Checkpoint } from '@jorakhata/domain/sync/checkpoint';
 import { Injectable } from '@nestjs/common';

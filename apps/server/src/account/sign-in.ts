@@ -1,9 +1,6 @@
 import type { Claim } from '@jorakhata/domain/account/claim';
-import {
-  DORMANT_AFTER_MS,
-  type Session,
-  type Verification,
-} from '@jorakhata/domain/account/sign-in';
+import type { Session } from '@jorakhata/domain/account/session';
+import { DORMANT_AFTER_MS, type Verification } from '@jorakhata/domain/account/sign-in';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';
 import { and, eq, gt, isNull, notExists } from 'drizzle-orm';

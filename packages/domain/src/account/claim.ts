@@ -4,7 +4,7 @@ import { name } from '../fields/stored';
 import { orBlank, typedText } from '../fields/typed';
 import { toLatinDigits } from '../text/language';
 import { isEasyToGuess } from './owner-name';
-import { sessionSchema } from './sign-in';
+import { sessionSchema } from './session';
 
 export const PIN_LENGTH = 4;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DAY_MS } from '../calendar';
-import { id, instant, label, phone } from '../fields/stored';
+import { id, label } from '../fields/stored';
 import { typedPhone } from '../fields/typed';
 import { toLatinDigits } from '../text/language';
 
@@ -33,17 +33,7 @@ export const verificationSchema = numberProofSchema.extend({
     .describe('Claim books that once had this number, though it now has others'),
 });
 
-export const sessionSchema = z.object({
-  token: z.string(),
-  userId: id,
-  phone,
-  /** The device number. Each sign-in gets its own, which keeps receipt numbers unique offline. */
-  seat: z.int().min(1),
-  serverTime: instant,
-});
-
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 export type NumberProof = z.infer<typeof numberProofSchema>;
 export type NumberChange = z.infer<typeof numberChangeSchema>;
 export type Verification = z.infer<typeof verificationSchema>;
-export type Session = z.infer<typeof sessionSchema>;

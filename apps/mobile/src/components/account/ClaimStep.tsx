@@ -1,6 +1,6 @@
 import { type Claim, nameAnswerFormSchema } from '@jorakhata/domain/account/claim';
 import { isEasyToGuess } from '@jorakhata/domain/account/owner-name';
-import type { Session } from '@jorakhata/domain/account/sign-in';
+import type { Session } from '@jorakhata/domain/account/session';
 import { type ComponentType, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useClaim } from '@/hooks/account/useClaim';

@@ -1,4 +1,4 @@
-import type { Session } from '@jorakhata/domain/account/sign-in';
+import type { Session } from '@jorakhata/domain/account/session';
 import pLimit from 'p-limit';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDevice } from '@/providers/contexts';

@@ -1,5 +1,5 @@
 import type { Claim } from '@jorakhata/domain/account/claim';
-import type { Session } from '@jorakhata/domain/account/sign-in';
+import type { Session } from '@jorakhata/domain/account/session';
 import { type ReactNode, useState } from 'react';
 import { ClaimStep } from '@/components/account/ClaimStep';
 import { CodeStep, type FrameProps } from '@/components/account/CodeStep';

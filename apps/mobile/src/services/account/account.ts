@@ -1,6 +1,7 @@
 import { type Claim, verificationReplySchema } from '@jorakhata/domain/account/claim';
 import { type DeletionAnswer, deletionAnswerSchema } from '@jorakhata/domain/account/deletion';
-import { MAX_KEPT_USERS, type Session, sessionSchema } from '@jorakhata/domain/account/sign-in';
+import { type Session, sessionSchema } from '@jorakhata/domain/account/session';
+import { MAX_KEPT_USERS } from '@jorakhata/domain/account/sign-in';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RebuildProgress } from '@/database/books';
 import { parseStored, unlessDamaged } from '@/database/storage/damage';

@@ -1,5 +1,5 @@
 import { approvalReplySchema, type NameAnswer } from '@jorakhata/domain/account/claim';
-import { type Session, sessionSchema } from '@jorakhata/domain/account/sign-in';
+import { type Session, sessionSchema } from '@jorakhata/domain/account/session';
 import { createApi, parseReply, sendCommand } from '../api';
 import type { SyncContext } from '../sync/context';
 

@@ -1,4 +1,4 @@
-import type { Session } from '@jorakhata/domain/account/sign-in';
+import type { Session } from '@jorakhata/domain/account/session';
 import type { Books } from '@/database/books';
 import type { CoreDevice } from '@/device/device';
 import type { Api } from '../api';
