@@ -67,6 +67,12 @@ export function compareMoves(a: StockMove, b: StockMove): number {
   return a.occurredAt - b.occurredAt || compareText(a.id, b.id);
 }
 
+/** Sorts in place. Moves mostly come in order, and Hermes takes as long over those as over any. */
+export function inMoveOrder<Move extends StockMove>(moves: Move[]): Move[] {
+  const isOrdered = moves.every((move, index) => compareMoves(move, moves[index + 1] ?? move) <= 0);
+  return isOrdered ? moves : moves.sort(compareMoves);
+}
+
 const lineSuffix = memoized((lineIndex: number) => `.${lineIndex.toString(36).padStart(2, '0')}`);
 
 export function moveId(documentId: string, lineIndex: number): string {

@@ -1,4 +1,4 @@
-import { type Month, monthOf } from '@jorakhata/domain/calendar';
+import type { Day, Month } from '@jorakhata/domain/calendar';
 import { memoized } from '@jorakhata/domain/collections';
 import { earningsOf } from '@jorakhata/domain/stock/earnings';
 import { sourceOf, type ValuedMove } from '@jorakhata/domain/stock/move';
@@ -9,7 +9,7 @@ import type { Sign } from './document-index';
 import { Sums } from './sums';
 
 /** How the keys of a month's `productMargins` rows start, and where those rows have its sum. */
-export const placeOfMonth = memoized((month: Month) => {
+export const placeOfMonth = memoized((month: Month | Day) => {
   const [year, number] = month.split('-');
   return { prefix: `${year}/`, place: Number(number) - 1 };
 });
@@ -21,23 +21,26 @@ export class EarningsSums {
 
   constructor(private readonly days: DayTotals) {}
 
-  add({ leaving, entering }: MoveChanges): void {
-    for (const move of leaving) this.apply(move, -1);
-    for (const move of entering) this.apply(move, 1);
+  add(productId: string, { leaving, entering }: MoveChanges): void {
+    const { days, margins, gains } = this;
+    const marginKey = memoized((prefix: string) => prefix + productId);
+
+    function apply(move: ValuedMove, sign: Sign): void {
+      const { date, gainPaisa } = move;
+      const earnings = earningsOf(move);
+      days.add(date, earnings, sign);
+      const { prefix, place } = placeOfMonth(date);
+      margins.add(marginKey(prefix), place, sign * earnings.marginPaisa);
+      if (gainPaisa === undefined) return;
+      gains.add(`${date}/${sourceOf(move).documentId}`, gainPaisa > 0 ? 1 : 0, sign * gainPaisa);
+    }
+
+    for (const move of leaving) apply(move, -1);
+    for (const move of entering) apply(move, 1);
   }
 
   async write(transaction: Transaction): Promise<void> {
     await this.margins.write(transaction);
     await this.gains.write(transaction);
-  }
-
-  private apply(move: ValuedMove, sign: Sign): void {
-    const { date, productId, gainPaisa } = move;
-    const earnings = earningsOf(move);
-    this.days.add(date, earnings, sign);
-    const { prefix, place } = placeOfMonth(monthOf(date));
-    this.margins.add(prefix + productId, place, sign * earnings.marginPaisa);
-    if (gainPaisa === undefined) return;
-    this.gains.add(`${date}/${sourceOf(move).documentId}`, gainPaisa > 0 ? 1 : 0, sign * gainPaisa);
   }
 }

@@ -1,6 +1,6 @@
 import type { Instant } from '@jorakhata/domain/calendar';
 import type { StockLevel } from '@jorakhata/domain/stock/level';
-import { compareMoves, type StockMove, type ValuedMove } from '@jorakhata/domain/stock/move';
+import { inMoveOrder, type StockMove, type ValuedMove } from '@jorakhata/domain/stock/move';
 import type { RunSummary } from '@jorakhata/domain/stock/run-summary';
 import { type Stock, toSortableKey } from '../tables';
 import type { Transaction } from '../transaction';
@@ -69,19 +69,16 @@ export class EditedRuns {
   /** Takes moves out of their runs and puts others in. Until it is folded, a run ends at `level`. */
   async edit({ leaving, entering }: MoveChanges, level: StockLevel): Promise<void> {
     const leavingIds = new Set(leaving.map(({ id }) => id));
-    const isEntering = new Set(entering);
-    const waiting = [...leaving, ...entering].sort(compareMoves);
+    const takeLeaving = takerByTime(leaving);
+    const takeEntering = takerByTime(entering);
     const edited: EditedRun[][] = [];
-    let next = 0;
 
     for (const run of this.runs) {
-      const first = next;
-      while ((waiting[next]?.occurredAt ?? Infinity) <= run.endsAt) next++;
-      if (next === first) edited.push([run]);
+      const added = takeEntering(run.endsAt);
+      if (takeLeaving(run.endsAt).length + added.length === 0) edited.push([run]);
       else {
         const kept = (await this.read(run)).filter(({ id }) => !leavingIds.has(id));
-        const added = waiting.slice(first, next).filter((move) => isEntering.has(move));
-        edited.push(this.divide(run, [...kept, ...added].sort(compareMoves), level));
+        edited.push(this.divide(run, inMoveOrder(kept.concat(added)), level));
       }
     }
     this.runs = edited.flat();
@@ -139,17 +136,28 @@ export class EditedRuns {
   }
 }
 
+/** Each call gives the moves up to a time that no earlier call gave. */
+function takerByTime(moves: ValuedMove[]): (until: Instant) => ValuedMove[] {
+  const waiting = inMoveOrder(moves);
+  let next = 0;
+  return (until) => {
+    const first = next;
+    while ((waiting[next]?.occurredAt ?? Infinity) <= until) next++;
+    return waiting.slice(first, next);
+  };
+}
+
 /**
  * Moves that share an event time stay together. The last part takes what is left over, so that a
  * move put into a full run does not split it.
  */
 function inParts(moves: readonly ValuedMove[]): ValuedMove[][] {
   const parts: ValuedMove[][] = [];
-  moves.forEach((move, index) => {
-    const part = parts.at(-1);
-    const isFull = Math.min(part?.length ?? 0, moves.length - index) >= RUN_LENGTH;
-    if (part && (!isFull || part.at(-1)?.occurredAt === move.occurredAt)) part.push(move);
-    else parts.push([move]);
-  });
+  for (let start = 0, end = 0; start < moves.length; start = end) {
+    end = start + RUN_LENGTH;
+    while (end < moves.length && moves[end]?.occurredAt === moves[end - 1]?.occurredAt) end++;
+    if (moves.length - end < RUN_LENGTH) end = moves.length;
+    parts.push(moves.slice(start, end));
+  }
   return parts;
 }

@@ -1,7 +1,7 @@
 import type { Instant } from '@jorakhata/domain/calendar';
 import { foldMoves, saleOf } from '@jorakhata/domain/stock/fold';
 import { NO_STOCK, type StockLevel } from '@jorakhata/domain/stock/level';
-import { compareMoves, type ValuedMove } from '@jorakhata/domain/stock/move';
+import { inMoveOrder, type ValuedMove } from '@jorakhata/domain/stock/move';
 import { type RunSummary, summaryFrom, summaryOf } from '@jorakhata/domain/stock/run-summary';
 import type { BooksState } from '../state';
 import type { Stock } from '../tables';
@@ -25,7 +25,7 @@ export class StockUpdate {
     private readonly transaction: Transaction,
     private readonly state: Pick<BooksState, 'stock' | 'staleStock'>,
     /** Takes every move that came, went or changed its value. */
-    private readonly changes: { add(changes: MoveChanges): void },
+    private readonly changes: { add(productId: string, changes: MoveChanges): void },
   ) {}
 
   /** Goes on with the folds that earlier transactions left unfinished. */
@@ -37,8 +37,9 @@ export class StockUpdate {
   }
 
   /** Adds a product's newest moves without a read. False if they need a `refold` instead. */
-  append(productId: string, { leaving, entering: moves }: MoveChanges): boolean {
-    if (leaving.length > 0) return false;
+  append(productId: string, edits: MoveChanges): boolean {
+    if (edits.leaving.length > 0) return false;
+    const moves = inMoveOrder(edits.entering);
     const stock = this.state.stock.get(productId);
     const level: Stock = stock ?? NEVER_MOVED;
     const looseMoveCount = level.looseMoveCount + moves.length;
@@ -46,7 +47,7 @@ export class StockUpdate {
       occurredAt <= level.lastMovedAt || change.kind === 'saleReturn';
     if (looseMoveCount >= RUN_LENGTH || moves.some(reachesBack)) return false;
 
-    let steps = foldMoves(level, moves.sort(compareMoves), level);
+    let steps = foldMoves(level, moves, level);
     const [first, last] = [steps[0], steps.at(-1)];
     if (!first || !last) return true;
     const { firstCostMilliPaisa } = last.after;
@@ -59,7 +60,7 @@ export class StockUpdate {
     const lastMovedAt = last.move.occurredAt;
     this.transaction.setIndexRow('moves', moveKey(first.move), packMoves(entering));
     this.transaction.set('stock', productId, { ...last.after, lastMovedAt, looseMoveCount });
-    this.changes.add({ leaving: [], entering });
+    this.changes.add(productId, { leaving: [], entering });
     return true;
   }
 
@@ -76,7 +77,7 @@ export class StockUpdate {
     await edited.edit(edits, before);
     const end = await edited.end();
     const progress = await this.fold(edited, before, stock.firstCostMilliPaisa);
-    this.changes.add(edited.write());
+    this.changes.add(productId, edited.write());
 
     if ('level' in progress) {
       transaction.set(

@@ -23,6 +23,7 @@ export class Pages {
   private readonly fetching = new Map<number, Promise<unknown>>();
   private unwritten: KeyValue[] = [];
   private uncopied: KeyValue[] = [];
+  private writing = Promise.resolve();
 
   constructor(
     private readonly values: CopiedValues,
@@ -74,20 +75,21 @@ export class Pages {
     ]);
     this.unwritten.push(...entries);
     if (isCopied) this.uncopied.push(...entries);
-    if (this.unwritten.length >= VALUES_PER_WRITE) await this.flush();
+    if (this.unwritten.length >= VALUES_PER_WRITE) await this.startWriting();
     const ref = [firstId, entries.length, text.length] as const;
     return isCopied ? [...ref, true] : ref;
   }
 
   async flush(): Promise<void> {
-    const entries = this.unwritten.splice(0);
-    if (entries.length > 0) await this.values.write(entries, this.uncopied.splice(0));
+    await this.startWriting();
+    await this.writing;
   }
 
   /** Gives back the space of pages that were added and then not committed. */
-  abandonFrom(firstId: number): Promise<void> {
-    [this.unwritten, this.uncopied] = [[], []];
-    return this.remove([[firstId, this.nextId - firstId, 0, true]]);
+  async abandonFrom(firstId: number): Promise<void> {
+    await Promise.allSettled([this.writing]);
+    [this.unwritten, this.uncopied, this.writing] = [[], [], Promise.resolve()];
+    await this.remove([[firstId, this.nextId - firstId, 0, true]]);
   }
 
   async remove(refs: readonly PageRef[]): Promise<void> {
@@ -103,6 +105,15 @@ export class Pages {
     for (const [firstId, valueCount] of refs)
       for (let id = firstId; id < firstId + valueCount; id++) keys.push(this.keyOf(id));
     return keys;
+  }
+
+  /** Waits only for the write before, so that the next pages are made while these are stored. */
+  private async startWriting(): Promise<void> {
+    await this.writing;
+    if (this.unwritten.length === 0) return;
+    this.writing = this.values.write(this.unwritten.splice(0), this.uncopied.splice(0));
+    // Whoever awaits it next gets its error.
+    this.writing.catch(() => undefined);
   }
 
   private keyOf(id: number): string {

@@ -21,6 +21,8 @@ import { ReadAhead } from './read-ahead';
 const VERSIONS_PER_COMMIT = 128_000;
 /** On a slow link it stores sooner, so that closing the app wastes little of the download. */
 const MS_PER_COMMIT = 30_000;
+/** Drawing progress for every page would add a tenth to a quick restore. */
+const MS_PER_PROGRESS = 500;
 /** A slower reply does not tell the server's time closely enough to set the clock by. */
 const TIMELY_REPLY_MS = 5000;
 /** A link that brings a full page this soon has room for several at once. */
@@ -130,6 +132,7 @@ async function storeFrom(
   const { books } = context;
   const { position } = books.state.getState();
   const elapsedMs = startStopwatch(context.device);
+  let nextProgressMs = 0;
   const hasRoomAfter = ({ cursor }: PullReply): boolean =>
     !position.isRestored &&
     cursor - position.cursor < VERSIONS_PER_COMMIT &&
@@ -139,7 +142,10 @@ async function storeFrom(
     for (let last = first; ;) {
       await storePage(context, transaction, state, last);
       if (isAtHead(last)) return { last };
-      options.onProgress?.(last.cursor / last.head);
+      if (elapsedMs() >= nextProgressMs) {
+        options.onProgress?.(last.cursor / last.head);
+        nextProgressMs = elapsedMs() + MS_PER_PROGRESS;
+      }
       if (!hasRoomAfter(last)) return { last };
       await indexer.takeDocuments();
       const coming = pageAfter(last.cursor);
