@@ -9,9 +9,6 @@ import { Transaction } from './transaction';
 
 export type TableSource = Pick<TableReader, 'pagesOf'>;
 
-/** About 4 MB. Each commit rewrites a part of every index, so smaller ones are much slower. */
-const PAGES_PER_COMMIT = 250;
-
 /**
  * Copies tables into a store that lacks them, and builds every index and summary as a pull would.
  * Run again after a stop, it carries on from each table's last row.
@@ -41,8 +38,8 @@ export async function copyTables(
     while (pages.length > 0) {
       const transaction = new Transaction(reader);
       const indexer = new Indexer(transaction, state);
-      for (const readPage of pages.splice(0, PAGES_PER_COMMIT)) {
-        for (const [key, row] of await readPage())
+      while (pages.length > 0 && !indexer.isFull()) {
+        for (const [key, row] of (await pages.shift()?.()) ?? [])
           if (key > lastKey) transaction.set(table, key, row);
         await indexer.takeDocuments();
         onProgress(++copiedCount / pageCount);

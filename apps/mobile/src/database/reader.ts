@@ -1,7 +1,7 @@
 import { type StoredDocument, unpackDocuments } from './packing';
 import { type Template, Unpacker } from './packing-templates';
 import { parseStored } from './storage/damage';
-import type { JournalLayer } from './storage/journal';
+import type { RisingRows } from './storage/gathered-rows';
 import type { RowSource } from './storage/row-view';
 import type { TableName, Tables } from './tables';
 
@@ -25,7 +25,7 @@ interface ReaderOptions {
   /** What each read has to wait for, if anything. */
   waitFor?: () => Promise<void> | undefined;
   /** A transaction's own rows, which reads by key then see. */
-  uncommitted?: JournalLayer;
+  uncommitted?: ReadonlyMap<TableName, RisingRows>;
 }
 
 const AFTER_EVERY_KEY = '\uffff';
@@ -44,7 +44,7 @@ export class TableReader {
     this.options = { nameOf: (table) => table, onFailure: rethrow, ...options };
   }
 
-  withUncommitted(uncommitted: JournalLayer): TableReader {
+  withUncommitted(uncommitted: ReaderOptions['uncommitted']): TableReader {
     return new TableReader(this.store, { ...this.options, uncommitted });
   }
 

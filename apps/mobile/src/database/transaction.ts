@@ -1,8 +1,9 @@
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { packDocument, type StoredDocument } from './packing';
 import { Packer } from './packing-templates';
 import type { TableReader } from './reader';
-import { GroupedRows } from './storage/grouped-rows';
-import { emptyLayer, type Rows } from './storage/journal';
+import { GroupedRows, RisingRows } from './storage/gathered-rows';
+import type { Rows } from './storage/journal';
 import { addRow, noRows, type RowList } from './storage/sorted-rows';
 import type { TableName, Tables } from './tables';
 
@@ -39,7 +40,7 @@ export class Transaction {
   private readonly read: ValuesByTable = {};
   private readonly indexRows = new Map<TableName, GroupedRows>();
   /** Packed documents and their templates. */
-  private readonly packed = emptyLayer();
+  private readonly packed = new Map<TableName, RisingRows>();
   private readonly packer = new Packer();
   private packedReader?: TableReader;
 
@@ -112,6 +113,14 @@ export class Transaction {
     );
   }
 
+  /** How many rows `changes` holds, in all tables. */
+  changeCount(): number {
+    return sumOf(
+      Object.values<Map<string, unknown> | undefined>(this.written),
+      (values) => values?.size ?? 0,
+    );
+  }
+
   /** Turns the documents written so far into their stored text, from which reads then take them. */
   async packDocuments(): Promise<void> {
     const documents = this.written.document;
@@ -137,9 +146,9 @@ export class Transaction {
     let table: TableName;
     for (table in this.written) {
       const values = this.written[table];
-      if (values?.size) rows.set(table, listOf<unknown>(values, jsonOf));
+      if (values?.size) rows.set(table, listOf(values));
     }
-    this.packed.forEach((jsons, name) => rows.set(name, listOf(jsons, String)));
+    this.packed.forEach((rising, name) => rows.set(name, rising.all()));
     this.indexRows.forEach((grouped, name) => rows.set(name, grouped.all()));
     return rows;
   }
@@ -150,19 +159,16 @@ export class Transaction {
     return (this.packedReader ??= this.committed.withUncommitted(this.packed));
   }
 
-  private packedIn(table: 'document' | 'templates'): Map<string, string> {
+  private packedIn(table: 'document' | 'templates'): RisingRows {
     let rows = this.packed.get(table);
-    if (!rows) this.packed.set(table, (rows = new Map<string, string>()));
+    if (!rows) this.packed.set(table, (rows = new RisingRows()));
     return rows;
   }
 }
 
-function listOf<Value>(
-  values: ReadonlyMap<string, Value>,
-  toJson: (value: Value) => string,
-): RowList {
+function listOf(values: ReadonlyMap<string, unknown>): RowList {
   const rows = noRows();
-  values.forEach((value, key) => addRow(rows, key, toJson(value)));
+  values.forEach((value, key) => addRow(rows, key, jsonOf(value)));
   return rows;
 }
 

@@ -45,12 +45,14 @@ function count(level: StockLevel, change: CountMove, costMilliPaisa?: number): O
   const { qty, unitCostPaisa } = change;
   const outcome: Outcome = { after: level };
   if (qty !== undefined) {
-    outcome.after = { ...movedBy(level, qty - level.stockQty), isTracked: true, isCounted: true };
+    outcome.after = movedBy(level, qty - level.stockQty);
+    outcome.after.isTracked = outcome.after.isCounted = true;
     outcome.gainPaisa = countDifferenceOf({ ...level, costMilliPaisa }, qty)?.valuePaisa;
   }
   if (unitCostPaisa !== undefined) {
     const typed = unitCostPaisa * MILLI;
-    outcome.after = { ...withAverage(outcome.after, typed), lastCostMilliPaisa: typed };
+    outcome.after = withAverage(outcome.after, typed);
+    outcome.after.lastCostMilliPaisa = typed;
   }
   return outcome;
 }

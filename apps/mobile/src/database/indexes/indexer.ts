@@ -12,15 +12,26 @@ import { ordersIndex } from './orders';
 import { indexProposals } from './proposals';
 import { stockIndex } from './stock';
 
+/** About what a transaction holds for each, as measured in Node. */
+const BYTES = { document: 500, move: 250, otherRecord: 2000 };
+/** Each commit rewrites a part of every index, so a smaller limit makes a restore much slower. */
+const MAX_HELD_BYTES = 90_000_000;
+
 /** Brings every index and summary in line with the records that one transaction changes. */
 export class Indexer {
   private readonly days = new DayTotals();
   private indexes: DocumentIndex[] = [];
+  private takenBytes = 0;
 
   constructor(
     private readonly transaction: Transaction,
     private readonly state: BooksState,
   ) {}
+
+  /** Whether a long transaction should commit now, and leave the rest to another. */
+  isFull(): boolean {
+    return this.takenBytes + this.transaction.changeCount() * BYTES.otherRecord >= MAX_HELD_BYTES;
+  }
 
   /**
    * Indexes and packs the documents written so far. A long transaction calls it as it goes, and
@@ -58,6 +69,7 @@ export class Indexer {
   private apply(document: Tables['document'] | undefined, sign: Sign): void {
     if (!document) return;
     const effects = effectsOf(document);
+    this.takenBytes += BYTES.document + effects.stockMoves.length * BYTES.move;
     for (const index of this.indexes) index.apply(document, effects, sign);
   }
 }

@@ -59,7 +59,11 @@ export class StockUpdate {
     const entering = steps.map(({ move }) => move);
     const lastMovedAt = last.move.occurredAt;
     this.transaction.setIndexRow('moves', moveKey(first.move), packMoves(entering));
-    this.transaction.set('stock', productId, { ...last.after, lastMovedAt, looseMoveCount });
+    this.transaction.set(
+      'stock',
+      productId,
+      Object.assign(last.after, { lastMovedAt, looseMoveCount }),
+    );
     this.changes.add(productId, { leaving: [], entering });
     return true;
   }

@@ -17,9 +17,7 @@ import type { SyncContext } from './context';
 import { dropOutdatedRefusals } from './outdated-refusals';
 import { ReadAhead } from './read-ahead';
 
-/** A restore stores many pages at a time, since each commit rewrites a part of every index. */
-const VERSIONS_PER_COMMIT = 128_000;
-/** On a slow link it stores sooner, so that closing the app wastes little of the download. */
+/** A restore commits this often at least, so that closing the app wastes little of the download. */
 const MS_PER_COMMIT = 30_000;
 /** Drawing progress for every page would add a tenth to a quick restore. */
 const MS_PER_PROGRESS = 500;
@@ -133,10 +131,6 @@ async function storeFrom(
   const { position } = books.state.getState();
   const elapsedMs = startStopwatch(context.device);
   let nextProgressMs = 0;
-  const hasRoomAfter = ({ cursor }: PullReply): boolean =>
-    !position.isRestored &&
-    cursor - position.cursor < VERSIONS_PER_COMMIT &&
-    elapsedMs() < MS_PER_COMMIT;
 
   const { last, failed } = await books.transact(async (transaction, state, indexer) => {
     for (let last = first; ;) {
@@ -146,8 +140,8 @@ async function storeFrom(
         options.onProgress?.(last.cursor / last.head);
         nextProgressMs = elapsedMs() + MS_PER_PROGRESS;
       }
-      if (!hasRoomAfter(last)) return { last };
       await indexer.takeDocuments();
+      if (position.isRestored || indexer.isFull() || elapsedMs() >= MS_PER_COMMIT) return { last };
       const coming = pageAfter(last.cursor);
       // The pages so far are committed, so that a network that keeps dropping still makes progress.
       const next = await coming.catch(() => undefined);
