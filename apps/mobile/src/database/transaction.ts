@@ -4,7 +4,7 @@ import { Packer } from './packing-templates';
 import type { TableReader } from './reader';
 import { GroupedRows, RisingRows } from './storage/gathered-rows';
 import type { Rows } from './storage/journal';
-import { addRow, noRows, type RowList } from './storage/sorted-rows';
+import type { SortedRows } from './storage/sorted-rows';
 import type { TableName, Tables } from './tables';
 
 /** Values by key. `undefined` is a row that is not there. */
@@ -142,11 +142,11 @@ export class Transaction {
 
   async toRows(): Promise<Rows> {
     await this.packDocuments();
-    const rows = new Map<string, RowList>();
+    const rows = new Map<string, SortedRows>();
     let table: TableName;
     for (table in this.written) {
       const values = this.written[table];
-      if (values?.size) rows.set(table, listOf(values));
+      if (values?.size) rows.set(table, rowsOf(values));
     }
     this.packed.forEach((rising, name) => rows.set(name, rising.all()));
     this.indexRows.forEach((grouped, name) => rows.set(name, grouped.all()));
@@ -166,10 +166,10 @@ export class Transaction {
   }
 }
 
-function listOf(values: ReadonlyMap<string, unknown>): RowList {
-  const rows = noRows();
-  values.forEach((value, key) => addRow(rows, key, jsonOf(value)));
-  return rows;
+function rowsOf(values: ReadonlyMap<string, unknown>): SortedRows {
+  const rows = new RisingRows();
+  values.forEach((value, key) => rows.set(key, jsonOf(value)));
+  return rows.all();
 }
 
 function jsonOf(value: unknown): string {

@@ -1,42 +1,9 @@
-import {
-  addRow,
-  joinRows,
-  lowerBound,
-  noRows,
-  type RowList,
-  type SortedRows,
-  sortRows,
-} from './sorted-rows';
+import { addRow, lowerBound, noRows, overlayRows, type SortedRows } from './sorted-rows';
 
 // A restore gathers 100,000 rows for one commit. They come nearly in order, and these classes keep
 // that order, since to hash them all and then sort them costs more than to write them.
 
-/** For keys that start with a group and a slash, such as a contact's id, and rise within it. */
-export class GroupedRows {
-  private readonly groups = new Map<string, RowList>();
-
-  set(key: string, json: string): void {
-    const prefix = key.slice(0, key.indexOf('/') + 1);
-    let group = this.groups.get(prefix);
-    if (!group) this.groups.set(prefix, (group = noRows()));
-    addRow(group, key, json);
-  }
-
-  group(prefix: string): SortedRows {
-    return sortRows(this.groups.get(prefix) ?? noRows());
-  }
-
-  all(): SortedRows {
-    const all = noRows();
-    for (const prefix of [...this.groups.keys()].sort()) {
-      const { keys, jsons } = this.group(prefix);
-      keys.forEach((key, index) => addRow(all, key, jsons[index]));
-    }
-    return all;
-  }
-}
-
-/** For keys that mostly rise, such as documents' ids, and that have to be looked up meanwhile. */
+/** For keys that mostly rise, such as documents' ids. A later row replaces an earlier one. */
 export class RisingRows {
   private readonly inOrder = noRows();
   private readonly others = new Map<string, string>();
@@ -54,9 +21,35 @@ export class RisingRows {
     return this.others.get(key) ?? (keys[index] === key ? jsons[index] : undefined);
   }
 
-  all(): RowList {
+  all(): SortedRows {
     const { inOrder, others } = this;
     if (others.size === 0) return inOrder;
-    return joinRows([inOrder, { keys: [...others.keys()], jsons: [...others.values()] }]);
+    const keys = [...others.keys()].sort();
+    return overlayRows(inOrder, { keys, jsons: keys.map((key) => others.get(key) ?? '') });
+  }
+}
+
+/** For keys that start with a group and a slash, such as a contact's id, and rise within it. */
+export class GroupedRows {
+  private readonly groups = new Map<string, RisingRows>();
+
+  set(key: string, json: string): void {
+    const prefix = key.slice(0, key.indexOf('/') + 1);
+    let group = this.groups.get(prefix);
+    if (!group) this.groups.set(prefix, (group = new RisingRows()));
+    group.set(key, json);
+  }
+
+  group(prefix: string): SortedRows {
+    return this.groups.get(prefix)?.all() ?? noRows();
+  }
+
+  all(): SortedRows {
+    const all = noRows();
+    for (const prefix of [...this.groups.keys()].sort()) {
+      const { keys, jsons } = this.group(prefix);
+      keys.forEach((key, index) => addRow(all, key, jsons[index]));
+    }
+    return all;
   }
 }

@@ -1,8 +1,9 @@
+import { RisingRows } from './gathered-rows';
 import { MAX_VALUE_CHARS } from './pages';
-import { addRow, noRows, type RowList } from './sorted-rows';
+import type { SortedRows } from './sorted-rows';
 
 /** What one commit writes, by table. */
-export type Rows = ReadonlyMap<string, RowList>;
+export type Rows = ReadonlyMap<string, SortedRows>;
 
 /** The rows of consecutive commits, by table and key. */
 export type JournalLayer = Map<string, Map<string, string>>;
@@ -68,9 +69,9 @@ export function journalChanges(
   layers: readonly JournalLayer[],
   table: string,
   isWanted: (key: string) => boolean = () => true,
-): RowList {
-  const rows = noRows();
+): SortedRows {
+  const rows = new RisingRows();
   for (const layer of layers)
-    layer.get(table)?.forEach((json, key) => isWanted(key) && addRow(rows, key, json));
-  return rows;
+    layer.get(table)?.forEach((json, key) => isWanted(key) && rows.set(key, json));
+  return rows.all();
 }

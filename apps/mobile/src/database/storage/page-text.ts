@@ -11,9 +11,12 @@ const FIRST_SURROGATE = 0xd800;
 
 export function pageText({ keys, jsons }: SortedRows): string {
   let before = '';
+  let shared = 0;
   const shortened = keys.map((key) => {
     const most = Math.min(key.length, before.length, MAX_SHARED);
-    let shared = 0;
+    // Hermes is slow at each character, and a key shares about as much as the one before it did.
+    shared = Math.max(shared - 2, 0);
+    if (key.slice(0, shared) !== before.slice(0, shared)) shared = 0;
     for (; shared < most; shared++) {
       const code = key.charCodeAt(shared);
       if (code !== before.charCodeAt(shared) || code >= FIRST_SURROGATE) break;

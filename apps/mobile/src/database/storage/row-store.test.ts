@@ -17,7 +17,7 @@ const open = (storage, isCopied = true) =>
     isCopied: () => isCopied,
     onCompactionError: ignore,
   });
-const rowsOf = (changes) => new Map([['table', columnsOf(changes)]]);
+const rowsOf = (changes) => new Map([['table', columnsOf(sorted(new Map(changes)))]]);
 const sorted = (model) => [...model].sort(([a], [b]) => (a < b ? -1 : 1));
 const columnsOf = (rows) => ({
   keys: rows.map(([key]) => key),

@@ -16,7 +16,7 @@ import { readJournal, searchJournal, writeCommit } from './journal-values';
 import { type PageRef, Pages } from './pages';
 import { EMPTY_ROOT, readRoot, type Root, writeRoot } from './root';
 import { type RowSource, RowView } from './row-view';
-import { joinRows, noRows, type SortedRows, sortRows } from './sorted-rows';
+import { noRows, overlayRows, type SortedRows } from './sorted-rows';
 import { type KeyRange, type PageWriter, treeOfLeaves, updateTree } from './tree';
 
 /** About fifteen sales at the till, which also keeps the cart after each change. */
@@ -213,8 +213,8 @@ export class RowStore implements RowSource {
       if (trees[table]) trees[table] = await treeOfLeaves(writerFor(table), readable);
     await pages.flush();
     for (const table of new Set([...layers, extra].flatMap((rows) => [...rows.keys()]))) {
-      const changes = joinRows([journalChanges(layers, table), extra.get(table) ?? noRows()]);
-      trees[table] = await updateTree(writerFor(table), trees[table], sortRows(changes));
+      const changes = overlayRows(journalChanges(layers, table), extra.get(table) ?? noRows());
+      trees[table] = await updateTree(writerFor(table), trees[table], changes);
     }
     await pages.flush();
 

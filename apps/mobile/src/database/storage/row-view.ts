@@ -1,7 +1,7 @@
 import { journalChanges, type JournalLayer, latestIn } from './journal';
 import type { Pages } from './pages';
 import type { Root } from './root';
-import { mergeRows, noRows, sliceRows, type SortedRows, sortRows } from './sorted-rows';
+import { mergeRows, noRows, sliceRows, type SortedRows } from './sorted-rows';
 import { type KeyRange, lookUpInTree, outlineOf, peekInTree, scanTree } from './tree';
 
 export interface RowSource {
@@ -40,7 +40,7 @@ export class RowView implements RowSource {
 
   async scan(table: string, range: KeyRange): Promise<SortedRows> {
     const isWanted = (key: string): boolean => key >= range.from && key < range.before;
-    const changes = sortRows(journalChanges(this.layers, table, isWanted));
+    const changes = journalChanges(this.layers, table, isWanted);
     const tree = this.trees[table];
     const wider = { ...range, limit: range.limit + changes.keys.length };
     const stored = tree ? await this.track(scanTree(this.pages, tree, wider)) : noRows();

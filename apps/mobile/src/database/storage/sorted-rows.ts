@@ -1,39 +1,24 @@
-import { compareText } from '@jorakhata/domain/text/order';
-
-/** Each value stays JSON, so rows are searched and merged without parsing. Empty text is a removal. */
-export interface RowList {
+/**
+ * Rows in key order. Each value stays JSON, so they are searched and merged without parsing it.
+ * Among changes, empty text stands for a removal.
+ */
+export interface SortedRows {
   keys: string[];
   jsons: string[];
 }
 
-/** In key order, with each key once. */
-export type SortedRows = RowList;
-
 export const noRows = (): SortedRows => ({ keys: [], jsons: [] });
 
-export function addRow(rows: RowList, key = '', json = ''): void {
+export function addRow(rows: SortedRows, key = '', json = ''): void {
   rows.keys.push(key);
   rows.jsons.push(json);
-}
-
-/** Of rows that share a key, the last stands. */
-export function sortRows(rows: RowList): SortedRows {
-  const { keys, jsons } = rows;
-  if (keys.every((key, index) => index === 0 || (keys[index - 1] ?? '') < key)) return rows;
-  const order = keys.map((_, index) => index);
-  order.sort((a, b) => compareText(keys[a] ?? '', keys[b] ?? '') || a - b);
-  const sorted = noRows();
-  order.forEach((index, at) => {
-    if (keys[index] !== keys[order[at + 1] ?? -1]) addRow(sorted, keys[index], jsons[index]);
-  });
-  return sorted;
 }
 
 export function sliceRows({ keys, jsons }: SortedRows, start: number, end?: number): SortedRows {
   return { keys: keys.slice(start, end), jsons: jsons.slice(start, end) };
 }
 
-export function joinRows(parts: readonly RowList[]): RowList {
+export function joinRows(parts: readonly SortedRows[]): SortedRows {
   const { keys, jsons } = noRows();
   return {
     keys: keys.concat(...parts.map((part) => part.keys)),
@@ -52,19 +37,25 @@ export function lowerBound(keys: readonly string[], key: string, low = 0): numbe
   return low;
 }
 
+/** The rows with these changes made. */
 export function mergeRows(rows: SortedRows, changes: SortedRows): SortedRows {
-  const [first = ''] = changes.keys;
-  const onlyAppends = (rows.keys.at(-1) ?? '') < first && !changes.jsons.includes('');
-  if (onlyAppends) return joinRows([rows, changes]);
+  const merged = overlayRows(rows, changes);
+  if (!changes.jsons.includes('')) return merged;
+  const { keys, jsons } = merged;
+  return { keys: keys.filter((_, index) => jsons[index]), jsons: jsons.filter(Boolean) };
+}
 
+/** Both lists as one, removals included. Where they share a key, the later row stands. */
+export function overlayRows(rows: SortedRows, later: SortedRows): SortedRows {
   const merged = noRows();
-  let next = 0;
-  changes.keys.forEach((key, index) => {
+  let [next, taken] = [0, 0];
+  for (; next < rows.keys.length && taken < later.keys.length; taken++) {
+    const key = later.keys[taken] ?? '';
     // Neighbouring changes mostly fall between the same two rows, and then need no search.
     const end = (rows.keys[next] ?? key) < key ? lowerBound(rows.keys, key, next) : next;
     for (; next < end; next++) addRow(merged, rows.keys[next], rows.jsons[next]);
     if (rows.keys[next] === key) next++;
-    if (changes.jsons[index]) addRow(merged, key, changes.jsons[index]);
-  });
-  return joinRows([merged, sliceRows(rows, next)]);
+    addRow(merged, key, later.jsons[taken]);
+  }
+  return joinRows([merged, sliceRows(rows, next), sliceRows(later, taken)]);
 }
