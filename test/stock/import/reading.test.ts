@@ -1,3 +1,4 @@
+import { read } from '@e965/xlsx';
 import { assignColumnRole } from '@jorakhata/domain/stock/import/layout';
 import { MAX_FILE_BYTES, MAX_ROWS } from '@jorakhata/domain/stock/import/problems';
 import { readTable } from '@jorakhata/domain/stock/import/read-table';
@@ -5,6 +6,11 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test, vi } from 'vitest';
 import { readTables } from '@/services/stock/import/read-file';
 import { layoutFrom, numberedRows, preview, workbook } from './files';
+
+vi.mock('@e965/xlsx', async (original) => {
+  const xlsx = await original();
+  return { ...xlsx, read: vi.fn(xlsx.read) };
+});
 
 const CLEAN = 'Barcode,Name,Price\n12104758,"চিনি, ৫০০ গ্রাম",70\n';
 const SUGAR = { name: 'চিনি, ৫০০ গ্রাম', salePricePaisa: 7000, barcodes: ['12104758'] };
@@ -232,11 +238,13 @@ function withSheetEdited(edit: (xml: string) => string): Buffer {
   return Buffer.from(zipSync({ ...parts, [SHEET]: strToU8(edit(strFromU8(parts[SHEET]))) }));
 }
 
-test('an empty cell in the last column of a workbook does not widen its row', async () => {
+test('an empty cell in the last column of a workbook does not widen its row, even in the parser', async () => {
   const bytes = withSheetEdited((xml) =>
     xml.replace(/(<row r="(\d+)".*?)<\/row>/g, '$1<c r="XFD$2" s="0"/></row>'),
   );
   expect((await layoutFrom(bytes)).table.rows.map(({ length }) => length)).toEqual([3, 3]);
+  const { Sheets } = vi.mocked(read).mock.results.at(-1).value;
+  expect(Sheets.ROWS['!data'].map(({ length }) => length)).toEqual([3, 3]);
 });
 
 describe('a file is refused', () => {

@@ -18,7 +18,7 @@ function textOf(cell: CellObject | undefined): string {
   return String(Number(cell.v.toPrecision(DIGITS_KEPT)));
 }
 
-/** A formatted but empty cell can stand as far out as column 16,384, so a row ends with its text. */
+/** Formatted but empty cells may follow, so a row ends with its text. */
 function textsOf(row: readonly CellObject[] = []): string[] {
   const texts = Array.from(row.slice(0, MAX_COLUMNS), textOf);
   return texts.slice(0, texts.findLastIndex(Boolean) + 1);
@@ -43,7 +43,9 @@ function open(bytes: Uint8Array, sheetRows: number): WorkBook {
   try {
     const isZip = bytes[0] === 0x50;
     // The parser would unzip without a limit, so it gets the checked parts, stored uncompressed.
-    const checked = isZip ? zipSync(withLongSheetsCut(unzipWorkbook(bytes)), { level: 0 }) : bytes;
+    const checked = isZip
+      ? zipSync(withoutFarBlanks(withLongSheetsCut(unzipWorkbook(bytes))), { level: 0 })
+      : bytes;
     return read(checked, {
       dense: true,
       cellDates: true,
@@ -60,6 +62,24 @@ export function workbookTables(bytes: Uint8Array, rowLimit: number): Table[] {
   const { SheetNames, Sheets, Workbook } = open(bytes, rowLimit);
   const visible = SheetNames.filter((_, index) => !Workbook?.Sheets?.[index]?.Hidden);
   return visible.map((name) => ({ name, rows: rowsOf(Sheets[name]) }));
+}
+
+function sheetsOf(files: Unzipped): [path: string, xml: Uint8Array][] {
+  return Object.entries(files).filter(([path]) => /worksheets\/[^/]+\.xml$/.test(path));
+}
+
+const FAR_BLANK = /<((?:\w+:)?c) (?:[^<>]* )?r="[A-Z]{3}\d+"[^<>]*(?:\/|><\/\1)>/g;
+
+/**
+ * The .xlsx without its empty cells from column AAA on. The parser keeps each row as an array, and
+ * Hermes stores an array's gaps, so one formatted cell in column XFD costs as much as 16,384.
+ */
+function withoutFarBlanks(files: Unzipped): Unzipped {
+  for (const [path, sheet] of sheetsOf(files)) {
+    const xml = strFromU8(sheet, true);
+    if (/ r="[A-Z]{3}/.test(xml)) files[path] = strToU8(xml.replace(FAR_BLANK, ''), true);
+  }
+  return files;
 }
 
 const END_BYTES = 128 * 1024;
@@ -84,7 +104,7 @@ function topOf(sheet: Uint8Array): string {
  * enough to refuse such a sheet, and spares the parser the rest of its cells and their texts.
  */
 function withLongSheetsCut(files: Unzipped): Unzipped {
-  const sheets = Object.entries(files).filter(([path]) => /worksheets\/[^/]+\.xml$/.test(path));
+  const sheets = sheetsOf(files);
   if (!sheets.some(([, sheet]) => isTooLong(sheet))) return files;
 
   const texts = files[TEXTS] && strFromU8(files[TEXTS]).replace('</sst>', '').split('<si').slice(1);
