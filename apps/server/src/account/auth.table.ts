@@ -1,5 +1,5 @@
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../books/users.table';
+import { userColumn } from '../books/users.table';
 import { wholeNumber } from '../database/columns';
 
 /** Lets phones erase a deleted account's books, but keep those of one that a restore has lost. */
@@ -19,9 +19,7 @@ export const sessions = pgTable(
   {
     tokenHash: text().primaryKey(),
     id: uuid().notNull().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userColumn(),
     deviceName: text(),
     createdAt: wholeNumber().notNull(),
     lastUsedAt: wholeNumber().notNull().default(0),
@@ -34,9 +32,7 @@ export const leftNumbers = pgTable(
   'left_numbers',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userColumn(),
     phone: text().notNull(),
     leftAt: wholeNumber().notNull(),
   },
@@ -48,9 +44,7 @@ export const claims = pgTable(
   'claims',
   {
     tokenHash: text().notNull(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userColumn(),
     phone: text().notNull(),
     deviceName: text(),
     pin: text().notNull(),

@@ -1,6 +1,6 @@
 import { pgTable, primaryKey } from 'drizzle-orm/pg-core';
 import { wholeNumber } from '../database/columns';
-import { ownedColumns } from './owned-columns';
+import { userColumn } from './users.table';
 
 /**
  * When a user's books reached each version. A database restored from a backup hands out versions
@@ -8,6 +8,6 @@ import { ownedColumns } from './owned-columns';
  */
 export const checkpoints = pgTable(
   'marks',
-  { ownerId: ownedColumns.ownerId, version: wholeNumber().notNull(), at: wholeNumber().notNull() },
+  { ownerId: userColumn(), version: wholeNumber().notNull(), at: wholeNumber().notNull() },
   (table) => [primaryKey({ columns: [table.ownerId, table.version] })],
 );

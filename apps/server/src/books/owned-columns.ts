@@ -7,13 +7,11 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { wholeNumber } from '../database/columns';
-import { users } from './users.table';
+import { userColumn } from './users.table';
 
 /** The columns of every record that belongs to one user. */
 export const ownedColumns = {
-  ownerId: uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  ownerId: userColumn(),
   id: uuid().notNull(),
   version: wholeNumber().notNull(),
   /** The phone that wrote this copy. Null when the server did. */

@@ -1,4 +1,5 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { NotNull } from 'drizzle-orm';
+import { index, pgTable, type PgUUIDBuilderInitial, text, uuid } from 'drizzle-orm/pg-core';
 import { wholeNumber } from '../database/columns';
 
 export const users = pgTable(
@@ -19,3 +20,10 @@ export const users = pgTable(
   },
   (table) => [index().on(table.formerPhone)],
 );
+
+/** The user whom a row belongs to. The row is deleted with their account. */
+export function userColumn(): NotNull<PgUUIDBuilderInitial<''>> {
+  return uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+}

@@ -1,7 +1,7 @@
 import { groupRecordSchemas as schemas } from '@jorakhata/domain/groups/records';
 import type { Records } from '@jorakhata/domain/sync/records';
 import { and, eq, getTableColumns, not, sql } from 'drizzle-orm';
-import { type ChangeReader, isInRange } from '../books/change-reader';
+import { type ChangeReader, type ChangeSource, isInRange } from '../books/change-reader';
 import { profiles } from '../books/records.table';
 import { users } from '../books/users.table';
 import { isAnyOf, withoutNulls } from '../database/columns';
@@ -15,11 +15,11 @@ import {
   type SharedRecordType,
 } from './groups.table';
 
-function changeReaderFor<Type extends SharedRecordType>(
+function sharedSource<Type extends SharedRecordType>(
   type: Type,
   read: (queries: Queries, ids: string[]) => Promise<Records[Type][]>,
-): ChangeReader<Type> {
-  return async (queries, userId, range) => {
+): ChangeSource<Type> {
+  const readChanges: ChangeReader<Type> = async (queries, userId, range) => {
     const changed = await queries
       .select({ id: groupRecordVersions.recordId, version: groupRecordVersions.version })
       .from(groupRecordVersions)
@@ -35,9 +35,13 @@ function changeReaderFor<Type extends SharedRecordType>(
     const records = await read(queries, [...versions.keys()]);
     return records.map((record) => ({ type, record, version: versions.get(record.id) ?? 0 }));
   };
+  return {
+    readChanges,
+    versionColumns: [[groupRecordVersions.userId, groupRecordVersions.version]],
+  };
 }
 
-const group = changeReaderFor('group', async (queries, ids) => {
+const group = sharedSource('group', async (queries, ids) => {
   const rows = await queries
     .select({
       ...getTableColumns(groups),
@@ -50,16 +54,16 @@ const group = changeReaderFor('group', async (queries, ids) => {
   return rows.map((row) => schemas.group.parse(row));
 });
 
-const groupMember = changeReaderFor('groupMember', async (queries, ids) => {
+const groupMember = sharedSource('groupMember', async (queries, ids) => {
   const rows = await queries.select().from(groupMembers).where(isAnyOf(groupMembers.id, ids));
   return rows.map((row) => schemas.groupMember.parse(withoutNulls(row)));
 });
 
-const groupExpense = changeReaderFor('groupExpense', async (queries, ids) =>
+const groupExpense = sharedSource('groupExpense', async (queries, ids) =>
   (await readExpenses(queries, ids)).map(({ expense }) => expense),
 );
 
-const groupMembership: ChangeReader<'groupMembership'> = async (queries, userId, range) => {
+const readMemberships: ChangeReader<'groupMembership'> = async (queries, userId, range) => {
   const rows = await queries
     .select({
       ...getTableColumns(groupMemberships),
@@ -80,4 +84,9 @@ const groupMembership: ChangeReader<'groupMembership'> = async (queries, userId,
   }));
 };
 
-export const groupChangeReaders = { group, groupMember, groupExpense, groupMembership };
+const groupMembership: ChangeSource<'groupMembership'> = {
+  readChanges: readMemberships,
+  versionColumns: [[groupMemberships.userId, groupMemberships.version]],
+};
+
+export const groupChangeSources = { group, groupMember, groupExpense, groupMembership };

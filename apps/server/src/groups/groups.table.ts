@@ -21,7 +21,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../books/users.table';
+import { userColumn, users } from '../books/users.table';
 import { isDeclaredValue, type TableFor, wholeNumber } from '../database/columns';
 
 export const groups = pgTable('groups', {
@@ -137,9 +137,7 @@ export const groupRecordVersions = pgTable(
   'group_deliveries',
   {
     ...ofGroup,
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userColumn(),
     type: text({ enum: ['group', 'groupMember', 'groupExpense'] }).notNull(),
     recordId: uuid().notNull(),
     version: wholeNumber().notNull(),

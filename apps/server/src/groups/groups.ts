@@ -4,7 +4,7 @@ import { Refusal } from '@jorakhata/domain/sync/refusal';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { BooksWriter } from '../books/books-writer';
-import { users } from '../books/users.table';
+import { phoneOfUser } from '../books/phone-owner';
 import { type RateLimit, RateLimits } from '../http/rate-limits';
 import { groupEdits, groupMemberships, groups } from './groups.table';
 import { LockedGroup } from './locked-group';
@@ -45,10 +45,10 @@ export class Groups {
         .onConflictDoNothing();
       if (!founded.rowCount || !joined.rowCount) throw new Refusal('inUse', 'The id is taken');
 
-      const [user] = await queries.select().from(users).where(eq(users.id, userId));
+      const phone = await phoneOfUser(queries, userId);
       const group = await LockedGroup.lock(transaction, id);
       await group.addMembers([founder, ...others]);
-      await group.changeMember(founder.id, { status: 'joined', phone: user?.phone });
+      await group.changeMember(founder.id, { status: 'joined', phone });
     });
   }
 

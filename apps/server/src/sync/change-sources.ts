@@ -16,8 +16,7 @@ import { stores } from '../books/stores';
 import type { TableFor } from '../database/columns';
 import type { Queries } from '../database/database';
 import { type Param, prepared } from '../database/prepared';
-import { groupChangeReaders } from '../groups/change-readers';
-import { groupMemberships, groupRecordVersions } from '../groups/groups.table';
+import { groupChangeSources } from '../groups/change-readers';
 import { statementLinkStore } from '../ledger/statement-link.store';
 import { readLinkChanges } from '../trade/link.store';
 import { links } from '../trade/links.table';
@@ -35,10 +34,9 @@ const proposal = proposals satisfies TableFor<
 >;
 type PartnerField = 'partnerName' | 'partnerPhone' | 'partnerHasCatalog';
 
-const groupVersions: VersionColumns[] = [[groupRecordVersions.userId, groupRecordVersions.version]];
-
 const sources: { [Type in RecordType]: ChangeSource<Type> } = {
   ...stores,
+  ...groupChangeSources,
   statementLink: statementLinkStore,
   link: {
     readChanges: readLinkChanges,
@@ -53,13 +51,6 @@ const sources: { [Type in RecordType]: ChangeSource<Type> } = {
       [proposal.authorId, proposal.authorVersion],
       [proposal.receiverId, proposal.receiverVersion],
     ],
-  },
-  group: { readChanges: groupChangeReaders.group, versionColumns: groupVersions },
-  groupMember: { readChanges: groupChangeReaders.groupMember, versionColumns: groupVersions },
-  groupExpense: { readChanges: groupChangeReaders.groupExpense, versionColumns: groupVersions },
-  groupMembership: {
-    readChanges: groupChangeReaders.groupMembership,
-    versionColumns: [[groupMemberships.userId, groupMemberships.version]],
   },
 };
 

@@ -1,7 +1,7 @@
 import type { UntakenWrite } from '@jorakhata/domain/sync/protocol';
 import type { RefusalCode } from '@jorakhata/domain/sync/refusal';
 import { foreignKey, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { ownedColumns } from '../books/owned-columns';
+import { userColumn } from '../books/users.table';
 import { wholeNumber } from '../database/columns';
 
 /**
@@ -10,7 +10,7 @@ import { wholeNumber } from '../database/columns';
  */
 export const devices = pgTable(
   'devices',
-  { ownerId: ownedColumns.ownerId, id: uuid().notNull(), lastSeq: wholeNumber().notNull() },
+  { ownerId: userColumn(), id: uuid().notNull(), lastSeq: wholeNumber().notNull() },
   (table) => [primaryKey({ columns: [table.ownerId, table.id] })],
 );
 

@@ -1,12 +1,12 @@
 import { customType, integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
-import { ownedColumns } from '../books/owned-columns';
+import { userColumn } from '../books/users.table';
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 export const photos = pgTable(
   'photos',
   {
-    ownerId: ownedColumns.ownerId,
+    ownerId: userColumn(),
     id: uuid().notNull(),
     jpeg: bytea().notNull(),
     /** The length that `jpeg` has once all its pieces have come. Null if it came whole. */
