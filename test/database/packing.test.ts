@@ -2,7 +2,7 @@ import { documentSchema } from '@jorakhata/domain/documents/document';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { TableReader } from '@/database/reader';
-import { pageRows, pageText } from '@/database/storage/page-text';
+import { Page, pageText } from '@/database/storage/page-text';
 import { openRowStore } from '@/database/stored-books';
 import { Transaction } from '@/database/transaction';
 import { sales } from '../../bench/workloads';
@@ -75,5 +75,6 @@ test('prices, notes and typed lines add no templates', async () => {
 test('keys that start alike survive a phone, which stores half an emoji wrongly', () => {
   const keys = ['a😀', 'a😁', 'b'.repeat(200), `${'b'.repeat(200)}ক`];
   const rows = { keys, jsons: ['1', '2', '3', '4'] };
-  expect(pageRows(pageText(rows).toWellFormed())).toEqual(rows);
+  const page = new Page(pageText(rows).toWellFormed());
+  expect({ keys: page.keys, jsons: page.jsons }).toEqual(rows);
 });

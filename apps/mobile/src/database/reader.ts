@@ -123,6 +123,14 @@ export class TableReader {
     }
   }
 
+  /** A whole table that is small enough to keep in memory. */
+  load<Table extends Exclude<TableName, 'document'>>(
+    table: Table,
+  ): Promise<Map<string, Tables[Table]>> {
+    const rows = this.whenReady(table, (name) => this.store.load(name));
+    return rows.catch(this.options.onFailure) as Promise<Map<string, Tables[Table]>>;
+  }
+
   /** A whole table in key order, to be read a page at a time. */
   async pagesOf<Table extends TableName>(table: Table): Promise<ReadPage<Table>[]> {
     const starts = await this.whenReady(table, (name) => this.store.pageStarts(name)).catch(

@@ -69,22 +69,21 @@ export async function loadTables(
   reader: TableReader,
   names: readonly InMemoryName[],
 ): Promise<Partial<BooksState>> {
-  const loaded = names.map(async (table) => {
-    const rows = await (table === 'totals' ? recentTotals(reader) : reader.range(table));
-    return [table, new Map<string, unknown>(rows)] as const;
-  });
-  return Object.fromEntries(await Promise.all(loaded));
+  const loaded = await Promise.all(
+    names.map((table) => (table === 'totals' ? recentTotals(reader) : reader.load(table))),
+  );
+  return Object.fromEntries(names.map((table, index) => [table, loaded[index]]));
 }
 
 /** Counts back from a day that is known to have come, so that future days crowd out no others. */
-async function recentTotals(reader: TableReader): Promise<[string, Tables['totals']][]> {
+async function recentTotals(reader: TableReader): Promise<BooksState['totals']> {
   const position = await reader.get('position', POSITION_KEY);
   const knownDay = dayOf(position?.clockLog?.checkedAt ?? 0);
   const [past, laterAndAllTime] = await Promise.all([
     reader.range('totals', { before: knownDay, reverse: true, limit: RECENT_DAYS }),
     reader.range('totals', { from: knownDay }),
   ]);
-  return [...past, ...laterAndAllTime];
+  return new Map([...past, ...laterAndAllTime]);
 }
 
 /** The parts of the state that a committed transaction replaces. */

@@ -1,9 +1,11 @@
+import { parseStored } from './damage';
 import type { SortedRows } from './sorted-rows';
 
-// A page is a line of JSON for each row, and then one line of keys, with tabs between them. Sorted
-// keys mostly start as the one before them does, so a stored key leaves that part out. Its first
-// character says how long the part is: a space for none, `!` for one, and so on up ASCII.
+// A page is a JSON list with a line for each row, and then one line of keys, with tabs between them.
+// Sorted keys mostly start as the one before them does, so a stored key leaves that part out. Its
+// first character says how long the part is: a space for none, `!` for one, and so on up ASCII.
 
+const BETWEEN_ROWS = ',\n';
 const NONE_SHARED = ' '.charCodeAt(0);
 const MAX_SHARED = '~'.charCodeAt(0) - NONE_SHARED;
 /** A cut between the halves of an emoji would be stored as a wrong character. */
@@ -24,14 +26,30 @@ export function pageText({ keys, jsons }: SortedRows): string {
     before = key;
     return String.fromCharCode(NONE_SHARED + shared) + key.slice(shared);
   });
-  return jsons.concat(shortened.join('\t')).join('\n');
+  return `[${jsons.join(BETWEEN_ROWS)}]\n${shortened.join('\t')}`;
 }
 
-export function pageRows(text: string): SortedRows {
-  const jsons = text.split('\n');
-  let before = '';
-  const keys = (jsons.pop() ?? '')
-    .split('\t')
-    .map((key) => (before = before.slice(0, key.charCodeAt(0) - NONE_SHARED) + key.slice(1)));
-  return { keys, jsons };
+export class Page implements SortedRows {
+  readonly keys: string[];
+  private readonly list: string;
+  private lines?: string[];
+
+  constructor(text: string) {
+    const end = text.lastIndexOf('\n');
+    this.list = text.slice(0, end);
+    let before = '';
+    this.keys = text
+      .slice(end + 1)
+      .split('\t')
+      .map((key) => (before = before.slice(0, key.charCodeAt(0) - NONE_SHARED) + key.slice(1)));
+  }
+
+  get jsons(): string[] {
+    return (this.lines ??= this.list.slice(1, -1).split(BETWEEN_ROWS));
+  }
+
+  /** Every row's value, parsed in one call. */
+  values(): unknown[] {
+    return parseStored(this.list);
+  }
 }

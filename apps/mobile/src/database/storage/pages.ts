@@ -1,7 +1,7 @@
 import QuickLRU from 'quick-lru';
 import { type CopiedValues, type KeyValue, parseJoined } from './copied-values';
 import { DamagedStore } from './damage';
-import { pageRows, pageText } from './page-text';
+import { Page, pageText } from './page-text';
 import type { SortedRows } from './sorted-rows';
 
 /** At three bytes for a Bangla letter, this keeps every stored value under 256 KB. */
@@ -19,7 +19,7 @@ export type PageRef = readonly [
 
 /** Rows that are written once and never changed, so a cached page is never out of date. */
 export class Pages {
-  private readonly cache = new QuickLRU<number, SortedRows>({ maxSize: CACHED_PAGES });
+  private readonly cache = new QuickLRU<number, Page>({ maxSize: CACHED_PAGES });
   private readonly fetching = new Map<number, Promise<unknown>>();
   private unwritten: KeyValue[] = [];
   private uncopied: KeyValue[] = [];
@@ -31,12 +31,12 @@ export class Pages {
     public nextId: number,
   ) {}
 
-  cached(ref: PageRef): SortedRows | undefined {
+  cached(ref: PageRef): Page | undefined {
     return this.cache.get(ref[0]);
   }
 
   /** The rows of a list ask for the same pages at once, and the first one fetches them for all. */
-  async read(refs: readonly PageRef[]): Promise<SortedRows[]> {
+  async read(refs: readonly PageRef[]): Promise<Page[]> {
     const earlier = refs.flatMap(([id]) => this.fetching.get(id) ?? []);
     if (earlier.length > 0) await Promise.allSettled(earlier);
     const pages = this.peek(refs, this.cache);
@@ -45,19 +45,19 @@ export class Pages {
   }
 
   /** Reads without caching, for pages that are about to be replaced or are read only once. */
-  async peek(refs: readonly PageRef[], kept?: Map<number, SortedRows>): Promise<SortedRows[]> {
+  async peek(refs: readonly PageRef[], kept?: Map<number, Page>): Promise<Page[]> {
     const cached = refs.map((ref) => this.cached(ref));
     const unread = refs.filter((_, index) => !cached[index]);
     const values = unread.length > 0 ? await this.values.storage.getMany(this.keysOf(unread)) : [];
 
-    const pages: SortedRows[] = [];
+    const pages: Page[] = [];
     let taken = 0;
     for (const ref of refs) {
       let page = cached[pages.length];
       if (!page) {
         const [id, valueCount] = ref;
         const text = values.slice(taken, (taken += valueCount)).join('');
-        page = rowsOf(ref, text) ?? (await this.readAgain(ref));
+        page = pageOf(ref, text) ?? (await this.readAgain(ref));
         kept?.set(id, page);
       }
       pages.push(page);
@@ -121,10 +121,10 @@ export class Pages {
   }
 
   /** A phone can read a value as empty once, so even a page with no copy gets a second try. */
-  private async readAgain(ref: PageRef): Promise<SortedRows> {
+  private async readAgain(ref: PageRef): Promise<Page> {
     const [id, , , isCopied] = ref;
     const keys = this.keysOf([ref]);
-    const parse = (text: string): SortedRows | undefined => rowsOf(ref, text);
+    const parse = (text: string): Page | undefined => pageOf(ref, text);
     const rows = isCopied
       ? await this.values.read(keys, parse)
       : parseJoined(await this.values.storage.getMany(keys), parse);
@@ -133,8 +133,8 @@ export class Pages {
   }
 }
 
-function rowsOf([, , length]: PageRef, text: string): SortedRows | undefined {
-  return text.length === length ? pageRows(text) : undefined;
+function pageOf([, , length]: PageRef, text: string): Page | undefined {
+  return text.length === length ? new Page(text) : undefined;
 }
 
 /** Never cuts between the halves of an emoji, which a phone would store as two wrong characters. */

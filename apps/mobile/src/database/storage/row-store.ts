@@ -88,6 +88,10 @@ export class RowStore implements RowSource {
     return this.view().scan(table, range);
   }
 
+  load(table: string): Promise<Map<string, unknown>> {
+    return this.view().load(table);
+  }
+
   pageStarts(table: string): Promise<string[]> {
     return this.view().pageStarts(table);
   }

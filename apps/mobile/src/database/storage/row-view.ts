@@ -1,8 +1,10 @@
+import { parseStored } from './damage';
 import { journalChanges, type JournalLayer, latestIn } from './journal';
+import type { Page } from './page-text';
 import type { Pages } from './pages';
 import type { Root } from './root';
 import { mergeRows, noRows, sliceRows, type SortedRows } from './sorted-rows';
-import { type KeyRange, lookUpInTree, outlineOf, peekInTree, scanTree } from './tree';
+import { type KeyRange, lookUpInTree, outlineOf, peekInTree, scanTree, type Tree } from './tree';
 
 export interface RowSource {
   /** The JSON under a key, or empty text. Undefined if only a read of storage can tell. */
@@ -10,6 +12,8 @@ export interface RowSource {
   /** The JSON under each key. */
   getMany(table: string, keys: readonly string[]): Promise<(string | undefined)[]>;
   scan(table: string, range: KeyRange): Promise<SortedRows>;
+  /** A whole table, parsed. Rows that only the journal has come last. */
+  load(table: string): Promise<Map<string, unknown>>;
   /** The key that each of a table's pages starts from, in order. */
   pageStarts(table: string): Promise<string[]>;
 }
@@ -50,8 +54,27 @@ export class RowView implements RowSource {
     return range.reverse ? sliceRows(rows, excess) : sliceRows(rows, 0, range.limit);
   }
 
+  async load(table: string): Promise<Map<string, unknown>> {
+    const changes = journalChanges(this.layers, table);
+    const tree = this.trees[table];
+    const rows = new Map<string, unknown>();
+    for (const page of tree ? await this.track(this.leavesOf(tree)) : [])
+      page.values().forEach((value, index) => rows.set(page.keys[index] ?? '', value));
+    changes.keys.forEach((key, index) => {
+      const json = changes.jsons[index];
+      if (json) rows.set(key, parseStored(json));
+      else rows.delete(key);
+    });
+    return rows;
+  }
+
   async pageStarts(table: string): Promise<string[]> {
     const { leaves } = await this.track(outlineOf(this.pages, this.trees[table]));
     return ['', ...leaves.slice(1).map(({ from }) => from)];
+  }
+
+  private async leavesOf(tree: Tree): Promise<Page[]> {
+    const { leaves } = await outlineOf(this.pages, tree);
+    return this.pages.peek(leaves.map(({ ref }) => ref));
   }
 }
