@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal/es6';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import type { Books } from '@/database/books';
 import { DamagedStore } from '@/database/storage/damage';
 import type { Tables } from '@/database/tables';
@@ -16,32 +17,33 @@ type Read<Value> = (books: Books) => Promise<Value>;
  * ends, and a failed read goes to the screen's error boundary. A read that finds what is shown
  * already draws nothing. Wrap `read` in `useCallback`.
  */
-export function useHistory<Value>(read: Read<Value>): Value | undefined;
 export function useHistory<Value>(read: Read<Value>, meanwhile: NoInfer<Value>): Value;
+export function useHistory<Value>(read: Read<Value>, meanwhile?: NoInfer<Value>): Value | undefined;
 export function useHistory<Value>(read: Read<Value>, meanwhile?: Value): Value | undefined {
   const { books } = useShop();
   const revision = useBooks((state) => state.historyRevision);
-  const [outcome, setOutcome] = useState<{ value?: Value; error?: Error }>({ value: meanwhile });
-  const latest = useRef(meanwhile);
+  const [outcome] = useState(() =>
+    createStore<{ value?: Value; error?: Error }>(() => ({ value: meanwhile })),
+  );
 
-  useEffect(() => {
+  // A layout effect and a store, so that what needs no storage is drawn in the same frame.
+  useLayoutEffect(() => {
     let isCurrent = true;
     withOtherReads(read(books)).then(
-      (value) => {
-        if (!isCurrent || isEqual(latest.current, value)) return;
-        latest.current = value;
-        setOutcome({ value });
-      },
+      (value) =>
+        isCurrent && !isEqual(outcome.getState().value, value) && outcome.setState({ value }),
       // Damage is repaired, and history is then read again.
-      (error: Error) => isCurrent && !(error instanceof DamagedStore) && setOutcome({ error }),
+      (error: Error) =>
+        isCurrent && !(error instanceof DamagedStore) && outcome.setState({ error }),
     );
     return () => {
       isCurrent = false;
     };
-  }, [books, read, revision]);
+  }, [books, outcome, read, revision]);
 
-  if (outcome.error) throw outcome.error;
-  return outcome.value;
+  const { value, error } = useStore(outcome);
+  if (error) throw error;
+  return value;
 }
 
 let gathering: { reads: Promise<unknown>[]; ended: Promise<unknown> } | undefined;
@@ -75,7 +77,7 @@ export function useStored<Table extends 'document' | 'proposal' | 'groupExpense'
   table: Table,
   id: string | undefined,
 ): Tables[Table] | null | undefined {
-  return useHistory<Tables[Table] | null | undefined>(
+  return useHistory(
     useCallback(
       async (books) => (id ? await books.read.get(table, id) : null) ?? null,
       [table, id],

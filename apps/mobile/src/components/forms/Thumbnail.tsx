@@ -10,7 +10,11 @@ interface ThumbnailProps {
 }
 
 /** A photo as it leads a row. The row's text names it, so screen readers pass over it. */
-export function Thumbnail({ photoId, fallback, size = 44 }: ThumbnailProps): ReactNode {
+export function Thumbnail(props: ThumbnailProps): ReactNode {
+  return props.photoId ? <Photo {...props} /> : props.fallback;
+}
+
+function Photo({ photoId, fallback, size = 44 }: ThumbnailProps): ReactNode {
   const { uri } = usePhotoUri(photoId);
   if (!uri) return fallback;
   return (

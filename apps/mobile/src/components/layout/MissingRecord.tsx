@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useHasLasted } from '@/hooks/useHasLasted';
 import { useTranslation } from '@/providers/LanguageProvider';
+import { IfSlow } from '../ui/IfSlow';
 import { Placeholder, Spinner } from '../ui/Placeholder';
 import { Screen } from './Screen';
 
 const BARE_MASTHEAD_HEIGHT = 76;
-const SLOW_READ_MS = 300;
 
 /** A screen whose record is still being read, or is not in the books. */
 export function MissingRecord({
@@ -33,11 +32,11 @@ export function MissingRecord({
 /** Most reads take less time than a screen takes to draw, so one is drawn only for a slow read. */
 function Reading({ title }: { title: string }): ReactNode {
   const height = useSafeAreaInsets().top + BARE_MASTHEAD_HEIGHT;
-  const isSlow = useHasLasted(SLOW_READ_MS);
-  if (!isSlow) return <View aria-busy className="rounded-b-3xl bg-sky" style={{ height }} />;
   return (
-    <Screen title={title}>
-      <Spinner />
-    </Screen>
+    <IfSlow meanwhile={<View aria-busy className="rounded-b-3xl bg-sky" style={{ height }} />}>
+      <Screen title={title}>
+        <Spinner />
+      </Screen>
+    </IfSlow>
   );
 }

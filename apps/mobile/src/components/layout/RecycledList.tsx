@@ -24,10 +24,10 @@ interface RecycledListProps {
   contentContainerStyle?: StyleProp<ViewStyle>;
 }
 
-/** A list of no more rows than these is drawn whole, and never measured. */
-const SHORT_LIST: DrawnRows = { first: 0, end: 12, heights: [], usualHeight: 60 };
+/** A list of no more rows than this is drawn whole, and never measured. */
+const SHORT_LIST = 12;
 /** A longer one starts with enough rows to tell how many fill the screen. */
-const SAMPLE: DrawnRows = { ...SHORT_LIST, end: 3 };
+const SAMPLE: DrawnRows = { first: 0, end: 3, heights: [], usualHeight: 60 };
 /** How far beyond its edges a list is drawn once it has been scrolled, in points. */
 const DRAW_DISTANCE = 200;
 const ROWS_READ_AHEAD = 30;
@@ -48,13 +48,14 @@ export function RecycledList({
   const scroller = useRef<ScrollView>(null);
   const column = useRef<View>(null);
   const offset = useRef(0);
-  const [measured, setMeasured] = useState(SAMPLE);
-  const drawn = count <= SHORT_LIST.end ? SHORT_LIST : measured;
+  const [drawn, setDrawn] = useState(SAMPLE);
+  const isShort = count <= SHORT_LIST;
+  if (isShort && (drawn.first > 0 || drawn.end < count)) setDrawn({ ...SAMPLE, end: count });
   const [first, end] = [Math.min(drawn.first, count), Math.min(drawn.end, count)];
   const rows = Array.from({ length: end - first }, (_, index) => renderRow(first + index));
 
   function fill(): void {
-    if (drawn === SHORT_LIST || !column.current) return;
+    if (isShort || !column.current) return;
     // A tab that is not shown has no height.
     const height = scroller.current?.getNativeScrollRef()?.offsetHeight;
     if (!height) return;
@@ -63,7 +64,7 @@ export function RecycledList({
     const top = offset.current - offsetTop - beyond;
     const drawnHeights = Array.from(children, (row) => row.getBoundingClientRect().height);
     const next = rowsToFill(drawn, { count, drawnHeights, top, bottom: top + height + 2 * beyond });
-    if (next !== drawn) setMeasured(next);
+    if (next !== drawn) setDrawn(next);
   }
 
   useLayoutEffect(() => {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useHasLasted } from '@/hooks/useHasLasted';
 import { useShop } from '@/providers/contexts';
 import { useTranslation } from '@/providers/LanguageProvider';
+import { IfSlow } from '../ui/IfSlow';
 import { Pill } from '../ui/Pill';
 
 const SLOW_SEND_MS = 2000;
@@ -11,7 +11,6 @@ const SLOW_SEND_MS = 2000;
 export function NotSyncedPill(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useStore(useShop().sync.status, ({ connection }) => connection === 'online');
-  const isSlow = useHasLasted(SLOW_SEND_MS);
-  if (isOnline && !isSlow) return null;
-  return <Pill tone="waiting" icon="cloud-upload-outline" label={t('kit.notSynced')} />;
+  const pill = <Pill tone="waiting" icon="cloud-upload-outline" label={t('kit.notSynced')} />;
+  return isOnline ? <IfSlow afterMs={SLOW_SEND_MS}>{pill}</IfSlow> : pill;
 }

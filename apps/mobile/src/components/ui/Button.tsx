@@ -6,6 +6,7 @@ import { useColours } from '@/providers/ThemeProvider';
 import type { Ink } from '@/theme/colours';
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
+import { IfSlow } from './IfSlow';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -63,6 +64,7 @@ export function Button({
   const [attempt, isBusy] = useAttempt();
   const colours = useColours();
   const ink = INKS[look];
+  const leading = icon && <Icon name={icon} ink={ink} />;
   return (
     <Tappable
       role="button"
@@ -74,9 +76,11 @@ export function Button({
     >
       {look === 'primary' && <Gradient />}
       {isBusy ? (
-        <ActivityIndicator aria-hidden color={colours[ink]} />
+        <IfSlow meanwhile={leading}>
+          <ActivityIndicator aria-hidden color={colours[ink]} />
+        </IfSlow>
       ) : (
-        icon && <Icon name={icon} ink={ink} />
+        leading
       )}
       <Text bold ink={ink} className="shrink text-center">
         {label}

@@ -4,6 +4,7 @@ import { useTranslation } from '@/providers/LanguageProvider';
 import { useColours } from '@/providers/ThemeProvider';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
+import { IfSlow } from './IfSlow';
 import { Text } from './Text';
 
 interface PlaceholderProps {
@@ -36,11 +37,13 @@ export function Placeholder({ icon, title, body, action }: PlaceholderProps): Re
 export function Spinner(): ReactNode {
   const { t } = useTranslation();
   return (
-    <ActivityIndicator
-      aria-label={t('kit.loading')}
-      size="large"
-      color={useColours().primary}
-      className="py-10"
-    />
+    <IfSlow meanwhile={<View aria-busy className="h-[116px]" />}>
+      <ActivityIndicator
+        aria-label={t('kit.loading')}
+        size="large"
+        color={useColours().primary}
+        className="h-[116px]"
+      />
+    </IfSlow>
   );
 }

@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
@@ -75,14 +75,12 @@ export function Text({
 }
 
 function withTakaSigns(text: string, face: TextStyle): ReactNode {
-  return text.split(TAKA).map((part, index) => (
-    <Fragment key={index}>
-      {index > 0 && (
-        <NativeText cssInterop={false} style={face}>
-          {TAKA}
-        </NativeText>
-      )}
-      {part}
-    </Fragment>
-  ));
+  return text.split(TAKA).flatMap((part, index) => [
+    index > 0 && (
+      <NativeText key={index} cssInterop={false} style={face}>
+        {TAKA}
+      </NativeText>
+    ),
+    part,
+  ]);
 }

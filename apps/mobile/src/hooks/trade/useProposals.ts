@@ -67,6 +67,7 @@ export function useWaitingProposals(contactId: string | undefined): Proposal[] |
 export function useProposal(id: string | undefined): ProposalWithDocuments | null | undefined {
   return useHistory(
     useCallback(async (books) => (id ? readProposalWithDocuments(books, id) : null), [id]),
+    id ? undefined : null,
   );
 }
 

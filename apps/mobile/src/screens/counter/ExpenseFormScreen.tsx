@@ -39,13 +39,13 @@ function ExpenseForm({ stored }: { stored?: Versioned<Expense> }): ReactNode {
   const { clock } = useShop();
   const format = useFormat();
   const [id] = useState(() => stored?.id ?? clock.newId());
-  const { category = 'other', mode = 'cash', date = clock.today(), note = '' } = stored ?? {};
+  const { category = 'other', mode = 'cash', note = '' } = stored ?? {};
   const form = useSchemaForm(expenseFormSchema, {
     amountPaisa: format.moneyAsTyped(stored?.amountPaisa),
     category: usualCategory(category) ?? 'other',
     ownCategory: usualCategory(category) ? '' : category,
     mode,
-    date,
+    date: stored?.date ?? clock.today(),
     note,
   });
   const { control, formState } = form;

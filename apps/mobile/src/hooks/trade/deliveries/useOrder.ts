@@ -4,5 +4,8 @@ import { useHistory } from '../../useHistory';
 
 /** Undefined while loading, and null when the books have no such order. */
 export function useOrder(id: string | undefined): OrderWithDeliveries | null | undefined {
-  return useHistory(useCallback(async (books) => (id ? readOrder(books, id) : null), [id]));
+  return useHistory(
+    useCallback(async (books) => (id ? readOrder(books, id) : null), [id]),
+    id ? undefined : null,
+  );
 }
