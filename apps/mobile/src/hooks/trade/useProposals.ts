@@ -72,16 +72,19 @@ export function useProposal(id: string | undefined): ProposalWithDocuments | nul
 }
 
 /** By proposal: the first "same or separate?" that is not settled about it. */
-export function useDuplicates(): ReadonlyMap<string, DuplicateQuestion> | undefined {
+export function useDuplicates(
+  onlyContactId?: string,
+): ReadonlyMap<string, DuplicateQuestion> | undefined {
   const requests = useBooks((state) => state.requests);
   const mapping = useBooks((state) => state.mapping);
   return useHistory(
     useCallback(
       async (books) => {
-        const open = await openDuplicates(books, { ...books.state.getState(), requests, mapping });
+        const state = { ...books.state.getState(), requests, mapping };
+        const open = await openDuplicates(books, state, onlyContactId);
         return new Map(open.reverse().map((question) => [question.proposal.id, question]));
       },
-      [requests, mapping],
+      [requests, mapping, onlyContactId],
     ),
   );
 }

@@ -210,8 +210,8 @@ export const trade: typeof english = {
     free: '+ {{qty}} ফ্রি',
     corrects: 'যেটির সংশোধন',
     reverses: 'যেটি বাতিল হচ্ছে',
-    showMore_one: 'আরও {{count, grouped}}টি লাইন',
-    showMore_other: 'আরও {{count, grouped}}টি লাইন',
+    showMore_one: 'আরও {{count, grouped}}টি দেখুন',
+    showMore_other: 'আরও {{count, grouped}}টি দেখুন',
   },
   part: {
     total: 'মোট',

@@ -208,8 +208,8 @@ export const trade = {
     free: '+ {{qty}} free',
     corrects: 'What it corrects',
     reverses: 'What it undoes',
-    showMore_one: '{{count, grouped}} more line',
-    showMore_other: '{{count, grouped}} more lines',
+    showMore_one: 'Show {{count, grouped}} more',
+    showMore_other: 'Show {{count, grouped}} more',
   },
   part: {
     total: 'Total',

@@ -46,7 +46,7 @@ export function ContactLedgerScreen({
   const contact = useBooks((state) => state.contact.get(contactId));
   const link = useBooks((state) => activeLinkOf(state, contactId));
   const balancePaisa = useBooks((state) => balanceOf(state, contactId));
-  const duplicates = useDuplicates();
+  const duplicates = useDuplicates(contactId);
   const { sections, loadMore } = useLedgerSections(contactId, link);
   if (!contact) return <MissingRecord title={t('kit.tabs.home')} />;
 

@@ -62,11 +62,13 @@ export async function duplicatesToAnswer(books: Books): Promise<DuplicateQuestio
 export async function openDuplicates(
   books: Books,
   state = books.state.getState(),
+  onlyContactId?: string,
 ): Promise<DuplicateQuestion[]> {
   const candidates = notedCandidates(state);
   const idsByDay = new Map<string, string[]>();
   for (const { id, role, status, contactId, terms } of state.openProposals.values()) {
     if (role === 'author' || status !== 'sent') continue;
+    if (onlyContactId !== undefined && contactId !== onlyContactId) continue;
     // A partner's proposals of one day all have the same records around them.
     const day = `${contactId}/${terms.date}/${Boolean(terms.reference)}`;
     const around =
