@@ -115,7 +115,8 @@ for (const look of LOOKS) {
     const { supplier, shopId, goodsReturn, link, agreeOn } = await parted({ shop: newShop });
     const date = shiftDay(supplier.clock.today(), -10);
     await enter(supplier, shopId, 'got', 1000, { mode: 'cash', date });
-    await agreeOn(await link(), 7500);
+    await enter(supplier, shopId, 'got', 1000, { mode: 'mobile', date });
+    await agreeOn(await link(), 6500);
     const app = await open(supplier, { ...look, path: `/contact/${shopId}` });
     const { t, money } = app;
 
@@ -123,6 +124,7 @@ for (const look of LOOKS) {
     await app.sees(t('trade.missed.tapToAdd'));
     await app.tap(new RegExp(`${money(1000)}$`));
     await app.sees(t('trade.missed.lookalike'));
+    await app.page.getByRole('checkbox', { name: t('ledger.payment.cash') }).click();
     await app.shot('missed-lookalike');
     await app.tap(t('trade.missed.same'));
     await app.sees(t('trade.missed.tapToAdd'));

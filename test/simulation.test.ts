@@ -37,9 +37,9 @@ test('two linked books equal the truth, whoever wrote what, and a seed repeats',
   );
 }, 400_000);
 
-test('they do when a return must wait for a link, or its bill waits in review on the other phone', async () => {
-  expect(eventsIn(await passing('pairs', [175, 177], 40))).toContain(
-    'returns put off until a link',
+test('they do when a return is written again after a count, or must wait for an earlier one', async () => {
+  expect(eventsIn(await passing('pairs', [366, 378], 40))).toContain(
+    'returns that waited for an earlier one',
   );
 }, 400_000);
 

@@ -1,6 +1,8 @@
 import type { Product } from '@jorakhata/domain/stock/product';
 import { previewDocuments, previewEffects } from '@jorakhata/domain/trade/preview';
 import { expect, test } from 'vitest';
+import { changeProduct } from '@/services/stock/products';
+import { reverseDocument } from '@/services/trade/corrections';
 import { requestChange, takeRequestedEdits } from '@/services/trade/edit-requests';
 import { newProduct, profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
@@ -79,4 +81,14 @@ test('fewer goods are asked of a return, and taken in one tap at the original pr
   await takeRequestedEdits(supplier, await proposalOn(supplier, id));
   await agree(supplier, shop, id);
   expect([debts(), stockOf(supplier, sacks), profit(supplier)]).toEqual([[3400, 3400], 29, 150]);
+});
+
+test('a return that is reversed and written again stays before a count that had seen it', async () => {
+  const { shop, supplier, sacks, purchase } = await partners(market);
+  const bill = await agree(shop, supplier, await record(shop, purchase()));
+  const first = await agree(shop, supplier, await sendBack(shop, bill, 0, 50));
+  await changeProduct(supplier, sacks.id, {}, { qty: units(27) });
+  await agree(shop, supplier, await reverseDocument(shop, first));
+  await agree(shop, supplier, await sendBack(shop, bill, 0, 50));
+  expect(stockOf(supplier, sacks)).toBe(27);
 });

@@ -18,7 +18,7 @@ import { settle } from './inbox';
 import { tidyAllPhones } from './linking';
 import { orderOnTheSpot } from './ordering';
 import { hasUnsent, type Pair, type Sitting } from './pair';
-import { billsOf, openOrderIdOf, write } from './writing';
+import { billsOf, canReturn, openOrderIdOf, write } from './writing';
 
 /** The records that each side writes of one dealing. */
 type Plan = Record<Role, Part[]>;
@@ -72,8 +72,11 @@ export async function choresFor(
     if (part === 'goods' && amountsIn(typed).paid > 0) pair.withFalsePayment.add(dealing);
     if (isTrade(typed) && !dealing.order && dice.percent(25)) typed = inBaseUnits(typed);
     const writeOn: Work = async (sitting) => {
-      if (dealing.order && isTrade(typed) && !openOrderIdOf(sitting, dealing))
-        await mendOrder(pair, dealing);
+      const looksDone =
+        typed.kind === 'return'
+          ? pair.linkId && !(await canReturn(sitting, dealing, typed))
+          : dealing.order && isTrade(typed) && !openOrderIdOf(sitting, dealing);
+      if (looksDone) await seeToEarlier(pair, dealing);
       return write(sitting, meaning, typed);
     };
     if (dealing.order && isTrade(typed) && dice.percent(20))
@@ -118,10 +121,16 @@ async function onBothPhones(pair: Pair, role: Role, work: Work): Promise<void> {
   for (const phone of pair[role].shop.phones) await work(pair.sit(role, phone));
 }
 
-/** An order that looks delivered too soon makes people see to its earlier deliveries. */
-async function mendOrder(pair: Pair, latest: Dealing): Promise<void> {
+/** A form that has too little left to deliver or to return sends people to their Inboxes. */
+async function seeToEarlier(pair: Pair, latest: Dealing): Promise<void> {
+  pair.around.count(`${KIND_NAMES[latest.buyer.kind]} that waited for an earlier one`);
   for (const earlier of pair.writtenDealings)
-    if (earlier.order === latest.order && earlier !== latest) await settle(pair, earlier);
+    if (
+      earlier !== latest &&
+      earlier.order === latest.order &&
+      earlier.delivery === latest.delivery
+    )
+      await settle(pair, earlier);
   await syncOnGoodSignal(pair.phones);
 }
 

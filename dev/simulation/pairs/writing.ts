@@ -103,7 +103,7 @@ async function deliver(
 }
 
 /** Opens the return's bill. The form takes no more goods than its other returns have left. */
-async function canReturn(
+export async function canReturn(
   sitting: Sitting,
   { delivery }: Dealing,
   { trade, lines }: Return,

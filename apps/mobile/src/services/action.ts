@@ -19,6 +19,7 @@ import type { BooksState } from '@/database/state';
 import { skipDamaged } from '@/database/storage/damage';
 import type { LocalRecord, QueuedRequest } from '@/database/tables';
 import type { Transaction } from '@/database/transaction';
+import { reversedReturnLike } from './counter/corrections';
 import { withReceiptNo } from './counter/receipt-numbers';
 import type { ShopSession } from './shop-session';
 import { withLineDates } from './stock/line-dates';
@@ -109,8 +110,9 @@ export class Action {
       throw new Refusal('stale', 'The order has been promised since');
     if (opened?.deleted === false && previous?.deleted && !input.deleted)
       throw new Refusal('deleted', 'It was deleted while the form was open');
+    const replaced = previous ?? (await reversedReturnLike(this.transaction, input));
     const times = {
-      occurredAt: this.eventTime(input, previous),
+      occurredAt: this.eventTime(input, replaced),
       updatedAt: this.editTime(previous),
     };
     const numbered = await withReceiptNo(this, input, previous);

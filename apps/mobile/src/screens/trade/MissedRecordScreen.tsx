@@ -127,8 +127,8 @@ function RecordPage({
   };
   const matches = matchesFor(inventory, proposal, chosen);
   const mayBeDouble = lookalikeIds.length > 0;
-  // What is left to add of a bill depends on which of the user's records are of the same event.
-  const mustChoose = 'items' in terms && lookalikeIds.length > 1;
+  // What "same" adds or takes away depends on which of the user's records are of the same event.
+  const mustChoose = lookalikeIds.length > 1;
   const sameIds = mustChoose ? lookalikeIds.filter(same.isChosen) : lookalikeIds;
 
   return (
