@@ -1,5 +1,5 @@
 import type { Records, RecordType, VersionedChange } from '@jorakhata/domain/sync/records';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { readPart } from '../database/one-statement';
 import { unnested } from '../database/prepared';
@@ -19,6 +19,8 @@ export interface OwnedStore<Type extends RecordType>
   /** The ids for which the owner has no record. */
   missing(queries: Queries, ownerId: string, ids: readonly string[]): Promise<Set<string>>;
   save: RecordWriter<Records[Type]>;
+  /** A quicker `save`, for records that are known not to be stored. */
+  add: RecordWriter<Records[Type]>;
 }
 
 /** Reads and writes one type of record. Every query is bound to an owner, so none can cross users. */
@@ -29,7 +31,11 @@ export function ownedStore<
 >(layout: CompleteLayout<Records[Type], ListField, Derived> & { type: Type }): OwnedStore<Type> {
   const { type, table } = layout;
   const reader = recordReader(layout);
-  const byIds = reader.byKeys((key) => eq(table.id, sql`${key}::uuid`));
+  const byIds = reader.byKeys((key, ownerId) => {
+    // Ids rise with time, so this one look-up rules out all of a push's new records.
+    const lastId = sql`(select id from ${table} where ${eq(table.ownerId, ownerId)} order by id desc limit 1)`;
+    return and(eq(table.id, sql`${key}::uuid`), lte(sql`${key}::uuid`, lastId));
+  });
   const absent = readPart<{ ownerId: string; ids: string[] }, { id: string }>((queries, param) => {
     const isWanted = and(eq(table.ownerId, param('ownerId')), eq(table.id, sql`wanted`));
     return queries
@@ -43,6 +49,7 @@ export function ownedStore<
     byIds,
     find: async (queries, ownerId, id) => (await byIds(queries, ownerId, [id]))[0]?.record,
     save: recordWriter(layout),
+    add: recordWriter(layout, { areNew: true }),
 
     async missing(queries, ownerId, ids) {
       const rows = ids.length > 0 ? await absent(queries, { ownerId, ids: [...new Set(ids)] }) : [];

@@ -35,7 +35,9 @@ export interface RecordReader<Value> {
   /** Builds a reader with one prepared filter, whose values are given at each read. */
   matching<Values>(filterOf: (param: Param<Values>) => SQL | undefined): Read<Values, Value>;
   /** Builds a reader that looks records up by keys. It needs an index on the owner and the key. */
-  byKeys(hasKey: (key: SQL) => SQL | undefined): Read<readonly string[], Value>;
+  byKeys(
+    hasKey: (key: SQL, ownerId: Placeholder) => SQL | undefined,
+  ): Read<readonly string[], Value>;
 }
 
 interface Row {
@@ -96,7 +98,7 @@ export function recordReader<Value>(layout: RecordLayout<Value>): RecordReader<V
         const found = queries
           .select(selection)
           .from(table)
-          .where(isOwned(param('ownerId'), hasKey(sql`key`)))
+          .where(isOwned(param('ownerId'), hasKey(sql`key`, param('ownerId'))))
           .limit(Number.MAX_SAFE_INTEGER);
         return sql`select found.* from ${unnested(param('keys'), 'text')} as key, lateral ${found} as found`;
       });

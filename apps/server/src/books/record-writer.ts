@@ -16,10 +16,11 @@ export type RecordWriter<Value> = (
 
 export function recordWriter<Value extends { id: string }>(
   layout: RecordLayout<Value>,
+  { areNew = false } = {},
 ): RecordWriter<Value> {
   const { table, list } = layout;
-  const upsert = bulkUpsert(table, ['ownerId', 'id'], ['ownerId', 'deviceId']);
-  const writeLines = list && lineWriter(list);
+  const upsert = bulkUpsert(table, areNew ? [] : ['ownerId', 'id'], ['ownerId', 'deviceId']);
+  const writeLines = list && lineWriter(list, areNew);
   const withoutList = list && { [list.field]: undefined };
 
   return async (transaction, ownerId, records, deviceId) => {
@@ -40,9 +41,10 @@ export function recordWriter<Value extends { id: string }>(
 /** Writes lines over the earlier ones, and deletes those left at the end of a list that has shrunk. */
 function lineWriter<Value extends { id: string }>(
   list: ListLayout<Value>,
+  areNew: boolean,
 ): (queries: Queries, ownerId: string, records: readonly Value[]) => Promise<unknown> {
   const { table } = list;
-  const upsert = bulkUpsert(table, ['ownerId', 'parentId', 'position'], ['ownerId']);
+  const upsert = bulkUpsert(table, areNew ? [] : ['ownerId', 'parentId', 'position'], ['ownerId']);
   const trim = writePart((queries, param: Param<{ ends: string }>) => {
     const ends = sql`json_to_recordset(${param('ends')}) as list("ownerId" uuid, id uuid, length integer)`;
     const isLeftOver = and(
@@ -67,7 +69,7 @@ function lineWriter<Value extends { id: string }>(
     }
     return inOneStatement(queries, () => [
       upsert(queries, rows, { ownerId }),
-      ends.length > 0 && trim(queries, { ends: JSON.stringify(ends) }),
+      !areNew && ends.length > 0 && trim(queries, { ends: JSON.stringify(ends) }),
     ]);
   };
 }

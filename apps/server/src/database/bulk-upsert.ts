@@ -18,7 +18,8 @@ const listed = (parts: readonly string[]): SQL => sql.raw(parts.join());
 /**
  * Writes any number of rows, which travel as one JSON parameter. A `values` list would meet
  * PostgreSQL's limit on parameters, and would be another statement for each number of rows.
- * The `commonFields` are alike in all the rows of a write, and are given only once.
+ * The `commonFields` are alike in all the rows of a write, and are given only once. With no
+ * `keyFields` it only inserts, which costs less.
  */
 export function bulkUpsert<Table extends PgTable>(
   table: Table,
@@ -32,12 +33,13 @@ export function bulkUpsert<Table extends PgTable>(
   const updates = fields
     .filter((field) => !keyFields.includes(field))
     .map((field) => `${quoted(field)} = excluded.${quoted(field)}`);
+  const onConflict = sql`on conflict (${listed(keyFields.map(quoted))}) do update set ${listed(updates)}`;
   const upsert = writePart(
     (_, param: Param<AnyValues>) => sql`
       insert into ${table} (${listed(fields.map(quoted))})
       select ${sql.join([sql`*`, ...commonFields.map((field) => param(field))], sql`, `)}
       from json_to_recordset(${param('rows')}) as given(${listed(shape)})
-      on conflict (${listed(keyFields.map(quoted))}) do update set ${listed(updates)}`,
+      ${onConflict.if(keyFields.length > 0)}`,
   );
   return async (queries, rows, common) => {
     if (rows.length > 0) await upsert(queries, { rows: JSON.stringify(rows), ...common });

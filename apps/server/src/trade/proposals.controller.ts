@@ -27,6 +27,7 @@ import {
 } from '@jorakhata/domain/trade/answers';
 import { type Proposal, proposalSchema } from '@jorakhata/domain/trade/proposal';
 import { Body, Controller } from '@nestjs/common';
+import { z } from 'zod';
 import { Caller } from '../http/access';
 import { Command, IdParam } from '../http/routing';
 import { Proposals } from './proposals';
@@ -55,7 +56,7 @@ export class ProposalsController {
   accept(
     @Caller() userId: string,
     @IdParam() id: string,
-    @Body({ schema: acceptanceSchema }) body: Acceptance,
+    @Body({ schema: z.compile(acceptanceSchema) }) body: Acceptance,
   ): Promise<Proposal> {
     return this.proposals.accept(userId, id, body);
   }

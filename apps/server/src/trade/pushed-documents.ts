@@ -35,7 +35,7 @@ export async function savePushedDocuments(
   transaction.requireLocks([...pairings.values()].map(({ partner }) => partner.userId));
 
   const own: BookDocument[] = [];
-  const added = pushed.flatMap(({ document, stored }) => (stored ? [] : document));
+  const added = pushed.filter(({ stored }) => !stored).map(({ document }) => document);
   const refusals = await deliveryClashes(transaction.queries, ownerId, added);
   for (const { document, stored, isMeantForPartner } of pushed) {
     if (refusals.has(document.id)) continue;
@@ -56,7 +56,8 @@ export async function savePushedDocuments(
     }
   }
 
-  await stores.document.save(transaction, ownerId, own, deviceId);
+  const write = added.length === pushed.length ? stores.document.add : stores.document.save;
+  await write(transaction, ownerId, own, deviceId);
   for (const pairing of pairings.values()) {
     const { me, partner } = pairing;
     // These are edits of records from before the link.

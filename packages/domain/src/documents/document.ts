@@ -74,8 +74,16 @@ export function isAgreed({ linkState }: PartyDocument): boolean {
 
 /** The document without its link fields, as a private record of its owner's. */
 export function asPrivate(document: PartyDocument): PartyDocument {
-  const { linkId, linkState, recordedBy, ...unlinked } = document;
-  const { reversedById, mergedIntoId, correctedById, postedPaisa, ...own } = unlinked;
+  const {
+    linkId,
+    linkState,
+    recordedBy,
+    reversedById,
+    mergedIntoId,
+    correctedById,
+    postedPaisa,
+    ...own
+  } = document;
   return own;
 }
 
