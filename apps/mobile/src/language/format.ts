@@ -53,11 +53,10 @@ function banglaPartOfDay(instant: Instant): string {
 
 function create(language: Language): Format {
   const t = translatorFor(language);
-  const locale = language === 'bn' ? bn : enUS;
   const digits: Format['digits'] = (value) => toDigitsOf(language, String(value));
   // date-fns ends its Bangla word for Thursday with a space.
   const date: Format['date'] = (day, pattern) =>
-    digits(format(dateOf(day), pattern, { locale }).replace(' ,', ','));
+    digits(format(dateOf(day), pattern, { locale: language === 'bn' ? bn : enUS }).replace(' ,', ','));
   const time: Format['time'] = (instant) =>
     language === 'bn'
       ? `${banglaPartOfDay(instant)}\u00a0${digits(format(instant, 'h:mm'))}`

@@ -65,7 +65,7 @@ function searchOf(
       key: matchKey([item.name, item.category, ownProduct(item)?.name].join(' ')),
     }))
     .sort((a, b) => compareText(a.key, b.key));
-  const sounds = new SoundIndex(keyed, goodsSynonyms);
+  let sounds: SoundIndex<(typeof keyed)[number]> | undefined;
   const withCode = indexByCode(
     items.map((item) => ({
       item,
@@ -74,6 +74,8 @@ function searchOf(
     })),
   );
   return (query) => {
+    if (query === '') return keyed.map(({ item }) => item);
+    sounds ??= new SoundIndex(keyed, goodsSynonyms);
     const coded = new Set(withCode(query).map(({ product }) => product.item));
     const matches = wordMatcher(query);
     const exact = keyed.filter(({ item, key }) => matches(key) || coded.has(item));

@@ -2,11 +2,13 @@ import type { Day } from '@jorakhata/domain/calendar';
 import { goodQtyOf } from '@jorakhata/domain/stock/batches';
 import { NO_STOCK } from '@jorakhata/domain/stock/level';
 import { needsRestocking, stockStatusOf } from '@jorakhata/domain/stock/status';
-import type { CatalogItem } from '@jorakhata/domain/trade/catalog';
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import type { Quantity } from '@jorakhata/domain/money/quantity';
+import type { CatalogItem, CatalogOffer } from '@jorakhata/domain/trade/catalog';
 import { offersFormSchema } from '@jorakhata/domain/trade/forms';
 import type { Inventory } from '@jorakhata/domain/trade/inspection';
 import { ownProductId, type Storefront } from '@jorakhata/domain/trade/storefront';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { levelOf } from '@/database/selectors';
 import { useInventory } from '@/hooks/trade/useInventory';
@@ -57,18 +59,17 @@ export function CatalogList({
   const today = useToday();
   const [chosen, setChosen] = useState<Filter>('all');
   const [opened, setOpened] = useState<CatalogItem>();
-  const searched = useDeferredValue(query);
   // A search looks through the whole catalogue, whichever chip was chosen.
-  const filter = searched === '' ? chosen : 'all';
+  const filter = query === '' ? chosen : 'all';
   const sections = useMemo(
     () => [
       {
         items: storefront
-          .search(searched)
+          .search(query)
           .filter(filterPredicate(filter, storefront, inventory, today)),
       },
     ],
-    [storefront, searched, filter, inventory, today],
+    [storefront, query, filter, inventory, today],
   );
   const options: { value: Filter; label: string }[] = [
     { value: 'all', label: t('kit.all') },
@@ -84,7 +85,7 @@ export function CatalogList({
         keyOf={(item) => item.productId}
         header={
           <>
-            {searched === '' && (
+            {query === '' && (
               <FilterChips options={options} value={filter} onChange={setChosen} />
             )}
             {children}
@@ -95,7 +96,7 @@ export function CatalogList({
           <CatalogRow
             item={item}
             storefront={storefront}
-            onOpen={() => setOpened(item)}
+            onOpen={setOpened}
             {...cartProps}
           />
         )}
@@ -128,24 +129,50 @@ function filterPredicate(
 interface CatalogRowProps extends Pick<OrderCartControl, 'cart' | 'setQuantities'> {
   item: CatalogItem;
   storefront: Storefront;
-  onOpen: () => void;
+  onOpen: (item: CatalogItem) => void;
 }
 
 /** One row per unit in the cart. With none there, shows the unit bought before, or the largest. */
 function CatalogRow({ item, storefront, cart, setQuantities, onOpen }: CatalogRowProps): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const hasTile = !useIsNarrow();
   const largestFirst = [...item.offers].sort((a, b) => b.factor - a.factor);
   const picked = largestFirst.filter(({ itemKey }) => cart.quantities[itemKey]);
   const bought = largestFirst.filter(({ itemKey }) => storefront.lastPrices.has(itemKey));
   const shown = picked.length > 0 ? picked : [...bought, ...largestFirst].slice(0, 1);
 
   return shown.map((offer, index) => (
-    <View key={index} className="flex-row items-center gap-1 px-3">
+    <OfferRow
+      key={index}
+      {...{ item, offer, onOpen, setQuantities }}
+      qty={cart.quantities[offer.itemKey] ?? 0}
+      lastPaisa={storefront.lastPrices.get(offer.itemKey)}
+      isOnlyUnit={shown.length === 1}
+      showsStock={index === 0}
+      ownId={ownProductId(storefront, item)}
+    />
+  ));
+}
+
+interface OfferRowProps extends Pick<CatalogRowProps, 'item' | 'onOpen' | 'setQuantities'> {
+  offer: CatalogOffer;
+  qty: Quantity;
+  lastPaisa: Paisa | undefined;
+  isOnlyUnit: boolean;
+  showsStock: boolean;
+  /** The buyer's own product for the item. */
+  ownId: string | undefined;
+}
+
+/** It does not take the cart, so that a step redraws only its own row. */
+function OfferRow(props: OfferRowProps): ReactNode {
+  const { item, offer, qty, lastPaisa, isOnlyUnit, showsStock, ownId, onOpen, setQuantities } = props;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const hasTile = !useIsNarrow();
+  return (
+    <View className="flex-row items-center gap-1 px-3">
       <Tappable
         role="button"
-        onPress={onOpen}
+        onPress={() => onOpen(item)}
         className="flex-1 flex-row items-center gap-2.5 py-2.5 active:opacity-60"
       >
         {hasTile && <ProductTile product={item} />}
@@ -161,18 +188,18 @@ function CatalogRow({ item, storefront, cart, setQuantities, onOpen }: CatalogRo
           </Text>
           <PriceChange
             pricePaisa={offer.pricePaisa}
-            lastPaisa={storefront.lastPrices.get(offer.itemKey)}
+            lastPaisa={lastPaisa}
           />
-          {index === 0 && <OwnStock productId={ownProductId(storefront, item)} />}
+          {showsStock && <OwnStock productId={ownId} />}
         </View>
       </Tappable>
       <Stepper
-        name={shown.length > 1 ? `${item.name} (${format.unit(offer.unit)})` : item.name}
-        qty={cart.quantities[offer.itemKey] ?? 0}
-        onChange={(qty) => setQuantities({ [offer.itemKey]: qty })}
+        name={isOnlyUnit ? item.name : `${item.name} (${format.unit(offer.unit)})`}
+        qty={qty}
+        onChange={(stepped) => setQuantities({ [offer.itemKey]: stepped })}
       />
     </View>
-  ));
+  );
 }
 
 const STOCK_INKS = {

@@ -59,7 +59,7 @@ export function CatalogPage(props: CatalogPageProps): ReactNode {
   const storefront = useMemo(() => {
     const items = order ? withQuotes(catalog.items, quotesIn(order)) : catalog.items;
     return storefrontOf(items, ownGoodsOf({ product, mapping }, contactId), recent);
-  }, [catalog, order, product, mapping, contactId, recent]);
+  }, [catalog.items, order, product, mapping, contactId, recent]);
 
   const [needs] = useState(() =>
     coverNeeds(wanted, storefront.targets, (key) => storefront.lastPrices.has(key)),

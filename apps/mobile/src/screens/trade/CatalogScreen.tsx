@@ -133,13 +133,13 @@ function useCatalog(contactId: string): CatalogState {
   useEffect(() => {
     if (cached === undefined) return undefined;
     let isCurrent = true;
-    fetchCatalog(shop, contactId, cached ?? undefined).then(
-      (catalog) => isCurrent && setFetched(catalog),
-      (error) => {
-        reportUnexpected(shop.device.crashes, error);
-        if (isCurrent) setFailure(error);
-      },
-    );
+    const show = (catalog: Catalog): void => {
+      if (isCurrent) setFetched(catalog);
+    };
+    fetchCatalog(shop, contactId, cached ?? undefined, show).catch((error: unknown) => {
+      reportUnexpected(shop.device.crashes, error);
+      if (isCurrent) setFailure(error);
+    });
     return () => {
       isCurrent = false;
     };

@@ -6,6 +6,7 @@ import {
   catalogSchema,
 } from '@jorakhata/domain/trade/catalog';
 import { updatedCatalog } from '@jorakhata/domain/trade/catalog-edition';
+import { z } from 'zod';
 import { activeLinkOf } from '@/database/selectors';
 import { saveProfile } from '../account/profile';
 import { type Action, runAction } from '../action';
@@ -15,6 +16,9 @@ import type { ShopSession } from '../shop-session';
 
 /** Items are stored in parts, to keep values small and so that a new price rewrites only one. */
 const ITEMS_PER_PART = 50;
+
+const replySchema = z.compile(catalogReplySchema);
+const storedSchema = z.compile(catalogSchema);
 
 const headerKey = (contactId: string): string => `catalog-cover/${contactId}`;
 const partsPrefix = (contactId: string): string => `catalog/${contactId}/`;
@@ -27,25 +31,28 @@ export async function cachedCatalog(
   const header = await readLocal(shop, headerKey(contactId), catalogReplySchema);
   if (!header) return undefined;
   const parts = await shop.books.read.range('local', { prefix: partsPrefix(contactId) });
-  return catalogSchema.parse({ ...header, items: parts.flatMap(([, items]) => items) });
+  return storedSchema.parse({ ...header, items: parts.flatMap(([, items]) => items) });
 }
 
-/** Fetches and stores a linked supplier's catalogue. Only what differs from `cached` is sent. */
+/** Fetches, shows and then stores a supplier's catalogue. Only what differs from `cached` is sent. */
 export async function fetchCatalog(
   shop: ShopSession,
   contactId: string,
   cached?: Catalog,
+  show?: (catalog: Catalog) => void,
 ): Promise<Catalog> {
   const link = activeLinkOf(shop.books.state.getState(), contactId);
   if (!link) throw new Refusal('notLinked', 'The contact is not linked');
   const query = cached ? `?edition=${encodeURIComponent(cached.edition)}` : '';
   const reply = parseReply(
-    catalogReplySchema,
+    replySchema,
     await shop.api({ method: 'GET', path: `/links/${link.id}/catalog${query}` }),
   );
   const catalog = updatedCatalog(cached, reply);
   const { items, ...header } = catalog;
+  show?.(catalog);
 
+  await shop.device.whenIdle();
   await runAction(shop, async (action) => {
     const kept = await readLocal(shop, headerKey(contactId), catalogReplySchema);
     if (kept?.edition !== header.edition) await keepItems(action, contactId, items);
