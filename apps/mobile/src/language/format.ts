@@ -56,7 +56,9 @@ function create(language: Language): Format {
   const digits: Format['digits'] = (value) => toDigitsOf(language, String(value));
   // date-fns ends its Bangla word for Thursday with a space.
   const date: Format['date'] = (day, pattern) =>
-    digits(format(dateOf(day), pattern, { locale: language === 'bn' ? bn : enUS }).replace(' ,', ','));
+    digits(
+      format(dateOf(day), pattern, { locale: language === 'bn' ? bn : enUS }).replace(' ,', ','),
+    );
   const time: Format['time'] = (instant) =>
     language === 'bn'
       ? `${banglaPartOfDay(instant)}\u00a0${digits(format(instant, 'h:mm'))}`

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import type { OpenBillSheet } from '@/hooks/counter/bill-sheet';
 import { useProductWithStock } from '@/hooks/counter/useProductWithStock';
 import { useTranslation } from '@/providers/LanguageProvider';
-import type { Till } from '@/services/counter/till';
+import type { SavedBill, Till } from '@/services/counter/till';
 import { Text } from '../ui/Text';
 import { LastLine, LinesToggle } from './LastLine';
 import { LineNotes } from './LineNotes';
@@ -36,7 +36,8 @@ export function TillDisplay({
   onScan,
 }: TillDisplayProps): ReactNode {
   const last = useLastLine(till);
-  const isIdle = !last && !isListing;
+  const saved = useStore(till.latest, (latest) => latest.saved);
+  const isIdle = !last && (!isListing || saved !== undefined);
   // Between customers the last line's views wait out of sight, so that a first tap mounts none.
   const [line, setLine] = useState(last);
   if (!isIdle && line !== last) setLine(last);
@@ -50,7 +51,7 @@ export function TillDisplay({
   const portion = !isCompact && line && stocked && { till, line, stocked };
   return (
     <View className={isCompact ? '' : 'min-h-[88px]'}>
-      {isIdle && <IdleDisplay till={till} openSheet={openSheet} />}
+      {isIdle && <IdleDisplay saved={saved} openSheet={openSheet} />}
       <View className={isIdle ? 'hidden' : ''}>
         {line && !isListing && (
           <LineNotes till={till} line={line} openSheet={openSheet} className="pt-1.5" />
@@ -75,9 +76,8 @@ export function TillDisplay({
   );
 }
 
-function IdleDisplay({ till, openSheet }: Pick<TillDisplayProps, 'till' | 'openSheet'>): ReactNode {
+function IdleDisplay({ saved, openSheet }: { saved?: SavedBill; openSheet: OpenBillSheet }): ReactNode {
   const { t } = useTranslation();
-  const saved = useStore(till.latest, (latest) => latest.saved);
   return (
     <View className="grow justify-center">
       {saved ? (

@@ -1,9 +1,9 @@
 import type { Day } from '@jorakhata/domain/calendar';
+import type { Paisa } from '@jorakhata/domain/money/amount';
+import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { goodQtyOf } from '@jorakhata/domain/stock/batches';
 import { NO_STOCK } from '@jorakhata/domain/stock/level';
 import { needsRestocking, stockStatusOf } from '@jorakhata/domain/stock/status';
-import type { Paisa } from '@jorakhata/domain/money/amount';
-import type { Quantity } from '@jorakhata/domain/money/quantity';
 import type { CatalogItem, CatalogOffer } from '@jorakhata/domain/trade/catalog';
 import { offersFormSchema } from '@jorakhata/domain/trade/forms';
 import type { Inventory } from '@jorakhata/domain/trade/inspection';
@@ -85,20 +85,13 @@ export function CatalogList({
         keyOf={(item) => item.productId}
         header={
           <>
-            {query === '' && (
-              <FilterChips options={options} value={filter} onChange={setChosen} />
-            )}
+            {query === '' && <FilterChips options={options} value={filter} onChange={setChosen} />}
             {children}
           </>
         }
         empty={<Placeholder icon="search-outline" title={t('trade.catalog.noMatch')} />}
         renderItem={(item) => (
-          <CatalogRow
-            item={item}
-            storefront={storefront}
-            onOpen={setOpened}
-            {...cartProps}
-          />
+          <CatalogRow item={item} storefront={storefront} onOpen={setOpened} {...cartProps} />
         )}
       />
       {opened && <OffersSheet item={opened} onClose={() => setOpened(undefined)} {...cartProps} />}
@@ -164,7 +157,8 @@ interface OfferRowProps extends Pick<CatalogRowProps, 'item' | 'onOpen' | 'setQu
 
 /** It does not take the cart, so that a step redraws only its own row. */
 function OfferRow(props: OfferRowProps): ReactNode {
-  const { item, offer, qty, lastPaisa, isOnlyUnit, showsStock, ownId, onOpen, setQuantities } = props;
+  const { item, offer, qty, lastPaisa, isOnlyUnit, showsStock, ownId, onOpen, setQuantities } =
+    props;
   const { t } = useTranslation();
   const format = useFormat();
   const hasTile = !useIsNarrow();
@@ -186,10 +180,7 @@ function OfferRow(props: OfferRowProps): ReactNode {
           <Text size="small" ink="quiet">
             {offerText(t, format, offer)}
           </Text>
-          <PriceChange
-            pricePaisa={offer.pricePaisa}
-            lastPaisa={lastPaisa}
-          />
+          <PriceChange pricePaisa={offer.pricePaisa} lastPaisa={lastPaisa} />
           {showsStock && <OwnStock productId={ownId} />}
         </View>
       </Tappable>
