@@ -1,4 +1,3 @@
-import { categoriesOf } from '@jorakhata/domain/stock/categories';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -8,7 +7,12 @@ import { useShop } from '@/providers/contexts';
 import { useTranslation } from '@/providers/LanguageProvider';
 import { goodsInOrder } from '@/services/counter/goods-order';
 import type { Till } from '@/services/counter/till';
-import { categoryChipOf, type CategoryFilter, inCategory } from '@/services/stock/category-filter';
+import {
+  categoriesOnSale,
+  categoryChipOf,
+  type CategoryFilter,
+  inCategory,
+} from '@/services/stock/category-filter';
 import { Covered } from '../layout/Covered';
 import { FilterChips } from '../ui/Chips';
 import { GoodsGrid } from './GoodsGrid';
@@ -50,7 +54,7 @@ export function GoodsBrowser({
     () => goodsInOrder(products, opened, { supplierId, usualGoods }),
     [products, opened, supplierId, usualGoods],
   );
-  const categories = useMemo(() => categoriesOf(all).slice(0, MOST_CATEGORIES), [all]);
+  const categories = useBooks((state) => categoriesOnSale(state.product));
   const goods = useMemo(
     () => (filter === 'all' ? all : all.filter(inCategory(categories, filter))),
     [all, categories, filter],
@@ -66,7 +70,7 @@ export function GoodsBrowser({
             onChange={onFilter}
             options={[
               { value: 'all', label: t('counter.bestSellers') },
-              ...categories.map(categoryChipOf),
+              ...categories.slice(0, MOST_CATEGORIES).map(categoryChipOf),
             ]}
           />
         </View>

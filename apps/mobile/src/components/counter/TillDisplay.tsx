@@ -76,7 +76,13 @@ export function TillDisplay({
   );
 }
 
-function IdleDisplay({ saved, openSheet }: { saved?: SavedBill; openSheet: OpenBillSheet }): ReactNode {
+function IdleDisplay({
+  saved,
+  openSheet,
+}: {
+  saved?: SavedBill;
+  openSheet: OpenBillSheet;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="grow justify-center">

@@ -1,4 +1,3 @@
-import { categoriesOf } from '@jorakhata/domain/stock/categories';
 import { priceAndLevelFormSchema } from '@jorakhata/domain/stock/forms';
 import { costOf } from '@jorakhata/domain/stock/level';
 import type { Product } from '@jorakhata/domain/stock/product';
@@ -28,7 +27,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useTranslation } from '@/providers/LanguageProvider';
 import { explainError } from '@/services/errors';
-import { categoryChipOf, inCategory } from '@/services/stock/category-filter';
+import { categoriesOnSale, categoryChipOf, inCategory } from '@/services/stock/category-filter';
 import { searchProducts } from '@/services/stock/product-search';
 
 /** Every product's sale price and low-stock level, typed in place and saved together. */
@@ -49,7 +48,7 @@ export function PricesScreen(): ReactNode {
     setShown({ filter: chosen, changed: form.edits.getState() });
 
   const products = useBooks((state) => state.product);
-  const categories = useMemo(() => categoriesOf(searchProducts(products, '')), [products]);
+  const categories = useBooks((state) => categoriesOnSale(state.product));
   const sections = useMemo(() => {
     const found = searchProducts(products, query);
     if (filter === 'all') return [{ items: found }];

@@ -1,8 +1,7 @@
 import { dayOf } from '@jorakhata/domain/calendar';
-import { categoriesOf } from '@jorakhata/domain/stock/categories';
 import type { Product } from '@jorakhata/domain/stock/product';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Controller, useFormState } from 'react-hook-form';
 import { PhotoField } from '@/components/forms/PhotoField';
 import { SaveButtons } from '@/components/forms/SaveButtons';
@@ -38,7 +37,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/providers/LanguageProvider';
-import { searchProducts } from '@/services/stock/product-search';
+import { categoriesOnSale } from '@/services/stock/category-filter';
 
 export function ProductFormScreen({
   route,
@@ -153,8 +152,7 @@ function FurtherFields({
   productId: string | undefined;
 }): ReactNode {
   const { t } = useTranslation();
-  const products = useBooks((state) => state.product);
-  const categories = useMemo(() => categoriesOf(searchProducts(products, '')), [products]);
+  const categories = useBooks((state) => categoriesOnSale(state.product));
 
   return (
     <>

@@ -1,5 +1,4 @@
 import type { Quantity } from '@jorakhata/domain/money/quantity';
-import { categoriesOf } from '@jorakhata/domain/stock/categories';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
@@ -26,7 +25,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useShop } from '@/providers/contexts';
 import { useTranslation } from '@/providers/LanguageProvider';
-import { categoryChipOf, inCategory } from '@/services/stock/category-filter';
+import { categoriesOnSale, categoryChipOf, inCategory } from '@/services/stock/category-filter';
 import { searchProducts } from '@/services/stock/product-search';
 import { discardStockTake } from '@/services/stock/stock-take';
 
@@ -156,7 +155,7 @@ function useTallyList(
   const query = useDeferredValue(typed);
   const products = useBooks((state) => state.product);
   const all = useMemo(() => searchProducts(products, ''), [products]);
-  const categories = useMemo(() => categoriesOf(all), [all]);
+  const categories = useBooks((state) => categoriesOnSale(state.product));
 
   const shown = useMemo(() => {
     if (!counted) return undefined;

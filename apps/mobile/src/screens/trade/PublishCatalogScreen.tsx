@@ -1,4 +1,3 @@
-import { categoriesOf } from '@jorakhata/domain/stock/categories';
 import type { Product } from '@jorakhata/domain/stock/product';
 import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import { offersOf } from '@jorakhata/domain/trade/catalog';
@@ -20,7 +19,12 @@ import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useShop } from '@/providers/contexts';
 import { useTranslation } from '@/providers/LanguageProvider';
-import { categoryChipOf, type CategoryFilter, inCategory } from '@/services/stock/category-filter';
+import {
+  categoriesOnSale,
+  categoryChipOf,
+  type CategoryFilter,
+  inCategory,
+} from '@/services/stock/category-filter';
 import { searchProducts } from '@/services/stock/product-search';
 import { publishCatalog, publishProducts } from '@/services/trade/catalogs';
 
@@ -37,7 +41,7 @@ export function PublishCatalogScreen(): ReactNode {
   const [filter, setFilter] = useState<Filter>('all');
 
   const all = searchProducts(products, '');
-  const categories = categoriesOf(all);
+  const categories = useBooks((state) => categoriesOnSale(state.product));
   const isInCategory = inCategory(categories, filter);
   const items = searchProducts(products, useDeferredValue(query)).filter(
     (product) =>

@@ -1,6 +1,13 @@
-import type { Category } from '@jorakhata/domain/stock/categories';
+import { oncePerMap } from '@jorakhata/domain/collections';
+import { categoriesOf, type Category } from '@jorakhata/domain/stock/categories';
+import type { BooksState } from '@/database/state';
+import { searchProducts } from './product-search';
 
 export type CategoryFilter = `category:${string}`;
+
+export const categoriesOnSale = oncePerMap((products: BooksState['product']): readonly Category[] =>
+  categoriesOf(searchProducts(products, '')),
+);
 
 export function categoryFilterOf({ key }: Category): CategoryFilter {
   return `category:${key}`;
