@@ -13,9 +13,9 @@ import { indexProposals } from './proposals';
 import { stockIndex } from './stock';
 
 /** About what a transaction holds for each, as measured in Node. */
-const BYTES = { document: 500, move: 250, otherRecord: 2000 };
-/** Each commit rewrites a part of every index, so a smaller limit makes a restore much slower. */
-const MAX_HELD_BYTES = 90_000_000;
+const BYTES = { document: 500, move: 100, otherRecord: 2000 };
+/** Each commit rewrites a part of every index, so a smaller limit means more writing. */
+const MAX_HELD_BYTES = 64_000_000;
 
 /** Brings every index and summary in line with the records that one transaction changes. */
 export class Indexer {

@@ -2,6 +2,7 @@ import { groupBy } from '@jorakhata/domain/collections';
 import type { StockMove } from '@jorakhata/domain/stock/move';
 import type { BooksState } from '../state';
 import { type MoveChanges, moveKey } from '../stock/edited-runs';
+import { GatheredMoves } from '../stock/gathered-moves';
 import { StockUpdate } from '../stock/stock-update';
 import type { Transaction } from '../transaction';
 import { DayTotals } from './day-totals';
@@ -14,20 +15,20 @@ export function stockIndex(
   state: BooksState,
   days: DayTotals,
 ): DocumentIndex {
-  const [leaving, entering]: [StockMove[], StockMove[]] = [[], []];
+  const leaving = new GatheredMoves();
+  const entering = new GatheredMoves();
   return {
     apply(_, { stockMoves }, sign) {
-      for (const move of stockMoves) (sign > 0 ? entering : leaving).push(move);
+      for (const move of stockMoves) (sign > 0 ? entering : leaving).add(move);
     },
 
     async finish() {
-      if (leaving.length + entering.length === 0) return;
+      const productIds = leaving.productIds().concat(entering.productIds());
+      if (productIds.length === 0) return;
       const earnings = new EarningsSums(days);
       const update = new StockUpdate(transaction, state, earnings);
-      const before = groupBy(leaving.splice(0), (move) => move.productId);
-      const after = groupBy(entering.splice(0), (move) => move.productId);
-      for (const productId of new Set([...before.keys(), ...after.keys()])) {
-        const changed = withoutUnchanged(before.get(productId), after.get(productId));
+      for (const productId of new Set(productIds)) {
+        const changed = withoutUnchanged(leaving.take(productId), entering.take(productId));
         for (const move of changed.leaving) listMove(transaction, move, false);
         for (const move of changed.entering) listMove(transaction, move, true);
         if (!update.append(productId, changed)) await update.refold(productId, changed);
@@ -47,7 +48,7 @@ export async function foldStaleStock(transaction: Transaction, state: BooksState
 }
 
 /** Leaves out the moves that a document's old and new copies share. */
-function withoutUnchanged(leaving: StockMove[] = [], entering: StockMove[] = []): MoveChanges {
+function withoutUnchanged(leaving: StockMove[], entering: StockMove[]): MoveChanges {
   if (leaving.length === 0) return { leaving, entering };
   const old = groupBy(leaving, (move) => JSON.stringify(move));
   const changed = entering.filter((move) => !old.get(JSON.stringify(move))?.pop());
