@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 import { vi } from 'vitest';
 import { encodeCall, Unreachable } from '@/services/api';
-import type { Phone } from '../support/phones';
+import { type Phone, stateOf } from '../support/phones';
 
 const MS_PER_BYTE = 8 / 20;
 const LATENCY_MS = 2000;
@@ -49,7 +49,8 @@ export function onSlowLink(phone: Phone, { cutAfterMs = Infinity } = {}) {
     const ended = vi.fn();
     work.then(ended, ended);
     while (ended.mock.calls.length === 0) {
-      await phone.books.idle();
+      // A restore waits for its next page within a transaction, and so is never idle.
+      if (stateOf(phone).position.isRestored) await phone.books.idle();
       await setImmediate();
       if (atServer > 0 || ended.mock.calls.length > 0) continue;
       const next = sleepers.sort((a, b) => a.at - b.at).shift();

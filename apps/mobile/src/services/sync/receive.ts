@@ -81,15 +81,16 @@ export async function pullChanges(context: SyncContext, options: PullOptions): P
 
   const { firstPage, waitSeconds } = options;
   const asked = clock.read();
-  let page = firstPage ?? (await pageAfter(books.state.getState().position.cursor, waitSeconds));
+  const page = firstPage ?? (await pageAfter(books.state.getState().position.cursor, waitSeconds));
   if (asked.gaps.length > 0 && !firstPage && clock.now() - asked.time <= TIMELY_REPLY_MS)
     await learnTime(context, asked, page.serverTime);
 
   const { position } = books.state.getState();
   const hasMoved = page.cursor !== position.cursor || isRestoring(position);
   if (hasMoved || position.answeredSeq > position.settledSeq) {
-    while (!isAtHead((page = await storeFrom(context, page, pageAfter, options))))
-      page = await pageAfter(page.cursor);
+    let last = await storeFrom(context, page, pageAfter, options);
+    while (!isAtHead(last))
+      last = await storeFrom(context, await pageAfter(last.cursor), pageAfter, options);
   }
   options.onProgress?.(1);
 }
@@ -118,8 +119,8 @@ async function getPage(
 }
 
 /**
- * Stores a page in one commit, and gives the last that it stored. Closed books hold up no save, so
- * their transaction stays open for the pages that follow.
+ * Makes one commit, and gives its last page. Closed books hold up no save, so their transaction
+ * stays open for the pages after the first.
  */
 async function storeFrom(
   context: SyncContext,
