@@ -36,7 +36,8 @@ export function arbitraryOf(schema) {
     case 'union':
       return fc.oneof(...def.options.map(arbitraryOf));
     case 'optional':
-      return arbitraryOf(def.innerType);
+    case 'lazy':
+      return arbitraryOf(schema.unwrap());
     case 'pipe':
       return arbitraryOf(def.out);
     case 'enum':

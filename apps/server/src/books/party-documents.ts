@@ -48,8 +48,9 @@ export async function savePartyDocument(
   transaction: BooksTransaction,
   ownerId: string,
   document: PartyDocument,
+  how: 'save' | 'add' = 'save',
 ): Promise<void> {
   const { data, error } = composedSchema.safeParse({ ...document, updatedAt: transaction.now });
   if (error) throw invalidInput(error.issues);
-  await stores.document.save(transaction, ownerId, [data]);
+  await stores.document[how](transaction, ownerId, [data]);
 }

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@jorakhata/domain/calendar';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
@@ -12,6 +13,8 @@ type Work<Result> = (queries: Queries) => Promise<Result>;
 
 const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 10_000;
+/** A new connection must prepare every statement again, so one is kept through a lull. */
+const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 /** A server that loses power in a transaction would otherwise hold its users' locks for hours. */
 const END_IF_ABANDONED = "set local idle_in_transaction_session_timeout = '1min'";
 
@@ -29,6 +32,7 @@ export class Database implements OnApplicationShutdown {
       max: POOL_SIZE,
       keepAlive: true,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      idleTimeoutMillis: IDLE_TIMEOUT_MS,
     });
     // A cut connection emits an error, idle or in use, which would otherwise end the process.
     const onLost = (error: Error): void =>

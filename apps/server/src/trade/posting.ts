@@ -79,7 +79,7 @@ export async function postProposal(
   const received = await matched(transaction, receiverId, receivers, terms);
   const [, , accepted] = await inOneStatement(queries, () => [
     savePartyDocument(transaction, authorId, written),
-    savePartyDocument(transaction, receiverId, received),
+    savePartyDocument(transaction, receiverId, received, 'add'),
     accept(),
     transaction.saveVersions(),
     noteSuspects(transaction, [receiverId, authorId], received),
