@@ -42,7 +42,8 @@ for (const look of LOOKS) {
       await buyer.tap(t('ledger.entry.send'));
       await buyer.sees(t('trade.matching.correct.start.title'));
       await buyer.shot(`frozen-question-${answer}`);
-      await buyer.tap(t(`trade.matching.correct.start.${answer}`));
+      const balance = `${t('ledger.youWillGet')} ${buyer.money(1000)}`;
+      await buyer.tap(t(`trade.matching.correct.start.${answer}`, { balance }));
       await buyer.sees(t('trade.matching.waitingFor', { name: 'Haji' }));
 
       await seller.tap(new RegExp(t('trade.matching.waitingForYou')));

@@ -30,6 +30,7 @@ for (const look of LOOKS) {
     );
     await app.seesFigure(`${t('counter.afterReturns')} ${money(5100)}`);
     await app.seesFigure(`${t('counter.due')} ${money(5100)}`);
+    await app.sees(money(225));
     await app.shot('receipt-returns');
     await app.tap(t('ledger.sharing.print.memo'));
     await app.tap(t('ledger.sharing.print.print'));

@@ -7,6 +7,7 @@ import { agree } from '../test/support/proposals';
 import { record, sendBack } from '../test/trade/bills';
 import { partners, strangers } from '../test/trade/pair';
 import { starting } from './support/handset';
+import { printed, sharedPage } from './support/pages';
 import { anotherPhoneOf, expect, LOOKS, newShop, test } from './support/test';
 
 const linkedShops = () => partners({ shop: newShop });
@@ -113,7 +114,7 @@ for (const look of LOOKS) {
     await app.sees(t('ledger.todaysProfit'));
     await app.misses(t('sync.notice', { count: 1 }));
     await app.page.goto('/inbox');
-    await app.sees(t('trade.status.accepted'));
+    await app.sees(t('trade.inbox.empty.forYou'));
     await app.misses(refusal);
   });
 

@@ -1,22 +1,33 @@
+import { isInEffect } from '@jorakhata/domain/documents/base';
 import type { BookDocument } from '@jorakhata/domain/documents/document';
-import type { Totals } from '@jorakhata/domain/documents/totals';
+import { addToTotals, type Totals } from '@jorakhata/domain/documents/totals';
 import type { TFunction } from 'i18next';
 import { type ReactNode, useCallback } from 'react';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useTranslation } from '@/providers/LanguageProvider';
+import { returnsOf } from '@/services/counter/corrections';
 import { totalsOfDocument } from '@/services/counter/earnings';
 import { toneOfBalance } from '@/theme/colours';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 
-/** Read beside the document itself, so that its receipt is drawn once. */
+/** A bill's profit is less its returns'. Read beside the document, so that its receipt is drawn once. */
 export function useDocumentTotals(documentId: string): Totals | undefined {
   return useHistory(
     useCallback(
       async (books) => {
         const document = await books.read.get('document', documentId);
-        return document && totalsOfDocument(books, document);
+        if (!document) return undefined;
+        const totals = await totalsOfDocument(books, document);
+        for (const goodsReturn of (await returnsOf(books, documentId)).filter(isInEffect)) {
+          const { salesPaisa, marginPaisa, uncostedPaisa } = await totalsOfDocument(
+            books,
+            goodsReturn,
+          );
+          addToTotals(totals, { salesPaisa, marginPaisa, uncostedPaisa });
+        }
+        return totals;
       },
       [documentId],
     ),

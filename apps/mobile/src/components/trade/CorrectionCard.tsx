@@ -1,6 +1,7 @@
 import type { Correction } from '@jorakhata/domain/documents/correction';
 import { isBill } from '@jorakhata/domain/documents/document';
 import { balanceChangeOf } from '@jorakhata/domain/effects/ledger-entry';
+import { joinWithDots } from '@jorakhata/domain/text/join-with-dots';
 import type { LineMatch } from '@jorakhata/domain/trade/answers';
 import { changesBetween } from '@jorakhata/domain/trade/changes';
 import { NO_ORIGINAL } from '@jorakhata/domain/trade/corrections';
@@ -8,13 +9,17 @@ import { termsOf } from '@jorakhata/domain/trade/disclosure';
 import type { ProposalSide } from '@jorakhata/domain/trade/lifecycle';
 import { linesToMatch } from '@jorakhata/domain/trade/mirror-version';
 import { mistakenVersion } from '@jorakhata/domain/trade/received-correction';
-import type { BillTerms, CorrectionTerms } from '@jorakhata/domain/trade/terms';
+import { type BillTerms, type CorrectionTerms, termsTotal } from '@jorakhata/domain/trade/terms';
 import type { ReactNode } from 'react';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/providers/LanguageProvider';
 import type { ProposalWithDocuments } from '@/services/trade/inbox';
-import { Section } from '../ui/Card';
+import { proposalText } from '@/services/trade/wording';
+import { Card, Section } from '../ui/Card';
 import { LongCard } from '../ui/LongCard';
 import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
 import { ChangeRow } from './ProposalStepCard';
 import { Quote, TradeLineRow } from './TermsCard';
 
@@ -40,6 +45,7 @@ export function CorrectionCard({
     <>
       <Changes terms={terms} role={proposal.role} note={terms.note} />
       <StartRightNotice terms={terms} />
+      {!corrected.original && <PartnersRecord terms={terms.before} />}
       {matches && !own && (
         <Notice icon="book-outline" text={t('trade.matching.correct.lacksMistake')} />
       )}
@@ -65,6 +71,24 @@ export function OwnCorrectionCard({ correction }: { correction: Correction }): R
       <Changes terms={terms} role="author" />
       <StartRightNotice terms={terms} />
     </>
+  );
+}
+
+/** Names the record that is corrected, for a receiver whose book does not hold it. */
+function PartnersRecord({ terms }: { terms: CorrectionTerms['before'] }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  return (
+    <Section title={t('trade.terms.corrects')}>
+      <Card>
+        <Row
+          title={proposalText(t, { terms, role: 'receiver' })}
+          subtitle={joinWithDots(t('trade.matching.theirBook'), format.day(terms.date, today))}
+          value={format.money(termsTotal(terms))}
+        />
+      </Card>
+    </Section>
   );
 }
 

@@ -78,12 +78,9 @@ function useAskIfStartIsRight(): (question: BalanceQuestion) => Promise<boolean 
     let otherwise: false | undefined = false;
     const isRight = await confirm({
       title: t('trade.matching.correct.start.title'),
-      body: t('trade.matching.correct.start.body', {
-        ifRight: balanceAfter(ifRightPaisa),
-        ifWrong: balanceAfter(ifWrongPaisa),
-      }),
-      yes: t('trade.matching.correct.start.right'),
-      no: t('trade.matching.correct.start.wrong'),
+      body: t('trade.matching.correct.start.body'),
+      yes: t('trade.matching.correct.start.right', { balance: balanceAfter(ifRightPaisa) }),
+      no: t('trade.matching.correct.start.wrong', { balance: balanceAfter(ifWrongPaisa) }),
       onDismiss: () => (otherwise = undefined),
     });
     return isRight || otherwise;

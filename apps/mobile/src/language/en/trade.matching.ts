@@ -82,8 +82,8 @@ export const matching = {
     differences: 'What differs',
     yours: 'You recorded',
     theirs: 'They recorded',
-    yourPayment: 'You added a payment to their bill',
-    theirPayment: 'They added a payment to your bill',
+    yourPayment: 'Their bill, as you changed it',
+    theirPayment: 'Your bill, as they changed it',
     accepted: 'Already accepted',
     beforeLink: 'From before you linked',
     same: 'Same, count it once',
@@ -146,9 +146,9 @@ export const matching = {
       'Your book has no record with these wrong figures, so your money and stock stay as they are. If you wrote it wrongly in another way, correct your own record too.',
     start: {
       title: 'Was the starting balance right?',
-      body: 'This is from before you linked. If the figure that you both agreed was right despite this mistake, the balance will be: {{ifRight}}.\n\nIf that figure had the mistake too, it will be: {{ifWrong}}.',
-      right: 'It was right',
-      wrong: 'It was wrong too',
+      body: 'This is from before you linked. Was the figure that you both agreed right despite this mistake? Each answer shows the balance that it leaves.',
+      right: 'Yes: {{balance}}',
+      wrong: 'No: {{balance}}',
       stays: 'The starting balance was already right, so the balance stays as it is.',
       since:
         'The starting balance was already right. The balance changes only for this record’s returns and corrections since then.',
