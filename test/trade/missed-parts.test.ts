@@ -236,3 +236,17 @@ test('a missed correction that puts a payment on a bill is asked about beside th
   await saySame(shop, bill).then(sync);
   expect(money()).toEqual([[4800, 4800], -2000, 2000]);
 });
+
+test('a payment that both a figure and a later record hold counts once, also a link later', async () => {
+  const { shop, supplier, pay, collect, part, relink, agreeOn, sync, money } = await linked();
+  await part();
+  const paid = await pay(1000);
+  await relink();
+  await agreeOn(-1000);
+  const collected = await agree(supplier, shop, await collect(1000));
+  await part();
+  await relink();
+  await saySame(shop, collected).then(sync);
+  await saySame(supplier, paid).then(sync);
+  expect(money()).toEqual([[-1000, -1000], -1000, 1000]);
+});

@@ -12,7 +12,7 @@ import {
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import type { StartingBalanceTerms } from '@jorakhata/domain/trade/terms';
 import { Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gt, inArray, ne } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import { BooksWriter } from '../books/books-writer';
 import { savePartyDocument, type UserContact } from '../books/party-documents';
@@ -34,6 +34,10 @@ import { proposals } from './proposals.table';
 import { fromOtherEnd } from './written-pair';
 
 const ADJUSTMENT = { kind: 'entry', mode: 'none', source: 'link', linkState: 'accepted' } as const;
+const IS_AGREED_FIGURE = and(
+  eq(proposals.status, 'accepted'),
+  eq(proposals.kind, 'startingBalance'),
+);
 
 @Injectable()
 export class StartingBalances {
@@ -118,13 +122,7 @@ export async function shiftAdjustment(
   const [figure] = await transaction.queries
     .select({ id: proposals.id, receiverId: proposals.receiverId })
     .from(proposals)
-    .where(
-      and(
-        eq(proposals.linkId, link.id),
-        eq(proposals.status, 'accepted'),
-        eq(proposals.kind, 'startingBalance'),
-      ),
-    );
+    .where(and(eq(proposals.linkId, link.id), IS_AGREED_FIGURE));
   const id = figure?.id ?? link.id;
   const held = await stores.document.find(transaction.queries, me.userId, id);
   if (held && !(held.kind === 'entry' && held.source === 'link' && held.contactId === me.contactId))
@@ -142,6 +140,23 @@ export async function shiftAdjustment(
     linkId: link.id,
     deleted: adjustmentPaisa === 0,
   });
+}
+
+/** Whether the two have agreed a figure under a link that came after this proposal's. */
+export async function hasLaterFigure(
+  queries: Queries,
+  { me, partner }: Pairing,
+  { linkId, history }: StoredProposal,
+): Promise<boolean> {
+  const both = [me.userId, partner.userId];
+  const isLater = and(
+    IS_AGREED_FIGURE,
+    inArray(proposals.authorId, both),
+    inArray(proposals.receiverId, both),
+    ne(proposals.linkId, linkId),
+    gt(proposals.updatedAt, history[0]?.at ?? 0),
+  );
+  return (await queries.$count(proposals, isLater)) > 0;
 }
 
 /** Agrees the start with no proposal, if the earlier ledgers cancel out and neither lacks a record. */

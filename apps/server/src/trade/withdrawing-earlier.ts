@@ -28,7 +28,7 @@ import type { Pairing } from './link.store';
 import { recordsNear } from './nearby-records';
 import { findProposal } from './proposal.store';
 import { propose } from './proposing';
-import { shiftAdjustment } from './starting-balances';
+import { hasLaterFigure, shiftAdjustment } from './starting-balances';
 import { fromOtherEnd, type WrittenRecord } from './written-pair';
 
 type EarlierRecord = Pick<WrittenRecord, 'pairing' | 'document'> & SplitRecord;
@@ -121,8 +121,8 @@ function leftOfCopy(
 }
 
 /**
- * Whether the starting balance may hold what the other record posts as well. It does not if that was
- * accepted under an earlier link, or if the other side's earlier record has given way to it already.
+ * Whether the starting balance may hold what the other record posts as well. It does not if a later
+ * link's figure has covered both, or if the other side's earlier record has given way already.
  */
 async function postsOnTopOfStart(
   queries: Queries,
@@ -136,7 +136,9 @@ async function postsOnTopOfStart(
     ({ isEarlier, otherId, parts }) =>
       isEarlier && otherId !== document.id && parts.some((part) => common.includes(part)),
   );
-  return proposal?.linkId === pairing.link.id && !hasGivenWay;
+  return (
+    proposal !== undefined && !hasGivenWay && !(await hasLaterFigure(queries, pairing, proposal))
+  );
 }
 
 /** A bill paid in full was in no ledger when the books froze, so the partner may lack its payment. */
