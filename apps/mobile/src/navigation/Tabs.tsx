@@ -22,7 +22,8 @@ import { Scene } from './Scene';
 const USE_PRODUCTS = ['Shop', 'Products', 'Inbox'];
 
 export const Tabs = createBottomTabNavigator({
-  screenOptions: { headerShown: false },
+  // The library would load its own header at launch, even unshown.
+  screenOptions: { headerShown: false, header: () => null },
   screenLayout: ({ route, children }) => (
     <TabScene>
       {USE_PRODUCTS.includes(route.name) ? <ProductsGate>{children}</ProductsGate> : children}

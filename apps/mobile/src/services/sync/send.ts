@@ -23,10 +23,7 @@ import { finalRefusalOf, isRefusal } from './refusals';
 /** Before compression. One longer write still goes alone. */
 const MAX_PUSH_CHARS = 200_000;
 
-/** Lazy, so that opening the books builds none of the protocol's schemas. */
-const pushEnvelopeSchema = z.lazy(() =>
-  pushReplySchema.extend({ page: pullEnvelopeSchema.optional() }),
-);
+const pushEnvelopeSchema = pushReplySchema.extend({ page: pullEnvelopeSchema.optional() });
 /** A queued call is answered with "done", or with the record that it changed. */
 const callReplySchema = z.union([doneSchema, z.object({ id: z.string(), updatedAt: z.int() })]);
 

@@ -47,7 +47,8 @@ export class Sync {
 
   private readonly pageSize: BatchSize;
   private readonly context: SyncContext;
-  private readonly sender: Sender;
+  /** Made at the first send, so that opening the books builds none of the protocol's schemas. */
+  private sender?: Sender;
   private readonly photos: PhotoUploads;
 
   constructor(context: SyncContext) {
@@ -55,7 +56,6 @@ export class Sync {
       context.api({ checkpoint: context.books.state.getState().position.mark, ...call });
     this.context = { ...context, api };
     this.pageSize = new BatchSize(context.device, MAX_PAGE_VERSIONS);
-    this.sender = new Sender(this.context);
     this.photos = new PhotoUploads(this.context, () => this.waiting.abort());
   }
 
@@ -172,15 +172,16 @@ export class Sync {
   private async sendPart(isInStep: boolean, signal?: AbortSignal): Promise<PullReply | undefined> {
     const { state } = this.context.books;
     const { cursor, answeredSeq } = state.getState().position;
+    const sender = (this.sender ??= new Sender(this.context));
     const elapsedMs = startStopwatch(this.context.device);
     const hasRoom = (): boolean =>
       state.getState().position.answeredSeq - answeredSeq < ITEMS_PER_SETTLEMENT &&
       elapsedMs() < MS_PER_SETTLEMENT;
     try {
       const pull = isInStep ? { since: cursor, limit: this.pageSize.current } : undefined;
-      const page = await this.sender.sendNext({ pull, signal });
+      const page = await sender.sendNext({ pull, signal });
       while (!page && hasUnsentChanges(state.getState()) && hasRoom())
-        await this.sender.sendNext({ signal });
+        await sender.sendNext({ signal });
       return page;
     } catch (error) {
       // A pull may get through where a push does not. The phone still counts as offline.
