@@ -1,7 +1,14 @@
 import { newProduct } from '../test/counter/counter';
-import { expect, LOOKS, newShop, test } from './support/test';
+import { enter } from '../test/support/phones';
+import { expect, LOOKS, newShop, shopWithKarim, test } from './support/test';
 
 const nameOf = (number: number) => `Soap ${String(number).padStart(3, '0')}`;
+
+const scrollTo = (app, text: string, step: number) =>
+  expect(async () => {
+    await app.page.mouse.wheel(0, step);
+    await expect(app.text(text)).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
 
 for (const look of LOOKS) {
   test(`a long list scrolls to its last row, and a search starts from the top (${look.language})`, async ({
@@ -17,13 +24,24 @@ for (const look of LOOKS) {
     await app.tab(t('kit.tabs.products'));
     await app.text(nameOf(1)).hover();
     await app.shot('long-list');
-    await expect(async () => {
-      await app.page.mouse.wheel(0, 4000);
-      await expect(app.text(nameOf(230))).toBeInViewport({ timeout: 300 });
-    }).toPass({ intervals: [0] });
+    await scrollTo(app, nameOf(230), 4000);
     await app.shot('long-list-end');
 
     await app.fill(t('stock.search'), 'soap');
     await expect(app.text(nameOf(1))).toBeInViewport();
   });
 }
+
+test('a ledger reads older entries as it is scrolled, and scrolls back to its newest', async ({
+  open,
+}) => {
+  const { shop, karim } = await shopWithKarim();
+  for (let number = 1; number <= 90; number++)
+    await enter(shop, karim, 'gave', 5, { note: nameOf(number) });
+  await shop.sync.once();
+  const app = await open(shop, { path: `/contact/${karim}` });
+
+  await app.text(nameOf(90)).hover();
+  await scrollTo(app, nameOf(1), 1000);
+  await scrollTo(app, nameOf(90), -1000);
+});
