@@ -8,7 +8,7 @@ export interface DrawnRows {
   usualHeight: number;
 }
 
-export interface ListLayout {
+interface ListLayout {
   count: number;
   drawnHeights: readonly number[];
   /** The stretch that rows must fill, in points from the top of the first row. */
@@ -38,7 +38,7 @@ function medianOf(values: readonly number[]): number | undefined {
 }
 
 /** The mounted view that each row is drawn in, by the row's key and in the list's order. */
-export type Slots = ReadonlyMap<string, number>;
+type Slots = ReadonlyMap<string, number>;
 
 /**
  * A row keeps its view, and a new row takes that of one which has left. No view passes another,
