@@ -1,10 +1,13 @@
 import { expect, test } from 'vitest';
 import { Unreachable } from '@/services/api';
 import { restoreReviewItem, reviewItems } from '@/services/sync/review';
+import { rejectProposal } from '@/services/trade/answers';
 import { perfectNetwork } from '../../../dev/stand-ins/node-phone';
+import { openForm } from '../../counter/counter';
 import { openMarket } from '../../support/market';
-import { noNetwork, stateOf } from '../../support/phones';
-import { agree } from '../../support/proposals';
+import { noNetwork, refusalCodes, stateOf } from '../../support/phones';
+import { agree, proposalOn } from '../../support/proposals';
+import { record } from '../bills';
 import { deliver, promisedOrder } from './round';
 
 const market = openMarket();
@@ -25,4 +28,17 @@ test('a second phone’s delivery is asked about only once that phone has seen t
   await van.sync.once();
   await agree(supplier, shop, second);
   expect(debts()).toEqual([10_200, 10_200]);
+});
+
+test('a rejected delivery that is sent again is asked about, if another phone has sent it since', async () => {
+  const { shop, supplier, id, sync, debts } = await promisedOrder(market.shop);
+  const van = await market.phoneOf(supplier);
+  const copyOfId = await deliver(supplier, id, [2, 0]);
+  await sync();
+  await rejectProposal(shop, await proposalOn(shop, copyOfId)).then(sync);
+  await agree(van, shop, await deliver(van, id, [2, 0])).then(sync);
+
+  const { till } = await openForm(supplier, { kind: 'sale', copyOfId });
+  await till.checkOut((bill) => record(supplier, { ...bill, orderId: id })).then(sync);
+  expect([refusalCodes(supplier), debts()]).toEqual([['alreadyDelivered'], [6800, 6800]]);
 });

@@ -211,7 +211,8 @@ export class Till {
       const { edited, copied, isCounter } = this.source;
       const stored =
         edited && (isAgreed(edited) ? edited : await requireEditable(books, edited.id));
-      const base = stored ?? { id: this.reserveId(), receiptNo: UNNUMBERED };
+      const { knownDeliveryIds } = copied ?? {};
+      const base = stored ?? { id: this.reserveId(), receiptNo: UNNUMBERED, knownDeliveryIds };
       const cart = this.cart.getState();
       const content = billContentOf(cart, clock.today());
       // A copy keeps the original's time, so that a count made since then still covers its goods.

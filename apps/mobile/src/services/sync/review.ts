@@ -1,5 +1,6 @@
 import type { Instant } from '@jorakhata/domain/calendar';
 import {
+  type BookDocument,
   isAgreed,
   isBill,
   isLinked,
@@ -150,7 +151,7 @@ export function markFixed(shop: ShopSession, item: ReviewItem): Promise<void> {
 
 async function restore(action: Action, item: ReviewItem): Promise<void> {
   const { change, fields, refusedCall } = item;
-  if (change?.type === 'document') await action.saveDocument(change.record);
+  if (change?.type === 'document') await action.saveDocument(asWrittenNow(change.record));
   else if (change) {
     const current = await action.transaction.get(change.type, change.record.id);
     const record =
@@ -158,6 +159,11 @@ async function restore(action: Action, item: ReviewItem): Promise<void> {
     await action.save(change.type, record);
   } else if (refusedCall) await action.request(refusedCall.request, refusedCall.expected);
   await takeOffList(action, item);
+}
+
+/** Whoever keeps a refused delivery has seen the order's others. */
+function asWrittenNow(document: BookDocument): BookDocument {
+  return isBill(document) ? { ...document, knownDeliveryIds: undefined } : document;
 }
 
 async function restoreDependants(action: Action, { change }: ReviewItem): Promise<void> {

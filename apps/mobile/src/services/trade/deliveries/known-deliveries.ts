@@ -17,8 +17,11 @@ export async function withKnownDeliveries(
     return isBill(saved) && saved.contactId === document.contactId ? document : apart;
   }
 
-  const { orderId } = document;
-  const ids = (await deliveriesOf(transaction, orderId)).map(({ bill }) => bill.id);
+  // A copy of a rejected delivery knows no more of the shop's own than its original did.
+  const { orderId, knownDeliveryIds: known } = document;
+  const ids = (await deliveriesOf(transaction, orderId))
+    .filter(({ bill }) => !known || known.includes(bill.id) || bill.recordedBy === 'partner')
+    .map(({ bill }) => bill.id);
   const ordered = await transaction.get('document', orderId);
   return { ...document, knownDeliveryIds: ordered && isBill(ordered) ? [orderId, ...ids] : ids };
 }
