@@ -95,6 +95,7 @@ for (const look of LOOKS) {
     await app.shot('number-in-use');
     await app.tap(t('kit.cancel'));
     await app.fill(t('account.access.change.phone'), phone);
+    await app.misses(t('account.access.change.wayBack'));
     await app.shot('change-number');
     await proveNumber(app, phone);
     await app.sees('Karim');
@@ -103,5 +104,8 @@ for (const look of LOOKS) {
     await app.sees(app.format.phone(phone));
     await app.find('button', t('account.settings.delete')).scrollIntoViewIfNeeded();
     await app.shot('number-changed');
+    await app.tap(starting(t('account.access.change.title')));
+    await app.sees(t('account.access.change.wayBack'));
+    await app.shot('change-number-again');
   });
 }

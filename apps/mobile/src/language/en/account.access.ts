@@ -32,7 +32,8 @@ export const access = {
   change: {
     title: 'Change number',
     hint: 'Your books and links stay',
-    body: 'Your books, links and groups stay as they are. Linked partners and your groups will see the new number. Keep the old SIM for 7 more days: until then it can take the books back.',
+    body: 'Your books, links and groups stay as they are. Linked partners and your groups will see the new number.',
+    wayBack: 'Keep the old SIM for 7 more days: until then it can take the books back.',
     phone: 'New mobile number',
     inUseBody:
       'If you use it here, those books stay whole, but will need a new number. The two are not joined.',

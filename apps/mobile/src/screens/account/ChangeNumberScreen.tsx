@@ -11,6 +11,7 @@ import { FormField } from '@/components/ui/FormField';
 import { Text } from '@/components/ui/Text';
 import { useOwnNumber } from '@/hooks/account/useOwnNumber';
 import { toast } from '@/hooks/toast';
+import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useAccount, useConfirm, useShop } from '@/providers/contexts';
@@ -26,6 +27,7 @@ export function ChangeNumberScreen(): ReactNode {
   const confirm = useConfirm();
   const format = useFormat();
   const ownPhone = useOwnNumber();
+  const isClaimed = useBooks((state) => Boolean(state.position.account?.claimEndsAt));
   const [sentTo, setSentTo] = useState<string>();
   const { control, handleSubmit } = useSchemaForm(codeRequestSchema, { phone: '' });
 
@@ -71,6 +73,9 @@ export function ChangeNumberScreen(): ReactNode {
     <Frame footer={<Button label={t('account.welcome.sendCode')} onPress={sendCode} />}>
       <Panel>
         <Text>{t('account.access.change.body')}</Text>
+        {ownPhone !== null && !isClaimed && (
+          <Text ink="quiet">{t('account.access.change.wayBack')}</Text>
+        )}
         <FormField
           control={control}
           name="phone"
