@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { voidDocument } from '@/services/documents';
+import { saveDocument, voidDocument } from '@/services/documents';
 import { createGroup } from '@/services/groups/groups';
 import { joinedGroups } from '@/services/groups/read-groups';
 import { revokeLinks } from '@/services/ledger/statement-links';
@@ -11,7 +11,7 @@ import { spend } from '../groups/mess';
 import { backUp, restoreBackup } from '../support/database';
 import { openMarket } from '../support/market';
 import { addCustomer, due, enter, noNetwork, stateOf, syncAll } from '../support/phones';
-import { agree, proposalOn } from '../support/proposals';
+import { agree, documentOn, proposalOn } from '../support/proposals';
 import { linkedPair, order } from '../trade/bazar';
 import { deliver, leftOf, onBoth } from '../trade/deliveries/round';
 
@@ -125,6 +125,22 @@ test.for(['promise', 'order and promise'])(
     expect(left()).toEqual(onBoth([]));
   },
 );
+
+test('promising again keeps the note on the supplier’s own copy of the order', async () => {
+  const { shop, supplier, supplierId, rice } = await linkedPair(market.shop);
+  const sync = () => syncAll(shop, supplier);
+  const id = await order(shop, supplierId, [[rice, 'sack', 4]]).finally(sync);
+  const promise = async () =>
+    promiseOrder(supplier, await proposalOn(supplier, id), supplier.clock.today()).then(sync);
+  await lose(promise);
+  await sync();
+  await saveDocument(supplier, { ...(await documentOn(supplier, id)), note: 'Use the small van' });
+  await sync();
+  await promise();
+  expect((await proposalOn(supplier, id)).status).toBe('promised');
+  expect((await documentOn(supplier, id)).note).toBe('Use the small van');
+  expect((await documentOn(shop, id)).note).toBeUndefined();
+});
 
 test('a lost revocation is made again', async () => {
   const { shop, karim } = await shopWithKarim();

@@ -39,7 +39,9 @@ export async function promiseOrder(
   const ofBuyer = { ...proposalSeenBy(proposal, authorId), terms, updatedAt };
   const ofSupplier = { ...proposalSeenBy(proposal, receiverId), terms, updatedAt };
   await stores.document.save(transaction, authorId, [buyersOrder(ofBuyer, event.dueOn, asked)]);
-  await stores.document.save(transaction, receiverId, [suppliersOrder(ofSupplier, event.dueOn)]);
+  await stores.document.save(transaction, receiverId, [
+    { ...suppliersOrder(ofSupplier, event.dueOn), note: held?.note ?? terms.note },
+  ]);
   return saveProposal(transaction, proposal, { status: 'promised' }, [event]);
 }
 
