@@ -1,4 +1,4 @@
-import { Directory, File } from 'expo-file-system';
+import { Directory, File, FileMode } from 'expo-file-system';
 import type { FileStore } from '../device';
 
 /** Keeps each value in a file of its own. Keys hold no dot, which stands for a slash in a name. */
@@ -22,7 +22,7 @@ export function fileStore(parent: Directory): FileStore {
     append: (key, text) =>
       deferred(() => {
         makeFolder();
-        fileOf(key).write(text, { append: true });
+        appendTo(fileOf(key), text);
       }),
     removeMany: (keys) =>
       deferred(() => {
@@ -33,6 +33,17 @@ export function fileStore(parent: Directory): FileStore {
         (folder.exists ? folder.list() : []).map(({ name }) => name.replaceAll('.', '/')),
       ),
   };
+}
+
+/** On a full iPhone a handle throws, while `write` with `append` would end the app. */
+function appendTo(file: File, text: string): void {
+  if (!file.exists) file.create();
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(new TextEncoder().encode(text));
+  } finally {
+    handle.close();
+  }
 }
 
 /** Most file calls are synchronous. Deferring them turns a throw into a rejection. */
