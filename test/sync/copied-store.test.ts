@@ -82,6 +82,14 @@ test('old books on a phone that still has its cache go on from its last receipt,
   ).toBe('A-3');
 });
 
+test('a serial that was cut short in the cache hides none before it', async () => {
+  const { shop, receipt, copy } = await shopAndCopy();
+  const { cache } = shop.device;
+  expect(await receipt(shop)).toBe('A-2');
+  for (const key of await cache.keys()) await cache.append(key, ' ');
+  expect(await receipt(await openNodePhone({ ...copy, cache }, shop.session))).toBe('A-3');
+});
+
 test('an emptied cache marks receipts only until the server has been heard', async () => {
   const { shop, receipt } = await shopAndCopy();
   await shop.sync.once();

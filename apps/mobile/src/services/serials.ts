@@ -51,7 +51,8 @@ async function readCache(
   key: SerialKey,
 ): Promise<number | undefined> {
   const [text] = await device.cache.getMany([booksPrefix(userId) + key]);
-  return text ? Number(text.slice(text.lastIndexOf(' ') + 1)) || 0 : undefined;
+  // The last one may have been cut short.
+  return text?.match(/\d+/g)?.reduce((highest, serial) => Math.max(highest, Number(serial)), 0);
 }
 
 /** Each opening starts the file afresh and then adds to it, since writing over one waits for the disk. */
