@@ -33,7 +33,7 @@ export async function findDamage(
   }
   for (const [index, leaf] of leaves.entries()) {
     const [page] = (await pages.peek([leaf.ref]).catch(skipDamaged)) ?? [];
-    leaf.isLost = !page?.jsons.every(isJson);
+    leaf.isLost = !unlessDamaged(() => page?.values());
     if (leaf.isLost) damaged.add(leaf.table);
     onProgress(index / leaves.length);
   }

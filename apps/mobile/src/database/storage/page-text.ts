@@ -1,4 +1,4 @@
-import { parseStored } from './damage';
+import { DamagedStore, parseStored } from './damage';
 import type { SortedRows } from './sorted-rows';
 
 // A page is a JSON list with a line for each row, and then one line of keys, with tabs between them.
@@ -45,11 +45,16 @@ export class Page implements SortedRows {
   }
 
   get jsons(): string[] {
-    return (this.lines ??= this.list.slice(1, -1).split(BETWEEN_ROWS));
+    return (this.lines ??= this.oneForEachKey(this.list.slice(1, -1).split(BETWEEN_ROWS)));
   }
 
   /** Every row's value, parsed in one call. */
   values(): unknown[] {
-    return parseStored(this.list);
+    return this.oneForEachKey(parseStored<unknown[]>(this.list));
+  }
+
+  private oneForEachKey<Row>(rows: Row[]): Row[] {
+    if (rows.length !== this.keys.length) throw new DamagedStore('A page has lost rows or keys');
+    return rows;
   }
 }

@@ -143,6 +143,19 @@ test('a page that was cut short is reported, not read as fewer rows', async () =
   await expect((await open(storage)).scan('table', ALL)).rejects.toThrow(DamagedStore);
 });
 
+test.each([
+  ['start', (text) => `\0${text.slice(1)}`],
+  ['end', (text) => text.slice(0, -100).padEnd(text.length, '\0')],
+])('a page with a blank %s is reported, and a repair finds it', async (_, blank) => {
+  const storage = new MemoryStorage();
+  const rows = rowsOf(Array.from({ length: 20_000 }, (_, index) => [String(index), '1']));
+  await (await open(storage, false)).commit(rows);
+  storage.values.set('test/page/1', blank(storage.values.get('test/page/1')));
+  const store = await open(storage);
+  await expect(store.load('table').then(ignore)).rejects.toThrow(DamagedStore);
+  expect([...(await store.findDamage(ignore)).keys()]).toEqual(['table']);
+});
+
 test('a copy that was cut short spoils none of those added after it', async () => {
   const storage = new MemoryStorage();
   const store = await open(storage);
