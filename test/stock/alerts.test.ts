@@ -1,10 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { savePreferences } from '@/services/account/preferences';
-import { voidDocument } from '@/services/documents';
+import { saveDocument, voidDocument } from '@/services/documents';
 import { countProduct, writeOff } from '@/services/stock/counts';
 import { watchLowStock } from '@/services/stock/low-stock-alerts';
 import { changeProduct } from '@/services/stock/products';
+import { contactsAndProducts, entries, pushAll } from '../../bench/workloads';
 import { nodeDevice } from '../../dev/stand-ins/node-device';
 import { openNodePhone } from '../../dev/stand-ins/node-phone';
 import { buy, newProduct, openForm, sell, stockOf } from '../counter/counter';
@@ -132,4 +133,18 @@ test('a refused permission stops no sale', async () => {
     1,
     -2,
   ]);
+});
+
+test('a phone that catches up over several pages raises no alert for the stock between them', async () => {
+  const { shop, soap } = await shopWithSoap();
+  const second = watched(await market.phoneOf(shop));
+  const purchase = await buy(shop, soap, { qty: 10 });
+  await sell(shop, soap, { qty: 4 });
+  await shop.sync.once();
+  await pushAll(shop, contactsAndProducts(0), entries(2000));
+  // The edit moves the purchase to the last page.
+  await saveDocument(shop, { ...purchase, note: 'By van' });
+  await syncAll(shop, second);
+  expect(await alertsOn(second)).toEqual([]);
+  expect(stockOf(second, soap)).toBe(11);
 });

@@ -17,7 +17,9 @@ import type { SyncContext } from './context';
 import { dropOutdatedRefusals } from './outdated-refusals';
 import { ReadAhead } from './read-ahead';
 
-/** A restore commits this often at least, so that closing the app wastes little of the download. */
+/** Open books keep a long pull's pages whole until they store them, so this bounds their memory. */
+const MAX_GATHERED_VERSIONS = 20_000;
+/** A long pull commits this often at least, so that closing the app wastes little of the download. */
 const MS_PER_COMMIT = 30_000;
 /** Drawing progress for every page would add a tenth to a quick restore. */
 const MS_PER_PROGRESS = 500;
@@ -44,8 +46,11 @@ export const pullEnvelopeSchema: z.ZodType<PullReply> = z.object({
   serverTime: z.int(),
 });
 
+/** Undefined at the head, after a failure, and when it is time to commit. */
+type NextPage = () => Promise<PullReply | undefined>;
+
 export interface PulledBatch {
-  /** The last page that was stored. */
+  /** Empty while the books are closed. */
   changes: readonly VersionedChange[];
   /** True while a phone is fetching its books for the first time, when nothing in them is news. */
   isRestore: boolean;
@@ -118,10 +123,7 @@ async function getPage(
   );
 }
 
-/**
- * Makes one commit, and gives its last page. Closed books hold up no save, so their transaction
- * stays open for the pages after the first.
- */
+/** Makes one commit of this page and some that follow it, and gives the last of them. */
 async function storeFrom(
   context: SyncContext,
   first: PullReply,
@@ -131,34 +133,69 @@ async function storeFrom(
   const { books } = context;
   const { position } = books.state.getState();
   const elapsedMs = startStopwatch(context.device);
+  const fetched: { last: PullReply; failed?: Promise<PullReply> } = { last: first };
   let nextProgressMs = 0;
 
-  const { last, failed } = await books.transact(async (transaction, state, indexer) => {
-    for (let last = first; ;) {
-      await storePage(context, transaction, state, last);
-      if (isAtHead(last)) return { last };
-      if (elapsedMs() >= nextProgressMs) {
-        options.onProgress?.(last.cursor / last.head);
-        nextProgressMs = elapsedMs() + MS_PER_PROGRESS;
-      }
-      await indexer.takeDocuments();
-      if (position.isRestored || indexer.isFull() || elapsedMs() >= MS_PER_COMMIT) return { last };
-      const coming = pageAfter(last.cursor);
-      // The pages so far are committed, so that a network that keeps dropping still makes progress.
-      const next = await coming.catch(() => undefined);
-      if (!next) return { last, failed: coming };
-      last = next;
+  const nextPage: NextPage = async () => {
+    const { last } = fetched;
+    if (isAtHead(last)) return undefined;
+    if (elapsedMs() >= nextProgressMs) {
+      options.onProgress?.(last.cursor / last.head);
+      nextProgressMs = elapsedMs() + MS_PER_PROGRESS;
     }
-  });
-  if (isAtHead(last) && !position.isRestored) {
+    if (elapsedMs() >= MS_PER_COMMIT) return undefined;
+    const coming = pageAfter(last.cursor);
+    // The pages so far are committed, so that a network that keeps dropping still makes progress.
+    const page = await coming.catch(() => undefined);
+    if (page) fetched.last = page;
+    else fetched.failed = coming;
+    return page;
+  };
+
+  let changes: VersionedChange[] = [];
+  if (position.isRestored) changes = await gatherThenStore(context, first, nextPage);
+  else await storeAsTheyCome(context, first, nextPage);
+  if (isAtHead(fetched.last) && !position.isRestored) {
     // Documents do not arrive in the order that they happened, so some stock may still be stale.
     await books.catchUp();
     await books.transact((transaction) =>
       updateSyncPosition(transaction, () => ({ isRestored: true })),
     );
   }
-  options.onArrival({ changes: last.changes, isRestore: isRestoring(position) });
-  return failed ?? last;
+  options.onArrival({ changes, isRestore: isRestoring(position) });
+  return fetched.failed ?? fetched.last;
+}
+
+/** For open books: no save waits for the network, and no alert goes by the figures between pages. */
+async function gatherThenStore(
+  context: SyncContext,
+  first: PullReply,
+  nextPage: NextPage,
+): Promise<VersionedChange[]> {
+  const pages: PullReply[] = [];
+  for (let page: PullReply | undefined = first; page; page = await nextPage()) {
+    pages.push(page);
+    if (page.cursor - first.cursor >= MAX_GATHERED_VERSIONS) break;
+  }
+  await context.books.transact(async (transaction, state) => {
+    for (const page of pages) await storePage(context, transaction, state, page);
+  });
+  return pages.flatMap(({ changes }) => changes);
+}
+
+/** Closed books hold up no save, so their transaction stays open while the next page is fetched. */
+function storeAsTheyCome(
+  context: SyncContext,
+  first: PullReply,
+  nextPage: NextPage,
+): Promise<void> {
+  return context.books.transact(async (transaction, state, indexer) => {
+    for (let page: PullReply | undefined = first; page; page = await nextPage()) {
+      await storePage(context, transaction, state, page);
+      await indexer.takeDocuments();
+      if (indexer.isFull()) break;
+    }
+  });
 }
 
 async function storePage(
