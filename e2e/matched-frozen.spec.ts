@@ -66,9 +66,11 @@ for (const look of LOOKS) {
     await enter(shop, supplierId, 'gave', 1000, CASH);
     await agree(shop, supplier, await proposeStartingBalance(shop, await link(), taka(1000)));
     const got = await agree(supplier, shop, await enter(supplier, shopId, 'got', 1000, CASH));
-    const app = await open(supplier, { ...look, path: `/contact/${shopId}` });
+    const app = await open(supplier, look);
     const { t } = app;
 
+    await app.choose(t('ledger.filter.unmatched'));
+    await app.tap(/^Rahim/);
     await app.tap(t('trade.matching.maybeDoubled'));
     await app.sees(t('trade.matching.explain.partnerAsked'));
     await app.shot('partner-asked');

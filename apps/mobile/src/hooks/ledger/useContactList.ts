@@ -127,7 +127,8 @@ function notAgreedContactIds({ link, matchChecks }: BooksState): (string | undef
   return [...link.values()]
     .filter(({ id, status, isStartAgreed }) => {
       const check = matchChecks.get(id);
-      return status === 'active' && (!isStartAgreed || (check && !booksCancelOut(check)));
+      const isInDoubt = check && (check.partnerHasQuestion ?? !booksCancelOut(check));
+      return status === 'active' && (!isStartAgreed || isInDoubt);
     })
     .map(({ contactId }) => contactId);
 }
