@@ -63,7 +63,17 @@ async function expectFigures({ books }, { totals, stock, ...expected }) {
 test('upgraded phones stay signed in, and their queues do what they did in 1.0.0', async () => {
   const shops = await Promise.all(town.phones.map(startApp));
   for (const [index, shop] of shops.entries()) await expectFigures(shop, town.phones[index].unsent);
+  const { books } = shops[2];
+  const [{ item: refused }] = books.state.getState().refused.values();
   for (const shop of [...shops, ...shops]) await shop.sync.once();
+
+  // The upgrade asks about one accepted bill. Pulling it clears a first acceptance that had been refused.
+  expect(refused.request.action).toBe('accept');
+  expect(await books.read.get('proposal', refused.request.subjectId)).toMatchObject({
+    status: 'accepted',
+    duplicates: [{ state: 'suspected' }],
+  });
+  town.phones[2].sent.reviewCount--;
   for (const [index, shop] of shops.entries()) await expectFigures(shop, town.phones[index].sent);
   expect(shops.flatMap(({ device }) => device.reported)).toEqual([]);
 });
