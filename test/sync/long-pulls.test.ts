@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { Indexer } from '@/database/indexes/indexer';
 import { Unreachable } from '@/services/api';
 import { contactsAndProducts, entries, openingStock, pushAll, sales } from '../../bench/workloads';
 import { sessionAt } from '../../dev/acting/new-shop';
@@ -6,7 +7,7 @@ import { nodeDevice } from '../../dev/stand-ins/node-device';
 import { openNodePhone } from '../../dev/stand-ins/node-phone';
 import { phoneWith, serving } from '../database/filled-phone';
 import { openMarket } from '../support/market';
-import { offlinePhone, stateOf } from '../support/phones';
+import { offlinePhone, restart, stateOf } from '../support/phones';
 
 const market = openMarket();
 const sinceOf = ({ path }) => Number(/since=(\d+)/.exec(path)?.[1]);
@@ -79,6 +80,29 @@ test('documents that come again within one restore count once, as they came last
     return Promise.all(tables.map((table) => books.read.range(table)));
   };
   expect(await booksOf(stock, first, last)).toEqual(await booksOf(stock, last));
+});
+
+test('books too large for one commit are restored and repaired to the same figures', async () => {
+  const records = [...contactsAndProducts(20), ...sales(2500, 20), ...openingStock(20)];
+  const tables = ['ledger', 'balances', 'credit', 'daybook', 'totals', 'productMargins'];
+  const figuresOf = async ({ books }) => [
+    await Promise.all(tables.map((table) => books.read.range(table))),
+    (await books.read.range('stock')).map(([, stock]) => [stock.stockQty, stock.costMilliPaisa]),
+  ];
+  const inOneCommit = await figuresOf(await phoneWith(structuredClone(records)));
+
+  let calls = 0;
+  const isFull = vi.spyOn(Indexer.prototype, 'isFull').mockImplementation(() => calls++ % 8 === 0);
+  onTestFinished(() => isFull.mockRestore());
+  const phone = await phoneWith(records);
+  expect(await figuresOf(phone)).toEqual(inOneCommit);
+
+  await phone.books.idle();
+  const [{ values }, prefix] = [phone.device.storage, `books/2/${phone.userId}/`];
+  values.delete(`${prefix}page/${JSON.parse(values.get(`${prefix}root`)).trees.stock.root[0]}`);
+  const repaired = await restart(phone);
+  expect(stateOf(repaired).position).toMatchObject({ damageNotice: 'repaired', isRestored: true });
+  expect(await figuresOf(repaired)).toEqual(inOneCommit);
 });
 
 test.each(

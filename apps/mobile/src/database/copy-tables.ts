@@ -4,8 +4,7 @@ import { startingPosition } from './outbox';
 import { TableReader } from './reader';
 import { emptyState, LEDGER_TABLES, loadTables, PRODUCT_TABLES, stateChanges } from './state';
 import type { RowStore } from './storage/row-store';
-import type { TableName } from './tables';
-import { Transaction } from './transaction';
+import { Transaction, type ValueTable } from './transaction';
 
 export type TableSource = Pick<TableReader, 'pagesOf'>;
 
@@ -14,7 +13,7 @@ export type TableSource = Pick<TableReader, 'pagesOf'>;
  * Run again after a stop, it carries on from each table's last row.
  */
 export async function copyTables(
-  tables: readonly TableName[],
+  tables: readonly ValueTable[],
   source: TableSource,
   store: RowStore,
   onProgress: (fraction: number) => void,

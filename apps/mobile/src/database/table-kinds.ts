@@ -1,5 +1,6 @@
 import type { RecordType } from '@jorakhata/domain/sync/records';
 import type { TableName } from './tables';
+import type { ValueTable } from './transaction';
 
 /**
  * Where a table's rows can be had again: a `record` from the server, a `derived` row from the
@@ -47,6 +48,6 @@ export function isPhoneOnly(table: string): boolean {
   return kindOf(table) === 'phoneOnly';
 }
 
-export const PHONE_ONLY_TABLES = Object.keys(KINDS).filter((table): table is TableName =>
+export const PHONE_ONLY_TABLES = Object.keys(KINDS).filter((table): table is ValueTable =>
   isPhoneOnly(table),
 );

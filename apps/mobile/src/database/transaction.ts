@@ -11,7 +11,7 @@ import type { TableName, Tables } from './tables';
 export type TableValues<Table extends TableName> = Map<string, Tables[Table] | undefined>;
 type ValuesByTable<Some extends TableName = TableName> = { [Table in Some]?: TableValues<Table> };
 
-/** Derived tables with many rows, which a transaction writes and does not read back. */
+/** Derived tables with many rows. A transaction holds those that it writes only as JSON. */
 type IndexName =
   | 'ledger'
   | 'credit'
@@ -22,6 +22,9 @@ type IndexName =
   | 'typedCosts'
   | 'gains'
   | 'productMargins';
+
+/** The other tables, whose rows a transaction can read back. */
+export type ValueTable = Exclude<TableName, IndexName>;
 
 function valuesOf<Table extends TableName>(
   all: ValuesByTable<Table>,
@@ -50,7 +53,7 @@ export class Transaction {
     readonly runId?: string,
   ) {}
 
-  async get<Table extends TableName>(
+  async get<Table extends ValueTable>(
     table: Table,
     key: string,
   ): Promise<Tables[Table] | undefined> {
@@ -64,7 +67,7 @@ export class Transaction {
     return read.get(key);
   }
 
-  async getMany<Table extends TableName>(
+  async getMany<Table extends ValueTable>(
     table: Table,
     keys: readonly string[],
   ): Promise<(Tables[Table] | undefined)[]> {
@@ -87,7 +90,7 @@ export class Transaction {
     return read;
   }
 
-  set<Table extends TableName>(table: Table, key: string, value: Tables[Table] | undefined): void {
+  set<Table extends ValueTable>(table: Table, key: string, value: Tables[Table] | undefined): void {
     this.changes(table).set(key, value);
   }
 
