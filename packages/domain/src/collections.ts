@@ -13,15 +13,15 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
-/** Builds an index once for each map. The maps are replaced when they change, and never edited. */
-export function oncePerMap<Source extends object, Index>(
-  build: (source: Source) => Index,
-): (source: Source) => Index {
-  const built = new WeakMap<Source, Index>();
+/** Builds a value once for each object, such as a table's index. Editing the object does not rebuild it. */
+export function oncePerObject<Source extends object, Value>(
+  build: (source: Source) => Value,
+): (source: Source) => Value {
+  const built = new WeakMap<Source, Value>();
   return (source) => {
-    const index = built.get(source) ?? build(source);
-    built.set(source, index);
-    return index;
+    const value = built.get(source) ?? build(source);
+    built.set(source, value);
+    return value;
   };
 }
 

@@ -1,6 +1,6 @@
 import { tradingName } from '@jorakhata/domain/account/profile';
 import { type Day, monthOf } from '@jorakhata/domain/calendar';
-import { oncePerMap } from '@jorakhata/domain/collections';
+import { oncePerObject } from '@jorakhata/domain/collections';
 import { NO_TOTALS, type Totals } from '@jorakhata/domain/documents/totals';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { sumOf } from '@jorakhata/domain/money/arithmetic';
@@ -49,7 +49,7 @@ export function activeLinkOf(state: BooksState, contactId: string | undefined): 
   );
 }
 
-const lastActions = oncePerMap((requests: BooksState['requests']) => {
+const lastActions = oncePerObject((requests: BooksState['requests']) => {
   const actions = new Map<string, string>();
   requests.forEach(({ subjectId, action }) => actions.set(subjectId, action));
   return actions;

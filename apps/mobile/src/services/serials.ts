@@ -1,4 +1,4 @@
-import { oncePerMap } from '@jorakhata/domain/collections';
+import { oncePerObject } from '@jorakhata/domain/collections';
 import { booksPrefix } from '@/database/stored-books';
 import type { Transaction } from '@/database/transaction';
 import type { SyncContext } from './sync/context';
@@ -15,9 +15,9 @@ interface LastSerial {
 }
 
 /** What each transaction will put in the cache, so that giving many serials writes it once. */
-const toCacheAfter = oncePerMap(() => new Map<SerialKey, number>());
+const toCacheAfter = oncePerObject(() => new Map<SerialKey, number>());
 /** What each opening of the books has put there, and so need not read again. */
-const cachedBy = oncePerMap(() => new Map<SerialKey, number>());
+const cachedBy = oncePerObject(() => new Map<SerialKey, number>());
 
 export async function lastSerial(
   context: SyncContext,

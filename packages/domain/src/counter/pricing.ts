@@ -1,4 +1,4 @@
-import { oncePerMap } from '../collections';
+import { oncePerObject } from '../collections';
 import type { Contact } from '../ledger/contact';
 import type { Paisa } from '../money/amount';
 import { ONE } from '../money/quantity';
@@ -20,7 +20,7 @@ export function pricedGoodsOf(itemKey: string): string {
   return factor === ONE ? itemKey : itemKeyOf(productId, '', factor);
 }
 
-const byGoods = oncePerMap(
+const byGoods = oncePerObject(
   (prices: OwnPrices) =>
     new Map(prices.map(({ itemKey, pricePaisa }) => [pricedGoodsOf(itemKey), pricePaisa])),
 );

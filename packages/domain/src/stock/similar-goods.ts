@@ -1,4 +1,4 @@
-import { oncePerMap } from '../collections';
+import { oncePerObject } from '../collections';
 import { sumOf } from '../money/arithmetic';
 import { type Sound, soundsAlike } from '../text/sound';
 import { type GoodsName, readGoodsName, sizesAgree } from './goods-name';
@@ -12,7 +12,7 @@ function withSkeletons(name: GoodsName): GoodsName & { skeletons: string } {
   return { ...name, skeletons: ` ${name.sounds.map(({ skeleton }) => skeleton).join(' ')} ` };
 }
 
-const nameOf = oncePerMap(({ name }: Named) => withSkeletons(readGoodsName(name)));
+const nameOf = oncePerObject(({ name }: Named) => withSkeletons(readGoodsName(name)));
 
 /** A name must share a whole word, or this much of what is looked for, to be worth offering. */
 const MIN_SHARE = 0.4;

@@ -1,5 +1,5 @@
 import type { Instant } from '../calendar';
-import { oncePerMap } from '../collections';
+import { oncePerObject } from '../collections';
 import { baseQtyOf, type Bill, type BillItem } from '../documents/bill';
 import { MAX_PAISA } from '../money/amount';
 import { scale } from '../money/arithmetic';
@@ -24,7 +24,7 @@ export interface ProductsAndMappings {
   mapping: ReadonlyMap<string, Mapping>;
 }
 
-const byContact = oncePerMap((mappings: ProductsAndMappings['mapping']) =>
+const byContact = oncePerObject((mappings: ProductsAndMappings['mapping']) =>
   mappingsByContact(mappings.values()),
 );
 

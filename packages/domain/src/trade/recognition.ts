@@ -1,4 +1,4 @@
-import { groupBy, oncePerMap } from '../collections';
+import { groupBy, oncePerObject } from '../collections';
 import { ONE } from '../money/quantity';
 import { codeKey } from '../stock/barcode/code';
 import { isInStoreCode } from '../stock/barcode/in-store';
@@ -117,14 +117,16 @@ function exactMatches({ name, barcode }: PartnerGoods, products: OwnGoods['produ
   return byName(products).get(matchKey(name)) ?? [];
 }
 
-const onSale = oncePerMap((products: OwnGoods['products']) =>
+const onSale = oncePerObject((products: OwnGoods['products']) =>
   [...products.values()].filter(({ archived }) => !archived),
 );
-const byCode = oncePerMap((products: OwnGoods['products']) => indexByCode(onSale(products)));
-const byName = oncePerMap((products: OwnGoods['products']) => groupBy(onSale(products), nameKeyOf));
+const byCode = oncePerObject((products: OwnGoods['products']) => indexByCode(onSale(products)));
+const byName = oncePerObject((products: OwnGoods['products']) =>
+  groupBy(onSale(products), nameKeyOf),
+);
 
 /** Having mapped a partner's sack of rice says which product their loose rice is, too. */
-const latestByProduct = oncePerMap((mappings: OwnGoods['mappings']) => {
+const latestByProduct = oncePerObject((mappings: OwnGoods['mappings']) => {
   const oldestFirst = [...mappings.values()].sort((a, b) => a.updatedAt - b.updatedAt);
   return new Map(oldestFirst.map((each) => [parseItemKey(each.partnerItem).productId, each]));
 });

@@ -1,4 +1,4 @@
-import { groupBy, oncePerMap } from '@jorakhata/domain/collections';
+import { groupBy, oncePerObject } from '@jorakhata/domain/collections';
 import type { Contact } from '@jorakhata/domain/ledger/contact';
 import { personNameKey } from '@jorakhata/domain/text/person-name';
 import type { ReactNode } from 'react';
@@ -6,7 +6,7 @@ import { useBooks } from '@/hooks/useBooks';
 import { useTranslation } from '@/providers/LanguageProvider';
 import { Notice } from '../ui/Notice';
 
-const byName = oncePerMap((contacts: ReadonlyMap<string, Contact>) =>
+const byName = oncePerObject((contacts: ReadonlyMap<string, Contact>) =>
   groupBy(contacts.values(), ({ name }) => personNameKey(name)),
 );
 

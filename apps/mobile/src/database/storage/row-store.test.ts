@@ -1,4 +1,4 @@
-import { oncePerMap } from '@jorakhata/domain/collections';
+import { oncePerObject } from '@jorakhata/domain/collections';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MemoryStorage } from '../../../../../dev/stand-ins/memory-storage';
@@ -8,7 +8,7 @@ import { DamagedStore } from './damage';
 import { RowStore, StorageFailure } from './row-store';
 
 const ALL = { from: '', before: '\uffff', reverse: false, limit: Infinity };
-const filesOf = oncePerMap(() => new MemoryStorage());
+const filesOf = oncePerObject(() => new MemoryStorage());
 const ignore = () => undefined;
 const open = (storage, isCopied = true) =>
   RowStore.open({

@@ -1,4 +1,4 @@
-import { oncePerMap } from '@jorakhata/domain/collections';
+import { oncePerObject } from '@jorakhata/domain/collections';
 import type { DayRange } from '@jorakhata/domain/ledger/statement';
 import pLimit from 'p-limit';
 import { createStore, useStore } from 'zustand';
@@ -16,7 +16,7 @@ interface RunningExport {
 }
 
 /** It belongs to the shop, so that an export goes on when its screen is left. */
-const exportOf = oncePerMap(() => createStore<RunningExport>(() => ({ percent: 0 })));
+const exportOf = oncePerObject(() => createStore<RunningExport>(() => ({ percent: 0 })));
 /** A stopped export deletes its file before the next one starts on it. */
 const inTurn = pLimit(1);
 

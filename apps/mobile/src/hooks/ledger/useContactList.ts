@@ -1,5 +1,5 @@
 import { type Day, dayOf } from '@jorakhata/domain/calendar';
-import { oncePerMap } from '@jorakhata/domain/collections';
+import { oncePerObject } from '@jorakhata/domain/collections';
 import type { Contact, ContactType } from '@jorakhata/domain/ledger/contact';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { compareText } from '@jorakhata/domain/text/order';
@@ -30,10 +30,10 @@ export interface ListedContact {
   isBySound?: boolean;
 }
 
-const searchKeyOf = oncePerMap(({ name, phone = '' }: Contact) =>
+const searchKeyOf = oncePerObject(({ name, phone = '' }: Contact) =>
   matchKey(`${name} ${phone} ${formatPhone(phone)}`),
 );
-const lastEditOf = oncePerMap(({ updatedAt, id }: Contact) => `${dayOf(updatedAt)}/${id}`);
+const lastEditOf = oncePerObject(({ updatedAt, id }: Contact) => `${dayOf(updatedAt)}/${id}`);
 
 const COMPARE: Record<ContactOrder, (a: ListedContact, b: ListedContact) => number> = {
   recent: (a, b) => compareText(lastActivityOf(b), lastActivityOf(a)),
@@ -52,7 +52,7 @@ function sideOf({ balancePaisa }: ListedContact): number {
   return [1, -1, 0].indexOf(Math.sign(balancePaisa));
 }
 
-const soundIndexOf = oncePerMap(
+const soundIndexOf = oncePerObject(
   (contacts: ReadonlyMap<string, Contact>) =>
     new SoundIndex(
       [...contacts.values()].map(({ id, name }) => ({ id, key: matchKey(name) })),

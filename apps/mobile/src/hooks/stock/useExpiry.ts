@@ -1,4 +1,4 @@
-import { oncePerMap } from '@jorakhata/domain/collections';
+import { oncePerObject } from '@jorakhata/domain/collections';
 import { useCallback } from 'react';
 import type { BooksState } from '@/database/state';
 import { type ExpiringGoods, expiringGoodsOf } from '@/services/stock/expiring-goods';
@@ -6,10 +6,10 @@ import { useBooks } from '../useBooks';
 import { useHistory } from '../useHistory';
 import { useToday } from '../useToday';
 
-const asksForDates = oncePerMap((products: BooksState['product']) =>
+const asksForDates = oncePerObject((products: BooksState['product']) =>
   [...products.values()].some(({ hasExpiry }) => hasExpiry),
 );
-const holdsDates = oncePerMap((stock: BooksState['stock']) =>
+const holdsDates = oncePerObject((stock: BooksState['stock']) =>
   [...stock.values()].some(({ batches }) => batches),
 );
 

@@ -1,4 +1,4 @@
-import { oncePerMap } from '@jorakhata/domain/collections';
+import { oncePerObject } from '@jorakhata/domain/collections';
 import { type Line, type Measure, measuresOf, withQty } from '@jorakhata/domain/counter/line';
 import {
   type Buyer,
@@ -23,7 +23,7 @@ import type { BooksState } from '@/database/state';
 import { runAction } from '../action';
 import type { ShopSession } from '../shop-session';
 
-const linkedBuyerOf = oncePerMap((contact: Contact) => buyerOf(contact, { isLinked: true }));
+const linkedBuyerOf = oncePerObject((contact: Contact) => buyerOf(contact, { isLinked: true }));
 
 /** It stays the same object until the contact changes, so that screens can select it. */
 export function buyerIn(state: BooksState, contactId: string | undefined): Buyer | undefined {

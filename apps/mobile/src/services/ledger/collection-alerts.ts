@@ -1,5 +1,5 @@
 import type { Day } from '@jorakhata/domain/calendar';
-import { oncePerMap } from '@jorakhata/domain/collections';
+import { oncePerObject } from '@jorakhata/domain/collections';
 import {
   nextNotifyDay,
   notifyTimeOn,
@@ -41,7 +41,7 @@ interface AlertPlan {
 }
 
 /** The contacts that have a collection date, earliest first. */
-const contactsByCollectionDate = oncePerMap((contacts: BooksState['contact']) =>
+const contactsByCollectionDate = oncePerObject((contacts: BooksState['contact']) =>
   [...contacts.values()]
     .filter(({ collectionDate }) => collectionDate)
     .sort((a, b) => compareText(a.collectionDate ?? '', b.collectionDate ?? '')),

@@ -1,12 +1,13 @@
-import { oncePerMap } from '@jorakhata/domain/collections';
+import { oncePerObject } from '@jorakhata/domain/collections';
 import { categoriesOf, type Category } from '@jorakhata/domain/stock/categories';
 import type { BooksState } from '@/database/state';
 import { searchProducts } from './product-search';
 
 export type CategoryFilter = `category:${string}`;
 
-export const categoriesOnSale = oncePerMap((products: BooksState['product']): readonly Category[] =>
-  categoriesOf(searchProducts(products, '')),
+export const categoriesOnSale = oncePerObject(
+  (products: BooksState['product']): readonly Category[] =>
+    categoriesOf(searchProducts(products, '')),
 );
 
 export function categoryFilterOf({ key }: Category): CategoryFilter {

@@ -1,5 +1,5 @@
 import type { Day } from '@jorakhata/domain/calendar';
-import { oncePerMap } from '@jorakhata/domain/collections';
+import { oncePerObject } from '@jorakhata/domain/collections';
 import type { Paisa } from '@jorakhata/domain/money/amount';
 import { goodQtyOf } from '@jorakhata/domain/stock/batches';
 import { categoriesOf, type Category } from '@jorakhata/domain/stock/categories';
@@ -74,7 +74,7 @@ export function productSummaryOf({
 }
 
 /** Caches stock values: exact arithmetic is slow, and a sale changes only a few levels. */
-const valueOf = oncePerMap((level: StockLevel): Paisa => stockValueOf(level) ?? 0);
+const valueOf = oncePerObject((level: StockLevel): Paisa => stockValueOf(level) ?? 0);
 
 /** A search of all products also finds archived ones, so that nothing is added twice. */
 export function listProducts(

@@ -1,4 +1,4 @@
-import { oncePerMap } from '@jorakhata/domain/collections';
+import { oncePerObject } from '@jorakhata/domain/collections';
 import { codeKey } from '@jorakhata/domain/stock/barcode/code';
 import { goodsSynonyms, readGoodsName } from '@jorakhata/domain/stock/goods-name';
 import { nameKeyOf } from '@jorakhata/domain/stock/name-key';
@@ -27,10 +27,10 @@ const NOT_A_FIGURE = /\D/;
 let index: { products: Products; entries: Entry[] } = { products: new Map(), entries: [] };
 const sounds = new SoundIndex<Entry>([], goodsSynonyms);
 
-const byName = oncePerMap((entries: Entry[]) => keyFinder(entries, ({ key }) => key));
-const byCode = oncePerMap((entries: Entry[]) => keyFinder(entries, codesOf));
+const byName = oncePerObject((entries: Entry[]) => keyFinder(entries, ({ key }) => key));
+const byCode = oncePerObject((entries: Entry[]) => keyFinder(entries, codesOf));
 /** Few codes have letters, so a search for a word need not work out the others. */
-const byLetteredCode = oncePerMap((entries: Entry[]) => byCode(entries.filter(hasLetteredCode)));
+const byLetteredCode = oncePerObject((entries: Entry[]) => byCode(entries.filter(hasLetteredCode)));
 
 /**
  * Unarchived products that match by name, barcode or SKU, and then those that match by sound.

@@ -1,4 +1,4 @@
-import { oncePerMap } from '@jorakhata/domain/collections';
+import { oncePerObject } from '@jorakhata/domain/collections';
 import { type BookDocument, isBill, isPartyDocument } from '@jorakhata/domain/documents/document';
 import type { Quantity } from '@jorakhata/domain/money/quantity';
 import { compareText } from '@jorakhata/domain/text/order';
@@ -21,7 +21,7 @@ import type { LocalRecord } from '@/database/tables';
 
 export type PendingProposals = Pick<BooksState, 'openProposals' | 'requests'>;
 
-export const queuedIds = oncePerMap(
+export const queuedIds = oncePerObject(
   (requests: PendingProposals['requests']) =>
     new Set([...requests.values()].map(({ subjectId }) => subjectId)),
 );

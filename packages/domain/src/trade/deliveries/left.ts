@@ -1,4 +1,4 @@
-import { oncePerMap } from '../../collections';
+import { oncePerObject } from '../../collections';
 import { withQty } from '../../counter/line';
 import { baseQtyOf, type BillItem } from '../../documents/bill';
 import { DELIVERY_KINDS } from '../../documents/order';
@@ -81,6 +81,6 @@ export function leftByProduct(orders: readonly OrderProgress[]): Map<string, Qua
 }
 
 /** The stock that buyers have been promised, by product. */
-export const promisedStock = oncePerMap((open: OpenOrders): ReadonlyMap<string, Quantity> =>
+export const promisedStock = oncePerObject((open: OpenOrders): ReadonlyMap<string, Quantity> =>
   leftByProduct([...open.values()].filter(({ order }) => order.kind === 'saleOrder')),
 );

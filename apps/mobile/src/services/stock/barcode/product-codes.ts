@@ -1,4 +1,4 @@
-import { oncePerMap } from '@jorakhata/domain/collections';
+import { oncePerObject } from '@jorakhata/domain/collections';
 import {
   type CodeIndex,
   type CodeMatch,
@@ -27,7 +27,7 @@ let fullIndex: { products: Products; index: CodeIndex<Product> } = {
 };
 
 /** Products edited since the last full index get a small second index, to avoid a rebuild. */
-const indexOf = oncePerMap((products: Products): CodeIndex<Product> => {
+const indexOf = oncePerObject((products: Products): CodeIndex<Product> => {
   const editedIds = TableMap.changedKeys(fullIndex.products, products);
   if (editedIds.length > MAX_EDITS_BEFORE_REBUILD) {
     fullIndex = { products, index: indexByCode(products.values()) };
@@ -50,7 +50,7 @@ export function productsWithCode(products: Products, code: string): ProductMatch
   return allWithCode(products, code).filter(({ product }) => !product.archived);
 }
 
-export const scalePatternsOf = oncePerMap((products: Products) =>
+export const scalePatternsOf = oncePerObject((products: Products) =>
   [...products.values()].flatMap((product) =>
     product.barcodes.filter(isScalePattern).map((pattern) => ({ product, pattern })),
   ),
