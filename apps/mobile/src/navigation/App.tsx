@@ -55,7 +55,10 @@ function Opening(): ReactNode {
 
   useEffect(() => {
     void i18n.changeLanguage(account.preferences.getState().language);
-    return account.preferences.subscribe(({ language }) => void i18n.changeLanguage(language));
+    return account.preferences.subscribe(({ language }) => {
+      // Even a change to the same language would redraw every screen.
+      if (language !== i18n.language) void i18n.changeLanguage(language);
+    });
   }, [account]);
 
   useEffect(() => {
