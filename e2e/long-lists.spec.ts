@@ -1,3 +1,4 @@
+import { shiftDay } from '@jorakhata/domain/calendar';
 import { newProduct } from '../test/counter/counter';
 import { enter } from '../test/support/phones';
 import { expect, LOOKS, newShop, shopWithKarim, test } from './support/test';
@@ -44,4 +45,33 @@ test('a ledger reads older entries as it is scrolled, and scrolls back to its ne
   await app.text(nameOf(90)).hover();
   await scrollTo(app, nameOf(1), 1000);
   await scrollTo(app, nameOf(90), -1000);
+});
+
+test('rows neither jump nor are moved while days scroll away above them', async ({ open }) => {
+  const { shop, karim } = await shopWithKarim();
+  for (let number = 1; number <= 18; number++) {
+    const date = shiftDay(shop.clock.today(), -number);
+    await enter(shop, karim, 'gave', 5, { note: nameOf(number), date });
+  }
+  await shop.sync.once();
+  const app = await open(shop, { path: `/contact/${karim}` });
+
+  const seen = await app.text(nameOf(1)).evaluate(async (note) => {
+    let list = note;
+    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+    // A phone does not make up for a jump, as a browser does.
+    list.style.overflowAnchor = 'none';
+    const places = new Map();
+    for (let offset = 0; offset <= 900; offset += 50) {
+      list.scrollTop = offset;
+      await new Promise((resolve) => setTimeout(resolve, 50));
+      for (const row of list.querySelectorAll('[role=button]')) {
+        const place = Math.round(row.getBoundingClientRect().top + list.scrollTop);
+        places.set(row, (places.get(row) ?? new Set()).add(place));
+      }
+    }
+    return [...places.values()].map(({ size }) => size);
+  });
+  expect(Math.max(...seen)).toBe(1);
+  expect(seen.length).toBeGreaterThan(10);
 });

@@ -104,7 +104,12 @@ interface CardRowProps<Item> extends Pick<CardListProps<Item>, 'renderItem'> {
 function CardRow<Item>({ item, isFirst, isLast, renderItem }: CardRowProps<Item>): ReactNode {
   const { row, first, later, last } = STYLES[useScheme()];
   return (
-    <View cssInterop={false} style={[row, isFirst ? first : later, isLast && last]}>
+    // Flattened, it would move its children, and so lose the keyboard, on becoming first or last.
+    <View
+      collapsable={false}
+      cssInterop={false}
+      style={[row, isFirst ? first : later, isLast && last]}
+    >
       {renderItem(item)}
     </View>
   );

@@ -1,4 +1,3 @@
-import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import {
   cloneElement,
   type ReactElement,
@@ -27,14 +26,14 @@ interface RecycledListProps {
 /** A list of no more rows than this is drawn whole, and never measured. */
 const SHORT_LIST = 12;
 /** A longer one starts with enough rows to tell how many fill the screen. */
-const SAMPLE: DrawnRows = { first: 0, end: 3, heights: [], usualHeight: 60 };
+const SAMPLE: DrawnRows = { first: 0, end: 3, heightsAbove: [], spaceAbove: 0, usualHeight: 60 };
 /** How far beyond its edges a list is drawn once it has been scrolled, in points. */
 const DRAW_DISTANCE = 200;
 const ROWS_READ_AHEAD = 30;
 
 /**
- * A list that mounts only the rows in view, and reuses them as it scrolls. They are laid out as an
- * ordinary column, so they can be of any height and are in place in the first frame.
+ * A list that mounts only the rows in view, and reuses their views when its items change. They are
+ * laid out as an ordinary column, so they can be of any height and are in place in the first frame.
  */
 export function RecycledList({
   count,
@@ -59,10 +58,9 @@ export function RecycledList({
     // A tab that is not shown has no height.
     const height = scroller.current?.getNativeScrollRef()?.offsetHeight;
     if (!height) return;
-    const { offsetTop, children } = column.current;
     const beyond = offset.current > 0 ? DRAW_DISTANCE : 0;
-    const top = offset.current - offsetTop - beyond;
-    const drawnHeights = Array.from(children, (row) => row.getBoundingClientRect().height);
+    const top = offset.current - column.current.offsetTop - beyond;
+    const drawnHeights = rowHeightsIn(column.current, drawn.spaceAbove);
     const next = rowsToFill(drawn, { count, drawnHeights, top, bottom: top + height + 2 * beyond });
     if (next !== drawn) setDrawn(next);
   }
@@ -99,16 +97,20 @@ export function RecycledList({
       <View
         ref={column}
         cssInterop={false}
-        style={{
-          paddingTop: sumOf(drawn.heights.slice(0, first), (height) => height),
-          paddingBottom: (count - end) * drawn.usualHeight,
-        }}
+        style={{ paddingTop: drawn.spaceAbove, paddingBottom: (count - end) * drawn.usualHeight }}
       >
         <Recycled rows={rows} />
       </View>
       {footer}
     </ScrollView>
   );
+}
+
+/** From one row's bottom to the next one's, so that a margin counts. */
+function rowHeightsIn(column: View, spaceAbove: number): number[] {
+  const top = column.getBoundingClientRect().top + spaceAbove;
+  const bottoms = Array.from(column.children, (row) => row.getBoundingClientRect().bottom);
+  return bottoms.map((bottom, index) => bottom - (bottoms[index - 1] ?? top));
 }
 
 function Recycled({ rows }: { rows: readonly ReactElement[] }): ReactNode {

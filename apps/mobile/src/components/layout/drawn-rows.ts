@@ -3,8 +3,10 @@ export interface DrawnRows {
   first: number;
   /** The index after the last. */
   end: number;
-  /** Of each row before `end`, as it was last measured. A row that was skipped has a guess. */
-  heights: readonly number[];
+  /** Of each row before `first`, as it was last measured. A row that was skipped has a guess. */
+  heightsAbove: readonly number[];
+  /** Their sum. */
+  spaceAbove: number;
   usualHeight: number;
 }
 
@@ -19,18 +21,20 @@ interface ListLayout {
 /** The rows that fill a stretch of a list. They are the same rows for as long as those fill it. */
 export function rowsToFill(drawn: DrawnRows, layout: ListLayout): DrawnRows {
   const { count, drawnHeights, top, bottom } = layout;
-  const known = [...drawn.heights.slice(0, drawn.first), ...drawnHeights];
   const usualHeight = medianOf(drawnHeights) || drawn.usualHeight;
-  const heights: number[] = [];
-  let first = 0;
-  for (let edge = 0; edge < bottom && heights.length < count;) {
-    const height = known[heights.length] ?? usualHeight;
-    if (edge <= top) first = heights.length;
-    heights.push(height);
-    edge += height;
-  }
-  const end = heights.length;
-  return first >= drawn.first && end <= drawn.end ? drawn : { first, end, heights, usualHeight };
+  const heightOf = (index: number): number =>
+    drawn.heightsAbove[index] ?? drawnHeights[index - drawn.first] ?? usualHeight;
+
+  let { first, spaceAbove } = drawn;
+  while (first > 0 && (spaceAbove > top || first >= count)) spaceAbove -= heightOf(--first);
+  while (first < count - 1 && spaceAbove + heightOf(first) <= top) spaceAbove += heightOf(first++);
+  let end = first;
+  for (let edge = spaceAbove; edge < bottom && end < count; end++) edge += heightOf(end);
+  if (first >= drawn.first && end <= drawn.end) return drawn;
+
+  const heightsAbove = drawn.heightsAbove.slice(0, first);
+  while (heightsAbove.length < first) heightsAbove.push(heightOf(heightsAbove.length));
+  return { first, end, heightsAbove, spaceAbove, usualHeight };
 }
 
 function medianOf(values: readonly number[]): number | undefined {
@@ -41,19 +45,18 @@ function medianOf(values: readonly number[]): number | undefined {
 type Slots = ReadonlyMap<string, number>;
 
 /**
- * A row keeps its view, and a new row takes that of one which has left. No view passes another,
- * since a view that is moved loses the keyboard.
+ * A row keeps its view, and a new row takes that of one which has left the same place. Moving a view
+ * down makes React Native detach all that it passes, and they lose the keyboard and a screen reader.
  */
 export function slotsFor(keys: readonly string[], before: Slots): Slots {
   const oldKeys = [...before.keys()];
-  const left = oldKeys.filter((key) => !keys.includes(key));
   let highest = Math.max(0, ...before.values());
+  let place = 0;
   const slots = new Map<string, number>();
-  for (const [index, key] of keys.entries()) {
-    const nextKept = keys.slice(index).find((each) => before.has(each));
-    const wouldPass =
-      nextKept !== undefined && oldKeys.indexOf(left[0] ?? '') > oldKeys.indexOf(nextKept);
-    const giver = before.has(key) || wouldPass ? key : (left.shift() ?? key);
+  for (const key of keys) {
+    const former = oldKeys[place] ?? key;
+    const giver = before.has(key) || keys.includes(former) ? key : former;
+    if (before.has(giver)) place = oldKeys.indexOf(giver) + 1;
     slots.set(key, before.get(giver) ?? ++highest);
   }
   return [...slots.keys()].join() === oldKeys.join() ? before : slots;
