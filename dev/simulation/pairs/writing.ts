@@ -3,8 +3,8 @@ import { returnableLines } from '@jorakhata/domain/counter/returning';
 import { isInEffect } from '@jorakhata/domain/documents/base';
 import type { Bill } from '@jorakhata/domain/documents/bill';
 import { isAgreed, isBill } from '@jorakhata/domain/documents/document';
-import { paymentFrom } from '@jorakhata/domain/documents/payment';
-import type { MergeableDocument } from '@jorakhata/domain/trade/record-parts';
+import { paymentFrom, paymentIn } from '@jorakhata/domain/documents/payment';
+import { isMergeable, type MergeableDocument } from '@jorakhata/domain/trade/record-parts';
 import assert from 'node:assert/strict';
 import { returnsOf } from '@/services/counter/corrections';
 import { voidDocument } from '@/services/documents';
@@ -15,6 +15,7 @@ import { saveAskingIfDuplicate } from '@/services/trade/duplicates';
 import { Forms, type SaveWithContact } from '../truth/forms';
 import { amountsIn, type Dealing, type SharedEvent } from '../truth/model/dealings';
 import { isTrade, type Return, type Trade } from '../truth/model/events';
+import { partOf } from '../truth/model/parts';
 import { rightVersionOf, trueAnswer } from './judging';
 import { type Meaning, meaningOf, recordsOn, type Sitting } from './pair';
 
@@ -35,6 +36,8 @@ export async function write(
   }
   if (typed.kind === 'return' && !(await canReturn(sitting, meaning.dealing, typed))) {
     if (!pair.linkId) pair.returnsPutOff.push({ role, meaning, typed });
+    else if (typed.purse && !(await isMoneyWritten(sitting, meaning.dealing)))
+      await write(sitting, { ...meaning, part: 'money' }, partOf(typed, 'money'));
     return pair.around.count('returns that the form showed as made already');
   }
   return forms.write(typed);
@@ -61,6 +64,13 @@ export async function putRight(sitting: Sitting, record: MergeableDocument): Pro
   pair.around.count(isAgreed(record) ? 'records corrected' : 'records edited');
   const save = isAgreed(record) ? correct : saving(sitting, meaning);
   return new Forms(pair[role].shop, phone.shop, save).edit(record, right);
+}
+
+async function isMoneyWritten(sitting: Sitting, dealing: Dealing): Promise<boolean> {
+  for (const record of (await recordsOn(sitting)).filter(isMergeable))
+    if (paymentIn(record).paidPaisa && (await meaningOf(sitting, record.id)).dealing === dealing)
+      return true;
+  return false;
 }
 
 export async function billsOf(sitting: Sitting, delivery: Dealing | undefined): Promise<Bill[]> {
