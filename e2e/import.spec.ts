@@ -211,3 +211,21 @@ test('an export changes nothing when imported, and unheaded columns can be named
     { name: 'Salt', salePricePaisa: 4000 },
   ]);
 });
+
+test('the preview stays after a column is changed and changed back', async ({ open }) => {
+  const app = await open(await newShop(), { path: '/products' });
+  const { t } = app;
+  await app.tap(t('kit.menu'));
+  await app.tap(starting(t('stock.menu.import')));
+  await chooseFile(app, t('stock.import.choose'), 'list.csv', 'Name,Price,Taak\nRice,75,Top');
+  await app.sees(t('stock.import.start', { count: 1 }));
+
+  await app.tap(starting(t('stock.import.columns.title')));
+  for (const role of [t('stock.import.column.category'), t('stock.import.columns.unused')]) {
+    await app.tap(/^Taak/);
+    await app.choose(role);
+  }
+  await app.tap(t('kit.done'));
+  await app.tap(t('stock.import.start', { count: 1 }));
+  await app.sees(t('stock.import.done', { count: 1 }));
+});

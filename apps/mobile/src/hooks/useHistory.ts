@@ -14,8 +14,8 @@ type Read<Value> = (books: Books) => Promise<Value>;
 
 /**
  * Reads from storage, and again whenever history changes. It gives `meanwhile` until the first read
- * ends, and a failed read goes to the screen's error boundary. A read that finds what is shown
- * already draws nothing. Wrap `read` in `useCallback`.
+ * ends, and a failed read goes to the screen's error boundary. A result that equals the last one
+ * keeps that object and draws nothing. Wrap `read` in `useCallback`.
  */
 export function useHistory<Value>(read: Read<Value>, meanwhile: NoInfer<Value>): Value;
 export function useHistory<Value>(read: Read<Value>, meanwhile?: NoInfer<Value>): Value | undefined;

@@ -209,11 +209,11 @@ function CartTools({
 
 /** Names of the bill's products that were counted after `since`. Empty without `since`. */
 function useCountedSince(items: readonly BillItem[], since: Instant | undefined): string[] {
-  const names = useHistory(
+  return useHistory(
     useCallback(
       async (books) => (since === undefined ? [] : countedSince(books, items, since)),
       [items, since],
     ),
+    [],
   );
-  return names ?? [];
 }

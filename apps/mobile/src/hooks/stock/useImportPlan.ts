@@ -1,5 +1,6 @@
 import type { Table } from '@jorakhata/domain/stock/import/layout';
 import type { ImportPlan, Replacing } from '@jorakhata/domain/stock/import/plan';
+import isEqual from 'fast-deep-equal/es6';
 import { useCallback, useState } from 'react';
 import { useShop } from '@/providers/contexts';
 import { importProducts, previewImport } from '@/services/stock/import/import-products';
@@ -45,7 +46,7 @@ export function useImportPlan(file: ImportFile | undefined): ImportPlanState {
   );
 
   return {
-    plan: previewed?.reading === reading ? previewed?.plan : undefined,
+    plan: isEqual(previewed?.reading, reading) ? previewed?.plan : undefined,
     replacing,
     setReplacing: (chosen) => setChoice({ table: layout?.table, replacing: chosen }),
     progress,
