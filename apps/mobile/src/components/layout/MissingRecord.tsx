@@ -35,7 +35,7 @@ function Reading({ title }: { title: string }): ReactNode {
   return (
     <IfSlow meanwhile={<View aria-busy className="rounded-b-3xl bg-sky" style={{ height }} />}>
       <Screen title={title}>
-        <Spinner />
+        <Spinner atOnce />
       </Screen>
     </IfSlow>
   );

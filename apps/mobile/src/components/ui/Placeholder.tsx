@@ -34,16 +34,17 @@ export function Placeholder({ icon, title, body, action }: PlaceholderProps): Re
   );
 }
 
-export function Spinner(): ReactNode {
+/** Use `atOnce` for a wait that is known to be slow: work that blocks would hold up its timer. */
+export function Spinner({ atOnce }: { atOnce?: boolean }): ReactNode {
   const { t } = useTranslation();
-  return (
-    <IfSlow meanwhile={<View aria-busy className="h-[116px]" />}>
-      <ActivityIndicator
-        aria-label={t('kit.loading')}
-        size="large"
-        color={useColours().primary}
-        className="h-[116px]"
-      />
-    </IfSlow>
+  const spinner = (
+    <ActivityIndicator
+      aria-label={t('kit.loading')}
+      size="large"
+      color={useColours().primary}
+      className="h-[116px]"
+    />
   );
+  if (atOnce) return spinner;
+  return <IfSlow meanwhile={<View aria-busy className="h-[116px]" />}>{spinner}</IfSlow>;
 }

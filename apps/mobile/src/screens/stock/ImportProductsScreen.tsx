@@ -145,7 +145,7 @@ function ImportProgress({ label, fraction }: { label: string; fraction: number }
   return (
     <Body>
       <Panel>
-        <Spinner />
+        <Spinner atOnce />
         <Text size="lead" bold className="text-center">
           {label}
         </Text>
