@@ -28,6 +28,21 @@ test('a refund is added back to the due that its goods came off', async () => {
   );
 });
 
+test('the previous due follows a later correction or reversal of what came before', async () => {
+  const { shop, supplier, shopId, sacks, sale } = await partners(market);
+  const agreed = async (sending) => agree(supplier, shop, await sending);
+  const bill = await agreed(record(supplier, sale(2000)));
+  await agreed(reverseDocument(supplier, await agreed(sendBack(supplier, bill, 0, 0.5))));
+  const documentId = await agreed(sendBack(supplier, bill, 0, 1));
+  await agreed(correctLines(supplier, bill, [[sacks, 2, 3300]]));
+
+  const sums =
+    'Goods returned −৳3,300.00 Previous due ৳4,600.00 Refunded ৳0.00 Total due ৳1,300.00';
+  expect(await wordsOf(supplier, { documentId, contactId: shopId })).toContain(sums);
+  const memo = await memoOf(supplier.books, await documentOn(supplier, documentId), WORDING.en);
+  expect(wordsIn(memo.main.source)).toContain(sums);
+});
+
 test('a receipt shows the right version and its returns, and a statement the difference', async () => {
   const { shop, supplier, shopId, sacks, purchase } = await partners(market);
   const bill = await agree(shop, supplier, await record(shop, purchase()));

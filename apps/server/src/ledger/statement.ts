@@ -1,10 +1,12 @@
-import type { PartyDocument } from '@jorakhata/domain/documents/document';
-import { type ReceiptDue, receiptDueOf } from '@jorakhata/domain/ledger/receipt';
+import { isPartyDocument, type PartyDocument } from '@jorakhata/domain/documents/document';
+import { mendingIn, type ReceiptDue, receiptDueOf } from '@jorakhata/domain/ledger/receipt';
 import type { Standing, Statement, StatementLine } from '@jorakhata/domain/ledger/statement';
-import { and, count, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
+import { and, count, desc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { documents } from '../books/documents.table';
 import { isInLedgerOf, type UserContact } from '../books/party-documents';
+import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
 import { ledgerSums } from '../trade/ledger-sums';
 import { pairingsOf } from '../trade/link.store';
@@ -80,7 +82,18 @@ export async function dueAt(
     .from(documents)
     .where(isInLedgerOf(side));
   const now = { balancePaisa, ...(await unsettledWith(queries, side)) };
-  return receiptDueOf(document, corrections, previousPaisa, now);
+  const earlier = queries
+    .select({ id })
+    .from(documents)
+    .where(and(isInLedgerOf(side), isBefore));
+  const isMending = and(
+    inArray(correctsId, earlier),
+    isNotNull(ledgerPaisa),
+    sql`not (${isBefore})`,
+  );
+  const since = await stores.document.where(queries, side.userId, isMending);
+  const mendedPaisa = sumOf(since.map(({ record }) => record).filter(isPartyDocument), mendingIn);
+  return receiptDueOf(document, corrections, previousPaisa + mendedPaisa, now);
 }
 
 async function unsettledWith(

@@ -3,7 +3,7 @@ import { awaitsPartner, isInEffect, isUndone } from '../documents/base';
 import { isBill, isPartyDocument, isReturn, type PartyDocument } from '../documents/document';
 import type { GoodsReturn } from '../documents/goods-return';
 import { type Payment, paymentOf } from '../documents/payment';
-import { balanceChangeOf } from '../effects/ledger-entry';
+import { balanceChangeOf, postedChangeOf } from '../effects/ledger-entry';
 import type { Paisa } from '../money/amount';
 import { sumOf } from '../money/arithmetic';
 import type { Quantity } from '../money/quantity';
@@ -98,9 +98,14 @@ export function isBefore(a: Moment, b: Moment): boolean {
   );
 }
 
+/** How much of a ledger line puts the record that it names right. A return's goods are a new event. */
+export function mendingIn(line: PartyDocument): Paisa {
+  return postedChangeOf(line) - (isReturn(line) ? balanceChangeOf(line) : 0);
+}
+
 /**
- * The due as of a document's own time, so that only what corrects it changes a reprint.
- * `previousPaisa` is the sum of the other ledger lines that are before it.
+ * The due as of a document's own time, so that later events leave a reprint alone. `previousPaisa`
+ * is the sum of the other ledger lines that are before it, and of what has mended those since.
  */
 export function receiptDueOf(
   document: PartyDocument,

@@ -7,6 +7,7 @@ import { receiptContent } from '@jorakhata/domain/ledger/pages/receipt-page';
 import type { Wording } from '@jorakhata/domain/ledger/pages/wording';
 import {
   isBefore,
+  mendingIn,
   type ReceiptDue,
   receiptDueOf,
   receiptOf,
@@ -69,12 +70,17 @@ async function dueAt(
 ): Promise<ReceiptDue | undefined> {
   const { date } = document;
   const { openingPaisa, ids } = await ledgerBetween(books, contactId, { from: date, to: date });
-  const earlier = (await documentsById(books, ids)).flatMap((other) =>
-    isPartyDocument(other) && isBefore(other, document) && correctedId(other) !== document.id
-      ? other
-      : [],
-  );
-  const previousPaisa = openingPaisa + sumOf(earlier, postedChangeOf);
+  const read = async (some: string[]): Promise<PartyDocument[]> =>
+    (await documentsById(books, some)).flatMap((each) => (isPartyDocument(each) ? each : []));
+  const isEarlier = (other: PartyDocument): boolean =>
+    isBefore(other, document) && correctedId(other) !== document.id;
+  let previousPaisa = openingPaisa + sumOf((await read(ids)).filter(isEarlier), postedChangeOf);
+
+  const since = await books.read.range('ledger', { prefix: `${contactId}/`, from: date });
+  for (const [key, { correctsId }] of since) {
+    const [line, named] = correctsId ? await read([idAfterDay(key), correctsId]) : [];
+    if (line && named && isEarlier(named) && !isEarlier(line)) previousPaisa += mendingIn(line);
+  }
   return receiptDueOf(document, corrections, previousPaisa, await standingOf(books, contactId));
 }
 
