@@ -4,13 +4,14 @@ import { acceptProposal } from '@/services/trade/answers';
 import { balanceQuestionFor, correctDocument } from '@/services/trade/corrections';
 import { readProposalWithDocuments } from '@/services/trade/inbox';
 import { unlink } from '@/services/trade/invitations';
+import { fetchMissedRecord, takeInMissedRecord } from '@/services/trade/missed-records';
 import { proposeStartingBalance } from '@/services/trade/starting-balance';
 import { profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
 import { cash, enter, type Phone, refusalCodes, taka } from '../support/phones';
 import { agree, documentOn, proposalOn, waiting } from '../support/proposals';
 import { billOf, correct, correctLines, record, sendBack } from './bills';
-import { MATCHED, partners, strangers } from './pair';
+import { MATCHED, mobileMoney, partners, saySame, strangers } from './pair';
 
 const market = openMarket();
 
@@ -84,6 +85,67 @@ test('a separate payment that equals the typo is left alone', async () => {
   await agree(shop, supplier, await correct(shop, typo, RIGHT));
   expect([debts(), cash(shop), cash(supplier)]).toEqual([[-11_000, -11_000], -11_000, 11_000]);
 });
+
+test('of two equal payments, the one that was paid alike is corrected', async () => {
+  const { shop, supplier, supplierId, shopId, link } = await strangers(market);
+  let gave;
+  for (const mode of ['cash', 'mobile'] as const) {
+    gave = await enter(shop, supplierId, 'gave', 1000, { mode });
+    await enter(supplier, shopId, 'got', 1000, { mode });
+  }
+  await agree(shop, supplier, await proposeStartingBalance(shop, await link(), taka(2000)));
+  await agree(shop, supplier, await correct(shop, gave, { amountPaisa: taka(1500) }));
+  expect([cash(supplier), mobileMoney(supplier)]).toEqual([1000, 1500]);
+});
+
+test('a price is put right on both bills, though only one of them shows the payment', async () => {
+  const { shop, supplier, shopId, kilos, purchase, sale, link, debts } = await strangers(market);
+  const bought = await record(shop, purchase(2000));
+  await record(supplier, sale());
+  await enter(supplier, shopId, 'got', 2000, CASH);
+  await agree(shop, supplier, await proposeStartingBalance(shop, await link(), taka(-4800)));
+  await agree(shop, supplier, await correctLines(shop, bought, [[kilos, 2, 3300, 50]]));
+  expect([debts(), cash(supplier), profit(supplier)]).toEqual([[4600, 4600], 2000, 100]);
+});
+
+test.for(['before', 'after'])(
+  'a mistake in both books that one corrected while unlinked is taken in %s the new figure',
+  async (when) => {
+    const { shop, supplier, gave, sync, figures, ...pair } = await paidBeforeLinking(
+      5000,
+      5000,
+      5000,
+    );
+    await unlink(shop, pair.linkId).then(sync);
+    const id = await correct(shop, gave, RIGHT);
+    const linkId = await pair.link();
+    const steps = [
+      async () =>
+        takeInMissedRecord(supplier, linkId, await fetchMissedRecord(supplier, linkId, id)),
+      async () => agree(shop, supplier, await proposeStartingBalance(shop, linkId, taka(1000))),
+    ];
+    for (const step of when === 'before' ? steps : steps.reverse()) await step();
+    await sync();
+    expect(figures()).toEqual(TRUE_FIGURES);
+  },
+);
+
+test.for([
+  [2000, 1000],
+  [10_000, 0],
+])(
+  '৳1,000 that was typed as %i beside a figure of %i, corrected and written again, counts once',
+  async ([typed, agreed]) => {
+    const { shop, supplier, supplierId, shopId, link, sync, debts } = await strangers(market);
+    const gave = await enter(shop, supplierId, 'gave', typed, CASH);
+    await agree(shop, supplier, await proposeStartingBalance(shop, await link(), taka(agreed)));
+    await agree(shop, supplier, await correctKeepingDebt(shop, gave, RIGHT));
+    const got = await enter(supplier, shopId, 'got', 1000, CASH);
+    await sync();
+    await saySame(shop, got).then(sync);
+    expect([debts(), cash(shop), cash(supplier)]).toEqual(TRUE_FIGURES);
+  },
+);
 
 test('a payment that the shop left off its bill and the supplier wrote apart moves once', async () => {
   const { shop, supplier, shopId, purchase, sale, link, debts } = await strangers(market);

@@ -17,7 +17,12 @@ import {
   mirrorReversal,
 } from '@jorakhata/domain/trade/mirror-correction';
 import { isMergeable } from '@jorakhata/domain/trade/record-parts';
-import type { ReturnTerms, ReversalTerms, Terms } from '@jorakhata/domain/trade/terms';
+import type {
+  CorrectionTerms,
+  ReturnTerms,
+  ReversalTerms,
+  Terms,
+} from '@jorakhata/domain/trade/terms';
 import { findTwin } from '@jorakhata/domain/trade/twins';
 import { eq, or } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
@@ -149,7 +154,17 @@ export async function receiveReturn(
   );
 }
 
-export function twinOf(
+/** The receiver's record that a correction would change: the one that it names, or that one's twin. */
+export async function findToCorrect(
+  queries: Queries,
+  receiver: UserContact,
+  terms: CorrectionTerms,
+): Promise<CorrectedDocument> {
+  const twin = await twinOf(queries, receiver, terms);
+  return twin ?? findWithCorrections(queries, receiver.userId, terms.correctsId);
+}
+
+function twinOf(
   queries: Queries,
   receiver: UserContact,
   terms: Terms,

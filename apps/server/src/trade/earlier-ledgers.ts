@@ -1,10 +1,13 @@
+import { termsOf } from '@jorakhata/domain/trade/disclosure';
 import { areDaysNear } from '@jorakhata/domain/trade/duplicates';
 import type { OwnEarlierEntry } from '@jorakhata/domain/trade/earlier-entries';
+import { mistakenVersion } from '@jorakhata/domain/trade/received-correction';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { documents } from '../books/documents.table';
-import { isInLedgerOf, type UserContact } from '../books/party-documents';
+import { isInLedgerOf, requirePartyDocument, type UserContact } from '../books/party-documents';
 import type { Queries } from '../database/database';
+import { findToCorrect } from './corrections';
 import { linksOf, type Pairing } from './link.store';
 import { type LinkRow, links } from './links.table';
 import { proposals } from './proposals.table';
@@ -20,8 +23,6 @@ interface EarlierRow extends Columns {
   wasSent: boolean;
   isSinceLinked?: boolean;
   isInBothBooks: boolean;
-  /** For a correction: whether the other book holds the version that it corrects. */
-  correctsSharedVersion: boolean | null;
 }
 
 /** A contact's documents that this link has not covered, those of an earlier link among them. */
@@ -36,8 +37,9 @@ export function isEarlier(side: UserContact, linkId: string): SQL | undefined {
 /** The caller's and the partner's entries from before the link. The partner's that can be taken in are marked. */
 export async function earlierLedgers(
   queries: Queries,
-  { link, me, partner }: Pairing,
+  pairing: Pairing,
 ): Promise<[own: OwnEarlierEntry[], partners: OwnEarlierEntry[]]> {
+  const { link, me, partner } = pairing;
   const ended = await linksOf(queries, me.userId, eq(links.status, 'ended'));
   const firstUnlinkedAt = Math.min(
     ...ended
@@ -50,18 +52,33 @@ export async function earlierLedgers(
     ...row,
     isSinceLinked: row.wasSent || row.occurredAt >= firstUnlinkedAt,
   });
-  return [
-    own.map(placed),
-    partners.map(placed).map((row) => {
-      const { id, totalPaisa, wasSent } = row;
-      return canBeTakenIn(row, link, own) ? { ...row, missed: { id, totalPaisa, wasSent } } : row;
-    }),
-  ];
+  const marked: OwnEarlierEntry[] = [];
+  for (const row of partners.map(placed)) {
+    const { id, kind, totalPaisa, wasSent } = row;
+    const isMissed =
+      canBeTakenIn(row, link, own) &&
+      (kind !== 'correction' || (await holdsMistake(queries, pairing, id)));
+    marked.push(isMissed ? { ...row, missed: { id, totalPaisa, wasSent } } : row);
+  }
+  return [own.map(placed), marked];
+}
+
+/** Whether a correction of the partner's has anything to put right in the caller's books. */
+async function holdsMistake(
+  queries: Queries,
+  { me, partner }: Pairing,
+  id: string,
+): Promise<boolean> {
+  const terms = termsOf(await requirePartyDocument(queries, partner.userId, id), new Map());
+  if (terms.kind !== 'correction') return false;
+  return (
+    mistakenVersion(terms, await findToCorrect(queries, me, terms), me.contactId) !== undefined
+  );
 }
 
 function canBeTakenIn(row: EarlierRow, link: LinkRow, own: readonly EarlierRow[]): boolean {
   if (row.isInBothBooks || row.reversedById || row.kind === 'reversal') return false;
-  if (row.kind === 'correction') return row.correctsSharedVersion === true;
+  if (row.kind === 'correction') return true;
   // Once a figure is agreed, an entry with no money has nothing left to add.
   if (row.kind === 'entry')
     return row.mode !== 'none' || (!link.isStartAgreed && row.source !== 'link');
@@ -79,12 +96,7 @@ function earlierRows(
   other: UserContact,
 ): Promise<EarlierRow[]> {
   const { id, kind, date, occurredAt, mode, source, reversedById } = documents;
-  const [copy, original] = [alias(documents, 'copy'), alias(documents, 'original')] as const;
-  const isSharedVersion = and(
-    eq(original.linkState, 'accepted'),
-    eq(original.contactId, other.contactId),
-    sql`${original.correctedById}::text is not distinct from ${documents.before} ->> 'correctedById'`,
-  );
+  const copy = alias(documents, 'copy');
   return queries
     .select({
       ...{ id, kind, date, occurredAt, mode, source, reversedById },
@@ -94,7 +106,6 @@ function earlierRows(
       totalPaisa: sql`coalesce(${documents.totalPaisa}, ${documents.amountPaisa})`.mapWith(Number),
       wasSent: sql<boolean>`${proposals.id} is not null`,
       isInBothBooks: sql<boolean>`${copy.id} is not null`,
-      correctsSharedVersion: sql<boolean | null>`${isSharedVersion}`,
     })
     .from(documents)
     .leftJoin(
@@ -106,10 +117,6 @@ function earlierRows(
       ),
     )
     .leftJoin(copy, and(eq(copy.ownerId, other.userId), eq(copy.id, id), eq(copy.deleted, false)))
-    .leftJoin(
-      original,
-      and(eq(original.ownerId, other.userId), eq(original.id, documents.correctsId)),
-    )
     .where(
       link.isStartAgreed
         ? and(isInLedgerOf(side), eq(documents.deleted, false), eq(documents.linkState, 'frozen'))

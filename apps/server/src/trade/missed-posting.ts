@@ -28,7 +28,7 @@ import type { BooksTransaction } from '../books/books-transaction';
 import { findPartyDocument, savePartyDocument } from '../books/party-documents';
 import { requireProducts } from '../books/references';
 import type { Queries } from '../database/database';
-import { findWithCorrections, receiveReturn } from './corrections';
+import { findToCorrect, findWithCorrections, receiveReturn } from './corrections';
 import { matchBillLines } from './line-matching';
 import type { Pairing } from './link.store';
 import { saveProposal, type StoredProposal } from './proposal.store';
@@ -101,10 +101,13 @@ async function mirror(
   if (terms.kind === 'startingBalance' || terms.kind === 'reversal')
     throw new Refusal('invalid', 'It needs both sides');
 
-  const corrected = terms.correctsId
-    ? await findWithCorrections(queries, userId, terms.correctsId)
-    : NO_ORIGINAL;
-  const problem = receiverProblem(terms, placement.contactId, corrected);
+  const { contactId } = placement;
+  let corrected = NO_ORIGINAL;
+  if (terms.kind === 'correction')
+    corrected = await findToCorrect(queries, { userId, contactId }, terms);
+  else if (terms.correctsId)
+    corrected = await findWithCorrections(queries, userId, terms.correctsId);
+  const problem = receiverProblem(terms, contactId, corrected);
   if (problem) throw new Refusal(problem, 'The original does not allow it');
   if (terms.kind === 'entry') return mirrorEntry(terms, placement);
 

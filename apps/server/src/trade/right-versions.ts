@@ -10,7 +10,7 @@ import type { CorrectionTerms } from '@jorakhata/domain/trade/terms';
 import type { BooksTransaction } from '../books/books-transaction';
 import { clampEventTime } from '../books/clamp-event-time';
 import { savePartyDocument } from '../books/party-documents';
-import { checkCorrection, findWithCorrections, type MirrorContext, twinOf } from './corrections';
+import { checkCorrection, findToCorrect, type MirrorContext } from './corrections';
 import { matchBillLines } from './line-matching';
 import { closeOutdatedCorrections } from './outdated-corrections';
 import { requireMatchedProducts } from './traded-products';
@@ -25,9 +25,7 @@ export async function correctBothBooks(
   if (authors.kind !== 'correction') throw new Refusal('invalid', 'It is not a correction');
   const { queries } = transaction;
   const ofAuthor = await checkCorrection(queries, authorId, authors);
-  const ofReceiver =
-    (await twinOf(queries, receiver, terms)) ??
-    (await findWithCorrections(queries, receiver.userId, terms.correctsId));
+  const ofReceiver = await findToCorrect(queries, receiver, terms);
   await requireMatchedProducts(transaction, receiver.userId, matches);
 
   const timed = { ...terms, after: clampEventTime(terms.after, transaction.now, terms.before) };

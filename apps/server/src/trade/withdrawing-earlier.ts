@@ -1,8 +1,10 @@
+import { isInEffect } from '@jorakhata/domain/documents/base';
 import { isPartyDocument } from '@jorakhata/domain/documents/document';
 import type { Entry } from '@jorakhata/domain/documents/entry';
 import { entryPaidAs, NOTHING_PAID, paymentIn } from '@jorakhata/domain/documents/payment';
 import { balanceChangeOf, postedChangeOf } from '@jorakhata/domain/effects/ledger-entry';
 import type { Paisa } from '@jorakhata/domain/money/amount';
+import { sumOf } from '@jorakhata/domain/money/arithmetic';
 import { noteAbout } from '@jorakhata/domain/trade/duplicate-notes';
 import { isPayment } from '@jorakhata/domain/trade/earlier-entries';
 import {
@@ -23,6 +25,7 @@ import {
 } from '../books/party-documents';
 import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
+import { findWithCorrections } from './corrections';
 import { noteSuspects } from './duplicate-suspects';
 import type { Pairing } from './link.store';
 import { recordsNear } from './nearby-records';
@@ -157,11 +160,17 @@ async function unseenPayment(
 /** The starting balance counts as holding a record, unless its owner's adjustment cancels exactly that. */
 async function isLeftOut(
   queries: Queries,
-  { pairing: { me }, doubled }: EarlierRecord,
+  { pairing: { me }, document, doubled }: EarlierRecord,
 ): Promise<boolean> {
+  const { corrections } = await findWithCorrections(queries, me.userId, document.id);
+  // A mistake that no correction posted is cancelled by the adjustment too.
+  const mistakePaisa = sumOf(
+    [document, ...corrections.filter(isInEffect)],
+    (each) => postedChangeOf(each) - (each.kind === 'correction' ? 0 : balanceChangeOf(each)),
+  );
+  const heldPaisa = balanceChangeOf(doubled) + mistakePaisa;
   const filter = and(isInLedgerOf(me), eq(documents.source, 'link'), eq(documents.deleted, false));
   return (await stores.document.where(queries, me.userId, filter)).some(
-    ({ record }) =>
-      isPartyDocument(record) && balanceChangeOf(record) === -balanceChangeOf(doubled),
+    ({ record }) => isPartyDocument(record) && balanceChangeOf(record) === -heldPaisa,
   );
 }

@@ -30,7 +30,7 @@ export function mistakenVersion(
   if (!original || !isCorrectable(original) || original.contactId !== contactId) return undefined;
   if (original.linkState === 'accepted' && original.correctedById === terms.followsId)
     return original;
-  if (!isAgreed(original) || isUndone(original) || !hasFiguresOf(terms.before, original))
+  if (!isAgreed(original) || isUndone(original) || !hasFiguresOf(terms, 'before', original))
     return undefined;
   return isBill(original) ? { ...original, hasOwnLines: true } : original;
 }
@@ -71,12 +71,22 @@ export function receiveCorrection(
   };
 }
 
-/** Whether a record of the receiver's shows a version's amount and payment, from the other side. */
-export function hasFiguresOf(version: CorrectionTerms['after'], own: EntryOrBill): boolean {
+/**
+ * Whether a record of the receiver's shows a version's amount and payment, from the other side. A
+ * payment that the correction leaves alone may be on only one of two bills, and written apart beside the other.
+ */
+export function hasFiguresOf(
+  terms: CorrectionTerms,
+  which: 'before' | 'after',
+  own: EntryOrBill,
+): boolean {
+  const version = terms[which];
+  if (own.kind === 'entry' || version.kind === 'entry')
+    return own.kind === version.kind && balanceChangeOf(own) + balanceChangeOf(version) === 0;
+  const keepsPayment = paymentReceivedIn(terms.before) === paymentReceivedIn(terms.after);
+  const isPaidApart = keepsPayment && (own.paidPaisa === 0 || version.paidPaisa === 0);
   return (
-    (own.kind === 'entry') === (version.kind === 'entry') &&
-    balanceChangeOf(own) + balanceChangeOf(version) === 0 &&
-    paymentReceivedIn(own) + paymentReceivedIn(version) === 0
+    own.totalPaisa === version.totalPaisa && (isPaidApart || own.paidPaisa === version.paidPaisa)
   );
 }
 

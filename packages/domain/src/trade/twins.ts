@@ -49,22 +49,25 @@ export async function findTwin(
 }
 
 /**
- * The nearest with the wrong figures. There is none if their book is right already: a record with the
- * right figures is as near, or another payment makes up the difference.
+ * The nearest with the wrong figures, and of those one that was paid alike. There is none if their book
+ * is right already: a record with the right figures is as near, or another payment makes up the difference.
  */
 async function twinToCorrect(
-  { correctsId, before, after }: CorrectionTerms,
+  terms: CorrectionTerms,
   contactId: string,
   books: ReceiversBooks,
 ): Promise<CorrectedDocument | undefined> {
+  const { correctsId, before, after } = terms;
   const named = await books.withCorrections(correctsId);
   if (named.original) return undefined;
   const kind = before.kind === 'entry' ? 'entry' : RECEIVERS_BILL[before.kind];
-  const isRight = (own: EntryOrBill): boolean => hasFiguresOf(after, own);
+  const isRight = (own: EntryOrBill): boolean => hasFiguresOf(terms, 'after', own);
   const distance = ({ date }: EntryOrBill): number => daysApart(date, before.date);
+  const likeness = (own: EntryOrBill): number =>
+    isRight(own) ? 2 : Number(own.mode === before.mode);
   const [nearest] = (await earlierNear(books, contactId, before.date, kind))
-    .filter((own) => isRight(own) || hasFiguresOf(before, own))
-    .sort((a, b) => distance(a) - distance(b) || Number(isRight(b)) - Number(isRight(a)));
+    .filter((own) => isRight(own) || hasFiguresOf(terms, 'before', own))
+    .sort((a, b) => distance(a) - distance(b) || likeness(b) - likeness(a));
   if (!nearest || isRight(nearest)) return undefined;
 
   const gapPaisa = paymentReceivedIn(before) - paymentReceivedIn(after);

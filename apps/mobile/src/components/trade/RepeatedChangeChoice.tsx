@@ -24,7 +24,7 @@ interface RepeatedChangeChoiceProps {
   onSeparate: () => void;
 }
 
-/** Asks "same or separate?" about a correction, and a return or an entry that changes the debt by as much. */
+/** Asks "same or separate?" about a correction, and another record that changes the debt by as much. */
 export function RepeatedChangeChoice({
   proposal,
   own,

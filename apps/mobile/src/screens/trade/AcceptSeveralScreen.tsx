@@ -16,7 +16,7 @@ import {
 import type { Proposal } from '@jorakhata/domain/trade/proposal';
 import { termsTotal } from '@jorakhata/domain/trade/terms';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { MissingRecord } from '@/components/layout/MissingRecord';
@@ -34,10 +34,12 @@ import { useInventory } from '@/hooks/trade/useInventory';
 import { useDuplicates, useProposalsToAnswer, useReservedStock } from '@/hooks/trade/useProposals';
 import { useBooks } from '@/hooks/useBooks';
 import { useFormat } from '@/hooks/useFormat';
+import { useHistory } from '@/hooks/useHistory';
 import { useSelection } from '@/hooks/useSelection';
 import { useShop } from '@/providers/contexts';
 import { useTranslation } from '@/providers/LanguageProvider';
 import { acceptSeveral } from '@/services/trade/answers';
+import { repeatingIds } from '@/services/trade/repeated-changes';
 import { partnerName, proposalText } from '@/services/trade/wording';
 import { toneOfBalance } from '@/theme/colours';
 
@@ -47,9 +49,13 @@ export function AcceptSeveralScreen(): ReactNode {
   const { t } = useTranslation();
   const awaiting = useProposalsToAnswer();
   const duplicates = useDuplicates();
+  const repeating = useHistory(useCallback((books) => repeatingIds(books, awaiting), [awaiting]));
   const proposals = useMemo(
-    () => duplicates && batchableProposals(awaiting, duplicates),
-    [awaiting, duplicates],
+    () =>
+      duplicates &&
+      repeating &&
+      batchableProposals(awaiting, duplicates).filter(({ id }) => !repeating.has(id)),
+    [awaiting, duplicates, repeating],
   );
   if (!proposals) return <MissingRecord title={t('trade.several.title')} isLoading />;
   return <BatchPage proposals={proposals} />;

@@ -30,7 +30,7 @@ export async function readProposalWithDocuments(
   if (!proposal) return null;
   const own = await books.read.get('document', id);
   const corrected = await readCorrected(books, proposal, own !== undefined);
-  const repeats = await findRepeatedChange(books, proposal, corrected?.corrections);
+  const repeats = await findRepeatedChange(books, proposal, corrected);
   return { proposal, own, corrected, repeats };
 }
 
