@@ -74,6 +74,13 @@ test('moving a waiting entry cancels its proposal', async () => {
   expect([books(), waiting(supplier)]).toEqual([[0, 500, -500], []]);
 });
 
+test('a move whose reversal still waits at an unlink is finished in the mover’s book', async () => {
+  const { shop, supplier, supplierId, linkId, karim, pay, books, sync } = await shopWithKarim();
+  await moveEntry(shop, await agree(shop, supplier, await pay(supplierId)), karim).then(sync);
+  await unlink(supplier, linkId).then(sync);
+  expect(books()).toEqual([0, 500, -500]);
+});
+
 test('an accepted entry leaves both books when its reversal is accepted, and its cash counts once meanwhile', async () => {
   const { shop, supplier, supplierId, karim, pay, books, sync, badges } = await shopWithKarim();
   const id = await agree(shop, supplier, await pay(supplierId));

@@ -1,4 +1,4 @@
-import { asPrivate, canBePrivate } from '@jorakhata/domain/documents/document';
+import { asPrivate, canBePrivate, type PartyDocument } from '@jorakhata/domain/documents/document';
 import { correctionProblem } from '@jorakhata/domain/trade/corrections';
 import { Injectable } from '@nestjs/common';
 import type { BooksTransaction } from '../books/books-transaction';
@@ -45,9 +45,23 @@ export async function endLink(
       await correctOwnBook(transaction, authorId, document);
       continue;
     }
-    const kept = canBePrivate(document) ? asPrivate(document) : { ...document, deleted: true };
-    await stores.document.save(transaction, authorId, [{ ...kept, updatedAt: transaction.now }]);
+    const kept = keptOf(transaction, { ...document, updatedAt: transaction.now });
+    await stores.document.save(transaction, authorId, kept);
   }
   for (const side of [me, partner]) await fixLetterheads(transaction, side);
   await saveLinks(transaction, [{ ...link, status: 'ended', updatedAt: transaction.now }]);
+}
+
+/** A reversal needs both sides. That of an entry which is in another ledger by now gives way to an opposite entry. */
+function keptOf(transaction: BooksTransaction, waiting: PartyDocument): PartyDocument[] {
+  if (canBePrivate(waiting)) return [asPrivate(waiting)];
+  const dropped = { ...waiting, deleted: true };
+  if (waiting.kind !== 'reversal' || !waiting.mode) return [dropped];
+  const offset = {
+    id: transaction.newId(),
+    kind: 'entry',
+    source: 'moved',
+    mode: waiting.mode,
+  } as const;
+  return [dropped, asPrivate({ ...waiting, ...offset })];
 }
