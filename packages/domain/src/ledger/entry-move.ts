@@ -26,3 +26,12 @@ export function entryRemovalOf(
   if (isAgreed(entry)) return 'offset';
   return linkState ? 'cancel' : 'edit';
 }
+
+const TAIL_DIGITS = 12;
+
+/** An id that two others decide: the first, with the last group of the second added to its own. */
+export function idFollowing(id: string, stepId: string): string {
+  const tailOf = (uuid: string): number => Number.parseInt(uuid.slice(-TAIL_DIGITS), 16);
+  const tail = (tailOf(id) + tailOf(stepId)) % 16 ** TAIL_DIGITS;
+  return id.slice(0, -TAIL_DIGITS) + tail.toString(16).padStart(TAIL_DIGITS, '0');
+}

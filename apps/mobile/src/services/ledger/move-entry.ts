@@ -1,7 +1,9 @@
-import { asPrivate, type PartyDocument } from '@jorakhata/domain/documents/document';
+import { isUndone } from '@jorakhata/domain/documents/base';
+import { asPrivate, contactIdOf, type PartyDocument } from '@jorakhata/domain/documents/document';
 import { oppositeDirection } from '@jorakhata/domain/ledger/direction';
-import { entryRemovalOf } from '@jorakhata/domain/ledger/entry-move';
+import { entryRemovalOf, idFollowing } from '@jorakhata/domain/ledger/entry-move';
 import { Refusal } from '@jorakhata/domain/sync/refusal';
+import type { Books } from '@/database/books';
 import { correctionsOf } from '@/database/history';
 import { activeLinkOf } from '@/database/selectors';
 import type { DocumentInput } from '../action';
@@ -28,9 +30,10 @@ export async function moveEntry(
   const standingId = await saveAskingIfDuplicate(shop, shown, ask, async (action) => {
     // A sync may have changed the entry while the question was open.
     const { moved, removal } = await planMove(shop, entryId, contactId);
-    if ((moved.id === entryId) !== (shown.id === entryId)) throw cannotMove();
+    if (moved.id !== shown.id) throw cannotMove();
     if (removal) await action.saveDocument(removal);
-    await action.saveDocument({ ...moved, id: shown.id });
+    const stored = await action.transaction.get('document', moved.id);
+    if (!stored || contactIdOf(stored) !== contactId) await action.saveDocument(moved);
   });
   return standingId !== undefined;
 }
@@ -42,7 +45,7 @@ const cannotMove = (): Refusal =>
   new Refusal('alreadyCorrected', 'The entry cannot be moved as it stands');
 
 async function planMove(
-  { books, clock }: ShopSession,
+  { books, clock, userId }: ShopSession,
   entryId: string,
   contactId: string,
 ): Promise<EntryMove> {
@@ -54,7 +57,7 @@ async function planMove(
   if (removal === 'edit') return { moved: { ...entry, contactId } };
 
   const counter = {
-    id: clock.newId(),
+    id: await nextIdOf(books, entryId, entry.contactId),
     date: clock.today(),
     contactId: entry.contactId,
     correctsId: entryId,
@@ -68,6 +71,14 @@ async function planMove(
     offset: { ...counter, kind: 'entry', ...DUE_ONLY },
   } as const;
   const copy = removal === 'offset' ? { ...entry, ...DUE_ONLY } : entry;
-  const moved = asPrivate({ ...copy, id: clock.newId(), contactId, paysForId: undefined });
+  const id = await nextIdOf(books, entryId, userId);
+  const moved = asPrivate({ ...copy, id, contactId, paysForId: undefined });
   return { moved, removal: removals[removal] };
+}
+
+/** Every phone gives a move's records the same ids, passing over those of a move that was undone. */
+async function nextIdOf(books: Books, id: string, stepId: string): Promise<string> {
+  const nextId = idFollowing(id, stepId);
+  const stored = await books.read.get('document', nextId);
+  return stored && isUndone(stored) ? nextIdOf(books, nextId, stepId) : nextId;
 }
