@@ -29,7 +29,8 @@ export function recordWriter<Value extends { id: string }>(
     const rows: object[] = records.map((record) => {
       const version = transaction.nextVersion(ownerId, list?.of(record)?.length);
       // A literal that begins with a spread is many times slower to add fields to.
-      return Object.assign({}, record, withoutList, layout.derive?.(record), { version });
+      const row = Object.assign({}, record, withoutList, layout.derive?.(record));
+      return Object.assign(row, { version });
     });
     await inOneStatement(queries, () => [
       upsert(queries, rows, { ownerId, deviceId }),

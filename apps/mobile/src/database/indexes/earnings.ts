@@ -1,4 +1,4 @@
-import type { Day, Month } from '@jorakhata/domain/calendar';
+import type { Month } from '@jorakhata/domain/calendar';
 import { memoized } from '@jorakhata/domain/collections';
 import { earningsOf } from '@jorakhata/domain/stock/earnings';
 import { sourceOf, type ValuedMove } from '@jorakhata/domain/stock/move';
@@ -9,8 +9,8 @@ import type { Sign } from './document-index';
 import { Sums } from './sums';
 
 /** How the keys of a month's `productMargins` rows start, and where those rows have its sum. */
-export const placeOfMonth = memoized((month: Month | Day) => {
-  const [year, number] = month.split('-');
+export const placeOfMonth = memoized((monthOrDay: Month) => {
+  const [year, number] = monthOrDay.split('-');
   return { prefix: `${year}/`, place: Number(number) - 1 };
 });
 
