@@ -1,6 +1,8 @@
 import { proposeStartingBalance } from '@/services/trade/starting-balance';
+import { profit } from '../test/counter/counter';
 import { cash, enter, taka } from '../test/support/phones';
 import { agree } from '../test/support/proposals';
+import { correct, correctLines, record } from '../test/trade/bills';
 import { say, strangers } from '../test/trade/pair';
 import { starting } from './support/handset';
 import { expect, LOOKS, newShop, test } from './support/test';
@@ -58,6 +60,29 @@ for (const look of LOOKS) {
       expect([debts(), cash(shop), cash(supplier)]).toEqual([[-1000, -1000], -1000, 1000]);
     });
   }
+
+  test(`both correct their own record of one delivery, and the debt moves once (${look.language})`, async ({
+    open,
+  }) => {
+    const pair = await strangers({ shop: newShop });
+    const { shop, supplier, supplierId, sacks, sale, link, sync } = pair;
+    const [sold, got] = [
+      await record(supplier, sale()),
+      await enter(shop, supplierId, 'got', 6800),
+    ];
+    await sync().then(link);
+    const theirs = await correctLines(supplier, sold, [[sacks, 2, 3300]]);
+    const mine = await correct(shop, got, { amountPaisa: taka(6600) });
+    await sync();
+
+    const app = await open(shop, { ...look, path: `/order/${theirs}` });
+    await app.sees(app.t('trade.matching.duplicate.why.change', { name: 'Haji' }));
+    await app.shot('same-correction');
+    await app.tap(app.t('trade.matching.duplicate.same'));
+    await app.sees(app.t('trade.byMe.accept'));
+    await agree(shop, supplier, mine);
+    expect([pair.debts(), profit(supplier)]).toEqual([[6600, 6600], 100]);
+  });
 
   test(`the badge waits for the partner’s answer about a frozen record (${look.language})`, async ({
     open,

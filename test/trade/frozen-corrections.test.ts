@@ -98,6 +98,15 @@ test('of two equal payments, the one that was paid alike is corrected', async ()
   expect([cash(supplier), mobileMoney(supplier)]).toEqual([1000, 1500]);
 });
 
+test('a cash sale of another day is not taken for a bill on credit', async () => {
+  const { shop, supplier, kilos, purchase, sale, link } = await strangers(market);
+  await record(supplier, { ...sale(6800), date: shiftDay(shop.clock.today(), -2) });
+  const bought = await record(shop, purchase());
+  await agree(shop, supplier, await proposeStartingBalance(shop, await link(), taka(-6800)));
+  await agree(shop, supplier, await correctLines(shop, bought, [[kilos, 1, 3400, 50]]));
+  expect(profit(supplier)).toBe(300);
+});
+
 test('a price is put right on both bills, though only one of them shows the payment', async () => {
   const { shop, supplier, shopId, kilos, purchase, sale, link, debts } = await strangers(market);
   const bought = await record(shop, purchase(2000));

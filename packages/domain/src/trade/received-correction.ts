@@ -72,8 +72,8 @@ export function receiveCorrection(
 }
 
 /**
- * Whether a record of the receiver's shows a version's amount and payment, from the other side. A
- * payment that the correction leaves alone may be on only one of two bills, and written apart beside the other.
+ * Whether a record of the receiver's shows a version's amount and payment, from the other side. Of two
+ * bills from one day, only one need show a payment that the correction leaves alone.
  */
 export function hasFiguresOf(
   terms: CorrectionTerms,
@@ -84,7 +84,8 @@ export function hasFiguresOf(
   if (own.kind === 'entry' || version.kind === 'entry')
     return own.kind === version.kind && balanceChangeOf(own) + balanceChangeOf(version) === 0;
   const keepsPayment = paymentReceivedIn(terms.before) === paymentReceivedIn(terms.after);
-  const isPaidApart = keepsPayment && (own.paidPaisa === 0 || version.paidPaisa === 0);
+  const isPaidApart =
+    keepsPayment && own.date === version.date && (own.paidPaisa === 0 || version.paidPaisa === 0);
   return (
     own.totalPaisa === version.totalPaisa && (isPaidApart || own.paidPaisa === version.paidPaisa)
   );

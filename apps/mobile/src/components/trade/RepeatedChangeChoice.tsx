@@ -36,7 +36,9 @@ export function RepeatedChangeChoice({
   const format = useFormat();
   const today = useToday();
   const name = useContactName(proposal.contactId);
-  const note = t('trade.matching.duplicate.dropped');
+  // The partner's own record is still wrong, if their correction of it is turned down.
+  const areCorrections = own.kind === 'correction' && proposal.terms.kind === 'correction';
+  const note = t(`trade.matching.${areCorrections ? 'correct.start.moved' : 'duplicate.dropped'}`);
 
   const columnOf = (side: 'yours' | 'theirs', view: ProposalView): AmountColumn => ({
     heading: t(`trade.matching.duplicate.${side}`),

@@ -149,6 +149,8 @@ export const matching = {
       body: 'This is from before you linked. Was the figure that you both agreed right despite this mistake? Each answer shows the balance that it leaves.',
       right: 'Yes: {{balance}}',
       wrong: 'No: {{balance}}',
+      moved:
+        'My correction has put the balance right. Send yours again, and choose the answer that leaves it as it is.',
       stays: 'The starting balance was already right, so the balance stays as it is.',
       since:
         'The starting balance was already right. The balance changes only for this record’s returns and corrections since then.',
