@@ -1,3 +1,4 @@
+import { isOffset } from '@jorakhata/domain/documents/base';
 import { termsOf } from '@jorakhata/domain/trade/disclosure';
 import { areDaysNear } from '@jorakhata/domain/trade/duplicates';
 import type { OwnEarlierEntry } from '@jorakhata/domain/trade/earlier-entries';
@@ -14,7 +15,15 @@ import { proposals } from './proposals.table';
 
 type Columns = Pick<
   typeof documents.$inferSelect,
-  'id' | 'kind' | 'date' | 'occurredAt' | 'linkId' | 'mode' | 'source' | 'reversedById'
+  | 'id'
+  | 'kind'
+  | 'date'
+  | 'occurredAt'
+  | 'linkId'
+  | 'mode'
+  | 'source'
+  | 'correctsId'
+  | 'reversedById'
 >;
 
 interface EarlierRow extends Columns {
@@ -81,7 +90,9 @@ function canBeTakenIn(row: EarlierRow, link: LinkRow, own: readonly EarlierRow[]
   if (row.kind === 'correction') return true;
   // Once a figure is agreed, an entry with no money has nothing left to add.
   if (row.kind === 'entry')
-    return row.mode !== 'none' || (!link.isStartAgreed && row.source !== 'link');
+    return (
+      (row.mode !== 'none' && !isOffset(row)) || (!link.isStartAgreed && row.source !== 'link')
+    );
   // A bill paid in full is in no ledger, so it is a partner's business only since they were linked,
   // or if their own book shows it as owing.
   const showsItOwing = ({ changePaisa, totalPaisa, date }: EarlierRow): boolean =>
@@ -95,11 +106,11 @@ function earlierRows(
   side: UserContact,
   other: UserContact,
 ): Promise<EarlierRow[]> {
-  const { id, kind, date, occurredAt, mode, source, reversedById } = documents;
+  const { id, kind, date, occurredAt, mode, source, correctsId, reversedById } = documents;
   const copy = alias(documents, 'copy');
   return queries
     .select({
-      ...{ id, kind, date, occurredAt, mode, source, reversedById },
+      ...{ id, kind, date, occurredAt, mode, source, correctsId, reversedById },
       // Agreeing a figure put every earlier entry under this link.
       linkId: link.isStartAgreed ? sql<null>`null` : documents.linkId,
       changePaisa: sql`coalesce(${documents.ledgerPaisa}, 0)`.mapWith(Number),

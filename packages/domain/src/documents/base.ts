@@ -48,6 +48,15 @@ export function isUndone(document: { deleted: boolean; reversedById?: string }):
   return document.deleted || document.reversedById !== undefined;
 }
 
+/** The opposite entry that cancels a moved one. It takes that one's money back in its author's books alone. */
+export function isOffset(document: {
+  kind: string;
+  source?: unknown;
+  correctsId?: unknown;
+}): boolean {
+  return document.source === 'moved' && Boolean(document.correctsId);
+}
+
 export function awaitsPartner({ linkState }: { linkState?: LinkState }): boolean {
   return linkState === 'ordered' || linkState === 'waiting';
 }

@@ -14,7 +14,7 @@ export const entrySchema = partyDocumentBase.extend({
   mobilePaisa: positivePaisa.optional(),
   /**
    * `link` is the adjustment that brings a balance to the agreed starting figure. A `moved` pair
-   * carries the due of an entry that cannot be undone from one ledger to another. A `missed` one was
+   * carries an entry that cannot be undone from one ledger to another. A `missed` one was
    * taken in from a partner's book.
    */
   source: z.enum(['manual', 'voice', 'opening', 'link', 'moved', 'missed']),

@@ -1,3 +1,4 @@
+import { isOffset } from '../documents/base';
 import type { BookDocument } from '../documents/document';
 import type { Totals } from '../documents/totals';
 import type { Paisa } from '../money/amount';
@@ -11,9 +12,10 @@ export function totalsOf(
   stockMoves: readonly StockMove[],
 ): Partial<Totals> {
   const totals = tradeTotals(document, stockMoves);
+  const sign = isOffset(document) ? -1 : 1;
   for (const { mode, amountPaisa } of cashMoves) {
-    const figure = `${mode}${amountPaisa > 0 ? 'In' : 'Out'}Paisa` as const;
-    totals[figure] = (totals[figure] ?? 0) + Math.abs(amountPaisa);
+    const figure = `${mode}${sign * amountPaisa > 0 ? 'In' : 'Out'}Paisa` as const;
+    totals[figure] = (totals[figure] ?? 0) + sign * Math.abs(amountPaisa);
   }
   return totals;
 }

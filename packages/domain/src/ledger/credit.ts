@@ -1,4 +1,4 @@
-import { isInEffect } from '../documents/base';
+import { isInEffect, isOffset } from '../documents/base';
 import type { PartyDocument } from '../documents/document';
 import type { Entry } from '../documents/entry';
 import { balanceChangeOf } from '../effects/ledger-entry';
@@ -31,11 +31,11 @@ export function creditChangeOf(document: PartyDocument): CreditChange | undefine
   return document.kind === 'sale' ? givenOrCollected(amountPaisa) : undefined;
 }
 
-function entryCreditOf(
-  { source, mode, correctsId }: Entry,
-  amountPaisa: Paisa,
-): CreditChange | undefined {
+function entryCreditOf(entry: Entry, amountPaisa: Paisa): CreditChange | undefined {
+  const { source, mode, correctsId } = entry;
   if (source === 'opening' || source === 'link') return undefined;
+  if (mode !== 'none' && isOffset(entry))
+    return { ...givenOrCollected(-amountPaisa), amountPaisa: -Math.abs(amountPaisa) };
   if (mode !== 'none') return givenOrCollected(amountPaisa);
   if (source === 'moved') return undefined;
   if (correctsId) return { kind: 'given', amountPaisa };

@@ -1,3 +1,4 @@
+import { isOffset } from '../documents/base';
 import { type Bill, type BillItem, netTotals } from '../documents/bill';
 import type { Correction, EntryOrBill } from '../documents/correction';
 import { isBill, type PartyDocument } from '../documents/document';
@@ -68,7 +69,8 @@ function versionTermsOf(
   if (document.kind !== 'entry') return billTermsOf(document, products, mappings);
   const { kind, direction, amountPaisa, mode, mobilePaisa, correctsId, paysForId } = document;
   const event = commonFieldsOf(document);
-  return { kind, ...event, direction, amountPaisa, mode, mobilePaisa, correctsId, paysForId };
+  const money = isOffset(document) ? { mode: 'none' as const } : { mode, mobilePaisa };
+  return { kind, ...event, direction, amountPaisa, ...money, correctsId, paysForId };
 }
 
 /** The original's note is left out, as it may be from before the link. */

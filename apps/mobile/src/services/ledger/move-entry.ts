@@ -38,14 +38,11 @@ export async function moveEntry(
   return standingId !== undefined;
 }
 
-/** An entry that is only offset stays in the cashbox and the month's credit, so only its due moves. */
-const DUE_ONLY = { mode: 'none', mobilePaisa: undefined, source: 'moved' } as const;
-
 const cannotMove = (): Refusal =>
   new Refusal('alreadyCorrected', 'The entry cannot be moved as it stands');
 
 async function planMove(
-  { books, clock, userId }: ShopSession,
+  { books, userId }: ShopSession,
   entryId: string,
   contactId: string,
 ): Promise<EntryMove> {
@@ -58,19 +55,20 @@ async function planMove(
 
   const counter = {
     id: await nextIdOf(books, entryId, entry.contactId),
-    date: clock.today(),
+    date: entry.date,
     contactId: entry.contactId,
     correctsId: entryId,
     direction: oppositeDirection(entry.direction),
     amountPaisa: entry.amountPaisa,
+    mode: entry.mode,
+    mobilePaisa: entry.mobilePaisa,
   };
-  const { date, mode, mobilePaisa } = entry;
   const removals = {
     cancel: { ...entry, deleted: true },
-    reverse: { ...counter, kind: 'reversal', date, mode, mobilePaisa },
-    offset: { ...counter, kind: 'entry', ...DUE_ONLY },
+    reverse: { ...counter, kind: 'reversal' },
+    offset: { ...counter, kind: 'entry', source: 'moved' },
   } as const;
-  const copy = removal === 'offset' ? { ...entry, ...DUE_ONLY } : entry;
+  const copy = removal === 'offset' ? { ...entry, source: 'moved' as const } : entry;
   const id = await nextIdOf(books, entryId, userId);
   const moved = asPrivate({ ...copy, id, contactId, paysForId: undefined });
   return { moved, removal: removals[removal] };
