@@ -1,13 +1,13 @@
 import { expect, test } from 'vitest';
 import { duplicatesOf, duplicatesToAnswer } from '@/services/trade/duplicate-questions';
-import { answerDuplicate } from '@/services/trade/duplicates';
+import { answerDuplicate, saveAskingIfDuplicate } from '@/services/trade/duplicates';
 import { requestChange, takeRequestedEdits } from '@/services/trade/edit-requests';
 import { unlink } from '@/services/trade/invitations';
 import { activeLinkIds } from '@/services/trade/match-checks';
 import { proposeStartingBalance } from '@/services/trade/starting-balance';
 import { openMarket } from '../support/market';
 import { cash, enter, stateOf, taka } from '../support/phones';
-import { agree, proposalOn, waiting } from '../support/proposals';
+import { agree, documentOn, proposalOn, waiting } from '../support/proposals';
 import { correct, record } from './bills';
 import { deliver, promisedOrder, receive } from './deliveries/round';
 import { MATCHED, partners, say, saySame } from './pair';
@@ -48,6 +48,40 @@ test.for([
     expect(await pair.badges()).toEqual(MATCHED);
   },
 );
+
+/** The supplier's bill showed the shop's accepted ৳2,000, and gave it up on "same". */
+async function paymentLeftToEntry() {
+  const pair = await partners(market);
+  const { shop, supplier, sync } = pair;
+  const gave = await enter(shop, pair.supplierId, 'gave', 2000, { mode: 'cash' });
+  await agree(shop, supplier, gave);
+  const sale = pair.sale(2000);
+  const bill = sale.id;
+  await saveAskingIfDuplicate(supplier, sale, async () => 'same').then(sync);
+  expect(await documentOn(supplier, bill)).toMatchObject({ paidPaisa: 0 });
+  return { ...pair, bill, gave };
+}
+
+test('a merged payment that is edited back onto its bill is asked about again', async () => {
+  const { shop, supplier, bill, sync, debts, badges } = await paymentLeftToEntry();
+  const unpaid = await documentOn(supplier, bill);
+  await record(supplier, { ...unpaid, paidPaisa: taka(2000), mode: 'cash' }).then(sync);
+  await saySame(shop, bill).then(sync);
+  for (const { id } of waiting(shop)) await agree(supplier, shop, id);
+  expect([debts(), cash(shop), cash(supplier)]).toEqual([[4800, 4800], -2000, 2000]);
+  expect(await badges()).toEqual(MATCHED);
+});
+
+test('a merged payment that is corrected back onto its bill is asked about again', async () => {
+  const { shop, supplier, bill, gave, sync, debts, badges } = await paymentLeftToEntry();
+  await agree(supplier, shop, bill);
+  const paid = { paidPaisa: taka(2000), mode: 'cash' };
+  await agree(supplier, shop, await correct(supplier, bill, paid));
+  await saySame(shop, bill).then(sync);
+  await saySame(supplier, gave).then(sync);
+  expect([debts(), cash(shop), cash(supplier)]).toEqual([[4800, 4800], -2000, 2000]);
+  expect(await badges()).toEqual(MATCHED);
+});
 
 test('a bill that was sent as paid is not held against its own author’s payments', async () => {
   const { shop, supplier, shopId, sale } = await partners(market);

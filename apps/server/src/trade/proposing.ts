@@ -27,6 +27,7 @@ import {
   saveProposal,
   type StoredProposal,
 } from './proposal.store';
+import { reopenPaymentMerges, showsMorePaid } from './reopened-merges';
 import { requireSentProducts } from './traded-products';
 
 interface PricedTerms {
@@ -76,7 +77,10 @@ export async function repropose(
   );
 
   await savePartyDocument(transaction, pairing.me.userId, document);
-  return saveTerms(transaction, proposal, priced, {
+  const compared = showsMorePaid(stored, document)
+    ? await reopenPaymentMerges(transaction, pairing.me.userId, proposal)
+    : proposal;
+  return saveTerms(transaction, compared, priced, {
     action: 'revise',
     by: 'author',
     note,

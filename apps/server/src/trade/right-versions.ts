@@ -13,6 +13,8 @@ import { savePartyDocument } from '../books/party-documents';
 import { checkCorrection, findToCorrect, type MirrorContext } from './corrections';
 import { matchBillLines } from './line-matching';
 import { closeOutdatedCorrections } from './outdated-corrections';
+import { findProposal, saveProposal } from './proposal.store';
+import { reopenPaymentMerges, showsMorePaid } from './reopened-merges';
 import { requireMatchedProducts } from './traded-products';
 
 /** Gives the original its right version in both books, and returns the receiver's correction. */
@@ -78,6 +80,17 @@ async function correctAuthorsBook(
   const rewrites = required(rewritesFor({ ...correction, before: original, after }, corrections));
   for (const rewrite of rewrites)
     await savePartyDocument(transaction, authorId, rewritten(rewrite));
+  const proposal =
+    showsMorePaid(original, after) && (await findProposal(transaction.queries, original.id));
+  if (proposal && proposal.duplicates) {
+    transaction.requireLocks([proposal.authorId, proposal.receiverId]);
+    await saveProposal(
+      transaction,
+      await reopenPaymentMerges(transaction, authorId, proposal),
+      {},
+      [],
+    );
+  }
   return rewrites;
 }
 

@@ -45,12 +45,20 @@ export function noteAbout(
   return proposal?.duplicates?.find((note) => note.otherId === otherId);
 }
 
+export function withoutNote<Some extends WithDuplicateNotes>(
+  proposal: Some,
+  otherId: string,
+): Some & { duplicates: DuplicateNote[] } {
+  const duplicates = proposal.duplicates?.filter((note) => note.otherId !== otherId) ?? [];
+  return { ...proposal, duplicates };
+}
+
 /** The proposal with this note in place of any earlier one about the same record. */
 export function withNote<Some extends WithDuplicateNotes>(
   proposal: Some,
   note: DuplicateNote,
 ): Some {
-  const others = proposal.duplicates?.filter(({ otherId }) => otherId !== note.otherId) ?? [];
+  const others = withoutNote(proposal, note.otherId).duplicates;
   const isAuthors = noteAbout(proposal, note.otherId)?.isAuthors;
   return { ...proposal, duplicates: [...others, isAuthors ? { ...note, isAuthors } : note] };
 }

@@ -1,0 +1,35 @@
+import type { PartyDocument } from '@jorakhata/domain/documents/document';
+import { paidByMode } from '@jorakhata/domain/documents/payment';
+import { MONEY_MODES } from '@jorakhata/domain/money/amount';
+import { withoutNote } from '@jorakhata/domain/trade/duplicate-notes';
+import { isMergeable } from '@jorakhata/domain/trade/record-parts';
+import type { BooksTransaction } from '../books/books-transaction';
+import { findPartyDocument } from '../books/party-documents';
+import { findProposal, saveProposal, type StoredProposal } from './proposal.store';
+
+/** Whether a bill or a return now shows more paid, in cash or by mobile, than it did. */
+export function showsMorePaid(before: PartyDocument, after: PartyDocument): boolean {
+  if (!('paidPaisa' in before && 'paidPaisa' in after)) return false;
+  return MONEY_MODES.some((mode) => paidByMode(after)[mode] > paidByMode(before)[mode]);
+}
+
+/**
+ * A merge may leave a bill's payment to an entry. Once money is written onto that bill again, the
+ * two must be compared afresh. Gives the bill's proposal without those merges, for the caller to save.
+ */
+export async function reopenPaymentMerges(
+  transaction: BooksTransaction,
+  ownerId: string,
+  proposal: StoredProposal,
+): Promise<StoredProposal> {
+  const { queries } = transaction;
+  let reopened = proposal;
+  for (const { state, otherId, parts } of proposal.duplicates ?? []) {
+    if (state !== 'merged' || parts.includes('goods')) continue;
+    if (!isMergeable(await findPartyDocument(queries, ownerId, otherId))) continue;
+    const other = await findProposal(queries, otherId);
+    if (other) await saveProposal(transaction, withoutNote(other, proposal.id), {}, []);
+    reopened = withoutNote(reopened, otherId);
+  }
+  return reopened;
+}
