@@ -28,7 +28,7 @@ import { sum } from '../truth/model/prices';
 import { settle, tidyOwnBook } from './inbox';
 import { areTheSame, countQuestion } from './judging';
 import { meaningOf, type Pair, recordsOn, type Sitting } from './pair';
-import { write } from './writing';
+import { billsOf, write } from './writing';
 
 /** Either side unlinks, with whatever is waiting. The other's phones learn of it when they next sync. */
 export async function part(pair: Pair, later: readonly PairEvent[]): Promise<void> {
@@ -36,9 +36,16 @@ export async function part(pair: Pair, later: readonly PairEvent[]): Promise<voi
     0,
     later.findIndex(({ kind }) => kind === 'link'),
   );
-  for (const { delivery } of whileApart.filter(isDealing))
-    if (delivery) await settle(pair, delivery);
+  const returnedFrom = whileApart.filter(isDealing).flatMap(({ delivery }) => delivery ?? []);
+  for (const delivery of returnedFrom) await settle(pair, delivery);
   await tidyAllPhones(pair);
+  // Both will need the bill, and one that lay in review has only now been sent.
+  const supplier = pair.sit('supplier', pair.supplier.shop.phones[0]);
+  const buyer = pair.sit('buyer', pair.buyer.shop.phones[0]);
+  for (const delivery of returnedFrom)
+    for (const sitting of [supplier, buyer])
+      if (pair.writtenDealings.has(delivery) && (await billsOf(sitting, delivery)).length === 0)
+        await settle(pair, delivery);
 
   const { phone } = await pair.sitSynced(pair.around.dice.pick(ROLES));
   phone.state.openProposals.forEach(() => pair.around.count('records waiting at an unlink'));
