@@ -5,9 +5,9 @@ import { unlink } from '@/services/trade/invitations';
 import { proposeStartingBalance } from '@/services/trade/starting-balance';
 import { profit, stockOf } from '../counter/counter';
 import { openMarket } from '../support/market';
-import { enter, refusalCodes, taka } from '../support/phones';
-import { agree } from '../support/proposals';
-import { record, sendBack } from './bills';
+import { enter, refusalCodes, taka, units } from '../support/phones';
+import { agree, documentOn } from '../support/proposals';
+import { billOf, record, sendBack } from './bills';
 import { MATCHED, partners, saySame, strangers } from './pair';
 
 const market = openMarket();
@@ -21,6 +21,29 @@ test('a return that both recorded counts once', async () => {
   await saySame(supplier, returned);
   await sync();
   expect([debts(), stockOf(shop, kilos), stockOf(supplier, sacks)]).toEqual([[3400, 3400], 70, 29]);
+  expect(await badges()).toEqual(MATCHED);
+});
+
+test('a return that the two priced a paisa apart counts once', async () => {
+  const { shop, supplier, shopId, kilos, sacks, sync, debts, badges } = await partners(market);
+  const sale = billOf(supplier, 'sale', shopId, [[sacks, 3, 3400]]);
+  const bargain = { ...sale, discountPaisa: taka(200), totalPaisa: taka(10_000) };
+  const bill = await agree(supplier, shop, await record(supplier, bargain), [
+    { itemIndex: 0, productId: kilos.id, factor: units(50) },
+  ]);
+  const second = await sendBack(shop, bill, 0, 50);
+  await agree(shop, supplier, await sendBack(shop, bill, 0, 50));
+  const again = await sendBack(supplier, bill, 0, 1);
+  await sync();
+  const written = [await documentOn(shop, second), await documentOn(supplier, again)];
+  expect(written).toMatchObject([{ totalPaisa: 333_333 }, { totalPaisa: 333_334 }]);
+
+  await saySame(supplier, second).then(sync);
+  expect([debts(), stockOf(shop, kilos), stockOf(supplier, sacks)]).toEqual([
+    [3333.34, 3333.34],
+    70,
+    29,
+  ]);
   expect(await badges()).toEqual(MATCHED);
 });
 

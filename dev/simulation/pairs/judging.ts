@@ -1,8 +1,9 @@
 // People know what really happened, so they can tell whether a record that they look at is true.
 
-import type { BookDocument } from '@jorakhata/domain/documents/document';
+import { type BookDocument, isReturn } from '@jorakhata/domain/documents/document';
 import { paidByMode } from '@jorakhata/domain/documents/payment';
 import {
+  amountOf,
   haveRivalFigures,
   isMergeable,
   type MergeableDocument,
@@ -108,6 +109,10 @@ export async function trueAnswer(
   const isSame = await areTheSame(sitting, own, theirs);
   countQuestion(sitting.pair, isSame);
   if (!isSame) return 'separate';
-  const isOnlyMineTrue = (await isTrue(sitting, own)) && !(await isTrue(sitting, theirs));
-  return isOnlyMineTrue && haveRivalFigures(own, theirs) ? 'sameAsMine' : 'same';
+  // Two true returns can be a paisa apart, and people know which sum changed hands.
+  const { goods } = amountsIn((await meaningOf(sitting, own.id)).dealing.buyer);
+  const isMineExact = isReturn(theirs) && amountOf(own) === goods && amountOf(theirs) !== goods;
+  const isMineRight =
+    (await isTrue(sitting, own)) && (isMineExact || !(await isTrue(sitting, theirs)));
+  return isMineRight && haveRivalFigures(own, theirs) ? 'sameAsMine' : 'same';
 }

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { dateOf, type Day } from '../calendar';
 import type { Bill } from '../documents/bill';
-import { isBill } from '../documents/document';
+import { isBill, isReturn } from '../documents/document';
 import { matchKey } from '../text/search';
 import type { WithDuplicateNotes } from './duplicate-notes';
 import type { ProposalSide } from './lifecycle';
@@ -10,6 +10,8 @@ import { haveSameGoods } from './same-goods';
 import type { Terms } from './terms';
 
 export const DUPLICATE_WINDOW_DAYS = 3;
+/** A return is a rounded share of what its writer saw left of the bill, so two of the same goods can differ. */
+const RETURN_ROUNDING_PAISA = 50;
 
 /** A proposal's terms, and whether the user is its author or its receiver. */
 export interface ProposalView {
@@ -46,7 +48,7 @@ export function looksLikeDuplicate(pair: RecordPair): boolean {
   if (shareReference(pair)) return true;
   const isAlike =
     own.kind !== theirs.kind ||
-    amountOf(own) === amountOf(theirs) ||
+    Math.abs(amountOf(own) - amountOf(theirs)) <= (isReturn(own) ? RETURN_ROUNDING_PAISA : 0) ||
     (isBill(own) && isBill(theirs) && (areOfOneOrder(own, theirs) || haveSameGoods(own, theirs)));
   return isAlike && areDaysNear(own.date, theirs.date);
 }
