@@ -103,7 +103,8 @@ for (const look of LOOKS) {
     await app.misses(t('stock.empty.title'));
     await app.shot('damage-products');
 
-    await changeStore(app, { lose: '\t' });
+    // Every page has a line break.
+    await changeStore(app, { lose: '\n' });
     await page.goto('/');
     await app.sees(t('account.welcome.restorePaused'));
     await app.sees(t('sync.damage.fetching'));
