@@ -16,7 +16,6 @@ import {
   mirrorReturnWithoutBill,
   mirrorReversal,
 } from '@jorakhata/domain/trade/mirror-correction';
-import { isMergeable } from '@jorakhata/domain/trade/record-parts';
 import type {
   CorrectionTerms,
   ReturnTerms,
@@ -28,7 +27,6 @@ import { eq, or } from 'drizzle-orm';
 import type { BooksTransaction } from '../books/books-transaction';
 import { documents } from '../books/documents.table';
 import {
-  findPartyDocument,
   requirePartyDocument,
   savePartyDocument,
   type UserContact,
@@ -38,7 +36,8 @@ import { stores } from '../books/stores';
 import type { Queries } from '../database/database';
 import { recordsNear } from './nearby-records';
 import { closeOutdatedCorrections } from './outdated-corrections';
-import { findProposal, saveProposal } from './proposal.store';
+import { findProposal } from './proposal.store';
+import { freeMergedPayments } from './reopened-merges';
 import { requireMatchedProducts } from './traded-products';
 
 /** The author's document as it is being accepted, and where the receiver's will go. */
@@ -111,23 +110,6 @@ export async function mirrorCorrection(
   }
 
   return receiveReturn(queries, receiver.userId, terms, { author, receivers, placement });
-}
-
-/** A payment that outlives the bill or return it was merged with can be the double of another. */
-async function freeMergedPayments(
-  transaction: BooksTransaction,
-  userId: string,
-  reversedId: string,
-): Promise<void> {
-  const { queries } = transaction;
-  const notes = (await findProposal(queries, reversedId))?.duplicates ?? [];
-  for (const { otherId } of notes.filter(({ state }) => state === 'merged')) {
-    const payment = await findProposal(queries, otherId);
-    if (payment?.kind !== 'entry') continue;
-    if (!isMergeable(await findPartyDocument(queries, userId, otherId))) continue;
-    const duplicates = payment.duplicates?.filter((note) => note.otherId !== reversedId) ?? [];
-    await saveProposal(transaction, { ...payment, duplicates }, {}, []);
-  }
 }
 
 /** The receiver's side of a return, on their copy of its bill or else on that bill's twin. */

@@ -1,10 +1,11 @@
 import type { PartyDocument } from '@jorakhata/domain/documents/document';
 import { paidByMode } from '@jorakhata/domain/documents/payment';
 import { MONEY_MODES } from '@jorakhata/domain/money/amount';
-import { withoutNote } from '@jorakhata/domain/trade/duplicate-notes';
+import { type DuplicateNote, withoutNote } from '@jorakhata/domain/trade/duplicate-notes';
 import { isMergeable } from '@jorakhata/domain/trade/record-parts';
 import type { BooksTransaction } from '../books/books-transaction';
 import { findPartyDocument } from '../books/party-documents';
+import type { Queries } from '../database/database';
 import { findProposal, saveProposal, type StoredProposal } from './proposal.store';
 
 /** Whether a bill or a return now shows more paid, in cash or by mobile, than it did. */
@@ -24,12 +25,38 @@ export async function reopenPaymentMerges(
 ): Promise<StoredProposal> {
   const { queries } = transaction;
   let reopened = proposal;
-  for (const { state, otherId, parts } of proposal.duplicates ?? []) {
-    if (state !== 'merged' || parts.includes('goods')) continue;
-    if (!isMergeable(await findPartyDocument(queries, ownerId, otherId))) continue;
+  for (const { otherId, parts } of await mergesWithStanding(queries, ownerId, proposal)) {
+    if (parts.includes('goods')) continue;
     const other = await findProposal(queries, otherId);
     if (other) await saveProposal(transaction, withoutNote(other, proposal.id), {}, []);
     reopened = withoutNote(reopened, otherId);
   }
   return reopened;
+}
+
+/** A payment that outlives the bill or return it was merged with can be the double of another. */
+export async function freeMergedPayments(
+  transaction: BooksTransaction,
+  ownerId: string,
+  reversedId: string,
+): Promise<void> {
+  const { queries } = transaction;
+  const reversed = await findProposal(queries, reversedId);
+  for (const { otherId } of await mergesWithStanding(queries, ownerId, reversed)) {
+    const payment = await findProposal(queries, otherId);
+    if (payment?.kind === 'entry')
+      await saveProposal(transaction, withoutNote(payment, reversedId), {}, []);
+  }
+}
+
+/** A proposal's merges with records that still stand in the owner's books. */
+async function mergesWithStanding(
+  queries: Queries,
+  ownerId: string,
+  proposal: StoredProposal | undefined,
+): Promise<DuplicateNote[]> {
+  const merges: DuplicateNote[] = [];
+  for (const note of proposal?.duplicates?.filter(({ state }) => state === 'merged') ?? [])
+    if (isMergeable(await findPartyDocument(queries, ownerId, note.otherId))) merges.push(note);
+  return merges;
 }
